@@ -1,0 +1,129 @@
+import {z} from 'zod';
+import {isTimeZone} from '../dates/calendar';
+import {ROLES} from '../roles/roles';
+import {LANGUAGES} from '../text/languages';
+import * as field from './fields';
+import {defineRoutes} from './route';
+
+const address = field.text(254);
+const refreshToken = field.text(200);
+
+const tokens = z.object({accessToken: z.string(), refreshToken: z.string()});
+export type Tokens = z.output<typeof tokens>;
+
+export const company = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  /** The most that staff other than the owner and bookkeeper may round off. */
+  waiveLimit: z.string(),
+  /** The last day of the closed period. */
+  closedThrough: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Company = z.output<typeof company>;
+
+const timeZone = field.text(64).refine(isTimeZone, field.problem('invalid'));
+
+export const newCompany = z.object({
+  name: field.name,
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/),
+  timeZone,
+  ownerName: field.name,
+});
+
+export const companyChanges = z
+  .object({name: field.name, timeZone, waiveLimit: field.amount})
+  .partial();
+
+const me = z.object({
+  /** Null, like `company`, until the user has created or joined a company. */
+  staff: z
+    .object({id: z.string(), name: z.string(), roles: z.array(z.enum(ROLES))})
+    .nullable(),
+  company: company.nullable(),
+  /** Every company that this sign-in can switch to. */
+  companies: z.array(z.object({id: z.string(), name: z.string()})),
+});
+export type Me = z.output<typeof me>;
+
+export const authRoutes = defineRoutes({
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answer while the database does',
+    access: 'public',
+    reply: z.object({status: z.literal('ok')}),
+  },
+  sendCode: {
+    method: 'POST',
+    path: '/auth/codes',
+    summary: 'Send a sign-in code by mail or SMS',
+    access: 'public',
+    body: z.object({address, language: z.enum(LANGUAGES).default('en')}),
+    status: 202,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in with a code, an invite code or both',
+    access: 'public',
+    body: z
+      .object({address, code: field.text(20), inviteCode: field.text(100)})
+      .partial(),
+    reply: tokens,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'public',
+    body: z.object({refreshToken}),
+    reply: tokens,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End a sign-in',
+    access: 'public',
+    body: z.object({refreshToken}),
+    status: 204,
+  },
+  switchCompany: {
+    method: 'POST',
+    path: '/auth/switch',
+    summary: 'Get tokens for another of the caller’s companies',
+    access: 'user',
+    body: z.object({companyId: field.id}),
+    reply: tokens,
+  },
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The caller and their company',
+    access: 'user',
+    reply: me,
+  },
+  createCompany: {
+    method: 'POST',
+    path: '/companies',
+    summary: 'Create a company and become its owner',
+    access: 'user',
+    body: newCompany,
+    reply: tokens.extend({company}),
+    status: 201,
+  },
+  updateCompany: {
+    method: 'PATCH',
+    path: '/company',
+    summary: 'Change the company’s settings',
+    access: 'manageCompany',
+    body: companyChanges,
+    reply: company,
+  },
+});

@@ -1,0 +1,130 @@
+import {z} from 'zod';
+import {
+  DOCUMENT_STATUSES,
+  documentSummary,
+  postedDocument,
+} from '../documents/document';
+import {documentInput} from '../documents/input';
+import {DOCUMENT_TYPES} from '../documents/types';
+import * as field from './fields';
+import {defineRoutes} from './route';
+
+const type = z.enum(DOCUMENT_TYPES);
+
+const search = field.listQuery
+  .extend(
+    z
+      .object({
+        type,
+        from: field.day,
+        to: field.day,
+        partnerId: field.id,
+        sourceId: field.id,
+        number: field.text(field.TEXT_LIMITS.code),
+        status: z.enum(DOCUMENT_STATUSES),
+      })
+      .partial().shape,
+  )
+  .refine(({from, to}) => !from || !to || from <= to, {
+    path: ['to'],
+    error: field.problem('reversed_range'),
+  });
+export type DocumentSearch = z.output<typeof search>;
+
+const unitPrice = z.object({
+  productId: z.string(),
+  unit: z.string(),
+  factor: z.string(),
+  price: z.string(),
+});
+export type LastPrice = z.output<typeof unitPrice>;
+
+const returnableLine = unitPrice.extend({
+  code: z.string(),
+  name: z.string(),
+  qty: z.string(),
+  discount: z.string(),
+});
+export type ReturnableLine = z.output<typeof returnableLine>;
+
+const closing = z.object({
+  closedThrough: z.string().nullable(),
+  staffName: z.string(),
+  createdAt: z.string(),
+});
+export type Closing = z.output<typeof closing>;
+
+const byType = {access: 'staff', narrowedBy: 'document type'} as const;
+
+export const documentsRoutes = defineRoutes({
+  postDocument: {
+    ...byType,
+    method: 'POST',
+    path: '/documents',
+    summary: 'Post a document. A repeat answers 200 with the first result',
+    body: documentInput,
+    reply: postedDocument,
+    status: 201,
+  },
+  listDocuments: {
+    ...byType,
+    method: 'GET',
+    path: '/documents',
+    summary: 'Search documents, newest first',
+    query: search,
+    reply: field.pageOf(documentSummary),
+  },
+  getDocument: {
+    ...byType,
+    method: 'GET',
+    path: '/documents/:id',
+    summary: 'Read a document',
+    params: field.byId,
+    reply: postedDocument,
+  },
+  listReturnable: {
+    ...byType,
+    method: 'GET',
+    path: '/documents/:id/returnable',
+    summary:
+      'What is left to return of a sale or purchase, as a return’s lines',
+    params: field.byId,
+    reply: z.object({items: z.array(returnableLine)}),
+  },
+  voidDocument: {
+    method: 'POST',
+    path: '/documents/:id/void',
+    summary: 'Void a document',
+    access: 'voidDocuments',
+    params: field.byId,
+    body: z.object({reason: field.note}).nullish(),
+    reply: postedDocument,
+  },
+  listLastPrices: {
+    ...byType,
+    method: 'GET',
+    path: '/partners/:id/last-prices',
+    summary: 'The partner’s last price above 0 for each product on a type',
+    params: field.byId,
+    query: z.object({type}),
+    reply: z.object({items: z.array(unitPrice)}),
+  },
+  listClosings: {
+    method: 'GET',
+    path: '/closings',
+    summary: 'Who closed and reopened the books, newest first',
+    access: 'manageCompany',
+    query: field.listQuery.omit({q: true}),
+    reply: field.pageOf(closing),
+  },
+  closeBooks: {
+    method: 'POST',
+    path: '/closings',
+    summary:
+      'Close the books through a day. An earlier day, or null, reopens them',
+    access: 'manageCompany',
+    body: z.object({closedThrough: field.day.nullable()}),
+    reply: closing,
+    status: 201,
+  },
+});

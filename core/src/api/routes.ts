@@ -1,0 +1,25 @@
+import {authRoutes} from './auth';
+import {documentsRoutes} from './documents';
+import {importsRoutes} from './imports';
+import {recordsRoutes} from './records';
+import {reportsRoutes} from './reports';
+import {staffRoutes} from './staff';
+import {stockRoutes} from './stock';
+import {syncRoutes} from './sync';
+import {warningsRoutes} from './warnings';
+
+/** The whole HTTP contract. The server, its OpenAPI document and the app all read it. */
+export const routes = {
+  ...authRoutes,
+  ...staffRoutes,
+  ...recordsRoutes,
+  ...stockRoutes,
+  ...syncRoutes,
+  ...warningsRoutes,
+  ...documentsRoutes,
+  ...reportsRoutes,
+  ...importsRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

@@ -1,0 +1,71 @@
+import {z} from 'zod';
+import {ROLES} from '../roles/roles';
+import * as field from './fields';
+import {defineRoutes} from './route';
+
+const roles = z.array(z.enum(ROLES));
+
+const staff = z.object({
+  id: z.string(),
+  name: z.string(),
+  roles,
+  active: z.boolean(),
+  /** Whether they have ever signed in. */
+  joined: z.boolean(),
+});
+export type Staff = z.output<typeof staff>;
+
+const invited = staff.extend({
+  inviteCode: z.string(),
+  inviteExpiresAt: z.string(),
+});
+
+export const newStaff = z.object({
+  name: field.name,
+  roles: roles.min(1).max(ROLES.length),
+});
+
+export const staffRoutes = defineRoutes({
+  listStaff: {
+    method: 'GET',
+    path: '/staff',
+    summary: 'List staff',
+    access: 'manageCompany',
+    query: field.listQuery,
+    reply: field.pageOf(staff),
+  },
+  createStaff: {
+    method: 'POST',
+    path: '/staff',
+    summary: 'Add a staff member and get their invite code',
+    access: 'manageCompany',
+    body: newStaff,
+    reply: invited,
+    status: 201,
+  },
+  updateStaff: {
+    method: 'PATCH',
+    path: '/staff/:id',
+    summary: 'Rename, change roles, or deactivate',
+    access: 'manageCompany',
+    params: field.byId,
+    body: newStaff.extend({active: z.boolean()}).partial(),
+    reply: staff,
+  },
+  inviteStaff: {
+    method: 'POST',
+    path: '/staff/:id/invite',
+    summary: 'Issue another invite code',
+    access: 'manageCompany',
+    params: field.byId,
+    reply: invited,
+  },
+  signOutStaff: {
+    method: 'POST',
+    path: '/staff/:id/sign-out',
+    summary: 'Sign a staff member out on every phone',
+    access: 'manageCompany',
+    params: field.byId,
+    status: 204,
+  },
+});

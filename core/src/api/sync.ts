@@ -1,0 +1,43 @@
+import {z} from 'zod';
+import * as field from './fields';
+import {
+  account,
+  category,
+  entryConfig,
+  partner,
+  product,
+  warehouse,
+} from './records';
+import {defineRoutes} from './route';
+import {stockLevel} from './stock';
+
+const changes = z.object({
+  /** The phone must empty its copy before storing this page: its roles changed, or the server was restored. */
+  reset: z.boolean(),
+  warehouses: z.array(warehouse),
+  accounts: z.array(account),
+  categories: z.array(category),
+  entryConfigs: z.array(entryConfig),
+  staff: z.array(
+    z.object({id: z.string(), name: z.string(), active: z.boolean()}),
+  ),
+  partners: z.array(partner),
+  products: z.array(product),
+  stock: z.array(stockLevel),
+  /** Stored with this page, and sent with the next pull. */
+  cursor: z.string(),
+  /** About how many rows are still to come. At 0 the phone is up to date. */
+  remaining: z.number(),
+});
+export type Changes = z.output<typeof changes>;
+
+export const syncRoutes = defineRoutes({
+  pullChanges: {
+    method: 'GET',
+    path: '/sync',
+    summary: 'What changed in the catalogue since a cursor',
+    access: 'staff',
+    query: field.listQuery.pick({cursor: true}),
+    reply: changes,
+  },
+});

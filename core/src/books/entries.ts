@@ -1,0 +1,91 @@
+import type {Day} from '../dates/calendar';
+import type {DocumentType, Side, StockEffect} from '../documents/types';
+
+/** The date of opening figures: before any that a document may have. */
+export const OPENING_DAY: Day = '1000-01-01';
+
+/**
+ * Ledgers are only appended to. A void or a revaluation adds entries under the
+ * document's own date, so the plain sum over any range of dates is right.
+ */
+export interface Entry {
+  /** Null on an opening figure. */
+  documentId: string | null;
+  type: DocumentType | 'opening';
+  date: Day;
+  /** 1 when posted, -1 when voided, 0 when valued again. What stands sums to 1. */
+  weight: 1 | 0 | -1;
+  /** The document's salesperson, or whoever set the opening figure. */
+  staffId: string;
+}
+
+export type MovementKind =
+  Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open';
+
+/** What happened to one product in one warehouse: all that is needed to value it again. */
+export interface Movement extends Omit<Entry, 'weight'> {
+  productId: string;
+  warehouseId: string;
+  /** Posting order, which decides between movements of one date. */
+  seq: number;
+  /** The line's place in its document, from 0. */
+  lineNo: number;
+  kind: MovementKind;
+  /** The quantity moved, counted or opened with, in the product's own unit. */
+  givenQty: string;
+  /** What it is worth where stock does not decide that: a purchase's amount, a linked return's cost. */
+  givenValue: string | null;
+  /** The product's cost price at posting, for stock that has never had an average. */
+  costPrice: string;
+  sourceId: string | null;
+  partnerId: string | null;
+}
+
+/** What valuation remembers of a product's past in a warehouse, beyond its quantity and value. */
+export interface CostMemory {
+  /** The last average, kept only while the quantity is 0. */
+  idleCost: string | null;
+  /** The lowest and highest unit cost that came in since stock was last at or below 0. */
+  lowCost: string | null;
+  highCost: string | null;
+}
+
+/** Its `CostMemory` is the one that the movement met, so a replay can start from any movement. */
+export interface StockEntry extends Entry, Movement, CostMemory {
+  /** The change in quantity: below zero going out. */
+  qty: string;
+  /** The change in stock value. */
+  value: string;
+  /** The part of the movement's worth that stock could not carry. It counts as cost. */
+  correction: string;
+  /** The line's amount: above zero on a sale or purchase, below zero on a return. */
+  billed: string;
+}
+
+/** A product's standing in a warehouse: the sum of its entries. */
+export interface Holding extends CostMemory {
+  productId: string;
+  warehouseId: string;
+  qty: string;
+  value: string;
+}
+
+/** The balance moves by billed − paid − waived. Returns and refunds are below zero. */
+export interface PartnerEntry extends Entry {
+  /** Null for a walk-in, whose entry nets to zero. */
+  partnerId: string | null;
+  side: Side;
+  billed: string;
+  paid: string;
+  waived: string;
+  /** The bill that it belongs to: its own document, or a linked return's source. Null on an opening and on what settles the oldest debt. */
+  billId: string | null;
+  /** The day that a debt ages from: the document's date, or the day an opening was entered. */
+  agesFrom: Day;
+}
+
+export interface AccountEntry extends Entry {
+  accountId: string;
+  /** Money came in where amount × weight is above zero. */
+  amount: string;
+}

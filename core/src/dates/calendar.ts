@@ -1,0 +1,49 @@
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+
+/** A calendar date, `YYYY-MM-DD`. It has no time zone, and sorts as text. */
+export type Day = string;
+
+/** Midnight of that day on this device, for pickers and date-fns. */
+export const dayToDate = (day: Day) => parseISO(day);
+export const dateToDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+export const shiftDay = (day: Day, days: number) =>
+  dateToDay(addDays(dayToDate(day), days));
+
+export const daysBetween = (from: Day, to: Day) =>
+  differenceInCalendarDays(dayToDate(to), dayToDate(from));
+
+// Building a formatter costs more than posting a sale does.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(timeZone: string) {
+  const key = timeZone.toLowerCase();
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+/** The date on a wall calendar in that time zone at that moment. */
+export function dayIn(timeZone: string, moment: Date): Day {
+  const [month, day, year] = formatterFor(timeZone).format(moment).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(name: string) {
+  try {
+    formatterFor(name);
+    return true;
+  } catch {
+    return false;
+  }
+}

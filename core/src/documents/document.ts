@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {DOCUMENT_TYPES} from './types';
+
+const text = z.string();
+const maybe = text.nullable();
+
+const documentLine = z.object({
+  productId: maybe,
+  categoryId: maybe,
+  accountId: maybe,
+  code: maybe,
+  /** The product's name, or else the category's, or else the account's, when it was posted. */
+  name: text,
+  unit: maybe,
+  factor: maybe,
+  /** On a count, the difference from the books in the product's own unit, on its first line. */
+  qty: maybe,
+  price: maybe,
+  discount: maybe,
+  countedQty: maybe,
+  /** On a count, what the books held, in the product's own unit, on its first line. */
+  bookQty: maybe,
+  amount: text,
+  /** The stock cost of one unit of the line. Absent for roles that may not see it. */
+  cost: text.optional(),
+});
+export type DocumentLine = z.output<typeof documentLine>;
+
+export const DOCUMENT_STATUSES = ['posted', 'voided'] as const;
+
+/** Names are kept as they were at posting, so that a reprint never changes. */
+export const documentSummary = z.object({
+  id: text,
+  type: z.enum(DOCUMENT_TYPES),
+  number: text,
+  date: text,
+  status: z.enum(DOCUMENT_STATUSES),
+  partnerId: maybe,
+  partnerName: maybe,
+  warehouseId: maybe,
+  warehouseName: maybe,
+  toWarehouseId: maybe,
+  toWarehouseName: maybe,
+  accountId: maybe,
+  accountName: maybe,
+  toAccountId: maybe,
+  toAccountName: maybe,
+  salespersonId: text,
+  salespersonName: text,
+  memberCardId: maybe,
+  memberCardNo: maybe,
+  sourceId: maybe,
+  sourceNumber: maybe,
+  refund: z.boolean(),
+  total: text,
+  paid: text,
+  waived: text,
+  /** Points earned, or below zero given back. */
+  points: z.number(),
+  /** The partner's balance around this document. Absent with no partner, or for roles that may not see it. */
+  balanceBefore: text.optional(),
+  balanceAfter: text.optional(),
+  note: maybe,
+  createdBy: text,
+  createdByName: text,
+  createdAt: text,
+  voidedAt: maybe,
+  voidedByName: maybe,
+  voidReason: maybe,
+});
+export type DocumentSummary = z.output<typeof documentSummary>;
+
+export const postedDocument = documentSummary.extend({
+  lines: z.array(documentLine),
+});
+export type PostedDocument = z.output<typeof postedDocument>;

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import * as field from '../api/fields';
+import {DOCUMENT_TYPES} from './types';
+
+export const MOST_LINES = 5000;
+
+const line = z.object({
+  productId: field.id.nullish(),
+  /** A pack's unit. Left out, it is the product's own. */
+  unit: field.text(field.TEXT_LIMITS.unit).nullish(),
+  /** The pack's size as the caller knows it, so that a pack redefined since is refused. */
+  factor: field.positiveQty.nullish(),
+  qty: field.positiveQty.nullish(),
+  price: field.price.nullish(),
+  discount: field.discount.nullish(),
+  countedQty: field.qty.nullish(),
+  /** The stock that the counter was shown, in the product's own unit. */
+  bookQty: field.signedQty.nullish(),
+  amount: field.positiveAmount.nullish(),
+  accountId: field.id.nullish(),
+  categoryId: field.id.nullish(),
+});
+
+/** The form of a post. What each type needs of it is checked in `shape.ts`. */
+export const documentInput = z.object({
+  id: field.id,
+  type: z.enum(DOCUMENT_TYPES),
+  /** Left out, it is today in the company's time zone. */
+  date: field.day.nullish(),
+  partnerId: field.id.nullish(),
+  warehouseId: field.id.nullish(),
+  toWarehouseId: field.id.nullish(),
+  accountId: field.id.nullish(),
+  toAccountId: field.id.nullish(),
+  salespersonId: field.id.nullish(),
+  memberCardId: field.id.nullish(),
+  sourceId: field.id.nullish(),
+  paid: field.amount.default('0.00'),
+  waived: field.amount.default('0.00'),
+  refund: z.boolean().default(false),
+  note: field.note,
+  /** The owner's confirmation of a sale past the customer's credit limit. */
+  exceedCreditLimit: z.boolean().default(false),
+  lines: z.array(line).min(1).max(MOST_LINES),
+});
+
+export type DocumentRequest = z.input<typeof documentInput>;
+export type DocumentInput = z.output<typeof documentInput>;
+export type LineInput = z.output<typeof line>;

@@ -1,0 +1,113 @@
+import type {FieldProblems} from '../api/errors';
+import type {EntryConfig} from '../api/records';
+import {dec, fits, isZero, type Decimal} from '../numbers/decimal';
+import {documentTotal} from './amounts';
+import type {DocumentInput} from './input';
+import {documentTypes, hasField, lineKinds, type LineField} from './types';
+
+const REFERENCES = [
+  'partnerId',
+  'warehouseId',
+  'toWarehouseId',
+  'accountId',
+  'toAccountId',
+  'memberCardId',
+  'sourceId',
+] as const;
+
+/** What moves through an account now. A type with no `paid` field is paid in full. */
+export const paidOf = (
+  input: Pick<DocumentInput, 'type' | 'paid'>,
+  total: Decimal,
+) => (hasField(input.type, 'paid') ? dec(input.paid) : total);
+
+/**
+ * What is wrong with a document for its type, as far as can be told without
+ * the books. The phone runs this before sending, and the server on arrival.
+ */
+export function shapeProblems(
+  input: DocumentInput,
+  requiredFields: EntryConfig['requiredFields'] = [],
+  total = documentTotal(input.lines),
+): FieldProblems {
+  const problems = {
+    ...moneyProblems(input, total),
+    ...headerProblems(input),
+    ...lineProblems(input),
+  };
+  for (const field of requiredFields) {
+    const applies = field === 'note' || hasField(input.type, field);
+    if (applies && !input[field]) problems[field] = 'required';
+  }
+  return problems;
+}
+
+function headerProblems(input: DocumentInput) {
+  const problems: FieldProblems = {};
+  const {type} = input;
+  for (const field of [...REFERENCES, 'refund'] as const) {
+    if (input[field] && !hasField(type, field)) problems[field] = 'not_allowed';
+  }
+  for (const field of [
+    'warehouseId',
+    'toWarehouseId',
+    'toAccountId',
+  ] as const) {
+    if (!input[field] && hasField(type, field)) problems[field] = 'required';
+  }
+  if (input.toWarehouseId && input.toWarehouseId === input.warehouseId)
+    problems.toWarehouseId ??= 'must_differ';
+  if (input.toAccountId && input.toAccountId === input.accountId)
+    problems.toAccountId ??= 'must_differ';
+  return problems;
+}
+
+function lineProblems({type, lines, refund}: DocumentInput) {
+  const problems: FieldProblems = {};
+  const row = documentTypes[type];
+  const {required, optional} = lineKinds[row.line];
+  const allowed = new Set<string>([
+    ...required,
+    ...optional,
+  ] satisfies LineField[]);
+  if (!row.category || refund) allowed.delete('categoryId');
+
+  lines.forEach((line, index) => {
+    for (const field of required) {
+      if (line[field] == null) problems[`lines.${index}.${field}`] = 'required';
+    }
+    for (const [field, value] of Object.entries(line)) {
+      if (value != null && !allowed.has(field))
+        problems[`lines.${index}.${field}`] = 'not_allowed';
+    }
+  });
+  return problems;
+}
+
+function moneyProblems(input: DocumentInput, total: Decimal) {
+  const problems: FieldProblems = {};
+  const {type, lines, waived} = input;
+  const row = documentTypes[type];
+  const paid = paidOf(input, total);
+
+  if (!fits(total, 'amount')) problems.lines = 'too_large';
+  if (!isZero(input.paid) && !paid.eq(input.paid))
+    problems.paid = 'not_allowed';
+  if (!isZero(waived) && !hasField(type, 'waived'))
+    problems.waived = 'not_allowed';
+  if (!isZero(paid) && !input.accountId && lines.some(line => !line.accountId))
+    problems.accountId = 'required';
+
+  if (row.bills) {
+    const owed = total.minus(paid);
+    if (paid.gt(total)) problems.paid = 'exceeds_total';
+    else if (owed.lt(waived)) problems.waived ??= 'exceeds_total';
+    else if (owed.gt(waived) && !input.partnerId)
+      problems.partnerId = 'required_on_credit';
+  } else if (row.line === 'settled' && !input.partnerId) {
+    // Only other income, which has a category, needs nobody to have owed it.
+    if (!isZero(waived) || lines.some(line => !line.categoryId))
+      problems.partnerId = 'required';
+  }
+  return problems;
+}

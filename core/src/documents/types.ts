@@ -1,0 +1,214 @@
+import type {Roles} from '../roles/roles';
+
+/** Which of a partner's two balances: what they owe us, or what we owe them. */
+export type Side = 'receivable' | 'payable';
+
+export type HeaderField =
+  | 'partnerId'
+  | 'warehouseId'
+  | 'toWarehouseId'
+  | 'accountId'
+  | 'toAccountId'
+  | 'memberCardId'
+  | 'sourceId'
+  | 'paid'
+  | 'waived'
+  | 'refund';
+
+export type LineField =
+  | 'productId'
+  | 'unit'
+  | 'factor'
+  | 'qty'
+  | 'price'
+  | 'discount'
+  | 'countedQty'
+  | 'bookQty'
+  | 'amount'
+  | 'accountId'
+  | 'categoryId';
+
+/** The fields that each kind of line must have, and those that it may have. */
+export const lineKinds = {
+  priced: {
+    required: ['productId', 'qty', 'price'],
+    optional: ['discount', 'unit', 'factor'],
+  },
+  moved: {required: ['productId', 'qty'], optional: ['unit', 'factor']},
+  counted: {
+    required: ['productId', 'countedQty'],
+    optional: ['bookQty', 'unit', 'factor'],
+  },
+  settled: {required: ['amount'], optional: ['accountId', 'categoryId']},
+  spent: {required: ['categoryId', 'amount'], optional: []},
+  plain: {required: ['amount'], optional: []},
+} satisfies Record<string, Record<'required' | 'optional', LineField[]>>;
+
+export type LineKind = keyof typeof lineKinds;
+
+/** How a line moves stock. `books/valuation.ts` values each. */
+export type StockEffect =
+  'buy' | 'sell' | 'send_back' | 'take_back' | 'move' | 'count';
+
+export interface DocumentTypeRow<Type extends string = DocumentType> {
+  prefix: string;
+  /** Who posts it, besides the owner. */
+  roles: Roles;
+  /** Its header, beyond the date, salesperson and note that every type has. */
+  fields: readonly HeaderField[];
+  line: LineKind;
+  stock?: StockEffect;
+  /** The balance that it moves, which also decides between customer and supplier. */
+  side?: Side;
+  /** Whether its total raises the debt (1) or lowers it (-1). Absent where nothing is billed. */
+  bills?: 1 | -1;
+  /** Whether what is paid comes into the account or leaves it. */
+  money?: 'in' | 'out';
+  /** The kind of category that its lines may name. */
+  category?: 'expense' | 'income';
+  /** The type that a return may be linked to. */
+  returns?: Type;
+  /** Whether a member card earns (1) or gives back (-1) points. */
+  points?: 1 | -1;
+}
+
+const defineTypes = <Type extends string>(
+  rows: Record<Type, DocumentTypeRow<NoInfer<Type>>>,
+) => rows;
+
+const trade = ['partnerId', 'warehouseId', 'accountId', 'paid'] as const;
+const settlement = ['partnerId', 'accountId', 'waived', 'refund'] as const;
+
+/** The editor, validation, posting and slips all read this table. */
+export const documentTypes = defineTypes({
+  sale: {
+    prefix: 'SO',
+    roles: ['sales'],
+    fields: [...trade, 'waived', 'memberCardId'],
+    line: 'priced',
+    stock: 'sell',
+    side: 'receivable',
+    bills: 1,
+    money: 'in',
+    points: 1,
+  },
+  purchase: {
+    prefix: 'PO',
+    roles: ['warehouse'],
+    fields: [...trade, 'waived'],
+    line: 'priced',
+    stock: 'buy',
+    side: 'payable',
+    bills: 1,
+    money: 'out',
+  },
+  transfer: {
+    prefix: 'ST',
+    roles: ['warehouse'],
+    fields: ['warehouseId', 'toWarehouseId'],
+    line: 'moved',
+    stock: 'move',
+  },
+  sale_return: {
+    prefix: 'SR',
+    roles: ['sales'],
+    fields: [...trade, 'sourceId', 'memberCardId'],
+    line: 'priced',
+    stock: 'take_back',
+    side: 'receivable',
+    bills: -1,
+    money: 'out',
+    returns: 'sale',
+    points: -1,
+  },
+  purchase_return: {
+    prefix: 'PR',
+    roles: ['warehouse'],
+    fields: [...trade, 'sourceId'],
+    line: 'priced',
+    stock: 'send_back',
+    side: 'payable',
+    bills: -1,
+    money: 'in',
+    returns: 'purchase',
+  },
+  count: {
+    prefix: 'SC',
+    roles: ['warehouse'],
+    fields: ['warehouseId'],
+    line: 'counted',
+    stock: 'count',
+  },
+  receipt: {
+    prefix: 'RV',
+    roles: ['sales', 'bookkeeper'],
+    fields: settlement,
+    line: 'settled',
+    side: 'receivable',
+    money: 'in',
+    category: 'income',
+  },
+  payment: {
+    prefix: 'PV',
+    roles: ['bookkeeper'],
+    fields: settlement,
+    line: 'settled',
+    side: 'payable',
+    money: 'out',
+  },
+  fund_transfer: {
+    prefix: 'FT',
+    roles: ['bookkeeper'],
+    fields: ['accountId', 'toAccountId'],
+    line: 'plain',
+    money: 'out',
+  },
+  cash_expense: {
+    prefix: 'CE',
+    roles: ['bookkeeper'],
+    fields: ['partnerId', 'accountId'],
+    line: 'spent',
+    money: 'out',
+    category: 'expense',
+  },
+  general_expense: {
+    prefix: 'GE',
+    roles: ['bookkeeper'],
+    fields: ['partnerId', 'accountId', 'paid'],
+    line: 'spent',
+    side: 'payable',
+    bills: 1,
+    money: 'out',
+    category: 'expense',
+  },
+});
+
+export type DocumentType = keyof typeof documentTypes;
+
+export const DOCUMENT_TYPES = Object.keys(documentTypes) as DocumentType[];
+
+export const hasField = (type: DocumentType, field: HeaderField) =>
+  documentTypes[type].fields.includes(field);
+
+/** A refund goes to the partner on the other side: a payment to a customer, a receipt from a supplier. */
+export function sideOf({
+  type,
+  refund,
+}: {
+  type: DocumentType;
+  refund?: boolean;
+}): Side | undefined {
+  const {side} = documentTypes[type];
+  if (!side || !refund) return side;
+  return side === 'receivable' ? 'payable' : 'receivable';
+}
+
+/** The kind of partner that a document takes. An expense may be owed to anyone. */
+export function partnerKindOf(document: {
+  type: DocumentType;
+  refund?: boolean;
+}) {
+  if (documentTypes[document.type].line === 'spent') return undefined;
+  const side = sideOf(document);
+  return side && (side === 'receivable' ? 'customer' : 'supplier');
+}

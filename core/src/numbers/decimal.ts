@@ -1,0 +1,60 @@
+import Big from 'big.js';
+
+export type Decimal = Big;
+/** Never a `number`: a float has already lost digits by the time it gets here. */
+export type DecimalSource = Decimal | string;
+
+const Exact = Big();
+Exact.strict = true;
+Exact.RM = Exact.roundHalfUp; // big.js's name for half away from zero
+Exact.NE = -30;
+Exact.PE = 40;
+
+/** Decimal places of each kind of figure. */
+export const PLACES = {
+  amount: 2,
+  price: 4,
+  qty: 3,
+  discount: 3,
+  value: 6,
+} as const;
+export type FigureKind = keyof typeof PLACES;
+
+/** Digits before the point that each kind's column holds. */
+export const WHOLE_DIGITS: Record<FigureKind, number> = {
+  amount: 12,
+  price: 10,
+  qty: 11,
+  discount: 1,
+  value: 14,
+};
+
+export const dec = (source: DecimalSource): Decimal =>
+  typeof source === 'string' ? new Exact(source) : source;
+
+export const ZERO = dec('0');
+export const ONE = dec('1');
+
+export const isDecimalText = (text: string) => /^-?\d+(\.\d+)?$/.test(text);
+
+export const isZero = (source: DecimalSource) => dec(source).eq(ZERO);
+
+export const round = (source: DecimalSource, kind: FigureKind) =>
+  dec(source).round(PLACES[kind]);
+
+/** A figure as the API writes it: "8.00" for an amount, "4.000" for a quantity. */
+export const fixed = (source: DecimalSource, kind: FigureKind) =>
+  // Rounding first keeps a tiny negative from reading "-0.00".
+  round(source, kind).toFixed(PLACES[kind]);
+
+export const fits = (source: DecimalSource, kind: FigureKind) =>
+  dec(source).e < WHOLE_DIGITS[kind];
+
+export function sum<T>(items: Iterable<T>, figure: (item: T) => DecimalSource) {
+  let total = ZERO;
+  for (const item of items) total = total.plus(figure(item));
+  return total;
+}
+
+export const min = (a: Decimal, b: Decimal) => (a.lt(b) ? a : b);
+export const max = (a: Decimal, b: Decimal) => (a.gt(b) ? a : b);

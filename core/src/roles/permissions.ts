@@ -1,0 +1,47 @@
+import {
+  DOCUMENT_TYPES,
+  documentTypes,
+  type DocumentType,
+  type Side,
+} from '../documents/types';
+import {holdsAny, type Roles} from './roles';
+
+/** Who, besides the owner, holds each permission. Document types and reports name their own roles. */
+const grants = {
+  editProducts: ['warehouse'],
+  editCustomers: ['sales', 'bookkeeper'],
+  editSuppliers: ['warehouse', 'bookkeeper'],
+  editCategories: ['bookkeeper'],
+  useMemberCards: ['sales'],
+  adjustMemberCards: [],
+  readAllDocuments: ['bookkeeper'],
+  seeCost: ['warehouse', 'bookkeeper'],
+  seeProfit: ['bookkeeper'],
+  seeReceivables: ['sales', 'bookkeeper'],
+  /** Account balances and payables. */
+  seeFunds: ['bookkeeper'],
+  /** Opening balances and stock, credit days and credit limits. */
+  setTerms: ['bookkeeper'],
+  waiveAnyAmount: ['bookkeeper'],
+  exceedCreditLimit: [],
+  voidDocuments: [],
+  /** Staff, warehouses, accounts, entry settings, closing the books, exporting everything. */
+  manageCompany: [],
+} satisfies Record<string, Roles>;
+
+export type Permission = keyof typeof grants;
+
+export const can = (roles: Roles, permission: Permission) =>
+  holdsAny(roles, grants[permission]);
+
+export const canPost = (roles: Roles, type: DocumentType) =>
+  holdsAny(roles, documentTypes[type].roles);
+
+export const canRead = (roles: Roles, type: DocumentType) =>
+  canPost(roles, type) || can(roles, 'readAllDocuments');
+
+export const readableTypes = (roles: Roles) =>
+  DOCUMENT_TYPES.filter(type => canRead(roles, type));
+
+export const canSeeBalance = (roles: Roles, side: Side) =>
+  can(roles, side === 'receivable' ? 'seeReceivables' : 'seeFunds');

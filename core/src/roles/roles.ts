@@ -1,0 +1,7 @@
+export const ROLES = ['owner', 'sales', 'warehouse', 'bookkeeper'] as const;
+export type Role = (typeof ROLES)[number];
+export type Roles = readonly Role[];
+
+/** The owner may do everything, so lists of allowed roles leave the owner out. */
+export const holdsAny = (roles: Roles, allowed: Roles) =>
+  roles.some(role => role === 'owner' || allowed.includes(role));

@@ -1,0 +1,2 @@
+export const LANGUAGES = ['en', 'zh', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,45 @@
+import {auth} from './en/auth';
+import {common} from './en/common';
+import {documents} from './en/documents';
+import {drafts} from './en/drafts';
+import {editor} from './en/editor';
+import {errors} from './en/errors';
+import {handover} from './en/handover';
+import {home} from './en/home';
+import {imports} from './en/imports';
+import {inspection} from './en/inspection';
+import {lists} from './en/lists';
+import {members} from './en/members';
+import {partners} from './en/partners';
+import {print} from './en/print';
+import {products} from './en/products';
+import {reports} from './en/reports';
+import {scanning} from './en/scanning';
+import {settings} from './en/settings';
+import {staff} from './en/staff';
+import {stock} from './en/stock';
+import {warnings} from './en/warnings';
+
+export const en = {
+  auth,
+  common,
+  documents,
+  drafts,
+  editor,
+  errors,
+  handover,
+  home,
+  imports,
+  inspection,
+  lists,
+  members,
+  partners,
+  print,
+  products,
+  reports,
+  scanning,
+  settings,
+  staff,
+  stock,
+  warnings,
+};

@@ -1,0 +1,45 @@
+import {auth} from './es/auth';
+import {common} from './es/common';
+import {documents} from './es/documents';
+import {drafts} from './es/drafts';
+import {editor} from './es/editor';
+import {errors} from './es/errors';
+import {handover} from './es/handover';
+import {home} from './es/home';
+import {imports} from './es/imports';
+import {inspection} from './es/inspection';
+import {lists} from './es/lists';
+import {members} from './es/members';
+import {partners} from './es/partners';
+import {print} from './es/print';
+import {products} from './es/products';
+import {reports} from './es/reports';
+import {scanning} from './es/scanning';
+import {settings} from './es/settings';
+import {staff} from './es/staff';
+import {stock} from './es/stock';
+import {warnings} from './es/warnings';
+
+export const es = {
+  auth,
+  common,
+  documents,
+  drafts,
+  editor,
+  errors,
+  handover,
+  home,
+  imports,
+  inspection,
+  lists,
+  members,
+  partners,
+  print,
+  products,
+  reports,
+  scanning,
+  settings,
+  staff,
+  stock,
+  warnings,
+};

@@ -1,0 +1,4 @@
+import type {lists as source} from '../en/lists';
+import type {Translation} from '../translation';
+
+export const lists: Translation<typeof source> = {};

@@ -1,0 +1,45 @@
+import {auth} from './zh/auth';
+import {common} from './zh/common';
+import {documents} from './zh/documents';
+import {drafts} from './zh/drafts';
+import {editor} from './zh/editor';
+import {errors} from './zh/errors';
+import {handover} from './zh/handover';
+import {home} from './zh/home';
+import {imports} from './zh/imports';
+import {inspection} from './zh/inspection';
+import {lists} from './zh/lists';
+import {members} from './zh/members';
+import {partners} from './zh/partners';
+import {print} from './zh/print';
+import {products} from './zh/products';
+import {reports} from './zh/reports';
+import {scanning} from './zh/scanning';
+import {settings} from './zh/settings';
+import {staff} from './zh/staff';
+import {stock} from './zh/stock';
+import {warnings} from './zh/warnings';
+
+export const zh = {
+  auth,
+  common,
+  documents,
+  drafts,
+  editor,
+  errors,
+  handover,
+  home,
+  imports,
+  inspection,
+  lists,
+  members,
+  partners,
+  print,
+  products,
+  reports,
+  scanning,
+  settings,
+  staff,
+  stock,
+  warnings,
+};

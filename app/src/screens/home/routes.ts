@@ -1,0 +1,5 @@
+import type {Screens} from '../../navigation/types';
+
+export type HomeParams = {Home: undefined};
+
+export const homeScreens: Partial<Screens<HomeParams>> = {};

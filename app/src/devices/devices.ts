@@ -1,0 +1,38 @@
+import type {AxiosInstance} from 'axios';
+import type {CrashReports} from './crashReports';
+import type {DatePicker} from './datePicker';
+import type {Files, Photos, Sharing} from './files';
+import type {Live, Network} from './network';
+import type {Permissions} from './permissions';
+import type {PrinterTransport} from './printer';
+import type {Scanner} from './scanner';
+import type {Sqlite} from './sqlite';
+import type {KeyValueStorage, SecureStore} from './storage';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** The world outside the app. The entry point hands it to the app's root. */
+export interface Devices {
+  /** A bare instance: the app sets its address, timeout and interceptors. */
+  http: AxiosInstance;
+  live: Live;
+  /** What Sign-in offers until the user types an address. May be empty. */
+  defaultServerAddress: string;
+  /** False in release builds, where the phone refuses plain HTTP. */
+  allowsPlainHttp: boolean;
+  clock: Clock;
+  network: Network;
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  sqlite: Sqlite;
+  printer: PrinterTransport;
+  scanner: Scanner;
+  permissions: Permissions;
+  DatePicker: DatePicker;
+  photos: Photos;
+  files: Files;
+  sharing: Sharing;
+  crashReports: CrashReports;
+}

@@ -1,0 +1,63 @@
+import type {GoodsLine} from '../drafts/draft';
+import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
+import {
+  inspectedUnits,
+  orderedUnits,
+  unitsToGo,
+  type Order,
+} from './inspection';
+
+/** Units as whole packs of the line's size and the loose ones left over. */
+export function inPacks(line: GoodsLine, units: Decimal) {
+  const loose = units.mod(line.factor);
+  return {packs: units.minus(loose).div(line.factor), loose};
+}
+
+export const isPackLine = (line: GoodsLine) => !ONE.eq(line.factor);
+
+/**
+ * Each line cut down to some of its units. A broken pack becomes a line of
+ * loose units at the pack's rate, since 5 of 24 is no exact number of cases.
+ */
+function cutLines(lines: GoodsLine[], unitsOf: (line: GoodsLine) => Decimal) {
+  const takenIds = new Set(lines.map(line => line.id));
+  const idBeside = (id: string): string => {
+    if (takenIds.has(id)) return idBeside(`${id}+`);
+    takenIds.add(id);
+    return id;
+  };
+
+  return lines
+    .flatMap((line): GoodsLine[] => {
+      const units = unitsOf(line);
+      if (units.eq(orderedUnits(line))) return [line];
+      if (!isPackLine(line)) return [{...line, qty: units.toString()}];
+
+      const {packs, loose} = inPacks(line, units);
+      return [
+        {...line, qty: packs.toString()},
+        {
+          ...line,
+          id: idBeside(line.id),
+          unit: line.baseUnit,
+          factor: '1',
+          qty: loose.toString(),
+          price: fixed(dec(line.price).div(line.factor), 'price'),
+          listPrice: null,
+        },
+      ];
+    })
+    .filter(line => !isZero(line.qty));
+}
+
+/** The lines as they are posted: after a partial finish, only what was inspected. */
+export const linesToPost = ({lines, inspection}: Order) =>
+  inspection?.state === 'partial'
+    ? cutLines(lines, line => inspectedUnits(inspection, line))
+    : lines;
+
+/** What a partial finish leaves undelivered, for a new draft. */
+export const linesLeftOver = ({lines, inspection}: Order) =>
+  inspection?.state === 'partial'
+    ? cutLines(lines, line => unitsToGo(inspection, line))
+    : [];

@@ -279,7 +279,7 @@ export const recordsRoutes = defineRoutes({
   updateWarehouse: warehouses.update,
   listAccounts: accounts.list,
   getAccount: accounts.get,
-  createAccount: accounts.create,
+  createAccount: {...accounts.create, access: 'manageCompany'},
   updateAccount: accounts.update,
   listCategories: categories.list,
   getCategory: categories.get,

@@ -1,0 +1,56 @@
+import type {Account, Category, Warehouse} from '../api/records';
+import {can} from '../roles/permissions';
+import {searchText} from '../text/search';
+import {plainReadings, withChanges, type RecordRules} from './rules';
+
+/** What the short lists share: a record in one is little more than its name. */
+const named = {
+  apply: withChanges,
+  uniqueKeys: () => [],
+  nameOf: ({name}: {name: string}) => name,
+  searchText: ({name}: {name: string}) => searchText(name),
+  readings: plainReadings,
+};
+
+export type WarehouseChanges = Partial<Omit<Warehouse, 'id'>>;
+
+export const warehouseRules: RecordRules<
+  Warehouse,
+  Warehouse,
+  WarehouseChanges
+> = {
+  ...named,
+  blank: {active: true, name: ''},
+  seenBy: (_, warehouse) => warehouse,
+};
+
+export type CategoryChanges = Partial<Omit<Category, 'id'>>;
+
+export const categoryRules: RecordRules<Category, Category, CategoryChanges> = {
+  ...named,
+  blank: {active: true, name: '', kind: 'expense'},
+  seenBy: (_, category) => category,
+};
+
+/** Past expenses must not turn into income, so a category keeps its kind once a document names it. */
+export const CATEGORY_IN_USE = {kind: 'not_allowed'} as const;
+
+export type WholeAccount = Required<Account>;
+export type AccountChanges = Partial<Omit<Account, 'id' | 'balance'>>;
+
+export const accountRules: RecordRules<WholeAccount, Account, AccountChanges> =
+  {
+    ...named,
+    blank: {active: true, name: '', openingBalance: '0.00', balance: '0.00'},
+    // The bookkeeper sets opening balances. The accounts themselves are the owner's.
+    mayEdit: (roles, {name, active}, before) =>
+      can(roles, 'manageCompany') ||
+      (before !== undefined &&
+        (name ?? before.name) === before.name &&
+        (active ?? before.active) === before.active),
+    seenBy(roles, account) {
+      if (can(roles, 'seeFunds')) return account;
+      const {openingBalance, balance, ...seen} = account;
+      return seen;
+    },
+  };

@@ -1,0 +1,43 @@
+import {invalid} from '../api/errors';
+import type {MemberCard} from '../api/records';
+import {dec, fits, fixed, isZero, ZERO} from '../numbers/decimal';
+import {searchText} from '../text/search';
+import {contactReadings, phoneDigits} from './phones';
+import {uniqueKey, withChanges, type RecordRules} from './rules';
+
+export type MemberCardChanges = Partial<
+  Omit<MemberCard, 'id' | 'points' | 'balance'>
+>;
+
+export const memberCardRules: RecordRules<
+  MemberCard,
+  MemberCard,
+  MemberCardChanges
+> = {
+  blank: {
+    active: true,
+    cardNo: '',
+    holder: '',
+    phone: null,
+    level: null,
+    discount: '0.000',
+    points: 0,
+    balance: '0.00',
+  },
+  apply: withChanges,
+  uniqueKeys: card => [uniqueKey('cardNo', card.cardNo)],
+  nameOf: card => card.holder,
+  searchText: ({holder, cardNo, phone}) =>
+    searchText(holder, cardNo, phoneDigits(phone)),
+  readings: contactReadings,
+  seenBy: (_, card) => card,
+};
+
+/** A card's balance after an adjustment. It is the holder's money, so it never goes below zero. */
+export function adjustedBalance(balance: string, amount: string) {
+  if (isZero(amount)) throw invalid({amount: 'required'});
+  const after = dec(balance).plus(amount);
+  if (after.lt(ZERO) || !fits(after, 'amount'))
+    throw invalid({amount: 'too_large'});
+  return fixed(after, 'amount');
+}

@@ -1,0 +1,94 @@
+import {PARTNER_KINDS, type Partner} from '../api/records';
+import {can, canSeeBalance} from '../roles/permissions';
+import type {Roles} from '../roles/roles';
+import {searchText} from '../text/search';
+import {contactReadings, phoneDigits} from './phones';
+import {withChanges, type RecordRules} from './rules';
+
+export type PartnerKind = Partner['kind'];
+export type WholePartner = Required<Partner>;
+export type PartnerChanges = Partial<
+  Omit<Partner, 'id' | 'receivable' | 'payable'>
+>;
+
+/** The fields that need the `setTerms` permission. */
+export const TERMS = [
+  'creditDays',
+  'creditLimit',
+  'openingReceivable',
+  'openingPayable',
+] as const;
+
+/** A partner who is both counts as a customer to sales staff, and as a supplier to the warehouse. */
+export const canEditPartner = (roles: Roles, kind: PartnerKind) =>
+  (kind !== 'supplier' && can(roles, 'editCustomers')) ||
+  (kind !== 'customer' && can(roles, 'editSuppliers'));
+
+/** The kinds that these roles may give a new partner, or one who is now of kind `current`. */
+export function assignableKinds(
+  roles: Roles,
+  current?: PartnerKind,
+): PartnerKind[] {
+  if (can(roles, 'editCustomers') && can(roles, 'editSuppliers'))
+    return [...PARTNER_KINDS];
+  const kinds: PartnerKind[] = current ? [current] : ['customer', 'supplier'];
+  return kinds.filter(kind => canEditPartner(roles, kind));
+}
+
+const blank: Omit<WholePartner, 'id'> = {
+  active: true,
+  name: '',
+  kind: 'customer',
+  contact: null,
+  phone: null,
+  address: null,
+  creditDays: null,
+  creditLimit: null,
+  openingReceivable: '0.00',
+  openingPayable: '0.00',
+  receivable: '0.00',
+  payable: '0.00',
+};
+
+function mayEdit(roles: Roles, changes: PartnerChanges, before?: WholePartner) {
+  const kind = changes.kind ?? before?.kind;
+  if (!kind || !assignableKinds(roles, before?.kind).includes(kind))
+    return false;
+  // A new partner's terms may be sent empty. Comparing with stored ones would give a hidden figure away.
+  const setsTerms = TERMS.some(
+    term =>
+      changes[term] !== undefined && (before || changes[term] !== blank[term]),
+  );
+  return !setsTerms || can(roles, 'setTerms');
+}
+
+export const partnerRules: RecordRules<WholePartner, Partner, PartnerChanges> =
+  {
+    blank,
+    apply: withChanges,
+    mayEdit,
+    uniqueKeys: () => [],
+    nameOf: partner => partner.name,
+    searchText: ({name, contact, phone}) =>
+      searchText(name, contact, phoneDigits(phone)),
+    readings: contactReadings,
+    seenBy(roles, partner) {
+      const {
+        creditLimit,
+        openingReceivable,
+        receivable,
+        openingPayable,
+        payable,
+        ...seen
+      } = partner;
+      return {
+        ...seen,
+        ...(canSeeBalance(roles, 'receivable') && {
+          creditLimit,
+          openingReceivable,
+          receivable,
+        }),
+        ...(canSeeBalance(roles, 'payable') && {openingPayable, payable}),
+      };
+    },
+  };

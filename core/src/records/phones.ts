@@ -1,0 +1,34 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
+import {fold, searchWords} from '../text/search';
+
+const PHONE_LIKE = /^[\d ()+./-]+$/;
+/** Anything shorter keeps its leading zeros, since it may be a card's number. */
+const SHORTEST_NUMBER = 7;
+
+export const phoneDigits = (phone: string | null) =>
+  fold(phone ?? '').replace(/\D/g, '');
+
+/** The runs of digits that a typed number may be stored under, with or without its prefixes. */
+function phoneForms(typed: string) {
+  const digits = phoneDigits(typed);
+  const significant = digits.replace(/^0+/, '');
+  if (significant.length < SHORTEST_NUMBER) return digits ? [digits] : [];
+  const abroad = parsePhoneNumberFromString(`+${significant}`);
+  const hasCountryCode = /^\(?(\+|00)/.test(typed) || abroad?.isValid();
+  return abroad && hasCountryCode
+    ? [significant, abroad.nationalNumber]
+    : [significant];
+}
+
+/**
+ * The ways to read a search among records that have a phone number. A record
+ * matches when its search text holds every word of any one reading.
+ */
+export function contactReadings(query: string): string[][] {
+  const typed = fold(query);
+  const forms = PHONE_LIKE.test(typed) ? phoneForms(typed) : [];
+  return [
+    searchWords(query),
+    ...forms.filter(form => form !== typed).map(form => [form]),
+  ];
+}

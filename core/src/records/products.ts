@@ -1,0 +1,100 @@
+import type {z} from 'zod';
+import type {FieldProblems} from '../api/errors';
+import type {newProduct, Pack, Product} from '../api/records';
+import {dec} from '../numbers/decimal';
+import {can} from '../roles/permissions';
+import {searchText} from '../text/search';
+import {barcodesOf, unitsOf} from './packs';
+import {
+  codeKey,
+  plainReadings,
+  uniqueKey,
+  withChanges,
+  type RecordRules,
+} from './rules';
+
+export type WholeProduct = Required<Product>;
+export type NewProduct = z.output<typeof newProduct>;
+export type ProductChanges = Partial<NewProduct & {active: boolean}>;
+
+const wholePacks = (packs: NonNullable<NewProduct['packs']>): Pack[] =>
+  packs.map(pack => ({
+    unit: pack.unit,
+    factor: pack.factor,
+    barcode: pack.barcode ?? null,
+    retailPrice: pack.retailPrice ?? null,
+    wholesalePrice: pack.wholesalePrice ?? null,
+  }));
+
+/** What is wrong between a product's fields, once each is right by itself. */
+export function productProblems(fields: NewProduct) {
+  const problems: FieldProblems = {};
+  const {minStock, maxStock} = fields;
+  if (minStock != null && maxStock != null && dec(maxStock).lt(minStock))
+    problems.maxStock = 'below_minimum';
+  if (!fields.packs?.length) return problems;
+
+  const product = {...fields, packs: wholePacks(fields.packs)};
+  const units = unitsOf(product).map(({unit}, index) => ({
+    field: `packs.${index - 1}.unit`,
+    key: codeKey(unit),
+  }));
+  for (const values of [units, barcodesOf(product)]) {
+    const seen = new Set<string>();
+    for (const {field, key} of values) {
+      if (seen.has(key)) problems[field] = 'repeated';
+      seen.add(key);
+    }
+  }
+  return problems;
+}
+
+/**
+ * Stock, costs and past lines are all counted in the product's own unit, so it
+ * cannot change once a document has moved the product.
+ */
+export const UNIT_IN_USE: FieldProblems = {unit: 'not_allowed'};
+
+export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
+  {
+    blank: {
+      active: true,
+      code: '',
+      barcode: null,
+      name: '',
+      spec: null,
+      unit: '',
+      costPrice: '0.0000',
+      retailPrice: '0.00',
+      wholesalePrice: '0.00',
+      minStock: null,
+      maxStock: null,
+      photoUrl: null,
+      packs: [],
+    },
+    apply: (product, {packs, ...changes}) =>
+      withChanges(product, {...changes, packs: packs && wholePacks(packs)}),
+    problems: productProblems,
+    uniqueKeys: product => [
+      uniqueKey('code', product.code),
+      ...(product.active ? barcodesOf(product) : []).map(barcode => ({
+        ...barcode,
+        scope: 'barcode',
+      })),
+    ],
+    nameOf: product => product.name,
+    // A barcode's key is its longest form, so it holds the shorter ones.
+    searchText: product =>
+      searchText(
+        product.name,
+        product.spec,
+        product.code,
+        ...barcodesOf(product).map(({key}) => key),
+      ),
+    readings: plainReadings,
+    seenBy(roles, product) {
+      if (can(roles, 'seeCost')) return product;
+      const {costPrice, ...seen} = product;
+      return seen;
+    },
+  };

@@ -1,0 +1,70 @@
+import {Refusal, type FieldProblems} from '../api/errors';
+import type {Roles} from '../roles/roles';
+import {searchWords} from '../text/search';
+
+export interface StoredRecord {
+  id: string;
+  active: boolean;
+}
+
+/** A value that only one record of a kind may hold. */
+export interface UniqueKey {
+  /** Keys clash within one scope: a pack's barcode with another product's own. */
+  scope: string;
+  field: string;
+  key: string;
+}
+
+/**
+ * All that differs between the kinds of record. `Whole` is a record with every
+ * field, as only the owner sees it, and `Changes` is what a request may say.
+ */
+export interface RecordRules<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+> {
+  /** What a new record holds until its request says otherwise. */
+  blank: Omit<Whole, 'id'>;
+  apply(record: Whole, changes: Changes): Whole;
+  /** For kinds where a route's access is not the whole answer. */
+  mayEdit?(roles: Roles, changes: Changes, before?: Whole): boolean;
+  problems?(record: Whole): FieldProblems;
+  uniqueKeys(record: Whole): UniqueKey[];
+  nameOf(record: Seen): string;
+  searchText(record: Seen): string;
+  /** A record matches when its search text holds every word of any one reading. */
+  readings(query: string): string[][];
+  /** The record without what these roles may not see. */
+  seenBy(roles: Roles, record: Whole): Seen;
+}
+
+/** The record with each field that `changes` gives. Null clears a field, and undefined leaves it. */
+export function withChanges<Fields extends object>(
+  record: Fields,
+  changes: NoInfer<Partial<Fields>>,
+): Fields {
+  const given = Object.entries(changes).filter(
+    ([, value]) => value !== undefined,
+  );
+  return {...record, ...Object.fromEntries(given)};
+}
+
+/** The form in which codes, card numbers and names are compared. */
+export const codeKey = (code: string) =>
+  code.trim().normalize('NFC').toLowerCase();
+
+export const uniqueKey = (field: string, value: string): UniqueKey => ({
+  scope: field,
+  field,
+  key: codeKey(value),
+});
+
+export const plainReadings = (query: string) => [searchWords(query)];
+
+export const duplicate = (field: string, holder: {id: string; name: string}) =>
+  new Refusal('duplicate', `${field}: “${holder.name}” already has it`, {
+    field,
+    id: holder.id,
+    name: holder.name,
+  });

@@ -1,0 +1,41 @@
+import type {Language} from '../text/languages';
+
+interface Starters {
+  warehouse: string;
+  account: string;
+  expense: string[];
+  income: string[];
+}
+
+/** The names of the records that a new company starts with. */
+export const starters: Record<Language, Starters> = {
+  en: {
+    warehouse: 'Main warehouse',
+    account: 'Cash',
+    expense: ['Rent', 'Wages', 'Transport', 'Utilities', 'Other expenses'],
+    income: ['Other income'],
+  },
+  zh: {
+    warehouse: '主仓库',
+    account: '现金',
+    expense: ['房租', '工资', '运费', '水电费', '其他支出'],
+    income: ['其他收入'],
+  },
+  es: {
+    warehouse: 'Almacén principal',
+    account: 'Caja',
+    expense: [
+      'Alquiler',
+      'Sueldos',
+      'Transporte',
+      'Suministros',
+      'Otros gastos',
+    ],
+    income: ['Otros ingresos'],
+  },
+};
+
+export const starterCategories = (language: Language) =>
+  (['expense', 'income'] as const).flatMap(kind =>
+    starters[language][kind].map(name => ({name, kind})),
+  );

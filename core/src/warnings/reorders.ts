@@ -1,0 +1,65 @@
+import type {Product} from '../api/records';
+import type {Reorder} from '../api/warnings';
+import {MOST_LINES} from '../documents/input';
+import {dec, fixed, isZero, ONE, ZERO} from '../numbers/decimal';
+import {basePack, findUnit} from '../records/packs';
+
+/** A product's latest purchase line that had a price. */
+export interface LastPurchase {
+  partnerId: string | null;
+  unit: string;
+  factor: string;
+  price: string;
+}
+
+export interface Shortage {
+  product: Pick<
+    Required<Product>,
+    'id' | 'unit' | 'packs' | 'costPrice' | 'minStock' | 'maxStock'
+  >;
+  /** The total in stock. */
+  qty: string;
+  last: LastPurchase | null;
+}
+
+/** As it was last bought, or in its own unit if that pack has since changed. */
+function termsOf({product, last}: Shortage) {
+  if (!last) return {...basePack(product), price: product.costPrice};
+  const pack = findUnit(product, last.unit);
+  if (pack && dec(pack.factor).eq(last.factor)) return last;
+  return {...basePack(product), price: dec(last.price).div(last.factor)};
+}
+
+/** Enough whole units to reach the maximum without passing it, and in any case the minimum. */
+function qtyToBuy({product, qty}: Shortage, factor: string) {
+  const needed = dec(product.minStock ?? ZERO).minus(qty);
+  const room = product.maxStock ? dec(product.maxStock).minus(qty) : needed;
+  const spare = room.mod(factor);
+  const fitting = room.minus(spare);
+  const short = !isZero(spare) && fitting.lt(needed);
+  return fitting.div(factor).plus(short ? ONE : ZERO);
+}
+
+/** One purchase for each last supplier, or more where one document cannot hold the lines. */
+export function planReorders(shortages: Iterable<Shortage>): Reorder[] {
+  const reorders: Reorder[] = [];
+  const open = new Map<string | null, Reorder>();
+  for (const shortage of shortages) {
+    const partnerId = shortage.last?.partnerId ?? null;
+    let reorder = open.get(partnerId);
+    if (!reorder || reorder.lines.length === MOST_LINES) {
+      reorder = {partnerId, lines: []};
+      open.set(partnerId, reorder);
+      reorders.push(reorder);
+    }
+    const {unit, factor, price} = termsOf(shortage);
+    reorder.lines.push({
+      productId: shortage.product.id,
+      qty: fixed(qtyToBuy(shortage, factor), 'qty'),
+      price: fixed(price, 'price'),
+      unit,
+      factor,
+    });
+  }
+  return reorders;
+}

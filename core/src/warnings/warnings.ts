@@ -1,0 +1,68 @@
+import type {Product} from '../api/records';
+import {WARNING_KINDS, type Warning} from '../api/warnings';
+import type {Day} from '../dates/calendar';
+import {dec, fixed, isZero, type DecimalSource} from '../numbers/decimal';
+import {canSeeBalance} from '../roles/permissions';
+import type {Roles} from '../roles/roles';
+import {overdueOf, type Debt} from './ageing';
+
+export type WarningKind = Warning['kind'];
+
+/** A limit that a product or partner is past. */
+export type Breach = Pick<Warning, 'kind' | 'refId' | 'figure' | 'limit'>;
+
+/** `qty` is the total across warehouses. A product that is no longer traded raises no warning. */
+export function stockBreach(
+  {
+    id,
+    active,
+    minStock,
+    maxStock,
+  }: Pick<Product, 'id' | 'active' | 'minStock' | 'maxStock'>,
+  qty: DecimalSource,
+): Breach | undefined {
+  if (!active) return undefined;
+  const held = dec(qty);
+  const about = {refId: id, figure: fixed(held, 'qty')};
+  if (minStock !== null && held.lt(minStock))
+    return {...about, kind: 'low_stock', limit: minStock};
+  if (maxStock !== null && held.gt(maxStock))
+    return {...about, kind: 'over_stock', limit: maxStock};
+  return undefined;
+}
+
+/** `debt` is the partner's receivable. Deactivating a customer does not settle it. */
+export function debtBreach(
+  {id, creditDays}: {id: string; creditDays: number | null},
+  debt: Debt,
+  today: Day,
+): Breach | undefined {
+  const overdue = overdueOf(debt, creditDays, today);
+  if (isZero(overdue)) return undefined;
+  return {
+    kind: 'overdue',
+    refId: id,
+    figure: fixed(overdue, 'amount'),
+    limit: String(creditDays),
+  };
+}
+
+export const visibleWarningKinds = (roles: Roles) =>
+  WARNING_KINDS.filter(
+    kind => kind !== 'overdue' || canSeeBalance(roles, 'receivable'),
+  );
+
+/** The wording for programs that read the API. The app words its own, in the user's language. */
+export function warningMessage({
+  kind,
+  name,
+  figure,
+  limit,
+  unit,
+}: Breach & Pick<Warning, 'name' | 'unit'>) {
+  if (kind === 'overdue')
+    return `${name}: ${figure} is still owed after ${limit} days`;
+  const bound =
+    kind === 'low_stock' ? 'below the minimum' : 'above the maximum';
+  return `${name}: ${dec(figure).toString()} ${unit} in stock, ${bound} of ${dec(limit).toString()}`;
+}

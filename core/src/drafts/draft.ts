@@ -1,0 +1,134 @@
+import {z} from 'zod';
+import {DOCUMENT_TYPES} from '../documents/types';
+import {inspectionSchema} from '../inspection/inspection';
+import {isDecimalText} from '../numbers/decimal';
+
+export const DRAFT_VERSION = 1;
+
+const text = z.string();
+const figure = text.refine(isDecimalText);
+
+/** A record with its name, so that a draft can be shown without the catalogue. */
+const named = z.object({id: text, name: text});
+export type Named = z.output<typeof named>;
+
+const owner = z.object({server: text, companyId: text, staffId: text});
+export type DraftOwner = z.output<typeof owner>;
+
+const goodsLine = z.object({
+  /** Unique within its draft. */
+  id: text,
+  productId: text,
+  code: text,
+  name: text,
+  unit: text,
+  /** The product's own unit, of which `unit` holds `factor`. */
+  baseUnit: text,
+  factor: figure,
+  /** Each barcode of the product, with the number of its own units that one scan means. */
+  barcodes: z.array(z.object({barcode: text, factor: figure})),
+  /** In `unit`. On a count, what was counted. */
+  qty: figure,
+  price: figure,
+  /** The catalogue's price. Null once the price is set by hand, which then stays. */
+  listPrice: figure.nullable(),
+  discount: figure,
+  discountedByHand: z.boolean(),
+  /** On a count, the stock that the counter was shown, in the product's own unit. */
+  bookQty: figure.nullable(),
+});
+export type GoodsLine = z.output<typeof goodsLine>;
+
+const moneyLine = z.object({
+  id: text,
+  amount: figure,
+  category: named.nullable(),
+  /** Null for the document's own account. */
+  account: named.nullable(),
+});
+export type MoneyLine = z.output<typeof moneyLine>;
+
+/**
+ * - `unsent`: the server does not have it.
+ * - `waiting`: the same, but Post was tapped.
+ * - `unanswered`: it was sent and no answer came, so it may have been posted.
+ * - `conflict`: a different document was posted under its id.
+ */
+const sendState = z.enum(['unsent', 'waiting', 'unanswered', 'conflict']);
+export type SendState = z.output<typeof sendState>;
+
+export const draftSchema = z.object({
+  version: z.literal(DRAFT_VERSION),
+  /** Also the id of its document, so that it can be posted only once. */
+  id: text,
+  owner,
+  type: z.enum(DOCUMENT_TYPES),
+  savedAt: text,
+  /** Null until the user chooses a day or first taps Post. */
+  date: text.nullable(),
+  partner: named.nullable(),
+  warehouse: named.nullable(),
+  toWarehouse: named.nullable(),
+  account: named.nullable(),
+  toAccount: named.nullable(),
+  salesperson: named,
+  memberCard: z
+    .object({id: text, cardNo: text, holder: text, discount: figure})
+    .nullable(),
+  /** The document that a return is linked to. */
+  source: z.object({id: text, number: text}).nullable(),
+  /** Null until chosen: in full with no partner, and otherwise nothing. */
+  paid: z.union([z.literal('full'), figure]).nullable(),
+  waived: figure,
+  refund: z.boolean(),
+  note: text,
+  /** A type has goods lines or money lines; the other list stays empty. */
+  lines: z.array(goodsLine),
+  moneyLines: z.array(moneyLine),
+  inspection: inspectionSchema.nullable(),
+  sendState,
+  /** Locked while another phone has it. */
+  handedOver: z.boolean(),
+});
+export type Draft = z.output<typeof draftSchema>;
+
+export type DraftOrigin = Pick<
+  Draft,
+  'id' | 'owner' | 'type' | 'salesperson' | 'savedAt'
+>;
+
+export const emptyDraft = (origin: DraftOrigin): Draft => ({
+  version: DRAFT_VERSION,
+  date: null,
+  partner: null,
+  warehouse: null,
+  toWarehouse: null,
+  account: null,
+  toAccount: null,
+  memberCard: null,
+  source: null,
+  paid: null,
+  waived: '0',
+  refund: false,
+  note: '',
+  lines: [],
+  moneyLines: [],
+  inspection: null,
+  sendState: 'unsent',
+  handedOver: false,
+  ...origin,
+});
+
+export const namedOf = ({id, name}: Named): Named => ({id, name});
+
+export const sameOwner = (a: DraftOwner, b: DraftOwner) =>
+  a.server === b.server &&
+  a.companyId === b.companyId &&
+  a.staffId === b.staffId;
+
+export const lineCount = (draft: Draft) =>
+  draft.lines.length + draft.moneyLines.length;
+
+/** A draft cannot change while another phone has it, or the server might. */
+export const isLocked = ({handedOver, sendState}: Draft) =>
+  handedOver || sendState === 'unanswered' || sendState === 'conflict';

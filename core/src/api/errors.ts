@@ -21,6 +21,7 @@ export const FIELD_PROBLEMS = [
   'must_differ',
   'wrong_kind',
   'exceeds_total',
+  'exceeds_credit',
   'required_on_credit',
   'over_waive_limit',
   'differs_from_source',

@@ -74,3 +74,6 @@ export const postedDocument = documentSummary.extend({
   lines: z.array(documentLine),
 });
 export type PostedDocument = z.output<typeof postedDocument>;
+
+/** A document that has passed every check and waits only for its number. */
+export type UnnumberedDocument = Omit<PostedDocument, 'number'>;

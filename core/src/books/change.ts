@@ -1,0 +1,25 @@
+import type {Company} from '../api/auth';
+import type {Roles} from '../roles/roles';
+import type {AccountEntry, PartnerEntry} from './entries';
+import type {StockChange} from './replay';
+
+/** Who is changing which company's books, and when. */
+export interface Occasion {
+  company: Pick<Company, 'id' | 'timeZone' | 'waiveLimit' | 'closedThrough'>;
+  staff: {id: string; name: string; roles: Roles};
+  now: Date;
+}
+
+/** Everything that one post, void or opening adds to the books. It is stored whole or not at all. */
+export interface BookChange extends StockChange {
+  partnerEntries: PartnerEntry[];
+  accountEntries: AccountEntry[];
+  cardPoints?: {cardId: string; points: number};
+}
+
+export const NO_CHANGE: BookChange = {
+  stockEntries: [],
+  holdings: [],
+  partnerEntries: [],
+  accountEntries: [],
+};

@@ -1,0 +1,118 @@
+import type {Day} from '../dates/calendar';
+import {lineAmount} from '../documents/amounts';
+import type {DocumentLine, UnnumberedDocument} from '../documents/document';
+import type {DocumentInput, LineInput} from '../documents/input';
+import {paidOf} from '../documents/shape';
+import {documentTypes} from '../documents/types';
+import {fixed, ZERO, type Decimal} from '../numbers/decimal';
+import type {Occasion} from './change';
+import {factorOf, type Records} from './references';
+import type {Source} from './returns';
+
+function composeLine(
+  line: LineInput,
+  input: DocumentInput,
+  records: Records,
+): DocumentLine {
+  const {
+    productId = null,
+    categoryId = null,
+    qty = null,
+    price = null,
+    countedQty = null,
+  } = line;
+  const accountId =
+    documentTypes[input.type].line === 'settled'
+      ? (line.accountId ?? input.accountId ?? null)
+      : null;
+  const product = records.products.get(productId ?? '');
+  const named =
+    product ??
+    records.categories.get(categoryId ?? '') ??
+    records.accounts.get(accountId ?? input.toAccountId ?? '');
+  const factor = product && factorOf(product, line);
+  return {
+    productId,
+    categoryId,
+    accountId,
+    code: product?.code ?? null,
+    name: named?.name ?? '',
+    unit: line.unit ?? product?.unit ?? null,
+    factor: factor ? fixed(factor, 'qty') : null,
+    qty,
+    price,
+    discount: price && fixed(line.discount ?? ZERO, 'discount'),
+    countedQty,
+    bookQty: null,
+    amount: fixed(lineAmount(line), 'amount'),
+  };
+}
+
+function pointsOf({type, memberCardId}: DocumentInput, total: Decimal) {
+  const wholeUnits = Number(total.toFixed(0, 0));
+  return memberCardId && wholeUnits
+    ? wholeUnits * (documentTypes[type].points ?? 0)
+    : 0;
+}
+
+/** A checked post as the document that will be stored, with every name as it is now. */
+export function composeDocument(
+  input: DocumentInput,
+  date: Day,
+  total: Decimal,
+  {records, source, staff, now}: Occasion & {records: Records; source?: Source},
+): UnnumberedDocument {
+  const {
+    id,
+    type,
+    refund,
+    waived,
+    note = null,
+    partnerId = null,
+    warehouseId = null,
+    toWarehouseId = null,
+    accountId = null,
+    toAccountId = null,
+    memberCardId = null,
+    sourceId = null,
+  } = input;
+  const nameOf = (
+    kind: 'partners' | 'warehouses' | 'accounts' | 'staff',
+    recordId?: string | null,
+  ) => records[kind].get(recordId ?? '')?.name ?? null;
+  return {
+    id,
+    type,
+    date,
+    status: 'posted',
+    partnerId,
+    partnerName: nameOf('partners', partnerId),
+    warehouseId,
+    warehouseName: nameOf('warehouses', warehouseId),
+    toWarehouseId,
+    toWarehouseName: nameOf('warehouses', toWarehouseId),
+    accountId,
+    accountName: nameOf('accounts', accountId),
+    toAccountId,
+    toAccountName: nameOf('accounts', toAccountId),
+    salespersonId: input.salespersonId ?? staff.id,
+    salespersonName: nameOf('staff', input.salespersonId) ?? staff.name,
+    memberCardId,
+    memberCardNo: records.memberCards.get(memberCardId ?? '')?.cardNo ?? null,
+    sourceId,
+    sourceNumber: source?.document.number ?? null,
+    refund,
+    total: fixed(total, 'amount'),
+    paid: fixed(paidOf(input, total), 'amount'),
+    waived,
+    points: pointsOf(input, total),
+    note,
+    createdBy: staff.id,
+    createdByName: staff.name,
+    createdAt: now.toISOString(),
+    voidedAt: null,
+    voidedByName: null,
+    voidReason: null,
+    lines: input.lines.map(line => composeLine(line, input, records)),
+  };
+}

@@ -1,0 +1,87 @@
+import type {UnnumberedDocument} from '../documents/document';
+import {documentTypes, sideOf} from '../documents/types';
+import {
+  dec,
+  fixed,
+  isZero,
+  sum,
+  ZERO,
+  type DecimalSource,
+} from '../numbers/decimal';
+import type {BookChange} from './change';
+import type {AccountEntry, Entry, PartnerEntry} from './entries';
+
+type Weight = 1 | -1;
+
+const signed = (amount: DecimalSource, sign: number) =>
+  fixed(sign < 0 ? dec(amount).neg() : amount, 'amount');
+
+export const balanceChange = ({
+  billed,
+  paid,
+  waived,
+}: Pick<PartnerEntry, 'billed' | 'paid' | 'waived'>) =>
+  dec(billed).minus(paid).minus(waived);
+
+function partnerEntries(
+  document: UnnumberedDocument,
+  entry: Entry,
+): PartnerEntry[] {
+  const side = sideOf(document);
+  if (!side) return [];
+  const {bills} = documentTypes[document.type];
+  // A line with a category is other income: it settles nothing.
+  const paid = bills
+    ? document.paid
+    : sum(document.lines, line => (line.categoryId ? ZERO : line.amount));
+  if (!bills && isZero(paid) && isZero(document.waived)) return [];
+  const sign = entry.weight * (bills ?? (document.refund ? -1 : 1));
+  return [
+    {
+      ...entry,
+      partnerId: document.partnerId,
+      side,
+      billed: signed(bills ? document.total : ZERO, sign),
+      paid: signed(paid, sign),
+      waived: signed(document.waived, sign),
+      billId: bills === 1 ? document.id : document.sourceId,
+      agesFrom: document.date,
+    },
+  ];
+}
+
+function accountEntries(
+  document: UnnumberedDocument,
+  entry: Entry,
+): AccountEntry[] {
+  const {money, line} = documentTypes[document.type];
+  const sign = entry.weight * (money === 'in' ? 1 : -1);
+  const flows =
+    line === 'settled'
+      ? document.lines
+      : [
+          {accountId: document.accountId, amount: document.paid},
+          {accountId: document.toAccountId, amount: signed(document.paid, -1)},
+        ];
+  return flows.flatMap(({accountId, amount}) =>
+    accountId && !isZero(amount)
+      ? [{...entry, accountId, amount: signed(amount, sign)}]
+      : [],
+  );
+}
+
+/** What posting (1) or voiding (-1) a document does to debts, accounts and points. */
+export function moneyChange(
+  document: UnnumberedDocument,
+  weight: Weight,
+): Omit<BookChange, 'stockEntries' | 'holdings'> {
+  const {id, type, date, salespersonId, memberCardId, points} = document;
+  const entry = {documentId: id, type, date, weight, staffId: salespersonId};
+  return {
+    partnerEntries: partnerEntries(document, entry),
+    accountEntries: accountEntries(document, entry),
+    cardPoints: memberCardId
+      ? {cardId: memberCardId, points: points * weight}
+      : undefined,
+  };
+}

@@ -1,0 +1,128 @@
+import {baseQty} from '../documents/amounts';
+import type {DocumentLine, UnnumberedDocument} from '../documents/document';
+import {documentTypes} from '../documents/types';
+import {dec, fixed, isZero, ZERO, type Decimal} from '../numbers/decimal';
+import type {StockEntry} from './entries';
+import type {Records} from './references';
+import type {NewMovement} from './replay';
+import {shareOf} from './valuation';
+
+interface Booked {
+  qty: Decimal;
+  worth: Decimal;
+  givenQty: string;
+}
+
+/** One document's entries summed by line or by product, as they last stood if it is voided. */
+function bookedBy<Key extends 'lineNo' | 'productId'>(
+  key: Key,
+  entries: readonly StockEntry[],
+) {
+  const sums = new Map<StockEntry[Key], Booked>();
+  for (const entry of entries) {
+    if (entry.weight === -1 || entry.kind === 'move_in') continue;
+    const {qty = ZERO, worth = ZERO} = sums.get(entry[key]) ?? {};
+    sums.set(entry[key], {
+      qty: qty.plus(entry.qty),
+      worth: worth.plus(entry.value).plus(entry.correction),
+      givenQty: entry.givenQty,
+    });
+  }
+  return sums;
+}
+
+/** A product counted on several lines, say in cases and loose, is one count of their sum. */
+function oneCountEach(movements: NewMovement[]) {
+  const counts = new Map<string, NewMovement>();
+  for (const movement of movements) {
+    const first = counts.get(movement.productId);
+    if (first)
+      first.givenQty = fixed(
+        dec(first.givenQty).plus(movement.givenQty),
+        'qty',
+      );
+    else counts.set(movement.productId, movement);
+  }
+  return [...counts.values()];
+}
+
+/** The stock movements that a document's lines ask for. */
+export function movementsOf(
+  document: UnnumberedDocument,
+  seq: number,
+  products: Records['products'],
+  sourceEntries: readonly StockEntry[] = [],
+): NewMovement[] {
+  const {
+    id,
+    type,
+    date,
+    warehouseId,
+    toWarehouseId,
+    sourceId,
+    partnerId,
+    salespersonId,
+  } = document;
+  const {stock, bills = 0} = documentTypes[type];
+  if (!stock || !warehouseId) return [];
+  const sold = bookedBy('productId', sourceEntries);
+
+  function worthOf(productId: string, qty: Decimal, amount: string) {
+    if (stock === 'buy' || stock === 'send_back') return fixed(amount, 'value');
+    const sale = sold.get(productId);
+    return sale ? fixed(shareOf(sale.worth, qty, sale.qty), 'value') : null;
+  }
+
+  const movements = document.lines.flatMap((line, lineNo): NewMovement[] => {
+    const {productId, amount} = line;
+    const product = productId && products.get(productId);
+    if (!product)
+      throw new Error('A goods line reached the books without its product');
+    const qty = baseQty(line.countedQty ?? line.qty ?? '0', line.factor);
+    const movement: NewMovement = {
+      documentId: id,
+      type,
+      date,
+      staffId: salespersonId,
+      productId,
+      warehouseId,
+      seq,
+      lineNo,
+      kind: stock === 'move' ? 'move_out' : stock,
+      givenQty: fixed(qty, 'qty'),
+      givenValue: worthOf(productId, qty, amount),
+      costPrice: product.costPrice,
+      sourceId,
+      partnerId,
+      billed: fixed(dec(amount).times(String(bills)), 'amount'),
+    };
+    return toWarehouseId
+      ? [movement, {...movement, kind: 'move_in', warehouseId: toWarehouseId}]
+      : [movement];
+  });
+  return stock === 'count' ? oneCountEach(movements) : movements;
+}
+
+/** Adds the figures that only the ledger knows, since a replay can change them: cost, and a count's difference. */
+export function withStockFigures(
+  lines: readonly DocumentLine[],
+  entries: readonly StockEntry[],
+): DocumentLine[] {
+  const byLine = bookedBy('lineNo', entries);
+  return lines.map((line, lineNo) => {
+    const booked = byLine.get(lineNo);
+    if (!booked) return line;
+    const {qty, worth, givenQty} = booked;
+    const cost = fixed(
+      isZero(qty) ? ZERO : worth.times(line.factor ?? '1').div(qty),
+      'price',
+    );
+    if (line.countedQty === null) return {...line, cost};
+    return {
+      ...line,
+      cost,
+      qty: fixed(qty, 'qty'),
+      bookQty: fixed(dec(givenQty).minus(qty), 'qty'),
+    };
+  });
+}

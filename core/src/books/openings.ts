@@ -1,0 +1,96 @@
+import type {Side} from '../documents/types';
+import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
+import {NO_CHANGE, type BookChange, type Occasion} from './change';
+import {OPENING_DAY} from './entries';
+import {requireOpenPeriod, todayOf} from './periods';
+import {replay, type NewMovement, type StockHistory} from './replay';
+
+/** An opening balance as it stands, and as it should. */
+interface Reopened {
+  id: string;
+  from: string;
+  to: string;
+}
+
+export interface OpeningStock {
+  productId: string;
+  warehouseId: string;
+  qty: string;
+  /** What the whole quantity is worth. */
+  value: string;
+}
+
+const openingEntry = ({staff}: Occasion) =>
+  ({
+    documentId: null,
+    type: 'opening',
+    date: OPENING_DAY,
+    staffId: staff.id,
+  }) as const;
+
+const differences = <Balance extends Reopened>(balances: readonly Balance[]) =>
+  balances
+    .map(balance => ({
+      ...balance,
+      amount: fixed(dec(balance.to).minus(balance.from), 'amount'),
+    }))
+    .filter(({amount}) => !isZero(amount));
+
+/** Entries for the opening balances that change. Restating one as it stands is no change, even in closed books. */
+export function planOpeningBalances(
+  {
+    partners = [],
+    accounts = [],
+  }: {
+    partners?: readonly (Reopened & {side: Side})[];
+    accounts?: readonly Reopened[];
+  },
+  occasion: Occasion,
+): BookChange {
+  const entry = {...openingEntry(occasion), weight: 1} as const;
+  const nothing = fixed(ZERO, 'amount');
+  const agesFrom = todayOf(occasion);
+  const partnerEntries = differences(partners).map(({id, side, amount}) => ({
+    ...entry,
+    partnerId: id,
+    side,
+    billed: amount,
+    paid: nothing,
+    waived: nothing,
+    billId: null,
+    agesFrom,
+  }));
+  const accountEntries = differences(accounts).map(({id, amount}) => ({
+    ...entry,
+    accountId: id,
+    amount,
+  }));
+  if (partnerEntries.length + accountEntries.length > 0)
+    requireOpenPeriod(occasion, OPENING_DAY);
+  return {...NO_CHANGE, partnerEntries, accountEntries};
+}
+
+/** `stock` has the products' entries dated after the opening. */
+export function planOpeningStock(
+  openings: readonly OpeningStock[],
+  facts: Occasion & {seq: number; stock: StockHistory},
+): BookChange {
+  if (openings.length > 0) requireOpenPeriod(facts, OPENING_DAY);
+  const added = openings.map(
+    ({productId, warehouseId, qty, value}, lineNo): NewMovement => ({
+      ...openingEntry(facts),
+      productId,
+      warehouseId,
+      seq: facts.seq,
+      lineNo,
+      kind: 'open',
+      givenQty: fixed(qty, 'qty'),
+      givenValue: fixed(isZero(qty) ? ZERO : value, 'value'),
+      costPrice: fixed(ZERO, 'price'),
+      sourceId: null,
+      partnerId: null,
+      billed: fixed(ZERO, 'amount'),
+    }),
+  );
+  return {...NO_CHANGE, ...replay(facts.stock, {added})};
+}

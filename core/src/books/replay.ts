@@ -1,0 +1,209 @@
+import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
+import type {CostMemory, Holding, Movement, StockEntry} from './entries';
+import {
+  NOTHING_HELD,
+  shareOf,
+  valueMovement,
+  type Effect,
+  type Position,
+} from './valuation';
+
+/** What a change to some products' stock needs to know of them. */
+export interface StockHistory {
+  /** Their holdings now, in every warehouse. */
+  holdings: readonly Holding[];
+  /** Their entries from the point of the change on. Those of one movement come in the order written. */
+  entries: readonly StockEntry[];
+}
+
+export interface StockChange {
+  stockEntries: StockEntry[];
+  /** The holdings that got an entry, as they now stand. */
+  holdings: Holding[];
+}
+
+export type NewMovement = Movement & {billed: string};
+
+/** A movement, and what the ledger says of it so far. */
+interface Step {
+  movement: NewMovement;
+  booked?: Effect & {met: CostMemory};
+}
+
+type Place = Pick<Holding, 'productId' | 'warehouseId'>;
+export const placeOf = ({productId, warehouseId}: Place) =>
+  productId + warehouseId;
+
+const NO_EFFECT: Effect = {qty: ZERO, value: ZERO, correction: ZERO};
+
+const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+const inBookOrder = ({movement: a}: Step, {movement: b}: Step) =>
+  compareText(a.date, b.date) ||
+  a.seq - b.seq ||
+  a.lineNo - b.lineNo ||
+  Number(a.kind === 'move_in') - Number(b.kind === 'move_in');
+
+const sameMemory = (a: CostMemory, b: CostMemory) =>
+  a.idleCost === b.idleCost &&
+  a.lowCost === b.lowCost &&
+  a.highCost === b.highCost;
+
+function standingSteps(entries: readonly StockEntry[]) {
+  const steps = new Map<string, Required<Step>>();
+  for (const entry of entries) {
+    const key = `${entry.seq} ${entry.lineNo} ${entry.kind}`;
+    const earlier = steps.get(key);
+    const {qty, value, correction} = earlier?.booked ?? NO_EFFECT;
+    if (entry.weight === -1) steps.delete(key);
+    else {
+      steps.set(key, {
+        movement: earlier ? {...entry, billed: earlier.movement.billed} : entry,
+        booked: {
+          qty: qty.plus(entry.qty),
+          value: value.plus(entry.value),
+          correction: correction.plus(entry.correction),
+          met: entry,
+        },
+      });
+    }
+  }
+  return [...steps.values()].sort(inBookOrder);
+}
+
+/** The positions before the first of these steps. */
+function rewind(holdings: readonly Holding[], steps: Required<Step>[]) {
+  const positions = new Map<string, Position>();
+  for (const holding of holdings) {
+    positions.set(placeOf(holding), {
+      ...holding,
+      qty: dec(holding.qty),
+      value: dec(holding.value),
+    });
+  }
+  for (const {movement, booked} of [...steps].reverse()) {
+    const {qty, value} = positions.get(placeOf(movement)) ?? NOTHING_HELD;
+    const {idleCost, lowCost, highCost} = booked.met;
+    positions.set(placeOf(movement), {
+      qty: qty.minus(booked.qty),
+      value: value.minus(booked.value),
+      idleCost,
+      lowCost,
+      highCost,
+    });
+  }
+  return positions;
+}
+
+/** The entry that takes a movement from what was booked to what is now true. */
+function entryFor(
+  movement: NewMovement,
+  met: CostMemory,
+  booked: Effect,
+  now: Effect,
+  weight: StockEntry['weight'],
+): StockEntry {
+  return {
+    ...movement,
+    weight,
+    qty: fixed(now.qty.minus(booked.qty), 'qty'),
+    value: fixed(now.value.minus(booked.value), 'value'),
+    correction: fixed(now.correction.minus(booked.correction), 'value'),
+    billed: fixed(dec(movement.billed).times(String(weight)), 'amount'),
+    idleCost: met.idleCost,
+    lowCost: met.lowCost,
+    highCost: met.highCost,
+  };
+}
+
+const sameEffect = (a: Effect, b: Effect) =>
+  a.qty.eq(b.qty) && a.value.eq(b.value) && a.correction.eq(b.correction);
+
+/** Carries cost from one movement to another: across a transfer, and from a sale to its returns. */
+class CostLinks {
+  private movedOut = ZERO;
+  private readonly sold = new Map<string, {qty: Decimal; value: Decimal}>();
+  private readonly returnedFrom: Set<string | null>;
+
+  constructor(steps: Step[]) {
+    this.returnedFrom = new Set(steps.map(step => step.movement.sourceId));
+  }
+
+  note({kind, documentId, productId}: Movement, effect: Effect) {
+    if (kind === 'move_out') this.movedOut = effect.value.neg();
+    if (kind !== 'sell' || !this.returnedFrom.has(documentId)) return;
+    const {qty, value} = this.sold.get(documentId + productId) ?? NO_EFFECT;
+    this.sold.set(documentId + productId, {
+      qty: qty.plus(effect.qty),
+      value: value.plus(effect.value),
+    });
+  }
+
+  priced(movement: NewMovement): NewMovement {
+    const {kind, sourceId, productId, givenQty} = movement;
+    if (kind === 'move_in')
+      return {...movement, givenValue: fixed(this.movedOut, 'value')};
+    // A sale from before the replay has not changed, so the return's stored cost holds.
+    const sale = sourceId && this.sold.get(sourceId + productId);
+    if (!sale) return movement;
+    return {
+      ...movement,
+      givenValue: fixed(shareOf(sale.value, dec(givenQty), sale.qty), 'value'),
+    };
+  }
+}
+
+/**
+ * Adds movements to a history or takes a document's out, values everything
+ * after that point again, and gives the entries that book the differences.
+ * Posting, back-dating, voiding and opening stock all go through here.
+ */
+export function replay(
+  history: StockHistory,
+  {added = [], voidedId}: {added?: readonly NewMovement[]; voidedId?: string},
+): StockChange {
+  const standing = standingSteps(history.entries);
+  const positions = rewind(history.holdings, standing);
+  const steps = [
+    ...added.map((movement): Step => ({movement})),
+    ...standing,
+  ].sort(inBookOrder);
+  const links = new CostLinks(steps);
+  const stockEntries: StockEntry[] = [];
+
+  for (const step of steps) {
+    const {booked} = step;
+    if (booked && step.movement.documentId === voidedId) {
+      stockEntries.push(
+        entryFor(step.movement, booked.met, booked, NO_EFFECT, -1),
+      );
+      continue;
+    }
+    const movement = links.priced(step.movement);
+    const held = positions.get(placeOf(movement)) ?? NOTHING_HELD;
+    const {effect, after} = valueMovement(held, movement);
+    positions.set(placeOf(movement), after);
+    links.note(movement, effect);
+    if (!booked)
+      stockEntries.push(entryFor(movement, held, NO_EFFECT, effect, 1));
+    else if (!sameEffect(booked, effect) || !sameMemory(booked.met, held)) {
+      stockEntries.push(entryFor(movement, held, booked, effect, 0));
+    }
+  }
+
+  const touched = new Map(stockEntries.map(entry => [placeOf(entry), entry]));
+  const holdings = [...touched].map(([place, {productId, warehouseId}]) => {
+    const {qty, value, idleCost, lowCost, highCost} =
+      positions.get(place) ?? NOTHING_HELD;
+    return {
+      productId,
+      warehouseId,
+      qty: fixed(qty, 'qty'),
+      value: fixed(value, 'value'),
+      idleCost,
+      lowCost,
+      highCost,
+    };
+  });
+  return {stockEntries, holdings};
+}

@@ -1,0 +1,156 @@
+import {
+  dec,
+  isZero,
+  max,
+  min,
+  round,
+  ZERO,
+  type Decimal,
+  type DecimalSource,
+} from '../numbers/decimal';
+import type {CostMemory, Movement, MovementKind} from './entries';
+
+/** A product's standing in a warehouse at one point of its history. */
+export interface Position extends CostMemory {
+  qty: Decimal;
+  value: Decimal;
+}
+
+export const NOTHING_HELD: Position = {
+  qty: ZERO,
+  value: ZERO,
+  idleCost: null,
+  lowCost: null,
+  highCost: null,
+};
+
+/** What a movement changes. */
+export interface Effect {
+  qty: Decimal;
+  value: Decimal;
+  correction: Decimal;
+}
+
+export function averageCost(
+  held: {qty: DecimalSource; value: DecimalSource; idleCost: string | null},
+  costPrice: string,
+) {
+  return isZero(held.qty)
+    ? dec(held.idleCost ?? costPrice)
+    : dec(held.value).div(held.qty);
+}
+
+/** Multiplies before dividing, so that the last unit takes exactly what is left. */
+export const shareOf = (value: Decimal, part: Decimal, whole: Decimal) =>
+  round(value.times(part).div(whole), 'value');
+
+function atAverage(held: Position, qty: Decimal, costPrice: string): Effect {
+  const value = isZero(held.qty)
+    ? round(averageCost(held, costPrice).times(qty), 'value')
+    : shareOf(held.value, qty, held.qty);
+  return {qty, value, correction: ZERO};
+}
+
+/** A movement of a stated worth that leaves stock worth `left`. The rest is a cost correction. */
+function leaving(
+  held: Position,
+  qty: Decimal,
+  worth: Decimal,
+  left: Decimal,
+): Effect {
+  const value = left.minus(held.value);
+  return {qty, value, correction: worth.minus(value)};
+}
+
+interface Given {
+  qty: Decimal;
+  worth: Decimal | null;
+  costPrice: string;
+}
+
+type Rule = (held: Position, given: Given) => Effect;
+
+const goOut: Rule = (held, {qty, costPrice}) =>
+  atAverage(held, qty.neg(), costPrice);
+
+const comeIn: Rule = (held, {qty, worth, costPrice}) => {
+  if (!worth) return atAverage(held, qty, costPrice);
+  if (held.qty.gte(ZERO)) return {qty, value: worth, correction: ZERO};
+  const after = held.qty.plus(qty);
+  const left = after.gt(ZERO)
+    ? shareOf(worth, after, qty)
+    : shareOf(held.value, after, held.qty);
+  return leaving(held, qty, worth, left);
+};
+
+const sendBack: Rule = (held, given) => {
+  const worth = (given.worth ?? ZERO).neg();
+  const after = held.qty.minus(given.qty);
+  const worthAt = (unitCost: string) => round(after.times(unitCost), 'value');
+  const left =
+    after.gt(ZERO) && held.lowCost && held.highCost
+      ? max(
+          worthAt(held.lowCost),
+          min(held.value.plus(worth), worthAt(held.highCost)),
+        )
+      : held.value.plus(goOut(held, given).value);
+  return leaving(held, given.qty.neg(), worth, left);
+};
+
+const rules: Record<MovementKind, Rule> = {
+  buy: comeIn,
+  take_back: comeIn,
+  move_in: comeIn,
+  sell: goOut,
+  move_out: goOut,
+  send_back: sendBack,
+  count: (held, {qty, costPrice}) =>
+    atAverage(held, qty.minus(held.qty), costPrice),
+  open: (held, {qty, worth}) => ({
+    qty: qty.minus(held.qty),
+    value: (worth ?? ZERO).minus(held.value),
+    correction: ZERO,
+  }),
+};
+
+function advance(held: Position, effect: Effect): Position {
+  const qty = held.qty.plus(effect.qty);
+  const after = {...NOTHING_HELD, qty, value: held.value.plus(effect.value)};
+  if (isZero(qty)) {
+    after.idleCost = isZero(held.qty)
+      ? held.idleCost
+      : held.value.div(held.qty).toFixed();
+  } else if (qty.gt(ZERO) && effect.qty.gt(ZERO)) {
+    const unitCost = effect.value.plus(effect.correction).div(effect.qty);
+    after.lowCost = min(unitCost, dec(held.lowCost ?? unitCost)).toFixed();
+    after.highCost = max(unitCost, dec(held.highCost ?? unitCost)).toFixed();
+  } else if (qty.gt(ZERO)) {
+    after.lowCost = held.lowCost;
+    after.highCost = held.highCost;
+  }
+  return after;
+}
+
+/** Values one movement against the stock that it meets. */
+export function valueMovement(
+  held: Position,
+  {
+    kind,
+    givenQty,
+    givenValue,
+    costPrice,
+  }: Pick<Movement, 'kind' | 'givenQty' | 'givenValue' | 'costPrice'>,
+) {
+  const given = {
+    qty: dec(givenQty),
+    worth: givenValue === null ? null : dec(givenValue),
+    costPrice,
+  };
+  const effect = rules[kind](held, given);
+  // A corrected opening replaces the earlier one, so nothing of that is remembered.
+  const after =
+    kind === 'open'
+      ? advance(NOTHING_HELD, rules.open(NOTHING_HELD, given))
+      : advance(held, effect);
+  return {effect, after};
+}

@@ -1,0 +1,50 @@
+import {Refusal} from '../api/errors';
+import type {PostedDocument} from '../documents/document';
+import type {BookChange} from './change';
+import {moneyChange} from './money';
+import {requireOpenPeriod} from './periods';
+import type {PostingFacts} from './post';
+import {replay} from './replay';
+import type {Source} from './returns';
+import {describeFrom, refuseShortage} from './stockChecks';
+
+/** Here `stock` has the entries from the document's own on. */
+export type VoidFacts = Omit<PostingFacts, 'seq' | 'source'> &
+  Pick<Source, 'returns'>;
+
+/** The entries that leave the books as if a standing document had never been posted. */
+export function planVoid(
+  document: PostedDocument,
+  reason: string | null,
+  facts: VoidFacts,
+): {document: PostedDocument; change: BookChange} {
+  const {config, records, returns, stock, staff, now} = facts;
+  requireOpenPeriod(facts, document.date);
+  if (returns.length > 0) {
+    const numbers = returns.map(({number}) => number);
+    throw new Refusal(
+      'has_returns',
+      `Void its returns first: ${numbers.join(', ')}`,
+      {numbers},
+    );
+  }
+
+  const goods = replay(stock, {voidedId: document.id});
+  if (!config.allowNegative)
+    refuseShortage(
+      stock.holdings,
+      goods.holdings,
+      describeFrom(records.products),
+    );
+
+  return {
+    document: {
+      ...document,
+      status: 'voided',
+      voidedAt: now.toISOString(),
+      voidedByName: staff.name,
+      voidReason: reason,
+    },
+    change: {...goods, ...moneyChange(document, -1)},
+  };
+}

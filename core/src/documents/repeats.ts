@@ -1,0 +1,34 @@
+import {Refusal} from '../api/errors';
+import {isZero} from '../numbers/decimal';
+import type {DocumentInput} from './input';
+
+const stated = (fields: object) =>
+  Object.entries(fields)
+    .filter(([, value]) => value != null && value !== false)
+    .sort(([a], [b]) => (a < b ? -1 : 1));
+
+/**
+ * What a post says, in a form that is equal for a repeat. Its hash is stored,
+ * so a field added later must not change it while that field is left out.
+ */
+export const contentOf = ({
+  exceedCreditLimit,
+  lines,
+  ...header
+}: DocumentInput) =>
+  JSON.stringify([
+    stated(header),
+    lines.map(line =>
+      stated(
+        line.discount && isZero(line.discount)
+          ? {...line, discount: null}
+          : line,
+      ),
+    ),
+  ]);
+
+export const idReused = () =>
+  new Refusal(
+    'id_reused',
+    'A different document was already posted with this id',
+  );

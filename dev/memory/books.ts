@@ -1,0 +1,243 @@
+import type {DocumentSearch, LastPrice} from '@stockslip/core/api/documents';
+import type {BookChange, Occasion} from '@stockslip/core/books/change';
+import type {
+  AccountEntry,
+  Holding,
+  PartnerEntry,
+  StockEntry,
+} from '@stockslip/core/books/entries';
+import {balanceChange} from '@stockslip/core/books/money';
+import {withStockFigures} from '@stockslip/core/books/movements';
+import {planPost, type PostingFacts} from '@stockslip/core/books/post';
+import type {RecordFacts, Records} from '@stockslip/core/books/references';
+import {placeOf} from '@stockslip/core/books/replay';
+import {returnableLines, type Source} from '@stockslip/core/books/returns';
+import {describeFrom} from '@stockslip/core/books/stockChecks';
+import {planVoid} from '@stockslip/core/books/void';
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import type {DocumentInput} from '@stockslip/core/documents/input';
+import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
+import {contentOf, idReused} from '@stockslip/core/documents/repeats';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  noSuchDocument,
+  requirePoster,
+  requireReader,
+  visibleDocument,
+  visibleSummary,
+} from '@stockslip/core/documents/visibility';
+import {dec, fixed, isZero} from '@stockslip/core/numbers/decimal';
+import {canRead} from '@stockslip/core/roles/permissions';
+import type {Roles} from '@stockslip/core/roles/roles';
+import {searchText, searchWords} from '@stockslip/core/text/search';
+
+/** The company's records. The books keep their balances and points up to date in place. */
+export interface KeptRecords extends Records {
+  accounts: ReadonlyMap<string, RecordFacts['accounts'] & {balance: string}>;
+  memberCards: ReadonlyMap<
+    string,
+    RecordFacts['memberCards'] & {points: number}
+  >;
+}
+
+/**
+ * One company's documents and ledgers, in memory. Every change replays its
+ * products' whole history, which checks the real server's partial replays.
+ */
+export class MemoryBooks {
+  /** In posting order. */
+  readonly documents = new Map<string, PostedDocument>();
+  readonly holdings = new Map<string, Holding & {updatedAt: string}>();
+  readonly stockEntries: StockEntry[] = [];
+  readonly partnerEntries: PartnerEntry[] = [];
+  readonly accountEntries: AccountEntry[] = [];
+  private readonly contents = new Map<string, string>();
+  private readonly counters = new Map<string, number>();
+
+  constructor(
+    private readonly records: KeptRecords,
+    private readonly configOf: (type: DocumentType) => PostingFacts['config'],
+  ) {}
+
+  post(input: DocumentInput, occasion: Occasion) {
+    const {roles} = occasion.staff;
+    requirePoster(roles, input.type);
+    const first = this.contents.get(input.id);
+    if (first && first !== contentOf(input)) throw idReused();
+    if (first) return {document: this.read(input.id, roles), repeated: true};
+
+    const {document, change} = planPost(input, {
+      ...this.factsFor(input, occasion),
+      seq: this.documents.size + 1,
+      source:
+        input.sourceId && this.documents.has(input.sourceId)
+          ? this.find(input.sourceId)
+          : undefined,
+    });
+    const stem = numberStem(document);
+    const sequence = (this.counters.get(stem) ?? 0) + 1;
+    this.counters.set(stem, sequence);
+    this.contents.set(input.id, contentOf(input));
+    this.documents.set(input.id, {
+      ...document,
+      number: stem + String(sequence).padStart(SEQUENCE_DIGITS, '0'),
+    });
+    this.apply(change, occasion.now);
+    return {document: this.read(input.id, roles), repeated: false};
+  }
+
+  void(id: string, reason: string | null, occasion: Occasion) {
+    const {document, returns} = this.find(id);
+    if (document.status === 'posted') {
+      const plan = planVoid(document, reason, {
+        ...this.factsFor(document, occasion),
+        returns,
+      });
+      this.documents.set(id, plan.document);
+      this.apply(plan.change, occasion.now);
+    }
+    return this.read(id, occasion.staff.roles);
+  }
+
+  apply(
+    {
+      stockEntries,
+      holdings,
+      partnerEntries,
+      accountEntries,
+      cardPoints,
+    }: BookChange,
+    now: Date,
+  ) {
+    for (const entry of stockEntries) this.stockEntries.push(entry);
+    for (const holding of holdings)
+      this.holdings.set(placeOf(holding), {
+        ...holding,
+        updatedAt: now.toISOString(),
+      });
+    for (const entry of partnerEntries) {
+      this.partnerEntries.push(entry);
+      const partner = this.records.partners.get(entry.partnerId ?? '');
+      if (partner)
+        partner[entry.side] = fixed(
+          balanceChange(entry).plus(partner[entry.side]),
+          'amount',
+        );
+    }
+    for (const entry of accountEntries) {
+      this.accountEntries.push(entry);
+      const account = this.records.accounts.get(entry.accountId);
+      if (account)
+        account.balance = fixed(
+          dec(account.balance).plus(entry.amount),
+          'amount',
+        );
+    }
+    const card = cardPoints && this.records.memberCards.get(cardPoints.cardId);
+    if (card) card.points += cardPoints.points;
+  }
+
+  read(id: string, roles: Roles) {
+    const {document, entries} = this.find(id);
+    return visibleDocument(
+      {...document, lines: withStockFigures(document.lines, entries)},
+      roles,
+    );
+  }
+
+  /** Every match, newest first. */
+  search(
+    {
+      q = '',
+      type,
+      from,
+      to,
+      partnerId,
+      sourceId,
+      number,
+      status,
+    }: Partial<DocumentSearch>,
+    roles: Roles,
+  ) {
+    if (type) requireReader(roles, type);
+    const words = searchWords(q);
+    const partnerName = (document: PostedDocument) =>
+      this.records.partners.get(document.partnerId ?? '')?.name;
+    return this.newestFirst()
+      .filter(
+        document =>
+          (type ? document.type === type : canRead(roles, document.type)) &&
+          (!from || document.date >= from) &&
+          (!to || document.date <= to) &&
+          (!partnerId || document.partnerId === partnerId) &&
+          (!sourceId || document.sourceId === sourceId) &&
+          (!number || document.number.includes(number.toUpperCase())) &&
+          (!status || document.status === status) &&
+          (document.number.includes(q.toUpperCase()) ||
+            words.every(word =>
+              searchText(partnerName(document)).includes(word),
+            )),
+      )
+      .map(({lines, ...summary}) => visibleSummary(summary, roles));
+  }
+
+  returnable(id: string, roles: Roles) {
+    const source = this.find(id);
+    requireReader(roles, source.document.type);
+    return returnableLines(source, describeFrom(this.records.products));
+  }
+
+  lastPrices(partnerId: string, type: DocumentType, roles: Roles) {
+    requireReader(roles, type);
+    const prices = new Map<string, LastPrice>();
+    for (const document of this.newestFirst().reverse()) {
+      if (
+        document.partnerId !== partnerId ||
+        document.type !== type ||
+        document.status !== 'posted'
+      )
+        continue;
+      for (const {productId, unit, factor, price} of document.lines) {
+        if (productId && unit && factor && price && !isZero(price))
+          prices.set(productId, {productId, unit, factor, price});
+      }
+    }
+    return [...prices.values()];
+  }
+
+  private newestFirst() {
+    return [...this.documents.values()]
+      .sort((a, b) => a.date.localeCompare(b.date))
+      .reverse();
+  }
+
+  private find(id: string): Source {
+    const document = this.documents.get(id);
+    if (!document) throw noSuchDocument();
+    return {
+      document,
+      entries: this.stockEntries.filter(entry => entry.documentId === id),
+      returns: [...this.documents.values()].filter(
+        ({sourceId, status}) => sourceId === id && status === 'posted',
+      ),
+    };
+  }
+
+  private factsFor(
+    {type, lines}: DocumentInput | PostedDocument,
+    occasion: Occasion,
+  ) {
+    const productIds = new Set(lines.map(line => line.productId));
+    const isTouched = ({productId}: {productId: string}) =>
+      productIds.has(productId);
+    return {
+      ...occasion,
+      config: this.configOf(type),
+      records: this.records,
+      stock: {
+        holdings: [...this.holdings.values()].filter(isTouched),
+        entries: this.stockEntries.filter(isTouched),
+      },
+    };
+  }
+}

@@ -7,6 +7,7 @@ export const FIELD_PROBLEMS = [
   'not_allowed',
   'not_found',
   'inactive',
+  'in_use',
   'too_long',
   'too_many',
   'too_large',

@@ -131,7 +131,7 @@ export function refuseOverReturn(
     },
   );
   if (products.length === 0) return;
-  const [list, details] = aboutProducts(
+  const {list, details} = aboutProducts(
     products,
     ({returnable, highestPrice}) =>
       `${dec(returnable).toFixed()} left, at up to ${highestPrice}`,

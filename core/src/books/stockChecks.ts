@@ -19,19 +19,15 @@ export const describeFrom =
   };
 
 /** The words and the details of a refusal that names every offending product. */
-export const aboutProducts = <
+export function aboutProducts<
   Offender extends {productId: string; name: string},
->(
-  products: Offender[],
-  facts: (product: Offender) => string,
-) =>
-  [
-    products.map(product => `${product.name} (${facts(product)})`).join(', '),
-    {
-      productIds: [...new Set(products.map(product => product.productId))],
-      products,
-    },
-  ] as const;
+>(products: Offender[], facts: (product: Offender) => string) {
+  const list = products
+    .map(product => `${product.name} (${facts(product)})`)
+    .join(', ');
+  const productIds = [...new Set(products.map(product => product.productId))];
+  return {list, details: {productIds, products}};
+}
 
 function quantities(holdings: readonly Holding[]) {
   const held = new Map(
@@ -60,7 +56,7 @@ export function refuseShortage(
       available: heldBefore({productId, warehouseId}),
     }));
   if (products.length === 0) return;
-  const [list, details] = aboutProducts(
+  const {list, details} = aboutProducts(
     products,
     ({available}) => `${dec(available).toFixed()} available`,
   );
@@ -86,7 +82,7 @@ export function refuseChangedBook(
     ...describe(productId),
     bookQty,
   }));
-  const [list, details] = aboutProducts(
+  const {list, details} = aboutProducts(
     products,
     ({bookQty}) => `now ${dec(bookQty).toFixed()}`,
   );

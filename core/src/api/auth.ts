@@ -7,6 +7,7 @@ import {defineRoutes} from './route';
 
 const address = field.text(254);
 const refreshToken = field.text(200);
+const language = z.enum(LANGUAGES).default('en');
 
 const tokens = z.object({accessToken: z.string(), refreshToken: z.string()});
 export type Tokens = z.output<typeof tokens>;
@@ -65,7 +66,7 @@ export const authRoutes = defineRoutes({
     path: '/auth/codes',
     summary: 'Send a sign-in code by mail or SMS',
     access: 'public',
-    body: z.object({address, language: z.enum(LANGUAGES).default('en')}),
+    body: z.object({address, language}),
     status: 202,
   },
   signIn: {
@@ -114,7 +115,8 @@ export const authRoutes = defineRoutes({
     path: '/companies',
     summary: 'Create a company and become its owner',
     access: 'user',
-    body: newCompany,
+    // The language is that of its first warehouse, account and categories.
+    body: newCompany.extend({language}),
     reply: tokens.extend({company}),
     status: 201,
   },

@@ -1,0 +1,54 @@
+import type {Company} from '@stockslip/core/api/auth';
+import {Refusal} from '@stockslip/core/api/errors';
+import type {Role} from '@stockslip/core/roles/roles';
+import type pg from 'pg';
+import {toCompany, type CompanyRow} from '../companies/company';
+import {run, statement} from '../db/transaction';
+
+/** An active staff member, as the database has them at the start of the request. */
+export interface Caller {
+  companyId: string;
+  staffId: string;
+  name: string;
+  roles: Role[];
+  company: Company;
+}
+
+export interface Session {
+  id: string;
+  signIn: string;
+  /** Null when it was opened by an invite code alone. */
+  userId: string | null;
+  /** Null until the user has a company. */
+  caller: Caller | null;
+}
+
+interface Row extends CompanyRow, Pick<Session, 'signIn' | 'userId'> {
+  staffId: string | null;
+  staffName: string;
+  roles: Role[];
+}
+
+const findSession = statement<Row>(`
+  select s.sign_in as "signIn", s.user_id as "userId", s.staff_id as "staffId",
+    f.name as "staffName", f.roles, c.id, c.name, c.currency, c.time_zone as "timeZone",
+    c.waive_limit as "waiveLimit", c.closed_through as "closedThrough", c.created_at as "createdAt"
+  from sessions s
+  left join staff f on f.company_id = s.company_id and f.id = s.staff_id
+  left join companies c on c.id = s.company_id
+  where s.id = $1 and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`);
+
+export const signedOut = () => new Refusal('unauthorized', 'Sign in first.');
+
+export const forbidden = () =>
+  new Refusal('forbidden', 'Your roles do not allow this.');
+
+export async function loadSession(pool: pg.Pool, id: string): Promise<Session> {
+  const [row] = await run(pool, findSession, [id]);
+  if (!row) throw signedOut();
+  const {signIn, userId, staffId, staffName: name, roles, ...company} = row;
+  const caller = staffId
+    ? {companyId: company.id, staffId, name, roles, company: toCompany(company)}
+    : null;
+  return {id, signIn, userId, caller};
+}

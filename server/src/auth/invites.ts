@@ -1,0 +1,110 @@
+import {randomInt} from 'node:crypto';
+import {Refusal} from '@stockslip/core/api/errors';
+import {after, DAY} from '../clock';
+import type {Context} from '../context';
+import {wrongCode} from './codes';
+import type {StaffKey} from './sessions';
+
+const INVITE_LIFE = 7 * DAY;
+
+// Crockford's base 32, which has no two signs that look alike. Twenty of them are 100 bits.
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+const randomGroup = () =>
+  Array.from({length: 5}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+
+const plain = (code: string) =>
+  code
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s-]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+
+/** Makes an invite for a staff member, in place of any that they had. */
+export async function issueInvite(
+  {db, clock, keys}: Context,
+  {companyId, staffId}: StaffKey,
+) {
+  const inviteCode = Array.from({length: 4}, randomGroup).join('-');
+  const fresh = {
+    codeHash: keys.hash('invite', plain(inviteCode)),
+    expiresAt: after(clock(), INVITE_LIFE),
+  };
+  await db
+    .insertInto('invites')
+    .values({companyId, staffId, ...fresh})
+    .onConflict(conflict =>
+      conflict.columns(['companyId', 'staffId']).doUpdateSet(fresh),
+    )
+    .execute();
+  return {inviteCode, inviteExpiresAt: fresh.expiresAt.toISOString()};
+}
+
+/** Frees a user to take this staff record: a user has one in a company, and a record has one user. */
+async function makeRoomFor(
+  {db}: Context,
+  userId: string,
+  {companyId, staffId}: StaffKey,
+) {
+  const former = await db
+    .updateTable('staff')
+    .set({userId: null})
+    .where('companyId', '=', companyId)
+    .where('userId', '=', userId)
+    .where('id', '<>', staffId)
+    .returning(['id', 'name', 'active'])
+    .executeTakeFirst();
+  if (former?.active) {
+    const {id, name} = former;
+    throw new Refusal(
+      'duplicate',
+      `This address already signs in as ${name}.`,
+      {field: 'address', id, name},
+    );
+  }
+  await db
+    .deleteFrom('sessions')
+    .where('companyId', '=', companyId)
+    .where('staffId', '=', staffId)
+    .where('userId', '<>', userId)
+    .execute();
+}
+
+/** Uses an invite up. With a user, their address opens the staff record from then on. */
+export async function redeemInvite(
+  context: Context,
+  code: string,
+  userId: string | null,
+): Promise<StaffKey> {
+  const {db, clock, keys} = context;
+  const codeHash = keys.hash('invite', plain(code));
+  // The staff row is locked before the invite, as it is when an owner changes either.
+  const key = await db
+    .selectFrom('invites')
+    .innerJoin('staff', join =>
+      join
+        .onRef('staff.companyId', '=', 'invites.companyId')
+        .onRef('staff.id', '=', 'invites.staffId'),
+    )
+    .select(['invites.companyId', 'staffId'])
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', clock())
+    .where('active', '=', true)
+    .forNoKeyUpdate('staff')
+    .executeTakeFirstOrThrow(wrongCode);
+  await db
+    .deleteFrom('invites')
+    .where('companyId', '=', key.companyId)
+    .where('codeHash', '=', codeHash)
+    .returning('staffId')
+    .executeTakeFirstOrThrow(wrongCode);
+  if (userId) await makeRoomFor(context, userId, key);
+  await db
+    .updateTable('staff')
+    .set({joined: true, userId: userId ?? undefined})
+    .where('companyId', '=', key.companyId)
+    .where('id', '=', key.staffId)
+    .execute();
+  return key;
+}

@@ -1,0 +1,54 @@
+import {Refusal} from '@stockslip/core/api/errors';
+import {after, DAY, HOUR, MINUTE} from '../clock';
+import type {Context} from '../context';
+import {run, statement} from '../db/transaction';
+
+/** A client is a network address, which a whole market may share. */
+const LIMITS = {
+  codesToAddress: {most: 5, within: 15 * MINUTE},
+  dailyCodesToAddress: {most: 20, within: DAY},
+  mailFromClient: {most: 300, within: HOUR},
+  smsFromClient: {most: 30, within: HOUR},
+  failuresFromClient: {most: 100, within: 15 * MINUTE},
+};
+
+type Limit = keyof typeof LIMITS;
+
+const count = statement<{used: number; expiresAt: Date}>(`
+  insert into sign_in_limits as old (key, used, expires_at) values ($1, 1, $3)
+  on conflict (key) do update set
+    used = case when old.expires_at > $2 then old.used + 1 else 1 end,
+    expires_at = case when old.expires_at > $2 then old.expires_at else $3 end
+  returning used, expires_at as "expiresAt"`);
+
+const uncount = statement(
+  `update sign_in_limits set used = used - 1 where key = $1 and used > 0`,
+);
+
+export const tooOften = (retryAfter: number) =>
+  new Refusal(
+    'rate_limited',
+    `Too many requests. Try again in ${retryAfter} s.`,
+    {retryAfter},
+  );
+
+/** Counts one use, in PostgreSQL so that all servers share the count, and refuses past the limit. */
+export async function spend(
+  {pool, clock, keys}: Context,
+  limit: Limit,
+  who: string,
+) {
+  const {most, within} = LIMITS[limit];
+  const now = clock();
+  const [row] = await run(pool, count, [
+    keys.hash(limit, who),
+    now,
+    after(now, within),
+  ]);
+  if (row && row.used > most)
+    throw tooOften(Math.ceil((row.expiresAt.getTime() - now.getTime()) / 1000));
+}
+
+export async function refund({pool, keys}: Context, limit: Limit, who: string) {
+  await run(pool, uncount, [keys.hash(limit, who)]);
+}

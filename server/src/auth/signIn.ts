@@ -1,0 +1,56 @@
+import {invalid} from '@stockslip/core/api/errors';
+import type {Context} from '../context';
+import {transaction} from '../db/transaction';
+import {readAddress} from './address';
+import {checkCode, redeemCode} from './codes';
+import {redeemInvite} from './invites';
+import {refund, spend} from './limits';
+import {companiesOf, openSession} from './sessions';
+
+interface Credentials {
+  address?: string;
+  code?: string;
+  inviteCode?: string;
+}
+
+function proofOfAddress({address, code, inviteCode}: Credentials) {
+  if (inviteCode && !address && !code) return undefined;
+  if (!address) throw invalid({address: 'required'});
+  if (!code) throw invalid({code: 'required'});
+  return {
+    address: readAddress(address).to,
+    code: code.normalize('NFKC').replace(/\s/g, ''),
+  };
+}
+
+async function staffToOpen(
+  context: Context,
+  userId: string | null,
+  inviteCode?: string,
+) {
+  if (inviteCode) return redeemInvite(context, inviteCode, userId);
+  return userId ? (await companiesOf(context, userId))[0] : undefined;
+}
+
+export async function signIn(
+  context: Context,
+  credentials: Credentials,
+  client: string,
+) {
+  const proof = proofOfAddress(credentials);
+  // Counted as a failure first, so that tries made at once cannot all slip under the limit.
+  await spend(context, 'failuresFromClient', client);
+  if (proof) await checkCode(context, proof.address, proof.code);
+
+  // One transaction, so that a mistyped invite does not use up a good code.
+  const tokens = await transaction(context.pool, async ({db}) => {
+    const inside = {...context, db};
+    const userId = proof
+      ? await redeemCode(inside, proof.address, proof.code)
+      : null;
+    const staff = await staffToOpen(inside, userId, credentials.inviteCode);
+    return openSession(inside, {userId, ...staff});
+  });
+  await refund(context, 'failuresFromClient', client);
+  return tokens;
+}

@@ -1,0 +1,18 @@
+import type pg from 'pg';
+import type {Keys} from './auth/keys';
+import type {Clock} from './clock';
+import type {Db} from './db/database';
+import type {Serve} from './http/serve';
+import type {Live} from './live/live';
+import type {Senders} from './messages/senders';
+
+/** What each area's routes are built from. */
+export interface Context {
+  serve: Serve;
+  db: Db;
+  pool: pg.Pool;
+  clock: Clock;
+  live: Live;
+  keys: Keys;
+  senders: Senders;
+}

@@ -1,0 +1,46 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
+import pg from 'pg';
+import type {BooksTables} from './tables/books';
+import type {IdentityTables} from './tables/identity';
+import type {RecordsTables} from './tables/records';
+
+export type Tables = IdentityTables & RecordsTables & BooksTables;
+export type Db = Kysely<Tables>;
+
+// pg leaves numerics as text, but would turn a calendar date into a moment.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, text => text);
+
+const camelCase = new CamelCasePlugin();
+
+export const queryBuilder = (pool: PostgresPool): Db =>
+  new Kysely({dialect: new PostgresDialect({pool}), plugins: [camelCase]});
+
+export function openPool(url: string, size = 10) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    types,
+    pipeline: true,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 5000,
+    // A connection keeps its prepared statements, so it is worth keeping.
+    idleTimeoutMillis: 600_000,
+    // Frees the locks of a server whose machine has vanished.
+    idle_in_transaction_session_timeout: 60_000,
+    // Compiling a report's query takes longer than running it.
+    options: '-c jit=off -c datestyle=ISO',
+    application_name: 'stockslip',
+  });
+  // Unheard, a lost connection would end the process. Its queries fail by
+  // themselves, and the pool opens another.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return pool;
+}

@@ -1,0 +1,1 @@
+export type BooksTables = Record<never, never>;

@@ -1,0 +1,48 @@
+import type {Role} from '@stockslip/core/roles/roles';
+import type {Generated, GeneratedAlways} from 'kysely';
+
+export interface IdentityTables {
+  companies: {
+    id: Generated<string>;
+    name: string;
+    currency: string;
+    timeZone: string;
+    waiveLimit: Generated<string>;
+    closedThrough: string | null;
+    createdAt: Date;
+  };
+  users: {id: Generated<string>; address: string};
+  staff: {
+    companyId: string;
+    id: Generated<string>;
+    userId: string | null;
+    name: string;
+    roles: Role[];
+    active: Generated<boolean>;
+    joined: Generated<boolean>;
+    firstSignIn: Generated<string>;
+    changed: GeneratedAlways<string>;
+  };
+  invites: {
+    companyId: string;
+    staffId: string;
+    codeHash: string;
+    expiresAt: Date;
+  };
+  sessions: {
+    id: Generated<string>;
+    signIn: Generated<string>;
+    userId: string | null;
+    companyId: string | null;
+    staffId: string | null;
+    generation: Generated<number>;
+    usedAt: Date;
+  };
+  signInCodes: {
+    address: string;
+    codeHash: string;
+    tries: number;
+    expiresAt: Date;
+  };
+  signInLimits: {key: string; used: number; expiresAt: Date};
+}

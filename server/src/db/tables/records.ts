@@ -1,0 +1,1 @@
+export type RecordsTables = Record<never, never>;

@@ -1,0 +1,107 @@
+import type pg from 'pg';
+import {queryBuilder, type Db} from './database';
+
+type Scalar = string | number | boolean | Date | null | undefined;
+export type Value = Scalar | readonly Scalar[];
+
+/** SQL that each connection plans once. Its rows keep the column names that it gives them. */
+export interface Statement<Row> {
+  name: string;
+  text: string;
+  /** Never set: it carries the type. */
+  row?: Row;
+}
+
+let statements = 0;
+
+/** Call it once for each text, at the top of a module. */
+export const statement = <Row = never>(text: string): Statement<Row> => ({
+  name: `s${++statements}`,
+  text,
+});
+
+export async function run<Row>(
+  on: pg.Pool | pg.PoolClient,
+  {name, text}: Statement<Row>,
+  values: Value[] = [],
+) {
+  const {rows} = await on.query({name, text, values});
+  return rows as Row[];
+}
+
+/**
+ * Statements are sent without waiting for one another and run in the order
+ * sent, so those that are awaited together cost one round trip.
+ */
+export class Transaction {
+  readonly #client: pg.PoolClient;
+  #db?: Db;
+  #committed?: Promise<void>;
+  #open = true;
+
+  constructor(client: pg.PoolClient) {
+    this.#client = client;
+  }
+
+  // Work that outlives a failure must not reach a connection that is now someone else's.
+  get #connection() {
+    if (!this.#open) throw new Error('The transaction has ended.');
+    return this.#client;
+  }
+
+  /** The query builder, inside this transaction. */
+  get db() {
+    return (this.#db ??= queryBuilder({
+      connect: async () => ({
+        query: this.#client.query.bind(this.#connection),
+        release() {},
+      }),
+      async end() {},
+    }));
+  }
+
+  run<Row>(prepared: Statement<Row>, values?: Value[]) {
+    return run(this.#connection, prepared, values);
+  }
+
+  /** Await it together with the last statements, to let go of their locks a round trip sooner. */
+  commit() {
+    this.#committed ??= this.#connection.query('commit').then(({command}) => {
+      if (command !== 'COMMIT') throw new Error('The transaction had failed.');
+    });
+    this.#open = false;
+    return this.#committed;
+  }
+
+  async rollBack() {
+    this.#open = false;
+    await this.#client.query('rollback');
+  }
+}
+
+const BEGIN = {
+  write: 'begin isolation level read committed',
+  snapshot: 'begin isolation level repeatable read read only',
+};
+
+/** Commits when `work` returns, and rolls back when it throws. A snapshot reads one moment's data throughout. */
+export async function transaction<Result>(
+  pool: pg.Pool,
+  work: (tx: Transaction) => Promise<Result>,
+  mode: keyof typeof BEGIN = 'write',
+) {
+  const client = await pool.connect();
+  const tx = new Transaction(client);
+  const start = async () => work(tx);
+  let broken = false;
+  try {
+    const [, result] = await Promise.all([client.query(BEGIN[mode]), start()]);
+    await tx.commit();
+    return result;
+  } catch (error) {
+    await tx.rollBack().catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

@@ -1,0 +1,39 @@
+import {Refusal} from '@stockslip/core/api/errors';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isDatabaseAway, isOverflow} from '../db/errors';
+
+function toRefusal(error: Error & Partial<FastifyError>): Refusal {
+  if (error instanceof Refusal) return error;
+  const {statusCode = 500} = error;
+  if (statusCode === 413)
+    return new Refusal('too_large', 'The request is too large.');
+  if (statusCode < 500)
+    return new Refusal('invalid', error.message, {fields: {body: 'invalid'}});
+  if (isOverflow(error))
+    return new Refusal('invalid', 'A total or a balance would be too large.', {
+      fields: {body: 'too_large'},
+    });
+  if (isDatabaseAway(error))
+    return new Refusal(
+      'unavailable',
+      'The database cannot be reached. Try again shortly.',
+    );
+  return new Refusal('internal', 'The server failed. Its log says why.');
+}
+
+export function sendError(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const {status, body} = toRefusal(error);
+  if (status >= 500) request.log.error({err: error}, body.error.message);
+  if (body.error.code === 'rate_limited')
+    reply.header('retry-after', body.error.retryAfter);
+  // A download may have named its file before it failed.
+  reply.removeHeader('content-disposition');
+  reply.code(status).type('application/json').send(body);
+}
+
+export const sendNotFound = (request: FastifyRequest, reply: FastifyReply) =>
+  sendError(new Refusal('not_found', 'No such route.'), request, reply);

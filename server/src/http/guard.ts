@@ -1,0 +1,52 @@
+import rateLimit from '@fastify/rate-limit';
+import {admits, type Access} from '@stockslip/core/api/route';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type pg from 'pg';
+import {forbidden, loadSession, signedOut, type Session} from '../auth/caller';
+import type {Keys} from '../auth/keys';
+import {tooOften} from '../auth/limits';
+import {MINUTE} from '../clock';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Whom the rate limit counts. */
+    subject: string;
+    session: Session | null;
+  }
+}
+
+/** Makes the hook that lets a request in. It runs before any of the body is read. */
+export type Guard = (
+  access: Access,
+) => (request: FastifyRequest) => Promise<void>;
+
+export async function createGuard(
+  app: FastifyInstance,
+  pool: pg.Pool,
+  keys: Keys,
+  requestsPerMinute: number,
+): Promise<Guard> {
+  app.decorateRequest('subject', '').decorateRequest('session', null);
+  await app.register(rateLimit, {global: false});
+  const count = app.createRateLimit({
+    max: requestsPerMinute,
+    timeWindow: MINUTE,
+    keyGenerator: request => request.subject,
+  });
+
+  return access => async request => {
+    const [, token] =
+      /^Bearer (.+)/i.exec(request.headers.authorization ?? '') ?? [];
+    const claims = token && (await keys.readAccessToken(token));
+    if (!claims) throw signedOut();
+
+    request.subject = claims.sub;
+    const rate = await count(request);
+    if (!rate.isAllowed && rate.isExceeded) throw tooOften(rate.ttlInSeconds);
+
+    request.session = await loadSession(pool, claims.sid);
+    const {caller} = request.session;
+    if (access !== 'user' && !(caller && admits(access, caller.roles)))
+      throw forbidden();
+  };
+}

@@ -1,0 +1,74 @@
+import type {Readable} from 'node:stream';
+import {parseOrRefuse} from '@stockslip/core/api/errors';
+import type {ParsedOf, ReplyOf, Route} from '@stockslip/core/api/route';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteOptions,
+} from 'fastify';
+import type {Caller, Session} from '../auth/caller';
+import type {Live} from '../live/live';
+import {acceptBytes, bodyLimitOf} from './bodies';
+import type {Guard} from './guard';
+
+type Identity<R extends Route> = R['access'] extends 'public'
+  ? unknown
+  : {
+      session: Session;
+      caller: R['access'] extends 'user' ? Caller | null : Caller;
+    };
+
+/** `reply` is there to set a status or headers; the handler's result is the body. */
+export type Call<R extends Route> = ParsedOf<R> &
+  Identity<R> & {request: FastifyRequest; reply: FastifyReply};
+
+type Result<R extends Route> = R extends {download: true}
+  ? Uint8Array | Readable
+  : ReplyOf<R>;
+
+/** Answers one route of the contract, once access has been checked and the input parsed. */
+export type Serve = <R extends Route>(
+  route: R,
+  handler: (call: Call<R>) => Promise<Result<R>>,
+) => void;
+
+function parse(route: Route, {params, query, body}: FastifyRequest) {
+  return {
+    params: route.params && parseOrRefuse(route.params, params),
+    query: route.query && parseOrRefuse(route.query, query),
+    body: route.uploadLimit
+      ? (body ?? Buffer.alloc(0))
+      : route.body && parseOrRefuse(route.body, body),
+  };
+}
+
+export const createServe =
+  (app: FastifyInstance, guard: Guard, live: Live): Serve =>
+  (route, handler) => {
+    const isWrite = route.method !== 'GET' && route.access !== 'user';
+    const options: RouteOptions = {
+      method: route.method,
+      url: route.path,
+      bodyLimit: bodyLimitOf(route),
+      onRequest: route.access === 'public' ? [] : guard(route.access),
+      async handler(request, reply) {
+        const {session} = request;
+        const caller = session?.caller;
+        const call = {
+          ...parse(route, request),
+          session,
+          caller,
+          request,
+          reply,
+        };
+        reply.code(route.status ?? 200);
+        const result = await handler(call as unknown as Call<typeof route>);
+        if (isWrite && caller) live.announce(caller.companyId);
+        return reply.send(result);
+      },
+    };
+    if (route.uploadLimit)
+      app.register(async scope => void acceptBytes(scope).route(options));
+    else app.route(options);
+  };

@@ -1,0 +1,3 @@
+import type {Context} from '../context';
+
+export function serveRecords(_context: Context) {}

@@ -1,0 +1,10 @@
+import {defineProject} from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'server',
+    globalSetup: '../support/databaseSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});

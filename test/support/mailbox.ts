@@ -1,0 +1,22 @@
+export interface Message {
+  to: string;
+  subject?: string;
+  text: string;
+}
+
+export type Mailbox = ReturnType<typeof createMailbox>;
+
+export function createMailbox() {
+  const messages: Message[] = [];
+  return {
+    messages,
+    deliver: async (message: Message) => void messages.push(message),
+    /** The newest sign-in code that was sent to an address. */
+    codeFor(address: string) {
+      const message = messages.filter(({to}) => to === address).at(-1);
+      const code = (message?.subject ?? message?.text)?.match(/\d{6}/)?.[0];
+      if (!code) throw new Error(`No code was sent to ${address}.`);
+      return code;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import type {FigureKind} from '../numbers/decimal';
+
+/** What a row is about. Each brings its id and name into the row. */
+export type Subject =
+  | 'date'
+  | 'document'
+  | 'product'
+  | 'partner'
+  | 'warehouse'
+  | 'account'
+  | 'category';
+
+/** How long a debt has been overdue: each figure with its first day. */
+export const AGES = {
+  days1To30: 1,
+  days31To60: 31,
+  days61To90: 61,
+  over90: 91,
+} as const;
+export type Age = keyof typeof AGES;
+export const AGE_FIGURES = ['notDue', ...(Object.keys(AGES) as Age[])] as const;
+
+export const FIGURES = [
+  'qty',
+  'amount',
+  'cost',
+  'profit',
+  'value',
+  'receivable',
+  'payable',
+  'overdue',
+  'opening',
+  'sales',
+  'returns',
+  'collected',
+  'receipts',
+  'waived',
+  'in',
+  'out',
+  'added',
+  'settled',
+  'closing',
+  'balance',
+  'other',
+  'expenses',
+  'grossProfit',
+  'corrections',
+  'countDifference',
+  'stockValue',
+  ...AGE_FIGURES,
+] as const;
+export type Figure = (typeof FIGURES)[number];
+
+export const kindOf = (figure: Figure) =>
+  (figure === 'qty' ? 'qty' : 'amount') satisfies FigureKind;
+
+export const SORTS = ['date', 'name', ...FIGURES] as const;
+export type Sort = (typeof SORTS)[number];
+
+export const ORDERS = ['asc', 'desc'] as const;
+export type Order = (typeof ORDERS)[number];
+
+export interface Sorting {
+  sort: Sort;
+  order: Order;
+}
+
+export const FILTERS = [
+  'warehouseId',
+  'partnerId',
+  'productId',
+  'salespersonId',
+  'accountId',
+  'categoryId',
+] as const;
+export type Filter = (typeof FILTERS)[number];
+export type Filters = Partial<Record<Filter, string>>;

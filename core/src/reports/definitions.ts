@@ -1,0 +1,304 @@
+import type {Side} from '../documents/types';
+import {holdsAny, type Roles} from '../roles/roles';
+import {
+  AGE_FIGURES,
+  type Figure,
+  type Filter,
+  type Sort,
+  type Sorting,
+  type Subject,
+} from './columns';
+import type {Preset} from './periods';
+
+/** The questions that the Reports tab is arranged by. */
+export const REPORT_GROUPS = ['sales', 'debts', 'money', 'stock'] as const;
+export type ReportGroup = (typeof REPORT_GROUPS)[number];
+
+export interface ReportDefinition<Name extends string = ReportName> {
+  /** Absent where the report has a place of its own, or is reached from a record. */
+  group?: ReportGroup;
+  /** Who reads it, besides the owner. */
+  roles: Roles;
+  /** The period that it opens on. */
+  preset: Preset;
+  /** Set where it shows how things stood at the end of `to`, whatever `from` is. */
+  snapshot?: true;
+  filters: readonly Filter[];
+  /** The filter that it cannot do without. */
+  needs?: Filter;
+  /** Whether its partners are customers or suppliers. */
+  side?: Side;
+  /** The first heads the row. */
+  subjects: readonly [Subject, ...Subject[]];
+  figures: readonly Figure[];
+  /** Its totals, where they are more than its rows' figures. */
+  totals?: readonly Figure[];
+  sorting: Sorting;
+  /** Only this many rows are kept, by its own sorting. Totals still cover all. */
+  top?: number;
+  /** A figure day by day, the rows with the largest share of one, or debts by age. */
+  chart?: {kind: 'trend' | 'share'; figure: Figure} | {kind: 'ages'};
+  /** What a row opens: its record, or another report narrowed to it. */
+  opens: 'document' | 'product' | 'partner' | 'warehouse' | {report: Name};
+}
+
+const defineReports = <Name extends string>(
+  rows: Record<Name, ReportDefinition<NoInfer<Name>>>,
+) => rows;
+
+const most = (sort: Figure) => ({sort, order: 'desc'}) as const;
+const newest = {sort: 'date', order: 'desc'} as const;
+const oldest = {sort: 'date', order: 'asc'} as const;
+const trend = (figure: Figure) => ({kind: 'trend', figure}) as const;
+const share = (figure: Figure) => ({kind: 'share', figure}) as const;
+
+const books = {roles: ['bookkeeper'], preset: 'thisMonth'} as const;
+const daily = {...books, preset: 'today', sorting: newest} as const;
+const standing = {...books, preset: 'today', snapshot: true} as const;
+
+const topTen = {
+  preset: 'today',
+  filters: ['warehouseId', 'partnerId'],
+  subjects: ['product'],
+  figures: ['qty', 'amount'],
+  sorting: most('amount'),
+  top: 10,
+  chart: share('amount'),
+  opens: 'product',
+} as const;
+
+const debts = {
+  group: 'debts',
+  filters: ['partnerId'],
+  subjects: ['partner'],
+} as const;
+const customers = {
+  ...debts,
+  side: 'receivable',
+  opens: {report: 'customer-statement'},
+} as const;
+const suppliers = {
+  ...debts,
+  side: 'payable',
+  opens: {report: 'supplier-statement'},
+} as const;
+
+const dailyDebts = {
+  ...daily,
+  subjects: ['partner', 'date'],
+  figures: ['opening', 'added', 'settled', 'closing'],
+  chart: trend('added'),
+} as const;
+
+const ages = {
+  ...standing,
+  figures: [...AGE_FIGURES, 'balance'],
+  sorting: most('balance'),
+  chart: {kind: 'ages'},
+} as const;
+
+const statement = {
+  ...books,
+  filters: ['partnerId'],
+  needs: 'partnerId',
+  subjects: ['document', 'date'],
+  figures: ['added', 'settled', 'balance'],
+  totals: ['opening', 'added', 'settled', 'balance'],
+  sorting: oldest,
+  opens: 'document',
+} as const;
+
+const spending = {
+  group: 'money',
+  filters: ['categoryId', 'partnerId'],
+  figures: ['amount'],
+  opens: {report: 'expense-detail'},
+} as const;
+
+const indicators = [
+  'sales',
+  'receipts',
+  'expenses',
+  'grossProfit',
+  'corrections',
+  'countDifference',
+  'waived',
+] as const;
+
+/** The server, the report screen and exports all read this table. */
+export const reports = defineReports({
+  dashboard: {
+    ...daily,
+    filters: [],
+    subjects: ['date'],
+    figures: indicators,
+    totals: [...indicators, 'stockValue'],
+    chart: trend('sales'),
+    opens: {report: 'sales-detail'},
+  },
+  'sales-detail': {
+    ...daily,
+    group: 'sales',
+    filters: ['partnerId', 'productId', 'salespersonId', 'warehouseId'],
+    side: 'receivable',
+    subjects: ['product', 'date', 'document', 'partner'],
+    figures: ['qty', 'amount', 'cost', 'profit'],
+    chart: trend('amount'),
+    opens: 'document',
+  },
+  'product-ranking': {
+    ...books,
+    group: 'sales',
+    filters: ['partnerId', 'productId', 'salespersonId', 'warehouseId'],
+    side: 'receivable',
+    subjects: ['product'],
+    figures: ['qty', 'amount', 'cost', 'profit'],
+    sorting: most('amount'),
+    chart: share('amount'),
+    opens: {report: 'sales-detail'},
+  },
+  'top-sales': {
+    ...topTen,
+    group: 'sales',
+    roles: ['sales', 'bookkeeper'],
+    side: 'receivable',
+  },
+  'own-sales': {
+    ...daily,
+    group: 'sales',
+    roles: ['sales'],
+    filters: ['partnerId', 'warehouseId'],
+    side: 'receivable',
+    subjects: ['partner', 'date', 'document'],
+    figures: ['amount'],
+    chart: trend('amount'),
+    opens: 'document',
+  },
+  'partner-balances': {
+    ...standing,
+    ...debts,
+    figures: ['receivable', 'payable', 'overdue'],
+    sorting: most('receivable'),
+    chart: share('receivable'),
+    opens: 'partner',
+  },
+  'receivable-ages': {...customers, ...ages},
+  'payable-ages': {...suppliers, ...ages},
+  'sales-collections': {
+    ...books,
+    ...customers,
+    filters: ['partnerId', 'salespersonId'],
+    figures: ['sales', 'collected', 'waived'],
+    sorting: most('sales'),
+    chart: share('collected'),
+  },
+  'receivables-ledger': {
+    ...books,
+    ...customers,
+    figures: ['opening', 'sales', 'returns', 'receipts', 'waived', 'closing'],
+    sorting: most('closing'),
+  },
+  'daily-receivables': {...customers, ...dailyDebts},
+  'daily-payables': {...suppliers, ...dailyDebts},
+  'daily-funds': {
+    ...daily,
+    group: 'money',
+    filters: ['accountId'],
+    subjects: ['account', 'date'],
+    figures: ['opening', 'in', 'out', 'closing'],
+    chart: trend('in'),
+    opens: {report: 'account-statement'},
+  },
+  'daily-income': {
+    ...daily,
+    group: 'money',
+    filters: ['partnerId', 'salespersonId'],
+    subjects: ['date'],
+    figures: ['sales', 'other', 'amount'],
+    chart: trend('amount'),
+    opens: {report: 'income-detail'},
+  },
+  'daily-expenses': {
+    ...daily,
+    ...spending,
+    subjects: ['category', 'date'],
+    chart: trend('amount'),
+  },
+  'partner-expenses': {
+    ...books,
+    ...spending,
+    subjects: ['partner', 'category'],
+    sorting: most('amount'),
+  },
+  'capital-occupancy': {
+    ...standing,
+    group: 'stock',
+    roles: ['warehouse', 'bookkeeper'],
+    filters: ['warehouseId', 'productId'],
+    subjects: ['warehouse'],
+    figures: ['qty', 'value'],
+    sorting: most('value'),
+    chart: share('value'),
+    opens: 'warehouse',
+  },
+  'top-purchases': {
+    ...topTen,
+    group: 'stock',
+    roles: ['warehouse', 'bookkeeper'],
+    side: 'payable',
+  },
+  'count-differences': {
+    ...books,
+    group: 'stock',
+    filters: ['warehouseId', 'productId'],
+    subjects: ['product', 'date', 'document', 'warehouse'],
+    figures: ['qty', 'value'],
+    sorting: newest,
+    opens: 'document',
+  },
+  'expense-detail': {
+    ...daily,
+    filters: spending.filters,
+    subjects: ['category', 'date', 'document', 'partner'],
+    figures: ['amount'],
+    opens: 'document',
+  },
+  'income-detail': {
+    ...daily,
+    filters: ['partnerId', 'salespersonId'],
+    subjects: ['document', 'date', 'partner', 'category'],
+    figures: ['amount'],
+    opens: 'document',
+  },
+  'customer-statement': {
+    ...statement,
+    roles: ['sales', 'bookkeeper'],
+    side: 'receivable',
+  },
+  'supplier-statement': {...statement, side: 'payable'},
+  'account-statement': {
+    ...statement,
+    filters: ['accountId'],
+    needs: 'accountId',
+    subjects: ['document', 'date', 'partner'],
+    figures: ['in', 'out', 'balance'],
+    totals: ['opening', 'in', 'out', 'balance'],
+  },
+});
+
+export type ReportName = keyof typeof reports;
+
+export const REPORT_NAMES = Object.keys(reports) as ReportName[];
+
+export const canReadReport = (roles: Roles, name: ReportName) =>
+  holdsAny(roles, reports[name].roles);
+
+export const totalsOf = (report: ReportDefinition) =>
+  report.totals ?? report.figures;
+
+/** Rows that have a date are put in order by it, and the others by name. */
+export const subjectSortOf = (report: ReportDefinition): Sort =>
+  report.subjects.includes('date') ? 'date' : 'name';
+
+export const statementOf = (side: Side) =>
+  side === 'receivable' ? 'customer-statement' : 'supplier-statement';

@@ -1,0 +1,102 @@
+import type {ReportFigures, ReportRow} from '../api/reports';
+import type {Language} from '../text/languages';
+import {kindOf, type Subject} from './columns';
+import {
+  reports,
+  totalsOf,
+  type ReportDefinition,
+  type ReportName,
+} from './definitions';
+import type {Period} from './periods';
+import type {Cell, Sheet, SheetColumn, SheetFormat} from './sheet';
+import {en, type ReportWords} from './words/en';
+import {es} from './words/es';
+import {zh} from './words/zh';
+
+const WORDS: Record<Language, ReportWords> = {en, zh, es};
+
+interface Column extends SheetColumn {
+  cell(row: ReportRow): Cell;
+}
+
+const text = (heading: string, cell: Column['cell']): Column => ({
+  heading,
+  kind: 'text',
+  cell,
+});
+
+function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
+  const {side} = report;
+  const {subjects} = words;
+  const bySubject: [Subject, Column][] = [
+    ['date', {heading: subjects.date, kind: 'date', cell: row => row.date}],
+    ['document', text(subjects.document, row => row.number)],
+    [
+      'partner',
+      side
+        ? text(
+            words.partners[side],
+            row =>
+              row.partnerName ??
+              (row.partnerId === null && !row.correction
+                ? words.nobody[side]
+                : null),
+          )
+        : text(subjects.partner, row => row.partnerName),
+    ],
+    ['warehouse', text(subjects.warehouse, row => row.warehouseName)],
+    ['account', text(subjects.account, row => row.accountName)],
+    ['category', text(subjects.category, row => row.categoryName)],
+    ['product', text(words.code, row => row.productCode)],
+    ['product', text(subjects.product, row => row.productName)],
+    ['product', text(words.unit, row => row.unit)],
+  ];
+  const note = text(words.note, row =>
+    row.correction ? words.correction : null,
+  );
+
+  return [
+    ...bySubject
+      .filter(([subject]) => report.subjects.includes(subject))
+      .map(([, column]) => column),
+    ...totalsOf(report).map((figure): Column => ({
+      heading: words.figures[figure],
+      kind: kindOf(figure),
+      cell: row => row[figure],
+    })),
+    ...(report.figures.includes('profit') ? [note] : []),
+  ];
+}
+
+/** A whole report as it is read: its rows in batches, and last its totals. */
+export type ReportPart = {rows: ReportRow[]} | {totals: ReportFigures};
+
+export function reportSheet(
+  name: ReportName,
+  language: Language,
+  parts: AsyncIterable<ReportPart> | Iterable<ReportPart>,
+): Sheet {
+  const report = reports[name];
+  const words = WORDS[language];
+  const columns = columnsOf(report, words);
+  const cellsOf = (row: ReportRow) => columns.map(column => column.cell(row));
+  const totalLabel = report.top ? words.totalOfAll : words.total;
+
+  async function* batches() {
+    for await (const part of parts) {
+      yield 'rows' in part
+        ? part.rows.map(cellsOf)
+        : [[totalLabel, ...cellsOf(part.totals).slice(1)]];
+    }
+  }
+  return {name: words.names[name], columns, batches: batches()};
+}
+
+export function reportFileName(
+  {name, from, to}: Period & {name: ReportName},
+  language: Language,
+  format: SheetFormat,
+) {
+  const dates = reports[name].snapshot || from === to ? to : `${from} ${to}`;
+  return `${WORDS[language].names[name]} ${dates}.${format}`;
+}

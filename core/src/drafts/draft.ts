@@ -132,3 +132,10 @@ export const lineCount = (draft: Draft) =>
 /** A draft cannot change while another phone has it, or the server might. */
 export const isLocked = ({handedOver, sendState}: Draft) =>
   handedOver || sendState === 'unanswered' || sendState === 'conflict';
+
+/** Nothing on it is worth keeping. */
+export const isBlank = (draft: Draft) =>
+  lineCount(draft) === 0 &&
+  !draft.partner &&
+  !draft.memberCard &&
+  draft.note.trim() === '';

@@ -1,0 +1,77 @@
+import type {Product} from '../api/records';
+import {MOST_LINES} from '../documents/input';
+import {dec, max, ZERO} from '../numbers/decimal';
+import type {Draft} from './draft';
+import {productLine, unitsByProduct} from './lines';
+
+export interface Holding {
+  lineId: string;
+  product: Product;
+  onHand: string;
+}
+
+/** Adds every product that is not on the count yet, counted as the books have it or as none. */
+export function fillCount(
+  draft: Draft,
+  holdings: readonly Holding[],
+  startFrom: 'books' | 'zero',
+): Draft {
+  const listed = new Set(draft.lines.map(line => line.productId));
+  const added = holdings
+    .filter(({product}) => !listed.has(product.id))
+    .slice(0, MOST_LINES - draft.lines.length)
+    .map(({lineId, product, onHand}) => {
+      const counted = startFrom === 'books' ? max(dec(onHand), ZERO) : ZERO;
+      return {
+        ...productLine({id: lineId, product, qty: counted.toString()}),
+        bookQty: onHand,
+      };
+    });
+  return {...draft, lines: [...draft.lines, ...added]};
+}
+
+/** Sets the counted quantities against other book quantities, such as another warehouse's. */
+export const setBookQuantities = (
+  draft: Draft,
+  bookQtyOf: (productId: string) => string | undefined,
+): Draft => ({
+  ...draft,
+  lines: draft.lines.map(line => {
+    const bookQty = bookQtyOf(line.productId);
+    return bookQty === undefined ? line : {...line, bookQty};
+  }),
+});
+
+/** Stock moved before the shelf was counted, so the count stands. */
+export const keepCount = (draft: Draft, productId: string, bookQty: string) =>
+  setBookQuantities(draft, id => (id === productId ? bookQty : undefined));
+
+/** What the shelf holds now, if stock moved after it was counted. In the product's own unit. */
+export function countKeepingDifference(
+  draft: Draft,
+  productId: string,
+  bookQty: string,
+) {
+  const lines = draft.lines.filter(line => line.productId === productId);
+  const counted = unitsByProduct(lines).get(productId) ?? ZERO;
+  const moved = dec(bookQty).minus(lines[0]?.bookQty ?? bookQty);
+  return max(counted.plus(moved), ZERO).toString();
+}
+
+/** The product's lines become one in its own unit, since what moved may be no whole pack. */
+export function keepDifference(
+  draft: Draft,
+  productId: string,
+  bookQty: string,
+): Draft {
+  const qty = countKeepingDifference(draft, productId, bookQty);
+  const first = draft.lines.find(line => line.productId === productId);
+  return {
+    ...draft,
+    lines: draft.lines.flatMap(line => {
+      if (line === first)
+        return {...line, unit: line.baseUnit, factor: '1', qty, bookQty};
+      return line.productId === productId ? [] : line;
+    }),
+  };
+}

@@ -1,0 +1,166 @@
+import type {ReturnableLine} from '../api/documents';
+import type {Product} from '../api/records';
+import type {DocumentLine, PostedDocument} from '../documents/document';
+import {
+  DOCUMENT_TYPES,
+  documentTypes,
+  hasField,
+  type DocumentType,
+} from '../documents/types';
+import {linesLeftOver} from '../inspection/partial';
+import {dec, isZero} from '../numbers/decimal';
+import {
+  emptyDraft,
+  type Draft,
+  type DraftOrigin,
+  type GoodsLine,
+  type MoneyLine,
+  type Named,
+} from './draft';
+import {lineBarcodes} from './lines';
+
+type Products = ReadonlyMap<string, Product>;
+
+const named = (id: string | null, name: string | null | undefined) =>
+  id ? {id, name: name ?? ''} : null;
+
+/** The type of a return against that type, if it can be returned. */
+export const returnTypeOf = (type: DocumentType) =>
+  DOCUMENT_TYPES.find(other => documentTypes[other].returns === type);
+
+function goodsLine(
+  {productId, code, name, unit, factor, qty, price, discount}: ReturnableLine,
+  index: number,
+  products: Products,
+): GoodsLine {
+  const product = products.get(productId);
+  return {
+    id: String(index),
+    productId,
+    code,
+    name,
+    unit,
+    baseUnit: product?.unit ?? unit,
+    factor,
+    barcodes: product ? lineBarcodes(product) : [],
+    qty,
+    price,
+    listPrice: null,
+    discount,
+    discountedByHand: !isZero(discount),
+    bookQty: null,
+  };
+}
+
+const enteredGoods = (line: DocumentLine): ReturnableLine[] =>
+  line.productId
+    ? [
+        {
+          productId: line.productId,
+          code: line.code ?? '',
+          name: line.name,
+          unit: line.unit ?? '',
+          factor: line.factor ?? '1',
+          qty: line.countedQty ?? line.qty ?? '0',
+          price: line.price ?? '0',
+          discount: line.discount ?? '0',
+        },
+      ]
+    : [];
+
+const moneyLine = (
+  line: DocumentLine,
+  index: number,
+  document: PostedDocument,
+  accounts: readonly Named[],
+): MoneyLine => ({
+  id: String(index),
+  amount: line.amount,
+  category: named(line.categoryId, line.name),
+  account:
+    line.accountId === document.accountId
+      ? null
+      : named(
+          line.accountId,
+          accounts.find(({id}) => id === line.accountId)?.name,
+        ),
+});
+
+/** Who a document was with and where, which both its copy and its return share. */
+const partiesOf = (document: PostedDocument) => ({
+  partner: named(document.partnerId, document.partnerName),
+  warehouse: named(document.warehouseId, document.warehouseName),
+  account: named(document.accountId, document.accountName),
+  // The lines already carry the discount that the card gave.
+  memberCard: document.memberCardId
+    ? {
+        id: document.memberCardId,
+        cardNo: document.memberCardNo ?? '',
+        holder: '',
+        discount: '0',
+      }
+    : null,
+});
+
+function paidAsOn({type, total, paid, waived}: PostedDocument) {
+  if (!hasField(type, 'paid') || isZero(paid)) return null;
+  return dec(paid).plus(waived).eq(total) ? 'full' : paid;
+}
+
+/** The document as it was entered, but undated and with an id of its own. */
+export const copyDraft = (
+  origin: DraftOrigin,
+  document: PostedDocument,
+  products: Products,
+  accounts: readonly Named[],
+): Draft => ({
+  ...emptyDraft(origin),
+  ...partiesOf(document),
+  toWarehouse: named(document.toWarehouseId, document.toWarehouseName),
+  toAccount: named(document.toAccountId, document.toAccountName),
+  source: document.sourceId
+    ? {id: document.sourceId, number: document.sourceNumber ?? ''}
+    : null,
+  paid: paidAsOn(document),
+  waived: document.waived,
+  refund: document.refund,
+  note: document.note ?? '',
+  lines: document.lines
+    .flatMap(enteredGoods)
+    .map((line, index) => goodsLine(line, index, products)),
+  moneyLines: document.lines
+    .filter(line => !line.productId)
+    .map((line, index) => moneyLine(line, index, document, accounts)),
+});
+
+/** A return of all that is left to return of a sale or purchase, linked to it. */
+export const returnDraft = (
+  origin: DraftOrigin,
+  document: PostedDocument,
+  returnable: readonly ReturnableLine[],
+  products: Products,
+): Draft => ({
+  ...emptyDraft(origin),
+  ...partiesOf(document),
+  source: {id: document.id, number: document.number},
+  lines: returnable.map((line, index) => ({
+    ...goodsLine(line, index, products),
+    discountedByHand: true,
+  })),
+});
+
+/** What a partial inspection left undelivered, as an order of its own. */
+export function restDraft(draft: Draft, id: string): Draft | undefined {
+  const lines = linesLeftOver(draft);
+  if (lines.length === 0) return undefined;
+  return {
+    ...draft,
+    id,
+    date: null,
+    paid: draft.paid === 'full' ? 'full' : null,
+    waived: '0',
+    lines,
+    inspection: null,
+    sendState: 'unsent',
+  };
+}

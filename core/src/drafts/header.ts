@@ -1,0 +1,65 @@
+import type {EntryConfig} from '../api/records';
+import {hasField} from '../documents/types';
+import {namedOf, type Draft, type Named} from './draft';
+import {reprice} from './prices';
+
+type Choices = readonly (Named & {active: boolean})[];
+
+export interface EntryLists {
+  warehouses: Choices;
+  accounts: Choices;
+}
+
+function preferred(choices: Choices, id: string | null) {
+  const active = choices.filter(choice => choice.active);
+  const choice = active.find(record => record.id === id) ?? active[0];
+  return choice ? namedOf(choice) : null;
+}
+
+/** Fills in a missing warehouse and account: the entry settings' own, or else the first. */
+export function withDefaults(
+  draft: Draft,
+  config: Pick<EntryConfig, 'defaultWarehouseId' | 'defaultAccountId'>,
+  {warehouses, accounts}: EntryLists,
+): Draft {
+  const warehouse = hasField(draft.type, 'warehouseId')
+    ? (draft.warehouse ?? preferred(warehouses, config.defaultWarehouseId))
+    : null;
+  const account = hasField(draft.type, 'accountId')
+    ? (draft.account ?? preferred(accounts, config.defaultAccountId))
+    : null;
+  return warehouse === draft.warehouse && account === draft.account
+    ? draft
+    : {...draft, warehouse, account};
+}
+
+/** The last partner's own prices go with them. */
+export const setPartner = (draft: Draft, partner: Named | null): Draft =>
+  partner?.id === draft.partner?.id
+    ? draft
+    : reprice({...draft, partner: partner && namedOf(partner)});
+
+/** A card gives its discount to every line that was not discounted by hand. */
+export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
+  const discount = card?.discount ?? '0';
+  return {
+    ...draft,
+    memberCard: card && {
+      id: card.id,
+      cardNo: card.cardNo,
+      holder: card.holder,
+      discount,
+    },
+    lines: draft.lines.map(line =>
+      line.discountedByHand ? line : {...line, discount},
+    ),
+  };
+}
+
+/** A refund is with the other kind of partner, and is never other income. */
+export const setRefund = (draft: Draft, refund: boolean): Draft => ({
+  ...draft,
+  refund,
+  partner: null,
+  moneyLines: draft.moneyLines.map(line => ({...line, category: null})),
+});

@@ -1,0 +1,154 @@
+import type {Pack, Product} from '../api/records';
+import {baseQty} from '../documents/amounts';
+import {MOST_LINES} from '../documents/input';
+import {documentTypes, type DocumentType} from '../documents/types';
+import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
+import {basePack, findUnit, unitsOf} from '../records/packs';
+import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
+import {suggestedPrice, type Pricing} from './prices';
+
+export const lineBarcodes = (product: Product): GoodsLine['barcodes'] =>
+  unitsOf(product).flatMap(({barcode, factor}) =>
+    barcode ? {barcode, factor} : [],
+  );
+
+export interface LineSeed {
+  product: Product;
+  /** Left out, it is the product's own. */
+  unit?: string | null;
+  qty?: string;
+  price?: string;
+}
+
+export function productLine({
+  id,
+  product,
+  unit,
+  qty = '1',
+  price = '0',
+}: LineSeed & {id: string}): GoodsLine {
+  const pack = findUnit(product, unit) ?? basePack(product);
+  return {
+    id,
+    productId: product.id,
+    code: product.code,
+    name: product.name,
+    unit: pack.unit,
+    baseUnit: product.unit,
+    factor: pack.factor,
+    barcodes: lineBarcodes(product),
+    qty,
+    price,
+    listPrice: null,
+    discount: '0',
+    discountedByHand: false,
+    bookQty: null,
+  };
+}
+
+export const lineOf = (draft: Draft, productId: string, unit: string) =>
+  draft.lines.find(line => line.productId === productId && line.unit === unit);
+
+export const isFull = (draft: Draft) => lineCount(draft) >= MOST_LINES;
+
+export interface Addition {
+  /** The id of the line, if one has to be made. */
+  lineId: string;
+  product: Product;
+  pack: Pack;
+  /** What the draft's warehouse holds, which a count remembers. */
+  onHand: string;
+}
+
+/** One more of that product in that unit: on its line if it has one, or else on a new one. */
+export function addProduct(
+  draft: Draft,
+  {lineId, product, pack, onHand}: Addition,
+  pricing: Pricing,
+): Draft {
+  const existing = lineOf(draft, product.id, pack.unit);
+  if (existing) return stepLine(draft, existing.id, 1);
+  if (isFull(draft)) return draft;
+
+  const sibling = draft.lines.find(line => line.productId === product.id);
+  const line: GoodsLine = {
+    ...productLine({id: lineId, product, unit: pack.unit}),
+    ...suggestedPrice(draft.type, product, pack, pricing),
+    discount: draft.memberCard?.discount ?? '0',
+    bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand) : null,
+  };
+  return {...draft, lines: [...draft.lines, line]};
+}
+
+export const changeLine = (
+  draft: Draft,
+  id: string,
+  change: (line: GoodsLine) => GoodsLine,
+): Draft => ({
+  ...draft,
+  lines: draft.lines.map(line => (line.id === id ? change(line) : line)),
+});
+
+export const isCount = (type: DocumentType) =>
+  documentTypes[type].line === 'counted';
+
+/** A count of 0 is valid; any other line needs some quantity. */
+export const canStepDown = (type: DocumentType, {qty}: GoodsLine) =>
+  isCount(type) ? ONE.lte(qty) : ONE.lt(qty);
+
+export const stepLine = (draft: Draft, id: string, step: 1 | -1) =>
+  changeLine(draft, id, line =>
+    step === 1 || canStepDown(draft.type, line)
+      ? {...line, qty: dec(line.qty).plus(String(step)).toString()}
+      : line,
+  );
+
+/** Replaces the line with that id, or adds it. */
+export function putMoneyLine(draft: Draft, line: MoneyLine): Draft {
+  const known = draft.moneyLines.some(({id}) => id === line.id);
+  return {
+    ...draft,
+    moneyLines: known
+      ? draft.moneyLines.map(old => (old.id === line.id ? line : old))
+      : [...draft.moneyLines, line],
+  };
+}
+
+export const removeLine = (draft: Draft, id: string): Draft => ({
+  ...draft,
+  lines: draft.lines.filter(line => line.id !== id),
+  moneyLines: draft.moneyLines.filter(line => line.id !== id),
+});
+
+function putBack<Line extends {id: string}>(
+  now: Line[],
+  before: Line[],
+  id: string,
+) {
+  const index = before.findIndex(line => line.id === id);
+  const removed = before[index];
+  if (!removed || now.some(line => line.id === id)) return now;
+  return [...now.slice(0, index), removed, ...now.slice(index)];
+}
+
+/** Undoes `removeLine`, and keeps whatever else was changed since. */
+export const restoreLine = (
+  draft: Draft,
+  before: Draft,
+  id: string,
+): Draft => ({
+  ...draft,
+  lines: putBack(draft.lines, before.lines, id),
+  moneyLines: putBack(draft.moneyLines, before.moneyLines, id),
+});
+
+/** Each product's quantity over all its lines, in its own unit. */
+export function unitsByProduct(lines: readonly GoodsLine[]) {
+  const units = new Map<string, Decimal>();
+  for (const {productId, qty, factor} of lines)
+    units.set(
+      productId,
+      baseQty(qty, factor).plus(units.get(productId) ?? ZERO),
+    );
+  return units;
+}

@@ -1,0 +1,68 @@
+import {fieldProblems, problemOf, type FieldProblems} from '../api/errors';
+import type {EntryConfig} from '../api/records';
+import {documentInput, type DocumentRequest} from '../documents/input';
+import {shapeProblems} from '../documents/shape';
+import {documentTypes, hasField, type LineKind} from '../documents/types';
+import {dec} from '../numbers/decimal';
+import type {Draft, GoodsLine} from './draft';
+import {draftFigures} from './figures';
+
+type LineRequest = DocumentRequest['lines'][number];
+
+function goodsRequest(kind: LineKind, line: GoodsLine): LineRequest {
+  const {productId, unit, factor, qty, price, discount, bookQty} = line;
+  const goods = {productId, unit, factor};
+  if (kind === 'counted') return {...goods, countedQty: qty, bookQty};
+  return kind === 'priced' ? {...goods, qty, price, discount} : {...goods, qty};
+}
+
+/** The same draft always gives the same request, which is what makes sending it again safe. */
+export function requestOf(draft: Draft): DocumentRequest {
+  const {lines, paid, waived} = draftFigures(draft);
+  const kind = documentTypes[draft.type].line;
+  return {
+    id: draft.id,
+    type: draft.type,
+    date: draft.date,
+    partnerId: draft.partner?.id,
+    warehouseId: draft.warehouse?.id,
+    toWarehouseId: draft.toWarehouse?.id,
+    accountId: draft.account?.id,
+    toAccountId: draft.toAccount?.id,
+    salespersonId: draft.salesperson.id,
+    memberCardId: draft.memberCard?.id,
+    sourceId: draft.source?.id,
+    paid: hasField(draft.type, 'paid') ? paid : undefined,
+    waived,
+    refund: draft.refund,
+    note: draft.note,
+    lines: [
+      ...lines.map(line => goodsRequest(kind, line)),
+      ...draft.moneyLines.map(({amount, category, account}) => ({
+        amount,
+        categoryId: category?.id,
+        accountId: account?.id,
+      })),
+    ],
+  };
+}
+
+export interface EntryRules {
+  requiredFields: EntryConfig['requiredFields'];
+  /** Null for staff who may round off any amount. */
+  waiveLimit: string | null;
+}
+
+/** What the server would refuse that can be told without it, so also offline. */
+export function draftProblems(
+  draft: Draft,
+  {requiredFields, waiveLimit}: EntryRules,
+): FieldProblems {
+  const parsed = documentInput.safeParse(requestOf(draft), {error: problemOf});
+  if (!parsed.success) return fieldProblems(parsed.error.issues);
+
+  const problems = shapeProblems(parsed.data, requiredFields);
+  if (waiveLimit !== null && dec(draft.waived).gt(waiveLimit))
+    problems.waived ??= 'over_waive_limit';
+  return problems;
+}

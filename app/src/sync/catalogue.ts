@@ -1,0 +1,122 @@
+import type {Changes} from '@stockslip/core/api/sync';
+import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
+import {
+  countRecords,
+  findByCode,
+  noLists,
+  readLists,
+  readMemo,
+  readPartner,
+  readProducts,
+  readProgress,
+  readStock,
+  withStock,
+  type Reader,
+} from './reads';
+import {openDatabase} from './schema';
+import {
+  searchPartners,
+  searchProducts,
+  type PartnerFilter,
+  type ProductFilter,
+  type Slice,
+} from './search';
+import {
+  eraseAll,
+  LIST_TOPICS,
+  TOPICS,
+  writeMemo,
+  writeProgress,
+  writeRecords,
+  type Records,
+  type Topic,
+} from './writes';
+
+export type Catalogue = ReturnType<typeof createCatalogue>;
+
+const topicsIn = (records: Partial<Records>) =>
+  TOPICS.filter(topic => records[topic]?.length);
+
+const overlap = (some: readonly Topic[], others: readonly Topic[]) =>
+  some.some(topic => others.includes(topic));
+
+/** The phone's copy of one company's records, as one staff member may see them. */
+export function createCatalogue(sqlite: Sqlite, fileName: string) {
+  const watchers = new Set<{topics: readonly Topic[]; onChange(): void}>();
+  let opening: Promise<SqliteDatabase> | undefined;
+  let lists = noLists();
+
+  // A file that would not open, on a full disk for instance, is tried again at its next use.
+  const database = () =>
+    (opening ??= openDatabase(sqlite, fileName).catch((error: unknown) => {
+      opening = undefined;
+      throw error;
+    }));
+
+  const db: Reader = {
+    query: async (sql, params) => (await database()).query(sql, params),
+  };
+
+  async function announce(changed: readonly Topic[]) {
+    if (overlap(changed, LIST_TOPICS)) lists = await readLists(db);
+    for (const {topics, onChange} of watchers)
+      if (overlap(changed, topics)) onChange();
+  }
+
+  async function write(statements: SqlStatement[], changed: readonly Topic[]) {
+    await (await database()).batch(statements);
+    await announce(changed);
+  }
+
+  return {
+    /** Reads the short lists into memory, and tells how far the last pull got. */
+    async load() {
+      await announce(LIST_TOPICS);
+      return readProgress(db);
+    },
+    close: async () => (await opening)?.close(),
+
+    watch(topics: readonly Topic[], onChange: () => void) {
+      const watcher = {topics, onChange};
+      watchers.add(watcher);
+      return () => void watchers.delete(watcher);
+    },
+
+    /** A page and its cursor are stored together, so a pull that is cut short resumes without a gap. */
+    storePage: (page: Changes, pulledAt: string | null) =>
+      write(
+        [
+          ...(page.reset ? eraseAll : []),
+          ...writeRecords(page),
+          ...writeProgress(page.cursor, pulledAt),
+        ],
+        page.reset ? TOPICS : topicsIn(page),
+      ),
+    store: (records: Partial<Records>) =>
+      write(writeRecords(records), topicsIn(records)),
+    erase: () => write(eraseAll, TOPICS),
+
+    /** Keeps an answer from the server for use offline. It is erased with the rest of the copy. */
+    remember: (key: string, value: object) => write(writeMemo(key, value), []),
+    recall: <Value extends object>(key: string) => readMemo<Value>(db, key),
+
+    lists: () => lists,
+    counts: () => countRecords(db),
+    /** By a barcode in any of its forms, a pack's barcode, or the product's code. Active products only. */
+    findByCode: (code: string) => findByCode(db, code),
+    async product(id: string) {
+      const found = await readProducts(db, [id]);
+      const [product] = await withStock(db, [...found.values()]);
+      return product ?? null;
+    },
+    products: (ids: readonly string[]) => readProducts(db, ids),
+    partner: (id: string) => readPartner(db, id),
+    stock: (productIds: readonly string[]) => readStock(db, productIds),
+    heldIn: (warehouseId: string, limit: number) =>
+      searchProducts(db, {heldIn: warehouseId}, {limit}),
+    searchProducts: (filter: ProductFilter, slice: Slice) =>
+      searchProducts(db, filter, slice),
+    searchPartners: (filter: PartnerFilter, slice: Slice) =>
+      searchPartners(db, filter, slice),
+  };
+}

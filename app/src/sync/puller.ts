@@ -1,0 +1,116 @@
+import type {Changes} from '@stockslip/core/api/sync';
+import type {Clock} from '../devices/devices';
+import type {Catalogue} from './catalogue';
+import {coalesce} from './coalesce';
+import type {Progress} from './reads';
+import {TOPICS, type Records, type Topic} from './writes';
+
+export interface SyncStatus extends Pick<Progress, 'pulledAt'> {
+  /** From 0 to 1 during a pull of several pages, and otherwise null. */
+  progress: number | null;
+  /** Why the last pull failed, if it did. */
+  error?: unknown;
+}
+
+interface PullerOptions {
+  catalogue: Catalogue;
+  clock: Clock;
+  fetchPage(cursor?: string): Promise<Changes>;
+  onFailure(error: unknown): void;
+}
+
+export type Puller = ReturnType<typeof createPuller>;
+
+export type Editable = Exclude<Topic, 'stock' | 'staff'>;
+export type RecordOf<T extends Editable> = Records[T][number];
+
+const keyOf = (record: RecordOf<Editable>) =>
+  'id' in record ? record.id : record.type;
+
+/** Keeps a catalogue level with the server. */
+export function createPuller({
+  catalogue,
+  clock,
+  fetchPage,
+  onFailure,
+}: PullerOptions) {
+  const listeners = new Set<() => void>();
+  const pageWatchers = new Set<(page: Changes) => void>();
+  let status: SyncStatus = {pulledAt: null, progress: null};
+  let stored: Progress | undefined;
+  let stopped = false;
+
+  function report(next: SyncStatus) {
+    status = next;
+    for (const listener of listeners) listener();
+  }
+
+  function fail(error: unknown) {
+    if (stopped) return;
+    if (!status.error) onFailure(error);
+    report({pulledAt: status.pulledAt, progress: null, error});
+  }
+
+  async function load() {
+    stored = await catalogue.load();
+    report({pulledAt: stored.pulledAt, progress: null});
+    return stored;
+  }
+
+  async function pullPages() {
+    let {cursor, pulledAt} = stored ?? (await load());
+    let received = 0;
+    while (!stopped) {
+      const askedAt = clock.now().toISOString();
+      const page = await fetchPage(cursor);
+      if (stopped) return;
+
+      const last = page.remaining === 0;
+      if (page.reset) pulledAt = null;
+      if (last) pulledAt = askedAt;
+      for (const watcher of pageWatchers) watcher(page);
+      await catalogue.storePage(page, pulledAt);
+      cursor = page.cursor;
+      stored = {cursor, pulledAt};
+
+      if (last) return report({pulledAt, progress: null});
+      for (const topic of TOPICS) received += page[topic].length;
+      report({pulledAt, progress: received / (received + page.remaining)});
+    }
+  }
+
+  const pull = coalesce(() => pullPages().catch(fail));
+
+  return {
+    /** Opens what the phone already holds. Like `pull`, it tells of a failure through the status. */
+    load: () => load().catch(fail),
+    pull,
+
+    /**
+     * Stores the record that a save answers with, so that it shows at once. If a
+     * pull brought that record meanwhile, the pulled one stands: it may be the
+     * newer, and would not be sent again, while an older one is soon replaced.
+     */
+    async keep<T extends Editable>(topic: T, saving: Promise<RecordOf<T>>) {
+      const pulled = new Set<string>();
+      const watcher = (page: Changes) => {
+        for (const record of page[topic]) pulled.add(keyOf(record));
+      };
+      pageWatchers.add(watcher);
+      const record = await saving.finally(() => pageWatchers.delete(watcher));
+      if (!stopped && !pulled.has(keyOf(record)))
+        await catalogue.store({[topic]: [record]}).catch(fail);
+      void pull();
+      return record;
+    },
+
+    status: () => status,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    stop() {
+      stopped = true;
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import type {Pack, Partner, Product} from '@stockslip/core/api/records';
+import type {StockLevel} from '@stockslip/core/api/stock';
+import {unitOfBarcode} from '@stockslip/core/records/packs';
+import {codeKey} from '@stockslip/core/records/rules';
+import {barcodeKey} from '@stockslip/core/text/barcode';
+import type {SqliteDatabase, SqlValue} from '../devices/sqlite';
+import type {StockedProduct} from './stockLevels';
+import type {LIST_TOPICS, Records} from './writes';
+
+export type Reader = Pick<SqliteDatabase, 'query'>;
+
+/** The short lists, by name. They include inactive records, whose ids older drafts may hold. */
+export type Lists = Pick<Records, (typeof LIST_TOPICS)[number]>;
+
+export interface Progress {
+  cursor?: string;
+  /** When the copy was last known to be complete and current. Null until it has been. */
+  pulledAt: string | null;
+}
+
+export interface CodeMatch {
+  product: Product;
+  /** Null when the code is that of a single unit. */
+  pack: Pack | null;
+}
+
+const AMONG = 'in (select value from json_each(?))';
+
+export async function readRecords<Item>(
+  db: Reader,
+  sql: string,
+  params: readonly SqlValue[],
+) {
+  const rows = await db.query<{record: string}>(sql, params);
+  return rows.map(row => JSON.parse(row.record) as Item);
+}
+
+export const noLists = (): Lists => ({
+  warehouses: [],
+  accounts: [],
+  categories: [],
+  staff: [],
+  entryConfigs: [],
+});
+
+export async function readLists(db: Reader) {
+  const rows = await db.query<{list: keyof Lists; record: string}>(
+    'select list, record from lists order by sort_key, id',
+  );
+  const lists = noLists();
+  for (const {list, record} of rows) lists[list].push(JSON.parse(record));
+  return lists;
+}
+
+export async function readProgress(db: Reader): Promise<Progress> {
+  const [progress] = await db.query<Progress>(
+    'select cursor, pulled_at as pulledAt from progress',
+  );
+  return progress ?? {pulledAt: null};
+}
+
+export async function readProducts(db: Reader, ids: readonly string[]) {
+  const products = await readRecords<Product>(
+    db,
+    `select record from products where id ${AMONG}`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(products.map(product => [product.id, product]));
+}
+
+export async function readPartner(db: Reader, id: string) {
+  const [partner] = await readRecords<Partner>(
+    db,
+    'select record from partners where id = ?',
+    [id],
+  );
+  return partner ?? null;
+}
+
+export async function readMemo<Value>(db: Reader, key: string) {
+  const [value] = await readRecords<Value>(
+    db,
+    'select record from memos where key = ?',
+    [key],
+  );
+  return value;
+}
+
+/** Every product asked for has an entry, empty if it has never been in stock. */
+export async function readStock(db: Reader, productIds: readonly string[]) {
+  const levels = await readRecords<StockLevel>(
+    db,
+    `select record from stock where product_id ${AMONG}`,
+    [JSON.stringify(productIds)],
+  );
+  const stock = new Map(productIds.map(id => [id, [] as StockLevel[]]));
+  for (const level of levels) stock.get(level.productId)?.push(level);
+  return stock;
+}
+
+export async function withStock(
+  db: Reader,
+  products: readonly Product[],
+): Promise<StockedProduct[]> {
+  const stock = await readStock(
+    db,
+    products.map(({id}) => id),
+  );
+  return products.map(product => ({
+    ...product,
+    stock: stock.get(product.id) ?? [],
+  }));
+}
+
+/** Where one product's barcode is another's code, the barcode wins. */
+export async function findByCode(
+  db: Reader,
+  code: string,
+): Promise<CodeMatch | null> {
+  const [product] = await readRecords<Product>(
+    db,
+    `select record from product_codes join products on id = product_id
+     where (scope = 'barcode' and key = ?) or (scope = 'code' and key = ?)
+     order by scope limit 1`,
+    [barcodeKey(code), codeKey(code)],
+  );
+  if (!product) return null;
+  const labelled = unitOfBarcode(product, code);
+  return {product, pack: product.packs.find(pack => pack === labelled) ?? null};
+}
+
+export async function countRecords(db: Reader) {
+  const [counts] = await db.query<{products: number; partners: number}>(
+    `select (select count(*) from products) as products,
+            (select count(*) from partners) as partners`,
+  );
+  return counts ?? {products: 0, partners: 0};
+}

@@ -1,0 +1,77 @@
+import {v5 as uuidFromName} from 'uuid';
+import type {Sqlite, SqliteDatabase} from '../devices/sqlite';
+
+/**
+ * Each row keeps its record as the server's JSON, so decimals stay text. The
+ * other columns only find and order rows; quantities there are in thousandths.
+ *
+ * A release that changes the tables appends a step. It never edits one.
+ */
+const STEPS = [
+  [
+    `create table progress (
+       id integer primary key check (id = 1),
+       cursor text not null,
+       pulled_at text)`,
+    `create table lists (
+       list text, id text, sort_key text not null, record text not null,
+       primary key (list, id)) without rowid`,
+    `create table products (
+       id text primary key, active integer not null, sort_key text not null,
+       search text not null, min_qty integer, record text not null)`,
+    // A search reads this index alone, in the order shown, and stops at a full page.
+    `create index products_by_name
+       on products (sort_key, id, active, min_qty, search)`,
+    `create table product_codes (
+       product_id text, scope text, key text,
+       primary key (product_id, scope, key)) without rowid`,
+    `create index product_codes_by_key on product_codes (scope, key)`,
+    `create table stock (
+       product_id text, warehouse_id text, qty integer not null, record text not null,
+       primary key (product_id, warehouse_id)) without rowid`,
+    `create table partners (
+       id text primary key, active integer not null, sort_key text not null,
+       search text not null, kind text not null, record text not null)`,
+    `create index partners_by_name
+       on partners (sort_key, id, active, kind, search)`,
+    `create table memos (key text primary key, record text not null)`,
+  ],
+];
+
+export const TABLES = [
+  'progress',
+  'lists',
+  'products',
+  'product_codes',
+  'stock',
+  'partners',
+  'memos',
+] as const;
+
+export interface CopyOwner {
+  address: string;
+  companyId: string;
+  staffId: string;
+}
+
+/** People who share a phone may see different things, so each has a file of their own. */
+export const fileNameOf = ({address, companyId, staffId}: CopyOwner) =>
+  `catalogue-${uuidFromName(`${address}/${companyId}/${staffId}`, uuidFromName.URL)}.sqlite`;
+
+export async function openDatabase(
+  sqlite: Sqlite,
+  fileName: string,
+): Promise<SqliteDatabase> {
+  const db = await sqlite.open(fileName);
+  // What a role may no longer see must not linger in the file's free pages.
+  await db.query('pragma secure_delete = on');
+  const [stored] = await db.query<{user_version: number}>(
+    'pragma user_version',
+  );
+  const due = STEPS.slice(stored?.user_version).flat();
+  if (due.length > 0) {
+    const stamp = `pragma user_version = ${STEPS.length}`;
+    await db.batch([...due, stamp].map(sql => ({sql})));
+  }
+  return db;
+}

@@ -1,0 +1,119 @@
+import type {Partner, Product} from '@stockslip/core/api/records';
+import {partnerRules} from '@stockslip/core/records/partners';
+import {productRules} from '@stockslip/core/records/products';
+import type {SqlValue} from '../devices/sqlite';
+import {findByCode, readRecords, withStock, type Reader} from './reads';
+import {sortKeyOf} from './writes';
+
+export interface Listed {
+  id: string;
+  name: string;
+}
+
+export interface Slice {
+  limit: number;
+  /** The last record of the page before. */
+  after?: Listed;
+}
+
+interface Filter {
+  q?: string;
+  /** Active records unless stated. */
+  active?: boolean | 'any';
+}
+
+export interface ProductFilter extends Filter {
+  /** Only products whose quantity in this warehouse is not zero. */
+  heldIn?: string;
+  /** Only products whose total is below their minimum. */
+  low?: boolean;
+}
+
+export interface PartnerFilter extends Filter {
+  /** A partner who is both is found as either. */
+  kind?: 'customer' | 'supplier';
+}
+
+type Condition = [sql: string, ...params: SqlValue[]];
+
+/** `readings` are core's, so a search finds the same records here as on the server. */
+function matching({active = true}: Filter, readings: string[][]) {
+  const conditions: Condition[] = [];
+  if (active !== 'any') conditions.push(['active = ?', Number(active)]);
+  if (readings.every(words => words.length > 0)) {
+    const anyReading = readings
+      .map(words => words.map(() => 'instr(search, ?)').join(' and '))
+      .join(' or ');
+    conditions.push([`(${anyReading})`, ...readings.flat()]);
+  }
+  return conditions;
+}
+
+function readPage<Item>(
+  db: Reader,
+  table: 'products' | 'partners',
+  conditions: Condition[],
+  {limit, after}: Slice,
+) {
+  const start: Condition = after
+    ? ['(sort_key, id) > (?, ?)', sortKeyOf(after), after.id]
+    : ['true'];
+  const all = [start, ...conditions];
+  return readRecords<Item>(
+    db,
+    `select record from ${table} where ${all.map(([sql]) => sql).join(' and ')}
+     order by sort_key, id limit ?`,
+    [...all.flatMap(([, ...params]) => params), limit],
+  );
+}
+
+function productConditions(filter: ProductFilter) {
+  const conditions = matching(filter, productRules.readings(filter.q ?? ''));
+  const itsStock = 'from stock where product_id = products.id';
+  if (filter.heldIn) {
+    conditions.push([
+      `exists (select 1 ${itsStock} and warehouse_id = ? and qty <> 0)`,
+      filter.heldIn,
+    ]);
+  }
+  if (filter.low) {
+    conditions.push([
+      `min_qty is not null and min_qty > (select coalesce(sum(qty), 0) ${itsStock})`,
+    ]);
+  }
+  return conditions;
+}
+
+/** By name, except that the product whose very code was typed comes first: "A1" before "A10". */
+export async function searchProducts(
+  db: Reader,
+  filter: ProductFilter,
+  {limit, after}: Slice,
+) {
+  const conditions = productConditions(filter);
+  const page = (slice: Slice, ...more: Condition[]) =>
+    readPage<Product>(db, 'products', [...conditions, ...more], slice);
+
+  const exactId = filter.q && (await findByCode(db, filter.q))?.product.id;
+  if (!exactId) return withStock(db, await page({limit, after}));
+
+  const exact = after ? [] : await page({limit}, ['id = ?', exactId]);
+  const others = await page(
+    {
+      limit: limit - exact.length,
+      after: after?.id === exactId ? undefined : after,
+    },
+    ['id <> ?', exactId],
+  );
+  return withStock(db, [...exact, ...others]);
+}
+
+export function searchPartners(
+  db: Reader,
+  filter: PartnerFilter,
+  slice: Slice,
+) {
+  const conditions = matching(filter, partnerRules.readings(filter.q ?? ''));
+  if (filter.kind) conditions.push([`kind in (?, 'both')`, filter.kind]);
+  return readPage<Partner>(db, 'partners', conditions, slice);
+}

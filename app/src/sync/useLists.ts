@@ -1,0 +1,24 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useCatalogue} from './useCatalogue';
+import {LIST_TOPICS} from './writes';
+
+export function useLists() {
+  const catalogue = useCatalogue();
+  const subscribe = useCallback(
+    (onChange: () => void) => catalogue.watch(LIST_TOPICS, onChange),
+    [catalogue],
+  );
+  return useSyncExternalStore(subscribe, catalogue.lists);
+}
+
+export const useWarehouses = () => useLists().warehouses;
+export const useAccounts = () => useLists().accounts;
+export const useCategories = () => useLists().categories;
+export const useStaffNames = () => useLists().staff;
+
+export function useEntryConfig(type: DocumentType) {
+  const stored = useLists().entryConfigs.find(config => config.type === type);
+  return useMemo(() => stored ?? defaultEntryConfig(type), [stored, type]);
+}

@@ -1,0 +1,51 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import type {Catalogue} from './catalogue';
+import {coalesce} from './coalesce';
+import {useCatalogue} from './useCatalogue';
+import type {Topic} from './writes';
+
+type Read<Data> = (catalogue: Catalogue) => Promise<Data>;
+
+interface Answer<Data> {
+  read?: Read<Data>;
+  data?: Data;
+  error?: unknown;
+}
+
+/**
+ * Runs a read now, and again when it or one of its topics changes. Reads never
+ * queue up behind quick typing, and the last answer stays, marked `stale`,
+ * until the next is in. Both arguments must keep their identity between renders.
+ */
+export function useLiveRead<Data>(topics: readonly Topic[], read: Read<Data>) {
+  const catalogue = useCatalogue();
+  const [answer, setAnswer] = useState<Answer<Data>>({});
+  const latest = useRef({catalogue, read});
+
+  const [refetch] = useState(() =>
+    coalesce(async () => {
+      const {catalogue, read} = latest.current;
+      try {
+        setAnswer({read, data: await read(catalogue)});
+      } catch (error) {
+        setAnswer({read, error});
+      }
+    }),
+  );
+
+  useEffect(() => {
+    latest.current = {catalogue, read};
+    void refetch();
+    return catalogue.watch(topics, refetch);
+  }, [catalogue, topics, read, refetch]);
+
+  /** Puts `next` in the place of `data`, unless a newer answer has come since. */
+  const amend = useCallback(
+    (data: Data, next: Data) =>
+      setAnswer(now => (now.data === data ? {...now, data: next} : now)),
+    [],
+  );
+
+  const {data, error} = answer;
+  return {data, error, stale: answer.read !== read, refetch, amend};
+}

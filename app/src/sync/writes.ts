@@ -1,0 +1,119 @@
+import type {Product} from '@stockslip/core/api/records';
+import type {Changes} from '@stockslip/core/api/sync';
+import {fixed} from '@stockslip/core/numbers/decimal';
+import {barcodesOf} from '@stockslip/core/records/packs';
+import {partnerRules} from '@stockslip/core/records/partners';
+import {productRules} from '@stockslip/core/records/products';
+import {codeKey} from '@stockslip/core/records/rules';
+import {fold} from '@stockslip/core/text/search';
+import type {SqlStatement} from '../devices/sqlite';
+import {TABLES} from './schema';
+
+export type Records = Omit<Changes, 'reset' | 'cursor' | 'remaining'>;
+export type Topic = keyof Records;
+
+const NAMED_LISTS = ['warehouses', 'accounts', 'categories', 'staff'] as const;
+export const LIST_TOPICS = [...NAMED_LISTS, 'entryConfigs'] as const;
+export const TOPICS: readonly Topic[] = [
+  ...LIST_TOPICS,
+  'partners',
+  'products',
+  'stock',
+];
+
+export const sortKeyOf = ({name}: {name: string}) => fold(name);
+
+const thousandths = (qty: string) => fixed(qty, 'qty').replace('.', '');
+
+/** One statement for any number of rows, each given as its columns in the table's order. */
+function upsert(
+  table: (typeof TABLES)[number],
+  rows: readonly unknown[][],
+): SqlStatement[] {
+  const columns = rows[0]?.map((_, index) => `value ->> ${index}`);
+  if (!columns) return [];
+  return [
+    {
+      sql: `insert or replace into ${table} select ${columns.join(', ')} from json_each(?)`,
+      params: [JSON.stringify(rows)],
+    },
+  ];
+}
+
+const writeLists = (records: Partial<Records>) =>
+  upsert('lists', [
+    ...NAMED_LISTS.flatMap(list =>
+      (records[list] ?? []).map(item => [list, item.id, sortKeyOf(item), item]),
+    ),
+    ...(records.entryConfigs ?? []).map(config => [
+      'entryConfigs',
+      config.type,
+      config.type,
+      config,
+    ]),
+  ]);
+
+function writeProducts(products: Product[]): SqlStatement[] {
+  if (products.length === 0) return [];
+  return [
+    ...upsert(
+      'products',
+      products.map(product => [
+        product.id,
+        product.active,
+        sortKeyOf(product),
+        productRules.searchText(product),
+        product.minStock && thousandths(product.minStock),
+        product,
+      ]),
+    ),
+    {
+      sql: 'delete from product_codes where product_id in (select value from json_each(?))',
+      params: [JSON.stringify(products.map(({id}) => id))],
+    },
+    ...upsert(
+      'product_codes',
+      products
+        .filter(product => product.active)
+        .flatMap(product => [
+          [product.id, 'code', codeKey(product.code)],
+          ...barcodesOf(product).map(({key}) => [product.id, 'barcode', key]),
+        ]),
+    ),
+  ];
+}
+
+export const writeRecords = (records: Partial<Records>): SqlStatement[] => [
+  ...writeLists(records),
+  ...writeProducts(records.products ?? []),
+  ...upsert(
+    'partners',
+    (records.partners ?? []).map(partner => [
+      partner.id,
+      partner.active,
+      sortKeyOf(partner),
+      partnerRules.searchText(partner),
+      partner.kind,
+      partner,
+    ]),
+  ),
+  ...upsert(
+    'stock',
+    (records.stock ?? []).map(level => [
+      level.productId,
+      level.warehouseId,
+      thousandths(level.qty),
+      level,
+    ]),
+  ),
+];
+
+export const writeProgress = (cursor: string, pulledAt: string | null) =>
+  upsert('progress', [[1, cursor, pulledAt]]);
+
+export const writeMemo = (key: string, value: object) =>
+  upsert('memos', [[key, value]]);
+
+export const eraseAll: SqlStatement[] = TABLES.map(table => ({
+  sql: `delete from ${table}`,
+}));

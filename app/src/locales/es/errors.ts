@@ -1,4 +1,75 @@
 import type {errors as source} from '../en/errors';
 import type {Translation} from '../translation';
 
-export const errors: Translation<typeof source> = {};
+export const errors: Translation<typeof source> = {
+  offlineTitle: 'Sin conexión',
+  offlineMessage:
+    'Esto necesita el servidor. Revisa la conexión y vuelve a intentarlo. Los borradores siguen funcionando.',
+  loadTitle: 'No se pudo cargar',
+  crash: {
+    title: 'Esta pantalla dejó de funcionar',
+    message: 'Tus borradores y documentos registrados están a salvo.',
+    back: 'Volver',
+  },
+  codes: {
+    offline:
+      'No se puede conectar con el servidor. Revisa la conexión y vuelve a intentarlo.',
+    unexpected: 'Algo salió mal. Vuelve a intentarlo.',
+    invalid: 'Hay un dato que no se aceptó. {{problem}}',
+    unreadable_file: 'No se puede leer este archivo.',
+    unauthorized: 'Vuelve a iniciar sesión para continuar.',
+    wrong_code: 'El código es incorrecto, ya se usó o caducó.',
+    forbidden: 'Tu rol no lo permite. Consulta al propietario.',
+    not_found: 'No se encontró en tu empresa.',
+    duplicate: 'Ya lo usa {{name}}.',
+    last_owner:
+      'La empresa necesita un propietario. Nombra antes a otra persona.',
+    insufficient_stock: 'No hay existencias suficientes de {{names}}.',
+    book_changed: 'Las existencias cambiaron desde que contaste {{names}}.',
+    over_return:
+      'Se devuelve más de lo que permite el documento original: {{names}}.',
+    id_reused: 'Este borrador ya se registró con otro contenido.',
+    has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
+    credit_limit:
+      'Supera el límite de crédito del cliente, de {{limit}}. Quedan {{available}}.',
+    period_locked: 'Los libros están cerrados hasta el {{date}}.',
+    too_large: 'Es demasiado grande para enviarlo.',
+    rate_limited_one:
+      'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',
+    rate_limited_other:
+      'Demasiados intentos. Espera {{count}} minutos y vuelve a intentarlo.',
+    internal: 'El servidor tuvo un problema. Vuelve a intentarlo.',
+    unavailable: 'El servidor no está disponible. Inténtalo en un momento.',
+  },
+  fields: {
+    required: 'Este dato es obligatorio.',
+    invalid: 'Revisa lo que has escrito.',
+    not_allowed: 'Esto no se puede indicar aquí.',
+    not_found: 'Ya no existe. Elige otro.',
+    inactive: 'Está desactivado. Elige otro.',
+    too_long: 'Es demasiado largo.',
+    too_many: 'Hay demasiados.',
+    too_large: 'El número es demasiado grande.',
+    too_small: 'El número es demasiado pequeño.',
+    not_a_number: 'Escribe un número, sin separador de miles.',
+    too_many_decimals: 'Usa menos decimales.',
+    negative: 'No puede ser menor que cero.',
+    not_positive: 'Debe ser mayor que cero.',
+    not_a_date: 'Elige una fecha válida.',
+    future_date: 'La fecha es demasiado futura.',
+    reversed_range: 'El final no puede ser anterior al inicio.',
+    must_differ: 'Elige dos distintos.',
+    wrong_kind: 'Este tipo no se puede usar aquí.',
+    exceeds_total: 'Supera el total.',
+    required_on_credit: 'Elige de quién es la deuda o paga el total.',
+    over_waive_limit: 'Es más de lo que puedes redondear.',
+    differs_from_source: 'Debe coincidir con el documento original.',
+    before_source: 'No puede ser anterior al documento original.',
+    below_minimum: 'No puede ser menor que el mínimo.',
+    repeated: 'Está repetido.',
+    not_an_address:
+      'Escribe un correo o un teléfono con prefijo de país, como +34.',
+    exceeds_credit: 'Supera su saldo a favor.',
+    in_use: 'No se puede cambiar porque ya hay documentos que lo usan.',
+  },
+};

@@ -1,0 +1,119 @@
+import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOnline} from '../hooks/useOnline';
+import {isTopLevel} from '../navigation/topLevel';
+import {useWarningCount} from '../hooks/useWarningCount';
+import {classes} from '../theme/classes';
+import type {Action} from './action';
+import {ActionSheet} from './ActionSheet';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Tap} from './Tap';
+import {Text} from './Text';
+
+const LONG_TITLE = 16;
+
+export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const topLevel = isTopLevel(useRoute());
+  const long = title.length > LONG_TITLE;
+
+  return (
+    <View className="bg-primary" style={{paddingTop: useSafeAreaInsets().top}}>
+      <View className="min-h-[52px] flex-row items-center px-1.5">
+        <IconButton
+          label={t(topLevel ? 'common.menu' : 'common.back')}
+          icon={topLevel ? 'menu' : 'arrow-back'}
+          tone="onPrimary"
+          size={24}
+          onPress={() =>
+            topLevel
+              ? navigation.dispatch(DrawerActions.openDrawer())
+              : navigation.goBack()
+          }
+        />
+        <Text
+          role="heading"
+          variant={long ? 'strong' : 'heading'}
+          tone="onPrimary"
+          numberOfLines={2}
+          className={classes(
+            'ml-1 flex-1 uppercase',
+            long ? 'tracking-[0.5px]' : 'tracking-[1.5px]',
+          )}
+        >
+          {title}
+        </Text>
+        <OnlineDot />
+        {topLevel && <Bell />}
+        {menu.length > 0 && <OverflowMenu title={title} actions={menu} />}
+      </View>
+    </View>
+  );
+}
+
+function OnlineDot() {
+  const {t} = useTranslation();
+  const online = useOnline();
+  return (
+    <View aria-live="polite" className="mx-2 flex-row items-center gap-1">
+      <View
+        className={classes(
+          'h-2.5 w-2.5 rounded-full',
+          online ? 'bg-online' : 'border-2 border-offline',
+        )}
+      />
+      <Text variant="small" tone="onPrimary">
+        {t(online ? 'common.online' : 'common.offline')}
+      </Text>
+    </View>
+  );
+}
+
+function Bell() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {total} = useWarningCount();
+  return (
+    <Tap
+      aria-label={t('common.bell', {count: total})}
+      onPress={() => navigation.navigate('Warnings')}
+      className="items-center justify-center"
+    >
+      <Icon name="notifications-outline" size={24} tone="onPrimary" />
+      {total > 0 && (
+        <View className="absolute right-0.5 top-1 min-w-[17px] items-center rounded-full bg-danger px-1">
+          <Text variant="small" tone="onPrimary" allowFontScaling={false}>
+            {total > 99 ? '99+' : total}
+          </Text>
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+function OverflowMenu({title, actions}: {title: string; actions: Action[]}) {
+  const {t} = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        label={t('common.moreActions')}
+        icon="ellipsis-vertical"
+        tone="onPrimary"
+        size={20}
+        onPress={() => setOpen(true)}
+      />
+      <ActionSheet
+        visible={open}
+        title={title}
+        actions={actions}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {classes} from '../theme/classes';
+import {useColors} from '../theme/useColors';
+import {fieldBox} from './Field';
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function InputBox({
+  leading,
+  trailing,
+  invalid,
+  className,
+  onFocus,
+  onBlur,
+  ...input
+}: InputBoxProps & {invalid?: boolean}) {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View className={classes(fieldBox(invalid, focused), className)}>
+      {leading}
+      <TextInput
+        {...input}
+        aria-invalid={invalid}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={classes(
+          'min-w-0 flex-1 self-stretch px-0 py-3 font-regular text-[16px] web:outline-none',
+          input.editable === false ? 'text-muted' : 'text-ink',
+          input.multiline && 'min-h-20',
+        )}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </View>
+  );
+}

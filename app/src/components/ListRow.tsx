@@ -1,0 +1,108 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../theme/colors';
+import {Card} from './Card';
+import {Divider} from './Divider';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Tap} from './Tap';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  subtitleTone?: Tone;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** In place of the icon, such as a photo. */
+  leading?: ReactNode;
+  badge?: ReactNode;
+  value?: string;
+  valueNote?: string;
+  valueTone?: Tone;
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  /** Without a card of its own, for use inside one. */
+  bare?: boolean;
+  /** Shown under a divider. */
+  children?: ReactNode;
+}
+
+const LONG_VALUE = 11;
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleTone,
+  icon,
+  iconTone,
+  leading,
+  badge,
+  value,
+  valueNote,
+  valueTone,
+  trailing,
+  chevron,
+  onPress,
+  bare,
+  children,
+}: Props) {
+  const content = (
+    <>
+      <View className="flex-row items-center gap-2.5">
+        {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+            {subtitle ? (
+              <Text
+                variant="caption"
+                tone={subtitleTone}
+                numberOfLines={2}
+                className="shrink"
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+            {badge}
+          </View>
+        </View>
+        {value || valueNote ? (
+          <View className="max-w-[50%] items-end">
+            {value ? (
+              <Text
+                variant={value.length > LONG_VALUE ? 'strong' : 'heading'}
+                weight="bold"
+                tone={valueTone}
+                className="text-right"
+              >
+                {value}
+              </Text>
+            ) : null}
+            {valueNote ? (
+              <Text variant="caption" className="text-right">
+                {valueNote}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+        {trailing}
+        {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+      </View>
+      {children ? <Divider className="my-2.5" /> : null}
+      {children}
+    </>
+  );
+
+  if (!bare) return <Card onPress={onPress}>{content}</Card>;
+  return onPress ? (
+    <Tap onPress={onPress} className="p-3.5">
+      {content}
+    </Tap>
+  ) : (
+    <View className="p-3.5">{content}</View>
+  );
+}

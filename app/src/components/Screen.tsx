@@ -1,0 +1,95 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useContext, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Action} from './action';
+import {ActionBar} from './ActionBar';
+import {ToastOutlet} from './feedback/ToastOutlet';
+import {Header} from './Header';
+import {ScrollClearance} from './scrollClearance';
+import {useConfirmDiscard} from './useConfirm';
+import {usePullToRefresh} from './usePullToRefresh';
+
+interface Props {
+  title: string;
+  children?: ReactNode;
+  menu?: Action[];
+  /** The contents of the bottom action bar. */
+  footer?: ReactNode;
+  /** An ActionButton or FanButton. */
+  floating?: ReactNode;
+  /** Turn off where the child scrolls by itself, as a PagedList does. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  /** Asks before the user leaves. */
+  unsaved?: boolean;
+}
+
+const GUTTER = 16;
+const FLOATING_ROOM = 72;
+
+export function Screen({
+  title,
+  children,
+  menu,
+  footer,
+  floating,
+  scroll = true,
+  onRefresh,
+  unsaved = false,
+}: Props) {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const confirmDiscard = useConfirmDiscard();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const edge = GUTTER + (footer ? 0 : homeBar);
+  const clearance = edge + (floating ? FLOATING_ROOM : 0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="flex-1 bg-canvas"
+      style={{paddingLeft: insets.left, paddingRight: insets.right}}
+    >
+      <Header title={title} menu={menu} />
+      <View className="flex-1">
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap: 12,
+              padding: GUTTER,
+              paddingBottom: clearance,
+            }}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <ScrollClearance value={clearance}>{children}</ScrollClearance>
+        )}
+        {floating ? (
+          <View className="absolute right-4" style={{bottom: edge}}>
+            {floating}
+          </View>
+        ) : null}
+        {focused && <ToastOutlet position={{bottom: clearance}} />}
+      </View>
+      {footer ? <ActionBar inset={homeBar}>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,56 @@
+import {TEXT_LIMITS} from '@stockslip/core/api/fields';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {InputBox, type InputBoxProps} from './InputBox';
+
+interface Props extends InputBoxProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also its accessible name. */
+  placeholder: string;
+  onScan?: () => void;
+  /** The return key, which a handheld scanner also sends. */
+  onSubmit?: (text: string) => void;
+}
+
+export function SearchField({onScan, onSubmit, ...input}: Props) {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <InputBox
+        aria-label={input.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={TEXT_LIMITS.name}
+        onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
+        className="flex-1"
+        leading={<Icon name="search-outline" tone="muted" />}
+        trailing={
+          input.value !== '' && (
+            <View className="-mr-3">
+              <IconButton
+                label={t('common.clear')}
+                icon="close-circle"
+                size={18}
+                tone="muted"
+                onPress={() => input.onChangeText('')}
+              />
+            </View>
+          )
+        }
+        {...input}
+      />
+      {onScan && (
+        <IconButton
+          label={t('common.scan')}
+          icon="barcode-outline"
+          variant="primary"
+          onPress={onScan}
+        />
+      )}
+    </View>
+  );
+}

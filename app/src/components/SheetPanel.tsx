@@ -1,0 +1,84 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Appear} from './Appear';
+import {IconButton} from './IconButton';
+import {Scrim} from './Scrim';
+import {ScrollClearance} from './scrollClearance';
+import {Text} from './Text';
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view above the keyboard while the rest scrolls. */
+  footer?: ReactNode;
+  /** Turn off for a tall sheet whose child scrolls by itself. */
+  scroll?: boolean;
+}
+
+export function SheetPanel({
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+}: SheetPanelProps) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="flex-1 justify-end"
+      style={{paddingTop: insets.top + 24}}
+    >
+      <Scrim onPress={onClose} />
+      <Appear rise={80} style={[styles.panel, !scroll && styles.tall]}>
+        <View
+          onAccessibilityEscape={onClose}
+          className="-mx-px shrink grow rounded-t-sheet border border-b-0 border-line bg-surface"
+          style={{paddingBottom: insets.bottom}}
+        >
+          <View className="flex-row items-center pb-1 pl-5 pr-2.5 pt-3.5">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="title"
+              numberOfLines={3}
+              className="flex-1"
+            >
+              {title}
+            </Text>
+            <IconButton
+              label={t('common.close')}
+              icon="close"
+              tone="muted"
+              onPress={onClose}
+            />
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-5 pb-4 pt-1"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className="flex-1">
+              <ScrollClearance value={16}>{children}</ScrollClearance>
+            </View>
+          )}
+          {footer ? (
+            <View className="gap-2.5 px-5 pb-4 pt-1">{footer}</View>
+          ) : null}
+        </View>
+      </Appear>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  tall: {flexGrow: 1},
+});

@@ -1,0 +1,65 @@
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import type {NoticeProps} from '../Notice';
+import {ConfirmOutlet} from './ConfirmOutlet';
+import {
+  FeedbackContext,
+  FeedbackStateContext,
+  type Feedback,
+  type FeedbackState,
+} from './context';
+
+const readingTime = ({message, action}: NoticeProps) =>
+  (action ? 6000 : 2500) + message.length * 40;
+
+/**
+ * Holds the current toast and question. Each is shown in the top window, since
+ * a modal covers all that is outside it and iOS opens one only from the top one.
+ */
+export function FeedbackProvider({children}: {children: ReactNode}) {
+  const [toast, setToast] = useState<FeedbackState['toast']>();
+  const [question, setQuestion] = useState<FeedbackState['question']>();
+  const [layers, setLayers] = useState<string[]>([]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(undefined), readingTime(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      toast: setToast,
+      dismissToast: () => setToast(undefined),
+      confirm: asked =>
+        new Promise(resolve => {
+          const answer = (yes: boolean) => {
+            setQuestion(undefined);
+            resolve(yes);
+          };
+          setQuestion({...asked, answer});
+        }),
+      openLayer: id => {
+        setLayers(open => [...open, id]);
+        return () => setLayers(open => open.filter(other => other !== id));
+      },
+    }),
+    [],
+  );
+
+  const topLayer = layers.at(-1);
+  const state = useMemo(
+    () => ({toast, question, topLayer}),
+    [toast, question, topLayer],
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      <FeedbackStateContext value={state}>
+        {children}
+        <ConfirmOutlet />
+      </FeedbackStateContext>
+    </FeedbackContext>
+  );
+}

@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** The room that scrolling content leaves at its end, for the home bar and a floating button. */
+export const ScrollClearance = createContext(16);

@@ -1,0 +1,49 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {LANGUAGES} from '@stockslip/core/text/languages';
+import {z} from 'zod';
+import type {KeyValueStorage} from '../../devices/storage';
+import {persisted} from '../../store/persisted';
+
+export const THEMES = ['dark', 'light', 'system'] as const;
+
+const schema = z.object({
+  theme: z.enum(THEMES),
+  language: z.enum([...LANGUAGES, 'system']),
+  /** The last server that answered, which Sign-in offers again. */
+  serverAddress: z.string().nullable(),
+  /** The companies whose Home no longer shows the first steps. */
+  pastFirstSteps: z.array(z.string()),
+});
+export type Preferences = z.output<typeof schema>;
+
+const initialState: Preferences = {
+  theme: 'dark',
+  language: 'system',
+  serverAddress: null,
+  pastFirstSteps: [],
+};
+
+const slice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    themeChosen(state, {payload}: PayloadAction<Preferences['theme']>) {
+      state.theme = payload;
+    },
+    languageChosen(state, {payload}: PayloadAction<Preferences['language']>) {
+      state.language = payload;
+    },
+    serverChosen(state, {payload}: PayloadAction<string>) {
+      state.serverAddress = payload;
+    },
+    firstStepsPassed(state, {payload: companyId}: PayloadAction<string>) {
+      state.pastFirstSteps.push(companyId);
+    },
+  },
+});
+
+export const {themeChosen, languageChosen, serverChosen, firstStepsPassed} =
+  slice.actions;
+
+export const preferencesReducer = (storage: KeyValueStorage) =>
+  persisted({key: 'preferences', version: 1, schema, storage}, slice.reducer);

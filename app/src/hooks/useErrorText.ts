@@ -1,0 +1,70 @@
+import {isFieldProblem} from '@stockslip/core/api/errors';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {asFailure} from '../services/failure';
+import {useFormat} from './useFormat';
+
+const MOST_NAMED = 5;
+
+const some = (names: string[]) =>
+  names.slice(0, MOST_NAMED).join(', ') +
+  (names.length > MOST_NAMED ? '…' : '');
+
+/** Words any failure in the user's language. */
+export function useErrorText() {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  return useCallback(
+    (error: unknown): string => {
+      const failure = asFailure(error);
+      switch (failure.code) {
+        case 'invalid':
+          return t('errors.codes.invalid', {
+            problem: t(
+              `errors.fields.${Object.values(failure.fields)[0] ?? 'invalid'}`,
+            ),
+          });
+        case 'duplicate':
+          return t('errors.codes.duplicate', {name: failure.name});
+        case 'insufficient_stock':
+        case 'book_changed':
+        case 'over_return':
+          return t(`errors.codes.${failure.code}`, {
+            names: some(failure.products.map(({name}) => name)),
+          });
+        case 'has_returns':
+          return t('errors.codes.has_returns', {
+            numbers: some(failure.numbers),
+          });
+        case 'credit_limit':
+          return t('errors.codes.credit_limit', {
+            limit: format.money(failure.limit),
+            available: format.money(failure.available),
+          });
+        case 'period_locked':
+          return t('errors.codes.period_locked', {
+            date: format.date(failure.closedThrough),
+          });
+        case 'rate_limited':
+          return t('errors.codes.rate_limited', {
+            count: Math.ceil(failure.retryAfter / 60),
+          });
+        default:
+          // A newer server may have codes that this app has no words for.
+          return t([`errors.codes.${failure.code}`, 'errors.codes.unexpected']);
+      }
+    },
+    [t, format],
+  );
+}
+
+/** Words a field's problem. A message that is already words passes through. */
+export function useProblemText() {
+  const {t} = useTranslation();
+  return useCallback(
+    (problem: string | undefined) =>
+      isFieldProblem(problem) ? t(`errors.fields.${problem}`) : problem,
+    [t],
+  );
+}

@@ -1,0 +1,1 @@
+export const useWarningCount = () => ({total: 0, overdue: 0});

@@ -1,0 +1,92 @@
+import {
+  createApi,
+  type BaseQueryFn,
+  type EndpointBuilder,
+} from '@reduxjs/toolkit/query/react';
+import type {Page} from '@stockslip/core/api/fields';
+import type {RouteName} from '@stockslip/core/api/routes';
+import type {AppThunk, ThunkExtra} from '../store/types';
+import {asFailure, type Failure} from './failure';
+import {call, type Call, type Reply, type Request} from './transport';
+
+export {call};
+
+export const TAGS = [
+  'Me',
+  'Staff',
+  'Closings',
+  'Documents',
+  'Products',
+  'Partners',
+  'Stock',
+  'Members',
+  'Warnings',
+  'Reports',
+] as const;
+export type Tag = (typeof TAGS)[number];
+
+/** A promise's outcome in the form that RTK Query takes. */
+export const settle = <Data>(reply: Promise<Data>) =>
+  reply.then(
+    data => ({data}),
+    (error: unknown) => ({error: asFailure(error)}),
+  );
+
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = (sent, {extra}) =>
+  settle((extra as ThunkExtra).client.send(sent));
+
+/** Each resource's file adds its endpoints to this. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  endpoints: () => ({}),
+});
+
+type Build = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
+
+export const query = <Name extends RouteName>(
+  build: Build,
+  name: Name,
+  providesTags: readonly Tag[] = [],
+) =>
+  build.query<Reply<Name>, Request<Name>>({
+    query: sent => call(name, sent),
+    providesTags,
+  });
+
+export const mutation = <Name extends RouteName>(
+  build: Build,
+  name: Name,
+  invalidatesTags: readonly Tag[] = [],
+) =>
+  build.mutation<Reply<Name>, Request<Name>>({
+    query: sent => call(name, sent),
+    invalidatesTags,
+  });
+
+/** A list that is read page by page, following each reply's `next`. */
+export const pages = <Name extends RouteName>(
+  build: Build,
+  name: Name,
+  providesTags: readonly Tag[] = [],
+) =>
+  build.infiniteQuery<Reply<Name>, Request<Name>, string | null>({
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: page => (page as Page<unknown>).next,
+    },
+    query: ({queryArg, pageParam}) => {
+      const first = call(name, queryArg);
+      return {...first, query: {...first.query, cursor: pageParam}};
+    },
+    providesTags,
+  });
+
+/** A call outside the cache, for what is too large to keep there. It rejects with a Failure. */
+export const request =
+  <Name extends RouteName>(
+    name: Name,
+    sent?: Request<Name>,
+  ): AppThunk<Promise<Reply<Name>>> =>
+  (_dispatch, _getState, {client}) =>
+    client.send(call(name, sent));

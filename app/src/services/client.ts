@@ -1,0 +1,166 @@
+import type {Me, Tokens} from '@stockslip/core/api/auth';
+import type {RouteName} from '@stockslip/core/api/routes';
+import type {Devices} from '../devices/devices';
+import {credentialStore, isExpiring, type Credentials} from './credentials';
+import {asFailure, isOffline, type Failure} from './failure';
+import {call, exchange, type Call} from './transport';
+
+export interface ClientEvents {
+  signedIn(who: {address: string; me: Me | null}): void;
+  signedOut(how: {byServer: boolean}): void;
+  reached(reachable: boolean): void;
+}
+
+/** One person in one company, from sign-in until sign-out or a switch. */
+interface SignIn {
+  credentials: Credentials;
+  renewal?: Promise<void>;
+}
+
+const SIGNED_OUT: Failure = {
+  code: 'unauthorized',
+  message: 'Signed out',
+  status: 401,
+};
+
+const isUnauthorized = (error: unknown) =>
+  asFailure(error).code === 'unauthorized';
+
+/** Talks to the server as whoever is signed in, and keeps their tokens fresh. */
+export function createClient(
+  devices: Pick<Devices, 'http' | 'clock' | 'secureStore' | 'crashReports'>,
+  events: ClientEvents,
+) {
+  const store = credentialStore(devices);
+  let current: SignIn | null = null;
+
+  const stamped = ({accessToken, refreshToken}: Tokens) => ({
+    accessToken,
+    refreshToken,
+    receivedAt: devices.clock.now().getTime(),
+  });
+
+  function active() {
+    if (!current) throw SIGNED_OUT;
+    return current;
+  }
+
+  function announce({address, me}: Credentials) {
+    events.signedIn({address, me});
+  }
+
+  function end(byServer: boolean) {
+    current = null;
+    events.signedOut({byServer});
+    return store.write(null);
+  }
+
+  async function sendAs<Name extends RouteName>(
+    signIn: SignIn,
+    request: Call<Name>,
+  ) {
+    const reply = await exchange(
+      devices.http,
+      signIn.credentials,
+      request,
+    ).catch((error: unknown) => {
+      events.reached(!isOffline(error));
+      throw error;
+    });
+    events.reached(true);
+    // A late reply must not reach whoever has signed in since.
+    if (signIn !== current) throw SIGNED_OUT;
+    return reply;
+  }
+
+  async function refresh(signIn: SignIn) {
+    const {refreshToken} = signIn.credentials;
+    try {
+      const tokens = await sendAs(
+        signIn,
+        call('refresh', {body: {refreshToken}}),
+      );
+      signIn.credentials = {...signIn.credentials, ...stamped(tokens)};
+      await store.write(signIn.credentials);
+    } catch (error) {
+      // Only a refusal ends a sign-in. After a lost reply the old token still works.
+      if (isUnauthorized(error) && signIn === current) await end(true);
+      throw error;
+    }
+  }
+
+  /** However many calls need new tokens, they wait for one refresh. */
+  const renew = (signIn: SignIn) =>
+    (signIn.renewal ??= refresh(signIn).finally(() => {
+      signIn.renewal = undefined;
+    }));
+
+  async function freshToken(signIn: SignIn) {
+    if (signIn.renewal || isExpiring(signIn.credentials, devices.clock.now()))
+      await renew(signIn);
+    return signIn.credentials.accessToken;
+  }
+
+  async function send<Name extends RouteName>(request: Call<Name>) {
+    const signIn = active();
+    const sentWith = await freshToken(signIn);
+    try {
+      return await sendAs(signIn, request);
+    } catch (error) {
+      if (!isUnauthorized(error) || signIn !== current) throw error;
+      if (signIn.credentials.accessToken === sentWith) await renew(signIn);
+      return sendAs(signIn, request);
+    }
+  }
+
+  return {
+    send,
+    accessToken: async () => freshToken(active()),
+
+    /** Picks up the last sign-in. It needs no network. */
+    async restore() {
+      const credentials = await store.read();
+      current = credentials && {credentials};
+      if (credentials) announce(credentials);
+      else events.signedOut({byServer: false});
+    },
+
+    /** Takes the tokens of a new sign-in, or of another company. */
+    async begin(address: string, tokens: Tokens) {
+      const credentials = {address, me: null, ...stamped(tokens)};
+      current = {credentials};
+      announce(credentials);
+      await store.write(credentials);
+    },
+
+    /** Asks the server who is signed in, and remembers the answer for an offline start. */
+    async identify() {
+      const signIn = active();
+      const me = await send(call('me'));
+      if (
+        signIn === current &&
+        JSON.stringify(me) !== JSON.stringify(signIn.credentials.me)
+      ) {
+        signIn.credentials = {...signIn.credentials, me};
+        announce(signIn.credentials);
+        await store.write(signIn.credentials);
+      }
+      return me;
+    },
+
+    /** The phone forgets its tokens whether or not the server can be told. */
+    async signOut() {
+      const {address, refreshToken} = active().credentials;
+      await Promise.allSettled([
+        end(false),
+        exchange(
+          devices.http,
+          {address},
+          call('signOut', {body: {refreshToken}}),
+        ),
+      ]);
+    },
+  };
+}
+
+export type Client = ReturnType<typeof createClient>;

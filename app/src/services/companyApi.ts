@@ -1,0 +1,20 @@
+import type {Me} from '@stockslip/core/api/auth';
+import type {ThunkExtra} from '../store/types';
+import {api, mutation, pages, settle, TAGS} from './api';
+
+export const {
+  useMeQuery,
+  useUpdateCompanyMutation,
+  useListClosingsInfiniteQuery,
+  useCloseBooksMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    me: build.query<Me, void>({
+      queryFn: (_, {extra}) => settle((extra as ThunkExtra).client.identify()),
+      providesTags: ['Me'],
+    }),
+    updateCompany: mutation(build, 'updateCompany', TAGS),
+    listClosings: pages(build, 'listClosings', ['Closings']),
+    closeBooks: mutation(build, 'closeBooks', ['Closings', 'Me']),
+  }),
+});

@@ -1,0 +1,100 @@
+import type {ApiError} from '@stockslip/core/api/errors';
+import {
+  pathOf,
+  type ReplyOf,
+  type RequestOf,
+  type Route,
+} from '@stockslip/core/api/route';
+import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
+import type {AxiosInstance, AxiosResponse} from 'axios';
+import type {Failure} from './failure';
+
+export type Reply<Name extends RouteName> = ReplyOf<Routes[Name]>;
+
+/** A route's `params`, `query` and `body`, or nothing where it has none. */
+export type Request<Name extends RouteName> = keyof RequestOf<
+  Routes[Name]
+> extends never
+  ? void
+  : RequestOf<Routes[Name]>;
+
+export interface Call<Name extends RouteName = RouteName> {
+  name: Name;
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+export const call = <Name extends RouteName>(
+  name: Name,
+  request?: Request<Name>,
+): Call<Name> => ({name, ...request});
+
+const TIMEOUT_MS = 10_000;
+const FILE_TIMEOUT_MS = 300_000;
+
+/** One HTTP exchange. It rejects only with a Failure. */
+export async function exchange<Name extends RouteName>(
+  http: AxiosInstance,
+  {address, accessToken}: {address: string; accessToken?: string},
+  {name, params, query, body}: Call<Name>,
+): Promise<Reply<Name>> {
+  const route: Route = routes[name];
+  const upload = body instanceof Uint8Array;
+  const type = upload ? 'application/octet-stream' : 'application/json';
+
+  const response = await http
+    .request({
+      baseURL: address,
+      method: route.method,
+      url: pathOf(route, params),
+      params: query,
+      // axios would send the whole buffer behind a view.
+      data: upload ? body.slice().buffer : body,
+      headers: {
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        'Content-Type': body !== undefined && type,
+      },
+      responseType: route.download ? 'arraybuffer' : undefined,
+      timeout: upload || route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      validateStatus: null,
+    })
+    .catch(() => undefined);
+
+  if (!response) throw {code: 'offline', status: null} satisfies Failure;
+  if (!succeeded(route, response)) throw failureOf(response);
+  return route.reply
+    ? response.data
+    : ((route.download ? new Uint8Array(response.data) : null) as Reply<Name>);
+}
+
+/** A Wi-Fi login page answers 200 too, and must not pass for a posted document. */
+function succeeded(route: Route, {status, headers, data}: AxiosResponse) {
+  if (status >= 300) return false;
+  if (route.download)
+    return !String(headers['content-type']).startsWith('text/html');
+  return route.reply
+    ? typeof data === 'object'
+    : status === (route.status ?? 200);
+}
+
+function failureOf(response: AxiosResponse): Failure {
+  const {status} = response;
+  if (status === 413) return {code: 'too_large', message: 'Too large', status};
+  const error = status < 500 && refusalIn(response);
+  return error ? {...error, status} : {code: 'offline', status};
+}
+
+function refusalIn({
+  data,
+  headers,
+  config,
+}: AxiosResponse): ApiError | undefined {
+  if (!String(headers['content-type']).startsWith('application/json'))
+    return undefined;
+  const body =
+    config.responseType === 'arraybuffer'
+      ? JSON.parse(String.fromCharCode(...new Uint8Array(data)))
+      : data;
+  return body?.error?.code ? body.error : undefined;
+}

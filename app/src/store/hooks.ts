@@ -1,0 +1,7 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import type {AppStore} from './store';
+import type {AppDispatch, RootState} from './types';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

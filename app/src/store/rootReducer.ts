@@ -1,0 +1,12 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import type {KeyValueStorage} from '../devices/storage';
+import {preferencesReducer} from '../features/preferences/preferencesSlice';
+import {sessionSlice} from '../features/session/sessionSlice';
+import {api} from '../services/api';
+
+export const rootReducer = (storage: KeyValueStorage) =>
+  combineReducers({
+    api: api.reducer,
+    session: sessionSlice.reducer,
+    preferences: preferencesReducer(storage),
+  });

@@ -1,0 +1,44 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
+import type {Devices} from '../devices/devices';
+import {sessionSlice} from '../features/session/sessionSlice';
+import {api} from '../services/api';
+import {createClient, type Client} from '../services/client';
+import {rootReducer} from './rootReducer';
+import type {ThunkExtra} from './types';
+
+const {signedIn, signedOut, reached} = sessionSlice.actions;
+
+/** Makes the store, and starts reading back what the phone has kept. */
+export function openStore(devices: Devices) {
+  const client: Client = createClient(devices, {
+    signedIn(who) {
+      store.dispatch(signedIn(who));
+    },
+    signedOut(how) {
+      store.dispatch(signedOut(how));
+      store.dispatch(api.util.resetApiState());
+    },
+    reached(reachable) {
+      if (reachable !== store.getState().session.reachable)
+        store.dispatch(reached(reachable));
+    },
+  });
+
+  const extraArgument: ThunkExtra = {...devices, client};
+  const store = configureStore({
+    reducer: rootReducer(devices.storage),
+    // Both checks walk the whole state on every key press, and a draft may have 5,000 lines.
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+
+  void client.restore();
+  return {store, persistor: persistStore(store)};
+}
+
+export type AppStore = ReturnType<typeof openStore>['store'];

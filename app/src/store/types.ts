@@ -1,0 +1,17 @@
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {Devices} from '../devices/devices';
+import type {Client} from '../services/client';
+import type {rootReducer} from './rootReducer';
+
+export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
+
+export type ThunkExtra = Devices & {client: Client};
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;

@@ -1,0 +1,117 @@
+import {dec, fixed} from '@stockslip/core/numbers/decimal';
+import {allPages, signIn, type Client, type Target} from './client';
+import {DEMO_LOGINS} from './logins';
+import {
+  CUSTOMERS,
+  GOODS,
+  GOODS_BY_SUPPLIER,
+  maxStockOf,
+  MEMBER_CARDS,
+  minStockOf,
+  PLACES,
+  type Good,
+} from './riverside';
+
+export async function readCatalogue(call: Client) {
+  return {
+    staff: await allPages(page => call('listStaff', page)),
+    warehouses: await allPages(page => call('listWarehouses', page)),
+    accounts: await allPages(page => call('listAccounts', page)),
+    categories: await allPages(page => call('listCategories', page)),
+    products: await allPages(page => call('listProducts', page)),
+    partners: await allPages(page => call('listPartners', page)),
+    cards: await allPages(page => call('listMemberCards', page)),
+    stock: await allPages(page => call('listStock', page)),
+  };
+}
+export type Catalogue = Awaited<ReturnType<typeof readCatalogue>>;
+
+export const named = <Named extends {name: string}>(
+  records: Named[],
+  name: string,
+) => records.find(record => record.name === name);
+
+/** An EAN-13 in the range kept for use inside a business, so that it is no real product's. */
+function barcodeOf(serial: number) {
+  const digits = `200${String(serial).padStart(9, '0')}`;
+  const weighted = [...digits].reduce(
+    (total, digit, place) => total + Number(digit) * (place % 2 ? 3 : 1),
+    0,
+  );
+  return digits + ((10 - (weighted % 10)) % 10);
+}
+
+const productOf = (good: Good, index: number) => ({
+  code: good.code,
+  name: good.name,
+  spec: good.spec,
+  unit: good.unit,
+  barcode: barcodeOf(471_001 + index),
+  costPrice: good.cost,
+  retailPrice: good.price,
+  wholesalePrice: fixed(dec(good.price).times('0.92'), 'amount'),
+  minStock: String(minStockOf(good)),
+  maxStock: String(maxStockOf(good) * 2),
+  packs: good.pack && [
+    {
+      unit: good.pack[0],
+      factor: String(good.pack[1]),
+      barcode: barcodeOf(472_001 + index),
+      retailPrice: fixed(
+        dec(good.price).times(String(good.pack[1])).times('0.95'),
+        'amount',
+      ),
+    },
+  ],
+});
+
+const PARTNERS = [
+  ...CUSTOMERS.map(({demand, late, ...customer}) => ({
+    ...customer,
+    kind: 'customer' as const,
+  })),
+  ...Object.keys(GOODS_BY_SUPPLIER).map(name => ({
+    name,
+    kind: 'supplier' as const,
+    creditDays: 30,
+  })),
+].map((partner, index) => ({...partner, phone: `(202) 555-0${110 + index}`}));
+
+/** Creates whatever is missing, so that a run that was cut short can be finished. */
+export async function createCatalogue(call: Client, target: Target) {
+  const {staff, warehouses, accounts, products, partners, cards} =
+    await readCatalogue(call);
+
+  for (const {role, name, address} of DEMO_LOGINS) {
+    const member = named(staff, name);
+    if (member?.joined) continue;
+    const {inviteCode} = member
+      ? await call('inviteStaff', {params: {id: member.id}})
+      : await call('createStaff', {body: {name, roles: [role]}});
+    await signIn(target, address, inviteCode);
+  }
+
+  const [first] = warehouses;
+  if (first && !named(warehouses, PLACES.store))
+    await call('updateWarehouse', {
+      params: {id: first.id},
+      body: {name: PLACES.store},
+    });
+  if (!named(warehouses, PLACES.van))
+    await call('createWarehouse', {body: {name: PLACES.van}});
+  if (!named(accounts, PLACES.bank))
+    await call('createAccount', {
+      body: {name: PLACES.bank, openingBalance: '32000'},
+    });
+
+  for (const body of GOODS.map(productOf)) {
+    if (!named(products, body.name)) await call('createProduct', {body});
+  }
+  for (const body of PARTNERS) {
+    if (!named(partners, body.name)) await call('createPartner', {body});
+  }
+  for (const body of MEMBER_CARDS) {
+    if (!cards.some(card => card.cardNo === body.cardNo))
+      await call('createMemberCard', {body});
+  }
+}

@@ -1,0 +1,153 @@
+import {createHash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {dec, sum} from '@stockslip/core/numbers/decimal';
+import Papa from 'papaparse';
+import {named} from './catalogue';
+import {allPages, openCompany, type Target} from './client';
+
+export const NORTHWIND_OWNER = 'owner@northwind.example';
+
+const FIRST_DAY = '1996-07-01';
+const COST_SHARE = '0.6';
+
+type Party = 'companyName' | 'contactName' | 'phone';
+
+interface Columns {
+  products:
+    | 'productID'
+    | 'productName'
+    | 'supplierID'
+    | 'quantityPerUnit'
+    | 'unitPrice'
+    | 'unitsInStock'
+    | 'reorderLevel';
+  customers: 'customerID' | Party;
+  suppliers: 'supplierID' | Party;
+  orders: 'orderID' | 'customerID' | 'orderDate';
+  order_details:
+    'orderID' | 'productID' | 'unitPrice' | 'quantity' | 'discount';
+}
+
+async function readTable<Table extends keyof Columns>(
+  folder: string,
+  table: Table,
+) {
+  const text = await readFile(join(folder, `${table}.csv`), 'utf8');
+  return Papa.parse<Record<Columns[Table], string>>(text, {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
+}
+
+/** The same id on every run, so that the server takes a second replay for a repeat. */
+const documentId = (name: string) =>
+  createHash('md5')
+    .update(name)
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+/**
+ * Replays Microsoft's Northwind sample, as CSV files in `folder`, into a company
+ * of its own: it buys all that was ever ordered plus what is in stock, then
+ * posts each order as an unpaid sale.
+ */
+export async function replayNorthwind(target: Target, folder: string) {
+  const products = await readTable(folder, 'products');
+  const details = await readTable(folder, 'order_details');
+  const {call} = await openCompany(target, NORTHWIND_OWNER, {
+    name: 'Northwind Traders',
+    currency: 'USD',
+    timeZone: 'UTC',
+    ownerName: 'Andrew Fuller',
+  });
+  const [warehouse] = await allPages(page => call('listWarehouses', page));
+  const knownProducts = await allPages(page => call('listProducts', page));
+  const knownPartners = await allPages(page => call('listPartners', page));
+
+  const productIds = new Map<string, string>();
+  for (const row of products) {
+    const body = {
+      code: `NW-${row.productID.padStart(3, '0')}`,
+      name: row.productName,
+      spec: row.quantityPerUnit,
+      unit: 'unit',
+      costPrice: dec(row.unitPrice).times(COST_SHARE).toString(),
+      retailPrice: row.unitPrice,
+      wholesalePrice: row.unitPrice,
+      minStock: row.reorderLevel,
+    };
+    const product =
+      named(knownProducts, body.name) ?? (await call('createProduct', {body}));
+    productIds.set(row.productID, product.id);
+  }
+
+  async function partnerIdOf(
+    kind: 'customer' | 'supplier',
+    row: Record<Party, string>,
+  ) {
+    const body = {
+      kind,
+      name: row.companyName,
+      contact: row.contactName,
+      phone: row.phone,
+    };
+    return (
+      named(knownPartners, body.name) ?? (await call('createPartner', {body}))
+    ).id;
+  }
+
+  for (const supplier of await readTable(folder, 'suppliers')) {
+    const lines = products
+      .filter(row => row.supplierID === supplier.supplierID)
+      .map(({productID, unitsInStock, unitPrice}) => ({
+        productId: productIds.get(productID),
+        qty: sum(
+          details.filter(line => line.productID === productID),
+          line => line.quantity,
+        )
+          .plus(unitsInStock)
+          .toString(),
+        price: dec(unitPrice).times(COST_SHARE).toString(),
+      }));
+    await call('postDocument', {
+      body: {
+        id: documentId(`supplier ${supplier.supplierID}`),
+        type: 'purchase',
+        date: FIRST_DAY,
+        partnerId: await partnerIdOf('supplier', supplier),
+        warehouseId: warehouse?.id,
+        lines,
+      },
+    });
+  }
+
+  const customerIds = new Map<string, string>();
+  for (const customer of await readTable(folder, 'customers'))
+    customerIds.set(
+      customer.customerID,
+      await partnerIdOf('customer', customer),
+    );
+
+  for (const order of await readTable(folder, 'orders')) {
+    await call('postDocument', {
+      body: {
+        id: documentId(`order ${order.orderID}`),
+        type: 'sale',
+        date: order.orderDate.slice(0, 10),
+        partnerId: customerIds.get(order.customerID),
+        warehouseId: warehouse?.id,
+        note: `Order ${order.orderID}`,
+        lines: details
+          .filter(line => line.orderID === order.orderID)
+          .map(line => ({
+            productId: productIds.get(line.productID),
+            qty: line.quantity,
+            price: line.unitPrice,
+            discount: line.discount,
+          })),
+      },
+    });
+  }
+  return call;
+}

@@ -1,0 +1,50 @@
+import {dayIn, daysBetween, shiftDay} from '@stockslip/core/dates/calendar';
+import {createCatalogue, readCatalogue} from './catalogue';
+import {openCompany, Refused, type Target} from './client';
+import {createDice} from './dice';
+import {DEMO_OWNER} from './logins';
+import {openShop} from './shop';
+import {trade} from './trade';
+
+const DEMO_COMPANY = 'Riverside Wholesale';
+const DAYS_OF_TRADE = 60;
+
+/**
+ * Makes the demo company through the API, with its trade up to today. Run
+ * again, it changes no record and adds only the days since the last document.
+ */
+export async function seedDemo(target: Target, now = new Date()) {
+  const {call, company} = await openCompany(target, DEMO_OWNER.address, {
+    name: DEMO_COMPANY,
+    currency: 'USD',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ownerName: DEMO_OWNER.name,
+  });
+  if (company.name !== DEMO_COMPANY) return;
+
+  const {
+    items: [latest],
+  } = await call('listDocuments', {query: {limit: 1}});
+  if (!latest) await createCatalogue(call, target);
+
+  const today = dayIn(company.timeZone, now);
+  const opened = shiftDay(
+    latest ? dayIn(company.timeZone, new Date(company.createdAt)) : today,
+    -DAYS_OF_TRADE,
+  );
+  const missed = latest
+    ? Math.min(daysBetween(latest.date, today) - 1, DAYS_OF_TRADE)
+    : DAYS_OF_TRADE;
+  const shop = openShop(call, await readCatalogue(call));
+  try {
+    for (let ago = missed; ago >= 0; ago--) {
+      const date = shiftDay(today, -ago);
+      const age = daysBetween(opened, date);
+      await trade({shop, date, age, dice: createDice(`day ${age}`)});
+    }
+  } catch (error) {
+    // Someone may since have closed the books or changed a setting, and that stands.
+    if (!latest || !(error instanceof Refused)) throw error;
+    console.warn(`The demo’s trade stops short of today. ${error.message}`);
+  }
+}

@@ -20,6 +20,9 @@ export interface LineSeed {
   price?: string;
 }
 
+const packOf = (product: Product, unit?: string | null) =>
+  findUnit(product, unit) ?? basePack(product);
+
 export function productLine({
   id,
   product,
@@ -27,7 +30,7 @@ export function productLine({
   qty = '1',
   price = '0',
 }: LineSeed & {id: string}): GoodsLine {
-  const pack = findUnit(product, unit) ?? basePack(product);
+  const pack = packOf(product, unit);
   return {
     id,
     productId: product.id,
@@ -44,6 +47,18 @@ export function productLine({
     discountedByHand: false,
     bookQty: null,
   };
+}
+
+/** A line at its seed's price, or else at the one that the entry settings suggest. */
+export function seededLine(
+  type: DocumentType,
+  seed: LineSeed & {id: string},
+  pricing: Pricing,
+): GoodsLine {
+  const line = productLine(seed);
+  if (seed.price !== undefined) return line;
+  const pack = packOf(seed.product, seed.unit);
+  return {...line, ...suggestedPrice(type, seed.product, pack, pricing)};
 }
 
 export const lineOf = (draft: Draft, productId: string, unit: string) =>
@@ -72,8 +87,7 @@ export function addProduct(
 
   const sibling = draft.lines.find(line => line.productId === product.id);
   const line: GoodsLine = {
-    ...productLine({id: lineId, product, unit: pack.unit}),
-    ...suggestedPrice(draft.type, product, pack, pricing),
+    ...seededLine(draft.type, {id: lineId, product, unit: pack.unit}, pricing),
     discount: draft.memberCard?.discount ?? '0',
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand) : null,
   };

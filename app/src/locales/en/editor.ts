@@ -1,1 +1,3 @@
-export const editor = {};
+export const editor = {
+  nothingToReturn: 'Everything on it has been returned already.',
+};

@@ -1,4 +1,6 @@
 import type {editor as source} from '../en/editor';
 import type {Translation} from '../translation';
 
-export const editor: Translation<typeof source> = {};
+export const editor: Translation<typeof source> = {
+  nothingToReturn: 'Ya se ha devuelto todo.',
+};

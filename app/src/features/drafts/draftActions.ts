@@ -1,0 +1,131 @@
+import {isBlank, isLocked, type Draft} from '@stockslip/core/drafts/draft';
+import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
+import type {AppThunk} from '../../store/types';
+import {draftEvents} from './draftsReducer';
+import {
+  draftKey,
+  eraseDraft,
+  inTurn,
+  readDrafts,
+  writeDraft,
+} from './draftStorage';
+import {selectDraft, selectDraftEntry} from './selectors';
+
+/** Reads the stored drafts that are not open yet. */
+export const loadDrafts =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, {storage, crashReports}) =>
+    inTurn(storage, async () => {
+      try {
+        const isNew = (key: string) => !getState().drafts.entries[key];
+        dispatch(draftEvents.loaded(await readDrafts(storage, isNew)));
+      } catch (error) {
+        crashReports.record({kind: 'storage_failed', error});
+        dispatch(draftEvents.loadFailed());
+      }
+    });
+
+/** Writes a draft as it is when its turn comes, so a burst of changes costs two writes. */
+const store =
+  (key: string): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, {storage, crashReports}) =>
+    inTurn(storage, async () => {
+      const entry = getState().drafts.entries[key];
+      if (!entry) return false;
+      if (entry.save === 'saved') return true;
+      try {
+        await writeDraft(storage, entry.draft);
+        dispatch(draftEvents.written({key, revision: entry.revision}));
+        return true;
+      } catch (error) {
+        crashReports.record({kind: 'storage_failed', error});
+        dispatch(draftEvents.noted({key, save: 'failed'}));
+        return false;
+      }
+    });
+
+/** Adds or replaces a draft at once. Resolves to whether it then reached the phone's storage. */
+export const putDraft =
+  (draft: Draft): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {clock}) => {
+    const savedAt = clock.now().toISOString();
+    dispatch(draftEvents.changed({...draft, savedAt}));
+    return dispatch(store(draftKey(draft)));
+  };
+
+/** Resolves to whether the draft, with every change so far, is in the phone's storage. */
+export const saveDraft =
+  (id: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    return draft ? dispatch(store(draftKey(draft))) : false;
+  };
+
+export const retryFailedSaves = (): AppThunk => (dispatch, getState) => {
+  for (const [key, {save}] of Object.entries(getState().drafts.entries))
+    if (save === 'failed') void dispatch(store(key));
+};
+
+export type DraftEdit = (draft: Draft) => Draft;
+
+/** Changes a draft and saves it. A locked draft stays as it is. */
+export const editDraft =
+  (id: string, edit: DraftEdit): AppThunk =>
+  (dispatch, getState) => {
+    const entry = selectDraftEntry(getState(), id);
+    if (!entry || entry.busy || isLocked(entry.draft)) return;
+    const before = entry.draft;
+    const after = edit(before);
+    if (after === before) return;
+
+    const inspection =
+      after.lines === before.lines
+        ? after.inspection
+        : inspectionAfterEdit(before, after.lines);
+    // Post all must not send a draft that is half-way through being changed.
+    void dispatch(putDraft({...after, inspection, sendState: 'unsent'}));
+  };
+
+/** A change that the app makes by itself, which alone is no reason to keep a draft. */
+export const prefillDraft =
+  (id: string, edit: DraftEdit): AppThunk =>
+  (dispatch, getState) => {
+    const entry = selectDraftEntry(getState(), id);
+    if (entry?.save !== 'untouched') return dispatch(editDraft(id, edit));
+    const draft = edit(entry.draft);
+    if (draft !== entry.draft) dispatch(draftEvents.opened(draft));
+  };
+
+export const setHandedOver =
+  (id: string, handedOver: boolean): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    return draft ? dispatch(putDraft({...draft, handedOver})) : false;
+  };
+
+/** Resolves to whether what was stored under that key is gone. */
+export const erase =
+  (key: string): AppThunk<Promise<boolean>> =>
+  (dispatch, _getState, {storage, crashReports}) =>
+    inTurn(storage, async () => {
+      try {
+        await eraseDraft(storage, key);
+        dispatch(draftEvents.removed(key));
+        return true;
+      } catch (error) {
+        crashReports.record({kind: 'storage_failed', error});
+        return false;
+      }
+    });
+
+/** Leaving the editor keeps a draft only if there is something on it. */
+export const closeDraft =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const entry = selectDraftEntry(getState(), id);
+    if (!entry) return;
+    const key = draftKey(entry.draft);
+    if (entry.save === 'untouched') dispatch(draftEvents.removed(key));
+    else if (isBlank(entry.draft) && !isLocked(entry.draft))
+      void dispatch(erase(key));
+  };

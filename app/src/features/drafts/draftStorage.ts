@@ -1,0 +1,107 @@
+import {
+  draftSchema,
+  type Draft,
+  type DraftOwner,
+} from '@stockslip/core/drafts/draft';
+import {
+  createPersistoid,
+  createTransform,
+  getStoredState,
+  KEY_PREFIX,
+  purgeStoredState,
+} from 'redux-persist';
+import type {KeyValueStorage} from '../../devices/storage';
+
+// Each draft has a key of its own, and is written only when it is changed.
+// `persistReducer` is not used, because it answers a read that is slow, fails,
+// or finds damaged or unknown data by writing an empty state over it.
+
+const DRAFT_PREFIX = 'draft ';
+
+export const ownerPrefix = ({server, companyId, staffId}: DraftOwner) =>
+  `${DRAFT_PREFIX}${server} ${companyId} ${staffId} `;
+
+/** Two users of one phone may hold the same draft, once one has handed it to the other. */
+export const draftKey = ({owner, id}: Pick<Draft, 'owner' | 'id'>) =>
+  ownerPrefix(owner) + id;
+
+type Row = Record<string, unknown>;
+
+/** Names each field once, which keeps 5,000 lines under the 2 MB that Android can read back. */
+const linesAsTable = createTransform<
+  Row[],
+  {fields: string[]; rows: unknown[][]}
+>(
+  lines => {
+    const fields = Object.keys(lines[0] ?? {});
+    return {fields, rows: lines.map(line => fields.map(field => line[field]))};
+  },
+  ({fields, rows}) =>
+    rows.map(row =>
+      Object.fromEntries(fields.map((field, index) => [field, row[index]])),
+    ),
+  {whitelist: ['lines']},
+);
+
+const configOf = (storage: KeyValueStorage, key: string) => ({
+  key,
+  storage,
+  transforms: [linesAsTable],
+});
+
+export async function writeDraft(storage: KeyValueStorage, draft: Draft) {
+  // `flush` resolves after a failed write too.
+  const failures: Error[] = [];
+  const persistoid = createPersistoid({
+    ...configOf(storage, draftKey(draft)),
+    writeFailHandler: error => failures.push(error),
+  });
+  persistoid.update(draft);
+  await persistoid.flush();
+  if (failures.length > 0) throw failures[0];
+}
+
+export async function eraseDraft(storage: KeyValueStorage, key: string) {
+  await purgeStoredState(configOf(storage, key));
+}
+
+export interface StoredDrafts {
+  drafts: Draft[];
+  /** These stay in storage as they are, for another try or a later release. */
+  unreadableKeys: string[];
+}
+
+export async function readDrafts(
+  storage: KeyValueStorage,
+  isWanted: (key: string) => boolean = () => true,
+): Promise<StoredDrafts> {
+  const keys = (await storage.getAllKeys())
+    .filter(key => key.startsWith(KEY_PREFIX + DRAFT_PREFIX))
+    .map(key => key.slice(KEY_PREFIX.length))
+    .filter(isWanted);
+
+  const stored: StoredDrafts = {drafts: [], unreadableKeys: []};
+  await Promise.all(
+    keys.map(async key => {
+      try {
+        const state = await getStoredState(configOf(storage, key));
+        stored.drafts.push(draftSchema.parse(state));
+      } catch {
+        stored.unreadableKeys.push(key);
+      }
+    }),
+  );
+  return stored;
+}
+
+const queues = new WeakMap<KeyValueStorage, Promise<unknown>>();
+
+/** Runs one task at a time, so that a slow write cannot land on top of a later one. */
+export function inTurn<Result>(
+  storage: KeyValueStorage,
+  task: () => Promise<Result>,
+) {
+  const turn = (queues.get(storage) ?? Promise.resolve()).then(task, task);
+  queues.set(storage, turn);
+  return turn;
+}

@@ -1,0 +1,186 @@
+import {invalid, type ApiError} from '@stockslip/core/api/errors';
+import {dayIn} from '@stockslip/core/dates/calendar';
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import {restDraft} from '@stockslip/core/drafts/derived';
+import {sameOwner, type Draft} from '@stockslip/core/drafts/draft';
+import {
+  draftProblems,
+  requestOf,
+  type EntryRules,
+} from '@stockslip/core/drafts/request';
+import {v5 as derivedId} from 'uuid';
+import {request} from '../../services/api';
+import {rememberPosted} from '../../services/documentsApi';
+import {asFailure, type Failure} from '../../services/failure';
+import type {AppThunk} from '../../store/types';
+import {selectSession} from '../session/selectors';
+import {erase, putDraft} from './draftActions';
+import {draftEvents} from './draftsReducer';
+import {draftKey} from './draftStorage';
+import {selectDraftEntry, selectDraftOwner} from './selectors';
+
+export type Outcome =
+  /** `rest` is the new draft of what a partial inspection left out. */
+  | {kind: 'posted'; document: PostedDocument; rest?: Draft}
+  | {kind: 'refused'; error: ApiError}
+  /** The server gave no verdict. The draft is in the phone's storage. */
+  | {kind: 'offline'}
+  | {kind: 'conflict'}
+  /** The phone's storage failed, so nothing was sent or deleted. */
+  | {kind: 'storage_failed'}
+  | {kind: 'not_posted'}
+  | {kind: 'deleted'}
+  /** The draft is gone, on another phone, or already being sent. */
+  | {kind: 'skipped'};
+
+type Step = AppThunk<Promise<Outcome>>;
+
+export interface PostOptions {
+  rules: EntryRules;
+  exceedCreditLimit?: boolean;
+}
+
+const REST_ID_NAMESPACE = '7c1f3b52-5d0e-4a8b-9a63-2f4e6d8c0b17';
+
+/** A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
+const isVerdict = (failure: Failure): failure is Failure & ApiError =>
+  !['offline', 'unexpected', 'unauthorized'].includes(failure.code);
+
+/** Keeps edits and other steps away from a draft until this step ends. */
+const exclusively =
+  (id: string, step: (draft: Draft) => Step): Step =>
+  async (dispatch, getState) => {
+    const entry = selectDraftEntry(getState(), id);
+    if (!entry || entry.busy) return {kind: 'skipped'};
+    const key = draftKey(entry.draft);
+    dispatch(draftEvents.noted({key, busy: true, refused: undefined}));
+    try {
+      return await dispatch(step(entry.draft));
+    } finally {
+      dispatch(draftEvents.noted({key, busy: false}));
+    }
+  };
+
+const refuse =
+  (key: string, error: ApiError): AppThunk<Outcome> =>
+  (dispatch, getState) => {
+    const draft = getState().drafts.entries[key]?.draft;
+    if (draft) dispatch(draftEvents.noted({key, refused: {draft, error}}));
+    return {kind: 'refused', error};
+  };
+
+const confirm =
+  (draft: Draft, document: PostedDocument): Step =>
+  async (dispatch, getState) => {
+    // The rest's id follows from the draft's, so a confirmation that is
+    // repeated after a crash makes no second one.
+    const rest = restDraft(draft, derivedId(draft.id, REST_ID_NAMESPACE));
+    const restIsSafe =
+      !rest ||
+      draftKey(rest) in getState().drafts.entries ||
+      (await dispatch(putDraft(rest)));
+
+    dispatch(rememberPosted(document));
+    // Whatever stays in storage is marked unanswered, and is confirmed again after a restart.
+    if (restIsSafe) await dispatch(erase(draftKey(draft)));
+    dispatch(draftEvents.removed(draftKey(draft)));
+    return {kind: 'posted', document, rest};
+  };
+
+/** Sends a draft that is already stored as unanswered. */
+const send =
+  (draft: Draft, exceedCreditLimit?: boolean): Step =>
+  async (dispatch, getState, {crashReports}) => {
+    const user = selectDraftOwner(getState());
+    if (!user || !sameOwner(user, draft.owner)) return {kind: 'skipped'};
+
+    let document: PostedDocument;
+    try {
+      const body = {...requestOf(draft), exceedCreditLimit};
+      document = await dispatch(request('postDocument', {body}));
+    } catch (error) {
+      const failure = asFailure(error);
+      crashReports.record({kind: 'post_failed', status: failure.status});
+      if (!isVerdict(failure)) return {kind: 'offline'};
+      if (failure.code === 'id_reused') return dispatch(markConflict(draft));
+      await dispatch(putDraft({...draft, sendState: 'unsent'}));
+      return dispatch(refuse(draftKey(draft), failure));
+    }
+    return dispatch(confirm(draft, document));
+  };
+
+const markConflict =
+  (draft: Draft): Step =>
+  async dispatch => {
+    await dispatch(putDraft({...draft, sendState: 'conflict'}));
+    return {kind: 'conflict'};
+  };
+
+/** Finds out what became of an unanswered post, and posts nothing new. */
+const lookUp =
+  (draft: Draft): Step =>
+  async dispatch => {
+    try {
+      await dispatch(request('getDocument', {params: {id: draft.id}}));
+    } catch (error) {
+      const {code} = asFailure(error);
+      if (code === 'forbidden') return dispatch(markConflict(draft));
+      if (code !== 'not_found') return {kind: 'offline'};
+      await dispatch(putDraft({...draft, sendState: 'waiting'}));
+      return {kind: 'not_posted'};
+    }
+    // The id is taken. A repeat has the server say whether by this very draft.
+    return dispatch(send(draft));
+  };
+
+const afterLookUp =
+  (draft: Draft, next: Step): Step =>
+  async dispatch => {
+    if (draft.sendState !== 'unanswered') return dispatch(next);
+    const outcome = await dispatch(lookUp(draft));
+    return outcome.kind === 'not_posted' ? dispatch(next) : outcome;
+  };
+
+const checkAndSend =
+  (draft: Draft, {rules, exceedCreditLimit}: PostOptions): Step =>
+  async (dispatch, getState, {clock, network}) => {
+    const session = selectSession(getState());
+    if (!session || draft.handedOver) return {kind: 'skipped'};
+    if (draft.sendState === 'conflict') return {kind: 'conflict'};
+
+    const problems = draftProblems(draft, rules);
+    if (Object.keys(problems).length > 0)
+      return dispatch(refuse(draftKey(draft), invalid(problems).body.error));
+
+    const online = network.isOnline();
+    const ready: Draft = {
+      ...draft,
+      date: draft.date ?? dayIn(session.company.timeZone, clock.now()),
+      sendState: online ? 'unanswered' : 'waiting',
+    };
+    // Stored first, so that after a crash the very same request is sent again.
+    if (!(await dispatch(putDraft(ready)))) {
+      void dispatch(putDraft({...draft, sendState: 'unsent'}));
+      return {kind: 'storage_failed'};
+    }
+    return online
+      ? dispatch(send(ready, exceedCreditLimit))
+      : {kind: 'offline'};
+  };
+
+export const postDraft = (id: string, options: PostOptions) =>
+  exclusively(id, draft => afterLookUp(draft, checkAndSend(draft, options)));
+
+/** Unlocks an unanswered draft, or confirms its document. */
+export const settleDraft = (id: string) =>
+  exclusively(id, draft =>
+    afterLookUp(draft, async () => ({kind: 'not_posted'})),
+  );
+
+export const deleteDraft = (id: string) =>
+  exclusively(id, draft =>
+    afterLookUp(draft, async dispatch => {
+      const erased = await dispatch(erase(draftKey(draft)));
+      return {kind: erased ? 'deleted' : 'storage_failed'};
+    }),
+  );

@@ -1,0 +1,115 @@
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {setBookQuantities} from '@stockslip/core/drafts/count';
+import {
+  copyDraft,
+  returnDraft,
+  returnTypeOf,
+} from '@stockslip/core/drafts/derived';
+import {
+  emptyDraft,
+  namedOf,
+  type Draft,
+  type DraftOrigin,
+  type Named,
+} from '@stockslip/core/drafts/draft';
+import {withDefaults} from '@stockslip/core/drafts/header';
+import {isCount, seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
+import {v4 as newId} from 'uuid';
+import {request} from '../../services/api';
+import type {AppThunk} from '../../store/types';
+import type {Catalogue} from '../../sync/catalogue';
+import {qtyIn} from '../../sync/stockLevels';
+import {selectSession} from '../session/selectors';
+import {selectDraftOwner} from './selectors';
+
+interface FreshSeed {
+  type: DocumentType;
+  partner?: Named | null;
+  lines?: LineSeed[];
+}
+
+/** What a new draft starts from. */
+export type DraftSeed =
+  FreshSeed | {copyOf: PostedDocument} | {returnOf: PostedDocument};
+
+type Grow = AppThunk<Promise<Draft>>;
+
+const newOrigin =
+  (type: DocumentType): AppThunk<DraftOrigin> =>
+  (_dispatch, getState, {clock}) => {
+    const owner = selectDraftOwner(getState());
+    const session = selectSession(getState());
+    if (!owner || !session) throw new Error('Nobody is signed in');
+    return {
+      id: newId(),
+      owner,
+      type,
+      salesperson: namedOf(session.staff),
+      savedAt: clock.now().toISOString(),
+    };
+  };
+
+const configOf = (catalogue: Catalogue, type: DocumentType) =>
+  catalogue.lists().entryConfigs.find(config => config.type === type) ??
+  defaultEntryConfig(type);
+
+const fresh =
+  ({type, partner, lines = []}: FreshSeed, catalogue: Catalogue): Grow =>
+  async dispatch => {
+    const pricing = {source: configOf(catalogue, type).priceSource};
+    return {
+      ...emptyDraft(dispatch(newOrigin(type))),
+      partner: partner ? namedOf(partner) : null,
+      lines: lines.map((line, index) =>
+        seededLine(type, {...line, id: String(index)}, pricing),
+      ),
+    };
+  };
+
+const copyOf =
+  (document: PostedDocument, catalogue: Catalogue): Grow =>
+  async dispatch => {
+    const productIds = document.lines.flatMap(line => line.productId ?? []);
+    const copy = copyDraft(
+      dispatch(newOrigin(document.type)),
+      document,
+      await catalogue.products(productIds),
+      catalogue.lists().accounts,
+    );
+    if (!isCount(copy.type)) return copy;
+    const stock = await catalogue.stock(productIds);
+    return setBookQuantities(copy, id =>
+      qtyIn(stock.get(id), document.warehouseId),
+    );
+  };
+
+const returnOf =
+  (document: PostedDocument, catalogue: Catalogue): Grow =>
+  async dispatch => {
+    const type = returnTypeOf(document.type);
+    if (!type) throw new Error(`A ${document.type} cannot be returned`);
+    const {items} = await dispatch(
+      request('listReturnable', {params: {id: document.id}}),
+    );
+    const products = await catalogue.products(
+      items.map(item => item.productId),
+    );
+    return returnDraft(dispatch(newOrigin(type)), document, items, products);
+  };
+
+function grow(seed: DraftSeed, catalogue: Catalogue) {
+  if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
+  if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
+  return fresh(seed, catalogue);
+}
+
+/** Only a return needs the server, to learn what is left to return. */
+export const draftFromSeed =
+  (seed: DraftSeed, catalogue: Catalogue): Grow =>
+  async dispatch => {
+    const draft = await dispatch(grow(seed, catalogue));
+    const config = configOf(catalogue, draft.type);
+    return withDefaults(draft, config, catalogue.lists());
+  };

@@ -1,0 +1,43 @@
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import type {AppThunk} from '../store/types';
+import {api, mutation, pages, query, type Tag} from './api';
+
+const MOVED_BY_A_DOCUMENT: Tag[] = [
+  'Documents',
+  'Partners',
+  'Stock',
+  'Members',
+  'Warnings',
+  'Reports',
+];
+
+// Posting has no hook: a document goes up only as a draft, through features/drafts/posting.ts.
+export const documentsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listDocuments: pages(build, 'listDocuments', ['Documents']),
+    getDocument: query(build, 'getDocument', ['Documents']),
+    voidDocument: mutation(build, 'voidDocument', MOVED_BY_A_DOCUMENT),
+  }),
+});
+
+export const {
+  useListDocumentsInfiniteQuery,
+  useGetDocumentQuery,
+  useVoidDocumentMutation,
+} = documentsApi;
+
+/** Lets a document that was just posted be shown and printed without asking for it again. */
+export const rememberPosted =
+  (document: PostedDocument): AppThunk =>
+  dispatch => {
+    dispatch(api.util.invalidateTags(MOVED_BY_A_DOCUMENT));
+    dispatch(
+      documentsApi.util.upsertQueryEntries([
+        {
+          endpointName: 'getDocument',
+          arg: {params: {id: document.id}},
+          value: document,
+        },
+      ]),
+    );
+  };

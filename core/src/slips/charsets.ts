@@ -1,3 +1,6 @@
+import {eastAsianWidth} from 'get-east-asian-width';
+import iconv from 'iconv-lite';
+
 export const CHARSETS = [
   'cp437',
   'cp850',
@@ -8,3 +11,51 @@ export const CHARSETS = [
   'utf8',
 ] as const;
 export type Charset = (typeof CHARSETS)[number];
+
+interface CharsetRow {
+  /** As printers' manuals and self-test pages spell it. */
+  name: string;
+  /** Its number in `ESC t`. The sets without one print in the printer's Chinese mode. */
+  codePage?: number;
+}
+
+export const charsets: Record<Charset, CharsetRow> = {
+  cp437: {name: 'CP437', codePage: 0},
+  cp850: {name: 'CP850', codePage: 2},
+  cp858: {name: 'CP858', codePage: 19},
+  cp1252: {name: 'Windows-1252', codePage: 16},
+  gbk: {name: 'GBK'},
+  gb18030: {name: 'GB18030'},
+  utf8: {name: 'UTF-8'},
+};
+
+export const hasChinese = (charset: Charset) =>
+  charsets[charset].codePage === undefined;
+
+export const encodeText = (text: string, charset: Charset): Uint8Array =>
+  iconv.encode(text, charset);
+
+const QUESTION_MARK = 0x3f;
+const RARE_HAN = /[\u3400-\u4dbf\u{20000}-\u{2a6df}]/u;
+
+const isAscii = (character: string) => character < '\x80';
+
+export function canPrint(character: string, charset: Charset) {
+  if (isAscii(character) || charset === 'utf8') return true;
+  const bytes = encodeText(character, charset);
+  if (!hasChinese(charset)) return bytes[0] !== QUESTION_MARK;
+  // GB18030 can spell all of Unicode in four bytes, but of those a printer's font has only Chinese.
+  return bytes.length === 2 || (bytes.length === 4 && RARE_HAN.test(character));
+}
+
+/** In a Chinese code page, whatever is not ASCII takes two columns: é as well as 茶. */
+export function characterColumns(character: string, charset: Charset) {
+  if (isAscii(character) || !hasChinese(charset)) return 1;
+  return charset === 'utf8' ? eastAsianWidth(character.codePointAt(0) ?? 0) : 2;
+}
+
+export function columnsOf(text: string, charset: Charset) {
+  let columns = 0;
+  for (const character of text) columns += characterColumns(character, charset);
+  return columns;
+}

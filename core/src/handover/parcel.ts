@@ -1,0 +1,91 @@
+import {base32nopad} from '@scure/base';
+import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate/browser';
+import type {z} from 'zod';
+import {draftSchema, type Draft} from '../drafts/draft';
+import {inspectedUnits, unitsToGo} from '../inspection/inspection';
+import {dec, ZERO} from '../numbers/decimal';
+import {HandOverRefusal} from './refusal';
+
+export const MOST_LINES_HANDED_OVER = 100;
+
+const MOST_UNPACKED_BYTES = 256 * 1024;
+
+/**
+ * Text that nearly every draft holds, which then costs no room in the code.
+ * It is part of the format: changing it takes a new version in `codes.ts`.
+ */
+const DICTIONARY = strToU8(
+  '"moneyLines":[{"id":"0","amount":"","category":null,"account":null}],"cardNo":"","holder":"","number":"' +
+    '{"version":1,"id":"","type":"sale","date":null,"partner":{"id":"","name":""},"warehouse":{"id":"' +
+    '"},"toWarehouse":null,"account":{"id":""},"toAccount":null,"salesperson":{"id":"' +
+    '"},"memberCard":null,"source":null,"paid":null,"waived":"0","refund":false,"note":"",' +
+    '"lines":[{"id":"0","productId":"","code":"","name":"","unit":"","baseUnit":"","factor":"1",' +
+    '"barcodes":[{"barcode":"","factor":"1"}],"qty":"1","price":".00","listPrice":".00","discount":"0",' +
+    '"discountedByHand":false,"bookQty":null}],"moneyLines":[],"inspection":null}' +
+    '{"mode":"normal","state":"complete","inspected":{"0":"partial","in_progress"',
+);
+
+/** A draft without what belongs to the phone that holds it. */
+const parcelSchema = draftSchema.omit({
+  owner: true,
+  savedAt: true,
+  sendState: true,
+  handedOver: true,
+});
+export type Parcel = z.output<typeof parcelSchema>;
+
+const isSound = ({lines, moneyLines, inspection}: Parcel) =>
+  lines.length + moneyLines.length <= MOST_LINES_HANDED_OVER &&
+  [lines, moneyLines].every(list =>
+    list.every(({id}, index) => id === String(index)),
+  ) &&
+  lines.every(
+    line =>
+      dec(line.factor).gt(ZERO) &&
+      inspectedUnits(inspection, line).gte(ZERO) &&
+      unitsToGo(inspection, line).gte(ZERO),
+  );
+
+/** Line ids matter only within their draft, so positions serve and are far shorter. */
+function renumbered(draft: Draft): Draft {
+  const {lines, moneyLines, inspection} = draft;
+  const byPosition = <Line>(line: Line, index: number) => ({
+    ...line,
+    id: String(index),
+  });
+  const counts = lines.flatMap(({id}, index) => {
+    const count = inspection?.inspected[id];
+    return count ? [[index, count] as const] : [];
+  });
+  return {
+    ...draft,
+    lines: lines.map(byPosition),
+    moneyLines: moneyLines.map(byPosition),
+    inspection: inspection && {
+      ...inspection,
+      inspected: Object.fromEntries(counts),
+    },
+  };
+}
+
+/** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */
+export function pack(draft: Draft) {
+  const json = strToU8(JSON.stringify(parcelSchema.parse(renumbered(draft))));
+  if (json.length > MOST_UNPACKED_BYTES) throw new HandOverRefusal('too_large');
+  return base32nopad.encode(
+    deflateSync(json, {level: 9, dictionary: DICTIONARY}),
+  );
+}
+
+export function unpack(packed: string): Parcel {
+  try {
+    // Given a buffer, fflate cuts off whatever would overflow it, and that is no longer JSON.
+    const json = inflateSync(base32nopad.decode(packed), {
+      dictionary: DICTIONARY,
+      out: new Uint8Array(MOST_UNPACKED_BYTES),
+    });
+    return parcelSchema.refine(isSound).parse(JSON.parse(strFromU8(json)));
+  } catch (error) {
+    throw new HandOverRefusal('damaged', error);
+  }
+}

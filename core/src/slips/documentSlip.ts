@@ -1,0 +1,102 @@
+import {documentTypes} from '../documents/types';
+import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
+import type {SlipContent, Wording} from './content';
+import {slipLabels} from './labels';
+import type {SlipLabels} from './labels/en';
+import {byProduct, lineBlocks} from './lineBlocks';
+import {hasTotal, settlementOf} from './totals';
+
+const stamp = (words: string) =>
+  text(`** ${words} **`, {center: true, bold: true});
+
+const fact = (label: string, value?: string | null) =>
+  value && row(label, value);
+
+const stamps = (
+  {status, refund}: SlipContent,
+  labels: SlipLabels,
+  reprint: boolean,
+) =>
+  blocksOf(
+    refund && text(labels.refund, {center: true, bold: true}),
+    status === undefined && stamp(labels.draft),
+    status === 'voided' &&
+      text(labels.voided, {center: true, bold: true, large: true}),
+    reprint && stamp(labels.reprint),
+  );
+
+function heading(content: SlipContent, labels: SlipLabels) {
+  const {warehouseName, toWarehouseName, accountName, toAccountName} = content;
+  const destination = toWarehouseName ?? toAccountName;
+  // A customer has no use for the name of our warehouse.
+  const forCustomer = documentTypes[content.type].side === 'receivable';
+  return blocksOf(
+    content.number ? row(content.number, content.date) : text(content.date),
+    content.partnerName && row(content.partnerName, ''),
+    fact(labels.returnOf, content.sourceNumber),
+    destination
+      ? blocksOf(
+          fact(labels.from, warehouseName ?? accountName),
+          fact(labels.to, destination),
+        )
+      : !forCustomer && fact(labels.warehouse, warehouseName),
+  );
+}
+
+function totals(content: SlipContent, wording: Wording) {
+  const {currency, format} = wording;
+  const labels = slipLabels[wording.language];
+  if (!hasTotal(content)) {
+    return [
+      row(labels.products, String(byProduct(content.lines).length), {
+        bold: true,
+      }),
+    ];
+  }
+  return [
+    row(`${labels.total} ${currency}`, format.amount(content.total), {
+      bold: true,
+    }),
+    ...settlementOf(content, wording).map(({label, amount}) =>
+      row(label, format.amount(amount)),
+    ),
+  ];
+}
+
+function closing(content: SlipContent, labels: SlipLabels) {
+  const {points = 0, note, voidReason} = content;
+  const walkInSale = content.type === 'sale' && !content.partnerName;
+  return blocksOf(
+    fact(labels.member, content.memberCardNo),
+    points !== 0 &&
+      row(labels.points, points > 0 ? `+${points}` : String(points)),
+    fact(labels.staff, content.salespersonName),
+    note && text(`${labels.note}: ${note}`),
+    fact(labels.voidedBy, content.voidedByName),
+    voidReason && text(voidReason),
+    !walkInSale &&
+      content.status !== 'voided' && [gap, signature(labels.signed)],
+  );
+}
+
+/** The slip of any of the document types. Content with no status is a draft, and says so. */
+export function documentSlip(
+  content: SlipContent,
+  wording: Wording,
+  {reprint = false} = {},
+): Slip {
+  const labels = slipLabels[wording.language];
+  const lines = lineBlocks(content, wording);
+  return {
+    title: labels.titles[content.type],
+    blocks: blocksOf(
+      stamps(content, labels, reprint),
+      heading(content, labels),
+      rule,
+      lines.length > 0 && [...lines, rule],
+      totals(content, wording),
+      rule,
+      closing(content, labels),
+    ),
+  };
+}

@@ -1,0 +1,85 @@
+import {documentTypes, type LineKind} from '../documents/types';
+import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
+import {blocksOf, row, type Block} from './blocks';
+import type {SlipContent, SlipLine, Wording} from './content';
+import {slipLabels} from './labels';
+
+type Writer = (lines: SlipLine[], wording: Wording) => Block[];
+
+const nameRow = ({name}: SlipLine) => row(name, '');
+
+/** "5 bag", or for a pack "2 case of 24". */
+export function quantityText(
+  {qty, countedQty, unit, factor}: SlipLine,
+  {language, format}: Wording,
+) {
+  const figure = format.qty(countedQty ?? qty ?? '0');
+  if (!unit) return figure;
+  const isPack = factor && !ONE.eq(factor);
+  return `${figure} ${isPack ? slipLabels[language].pack(unit, format.qty(factor)) : unit}`;
+}
+
+export const differenceText = (qty: string, {format}: Wording) =>
+  (dec(qty).gt(ZERO) ? '+' : '') + format.qty(qty);
+
+/** Each product's lines together, since a count compares their sum with the books. */
+export function byProduct<Line extends SlipLine>(lines: Line[]) {
+  const groups = new Map<Line['productId'], [Line, ...Line[]]>();
+  for (const line of lines) {
+    const group = groups.get(line.productId);
+    if (group) group.push(line);
+    else groups.set(line.productId, [line]);
+  }
+  return [...groups.values()];
+}
+
+const priced: Writer = (lines, wording) =>
+  lines.flatMap(line => {
+    const {format} = wording;
+    const percent = dec(line.discount ?? ZERO).times('100');
+    const discount = isZero(percent)
+      ? ''
+      : ` -${format.qty(percent.toString())}%`;
+    const detail = `${quantityText(line, wording)} x ${format.price(line.price ?? '0')}${discount}`;
+    return [
+      nameRow(line),
+      row(detail, format.amount(line.amount), {indent: true}),
+    ];
+  });
+
+// A transfer's slip travels with the goods, so it leaves their cost out.
+const moved: Writer = (lines, wording) =>
+  lines.map(line => row(line.name, quantityText(line, wording)));
+
+const counted: Writer = (lines, wording) => {
+  const labels = slipLabels[wording.language];
+  const products = byProduct(lines).flatMap(group => {
+    const [first] = group;
+    const found = group.map(line => quantityText(line, wording)).join(' + ');
+    const book = first.bookQty
+      ? ` (${labels.book} ${wording.format.qty(first.bookQty)})`
+      : '';
+    const difference = first.qty ? differenceText(first.qty, wording) : '';
+    return [nameRow(first), row(found + book, difference, {indent: true})];
+  });
+  const compared = lines.some(line => line.qty);
+  return blocksOf(
+    row(labels.counted, compared ? labels.difference : '', {bold: true}),
+    products,
+  );
+};
+
+const amounts: Writer = (lines, {format}) =>
+  lines.map(line => row(line.name, format.amount(line.amount)));
+
+const writers: Record<LineKind, Writer> = {
+  priced,
+  moved,
+  counted,
+  settled: amounts,
+  spent: amounts,
+  plain: (lines, wording) => (lines.length > 1 ? amounts(lines, wording) : []),
+};
+
+export const lineBlocks = ({type, lines}: SlipContent, wording: Wording) =>
+  writers[documentTypes[type].line](lines, wording);

@@ -1,0 +1,30 @@
+import type {Charset} from './charsets';
+
+export const PAPER_WIDTHS = [58, 80] as const;
+/** In millimetres. */
+export type PaperWidth = (typeof PAPER_WIDTHS)[number];
+
+export const COLUMNS: Record<PaperWidth, number> = {58: 32, 80: 48};
+export const DOTS_PER_COLUMN = 12;
+
+/** Already wrapped, and aligned with spaces, so that whatever shows it has nothing left to decide. */
+export interface TextLine {
+  kind: 'text';
+  text: string;
+  charset: Charset;
+  bold: boolean;
+  large: boolean;
+}
+
+export type PageLine = TextLine | {kind: 'qr'; data: string};
+
+/** One copy of a slip, laid out. The preview, the printer's bytes and the shared text all come from it. */
+export interface Page {
+  width: PaperWidth;
+  lines: PageLine[];
+  /** False when the character set lacks some of the slip's characters. */
+  whole: boolean;
+}
+
+export const pageText = ({lines}: Page) =>
+  lines.flatMap(line => (line.kind === 'text' ? line.text : [])).join('\n');

@@ -1,0 +1,118 @@
+import {canPrint, type Charset} from './charsets';
+
+// eslint-disable-next-line no-control-regex -- these are what a printer would take for commands
+const CONTROLS_AND_SPACES = /[\x00-\x1f\x7f-\x9f\s]+/g;
+
+/** Soft hyphens, loose accents, joiners, direction marks, variation selectors and halves of a pair. */
+// eslint-disable-next-line no-misleading-character-class -- each is meant on its own
+const TAKES_NO_ROOM =
+  /[\u0300-\u036f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ud800-\udfff]/gu;
+
+const NOT_ASCII = /[^ -~]/gu;
+
+const LOOKALIKES: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '«': '"',
+  '»': '"',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  '·': '-',
+  '•': '*',
+  '×': 'x',
+  '→': '->',
+  '⁄': '/',
+  '。': '.',
+  '、': ',',
+  '¿': '',
+  '¡': '',
+  '¥': '￥',
+  '￥': '¥',
+  ß: 'ss',
+  æ: 'ae',
+  Æ: 'AE',
+  œ: 'oe',
+  Œ: 'OE',
+  ø: 'o',
+  Ø: 'O',
+  đ: 'd',
+  Đ: 'D',
+  ł: 'l',
+  Ł: 'L',
+  ı: 'i',
+};
+
+/** Where currencies share a sign, the company's own wins, and otherwise the first. */
+const CURRENCY_CODES: Record<string, string[]> = {
+  '€': ['EUR'],
+  '£': ['GBP', 'EGP', 'GIP', 'FKP', 'SHP', 'SSP', 'SYP'],
+  '¥': ['CNY', 'JPY'],
+  '￥': ['CNY', 'JPY'],
+  '₹': ['INR'],
+  '₩': ['KRW'],
+  '₽': ['RUB'],
+  '₺': ['TRY'],
+  '₫': ['VND'],
+  '₱': ['PHP'],
+  '₦': ['NGN'],
+  '₪': ['ILS'],
+  '₴': ['UAH'],
+  '₡': ['CRC'],
+  '₲': ['PYG'],
+  '₵': ['GHS'],
+  '₸': ['KZT'],
+  '₭': ['LAK'],
+  '₮': ['MNT'],
+  '₼': ['AZN'],
+  '₾': ['GEL'],
+  '฿': ['THB'],
+  '৳': ['BDT'],
+  '៛': ['KHR'],
+  '֏': ['AMD'],
+};
+
+export interface Printable {
+  text: string;
+  /** False when some character had to become a question mark. */
+  whole: boolean;
+}
+
+function substitute(character: string, charset: Charset, currency: string) {
+  const codes = CURRENCY_CODES[character];
+  return [
+    character,
+    LOOKALIKES[character],
+    codes?.includes(currency) ? currency : codes?.[0],
+    character.normalize('NFKD').replace(TAKES_NO_ROOM, ''),
+  ].find(
+    text =>
+      text !== undefined && [...text].every(each => canPrint(each, charset)),
+  );
+}
+
+/**
+ * One line of anyone's text, with nothing in it that a printer could take for
+ * a command, and the nearest thing in place of each character that it lacks.
+ */
+export function printable(
+  source: string,
+  charset: Charset,
+  currency: string,
+): Printable {
+  let whole = true;
+  const text = source
+    .normalize('NFC')
+    .replace(TAKES_NO_ROOM, '')
+    .replace(CONTROLS_AND_SPACES, ' ')
+    .replace(NOT_ASCII, character => {
+      const nearest = substitute(character, charset, currency);
+      whole &&= nearest !== undefined;
+      return nearest ?? '?';
+    })
+    .trim();
+  return {text, whole};
+}

@@ -1,0 +1,60 @@
+import {documentTypes} from '../documents/types';
+import {dec, isZero, ZERO} from '../numbers/decimal';
+import type {SlipContent, Wording} from './content';
+import {slipLabels} from './labels';
+
+export interface Figure {
+  label: string;
+  amount: string;
+}
+
+/** Transfers and counts move goods and no money. */
+export const hasTotal = ({type}: Pick<SlipContent, 'type'>) =>
+  documentTypes[type].money !== undefined;
+
+/** How the total was settled and where that leaves the partner: the rows under it, on paper and on screen. */
+export function settlementOf(
+  content: SlipContent,
+  {language}: Pick<Wording, 'language'>,
+): Figure[] {
+  const labels = slipLabels[language];
+  const {total, paid, waived, accountName, balanceBefore, balanceAfter} =
+    content;
+  const {bills, line} = documentTypes[content.type];
+  const figures: Figure[] = [];
+
+  if (!isZero(waived)) figures.push({label: labels.waived, amount: waived});
+
+  // Receipts, payments and fund transfers have already named their accounts.
+  if ((bills || line === 'spent') && !isZero(paid)) {
+    const verb = bills === -1 ? labels.refunded : labels.paid;
+    figures.push({
+      label: accountName ? `${verb} (${accountName})` : verb,
+      amount: paid,
+    });
+  }
+
+  const standing = (balance: string, owed: string, credit: string) => ({
+    label: dec(balance).lt(ZERO) ? credit : owed,
+    amount: dec(balance).abs().toString(),
+  });
+  const unpaid = dec(total).minus(paid).minus(waived);
+
+  if (
+    content.status === 'posted' &&
+    balanceBefore &&
+    balanceAfter &&
+    !dec(balanceBefore).eq(balanceAfter)
+  ) {
+    figures.push(
+      standing(balanceBefore, labels.owedBefore, labels.creditBefore),
+      standing(balanceAfter, labels.owedNow, labels.creditNow),
+    );
+  } else if (bills && unpaid.gt(ZERO)) {
+    figures.push({
+      label: bills === 1 ? labels.onCredit : labels.credited,
+      amount: unpaid.toString(),
+    });
+  }
+  return figures;
+}

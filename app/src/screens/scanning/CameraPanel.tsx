@@ -1,0 +1,24 @@
+import {View} from 'react-native';
+import {classes} from '../../theme/classes';
+import {CameraRefused} from './CameraRefused';
+import {useCameraPermission} from './useCameraPermission';
+import {Viewfinder, type ViewfinderProps} from './Viewfinder';
+
+/** The camera, open for item after item for as long as it is mounted. */
+export function CameraPanel(props: ViewfinderProps) {
+  const {state, ask} = useCameraPermission();
+
+  if (state && state !== 'granted') {
+    return <CameraRefused missing={state === 'unavailable'} onRetry={ask} />;
+  }
+  return (
+    <View
+      className={classes(
+        'overflow-hidden rounded-card bg-scrim',
+        props.shape === 'qr' ? 'h-72' : 'h-[21vh] max-h-48 min-h-32',
+      )}
+    >
+      {state && <Viewfinder {...props} />}
+    </View>
+  );
+}

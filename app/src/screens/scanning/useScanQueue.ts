@@ -1,0 +1,38 @@
+import {useCallback, useLayoutEffect, useRef} from 'react';
+import {useToast} from '../../components/useToast';
+import {useDevices} from '../../devices/useDevices';
+import {useErrorText} from '../../hooks/useErrorText';
+import type {ScanHandler, ScanReply} from './scanReply';
+
+/** Handles scans one at a time and in order, with feedback for each and the reason for a refusal. */
+export function useScanQueue(onScan: ScanHandler) {
+  const {scanner} = useDevices();
+  const toast = useToast();
+  const errorText = useErrorText();
+
+  async function handle(code: string) {
+    let reply: ScanReply;
+    try {
+      reply = await onScan(code);
+    } catch (error) {
+      reply = {outcome: 'refused', message: errorText(error)};
+    }
+    scanner.feedback(reply.outcome);
+    if (reply.outcome === 'refused' && reply.message) {
+      toast({message: reply.message, action: reply.action, tone: 'bad'});
+    }
+    return reply;
+  }
+
+  const latest = useRef(handle);
+  useLayoutEffect(() => {
+    latest.current = handle;
+  });
+
+  const queue = useRef<Promise<unknown>>(Promise.resolve());
+  return useCallback((code: string) => {
+    const reply = queue.current.then(() => latest.current(code));
+    queue.current = reply;
+    return reply;
+  }, []);
+}

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#5B5EEA</color>
+</resources>

@@ -1,20 +1,20 @@
-import cors from '@fastify/cors';
 import {routes} from '@stockslip/core/api/routes';
-import fastify from 'fastify';
 import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
+import {sweepExpired} from './auth/sweep';
 import {serveBooks} from './books/routes';
-import type {Clock} from './clock';
+import {HOUR, MINUTE, type Clock} from './clock';
 import {serveCompanies} from './companies/routes';
 import type {Context} from './context';
 import {openPool, queryBuilder} from './db/database';
 import {migrate} from './db/migrate';
+import {QUICK_MS, run, statement} from './db/transaction';
 import {serveDocuments} from './documents/routes';
 import {serveExports} from './exports/routes';
-import {acceptJson} from './http/bodies';
-import {sendError, sendNotFound} from './http/errors';
+import {createApp} from './http/app';
 import {createGuard} from './http/guard';
-import {loggerOptions, logRequests, type LogOptions} from './http/log';
+import type {LogOptions} from './http/log';
+import {openApiDocument} from './http/openApi';
 import {createServe} from './http/serve';
 import {serveImports} from './imports/routes';
 import {startLive} from './live/live';
@@ -38,10 +38,12 @@ const AREAS = [
   serveWarnings,
   serveDocuments,
   serveBooks,
-  serveReports,
-  serveImports,
-  serveExports,
 ];
+
+/** These get connections of their own, so that a sale never queues behind them. */
+const BULK_AREAS = [serveReports, serveImports, serveExports];
+
+const ping = statement('select', QUICK_MS);
 
 export interface ServerOptions extends Senders {
   databaseUrl: string;
@@ -59,7 +61,7 @@ export interface ServerOptions extends Senders {
 export async function buildServer({
   databaseUrl,
   tokenSecret,
-  poolSize,
+  poolSize = 10,
   rateLimit = 3000,
   trustProxy = 'loopback',
   clock = () => new Date(),
@@ -67,37 +69,18 @@ export async function buildServer({
   mail,
   sms,
 }: ServerOptions) {
-  const app = fastify({
-    trustProxy,
-    logger: loggerOptions(log),
-    disableRequestLogging: true,
-    frameworkErrors: sendError,
-    return503OnClosing: false,
-  });
-  app.setErrorHandler(sendError).setNotFoundHandler(sendNotFound);
-  acceptJson(app);
-  logRequests(app);
-  // Any origin may call, since only a bearer token opens anything, and no browser adds one by itself.
-  await app.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['content-disposition', 'date', 'retry-after'],
-    maxAge: 7200,
-  });
-
   const pool = openPool(databaseUrl, poolSize);
   await migrate(pool).catch(async (error: unknown) => {
     await pool.end();
     throw error;
   });
-  app.addHook('onClose', () => pool.end());
+  const bulkPool = openPool(databaseUrl, Math.ceil(poolSize / 2), MINUTE);
 
+  const app = await createApp(trustProxy, log);
   const keys = await createKeys(tokenSecret, clock);
-  const live = startLive(app, pool, keys);
-  const serve = createServe(
-    app,
-    await createGuard(app, pool, keys, rateLimit),
-    live,
-  );
+  const live = await startLive(app, databaseUrl, pool, keys);
+  const guard = await createGuard(app, pool, keys, rateLimit);
+  const serve = createServe(app, guard, live);
   const context: Context = {
     serve,
     db: queryBuilder(pool),
@@ -108,10 +91,24 @@ export async function buildServer({
     senders: {mail, sms},
   };
 
+  for (const serveArea of AREAS) serveArea(context);
+  for (const serveArea of BULK_AREAS)
+    serveArea({...context, db: queryBuilder(bulkPool), pool: bulkPool});
+
   serve(routes.health, async () => {
-    await pool.query('select');
+    await run(pool, ping);
     return {status: 'ok' as const};
   });
-  for (const serveArea of AREAS) serveArea(context);
+  let contract: object | undefined;
+  app.get('/openapi.json', async () => (contract ??= openApiDocument()));
+
+  const sweeper = setInterval(
+    () => sweepExpired(context).catch(err => app.log.error({err})),
+    HOUR,
+  );
+  app.addHook('onClose', async () => {
+    clearInterval(sweeper);
+    await Promise.all([pool.end(), bulkPool.end()]);
+  });
   return app;
 }

@@ -6,5 +6,6 @@ export default defineProject({
     globalSetup: '../support/databaseSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: {poll: {timeout: 20_000, interval: 20}},
   },
 });

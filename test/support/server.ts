@@ -1,8 +1,7 @@
 import {buildServer, type ServerOptions} from '@stockslip/server/server';
 import {queryOnce} from './database';
 import {createMailbox} from './mailbox';
-
-export const TOKEN_SECRET = 'a secret that only the tests ever use';
+import {TOKEN_SECRET} from './tokenSecret';
 
 function createClock() {
   let offset = 0;

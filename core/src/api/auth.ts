@@ -6,7 +6,7 @@ import * as field from './fields';
 import {defineRoutes} from './route';
 
 const address = field.text(254);
-const refreshToken = field.text(200);
+const refreshToken = field.text(1000);
 const language = z.enum(LANGUAGES).default('en');
 
 const tokens = z.object({accessToken: z.string(), refreshToken: z.string()});

@@ -3,7 +3,7 @@ import {Refusal} from '@stockslip/core/api/errors';
 import type {Role} from '@stockslip/core/roles/roles';
 import type pg from 'pg';
 import {toCompany, type CompanyRow} from '../companies/company';
-import {run, statement} from '../db/transaction';
+import {QUICK_MS, run, statement} from '../db/transaction';
 
 /** An active staff member, as the database has them at the start of the request. */
 export interface Caller {
@@ -29,14 +29,17 @@ interface Row extends CompanyRow, Pick<Session, 'signIn' | 'userId'> {
   roles: Role[];
 }
 
-const findSession = statement<Row>(`
+const findSession = statement<Row>(
+  `
   select s.sign_in as "signIn", s.user_id as "userId", s.staff_id as "staffId",
     f.name as "staffName", f.roles, c.id, c.name, c.currency, c.time_zone as "timeZone",
     c.waive_limit as "waiveLimit", c.closed_through as "closedThrough", c.created_at as "createdAt"
   from sessions s
   left join staff f on f.company_id = s.company_id and f.id = s.staff_id
   left join companies c on c.id = s.company_id
-  where s.id = $1 and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`);
+  where s.id = $1 and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`,
+  QUICK_MS,
+);
 
 export const signedOut = () => new Refusal('unauthorized', 'Sign in first.');
 

@@ -1,4 +1,6 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import {Refusal} from '@stockslip/core/api/errors';
+import type {FastifyRequest} from 'fastify';
 import {after, DAY, HOUR, MINUTE} from '../clock';
 import type {Context} from '../context';
 import {run, statement} from '../db/transaction';
@@ -24,6 +26,9 @@ const count = statement<{used: number; expiresAt: Date}>(`
 const uncount = statement(
   `update sign_in_limits set used = used - 1 where key = $1 and used > 0`,
 );
+
+/** One subscriber has a whole IPv6 subnet, which counts as one client. */
+export const clientOf = (request: FastifyRequest) => normalizeIP(request.ip);
 
 export const tooOften = (retryAfter: number) =>
   new Refusal(

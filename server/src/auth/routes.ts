@@ -5,7 +5,7 @@ import {signInMessage} from '../messages/signInMessage';
 import {readAddress} from './address';
 import type {Session} from './caller';
 import {CODE_MINUTES, issueCode} from './codes';
-import {spend} from './limits';
+import {clientOf, spend} from './limits';
 import {companiesOf, endSignIn, openSession, refreshSession} from './sessions';
 import {signIn} from './signIn';
 
@@ -25,14 +25,27 @@ export function serveAuth(context: Context) {
         `This server sends no codes by ${channel}.`,
         {fields: {address: 'not_allowed'}},
       );
-    await spend(context, `${channel}FromClient`, request.ip);
+    await spend(context, `${channel}FromClient`, clientOf(request));
     await spend(context, 'codesToAddress', to);
     await spend(context, 'dailyCodesToAddress', to);
     const code = await issueCode(context, to);
-    await send({to, ...signInMessage[body.language](code, CODE_MINUTES)});
+    try {
+      await send({to, ...signInMessage[body.language](code, CODE_MINUTES)});
+    } catch (error) {
+      // A gateway's refusal may quote the message.
+      request.log.error(
+        `No code was sent by ${channel}: ${String(error).replaceAll(code, '…')}`,
+      );
+      throw new Refusal(
+        'unavailable',
+        'The code could not be sent. Try again shortly.',
+      );
+    }
   });
 
-  serve(routes.signIn, ({body, request}) => signIn(context, body, request.ip));
+  serve(routes.signIn, ({body, request}) =>
+    signIn(context, body, clientOf(request)),
+  );
 
   serve(routes.refresh, ({body}) => refreshSession(context, body.refreshToken));
 

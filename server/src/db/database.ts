@@ -1,3 +1,4 @@
+import {userInfo} from 'node:os';
 import {
   CamelCasePlugin,
   Kysely,
@@ -21,7 +22,11 @@ const camelCase = new CamelCasePlugin();
 export const queryBuilder = (pool: PostgresPool): Db =>
   new Kysely({dialect: new PostgresDialect({pool}), plugins: [camelCase]});
 
-export function openPool(url: string, size = 10) {
+/** `waitMs` is how long a caller may wait for a connection. */
+export function openPool(url: string, size = 10, waitMs = 5000) {
+  // For an address with no user psql asks the system, where pg looks only at $USER.
+  if (!url.includes('@'))
+    pg.defaults.user ??= process.env.PGUSER ?? userInfo().username;
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
@@ -29,7 +34,7 @@ export function openPool(url: string, size = 10) {
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: waitMs,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 600_000,
     // Frees the locks of a server whose machine has vanished.

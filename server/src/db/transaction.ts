@@ -8,24 +8,33 @@ export type Value = Scalar | readonly Scalar[];
 export interface Statement<Row> {
   name: string;
   text: string;
+  timeoutMs?: number;
   /** Never set: it carries the type. */
   row?: Row;
 }
 
+/** For a statement that waits on no lock: past this, the database has gone silent. */
+export const QUICK_MS = 8000;
+
 let statements = 0;
 
 /** Call it once for each text, at the top of a module. */
-export const statement = <Row = never>(text: string): Statement<Row> => ({
+export const statement = <Row = never>(
+  text: string,
+  timeoutMs?: number,
+): Statement<Row> => ({
   name: `s${++statements}`,
   text,
+  timeoutMs,
 });
 
 export async function run<Row>(
   on: pg.Pool | pg.PoolClient,
-  {name, text}: Statement<Row>,
+  {name, text, timeoutMs}: Statement<Row>,
   values: Value[] = [],
 ) {
-  const {rows} = await on.query({name, text, values});
+  const query = {name, text, values, query_timeout: timeoutMs};
+  const {rows} = await on.query(query);
   return rows as Row[];
 }
 

@@ -9,7 +9,7 @@ import type {
 } from 'fastify';
 import type {Caller, Session} from '../auth/caller';
 import type {Live} from '../live/live';
-import {acceptBytes, bodyLimitOf} from './bodies';
+import {acceptBytes, bodyLimitOf, withShortLists} from './bodies';
 import type {Guard} from './guard';
 
 type Identity<R extends Route> = R['access'] extends 'public'
@@ -39,14 +39,14 @@ function parse(route: Route, {params, query, body}: FastifyRequest) {
     query: route.query && parseOrRefuse(route.query, query),
     body: route.uploadLimit
       ? (body ?? Buffer.alloc(0))
-      : route.body && parseOrRefuse(route.body, body),
+      : route.body && parseOrRefuse(route.body, withShortLists(body)),
   };
 }
 
 export const createServe =
   (app: FastifyInstance, guard: Guard, live: Live): Serve =>
   (route, handler) => {
-    const isWrite = route.method !== 'GET' && route.access !== 'user';
+    const changesCompany = route.method !== 'GET' && route.access !== 'user';
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
@@ -64,7 +64,7 @@ export const createServe =
         };
         reply.code(route.status ?? 200);
         const result = await handler(call as unknown as Call<typeof route>);
-        if (isWrite && caller) live.announce(caller.companyId);
+        if (changesCompany && caller) live.announce(caller.companyId);
         return reply.send(result);
       },
     };

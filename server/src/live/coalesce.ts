@@ -1,18 +1,24 @@
 /** Calls `send` for a key at once, then at most once in each `gapMs` for as long as calls keep coming. */
 export function coalesce(gapMs: number, send: (key: string) => void) {
-  const calledAgain = new Map<string, boolean>();
+  const resting = new Map<string, NodeJS.Timeout>();
+  const waiting = new Set<string>();
 
-  function sendAndRest(key: string) {
-    calledAgain.set(key, false);
+  function call(key: string) {
+    if (resting.has(key)) return void waiting.add(key);
+    const wake = () => {
+      resting.delete(key);
+      if (waiting.delete(key)) call(key);
+    };
+    resting.set(key, setTimeout(wake, gapMs));
     send(key);
-    setTimeout(() => {
-      if (calledAgain.get(key)) sendAndRest(key);
-      else calledAgain.delete(key);
-    }, gapMs).unref();
   }
 
-  return (key: string) => {
-    if (calledAgain.has(key)) calledAgain.set(key, true);
-    else sendAndRest(key);
-  };
+  function flush() {
+    for (const timer of resting.values()) clearTimeout(timer);
+    for (const key of waiting) send(key);
+    resting.clear();
+    waiting.clear();
+  }
+
+  return {call, flush};
 }

@@ -1,3 +1,6 @@
+/** Less than the time that a phone waits for a reply. */
+export const DELIVERY_TIMEOUT_MS = 8000;
+
 export interface Mail {
   to: string;
   subject: string;

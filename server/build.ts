@@ -1,0 +1,25 @@
+import {cp, rm, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {build} from 'esbuild';
+
+const source = join(import.meta.dirname, 'src');
+const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
+
+await build({
+  entryPoints: ['main.ts'].map(name => join(source, name)),
+  outdir,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  // The bundled CommonJS libraries still require Node's own modules.
+  banner: {
+    js: "import {createRequire as requireFor} from 'node:module'; const require = requireFor(import.meta.url);",
+  },
+});
+
+const migrations = join(outdir, 'migrations');
+await rm(migrations, {recursive: true, force: true});
+await cp(join(source, 'db/migrations'), migrations, {recursive: true});
+// With this the folder runs wherever it is copied.
+await writeFile(join(outdir, 'package.json'), '{"type": "module"}\n');

@@ -1,0 +1,42 @@
+import cors from '@fastify/cors';
+import fastify from 'fastify';
+import {MINUTE} from '../clock';
+import {acceptJson} from './bodies';
+import {sendError, sendNotFound} from './errors';
+import {logging, type LogOptions} from './log';
+
+/** Fastify, set up in the ways that hold for every route. */
+export async function createApp(trustProxy: string, log: LogOptions) {
+  const app = fastify({
+    ...logging(log),
+    trustProxy,
+    frameworkErrors: sendError,
+    // The time that a client has to send its request, a large file included.
+    requestTimeout: 5 * MINUTE,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(sendError).setNotFoundHandler(sendNotFound);
+  acceptJson(app);
+
+  // Any origin may call, since only a bearer token opens anything, and no browser adds one by itself.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition', 'date', 'retry-after'],
+    maxAge: 7200,
+  });
+  app.addHook('onRequest', (_, reply, done) => {
+    reply
+      .header('cache-control', 'no-store')
+      .header('x-content-type-options', 'nosniff');
+    done();
+  });
+
+  // Node closes only the connections that are idle when closing begins, and
+  // would wait out the keep-alive of those that were busy.
+  let reaper: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+  });
+  app.addHook('onClose', async () => clearInterval(reaper));
+  return app;
+}

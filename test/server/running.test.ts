@@ -1,0 +1,183 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {json} from 'node:stream/consumers';
+import {readMigrations} from '@stockslip/server/db/migrate';
+import pg from 'pg';
+import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
+import {createApiClient} from '../../dev/apiClient';
+import {buildBundle, startProcess} from '../support/builtServer';
+import {newAddress, newCompany, newVisitor} from '../support/company';
+import {createDatabase, queryOnce} from '../support/database';
+import {startDatabaseRelay} from '../support/databaseRelay';
+import {listen} from '../support/live';
+import {refusal} from '../support/refusal';
+
+const databaseUrl = inject('databaseUrl');
+let bundle;
+let server;
+
+beforeAll(async () => {
+  bundle = await buildBundle();
+  server = await startProcess(bundle.folder, databaseUrl);
+  return () => server.stop().then(bundle.remove);
+});
+
+async function another(url = databaseUrl, settings = {}) {
+  const started = await startProcess(bundle.folder, url, settings);
+  onTestFinished(() => started.stop('SIGKILL'));
+  return started;
+}
+
+/** Makes a change to the company wait, as it would behind a long transaction. */
+async function holdCompany({id}) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  const {rows} = await client.query(
+    'select pg_backend_pid() as pid from companies where id = $1 for update',
+    [id],
+  );
+  const waiting = () =>
+    queryOnce(
+      databaseUrl,
+      'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+      [rows[0].pid],
+    );
+  return {
+    untilWaitedFor: async () => await expect.poll(waiting).toHaveLength(1),
+    release: () => client.query('rollback'),
+  };
+}
+
+test.each([
+  ['en', 'is your Stockslip code'],
+  ['zh', '是您的 Stockslip 验证码'],
+  ['es', 'es tu código de Stockslip'],
+])('the code comes by SMTP in %s, and signs in', async (language, words) => {
+  const visitor = newVisitor(server.url);
+  const address = newAddress();
+  await visitor.sendCode({body: {address, language}});
+  const code = server.mailbox.codeFor(address);
+  expect(server.mailbox.messages.at(-1).subject).toBe(`${code} ${words}`);
+  expect(await visitor.signIn({body: {address, code}})).toHaveProperty(
+    'accessToken',
+  );
+});
+
+test('the code goes to SMS_URL, and a failing endpoint is told to the caller', async () => {
+  const sent = [];
+  const endpoint = createServer(async (request, response) => {
+    sent.push(await json(request));
+    response.writeHead(sent.length === 1 ? 200 : 502).end();
+  }).listen(0, '127.0.0.1');
+  onTestFinished(() => void endpoint.close());
+  await once(endpoint, 'listening');
+  const {url} = await another(databaseUrl, {
+    SMTP_URL: '',
+    SMS_URL: `http://127.0.0.1:${endpoint.address().port}`,
+  });
+  const visitor = newVisitor(url);
+
+  const address = '+34 612 34 56 78';
+  await visitor.sendCode({body: {address}});
+  expect(sent).toEqual([
+    {to: '+34612345678', text: expect.stringMatching(/^\d{6} /)},
+  ]);
+  await visitor.signIn({body: {address, code: sent[0].text.slice(0, 6)}});
+
+  expect(await refusal(visitor.sendCode({body: {address}}))).toMatchObject({
+    status: 503,
+  });
+  expect(
+    await refusal(visitor.sendCode({body: {address: newAddress()}})),
+  ).toMatchObject({fields: {address: 'not_allowed'}});
+});
+
+test('a setting that cannot be used stops it, with one line that names the setting', async () => {
+  const relay = await startDatabaseRelay(databaseUrl);
+  onTestFinished(relay.stop);
+  relay.goAway();
+  await Promise.all([
+    expect(another(databaseUrl, {TOKEN_SECRET: 'short'})).rejects.toThrow(
+      /with 1: TOKEN_SECRET .*\n$/,
+    ),
+    expect(another(relay.url)).rejects.toThrow(/with 1: DATABASE_URL .*\n$/),
+    expect(
+      another(databaseUrl, {PORT: new URL(server.url).port}),
+    ).rejects.toThrow(/with 1: HOST and PORT .*\n$/),
+  ]);
+});
+
+test('servers that start together migrate once, and a newer database is refused', async () => {
+  const {url, drop} = await createDatabase();
+  onTestFinished(drop);
+  await Promise.all([another(url), another(url)]);
+  const names = (await readMigrations()).map(({name}) => ({name}));
+  expect(
+    await queryOnce(url, 'select name from migrations order by name'),
+  ).toEqual(names);
+
+  await queryOnce(url, `insert into migrations values ('999-future.sql')`);
+  await expect(another(url)).rejects.toThrow(
+    /newer than this server.*999-future/,
+  );
+});
+
+test('on SIGTERM it takes no new connection, and finishes and announces what it has begun', async () => {
+  const leaving = await another();
+  const {company, owner, sales} = await newCompany(leaving);
+  const here = await listen(leaving.url, sales.tokens.accessToken);
+  const elsewhere = await listen(server.url, sales.tokens.accessToken);
+  const hold = await holdCompany(company);
+  const renaming = owner.updateCompany({body: {name: 'Renamed'}});
+  await hold.untilWaitedFor();
+
+  const exited = leaving.stop('SIGTERM');
+  await expect.poll(() => here.socket.connected).toBe(false);
+  await expect
+    .poll(() => sales.health().catch(error => error.message))
+    .toBe('fetch failed');
+  elsewhere.events.length = 0;
+  await hold.release();
+
+  expect(await renaming).toMatchObject({name: 'Renamed'});
+  expect(await exited).toBe(0);
+  await expect.poll(() => elsewhere.events).toContainEqual(['changed']);
+});
+
+test('while the database is away it answers 503, and each time it recovers by itself', async () => {
+  const relay = await startDatabaseRelay(databaseUrl);
+  onTestFinished(relay.stop);
+  const {url} = await another(relay.url);
+  const {company, owner: elsewhere} = await newCompany(server);
+  const owner = createApiClient(url, elsewhere.tokens);
+  const phone = await listen(url, owner.tokens.accessToken);
+  const unavailable = {status: 503, code: 'unavailable'};
+
+  for (let outage = 0; outage < 2; outage++) {
+    const hold = await holdCompany(company);
+    const cutShort = refusal(
+      owner.createStaff({body: {name: 'Never', roles: ['sales']}}),
+    );
+    await hold.untilWaitedFor();
+    relay.goAway();
+    expect(await cutShort).toMatchObject(unavailable);
+    await hold.release();
+    for (const call of [
+      owner.health,
+      owner.me,
+      () => owner.sendCode({body: {address: newAddress()}}),
+    ])
+      expect(await refusal(call())).toMatchObject(unavailable);
+
+    // The phone is made to connect again, which is its cue to pull what it missed.
+    const reconnected = once(phone.socket, 'connect');
+    relay.comeBack();
+    expect((await owner.listStaff({query: {q: 'Never'}})).items).toEqual([]);
+    await reconnected;
+    phone.events.length = 0;
+    await elsewhere.updateCompany({body: {name: `After ${outage}`}});
+    await expect.poll(() => phone.events).toContainEqual(['changed']);
+  }
+});

@@ -1,0 +1,130 @@
+import {expect, test} from 'vitest';
+import {createApiClient} from '../../dev/apiClient';
+import {addStaff, newCompany, newVisitor, signIn} from '../support/company';
+import {refusal} from '../support/refusal';
+import {serverForFile} from '../support/serverForFile';
+
+const server = serverForFile();
+
+const change = (by, {staffId}, body) =>
+  by.updateStaff({params: {id: staffId}, body});
+
+test('staff are listed by name, searched and paged', async () => {
+  const {owner} = await newCompany(server);
+  await owner.createStaff({
+    body: {name: 'Ida 100%', roles: ['warehouse', 'sales', 'sales']},
+  });
+  const first = await owner.listStaff({query: {limit: 3}});
+  const second = await owner.listStaff({query: {limit: 3, cursor: first.next}});
+  expect([...first.items, ...second.items].map(({name}) => name)).toEqual([
+    'Bea',
+    'Ida 100%',
+    'Olivia',
+    'Sam',
+    'Wen',
+  ]);
+  expect(second.next).toBeNull();
+  expect((await owner.listStaff({query: {q: '%'}})).items).toMatchObject([
+    {roles: ['sales', 'warehouse'], joined: false},
+  ]);
+  expect(
+    await refusal(owner.listStaff({query: {cursor: 'junk'}})),
+  ).toMatchObject({fields: {cursor: 'invalid'}});
+});
+
+test('a role change applies from the next request', async () => {
+  const {owner, sales} = await newCompany(server);
+  await change(owner, sales, {roles: ['owner']});
+  expect((await sales.send('listStaff')).status).toBe(200);
+  await change(owner, sales, {roles: ['sales']});
+  expect((await sales.send('listStaff')).status).toBe(403);
+});
+
+test('deactivation ends sign-ins and invites, and reactivation brings neither back', async () => {
+  const {owner, sales} = await newCompany(server);
+  const params = {id: sales.staffId};
+  const {inviteCode} = await owner.inviteStaff({params});
+  await change(owner, sales, {active: false});
+  expect(await refusal(sales.me())).toMatchObject({status: 401});
+  expect(await refusal(owner.inviteStaff({params}))).toMatchObject({
+    fields: {id: 'inactive'},
+  });
+
+  await change(owner, sales, {active: true});
+  expect(await refusal(sales.me())).toMatchObject({status: 401});
+  const visitor = newVisitor(server.url);
+  expect(await refusal(visitor.signIn({body: {inviteCode}}))).toMatchObject({
+    status: 401,
+  });
+  sales.tokens = await visitor.signIn({
+    body: await owner.inviteStaff({params}),
+  });
+  expect(await sales.me()).toMatchObject({staff: {name: 'Sam'}});
+});
+
+test('a lost phone that is signed out cannot switch back in from another company', async () => {
+  const [home, work] = await Promise.all([
+    newCompany(server),
+    newCompany(server),
+  ]);
+  const staff = await work.owner.createStaff({
+    body: {name: 'Liv', roles: ['sales']},
+  });
+  const atWork = await signIn(server, home.address, staff.inviteCode);
+  const atHome = createApiClient(
+    server.url,
+    await atWork.switchCompany({body: {companyId: home.company.id}}),
+  );
+
+  await work.owner.signOutStaff({params: staff});
+  const toWork = {body: {companyId: work.company.id}};
+  expect(await refusal(atWork.me())).toMatchObject({status: 401});
+  expect(await refusal(atHome.switchCompany(toWork))).toMatchObject({
+    status: 404,
+  });
+
+  const newPhone = await signIn(server, home.address);
+  newPhone.tokens = await newPhone.switchCompany(toWork);
+  expect(await newPhone.me()).toMatchObject({staff: {id: staff.id}});
+});
+
+test('the last owner who has signed in can be neither demoted nor deactivated', async () => {
+  const {owner} = await newCompany(server);
+  await owner.createStaff({body: {name: 'Only invited', roles: ['owner']}});
+  for (const body of [{active: false}, {roles: ['sales']}])
+    expect(await refusal(change(owner, owner, body))).toMatchObject({
+      status: 409,
+      code: 'last_owner',
+    });
+  expect(await change(owner, owner, {name: 'Liv'})).toMatchObject({
+    name: 'Liv',
+    roles: ['owner'],
+  });
+});
+
+test('a last owner with no address cannot sign all their phones out', async () => {
+  const {owner} = await newCompany(server);
+  const heir = await addStaff(owner, 'Heir', ['owner']);
+  await change(heir, owner, {active: false});
+  expect(
+    await refusal(heir.signOutStaff({params: {id: heir.staffId}})),
+  ).toMatchObject({code: 'last_owner'});
+});
+
+test('of two owners who step down at once, one stays', async () => {
+  const {owner, company} = await newCompany(server);
+  const owners = [owner, await addStaff(owner, 'Otto', ['owner'])];
+  for (let round = 0; round < 10; round++) {
+    await Promise.allSettled(
+      owners.map(each => change(each, each, {roles: ['sales']})),
+    );
+    const left = await server.sql(
+      `select id from staff where company_id = $1 and 'owner' = any(roles)`,
+      [company.id],
+    );
+    expect(left).toHaveLength(1);
+    const [stayed, went] =
+      left[0].id === owners[0].staffId ? owners : owners.toReversed();
+    await change(stayed, went, {roles: ['owner']});
+  }
+});

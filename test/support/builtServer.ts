@@ -1,0 +1,81 @@
+import {execFile, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+import {startMailSink} from './mailSink';
+import {TOKEN_SECRET} from './tokenSecret';
+
+const KEPT_OUTPUT = 1_000_000;
+
+/** What `npm run build` makes, in a folder of its own. */
+export async function buildBundle() {
+  const folder = await mkdtemp(join(tmpdir(), 'stockslip-'));
+  await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'build.ts', folder],
+    {
+      cwd: new URL('../../server', import.meta.url),
+    },
+  );
+  return {folder, remove: () => rm(folder, {recursive: true})};
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
+
+/** The built server as a process, on a free port unless PORT is given. If it stops instead, the error holds its output. */
+export async function startProcess(
+  folder: string,
+  databaseUrl: string,
+  settings: Record<string, string> = {},
+) {
+  const sink = await startMailSink();
+  const child = spawn(process.execPath, [join(folder, 'main.js')], {
+    env: {
+      DATABASE_URL: databaseUrl,
+      PGPASSWORD: process.env.PGPASSWORD,
+      TOKEN_SECRET,
+      SMTP_URL: sink.url,
+      MAIL_FROM: 'books@example.com',
+      PORT: '0',
+      RATE_LIMIT: '100000000',
+      ...settings,
+    },
+  });
+  const exited = once(child, 'close').then(async ([code]) => {
+    await sink.stop();
+    return code as number | null;
+  });
+
+  let output = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding('utf8').on('data', text => {
+      if (output.length > 2 * KEPT_OUTPUT) output = output.slice(-KEPT_OUTPUT);
+      output += text;
+    });
+
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', function look() {
+      const address = /listening at (http:[^"]+)"/.exec(output)?.[1];
+      if (!address) return;
+      child.stdout.off('data', look);
+      resolve(address);
+    });
+    exited.then(code =>
+      reject(new Error(`The server exited with ${code}: ${output}`)),
+    );
+  });
+
+  return {
+    url,
+    pid: child.pid!,
+    mailbox: sink.mailbox,
+    output: () => output,
+    /** Gives the exit code. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}

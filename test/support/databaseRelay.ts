@@ -1,0 +1,52 @@
+import {once} from 'node:events';
+import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
+import pg from 'pg';
+
+/** Stands between a server and its database, so that a test can take the database away from that server alone. */
+export async function startDatabaseRelay(databaseUrl: string) {
+  const {host, port} = new pg.Client(databaseUrl);
+  const target = host.startsWith('/')
+    ? {path: `${host}/.s.PGSQL.${port}`}
+    : {host, port, noDelay: true};
+  const sockets = new Set<Socket>();
+  let away = false;
+
+  function forward(from: Socket, to: Socket) {
+    sockets.add(from);
+    from
+      .on('error', () => {})
+      .on('close', () => {
+        sockets.delete(from);
+        to.destroy();
+      });
+    from.pipe(to);
+  }
+
+  const relay = createServer({noDelay: true}, client => {
+    if (away) return void client.resetAndDestroy();
+    const database = connect(target);
+    forward(client, database);
+    forward(database, client);
+  }).listen(0, '127.0.0.1');
+  await once(relay, 'listening');
+
+  const url = new URL(databaseUrl);
+  url.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
+  url.searchParams.delete('host');
+  const cut = () => sockets.forEach(socket => socket.destroy());
+
+  return {
+    url: url.href,
+    /** Breaks the open connections. New ones work. */
+    cut,
+    goAway() {
+      away = true;
+      cut();
+    },
+    comeBack: () => void (away = false),
+    stop() {
+      relay.close();
+      cut();
+    },
+  };
+}

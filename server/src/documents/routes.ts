@@ -1,3 +1,73 @@
+import {routes} from '@stockslip/core/api/routes';
+import {returnableLines} from '@stockslip/core/books/returns';
+import {describeFrom} from '@stockslip/core/books/stockChecks';
+import {
+  requirePoster,
+  requireReader,
+  visibleDocument,
+} from '@stockslip/core/documents/visibility';
+import {occasionOf} from '../books/lock';
 import type {Context} from '../context';
+import {transaction} from '../db/transaction';
+import {findLastPrices} from './lastPrices';
+import {postDocument} from './post';
+import {readDocument} from './read';
+import {readReferences} from './references';
+import {searchDocuments} from './search';
+import {voidDocument} from './void';
 
-export function serveDocuments(_context: Context) {}
+export function serveDocuments({serve, db, pool, clock}: Context) {
+  serve(routes.postDocument, async ({caller, body, reply}) => {
+    requirePoster(caller.roles, body.type);
+    const {document, repeated} = await transaction(pool, tx =>
+      postDocument(tx, occasionOf(caller, clock()), body),
+    );
+    if (repeated) reply.code(200);
+    return visibleDocument(document, caller.roles);
+  });
+
+  serve(routes.voidDocument, ({caller, params, body}) =>
+    transaction(pool, tx =>
+      voidDocument(
+        tx,
+        occasionOf(caller, clock()),
+        params.id,
+        body?.reason ?? null,
+      ),
+    ),
+  );
+
+  serve(routes.getDocument, async ({caller, params}) => {
+    const {document} = await transaction(
+      pool,
+      tx => readDocument(tx, caller.companyId, params.id),
+      'snapshot',
+    );
+    return visibleDocument(document, caller.roles);
+  });
+
+  serve(routes.listReturnable, ({caller, params}) =>
+    transaction(
+      pool,
+      async tx => {
+        const source = await readDocument(tx, caller.companyId, params.id);
+        requireReader(caller.roles, source.document.type);
+        const {records} = await readReferences(
+          tx,
+          caller.companyId,
+          source.document,
+        );
+        return {items: returnableLines(source, describeFrom(records.products))};
+      },
+      'snapshot',
+    ),
+  );
+
+  serve(routes.listDocuments, ({caller, query}) =>
+    searchDocuments(db, caller, query),
+  );
+
+  serve(routes.listLastPrices, async ({caller, params, query}) => ({
+    items: await findLastPrices(db, caller, params.id, query.type),
+  }));
+}

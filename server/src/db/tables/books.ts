@@ -1,1 +1,36 @@
-export type BooksTables = Record<never, never>;
+import type {
+  AccountEntry,
+  Holding,
+  PartnerEntry,
+  StockEntry,
+} from '@stockslip/core/books/entries';
+import type {
+  DocumentLine,
+  DocumentSummary,
+} from '@stockslip/core/documents/document';
+
+/** A row of core's, with the columns that the table adds or that pg gives in another form. */
+type Stored<Row, Own> = Omit<Row, keyof Own> & Own & {companyId: string};
+
+/** For reading. The books are written only by `books/store.ts` and `documents/`. */
+export interface BooksTables {
+  stock: Stored<Holding, {updatedAt: Date; changed: string}>;
+  stockEntries: Stored<StockEntry, {id: string; seq: string}>;
+  partnerEntries: Stored<PartnerEntry, {id: string}>;
+  accountEntries: Stored<AccountEntry, {id: string}>;
+  documents: Stored<
+    DocumentSummary,
+    {
+      seq: string;
+      points: string;
+      balanceBefore: string | null;
+      balanceAfter: string | null;
+      createdAt: Date;
+      voidedAt: Date | null;
+    }
+  >;
+  documentLines: Stored<
+    Omit<DocumentLine, 'cost' | 'bookQty'>,
+    {documentId: string; lineNo: number}
+  >;
+}

@@ -1,0 +1,90 @@
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+
+export interface Difference {
+  companyId: string;
+  /** The figure that is off. */
+  what: string;
+  /** The id of the record that it belongs to. */
+  subject: string;
+  stored: string;
+  rebuilt: string;
+}
+
+const partnerSum = (side: string, filter = 'true') => `
+  select company_id, partner_id, billed - paid - waived from partner_entries where side = '${side}' and ${filter}`;
+
+/** Each stored figure, and what it must be the sum of. Both give rows of company, subject and figure. */
+const figures: Record<string, [stored: string, rebuilt: string]> = {
+  'stock quantity': [
+    `select company_id, product_id || ' in ' || warehouse_id, qty from stock`,
+    `select company_id, product_id || ' in ' || warehouse_id, qty from stock_entries`,
+  ],
+  'stock value': [
+    `select company_id, product_id || ' in ' || warehouse_id, value from stock`,
+    `select company_id, product_id || ' in ' || warehouse_id, value from stock_entries`,
+  ],
+  receivable: [
+    'select company_id, id, receivable from partners',
+    partnerSum('receivable'),
+  ],
+  payable: [
+    'select company_id, id, payable from partners',
+    partnerSum('payable'),
+  ],
+  'opening receivable': [
+    'select company_id, id, opening_receivable from partners',
+    partnerSum('receivable', `type = 'opening'`),
+  ],
+  'opening payable': [
+    'select company_id, id, opening_payable from partners',
+    partnerSum('payable', `type = 'opening'`),
+  ],
+  'account balance': [
+    'select company_id, id, balance from accounts',
+    'select company_id, account_id, amount from account_entries',
+  ],
+  'opening account balance': [
+    'select company_id, id, opening_balance from accounts',
+    `select company_id, account_id, amount from account_entries where type = 'opening'`,
+  ],
+  'card balance': [
+    'select company_id, id, balance from member_cards',
+    'select company_id, card_id, amount from card_adjustments',
+  ],
+  'card points': [
+    'select company_id, id, points - opening_points from member_cards',
+    `select company_id, member_card_id, points from documents where status = 'posted'`,
+  ],
+  'document total': [
+    'select company_id, id, total from documents',
+    'select company_id, document_id, amount from document_lines',
+  ],
+  'goods billed': [
+    `select company_id, id, total from documents where status = 'posted' and warehouse_id is not null`,
+    'select company_id, document_id, abs(billed) * weight from stock_entries',
+  ],
+  'documents numbered': [
+    `select company_id, type || ' on ' || date, last from document_counters`,
+    `select company_id, type || ' on ' || date, 1 from documents`,
+  ],
+};
+
+/** Rebuilds every balance from the ledgers, and gives those that differ. Safe while the shop is trading. */
+export async function auditBooks(db: Db, companyId?: string) {
+  const differences: Difference[] = [];
+  for (const [what, [stored, rebuilt]] of Object.entries(figures)) {
+    const {rows} = await sql<Omit<Difference, 'what'>>`
+      select company_id, subject::text, sum(stored) as stored, sum(rebuilt) as rebuilt from (
+        select company_id, subject, figure as stored, 0 as rebuilt from (${sql.raw(stored)}) as s(company_id, subject, figure)
+        union all
+        select company_id, subject, 0, figure from (${sql.raw(rebuilt)}) as r(company_id, subject, figure)
+      ) both_sides
+      where ${companyId ? sql`company_id = ${companyId}` : sql`true`}
+      group by company_id, subject having sum(stored) <> sum(rebuilt)`.execute(
+      db,
+    );
+    for (const row of rows) differences.push({what, ...row});
+  }
+  return differences;
+}

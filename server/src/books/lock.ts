@@ -1,0 +1,51 @@
+import type {Occasion} from '@stockslip/core/books/change';
+import type {Caller} from '../auth/caller';
+import {statement, type Transaction} from '../db/transaction';
+
+const takeLocks = statement<{closedThrough: string | null; seq: number}>(
+  'select closed_through as "closedThrough", seq::float8 from lock_books($1, $2, $3, $4)',
+);
+
+const shutOthersOut = statement(
+  'select pg_advisory_xact_lock(uuid_hash_extended($1, 0))',
+);
+
+export const occasionOf = (
+  {company, staffId, name, roles}: Caller,
+  now: Date,
+): Occasion => ({company, staff: {id: staffId, name, roles}, now});
+
+export const distinctIds = (ids: readonly (string | null | undefined)[]) =>
+  [...new Set(ids)].filter(id => id != null);
+
+interface Subjects {
+  documentId?: string;
+  productIds?: string[];
+  partnerIds?: string[];
+}
+
+/** Locks what a change will touch, and gives it a place in posting order. */
+export async function lockBooks(
+  tx: Transaction,
+  occasion: Occasion,
+  {documentId, productIds = [], partnerIds = []}: Subjects,
+) {
+  const {company} = occasion;
+  const [locked] = await tx.run(takeLocks, [
+    company.id,
+    documentId,
+    productIds,
+    partnerIds,
+  ]);
+  if (!locked) throw new Error('lock_books gave no row');
+  // The books may have been closed while this waited.
+  return {
+    ...occasion,
+    company: {...company, closedThrough: locked.closedThrough},
+    seq: locked.seq,
+  };
+}
+
+/** Waits for every change under way, and holds back new ones. */
+export const lockAllBooks = (tx: Transaction, companyId: string) =>
+  tx.run(shutOthersOut, [companyId]);

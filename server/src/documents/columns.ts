@@ -1,0 +1,64 @@
+import type {
+  DocumentLine,
+  DocumentSummary,
+} from '@stockslip/core/documents/document';
+import {columns} from '../books/columns';
+
+export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
+  id: 'uuid',
+  type: 'text',
+  date: 'date',
+  status: 'text',
+  partnerId: 'uuid',
+  partnerName: 'text',
+  warehouseId: 'uuid',
+  warehouseName: 'text',
+  toWarehouseId: 'uuid',
+  toWarehouseName: 'text',
+  accountId: 'uuid',
+  accountName: 'text',
+  toAccountId: 'uuid',
+  toAccountName: 'text',
+  salespersonId: 'uuid',
+  salespersonName: 'text',
+  memberCardId: 'uuid',
+  memberCardNo: 'text',
+  sourceId: 'uuid',
+  sourceNumber: 'text',
+  refund: 'boolean',
+  total: 'numeric',
+  paid: 'numeric',
+  waived: 'numeric',
+  points: 'bigint',
+  balanceBefore: 'numeric',
+  balanceAfter: 'numeric',
+  note: 'text',
+  createdBy: 'uuid',
+  createdByName: 'text',
+  createdAt: 'timestamptz',
+  voidedAt: 'timestamptz',
+  voidedByName: 'text',
+  voidReason: 'text',
+});
+
+export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
+  productId: 'uuid',
+  categoryId: 'uuid',
+  accountId: 'uuid',
+  code: 'text',
+  name: 'text',
+  unit: 'text',
+  factor: 'numeric',
+  qty: 'numeric',
+  price: 'numeric',
+  discount: 'numeric',
+  countedQty: 'numeric',
+  amount: 'numeric',
+});
+
+/** A document with no partner has no balances, where its row has nulls. */
+export const fromRow = <Row extends DocumentSummary>(row: Row): Row => ({
+  ...row,
+  balanceBefore: row.balanceBefore ?? undefined,
+  balanceAfter: row.balanceAfter ?? undefined,
+});

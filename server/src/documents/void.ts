@@ -1,0 +1,47 @@
+import type {Occasion} from '@stockslip/core/books/change';
+import {planVoid} from '@stockslip/core/books/void';
+import {lockBooks} from '../books/lock';
+import {readStockHistory} from '../books/stockHistory';
+import {storeChange} from '../books/store';
+import {statement, type Transaction} from '../db/transaction';
+import {readDocument} from './read';
+import {readReferences, subjectsOf} from './references';
+
+const markVoided = statement(`
+  update documents set status = 'voided', voided_by = $3, voided_by_name = $4, voided_at = $5, void_reason = $6
+  where company_id = $1 and id = $2`);
+
+export async function voidDocument(
+  tx: Transaction,
+  occasion: Occasion,
+  id: string,
+  reason: string | null,
+) {
+  const {company, staff, now} = occasion;
+  // What to lock never changes. Its status and its returns may, so it is read again under the locks.
+  const {document: seen, seq} = await readDocument(tx, company.id, id);
+  const subjects = subjectsOf(seen);
+  const [locked, {document, returns}, references, stock] = await Promise.all([
+    lockBooks(tx, occasion, subjects),
+    readDocument(tx, company.id, id),
+    readReferences(tx, company.id, seen),
+    readStockHistory(tx, company.id, subjects.productIds, {
+      date: seen.date,
+      seq,
+    }),
+  ]);
+  if (document.status === 'voided') return document;
+
+  const plan = planVoid(document, reason, {
+    ...locked,
+    ...references,
+    stock,
+    returns,
+  });
+  await Promise.all([
+    tx.run(markVoided, [company.id, id, staff.id, staff.name, now, reason]),
+    storeChange(tx, locked, plan.change),
+    tx.commit(),
+  ]);
+  return plan.document;
+}

@@ -1,12 +1,12 @@
 import {stockBreach} from '@stockslip/core/warnings/warnings';
 import fc from 'fast-check';
 import {describe, expect, test, vi} from 'vitest';
+import {memorySqlite} from '../../../dev/browser/sqlite/memorySqlite';
 import {
   aLevel,
   aPage,
   aPartner,
   aProduct,
-  memorySqlite,
 } from '../../../test/support/localCopy';
 import {createCatalogue} from './catalogue';
 import {fileNameOf} from './schema';

@@ -1,5 +1,6 @@
 import {expect, test, vi} from 'vitest';
-import {aPage, aProduct, memorySqlite} from '../../../test/support/localCopy';
+import {memorySqlite} from '../../../dev/browser/sqlite/memorySqlite';
+import {aPage, aProduct} from '../../../test/support/localCopy';
 import {createCatalogue} from './catalogue';
 import {createPuller} from './puller';
 

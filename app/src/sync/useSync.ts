@@ -18,3 +18,6 @@ export function useFirstPull() {
   );
   return {done, error};
 }
+
+/** Gives a function that waits for a save and puts its record in the copy, where it shows at once. */
+export const useKeep = () => usePuller().keep;

@@ -1,0 +1,21 @@
+import {api, mutation} from './api';
+
+export const {
+  useCreateWarehouseMutation,
+  useUpdateWarehouseMutation,
+  useCreateAccountMutation,
+  useUpdateAccountMutation,
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+  useUpdateEntryConfigMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    createWarehouse: mutation(build, 'createWarehouse'),
+    updateWarehouse: mutation(build, 'updateWarehouse', ['Reports']),
+    createAccount: mutation(build, 'createAccount', ['Reports']),
+    updateAccount: mutation(build, 'updateAccount', ['Reports']),
+    createCategory: mutation(build, 'createCategory'),
+    updateCategory: mutation(build, 'updateCategory', ['Reports']),
+    updateEntryConfig: mutation(build, 'updateEntryConfig'),
+  }),
+});

@@ -1,0 +1,64 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {selectServerAddress} from '../features/session/selectors';
+import {useSession} from '../hooks/useSession';
+import {request} from '../services/api';
+import {asFailure} from '../services/failure';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import type {AppThunk} from '../store/types';
+import {createCatalogue} from './catalogue';
+import {keepFresh} from './keepFresh';
+import {createPuller} from './puller';
+import {fileNameOf, type CopyOwner} from './schema';
+import {LocalCopyContext, type LocalCopy} from './useCatalogue';
+
+/** Calls back once what the phone holds can be read, which needs no network. Returns the way to close. */
+const openCopy =
+  (owner: CopyOwner, onOpen: (copy: LocalCopy) => void): AppThunk<() => void> =>
+  (dispatch, getState, {sqlite, clock, crashReports}) => {
+    const onFailure = (error: unknown) => {
+      if (asFailure(error).code === 'unexpected')
+        crashReports.record({kind: 'sync_failed', error});
+    };
+    const catalogue = createCatalogue(sqlite, fileNameOf(owner));
+    const puller = createPuller({
+      catalogue,
+      clock,
+      fetchPage: cursor => dispatch(request('pullChanges', {query: {cursor}})),
+      onFailure,
+    });
+
+    let closed = false;
+    let stopRefreshing: (() => void) | undefined;
+    void puller.load().then(() => {
+      if (closed) return;
+      onOpen({catalogue, puller});
+      stopRefreshing = dispatch(keepFresh(puller));
+    });
+
+    async function close() {
+      closed = true;
+      puller.stop();
+      stopRefreshing?.();
+      // A phone that was signed out, perhaps because it was lost, keeps none of the company's records.
+      if (getState().session.status !== 'signedIn') await catalogue.erase();
+      await catalogue.close();
+    }
+    return () => void close().catch(onFailure);
+  };
+
+export function CatalogueProvider({children}: {children: ReactNode}) {
+  const dispatch = useAppDispatch();
+  const address = useAppSelector(selectServerAddress);
+  const {company, staff} = useSession();
+  const [copy, setCopy] = useState<LocalCopy | null>(null);
+
+  useEffect(
+    () =>
+      dispatch(
+        openCopy({address, companyId: company.id, staffId: staff.id}, setCopy),
+      ),
+    [dispatch, address, company.id, staff.id],
+  );
+
+  return copy && <LocalCopyContext value={copy}>{children}</LocalCopyContext>;
+}

@@ -6,7 +6,8 @@ import type {
   StockEntry,
 } from '@stockslip/core/books/entries';
 
-type SqlType =
+export type SqlType =
+  | 'jsonb'
   | 'uuid'
   | 'text'
   | 'date'
@@ -16,7 +17,7 @@ type SqlType =
   | 'boolean'
   | 'timestamptz';
 
-const snakeCase = (field: string) =>
+export const snakeCase = (field: string) =>
   field.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`);
 
 export const isoTime = (column: string) =>

@@ -1,0 +1,73 @@
+import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {expect, test} from 'vitest';
+import {audit} from '../../support/audit';
+import {newCompany} from '../../support/company';
+import {serverForFile} from '../../support/serverForFile';
+import {playStory} from '../../support/stories/cast';
+import {modelBooks} from '../../support/stories/model';
+import {storedBooks} from '../../support/stories/storedBooks';
+import {storyOf} from '../../support/stories/story';
+
+const server = serverForFile();
+
+/** What the three ledgers hold against each document and date. */
+const ledgersOf = companyId =>
+  server.sql(
+    `select document_id, date, part, sum(a) as a, sum(b) as b, sum(c) as c, sum(d) as d from (
+       select document_id, date, line_no || kind as part, qty as a, value as b, correction as c, billed as d
+         from stock_entries where company_id = $1
+       union all select document_id, date, side, billed, paid, waived, 0 from partner_entries where company_id = $1
+       union all select document_id, date, 'funds ' || sign(amount * weight), amount, 0, 0, 0 from account_entries where company_id = $1
+     ) entries group by 1, 2, 3 having (sum(a), sum(b), sum(c), sum(d)) <> (0, 0, 0, 0) order by 1, 2, 3`,
+    [companyId],
+  );
+
+async function tell(story) {
+  const {owner, company} = await newCompany(server);
+  const played = await playStory(owner, story);
+  return {
+    ...played,
+    companyId: company.id,
+    ledgers: await ledgersOf(company.id),
+  };
+}
+
+const seeds = process.env.SEEDS?.split(',').map(Number) ?? [1, 2, 3, 4, 5];
+
+test.each(seeds)(
+  'the books depend only on the documents that stand: seed %i',
+  async seed => {
+    const {standing, ids, companyId, ledgers} = await tell(storyOf(seed, 130));
+    expect(standing.length).toBeGreaterThan(30);
+
+    expect(
+      await audit(server.databaseUrl, companyId),
+      'balances equal their ledgers',
+    ).toEqual([]);
+    expect(
+      await storedBooks(server.databaseUrl, companyId, ids),
+      'balances equal the model’s',
+    ).toEqual(modelBooks(standing));
+
+    const retell = documents =>
+      tell({
+        allowNegative: DOCUMENT_TYPES,
+        steps: documents.map(post => ({post})),
+      });
+    const [neverPosted, onTime] = await Promise.all([
+      retell(standing),
+      retell(standing.toSorted((a, b) => a.date.localeCompare(b.date))),
+    ]);
+    expect(ledgers, 'voiding equals never posting').toEqual(
+      neverPosted.ledgers,
+    );
+    expect(ledgers, 'back-dating equals entering on time').toEqual(
+      onTime.ledgers,
+    );
+  },
+);
+
+test('a story has every type of document', () => {
+  const types = storyOf(1, 130).steps.flatMap(step => step.post?.type ?? []);
+  expect(new Set(types)).toEqual(new Set(DOCUMENT_TYPES));
+});

@@ -1,0 +1,180 @@
+// The books of a story, worked out from nothing but the documents that stand.
+// It shares no code with the product: whole numbers of millionths, one pass.
+import {cast} from './story';
+
+const UNIT = 1_000_000n;
+
+export function millionths(text = '0') {
+  const [whole, part = ''] = text.replace('-', '').split('.');
+  return (
+    BigInt(whole + part.padEnd(6, '0')) * (text.startsWith('-') ? -1n : 1n)
+  );
+}
+
+function divide(top, bottom) {
+  if (bottom < 0n) return divide(-top, -bottom);
+  return top < 0n ? -divide(-top, bottom) : (2n * top + bottom) / (2n * bottom);
+}
+
+const amountOf = ({amount, qty, price, discount}) =>
+  amount
+    ? millionths(amount)
+    : divide(
+        millionths(qty) * millionths(price) * (UNIT - millionths(discount)),
+        UNIT * UNIT * 10_000n,
+      ) * 10_000n;
+
+const total = lines => lines.reduce((sum, line) => sum + amountOf(line), 0n);
+
+const worth = (qty, rate) => divide(rate.value * qty, rate.qty);
+
+class Shelf {
+  qty = 0n;
+  value = 0n;
+  arrivals = [];
+
+  constructor(costPrice) {
+    this.average = {qty: UNIT, value: millionths(costPrice)};
+  }
+
+  /** Moves a quantity, leaving the shelf worth `left`, or else at its average. Gives the change in value. */
+  move(
+    qty,
+    left = this.value + worth(qty, this.average),
+    arriving = left - this.value,
+  ) {
+    const change = left - this.value;
+    this.qty += qty;
+    this.value = left;
+    if (this.qty !== 0n) this.average = {qty: this.qty, value: this.value};
+    if (this.qty <= 0n) this.arrivals = [];
+    else if (qty > 0n) this.arrivals.push({qty, value: arriving});
+    return change;
+  }
+
+  receive(qty, value) {
+    const after = this.qty + qty;
+    const left =
+      this.qty >= 0n
+        ? this.value + value
+        : worth(after, after > 0n ? {qty, value} : this.average);
+    this.move(qty, left, value);
+  }
+
+  sendBack(qty, value) {
+    const after = this.qty - qty;
+    if (after <= 0n) return this.move(-qty);
+    const bounds = this.arrivals.map(rate => worth(after, rate));
+    const low = bounds.reduce((a, b) => (a < b ? a : b));
+    const high = bounds.reduce((a, b) => (a > b ? a : b));
+    const left = this.value - value;
+    return this.move(-qty, left < low ? low : left > high ? high : left);
+  }
+}
+
+function moveGoods(document, shelfOf, sales) {
+  const counted = {};
+  for (const line of document.lines.filter(line => line.productId)) {
+    const {productId, unit} = line;
+    const factor = BigInt(unit ? cast.products[productId].packs[0].factor : 1);
+    const qty = millionths(line.qty ?? line.countedQty) * factor;
+    const shelf = shelfOf(productId, document.warehouseId);
+    const sale = (sales[`${document.sourceId ?? document.id} ${productId}`] ??=
+      {qty: 0n, value: 0n});
+    ({
+      purchase: () => shelf.receive(qty, amountOf(line)),
+      purchase_return: () => shelf.sendBack(qty, amountOf(line)),
+      sale: () =>
+        Object.assign(sale, {
+          qty: sale.qty + qty,
+          value: sale.value - shelf.move(-qty),
+        }),
+      sale_return: () =>
+        document.sourceId
+          ? shelf.receive(qty, worth(qty, sale))
+          : shelf.move(qty),
+      transfer: () =>
+        shelfOf(productId, document.toWarehouseId).receive(
+          qty,
+          -shelf.move(-qty),
+        ),
+      count: () => (counted[productId] = (counted[productId] ?? 0n) + qty),
+    })[document.type]();
+  }
+  for (const [productId, qty] of Object.entries(counted)) {
+    const shelf = shelfOf(productId, document.warehouseId);
+    shelf.move(qty - shelf.qty);
+  }
+}
+
+function moveMoney(
+  {type, partnerId, accountId, toAccountId, refund, lines, ...given},
+  add,
+) {
+  const [paid, waived, all] = [
+    millionths(given.paid),
+    millionths(given.waived),
+    total(lines),
+  ];
+  const trade = (side, owed, cash) => {
+    add(`${partnerId} ${side}`, owed * (all - paid - waived));
+    add(accountId, cash * paid);
+  };
+  const settle = (side, refundSide, cash) => {
+    const settled = total(lines.filter(line => !line.categoryId)) + waived;
+    add(
+      `${partnerId} ${refund ? refundSide : side}`,
+      refund ? settled : -settled,
+    );
+    for (const line of lines)
+      add(line.accountId ?? accountId, cash * amountOf(line));
+  };
+  ({
+    sale: () => trade('receivable', 1n, 1n),
+    sale_return: () => trade('receivable', -1n, -1n),
+    purchase: () => trade('payable', 1n, -1n),
+    purchase_return: () => trade('payable', -1n, 1n),
+    general_expense: () => trade('payable', 1n, -1n),
+    receipt: () => settle('receivable', 'payable', 1n),
+    payment: () => settle('payable', 'receivable', -1n),
+    cash_expense: () => add(accountId, -all),
+    fund_transfer: () => [add(accountId, -all), add(toAccountId, all)],
+  })[type]?.();
+}
+
+export const withoutZeros = figures =>
+  Object.fromEntries(
+    Object.entries(figures).filter(([, figure]) => figure !== 0n),
+  );
+
+/** Every balance that is not 0, for standing documents given in posting order. */
+export function modelBooks(standing) {
+  const figures = {};
+  const add = (key, amount) => (figures[key] = (figures[key] ?? 0n) + amount);
+  for (const [key, {openingBalance}] of Object.entries(cast.accounts))
+    add(key, millionths(openingBalance));
+  for (const [key, {openingReceivable, openingPayable}] of Object.entries(
+    cast.partners,
+  )) {
+    add(`${key} receivable`, millionths(openingReceivable));
+    add(`${key} payable`, millionths(openingPayable));
+  }
+
+  const shelves = {};
+  const sales = {};
+  const shelfOf = (product, warehouse) =>
+    (shelves[`${product} ${warehouse}`] ??= new Shelf(
+      cast.products[product].costPrice,
+    ));
+  for (const document of standing.toSorted((a, b) =>
+    a.date.localeCompare(b.date),
+  )) {
+    moveGoods(document, shelfOf, sales);
+    moveMoney(document, add);
+  }
+  for (const [place, {qty, value}] of Object.entries(shelves)) {
+    add(`${place} qty`, qty);
+    add(`${place} value`, value);
+  }
+  return withoutZeros(figures);
+}

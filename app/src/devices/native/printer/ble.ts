@@ -1,0 +1,103 @@
+import {Linking, Platform} from 'react-native';
+import Ble, {BleScanMode, BleState} from 'react-native-ble-manager';
+import {PrinterFailure} from '../../printer';
+import {findPrintChannel} from './bleChannel';
+import type {PrinterLink, Write} from './link';
+import {pause} from './waiting';
+
+const SEARCH_MS = 8000;
+const STATE_POLL_MS = 100;
+const MOST_STATE_POLLS = 30;
+
+const SMALLEST_PACKET = 20;
+const LARGEST_PACKET = 100;
+const PACKET_HEADER = 3;
+
+async function packetSize(id: string) {
+  const offered =
+    Platform.OS === 'android'
+      ? Ble.requestMTU(id, LARGEST_PACKET + PACKET_HEADER).then(
+          mtu => mtu - PACKET_HEADER,
+        )
+      : Ble.getMaximumWriteValueLengthForWithoutResponse(id);
+  return Math.min(await offered.catch(() => SMALLEST_PACKET), LARGEST_PACKET);
+}
+
+async function openChannel(id: string): Promise<Write> {
+  await Ble.connect(id);
+  const {characteristics = []} = await Ble.retrieveServices(id);
+  const channel = findPrintChannel(characteristics);
+  if (!channel) throw new PrinterFailure('not_a_printer');
+
+  const {service, characteristic, properties} = channel;
+  const size = await packetSize(id);
+  // Only acknowledged writes let a slow printer hold the phone back.
+  const method = properties.Write ? 'write' : 'writeWithoutResponse';
+  return bytes => Ble[method](id, service, characteristic, [...bytes], size);
+}
+
+export function createBleLink(): PrinterLink {
+  // Not at launch, since starting is what makes iOS ask for the permission.
+  let started: Promise<void> | undefined;
+  const start = () => (started ??= Ble.start({showAlert: false}));
+
+  const channels = new Map<string, Write>();
+
+  async function connect(id: string) {
+    await start();
+    const open = (await Ble.isPeripheralConnected(id)) && channels.get(id);
+    const write = open || (await openChannel(id));
+    channels.set(id, write);
+    return write;
+  }
+
+  return {
+    async state() {
+      await start();
+      for (let poll = 0; poll < MOST_STATE_POLLS; poll++) {
+        const state = await Ble.checkState();
+        if (state === BleState.On) return 'on';
+        if (state === BleState.Unsupported) return 'unsupported';
+        // iOS says "unknown" for a moment after starting.
+        if (state !== BleState.Unknown && state !== BleState.Resetting) break;
+        await pause(STATE_POLL_MS);
+      }
+      return 'off';
+    },
+
+    // iOS lets no app turn Bluetooth on.
+    async enable() {
+      await Linking.openSettings();
+      return false;
+    },
+
+    paired: async () => [],
+
+    async scan(onFound, signal) {
+      await start();
+      const discoveries = Ble.onDiscoverPeripheral(device => {
+        // Printers have names; the nameless are beacons and passing phones.
+        const name = device.name || device.advertising.localName;
+        if (name) onFound({id: device.id, name, link: 'ble'});
+      });
+      try {
+        // Unfiltered, since many printers do not advertise their service.
+        await Ble.scan({scanMode: BleScanMode.LowLatency});
+        await pause(SEARCH_MS, signal);
+      } finally {
+        discoveries.remove();
+        await Ble.stopScan();
+      }
+    },
+
+    // These printers need no bond. Connecting shows whether it is one.
+    pair: connect,
+
+    connect,
+
+    disconnect(id) {
+      channels.delete(id);
+      return Ble.disconnect(id);
+    },
+  };
+}

@@ -1,0 +1,213 @@
+import {randomUUID} from 'node:crypto';
+import type {RouteName} from '@stockslip/core/api/routes';
+import type {LooseRequest} from '../../dev/apiClient';
+import {PHOTO, sampleDocuments} from './tradingCompany';
+
+// Who may do what is written out here, apart from core's tables, so that a slip in those shows.
+const OWNER = ['owner'];
+const SALES = ['owner', 'sales'];
+const KEEPER = ['owner', 'warehouse'];
+const BOOKS = ['owner', 'bookkeeper'];
+const either = (...lists: string[][]) => [...new Set(lists.flat())];
+const ALL = either(SALES, KEEPER, BOOKS);
+
+export const POSTED_BY = {
+  purchase: KEEPER,
+  sale: SALES,
+  purchase_return: KEEPER,
+  sale_return: SALES,
+  transfer: KEEPER,
+  count: KEEPER,
+  receipt: either(SALES, BOOKS),
+  payment: BOOKS,
+  cash_expense: BOOKS,
+  general_expense: BOOKS,
+  fund_transfer: BOOKS,
+};
+
+export const REPORT_READERS = {
+  'own-sales': SALES,
+  'top-sales': either(SALES, BOOKS),
+  'customer-statement': either(SALES, BOOKS),
+  'capital-occupancy': either(KEEPER, BOOKS),
+  'top-purchases': either(KEEPER, BOOKS),
+  ...Object.fromEntries(
+    `dashboard sales-detail product-ranking partner-balances receivable-ages payable-ages
+     sales-collections receivables-ledger daily-receivables daily-payables daily-funds
+     daily-income daily-expenses partner-expenses count-differences expense-detail
+     income-detail supplier-statement account-statement`
+      .split(/\s+/)
+      .map(name => [name, BOOKS]),
+  ),
+};
+
+export interface SampleCall {
+  route: RouteName;
+  roles: string[];
+  request: LooseRequest;
+}
+
+/** Valid calls to every route that needs a sign-in, each with the roles that may make it. */
+export function sampleCalls(ids: Record<string, string>): SampleCall[] {
+  const call = (route, roles, request = {}) => ({route, roles, request});
+  const at = (id, rest = {}) => ({params: {id}, ...rest});
+  const unique = () => `N-${randomUUID().slice(0, 13)}`;
+  const record = (kind, id, writers, body, readers = ALL) => [
+    call(`get${kind}`, readers, at(id)),
+    call(`create${kind}`, writers, {body: body()}),
+    call(`update${kind}`, writers, at(id, {body: body()})),
+  ];
+  const named =
+    (rest = {}) =>
+    () => ({name: unique(), ...rest});
+  const documents = sampleDocuments(ids);
+  const range = {from: '2000-01-01', to: '2099-12-31'};
+  const reportFilters = {
+    'customer-statement': {partnerId: ids.customer},
+    'supplier-statement': {partnerId: ids.supplier},
+    'account-statement': {accountId: ids.account},
+    'sales-detail': {
+      productId: ids.product,
+      warehouseId: ids.warehouse,
+      salespersonId: ids.clerk,
+    },
+    'expense-detail': {categoryId: ids.category},
+  };
+
+  return [
+    ...`me pullChanges listProducts listPartners listWarehouses listAccounts listCategories
+        listStock listWarnings listDocuments`
+      .split(/\s+/)
+      .map(route => call(route, ALL)),
+    // The others came in by an invite code alone.
+    call('switchCompany', OWNER, {body: {companyId: ids.company}}),
+    call('createCompany', OWNER, {
+      body: {name: 'B', currency: 'EUR', timeZone: 'UTC', ownerName: 'O'},
+    }),
+    call('updateCompany', OWNER, {
+      body: {name: 'Harbour', timeZone: 'UTC', waiveLimit: '2'},
+    }),
+    call('listStaff', OWNER),
+    call('createStaff', OWNER, {body: {name: 'Jo', roles: ['sales']}}),
+    call(
+      'updateStaff',
+      OWNER,
+      at(ids.staff, {body: {roles: ['sales'], active: true}}),
+    ),
+    call('inviteStaff', OWNER, at(ids.staff)),
+    call('signOutStaff', OWNER, at(ids.staff)),
+
+    ...Object.entries(POSTED_BY).flatMap(([type, roles]) => [
+      call('postDocument', roles, {body: documents[type]}),
+      call('getDocument', either(roles, BOOKS), at(ids[type])),
+    ]),
+    call('listDocuments', ALL, {
+      query: {...range, partnerId: ids.customer, sourceId: ids.sale},
+    }),
+    call('listReturnable', either(SALES, BOOKS), at(ids.sale)),
+    call('listReturnable', either(KEEPER, BOOKS), at(ids.purchase)),
+    call(
+      'listLastPrices',
+      either(SALES, BOOKS),
+      at(ids.customer, {query: {type: 'sale'}}),
+    ),
+    call(
+      'listLastPrices',
+      either(KEEPER, BOOKS),
+      at(ids.supplier, {query: {type: 'purchase'}}),
+    ),
+    call(
+      'voidDocument',
+      OWNER,
+      at(ids.fund_transfer, {body: {reason: 'Entered twice'}}),
+    ),
+
+    ...Object.entries(REPORT_READERS).flatMap(([name, roles]) => {
+      const query = {...range, ...reportFilters[name]};
+      return [
+        call('getReport', roles, {params: {name}, query}),
+        call('exportReport', roles, {
+          params: {name},
+          query: {...query, format: 'csv'},
+        }),
+      ];
+    }),
+
+    call('listStock', ALL, {
+      query: {productId: ids.product, warehouseId: ids.warehouse},
+    }),
+    call('listMovements', ALL, at(ids.product)),
+    call('listReorders', either(KEEPER, BOOKS)),
+    ...record('Product', ids.product, KEEPER, () => ({
+      code: unique(),
+      name: 'Saffron',
+      unit: 'tin',
+      costPrice: '6.1379',
+      packs: [{unit: 'pair', factor: '2', barcode: unique()}],
+    })),
+    call('setProductPhoto', KEEPER, at(ids.product, {body: PHOTO})),
+    call('getProductPhoto', ALL, at(ids.product)),
+    call('removeProductPhoto', KEEPER, at(ids.product)),
+
+    ...record(
+      'Partner',
+      ids.customer,
+      either(SALES, BOOKS),
+      named({kind: 'customer'}),
+    ),
+    ...record(
+      'Partner',
+      ids.supplier,
+      either(KEEPER, BOOKS),
+      named({kind: 'supplier'}),
+    ),
+    ...[{creditDays: 30}, {creditLimit: '900'}, {openingReceivable: '5'}].map(
+      terms =>
+        call('createPartner', BOOKS, {
+          body: {name: unique(), kind: 'customer', ...terms},
+        }),
+    ),
+    ...record('Warehouse', ids.shed, OWNER, named()),
+    ...record('Account', ids.bank, BOOKS, named({openingBalance: '10'})),
+    ...record('Category', ids.category, BOOKS, named({kind: 'expense'})),
+    call('listMemberCards', SALES),
+    ...record(
+      'MemberCard',
+      ids.card,
+      SALES,
+      () => ({cardNo: unique(), holder: 'Nerea'}),
+      SALES,
+    ),
+    call(
+      'adjustMemberCard',
+      OWNER,
+      at(ids.card, {body: {id: randomUUID(), amount: '5', note: 'Gift'}}),
+    ),
+    call('getEntryConfig', ALL, {params: {type: 'sale'}}),
+    call('updateEntryConfig', OWNER, {
+      params: {type: 'sale'},
+      body: {defaultWarehouseId: ids.warehouse, defaultAccountId: ids.account},
+    }),
+
+    call('listClosings', OWNER),
+    call('closeBooks', OWNER, {body: {closedThrough: null}}),
+  ];
+}
+
+/** The path to each value inside a request, nested ones included. */
+export function* placesIn(
+  value,
+  path: string[] = [],
+): Generator<[string[], unknown]> {
+  if (path.length > 0) yield [path, value];
+  if (typeof value === 'object' && value && !(value instanceof Uint8Array))
+    for (const [key, inner] of Object.entries(value))
+      yield* placesIn(inner, [...path, key]);
+}
+
+export function replaceAt(whole, [key, ...rest]: string[], value) {
+  if (key === undefined) return value;
+  const copy = Array.isArray(whole) ? [...whole] : {...whole};
+  copy[key] = replaceAt(copy[key], rest, value);
+  return copy;
+}

@@ -1,0 +1,124 @@
+import {randomUUID} from 'node:crypto';
+import {newCompany} from './company';
+
+export const PHOTO = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 2, 0xff, 0xd9);
+
+export type TradingCompany = Awaited<ReturnType<typeof tradingCompany>>;
+
+/** A valid document of each type, with a fresh id. */
+export function sampleDocuments(ids: Record<string, string>) {
+  const {warehouse: warehouseId, account: accountId, product: productId} = ids;
+  const goods = (partnerId: string, qty: string, price: string) => ({
+    partnerId,
+    warehouseId,
+    accountId,
+    paid: '1.00',
+    lines: [{productId, qty, price, discount: '0'}],
+  });
+  const expense = {
+    accountId,
+    partnerId: ids.supplier,
+    lines: [{categoryId: ids.category, amount: '3.00'}],
+  };
+  const contents = {
+    purchase: goods(ids.supplier, '100', '6.1379'),
+    sale: {
+      ...goods(ids.customer, '20', '9.50'),
+      memberCardId: ids.card,
+      salespersonId: ids.clerk,
+      waived: '0.10',
+      note: 'Leave at the back door',
+    },
+    purchase_return: {
+      ...goods(ids.supplier, '1', '6.13'),
+      sourceId: ids.purchase,
+    },
+    sale_return: {...goods(ids.customer, '1', '9.50'), sourceId: ids.sale},
+    transfer: {
+      warehouseId,
+      toWarehouseId: ids.shed,
+      lines: [{productId, qty: '1', unit: 'pair', factor: '2'}],
+    },
+    count: {warehouseId: ids.shed, lines: [{productId, countedQty: '1'}]},
+    receipt: {
+      partnerId: ids.customer,
+      accountId,
+      lines: [{amount: '5.00', accountId: ids.bank}],
+    },
+    payment: {partnerId: ids.supplier, accountId, lines: [{amount: '4.00'}]},
+    cash_expense: expense,
+    general_expense: {...expense, paid: '1.00'},
+    fund_transfer: {
+      accountId,
+      toAccountId: ids.bank,
+      lines: [{amount: '2.00'}],
+    },
+  };
+  return Object.fromEntries(
+    Object.entries(contents).map(([type, content]) => [
+      type,
+      {id: randomUUID(), type, ...content},
+    ]),
+  );
+}
+
+/**
+ * A company with a record of each kind and a document of each type. Its opening
+ * balances are so large that their first digits tell them apart wherever they show.
+ */
+export async function tradingCompany(server) {
+  const company = await newCompany(server);
+  const {owner} = company;
+  const records = {
+    warehouse: await owner.createWarehouse({body: {name: 'Quay'}}),
+    shed: await owner.createWarehouse({body: {name: 'Shed'}}),
+    account: await owner.createAccount({
+      body: {name: 'Till', openingBalance: '76545000'},
+    }),
+    bank: await owner.createAccount({body: {name: 'Savings'}}),
+    category: await owner.createCategory({
+      body: {name: 'Mooring', kind: 'expense'},
+    }),
+    product: await owner.createProduct({
+      body: {
+        code: 'SAF-1',
+        name: 'Saffron 藏红花',
+        unit: 'tin',
+        costPrice: '6.1379',
+        minStock: '100000',
+        packs: [{unit: 'pair', factor: '2'}],
+      },
+    }),
+    customer: await owner.createPartner({
+      body: {
+        name: 'Café Nerea',
+        kind: 'customer',
+        creditDays: 0,
+        openingReceivable: '54325000',
+      },
+    }),
+    supplier: await owner.createPartner({
+      body: {
+        name: 'Khorasan Spice',
+        kind: 'supplier',
+        creditDays: 0,
+        openingPayable: '87655000',
+      },
+    }),
+    card: await owner.createMemberCard({
+      body: {cardNo: 'M-1', holder: 'Nerea'},
+    }),
+    staff: await owner.createStaff({body: {name: 'Ida', roles: ['sales']}}),
+    clerk: {id: company.sales.staffId},
+    company: company.company,
+  };
+  const ids = Object.fromEntries(
+    Object.entries(records).map(([name, {id}]) => [name, id]),
+  );
+  await owner.setProductPhoto({params: {id: ids.product}, body: PHOTO});
+  for (const type of Object.keys(sampleDocuments(ids)))
+    ids[type] = (
+      await owner.postDocument({body: sampleDocuments(ids)[type]})
+    ).id;
+  return {...company, ids};
+}

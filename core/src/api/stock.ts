@@ -43,7 +43,7 @@ export const stockRoutes = defineRoutes({
     summary: 'A product’s movements, newest first',
     access: 'staff',
     params: field.byId,
-    query: field.listQuery,
+    query: field.listQuery.omit({q: true}),
     reply: field.pageOf(stockMovement),
   },
 });

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import * as field from './fields';
 import {
   account,
   category,
@@ -12,7 +11,7 @@ import {defineRoutes} from './route';
 import {stockLevel} from './stock';
 
 const changes = z.object({
-  /** The phone must empty its copy before storing this page: its roles changed, or the server was restored. */
+  /** The phone must empty its copy before storing this page: its roles changed, or the database may have been restored. */
   reset: z.boolean(),
   warehouses: z.array(warehouse),
   accounts: z.array(account),
@@ -37,7 +36,8 @@ export const syncRoutes = defineRoutes({
     path: '/sync',
     summary: 'What changed in the catalogue since a cursor',
     access: 'staff',
-    query: field.listQuery.pick({cursor: true}),
+    // This cursor names the transactions that were under way, so it can be long.
+    query: z.object({cursor: z.string().max(12_000).optional()}),
     reply: changes,
   },
 });

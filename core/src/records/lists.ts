@@ -33,7 +33,7 @@ export const categoryRules: RecordRules<Category, Category, CategoryChanges> = {
 };
 
 /** Past expenses must not turn into income, so a category keeps its kind once a document names it. */
-export const CATEGORY_IN_USE = {kind: 'not_allowed'} as const;
+export const CATEGORY_IN_USE = {kind: 'in_use'} as const;
 
 export type WholeAccount = Required<Account>;
 export type AccountChanges = Partial<Omit<Account, 'id' | 'balance'>>;

@@ -1,4 +1,4 @@
-import {invalid} from '../api/errors';
+import {invalid, Refusal} from '../api/errors';
 import type {MemberCard} from '../api/records';
 import {dec, fits, fixed, isZero, ZERO} from '../numbers/decimal';
 import {searchText} from '../text/search';
@@ -40,4 +40,20 @@ export function adjustedBalance(balance: string, amount: string) {
   if (after.lt(ZERO) || !fits(after, 'amount'))
     throw invalid({amount: 'too_large'});
   return fixed(after, 'amount');
+}
+
+export interface CardAdjustment {
+  id: string;
+  cardId: string;
+  amount: string;
+  note: string;
+}
+
+/** An id that was used before may only repeat what it did then. */
+export function requireSameAdjustment(
+  first: CardAdjustment,
+  repeat: CardAdjustment,
+) {
+  if (first.cardId !== repeat.cardId || first.amount !== repeat.amount)
+    throw new Refusal('id_reused', 'Another adjustment already has this id.');
 }

@@ -53,7 +53,7 @@ export function productProblems(fields: NewProduct) {
  * Stock, costs and past lines are all counted in the product's own unit, so it
  * cannot change once a document has moved the product.
  */
-export const UNIT_IN_USE: FieldProblems = {unit: 'not_allowed'};
+export const UNIT_IN_USE: FieldProblems = {unit: 'in_use'};
 
 export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
   {

@@ -1,6 +1,6 @@
-import {Refusal, type FieldProblems} from '../api/errors';
+import {Refusal, refuseProblems, type FieldProblems} from '../api/errors';
 import type {Roles} from '../roles/roles';
-import {searchWords} from '../text/search';
+import {fold, searchWords} from '../text/search';
 
 export interface StoredRecord {
   id: string;
@@ -68,3 +68,35 @@ export const duplicate = (field: string, holder: {id: string; name: string}) =>
     id: holder.id,
     name: holder.name,
   });
+
+export const noSuchRecord = () => new Refusal('not_found', 'No such record.');
+
+const SORTED_LETTERS = 100;
+
+/** What lists are ordered by. It is cut short to fit an index and a cursor. */
+export const sortName = (name: string) =>
+  [...fold(name)].slice(0, SORTED_LETTERS).join('');
+
+/** A record before and after a request. A new one has no `before`. */
+export interface Revision<Whole> {
+  before?: Whole;
+  after: Whole;
+}
+
+/** Applies a request to a stored record, or to a new one with that id, or else refuses it. */
+export function revise<Whole extends Seen, Seen extends StoredRecord, Changes>(
+  rules: RecordRules<Whole, Seen, Changes>,
+  roles: Roles,
+  subject: Whole | string,
+  changes: Changes,
+): Revision<Whole> {
+  const before = typeof subject === 'string' ? undefined : subject;
+  if (rules.mayEdit && !rules.mayEdit(roles, changes, before))
+    throw new Refusal('forbidden', 'Your roles do not allow this change.');
+  const after = rules.apply(
+    before ?? ({...rules.blank, id: subject} as Whole),
+    changes,
+  );
+  refuseProblems(rules.problems?.(after) ?? {});
+  return {before, after};
+}

@@ -45,34 +45,17 @@ export interface Debt {
 }
 
 /**
- * The part of a debt that is more than `days` old. Payments settle the oldest
- * bills first, so that is whatever the newer bills do not account for.
+ * What is still open after the credit days. With none agreed, nothing is
+ * overdue. Payments settle the oldest bills first, so it is whatever part of
+ * the balance the newer bills do not account for.
  */
-function olderThan({balance, bills}: Debt, days: number, today: Day) {
-  const since = shiftDay(today, -days);
+export function overdueOf(
+  {balance, bills}: Debt,
+  creditDays: number | null,
+  today: Day,
+) {
+  if (creditDays === null) return ZERO;
+  const since = shiftDay(today, -creditDays);
   const newer = bills.filter(bill => bill.agesFrom >= since);
   return max(ZERO, dec(balance).minus(sum(newer, bill => bill.amount)));
-}
-
-/** What is still open after the credit days. With none agreed, nothing is overdue. */
-export const overdueOf = (debt: Debt, creditDays: number | null, today: Day) =>
-  creditDays === null ? ZERO : olderThan(debt, creditDays, today);
-
-export const AGE_BUCKETS = ['upTo30', 'upTo60', 'upTo90', 'over90'] as const;
-export type AgeBucket = (typeof AGE_BUCKETS)[number];
-
-/** How many days of bills `ageBuckets` needs. */
-export const BUCKETED_DAYS = 90;
-
-/** A debt by its age in days. The buckets sum to the balance, or to 0 for a partner in credit. */
-export function ageBuckets(debt: Debt, today: Day): Record<AgeBucket, Decimal> {
-  const over30 = olderThan(debt, 30, today);
-  const over60 = olderThan(debt, 60, today);
-  const over90 = olderThan(debt, BUCKETED_DAYS, today);
-  return {
-    upTo30: max(ZERO, dec(debt.balance)).minus(over30),
-    upTo60: over30.minus(over60),
-    upTo90: over60.minus(over90),
-    over90,
-  };
 }

@@ -1,3 +1,61 @@
+import {randomBytes} from 'node:crypto';
+import {routes} from '@stockslip/core/api/routes';
+import {photoUrlOf, requireJpeg} from '@stockslip/core/records/photos';
+import {noSuchRecord} from '@stockslip/core/records/rules';
+import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
+import {transaction} from '../db/transaction';
+import {products} from '../records/kinds';
+import {found} from '../records/store';
 
-export function servePhotos(_context: Context) {}
+export function servePhotos({serve, db, pool}: Context) {
+  const replacePhoto = (
+    {companyId, roles}: Caller,
+    productId: string,
+    jpeg: Uint8Array | null,
+  ) =>
+    transaction(pool, async tx => {
+      const product = found(
+        await tx.run(products.lock, [companyId, [productId]]),
+      );
+      const photoUrl =
+        jpeg && photoUrlOf(productId, randomBytes(6).toString('hex'));
+      await tx.db
+        .deleteFrom('productPhotos')
+        .where('companyId', '=', companyId)
+        .where('productId', '=', productId)
+        .execute();
+      if (jpeg)
+        await tx.db
+          .insertInto('productPhotos')
+          .values({companyId, productId, jpeg})
+          .execute();
+      await tx.db
+        .updateTable('products')
+        .set({photoUrl})
+        .where('companyId', '=', companyId)
+        .where('id', '=', productId)
+        .execute();
+      return products.rules.seenBy(roles, {...product, photoUrl});
+    });
+
+  serve(routes.setProductPhoto, async ({params, body, caller}) => {
+    requireJpeg(body);
+    return replacePhoto(caller, params.id, body);
+  });
+
+  serve(routes.removeProductPhoto, ({params, caller}) =>
+    replacePhoto(caller, params.id, null),
+  );
+
+  serve(routes.getProductPhoto, async ({params, caller, reply}) => {
+    const {jpeg} = await db
+      .selectFrom('productPhotos')
+      .select('jpeg')
+      .where('companyId', '=', caller.companyId)
+      .where('productId', '=', params.id)
+      .executeTakeFirstOrThrow(noSuchRecord);
+    reply.type('image/jpeg').header('x-content-type-options', 'nosniff');
+    return jpeg;
+  });
+}

@@ -1,8 +1,35 @@
+import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
+import {sortName} from '@stockslip/core/records/rules';
+import {starterCategories, starters} from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
+import {searchText} from '@stockslip/core/text/search';
 import type {Db} from '../db/database';
 
 export async function addStarterRecords(
-  _db: Db,
-  _companyId: string,
-  _language: Language,
-) {}
+  db: Db,
+  companyId: string,
+  language: Language,
+) {
+  const {warehouse, account} = starters[language];
+  const named = (name: string) => ({
+    companyId,
+    name,
+    sortName: sortName(name),
+    search: searchText(name),
+  });
+  const categories = starterCategories(language).map(({name, kind}) => ({
+    ...named(name),
+    kind,
+  }));
+  const configs = DOCUMENT_TYPES.map(type => ({
+    companyId,
+    ...defaultEntryConfig(type),
+  }));
+  await Promise.all([
+    db.insertInto('warehouses').values(named(warehouse)).execute(),
+    db.insertInto('accounts').values(named(account)).execute(),
+    db.insertInto('categories').values(categories).execute(),
+    db.insertInto('entryConfigs').values(configs).execute(),
+  ]);
+}

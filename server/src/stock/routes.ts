@@ -1,3 +1,67 @@
+import * as field from '@stockslip/core/api/fields';
+import {routes} from '@stockslip/core/api/routes';
+import {OPENING_DAY} from '@stockslip/core/books/entries';
+import {movementSeenBy, stockSeenBy} from '@stockslip/core/records/stock';
+import {sql} from 'kysely';
+import {z} from 'zod';
 import type {Context} from '../context';
+import {readCursor, toPage} from '../db/cursor';
+import {run} from '../db/transaction';
+import {products} from '../records/kinds';
+import {matches, sortNameKey} from '../records/search';
+import {found} from '../records/store';
+import {readMovements, selectStock} from './queries';
 
-export function serveStock(_context: Context) {}
+const stockKey = z.tuple([sortNameKey, field.id, field.id]);
+const movementKey = z.tuple([
+  z.iso.date().refine(day => day >= OPENING_DAY),
+  z.int(),
+  field.id,
+]);
+
+export function serveStock({serve, db, pool}: Context) {
+  serve(routes.listStock, async ({query, caller}) => {
+    const {q = '', productId, warehouseId, limit} = query;
+    const last = readCursor(query.cursor, stockKey);
+    let select = selectStock(db, caller.companyId)
+      .select('p.sortName')
+      .where(matches('p.search', products.rules.readings(q)));
+    if (productId) select = select.where('s.productId', '=', productId);
+    if (warehouseId) select = select.where('s.warehouseId', '=', warehouseId);
+    if (last) {
+      // The first follows from the second, but is the one that an index can serve.
+      select = select
+        .where(sql<boolean>`(p.sort_name, p.id) >= (${last[0]}, ${last[1]})`)
+        .where(
+          sql<boolean>`(p.sort_name, p.id, s.warehouse_id) > (${sql.join(last)})`,
+        );
+    }
+    const rows = await select
+      .orderBy('p.sortName')
+      .orderBy('p.id')
+      .orderBy('s.warehouseId')
+      .limit(limit + 1)
+      .execute();
+    const {items, next} = toPage(rows, limit, row => [
+      row.sortName,
+      row.productId,
+      row.warehouseId,
+    ]);
+    return {items: items.map(held => stockSeenBy(caller.roles, held)), next};
+  });
+
+  serve(routes.listMovements, async ({params, query, caller}) => {
+    const {companyId, roles} = caller;
+    const last = readCursor(query.cursor, movementKey);
+    const {id} = found(
+      await run(pool, products.find, [companyId, [params.id]]),
+    );
+    const rows = await readMovements(db, companyId, id, query.limit + 1, last);
+    const {items, next} = toPage(rows, query.limit, row => [
+      row.date,
+      Number(row.seq),
+      row.warehouseId,
+    ]);
+    return {items: items.map(row => movementSeenBy(roles, row)), next};
+  });
+}

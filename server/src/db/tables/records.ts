@@ -1,1 +1,53 @@
-export type RecordsTables = Record<never, never>;
+import type {
+  Category,
+  EntryConfig,
+  MemberCard,
+  Warehouse,
+} from '@stockslip/core/api/records';
+import type {WholeAccount} from '@stockslip/core/records/lists';
+import type {WholePartner} from '@stockslip/core/records/partners';
+import type {WholeProduct} from '@stockslip/core/records/products';
+import type {Breach} from '@stockslip/core/warnings/warnings';
+import type {Generated, GeneratedAlways} from 'kysely';
+import type {Mark} from '../../sync/marks';
+
+type Owned = {companyId: string};
+type Defaulted = 'id' | 'active' | 'openingBalance' | 'balance';
+type Listed<Row> = Owned & {sortName: string; search: string} & {
+  [Field in keyof Row]: Field extends Defaulted
+    ? Generated<Row[Field]>
+    : Row[Field];
+};
+type Synced = {changed: GeneratedAlways<string>};
+
+/** The six kinds of record are written by `records/store.ts`, which keeps their search text and keys. */
+export interface RecordsTables {
+  warehouses: Listed<Warehouse> & Synced;
+  accounts: Listed<WholeAccount> & Synced;
+  categories: Listed<Category> & Synced;
+  products: Listed<WholeProduct> & Synced;
+  partners: Listed<WholePartner> & Synced;
+  memberCards: Listed<Omit<MemberCard, 'points'>> & {
+    openingPoints: string;
+    points: string;
+  };
+  recordKeys: Owned & {scope: string; key: string; recordId: string};
+  productPhotos: Owned & {productId: string; jpeg: Uint8Array};
+  cardAdjustments: Owned & {
+    id: string;
+    cardId: string;
+    amount: string;
+    note: string;
+    staffId: string;
+    createdAt: Date;
+  };
+  entryConfigs: EntryConfig & Owned & Synced;
+  warnings: Breach &
+    Owned & {
+      id: Generated<string>;
+      seq: GeneratedAlways<string>;
+      createdAt: Date;
+      resolved: Generated<boolean>;
+    };
+  warningChecks: Owned & {mark: Mark; day: string};
+}

@@ -1,0 +1,7 @@
+/** Small enough that other requests get their turn between two. */
+const BATCH_SIZE = 2000;
+
+export function* inBatches<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE)
+    yield items.slice(start, start + BATCH_SIZE);
+}

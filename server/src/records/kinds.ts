@@ -1,0 +1,120 @@
+import {invalid} from '@stockslip/core/api/errors';
+import {
+  accountRules,
+  CATEGORY_IN_USE,
+  categoryRules,
+  warehouseRules,
+} from '@stockslip/core/records/lists';
+import {memberCardRules} from '@stockslip/core/records/memberCards';
+import {partnerRules} from '@stockslip/core/records/partners';
+import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
+import {lockBooks, occasionOf} from '../books/lock';
+import {setOpeningBalances} from '../books/openings';
+import {statement} from '../db/transaction';
+import {recordTable} from './table';
+
+const findMovement = statement(`
+  select from stock_entries
+  where company_id = $1 and product_id = $2 and document_id is not null limit 1`);
+
+const findCategoryLine = statement(
+  'select from document_lines where company_id = $1 and category_id = $2 limit 1',
+);
+
+export const products = recordTable({
+  name: 'products',
+  rules: productRules,
+  fields: {
+    code: 'text',
+    barcode: 'text',
+    name: 'text',
+    spec: 'text',
+    unit: 'text',
+    costPrice: 'numeric',
+    retailPrice: 'numeric',
+    wholesalePrice: 'numeric',
+    minStock: 'numeric',
+    maxStock: 'numeric',
+    photoUrl: 'text',
+    packs: 'jsonb',
+  },
+  readOnly: ['photoUrl'],
+  async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
+    if (!before || before.unit === unit) return;
+    await lockBooks(tx, occasionOf(caller, now), {productIds: [id]});
+    const moved = await tx.run(findMovement, [caller.companyId, id]);
+    if (moved.length > 0) throw invalid(UNIT_IN_USE);
+  },
+});
+
+export const partners = recordTable({
+  name: 'partners',
+  rules: partnerRules,
+  fields: {
+    name: 'text',
+    kind: 'text',
+    contact: 'text',
+    phone: 'text',
+    address: 'text',
+    creditDays: 'integer',
+    creditLimit: 'numeric',
+    openingReceivable: 'numeric',
+    openingPayable: 'numeric',
+    receivable: 'numeric',
+    payable: 'numeric',
+  },
+  readOnly: ['openingReceivable', 'openingPayable', 'receivable', 'payable'],
+  afterEdit: ({tx, caller, now}, {after}) =>
+    setOpeningBalances(tx, caller, now, {
+      partners: [
+        {
+          id: after.id,
+          receivable: after.openingReceivable,
+          payable: after.openingPayable,
+        },
+      ],
+    }),
+});
+
+export const accounts = recordTable({
+  name: 'accounts',
+  rules: accountRules,
+  fields: {name: 'text', openingBalance: 'numeric', balance: 'numeric'},
+  readOnly: ['openingBalance', 'balance'],
+  afterEdit: ({tx, caller, now}, {after}) =>
+    setOpeningBalances(tx, caller, now, {
+      accounts: [{id: after.id, balance: after.openingBalance}],
+    }),
+});
+
+export const warehouses = recordTable({
+  name: 'warehouses',
+  rules: warehouseRules,
+  fields: {name: 'text'},
+});
+
+export const categories = recordTable({
+  name: 'categories',
+  rules: categoryRules,
+  fields: {name: 'text', kind: 'text'},
+  async afterEdit({tx, caller}, {before, after: {id, kind}}) {
+    if (!before || before.kind === kind) return;
+    const used = await tx.run(findCategoryLine, [caller.companyId, id]);
+    if (used.length > 0) throw invalid(CATEGORY_IN_USE);
+  },
+});
+
+export const memberCards = recordTable({
+  name: 'member_cards',
+  rules: memberCardRules,
+  fields: {
+    cardNo: 'text',
+    holder: 'text',
+    phone: 'text',
+    level: 'text',
+    discount: 'numeric',
+    points: 'bigint',
+    balance: 'numeric',
+  },
+  readOnly: ['points', 'balance'],
+});

@@ -1,0 +1,74 @@
+import type {
+  RecordRules,
+  Revision,
+  StoredRecord,
+} from '@stockslip/core/records/rules';
+import {sql} from 'kysely';
+import type {Caller} from '../auth/caller';
+import {columns, snakeCase, type SqlType} from '../books/columns';
+import {statement, type Transaction} from '../db/transaction';
+
+/** Who is editing, when, and in which transaction. */
+export interface Edit {
+  tx: Transaction;
+  caller: Caller;
+  now: Date;
+}
+
+interface Definition<Whole extends Seen, Seen extends StoredRecord, Changes> {
+  name: string;
+  rules: RecordRules<Whole, Seen, Changes>;
+  fields: Record<Exclude<keyof Whole, keyof StoredRecord>, SqlType>;
+  /** Fields that storing a record leaves alone, such as the balances that the books keep. */
+  readOnly?: (keyof Whole & string)[];
+  /** What else an edit must check or write, once the record is stored. */
+  afterEdit?(edit: Edit, revision: Revision<Whole>): Promise<void>;
+}
+
+/** One kind of record, with the SQL that reads and writes it. */
+export function recordTable<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>({
+  name,
+  rules,
+  fields,
+  readOnly = [],
+  afterEdit,
+}: Definition<Whole, Seen, Changes>) {
+  const own: Record<string, SqlType> = {active: 'boolean', ...fields};
+  const written: Record<string, SqlType> = {
+    ...own,
+    sortName: 'text',
+    search: 'text',
+  };
+  for (const field of readOnly) delete written[field];
+
+  const withId = (types: Record<string, SqlType>) =>
+    columns<Record<string, unknown>>({id: 'uuid', ...types});
+  const select = `select ${withId(own).from('r')} from ${name} r`;
+  const byIds = `${select} where company_id = $1 and id = any($2)`;
+  const assignments = Object.keys(written)
+    .map(snakeCase)
+    .map(column => `${column} = excluded.${column}`);
+
+  return {
+    rules,
+    afterEdit,
+    /** Whole records from the table, which it calls `r`. */
+    select: sql.raw<Whole>(select),
+    find: statement<Whole>(byIds),
+    lock: statement<Whole>(`${byIds} order by id for no key update`),
+    upsert: statement(`
+      insert into ${name} (company_id, ${withId(written).names})
+      select $1, given.* from ${withId(written).given('$2')}
+      on conflict (company_id, id) do update set ${assignments.join(', ')}`),
+  };
+}
+
+export type RecordTable<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+> = ReturnType<typeof recordTable<Whole, Seen, Changes>>;

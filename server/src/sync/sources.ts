@@ -1,0 +1,107 @@
+import type {StoredRecord} from '@stockslip/core/records/rules';
+import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
+import {sql, type RawBuilder} from 'kysely';
+import type {Caller} from '../auth/caller';
+import {isoTime} from '../books/columns';
+import type {Db} from '../db/database';
+import {ENTRY_CONFIG_FIELDS} from '../records/entryConfigs';
+import * as kinds from '../records/kinds';
+import type {RecordTable} from '../records/table';
+
+/** Whose rows are read, and which of them. */
+export interface Scope {
+  db: Db;
+  caller: Caller;
+  changed: RawBuilder<boolean>;
+}
+
+/** A table that may need many pages. It is read in order of its key, from just past `last`. */
+export interface Source<Row> {
+  read(last: string[], limit: number | null): Promise<Row[]>;
+  count(last: string[]): Promise<number>;
+  keyOf(row: Row): string[];
+}
+
+function source<Stored, Row>(
+  {db, caller, changed}: Scope,
+  select: RawBuilder<Stored>,
+  key: (keyof Row & string)[],
+  show: (stored: Stored) => Row,
+): Source<Row> {
+  const order = sql.join(key.map(field => sql.ref(field)));
+  const rowsPast = (last: string[]) => sql`
+    ${select} where company_id = ${caller.companyId} and ${changed}
+      and ${last.length === key.length ? sql`(${order}) > (${sql.join(last)})` : sql`true`}`;
+  return {
+    keyOf: row => key.map(field => String(row[field])),
+    async read(last, limit) {
+      const query = sql<Stored>`${rowsPast(last)} order by ${order} limit ${limit}`;
+      return (await query.execute(db)).rows.map(show);
+    },
+    async count(last) {
+      const query = sql<{
+        count: string;
+      }>`select count(*) from (${rowsPast(last)}) pending`;
+      return Number((await query.execute(db)).rows[0]?.count);
+    },
+  };
+}
+
+const records = <Whole extends Seen, Seen extends StoredRecord, Changes>(
+  scope: Scope,
+  {select, rules}: RecordTable<Whole, Seen, Changes>,
+) =>
+  source<Whole, Seen>(scope, select, ['id'], record =>
+    rules.seenBy(scope.caller.roles, record),
+  );
+
+// The cost price stands in for an average only where nothing is held, so only there is it looked up.
+const selectHeld = sql.raw<HeldStock>(`
+  select product_id, warehouse_id, qty, value, idle_cost, ${isoTime('updated_at')} as updated_at,
+    case when qty = 0
+      then (select cost_price from products where company_id = stock.company_id and id = product_id)
+      else 0
+    end as cost_price
+  from stock`);
+
+export const longLists = (scope: Scope) => ({
+  partners: records(scope, kinds.partners),
+  products: records(scope, kinds.products),
+  stock: source(
+    scope,
+    selectHeld,
+    ['productId', 'warehouseId'],
+    (held: HeldStock) => stockSeenBy(scope.caller.roles, held),
+  ),
+});
+
+export const NO_SHORT_LISTS = {
+  warehouses: [],
+  accounts: [],
+  categories: [],
+  entryConfigs: [],
+  staff: [],
+};
+
+export async function readShortLists(scope: Scope) {
+  const {db, caller, changed} = scope;
+  const [warehouses, accounts, categories, entryConfigs, staff] =
+    await Promise.all([
+      records(scope, kinds.warehouses).read([], null),
+      records(scope, kinds.accounts).read([], null),
+      records(scope, kinds.categories).read([], null),
+      db
+        .selectFrom('entryConfigs')
+        .select(ENTRY_CONFIG_FIELDS)
+        .where('companyId', '=', caller.companyId)
+        .where(changed)
+        .execute(),
+      db
+        .selectFrom('staff')
+        .select(['id', 'name', 'active'])
+        .where('companyId', '=', caller.companyId)
+        .where(changed)
+        .execute(),
+    ]);
+  return {warehouses, accounts, categories, entryConfigs, staff};
+}

@@ -1,0 +1,92 @@
+import type {Warning} from '@stockslip/core/api/warnings';
+import {plainReadings} from '@stockslip/core/records/rules';
+import type {LastPurchase, Shortage} from '@stockslip/core/warnings/reorders';
+import type {WarningKind} from '@stockslip/core/warnings/warnings';
+import {sql} from 'kysely';
+import {isoTime} from '../books/columns';
+import type {Db} from '../db/database';
+import {matches} from '../records/search';
+import {totalHeld} from './refresh';
+
+interface Wanted {
+  kinds: WarningKind[];
+  q?: string;
+  before?: number;
+  limit: number;
+}
+
+export async function readWarnings(
+  db: Db,
+  companyId: string,
+  {kinds, q = '', before, limit}: Wanted,
+) {
+  const {rows} = await sql<Omit<Warning, 'message'> & {seq: string}>`
+    select w.id, w.seq, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit,
+      ${sql.raw(isoTime('w.created_at'))} as created_at
+    from warnings w, lateral (
+      select name, unit, search from products where company_id = w.company_id and id = w.ref_id
+      union all
+      select name, null, search from partners where company_id = w.company_id and id = w.ref_id
+    ) subject
+    where w.company_id = ${companyId} and not w.resolved and w.kind = any(${kinds})
+      and ${before ? sql`w.seq < ${before}` : sql`true`}
+      and ${matches('subject.search', plainReadings(q))}
+    order by w.seq desc limit ${limit}`.execute(db);
+  return rows;
+}
+
+export async function countWarnings(
+  db: Db,
+  companyId: string,
+  kinds: WarningKind[],
+) {
+  const rows = await db
+    .selectFrom('warnings')
+    .select(['kind', db.fn.countAll().as('count')])
+    .where('companyId', '=', companyId)
+    .where('kind', 'in', kinds)
+    .where(sql<boolean>`not resolved`)
+    .groupBy('kind')
+    .execute();
+  const counts: Record<WarningKind, number> = {
+    low_stock: 0,
+    over_stock: 0,
+    overdue: 0,
+  };
+  for (const {kind, count} of rows) counts[kind] = Number(count);
+  return counts;
+}
+
+// Of the product called `p`, from a supplier who can still be bought from.
+const lastPurchase = sql<LastPurchase | null>`(
+  select json_build_object(
+    'partnerId', e.partner_id, 'unit', l.unit, 'factor', l.factor::text, 'price', l.price::text)
+  from stock_entries e
+  join partners s on s.company_id = e.company_id and s.id = e.partner_id
+  join documents d on d.company_id = e.company_id and d.id = e.document_id
+  join document_lines l
+    on l.company_id = e.company_id and l.document_id = e.document_id and l.line_no = e.line_no
+  where e.company_id = p.company_id and e.product_id = p.id and e.type = 'purchase'
+    and d.status = 'posted' and l.price > 0 and s.active and s.kind <> 'customer'
+  order by e.date desc, e.seq desc, e.id desc limit 1
+)`;
+
+export async function readShortages(
+  db: Db,
+  companyId: string,
+): Promise<Shortage[]> {
+  const rows = await db
+    .selectFrom('warnings as w')
+    .innerJoin('products as p', join =>
+      join
+        .onRef('p.companyId', '=', 'w.companyId')
+        .onRef('p.id', '=', 'w.refId'),
+    )
+    .select(['p.id', 'unit', 'packs', 'costPrice', 'minStock', 'maxStock'])
+    .select([totalHeld.as('qty'), lastPurchase.as('last')])
+    .where('w.companyId', '=', companyId)
+    .where(sql<boolean>`w.kind = 'low_stock' and not w.resolved`)
+    .orderBy('p.sortName')
+    .execute();
+  return rows.map(({qty, last, ...product}) => ({product, qty, last}));
+}

@@ -6,7 +6,7 @@ const source = join(import.meta.dirname, 'src');
 const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
 
 await build({
-  entryPoints: ['main.ts'].map(name => join(source, name)),
+  entryPoints: ['main.ts', 'checkBooks.ts'].map(name => join(source, name)),
   outdir,
   bundle: true,
   platform: 'node',

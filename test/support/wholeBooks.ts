@@ -1,0 +1,37 @@
+import type {ApiClient} from '../../dev/apiClient';
+
+/** All that a small company holds, as its owner reads it. */
+export async function readWholeBooks(owner: ApiClient) {
+  const lists = [
+    'listStaff',
+    'listProducts',
+    'listPartners',
+    'listWarehouses',
+    'listAccounts',
+    'listCategories',
+    'listMemberCards',
+    'listStock',
+    'listClosings',
+  ] as const;
+  const books: Record<string, unknown> = {
+    me: await owner.me(),
+    saleConfig: await owner.getEntryConfig({params: {type: 'sale'}}),
+  };
+  for (const list of lists) books[list] = (await owner[list]()).items;
+  for (const {id, code, photoUrl} of (await owner.listProducts()).items)
+    if (photoUrl)
+      books[`photo ${code}`] = [
+        ...(await owner.getProductPhoto({params: {id}})),
+      ];
+  for (const {id, number} of (await owner.listDocuments()).items)
+    books[number] = await owner.getDocument({params: {id}});
+  const query = {from: '2000-01-01', to: '2099-12-31'};
+  for (const name of [
+    'dashboard',
+    'receivables-ledger',
+    'daily-payables',
+    'daily-funds',
+  ])
+    books[name] = (await owner.getReport({params: {name}, query})).totals;
+  return books;
+}

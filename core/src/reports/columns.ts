@@ -10,15 +10,13 @@ export type Subject =
   | 'account'
   | 'category';
 
-/** How long a debt has been overdue: each figure with its first day. */
-export const AGES = {
-  days1To30: 1,
-  days31To60: 31,
-  days61To90: 61,
-  over90: 91,
-} as const;
-export type Age = keyof typeof AGES;
-export const AGE_FIGURES = ['notDue', ...(Object.keys(AGES) as Age[])] as const;
+export const AGE_FIGURES = [
+  'notDue',
+  'days1To30',
+  'days31To60',
+  'days61To90',
+  'over90',
+] as const;
 
 export const FIGURES = [
   'qty',

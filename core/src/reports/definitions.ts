@@ -31,6 +31,8 @@ export interface ReportDefinition<Name extends string = ReportName> {
   /** The first heads the row. */
   subjects: readonly [Subject, ...Subject[]];
   figures: readonly Figure[];
+  /** The figure that is read first. */
+  headline: Figure;
   /** Its totals, where they are more than its rows' figures. */
   totals?: readonly Figure[];
   sorting: Sorting;
@@ -39,7 +41,7 @@ export interface ReportDefinition<Name extends string = ReportName> {
   /** A figure day by day, the rows with the largest share of one, or debts by age. */
   chart?: {kind: 'trend' | 'share'; figure: Figure} | {kind: 'ages'};
   /** What a row opens: its record, or another report narrowed to it. */
-  opens: 'document' | 'product' | 'partner' | 'warehouse' | {report: Name};
+  opens: 'document' | 'product' | 'partner' | {report: Name};
 }
 
 const defineReports = <Name extends string>(
@@ -61,6 +63,7 @@ const topTen = {
   filters: ['warehouseId', 'partnerId'],
   subjects: ['product'],
   figures: ['qty', 'amount'],
+  headline: 'amount',
   sorting: most('amount'),
   top: 10,
   chart: share('amount'),
@@ -87,12 +90,14 @@ const dailyDebts = {
   ...daily,
   subjects: ['partner', 'date'],
   figures: ['opening', 'added', 'settled', 'closing'],
+  headline: 'closing',
   chart: trend('added'),
 } as const;
 
 const ages = {
   ...standing,
   figures: [...AGE_FIGURES, 'balance'],
+  headline: 'balance',
   sorting: most('balance'),
   chart: {kind: 'ages'},
 } as const;
@@ -103,15 +108,27 @@ const statement = {
   needs: 'partnerId',
   subjects: ['document', 'date'],
   figures: ['added', 'settled', 'balance'],
+  headline: 'balance',
   totals: ['opening', 'added', 'settled', 'balance'],
   sorting: oldest,
   opens: 'document',
+} as const;
+
+const held = {
+  ...standing,
+  roles: ['warehouse', 'bookkeeper'],
+  filters: ['warehouseId', 'productId'],
+  figures: ['qty', 'value'],
+  headline: 'value',
+  sorting: most('value'),
+  chart: share('value'),
 } as const;
 
 const spending = {
   group: 'money',
   filters: ['categoryId', 'partnerId'],
   figures: ['amount'],
+  headline: 'amount',
   opens: {report: 'expense-detail'},
 } as const;
 
@@ -132,6 +149,7 @@ export const reports = defineReports({
     filters: [],
     subjects: ['date'],
     figures: indicators,
+    headline: 'sales',
     totals: [...indicators, 'stockValue'],
     chart: trend('sales'),
     opens: {report: 'sales-detail'},
@@ -143,6 +161,7 @@ export const reports = defineReports({
     side: 'receivable',
     subjects: ['product', 'date', 'document', 'partner'],
     figures: ['qty', 'amount', 'cost', 'profit'],
+    headline: 'amount',
     chart: trend('amount'),
     opens: 'document',
   },
@@ -153,6 +172,7 @@ export const reports = defineReports({
     side: 'receivable',
     subjects: ['product'],
     figures: ['qty', 'amount', 'cost', 'profit'],
+    headline: 'amount',
     sorting: most('amount'),
     chart: share('amount'),
     opens: {report: 'sales-detail'},
@@ -171,6 +191,7 @@ export const reports = defineReports({
     side: 'receivable',
     subjects: ['partner', 'date', 'document'],
     figures: ['amount'],
+    headline: 'amount',
     chart: trend('amount'),
     opens: 'document',
   },
@@ -178,6 +199,7 @@ export const reports = defineReports({
     ...standing,
     ...debts,
     figures: ['receivable', 'payable', 'overdue'],
+    headline: 'receivable',
     sorting: most('receivable'),
     chart: share('receivable'),
     opens: 'partner',
@@ -189,6 +211,7 @@ export const reports = defineReports({
     ...customers,
     filters: ['partnerId', 'salespersonId'],
     figures: ['sales', 'collected', 'waived'],
+    headline: 'collected',
     sorting: most('sales'),
     chart: share('collected'),
   },
@@ -196,6 +219,7 @@ export const reports = defineReports({
     ...books,
     ...customers,
     figures: ['opening', 'sales', 'returns', 'receipts', 'waived', 'closing'],
+    headline: 'closing',
     sorting: most('closing'),
   },
   'daily-receivables': {...customers, ...dailyDebts},
@@ -206,6 +230,7 @@ export const reports = defineReports({
     filters: ['accountId'],
     subjects: ['account', 'date'],
     figures: ['opening', 'in', 'out', 'closing'],
+    headline: 'closing',
     chart: trend('in'),
     opens: {report: 'account-statement'},
   },
@@ -215,6 +240,7 @@ export const reports = defineReports({
     filters: ['partnerId', 'salespersonId'],
     subjects: ['date'],
     figures: ['sales', 'other', 'amount'],
+    headline: 'amount',
     chart: trend('amount'),
     opens: {report: 'income-detail'},
   },
@@ -231,15 +257,10 @@ export const reports = defineReports({
     sorting: most('amount'),
   },
   'capital-occupancy': {
-    ...standing,
+    ...held,
     group: 'stock',
-    roles: ['warehouse', 'bookkeeper'],
-    filters: ['warehouseId', 'productId'],
     subjects: ['warehouse'],
-    figures: ['qty', 'value'],
-    sorting: most('value'),
-    chart: share('value'),
-    opens: 'warehouse',
+    opens: {report: 'stock-value'},
   },
   'top-purchases': {
     ...topTen,
@@ -253,14 +274,17 @@ export const reports = defineReports({
     filters: ['warehouseId', 'productId'],
     subjects: ['product', 'date', 'document', 'warehouse'],
     figures: ['qty', 'value'],
+    headline: 'value',
     sorting: newest,
     opens: 'document',
   },
+  'stock-value': {...held, subjects: ['product'], opens: 'product'},
   'expense-detail': {
     ...daily,
     filters: spending.filters,
     subjects: ['category', 'date', 'document', 'partner'],
     figures: ['amount'],
+    headline: 'amount',
     opens: 'document',
   },
   'income-detail': {
@@ -268,6 +292,7 @@ export const reports = defineReports({
     filters: ['partnerId', 'salespersonId'],
     subjects: ['document', 'date', 'partner', 'category'],
     figures: ['amount'],
+    headline: 'amount',
     opens: 'document',
   },
   'customer-statement': {
@@ -282,6 +307,7 @@ export const reports = defineReports({
     needs: 'accountId',
     subjects: ['document', 'date', 'partner'],
     figures: ['in', 'out', 'balance'],
+    headline: 'balance',
     totals: ['opening', 'in', 'out', 'balance'],
   },
 });
@@ -302,3 +328,10 @@ export const subjectSortOf = (report: ReportDefinition): Sort =>
 
 export const statementOf = (side: Side) =>
   side === 'receivable' ? 'customer-statement' : 'supplier-statement';
+
+/** Wherever profit is shown, cost corrections are rows of their own. */
+export const hasCorrections = (report: ReportDefinition) =>
+  report.figures.includes('profit');
+
+/** How many rows a share chart names. */
+export const SHARES = 5;

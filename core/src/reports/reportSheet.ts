@@ -2,6 +2,7 @@ import type {ReportFigures, ReportRow} from '../api/reports';
 import type {Language} from '../text/languages';
 import {kindOf, type Subject} from './columns';
 import {
+  hasCorrections,
   reports,
   totalsOf,
   type ReportDefinition,
@@ -64,7 +65,7 @@ function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
       kind: kindOf(figure),
       cell: row => row[figure],
     })),
-    ...(report.figures.includes('profit') ? [note] : []),
+    ...(hasCorrections(report) ? [note] : []),
   ];
 }
 

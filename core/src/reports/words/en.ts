@@ -23,6 +23,7 @@ export const en = {
     'capital-occupancy': 'Capital occupancy',
     'top-purchases': 'Top ten purchases',
     'count-differences': 'Count differences',
+    'stock-value': 'Stock value',
     'expense-detail': 'Expense detail',
     'income-detail': 'Income detail',
     'customer-statement': 'Customer statement',

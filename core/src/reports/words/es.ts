@@ -21,6 +21,7 @@ export const es: ReportWords = {
     'capital-occupancy': 'Capital en inventario',
     'top-purchases': 'Los diez más comprados',
     'count-differences': 'Diferencias de recuento',
+    'stock-value': 'Valor por producto',
     'expense-detail': 'Detalle de gastos',
     'income-detail': 'Detalle de ingresos',
     'customer-statement': 'Extracto de cliente',

@@ -21,6 +21,7 @@ export const zh: ReportWords = {
     'capital-occupancy': '库存资金占用',
     'top-purchases': '采购前十',
     'count-differences': '盘点盈亏',
+    'stock-value': '商品库存金额',
     'expense-detail': '费用明细',
     'income-detail': '收入明细',
     'customer-statement': '客户对账单',

@@ -1,0 +1,97 @@
+import {PassThrough} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import {invalid} from '@stockslip/core/api/errors';
+import type {
+  ChartPoint,
+  ReportPage,
+  ReportRow,
+} from '@stockslip/core/api/reports';
+import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
+import {
+  reports,
+  SHARES,
+  totalsOf,
+  type ReportDefinition,
+} from '@stockslip/core/reports/definitions';
+import {reportSheet} from '@stockslip/core/reports/reportSheet';
+import type {ReportRequest} from '@stockslip/core/reports/request';
+import type {SheetFormat} from '@stockslip/core/reports/sheet';
+import type {Language} from '@stockslip/core/text/languages';
+import {sheetWriters} from '@stockslip/server/spreadsheets/download';
+import {folds} from './folds';
+import {namesOf, rowsOf, sorted, written} from './rows';
+import {addUp, groupBy, type ReportSource} from './source';
+
+function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
+  const {chart} = report;
+  if (!chart || chart.kind === 'ages') return [];
+  const valueOf = (row: ReportRow) => row[chart.figure] ?? '0';
+  if (chart.kind === 'share') {
+    return sorted(report, rows, {sort: chart.figure, order: 'desc'})
+      .slice(0, SHARES)
+      .map(row => ({
+        label: namesOf(report, row)[0] ?? null,
+        value: valueOf(row),
+      }))
+      .filter(point => dec(point.value).gt(ZERO));
+  }
+  return groupBy(
+    sorted(report, rows, {sort: 'date', order: 'asc'}),
+    row => row.date,
+  )
+    .map(day => ({
+      label: day[0].date ?? null,
+      value: fixed(sum(day, valueOf), 'amount'),
+    }))
+    .filter(point => !isZero(point.value));
+}
+
+/** A whole report by plain folds over the entries. It shares no code with the SQL, and so checks it. */
+function wholeReport(source: ReportSource, request: ReportRequest) {
+  const report = reports[request.name];
+  const {facts, totals} = folds[request.name](source, request);
+  const all = rowsOf(source, report, facts);
+  const kept = new Set(
+    sorted(report, all, report.sorting).slice(0, report.top),
+  );
+  return {
+    rows: sorted(
+      report,
+      all.filter(row => kept.has(row)),
+      request,
+    ),
+    totals: written({...addUp(facts), ...totals}, totalsOf(report)),
+    chart: chartOf(report, all),
+  };
+}
+
+export function reportPage(
+  source: ReportSource,
+  request: ReportRequest,
+  {limit, cursor}: {limit: number; cursor?: string},
+): ReportPage {
+  if (cursor && !/^\d+$/.test(cursor)) throw invalid({cursor: 'invalid'});
+  const {rows, ...whole} = wholeReport(source, request);
+  const start = Number(cursor ?? 0);
+  const end = start + limit;
+  return {
+    ...whole,
+    rows: rows.slice(start, end),
+    next: end < rows.length ? String(end) : null,
+  };
+}
+
+export async function reportFile(
+  source: ReportSource,
+  request: ReportRequest,
+  {format, language}: {format: SheetFormat; language: Language},
+) {
+  const {rows, totals} = wholeReport(source, request);
+  const file = new PassThrough();
+  const sheet = reportSheet(request.name, language, [{rows}, {totals}]);
+  const [bytes] = await Promise.all([
+    buffer(file),
+    sheetWriters[format](sheet, file),
+  ]);
+  return bytes;
+}

@@ -1,0 +1,70 @@
+import {balanceChange} from '@stockslip/core/books/money';
+import type {Side} from '@stockslip/core/documents/types';
+import {dec, sum} from '@stockslip/core/numbers/decimal';
+import {agesOf} from '@stockslip/core/reports/ages';
+import type {ReportRequest} from '@stockslip/core/reports/request';
+import {billsOf} from '@stockslip/core/warnings/ageing';
+import {entriesUpTo, groupBy, type Fold, type ReportSource} from './source';
+
+const entriesOn = (side: Side, {books}: ReportSource, request: ReportRequest) =>
+  entriesUpTo(books, books.partnerEntries, request).filter(
+    entry => entry.side === side,
+  );
+
+export const collections: Fold = (source, request) => ({
+  facts: entriesOn('receivable', source, request)
+    .filter(entry => entry.date >= request.from)
+    .map(entry => ({
+      about: entry,
+      figures: {
+        sales: entry.billed,
+        collected: entry.paid,
+        waived: entry.waived,
+      },
+    })),
+});
+
+export const ledger: Fold = (source, request) => ({
+  facts: entriesOn('receivable', source, request).map(entry => {
+    const {date, type, billed, paid, waived} = entry;
+    const closing = balanceChange(entry);
+    if (date < request.from)
+      return {about: entry, figures: {opening: closing, closing}};
+    const bill =
+      type === 'sale_return' ? {returns: dec(billed).neg()} : {sales: billed};
+    return {about: entry, figures: {...bill, receipts: paid, waived, closing}};
+  }),
+});
+
+const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
+  groupBy(entriesOn(side, source, request), entry => entry.partnerId).map(
+    entries => {
+      const [about] = entries;
+      const debt = {
+        balance: sum(entries, balanceChange),
+        bills: billsOf(entries),
+      };
+      const creditDays =
+        source.records.partners.get(about.partnerId ?? '')?.creditDays ?? null;
+      return {about, figures: agesOf(debt, creditDays, request.to)};
+    },
+  );
+
+export const ages =
+  (side: Side): Fold =>
+  (source, request) => ({facts: aged(side, source, request)});
+
+export const partnerBalances: Fold = (source, request) => ({
+  facts: [
+    ...aged('receivable', source, request).map(
+      ({about, figures: {balance, notDue}}) => ({
+        about,
+        figures: {receivable: balance, overdue: balance.minus(notDue)},
+      }),
+    ),
+    ...aged('payable', source, request).map(({about, figures}) => ({
+      about,
+      figures: {payable: figures.balance},
+    })),
+  ],
+});

@@ -1,0 +1,68 @@
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import {runningDebts, runningFunds} from './balances';
+import {ages, collections, ledger, partnerBalances} from './debts';
+import {
+  countDifferences,
+  goodsBought,
+  goodsSold,
+  profits,
+  stockHeld,
+} from './goods';
+import {addUp, type Fact, type Figures, type Fold} from './source';
+import {expenses, income, ownSales} from './vouchers';
+
+const dashboard: Fold = (source, request) => {
+  const from = (fold: Fold, figuresOf: (fact: Fact) => Figures) =>
+    fold(source, request).facts.map(fact => ({
+      about: {date: fact.about.date},
+      figures: figuresOf(fact),
+    }));
+  return {
+    facts: [
+      ...from(profits, ({about, figures}) => ({
+        sales: figures.amount,
+        grossProfit: figures.profit,
+        corrections: about.isCorrection ? figures.cost : undefined,
+      })),
+      ...from(collections, ({figures}) => ({
+        receipts: figures.collected,
+        waived: figures.waived,
+      })),
+      ...from(expenses, ({figures}) => ({expenses: figures.amount})),
+      ...from(countDifferences, ({figures}) => ({
+        countDifference: figures.value,
+      })),
+    ],
+    totals: {stockValue: addUp(stockHeld(source, request).facts).value},
+  };
+};
+
+export const folds: Record<ReportName, Fold> = {
+  dashboard,
+  'sales-detail': profits,
+  'product-ranking': profits,
+  'top-sales': goodsSold,
+  'top-purchases': goodsBought,
+  'capital-occupancy': stockHeld,
+  'stock-value': stockHeld,
+  'count-differences': countDifferences,
+  'own-sales': ownSales,
+  'daily-income': income,
+  'income-detail': income,
+  'daily-expenses': expenses,
+  'expense-detail': expenses,
+  'partner-expenses': (source, request) => ({
+    facts: expenses(source, request).facts.filter(fact => fact.about.partnerId),
+  }),
+  'partner-balances': partnerBalances,
+  'receivable-ages': ages('receivable'),
+  'payable-ages': ages('payable'),
+  'sales-collections': collections,
+  'receivables-ledger': ledger,
+  'daily-receivables': runningDebts('receivable'),
+  'daily-payables': runningDebts('payable'),
+  'customer-statement': runningDebts('receivable'),
+  'supplier-statement': runningDebts('payable'),
+  'daily-funds': runningFunds({showsIdle: true}),
+  'account-statement': runningFunds({showsIdle: false}),
+};

@@ -1,0 +1,71 @@
+import type {StockEntry} from '@stockslip/core/books/entries';
+import {dec, isZero, sum} from '@stockslip/core/numbers/decimal';
+import {
+  entriesUpTo,
+  entriesWithin,
+  groupBy,
+  type Fact,
+  type Fold,
+} from './source';
+
+const isSale = ({kind}: StockEntry) => kind === 'sell' || kind === 'take_back';
+const isPurchase = ({kind}: StockEntry) =>
+  kind === 'buy' || kind === 'send_back';
+
+function sold(entry: StockEntry): Fact {
+  const cost = dec(entry.value).plus(entry.correction).neg();
+  const profit = dec(entry.billed).minus(cost);
+  return {
+    about: entry,
+    figures: {qty: dec(entry.qty).neg(), amount: entry.billed, cost, profit},
+  };
+}
+
+const corrected = (entry: StockEntry): Fact => ({
+  about: {...entry, isCorrection: true},
+  figures: {cost: entry.correction, profit: dec(entry.correction).neg()},
+});
+
+const moved = (entry: StockEntry): Fact => ({
+  about: entry,
+  figures: {qty: entry.qty, amount: entry.billed, value: entry.value},
+});
+
+/** The entries of those document lines whose `figure` still comes to something. */
+const ofLinesWith = (figure: 'qty' | 'correction', entries: StockEntry[]) =>
+  groupBy(entries, entry => `${entry.documentId} ${entry.lineNo}`)
+    .filter(line => !isZero(sum(line, entry => entry[figure])))
+    .flat();
+
+export const profits: Fold = ({books}, request) => {
+  const entries = entriesWithin(books, books.stockEntries, request);
+  return {
+    facts: [
+      ...entries.filter(isSale).map(sold),
+      ...ofLinesWith('correction', entries).map(corrected),
+    ],
+  };
+};
+
+export const goodsSold: Fold = ({books}, request) => ({
+  facts: entriesWithin(books, books.stockEntries, request)
+    .filter(isSale)
+    .map(sold),
+});
+
+export const goodsBought: Fold = ({books}, request) => ({
+  facts: entriesWithin(books, books.stockEntries, request)
+    .filter(isPurchase)
+    .map(moved),
+});
+
+export const countDifferences: Fold = ({books}, request) => {
+  const counts = entriesWithin(books, books.stockEntries, request).filter(
+    entry => entry.kind === 'count',
+  );
+  return {facts: ofLinesWith('qty', counts).map(moved)};
+};
+
+export const stockHeld: Fold = ({books}, request) => ({
+  facts: entriesUpTo(books, books.stockEntries, request).map(moved),
+});

@@ -1,0 +1,139 @@
+import type {ReportFigures, ReportRow} from '@stockslip/core/api/reports';
+import {dec, fixed, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {
+  kindOf,
+  type Figure,
+  type Sorting,
+  type Subject,
+} from '@stockslip/core/reports/columns';
+import {
+  hasCorrections,
+  type ReportDefinition,
+} from '@stockslip/core/reports/definitions';
+import {
+  addUp,
+  groupBy,
+  type About,
+  type Fact,
+  type Figures,
+  type ReportSource,
+} from './source';
+
+export const written = (
+  figures: Figures,
+  wanted: readonly Figure[],
+): ReportFigures =>
+  Object.fromEntries(
+    wanted.map(figure => [
+      figure,
+      fixed(figures[figure] ?? ZERO, kindOf(figure)),
+    ]),
+  );
+
+function describe(
+  {books, records}: ReportSource,
+  about: About,
+  subject: Subject,
+): ReportRow {
+  if (subject === 'date') return {date: about.date};
+  const id = about[`${subject}Id`] ?? '';
+  switch (subject) {
+    case 'document': {
+      const {number, type} = books.documents.get(id) ?? {};
+      return {documentId: id, number, type};
+    }
+    case 'product': {
+      const {code, name, unit} = records.products.get(id) ?? {};
+      return {productId: id, productCode: code, productName: name, unit};
+    }
+    case 'partner':
+      return {
+        partnerId: id || null,
+        partnerName: records.partners.get(id)?.name ?? null,
+      };
+    case 'category':
+      return {
+        categoryId: id || null,
+        categoryName: records.categories.get(id)?.name ?? null,
+      };
+    case 'warehouse':
+      return {warehouseId: id, warehouseName: records.warehouses.get(id)?.name};
+    case 'account':
+      return {accountId: id, accountName: records.accounts.get(id)?.name};
+  }
+}
+
+export const namesOf = ({subjects}: ReportDefinition, row: ReportRow) =>
+  subjects.flatMap(subject =>
+    subject === 'date' || subject === 'document'
+      ? []
+      : [row[`${subject}Name`] ?? null],
+  );
+
+const compareText = (a = '', b = '') =>
+  Buffer.compare(Buffer.from(a), Buffer.from(b));
+
+const compareNames = (report: ReportDefinition, a: ReportRow, b: ReportRow) =>
+  compareText(
+    ...[a, b].map(row => namesOf(report, row).join('\u0001').toLowerCase()),
+  ) || Number(a.correction) - Number(b.correction);
+
+/** Documents come newest first, and other rows alphabetically. */
+export function rowsOf(
+  source: ReportSource,
+  report: ReportDefinition,
+  facts: Fact[],
+): ReportRow[] {
+  const ofDocuments = report.subjects.includes('document');
+  const keyOf = ({about}: Fact) =>
+    [
+      ...report.subjects.map(subject =>
+        subject === 'date' ? about.date : about[`${subject}Id`],
+      ),
+      about.isCorrection,
+      ofDocuments && about.lineNo,
+    ].join();
+  const posting = new Map(
+    [...source.books.documents.keys()].map((id, index) => [id, index]),
+  );
+  const postingOf = ({about}: Fact) => posting.get(about.documentId ?? '') ?? 0;
+
+  const rows = groupBy(facts, keyOf)
+    .map((group): Fact => ({about: group[0].about, figures: addUp(group)}))
+    .filter(
+      ({figures}) =>
+        ofDocuments ||
+        report.figures.some(figure => !isZero(figures[figure] ?? ZERO)),
+    )
+    .sort(
+      (a, b) =>
+        postingOf(b) - postingOf(a) ||
+        (a.about.lineNo ?? 0) - (b.about.lineNo ?? 0),
+    )
+    .map(({about, figures}): ReportRow =>
+      Object.assign(
+        written(figures, report.figures),
+        hasCorrections(report) && {correction: about.isCorrection ?? false},
+        ...report.subjects.map(subject => describe(source, about, subject)),
+      ),
+    );
+  return ofDocuments ? rows : rows.sort((a, b) => compareNames(report, a, b));
+}
+
+/** Takes rows as `rowsOf` gives them, which decides between those that tie. */
+export function sorted(
+  report: ReportDefinition,
+  rows: ReportRow[],
+  {sort, order}: Sorting,
+) {
+  const ascending = (a: ReportRow, b: ReportRow) => {
+    if (sort === 'name') return compareNames(report, a, b);
+    return sort === 'date'
+      ? compareText(a.date, b.date)
+      : dec(a[sort] ?? ZERO).cmp(b[sort] ?? ZERO);
+  };
+  if (order === 'desc') return [...rows].sort((a, b) => ascending(b, a));
+  return (
+    report.subjects.includes('document') ? [...rows].reverse() : [...rows]
+  ).sort(ascending);
+}

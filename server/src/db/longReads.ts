@@ -1,0 +1,37 @@
+import pLimit, {type LimitFunction} from 'p-limit';
+import type pg from 'pg';
+import type {Db} from './database';
+import {statement, transaction} from './transaction';
+
+/** The share of the pool that each kind may hold. The rest is always free for posting. */
+const SHARE_OF_POOL = {report: 0.3, export: 0.2};
+type Kind = keyof typeof SHARE_OF_POOL;
+
+const queues = new WeakMap<pg.Pool, Partial<Record<Kind, LimitFunction>>>();
+
+// With the default 4 MB, summing a year by product goes through the disk.
+const widenMemory = statement(`set local work_mem = '64MB'`);
+
+/** Waits its turn, and then reads one moment's data throughout. */
+export function longRead<Result>(
+  pool: pg.Pool,
+  kind: Kind,
+  read: (db: Db) => Promise<Result>,
+) {
+  const ofPool = queues.get(pool) ?? {};
+  queues.set(pool, ofPool);
+  const inTurn = (ofPool[kind] ??= pLimit(
+    Math.max(1, Math.floor(pool.options.max * SHARE_OF_POOL[kind])),
+  ));
+
+  return inTurn(() =>
+    transaction(
+      pool,
+      async tx => {
+        await tx.run(widenMemory);
+        return read(tx.db);
+      },
+      'snapshot',
+    ),
+  );
+}

@@ -1,0 +1,49 @@
+import {PassThrough, type Writable} from 'node:stream';
+import {
+  MIME_TYPES,
+  type Sheet,
+  type SheetFormat,
+} from '@stockslip/core/reports/sheet';
+import type {FastifyReply} from 'fastify';
+import type pg from 'pg';
+import {MINUTE} from '../clock';
+import type {Db} from '../db/database';
+import {longRead} from '../db/longReads';
+import {writeCsv} from './csv';
+import {writeXlsx} from './xlsx';
+
+/** Each ends `out` when the sheet is written, and reads no faster than `out` takes it. */
+export const sheetWriters: Record<
+  SheetFormat,
+  (sheet: Sheet, out: Writable) => Promise<void>
+> = {
+  csv: writeCsv,
+  xlsx: writeXlsx,
+};
+
+/**
+ * The body of a reply that is a spreadsheet, read from one snapshot as it is
+ * sent. A failure part-way cuts the connection, so no short file looks whole.
+ */
+export function sheetDownload(
+  pool: pg.Pool,
+  reply: FastifyReply,
+  {fileName, format}: {fileName: string; format: SheetFormat},
+  sheetOf: (db: Db) => Sheet | Promise<Sheet>,
+) {
+  reply
+    .type(MIME_TYPES[format])
+    .header(
+      'content-disposition',
+      `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
+    );
+  // A reader that has stalled must not keep its turn from others.
+  reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
+
+  const body = new PassThrough();
+  longRead(pool, 'export', async db => {
+    const sheet = await sheetOf(db);
+    if (!body.destroyed) await sheetWriters[format](sheet, body);
+  }).catch(error => body.destroy(error));
+  return body;
+}

@@ -1,0 +1,104 @@
+import {once} from 'node:events';
+import type {Writable} from 'node:stream';
+import {PLACES} from '@stockslip/core/numbers/decimal';
+import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
+import Excel from 'exceljs';
+
+type Kind = SheetColumn['kind'];
+
+/** Excel's limit, less the heading. Further rows go on to another worksheet. */
+const MOST_ROWS = 1_048_575;
+
+const decimals = (places: number) => ({numFmt: `#,##0.${'0'.repeat(places)}`});
+
+// exceljs knows a style by its identity, and works out any other afresh for each cell.
+const STYLES: Record<Kind, Partial<Excel.Style>> = {
+  text: {numFmt: '@'},
+  date: {numFmt: 'yyyy-mm-dd', alignment: {horizontal: 'left'}},
+  whole: {},
+  qty: {},
+  discount: {},
+  amount: decimals(PLACES.amount),
+  value: decimals(PLACES.amount),
+  price: decimals(PLACES.price),
+};
+
+const isFigure = (kind: Kind) => kind !== 'text' && kind !== 'date';
+
+function valueOf(cell: string, kind: Kind) {
+  if (isFigure(kind)) return Number(cell);
+  // A column of dates also holds the word above its totals.
+  return kind === 'date' && /^\d/.test(cell) ? new Date(cell) : cell;
+}
+
+function addWorksheet(
+  book: Excel.Workbook,
+  name: string,
+  columns: Sheet['columns'],
+) {
+  const worksheet = book.addWorksheet(name, {
+    views: [{state: 'frozen', ySplit: 1}],
+  });
+  worksheet.columns = columns.map(({kind}) => ({
+    width: kind === 'text' ? 24 : 16,
+  }));
+  const row = worksheet.addRow(columns.map(column => column.heading));
+  columns.forEach(({kind}, index) => {
+    row.getCell(index + 1).style = {
+      font: {name: 'Calibri', size: 11, bold: true},
+      alignment: {horizontal: isFigure(kind) ? 'right' : 'left'},
+    };
+  });
+  row.commit();
+  return worksheet;
+}
+
+function addRow(
+  worksheet: Excel.Worksheet,
+  cells: Cell[],
+  columns: Sheet['columns'],
+) {
+  const row = worksheet.addRow([]);
+  columns.forEach(({kind}, index) => {
+    const content = cells[index];
+    if (!content) return;
+    const cell = row.getCell(index + 1);
+    cell.value = valueOf(content, kind);
+    cell.style = STYLES[kind];
+  });
+  row.commit();
+}
+
+export async function writeXlsx(
+  {name, columns, batches}: Sheet,
+  out: Writable,
+) {
+  // exceljs neither waits for a slow reader nor notices one that has left.
+  const reader = new AbortController();
+  const {signal} = reader;
+  out.once('close', () => reader.abort());
+
+  const book = new Excel.stream.xlsx.WorkbookWriter({
+    stream: out,
+    useStyles: true,
+  });
+  let worksheet = addWorksheet(book, name, columns);
+  let written = 0;
+  for await (const rows of batches) {
+    signal.throwIfAborted();
+    for (const cells of rows) {
+      if (written > 0 && written % MOST_ROWS === 0) {
+        worksheet.commit();
+        worksheet = addWorksheet(
+          book,
+          `${name} ${written / MOST_ROWS + 1}`,
+          columns,
+        );
+      }
+      addRow(worksheet, cells, columns);
+      written++;
+    }
+    if (out.writableNeedDrain) await once(out, 'drain', {signal});
+  }
+  await Promise.all([book.commit(), once(out, 'finish', {signal})]);
+}

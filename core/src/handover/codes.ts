@@ -1,7 +1,7 @@
 import crc32 from 'crc-32';
 import {lineCount, type Draft} from '../drafts/draft';
 import {MOST_LINES_HANDED_OVER, pack, unpack, type Parcel} from './parcel';
-import {HandOverRefusal} from './refusal';
+import {HandOverRefusal, refuseIfSent} from './refusal';
 
 /*
  * A code reads STOCKSLIP:version:company:set:position/count:data:checksum.
@@ -29,6 +29,7 @@ const checksum = (text: string) =>
 
 /** The QR codes that carry a draft to another phone of its company. */
 export function draftCodes(draft: Draft): string[] {
+  refuseIfSent(draft);
   if (lineCount(draft) === 0) throw new HandOverRefusal('empty');
   if (lineCount(draft) > MOST_LINES_HANDED_OVER)
     throw new HandOverRefusal('too_many_lines');

@@ -2,7 +2,7 @@ import type {Draft, DraftOwner} from '../drafts/draft';
 import {canPost} from '../roles/permissions';
 import {holdsAny, type Roles} from '../roles/roles';
 import type {Parcel} from './parcel';
-import {HandOverRefusal} from './refusal';
+import {HandOverRefusal, refuseIfSent} from './refusal';
 
 interface Receiver {
   owner: DraftOwner;
@@ -22,11 +22,7 @@ export function receivedDraft(
   {owner, roles, existing, now}: Receiver,
 ): Draft {
   if (!mayReceive(roles, parcel)) throw new HandOverRefusal('not_your_role');
-  if (
-    existing?.sendState === 'unanswered' ||
-    existing?.sendState === 'conflict'
-  )
-    throw new HandOverRefusal('already_sent');
+  if (existing) refuseIfSent(existing);
   return {
     ...parcel,
     owner,

@@ -1,3 +1,5 @@
+import type {Draft} from '../drafts/draft';
+
 export type HandOverProblem =
   | 'empty'
   | 'too_many_lines'
@@ -19,4 +21,16 @@ export class HandOverRefusal extends Error {
     super(problem, {cause});
     this.problem = problem;
   }
+}
+
+/** Any other error is a fault, and is thrown on. */
+export function problemIn(error: unknown) {
+  if (error instanceof HandOverRefusal) return error.problem;
+  throw error;
+}
+
+/** A draft that the server may have is neither handed over nor replaced until that is settled. */
+export function refuseIfSent({sendState}: Draft) {
+  if (sendState === 'unanswered' || sendState === 'conflict')
+    throw new HandOverRefusal('already_sent');
 }

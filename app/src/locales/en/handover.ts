@@ -1,1 +1,46 @@
-export const handover = {};
+export const handover = {
+  title: 'Hand over',
+  code: 'Hand-over code',
+  position: 'Code {{position}} of {{total}}',
+  previous: 'Previous code',
+  next: 'Next code',
+  how_one: 'On the other phone, open Drafts and scan this code.',
+  how_other:
+    'On the other phone, open Drafts and scan all {{count}} codes, in any order.',
+  locked: 'Your copy is locked until it is handed back or you take it back.',
+  scanBack: 'Scan it back',
+  takeBack: 'Take back',
+  takeBackTitle: 'Take this draft back?',
+  takeBackMessage:
+    'You won’t get what was changed or inspected on the other phone. Only one of the two copies can be posted.',
+  cannot: 'This draft can’t be handed over',
+  gone: 'This draft is no longer on this phone',
+  receiveTitle: 'Receive draft',
+  receiveHow:
+    'Point the camera at the code on the other phone, or on the draft’s slip. It needs no network.',
+  progress: '{{read}} of {{total}} codes read',
+  missing: 'Still to scan: {{positions}}',
+  received: 'Draft received',
+  notStored:
+    'The draft could not be saved on this phone. Free some space and scan it again.',
+  replaceTitle: 'You already have this draft',
+  replaceMessage:
+    'Replacing your copy loses what you changed or inspected on this phone.',
+  replace: 'Replace my copy',
+  keepMine: 'Keep my copy',
+  problems: {
+    empty: 'Add a line to it first.',
+    too_many_lines:
+      'A hand-over holds up to {{most}} lines. Split it into smaller drafts.',
+    too_large:
+      'It holds too much text for QR codes. Split it into smaller drafts.',
+    foreign: 'This code is not a Stockslip draft.',
+    damaged: 'This code is damaged. Ask for it to be shown or printed again.',
+    newer_version:
+      'This code is from a newer Stockslip. Update the app on this phone.',
+    other_company: 'This draft belongs to another company.',
+    not_your_role: 'Your role does not work with this kind of document.',
+    already_sent:
+      'This phone has already sent this draft to the server. Open it in Drafts to see what became of it.',
+  },
+};

@@ -1,1 +1,72 @@
-export const print = {};
+export const print = {
+  preview: 'Slip preview',
+  posted: 'Posted as {{number}}',
+  next: 'New',
+  copies: 'Copies',
+  printCopies: 'Print {{copies}} copies',
+  sent_one: 'Sent to {{name}}',
+  sent_other: '{{count}} copies sent to {{name}}',
+  missingCharacters: 'This character set prints some characters as “?”.',
+  change: 'Change',
+  settings: 'Printer settings',
+  settingsTitle: 'Printer',
+  choose: 'Choose a printer',
+  paired: 'Paired',
+  nonePaired: 'None paired yet',
+  pairedDevices: 'Paired with this phone',
+  nearby: 'Nearby',
+  links: {classic: 'Bluetooth', ble: 'Bluetooth LE'},
+  inUse: 'In use',
+  pairing: 'Pairing…',
+  searching: 'Searching…',
+  searchAgain: 'Search again',
+  noneFound: 'No printer found',
+  noneFoundHint: 'Switch the printer on, bring it close and search again.',
+  forget: 'Forget this printer',
+  forgotten: 'Printer forgotten',
+  width: 'Paper width',
+  millimetres: '{{width}} mm',
+  onEverySlip: 'On every slip',
+  header: 'Header',
+  headerExample: 'Address, phone or tax number',
+  footer: 'Footer',
+  footerExample: 'Terms, or a word of thanks',
+  hardware: 'What the printer can do',
+  charset: 'Character set',
+  charsetHint: 'If accents or Chinese come out wrong, make a test print.',
+  whichSample: 'Which sample prints correctly?',
+  cut: 'Cut after each copy',
+  cutHint: 'For printers with a cutter',
+  test: 'Test print',
+  noBluetooth: 'This phone has no Bluetooth. Share the slip as text instead.',
+  bluetoothSilent:
+    'Bluetooth did not answer. Switch it off and on, then try again.',
+  permission: {
+    title: 'Allow Bluetooth to print',
+    message:
+      'Stockslip uses Bluetooth only to find your printer and send it slips. Allow it in the phone’s settings, then try again.',
+    action: 'Open settings',
+  },
+  off: {
+    title: 'Bluetooth is off',
+    message: 'Turn on Bluetooth to reach the printer.',
+    action: 'Turn on Bluetooth',
+    still: 'Try again once Bluetooth is on.',
+  },
+  failed: 'Printing failed',
+  partlySent:
+    '{{cause}}\n\nCopies sent: {{done}} of {{total}}. Retry sends only the rest.',
+  failures: {
+    bluetooth_off: 'Bluetooth was switched off.',
+    scan_failed:
+      'The search did not start. On older Android phones, Location has to be on.',
+    pairing_failed:
+      'Could not pair with {{name}}. If it asks for a PIN, try 0000 or 1234.',
+    unreachable:
+      '{{name}} does not answer. Check that it is on, close by and not in use by another phone.',
+    not_a_printer:
+      '{{name}} is not a printer that Stockslip can use. Choose another.',
+    send_failed:
+      'The slip did not get through to {{name}}. Check its paper and battery.',
+  },
+};

@@ -1,4 +1,50 @@
 import type {handover as source} from '../en/handover';
 import type {Translation} from '../translation';
 
-export const handover: Translation<typeof source> = {};
+export const handover: Translation<typeof source> = {
+  title: 'Entregar',
+  code: 'Código de entrega',
+  position: 'Código {{position}} de {{total}}',
+  previous: 'Código anterior',
+  next: 'Código siguiente',
+  how_one: 'En el otro teléfono, abre Borradores y escanea este código.',
+  how_other:
+    'En el otro teléfono, abre Borradores y escanea los {{count}} códigos, en cualquier orden.',
+  locked: 'Tu copia queda bloqueada hasta que te la devuelvan o la recuperes.',
+  scanBack: 'Escanear de vuelta',
+  takeBack: 'Recuperar',
+  takeBackTitle: '¿Recuperar este borrador?',
+  takeBackMessage:
+    'No recibirás lo que se cambió o revisó en el otro teléfono. Solo una de las dos copias se podrá registrar.',
+  cannot: 'Este borrador no se puede entregar',
+  gone: 'Este borrador ya no está en este teléfono',
+  receiveTitle: 'Recibir borrador',
+  receiveHow:
+    'Apunta la cámara al código del otro teléfono o del tique del borrador. No hace falta conexión.',
+  progress: 'Códigos leídos: {{read}} de {{total}}',
+  missing: 'Falta escanear: {{positions}}',
+  received: 'Borrador recibido',
+  notStored:
+    'No se pudo guardar el borrador en este teléfono. Libera espacio y escanéalo de nuevo.',
+  replaceTitle: 'Ya tienes este borrador',
+  replaceMessage:
+    'Al reemplazar tu copia se pierde lo que cambiaste o revisaste en este teléfono.',
+  replace: 'Reemplazar mi copia',
+  keepMine: 'Conservar mi copia',
+  problems: {
+    empty: 'Añádele primero una línea.',
+    too_many_lines:
+      'Una entrega admite hasta {{most}} líneas. Divídelo en borradores más pequeños.',
+    too_large:
+      'Tiene demasiado texto para códigos QR. Divídelo en borradores más pequeños.',
+    foreign: 'Este código no es un borrador de Stockslip.',
+    damaged:
+      'Este código está dañado. Pide que lo muestren o impriman de nuevo.',
+    newer_version:
+      'Este código es de un Stockslip más reciente. Actualiza la aplicación en este teléfono.',
+    other_company: 'Este borrador pertenece a otra empresa.',
+    not_your_role: 'Tu rol no trabaja con este tipo de documento.',
+    already_sent:
+      'Este teléfono ya envió este borrador al servidor. Ábrelo en Borradores para ver qué pasó con él.',
+  },
+};

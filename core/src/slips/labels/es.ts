@@ -2,9 +2,9 @@ import type {SlipLabels} from './en';
 
 export const es: SlipLabels = {
   titles: {
-    sale: 'Pedido de venta',
-    purchase: 'Pedido de compra',
-    transfer: 'Traspaso de existencias',
+    sale: 'Nota de venta',
+    purchase: 'Orden de compra',
+    transfer: 'Traslado de existencias',
     sale_return: 'Devolución de venta',
     purchase_return: 'Devolución de compra',
     count: 'Recuento de existencias',

@@ -3,14 +3,14 @@ import type {SlipLabels} from './en';
 export const zh: SlipLabels = {
   titles: {
     sale: '销售单',
-    purchase: '进货单',
+    purchase: '采购单',
     transfer: '同价调拨单',
     sale_return: '销售退货单',
-    purchase_return: '进货退货单',
+    purchase_return: '采购退货单',
     count: '盘点单',
     receipt: '收款单',
     payment: '付款单',
-    fund_transfer: '转账单',
+    fund_transfer: '转款单',
     cash_expense: '现金费用单',
     general_expense: '一般费用单',
   },

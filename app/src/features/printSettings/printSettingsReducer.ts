@@ -1,0 +1,61 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {CHARSETS} from '@stockslip/core/slips/charsets';
+import {LONGEST_HEADER, MOST_COPIES} from '@stockslip/core/slips/layout';
+import {PAPER_WIDTHS} from '@stockslip/core/slips/paper';
+import {z} from 'zod';
+import type {KeyValueStorage} from '../../devices/storage';
+import {persisted} from '../../store/persisted';
+
+/** More than one phone prints in a day, which is as far back as a slip can be an original. */
+const MOST_REMEMBERED = 1000;
+
+const schema = z.object({
+  printer: z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      link: z.enum(['classic', 'ble']),
+    })
+    .nullable(),
+  width: z.literal(PAPER_WIDTHS),
+  header: z.string().max(LONGEST_HEADER),
+  footer: z.string().max(LONGEST_HEADER),
+  copies: z.int().min(1).max(MOST_COPIES),
+  /** Null until the user picks one: the usual set for the app's language. */
+  charset: z.enum(CHARSETS).nullable(),
+  cut: z.boolean(),
+  /** The documents that this phone has printed, latest last. */
+  printed: z.array(z.string()),
+});
+export type PrintSettings = z.output<typeof schema>;
+
+const initialState: PrintSettings = {
+  printer: null,
+  width: 58,
+  header: '',
+  footer: '',
+  copies: 1,
+  charset: null,
+  cut: false,
+  printed: [],
+};
+
+const slice = createSlice({
+  name: 'printSettings',
+  initialState,
+  reducers: {
+    printSettingsChanged: (
+      state,
+      {payload}: PayloadAction<Partial<PrintSettings>>,
+    ) => ({...state, ...payload}),
+    documentPrinted(state, {payload: id}: PayloadAction<string>) {
+      if (!state.printed.includes(id))
+        state.printed = [...state.printed, id].slice(-MOST_REMEMBERED);
+    },
+  },
+});
+
+export const {printSettingsChanged, documentPrinted} = slice.actions;
+
+export const printSettingsReducer = (storage: KeyValueStorage) =>
+  persisted({key: 'printSettings', version: 1, schema, storage}, slice.reducer);

@@ -1,0 +1,29 @@
+import type {Company} from '@stockslip/core/api/auth';
+import {hasChinese} from '@stockslip/core/slips/charsets';
+import type {Stationery} from '@stockslip/core/slips/layout';
+import type {Language} from '@stockslip/core/text/languages';
+import type {PrintSettings} from '../features/printSettings/printSettingsReducer';
+
+export function stationeryOf(
+  {
+    width,
+    header,
+    footer,
+    charset: chosen,
+  }: Pick<PrintSettings, 'width' | 'header' | 'footer' | 'charset'>,
+  {name, currency}: Company,
+  language: Language,
+): Stationery {
+  // Nearly every printer has these two under the same commands.
+  const charset = chosen ?? (language === 'zh' ? 'gbk' : 'cp850');
+  return {
+    width,
+    header,
+    footer,
+    charset,
+    currency,
+    company: name,
+    // English labels serve better than question marks.
+    language: language === 'zh' && !hasChinese(charset) ? 'en' : language,
+  };
+}

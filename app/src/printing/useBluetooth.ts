@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../components/useConfirm';
+import {useToast} from '../components/useToast';
+import {useDevices} from '../devices/useDevices';
+
+/** Gives a function that gets Bluetooth allowed and switched on, and tells whether it now is. */
+export function useBluetooth() {
+  const {t} = useTranslation();
+  const {permissions, printer} = useDevices();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  function giveUp(message: string) {
+    toast({message, tone: 'caution'});
+    return false;
+  }
+
+  async function allowed() {
+    const permission = await permissions.request('bluetooth');
+    if (permission === 'granted') return true;
+    if (permission === 'unavailable') return giveUp(t('print.noBluetooth'));
+
+    const agreed = await confirm({
+      title: t('print.permission.title'),
+      message: t('print.permission.message'),
+      confirmLabel: t('print.permission.action'),
+    });
+    if (agreed) await permissions.openSettings();
+    return false;
+  }
+
+  async function switchedOn() {
+    const state = await printer.state();
+    if (state === 'on') return true;
+    if (state === 'unsupported') return giveUp(t('print.noBluetooth'));
+
+    const agreed = await confirm({
+      title: t('print.off.title'),
+      message: t('print.off.message'),
+      confirmLabel: t('print.off.action'),
+    });
+    return agreed && ((await printer.enable()) || giveUp(t('print.off.still')));
+  }
+
+  return async () => {
+    try {
+      return (await allowed()) && (await switchedOn());
+    } catch {
+      return giveUp(t('print.bluetoothSilent'));
+    }
+  };
+}

@@ -1,0 +1,71 @@
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import {returnTypeOf} from '@stockslip/core/drafts/derived';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Action} from '../../components/action';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {useStartDocument} from '../../features/drafts/useStartDocument';
+import {usePermissions} from '../../hooks/usePermissions';
+import {VoidSheet} from './VoidSheet';
+
+function ActionTile({label, icon, destructive, onPress}: Action) {
+  return (
+    <Card
+      flush
+      label={label}
+      onPress={onPress}
+      className="flex-1 items-center gap-1 px-1.5 py-3"
+    >
+      {icon && (
+        <Icon name={icon} size={22} tone={destructive ? 'bad' : 'accent'} />
+      )}
+      <Text
+        variant="small"
+        tone={destructive ? 'bad' : 'ink'}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function DocumentActions({document}: {document: PostedDocument}) {
+  const {t} = useTranslation();
+  const {can, canPost} = usePermissions();
+  const {start} = useStartDocument();
+  const [voiding, setVoiding] = useState(false);
+  const stands = document.status === 'posted';
+
+  if (!canPost(document.type)) return null;
+  return (
+    <View className="flex-row gap-2">
+      <ActionTile
+        label={t('documents.copy')}
+        icon="copy-outline"
+        onPress={() => start({copyOf: document})}
+      />
+      {stands && returnTypeOf(document.type) && (
+        <ActionTile
+          label={t('documents.startReturn')}
+          icon="arrow-undo-outline"
+          onPress={() => start({returnOf: document})}
+        />
+      )}
+      {stands && can('voidDocuments') && (
+        <ActionTile
+          destructive
+          label={t('documents.void.action')}
+          icon="ban-outline"
+          onPress={() => setVoiding(true)}
+        />
+      )}
+      {voiding && (
+        <VoidSheet document={document} onClose={() => setVoiding(false)} />
+      )}
+    </View>
+  );
+}

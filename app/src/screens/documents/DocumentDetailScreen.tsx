@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import type {ScreenProps} from '../../navigation/types';
+import {useGetDocumentQuery} from '../../services/documentsApi';
+import {DocumentActions} from './DocumentActions';
+import {DocumentFacts} from './DocumentFacts';
+import {DocumentHead} from './DocumentHead';
+import {LineRow} from './LineRow';
+import {LinkedDocuments} from './LinkedDocuments';
+
+export function DocumentDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'DocumentDetail'>) {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {
+    currentData: document,
+    error,
+    refetch,
+  } = useGetDocumentQuery({params: {id}});
+
+  return (
+    <Screen
+      title={
+        document
+          ? t(`common.documentTypes.${document.type}`)
+          : t('documents.one')
+      }
+      scroll={false}
+      footer={
+        document && (
+          <Button
+            label={t('common.print')}
+            icon="print-outline"
+            onPress={() => navigation.push('PrintPreview', {documentId: id})}
+          />
+        )
+      }
+    >
+      <PagedList
+        items={document?.lines}
+        error={error}
+        onRefresh={refetch}
+        keyOf={(_, index) => String(index)}
+        renderItem={line =>
+          document ? <LineRow type={document.type} line={line} /> : null
+        }
+        empty={null}
+        header={
+          document && (
+            <>
+              <DocumentHead document={document} />
+              <DocumentActions document={document} />
+              <LinkedDocuments document={document} />
+              <Section
+                title={t('documents.lines', {count: document.lines.length})}
+              />
+            </>
+          )
+        }
+        footer={document && <DocumentFacts document={document} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+
+export function DocumentFacts({document}: {document: PostedDocument}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {note, memberCardNo, points} = document;
+
+  return (
+    <>
+      {note ? (
+        <Section title={t('documents.note')}>
+          <Card>
+            <Text selectable>{note}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      <Section title={t('documents.details')}>
+        <Card>
+          {memberCardNo ? (
+            <DetailRow label={t('documents.memberCard')} value={memberCardNo} />
+          ) : null}
+          {points !== 0 && (
+            <DetailRow
+              label={t('documents.points')}
+              value={format.qty(String(points))}
+            />
+          )}
+          <DetailRow
+            label={t('documents.handledBy')}
+            value={document.salespersonName}
+          />
+          <DetailRow
+            label={t('documents.postedBy')}
+            value={document.createdByName}
+          />
+          <DetailRow
+            label={t('documents.postedAt')}
+            value={format.dateTime(document.createdAt)}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type {PostedDocument} from '@stockslip/core/documents/document';
+import {hasTotal, settlementOf} from '@stockslip/core/slips/totals';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {Divider} from '../../components/Divider';
+import {documentLooks} from '../../components/documentLooks';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useAppNavigation} from '../../navigation/types';
+
+/** Which document it is, whom it is with, and what it came to. */
+export function DocumentHead({document}: {document: PostedDocument}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const {type, status, partnerId, partnerName, voidedAt, voidReason} = document;
+  const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
+  const destination = toWarehouseName ?? toAccountName;
+  const voiding =
+    voidedAt &&
+    t('documents.voidedBy', {
+      name: document.voidedByName ?? '',
+      when: format.dateTime(voidedAt),
+    });
+
+  return (
+    <>
+      {voiding ? (
+        <Notice
+          tone="bad"
+          message={voidReason ? `${voiding}\n${voidReason}` : voiding}
+        />
+      ) : null}
+      <Card flush>
+        <ListRow
+          bare
+          icon={documentLooks[type].icon}
+          iconTone={documentLooks[type].tone}
+          title={document.number}
+          subtitle={format.date(document.date)}
+          badge={
+            <Badge
+              label={t(`documents.statuses.${status}`)}
+              tone={status === 'posted' ? 'good' : 'bad'}
+            />
+          }
+        />
+        <Divider className="mx-3.5" />
+        {partnerId && partnerName ? (
+          <>
+            <ListRow
+              bare
+              chevron
+              icon="person-outline"
+              title={partnerName}
+              onPress={() => navigation.push('PartnerDetail', {id: partnerId})}
+            />
+            <Divider className="mx-3.5" />
+          </>
+        ) : null}
+        <View className="px-3.5 py-2">
+          {hasTotal(document) && (
+            <DetailRow
+              strong
+              label={t('common.total')}
+              value={format.money(document.total)}
+            />
+          )}
+          {settlementOf(document, {language}).map(({label, amount}) => (
+            <DetailRow key={label} label={label} value={format.money(amount)} />
+          ))}
+          {destination ? (
+            <>
+              <DetailRow
+                label={t('documents.from')}
+                value={warehouseName ?? accountName ?? ''}
+              />
+              <DetailRow label={t('documents.to')} value={destination} />
+            </>
+          ) : warehouseName ? (
+            <DetailRow label={t('documents.warehouse')} value={warehouseName} />
+          ) : null}
+        </View>
+      </Card>
+    </>
+  );
+}

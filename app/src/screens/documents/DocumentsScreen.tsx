@@ -1,0 +1,82 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SearchField} from '../../components/SearchField';
+import {useDebounced} from '../../hooks/useDebounced';
+import {usePages} from '../../hooks/usePages';
+import type {ScreenProps} from '../../navigation/types';
+import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
+import {DocumentRow} from './DocumentRow';
+import {FilterChips, type Filters} from './FilterChips';
+
+export function DocumentsScreen({
+  route: {params},
+  navigation,
+}: ScreenProps<'Documents'>) {
+  const {t} = useTranslation();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState<Filters>({...params});
+  const q = useDebounced(text).trim() || undefined;
+  const pages = usePages(
+    useListDocumentsInfiniteQuery({query: {...filters, q}}),
+  );
+
+  function startOver(next: Filters) {
+    setText('');
+    setFilters(next);
+  }
+
+  // A tab stays mounted, so a later visit's filters arrive as new params.
+  useEffect(() => params && startOver(params), [params]);
+
+  const empty =
+    q || Object.values(filters).some(Boolean) ? (
+      <EmptyState
+        icon="search-outline"
+        title={t('documents.noMatch')}
+        message={t('documents.noMatchHint')}
+        actions={[
+          {label: t('documents.clearFilters'), onPress: () => startOver({})},
+        ]}
+      />
+    ) : (
+      <EmptyState
+        icon="documents-outline"
+        title={t('documents.none')}
+        message={t('documents.noneHint')}
+        actions={[
+          {
+            label: t('documents.create'),
+            icon: 'add',
+            onPress: () => navigation.navigate('Tabs', {screen: 'Home'}),
+          },
+        ]}
+      />
+    );
+
+  return (
+    <Screen title={t('common.places.Documents')} scroll={false}>
+      <PagedList
+        {...pages}
+        keyOf={document => document.id}
+        renderItem={document => <DocumentRow document={document} />}
+        empty={empty}
+        toolbar={
+          <>
+            <SearchField
+              placeholder={t('documents.search')}
+              value={text}
+              onChangeText={setText}
+            />
+            <FilterChips
+              filters={filters}
+              onChange={change => setFilters({...filters, ...change})}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

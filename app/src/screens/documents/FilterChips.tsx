@@ -1,0 +1,114 @@
+import type {DocumentSearch} from '@stockslip/core/api/documents';
+import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
+import {readableTypes} from '@stockslip/core/roles/permissions';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
+import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {documentLooks} from '../../components/documentLooks';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import {usePartner} from '../../sync/useRecords';
+import {PartnerPicker} from '../partners/PartnerPicker';
+import {DatesSheet} from './DatesSheet';
+
+export type Filters = Pick<
+  DocumentSearch,
+  'type' | 'from' | 'to' | 'partnerId' | 'status'
+>;
+
+type FilterName = 'type' | 'dates' | 'partner' | 'status';
+
+interface Props {
+  filters: Filters;
+  onChange: (change: Filters) => void;
+}
+
+export function FilterChips({filters, onChange}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {roles} = usePermissions();
+  const [open, setOpen] = useState<FilterName>();
+  const {type, from, to, partnerId, status} = filters;
+  const {data: partner} = usePartner(partnerId ?? null);
+
+  function datesText() {
+    if (from && to)
+      return from === to
+        ? format.date(from)
+        : `${format.date(from)} – ${format.date(to)}`;
+    if (from) return t('documents.since', {date: format.date(from)});
+    return to && t('documents.until', {date: format.date(to)});
+  }
+
+  const chip = (name: FilterName, value: string | undefined) => {
+    const title = t(`documents.filters.${name}`);
+    return (
+      <Chip
+        label={value || title}
+        accessibleName={`${title}: ${value || t('common.all')}`}
+        selected={Boolean(value)}
+        trailingIcon="chevron-down"
+        onPress={() => setOpen(name)}
+      />
+    );
+  };
+
+  const sheet = (name: FilterName) => ({
+    visible: open === name,
+    title: t(`documents.filters.${name}`),
+    onClose: () => setOpen(undefined),
+  });
+
+  return (
+    <>
+      <ChipRow>
+        {chip('type', type && t(`common.documentTiles.${type}`))}
+        {chip('dates', datesText())}
+        {chip(
+          'partner',
+          partnerId && (partner?.name ?? t('documents.filters.partner')),
+        )}
+        {chip('status', status && t(`documents.statuses.${status}`))}
+      </ChipRow>
+
+      <ChoiceSheet
+        {...sheet('type')}
+        options={[
+          {value: undefined, label: t('common.all'), icon: 'documents-outline'},
+          ...readableTypes(roles).map(value => ({
+            value,
+            label: t(`common.documentTiles.${value}`),
+            icon: documentLooks[value].icon,
+          })),
+        ]}
+        value={type}
+        onChange={value => onChange({type: value})}
+      />
+      <DatesSheet {...sheet('dates')} value={{from, to}} onChange={onChange} />
+      <PartnerPicker
+        {...sheet('partner')}
+        includeInactive
+        canCreate={false}
+        none={{
+          label: t('common.all'),
+          onPick: () => onChange({partnerId: undefined}),
+        }}
+        onPick={({id}) => onChange({partnerId: id})}
+      />
+      <ChoiceSheet
+        {...sheet('status')}
+        options={[
+          {value: undefined, label: t('common.all')},
+          ...DOCUMENT_STATUSES.map(value => ({
+            value,
+            label: t(`documents.statuses.${value}`),
+          })),
+        ]}
+        value={status}
+        onChange={value => onChange({status: value})}
+      />
+    </>
+  );
+}

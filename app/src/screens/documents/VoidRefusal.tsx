@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {DetailRow} from '../../components/DetailRow';
+import {Notice} from '../../components/Notice';
+import {useErrorText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
+import {asFailure} from '../../services/failure';
+
+/** Why a void was refused, and what to do about it. */
+export function VoidRefusal({error}: {error: unknown}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const failure = asFailure(error);
+
+  function message() {
+    switch (failure.code) {
+      case 'insufficient_stock':
+      case 'offline':
+        return t(`documents.void.${failure.code}`);
+      case 'period_locked':
+        return t('documents.void.period_locked', {
+          date: format.date(failure.closedThrough),
+        });
+      default:
+        return errorText(error);
+    }
+  }
+
+  return (
+    <View className="gap-1">
+      <Notice tone="bad" message={message()} />
+      {failure.code === 'insufficient_stock' &&
+        failure.products.map(
+          ({productId, warehouseId, name, unit, available}) => (
+            <DetailRow
+              key={productId + warehouseId}
+              label={name}
+              value={t('documents.void.left', {
+                qty: format.qty(available),
+                unit,
+              })}
+            />
+          ),
+        )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import {text, TEXT_LIMITS} from '@stockslip/core/api/fields';
+import type {DocumentSummary} from '@stockslip/core/documents/document';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/useToast';
+import {useVoidDocumentMutation} from '../../services/documentsApi';
+import {usePull} from '../../sync/useSync';
+import {VoidRefusal} from './VoidRefusal';
+
+const schema = z.object({reason: text(TEXT_LIMITS.note)});
+
+interface Props {
+  document: DocumentSummary;
+  onClose: () => void;
+}
+
+export function VoidSheet({document: {id, number}, onClose}: Props) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const pull = usePull();
+  const [voidDocument, {error}] = useVoidDocumentMutation();
+
+  const form = useAppForm({
+    schema,
+    defaultValues: {reason: ''},
+    async onSubmit(body) {
+      const {data} = await voidDocument({params: {id}, body});
+      if (!data) return;
+      void pull();
+      onClose();
+      toast({message: t('documents.void.done', {number})});
+    },
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('documents.void.title', {number})}
+      unsaved={form.unsaved}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label={t('documents.void.confirm')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      {error ? (
+        <VoidRefusal error={error} />
+      ) : (
+        <Text tone="muted">{t('documents.void.effect')}</Text>
+      )}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('documents.void.reason')}
+        placeholder={t('documents.void.reasonExample')}
+        multiline
+      />
+    </Sheet>
+  );
+}

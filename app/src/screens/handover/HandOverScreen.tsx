@@ -1,0 +1,113 @@
+import {lineCount, type Draft} from '@stockslip/core/drafts/draft';
+import {draftCodes} from '@stockslip/core/handover/codes';
+import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/parcel';
+import {problemIn} from '@stockslip/core/handover/refusal';
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useConfirm} from '../../components/useConfirm';
+import {setHandedOver} from '../../features/drafts/draftActions';
+import {useDraft} from '../../features/drafts/useDraft';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppDispatch} from '../../store/hooks';
+import {CodeCarousel} from './CodeCarousel';
+
+function codesOrProblem(draft: Draft | undefined) {
+  try {
+    return {codes: draft && draftCodes(draft)};
+  } catch (error) {
+    return {problem: problemIn(error)};
+  }
+}
+
+export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const {draftId} = route.params;
+  const draft = useDraft(draftId);
+  const {codes, problem} = useMemo(() => codesOrProblem(draft), [draft]);
+
+  // This phone cannot tell when a code has been read, so showing one locks the draft.
+  const showing = codes !== undefined;
+  useEffect(() => {
+    if (showing) void dispatch(setHandedOver(draftId, true));
+  }, [dispatch, draftId, showing]);
+
+  async function takeBack() {
+    const agreed = await confirm({
+      title: t('handover.takeBackTitle'),
+      message: t('handover.takeBackMessage'),
+      confirmLabel: t('handover.takeBack'),
+    });
+    if (!agreed) return;
+    void dispatch(setHandedOver(draftId, false));
+    navigation.goBack();
+  }
+
+  if (!draft || !codes) {
+    return (
+      <Screen title={t('handover.title')}>
+        <EmptyState
+          icon="qr-code-outline"
+          title={t(problem ? 'handover.cannot' : 'handover.gone')}
+          message={
+            problem &&
+            t(`handover.problems.${problem}`, {most: MOST_LINES_HANDED_OVER})
+          }
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('handover.title')}
+      menu={[
+        {
+          label: t('handover.scanBack'),
+          icon: 'scan-outline',
+          onPress: () => navigation.replace('ReceiveDraft'),
+        },
+      ]}
+      footer={
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('handover.takeBack')}
+            onPress={takeBack}
+          />
+          <Button
+            variant="secondary"
+            label={t('common.print')}
+            icon="print-outline"
+            onPress={() => navigation.navigate('PrintPreview', {draftId})}
+          />
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.popToTop()}
+            className="grow"
+          />
+        </View>
+      }
+    >
+      <CodeCarousel codes={codes} />
+      <Text tone="muted" className="text-center">
+        {t('handover.how', {count: codes.length})}
+      </Text>
+      <ListRow
+        icon="lock-closed-outline"
+        iconTone="caution"
+        title={draft.partner?.name ?? t(`common.documentTypes.${draft.type}`)}
+        subtitle={t('documents.lines', {count: lineCount(draft)})}
+      >
+        <Text variant="caption">{t('handover.locked')}</Text>
+      </ListRow>
+    </Screen>
+  );
+}

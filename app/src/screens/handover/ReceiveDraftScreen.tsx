@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {CameraPanel} from '../scanning/CameraPanel';
+import {useReceiveDraft} from './useReceiveDraft';
+
+export function ReceiveDraftScreen() {
+  const {t} = useTranslation();
+  const {parts, onScan} = useReceiveDraft();
+  const total = parts[0]?.count ?? 0;
+  const missing = Array.from({length: total}, (_, index) => index + 1).filter(
+    position => !parts.some(part => part.position === position),
+  );
+  const progress = t('handover.progress', {read: parts.length, total});
+
+  return (
+    <Screen title={t('handover.receiveTitle')}>
+      <CameraPanel shape="qr" onScan={onScan} />
+      {missing.length > 0 ? (
+        <Card className="gap-2">
+          <Text variant="strong" aria-live="polite">
+            {progress}
+          </Text>
+          <ProgressBar label={progress} value={parts.length / total} />
+          <Text variant="caption">
+            {t('handover.missing', {positions: missing.join(', ')})}
+          </Text>
+        </Card>
+      ) : (
+        <Text tone="muted" className="px-4 text-center">
+          {t('handover.receiveHow')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

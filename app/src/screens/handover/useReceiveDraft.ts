@@ -1,0 +1,88 @@
+import {
+  joinParts,
+  readCode,
+  withPart,
+  type Part,
+} from '@stockslip/core/handover/codes';
+import {receivedDraft} from '@stockslip/core/handover/receive';
+import {problemIn} from '@stockslip/core/handover/refusal';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../components/useConfirm';
+import {useToast} from '../../components/useToast';
+import {useDevices} from '../../devices/useDevices';
+import {putDraft} from '../../features/drafts/draftActions';
+import {selectDraftOwner, selectDrafts} from '../../features/drafts/selectors';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useAppNavigation} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import type {ScanReply} from '../scanning/scanReply';
+
+const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
+
+/** Gathers a draft's codes in any order, then keeps the draft and opens it. */
+export function useReceiveDraft() {
+  const {t} = useTranslation();
+  const {clock} = useDevices();
+  const {roles, canPost} = usePermissions();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const owner = useAppSelector(selectDraftOwner);
+  const drafts = useAppSelector(selectDrafts);
+  const [parts, setParts] = useState<Part[]>([]);
+  // Two codes on a slip can be read between one render and the next.
+  const gathered = useRef(parts);
+
+  function gather(next: Part[]) {
+    gathered.current = next;
+    setParts(next);
+  }
+
+  const mayReplace = async (existing: Draft | undefined) =>
+    !existing ||
+    existing.handedOver ||
+    confirm({
+      title: t('handover.replaceTitle'),
+      message: t('handover.replaceMessage'),
+      confirmLabel: t('handover.replace'),
+      cancelLabel: t('handover.keepMine'),
+      destructive: true,
+    });
+
+  async function onScan(code: string): Promise<ScanReply> {
+    if (!owner) throw new Error('Only a signed-in user can receive a draft.');
+    try {
+      gather(withPart(gathered.current, readCode(code, owner.companyId)));
+      const parcel = joinParts(gathered.current);
+      if (!parcel) return ACCEPTED;
+
+      gather([]);
+      const existing = drafts.find(({id}) => id === parcel.id);
+      const draft = receivedDraft(parcel, {
+        owner,
+        roles,
+        existing,
+        now: clock.now(),
+      });
+      if (await mayReplace(existing)) {
+        if (!(await dispatch(putDraft(draft))))
+          return {outcome: 'refused', message: t('handover.notStored')};
+        toast({message: t('handover.received')});
+      }
+      navigation.popTo(canPost(draft.type) ? 'Editor' : 'Inspection', {
+        draftId: draft.id,
+      });
+      return ACCEPTED;
+    } catch (error) {
+      return {
+        outcome: 'refused',
+        message: t(`handover.problems.${problemIn(error)}`),
+      };
+    }
+  }
+
+  return {parts, onScan};
+}

@@ -1,0 +1,81 @@
+import {documentSlip} from '@stockslip/core/slips/documentSlip';
+import {isReprint} from '@stockslip/core/slips/reprint';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ErrorState} from '../../components/ErrorState';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/Skeleton';
+import {useDevices} from '../../devices/useDevices';
+import {useStartDocument} from '../../features/drafts/useStartDocument';
+import {documentPrinted} from '../../features/printSettings/printSettingsReducer';
+import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
+import {useSession} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
+import {useStationery} from '../../printing/useStationery';
+import {useWording} from '../../printing/useWording';
+import {useGetDocumentQuery} from '../../services/documentsApi';
+import {useAppDispatch} from '../../store/hooks';
+import {SlipPreview} from './SlipPreview';
+
+interface Props {
+  documentId: string;
+  justPosted?: boolean;
+}
+
+export function DocumentPreview({documentId, justPosted}: Props) {
+  const {t} = useTranslation();
+  const {clock} = useDevices();
+  const {staff} = useSession();
+  const {start} = useStartDocument();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [{printed}] = usePrintSettings();
+  const wording = useWording(useStationery().language);
+  const {
+    data: document,
+    error,
+    refetch,
+  } = useGetDocumentQuery({params: {id: documentId}});
+
+  const reprint =
+    document &&
+    isReprint(document, {staffId: staff.id, printed, now: clock.now()});
+  const slip = useMemo(
+    () => document && documentSlip(document, wording, {reprint}),
+    [document, wording, reprint],
+  );
+
+  if (!document || !slip) {
+    return (
+      <Screen title={t('common.print')}>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton className="h-96 w-72 self-center" />
+        )}
+      </Screen>
+    );
+  }
+
+  const startNext = () => {
+    navigation.goBack();
+    void start({type: document.type});
+  };
+
+  return (
+    <SlipPreview
+      slip={slip}
+      onPrinted={() => dispatch(documentPrinted(document.id))}
+      notice={
+        justPosted && (
+          <Notice
+            tone="good"
+            message={t('print.posted', {number: document.number})}
+            action={{label: t('print.next'), onPress: startNext}}
+          />
+        )
+      }
+    />
+  );
+}

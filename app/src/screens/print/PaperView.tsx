@@ -1,0 +1,77 @@
+import {FlashList} from '@shopify/flash-list';
+import {COLUMNS, type Page} from '@stockslip/core/slips/paper';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {QrCode} from '../../components/QrCode';
+import {PaperText} from './PaperText';
+
+const GUTTER = 16;
+const MARGIN = 14;
+const WIDEST_CELL = 8;
+
+/** A page as it will come out of the printer. Only the lines in view are drawn. */
+export function PaperView({
+  page,
+  children,
+}: {
+  page: Page;
+  children?: ReactNode;
+}) {
+  const {t} = useTranslation();
+  const {width, scale, fontScale} = useWindowDimensions();
+  const columns = COLUMNS[page.width];
+  const fitting = Math.min(
+    (width - 2 * (GUTTER + MARGIN)) / columns,
+    WIDEST_CELL * fontScale,
+  );
+  // Whole pixels, or the rounding of each letter would add up along a line.
+  const cell = Math.floor(fitting * scale) / scale;
+  const strip = {width: columns * cell + 2 * MARGIN, paddingLeft: MARGIN};
+
+  return (
+    <View role="region" aria-label={t('print.preview')} className="flex-1">
+      <FlashList
+        data={page.lines}
+        extraData={cell}
+        getItemType={line => line.kind}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={{padding: GUTTER}}
+        tabIndex={0}
+        ListHeaderComponent={
+          <View className="gap-3">
+            {children}
+            <View
+              className="h-3.5 self-center rounded-t border-x border-t border-raised bg-paper"
+              style={strip}
+            />
+          </View>
+        }
+        renderItem={({item: line}) => (
+          <View
+            className="self-center border-x border-raised bg-paper"
+            style={strip}
+          >
+            {line.kind === 'text' ? (
+              <PaperText line={line} cell={cell} />
+            ) : (
+              <View className="self-start">
+                <QrCode
+                  value={line.data}
+                  label={t('handover.code')}
+                  size={columns * cell}
+                />
+              </View>
+            )}
+          </View>
+        )}
+        ListFooterComponent={
+          <View
+            className="h-3.5 self-center rounded-b border-x border-b border-raised bg-paper"
+            style={strip}
+          />
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,152 @@
+import {CHARSETS} from '@stockslip/core/slips/charsets';
+import {LONGEST_HEADER} from '@stockslip/core/slips/layout';
+import {PAPER_WIDTHS} from '@stockslip/core/slips/paper';
+import {
+  CHARSET_SAMPLES,
+  charsetLabel,
+  testSlip,
+} from '@stockslip/core/slips/testSlip';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ChipChoice} from '../../components/ChipChoice';
+import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {Divider} from '../../components/Divider';
+import {PickerField} from '../../components/PickerField';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Switch} from '../../components/Switch';
+import {TextField} from '../../components/TextField';
+import {useToast} from '../../components/useToast';
+import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
+import type {ScreenProps} from '../../navigation/types';
+import {usePrint} from '../../printing/usePrint';
+import {useStationery} from '../../printing/useStationery';
+import {CopiesRow} from './CopiesRow';
+import {PrinterRow} from './PrinterRow';
+
+const CHARSET_OPTIONS = CHARSETS.map(value => ({
+  value,
+  label: charsetLabel(value),
+  note: CHARSET_SAMPLES[value],
+}));
+
+/** Each change is kept at once, as in the phone's own settings. */
+export function PrinterSettingsScreen({
+  route,
+  navigation,
+}: ScreenProps<'PrinterSettings'>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [settings, change] = usePrintSettings();
+  const stationery = useStationery();
+  const {print, busy} = usePrint();
+  const [choosingCharset, setChoosingCharset] = useState(false);
+  const toPrint = route.params?.toPrint;
+  const {printer} = settings;
+
+  async function printTest() {
+    const sent = await print(testSlip(stationery), 1);
+    if (sent > 0) setChoosingCharset(true);
+  }
+
+  function forget() {
+    change({printer: null});
+    toast({
+      message: t('print.forgotten'),
+      action: {label: t('common.undo'), onPress: () => change({printer})},
+    });
+  }
+
+  return (
+    <Screen
+      title={t('print.settingsTitle')}
+      menu={
+        printer
+          ? [
+              {
+                label: t('print.forget'),
+                icon: 'close-circle-outline',
+                onPress: forget,
+              },
+            ]
+          : undefined
+      }
+      footer={
+        <Button
+          label={t('print.test')}
+          icon="print-outline"
+          busy={busy}
+          disabled={!printer}
+          onPress={printTest}
+        />
+      }
+    >
+      <Card className="gap-2.5">
+        <PrinterRow
+          startOpen={toPrint}
+          onChosen={toPrint ? navigation.goBack : undefined}
+        />
+        <Divider />
+        <CopiesRow
+          value={settings.copies}
+          onChange={copies => change({copies})}
+        />
+      </Card>
+
+      <Section title={t('print.width')}>
+        <ChipChoice
+          label={t('print.width')}
+          options={PAPER_WIDTHS.map(width => ({
+            value: width,
+            label: t('print.millimetres', {width}),
+          }))}
+          value={settings.width}
+          onChange={width => change({width})}
+        />
+      </Section>
+
+      <Section title={t('print.onEverySlip')}>
+        {(['header', 'footer'] as const).map(part => (
+          <TextField
+            key={part}
+            label={t(`print.${part}`)}
+            placeholder={t(`print.${part}Example`)}
+            hint={`${settings[part].length} / ${LONGEST_HEADER}`}
+            value={settings[part]}
+            onChangeText={text => change({[part]: text})}
+            maxLength={LONGEST_HEADER}
+            multiline
+          />
+        ))}
+      </Section>
+
+      <Section title={t('print.hardware')}>
+        <PickerField
+          label={t('print.charset')}
+          hint={t('print.charsetHint')}
+          value={charsetLabel(stationery.charset)}
+          onPress={() => setChoosingCharset(true)}
+        />
+        <Card>
+          <Switch
+            label={t('print.cut')}
+            note={t('print.cutHint')}
+            value={settings.cut}
+            onChange={cut => change({cut})}
+          />
+        </Card>
+      </Section>
+
+      <ChoiceSheet
+        visible={choosingCharset}
+        title={t('print.whichSample')}
+        options={CHARSET_OPTIONS}
+        value={stationery.charset}
+        onChange={charset => change({charset})}
+        onClose={() => setChoosingCharset(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import type {Slip} from '@stockslip/core/slips/blocks';
+import {copiesOf, layOut} from '@stockslip/core/slips/layout';
+import {pageText} from '@stockslip/core/slips/paper';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {useDevices} from '../../devices/useDevices';
+import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useAppNavigation} from '../../navigation/types';
+import {usePrint} from '../../printing/usePrint';
+import {useStationery} from '../../printing/useStationery';
+import {CopiesRow} from './CopiesRow';
+import {PaperView} from './PaperView';
+import {PrinterRow} from './PrinterRow';
+
+interface Props {
+  slip: Slip;
+  /** Shown above the paper. */
+  notice?: ReactNode;
+  onPrinted?: () => void;
+}
+
+export function SlipPreview({slip, notice, onPrinted}: Props) {
+  const {t} = useTranslation();
+  const {sharing} = useDevices();
+  const navigation = useAppNavigation();
+  const attempt = useAttempt();
+  const stationery = useStationery();
+  const [settings] = usePrintSettings();
+  const {print, busy} = usePrint();
+  const [copies = settings.copies, setCopies] = useState<number>();
+
+  const page = useMemo(() => layOut(slip, stationery), [slip, stationery]);
+  const [firstCopy = page] = useMemo(
+    () => copiesOf(page, copies, stationery),
+    [page, copies, stationery],
+  );
+
+  const openSettings = () => navigation.navigate('PrinterSettings');
+  // A message can hold the characters that the printer lacks.
+  const share = () =>
+    attempt(() =>
+      sharing.shareText(
+        pageText(layOut(slip, {...stationery, charset: 'utf8'})),
+        slip.title,
+      ),
+    );
+  const printCopies = async () => {
+    if ((await print(slip, copies)) > 0) onPrinted?.();
+  };
+
+  return (
+    <Screen
+      title={t('common.print')}
+      scroll={false}
+      menu={[
+        {
+          label: t('print.settings'),
+          icon: 'settings-outline',
+          onPress: openSettings,
+        },
+      ]}
+      footer={
+        <>
+          <View className="gap-1.5">
+            <PrinterRow />
+            <CopiesRow value={copies} onChange={setCopies} />
+          </View>
+          <View className="flex-row gap-2.5">
+            <Button
+              label={t('common.share')}
+              icon="share-social-outline"
+              variant="secondary"
+              onPress={share}
+            />
+            <Button
+              label={
+                copies > 1
+                  ? t('print.printCopies', {copies})
+                  : t('common.print')
+              }
+              icon="print-outline"
+              busy={busy}
+              onPress={printCopies}
+              className="flex-1"
+            />
+          </View>
+        </>
+      }
+    >
+      <PaperView page={firstCopy}>
+        {notice}
+        {!page.whole && (
+          <Notice
+            tone="caution"
+            message={t('print.missingCharacters')}
+            action={{label: t('print.change'), onPress: openSettings}}
+          />
+        )}
+      </PaperView>
+    </Screen>
+  );
+}

@@ -1,0 +1,178 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {sampleDraft} from '../../../test/support/sampleSlips';
+import {inspectedUnits} from '../inspection/inspection';
+import {qrModules} from '../slips/qrModules';
+import {draftCodes, joinParts, readCode, withPart} from './codes';
+import {unpack} from './parcel';
+import {receivedDraft} from './receive';
+import {base32nopad} from '@scure/base';
+import {deflateSync, strToU8} from 'fflate';
+
+const {companyId} = sampleDraft(0).owner;
+
+const receive = codes =>
+  joinParts(
+    codes.reduce(
+      (parts, code) => withPart(parts, readCode(code, companyId)),
+      [],
+    ),
+  );
+
+const withoutIds = lines => lines.map(({id, ...line}) => line);
+
+test('a short order takes one code', () => {
+  expect(draftCodes(sampleDraft(3))).toHaveLength(1);
+});
+
+test('100 lines arrive whole from codes read in any order, some of them twice', () => {
+  const {owner, savedAt, sendState, handedOver, lines, ...header} =
+    sampleDraft(100);
+  const codes = draftCodes(sampleDraft(100));
+  const scans = [...codes, ...codes.slice(0, 3)];
+
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(scans, {minLength: scans.length}),
+      order => {
+        const parcel = receive(order);
+        expect({...parcel, lines: withoutIds(parcel.lines)}).toEqual({
+          ...header,
+          lines: withoutIds(lines),
+        });
+      },
+    ),
+    {seed: 7, numRuns: 10},
+  );
+  expect(receive(codes.slice(1))).toBeUndefined();
+});
+
+test('the fullest code still prints at 4 dots a module on 58 mm paper', () => {
+  const codes = Array.from({length: 100}, (_, index) =>
+    draftCodes(sampleDraft(index + 1)),
+  ).flat();
+  const fullest = codes.reduce((a, b) => (a.length > b.length ? a : b));
+  expect(qrModules(fullest).length * 4).toBeLessThanOrEqual(384);
+});
+
+test('the inspection stays with its lines', () => {
+  const draft = sampleDraft(3);
+  draft.inspection = {
+    mode: 'partial',
+    state: 'partial',
+    inspected: {[draft.lines[2].id]: '2', [draft.lines[0].id]: '5'},
+  };
+  const {lines, inspection} = receive(draftCodes(draft));
+  expect(inspection.state).toBe('partial');
+  expect(
+    lines.map(line => inspectedUnits(inspection, line).toString()),
+  ).toEqual(['5', '0', '2']);
+});
+
+test('codes of two versions of a draft are never mixed', () => {
+  const [first] = draftCodes(sampleDraft(20));
+  const changed = draftCodes(sampleDraft(20, {note: 'Changed'}));
+  expect(receive([first, ...changed.slice(1)])).toBeUndefined();
+  expect(receive([first, ...changed]).note).toBe('Changed');
+});
+
+test('a code printed by version 1 still opens', () => {
+  const printed =
+    'STOCKSLIP:1:1T9VYFJ:1J54EDN:1/1:YWJUCTQDGEGELLZSC4YEUYRHR2L2QG2YEBYQKZ3CIM3V25CO2VZ7IYTEITIQB2VCFRILOTXSSPUL654FFSL5QUSNALGWXAMAQ2IGWEBARPOXUKZOYR72FDZJCORRQSDAQ6OCLA22RHICXNJ2SY6DG3MVHXU3CDKQU2O7V6LUDVL6JVBR6QHKTESARVUOBBIJNLHCTI4EKBMLNQAX3UP2MZMUNA3WE3VJKSRBCSWYAWYGWA5WG3XMBAFNTEKEVPWF552HTP2ZBQSOMIRVQIVTDKEWPGSHUAUJXHD5RVCCL3M3URB7D7HKPZJOF3GWYMNYAYEEIDQW2UQWE4XQHDEGBHHHKTJONWZLVTTS7D36HRVNXTZ2GXJ4GMVNX64RRWHU5WTYJH4DLM6KIUJJR2PBCBOXNVL2LTG7USGPKIP723ZGX5T7MJ7AA:MW8XGK';
+  expect(receive([printed])).toMatchObject({
+    partner: {name: 'Harbour Café'},
+    lines: [{name: 'Arabica beans 1', qty: '5', price: '18.50'}],
+  });
+});
+
+describe('refusals', () => {
+  const [code] = draftCodes(sampleDraft(1));
+
+  test.each([
+    ['empty', sampleDraft(0)],
+    ['too_many_lines', sampleDraft(101)],
+    ['too_large', sampleDraft(1, {note: 'x'.repeat(300_000)})],
+    ['already_sent', sampleDraft(1, {sendState: 'unanswered'})],
+  ])('to hand over: %s', (problem, draft) => {
+    expect(() => draftCodes(draft)).toThrow(problem);
+  });
+
+  test.each([
+    ['foreign', 'https://example.com/menu'],
+    ['foreign', '4006381333931'],
+    ['damaged', code.slice(0, -20)],
+    ['newer_version', code.replace('STOCKSLIP:1', 'STOCKSLIP:2')],
+    [
+      'other_company',
+      draftCodes(sampleDraft(1, {owner: {companyId: 'another'}}))[0],
+    ],
+  ])('to read: %s', (problem, scanned) => {
+    expect(() => receive([scanned])).toThrow(problem);
+  });
+
+  test('any one character changed is noticed', () => {
+    for (let at = 'STOCKSLIP:1:'.length; at < code.length; at++) {
+      const changed =
+        code.slice(0, at) + (code[at] === '2' ? '3' : '2') + code.slice(at + 1);
+      expect(() => receive([changed])).toThrow('damaged');
+    }
+  });
+
+  test.each(['6', '-1'])('an inspected quantity of %s out of 5', count => {
+    const draft = sampleDraft(1);
+    draft.inspection = {
+      mode: 'partial',
+      state: 'partial',
+      inspected: {[draft.lines[0].id]: count},
+    };
+    expect(() => receive(draftCodes(draft))).toThrow('damaged');
+  });
+
+  test('a small code that unpacks to a megabyte', () => {
+    const packed = note =>
+      base32nopad.encode(
+        deflateSync(strToU8(JSON.stringify({...receive([code]), note}))),
+      );
+    expect(unpack(packed('x')).note).toBe('x');
+    expect(() => unpack(packed('x'.repeat(1_000_000)))).toThrow('damaged');
+  });
+});
+
+describe('receiving', () => {
+  const sent = sampleDraft(1, {handedOver: true, sendState: 'waiting'});
+  const parcel = receive(draftCodes(sent));
+  const keeper = {
+    owner: {...sent.owner, staffId: 'keeper'},
+    roles: ['warehouse'],
+    existing: undefined,
+    now: new Date(),
+  };
+
+  test('keeps the id and the salesperson, and unlocks the draft for its new owner', () => {
+    expect(receivedDraft(parcel, keeper)).toMatchObject({
+      id: sent.id,
+      salesperson: sent.salesperson,
+      owner: keeper.owner,
+      handedOver: false,
+      sendState: 'unsent',
+    });
+  });
+
+  test('keeps a purchase’s costs from the sales role', () => {
+    expect(() =>
+      receivedDraft(
+        {...parcel, type: 'purchase'},
+        {...keeper, roles: ['sales']},
+      ),
+    ).toThrow('not_your_role');
+  });
+
+  test('never replaces a copy that may have been posted', () => {
+    expect(() =>
+      receivedDraft(parcel, {
+        ...keeper,
+        existing: {...sent, sendState: 'unanswered'},
+      }),
+    ).toThrow('already_sent');
+  });
+});

@@ -12,6 +12,10 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // Node keeps the whole text in memory. Names stay, for the log's stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   // The bundled CommonJS libraries still require Node's own modules.
   banner: {
     js: "import {createRequire as requireFor} from 'node:module'; const require = requireFor(import.meta.url);",

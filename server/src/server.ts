@@ -3,7 +3,7 @@ import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
 import {serveBooks} from './books/routes';
-import {HOUR, MINUTE, type Clock} from './clock';
+import {HOUR, type Clock} from './clock';
 import {serveCompanies} from './companies/routes';
 import type {Context} from './context';
 import {openPool, queryBuilder} from './db/database';
@@ -38,10 +38,10 @@ const AREAS = [
   serveWarnings,
   serveDocuments,
   serveBooks,
+  serveReports,
+  serveImports,
+  serveExports,
 ];
-
-/** These get connections of their own, so that a sale never queues behind them. */
-const BULK_AREAS = [serveReports, serveImports, serveExports];
 
 const ping = statement('select', QUICK_MS);
 
@@ -74,7 +74,6 @@ export async function buildServer({
     await pool.end();
     throw error;
   });
-  const bulkPool = openPool(databaseUrl, Math.ceil(poolSize / 2), MINUTE);
 
   const app = await createApp(trustProxy, log);
   const keys = await createKeys(tokenSecret, clock);
@@ -92,8 +91,6 @@ export async function buildServer({
   };
 
   for (const serveArea of AREAS) serveArea(context);
-  for (const serveArea of BULK_AREAS)
-    serveArea({...context, db: queryBuilder(bulkPool), pool: bulkPool});
 
   serve(routes.health, async () => {
     await run(pool, ping);
@@ -108,7 +105,7 @@ export async function buildServer({
   );
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
-    await Promise.all([pool.end(), bulkPool.end()]);
+    await pool.end();
   });
   return app;
 }

@@ -30,6 +30,7 @@ export const REPORT_READERS = {
   'top-sales': either(SALES, BOOKS),
   'customer-statement': either(SALES, BOOKS),
   'capital-occupancy': either(KEEPER, BOOKS),
+  'stock-value': either(KEEPER, BOOKS),
   'top-purchases': either(KEEPER, BOOKS),
   ...Object.fromEntries(
     `dashboard sales-detail product-ranking partner-balances receivable-ages payable-ages
@@ -168,7 +169,8 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
         }),
     ),
     ...record('Warehouse', ids.shed, OWNER, named()),
-    ...record('Account', ids.bank, BOOKS, named({openingBalance: '10'})),
+    ...record('Account', ids.bank, OWNER, named({openingBalance: '10'})),
+    call('updateAccount', BOOKS, at(ids.bank, {body: {openingBalance: '20'}})),
     ...record('Category', ids.category, BOOKS, named({kind: 'expense'})),
     call('listMemberCards', SALES),
     ...record(

@@ -22,8 +22,7 @@ const camelCase = new CamelCasePlugin();
 export const queryBuilder = (pool: PostgresPool): Db =>
   new Kysely({dialect: new PostgresDialect({pool}), plugins: [camelCase]});
 
-/** `waitMs` is how long a caller may wait for a connection. */
-export function openPool(url: string, size = 10, waitMs = 5000) {
+export function openPool(url: string, size = 10) {
   // For an address with no user psql asks the system, where pg looks only at $USER.
   if (!url.includes('@'))
     pg.defaults.user ??= process.env.PGUSER ?? userInfo().username;
@@ -34,7 +33,7 @@ export function openPool(url: string, size = 10, waitMs = 5000) {
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    connectionTimeoutMillis: waitMs,
+    connectionTimeoutMillis: 5000,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 600_000,
     // Frees the locks of a server whose machine has vanished.

@@ -155,7 +155,10 @@ test('a pack moves stock by its factor, and is counted with loose units', async 
   await shop.buy(line('4', '48', {unit: 'case'}));
   expect(await shop.stock()).toMatchObject({qty: '96.000', avgCost: '2.0000'});
   await shop.count([{countedQty: '3', unit: 'case'}, {countedQty: '5'}]);
-  expect(await shop.stock()).toMatchObject({qty: '77.000', value: '154.00'});
+  expect(await shop.stock()).toMatchObject({
+    qty: '77.000',
+    value: '154.000000',
+  });
   expect(
     await fieldsOf(shop.sell(line('1', '60', {unit: 'case', factor: '12'}))),
   ).toEqual({'lines.0.unit': 'invalid'});

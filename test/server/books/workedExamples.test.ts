@@ -27,7 +27,7 @@ test('1: an amount is exact where floats lose a cent', async () => {
 test('2: a free item lowers the average', async () => {
   await shop.buy([line('12', '10'), line('1', '0')]);
   expect(await shop.stock()).toMatchObject({
-    value: '120.00',
+    value: '120.000000',
     avgCost: '9.2308',
   });
 });
@@ -42,7 +42,7 @@ test('4: the last unit takes all the value that is left', async () => {
   for (let sold = 0; sold < 3; sold++) await shop.sell(line('1', '5'));
   expect(await shop.stock()).toMatchObject({
     qty: '0.000',
-    value: '0.00',
+    value: '0.000000',
     avgCost: '3.3333',
   });
   expect((await shop.report('sales-detail')).totals.cost).toBe('10.00');
@@ -65,21 +65,21 @@ test('6: buying into negative stock books a cost correction', async () => {
   await shop.configure('sale', {allowNegative: true});
   await shop.sell(line('2', '5'));
   await shop.buy(line('20', '3.30'));
-  expect(await shop.stock()).toMatchObject({qty: '18.000', value: '59.40'});
+  expect(await shop.stock()).toMatchObject({qty: '18.000', value: '59.400000'});
   expect(await corrections()).toBe('6.60');
 });
 
 test('7: a purchase return takes its own amount out', async () => {
   await shop.buy([line('10', '5'), line('10', '7')]);
   await shop.sendBack(line('10', '7'));
-  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '50.00'});
+  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '50.000000'});
 });
 
 test('8: a purchase return leaves an average that something was bought at', async () => {
   await shop.buy([line('10', '1'), line('1', '100')]);
   await shop.sell(line('9', '20'));
   await shop.sendBack(line('1', '100'));
-  expect(await shop.stock()).toMatchObject({qty: '1.000', value: '1.00'});
+  expect(await shop.stock()).toMatchObject({qty: '1.000', value: '1.000000'});
   expect(await corrections()).toBe('-81.00');
 });
 
@@ -91,8 +91,11 @@ test('9: a transfer carries its cost along', async () => {
     warehouseId: shop.store.id,
     toWarehouseId: van.id,
   });
-  expect(await shop.stock()).toMatchObject({qty: '5.000', value: '25.00'});
-  expect(await shop.stock(van)).toMatchObject({qty: '15.000', value: '115.00'});
+  expect(await shop.stock()).toMatchObject({qty: '5.000', value: '25.000000'});
+  expect(await shop.stock(van)).toMatchObject({
+    qty: '15.000',
+    value: '115.000000',
+  });
 });
 
 test('10: voiding a sale puts back what it took', async () => {
@@ -100,7 +103,10 @@ test('10: voiding a sale puts back what it took', async () => {
   const sale = await shop.sell(line('4', '8'));
   await shop.buy(line('6', '9'));
   await shop.void(sale);
-  expect(await shop.stock()).toMatchObject({qty: '16.000', value: '104.00'});
+  expect(await shop.stock()).toMatchObject({
+    qty: '16.000',
+    value: '104.000000',
+  });
 });
 
 test('11: voiding a purchase values later sales again', async () => {
@@ -108,7 +114,7 @@ test('11: voiding a purchase values later sales again', async () => {
   const mistake = await shop.buy(line('10', '500'));
   await shop.sell(line('4', '8'));
   await shop.void(mistake);
-  expect(await shop.stock()).toMatchObject({qty: '6.000', value: '30.00'});
+  expect(await shop.stock()).toMatchObject({qty: '6.000', value: '30.000000'});
   expect((await shop.report('dashboard')).totals.grossProfit).toBe('12.00');
 });
 
@@ -126,7 +132,7 @@ test('13: a linked return comes back at its sale’s cost, and only once', async
   const {id: sourceId} = await shop.sell(line('4', '8'));
   await shop.buy(line('6', '9'));
   await shop.takeBack(line('2', '8'), {sourceId});
-  expect(await shop.stock()).toMatchObject({qty: '14.000', value: '94.00'});
+  expect(await shop.stock()).toMatchObject({qty: '14.000', value: '94.000000'});
   expect(
     await refusal(shop.takeBack(line('3', '8'), {sourceId})),
   ).toMatchObject({
@@ -206,7 +212,7 @@ test('19: a count’s difference follows what is voided before it', async () => 
   const count = await shop.count({countedQty: '10'});
   expect(count.lines[0]).toMatchObject({bookQty: '20.000', qty: '-10.000'});
   await shop.void(duplicate);
-  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '50.00'});
+  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '50.000000'});
   expect((await shop.reread(count)).lines[0]).toMatchObject({
     bookQty: '10.000',
     qty: '0.000',
@@ -223,5 +229,5 @@ test('20: a back-dated sale costs what stock did on its date', async () => {
     qty: '0.000',
     value: '0.00',
   });
-  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '90.00'});
+  expect(await shop.stock()).toMatchObject({qty: '10.000', value: '90.000000'});
 });

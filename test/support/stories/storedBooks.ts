@@ -1,7 +1,7 @@
 import {queryOnce} from '../database';
 import {millionths, withoutZeros} from './model';
 
-/** A story's balances as PostgreSQL holds them, in the model's form. The API would round stock values. */
+/** A story's balances as PostgreSQL holds them, in the model's form. */
 export async function storedBooks(databaseUrl, companyId, ids) {
   const rows = await queryOnce(
     databaseUrl,

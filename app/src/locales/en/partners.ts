@@ -1,1 +1,87 @@
-export const partners = {};
+export const partners = {
+  one: 'Partner',
+  edit: 'Edit partner',
+  new: {
+    customer: 'New customer',
+    supplier: 'New supplier',
+    both: 'New partner',
+  },
+  create: {
+    customer: 'Create a customer',
+    supplier: 'Create a supplier',
+    both: 'Create a partner',
+  },
+  choose: {
+    customer: 'Choose a customer',
+    supplier: 'Choose a supplier',
+    both: 'Choose a partner',
+  },
+  search: 'Name or phone',
+  none: 'No partners yet',
+  noneHint:
+    'Add who you sell to and buy from, or bring your list in from a spreadsheet.',
+  customers: 'Customers',
+  suppliers: 'Suppliers',
+  kind: 'Kind',
+  kinds: {
+    customer: 'Customer',
+    supplier: 'Supplier',
+    both: 'Customer and supplier',
+  },
+  kindChoice: {
+    customer: 'Customer',
+    supplier: 'Supplier',
+    both: 'Both',
+  },
+  details: 'Details',
+  phone: 'Phone',
+  call: 'Call',
+  contact: 'Contact person',
+  address: 'Address',
+  terms: 'Credit terms',
+  creditDays: 'Credit days',
+  creditDaysHint:
+    'A debt is overdue after this many days. Left blank, it never is.',
+  creditLimit: 'Credit limit',
+  creditLimitHint: 'The most they may owe you. Left blank, there is no limit.',
+  creditLeft: 'Credit left',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  openings: 'Opening balances',
+  openingsHint:
+    'What was owed before your first document here. Below zero means paid in advance.',
+  openingReceivable: 'They owed you',
+  openingPayable: 'You owed them',
+  settled: 'Nothing owed',
+  standing: {
+    receivable: {
+      owed: 'Owes {{amount}}',
+      credit: '{{amount}} in credit',
+    },
+    payable: {
+      owed: 'You owe {{amount}}',
+      credit: 'You have {{amount}} in credit',
+    },
+  },
+  balance: {
+    receivable: {
+      label: 'Receivable',
+      creditLabel: 'Their credit',
+      owed: 'They owe you',
+      credit: 'They are in credit',
+    },
+    payable: {
+      label: 'Payable',
+      creditLabel: 'Your credit',
+      owed: 'You owe them',
+      credit: 'You are in credit',
+    },
+  },
+  statement: 'Statement',
+  statementHint: 'Every bill and payment, with the running balance',
+  expenses: 'Expenses this year',
+  noExpenses: 'No expense names this partner this year.',
+  fullReport: 'Report',
+  history: 'History',
+  noHistory: 'Your documents with this partner will be listed here.',
+};

@@ -1,1 +1,17 @@
-export const stock = {};
+export const stock = {
+  low: 'Low',
+  over: 'Over',
+  out: 'Out',
+  byWarehouse: 'Stock in each warehouse',
+  warehouse: 'Warehouse',
+  qty: 'Qty',
+  cost: 'Cost',
+  value: 'Value',
+  updated: 'Updated {{when}}',
+  details: 'Details',
+  never: 'It has not been in stock yet.',
+  nothingLow: 'Nothing is running low',
+  nothingLowHint: 'A product shows here once it falls below its minimum stock.',
+  nothingHeld: 'Nothing in stock here',
+  nothingHeldHint: 'A purchase, transfer or stock count brings goods in.',
+};

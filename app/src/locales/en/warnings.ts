@@ -1,1 +1,20 @@
-export const warnings = {};
+export const warnings = {
+  kinds: {
+    low_stock: 'Low stock',
+    over_stock: 'Overstock',
+    overdue: 'Overdue',
+  },
+  minimum: 'Minimum {{limit}}',
+  maximum: 'Maximum {{limit}}',
+  unpaid_one: 'Unpaid after {{count}} day',
+  unpaid_other: 'Unpaid after {{count}} days',
+  none: 'No warnings',
+  noneHint:
+    'You are warned when stock passes a product’s minimum or maximum, and when a customer is past their credit days.',
+  reorder: 'Reorder low stock',
+  reordered_one: '{{count}} purchase draft is ready.',
+  reordered_other: '{{count}} purchase drafts are ready.',
+  alreadyDrafted: 'Everything that is low is already on a purchase draft.',
+  notSaved:
+    'The drafts could not be saved on this phone. Free some space before closing the app.',
+};

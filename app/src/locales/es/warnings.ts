@@ -1,4 +1,23 @@
 import type {warnings as source} from '../en/warnings';
 import type {Translation} from '../translation';
 
-export const warnings: Translation<typeof source> = {};
+export const warnings: Translation<typeof source> = {
+  kinds: {
+    low_stock: 'Pocas existencias',
+    over_stock: 'Exceso',
+    overdue: 'Vencido',
+  },
+  minimum: 'Mínimo {{limit}}',
+  maximum: 'Máximo {{limit}}',
+  unpaid_one: 'Sin pagar tras {{count}} día',
+  unpaid_other: 'Sin pagar tras {{count}} días',
+  none: 'No hay avisos',
+  noneHint:
+    'Te avisamos cuando un producto pasa de su mínimo o máximo y cuando un cliente supera sus días de crédito.',
+  reorder: 'Reponer lo que falta',
+  reordered_one: '{{count}} borrador de compra listo.',
+  reordered_other: '{{count}} borradores de compra listos.',
+  alreadyDrafted: 'Todo lo que falta ya está en un borrador de compra.',
+  notSaved:
+    'No se pudieron guardar los borradores en este teléfono. Libera espacio antes de cerrar la aplicación.',
+};

@@ -1,4 +1,86 @@
 import type {partners as source} from '../en/partners';
 import type {Translation} from '../translation';
 
-export const partners: Translation<typeof source> = {};
+export const partners: Translation<typeof source> = {
+  one: '往来单位',
+  edit: '编辑往来单位',
+  new: {
+    customer: '新建客户',
+    supplier: '新建供应商',
+    both: '新建往来单位',
+  },
+  create: {
+    customer: '新建客户',
+    supplier: '新建供应商',
+    both: '新建往来单位',
+  },
+  choose: {
+    customer: '选择客户',
+    supplier: '选择供应商',
+    both: '选择往来单位',
+  },
+  search: '名称或电话',
+  none: '还没有往来单位',
+  noneHint: '添加你的客户和供应商，或从表格导入。',
+  customers: '客户',
+  suppliers: '供应商',
+  kind: '类型',
+  kinds: {
+    customer: '客户',
+    supplier: '供应商',
+    both: '客户兼供应商',
+  },
+  kindChoice: {
+    customer: '客户',
+    supplier: '供应商',
+    both: '两者都是',
+  },
+  details: '详细信息',
+  phone: '电话',
+  call: '拨打电话',
+  contact: '联系人',
+  address: '地址',
+  terms: '信用条件',
+  creditDays: '账期天数',
+  creditDaysHint: '欠款超过此天数即为逾期；不填则不计逾期。',
+  creditLimit: '信用额度',
+  creditLimitHint: '对方最多可欠的金额；不填则不限。',
+  creditLeft: '剩余额度',
+  days_other: '{{count}} 天',
+  openings: '期初余额',
+  openingsHint: '在这里开第一张单据之前的欠款；负数表示预收或预付。',
+  openingReceivable: '期初应收',
+  openingPayable: '期初应付',
+  settled: '无欠款',
+  standing: {
+    receivable: {
+      owed: '应收 {{amount}}',
+      credit: '预收 {{amount}}',
+    },
+    payable: {
+      owed: '应付 {{amount}}',
+      credit: '预付 {{amount}}',
+    },
+  },
+  balance: {
+    receivable: {
+      label: '应收',
+      creditLabel: '预收',
+      owed: '对方欠你',
+      credit: '对方多付了款',
+    },
+    payable: {
+      label: '应付',
+      creditLabel: '预付',
+      owed: '你欠对方',
+      credit: '你多付了款',
+    },
+  },
+  statement: '对账单',
+  statementHint: '每笔往来及其余额',
+  expenses: '本年费用',
+  noExpenses: '今年没有与该单位有关的费用。',
+  fullReport: '查看报表',
+  history: '往来单据',
+  noHistory: '与该单位的单据会列在这里。',
+};

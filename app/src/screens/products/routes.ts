@@ -1,4 +1,7 @@
 import type {Screens} from '../../navigation/types';
+import {ProductDetailScreen} from './ProductDetailScreen';
+import {ProductFormScreen} from './ProductFormScreen';
+import {ProductsScreen} from './ProductsScreen';
 
 export type ProductsParams = {
   Products: undefined;
@@ -6,4 +9,8 @@ export type ProductsParams = {
   ProductForm: {id?: string; barcode?: string} | undefined;
 };
 
-export const productsScreens: Partial<Screens<ProductsParams>> = {};
+export const productsScreens: Screens<ProductsParams> = {
+  Products: ProductsScreen,
+  ProductDetail: ProductDetailScreen,
+  ProductForm: ProductFormScreen,
+};

@@ -1,0 +1,44 @@
+import type {MemberCard} from '@stockslip/core/api/records';
+import {codeKey} from '@stockslip/core/records/rules';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDebounced} from '../../hooks/useDebounced';
+import {useErrorText} from '../../hooks/useErrorText';
+import {usePages} from '../../hooks/usePages';
+import {request} from '../../services/api';
+import {useListMemberCardsInfiniteQuery} from '../../services/membersApi';
+import {useAppDispatch} from '../../store/hooks';
+import type {ScanReply} from '../scanning/scanReply';
+
+/** The props of a search field and of its list of cards. A card's whole number, scanned or entered, goes to `onFound`. */
+export function useCardSearch(onFound: (card: MemberCard) => void) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const errorText = useErrorText();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const list = usePages(useListMemberCardsInfiniteQuery({query: {q}}));
+
+  async function onScan(code: string): Promise<ScanReply> {
+    try {
+      const {items} = await dispatch(
+        request('listMemberCards', {query: {q: code}}),
+      );
+      if (items.length === 0)
+        return {outcome: 'refused', message: t('members.unknownCard', {code})};
+      const card = items.find(({cardNo}) => codeKey(cardNo) === codeKey(code));
+      if (card?.active) onFound(card);
+      else setTyped(code);
+      return {outcome: 'accepted', message: ''};
+    } catch (error) {
+      return {outcome: 'refused', message: errorText(error)};
+    }
+  }
+
+  const placeholder = t('members.search');
+  return {
+    q,
+    list,
+    field: {value: typed, onChangeText: setTyped, placeholder, onScan},
+  };
+}

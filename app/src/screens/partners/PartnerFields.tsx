@@ -1,0 +1,127 @@
+import type {PartnerKind} from '@stockslip/core/records/partners';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ChipChoice} from '../../components/ChipChoice';
+import {
+  FormDecimalField,
+  FormTextField,
+  useField,
+} from '../../components/form/fields';
+import {Section} from '../../components/Section';
+import {OpeningFigures} from '../records/OpeningFigures';
+import {tradesAs} from './balances';
+import type {PartnerControl} from './usePartnerForm';
+
+interface Props {
+  control: PartnerControl;
+}
+
+/** `kinds` are those that this user may choose between. */
+export function IdentityFields({
+  control,
+  kinds,
+}: Props & {kinds: PartnerKind[]}) {
+  const {t} = useTranslation();
+  const kind = useField({control, name: 'kind'});
+  return (
+    <>
+      {kinds.length > 1 && (
+        <ChipChoice
+          label={t('partners.kind')}
+          options={kinds.map(value => ({
+            value,
+            label: t(`partners.kindChoice.${value}`),
+          }))}
+          value={kinds.find(value => value === kind.value)}
+          onChange={kind.onChange}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        optional
+        label={t('partners.phone')}
+        inputMode="tel"
+      />
+    </>
+  );
+}
+
+export function AddressFields({control}: Props) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="contact"
+        optional
+        label={t('partners.contact')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        optional
+        label={t('partners.address')}
+        multiline
+      />
+    </>
+  );
+}
+
+export function TermsFields({control}: Props) {
+  const {t} = useTranslation();
+  const partner = {kind: useWatch({control, name: 'kind'})};
+  const customer = tradesAs(partner, 'customer');
+
+  return (
+    <>
+      <Section title={t('partners.terms')}>
+        <FormDecimalField
+          control={control}
+          name="creditDays"
+          optional
+          whole
+          numeric
+          label={t('partners.creditDays')}
+          hint={t('partners.creditDaysHint')}
+        />
+        {customer && (
+          <FormDecimalField
+            control={control}
+            name="creditLimit"
+            optional
+            label={t('partners.creditLimit')}
+            hint={t('partners.creditLimitHint')}
+          />
+        )}
+      </Section>
+      <Section title={t('partners.openings')}>
+        <OpeningFigures hint={t('partners.openingsHint')}>
+          {customer && (
+            <FormDecimalField
+              control={control}
+              name="openingReceivable"
+              signed
+              label={t('partners.openingReceivable')}
+            />
+          )}
+          {tradesAs(partner, 'supplier') && (
+            <FormDecimalField
+              control={control}
+              name="openingPayable"
+              signed
+              label={t('partners.openingPayable')}
+            />
+          )}
+        </OpeningFigures>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type {Partner} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/Screen';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
+import {usePartner} from '../../sync/useRecords';
+import {RecordScreen} from '../records/RecordScreen';
+import {SaveButton} from '../records/SaveButton';
+import {useLeaveSaved} from '../records/useLeaveSaved';
+import {AddressFields, IdentityFields, TermsFields} from './PartnerFields';
+import {usePartnerForm} from './usePartnerForm';
+
+function PartnerEditor({partner}: {partner: Partial<Partner>}) {
+  const {t} = useTranslation();
+  const {can} = usePermissions();
+  const form = usePartnerForm(partner, useLeaveSaved());
+  const {control, kinds} = form;
+  const onlyKind = kinds.length === 1 && kinds[0];
+
+  return (
+    <Screen
+      title={t(
+        partner.id ? 'partners.edit' : `partners.new.${onlyKind || 'both'}`,
+      )}
+      unsaved={form.unsaved}
+      footer={<SaveButton form={form} />}
+    >
+      <IdentityFields control={control} kinds={kinds} />
+      <AddressFields control={control} />
+      {can('setTerms') && <TermsFields control={control} />}
+    </Screen>
+  );
+}
+
+export function PartnerFormScreen({route}: ScreenProps<'PartnerForm'>) {
+  const {t} = useTranslation();
+  const {id, kind} = route.params ?? {};
+  const query = usePartner(id);
+
+  return id ? (
+    <RecordScreen title={t('partners.edit')} query={query}>
+      {partner => <PartnerEditor partner={partner} />}
+    </RecordScreen>
+  ) : (
+    <PartnerEditor partner={{kind}} />
+  );
+}

@@ -1,0 +1,105 @@
+import type {Partner} from '@stockslip/core/api/records';
+import {assignableKinds} from '@stockslip/core/records/partners';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {SearchField} from '../../components/SearchField';
+import {Sheet} from '../../components/Sheet';
+import {usePermissions} from '../../hooks/usePermissions';
+import {usePartnerSearch} from '../../sync/useSearch';
+import {InactiveBadge} from '../records/InactiveBadge';
+import {NoMatches} from '../records/NoMatches';
+import {NoneRow} from '../records/NoneRow';
+import type {LocalPickerProps} from '../records/picker';
+import {PickerToolbar} from '../records/PickerToolbar';
+import type {TradeKind} from './balances';
+import {partnerIcons} from './partnerIcons';
+import {QuickPartnerSheet} from './QuickPartnerSheet';
+import {usePartnerText} from './usePartnerText';
+import {joinNotes} from '../records/joinNotes';
+
+interface Props extends LocalPickerProps<Partner> {
+  kind?: TradeKind;
+}
+
+function OpenPicker({
+  title,
+  kind,
+  none,
+  canCreate = true,
+  includeInactive,
+  onPick,
+  onClose,
+}: Props) {
+  const {t} = useTranslation();
+  const {roles} = usePermissions();
+  const {debts} = usePartnerText();
+  const [q, setQ] = useState('');
+  const [creating, setCreating] = useState(false);
+  const search = usePartnerSearch({
+    q,
+    kind,
+    active: includeInactive ? 'any' : true,
+  });
+
+  const create: Action | undefined =
+    canCreate && assignableKinds(roles).some(own => !kind || own === kind)
+      ? {
+          label: t(`partners.create.${kind ?? 'both'}`),
+          icon: 'add',
+          onPress: () => setCreating(true),
+        }
+      : undefined;
+
+  function pick(partner: Partner) {
+    onPick(partner);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title ?? t(`partners.choose.${kind ?? 'both'}`)}
+      scroll={false}
+      onClose={onClose}
+    >
+      <PagedList
+        {...search}
+        toolbar={
+          <PickerToolbar create={create}>
+            <SearchField
+              value={q}
+              onChangeText={setQ}
+              placeholder={t('partners.search')}
+            />
+          </PickerToolbar>
+        }
+        header={none && !q && <NoneRow none={none} onClose={onClose} />}
+        keyOf={partner => partner.id}
+        renderItem={partner => (
+          <ListRow
+            icon={partnerIcons[partner.kind]}
+            title={partner.name}
+            subtitle={joinNotes(debts(partner, kind), partner.phone)}
+            badge={<InactiveBadge record={partner} />}
+            onPress={() => pick(partner)}
+          />
+        )}
+        empty={<NoMatches q={q} actions={create && [create]} />}
+      />
+      {creating && (
+        <QuickPartnerSheet
+          name={q.trim()}
+          kind={kind}
+          onCreated={pick}
+          onClose={() => setCreating(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export const PartnerPicker = (props: Props) =>
+  props.visible && <OpenPicker {...props} />;

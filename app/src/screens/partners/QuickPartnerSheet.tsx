@@ -1,0 +1,35 @@
+import type {Partner} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import {Sheet} from '../../components/Sheet';
+import {SaveButton} from '../records/SaveButton';
+import type {TradeKind} from './balances';
+import {IdentityFields} from './PartnerFields';
+import {usePartnerForm} from './usePartnerForm';
+
+interface Props {
+  name: string;
+  /** The kind that the document needs. With none, the user chooses. */
+  kind?: TradeKind;
+  onCreated: (partner: Partner) => void;
+  onClose: () => void;
+}
+
+/** Creates a partner without leaving the document that needs one. */
+export function QuickPartnerSheet({name, kind, onCreated, onClose}: Props) {
+  const {t} = useTranslation();
+  const form = usePartnerForm({name, kind}, onCreated);
+  return (
+    <Sheet
+      visible
+      title={t(`partners.new.${kind ?? 'both'}`)}
+      unsaved={form.unsaved}
+      onClose={onClose}
+      footer={<SaveButton form={form} />}
+    >
+      <IdentityFields
+        control={form.control}
+        kinds={kind ? [kind] : form.kinds}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type {Partner} from '@stockslip/core/api/records';
+import type {Side} from '@stockslip/core/documents/types';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+
+export type TradeKind = 'customer' | 'supplier';
+
+export const SIDE_OF = {
+  customer: 'receivable',
+  supplier: 'payable',
+} as const satisfies Record<TradeKind, Side>;
+
+export const tradesAs = (partner: Pick<Partner, 'kind'>, kind: TradeKind) =>
+  partner.kind === kind || partner.kind === 'both';
+
+export interface Balance {
+  side: Side;
+  /** Never below zero: `state` tells which way it stands. */
+  amount: string;
+  state: 'owed' | 'credit' | 'settled';
+}
+
+/** The balances that this user may see: those of the partner's kind, and any left from another. */
+export function balancesOf(partner: Partner): Balance[] {
+  return (['customer', 'supplier'] as const).flatMap(kind => {
+    const side = SIDE_OF[kind];
+    const figure = partner[side];
+    if (figure === undefined) return [];
+    if (isZero(figure))
+      return tradesAs(partner, kind)
+        ? {side, amount: figure, state: 'settled'}
+        : [];
+    const state = dec(figure).lt(ZERO) ? 'credit' : 'owed';
+    return {side, amount: dec(figure).abs().toString(), state};
+  });
+}

@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StockMovement} from '@stockslip/core/api/stock';
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {documentLooks} from '../../components/documentLooks';
+import {ListRow} from '../../components/ListRow';
+import {useFormat} from '../../hooks/useFormat';
+import {useWarehouses} from '../../sync/useLists';
+import {joinNotes} from '../records/joinNotes';
+
+export function MovementRow({movement}: {movement: StockMovement}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const warehouses = useWarehouses();
+  const {type, documentId, number, date, warehouseId, qty} = movement;
+  const incoming = dec(qty).gt(ZERO);
+  const warehouse = warehouses.find(({id}) => id === warehouseId);
+
+  return (
+    <ListRow
+      icon={type === 'opening' ? 'flag-outline' : documentLooks[type].icon}
+      title={t(
+        type === 'opening'
+          ? 'products.openingStock'
+          : `common.documentTiles.${type}`,
+      )}
+      subtitle={joinNotes(number, warehouses.length > 1 && warehouse?.name)}
+      value={(incoming ? '+' : '') + format.qty(qty)}
+      valueTone={incoming ? 'good' : 'ink'}
+      valueNote={date ? format.date(date) : undefined}
+      onPress={
+        documentId
+          ? () => navigation.navigate('DocumentDetail', {id: documentId})
+          : undefined
+      }
+    />
+  );
+}

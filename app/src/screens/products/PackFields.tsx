@@ -1,0 +1,110 @@
+import {useFieldArray, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FormDecimalField, FormTextField} from '../../components/form/fields';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {ScannedField} from '../records/ScannedField';
+import type {ProductControl} from './productForm';
+
+const MOST_PACKS = 5;
+
+const BLANK_PACK = {
+  unit: '',
+  factor: '',
+  barcode: null,
+  retailPrice: null,
+  wholesalePrice: null,
+};
+
+interface PackProps {
+  control: ProductControl;
+  index: number;
+  onRemove: () => void;
+}
+
+function PackCard({control, index, onRemove}: PackProps) {
+  const {t} = useTranslation();
+  const unit = useWatch({control, name: 'unit'});
+  const title = t('products.pack.title', {number: index + 1});
+
+  return (
+    <Card label={title} className="gap-3">
+      <View className="-my-2.5 -mr-2.5 flex-row items-center justify-between">
+        <Text variant="strong">{title}</Text>
+        <IconButton
+          label={t('products.pack.remove')}
+          icon="trash-outline"
+          size={20}
+          tone="bad"
+          onPress={onRemove}
+        />
+      </View>
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name={`packs.${index}.unit`}
+          label={t('products.pack.unit')}
+          placeholder={t('products.pack.example')}
+          autoCapitalize="none"
+          className="flex-1"
+        />
+        <FormDecimalField
+          control={control}
+          name={`packs.${index}.factor`}
+          label={t('products.pack.holds')}
+          suffix={unit}
+          className="flex-1"
+        />
+      </View>
+      <ScannedField
+        control={control}
+        name={`packs.${index}.barcode`}
+        label={t('products.barcode')}
+      />
+      <View className="flex-row gap-3">
+        {(['retailPrice', 'wholesalePrice'] as const).map(price => (
+          <FormDecimalField
+            key={price}
+            control={control}
+            name={`packs.${index}.${price}`}
+            optional
+            label={t(`products.${price}`)}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      <Text variant="caption">{t('products.pack.priceHint')}</Text>
+    </Card>
+  );
+}
+
+export function PackFields({control}: {control: ProductControl}) {
+  const {t} = useTranslation();
+  const {fields, append, remove} = useFieldArray({control, name: 'packs'});
+  return (
+    <>
+      {fields.length === 0 && (
+        <Text variant="caption">{t('products.pack.hint')}</Text>
+      )}
+      {fields.map(({id}, index) => (
+        <PackCard
+          key={id}
+          control={control}
+          index={index}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {fields.length < MOST_PACKS && (
+        <Button
+          label={t('products.pack.add')}
+          icon="add"
+          variant="secondary"
+          onPress={() => append(BLANK_PACK)}
+        />
+      )}
+    </>
+  );
+}

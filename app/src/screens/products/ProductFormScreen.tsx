@@ -1,0 +1,106 @@
+import type {Product} from '@stockslip/core/api/records';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormTextField} from '../../components/form/fields';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import type {ScreenProps} from '../../navigation/types';
+import {
+  useRemoveProductPhotoMutation,
+  useSetProductPhotoMutation,
+} from '../../services/productsApi';
+import {useProduct} from '../../sync/useRecords';
+import {useKeep} from '../../sync/useSync';
+import {RecordScreen} from '../records/RecordScreen';
+import {SaveButton} from '../records/SaveButton';
+import {useLeaveSaved} from '../records/useLeaveSaved';
+import {useRecordForm} from '../records/useRecordForm';
+import {PackFields} from './PackFields';
+import {PhotoField, type PhotoChange} from './PhotoField';
+import {IdentityFields, LimitFields, PriceFields} from './ProductFields';
+import {productForm, productValues} from './productForm';
+import {useProductSaver} from './useProductSaver';
+
+function useSavePhoto() {
+  const keep = useKeep();
+  const [setPhoto] = useSetProductPhotoMutation();
+  const [removePhoto] = useRemoveProductPhotoMutation();
+  return (id: string, body: Uint8Array | null) => {
+    const params = {id};
+    const saving = body ? setPhoto({params, body}) : removePhoto({params});
+    return keep('products', saving.unwrap());
+  };
+}
+
+function ProductEditor({
+  title,
+  product,
+}: {
+  title: string;
+  product: Partial<Product>;
+}) {
+  const {t} = useTranslation();
+  const leave = useLeaveSaved();
+  const savePhoto = useSavePhoto();
+  const [photo, setPhoto] = useState<PhotoChange>();
+  const form = useRecordForm({
+    id: product.id,
+    schema: productForm,
+    defaultValues: productValues(product),
+    saver: useProductSaver(),
+    async onSaved({id}) {
+      if (photo !== undefined) await savePhoto(id, photo);
+      leave();
+    },
+  });
+  const {control} = form;
+
+  return (
+    <Screen
+      title={title}
+      unsaved={form.unsaved || (photo !== undefined && !form.busy)}
+      footer={<SaveButton form={form} />}
+    >
+      <PhotoField
+        photoUrl={product.photoUrl}
+        change={photo}
+        onChange={setPhoto}
+      />
+      <IdentityFields control={control} />
+      <FormTextField
+        control={control}
+        name="spec"
+        optional
+        label={t('products.spec')}
+        placeholder={t('products.specExample')}
+      />
+      <Section title={t('products.prices')}>
+        <PriceFields control={control} />
+      </Section>
+      <Section title={t('products.limits')}>
+        <LimitFields control={control} />
+      </Section>
+      <Section title={t('products.packs')}>
+        <PackFields control={control} />
+      </Section>
+    </Screen>
+  );
+}
+
+export function ProductFormScreen({route}: ScreenProps<'ProductForm'>) {
+  const {t} = useTranslation();
+  const {id, barcode} = route.params ?? {};
+  const query = useProduct(id);
+  const title = t(id ? 'products.edit' : 'products.new');
+
+  return id ? (
+    <RecordScreen title={title} query={query}>
+      {product => <ProductEditor title={title} product={product} />}
+    </RecordScreen>
+  ) : (
+    <ProductEditor
+      title={title}
+      product={{barcode, unit: t('products.usualUnit')}}
+    />
+  );
+}

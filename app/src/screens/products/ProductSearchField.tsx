@@ -1,0 +1,51 @@
+import type {Product} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import {useCatalogue} from '../../sync/useCatalogue';
+import type {ScanReply} from '../scanning/scanReply';
+import {ScanSearchField} from '../scanning/ScanSearchField';
+
+interface Props {
+  value: string;
+  onChangeText: (text: string) => void;
+  onFound: (product: Product) => void;
+  /** Offered when no product has a scanned barcode. */
+  onCreate?: (barcode: string) => void;
+}
+
+export function ProductSearchField({onFound, onCreate, ...field}: Props) {
+  const {t} = useTranslation();
+  const catalogue = useCatalogue();
+
+  async function lookUp(code: string): Promise<ScanReply> {
+    const match = await catalogue.findByCode(code);
+    if (match) {
+      onFound(match.product);
+      return {outcome: 'accepted', message: match.product.name};
+    }
+    // The return key also sends words that were typed to search.
+    const similar = await catalogue.searchProducts(
+      {q: code, active: 'any'},
+      {limit: 1},
+    );
+    if (similar.length > 0) {
+      field.onChangeText(code);
+      return {outcome: 'accepted', message: ''};
+    }
+    return {
+      outcome: 'refused',
+      message: t('products.unknownCode', {code}),
+      action: onCreate && {
+        label: t('common.create'),
+        onPress: () => onCreate(code),
+      },
+    };
+  }
+
+  return (
+    <ScanSearchField
+      {...field}
+      placeholder={t('products.search')}
+      onScan={lookUp}
+    />
+  );
+}

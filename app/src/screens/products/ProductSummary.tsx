@@ -1,0 +1,88 @@
+import {packPrice} from '@stockslip/core/records/packs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {StatCard} from '../../components/StatCard';
+import {useFormat} from '../../hooks/useFormat';
+import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+import {FactsCard} from '../records/FactsCard';
+import {InactiveBadge} from '../records/InactiveBadge';
+import {joinNotes} from '../records/joinNotes';
+import {RecordHeading} from '../records/RecordHeading';
+import {StockBadge} from '../stock/StockBadge';
+import {StockTable, StockUpdated} from '../stock/StockTable';
+import {useStockText} from '../stock/useStockText';
+import {ProductThumb} from './ProductThumb';
+
+export function ProductSummary({product}: {product: StockedProduct}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {inPacks, withUnit} = useStockText();
+  const {unit, stock, costPrice, minStock, maxStock} = product;
+  const total = qtyIn(stock);
+
+  return (
+    <>
+      <RecordHeading
+        picture={
+          <ProductThumb
+            product={product}
+            size={product.photoUrl ? 'lg' : 'md'}
+          />
+        }
+        name={product.name}
+        note={joinNotes(product.code, product.spec)}
+        badges={
+          <>
+            <StockBadge product={product} />
+            <InactiveBadge record={product} />
+          </>
+        }
+      />
+      <View className="flex-row gap-2.5">
+        <StatCard
+          label={t('products.inStock')}
+          value={format.qty(total)}
+          note={joinNotes(unit, inPacks(product, total))}
+        />
+        <StatCard
+          label={t('products.retailPrice')}
+          value={format.money(product.retailPrice)}
+          note={t('products.perUnit', {unit})}
+        />
+      </View>
+      {stock.length > 0 && (
+        <Card className="gap-2">
+          <StockTable levels={stock} />
+          <StockUpdated levels={stock} />
+        </Card>
+      )}
+      <FactsCard
+        title={t('products.details')}
+        facts={[
+          [t('products.wholesalePrice'), format.amount(product.wholesalePrice)],
+          [t('products.costPrice'), costPrice && format.price(costPrice)],
+          [t('products.barcode'), product.barcode],
+          [t('products.minStock'), minStock && withUnit(minStock, unit)],
+          [t('products.maxStock'), maxStock && withUnit(maxStock, unit)],
+        ]}
+      />
+      <SettingsGroup title={t('products.packs')}>
+        {product.packs.map(pack => (
+          <ListRow
+            key={pack.unit}
+            bare
+            title={`${pack.unit} = ${withUnit(pack.factor, unit)}`}
+            subtitle={pack.barcode}
+            value={format.money(packPrice(product, pack, 'retailPrice'))}
+            valueNote={t('products.atWholesale', {
+              price: format.amount(packPrice(product, pack, 'wholesalePrice')),
+            })}
+          />
+        ))}
+      </SettingsGroup>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type {Product} from '@stockslip/core/api/records';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../components/ActionButton';
+import {ChipChoice} from '../../components/ChipChoice';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SwipeRow} from '../../components/SwipeRow';
+import {useFormat} from '../../hooks/useFormat';
+import type {ScreenProps} from '../../navigation/types';
+import {qtyIn} from '../../sync/stockLevels';
+import {useRecordCounts} from '../../sync/useRecords';
+import {useProductSearch} from '../../sync/useSearch';
+import {joinNotes} from '../records/joinNotes';
+import {NoMatches} from '../records/NoMatches';
+import {SyncProgress} from '../records/SyncProgress';
+import {useStockText} from '../stock/useStockText';
+import {NoProducts} from './NoProducts';
+import {ProductSearchField} from './ProductSearchField';
+import {ProductThumb} from './ProductThumb';
+import {useNewProductActions} from './useNewProductActions';
+import {useProductActions} from './useProductActions';
+
+export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {withUnit} = useStockText();
+  const add = useNewProductActions();
+  const actionsFor = useProductActions();
+  const [q, setQ] = useState('');
+  const [active, setActive] = useState(true);
+  const search = useProductSearch({q, active});
+  const noProducts = !useRecordCounts().data?.products;
+
+  const open = ({id}: Product) => navigation.navigate('ProductDetail', {id});
+  const createWith = (barcode: string) =>
+    navigation.navigate('ProductForm', {barcode});
+
+  return (
+    <Screen
+      title={t('common.places.Products')}
+      scroll={false}
+      menu={add && !noProducts ? [add.import] : undefined}
+      floating={add && !noProducts && <ActionButton {...add.create} />}
+    >
+      <PagedList
+        {...search}
+        toolbar={
+          <>
+            <ProductSearchField
+              value={q}
+              onChangeText={setQ}
+              onFound={open}
+              onCreate={add ? createWith : undefined}
+            />
+            {!noProducts && (
+              <ChipChoice
+                label={t('lists.show')}
+                options={[
+                  {value: true, label: t('lists.active')},
+                  {value: false, label: t('lists.inactive')},
+                ]}
+                value={active}
+                onChange={setActive}
+              />
+            )}
+            <SyncProgress />
+          </>
+        }
+        keyOf={product => product.id}
+        renderItem={product => (
+          <SwipeRow label={product.name} actions={actionsFor(product)}>
+            <ListRow
+              bare
+              leading={<ProductThumb product={product} />}
+              title={product.name}
+              subtitle={joinNotes(product.code, product.spec)}
+              value={format.money(product.retailPrice)}
+              valueNote={withUnit(qtyIn(product.stock), product.unit)}
+              onPress={() => open(product)}
+            />
+          </SwipeRow>
+        )}
+        empty={noProducts ? <NoProducts /> : <NoMatches q={q} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import {newProduct, type Product} from '@stockslip/core/api/records';
+import {
+  productProblems,
+  type NewProduct,
+} from '@stockslip/core/records/products';
+import type {Control} from 'react-hook-form';
+import type {z} from 'zod';
+import {moneyAsTyped, qtyAsTyped, zeroIfBlank} from '../records/figures';
+
+const {costPrice, retailPrice, wholesalePrice} = newProduct.shape;
+
+export const productForm = newProduct
+  .extend({
+    costPrice: zeroIfBlank(costPrice),
+    retailPrice: zeroIfBlank(retailPrice),
+    wholesalePrice: zeroIfBlank(wholesalePrice),
+  })
+  .transform((fields, context): NewProduct => {
+    for (const [path, message] of Object.entries(productProblems(fields)))
+      context.addIssue({code: 'custom', message, path: path.split('.')});
+    return fields;
+  });
+
+export type ProductValues = z.input<typeof productForm>;
+export type ProductControl = Control<ProductValues, unknown, NewProduct>;
+
+export const productValues = (product: Partial<Product>): ProductValues => ({
+  name: product.name ?? '',
+  code: product.code ?? product.barcode ?? '',
+  unit: product.unit ?? '',
+  barcode: product.barcode ?? null,
+  spec: product.spec ?? null,
+  retailPrice: moneyAsTyped(product.retailPrice),
+  wholesalePrice: moneyAsTyped(product.wholesalePrice),
+  costPrice: moneyAsTyped(product.costPrice),
+  minStock: qtyAsTyped(product.minStock),
+  maxStock: qtyAsTyped(product.maxStock),
+  packs: (product.packs ?? []).map(pack => ({
+    ...pack,
+    factor: qtyAsTyped(pack.factor) ?? '',
+  })),
+});

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useField, type Binding} from '../../components/form/fields';
+import {IconButton} from '../../components/IconButton';
+import {TextField} from '../../components/TextField';
+import {ScanSheet} from '../scanning/ScanSheet';
+
+/** A form's field for a code, which can be typed or read with the camera. */
+export function ScannedField<Values extends FieldValues, Output>({
+  label,
+  ...binding
+}: Binding<Values, Output> & {label: string}) {
+  const {t} = useTranslation();
+  const {ref, value, error, onChange, onBlur} = useField(binding);
+  const [scanning, setScanning] = useState(false);
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={label}
+        value={String(value ?? '')}
+        error={error}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        autoCapitalize="none"
+        autoCorrect={false}
+        // A scanner that types then replaces the old code, and does not add to it.
+        selectTextOnFocus
+        trailing={
+          <View className="-mr-3">
+            <IconButton
+              label={t('common.scan')}
+              icon="barcode-outline"
+              tone="accent"
+              onPress={() => setScanning(true)}
+            />
+          </View>
+        }
+      />
+      <ScanSheet
+        visible={scanning}
+        onScan={code => void onChange(code)}
+        onClose={() => setScanning(false)}
+      />
+    </>
+  );
+}

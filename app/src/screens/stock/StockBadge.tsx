@@ -1,0 +1,22 @@
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {stockBreach} from '@stockslip/core/warnings/warnings';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components/Badge';
+import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+
+/** Like the warnings, it speaks of the total in all warehouses. */
+export function StockBadge({product}: {product: StockedProduct}) {
+  const {t} = useTranslation();
+  const total = qtyIn(product.stock);
+  if (product.active && dec(total).lte(ZERO))
+    return <Badge label={t('stock.out')} tone="bad" />;
+
+  switch (stockBreach(product, total)?.kind) {
+    case 'low_stock':
+      return <Badge label={t('stock.low')} tone="caution" />;
+    case 'over_stock':
+      return <Badge label={t('stock.over')} tone="accent" />;
+    default:
+      return null;
+  }
+}

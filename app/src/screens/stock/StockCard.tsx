@@ -1,0 +1,74 @@
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Divider} from '../../components/Divider';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+import {ProductThumb} from '../products/ProductThumb';
+import {joinNotes} from '../records/joinNotes';
+import {StockBadge} from './StockBadge';
+import {StockTable, StockUpdated} from './StockTable';
+import {useStockText} from './useStockText';
+
+interface Props {
+  product: StockedProduct;
+  /** The warehouse whose quantity heads the card. With none, the total does. */
+  warehouseId?: string;
+  expanded: boolean;
+  onToggle: () => void;
+}
+
+export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const {inPacks} = useStockText();
+  const qty = qtyIn(product.stock, warehouseId);
+
+  return (
+    <Card flush label={product.name}>
+      <Tap aria-expanded={expanded} onPress={onToggle}>
+        <ListRow
+          bare
+          leading={<ProductThumb product={product} />}
+          title={product.name}
+          subtitle={joinNotes(
+            product.code,
+            product.spec,
+            inPacks(product, qty),
+          )}
+          badge={<StockBadge product={product} />}
+          value={format.qty(qty)}
+          valueTone={dec(qty).lt(ZERO) ? 'bad' : 'ink'}
+          valueNote={product.unit}
+        />
+      </Tap>
+      {expanded && (
+        <View className="px-3.5">
+          <Divider className="mb-2.5" />
+          <StockTable levels={product.stock} />
+          <View className="flex-row items-center gap-3">
+            <StockUpdated levels={product.stock} />
+            <Tap
+              className="ml-auto flex-row items-center gap-0.5"
+              onPress={() =>
+                navigation.navigate('ProductDetail', {id: product.id})
+              }
+            >
+              <Text variant="caption" weight="semibold" tone="accent">
+                {t('stock.details')}
+              </Text>
+              <Icon name="chevron-forward" size={14} tone="accent" />
+            </Tap>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChipChoice} from '../../components/ChipChoice';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {useWarehouses} from '../../sync/useLists';
+import {useRecordCounts} from '../../sync/useRecords';
+import {useProductSearch} from '../../sync/useSearch';
+import {NoProducts} from '../products/NoProducts';
+import {ProductSearchField} from '../products/ProductSearchField';
+import {CopyAge} from '../records/CopyAge';
+import {NoMatches} from '../records/NoMatches';
+import {SyncProgress} from '../records/SyncProgress';
+import {StockCard} from './StockCard';
+
+const ALL = 'all';
+const LOW = 'low';
+
+export function StockScreen() {
+  const {t} = useTranslation();
+  const [q, setQ] = useState('');
+  const [chip, setChip] = useState(ALL);
+  /** Null once the user has closed a card. Until they touch one, a lone result is open. */
+  const [chosenId, setChosenId] = useState<string | null>();
+
+  const warehouses = useWarehouses().filter(({active}) => active);
+  const heldIn = warehouses.find(({id}) => id === chip)?.id;
+  const low = chip === LOW;
+  const search = useProductSearch({q, heldIn, low});
+  const noProducts = useRecordCounts().data?.products === 0;
+
+  const loneId = search.items?.length === 1 ? search.items[0]?.id : null;
+  const expandedId = chosenId === undefined ? loneId : chosenId;
+
+  const chips = [
+    {value: ALL, label: t('common.all')},
+    ...(warehouses.length > 1 ? warehouses : []).map(({id, name}) => ({
+      value: id,
+      label: name,
+    })),
+    {value: LOW, label: t('stock.low')},
+  ];
+
+  function empty() {
+    if (noProducts) return <NoProducts />;
+    if (q.trim()) return <NoMatches q={q} />;
+    return low ? (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="good"
+        title={t('stock.nothingLow')}
+        message={t('stock.nothingLowHint')}
+      />
+    ) : (
+      <EmptyState
+        icon="cube-outline"
+        title={t('stock.nothingHeld')}
+        message={t('stock.nothingHeldHint')}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('common.places.Stock')} scroll={false}>
+      <PagedList
+        {...search}
+        toolbar={
+          <>
+            <ProductSearchField
+              value={q}
+              onChangeText={text => {
+                setQ(text);
+                setChosenId(undefined);
+              }}
+              onFound={product => {
+                setQ(product.code);
+                setChip(ALL);
+                setChosenId(product.id);
+              }}
+            />
+            {!noProducts && (
+              <ChipChoice
+                label={t('lists.show')}
+                options={chips}
+                value={heldIn ?? (low ? LOW : ALL)}
+                onChange={setChip}
+              />
+            )}
+            <SyncProgress />
+            <CopyAge />
+          </>
+        }
+        keyOf={product => product.id}
+        renderItem={product => (
+          <StockCard
+            product={product}
+            warehouseId={heldIn}
+            expanded={product.id === expandedId}
+            onToggle={() =>
+              setChosenId(product.id === expandedId ? null : product.id)
+            }
+          />
+        )}
+        empty={empty()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type {Product} from '@stockslip/core/api/records';
+import {splitQty} from '@stockslip/core/records/packs';
+import type {Language} from '@stockslip/core/text/languages';
+import pluralize from 'pluralize';
+
+// Units are the shop's own words, so only a plain English one is made plural.
+const unitFor = (qty: string, unit: string, language: Language) =>
+  language === 'en' && qty !== '1' && /^[a-z]{3,}$/i.test(unit)
+    ? pluralize(unit)
+    : unit;
+
+/** "3 cases + 5", or nothing where the quantity does not fill a pack. */
+export function inPacks(
+  product: Pick<Product, 'unit' | 'packs'>,
+  qty: string,
+  language: Language,
+  formatQty: (qty: string) => string,
+) {
+  const parts = splitQty(product, qty);
+  if (parts.every(({unit}) => unit === product.unit)) return undefined;
+  return parts
+    .map(({qty, unit}) =>
+      unit === product.unit
+        ? formatQty(qty)
+        : `${formatQty(qty)} ${unitFor(qty, unit, language)}`,
+    )
+    .join(' + ');
+}

@@ -40,12 +40,22 @@ const RARE_HAN = /[\u3400-\u4dbf\u{20000}-\u{2a6df}]/u;
 
 const isAscii = (character: string) => character < '\x80';
 
-export function canPrint(character: string, charset: Charset) {
-  if (isAscii(character) || charset === 'utf8') return true;
+function inFont(character: string, charset: Charset) {
   const bytes = encodeText(character, charset);
   if (!hasChinese(charset)) return bytes[0] !== QUESTION_MARK;
   // GB18030 can spell all of Unicode in four bytes, but of those a printer's font has only Chinese.
   return bytes.length === 2 || (bytes.length === 4 && RARE_HAN.test(character));
+}
+
+// Encoding character by character would be most of the work of laying out a long slip.
+const answers = new Map<string, boolean>();
+
+export function canPrint(character: string, charset: Charset) {
+  if (isAscii(character) || charset === 'utf8') return true;
+  const key = charset + character;
+  const answer = answers.get(key) ?? inFont(character, charset);
+  answers.set(key, answer);
+  return answer;
 }
 
 /** In a Chinese code page, whatever is not ASCII takes two columns: é as well as 茶. */

@@ -81,10 +81,13 @@ export interface Printable {
   whole: boolean;
 }
 
+/** €5 becomes EUR 5, not EUR5. */
+const spaceFrom = (neighbour = '') => (/\w/.test(neighbour) ? ' ' : '');
+
 function substitute(character: string, charset: Charset, currency: string) {
+  if (canPrint(character, charset)) return character;
   const codes = CURRENCY_CODES[character];
   return [
-    character,
     LOOKALIKES[character],
     codes?.includes(currency) ? currency : codes?.[0],
     character.normalize('NFKD').replace(TAKES_NO_ROOM, ''),
@@ -108,10 +111,12 @@ export function printable(
     .normalize('NFC')
     .replace(TAKES_NO_ROOM, '')
     .replace(CONTROLS_AND_SPACES, ' ')
-    .replace(NOT_ASCII, character => {
+    .replace(NOT_ASCII, (character, at: number, line: string) => {
       const nearest = substitute(character, charset, currency);
       whole &&= nearest !== undefined;
-      return nearest ?? '?';
+      if (!nearest || !CURRENCY_CODES[character]?.includes(nearest))
+        return nearest ?? '?';
+      return spaceFrom(line[at - 1]) + nearest + spaceFrom(line[at + 1]);
     })
     .trim();
   return {text, whole};

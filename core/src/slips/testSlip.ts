@@ -4,15 +4,15 @@ import {charsets, CHARSETS, type Charset} from './charsets';
 import {slipLabels} from './labels';
 import {COLUMNS, type PaperWidth} from './paper';
 
-/** Each has characters that come out wrong on a printer that has only the sets before it. */
+/** Each ends in plain digits, or a printer that misreads its last character could swallow the line feed. */
 export const CHARSET_SAMPLES: Record<Charset, string> = {
-  cp437: 'Café niño über £ ¥',
-  cp850: 'Café niño ÁÍÓÚ São £',
-  cp858: 'Café niño ÁÍÓÚ São €',
-  cp1252: 'Café niño ÁÍÓÚ œuf €',
-  gbk: '中文打印 茶叶 ￥',
-  gb18030: '中文打印 茶叶 䶮 €',
-  utf8: '中文打印 Café niño €',
+  cp437: 'Café niño über £ ¥9.50',
+  cp850: 'Café niño ÁÍÓÚ São £9.50',
+  cp858: 'Café niño ÁÍÓÚ São €9.50',
+  cp1252: 'Café niño ÁÍÓÚ œuf €9.50',
+  gbk: '中文打印 茶叶 ￥9.50',
+  gb18030: '中文打印 茶叶 䶮 €9.50',
+  utf8: '中文打印 Café niño €9.50',
 };
 
 export const charsetLabel = (charset: Charset) =>

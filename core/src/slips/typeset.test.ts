@@ -79,11 +79,11 @@ describe('a table', () => {
 
 test.each([
   ['€5 £5', 'cp1252', 'USD', '€5 £5'],
-  ['€5 £5', 'cp850', 'USD', 'EUR5 £5'],
-  ['5\u00a0€ £5', 'gbk', 'USD', '5 EUR GBP5'],
-  ['£5', 'gbk', 'EGP', 'EGP5'],
+  ['€5 £5', 'cp850', 'USD', 'EUR 5 £5'],
+  ['5\u00a0€ £5', 'gbk', 'USD', '5 EUR GBP 5'],
+  ['£5', 'gbk', 'EGP', 'EGP 5'],
   ['¥5', 'gbk', 'CNY', '￥5'],
-  ['₹5', 'gb18030', 'INR', 'INR5'],
+  ['₹5', 'gb18030', 'INR', 'INR 5'],
   ['Peña Straße', 'gbk', 'USD', 'Pena Strasse'],
   ['Łódź “Cafe\u0301”…', 'cp437', 'USD', 'Lódz "Café"...'],
   ['a\x1b@\x1dV\0b\u202e', 'utf8', 'USD', 'a @ V b'],

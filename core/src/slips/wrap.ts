@@ -10,12 +10,15 @@ export function wrap(text: string, columns: number, charset: Charset) {
 
   const lines: string[] = [];
   let line = '';
+  let used = 0;
   const add = (piece: string) => {
-    if (columnsOf(line + piece, charset) <= columns) {
+    used += columnsOf(piece, charset);
+    if (used <= columns) {
       line += piece;
     } else {
       lines.push(line.trimEnd());
       line = piece.trimStart();
+      used = columnsOf(line, charset);
     }
   };
 

@@ -1,8 +1,13 @@
 import type {Screens} from '../../navigation/types';
+import {DocumentDetailScreen} from './DocumentDetailScreen';
+import {DocumentsScreen} from './DocumentsScreen';
 
 export type DocumentsParams = {
-  Documents: undefined;
+  Documents: {partnerId: string} | undefined;
   DocumentDetail: {id: string};
 };
 
-export const documentsScreens: Partial<Screens<DocumentsParams>> = {};
+export const documentsScreens: Screens<DocumentsParams> = {
+  Documents: DocumentsScreen,
+  DocumentDetail: DocumentDetailScreen,
+};

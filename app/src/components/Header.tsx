@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnline} from '../hooks/useOnline';
 import {isTopLevel} from '../navigation/topLevel';
-import {useWarningCount} from '../hooks/useWarningCount';
+import {useWarningCounts} from '../services/warningsApi';
 import {classes} from '../theme/classes';
 import type {Action} from './action';
 import {ActionSheet} from './ActionSheet';
@@ -77,7 +77,7 @@ function OnlineDot() {
 function Bell() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {total} = useWarningCount();
+  const {total} = useWarningCounts();
   return (
     <Tap
       aria-label={t('common.bell', {count: total})}

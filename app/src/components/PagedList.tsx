@@ -24,6 +24,10 @@ interface Props<Item> {
   toolbar?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** No gap between rows, as in a table. */
+  joined?: boolean;
+  stickyHeaderIndices?: number[];
+  getItemType?: (item: Item) => string;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -45,7 +49,8 @@ export function PagedList<Item>({
   toolbar,
   header,
   footer,
-  ref,
+  joined,
+  ...list
 }: Props<Item>) {
   const {t} = useTranslation();
   const errorText = useErrorText();
@@ -66,11 +71,11 @@ export function PagedList<Item>({
         </View>
       ) : null}
       <FlashList
-        ref={ref}
+        {...list}
         data={items}
         keyExtractor={keyOf}
         renderItem={({item, index}) => renderItem(item, index)}
-        ItemSeparatorComponent={Gap}
+        ItemSeparatorComponent={joined ? undefined : Gap}
         ListHeaderComponent={
           header ? <View className="gap-3 pb-3">{header}</View> : null
         }

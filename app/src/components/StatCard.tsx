@@ -7,6 +7,7 @@ interface Props {
   value: string;
   note?: string;
   noteTone?: Tone;
+  footnote?: string;
   onPress?: () => void;
 }
 
@@ -17,7 +18,14 @@ function variantFor({length}: string) {
   return length <= 13 ? 'heading' : length <= 15 ? 'strong' : 'small';
 }
 
-export function StatCard({label, value, note, noteTone, onPress}: Props) {
+export function StatCard({
+  label,
+  value,
+  note,
+  noteTone,
+  footnote,
+  onPress,
+}: Props) {
   return (
     <Card
       onPress={onPress}
@@ -39,6 +47,7 @@ export function StatCard({label, value, note, noteTone, onPress}: Props) {
           {note}
         </Text>
       ) : null}
+      {footnote ? <Text variant="caption">{footnote}</Text> : null}
     </Card>
   );
 }

@@ -90,6 +90,8 @@ function dateFormats(
   return {
     date: dayFormatter(date),
     monthDay: dayFormatter({month: 'short', day: 'numeric'}),
+    month: dayFormatter({month: 'short'}),
+    monthYear: dayFormatter({month: 'short', year: 'numeric'}),
     weekday: dayFormatter({weekday: 'short'}),
     dateTime: formatter({...date, ...time}),
     time: formatter(time),

@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
+import {draftsReducer} from '../features/drafts/draftsReducer';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
 import {sessionSlice} from '../features/session/sessionSlice';
 import {api} from '../services/api';
@@ -8,5 +9,6 @@ export const rootReducer = (storage: KeyValueStorage) =>
   combineReducers({
     api: api.reducer,
     session: sessionSlice.reducer,
+    drafts: draftsReducer,
     preferences: preferencesReducer(storage),
   });

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type {z} from 'zod';
 import {useErrorText} from '../../hooks/useErrorText';
-import {asFailure} from '../../services/failure';
+import {asFailure, type Failure} from '../../services/failure';
 import {useToast} from '../useToast';
 
 interface Options<Input extends FieldValues, Output> {
@@ -17,12 +17,15 @@ interface Options<Input extends FieldValues, Output> {
   defaultValues: NoInfer<DefaultValues<Input>>;
   /** What it throws is shown: beside the fields that it names, or else in a toast. */
   onSubmit: (values: Output) => unknown;
+  /** Puts a failure beside a field, in this form's own words. */
+  explain?: (failure: Failure) => Partial<Record<Path<Input>, string>> | void;
 }
 
 export function useAppForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
+  explain,
 }: Options<Input, Output>) {
   const toast = useToast();
   const errorText = useErrorText();
@@ -33,10 +36,11 @@ export function useAppForm<Input extends FieldValues, Output>({
 
   const showRefusal = (error: unknown) => {
     const failure = asFailure(error);
-    const problems =
-      failure.code === 'duplicate'
+    const problems: Record<string, string | undefined> =
+      explain?.(failure) ??
+      (failure.code === 'duplicate'
         ? {[failure.field]: errorText(failure)}
-        : (failure.fields ?? {});
+        : (failure.fields ?? {}));
     const inForm = Object.entries(problems).filter(
       ([path]) => get(form.getValues(), path) !== undefined,
     );

@@ -1,1 +1,57 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Buy, sell, count and print.',
+  signIn: 'Sign in',
+  ended: 'You were signed out. Your drafts are still on this phone.',
+  server: {
+    label: 'Server address',
+    hint: 'Each business runs its own. The owner knows it.',
+    invalid: 'Enter an address such as stock.example.com.',
+    needsHttps: 'The address must start with https://.',
+    unreachable:
+      'No Stockslip server answers there. Check the address and your connection.',
+  },
+  address: {
+    way: 'E-mail or phone',
+    label: 'E-mail or phone number',
+    hint: 'You will get a code. There is no password.',
+    optionalHint:
+      'Optional. With one you can sign in again without a new invite.',
+    noSender:
+      'This server can’t send codes that way. Try e-mail in place of phone, or the reverse.',
+  },
+  invite: {
+    way: 'Invite',
+    label: 'Invite code',
+    scan: 'Scan the invite',
+    join: 'Join the company',
+    notAnInvite: 'That is not a Stockslip invite.',
+    wrong: 'This invite is wrong, used or expired. Ask the owner for another.',
+  },
+  code: {
+    send: 'Send me a code',
+    title: 'Enter your code',
+    sentTo: 'We sent six digits to {{address}}.',
+    label: 'Code',
+    sixDigits: 'The code has six digits.',
+    eitherWrong: 'This code or the invite is wrong, used or expired.',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way.',
+  },
+  company: {
+    title: 'Create your company',
+    message: 'You will be its owner, and can invite your staff next.',
+    ownerName: 'Your name',
+    currencyHint:
+      'Three letters, such as USD or EUR. It can’t be changed later.',
+    create: 'Create company',
+    orOpen: 'Or open one of yours',
+    haveInvite: 'Invited? Go back to sign in',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your drafts stay on this phone until you sign in again.',
+    needsInvite:
+      'You will need a new invite from the owner to sign in again. Your drafts stay on this phone.',
+  },
+};

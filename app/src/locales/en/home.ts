@@ -1,1 +1,32 @@
-export const home = {};
+export const home = {
+  goods: 'Goods',
+  money: 'Money',
+  drafts_one: '{{count}} draft',
+  drafts_other: '{{count}} drafts',
+  onThisPhone: 'on this phone',
+  warnings_one: '{{count}} warning',
+  warnings_other: '{{count}} warnings',
+  stockAndDebts: 'stock, debts',
+  kinds: {
+    overdue_one: '{{count}} overdue',
+    overdue_other: '{{count}} overdue',
+    low_stock_one: '{{count}} running low',
+    low_stock_other: '{{count}} running low',
+    over_stock_one: '{{count}} overstocked',
+    over_stock_other: '{{count}} overstocked',
+  },
+  shortcuts: 'Shortcuts',
+  newProduct: 'New product',
+  newPartner: 'New partner',
+  newMember: 'New member card',
+  receiveDraft: 'Receive a draft',
+  steps: {
+    title: 'First steps',
+    progress: '{{taken}} of {{all}}',
+    hide: 'Hide the first steps',
+    products: 'Add or import your products',
+    partners: 'Add customers and suppliers',
+    purchase: 'Bring stock in',
+    sale: 'Sell and print your first slip',
+  },
+};

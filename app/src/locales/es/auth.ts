@@ -1,4 +1,61 @@
 import type {auth as source} from '../en/auth';
 import type {Translation} from '../translation';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof source> = {
+  tagline: 'Compra, vende, cuenta e imprime.',
+  signIn: 'Iniciar sesión',
+  ended: 'Se cerró tu sesión. Tus borradores siguen en este teléfono.',
+  server: {
+    label: 'Dirección del servidor',
+    hint: 'Cada negocio tiene el suyo. Pregunta al propietario.',
+    invalid: 'Escribe una dirección como stock.example.com.',
+    needsHttps: 'La dirección debe empezar por https://.',
+    unreachable:
+      'Ahí no responde ningún servidor de Stockslip. Revisa la dirección y tu conexión.',
+  },
+  address: {
+    way: 'Correo o teléfono',
+    label: 'Correo o número de teléfono',
+    hint: 'Recibirás un código. No hay contraseña.',
+    optionalHint: 'Opcional. Así podrás volver a entrar sin otra invitación.',
+    noSender:
+      'Este servidor no envía códigos por esa vía. Prueba con correo en vez de teléfono, o al revés.',
+  },
+  invite: {
+    way: 'Invitación',
+    label: 'Código de invitación',
+    scan: 'Escanea la invitación',
+    join: 'Unirme a la empresa',
+    notAnInvite: 'Eso no es una invitación de Stockslip.',
+    wrong:
+      'La invitación es incorrecta, ya se usó o caducó. Pide otra al propietario.',
+  },
+  code: {
+    send: 'Enviarme un código',
+    title: 'Escribe tu código',
+    sentTo: 'Enviamos seis dígitos a {{address}}.',
+    label: 'Código',
+    sixDigits: 'El código tiene seis dígitos.',
+    eitherWrong:
+      'Este código o la invitación es incorrecto, ya se usó o caducó.',
+    sendAgain: 'Enviar otro código',
+    sentAgain: 'Te enviamos otro código.',
+  },
+  company: {
+    title: 'Crea tu empresa',
+    message: 'Serás su propietario y después podrás invitar a tu personal.',
+    ownerName: 'Tu nombre',
+    currencyHint: 'Tres letras, como EUR o MXN. No se puede cambiar después.',
+    create: 'Crear empresa',
+    orOpen: 'O abre una de las tuyas',
+    haveInvite: '¿Tienes invitación? Vuelve al inicio',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    message:
+      'Tus borradores se quedan en este teléfono hasta que vuelvas a entrar.',
+    needsInvite:
+      'Necesitarás otra invitación del propietario para volver a entrar. Tus borradores se quedan en este teléfono.',
+  },
+};

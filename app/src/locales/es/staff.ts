@@ -1,4 +1,51 @@
 import type {staff as source} from '../en/staff';
 import type {Translation} from '../translation';
 
-export const staff: Translation<typeof source> = {};
+export const staff: Translation<typeof source> = {
+  title: 'Personal y roles',
+  add: 'Invitar a alguien',
+  alone:
+    'Por ahora solo estás tú. Invita a tu personal y cada uno verá su trabajo en su teléfono.',
+  you: 'Tú',
+  invited: 'Invitado',
+  name: 'Nombre',
+  roles: 'Roles',
+  needsRole: 'Elige al menos un rol.',
+  duties: {
+    owner: 'Todo, incluidos personal, ajustes y anulaciones',
+    sales: 'Vende, acepta devoluciones y cobra. No ve costes',
+    warehouse: 'Compra, traslada y cuenta. Ve costes',
+    bookkeeper: 'Pagos, gastos, saldos y beneficio',
+  },
+  createInvite: 'Crear invitación',
+  newInvite: 'Nueva invitación',
+  invite: {
+    title: 'Invitación para {{name}}',
+    howTo:
+      'En su teléfono, debe abrir Stockslip, elegir Invitación y escanear esto.',
+    qr: 'La invitación como código QR',
+    validity: 'Sirve una sola vez, hasta el {{date}}.',
+    message:
+      'Únete a {{company}} en Stockslip.\nDirección del servidor: {{server}}\nCódigo de invitación: {{inviteCode}}',
+  },
+  signOut: {
+    action: 'Cerrar sus sesiones',
+    question: '¿Cerrar todas las sesiones de {{name}}?',
+    effect:
+      'Úsalo si se pierde un teléfono. Podrá volver a entrar con su correo, su número o una nueva invitación.',
+    done: 'Se cerraron las sesiones de {{name}}.',
+  },
+  deactivate: {
+    action: 'Desactivar',
+    question: '¿Desactivar a {{name}}?',
+    effect: 'Perderá el acceso de inmediato. Sus documentos se conservan.',
+    done: 'Se desactivó a {{name}}.',
+  },
+  reactivate: {
+    action: 'Reactivar',
+    question: '¿Reactivar a {{name}}?',
+    effect:
+      'Podrá volver a entrar con su correo, su número o una nueva invitación.',
+    done: 'Se reactivó a {{name}}.',
+  },
+};

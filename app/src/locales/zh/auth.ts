@@ -1,4 +1,55 @@
 import type {auth as source} from '../en/auth';
 import type {Translation} from '../translation';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof source> = {
+  tagline: '进货、销售、盘点、打单。',
+  signIn: '登录',
+  ended: '你已被退出登录，草稿仍保存在本机。',
+  server: {
+    label: '服务器地址',
+    hint: '每家公司使用自己的服务器，可向老板询问。',
+    invalid: '请输入类似 stock.example.com 的地址。',
+    needsHttps: '地址必须以 https:// 开头。',
+    unreachable: '该地址没有 Stockslip 服务器响应，请检查地址和网络。',
+  },
+  address: {
+    way: '邮箱或手机',
+    label: '邮箱或手机号',
+    hint: '我们会发送验证码，无需密码。',
+    optionalHint: '选填。填写后，再次登录无需新的邀请码。',
+    noSender: '此服务器不支持这种发送方式，请在邮箱和手机号之间换一种。',
+  },
+  invite: {
+    way: '邀请码',
+    label: '邀请码',
+    scan: '扫描邀请码',
+    join: '加入公司',
+    notAnInvite: '这不是 Stockslip 的邀请码。',
+    wrong: '邀请码有误、已使用或已过期，请向老板索取新的。',
+  },
+  code: {
+    send: '发送验证码',
+    title: '输入验证码',
+    sentTo: '六位验证码已发送至 {{address}}。',
+    label: '验证码',
+    sixDigits: '验证码为六位数字。',
+    eitherWrong: '验证码或邀请码有误、已使用或已过期。',
+    sendAgain: '重新发送',
+    sentAgain: '新的验证码已发送。',
+  },
+  company: {
+    title: '创建公司',
+    message: '你将成为公司的老板，之后可以邀请员工。',
+    ownerName: '你的姓名',
+    currencyHint: '三位字母，如 CNY、USD，创建后不能更改。',
+    create: '创建公司',
+    orOpen: '或进入已有的公司',
+    haveInvite: '已有邀请码？返回登录',
+  },
+  signOut: {
+    action: '退出登录',
+    title: '退出登录？',
+    message: '草稿会保留在本机，再次登录后可继续使用。',
+    needsInvite: '再次登录需要老板发新的邀请码。草稿会保留在本机。',
+  },
+};

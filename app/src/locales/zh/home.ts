@@ -1,4 +1,30 @@
 import type {home as source} from '../en/home';
 import type {Translation} from '../translation';
 
-export const home: Translation<typeof source> = {};
+export const home: Translation<typeof source> = {
+  goods: '货品',
+  money: '资金',
+  drafts_other: '{{count}} 份草稿',
+  onThisPhone: '保存在本机',
+  warnings_other: '{{count}} 条预警',
+  stockAndDebts: '库存与欠款',
+  kinds: {
+    overdue_other: '{{count}} 条逾期',
+    low_stock_other: '{{count}} 条库存不足',
+    over_stock_other: '{{count}} 条库存积压',
+  },
+  shortcuts: '快捷操作',
+  newProduct: '新建商品',
+  newPartner: '新建往来单位',
+  newMember: '新建会员卡',
+  receiveDraft: '接收草稿',
+  steps: {
+    title: '开始使用',
+    progress: '{{taken}} / {{all}}',
+    hide: '隐藏入门步骤',
+    products: '添加或导入商品',
+    partners: '添加客户和供应商',
+    purchase: '采购入库',
+    sale: '开出并打印第一张销售单',
+  },
+};

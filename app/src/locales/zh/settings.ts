@@ -1,4 +1,77 @@
 import type {settings as source} from '../en/settings';
 import type {Translation} from '../translation';
 
-export const settings: Translation<typeof source> = {};
+export const settings: Translation<typeof source> = {
+  groups: {
+    business: '经营',
+    books: '账务',
+    data: '数据',
+    phone: '本机',
+    you: '当前登录',
+  },
+  staffNote: '邀请员工并分配角色',
+  warehouses: '仓库',
+  warehousesNote: '存放货品的地方',
+  accounts: '账户',
+  accountsNote: '现金和银行',
+  categories: '收支类别',
+  categoriesNote: '费用和其他收入',
+  entry: '录单配置',
+  entryNote: '默认值、价格和必填项',
+  importProducts: '导入商品',
+  importPartners: '导入往来单位',
+  importNote: '从表格文件导入',
+  export: '导出',
+  exportNote: '导出全部数据',
+  printer: '打印机',
+  printerNote: '纸宽、页眉、页脚和份数',
+  language: '语言',
+  followPhone: '跟随手机',
+  theme: '主题',
+  themes: {
+    dark: '深色',
+    light: '浅色',
+    system: '跟随手机',
+  },
+  switchCompany: '切换公司',
+  server: '服务器：{{server}}',
+  company: {
+    title: '公司',
+    name: '公司名称',
+    nameHint: '会打印在每张小票的顶部。',
+    currency: '币种',
+    currencyFixed: '账目以此币种记录，不能更改。',
+    waiveLimit: '抹零上限',
+    waiveLimitHint: '销售和仓管在一张单据上最多可抹去的金额。',
+  },
+  timeZone: {
+    label: '时区',
+    hint: '决定每个营业日从何时算起。',
+    search: '城市或国家（英文）',
+    noMatch: '没有找到',
+    noMatchHint: '请用英文输入国家或附近的大城市。',
+  },
+  closing: {
+    title: '结账',
+    closedThrough: '已结账至{{date}}',
+    allOpen: '所有日期均未结账',
+    explanation: '已结账的日期不能再过账或作废，报表数字因此保持不变。',
+    lastDay: '结账截止日',
+    history: '记录',
+    noHistory: '还没有结过账。',
+    canReopen: '之后可以反结账，操作人会留在记录中。',
+    mayChange: '已报出的数字之后可能发生变化。',
+    close: {
+      action: '结账',
+      question: '结账至{{date}}？',
+    },
+    reopen: {
+      action: '反结账至此日',
+      question: '对{{date}}之后的日期反结账？',
+    },
+    reopenAll: {
+      action: '全部反结账',
+      question: '对所有日期反结账？',
+    },
+  },
+};

@@ -1,4 +1,47 @@
 import type {staff as source} from '../en/staff';
 import type {Translation} from '../translation';
 
-export const staff: Translation<typeof source> = {};
+export const staff: Translation<typeof source> = {
+  title: '员工与角色',
+  add: '邀请员工',
+  alone: '目前只有你一个人。邀请员工后，每人都能在自己的手机上处理各自的工作。',
+  you: '你',
+  invited: '已邀请',
+  name: '姓名',
+  roles: '角色',
+  needsRole: '请至少选择一个角色。',
+  duties: {
+    owner: '全部功能，包括员工、设置和作废',
+    sales: '销售、退货和收款，看不到成本',
+    warehouse: '采购、调拨和盘点，可以看到成本',
+    bookkeeper: '收付款、费用、余额和利润',
+  },
+  createInvite: '生成邀请码',
+  newInvite: '重新邀请',
+  invite: {
+    title: '{{name}}的邀请码',
+    howTo: '请对方在手机上打开 Stockslip，选择“邀请码”后扫描此码。',
+    qr: '邀请二维码',
+    validity: '仅可使用一次，有效期至 {{date}}。',
+    message:
+      '邀请你在 Stockslip 加入{{company}}。\n服务器地址：{{server}}\n邀请码：{{inviteCode}}',
+  },
+  signOut: {
+    action: '强制退出',
+    question: '让{{name}}在所有手机上退出登录？',
+    effect: '适用于手机丢失。对方可用邮箱、手机号或新的邀请码再次登录。',
+    done: '{{name}}已退出登录。',
+  },
+  deactivate: {
+    action: '停用',
+    question: '停用{{name}}？',
+    effect: '对方将立即无法访问，其单据仍保留在账上。',
+    done: '已停用{{name}}。',
+  },
+  reactivate: {
+    action: '重新启用',
+    question: '重新启用{{name}}？',
+    effect: '对方可用邮箱、手机号或新的邀请码再次登录。',
+    done: '已重新启用{{name}}。',
+  },
+};

@@ -1,5 +1,6 @@
 import type {Screens} from '../../navigation/types';
+import {HomeScreen} from './HomeScreen';
 
 export type HomeParams = {Home: undefined};
 
-export const homeScreens: Partial<Screens<HomeParams>> = {};
+export const homeScreens: Screens<HomeParams> = {Home: HomeScreen};

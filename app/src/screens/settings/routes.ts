@@ -1,4 +1,7 @@
 import type {Screens} from '../../navigation/types';
+import {CloseBooksScreen} from './CloseBooksScreen';
+import {CompanyScreen} from './CompanyScreen';
+import {SettingsScreen} from './SettingsScreen';
 
 export type SettingsParams = {
   Settings: undefined;
@@ -6,4 +9,8 @@ export type SettingsParams = {
   CloseBooks: undefined;
 };
 
-export const settingsScreens: Partial<Screens<SettingsParams>> = {};
+export const settingsScreens: Screens<SettingsParams> = {
+  Settings: SettingsScreen,
+  Company: CompanyScreen,
+  CloseBooks: CloseBooksScreen,
+};

@@ -1,5 +1,6 @@
 import type {Screens} from '../../navigation/types';
+import {StaffScreen} from './StaffScreen';
 
 export type StaffParams = {Staff: undefined};
 
-export const staffScreens: Partial<Screens<StaffParams>> = {};
+export const staffScreens: Screens<StaffParams> = {Staff: StaffScreen};

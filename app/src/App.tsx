@@ -1,0 +1,55 @@
+import '../global.css';
+import {useLayoutEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+import {CrashBoundary} from './components/CrashBoundary';
+import {FeedbackProvider} from './components/feedback/FeedbackProvider';
+import type {Devices} from './devices/devices';
+import {DevicesContext} from './devices/useDevices';
+import {i18n} from './locales/i18n';
+import {phoneLanguage} from './locales/phoneLocale';
+import {SessionGate} from './navigation/SessionGate';
+import {useAppSelector} from './store/hooks';
+import {openStore} from './store/store';
+import {ThemeProvider} from './theme/ThemeProvider';
+
+export function App({devices}: {devices: Devices}) {
+  const [{store, persistor}] = useState(() => openStore(devices));
+  return (
+    <DevicesContext value={devices}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <PersistGate persistor={persistor}>
+              <AsPreferred />
+            </PersistGate>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </DevicesContext>
+  );
+}
+
+function AsPreferred() {
+  const theme = useAppSelector(state => state.preferences.theme);
+  const language = useAppSelector(state => state.preferences.language);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language === 'system' ? phoneLanguage : language);
+  }, [language]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <CrashBoundary>
+        <FeedbackProvider>
+          <SessionGate />
+        </FeedbackProvider>
+      </CrashBoundary>
+    </ThemeProvider>
+  );
+}

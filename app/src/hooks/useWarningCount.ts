@@ -1,1 +1,0 @@
-export const useWarningCount = () => ({total: 0, overdue: 0});

@@ -1,0 +1,54 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from '../components/Icon';
+import {Tap} from '../components/Tap';
+import {Text} from '../components/Text';
+import {classes} from '../theme/classes';
+import {isTab, tabIcons} from './topLevel';
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {t} = useTranslation();
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-line bg-surface px-2"
+      style={{paddingBottom: insets.bottom}}
+    >
+      {state.routeNames.filter(isTab).map((name, index) => {
+        const selected = index === state.index;
+        const tone = selected ? 'accent' : 'muted';
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            className="flex-1 items-center gap-0.5 py-2"
+          >
+            <View
+              className={classes(
+                'h-[30px] w-14 items-center justify-center rounded-full',
+                selected ? 'bg-brand/15' : 'bg-surface',
+              )}
+            >
+              <Icon
+                name={selected ? tabIcons[name] : `${tabIcons[name]}-outline`}
+                size={22}
+                tone={tone}
+              />
+            </View>
+            <Text
+              variant="small"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {t(`common.places.${name}`)}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ActionBar} from '../../components/ActionBar';
+import {ToastOutlet} from '../../components/feedback/ToastOutlet';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {LanguageSheet} from '../settings/LanguageSheet';
+import {Mark} from './Mark';
+
+interface Props {
+  title: string;
+  message?: string;
+  children: ReactNode;
+  footer: ReactNode;
+}
+
+/** What the screens before Home have in place of the header. */
+export function AuthFrame({title, message, children, footer}: Props) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-canvas">
+      <View className="bg-primary" style={{height: insets.top}} />
+      <View className="flex-1">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerClassName="grow"
+        >
+          <View className="grow justify-center bg-primary pb-14 pl-6 pr-12 pt-6">
+            <View className="flex-row items-center gap-4">
+              <Mark height={64} />
+              <View className="flex-1">
+                <Text variant="figure" tone="onPrimary">
+                  Stockslip
+                </Text>
+                <Text tone="onPrimary">{t('auth.tagline')}</Text>
+              </View>
+            </View>
+            <View className="absolute right-1.5 top-1">
+              <IconButton
+                label={t('settings.language')}
+                icon="language-outline"
+                tone="onPrimary"
+                onPress={() => setChoosingLanguage(true)}
+              />
+            </View>
+          </View>
+          <View className="-mt-8 grow gap-4 rounded-t-sheet bg-canvas px-4 pb-4 pt-6">
+            <View className="gap-1">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text tone="muted">{message}</Text> : null}
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+        <ToastOutlet position={{bottom: 16}} />
+      </View>
+      <ActionBar inset={insets.bottom}>{footer}</ActionBar>
+      <LanguageSheet
+        visible={choosingLanguage}
+        onClose={() => setChoosingLanguage(false)}
+      />
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,85 @@
+import {newCompany, type Me} from '@stockslip/core/api/auth';
+import {useTranslation} from 'react-i18next';
+import {getCurrencies, getTimeZone} from 'react-native-localize';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsRow} from '../../components/SettingsRow';
+import {
+  createCompany,
+  signOut,
+  switchCompany,
+} from '../../features/session/sessionActions';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useAppDispatch} from '../../store/hooks';
+import {TimeZoneField} from '../settings/TimeZoneField';
+import {AuthFrame} from './AuthFrame';
+
+export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const attempt = useAttempt();
+
+  const {control, submit, busy} = useAppForm({
+    schema: newCompany,
+    defaultValues: {
+      name: '',
+      ownerName: '',
+      currency: getCurrencies()[0] ?? '',
+      timeZone: getTimeZone(),
+    },
+    onSubmit: company => dispatch(createCompany({...company, language})),
+  });
+
+  return (
+    <AuthFrame
+      title={t('auth.company.title')}
+      message={t('auth.company.message')}
+      footer={
+        <Button label={t('auth.company.create')} busy={busy} onPress={submit} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('settings.company.name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="ownerName"
+        label={t('auth.company.ownerName')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        control={control}
+        name="currency"
+        label={t('settings.company.currency')}
+        hint={t('auth.company.currencyHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={3}
+      />
+      <TimeZoneField control={control} name="timeZone" />
+      <SettingsGroup title={t('auth.company.orOpen')}>
+        {companies.map(({id, name}) => (
+          <SettingsRow
+            key={id}
+            icon="business-outline"
+            label={name}
+            onPress={() => attempt(() => dispatch(switchCompany(id)))}
+          />
+        ))}
+      </SettingsGroup>
+      <Button
+        label={t('auth.company.haveInvite')}
+        variant="ghost"
+        onPress={() => dispatch(signOut())}
+      />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,127 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {ChipChoice} from '../../components/ChipChoice';
+import {FormTextField} from '../../components/form/fields';
+import {Notice} from '../../components/Notice';
+import {readInviteLink} from '../../features/session/inviteLink';
+import {useAppSelector} from '../../store/hooks';
+import {ScanSheet} from '../scanning/ScanSheet';
+import {AuthFrame} from './AuthFrame';
+import {CodeScreen} from './CodeScreen';
+import {useSignInForm, type AwaitedCode} from './useSignInForm';
+
+export function SignInScreen() {
+  const {t} = useTranslation();
+  const ended = useAppSelector(state => state.session.status === 'ended');
+  const [awaited, setAwaited] = useState<AwaitedCode>();
+  const [scanning, setScanning] = useState(false);
+  const {control, submit, busy, setValue, clearErrors} =
+    useSignInForm(setAwaited);
+  const way = useWatch({control, name: 'way'});
+
+  if (awaited)
+    return <CodeScreen {...awaited} onBack={() => setAwaited(undefined)} />;
+
+  const takeInvite = (scanned: string) => {
+    const invite = readInviteLink(scanned);
+    if (!invite)
+      return {
+        outcome: 'refused',
+        message: t('auth.invite.notAnInvite'),
+      } as const;
+    setValue('server', invite.server);
+    setValue('inviteCode', invite.inviteCode);
+    clearErrors();
+  };
+
+  const invited = way === 'invite';
+  const input = {
+    control,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    enterKeyHint: 'go',
+    onSubmitEditing: submit,
+  } as const;
+
+  return (
+    <AuthFrame
+      title={t('auth.signIn')}
+      footer={
+        <View className="flex-row gap-2.5">
+          {invited && (
+            <Button
+              label={t('common.scan')}
+              icon="qr-code-outline"
+              variant="secondary"
+              onPress={() => setScanning(true)}
+            />
+          )}
+          <Button
+            label={t(invited ? 'auth.invite.join' : 'auth.code.send')}
+            busy={busy}
+            onPress={submit}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      {ended && <Notice tone="caution" message={t('auth.ended')} />}
+      <ChipChoice
+        label={t('auth.signIn')}
+        value={way}
+        options={
+          [
+            {
+              value: 'address',
+              label: t('auth.address.way'),
+              icon: 'mail-outline',
+            },
+            {
+              value: 'invite',
+              label: t('auth.invite.way'),
+              icon: 'ticket-outline',
+            },
+          ] as const
+        }
+        onChange={chosen => {
+          setValue('way', chosen);
+          clearErrors();
+        }}
+      />
+      <FormTextField
+        {...input}
+        name="server"
+        label={t('auth.server.label')}
+        hint={t('auth.server.hint')}
+        placeholder="stock.example.com"
+        inputMode="url"
+      />
+      {invited && (
+        <FormTextField
+          {...input}
+          name="inviteCode"
+          label={t('auth.invite.label')}
+          autoCapitalize="characters"
+        />
+      )}
+      <FormTextField
+        {...input}
+        name="address"
+        label={t('auth.address.label')}
+        hint={t(invited ? 'auth.address.optionalHint' : 'auth.address.hint')}
+        inputMode="email"
+        autoComplete="email"
+      />
+      <ScanSheet
+        visible={scanning}
+        title={t('auth.invite.scan')}
+        shape="qr"
+        onScan={takeInvite}
+        onClose={() => setScanning(false)}
+      />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../components/Button';
+import {ErrorState} from '../../components/ErrorState';
+import {useSignOut} from './useSignOut';
+import {Mark} from './Mark';
+
+/** Carries the launch screen on until it is known who is signed in. */
+export function WaitingScreen({
+  error,
+  onRetry,
+}: {
+  error?: unknown;
+  onRetry?: () => unknown;
+}) {
+  const {t} = useTranslation();
+  const signOut = useSignOut();
+  const {bottom} = useSafeAreaInsets();
+
+  return error ? (
+    <View
+      className="flex-1 bg-canvas px-4"
+      style={{paddingBottom: bottom + 16}}
+    >
+      <ErrorState error={error} onRetry={onRetry} />
+      <Button
+        label={t('auth.signOut.action')}
+        variant="ghost"
+        onPress={signOut}
+      />
+    </View>
+  ) : (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className="flex-1 items-center justify-center bg-primary"
+    >
+      <Mark height={120} />
+    </View>
+  );
+}

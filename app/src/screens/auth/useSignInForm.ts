@@ -1,0 +1,76 @@
+import {problem} from '@stockslip/core/api/fields';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useAppForm} from '../../components/form/useAppForm';
+import {useDevices} from '../../devices/useDevices';
+import {sendCode, signIn} from '../../features/session/sessionActions';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {readServerAddress} from './serverAddress';
+
+export interface AwaitedCode {
+  server: string;
+  address: string;
+  inviteCode?: string;
+}
+
+/** An invite alone signs in at once. An address, with an invite or without, is first sent a code. */
+export function useSignInForm(onCodeSent: (awaited: AwaitedCode) => void) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const {defaultServerAddress, allowsPlainHttp} = useDevices();
+  const lastServer = useAppSelector(state => state.preferences.serverAddress);
+
+  const schema = z
+    .object({
+      way: z.enum(['address', 'invite']),
+      server: z
+        .string()
+        .overwrite(typed => readServerAddress(typed) ?? '')
+        .min(1, t('auth.server.invalid'))
+        .refine(
+          server => allowsPlainHttp || !server.startsWith('http:'),
+          t('auth.server.needsHttps'),
+        ),
+      address: z.string().trim(),
+      inviteCode: z.string().trim(),
+    })
+    .superRefine((values, context) => {
+      const needed = values.way === 'invite' ? 'inviteCode' : 'address';
+      if (!values[needed])
+        context.addIssue({
+          code: 'custom',
+          path: [needed],
+          message: problem('required'),
+        });
+    });
+
+  return useAppForm({
+    schema,
+    defaultValues: {
+      way: 'address',
+      server: lastServer ?? defaultServerAddress,
+      address: '',
+      inviteCode: '',
+    },
+
+    async onSubmit({way, server, address, inviteCode}) {
+      if (!address) return dispatch(signIn(server, {inviteCode}));
+      await dispatch(sendCode(server, {address, language}));
+      onCodeSent({
+        server,
+        address,
+        inviteCode: way === 'invite' ? inviteCode : undefined,
+      });
+    },
+
+    explain({code, fields}) {
+      if (code === 'offline' || code === 'not_found')
+        return {server: t('auth.server.unreachable')};
+      if (code === 'wrong_code') return {inviteCode: t('auth.invite.wrong')};
+      if (fields?.address === 'not_allowed')
+        return {address: t('auth.address.noSender')};
+    },
+  });
+}

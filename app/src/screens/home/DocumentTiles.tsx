@@ -1,0 +1,66 @@
+import {
+  DOCUMENT_TYPES,
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {documentLooks} from '../../components/documentLooks';
+import {IconTile} from '../../components/IconTile';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useStartDocument} from '../../features/drafts/useStartDocument';
+import {usePermissions} from '../../hooks/usePermissions';
+
+/** A tile for each document that the user may post. */
+export function DocumentTiles() {
+  const {t} = useTranslation();
+  const types = DOCUMENT_TYPES.filter(usePermissions().canPost);
+  return (
+    <>
+      <TileGroup
+        title={t('home.goods')}
+        types={types.filter(type => documentTypes[type].stock)}
+      />
+      <TileGroup
+        title={t('home.money')}
+        types={types.filter(type => !documentTypes[type].stock)}
+      />
+    </>
+  );
+}
+
+function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
+  const {t} = useTranslation();
+  const {start} = useStartDocument();
+  if (types.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <View className="-m-1 flex-row flex-wrap">
+        {types.map(type => (
+          <View
+            key={type}
+            className="p-1"
+            style={{width: `${100 / columnsFor(types.length)}%`}}
+          >
+            <Card
+              flush
+              onPress={() => start({type})}
+              className="grow items-center gap-1.5 px-0.5 py-2.5"
+            >
+              <IconTile {...documentLooks[type]} />
+              <Text variant="small" className="text-center">
+                {t(`common.documentTiles.${type}`)}
+              </Text>
+            </Card>
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+/** Three abreast, or fewer where that fills the rows. */
+const columnsFor = (tiles: number) => (tiles === 4 ? 2 : Math.min(tiles, 3));

@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {FanButton} from '../../components/FanButton';
+import {Screen} from '../../components/Screen';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/types';
+import {api, TAGS} from '../../services/api';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {usePull} from '../../sync/useSync';
+
+import {DocumentTiles} from './DocumentTiles';
+import {FirstSteps} from './FirstSteps';
+import {Reminders} from './Reminders';
+
+export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {company} = useSession();
+  const {can, canPost} = usePermissions();
+  const pull = usePull();
+  const settledIn = useAppSelector(state =>
+    state.preferences.pastFirstSteps.includes(company.id),
+  );
+
+  const shortcuts: (Action | false)[] = [
+    (canPost('sale') || canPost('count')) && {
+      label: t('home.receiveDraft'),
+      icon: 'qr-code-outline',
+      onPress: () => navigate('ReceiveDraft'),
+    },
+    can('useMemberCards') && {
+      label: t('home.newMember'),
+      icon: 'card-outline',
+      onPress: () => navigate('MemberForm'),
+    },
+    (can('editCustomers') || can('editSuppliers')) && {
+      label: t('home.newPartner'),
+      icon: 'person-add-outline',
+      onPress: () => navigate('PartnerForm'),
+    },
+    can('editProducts') && {
+      label: t('home.newProduct'),
+      icon: 'pricetag-outline',
+      onPress: () => navigate('ProductForm'),
+    },
+  ];
+
+  const refresh = () => {
+    dispatch(api.util.invalidateTags([...TAGS]));
+    return pull();
+  };
+
+  return (
+    <Screen
+      title={t('common.places.Home')}
+      onRefresh={refresh}
+      floating={
+        <FanButton
+          label={t('home.shortcuts')}
+          actions={shortcuts.filter(action => action !== false)}
+        />
+      }
+    >
+      {can('manageCompany') && !settledIn && (
+        <FirstSteps companyId={company.id} />
+      )}
+
+      <Reminders />
+      <DocumentTiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import type {IconName} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {Text} from '../../components/Text';
+import {selectDraftCount} from '../../features/drafts/selectors';
+import {useAppNavigation} from '../../navigation/types';
+import {useWarningCounts} from '../../services/warningsApi';
+import {useAppSelector} from '../../store/hooks';
+import type {Tone} from '../../theme/colors';
+
+/** What is waiting for the user: drafts and warnings. */
+export function Reminders() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const drafts = useAppSelector(selectDraftCount);
+  const warnings = useWarningCounts();
+  const gravest = (['overdue', 'low_stock', 'over_stock'] as const).find(
+    kind => warnings[kind] > 0,
+  );
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Reminder
+        icon="create-outline"
+        title={t('home.drafts', {count: drafts})}
+        note={t('home.onThisPhone')}
+        onPress={() => navigate('Drafts')}
+      />
+      <Reminder
+        icon="warning-outline"
+        tone={gravest ? 'caution' : 'accent'}
+        title={t('home.warnings', {count: warnings.total})}
+        note={
+          gravest
+            ? t(`home.kinds.${gravest}`, {count: warnings[gravest]})
+            : t('home.stockAndDebts')
+        }
+        onPress={() => navigate('Warnings')}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  note: string;
+  onPress: () => void;
+}
+
+function Reminder({icon, tone, title, note, onPress}: Props) {
+  return (
+    <Card
+      flush
+      onPress={onPress}
+      className="flex-1 flex-row items-center gap-2 py-2.5 pl-2.5 pr-1"
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{note}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,104 @@
+import {useTranslation} from 'react-i18next';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsRow} from '../../components/SettingsRow';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
+import {useClosedText} from './useClosedText';
+
+/** The settings that the whole company shares, as far as the user may change them. */
+export function CompanyRows() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const {company} = useSession();
+  const {can} = usePermissions();
+  const closedText = useClosedText();
+  const manages = can('manageCompany');
+
+  return (
+    <>
+      {manages && (
+        <SettingsGroup title={t('settings.groups.business')}>
+          <SettingsRow
+            icon="storefront-outline"
+            label={t('settings.company.title')}
+            value={`${company.name} · ${company.currency}`}
+            onPress={() => navigate('Company')}
+          />
+          <SettingsRow
+            icon="people-outline"
+            label={t('staff.title')}
+            value={t('settings.staffNote')}
+            onPress={() => navigate('Staff')}
+          />
+          <SettingsRow
+            icon="business-outline"
+            label={t('settings.warehouses')}
+            value={t('settings.warehousesNote')}
+            onPress={() => navigate('Warehouses')}
+          />
+        </SettingsGroup>
+      )}
+      <SettingsGroup title={t('settings.groups.books')}>
+        {can('setTerms') && (
+          <SettingsRow
+            icon="wallet-outline"
+            label={t('settings.accounts')}
+            value={t('settings.accountsNote')}
+            onPress={() => navigate('Accounts')}
+          />
+        )}
+        {can('editCategories') && (
+          <SettingsRow
+            icon="folder-open-outline"
+            label={t('settings.categories')}
+            value={t('settings.categoriesNote')}
+            onPress={() => navigate('Categories')}
+          />
+        )}
+        {manages && (
+          <SettingsRow
+            icon="options-outline"
+            label={t('settings.entry')}
+            value={t('settings.entryNote')}
+            onPress={() => navigate('EntryConfig')}
+          />
+        )}
+        {manages && (
+          <SettingsRow
+            icon="lock-closed-outline"
+            label={t('settings.closing.title')}
+            value={closedText(company.closedThrough)}
+            onPress={() => navigate('CloseBooks')}
+          />
+        )}
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.data')}>
+        {can('editProducts') && (
+          <SettingsRow
+            icon="pricetags-outline"
+            label={t('settings.importProducts')}
+            value={t('settings.importNote')}
+            onPress={() => navigate('Import', {kind: 'products'})}
+          />
+        )}
+        {(can('editCustomers') || can('editSuppliers')) && (
+          <SettingsRow
+            icon="person-add-outline"
+            label={t('settings.importPartners')}
+            value={t('settings.importNote')}
+            onPress={() => navigate('Import', {kind: 'partners'})}
+          />
+        )}
+        {manages && (
+          <SettingsRow
+            icon="cloud-download-outline"
+            label={t('settings.export')}
+            value={t('settings.exportNote')}
+            onPress={() => navigate('Export')}
+          />
+        )}
+      </SettingsGroup>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {companyChanges} from '@stockslip/core/api/auth';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {FormDecimalField, FormTextField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {Screen} from '../../components/Screen';
+import {TextField} from '../../components/TextField';
+import {useToast} from '../../components/useToast';
+import {useSession} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/types';
+import {useUpdateCompanyMutation} from '../../services/companyApi';
+import {TimeZoneField} from './TimeZoneField';
+
+export function CompanyScreen({navigation}: ScreenProps<'Company'>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {name, currency, timeZone, waiveLimit} = useSession().company;
+  const [updateCompany] = useUpdateCompanyMutation();
+
+  const {control, submit, busy, unsaved} = useAppForm({
+    schema: companyChanges,
+    defaultValues: {name, timeZone, waiveLimit},
+    async onSubmit(body) {
+      await updateCompany({body}).unwrap();
+      toast({message: t('common.saved')});
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('settings.company.title')}
+      unsaved={unsaved}
+      footer={<Button label={t('common.save')} busy={busy} onPress={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('settings.company.name')}
+        hint={t('settings.company.nameHint')}
+        autoCapitalize="words"
+      />
+      <TimeZoneField control={control} name="timeZone" />
+      <FormDecimalField
+        control={control}
+        name="waiveLimit"
+        label={t('settings.company.waiveLimit')}
+        hint={t('settings.company.waiveLimitHint')}
+        suffix={currency}
+      />
+      <TextField
+        label={t('settings.company.currency')}
+        hint={t('settings.company.currencyFixed')}
+        value={currency}
+        editable={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {Screen} from '../../components/Screen';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsRow} from '../../components/SettingsRow';
+import {Text} from '../../components/Text';
+import {themeChosen, THEMES} from '../../features/preferences/preferencesSlice';
+import {selectServerAddress} from '../../features/session/selectors';
+import {switchCompany} from '../../features/session/sessionActions';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useRolesText} from '../../hooks/useRolesText';
+import {useSession} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useSignOut} from '../auth/useSignOut';
+import {CompanyRows} from './CompanyRows';
+import {LANGUAGE_NAMES, LanguageSheet} from './LanguageSheet';
+
+export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {staff, company, companies} = useSession();
+  const theme = useAppSelector(state => state.preferences.theme);
+  const server = useAppSelector(selectServerAddress);
+  const language = useLanguage();
+  const rolesText = useRolesText();
+  const attempt = useAttempt();
+  const signOut = useSignOut();
+  const [choosing, setChoosing] = useState<'language' | 'theme' | 'company'>();
+  const close = () => setChoosing(undefined);
+
+  return (
+    <Screen title={t('common.places.Settings')}>
+      <CompanyRows />
+      <SettingsGroup title={t('settings.groups.phone')}>
+        <SettingsRow
+          icon="print-outline"
+          label={t('settings.printer')}
+          value={t('settings.printerNote')}
+          onPress={() => navigation.navigate('PrinterSettings')}
+        />
+        <SettingsRow
+          icon="language-outline"
+          label={t('settings.language')}
+          value={LANGUAGE_NAMES[language]}
+          onPress={() => setChoosing('language')}
+        />
+        <SettingsRow
+          icon="contrast-outline"
+          label={t('settings.theme')}
+          value={t(`settings.themes.${theme}`)}
+          onPress={() => setChoosing('theme')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.you')}>
+        {companies.length > 1 && (
+          <SettingsRow
+            icon="swap-horizontal-outline"
+            label={t('settings.switchCompany')}
+            value={company.name}
+            onPress={() => setChoosing('company')}
+          />
+        )}
+        <SettingsRow
+          icon="log-out-outline"
+          label={t('auth.signOut.action')}
+          value={`${staff.name} · ${rolesText(staff.roles)}`}
+          destructive
+          onPress={signOut}
+        />
+      </SettingsGroup>
+      <Text variant="caption" selectable className="mt-2 text-center">
+        {t('settings.server', {server})}
+      </Text>
+
+      <LanguageSheet visible={choosing === 'language'} onClose={close} />
+      <ChoiceSheet
+        visible={choosing === 'theme'}
+        title={t('settings.theme')}
+        value={theme}
+        options={THEMES.map(value => ({
+          value,
+          label: t(`settings.themes.${value}`),
+        }))}
+        onChange={chosen => dispatch(themeChosen(chosen))}
+        onClose={close}
+      />
+      <ChoiceSheet
+        visible={choosing === 'company'}
+        title={t('settings.switchCompany')}
+        value={company.id}
+        options={companies.map(({id, name}) => ({value: id, label: name}))}
+        onChange={id =>
+          id !== company.id && attempt(() => dispatch(switchCompany(id)))
+        }
+        onClose={close}
+      />
+    </Screen>
+  );
+}

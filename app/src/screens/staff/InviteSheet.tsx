@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {QrCode} from '../../components/QrCode';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useDevices} from '../../devices/useDevices';
+import {writeInviteLink} from '../../features/session/inviteLink';
+import {selectServerAddress} from '../../features/session/selectors';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
+import type {Reply} from '../../services/transport';
+import {useAppSelector} from '../../store/hooks';
+
+export type Invited = Reply<'inviteStaff'>;
+
+export function InviteSheet({
+  invited: {name, inviteCode, inviteExpiresAt},
+  onClose,
+}: {
+  invited: Invited;
+  onClose: () => void;
+}) {
+  const {t} = useTranslation();
+  const {sharing} = useDevices();
+  const {company} = useSession();
+  const server = useAppSelector(selectServerAddress);
+  const attempt = useAttempt();
+  const title = t('staff.invite.title', {name});
+  const validity = t('staff.invite.validity', {
+    date: useFormat().dateTime(inviteExpiresAt),
+  });
+
+  const share = () =>
+    attempt(() =>
+      sharing.shareText(
+        `${t('staff.invite.message', {company: company.name, server, inviteCode})}\n${validity}`,
+        title,
+      ),
+    );
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.share')}
+          icon="share-social-outline"
+          onPress={share}
+        />
+      }
+    >
+      <Text tone="muted">{t('staff.invite.howTo')}</Text>
+      <QrCode
+        value={writeInviteLink({server, inviteCode})}
+        label={t('staff.invite.qr')}
+        size={208}
+      />
+      <Text weight="monoBold" selectable className="text-center">
+        {inviteCode}
+      </Text>
+      <Text variant="caption" className="text-center">
+        {validity}
+      </Text>
+    </Sheet>
+  );
+}

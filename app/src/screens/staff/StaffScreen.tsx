@@ -1,0 +1,88 @@
+import type {Staff} from '@stockslip/core/api/staff';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SwipeRow} from '../../components/SwipeRow';
+import {Text} from '../../components/Text';
+import {usePages} from '../../hooks/usePages';
+import {useRolesText} from '../../hooks/useRolesText';
+import {useSession} from '../../hooks/useSession';
+import {useListStaffInfiniteQuery} from '../../services/staffApi';
+import {InviteSheet, type Invited} from './InviteSheet';
+import {StaffSheet} from './StaffSheet';
+import {useStaffActions} from './useStaffActions';
+
+export function StaffScreen() {
+  const {t} = useTranslation();
+  const rolesText = useRolesText();
+  const list = usePages(
+    useListStaffInfiniteQuery({query: {}}, {refetchOnMountOrArgChange: true}),
+  );
+  const [editing, setEditing] = useState<{member?: Staff}>();
+  const [invited, setInvited] = useState<Invited>();
+  const actionsFor = useStaffActions(setInvited);
+
+  return (
+    <Screen
+      title={t('staff.title')}
+      scroll={false}
+      footer={
+        <Button
+          label={t('staff.add')}
+          icon="person-add-outline"
+          onPress={() => setEditing({})}
+        />
+      }
+    >
+      <PagedList
+        {...list}
+        keyOf={member => member.id}
+        renderItem={member => (
+          <SwipeRow label={member.name} actions={actionsFor(member)}>
+            <ListRow
+              bare
+              leading={<Avatar name={member.name} />}
+              title={member.name}
+              subtitle={rolesText(member.roles)}
+              badge={<Standing member={member} />}
+              onPress={() => setEditing({member})}
+            />
+          </SwipeRow>
+        )}
+        empty={null}
+        footer={
+          list.items?.length === 1 && (
+            <Text tone="muted" className="p-4 text-center">
+              {t('staff.alone')}
+            </Text>
+          )
+        }
+      />
+      {editing && (
+        <StaffSheet
+          member={editing.member}
+          onInvited={setInvited}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {invited && (
+        <InviteSheet invited={invited} onClose={() => setInvited(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+function Standing({member}: {member: Staff}) {
+  const {t} = useTranslation();
+  if (member.id === useSession().staff.id)
+    return <Badge label={t('staff.you')} />;
+  if (!member.active) return <Badge label={t('common.inactive')} tone="bad" />;
+  return member.joined ? null : (
+    <Badge label={t('staff.invited')} tone="caution" />
+  );
+}

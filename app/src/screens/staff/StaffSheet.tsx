@@ -1,0 +1,100 @@
+import {newStaff, type Staff} from '@stockslip/core/api/staff';
+import {can} from '@stockslip/core/roles/permissions';
+import {ROLES, type Role} from '@stockslip/core/roles/roles';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {CheckRow} from '../../components/CheckRow';
+import {FormTextField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {Notice} from '../../components/Notice';
+import {Section} from '../../components/Section';
+import {Sheet} from '../../components/Sheet';
+import {useSession} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
+import {
+  useCreateStaffMutation,
+  useUpdateStaffMutation,
+} from '../../services/staffApi';
+import type {Invited} from './InviteSheet';
+
+interface Props {
+  /** Left out to invite someone new. */
+  member?: Staff;
+  onInvited: (invited: Invited) => void;
+  onClose: () => void;
+}
+
+export function StaffSheet({member, onInvited, onClose}: Props) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {staff: me} = useSession();
+  const [create] = useCreateStaffMutation();
+  const [update] = useUpdateStaffMutation();
+
+  const {control, submit, busy, unsaved} = useAppForm({
+    schema: newStaff,
+    defaultValues: {name: member?.name ?? '', roles: member?.roles ?? []},
+    async onSubmit(body) {
+      if (member) await update({params: {id: member.id}, body}).unwrap();
+      else onInvited(await create({body}).unwrap());
+      onClose();
+      if (member?.id === me.id && !can(body.roles, 'manageCompany'))
+        navigation.goBack();
+    },
+    explain({code}) {
+      if (code === 'last_owner') return {roles: t('errors.codes.last_owner')};
+    },
+  });
+
+  const {field: roles, fieldState} = useController({control, name: 'roles'});
+  const problem = fieldState.error?.message;
+  const toggle = (role: Role) =>
+    roles.onChange(
+      ROLES.filter(each => roles.value.includes(each) !== (each === role)),
+    );
+
+  return (
+    <Sheet
+      visible
+      title={member?.name ?? t('staff.add')}
+      unsaved={unsaved}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(member ? 'common.save' : 'staff.createInvite')}
+          busy={busy}
+          onPress={submit}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('staff.name')}
+        autoCapitalize="words"
+      />
+      <Section title={t('staff.roles')}>
+        {problem && (
+          <Notice
+            tone="bad"
+            message={problem === 'required' ? t('staff.needsRole') : problem}
+          />
+        )}
+        <View>
+          {ROLES.map(role => (
+            <CheckRow
+              key={role}
+              role="checkbox"
+              label={t(`common.roles.${role}`)}
+              note={t(`staff.duties.${role}`)}
+              checked={roles.value.includes(role)}
+              onPress={() => toggle(role)}
+            />
+          ))}
+        </View>
+      </Section>
+    </Sheet>
+  );
+}

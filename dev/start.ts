@@ -1,0 +1,45 @@
+import {randomBytes} from 'node:crypto';
+import {buildServer} from '@stockslip/server/server';
+import {seedDemo} from './demo/seed';
+import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
+import {startDevPage} from './devPage';
+import {createMailbox} from './mailbox';
+
+const forgetSignInLimits = () => runSql('delete from sign_in_limits');
+
+async function start() {
+  await prepareDatabase();
+
+  const mailbox = createMailbox();
+  const server = await buildServer({
+    databaseUrl,
+    // A phone that was signed in before a restart just refreshes its tokens.
+    tokenSecret: randomBytes(32).toString('hex'),
+    mail: mailbox.deliver,
+    sms: mailbox.deliver,
+  });
+  const port = Number(process.env.PORT ?? 8080);
+  const apiUrl = await server
+    .listen({host: '127.0.0.1', port})
+    .catch((error: Error) => {
+      throw new Error(
+        `The server cannot listen (${error.message}). Set PORT to a free port.`,
+      );
+    });
+
+  console.log('Bringing the demo company up to today…');
+  await forgetSignInLimits();
+  const [pageUrl] = await Promise.all([
+    startDevPage({apiUrl, mailbox, forgetSignInLimits}),
+    seedDemo({
+      url: apiUrl,
+      readCode: async address => mailbox.codeFor(address),
+    }),
+  ]);
+  console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
+}
+
+await start().catch((error: Error) => {
+  console.error(`\n${error.message}\n`);
+  process.exit(1);
+});

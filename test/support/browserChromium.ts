@@ -1,0 +1,23 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+import {chromium} from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const {CHROMIUM_PATH, PATH = ''} = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : NAMES.flatMap(name =>
+        PATH.split(delimiter).map(folder => join(folder, name)),
+      );
+  const found = candidates.find(existsSync);
+  if (!found)
+    throw new Error(
+      'The browser tests cannot find Chromium. Put it on PATH, or set CHROMIUM_PATH to the program.',
+    );
+  return found;
+}
+
+export const launchChromium = () =>
+  chromium.launch({executablePath: findChromium()});

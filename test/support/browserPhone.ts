@@ -1,0 +1,197 @@
+import {fileURLToPath} from 'node:url';
+import type {Language} from '@stockslip/core/text/languages';
+import axe from 'axe-core';
+import type {Browser, Frame} from 'playwright-core';
+import {en} from '../../app/src/locales/en';
+import {es} from '../../app/src/locales/es';
+import {zh} from '../../app/src/locales/zh';
+import type {ApiClient} from '../../dev/apiClient';
+import {SWITCH_LABELS, type SwitchName} from '../../dev/browser/switches';
+
+export interface PhoneOptions {
+  theme?: 'dark' | 'light' | 'system';
+  language?: Language;
+  size?: {width: number; height: number};
+  /** The phone's own, which need not be the company's. */
+  timeZone?: string;
+  /** What is in the phone's storage before its first start. */
+  storage?: Record<string, string>;
+}
+
+type Name = string | RegExp;
+
+const TABS = ['Home', 'Documents', 'Stock', 'Reports'];
+const LOCALES = {en: 'en-US', zh: 'zh-CN', es: 'es-ES'};
+
+/** Chromium logs each refused request as an error, though the app has dealt with it. */
+const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection)/;
+
+/** A slice as redux-persist stores it. */
+export const persistedSlice = (fields: object, version = 1) =>
+  JSON.stringify(
+    Object.fromEntries(
+      Object.entries({...fields, _persist: {version, rehydrated: true}}).map(
+        ([name, value]) => [name, JSON.stringify(value)],
+      ),
+    ),
+  );
+
+export type Phone = Awaited<ReturnType<typeof startPhone>>;
+
+/** The app on a new phone that knows the client's server, and is signed in if the client is. */
+export async function startPhone(
+  browser: Browser,
+  pageUrl: string,
+  {url, tokens}: Pick<ApiClient, 'url' | 'tokens'>,
+  {
+    theme = 'dark',
+    language = 'en',
+    size = {width: 360, height: 640},
+    timeZone = 'UTC',
+    storage,
+  }: PhoneOptions = {},
+) {
+  const stored = {
+    'persist:preferences': persistedSlice({theme, serverAddress: url}),
+    ...(tokens && {
+      credentials: JSON.stringify({
+        version: 1,
+        address: url,
+        ...tokens,
+        receivedAt: Date.now(),
+        me: null,
+      }),
+    }),
+    ...storage,
+  };
+  const context = await browser.newContext({
+    viewport: {
+      width: size.width + 920,
+      height: Math.max(size.height + 100, 800),
+    },
+    locale: LOCALES[language],
+    timezoneId: timeZone,
+    reducedMotion: 'reduce',
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: new URL(pageUrl).origin,
+          localStorage: Object.entries(stored).map(([name, value]) => ({
+            name,
+            value,
+          })),
+        },
+      ],
+    },
+  });
+  context.setDefaultTimeout(30_000);
+
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.stack || error.message));
+  page.on('console', message => {
+    if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+      errors.push(message.text());
+  });
+
+  await page.addInitScript(({width, height}) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(
+      `:root {--phone-width: ${width}px; --phone-height: ${height}px}`,
+    );
+    document.adoptedStyleSheets.push(sheet);
+  }, size);
+  await page.goto(pageUrl);
+
+  const app = page.frame('phone')!;
+  const words = {en, zh, es}[language];
+  const started = () => app.getByRole('heading').first().waitFor();
+  await started();
+
+  // A sheet's controls come last in the page, and cover any of the same name.
+  const control = (role: Parameters<Frame['getByRole']>[0], name: Name) =>
+    app.getByRole(role, {name, exact: true}).last();
+  const text = (words: Name) => app.getByText(words).filter({visible: true});
+  const panel = (name: string) => page.getByRole('region', {name, exact: true});
+  const tap = (name: Name) => control('button', name).click();
+
+  return {
+    /** The phone's screen. */
+    app,
+    /** The page around it, with the panels. */
+    page,
+    /** Uncaught and logged errors so far. */
+    errors,
+    words,
+    control,
+    panel,
+    tap,
+    fill: (label: Name, value: string) => control('textbox', label).fill(value),
+    see: (words: Name) => text(words).first().waitFor(),
+    seeNo: (words: Name) => text(words).first().waitFor({state: 'detached'}),
+
+    /** Opens a tab or a place in the drawer, from a screen that has the menu button. */
+    async goTo(place: keyof typeof en.common.places) {
+      const {menu, places} = words.common;
+      const isTab = TABS.includes(place);
+      if (!isTab || !(await app.getByRole('tablist').isVisible())) {
+        await tap(menu);
+        await control('navigation', menu)
+          .getByRole('button', {name: places[isTab ? 'Home' : place]})
+          .click();
+      }
+      if (isTab) await control('tab', places[place]).click();
+    },
+
+    /** Answers the date picker that is open. */
+    async pickDate(day: string) {
+      const input = app.locator('input[type=date]');
+      await input.fill(day);
+      await tap(words.common.done);
+    },
+
+    /** Shows a code to the open camera for one frame. */
+    async scan(code: string) {
+      await panel('Scanner').getByLabel('Code to show').fill(code);
+      await panel('Scanner')
+        .getByRole('button', {name: 'Show to camera'})
+        .click();
+    },
+
+    flip: (name: SwitchName, on = true) =>
+      panel('Switches').getByLabel(SWITCH_LABELS[name]).setChecked(on),
+
+    /** Kills the app and starts it again. Its storage and the switches stay. */
+    async restart() {
+      await app.goto(app.url());
+      await started();
+    },
+
+    /** What axe finds against WCAG 2.1 AA on the screen as it stands. */
+    async accessProblems() {
+      await app.evaluate(axe.source);
+      const {violations} = await app.evaluate<axe.AxeResults>(
+        `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa']})`,
+      );
+      return violations.flatMap(({id, nodes}) =>
+        nodes.map(({html}) => `${id}: ${html}`),
+      );
+    },
+
+    /** Saves the screen as screenshots/<name>.png, which git ignores. */
+    async screenshot(name: string) {
+      await app.evaluate(() => document.fonts.ready);
+      return page
+        .locator('iframe')
+        .screenshot({
+          animations: 'disabled',
+          path: fileURLToPath(
+            new URL(`../../screenshots/${name}.png`, import.meta.url),
+          ),
+        });
+    },
+
+    close: () => context.close(),
+  };
+}

@@ -10,6 +10,7 @@ import {
   hasCorrections,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
+import {fold} from '@stockslip/core/text/search';
 import {
   addUp,
   groupBy,
@@ -75,7 +76,7 @@ const compareText = (a = '', b = '') =>
 
 const compareNames = (report: ReportDefinition, a: ReportRow, b: ReportRow) =>
   compareText(
-    ...[a, b].map(row => namesOf(report, row).join('\u0001').toLowerCase()),
+    ...[a, b].map(row => fold(namesOf(report, row).join('\u0001'))),
   ) || Number(a.correction) - Number(b.correction);
 
 /** Documents come newest first, and other rows alphabetically. */

@@ -1,0 +1,123 @@
+import {PLACES} from '@stockslip/core/numbers/decimal';
+import {
+  kindOf,
+  type Figure,
+  type Sorting,
+  type Subject,
+} from '@stockslip/core/reports/columns';
+import {
+  hasCorrections,
+  reports,
+  type ReportDefinition,
+} from '@stockslip/core/reports/definitions';
+import {sql} from 'kysely';
+import type {Scope, Sql} from './query';
+
+type RecordSubject = Exclude<Subject, 'date'>;
+
+/** Where each subject's record is, and what a row shows of it. */
+const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {
+  document: {table: 'documents', shows: sql`document.number, document.type`},
+  product: {
+    table: 'products',
+    shows: sql`product.code as product_code, product.name as product_name, product.unit`,
+  },
+  partner: {table: 'partners', shows: sql`partner.name as partner_name`},
+  warehouse: {
+    table: 'warehouses',
+    shows: sql`warehouse.name as warehouse_name`,
+  },
+  account: {table: 'accounts', shows: sql`account.name as account_name`},
+  category: {table: 'categories', shows: sql`category.name as category_name`},
+};
+
+/** A row's sorted value, and its `place` among rows with the same. */
+export type Position = [value: string, place: string | number];
+
+export const isOfDocuments = (report: ReportDefinition) =>
+  report.subjects.includes('document');
+
+export const rounded = (figure: Figure, exact: Sql) =>
+  sql`round(${exact}, ${sql.lit(PLACES[kindOf(figure)])})`;
+
+const recordsOf = (report: ReportDefinition) =>
+  report.subjects.filter(subject => subject !== 'date');
+
+const identityOf = (report: ReportDefinition) => [
+  ...report.subjects.map(subject =>
+    subject === 'date' ? subject : `${subject}Id`,
+  ),
+  ...(hasCorrections(report) ? ['correction'] : []),
+];
+
+const ofRow = (column: string) => sql.ref(`r.${column}`);
+
+/** The rows of `found`, rounded. A document is always listed, and a sum only if it comes to something. */
+export function roundedRows(report: ReportDefinition) {
+  const kept = [
+    ...identityOf(report),
+    ...(isOfDocuments(report) ? ['place'] : []),
+  ];
+  const figures = report.figures.map(
+    figure => sql`${rounded(figure, sql.ref(figure))} as ${sql.ref(figure)}`,
+  );
+  const anyFigure = sql.join(
+    report.figures.map(figure => sql`${sql.ref(figure)} <> 0`),
+    sql` or `,
+  );
+  return sql`
+    select ${sql.join([...kept.map(sql.ref), ...figures])}
+    from found where ${isOfDocuments(report) ? sql`true` : anyFigure}`;
+}
+
+/** By name, and then by id, which makes it unique. Names are cut so that a cursor stays short. */
+function alphabeticalPlace(report: ReportDefinition) {
+  const names = recordsOf(report).map(
+    subject => sql`left(${sql.id(subject, 'sortName')}, 80)`,
+  );
+  return sql`concat(${sql.join([...names, ...identityOf(report).map(ofRow)], sql`, chr(1), `)}) collate "C"`;
+}
+
+/**
+ * Rows with their names, in order, from just after a position. Rows that tie
+ * are in posting order if they are documents, and otherwise alphabetical.
+ */
+export function listing(
+  scope: Scope,
+  rows: Sql,
+  {sort, order, after, limit}: Sorting & {after?: Position; limit?: number},
+) {
+  const report = reports[scope.name];
+  const ofDocuments = isOfDocuments(report);
+  const place = ofDocuments ? ofRow('place') : alphabeticalPlace(report);
+  const placeOrder = ofDocuments ? order : 'asc';
+  const value = sort === 'name' ? place : ofRow(sort);
+
+  const beyond = {asc: sql`>`, desc: sql`<`};
+  const fromValue = after
+    ? sql`${value} ${beyond[order]}= ${after[0]}`
+    : sql`true`;
+  const pastPlace = after
+    ? sql`(${value} <> ${after[0]} or ${place} ${beyond[placeOrder]} ${after[1]})`
+    : sql`true`;
+  const byValue = sql`order by ${value} ${sql.raw(order)}`;
+  const page = sql`
+    where ${fromValue} and ${pastPlace} ${byValue}, ${place} ${sql.raw(placeOrder)} limit ${limit ?? null}`;
+
+  // Sorting as far as is possible without names lets PostgreSQL look up only those of the page.
+  const unnamed = ofDocuments ? page : sql`where ${fromValue} ${byValue}`;
+  const records = recordsOf(report);
+  const joins = records.map(
+    subject => sql`
+      left join ${sql.table(RECORDS[subject].table)} ${sql.id(subject)}
+        on ${sql.id(subject, 'companyId')} = ${scope.companyId} and ${sql.id(subject, 'id')} = ${ofRow(`${subject}Id`)}`,
+  );
+  const columns = [
+    ...[...identityOf(report), ...report.figures].map(ofRow),
+    ...records.map(subject => RECORDS[subject].shows),
+  ];
+  return sql`
+    select ${sql.join(columns)}, ${place} as place
+    from (select * from (${rows}) r ${sort === 'name' ? sql`` : unnamed}) r ${sql.join(joins, sql``)}
+    ${page}`;
+}

@@ -1,0 +1,36 @@
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import {debtAges, partnerBalances} from './queries/ages';
+import {dashboard} from './queries/dashboard';
+import * as debts from './queries/debts';
+import {accountStatement, dailyFunds} from './queries/funds';
+import * as goods from './queries/goods';
+import * as vouchers from './queries/vouchers';
+import type {QueryOf} from './query';
+
+export const queries: Record<ReportName, QueryOf> = {
+  dashboard,
+  'sales-detail': goods.salesDetail,
+  'product-ranking': goods.productRanking,
+  'top-sales': goods.topSales,
+  'top-purchases': goods.topPurchases,
+  'capital-occupancy': goods.stockBy('warehouse_id'),
+  'stock-value': goods.stockBy('product_id'),
+  'count-differences': goods.countDifferences,
+  'own-sales': vouchers.ownSales,
+  'daily-income': vouchers.dailyIncome,
+  'income-detail': vouchers.incomeDetail,
+  'daily-expenses': vouchers.dailyExpenses,
+  'partner-expenses': vouchers.partnerExpenses,
+  'expense-detail': vouchers.expenseDetail,
+  'partner-balances': partnerBalances,
+  'receivable-ages': debtAges('receivable'),
+  'payable-ages': debtAges('payable'),
+  'sales-collections': debts.salesCollections,
+  'receivables-ledger': debts.receivablesLedger,
+  'daily-receivables': debts.dailyDebts('receivable'),
+  'daily-payables': debts.dailyDebts('payable'),
+  'customer-statement': debts.partnerStatement('receivable'),
+  'supplier-statement': debts.partnerStatement('payable'),
+  'daily-funds': dailyFunds,
+  'account-statement': accountStatement,
+};

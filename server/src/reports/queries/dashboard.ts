@@ -1,0 +1,23 @@
+import {sql} from 'kysely';
+import type {ReportQuery, Scope} from '../query';
+import {debtEntries} from './debts';
+import {countEntries, heldAtEnd, profitByDay} from './goods';
+import {categoryLines} from './vouchers';
+
+export const dashboard = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select date, coalesce(amount, 0) as sales, coalesce(profit, 0) as gross_profit,
+      coalesce(corrections, 0) as corrections, coalesce(receipts, 0) as receipts, coalesce(waived, 0) as waived,
+      coalesce(expenses, 0) as expenses, coalesce(count_difference, 0) as count_difference
+    from (${profitByDay(scope)}) sold
+    full join (
+      select date, sum(paid) as receipts, sum(waived) as waived from ${debtEntries(scope, 'receivable')} group by date
+    ) collected using (date)
+    full join (
+      select date, sum(amount) as expenses from (${categoryLines(scope, 'expense')}) lines group by date
+    ) spent using (date)
+    full join (
+      select date, sum(value) as count_difference from ${countEntries(scope)} group by date
+    ) counted using (date)`,
+  totals: {stockValue: sql`(select sum(value) from ${heldAtEnd(scope)})`},
+});

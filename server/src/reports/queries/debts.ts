@@ -1,0 +1,81 @@
+import {shiftDay, type Day} from '@stockslip/core/dates/calendar';
+import type {Side} from '@stockslip/core/documents/types';
+import {sql} from 'kysely';
+import {
+  carriedOver,
+  later,
+  matching,
+  within,
+  type ReportQuery,
+  type Scope,
+} from '../query';
+
+const byEntry = {partnerId: 'partner_id', salespersonId: 'staff_id'};
+
+export const debtEntries = (scope: Scope, side: Side) =>
+  sql`partner_entries where ${within(scope, byEntry)} and side = ${side}`;
+
+/** Each partner's balance at the end of a day: today's, less what has moved since. */
+export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
+  select partner_id, sum(balance) as balance
+  from (
+    select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
+    union all
+    select partner_id, paid + waived - billed from partner_entries where ${later(scope, day, byEntry)} and side = ${side}
+  ) parts
+  group by partner_id having sum(balance) <> 0`;
+
+const openingDebts = (scope: Scope, side: Side) =>
+  debtsAt(scope, side, shiftDay(scope.from, -1));
+
+const changes = sql`sum(billed) as added, sum(paid + waived) as settled`;
+const change = sql`(added - settled)`;
+
+export const salesCollections = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select partner_id, sum(billed) as sales, sum(paid) as collected, sum(waived) as waived
+    from ${debtEntries(scope, 'receivable')} group by partner_id`,
+});
+
+export const receivablesLedger = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select *, closing - sales + returns + receipts + waived as opening
+    from (
+      select partner_id, coalesce(sales, 0) as sales, coalesce(returns, 0) as returns,
+        coalesce(receipts, 0) as receipts, coalesce(waived, 0) as waived, coalesce(balance, 0) as closing
+      from (
+        select partner_id, sum(paid) as receipts, sum(waived) as waived,
+          sum(billed) filter (where type = 'sale') as sales,
+          -sum(billed) filter (where type = 'sale_return') as returns
+        from ${debtEntries(scope, 'receivable')} group by partner_id
+      ) moved full join (${debtsAt(scope, 'receivable', scope.to)}) closings using (partner_id)
+    ) ledger`,
+});
+
+export const dailyDebts =
+  (side: Side) =>
+  (scope: Scope): ReportQuery => ({
+    openings: openingDebts(scope, side),
+    rows: sql`
+    select *, closing - ${change} as opening
+    from (
+      select date, partner_id, added, settled,
+        coalesce(balance, 0) + sum(${change}) over (partition by partner_id order by date) as closing
+      from (select date, partner_id, ${changes} from ${debtEntries(scope, side)} group by partner_id, date) moved
+      left join openings using (partner_id)
+    ) days`,
+    totals: carriedOver(change),
+  });
+
+export const partnerStatement =
+  (side: Side) =>
+  (scope: Scope): ReportQuery => ({
+    openings: openingDebts(scope, side),
+    rows: sql`
+    select moved.*, coalesce(balance, 0) + sum(${change}) over (order by date, place) as balance
+    from (
+      select date, document_id, min(id) as place, ${changes}
+      from ${debtEntries(scope, side)} group by date, document_id having sum(weight) > 0
+    ) moved left join openings on true`,
+    totals: carriedOver(change),
+  });

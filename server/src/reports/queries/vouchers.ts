@@ -1,0 +1,68 @@
+import {MOST_LINES} from '@stockslip/core/documents/input';
+import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
+import {sql} from 'kysely';
+import {within, type ReportQuery, type Scope} from '../query';
+
+const byDocument = {
+  partnerId: 'partner_id',
+  warehouseId: 'warehouse_id',
+  salespersonId: 'salesperson_id',
+  categoryId: 'category_id',
+};
+
+const posted = (scope: Scope) =>
+  sql`${within(scope, byDocument)} and status = 'posted'`;
+
+const documentPlace = sql`seq * ${sql.lit(MOST_LINES)}`;
+
+const sales = (scope: Scope) => sql`
+  select date, id as document_id, partner_id, null::uuid as category_id, ${documentPlace} as place,
+    case type when 'sale' then total else -total end as amount
+  from documents where ${posted(scope)} and type in ('sale', 'sale_return')`;
+
+/** Expenses or other income: the lines that name such a category. */
+export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
+  const types = DOCUMENT_TYPES.filter(
+    type => documentTypes[type].category === kind,
+  );
+  return sql`
+    select date, document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
+    from documents join document_lines using (company_id)
+    where ${posted(scope)} and type in (${sql.join(types)}) and document_id = id and category_id is not null`;
+}
+
+export const ownSales = (scope: Scope): ReportQuery => ({
+  rows: sales({
+    ...scope,
+    filters: {...scope.filters, salespersonId: scope.staffId},
+  }),
+});
+
+export const incomeDetail = (scope: Scope): ReportQuery => ({
+  rows: sql`${sales(scope)} union all ${categoryLines(scope, 'income')}`,
+});
+
+export const dailyIncome = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select date, sum(amount) as amount,
+      coalesce(sum(amount) filter (where category_id is null), 0) as sales,
+      coalesce(sum(amount) filter (where category_id is not null), 0) as other
+    from (${incomeDetail(scope).rows}) income group by date`,
+});
+
+export const expenseDetail = (scope: Scope): ReportQuery => ({
+  rows: categoryLines(scope, 'expense'),
+});
+
+export const dailyExpenses = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select date, category_id, sum(amount) as amount
+    from (${categoryLines(scope, 'expense')}) spent group by date, category_id`,
+});
+
+export const partnerExpenses = (scope: Scope): ReportQuery => ({
+  rows: sql`
+    select partner_id, category_id, sum(amount) as amount
+    from (${categoryLines(scope, 'expense')}) spent where partner_id is not null
+    group by partner_id, category_id`,
+});

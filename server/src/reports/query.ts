@@ -1,0 +1,56 @@
+import type {Day} from '@stockslip/core/dates/calendar';
+import {
+  FILTERS,
+  type Figure,
+  type Filter,
+} from '@stockslip/core/reports/columns';
+import type {ReportRequest} from '@stockslip/core/reports/request';
+import {sql, type RawBuilder} from 'kysely';
+import type {Db} from '../db/database';
+
+export type Sql = RawBuilder<unknown>;
+
+export type Scope = ReportRequest & {companyId: string};
+
+/** What is particular to one report. Naming, rounding, sorting, paging and totalling are done for all alike. */
+export interface ReportQuery {
+  /** A table that the other parts read as `openings`, with a `balance` before the range in each row. */
+  openings?: Sql;
+  /** The ids of its subjects and its unrounded figures. Rows of documents add `place`, their posting order. */
+  rows: Sql;
+  /** The same figures by `date`, where that is quicker to total than the rows are. */
+  days?: Sql;
+  /** The totals that are not plain sums. */
+  totals?: Partial<Record<Figure, Sql>>;
+}
+
+export type QueryOf = (
+  scope: Scope,
+  db: Db,
+) => ReportQuery | Promise<ReportQuery>;
+
+/** The column that each filter narrows. */
+type Columns = Partial<Record<Filter, string>>;
+
+export function matching({companyId, filters}: Scope, columns: Columns) {
+  const narrowed = FILTERS.flatMap(filter => {
+    const column = columns[filter];
+    return column && filters[filter]
+      ? sql`${sql.ref(column)} = ${filters[filter]}`
+      : [];
+  });
+  return sql.join([sql`company_id = ${companyId}`, ...narrowed], sql` and `);
+}
+
+export const within = (scope: Scope, columns: Columns) =>
+  sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;
+
+export const later = (scope: Scope, day: Day, columns: Columns) =>
+  sql`${matching(scope, columns)} and date > ${day}`;
+
+/** The range's opening, and its closing after the summed `change`. */
+export function carriedOver(change: Sql) {
+  const opening = sql`(select coalesce(sum(balance), 0) from openings)`;
+  const closing = sql`${opening} + coalesce(sum(${change}), 0)`;
+  return {opening, closing, balance: closing};
+}

@@ -1,0 +1,112 @@
+import readSheets from 'read-excel-file/node';
+import {beforeAll, expect, test} from 'vitest';
+import {serverForFile} from '../../support/serverForFile';
+import {openShop} from '../../support/shop';
+
+const server = serverForFile();
+const LONG_SALE = 450;
+let shop;
+
+beforeAll(async () => {
+  shop = await openShop(server);
+  const {addProduct, configure, sell, takeBack, line} = shop;
+  await configure('sale', {allowNegative: true});
+  const formula = await addProduct('=1+1', {code: '007'});
+  const tea = await addProduct('龙井 "Thé", 1 kg', {code: '-A1'});
+  const date = '2025-03-01';
+  await sell(line('2.5', '1000', {productId: formula.id}), {date});
+  await takeBack(line('1', '8.5', {productId: tea.id}), {
+    date,
+    partnerId: null,
+    paid: '8.50',
+  });
+  await sell(Array(LONG_SALE).fill(line('1', '2')), {date: '2025-03-02'});
+});
+
+const request = query => ({
+  params: {name: 'sales-detail'},
+  query: {to: '2025-03-01', order: 'asc', ...query},
+});
+const download = async query =>
+  Buffer.from(await shop.owner.exportReport(request(query)));
+
+test('a CSV file is marked as UTF-8, and what looks like a formula stays text', async () => {
+  expect((await download({format: 'csv'})).toString().split('\r\n')).toEqual([
+    '\ufeffDate,Document,Customer,Code,Product,Unit,Qty,Amount,Cost,Profit,Note',
+    `2025-03-01,SO202503010001,Harbour Café,007,"'=1+1",each,2.500,2500.00,0.00,2500.00,`,
+    `2025-03-01,SR202503010001,Walk-in,"'-A1","龙井 ""Thé"", 1 kg",each,-1.000,-8.50,0.00,-8.50,`,
+    'Total,,,,,,1.500,2491.50,0.00,2491.50,',
+    '',
+  ]);
+});
+
+test('a workbook has dates, numbers and text as such, under headings in the language asked for', async () => {
+  const day = new Date('2025-03-01');
+  expect(
+    await readSheets(await download({format: 'xlsx', language: 'zh'})),
+  ).toEqual([
+    {
+      sheet: '销售明细',
+      data: [
+        [
+          '日期',
+          '单据',
+          '客户',
+          '编码',
+          '商品',
+          '单位',
+          '数量',
+          '金额',
+          '成本',
+          '毛利',
+          '备注',
+        ],
+        [
+          day,
+          'SO202503010001',
+          'Harbour Café',
+          '007',
+          '=1+1',
+          'each',
+          2.5,
+          2500,
+          0,
+          2500,
+          null,
+        ],
+        [
+          day,
+          'SR202503010001',
+          '散客',
+          '-A1',
+          '龙井 "Thé", 1 kg',
+          'each',
+          -1,
+          -8.5,
+          0,
+          -8.5,
+          null,
+        ],
+        ['合计', null, null, null, null, null, 1.5, 2491.5, 0, 2491.5, null],
+      ],
+    },
+  ]);
+});
+
+test('an export holds every row, past any page', async () => {
+  const [{data}] = await readSheets(await download({to: '2025-03-02'}));
+  expect(data).toHaveLength(LONG_SALE + 2);
+  expect(data.at(-1)).toContain(LONG_SALE * 2);
+});
+
+test('a file is named for its report and its days', async () => {
+  const reply = await shop.owner.send(
+    'exportReport',
+    request({from: '2025-02-01', format: 'csv'}),
+  );
+  await reply.text();
+  expect(reply.headers.get('content-type')).toContain('text/csv');
+  expect(
+    decodeURIComponent(reply.headers.get('content-disposition')),
+  ).toContain('Sales detail 2025-02-01 2025-03-01.csv');
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Devices} from '@stockslip/app/src/devices/devices';
+import {browserPrinter} from './printer/browserPrinter';
 import {browserScanner} from './scanner/browserScanner';
 import {browserSqlite} from './sqlite/browserSqlite';
 import {BrowserDatePicker} from './standIns/BrowserDatePicker';
@@ -18,7 +19,7 @@ export const browserDevices: Devices = {
   storage: AsyncStorage,
   secureStore: AsyncStorage,
   sqlite: browserSqlite,
-  printer: {} as Devices['printer'],
+  printer: browserPrinter,
   scanner: browserScanner,
   permissions,
   DatePicker: BrowserDatePicker,

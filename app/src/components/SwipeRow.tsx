@@ -18,13 +18,21 @@ interface Props {
   label: string;
   actions: Action[];
   invalid?: boolean;
+  /** Turn off only where tapping the row leads to the same actions. */
+  menu?: boolean;
   children: ReactNode;
 }
 
 const ACTION_WIDTH = 84;
 
 /** A card whose actions show on a swipe, and in a menu for those who do not swipe. */
-export function SwipeRow({label, actions, invalid, children}: Props) {
+export function SwipeRow({
+  label,
+  actions,
+  invalid,
+  menu = true,
+  children,
+}: Props) {
   const {t} = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   const [swiped, setSwiped] = useState(false);
@@ -83,14 +91,18 @@ export function SwipeRow({label, actions, invalid, children}: Props) {
         onSwipeableClose={() => setSwiped(false)}
       >
         <View className="flex-row items-center bg-surface">
-          <View className="-mr-3.5 flex-1">{children}</View>
-          <IconButton
-            label={t('common.actionsFor', {name: label})}
-            icon="ellipsis-vertical"
-            size={18}
-            tone="muted"
-            onPress={() => setMenuOpen(true)}
-          />
+          <View className={classes('flex-1', menu && '-mr-3.5')}>
+            {children}
+          </View>
+          {menu && (
+            <IconButton
+              label={t('common.actionsFor', {name: label})}
+              icon="ellipsis-vertical"
+              size={18}
+              tone="muted"
+              onPress={() => setMenuOpen(true)}
+            />
+          )}
           {swiped && (
             <Pressable
               aria-hidden

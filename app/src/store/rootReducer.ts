@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
 import {draftsReducer} from '../features/drafts/draftsReducer';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
+import {printSettingsReducer} from '../features/printSettings/printSettingsReducer';
 import {sessionSlice} from '../features/session/sessionSlice';
 import {api} from '../services/api';
 
@@ -11,4 +12,5 @@ export const rootReducer = (storage: KeyValueStorage) =>
     session: sessionSlice.reducer,
     drafts: draftsReducer,
     preferences: preferencesReducer(storage),
+    printSettings: printSettingsReducer(storage),
   });

@@ -1,3 +1,4 @@
+import {PrinterPanel} from '../printer/PrinterPanel';
 import {ScannerPanel} from '../scanner/ScannerPanel';
 import {JournalPanel} from './JournalPanel';
 import {LoginsPanel} from './LoginsPanel';
@@ -19,6 +20,7 @@ export function Panels() {
         <SwitchesPanel />
       </div>
       <div>
+        <PrinterPanel />
         <JournalPanel />
       </div>
     </>

@@ -9,6 +9,7 @@ import {api, TAGS} from '../../services/api';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
 
+import {SyncProgress} from '../records/SyncProgress';
 import {DocumentTiles} from './DocumentTiles';
 import {FirstSteps} from './FirstSteps';
 import {Reminders} from './Reminders';
@@ -66,6 +67,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
         <FirstSteps companyId={company.id} />
       )}
 
+      <SyncProgress />
       <Reminders />
       <DocumentTiles />
     </Screen>

@@ -1,7 +1,7 @@
 import type {Product} from '../api/records';
 import {MOST_LINES} from '../documents/input';
-import {dec, max, ZERO} from '../numbers/decimal';
-import type {Draft} from './draft';
+import {dec, isZero, max, ZERO} from '../numbers/decimal';
+import type {Draft, GoodsLine} from './draft';
 import {productLine, unitsByProduct} from './lines';
 
 export interface Holding {
@@ -74,4 +74,15 @@ export function keepDifference(
       return line.productId === productId ? [] : line;
     }),
   };
+}
+
+/** Counted less book, in its own unit, for each product whose count differs. */
+export function countDifferences(lines: readonly GoodsLine[]) {
+  const books = new Map(lines.map(line => [line.productId, line.bookQty]));
+  const differences = new Map<string, string>();
+  for (const [productId, counted] of unitsByProduct(lines)) {
+    const difference = counted.minus(books.get(productId) ?? counted);
+    if (!isZero(difference)) differences.set(productId, difference.toString());
+  }
+  return differences;
 }

@@ -1,6 +1,10 @@
 import type {ReturnableLine} from '../api/documents';
 import type {Product} from '../api/records';
-import type {DocumentLine, PostedDocument} from '../documents/document';
+import type {
+  DocumentLine,
+  DocumentSummary,
+  PostedDocument,
+} from '../documents/document';
 import {
   DOCUMENT_TYPES,
   documentTypes,
@@ -87,7 +91,7 @@ const moneyLine = (
 });
 
 /** Who a document was with and where, which both its copy and its return share. */
-const partiesOf = (document: PostedDocument) => ({
+const partiesOf = (document: DocumentSummary) => ({
   partner: named(document.partnerId, document.partnerName),
   warehouse: named(document.warehouseId, document.warehouseName),
   account: named(document.accountId, document.accountName),
@@ -136,7 +140,7 @@ export const copyDraft = (
 /** A return of all that is left to return of a sale or purchase, linked to it. */
 export const returnDraft = (
   origin: DraftOrigin,
-  document: PostedDocument,
+  document: DocumentSummary,
   returnable: readonly ReturnableLine[],
   products: Products,
 ): Draft => ({
@@ -147,6 +151,15 @@ export const returnDraft = (
     ...goodsLine(line, index, products),
     discountedByHand: true,
   })),
+});
+
+/** Links a return that is under way to the source of `whole`. Lines already entered stay. */
+export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
+  ...draft,
+  source: whole.source,
+  partner: whole.partner,
+  memberCard: whole.memberCard,
+  lines: draft.lines.length > 0 ? draft.lines : whole.lines,
 });
 
 /** What a partial inspection left undelivered, as an order of its own. */

@@ -63,9 +63,9 @@ export const draftSchema = z.object({
   id: text,
   owner,
   type: z.enum(DOCUMENT_TYPES),
-  savedAt: text,
+  savedAt: z.iso.datetime(),
   /** Null until the user chooses a day or first taps Post. */
-  date: text.nullable(),
+  date: z.iso.date().nullable(),
   partner: named.nullable(),
   warehouse: named.nullable(),
   toWarehouse: named.nullable(),

@@ -1,5 +1,6 @@
+import type {Partner} from '../api/records';
 import {documentTotal} from '../documents/amounts';
-import {documentTypes, hasField} from '../documents/types';
+import {documentTypes, hasField, sideOf} from '../documents/types';
 import {dec, fixed, max, ZERO, type Decimal} from '../numbers/decimal';
 import {linesToPost} from '../inspection/partial';
 import type {Draft} from './draft';
@@ -46,4 +47,28 @@ export function outgoings(draft: Draft, paid: string) {
       taken.set(id, dec(part.amount).plus(taken.get(id) ?? ZERO));
   }
   return taken;
+}
+
+/** What a sale would leave of its customer's credit limit; below zero, by how much it passes it. */
+export function creditLeft(
+  {type}: Draft,
+  {owed}: DraftFigures,
+  {creditLimit, receivable}: Partner,
+) {
+  const {side, bills} = documentTypes[type];
+  if (side !== 'receivable' || bills !== 1 || !creditLimit || !receivable)
+    return undefined;
+  return dec(creditLimit).minus(receivable).minus(owed);
+}
+
+/** What one more line of a receipt or payment would need to bring its partner's balance to zero. */
+export function leftToSettle(
+  draft: Draft,
+  {total, waived}: DraftFigures,
+  partner: Partner,
+) {
+  const side = documentTypes[draft.type].line === 'settled' && sideOf(draft);
+  const balance = dec((side && partner[side]) || ZERO);
+  const open = draft.refund ? balance.neg() : balance;
+  return fixed(max(open.minus(total).minus(waived), ZERO), 'amount');
 }

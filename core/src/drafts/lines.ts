@@ -5,7 +5,7 @@ import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
-import {suggestedPrice, type Pricing} from './prices';
+import {priceForFactor, suggestedPrice, type Pricing} from './prices';
 
 export const lineBarcodes = (product: Product): GoodsLine['barcodes'] =>
   unitsOf(product).flatMap(({barcode, factor}) =>
@@ -101,6 +101,35 @@ export const changeLine = (
 ): Draft => ({
   ...draft,
   lines: draft.lines.map(line => (line.id === id ? change(line) : line)),
+});
+
+export type LineFigures = Pick<GoodsLine, 'qty' | 'price' | 'discount'>;
+
+/** A price or discount that was typed over no longer follows the partner or the card. */
+export const withFigures = (
+  line: GoodsLine,
+  figures: LineFigures,
+): GoodsLine => ({
+  ...line,
+  ...figures,
+  listPrice: dec(figures.price).eq(line.price) ? line.listPrice : null,
+  discountedByHand:
+    line.discountedByHand || !dec(figures.discount).eq(line.discount),
+});
+
+/** The line in another of its product's units. A price set by hand keeps its rate. */
+export const withUnit = (
+  type: DocumentType,
+  line: GoodsLine,
+  {product, pack}: Pick<Addition, 'product' | 'pack'>,
+  pricing: Pricing,
+): GoodsLine => ({
+  ...line,
+  unit: pack.unit,
+  factor: pack.factor,
+  ...(line.listPrice === null
+    ? {price: priceForFactor(line, pack.factor)}
+    : suggestedPrice(type, product, pack, pricing)),
 });
 
 export const isCount = (type: DocumentType) =>

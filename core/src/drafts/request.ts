@@ -3,7 +3,7 @@ import type {EntryConfig} from '../api/records';
 import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
-import {dec} from '../numbers/decimal';
+import {dec, ZERO} from '../numbers/decimal';
 import type {Draft, GoodsLine} from './draft';
 import {draftFigures} from './figures';
 
@@ -61,8 +61,20 @@ export function draftProblems(
   const parsed = documentInput.safeParse(requestOf(draft), {error: problemOf});
   if (!parsed.success) return fieldProblems(parsed.error.issues);
 
-  const problems = shapeProblems(parsed.data, requiredFields);
-  if (waiveLimit !== null && dec(draft.waived).gt(waiveLimit))
-    problems.waived ??= 'over_waive_limit';
-  return problems;
+  return {
+    ...paymentProblems(draft, waiveLimit),
+    ...shapeProblems(parsed.data, requiredFields),
+  };
+}
+
+/** What is wrong with the amounts paid and rounded off, however unfinished the rest may be. */
+export function paymentProblems(
+  draft: Draft,
+  waiveLimit: EntryRules['waiveLimit'],
+): FieldProblems {
+  const {total, paid, waived, owed} = draftFigures(draft);
+  if (dec(paid).gt(total)) return {paid: 'exceeds_total'};
+  if (ZERO.gt(owed)) return {waived: 'exceeds_total'};
+  const overLimit = waiveLimit !== null && dec(waived).gt(waiveLimit);
+  return overLimit ? {waived: 'over_waive_limit'} : {};
 }

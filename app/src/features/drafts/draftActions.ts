@@ -77,6 +77,10 @@ export const editDraft =
     const before = entry.draft;
     const after = edit(before);
     if (after === before) return;
+    if (entry.save === 'untouched' && isBlank(after)) {
+      dispatch(draftEvents.opened(after));
+      return;
+    }
 
     const inspection =
       after.lines === before.lines
@@ -84,16 +88,6 @@ export const editDraft =
         : inspectionAfterEdit(before, after.lines);
     // Post all must not send a draft that is half-way through being changed.
     void dispatch(putDraft({...after, inspection, sendState: 'unsent'}));
-  };
-
-/** A change that the app makes by itself, which alone is no reason to keep a draft. */
-export const prefillDraft =
-  (id: string, edit: DraftEdit): AppThunk =>
-  (dispatch, getState) => {
-    const entry = selectDraftEntry(getState(), id);
-    if (entry?.save !== 'untouched') return dispatch(editDraft(id, edit));
-    const draft = edit(entry.draft);
-    if (draft !== entry.draft) dispatch(draftEvents.opened(draft));
   };
 
 export const setHandedOver =

@@ -8,8 +8,8 @@ import {
   requestOf,
   type EntryRules,
 } from '@stockslip/core/drafts/request';
-import {v5 as derivedId} from 'uuid';
-import {request} from '../../services/api';
+import {v5} from 'uuid';
+import {request, settle} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
 import {asFailure, type Failure} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
@@ -40,7 +40,9 @@ export interface PostOptions {
   exceedCreditLimit?: boolean;
 }
 
-const REST_ID_NAMESPACE = '7c1f3b52-5d0e-4a8b-9a63-2f4e6d8c0b17';
+/** Follows from the draft's own id, so that a step repeated after a crash makes no second draft. */
+const successorId = (draft: Draft, purpose: 'rest' | 'reissue') =>
+  v5(`stockslip:${purpose}:${draft.id}`, v5.URL);
 
 /** A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
 const isVerdict = (failure: Failure): failure is Failure & ApiError =>
@@ -72,9 +74,7 @@ const refuse =
 const confirm =
   (draft: Draft, document: PostedDocument): Step =>
   async (dispatch, getState) => {
-    // The rest's id follows from the draft's, so a confirmation that is
-    // repeated after a crash makes no second one.
-    const rest = restDraft(draft, derivedId(draft.id, REST_ID_NAMESPACE));
+    const rest = restDraft(draft, successorId(draft, 'rest'));
     const restIsSafe =
       !rest ||
       draftKey(rest) in getState().drafts.entries ||
@@ -141,9 +141,18 @@ const afterLookUp =
     return outcome.kind === 'not_posted' ? dispatch(next) : outcome;
   };
 
+/** A server that was last out of reach is asked first, since a post with no answer locks its draft. */
+const isWorthSending =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {network}) => {
+    if (!network.isOnline()) return false;
+    if (getState().session.reachable) return true;
+    return 'data' in (await settle(dispatch(request('health'))));
+  };
+
 const checkAndSend =
   (draft: Draft, {rules, exceedCreditLimit}: PostOptions): Step =>
-  async (dispatch, getState, {clock, network}) => {
+  async (dispatch, getState, {clock}) => {
     const session = selectSession(getState());
     if (!session || draft.handedOver) return {kind: 'skipped'};
     if (draft.sendState === 'conflict') return {kind: 'conflict'};
@@ -152,7 +161,7 @@ const checkAndSend =
     if (Object.keys(problems).length > 0)
       return dispatch(refuse(draftKey(draft), invalid(problems).body.error));
 
-    const online = network.isOnline();
+    const online = await dispatch(isWorthSending());
     const ready: Draft = {
       ...draft,
       date: draft.date ?? dayIn(session.company.timeZone, clock.now()),
@@ -184,3 +193,14 @@ export const deleteDraft = (id: string) =>
       return {kind: erased ? 'deleted' : 'storage_failed'};
     }),
   );
+
+/** Gives a draft whose id is taken a new one. Resolves to that id, if the draft could be stored. */
+export const reissueDraft =
+  (draft: Draft): AppThunk<Promise<string | undefined>> =>
+  async dispatch => {
+    const id = successorId(draft, 'reissue');
+    const reissued: Draft = {...draft, id, sendState: 'unsent'};
+    const stored = await dispatch(putDraft(reissued));
+    await dispatch(erase(draftKey(stored ? draft : reissued)));
+    return stored ? id : undefined;
+  };

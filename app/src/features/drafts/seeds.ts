@@ -1,4 +1,7 @@
-import type {PostedDocument} from '@stockslip/core/documents/document';
+import type {
+  DocumentSummary,
+  PostedDocument,
+} from '@stockslip/core/documents/document';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {
@@ -32,7 +35,7 @@ interface FreshSeed {
 
 /** What a new draft starts from. */
 export type DraftSeed =
-  FreshSeed | {copyOf: PostedDocument} | {returnOf: PostedDocument};
+  FreshSeed | {copyOf: PostedDocument} | {returnOf: DocumentSummary};
 
 type Grow = AppThunk<Promise<Draft>>;
 
@@ -86,7 +89,7 @@ const copyOf =
   };
 
 const returnOf =
-  (document: PostedDocument, catalogue: Catalogue): Grow =>
+  (document: DocumentSummary, catalogue: Catalogue): Grow =>
   async dispatch => {
     const type = returnTypeOf(document.type);
     if (!type) throw new Error(`A ${document.type} cannot be returned`);

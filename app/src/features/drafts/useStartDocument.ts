@@ -3,7 +3,7 @@ import {lineCount} from '@stockslip/core/drafts/draft';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/useToast';
-import {useErrorText} from '../../hooks/useErrorText';
+import {useAttempt} from '../../hooks/useAttempt';
 import {useAppDispatch} from '../../store/hooks';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {putDraft} from './draftActions';
@@ -16,7 +16,7 @@ export function useStartDocument() {
   const navigation = useNavigation();
   const catalogue = useCatalogue();
   const toast = useToast();
-  const errorText = useErrorText();
+  const attempt = useAttempt();
   const starting = useRef(false);
 
   async function open(seed: DraftSeed) {
@@ -33,13 +33,8 @@ export function useStartDocument() {
       // A second tap while the first is under way would leave a second draft.
       if (starting.current) return;
       starting.current = true;
-      try {
-        await open(seed);
-      } catch (error) {
-        toast({message: errorText(error), tone: 'bad'});
-      } finally {
-        starting.current = false;
-      }
+      await attempt(() => open(seed));
+      starting.current = false;
     },
 
     /** Adds drafts without opening them. Resolves to whether all reached the phone's storage. */

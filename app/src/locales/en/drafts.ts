@@ -1,1 +1,48 @@
-export const drafts = {};
+export const drafts = {
+  create: 'Create a document',
+  receive: 'Receive a draft',
+  postAll: 'Post all ({{waiting}} waiting)',
+  postedSome: '{{posted}} of {{all}} posted',
+  empty: {
+    title: 'No drafts',
+    message:
+      'A document is saved here as you type, and stays on this phone until it is posted.',
+  },
+  status: {
+    notSaved: 'Not saved',
+    conflict: 'Posted differently',
+    unanswered: 'No answer yet',
+    waiting: 'Waiting to post',
+    handedOver: 'Handed over',
+    in_progress: 'Being inspected',
+    partial: 'Partly inspected',
+    complete: 'Inspected',
+  },
+  outcomes: {
+    posted: 'Posted as {{number}}',
+    postedWithRest:
+      'Posted as {{number}}. What was not delivered is a new draft.',
+    offline: 'Offline — saved as draft',
+    storageFailed:
+      'The draft could not be saved, so nothing was sent. Free some space on the phone and try again.',
+  },
+  delete: {
+    action: 'Delete draft',
+    title: 'Delete this draft?',
+    message: 'This can’t be undone.',
+    handedOver: 'The other phone keeps its copy, and can still post it.',
+    wasPosted:
+      'It had already been posted as {{number}}. The owner can void it.',
+    mayBePosted:
+      'This draft may have been posted. It can be deleted once the server answers.',
+    failed: 'The draft could not be deleted. Try again.',
+  },
+  unreadable: {
+    all: 'The drafts on this phone could not be read. Nothing has been deleted.',
+    some_one: '{{count}} draft could not be read. It is still on this phone.',
+    some_other:
+      '{{count}} drafts could not be read. They are still on this phone.',
+    delete_one: 'Delete the unreadable draft',
+    delete_other: 'Delete the unreadable drafts',
+  },
+};

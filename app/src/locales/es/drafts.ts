@@ -1,4 +1,51 @@
 import type {drafts as source} from '../en/drafts';
 import type {Translation} from '../translation';
 
-export const drafts: Translation<typeof source> = {};
+export const drafts: Translation<typeof source> = {
+  create: 'Crear un documento',
+  receive: 'Recibir un borrador',
+  postAll: 'Registrar todos ({{waiting}} en espera)',
+  postedSome: 'Registrados: {{posted}} de {{all}}',
+  empty: {
+    title: 'No hay borradores',
+    message:
+      'Cada documento se guarda aquí mientras escribes y sigue en este teléfono hasta que se registra.',
+  },
+  status: {
+    notSaved: 'Sin guardar',
+    conflict: 'Registrado distinto',
+    unanswered: 'Sin respuesta',
+    waiting: 'En espera',
+    handedOver: 'En otro teléfono',
+    in_progress: 'En revisión',
+    partial: 'Revisado en parte',
+    complete: 'Revisado',
+  },
+  outcomes: {
+    posted: 'Registrado como {{number}}',
+    postedWithRest:
+      'Registrado como {{number}}. Lo no entregado es un borrador nuevo.',
+    offline: 'Sin conexión: guardado como borrador',
+    storageFailed:
+      'No se pudo guardar el borrador, así que no se envió. Libera espacio en el teléfono e inténtalo de nuevo.',
+  },
+  delete: {
+    action: 'Eliminar borrador',
+    title: '¿Eliminar este borrador?',
+    message: 'No se puede deshacer.',
+    handedOver: 'El otro teléfono conserva su copia y aún puede registrarla.',
+    wasPosted:
+      'Ya estaba registrado como {{number}}. El propietario puede anularlo.',
+    mayBePosted:
+      'Puede que ya esté registrado. Podrás eliminarlo cuando responda el servidor.',
+    failed: 'No se pudo eliminar el borrador. Inténtalo de nuevo.',
+  },
+  unreadable: {
+    all: 'No se pudieron leer los borradores de este teléfono. No se ha eliminado nada.',
+    some_one: 'No se pudo leer {{count}} borrador. Sigue en este teléfono.',
+    some_other:
+      'No se pudieron leer {{count}} borradores. Siguen en este teléfono.',
+    delete_one: 'Eliminar el borrador ilegible',
+    delete_other: 'Eliminar los borradores ilegibles',
+  },
+};

@@ -2,5 +2,228 @@ import type {editor as source} from '../en/editor';
 import type {Translation} from '../translation';
 
 export const editor: Translation<typeof source> = {
+  draft: 'Borrador',
+  labelled: '{{label}}: {{value}}',
+  lines_one: '{{count}} línea',
+  lines_other: '{{count}} líneas',
+
+  saveDraft: 'Guardar',
+  post: 'Registrar',
+  postAnyway: 'Registrar de todos modos',
+  inspect: 'Revisar',
+  handOver: 'Pasar a otro teléfono',
+  handBack: 'Devolver',
+  getBack: 'Recuperarlo',
+  saved: 'Borrador guardado',
+  notSaved: 'Sin guardar. Puede que el teléfono no tenga espacio.',
+  sending: 'Espera a que se registre.',
+  needsLines: 'Añade primero una línea.',
+  waiting:
+    'Esperando conexión. Regístralo aquí o con «Registrar todos» en Borradores.',
+  unanswered:
+    'El servidor no respondió, así que puede estar ya registrado. Podrás cambiarlo cuando el servidor lo confirme. Registrarlo otra vez no lo duplica.',
+  handedOver:
+    'Este borrador está en otro teléfono y queda bloqueado hasta que lo recuperes.',
+  overCreditLimit: 'Supera el límite de crédito',
+  gone: {
+    title: 'Este borrador ya no está aquí',
+    message: 'Se ha registrado o eliminado.',
+  },
+
+  details: 'Detalles',
+  refund: 'Reembolso',
+  withCard: 'Tarjeta de socio {{cardNo}}',
+  creditLeft: 'Quedan {{amount}} de crédito',
+  creditOver: 'Supera el límite de crédito en {{amount}}',
+  fields: {
+    partner: 'Cliente o proveedor',
+    warehouse: 'Almacén',
+    account: 'Cuenta',
+    from: 'Origen',
+    to: 'Destino',
+    date: 'Fecha',
+    salesperson: 'Vendedor',
+    memberCard: 'Tarjeta de socio',
+    source: 'Documento original',
+    note: 'Nota',
+    paid: 'Pagado',
+    waived: 'Redondeo',
+    product: 'Producto',
+    qty: 'Cantidad',
+    counted: 'Contado',
+    unit: 'Unidad',
+    price: 'Precio',
+    discount: 'Descuento',
+    percentOff: 'Dto. %',
+    amount: 'Importe',
+    category: 'Categoría',
+  },
+  partner: {
+    customer: {
+      label: 'Cliente',
+      none: 'Cliente de mostrador',
+      choose: 'Elige un cliente',
+    },
+    supplier: {
+      label: 'Proveedor',
+      none: 'Sin proveedor',
+      choose: 'Elige un proveedor',
+    },
+    payee: {
+      label: 'Beneficiario',
+      none: 'Sin beneficiario',
+      choose: 'Elige a quién se paga',
+    },
+  },
+  source: {
+    linked: 'Devolución de {{number}}',
+    search: 'Número o nombre',
+    unlink: 'Sin documento original',
+    noneTitle: 'No hay documentos',
+    noneMessage: 'Prueba con otro número, cliente o proveedor.',
+  },
   nothingToReturn: 'Ya se ha devuelto todo.',
+
+  addProduct: 'Añadir un producto',
+  createProduct: 'Crear producto',
+  noGoods: 'Busca un producto o escanea su código de barras.',
+  noMatch: 'Ningún producto coincide con «{{query}}».',
+  unknownCode: 'Ningún producto tiene el código {{code}}.',
+  full: 'Un documento admite hasta {{most}} líneas. Pon el resto en otro.',
+  editLine: 'Editar {{name}}',
+  removed: 'Se quitó {{name}}',
+  pricePer: '{{price}} / {{unit}}',
+  percentOff: '{{percent}} dto.',
+  inStock: 'Existencias: {{qty}}',
+  outlook: {
+    short: 'Solo hay {{qty}}',
+    low: 'Deja {{qty}}, bajo el mínimo',
+    over: 'Sube a {{qty}}, sobre el máximo',
+  },
+  keypad: {
+    name: 'Teclado',
+    point: 'Separador decimal',
+    back: 'Borrar la última cifra',
+  },
+
+  count: {
+    fill: 'Rellenar con el almacén',
+    emptyWarehouse: 'No constan existencias en {{name}}.',
+    start: {
+      books: 'Partir de lo registrado',
+      booksNote: 'Luego cambia solo lo que no coincida.',
+      zero: 'Partir de cero',
+      zeroNote: 'Luego escanea o anota todo lo que encuentres.',
+    },
+    agrees: 'En libros: {{book}}',
+    surplus: 'En libros: {{book}} · sobrante {{qty}}',
+    shortage: 'En libros: {{book}} · faltante {{qty}}',
+    differences_one: '{{count}} diferencia',
+    differences_other: '{{count}} diferencias',
+    keepCount: 'Mantener mi recuento',
+    keepCountWhen: 'Si contaste después del movimiento',
+    keepDifference: 'Mantener mi diferencia',
+    keepDifferenceWhen: 'Si contaste antes del movimiento',
+  },
+
+  addAmount: 'Añadir un importe',
+  needsCategory: 'Elige una categoría.',
+  money: {
+    receipt: {
+      title: 'Dinero cobrado',
+      line: 'A cuenta de su saldo',
+      empty: 'Anota lo que te pagó un cliente u otro ingreso.',
+    },
+    payment: {
+      title: 'Dinero pagado',
+      line: 'A cuenta de tu saldo',
+      empty: 'Anota lo que pagaste a un proveedor.',
+    },
+    refundIn: {
+      title: 'Reembolso cobrado',
+      line: 'Reembolso de saldo a favor',
+      empty: 'Anota lo que te devolvió un proveedor.',
+    },
+    refundOut: {
+      title: 'Reembolso pagado',
+      line: 'Reembolso de saldo a favor',
+      empty: 'Anota lo que devolviste a un cliente.',
+    },
+    expense: {
+      title: 'Dinero gastado',
+      line: 'Gasto',
+      empty: 'Anota cuánto se gastó y en qué.',
+    },
+    transfer: {
+      title: 'Dinero traspasado',
+      line: 'Traspaso',
+      empty: 'Anota cuánto pasa de una cuenta a otra.',
+    },
+  },
+
+  overdrawn: '{{name}} quedará en negativo: {{balance}}.',
+  checkout: {
+    name: 'Forma de pago',
+    inFull: 'Todo',
+    roundOff: 'Redondear {{amount}}',
+    roundedOff: '{{amount}} de redondeo',
+    waiveLimit: 'Puedes redondear hasta {{amount}}.',
+    waiveMeaning: 'Reduce el saldo un poco más, sin mover dinero.',
+    pay: {
+      title: 'Pago',
+      field: 'Pagado',
+      summary: 'Pagado {{amount}}',
+      nothing: 'Sin pagar',
+      later: 'A crédito',
+      rest: '{{amount}} a crédito',
+    },
+    refund: {
+      title: 'Reembolso',
+      field: 'Reembolsado',
+      summary: 'Reembolso {{amount}}',
+      nothing: 'Sin reembolso',
+      later: 'Restar del saldo',
+      rest: 'Resta {{amount}} del saldo',
+    },
+  },
+
+  objections: {
+    short: 'Faltan existencias. Disponible: {{qty}} {{unit}}.',
+    bookChanged: 'Hubo movimientos. Ahora constan {{qty}} {{unit}}.',
+    overReturn:
+      'Se pueden devolver hasta {{qty}} {{unit}}, a un máximo de {{price}} por unidad.',
+    nothingReturnable:
+      'En el documento original no queda nada de esto por devolver.',
+    unitChanged: 'Esta unidad ha cambiado. Elígela de nuevo.',
+    sameWarehouse: 'Elige dos almacenes distintos.',
+    sameAccount: 'Elige dos cuentas distintas.',
+  },
+
+  inspection: {
+    in_progress: 'La revisión no ha terminado.',
+    complete: 'Revisado por completo.',
+    partial: 'Revisado en parte. Solo se registrará lo revisado.',
+  },
+  postsInspected: 'Se registra lo revisado: {{qty}} {{unit}}',
+  uninspected: {
+    title: 'La revisión no ha terminado',
+    message: 'Se registrará todo lo pedido, esté revisado o no.',
+  },
+  rest: {
+    title: '¿Guardar el resto como borrador nuevo?',
+    message_one: '{{count}} línea no se entregó completa.',
+    message_other: '{{count}} líneas no se entregaron completas.',
+    keep: 'Guardar el resto',
+    discard: 'Descartar el resto',
+  },
+
+  conflict: {
+    thisDraft: 'Este borrador',
+    differs: 'Distinto',
+    open: 'Abrir',
+    keep: 'Guardar como borrador nuevo',
+    keepTitle: '¿Convertirlo en un borrador aparte?',
+    keepMessage:
+      'Al registrarlo habrá un segundo documento, además del ya registrado.',
+  },
 };

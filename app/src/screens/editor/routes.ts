@@ -1,5 +1,6 @@
 import type {Screens} from '../../navigation/types';
+import {EditorScreen} from './EditorScreen';
 
 export type EditorParams = {Editor: {draftId: string}};
 
-export const editorScreens: Partial<Screens<EditorParams>> = {};
+export const editorScreens: Screens<EditorParams> = {Editor: EditorScreen};

@@ -1,0 +1,34 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import type {EntryRules} from '@stockslip/core/drafts/request';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import {useAppDispatch} from '../../store/hooks';
+import {useLists} from '../../sync/useLists';
+import {usePull} from '../../sync/useSync';
+import {postDraft} from './posting';
+
+export function useEntryRules() {
+  const {entryConfigs} = useLists();
+  const {company} = useSession();
+  const {can} = usePermissions();
+  return (type: DocumentType): EntryRules => ({
+    requiredFields:
+      entryConfigs.find(config => config.type === type)?.requiredFields ?? [],
+    waiveLimit: can('waiveAnyAmount') ? null : company.waiveLimit,
+  });
+}
+
+export function usePostDraft() {
+  const dispatch = useAppDispatch();
+  const rulesFor = useEntryRules();
+  const pull = usePull();
+
+  return async ({id, type}: Draft, exceedCreditLimit?: boolean) => {
+    const outcome = await dispatch(
+      postDraft(id, {rules: rulesFor(type), exceedCreditLimit}),
+    );
+    if (outcome.kind === 'posted') void pull();
+    return outcome;
+  };
+}

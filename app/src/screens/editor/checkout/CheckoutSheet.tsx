@@ -1,0 +1,160 @@
+import * as field from '@stockslip/core/api/fields';
+import {hasField} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {draftFigures, isPaidInFull} from '@stockslip/core/drafts/figures';
+import {paymentProblems} from '@stockslip/core/drafts/request';
+import {dec, isZero, ONE, ZERO} from '@stockslip/core/numbers/decimal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {useEntryRules} from '../../../features/drafts/usePosting';
+import {useFormat} from '../../../hooks/useFormat';
+import {useAccounts} from '../../../sync/useLists';
+import {useEditor} from '../editorContext';
+import {Fact} from '../Fact';
+import {KeypadFields} from '../keypad/KeypadFields';
+import {KeypadSheet} from '../keypad/KeypadSheet';
+import {asTyped, typed} from '../keypad/keys';
+import {RecordChips} from '../keypad/RecordChips';
+import {useKeypadForm} from '../keypad/useKeypadForm';
+import {Overdrafts} from './Overdrafts';
+
+interface Props {
+  words: `editor.checkout.${'pay' | 'refund'}`;
+  onClose: () => void;
+}
+
+/** Stands in the Paid field for whatever the total comes to, until a figure is typed over it. */
+const FULL = 'full';
+
+const paymentForm = z.object({
+  paid: z
+    .string()
+    .transform(text => (text === FULL ? null : text))
+    .pipe(typed(field.amount, '0').nullable())
+    .transform(paid => paid ?? FULL),
+  waived: typed(field.amount, '0'),
+});
+
+export function CheckoutSheet({words, onClose}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const accounts = useAccounts();
+  const {draft, figures, edit} = useEditor();
+  const {waiveLimit} = useEntryRules()(draft.type);
+  const [account, setAccount] = useState(draft.account);
+  const pays = hasField(draft.type, 'paid');
+  const waives = hasField(draft.type, 'waived');
+
+  const form = useKeypadForm({
+    schema: paymentForm.superRefine((payment, context) => {
+      const problems = paymentProblems({...draft, ...payment}, waiveLimit);
+      for (const [name, message] of Object.entries(problems))
+        context.addIssue({code: 'custom', path: [name], message});
+    }),
+    defaultValues: {
+      paid: isPaidInFull(draft) ? FULL : asTyped(figures.paid),
+      waived: asTyped(draft.waived),
+    },
+    first: pays ? 'paid' : 'waived',
+    onSubmit({paid, waived}) {
+      edit(current => ({
+        ...current,
+        paid: pays ? paid : null,
+        waived,
+        account,
+      }));
+      onClose();
+    },
+  });
+
+  const entered: Draft = {
+    ...draft,
+    ...paymentForm.safeParse(form.texts).data,
+    account,
+  };
+  const {paid, owed} = draftFigures(entered);
+  const inFull = form.texts.paid === FULL;
+  const paidField = form.field(
+    'paid',
+    t(`${words}.field`),
+    inFull ? paid : undefined,
+  );
+  const waivedField = form.field('waived', t('editor.fields.waived'));
+
+  const odd = dec(figures.total).mod(ONE);
+  const mayRoundOff =
+    waives && !isZero(odd) && (waiveLimit === null || odd.lte(waiveLimit));
+  const roundedOff = odd.eq(entered.waived);
+
+  return (
+    <KeypadSheet
+      title={`${t('common.total')} ${format.money(figures.total)}`}
+      form={form}
+      onClose={onClose}
+    >
+      <KeypadFields
+        fields={[
+          ...(pays ? [paidField] : []),
+          ...(waives ? [waivedField] : []),
+        ]}
+      />
+      {waives && waiveLimit !== null && waivedField.active && (
+        <Fact
+          icon="information-circle-outline"
+          text={t('editor.checkout.waiveLimit', {
+            amount: format.money(waiveLimit),
+          })}
+        />
+      )}
+      {pays ? (
+        <>
+          <ChipRow>
+            <Chip
+              label={t('editor.checkout.inFull')}
+              selected={inFull}
+              onPress={() => form.set('paid', FULL)}
+            />
+            <Chip
+              label={t(`${words}.later`)}
+              selected={!inFull && isZero(paid)}
+              onPress={() => form.set('paid', '')}
+            />
+            {mayRoundOff && (
+              <Chip
+                label={t('editor.checkout.roundOff', {
+                  amount: format.amount(odd),
+                })}
+                selected={roundedOff}
+                onPress={() =>
+                  form.set('waived', roundedOff ? '' : asTyped(odd))
+                }
+              />
+            )}
+          </ChipRow>
+          <RecordChips
+            label={t('editor.fields.account')}
+            icon="wallet-outline"
+            records={accounts}
+            value={account}
+            onChange={setAccount}
+          />
+          <Overdrafts draft={entered} paid={paid} />
+          {ZERO.lt(owed) && (
+            <Fact
+              icon="time-outline"
+              text={t(`${words}.rest`, {amount: format.money(owed)})}
+            />
+          )}
+        </>
+      ) : (
+        <Fact
+          icon="information-circle-outline"
+          text={t('editor.checkout.waiveMeaning')}
+        />
+      )}
+    </KeypadSheet>
+  );
+}

@@ -1,0 +1,135 @@
+import {documentTypes, hasField} from '@stockslip/core/documents/types';
+import {countDifferences} from '@stockslip/core/drafts/count';
+import {isCount} from '@stockslip/core/drafts/lines';
+import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Tap} from '../../../components/Tap';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {useEditor} from '../editorContext';
+import {Problem} from '../Problem';
+import {useFieldObjection} from '../useObjectionText';
+import {CheckoutSheet} from './CheckoutSheet';
+import {Overdrafts} from './Overdrafts';
+
+export function TotalBar() {
+  const {type} = useEditor().draft;
+  return documentTypes[type].money ? <MoneyTotal /> : <LineTally />;
+}
+
+function MoneyTotal() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const objection = useFieldObjection();
+  const {draft, figures} = useEditor();
+  const {type} = draft;
+  const count = figures.lines.length + draft.moneyLines.length;
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View role="status" aria-label={t('common.total')}>
+          <Text variant="label">
+            {t('common.total')} · {t('editor.lines', {count})}
+          </Text>
+          <Text variant="figure">{format.money(figures.total)}</Text>
+        </View>
+        {(hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
+      </View>
+      <Problem label={t('editor.fields.paid')} message={objection('paid')} />
+      <Problem
+        label={t('editor.fields.waived')}
+        message={objection('waived')}
+      />
+      {documentTypes[type].stock && (
+        <Problem
+          label={t('editor.fields.account')}
+          message={objection('accountId')}
+        />
+      )}
+      <Overdrafts draft={draft} paid={figures.paid} />
+    </View>
+  );
+}
+
+/** Says how the total is settled, and opens the checkout. */
+function Payment() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {draft, figures} = useEditor();
+  const [open, setOpen] = useState(false);
+  const {type, account} = draft;
+  const {total, paid, waived, owed} = figures;
+  const words =
+    `editor.checkout.${documentTypes[type].bills === -1 ? 'refund' : 'pay'}` as const;
+
+  function headline() {
+    if (!hasField(type, 'paid')) return t('editor.fields.waived');
+    if (isZero(total)) return t(`${words}.title`);
+    if (isZero(paid)) return t(`${words}.nothing`);
+    return [t(`${words}.summary`, {amount: format.money(paid)}), account?.name]
+      .filter(Boolean)
+      .join(' · ');
+  }
+  const notes = [
+    ZERO.lt(owed) && t(`${words}.rest`, {amount: format.money(owed)}),
+    !isZero(waived) &&
+      t('editor.checkout.roundedOff', {amount: format.money(waived)}),
+  ].filter(note => note !== false);
+
+  return (
+    <>
+      <Tap
+        aria-label={t('editor.labelled', {
+          label: t('editor.checkout.name'),
+          value: [headline(), ...notes].join(', '),
+        })}
+        onPress={() => setOpen(true)}
+        className="shrink grow basis-40 flex-row items-center justify-end gap-1"
+      >
+        <View className="shrink">
+          <Text
+            variant="strong"
+            tone="accent"
+            numberOfLines={2}
+            className="text-right"
+          >
+            {headline()}
+          </Text>
+          {notes.map(note => (
+            <Text key={note} variant="caption" className="text-right">
+              {note}
+            </Text>
+          ))}
+        </View>
+        <Icon name="chevron-forward" size={16} tone="accent" />
+      </Tap>
+      {open && <CheckoutSheet words={words} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** A transfer or count moves no money, so it has lines to tally and no total. */
+function LineTally() {
+  const {t} = useTranslation();
+  const {type, lines} = useEditor().draft;
+  const differences = isCount(type) ? countDifferences(lines).size : 0;
+
+  return (
+    <View
+      role="status"
+      aria-label={t('common.total')}
+      className="flex-row items-center justify-between gap-3 px-1"
+    >
+      <Text variant="title">{t('editor.lines', {count: lines.length})}</Text>
+      {differences > 0 && (
+        <Text variant="strong" tone="caution" className="shrink text-right">
+          {t('editor.count.differences', {count: differences})}
+        </Text>
+      )}
+    </View>
+  );
+}

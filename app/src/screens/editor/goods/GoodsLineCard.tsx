@@ -1,0 +1,128 @@
+import {lineAmount} from '@stockslip/core/documents/amounts';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {canStepDown} from '@stockslip/core/drafts/lines';
+import type {LineObjection} from '@stockslip/core/drafts/objections';
+import {isPriced} from '@stockslip/core/drafts/prices';
+import {orderedUnits} from '@stockslip/core/inspection/inspection';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Stepper} from '../../../components/Stepper';
+import {SwipeRow} from '../../../components/SwipeRow';
+import {Tap} from '../../../components/Tap';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {Problem} from '../Problem';
+import {useLineObjectionText} from '../useObjectionText';
+import {BookChangedChoice} from './BookChangedChoice';
+import type {OpenLine} from './LineSheet';
+import {StockNote} from './StockNote';
+
+export interface LineActions {
+  open(opened: OpenLine): void;
+  step(line: GoodsLine, step: 1 | -1): void;
+  remove(line: GoodsLine): void;
+}
+
+interface Props {
+  type: DocumentType;
+  line: GoodsLine;
+  warehouseId?: string;
+  /** The product's quantity over all its lines, in its own unit. */
+  units: string;
+  /** After a partial inspection, how many of the line's units will be posted. */
+  inspected?: string;
+  objection?: LineObjection;
+  actions: LineActions;
+}
+
+export const GoodsLineCard = memo(function GoodsLineCard({
+  inspected,
+  objection,
+  actions,
+  ...stock
+}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const objectionText = useLineObjectionText();
+  const {type, line} = stock;
+  const priced = isPriced(type);
+  const unpriced = priced && isZero(line.price);
+
+  const terms = [
+    priced
+      ? t('editor.pricePer', {price: format.price(line.price), unit: line.unit})
+      : line.unit,
+    !isZero(line.discount) &&
+      t('editor.percentOff', {percent: format.percent(line.discount)}),
+  ];
+
+  return (
+    <View role="listitem" aria-label={line.name}>
+      <SwipeRow
+        label={line.name}
+        menu={false}
+        invalid={Boolean(objection)}
+        actions={[
+          {
+            label: t('common.remove'),
+            icon: 'trash-outline',
+            destructive: true,
+            onPress: () => actions.remove(line),
+          },
+        ]}
+      >
+        <View className="gap-1 p-3.5">
+          <View className="flex-row gap-3">
+            <Text variant="strong" numberOfLines={3} className="flex-1">
+              {line.name}
+            </Text>
+            {priced && (
+              <Text variant="strong">{format.amount(lineAmount(line))}</Text>
+            )}
+          </View>
+          <Tap
+            aria-label={t('editor.editLine', {name: line.name})}
+            onPress={() =>
+              actions.open({line, first: unpriced ? 'price' : 'qty'})
+            }
+            className="absolute inset-0 active:bg-raised/50"
+          />
+          <View
+            pointerEvents="box-none"
+            className="flex-row items-center gap-2"
+          >
+            <View pointerEvents="none" className="flex-1">
+              <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
+                {terms.filter(Boolean).join(' · ')}
+              </Text>
+              <StockNote {...stock} />
+              {inspected !== undefined && orderedUnits(line).gt(inspected) && (
+                <Text variant="caption" tone="caution">
+                  {t('editor.postsInspected', {
+                    qty: format.qty(inspected),
+                    unit: line.baseUnit,
+                  })}
+                </Text>
+              )}
+            </View>
+            <Stepper
+              label={line.name}
+              value={format.qty(line.qty)}
+              canDecrease={canStepDown(type, line)}
+              onDecrease={() => actions.step(line, -1)}
+              onIncrease={() => actions.step(line, 1)}
+              onPressValue={() => actions.open({line, first: 'qty'})}
+            />
+          </View>
+          <Problem message={objection && objectionText(objection)} />
+          {objection?.kind === 'book_changed' && (
+            <BookChangedChoice {...objection} counted={stock.units} />
+          )}
+        </View>
+      </SwipeRow>
+    </View>
+  );
+});

@@ -1,0 +1,63 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {stockOutlook} from '@stockslip/core/drafts/stockOutlook';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {qtyIn} from '../../../sync/stockLevels';
+import {useProduct} from '../../../sync/useRecords';
+import {useStockText} from '../../stock/useStockText';
+
+interface Props {
+  type: DocumentType;
+  line: GoodsLine;
+  warehouseId?: string;
+  units: string;
+}
+
+export function StockNote(props: Props) {
+  const {bookQty} = props.line;
+  return bookQty === null ? (
+    <OnHand {...props} />
+  ) : (
+    <AgainstBooks bookQty={bookQty} counted={props.units} />
+  );
+}
+
+function OnHand({type, line, warehouseId, units}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {inPacks} = useStockText();
+  const {data: product} = useProduct(line.productId);
+  // An empty line of text keeps the card's height while the stock is read.
+  if (!product) return <Text variant="caption"> </Text>;
+
+  const here = qtyIn(product.stock, warehouseId);
+  const everywhere = qtyIn(product.stock);
+  const outlook = stockOutlook(type, product, units, {here, everywhere});
+  const shown = outlook?.qty ?? here;
+  const qty = inPacks(product, shown) ?? format.qty(shown);
+
+  return (
+    <Text variant="caption" tone={outlook ? 'caution' : 'muted'}>
+      {t(outlook ? `editor.outlook.${outlook.kind}` : 'editor.inStock', {qty})}
+    </Text>
+  );
+}
+
+function AgainstBooks({bookQty, counted}: {bookQty: string; counted: string}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const difference = dec(counted).minus(bookQty);
+  const off = difference.gt(ZERO) ? 'surplus' : 'shortage';
+
+  return (
+    <Text variant="caption" tone={isZero(difference) ? 'muted' : 'caution'}>
+      {t(`editor.count.${isZero(difference) ? 'agrees' : off}`, {
+        book: format.qty(bookQty),
+        qty: format.qty(difference.abs()),
+      })}
+    </Text>
+  );
+}

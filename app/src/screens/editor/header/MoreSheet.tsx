@@ -1,0 +1,97 @@
+import {TEXT_LIMITS} from '@stockslip/core/api/fields';
+import {hasField} from '@stockslip/core/documents/types';
+import {namedOf, type Draft} from '@stockslip/core/drafts/draft';
+import {setMemberCard} from '@stockslip/core/drafts/header';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {PickerField} from '../../../components/PickerField';
+import {Select} from '../../../components/Select';
+import {Sheet} from '../../../components/Sheet';
+import {TextField} from '../../../components/TextField';
+import {usePermissions} from '../../../hooks/usePermissions';
+import {useStaffNames} from '../../../sync/useLists';
+import {MemberCardPicker} from '../../members/MemberCardPicker';
+import {useEditor} from '../editorContext';
+import {useFieldObjection} from '../useObjectionText';
+import {SourceSheet} from './SourceSheet';
+
+/** The header fields that most documents leave as they are. */
+export function MoreSheet({onClose}: {onClose: () => void}) {
+  const {t} = useTranslation();
+  const {can} = usePermissions();
+  const {draft, edit} = useEditor();
+  const objection = useFieldObjection();
+  const [picking, setPicking] = useState<'card' | 'source'>();
+  const stopPicking = () => setPicking(undefined);
+
+  const {type, salesperson, memberCard, source, note} = draft;
+  const staff = [
+    salesperson,
+    ...useStaffNames().filter(
+      ({id, active}) => active && id !== salesperson.id,
+    ),
+  ];
+
+  function chooseSalesperson(id: string) {
+    const chosen = staff.find(member => member.id === id);
+    if (chosen) edit(current => ({...current, salesperson: namedOf(chosen)}));
+  }
+  const chooseCard = (card: Draft['memberCard']) =>
+    edit(current => setMemberCard(current, card));
+
+  return (
+    <Sheet
+      visible
+      title={t('editor.details')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <Select
+        label={t('editor.fields.salesperson')}
+        options={staff.map(({id, name}) => ({value: id, label: name}))}
+        value={salesperson.id}
+        error={objection('salespersonId')}
+        onChange={chooseSalesperson}
+      />
+      {hasField(type, 'memberCardId') && can('useMemberCards') && (
+        <PickerField
+          label={t('editor.fields.memberCard')}
+          value={[memberCard?.cardNo, memberCard?.holder]
+            .filter(Boolean)
+            .join(' · ')}
+          placeholder={t('common.none')}
+          error={objection('memberCardId')}
+          onPress={() => setPicking('card')}
+        />
+      )}
+      {hasField(type, 'sourceId') && (
+        <PickerField
+          label={t('editor.fields.source')}
+          value={source?.number}
+          placeholder={t('common.none')}
+          error={objection('sourceId')}
+          onPress={() => setPicking('source')}
+        />
+      )}
+      <TextField
+        label={t('editor.fields.note')}
+        multiline
+        maxLength={TEXT_LIMITS.note}
+        value={note}
+        error={objection('note')}
+        onChangeText={text => edit(current => ({...current, note: text}))}
+      />
+
+      {picking === 'card' && (
+        <MemberCardPicker
+          visible
+          none={{label: t('common.none'), onPick: () => chooseCard(null)}}
+          onPick={chooseCard}
+          onClose={stopPicking}
+        />
+      )}
+      {picking === 'source' && <SourceSheet onClose={stopPicking} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import {documentTypes, partnerKindOf} from '@stockslip/core/documents/types';
+import type {Named} from '@stockslip/core/drafts/draft';
+import {creditLeft} from '@stockslip/core/drafts/figures';
+import {setPartner} from '@stockslip/core/drafts/header';
+import {ZERO} from '@stockslip/core/numbers/decimal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {usePartner} from '../../../sync/useRecords';
+import {PartnerPicker} from '../../partners/PartnerPicker';
+import {usePartnerText} from '../../partners/usePartnerText';
+import {useEditor} from '../editorContext';
+import {Problem} from '../Problem';
+import {useFieldObjection} from '../useObjectionText';
+
+export function PartnerCard() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {standing} = usePartnerText();
+  const {draft, figures, config, edit} = useEditor();
+  const problem = useFieldObjection()('partnerId');
+  const {data: partner} = usePartner(draft.partner?.id);
+  const [picking, setPicking] = useState(false);
+
+  const kind = partnerKindOf(draft);
+  const words = `editor.partner.${kind ?? 'payee'}` as const;
+  const required = config.requiredFields.includes('partnerId');
+  const expected = required || documentTypes[draft.type].line === 'settled';
+  const title =
+    draft.partner?.name ?? t(expected ? `${words}.choose` : `${words}.none`);
+  const hint = !draft.partner && !expected && t(`${words}.choose`);
+  const subtitle = partner ? standing(partner, kind) : hint;
+  const credit = partner && creditLeft(draft, figures, partner);
+
+  const pick = (picked: Named | null) =>
+    edit(current => setPartner(current, picked));
+
+  return (
+    <View className="gap-1.5">
+      <Card
+        label={t('editor.labelled', {
+          label: t(`${words}.label`),
+          value: partner && subtitle ? `${title}, ${subtitle}` : title,
+        })}
+        invalid={Boolean(problem)}
+        onPress={() => setPicking(true)}
+        className="flex-row items-center gap-2.5"
+      >
+        <IconTile
+          icon={kind === 'customer' ? 'person-outline' : 'storefront-outline'}
+        />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {credit && (
+            <Text
+              variant="caption"
+              tone={credit.lt(ZERO) ? 'caution' : 'muted'}
+            >
+              {t(credit.lt(ZERO) ? 'editor.creditOver' : 'editor.creditLeft', {
+                amount: format.money(credit.abs()),
+              })}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </Card>
+      <Problem message={problem} />
+      {picking && (
+        <PartnerPicker
+          visible
+          kind={kind}
+          title={t(`${words}.choose`)}
+          none={
+            required
+              ? undefined
+              : {
+                  label: t(expected ? 'common.none' : `${words}.none`),
+                  onPick: () => pick(null),
+                }
+          }
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}

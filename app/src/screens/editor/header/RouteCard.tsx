@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {Tap} from '../../../components/Tap';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {useAccounts} from '../../../sync/useLists';
+import {useEditor} from '../editorContext';
+import {Problem} from '../Problem';
+import {useFieldObjection} from '../useObjectionText';
+import {holdsGoods, PlaceSheet, type Place} from './PlaceSheet';
+
+/** The two ends of a transfer of goods or of money. */
+export function RouteCard({from, to}: {from: Place; to: Place}) {
+  const {t} = useTranslation();
+  const {fields} = useEditor().objections;
+  const objection = useFieldObjection();
+  const fromProblem = objection(`${from}Id`);
+  const toProblem = objection(`${to}Id`);
+
+  return (
+    <View className="gap-1.5">
+      <Card
+        flush
+        invalid={Boolean(fromProblem ?? toProblem)}
+        className="flex-row items-center"
+      >
+        <RouteEnd place={from} label={t('editor.fields.from')} />
+        <Icon name="arrow-forward" size={18} tone="accent" />
+        <RouteEnd place={to} label={t('editor.fields.to')} />
+      </Card>
+      <Problem label={t('editor.fields.from')} message={fromProblem} />
+      {fields[`${to}Id`] === 'must_differ' ? (
+        <Problem
+          message={t(
+            holdsGoods(to)
+              ? 'editor.objections.sameWarehouse'
+              : 'editor.objections.sameAccount',
+          )}
+        />
+      ) : (
+        <Problem label={t('editor.fields.to')} message={toProblem} />
+      )}
+    </View>
+  );
+}
+
+function RouteEnd({place, label}: {place: Place; label: string}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const chosen = useEditor().draft[place];
+  const balance = useAccounts().find(({id}) => id === chosen?.id)?.balance;
+  const [choosing, setChoosing] = useState(false);
+  const value = chosen?.name ?? t('common.choose');
+
+  return (
+    <>
+      <Tap
+        aria-label={t('editor.labelled', {label, value})}
+        onPress={() => setChoosing(true)}
+        className="flex-1 gap-0.5 self-stretch p-3.5"
+      >
+        <Text variant="label">{label}</Text>
+        <Text
+          variant="strong"
+          tone={chosen ? 'ink' : 'accent'}
+          numberOfLines={2}
+        >
+          {value}
+        </Text>
+        {balance ? (
+          <Text variant="caption">{format.money(balance)}</Text>
+        ) : null}
+      </Tap>
+      {choosing && (
+        <PlaceSheet
+          place={place}
+          title={label}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type {DocumentSummary} from '@stockslip/core/documents/document';
+import {documentTypes} from '@stockslip/core/documents/types';
+import {linkReturn} from '@stockslip/core/drafts/derived';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/EmptyState';
+import {ListRow} from '../../../components/ListRow';
+import {PagedList} from '../../../components/PagedList';
+import {SearchField} from '../../../components/SearchField';
+import {Sheet} from '../../../components/Sheet';
+import {useToast} from '../../../components/useToast';
+import {draftFromSeed} from '../../../features/drafts/seeds';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {useDebounced} from '../../../hooks/useDebounced';
+import {useFormat} from '../../../hooks/useFormat';
+import {usePages} from '../../../hooks/usePages';
+import {useListDocumentsInfiniteQuery} from '../../../services/documentsApi';
+import {useAppDispatch} from '../../../store/hooks';
+import {useCatalogue} from '../../../sync/useCatalogue';
+import {useEditor} from '../editorContext';
+
+/** Links a return to the sale or purchase that it undoes. */
+export function SourceSheet({onClose}: {onClose: () => void}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const dispatch = useAppDispatch();
+  const catalogue = useCatalogue();
+  const {draft, edit} = useEditor();
+  const [search, setSearch] = useState('');
+
+  const documents = usePages(
+    useListDocumentsInfiniteQuery({
+      query: {
+        type: documentTypes[draft.type].returns,
+        status: 'posted',
+        partnerId: draft.partner?.id,
+        q: useDebounced(search.trim()) || undefined,
+      },
+    }),
+  );
+
+  async function link(returnOf: DocumentSummary) {
+    const whole = await dispatch(draftFromSeed({returnOf}, catalogue));
+    if (whole.lines.length === 0)
+      return toast({message: t('editor.nothingToReturn'), tone: 'caution'});
+    edit(current => linkReturn(current, whole));
+    onClose();
+  }
+
+  function unlink() {
+    edit(current => ({...current, source: null}));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('editor.fields.source')}
+      scroll={false}
+      onClose={onClose}
+    >
+      <PagedList
+        {...documents}
+        keyOf={document => document.id}
+        toolbar={
+          <SearchField
+            value={search}
+            onChangeText={setSearch}
+            placeholder={t('editor.source.search')}
+          />
+        }
+        header={
+          draft.source && (
+            <ListRow
+              title={t('editor.source.unlink')}
+              icon="unlink-outline"
+              onPress={unlink}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="documents-outline"
+            title={t('editor.source.noneTitle')}
+            message={t('editor.source.noneMessage')}
+          />
+        }
+        renderItem={document => (
+          <ListRow
+            title={document.number}
+            subtitle={[format.date(document.date), document.partnerName]
+              .filter(Boolean)
+              .join(' · ')}
+            value={format.amount(document.total)}
+            onPress={() => attempt(() => link(document))}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Tap} from '../../../components/Tap';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import type {Key} from './keys';
+
+const ROWS: Key[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['point', '0', 'back'],
+];
+
+export const Keypad = memo(function Keypad({
+  onKey,
+}: {
+  onKey: (key: Key) => void;
+}) {
+  const {t} = useTranslation();
+  const {decimalSign} = useFormat();
+
+  return (
+    <View role="group" aria-label={t('editor.keypad.name')} className="gap-2">
+      {ROWS.map(row => (
+        <View key={row[0]} className="flex-row gap-2">
+          {row.map(key => (
+            <Tap
+              key={key}
+              aria-label={
+                key === 'point' || key === 'back'
+                  ? t(`editor.keypad.${key}`)
+                  : key
+              }
+              onPress={() => onKey(key)}
+              className="flex-1 items-center justify-center rounded-control bg-raised py-2.5"
+            >
+              {key === 'back' ? (
+                <Icon name="backspace-outline" size={24} />
+              ) : (
+                <Text variant="title" weight="semibold">
+                  {key === 'point' ? decimalSign : key}
+                </Text>
+              )}
+            </Tap>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});

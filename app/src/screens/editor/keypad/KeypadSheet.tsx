@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/Sheet';
+import {Keypad} from './Keypad';
+import type {Key} from './keys';
+
+interface Props {
+  title: string;
+  form: {onKey(key: Key): void; submit(): void; unsaved: boolean};
+  onRemove?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function KeypadSheet({form, onRemove, children, ...sheet}: Props) {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      {...sheet}
+      visible
+      unsaved={form.unsaved}
+      footer={
+        <>
+          <Keypad onKey={form.onKey} />
+          <View className="flex-row gap-2">
+            {onRemove && (
+              <Button
+                label={t('common.remove')}
+                icon="trash-outline"
+                variant="secondary"
+                onPress={() => {
+                  sheet.onClose();
+                  onRemove();
+                }}
+              />
+            )}
+            <Button
+              label={t('common.done')}
+              onPress={form.submit}
+              className="flex-1"
+            />
+          </View>
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import {namedOf, type Named} from '@stockslip/core/drafts/draft';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {Field} from '../../../components/Field';
+import type {IconName} from '../../../components/Icon';
+
+interface Props {
+  label: string;
+  icon?: IconName;
+  records: readonly (Named & {active: boolean})[];
+  value: Named | null;
+  onChange: (record: Named) => void;
+  /** Chips that come before the records. */
+  children?: ReactNode;
+}
+
+export function RecordChips({
+  label,
+  icon,
+  records,
+  value,
+  onChange,
+  children,
+}: Props) {
+  return (
+    <Field label={label}>
+      <View
+        role="group"
+        aria-label={label}
+        className="-my-[5px] flex-row flex-wrap gap-x-2"
+      >
+        {children}
+        {records
+          .filter(record => record.active)
+          .map(record => (
+            <Chip
+              key={record.id}
+              label={record.name}
+              icon={icon}
+              selected={record.id === value?.id}
+              onPress={() => onChange(namedOf(record))}
+            />
+          ))}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,95 @@
+import {useCallback, useRef, useState} from 'react';
+import type {DefaultValues, Path, PathValue} from 'react-hook-form';
+import type {z} from 'zod';
+import {useAppForm} from '../../../components/form/useAppForm';
+import {useProblemText} from '../../../hooks/useErrorText';
+import {useFormat} from '../../../hooks/useFormat';
+import {afterKey, type Key} from './keys';
+
+export interface KeypadField {
+  label: string;
+  value: string;
+  active: boolean;
+  error?: string;
+  onFocus(): void;
+  onChangeText(text: string): void;
+  onSubmitEditing(): void;
+}
+
+interface Options<Texts, Figures> {
+  schema: z.ZodType<Figures, Texts>;
+  /** Written with a point, whatever the user's decimal sign. */
+  defaultValues: NoInfer<Texts>;
+  first: NoInfer<Path<Texts>>;
+  onSubmit(figures: Figures): void;
+}
+
+/** A form of figures that share one keypad. The first key in a field replaces what it held. */
+export function useKeypadForm<Texts extends Record<string, string>, Figures>({
+  schema,
+  defaultValues,
+  first,
+  onSubmit,
+}: Options<Texts, Figures>) {
+  const {decimalSign} = useFormat();
+  const problemText = useProblemText();
+  const form = useAppForm({
+    schema,
+    defaultValues: defaultValues as DefaultValues<Texts>,
+    onSubmit,
+  });
+  const {getValues, setValue} = form;
+  const {isSubmitted} = form.formState;
+  const texts = form.watch();
+  const [active, setActive] = useState(first);
+  const replacing = useRef(true);
+
+  const set = useCallback(
+    (name: Path<Texts>, text: string) => {
+      replacing.current = true;
+      setValue(name, text as PathValue<Texts, Path<Texts>>, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      });
+    },
+    [setValue, isSubmitted],
+  );
+
+  const onKey = useCallback(
+    (key: Key) => {
+      const text: string = replacing.current ? '' : getValues(active);
+      set(active, afterKey(text, key));
+      replacing.current = false;
+    },
+    [active, getValues, set],
+  );
+
+  const field = (
+    name: Path<Texts>,
+    label: string,
+    shown: string = texts[name] ?? '',
+  ): KeypadField => ({
+    label,
+    value: shown.replace('.', decimalSign),
+    active: name === active,
+    error: problemText(form.getFieldState(name, form.formState).error?.message),
+    onFocus() {
+      if (name !== active) replacing.current = true;
+      setActive(name);
+    },
+    onChangeText(text) {
+      set(name, text);
+      replacing.current = false;
+    },
+    onSubmitEditing: form.submit,
+  });
+
+  return {
+    field,
+    set,
+    onKey,
+    submit: form.submit,
+    unsaved: form.unsaved,
+    texts,
+  };
+}

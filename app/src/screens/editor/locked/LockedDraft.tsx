@@ -1,0 +1,92 @@
+import {lineAmount} from '@stockslip/core/documents/amounts';
+import {documentTypes} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {draftFigures} from '@stockslip/core/drafts/figures';
+import {isPriced} from '@stockslip/core/drafts/prices';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {DetailRow} from '../../../components/DetailRow';
+import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {PagedList} from '../../../components/PagedList';
+import {Screen} from '../../../components/Screen';
+import {useFormat} from '../../../hooks/useFormat';
+import {purposeOf} from '../money/purpose';
+import {useDraftCommands} from '../useDraftCommands';
+import type {Sending} from '../useSending';
+
+interface Props {
+  draft: Draft;
+  sending: Sending;
+}
+
+/** A draft that can be read but not changed: another phone has it, or the server might. */
+export function LockedDraft({draft, sending}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {print, post, handOver, remove} = useDraftCommands(draft, sending);
+  const {lines, total} = useMemo(() => draftFigures(draft), [draft]);
+  const {type, partner, handedOver} = draft;
+  const main = handedOver ? {...handOver, label: t('editor.getBack')} : post;
+
+  return (
+    <Screen
+      title={t(`common.documentTypes.${type}`)}
+      menu={[remove]}
+      scroll={false}
+      footer={
+        <>
+          {documentTypes[type].money && (
+            <DetailRow
+              strong
+              label={t('common.total')}
+              value={format.money(total)}
+            />
+          )}
+          <View className="flex-row gap-2.5">
+            <Button {...print} variant="secondary" />
+            <Button {...main} busy={sending.busy} className="flex-1" />
+          </View>
+        </>
+      }
+    >
+      <PagedList
+        items={[...lines, ...draft.moneyLines]}
+        keyOf={line => line.id}
+        header={
+          <>
+            <Notice
+              tone="caution"
+              message={t(
+                handedOver ? 'editor.handedOver' : 'editor.unanswered',
+              )}
+            />
+            {partner && <ListRow icon="person-outline" title={partner.name} />}
+          </>
+        }
+        empty={null}
+        renderItem={line =>
+          'productId' in line ? (
+            <ListRow
+              title={line.name}
+              subtitle={`${format.qty(line.qty)} ${line.unit}`}
+              value={
+                isPriced(type) ? format.amount(lineAmount(line)) : undefined
+              }
+            />
+          ) : (
+            <ListRow
+              title={
+                line.category?.name ??
+                t(`editor.money.${purposeOf(draft)}.line`)
+              }
+              value={format.amount(line.amount)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

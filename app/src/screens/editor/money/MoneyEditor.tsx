@@ -1,0 +1,122 @@
+import {documentTypes} from '@stockslip/core/documents/types';
+import type {MoneyLine} from '@stockslip/core/drafts/draft';
+import {leftToSettle} from '@stockslip/core/drafts/figures';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {documentLooks} from '../../../components/documentLooks';
+import {ListRow} from '../../../components/ListRow';
+import {PagedList} from '../../../components/PagedList';
+import {SwipeRow} from '../../../components/SwipeRow';
+import {useFormat} from '../../../hooks/useFormat';
+import {usePartner} from '../../../sync/useRecords';
+import {useEditor} from '../editorContext';
+import {DraftHeader} from '../header/DraftHeader';
+import {DraftNotices, hasNotices} from '../header/DraftNotices';
+import {newLineId} from '../newLineId';
+import {NoLines} from '../NoLines';
+import {Problem} from '../Problem';
+import {useLineObjectionText} from '../useObjectionText';
+import {useRemoveLine} from '../useRemoveLine';
+import {MoneyLineSheet} from './MoneyLineSheet';
+import {purposeOf} from './purpose';
+
+export function MoneyEditor() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const objectionText = useLineObjectionText();
+  const removeLine = useRemoveLine();
+  const {draft, figures, objections} = useEditor();
+  const {data: partner} = usePartner(draft.partner?.id);
+  const [opened, setOpened] = useState<MoneyLine>();
+
+  const {type, moneyLines} = draft;
+  const purpose = purposeOf(draft);
+  const nameOf = (line: MoneyLine) =>
+    line.category?.name ?? t(`editor.money.${purpose}.line`);
+  const remove = (line: MoneyLine) =>
+    removeLine({id: line.id, name: nameOf(line)});
+
+  const addButton = (
+    <Button
+      label={t('editor.addAmount')}
+      icon="add"
+      variant={moneyLines.length === 0 ? 'primary' : 'secondary'}
+      onPress={() =>
+        setOpened({
+          id: newLineId(),
+          amount: partner ? leftToSettle(draft, figures, partner) : '0',
+          category: null,
+          account: null,
+        })
+      }
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        items={moneyLines}
+        keyOf={line => line.id}
+        header={
+          <>
+            <DraftHeader />
+            {hasNotices(draft, objections) && <DraftNotices />}
+          </>
+        }
+        footer={moneyLines.length > 0 && addButton}
+        empty={
+          <NoLines type={type} message={t(`editor.money.${purpose}.empty`)}>
+            {addButton}
+          </NoLines>
+        }
+        renderItem={line => {
+          const objection = objections.lines.get(line.id);
+          return (
+            <View role="listitem" aria-label={nameOf(line)}>
+              <SwipeRow
+                label={nameOf(line)}
+                menu={false}
+                invalid={Boolean(objection)}
+                actions={[
+                  {
+                    label: t('common.remove'),
+                    icon: 'trash-outline',
+                    destructive: true,
+                    onPress: () => remove(line),
+                  },
+                ]}
+              >
+                <ListRow
+                  bare
+                  icon={documentLooks[type].icon}
+                  iconTone={documentLooks[type].tone}
+                  title={nameOf(line)}
+                  subtitle={
+                    documentTypes[type].line === 'settled'
+                      ? (line.account ?? draft.account)?.name
+                      : undefined
+                  }
+                  value={format.amount(line.amount)}
+                  onPress={() => setOpened(line)}
+                >
+                  {objection && <Problem message={objectionText(objection)} />}
+                </ListRow>
+              </SwipeRow>
+            </View>
+          );
+        }}
+      />
+      {opened && (
+        <MoneyLineSheet
+          line={opened}
+          onRemove={
+            moneyLines.includes(opened) ? () => remove(opened) : undefined
+          }
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import * as field from '@stockslip/core/api/fields';
+import {documentTypes} from '@stockslip/core/documents/types';
+import type {MoneyLine} from '@stockslip/core/drafts/draft';
+import {putMoneyLine} from '@stockslip/core/drafts/lines';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Chip} from '../../../components/Chip';
+import {useLists} from '../../../sync/useLists';
+import {useEditor} from '../editorContext';
+import {KeypadFields} from '../keypad/KeypadFields';
+import {KeypadSheet} from '../keypad/KeypadSheet';
+import {asTyped, typed} from '../keypad/keys';
+import {RecordChips} from '../keypad/RecordChips';
+import {useKeypadForm} from '../keypad/useKeypadForm';
+import {Problem} from '../Problem';
+import {purposeOf} from './purpose';
+
+interface Props {
+  line: MoneyLine;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+const amountForm = z.object({amount: typed(field.positiveAmount)});
+
+export function MoneyLineSheet({line, onRemove, onClose}: Props) {
+  const {t} = useTranslation();
+  const lists = useLists();
+  const {draft, edit} = useEditor();
+  const [category, setCategory] = useState(line.category);
+  const [account, setAccount] = useState(line.account ?? draft.account);
+  const [tried, setTried] = useState(false);
+
+  const row = documentTypes[draft.type];
+  const needsCategory = row.line === 'spent';
+  const categories = lists.categories.filter(
+    ({kind, active}) => active && kind === row.category && !draft.refund,
+  );
+  const accounts = lists.accounts.filter(({active}) => active);
+
+  const form = useKeypadForm({
+    schema: amountForm,
+    defaultValues: {amount: asTyped(line.amount)},
+    first: 'amount',
+    onSubmit({amount}) {
+      setTried(true);
+      if (needsCategory && !category) return;
+      const ownAccount = account?.id === draft.account?.id ? null : account;
+      edit(current =>
+        putMoneyLine(current, {...line, amount, category, account: ownAccount}),
+      );
+      onClose();
+    },
+  });
+
+  return (
+    <KeypadSheet
+      title={t(`editor.money.${purposeOf(draft)}.title`)}
+      form={{...form, unsaved: form.unsaved || tried}}
+      onRemove={onRemove}
+      onClose={onClose}
+    >
+      <KeypadFields
+        fields={[form.field('amount', t('editor.fields.amount'))]}
+      />
+      {tried && needsCategory && !category && (
+        <Problem message={t('editor.needsCategory')} />
+      )}
+      {categories.length > 0 && (
+        <RecordChips
+          label={t('editor.fields.category')}
+          records={categories}
+          value={category}
+          onChange={setCategory}
+        >
+          {!needsCategory && (
+            <Chip
+              label={t(`editor.money.${purposeOf(draft)}.line`)}
+              selected={!category}
+              onPress={() => setCategory(null)}
+            />
+          )}
+        </RecordChips>
+      )}
+      {row.line === 'settled' && accounts.length > 1 && (
+        <RecordChips
+          label={t('editor.fields.account')}
+          icon="wallet-outline"
+          records={accounts}
+          value={account}
+          onChange={setAccount}
+        />
+      )}
+    </KeypadSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type {RefusalCode} from '@stockslip/core/api/errors';
+import type {
+  LineObjection,
+  ObjectedField,
+} from '@stockslip/core/drafts/objections';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {useErrorText, useProblemText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
+import {useEditor} from './editorContext';
+
+/** Refusals of a whole document that one field can answer. */
+export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ObjectedField>> = {
+  credit_limit: 'partnerId',
+  period_locked: 'date',
+};
+
+export function useFieldObjection() {
+  const {fields, whole} = useEditor().objections;
+  const errorText = useErrorText();
+  const problemText = useProblemText();
+  return (field: ObjectedField) =>
+    whole && FIELD_OF_REFUSAL[whole.code] === field
+      ? errorText(whole)
+      : problemText(fields[field]);
+}
+
+const LINE_FIELDS = {
+  productId: 'product',
+  qty: 'qty',
+  countedQty: 'counted',
+  price: 'price',
+  discount: 'discount',
+  amount: 'amount',
+  accountId: 'account',
+  categoryId: 'category',
+} as const;
+
+const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
+  field in LINE_FIELDS;
+
+export function useLineObjectionText() {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  return (objection: LineObjection) => {
+    switch (objection.kind) {
+      case 'insufficient_stock':
+        return t('editor.objections.short', {
+          qty: format.qty(objection.available),
+          unit: objection.unit,
+        });
+      case 'book_changed':
+        return t('editor.objections.bookChanged', {
+          qty: format.qty(objection.bookQty),
+          unit: objection.unit,
+        });
+      case 'over_return':
+        return isZero(objection.returnable)
+          ? t('editor.objections.nothingReturnable')
+          : t('editor.objections.overReturn', {
+              qty: format.qty(objection.returnable),
+              unit: objection.unit,
+              price: format.price(objection.highestPrice),
+            });
+      case 'field': {
+        const {field} = objection;
+        if (field === 'unit' || field === 'factor')
+          return t('editor.objections.unitChanged');
+        const problem = t(`errors.fields.${objection.problem}`);
+        if (!isNamed(field)) return problem;
+        const label = t(`editor.fields.${LINE_FIELDS[field]}`);
+        return t('editor.labelled', {label, value: problem});
+      }
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import type {Product} from '../api/records';
+import {documentTypes, type DocumentType} from '../documents/types';
+import {dec} from '../numbers/decimal';
+import {stockBreach} from '../warnings/warnings';
+
+interface Held {
+  /** In the draft's warehouse. */
+  here: string;
+  everywhere: string;
+}
+
+/** What is worth a word of caution about posting that many units of a product. */
+export function stockOutlook(
+  type: DocumentType,
+  product: Product,
+  units: string,
+  {here, everywhere}: Held,
+) {
+  const effect = documentTypes[type].stock;
+  if (effect === 'buy' || effect === 'take_back') {
+    const breach = stockBreach(product, dec(everywhere).plus(units));
+    return breach?.kind === 'over_stock'
+      ? ({kind: 'over', qty: breach.figure} as const)
+      : undefined;
+  }
+  if (dec(units).gt(here)) return {kind: 'short', qty: here} as const;
+  if (effect === 'move') return undefined;
+  const breach = stockBreach(product, dec(everywhere).minus(units));
+  return breach?.kind === 'low_stock'
+    ? ({kind: 'low', qty: breach.figure} as const)
+    : undefined;
+}

@@ -1,0 +1,92 @@
+import {reports} from '@stockslip/core/reports/definitions';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {Screen} from '../../components/Screen';
+import {api} from '../../services/api';
+import {useAppDispatch} from '../../store/hooks';
+import {Dashboard} from './dashboard/Dashboard';
+import type {ReportsParams} from './routes';
+import {StatementButton} from './slips/StatementButton';
+import {useDayEndSlip} from './slips/useDayEndSlip';
+import {ReportTable} from './table/ReportTable';
+import {Toolbar} from './toolbar/Toolbar';
+import {usePeriod} from './toolbar/usePeriod';
+import {useExportActions} from './useExportActions';
+
+type Props = ReportsParams['Report'] & {
+  /** Further controls, above the period's. */
+  children?: ReactNode;
+};
+
+/** Any report, drawn from its row in the table of definitions. */
+export function Report({name, children, ...opened}: Props) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const report = reports[name];
+  const dates = usePeriod(report, opened);
+  const [filters, setFilters] = useState(opened.filters ?? {});
+  const [sorting, setSorting] = useState(report.sorting);
+  const {period} = dates;
+  const exports = useExportActions(name, {...period, ...filters, ...sorting});
+  const dayEnd = useDayEndSlip();
+
+  const title = t(`reports.names.${name}`);
+  const toolbar = (
+    <>
+      {children}
+      <Toolbar
+        report={report}
+        dates={dates}
+        filters={filters}
+        onFilter={setFilters}
+      />
+    </>
+  );
+
+  if (name === 'dashboard') {
+    const refresh = () => dispatch(api.util.invalidateTags(['Reports']));
+    const printDayEnd: Action = {
+      label: t('reports.dayEnd.title'),
+      icon: 'print-outline',
+      onPress: () => dayEnd.open(period.to),
+    };
+    return (
+      <Screen
+        title={title}
+        menu={[printDayEnd, ...exports]}
+        onRefresh={refresh}
+      >
+        {toolbar}
+        <Dashboard period={period} preset={dates.preset} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      menu={exports}
+      scroll={false}
+      footer={
+        report.needs === 'partnerId' &&
+        filters.partnerId && (
+          <StatementButton
+            name={name}
+            partnerId={filters.partnerId}
+            period={period}
+          />
+        )
+      }
+    >
+      <ReportTable
+        name={name}
+        period={period}
+        filters={filters}
+        sorting={sorting}
+        onSort={setSorting}
+        toolbar={toolbar}
+      />
+    </Screen>
+  );
+}

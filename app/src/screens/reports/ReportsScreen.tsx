@@ -1,0 +1,67 @@
+import {
+  canReadReport,
+  REPORT_GROUPS,
+  REPORT_NAMES,
+  reports,
+  type ReportName,
+} from '@stockslip/core/reports/definitions';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useToday} from '../../hooks/useToday';
+import type {ScreenProps} from '../../navigation/types';
+import {useColors} from '../../theme/useColors';
+import {reportIcons} from './reportIcons';
+import {useDayEndSlip} from './slips/useDayEndSlip';
+
+export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
+  const {t} = useTranslation();
+  const {roles} = usePermissions();
+  const colors = useColors();
+  const today = useToday();
+  const dayEnd = useDayEndSlip();
+  const readable = REPORT_NAMES.filter(name => canReadReport(roles, name));
+
+  const entry = (name: ReportName) => (
+    <ListRow
+      key={name}
+      bare
+      chevron
+      icon={reportIcons[name]}
+      title={t(`reports.names.${name}`)}
+      subtitle={t(`reports.about.${name}`)}
+      onPress={() => navigation.navigate('Report', {name})}
+    />
+  );
+
+  return (
+    <Screen title={t('common.places.Reports')}>
+      {readable.includes('dashboard') && (
+        <SettingsGroup>
+          {entry('dashboard')}
+          <ListRow
+            bare
+            chevron={!dayEnd.busy}
+            icon="print-outline"
+            title={t('reports.dayEnd.title')}
+            subtitle={t('reports.dayEnd.about')}
+            trailing={
+              dayEnd.busy && (
+                <ActivityIndicator aria-hidden color={colors.accent} />
+              )
+            }
+            onPress={() => dayEnd.open(today)}
+          />
+        </SettingsGroup>
+      )}
+      {REPORT_GROUPS.map(group => (
+        <SettingsGroup key={group} title={t(`reports.groups.${group}`)}>
+          {readable.filter(name => reports[name].group === group).map(entry)}
+        </SettingsGroup>
+      ))}
+    </Screen>
+  );
+}

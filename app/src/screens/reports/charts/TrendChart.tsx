@@ -1,0 +1,58 @@
+import type {ChartPoint} from '@stockslip/core/api/reports';
+import type {Day} from '@stockslip/core/dates/calendar';
+import type {Figure} from '@stockslip/core/reports/columns';
+import type {Period} from '@stockslip/core/reports/periods';
+import {trendBars} from '@stockslip/core/reports/trend';
+import {useTranslation} from 'react-i18next';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {Bars} from './Bars';
+import {ChartCard} from './ChartCard';
+
+interface Props {
+  figure: Figure;
+  days: ChartPoint[];
+  period: Period;
+  /** Bars before this day are only there for comparison, and are drawn faint. */
+  focusFrom?: Day;
+}
+
+export function TrendChart({
+  figure,
+  days,
+  period,
+  focusFrom = period.from,
+}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {step, bars} = trendBars(days, period);
+  const labelOf = {
+    day: bars.length > 7 ? format.monthDay : format.weekday,
+    week: format.monthDay,
+    month: bars.length > 12 ? format.monthYear : format.month,
+    year: (day: Day) => day.slice(0, 4),
+  }[step];
+  const span = focusFrom > period.from ? 'lastWeek' : step;
+
+  return (
+    <ChartCard
+      title={t(`reports.trend.${span}`, {
+        figure: t(`reports.figures.${figure}`),
+      })}
+    >
+      {days.length > 0 ? (
+        <Bars
+          bars={bars.map(({start, value}) => ({
+            label: labelOf(start),
+            value,
+            faint: start < focusFrom,
+          }))}
+        />
+      ) : (
+        <Text tone="muted" className="py-6 text-center">
+          {t('reports.trend.none')}
+        </Text>
+      )}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,115 @@
+import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import {
+  daysIn,
+  lastDays,
+  periodBefore,
+  type Period,
+  type Preset,
+} from '@stockslip/core/reports/periods';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {SettingsGroup} from '../../../components/SettingsGroup';
+import {Text} from '../../../components/Text';
+import {useErrorText} from '../../../hooks/useErrorText';
+import {useFormat} from '../../../hooks/useFormat';
+import {useAppNavigation} from '../../../navigation/types';
+import {useGetReportQuery} from '../../../services/reportsApi';
+import {TrendChart} from '../charts/TrendChart';
+import {usePeriodText} from '../usePeriodText';
+import {DashboardSkeleton} from './DashboardSkeleton';
+import {Indicators} from './Indicators';
+import {TopSales} from './TopSales';
+
+const LEAST_TREND_DAYS = 7;
+
+/** Figures that most periods do not have, each with the report that lists it. */
+const ADJUSTMENTS = [
+  ['corrections', 'sales-detail'],
+  ['countDifference', 'count-differences'],
+  ['waived', 'sales-collections'],
+] as const;
+
+const useFigures = (name: ReportName, period: Period) =>
+  useGetReportQuery({params: {name}, query: {...period, limit: 1}});
+
+interface Props {
+  period: Period;
+  preset?: Preset;
+  onRetry: () => void;
+}
+
+export function Dashboard({period, preset, onRetry}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const periodText = usePeriodText();
+  const navigation = useAppNavigation();
+
+  const earlier = periodBefore(period, preset);
+  const charted =
+    daysIn(period) < LEAST_TREND_DAYS
+      ? lastDays(LEAST_TREND_DAYS, period.to)
+      : period;
+  const {currentData: data, error} = useFigures('dashboard', period);
+  const before = useFigures('dashboard', earlier).currentData;
+  const trend = useFigures('dashboard', charted).currentData;
+  const top = useFigures('top-sales', period).currentData;
+  const open = (name: ReportName) =>
+    navigation.push('Report', {name, ...period});
+
+  return (
+    <Loaded
+      query={{data, error, refetch: onRetry}}
+      skeleton={<DashboardSkeleton />}
+    >
+      {({totals}) => (
+        <>
+          {error && (
+            <Notice
+              tone="caution"
+              message={errorText(error)}
+              action={{label: t('common.retry'), onPress: onRetry}}
+            />
+          )}
+          <Indicators now={totals} before={before?.totals} onOpen={open} />
+          <Text variant="caption" className="text-center">
+            {t('reports.dashboard.comparedWith', {period: periodText(earlier)})}
+          </Text>
+          {trend && (
+            <TrendChart
+              figure="sales"
+              days={trend.chart}
+              period={charted}
+              focusFrom={period.from}
+            />
+          )}
+          {top && (
+            <TopSales products={top.chart} onPress={() => open('top-sales')} />
+          )}
+          <SettingsGroup>
+            {ADJUSTMENTS.filter(
+              ([figure]) => !isZero(totals[figure] ?? ZERO),
+            ).map(([figure, name]) => (
+              <ListRow
+                key={figure}
+                bare
+                chevron
+                title={t(`reports.figures.${figure}`)}
+                subtitle={t(
+                  figure === 'corrections'
+                    ? 'reports.dashboard.inProfit'
+                    : 'reports.dashboard.notInProfit',
+                )}
+                value={format.money(totals[figure] ?? ZERO)}
+                onPress={() => open(name)}
+              />
+            ))}
+          </SettingsGroup>
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {IconName} from '../../components/Icon';
+
+export const reportIcons: Record<ReportName, IconName> = {
+  dashboard: 'speedometer-outline',
+  'sales-detail': 'list-outline',
+  'product-ranking': 'podium-outline',
+  'top-sales': 'trophy-outline',
+  'own-sales': 'person-outline',
+  'partner-balances': 'people-outline',
+  'receivable-ages': 'hourglass-outline',
+  'payable-ages': 'alarm-outline',
+  'sales-collections': 'checkmark-done-outline',
+  'receivables-ledger': 'book-outline',
+  'daily-receivables': 'download-outline',
+  'daily-payables': 'push-outline',
+  'daily-funds': 'wallet-outline',
+  'daily-income': 'trending-up-outline',
+  'daily-expenses': 'cash-outline',
+  'partner-expenses': 'briefcase-outline',
+  'capital-occupancy': 'cube-outline',
+  'top-purchases': 'bag-add-outline',
+  'count-differences': 'clipboard-outline',
+  'stock-value': 'cube-outline',
+  'expense-detail': 'cash-outline',
+  'income-detail': 'trending-up-outline',
+  'customer-statement': 'reader-outline',
+  'supplier-statement': 'reader-outline',
+  'account-statement': 'wallet-outline',
+};

@@ -1,0 +1,139 @@
+import type {ReportFigures, ReportPage} from '@stockslip/core/api/reports';
+import type {Day} from '@stockslip/core/dates/calendar';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import type {Figure} from '@stockslip/core/reports/columns';
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {Period} from '@stockslip/core/reports/periods';
+import {
+  blocksOf,
+  row,
+  rule,
+  signature,
+  text,
+  type RowStyle,
+  type Slip,
+} from '@stockslip/core/slips/blocks';
+import type {TFunction} from 'i18next';
+import type {Format} from '../../../locales/format';
+
+export interface Voice {
+  t: TFunction;
+  format: Format;
+  currency: string;
+}
+
+const bold = {bold: true};
+const indent = {indent: true};
+
+function figureRows({t, format}: Voice) {
+  const always = (figures: ReportFigures, figure: Figure, style?: RowStyle) =>
+    row(
+      t(`reports.figures.${figure}`),
+      format.amount(figures[figure] ?? ZERO),
+      style,
+    );
+  const ifAny = (figures: ReportFigures, figure: Figure, style?: RowStyle) =>
+    !isZero(figures[figure] ?? ZERO) && always(figures, figure, style);
+  return {always, ifAny};
+}
+
+export function dayEndSlip(
+  voice: Voice,
+  day: Day,
+  {
+    dashboard,
+    income,
+    expenses,
+    funds,
+  }: Record<'dashboard' | 'income' | 'expenses' | 'funds', ReportPage>,
+): Slip {
+  const {t, format, currency} = voice;
+  const {always, ifAny} = figureRows(voice);
+  const {totals} = dashboard;
+  const {other = ZERO} = income.totals;
+  return {
+    title: t('reports.dayEnd.title'),
+    blocks: blocksOf(
+      row(day, currency),
+      rule,
+      always(totals, 'sales', bold),
+      always({collected: totals.receipts}, 'collected', bold),
+      ifAny(totals, 'waived'),
+      !isZero(other) &&
+        row(t('reports.dayEnd.otherIncome'), format.amount(other)),
+      always(totals, 'expenses', bold),
+      expenses.rows.map(spent =>
+        row(
+          spent.categoryName ?? '',
+          format.amount(spent.amount ?? ZERO),
+          indent,
+        ),
+      ),
+      rule,
+      funds.rows.flatMap(account =>
+        blocksOf(
+          text(account.accountName ?? '', bold),
+          always(account, 'opening', indent),
+          ifAny(account, 'in', indent),
+          ifAny(account, 'out', indent),
+          always(account, 'closing', indent),
+          rule,
+        ),
+      ),
+      row(
+        t('reports.dayEnd.allAccounts'),
+        format.amount(funds.totals.closing ?? ZERO),
+        bold,
+      ),
+      signature(t('reports.dayEnd.checkedBy')),
+    ),
+  };
+}
+
+export function statementSlip(
+  voice: Voice,
+  {
+    name,
+    partnerName,
+    from,
+    to,
+  }: Period & {name: ReportName; partnerName: string},
+  {rows, totals}: ReportPage,
+): Slip {
+  const {t, format, currency} = voice;
+  const {always, ifAny} = figureRows(voice);
+  const owed = (balance: string = '0') =>
+    dec(balance).lt(ZERO)
+      ? t('reports.credit', {amount: format.amount(dec(balance).neg())})
+      : format.amount(balance);
+
+  return {
+    title: t(`reports.names.${name}`),
+    blocks: blocksOf(
+      text(partnerName, bold),
+      row(`${from} - ${to}`, currency),
+      rule,
+      row(t('reports.figures.opening'), owed(totals.opening), bold),
+      rule,
+      rows.flatMap(entry =>
+        blocksOf(
+          row(entry.date ?? '', entry.number ?? ''),
+          entry.type &&
+            !isZero(entry.added ?? ZERO) &&
+            row(
+              t(`common.documentTiles.${entry.type}`),
+              format.amount(entry.added ?? ZERO),
+              indent,
+            ),
+          ifAny(entry, 'settled', indent),
+          row(t('reports.figures.balance'), owed(entry.balance), indent),
+        ),
+      ),
+      rows.length > 0 && rule,
+      always(totals, 'added'),
+      always(totals, 'settled'),
+      row(t('reports.figures.balance'), owed(totals.balance), bold),
+      signature(t('reports.statement.agreedBy')),
+    ),
+  };
+}

@@ -1,0 +1,26 @@
+import type {Day} from '@stockslip/core/dates/calendar';
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import {readReport} from '../../../services/reportsApi';
+import {useAppDispatch} from '../../../store/hooks';
+import {dayEndSlip} from './reportSlips';
+import {useSlipPreview} from './useSlipPreview';
+
+export function useDayEndSlip() {
+  const dispatch = useAppDispatch();
+  const {busy, preview} = useSlipPreview();
+
+  const open = (day: Day) =>
+    preview(async voice => {
+      const read = (name: ReportName) =>
+        dispatch(readReport(name, {from: day, to: day}));
+      const [dashboard, income, expenses, funds] = await Promise.all([
+        read('dashboard'),
+        read('daily-income'),
+        read('daily-expenses'),
+        read('daily-funds'),
+      ]);
+      return dayEndSlip(voice, day, {dashboard, income, expenses, funds});
+    });
+
+  return {busy, open};
+}

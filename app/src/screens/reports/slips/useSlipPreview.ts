@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Slip} from '@stockslip/core/slips/blocks';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {useFormat} from '../../../hooks/useFormat';
+import {useSession} from '../../../hooks/useSession';
+import type {Voice} from './reportSlips';
+
+/** Opens the print preview on a slip whose figures must first be fetched. */
+export function useSlipPreview() {
+  const {t} = useTranslation();
+  const {currency} = useSession().company;
+  const format = useFormat();
+  const attempt = useAttempt();
+  const navigation = useNavigation();
+  const [busy, setBusy] = useState(false);
+
+  async function preview(compose: (voice: Voice) => Promise<Slip | undefined>) {
+    setBusy(true);
+    await attempt(async () => {
+      const slip = await compose({t, format, currency});
+      if (slip && navigation.isFocused())
+        navigation.navigate('PrintPreview', {slip});
+    });
+    setBusy(false);
+  }
+
+  return {busy, preview};
+}

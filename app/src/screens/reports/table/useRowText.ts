@@ -1,0 +1,78 @@
+import type {ReportFigures, ReportRow} from '@stockslip/core/api/reports';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import type {Figure, Subject} from '@stockslip/core/reports/columns';
+import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../hooks/useFormat';
+import type {Tone} from '../../../theme/colors';
+import {usePeriodText} from '../usePeriodText';
+
+const DEBTS: readonly Figure[] = ['receivable', 'payable'];
+const BALANCES: readonly Figure[] = ['opening', 'closing', 'balance'];
+
+/** How a report's rows and totals read. */
+export function useRowText({subjects, side}: ReportDefinition) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const periodText = usePeriodText();
+  const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
+
+  function describe(row: ReportRow, subject: Subject) {
+    switch (subject) {
+      case 'date':
+        return row.date && periodText({from: row.date, to: row.date});
+      case 'document':
+        return [
+          subject === subjects[0] &&
+            row.type &&
+            t(`common.documentTiles.${row.type}`),
+          row.number,
+        ];
+      case 'product':
+        return [
+          row.productName,
+          subjects.length === 1 && row.productCode,
+          subjects.length === 1 && row.unit,
+        ];
+      case 'partner':
+        return row.partnerName ?? (side && !row.correction && nobody);
+      default:
+        return row[`${subject}Name`];
+    }
+  }
+
+  const isCredit = (figures: ReportFigures, figure: Figure) =>
+    (side ? BALANCES : DEBTS).includes(figure) &&
+    dec(figures[figure] ?? ZERO).lt(ZERO);
+
+  const sortedBy = subjects.includes('date') ? 'date' : subjects[0];
+  return {
+    nobody,
+    heading:
+      sortedBy === 'partner' && side
+        ? t(`reports.partners.${side}`)
+        : t(`reports.subjects.${sortedBy}`),
+
+    /** A row's title, and then its details. */
+    subjects: (row: ReportRow) =>
+      [
+        row.correction && t('reports.correction'),
+        ...subjects.flatMap(subject => describe(row, subject)),
+      ].filter(part => typeof part === 'string'),
+
+    figure(figures: ReportFigures, figure: Figure, money = format.amount) {
+      const value = dec(figures[figure] ?? ZERO);
+      if (figure === 'qty') return format.qty(value);
+      return isCredit(figures, figure)
+        ? t('reports.credit', {amount: money(value.neg())})
+        : money(value);
+    },
+
+    tone(figures: ReportFigures, figure: Figure): Tone {
+      const value = dec(figures[figure] ?? ZERO);
+      if (isZero(value)) return 'muted';
+      if (isCredit(figures, figure)) return 'good';
+      return value.lt(ZERO) || figure === 'overdue' ? 'bad' : 'ink';
+    },
+  };
+}

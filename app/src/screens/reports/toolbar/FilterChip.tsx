@@ -1,0 +1,100 @@
+import type {Filter} from '@stockslip/core/reports/columns';
+import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../../components/Chip';
+import {ChoiceSheet} from '../../../components/ChoiceSheet';
+import {useLists} from '../../../sync/useLists';
+import {usePartner, useProduct} from '../../../sync/useRecords';
+import {PartnerPicker} from '../../partners/PartnerPicker';
+import {ProductPicker} from '../../products/ProductPicker';
+
+const KINDS = {receivable: 'customer', payable: 'supplier'} as const;
+
+interface Props {
+  report: ReportDefinition;
+  filter: Filter;
+  id: string | undefined;
+  onChange: (id: string | undefined) => void;
+}
+
+/** What a filter can be set to. Partners and products are searched for, so here they have only the chosen one. */
+function useChoices(filter: Filter, id: string | null) {
+  const {warehouses, accounts, categories, staff} = useLists();
+  const partner = usePartner(filter === 'partnerId' ? id : null).data;
+  const product = useProduct(filter === 'productId' ? id : null).data;
+  const choices: Record<Filter, readonly {id: string; name: string}[]> = {
+    warehouseId: warehouses,
+    accountId: accounts,
+    salespersonId: staff,
+    categoryId: categories.filter(category => category.kind === 'expense'),
+    partnerId: partner ? [partner] : [],
+    productId: product ? [product] : [],
+  };
+  return choices[filter];
+}
+
+export function FilterChip({
+  report: {side, needs},
+  filter,
+  id,
+  onChange,
+}: Props) {
+  const {t} = useTranslation();
+  const [visible, setVisible] = useState(false);
+  const choices = useChoices(filter, id ?? null);
+
+  const title =
+    filter === 'partnerId' && side
+      ? t(`reports.partners.${side}`)
+      : t(`reports.filter.${filter}`);
+  const chosen = choices.find(choice => choice.id === id)?.name;
+  const all =
+    filter === needs
+      ? undefined
+      : {label: t('common.all'), onPick: () => onChange(undefined)};
+  const sheet = {visible, onClose: () => setVisible(false)};
+  const picker = {
+    ...sheet,
+    none: all,
+    canCreate: false,
+    includeInactive: true,
+    onPick: (record: {id: string}) => onChange(record.id),
+  };
+
+  function chooser() {
+    if (filter === 'productId') return <ProductPicker {...picker} />;
+    if (filter === 'partnerId')
+      return (
+        <PartnerPicker {...picker} title={title} kind={side && KINDS[side]} />
+      );
+    const options = choices.map(choice => ({
+      value: choice.id,
+      label: choice.name,
+    }));
+    return (
+      <ChoiceSheet<string | undefined>
+        {...sheet}
+        title={title}
+        options={
+          all ? [{value: undefined, label: all.label}, ...options] : options
+        }
+        value={id}
+        onChange={onChange}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Chip
+        label={chosen ?? title}
+        accessibleName={`${title}: ${chosen ?? t('common.all')}`}
+        trailingIcon="chevron-down"
+        selected={id !== undefined}
+        onPress={() => setVisible(true)}
+      />
+      {chooser()}
+    </>
+  );
+}

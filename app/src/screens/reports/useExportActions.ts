@@ -1,0 +1,53 @@
+import type {ReportSelection} from '@stockslip/core/api/reports';
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {Period} from '@stockslip/core/reports/periods';
+import {reportFileName} from '@stockslip/core/reports/reportSheet';
+import {
+  MIME_TYPES,
+  SHEET_FORMATS,
+  type SheetFormat,
+} from '@stockslip/core/reports/sheet';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {useToast} from '../../components/useToast';
+import {useDevices} from '../../devices/useDevices';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useLanguage} from '../../hooks/useLanguage';
+import {request} from '../../services/api';
+import {useAppDispatch} from '../../store/hooks';
+
+const ICONS = {xlsx: 'grid-outline', csv: 'document-text-outline'} as const;
+
+/** The menu's ways to hand the whole report to the share sheet. */
+export function useExportActions(
+  name: ReportName,
+  selection: ReportSelection & Period,
+) {
+  const {t} = useTranslation();
+  const {sharing} = useDevices();
+  const attempt = useAttempt();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const toast = useToast();
+
+  async function share(format: SheetFormat) {
+    toast({message: t('reports.export.preparing'), tone: 'accent'});
+    const bytes = await dispatch(
+      request('exportReport', {
+        params: {name},
+        query: {...selection, format, language},
+      }),
+    );
+    await sharing.shareFile({
+      name: reportFileName({...selection, name}, language, format),
+      mimeType: MIME_TYPES[format],
+      bytes,
+    });
+  }
+
+  return SHEET_FORMATS.map((format): Action => ({
+    label: t(`reports.export.${format}`),
+    icon: ICONS[format],
+    onPress: () => attempt(() => share(format)),
+  }));
+}

@@ -1,0 +1,16 @@
+import type {Period} from '@stockslip/core/reports/periods';
+import {useFormat} from '../../hooks/useFormat';
+import {useToday} from '../../hooks/useToday';
+
+/** A period in few words: this year's dates go without their year. */
+export function usePeriodText() {
+  const format = useFormat();
+  const year = useToday().slice(0, 4);
+  return ({from, to}: Period) => {
+    const day =
+      from.startsWith(year) && to.startsWith(year)
+        ? format.monthDay
+        : format.date;
+    return from === to ? day(to) : `${day(from)} – ${day(to)}`;
+  };
+}

@@ -33,8 +33,13 @@ export type Serve = <R extends Route>(
   handler: (call: Call<R>) => Promise<Result<R>>,
 ) => void;
 
-function parse(route: Route, {params, query, body}: FastifyRequest) {
+function callOf(route: Route, request: FastifyRequest, reply: FastifyReply) {
+  const {params, query, body, session} = request;
   return {
+    request,
+    reply,
+    session,
+    caller: session?.caller,
     params: route.params && parseOrRefuse(route.params, params),
     query: route.query && parseOrRefuse(route.query, query),
     body: route.uploadLimit
@@ -53,18 +58,10 @@ export const createServe =
       bodyLimit: bodyLimitOf(route),
       onRequest: route.access === 'public' ? [] : guard(route.access),
       async handler(request, reply) {
-        const {session} = request;
-        const caller = session?.caller;
-        const call = {
-          ...parse(route, request),
-          session,
-          caller,
-          request,
-          reply,
-        };
+        const call = callOf(route, request, reply);
         reply.code(route.status ?? 200);
         const result = await handler(call as unknown as Call<typeof route>);
-        if (changesCompany && caller) live.announce(caller.companyId);
+        if (changesCompany && call.caller) live.announce(call.caller.companyId);
         return reply.send(result);
       },
     };

@@ -107,7 +107,7 @@ const typedQty = z
   .pipe(field.qty);
 
 /** A count as it is typed: so many of the line's unit, and loose ones beside them. */
-export const typedCountSchema = (line: GoodsLine) =>
+export const typedCountSchema = (line: GoodsLine, tooManyMessage: string) =>
   z
     .object({qty: typedQty, loose: typedQty})
     .transform(({qty, loose}) => ({
@@ -115,5 +115,5 @@ export const typedCountSchema = (line: GoodsLine) =>
     }))
     .refine(({units}) => units.lte(orderedUnits(line)), {
       path: ['qty'],
-      message: field.problem('too_large'),
+      message: tooManyMessage,
     });

@@ -9,16 +9,17 @@ export function ScannerPanel() {
   );
   const [code, setCode] = useState('');
   const [held, setHeld] = useState(false);
-  const [unreadable, setUnreadable] = useState(false);
+  const [imageNote, setImageNote] = useState('');
 
   useEffect(() => (held && code ? lens.hold(code) : undefined), [held, code]);
 
   async function showImage(input: HTMLInputElement) {
     const file = input.files?.[0];
     if (!file) return;
+    setImageNote('Reading the image…');
     const text = await readQrImage(file);
     input.value = '';
-    setUnreadable(text === null);
+    setImageNote(text === null ? 'No QR code was found in that image.' : '');
     if (text !== null) lens.glimpse(text);
   }
 
@@ -60,7 +61,7 @@ export function ScannerPanel() {
           onChange={event => void showImage(event.target)}
         />
       </label>
-      {unreadable && <p role="alert">No QR code was found in that image.</p>}
+      {imageNote && <p>{imageNote}</p>}
       <output aria-label="Scans felt">
         {accepted} accepted, {refused} refused
       </output>

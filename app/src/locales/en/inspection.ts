@@ -1,1 +1,61 @@
-export const inspection = {};
+export const inspection = {
+  title: 'Inspection',
+  modes: {normal: 'Normal', partial: 'Partial'},
+  progress: '{{inspected}} of {{ordered}} inspected',
+  search: 'Scan, or find a line',
+  useKeyboard: 'Search or use a handheld scanner',
+  status: {
+    not_started: 'Not started',
+    short: '{{qty}} to go',
+    complete: 'Complete',
+  },
+  withPack: '{{standing}} · {{unit}} of {{factor}}',
+  addOne: 'Add one: {{name}}, {{note}}',
+  typeCount: 'Type the count: {{name}}, {{inspected}} / {{ordered}}',
+  counted: '{{name}}: {{inspected}} of {{ordered}}',
+  notOnOrder: 'Not on this order',
+  alreadyComplete: 'More than ordered: {{name}} is complete',
+  tooMany: 'More than ordered: {{name}} has only {{qty}} to go',
+  noMatch: 'No line matches.',
+  noneShort: 'No line is short.',
+  showShort: 'Show only short lines',
+  showAll: 'Show all lines',
+  handBack: 'Hand back',
+  restart: {
+    label: 'Start again',
+    title: 'Start the inspection again?',
+    message: 'Every line goes back to 0.',
+  },
+  sheet: {
+    ordered: 'Ordered',
+    inspected: 'Inspected',
+    loose: 'Loose',
+    all: 'All here',
+    tooMany: 'More than ordered',
+  },
+  hints: {
+    start: 'Scan an item, tap its line, or tap its count to type.',
+    complete: 'Everything is here.',
+    short_one: '{{count}} line is short. Switch to Partial to finish now.',
+    short_other: '{{count}} lines are short. Switch to Partial to finish now.',
+    partial_one: '{{count}} line is short. Only what is inspected is sold.',
+    partial_other: '{{count}} lines are short. Only what is inspected is sold.',
+  },
+  finish: 'Finish',
+  finished: 'Inspection finished',
+  overpaid:
+    'The total is now {{total}}. Lower what is paid or waived before posting.',
+  openOrder: 'Open the order',
+  gone: {
+    title: 'This draft is no longer here',
+    message: 'It has been posted or deleted.',
+  },
+  locked: {
+    title: 'This order is locked',
+    message: 'It has been handed over or sent for posting.',
+  },
+  noLines: {
+    title: 'Nothing to inspect yet',
+    message: 'Add products to the order first.',
+  },
+};

@@ -1,4 +1,48 @@
 import type {inspection as source} from '../en/inspection';
 import type {Translation} from '../translation';
 
-export const inspection: Translation<typeof source> = {};
+export const inspection: Translation<typeof source> = {
+  title: '验货',
+  modes: {normal: '整单', partial: '部分'},
+  progress: '已验 {{inspected}} / {{ordered}}',
+  search: '扫码或查找商品',
+  useKeyboard: '搜索或使用扫码枪',
+  status: {not_started: '未开始', short: '还差 {{qty}}', complete: '已验齐'},
+  withPack: '{{standing}} · 每{{unit}} {{factor}}',
+  addOne: '加一：{{name}}，{{note}}',
+  typeCount: '输入数量：{{name}}，{{inspected}} / {{ordered}}',
+  counted: '{{name}}：{{inspected}} / {{ordered}}',
+  notOnOrder: '不在本单中',
+  alreadyComplete: '超出订单数量：{{name}} 已验齐',
+  tooMany: '超出订单数量：{{name}} 只差 {{qty}}',
+  noMatch: '没有匹配的商品。',
+  noneShort: '没有未验齐的商品。',
+  showShort: '只看未验齐',
+  showAll: '显示全部',
+  handBack: '交回',
+  restart: {
+    label: '重新验货',
+    title: '重新开始验货？',
+    message: '所有已验数量将清零。',
+  },
+  sheet: {
+    ordered: '订单数量',
+    inspected: '已验数量',
+    loose: '零散数量',
+    all: '全部验齐',
+    tooMany: '超出订单数量',
+  },
+  hints: {
+    start: '扫码或点按商品加一，点按数量可直接输入。',
+    complete: '已全部验齐。',
+    short_other: '{{count}} 行未验齐。切换到“部分”即可完成。',
+    partial_other: '{{count}} 行未验齐，将按已验数量销售。',
+  },
+  finish: '完成验货',
+  finished: '验货完成',
+  overpaid: '合计已变为 {{total}}，请在过账前调低已收或抹零金额。',
+  openOrder: '打开订单',
+  gone: {title: '草稿已不存在', message: '它已过账或被删除。'},
+  locked: {title: '订单已锁定', message: '它已交给他人，或已提交过账。'},
+  noLines: {title: '暂无可验商品', message: '请先在订单中添加商品。'},
+};

@@ -21,7 +21,7 @@ export function CameraRefused({missing, onRetry}: Props) {
     <Card className="gap-3">
       <View role="alert" className="flex-row gap-3">
         <IconTile icon="videocam-off-outline" tone="caution" />
-        <View className="flex-1">
+        <View className="flex-1 pr-8">
           <Text variant="strong">{t(`scanning.${cause}.title`)}</Text>
           <Text variant="caption">{t(`scanning.${cause}.message`)}</Text>
         </View>

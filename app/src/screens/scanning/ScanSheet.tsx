@@ -47,7 +47,7 @@ export function ScanSheet({
       title={title ?? t(`scanning.${shape}.title`)}
       onClose={onClose}
     >
-      <CameraPanel shape={shape} onScan={scanOnce} />
+      <CameraPanel inSheet shape={shape} onScan={scanOnce} />
       <Text variant="caption" className="text-center">
         {t(`scanning.${shape}.hint`)}
       </Text>

@@ -1,13 +1,7 @@
-import {NavigationContext} from '@react-navigation/native';
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import {useCallback, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FeedbackStateContext} from '../../components/feedback/context';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useDevices} from '../../devices/useDevices';
@@ -15,43 +9,31 @@ import {classes} from '../../theme/classes';
 import {palettes} from '../../theme/colors';
 import {watchCodesInView} from './codesInView';
 import type {ScanHandler, ScanReply} from './scanReply';
+import {useOnFrontScreen} from './useOnFrontScreen';
 import {useScanQueue} from './useScanQueue';
 
 export interface ViewfinderProps {
   onScan: ScanHandler;
   /** What to aim at. Every kind of code is read either way. */
   shape?: 'barcode' | 'qr';
-  /** Ignores what it sees, as while a sheet covers it. */
-  paused?: boolean;
+  /** On a screen, it ignores what it sees while any sheet is open. */
+  inSheet?: boolean;
 }
 
 // A camera's picture is dark in either theme.
 const {accent, good, bad} = palettes.dark;
 const aimColors = {waiting: accent, accepted: good, refused: bad};
 
-/** Unlike useIsFocused, this also works outside a navigator, as on Sign-in. */
-function useOnFrontScreen() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = (['focus', 'blur'] as const).map(event =>
-        navigation?.addListener(event, onChange),
-      );
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 export function Viewfinder({
   onScan,
   shape = 'barcode',
-  paused,
+  inSheet,
 }: ViewfinderProps) {
   const {t} = useTranslation();
   const {CameraView} = useDevices().scanner;
   const onFrontScreen = useOnFrontScreen();
+  const {topLayer} = useContext(FeedbackStateContext);
+  const covered = !inSheet && topLayer !== undefined;
   const scan = useScanQueue(onScan);
   const [reply, setReply] = useState<ScanReply>();
   const [codeInView, setCodeInView] = useState(false);
@@ -62,9 +44,9 @@ export function Viewfinder({
     async (code: string) => {
       if (!codes.see(code)) return;
       setCodeInView(true);
-      if (!paused) setReply(await scan(code));
+      if (!covered) setReply(await scan(code));
     },
-    [codes, paused, scan],
+    [codes, covered, scan],
   );
 
   return (

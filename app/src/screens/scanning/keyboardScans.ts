@@ -1,6 +1,9 @@
 /** Scanners type faster than this and thumbs slower. */
 const MS_PER_KEY = 80;
 
+type Entry =
+  {kind: 'nothing' | 'words'} | {kind: 'code'; code: string; byHand: boolean};
+
 const looksLikeACode = (text: string) => /^\S*\d\S*$/.test(text);
 
 /**
@@ -22,16 +25,18 @@ export function readKeyboardScans(now: () => number) {
       return fieldText.slice(submitted.length);
     },
 
-    /** The code that the return key ends, or null after mere search words. */
-    submit(fieldText: string) {
+    /** What the return key has just ended. */
+    submit(fieldText: string): Entry {
       const from = fieldText.startsWith(submitted) ? submitted.length : 0;
       const code = fieldText.slice(from).trim();
-      const byHand = now() - (startedAt ?? -Infinity) > code.length * MS_PER_KEY;
-      if (!code || (byHand && !looksLikeACode(code))) return null;
+      const byHand =
+        now() - (startedAt ?? -Infinity) > code.length * MS_PER_KEY;
+      if (!code) return {kind: 'nothing'};
+      if (byHand && !looksLikeACode(code)) return {kind: 'words'};
 
       submitted = fieldText;
       startedAt = undefined;
-      return {code, byHand};
+      return {kind: 'code', code, byHand};
     },
 
     /** The app has put text in the field itself. */

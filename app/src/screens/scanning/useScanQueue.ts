@@ -1,5 +1,5 @@
 import {useCallback, useLayoutEffect, useRef} from 'react';
-import {useToast} from '../../components/useToast';
+import {useFeedback} from '../../components/feedback/context';
 import {useDevices} from '../../devices/useDevices';
 import {useErrorText} from '../../hooks/useErrorText';
 import type {ScanHandler, ScanReply} from './scanReply';
@@ -7,8 +7,9 @@ import type {ScanHandler, ScanReply} from './scanReply';
 /** Handles scans one at a time and in order, with feedback for each and the reason for a refusal. */
 export function useScanQueue(onScan: ScanHandler) {
   const {scanner} = useDevices();
-  const toast = useToast();
+  const {toast, dismissToast} = useFeedback();
   const errorText = useErrorText();
+  const refusalShown = useRef(false);
 
   async function handle(code: string) {
     let reply: ScanReply;
@@ -18,7 +19,11 @@ export function useScanQueue(onScan: ScanHandler) {
       reply = {outcome: 'refused', message: errorText(error)};
     }
     scanner.feedback(reply.outcome);
-    if (reply.outcome === 'refused' && reply.message) {
+
+    // Left up, the last refusal would seem to be about this scan.
+    if (refusalShown.current) dismissToast();
+    refusalShown.current = reply.outcome === 'refused' && reply.message !== '';
+    if (refusalShown.current) {
       toast({message: reply.message, action: reply.action, tone: 'bad'});
     }
     return reply;

@@ -1,0 +1,103 @@
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {typedCountSchema} from '@stockslip/core/inspection/counting';
+import {
+  inspectedUnits,
+  orderedUnits,
+  type Inspection,
+} from '@stockslip/core/inspection/inspection';
+import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
+import {isZero, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {DetailRow} from '../../components/DetailRow';
+import {FormDecimalField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {Sheet} from '../../components/Sheet';
+import {useUnitsText} from './useUnitsText';
+
+interface Props {
+  line: GoodsLine;
+  inspection: Inspection | null;
+  onCount: (units: Decimal) => void;
+  onClose: () => void;
+}
+
+const blankIfZero = (qty: Decimal) => (isZero(qty) ? '' : qty.toString());
+
+export function CountSheet({line, inspection, onCount, onClose}: Props) {
+  const {t} = useTranslation();
+  const unitsText = useUnitsText();
+  const ordered = orderedUnits(line);
+  const soFar = inspectedUnits(inspection, line);
+  const {packs, loose} = isPackLine(line)
+    ? inPacks(line, soFar)
+    : {packs: soFar, loose: ZERO};
+
+  function count(units: Decimal) {
+    onCount(units);
+    onClose();
+  }
+
+  const form = useAppForm({
+    schema: typedCountSchema(line, t('inspection.sheet.tooMany')),
+    defaultValues: {qty: blankIfZero(packs), loose: blankIfZero(loose)},
+    onSubmit: ({units}) => count(units),
+  });
+  const field = {
+    control: form.control,
+    placeholder: '0',
+    onSubmitEditing: form.submit,
+  };
+
+  return (
+    <Sheet
+      visible
+      title={line.name}
+      unsaved={form.unsaved}
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            label={t('inspection.sheet.all')}
+            icon="checkmark-done"
+            variant="secondary"
+            className="flex-1"
+            onPress={() => count(ordered)}
+          />
+          <Button
+            label={t('common.save')}
+            className="flex-1"
+            onPress={form.submit}
+          />
+        </View>
+      }
+    >
+      <DetailRow
+        label={t('inspection.sheet.ordered')}
+        value={unitsText(line, ordered)}
+      />
+      <View className="flex-row gap-2.5">
+        <View className="flex-1">
+          <FormDecimalField
+            {...field}
+            autoFocus
+            name="qty"
+            label={t('inspection.sheet.inspected')}
+            suffix={line.unit}
+          />
+        </View>
+        {isPackLine(line) && (
+          <View className="flex-1">
+            <FormDecimalField
+              {...field}
+              name="loose"
+              label={t('inspection.sheet.loose')}
+              suffix={line.baseUnit}
+            />
+          </View>
+        )}
+      </View>
+    </Sheet>
+  );
+}

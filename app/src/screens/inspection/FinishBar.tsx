@@ -1,0 +1,34 @@
+import type {Progress} from '@stockslip/core/inspection/progress';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+
+function hintFor({inspected, shortLines, canFinish}: Progress) {
+  if (isZero(inspected)) return 'start';
+  if (shortLines === 0) return 'complete';
+  return canFinish ? 'partial' : 'short';
+}
+
+interface Props {
+  progress: Progress;
+  onFinish: () => void;
+}
+
+export function FinishBar({progress, onFinish}: Props) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Text variant="caption" className="text-center">
+        {t(`inspection.hints.${hintFor(progress)}`, {
+          count: progress.shortLines,
+        })}
+      </Text>
+      <Button
+        label={t('inspection.finish')}
+        disabled={!progress.canFinish}
+        onPress={onFinish}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {orderedUnits} from '@stockslip/core/inspection/inspection';
+import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
+import type {LineStatus} from '@stockslip/core/inspection/progress';
+import {dec, isZero} from '@stockslip/core/numbers/decimal';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {useUnitsText} from './useUnitsText';
+
+const looks = {
+  not_started: {icon: 'ellipse-outline', tone: 'muted'},
+  short: {icon: 'time-outline', tone: 'caution'},
+  complete: {icon: 'checkmark-circle-outline', tone: 'good'},
+} as const;
+
+interface Props {
+  line: GoodsLine;
+  /** In the product's own unit. */
+  inspected: string;
+  status: LineStatus;
+  onTap: (line: GoodsLine) => void;
+  onType: (line: GoodsLine) => void;
+}
+
+/** The figures of a count in the line's unit: [1, 5] for a case and five loose. */
+function countParts(line: GoodsLine, inspected: string) {
+  if (!isPackLine(line)) return [inspected];
+  const {packs, loose} = inPacks(line, dec(inspected));
+  return (isZero(loose) ? [packs] : [packs, loose]).map(part =>
+    part.toString(),
+  );
+}
+
+export const InspectionLine = memo(function InspectionLine({
+  line,
+  inspected,
+  status,
+  onTap,
+  onType,
+}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const unitsText = useUnitsText();
+  const {name} = line;
+  const {icon, tone} = looks[status];
+  const ordered = orderedUnits(line);
+
+  const count = (
+    status === 'complete' ? [line.qty] : countParts(line, inspected)
+  )
+    .map(part => format.qty(part))
+    .join('+');
+  const standing = t(`inspection.status.${status}`, {
+    qty: unitsText(line, ordered.minus(inspected)),
+  });
+  const note =
+    isPackLine(line) && status !== 'short'
+      ? t('inspection.withPack', {
+          standing,
+          unit: line.unit,
+          factor: format.qty(line.factor),
+        })
+      : standing;
+
+  return (
+    <Card flush label={name}>
+      <View className="flex-row">
+        <Tap
+          aria-label={t('inspection.addOne', {name, note})}
+          onPress={() => onTap(line)}
+          className="flex-1 flex-row items-center gap-2.5 pb-2.5 pl-3.5 pt-3.5"
+        >
+          <IconTile icon={icon} tone={tone} />
+          <View className="flex-1">
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" tone={tone}>
+              {note}
+            </Text>
+          </View>
+        </Tap>
+        <Tap
+          aria-label={t('inspection.typeCount', {
+            name,
+            inspected: count,
+            ordered: format.qty(line.qty),
+          })}
+          onPress={() => onType(line)}
+          className="max-w-[50%] justify-center pb-2.5 pl-2 pr-3.5 pt-3.5"
+        >
+          <View className="flex-row flex-wrap items-baseline justify-end gap-x-1 rounded-xl border border-line px-2.5 py-1">
+            <Text variant="figure">{count}</Text>
+            <Text variant="caption" weight="semibold">
+              / {format.qty(line.qty)}
+            </Text>
+          </View>
+        </Tap>
+      </View>
+      <View className="px-3.5 pb-3.5">
+        <ProgressBar
+          label={name}
+          value={Number(inspected) / Number(ordered.toString()) || 0}
+          tone={tone}
+        />
+      </View>
+    </Card>
+  );
+});

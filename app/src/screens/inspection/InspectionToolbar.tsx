@@ -1,0 +1,84 @@
+import type {InspectionMode} from '@stockslip/core/inspection/inspection';
+import type {Progress} from '@stockslip/core/inspection/progress';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {IconButton} from '../../components/IconButton';
+import {SearchField} from '../../components/SearchField';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {CameraPanel} from '../scanning/CameraPanel';
+import type {ScanHandler} from '../scanning/scanReply';
+import {useKeyboardScanner} from '../scanning/useKeyboardScanner';
+import {useRememberedSwitch} from '../scanning/useRememberedSwitch';
+
+const MODES = ['normal', 'partial'] as const;
+
+interface Props {
+  mode: InspectionMode;
+  progress: Progress;
+  query: string;
+  onMode: (mode: InspectionMode) => void;
+  onQuery: (query: string) => void;
+  onScan: ScanHandler;
+}
+
+/** The camera or the field, since a small phone has no room for both above the lines. */
+export function InspectionToolbar({
+  mode,
+  progress,
+  query,
+  onMode,
+  onQuery,
+  onScan,
+}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [byKeyboard, setByKeyboard] = useRememberedSwitch('inspectByKeyboard');
+  const keyboardScanner = useKeyboardScanner(onScan, onQuery);
+
+  return (
+    <>
+      {byKeyboard === false && <CameraPanel onScan={onScan} />}
+      {byKeyboard && (
+        <SearchField
+          {...keyboardScanner}
+          autoFocus
+          value={query}
+          placeholder={t('inspection.search')}
+          onScan={() => {
+            onQuery('');
+            setByKeyboard(false);
+          }}
+        />
+      )}
+      <View className="-my-[5px] flex-row items-center gap-2">
+        {MODES.map(option => (
+          <Chip
+            key={option}
+            label={t(`inspection.modes.${option}`)}
+            selected={option === mode}
+            onPress={() => option !== mode && onMode(option)}
+          />
+        ))}
+        <Text variant="caption" className="flex-1 text-right">
+          {t('inspection.progress', {
+            inspected: format.qty(progress.inspected.toString()),
+            ordered: format.qty(progress.ordered.toString()),
+          })}
+        </Text>
+      </View>
+      {byKeyboard === false && (
+        <View className="absolute right-5 top-5 rounded-full bg-scrim/70">
+          <IconButton
+            label={t('inspection.useKeyboard')}
+            icon="keypad-outline"
+            size={20}
+            tone="onPrimary"
+            onPress={() => setByKeyboard(true)}
+          />
+        </View>
+      )}
+    </>
+  );
+}

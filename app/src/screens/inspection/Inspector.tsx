@@ -1,0 +1,111 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
+import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
+import {searchText, searchWords} from '@stockslip/core/text/search';
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {UnsavedNotice} from '../editor/UnsavedNotice';
+import {CountSheet} from './CountSheet';
+import {FinishBar} from './FinishBar';
+import {InspectionLine} from './InspectionLine';
+import {InspectionToolbar} from './InspectionToolbar';
+import {useCounting} from './useCounting';
+import {useInspectionCommands} from './useInspectionCommands';
+
+function matching(lines: GoodsLine[], query: string) {
+  const words = searchWords(query);
+  if (words.length === 0) return lines;
+  return lines.filter(({name, code, barcodes}) => {
+    const text = searchText(
+      name,
+      code,
+      ...barcodes.map(({barcode}) => barcode),
+    );
+    return words.every(word => text.includes(word));
+  });
+}
+
+export function Inspector({draft}: {draft: Draft}) {
+  const {t} = useTranslation();
+  const {id, lines, inspection} = draft;
+  const [query, setQuery] = useState('');
+  const [onlyShort, setOnlyShort] = useState(false);
+  const [typingFor, setTypingFor] = useState<GoodsLine>();
+  const {scan, tap, type} = useCounting(id);
+  const {setMode, finish, menu} = useInspectionCommands(draft);
+  const list = useRef<FlashListRef<GoodsLine>>(null);
+
+  const progress = useMemo(
+    () => progressOf({lines, inspection}),
+    [lines, inspection],
+  );
+  const listed = onlyShort
+    ? lines.filter(line => lineStatus(inspection, line) !== 'complete')
+    : lines;
+
+  async function scanAndReveal(code: string) {
+    const reply = await scan(code);
+    const index = listed.findIndex(line => line.id === reply.lineId);
+    if (index >= 0)
+      void list.current?.scrollToIndex({index, viewPosition: 0.5});
+    return reply;
+  }
+
+  return (
+    <Screen
+      title={t('inspection.title')}
+      scroll={false}
+      menu={[
+        {
+          label: t(onlyShort ? 'inspection.showAll' : 'inspection.showShort'),
+          icon: 'filter-outline',
+          onPress: () => setOnlyShort(!onlyShort),
+        },
+        ...menu,
+      ]}
+      footer={<FinishBar progress={progress} onFinish={finish} />}
+    >
+      <UnsavedNotice draftId={id} />
+      <PagedList
+        ref={list}
+        items={matching(listed, query)}
+        keyOf={line => line.id}
+        renderItem={line => (
+          <InspectionLine
+            line={line}
+            inspected={inspection?.inspected[line.id] ?? '0'}
+            status={lineStatus(inspection, line)}
+            onTap={tap}
+            onType={setTypingFor}
+          />
+        )}
+        toolbar={
+          <InspectionToolbar
+            mode={inspection?.mode ?? 'normal'}
+            progress={progress}
+            query={query}
+            onMode={setMode}
+            onQuery={setQuery}
+            onScan={scanAndReveal}
+          />
+        }
+        empty={
+          <Text tone="muted" className="py-8 text-center">
+            {t(query ? 'inspection.noMatch' : 'inspection.noneShort')}
+          </Text>
+        }
+      />
+      {typingFor && (
+        <CountSheet
+          line={typingFor}
+          inspection={inspection}
+          onCount={units => type(typingFor, units)}
+          onClose={() => setTypingFor(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

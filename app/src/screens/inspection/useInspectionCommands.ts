@@ -1,0 +1,81 @@
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {draftFigures} from '@stockslip/core/drafts/figures';
+import type {
+  Inspection,
+  InspectionMode,
+} from '@stockslip/core/inspection/inspection';
+import {finishInspection, withMode} from '@stockslip/core/inspection/progress';
+import {ZERO} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {useConfirm} from '../../components/useConfirm';
+import {useToast} from '../../components/useToast';
+import {editDraft, saveDraft} from '../../features/drafts/draftActions';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useAppNavigation} from '../../navigation/types';
+import {useAppDispatch} from '../../store/hooks';
+
+export function useInspectionCommands(draft: Draft) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const format = useFormat();
+  const mayPost = usePermissions().canPost(draft.type);
+  const draftId = draft.id;
+
+  const write = (inspection: Inspection | null) =>
+    dispatch(editDraft(draftId, current => ({...current, inspection})));
+
+  const handBack: Action = {
+    label: t('inspection.handBack'),
+    icon: 'qr-code-outline',
+    onPress: () => navigation.replace('HandOver', {draftId}),
+  };
+
+  const restart: Action = {
+    label: t('inspection.restart.label'),
+    icon: 'refresh-outline',
+    destructive: true,
+    async onPress() {
+      const sure = await confirm({
+        title: t('inspection.restart.title'),
+        message: t('inspection.restart.message'),
+        confirmLabel: t('inspection.restart.label'),
+        destructive: true,
+      });
+      if (sure) write(null);
+    },
+  };
+
+  async function finish() {
+    const inspection = finishInspection(draft);
+    if (!inspection) return;
+    write(inspection);
+    // The screen stays to show a failed save, with its Retry.
+    if (!(await dispatch(saveDraft(draftId)))) return;
+
+    const {owed, total} = draftFigures({...draft, inspection});
+    toast(
+      ZERO.gt(owed)
+        ? {
+            message: t('inspection.overpaid', {total: format.money(total)}),
+            tone: 'caution',
+          }
+        : {message: t('inspection.finished'), tone: 'good'},
+    );
+    if (mayPost) navigation.popTo('Editor', {draftId});
+    else handBack.onPress();
+  }
+
+  return {
+    setMode: (mode: InspectionMode) => write(withMode(draft.inspection, mode)),
+    finish,
+    menu: [
+      ...(mayPost ? [] : [handBack]),
+      ...(draft.inspection ? [restart] : []),
+    ],
+  };
+}

@@ -1,0 +1,24 @@
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
+import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
+import {useCallback} from 'react';
+import {useFormat} from '../../hooks/useFormat';
+
+/** Words a number of a product's own units: "2", or on a line of cases "1 case + 5 can". */
+export function useUnitsText() {
+  const format = useFormat();
+
+  return useCallback(
+    (line: GoodsLine, units: Decimal) => {
+      if (!isPackLine(line) || isZero(units))
+        return format.qty(units.toString());
+      const {packs, loose} = inPacks(line, units);
+      const part = (qty: Decimal, unit: string) =>
+        isZero(qty) ? [] : [`${format.qty(qty.toString())} ${unit}`];
+      return [...part(packs, line.unit), ...part(loose, line.baseUnit)].join(
+        ' + ',
+      );
+    },
+    [format],
+  );
+}

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useToast} from '../../components/useToast';
+import {useDevices} from '../../devices/useDevices';
+import {readKeyboardScans} from './keyboardScans';
+import type {ScanHandler} from './scanReply';
+import {useScanQueue} from './useScanQueue';
+
+/** Props for a SearchField that also takes codes, from a scanner that types or from the return key. */
+export function useKeyboardScanner(
+  onScan: ScanHandler,
+  setText: (text: string) => void,
+) {
+  const {clock} = useDevices();
+  const toast = useToast();
+  const scan = useScanQueue(onScan);
+  const [keys] = useState(() => readKeyboardScans(() => clock.now().getTime()));
+
+  async function onSubmit(text: string) {
+    const entry = keys.submit(text);
+    if (entry.kind === 'words') Keyboard.dismiss();
+    if (entry.kind !== 'code') return;
+
+    setText('');
+    const {outcome, message} = await scan(entry.code);
+    if (outcome === 'accepted') {
+      if (message) toast({message, tone: 'good'});
+    } else if (entry.byHand) {
+      keys.reset();
+      setText(entry.code);
+    }
+  }
+
+  return {
+    onChangeText: (text: string) => setText(keys.change(text)),
+    onSubmit,
+    // The field keeps the focus for the next scan. Browsers know only the older prop.
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+  } as const;
+}

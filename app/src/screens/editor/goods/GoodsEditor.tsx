@@ -39,7 +39,6 @@ export function GoodsEditor({refused}: {refused?: Refused}) {
           value={search}
           onChangeText={setSearch}
           placeholder={t('editor.addProduct')}
-          paused={adding.paused}
           onScan={adding.scan}
         />
       </View>

@@ -60,7 +60,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   ];
 
   return (
-    <View role="listitem" aria-label={line.name}>
+    <View role="group" aria-label={line.name}>
       <SwipeRow
         label={line.name}
         menu={false}

@@ -75,5 +75,5 @@ export function useAddProduct() {
     };
   }
 
-  return {add, scan, last, creating, create, paused: Boolean(creating)};
+  return {add, scan, last, creating, create};
 }

@@ -74,7 +74,7 @@ export function MoneyEditor() {
         renderItem={line => {
           const objection = objections.lines.get(line.id);
           return (
-            <View role="listitem" aria-label={nameOf(line)}>
+            <View role="group" aria-label={nameOf(line)}>
               <SwipeRow
                 label={nameOf(line)}
                 menu={false}

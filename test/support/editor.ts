@@ -1,0 +1,99 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
+import type {Phone} from './browserPhone';
+
+interface Figures {
+  qty?: string;
+  price?: string;
+  /** In percent. */
+  discount?: string;
+}
+
+const startingWith = (text: string) =>
+  new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+
+/** The steps of entering a document, in the phone's language. */
+export function editorOn(phone: Phone) {
+  const {app, tap, fill} = phone;
+  const {common, editor: words} = phone.words;
+
+  const sheet = () => app.getByRole('dialog').last();
+  const inSheet = (name: string) =>
+    sheet().getByRole('button', {name}).first().click();
+  const line = (name: string) =>
+    app.getByRole('group', {name, exact: true}).first();
+
+  async function done() {
+    await tap(common.done);
+    await sheet().waitFor({state: 'detached'});
+  }
+
+  async function editLine(name: string, {qty, price, discount}: Figures) {
+    await line(name).click({position: {x: 20, y: 20}});
+    if (qty) await sheet().getByRole('textbox').first().fill(qty);
+    if (price) await fill(words.fields.price, price);
+    if (discount) await fill(words.fields.percentOff, discount);
+    await done();
+  }
+
+  return {
+    line,
+    editLine,
+    done,
+    inSheet,
+    total: () => phone.control('status', common.total).innerText(),
+
+    /** From Home. */
+    async start(type: DocumentType) {
+      await tap(common.documentTiles[type]);
+      await phone.control('heading', common.documentTypes[type]).waitFor();
+    },
+
+    /** From the Drafts screen. */
+    openDraft: (title: string) => tap(startingWith(title)),
+
+    async choosePartner(name: string) {
+      const labels = Object.values(words.partner).map(({label}) => label);
+      await tap(new RegExp(`^(${labels.join('|')})[:：]`));
+      await inSheet(name);
+    },
+
+    async choose(field: 'warehouse' | 'account' | 'from' | 'to', name: string) {
+      await tap(new RegExp(`^${words.fields[field]}[:：]`));
+      await sheet().getByRole('radio', {name}).click();
+    },
+
+    /** Finds a product by its name. */
+    async addProduct(name: string, figures?: Figures) {
+      await fill(words.addProduct, name);
+      await app
+        .getByRole('button', {name: startingWith(`${name} `)})
+        .first()
+        .click();
+      await line(name).waitFor();
+      if (figures) await editLine(name, figures);
+    },
+
+    async addAmount(amount: string, ...chips: string[]) {
+      await tap(words.addAmount);
+      await fill(words.fields.amount, amount);
+      for (const chip of chips) await inSheet(chip);
+      await done();
+    },
+
+    openCheckout: () => tap(new RegExp(`^${words.checkout.name}[:：]`)),
+
+    /** Posts, and resolves to the number on the slip that is then offered for printing. */
+    async post() {
+      await tap(words.post);
+      await phone.control('heading', common.print).waitFor();
+      const number = /[A-Z]{2}\d{12,}/;
+      const text = app.getByText(number).filter({visible: true}).first();
+      return number.exec(await text.innerText())![0];
+    },
+
+    async fromMenu(name: string) {
+      await tap(common.moreActions);
+      await tap(name);
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import {dec, fixed} from '@stockslip/core/numbers/decimal';
-import {allPages, signIn, type Client, type Target} from './client';
+import type {ApiClient} from '../apiClient';
+import {allPages, signIn, type Target} from './client';
 import {DEMO_LOGINS} from './logins';
 import {
   CUSTOMERS,
@@ -12,16 +13,16 @@ import {
   type Good,
 } from './riverside';
 
-export async function readCatalogue(call: Client) {
+export async function readCatalogue(api: ApiClient) {
   return {
-    staff: await allPages(page => call('listStaff', page)),
-    warehouses: await allPages(page => call('listWarehouses', page)),
-    accounts: await allPages(page => call('listAccounts', page)),
-    categories: await allPages(page => call('listCategories', page)),
-    products: await allPages(page => call('listProducts', page)),
-    partners: await allPages(page => call('listPartners', page)),
-    cards: await allPages(page => call('listMemberCards', page)),
-    stock: await allPages(page => call('listStock', page)),
+    staff: await allPages(api.listStaff),
+    warehouses: await allPages(api.listWarehouses),
+    accounts: await allPages(api.listAccounts),
+    categories: await allPages(api.listCategories),
+    products: await allPages(api.listProducts),
+    partners: await allPages(api.listPartners),
+    cards: await allPages(api.listMemberCards),
+    stock: await allPages(api.listStock),
   };
 }
 export type Catalogue = Awaited<ReturnType<typeof readCatalogue>>;
@@ -78,40 +79,40 @@ const PARTNERS = [
 ].map((partner, index) => ({...partner, phone: `(202) 555-0${110 + index}`}));
 
 /** Creates whatever is missing, so that a run that was cut short can be finished. */
-export async function createCatalogue(call: Client, target: Target) {
+export async function createCatalogue(api: ApiClient, target: Target) {
   const {staff, warehouses, accounts, products, partners, cards} =
-    await readCatalogue(call);
+    await readCatalogue(api);
 
   for (const {role, name, address} of DEMO_LOGINS) {
     const member = named(staff, name);
     if (member?.joined) continue;
     const {inviteCode} = member
-      ? await call('inviteStaff', {params: {id: member.id}})
-      : await call('createStaff', {body: {name, roles: [role]}});
+      ? await api.inviteStaff({params: {id: member.id}})
+      : await api.createStaff({body: {name, roles: [role]}});
     await signIn(target, address, inviteCode);
   }
 
   const [first] = warehouses;
   if (first && !named(warehouses, PLACES.store))
-    await call('updateWarehouse', {
+    await api.updateWarehouse({
       params: {id: first.id},
       body: {name: PLACES.store},
     });
   if (!named(warehouses, PLACES.van))
-    await call('createWarehouse', {body: {name: PLACES.van}});
+    await api.createWarehouse({body: {name: PLACES.van}});
   if (!named(accounts, PLACES.bank))
-    await call('createAccount', {
+    await api.createAccount({
       body: {name: PLACES.bank, openingBalance: '32000'},
     });
 
   for (const body of GOODS.map(productOf)) {
-    if (!named(products, body.name)) await call('createProduct', {body});
+    if (!named(products, body.name)) await api.createProduct({body});
   }
   for (const body of PARTNERS) {
-    if (!named(partners, body.name)) await call('createPartner', {body});
+    if (!named(partners, body.name)) await api.createPartner({body});
   }
   for (const body of MEMBER_CARDS) {
     if (!cards.some(card => card.cardNo === body.cardNo))
-      await call('createMemberCard', {body});
+      await api.createMemberCard({body});
   }
 }

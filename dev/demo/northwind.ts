@@ -1,12 +1,16 @@
 import {createHash} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import {fileURLToPath} from 'node:url';
 import {dec, sum} from '@stockslip/core/numbers/decimal';
 import Papa from 'papaparse';
 import {named} from './catalogue';
 import {allPages, openCompany, type Target} from './client';
 
 export const NORTHWIND_OWNER = 'owner@northwind.example';
+export const NORTHWIND_FOLDER = fileURLToPath(
+  new URL('../../../shared/data/northwind', import.meta.url),
+);
 
 const FIRST_DAY = '1996-07-01';
 const COST_SHARE = '0.6';
@@ -55,15 +59,15 @@ const documentId = (name: string) =>
 export async function replayNorthwind(target: Target, folder: string) {
   const products = await readTable(folder, 'products');
   const details = await readTable(folder, 'order_details');
-  const {call} = await openCompany(target, NORTHWIND_OWNER, {
+  const {api} = await openCompany(target, NORTHWIND_OWNER, {
     name: 'Northwind Traders',
     currency: 'USD',
     timeZone: 'UTC',
     ownerName: 'Andrew Fuller',
   });
-  const [warehouse] = await allPages(page => call('listWarehouses', page));
-  const knownProducts = await allPages(page => call('listProducts', page));
-  const knownPartners = await allPages(page => call('listPartners', page));
+  const [warehouse] = await allPages(api.listWarehouses);
+  const knownProducts = await allPages(api.listProducts);
+  const knownPartners = await allPages(api.listPartners);
 
   const productIds = new Map<string, string>();
   for (const row of products) {
@@ -78,7 +82,7 @@ export async function replayNorthwind(target: Target, folder: string) {
       minStock: row.reorderLevel,
     };
     const product =
-      named(knownProducts, body.name) ?? (await call('createProduct', {body}));
+      named(knownProducts, body.name) ?? (await api.createProduct({body}));
     productIds.set(row.productID, product.id);
   }
 
@@ -93,7 +97,7 @@ export async function replayNorthwind(target: Target, folder: string) {
       phone: row.phone,
     };
     return (
-      named(knownPartners, body.name) ?? (await call('createPartner', {body}))
+      named(knownPartners, body.name) ?? (await api.createPartner({body}))
     ).id;
   }
 
@@ -110,7 +114,7 @@ export async function replayNorthwind(target: Target, folder: string) {
           .toString(),
         price: dec(unitPrice).times(COST_SHARE).toString(),
       }));
-    await call('postDocument', {
+    await api.postDocument({
       body: {
         id: documentId(`supplier ${supplier.supplierID}`),
         type: 'purchase',
@@ -130,7 +134,7 @@ export async function replayNorthwind(target: Target, folder: string) {
     );
 
   for (const order of await readTable(folder, 'orders')) {
-    await call('postDocument', {
+    await api.postDocument({
       body: {
         id: documentId(`order ${order.orderID}`),
         type: 'sale',
@@ -149,5 +153,5 @@ export async function replayNorthwind(target: Target, folder: string) {
       },
     });
   }
-  return call;
+  return api;
 }

@@ -1,6 +1,7 @@
 import {dayIn, daysBetween, shiftDay} from '@stockslip/core/dates/calendar';
+import {ApiFailure} from '../apiClient';
 import {createCatalogue, readCatalogue} from './catalogue';
-import {openCompany, Refused, type Target} from './client';
+import {openCompany, type Target} from './client';
 import {createDice} from './dice';
 import {DEMO_OWNER} from './logins';
 import {openShop} from './shop';
@@ -14,7 +15,7 @@ const DAYS_OF_TRADE = 60;
  * again, it changes no record and adds only the days since the last document.
  */
 export async function seedDemo(target: Target, now = new Date()) {
-  const {call, company} = await openCompany(target, DEMO_OWNER.address, {
+  const {api, company} = await openCompany(target, DEMO_OWNER.address, {
     name: DEMO_COMPANY,
     currency: 'USD',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -24,8 +25,8 @@ export async function seedDemo(target: Target, now = new Date()) {
 
   const {
     items: [latest],
-  } = await call('listDocuments', {query: {limit: 1}});
-  if (!latest) await createCatalogue(call, target);
+  } = await api.listDocuments({query: {limit: 1}});
+  if (!latest) await createCatalogue(api, target);
 
   const today = dayIn(company.timeZone, now);
   const opened = shiftDay(
@@ -35,7 +36,7 @@ export async function seedDemo(target: Target, now = new Date()) {
   const missed = latest
     ? Math.min(daysBetween(latest.date, today) - 1, DAYS_OF_TRADE)
     : DAYS_OF_TRADE;
-  const shop = openShop(call, await readCatalogue(call));
+  const shop = openShop(api, await readCatalogue(api));
   try {
     for (let ago = missed; ago >= 0; ago--) {
       const date = shiftDay(today, -ago);
@@ -44,7 +45,7 @@ export async function seedDemo(target: Target, now = new Date()) {
     }
   } catch (error) {
     // Someone may since have closed the books or changed a setting, and that stands.
-    if (!latest || !(error instanceof Refused)) throw error;
+    if (!latest || !(error instanceof ApiFailure)) throw error;
     console.warn(`The demo’s trade stops short of today. ${error.message}`);
   }
 }

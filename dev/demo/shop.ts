@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {documentTypes} from '@stockslip/core/documents/types';
+import type {ApiClient} from '../apiClient';
 import {named, type Catalogue} from './catalogue';
-import type {Client} from './client';
 import {CUSTOMERS, GOODS, PLACES} from './riverside';
 
 /** The demo company as its staff know it: its records, and the stock and debts that follow from what they post. */
-export function openShop(call: Client, catalogue: Catalogue) {
+export function openShop(api: ApiClient, catalogue: Catalogue) {
   const {staff, warehouses, accounts, categories, products, partners} =
     catalogue;
   const stock = new Map(
@@ -37,7 +37,7 @@ export function openShop(call: Client, catalogue: Catalogue) {
     const clerk = staff.find(member =>
       member.roles.some(role => role === roles.at(-1)),
     );
-    const document = await call('postDocument', {
+    const document = await api.postDocument({
       body: {id: randomUUID(), salespersonId: clerk?.id, ...request},
     });
     const leaves =

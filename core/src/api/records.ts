@@ -37,6 +37,8 @@ export const product = z.object({
 });
 export type Product = z.output<typeof product>;
 
+export const MOST_PACKS = 5;
+
 export const newProduct = z.object({
   code: field.text(CODE),
   name: field.name,
@@ -58,7 +60,7 @@ export const newProduct = z.object({
         wholesalePrice: field.amount.nullish(),
       }),
     )
-    .max(5)
+    .max(MOST_PACKS)
     .optional(),
 });
 

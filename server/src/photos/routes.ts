@@ -55,7 +55,7 @@ export function servePhotos({serve, db, pool}: Context) {
       .where('companyId', '=', caller.companyId)
       .where('productId', '=', params.id)
       .executeTakeFirstOrThrow(noSuchRecord);
-    reply.type('image/jpeg').header('x-content-type-options', 'nosniff');
+    reply.type('image/jpeg');
     return jpeg;
   });
 }

@@ -1,0 +1,72 @@
+import {randomUUID} from 'node:crypto';
+import {
+  duplicate,
+  noSuchRecord,
+  revise,
+  sortName,
+  type RecordRules,
+  type Revision,
+  type StoredRecord,
+} from '@stockslip/core/records/rules';
+import type {Roles} from '@stockslip/core/roles/roles';
+
+export const matches = (text: string, readings: string[][]) =>
+  readings.some(words => words.every(word => text.includes(word)));
+
+/** In the order of PostgreSQL's "C" collation. */
+export const byBytes = (a: string, b: string) =>
+  Buffer.compare(Buffer.from(a), Buffer.from(b));
+
+/** One company's records of one kind, by id. */
+export class RecordStore<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+> extends Map<string, Whole> {
+  constructor(readonly rules: RecordRules<Whole, Seen, Changes>) {
+    super();
+  }
+
+  find(id: string) {
+    const record = this.get(id);
+    if (!record) throw noSuchRecord();
+    return record;
+  }
+
+  search(query = '') {
+    const {rules} = this;
+    const readings = rules.readings(query);
+    const orderOf = (record: Whole) => sortName(rules.nameOf(record));
+    return [...this.values()]
+      .filter(record => matches(rules.searchText(record), readings))
+      .sort((a, b) => byBytes(orderOf(a), orderOf(b)) || byBytes(a.id, b.id));
+  }
+
+  /** Checks a new record, or a change to the one with that id. It stores nothing. */
+  revise(roles: Roles, changes: Changes, id?: string): Revision<Whole> {
+    const {rules} = this;
+    const revision = revise(
+      rules,
+      roles,
+      id ? this.find(id) : randomUUID(),
+      changes,
+    );
+    for (const {scope, key, field} of rules.uniqueKeys(revision.after)) {
+      const holder = [...this.values()].find(
+        other =>
+          other.id !== id &&
+          rules
+            .uniqueKeys(other)
+            .some(held => held.scope === scope && held.key === key),
+      );
+      if (holder)
+        throw duplicate(field, {id: holder.id, name: rules.nameOf(holder)});
+    }
+    return revision;
+  }
+
+  add(fields: Changes) {
+    const {after} = this.revise(['owner'], fields);
+    this.set(after.id, after);
+  }
+}

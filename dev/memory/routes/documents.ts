@@ -1,0 +1,54 @@
+import {routes} from '@stockslip/core/api/routes';
+import {requireClosable} from '@stockslip/core/books/periods';
+import type {Caller} from '@stockslip/server/auth/caller';
+import {occasionOf} from '@stockslip/server/books/lock';
+import {pageOf, type MemoryContext} from '../context';
+
+export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
+  const booksOf = (caller: Caller) => companyOf(caller).books;
+  const occasion = (caller: Caller) => occasionOf(caller, clock());
+
+  serve(routes.postDocument, async ({body, caller, reply}) => {
+    const {document, repeated} = booksOf(caller).post(body, occasion(caller));
+    if (repeated) reply.code(200);
+    return document;
+  });
+
+  serve(routes.voidDocument, async ({params, body, caller}) =>
+    booksOf(caller).void(params.id, body?.reason ?? null, occasion(caller)),
+  );
+
+  serve(routes.getDocument, async ({params, caller}) =>
+    booksOf(caller).read(params.id, caller.roles),
+  );
+
+  serve(routes.listDocuments, async ({query, caller}) =>
+    pageOf(booksOf(caller).search(query, caller.roles), query),
+  );
+
+  serve(routes.listReturnable, async ({params, caller}) => ({
+    items: booksOf(caller).returnable(params.id, caller.roles),
+  }));
+
+  serve(routes.listLastPrices, async ({params, query, caller}) => {
+    const {id} = companyOf(caller).records.partners.find(params.id);
+    return {items: booksOf(caller).lastPrices(id, query.type, caller.roles)};
+  });
+
+  serve(routes.closeBooks, async ({body: {closedThrough}, caller}) => {
+    requireClosable(occasion(caller), closedThrough);
+    const {profile, closings} = companyOf(caller);
+    const closing = {
+      closedThrough,
+      staffName: caller.name,
+      createdAt: clock().toISOString(),
+    };
+    profile.closedThrough = closedThrough;
+    closings.unshift(closing);
+    return closing;
+  });
+
+  serve(routes.listClosings, async ({query, caller}) =>
+    pageOf(companyOf(caller).closings, query),
+  );
+}

@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import {invalid, Refusal} from '@stockslip/core/api/errors';
+import {routes} from '@stockslip/core/api/routes';
+import type {Staff} from '@stockslip/core/api/staff';
+import {noSuchRecord} from '@stockslip/core/records/rules';
+import {fold} from '@stockslip/core/text/search';
+import type {Caller} from '@stockslip/server/auth/caller';
+import {after, DAY} from '@stockslip/server/clock';
+import {pageOf, type MemoryContext} from '../context';
+import type {FixedTokens} from '../tokens';
+
+const canRunCompany = ({roles, active, joined}: Staff) =>
+  roles.includes('owner') && active && joined;
+
+export function serveStaff(
+  {serve, clock, companyOf}: MemoryContext,
+  tokens: FixedTokens,
+) {
+  const staffOf = (caller: Caller) => companyOf(caller).records.staff;
+
+  function find(caller: Caller, id: string) {
+    const staff = staffOf(caller).get(id);
+    if (!staff) throw noSuchRecord();
+    return staff;
+  }
+
+  function invite(caller: Caller, staff: Staff) {
+    if (!staff.active) throw invalid({id: 'inactive'});
+    const inviteCode = randomUUID().slice(9, 23).toUpperCase();
+    companyOf(caller).invites.set(staff.id, inviteCode);
+    return {
+      ...staff,
+      inviteCode,
+      inviteExpiresAt: after(clock(), 7 * DAY).toISOString(),
+    };
+  }
+
+  serve(routes.listStaff, async ({query, caller}) =>
+    pageOf(
+      [...staffOf(caller).values()]
+        .filter(({name}) => fold(name).includes(fold(query.q ?? '')))
+        .sort((a, b) => a.name.localeCompare(b.name)),
+      query,
+    ),
+  );
+
+  serve(routes.createStaff, async ({body, caller}) => {
+    const staff = {...body, id: randomUUID(), active: true, joined: false};
+    staffOf(caller).set(staff.id, staff);
+    return invite(caller, staff);
+  });
+
+  serve(routes.inviteStaff, async ({params, caller}) =>
+    invite(caller, find(caller, params.id)),
+  );
+
+  serve(routes.updateStaff, async ({params, body, caller}) => {
+    const changed = {...find(caller, params.id), ...body};
+    const everyone = new Map(staffOf(caller)).set(changed.id, changed);
+    if (![...everyone.values()].some(canRunCompany))
+      throw new Refusal('last_owner', 'The company needs an owner.');
+    staffOf(caller).set(changed.id, changed);
+    return changed;
+  });
+
+  serve(routes.signOutStaff, async ({params, caller}) =>
+    tokens.revoke(companyOf(caller), find(caller, params.id).id),
+  );
+}

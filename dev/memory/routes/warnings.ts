@@ -1,0 +1,121 @@
+import {randomUUID} from 'node:crypto';
+import {routes} from '@stockslip/core/api/routes';
+import type {Warning} from '@stockslip/core/api/warnings';
+import {balanceChange} from '@stockslip/core/books/money';
+import {dayIn, type Day} from '@stockslip/core/dates/calendar';
+import {isZero, sum} from '@stockslip/core/numbers/decimal';
+import {billsOf} from '@stockslip/core/warnings/ageing';
+import {
+  planReorders,
+  type LastPurchase,
+} from '@stockslip/core/warnings/reorders';
+import {
+  debtBreach,
+  stockBreach,
+  visibleWarningKinds,
+  warningMessage,
+  type WarningKind,
+} from '@stockslip/core/warnings/warnings';
+import type {MemoryCompany} from '../company';
+import {pageOf, type MemoryContext} from '../context';
+import {byBytes} from '../recordStore';
+import {holdingsOf} from './stock';
+
+function* breachesOf({records, books}: MemoryCompany, today: Day) {
+  for (const partner of records.partners.search()) {
+    const entries = books.partnerEntries.filter(
+      ({partnerId, side, date}) =>
+        partnerId === partner.id && side === 'receivable' && date <= today,
+    );
+    const debt = {
+      balance: sum(entries, balanceChange),
+      bills: billsOf(entries),
+    };
+    const breach = debtBreach(partner, debt, today);
+    if (breach) yield {...breach, name: partner.name, unit: null};
+  }
+  for (const product of records.products.search()) {
+    const qty = sum(holdingsOf(books, product), held => held.qty);
+    const breach = stockBreach(product, qty);
+    if (breach) yield {...breach, name: product.name, unit: product.unit};
+  }
+}
+
+/** Works every warning out afresh. One that was already open keeps its id. */
+function refresh(company: MemoryCompany, now: Date) {
+  const breaches = [
+    ...breachesOf(company, dayIn(company.profile.timeZone, now)),
+  ];
+  const warnings = breaches.map((breach): Warning => {
+    const {id = randomUUID(), createdAt = now.toISOString()} =
+      company.warnings.find(
+        ({kind, refId}) => kind === breach.kind && refId === breach.refId,
+      ) ?? {};
+    return {...breach, id, createdAt, message: warningMessage(breach)};
+  });
+  company.warnings = warnings.sort((a, b) => byBytes(b.createdAt, a.createdAt));
+  return company.warnings;
+}
+
+function lastPurchases({books, records}: MemoryCompany) {
+  const last = new Map<string | null, LastPurchase>();
+  const oldestFirst = [...books.documents.values()].sort((a, b) =>
+    byBytes(a.date, b.date),
+  );
+  for (const {type, status, partnerId, lines} of oldestFirst) {
+    const supplier = records.partners.get(partnerId ?? '');
+    if (type !== 'purchase' || status !== 'posted') continue;
+    if (!supplier?.active || supplier.kind === 'customer') continue;
+    for (const {productId, unit, factor, price} of lines) {
+      if (unit && factor && price && !isZero(price))
+        last.set(productId, {partnerId, unit, factor, price});
+    }
+  }
+  return last;
+}
+
+export function serveWarnings({serve, clock, companyOf}: MemoryContext) {
+  serve(routes.listWarnings, async ({query, caller}) => {
+    const company = companyOf(caller);
+    const {products, partners} = company.records;
+    const kinds = visibleWarningKinds(caller.roles);
+    const visible = refresh(company, clock()).filter(({kind}) =>
+      kinds.includes(kind),
+    );
+    const count = (kind: WarningKind) =>
+      visible.filter(warning => warning.kind === kind).length;
+    const found = [...products.search(query.q), ...partners.search(query.q)];
+    const wanted = visible.filter(
+      ({kind, refId}) =>
+        kind === (query.kind ?? kind) && found.some(({id}) => id === refId),
+    );
+    return {
+      ...pageOf(wanted, query),
+      counts: {
+        low_stock: count('low_stock'),
+        over_stock: count('over_stock'),
+        overdue: count('overdue'),
+      },
+    };
+  });
+
+  serve(routes.listReorders, async ({caller}) => {
+    const company = companyOf(caller);
+    const last = lastPurchases(company);
+    const low = refresh(company, clock()).filter(
+      ({kind}) => kind === 'low_stock',
+    );
+    const shortages = company.records.products
+      .search()
+      .flatMap(product =>
+        low
+          .filter(({refId}) => refId === product.id)
+          .map(({figure}) => ({
+            product,
+            qty: figure,
+            last: last.get(product.id) ?? null,
+          })),
+      );
+    return {items: planReorders(shortages)};
+  });
+}

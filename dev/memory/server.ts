@@ -1,0 +1,102 @@
+import {admits} from '@stockslip/core/api/route';
+import {routes} from '@stockslip/core/api/routes';
+import {forbidden, signedOut} from '@stockslip/server/auth/caller';
+import type {Clock} from '@stockslip/server/clock';
+import {createApp} from '@stockslip/server/http/app';
+import type {Guard} from '@stockslip/server/http/guard';
+import {createServe} from '@stockslip/server/http/serve';
+import type {Live} from '@stockslip/server/live/live';
+import type {Senders} from '@stockslip/server/messages/senders';
+import type {FastifyInstance} from 'fastify';
+import {Server} from 'socket.io';
+import type {MemoryCompany} from './company';
+import type {MemoryContext} from './context';
+import {serveCardAdjustments} from './routes/cardAdjustments';
+import {serveDocuments} from './routes/documents';
+import {serveEntryConfigs} from './routes/entryConfigs';
+import {servePhotos} from './routes/photos';
+import {serveRecords} from './routes/records';
+import {serveReports} from './routes/reports';
+import {serveSignIn} from './routes/signIn';
+import {serveStaff} from './routes/staff';
+import {serveStock} from './routes/stock';
+import {serveSync} from './routes/sync';
+import {serveWarnings} from './routes/warnings';
+import {createTokens, type FixedTokens} from './tokens';
+
+const AREAS = [
+  serveSignIn,
+  serveStaff,
+  serveRecords,
+  serveCardAdjustments,
+  serveEntryConfigs,
+  servePhotos,
+  serveStock,
+  serveSync,
+  serveWarnings,
+  serveDocuments,
+  serveReports,
+];
+
+const guardWith =
+  (tokens: FixedTokens): Guard =>
+  access =>
+  async request => {
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    request.session = tokens.sessionOf(token);
+    const {caller} = request.session;
+    if (access !== 'user' && !(caller && admits(access, caller.roles)))
+      throw forbidden();
+  };
+
+function startLive(app: FastifyInstance, tokens: FixedTokens): Live {
+  const io = new Server(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+  });
+  io.use(async (socket, next) => {
+    try {
+      const {id, caller} = tokens.sessionOf(socket.handshake.auth.token);
+      if (!caller) throw forbidden();
+      await socket.join([id, caller.companyId]);
+      next();
+    } catch {
+      next(new Error('unauthorized'));
+    }
+  });
+  app.addHook('preClose', async () => void io.engine.close());
+  return {
+    announce: companyId => void io.to(companyId).emit('changed'),
+    disconnect: ids => ids.forEach(id => io.in(id).disconnectSockets(true)),
+  };
+}
+
+/** A stand-in for the server and its sign-in, built on core's rules. It needs no database, and keeps nothing. */
+export async function buildMemoryServer({
+  clock = () => new Date(),
+  mail,
+}: {clock?: Clock; mail?: Senders['mail']} = {}) {
+  const app = await createApp('loopback', {level: 'error'});
+  app.decorateRequest('session', null);
+  const companies = new Map<string, MemoryCompany>();
+  const tokens = createTokens(companies);
+  const context: MemoryContext = {
+    serve: createServe(app, guardWith(tokens), startLive(app, tokens)),
+    clock,
+    senders: {mail},
+    companies,
+    companyOf({companyId}) {
+      const company = companies.get(companyId);
+      if (!company) throw signedOut();
+      return company;
+    },
+  };
+  for (const serveArea of AREAS) serveArea(context, tokens);
+  context.serve(routes.health, async () => ({status: 'ok' as const}));
+
+  return {
+    app,
+    /** While on, every call that needs a token, and every refresh, answers 401. */
+    force401: (on: boolean) => void (tokens.refuseAll = on),
+  };
+}

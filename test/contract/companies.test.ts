@@ -1,0 +1,113 @@
+import {expect, onTestFinished, test, vi} from 'vitest';
+import {createApiClient} from '../../dev/apiClient';
+import {newCompany, signIn} from '../support/company';
+import {listen} from '../support/live';
+import {refusal} from '../support/refusal';
+import {onBothServers, startMemoryServer} from './servers';
+
+onBothServers(server => {
+  test('a new user has no company, and can reach no records', async () => {
+    const user = await signIn(server);
+    expect(await user.me()).toEqual({
+      staff: null,
+      company: null,
+      companies: [],
+    });
+    expect(await refusal(user.listProducts())).toMatchObject({status: 403});
+  });
+
+  test('a new company has a warehouse, a cash account and categories, in its language', async () => {
+    const {owner} = await newCompany(server, {language: 'es'});
+    expect((await owner.me()).staff).toMatchObject({roles: ['owner']});
+    expect((await owner.listWarehouses()).items).toMatchObject([
+      {name: 'Almacén principal', active: true},
+    ]);
+    expect((await owner.listAccounts()).items).toMatchObject([
+      {name: 'Caja', balance: '0.00'},
+    ]);
+    expect(
+      (await owner.listCategories({query: {q: 'otros'}})).items,
+    ).toMatchObject([{kind: 'expense'}, {kind: 'income'}]);
+    expect(await owner.listProducts()).toEqual({items: [], next: null});
+    expect(await owner.listPartners()).toEqual({items: [], next: null});
+  });
+
+  test('a refresh gives tokens that work, and an unknown token is a 401', async () => {
+    const {owner} = await newCompany(server);
+    const visitor = createApiClient(server.url);
+    const renewed = await visitor.refresh({body: owner.tokens});
+    expect(await createApiClient(server.url, renewed).me()).toEqual(
+      await owner.me(),
+    );
+    expect(await refusal(visitor.listProducts())).toMatchObject({status: 401});
+    expect(
+      await refusal(visitor.refresh({body: {refreshToken: 'unknown'}})),
+    ).toMatchObject({status: 401});
+  });
+
+  test('a change of roles, a deactivation and a sign-out apply from the next request', async () => {
+    const {owner, sales, warehouse} = await newCompany(server);
+    const params = {id: sales.staffId};
+    await owner.updateStaff({params, body: {roles: ['warehouse']}});
+    expect(await refusal(sales.listMemberCards())).toMatchObject({status: 403});
+    await owner.updateStaff({params, body: {active: false}});
+    expect(await refusal(sales.listProducts())).toMatchObject({status: 401});
+    await owner.signOutStaff({params: {id: warehouse.staffId}});
+    expect(await refusal(warehouse.listProducts())).toMatchObject({
+      status: 401,
+    });
+    expect(
+      await refusal(
+        owner.updateStaff({
+          params: {id: owner.staffId},
+          body: {roles: ['sales']},
+        }),
+      ),
+    ).toMatchObject({status: 409, code: 'last_owner'});
+  });
+
+  test('someone in two companies can switch between them', async () => {
+    const [first, second] = [
+      await newCompany(server),
+      await newCompany(server),
+    ];
+    const {inviteCode} = await second.owner.createStaff({
+      body: {name: 'Olivia', roles: ['sales']},
+    });
+    const user = await signIn(server, first.address, inviteCode);
+    expect((await user.me()).company.id).toBe(second.company.id);
+    const tokens = await user.switchCompany({
+      body: {companyId: first.company.id},
+    });
+    expect((await createApiClient(server.url, tokens).me()).staff.id).toBe(
+      first.owner.staffId,
+    );
+  });
+
+  test('a write is announced to the company’s phones', async () => {
+    const {owner, sales} = await newCompany(server);
+    const {events} = await listen(server.url, sales.tokens.accessToken);
+    await owner.createWarehouse({body: {name: 'Van'}});
+    await vi.waitFor(() => expect(events).toContainEqual(['changed']), 10_000);
+    await expect(listen(server.url, 'unknown')).rejects.toThrow('unauthorized');
+  });
+});
+
+test('the stand-in sign-in accepts anything, gives a fixed token, and can be switched to 401', async () => {
+  const {url, force401, stop} = await startMemoryServer();
+  onTestFinished(stop);
+  const visitor = createApiClient(url);
+  const tokens = await visitor.signIn({body: {address: 'anyone', code: 'any'}});
+  expect(
+    await visitor.signIn({body: {address: 'anyone', code: 'other'}}),
+  ).toEqual(tokens);
+
+  const user = createApiClient(url, tokens);
+  force401(true);
+  expect(await refusal(user.me())).toMatchObject({status: 401});
+  expect(await refusal(visitor.refresh({body: tokens}))).toMatchObject({
+    status: 401,
+  });
+  force401(false);
+  expect(await user.me()).toMatchObject({company: null});
+});

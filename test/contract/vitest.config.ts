@@ -1,0 +1,10 @@
+import {defineProject} from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'contract',
+    globalSetup: '../support/databaseSetup.ts',
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+  },
+});

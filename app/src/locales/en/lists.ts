@@ -29,7 +29,7 @@ export const lists = {
     title: 'Accounts',
     create: 'Create an account',
     new: 'New account',
-    edit: 'Edit account',
+    statement: 'Statement',
     none: 'No accounts yet',
     about: 'Anywhere you keep money: the till, a bank account or a wallet.',
     opening: 'Opening balance',

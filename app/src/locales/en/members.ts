@@ -16,7 +16,6 @@ export const members = {
   levelExample: 'e.g. Gold',
   discount: 'Discount',
   off: '{{percent}} off',
-  noDiscount: 'None',
   details: 'Details',
   points: 'Points',
   pointsUnit_one: 'point',

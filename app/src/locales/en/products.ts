@@ -29,6 +29,7 @@ export const products = {
   inStock: 'In stock',
   details: 'Details',
   movements: 'Movements',
+  itsSales: 'Its sales',
   noMovements:
     'Its purchases, sales, transfers and counts will be listed here.',
   openingStock: 'Opening stock',

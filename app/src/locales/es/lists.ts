@@ -33,7 +33,7 @@ export const lists: Translation<typeof source> = {
     title: 'Cuentas',
     create: 'Crear una cuenta',
     new: 'Nueva cuenta',
-    edit: 'Editar cuenta',
+    statement: 'Extracto',
     none: 'Aún no hay cuentas',
     about:
       'Cualquier lugar con dinero: la caja, una cuenta bancaria o un monedero.',

@@ -19,7 +19,6 @@ export const members: Translation<typeof source> = {
   levelExample: 'p. ej., Oro',
   discount: 'Descuento',
   off: '{{percent}} dto.',
-  noDiscount: 'Ninguno',
   details: 'Detalles',
   points: 'Puntos',
   pointsUnit_one: 'punto',

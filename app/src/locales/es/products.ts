@@ -32,6 +32,7 @@ export const products: Translation<typeof source> = {
   inStock: 'Existencias',
   details: 'Detalles',
   movements: 'Movimientos',
+  itsSales: 'Sus ventas',
   noMovements: 'Aquí aparecerán sus compras, ventas, traslados y recuentos.',
   openingStock: 'Existencias iniciales',
   packs: 'Embalajes',

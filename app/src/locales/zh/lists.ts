@@ -31,7 +31,7 @@ export const lists: Translation<typeof source> = {
     title: '账户',
     create: '新建账户',
     new: '新建账户',
-    edit: '编辑账户',
+    statement: '账户流水',
     none: '还没有账户',
     about: '存放资金的地方：现金、银行账户或电子钱包。',
     opening: '期初余额',

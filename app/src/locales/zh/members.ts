@@ -18,7 +18,6 @@ export const members: Translation<typeof source> = {
   levelExample: '例如：金卡',
   discount: '优惠比例',
   off: '优惠 {{percent}}',
-  noDiscount: '无',
   details: '详细信息',
   points: '积分',
   pointsUnit_other: '积分',

@@ -32,6 +32,7 @@ export const products: Translation<typeof source> = {
   inStock: '现有库存',
   details: '详细信息',
   movements: '出入库记录',
+  itsSales: '销售明细',
   noMovements: '该商品的采购、销售、调拨和盘点会列在这里。',
   openingStock: '期初库存',
   packs: '包装单位',

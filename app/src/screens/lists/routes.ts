@@ -1,4 +1,8 @@
 import type {Screens} from '../../navigation/types';
+import {AccountsScreen} from './AccountsScreen';
+import {CategoriesScreen} from './CategoriesScreen';
+import {EntryConfigScreen} from './EntryConfigScreen';
+import {WarehousesScreen} from './WarehousesScreen';
 
 export type ListsParams = {
   Warehouses: undefined;
@@ -7,4 +11,9 @@ export type ListsParams = {
   EntryConfig: undefined;
 };
 
-export const listsScreens: Partial<Screens<ListsParams>> = {};
+export const listsScreens: Screens<ListsParams> = {
+  Warehouses: WarehousesScreen,
+  Accounts: AccountsScreen,
+  Categories: CategoriesScreen,
+  EntryConfig: EntryConfigScreen,
+};

@@ -1,4 +1,7 @@
 import type {Screens} from '../../navigation/types';
+import {MemberDetailScreen} from './MemberDetailScreen';
+import {MemberFormScreen} from './MemberFormScreen';
+import {MembersScreen} from './MembersScreen';
 
 export type MembersParams = {
   Members: undefined;
@@ -6,4 +9,8 @@ export type MembersParams = {
   MemberForm: {id?: string} | undefined;
 };
 
-export const membersScreens: Partial<Screens<MembersParams>> = {};
+export const membersScreens: Screens<MembersParams> = {
+  Members: MembersScreen,
+  MemberDetail: MemberDetailScreen,
+  MemberForm: MemberFormScreen,
+};

@@ -10,6 +10,7 @@ import {Sheet} from '../../components/Sheet';
 import {usePermissions} from '../../hooks/usePermissions';
 import {usePartnerSearch} from '../../sync/useSearch';
 import {InactiveBadge} from '../records/InactiveBadge';
+import {joinNotes} from '../records/joinNotes';
 import {NoMatches} from '../records/NoMatches';
 import {NoneRow} from '../records/NoneRow';
 import type {LocalPickerProps} from '../records/picker';
@@ -18,7 +19,6 @@ import type {TradeKind} from './balances';
 import {partnerIcons} from './partnerIcons';
 import {QuickPartnerSheet} from './QuickPartnerSheet';
 import {usePartnerText} from './usePartnerText';
-import {joinNotes} from '../records/joinNotes';
 
 interface Props extends LocalPickerProps<Partner> {
   kind?: TradeKind;

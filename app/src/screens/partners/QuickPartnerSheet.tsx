@@ -1,7 +1,6 @@
 import type {Partner} from '@stockslip/core/api/records';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../../components/Sheet';
-import {SaveButton} from '../records/SaveButton';
+import {FormSheet} from '../records/FormSheet';
 import type {TradeKind} from './balances';
 import {IdentityFields} from './PartnerFields';
 import {usePartnerForm} from './usePartnerForm';
@@ -19,17 +18,15 @@ export function QuickPartnerSheet({name, kind, onCreated, onClose}: Props) {
   const {t} = useTranslation();
   const form = usePartnerForm({name, kind}, onCreated);
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(`partners.new.${kind ?? 'both'}`)}
-      unsaved={form.unsaved}
+      form={form}
       onClose={onClose}
-      footer={<SaveButton form={form} />}
     >
       <IdentityFields
         control={form.control}
         kinds={kind ? [kind] : form.kinds}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,7 @@
 import type {Screens} from '../../navigation/types';
+import {PartnerDetailScreen} from './PartnerDetailScreen';
+import {PartnerFormScreen} from './PartnerFormScreen';
+import {PartnersScreen} from './PartnersScreen';
 
 export type PartnersParams = {
   Partners: undefined;
@@ -7,4 +10,8 @@ export type PartnersParams = {
     {id?: string; kind?: 'customer' | 'supplier' | 'both'} | undefined;
 };
 
-export const partnersScreens: Partial<Screens<PartnersParams>> = {};
+export const partnersScreens: Screens<PartnersParams> = {
+  Partners: PartnersScreen,
+  PartnerDetail: PartnerDetailScreen,
+  PartnerForm: PartnerFormScreen,
+};

@@ -1,33 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {canReadReport} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../components/ActionButton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {usePages} from '../../hooks/usePages';
+import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {useListMovementsInfiniteQuery} from '../../services/productsApi';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {useProduct} from '../../sync/useRecords';
 import {usePull} from '../../sync/useSync';
-import {ActionButton} from '../../components/ActionButton';
 import {CopyAge} from '../records/CopyAge';
 import {RecordScreen} from '../records/RecordScreen';
 import {MovementRow} from './MovementRow';
 import {ProductSummary} from './ProductSummary';
 import {useProductActions} from './useProductActions';
-import type {StockedProduct} from '../../sync/stockLevels';
 
 function ProductDetail({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {roles} = usePermissions();
   const pull = usePull();
-  const [edit, ...menu] = useProductActions()(product);
+  const actionsFor = useProductActions();
   const movements = usePages(
     useListMovementsInfiniteQuery({params: {id: product.id}, query: {}}),
   );
 
+  const [edit, ...menu] = actionsFor(product);
+  if (canReadReport(roles, 'sales-detail')) {
+    menu.unshift({
+      label: t('products.itsSales'),
+      icon: 'bar-chart-outline',
+      onPress: () =>
+        navigation.navigate('Report', {
+          name: 'sales-detail',
+          filters: {productId: product.id},
+        }),
+    });
+  }
+
   return (
     <Screen
       title={t('products.one')}
-      menu={edit && menu}
+      menu={menu}
       floating={edit && <ActionButton {...edit} />}
       scroll={false}
     >
@@ -51,8 +69,9 @@ function ProductDetail({product}: {product: StockedProduct}) {
 
 export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>) {
   const {t} = useTranslation();
+  const query = useProduct(route.params.id);
   return (
-    <RecordScreen title={t('products.one')} query={useProduct(route.params.id)}>
+    <RecordScreen title={t('products.one')} query={query}>
       {product => <ProductDetail product={product} />}
     </RecordScreen>
   );

@@ -1,7 +1,6 @@
 import type {Product} from '@stockslip/core/api/records';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../../components/Sheet';
-import {SaveButton} from '../records/SaveButton';
+import {FormSheet} from '../records/FormSheet';
 import {useRecordForm} from '../records/useRecordForm';
 import {IdentityFields, PriceFields} from './ProductFields';
 import {productForm, productValues} from './productForm';
@@ -33,16 +32,10 @@ function OpenSheet({barcode, name, onCreated, onClose}: Props) {
   });
 
   return (
-    <Sheet
-      visible
-      title={t('products.new')}
-      unsaved={form.unsaved}
-      onClose={onClose}
-      footer={<SaveButton form={form} />}
-    >
+    <FormSheet title={t('products.new')} form={form} onClose={onClose}>
       <IdentityFields control={form.control} />
       <PriceFields control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -8,10 +8,11 @@ interface Props {
   name: string;
   note: string;
   badges?: ReactNode;
+  action?: ReactNode;
 }
 
 /** The card at the top of a record's screen, where its name is shown whole. */
-export function RecordHeading({picture, name, note, badges}: Props) {
+export function RecordHeading({picture, name, note, badges, action}: Props) {
   return (
     <Card className="flex-row items-center gap-3">
       {picture}
@@ -26,6 +27,7 @@ export function RecordHeading({picture, name, note, badges}: Props) {
           {badges}
         </View>
       </View>
+      {action}
     </Card>
   );
 }

@@ -1,0 +1,112 @@
+import {newAccount, type Account} from '@stockslip/core/api/records';
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {FormDecimalField, FormTextField} from '../../components/form/fields';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
+import {
+  useCreateAccountMutation,
+  useUpdateAccountMutation,
+} from '../../services/listsApi';
+import {useAccounts} from '../../sync/useLists';
+import {useKeep} from '../../sync/useSync';
+import {moneyAsTyped, zeroIfBlank} from '../records/figures';
+import {FormSheet} from '../records/FormSheet';
+import {OpeningFigures} from '../records/OpeningFigures';
+import {useRecordForm, type Saver} from '../records/useRecordForm';
+import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
+
+const schema = newAccount.extend({
+  openingBalance: zeroIfBlank(newAccount.shape.openingBalance),
+});
+
+function useSaver(): Saver<z.output<typeof newAccount>, Account> {
+  const keep = useKeep();
+  const [create] = useCreateAccountMutation();
+  const [update] = useUpdateAccountMutation();
+  return {
+    create: body => keep('accounts', create({body}).unwrap()),
+    update: (id, body) =>
+      keep('accounts', update({params: {id}, body}).unwrap()),
+  };
+}
+
+function AccountSheet({record, onClose}: EditSheetProps<Account>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {can} = usePermissions();
+  const form = useRecordForm({
+    id: record?.id,
+    schema,
+    defaultValues: {
+      name: record?.name ?? '',
+      openingBalance: moneyAsTyped(record?.openingBalance),
+    },
+    saver: useSaver(),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={record?.name ?? t('lists.accounts.new')}
+      form={form}
+      onClose={onClose}
+    >
+      {can('manageCompany') && (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('common.name')}
+        />
+      )}
+      <OpeningFigures hint={t('lists.accounts.openingHint')}>
+        <FormDecimalField
+          control={form.control}
+          name="openingBalance"
+          signed
+          label={t('lists.accounts.opening')}
+          placeholder={format.amount('0')}
+        />
+      </OpeningFigures>
+    </FormSheet>
+  );
+}
+
+export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {can} = usePermissions();
+  const {update} = useSaver();
+  const accounts = useAccounts();
+
+  return (
+    <ShortListScreen
+      list="accounts"
+      icon="wallet-outline"
+      records={accounts}
+      mayManage={can('manageCompany')}
+      update={update}
+      EditSheet={AccountSheet}
+      rowOf={({balance}) => ({
+        value: balance && format.money(balance),
+        subtitle: dec(balance ?? ZERO).lt(ZERO)
+          ? t('lists.accounts.overdrawn')
+          : null,
+        subtitleTone: 'bad',
+      })}
+      moreActions={({id}) => [
+        {
+          label: t('lists.accounts.statement'),
+          icon: 'document-text-outline',
+          onPress: () =>
+            navigation.navigate('Report', {
+              name: 'account-statement',
+              filters: {accountId: id},
+            }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import {newCategory, type Category} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {FormSelect, FormTextField} from '../../components/form/fields';
+import {usePermissions} from '../../hooks/usePermissions';
+import {
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+} from '../../services/listsApi';
+import {useCategories} from '../../sync/useLists';
+import {useKeep} from '../../sync/useSync';
+import {FormSheet} from '../records/FormSheet';
+import {useRecordForm, type Saver} from '../records/useRecordForm';
+import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
+
+const looks = {
+  expense: {icon: 'arrow-up-circle-outline', iconTone: 'bad'},
+  income: {icon: 'arrow-down-circle-outline', iconTone: 'good'},
+} as const;
+
+function useSaver(): Saver<z.output<typeof newCategory>, Category> {
+  const keep = useKeep();
+  const [create] = useCreateCategoryMutation();
+  const [update] = useUpdateCategoryMutation();
+  return {
+    create: body => keep('categories', create({body}).unwrap()),
+    update: (id, body) =>
+      keep('categories', update({params: {id}, body}).unwrap()),
+  };
+}
+
+function CategorySheet({record, onClose}: EditSheetProps<Category>) {
+  const {t} = useTranslation();
+  const form = useRecordForm({
+    id: record?.id,
+    schema: newCategory,
+    defaultValues: {name: record?.name ?? '', kind: record?.kind ?? 'expense'},
+    saver: useSaver(),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      title={t(`lists.categories.${record ? 'edit' : 'new'}`)}
+      form={form}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+      />
+      <FormSelect
+        control={form.control}
+        name="kind"
+        label={t('lists.categories.kind')}
+        options={newCategory.shape.kind.options.map(value => ({
+          value,
+          label: t(`lists.categories.${value}`),
+        }))}
+      />
+    </FormSheet>
+  );
+}
+
+export function CategoriesScreen() {
+  const {t} = useTranslation();
+  const {can} = usePermissions();
+  const {update} = useSaver();
+  const byKind = [...useCategories()].sort((a, b) =>
+    a.kind.localeCompare(b.kind),
+  );
+  return (
+    <ShortListScreen
+      list="categories"
+      icon="folder-outline"
+      records={byKind}
+      mayManage={can('editCategories')}
+      update={update}
+      EditSheet={CategorySheet}
+      rowOf={({kind}) => ({
+        ...looks[kind],
+        subtitle: t(`lists.categories.${kind}`),
+      })}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  DOCUMENT_TYPES,
+  documentTypes,
+  hasField,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {documentLooks} from '../../components/documentLooks';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsRow} from '../../components/SettingsRow';
+import {Text} from '../../components/Text';
+import {useEntryConfig, useLists} from '../../sync/useLists';
+import {useFirstPull, usePull} from '../../sync/useSync';
+import {joinNotes} from '../records/joinNotes';
+import {EntryConfigSheet} from './EntryConfigSheet';
+
+const GROUPS = {
+  goods: DOCUMENT_TYPES.filter(type => documentTypes[type].stock),
+  money: DOCUMENT_TYPES.filter(type => !documentTypes[type].stock),
+};
+
+const nameAmong = (
+  records: {id: string; name: string; active: boolean}[],
+  id: string | null,
+) => records.find(record => record.active && record.id === id)?.name;
+
+function TypeRow({type, onPress}: {type: DocumentType; onPress: () => void}) {
+  const {t} = useTranslation();
+  const {warehouses, accounts} = useLists();
+  const config = useEntryConfig(type);
+  const count = config.requiredFields.length;
+
+  return (
+    <SettingsRow
+      icon={documentLooks[type].icon}
+      label={t(`common.documentTypes.${type}`)}
+      value={joinNotes(
+        config.allowNegative && t('lists.entry.negativeAllowed'),
+        count > 0 && t('lists.entry.requiredCount', {count}),
+        hasField(type, 'warehouseId') &&
+          nameAmong(warehouses, config.defaultWarehouseId),
+        hasField(type, 'accountId') &&
+          nameAmong(accounts, config.defaultAccountId),
+        documentTypes[type].line === 'priced' &&
+          t(`lists.entry.prices.${config.priceSource}`),
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
+export function EntryConfigScreen() {
+  const {t} = useTranslation();
+  const pull = usePull();
+  const {done, error} = useFirstPull();
+  const [editing, setEditing] = useState<DocumentType>();
+
+  return (
+    <Screen title={t('lists.entry.title')} onRefresh={pull}>
+      <Text variant="caption">{t('lists.entry.about')}</Text>
+      <Loaded query={{data: done ? GROUPS : undefined, error, refetch: pull}}>
+        {groups =>
+          (['goods', 'money'] as const).map(group => (
+            <SettingsGroup key={group} title={t(`lists.entry.${group}`)}>
+              {groups[group].map(type => (
+                <TypeRow
+                  key={type}
+                  type={type}
+                  onPress={() => setEditing(type)}
+                />
+              ))}
+            </SettingsGroup>
+          ))
+        }
+      </Loaded>
+      {editing && (
+        <EntryConfigSheet
+          type={editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import {useState, type ComponentProps, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {ActionButton} from '../../components/ActionButton';
+import {EmptyState} from '../../components/EmptyState';
+import type {IconName} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SwipeRow} from '../../components/SwipeRow';
+import {Text} from '../../components/Text';
+import {useFirstPull, usePull} from '../../sync/useSync';
+import {CopyAge} from '../records/CopyAge';
+import {InactiveBadge} from '../records/InactiveBadge';
+import {useRecordActions} from '../records/useRecordActions';
+
+interface Named {
+  id: string;
+  name: string;
+  active: boolean;
+}
+
+export interface EditSheetProps<Item> {
+  /** With none, the sheet creates one. */
+  record?: Item;
+  onClose: () => void;
+}
+
+interface Props<Item> {
+  list: 'warehouses' | 'accounts' | 'categories';
+  icon: IconName;
+  records: Item[];
+  /** Whether this user may create, rename and deactivate them. */
+  mayManage: boolean;
+  update(id: string, changes: {active: boolean}): Promise<unknown>;
+  EditSheet(props: EditSheetProps<Item>): ReactNode;
+  rowOf?(record: Item): Partial<ComponentProps<typeof ListRow>>;
+  moreActions?(record: Item): Action[];
+}
+
+/** A list that is short enough to need no search, whose records are edited in a sheet. */
+export function ShortListScreen<Item extends Named>({
+  list,
+  icon,
+  records,
+  mayManage,
+  update,
+  EditSheet,
+  rowOf,
+  moreActions = () => [],
+}: Props<Item>) {
+  const {t} = useTranslation();
+  const pull = usePull();
+  const firstPull = useFirstPull();
+  const [editing, setEditing] = useState<{record?: Item}>();
+  const actionsFor = useRecordActions<Item>({
+    mayEdit: () => mayManage,
+    nameOf: ({name}) => name,
+    edit: record => setEditing({record}),
+    update,
+  });
+
+  const create: Action = {
+    label: t(`lists.${list}.create`),
+    icon: 'add',
+    onPress: () => setEditing({}),
+  };
+  const activeFirst = [...records].sort(
+    (a, b) => Number(b.active) - Number(a.active),
+  );
+  const some = records.length > 0;
+
+  return (
+    <Screen
+      title={t(`lists.${list}.title`)}
+      scroll={false}
+      floating={mayManage && some && <ActionButton {...create} />}
+    >
+      <PagedList
+        items={some || firstPull.done ? activeFirst : undefined}
+        error={firstPull.error}
+        onRefresh={pull}
+        header={
+          some && (
+            <>
+              <CopyAge />
+              <Text variant="caption">{t(`lists.${list}.about`)}</Text>
+            </>
+          )
+        }
+        keyOf={record => record.id}
+        renderItem={record => (
+          <SwipeRow
+            label={record.name}
+            actions={[...moreActions(record), ...actionsFor(record)]}
+          >
+            <ListRow
+              bare
+              icon={icon}
+              title={record.name}
+              badge={<InactiveBadge record={record} />}
+              onPress={() => setEditing({record})}
+              {...rowOf?.(record)}
+            />
+          </SwipeRow>
+        )}
+        empty={
+          <EmptyState
+            icon={icon}
+            title={t(`lists.${list}.none`)}
+            message={t(`lists.${list}.about`)}
+            actions={mayManage ? [create] : []}
+          />
+        }
+      />
+      {editing && (
+        <EditSheet {...editing} onClose={() => setEditing(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type {MemberCard} from '@stockslip/core/api/records';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
+import {Screen} from '../../components/Screen';
+import {StatCard} from '../../components/StatCard';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
+import {useGetMemberCardQuery} from '../../services/membersApi';
+import {CallButton} from '../records/CallButton';
+import {FactsCard} from '../records/FactsCard';
+import {InactiveBadge} from '../records/InactiveBadge';
+import {RecordHeading} from '../records/RecordHeading';
+import {RecordScreen} from '../records/RecordScreen';
+import {AdjustBalanceSheet} from './AdjustBalanceSheet';
+import {useMemberActions} from './useMemberActions';
+
+interface Props {
+  card: MemberCard;
+  onRefresh: () => unknown;
+}
+
+function MemberDetail({card, onRefresh}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {can} = usePermissions();
+  const actionsFor = useMemberActions();
+  const [adjusting, setAdjusting] = useState(false);
+  const [edit, ...menu] = actionsFor(card);
+  const discount = isZero(card.discount)
+    ? t('common.none')
+    : t('members.off', {percent: format.percent(card.discount)});
+
+  return (
+    <Screen
+      title={t('members.one')}
+      menu={menu}
+      onRefresh={onRefresh}
+      footer={
+        <View className="flex-row flex-wrap gap-2.5">
+          {can('adjustMemberCards') && (
+            <Button
+              label={t('members.adjust.title')}
+              variant="secondary"
+              className="grow"
+              onPress={() => setAdjusting(true)}
+            />
+          )}
+          {edit && <Button {...edit} className="grow" />}
+        </View>
+      }
+    >
+      <RecordHeading
+        picture={<IconTile icon="card-outline" />}
+        name={card.holder}
+        note={card.cardNo}
+        badges={<InactiveBadge record={card} />}
+        action={<CallButton phone={card.phone} />}
+      />
+      <View className="flex-row gap-2.5">
+        <StatCard
+          label={t('members.points')}
+          value={format.qty(String(card.points))}
+        />
+        <StatCard
+          label={t('members.balance')}
+          value={format.money(card.balance)}
+        />
+      </View>
+      <FactsCard
+        title={t('members.details')}
+        facts={[
+          [t('members.level'), card.level],
+          [t('members.discount'), discount],
+          [t('members.phone'), card.phone],
+        ]}
+      />
+      {adjusting && (
+        <AdjustBalanceSheet card={card} onClose={() => setAdjusting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function MemberDetailScreen({route}: ScreenProps<'MemberDetail'>) {
+  const {t} = useTranslation();
+  const query = useGetMemberCardQuery({params: {id: route.params.id}});
+  return (
+    <RecordScreen title={t('members.one')} query={query}>
+      {card => <MemberDetail card={card} onRefresh={query.refetch} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {discount} from '@stockslip/core/api/fields';
+import {newMemberCard, type MemberCard} from '@stockslip/core/api/records';
+import {dec, isDecimalText, isZero} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {z} from 'zod';
+import {FormDecimalField, FormTextField} from '../../components/form/fields';
+import {Screen} from '../../components/Screen';
+import type {ScreenProps} from '../../navigation/types';
+import {useGetMemberCardQuery} from '../../services/membersApi';
+import {RecordScreen} from '../records/RecordScreen';
+import {SaveButton} from '../records/SaveButton';
+import {ScannedField} from '../records/ScannedField';
+import {useLeaveSaved} from '../records/useLeaveSaved';
+import {useRecordForm} from '../records/useRecordForm';
+import {useMemberSaver} from './useMemberSaver';
+
+/** What is no number passes unchanged, for the discount's own check to name. */
+const shareOf = (percent: string) =>
+  isDecimalText(percent)
+    ? dec(percent).times('0.01').toFixed()
+    : percent || '0';
+
+const percentOf = (share = '0') =>
+  isZero(share) ? '' : dec(share).times('100').toFixed();
+
+const schema = newMemberCard.extend({
+  discount: z.string().transform(shareOf).pipe(discount),
+});
+
+function MemberEditor({title, card}: {title: string; card?: MemberCard}) {
+  const {t} = useTranslation();
+  const form = useRecordForm({
+    id: card?.id,
+    schema,
+    defaultValues: {
+      holder: card?.holder ?? '',
+      cardNo: card?.cardNo ?? '',
+      phone: card?.phone ?? null,
+      level: card?.level ?? null,
+      discount: percentOf(card?.discount),
+    },
+    saver: useMemberSaver(),
+    onSaved: useLeaveSaved(),
+  });
+  const {control} = form;
+
+  return (
+    <Screen
+      title={title}
+      unsaved={form.unsaved}
+      footer={<SaveButton form={form} />}
+    >
+      <FormTextField
+        control={control}
+        name="holder"
+        label={t('members.holder')}
+        autoCapitalize="words"
+      />
+      <ScannedField
+        control={control}
+        name="cardNo"
+        label={t('members.cardNo')}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        optional
+        label={t('members.phone')}
+        inputMode="tel"
+      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="level"
+          optional
+          label={t('members.level')}
+          placeholder={t('members.levelExample')}
+          className="flex-1"
+        />
+        <FormDecimalField
+          control={control}
+          name="discount"
+          label={t('members.discount')}
+          placeholder="0"
+          suffix="%"
+          className="flex-1"
+        />
+      </View>
+    </Screen>
+  );
+}
+
+export function MemberFormScreen({route}: ScreenProps<'MemberForm'>) {
+  const {t} = useTranslation();
+  const id = route.params?.id;
+  const query = useGetMemberCardQuery(id ? {params: {id}} : skipToken);
+  const title = t(id ? 'members.edit' : 'members.new');
+
+  return id ? (
+    <RecordScreen title={title} query={query}>
+      {card => <MemberEditor title={title} card={card} />}
+    </RecordScreen>
+  ) : (
+    <MemberEditor title={title} />
+  );
+}

@@ -1,0 +1,59 @@
+import type {MemberCard} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {ActionButton} from '../../components/ActionButton';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SwipeRow} from '../../components/SwipeRow';
+import type {ScreenProps} from '../../navigation/types';
+import {NoMatches} from '../records/NoMatches';
+import {ScanSearchField} from '../scanning/ScanSearchField';
+import {MemberRow} from './MemberRow';
+import {useCardSearch} from './useCardSearch';
+import {useMemberActions} from './useMemberActions';
+
+export function MembersScreen({navigation}: ScreenProps<'Members'>) {
+  const {t} = useTranslation();
+  const actionsFor = useMemberActions();
+  const open = ({id}: MemberCard) => navigation.navigate('MemberDetail', {id});
+  const {q, list, field} = useCardSearch(open);
+  const noMembers = !q && !list.items?.length;
+
+  const create: Action = {
+    label: t('members.create'),
+    icon: 'add',
+    onPress: () => navigation.navigate('MemberForm'),
+  };
+
+  return (
+    <Screen
+      title={t('common.places.Members')}
+      scroll={false}
+      floating={!noMembers && <ActionButton {...create} />}
+    >
+      <PagedList
+        {...list}
+        toolbar={<ScanSearchField {...field} />}
+        keyOf={card => card.id}
+        renderItem={card => (
+          <SwipeRow label={card.holder} actions={actionsFor(card)}>
+            <MemberRow bare card={card} onPress={() => open(card)} />
+          </SwipeRow>
+        )}
+        empty={
+          noMembers ? (
+            <EmptyState
+              icon="card-outline"
+              title={t('members.none')}
+              message={t('members.noneHint')}
+              actions={[create]}
+            />
+          ) : (
+            <NoMatches q={q} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type {Partner} from '@stockslip/core/api/records';
+import {partnerKindOf} from '@stockslip/core/documents/types';
+import {canReadReport} from '@stockslip/core/reports/definitions';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {documentLooks} from '../../components/documentLooks';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useStartDocument} from '../../features/drafts/useStartDocument';
+import {usePages} from '../../hooks/usePages';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
+import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
+import {usePartner} from '../../sync/useRecords';
+import {usePull} from '../../sync/useSync';
+import {DocumentRow} from '../documents/DocumentRow';
+import {CopyAge} from '../records/CopyAge';
+import {RecordScreen} from '../records/RecordScreen';
+import {tradesAs} from './balances';
+import {PartnerExpenses} from './PartnerExpenses';
+import {PartnerSummary} from './PartnerSummary';
+import {usePartnerActions} from './usePartnerActions';
+
+const STARTED_HERE = ['sale', 'receipt', 'purchase', 'payment'] as const;
+
+function PartnerDetail({partner}: {partner: Partner}) {
+  const {t} = useTranslation();
+  const {roles, canPost} = usePermissions();
+  const {start} = useStartDocument();
+  const pull = usePull();
+  const actionsFor = usePartnerActions();
+  const history = usePages(
+    useListDocumentsInfiniteQuery({query: {partnerId: partner.id}}),
+  );
+
+  const types = STARTED_HERE.filter(type => {
+    const kind = partnerKindOf({type});
+    return partner.active && canPost(type) && kind && tradesAs(partner, kind);
+  });
+
+  return (
+    <Screen
+      title={t('partners.one')}
+      menu={actionsFor(partner)}
+      scroll={false}
+      footer={
+        types.length > 0 && (
+          <View className="flex-row flex-wrap gap-2.5">
+            {types.map((type, index) => (
+              <Button
+                key={type}
+                label={t(`common.documentTiles.${type}`)}
+                icon={documentLooks[type].icon}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                className="grow basis-2/5"
+                onPress={() => start({type, partner})}
+              />
+            ))}
+          </View>
+        )
+      }
+    >
+      <PagedList
+        {...history}
+        onRefresh={() => Promise.all([pull(), history.onRefresh()])}
+        header={
+          <>
+            <CopyAge />
+            <PartnerSummary partner={partner} />
+            {canReadReport(roles, 'partner-expenses') && (
+              <PartnerExpenses partnerId={partner.id} />
+            )}
+            <Section title={t('partners.history')} />
+          </>
+        }
+        keyOf={document => document.id}
+        renderItem={document => (
+          <DocumentRow document={{...document, partnerName: null}} />
+        )}
+        empty={<Text tone="muted">{t('partners.noHistory')}</Text>}
+      />
+    </Screen>
+  );
+}
+
+export function PartnerDetailScreen({route}: ScreenProps<'PartnerDetail'>) {
+  const {t} = useTranslation();
+  const query = usePartner(route.params.id);
+  return (
+    <RecordScreen title={t('partners.one')} query={query}>
+      {partner => <PartnerDetail partner={partner} />}
+    </RecordScreen>
+  );
+}

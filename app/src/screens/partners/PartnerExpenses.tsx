@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {periodOf} from '@stockslip/core/reports/periods';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {Divider} from '../../components/Divider';
+import {Section} from '../../components/Section';
+import {Skeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {useErrorText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
+import {useToday} from '../../hooks/useToday';
+import {useGetReportQuery} from '../../services/reportsApi';
+
+const REPORT = 'partner-expenses';
+
+/** This year's expenses that name the partner, by category. */
+export function PartnerExpenses({partnerId}: {partnerId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const period = periodOf('thisYear', useToday());
+  const {data, error} = useGetReportQuery({
+    params: {name: REPORT},
+    query: {partnerId, ...period},
+  });
+
+  function content() {
+    if (!data && error) return <Text tone="muted">{errorText(error)}</Text>;
+    if (!data) return <Skeleton className="h-5" />;
+    if (data.rows.length === 0)
+      return <Text tone="muted">{t('partners.noExpenses')}</Text>;
+    return (
+      <>
+        {data.rows.map(row => (
+          <DetailRow
+            key={row.categoryId}
+            label={row.categoryName ?? ''}
+            value={format.amount(row.amount ?? '0')}
+          />
+        ))}
+        <Divider className="my-1.5" />
+        <DetailRow
+          strong
+          label={t('common.total')}
+          value={format.money(data.totals.amount ?? '0')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Section
+      title={t('partners.expenses')}
+      action={{
+        label: t('partners.fullReport'),
+        onPress: () =>
+          navigation.navigate('Report', {
+            name: REPORT,
+            ...period,
+            filters: {partnerId},
+          }),
+      }}
+    >
+      <Card label={t('partners.expenses')}>{content()}</Card>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type {Partner} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../components/ListRow';
+import {joinNotes} from '../records/joinNotes';
+import {balancesOf} from './balances';
+import {partnerIcons} from './partnerIcons';
+import {usePartnerText} from './usePartnerText';
+
+interface Props {
+  partner: Partner;
+  onPress: () => void;
+}
+
+/** Tells what is owed, or, where nothing is, who the partner is. */
+export function PartnerRow({partner, onPress}: Props) {
+  const {t} = useTranslation();
+  const {standing} = usePartnerText();
+  const settled = balancesOf(partner).every(({state}) => state === 'settled');
+
+  return (
+    <ListRow
+      bare
+      icon={partnerIcons[partner.kind]}
+      title={partner.name}
+      subtitle={
+        settled
+          ? joinNotes(t(`partners.kinds.${partner.kind}`), partner.phone)
+          : standing(partner)
+      }
+      subtitleTone={settled ? 'muted' : 'accent'}
+      onPress={onPress}
+    />
+  );
+}

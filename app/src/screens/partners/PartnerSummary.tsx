@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Partner} from '@stockslip/core/api/records';
+import {dec, max, ZERO} from '@stockslip/core/numbers/decimal';
+import {canReadReport, statementOf} from '@stockslip/core/reports/definitions';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {StatCard} from '../../components/StatCard';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import {CallButton} from '../records/CallButton';
+import {FactsCard} from '../records/FactsCard';
+import {InactiveBadge} from '../records/InactiveBadge';
+import {RecordHeading} from '../records/RecordHeading';
+import {balancesOf, type Balance} from './balances';
+import {partnerIcons} from './partnerIcons';
+import {usePartnerText} from './usePartnerText';
+
+function BalanceCard({side, state, amount}: Balance) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const inCredit = state === 'credit';
+  return (
+    <StatCard
+      label={t(
+        `partners.balance.${side}.${inCredit ? 'creditLabel' : 'label'}`,
+      )}
+      value={format.money(amount)}
+      note={t(
+        state === 'settled'
+          ? 'partners.settled'
+          : `partners.balance.${side}.${state}`,
+      )}
+      noteTone={inCredit ? 'good' : 'muted'}
+    />
+  );
+}
+
+export function PartnerSummary({partner}: {partner: Partner}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const {roles} = usePermissions();
+  const {creditDays} = usePartnerText();
+  const {creditLimit, receivable} = partner;
+  const balances = balancesOf(partner);
+  const creditLeft =
+    creditLimit && receivable && max(ZERO, dec(creditLimit).minus(receivable));
+
+  return (
+    <>
+      <RecordHeading
+        picture={<IconTile icon={partnerIcons[partner.kind]} />}
+        name={partner.name}
+        note={t(`partners.kinds.${partner.kind}`)}
+        badges={<InactiveBadge record={partner} />}
+        action={<CallButton phone={partner.phone} />}
+      />
+      {balances.length > 0 && (
+        <View className="flex-row gap-2.5">
+          {balances.map(balance => (
+            <BalanceCard key={balance.side} {...balance} />
+          ))}
+        </View>
+      )}
+      {balances.some(({side}) => canReadReport(roles, statementOf(side))) && (
+        <ListRow
+          icon="document-text-outline"
+          title={t('partners.statement')}
+          subtitle={t('partners.statementHint')}
+          chevron
+          onPress={() =>
+            navigation.navigate('Statement', {partnerId: partner.id})
+          }
+        />
+      )}
+      <FactsCard
+        title={t('partners.details')}
+        facts={[
+          [t('partners.contact'), partner.contact],
+          [t('partners.phone'), partner.phone],
+          [t('partners.address'), partner.address],
+          [t('partners.terms'), creditDays(partner)],
+          [t('partners.creditLimit'), creditLimit && format.money(creditLimit)],
+          [t('partners.creditLeft'), creditLeft && format.money(creditLeft)],
+        ]}
+      />
+    </>
+  );
+}

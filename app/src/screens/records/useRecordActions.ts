@@ -1,0 +1,63 @@
+import type {StoredRecord} from '@stockslip/core/records/rules';
+import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/action';
+import {useToast} from '../../components/useToast';
+import {useAttempt} from '../../hooks/useAttempt';
+
+interface Options<Item> {
+  mayEdit(record: Item): boolean;
+  nameOf(record: Item): string;
+  edit(record: Item): void;
+  update(id: string, changes: {active: boolean}): Promise<unknown>;
+}
+
+/** Gives a record's actions: Edit, then Deactivate (with Undo) or Reactivate. There are none for who may not edit it. */
+export function useRecordActions<Item extends StoredRecord>({
+  mayEdit,
+  nameOf,
+  edit,
+  update,
+}: Options<Item>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const attempt = useAttempt();
+
+  const reactivate = (record: Item) => () =>
+    attempt(async () => {
+      await update(record.id, {active: true});
+      const message = t('lists.reactivated', {name: nameOf(record)});
+      toast({message, tone: 'good'});
+    });
+
+  const deactivate = (record: Item) => () =>
+    attempt(async () => {
+      await update(record.id, {active: false});
+      toast({
+        message: t('lists.deactivated', {name: nameOf(record)}),
+        action: {label: t('common.undo'), onPress: reactivate(record)},
+      });
+    });
+
+  return (record: Item): Action[] => {
+    if (!mayEdit(record)) return [];
+    return [
+      {
+        label: t('common.edit'),
+        icon: 'create-outline',
+        onPress: () => edit(record),
+      },
+      record.active
+        ? {
+            label: t('lists.deactivate'),
+            icon: 'archive-outline',
+            destructive: true,
+            onPress: deactivate(record),
+          }
+        : {
+            label: t('lists.reactivate'),
+            icon: 'refresh',
+            onPress: reactivate(record),
+          },
+    ];
+  };
+}

@@ -1,0 +1,72 @@
+import {
+  visibleWarningKinds,
+  type WarningKind,
+} from '@stockslip/core/warnings/warnings';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChipChoice} from '../../components/ChipChoice';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../hooks/usePages';
+import {usePermissions} from '../../hooks/usePermissions';
+import {
+  useListWarningsInfiniteQuery,
+  useWarningCounts,
+} from '../../services/warningsApi';
+import {joinNotes} from '../records/joinNotes';
+import {ReorderButton} from './ReorderButton';
+import {WarningRow} from './WarningRow';
+
+export function WarningsScreen() {
+  const {t} = useTranslation();
+  const {roles, canPost} = usePermissions();
+  const counts = useWarningCounts();
+  const [chosen, setChosen] = useState<WarningKind | null>(null);
+  const openKinds = visibleWarningKinds(roles).filter(kind => counts[kind] > 0);
+  const kind = openKinds.find(open => open === chosen);
+  const list = usePages(useListWarningsInfiniteQuery({query: {kind}}));
+
+  const lowInView = counts.low_stock > 0 && (!kind || kind === 'low_stock');
+
+  return (
+    <Screen
+      title={t('common.places.Warnings')}
+      scroll={false}
+      footer={lowInView && canPost('purchase') && <ReorderButton />}
+    >
+      <PagedList
+        {...list}
+        toolbar={
+          openKinds.length > 1 && (
+            <ChipChoice
+              label={t('lists.show')}
+              options={[
+                {value: null, label: t('common.all')},
+                ...openKinds.map(value => ({
+                  value,
+                  label: joinNotes(
+                    t(`warnings.kinds.${value}`),
+                    String(counts[value]),
+                  ),
+                })),
+              ]}
+              value={kind ?? null}
+              onChange={setChosen}
+            />
+          )
+        }
+        keyOf={warning => warning.id}
+        renderItem={warning => <WarningRow warning={warning} />}
+        empty={
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="good"
+            title={t('warnings.none')}
+            message={t('warnings.noneHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

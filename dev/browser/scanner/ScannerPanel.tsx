@@ -3,7 +3,7 @@ import {lens} from './lens';
 import {readQrImage} from './readQrImage';
 
 export function ScannerPanel() {
-  const {open, accepted, refused} = useSyncExternalStore(
+  const {open, frames, accepted, refused} = useSyncExternalStore(
     lens.subscribe,
     lens.status,
   );
@@ -62,9 +62,12 @@ export function ScannerPanel() {
         />
       </label>
       {imageNote && <p>{imageNote}</p>}
-      <output aria-label="Scans felt">
-        {accepted} accepted, {refused} refused
-      </output>
+      <p>
+        <output aria-label="Frames read">{frames} frames read</output>:{' '}
+        <output aria-label="Scans felt">
+          {accepted} accepted, {refused} refused
+        </output>
+      </p>
     </section>
   );
 }

@@ -6,7 +6,7 @@ const FRAME_MS = 150;
 
 const readers = new Set<Reader>();
 const watchers = new Set<() => void>();
-let status = {open: false, accepted: 0, refused: 0};
+let status = {open: false, frames: 0, accepted: 0, refused: 0};
 
 function update(change: Partial<typeof status>) {
   status = {...status, ...change};
@@ -26,6 +26,7 @@ export const lens = {
 
   /** One frame with the code in it. */
   glimpse(code: string) {
+    if (status.open) update({frames: status.frames + 1});
     [...readers].forEach(reader => reader(code));
   },
 

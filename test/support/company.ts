@@ -3,7 +3,7 @@ import type {RequestOf} from '@stockslip/core/api/route';
 import type {Routes} from '@stockslip/core/api/routes';
 import type {Role} from '@stockslip/core/roles/roles';
 import {createApiClient, type ApiClient} from '../../dev/apiClient';
-import type {Mailbox} from './mailbox';
+import type {Mailbox} from '../../dev/mailbox';
 
 interface Reachable {
   url: string;

@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
-import {createMailbox} from './mailbox';
+import {createMailbox} from '../../dev/mailbox';
 
 /** An SMTP server on a free loopback port, whose mail lands in a mailbox. */
 export async function startMailSink() {

@@ -1,6 +1,6 @@
 import {buildServer, type ServerOptions} from '@stockslip/server/server';
 import {queryOnce} from './database';
-import {createMailbox} from './mailbox';
+import {createMailbox} from '../../dev/mailbox';
 import {TOKEN_SECRET} from './tokenSecret';
 
 function createClock() {

@@ -1,0 +1,59 @@
+import {hash} from 'node:crypto';
+import {readdirSync, readFileSync} from 'node:fs';
+import {readMigrations} from '@stockslip/server/db/migrate';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {audit} from '../support/audit';
+import {signIn} from '../support/company';
+import {createDatabase, queryOnce} from '../support/database';
+import {startServer} from '../support/server';
+import {readWholeBooks} from '../support/wholeBooks';
+
+const releases = new URL('../fixtures/databases/', import.meta.url);
+
+describe.each(readdirSync(releases))('release %s', version => {
+  const read = name =>
+    readFileSync(new URL(`${version}/${name}`, releases), 'utf8');
+  const linesOf = name => read(name).trim().split('\n');
+
+  test('has the migrations that it was released with, and new ones only after them', async () => {
+    const released = linesOf('migrations.sha256');
+    const present = (await readMigrations()).map(
+      ({name, text}) => `${hash('sha256', text)}  ${name}`,
+    );
+    expect(
+      present.slice(0, released.length),
+      'Put the change in a new migration',
+    ).toEqual(released);
+  });
+
+  test('left a database that opens whole and can be worked in', async () => {
+    const {url, drop} = await createDatabase();
+    onTestFinished(drop);
+    await queryOnce(url, read('database.sql'));
+    const server = await startServer(url);
+    onTestFinished(server.stop);
+    const [{address}] = await server.sql('select address from users');
+    const owner = await signIn(server, address);
+
+    const books = Object.fromEntries(
+      linesOf('books.ndjson').map(line => JSON.parse(line)),
+    );
+    expect(await readWholeBooks(owner)).toMatchObject(books);
+
+    const {type, date, partnerId, warehouseId, lines} = books.PO202603100001;
+    const {productId} = lines[0];
+    const body = {
+      id: crypto.randomUUID(),
+      type,
+      date,
+      partnerId,
+      warehouseId,
+      lines: [{productId, qty: '1', price: '7'}],
+    };
+    expect(await owner.postDocument({body})).toMatchObject({
+      number: 'PO202603100002',
+    });
+    await owner.voidDocument({params: {id: books.SR202603100001.id}});
+    expect(await audit(url)).toEqual([]);
+  });
+});

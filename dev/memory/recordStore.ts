@@ -45,7 +45,7 @@ export class RecordStore<
   /** Checks a new record, or a change to the one with that id. It stores nothing. */
   revise(roles: Roles, changes: Changes, id?: string): Revision<Whole> {
     const {rules} = this;
-    const revision = revise(
+    const revision = revise<Whole, Seen, Changes>(
       rules,
       roles,
       id ? this.find(id) : randomUUID(),

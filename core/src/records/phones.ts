@@ -26,9 +26,7 @@ function phoneForms(typed: string) {
  */
 export function contactReadings(query: string): string[][] {
   const typed = fold(query);
-  const forms = PHONE_LIKE.test(typed) ? phoneForms(typed) : [];
-  return [
-    searchWords(query),
-    ...forms.filter(form => form !== typed).map(form => [form]),
-  ];
+  if (!PHONE_LIKE.test(typed)) return [searchWords(query)];
+  // Spaces only group a number's digits, so it stays one word.
+  return [...new Set([typed, ...phoneForms(typed)])].map(form => [form]);
 }

@@ -1,0 +1,30 @@
+import {seedDemo} from './demo/seed';
+import {startDevPage} from './devPage';
+import {createMailbox} from './mailbox';
+import {buildMemoryServer} from './memory/server';
+
+async function start() {
+  const mailbox = createMailbox();
+  const {app} = await buildMemoryServer({mail: mailbox.deliver});
+  const port = Number(process.env.PORT ?? 8080);
+  const apiUrl = await app
+    .listen({host: '127.0.0.1', port})
+    .catch((error: Error) => {
+      throw new Error(
+        `The server cannot listen (${error.message}). Set PORT to a free port.`,
+      );
+    });
+
+  console.log('Making the demo company…');
+  const [pageUrl] = await Promise.all([
+    startDevPage({apiUrl, mailbox}),
+    seedDemo({url: apiUrl, readCode: mailbox.codeFor}),
+  ]);
+  console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
+  console.log('  Any code signs in, and nothing is kept once this stops.\n');
+}
+
+await start().catch((error: Error) => {
+  console.error(`\n${error.message}\n`);
+  process.exit(1);
+});

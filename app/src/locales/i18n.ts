@@ -13,13 +13,28 @@ declare module 'i18next' {
   }
 }
 
+type Words = {[key: string]: string | Words};
+
+/** Spanish has a plural form for whole millions. Ours reads like any other plural. */
+const withMillions = (words: Words): Words =>
+  Object.fromEntries(
+    Object.entries(words).flatMap(([key, value]): [string, string | Words][] =>
+      typeof value === 'string'
+        ? [
+            [key.replace(/_other$/, '_many'), value],
+            [key, value],
+          ]
+        : [[key, withMillions(value)]],
+    ),
+  );
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: {
     en: {translation: en},
     zh: {translation: zh},
-    es: {translation: es},
+    es: {translation: withMillions(es)},
   },
   lng: 'en',
   fallbackLng: 'en',

@@ -10,6 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
 
 import {SyncProgress} from '../records/SyncProgress';
+import {HomeFigures} from '../reports/HomeFigures';
 import {DocumentTiles} from './DocumentTiles';
 import {FirstSteps} from './FirstSteps';
 import {Reminders} from './Reminders';
@@ -68,6 +69,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
       )}
 
       <SyncProgress />
+      <HomeFigures />
       <Reminders />
       <DocumentTiles />
     </Screen>

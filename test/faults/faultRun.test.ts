@@ -1,0 +1,15 @@
+import {expect, test} from 'vitest';
+import {faultRun} from './faultRun';
+
+test('the books survive killed servers, cut connections and a bad network', async () => {
+  const counts = await faultRun({seed: 1, documents: 600, kills: 4});
+  expect(counts.kills).toBe(4);
+  for (const fault of [
+    'database cuts',
+    'connections broken',
+    'replies dropped',
+    'requests repeated',
+  ]) {
+    expect(counts[fault], fault).toBeGreaterThan(0);
+  }
+});

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import {audit} from '../support/audit';
+import {newCompany} from '../support/company';
+import {createDatabase, queryOnce} from '../support/database';
+import {createDice} from '../support/dice';
+import {startServer} from '../support/server';
+import {createCast, withIds} from '../support/stories/cast';
+import {storyOf} from '../support/stories/story';
+import {badNetwork} from './badNetwork';
+import {checkCompany} from './checks';
+import {startCluster} from './cluster';
+
+const CLIENTS = 8;
+const STEPS_PER_COMPANY = 200;
+
+/** Clients race through one story. Gives the number and status that each document was confirmed with. */
+async function trade(story, ids, send, onDocument) {
+  const confirmed = new Map();
+
+  async function take(step) {
+    if ('close' in step)
+      return send('closeBooks', {body: {closedThrough: step.close}});
+    const replies = await (step.post
+      ? send('postDocument', {body: withIds(step.post, ids)})
+      : send('voidDocument', {params: {id: step.void}}));
+    for (const {status, body} of replies) {
+      assert.ok(
+        ![401, 403, 429].includes(status) && body.error?.code !== 'id_reused',
+        body.error?.message,
+      );
+      if (status >= 400) continue;
+      const earlier = confirmed.get(body.id);
+      assert.equal(
+        body.number,
+        earlier?.number ?? body.number,
+        'a repeat has the first number',
+      );
+      if (earlier?.status !== 'voided')
+        confirmed.set(body.id, {number: body.number, status: body.status});
+      if (!earlier) await onDocument();
+    }
+  }
+
+  const steps = story.steps.values();
+  await Promise.all(
+    Array.from({length: CLIENTS}, async () => {
+      for (const step of steps) await take(step);
+    }),
+  );
+  return confirmed;
+}
+
+async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
+  const storyDice = createDice(seed);
+  const dice = createDice(-seed);
+  const counts = {documents: 0, kills: 0};
+  const tally = what => void (counts[what] = (counts[what] ?? 0) + 1);
+  const network = badNetwork(nodes, dice, tally);
+
+  const spacing = Math.floor(documents / kills);
+  let restarted = Promise.resolve();
+  function onDocument() {
+    const place = ++counts.documents % spacing;
+    if (
+      place === Math.floor(spacing / 4) ||
+      place === Math.floor((spacing * 3) / 4)
+    ) {
+      tally('database cuts');
+      dice.one(nodes).cutDatabase();
+    }
+    if (place !== Math.floor(spacing / 2) || counts.kills === kills) return;
+    tally('kills');
+    // One at a time, so that a server is always up. The other clients carry on meanwhile.
+    return (restarted = restarted.then(() => dice.one(nodes).killAndRestart()));
+  }
+
+  while (counts.documents < documents) {
+    const story = storyOf(storyDice.below(2 ** 31), STEPS_PER_COMPANY);
+    if (storyDice.chance(0.5)) story.allowNegative = [];
+    const {owner, company} = await newCompany(steadyServer);
+    const ids = await createCast(owner, story.allowNegative);
+    const confirmed = await trade(
+      story,
+      ids,
+      (...call) => network(owner.tokens, ...call),
+      onDocument,
+    ).finally(() => restarted);
+    assert.ok(confirmed.size > 0, 'a story posts something');
+    await checkCompany(databaseUrl, {
+      companyId: company.id,
+      ids,
+      story,
+      confirmed,
+    });
+  }
+
+  assert.deepEqual(
+    await audit(databaseUrl),
+    [],
+    'balances equal their ledgers',
+  );
+  const [{deadlocks}] = await queryOnce(
+    databaseUrl,
+    'select deadlocks from pg_stat_database where datname = current_database()',
+  );
+  assert.equal(deadlocks, '0', 'there was no deadlock');
+  return counts;
+}
+
+/**
+ * Posts through killed servers, cut connections and a bad network, and checks
+ * the books. The seed fixes the stories; how clients interleave is up to the machine.
+ */
+export async function faultRun(plan) {
+  const database = await createDatabase();
+  // Companies and their records are made through a server that nothing happens to.
+  const steadyServer = await startServer(database.url);
+  const cluster = await startCluster(database.url);
+  try {
+    return await run(database.url, steadyServer, cluster.nodes, plan);
+  } catch (cause) {
+    throw new Error(
+      `The fault run failed with seed ${plan.seed}: ${cause.message}`,
+      {cause},
+    );
+  } finally {
+    await Promise.all([cluster.stop(), steadyServer.stop()]);
+    await database.drop();
+  }
+}

@@ -29,13 +29,14 @@ interface Props {
   onType: (line: GoodsLine) => void;
 }
 
-/** The figures of a count in the line's unit: [1, 5] for a case and five loose. */
-function countParts(line: GoodsLine, inspected: string) {
-  if (!isPackLine(line)) return [inspected];
+/** Inspected and ordered, in the line's unit unless a pack has been broken. */
+function figuresOf(line: GoodsLine, inspected: string) {
+  const ordered = orderedUnits(line);
+  if (ordered.eq(inspected)) return [line.qty, line.qty];
   const {packs, loose} = inPacks(line, dec(inspected));
-  return (isZero(loose) ? [packs] : [packs, loose]).map(part =>
-    part.toString(),
-  );
+  return isZero(loose)
+    ? [packs.toString(), line.qty]
+    : [inspected, ordered.toString()];
 }
 
 export const InspectionLine = memo(function InspectionLine({
@@ -52,11 +53,9 @@ export const InspectionLine = memo(function InspectionLine({
   const {icon, tone} = looks[status];
   const ordered = orderedUnits(line);
 
-  const count = (
-    status === 'complete' ? [line.qty] : countParts(line, inspected)
-  )
-    .map(part => format.qty(part))
-    .join('+');
+  const [count, target] = figuresOf(line, inspected).map(figure =>
+    format.qty(figure),
+  );
   const standing = t(`inspection.status.${status}`, {
     qty: unitsText(line, ordered.minus(inspected)),
   });
@@ -79,9 +78,7 @@ export const InspectionLine = memo(function InspectionLine({
         >
           <IconTile icon={icon} tone={tone} />
           <View className="flex-1">
-            <Text variant="strong" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text variant="strong">{name}</Text>
             <Text variant="caption" tone={tone}>
               {note}
             </Text>
@@ -91,7 +88,7 @@ export const InspectionLine = memo(function InspectionLine({
           aria-label={t('inspection.typeCount', {
             name,
             inspected: count,
-            ordered: format.qty(line.qty),
+            ordered: target,
           })}
           onPress={() => onType(line)}
           className="max-w-[50%] justify-center pb-2.5 pl-2 pr-3.5 pt-3.5"
@@ -99,7 +96,7 @@ export const InspectionLine = memo(function InspectionLine({
           <View className="flex-row flex-wrap items-baseline justify-end gap-x-1 rounded-xl border border-line px-2.5 py-1">
             <Text variant="figure">{count}</Text>
             <Text variant="caption" weight="semibold">
-              / {format.qty(line.qty)}
+              / {target}
             </Text>
           </View>
         </Tap>

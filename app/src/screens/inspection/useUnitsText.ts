@@ -3,10 +3,13 @@ import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
 import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useCallback} from 'react';
 import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {unitFor} from '../stock/inPacks';
 
-/** Words a number of a product's own units: "2", or on a line of cases "1 case + 5 can". */
+/** Words a number of a product's own units: "2", or on a line of cases "1 case + 5 cans". */
 export function useUnitsText() {
   const format = useFormat();
+  const language = useLanguage();
 
   return useCallback(
     (line: GoodsLine, units: Decimal) => {
@@ -14,11 +17,15 @@ export function useUnitsText() {
         return format.qty(units.toString());
       const {packs, loose} = inPacks(line, units);
       const part = (qty: Decimal, unit: string) =>
-        isZero(qty) ? [] : [`${format.qty(qty.toString())} ${unit}`];
+        isZero(qty)
+          ? []
+          : [
+              `${format.qty(qty.toString())} ${unitFor(qty.toString(), unit, language)}`,
+            ];
       return [...part(packs, line.unit), ...part(loose, line.baseUnit)].join(
         ' + ',
       );
     },
-    [format],
+    [format, language],
   );
 }

@@ -212,7 +212,7 @@ export const reports = defineReports({
     filters: ['partnerId', 'salespersonId'],
     figures: ['sales', 'collected', 'waived'],
     headline: 'collected',
-    sorting: most('sales'),
+    sorting: most('collected'),
     chart: share('collected'),
   },
   'receivables-ledger': {

@@ -10,7 +10,9 @@ type Kind = keyof typeof SHARE_OF_POOL;
 const queues = new WeakMap<pg.Pool, Partial<Record<Kind, LimitFunction>>>();
 
 // With the default 4 MB, summing a year by product goes through the disk.
-const widenMemory = statement(`set local work_mem = '64MB'`);
+// Parallel workers would take the processors that posting needs.
+const tune = statement(`
+  select set_config('work_mem', '64MB', true), set_config('max_parallel_workers_per_gather', '0', true)`);
 
 /** Waits its turn, and then reads one moment's data throughout. */
 export function longRead<Result>(
@@ -28,7 +30,7 @@ export function longRead<Result>(
     transaction(
       pool,
       async tx => {
-        await tx.run(widenMemory);
+        await tx.run(tune);
         return read(tx.db);
       },
       'snapshot',

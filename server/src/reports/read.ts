@@ -26,7 +26,8 @@ type PlacedRow = ReportRow & {place: Position[1]};
 
 const tables = ({openings, rows, days}: ReportQuery) => sql`
   with ${openings ? sql`openings as (${openings}),` : sql``}
-    found as (${rows}), summed as (${days ?? sql`select * from found`})`;
+    found as (${rows}),
+    summed as ${days ? sql`(${days})` : sql`not materialized (table found)`}`;
 
 function shownRows(
   scope: Scope,

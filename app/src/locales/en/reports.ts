@@ -61,6 +61,7 @@ export const reports = {
   },
   totals: 'Totals',
   credit: '{{amount}} credit',
+  sort: 'Sort by',
   sortBy: 'Sort by {{name}}',
   sorted: {
     asc: 'Sorted by {{name}}, ascending',
@@ -72,14 +73,14 @@ export const reports = {
     filtered: 'Nothing matches. Try other dates, or set a filter back to All.',
   },
   trend: {
-    day: '{{figure}} by day',
-    week: '{{figure}} by week',
-    month: '{{figure}} by month',
-    year: '{{figure}} by year',
+    day: '{{figure}}, by day',
+    week: '{{figure}}, by week',
+    month: '{{figure}}, by month',
+    year: '{{figure}}, by year',
     lastWeek: '{{figure}}, last 7 days',
     none: 'Nothing on these days',
   },
-  share: '{{figure}}: largest shares',
+  share: '{{figure}}, by share',
   others: 'Others',
   ages: {
     title: 'Days overdue',

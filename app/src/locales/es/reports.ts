@@ -63,6 +63,7 @@ export const reports: Translation<typeof source> = {
   },
   totals: 'Totales',
   credit: '{{amount}} a favor',
+  sort: 'Ordenar',
   sortBy: 'Ordenar por {{name}}',
   sorted: {
     asc: 'Ordenado por {{name}}, ascendente',

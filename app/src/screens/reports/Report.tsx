@@ -1,4 +1,5 @@
 import {reports} from '@stockslip/core/reports/definitions';
+import {periodBefore} from '@stockslip/core/reports/periods';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
@@ -13,6 +14,7 @@ import {ReportTable} from './table/ReportTable';
 import {Toolbar} from './toolbar/Toolbar';
 import {usePeriod} from './toolbar/usePeriod';
 import {useExportActions} from './useExportActions';
+import {usePeriodText} from './usePeriodText';
 
 type Props = ReportsParams['Report'] & {
   /** Further controls, above the period's. */
@@ -23,6 +25,7 @@ type Props = ReportsParams['Report'] & {
 export function Report({name, children, ...opened}: Props) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const periodText = usePeriodText();
   const report = reports[name];
   const dates = usePeriod(report, opened);
   const [filters, setFilters] = useState(opened.filters ?? {});
@@ -32,19 +35,10 @@ export function Report({name, children, ...opened}: Props) {
   const dayEnd = useDayEndSlip();
 
   const title = t(`reports.names.${name}`);
-  const toolbar = (
-    <>
-      {children}
-      <Toolbar
-        report={report}
-        dates={dates}
-        filters={filters}
-        onFilter={setFilters}
-      />
-    </>
-  );
+  const toolbar = {report, dates, filters, onFilter: setFilters};
 
   if (name === 'dashboard') {
+    const earlier = periodBefore(period, dates.preset);
     const refresh = () => dispatch(api.util.invalidateTags(['Reports']));
     const printDayEnd: Action = {
       label: t('reports.dayEnd.title'),
@@ -57,8 +51,13 @@ export function Report({name, children, ...opened}: Props) {
         menu={[printDayEnd, ...exports]}
         onRefresh={refresh}
       >
-        {toolbar}
-        <Dashboard period={period} preset={dates.preset} onRetry={refresh} />
+        <Toolbar
+          {...toolbar}
+          note={t('reports.dashboard.comparedWith', {
+            period: periodText(earlier),
+          })}
+        />
+        <Dashboard period={period} earlier={earlier} onRetry={refresh} />
       </Screen>
     );
   }
@@ -85,7 +84,12 @@ export function Report({name, children, ...opened}: Props) {
         filters={filters}
         sorting={sorting}
         onSort={setSorting}
-        toolbar={toolbar}
+        toolbar={
+          <>
+            {children}
+            <Toolbar {...toolbar} />
+          </>
+        }
       />
     </Screen>
   );

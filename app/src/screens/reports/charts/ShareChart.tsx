@@ -9,7 +9,9 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useColors} from '../../../theme/useColors';
 import {ChartCard} from './ChartCard';
 
-const SIZE = 124;
+const SIZE = 116;
+/** In hexadecimal. The smaller the share, the fainter its slice. */
+const OPACITIES = ['FF', 'C4', '94', '6C', '4A'];
 
 interface Props {
   figure: Figure;
@@ -21,13 +23,7 @@ export function ShareChart({figure, largest, total}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const palette = [
-    colors.brand,
-    colors.good,
-    colors.caution,
-    colors.bad,
-    colors.ink,
-  ];
+  const palette = OPACITIES.map(opacity => colors.accent + opacity);
 
   const named = sum(largest, part => part.value);
   const rest =
@@ -40,7 +36,7 @@ export function ShareChart({figure, largest, total}: Props) {
         label,
         percent: format.percent(share, 0),
         size: Number(share.toFixed()),
-        color: palette[place] ?? colors.muted,
+        color: palette[place] ?? `${colors.muted}33`,
       };
     });
 

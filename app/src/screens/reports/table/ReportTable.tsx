@@ -1,16 +1,23 @@
 import type {ReportRow} from '@stockslip/core/api/reports';
-import type {Figure, Filters, Sorting} from '@stockslip/core/reports/columns';
+import type {
+  Figure,
+  Filters,
+  Sort,
+  Sorting,
+} from '@stockslip/core/reports/columns';
 import {reports, type ReportName} from '@stockslip/core/reports/definitions';
 import type {Period} from '@stockslip/core/reports/periods';
-import type {ReactNode} from 'react';
+import {firstOrderOf} from '@stockslip/core/reports/request';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import {ChoiceSheet} from '../../../components/ChoiceSheet';
 import {EmptyState} from '../../../components/EmptyState';
 import {PagedList} from '../../../components/PagedList';
 import {ReportChart} from '../charts/ReportChart';
 import {reportIcons} from '../reportIcons';
 import {useWidth} from '../useWidth';
-import {layOutTable} from './layout';
+import {columnsFor, withoutColumn} from './columns';
 import {TableHead} from './TableHead';
 import {TableRow} from './TableRow';
 import {Totals} from './Totals';
@@ -21,6 +28,7 @@ import {useRowText} from './useRowText';
 /** The screen's gutters, and the table's borders and padding. */
 const MARGINS = 2 * (16 + 1 + 14);
 const STICKY_HEAD = [0];
+const REVERSED = {asc: 'desc', desc: 'asc'} as const;
 
 interface Props {
   name: ReportName;
@@ -42,6 +50,7 @@ export function ReportTable({
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const {width, onLayout} = useWidth();
+  const [choosingSort, setChoosingSort] = useState(false);
   const report = reports[name];
   const text = useRowText(report);
   const openerOf = useOpenRow(report, period, filters);
@@ -52,19 +61,22 @@ export function ReportTable({
   );
 
   const lengthOf = (figure: Figure) =>
-    Math.max(
-      ...t(`reports.figures.${figure}`)
-        .split(' ')
-        .map(word => word.length),
-      (rows ?? []).reduce(
-        (longest, row) => Math.max(longest, text.figure(row, figure).length),
-        0,
-      ),
+    (rows ?? []).reduce(
+      (longest, row) => Math.max(longest, text.figure(row, figure).length),
+      t(`reports.figures.${figure}`).length,
     );
-  const layout = layOutTable(report, lengthOf, {
+  const columns = columnsFor(report, lengthOf, {
     width: width - MARGINS,
     fontScale,
   });
+  const sortBy = (sort: Sort) =>
+    onSort({
+      sort,
+      order:
+        sort === sorting.sort
+          ? REVERSED[sorting.order]
+          : firstOrderOf(report, sort),
+    });
   const isNarrowed = report.filters.some(
     filter => filter !== report.needs && filters[filter],
   );
@@ -81,15 +93,17 @@ export function ReportTable({
           row === 'head' ? (
             <TableHead
               report={report}
-              layout={layout}
+              columns={columns}
               sorting={sorting}
-              onSort={onSort}
+              onSort={sortBy}
+              onMoreSorts={() => setChoosingSort(true)}
             />
           ) : (
             <TableRow
               report={report}
-              layout={layout}
+              columns={columns}
               row={row}
+              dated={period.from < period.to}
               last={index === rows?.length}
               onPress={openerOf(row)}
             />
@@ -113,6 +127,17 @@ export function ReportTable({
             )}
           />
         }
+      />
+      <ChoiceSheet<Sort>
+        visible={choosingSort}
+        title={t('reports.sort')}
+        options={withoutColumn(report, columns).map(value => ({
+          value,
+          label: t(`reports.figures.${value}`),
+        }))}
+        value={sorting.sort}
+        onChange={sortBy}
+        onClose={() => setChoosingSort(false)}
       />
     </View>
   );

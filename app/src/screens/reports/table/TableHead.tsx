@@ -1,70 +1,103 @@
-import type {Sort, Sorting} from '@stockslip/core/reports/columns';
+import type {Order, Sort, Sorting} from '@stockslip/core/reports/columns';
 import {
   subjectSortOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
-import {firstOrderOf} from '@stockslip/core/reports/request';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
+import {Icon, type IconName} from '../../../components/Icon';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
-import {classes} from '../../../theme/classes';
-import {Cells} from './Cells';
-import type {TableLayout} from './layout';
+import {withoutColumn, type Column} from './columns';
 import {useRowText} from './useRowText';
 
 const ARROWS = {asc: 'arrow-up', desc: 'arrow-down'} as const;
-const REVERSED = {asc: 'desc', desc: 'asc'} as const;
+
+interface HeadingProps {
+  name: string;
+  label: string;
+  order?: Order;
+  icon?: IconName;
+  /** Given for a column of figures, which stand at its right. */
+  width?: number;
+  onPress: () => void;
+}
+
+function Heading({
+  name,
+  label,
+  order,
+  icon = order && ARROWS[order],
+  width,
+  onPress,
+}: HeadingProps) {
+  const tone = order ? 'accent' : 'muted';
+  return (
+    <Tap
+      aria-label={label}
+      onPress={onPress}
+      className="flex-row items-center gap-0.5"
+      style={width ? {minWidth: width, justifyContent: 'flex-end'} : undefined}
+    >
+      <Text variant="small" tone={tone}>
+        {name}
+      </Text>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
+    </Tap>
+  );
+}
 
 interface Props {
   report: ReportDefinition;
-  layout: TableLayout;
+  columns: Column[];
   sorting: Sorting;
-  onSort: (sorting: Sorting) => void;
+  onSort: (sort: Sort) => void;
+  /** Offers the figures that have no column. */
+  onMoreSorts: () => void;
 }
 
-export function TableHead({report, layout, sorting, onSort}: Props) {
+export function TableHead({
+  report,
+  columns,
+  sorting,
+  onSort,
+  onMoreSorts,
+}: Props) {
   const {t} = useTranslation();
   const text = useRowText(report);
+  const others = withoutColumn(report, columns);
+  const sortedOther = others.find(figure => figure === sorting.sort);
 
-  function heading(sort: Sort, name: string, alignment?: string) {
+  function sortedBy(sort: Sort, name: string): HeadingProps {
     const order = sort === sorting.sort ? sorting.order : undefined;
-    return (
-      <Tap
-        aria-label={t(order ? `reports.sorted.${order}` : 'reports.sortBy', {
-          name,
-        })}
-        onPress={() =>
-          onSort({
-            sort,
-            order: order ? REVERSED[order] : firstOrderOf(report, sort),
-          })
-        }
-        className={classes('flex-row items-center gap-0.5', alignment)}
-      >
-        <Text
-          variant="small"
-          tone={order ? 'accent' : 'muted'}
-          className="shrink text-right"
-        >
-          {name}
-        </Text>
-        {order && <Icon name={ARROWS[order]} size={12} tone="accent" />}
-      </Tap>
-    );
+    const label = t(order ? `reports.sorted.${order}` : 'reports.sortBy', {
+      name,
+    });
+    return {name, label, order, onPress: () => onSort(sort)};
   }
+
+  const more = sortedOther
+    ? sortedBy(sortedOther, t(`reports.figures.${sortedOther}`))
+    : ({
+        name: t('reports.sort'),
+        label: t('reports.sort'),
+        icon: 'swap-vertical',
+      } as const);
 
   return (
     <View className="bg-canvas">
-      <View className="rounded-t-card border border-line bg-surface px-3.5">
-        <Cells
-          layout={layout}
-          subject={heading(subjectSortOf(report), text.heading)}
-          cell={figure =>
-            heading(figure, t(`reports.figures.${figure}`), 'justify-end')
-          }
-        />
+      <View className="flex-row rounded-t-card border border-line bg-surface px-3.5">
+        <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+          <Heading {...sortedBy(subjectSortOf(report), text.heading)} />
+          {others.length > 0 && <Heading {...more} onPress={onMoreSorts} />}
+        </View>
+        {columns.map(({figure, width}) => (
+          <Heading
+            key={figure}
+            {...sortedBy(figure, t(`reports.figures.${figure}`))}
+            width={width}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,66 +1,87 @@
 import type {ReportRow} from '@stockslip/core/api/reports';
+import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {classes} from '../../../theme/classes';
-import {Cells} from './Cells';
-import type {TableLayout} from './layout';
+import {withoutColumn, type Column} from './columns';
 import {useRowText} from './useRowText';
 
 interface Props {
   report: ReportDefinition;
-  layout: TableLayout;
+  columns: Column[];
   row: ReportRow;
+  /** False where every row has the same date. */
+  dated: boolean;
   last: boolean;
   onPress?: () => void;
 }
 
-export function TableRow({report, layout, row, last, onPress}: Props) {
+export function TableRow({report, columns, row, dated, last, onPress}: Props) {
   const {t} = useTranslation();
   const text = useRowText(report);
-  const [title, ...details] = text.subjects(row);
-  const figures = report.figures.map(
+  const [title, ...details] = text.subjects(row, dated);
+  const others = withoutColumn(report, columns).filter(
+    figure => !isZero(row[figure] ?? ZERO),
+  );
+  const spoken = report.figures.map(
     figure => `${t(`reports.figures.${figure}`)} ${text.figure(row, figure)}`,
   );
 
-  const box = {
-    'aria-label': [title, ...details, ...figures].join(', '),
-    className: classes(
-      'justify-center gap-0.5 border-x border-b border-line bg-surface px-3.5 py-2.5',
-      last && 'rounded-b-card',
-    ),
-    children: (
-      <Cells
-        layout={layout}
-        subject={
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
-        }
-        detail={
-          details.length > 0 && (
-            <Text variant="caption" numberOfLines={2}>
-              {details.join(' · ')}
-            </Text>
-          )
-        }
-        cell={figure => (
+  const content = (
+    <>
+      <View className="flex-row items-baseline">
+        <Text variant="strong" numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        {columns.map(({figure, width}) => (
           <Text
+            key={figure}
             variant={figure === report.headline ? 'strong' : 'caption'}
             tone={text.tone(row, figure)}
-            className="text-right"
+            className="pl-3 text-right"
+            style={columns.length > 1 && {minWidth: width}}
           >
             {text.figure(row, figure)}
           </Text>
-        )}
-      />
+        ))}
+      </View>
+      {details.length > 0 && (
+        <Text variant="caption" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
+      )}
+      {others.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
+          {others.map(figure => (
+            <Text key={figure} variant="caption">
+              {t(`reports.figures.${figure}`)}{' '}
+              <Text variant="caption" tone={text.tone(row, figure)}>
+                {text.figure(row, figure)}
+              </Text>
+            </Text>
+          ))}
+        </View>
+      )}
+    </>
+  );
+
+  const box = {
+    'aria-label': [title, ...details, ...spoken].join(', '),
+    className: classes(
+      'gap-0.5 border-x border-b border-line bg-surface px-3.5 py-3',
+      last && 'rounded-b-card',
     ),
   };
   return onPress ? (
-    <Tap {...box} onPress={onPress} />
+    <Tap {...box} onPress={onPress}>
+      {content}
+    </Tap>
   ) : (
-    <View {...box} accessible role="group" />
+    <View {...box} accessible role="group">
+      {content}
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import type {ReportFigures} from '@stockslip/core/api/reports';
+import type {Figure} from '@stockslip/core/reports/columns';
 import {
   totalsOf,
   type ReportDefinition,
@@ -11,38 +12,50 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRowText} from './useRowText';
 
-export function Totals({
-  report,
-  totals,
-}: {
+interface Props {
   report: ReportDefinition;
   totals: ReportFigures;
-}) {
+}
+
+export function Totals({report, totals}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const text = useRowText(report);
-  const {headline} = report;
+  const {headline, top} = report;
   const others = totalsOf(report).filter(figure => figure !== headline);
+  const name = t(
+    headline === 'amount' ? 'reports.total' : `reports.figures.${headline}`,
+  );
+
+  const minor = (figure: Figure, className: string) => (
+    <View key={figure} className={className}>
+      <Text variant="caption">{t(`reports.figures.${figure}`)}</Text>
+      <Text variant="strong" tone={text.tone(totals, figure)}>
+        {text.figure(totals, figure)}
+      </Text>
+    </View>
+  );
 
   return (
     <Card label={t('reports.totals')}>
-      <Text variant="label">
-        {t(report.top ? 'reports.totalOfAll' : `reports.figures.${headline}`)}
-      </Text>
-      <Text variant="figure">
-        {text.figure(totals, headline, format.money)}
-      </Text>
-      {others.length > 0 && <Divider className="my-2.5" />}
-      <View className="flex-row flex-wrap gap-y-2">
-        {others.map(figure => (
-          <View key={figure} className="min-w-[33%] pr-2">
-            <Text variant="caption">{t(`reports.figures.${figure}`)}</Text>
-            <Text variant="strong" tone={text.tone(totals, figure)}>
-              {text.figure(totals, figure)}
-            </Text>
-          </View>
-        ))}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <Text variant="label">{top ? t('reports.totalOfAll') : name}</Text>
+          <Text variant="figure">
+            {text.figure(totals, headline, format.money)}
+          </Text>
+        </View>
+        {others.length === 1 &&
+          others.map(figure => minor(figure, 'items-end'))}
       </View>
+      {others.length > 1 && (
+        <>
+          <Divider className="my-2.5" />
+          <View className="flex-row flex-wrap gap-y-2">
+            {others.map(figure => minor(figure, 'min-w-[33%] pr-2'))}
+          </View>
+        </>
+      )}
     </Card>
   );
 }

@@ -17,15 +17,18 @@ export function useRowText({subjects, side}: ReportDefinition) {
   const periodText = usePeriodText();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
 
-  function describe(row: ReportRow, subject: Subject) {
+  function describe(row: ReportRow, subject: Subject, dated: boolean) {
+    const isTitle = subject === subjects[0];
     switch (subject) {
       case 'date':
-        return row.date && periodText({from: row.date, to: row.date});
+        return (
+          (dated || isTitle) &&
+          row.date &&
+          periodText({from: row.date, to: row.date})
+        );
       case 'document':
         return [
-          subject === subjects[0] &&
-            row.type &&
-            t(`common.documentTiles.${row.type}`),
+          isTitle && row.type && t(`common.documentTiles.${row.type}`),
           row.number,
         ];
       case 'product':
@@ -54,10 +57,10 @@ export function useRowText({subjects, side}: ReportDefinition) {
         : t(`reports.subjects.${sortedBy}`),
 
     /** A row's title, and then its details. */
-    subjects: (row: ReportRow) =>
+    subjects: (row: ReportRow, dated: boolean) =>
       [
         row.correction && t('reports.correction'),
-        ...subjects.flatMap(subject => describe(row, subject)),
+        ...subjects.flatMap(subject => describe(row, subject, dated)),
       ].filter(part => typeof part === 'string'),
 
     figure(figures: ReportFigures, figure: Figure, money = format.amount) {

@@ -3,7 +3,9 @@ import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
+import {ChipChoice} from '../../../components/ChipChoice';
 import {ChipRow} from '../../../components/ChipRow';
+import {Text} from '../../../components/Text';
 import {usePeriodText} from '../usePeriodText';
 import {DatesSheet} from './DatesSheet';
 import {FilterChip} from './FilterChip';
@@ -14,9 +16,10 @@ interface Props {
   dates: Dates;
   filters: Filters;
   onFilter: (filters: Filters) => void;
+  note?: string;
 }
 
-export function Toolbar({report, dates, filters, onFilter}: Props) {
+export function Toolbar({report, dates, filters, onFilter, note}: Props) {
   const {t} = useTranslation();
   const periodText = usePeriodText();
   const [choosing, setChoosing] = useState(false);
@@ -24,23 +27,23 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
   const period = snapshot
     ? {...dates.period, from: dates.period.to}
     : dates.period;
+  const presets = dates.presets.map(value => ({
+    value,
+    label: t(
+      snapshot && value === 'lastMonth'
+        ? 'reports.lastMonthEnd'
+        : `reports.presets.${value}`,
+    ),
+  }));
 
   return (
     <>
-      <ChipRow label={t('reports.period')}>
-        {dates.presets.map(preset => (
-          <Chip
-            key={preset}
-            label={
-              snapshot && preset === 'lastMonth'
-                ? t('reports.lastMonthEnd')
-                : t(`reports.presets.${preset}`)
-            }
-            selected={preset === dates.preset}
-            onPress={() => dates.choose(preset)}
-          />
-        ))}
-      </ChipRow>
+      <ChipChoice
+        label={t('reports.period')}
+        options={presets}
+        value={dates.preset}
+        onChange={preset => preset && dates.choose(preset)}
+      />
       <ChipRow label={t('reports.filters')}>
         <Chip
           icon="calendar-outline"
@@ -58,6 +61,7 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
             onChange={id => onFilter({...filters, [filter]: id})}
           />
         ))}
+        {note && <Text variant="caption">{note}</Text>}
       </ChipRow>
       <DatesSheet
         visible={choosing}

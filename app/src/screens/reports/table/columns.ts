@@ -1,0 +1,37 @@
+import type {Figure} from '@stockslip/core/reports/columns';
+import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+
+export interface Column {
+  figure: Figure;
+  width: number;
+}
+
+const DIGIT_WIDTH = 8.4;
+const COLUMN_GAP = 20;
+const LEAST_NAME_WIDTH = 110;
+
+/**
+ * The figures that get a column beside the name: all of them where they fit,
+ * and otherwise only the headline. No table scrolls sideways or cuts a figure.
+ */
+export function columnsFor(
+  {figures, headline}: ReportDefinition,
+  lengthOf: (figure: Figure) => number,
+  {width, fontScale}: {width: number; fontScale: number},
+): Column[] {
+  const columns = figures.map(figure => ({
+    figure,
+    width: Math.ceil(lengthOf(figure) * DIGIT_WIDTH * fontScale) + COLUMN_GAP,
+  }));
+  const needed = columns.reduce(
+    (total, column) => total + column.width,
+    LEAST_NAME_WIDTH * fontScale,
+  );
+  return needed <= width
+    ? columns
+    : columns.filter(column => column.figure === headline);
+}
+
+/** The figures that go under the name, each with its label. */
+export const withoutColumn = ({figures}: ReportDefinition, columns: Column[]) =>
+  figures.filter(figure => !columns.some(column => column.figure === figure));

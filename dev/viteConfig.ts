@@ -29,7 +29,7 @@ const worklets = {
 export const viteConfig = (): InlineConfig => ({
   configFile: false,
   root: here('browser'),
-  cacheDir: here('.cache/vite'),
+
   logLevel: 'warn',
   plugins: [rnw({jsxImportSource: 'nativewind'}), worklets],
   css: {postcss: {plugins: [tailwind(here('../app/tailwind.config.ts'))]}},

@@ -31,7 +31,7 @@ body {
   overflow: hidden;
   border: solid #000;
   border-width: 10px 10px 22px;
-  border-radius: 44px 44px 34px 34px;
+  border-radius: 44px 44px 22px 22px;
   outline: 2px solid #334155;
   background: radial-gradient(circle at 50% 14px, #000 6px, #5b5eea 7px);
 

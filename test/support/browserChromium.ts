@@ -20,4 +20,8 @@ export function findChromium() {
 }
 
 export const launchChromium = () =>
-  chromium.launch({executablePath: findChromium()});
+  chromium.launch({
+    executablePath: findChromium(),
+    // Hinting changes the width of text, and phones do not hint.
+    args: ['--font-render-hinting=none'],
+  });

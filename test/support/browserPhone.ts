@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import type {Language} from '@stockslip/core/text/languages';
 import axe from 'axe-core';
-import type {Browser, Frame} from 'playwright-core';
+import type {Browser, Frame, Locator} from 'playwright-core';
 import {en} from '../../app/src/locales/en';
 import {es} from '../../app/src/locales/es';
 import {zh} from '../../app/src/locales/zh';
@@ -144,6 +144,15 @@ export async function startPhone(
       if (isTab) await control('tab', places[place]).click();
     },
 
+    /** Drags a row to the left, which uncovers its actions. */
+    async swipe(row: Locator) {
+      await row.hover();
+      const {x, y, height} = (await row.boundingBox())!;
+      await page.mouse.down();
+      await page.mouse.move(x, y + height / 2, {steps: 12});
+      await page.mouse.up();
+    },
+
     /** Answers the date picker that is open. */
     async pickDate(day: string) {
       const input = app.locator('input[type=date]');
@@ -182,14 +191,12 @@ export async function startPhone(
     /** Saves the screen as screenshots/<name>.png, which git ignores. */
     async screenshot(name: string) {
       await app.evaluate(() => document.fonts.ready);
-      return page
-        .locator('iframe')
-        .screenshot({
-          animations: 'disabled',
-          path: fileURLToPath(
-            new URL(`../../screenshots/${name}.png`, import.meta.url),
-          ),
-        });
+      return page.locator('iframe').screenshot({
+        animations: 'disabled',
+        path: fileURLToPath(
+          new URL(`../../screenshots/${name}.png`, import.meta.url),
+        ),
+      });
     },
 
     close: () => context.close(),

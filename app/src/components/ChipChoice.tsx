@@ -1,4 +1,10 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
+import {
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ScrollView,
+} from 'react-native';
 import type {ChoiceProps} from './action';
 import {Chip} from './Chip';
 import {ChipRow} from './ChipRow';
@@ -9,6 +15,9 @@ interface Props<Value> extends ChoiceProps<Value> {
   children?: ReactNode;
 }
 
+/** Enough of the next chip to show that there is one. */
+const PEEK = 40;
+
 export function ChipChoice<Value>({
   label,
   options,
@@ -16,16 +25,31 @@ export function ChipChoice<Value>({
   onChange,
   children,
 }: Props<Value>) {
+  const row = useRef<ScrollView>(null);
+  const window = useWindowDimensions();
+
+  const reveal = ({x, width}: LayoutRectangle) => {
+    const overhang = x + width - window.width;
+    if (overhang > 0)
+      row.current?.scrollTo({x: overhang + PEEK, animated: false});
+  };
+
   return (
-    <ChipRow label={label}>
+    <ChipRow ref={row} label={label}>
       {options.map(option => (
-        <Chip
+        <View
           key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={event =>
+            option.value === value && reveal(event.nativeEvent.layout)
+          }
+        >
+          <Chip
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
       {children}
     </ChipRow>

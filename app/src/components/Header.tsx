@@ -14,7 +14,7 @@ import {IconButton} from './IconButton';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
-const LONG_TITLE = 16;
+const LONG_TITLE = 13;
 
 export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
   const {t} = useTranslation();

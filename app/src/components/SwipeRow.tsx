@@ -10,7 +10,7 @@ import {ActionSheet} from './ActionSheet';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
-import {Tap} from './Tap';
+import {Tap, TapsIgnored} from './Tap';
 import {Text} from './Text';
 
 interface Props {
@@ -92,7 +92,7 @@ export function SwipeRow({
       >
         <View className="flex-row items-center bg-surface">
           <View className={classes('flex-1', menu && '-mr-3.5')}>
-            {children}
+            <TapsIgnored value={swiped}>{children}</TapsIgnored>
           </View>
           {menu && (
             <IconButton

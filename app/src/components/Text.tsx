@@ -38,6 +38,10 @@ const variants = {
 
 const tabular: TextStyle = {fontVariant: ['tabular-nums']};
 
+/** Inter's tabular hyphen is as wide as a minus sign, which pulls a word or a code apart. */
+const isHyphenated = (text: unknown) =>
+  typeof text === 'string' && /[a-z]-/i.test(text);
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
@@ -62,7 +66,7 @@ export function Text({
         toneClasses[tone ?? look.tone].text,
         className,
       )}
-      style={[tabular, style]}
+      style={[!isHyphenated(props.children) && tabular, style]}
     />
   );
 }

@@ -21,8 +21,7 @@ export const handover = {
   progress: '{{read}} of {{total}} codes read',
   missing: 'Still to scan: {{positions}}',
   received: 'Draft received',
-  notStored:
-    'The draft could not be saved on this phone. Free some space and scan it again.',
+  notStored: 'Draft received, but not saved. The phone’s storage may be full.',
   replaceTitle: 'You already have this draft',
   replaceMessage:
     'Replacing your copy loses what you changed or inspected on this phone.',

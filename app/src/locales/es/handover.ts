@@ -2,8 +2,8 @@ import type {handover as source} from '../en/handover';
 import type {Translation} from '../translation';
 
 export const handover: Translation<typeof source> = {
-  title: 'Entregar',
-  code: 'Código de entrega',
+  title: 'Pasar borrador',
+  code: 'Código del borrador',
   position: 'Código {{position}} de {{total}}',
   previous: 'Código anterior',
   next: 'Código siguiente',
@@ -16,7 +16,7 @@ export const handover: Translation<typeof source> = {
   takeBackTitle: '¿Recuperar este borrador?',
   takeBackMessage:
     'No recibirás lo que se cambió o revisó en el otro teléfono. Solo una de las dos copias se podrá registrar.',
-  cannot: 'Este borrador no se puede entregar',
+  cannot: 'Este borrador no se puede pasar',
   gone: 'Este borrador ya no está en este teléfono',
   receiveTitle: 'Recibir borrador',
   receiveHow:
@@ -25,7 +25,7 @@ export const handover: Translation<typeof source> = {
   missing: 'Falta escanear: {{positions}}',
   received: 'Borrador recibido',
   notStored:
-    'No se pudo guardar el borrador en este teléfono. Libera espacio y escanéalo de nuevo.',
+    'Borrador recibido, pero sin guardar. Puede que el teléfono no tenga espacio.',
   replaceTitle: 'Ya tienes este borrador',
   replaceMessage:
     'Al reemplazar tu copia se pierde lo que cambiaste o revisaste en este teléfono.',
@@ -34,7 +34,7 @@ export const handover: Translation<typeof source> = {
   problems: {
     empty: 'Añádele primero una línea.',
     too_many_lines:
-      'Una entrega admite hasta {{most}} líneas. Divídelo en borradores más pequeños.',
+      'Se pueden pasar hasta {{most}} líneas. Divídelo en borradores más pequeños.',
     too_large:
       'Tiene demasiado texto para códigos QR. Divídelo en borradores más pequeños.',
     foreign: 'Este código no es un borrador de Stockslip.',

@@ -21,7 +21,7 @@ export const handover: Translation<typeof source> = {
   progress: '已读取 {{read}} 个，共 {{total}} 个',
   missing: '还需扫描：{{positions}}',
   received: '已接收草稿',
-  notStored: '草稿未能保存到本机。请清理存储空间后重新扫描。',
+  notStored: '已接收草稿，但未能保存。手机存储空间可能已满。',
   replaceTitle: '本机已有这份草稿',
   replaceMessage: '替换后，你在本机的修改和验货结果将丢失。',
   replace: '替换本机草稿',

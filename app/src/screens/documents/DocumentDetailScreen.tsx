@@ -55,14 +55,20 @@ export function DocumentDetailScreen({
             <>
               <DocumentHead document={document} />
               <DocumentActions document={document} />
-              <LinkedDocuments document={document} />
               <Section
                 title={t('documents.lines', {count: document.lines.length})}
               />
             </>
           )
         }
-        footer={document && <DocumentFacts document={document} />}
+        footer={
+          document && (
+            <>
+              <LinkedDocuments document={document} />
+              <DocumentFacts document={document} />
+            </>
+          )
+        }
       />
     </Screen>
   );

@@ -9,7 +9,8 @@ import {useFormat} from '../../hooks/useFormat';
 export function DocumentFacts({document}: {document: PostedDocument}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {note, memberCardNo, points} = document;
+  const {note, warehouseName, toWarehouseName, memberCardNo, points, voidedAt} =
+    document;
 
   return (
     <>
@@ -22,6 +23,9 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
       ) : null}
       <Section title={t('documents.details')}>
         <Card>
+          {warehouseName && !toWarehouseName ? (
+            <DetailRow label={t('documents.warehouse')} value={warehouseName} />
+          ) : null}
           {memberCardNo ? (
             <DetailRow label={t('documents.memberCard')} value={memberCardNo} />
           ) : null}
@@ -43,6 +47,12 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
             label={t('documents.postedAt')}
             value={format.dateTime(document.createdAt)}
           />
+          {voidedAt ? (
+            <DetailRow
+              label={t('documents.voidedAt')}
+              value={format.dateTime(voidedAt)}
+            />
+          ) : null}
         </Card>
       </Section>
     </>

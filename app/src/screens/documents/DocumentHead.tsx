@@ -1,4 +1,5 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import {byProduct} from '@stockslip/core/slips/lineBlocks';
 import {hasTotal, settlementOf} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,24 +20,24 @@ export function DocumentHead({document}: {document: PostedDocument}) {
   const format = useFormat();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const {type, status, partnerId, partnerName, voidedAt, voidReason} = document;
+  const {type, status, partnerId, partnerName, refund, voidReason} = document;
   const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
   const destination = toWarehouseName ?? toAccountName;
-  const voiding =
-    voidedAt &&
-    t('documents.voidedBy', {
-      name: document.voidedByName ?? '',
-      when: format.dateTime(voidedAt),
-    });
+  const voided = t('documents.voidedBy', {name: document.voidedByName ?? ''});
+  // On screen "Owed now" would be taken for today's balance, which is a tap away.
+  const settlement = settlementOf(
+    {...document, balanceAfter: undefined},
+    {language},
+  );
 
   return (
     <>
-      {voiding ? (
+      {status === 'voided' && (
         <Notice
           tone="bad"
-          message={voidReason ? `${voiding}\n${voidReason}` : voiding}
+          message={voidReason ? `${voided}\n${voidReason}` : voided}
         />
-      ) : null}
+      )}
       <Card flush>
         <ListRow
           bare
@@ -65,14 +66,20 @@ export function DocumentHead({document}: {document: PostedDocument}) {
           </>
         ) : null}
         <View className="px-3.5 py-2">
-          {hasTotal(document) && (
+          {hasTotal(document) ? (
             <DetailRow
               strong
-              label={t('common.total')}
+              label={t(refund ? 'documents.refund' : 'common.total')}
               value={format.money(document.total)}
             />
+          ) : (
+            <DetailRow
+              strong
+              label={t('common.places.Products')}
+              value={String(byProduct(document.lines).length)}
+            />
           )}
-          {settlementOf(document, {language}).map(({label, amount}) => (
+          {settlement.map(({label, amount}) => (
             <DetailRow key={label} label={label} value={format.money(amount)} />
           ))}
           {destination ? (
@@ -83,8 +90,6 @@ export function DocumentHead({document}: {document: PostedDocument}) {
               />
               <DetailRow label={t('documents.to')} value={destination} />
             </>
-          ) : warehouseName ? (
-            <DetailRow label={t('documents.warehouse')} value={warehouseName} />
           ) : null}
         </View>
       </Card>

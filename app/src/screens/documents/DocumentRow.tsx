@@ -5,32 +5,31 @@ import {Badge} from '../../components/Badge';
 import {documentLooks} from '../../components/documentLooks';
 import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../hooks/useFormat';
-import {useToday} from '../../hooks/useToday';
 import {useAppNavigation} from '../../navigation/types';
+import {usePeriodText} from '../reports/usePeriodText';
 
 /** A document in a list. A tap opens it. */
 export function DocumentRow({document}: {document: DocumentSummary}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const periodText = usePeriodText();
   const navigation = useAppNavigation();
   const {id, type, number, date, partnerName} = document;
   const voided = document.status === 'voided';
   const typeName = t(`common.documentTiles.${type}`);
-  const thisYear = date.slice(0, 4) === today.slice(0, 4);
 
   return (
     <ListRow
       icon={documentLooks[type].icon}
       iconTone={voided ? 'muted' : documentLooks[type].tone}
-      title={partnerName ? `${typeName} · ${partnerName}` : typeName}
-      subtitle={number}
+      title={partnerName ?? typeName}
+      subtitle={partnerName ? `${typeName} ${number}` : number}
       badge={
         voided && <Badge label={t('documents.statuses.voided')} tone="bad" />
       }
       value={hasTotal(document) ? format.money(document.total) : undefined}
       valueTone={voided ? 'muted' : 'ink'}
-      valueNote={thisYear ? format.monthDay(date) : format.date(date)}
+      valueNote={periodText({from: date, to: date})}
       onPress={() => navigation.push('DocumentDetail', {id})}
     />
   );

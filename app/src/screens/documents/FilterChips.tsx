@@ -11,7 +11,8 @@ import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {usePartner} from '../../sync/useRecords';
 import {PartnerPicker} from '../partners/PartnerPicker';
-import {DatesSheet} from './DatesSheet';
+import {usePeriodText} from '../reports/usePeriodText';
+import {DateFilterSheet} from './DateFilterSheet';
 
 export type Filters = Pick<
   DocumentSearch,
@@ -28,16 +29,14 @@ interface Props {
 export function FilterChips({filters, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
+  const periodText = usePeriodText();
   const {roles} = usePermissions();
   const [open, setOpen] = useState<FilterName>();
   const {type, from, to, partnerId, status} = filters;
   const {data: partner} = usePartner(partnerId ?? null);
 
   function datesText() {
-    if (from && to)
-      return from === to
-        ? format.date(from)
-        : `${format.date(from)} – ${format.date(to)}`;
+    if (from && to) return periodText({from, to});
     if (from) return t('documents.since', {date: format.date(from)});
     return to && t('documents.until', {date: format.date(to)});
   }
@@ -86,7 +85,11 @@ export function FilterChips({filters, onChange}: Props) {
         value={type}
         onChange={value => onChange({type: value})}
       />
-      <DatesSheet {...sheet('dates')} value={{from, to}} onChange={onChange} />
+      <DateFilterSheet
+        {...sheet('dates')}
+        value={{from, to}}
+        onChange={onChange}
+      />
       <PartnerPicker
         {...sheet('partner')}
         includeInactive

@@ -33,7 +33,7 @@ export function CodeCarousel({codes}: {codes: string[]}) {
       <QrCode
         value={codes[index] ?? ''}
         label={t('handover.code')}
-        size={Math.min(width - GUTTERS, height / 2, LARGEST_CODE)}
+        size={Math.min(width - GUTTERS, height * 0.45, LARGEST_CODE)}
       />
       {codes.length > 1 && (
         <View className="flex-row items-center justify-center gap-4">

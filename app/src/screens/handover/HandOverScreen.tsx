@@ -1,4 +1,4 @@
-import {lineCount, type Draft} from '@stockslip/core/drafts/draft';
+import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftCodes} from '@stockslip/core/handover/codes';
 import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/parcel';
 import {problemIn} from '@stockslip/core/handover/refusal';
@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useConfirm} from '../../components/useConfirm';
@@ -68,20 +67,8 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
   return (
     <Screen
       title={t('handover.title')}
-      menu={[
-        {
-          label: t('handover.scanBack'),
-          icon: 'scan-outline',
-          onPress: () => navigation.replace('ReceiveDraft'),
-        },
-      ]}
       footer={
-        <View className="flex-row flex-wrap gap-2.5">
-          <Button
-            variant="secondary"
-            label={t('handover.takeBack')}
-            onPress={takeBack}
-          />
+        <View className="flex-row gap-2.5">
           <Button
             variant="secondary"
             label={t('common.print')}
@@ -91,23 +78,29 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
           <Button
             label={t('common.done')}
             onPress={() => navigation.popToTop()}
-            className="grow"
+            className="flex-1"
           />
         </View>
       }
     >
       <CodeCarousel codes={codes} />
-      <Text tone="muted" className="text-center">
-        {t('handover.how', {count: codes.length})}
+      <Text variant="caption" className="text-center">
+        {t('handover.how', {count: codes.length})} {t('handover.locked')}
       </Text>
-      <ListRow
-        icon="lock-closed-outline"
-        iconTone="caution"
-        title={draft.partner?.name ?? t(`common.documentTypes.${draft.type}`)}
-        subtitle={t('documents.lines', {count: lineCount(draft)})}
-      >
-        <Text variant="caption">{t('handover.locked')}</Text>
-      </ListRow>
+      <View className="flex-row gap-2.5">
+        <Button
+          variant="secondary"
+          label={t('handover.scanBack')}
+          onPress={() => navigation.replace('ReceiveDraft')}
+          className="shrink grow"
+        />
+        <Button
+          variant="secondary"
+          label={t('handover.takeBack')}
+          onPress={takeBack}
+          className="shrink grow"
+        />
+      </View>
     </Screen>
   );
 }

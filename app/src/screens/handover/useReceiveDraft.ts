@@ -68,9 +68,12 @@ export function useReceiveDraft() {
         now: clock.now(),
       });
       if (await mayReplace(existing)) {
-        if (!(await dispatch(putDraft(draft))))
-          return {outcome: 'refused', message: t('handover.notStored')};
-        toast({message: t('handover.received')});
+        const stored = await dispatch(putDraft(draft));
+        toast(
+          stored
+            ? {message: t('handover.received')}
+            : {message: t('handover.notStored'), tone: 'bad'},
+        );
       }
       navigation.popTo(canPost(draft.type) ? 'Editor' : 'Inspection', {
         draftId: draft.id,

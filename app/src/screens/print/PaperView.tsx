@@ -42,14 +42,14 @@ export function PaperView({
           <View className="gap-3">
             {children}
             <View
-              className="h-3.5 self-center rounded-t border-x border-t border-raised bg-paper"
+              className="h-3.5 self-center rounded-t border-x border-t border-muted/30 bg-paper"
               style={strip}
             />
           </View>
         }
         renderItem={({item: line}) => (
           <View
-            className="self-center border-x border-raised bg-paper"
+            className="self-center border-x border-muted/30 bg-paper"
             style={strip}
           >
             {line.kind === 'text' ? (
@@ -67,7 +67,7 @@ export function PaperView({
         )}
         ListFooterComponent={
           <View
-            className="h-3.5 self-center rounded-b border-x border-b border-raised bg-paper"
+            className="h-3.5 self-center rounded-b border-x border-b border-muted/30 bg-paper"
             style={strip}
           />
         }

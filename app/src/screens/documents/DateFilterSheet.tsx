@@ -16,14 +16,18 @@ interface Props {
   onClose: () => void;
 }
 
-export function DatesSheet({value: {from, to}, onChange, ...sheet}: Props) {
+export function DateFilterSheet({
+  value: {from, to},
+  onChange,
+  ...sheet
+}: Props) {
   const {t} = useTranslation();
   const today = useToday();
 
   const shortcuts = [
     {label: t('common.all'), from: undefined, to: undefined},
     ...PRESETS.map(preset => ({
-      label: t(`documents.presets.${preset}`),
+      label: t(`reports.presets.${preset}`),
       ...periodOf(preset, today),
     })),
   ];
@@ -47,13 +51,13 @@ export function DatesSheet({value: {from, to}, onChange, ...sheet}: Props) {
         ))}
       </View>
       <DateField
-        label={t('documents.firstDay')}
+        label={t('reports.from')}
         value={from}
         max={to}
         onChange={day => onChange({from: day, to})}
       />
       <DateField
-        label={t('documents.lastDay')}
+        label={t('reports.to')}
         value={to}
         min={from}
         onChange={day => onChange({from, to: day})}

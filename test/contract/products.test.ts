@@ -165,7 +165,10 @@ onBothServers(server => {
 
   test('pages hold each product once, in order of name', async () => {
     const {owner, addProduct} = await openShop(server);
-    const longest = '한'.repeat(200);
+    // Korean folds to the most bytes, and these syllables do not compress.
+    const longest = String.fromCharCode(
+      ...Array.from({length: 200}, (_, n) => 0xac01 + ((n * n * 7919) % 11171)),
+    );
     const names = [
       'apple',
       'Éclair',
@@ -179,7 +182,10 @@ onBothServers(server => {
     ];
     for (const [n, name] of [...names.entries()].reverse())
       if (name !== 'Tea')
-        await addProduct(name, {code: `P${n}`, spec: longest});
+        await addProduct(name, {
+          code: `P${n}`,
+          spec: [...longest].reverse().join(''),
+        });
     const all = await allPages(owner.listProducts, 1);
     expect(all.map(({name}) => name)).toEqual(names);
     expect(new Set(all.map(({id}) => id)).size).toBe(names.length);

@@ -1,6 +1,6 @@
 import {afterEach, beforeAll, describe, inject} from 'vitest';
+import {createMailbox} from '../../dev/mailbox';
 import {buildMemoryServer} from '../../dev/memory/server';
-import {createMailbox} from '../support/mailbox';
 import {startServer} from '../support/server';
 
 export const TODAY = '2027-03-15';

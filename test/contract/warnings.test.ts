@@ -109,6 +109,20 @@ onBothServers(server => {
     expect(await overdue()).toBe('10.00');
   });
 
+  test('a receipt dated tomorrow resolves a warning when that day comes', async () => {
+    const {sell, post, line, customer, till, overdue} =
+      await shopWithCreditDays(0);
+    await sell(line('1', '10'), {date: '2027-03-01'});
+    await post('receipt', [{amount: '10'}], {
+      date: '2027-03-16',
+      partnerId: customer.id,
+      accountId: till.id,
+    });
+    expect(await overdue()).toBe('10.00');
+    server.now = '2027-03-16T12:00:00Z';
+    expect(await overdue()).toBeUndefined();
+  });
+
   test('an opening balance ages from the day it was entered', async () => {
     const {setTerms, overdue} = await shopWithCreditDays(0);
     await setTerms({openingReceivable: '500'});

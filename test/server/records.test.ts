@@ -51,6 +51,17 @@ test.each([
   },
 );
 
+test('two products that ask for each other’s code at once are both refused', async () => {
+  const {owner} = await newCompany(server);
+  const add = code =>
+    owner.createProduct({body: {code, name: code, unit: 'box'}});
+  const [a, b] = [await add('A'), await add('B')];
+  const take = ({id}, {code}) =>
+    owner.send('updateProduct', {params: {id}, body: {code}});
+  const sent = times(10, n => (n % 2 ? take(a, b) : take(b, a)));
+  expect(await statuses(sent)).toEqual(times(10, () => 409));
+});
+
 test('changes to different fields, sent at once, are all kept and found', async () => {
   const {owner} = await newCompany(server);
   const {id} = await owner.createProduct({

@@ -86,10 +86,10 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
     // A barcode's key is its longest form, so it holds the shorter ones.
     searchText: product =>
       searchText(
-        product.name,
-        product.spec,
         product.code,
         ...barcodesOf(product).map(({key}) => key),
+        product.name,
+        product.spec,
       ),
     readings: plainReadings,
     seenBy(roles, product) {

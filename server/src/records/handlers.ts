@@ -34,12 +34,16 @@ export function recordHandlers<
     caller,
   }: Asked<{query: z.output<typeof field.listQuery>}>) {
     const last = readCursor(query.cursor, sortKey);
-    const {rows} = await sql<Whole>`
-      ${table.select}
+    // Finding the ids first lets an index answer the search by itself.
+    const ids = sql`
+      select id from ${sql.table(table.name)}
       where company_id = ${caller.companyId}
         and ${matches('search', rules.readings(query.q ?? ''))}
         and ${last ? sql`(sort_name, id) > (${sql.join(last)})` : sql`true`}
-      order by sort_name, id limit ${query.limit + 1}`.execute(db);
+      order by sort_name, id limit ${query.limit + 1}`;
+    const {rows} = await sql<Whole>`
+      ${table.select} where company_id = ${caller.companyId} and id = any(array(${ids}))
+      order by sort_name, id`.execute(db);
     return toPage(
       rows.map(record => rules.seenBy(caller.roles, record)),
       query.limit,

@@ -5,17 +5,17 @@ import {z} from 'zod';
 /** A `sort_name` as it comes back in a cursor. */
 export const sortNameKey = z.string().refine(text => !text.includes('\0'));
 
-// What else pg_trgm takes for a letter depends on the database's locale.
-const HAS_TRIGRAM = /[a-z\d]{3}/;
+/** With the sort name, this is what one index entry can hold. Only hundreds of Korean syllables fold to more. */
+const SEARCHED_BYTES = 2200;
+
+export const fitToIndex = (search: string) =>
+  Buffer.from(search).toString('utf8', 0, SEARCHED_BYTES);
 
 /** Whether a `search` column holds every word of any one reading. */
 export function matches(column: string, readings: string[][]) {
   if (readings.some(words => words.length === 0)) return sql<boolean>`true`;
-  const search = sql.ref(column);
   const holds = (word: string) =>
-    HAS_TRIGRAM.test(word)
-      ? sql`${search} like ${containsPattern(word)}`
-      : sql`strpos(${search}, ${word}) > 0 and string_to_array(${search}, null) @> ${[...word]}`;
+    sql`${sql.ref(column)} like ${containsPattern(word)}`;
   const each = readings.map(words => sql.join(words.map(holds), sql` and `));
   return sql<boolean>`(${sql.join(each, sql` or `)})`;
 }

@@ -4,10 +4,12 @@ import {
   sortName,
   type Revision,
   type StoredRecord,
+  type UniqueKey,
 } from '@stockslip/core/records/rules';
 import type {Transaction} from '../db/transaction';
 import {inBatches} from './batches';
 import {claimKeys, releaseKeys, type HeldKey} from './keys';
+import {fitToIndex} from './search';
 import type {RecordTable} from './table';
 
 /** The one record that was asked for by id. */
@@ -15,6 +17,8 @@ export function found<Row>([record]: Row[]) {
   if (!record) throw noSuchRecord();
   return record;
 }
+
+const nameOfKey = ({scope, key}: UniqueKey) => `${scope} ${key}`;
 
 /**
  * Stores any number of new and changed records, or refuses with `duplicate`.
@@ -32,33 +36,30 @@ export async function storeRecords<
 ) {
   function keysOnlyOf(record?: Whole, other?: Whole): HeldKey[] {
     if (!record) return [];
-    const shared = other ? rules.uniqueKeys(other) : [];
+    const shared = other ? rules.uniqueKeys(other).map(nameOfKey) : [];
     return rules
       .uniqueKeys(record)
-      .filter(
-        own =>
-          !shared.some(
-            ({scope, key}) => scope === own.scope && key === own.key,
-          ),
-      )
+      .filter(own => !shared.includes(nameOfKey(own)))
       .map(own => ({...own, recordId: record.id}));
   }
 
-  // All are let go first, so that two records can trade barcodes.
-  for (const batch of inBatches(revisions)) {
-    const dropped = batch.flatMap(({before, after}) =>
-      keysOnlyOf(before, after),
-    );
-    await releaseKeys(tx, companyId, dropped);
-  }
+  // A key is let go early only for another of these records. The rest go last,
+  // so that two requests after each other's keys are refused, not deadlocked.
+  const dropped = new Map(
+    revisions
+      .flatMap(({before, after}) => keysOnlyOf(before, after))
+      .map(key => [nameOfKey(key), key]),
+  );
 
   for (const batch of inBatches(revisions)) {
     const rows = batch.map(({after}) => ({
       ...after,
       sortName: sortName(rules.nameOf(after)),
-      search: rules.searchText(after),
+      search: fitToIndex(rules.searchText(after)),
     }));
     const added = batch.flatMap(({before, after}) => keysOnlyOf(after, before));
+    const passedOn = added.filter(key => dropped.delete(nameOfKey(key)));
+    await releaseKeys(tx, companyId, passedOn);
     const [, clash] = await Promise.all([
       tx.run(upsert, [companyId, JSON.stringify(rows)]),
       claimKeys(tx, companyId, added),
@@ -68,4 +69,5 @@ export async function storeRecords<
       throw duplicate(clash.field, {id: holder.id, name: rules.nameOf(holder)});
     }
   }
+  await releaseKeys(tx, companyId, [...dropped.values()]);
 }

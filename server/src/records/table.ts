@@ -54,6 +54,7 @@ export function recordTable<
     .map(column => `${column} = excluded.${column}`);
 
   return {
+    name,
     rules,
     afterEdit,
     /** Whole records from the table, which it calls `r`. */

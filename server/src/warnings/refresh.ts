@@ -30,7 +30,9 @@ async function findTouched(
       union select product_id from stock where company_id = ${companyId} and ${changed}`),
     ids(sql`
       select id from partners
-      where company_id = ${companyId} and (${changed} or ${dayTurned} and receivable > 0)`),
+      where company_id = ${companyId} and (${changed} or ${dayTurned} and receivable > 0)
+      union select ref_id from warnings
+      where ${dayTurned} and company_id = ${companyId} and kind = 'overdue' and not resolved`),
   ]);
 }
 

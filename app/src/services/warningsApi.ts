@@ -1,9 +1,11 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {Partner} from '@stockslip/core/api/records';
 import {api, pages, query} from './api';
 
 const warningsApi = api.injectEndpoints({
   endpoints: build => ({
     listWarnings: pages(build, 'listWarnings', ['Warnings']),
-    countWarnings: query(build, 'listWarnings', ['Warnings']),
+    firstWarnings: query(build, 'listWarnings', ['Warnings']),
   }),
 });
 
@@ -13,8 +15,18 @@ const NONE = {low_stock: 0, over_stock: 0, overdue: 0};
 
 /** How many warnings of each kind are open. All are 0 until the server has answered. */
 export function useWarningCounts() {
-  const {data} = warningsApi.useCountWarningsQuery({query: {limit: 1}});
+  const {data} = warningsApi.useFirstWarningsQuery({query: {limit: 1}});
   const counts = data?.counts ?? NONE;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
   return {...counts, total};
+}
+
+/** The part of a customer's debt that is past their credit days, if there is any. */
+export function useOverdue({id, name, creditDays, receivable}: Partner) {
+  const {currentData} = warningsApi.useFirstWarningsQuery(
+    receivable && creditDays !== null
+      ? {query: {kind: 'overdue', q: name}}
+      : skipToken,
+  );
+  return currentData?.items.find(({refId}) => refId === id)?.figure;
 }

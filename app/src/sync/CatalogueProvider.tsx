@@ -1,5 +1,8 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {selectServerAddress} from '../features/session/selectors';
+import {
+  selectServerAddress,
+  selectSession,
+} from '../features/session/selectors';
 import {useSession} from '../hooks/useSession';
 import {request} from '../services/api';
 import {asFailure} from '../services/failure';
@@ -39,8 +42,9 @@ const openCopy =
       closed = true;
       puller.stop();
       stopRefreshing?.();
-      // A phone that was signed out, perhaps because it was lost, keeps none of the company's records.
-      if (getState().session.status !== 'signedIn') await catalogue.erase();
+      // Signed out, or gone to another company, the phone would not hear that a role was taken away.
+      if (selectSession(getState())?.staff.id !== owner.staffId)
+        await catalogue.erase();
       await catalogue.close();
     }
     return () => void close().catch(onFailure);

@@ -3,7 +3,7 @@ import {selectServerAddress} from '../features/session/selectors';
 import {accessToken} from '../features/session/sessionActions';
 import {api, TAGS} from '../services/api';
 import type {AppThunk} from '../store/types';
-import {coalesce} from './coalesce';
+import {oneAtATime} from './oneAtATime';
 import type {Puller} from './puller';
 
 const RETRY_MS = 5000;
@@ -20,9 +20,10 @@ export const keepFresh =
   (puller: Puller): AppThunk<() => void> =>
   (dispatch, getState, {live, network}) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let connected = false;
     let stopped = false;
 
-    const refetchQueries = coalesce(async () => {
+    const refetchQueries = oneAtATime(async () => {
       if (stopped) return;
       dispatch(api.util.invalidateTags([...TAGS]));
       await new Promise<void>(resolve => setTimeout(resolve, REFETCH_GAP_MS));
@@ -39,8 +40,9 @@ export const keepFresh =
     }
 
     async function recheck() {
+      const mayHaveMissed = !connected || puller.status().error;
       await pull();
-      if (!puller.status().error) await refetchQueries();
+      if (mayHaveMissed && !puller.status().error) await refetchQueries();
     }
 
     function refresh() {
@@ -52,10 +54,16 @@ export const keepFresh =
     const closeLive = live.open({
       address: selectServerAddress(getState()),
       getToken: () => dispatch(accessToken()),
-      onConnect: refresh,
       onChanged: refresh,
-      // The pull finds out why: no signal, an expired token, or a sign-in that the owner ended.
-      onDisconnect: pull,
+      onConnect() {
+        connected = true;
+        refresh();
+      },
+      onDisconnect() {
+        connected = false;
+        // The pull finds out why: no signal, an expired token, or a sign-in that the owner ended.
+        void pull();
+      },
     });
     const ignoreNetwork = network.subscribe(online => online && refresh());
     const waking = AppState.addEventListener(

@@ -1,7 +1,7 @@
 import type {Changes} from '@stockslip/core/api/sync';
 import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
-import {coalesce} from './coalesce';
+import {oneAtATime} from './oneAtATime';
 import type {Progress} from './reads';
 import {TOPICS, type Records, type Topic} from './writes';
 
@@ -79,7 +79,7 @@ export function createPuller({
     }
   }
 
-  const pull = coalesce(() => pullPages().catch(fail));
+  const pull = oneAtATime(() => pullPages().catch(fail));
 
   return {
     /** Opens what the phone already holds. Like `pull`, it tells of a failure through the status. */

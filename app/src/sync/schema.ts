@@ -58,20 +58,25 @@ export interface CopyOwner {
 export const fileNameOf = ({address, companyId, staffId}: CopyOwner) =>
   `catalogue-${uuidFromName(`${address}/${companyId}/${staffId}`, uuidFromName.URL)}.sqlite`;
 
-export async function openDatabase(
-  sqlite: Sqlite,
-  fileName: string,
-): Promise<SqliteDatabase> {
-  const db = await sqlite.open(fileName);
+async function prepare(db: SqliteDatabase) {
   // What a role may no longer see must not linger in the file's free pages.
   await db.query('pragma secure_delete = on');
   const [stored] = await db.query<{user_version: number}>(
     'pragma user_version',
   );
   const due = STEPS.slice(stored?.user_version).flat();
-  if (due.length > 0) {
-    const stamp = `pragma user_version = ${STEPS.length}`;
-    await db.batch([...due, stamp].map(sql => ({sql})));
+  if (due.length === 0) return;
+  const stamp = `pragma user_version = ${STEPS.length}`;
+  await db.batch([...due, stamp].map(sql => ({sql})));
+}
+
+export async function openDatabase(sqlite: Sqlite, fileName: string) {
+  const db = await sqlite.open(fileName);
+  try {
+    await prepare(db);
+    return db;
+  } catch (error) {
+    await db.close();
+    throw error;
   }
-  return db;
 }

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {Catalogue} from './catalogue';
-import {coalesce} from './coalesce';
+import {oneAtATime} from './oneAtATime';
 import {useCatalogue} from './useCatalogue';
 import type {Topic} from './writes';
 
@@ -23,7 +23,7 @@ export function useLiveRead<Data>(topics: readonly Topic[], read: Read<Data>) {
   const latest = useRef({catalogue, read});
 
   const [refetch] = useState(() =>
-    coalesce(async () => {
+    oneAtATime(async () => {
       const {catalogue, read} = latest.current;
       try {
         setAnswer({read, data: await read(catalogue)});

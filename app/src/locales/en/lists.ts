@@ -48,7 +48,7 @@ export const lists = {
     income: 'Income',
   },
   entry: {
-    title: 'Entry settings',
+    title: 'Entry configuration',
     about:
       'What each kind of document starts with and insists on, for everyone in the company.',
     warehouse: 'Default warehouse',

@@ -27,6 +27,7 @@ export const members = {
     take: 'Take off',
     amount: 'Amount',
     now: 'The balance is {{amount}} now.',
+    holdsOnly: 'The card holds only {{amount}}.',
     note: 'Reason',
     done: 'The balance is now {{amount}}.',
   },

@@ -53,6 +53,7 @@ export const partners = {
   openingReceivable: 'They owed you',
   openingPayable: 'You owed them',
   settled: 'Nothing owed',
+  overdue: '{{amount}} is overdue.',
   standing: {
     receivable: {
       owed: 'Owes {{amount}}',

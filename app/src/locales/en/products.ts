@@ -46,8 +46,6 @@ export const products = {
   },
   photo: {
     title: 'Photo',
-    add: 'Add a photo',
-    change: 'Change the photo',
     take: 'Take a photo',
     pick: 'Choose from the library',
     remove: 'Remove the photo',

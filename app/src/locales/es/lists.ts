@@ -53,7 +53,7 @@ export const lists: Translation<typeof source> = {
     income: 'Ingresos',
   },
   entry: {
-    title: 'Ajustes de registro',
+    title: 'Configuración de documentos',
     about:
       'Con qué empieza y qué exige cada tipo de documento, para toda la empresa.',
     warehouse: 'Almacén predeterminado',

@@ -30,6 +30,7 @@ export const members: Translation<typeof source> = {
     take: 'Restar',
     amount: 'Importe',
     now: 'El saldo actual es {{amount}}.',
+    holdsOnly: 'La tarjeta solo tiene {{amount}}.',
     note: 'Motivo',
     done: 'El saldo ahora es {{amount}}.',
   },

@@ -56,6 +56,7 @@ export const partners: Translation<typeof source> = {
   openingReceivable: 'Te debía',
   openingPayable: 'Le debías',
   settled: 'Sin deuda',
+  overdue: 'Hay {{amount}} vencidos.',
   standing: {
     receivable: {
       owed: 'Debe {{amount}}',

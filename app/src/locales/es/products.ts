@@ -48,8 +48,6 @@ export const products: Translation<typeof source> = {
   },
   photo: {
     title: 'Foto',
-    add: 'Añadir una foto',
-    change: 'Cambiar la foto',
     take: 'Hacer una foto',
     pick: 'Elegir de la galería',
     remove: 'Quitar la foto',

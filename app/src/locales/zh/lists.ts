@@ -50,7 +50,7 @@ export const lists: Translation<typeof source> = {
     income: '收入',
   },
   entry: {
-    title: '开单设置',
+    title: '录单配置',
     about: '每种单据的默认值和必填项，对全公司生效。',
     warehouse: '默认仓库',
     account: '默认账户',

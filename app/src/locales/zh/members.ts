@@ -28,6 +28,7 @@ export const members: Translation<typeof source> = {
     take: '扣减',
     amount: '金额',
     now: '当前余额为 {{amount}}。',
+    holdsOnly: '卡内余额只有 {{amount}}。',
     note: '原因',
     done: '余额已调整为 {{amount}}。',
   },

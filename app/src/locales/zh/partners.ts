@@ -52,6 +52,7 @@ export const partners: Translation<typeof source> = {
   openingReceivable: '期初应收',
   openingPayable: '期初应付',
   settled: '无欠款',
+  overdue: '已逾期 {{amount}}。',
   standing: {
     receivable: {
       owed: '应收 {{amount}}',

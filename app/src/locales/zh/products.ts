@@ -48,8 +48,6 @@ export const products: Translation<typeof source> = {
   },
   photo: {
     title: '照片',
-    add: '添加照片',
-    change: '更换照片',
     take: '拍照',
     pick: '从相册选择',
     remove: '移除照片',

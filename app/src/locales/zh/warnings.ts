@@ -9,7 +9,7 @@ export const warnings: Translation<typeof source> = {
   },
   minimum: '最低 {{limit}}',
   maximum: '最高 {{limit}}',
-  unpaid_other: '超过 {{count}} 天未付',
+  unpaid_other: '{{amount}} 超过 {{count}} 天未付',
   none: '没有预警',
   noneHint: '库存低于下限或高于上限，或客户欠款超过账期时，会在这里提醒你。',
   reorder: '一键补货',

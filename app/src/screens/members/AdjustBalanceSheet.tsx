@@ -28,10 +28,15 @@ export function AdjustBalanceSheet({card, onClose}: Props) {
   const [sign, setSign] = useState('');
   // One id for the sheet, so that saving again after a lost reply adjusts only once.
   const [id] = useState(() => newId());
+  const held = format.money(card.balance);
 
   const form = useAppForm({
     schema,
     defaultValues: {amount: '', note: ''},
+    explain({fields}) {
+      if (sign && fields?.amount === 'too_large')
+        return {amount: t('members.adjust.holdsOnly', {amount: held})};
+    },
     async onSubmit({amount, note}) {
       const {balance} = await adjust({
         params: {id: card.id},
@@ -60,7 +65,7 @@ export function AdjustBalanceSheet({card, onClose}: Props) {
         control={form.control}
         name="amount"
         label={t('members.adjust.amount')}
-        hint={t('members.adjust.now', {amount: format.money(card.balance)})}
+        hint={t('members.adjust.now', {amount: held})}
       />
       <FormTextField
         control={form.control}

@@ -6,9 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {StatCard} from '../../components/StatCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useOverdue} from '../../services/warningsApi';
 import {CallButton} from '../records/CallButton';
 import {FactsCard} from '../records/FactsCard';
 import {InactiveBadge} from '../records/InactiveBadge';
@@ -43,6 +45,7 @@ export function PartnerSummary({partner}: {partner: Partner}) {
   const format = useFormat();
   const {roles} = usePermissions();
   const {creditDays} = usePartnerText();
+  const overdue = useOverdue(partner);
   const {creditLimit, receivable} = partner;
   const balances = balancesOf(partner);
   const creditLeft =
@@ -64,6 +67,12 @@ export function PartnerSummary({partner}: {partner: Partner}) {
           ))}
         </View>
       )}
+      {overdue ? (
+        <Notice
+          tone="bad"
+          message={t('partners.overdue', {amount: format.money(overdue)})}
+        />
+      ) : null}
       {balances.some(({side}) => canReadReport(roles, statementOf(side))) && (
         <ListRow
           icon="document-text-outline"

@@ -16,16 +16,17 @@ export function MovementRow({movement}: {movement: StockMovement}) {
   const {type, documentId, number, date, warehouseId, qty} = movement;
   const incoming = dec(qty).gt(ZERO);
   const warehouse = warehouses.find(({id}) => id === warehouseId);
+  const what = t(
+    type === 'opening'
+      ? 'products.openingStock'
+      : `common.documentTiles.${type}`,
+  );
 
   return (
     <ListRow
       icon={type === 'opening' ? 'flag-outline' : documentLooks[type].icon}
-      title={t(
-        type === 'opening'
-          ? 'products.openingStock'
-          : `common.documentTiles.${type}`,
-      )}
-      subtitle={joinNotes(number, warehouses.length > 1 && warehouse?.name)}
+      title={joinNotes(what, warehouses.length > 1 && warehouse?.name)}
+      subtitle={number}
       value={(incoming ? '+' : '') + format.qty(qty)}
       valueTone={incoming ? 'good' : 'ink'}
       valueNote={date ? format.date(date) : undefined}

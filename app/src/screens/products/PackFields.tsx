@@ -1,3 +1,4 @@
+import {MOST_PACKS} from '@stockslip/core/api/records';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,8 +9,6 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {ScannedField} from '../records/ScannedField';
 import type {ProductControl} from './productForm';
-
-const MOST_PACKS = 5;
 
 const BLANK_PACK = {
   unit: '',

@@ -1,9 +1,9 @@
 import {base64} from '@scure/base';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {ActionSheet} from '../../components/ActionSheet';
-import {Tap} from '../../components/Tap';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/useToast';
 import {useDevices} from '../../devices/useDevices';
@@ -23,23 +23,13 @@ export function PhotoField({photoUrl, change, onChange}: Props) {
   const {t} = useTranslation();
   const toast = useToast();
   const {photos, permissions} = useDevices();
-  const [choosing, setChoosing] = useState(false);
 
-  const stored = usePhotoSource(change === undefined ? photoUrl : null);
+  const keptUrl = change === undefined ? photoUrl : null;
+  const kept = usePhotoSource(keptUrl);
   const chosen = useMemo(
     () => change && {uri: `data:image/jpeg;base64,${base64.encode(change)}`},
     [change],
   );
-  const hasPhoto = Boolean(change === undefined ? photoUrl : change);
-
-  async function obtain(photo: () => Promise<Uint8Array | null>) {
-    try {
-      const bytes = await photo();
-      if (bytes) onChange(bytes);
-    } catch {
-      toast({message: t('products.photo.unreadable'), tone: 'bad'});
-    }
-  }
 
   async function take() {
     if ((await permissions.request('camera')) === 'granted')
@@ -55,42 +45,48 @@ export function PhotoField({photoUrl, change, onChange}: Props) {
     return null;
   }
 
-  const actions: Action[] = [
-    {
-      label: t('products.photo.take'),
-      icon: 'camera-outline',
-      onPress: () => obtain(take),
-    },
-    {
-      label: t('products.photo.pick'),
-      icon: 'images-outline',
-      onPress: () => obtain(() => photos.pick()),
-    },
-  ];
-  const remove: Action = {
-    label: t('products.photo.remove'),
-    icon: 'trash-outline',
-    destructive: true,
-    onPress: () => onChange(photoUrl ? null : undefined),
-  };
+  const accept = (photo: Promise<Uint8Array | null>) =>
+    photo.then(
+      bytes => bytes && onChange(bytes),
+      () => toast({message: t('products.photo.unreadable'), tone: 'bad'}),
+    );
 
   return (
-    <>
-      <Tap
-        className="items-center gap-1.5 self-center"
-        onPress={() => setChoosing(true)}
-      >
-        <PhotoTile source={chosen ?? stored} size="lg" />
-        <Text variant="caption" weight="semibold" tone="accent">
-          {t(hasPhoto ? 'products.photo.change' : 'products.photo.add')}
+    <Card
+      label={t('products.photo.title')}
+      className="flex-row items-center gap-4"
+    >
+      <PhotoTile source={chosen ?? kept} size="lg" />
+      <View className="flex-1 gap-2">
+        <Text variant="caption" weight="semibold">
+          {t('products.photo.title')}
         </Text>
-      </Tap>
-      <ActionSheet
-        visible={choosing}
-        title={t('products.photo.title')}
-        actions={hasPhoto ? [...actions, remove] : actions}
-        onClose={() => setChoosing(false)}
-      />
-    </>
+        <View className="flex-row gap-2">
+          <IconButton
+            label={t('products.photo.take')}
+            icon="camera-outline"
+            variant="raised"
+            tone="accent"
+            onPress={() => accept(take())}
+          />
+          <IconButton
+            label={t('products.photo.pick')}
+            icon="images-outline"
+            variant="raised"
+            tone="accent"
+            onPress={() => accept(photos.pick())}
+          />
+          {chosen || keptUrl ? (
+            <IconButton
+              label={t('products.photo.remove')}
+              icon="trash-outline"
+              variant="raised"
+              tone="bad"
+              onPress={() => onChange(photoUrl ? null : undefined)}
+            />
+          ) : null}
+        </View>
+      </View>
+    </Card>
   );
 }

@@ -12,7 +12,8 @@ import {InactiveBadge} from '../records/InactiveBadge';
 import {joinNotes} from '../records/joinNotes';
 import {RecordHeading} from '../records/RecordHeading';
 import {StockBadge} from '../stock/StockBadge';
-import {StockTable, StockUpdated} from '../stock/StockTable';
+import {StockTable} from '../stock/StockTable';
+import {StockUpdated} from '../stock/StockUpdated';
 import {useStockText} from '../stock/useStockText';
 import {ProductThumb} from './ProductThumb';
 
@@ -74,7 +75,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
           <ListRow
             key={pack.unit}
             bare
-            title={`${pack.unit} = ${withUnit(pack.factor, unit)}`}
+            title={`${withUnit('1', pack.unit)} = ${withUnit(pack.factor, unit)}`}
             subtitle={pack.barcode}
             value={format.money(packPrice(product, pack, 'retailPrice'))}
             valueNote={t('products.atWholesale', {

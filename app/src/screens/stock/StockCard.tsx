@@ -13,7 +13,8 @@ import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
 import {ProductThumb} from '../products/ProductThumb';
 import {joinNotes} from '../records/joinNotes';
 import {StockBadge} from './StockBadge';
-import {StockTable, StockUpdated} from './StockTable';
+import {StockTable} from './StockTable';
+import {StockUpdated} from './StockUpdated';
 import {useStockText} from './useStockText';
 
 interface Props {

@@ -2,94 +2,109 @@ import type {StockLevel} from '@stockslip/core/api/stock';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import {DetailRow} from '../../components/DetailRow';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useWarehouses} from '../../sync/useLists';
-import {useSyncStatus} from '../../sync/useSync';
 
 /** Figures are tabular, so a column's width follows from its longest text. */
-const CHARACTER_WIDTH = 9;
-const NARROWEST_COLUMN = 5;
+const CHARACTER_WIDTH = 9.5;
+const COLUMN_GAP = 10;
+const NARROWEST_NAME = 72;
+/** The screen's gutters and the card's padding. */
+const MARGINS = 62;
 
-/** A product's stock in each warehouse. Figures too wide to stand beside the name go under it. */
-export function StockTable({levels}: {levels: StockLevel[]}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {can} = usePermissions();
-  const {fontScale} = useWindowDimensions();
+interface Row {
+  name: string;
+  cells: (string | undefined)[];
+}
 
-  const rows = useWarehouses().flatMap(({id, name, active}) => {
-    const level = levels.find(({warehouseId}) => warehouseId === id);
-    if (!level || (!active && isZero(level.qty))) return [];
-    const {qty, avgCost, value} = level;
-    const costs =
-      avgCost && value ? [format.price(avgCost), format.amount(value)] : [];
-    return {id, name, cells: [format.qty(qty), ...costs]};
-  });
-  if (rows.length === 0) return <Text tone="muted">{t('stock.never')}</Text>;
-
-  const head = {
-    id: 'head',
-    name: t('stock.warehouse'),
-    cells: [
-      t('stock.qty'),
-      ...(can('seeCost') ? [t('stock.cost'), t('stock.value')] : []),
-    ],
-  };
-  const widths = head.cells.map((_, column) => {
-    const lengths = [head, ...rows].map(row => row.cells[column]?.length ?? 0);
-    return Math.max(NARROWEST_COLUMN, ...lengths) * CHARACTER_WIDTH * fontScale;
-  });
-
+function TableRow({
+  name,
+  cells,
+  widths,
+  head,
+}: Row & {widths: number[]; head?: boolean}) {
+  const cell = head
+    ? ({role: 'columnheader', variant: 'label'} as const)
+    : ({role: 'cell'} as const);
   return (
-    <View role="table" aria-label={t('stock.byWarehouse')} className="gap-1.5">
-      {[head, ...rows].map(row => {
-        const cell =
-          row === head
-            ? ({role: 'columnheader', variant: 'label'} as const)
-            : ({role: 'cell'} as const);
-        return (
-          <View
-            key={row.id}
-            role="row"
-            className="flex-row flex-wrap gap-x-2.5"
-          >
-            <Text {...cell} className="shrink grow basis-24">
-              {row.name}
-            </Text>
-            <View className="ml-auto shrink flex-row flex-wrap justify-end gap-x-2.5">
-              {widths.map((minWidth, column) => (
-                <Text
-                  {...cell}
-                  key={column}
-                  className="text-right"
-                  style={{minWidth}}
-                >
-                  {row.cells[column]}
-                </Text>
-              ))}
-            </View>
-          </View>
-        );
-      })}
+    <View role="row" className="flex-row">
+      <Text {...cell} numberOfLines={head ? 1 : 3} className="flex-1">
+        {name}
+      </Text>
+      {widths.map((minWidth, column) => (
+        <Text key={column} {...cell} className="text-right" style={{minWidth}}>
+          {cells[column]}
+        </Text>
+      ))}
     </View>
   );
 }
 
-export function StockUpdated({levels}: {levels: StockLevel[]}) {
+/** A product's stock in each warehouse. Figures too wide for a table are listed one under another. */
+export function StockTable({levels}: {levels: StockLevel[]}) {
   const {t} = useTranslation();
   const format = useFormat();
-  // The status changes at least once a minute, which keeps "2 minutes ago" true.
-  useSyncStatus();
-  const latest = levels
-    .map(level => level.updatedAt)
-    .sort()
-    .at(-1);
-  if (!latest) return null;
-  return (
-    <Text variant="caption" className="shrink">
-      {t('stock.updated', {when: format.ago(latest)})}
-    </Text>
+  const {can} = usePermissions();
+  const warehouses = useWarehouses();
+  const {width, fontScale} = useWindowDimensions();
+
+  const rows = warehouses.flatMap(({id, name, active}) => {
+    const level = levels.find(({warehouseId}) => warehouseId === id);
+    if (!level || (!active && isZero(level.qty))) return [];
+    const {qty, avgCost, value} = level;
+    const cells = [
+      format.qty(qty),
+      avgCost && format.price(avgCost),
+      value && format.amount(value),
+    ];
+    return {id, name, cells};
+  });
+  if (rows.length === 0) return <Text tone="muted">{t('stock.never')}</Text>;
+
+  const headings = can('seeCost')
+    ? [t('stock.qty'), t('stock.cost'), t('stock.value')]
+    : [t('stock.qty')];
+  const widths = headings.map((heading, column) => {
+    const lengths = rows.map(({cells}) => cells[column]?.length ?? 0);
+    return (
+      Math.max(heading.length, ...lengths) * CHARACTER_WIDTH * fontScale +
+      COLUMN_GAP
+    );
+  });
+  const needed = widths.reduce(
+    (sum, each) => sum + each,
+    NARROWEST_NAME * fontScale,
+  );
+
+  return needed <= width - MARGINS ? (
+    <View role="table" aria-label={t('stock.byWarehouse')} className="gap-1.5">
+      <TableRow
+        head
+        name={t('stock.warehouse')}
+        cells={headings}
+        widths={widths}
+      />
+      {rows.map(row => (
+        <TableRow key={row.id} {...row} widths={widths} />
+      ))}
+    </View>
+  ) : (
+    <View className="gap-2">
+      {rows.map(({id, name, cells}) => (
+        <View key={id}>
+          <Text variant="strong">{name}</Text>
+          {headings.map((heading, column) => (
+            <DetailRow
+              key={heading}
+              label={heading}
+              value={cells[column] ?? ''}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }

@@ -6,6 +6,7 @@ test.each([
   ['24.000', 'case', 'en', '1 case'],
   ['48.500', 'box', 'en', '2 boxes + 0.5'],
   ['48.000', 'tray of 24', 'en', '2 tray of 24'],
+  ['48.000', 'Dozen', 'en', '2 Dozen'],
   ['77.000', '箱', 'zh', '3 箱 + 5'],
   ['23.000', 'case', 'en', undefined],
   ['-30.000', 'case', 'en', undefined],

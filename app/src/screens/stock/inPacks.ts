@@ -3,6 +3,8 @@ import {splitQty} from '@stockslip/core/records/packs';
 import type {Language} from '@stockslip/core/text/languages';
 import pluralize from 'pluralize';
 
+pluralize.addUncountableRule(/^(each|dozen|gross)$/i);
+
 /** Units are the shop's own words, so only a plain English one is made plural. */
 export const unitFor = (qty: string, unit: string, language: Language) =>
   language === 'en' && qty !== '1' && /^[a-z]{3,}$/i.test(unit)

@@ -1,7 +1,8 @@
 import type {Product} from '@stockslip/core/api/records';
+import {dec} from '@stockslip/core/numbers/decimal';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import {inPacks} from './inPacks';
+import {inPacks, unitFor} from './inPacks';
 
 export function useStockText() {
   const language = useLanguage();
@@ -9,7 +10,7 @@ export function useStockText() {
   return {
     inPacks: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
       inPacks(product, qty, language, format.qty),
-    withUnit: (qty: string, unit: string | null) =>
-      `${format.qty(qty)} ${unit ?? ''}`.trim(),
+    withUnit: (qty: string, unit: string) =>
+      `${format.qty(qty)} ${unitFor(dec(qty).toString(), unit, language)}`,
   };
 }

@@ -30,8 +30,10 @@ export function WarningRow({warning}: {warning: Warning}) {
   return kind === 'overdue' ? (
     <ListRow
       {...row}
-      subtitle={t('warnings.unpaid', {count: Number(limit)})}
-      value={format.money(figure)}
+      subtitle={t('warnings.unpaid', {
+        count: Number(limit),
+        amount: format.money(figure),
+      })}
       onPress={() => navigation.navigate('PartnerDetail', {id})}
     />
   ) : (

@@ -3,7 +3,7 @@
  * each caller's promise settles after a run that began no earlier than its call.
  * The job must not reject.
  */
-export function coalesce(job: () => Promise<void>) {
+export function oneAtATime(job: () => Promise<void>) {
   let running: Promise<void> | undefined;
   let waiting: Promise<void> | undefined;
 

@@ -1,0 +1,20 @@
+import type {StockLevel} from '@stockslip/core/api/stock';
+import {useTranslation} from 'react-i18next';
+import {Text} from '../../components/Text';
+import {useAgo} from '../records/useAgo';
+
+export function StockUpdated({levels}: {levels: StockLevel[]}) {
+  const {t} = useTranslation();
+  const when = useAgo(
+    levels
+      .map(level => level.updatedAt)
+      .sort()
+      .at(-1),
+  );
+  if (!when) return null;
+  return (
+    <Text variant="caption" className="shrink">
+      {t('stock.updated', {when})}
+    </Text>
+  );
+}

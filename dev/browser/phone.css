@@ -16,6 +16,12 @@ body,
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its size, as on a phone. At no height, FlashList would draw every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .date-picker {
   margin: auto;
   padding: 20px;

@@ -70,6 +70,19 @@ test('a start without a network stays signed in, and a refused refresh leads bac
   ).toBeNull();
 });
 
+test('a screen that could not load fills in by itself when the server is back', async () => {
+  const phone = await openPhone((await newCompany(server)).owner);
+  await phone.goTo('Settings');
+  await phone.page.route(`${server.url}/**`, route => route.abort());
+  await phone.tap(/^Staff and roles/);
+  await phone.see('No connection');
+  await phone.see(/^Offline$/);
+
+  await phone.page.unrouteAll();
+  await phone.control('button', /^Sam/).waitFor();
+  await phone.see(/^Online$/);
+});
+
 test('someone who joins a second company can switch between the two', async () => {
   const own = await newCompany(server, {name: 'North Depot'});
   const other = await newCompany(server, {name: 'South Depot'});

@@ -1,12 +1,11 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {DraftKeeper} from '../features/drafts/DraftKeeper';
 import {selectSession} from '../features/session/selectors';
-import {useOnline} from '../hooks/useOnline';
 import {SessionContext} from '../hooks/useSession';
 import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
-import {api, TAGS} from '../services/api';
+import {api, request, settle, TAGS} from '../services/api';
 import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
@@ -23,14 +22,9 @@ export function SessionGate() {
 
 function SignedIn() {
   const me = useAppSelector(state => state.session.me);
-  const reachable = useAppSelector(state => state.session.reachable);
   const session = useAppSelector(selectSession);
-  // While the server is away, asking who we are is also how we learn that it is back.
-  const {error, refetch} = useMeQuery(undefined, {
-    pollingInterval: reachable ? 0 : PROBE_INTERVAL_MS,
-    selectFromResult: result => ({error: result.error}),
-  });
-  useReloadWhenBackOnline();
+  const {error, refetch} = useMeQuery();
+  useProbeWhileAway();
 
   if (!me) return <WaitingScreen error={error} onRetry={refetch} />;
   if (!session) return <CreateCompanyScreen companies={me.companies} />;
@@ -44,13 +38,17 @@ function SignedIn() {
   );
 }
 
-function useReloadWhenBackOnline() {
+/** While the server is away, asks after it now and then, and reloads what is on screen once it answers. */
+function useProbeWhileAway() {
   const dispatch = useAppDispatch();
-  const online = useOnline();
-  const wasOnline = useRef(online);
+  const reachable = useAppSelector(state => state.session.reachable);
+
   useEffect(() => {
-    if (online && !wasOnline.current)
-      dispatch(api.util.invalidateTags([...TAGS]));
-    wasOnline.current = online;
-  }, [online, dispatch]);
+    if (reachable) return;
+    const probe = setInterval(async () => {
+      const outcome = await settle(dispatch(request('health')));
+      if ('data' in outcome) dispatch(api.util.invalidateTags([...TAGS]));
+    }, PROBE_INTERVAL_MS);
+    return () => clearInterval(probe);
+  }, [reachable, dispatch]);
 }

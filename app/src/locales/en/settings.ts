@@ -6,7 +6,7 @@ export const settings = {
     phone: 'This phone',
     you: 'Signed in',
   },
-  staffNote: 'Invite people and choose what they do',
+  staffNote: 'Who works here, and at what',
   warehouses: 'Warehouses',
   warehousesNote: 'Where stock is kept',
   accounts: 'Accounts',

@@ -9,7 +9,7 @@ export const home: Translation<typeof source> = {
   onThisPhone: 'sin registrar',
   warnings_one: '{{count}} aviso',
   warnings_other: '{{count}} avisos',
-  stockAndDebts: 'stock y deudas',
+  stockAndDebts: 'stock, deudas',
   kinds: {
     overdue_one: '{{count}} vencido',
     overdue_other: '{{count}} vencidos',

@@ -21,7 +21,7 @@ export function Reminders() {
   );
 
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row gap-3">
       <Reminder
         icon="create-outline"
         title={t('home.drafts', {count: drafts})}

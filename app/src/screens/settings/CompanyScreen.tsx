@@ -5,15 +5,14 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
-import {useToast} from '../../components/useToast';
 import {useSession} from '../../hooks/useSession';
-import type {ScreenProps} from '../../navigation/types';
 import {useUpdateCompanyMutation} from '../../services/companyApi';
+import {useLeaveSaved} from '../records/useLeaveSaved';
 import {TimeZoneField} from './TimeZoneField';
 
-export function CompanyScreen({navigation}: ScreenProps<'Company'>) {
+export function CompanyScreen() {
   const {t} = useTranslation();
-  const toast = useToast();
+  const leaveSaved = useLeaveSaved();
   const {name, currency, timeZone, waiveLimit} = useSession().company;
   const [updateCompany] = useUpdateCompanyMutation();
 
@@ -22,8 +21,7 @@ export function CompanyScreen({navigation}: ScreenProps<'Company'>) {
     defaultValues: {name, timeZone, waiveLimit},
     async onSubmit(body) {
       await updateCompany({body}).unwrap();
-      toast({message: t('common.saved')});
-      navigation.goBack();
+      leaveSaved();
     },
   });
 

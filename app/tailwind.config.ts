@@ -10,8 +10,8 @@ export default {
   // On a phone each weight is a font file of its own, so `font-bold` names a family.
   corePlugins: {fontWeight: false},
   theme: {
-    fontFamily: fonts,
     extend: {
+      fontFamily: fonts,
       colors: Object.fromEntries(
         Object.keys(palettes.dark).map(name => [
           name,

@@ -25,13 +25,19 @@ const worklets = {
   },
 } satisfies Plugin;
 
+/** The React Native plugin defines `global` as `window`, which SQLite's worker lacks. */
+const globalInWorkers: Plugin = {
+  name: 'global-in-workers',
+  config: () => ({define: {global: 'globalThis'}}),
+};
+
 /** The dev page and the app inside it, for `npm run dev` and the browser tests alike. */
 export const viteConfig = (): InlineConfig => ({
   configFile: false,
   root: here('browser'),
 
   logLevel: 'warn',
-  plugins: [rnw({jsxImportSource: 'nativewind'}), worklets],
+  plugins: [rnw({jsxImportSource: 'nativewind'}), worklets, globalInWorkers],
   css: {postcss: {plugins: [tailwind(here('../app/tailwind.config.ts'))]}},
   worker: {format: 'es'},
   optimizeDeps: {

@@ -6,7 +6,7 @@
     <title>Stockslip</title>
     <link rel="icon" href="data:," />
   </head>
-  <body>
+  <body style="background: #5b5eea">
     <div id="root"></div>
     <script type="module" src="./phone.tsx"></script>
   </body>

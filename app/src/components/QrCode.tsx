@@ -1,28 +1,15 @@
-import qrcode from 'qrcode-generator';
+import {qrModules} from '@stockslip/core/slips/qrModules';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useColors} from '../theme/useColors';
 
-/** The blank border, in modules, that readers need. */
-const QUIET_ZONE = 4;
-
-const ALPHANUMERIC = /^[0-9A-Z $%*+./:-]*$/;
-
 function draw(value: string) {
-  const code = qrcode(0, 'M');
-  code.addData(value, ALPHANUMERIC.test(value) ? 'Alphanumeric' : 'Byte');
-  code.make();
-
-  const count = code.getModuleCount();
-  let path = '';
-  for (let row = 0; row < count; row++) {
-    for (let column = 0; column < count; column++) {
-      if (code.isDark(row, column))
-        path += `M${column + QUIET_ZONE} ${row + QUIET_ZONE}h1v1h-1z`;
-    }
-  }
-  return {path, side: count + 2 * QUIET_ZONE};
+  const modules = qrModules(value);
+  const squares = modules.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return {path: squares.join(''), side: modules.length};
 }
 
 interface Props {

@@ -69,8 +69,9 @@ export const runningFunds =
     const moves = entriesUpTo(books, books.accountEntries, request).map(
       entry => {
         const change = dec(entry.amount);
+        const {partnerId} = books.documents.get(entry.documentId ?? '') ?? {};
         return {
-          about: entry,
+          about: {...entry, partnerId},
           change,
           figures: {in: max(change, ZERO), out: max(change.neg(), ZERO)},
         };

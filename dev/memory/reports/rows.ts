@@ -77,7 +77,9 @@ const compareText = (a = '', b = '') =>
 const compareNames = (report: ReportDefinition, a: ReportRow, b: ReportRow) =>
   compareText(
     ...[a, b].map(row => fold(namesOf(report, row).join('\u0001'))),
-  ) || Number(a.correction) - Number(b.correction);
+  ) ||
+  compareText(a.date, b.date) ||
+  Number(a.correction) - Number(b.correction);
 
 /** Documents come newest first, and other rows alphabetically. */
 export function rowsOf(

@@ -61,7 +61,10 @@ export const dailyDebts =
     from (
       select date, partner_id, added, settled,
         coalesce(balance, 0) + sum(${change}) over (partition by partner_id order by date) as closing
-      from (select date, partner_id, ${changes} from ${debtEntries(scope, side)} group by partner_id, date) moved
+      from (
+        select date, partner_id, ${changes} from ${debtEntries(scope, side)}
+        group by partner_id, date having sum(weight) > 0
+      ) moved
       left join openings using (partner_id)
     ) days`,
     totals: carriedOver(change),

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {baseQty} from '../documents/amounts';
 import type {GoodsLine} from '../drafts/draft';
-import {dec, isDecimalText, ZERO} from '../numbers/decimal';
+import {dec, isDecimalText, ZERO, type Decimal} from '../numbers/decimal';
 
 export const inspectionSchema = z.object({
   /** Only `partial` may finish with less than was ordered. */
@@ -25,7 +25,14 @@ export const NEW_INSPECTION: Inspection = {
   inspected: {},
 };
 
-export const orderedUnits = (line: GoodsLine) => baseQty(line.qty, line.factor);
+// Each scan sums the whole order, whose lines stay the same objects throughout.
+const unitsByLine = new WeakMap<GoodsLine, Decimal>();
+
+export function orderedUnits(line: GoodsLine) {
+  const units = unitsByLine.get(line) ?? baseQty(line.qty, line.factor);
+  unitsByLine.set(line, units);
+  return units;
+}
 
 export const inspectedUnits = (
   inspection: Inspection | null,

@@ -45,7 +45,10 @@ test('documents are found by type, dates, partner, number and status', async () 
   await phone.tap('Clear filters');
 
   await phone.tap('Partner: All');
-  await phone.tap(/^Hill Estate/);
+  await phone
+    .control('dialog', 'Partner')
+    .getByRole('button', {name: 'Hill Estate'})
+    .click();
   await expectListed(phone, old, purchase);
   await phone.tap('Dates: All');
   await phone.tap('To');

@@ -4,9 +4,8 @@ import {canPrint, type Charset} from './charsets';
 const CONTROLS_AND_SPACES = /[\x00-\x1f\x7f-\x9f\s]+/g;
 
 /** Soft hyphens, loose accents, joiners, direction marks, variation selectors and halves of a pair. */
-// eslint-disable-next-line no-misleading-character-class -- each is meant on its own
 const TAKES_NO_ROOM =
-  /[\u0300-\u036f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f\ud800-\udfff]/gu;
+  /[\u0300-\u036f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ud800-\udfff]|[\ufe00-\ufe0f]/gu;
 
 const NOT_ASCII = /[^ -~]/gu;
 

@@ -12,7 +12,7 @@ export const CHARSET_SAMPLES: Record<Charset, string> = {
   cp1252: 'Café niño ÁÍÓÚ œuf €9.50',
   gbk: '中文打印 茶叶 ￥9.50',
   gb18030: '中文打印 茶叶 䶮 €9.50',
-  utf8: '中文打印 Café niño €9.50',
+  utf8: '中文打印 niño €9.50',
 };
 
 export const charsetLabel = (charset: Charset) =>

@@ -27,7 +27,7 @@ export function DocumentRow({document}: {document: DocumentSummary}) {
       badge={
         voided && <Badge label={t('documents.statuses.voided')} tone="bad" />
       }
-      value={hasTotal(document) ? format.money(document.total) : undefined}
+      value={hasTotal(document) ? format.amount(document.total) : undefined}
       valueTone={voided ? 'muted' : 'ink'}
       valueNote={periodText({from: date, to: date})}
       onPress={() => navigation.push('DocumentDetail', {id})}

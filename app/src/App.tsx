@@ -14,11 +14,13 @@ import {DevicesContext} from './devices/useDevices';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {SessionGate} from './navigation/SessionGate';
+import {serverClock} from './services/serverClock';
 import {useAppSelector} from './store/hooks';
 import {openStore} from './store/store';
 import {ThemeProvider} from './theme/ThemeProvider';
 
-export function App({devices}: {devices: Devices}) {
+export function App({devices: given}: {devices: Devices}) {
+  const [devices] = useState(() => ({...given, clock: serverClock(given)}));
   const [{store, persistor}] = useState(() => openStore(devices));
   return (
     <DevicesContext value={devices}>

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import {afterAll, afterEach, expect, inject, test} from 'vitest';
 import {createClient} from '../../app/src/services/client';
+import {serverClock} from '../../app/src/services/serverClock';
 import {call} from '../../app/src/services/transport';
 import {newCompany} from '../support/company';
 import {startServer} from '../support/server';
@@ -168,6 +169,14 @@ test.each([
     expect(await phone.ask()).toMatchObject(sam);
   },
 );
+
+test('the app’s clock follows the server’s once that has answered', async () => {
+  const http = axios.create({adapter: 'fetch'});
+  const clock = serverClock({http, clock: {now: () => new Date('2001-06-01')}});
+  expect(clock.now().getUTCFullYear()).toBe(2001);
+  const {headers} = await http.get(`${server.url}/health`);
+  expect(clock.now().toUTCString()).toBe(headers.date);
+});
 
 test('signing out ends the sign-in on the server too', async () => {
   const {sales} = await newCompany(server);

@@ -1,0 +1,23 @@
+import type {Clock, Devices} from '../devices/devices';
+
+/** Within this, the difference is the network's delay or too small to matter. */
+const TOLERANCE_MS = 60_000;
+
+/** The phone's clock, put right by each of the server's replies, so that a phone set to the wrong day misdates nothing. */
+export function serverClock({
+  http,
+  clock,
+}: Pick<Devices, 'http' | 'clock'>): Clock {
+  let correction = 0;
+
+  http.interceptors.response.use(response => {
+    const {date, 'content-type': type} = response.headers;
+    if (date && String(type).startsWith('application/json')) {
+      const difference = Date.parse(date) - clock.now().getTime();
+      correction = Math.abs(difference) > TOLERANCE_MS ? difference : 0;
+    }
+    return response;
+  });
+
+  return {now: () => new Date(clock.now().getTime() + correction)};
+}

@@ -16,6 +16,8 @@ await build({
   minifyWhitespace: true,
   lineLimit: 200,
   legalComments: 'external',
+  // A dependency's misspelt manifest is nothing that an operator can act on.
+  logOverride: {'package.json': 'silent'},
   // The bundled CommonJS libraries still require Node's own modules.
   banner: {
     js: "import {createRequire as requireFor} from 'node:module'; const require = requireFor(import.meta.url);",

@@ -225,6 +225,39 @@ test('a cursor with an odd value inside gives no 5xx', async () => {
   );
 });
 
+test('a file of random bytes gives no 5xx, whatever it begins like', async () => {
+  const {owner, ids} = await tradingCompany(server);
+  const files = fc
+    .tuple(
+      fc.constantFrom(
+        '',
+        'PK\x03\x04',
+        '\xff\xd8\xff',
+        '\xff\xfe',
+        'code,name,unit\n',
+      ),
+      fc.uint8Array({size: 'medium'}),
+    )
+    .map(([start, rest]) =>
+      Buffer.concat([Buffer.from(start, 'latin1'), rest]),
+    );
+  const uploads = sampleCalls(ids).filter(
+    ({route}) => routes[route].uploadLimit,
+  );
+  expect(uploads).not.toEqual([]);
+  for (const {route, request} of uploads)
+    for (const body of fc.sample(files, {
+      seed: SEED,
+      numRuns: TRIES_FOR_EACH_ROUTE,
+    })) {
+      const response = await owner.send(route, {...request, body});
+      await response.arrayBuffer();
+      expect
+        .soft(response.status, `${route} ${body.toString('hex')}`)
+        .toBeLessThan(500);
+    }
+});
+
 test('a body that is no JSON object, or is too large, is refused on every route', async () => {
   const {owner, ids} = await tradingCompany(server);
   const rows = await watchRows(inject('databaseUrl'), [ids.company]);
@@ -270,11 +303,11 @@ test('a body that is no JSON object, or is too large, is refused on every route'
   expect(await rows()).toEqual(before);
 });
 
-test('a body packed with empty lines is refused within the cap on memory', async () => {
+test('a body packed with bad lines is refused within the cap on memory', async () => {
   const {owner, ids} = await tradingCompany(server);
   const body = JSON.stringify({
     ...sampleDocuments(ids).sale,
-    lines: Array(690_000).fill({}),
+    lines: Array(1_000_000).fill(0),
   });
   const replies = await Promise.all(
     [1, 2, 3, 4].map(() => sendRaw(owner, routes.postDocument, body)),

@@ -5,7 +5,7 @@ const AWAY_STATE = /^(08|28|3D|53|57|25006|25P03|55000)/;
 const NETWORK_CODE = /^E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)/;
 // pg gives these no code.
 const LOST_CONNECTION =
-  /^Connection terminated|not queryable$|^timeout exceeded when/;
+  /^Connection terminated|not queryable$|^timeout exceeded when|^Query read timeout/;
 
 /** Whether an error means that PostgreSQL cannot serve anyone just now. */
 export function isDatabaseAway(error: unknown) {

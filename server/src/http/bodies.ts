@@ -1,6 +1,4 @@
-import {invalid} from '@stockslip/core/api/errors';
 import type {Route} from '@stockslip/core/api/route';
-import {MOST_LINES} from '@stockslip/core/documents/input';
 import type {FastifyInstance} from 'fastify';
 
 const KIB = 1024;
@@ -11,15 +9,6 @@ const BODY_LIMIT = 2048 * KIB;
 export const bodyLimitOf = (route: Route) =>
   route.uploadLimit ??
   (route.access === 'public' ? PUBLIC_BODY_LIMIT : BODY_LIMIT);
-
-/** Zod checks every item before a list's length, and a million empty lines fit in a body. */
-export function withShortLists(body: unknown) {
-  if (typeof body === 'object' && body && !Array.isArray(body))
-    for (const [key, value] of Object.entries(body))
-      if (Array.isArray(value) && value.length > MOST_LINES)
-        throw invalid({[key]: 'too_many'});
-  return body;
-}
 
 /** Many clients name JSON as the type of a call that has no body, which Fastify would refuse. */
 export function acceptJson(app: FastifyInstance) {

@@ -9,7 +9,7 @@ import type {
 } from 'fastify';
 import type {Caller, Session} from '../auth/caller';
 import type {Live} from '../live/live';
-import {acceptBytes, bodyLimitOf, withShortLists} from './bodies';
+import {acceptBytes, bodyLimitOf} from './bodies';
 import type {Guard} from './guard';
 
 type Identity<R extends Route> = R['access'] extends 'public'
@@ -44,7 +44,7 @@ function callOf(route: Route, request: FastifyRequest, reply: FastifyReply) {
     query: route.query && parseOrRefuse(route.query, query),
     body: route.uploadLimit
       ? (body ?? Buffer.alloc(0))
-      : route.body && parseOrRefuse(route.body, withShortLists(body)),
+      : route.body && parseOrRefuse(route.body, body),
   };
 }
 

@@ -18,7 +18,8 @@ async function start() {
   console.log('Making the demo company…');
   const [pageUrl] = await Promise.all([
     startDevPage({apiUrl, mailbox}),
-    seedDemo({url: apiUrl, readCode: mailbox.codeFor}),
+    // Fewer days than usual, since they are posted again at every start.
+    seedDemo({url: apiUrl, readCode: mailbox.codeFor}, {days: 21}),
   ]);
   console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
   console.log('  Any code signs in, and nothing is kept once this stops.\n');

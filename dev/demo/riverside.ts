@@ -42,7 +42,7 @@ export const GOODS_BY_SUPPLIER: Record<string, Good[]> = {
     {code: 'ML-020', name: 'Whipping cream 1 L', unit: 'carton', cost: '3.70', price: '5.20', order: 6, demand: 3},
   ],
   'Northside Packaging': [
-    {code: 'PK-102', name: 'Paper cups 250 ml', spec: '50 cups', unit: 'sleeve', cost: '3.05', price: '4.75', order: 8, demand: 6, once: {buy: 180, keep: 6}},
+    {code: 'PK-102', name: 'Paper cups 250 ml', spec: '50 cups', unit: 'sleeve', cost: '3.05', price: '4.75', order: 8, demand: 6, once: {buy: 80, keep: 6}},
     {code: 'PK-103', name: 'Paper cups 350 ml', spec: '50 cups', unit: 'sleeve', cost: '3.55', price: '5.45', order: 20, demand: 7, pack: ['case', 20]},
     {code: 'PK-110', name: 'Cup lids', spec: '100 lids', unit: 'sleeve', cost: '2.40', price: '3.90', order: 10, demand: 6},
     {code: 'PK-120', name: 'Napkins', spec: '500 sheets', unit: 'pack', cost: '2.10', price: '3.40', order: 8, demand: 4},
@@ -56,7 +56,7 @@ export const GOODS_BY_SUPPLIER: Record<string, Good[]> = {
     {code: 'SG-001', name: 'Cane sugar', spec: 'Sold loose', unit: 'kg', cost: '1.05', price: '1.60', order: 25, demand: 3, pack: ['sack', 25]},
     {code: 'SG-003', name: 'Sugar sticks', spec: '200 sticks', unit: 'box', cost: '1.90', price: '3.10', order: 10, demand: 3, once: {buy: 1200, keep: 0}},
     {code: 'SG-010', name: 'Wildflower honey 1 kg', unit: 'jar', cost: '7.40', price: '11.00', order: 3, demand: 2},
-    {code: 'SY-021', name: 'Vanilla syrup 750 ml', unit: 'bottle', cost: '4.60', price: '7.25', order: 6, demand: 4, once: {buy: 72, keep: 0}},
+    {code: 'SY-021', name: 'Vanilla syrup 750 ml', unit: 'bottle', cost: '4.60', price: '7.25', order: 6, demand: 4, once: {buy: 36, keep: 0}},
     {code: 'SY-022', name: 'Caramel syrup 750 ml', unit: 'bottle', cost: '4.60', price: '7.25', order: 6, demand: 4, pack: ['case', 6]},
     {code: 'SY-023', name: 'Hazelnut syrup 750 ml', unit: 'bottle', cost: '4.75', price: '7.45', order: 6, demand: 2, pack: ['case', 6]},
     {code: 'BK-001', name: 'Almond biscotti', spec: '36 wrapped', unit: 'jar', cost: '9.60', price: '14.40', order: 3, demand: 3},
@@ -102,7 +102,7 @@ export const CUSTOMERS: Customer[] = [
   {name: 'Campus Kiosk', contact: 'Dev Rao', address: 'College Green', demand: 4},
   {name: 'Two Wheels Coffee Cart', contact: 'Sam Pike', address: 'Riverside Park', demand: 3},
   {name: 'Corner Books & Brew', contact: 'Ada Finch', address: '31 Chapel Row', demand: 2},
-  {name: 'Lakeside Diner', contact: 'Carl Boyd', address: '400 Shore Drive', demand: 2, creditDays: 14, late: true},
+  {name: 'Lakeside Diner', contact: 'Carl Boyd', address: '400 Shore Drive', demand: 2, creditDays: 7, late: true},
 ];
 
 // prettier-ignore

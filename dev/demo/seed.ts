@@ -8,13 +8,15 @@ import {openShop} from './shop';
 import {trade} from './trade';
 
 const DEMO_COMPANY = 'Riverside Wholesale';
-const DAYS_OF_TRADE = 60;
 
 /**
  * Makes the demo company through the API, with its trade up to today. Run
  * again, it changes no record and adds only the days since the last document.
  */
-export async function seedDemo(target: Target, now = new Date()) {
+export async function seedDemo(
+  target: Target,
+  {days = 60, now = new Date()} = {},
+) {
   const {api, company} = await openCompany(target, DEMO_OWNER.address, {
     name: DEMO_COMPANY,
     currency: 'USD',
@@ -31,11 +33,11 @@ export async function seedDemo(target: Target, now = new Date()) {
   const today = dayIn(company.timeZone, now);
   const opened = shiftDay(
     latest ? dayIn(company.timeZone, new Date(company.createdAt)) : today,
-    -DAYS_OF_TRADE,
+    -days,
   );
   const missed = latest
-    ? Math.min(daysBetween(latest.date, today) - 1, DAYS_OF_TRADE)
-    : DAYS_OF_TRADE;
+    ? Math.min(daysBetween(latest.date, today) - 1, days)
+    : days;
   const shop = openShop(api, await readCatalogue(api));
   try {
     for (let ago = missed; ago >= 0; ago--) {

@@ -10,7 +10,7 @@ import {onBothServers, TODAY} from './servers';
 
 onBothServers(server => {
   test('the demo company has all kinds of trade and warning, and a later start only adds the new days', async () => {
-    const seed = () => seedDemo(server, new Date(server.now));
+    const seed = () => seedDemo(server, {days: 21, now: new Date(server.now)});
     await seed();
     for (const {address, role} of DEMO_LOGINS) {
       const user = await signIn(server, address);

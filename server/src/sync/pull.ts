@@ -13,7 +13,8 @@ import {
   type Source,
 } from './sources';
 
-export const ROWS_PER_PAGE = 4000;
+/** About 300 kB, which a poor connection still carries before the app gives up. */
+export const ROWS_PER_PAGE = 1000;
 
 const longList = z.enum(['partners', 'products', 'stock']);
 type LongList = z.output<typeof longList>;
@@ -29,7 +30,7 @@ type Unfinished = z.output<typeof unfinished>;
 const position = z.object({
   viewer: z.string(),
   since: mark.nullable(),
-  round: z.object({began: mark, unfinished}).optional(),
+  round: z.object({began: mark, unfinished, remaining: z.int()}).optional(),
 });
 type Position = z.output<typeof position>;
 
@@ -50,7 +51,6 @@ function resume(cursor: string | undefined, viewer: string, now: Mark) {
 async function readLongLists(scope: Scope, from: Unfinished) {
   const left: Unfinished = {};
   let room = ROWS_PER_PAGE;
-  let remaining = 0;
 
   async function take<Row>(list: LongList, source: Source<Row>) {
     const start = from[list];
@@ -59,9 +59,7 @@ async function readLongLists(scope: Scope, from: Unfinished) {
     room -= rows.length;
     if (room === 0) {
       const lastRow = rows.at(-1);
-      const last = lastRow ? source.keyOf(lastRow) : start;
-      left[list] = last;
-      remaining += await source.count(last);
+      left[list] = lastRow ? source.keyOf(lastRow) : start;
     }
     return rows;
   }
@@ -72,7 +70,20 @@ async function readLongLists(scope: Scope, from: Unfinished) {
     products: await take('products', products),
     stock: await take('stock', stock),
   };
-  return {lists, left, remaining};
+  return {lists, left};
+}
+
+/** Counted once a round, and from then on only estimated. */
+async function rowsToCome(scope: Scope, left: Unfinished, before?: number) {
+  if (Object.keys(left).length === 0) return 0;
+  if (before !== undefined) return Math.max(1, before - ROWS_PER_PAGE);
+  const sources = longLists(scope);
+  let count = 0;
+  for (const list of longList.options) {
+    const last = left[list];
+    if (last) count += await sources[list].count(last);
+  }
+  return count;
 }
 
 /** `db` must read from one snapshot throughout. */
@@ -87,17 +98,18 @@ export async function pullChanges(
   const {since = null, round} = at ?? {};
   const scope = {db, caller, changed: changedBetween(since, now)};
 
-  const [shortLists, {lists, left, remaining}] = await Promise.all([
+  const [shortLists, {lists, left}] = await Promise.all([
     round ? NO_SHORT_LISTS : readShortLists(scope),
     readLongLists(
       scope,
       round?.unfinished ?? {partners: [], products: [], stock: []},
     ),
   ]);
+  const remaining = await rowsToCome(scope, left, round?.remaining);
   const began = round?.began ?? now;
   const next: Position =
     remaining > 0
-      ? {viewer, since, round: {began, unfinished: left}}
+      ? {viewer, since, round: {began, unfinished: left, remaining}}
       : {viewer, since: began};
   return {
     reset: Boolean(cursor) && !at,

@@ -24,21 +24,19 @@ async function afterTwoDays() {
 
 test('the dashboard compares with the day before, follows new sales, and opens down to a document', async () => {
   const {shop, sale, phone, report} = await afterTwoDays();
-  await phone.tap(/^Today’s sales \$50\.00 ▲ 25% on yesterday/i);
-  await phone
-    .control('button', /^Sales \$50\.00 ▲ 25% was \$40\.00/i)
-    .waitFor();
+  await phone.tap(/^Today’s sales \$50\.00 ▲ 25% vs yesterday/i);
+  await phone.control('button', /^Sales \$50\.00 ▲ 25% was 40\.00/i).waitFor();
   expect(await phone.accessProblems()).toEqual([]);
 
   await shop.sell(shop.line('1', '6'));
-  await phone.tap(/^Gross profit \$13\.00 23% margin was \$15\.00/i);
+  await phone.tap(/^Gross profit \$13\.00 23% margin was 15\.00/i);
   const coffee =
     'Coffee, C1, each, Qty 2, Amount 30.00, Cost 28.00, Profit 2.00';
   const tea = 'Tea, Tea, each, Qty 3, Amount 26.00, Cost 15.00, Profit 11.00';
   await expect.poll(report.rows).toEqual([coffee, tea]);
   expect(await phone.accessProblems()).toEqual([]);
 
-  await phone.tap('Sort by');
+  await phone.tap('Sort');
   await phone.control('radio', 'Profit').click();
   await expect.poll(report.rows).toEqual([tea, coffee]);
 

@@ -11,8 +11,11 @@ const queues = new WeakMap<pg.Pool, Partial<Record<Kind, LimitFunction>>>();
 
 // With the default 4 MB, summing a year by product goes through the disk.
 // Parallel workers would take the processors that posting needs.
+// Our cursors are read to their end.
 const tune = statement(`
-  select set_config('work_mem', '64MB', true), set_config('max_parallel_workers_per_gather', '0', true)`);
+  select set_config('work_mem', '64MB', true),
+    set_config('max_parallel_workers_per_gather', '0', true),
+    set_config('cursor_tuple_fraction', '1', true)`);
 
 /** Waits its turn, and then reads one moment's data throughout. */
 export function longRead<Result>(

@@ -1,4 +1,3 @@
-import type {Day} from '@stockslip/core/dates/calendar';
 import {
   FILTERS,
   type Figure,
@@ -44,9 +43,6 @@ export function matching({companyId, filters}: Scope, columns: Columns) {
 
 export const within = (scope: Scope, columns: Columns) =>
   sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;
-
-export const later = (scope: Scope, day: Day, columns: Columns) =>
-  sql`${matching(scope, columns)} and date > ${day}`;
 
 /** The range's opening, and its closing after the summed `change`. */
 export function carriedOver(change: Sql) {

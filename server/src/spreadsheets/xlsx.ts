@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import type {Writable} from 'node:stream';
 import {PLACES} from '@stockslip/core/numbers/decimal';
 import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
-import Excel from 'exceljs';
+import type Excel from 'exceljs';
 
 type Kind = SheetColumn['kind'];
 
@@ -78,7 +78,9 @@ export async function writeXlsx(
   const {signal} = reader;
   out.once('close', () => reader.abort());
 
-  const book = new Excel.stream.xlsx.WorkbookWriter({
+  // Loaded at the first export, since it is a large part of the server's memory.
+  const {default: excel} = await import('exceljs');
+  const book = new excel.stream.xlsx.WorkbookWriter({
     stream: out,
     useStyles: true,
   });

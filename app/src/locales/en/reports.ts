@@ -61,7 +61,7 @@ export const reports = {
   },
   totals: 'Totals',
   credit: '{{amount}} credit',
-  sort: 'Sort by',
+  sort: 'Sort',
   sortBy: 'Sort by {{name}}',
   sorted: {
     asc: 'Sorted by {{name}}, ascending',
@@ -107,8 +107,8 @@ export const reports = {
     stockValue: 'Stock value',
     bought: 'Bought today',
     change: {
-      today: '{{change}} on yesterday',
-      thisMonth: '{{change}} on last month',
+      today: '{{change}} vs yesterday',
+      thisMonth: '{{change}} vs last month',
     },
     before: {today: '{{amount}} yesterday', thisMonth: '{{amount}} last month'},
     stale: 'Not up to date',

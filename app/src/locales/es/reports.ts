@@ -110,7 +110,7 @@ export const reports: Translation<typeof source> = {
     stockValue: 'Inventario',
     bought: 'Compras de hoy',
     change: {
-      today: '{{change}} frente a ayer',
+      today: '{{change}} vs. ayer',
       thisMonth: '{{change}} mensual',
     },
     before: {today: 'Ayer: {{amount}}', thisMonth: 'Mes pasado: {{amount}}'},

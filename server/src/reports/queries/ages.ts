@@ -1,9 +1,10 @@
 import type {Side} from '@stockslip/core/documents/types';
 import {AGED_DAYS, agesOf} from '@stockslip/core/reports/ages';
 import {AGE_FIGURES, type Figure} from '@stockslip/core/reports/columns';
-import type {Decimal} from '@stockslip/core/numbers/decimal';
+import type {DecimalSource} from '@stockslip/core/numbers/decimal';
 import {overdueOf, type Debt} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
+import {inBatches} from '../../spreadsheets/batches';
 import type {Db} from '../../db/database';
 import {billsOfPartner} from '../../warnings/bills';
 import type {QueryOf, Scope} from '../query';
@@ -14,52 +15,63 @@ interface Debtor extends Debt {
   creditDays: number | null;
 }
 
-/** Each partner with a balance at the end of the range, and their bills up to `days` past due. */
-async function debtors(db: Db, scope: Scope, side: Side, days: number) {
+/**
+ * A table `aged` of the partners with a balance, and the figures that core's
+ * ageing rule gives each from their bills up to `days` past due. It goes back
+ * to PostgreSQL, to be sorted and paged like any other rows.
+ */
+async function agedDebts<Name extends Figure>(
+  db: Db,
+  scope: Scope,
+  {side, days, figures}: {side: Side; days: number; figures: readonly Name[]},
+  age: (debtor: Debtor) => Record<Name, DecimalSource>,
+) {
   const bills = billsOfPartner({side, at: scope.to, days});
-  const {rows} = await sql<Debtor>`
+  const debtors = sql<Debtor>`
     select partner_id, balance, credit_days,
       case when balance > 0 and credit_days is not null then ${bills} else '[]' end as bills
     from (${debtsAt(scope, side, scope.to)}) debts
-    join partners p on company_id = ${scope.companyId} and id = partner_id
-  `.execute(db);
-  return rows;
-}
+    join partners p on company_id = ${scope.companyId} and id = partner_id`;
 
-/** Ageing is core's rule. What it finds goes back to PostgreSQL, to be sorted and paged like any other rows. */
-function asTable<Name extends Figure>(
-  rows: ({partnerId: string} & Record<Name, Decimal | string>)[],
-  figures: readonly Name[],
-) {
-  const ids = rows.map(row => row.partnerId);
+  const ids: string[] = [];
+  const aged: Record<Name, DecimalSource>[] = [];
+  for await (const batch of inBatches(db, debtors)) {
+    ids.push(...batch.map(debtor => debtor.partnerId));
+    aged.push(...batch.map(age));
+  }
   const columns = figures.map(
-    figure => sql`${rows.map(row => row[figure].toString())}::numeric[]`,
+    figure => sql`${aged.map(row => row[figure].toString())}::numeric[]`,
   );
-  return sql`unnest(${ids}::uuid[], ${sql.join(columns)}) aged (partner_id, ${sql.join(figures.map(sql.ref))})`;
+  const names = sql.join(figures.map(sql.ref));
+  return sql`unnest(${ids}::uuid[], ${sql.join(columns)}) aged (partner_id, ${names})`;
 }
 
 export const debtAges =
   (side: Side): QueryOf =>
   async (scope, db) => {
-    const aged = (await debtors(db, scope, side, AGED_DAYS)).map(debtor => ({
-      partnerId: debtor.partnerId,
-      ...agesOf(debtor, debtor.creditDays, scope.to),
-    }));
-    return {
-      rows: sql`select * from ${asTable(aged, [...AGE_FIGURES, 'balance'])}`,
-    };
+    const aged = await agedDebts(
+      db,
+      scope,
+      {side, days: AGED_DAYS, figures: [...AGE_FIGURES, 'balance']},
+      debtor => agesOf(debtor, debtor.creditDays, scope.to),
+    );
+    return {rows: sql`select * from ${aged}`};
   };
 
 export const partnerBalances: QueryOf = async (scope, db) => {
-  const customers = (await debtors(db, scope, 'receivable', 0)).map(debtor => ({
-    ...debtor,
-    overdue: overdueOf(debtor, debtor.creditDays, scope.to),
-  }));
+  const aged = await agedDebts(
+    db,
+    scope,
+    {side: 'receivable', days: 0, figures: ['receivable', 'overdue']},
+    debtor => ({
+      receivable: debtor.balance,
+      overdue: overdueOf(debtor, debtor.creditDays, scope.to),
+    }),
+  );
   return {
     rows: sql`
-      select partner_id, coalesce(aged.balance, 0) as receivable, coalesce(owed.balance, 0) as payable,
+      select partner_id, coalesce(receivable, 0) as receivable, coalesce(balance, 0) as payable,
         coalesce(overdue, 0) as overdue
-      from ${asTable(customers, ['balance', 'overdue'])}
-      full join (${debtsAt(scope, 'payable', scope.to)}) owed using (partner_id)`,
+      from ${aged} full join (${debtsAt(scope, 'payable', scope.to)}) owed using (partner_id)`,
   };
 };

@@ -3,7 +3,6 @@ import type {Side} from '@stockslip/core/documents/types';
 import {sql} from 'kysely';
 import {
   carriedOver,
-  later,
   matching,
   within,
   type ReportQuery,
@@ -21,7 +20,8 @@ export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
   from (
     select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
     union all
-    select partner_id, paid + waived - billed from partner_entries where ${later(scope, day, byEntry)} and side = ${side}
+    select partner_id, paid + waived - billed from partner_entries
+    where ${matching(scope, byEntry)} and side = ${side} and date > ${day}
   ) parts
   group by partner_id having sum(balance) <> 0`;
 

@@ -1,6 +1,6 @@
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
-import {later, matching, within, type ReportQuery, type Scope} from '../query';
+import {matching, within, type ReportQuery, type Scope} from '../query';
 
 const byEntry = {
   productId: 'product_id',
@@ -81,12 +81,23 @@ export const countDifferences = (scope: Scope): ReportQuery => ({
     having sum(qty) <> 0`,
 });
 
-/** Stock at the end of the range: what is held now, less what has moved since. */
-export const heldAtEnd = (scope: Scope) => sql`(
-  select warehouse_id, product_id, qty, value from stock where ${matching(scope, byEntry)}
-  union all
-  select warehouse_id, product_id, -qty, -value from stock_entries where ${later(scope, scope.to, byEntry)}
-) held`;
+/** Stock at the end of the range, reached from the nearer end of the books: their start, or what is held now. */
+export function heldAtEnd(scope: Scope) {
+  const isEarly = sql`(
+    select coalesce(${scope.to} <= min(date) + (max(date) - min(date)) / 2, false)
+    from documents where company_id = ${scope.companyId}
+  )`;
+  const own = matching(scope, byEntry);
+  return sql`(
+    select warehouse_id, product_id, qty, value from stock_entries
+    where ${isEarly} and ${own} and date <= ${scope.to}
+    union all
+    select warehouse_id, product_id, qty, value from stock where not ${isEarly} and ${own}
+    union all
+    select warehouse_id, product_id, -qty, -value from stock_entries
+    where not ${isEarly} and ${own} and date > ${scope.to}
+  ) held`;
+}
 
 export const stockBy =
   (subject: 'warehouse_id' | 'product_id') =>

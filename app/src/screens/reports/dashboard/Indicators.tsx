@@ -23,7 +23,7 @@ export function Indicators({now, before, onOpen}: Props) {
 
   const was = (figure: Figure) =>
     before &&
-    t('reports.dashboard.was', {amount: format.money(before[figure] ?? ZERO)});
+    t('reports.dashboard.was', {amount: format.amount(before[figure] ?? ZERO)});
 
   function card(figure: Figure, opens: ReportName, wanted?: 'down') {
     const change = changeNote(before?.[figure], now[figure], wanted);

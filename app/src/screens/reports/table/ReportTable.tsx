@@ -25,8 +25,8 @@ import {useOpenRow} from './useOpenRow';
 import {useReportPages} from './useReportPages';
 import {useRowText} from './useRowText';
 
-/** The screen's gutters, and the table's borders and padding. */
-const MARGINS = 2 * (16 + 1 + 14);
+const GUTTERS = 2 * 16;
+const BORDERS_AND_PADDING = 2 * (1 + 14);
 const STICKY_HEAD = [0];
 const REVERSED = {asc: 'desc', desc: 'asc'} as const;
 
@@ -65,8 +65,9 @@ export function ReportTable({
       (longest, row) => Math.max(longest, text.figure(row, figure).length),
       t(`reports.figures.${figure}`).length,
     );
+  const tableWidth = Math.max(0, width - GUTTERS);
   const columns = columnsFor(report, lengthOf, {
-    width: width - MARGINS,
+    width: tableWidth - BORDERS_AND_PADDING,
     fontScale,
   });
   const sortBy = (sort: Sort) =>
@@ -94,6 +95,7 @@ export function ReportTable({
             <TableHead
               report={report}
               columns={columns}
+              tableWidth={tableWidth}
               sorting={sorting}
               onSort={sortBy}
               onMoreSorts={() => setChoosingSort(true)}

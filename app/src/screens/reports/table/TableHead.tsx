@@ -12,6 +12,7 @@ import {withoutColumn, type Column} from './columns';
 import {useRowText} from './useRowText';
 
 const ARROWS = {asc: 'arrow-up', desc: 'arrow-down'} as const;
+const LEAST_WIDTH = 44;
 
 interface HeadingProps {
   name: string;
@@ -50,6 +51,8 @@ function Heading({
 interface Props {
   report: ReportDefinition;
   columns: Column[];
+  /** Stuck to the top of the list, the head is outside the list's gutters and must keep its own width. */
+  tableWidth: number;
   sorting: Sorting;
   onSort: (sort: Sort) => void;
   /** Offers the figures that have no column. */
@@ -59,6 +62,7 @@ interface Props {
 export function TableHead({
   report,
   columns,
+  tableWidth,
   sorting,
   onSort,
   onMoreSorts,
@@ -85,9 +89,9 @@ export function TableHead({
       } as const);
 
   return (
-    <View className="bg-canvas">
+    <View className="self-center bg-canvas" style={{width: tableWidth}}>
       <View className="flex-row rounded-t-card border border-line bg-surface px-3.5">
-        <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-1 flex-row flex-wrap gap-x-4">
           <Heading {...sortedBy(subjectSortOf(report), text.heading)} />
           {others.length > 0 && <Heading {...more} onPress={onMoreSorts} />}
         </View>
@@ -95,7 +99,7 @@ export function TableHead({
           <Heading
             key={figure}
             {...sortedBy(figure, t(`reports.figures.${figure}`))}
-            width={width}
+            width={others.length > 0 ? LEAST_WIDTH : width}
           />
         ))}
       </View>

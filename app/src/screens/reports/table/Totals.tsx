@@ -52,7 +52,7 @@ export function Totals({report, totals}: Props) {
         <>
           <Divider className="my-2.5" />
           <View className="flex-row flex-wrap gap-y-2">
-            {others.map(figure => minor(figure, 'min-w-[33%] pr-2'))}
+            {others.map(figure => minor(figure, 'min-w-[33%] pr-3'))}
           </View>
         </>
       )}

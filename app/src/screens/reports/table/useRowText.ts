@@ -28,8 +28,8 @@ export function useRowText({subjects, side}: ReportDefinition) {
         );
       case 'document':
         return [
-          isTitle && row.type && t(`common.documentTiles.${row.type}`),
           row.number,
+          isTitle && row.type && t(`common.documentTiles.${row.type}`),
         ];
       case 'product':
         return [

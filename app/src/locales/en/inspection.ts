@@ -43,8 +43,7 @@ export const inspection = {
   },
   finish: 'Finish',
   finished: 'Inspection finished',
-  overpaid:
-    'The total is now {{total}}. Lower what is paid or waived before posting.',
+  overpaid: 'The total is now {{total}}. Lower the payment before posting.',
   openOrder: 'Open the order',
   gone: {
     title: 'This draft is no longer here',

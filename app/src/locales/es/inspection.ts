@@ -47,8 +47,7 @@ export const inspection: Translation<typeof source> = {
   },
   finish: 'Terminar',
   finished: 'Revisión terminada',
-  overpaid:
-    'Ahora el total es {{total}}. Reduce lo pagado o condonado antes de registrar.',
+  overpaid: 'Ahora el total es {{total}}. Reduce el pago antes de registrar.',
   openOrder: 'Abrir el pedido',
   gone: {
     title: 'Este borrador ya no está',

@@ -40,7 +40,7 @@ export const inspection: Translation<typeof source> = {
   },
   finish: '完成验货',
   finished: '验货完成',
-  overpaid: '合计已变为 {{total}}，请在过账前调低已收或抹零金额。',
+  overpaid: '合计已变为 {{total}}，请在过账前调低收款金额。',
   openOrder: '打开订单',
   gone: {title: '草稿已不存在', message: '它已过账或被删除。'},
   locked: {title: '订单已锁定', message: '它已交给他人，或已提交过账。'},

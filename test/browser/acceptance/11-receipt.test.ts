@@ -23,12 +23,12 @@ test('acceptance check 11: a receipt of 32.00 clears the receivable, and shows a
   await expect
     .poll(report.rows)
     .toEqual([
-      'Harbour Café, Opening 0.00, Sales 32.00, Returns 0.00, Receipts 32.00, Waived 0.00, Closing 0.00',
+      'Harbour Café, Opening 0.00, Sales 32.00, Returns 0.00, Receipts 32.00, Rounded off 0.00, Closing 0.00',
     ]);
   await phone.tap('Back');
 
   await report.open('Sales collections');
   await expect
     .poll(report.totals)
-    .toBe('COLLECTED $32.00 Sales 32.00 Waived 0.00');
+    .toBe('COLLECTED $32.00 Sales 32.00 Rounded off 0.00');
 });

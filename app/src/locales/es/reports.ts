@@ -99,7 +99,7 @@ export const reports: Translation<typeof source> = {
     margin: '{{percent}} de margen',
     comparedWith: 'Comparado con {{period}}',
     topSales: 'Más vendidos',
-    inProfit: 'Cuentan como costo en la ganancia',
+    inProfit: 'Cuentan como coste en la ganancia',
     notInProfit: 'Fuera de la ganancia bruta',
   },
   home: {

@@ -53,7 +53,7 @@ export const en = {
     returns: 'Returns',
     collected: 'Collected',
     receipts: 'Receipts',
-    waived: 'Waived',
+    waived: 'Rounded off',
     in: 'In',
     out: 'Out',
     added: 'Billed',

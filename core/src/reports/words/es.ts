@@ -40,7 +40,7 @@ export const es: ReportWords = {
   figures: {
     qty: 'Cant.',
     amount: 'Importe',
-    cost: 'Costo',
+    cost: 'Coste',
     profit: 'Ganancia',
     value: 'Valor',
     receivable: 'Por cobrar',
@@ -61,7 +61,7 @@ export const es: ReportWords = {
     other: 'Otros',
     expenses: 'Gastos',
     grossProfit: 'Ganancia bruta',
-    corrections: 'Ajustes de costo',
+    corrections: 'Ajustes de coste',
     countDifference: 'Diferencias de recuento',
     stockValue: 'Valor del inventario',
     notDue: 'Al día',
@@ -75,7 +75,7 @@ export const es: ReportWords = {
   code: 'Código',
   unit: 'Unidad',
   note: 'Nota',
-  correction: 'Ajuste de costo',
+  correction: 'Ajuste de coste',
   total: 'Total',
   totalOfAll: 'Todos los productos',
 };

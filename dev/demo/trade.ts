@@ -1,7 +1,7 @@
 import {dayToDate, type Day} from '@stockslip/core/dates/calendar';
 import {documentTotal} from '@stockslip/core/documents/amounts';
 import type {PostedDocument} from '@stockslip/core/documents/document';
-import {dec, fixed, ONE, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, fixed, min, ONE, ZERO} from '@stockslip/core/numbers/decimal';
 import {basePack, packPrice} from '@stockslip/core/records/packs';
 import type {Dice} from './dice';
 import {maxStockOf, minStockOf} from './riverside';
@@ -59,7 +59,9 @@ async function restock(day: TradingDay) {
   const wanted = (good: Stocked) => {
     const held = shop.held(shop.store, good.product.id);
     if (good.once) return age === 0 && held === 0 ? good.once.buy : 0;
-    return held < minStockOf(good) + good.order ? maxStockOf(good) - held : 0;
+    return held < minStockOf(good) + good.order * 2
+      ? maxStockOf(good) - held
+      : 0;
   };
   let damaged = age % 9 === 0;
   for (const supplier of shop.suppliers) {
@@ -154,7 +156,7 @@ async function sell({shop, dice, date}: TradingDay) {
   });
 }
 
-/** Each partner settles up every so many days, in turn. */
+/** Every so many days each partner takes a turn, and about a third of the debt is settled in a round sum. */
 async function settle(
   {shop, date, age}: TradingDay,
   type: 'receipt' | 'payment',
@@ -162,15 +164,17 @@ async function settle(
   every: number,
 ) {
   for (const [turn, {id}] of partners.entries()) {
-    const amount = shop.debtOf(id);
-    if ((age + turn * 3 + 1) % every === 0 && ZERO.lt(amount))
-      await shop.post({
-        type,
-        date,
-        partnerId: id,
-        accountId: shop.bank,
-        lines: [{amount}],
-      });
+    const debt = dec(shop.debtOf(id));
+    if ((age + turn) % every !== 0 || debt.lte(ZERO)) continue;
+    const roundSum = debt.div('3').round(-2).plus('100');
+    const amount = fixed(min(debt, roundSum), 'amount');
+    await shop.post({
+      type,
+      date,
+      partnerId: id,
+      accountId: shop.bank,
+      lines: [{amount}],
+    });
   }
 }
 
@@ -235,7 +239,7 @@ function countShelves({shop, dice, date}: TradingDay) {
 
 export async function trade(day: TradingDay) {
   const {shop, dice, date, age} = day;
-  if (age === 0) await restock(day);
+  await restock(day);
   if (age % 4 === 0) await loadVan(day);
 
   const sales =
@@ -253,10 +257,9 @@ export async function trade(day: TradingDay) {
     day,
     'receipt',
     shop.customers.filter(({late}) => !late),
-    8,
+    3,
   );
-  await settle(day, 'payment', shop.suppliers, 20);
+  await settle(day, 'payment', shop.suppliers, 6);
   await payRunningCosts(day);
   if (age % 14 === 13) await countShelves(day);
-  await restock(day);
 }

@@ -73,6 +73,15 @@ export function editorOn(phone: Phone) {
       if (figures) await editLine(name, figures);
     },
 
+    async swipeAway(name: string) {
+      await line(name).hover({position: {x: 220, y: 20}});
+      const {x, y} = (await line(name).boundingBox())!;
+      await phone.page.mouse.down();
+      await phone.page.mouse.move(x + 60, y + 20, {steps: 6});
+      await phone.page.mouse.up();
+      await tap(common.remove);
+    },
+
     async addAmount(amount: string, ...chips: string[]) {
       await tap(words.addAmount);
       await fill(words.fields.amount, amount);
@@ -96,4 +105,12 @@ export function editorOn(phone: Phone) {
       await tap(name);
     },
   };
+}
+
+/** Lets a test shop's catalogue reach the phone, then cuts the network and starts the app afresh. */
+export async function goOffline(phone: Phone) {
+  await phone.goTo('Stock');
+  await phone.see('Tea');
+  await phone.flip('offline');
+  await phone.restart();
 }

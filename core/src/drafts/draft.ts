@@ -66,6 +66,8 @@ export const draftSchema = z.object({
   savedAt: z.iso.datetime(),
   /** Null until the user chooses a day or first taps Post. */
   date: z.iso.date().nullable(),
+  /** The date came from the phone's clock, and not from the user. */
+  dateStamped: z.boolean(),
   partner: named.nullable(),
   warehouse: named.nullable(),
   toWarehouse: named.nullable(),
@@ -100,6 +102,7 @@ export type DraftOrigin = Pick<
 export const emptyDraft = (origin: DraftOrigin): Draft => ({
   version: DRAFT_VERSION,
   date: null,
+  dateStamped: false,
   partner: null,
   warehouse: null,
   toWarehouse: null,

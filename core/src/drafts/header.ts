@@ -1,4 +1,5 @@
 import type {EntryConfig} from '../api/records';
+import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
 import {namedOf, type Draft, type Named} from './draft';
 import {reprice} from './prices';
@@ -31,6 +32,22 @@ export function withDefaults(
   return warehouse === draft.warehouse && account === draft.account
     ? draft
     : {...draft, warehouse, account};
+}
+
+export const setDate = (draft: Draft, date: Day): Draft => ({
+  ...draft,
+  date,
+  dateStamped: false,
+});
+
+/**
+ * A draft takes the day on which Post is first tapped. A stamp from before the
+ * company began, or from the future, came from a wrong clock and is made again.
+ */
+export function stampDate(draft: Draft, today: Day, firstDay: Day): Draft {
+  const {date, dateStamped} = draft;
+  const stands = date && (!dateStamped || (firstDay <= date && date <= today));
+  return stands ? draft : {...draft, date: today, dateStamped: true};
 }
 
 /** The last partner's own prices go with them. */

@@ -1,6 +1,6 @@
 import type {Product} from '../api/records';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec} from '../numbers/decimal';
+import {dec, ZERO} from '../numbers/decimal';
 import {stockBreach} from '../warnings/warnings';
 
 interface Held {
@@ -23,7 +23,8 @@ export function stockOutlook(
       ? ({kind: 'over', qty: breach.figure} as const)
       : undefined;
   }
-  if (dec(units).gt(here)) return {kind: 'short', qty: here} as const;
+  if (dec(units).gt(here))
+    return {kind: ZERO.lt(here) ? 'short' : 'out', qty: here} as const;
   if (effect === 'move') return undefined;
   const breach = stockBreach(product, dec(everywhere).minus(units));
   return breach?.kind === 'low_stock'

@@ -44,12 +44,18 @@ const store =
       }
     });
 
-/** Adds or replaces a draft at once. Resolves to whether it then reached the phone's storage. */
-export const putDraft =
-  (draft: Draft): AppThunk<Promise<boolean>> =>
+const replace =
+  (draft: Draft): AppThunk =>
   (dispatch, _getState, {clock}) => {
     const savedAt = clock.now().toISOString();
     dispatch(draftEvents.changed({...draft, savedAt}));
+  };
+
+/** Adds or replaces a draft at once. Resolves to whether it then reached the phone's storage. */
+export const putDraft =
+  (draft: Draft): AppThunk<Promise<boolean>> =>
+  dispatch => {
+    dispatch(replace(draft));
     return dispatch(store(draftKey(draft)));
   };
 
@@ -61,9 +67,9 @@ export const saveDraft =
     return draft ? dispatch(store(draftKey(draft))) : false;
   };
 
-export const retryFailedSaves = (): AppThunk => (dispatch, getState) => {
+export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
   for (const [key, {save}] of Object.entries(getState().drafts.entries))
-    if (save === 'failed') void dispatch(store(key));
+    if (save === 'saving' || save === 'failed') void dispatch(store(key));
 };
 
 export type DraftEdit = (draft: Draft) => Draft;
@@ -87,7 +93,9 @@ export const editDraft =
         ? after.inspection
         : inspectionAfterEdit(before, after.lines);
     // Post all must not send a draft that is half-way through being changed.
-    void dispatch(putDraft({...after, inspection, sendState: 'unsent'}));
+    dispatch(replace({...after, inspection, sendState: 'unsent'}));
+    // Writing out a long draft should not hold up the screen.
+    setTimeout(() => dispatch(store(draftKey(after))), 0);
   };
 
 export const setHandedOver =

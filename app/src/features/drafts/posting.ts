@@ -3,6 +3,7 @@ import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {restDraft} from '@stockslip/core/drafts/derived';
 import {sameOwner, type Draft} from '@stockslip/core/drafts/draft';
+import {stampDate} from '@stockslip/core/drafts/header';
 import {
   draftProblems,
   requestOf,
@@ -141,12 +142,15 @@ const afterLookUp =
     return outcome.kind === 'not_posted' ? dispatch(next) : outcome;
   };
 
-/** A server that was last out of reach is asked first, since a post with no answer locks its draft. */
+/**
+ * After a time out of touch the server is greeted first: a post with no answer
+ * would lock its draft, and the reply puts a wrong clock right.
+ */
 const isWorthSending =
-  (): AppThunk<Promise<boolean>> =>
+  ({sendState}: Draft): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {network}) => {
     if (!network.isOnline()) return false;
-    if (getState().session.reachable) return true;
+    if (getState().session.reachable && sendState !== 'waiting') return true;
     return 'data' in (await settle(dispatch(request('health'))));
   };
 
@@ -161,10 +165,11 @@ const checkAndSend =
     if (Object.keys(problems).length > 0)
       return dispatch(refuse(draftKey(draft), invalid(problems).body.error));
 
-    const online = await dispatch(isWorthSending());
+    const online = await dispatch(isWorthSending(draft));
+    const {timeZone, createdAt} = session.company;
+    const today = dayIn(timeZone, clock.now());
     const ready: Draft = {
-      ...draft,
-      date: draft.date ?? dayIn(session.company.timeZone, clock.now()),
+      ...stampDate(draft, today, dayIn(timeZone, new Date(createdAt))),
       sendState: online ? 'unanswered' : 'waiting',
     };
     // Stored first, so that after a crash the very same request is sent again.

@@ -89,6 +89,7 @@ export const editor = {
   percentOff: '{{percent}} off',
   inStock: 'In stock: {{qty}}',
   outlook: {
+    out: 'Out of stock',
     short: 'Only {{qty}} in stock',
     low: 'Leaves {{qty}}, below minimum',
     over: 'Makes {{qty}}, above maximum',
@@ -109,6 +110,7 @@ export const editor = {
     shortage: 'Books: {{book}} · {{qty}} short',
     differences_one: '{{count}} difference',
     differences_other: '{{count}} differences',
+    answerAll: 'Answer for all {{lines}} moved lines',
     keepCount: 'Keep my count',
     keepCountWhen: 'If you counted after the goods moved',
     keepDifference: 'Keep my difference',
@@ -177,10 +179,9 @@ export const editor = {
   },
 
   objections: {
-    short: 'Not enough stock: {{qty}} {{unit}} available.',
-    bookChanged: 'Stock has moved. The books now show {{qty}} {{unit}}.',
-    overReturn:
-      'At most {{qty}} {{unit}} can be returned, at up to {{price}} each.',
+    short: 'Not enough stock: {{qty}} available.',
+    bookChanged: 'Stock has moved. The books now show {{qty}}.',
+    overReturn: 'At most {{qty}} can be returned, at up to {{price}} each.',
     nothingReturnable:
       'None of this is left to return on the original document.',
     unitChanged: 'This unit has been changed. Choose the unit again.',
@@ -193,7 +194,7 @@ export const editor = {
     complete: 'Inspected in full.',
     partial: 'Partly inspected. Only what was inspected will be posted.',
   },
-  postsInspected: 'Posts {{qty}} {{unit}}, as inspected',
+  postsInspected: 'Posts {{qty}}, as inspected',
   uninspected: {
     title: 'Inspection is not finished',
     message: 'Everything that was ordered will be posted, inspected or not.',

@@ -96,6 +96,7 @@ export const editor: Translation<typeof source> = {
   percentOff: '{{percent}} dto.',
   inStock: 'Existencias: {{qty}}',
   outlook: {
+    out: 'Sin existencias',
     short: 'Solo hay {{qty}}',
     low: 'Deja {{qty}}, bajo el mínimo',
     over: 'Sube a {{qty}}, sobre el máximo',
@@ -120,6 +121,7 @@ export const editor: Translation<typeof source> = {
     shortage: 'En libros: {{book}} · faltante {{qty}}',
     differences_one: '{{count}} diferencia',
     differences_other: '{{count}} diferencias',
+    answerAll: 'Decidir las {{lines}} líneas a la vez',
     keepCount: 'Mantener mi recuento',
     keepCountWhen: 'Si contaste después del movimiento',
     keepDifference: 'Mantener mi diferencia',
@@ -188,10 +190,10 @@ export const editor: Translation<typeof source> = {
   },
 
   objections: {
-    short: 'Faltan existencias. Disponible: {{qty}} {{unit}}.',
-    bookChanged: 'Hubo movimientos. Ahora constan {{qty}} {{unit}}.',
+    short: 'Faltan existencias. Disponible: {{qty}}.',
+    bookChanged: 'Hubo movimientos. Ahora constan {{qty}}.',
     overReturn:
-      'Se pueden devolver hasta {{qty}} {{unit}}, a un máximo de {{price}} por unidad.',
+      'Se pueden devolver hasta {{qty}}, a un máximo de {{price}} por unidad.',
     nothingReturnable:
       'En el documento original no queda nada de esto por devolver.',
     unitChanged: 'Esta unidad ha cambiado. Elígela de nuevo.',
@@ -204,7 +206,7 @@ export const editor: Translation<typeof source> = {
     complete: 'Revisado por completo.',
     partial: 'Revisado en parte. Solo se registrará lo revisado.',
   },
-  postsInspected: 'Se registra lo revisado: {{qty}} {{unit}}',
+  postsInspected: 'Se registra lo revisado: {{qty}}',
   uninspected: {
     title: 'La revisión no ha terminado',
     message: 'Se registrará todo lo pedido, esté revisado o no.',

@@ -78,6 +78,7 @@ export const editor: Translation<typeof source> = {
   percentOff: '优惠 {{percent}}',
   inStock: '库存：{{qty}}',
   outlook: {
+    out: '没有库存',
     short: '库存仅有 {{qty}}',
     low: '将剩 {{qty}}，低于下限',
     over: '将达 {{qty}}，高于上限',
@@ -97,6 +98,7 @@ export const editor: Translation<typeof source> = {
     surplus: '账面：{{book}} · 盘盈 {{qty}}',
     shortage: '账面：{{book}} · 盘亏 {{qty}}',
     differences_other: '{{count}} 项差异',
+    answerAll: '统一处理 {{lines}} 行库存变动',
     keepCount: '保留实盘数量',
     keepCountWhen: '盘点在货物变动之后',
     keepDifference: '保留盘点差异',
@@ -161,9 +163,9 @@ export const editor: Translation<typeof source> = {
   },
 
   objections: {
-    short: '库存不足，可用 {{qty}} {{unit}}。',
-    bookChanged: '库存已变动，现在账面为 {{qty}} {{unit}}。',
-    overReturn: '最多可退 {{qty}} {{unit}}，单价不超过 {{price}}。',
+    short: '库存不足，可用 {{qty}}。',
+    bookChanged: '库存已变动，现在账面为 {{qty}}。',
+    overReturn: '最多可退 {{qty}}，单价不超过 {{price}}。',
     nothingReturnable: '原单中此商品已没有可退数量。',
     unitChanged: '此单位已被修改，请重新选择。',
     sameWarehouse: '请选择两个不同的仓库。',
@@ -175,7 +177,7 @@ export const editor: Translation<typeof source> = {
     complete: '已全部验货。',
     partial: '已部分验货，只按已验数量过账。',
   },
-  postsInspected: '按已验 {{qty}} {{unit}} 过账',
+  postsInspected: '按已验 {{qty}} 过账',
   uninspected: {
     title: '验货尚未完成',
     message: '无论是否已验，都将按订单数量过账。',

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -27,9 +28,16 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
   const dispatch = useAppDispatch();
   const {canPost} = usePermissions();
   const {start} = useStartDocument();
-  const entries = useAppSelector(selectDraftEntries);
+  // Under the editor, this list would otherwise redraw with every edit.
+  const covered = !useIsFocused();
+  const entries = useAppSelector(
+    selectDraftEntries,
+    (shown, latest) => covered || shown === latest,
+  );
   const load = useAppSelector(selectDraftsLoad);
-  const {count, results, postAll, dismiss} = usePostAll();
+  const {count, results, postAll, dismiss} = usePostAll(
+    entries.map(entry => entry.draft),
+  );
   const [choosingType, setChoosingType] = useState(false);
 
   const receive: Action = {

@@ -1,9 +1,7 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import type {Outcome} from '../../features/drafts/posting';
-import {selectDrafts} from '../../features/drafts/selectors';
 import {usePostDraft} from '../../features/drafts/usePosting';
-import {useAppSelector} from '../../store/hooks';
 
 export interface PostResult {
   draft: Draft;
@@ -14,9 +12,10 @@ export interface PostResult {
 const isWaiting = ({sendState, handedOver}: Draft) =>
   !handedOver && (sendState === 'waiting' || sendState === 'unanswered');
 
-export function usePostAll() {
+/** Takes the drafts as they are listed, newest first. */
+export function usePostAll(drafts: readonly Draft[]) {
   const postDraft = usePostDraft();
-  const waiting = useAppSelector(selectDrafts).filter(isWaiting);
+  const waiting = drafts.filter(isWaiting);
   const [results, setResults] = useState<PostResult[]>();
 
   async function postAll() {

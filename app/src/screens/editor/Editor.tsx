@@ -1,17 +1,17 @@
 import {documentTypes} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {withDefaults} from '@stockslip/core/drafts/header';
-import {objectionsTo} from '@stockslip/core/drafts/objections';
-import {useCallback, useEffect, useMemo} from 'react';
+import {objectionsTo, type Refused} from '@stockslip/core/drafts/objections';
+import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {editDraft, type DraftEdit} from '../../features/drafts/draftActions';
-import type {DraftEntry} from '../../features/drafts/draftsReducer';
 import {useAppDispatch} from '../../store/hooks';
 import {useEntryConfig, useLists} from '../../sync/useLists';
 import {TotalBar} from './checkout/TotalBar';
 import {EditorButtons} from './EditorButtons';
-import {EditorContext} from './editorContext';
+import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
 import {MoneyEditor} from './money/MoneyEditor';
 import {UnsavedNotice} from './UnsavedNotice';
@@ -20,20 +20,21 @@ import {usePricing} from './usePricing';
 import type {Sending} from './useSending';
 
 interface Props {
-  entry: Pick<DraftEntry, 'draft' | 'refused'>;
+  draft: Draft;
+  refused?: Refused;
   sending: Sending;
 }
 
-export function Editor({entry: {draft, refused}, sending}: Props) {
-  const {t} = useTranslation();
+export function Editor({draft, refused, sending}: Props) {
+  const {id: draftId, type} = draft;
+  const {busy} = sending;
   const dispatch = useAppDispatch();
   const lists = useLists();
-  const config = useEntryConfig(draft.type);
-  const commands = useDraftCommands(draft, sending);
+  const config = useEntryConfig(type);
 
   const edit = useCallback(
-    (change: DraftEdit) => dispatch(editDraft(draft.id, change)),
-    [dispatch, draft.id],
+    (change: DraftEdit) => dispatch(editDraft(draftId, change)),
+    [dispatch, draftId],
   );
   const pricing = usePricing(draft, config.priceSource, edit);
 
@@ -43,39 +44,56 @@ export function Editor({entry: {draft, refused}, sending}: Props) {
     [edit, config, lists],
   );
 
-  const state = useMemo(
+  const tools = useMemo(
+    () => ({draftId, type, config, pricing, busy, edit}),
+    [draftId, type, config, pricing, busy, edit],
+  );
+  const contents = useMemo(
     () => ({
       draft,
       figures: draftFigures(draft),
+      refused,
       objections: objectionsTo(draft, refused),
-      config,
-      pricing,
-      busy: sending.busy,
-      edit,
     }),
-    [draft, refused, config, pricing, sending.busy, edit],
+    [draft, refused],
   );
 
   return (
-    <EditorContext value={state}>
-      <Screen
-        title={t(`common.documentTypes.${draft.type}`)}
-        menu={commands.menu}
-        scroll={false}
-        footer={
+    <ToolsContext value={tools}>
+      <ContentsContext value={contents}>
+        <Layout sending={sending} />
+      </ContentsContext>
+    </ToolsContext>
+  );
+}
+
+const Layout = memo(function Layout({sending}: {sending: Sending}) {
+  const {t} = useTranslation();
+  const {draftId, type} = useEditorTools();
+  const commands = useDraftCommands(draftId, type, sending);
+  // With the keyboard up, search results need the room that the total takes.
+  const [searching, setSearching] = useState(false);
+
+  return (
+    <Screen
+      title={t(`common.documentTypes.${type}`)}
+      menu={commands.menu}
+      scroll={false}
+      footer={
+        !searching && (
           <>
             <TotalBar />
             <EditorButtons commands={commands} busy={sending.busy} />
           </>
-        }
-      >
-        <UnsavedNotice draftId={draft.id} />
-        {documentTypes[draft.type].stock ? (
-          <GoodsEditor refused={refused} />
-        ) : (
-          <MoneyEditor />
-        )}
-      </Screen>
-    </EditorContext>
+        )
+      }
+    >
+      <UnsavedNotice draftId={draftId} />
+      {documentTypes[type].stock ? (
+        <GoodsEditor onSearching={setSearching} />
+      ) : (
+        <MoneyEditor />
+      )}
+    </Screen>
   );
-}
+});

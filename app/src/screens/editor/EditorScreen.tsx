@@ -1,51 +1,64 @@
+import {useIsFocused} from '@react-navigation/native';
 import {isLocked} from '@stockslip/core/drafts/draft';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {closeDraft} from '../../features/drafts/draftActions';
 import {selectDraftEntry} from '../../features/drafts/selectors';
+import {useDraftReader} from '../../features/drafts/useDraft';
 import {useOnline} from '../../hooks/useOnline';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {Editor} from './Editor';
 import {ConflictedDraft} from './locked/ConflictedDraft';
 import {LockedDraft} from './locked/LockedDraft';
-import {useSending} from './useSending';
+import {useSending, type Sending} from './useSending';
 
-export function EditorScreen({route}: ScreenProps<'Editor'>) {
+export function EditorScreen({route, navigation}: ScreenProps<'Editor'>) {
   const {draftId} = route.params;
-  return <OpenDraft key={draftId} id={draftId} />;
-}
-
-function OpenDraft({id}: {id: string}) {
-  const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const readDraft = useDraftReader(draftId);
   const sending = useSending();
-
-  // A draft is locked while it is sent and gone once it is confirmed, and neither should flash by.
-  const latest = useAppSelector(state => selectDraftEntry(state, id));
-  const [entry, setEntry] = useState(latest);
-  if (entry !== latest && !sending.busy) setEntry(latest);
+  const online = useOnline();
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => dispatch(closeDraft(id))),
-    [navigation, dispatch, id],
+      navigation.addListener('beforeRemove', () =>
+        dispatch(closeDraft(draftId)),
+      ),
+    [navigation, dispatch, draftId],
   );
 
-  // On opening, and whenever the connection returns.
-  const online = useOnline();
-  const settle = useEffectEvent(() => {
-    if (latest?.draft.sendState === 'unanswered' && !sending.busy)
-      void sending.settle(latest.draft);
+  const settleIfUnanswered = useEffectEvent(() => {
+    const draft = readDraft();
+    if (draft?.sendState === 'unanswered' && !sending.busy)
+      void sending.settle(draft);
   });
   useEffect(() => {
-    if (online) settle();
-  }, [online]);
+    if (online) settleIfUnanswered();
+  }, [online, draftId]);
 
-  if (!entry) {
+  return <OpenDraft key={draftId} id={draftId} sending={sending} />;
+}
+
+function OpenDraft({id, sending}: {id: string; sending: Sending}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  // The screen stands still while it is covered. So it does during a post, in
+  // which the draft is first locked and then gone.
+  const still = !useIsFocused() || sending.busy;
+  const {draft, refused} = useAppSelector(
+    state => {
+      const entry = selectDraftEntry(state, id);
+      return {draft: entry?.draft, refused: entry?.refused};
+    },
+    (shown, latest) => still || shallowEqual(shown, latest),
+  );
+
+  if (!draft) {
     return (
       <Screen title={t('editor.draft')}>
         <EmptyState
@@ -57,9 +70,8 @@ function OpenDraft({id}: {id: string}) {
       </Screen>
     );
   }
-  const {draft} = entry;
   if (draft.sendState === 'conflict')
     return <ConflictedDraft draft={draft} sending={sending} />;
   if (isLocked(draft)) return <LockedDraft draft={draft} sending={sending} />;
-  return <Editor entry={entry} sending={sending} />;
+  return <Editor draft={draft} refused={refused} sending={sending} />;
 }

@@ -1,28 +1,42 @@
 import type {EntryConfig} from '@stockslip/core/api/records';
+import type {DocumentType} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {DraftFigures} from '@stockslip/core/drafts/figures';
-import type {Objections} from '@stockslip/core/drafts/objections';
+import type {Objections, Refused} from '@stockslip/core/drafts/objections';
 import type {Pricing} from '@stockslip/core/drafts/prices';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, type Context} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
 
-interface EditorState {
-  draft: Draft;
-  figures: DraftFigures;
-  objections: Objections;
+interface Tools {
+  draftId: string;
+  type: DocumentType;
   config: EntryConfig;
   pricing: Pricing;
   /** The draft is being posted, and takes no edits. */
   busy: boolean;
-  /** Keeps its identity, so it can be handed to memoised rows. */
   edit(change: DraftEdit): void;
 }
 
-export const EditorContext = createContext<EditorState | null>(null);
-
-/** Changes with every edit. Rows of the line list take props instead. */
-export function useEditor() {
-  const state = useContext(EditorContext);
-  if (!state) throw new Error('useEditor needs an Editor around it');
-  return state;
+interface Contents {
+  draft: Draft;
+  figures: DraftFigures;
+  refused?: Refused;
+  objections: Objections;
 }
+
+export const ToolsContext = createContext<Tools | null>(null);
+export const ContentsContext = createContext<Contents | null>(null);
+
+function useProvided<Value>(context: Context<Value | null>) {
+  const value = useContext(context);
+  if (!value) throw new Error('This needs an Editor around it');
+  return value;
+}
+
+/** For what changes the draft without showing it, and so need not redraw with each edit. */
+export const useEditorTools = () => useProvided(ToolsContext);
+
+export const useEditor = () => ({
+  ...useEditorTools(),
+  ...useProvided(ContentsContext),
+});

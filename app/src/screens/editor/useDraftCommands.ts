@@ -1,34 +1,50 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
 import {isBlank, lineCount, type Draft} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
 import {useToast} from '../../components/useToast';
 import {saveDraft} from '../../features/drafts/draftActions';
+import {selectDraft} from '../../features/drafts/selectors';
+import {useDraftReader} from '../../features/drafts/useDraft';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {Sending} from './useSending';
 
 export type DraftCommands = ReturnType<typeof useDraftCommands>;
 
 /** What can be done with a draft as a whole. */
-export function useDraftCommands(draft: Draft, sending: Sending) {
+export function useDraftCommands(
+  draftId: string,
+  type: DocumentType,
+  sending: Sending,
+) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const mayPost = usePermissions().canPost(draft.type);
+  const readDraft = useDraftReader(draftId);
+  const mayPost = usePermissions().canPost(type);
+  const inspection = useAppSelector(
+    state => selectDraft(state, draftId)?.inspection?.state,
+  );
 
   const askForLines = () =>
     toast({message: t('editor.needsLines'), tone: 'caution'});
 
-  const opening = (screen: 'PrintPreview' | 'Inspection' | 'HandOver') => () =>
-    lineCount(draft) === 0
-      ? askForLines()
-      : navigation.navigate(screen, {draftId: draft.id});
+  const givenLines = (command: (draft: Draft) => unknown) => () => {
+    const draft = readDraft();
+    if (draft && lineCount(draft) > 0) command(draft);
+    else askForLines();
+  };
+
+  const opening = (screen: 'PrintPreview' | 'Inspection' | 'HandOver') =>
+    givenLines(() => navigation.navigate(screen, {draftId}));
 
   async function saveAndLeave() {
-    if (isBlank(draft)) return askForLines();
-    if (!(await dispatch(saveDraft(draft.id)))) return;
+    const draft = readDraft();
+    if (!draft || isBlank(draft)) return askForLines();
+    if (!(await dispatch(saveDraft(draftId)))) return;
     toast({message: t('editor.saved'), tone: 'good'});
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -36,8 +52,7 @@ export function useDraftCommands(draft: Draft, sending: Sending) {
   const save: Action = {label: t('editor.saveDraft'), onPress: saveAndLeave};
   const post: Action = {
     label: t('editor.post'),
-    onPress: () =>
-      lineCount(draft) === 0 ? askForLines() : sending.post(draft),
+    onPress: givenLines(sending.post),
   };
   const print: Action = {
     label: t('common.print'),
@@ -58,12 +73,14 @@ export function useDraftCommands(draft: Draft, sending: Sending) {
     label: t('drafts.delete.action'),
     icon: 'trash-outline',
     destructive: true,
-    onPress: () => sending.remove(draft),
+    onPress() {
+      const draft = readDraft();
+      if (draft) void sending.remove(draft);
+    },
   };
 
-  const inspectable = draft.type === 'sale';
-  const inspected =
-    draft.inspection !== null && draft.inspection.state !== 'in_progress';
+  const inspectable = type === 'sale';
+  const inspected = inspection === 'complete' || inspection === 'partial';
   // Whoever may not post it was handed it, to inspect it and hand it back.
   const nextForHelper = inspectable && !inspected ? inspect : handOver;
 

@@ -7,6 +7,7 @@ import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {useStockText} from '../stock/useStockText';
 import {useEditor} from './editorContext';
 
 /** Refusals of a whole document that one field can answer. */
@@ -42,25 +43,23 @@ const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
 export function useLineObjectionText() {
   const {t} = useTranslation();
   const format = useFormat();
+  const {withUnit} = useStockText();
 
   return (objection: LineObjection) => {
     switch (objection.kind) {
       case 'insufficient_stock':
         return t('editor.objections.short', {
-          qty: format.qty(objection.available),
-          unit: objection.unit,
+          qty: withUnit(objection.available, objection.unit),
         });
       case 'book_changed':
         return t('editor.objections.bookChanged', {
-          qty: format.qty(objection.bookQty),
-          unit: objection.unit,
+          qty: withUnit(objection.bookQty, objection.unit),
         });
       case 'over_return':
         return isZero(objection.returnable)
           ? t('editor.objections.nothingReturnable')
           : t('editor.objections.overReturn', {
-              qty: format.qty(objection.returnable),
-              unit: objection.unit,
+              qty: withUnit(objection.returnable, objection.unit),
               price: format.price(objection.highestPrice),
             });
       case 'field': {

@@ -2,20 +2,19 @@ import {removeLine, restoreLine} from '@stockslip/core/drafts/lines';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/useToast';
-import {selectDraft} from '../../features/drafts/selectors';
-import {useAppStore} from '../../store/hooks';
-import {useEditor} from './editorContext';
+import {useDraftReader} from '../../features/drafts/useDraft';
+import {useEditorTools} from './editorContext';
 
 /** Removes a line at once, and offers Undo. */
 export function useRemoveLine() {
   const {t} = useTranslation();
   const toast = useToast();
-  const store = useAppStore();
-  const {draft, edit} = useEditor();
+  const {draftId, edit} = useEditorTools();
+  const readDraft = useDraftReader(draftId);
 
   return useCallback(
     ({id, name}: {id: string; name: string}) => {
-      const before = selectDraft(store.getState(), draft.id);
+      const before = readDraft();
       if (!before) return;
       edit(current => removeLine(current, id));
       toast({
@@ -26,6 +25,6 @@ export function useRemoveLine() {
         },
       });
     },
-    [t, toast, store, draft.id, edit],
+    [t, toast, readDraft, edit],
   );
 }

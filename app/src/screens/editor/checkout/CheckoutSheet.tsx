@@ -16,7 +16,7 @@ import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
-import {asTyped, typed} from '../keypad/keys';
+import {moneyAsTyped, typed} from '../keypad/keys';
 import {RecordChips} from '../keypad/RecordChips';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 import {Overdrafts} from './Overdrafts';
@@ -55,8 +55,8 @@ export function CheckoutSheet({words, onClose}: Props) {
         context.addIssue({code: 'custom', path: [name], message});
     }),
     defaultValues: {
-      paid: isPaidInFull(draft) ? FULL : asTyped(figures.paid),
-      waived: asTyped(draft.waived),
+      paid: isPaidInFull(draft) ? FULL : moneyAsTyped(figures.paid),
+      waived: moneyAsTyped(draft.waived),
     },
     first: pays ? 'paid' : 'waived',
     onSubmit({paid, waived}) {
@@ -129,7 +129,7 @@ export function CheckoutSheet({words, onClose}: Props) {
                 })}
                 selected={roundedOff}
                 onPress={() =>
-                  form.set('waived', roundedOff ? '' : asTyped(odd))
+                  form.set('waived', roundedOff ? '' : moneyAsTyped(odd))
                 }
               />
             )}

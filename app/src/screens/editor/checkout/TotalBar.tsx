@@ -1,6 +1,4 @@
 import {documentTypes, hasField} from '@stockslip/core/documents/types';
-import {countDifferences} from '@stockslip/core/drafts/count';
-import {isCount} from '@stockslip/core/drafts/lines';
 import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +11,7 @@ import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
 import {CheckoutSheet} from './CheckoutSheet';
+import {LineTally} from './LineTally';
 import {Overdrafts} from './Overdrafts';
 
 export function TotalBar() {
@@ -109,27 +108,5 @@ function Payment() {
       </Tap>
       {open && <CheckoutSheet words={words} onClose={() => setOpen(false)} />}
     </>
-  );
-}
-
-/** A transfer or count moves no money, so it has lines to tally and no total. */
-function LineTally() {
-  const {t} = useTranslation();
-  const {type, lines} = useEditor().draft;
-  const differences = isCount(type) ? countDifferences(lines).size : 0;
-
-  return (
-    <View
-      role="status"
-      aria-label={t('common.total')}
-      className="flex-row items-center justify-between gap-3 px-1"
-    >
-      <Text variant="title">{t('editor.lines', {count: lines.length})}</Text>
-      {differences > 0 && (
-        <Text variant="strong" tone="caution" className="shrink text-right">
-          {t('editor.count.differences', {count: differences})}
-        </Text>
-      )}
-    </View>
   );
 }

@@ -1,10 +1,8 @@
-import type {Refused} from '@stockslip/core/drafts/objections';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {QuickProductSheet} from '../../products/QuickProductSheet';
 import {ScanSearchField} from '../../scanning/ScanSearchField';
-import {useCameraLeftOpen} from '../../scanning/useCameraLeftOpen';
 import {DraftHeader} from '../header/DraftHeader';
 import {GoodsLines} from './GoodsLines';
 import {ProductResults} from './ProductResults';
@@ -13,20 +11,29 @@ import {useAddProduct} from './useAddProduct';
 /** The least screen height, at the usual text size, that leaves room for lines under a pinned header. */
 const ROOMY = 760;
 
-export function GoodsEditor({refused}: {refused?: Refused}) {
+interface Props {
+  onSearching: (searching: boolean) => void;
+}
+
+export function GoodsEditor({onSearching}: Props) {
   const {t} = useTranslation();
   const {height, fontScale} = useWindowDimensions();
-  const [cameraOpen] = useCameraLeftOpen();
   const [search, setSearch] = useState('');
+  const [listHeight, setListHeight] = useState(0);
   const adding = useAddProduct();
 
   const query = search.trim();
   // Otherwise it scrolls away with the lines, and only the search field stays.
-  const headerPinned = !cameraOpen && height / fontScale >= ROOMY;
+  const headerPinned = height / fontScale >= ROOMY;
+
+  function changeSearch(text: string) {
+    setSearch(text);
+    onSearching(text.trim() !== '');
+  }
 
   const pick: typeof adding.add = (product, pack) => {
     Keyboard.dismiss();
-    setSearch('');
+    changeSearch('');
     return adding.add(product, pack);
   };
 
@@ -37,18 +44,19 @@ export function GoodsEditor({refused}: {refused?: Refused}) {
         <ScanSearchField
           mode="continuous"
           value={search}
-          onChangeText={setSearch}
+          onChangeText={changeSearch}
           placeholder={t('editor.addProduct')}
           onScan={adding.scan}
         />
       </View>
-      <View className="flex-1">
-        <View aria-hidden={Boolean(query)} className="flex-1">
-          <GoodsLines
-            header={!headerPinned && <DraftHeader />}
-            lastAdded={adding.last}
-            refused={refused}
-          />
+      <View className="flex-1 overflow-hidden">
+        {/* Under the results the lines keep their size, so that they scroll rightly to the one picked. */}
+        <View
+          aria-hidden={Boolean(query)}
+          style={query ? {height: listHeight} : {flex: 1}}
+          onLayout={event => setListHeight(event.nativeEvent.layout.height)}
+        >
+          <GoodsLines withHeader={!headerPinned} lastAdded={adding.last} />
         </View>
         {query ? (
           <View className="absolute inset-0 bg-canvas">

@@ -14,6 +14,7 @@ import {SwipeRow} from '../../../components/SwipeRow';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
+import {useStockText} from '../../stock/useStockText';
 import {Problem} from '../Problem';
 import {useLineObjectionText} from '../useObjectionText';
 import {BookChangedChoice} from './BookChangedChoice';
@@ -46,6 +47,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
 }: Props) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {withUnit} = useStockText();
   const objectionText = useLineObjectionText();
   const {type, line} = stock;
   const priced = isPriced(type);
@@ -102,8 +104,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               {inspected !== undefined && orderedUnits(line).gt(inspected) && (
                 <Text variant="caption" tone="caution">
                   {t('editor.postsInspected', {
-                    qty: format.qty(inspected),
-                    unit: line.baseUnit,
+                    qty: withUnit(inspected, line.baseUnit),
                   })}
                 </Text>
               )}

@@ -1,36 +1,32 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
-import type {Refused} from '@stockslip/core/drafts/objections';
 import {inspectedUnits} from '@stockslip/core/inspection/inspection';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/PagedList';
 import {useEditor} from '../editorContext';
+import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, hasNotices} from '../header/DraftNotices';
 import {NoLines} from '../NoLines';
 import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
 import {GoodsLineCard, type LineActions} from './GoodsLineCard';
 import {LineSheet, type OpenLine} from './LineSheet';
+import {useScrollTo} from './useScrollTo';
 
 interface Props {
-  /** Scrolls with the lines. */
-  header: ReactNode;
+  /** The draft's header scrolls with the lines. */
+  withHeader: boolean;
   lastAdded?: GoodsLine;
-  refused?: Refused;
 }
 
-export function GoodsLines({header, lastAdded, refused}: Props) {
+export const GoodsLines = memo(function GoodsLines({
+  withHeader,
+  lastAdded,
+}: Props) {
   const {t} = useTranslation();
-  const {draft, figures, objections, edit} = useEditor();
+  const {draft, figures, refused, objections, edit} = useEditor();
   const remove = useRemoveLine();
   const list = useRef<FlashListRef<GoodsLine>>(null);
   const [opened, setOpened] = useState<OpenLine>();
@@ -45,20 +41,12 @@ export function GoodsLines({header, lastAdded, refused}: Props) {
     [edit, remove],
   );
 
-  const reveal = useEffectEvent((isWanted: (line: GoodsLine) => boolean) => {
-    const index = lines.findIndex(isWanted);
-    if (index < 0) list.current?.scrollToTop({animated: true});
-    else void list.current?.scrollToIndex({index, viewPosition: 0.5});
-  });
-  const revealObjection = useEffectEvent(() =>
-    reveal(line => objections.lines.has(line.id)),
+  useScrollTo(list, lastAdded, () =>
+    lines.findIndex(line => line.id === lastAdded?.id),
   );
-  useEffect(() => {
-    if (lastAdded) reveal(line => line.id === lastAdded.id);
-  }, [lastAdded]);
-  useEffect(() => {
-    if (refused) revealObjection();
-  }, [refused]);
+  useScrollTo(list, refused, () =>
+    lines.findIndex(line => objections.lines.has(line.id)),
+  );
 
   // Worked out for the rows in view only, which is far less than for every product.
   const unitsOf = ({productId}: GoodsLine) =>
@@ -76,9 +64,9 @@ export function GoodsLines({header, lastAdded, refused}: Props) {
         items={lines}
         keyOf={line => line.id}
         header={
-          (header || notices) && (
+          (withHeader || notices) && (
             <>
-              {header}
+              {withHeader && <DraftHeader />}
               {notices}
             </>
           )
@@ -114,4 +102,4 @@ export function GoodsLines({header, lastAdded, refused}: Props) {
       )}
     </>
   );
-}
+});

@@ -20,7 +20,7 @@ import {useProduct} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
-import {asTyped, typed} from '../keypad/keys';
+import {asTyped, moneyAsTyped, typed} from '../keypad/keys';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 
 export interface OpenLine {
@@ -61,7 +61,7 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
     schema,
     defaultValues: {
       qty: asTyped(opened.qty),
-      price: asTyped(opened.price),
+      price: moneyAsTyped(opened.price),
       discount: asTyped(dec(opened.discount).times('100')),
     },
     first,
@@ -77,7 +77,7 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
     if (!product || !pack) return;
     const changed = withUnit(type, opened, {product, pack}, pricing);
     setLine(changed);
-    form.set('price', asTyped(changed.price));
+    form.set('price', moneyAsTyped(changed.price));
   }
 
   const entered = schema.safeParse(form.texts).data;

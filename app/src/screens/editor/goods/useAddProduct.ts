@@ -6,14 +6,14 @@ import {basePack} from '@stockslip/core/records/packs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/useToast';
-import {selectDraft} from '../../../features/drafts/selectors';
+import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
-import {useAppStore} from '../../../store/hooks';
 import {qtyIn} from '../../../sync/stockLevels';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import type {ScanReply} from '../../scanning/scanReply';
-import {useEditor} from '../editorContext';
+import {useStockText} from '../../stock/useStockText';
+import {useEditorTools} from '../editorContext';
 import {newLineId} from '../newLineId';
 
 interface NewProduct {
@@ -24,29 +24,30 @@ interface NewProduct {
 export function useAddProduct() {
   const {t} = useTranslation();
   const format = useFormat();
+  const {withUnit} = useStockText();
   const toast = useToast();
-  const store = useAppStore();
   const catalogue = useCatalogue();
   const {can} = usePermissions();
-  const {draft, pricing, busy, edit} = useEditor();
+  const {draftId, type, pricing, busy, edit} = useEditorTools();
+  const readDraft = useDraftReader(draftId);
   const [last, setLast] = useState<GoodsLine>();
   const [creating, create] = useState<NewProduct>();
 
   async function bookQty({id}: Product) {
     const stock = await catalogue.stock([id]);
-    return qtyIn(stock.get(id), draft.warehouse?.id);
+    return qtyIn(stock.get(id), readDraft()?.warehouse?.id);
   }
 
   /** Resolves to the line that took the product. */
   async function add(product: Product, pack: Pack = basePack(product)) {
-    const onHand = isCount(draft.type) ? await bookQty(product) : '0';
+    const onHand = isCount(type) ? await bookQty(product) : '0';
     const addition = {lineId: newLineId(), product, pack, onHand};
     edit(current => addProduct(current, addition, pricing));
 
-    const edited = selectDraft(store.getState(), draft.id);
+    const edited = readDraft();
     const line = edited && lineOf(edited, product.id, pack.unit);
     if (line) setLast(line);
-    else {
+    else if (!busy) {
       const most = format.qty(String(MOST_LINES));
       toast({message: t('editor.full', {most}), tone: 'bad'});
     }
@@ -71,7 +72,7 @@ export function useAddProduct() {
     if (!line) return {outcome: 'refused', message: ''};
     return {
       outcome: 'accepted',
-      message: `${line.name} · ${format.qty(line.qty)} ${line.unit}`,
+      message: `${line.name} · ${withUnit(line.qty, line.unit)}`,
     };
   }
 

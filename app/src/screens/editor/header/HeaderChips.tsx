@@ -1,7 +1,7 @@
 import {shiftDay} from '@stockslip/core/dates/calendar';
 import {documentTypes, hasField} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {setRefund} from '@stockslip/core/drafts/header';
+import {setDate, setRefund} from '@stockslip/core/drafts/header';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -76,7 +76,7 @@ export function HeaderChips() {
               title: dateLabel,
               value: day,
               max: shiftDay(today, 1),
-              onPick: date => edit(current => ({...current, date})),
+              onPick: date => edit(current => setDate(current, date)),
             })
           }
         />

@@ -6,19 +6,21 @@ import {Problem} from '../Problem';
 import {LONGEST_FIGURE} from './keys';
 import type {KeypadField} from './useKeypadForm';
 
-const NARROWEST = 7;
+/** In characters. A long figure takes room from its neighbours. */
+const widthOf = (value: string) => Math.max(7, value.length + 2);
+const ROW_WIDTH = 24;
 
 /** Real inputs, so that screen readers and hardware keyboards work, but the phone's keyboard stays down. */
 export function KeypadFields({fields}: {fields: KeypadField[]}) {
   const colors = useColors();
+  const crowded =
+    fields.reduce((width, {value}) => width + widthOf(value), 0) > ROW_WIDTH;
+
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">
         {fields.map(({label, active, error, ...input}) => (
-          <View
-            key={label}
-            style={{flex: Math.max(NARROWEST, input.value.length + 1)}}
-          >
+          <View key={label} style={{flex: widthOf(input.value)}}>
             <Field label={label}>
               <TextInput
                 {...input}
@@ -33,7 +35,8 @@ export function KeypadFields({fields}: {fields: KeypadField[]}) {
                 cursorColor={colors.accent}
                 className={classes(
                   fieldBox(error, active),
-                  'py-2 text-right font-bold text-[18px] text-ink web:outline-none',
+                  'py-2 text-right font-bold text-ink web:outline-none',
+                  crowded ? 'text-[15px]' : 'text-[18px]',
                 )}
               />
             </Field>

@@ -17,6 +17,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
 import {useGetDocumentQuery} from '../../../services/documentsApi';
+import {useStockText} from '../../stock/useStockText';
 
 type Row = [label: string, inDraft?: string | null, posted?: string | null];
 
@@ -26,6 +27,7 @@ const differs = ([, inDraft, posted]: Row) =>
 function useRows(draft: Draft, document?: PostedDocument) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {withUnit} = useStockText();
   if (!document) return undefined;
 
   const {type} = draft;
@@ -38,7 +40,7 @@ function useRows(draft: Draft, document?: PostedDocument) {
   const sideText = ({unit}: ComparedLine, side?: ComparedSide) =>
     side &&
     [
-      unit && `${format.qty(side.qty)} ${unit}`,
+      unit && withUnit(side.qty.toString(), unit),
       hasMoney && format.amount(side.amount),
     ]
       .filter(Boolean)

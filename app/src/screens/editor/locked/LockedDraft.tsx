@@ -13,6 +13,7 @@ import {Notice} from '../../../components/Notice';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {useFormat} from '../../../hooks/useFormat';
+import {useStockText} from '../../stock/useStockText';
 import {purposeOf} from '../money/purpose';
 import {useDraftCommands} from '../useDraftCommands';
 import type {Sending} from '../useSending';
@@ -26,7 +27,12 @@ interface Props {
 export function LockedDraft({draft, sending}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {print, post, handOver, remove} = useDraftCommands(draft, sending);
+  const {withUnit} = useStockText();
+  const {print, post, handOver, remove} = useDraftCommands(
+    draft.id,
+    draft.type,
+    sending,
+  );
   const {lines, total} = useMemo(() => draftFigures(draft), [draft]);
   const {type, partner, handedOver} = draft;
   const main = handedOver ? {...handOver, label: t('editor.getBack')} : post;
@@ -71,7 +77,7 @@ export function LockedDraft({draft, sending}: Props) {
           'productId' in line ? (
             <ListRow
               title={line.name}
-              subtitle={`${format.qty(line.qty)} ${line.unit}`}
+              subtitle={withUnit(line.qty, line.unit)}
               value={
                 isPriced(type) ? format.amount(lineAmount(line)) : undefined
               }

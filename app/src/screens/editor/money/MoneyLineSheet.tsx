@@ -10,7 +10,7 @@ import {useLists} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
-import {asTyped, typed} from '../keypad/keys';
+import {moneyAsTyped, typed} from '../keypad/keys';
 import {RecordChips} from '../keypad/RecordChips';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 import {Problem} from '../Problem';
@@ -41,7 +41,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
 
   const form = useKeypadForm({
     schema: amountForm,
-    defaultValues: {amount: asTyped(line.amount)},
+    defaultValues: {amount: moneyAsTyped(line.amount)},
     first: 'amount',
     onSubmit({amount}) {
       setTried(true);

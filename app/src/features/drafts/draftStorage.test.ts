@@ -1,0 +1,30 @@
+import {MOST_LINES} from '@stockslip/core/documents/input';
+import {fillCount} from '@stockslip/core/drafts/count';
+import {requestOf} from '@stockslip/core/drafts/request';
+import {expect, test} from 'vitest';
+import version1 from '../../../../test/fixtures/drafts-v1.json';
+import {memoryStorage} from '../../../../test/support/faultyPhone';
+import {draftOf, idOf, milk} from '../../../../test/support/sampleDrafts';
+import {readDrafts, writeDraft} from './draftStorage';
+
+test('drafts stored by version 1 open whole, and send the requests that they sent then', async () => {
+  const storage = memoryStorage(new Map(Object.entries(version1.stored)));
+  const {drafts, unreadableKeys} = await readDrafts(storage);
+  expect(unreadableKeys).toEqual([]);
+  expect(drafts).toMatchObject(version1.drafts);
+  expect(drafts.map(requestOf)).toEqual(version1.requests);
+});
+
+test('the longest count, with 60-character names and two barcodes each, fits the 2 MB that Android reads back', async () => {
+  const holdings = Array.from({length: MOST_LINES}, (_, index) => ({
+    lineId: String(index).padStart(10, '0'),
+    product: {...milk, id: idOf(index), name: 'n'.repeat(60)},
+    onHand: '1250.000',
+  }));
+  const draft = fillCount(draftOf('count'), holdings, 'books');
+  const items = new Map();
+  await writeDraft(memoryStorage(items), draft);
+
+  expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
+  expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
+});

@@ -1,0 +1,114 @@
+import {randomUUID} from 'node:crypto';
+import axios from 'axios';
+import {vi} from 'vitest';
+import {loadDrafts} from '../../app/src/features/drafts/draftActions';
+import {
+  selectDraftEntry,
+  selectDraftOwner,
+  selectDrafts,
+} from '../../app/src/features/drafts/selectors';
+import {selectSession} from '../../app/src/features/session/selectors';
+import {serverClock} from '../../app/src/services/serverClock';
+import {openStore} from '../../app/src/store/store';
+import {draftOf} from './sampleDrafts';
+
+/** Something that the app does to the world, such as `setItem` or `POST /documents`. */
+export interface Act {
+  name: string;
+  /** The storage key, where there is one. */
+  key?: string;
+  perform(): Promise<unknown>;
+}
+
+export function memoryStorage(items = new Map<string, string>()) {
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+const NEVER = new Promise(() => {});
+
+/**
+ * The app's real store and client without its screens. Every act passes through
+ * `fault`, which may perform it, fail it, delay it or kill the app around it.
+ */
+export function faultyPhone() {
+  const disk = new Map<string, string>();
+  const secureStore = memoryStorage();
+  let running: object | undefined;
+
+  const phone = {
+    disk,
+    online: true,
+    now: () => new Date(),
+    fault: (act: Act) => act.perform(),
+    mend: () => void (phone.fault = act => act.perform()),
+    /** Nothing that the app was doing goes any further. */
+    kill() {
+      running = undefined;
+      return NEVER;
+    },
+    draftKeys: () => [...disk.keys()].filter(key => key.includes('draft')),
+    start,
+  };
+
+  async function start(user?) {
+    const life = (running = {});
+    const attempt = (act: Act) => (running === life ? phone.fault(act) : NEVER);
+    const network = axios.getAdapter('http');
+    const http = axios.create({
+      proxy: false,
+      adapter: config =>
+        attempt({
+          name: `${config.method.toUpperCase()} ${config.url}`,
+          perform: () => network(config),
+        }),
+    });
+
+    const {store} = openStore({
+      secureStore,
+      storage: Object.fromEntries(
+        Object.entries(memoryStorage(disk)).map(([name, method]) => [
+          name,
+          (key, value) =>
+            attempt({name, key, perform: () => method(key, value)}),
+        ]),
+      ),
+      http,
+      clock: serverClock({http, clock: {now: () => phone.now()}}),
+      network: {isOnline: () => phone.online},
+      crashReports: {record() {}},
+    });
+    const {dispatch, getState} = store;
+
+    const signIn = ({url, tokens}) =>
+      dispatch(async (_dispatch, _getState, {client}) => {
+        await client.begin(url, tokens);
+        await client.identify();
+      });
+
+    await dispatch(loadDrafts());
+    if (user) await signIn(user);
+    await vi.waitUntil(() => selectSession(getState()), {interval: 1});
+
+    return {
+      dispatch,
+      getState,
+      signIn,
+      drafts: () => selectDrafts(getState()),
+      entry: id => selectDraftEntry(getState(), id),
+      newDraft: (type, fields = {}) =>
+        draftOf(type, {
+          id: randomUUID(),
+          owner: selectDraftOwner(getState()),
+          salesperson: {id: selectSession(getState()).staff.id, name: 'Sam'},
+          ...fields,
+        }),
+    };
+  }
+
+  return phone;
+}

@@ -25,13 +25,13 @@ export async function runSql(
   }
 }
 
-async function createIfMissing() {
+async function createIfMissing(address: string) {
+  const url = new URL(address);
   try {
-    await runSql('select');
+    await runSql('select', address);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE))
       throw error;
-    const url = new URL(databaseUrl);
     const name = pg.escapeIdentifier(decodeURIComponent(url.pathname.slice(1)));
     url.pathname = '/postgres';
     await runSql(
@@ -51,8 +51,8 @@ function reasonOf({message, code = ''}: Error & {code?: string}) {
 }
 
 /** Makes sure that the database exists, or else says what to set. */
-export const prepareDatabase = () =>
-  createIfMissing().catch((error: Error) => {
+export const prepareDatabase = (address = databaseUrl) =>
+  createIfMissing(address).catch((error: Error) => {
     throw new Error(
       `${reasonOf(error)}\nSet DATABASE_URL for a user who owns the database or may create it:\n\n` +
         '  DATABASE_URL=postgres://user:password@127.0.0.1:5432/stockslip_dev npm run dev',

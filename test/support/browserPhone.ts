@@ -188,6 +188,20 @@ export async function startPhone(
       );
     },
 
+    /** Makes all text larger until the next restart, as the phone's text size setting does. */
+    enlargeText: (scale = 1.3) =>
+      app.evaluate(factor => {
+        for (const rule of [...document.styleSheets].flatMap(sheet => [
+          ...sheet.cssRules,
+        ])) {
+          if (!(rule instanceof CSSStyleRule)) continue;
+          for (const size of ['fontSize', 'lineHeight'] as const) {
+            if (rule.style[size].endsWith('px'))
+              rule.style[size] = `${parseFloat(rule.style[size]) * factor}px`;
+          }
+        }
+      }, scale),
+
     /** Saves the screen as screenshots/<name>.png, which git ignores. */
     async screenshot(name: string) {
       await app.evaluate(() => document.fonts.ready);

@@ -15,7 +15,8 @@ interface Props {
 function variantFor({length}: string) {
   if (length <= 9) return 'figure';
   if (length <= 11) return 'title';
-  return length <= 13 ? 'heading' : length <= 15 ? 'strong' : 'small';
+  if (length <= 12) return 'heading';
+  return length <= 14 ? 'strong' : 'small';
 }
 
 export function StatCard({

@@ -12,7 +12,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-line bg-surface px-2"
+      className="flex-row border-t border-line bg-surface"
       style={{paddingBottom: insets.bottom}}
     >
       {state.routeNames.filter(isTab).map((name, index) => {

@@ -7,7 +7,7 @@ import {
 } from '@stockslip/app/src/devices/files';
 import {journal} from './journal';
 
-const chooseFile = (attributes: Partial<HTMLInputElement> = {}) =>
+const chooseFile = (attributes: {accept?: string; capture?: string} = {}) =>
   new Promise<File | undefined>(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
@@ -28,7 +28,7 @@ export const files: Files = {
   },
 };
 
-async function choosePhoto(attributes?: Partial<HTMLInputElement>) {
+async function choosePhoto(attributes?: {accept?: string; capture?: string}) {
   const file = await chooseFile({accept: 'image/*', ...attributes});
   if (!file) return null;
 

@@ -31,7 +31,7 @@ export function AuthFrame({title, message, children, footer}: Props) {
           bounces={false}
           contentContainerClassName="grow"
         >
-          <View className="grow justify-center bg-primary pb-14 pl-6 pr-12 pt-6">
+          <View className="grow justify-center bg-primary pb-14 px-6 pt-6">
             <View className="flex-row items-center gap-4">
               <Mark height={64} />
               <View className="flex-1">

@@ -21,7 +21,7 @@ export function Reminders() {
   );
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Reminder
         icon="create-outline"
         title={t('home.drafts', {count: drafts})}
@@ -56,10 +56,10 @@ function Reminder({icon, tone, title, note, onPress}: Props) {
     <Card
       flush
       onPress={onPress}
-      className="flex-1 flex-row items-center gap-2 py-2.5 pl-2.5 pr-1"
+      className="min-w-[48%] max-w-full grow flex-row items-center gap-2 py-2.5 pl-2.5 pr-1"
     >
       <IconTile icon={icon} tone={tone} />
-      <View className="flex-1">
+      <View className="shrink">
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{note}</Text>
       </View>

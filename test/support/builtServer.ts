@@ -4,9 +4,11 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
+import manifest from '../../package.json';
 import {startMailSink} from './mailSink';
 import {TOKEN_SECRET} from './tokenSecret';
 
+const NODE_FLAGS = manifest.scripts.start.match(/--\S+/g)!.join(' ');
 const KEPT_OUTPUT = 1_000_000;
 
 /** What `npm run build` makes, in a folder of its own. */
@@ -38,6 +40,7 @@ export async function startProcess(
       TOKEN_SECRET,
       SMTP_URL: sink.url,
       MAIL_FROM: 'books@example.com',
+      NODE_OPTIONS: NODE_FLAGS,
       PORT: '0',
       RATE_LIMIT: '100000000',
       ...settings,

@@ -23,13 +23,23 @@ export async function queryOnce(url: string, text: string, values?: unknown[]) {
   }
 }
 
-/** An empty database on the server that DATABASE_URL names, or else on the local one. */
-export async function createDatabase() {
-  const name = `stockslip_test_${randomBytes(6).toString('hex')}`;
-  const maintenance = addressOf('postgres');
+const maintenance = addressOf('postgres');
+
+export const databaseExists = async (name: string) =>
+  (
+    await queryOnce(maintenance, 'select from pg_database where datname = $1', [
+      name,
+    ])
+  ).length > 0;
+
+/** A database, empty unless it is a copy, on the server that DATABASE_URL names or else on the local one. */
+export async function createDatabase({
+  name = `stockslip_test_${randomBytes(6).toString('hex')}`,
+  template = 'template0',
+} = {}) {
   await queryOnce(
     maintenance,
-    `create database ${name} template template0 encoding 'UTF8'`,
+    `create database ${name} template ${template} encoding 'UTF8'`,
   ).catch(error => {
     throw new Error(
       `The tests cannot make a database on PostgreSQL at ${new URL(server).host} (${error.message || error.code}). ` +
@@ -37,6 +47,7 @@ export async function createDatabase() {
     );
   });
   return {
+    name,
     url: addressOf(name),
     async drop() {
       // "with (force)" fails for an ordinary user while autovacuum is in the database.

@@ -159,6 +159,10 @@ test('the Stock tab pages through a long list, and narrows it to a warehouse or 
     })
     .toBe(1);
 
+  await phone.fill(SEARCH, 'bolt');
+  await phone.control('group', 'Bolt 0').waitFor();
+  await phone.tap('Clear');
+
   await phone.tap('Van');
   await expect.poll(cardText(phone, 'Tea')).toContain('Van 3 5.00 15.00');
   await phone.seeNo('Zinc buckets');

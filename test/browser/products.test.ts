@@ -74,6 +74,15 @@ test('the product form explains each mistake beside its field, then stores every
       packs: [{unit: 'case', factor: '24.000', barcode: null}],
     },
   ]);
+
+  await phone.tap('Actions for Cola');
+  await phone.tap('Edit');
+  await phone.tap('Remove the photo');
+  await phone.tap('Remove this pack');
+  await phone.tap('Save');
+  await expect
+    .poll(async () => (await shop.owner.listProducts()).items[0])
+    .toMatchObject({name: 'Cola', photoUrl: null, packs: []});
 });
 
 test('an edit outlives a failed save, and leaves a colleague’s change to another field alone', async () => {

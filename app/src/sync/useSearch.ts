@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import type {Listed, PartnerFilter, ProductFilter, Slice} from './search';
 import {useCatalogue} from './useCatalogue';
+import {useListTop} from './useListTop';
 import {useLiveRead} from './useLiveRead';
 import {useFirstPull, usePull} from './useSync';
 import type {Topic} from './writes';
@@ -36,6 +37,7 @@ function useSearch<Item extends Listed>(
   const undecided = data?.length === 0 && !firstPull.done;
 
   return {
+    ref: useListTop<Item>(search),
     items: undecided ? undefined : data,
     error: undecided ? firstPull.error : error,
     onRetry: refresh,

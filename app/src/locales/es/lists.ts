@@ -69,7 +69,7 @@ export const lists: Translation<typeof source> = {
       'El último precio es el de ese contacto. Si no hay, se usa el minorista al vender y el de coste al comprar.',
     allowNegative: 'Permitir existencias negativas',
     allowNegativeHint:
-      'Al contabilizar o anular, las existencias pueden quedar bajo cero.',
+      'Al registrar o anular, las existencias pueden quedar bajo cero.',
     negativeAllowed: 'Admite negativos',
     required: 'Campos obligatorios',
     requiredCount_one: '{{count}} campo obligatorio',

@@ -8,6 +8,7 @@ import {usePages} from '../../hooks/usePages';
 import {request} from '../../services/api';
 import {useListMemberCardsInfiniteQuery} from '../../services/membersApi';
 import {useAppDispatch} from '../../store/hooks';
+import {useListTop} from '../../sync/useListTop';
 import type {ScanReply} from '../scanning/scanReply';
 
 /** The props of a search field and of its list of cards. A card's whole number, scanned or entered, goes to `onFound`. */
@@ -17,7 +18,10 @@ export function useCardSearch(onFound: (card: MemberCard) => void) {
   const errorText = useErrorText();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const list = usePages(useListMemberCardsInfiniteQuery({query: {q}}));
+  const list = {
+    ...usePages(useListMemberCardsInfiniteQuery({query: {q}})),
+    ref: useListTop<MemberCard>(q),
+  };
 
   async function onScan(code: string): Promise<ScanReply> {
     try {

@@ -9,7 +9,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useWarehouses} from '../../sync/useLists';
 
 /** Figures are tabular, so a column's width follows from its longest text. */
-const CHARACTER_WIDTH = 9.5;
+const CHARACTER_WIDTH = 9;
 const COLUMN_GAP = 10;
 const NARROWEST_NAME = 72;
 /** The screen's gutters and the card's padding. */

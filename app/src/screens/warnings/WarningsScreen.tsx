@@ -1,3 +1,4 @@
+import type {Warning} from '@stockslip/core/api/warnings';
 import {
   visibleWarningKinds,
   type WarningKind,
@@ -14,6 +15,7 @@ import {
   useListWarningsInfiniteQuery,
   useWarningCounts,
 } from '../../services/warningsApi';
+import {useListTop} from '../../sync/useListTop';
 import {joinNotes} from '../records/joinNotes';
 import {ReorderButton} from './ReorderButton';
 import {WarningRow} from './WarningRow';
@@ -26,6 +28,7 @@ export function WarningsScreen() {
   const openKinds = visibleWarningKinds(roles).filter(kind => counts[kind] > 0);
   const kind = openKinds.find(open => open === chosen);
   const list = usePages(useListWarningsInfiniteQuery({query: {kind}}));
+  const listRef = useListTop<Warning>(kind);
 
   const lowInView = counts.low_stock > 0 && (!kind || kind === 'low_stock');
 
@@ -37,6 +40,7 @@ export function WarningsScreen() {
     >
       <PagedList
         {...list}
+        ref={listRef}
         toolbar={
           openKinds.length > 1 && (
             <ChipChoice

@@ -28,12 +28,19 @@ function matching(lines: GoodsLine[], query: string) {
   });
 }
 
+/** A scanned line comes up to the camera, since a long scroll over unmeasured rows misses its mark. */
+const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
+  ...lines.filter(line => line.id === id),
+  ...lines.filter(line => line.id !== id),
+];
+
 export function Inspector({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const {id, lines, inspection} = draft;
   const [query, setQuery] = useState('');
   const [onlyShort, setOnlyShort] = useState(false);
   const [typingFor, setTypingFor] = useState<GoodsLine>();
+  const [scannedId, setScannedId] = useState<string>();
   const {scan, tap, type} = useCounting(id);
   const {setMode, finish, menu} = useInspectionCommands(draft);
   const list = useRef<FlashListRef<GoodsLine>>(null);
@@ -48,9 +55,10 @@ export function Inspector({draft}: {draft: Draft}) {
 
   async function scanAndReveal(code: string) {
     const reply = await scan(code);
-    const index = listed.findIndex(line => line.id === reply.lineId);
-    if (index >= 0)
-      void list.current?.scrollToIndex({index, viewPosition: 0.5});
+    if (reply.lineId) {
+      setScannedId(reply.lineId);
+      list.current?.scrollToTop();
+    }
     return reply;
   }
 
@@ -71,7 +79,7 @@ export function Inspector({draft}: {draft: Draft}) {
       <UnsavedNotice draftId={id} />
       <PagedList
         ref={list}
-        items={matching(listed, query)}
+        items={withFirst(scannedId, matching(listed, query))}
         keyOf={line => line.id}
         renderItem={line => (
           <InspectionLine

@@ -92,6 +92,33 @@ test('a statement and the day-end slip are ready to print', async () => {
     );
 });
 
+test('a keeper is offered only the stock reports, and scrolls on past a page', async () => {
+  const {warehouse, addProduct, buy, line} = await openShop(server);
+  const products = await Promise.all(
+    Array.from({length: 55}, (_, index) => addProduct(`Item ${index + 1}`)),
+  );
+  await buy(
+    products.map(({id}, index) =>
+      line('1', String(index + 1), {productId: id}),
+    ),
+  );
+  const phone = await openPhone(warehouse);
+  const report = reportsOn(phone);
+
+  await phone.goTo('Reports');
+  await phone.see('Top ten purchases');
+  await phone.seeNo(/Dashboard|Who owes what|Own sales/);
+  await report.open('Capital occupancy');
+  await phone.tap(/Qty 55, Value 1,540\.00$/);
+  await phone.control('button', /^Item 55,/).hover();
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 2000);
+      return report.rows();
+    })
+    .toContain('Item 1, Item 1, each, Qty 1, Value 1.00');
+});
+
 test('Northwind’s sales, top three and stock show to the cent', async ({
   skip,
 }) => {

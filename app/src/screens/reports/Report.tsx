@@ -1,5 +1,4 @@
 import {reports} from '@stockslip/core/reports/definitions';
-import {periodBefore} from '@stockslip/core/reports/periods';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
@@ -14,7 +13,6 @@ import {ReportTable} from './table/ReportTable';
 import {Toolbar} from './toolbar/Toolbar';
 import {usePeriod} from './toolbar/usePeriod';
 import {useExportActions} from './useExportActions';
-import {usePeriodText} from './usePeriodText';
 
 type Props = ReportsParams['Report'] & {
   /** Further controls, above the period's. */
@@ -25,7 +23,6 @@ type Props = ReportsParams['Report'] & {
 export function Report({name, children, ...opened}: Props) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const periodText = usePeriodText();
   const report = reports[name];
   const dates = usePeriod(report, opened);
   const [filters, setFilters] = useState(opened.filters ?? {});
@@ -38,7 +35,6 @@ export function Report({name, children, ...opened}: Props) {
   const toolbar = {report, dates, filters, onFilter: setFilters};
 
   if (name === 'dashboard') {
-    const earlier = periodBefore(period, dates.preset);
     const refresh = () => dispatch(api.util.invalidateTags(['Reports']));
     const printDayEnd: Action = {
       label: t('reports.dayEnd.title'),
@@ -51,13 +47,8 @@ export function Report({name, children, ...opened}: Props) {
         menu={[printDayEnd, ...exports]}
         onRefresh={refresh}
       >
-        <Toolbar
-          {...toolbar}
-          note={t('reports.dashboard.comparedWith', {
-            period: periodText(earlier),
-          })}
-        />
-        <Dashboard period={period} earlier={earlier} onRetry={refresh} />
+        <Toolbar {...toolbar} />
+        <Dashboard period={period} preset={dates.preset} onRetry={refresh} />
       </Screen>
     );
   }

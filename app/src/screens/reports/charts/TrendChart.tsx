@@ -1,7 +1,7 @@
 import type {ChartPoint} from '@stockslip/core/api/reports';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {Figure} from '@stockslip/core/reports/columns';
-import type {Period} from '@stockslip/core/reports/periods';
+import {daysIn, type Period} from '@stockslip/core/reports/periods';
 import {trendBars} from '@stockslip/core/reports/trend';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/Text';
@@ -27,7 +27,7 @@ export function TrendChart({
   const format = useFormat();
   const {step, bars} = trendBars(days, period);
   const labelOf = {
-    day: bars.length > 7 ? format.monthDay : format.weekday,
+    day: daysIn(period) > 7 ? format.monthDay : format.weekday,
     week: format.monthDay,
     month: bars.length > 12 ? format.monthYear : format.month,
     year: (day: Day) => day.slice(0, 4),

@@ -1,16 +1,24 @@
 import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import {daysIn, lastDays, type Period} from '@stockslip/core/reports/periods';
+import {
+  daysIn,
+  lastDays,
+  periodBefore,
+  type Period,
+  type Preset,
+} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {SettingsGroup} from '../../../components/SettingsGroup';
+import {Text} from '../../../components/Text';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
+import {usePeriodText} from '../usePeriodText';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {Indicators} from './Indicators';
 import {TopSales} from './TopSales';
@@ -29,17 +37,18 @@ const useFigures = (name: ReportName, period: Period) =>
 
 interface Props {
   period: Period;
-  /** What it is compared with. */
-  earlier: Period;
+  preset?: Preset;
   onRetry: () => void;
 }
 
-export function Dashboard({period, earlier, onRetry}: Props) {
+export function Dashboard({period, preset, onRetry}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
+  const periodText = usePeriodText();
   const navigation = useAppNavigation();
 
+  const earlier = periodBefore(period, preset);
   const charted =
     daysIn(period) < LEAST_TREND_DAYS
       ? lastDays(LEAST_TREND_DAYS, period.to)
@@ -66,6 +75,9 @@ export function Dashboard({period, earlier, onRetry}: Props) {
             />
           )}
           <Indicators now={totals} before={before?.totals} onOpen={open} />
+          <Text variant="caption" className="-my-1 text-center">
+            {t('reports.dashboard.comparedWith', {period: periodText(earlier)})}
+          </Text>
           {trend && (
             <TrendChart
               figure="sales"

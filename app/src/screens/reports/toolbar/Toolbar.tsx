@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {ChipChoice} from '../../../components/ChipChoice';
 import {ChipRow} from '../../../components/ChipRow';
-import {Text} from '../../../components/Text';
 import {usePeriodText} from '../usePeriodText';
 import {DatesSheet} from './DatesSheet';
 import {FilterChip} from './FilterChip';
@@ -16,10 +15,9 @@ interface Props {
   dates: Dates;
   filters: Filters;
   onFilter: (filters: Filters) => void;
-  note?: string;
 }
 
-export function Toolbar({report, dates, filters, onFilter, note}: Props) {
+export function Toolbar({report, dates, filters, onFilter}: Props) {
   const {t} = useTranslation();
   const periodText = usePeriodText();
   const [choosing, setChoosing] = useState(false);
@@ -61,7 +59,6 @@ export function Toolbar({report, dates, filters, onFilter, note}: Props) {
             onChange={id => onFilter({...filters, [filter]: id})}
           />
         ))}
-        {note && <Text variant="caption">{note}</Text>}
       </ChipRow>
       <DatesSheet
         visible={choosing}

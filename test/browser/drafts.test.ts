@@ -70,6 +70,7 @@ test('offline from a cold start, a sale is written, scanned, inspected and resta
   await phone.see(`Posted as ${posted[0].number}`);
   await editor.done();
 
+  await phone.see('Not accepted');
   await phone.tap('Actions for Sales order');
   await phone.tap('Delete');
   await phone.see('Delete this draft?');

@@ -10,6 +10,7 @@ export const drafts = {
   },
   status: {
     notSaved: 'Not saved',
+    refused: 'Not accepted',
     conflict: 'Posted differently',
     unanswered: 'No answer yet',
     waiting: 'Waiting to post',

@@ -204,6 +204,7 @@ export const editor = {
     message_one: '{{count}} line was not delivered in full.',
     message_other: '{{count}} lines were not delivered in full.',
     keep: 'Keep the rest',
+    discarded: 'The rest was discarded',
     discard: 'Discard the rest',
   },
 

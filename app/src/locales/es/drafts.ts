@@ -13,6 +13,7 @@ export const drafts: Translation<typeof source> = {
   },
   status: {
     notSaved: 'Sin guardar',
+    refused: 'No aceptado',
     conflict: 'Registrado distinto',
     unanswered: 'Sin respuesta',
     waiting: 'En espera',

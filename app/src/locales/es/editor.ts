@@ -216,6 +216,7 @@ export const editor: Translation<typeof source> = {
     message_one: '{{count}} línea no se entregó completa.',
     message_other: '{{count}} líneas no se entregaron completas.',
     keep: 'Guardar el resto',
+    discarded: 'Se descartó el resto',
     discard: 'Descartar el resto',
   },
 

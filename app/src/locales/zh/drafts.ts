@@ -12,6 +12,7 @@ export const drafts: Translation<typeof source> = {
   },
   status: {
     notSaved: '未保存',
+    refused: '过账失败',
     conflict: '与已过账不同',
     unanswered: '等待响应',
     waiting: '待过账',

@@ -186,6 +186,7 @@ export const editor: Translation<typeof source> = {
     title: '把剩余部分存为新草稿？',
     message_other: '有 {{count}} 行未发完。',
     keep: '保留剩余部分',
+    discarded: '已放弃剩余部分',
     discard: '放弃剩余部分',
   },
 

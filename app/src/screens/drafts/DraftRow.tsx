@@ -15,6 +15,7 @@ import {useDraftTitle} from './useDraftTitle';
 
 const STATUS_TONES = {
   notSaved: 'bad',
+  refused: 'bad',
   conflict: 'bad',
   unanswered: 'caution',
   waiting: 'caution',
@@ -25,8 +26,9 @@ const STATUS_TONES = {
 } as const;
 
 /** The one thing most worth knowing about it. */
-function statusOf({draft, save}: DraftEntry) {
+function statusOf({draft, save, refused}: DraftEntry) {
   if (save === 'failed') return 'notSaved';
+  if (refused?.draft === draft) return 'refused';
   if (draft.handedOver) return 'handedOver';
   return draft.sendState === 'unsent'
     ? draft.inspection?.state

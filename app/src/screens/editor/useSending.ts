@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
+import {putDraft} from '../../features/drafts/draftActions';
 import {
   deleteDraft,
   settleDraft,
@@ -32,16 +33,23 @@ export function useSending() {
   const askAndDelete = useDeleteDraft();
   const [busy, setBusy] = useState(false);
 
+  /** The rest is stored before it is offered, so that a crash meanwhile cannot lose it. */
   async function offerRest(rest: Draft) {
-    // Closing the question keeps the draft, so the button that confirms is the one that discards.
-    const discard = await confirm({
+    const keep = await confirm({
       title: t('editor.rest.title'),
       message: t('editor.rest.message', {count: rest.lines.length}),
-      confirmLabel: t('editor.rest.discard'),
-      cancelLabel: t('editor.rest.keep'),
-      destructive: true,
+      confirmLabel: t('editor.rest.keep'),
+      cancelLabel: t('editor.rest.discard'),
     });
-    if (discard) await dispatch(deleteDraft(rest.id));
+    if (keep) return;
+    await dispatch(deleteDraft(rest.id));
+    toast({
+      message: t('editor.rest.discarded'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => dispatch(putDraft(rest)),
+      },
+    });
   }
 
   async function follow(outcome: Outcome) {

@@ -51,6 +51,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const objectionText = useLineObjectionText();
   const {type, line} = stock;
   const priced = isPriced(type);
+  const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
   const unpriced = priced && isZero(line.price);
 
   const terms = [
@@ -82,7 +83,13 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               {line.name}
             </Text>
             {priced && (
-              <Text variant="strong">{format.amount(lineAmount(line))}</Text>
+              <Text
+                variant="strong"
+                tone={cutShort ? 'muted' : 'ink'}
+                className={cutShort ? 'line-through' : undefined}
+              >
+                {format.amount(lineAmount(line))}
+              </Text>
             )}
           </View>
           <Tap
@@ -101,7 +108,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
                 {terms.filter(Boolean).join(' · ')}
               </Text>
               <StockNote {...stock} />
-              {inspected !== undefined && orderedUnits(line).gt(inspected) && (
+              {cutShort && (
                 <Text variant="caption" tone="caution">
                   {t('editor.postsInspected', {
                     qty: withUnit(inspected, line.baseUnit),

@@ -37,9 +37,7 @@ function panelRoutes({apiUrl, mailbox, forgetSignInLimits}: Options): Plugin {
   return {
     name: 'panel-routes',
     configureServer({middlewares, ws}) {
-      mailbox.events.on('message', message =>
-        ws.send('mailbox:message', message),
-      );
+      mailbox.watch(message => ws.send('mailbox:message', message));
 
       middlewares.use(
         '/dev/mailbox',

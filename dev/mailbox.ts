@@ -1,5 +1,3 @@
-import {EventEmitter} from 'node:events';
-
 export interface Message {
   to: string;
   subject?: string;
@@ -11,13 +9,13 @@ export type Mailbox = ReturnType<typeof createMailbox>;
 /** Stands in for both mail and SMS. */
 export function createMailbox() {
   const messages: Message[] = [];
-  const events = new EventEmitter<{message: [Message]}>();
+  const watchers: ((message: Message) => void)[] = [];
   return {
     messages,
-    events,
+    watch: (watcher: (message: Message) => void) => void watchers.push(watcher),
     async deliver(message: Message) {
       messages.push(message);
-      events.emit('message', message);
+      watchers.forEach(watcher => watcher(message));
     },
     /** The newest sign-in code that was sent to an address. */
     codeFor(address: string) {

@@ -114,6 +114,7 @@ test('an invite is scanned off the owner’s screen, a new role shows at once, a
 test('a swipe deactivates someone, and the last owner stays one', async () => {
   const {phone, shop} = await ownerInSettings();
   await phone.tap(/^Staff and roles/);
+  await phone.enlargeText();
   await phone.swipe(phone.control('button', /^Sam/));
   await phone.tap('Deactivate');
   await phone.see('Deactivate Sam?');

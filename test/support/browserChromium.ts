@@ -19,9 +19,29 @@ export function findChromium() {
   return found;
 }
 
+const DISABLED_FEATURES = [
+  // Even headless, each new phone would spend a second drawing an address bar's menus.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, which keeps Chromium steady and off the internet.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchChromium = () =>
   chromium.launch({
     executablePath: findChromium(),
     // Hinting changes the width of text, and phones do not hint.
-    args: ['--font-render-hinting=none'],
+    args: [
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   });

@@ -1,7 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {build, mergeConfig, preview} from 'vite';
+import {build, mergeConfig, preview, type Plugin} from 'vite';
 import type {TestProject} from 'vitest/node';
 import {viteConfig} from '../../dev/viteConfig';
 import {findChromium} from './browserChromium';
@@ -12,12 +12,24 @@ declare module 'vitest' {
   }
 }
 
+/** Vite's preview would gzip the whole bundle again for each phone. */
+const uncompressed: Plugin = {
+  name: 'uncompressed',
+  configurePreviewServer({middlewares}) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 /** Builds the dev page as for release, and serves it on a free port. */
 export async function servePage() {
   const outDir = await mkdtemp(join(tmpdir(), 'stockslip-page-'));
   const config = mergeConfig(viteConfig(), {
     mode: 'production',
     logLevel: 'error',
+    plugins: [uncompressed],
     build: {outDir, minify: false, reportCompressedSize: false},
     preview: {host: '127.0.0.1', port: 0},
   });

@@ -87,6 +87,36 @@ test('started with no network, the phone searches and scans its copy, says how o
   await phone.see('Oat milk');
 });
 
+test('during a first pull the products that have come can be used, and none is said to be out of stock', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '5'));
+  const phone = await openPhone(shop.sales, {
+    storage: {'switch:offline': 'true'},
+  });
+
+  // Splits the server's one page in two, and holds back the second.
+  let sendStock;
+  const stockMayGo = new Promise(resolve => (sendStock = resolve));
+  const whole = await shop.sales.pullChanges();
+  const pages = [{...whole, stock: [], remaining: 1}];
+  await phone.page.route(/\/sync\b/, async route => {
+    const json =
+      pages.pop() ?? (await stockMayGo.then(() => ({...whole, reset: false})));
+    await route.fulfill({json});
+  });
+
+  await phone.flip('offline', false);
+  await phone.goTo('Stock');
+  await phone
+    .control('progressbar', 'Copying the catalogue to this phone')
+    .waitFor();
+  expect(await cardText(phone, 'Tea')()).toContain('Tea Tea … each');
+
+  sendStock();
+  await expect.poll(cardText(phone, 'Tea')).toContain('Tea Tea 10 each');
+  await phone.seeNo('Copying the catalogue');
+});
+
 test('costs leave the phone of a keeper who becomes a clerk, and everything does once it is signed out', async () => {
   const shop = await openShop(server);
   await shop.buy(shop.line('10', '5'));
@@ -105,7 +135,7 @@ test('costs leave the phone of a keeper who becomes a clerk, and everything does
   await phone.tap('Details');
   await phone.see('Wholesale price');
   await phone.seeNo('Cost price');
-  expect(await phone.control('button', 'Edit').count()).toBe(0);
+  await phone.control('button', 'Edit').waitFor({state: 'detached'});
   await expect.poll(onDisk(phone, 'avgCost')).toBe(false);
   await expect.poll(onDisk(phone, 'Hill Estate')).toBe(true);
 

@@ -58,9 +58,16 @@ export interface CopyOwner {
 export const fileNameOf = ({address, companyId, staffId}: CopyOwner) =>
   `catalogue-${uuidFromName(`${address}/${companyId}/${staffId}`, uuidFromName.URL)}.sqlite`;
 
-async function prepare(db: SqliteDatabase) {
+const SETTINGS = [
   // What a role may no longer see must not linger in the file's free pages.
-  await db.query('pragma secure_delete = on');
+  'secure_delete = on',
+  // Up to 32 MB, for the indexes of a large catalogue. A small one takes only what it needs.
+  'cache_size = -32000',
+  'temp_store = memory',
+];
+
+async function prepare(db: SqliteDatabase) {
+  for (const setting of SETTINGS) await db.query(`pragma ${setting}`);
   const [stored] = await db.query<{user_version: number}>(
     'pragma user_version',
   );

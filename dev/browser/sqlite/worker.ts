@@ -31,7 +31,10 @@ async function open(name: string) {
   // A second tab pulls a copy of its own, which lasts as long as the tab does.
   if (!pool) return proxy(wasmDatabase(new sqlite.oo1.DB(':memory:')));
   await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
-  return proxy(wasmDatabase(new pool.OpfsSAHPoolDb(`/${name}`)));
+  const db = new pool.OpfsSAHPoolDb(`/${name}`);
+  // In a private window each read or write crosses to another process, so make them few and large.
+  db.exec('pragma page_size = 65536');
+  return proxy(wasmDatabase(db));
 }
 
 export type OpenDatabase = typeof open;

@@ -7,7 +7,7 @@ import {PagedList} from '../../components/PagedList';
 import {Sheet} from '../../components/Sheet';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
-import {qtyIn} from '../../sync/stockLevels';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {useProductSearch} from '../../sync/useSearch';
 import {InactiveBadge} from '../records/InactiveBadge';
 import {joinNotes} from '../records/joinNotes';
@@ -15,6 +15,7 @@ import {NoMatches} from '../records/NoMatches';
 import {NoneRow} from '../records/NoneRow';
 import type {LocalPickerProps} from '../records/picker';
 import {PickerToolbar} from '../records/PickerToolbar';
+import {UNKNOWN_QTY, useHeldQty} from '../stock/useHeldQty';
 import {ProductSearchField} from './ProductSearchField';
 import {ProductThumb} from './ProductThumb';
 import {QuickProductSheet} from './QuickProductSheet';
@@ -35,6 +36,7 @@ function OpenPicker({
 }: Props) {
   const {t} = useTranslation();
   const format = useFormat();
+  const heldQty = useHeldQty();
   const {can} = usePermissions();
   const [q, setQ] = useState('');
   const [creating, setCreating] = useState(false);
@@ -52,6 +54,11 @@ function OpenPicker({
   function pick(product: Product) {
     onPick(product);
     onClose();
+  }
+
+  function stockOf(product: StockedProduct) {
+    const qty = heldQty(product, warehouseId);
+    return qty ? format.qty(qty) : UNKNOWN_QTY;
   }
 
   return (
@@ -76,7 +83,7 @@ function OpenPicker({
             title={product.name}
             subtitle={joinNotes(product.code, product.spec)}
             badge={<InactiveBadge record={product} />}
-            value={format.qty(qtyIn(product.stock, warehouseId))}
+            value={stockOf(product)}
             valueNote={product.unit}
             onPress={() => pick(product)}
           />

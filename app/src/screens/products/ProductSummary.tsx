@@ -6,7 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {SettingsGroup} from '../../components/SettingsGroup';
 import {StatCard} from '../../components/StatCard';
 import {useFormat} from '../../hooks/useFormat';
-import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {FactsCard} from '../records/FactsCard';
 import {InactiveBadge} from '../records/InactiveBadge';
 import {joinNotes} from '../records/joinNotes';
@@ -14,6 +14,7 @@ import {RecordHeading} from '../records/RecordHeading';
 import {StockBadge} from '../stock/StockBadge';
 import {StockTable} from '../stock/StockTable';
 import {StockUpdated} from '../stock/StockUpdated';
+import {UNKNOWN_QTY, useHeldQty} from '../stock/useHeldQty';
 import {useStockText} from '../stock/useStockText';
 import {ProductThumb} from './ProductThumb';
 
@@ -21,8 +22,9 @@ export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {inPacks, withUnit} = useStockText();
+  const heldQty = useHeldQty();
   const {unit, stock, costPrice, minStock, maxStock} = product;
-  const total = qtyIn(stock);
+  const total = heldQty(product);
 
   return (
     <>
@@ -45,8 +47,8 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       <View className="flex-row gap-2.5">
         <StatCard
           label={t('products.inStock')}
-          value={format.qty(total)}
-          note={joinNotes(unit, inPacks(product, total))}
+          value={total ? format.qty(total) : UNKNOWN_QTY}
+          note={joinNotes(unit, total && inPacks(product, total))}
         />
         <StatCard
           label={t('products.retailPrice')}

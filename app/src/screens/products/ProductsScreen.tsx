@@ -9,12 +9,13 @@ import {Screen} from '../../components/Screen';
 import {SwipeRow} from '../../components/SwipeRow';
 import {useFormat} from '../../hooks/useFormat';
 import type {ScreenProps} from '../../navigation/types';
-import {qtyIn} from '../../sync/stockLevels';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
 import {joinNotes} from '../records/joinNotes';
 import {NoMatches} from '../records/NoMatches';
 import {SyncProgress} from '../records/SyncProgress';
+import {useHeldQty} from '../stock/useHeldQty';
 import {useStockText} from '../stock/useStockText';
 import {NoProducts} from './NoProducts';
 import {ProductSearchField} from './ProductSearchField';
@@ -26,6 +27,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
+  const heldQty = useHeldQty();
   const add = useNewProductActions();
   const actionsFor = useProductActions();
   const [q, setQ] = useState('');
@@ -36,6 +38,11 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
   const open = ({id}: Product) => navigation.navigate('ProductDetail', {id});
   const createWith = (barcode: string) =>
     navigation.navigate('ProductForm', {barcode});
+
+  function stockOf(product: StockedProduct) {
+    const qty = heldQty(product);
+    return qty && withUnit(qty, product.unit);
+  }
 
   return (
     <Screen
@@ -77,7 +84,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
               title={product.name}
               subtitle={joinNotes(product.code, product.spec)}
               value={format.money(product.retailPrice)}
-              valueNote={withUnit(qtyIn(product.stock), product.unit)}
+              valueNote={stockOf(product)}
               onPress={() => open(product)}
             />
           </SwipeRow>

@@ -2,12 +2,15 @@ import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {stockBreach} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
-import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+import type {StockedProduct} from '../../sync/stockLevels';
+import {useHeldQty} from './useHeldQty';
 
 /** Like the warnings, it speaks of the total in all warehouses. */
 export function StockBadge({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
-  const total = qtyIn(product.stock);
+  const heldQty = useHeldQty();
+  const total = heldQty(product);
+  if (!total) return null;
   if (product.active && dec(total).lte(ZERO))
     return <Badge label={t('stock.out')} tone="bad" />;
 

@@ -9,12 +9,13 @@ import {ListRow} from '../../components/ListRow';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
-import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {ProductThumb} from '../products/ProductThumb';
 import {joinNotes} from '../records/joinNotes';
 import {StockBadge} from './StockBadge';
 import {StockTable} from './StockTable';
 import {StockUpdated} from './StockUpdated';
+import {UNKNOWN_QTY, useHeldQty} from './useHeldQty';
 import {useStockText} from './useStockText';
 
 interface Props {
@@ -30,7 +31,8 @@ export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
   const navigation = useNavigation();
   const format = useFormat();
   const {inPacks} = useStockText();
-  const qty = qtyIn(product.stock, warehouseId);
+  const heldQty = useHeldQty();
+  const qty = heldQty(product, warehouseId);
 
   return (
     <Card flush label={product.name}>
@@ -42,11 +44,11 @@ export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
           subtitle={joinNotes(
             product.code,
             product.spec,
-            inPacks(product, qty),
+            qty && inPacks(product, qty),
           )}
           badge={<StockBadge product={product} />}
-          value={format.qty(qty)}
-          valueTone={dec(qty).lt(ZERO) ? 'bad' : 'ink'}
+          value={qty ? format.qty(qty) : UNKNOWN_QTY}
+          valueTone={qty && dec(qty).lt(ZERO) ? 'bad' : 'ink'}
           valueNote={product.unit}
         />
       </Tap>

@@ -7,6 +7,7 @@ import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useWarehouses} from '../../sync/useLists';
+import {useFirstPull} from '../../sync/useSync';
 
 /** Figures are tabular, so a column's width follows from its longest text. */
 const CHARACTER_WIDTH = 9;
@@ -49,6 +50,7 @@ export function StockTable({levels}: {levels: StockLevel[]}) {
   const format = useFormat();
   const {can} = usePermissions();
   const warehouses = useWarehouses();
+  const {done} = useFirstPull();
   const {width, fontScale} = useWindowDimensions();
 
   const rows = warehouses.flatMap(({id, name, active}) => {
@@ -62,7 +64,10 @@ export function StockTable({levels}: {levels: StockLevel[]}) {
     ];
     return {id, name, cells};
   });
-  if (rows.length === 0) return <Text tone="muted">{t('stock.never')}</Text>;
+  if (rows.length === 0)
+    return (
+      <Text tone="muted">{t(done ? 'stock.never' : 'lists.pulling')}</Text>
+    );
 
   const headings = can('seeCost')
     ? [t('stock.qty'), t('stock.cost'), t('stock.value')]

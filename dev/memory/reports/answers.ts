@@ -46,7 +46,7 @@ function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
     .filter(point => !isZero(point.value));
 }
 
-/** A whole report by plain folds over the entries. It shares no code with the SQL, and so checks it. */
+/** A whole report by plain folds over the entries. It does all its own summing, and so checks the SQL. */
 function wholeReport(source: ReportSource, request: ReportRequest) {
   const report = reports[request.name];
   const {facts, totals} = folds[request.name](source, request);

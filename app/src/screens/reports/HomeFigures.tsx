@@ -1,5 +1,4 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {ZERO} from '@stockslip/core/numbers/decimal';
 import {
   canReadReport,
   reports,

@@ -4,6 +4,7 @@ import {
   planOpeningStock,
   type OpeningStock,
 } from '@stockslip/core/books/openings';
+import {shiftDay} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
 import {statement, type Transaction} from '../db/transaction';
@@ -73,7 +74,12 @@ export async function setOpeningStock(
   const productIds = distinctIds(openings.map(opening => opening.productId));
   const [occasion, stock] = await Promise.all([
     lockBooks(tx, occasionOf(caller, now), {productIds}),
-    readStockHistory(tx, caller.companyId, productIds, {date: OPENING_DAY}),
+    readStockHistory(
+      tx,
+      caller.companyId,
+      productIds,
+      shiftDay(OPENING_DAY, 1),
+    ),
   ]);
   await storeChange(
     tx,

@@ -38,6 +38,16 @@ export async function run<Row>(
   return rows as Row[];
 }
 
+/** What is sent in one turn leaves in one packet: a write to the socket costs more than most statements do. */
+function batching(client: pg.PoolClient) {
+  const {stream} = client.connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client;
+}
+
 /**
  * Statements are sent without waiting for one another and run in the order
  * sent, so those that are awaited together cost one round trip.
@@ -55,7 +65,7 @@ export class Transaction {
   // Work that outlives a failure must not reach a connection that is now someone else's.
   get #connection() {
     if (!this.#open) throw new Error('The transaction has ended.');
-    return this.#client;
+    return batching(this.#client);
   }
 
   /** The query builder, inside this transaction. */
@@ -104,7 +114,10 @@ export async function transaction<Result>(
   const start = async () => work(tx);
   let broken = false;
   try {
-    const [, result] = await Promise.all([client.query(BEGIN[mode]), start()]);
+    const [, result] = await Promise.all([
+      batching(client).query(BEGIN[mode]),
+      start(),
+    ]);
     await tx.commit();
     return result;
   } catch (error) {

@@ -3,6 +3,7 @@ import type {Occasion} from '@stockslip/core/books/change';
 import {todayOf} from '@stockslip/core/books/periods';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
+import {shiftDay} from '@stockslip/core/dates/calendar';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
@@ -49,9 +50,12 @@ export async function postDocument(
   const [locked, references, stock, source] = await Promise.all([
     lockBooks(tx, occasion, subjects),
     readReferences(tx, companyId, input),
-    readStockHistory(tx, companyId, subjects.productIds, {
-      date: input.date ?? todayOf(occasion),
-    }),
+    readStockHistory(
+      tx,
+      companyId,
+      subjects.productIds,
+      shiftDay(input.date ?? todayOf(occasion), 1),
+    ),
     findSource(),
   ]);
 

@@ -25,10 +25,7 @@ export async function voidDocument(
     lockBooks(tx, occasion, subjects),
     readDocument(tx, company.id, id),
     readReferences(tx, company.id, seen),
-    readStockHistory(tx, company.id, subjects.productIds, {
-      date: seen.date,
-      seq,
-    }),
+    readStockHistory(tx, company.id, subjects.productIds, seen.date, seq),
   ]);
   if (document.status === 'voided') return document;
 

@@ -38,7 +38,6 @@ function partnerEntries(
   const sign = entry.weight * (bills ?? (document.refund ? -1 : 1));
   return [
     {
-      ...entry,
       partnerId: document.partnerId,
       side,
       billed: signed(bills ? document.total : ZERO, sign),
@@ -46,6 +45,7 @@ function partnerEntries(
       waived: signed(document.waived, sign),
       billId: bills === 1 ? document.id : document.sourceId,
       agesFrom: document.date,
+      ...entry,
     },
   ];
 }
@@ -65,7 +65,7 @@ function accountEntries(
         ];
   return flows.flatMap(({accountId, amount}) =>
     accountId && !isZero(amount)
-      ? [{...entry, accountId, amount: signed(amount, sign)}]
+      ? [{accountId, amount: signed(amount, sign), ...entry}]
       : [],
   );
 }

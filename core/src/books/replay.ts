@@ -103,8 +103,22 @@ function entryFor(
   now: Effect,
   weight: StockEntry['weight'],
 ): StockEntry {
+  // Field by field, since spreading the movement costs more than valuing it does.
   return {
-    ...movement,
+    documentId: movement.documentId,
+    type: movement.type,
+    date: movement.date,
+    staffId: movement.staffId,
+    productId: movement.productId,
+    warehouseId: movement.warehouseId,
+    seq: movement.seq,
+    lineNo: movement.lineNo,
+    kind: movement.kind,
+    givenQty: movement.givenQty,
+    givenValue: movement.givenValue,
+    costPrice: movement.costPrice,
+    sourceId: movement.sourceId,
+    partnerId: movement.partnerId,
     weight,
     qty: fixed(now.qty.minus(booked.qty), 'qty'),
     value: fixed(now.value.minus(booked.value), 'value'),

@@ -30,7 +30,7 @@ export async function lockBooks(
   occasion: Occasion,
   {documentId, productIds = [], partnerIds = []}: Subjects,
 ) {
-  const {company} = occasion;
+  const {company, staff, now} = occasion;
   const [locked] = await tx.run(takeLocks, [
     company.id,
     documentId,
@@ -40,7 +40,8 @@ export async function lockBooks(
   if (!locked) throw new Error('lock_books gave no row');
   // The books may have been closed while this waited.
   return {
-    ...occasion,
+    staff,
+    now,
     company: {...company, closedThrough: locked.closedThrough},
     seq: locked.seq,
   };

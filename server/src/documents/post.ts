@@ -72,19 +72,18 @@ export async function postDocument(
     stock,
     source,
   });
-  const {lines, ...header} = document;
   const [, , [stored]] = await Promise.all([
-    tx.run(storeLines, [companyId, id, JSON.stringify(lines)]),
+    tx.run(storeLines, [companyId, id, JSON.stringify(document.lines)]),
     storeChange(tx, locked, change),
     tx.run(numberAndStore, [
       companyId,
-      JSON.stringify([header]),
-      numberStem(header),
+      JSON.stringify([{...document, lines: undefined}]),
+      numberStem(document),
       locked.seq,
       fingerprint,
     ]),
     tx.commit(),
   ]);
   if (!stored) throw new Error('The document was given no number');
-  return {document: {...document, number: stored.number}, repeated: false};
+  return {document: Object.assign(document, stored), repeated: false};
 }

@@ -6,7 +6,11 @@ const source = join(import.meta.dirname, 'src');
 const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
 
 await build({
-  entryPoints: ['main.ts', 'checkBooks.ts'].map(name => join(source, name)),
+  entryPoints: {
+    main: join(source, 'main.ts'),
+    checkBooks: join(source, 'checkBooks.ts'),
+    importWorker: join(source, 'imports/worker.ts'),
+  },
   outdir,
   bundle: true,
   platform: 'node',

@@ -61,6 +61,10 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
   const named =
     (rest = {}) =>
     () => ({name: unique(), ...rest});
+  const upload = csv => ({
+    query: {commit: 'true'},
+    body: new TextEncoder().encode(csv),
+  });
   const documents = sampleDocuments(ids);
   const range = {from: '2000-01-01', to: '2099-12-31'};
   const reportFilters = {
@@ -190,6 +194,14 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
       params: {type: 'sale'},
       body: {defaultWarehouseId: ids.warehouse, defaultAccountId: ids.account},
     }),
+
+    call('importProducts', KEEPER, upload(`Code,Name\n${unique()},Cumin`)),
+    call('importPartners', ALL, upload(`Name,Phone\n${unique()},555 0100`)),
+    call('importMemberCards', SALES, upload(`Card,Holder\n${unique()},Iker`)),
+    call('getImportProgress', ALL),
+    ...['products', 'stock', 'partners', 'cards', 'documents'].map(name =>
+      call('exportAll', OWNER, {params: {name}, query: {format: 'csv'}}),
+    ),
 
     call('listClosings', OWNER),
     call('closeBooks', OWNER, {body: {closedThrough: null}}),

@@ -1,3 +1,170 @@
-import {defineRoutes} from './route';
+import {z} from 'zod';
+import {ALL_FIELDS} from '../imports/fields';
+import {LIMITS} from '../imports/limits';
+import {REMARK_CODES} from '../imports/remarks';
+import {SHEET_FORMATS} from '../reports/sheet';
+import {LANGUAGES} from '../text/languages';
+import * as field from './fields';
+import {PARTNER_KINDS} from './records';
+import {defineRoutes, type Access} from './route';
 
-export const importsRoutes = defineRoutes({});
+const importField = z.enum(ALL_FIELDS);
+const language = z.enum(LANGUAGES).default('en');
+
+/** The body is the file, so anything with a structure travels in the query, as JSON. */
+const asJson = <Schema extends z.ZodType>(schema: Schema, meaning: string) =>
+  z
+    .string()
+    .describe(meaning)
+    .transform((text, context): unknown => {
+      try {
+        return JSON.parse(text);
+      } catch {
+        context.issues.push({
+          code: 'custom',
+          message: field.problem('invalid'),
+          input: text,
+        });
+        return z.NEVER;
+      }
+    })
+    .pipe(schema);
+
+const importQuery = z.object({
+  commit: z.stringbool().default(false),
+  language,
+  mapping: asJson(
+    z.record(z.string().regex(/^\d+$/), importField.nullable()),
+    'JSON: the field of each column that was misread, by index, or null to ignore it',
+  ).optional(),
+  warehouses: asJson(
+    z.record(z.string(), field.id.nullable()),
+    'JSON: the warehouse id for a place that the file names, or null to create one',
+  ).optional(),
+  /** Decides figures such as 1,234 where their column does not. */
+  decimalSign: z.enum(['.', ',']).optional(),
+  /** For rows that state no kind. */
+  partnerKind: z.enum(PARTNER_KINDS).optional(),
+});
+export type ImportOptions = z.output<typeof importQuery>;
+
+const column = z.object({
+  index: z.number(),
+  heading: z.string(),
+  /** Null for a column that is ignored. */
+  field: importField.nullable(),
+  /** The shop or warehouse that the heading names. */
+  place: z.string().nullable(),
+  /** Ignored because the caller's roles may not set it. */
+  forbidden: z.boolean(),
+  example: z.string(),
+});
+export type ImportColumn = z.output<typeof column>;
+
+const remark = z.object({
+  /** As a spreadsheet numbers it. */
+  row: z.number(),
+  code: z.enum(REMARK_CODES),
+  message: z.string(),
+  column: z.string().optional(),
+  value: z.string().optional(),
+  other: z.string().optional(),
+});
+export type ImportRemark = z.output<typeof remark>;
+
+export const OUTCOMES = ['created', 'changed', 'unchanged'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+const previewRow = z.object({
+  row: z.number(),
+  outcome: z.enum(OUTCOMES),
+  name: z.string(),
+  changes: z.array(
+    z.object({
+      field: importField,
+      place: z.string().optional(),
+      from: z.string().nullable(),
+      to: z.string(),
+    }),
+  ),
+});
+export type PreviewRow = z.output<typeof previewRow>;
+
+const preview = z.object({
+  headerRow: z.number(),
+  ignoredSheets: z.array(z.string()),
+  columns: z.array(column),
+  /** Where stock goes. `place` is empty if the file names none, and `id` is null for a warehouse to be created. */
+  warehouses: z.array(
+    z.object({place: z.string(), id: z.string().nullable(), name: z.string()}),
+  ),
+  partnerKind: z.enum(PARTNER_KINDS).optional(),
+  /** The first rows of each outcome. */
+  rows: z.array(previewRow),
+  accepted: z.number(),
+  created: z.number(),
+  changed: z.number(),
+  unchanged: z.number(),
+  leftOut: z.number(),
+  /** One for every row that is left out. */
+  problems: z.array(remark),
+  /** Whatever is not taken as written in a row that is accepted. */
+  notes: z.array(remark),
+});
+export type ImportPreview = z.output<typeof preview>;
+
+const progress = z.object({
+  stage: z.enum(['none', 'waiting', 'reading', 'checking', 'storing']),
+  done: z.number(),
+  total: z.number(),
+});
+export type ImportProgress = z.output<typeof progress>;
+
+export const EXPORTS = [
+  'products',
+  'stock',
+  'partners',
+  'cards',
+  'documents',
+] as const;
+export type ExportName = (typeof EXPORTS)[number];
+
+const importRoute = <Who extends Access>(
+  kind: string,
+  what: string,
+  access: Who,
+) =>
+  ({
+    method: 'POST',
+    path: `/imports/${kind}`,
+    summary: `Preview a CSV or .xlsx file of ${what}, or with \`commit\` store it`,
+    access,
+    query: importQuery,
+    uploadLimit: LIMITS.bytes,
+    reply: preview,
+  }) as const;
+
+export const importsRoutes = defineRoutes({
+  importProducts: importRoute('products', 'products', 'editProducts'),
+  importPartners: {
+    ...importRoute('partners', 'partners', 'staff'),
+    narrowedBy: 'partner kind',
+  },
+  importMemberCards: importRoute('cards', 'member cards', 'useMemberCards'),
+  getImportProgress: {
+    method: 'GET',
+    path: '/imports/progress',
+    summary: 'How far this server is with the caller’s import',
+    access: 'staff',
+    reply: progress,
+  },
+  exportAll: {
+    method: 'GET',
+    path: '/exports/:name',
+    summary: 'All the records of one kind, as a spreadsheet',
+    access: 'manageCompany',
+    params: z.object({name: z.enum(EXPORTS)}),
+    query: z.object({format: z.enum(SHEET_FORMATS).default('xlsx'), language}),
+    download: true,
+  },
+});

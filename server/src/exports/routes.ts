@@ -1,3 +1,45 @@
+import type {ExportName} from '@stockslip/core/api/imports';
+import {routes} from '@stockslip/core/api/routes';
+import {dayIn} from '@stockslip/core/dates/calendar';
+import {exportFileName, WORDS} from '@stockslip/core/imports/wording';
 import type {Context} from '../context';
+import {sheetDownload} from '../spreadsheets/download';
+import {documentsSheet} from './documents';
+import {cardsSheet, partnersSheet} from './people';
+import {productsSheet, stockSheet} from './products';
+import type {Contents, Source} from './sheet';
 
-export function serveExports(_context: Context) {}
+const SHEETS: Record<
+  ExportName,
+  (source: Source) => Contents | Promise<Contents>
+> = {
+  products: productsSheet,
+  stock: stockSheet,
+  partners: partnersSheet,
+  cards: cardsSheet,
+  documents: documentsSheet,
+};
+
+export function serveExports({serve, pool, clock}: Context) {
+  serve(
+    routes.exportAll,
+    async ({
+      params: {name},
+      query: {format, language},
+      caller: {companyId, company},
+      reply,
+    }) => {
+      const words = WORDS[language];
+      const fileName = exportFileName(
+        name,
+        dayIn(company.timeZone, clock()),
+        language,
+        format,
+      );
+      return sheetDownload(pool, reply, {fileName, format}, async db => ({
+        name: words.exports[name],
+        ...(await SHEETS[name]({db, companyId, language, words})),
+      }));
+    },
+  );
+}

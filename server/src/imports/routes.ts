@@ -1,3 +1,45 @@
+import type {ImportOptions, ImportProgress} from '@stockslip/core/api/imports';
+import {routes} from '@stockslip/core/api/routes';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import {canEditPartner} from '@stockslip/core/records/partners';
+import {forbidden, type Caller} from '../auth/caller';
 import type {Context} from '../context';
+import {createImportThread} from './thread';
 
-export function serveImports(_context: Context) {}
+const at = (stage: ImportProgress['stage']) => ({stage, done: 0, total: 0});
+
+export function serveImports({serve, pool, clock}: Context) {
+  const runOnThread = createImportThread(pool.options.connectionString);
+  const underWay = new Set<{staffId: string; progress: ImportProgress}>();
+
+  const importing =
+    (kind: ImportKind) =>
+    async ({
+      body,
+      query,
+      caller,
+    }: {
+      body: Uint8Array;
+      query: ImportOptions;
+      caller: Caller;
+    }) => {
+      if (kind === 'partners' && !canEditPartner(caller.roles, 'both'))
+        throw forbidden();
+      const task = {staffId: caller.staffId, progress: at('waiting')};
+      underWay.add(task);
+      return runOnThread(
+        {kind, bytes: body, options: query, caller, now: clock()},
+        progress => (task.progress = progress),
+      ).finally(() => underWay.delete(task));
+    };
+
+  serve(routes.importProducts, importing('products'));
+  serve(routes.importPartners, importing('partners'));
+  serve(routes.importMemberCards, importing('cards'));
+  serve(
+    routes.getImportProgress,
+    async ({caller}) =>
+      [...underWay].find(({staffId}) => staffId === caller.staffId)?.progress ??
+      at('none'),
+  );
+}

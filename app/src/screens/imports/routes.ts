@@ -1,8 +1,14 @@
+import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {Screens} from '../../navigation/types';
+import {ExportScreen} from './ExportScreen';
+import {ImportScreen} from './ImportScreen';
 
 export type ImportsParams = {
-  Import: {kind: 'products' | 'partners'};
+  Import: {kind: ImportKind};
   Export: undefined;
 };
 
-export const importsScreens: Partial<Screens<ImportsParams>> = {};
+export const importsScreens: Screens<ImportsParams> = {
+  Import: ImportScreen,
+  Export: ExportScreen,
+};

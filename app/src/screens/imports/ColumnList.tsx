@@ -1,0 +1,70 @@
+import type {ImportColumn} from '@stockslip/core/api/imports';
+import {
+  FIELDS,
+  maySet,
+  type Field,
+  type ImportKind,
+} from '@stockslip/core/imports/fields';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {usePermissions} from '../../hooks/usePermissions';
+import {MappingRow} from './MappingRow';
+
+interface Props {
+  kind: ImportKind;
+  columns: ImportColumn[];
+  onChange: (index: number, field: Field | null) => void;
+}
+
+/** How each of the file's columns was understood. A tap corrects one. */
+export function ColumnList({kind, columns, onChange}: Props) {
+  const {t} = useTranslation();
+  const {roles} = usePermissions();
+  const [open, setOpen] = useState<ImportColumn>();
+
+  const titleOf = ({heading, index}: ImportColumn) =>
+    heading || t('imports.column', {number: index + 1});
+  const labelOf = (field: Field | null) =>
+    field ? t(`imports.fields.${field}`) : t('imports.ignore');
+  const offered = [
+    null,
+    ...FIELDS[kind].filter(field => maySet(roles, kind, field)),
+  ];
+
+  const row = (column: ImportColumn) => (
+    <MappingRow
+      key={column.index}
+      from={titleOf(column)}
+      fromNote={column.example}
+      to={labelOf(column.field)}
+      toNote={column.forbidden ? t('imports.notYourRole') : null}
+      muted={!column.field}
+      onPress={() => setOpen(column)}
+    />
+  );
+
+  return (
+    <>
+      <SettingsGroup title={t('imports.columns')}>
+        {columns.filter(({field}) => field).map(row)}
+      </SettingsGroup>
+      <SettingsGroup title={t('imports.ignoredColumns')}>
+        {columns
+          .filter(({field, heading, example}) => !field && (heading || example))
+          .map(row)}
+      </SettingsGroup>
+      {open && (
+        <ChoiceSheet
+          visible
+          title={titleOf(open)}
+          options={offered.map(value => ({value, label: labelOf(value)}))}
+          value={open.field}
+          onChange={field => onChange(open.index, field)}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </>
+  );
+}

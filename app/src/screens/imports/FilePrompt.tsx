@@ -1,0 +1,58 @@
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import {LIMITS, MEGABYTE} from '@stockslip/core/imports/limits';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, type IconName} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {Tap} from '../../components/Tap';
+import {Text} from '../../components/Text';
+import {useCount} from './useCount';
+
+interface Props {
+  kind: ImportKind;
+  /** The name of the file that is being read. */
+  reading?: string;
+  onPick: () => void;
+}
+
+function Hint({icon, text}: {icon: IconName; text: string}) {
+  return (
+    <View className="flex-row gap-3 px-1">
+      <Icon name={icon} tone="accent" size={20} />
+      <Text tone="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function FilePrompt({kind, reading, onPick}: Props) {
+  const {t} = useTranslation();
+  const count = useCount();
+  return (
+    <>
+      <Tap
+        onPress={onPick}
+        disabled={reading !== undefined}
+        className="mb-1 items-center gap-1 rounded-card border-2 border-dashed border-line bg-surface px-5 py-6"
+      >
+        <IconTile
+          icon={reading ? 'document-text-outline' : 'cloud-upload-outline'}
+          size="lg"
+        />
+        <Text variant="title" numberOfLines={2} className="mt-2 text-center">
+          {reading ?? t(`imports.${kind}.prompt`)}
+        </Text>
+        <Text variant="caption" className="text-center">
+          {t('imports.limits', {
+            megabytes: LIMITS.bytes / MEGABYTE,
+            rows: count(LIMITS.rows).n,
+          })}
+        </Text>
+      </Tap>
+      <Hint icon="grid-outline" text={t(`imports.${kind}.hint`)} />
+      <Hint icon="swap-horizontal-outline" text={t('imports.otherApps')} />
+      <Hint icon="eye-outline" text={t('imports.previewFirst')} />
+    </>
+  );
+}

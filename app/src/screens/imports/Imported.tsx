@@ -1,0 +1,30 @@
+import type {ImportPreview} from '@stockslip/core/api/imports';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconTile} from '../../components/IconTile';
+import {Text} from '../../components/Text';
+import {Outcomes} from './Outcomes';
+import {useCount} from './useCount';
+
+export function Imported({
+  kind,
+  result,
+}: {
+  kind: ImportKind;
+  result: ImportPreview;
+}) {
+  const {t} = useTranslation();
+  const count = useCount();
+  return (
+    <>
+      <View role="alert" className="items-center gap-3 py-4">
+        <IconTile icon="checkmark" tone="good" size="lg" />
+        <Text variant="title" className="text-center">
+          {t(`imports.${kind}.done`, count(result.created + result.changed))}
+        </Text>
+      </View>
+      <Outcomes preview={result} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type {ImportPreview} from '@stockslip/core/api/imports';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Notice} from '../../components/Notice';
+import {StatCard} from '../../components/StatCard';
+import {RowsSheet, type RowGroup} from './RowsSheet';
+import {useCount} from './useCount';
+
+/** How many rows are new, changed, unchanged and left out. Each count opens its rows. */
+export function Outcomes({preview}: {preview: ImportPreview}) {
+  const {t} = useTranslation();
+  const count = useCount();
+  const [shown, setShown] = useState<RowGroup>();
+
+  function card(group: Exclude<RowGroup, 'notes'>) {
+    const some = preview[group] > 0;
+    const isLeftOut = group === 'leftOut';
+    return (
+      <StatCard
+        label={t(`imports.groups.${group}`)}
+        value={count(preview[group]).n}
+        note={
+          some ? t(isLeftOut ? 'imports.seeWhy' : 'imports.seeRows') : undefined
+        }
+        noteTone={isLeftOut ? 'bad' : 'accent'}
+        onPress={some ? () => setShown(group) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        {card('created')}
+        {card('changed')}
+      </View>
+      <View className="flex-row gap-3">
+        {card('unchanged')}
+        {card('leftOut')}
+      </View>
+      {preview.notes.length > 0 && (
+        <Notice
+          tone="caution"
+          message={t('imports.notes', count(preview.notes.length))}
+          action={{
+            label: t('imports.seeRows'),
+            onPress: () => setShown('notes'),
+          }}
+        />
+      )}
+      {shown && (
+        <RowsSheet
+          preview={preview}
+          group={shown}
+          onClose={() => setShown(undefined)}
+        />
+      )}
+    </>
+  );
+}

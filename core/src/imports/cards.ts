@@ -1,0 +1,75 @@
+import {invalid, parseOrRefuse} from '../api/errors';
+import {newMemberCard, type MemberCard} from '../api/records';
+import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
+import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
+import type {Cells} from './cells';
+import {openingsOf, type Importer} from './importer';
+import {LeftOut} from './remarks';
+
+const cardRow = newMemberCard.partial();
+
+const PERCENT = /[%％]/;
+
+/** The share taken off, from 10%, 10, 0.1, or the Chinese 9折, which states the tenths that are paid. */
+function discountOf(cells: Cells) {
+  const [column] = cells.columns('discount');
+  const figure = cells.figureAt(column, PLACES.discount, /[%％折]/);
+  if (!column || !figure) return undefined;
+  const text = cells.textAt(column) ?? '';
+  const value = dec(figure);
+  if (text.includes('折'))
+    return ONE.minus(value.div(value.gt('10') ? '100' : '10')).toFixed();
+  if (PERCENT.test(text)) return value.div('100').toFixed();
+
+  // A workbook holds 10% as 0.1, whatever the heading says.
+  const share = value.lt(ONE) ? value : value.div('100');
+  // A bare 0.95, 95 or 9.5 is as often what is paid as what is taken off.
+  const mayBePaid =
+    share.gt('0.5') ||
+    value.eq(ONE) ||
+    (value.gt(ONE) && column.heading.includes('折'));
+  if (mayBePaid && !PERCENT.test(column.heading))
+    throw new LeftOut(cells.finding('unclear_discount', column));
+  return share.toFixed();
+}
+
+function read(cells: Cells) {
+  const fields = parseOrRefuse(cardRow, {
+    cardNo: cells.code('cardNo'),
+    holder: cells.text('holder') ?? cells.joined('personName', ' '),
+    phone: cells.code('phone'),
+    level: cells.text('level'),
+    discount: discountOf(cells),
+  });
+  return {
+    changes: {active: cells.active(), ...fields},
+    openings: openingsOf([
+      ['points', cells.figure('points', 0)],
+      ['balance', cells.figure('balance', PLACES.amount)],
+    ]),
+  };
+}
+
+export const cardImporter: Importer<MemberCard, MemberCard, MemberCardChanges> =
+  {
+    rules: memberCardRules,
+    nameField: 'holder',
+    codes: {field: 'cardNo', prefix: 'M'},
+    reader: () => read,
+    identify: ({cardNo, holder, phone}) => ({
+      code: cardNo,
+      name: holder,
+      detail: phone,
+    }),
+    forNew: (changes, {newCode}) => ({
+      ...changes,
+      cardNo: changes.cardNo ?? newCode(),
+    }),
+    open(opening) {
+      const {field, figure} = opening;
+      if (!fits(figure, 'amount')) throw invalid({[field]: 'too_large'});
+      if (field === 'balance' && ZERO.gt(figure))
+        throw invalid({balance: 'negative'});
+      return opening;
+    },
+  };

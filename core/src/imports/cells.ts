@@ -1,0 +1,215 @@
+import type {ImportColumn} from '../api/imports';
+import {dec} from '../numbers/decimal';
+import {fold} from '../text/search';
+import type {Field} from './fields';
+import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
+import {LeftOut, type Finding, type RemarkCode} from './remarks';
+import {isFilled, textOf, type Line} from './table';
+
+export interface Column extends ImportColumn {
+  decimalSign?: DecimalSign;
+}
+
+export type Layout = Partial<Record<Field, Column[]>>;
+
+const FIGURES: Field[] = [
+  'costPrice',
+  'retailPrice',
+  'wholesalePrice',
+  'stock',
+  'stockValue',
+  'minStock',
+  'maxStock',
+  'packFactor',
+  'packRetailPrice',
+  'packWholesalePrice',
+  'creditDays',
+  'creditLimit',
+  'receivable',
+  'payable',
+  'balance',
+  'discount',
+  'points',
+];
+
+/** The columns of each field, each with the decimal sign that its figures use. */
+export function layoutOf(
+  columns: ImportColumn[],
+  lines: Line[],
+  stated?: DecimalSign,
+) {
+  const shown = columns.map(({field, index}) =>
+    field && FIGURES.includes(field)
+      ? signsShown(
+          lines
+            .map(({cells}) => cells[index])
+            .filter(cell => typeof cell === 'string'),
+        )
+      : [],
+  );
+  const onlyPoints =
+    new Set(shown.flat()).size === 1 && shown.flat()[0] === '.';
+  const layout: Layout = {};
+  for (const column of columns) {
+    if (!column.field) continue;
+    const [own, rival] = shown[column.index] ?? [];
+    // Beside prices such as 2.50, nobody writes a thousand as 1.000.
+    const likeTheRest =
+      onlyPoints &&
+      !lines.some(({cells}) => textOf(cells[column.index]).includes(','));
+    const decimalSign =
+      (rival ? undefined : own) ?? stated ?? (likeTheRest ? '.' : undefined);
+    (layout[column.field] ??= []).push({...column, decimalSign});
+  }
+  return layout;
+}
+
+const WORKED_OUT: Column['field'][] = ['stock', 'stockValue', 'costPrice'];
+
+/** Excel keeps this many digits of a number. */
+const EXCEL_DIGITS = 15;
+const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
+/** Tills write `variable` for a price that is asked at each sale. */
+const NO_FIGURE = /^(-*|n\/?a|none|variable)$/i;
+
+const YES =
+  /^(1|y|yes|true|x|active|enabled|unlisted|s|si|verdadero|activ[oa]|是|启用|正常|上架|在售)$/;
+const NO =
+  /^(0|n|no|false|inactive|disabled|archived|draft|falso|inactiv[oa]|否|禁用|停用|下架)$/;
+
+/** Reads one row's cells as values. An empty cell gives undefined, and one that cannot be read leaves the row out. */
+export class Cells {
+  readonly notes: Finding[] = [];
+  readonly #layout: Layout;
+  readonly #cells: Line['cells'];
+
+  constructor(layout: Layout, {cells}: Line) {
+    this.#layout = layout;
+    this.#cells = cells;
+  }
+
+  columns(field: Field) {
+    return this.#layout[field] ?? [];
+  }
+
+  finding(code: RemarkCode, {heading, index}: Column, other?: string): Finding {
+    return {code, column: heading, value: textOf(this.#cells[index]), other};
+  }
+
+  textAt(column?: Column) {
+    const cell = column && this.#cells[column.index];
+    if (!column || !isFilled(cell)) return undefined;
+    if (cell instanceof Date)
+      throw new LeftOut(this.finding('became_date', column));
+    // Exports put an apostrophe before what a spreadsheet would take for a formula.
+    return textOf(cell).replace(/^'(?=[=+\-@])/, '');
+  }
+
+  /** Text in which every digit matters, such as a barcode or a phone number. */
+  codeAt(column?: Column) {
+    const text = this.textAt(column);
+    if (!column || !text) return undefined;
+    const cell = this.#cells[column.index];
+    if (
+      typeof cell === 'number'
+        ? cell >= 10 ** EXCEL_DIGITS
+        : SCIENTIFIC.test(text)
+    )
+      throw new LeftOut(this.finding('lost_digits', column));
+    // Both '007 and ="007" are ways to make a spreadsheet keep the zeros.
+    return text.replace(/^'(?=\d)|^="(.*)"$/, '$1') || undefined;
+  }
+
+  #spelledOut(text: string, column: Column) {
+    const bare = bareFigure(text);
+    if (NO_FIGURE.test(bare)) return undefined;
+    const [figure, rival] = readFigure(bare, column.decimalSign);
+    if (!figure || rival)
+      throw new LeftOut(
+        this.finding(rival ? 'unclear_number' : 'not_a_number', column),
+      );
+    return figure;
+  }
+
+  /** `words` are those that may stand beside the figure, such as a percent sign. */
+  figureAt(
+    column: Column | undefined,
+    places: number,
+    words: RegExp | '' = '',
+  ) {
+    const text = this.textAt(column);
+    if (!column || !text) return undefined;
+    const cell = this.#cells[column.index];
+    const isNumber = typeof cell === 'number';
+    const figure = isNumber
+      ? cell.toPrecision(EXCEL_DIGITS)
+      : this.#spelledOut(text.replace(words, ''), column);
+    if (!figure) return undefined;
+
+    const exact = dec(figure);
+    const rounded = exact.round(places);
+    if (!rounded.eq(exact)) {
+      // Spare places that a formula or a program worked out are rounded. Typed ones are a mistake.
+      if (!isNumber && !WORKED_OUT.includes(column.field))
+        throw new LeftOut(this.finding('too_many_decimals', column));
+      this.notes.push(this.finding('rounded', column, rounded.toFixed()));
+    }
+    return rounded.toFixed();
+  }
+
+  /** The first value among a field's columns. Any that differs from it is noted. */
+  #first(field: Field, read: (column: Column) => string | undefined) {
+    let kept: string | undefined;
+    for (const column of this.columns(field)) {
+      const value = read(column);
+      kept ??= value;
+      if (value && value !== kept)
+        this.notes.push(this.finding('one_kept', column, kept));
+    }
+    return kept;
+  }
+
+  text(field: Field) {
+    return this.#first(field, column => this.textAt(column));
+  }
+
+  code(field: Field) {
+    return this.#first(field, column => this.codeAt(column));
+  }
+
+  figure(field: Field, places: number, words?: RegExp) {
+    return this.#first(field, column => this.figureAt(column, places, words));
+  }
+
+  texts(field: Field) {
+    return this.columns(field).flatMap(column => this.textAt(column) ?? []);
+  }
+
+  joined(field: Field, separator: string) {
+    return this.texts(field).join(separator) || undefined;
+  }
+
+  /** The meaning whose pattern the cell matches, in any letter case and without accents. */
+  choice<Meaning>(field: Field, meanings: [RegExp, Meaning][]) {
+    const [column] = this.columns(field);
+    const text = this.textAt(column);
+    if (!column || !text) return undefined;
+    const word = fold(text);
+    const match = meanings.find(([pattern]) => pattern.test(word));
+    if (!match) this.notes.push(this.finding('unknown_word', column));
+    return match?.[1];
+  }
+
+  active() {
+    return (
+      this.choice('active', [
+        [YES, true],
+        [NO, false],
+      ]) ??
+      this.choice('inactive', [
+        [YES, false],
+        [NO, true],
+      ])
+    );
+  }
+}

@@ -1,0 +1,36 @@
+import type {PreviewRow} from '../api/imports';
+import type {Pack} from '../api/records';
+import {dec} from '../numbers/decimal';
+import {ALL_FIELDS, type Field} from './fields';
+
+type Fields = Partial<Record<Field, unknown>> & {packs?: Pack[]};
+
+const packText = ({unit, factor, barcode, retailPrice, wholesalePrice}: Pack) =>
+  [
+    `${unit} × ${dec(factor).toFixed()}`,
+    barcode,
+    retailPrice,
+    wholesalePrice && `/ ${wholesalePrice}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const shown = (record: Fields, field: Field) =>
+  String(
+    (field === 'packUnit'
+      ? record.packs?.map(packText).join('; ')
+      : record[field]) ?? '',
+  );
+
+/** The fields in which two states of a record differ. */
+export const differences = (
+  before: Fields,
+  after: Fields,
+): PreviewRow['changes'] =>
+  ALL_FIELDS.filter(field => shown(before, field) !== shown(after, field)).map(
+    field => ({
+      field,
+      from: shown(before, field) || null,
+      to: shown(after, field),
+    }),
+  );

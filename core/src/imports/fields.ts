@@ -1,0 +1,81 @@
+import {can, type Permission} from '../roles/permissions';
+import type {Roles} from '../roles/roles';
+
+/** The nth column of each of these describes a product's nth pack. */
+export const PACK_FIELDS = [
+  'packUnit',
+  'packFactor',
+  'packBarcode',
+  'packRetailPrice',
+  'packWholesalePrice',
+] as const;
+
+/** What a column can hold. Where a heading could mean two fields, the earlier has first pick. */
+export const FIELDS = {
+  products: [
+    'name',
+    'code',
+    'barcode',
+    'spec',
+    'unit',
+    'costPrice',
+    'retailPrice',
+    'wholesalePrice',
+    'stock',
+    'stockValue',
+    'warehouse',
+    'minStock',
+    'maxStock',
+    'variant',
+    'handle',
+    ...PACK_FIELDS,
+    'active',
+    'inactive',
+  ],
+  partners: [
+    'name',
+    'personName',
+    'kind',
+    'contact',
+    'phone',
+    'address',
+    'creditDays',
+    'creditLimit',
+    'receivable',
+    'payable',
+    'balance',
+    'active',
+    'inactive',
+  ],
+  cards: [
+    'cardNo',
+    'holder',
+    'personName',
+    'phone',
+    'level',
+    'discount',
+    'points',
+    'balance',
+    'active',
+    'inactive',
+  ],
+} as const;
+
+export type ImportKind = keyof typeof FIELDS;
+export type Field = (typeof FIELDS)[ImportKind][number];
+
+export const ALL_FIELDS: Field[] = [...new Set(Object.values(FIELDS).flat())];
+
+const GUARDED: Record<ImportKind, [Permission, Field[]]> = {
+  products: ['setTerms', ['stock', 'stockValue']],
+  partners: [
+    'setTerms',
+    ['creditDays', 'creditLimit', 'receivable', 'payable', 'balance'],
+  ],
+  cards: ['adjustMemberCards', ['points', 'balance']],
+};
+
+export function maySet(roles: Roles, kind: ImportKind, field: Field) {
+  const [permission, fields] = GUARDED[kind];
+  return !fields.includes(field) || can(roles, permission);
+}

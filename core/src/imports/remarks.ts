@@ -1,0 +1,71 @@
+export const REMARK_CODES = [
+  // Why a row is left out.
+  'not_a_record',
+  'extra_cells',
+  'required',
+  'invalid',
+  'too_long',
+  'too_large',
+  'negative',
+  'too_many_decimals',
+  'below_minimum',
+  'not_a_number',
+  'unclear_number',
+  'unclear_discount',
+  'lost_digits',
+  'became_date',
+  'repeated',
+  'shared_key',
+  'taken',
+  'several_matches',
+  'unit_in_use',
+  'forbidden',
+  // What is not taken as written in a row that is accepted.
+  'rounded',
+  'one_kept',
+  'unknown_word',
+  'joined',
+  'has_entries',
+  'books_closed',
+  'no_warehouse',
+] as const;
+export type RemarkCode = (typeof REMARK_CODES)[number];
+
+export interface Finding {
+  code: RemarkCode;
+  /** The heading, as the file has it. */
+  column?: string;
+  value?: string;
+  /** The row, record or figure that the value is set against. */
+  other?: string;
+}
+
+export interface Remark extends Finding {
+  row: number;
+}
+
+/** Thrown to leave out the row in hand. */
+export class LeftOut extends Error {
+  readonly finding: Finding;
+
+  constructor(finding: Finding) {
+    super(finding.code);
+    this.finding = finding;
+  }
+}
+
+/** Why a whole file is refused. */
+export const FILE_CAUSES = [
+  'empty',
+  'encoding',
+  'legacy_excel',
+  'not_a_spreadsheet',
+  'broken_quotes',
+  'too_many_bytes',
+  'too_large_unpacked',
+  'too_many_rows',
+  'too_many_columns',
+  'too_many_cells',
+  'too_many_places',
+] as const;
+export type FileCause = (typeof FILE_CAUSES)[number];

@@ -1,0 +1,155 @@
+import type {ExportName} from '../../api/imports';
+import type {Field} from '../fields';
+import type {FileCause, RemarkCode} from '../remarks';
+
+/** The words that the import screen, the API's messages and exported files share. */
+export const en = {
+  /** These head an export's columns, and so an import knows them too. */
+  fields: {
+    name: 'Name',
+    code: 'Code',
+    barcode: 'Barcode',
+    spec: 'Specification',
+    unit: 'Unit',
+    costPrice: 'Cost price',
+    retailPrice: 'Retail price',
+    wholesalePrice: 'Wholesale price',
+    stock: 'Stock',
+    stockValue: 'Stock value',
+    warehouse: 'Warehouse',
+    minStock: 'Minimum stock',
+    maxStock: 'Maximum stock',
+    variant: 'Variant',
+    handle: 'Variant group',
+    packUnit: 'Pack name',
+    packFactor: 'Units per pack',
+    packBarcode: 'Pack barcode',
+    packRetailPrice: 'Pack retail price',
+    packWholesalePrice: 'Pack wholesale price',
+    active: 'Active',
+    inactive: 'Archived',
+    personName: 'First or last name',
+    kind: 'Kind',
+    contact: 'Contact',
+    phone: 'Phone',
+    address: 'Address',
+    creditDays: 'Credit days',
+    creditLimit: 'Credit limit',
+    receivable: 'Receivable',
+    payable: 'Payable',
+    balance: 'Balance',
+    cardNo: 'Card number',
+    holder: 'Holder',
+    level: 'Level',
+    discount: 'Discount',
+    points: 'Points',
+  } satisfies Record<Field, string>,
+  remarks: {
+    not_a_record:
+      'Nothing to import: a total, a repeated heading, or an extra line of the item above.',
+    extra_cells:
+      'It has more cells than there are headings. A comma or semicolon inside a value may have split it.',
+    required: '{{column}} is missing.',
+    invalid: '{{column}} does not fit the rest of the row.',
+    too_long: '{{column}} is too long.',
+    too_large: '{{column}} is too large.',
+    negative: '{{column}} can’t be below zero.',
+    too_many_decimals: '{{column}}: {{value}} has too many decimal places.',
+    below_minimum: '{{column}} is below the minimum stock.',
+    not_a_number: '{{column}}: “{{value}}” is not a number.',
+    unclear_number:
+      '{{column}}: nothing in the column shows whether {{value}} has a decimal sign or a thousands separator. Choose the decimal sign.',
+    unclear_discount:
+      '{{column}}: {{value}} could be what is paid or what is taken off. Write what is taken off, such as 5%.',
+    lost_digits:
+      '{{column}}: Excel turned this into {{value}} and lost digits. Format the column as text and enter it again.',
+    became_date:
+      '{{column}}: Excel turned this into the date {{value}}. Format the column as text and enter it again.',
+    repeated: '“{{value}}” is already on row {{other}}.',
+    shared_key: '{{column}} is the same as on row {{other}}.',
+    taken: '{{column}} is already used by {{other}}.',
+    several_matches:
+      'You have several called “{{value}}”, and this row doesn’t tell which it is.',
+    unit_in_use:
+      'Its unit can’t change from {{other}} to {{value}} now that documents use it.',
+    forbidden: 'Your role may not add or change this kind of partner.',
+    rounded: '{{column}} is rounded to {{other}}.',
+    one_kept:
+      '{{column}}: {{value}} is not kept. There is room for one, which is {{other}}.',
+    unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',
+    joined:
+      'Row {{other}} is the same product, and gives its stock in {{value}}.',
+    has_entries:
+      'It has entries already, so its opening figure is not set to {{value}}.',
+    books_closed:
+      'The books are closed, so its opening figure is not set to {{value}}.',
+    no_warehouse:
+      'Its stock in {{value}} is not set, since only the owner can add that warehouse.',
+  } satisfies Record<RemarkCode, string>,
+  causes: {
+    empty: 'This file has no rows under a row of headings.',
+    encoding:
+      'This file’s text encoding is not UTF-8. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx.',
+    legacy_excel:
+      'This is an old Excel file (.xls), or one with a password. Save it as .xlsx, with no password.',
+    not_a_spreadsheet:
+      'This is not a CSV or .xlsx file, or it is damaged. Save it again as .xlsx.',
+    broken_quotes:
+      'A quotation mark on row {{row}} is not closed where its cell ends. Correct it, or save the file as .xlsx.',
+    too_many_bytes:
+      'This file is larger than {{most}} MB. Split it into smaller ones.',
+    too_large_unpacked:
+      'Unpacked, this workbook is larger than {{most}} MB. Split it into smaller ones.',
+    too_many_rows:
+      'This file has more than {{most}} rows. Split it into smaller ones.',
+    too_many_columns:
+      'This file has more than {{most}} columns. Remove those you don’t need.',
+    too_many_cells:
+      'This file has too many cells to read. Remove the sheets and columns you don’t need.',
+    too_many_places:
+      'This file names more than {{most}} warehouses. Remove the column if it means something else.',
+  } satisfies Record<FileCause, string>,
+  exports: {
+    products: 'Products',
+    stock: 'Stock',
+    partners: 'Partners',
+    cards: 'Member cards',
+    documents: 'Documents',
+  } satisfies Record<ExportName, string>,
+  /** Headings that only exports have. */
+  headings: {
+    avgCost: 'Average cost',
+    number: 'Number',
+    date: 'Date',
+    type: 'Type',
+    voided: 'Voided',
+    voidReason: 'Reason for void',
+    partner: 'Partner',
+    toWarehouse: 'To warehouse',
+    account: 'Account',
+    toAccount: 'To account',
+    salesperson: 'Handled by',
+    source: 'Original document',
+    refund: 'Refund',
+    item: 'Product or category',
+    qty: 'Quantity',
+    countedQty: 'Counted',
+    price: 'Price',
+    amount: 'Amount',
+    total: 'Total',
+    paid: 'Paid',
+    waived: 'Rounded off',
+    note: 'Note',
+  },
+  partnerKinds: {
+    customer: 'Customer',
+    supplier: 'Supplier',
+    both: 'Customer and supplier',
+  },
+  yes: 'Yes',
+  no: 'No',
+  usualUnit: 'pc',
+  usualPack: 'case',
+};
+
+export type ImportWords = typeof en;

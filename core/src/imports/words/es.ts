@@ -1,0 +1,148 @@
+import type {ImportWords} from './en';
+
+export const es: ImportWords = {
+  fields: {
+    name: 'Nombre',
+    code: 'Código',
+    barcode: 'Código de barras',
+    spec: 'Especificación',
+    unit: 'Unidad',
+    costPrice: 'Precio de coste',
+    retailPrice: 'Precio minorista',
+    wholesalePrice: 'Precio mayorista',
+    stock: 'Existencias',
+    stockValue: 'Valor de las existencias',
+    warehouse: 'Almacén',
+    minStock: 'Existencias mínimas',
+    maxStock: 'Existencias máximas',
+    variant: 'Variante',
+    handle: 'Grupo de variantes',
+    packUnit: 'Embalaje',
+    packFactor: 'Unidades por embalaje',
+    packBarcode: 'Código de barras del embalaje',
+    packRetailPrice: 'Precio minorista del embalaje',
+    packWholesalePrice: 'Precio mayorista del embalaje',
+    active: 'Activo',
+    inactive: 'Archivado',
+    personName: 'Nombre o apellido',
+    kind: 'Tipo',
+    contact: 'Contacto',
+    phone: 'Teléfono',
+    address: 'Dirección',
+    creditDays: 'Días de crédito',
+    creditLimit: 'Límite de crédito',
+    receivable: 'Por cobrar',
+    payable: 'Por pagar',
+    balance: 'Saldo',
+    cardNo: 'Número de tarjeta',
+    holder: 'Titular',
+    level: 'Nivel',
+    discount: 'Descuento',
+    points: 'Puntos',
+  },
+  remarks: {
+    not_a_record:
+      'Nada que importar: es un total, un encabezado repetido o una línea más del artículo anterior.',
+    extra_cells:
+      'Tiene más celdas que encabezados. Puede que una coma o un punto y coma haya partido un valor.',
+    required: 'Falta «{{column}}».',
+    invalid: '«{{column}}» no concuerda con el resto de la fila.',
+    too_long: '«{{column}}» es demasiado largo.',
+    too_large: '«{{column}}» es demasiado grande.',
+    negative: '«{{column}}» no puede ser menor que cero.',
+    too_many_decimals: '{{column}}: {{value}} tiene demasiados decimales.',
+    below_minimum: '«{{column}}» es menor que el mínimo.',
+    not_a_number: '{{column}}: «{{value}}» no es un número.',
+    unclear_number:
+      '{{column}}: nada en la columna indica si {{value}} lleva signo decimal o separador de miles. Elige el signo decimal.',
+    unclear_discount:
+      '{{column}}: {{value}} puede ser lo que se paga o lo que se descuenta. Escribe lo que se descuenta, como 5%.',
+    lost_digits:
+      '{{column}}: Excel lo convirtió en {{value}} y perdió dígitos. Da formato de texto a la columna y escríbelo de nuevo.',
+    became_date:
+      '{{column}}: Excel lo convirtió en la fecha {{value}}. Da formato de texto a la columna y escríbelo de nuevo.',
+    repeated: '«{{value}}» ya está en la fila {{other}}.',
+    shared_key: '«{{column}}» es igual que en la fila {{other}}.',
+    taken: '«{{column}}» ya lo usa {{other}}.',
+    several_matches:
+      'Tienes varios con el nombre «{{value}}» y esta fila no indica cuál es.',
+    unit_in_use:
+      'Su unidad no puede pasar de {{other}} a {{value}} porque ya hay documentos que la usan.',
+    forbidden: 'Tu rol no permite crear ni cambiar este tipo de contacto.',
+    rounded: '«{{column}}» se redondea a {{other}}.',
+    one_kept:
+      '{{column}}: {{value}} no se guarda. Solo cabe uno, que es {{other}}.',
+    unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',
+    joined:
+      'La fila {{other}} es el mismo producto y da sus existencias en {{value}}.',
+    has_entries:
+      'Ya tiene movimientos, así que su cifra inicial no pasa a {{value}}.',
+    books_closed:
+      'Los libros están cerrados, así que su cifra inicial no pasa a {{value}}.',
+    no_warehouse:
+      'Sus existencias en {{value}} no se guardan: solo el propietario puede crear ese almacén.',
+  },
+  causes: {
+    empty: 'Este archivo no tiene filas bajo una fila de encabezados.',
+    encoding:
+      'La codificación de este archivo no es UTF-8. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como .xlsx.',
+    legacy_excel:
+      'Es un archivo antiguo de Excel (.xls) o tiene contraseña. Guárdalo como .xlsx, sin contraseña.',
+    not_a_spreadsheet:
+      'No es un archivo CSV ni .xlsx, o está dañado. Guárdalo de nuevo como .xlsx.',
+    broken_quotes:
+      'Unas comillas de la fila {{row}} no se cierran al final de su celda. Corrígelas o guarda el archivo como .xlsx.',
+    too_many_bytes:
+      'Este archivo supera los {{most}} MB. Divídelo en otros más pequeños.',
+    too_large_unpacked:
+      'Descomprimido, este libro supera los {{most}} MB. Divídelo en otros más pequeños.',
+    too_many_rows:
+      'Este archivo tiene más de {{most}} filas. Divídelo en otros más pequeños.',
+    too_many_columns:
+      'Este archivo tiene más de {{most}} columnas. Quita las que no necesites.',
+    too_many_cells:
+      'Este archivo tiene demasiadas celdas. Quita las hojas y columnas que no necesites.',
+    too_many_places:
+      'Este archivo nombra más de {{most}} almacenes. Quita la columna si significa otra cosa.',
+  },
+  exports: {
+    products: 'Productos',
+    stock: 'Existencias',
+    partners: 'Contactos',
+    cards: 'Tarjetas de socio',
+    documents: 'Documentos',
+  },
+  headings: {
+    avgCost: 'Coste medio',
+    number: 'Número',
+    date: 'Fecha',
+    type: 'Tipo',
+    voided: 'Anulado',
+    voidReason: 'Motivo de anulación',
+    partner: 'Contacto',
+    toWarehouse: 'Almacén de destino',
+    account: 'Cuenta',
+    toAccount: 'Cuenta de destino',
+    salesperson: 'Atendido por',
+    source: 'Documento original',
+    refund: 'Reembolso',
+    item: 'Producto o categoría',
+    qty: 'Cantidad',
+    countedQty: 'Contado',
+    price: 'Precio',
+    amount: 'Importe',
+    total: 'Total',
+    paid: 'Pagado',
+    waived: 'Redondeo',
+    note: 'Nota',
+  },
+  partnerKinds: {
+    customer: 'Cliente',
+    supplier: 'Proveedor',
+    both: 'Cliente y proveedor',
+  },
+  yes: 'Sí',
+  no: 'No',
+  usualUnit: 'ud',
+  usualPack: 'caja',
+};

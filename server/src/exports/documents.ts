@@ -1,0 +1,90 @@
+import {slipLabels} from '@stockslip/core/slips/labels';
+import {contentsOf, yesOrNo, type Source} from './sheet';
+
+/** A row for each line of each document, voided ones included, oldest first. */
+export function documentsSheet({db, companyId, language, words}: Source) {
+  const {fields, headings} = words;
+  const query = db
+    .selectFrom('documents as d')
+    .innerJoin('documentLines as l', join =>
+      join
+        .onRef('l.companyId', '=', 'd.companyId')
+        .onRef('l.documentId', '=', 'd.id'),
+    )
+    .leftJoin('accounts as a', join =>
+      join
+        .onRef('a.companyId', '=', 'l.companyId')
+        .onRef('a.id', '=', 'l.accountId'),
+    )
+    .select([
+      'd.number',
+      'd.date',
+      'd.type',
+      'd.status',
+      'd.refund',
+      'd.partnerName',
+      'd.warehouseName',
+      'd.toWarehouseName',
+      'd.accountName',
+      'd.toAccountName',
+      'd.salespersonName',
+      'd.memberCardNo',
+      'd.sourceNumber',
+      'd.total',
+      'd.paid',
+      'd.waived',
+      'd.note',
+      'd.voidReason',
+    ])
+    .select([
+      'l.lineNo',
+      'l.code',
+      'l.name',
+      'l.unit',
+      'l.factor',
+      'l.qty',
+      'l.countedQty',
+      'l.price',
+      'l.discount',
+      'l.amount',
+      'a.name as lineAccountName',
+    ])
+    .where('d.companyId', '=', companyId)
+    .orderBy('d.date')
+    .orderBy('d.seq')
+    .orderBy('l.lineNo');
+
+  // A document's own figures stand on its first line only, so that their columns can be summed.
+  const once = (row: {lineNo: number}, figure: string) =>
+    row.lineNo === 0 ? figure : null;
+
+  return contentsOf(db, query, [
+    [headings.number, 'text', row => row.number],
+    [headings.date, 'date', row => row.date],
+    [headings.type, 'text', row => slipLabels[language].titles[row.type]],
+    [headings.voided, 'text', row => yesOrNo(words, row.status === 'voided')],
+    [headings.partner, 'text', row => row.partnerName],
+    [fields.code, 'text', row => row.code],
+    [headings.item, 'text', row => row.name],
+    [headings.qty, 'qty', row => row.qty],
+    [headings.countedQty, 'qty', row => row.countedQty],
+    [fields.unit, 'text', row => row.unit],
+    [fields.packFactor, 'qty', row => row.factor],
+    [headings.price, 'price', row => row.price],
+    [fields.discount, 'discount', row => row.discount],
+    [headings.amount, 'amount', row => row.amount],
+    [headings.total, 'amount', row => once(row, row.total)],
+    [headings.paid, 'amount', row => once(row, row.paid)],
+    [headings.waived, 'amount', row => once(row, row.waived)],
+    [headings.refund, 'text', row => yesOrNo(words, row.refund)],
+    [fields.warehouse, 'text', row => row.warehouseName],
+    [headings.toWarehouse, 'text', row => row.toWarehouseName],
+    [headings.account, 'text', row => row.lineAccountName ?? row.accountName],
+    [headings.toAccount, 'text', row => row.toAccountName],
+    [headings.salesperson, 'text', row => row.salespersonName],
+    [fields.cardNo, 'text', row => row.memberCardNo],
+    [headings.source, 'text', row => row.sourceNumber],
+    [headings.note, 'text', row => row.note],
+    [headings.voidReason, 'text', row => row.voidReason],
+  ]);
+}

@@ -1,0 +1,144 @@
+import {averageCost} from '@stockslip/core/books/valuation';
+import {fixed} from '@stockslip/core/numbers/decimal';
+import type {WholeProduct} from '@stockslip/core/records/products';
+import {codeKey} from '@stockslip/core/records/rules';
+import {sql} from 'kysely';
+import {contentsOf, yesOrNo, type Column, type Source} from './sheet';
+
+interface StockedProduct extends WholeProduct {
+  stock: {id: string; qty: string; value: string}[] | null;
+}
+
+/** The warehouses, under names that tell them apart. */
+async function readPlaces({db, companyId}: Source) {
+  const warehouses = await db
+    .selectFrom('warehouses')
+    .select(['id', 'name'])
+    .where('companyId', '=', companyId)
+    .orderBy('sortName')
+    .orderBy('id')
+    .execute();
+  return warehouses.map(({id, name}, index) => {
+    const namesakes = warehouses
+      .slice(0, index)
+      .filter(other => codeKey(other.name) === codeKey(name));
+    return {
+      id,
+      name: namesakes.length > 0 ? `${name} (${namesakes.length + 1})` : name,
+    };
+  });
+}
+
+/** A row for each product, with all that an import needs to set it up again. */
+export async function productsSheet(source: Source) {
+  const {db, companyId, words} = source;
+  const {fields} = words;
+  const {mostPacks} = await db
+    .selectFrom('products')
+    .select(
+      sql<number>`coalesce(max(jsonb_array_length(packs)), 0)`.as('mostPacks'),
+    )
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow();
+
+  const packColumns = (nth: number): Column<StockedProduct>[] => [
+    [`${fields.packUnit} ${nth + 1}`, 'text', row => row.packs[nth]?.unit],
+    [`${fields.packFactor} ${nth + 1}`, 'qty', row => row.packs[nth]?.factor],
+    [
+      `${fields.packBarcode} ${nth + 1}`,
+      'text',
+      row => row.packs[nth]?.barcode,
+    ],
+    [
+      `${fields.packRetailPrice} ${nth + 1}`,
+      'amount',
+      row => row.packs[nth]?.retailPrice,
+    ],
+    [
+      `${fields.packWholesalePrice} ${nth + 1}`,
+      'amount',
+      row => row.packs[nth]?.wholesalePrice,
+    ],
+  ];
+
+  function stockColumns({
+    id,
+    name,
+  }: {
+    id: string;
+    name: string;
+  }): Column<StockedProduct>[] {
+    const held = (row: StockedProduct) =>
+      row.stock?.find(level => level.id === id);
+    return [
+      [`${fields.stock} [${name}]`, 'qty', row => held(row)?.qty],
+      [`${fields.stockValue} [${name}]`, 'value', row => held(row)?.value],
+    ];
+  }
+
+  const query = sql<StockedProduct>`
+    select p.*, (
+      select json_agg(json_build_object('id', warehouse_id, 'qty', qty::text, 'value', value::text))
+      from stock s where s.company_id = p.company_id and s.product_id = p.id) as stock
+    from products p where company_id = ${companyId} order by sort_name, id`;
+
+  return contentsOf(db, query, [
+    [fields.code, 'text', row => row.code],
+    [fields.name, 'text', row => row.name],
+    [fields.spec, 'text', row => row.spec],
+    [fields.unit, 'text', row => row.unit],
+    [fields.barcode, 'text', row => row.barcode],
+    [fields.costPrice, 'price', row => row.costPrice],
+    [fields.retailPrice, 'amount', row => row.retailPrice],
+    [fields.wholesalePrice, 'amount', row => row.wholesalePrice],
+    [fields.minStock, 'qty', row => row.minStock],
+    [fields.maxStock, 'qty', row => row.maxStock],
+    [fields.active, 'text', row => yesOrNo(words, row.active)],
+    ...(await readPlaces(source)).flatMap(stockColumns),
+    ...Array.from({length: mostPacks}, (_, nth) => packColumns(nth)).flat(),
+  ]);
+}
+
+/** A row for each product in each warehouse that has ever held it. */
+export function stockSheet({db, companyId, words: {fields, headings}}: Source) {
+  const query = db
+    .selectFrom('stock as s')
+    .innerJoin('products as p', join =>
+      join
+        .onRef('p.companyId', '=', 's.companyId')
+        .onRef('p.id', '=', 's.productId'),
+    )
+    .innerJoin('warehouses as w', join =>
+      join
+        .onRef('w.companyId', '=', 's.companyId')
+        .onRef('w.id', '=', 's.warehouseId'),
+    )
+    .select([
+      'p.code',
+      'p.name',
+      'p.unit',
+      'p.costPrice',
+      'w.name as warehouse',
+      's.qty',
+      's.value',
+      's.idleCost',
+    ])
+    .where('s.companyId', '=', companyId)
+    .orderBy('p.sortName')
+    .orderBy('p.id')
+    .orderBy('w.sortName');
+
+  return contentsOf(db, query, [
+    [fields.code, 'text', row => row.code],
+    [fields.name, 'text', row => row.name],
+    [fields.warehouse, 'text', row => row.warehouse],
+    [fields.stock, 'qty', row => row.qty],
+    [fields.unit, 'text', row => row.unit],
+    [
+      headings.avgCost,
+      'price',
+      row => fixed(averageCost(row, row.costPrice), 'price'),
+    ],
+    [fields.stockValue, 'value', row => row.value],
+  ]);
+}

@@ -1,0 +1,51 @@
+import type {ImportWords} from '@stockslip/core/imports/words/en';
+import {dec} from '@stockslip/core/numbers/decimal';
+import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
+import type {Language} from '@stockslip/core/text/languages';
+import type {Expression} from 'kysely';
+import type {Db} from '../db/database';
+import {inBatches} from '../spreadsheets/batches';
+
+export interface Source {
+  db: Db;
+  companyId: string;
+  language: Language;
+  words: ImportWords;
+}
+
+export type Contents = Omit<Sheet, 'name'>;
+
+export type Column<Row> = [
+  heading: string,
+  kind: SheetColumn['kind'],
+  cell: (row: Row) => Cell,
+];
+
+/** A quantity without its three places, since 4.000 and 1.250 are thousands in much of the world. */
+const unmistakable = (qty: string) =>
+  dec(qty)
+    .toFixed()
+    .replace(/\.\d{3}$/, '$&0');
+
+export const yesOrNo = ({yes, no}: ImportWords, answer: boolean) =>
+  answer ? yes : no;
+
+/** A query's rows under these columns, read as they are written. */
+export function contentsOf<Row>(
+  db: Db,
+  query: Expression<Row>,
+  columns: Column<NoInfer<Row>>[],
+): Contents {
+  const cellsOf = (row: Row) =>
+    columns.map(([, kind, cellOf]) => {
+      const cell = cellOf(row);
+      return cell && kind === 'qty' ? unmistakable(cell) : cell;
+    });
+  async function* batches() {
+    for await (const rows of inBatches(db, query)) yield rows.map(cellsOf);
+  }
+  return {
+    columns: columns.map(([heading, kind]) => ({heading, kind})),
+    batches: batches(),
+  };
+}

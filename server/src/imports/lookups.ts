@@ -1,0 +1,103 @@
+import type {Warehouse} from '@stockslip/core/api/records';
+import type {Entry} from '@stockslip/core/imports/importer';
+import type {Stored} from '@stockslip/core/imports/plan';
+import {sortName, type StoredRecord} from '@stockslip/core/records/rules';
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+import {statement} from '../db/transaction';
+import {inBatches} from '../records/batches';
+import {findHolders} from '../records/keys';
+import type {Edit} from '../records/table';
+import type {Target} from './targets';
+
+const findLastCode = statement<{last: number}>(`
+  select coalesce(max(substr(key, 2)::integer), 0) as last from record_keys
+  where company_id = $1 and scope = $2 and key ~ ('^' || lower($3) || '[0-9]{5,9}$')`);
+
+/** The company's warehouses. First comes the one that sales start from, or else the oldest. */
+export async function readWarehouses(db: Db, companyId: string) {
+  const {rows} = await sql<Warehouse>`
+    select w.id, w.name, w.active from warehouses w
+    left join entry_configs c on (c.company_id, c.type, c.default_warehouse_id) = (w.company_id, 'sale', w.id)
+    where w.company_id = ${companyId}
+    order by w.active desc, c.type nulls last, w.changed, w.sort_name`.execute(
+    db,
+  );
+  return rows;
+}
+
+/** The number in the highest code that looks made up. */
+export async function lastMadeUpCode(
+  {tx, caller}: Edit,
+  codes?: {field: string; prefix: string},
+) {
+  if (!codes) return 0;
+  const [found] = await tx.run(findLastCode, [
+    caller.companyId,
+    codes.field,
+    codes.prefix,
+  ]);
+  return found?.last ?? 0;
+}
+
+/** The ids of the records that share a code, a barcode or, where it counts, a name with these entries. */
+async function findRelated<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(
+  {tx, caller: {companyId}}: Edit,
+  {importer: {rules, identify}, table}: Target<Whole, Seen, Changes>,
+  entries: Entry<Changes>[],
+) {
+  const blank = {...rules.blank, id: ''} as Whole;
+  const ids = new Set<string>();
+  for (const batch of inBatches(entries)) {
+    const keys = batch.flatMap(({changes}) =>
+      rules.uniqueKeys({...rules.apply(blank, changes), active: true}),
+    );
+    for (const scope of new Set(keys.map(key => key.scope))) {
+      const inScope = keys
+        .filter(key => key.scope === scope)
+        .map(({key}) => key);
+      for (const id of (
+        await findHolders(tx, companyId, scope, inScope)
+      ).values())
+        ids.add(id);
+    }
+  }
+
+  const uncoded = entries
+    .map(({changes}) => identify(changes))
+    .filter(({code}) => !code);
+  if (uncoded.length === 0) return [...ids];
+  const names = uncoded.flatMap(({barcode, name}) =>
+    name && !barcode ? sortName(name) : [],
+  );
+  // An inactive product holds no key for its barcode.
+  const {rows} = await sql<{id: string}>`
+    select id from ${sql.table(table.name)}
+    where company_id = ${companyId} and (sort_name = any(${names}) or not active)`.execute(
+    tx.db,
+  );
+  for (const {id} of rows) ids.add(id);
+  return [...ids];
+}
+
+/** The stored records that these entries may match or clash with. It locks nothing. */
+export async function readStored<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(edit: Edit, target: Target<Whole, Seen, Changes>, entries: Entry<Changes>[]) {
+  const stored: Stored<Whole> = {records: [], standings: []};
+  for (const ids of inBatches(await findRelated(edit, target, entries))) {
+    const [records, standings] = await Promise.all([
+      edit.tx.run(target.table.find, [edit.caller.companyId, ids]),
+      edit.tx.run(target.findStandings, [edit.caller.companyId, ids]),
+    ]);
+    stored.records = stored.records.concat(records);
+    stored.standings = stored.standings.concat(standings);
+  }
+  return stored;
+}

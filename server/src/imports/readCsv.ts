@@ -1,0 +1,50 @@
+import {isUtf8} from 'node:buffer';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import {LIMITS} from '@stockslip/core/imports/limits';
+import {
+  best,
+  familiarity,
+  isFilled,
+  tooManyRows,
+  type Line,
+} from '@stockslip/core/imports/table';
+import {unreadable} from '@stockslip/core/imports/wording';
+import Papa from 'papaparse';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+
+/** Papa's own guess is misled by a title or by decimal commas, so headings that we know have the first say. */
+function separatorOf(kind: ImportKind, text: string) {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const split = (delimiter?: string) =>
+    Papa.parse<string[]>(sample, {delimiter, skipEmptyLines: 'greedy'});
+  return best([split().meta.delimiter, ...SEPARATORS], separator =>
+    familiarity(
+      kind,
+      split(separator).data.map((cells, row) => ({row, cells})),
+    ),
+  );
+}
+
+export function readCsv(kind: ImportKind, bytes: Buffer) {
+  // UTF-16 with no byte-order mark passes for UTF-8, but for its zeros.
+  if (!isUtf8(bytes) || bytes.includes(0)) throw unreadable('encoding');
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+
+  const lines: Line[] = [];
+  let row = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separatorOf(kind, text),
+    // The fast mode splits the whole text before it gives the first row.
+    fastMode: false,
+    step({data: cells, errors}) {
+      row++;
+      if (errors.some(({type}) => type === 'Quotes'))
+        throw unreadable('broken_quotes', {row});
+      if (cells.some(isFilled)) lines.push({row, cells});
+      if (lines.length > LIMITS.headRows + LIMITS.rows) throw tooManyRows();
+    },
+  });
+  return lines;
+}

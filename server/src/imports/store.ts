@@ -1,0 +1,84 @@
+import type {Destination} from '@stockslip/core/imports/places';
+import type {Planner, Step} from '@stockslip/core/imports/plan';
+import type {StoredRecord} from '@stockslip/core/records/rules';
+import pLimit from 'p-limit';
+import {lockBooks, occasionOf} from '../books/lock';
+import {inBatches} from '../records/batches';
+import {warehouses} from '../records/kinds';
+import {storeRecords} from '../records/store';
+import type {Edit} from '../records/table';
+import type {Target} from './targets';
+
+/** So that one batch is prepared while the database stores another. */
+const BATCHES_UNDER_WAY = 3;
+
+export const createWarehouses = (
+  {tx, caller}: Edit,
+  destinations: Destination[],
+) =>
+  storeRecords(
+    tx,
+    warehouses,
+    caller.companyId,
+    destinations
+      .filter(({isNew}) => isNew)
+      .map(({warehouse}) => ({after: warehouse})),
+  );
+
+/**
+ * Stores a plan, and gives its steps as they turned out. New records come
+ * first, since nobody can be waiting for them. Stored ones, which a sale may
+ * need, are locked last and in order of id, and planned again once they are.
+ */
+export async function storeSteps<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(
+  edit: Edit,
+  {
+    table,
+    findStandings,
+    holdsStock = () => false,
+    open,
+  }: Target<Whole, Seen, Changes>,
+  {replan}: Planner<Whole, Seen, Changes>,
+  steps: Step<Whole, Changes>[],
+  onProgress: (done: number) => void,
+) {
+  const {tx, caller, now} = edit;
+  const done = steps.filter(({outcome}) => outcome === 'unchanged');
+
+  async function store(batch: typeof steps) {
+    await storeRecords(tx, table, caller.companyId, batch);
+    const opened = batch.filter(({openings}) => openings.length > 0);
+    if (opened.length > 0) await open(edit, opened);
+    done.push(...batch);
+    onProgress(done.length);
+  }
+
+  const created = steps.filter(({outcome}) => outcome === 'created');
+  const inTurn = pLimit(BATCHES_UNDER_WAY);
+  await Promise.all(
+    [...inBatches(created)].map(batch => inTurn(store, batch)),
+  ).finally(inTurn.clearQueue);
+
+  const changed = steps
+    .filter(({outcome}) => outcome === 'changed')
+    .sort((a, b) => (a.after.id < b.after.id ? -1 : 1));
+  const stockLast = [
+    ...changed.filter(step => !holdsStock(step)),
+    ...changed.filter(holdsStock),
+  ];
+  for (const batch of inBatches(stockLast)) {
+    const ids = batch.map(({after}) => after.id);
+    const productIds = batch.filter(holdsStock).map(({after}) => after.id);
+    const [records, , standings] = await Promise.all([
+      tx.run(table.lock, [caller.companyId, ids]),
+      lockBooks(tx, occasionOf(caller, now), {productIds}),
+      tx.run(findStandings, [caller.companyId, ids]),
+    ]);
+    await store(replan(batch, {records, standings}));
+  }
+  return done;
+}

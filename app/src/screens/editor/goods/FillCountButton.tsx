@@ -9,6 +9,7 @@ import {useAttempt} from '../../../hooks/useAttempt';
 import {useFormat} from '../../../hooks/useFormat';
 import {qtyIn} from '../../../sync/stockLevels';
 import {useCatalogue} from '../../../sync/useCatalogue';
+import {useFirstPull} from '../../../sync/useSync';
 import {useEditor} from '../editorContext';
 import {newLineId} from '../newLineId';
 
@@ -20,6 +21,7 @@ export function FillCountButton() {
   const toast = useToast();
   const attempt = useAttempt();
   const catalogue = useCatalogue();
+  const stockKnown = useFirstPull().done;
   const {draft, edit} = useEditor();
   const [choosing, setChoosing] = useState(false);
   const {warehouse} = draft;
@@ -48,6 +50,7 @@ export function FillCountButton() {
         label={t('editor.count.fill')}
         icon="list-outline"
         variant="secondary"
+        disabled={!stockKnown}
         onPress={() => setChoosing(true)}
       />
       <ChoiceSheet

@@ -10,6 +10,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {qtyIn} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
+import {useFirstPull} from '../../../sync/useSync';
 import {ProductThumb} from '../../products/ProductThumb';
 import {useEditor} from '../editorContext';
 
@@ -24,6 +25,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   const format = useFormat();
   const {can} = usePermissions();
   const {draft, pricing} = useEditor();
+  const stockKnown = useFirstPull().done;
   const search = useProductSearch({q: query, active: true});
 
   const priceOf = (product: Product) =>
@@ -56,7 +58,11 @@ export function ProductResults({query, onPick, onCreate}: Props) {
         return (
           <ListRow
             title={product.name}
-            subtitle={[product.code, product.spec, t('editor.inStock', {qty})]
+            subtitle={[
+              product.code,
+              product.spec,
+              stockKnown && t('editor.inStock', {qty}),
+            ]
               .filter(Boolean)
               .join(' · ')}
             leading={<ProductThumb product={product} />}

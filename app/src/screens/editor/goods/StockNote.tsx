@@ -7,6 +7,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {qtyIn} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
+import {useFirstPull} from '../../../sync/useSync';
 import {useStockText} from '../../stock/useStockText';
 
 interface Props {
@@ -30,8 +31,9 @@ function OnHand({type, line, warehouseId, units}: Props) {
   const format = useFormat();
   const {inPacks} = useStockText();
   const {data: product} = useProduct(line.productId);
+  const stockKnown = useFirstPull().done;
   // An empty line of text keeps the card's height while the stock is read.
-  if (!product) return <Text variant="caption"> </Text>;
+  if (!product || !stockKnown) return <Text variant="caption"> </Text>;
 
   const here = qtyIn(product.stock, warehouseId);
   const everywhere = qtyIn(product.stock);

@@ -112,7 +112,7 @@ export function createApiClient(
       name,
       (request?: LooseRequest) => call(name, request),
     ]),
-  ) as Methods;
+  ) as Record<RouteName, unknown> as Methods;
   const client: ApiClient = {...methods, url, tokens, send};
   return client;
 }

@@ -5,7 +5,6 @@ import type {EntryConfig} from '@stockslip/core/api/records';
 import type {Staff} from '@stockslip/core/api/staff';
 import type {Warning} from '@stockslip/core/api/warnings';
 import type {DocumentType} from '@stockslip/core/documents/types';
-import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {
   accountRules,
   categoryRules,
@@ -17,7 +16,11 @@ import {
 } from '@stockslip/core/records/memberCards';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
-import {starterCategories, starters} from '@stockslip/core/records/starters';
+import {
+  starterCategories,
+  starterEntryConfig,
+  starters,
+} from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
 import {MemoryBooks} from './books';
 import {RecordStore} from './recordStore';
@@ -44,14 +47,16 @@ export function createCompany(
     memberCards: new RecordStore(memberCardRules),
     staff: new Map<string, Staff>(),
   };
-  records.warehouses.add({name: starters[language].warehouse});
-  records.accounts.add({name: starters[language].account});
+  const first = {
+    warehouseId: records.warehouses.add({name: starters[language].warehouse}),
+    accountId: records.accounts.add({name: starters[language].account}),
+  };
   for (const category of starterCategories(language))
     records.categories.add(category);
 
   const entryConfigs = new Map<DocumentType, EntryConfig>();
   const configOf = (type: DocumentType) =>
-    entryConfigs.get(type) ?? defaultEntryConfig(type);
+    entryConfigs.get(type) ?? starterEntryConfig(type, first);
 
   return {
     profile,

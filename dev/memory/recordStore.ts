@@ -42,19 +42,18 @@ export class RecordStore<
       .sort((a, b) => byBytes(orderOf(a), orderOf(b)) || byBytes(a.id, b.id));
   }
 
-  /** Checks a new record, or a change to the one with that id. It stores nothing. */
-  revise(roles: Roles, changes: Changes, id?: string): Revision<Whole> {
+  /** Checks a change to a record, or a new one with that id. It stores nothing. */
+  revise(
+    roles: Roles,
+    subject: Whole | string,
+    changes: Changes,
+  ): Revision<Whole> {
     const {rules} = this;
-    const revision = revise<Whole, Seen, Changes>(
-      rules,
-      roles,
-      id ? this.find(id) : randomUUID(),
-      changes,
-    );
+    const revision = revise(rules, roles, subject, changes);
     for (const {scope, key, field} of rules.uniqueKeys(revision.after)) {
       const holder = [...this.values()].find(
         other =>
-          other.id !== id &&
+          other.id !== revision.after.id &&
           rules
             .uniqueKeys(other)
             .some(held => held.scope === scope && held.key === key),
@@ -66,7 +65,8 @@ export class RecordStore<
   }
 
   add(fields: Changes) {
-    const {after} = this.revise(['owner'], fields);
+    const {after} = this.revise(['owner'], randomUUID(), fields);
     this.set(after.id, after);
+    return after.id;
   }
 }

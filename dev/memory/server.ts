@@ -1,9 +1,8 @@
-import {admits} from '@stockslip/core/api/route';
 import {routes} from '@stockslip/core/api/routes';
 import {forbidden, signedOut} from '@stockslip/server/auth/caller';
 import type {Clock} from '@stockslip/server/clock';
 import {createApp} from '@stockslip/server/http/app';
-import type {Guard} from '@stockslip/server/http/guard';
+import {requireAccess, type Guard} from '@stockslip/server/http/guard';
 import {createServe} from '@stockslip/server/http/serve';
 import type {Live} from '@stockslip/server/live/live';
 import type {Senders} from '@stockslip/server/messages/senders';
@@ -44,9 +43,7 @@ const guardWith =
   async request => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
     request.session = tokens.sessionOf(token);
-    const {caller} = request.session;
-    if (access !== 'user' && !(caller && admits(access, caller.roles)))
-      throw forbidden();
+    requireAccess(request.session, access);
   };
 
 function startLive(app: FastifyInstance, tokens: FixedTokens): Live {

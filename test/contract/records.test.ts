@@ -200,8 +200,75 @@ onBothServers(server => {
     expect(await adjust(second, '-20')).toEqual(card);
   });
 
+  test('a record sent again with its id is created once', async () => {
+    const {owner} = await newCompany(server);
+    const bodies = {
+      createProduct: {
+        code: 'T',
+        name: 'Tea',
+        unit: 'box',
+        packs: [{unit: 'case', factor: '24'}],
+      },
+      createPartner: {name: 'Café', kind: 'customer', openingReceivable: '50'},
+      createWarehouse: {name: 'Van'},
+      createAccount: {name: 'Bank', openingBalance: '70'},
+      createCategory: {name: 'Ice', kind: 'expense'},
+      createMemberCard: {cardNo: '1', holder: 'Ana', discount: '0.1'},
+    };
+    for (const [route, fields] of Object.entries(bodies)) {
+      const body = {id: randomUUID(), ...fields};
+      const replies = await Promise.all(
+        [1, 2, 3].map(() => owner.send(route, {body})),
+      );
+      expect(replies.map(({status}) => status).sort(), route).toEqual([
+        200, 200, 201,
+      ]);
+      for (const reply of replies)
+        expect((await reply.json()).id).toBe(body.id);
+      expect(
+        await refusal(
+          owner[route]({body: {...body, name: 'Other', holder: 'Other'}}),
+        ),
+      ).toMatchObject({status: 409, code: 'id_reused'});
+    }
+    const totalsOf = async name =>
+      (await owner.getReport({params: {name}})).totals;
+    expect(await totalsOf('partner-balances')).toMatchObject({
+      receivable: '50.00',
+    });
+    expect(await totalsOf('daily-funds')).toMatchObject({closing: '70.00'});
+  });
+
+  test('a repeat tells nothing about a figure that the caller may not see', async () => {
+    const {owner, sales} = await newCompany(server);
+    const body = {id: randomUUID(), name: 'Café', kind: 'customer'};
+    await owner.createPartner({body: {...body, openingPayable: '9'}});
+    const repeat = await sales.createPartner({
+      body: {...body, openingPayable: '0'},
+    });
+    expect(repeat).toEqual(await sales.getPartner({params: {id: body.id}}));
+  });
+
+  test('the first warehouse and account stay the defaults when others are added', async () => {
+    const {owner, store, till} = await openShop(server);
+    await owner.createWarehouse({body: {name: 'Annex'}});
+    await owner.createAccount({body: {name: 'Bank'}});
+    const expected = {
+      sale: [store.id, till.id],
+      count: [store.id, null],
+      receipt: [null, till.id],
+    };
+    for (const [type, [defaultWarehouseId, defaultAccountId]] of Object.entries(
+      expected,
+    ))
+      expect(await owner.getEntryConfig({params: {type}})).toMatchObject({
+        defaultWarehouseId,
+        defaultAccountId,
+      });
+  });
+
   test('entry settings change one at a time, and name only the company’s active records', async () => {
-    const {owner, sales, store, configure} = await openShop(server);
+    const {owner, sales, store, till, configure} = await openShop(server);
     await configure('sale', {
       defaultWarehouseId: store.id,
       requiredFields: ['note'],
@@ -211,7 +278,7 @@ onBothServers(server => {
     expect(await sales.getEntryConfig({params: {type: 'sale'}})).toEqual({
       type: 'sale',
       defaultWarehouseId: store.id,
-      defaultAccountId: null,
+      defaultAccountId: till.id,
       priceSource: 'retail',
       allowNegative: false,
       requiredFields: ['note'],

@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 
 /** What can be wrong with one field. The app words each in the user's language. */
-export const FIELD_PROBLEMS = [
+const FIELD_PROBLEMS = [
   'required',
   'invalid',
   'not_allowed',

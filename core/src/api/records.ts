@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {DOCUMENT_TYPES} from '../documents/types';
 import * as field from './fields';
-import {defineRoutes, type Access} from './route';
+import {defineRoutes, type Access, type Route} from './route';
 
 const {code: CODE, unit: UNIT, name: NAME} = field.TEXT_LIMITS;
 const text = z.string();
@@ -156,15 +156,44 @@ export const entryConfig = z.object({
 });
 export type EntryConfig = z.output<typeof entryConfig>;
 
+type OfOne<Seen> = Route & {params: typeof field.byId; reply: z.ZodType<Seen>};
+
 /** The four routes that every kind of record has. */
-function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>(
-  path: string,
-  noun: string,
-  reply: Reply,
-  fresh: z.ZodObject<Shape>,
-  write: Access,
-  read: Access = 'staff',
-) {
+export interface RecordRoutes<Seen, Changes> {
+  list: Route & {
+    query: typeof field.listQuery;
+    reply: z.ZodType<field.Page<Seen>>;
+  };
+  get: OfOne<Seen>;
+  create: Route & {
+    body: z.ZodType<Changes & {id?: string}>;
+    reply: z.ZodType<Seen>;
+  };
+  update: OfOne<Seen> & {body: z.ZodType<Changes>};
+}
+
+interface Kind<Reply, Shape extends z.ZodRawShape> extends Pick<
+  Route,
+  'path' | 'narrowedBy'
+> {
+  noun: string;
+  reply: Reply;
+  fresh: z.ZodObject<Shape>;
+  read?: Access;
+  update: Access;
+  create?: Access;
+}
+
+function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>({
+  path,
+  noun,
+  reply,
+  fresh,
+  read = 'staff',
+  update,
+  create = update,
+  narrowedBy,
+}: Kind<Reply, Shape>) {
   const one = {path: `${path}/:id`, params: field.byId, reply};
   return {
     list: {
@@ -179,9 +208,10 @@ function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>(
     create: {
       method: 'POST',
       path,
-      summary: `Create one ${noun}`,
-      access: write,
-      body: fresh,
+      summary: `Create one ${noun}. A repeat with the same \`id\` answers 200`,
+      access: create,
+      narrowedBy,
+      body: fresh.extend({id: field.id.optional()}),
       reply,
       status: 201,
     },
@@ -189,55 +219,62 @@ function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>(
       ...one,
       method: 'PATCH',
       summary: `Change or deactivate one ${noun}`,
-      access: write,
+      access: update,
+      narrowedBy,
       body: fresh.extend({active: z.boolean()}).partial(),
     },
   } as const;
 }
 
-const products = recordRoutes(
-  '/products',
-  'product',
-  product,
-  newProduct,
-  'editProducts',
-);
-const partners = recordRoutes(
-  '/partners',
-  'partner',
-  partner,
-  newPartner,
-  'staff',
-);
-const warehouses = recordRoutes(
-  '/warehouses',
-  'warehouse',
-  warehouse,
-  newWarehouse,
-  'manageCompany',
-);
-const accounts = recordRoutes(
-  '/accounts',
-  'account',
-  account,
-  newAccount,
-  'setTerms',
-);
-const categories = recordRoutes(
-  '/categories',
-  'category',
-  category,
-  newCategory,
-  'editCategories',
-);
-const cards = recordRoutes(
-  '/members/cards',
-  'member card',
-  memberCard,
-  newMemberCard,
-  'useMemberCards',
-  'useMemberCards',
-);
+export const routesOfKind = {
+  products: recordRoutes({
+    path: '/products',
+    noun: 'product',
+    reply: product,
+    fresh: newProduct,
+    update: 'editProducts',
+  }),
+  partners: recordRoutes({
+    path: '/partners',
+    noun: 'partner',
+    reply: partner,
+    fresh: newPartner,
+    update: 'staff',
+    narrowedBy: 'partner kind',
+  }),
+  warehouses: recordRoutes({
+    path: '/warehouses',
+    noun: 'warehouse',
+    reply: warehouse,
+    fresh: newWarehouse,
+    update: 'manageCompany',
+  }),
+  accounts: recordRoutes({
+    path: '/accounts',
+    noun: 'account',
+    reply: account,
+    fresh: newAccount,
+    update: 'setTerms',
+    create: 'manageCompany',
+  }),
+  categories: recordRoutes({
+    path: '/categories',
+    noun: 'category',
+    reply: category,
+    fresh: newCategory,
+    update: 'editCategories',
+  }),
+  cards: recordRoutes({
+    path: '/members/cards',
+    noun: 'member card',
+    reply: memberCard,
+    fresh: newMemberCard,
+    read: 'useMemberCards',
+    update: 'useMemberCards',
+  }),
+};
+const {products, partners, warehouses, accounts, categories, cards} =
+  routesOfKind;
 
 const byType = entryConfig.pick({type: true});
 
@@ -273,15 +310,15 @@ export const recordsRoutes = defineRoutes({
   },
   listPartners: partners.list,
   getPartner: partners.get,
-  createPartner: {...partners.create, narrowedBy: 'partner kind'},
-  updatePartner: {...partners.update, narrowedBy: 'partner kind'},
+  createPartner: partners.create,
+  updatePartner: partners.update,
   listWarehouses: warehouses.list,
   getWarehouse: warehouses.get,
   createWarehouse: warehouses.create,
   updateWarehouse: warehouses.update,
   listAccounts: accounts.list,
   getAccount: accounts.get,
-  createAccount: {...accounts.create, access: 'manageCompany'},
+  createAccount: accounts.create,
   updateAccount: accounts.update,
   listCategories: categories.list,
   getCategory: categories.get,

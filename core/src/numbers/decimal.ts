@@ -21,7 +21,7 @@ export const PLACES = {
 export type FigureKind = keyof typeof PLACES;
 
 /** Digits before the point that each kind's column holds. */
-export const WHOLE_DIGITS: Record<FigureKind, number> = {
+const WHOLE_DIGITS: Record<FigureKind, number> = {
   amount: 12,
   price: 10,
   qty: 11,

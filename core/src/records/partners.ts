@@ -12,7 +12,7 @@ export type PartnerChanges = Partial<
 >;
 
 /** The fields that need the `setTerms` permission. */
-export const TERMS = [
+const TERMS = [
   'creditDays',
   'creditLimit',
   'openingReceivable',

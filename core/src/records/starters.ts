@@ -1,4 +1,7 @@
+import type {EntryConfig} from '../api/records';
+import {hasField, type DocumentType} from '../documents/types';
 import type {Language} from '../text/languages';
+import {defaultEntryConfig} from './entryConfig';
 
 interface Starters {
   warehouse: string;
@@ -39,3 +42,13 @@ export const starterCategories = (language: Language) =>
   (['expense', 'income'] as const).flatMap(kind =>
     starters[language][kind].map(name => ({name, kind})),
   );
+
+/** The first warehouse and account stay each type's defaults when others are added. */
+export const starterEntryConfig = (
+  type: DocumentType,
+  {warehouseId, accountId}: {warehouseId: string; accountId: string},
+): EntryConfig => ({
+  ...defaultEntryConfig(type),
+  defaultWarehouseId: hasField(type, 'warehouseId') ? warehouseId : null,
+  defaultAccountId: hasField(type, 'accountId') ? accountId : null,
+});

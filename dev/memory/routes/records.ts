@@ -1,4 +1,5 @@
-import {routes} from '@stockslip/core/api/routes';
+import {randomUUID} from 'node:crypto';
+import {routesOfKind, type RecordRoutes} from '@stockslip/core/api/records';
 import {
   NO_CHANGE,
   type BookChange,
@@ -11,17 +12,16 @@ import {UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {occasionOf} from '@stockslip/server/books/lock';
+import {requireRepeat} from '@stockslip/server/records/repeats';
 import type {MemoryBooks} from '../books';
 import type {MemoryCompany} from '../company';
 import {pageOf, type MemoryContext} from '../context';
 import type {RecordStore} from '../recordStore';
 
-type Asked<Parts> = Parts & {caller: Caller};
-type One = {params: {id: string}};
-
 /** `inBooks` refuses an edit that the books forbid, or gives what it adds to them. */
-function recordHandlers<Whole extends Seen, Seen extends StoredRecord, Changes>(
-  {companyOf, clock}: MemoryContext,
+function serveKind<Whole extends Seen, Seen extends StoredRecord, Changes>(
+  {serve, companyOf, clock}: MemoryContext,
+  routes: NoInfer<RecordRoutes<Seen, Changes>>,
   pick: (
     records: MemoryCompany['records'],
   ) => RecordStore<Whole, Seen, Changes>,
@@ -35,31 +35,41 @@ function recordHandlers<Whole extends Seen, Seen extends StoredRecord, Changes>(
   const shown = (caller: Caller, record: Whole) =>
     storeOf(caller).rules.seenBy(caller.roles, record);
 
-  return {
-    list: async ({
+  function save(caller: Caller, subject: Whole | string, changes: Changes) {
+    const {books} = companyOf(caller);
+    const occasion = occasionOf(caller, clock());
+    const revision = storeOf(caller).revise(caller.roles, subject, changes);
+    const change = inBooks?.(revision, books, occasion) ?? NO_CHANGE;
+    storeOf(caller).set(revision.after.id, revision.after);
+    books.apply(change, occasion.now);
+    return shown(caller, revision.after);
+  }
+
+  serve(routes.list, async ({query, caller}) =>
+    pageOf(
+      storeOf(caller)
+        .search(query.q)
+        .map(record => shown(caller, record)),
       query,
-      caller,
-    }: Asked<{query: {q?: string; limit: number}}>) =>
-      pageOf(
-        storeOf(caller)
-          .search(query.q)
-          .map(record => shown(caller, record)),
-        query,
-      ),
+    ),
+  );
 
-    get: async ({params, caller}: Asked<One>) =>
-      shown(caller, storeOf(caller).find(params.id)),
+  serve(routes.get, async ({params, caller}) =>
+    shown(caller, storeOf(caller).find(params.id)),
+  );
 
-    async save({params, body, caller}: Asked<Partial<One> & {body: Changes}>) {
-      const {books} = companyOf(caller);
-      const occasion = occasionOf(caller, clock());
-      const revision = storeOf(caller).revise(caller.roles, body, params?.id);
-      const change = inBooks?.(revision, books, occasion) ?? NO_CHANGE;
-      storeOf(caller).set(revision.after.id, revision.after);
-      books.apply(change, occasion.now);
-      return shown(caller, revision.after);
-    },
-  };
+  serve(routes.create, async ({body, caller, reply}) => {
+    const id = body.id ?? randomUUID();
+    const stored = storeOf(caller).get(id);
+    if (!stored) return save(caller, id, body);
+    requireRepeat(storeOf(caller).rules, caller.roles, stored, body);
+    reply.code(200);
+    return shown(caller, stored);
+  });
+
+  serve(routes.update, async ({params, body, caller}) =>
+    save(caller, storeOf(caller).find(params.id), body),
+  );
 }
 
 const isOnALine = (
@@ -72,10 +82,9 @@ const isOnALine = (
   );
 
 export function serveRecords(context: MemoryContext) {
-  const {serve} = context;
-
-  const products = recordHandlers(
+  serveKind(
     context,
+    routesOfKind.products,
     all => all.products,
     ({before, after}, books) => {
       if (
@@ -85,13 +94,10 @@ export function serveRecords(context: MemoryContext) {
         throw invalid(UNIT_IN_USE);
     },
   );
-  serve(routes.listProducts, products.list);
-  serve(routes.getProduct, products.get);
-  serve(routes.createProduct, products.save);
-  serve(routes.updateProduct, products.save);
 
-  const partners = recordHandlers(
+  serveKind(
     context,
+    routesOfKind.partners,
     all => all.partners,
     ({before, after: {id, ...after}}, _, occasion) =>
       planOpeningBalances(
@@ -114,19 +120,12 @@ export function serveRecords(context: MemoryContext) {
         occasion,
       ),
   );
-  serve(routes.listPartners, partners.list);
-  serve(routes.getPartner, partners.get);
-  serve(routes.createPartner, partners.save);
-  serve(routes.updatePartner, partners.save);
 
-  const warehouses = recordHandlers(context, all => all.warehouses);
-  serve(routes.listWarehouses, warehouses.list);
-  serve(routes.getWarehouse, warehouses.get);
-  serve(routes.createWarehouse, warehouses.save);
-  serve(routes.updateWarehouse, warehouses.save);
+  serveKind(context, routesOfKind.warehouses, all => all.warehouses);
 
-  const accounts = recordHandlers(
+  serveKind(
     context,
+    routesOfKind.accounts,
     all => all.accounts,
     ({before, after: {id, openingBalance: to}}, _, occasion) =>
       planOpeningBalances(
@@ -134,13 +133,10 @@ export function serveRecords(context: MemoryContext) {
         occasion,
       ),
   );
-  serve(routes.listAccounts, accounts.list);
-  serve(routes.getAccount, accounts.get);
-  serve(routes.createAccount, accounts.save);
-  serve(routes.updateAccount, accounts.save);
 
-  const categories = recordHandlers(
+  serveKind(
     context,
+    routesOfKind.categories,
     all => all.categories,
     ({before, after}, books) => {
       if (
@@ -150,14 +146,6 @@ export function serveRecords(context: MemoryContext) {
         throw invalid(CATEGORY_IN_USE);
     },
   );
-  serve(routes.listCategories, categories.list);
-  serve(routes.getCategory, categories.get);
-  serve(routes.createCategory, categories.save);
-  serve(routes.updateCategory, categories.save);
 
-  const memberCards = recordHandlers(context, all => all.memberCards);
-  serve(routes.listMemberCards, memberCards.list);
-  serve(routes.getMemberCard, memberCards.get);
-  serve(routes.createMemberCard, memberCards.save);
-  serve(routes.updateMemberCard, memberCards.save);
+  serveKind(context, routesOfKind.cards, all => all.memberCards);
 }

@@ -23,8 +23,7 @@ export function isDatabaseAway(error: unknown) {
 export const isOverflow = (error: unknown) =>
   error instanceof pg.DatabaseError && error.code === '22003';
 
-/** The name of the unique index or key that refused a row, if that is what the error is. */
-export const brokenUniqueKey = (error: unknown) =>
-  error instanceof pg.DatabaseError && error.code === '23505'
-    ? error.constraint
-    : undefined;
+/** Whether PostgreSQL undid this work to let another's go on: a deadlock or a serialisation failure. */
+export const lostToAnother = (error: unknown) =>
+  error instanceof pg.DatabaseError &&
+  (error.code === '40P01' || error.code === '40001');

@@ -1,8 +1,8 @@
 import {Refusal} from '@stockslip/core/api/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {isDatabaseAway, isOverflow} from '../db/errors';
+import {isDatabaseAway, isOverflow, lostToAnother} from '../db/errors';
 
-function toRefusal(error: Error & Partial<FastifyError>): Refusal {
+export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   if (error instanceof Refusal) return error;
   const {statusCode = 500} = error;
   if (statusCode === 413)
@@ -18,6 +18,8 @@ function toRefusal(error: Error & Partial<FastifyError>): Refusal {
       'unavailable',
       'The database cannot be reached. Try again shortly.',
     );
+  if (lostToAnother(error))
+    return new Refusal('unavailable', 'The books are busy. Try again shortly.');
   return new Refusal('internal', 'The server failed. Its log says why.');
 }
 

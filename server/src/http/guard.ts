@@ -20,6 +20,11 @@ export type Guard = (
   access: Access,
 ) => (request: FastifyRequest) => Promise<void>;
 
+export function requireAccess({caller}: Session, access: Access) {
+  if (access !== 'user' && !(caller && admits(access, caller.roles)))
+    throw forbidden();
+}
+
 export async function createGuard(
   app: FastifyInstance,
   pool: pg.Pool,
@@ -45,8 +50,6 @@ export async function createGuard(
     if (!rate.isAllowed && rate.isExceeded) throw tooOften(rate.ttlInSeconds);
 
     request.session = await loadSession(pool, claims.sid);
-    const {caller} = request.session;
-    if (access !== 'user' && !(caller && admits(access, caller.roles)))
-      throw forbidden();
+    requireAccess(request.session, access);
   };
 }

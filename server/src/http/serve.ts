@@ -8,6 +8,7 @@ import type {
   RouteOptions,
 } from 'fastify';
 import type {Caller, Session} from '../auth/caller';
+import {lostToAnother} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
 import type {Guard} from './guard';
@@ -33,6 +34,14 @@ export type Serve = <R extends Route>(
   handler: (call: Call<R>) => Promise<Result<R>>,
 ) => void;
 
+const MOST_TRIES = 3;
+
+/** In `?type=&from=`, neither is asked for. */
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(
+    Object.entries(query ?? {}).filter(([, value]) => value !== ''),
+  );
+
 function callOf(route: Route, request: FastifyRequest, reply: FastifyReply) {
   const {params, query, body, session} = request;
   return {
@@ -41,11 +50,29 @@ function callOf(route: Route, request: FastifyRequest, reply: FastifyReply) {
     session,
     caller: session?.caller,
     params: route.params && parseOrRefuse(route.params, params),
-    query: route.query && parseOrRefuse(route.query, query),
+    query: route.query && parseOrRefuse(route.query, withoutBlanks(query)),
     body: route.uploadLimit
       ? (body ?? Buffer.alloc(0))
       : route.body && parseOrRefuse(route.body, body),
   };
+}
+
+/** A handler changes a company in one transaction, so one that PostgreSQL has undone can simply run again. */
+async function retryingLosses<Done>(
+  work: () => Promise<Done>,
+  {log}: FastifyRequest,
+) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await work();
+    } catch (err) {
+      if (!lostToAnother(err) || tries === MOST_TRIES) throw err;
+      log.error(
+        {err},
+        'The database undid a request, which is being tried again.',
+      );
+    }
+  }
 }
 
 export const createServe =
@@ -60,7 +87,10 @@ export const createServe =
       async handler(request, reply) {
         const call = callOf(route, request, reply);
         reply.code(route.status ?? 200);
-        const result = await handler(call as unknown as Call<typeof route>);
+        const result = await retryingLosses(
+          () => handler(call as unknown as Call<typeof route>),
+          request,
+        );
         if (changesCompany && call.caller) live.announce(call.caller.companyId);
         return reply.send(result);
       },

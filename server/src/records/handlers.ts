@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import * as field from '@stockslip/core/api/fields';
+import type {RecordRoutes} from '@stockslip/core/api/records';
 import {
   revise,
   sortName,
+  type Revision,
   type StoredRecord,
 } from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
@@ -11,28 +13,59 @@ import type {Caller} from '../auth/caller';
 import {lockBooks, occasionOf} from '../books/lock';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
-import {run, transaction} from '../db/transaction';
+import {run, statement, transaction} from '../db/transaction';
+import {requireRepeat} from './repeats';
 import {matches, sortNameKey} from './search';
 import {found, storeRecords} from './store';
-import type {RecordTable} from './table';
+import type {Edit, RecordTable} from './table';
 
 const sortKey = z.tuple([sortNameKey, field.id]);
 
-type Asked<Parts> = Parts & {caller: Caller};
-type One = {params: {id: string}};
+// A new record has no row to lock yet, so this is what makes a repeat wait for the first try.
+const lockId = statement(
+  'select pg_advisory_xact_lock(uuid_hash($1), uuid_hash($2))',
+);
 
-/** The handlers of the four routes that every kind of record has. */
-export function recordHandlers<
+/** Answers the four routes that every kind of record has. */
+export function serveKind<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
->({db, pool, clock}: Context, table: RecordTable<Whole, Seen, Changes>) {
+>(
+  {serve, db, pool, clock}: Context,
+  routes: NoInfer<RecordRoutes<Seen, Changes>>,
+  table: RecordTable<Whole, Seen, Changes>,
+) {
   const {rules} = table;
 
-  async function list({
-    query,
-    caller,
-  }: Asked<{query: z.output<typeof field.listQuery>}>) {
+  async function store(edit: Edit, revision: Revision<Whole>) {
+    const {tx, caller} = edit;
+    await storeRecords(tx, table, caller.companyId, [revision]);
+    await table.afterEdit?.(edit, revision);
+    const rows = await tx.run(table.find, [
+      caller.companyId,
+      [revision.after.id],
+    ]);
+    return rules.seenBy(caller.roles, found(rows));
+  }
+
+  /** An edit may reach the books, whose lock always comes before a record's. */
+  const editing = (
+    caller: Caller,
+    id: string,
+    work: (edit: Edit, stored: Whole[]) => Promise<Seen>,
+  ) =>
+    transaction(pool, async tx => {
+      const now = clock();
+      const [, , stored] = await Promise.all([
+        lockBooks(tx, occasionOf(caller, now), {}),
+        tx.run(lockId, [caller.companyId, id]),
+        tx.run(table.lock, [caller.companyId, [id]]),
+      ]);
+      return work({tx, caller, now}, stored);
+    });
+
+  serve(routes.list, async ({query, caller}) => {
     const last = readCursor(query.cursor, sortKey);
     // Finding the ids first lets an index answer the search by itself.
     const ids = sql`
@@ -49,35 +82,32 @@ export function recordHandlers<
       query.limit,
       record => [sortName(rules.nameOf(record)), record.id],
     );
-  }
+  });
 
-  async function get({params, caller}: Asked<One>) {
+  serve(routes.get, async ({params, caller}) => {
     const rows = await run(pool, table.find, [caller.companyId, [params.id]]);
     return rules.seenBy(caller.roles, found(rows));
-  }
+  });
 
-  /** Creates a record, or changes the one that `params` names. */
-  const save = ({
-    params,
-    body,
-    caller,
-  }: Asked<Partial<One> & {body: Changes}>) =>
-    transaction(pool, async tx => {
-      const {companyId, roles} = caller;
-      const now = clock();
-      const id = params?.id ?? randomUUID();
-      // An edit may reach the books, whose lock always comes before a record's.
-      await lockBooks(tx, occasionOf(caller, now), {});
-      const stored =
-        params && found(await tx.run(table.lock, [companyId, [id]]));
-      const revision = revise(rules, roles, stored ?? id, body);
-      await storeRecords(tx, table, companyId, [revision]);
-      await table.afterEdit?.({tx, caller, now}, revision);
-      return rules.seenBy(
-        roles,
-        found(await tx.run(table.find, [companyId, [id]])),
-      );
+  serve(routes.create, ({body, caller, reply}) => {
+    const {roles} = caller;
+    const revision = revise<Whole, Seen, Changes>(
+      rules,
+      roles,
+      body.id ?? randomUUID(),
+      body,
+    );
+    return editing(caller, revision.after.id, async (edit, [stored]) => {
+      if (!stored) return store(edit, revision);
+      requireRepeat(rules, roles, stored, body);
+      reply.code(200);
+      return rules.seenBy(roles, stored);
     });
+  });
 
-  return {list, get, save};
+  serve(routes.update, ({params, body, caller}) =>
+    editing(caller, params.id, (edit, stored) =>
+      store(edit, revise(rules, caller.roles, found(stored), body)),
+    ),
+  );
 }

@@ -8,7 +8,7 @@ import {
 import {memberCardRules} from '@stockslip/core/records/memberCards';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
-import {lockBooks, occasionOf} from '../books/lock';
+import {lockAllBooks, lockBooks, occasionOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {recordTable} from './table';
@@ -99,6 +99,8 @@ export const categories = recordTable({
   fields: {name: 'text', kind: 'text'},
   async afterEdit({tx, caller}, {before, after: {id, kind}}) {
     if (!before || before.kind === kind) return;
+    // A post does not lock its categories, so one under way must be waited for.
+    await lockAllBooks(tx, caller.companyId);
     const used = await tx.run(findCategoryLine, [caller.companyId, id]);
     if (used.length > 0) throw invalid(CATEGORY_IN_USE);
   },

@@ -1,7 +1,11 @@
+import {randomUUID} from 'node:crypto';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {sortName} from '@stockslip/core/records/rules';
-import {starterCategories, starters} from '@stockslip/core/records/starters';
+import {
+  starterCategories,
+  starterEntryConfig,
+  starters,
+} from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
 import {searchText} from '@stockslip/core/text/search';
 import type {Db} from '../db/database';
@@ -12,6 +16,7 @@ export async function addStarterRecords(
   language: Language,
 ) {
   const {warehouse, account} = starters[language];
+  const first = {warehouseId: randomUUID(), accountId: randomUUID()};
   const named = (name: string) => ({
     companyId,
     name,
@@ -24,12 +29,18 @@ export async function addStarterRecords(
   }));
   const configs = DOCUMENT_TYPES.map(type => ({
     companyId,
-    ...defaultEntryConfig(type),
+    ...starterEntryConfig(type, first),
   }));
   await Promise.all([
-    db.insertInto('warehouses').values(named(warehouse)).execute(),
-    db.insertInto('accounts').values(named(account)).execute(),
+    db
+      .insertInto('warehouses')
+      .values({...named(warehouse), id: first.warehouseId})
+      .execute(),
+    db
+      .insertInto('accounts')
+      .values({...named(account), id: first.accountId})
+      .execute(),
     db.insertInto('categories').values(categories).execute(),
-    db.insertInto('entryConfigs').values(configs).execute(),
   ]);
+  await db.insertInto('entryConfigs').values(configs).execute();
 }

@@ -3,7 +3,6 @@ import type {Day} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Bill} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
-import type {Db} from '../db/database';
 
 interface Reach {
   side: Side;
@@ -29,21 +28,3 @@ export const billsOfPartner = ({side, at, days}: Reach) => sql<Bill[]>`(
     where amount > 0 group by ages_from
   ) by_day
 )`;
-
-/** The bills of each partner who has credit days, as far back as ageing needs them. */
-export async function recentBills(
-  db: Db,
-  companyId: string,
-  {partnerIds, ...reach}: Reach & {partnerIds?: readonly string[]},
-) {
-  const rows = await db
-    .selectFrom('partners as p')
-    .select(['id', billsOfPartner(reach).as('bills')])
-    .where('companyId', '=', companyId)
-    .where('creditDays', 'is not', null)
-    .$if(partnerIds !== undefined, select =>
-      select.where(sql<boolean>`id = any(${partnerIds})`),
-    )
-    .execute();
-  return new Map(rows.map(({id, bills}) => [id, bills]));
-}

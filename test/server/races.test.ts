@@ -1,0 +1,90 @@
+import pg from 'pg';
+import {expect, onTestFinished, test} from 'vitest';
+import {refusal} from '../support/refusal';
+import {serverForFile} from '../support/serverForFile';
+import {openShop} from '../support/shop';
+
+const server = serverForFile({log: {level: 'silent'}});
+
+/** A connection of its own that holds an account, which stops a post just short of its commit. */
+async function holdAccount({id}) {
+  const client = new pg.Client(server.databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  const lock = (table, rowId) =>
+    client.query(`select from ${table} where id = $1 for update`, [rowId]);
+  await client.query('begin');
+  await lock('accounts', id);
+  const {
+    rows: [{pid}],
+  } = await client.query('select pg_backend_pid() as pid');
+
+  const waiting = () =>
+    server.sql(
+      `with recursive queue as (
+        select $1::integer as pid
+        union select a.pid from pg_stat_activity a, queue where queue.pid = any(pg_blocking_pids(a.pid))
+      ) select from queue where pid <> $1`,
+      [pid],
+    );
+  return {
+    lock,
+    untilWaiting: count =>
+      expect.poll(waiting, {timeout: 10_000}).toHaveLength(count),
+    release: () => client.query('rollback'),
+  };
+}
+
+test('a category cannot change its kind under a post that names it', async () => {
+  const {bookkeeper, till, post} = await openShop(server);
+  const {id} = await bookkeeper.createCategory({
+    body: {name: 'Ice', kind: 'expense'},
+  });
+  const other = await holdAccount(till);
+
+  const posted = post('cash_expense', [{categoryId: id, amount: '2'}], {
+    accountId: till.id,
+  });
+  await other.untilWaiting(1);
+  const changed = refusal(
+    bookkeeper.updateCategory({params: {id}, body: {kind: 'income'}}),
+  );
+  await other.untilWaiting(2);
+  await other.release();
+
+  expect(await posted).toMatchObject({total: '2.00'});
+  expect(await changed).toMatchObject({fields: {kind: 'in_use'}});
+});
+
+test('a product cannot change its unit under a post that moves it', async () => {
+  const {owner, product, till, buy, line} = await openShop(server);
+  const other = await holdAccount(till);
+
+  const posted = buy(line('1', '5'), {paid: '5'});
+  await other.untilWaiting(1);
+  const changed = refusal(
+    owner.updateProduct({params: {id: product.id}, body: {unit: 'kg'}}),
+  );
+  await other.untilWaiting(2);
+  await other.release();
+
+  expect(await posted).toMatchObject({lines: [{unit: 'each'}]});
+  expect(await changed).toMatchObject({fields: {unit: 'in_use'}});
+});
+
+test('a post that loses a deadlock is posted all the same, once', async () => {
+  const {customer, till, post, fundsIn} = await openShop(server);
+  const other = await holdAccount(till);
+
+  const posted = post('receipt', [{amount: '30'}], {
+    partnerId: customer.id,
+    accountId: till.id,
+  });
+  await other.untilWaiting(1);
+  // The post has waited longer, so it is the one undone, unless this machine stalls for a second.
+  await Promise.allSettled([other.lock('partners', customer.id)]);
+  await other.release();
+
+  expect((await posted).number).toMatch(/0001$/);
+  expect(await fundsIn()).toBe('30.00');
+});

@@ -4,6 +4,8 @@ import {DELIVERY_TIMEOUT_MS, type Mail} from './senders';
 export function smtpSender(url: string, from: string) {
   const transport = createTransport({
     url,
+    // Otherwise the password goes in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(url).password !== '',
     connectionTimeout: DELIVERY_TIMEOUT_MS,
     greetingTimeout: DELIVERY_TIMEOUT_MS,
     socketTimeout: DELIVERY_TIMEOUT_MS,

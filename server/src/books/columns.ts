@@ -41,10 +41,10 @@ export function columns<Row>(types: Record<keyof Row & string, SqlType>) {
     /** The rows of a parameter that holds a JSON array, as a table named `given`. */
     given: (parameter: string) =>
       `json_to_recordset(${parameter}) as given(${list((field, type) => `"${field}" ${type}`)})`,
-    /** A select list that gives the row type. */
-    from: (table: string) =>
+    /** A select list that gives the row type, with any fields in `instead` read from those expressions. */
+    from: (table: string, instead: Partial<Record<string, string>> = {}) =>
       list((field, type) => {
-        const column = `${table}.${snakeCase(field)}`;
+        const column = instead[field] ?? `${table}.${snakeCase(field)}`;
         return `${readers[type]?.(column) ?? column} as "${field}"`;
       }),
   };

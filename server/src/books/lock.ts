@@ -10,6 +10,10 @@ const shutOthersOut = statement(
   'select pg_advisory_xact_lock(uuid_hash_extended($1, 0))',
 );
 
+const takeImportTurn = statement(
+  "select pg_advisory_xact_lock(hashtext('import'), uuid_hash($1))",
+);
+
 export const occasionOf = (
   {company, staffId, name, roles}: Caller,
   now: Date,
@@ -47,6 +51,13 @@ export async function lockBooks(
   };
 }
 
-/** Waits for every change under way, and holds back new ones. */
+/** Waits for the company's imports, on any server, and holds back later ones. */
+export const lockImports = (tx: Transaction, companyId: string) =>
+  tx.run(takeImportTurn, [companyId]);
+
+/**
+ * Waits for every change under way, and holds back new ones. It lets an import
+ * finish first, or sales would queue behind it for as long as that lasts.
+ */
 export const lockAllBooks = (tx: Transaction, companyId: string) =>
-  tx.run(shutOthersOut, [companyId]);
+  Promise.all([lockImports(tx, companyId), tx.run(shutOthersOut, [companyId])]);

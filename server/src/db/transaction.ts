@@ -56,6 +56,7 @@ export class Transaction {
   readonly #client: pg.PoolClient;
   #db?: Db;
   #committed?: Promise<void>;
+  #failure?: unknown;
   #open = true;
 
   constructor(client: pg.PoolClient) {
@@ -80,7 +81,10 @@ export class Transaction {
   }
 
   run<Row>(prepared: Statement<Row>, values?: Value[]) {
-    return run(this.#connection, prepared, values);
+    return run(this.#connection, prepared, values).catch((error: unknown) => {
+      // Those sent behind a failed statement fail only because of it.
+      throw (this.#failure ??= error);
+    });
   }
 
   /** Await it together with the last statements, to let go of their locks a round trip sooner. */

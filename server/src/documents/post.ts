@@ -31,7 +31,10 @@ const numberAndStore = statement<{number: string}>(`
   select $1, $3 || lpad(last, greatest(length(last), ${SEQUENCE_DIGITS}), '0'), $4, $5, given.*
   from counted, given returning number`);
 
-/** Posts in two round trips, however many lines: lock and read, then write and commit. */
+/**
+ * Posts in two round trips, however many lines: lock and read, then write and
+ * commit. A link to a source and later movements each add one.
+ */
 export async function postDocument(
   tx: Transaction,
   occasion: Occasion,

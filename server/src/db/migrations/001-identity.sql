@@ -33,13 +33,15 @@ create table staff (
 );
 create index staff_by_user on staff (user_id);
 
-create function mark_staff_changed() returns trigger language plpgsql as $$
+-- "changed" is the transaction that last wrote the row. Phones pull by it,
+-- because a time stamp would miss a transaction that commits late.
+create function mark_changed() returns trigger language plpgsql as $$
 begin
   new.changed := pg_current_xact_id();
   return new;
 end $$;
 
-create trigger mark_changed before update on staff for each row execute function mark_staff_changed();
+create trigger mark_changed before update on staff for each row execute function mark_changed();
 
 create table invites (
   company_id uuid not null,

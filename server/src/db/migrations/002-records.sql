@@ -1,13 +1,5 @@
 create extension if not exists pg_trgm;
 
--- "changed" is the transaction that last wrote the row. Phones pull by it,
--- because a time stamp would miss a transaction that commits late.
-create function mark_changed() returns trigger language plpgsql as $$
-begin
-  new.changed := pg_current_xact_id();
-  return new;
-end $$;
-
 -- Each kind of record is listed by "sort_name" and found by "search". Both are
 -- folded by the server, so that neither depends on the database's locale.
 -- Trigrams cannot find one or two characters, which in Chinese is a whole word,

@@ -69,6 +69,8 @@ export interface RefusalDetails {
   has_returns: {numbers: string[]};
   credit_limit: {limit: string; available: string};
   period_locked: {closedThrough: string};
+  /** `limit` is the most later movements that one post or void values again. */
+  too_far_back: {limit: number};
   too_large: NoDetails;
   rate_limited: {retryAfter: number};
   internal: NoDetails;
@@ -93,6 +95,7 @@ const STATUS: Record<RefusalCode, number> = {
   has_returns: 409,
   credit_limit: 409,
   period_locked: 409,
+  too_far_back: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

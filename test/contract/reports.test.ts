@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {beforeAll, expect, test} from 'vitest';
 import {refusal} from '../support/refusal';
 import {openShop} from '../support/shop';
@@ -72,6 +73,15 @@ onBothServers(server => {
       query: {...query, format: 'csv'},
     });
     expect(Buffer.from(file).toString()).toMatch(/Tea.*32/);
+  });
+
+  test.each([
+    ['customer-statement', 'partnerId'],
+    ['account-statement', 'accountId'],
+  ])('a %s of nobody is not found', async (name, filter) => {
+    const request = {params: {name}, query: {[filter]: randomUUID()}};
+    for (const read of [shop.owner.getReport, shop.owner.exportReport])
+      expect(await refusal(read(request))).toMatchObject({status: 404});
   });
 
   test('an unknown report, a reversed range and the wrong role are refused', async () => {

@@ -1,12 +1,12 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {invalid} from '@stockslip/core/api/errors';
 import type {
   ChartPoint,
   ReportPage,
   ReportRow,
 } from '@stockslip/core/api/reports';
 import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
+import {noSuchRecord} from '@stockslip/core/records/rules';
 import {
   reports,
   SHARES,
@@ -14,10 +14,11 @@ import {
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import {reportSheet} from '@stockslip/core/reports/reportSheet';
-import type {ReportRequest} from '@stockslip/core/reports/request';
+import {subjectOf, type ReportRequest} from '@stockslip/core/reports/request';
 import type {SheetFormat} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
 import {sheetWriters} from '@stockslip/server/spreadsheets/download';
+import {pageOf} from '../context';
 import {folds} from './folds';
 import {namesOf, rowsOf, sorted, written} from './rows';
 import {addUp, groupBy, type ReportSource} from './source';
@@ -48,6 +49,10 @@ function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
 
 /** A whole report by plain folds over the entries. It does all its own summing, and so checks the SQL. */
 function wholeReport(source: ReportSource, request: ReportRequest) {
+  const subject = subjectOf(request);
+  if (subject && !source.records[subject.list].has(subject.id))
+    throw noSuchRecord();
+
   const report = reports[request.name];
   const {facts, totals} = folds[request.name](source, request);
   const all = rowsOf(source, report, facts);
@@ -68,17 +73,11 @@ function wholeReport(source: ReportSource, request: ReportRequest) {
 export function reportPage(
   source: ReportSource,
   request: ReportRequest,
-  {limit, cursor}: {limit: number; cursor?: string},
+  page: {limit: number; cursor?: string},
 ): ReportPage {
-  if (cursor && !/^\d+$/.test(cursor)) throw invalid({cursor: 'invalid'});
   const {rows, ...whole} = wholeReport(source, request);
-  const start = Number(cursor ?? 0);
-  const end = start + limit;
-  return {
-    ...whole,
-    rows: rows.slice(start, end),
-    next: end < rows.length ? String(end) : null,
-  };
+  const {items, next} = pageOf(rows, page);
+  return {...whole, rows: items, next};
 }
 
 export async function reportFile(

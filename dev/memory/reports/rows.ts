@@ -11,6 +11,7 @@ import {
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import {fold} from '@stockslip/core/text/search';
+import {byBytes} from '../recordStore';
 import {
   addUp,
   groupBy,
@@ -71,15 +72,17 @@ export const namesOf = ({subjects}: ReportDefinition, row: ReportRow) =>
       : [row[`${subject}Name`] ?? null],
   );
 
-const compareText = (a = '', b = '') =>
-  Buffer.compare(Buffer.from(a), Buffer.from(b));
+const compareDates = (a: ReportRow, b: ReportRow) =>
+  byBytes(a.date ?? '', b.date ?? '');
 
-const compareNames = (report: ReportDefinition, a: ReportRow, b: ReportRow) =>
-  compareText(
-    ...[a, b].map(row => fold(namesOf(report, row).join('\u0001'))),
-  ) ||
-  compareText(a.date, b.date) ||
-  Number(a.correction) - Number(b.correction);
+function compareNames(report: ReportDefinition, a: ReportRow, b: ReportRow) {
+  const nameOf = (row: ReportRow) => fold(namesOf(report, row).join('\u0001'));
+  return (
+    byBytes(nameOf(a), nameOf(b)) ||
+    compareDates(a, b) ||
+    Number(a.correction) - Number(b.correction)
+  );
+}
 
 /** Documents come newest first, and other rows alphabetically. */
 export function rowsOf(
@@ -132,7 +135,7 @@ export function sorted(
   const ascending = (a: ReportRow, b: ReportRow) => {
     if (sort === 'name') return compareNames(report, a, b);
     return sort === 'date'
-      ? compareText(a.date, b.date)
+      ? compareDates(a, b)
       : dec(a[sort] ?? ZERO).cmp(b[sort] ?? ZERO);
   };
   if (order === 'desc') return [...rows].sort((a, b) => ascending(b, a));

@@ -9,9 +9,9 @@ import {reports, SHARES, totalsOf} from '@stockslip/core/reports/definitions';
 import type {ReportPart} from '@stockslip/core/reports/reportSheet';
 import {sql} from 'kysely';
 import {z} from 'zod';
+import {readInBatches} from '../db/batches';
 import {readCursor, toPage} from '../db/cursor';
 import type {Db} from '../db/database';
-import {inBatches} from '../spreadsheets/batches';
 import {
   isOfDocuments,
   listing,
@@ -120,7 +120,7 @@ export async function* readWhole(
   scope: Scope,
 ): AsyncIterable<ReportPart> {
   const query = await queries[scope.name](scope, db);
-  for await (const rows of inBatches(
+  for await (const rows of readInBatches(
     db,
     sql<ReportRow>`${tables(query)} ${shownRows(scope)}`,
   ))

@@ -4,7 +4,7 @@ import {AGE_FIGURES, type Figure} from '@stockslip/core/reports/columns';
 import type {DecimalSource} from '@stockslip/core/numbers/decimal';
 import {overdueOf, type Debt} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
-import {inBatches} from '../../spreadsheets/batches';
+import {readInBatches} from '../../db/batches';
 import type {Db} from '../../db/database';
 import {billsOfPartner} from '../../warnings/bills';
 import type {QueryOf, Scope} from '../query';
@@ -35,7 +35,7 @@ async function agedDebts<Name extends Figure>(
 
   const ids: string[] = [];
   const aged: Record<Name, DecimalSource>[] = [];
-  for await (const batch of inBatches(db, debtors)) {
+  for await (const batch of readInBatches(db, debtors)) {
     ids.push(...batch.map(debtor => debtor.partnerId));
     aged.push(...batch.map(age));
   }

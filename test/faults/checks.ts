@@ -17,7 +17,7 @@ export async function checkCompany(
   assert.deepEqual(
     Object.fromEntries(stored.map(({id, ...told}) => [id, told])),
     Object.fromEntries(confirmed),
-    'every confirmed document exists once, and no refused one does',
+    'expected each confirmed document once, and no refused one',
   );
 
   const counters = {};
@@ -29,7 +29,7 @@ export async function checkCompany(
   assert.deepEqual(
     stored.map(({number}) => number).sort(),
     unbroken.sort(),
-    'numbers have no gaps and no repeats',
+    'expected numbers with no gaps and no repeats',
   );
 
   const sent = new Map(
@@ -39,12 +39,16 @@ export async function checkCompany(
     .filter(({status}) => status === 'posted')
     .map(({id}) => sent.get(id));
   const books = await storedBooks(databaseUrl, companyId, ids);
-  assert.deepEqual(books, modelBooks(standing), 'balances equal the model’s');
+  assert.deepEqual(
+    books,
+    modelBooks(standing),
+    'expected the model’s balances',
+  );
 
   if (story.allowNegative.length === 0) {
     const negative = Object.keys(books).filter(
       key => key.endsWith('qty') && books[key] < 0n,
     );
-    assert.deepEqual(negative, [], 'stock is not negative');
+    assert.deepEqual(negative, [], 'expected no negative stock');
   }
 }

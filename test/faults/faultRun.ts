@@ -33,7 +33,7 @@ async function trade(story, ids, send, onDocument) {
       assert.equal(
         body.number,
         earlier?.number ?? body.number,
-        'a repeat has the first number',
+        'expected a repeat to have the first number',
       );
       if (earlier?.status !== 'voided')
         confirmed.set(body.id, {number: body.number, status: body.status});
@@ -85,7 +85,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
       (...call) => network(owner.tokens, ...call),
       onDocument,
     ).finally(() => restarted);
-    assert.ok(confirmed.size > 0, 'a story posts something');
+    assert.ok(confirmed.size > 0, 'expected the story to post something');
     await checkCompany(databaseUrl, {
       companyId: company.id,
       ids,
@@ -97,13 +97,13 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
   assert.deepEqual(
     await audit(databaseUrl),
     [],
-    'balances equal their ledgers',
+    'expected balances to equal their ledgers',
   );
   const [{deadlocks}] = await queryOnce(
     databaseUrl,
     'select deadlocks from pg_stat_database where datname = current_database()',
   );
-  assert.equal(deadlocks, '0', 'there was no deadlock');
+  assert.equal(deadlocks, '0', 'expected no deadlock');
   return counts;
 }
 

@@ -10,7 +10,7 @@ test.each([
     language: 'es',
     tiles: ['sale', 'sale_return', 'receipt'],
     shortcuts: ['receiveDraft', 'newMember', 'newPartner'],
-    rows: ['importPartners'],
+    rows: ['importPartners', 'importMembers'],
   },
   {
     role: 'warehouse',
@@ -74,10 +74,11 @@ test.each([
         'entry',
         'importProducts',
         'importPartners',
+        'importMembers',
         'export',
       ]),
     ).toEqual(rows);
-    for (const row of rows.filter(name => !name.startsWith('import'))) {
+    for (const row of rows) {
       await phone.tap(new RegExp(`^${settings[row]}`));
       await phone.tap(common.back);
     }

@@ -2,6 +2,7 @@ import {invalid, parseOrRefuse} from '../api/errors';
 import {newMemberCard, type MemberCard} from '../api/records';
 import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
 import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
+import {codeKey} from '../records/rules';
 import type {Cells} from './cells';
 import {openingsOf, type Importer} from './importer';
 import {LeftOut} from './remarks';
@@ -25,18 +26,20 @@ function discountOf(cells: Cells) {
   const share = value.lt(ONE) ? value : value.div('100');
   // A bare 0.95, 95 or 9.5 is as often what is paid as what is taken off.
   const mayBePaid =
-    share.gt('0.5') ||
+    share.gte('0.5') ||
     value.eq(ONE) ||
     (value.gt(ONE) && column.heading.includes('折'));
-  if (mayBePaid && !PERCENT.test(column.heading))
-    throw new LeftOut(cells.finding('unclear_discount', column));
+  const isUnclear = PERCENT.test(column.heading)
+    ? value.gte('0.5') && value.lt(ONE)
+    : mayBePaid;
+  if (isUnclear) throw new LeftOut(cells.finding('unclear_discount', column));
   return share.toFixed();
 }
 
 function read(cells: Cells) {
   const fields = parseOrRefuse(cardRow, {
     cardNo: cells.code('cardNo'),
-    holder: cells.text('holder') ?? cells.joined('personName', ' '),
+    holder: cells.names('holder').name,
     phone: cells.code('phone'),
     level: cells.text('level'),
     discount: discountOf(cells),
@@ -61,6 +64,7 @@ export const cardImporter: Importer<MemberCard, MemberCard, MemberCardChanges> =
       name: holder,
       detail: phone,
     }),
+    keys: {cardNo: ({cardNo}) => (cardNo ? [codeKey(cardNo)] : [])},
     forNew: (changes, {newCode}) => ({
       ...changes,
       cardNo: changes.cardNo ?? newCode(),

@@ -54,11 +54,11 @@ export function layoutOf(
     if (!column.field) continue;
     const [own, rival] = shown[column.index] ?? [];
     // Beside prices such as 2.50, nobody writes a thousand as 1.000.
-    const likeTheRest =
+    const likeTheRest = () =>
       onlyPoints &&
       !lines.some(({cells}) => textOf(cells[column.index]).includes(','));
     const decimalSign =
-      (rival ? undefined : own) ?? stated ?? (likeTheRest ? '.' : undefined);
+      (rival ? undefined : own) ?? stated ?? (likeTheRest() ? '.' : undefined);
     (layout[column.field] ??= []).push({...column, decimalSign});
   }
   return layout;
@@ -66,11 +66,17 @@ export function layoutOf(
 
 const WORKED_OUT: Column['field'][] = ['stock', 'stockValue', 'costPrice'];
 
+const BARCODES: Column['field'][] = ['barcode', 'packBarcode'];
+/** 4,006,381,333,931 or 4006381333931.00 */
+const SHOWN_AS_NUMBER = /^(\d{1,3}(?:[\s.,']\d{3}){2,}|\d{8,})(?:[.,]00?)?$/;
+
 /** Excel keeps this many digits of a number. */
 const EXCEL_DIGITS = 15;
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** Tills write `variable` for a price that is asked at each sale. */
 const NO_FIGURE = /^(-*|n\/?a|none|variable)$/i;
+
+const SURNAME = /last|surname|family|apellido/i;
 
 const YES =
   /^(1|y|yes|true|x|active|enabled|unlisted|s|si|verdadero|activ[oa]|是|启用|正常|上架|在售)$/;
@@ -117,7 +123,10 @@ export class Cells {
     )
       throw new LeftOut(this.finding('lost_digits', column));
     // Both '007 and ="007" are ways to make a spreadsheet keep the zeros.
-    return text.replace(/^'(?=\d)|^="(.*)"$/, '$1') || undefined;
+    const code = text.replace(/^'(?=\d)|^="(.*)"$/, '$1');
+    const digits =
+      BARCODES.includes(column.field) && SHOWN_AS_NUMBER.exec(code)?.[1];
+    return digits ? digits.replace(/\D/g, '') : code || undefined;
   }
 
   #spelledOut(text: string, column: Column) {
@@ -187,6 +196,18 @@ export class Cells {
 
   joined(field: Field, separator: string) {
     return this.texts(field).join(separator) || undefined;
+  }
+
+  /** The name in a field, and any person's that is given in parts. A lone surname completes the name. */
+  names(field: Field) {
+    const name = this.text(field);
+    const person = this.joined('personName', ' ');
+    const isSurname = this.columns('personName').every(({heading}) =>
+      SURNAME.test(heading),
+    );
+    return name && person && isSurname
+      ? {name: `${name} ${person}`}
+      : {name: name ?? person, person};
   }
 
   /** The meaning whose pattern the cell matches, in any letter case and without accents. */

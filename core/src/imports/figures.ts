@@ -5,6 +5,7 @@ const CURRENCY_AT_EDGE = new RegExp(
   `(?<=^[-+(]?)${CURRENCY}|${CURRENCY}(?=\\)?$)`,
   'giu',
 );
+const WITH_EXPONENT = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
 const PLAIN = /^-?[\d.,]+$/;
 
 /** A figure's minus, digits, points and commas, without its currency or the spaces that group it. */
@@ -35,6 +36,7 @@ function readWith(sign: DecimalSign, figure: string) {
 
 /** Every decimal that a bare figure may be: none, one, or for the likes of 1,234 with no sign known, two. */
 export function readFigure(figure: string, sign?: DecimalSign) {
+  if (WITH_EXPONENT.test(figure)) return [figure.replace(',', '.')];
   const byPoint = readWith('.', figure);
   const byComma = readWith(',', figure);
   if (!byPoint || !byComma || byPoint === byComma) {

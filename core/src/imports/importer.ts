@@ -67,6 +67,8 @@ export interface Importer<
     language: Language,
   ): (cells: Cells) => Pick<Entry<Changes>, 'changes' | 'openings'>;
   identify(record: Changes | Whole): Identity;
+  /** The unique keys that a row names, by their scope. */
+  keys: Record<string, (changes: Changes) => string[]>;
   /** A row's changes, with what a new record needs and the row lacks. */
   forNew(changes: Changes, defaults: Defaults): Changes;
   /** A row's changes, fitted to the record that it matched. */

@@ -38,8 +38,7 @@ export const kindOfNew = ({
   partnerKind ?? (canEditPartner(roles, 'customer') ? 'customer' : 'supplier');
 
 function read(cells: Cells) {
-  const name = cells.text('name');
-  const person = cells.joined('personName', ' ');
+  const {name, person} = cells.names('name');
   const creditDays = cells.figure('creditDays', 0, DAYS);
   const fields = parseOrRefuse(partnerRow, {
     name: name ?? person,
@@ -48,8 +47,7 @@ function read(cells: Cells) {
       [CUSTOMER, 'customer'],
       [SUPPLIER, 'supplier'],
     ]),
-    contact:
-      cells.text('contact') ?? (name && name !== person ? person : undefined),
+    contact: cells.text('contact') ?? (name !== person ? person : undefined),
     phone: cells.code('phone'),
     address: cells.joined('address', ', '),
     creditDays: creditDays && Number(creditDays),
@@ -80,6 +78,7 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
     nameField: 'name',
     reader: () => read,
     identify: ({name, phone, address}) => ({name, detail: phone ?? address}),
+    keys: {},
     forNew: (changes, defaults) => ({
       ...changes,
       kind: changes.kind ?? kindOfNew(defaults),

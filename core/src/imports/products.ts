@@ -151,6 +151,13 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
       name,
       detail: spec,
     }),
+    keys: {
+      code: ({code}) => (code ? [codeKey(code)] : []),
+      barcode: product =>
+        [product, ...(product.packs ?? [])].flatMap(({barcode}) =>
+          barcode ? barcodeKey(barcode) : [],
+        ),
+    },
     forNew: (changes, {newCode, language}) => ({
       ...changes,
       code: changes.code ?? newCode(),

@@ -3,8 +3,8 @@ import {dec} from '@stockslip/core/numbers/decimal';
 import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
 import type {Expression} from 'kysely';
+import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
-import {inBatches} from '../spreadsheets/batches';
 
 export interface Source {
   db: Db;
@@ -42,7 +42,7 @@ export function contentsOf<Row>(
       return cell && kind === 'qty' ? unmistakable(cell) : cell;
     });
   async function* batches() {
-    for await (const rows of inBatches(db, query)) yield rows.map(cellsOf);
+    for await (const rows of readInBatches(db, query)) yield rows.map(cellsOf);
   }
   return {
     columns: columns.map(([heading, kind]) => ({heading, kind})),

@@ -47,24 +47,18 @@ async function findRelated<
   Changes,
 >(
   {tx, caller: {companyId}}: Edit,
-  {importer: {rules, identify}, table}: Target<Whole, Seen, Changes>,
+  {importer: {keys, identify}, table}: Target<Whole, Seen, Changes>,
   entries: Entry<Changes>[],
 ) {
-  const blank = {...rules.blank, id: ''} as Whole;
   const ids = new Set<string>();
-  for (const batch of inBatches(entries)) {
-    const keys = batch.flatMap(({changes}) =>
-      rules.uniqueKeys({...rules.apply(blank, changes), active: true}),
-    );
-    for (const scope of new Set(keys.map(key => key.scope))) {
-      const inScope = keys
-        .filter(key => key.scope === scope)
-        .map(({key}) => key);
+  for (const [scope, keysOf] of Object.entries(keys)) {
+    for (const batch of inBatches(
+      entries.flatMap(({changes}) => keysOf(changes)),
+    ))
       for (const id of (
-        await findHolders(tx, companyId, scope, inScope)
+        await findHolders(tx, companyId, scope, batch)
       ).values())
         ids.add(id);
-    }
   }
 
   const uncoded = entries

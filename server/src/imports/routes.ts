@@ -3,8 +3,13 @@ import {routes} from '@stockslip/core/api/routes';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {canEditPartner} from '@stockslip/core/records/partners';
 import {forbidden, type Caller} from '../auth/caller';
+import {tooOften} from '../auth/limits';
 import type {Context} from '../context';
 import {createImportThread} from './thread';
+
+/** Each holds its file in memory while it waits. */
+const MOST_UNDER_WAY = 8;
+const RETRY_SECONDS = 30;
 
 const at = (stage: ImportProgress['stage']) => ({stage, done: 0, total: 0});
 
@@ -25,6 +30,7 @@ export function serveImports({serve, pool, clock}: Context) {
     }) => {
       if (kind === 'partners' && !canEditPartner(caller.roles, 'both'))
         throw forbidden();
+      if (underWay.size >= MOST_UNDER_WAY) throw tooOften(RETRY_SECONDS);
       const task = {staffId: caller.staffId, progress: at('waiting')};
       underWay.add(task);
       return runOnThread(

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {ImportPreview, ImportProgress} from '@stockslip/core/api/imports';
 import {layoutOf} from '@stockslip/core/imports/cells';
 import {understandColumns} from '@stockslip/core/imports/columns';
@@ -12,9 +11,11 @@ import {createSifter} from '@stockslip/core/imports/sifter';
 import {summarise} from '@stockslip/core/imports/summary';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type pg from 'pg';
-import {lockBooks, occasionOf} from '../books/lock';
+// Ids in order of time go to the end of each index, which is quicker than anywhere in it.
+import {v7 as newId} from 'uuid';
+import {lockBooks, lockImports, occasionOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
-import {statement, transaction} from '../db/transaction';
+import {run, statement, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
 import type {Job} from './job';
 import {lastMadeUpCode, readStored, readWarehouses} from './lookups';
@@ -29,13 +30,9 @@ const ROWS_BETWEEN_REPORTS = 2000;
 /** Past this many new rows, the plans that connections have cached may no longer suit the tables. */
 const ROWS_WORTH_ANALYSING = 1000;
 
-const takeTurn = statement(
-  "select pg_advisory_xact_lock(hashtext('import'), uuid_hash($1))",
-);
-
 /** Waits for the company's other imports, on any server, so that a file sent twice is stored once. */
 async function beginCommit({tx, caller, now}: Edit) {
-  await tx.run(takeTurn, [caller.companyId]);
+  await lockImports(tx, caller.companyId);
   return lockBooks(tx, occasionOf(caller, now), {});
 }
 
@@ -91,7 +88,7 @@ async function importInto<
   job: Job,
   onProgress: OnProgress,
 ): Promise<ImportPreview> {
-  const {importer, table, fills} = target;
+  const {importer, analyse} = target;
   const {caller, now, options} = job;
   const {roles} = caller;
   const warehouses = await readWarehouses(queryBuilder(pool), caller.companyId);
@@ -110,7 +107,7 @@ async function importInto<
       ...options,
       roles,
       stored: await readWarehouses(tx.db, caller.companyId),
-      newId: randomUUID,
+      newId,
     });
     const circumstances = {
       roles,
@@ -119,7 +116,7 @@ async function importInto<
       booksClosed: company.closedThrough !== null,
       destinations,
       sifter,
-      newId: randomUUID,
+      newId,
       newCode: codeMaker(
         importer,
         entries,
@@ -144,7 +141,7 @@ async function importInto<
     options.commit &&
     summary.created + summary.changed >= ROWS_WORTH_ANALYSING
   )
-    await pool.query(`analyze (skip_locked) ${[table.name, ...fills].join()}`);
+    await run(pool, analyse);
 
   return {
     ...shape,

@@ -39,6 +39,7 @@ export async function storeSteps<
   {
     table,
     findStandings,
+    analyse,
     holdsStock = () => false,
     open,
   }: Target<Whole, Seen, Changes>,
@@ -57,11 +58,16 @@ export async function storeSteps<
     onProgress(done.length);
   }
 
-  const created = steps.filter(({outcome}) => outcome === 'created');
+  const [first, ...rest] = inBatches(
+    steps.filter(({outcome}) => outcome === 'created'),
+  );
+  if (first) await store(first);
+  // Planned for a small table, each row's foreign key check would scan all the rows before it.
+  if (rest.length > 0) await tx.run(analyse);
   const inTurn = pLimit(BATCHES_UNDER_WAY);
-  await Promise.all(
-    [...inBatches(created)].map(batch => inTurn(store, batch)),
-  ).finally(inTurn.clearQueue);
+  await Promise.all(rest.map(batch => inTurn(store, batch))).finally(
+    inTurn.clearQueue,
+  );
 
   const changed = steps
     .filter(({outcome}) => outcome === 'changed')

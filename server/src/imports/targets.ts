@@ -22,8 +22,8 @@ export interface Target<
 > {
   importer: Importer<Whole, Seen, Changes>;
   table: RecordTable<Whole, Seen, Changes>;
-  /** The other tables that it fills. */
-  fills: string[];
+  /** Renews the statistics of the tables that it fills, and so every plan that is cached for them. */
+  analyse: Statement<never>;
   /** Takes the company and the records' ids. */
   findStandings: Statement<Standing>;
   /** Whether no document may move the record's stock while this step is stored. */
@@ -49,7 +49,9 @@ const figuresOf = ({
 export const products = target({
   importer: productImporter,
   table: kinds.products,
-  fills: ['record_keys', 'product_locks', 'stock', 'stock_entries'],
+  analyse: statement(
+    'analyze products, record_keys, product_locks, stock, stock_entries',
+  ),
   // "offset 0" keeps it as one look-up a product, whatever the planner believes of the table's size.
   findStandings: statement(`
     select wanted.id, s.warehouse_id as of, s.qty as present,
@@ -79,7 +81,7 @@ export const products = target({
 export const partners = target({
   importer: partnerImporter,
   table: kinds.partners,
-  fills: ['partner_entries'],
+  analyse: statement('analyze partners, partner_entries'),
   findStandings: statement(`
     select p.id, side.* from partners p,
       lateral (select from partner_entries e where e.company_id = $1 and e.partner_id = p.id limit 1) entered,
@@ -104,7 +106,7 @@ const openCards = statement(`
 export const cards = target({
   importer: cardImporter,
   table: kinds.memberCards,
-  fills: ['record_keys', 'card_adjustments'],
+  analyse: statement('analyze member_cards, record_keys, card_adjustments'),
   findStandings: statement(`
     select c.id, figure.* from member_cards c,
       lateral (values ('points', opening_points, points), ('balance', balance, balance)) figure(of, opening, present)

@@ -25,7 +25,11 @@ export function createImportThread(databaseUrl?: string) {
 
   function take() {
     const worker =
-      idle?.worker ?? new Worker(SCRIPT, {workerData: databaseUrl});
+      idle?.worker ??
+      new Worker(SCRIPT, {
+        workerData: databaseUrl,
+        resourceLimits: {maxYoungGenerationSizeMb: 96},
+      });
     clearTimeout(idle?.timer);
     idle = undefined;
     return worker;

@@ -1,12 +1,12 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {Refusal} from '@stockslip/core/api/errors';
 import {openPool} from '../db/database';
+import {toRefusal} from '../http/errors';
 import type {Job, Report} from './job';
 import {runImport} from './runImport';
 
 const send = (report: Report) => parentPort?.postMessage(report);
 
-// Any failure but a refusal is left to end the thread, which tells the server.
+// An unforeseen failure is left to end the thread, which tells the server.
 parentPort?.on('message', async (job: Job) => {
   // A connection of its own takes none from sales, and has no plans made for smaller tables.
   const pool = openPool(workerData, 1);
@@ -16,7 +16,9 @@ parentPort?.on('message', async (job: Job) => {
     ).finally(() => pool.end());
     send({preview});
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    send({refusal: error.body.error});
+    // An error loses its class on the way to the server, so it is judged here.
+    const refusal = error instanceof Error && toRefusal(error);
+    if (!refusal || refusal.code === 'internal') throw error;
+    send({refusal: refusal.body.error});
   }
 });

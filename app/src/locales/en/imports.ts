@@ -49,8 +49,10 @@ export const imports = {
     'This file could not be opened. Save it to the phone and choose it again.',
   mayBeStored:
     'The server did not answer, so the file may or may not be imported. Trying again is safe: nothing is added twice.',
-  shape_one: '1 row, headings in row {{header}}',
-  shape_other: '{{n}} rows, headings in row {{header}}',
+  rows_one: '1 row',
+  rows_other: '{{n}} rows',
+  noCost:
+    'No column gives a cost, so new products’ stock will be worth 0, and its profit overstated.',
   noNames: 'No column of names was found. Tap the one that has them, below.',
   ignoredSheets: 'One sheet is read. These are not: {{names}}.',
   groups: {
@@ -71,7 +73,7 @@ export const imports = {
   kinds: {customer: 'Customers', supplier: 'Suppliers', both: 'Both'},
   warehouses: 'Where the stock goes',
   newWarehouse: 'New warehouse',
-  columns: 'Columns',
+  columns: 'Columns, from row {{row}}',
   ignoredColumns: 'Ignored columns',
   column: 'Column {{number}}',
   ignore: 'Ignore',

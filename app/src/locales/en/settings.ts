@@ -17,6 +17,7 @@ export const settings = {
   entryNote: 'Defaults, prices and required fields',
   importProducts: 'Import products',
   importPartners: 'Import partners',
+  importMembers: 'Import members',
   importNote: 'From a spreadsheet',
   export: 'Export',
   exportNote: 'Take a copy of everything',

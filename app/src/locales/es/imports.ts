@@ -51,8 +51,10 @@ export const imports: Translation<typeof source> = {
     'No se pudo abrir el archivo. Guárdalo en el teléfono y elígelo de nuevo.',
   mayBeStored:
     'El servidor no respondió, así que no se sabe si se importó. Puedes reintentarlo: nada se añade dos veces.',
-  shape_one: '1 fila, encabezados en la {{header}}',
-  shape_other: '{{n}} filas, encabezados en la {{header}}',
+  rows_one: '1 fila',
+  rows_other: '{{n}} filas',
+  noCost:
+    'Ninguna columna da el coste: las existencias de los productos nuevos valdrán 0 y su ganancia saldrá inflada.',
   noNames: 'No se encontró la columna de nombres. Toca abajo la que los tiene.',
   ignoredSheets: 'Se lee una sola hoja. Estas no: {{names}}.',
   groups: {
@@ -73,7 +75,7 @@ export const imports: Translation<typeof source> = {
   kinds: {customer: 'Clientes', supplier: 'Proveedores', both: 'Ambos'},
   warehouses: 'Adónde van las existencias',
   newWarehouse: 'Almacén nuevo',
-  columns: 'Columnas',
+  columns: 'Columnas, según la fila {{row}}',
   ignoredColumns: 'Columnas ignoradas',
   column: 'Columna {{number}}',
   ignore: 'Ignorar',

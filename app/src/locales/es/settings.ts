@@ -20,6 +20,7 @@ export const settings: Translation<typeof source> = {
   entryNote: 'Valores iniciales, precios y datos obligatorios',
   importProducts: 'Importar productos',
   importPartners: 'Importar contactos',
+  importMembers: 'Importar socios',
   importNote: 'Desde una hoja de cálculo',
   export: 'Exportar',
   exportNote: 'Llévate una copia de todo',

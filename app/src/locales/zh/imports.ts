@@ -43,7 +43,8 @@ export const imports: Translation<typeof source> = {
   notOpened: '无法打开该文件。请先保存到手机，再重新选择。',
   mayBeStored:
     '服务器没有回应，无法确定是否已导入。可以放心重试，不会重复添加。',
-  shape_other: '共 {{n}} 行，表头在第 {{header}} 行',
+  rows_other: '共 {{n}} 行',
+  noCost: '没有成本列，新商品的库存金额将记为 0，利润会偏高。',
   noNames: '没有找到名称列。请在下方点选名称所在的列。',
   ignoredSheets: '只读取一个工作表。未读取：{{names}}。',
   groups: {
@@ -63,7 +64,7 @@ export const imports: Translation<typeof source> = {
   kinds: {customer: '客户', supplier: '供应商', both: '两者都是'},
   warehouses: '库存记入哪个仓库',
   newWarehouse: '新建仓库',
-  columns: '已识别的列',
+  columns: '已识别的列（表头在第 {{row}} 行）',
   ignoredColumns: '忽略的列',
   column: '第 {{number}} 列',
   ignore: '忽略',

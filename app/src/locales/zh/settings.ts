@@ -20,6 +20,7 @@ export const settings: Translation<typeof source> = {
   entryNote: '默认值、价格和必填项',
   importProducts: '导入商品',
   importPartners: '导入往来单位',
+  importMembers: '导入会员',
   importNote: '从表格文件导入',
   export: '导出',
   exportNote: '导出全部数据',

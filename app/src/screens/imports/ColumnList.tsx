@@ -15,11 +15,12 @@ import {MappingRow} from './MappingRow';
 interface Props {
   kind: ImportKind;
   columns: ImportColumn[];
+  headerRow: number;
   onChange: (index: number, field: Field | null) => void;
 }
 
 /** How each of the file's columns was understood. A tap corrects one. */
-export function ColumnList({kind, columns, onChange}: Props) {
+export function ColumnList({kind, columns, headerRow, onChange}: Props) {
   const {t} = useTranslation();
   const {roles} = usePermissions();
   const [open, setOpen] = useState<ImportColumn>();
@@ -47,7 +48,7 @@ export function ColumnList({kind, columns, onChange}: Props) {
 
   return (
     <>
-      <SettingsGroup title={t('imports.columns')}>
+      <SettingsGroup title={t('imports.columns', {row: headerRow})}>
         {columns.filter(({field}) => field).map(row)}
       </SettingsGroup>
       <SettingsGroup title={t('imports.ignoredColumns')}>

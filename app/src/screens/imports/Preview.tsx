@@ -1,4 +1,4 @@
-import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {Field, ImportKind} from '@stockslip/core/imports/fields';
 import {assignableKinds} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -39,10 +39,14 @@ export function Preview({
   const count = useCount();
   const partnerKinds = assignableKinds(usePermissions().roles);
   const {columns, problems, ignoredSheets} = preview;
-  const has = (...fields: string[]) =>
+  const has = (...fields: Field[]) =>
     columns.some(({field}) => field && fields.includes(field));
   const asksKind =
     preview.partnerKind && partnerKinds.length > 1 && !has('kind');
+  const lacksCost =
+    preview.created > 0 &&
+    preview.warehouses.length > 0 &&
+    !has('costPrice', 'stockValue');
   const asksSign =
     choices.decimalSign ?? problems.some(({code}) => code === 'unclear_number');
 
@@ -54,10 +58,7 @@ export function Preview({
       <ListRow
         icon="document-text-outline"
         title={file.name}
-        subtitle={t('imports.shape', {
-          ...count(preview.accepted + preview.leftOut),
-          header: preview.headerRow,
-        })}
+        subtitle={t('imports.rows', count(preview.accepted + preview.leftOut))}
         trailing={
           <Text weight="bold" tone="accent">
             {t('imports.change')}
@@ -76,6 +77,7 @@ export function Preview({
         />
       )}
       <Outcomes preview={preview} />
+      {lacksCost && <Notice tone="caution" message={t('imports.noCost')} />}
       {asksSign && (
         <Section title={t('imports.decimalSign')}>
           <ChipChoice
@@ -108,6 +110,7 @@ export function Preview({
       <ColumnList
         kind={kind}
         columns={columns}
+        headerRow={preview.headerRow}
         onChange={(index, field) =>
           onCorrect({mapping: {...choices.mapping, [index]: field}})
         }

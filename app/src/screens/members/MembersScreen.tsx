@@ -26,10 +26,17 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
     onPress: () => navigation.navigate('MemberForm'),
   };
 
+  const importFile: Action = {
+    label: t('lists.import'),
+    icon: 'cloud-upload-outline',
+    onPress: () => navigation.navigate('Import', {kind: 'cards'}),
+  };
+
   return (
     <Screen
       title={t('common.places.Members')}
       scroll={false}
+      menu={[importFile]}
       floating={!noMembers && <ActionButton {...create} />}
     >
       <PagedList
@@ -47,7 +54,7 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
               icon="card-outline"
               title={t('members.none')}
               message={t('members.noneHint')}
-              actions={[create]}
+              actions={[create, importFile]}
             />
           ) : (
             <NoMatches q={q} />

@@ -90,6 +90,14 @@ export function CompanyRows() {
             onPress={() => navigate('Import', {kind: 'partners'})}
           />
         )}
+        {can('useMemberCards') && (
+          <SettingsRow
+            icon="card-outline"
+            label={t('settings.importMembers')}
+            value={t('settings.importNote')}
+            onPress={() => navigate('Import', {kind: 'cards'})}
+          />
+        )}
         {manages && (
           <SettingsRow
             icon="cloud-download-outline"

@@ -1,0 +1,91 @@
+import {readFile} from 'node:fs/promises';
+import {expect, test} from 'vitest';
+import {openPhone, server} from '../support/browser';
+import {newCompany} from '../support/company';
+import {editorOn} from '../support/editor';
+import {workbook} from '../support/importing';
+import {printedSlips} from '../support/paper';
+
+async function chooseFile(phone, name, buffer) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a file');
+  await (
+    await chooser
+  ).setFiles({name, buffer, mimeType: 'application/octet-stream'});
+}
+
+test('a new owner gets from a spreadsheet to a first printed sale', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner);
+  await phone.tap(/Add or import your products/);
+  await phone.tap('Import a file');
+  await chooseFile(
+    phone,
+    'Price list.xlsx',
+    await workbook({
+      Spring: [
+        ['Our price list'],
+        ['Item', 'Barcode', 'Cost', 'We charge', 'Qty'],
+        ['Jasmine rice', '0012345678905', 5, 8.5, 40],
+        ['Green tea', '6.9E+12', 2, 3, 10],
+        ['Sea salt', null, 0.4, 1, 25],
+      ],
+    }),
+  );
+
+  await phone.tap(/^Left out 1/i);
+  await phone.see(/Excel turned this into 6.9E\+12/);
+  await phone.tap('Close');
+  await phone.tap(/^We charge/);
+  await phone.control('radio', 'Retail price').click();
+  await phone.seeNo('Ignored columns');
+  expect(await phone.accessProblems()).toEqual([]);
+  expect((await owner.listProducts()).items).toEqual([]);
+  await phone.tap('Import 2 products');
+  await phone.see('2 products imported');
+  await phone.tap('Done');
+  await phone.see('Sea salt');
+
+  const editor = editorOn(phone);
+  await phone.tap('Back');
+  await editor.start('sale');
+  await editor.addProduct('Jasmine rice');
+  await editor.post();
+  await phone.tap(/^Choose a printer/);
+  await phone.tap(/^Counter printer/);
+  await phone.tap('Print');
+  expect((await printedSlips(phone))[0]).toMatch(
+    /Jasmine rice\n 1 pc x 8.50 +8.50/,
+  );
+});
+
+test('an unreadable file and a lost connection are explained, and what is imported can be exported', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner);
+  const text = 'Nombre;Saldo\nMolino Peña;1.250';
+  await phone.goTo('Settings');
+  await phone.tap(/^Import partners/);
+  await chooseFile(phone, 'lista.csv', Buffer.from(text, 'latin1'));
+  await phone.see(/save it as “CSV UTF-8”/);
+  await phone.tap('OK');
+
+  await chooseFile(phone, 'lista.csv', Buffer.from(text));
+  await phone.tap('1.234,50');
+  await phone.see('Import 1 partner');
+  await phone.tap('Suppliers');
+  await phone.see('Import 1 partner');
+  await phone.flip('offline');
+  await phone.tap('Import 1 partner');
+  await phone.see(/Trying again is safe/);
+  await phone.flip('offline', false);
+  await phone.tap('Retry');
+  await phone.tap('Done');
+
+  await phone.tap(/^Export/);
+  await phone.tap('CSV');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap(/^Partners With/);
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'Molino Peña,Supplier,,,,,,0.00,1250.00,Yes',
+  );
+});

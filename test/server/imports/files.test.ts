@@ -1,0 +1,218 @@
+import {LIMITS} from '@stockslip/core/imports/limits';
+import {zipSync} from 'fflate';
+import {beforeAll, expect, test} from 'vitest';
+import {newCompany} from '../../support/company';
+import {causes, preview, workbook} from '../../support/importing';
+import {refusal} from '../../support/refusal';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = serverForFile();
+let owner;
+beforeAll(async () => void ({owner} = await newCompany(server)));
+
+const read = (file, query?) => preview(owner, 'products', file, query);
+const valuesIn = ({rows}) =>
+  rows.map(({changes}) =>
+    Object.fromEntries(changes.map(({field, to}) => [field, to])),
+  );
+
+const CLEAN = [
+  {
+    code: '007',
+    name: 'Té verde',
+    unit: 'pc',
+    retailPrice: '1234.50',
+    stock: '2',
+  },
+  {code: '008', name: 'Rice', unit: 'pc', retailPrice: '3.00', stock: '1.5'},
+];
+
+test.for(
+  Object.entries({
+    'commas and points': [
+      'Code,Name,Price,Stock',
+      '007,Té verde,1234.5,2',
+      '008,Rice,3,1.5',
+    ],
+    'semicolons and decimal commas': [
+      'sep=;',
+      'CÓDIGO;NOMBRE;Precio (€);Existencias',
+      '007;Té verde;1.234,50 €;2',
+      '008;Rice;3,00 €;1,5',
+    ],
+    'tabs and a byte-order mark': [
+      '\ufeff商品编码\t商品名称\t零售价\t库存\r',
+      '007\tTé verde\t￥1,234.50\t2\r',
+      '008\tRice\t３元\t1.5\r',
+    ],
+    'a title, empty rows and spaces': [
+      'Price list, spring',
+      '',
+      ',,,',
+      ' item_code , itemName ,PRICE,Qty',
+      '="007", Té verde ,"$ 1 234.50",2',
+      ',,,',
+      "'008,Rice,USD 3,+1.5",
+      '',
+    ],
+  }),
+)('a file saved with %s reads like a clean one', async ([, lines]) => {
+  const result = await read(lines);
+  expect(result.problems).toEqual([]);
+  expect(valuesIn(result)).toEqual(CLEAN);
+});
+
+test('a workbook’s cells are read as they are shown, from the sheet that has the list', async () => {
+  const result = await read(
+    await workbook({
+      Help: [['Fill in the next sheet']],
+      List: [
+        ['Code', 'Name', 'Price', 'Stock'],
+        [{value: 7, numFmt: '000'}, 'Té verde', 1234.5, 2],
+        ['008', 'Rice', {formula: '2.2*1.3637', result: 3.00014}, 0.1 * 15],
+        ['009', 'No price', {formula: 'NA()', result: {error: '#N/A'}}],
+        [new Date('2027-03-04'), 'Was 3-4'],
+        [1234567890123456e3, 'Too many digits'],
+      ],
+    }),
+  );
+  expect(valuesIn(result)).toEqual(CLEAN);
+  expect(result.ignoredSheets).toEqual(['Help']);
+  expect(causes(result.notes)).toEqual(['3 rounded']);
+  expect(causes(result.problems)).toEqual([
+    '4 not_a_number',
+    '5 became_date',
+    '6 lost_digits',
+  ]);
+});
+
+test('1,234 is decided by its column or by the user, and never guessed', async () => {
+  const priceOf = async (lines, query?) =>
+    valuesIn(await read(['Name;Price', ...lines], query))[0].retailPrice;
+  expect(await priceOf(['A;1,230', 'B;2,5'])).toBe('1.23');
+  expect(await priceOf(['A;1,230', 'B;2.5'])).toBe('1230.00');
+  expect(await priceOf(['A;1.230'], {decimalSign: ','})).toBe('1230.00');
+  expect(
+    (await read(['Name;Price;Cost', 'A;1,234;2.50'])).problems,
+  ).toMatchObject([
+    {
+      row: 2,
+      code: 'unclear_number',
+      message: expect.stringMatching(/^Price.*1,234/),
+    },
+  ]);
+  expect(
+    causes((await read(['Name;Price', 'A;1.230', 'B;2,5', 'C;2.5'])).problems),
+  ).toEqual(['2 unclear_number']);
+});
+
+test('a barcode that was formatted as a number keeps just its digits', async () => {
+  const result = await read([
+    'Name;EAN',
+    'A;4.006.381.333.931',
+    'B;96385074.0',
+    'C;12.500',
+  ]);
+  expect(valuesIn(result).map(({barcode}) => barcode)).toEqual([
+    '4006381333931',
+    '96385074',
+    '12.500',
+  ]);
+});
+
+test('every row left out is named with its cause', async () => {
+  const result = await read([
+    'Code,Name,Barcode,Price,Min,Max',
+    'A,Good,036000291452,1.50',
+    '',
+    'a,Same code',
+    'B,Same barcode,0036000291452',
+    'C,Mangled,6.9E+12',
+    'D,,,2',
+    'E,Words,,ask',
+    'F,Negative,,-1',
+    'G,Fine,,1.0051',
+    'H,Limits,,1,5,2',
+    'I,Nuts, salted,,1,2,3',
+    `J,${'x'.repeat(201)}`,
+    'Code,Name,Barcode,Price,Min,Max',
+    'Total,,,99',
+  ]);
+  expect(result).toMatchObject({accepted: 1, leftOut: 12});
+  expect(causes(result.problems)).toEqual([
+    '4 repeated',
+    '5 shared_key',
+    '6 lost_digits',
+    '7 required',
+    '8 not_a_number',
+    '9 negative',
+    '10 too_many_decimals',
+    '11 below_minimum',
+    '12 extra_cells',
+    '13 too_long',
+    '14 not_a_record',
+    '15 not_a_record',
+  ]);
+});
+
+test('columns are listed with what they were taken for, and can be corrected', async () => {
+  const file = ['Artikel;Preis;Price;Keller;Boden', 'Mehl;2,50;9;4;6'];
+  const first = await read(file);
+  expect(first.columns.map(({field}) => field)).toEqual([
+    null,
+    null,
+    'retailPrice',
+    null,
+    null,
+  ]);
+  expect(causes(first.problems)).toEqual(['2 required']);
+
+  const corrected = await read(file, {
+    mapping: JSON.stringify({
+      0: 'name',
+      1: 'retailPrice',
+      3: 'stock',
+      4: 'stock',
+    }),
+  });
+  expect(valuesIn(corrected)).toMatchObject([
+    {name: 'Mehl', retailPrice: '2.50'},
+  ]);
+  expect(corrected.warehouses).toMatchObject([
+    {name: 'Keller', id: null},
+    {name: 'Boden', id: null},
+  ]);
+  for (const mapping of ['{', '{"9": "name"}', '{"0": "holder"}'])
+    expect(await refusal(read(file, {mapping}))).toMatchObject({
+      code: 'invalid',
+    });
+});
+
+function zipStating(size) {
+  const zip = Buffer.from(
+    zipSync({'xl/worksheets/sheet1.xml': new Uint8Array(100_000)}),
+  );
+  const sizeInDirectory = zip.indexOf('PK\x01\x02') + 24;
+  zip.writeUInt32LE(size, sizeInDirectory);
+  return zip;
+}
+
+test.for([
+  ['empty', []],
+  ['empty', ['Name,Price']],
+  ['encoding', Buffer.from('Name\nCafé', 'latin1')],
+  ['encoding', Buffer.from('Name\nTea', 'utf16le')],
+  ['legacy_excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  ['broken_quotes', ['Name,Price', '"Pipe,1', 'Tap,2']],
+  ['too_many_rows', ['Name', ...Array(LIMITS.rows + 1).fill('Tea')]],
+  ['too_many_columns', ['Name' + ','.repeat(LIMITS.columns), 'Tea']],
+  ['too_large_unpacked', zipStating(LIMITS.unpackedBytes + 1)],
+  ['not_a_spreadsheet', zipStating(10)],
+  ['not_a_spreadsheet', zipSync({'content.xml': new Uint8Array(9)})],
+])('a whole file is refused as %s', async ([cause, file]) => {
+  expect(await refusal(read(file))).toMatchObject({
+    status: 400,
+    code: 'unreadable_file',
+    cause,
+  });
+});

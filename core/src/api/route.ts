@@ -14,7 +14,7 @@ export interface Route {
   summary: string;
   access: Access;
   /** Set where the role that is needed also depends on what is asked for. */
-  narrowedBy?: 'document type' | 'partner kind' | 'report' | 'import kind';
+  narrowedBy?: 'document type' | 'partner kind' | 'report';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -78,8 +78,8 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
     uniqueKeys: product => [
       uniqueKey('code', product.code),
       ...(product.active ? barcodesOf(product) : []).map(barcode => ({
-        ...barcode,
         scope: 'barcode',
+        ...barcode,
       })),
     ],
     nameOf: product => product.name,

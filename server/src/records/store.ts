@@ -40,7 +40,7 @@ export async function storeRecords<
     return rules
       .uniqueKeys(record)
       .filter(own => !shared.includes(nameOfKey(own)))
-      .map(own => ({...own, recordId: record.id}));
+      .map(own => ({recordId: record.id, ...own}));
   }
 
   // A key is let go early only for another of these records. The rest go last,
@@ -53,9 +53,9 @@ export async function storeRecords<
 
   for (const batch of inBatches(revisions)) {
     const rows = batch.map(({after}) => ({
-      ...after,
       sortName: sortName(rules.nameOf(after)),
       search: fitToIndex(rules.searchText(after)),
+      ...after,
     }));
     const added = batch.flatMap(({before, after}) => keysOnlyOf(after, before));
     const passedOn = added.filter(key => dropped.delete(nameOfKey(key)));

@@ -88,3 +88,22 @@ test('a post that loses a deadlock is posted all the same, once', async () => {
   expect((await posted).number).toMatch(/0001$/);
   expect(await fundsIn()).toBe('30.00');
 });
+
+test('posts that would overflow an account are all refused as too large', async () => {
+  const {owner, customer, till, post} = await openShop(server);
+  await owner.updateAccount({
+    params: {id: till.id},
+    body: {openingBalance: '999999999999.99'},
+  });
+  const refusals = await Promise.all(
+    Array.from({length: 60}, () =>
+      refusal(
+        post('receipt', [{amount: '1'}], {
+          partnerId: customer.id,
+          accountId: till.id,
+        }),
+      ),
+    ),
+  );
+  expect(new Set(refusals.map(({status}) => status))).toEqual(new Set([400]));
+});

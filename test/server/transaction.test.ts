@@ -34,7 +34,7 @@ test('a failure among statements sent with their commit stores none, and spoils 
 
 test('a swallowed failure is not taken for a commit', async () => {
   const work = tx => tx.run(divide, [0]).catch(() => 'fine');
-  await expect(transaction(pool, work)).rejects.toThrow('had failed');
+  await expect(transaction(pool, work)).rejects.toMatchObject({code: '22012'});
 });
 
 test('a transaction that has ended runs nothing more', async () => {

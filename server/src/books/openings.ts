@@ -9,7 +9,7 @@ import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
 import {statement, type Transaction} from '../db/transaction';
 import {distinctIds, lockBooks, occasionOf} from './lock';
-import {readStockHistory} from './stockHistory';
+import {openStockHistory} from './stockHistory';
 import {storeChange} from './store';
 
 const findPartnerOpenings = statement<{id: string} & Record<Side, string>>(`
@@ -72,9 +72,9 @@ export async function setOpeningStock(
   openings: readonly OpeningStock[],
 ) {
   const productIds = distinctIds(openings.map(opening => opening.productId));
-  const [occasion, stock] = await Promise.all([
+  const [occasion, readStock] = await Promise.all([
     lockBooks(tx, occasionOf(caller, now), {productIds}),
-    readStockHistory(
+    openStockHistory(
       tx,
       caller.companyId,
       productIds,
@@ -84,6 +84,6 @@ export async function setOpeningStock(
   await storeChange(
     tx,
     occasion,
-    planOpeningStock(openings, {...occasion, stock}),
+    planOpeningStock(openings, {...occasion, stock: await readStock()}),
   );
 }

@@ -40,28 +40,33 @@ const selectMovements = statement<StockEntry>(`
     window movement as (partition by e.date, e.seq, e.line_no, e.kind)
     order by e.date, e.seq, e.line_no, e.kind, e.id desc`)}`);
 
-/** The products' history from the start of a day, or from one document of that day. */
-export async function readStockHistory(
+/**
+ * The products' history from the start of a day, or from one document of that
+ * day. The function that it gives reads the movements, where there are any.
+ */
+export async function openStockHistory(
   tx: Transaction,
   companyId: string,
   productIds: string[],
   from: Day,
   seq = 0,
-): Promise<StockHistory> {
+) {
   const values = [companyId, productIds, from, seq];
   const [{holdings, later} = {holdings: [], later: 0}] = await tx.run(
     selectHoldings,
     values,
   );
-  if (later > MOST_REPLAYED) {
-    throw new Refusal(
-      'too_far_back',
-      `Over ${MOST_REPLAYED} later movements would be valued again. Post a correction with a recent date instead`,
-      {limit: MOST_REPLAYED},
-    );
-  }
-  return {
-    holdings: holdings ?? [],
-    entries: later > 0 ? await tx.run(selectMovements, values) : [],
+  return async (): Promise<StockHistory> => {
+    if (later > MOST_REPLAYED) {
+      throw new Refusal(
+        'too_far_back',
+        `Over ${MOST_REPLAYED} later movements would be valued again. Post a correction with a recent date instead`,
+        {limit: MOST_REPLAYED},
+      );
+    }
+    return {
+      holdings: holdings ?? [],
+      entries: later > 0 ? await tx.run(selectMovements, values) : [],
+    };
   };
 }

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import {queryBuilder, type Db} from './database';
+import {planRenewer} from './plans';
 
 type Scalar = string | number | boolean | Date | null | undefined;
 export type Value = Scalar | readonly Scalar[];
@@ -54,18 +55,22 @@ function batching(client: pg.PoolClient) {
  */
 export class Transaction {
   readonly #client: pg.PoolClient;
+  readonly #renewPlans: () => void;
   #db?: Db;
   #committed?: Promise<void>;
-  #failure?: unknown;
+  /** The first statement to fail. Those sent behind it, and the commit, fail only because of it. */
+  failure?: unknown;
   #open = true;
 
   constructor(client: pg.PoolClient) {
     this.#client = client;
+    this.#renewPlans = planRenewer(client);
   }
 
   // Work that outlives a failure must not reach a connection that is now someone else's.
   get #connection() {
     if (!this.#open) throw new Error('The transaction has ended.');
+    this.#renewPlans();
     return batching(this.#client);
   }
 
@@ -82,8 +87,8 @@ export class Transaction {
 
   run<Row>(prepared: Statement<Row>, values?: Value[]) {
     return run(this.#connection, prepared, values).catch((error: unknown) => {
-      // Those sent behind a failed statement fail only because of it.
-      throw (this.#failure ??= error);
+      this.failure ??= error;
+      throw error;
     });
   }
 
@@ -126,7 +131,7 @@ export async function transaction<Result>(
     return result;
   } catch (error) {
     await tx.rollBack().catch(() => (broken = true));
-    throw error;
+    throw tx.failure ?? error;
   } finally {
     client.release(broken);
   }

@@ -8,7 +8,7 @@ import type {DocumentInput} from '@stockslip/core/documents/input';
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
 import {lockBooks} from '../books/lock';
-import {readStockHistory} from '../books/stockHistory';
+import {openStockHistory} from '../books/stockHistory';
 import {storeChange} from '../books/store';
 import {statement, type Transaction} from '../db/transaction';
 import {documentColumns, lineColumns} from './columns';
@@ -50,10 +50,10 @@ export async function postDocument(
     : request;
   const subjects = subjectsOf(input);
 
-  const [locked, references, stock, source] = await Promise.all([
+  const [locked, references, readStock, source] = await Promise.all([
     lockBooks(tx, occasion, subjects),
     readReferences(tx, companyId, input),
-    readStockHistory(
+    openStockHistory(
       tx,
       companyId,
       subjects.productIds,
@@ -72,7 +72,7 @@ export async function postDocument(
   const {document, change} = planPost(input, {
     ...locked,
     ...references,
-    stock,
+    stock: await readStock(),
     source,
   });
   const [, , [stored]] = await Promise.all([

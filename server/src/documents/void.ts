@@ -1,7 +1,7 @@
 import type {Occasion} from '@stockslip/core/books/change';
 import {planVoid} from '@stockslip/core/books/void';
 import {lockBooks} from '../books/lock';
-import {readStockHistory} from '../books/stockHistory';
+import {openStockHistory} from '../books/stockHistory';
 import {storeChange} from '../books/store';
 import {statement, type Transaction} from '../db/transaction';
 import {readDocument} from './read';
@@ -21,18 +21,19 @@ export async function voidDocument(
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, seq} = await readDocument(tx, company.id, id);
   const subjects = subjectsOf(seen);
-  const [locked, {document, returns}, references, stock] = await Promise.all([
-    lockBooks(tx, occasion, subjects),
-    readDocument(tx, company.id, id),
-    readReferences(tx, company.id, seen),
-    readStockHistory(tx, company.id, subjects.productIds, seen.date, seq),
-  ]);
+  const [locked, {document, returns}, references, readStock] =
+    await Promise.all([
+      lockBooks(tx, occasion, subjects),
+      readDocument(tx, company.id, id),
+      readReferences(tx, company.id, seen),
+      openStockHistory(tx, company.id, subjects.productIds, seen.date, seq),
+    ]);
   if (document.status === 'voided') return document;
 
   const plan = planVoid(document, reason, {
     ...locked,
     ...references,
-    stock,
+    stock: await readStock(),
     returns,
   });
   await Promise.all([

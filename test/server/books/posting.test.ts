@@ -259,6 +259,10 @@ test('a change with over 100,000 later movements is refused', async () => {
      from stock_entries, generate_series(1, 100001) n where company_id = $1`,
     [shop.company.id],
   );
+  expect(
+    await shop.buy(line('1', '5'), {id: purchase.id, date: '2026-01-01'}),
+    'a repeat',
+  ).toEqual(purchase);
   const refused = {status: 409, code: 'too_far_back', limit: 100_000};
   expect(await refusal(shop.void(purchase))).toMatchObject(refused);
   expect(

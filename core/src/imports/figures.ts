@@ -1,6 +1,8 @@
 export type DecimalSign = '.' | ',';
 
-const CURRENCY = `(?:[a-z]{0,3}\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')}|rmb|元|s/\\.?|(?:rs|rp|rm|kr|ksh|bs)\\.?|zł)`;
+// eslint-disable-next-line no-restricted-properties -- only the server reads files
+const CURRENCY_CODES = Intl.supportedValuesOf('currency');
+const CURRENCY = `(?:[a-z]{0,3}\\p{Sc}|${CURRENCY_CODES.join('|')}|rmb|元|s/\\.?|(?:rs|rp|rm|kr|ksh|bs)\\.?|zł)`;
 const CURRENCY_AT_EDGE = new RegExp(
   `(?<=^[-+(]?)${CURRENCY}|${CURRENCY}(?=\\)?$)`,
   'giu',

@@ -15,7 +15,7 @@ import type pg from 'pg';
 import {v7 as newId} from 'uuid';
 import {lockBooks, lockImports, occasionOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
-import {run, statement, transaction} from '../db/transaction';
+import {run, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
 import type {Job} from './job';
 import {lastMadeUpCode, readStored, readWarehouses} from './lookups';

@@ -66,3 +66,42 @@ test('a clerk creates a customer inside a sale and edits them, and is offered no
   await phone.tap('Save');
   await phone.see('Customer · 555 0100');
 });
+
+test('saving again after a lost reply makes one partner, with what was typed last', async () => {
+  const shop = await openShop(server);
+  const phone = await openPhone(shop.bookkeeper);
+  await phone.goTo('Partners');
+  await phone.tap('Create a partner');
+  await phone.fill('Name', 'Quay Foods');
+  await phone.fill('They owed you', '120');
+  await phone.page.route(
+    `${server.url}/partners`,
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await phone.tap('Save');
+  await phone.see('The server can’t be reached.');
+
+  await phone.fill('They owed you', '150');
+  await phone.tap('Save');
+  await phone.see('Owes $150.00');
+  const {items} = await shop.owner.listPartners({query: {q: 'quay'}});
+  expect(items).toMatchObject([{receivable: '150.00'}]);
+});
+
+test('a sheet over a sheet, and a question over both, share one window and close from the top', async () => {
+  const phone = await openPhone((await openShop(server)).sales);
+  const back = () => phone.page.keyboard.press('Escape');
+  await phone.tap('Sale');
+  await phone.tap(/^Customer:/);
+  await phone.tap('Create a customer');
+  await phone.control('textbox', 'Name').pressSequentially('Quay Foods');
+  await back();
+  await phone.see('Discard your changes?');
+  expect(await phone.app.locator('[aria-modal]').count()).toBe(1);
+
+  await back();
+  await phone.tap('Save');
+  await phone.control('button', /^Customer: Quay Foods/).waitFor();
+  await phone.app.getByRole('dialog').waitFor({state: 'detached'});
+});

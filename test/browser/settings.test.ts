@@ -145,3 +145,18 @@ test('a screen that crashes is reported and offers a way back', async () => {
   await phone.control('heading', 'Settings').waitFor();
   expect(phone.errors.splice(0).join()).toContain('TypeError');
 });
+
+test('the theme can follow the phone’s', async () => {
+  const {phone} = await ownerInSettings();
+  const ink = () =>
+    phone.app
+      .getByText('Printer')
+      .first()
+      .evaluate(text => getComputedStyle(text).color);
+  await phone.page.emulateMedia({colorScheme: 'light'});
+  await phone.tap(/^Theme/);
+  await phone.control('radio', 'Follow the phone').click();
+  await expect.poll(ink).toBe('rgb(15, 23, 42)');
+  await phone.page.emulateMedia({colorScheme: 'dark'});
+  await expect.poll(ink).toBe('rgb(241, 245, 249)');
+});

@@ -89,11 +89,10 @@ test('someone who joins a second company can switch between the two', async () =
 
   const phone = await openPhone(own.owner);
   await phone.goTo('Settings');
-  await phone.tap(/^Sign out/);
-  await phone.tap('Sign out');
-
-  await phone.tap('Invite');
+  await phone.tap(/^Join another company/);
   await phone.fill('Invite code', inviteCode.toLowerCase());
+  await phone.tap('Join the company');
+  await phone.see('This is required.');
   await enterByCode(phone, own.address, 'Join the company');
   await phone.goTo('Settings');
   await phone.see('Liv · Sales');
@@ -105,4 +104,8 @@ test('someone who joins a second company can switch between the two', async () =
   await phone.goTo('Settings');
   await phone.see('Olivia · Owner');
   await phone.see('North Depot · USD');
+
+  await phone.tap(/^Sign out/);
+  await phone.tap('Sign out');
+  await phone.control('heading', 'Sign in').waitFor();
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DevicesContext} from '../devices/useDevices';
 import {EmptyState} from './EmptyState';
+import {StatusBarGround} from './StatusBarGround';
 
 interface Props {
   children: ReactNode;
@@ -45,7 +46,8 @@ function Crashed({
   const {t} = useTranslation();
   const retry = {label: t('common.retry'), onPress: onRetry};
   return (
-    <View className="flex-1 bg-canvas px-4">
+    <View className="flex-1 bg-canvas">
+      <StatusBarGround />
       <EmptyState
         icon="bandage-outline"
         tone="bad"

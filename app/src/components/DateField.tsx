@@ -6,7 +6,7 @@ import type {FieldProps} from './Field';
 import {PickerField} from './PickerField';
 import {useDatePicker} from './useDatePicker';
 
-export interface DateFieldProps extends FieldProps {
+interface Props extends FieldProps {
   value: Day | null | undefined;
   onChange: (day: Day) => void;
   min?: Day;
@@ -21,7 +21,7 @@ export function DateField({
   max,
   placeholder,
   ...field
-}: DateFieldProps) {
+}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();

@@ -29,6 +29,8 @@ export function InputBox({
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
+        // iOS keeps a multiline field above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={classes(
           'min-w-0 flex-1 self-stretch px-0 py-3 font-regular text-[16px] web:outline-none',

@@ -1,31 +1,43 @@
-import {useEffect, useId} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ConfirmOutlet} from './feedback/ConfirmOutlet';
-import {useFeedback} from './feedback/context';
-import {ToastOutlet} from './feedback/ToastOutlet';
-import {ModalWindow, type ModalWindowProps} from './ModalWindow';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import {Keyboard} from 'react-native';
 
-/** A modal window in which toasts and questions still show. Its children mount anew each time it opens. */
-export function Overlay({
-  visible,
-  children,
-  ...props
-}: ModalWindowProps & {visible: boolean}) {
-  const layer = useId();
-  const {openLayer} = useFeedback();
-  const {top} = useSafeAreaInsets();
+export interface Layer {
+  label: string;
+  /** Also called by Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
 
-  useEffect(
-    () => (visible ? openLayer(layer) : undefined),
-    [visible, layer, openLayer],
-  );
+/** Puts a layer in the host's window, or takes it out. */
+export const PutLayer = createContext<(id: string, layer?: Layer) => void>(
+  () => {
+    throw new Error('A sheet belongs inside its Screen.');
+  },
+);
 
-  if (!visible) return null;
-  return (
-    <ModalWindow {...props}>
-      {children}
-      <ToastOutlet layer={layer} position={{top: top + 8}} />
-      <ConfirmOutlet layer={layer} />
-    </ModalWindow>
-  );
+/**
+ * Covers the display. Its children are drawn by the nearest OverlayHost, so
+ * they see the contexts around that, and they mount anew each time it opens.
+ */
+export const Overlay = ({visible, ...layer}: Layer & {visible: boolean}) =>
+  visible && <OpenOverlay {...layer} />;
+
+function OpenOverlay(layer: Layer) {
+  const id = useId();
+  const put = useContext(PutLayer);
+
+  useLayoutEffect(() => {
+    // A keyboard that is already up would lie over the sheet.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    return () => put(id);
+  }, [put, id]);
+  useLayoutEffect(() => put(id, layer), [put, id, layer]);
+
+  return null;
 }

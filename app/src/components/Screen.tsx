@@ -11,6 +11,7 @@ import type {Action} from './action';
 import {ActionBar} from './ActionBar';
 import {ToastOutlet} from './feedback/ToastOutlet';
 import {Header} from './Header';
+import {OverlayHost} from './OverlayHost';
 import {ScrollClearance} from './scrollClearance';
 import {useConfirmDiscard} from './useConfirm';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -59,37 +60,41 @@ export function Screen({
   const clearance = edge + (floating ? FLOATING_ROOM : 0);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      className="flex-1 bg-canvas"
-      style={{paddingLeft: insets.left, paddingRight: insets.right}}
-    >
-      <Header title={title} menu={menu} />
-      <View className="flex-1">
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={{
-              flexGrow: 1,
-              gap: 12,
-              padding: GUTTER,
-              paddingBottom: clearance,
-            }}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <ScrollClearance value={clearance}>{children}</ScrollClearance>
-        )}
-        {floating ? (
-          <View className="absolute right-4" style={{bottom: edge}}>
-            {floating}
-          </View>
-        ) : null}
-        {focused && <ToastOutlet position={{bottom: clearance}} />}
-      </View>
-      {footer ? <ActionBar inset={homeBar}>{footer}</ActionBar> : null}
-    </KeyboardAvoidingView>
+    <OverlayHost covered={!focused}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that is given back.
+        keyboardVerticalOffset={Math.min(GUTTER - homeBar, 0)}
+        className="flex-1 bg-canvas"
+        style={{paddingLeft: insets.left, paddingRight: insets.right}}
+      >
+        <Header title={title} menu={menu} />
+        <View className="flex-1">
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={{
+                flexGrow: 1,
+                gap: 12,
+                padding: GUTTER,
+                paddingBottom: clearance,
+              }}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <ScrollClearance value={clearance}>{children}</ScrollClearance>
+          )}
+          {floating ? (
+            <View className="absolute right-4" style={{bottom: edge}}>
+              {floating}
+            </View>
+          ) : null}
+          {focused && <ToastOutlet position={{bottom: clearance}} />}
+        </View>
+        {footer ? <ActionBar inset={homeBar}>{footer}</ActionBar> : null}
+      </KeyboardAvoidingView>
+    </OverlayHost>
   );
 }

@@ -30,6 +30,7 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       className="flex-1 justify-end"
       style={{paddingTop: insets.top + 24}}
     >

@@ -1,11 +1,12 @@
 import {useEffect} from 'react';
+import {OverlayHost} from '../components/OverlayHost';
 import {DraftKeeper} from '../features/drafts/DraftKeeper';
 import {selectSession} from '../features/session/selectors';
 import {SessionContext} from '../hooks/useSession';
 import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
-import {api, request, settle, TAGS} from '../services/api';
+import {reload, request, settle, TAGS} from '../services/api';
 import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
@@ -17,7 +18,13 @@ const PROBE_INTERVAL_MS = 5000;
 export function SessionGate() {
   const status = useAppSelector(state => state.session.status);
   if (status === 'restoring') return <WaitingScreen />;
-  return status === 'signedIn' ? <SignedIn /> : <SignInScreen />;
+  return status === 'signedIn' ? (
+    <SignedIn />
+  ) : (
+    <OverlayHost>
+      <SignInScreen />
+    </OverlayHost>
+  );
 }
 
 function SignedIn() {
@@ -26,8 +33,17 @@ function SignedIn() {
   const {error, refetch} = useMeQuery();
   useProbeWhileAway();
 
-  if (!me) return <WaitingScreen error={error} onRetry={refetch} />;
-  if (!session) return <CreateCompanyScreen companies={me.companies} />;
+  if (!session) {
+    return (
+      <OverlayHost>
+        {me ? (
+          <CreateCompanyScreen companies={me.companies} />
+        ) : (
+          <WaitingScreen error={error} onRetry={refetch} />
+        )}
+      </OverlayHost>
+    );
+  }
   return (
     <SessionContext key={session.staff.id} value={session}>
       <CatalogueProvider>
@@ -47,7 +63,7 @@ function useProbeWhileAway() {
     if (reachable) return;
     const probe = setInterval(async () => {
       const outcome = await settle(dispatch(request('health')));
-      if ('data' in outcome) dispatch(api.util.invalidateTags([...TAGS]));
+      if ('data' in outcome) await dispatch(reload(TAGS));
     }, PROBE_INTERVAL_MS);
     return () => clearInterval(probe);
   }, [reachable, dispatch]);

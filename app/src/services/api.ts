@@ -90,3 +90,11 @@ export const request =
   ): AppThunk<Promise<Reply<Name>>> =>
   (_dispatch, _getState, {client}) =>
     client.send(call(name, sent));
+
+/** Asks again for whatever is shown under these tags, and resolves when it has come. */
+export const reload =
+  (tags: readonly Tag[]): AppThunk<Promise<unknown>> =>
+  dispatch => {
+    dispatch(api.util.invalidateTags([...tags]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };

@@ -1,13 +1,15 @@
+import {memo, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../Button';
-import {ModalWindow} from '../ModalWindow';
+import {Overlay} from '../Overlay';
 import {SheetPanel} from '../SheetPanel';
 import {Text} from '../Text';
-import {useFeedbackOn} from './context';
+import {FeedbackStateContext} from './context';
 
-export function ConfirmOutlet({layer}: {layer?: string}) {
+/** Without `memo`, it and the host that it draws in would redraw each other for ever. */
+export const ConfirmOutlet = memo(function ConfirmOutlet() {
   const {t} = useTranslation();
-  const {question} = useFeedbackOn(layer);
+  const {question} = useContext(FeedbackStateContext);
   if (!question) return null;
 
   const {
@@ -21,7 +23,7 @@ export function ConfirmOutlet({layer}: {layer?: string}) {
   const decline = () => answer(false);
 
   return (
-    <ModalWindow label={title} onClose={decline}>
+    <Overlay visible label={title} onClose={decline}>
       <SheetPanel
         title={title}
         onClose={decline}
@@ -38,6 +40,6 @@ export function ConfirmOutlet({layer}: {layer?: string}) {
       >
         {message ? <Text tone="muted">{message}</Text> : null}
       </SheetPanel>
-    </ModalWindow>
+    </Overlay>
   );
-}
+});

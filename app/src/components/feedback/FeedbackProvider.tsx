@@ -1,7 +1,6 @@
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import type {NoticeProps} from '../Notice';
-import {ConfirmOutlet} from './ConfirmOutlet';
 import {
   FeedbackContext,
   FeedbackStateContext,
@@ -12,10 +11,7 @@ import {
 const readingTime = ({message, action}: NoticeProps) =>
   (action ? 6000 : 2500) + message.length * 40;
 
-/**
- * Holds the current toast and question. Each is shown in the top window, since
- * a modal covers all that is outside it and iOS opens one only from the top one.
- */
+/** Holds the current toast and question, which outlast the screen that raised them. */
 export function FeedbackProvider({children}: {children: ReactNode}) {
   const [toast, setToast] = useState<FeedbackState['toast']>();
   const [question, setQuestion] = useState<FeedbackState['question']>();
@@ -56,10 +52,7 @@ export function FeedbackProvider({children}: {children: ReactNode}) {
 
   return (
     <FeedbackContext value={feedback}>
-      <FeedbackStateContext value={state}>
-        {children}
-        <ConfirmOutlet />
-      </FeedbackStateContext>
+      <FeedbackStateContext value={state}>{children}</FeedbackStateContext>
     </FeedbackContext>
   );
 }

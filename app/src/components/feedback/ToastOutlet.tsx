@@ -1,7 +1,8 @@
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {Appear} from '../Appear';
 import {Notice} from '../Notice';
-import {useFeedback, useFeedbackOn} from './context';
+import {FeedbackStateContext, useFeedback} from './context';
 
 interface Props {
   layer?: string;
@@ -10,8 +11,9 @@ interface Props {
 
 export function ToastOutlet({layer, position}: Props) {
   const {dismissToast} = useFeedback();
-  const {toast} = useFeedbackOn(layer);
-  if (!toast) return null;
+  const {toast, topLayer} = useContext(FeedbackStateContext);
+  // A modal window covers all that is outside it, so only the top one shows the toast.
+  if (!toast || layer !== topLayer) return null;
 
   const {message, tone = 'good', action} = toast;
   const act = () => {

@@ -32,9 +32,3 @@ export function useFeedback() {
   if (!feedback) throw new Error('FeedbackProvider is missing');
   return feedback;
 }
-
-/** What this window has to show: nothing, unless it is the top one. */
-export function useFeedbackOn(layer: string | undefined): FeedbackState {
-  const state = useContext(FeedbackStateContext);
-  return state.topLayer === layer ? state : {};
-}

@@ -5,7 +5,6 @@ import {
   type Path,
 } from 'react-hook-form';
 import {useProblemText} from '../../hooks/useErrorText';
-import {DateField, type DateFieldProps} from '../DateField';
 import {DecimalField, type DecimalFieldProps} from '../DecimalField';
 import {Select, type SelectProps} from '../Select';
 import {Switch, type SwitchProps} from '../Switch';
@@ -91,22 +90,6 @@ export function FormSelect<Values extends FieldValues, Output>({
 }: Bound<SelectProps<string | number | null>, Values, Output>) {
   const {value, error, onChange} = useField({control, name});
   return <Select {...props} value={value} error={error} onChange={onChange} />;
-}
-
-export function FormDateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<DateFieldProps, Values, Output>) {
-  const {value, error, onChange} = useField({control, name});
-  return (
-    <DateField
-      {...props}
-      value={String(value ?? '')}
-      error={error}
-      onChange={onChange}
-    />
-  );
 }
 
 export function FormSwitch<Values extends FieldValues, Output>({

@@ -47,6 +47,12 @@ export const auth = {
     orOpen: 'Or open one of yours',
     haveInvite: 'Invited? Go back to sign in',
   },
+  join: {
+    title: 'Join another company',
+    note: 'With an invite from its owner',
+    addressHint:
+      'The one you sign in with, so that you can switch between companies.',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -1,7 +1,5 @@
 export const common = {
   actionsFor: 'Actions for {{name}}',
-  active: 'Active',
-  add: 'Add',
   all: 'All',
   back: 'Back',
   bell_one: 'Warnings: {{count}}',
@@ -36,12 +34,10 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   scan: 'Scan',
-  search: 'Search',
   share: 'Share',
   today: 'Today',
   total: 'Total',
   undo: 'Undo',
-  yesterday: 'Yesterday',
   places: {
     Home: 'Home',
     Documents: 'Documents',

@@ -29,6 +29,8 @@ export const errors = {
     credit_limit:
       'This passes the customer’s credit limit of {{limit}}. {{available}} is left.',
     period_locked: 'The books are closed through {{date}}.',
+    too_far_back:
+      'Too much stock has moved since that date to value it all again. Enter a correction with a recent date instead.',
     too_large: 'This is too large to send.',
     rate_limited_one: 'Too many tries. Wait a minute and try again.',
     rate_limited_other: 'Too many tries. Wait {{count}} minutes and try again.',

@@ -50,7 +50,7 @@ export const lists = {
   entry: {
     title: 'Entry configuration',
     about:
-      'What each kind of document starts with and insists on, for everyone in the company.',
+      'What each kind of document starts with and requires, for everyone in the company.',
     warehouse: 'Default warehouse',
     account: 'Default account',
     noDefault: 'No default',
@@ -75,7 +75,5 @@ export const lists = {
       sourceId: 'Original document',
       note: 'Note',
     },
-    goods: 'Goods',
-    money: 'Money',
   },
 };

@@ -81,7 +81,7 @@ export const partners = {
   statement: 'Statement',
   statementHint: 'Every bill and payment, with the running balance',
   expenses: 'Expenses this year',
-  noExpenses: 'No expense names this partner this year.',
+  noExpenses: 'Nothing spent with them this year.',
   fullReport: 'Report',
   history: 'History',
   noHistory: 'Your documents with this partner will be listed here.',

@@ -29,7 +29,7 @@ export const products = {
   inStock: 'In stock',
   details: 'Details',
   movements: 'Movements',
-  itsSales: 'Its sales',
+  itsSales: 'Sales of this product',
   noMovements:
     'Its purchases, sales, transfers and counts will be listed here.',
   openingStock: 'Opening stock',

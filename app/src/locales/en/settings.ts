@@ -41,7 +41,7 @@ export const settings = {
     currencyFixed: 'The books are kept in it, so it can’t be changed.',
     waiveLimit: 'Round-off limit',
     waiveLimitHint:
-      'The most that sales and warehouse staff may waive on one document.',
+      'The most that sales and warehouse staff may round off on one document.',
   },
   timeZone: {
     label: 'Time zone',

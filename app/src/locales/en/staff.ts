@@ -28,7 +28,7 @@ export const staff = {
     action: 'Sign out phones',
     question: 'Sign {{name}} out everywhere?',
     effect:
-      'Use this for a lost phone. They can sign in again with their address or a new invite.',
+      'Use this for a lost phone. They can sign in again by e-mail, by phone or with a new invite.',
     done: '{{name}} is signed out.',
   },
   deactivate: {
@@ -40,7 +40,7 @@ export const staff = {
   reactivate: {
     action: 'Reactivate',
     question: 'Reactivate {{name}}?',
-    effect: 'They can sign in again with their address or a new invite.',
+    effect: 'They can sign in again by e-mail, by phone or with a new invite.',
     done: '{{name}} is active again.',
   },
 };

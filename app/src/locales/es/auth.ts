@@ -50,6 +50,11 @@ export const auth: Translation<typeof source> = {
     orOpen: 'O abre una de las tuyas',
     haveInvite: '¿Tienes invitación? Vuelve al inicio',
   },
+  join: {
+    title: 'Unirse a otra empresa',
+    note: 'Con una invitación de su propietario',
+    addressHint: 'El mismo con el que entras, para poder cambiar de empresa.',
+  },
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',

@@ -3,8 +3,6 @@ import type {Translation} from '../translation';
 
 export const common: Translation<typeof source> = {
   actionsFor: 'Acciones de {{name}}',
-  active: 'Activo',
-  add: 'Añadir',
   all: 'Todo',
   back: 'Atrás',
   bell_one: 'Avisos: {{count}}',
@@ -39,12 +37,10 @@ export const common: Translation<typeof source> = {
   save: 'Guardar',
   saved: 'Guardado',
   scan: 'Escanear',
-  search: 'Buscar',
   share: 'Compartir',
   today: 'Hoy',
   total: 'Total',
   undo: 'Deshacer',
-  yesterday: 'Ayer',
   places: {
     Home: 'Inicio',
     Documents: 'Documentos',

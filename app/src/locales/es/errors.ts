@@ -33,6 +33,8 @@ export const errors: Translation<typeof source> = {
     credit_limit:
       'Supera el límite de crédito del cliente, de {{limit}}. Quedan {{available}}.',
     period_locked: 'Los libros están cerrados hasta el {{date}}.',
+    too_far_back:
+      'Desde esa fecha hay demasiados movimientos para valorarlos todos de nuevo. Registra una corrección con fecha reciente.',
     too_large: 'Es demasiado grande para enviarlo.',
     rate_limited_one:
       'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',
@@ -56,7 +58,7 @@ export const errors: Translation<typeof source> = {
     negative: 'No puede ser menor que cero.',
     not_positive: 'Debe ser mayor que cero.',
     not_a_date: 'Elige una fecha válida.',
-    future_date: 'La fecha es demasiado futura.',
+    future_date: 'La fecha es demasiado lejana.',
     reversed_range: 'El final no puede ser anterior al inicio.',
     must_differ: 'Elige dos distintos.',
     wrong_kind: 'Este tipo no se puede usar aquí.',

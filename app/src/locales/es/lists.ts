@@ -81,7 +81,5 @@ export const lists: Translation<typeof source> = {
       sourceId: 'Documento original',
       note: 'Nota',
     },
-    goods: 'Mercancía',
-    money: 'Dinero',
   },
 };

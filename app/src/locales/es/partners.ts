@@ -81,7 +81,7 @@ export const partners: Translation<typeof source> = {
       credit: 'Has pagado de más',
     },
   },
-  statement: 'Estado de cuenta',
+  statement: 'Extracto',
   statementHint: 'Cada cargo y pago, con su saldo',
   expenses: 'Gastos de este año',
   noExpenses: 'Este año no hay gastos con este contacto.',

@@ -127,7 +127,7 @@ export const reports: Translation<typeof source> = {
     printOrShare: 'Imprimir o compartir',
     agreedBy: 'Conforme',
     tooLong:
-      'En un ticket caben hasta {{most}} documentos. Elige menos días o exporta el extracto.',
+      'En un tique caben hasta {{most}} documentos. Elige menos días o exporta el extracto.',
   },
   dayEnd: {
     title: 'Cierre del día',

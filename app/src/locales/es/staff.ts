@@ -15,7 +15,7 @@ export const staff: Translation<typeof source> = {
     owner: 'Todo, incluidos personal, ajustes y anulaciones',
     sales: 'Vende, acepta devoluciones y cobra. No ve costes',
     warehouse: 'Compra, traslada y cuenta. Ve costes',
-    bookkeeper: 'Pagos, gastos, saldos y beneficio',
+    bookkeeper: 'Pagos, gastos, saldos y ganancia',
   },
   createInvite: 'Crear invitación',
   newInvite: 'Nueva invitación',

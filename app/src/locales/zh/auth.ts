@@ -46,6 +46,11 @@ export const auth: Translation<typeof source> = {
     orOpen: '或进入已有的公司',
     haveInvite: '已有邀请码？返回登录',
   },
+  join: {
+    title: '加入其他公司',
+    note: '需要对方老板的邀请码',
+    addressHint: '请填写你登录所用的邮箱或手机号，以便在公司之间切换。',
+  },
   signOut: {
     action: '退出登录',
     title: '退出登录？',

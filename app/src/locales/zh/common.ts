@@ -3,8 +3,6 @@ import type {Translation} from '../translation';
 
 export const common: Translation<typeof source> = {
   actionsFor: '{{name}}的操作',
-  active: '启用',
-  add: '添加',
   all: '全部',
   back: '返回',
   bell_other: '预警：{{count}}',
@@ -38,12 +36,10 @@ export const common: Translation<typeof source> = {
   save: '保存',
   saved: '已保存',
   scan: '扫码',
-  search: '搜索',
   share: '分享',
   today: '今天',
   total: '合计',
   undo: '撤销',
-  yesterday: '昨天',
   places: {
     Home: '首页',
     Documents: '单据',

@@ -11,7 +11,7 @@ export const home: Translation<typeof source> = {
   kinds: {
     overdue_other: '{{count}} 条逾期',
     low_stock_other: '{{count}} 条库存不足',
-    over_stock_other: '{{count}} 条库存积压',
+    over_stock_other: '{{count}} 条库存超储',
   },
   shortcuts: '快捷操作',
   newProduct: '新建商品',

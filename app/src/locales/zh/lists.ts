@@ -25,7 +25,7 @@ export const lists: Translation<typeof source> = {
     new: '新建仓库',
     edit: '编辑仓库',
     none: '还没有仓库',
-    about: '存放货物的地方：门店、库房或货车。',
+    about: '存放货品的地方：门店、库房或货车。',
   },
   accounts: {
     title: '账户',
@@ -75,7 +75,5 @@ export const lists: Translation<typeof source> = {
       sourceId: '原单据',
       note: '备注',
     },
-    goods: '货物',
-    money: '资金',
   },
 };

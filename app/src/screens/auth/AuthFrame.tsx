@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionBar} from '../../components/ActionBar';
 import {ToastOutlet} from '../../components/feedback/ToastOutlet';
 import {IconButton} from '../../components/IconButton';
+import {StatusBarGround} from '../../components/StatusBarGround';
 import {Text} from '../../components/Text';
 import {LanguageSheet} from '../settings/LanguageSheet';
 import {Mark} from './Mark';
@@ -14,24 +15,36 @@ interface Props {
   message?: string;
   children: ReactNode;
   footer: ReactNode;
+  onBack?: () => void;
 }
 
 /** What the screens before Home have in place of the header. */
-export function AuthFrame({title, message, children, footer}: Props) {
+export function AuthFrame({title, message, children, footer, onBack}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-canvas">
-      <View className="bg-primary" style={{height: insets.top}} />
+      <StatusBarGround />
       <View className="flex-1">
         <ScrollView
           keyboardShouldPersistTaps="handled"
           bounces={false}
           contentContainerClassName="grow"
         >
-          <View className="grow justify-center bg-primary pb-14 px-6 pt-6">
+          <View className="grow justify-center bg-primary px-6 pb-14 pt-6">
+            {onBack && (
+              <View className="-ml-[18px] -mt-5 self-start">
+                <IconButton
+                  label={t('common.back')}
+                  icon="arrow-back"
+                  tone="onPrimary"
+                  size={24}
+                  onPress={onBack}
+                />
+              </View>
+            )}
             <View className="flex-row items-center gap-4">
               <Mark height={64} />
               <View className="flex-1">

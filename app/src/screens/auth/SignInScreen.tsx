@@ -13,13 +13,21 @@ import {AuthFrame} from './AuthFrame';
 import {CodeScreen} from './CodeScreen';
 import {useSignInForm, type AwaitedCode} from './useSignInForm';
 
-export function SignInScreen() {
+interface Props {
+  /** Given when someone who is signed in comes to join another company. */
+  onBack?: () => void;
+}
+
+export function SignInScreen({onBack}: Props) {
+  const joining = onBack !== undefined;
   const {t} = useTranslation();
   const ended = useAppSelector(state => state.session.status === 'ended');
   const [awaited, setAwaited] = useState<AwaitedCode>();
   const [scanning, setScanning] = useState(false);
-  const {control, submit, busy, setValue, clearErrors} =
-    useSignInForm(setAwaited);
+  const {control, submit, busy, setValue, clearErrors} = useSignInForm(
+    setAwaited,
+    joining,
+  );
   const way = useWatch({control, name: 'way'});
 
   if (awaited)
@@ -48,7 +56,8 @@ export function SignInScreen() {
 
   return (
     <AuthFrame
-      title={t('auth.signIn')}
+      title={t(joining ? 'auth.join.title' : 'auth.signIn')}
+      onBack={onBack}
       footer={
         <View className="flex-row gap-2.5">
           {invited && (
@@ -69,28 +78,30 @@ export function SignInScreen() {
       }
     >
       {ended && <Notice tone="caution" message={t('auth.ended')} />}
-      <ChipChoice
-        label={t('auth.signIn')}
-        value={way}
-        options={
-          [
-            {
-              value: 'address',
-              label: t('auth.address.way'),
-              icon: 'mail-outline',
-            },
-            {
-              value: 'invite',
-              label: t('auth.invite.way'),
-              icon: 'ticket-outline',
-            },
-          ] as const
-        }
-        onChange={chosen => {
-          setValue('way', chosen);
-          clearErrors();
-        }}
-      />
+      {!joining && (
+        <ChipChoice
+          label={t('auth.signIn')}
+          value={way}
+          options={
+            [
+              {
+                value: 'address',
+                label: t('auth.address.way'),
+                icon: 'mail-outline',
+              },
+              {
+                value: 'invite',
+                label: t('auth.invite.way'),
+                icon: 'ticket-outline',
+              },
+            ] as const
+          }
+          onChange={chosen => {
+            setValue('way', chosen);
+            clearErrors();
+          }}
+        />
+      )}
       <FormTextField
         {...input}
         name="server"
@@ -111,7 +122,11 @@ export function SignInScreen() {
         {...input}
         name="address"
         label={t('auth.address.label')}
-        hint={t(invited ? 'auth.address.optionalHint' : 'auth.address.hint')}
+        hint={t(
+          joining
+            ? 'auth.join.addressHint'
+            : `auth.address.${invited ? 'optionalHint' : 'hint'}`,
+        )}
         inputMode="email"
         autoComplete="email"
       />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
+import {StatusBarGround} from '../../components/StatusBarGround';
 import {useSignOut} from './useSignOut';
 import {Mark} from './Mark';
 
@@ -19,10 +20,8 @@ export function WaitingScreen({
   const {bottom} = useSafeAreaInsets();
 
   return error ? (
-    <View
-      className="flex-1 bg-canvas px-4"
-      style={{paddingBottom: bottom + 16}}
-    >
+    <View className="flex-1 bg-canvas" style={{paddingBottom: bottom + 16}}>
+      <StatusBarGround />
       <ErrorState error={error} onRetry={onRetry} />
       <Button
         label={t('auth.signOut.action')}

@@ -15,7 +15,10 @@ export interface AwaitedCode {
 }
 
 /** An invite alone signs in at once. An address, with an invite or without, is first sent a code. */
-export function useSignInForm(onCodeSent: (awaited: AwaitedCode) => void) {
+export function useSignInForm(
+  onCodeSent: (awaited: AwaitedCode) => void,
+  joining: boolean,
+) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const language = useLanguage();
@@ -37,19 +40,22 @@ export function useSignInForm(onCodeSent: (awaited: AwaitedCode) => void) {
       inviteCode: z.string().trim(),
     })
     .superRefine((values, context) => {
-      const needed = values.way === 'invite' ? 'inviteCode' : 'address';
-      if (!values[needed])
+      const missing = (field: string) =>
         context.addIssue({
           code: 'custom',
-          path: [needed],
+          path: [field],
           message: problem('required'),
         });
+      const invited = values.way === 'invite';
+      if (invited && !values.inviteCode) missing('inviteCode');
+      // Only an address ties the new company to those that the user already has.
+      if ((joining || !invited) && !values.address) missing('address');
     });
 
   return useAppForm({
     schema,
     defaultValues: {
-      way: 'address',
+      way: joining ? 'invite' : 'address',
       server: lastServer ?? defaultServerAddress,
       address: '',
       inviteCode: '',

@@ -5,10 +5,9 @@ import {Screen} from '../../components/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
-import {api, TAGS} from '../../services/api';
+import {reload, TAGS} from '../../services/api';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
-
 import {SyncProgress} from '../records/SyncProgress';
 import {HomeFigures} from '../reports/HomeFigures';
 import {DocumentTiles} from './DocumentTiles';
@@ -48,10 +47,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
     },
   ];
 
-  const refresh = () => {
-    dispatch(api.util.invalidateTags([...TAGS]));
-    return pull();
-  };
+  const refresh = () => Promise.all([dispatch(reload(TAGS)), pull()]);
 
   return (
     <Screen

@@ -11,10 +11,10 @@ import {
   useUpdateAccountMutation,
 } from '../../services/listsApi';
 import {useAccounts} from '../../sync/useLists';
-import {useKeep} from '../../sync/useSync';
 import {moneyAsTyped, zeroIfBlank} from '../records/figures';
 import {FormSheet} from '../records/FormSheet';
 import {OpeningFigures} from '../records/OpeningFigures';
+import {useKeptSaver} from '../records/useKeptSaver';
 import {useRecordForm, type Saver} from '../records/useRecordForm';
 import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
 
@@ -23,14 +23,11 @@ const schema = newAccount.extend({
 });
 
 function useSaver(): Saver<z.output<typeof newAccount>, Account> {
-  const keep = useKeep();
-  const [create] = useCreateAccountMutation();
-  const [update] = useUpdateAccountMutation();
-  return {
-    create: body => keep('accounts', create({body}).unwrap()),
-    update: (id, body) =>
-      keep('accounts', update({params: {id}, body}).unwrap()),
-  };
+  return useKeptSaver(
+    'accounts',
+    useCreateAccountMutation(),
+    useUpdateAccountMutation(),
+  );
 }
 
 function AccountSheet({record, onClose}: EditSheetProps<Account>) {

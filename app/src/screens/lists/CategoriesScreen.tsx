@@ -8,8 +8,8 @@ import {
   useUpdateCategoryMutation,
 } from '../../services/listsApi';
 import {useCategories} from '../../sync/useLists';
-import {useKeep} from '../../sync/useSync';
 import {FormSheet} from '../records/FormSheet';
+import {useKeptSaver} from '../records/useKeptSaver';
 import {useRecordForm, type Saver} from '../records/useRecordForm';
 import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
 
@@ -19,14 +19,11 @@ const looks = {
 } as const;
 
 function useSaver(): Saver<z.output<typeof newCategory>, Category> {
-  const keep = useKeep();
-  const [create] = useCreateCategoryMutation();
-  const [update] = useUpdateCategoryMutation();
-  return {
-    create: body => keep('categories', create({body}).unwrap()),
-    update: (id, body) =>
-      keep('categories', update({params: {id}, body}).unwrap()),
-  };
+  return useKeptSaver(
+    'categories',
+    useCreateCategoryMutation(),
+    useUpdateCategoryMutation(),
+  );
 }
 
 function CategorySheet({record, onClose}: EditSheetProps<Category>) {

@@ -64,7 +64,7 @@ export function EntryConfigScreen() {
       <Loaded query={{data: done ? GROUPS : undefined, error, refetch: pull}}>
         {groups =>
           (['goods', 'money'] as const).map(group => (
-            <SettingsGroup key={group} title={t(`lists.entry.${group}`)}>
+            <SettingsGroup key={group} title={t(`home.${group}`)}>
               {groups[group].map(type => (
                 <TypeRow
                   key={type}

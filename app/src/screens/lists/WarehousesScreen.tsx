@@ -8,20 +8,17 @@ import {
   useUpdateWarehouseMutation,
 } from '../../services/listsApi';
 import {useWarehouses} from '../../sync/useLists';
-import {useKeep} from '../../sync/useSync';
 import {FormSheet} from '../records/FormSheet';
+import {useKeptSaver} from '../records/useKeptSaver';
 import {useRecordForm, type Saver} from '../records/useRecordForm';
 import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
 
 function useSaver(): Saver<z.output<typeof newWarehouse>, Warehouse> {
-  const keep = useKeep();
-  const [create] = useCreateWarehouseMutation();
-  const [update] = useUpdateWarehouseMutation();
-  return {
-    create: body => keep('warehouses', create({body}).unwrap()),
-    update: (id, body) =>
-      keep('warehouses', update({params: {id}, body}).unwrap()),
-  };
+  return useKeptSaver(
+    'warehouses',
+    useCreateWarehouseMutation(),
+    useUpdateWarehouseMutation(),
+  );
 }
 
 function WarehouseSheet({record, onClose}: EditSheetProps<Warehouse>) {

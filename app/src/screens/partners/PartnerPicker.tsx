@@ -2,7 +2,9 @@ import type {Partner} from '@stockslip/core/api/records';
 import {assignableKinds} from '@stockslip/core/records/partners';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Action} from '../../components/action';
+import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {SearchField} from '../../components/SearchField';
@@ -13,15 +15,18 @@ import {InactiveBadge} from '../records/InactiveBadge';
 import {joinNotes} from '../records/joinNotes';
 import {NoMatches} from '../records/NoMatches';
 import {NoneRow} from '../records/NoneRow';
-import type {LocalPickerProps} from '../records/picker';
-import {PickerToolbar} from '../records/PickerToolbar';
+import type {PickerProps} from '../records/picker';
+import {SyncProgress} from '../records/SyncProgress';
 import type {TradeKind} from './balances';
 import {partnerIcons} from './partnerIcons';
 import {QuickPartnerSheet} from './QuickPartnerSheet';
 import {usePartnerText} from './usePartnerText';
 
-interface Props extends LocalPickerProps<Partner> {
+interface Props extends PickerProps<Partner> {
   kind?: TradeKind;
+  /** Offers to create one, to roles that may. On by default. */
+  canCreate?: boolean;
+  includeInactive?: boolean;
 }
 
 function OpenPicker({
@@ -68,13 +73,19 @@ function OpenPicker({
       <PagedList
         {...search}
         toolbar={
-          <PickerToolbar create={create}>
-            <SearchField
-              value={q}
-              onChangeText={setQ}
-              placeholder={t('partners.search')}
-            />
-          </PickerToolbar>
+          <>
+            <View className="flex-row items-center gap-2.5">
+              <View className="flex-1">
+                <SearchField
+                  value={q}
+                  onChangeText={setQ}
+                  placeholder={t('partners.search')}
+                />
+              </View>
+              {create && <IconButton {...create} icon="add" variant="raised" />}
+            </View>
+            <SyncProgress />
+          </>
         }
         header={none && !q && <NoneRow none={none} onClose={onClose} />}
         keyOf={partner => partner.id}

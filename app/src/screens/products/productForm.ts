@@ -21,7 +21,7 @@ export const productForm = newProduct
     return fields;
   });
 
-export type ProductValues = z.input<typeof productForm>;
+type ProductValues = z.input<typeof productForm>;
 export type ProductControl = Control<ProductValues, unknown, NewProduct>;
 
 export const productValues = (product: Partial<Product>): ProductValues => ({

@@ -4,16 +4,13 @@ import {
   useCreateProductMutation,
   useUpdateProductMutation,
 } from '../../services/productsApi';
-import {useKeep} from '../../sync/useSync';
+import {useKeptSaver} from '../records/useKeptSaver';
 import type {Saver} from '../records/useRecordForm';
 
 export function useProductSaver(): Saver<NewProduct, Product> {
-  const keep = useKeep();
-  const [create] = useCreateProductMutation();
-  const [update] = useUpdateProductMutation();
-  return {
-    create: body => keep('products', create({body}).unwrap()),
-    update: (id, body) =>
-      keep('products', update({params: {id}, body}).unwrap()),
-  };
+  return useKeptSaver(
+    'products',
+    useCreateProductMutation(),
+    useUpdateProductMutation(),
+  );
 }

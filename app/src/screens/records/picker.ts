@@ -7,9 +7,3 @@ export interface PickerProps<Item> {
   /** A first row that picks nothing, such as "Walk-in" or "Any". */
   none?: {label: string; onPick: () => void};
 }
-
-export interface LocalPickerProps<Item> extends PickerProps<Item> {
-  /** Offers to create one, to roles that may. On by default. */
-  canCreate?: boolean;
-  includeInactive?: boolean;
-}

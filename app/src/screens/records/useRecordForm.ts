@@ -1,11 +1,13 @@
-import {useRef} from 'react';
+import {useState} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
+import {v4 as uuid} from 'uuid';
 import type {z} from 'zod';
 import {useAppForm} from '../../components/form/useAppForm';
+import {asFailure} from '../../services/failure';
 
 /** How one kind of record is saved. Both resolve once the change shows on this phone. */
 export interface Saver<Fields, Saved> {
-  create(fields: Fields): Promise<Saved>;
+  create(fields: Fields & {id: string}): Promise<Saved>;
   update(
     id: string,
     changes: Partial<Fields> | {active: boolean},
@@ -21,15 +23,17 @@ interface Options<Input extends FieldValues, Fields, Saved> {
   onSaved(record: Saved): unknown;
 }
 
-const changesBetween = <Fields extends object>(
-  before: Fields | undefined,
-  after: Fields,
+const changesFrom = <Fields extends object>(
+  versions: (Fields | undefined)[],
+  latest: Fields,
 ) =>
   Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !==
-        JSON.stringify(before?.[field as keyof Fields]),
+    Object.entries(latest).filter(([field, value]) =>
+      versions.some(
+        version =>
+          JSON.stringify(value) !==
+          JSON.stringify(version?.[field as keyof Fields]),
+      ),
     ),
   ) as Partial<Fields>;
 
@@ -39,22 +43,28 @@ export function useRecordForm<
   Fields extends object,
   Saved extends {id: string},
 >({id, schema, defaultValues, saver, onSaved}: Options<Input, Fields, Saved>) {
-  const opened = useRef(defaultValues);
-  // Should `onSaved` fail, saving again must not create the record twice.
-  const sent = useRef<{id: string; fields: Fields}>(undefined);
+  // A save that seemed to fail may have got through. So a new record keeps one
+  // id, and the server may hold any version that was sent.
+  const [{newId, versions}] = useState(() => ({
+    newId: uuid(),
+    versions: id ? [schema.safeParse(defaultValues).data] : [],
+  }));
+
+  async function save(fields: Fields) {
+    const changes = changesFrom(versions, fields);
+    versions.push(fields);
+    if (id) return saver.update(id, changes);
+    try {
+      return await saver.create({...fields, id: newId});
+    } catch (error) {
+      if (asFailure(error).code !== 'id_reused') throw error;
+      return saver.update(newId, changes);
+    }
+  }
 
   return useAppForm({
     schema,
     defaultValues,
-    async onSubmit(fields) {
-      const recordId = sent.current?.id ?? id;
-      const before =
-        sent.current?.fields ?? schema.safeParse(opened.current).data;
-      const record = await (recordId
-        ? saver.update(recordId, changesBetween(before, fields))
-        : saver.create(fields));
-      sent.current = {id: record.id, fields};
-      await onSaved(record);
-    },
+    onSubmit: fields => save(fields).then(onSaved),
   });
 }

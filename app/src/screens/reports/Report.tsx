@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
 import {Screen} from '../../components/Screen';
-import {api} from '../../services/api';
+import {reload} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {Dashboard} from './dashboard/Dashboard';
 import type {ReportsParams} from './routes';
@@ -35,7 +35,7 @@ export function Report({name, children, ...opened}: Props) {
   const toolbar = {report, dates, filters, onFilter: setFilters};
 
   if (name === 'dashboard') {
-    const refresh = () => dispatch(api.util.invalidateTags(['Reports']));
+    const refresh = () => dispatch(reload(['Reports']));
     const printDayEnd: Action = {
       label: t('reports.dayEnd.title'),
       icon: 'print-outline',

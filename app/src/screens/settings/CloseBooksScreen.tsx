@@ -51,7 +51,7 @@ export function CloseBooksScreen() {
       scroll={false}
       footer={
         <View className="flex-row gap-2.5">
-          {closedThrough && (
+          {closedThrough !== null && (
             <Button
               label={t('settings.closing.reopenAll.action')}
               variant="secondary"

@@ -63,6 +63,14 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
             onPress={() => setChoosing('company')}
           />
         )}
+        {companies.length > 0 && (
+          <SettingsRow
+            icon="ticket-outline"
+            label={t('auth.join.title')}
+            value={t('auth.join.note')}
+            onPress={() => navigation.navigate('JoinCompany')}
+          />
+        )}
         <SettingsRow
           icon="log-out-outline"
           label={t('auth.signOut.action')}

@@ -1,16 +1,19 @@
 import type {Screens} from '../../navigation/types';
 import {CloseBooksScreen} from './CloseBooksScreen';
 import {CompanyScreen} from './CompanyScreen';
+import {JoinCompanyScreen} from './JoinCompanyScreen';
 import {SettingsScreen} from './SettingsScreen';
 
 export type SettingsParams = {
   Settings: undefined;
   Company: undefined;
   CloseBooks: undefined;
+  JoinCompany: undefined;
 };
 
 export const settingsScreens: Screens<SettingsParams> = {
   Settings: SettingsScreen,
   Company: CompanyScreen,
   CloseBooks: CloseBooksScreen,
+  JoinCompany: JoinCompanyScreen,
 };

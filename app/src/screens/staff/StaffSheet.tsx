@@ -76,7 +76,7 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
         autoCapitalize="words"
       />
       <Section title={t('staff.roles')}>
-        {problem && (
+        {problem !== undefined && (
           <Notice
             tone="bad"
             message={problem === 'required' ? t('staff.needsRole') : problem}

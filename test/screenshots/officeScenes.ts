@@ -1,0 +1,139 @@
+import {REPORT_NAMES, reports} from '@stockslip/core/reports/definitions';
+import type {Phone} from '../support/browserPhone';
+import {newAddress} from '../support/company';
+import {LONG} from './extremes';
+import {
+  fetching,
+  fill,
+  goTo,
+  ofRecords,
+  row,
+  scene,
+  scrollTo,
+  tap,
+  type Step,
+} from './scene';
+
+type Words = Phone['words'];
+
+export function reportScenes({common, reports: words}: Words) {
+  const within = {
+    dashboard: [scene('dashboard-end', scrollTo(2000))],
+    'sales-detail': [
+      scene('report-dates', row(`${words.dates}:`)),
+      scene('product-picker', row(`${words.filter.productId}:`)),
+      scene('report-menu', tap(common.moreActions)),
+    ],
+    'product-ranking': [scene('report-rows', scrollTo(500))],
+  };
+  const listed = REPORT_NAMES.filter(
+    name => name === 'dashboard' || reports[name].group,
+  );
+
+  return [
+    scene('reports', goTo('Reports'), [
+      scene('day-end', row(words.dayEnd.title)),
+      ...listed.map(name => ({
+        ...scene(
+          name,
+          row(`${words.names[name]} ${words.about[name]}`),
+          within[name],
+        ),
+        // They all wait and fail alike.
+        fetches: name in within,
+      })),
+    ]),
+  ];
+}
+
+const PRICE_LIST = `Name,Price,Stock,Shelf
+Rooibos,6.50,12,A1
+${LONG.product} XL,123456789,1,A2
+Chamomile,ask,3,B4`;
+
+const chooseFile: Step = async ({page, tap, words}) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(words.imports.choose),
+  ]);
+  await chooser.setFiles({
+    name: 'Price list.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(PRICE_LIST),
+  });
+};
+
+export function settingsScenes({
+  common,
+  settings,
+  staff,
+  lists,
+  auth,
+  imports,
+  print,
+}: Words) {
+  const list = (name: 'warehouses' | 'accounts' | 'categories') =>
+    fetching(
+      scene(name, row(settings[name]), [
+        scene(`${name}-form`, tap(lists[name].create)),
+      ]),
+    );
+
+  return [
+    scene('settings', goTo('Settings'), [
+      scene('company', row(settings.company.title), [
+        scene('time-zone', row(settings.timeZone.label)),
+      ]),
+      fetching(
+        scene('staff', row(staff.title), [
+          scene('staff-form', tap(staff.add)),
+          scene('invite', [row(common.actionsFor), tap(staff.newInvite)]),
+        ]),
+      ),
+      list('warehouses'),
+      list('accounts'),
+      list('categories'),
+      fetching(
+        scene('entry', row(settings.entry), [
+          scene('entry-form', row(common.documentTypes.sale)),
+        ]),
+      ),
+      fetching(scene('close-books', row(settings.closing.title))),
+      scene('import', row(settings.importProducts), [
+        scene('import-preview', chooseFile),
+        scene('import-left-out', row(imports.groups.leftOut)),
+        scene('import-columns', scrollTo(2000)),
+      ]),
+      scene('export', row(settings.export)),
+      scene('printer', row(settings.printer), [
+        scene('printer-end', scrollTo(2000)),
+        scene('charset', row(print.charset)),
+      ]),
+      scene('settings-end', scrollTo(2000)),
+      scene('language', row(settings.language)),
+      scene('join', row(auth.join.title)),
+      scene('sign-out', row(auth.signOut.action)),
+    ]),
+    scene('drawer', tap(common.menu)),
+  ];
+}
+
+/** Each follows from the one before. */
+export function signInScenes(
+  {auth}: Words,
+  codeFor: (address: string) => string,
+) {
+  const address = newAddress();
+  return [
+    scene('sign-in', []),
+    scene('sign-in-invite', [tap(auth.invite.way), tap(auth.invite.join)]),
+    scene('sign-in-code', [
+      tap(auth.address.way),
+      fill(auth.address.label, address),
+      tap(auth.code.send),
+    ]),
+    scene('create-company', phone =>
+      phone.fill(auth.code.label, codeFor(address)),
+    ),
+  ];
+}

@@ -1,0 +1,73 @@
+import type {Phone} from '../support/browserPhone';
+
+export type Step = (phone: Phone) => Promise<unknown>;
+
+/** A screen or sheet, and the way to it from the scene that it lies within. */
+export interface Scene {
+  name: string;
+  steps: Step[];
+  within: Scene[];
+  /** It is reached through one of the demo company's records. */
+  needsRecords?: boolean;
+  /** It shows what the server sent, so it can be loading, failed or offline. */
+  fetches?: boolean;
+}
+
+export const scene = (
+  name: string,
+  steps: Step | Step[],
+  within: Scene[] = [],
+): Scene => ({name, steps: [steps].flat(), within});
+
+export const fetching = (one: Scene): Scene => ({...one, fetches: true});
+export const ofRecords = (one: Scene): Scene => ({...one, needsRecords: true});
+
+/** Matches a name that begins with these words, whatever fills their {{blanks}}. */
+export const startingWith = (words: string) =>
+  new RegExp(
+    `^${words.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.*')}`,
+  );
+
+export const tap =
+  (name: string | RegExp): Step =>
+  phone =>
+    phone.tap(name);
+
+/** Taps the first button whose name begins so. */
+export const row =
+  (words: string): Step =>
+  ({app}) =>
+    app
+      .getByRole('button', {name: startingWith(words)})
+      .first()
+      .click();
+
+export const inSheet =
+  (words: string): Step =>
+  ({app}) =>
+    app
+      .getByRole('dialog')
+      .getByRole('button', {name: startingWith(words)})
+      .first()
+      .click();
+
+export const fill =
+  (label: string, value: string): Step =>
+  phone =>
+    phone.fill(label, value);
+
+export const goTo =
+  (place: Parameters<Phone['goTo']>[0]): Step =>
+  phone =>
+    phone.goTo(place);
+
+export const scrollTo =
+  (top: number): Step =>
+  ({app}) =>
+    app.evaluate(top => {
+      for (const view of document.querySelectorAll('div')) {
+        const {overflowY, visibility} = getComputedStyle(view);
+        if (overflowY === 'auto' && visibility === 'visible')
+          view.scrollTop = top;
+      }
+    }, top);

@@ -1,0 +1,87 @@
+import type {Route} from 'playwright-core';
+import type {Phone} from '../support/browserPhone';
+import {LONG} from './extremes';
+import type {Scene} from './scene';
+
+export const SIZES = {
+  small: {width: 360, height: 640},
+  large: {width: 430, height: 900},
+};
+
+interface State {
+  user: 'nobody' | 'newcomer' | 'owner';
+  shows(scene: Scene): boolean;
+  /** The phone starts with no network, and so copies nothing before `arrange`. */
+  uncopied?: boolean;
+  arrange?(phone: Phone, server: string): Promise<void>;
+  unanswered?: boolean;
+}
+
+const neverAnswer = () => {};
+const fail = (route: Route) =>
+  route.fulfill({status: 500, headers: {'access-control-allow-origin': '*'}});
+
+/** A phone's first start, on which the server says who is signed in and no more. */
+const fromTheStart = (answer: (route: Route) => unknown): State => ({
+  user: 'owner',
+  shows: ({fetches, needsRecords}) => Boolean(fetches && !needsRecords),
+  uncopied: true,
+  unanswered: answer === neverAnswer,
+  async arrange(phone, server) {
+    await phone.page.route(
+      url => url.origin === server && url.pathname !== '/me',
+      answer,
+    );
+    await phone.flip('offline', false);
+    await phone.restart();
+  },
+});
+
+/** The lists arrive, but nothing about one record does. */
+const forOneRecord = (answer: (route: Route) => unknown): State => ({
+  user: 'owner',
+  shows: ({fetches, needsRecords}) => Boolean(fetches && needsRecords),
+  unanswered: answer === neverAnswer,
+  async arrange(phone) {
+    await phone.page.route(/[\da-f]{8}-[\da-f]{4}-/, answer);
+  },
+});
+
+export const STATES: Record<string, State> = {
+  signedOut: {user: 'nobody', shows: () => true},
+  empty: {user: 'newcomer', shows: scene => !scene.needsRecords},
+  full: {user: 'owner', shows: () => true},
+  loading: fromTheStart(neverAnswer),
+  loadingOne: forOneRecord(neverAnswer),
+  failed: fromTheStart(fail),
+  failedOne: forOneRecord(fail),
+  offline: {
+    user: 'owner',
+    // These two are found only by asking the server.
+    shows: ({fetches, name}) =>
+      Boolean(fetches) && name !== 'document' && name !== 'member',
+    async arrange(phone) {
+      await phone.goTo('Partners');
+      await phone.see(LONG.partner);
+      await phone.flip('offline');
+      await phone.restart();
+    },
+  },
+};
+
+/** State, language, theme, size of phone and size of text. Spanish is the longest, so it gets the least room. */
+export const SETS = [
+  ['full', 'en', 'dark', 'small', 100],
+  ['full', 'es', 'light', 'small', 130],
+  ['full', 'zh', 'light', 'large', 100],
+  ['empty', 'zh', 'dark', 'small', 130],
+  ['empty', 'en', 'light', 'large', 130],
+  ['signedOut', 'es', 'dark', 'small', 130],
+  ['signedOut', 'en', 'light', 'large', 100],
+  ['loading', 'en', 'light', 'small', 100],
+  ['loadingOne', 'zh', 'dark', 'small', 100],
+  ['failed', 'es', 'dark', 'small', 130],
+  ['failedOne', 'en', 'light', 'small', 100],
+  ['offline', 'en', 'dark', 'small', 130],
+  ['offline', 'es', 'light', 'large', 100],
+] as const;

@@ -1,0 +1,143 @@
+// npm run screenshots                      every scene in every set, into screenshots/
+// npm run screenshots -- es 130            the sets whose name has all these parts
+// npm run screenshots -- --scenes '^sale'  the scenes whose name matches
+// npm run screenshots -- --readme          the README's pictures, into docs/images/
+import {fileURLToPath} from 'node:url';
+import {parseArgs} from 'node:util';
+import {en} from '../../app/src/locales/en';
+import {DEMO_OWNER} from '../../dev/demo/logins';
+import {seedDemo} from '../../dev/demo/seed';
+import {launchChromium} from '../support/browserChromium';
+import {
+  startPhone,
+  type Phone,
+  type PhoneOptions,
+} from '../support/browserPhone';
+import {servePage} from '../support/browserSetup';
+import {newCompany, newVisitor, signIn} from '../support/company';
+import {createDatabase} from '../support/database';
+import {withPrinter} from '../support/paper';
+import {startServer} from '../support/server';
+import {addExtremes} from './extremes';
+import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
+import {README_STRIPS} from './readmeScenes';
+import {recordScenes} from './recordScenes';
+import type {Scene} from './scene';
+import {SETS, SIZES, STATES} from './sets';
+import {saveStrip} from './strip';
+import {anyWanted, tour} from './tour';
+import {tradeScenes} from './tradeScenes';
+
+const PER_SHEET = 8;
+
+const {values: options, positionals: parts} = parseArgs({
+  allowPositionals: true,
+  options: {scenes: {type: 'string', default: ''}, readme: {type: 'boolean'}},
+});
+const inRepository = (path: string) =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+const [page, browser, database] = await Promise.all([
+  servePage(),
+  launchChromium(),
+  createDatabase(),
+]);
+const server = await startServer(database.url);
+const {url, mailbox} = server;
+const faults: string[] = [];
+
+const openPhone = (user, look: PhoneOptions) =>
+  startPhone(browser, page.url, user, {
+    ...look,
+    storage: {...withPrinter(), ...look.storage},
+  });
+
+async function takeForReadme(owner) {
+  for (const {name, theme, scenes} of README_STRIPS) {
+    const phone = await openPhone(owner, {
+      theme,
+      size: {width: 390, height: 800},
+    });
+    const found = await tour(phone, [...scenes], {
+      folder: name,
+      wanted: () => true,
+    });
+    await saveStrip(
+      browser,
+      found.pictures,
+      inRepository(`docs/images/${name}.png`),
+    );
+    faults.push(...found.faults);
+    await phone.close();
+  }
+}
+
+async function takeSets(owner) {
+  await addExtremes(owner);
+  const params = {id: (await owner.me()).staff.id};
+  const users = {
+    nobody: async () => server,
+    newcomer: async () => (await newCompany(server)).owner,
+    // Phones that shared one sign-in would end it for each other.
+    async owner() {
+      const {inviteCode} = await owner.inviteStaff({params});
+      return {url, tokens: await newVisitor(url).signIn({body: {inviteCode}})};
+    },
+  };
+
+  for (const set of SETS.filter(set =>
+    parts.every(part => set.some(own => `${own}` === part)),
+  )) {
+    const [state, language, theme, size, textSize] = set;
+    const {user, shows, uncopied = false, arrange, unanswered} = STATES[state];
+    const folder = set.join('-');
+    const wanted = (scene: Scene) =>
+      shows(scene) && new RegExp(options.scenes).test(scene.name);
+    const scenesIn = (words: Phone['words']) =>
+      user === 'nobody'
+        ? signInScenes(words, mailbox.codeFor)
+        : [tradeScenes, recordScenes, reportScenes, settingsScenes].flatMap(
+            area => area(words),
+          );
+    if (!anyWanted(scenesIn(en), wanted)) continue;
+
+    const phone = await openPhone(await users[user](), {
+      language,
+      theme,
+      size: SIZES[size],
+      storage: {'switch:offline': String(uncopied)},
+    });
+    await arrange?.(phone, url);
+    await phone.enlargeText(textSize / 100);
+    const found = await tour(phone, scenesIn(phone.words), {
+      folder,
+      wanted,
+      unanswered,
+    });
+    await phone.close();
+
+    for (let at = 0; at < found.pictures.length; at += PER_SHEET)
+      await saveStrip(
+        browser,
+        found.pictures.slice(at, at + PER_SHEET),
+        inRepository(`screenshots/${folder}-${at / PER_SHEET + 1}.png`),
+      );
+    faults.push(...found.faults);
+    console.log(
+      `${folder}: ${found.pictures.length} pictures, ${found.faults.length} faults`,
+    );
+  }
+}
+
+try {
+  await seedDemo({url, readCode: mailbox.codeFor});
+  const owner = await signIn(server, DEMO_OWNER.address);
+  await (options.readme ? takeForReadme(owner) : takeSets(owner));
+} finally {
+  await browser.close();
+  await Promise.all([page.close(), server.stop()]);
+  await database.drop();
+}
+
+for (const fault of faults) console.error(fault);
+process.exitCode = faults.length > 0 ? 1 : 0;

@@ -1,0 +1,124 @@
+import {editorOn} from '../support/editor';
+import type {Phone} from '../support/browserPhone';
+import {LONG} from './extremes';
+import {
+  fetching,
+  fill,
+  goTo,
+  inSheet,
+  ofRecords,
+  row,
+  scene,
+  scrollTo,
+  tap,
+  type Step,
+} from './scene';
+
+export const addProduct =
+  (name: string, qty: string, discount?: string): Step =>
+  phone =>
+    editorOn(phone).addProduct(name, {qty, discount});
+
+export const choosePartner =
+  (name: string): Step =>
+  phone =>
+    editorOn(phone).choosePartner(name);
+
+/** Home, and everything between starting a document and finding it again. */
+export function tradeScenes(words: Phone['words']) {
+  const {common, home, editor, inspection, drafts, documents} = words;
+  const tiles = common.documentTiles;
+  const menu = tap(common.moreActions);
+
+  const sale = scene(
+    'sale-lines',
+    [
+      tap(tiles.sale),
+      choosePartner(LONG.partner),
+      addProduct('Oat milk 1 L', '24', '10'),
+      addProduct(LONG.product, '100'),
+      scrollTo(0),
+    ],
+    [
+      scene('line', tap(`${LONG.product}: 100`)),
+      scene('checkout', row(editor.checkout.name)),
+      scene('editor-menu', menu),
+      scene('delete-draft', [menu, tap(drafts.delete.action)]),
+      scene('draft-slip', tap(common.print)),
+      scene(
+        'inspection',
+        [menu, tap(editor.inspect), row(inspection.addOne)],
+        [scene('inspection-count', row(inspection.typeCount))],
+      ),
+      scene('hand-over', [menu, tap(editor.handOver)]),
+      scene('locked-draft', []),
+    ],
+  );
+
+  return [
+    fetching(
+      scene('home', goTo('Home'), [
+        scene('home-end', scrollTo(2000)),
+        scene('shortcuts', tap(home.shortcuts)),
+        scene('receive-draft', [tap(home.shortcuts), tap(home.receiveDraft)]),
+        fetching(
+          scene('sale', tap(tiles.sale), [
+            fetching(
+              scene('partner-picker', row(editor.partner.customer.label), [
+                scene('quick-partner', tap(words.partners.create.customer)),
+              ]),
+            ),
+            scene('warehouse-choice', row(editor.fields.warehouse)),
+            scene('sale-details', tap(common.more), [
+              fetching(scene('card-picker', inSheet(editor.fields.memberCard))),
+            ]),
+            ofRecords(
+              scene('product-results', fill(editor.addProduct, 'beans')),
+            ),
+            scene('quick-product', [
+              fill(editor.addProduct, 'Rooibos'),
+              tap(editor.createProduct),
+            ]),
+          ]),
+        ),
+        ofRecords(sale),
+        scene('return', tap(tiles.sale_return), [
+          scene('return-details', tap(common.more), [
+            fetching(scene('return-source', inSheet(editor.fields.source))),
+          ]),
+        ]),
+        scene('transfer', tap(tiles.transfer)),
+        scene('count', tap(tiles.count), [
+          scene('count-fill', tap(editor.count.fill)),
+        ]),
+        scene('receipt', tap(tiles.receipt), [
+          scene('receipt-amount', tap(editor.addAmount)),
+        ]),
+        scene('expense', tap(tiles.general_expense), [
+          scene('expense-amount', tap(editor.addAmount)),
+        ]),
+        scene('fund-transfer', tap(tiles.fund_transfer)),
+      ]),
+    ),
+    scene('drafts', goTo('Drafts'), [
+      scene('drafts-create', [menu, tap(drafts.create)]),
+    ]),
+    fetching(
+      scene('documents', goTo('Documents'), [
+        scene('documents-type', row(documents.filters.type)),
+        scene('documents-dates', row(documents.filters.dates)),
+        fetching(
+          ofRecords(
+            scene('document', row(LONG.partner), [
+              scene('void', tap(documents.void.action)),
+              scene('document-end', scrollTo(2000)),
+              scene('slip', tap(common.print), [
+                scene('printer-picker', row('Counter printer')),
+              ]),
+            ]),
+          ),
+        ),
+      ]),
+    ),
+  ];
+}

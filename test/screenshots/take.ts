@@ -37,11 +37,8 @@ const {values: options, positionals: parts} = parseArgs({
 const inRepository = (path: string) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-const [page, browser, database] = await Promise.all([
-  servePage(),
-  launchChromium(),
-  createDatabase(),
-]);
+const [page, browser] = await Promise.all([servePage(), launchChromium()]);
+const database = await createDatabase();
 const server = await startServer(database.url);
 const {url, mailbox} = server;
 const faults: string[] = [];

@@ -30,7 +30,7 @@ export const errors = {
       'This passes the customer’s credit limit of {{limit}}. {{available}} is left.',
     period_locked: 'The books are closed through {{date}}.',
     too_far_back:
-      'Too much stock has moved since that date to value it all again. Enter a correction with a recent date instead.',
+      'Too much stock has moved since that date. Correct it with a return or a count dated today.',
     too_large: 'This is too large to send.',
     rate_limited_one: 'Too many tries. Wait a minute and try again.',
     rate_limited_other: 'Too many tries. Wait {{count}} minutes and try again.',

@@ -34,7 +34,7 @@ export const errors: Translation<typeof source> = {
       'Supera el límite de crédito del cliente, de {{limit}}. Quedan {{available}}.',
     period_locked: 'Los libros están cerrados hasta el {{date}}.',
     too_far_back:
-      'Desde esa fecha hay demasiados movimientos para valorarlos todos de nuevo. Registra una corrección con fecha reciente.',
+      'Se han movido demasiadas existencias desde esa fecha. Corrígelo con una devolución o un recuento con fecha de hoy.',
     too_large: 'Es demasiado grande para enviarlo.',
     rate_limited_one:
       'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',

@@ -28,8 +28,7 @@ export const errors: Translation<typeof source> = {
     has_returns: '请先作废它的退货单：{{numbers}}。',
     credit_limit: '超出客户的信用额度 {{limit}}，剩余可用 {{available}}。',
     period_locked: '{{date}}及之前已结账。',
-    too_far_back:
-      '该日期之后的出入库太多，无法全部重算成本。请改用近期日期录入更正单据。',
+    too_far_back: '该日期之后的库存变动过多。请用今天的退货单或盘点单更正。',
     too_large: '内容太大，无法发送。',
     rate_limited_other: '尝试次数过多，请 {{count}} 分钟后再试。',
     internal: '服务器出错了，请重试。',

@@ -79,7 +79,7 @@ export async function buildServer({
   const keys = await createKeys(tokenSecret, clock);
   const live = await startLive(app, databaseUrl, pool, keys);
   const guard = await createGuard(app, pool, keys, rateLimit);
-  const serve = createServe(app, guard, live);
+  const serve = createServe(app, pool, guard, live);
   const context: Context = {
     serve,
     db: queryBuilder(pool),

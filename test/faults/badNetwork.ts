@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {createApiClient} from '../../dev/apiClient';
+import {sendPlainly} from '../support/plainHttp';
 
 const MOST_TRIES = 200;
 
@@ -16,17 +16,15 @@ export function badNetwork(nodes, dice, tally) {
     if (strikes('requests dropped', 0.03)) return;
     if (strikes('delays', 0.05)) await sleep(dice.below(30));
     const {url} = dice.one(nodes.filter(node => node.url));
-    let reply;
-    try {
-      const response = await createApiClient(url, tokens).send(name, request);
-      reply = {status: response.status, body: await response.json()};
-    } catch {
-      return tally('connections broken');
-    }
+    const reply = await sendPlainly({url, tokens}, name, request).catch(
+      () => {},
+    );
+    if (!reply) return tally('connections broken');
     if (reply.status === 503) return tally('answered 503');
     assert.ok(reply.status < 500, `${name} answered ${reply.status}`);
     if (strikes('delays', 0.05)) await sleep(dice.below(30));
-    return strikes('replies dropped', 0.05) ? undefined : reply;
+    if (strikes('replies dropped', 0.05)) return;
+    return {status: reply.status, body: JSON.parse(reply.bytes)};
   }
 
   /** Gives every reply that arrived for the last try: two, if it was repeated. */

@@ -5,13 +5,13 @@ import {createDatabase, queryOnce} from '../support/database';
 import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
 import {createCast, withIds} from '../support/stories/cast';
-import {storyOf} from '../support/stories/story';
+import {dayByDay, storyOf} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';
 
 const CLIENTS = 8;
-const STEPS_PER_COMPANY = 150;
+const STEPS_PER_COMPANY = 1000;
 
 /** Clients race through one story. Gives the number and status that each document was confirmed with. */
 async function trade(story, ids, send, onDocument) {
@@ -75,7 +75,11 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
   }
 
   while (counts.documents < documents) {
-    const story = storyOf(storyDice.below(2 ** 31), STEPS_PER_COMPANY);
+    const story = storyOf(
+      storyDice.below(2 ** 31),
+      Math.min(STEPS_PER_COMPANY, documents / 2),
+      dayByDay,
+    );
     if (storyDice.chance(0.5)) story.allowNegative = [];
     const {owner, company} = await newCompany(steadyServer);
     const ids = await createCast(owner, story.allowNegative);

@@ -162,16 +162,8 @@ test('one id from another company is refused wherever it stands, inside lines to
       if (!twinOf.has(value)) continue;
       tried.push(path.join('.'));
       const mixed = replaceAt(request, path, twinOf.get(value));
-      const {status, ok, text, label} = await attempt(owner, {
-        route,
-        request: mixed,
-      });
-      // A filter may instead match nothing.
-      if (ok && path[0] === 'query')
-        expect
-          .soft(text, label)
-          .not.toMatch(/"(items|rows)":\[\{|[A-Z]{2}\d{12}|Nerea|Khorasan/);
-      else expect.soft(status, label).toBe(404);
+      const {status, label} = await attempt(owner, {route, request: mixed});
+      expect.soft(status, label).toBe(404);
     }
 
   expect(tried).toContain('body.lines.0.productId');

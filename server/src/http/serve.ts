@@ -7,10 +7,12 @@ import type {
   FastifyRequest,
   RouteOptions,
 } from 'fastify';
+import type pg from 'pg';
 import type {Caller, Session} from '../auth/caller';
 import {lostToAnother} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
+import {requireOwnFilters} from './filters';
 import type {Guard} from './guard';
 
 type Identity<R extends Route> = R['access'] extends 'public'
@@ -76,7 +78,7 @@ async function retryingLosses<Done>(
 }
 
 export const createServe =
-  (app: FastifyInstance, guard: Guard, live: Live): Serve =>
+  (app: FastifyInstance, pool: pg.Pool, guard: Guard, live: Live): Serve =>
   (route, handler) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
     const options: RouteOptions = {
@@ -86,6 +88,8 @@ export const createServe =
       onRequest: route.access === 'public' ? [] : guard(route.access),
       async handler(request, reply) {
         const call = callOf(route, request, reply);
+        if (call.query && call.caller)
+          await requireOwnFilters(pool, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);
         const result = await retryingLosses(
           () => handler(call as unknown as Call<typeof route>),

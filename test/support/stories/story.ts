@@ -125,7 +125,7 @@ const returnOf =
     const date = shiftDay(source.date!, choose.below(4));
     return {
       sourceId: source.id,
-      date: date > LAST_DAY ? LAST_DAY : date,
+      date: date > LAST_DAY ? [LAST_DAY, source.date].sort()[1] : date,
       warehouseId: choose.one('shop', 'van'),
       ...settle(
         choose,
@@ -214,19 +214,28 @@ const TYPES = [
   'sale_return',
 ] as DocumentType[];
 
-function toSteps(choices: number[][]) {
+/** How many days after the first a step is dated. */
+type Calendar = (choose: Choose, index: number) => number;
+
+const inNoOrder: Calendar = choose => choose.below(DAYS);
+
+/** Five steps a day, a quarter of them back-dated, so that replays stay short however long the story. */
+export const dayByDay: Calendar = (choose, index) =>
+  Math.floor(index / 5) - (choose.below(4) ? 0 : 1 + choose.below(5));
+
+function toSteps(choices: number[][], calendar: Calendar) {
   const documents: DocumentRequest[] = [];
   return choices.map(chooser).map((choose, index): Step => {
     const roll = choose.below(100);
     if (roll < 14 && documents.length > 0)
-      return {void: choose.one(...documents).id};
+      return {void: choose.one(...documents.slice(-100)).id};
     if (roll >= 96)
       return {close: choose.one(null, shiftDay(FIRST_DAY, choose.below(3)))};
     const type = choose.one(...TYPES);
     const post = {
       id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
       type,
-      date: shiftDay(FIRST_DAY, choose.below(DAYS)),
+      date: shiftDay(FIRST_DAY, calendar(choose, index)),
       ...bodies[type](choose, documents.slice(-40)),
     };
     documents.push(post);
@@ -237,9 +246,13 @@ function toSteps(choices: number[][]) {
 const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
-/** Two weeks of all 11 types, entered in no order of date, with voids and closings. Some steps will be refused. */
-const stories = (length: number): fc.Arbitrary<Story> =>
-  fc.record({
+/** All 11 types, with voids and closings. Some steps will be refused. */
+export function storyOf(
+  seed: number,
+  length: number,
+  calendar = inNoOrder,
+): Story {
+  const stories = fc.record({
     allowNegative: fc.subarray<DocumentType>([
       'sale',
       'purchase',
@@ -247,9 +260,8 @@ const stories = (length: number): fc.Arbitrary<Story> =>
       'purchase_return',
     ]),
     steps: exactly(length, exactly(41, fc.noBias(fc.nat(999_999_999)))).map(
-      toSteps,
+      choices => toSteps(choices, calendar),
     ),
   });
-
-export const storyOf = (seed: number, length: number) =>
-  fc.sample(stories(length), {seed, numRuns: 1})[0]!;
+  return fc.sample(stories, {seed, numRuns: 1})[0]!;
+}

@@ -3,7 +3,6 @@ import {shiftDay, type Day} from '../dates/calendar';
 import {
   dec,
   max,
-  sum,
   ZERO,
   type Decimal,
   type DecimalSource,
@@ -45,17 +44,28 @@ export interface Debt {
 }
 
 /**
- * What is still open after the credit days. With none agreed, nothing is
- * overdue. Payments settle the oldest bills first, so it is whatever part of
- * the balance the newer bills do not account for.
+ * What is still open of the bills from before a day. Payments settle the oldest
+ * first, so it is whatever part of the balance the newer do not account for.
  */
-export function overdueOf(
-  {balance, bills}: Debt,
-  creditDays: number | null,
-  today: Day,
-) {
-  if (creditDays === null) return ZERO;
-  const since = shiftDay(today, -creditDays);
-  const newer = bills.filter(bill => bill.agesFrom >= since);
-  return max(ZERO, dec(balance).minus(sum(newer, bill => bill.amount)));
+function openBefore({balance, bills}: Debt, day: Day) {
+  let open = dec(balance);
+  for (const bill of bills)
+    if (bill.agesFrom >= day) open = open.minus(bill.amount);
+  return max(ZERO, open);
 }
+
+/** What of a debt is still open on `today` after its credit days. With none agreed, nothing is overdue. */
+export function overdueOn(today: Day) {
+  // Thousands of debtors share a few terms, and the calendar is the slow part.
+  const dueDays: Record<number, Day> = {};
+  return (debt: Debt, creditDays: number | null) =>
+    creditDays === null
+      ? ZERO
+      : openBefore(
+          debt,
+          (dueDays[creditDays] ??= shiftDay(today, -creditDays)),
+        );
+}
+
+export const overdueOf = (debt: Debt, creditDays: number | null, today: Day) =>
+  overdueOn(today)(debt, creditDays);

@@ -1,7 +1,7 @@
 import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, sum} from '@stockslip/core/numbers/decimal';
-import {agesOf} from '@stockslip/core/reports/ages';
+import {agesOn} from '@stockslip/core/reports/ages';
 import type {ReportRequest} from '@stockslip/core/reports/request';
 import {billsOf} from '@stockslip/core/warnings/ageing';
 import {entriesUpTo, groupBy, type Fold, type ReportSource} from './source';
@@ -46,7 +46,7 @@ const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
       };
       const creditDays =
         source.records.partners.get(about.partnerId ?? '')?.creditDays ?? null;
-      return {about, figures: agesOf(debt, creditDays, request.to)};
+      return {about, figures: agesOn(request.to)(debt, creditDays)};
     },
   );
 

@@ -94,18 +94,26 @@ export function listing(
   const value = sort === 'name' ? place : ofRow(sort);
 
   const beyond = {asc: sql`>`, desc: sql`<`};
-  const fromValue = after
-    ? sql`${value} ${beyond[order]}= ${after[0]}`
-    : sql`true`;
-  const pastPlace = after
-    ? sql`(${value} <> ${after[0]} or ${place} ${beyond[placeOrder]} ${after[1]})`
-    : sql`true`;
+  const [fromValue, pastValue, pastPlace] = after
+    ? [
+        sql`${value} ${beyond[order]}= ${after[0]}`,
+        sql`${value} ${beyond[order]} ${after[0]}`,
+        sql`${place} ${beyond[placeOrder]} ${after[1]}`,
+      ]
+    : [sql`true`, sql`true`, sql`true`];
   const byValue = sql`order by ${value} ${sql.raw(order)}`;
   const page = sql`
-    where ${fromValue} and ${pastPlace} ${byValue}, ${place} ${sql.raw(placeOrder)} limit ${limit ?? null}`;
+    where ${fromValue} and (${pastValue} or ${pastPlace})
+    ${byValue}, ${place} ${sql.raw(placeOrder)} limit ${limit ?? null}`;
 
-  // Sorting as far as is possible without names lets PostgreSQL look up only those of the page.
-  const unnamed = ofDocuments ? page : sql`where ${fromValue} ${byValue}`;
+  /** Gets as near to the page as is possible without names, so that few are looked up and few rows sorted. */
+  function narrowed() {
+    if (!limit || sort === 'name') return sql``;
+    if (ofDocuments) return page;
+    const lastValue = sql`(select ${value} from (${rows}) r where ${pastValue} ${byValue} offset ${limit - 1} limit 1)`;
+    return sql`where ${fromValue} and (${value} ${beyond[order]} ${lastValue}) is not true ${byValue}`;
+  }
+
   const records = recordsOf(report);
   const joins = records.map(
     subject => sql`
@@ -118,6 +126,6 @@ export function listing(
   ];
   return sql`
     select ${sql.join(columns)}, ${place} as place
-    from (select * from (${rows}) r ${sort === 'name' ? sql`` : unnamed}) r ${sql.join(joins, sql``)}
+    from (select * from (${rows}) r ${narrowed()}) r ${sql.join(joins, sql``)}
     ${page}`;
 }

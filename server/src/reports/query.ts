@@ -17,7 +17,7 @@ export interface ReportQuery {
   openings?: Sql;
   /** The ids of its subjects and its unrounded figures. Rows of documents add `place`, their posting order. */
   rows: Sql;
-  /** The same figures by `date`, where that is quicker to total than the rows are. */
+  /** The same figures by `date`, where that is quicker to total than the rows are. The rows may read it as `days`. */
   days?: Sql;
   /** The totals that are not plain sums. */
   totals?: Partial<Record<Figure, Sql>>;

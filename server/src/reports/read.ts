@@ -24,22 +24,21 @@ import type {ReportQuery, Scope, Sql} from './query';
 
 type PlacedRow = ReportRow & {place: Position[1]};
 
-const tables = ({openings, rows, days}: ReportQuery) => sql`
-  with ${openings ? sql`openings as (${openings}),` : sql``}
-    found as (${rows}),
-    summed as ${days ? sql`(${days})` : sql`not materialized (table found)`}`;
-
-function shownRows(
-  scope: Scope,
-  page: {after?: Position; limit?: number} = {},
-) {
+/** `found` has the rows as they are summed, and `listed` as they are shown. Totals are taken from `summed`. */
+function tables(scope: Scope, {openings, rows, days}: ReportQuery) {
   const report = reports[scope.name];
   const all = roundedRows(report);
-  const kept = report.top
-    ? listing(scope, all, {...report.sorting, limit: report.top})
-    : all;
-  return listing(scope, kept, {...scope, ...page});
+  const top =
+    report.top && listing(scope, all, {...report.sorting, limit: report.top});
+  return sql`
+    with ${openings ? sql`openings as (${openings}),` : sql``}
+      ${days ? sql`days as (${days}),` : sql``}
+      found as (${rows}),
+      listed as ${top ? sql`(${top})` : sql`not materialized (${all})`},
+      summed as not materialized (table ${days ? sql`days` : sql`found`})`;
 }
+
+const listed = sql`table listed`;
 
 function totals({name}: Scope, query: ReportQuery) {
   const columns = totalsOf(reports[name]).map(figure => {
@@ -49,7 +48,10 @@ function totals({name}: Scope, query: ReportQuery) {
   return sql`select ${sql.join(columns)} from summed`;
 }
 
-function chartPoints(scope: Scope) {
+function chartPoints(
+  scope: Scope,
+  {after, limit}: {after?: Position; limit: number},
+) {
   const report = reports[scope.name];
   const {chart, subjects} = report;
   if (!chart || chart.kind === 'ages') return sql`select where false`;
@@ -60,11 +62,18 @@ function chartPoints(scope: Scope) {
       select date as label, ${rounded(chart.figure, sql`sum(${figure})`)}::text as value
       from summed group by date having sum(${figure}) <> 0 order by date`;
   }
-  const largest = listing(scope, roundedRows(report), {
-    sort: chart.figure,
-    order: 'desc',
-    limit: SHARES,
-  });
+  const headsPage =
+    !after &&
+    limit >= SHARES &&
+    scope.sort === chart.figure &&
+    scope.order === 'desc';
+  const largest = headsPage
+    ? sql`table page limit ${SHARES}`
+    : listing(scope, listed, {
+        sort: chart.figure,
+        order: 'desc',
+        limit: SHARES,
+      });
   return sql`
     select ${sql.ref(`${subjects[0]}Name`)} as label, ${figure}::text as value
     from (${largest}) largest where ${figure} > 0`;
@@ -95,13 +104,15 @@ export async function readPage(
   const asText = reports[name].figures.map(
     figure => sql`${sql.ref(figure)}::text`,
   );
-  const page = sql`select *, ${sql.join(asText)} from (${shownRows(scope, {after, limit: limit + 1})}) shown`;
+  const page = listing(scope, listed, {...scope, after, limit: limit + 1});
+  const rows = sql`select *, ${sql.join(asText)} from page`;
+  const chart = chartPoints(scope, {after, limit});
 
   const found = await db
     .selectFrom(
       sql<Omit<ReportPage, 'rows'> & {rows: PlacedRow[]}>`(
-        ${tables(query)}
-        select ${asArray(page)} as rows, ${asArray(chartPoints(scope))} as chart, to_json(totals) as totals
+        ${tables(scope, query)}, page as (${page})
+        select ${asArray(rows)} as rows, ${asArray(chart)} as chart, to_json(totals) as totals
         from (${totals(scope, query)}) totals
       )`.as('report'),
     )
@@ -122,11 +133,11 @@ export async function* readWhole(
   const query = await queries[scope.name](scope, db);
   for await (const rows of readInBatches(
     db,
-    sql<ReportRow>`${tables(query)} ${shownRows(scope)}`,
+    sql<ReportRow>`${tables(scope, query)} ${listing(scope, listed, scope)}`,
   ))
     yield {rows};
   const summed =
-    await sql<ReportFigures>`${tables(query)} ${totals(scope, query)}`.execute(
+    await sql<ReportFigures>`${tables(scope, query)} ${totals(scope, query)}`.execute(
       db,
     );
   for (const figures of summed.rows) yield {totals: figures};

@@ -13,18 +13,24 @@ interface Reach {
 }
 
 /** The recent bills and the opening balance of the partner called `p`: core's `billsOf`, summed in SQL. */
-export const billsOfPartner = ({side, at, days}: Reach) => sql<Bill[]>`(
-  select coalesce(json_agg(json_build_object('agesFrom', ages_from, 'amount', amount::text)), '[]')
-  from (
-    select ages_from, sum(amount) as amount
+export function billsOfPartner({side, at, days}: Reach) {
+  const entries = sql`
+    select coalesce(bill_id, document_id) as bill, ages_from, billed - paid - waived as amount
+    from partner_entries where company_id = p.company_id and partner_id = p.id and side = ${side}`;
+  return sql<Bill[]>`(
+    select coalesce(json_agg(json_build_object('agesFrom', ages_from, 'amount', amount::text)), '[]')
     from (
-      select min(e.ages_from) as ages_from, sum(e.billed - e.paid - e.waived) as amount
-      from partner_entries e
-      where e.company_id = p.company_id and e.partner_id = p.id and e.side = ${side}
-        and (e.date = ${OPENING_DAY}
-          or e.date between ${at}::date - (p.credit_days + ${days}) and ${at})
-      group by coalesce(e.bill_id, e.document_id)
-    ) bills
-    where amount > 0 group by ages_from
-  ) by_day
-)`;
+      select ages_from, sum(amount) as amount
+      from (
+        select min(ages_from) as ages_from, sum(amount) as amount
+        from (
+          ${entries} and date = ${OPENING_DAY}
+          union all
+          ${entries} and date between ${at}::date - (p.credit_days + ${days}) and ${at}
+        ) entries
+        group by bill
+      ) bills
+      where amount > 0 group by ages_from
+    ) by_day
+  )`;
+}

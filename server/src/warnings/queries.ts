@@ -23,14 +23,18 @@ export async function readWarnings(
   const {rows} = await sql<Omit<Warning, 'message'> & {seq: string}>`
     select w.id, w.seq, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit,
       ${sql.raw(isoTime('w.created_at'))} as created_at
-    from warnings w, lateral (
+    from (
+      select * from warnings
+      where company_id = ${companyId} and not resolved and kind = any(${kinds})
+        and ${before ? sql`seq < ${before}` : sql`true`}
+      -- Put in order first, so that only the page's names are looked up.
+      order by seq desc
+    ) w, lateral (
       select name, unit, search from products where company_id = w.company_id and id = w.ref_id
       union all
       select name, null, search from partners where company_id = w.company_id and id = w.ref_id
     ) subject
-    where w.company_id = ${companyId} and not w.resolved and w.kind = any(${kinds})
-      and ${before ? sql`w.seq < ${before}` : sql`true`}
-      and ${matches('subject.search', plainReadings(q))}
+    where ${matches('subject.search', plainReadings(q))}
     order by w.seq desc limit ${limit}`.execute(db);
   return rows;
 }

@@ -1,4 +1,6 @@
+import type {Partner, Product} from '@stockslip/core/api/records';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
+import type {Debt} from '@stockslip/core/warnings/ageing';
 import {
   debtBreach,
   stockBreach,
@@ -6,8 +8,8 @@ import {
 } from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
+import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
-import {inBatches} from '../records/batches';
 import {changedBetween, leadsTo, markNow} from '../sync/marks';
 import {billsOfPartner} from './bills';
 
@@ -16,60 +18,48 @@ export const totalHeld = sql<string>`(
   select coalesce(sum(qty), 0) from stock where company_id = p.company_id and product_id = p.id
 )`;
 
-async function findTouched(
-  db: Db,
+const SUBJECTS_AT_ONCE = 2000;
+
+type StockedProduct = Pick<
+  Product,
+  'id' | 'active' | 'minStock' | 'maxStock'
+> & {qty: string};
+type Debtor = Pick<Partner, 'id' | 'creditDays'> & Debt;
+
+// Warnings are listed newest first, so those raised together then read from A to Z.
+const inOrderOfRaising = sql`order by sort_name desc`;
+
+// "offset 0" keeps it as one look-up a product, however many the planner expects.
+const touchedProducts = (
   companyId: string,
   changed: RawBuilder<boolean>,
-  dayTurned: boolean,
-) {
-  const ids = async (query: RawBuilder<{id: string}>) =>
-    (await query.execute(db)).rows.map(({id}) => id);
-  return Promise.all([
-    ids(sql`
-      select id from products where company_id = ${companyId} and ${changed}
-      union select product_id from stock where company_id = ${companyId} and ${changed}`),
-    ids(sql`
-      select id from partners
-      where company_id = ${companyId} and (${changed} or ${dayTurned} and receivable > 0)
-      union select ref_id from warnings
-      where ${dayTurned} and company_id = ${companyId} and kind = 'overdue' and not resolved`),
-  ]);
-}
+) => sql<StockedProduct>`
+  select p.id, active, min_stock, max_stock, ${totalHeld} as qty
+  from (
+    select id from products where company_id = ${companyId} and ${changed}
+    union select product_id from stock where company_id = ${companyId} and ${changed}
+    order by id
+  ) touched, lateral (
+    select * from products where company_id = ${companyId} and id = touched.id offset 0
+  ) p
+  ${inOrderOfRaising}`;
 
-async function stockBreaches(db: Db, companyId: string, ids: string[]) {
-  const products = await db
-    .selectFrom('products as p')
-    .select(['id', 'active', 'minStock', 'maxStock', totalHeld.as('qty')])
-    .where('companyId', '=', companyId)
-    .where(
-      sql<boolean>`id = any(${ids}) and coalesce(min_stock, max_stock) is not null`,
-    )
-    // Warnings are listed newest first, so those raised together then read from A to Z.
-    .orderBy('sortName', 'desc')
-    .execute();
-  return products.flatMap(product => stockBreach(product, product.qty) ?? []);
-}
-
-async function debtBreaches(
-  db: Db,
+function touchedDebtors(
   companyId: string,
-  ids: string[],
+  changed: RawBuilder<boolean>,
   today: Day,
 ) {
   // A document may be dated tomorrow, and then is not yet part of the debt.
-  const balance = sql<string>`receivable - (
+  const balance = sql`receivable - (
     select coalesce(sum(billed - paid - waived), 0) from partner_entries
     where company_id = p.company_id and partner_id = p.id and side = 'receivable' and date > ${today}
   )`;
   const bills = billsOfPartner({side: 'receivable', at: today, days: 0});
-  const debtors = await db
-    .selectFrom('partners as p')
-    .select(['id', 'creditDays', balance.as('balance'), bills.as('bills')])
-    .where('companyId', '=', companyId)
-    .where(sql<boolean>`id = any(${ids}) and credit_days is not null`)
-    .orderBy('sortName', 'desc')
-    .execute();
-  return debtors.flatMap(debtor => debtBreach(debtor, debtor, today) ?? []);
+  return sql<Debtor>`
+    select id, credit_days, ${balance} as balance, ${bills} as bills
+    from partners p
+    where company_id = ${companyId} and ${changed}
+    ${inOrderOfRaising}`;
 }
 
 /** Makes `breaches` the only open warnings about these products or partners. */
@@ -119,30 +109,30 @@ export async function refreshWarnings(
   ]);
   const day = dayIn(company.timeZone, now);
   const since = last && leadsTo(last.mark, mark) ? last.mark : null;
-  const [productIds, partnerIds] = await findTouched(
-    db,
-    companyId,
-    changedBetween(since, mark),
-    day !== last?.day,
-  );
-  if (productIds.length + partnerIds.length === 0) return;
+  const changed = changedBetween(since, mark);
+  // On a new day, any debt may have fallen due.
+  const aged = day === last?.day ? changed : sql<boolean>`true`;
 
-  for (const ids of inBatches(productIds))
-    await storeBreaches(
-      db,
-      companyId,
-      ids,
-      await stockBreaches(db, companyId, ids),
-      now,
-    );
-  for (const ids of inBatches(partnerIds))
-    await storeBreaches(
-      db,
-      companyId,
-      ids,
-      await debtBreaches(db, companyId, ids, day),
-      now,
-    );
+  let examinedAny = false;
+  async function examine<Subject extends {id: string}>(
+    subjects: RawBuilder<Subject>,
+    breachOf: (subject: Subject) => Breach | undefined,
+  ) {
+    for await (const batch of readInBatches(db, subjects, SUBJECTS_AT_ONCE)) {
+      const ids = batch.map(({id}) => id);
+      const breaches = batch.flatMap(subject => breachOf(subject) ?? []);
+      await storeBreaches(db, companyId, ids, breaches, now);
+      examinedAny = true;
+    }
+  }
+  await examine(touchedProducts(companyId, changed), product =>
+    stockBreach(product, product.qty),
+  );
+  await examine(touchedDebtors(companyId, aged, day), debtor =>
+    debtBreach(debtor, debtor, day),
+  );
+  if (!examinedAny) return;
+
   await db
     .insertInto('warningChecks')
     .values({companyId, mark, day})

@@ -26,6 +26,9 @@ test.each([
   [{status: 'voided'}, ['SO202603030002']],
   [{number: 'so20260304'}, ['SO202603040001']],
   [{number: '0002'}, ['SO202603030002']],
+  [{number: '30002'}, ['SO202603030002']],
+  [{number: 'o20260302'}, ['SO202603020001']],
+  [{q: '0304000'}, ['SO202603040001']],
   [{number: '%'}, []],
   [{q: 'HILL est'}, ['PO202603010001']],
 ])('documents are found by %j', async (query, found) => {

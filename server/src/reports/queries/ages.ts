@@ -1,8 +1,8 @@
 import type {Side} from '@stockslip/core/documents/types';
-import {AGED_DAYS, agesOf} from '@stockslip/core/reports/ages';
+import {AGED_DAYS, agesOn} from '@stockslip/core/reports/ages';
 import {AGE_FIGURES, type Figure} from '@stockslip/core/reports/columns';
 import type {DecimalSource} from '@stockslip/core/numbers/decimal';
-import {overdueOf, type Debt} from '@stockslip/core/warnings/ageing';
+import {overdueOn, type Debt} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
 import {readInBatches} from '../../db/batches';
 import type {Db} from '../../db/database';
@@ -15,6 +15,11 @@ interface Debtor extends Debt {
   creditDays: number | null;
 }
 
+const DEBTORS_AT_ONCE = 1000;
+
+/** Ids and figures need none of the escaping that pg would spend its time on. */
+const listOf = (values: string[]) => `{${values.join()}}`;
+
 /**
  * A table `aged` of the partners with a balance, and the figures that core's
  * ageing rule gives each from their bills up to `days` past due. It goes back
@@ -24,7 +29,7 @@ async function agedDebts<Name extends Figure>(
   db: Db,
   scope: Scope,
   {side, days, figures}: {side: Side; days: number; figures: readonly Name[]},
-  age: (debtor: Debtor) => Record<Name, DecimalSource>,
+  age: (debt: Debt, creditDays: number | null) => Record<Name, DecimalSource>,
 ) {
   const bills = billsOfPartner({side, at: scope.to, days});
   const debtors = sql<Debtor>`
@@ -34,16 +39,18 @@ async function agedDebts<Name extends Figure>(
     join partners p on company_id = ${scope.companyId} and id = partner_id`;
 
   const ids: string[] = [];
-  const aged: Record<Name, DecimalSource>[] = [];
-  for await (const batch of readInBatches(db, debtors)) {
-    ids.push(...batch.map(debtor => debtor.partnerId));
-    aged.push(...batch.map(age));
+  const columns = figures.map(figure => ({figure, values: [] as string[]}));
+  for await (const batch of readInBatches(db, debtors, DEBTORS_AT_ONCE)) {
+    for (const debtor of batch) {
+      const aged = age(debtor, debtor.creditDays);
+      ids.push(debtor.partnerId);
+      for (const {figure, values} of columns)
+        values.push(aged[figure].toString());
+    }
   }
-  const columns = figures.map(
-    figure => sql`${aged.map(row => row[figure].toString())}::numeric[]`,
-  );
+  const arrays = columns.map(({values}) => sql`${listOf(values)}::numeric[]`);
   const names = sql.join(figures.map(sql.ref));
-  return sql`unnest(${ids}::uuid[], ${sql.join(columns)}) aged (partner_id, ${names})`;
+  return sql`unnest(${listOf(ids)}::uuid[], ${sql.join(arrays)}) aged (partner_id, ${names})`;
 }
 
 export const debtAges =
@@ -53,19 +60,20 @@ export const debtAges =
       db,
       scope,
       {side, days: AGED_DAYS, figures: [...AGE_FIGURES, 'balance']},
-      debtor => agesOf(debtor, debtor.creditDays, scope.to),
+      agesOn(scope.to),
     );
     return {rows: sql`select * from ${aged}`};
   };
 
 export const partnerBalances: QueryOf = async (scope, db) => {
+  const overdueOf = overdueOn(scope.to);
   const aged = await agedDebts(
     db,
     scope,
     {side: 'receivable', days: 0, figures: ['receivable', 'overdue']},
-    debtor => ({
-      receivable: debtor.balance,
-      overdue: overdueOf(debtor, debtor.creditDays, scope.to),
+    (debt, creditDays) => ({
+      receivable: debt.balance,
+      overdue: overdueOf(debt, creditDays),
     }),
   );
   return {

@@ -1,10 +1,10 @@
 import {sql} from 'kysely';
-import type {ReportQuery, Scope} from '../query';
+import type {QueryOf} from '../query';
 import {debtEntries} from './debts';
-import {countEntries, heldAtEnd, profitByDay} from './goods';
+import {countEntries, profitByDay, stockValueAtEnd} from './goods';
 import {categoryLines} from './vouchers';
 
-export const dashboard = (scope: Scope): ReportQuery => ({
+export const dashboard: QueryOf = async (scope, db) => ({
   rows: sql`
     select date, coalesce(amount, 0) as sales, coalesce(profit, 0) as gross_profit,
       coalesce(corrections, 0) as corrections, coalesce(receipts, 0) as receipts, coalesce(waived, 0) as waived,
@@ -19,5 +19,5 @@ export const dashboard = (scope: Scope): ReportQuery => ({
     full join (
       select date, sum(value) as count_difference from ${countEntries(scope)} group by date
     ) counted using (date)`,
-  totals: {stockValue: sql`(select sum(value) from ${heldAtEnd(scope)})`},
+  totals: {stockValue: await stockValueAtEnd(scope, db)},
 });

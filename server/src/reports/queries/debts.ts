@@ -16,14 +16,14 @@ export const debtEntries = (scope: Scope, side: Side) =>
 
 /** Each partner's balance at the end of a day: today's, less what has moved since. */
 export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
-  select partner_id, sum(balance) as balance
-  from (
-    select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
-    union all
-    select partner_id, paid + waived - billed from partner_entries
-    where ${matching(scope, byEntry)} and side = ${side} and date > ${day}
-  ) parts
-  group by partner_id having sum(balance) <> 0`;
+  select * from (
+    select id as partner_id, ${sql.ref(side)} - coalesce(moved, 0) as balance
+    from partners left join (
+      select partner_id, sum(billed - paid - waived) as moved from partner_entries
+      where ${matching(scope, byEntry)} and side = ${side} and date > ${day} group by partner_id
+    ) since on partner_id = id
+    where ${matching(scope, {partnerId: 'id'})}
+  ) balances where balance <> 0`;
 
 const openingDebts = (scope: Scope, side: Side) =>
   debtsAt(scope, side, shiftDay(scope.from, -1));

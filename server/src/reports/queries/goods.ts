@@ -1,6 +1,13 @@
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
-import {matching, within, type ReportQuery, type Scope} from '../query';
+import type {Db} from '../../db/database';
+import {
+  matching,
+  within,
+  type QueryOf,
+  type ReportQuery,
+  type Scope,
+} from '../query';
 
 const byEntry = {
   productId: 'product_id',
@@ -25,35 +32,34 @@ const profitSums = sql`
   coalesce(sum(correction) filter (where correction <> 0), 0) as corrections`;
 
 /** Splits `sums` into a row for what was sold and one for its cost correction. */
-const parts = sql`lateral (values
-  (false, sums.qty, sums.amount, sums.cost, sums.amount - sums.cost),
-  (true, 0, 0, sums.corrections, -sums.corrections)
-) part (correction, qty, amount, cost, profit)`;
+const parts = sql`lateral (
+  select false as correction, qty, amount, cost, amount - cost as profit
+  union all
+  select true, 0.0, 0.0, corrections, -corrections where corrections <> 0
+) part`;
 
 export const profitByDay = (scope: Scope) => sql`
   select date, qty, amount, corrections, cost + corrections as cost, amount - cost - corrections as profit
   from (select date, ${profitSums} from ${profitEntries(scope)} group by date) sums`;
 
+/** Lines are summed a day at a time, so that a page by date reads only its own days. */
 export const salesDetail = (scope: Scope): ReportQuery => ({
+  days: profitByDay(scope),
   rows: sql`
     select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place, part.*
-    from (
-      select date, seq, line_no, document_id, product_id, partner_id, ${profitSums},
+    from (select date from days order by date ${sql.raw(scope.order)}) day, lateral (
+      select seq, line_no, document_id, product_id, partner_id, ${profitSums},
         sum(weight) filter (where ${isSale}) > 0 as sold
-      from ${profitEntries(scope)}
-      group by date, seq, line_no, document_id, product_id, partner_id
-      -- In the order of the index, a page by date reads only its own entries.
-      ${scope.sort === 'date' ? sql`order by date ${sql.raw(scope.order)}, seq ${sql.raw(scope.order)}` : sql``}
+      from ${profitEntries(scope)} and date = day.date
+      group by seq, line_no, document_id, product_id, partner_id
     ) sums, ${parts}
-    where case when correction then corrections <> 0 else sold end`,
-  days: profitByDay(scope),
+    where correction or sold`,
 });
 
 export const productRanking = (scope: Scope): ReportQuery => ({
   rows: sql`
     select product_id, part.*
-    from (select product_id, ${profitSums} from ${profitEntries(scope)} group by product_id) sums, ${parts}
-    where not correction or corrections <> 0`,
+    from (select product_id, ${profitSums} from ${profitEntries(scope)} group by product_id) sums, ${parts}`,
 });
 
 export const topSales = (scope: Scope): ReportQuery => ({
@@ -81,26 +87,42 @@ export const countDifferences = (scope: Scope): ReportQuery => ({
     having sum(qty) <> 0`,
 });
 
-/** Stock at the end of the range, reached from the nearer end of the books: their start, or what is held now. */
-export function heldAtEnd(scope: Scope) {
-  const isEarly = sql`(
-    select coalesce(${scope.to} <= min(date) + (max(date) - min(date)) / 2, false)
-    from documents where company_id = ${scope.companyId}
-  )`;
+/** The tables that add up to the stock at the end of the range, from the nearer end of the books: their start, or what is held now. */
+async function heldAtEnd(scope: Scope, db: Db) {
+  const {isEarly} = await db
+    .selectFrom('documents')
+    .select(
+      sql<
+        boolean | null
+      >`${scope.to} < min(date) + (max(date) - min(date)) / 2`.as('isEarly'),
+    )
+    .where('companyId', '=', scope.companyId)
+    .executeTakeFirstOrThrow();
   const own = matching(scope, byEntry);
-  return sql`(
-    select warehouse_id, product_id, qty, value from stock_entries
-    where ${isEarly} and ${own} and date <= ${scope.to}
-    union all
-    select warehouse_id, product_id, qty, value from stock where not ${isEarly} and ${own}
-    union all
-    select warehouse_id, product_id, -qty, -value from stock_entries
-    where not ${isEarly} and ${own} and date > ${scope.to}
-  ) held`;
+  return isEarly
+    ? [
+        sql`select warehouse_id, product_id, qty, value from stock_entries where ${own} and date <= ${scope.to}`,
+      ]
+    : [
+        sql`select warehouse_id, product_id, qty, value from stock where ${own}`,
+        sql`select warehouse_id, product_id, -qty as qty, -value as value from stock_entries where ${own} and date > ${scope.to}`,
+      ];
+}
+
+export async function stockValueAtEnd(scope: Scope, db: Db) {
+  const sums = (await heldAtEnd(scope, db)).map(
+    held => sql`(select coalesce(sum(value), 0) from (${held}) held)`,
+  );
+  return sql.join(sums, sql` + `);
 }
 
 export const stockBy =
-  (subject: 'warehouse_id' | 'product_id') =>
-  (scope: Scope): ReportQuery => ({
-    rows: sql`select ${sql.ref(subject)}, sum(qty) as qty, sum(value) as value from ${heldAtEnd(scope)} group by 1`,
-  });
+  (subject: 'warehouse_id' | 'product_id'): QueryOf =>
+  async (scope, db) => {
+    const held = sql.join(await heldAtEnd(scope, db), sql` union all `);
+    // With a group for nearly every row, sorting is quicker than the hash table that the planner would choose.
+    const order = subject === 'product_id' ? sql`order by product_id` : sql``;
+    return {
+      rows: sql`select ${sql.ref(subject)}, sum(qty) as qty, sum(value) as value from (${held} ${order}) held group by 1`,
+    };
+  };

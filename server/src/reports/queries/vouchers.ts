@@ -25,10 +25,14 @@ export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
   const types = DOCUMENT_TYPES.filter(
     type => documentTypes[type].category === kind,
   );
+  // "offset 0" keeps it as one look-up a document. The planner would rather read every line ever posted.
   return sql`
-    select date, document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
-    from documents join document_lines using (company_id)
-    where ${posted(scope)} and type in (${sql.join(types)}) and document_id = id and category_id is not null`;
+    select date, id as document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
+    from documents d, lateral (
+      select line_no, category_id, amount from document_lines
+      where company_id = d.company_id and document_id = d.id and category_id is not null offset 0
+    ) lines
+    where ${posted(scope)} and type in (${sql.join(types)})`;
 }
 
 export const ownSales = (scope: Scope): ReportQuery => ({

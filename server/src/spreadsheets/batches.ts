@@ -1,1 +1,0 @@
-export {readInBatches as inBatches} from '../db/batches';

@@ -363,6 +363,39 @@ describe('signing in and out', () => {
   });
 });
 
+test('a try without a network leaves the waiting drafts in their order', async () => {
+  const {phone, app, draft, id} = await phoneWithSale();
+  const later = {...draft, id: crypto.randomUUID()};
+  await app.dispatch(putDraft(later));
+  app.dispatch(note(later.id, 'Written second'));
+  const order = () => app.drafts().map(each => each.id);
+  const before = order();
+
+  phone.online = false;
+  await app.dispatch(post(id));
+  expect(app.entry(id).draft.savedAt).toBe(draft.savedAt);
+  expect(order()).toEqual(before);
+});
+
+test('a posted draft stays locked when its repeat is turned away', async () => {
+  const {phone, app, id, posted} = await phoneWithSale();
+  phone.fault = loseReply;
+  await app.dispatch(post(id));
+
+  phone.fault = on(POST, async () => ({
+    status: 429,
+    headers: {'content-type': 'application/json'},
+    config: {},
+    data: {error: {code: 'rate_limited', message: 'Too many requests'}},
+  }));
+  expect(await app.dispatch(deleteDraft(id))).toEqual({kind: 'offline'});
+  expect(app.entry(id).draft.sendState).toBe('unanswered');
+
+  phone.mend();
+  expect(await app.dispatch(settleDraft(id))).toMatchObject({kind: 'posted'});
+  expect(await posted()).toHaveLength(1);
+});
+
 test('Post tapped twice sends once', async () => {
   const {app, id} = await phoneWithSale();
   const outcomes = await Promise.all([

@@ -21,6 +21,7 @@ import {
   type ProductFilter,
   type Slice,
 } from './search';
+import {qtyIn} from './stockLevels';
 import {
   eraseAll,
   LIST_TOPICS,
@@ -112,6 +113,17 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
     stock: (productIds: readonly string[]) => readStock(db, productIds),
+    /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
+    async bookQuantities(
+      productIds: readonly string[],
+      warehouseId?: string | null,
+    ) {
+      const {pulledAt} = await readProgress(db);
+      const stock = pulledAt ? [...(await readStock(db, productIds))] : [];
+      return new Map(
+        stock.map(([id, levels]) => [id, qtyIn(levels, warehouseId)]),
+      );
+    },
     heldIn: (warehouseId: string, limit: number) =>
       searchProducts(db, {heldIn: warehouseId}, {limit}),
     searchProducts: (filter: ProductFilter, slice: Slice) =>

@@ -36,13 +36,15 @@ test('a long pull shows progress, and what has arrived can be used', async () =>
     .mockReturnValueOnce(second.promise);
 
   const pulling = puller.pull();
-  await vi.waitFor(() => expect(fetchPage).toHaveBeenCalledWith('after a'));
-  expect(puller.status()).toEqual({pulledAt: null, progress: 0.25});
+  await expect.poll(puller.status).toEqual({pulledAt: null, progress: 0.25});
+  expect(fetchPage).toHaveBeenCalledWith('after a');
+  expect((await catalogue.bookQuantities(['a'])).get('a')).toBeUndefined();
   expect(await catalogue.findByCode('a')).not.toBeNull();
 
   second.resolve(aPage());
   await pulling;
   expect(puller.status()).toEqual({pulledAt: NOW, progress: null});
+  expect((await catalogue.bookQuantities(['a'])).get('a')).toBe('0.000');
 });
 
 test('after a restart, a pull that was cut short goes on from its last page', async () => {

@@ -57,25 +57,32 @@ export function createPuller({
     return stored;
   }
 
-  async function pullPages() {
-    let {cursor, pulledAt} = stored ?? (await load());
-    let received = 0;
-    while (!stopped) {
-      const askedAt = clock.now().toISOString();
-      const page = await fetchPage(cursor);
-      if (stopped) return;
+  const ask = async (cursor?: string) => ({
+    askedAt: clock.now().toISOString(),
+    page: await fetchPage(cursor),
+  });
 
-      const last = page.remaining === 0;
+  async function pullPages() {
+    const start = stored ?? (await load());
+    let {pulledAt} = start;
+    let received = 0;
+    let asking = stopped ? undefined : ask(start.cursor);
+    while (asking) {
+      const {askedAt, page} = await asking;
+      if (stopped) return;
+      // The next page travels while this one is stored. If it fails, that is met in its turn.
+      asking = page.remaining > 0 ? ask(page.cursor) : undefined;
+      asking?.catch(() => {});
+
       if (page.reset) pulledAt = null;
-      if (last) pulledAt = askedAt;
+      if (!asking) pulledAt = askedAt;
       for (const watcher of pageWatchers) watcher(page);
       await catalogue.storePage(page, pulledAt);
-      cursor = page.cursor;
-      stored = {cursor, pulledAt};
+      stored = {cursor: page.cursor, pulledAt};
 
-      if (last) return report({pulledAt, progress: null});
       for (const topic of TOPICS) received += page[topic].length;
-      report({pulledAt, progress: received / (received + page.remaining)});
+      const progress = asking ? received / (received + page.remaining) : null;
+      report({pulledAt, progress});
     }
   }
 

@@ -33,18 +33,26 @@ export function fillCount(
 /** Sets the counted quantities against other book quantities, such as another warehouse's. */
 export const setBookQuantities = (
   draft: Draft,
-  bookQtyOf: (productId: string) => string | undefined,
+  books: ReadonlyMap<string, string>,
 ): Draft => ({
   ...draft,
-  lines: draft.lines.map(line => {
-    const bookQty = bookQtyOf(line.productId);
-    return bookQty === undefined ? line : {...line, bookQty};
-  }),
+  lines: draft.lines.map(line => ({
+    ...line,
+    bookQty: books.get(line.productId) ?? null,
+  })),
 });
 
 /** Stock moved before the shelf was counted, so the count stands. */
-export const keepCount = (draft: Draft, productId: string, bookQty: string) =>
-  setBookQuantities(draft, id => (id === productId ? bookQty : undefined));
+export const keepCount = (
+  draft: Draft,
+  productId: string,
+  bookQty: string,
+): Draft => ({
+  ...draft,
+  lines: draft.lines.map(line =>
+    line.productId === productId ? {...line, bookQty} : line,
+  ),
+});
 
 /** What the shelf holds now, if stock moved after it was counted. In the product's own unit. */
 export function countKeepingDifference(

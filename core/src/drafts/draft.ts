@@ -136,6 +136,10 @@ export const lineCount = (draft: Draft) =>
 export const isLocked = ({handedOver, sendState}: Draft) =>
   handedOver || sendState === 'unanswered' || sendState === 'conflict';
 
+/** Post was tapped, and no verdict has come. */
+export const isWaiting = ({handedOver, sendState}: Draft) =>
+  !handedOver && (sendState === 'waiting' || sendState === 'unanswered');
+
 /** Nothing on it is worth keeping. */
 export const isBlank = (draft: Draft) =>
   lineCount(draft) === 0 &&

@@ -1,9 +1,12 @@
 import type {Partner} from '../api/records';
-import {documentTotal} from '../documents/amounts';
+import {lineAmount} from '../documents/amounts';
 import {documentTypes, hasField, sideOf} from '../documents/types';
-import {dec, fixed, max, ZERO, type Decimal} from '../numbers/decimal';
+import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
 import {linesToPost} from '../inspection/partial';
 import type {Draft} from './draft';
+import {oncePerLine} from './oncePerLine';
+
+const amountOf = oncePerLine(lineAmount);
 
 /** Nobody is there to owe the rest of a walk-in sale, so it starts as paid. */
 export const isPaidInFull = ({paid, partner}: Draft) =>
@@ -18,7 +21,7 @@ function paidNow(draft: Draft, total: Decimal) {
 /** A draft's goods and sums as they would be posted, a partial inspection applied. */
 export function draftFigures(draft: Draft) {
   const lines = linesToPost(draft);
-  const total = documentTotal([...lines, ...draft.moneyLines]);
+  const total = sum([...lines, ...draft.moneyLines], amountOf);
   const paid = paidNow(draft, total);
   const owed = documentTypes[draft.type].bills
     ? total.minus(paid).minus(draft.waived)

@@ -1,8 +1,8 @@
 import type {Pack, Product} from '../api/records';
-import {baseQty} from '../documents/amounts';
 import {MOST_LINES} from '../documents/input';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
+import {orderedUnits} from '../inspection/inspection';
+import {dec, ONE, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {priceForFactor, suggestedPrice, type Pricing} from './prices';
@@ -71,8 +71,8 @@ export interface Addition {
   lineId: string;
   product: Product;
   pack: Pack;
-  /** What the draft's warehouse holds, which a count remembers. */
-  onHand: string;
+  /** What the draft's warehouse holds, if that is known. A count remembers it. */
+  onHand?: string;
 }
 
 /** One more of that product in that unit: on its line if it has one, or else on a new one. */
@@ -89,7 +89,7 @@ export function addProduct(
   const line: GoodsLine = {
     ...seededLine(draft.type, {id: lineId, product, unit: pack.unit}, pricing),
     discount: draft.memberCard?.discount ?? '0',
-    bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand) : null,
+    bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,
   };
   return {...draft, lines: [...draft.lines, line]};
 }
@@ -188,10 +188,9 @@ export const restoreLine = (
 /** Each product's quantity over all its lines, in its own unit. */
 export function unitsByProduct(lines: readonly GoodsLine[]) {
   const units = new Map<string, Decimal>();
-  for (const {productId, qty, factor} of lines)
-    units.set(
-      productId,
-      baseQty(qty, factor).plus(units.get(productId) ?? ZERO),
-    );
+  for (const line of lines) {
+    const own = orderedUnits(line);
+    units.set(line.productId, units.get(line.productId)?.plus(own) ?? own);
+  }
   return units;
 }

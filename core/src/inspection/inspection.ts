@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {baseQty} from '../documents/amounts';
 import type {GoodsLine} from '../drafts/draft';
-import {dec, isDecimalText, ZERO, type Decimal} from '../numbers/decimal';
+import {oncePerLine} from '../drafts/oncePerLine';
+import {dec, isDecimalText, ZERO} from '../numbers/decimal';
 
 export const inspectionSchema = z.object({
   /** Only `partial` may finish with less than was ordered. */
@@ -25,14 +26,9 @@ export const NEW_INSPECTION: Inspection = {
   inspected: {},
 };
 
-// Each scan sums the whole order, whose lines stay the same objects throughout.
-const unitsByLine = new WeakMap<GoodsLine, Decimal>();
-
-export function orderedUnits(line: GoodsLine) {
-  const units = unitsByLine.get(line) ?? baseQty(line.qty, line.factor);
-  unitsByLine.set(line, units);
-  return units;
-}
+export const orderedUnits = oncePerLine(({qty, factor}: GoodsLine) =>
+  baseQty(qty, factor),
+);
 
 export const inspectedUnits = (
   inspection: Inspection | null,

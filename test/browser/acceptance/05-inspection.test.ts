@@ -32,7 +32,7 @@ test('acceptance check 5: 3 of 5 scanned finishes only as partial, and posts 3',
   await phone.tap('Partial');
   await phone.tap('Finish');
   await phone.tap('Post');
-  await phone.see('Keep the rest as a new draft?');
+  await phone.see('What was not delivered is kept as a new draft.');
 
   const {items} = await shop.owner.listDocuments({query: {type: 'sale'}});
   expect(await shop.reread(items[0])).toMatchObject({

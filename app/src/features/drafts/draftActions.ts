@@ -1,4 +1,9 @@
-import {isBlank, isLocked, type Draft} from '@stockslip/core/drafts/draft';
+import {
+  isBlank,
+  isLocked,
+  lineCount,
+  type Draft,
+} from '@stockslip/core/drafts/draft';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
 import type {AppThunk} from '../../store/types';
 import {draftEvents} from './draftsReducer';
@@ -44,18 +49,11 @@ const store =
       }
     });
 
-const replace =
-  (draft: Draft): AppThunk =>
-  (dispatch, _getState, {clock}) => {
-    const savedAt = clock.now().toISOString();
-    dispatch(draftEvents.changed({...draft, savedAt}));
-  };
-
 /** Adds or replaces a draft at once. Resolves to whether it then reached the phone's storage. */
 export const putDraft =
   (draft: Draft): AppThunk<Promise<boolean>> =>
   dispatch => {
-    dispatch(replace(draft));
+    dispatch(draftEvents.changed(draft));
     return dispatch(store(draftKey(draft)));
   };
 
@@ -72,12 +70,15 @@ export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
     if (save === 'saving' || save === 'failed') void dispatch(store(key));
 };
 
+/** A short draft is written at once. A long one takes long enough that the screen should go first. */
+const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 2, 500);
+
 export type DraftEdit = (draft: Draft) => Draft;
 
 /** Changes a draft and saves it. A locked draft stays as it is. */
 export const editDraft =
   (id: string, edit: DraftEdit): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, {clock}) => {
     const entry = selectDraftEntry(getState(), id);
     if (!entry || entry.busy || isLocked(entry.draft)) return;
     const before = entry.draft;
@@ -92,10 +93,17 @@ export const editDraft =
       after.lines === before.lines
         ? after.inspection
         : inspectionAfterEdit(before, after.lines);
-    // Post all must not send a draft that is half-way through being changed.
-    dispatch(replace({...after, inspection, sendState: 'unsent'}));
-    // Writing out a long draft should not hold up the screen.
-    setTimeout(() => dispatch(store(draftKey(after))), 0);
+    dispatch(
+      draftEvents.changed({
+        ...after,
+        inspection,
+        // Only an edit moves a draft in the order that Post all keeps.
+        savedAt: clock.now().toISOString(),
+        // Post all must not send a draft that is half-way through being changed.
+        sendState: 'unsent',
+      }),
+    );
+    setTimeout(() => dispatch(store(draftKey(after))), writeDelayMs(after));
   };
 
 export const setHandedOver =

@@ -65,10 +65,11 @@ const exclusively =
   };
 
 const refuse =
-  (key: string, error: ApiError): AppThunk<Outcome> =>
-  (dispatch, getState) => {
-    const draft = getState().drafts.entries[key]?.draft;
-    if (draft) dispatch(draftEvents.noted({key, refused: {draft, error}}));
+  (draft: Draft, error: ApiError): AppThunk<Outcome> =>
+  dispatch => {
+    dispatch(
+      draftEvents.noted({key: draftKey(draft), refused: {draft, error}}),
+    );
     return {kind: 'refused', error};
   };
 
@@ -104,8 +105,7 @@ const send =
       crashReports.record({kind: 'post_failed', status: failure.status});
       if (!isVerdict(failure)) return {kind: 'offline'};
       if (failure.code === 'id_reused') return dispatch(markConflict(draft));
-      await dispatch(putDraft({...draft, sendState: 'unsent'}));
-      return dispatch(refuse(draftKey(draft), failure));
+      return {kind: 'refused', error: failure};
     }
     return dispatch(confirm(draft, document));
   };
@@ -131,7 +131,12 @@ const lookUp =
       return {kind: 'not_posted'};
     }
     // The id is taken. A repeat has the server say whether by this very draft.
-    return dispatch(send(draft));
+    const outcome = await dispatch(send(draft));
+    if (outcome.kind !== 'refused') return outcome;
+    // Unlocked, the draft would seem never to have been posted, and be entered again.
+    return outcome.error.code === 'rate_limited'
+      ? {kind: 'offline'}
+      : dispatch(markConflict(draft));
   };
 
 const afterLookUp =
@@ -163,7 +168,7 @@ const checkAndSend =
 
     const problems = draftProblems(draft, rules);
     if (Object.keys(problems).length > 0)
-      return dispatch(refuse(draftKey(draft), invalid(problems).body.error));
+      return dispatch(refuse(draft, invalid(problems).body.error));
 
     const online = await dispatch(isWorthSending(draft));
     const {timeZone, createdAt} = session.company;
@@ -177,9 +182,13 @@ const checkAndSend =
       void dispatch(putDraft({...draft, sendState: 'unsent'}));
       return {kind: 'storage_failed'};
     }
-    return online
-      ? dispatch(send(ready, exceedCreditLimit))
-      : {kind: 'offline'};
+    if (!online) return {kind: 'offline'};
+
+    const outcome = await dispatch(send(ready, exceedCreditLimit));
+    if (outcome.kind !== 'refused') return outcome;
+    const unlocked: Draft = {...ready, sendState: 'unsent'};
+    await dispatch(putDraft(unlocked));
+    return dispatch(refuse(unlocked, outcome.error));
   };
 
 export const postDraft = (id: string, options: PostOptions) =>

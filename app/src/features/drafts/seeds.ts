@@ -23,7 +23,6 @@ import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
-import {qtyIn} from '../../sync/stockLevels';
 import {selectSession} from '../session/selectors';
 import {selectDraftOwner} from './selectors';
 
@@ -82,9 +81,9 @@ const copyOf =
       catalogue.lists().accounts,
     );
     if (!isCount(copy.type)) return copy;
-    const stock = await catalogue.stock(productIds);
-    return setBookQuantities(copy, id =>
-      qtyIn(stock.get(id), document.warehouseId),
+    return setBookQuantities(
+      copy,
+      await catalogue.bookQuantities(productIds, document.warehouseId),
     );
   };
 

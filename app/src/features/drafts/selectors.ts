@@ -1,5 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sameOwner, type DraftOwner} from '@stockslip/core/drafts/draft';
+import {
+  isWaiting,
+  sameOwner,
+  type DraftOwner,
+} from '@stockslip/core/drafts/draft';
 import type {RootState} from '../../store/types';
 import {selectServerAddress, selectSession} from '../session/selectors';
 import {draftKey, ownerPrefix} from './draftStorage';
@@ -40,6 +44,9 @@ export const selectDrafts = createSelector([selectDraftEntries], entries =>
 
 export const selectDraftCount = (state: RootState) =>
   selectDraftEntries(state).length;
+
+export const selectWaitingCount = (state: RootState) =>
+  selectDrafts(state).filter(isWaiting).length;
 
 export const selectDraftsLoad = (state: RootState) => state.drafts.load;
 

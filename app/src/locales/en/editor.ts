@@ -75,12 +75,16 @@ export const editor = {
     noneTitle: 'No documents found',
     noneMessage: 'Try another number, or choose another partner.',
   },
+  oneWarehouse: 'A transfer needs a second warehouse. The owner can add one.',
+  oneAccount: 'A transfer needs a second account. The owner can add one.',
   nothingToReturn: 'Everything on it has been returned already.',
 
   addProduct: 'Add a product',
   createProduct: 'Create product',
   noGoods: 'Search for a product, or scan its barcode.',
   noMatch: 'No product matches “{{query}}”.',
+  codeNotHereYet:
+    'Products are still being copied to this phone. Try {{code}} again shortly.',
   unknownCode: 'No product has the code {{code}}.',
   full: 'A document holds up to {{most}} lines. Put the rest on another.',
   editLine: 'Edit {{name}}',
@@ -198,14 +202,6 @@ export const editor = {
   uninspected: {
     title: 'Inspection is not finished',
     message: 'Everything that was ordered will be posted, inspected or not.',
-  },
-  rest: {
-    title: 'Keep the rest as a new draft?',
-    message_one: '{{count}} line was not delivered in full.',
-    message_other: '{{count}} lines were not delivered in full.',
-    keep: 'Keep the rest',
-    discarded: 'The rest was discarded',
-    discard: 'Discard the rest',
   },
 
   conflict: {

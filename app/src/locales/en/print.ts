@@ -1,6 +1,7 @@
 export const print = {
   preview: 'Slip preview',
   posted: 'Posted as {{number}}',
+  restKept: 'What was not delivered is kept as a new draft.',
   next: 'New',
   copies: 'Copies',
   printCopies: 'Print {{copies}} copies',

@@ -82,12 +82,18 @@ export const editor: Translation<typeof source> = {
     noneTitle: 'No hay documentos',
     noneMessage: 'Prueba con otro número, cliente o proveedor.',
   },
+  oneWarehouse:
+    'Un traslado necesita un segundo almacén. El propietario puede añadirlo.',
+  oneAccount:
+    'Un traspaso necesita una segunda cuenta. El propietario puede añadirla.',
   nothingToReturn: 'Ya se ha devuelto todo.',
 
   addProduct: 'Añadir un producto',
   createProduct: 'Crear producto',
   noGoods: 'Busca un producto o escanea su código de barras.',
   noMatch: 'Ningún producto coincide con «{{query}}».',
+  codeNotHereYet:
+    'Los productos aún se están copiando a este teléfono. Vuelve a probar {{code}} en un momento.',
   unknownCode: 'Ningún producto tiene el código {{code}}.',
   full: 'Un documento admite hasta {{most}} líneas. Pon el resto en otro.',
   editLine: 'Editar {{name}}',
@@ -210,14 +216,6 @@ export const editor: Translation<typeof source> = {
   uninspected: {
     title: 'La revisión no ha terminado',
     message: 'Se registrará todo lo pedido, esté revisado o no.',
-  },
-  rest: {
-    title: '¿Guardar el resto como borrador nuevo?',
-    message_one: '{{count}} línea no se entregó completa.',
-    message_other: '{{count}} líneas no se entregaron completas.',
-    keep: 'Guardar el resto',
-    discarded: 'Se descartó el resto',
-    discard: 'Descartar el resto',
   },
 
   conflict: {

@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const print: Translation<typeof source> = {
   preview: 'Vista previa del tique',
   posted: 'Registrado como {{number}}',
+  restKept: 'Lo que no se entregó queda en un borrador nuevo.',
   next: 'Nuevo',
   copies: 'Copias',
   printCopies: 'Imprimir {{copies}} copias',

@@ -64,12 +64,15 @@ export const editor: Translation<typeof source> = {
     noneTitle: '没有找到单据',
     noneMessage: '请换一个单号或往来单位。',
   },
+  oneWarehouse: '调拨需要两个仓库，老板可以再添加一个。',
+  oneAccount: '转账需要两个账户，老板可以再添加一个。',
   nothingToReturn: '这张单据的商品已全部退完。',
 
   addProduct: '添加商品',
   createProduct: '新建商品',
   noGoods: '搜索商品，或扫描条码。',
   noMatch: '没有与“{{query}}”匹配的商品。',
+  codeNotHereYet: '商品资料仍在同步到本机，请稍后再扫 {{code}}。',
   unknownCode: '没有条码或编号为 {{code}} 的商品。',
   full: '一张单据最多 {{most}} 行，其余请另开一张。',
   editLine: '修改{{name}}',
@@ -181,13 +184,6 @@ export const editor: Translation<typeof source> = {
   uninspected: {
     title: '验货尚未完成',
     message: '无论是否已验，都将按订单数量过账。',
-  },
-  rest: {
-    title: '把剩余部分存为新草稿？',
-    message_other: '有 {{count}} 行未发完。',
-    keep: '保留剩余部分',
-    discarded: '已放弃剩余部分',
-    discard: '放弃剩余部分',
   },
 
   conflict: {

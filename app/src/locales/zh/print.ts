@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const print: Translation<typeof source> = {
   preview: '小票预览',
   posted: '已过账：{{number}}',
+  restKept: '未发出的部分已存为新草稿。',
   next: '再开一单',
   copies: '份数',
   printCopies: '打印 {{copies}} 份',

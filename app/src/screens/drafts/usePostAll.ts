@@ -1,7 +1,9 @@
-import type {Draft} from '@stockslip/core/drafts/draft';
+import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import type {Outcome} from '../../features/drafts/posting';
+import {selectDraft} from '../../features/drafts/selectors';
 import {usePostDraft} from '../../features/drafts/usePosting';
+import {useAppStore} from '../../store/hooks';
 
 export interface PostResult {
   draft: Draft;
@@ -9,14 +11,18 @@ export interface PostResult {
   outcome?: Outcome;
 }
 
-const isWaiting = ({sendState, handedOver}: Draft) =>
-  !handedOver && (sendState === 'waiting' || sendState === 'unanswered');
-
 /** Takes the drafts as they are listed, newest first. */
 export function usePostAll(drafts: readonly Draft[]) {
+  const store = useAppStore();
   const postDraft = usePostDraft();
   const waiting = drafts.filter(isWaiting);
   const [results, setResults] = useState<PostResult[]>();
+
+  /** The queue goes on behind a closed sheet, where a draft can be changed before its turn. */
+  async function postIfWaiting({id}: Draft): Promise<Outcome> {
+    const draft = selectDraft(store.getState(), id);
+    return draft && isWaiting(draft) ? postDraft(draft) : {kind: 'skipped'};
+  }
 
   async function postAll() {
     // Oldest first, so that goods are bought before they are sold.
@@ -26,7 +32,7 @@ export function usePostAll(drafts: readonly Draft[]) {
     for (const draft of queue) {
       const outcome: Outcome = offline
         ? {kind: 'offline'}
-        : await postDraft(draft);
+        : await postIfWaiting(draft);
       offline = outcome.kind === 'offline';
       setResults(before =>
         before?.map(result =>

@@ -3,12 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
-import {putDraft} from '../../features/drafts/draftActions';
-import {
-  deleteDraft,
-  settleDraft,
-  type Outcome,
-} from '../../features/drafts/posting';
+import {settleDraft, type Outcome} from '../../features/drafts/posting';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePermissions} from '../../hooks/usePermissions';
@@ -33,26 +28,7 @@ export function useSending() {
   const askAndDelete = useDeleteDraft();
   const [busy, setBusy] = useState(false);
 
-  /** The rest is stored before it is offered, so that a crash meanwhile cannot lose it. */
-  async function offerRest(rest: Draft) {
-    const keep = await confirm({
-      title: t('editor.rest.title'),
-      message: t('editor.rest.message', {count: rest.lines.length}),
-      confirmLabel: t('editor.rest.keep'),
-      cancelLabel: t('editor.rest.discard'),
-    });
-    if (keep) return;
-    await dispatch(deleteDraft(rest.id));
-    toast({
-      message: t('editor.rest.discarded'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => dispatch(putDraft(rest)),
-      },
-    });
-  }
-
-  async function follow(outcome: Outcome) {
+  function follow(outcome: Outcome) {
     if (outcome.kind !== 'posted' || !navigation.isFocused()) {
       setBusy(false);
       const report = outcomeText(outcome);
@@ -62,8 +38,8 @@ export function useSending() {
     navigation.replace('PrintPreview', {
       documentId: outcome.document.id,
       justPosted: true,
+      restId: outcome.rest?.id,
     });
-    if (outcome.rest) await offerRest(outcome.rest);
   }
 
   const mayPostUninspected = async ({inspection}: Draft) =>
@@ -92,7 +68,7 @@ export function useSending() {
         return;
       setBusy(true);
       const outcome = await postDraft(draft);
-      await follow(
+      follow(
         (await mayExceedCredit(outcome))
           ? await postDraft(draft, true)
           : outcome,
@@ -103,7 +79,7 @@ export function useSending() {
     async settle(draft: Draft) {
       setBusy(true);
       const outcome = await dispatch(settleDraft(draft.id));
-      if (outcome.kind === 'posted') await follow(outcome);
+      if (outcome.kind === 'posted') follow(outcome);
       else setBusy(false);
     },
 

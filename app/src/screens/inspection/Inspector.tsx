@@ -1,5 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
+import {oncePerLine} from '@stockslip/core/drafts/oncePerLine';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
 import {searchText, searchWords} from '@stockslip/core/text/search';
 import {useMemo, useRef, useState} from 'react';
@@ -15,17 +16,13 @@ import {InspectionToolbar} from './InspectionToolbar';
 import {useCounting} from './useCounting';
 import {useInspectionCommands} from './useInspectionCommands';
 
+const textOf = oncePerLine(({name, code, barcodes}: GoodsLine) =>
+  searchText(name, code, ...barcodes.map(({barcode}) => barcode)),
+);
+
 function matching(lines: GoodsLine[], query: string) {
   const words = searchWords(query);
-  if (words.length === 0) return lines;
-  return lines.filter(({name, code, barcodes}) => {
-    const text = searchText(
-      name,
-      code,
-      ...barcodes.map(({barcode}) => barcode),
-    );
-    return words.every(word => text.includes(word));
-  });
+  return lines.filter(line => words.every(word => textOf(line).includes(word)));
 }
 
 /** A scanned line comes up to the camera, since a long scroll over unmeasured rows misses its mark. */

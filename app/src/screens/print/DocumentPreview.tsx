@@ -16,14 +16,17 @@ import {useStationery} from '../../printing/useStationery';
 import {useWording} from '../../printing/useWording';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {useAppDispatch} from '../../store/hooks';
+import {RestNotice} from './RestNotice';
 import {SlipPreview} from './SlipPreview';
 
 interface Props {
   documentId: string;
   justPosted?: boolean;
+  /** The draft of what a partial inspection left undelivered. */
+  restId?: string;
 }
 
-export function DocumentPreview({documentId, justPosted}: Props) {
+export function DocumentPreview({documentId, justPosted, restId}: Props) {
   const {t} = useTranslation();
   const {clock} = useDevices();
   const {staff} = useSession();
@@ -69,11 +72,14 @@ export function DocumentPreview({documentId, justPosted}: Props) {
       onPrinted={() => dispatch(documentPrinted(document.id))}
       notice={
         justPosted && (
-          <Notice
-            tone="good"
-            message={t('print.posted', {number: document.number})}
-            action={{label: t('print.next'), onPress: startNext}}
-          />
+          <>
+            <Notice
+              tone="good"
+              message={t('print.posted', {number: document.number})}
+              action={{label: t('print.next'), onPress: startNext}}
+            />
+            {restId && <RestNotice draftId={restId} />}
+          </>
         )
       }
     />

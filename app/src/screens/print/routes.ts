@@ -5,7 +5,7 @@ import {PrintPreviewScreen} from './PrintPreviewScreen';
 
 export type PrintParams = {
   PrintPreview:
-    | {documentId: string; justPosted?: boolean}
+    | {documentId: string; justPosted?: boolean; restId?: string}
     | {draftId: string}
     | {slip: Slip};
   /** With `toPrint`, a slip is waiting: choosing a printer goes back to it. */

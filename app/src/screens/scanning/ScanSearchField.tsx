@@ -5,7 +5,7 @@ import {CameraPanel} from './CameraPanel';
 import type {ScanHandler} from './scanReply';
 import {ScanSheet} from './ScanSheet';
 import {useKeyboardScanner} from './useKeyboardScanner';
-import {useCameraLeftOpen} from './useCameraLeftOpen';
+import {useRememberedSwitch} from './useRememberedSwitch';
 
 interface Props {
   value: string;
@@ -25,7 +25,7 @@ export function ScanSearchField({
   ...field
 }: Props) {
   const keyboardScanner = useKeyboardScanner(onScan, onChangeText);
-  const [panelOpen, setPanelOpen] = useCameraLeftOpen();
+  const [panelOpen, setPanelOpen] = useRememberedSwitch('cameraOpen');
   const [sheetOpen, setSheetOpen] = useState(false);
 
   const continuous = mode === 'continuous';

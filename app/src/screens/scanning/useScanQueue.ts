@@ -1,8 +1,9 @@
-import {useCallback, useLayoutEffect, useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {useFeedback} from '../../components/feedback/context';
 import {useDevices} from '../../devices/useDevices';
 import {useErrorText} from '../../hooks/useErrorText';
 import type {ScanHandler, ScanReply} from './scanReply';
+import {useSteady} from './useSteady';
 
 /** Handles scans one at a time and in order, with feedback for each and the reason for a refusal. */
 export function useScanQueue(onScan: ScanHandler) {
@@ -11,7 +12,7 @@ export function useScanQueue(onScan: ScanHandler) {
   const errorText = useErrorText();
   const refusalShown = useRef(false);
 
-  async function handle(code: string) {
+  const handle = useSteady(async (code: string) => {
     let reply: ScanReply;
     try {
       reply = await onScan(code);
@@ -27,17 +28,15 @@ export function useScanQueue(onScan: ScanHandler) {
       toast({message: reply.message, action: reply.action, tone: 'bad'});
     }
     return reply;
-  }
-
-  const latest = useRef(handle);
-  useLayoutEffect(() => {
-    latest.current = handle;
   });
 
   const queue = useRef<Promise<unknown>>(Promise.resolve());
-  return useCallback((code: string) => {
-    const reply = queue.current.then(() => latest.current(code));
-    queue.current = reply;
-    return reply;
-  }, []);
+  return useCallback(
+    (code: string) => {
+      const reply = queue.current.then(() => handle(code));
+      queue.current = reply;
+      return reply;
+    },
+    [handle],
+  );
 }

@@ -1,8 +1,10 @@
+import type {Product} from '@stockslip/core/api/records';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {QuickProductSheet} from '../../products/QuickProductSheet';
 import {ScanSearchField} from '../../scanning/ScanSearchField';
+import {useSteady} from '../../scanning/useSteady';
 import {DraftHeader} from '../header/DraftHeader';
 import {GoodsLines} from './GoodsLines';
 import {ProductResults} from './ProductResults';
@@ -31,11 +33,11 @@ export function GoodsEditor({onSearching}: Props) {
     onSearching(text.trim() !== '');
   }
 
-  const pick: typeof adding.add = (product, pack) => {
+  const pick = useSteady((product: Product) => {
     Keyboard.dismiss();
     changeSearch('');
-    return adding.add(product, pack);
-  };
+    void adding.add(product);
+  });
 
   return (
     <View className="flex-1">

@@ -12,13 +12,14 @@ import {NoLines} from '../NoLines';
 import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
 import {GoodsLineCard, type LineActions} from './GoodsLineCard';
+import {inShownOrder, type LastAdded} from './lineOrder';
 import {LineSheet, type OpenLine} from './LineSheet';
 import {useScrollTo} from './useScrollTo';
 
 interface Props {
   /** The draft's header scrolls with the lines. */
   withHeader: boolean;
-  lastAdded?: GoodsLine;
+  lastAdded?: LastAdded;
 }
 
 export const GoodsLines = memo(function GoodsLines({
@@ -30,7 +31,11 @@ export const GoodsLines = memo(function GoodsLines({
   const remove = useRemoveLine();
   const list = useRef<FlashListRef<GoodsLine>>(null);
   const [opened, setOpened] = useState<OpenLine>();
-  const {type, lines, inspection} = draft;
+  const {type, inspection} = draft;
+  const lines = useMemo(
+    () => inShownOrder(draft.lines, lastAdded),
+    [draft.lines, lastAdded],
+  );
 
   const actions = useMemo(
     (): LineActions => ({
@@ -42,17 +47,13 @@ export const GoodsLines = memo(function GoodsLines({
   );
 
   useScrollTo(list, lastAdded, () =>
-    lines.findIndex(line => line.id === lastAdded?.id),
+    lines.findIndex(line => line.id === lastAdded?.lineId),
   );
   useScrollTo(list, refused, () =>
     lines.findIndex(line => objections.lines.has(line.id)),
   );
 
-  // Worked out for the rows in view only, which is far less than for every product.
-  const unitsOf = ({productId}: GoodsLine) =>
-    unitsByProduct(figures.lines.filter(line => line.productId === productId))
-      .get(productId)
-      ?.toString() ?? '0';
+  const units = useMemo(() => unitsByProduct(figures.lines), [figures.lines]);
 
   const notices = hasNotices(draft, objections) && <DraftNotices />;
   const fill = isCount(type) && <FillCountButton />;
@@ -82,7 +83,7 @@ export const GoodsLines = memo(function GoodsLines({
             type={type}
             line={line}
             warehouseId={draft.warehouse?.id}
-            units={unitsOf(line)}
+            units={units.get(line.productId)?.toString() ?? '0'}
             inspected={
               inspection?.state === 'partial'
                 ? inspectedUnits(inspection, line).toString()

@@ -1,6 +1,7 @@
 import type {Product} from '@stockslip/core/api/records';
 import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
 import {basePack} from '@stockslip/core/records/packs';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
@@ -8,11 +9,11 @@ import {PagedList} from '../../../components/PagedList';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
-import {qtyIn} from '../../../sync/stockLevels';
+import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
 import {useFirstPull} from '../../../sync/useSync';
 import {ProductThumb} from '../../products/ProductThumb';
-import {useEditor} from '../editorContext';
+import {useEditor, useEditorTools} from '../editorContext';
 
 interface Props {
   query: string;
@@ -22,14 +23,13 @@ interface Props {
 
 export function ProductResults({query, onPick, onCreate}: Props) {
   const {t} = useTranslation();
-  const format = useFormat();
   const {can} = usePermissions();
-  const {draft, pricing} = useEditor();
-  const stockKnown = useFirstPull().done;
+  const {warehouse} = useEditor().draft;
+  const firstPull = useFirstPull();
   const search = useProductSearch({q: query, active: true});
 
-  const priceOf = (product: Product) =>
-    suggestedPrice(draft.type, product, basePack(product), pricing).price;
+  // The copy answers sooner than a skeleton could be drawn.
+  if (firstPull.done && !search.items && !search.error) return null;
 
   return (
     <PagedList
@@ -53,27 +53,44 @@ export function ProductResults({query, onPick, onCreate}: Props) {
         )
       }
       empty={null}
-      renderItem={product => {
-        const qty = format.qty(qtyIn(product.stock, draft.warehouse?.id));
-        return (
-          <ListRow
-            title={product.name}
-            subtitle={[
-              product.code,
-              product.spec,
-              stockKnown && t('editor.inStock', {qty}),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            leading={<ProductThumb product={product} />}
-            value={
-              isPriced(draft.type) ? format.price(priceOf(product)) : undefined
-            }
-            valueNote={product.unit}
-            onPress={() => onPick(product)}
-          />
-        );
-      }}
+      renderItem={product => (
+        <Result product={product} warehouseId={warehouse?.id} onPick={onPick} />
+      )}
     />
   );
 }
+
+interface ResultProps extends Pick<Props, 'onPick'> {
+  product: StockedProduct;
+  warehouseId?: string;
+}
+
+const Result = memo(function Result({
+  product,
+  warehouseId,
+  onPick,
+}: ResultProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {type, pricing} = useEditorTools();
+  const stockKnown = useFirstPull().done;
+  const qty = format.qty(qtyIn(product.stock, warehouseId));
+  const {price} = suggestedPrice(type, product, basePack(product), pricing);
+
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={[
+        product.code,
+        product.spec,
+        stockKnown && t('editor.inStock', {qty}),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<ProductThumb product={product} />}
+      value={isPriced(type) ? format.price(price) : undefined}
+      valueNote={product.unit}
+      onPress={() => onPick(product)}
+    />
+  );
+});

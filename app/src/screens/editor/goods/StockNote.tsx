@@ -1,5 +1,6 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {isCount} from '@stockslip/core/drafts/lines';
 import {stockOutlook} from '@stockslip/core/drafts/stockOutlook';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
@@ -19,11 +20,8 @@ interface Props {
 
 export function StockNote(props: Props) {
   const {bookQty} = props.line;
-  return bookQty === null ? (
-    <OnHand {...props} />
-  ) : (
-    <AgainstBooks bookQty={bookQty} counted={props.units} />
-  );
+  if (!isCount(props.type)) return <OnHand {...props} />;
+  return bookQty && <AgainstBooks bookQty={bookQty} counted={props.units} />;
 }
 
 function OnHand({type, line, warehouseId, units}: Props) {

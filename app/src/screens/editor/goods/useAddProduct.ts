@@ -1,7 +1,11 @@
 import type {Pack, Product} from '@stockslip/core/api/records';
 import {MOST_LINES} from '@stockslip/core/documents/input';
-import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {addProduct, isCount, lineOf} from '@stockslip/core/drafts/lines';
+import {
+  addProduct,
+  isCount,
+  isFull,
+  lineOf,
+} from '@stockslip/core/drafts/lines';
 import {basePack} from '@stockslip/core/records/packs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,12 +13,13 @@ import {useToast} from '../../../components/useToast';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
-import {qtyIn} from '../../../sync/stockLevels';
 import {useCatalogue} from '../../../sync/useCatalogue';
+import {useFirstPull} from '../../../sync/useSync';
 import type {ScanReply} from '../../scanning/scanReply';
 import {useStockText} from '../../stock/useStockText';
 import {useEditorTools} from '../editorContext';
 import {newLineId} from '../newLineId';
+import {afterAdding, type LastAdded} from './lineOrder';
 
 interface NewProduct {
   barcode?: string;
@@ -27,52 +32,61 @@ export function useAddProduct() {
   const {withUnit} = useStockText();
   const toast = useToast();
   const catalogue = useCatalogue();
+  const firstPull = useFirstPull();
   const {can} = usePermissions();
-  const {draftId, type, pricing, busy, edit} = useEditorTools();
+  const {draftId, type, pricing, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
-  const [last, setLast] = useState<GoodsLine>();
+  const [last, setLast] = useState<LastAdded>();
   const [creating, create] = useState<NewProduct>();
 
   async function bookQty({id}: Product) {
-    const stock = await catalogue.stock([id]);
-    return qtyIn(stock.get(id), readDraft()?.warehouse?.id);
+    const warehouseId = readDraft()?.warehouse?.id;
+    return (await catalogue.bookQuantities([id], warehouseId)).get(id);
   }
 
-  /** Resolves to the line that took the product. */
-  async function add(product: Product, pack: Pack = basePack(product)) {
-    const onHand = isCount(type) ? await bookQty(product) : '0';
-    const addition = {lineId: newLineId(), product, pack, onHand};
+  async function put(product: Product, pack?: Pack | null): Promise<ScanReply> {
+    const addition = {
+      lineId: newLineId(),
+      product,
+      pack: pack ?? basePack(product),
+      onHand: isCount(type) ? await bookQty(product) : undefined,
+    };
+    const before = readDraft();
     edit(current => addProduct(current, addition, pricing));
+    const after = readDraft();
 
-    const edited = readDraft();
-    const line = edited && lineOf(edited, product.id, pack.unit);
-    if (line) setLast(line);
-    else if (!busy) {
-      const most = format.qty(String(MOST_LINES));
-      toast({message: t('editor.full', {most}), tone: 'bad'});
+    const line = after && lineOf(after, product.id, addition.pack.unit);
+    if (line && after !== before) {
+      setLast(earlier => afterAdding(earlier, line.id, after.lines));
+      const message = `${line.name} · ${withUnit(line.qty, line.unit)}`;
+      return {outcome: 'accepted', message};
     }
-    return line;
+    const message =
+      after && isFull(after)
+        ? t('editor.full', {most: format.qty(String(MOST_LINES))})
+        : t('editor.sending');
+    return {outcome: 'refused', message};
+  }
+
+  async function add(product: Product) {
+    const {outcome, message} = await put(product);
+    if (outcome === 'refused') toast({message, tone: 'bad'});
   }
 
   async function scan(code: string): Promise<ScanReply> {
-    if (busy) return {outcome: 'refused', message: t('editor.sending')};
     const found = await catalogue.findByCode(code);
-    if (!found) {
-      const offer = {
-        label: t('editor.createProduct'),
-        onPress: () => create({barcode: code}),
-      };
-      return {
-        outcome: 'refused',
-        message: t('editor.unknownCode', {code}),
-        action: can('editProducts') ? offer : undefined,
-      };
-    }
-    const line = await add(found.product, found.pack ?? undefined);
-    if (!line) return {outcome: 'refused', message: ''};
+    if (found) return put(found.product, found.pack);
+    if (!firstPull.done)
+      return {outcome: 'refused', message: t('editor.codeNotHereYet', {code})};
+
+    const offer = {
+      label: t('editor.createProduct'),
+      onPress: () => create({barcode: code}),
+    };
     return {
-      outcome: 'accepted',
-      message: `${line.name} · ${withUnit(line.qty, line.unit)}`,
+      outcome: 'refused',
+      message: t('editor.unknownCode', {code}),
+      action: can('editProducts') ? offer : undefined,
     };
   }
 

@@ -3,7 +3,6 @@ import {namedOf, type Named} from '@stockslip/core/drafts/draft';
 import {isCount} from '@stockslip/core/drafts/lines';
 import {ChoiceSheet} from '../../../components/ChoiceSheet';
 import {useFormat} from '../../../hooks/useFormat';
-import {qtyIn} from '../../../sync/stockLevels';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useLists} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
@@ -29,14 +28,11 @@ export function PlaceSheet({place, title, onClose}: Props) {
     holdsGoods(place) ? warehouses : accounts;
 
   async function moveCount(warehouse: Named) {
-    const stock = await catalogue.stock(
+    const books = await catalogue.bookQuantities(
       draft.lines.map(line => line.productId),
+      warehouse.id,
     );
-    edit(current =>
-      setBookQuantities({...current, warehouse}, productId =>
-        qtyIn(stock.get(productId), warehouse.id),
-      ),
-    );
+    edit(current => setBookQuantities({...current, warehouse}, books));
   }
 
   function choose(id: string) {

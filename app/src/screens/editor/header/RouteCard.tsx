@@ -3,10 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {Notice} from '../../../components/Notice';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
-import {useAccounts} from '../../../sync/useLists';
+import {usePermissions} from '../../../hooks/usePermissions';
+import {useAppNavigation} from '../../../navigation/types';
+import {useAccounts, useLists} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
@@ -31,6 +34,7 @@ export function RouteCard({from, to}: {from: Place; to: Place}) {
         <Icon name="arrow-forward" size={18} tone="accent" />
         <RouteEnd place={to} label={t('editor.fields.to')} />
       </Card>
+      <OnlyOnePlace goods={holdsGoods(to)} />
       <Problem label={t('editor.fields.from')} message={fromProblem} />
       {fields[`${to}Id`] === 'must_differ' ? (
         <Problem
@@ -44,6 +48,26 @@ export function RouteCard({from, to}: {from: Place; to: Place}) {
         <Problem label={t('editor.fields.to')} message={toProblem} />
       )}
     </View>
+  );
+}
+
+/** A new company has one warehouse and one account. */
+function OnlyOnePlace({goods}: {goods: boolean}) {
+  const {t} = useTranslation();
+  const {can} = usePermissions();
+  const {navigate} = useAppNavigation();
+  const places = useLists()[goods ? 'warehouses' : 'accounts'];
+  if (places.filter(place => place.active).length !== 1) return null;
+
+  const add = {
+    label: t('common.add'),
+    onPress: () => navigate(goods ? 'Warehouses' : 'Accounts'),
+  };
+  return (
+    <Notice
+      message={t(goods ? 'editor.oneWarehouse' : 'editor.oneAccount')}
+      action={can('manageCompany') ? add : undefined}
+    />
   );
 }
 

@@ -78,7 +78,6 @@ export function planOpeningStock(
   if (openings.length > 0) requireOpenPeriod(facts, OPENING_DAY);
   const added = openings.map(
     ({productId, warehouseId, qty, value}, lineNo): NewMovement => ({
-      ...openingEntry(facts),
       productId,
       warehouseId,
       seq: facts.seq,
@@ -90,6 +89,7 @@ export function planOpeningStock(
       sourceId: null,
       partnerId: null,
       billed: fixed(ZERO, 'amount'),
+      ...openingEntry(facts),
     }),
   );
   return {...NO_CHANGE, ...replay(facts.stock, {added})};

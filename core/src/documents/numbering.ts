@@ -1,4 +1,5 @@
-import type {Day} from '../dates/calendar';
+import {lightFormat} from 'date-fns/lightFormat';
+import {dayToDate, type Day} from '../dates/calendar';
 import {documentTypes, type DocumentType} from './types';
 
 /** The daily sequence is padded to this, and grows past it. */
@@ -6,4 +7,4 @@ export const SEQUENCE_DIGITS = 4;
 
 /** A document's number, up to its daily sequence. */
 export const numberStem = ({type, date}: {type: DocumentType; date: Day}) =>
-  documentTypes[type].prefix + date.replace(/-/g, '');
+  documentTypes[type].prefix + lightFormat(dayToDate(date), 'yyyyMMdd');

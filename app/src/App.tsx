@@ -11,6 +11,7 @@ import {CrashBoundary} from './components/CrashBoundary';
 import {FeedbackProvider} from './components/feedback/FeedbackProvider';
 import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
+import {LanguageContext} from './hooks/useLanguage';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {SessionGate} from './navigation/SessionGate';
@@ -39,19 +40,22 @@ export function App({devices: given}: {devices: Devices}) {
 
 function AsPreferred() {
   const theme = useAppSelector(state => state.preferences.theme);
-  const language = useAppSelector(state => state.preferences.language);
+  const chosen = useAppSelector(state => state.preferences.language);
+  const language = chosen === 'system' ? phoneLanguage : chosen;
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language === 'system' ? phoneLanguage : language);
+    void i18n.changeLanguage(language);
   }, [language]);
 
   return (
-    <ThemeProvider theme={theme}>
-      <CrashBoundary>
-        <FeedbackProvider>
-          <SessionGate />
-        </FeedbackProvider>
-      </CrashBoundary>
-    </ThemeProvider>
+    <LanguageContext value={language}>
+      <ThemeProvider theme={theme}>
+        <CrashBoundary>
+          <FeedbackProvider>
+            <SessionGate />
+          </FeedbackProvider>
+        </CrashBoundary>
+      </ThemeProvider>
+    </LanguageContext>
   );
 }

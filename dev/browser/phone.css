@@ -16,6 +16,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone a long word gives way to its neighbours, where a browser would push them out. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A covered screen keeps its size, as on a phone. At no height, FlashList would draw every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -48,7 +48,7 @@ export function reportScenes({common, reports: words}: Words) {
 
 const PRICE_LIST = `Name,Price,Stock,Shelf
 Rooibos,6.50,12,A1
-${LONG.product} XL,123456789,1,A2
+"${LONG.product} XL",123456789,1,A2
 Chamomile,ask,3,B4`;
 
 const chooseFile: Step = async ({page, tap, words}) => {

@@ -32,6 +32,8 @@ const fromTheStart = (answer: (route: Route) => unknown): State => ({
       url => url.origin === server && url.pathname !== '/me',
       answer,
     );
+    // Or after ten seconds the app would give up waiting.
+    await phone.page.addInitScript('delete XMLHttpRequest.prototype.timeout');
     await phone.flip('offline', false);
     await phone.restart();
   },
@@ -49,7 +51,11 @@ const forOneRecord = (answer: (route: Route) => unknown): State => ({
 
 export const STATES: Record<string, State> = {
   signedOut: {user: 'nobody', shows: () => true},
-  empty: {user: 'newcomer', shows: scene => !scene.needsRecords},
+  empty: {
+    user: 'newcomer',
+    shows: ({name, fetches, needsRecords}) =>
+      name === 'drafts' || Boolean(fetches && !needsRecords),
+  },
   full: {user: 'owner', shows: () => true},
   loading: fromTheStart(neverAnswer),
   loadingOne: forOneRecord(neverAnswer),

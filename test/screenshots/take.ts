@@ -1,5 +1,5 @@
 // npm run screenshots                      every scene in every set, into screenshots/
-// npm run screenshots -- es 130            the sets whose name has all these parts
+// npm run screenshots -- --sets full-es    the sets whose name matches
 // npm run screenshots -- --scenes '^sale'  the scenes whose name matches
 // npm run screenshots -- --readme          the README's pictures, into docs/images/
 import {fileURLToPath} from 'node:url';
@@ -14,7 +14,7 @@ import {
   type PhoneOptions,
 } from '../support/browserPhone';
 import {servePage} from '../support/browserSetup';
-import {newCompany, newVisitor, signIn} from '../support/company';
+import {newCompany, signIn} from '../support/company';
 import {createDatabase} from '../support/database';
 import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
@@ -30,9 +30,12 @@ import {tradeScenes} from './tradeScenes';
 
 const PER_SHEET = 8;
 
-const {values: options, positionals: parts} = parseArgs({
-  allowPositionals: true,
-  options: {scenes: {type: 'string', default: ''}, readme: {type: 'boolean'}},
+const {values: options} = parseArgs({
+  options: {
+    sets: {type: 'string', default: ''},
+    scenes: {type: 'string', default: ''},
+    readme: {type: 'boolean'},
+  },
 });
 const inRepository = (path: string) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -71,20 +74,17 @@ async function takeForReadme(owner) {
 
 async function takeSets(owner) {
   await addExtremes(owner);
-  const params = {id: (await owner.me()).staff.id};
   const users = {
     nobody: async () => server,
     newcomer: async () => (await newCompany(server)).owner,
     // Phones that shared one sign-in would end it for each other.
     async owner() {
-      const {inviteCode} = await owner.inviteStaff({params});
-      return {url, tokens: await newVisitor(url).signIn({body: {inviteCode}})};
+      await server.sql('delete from sign_in_limits');
+      return signIn(server, DEMO_OWNER.address);
     },
   };
 
-  for (const set of SETS.filter(set =>
-    parts.every(part => set.some(own => `${own}` === part)),
-  )) {
+  for (const set of SETS) {
     const [state, language, theme, size, textSize] = set;
     const {user, shows, uncopied = false, arrange, unanswered} = STATES[state];
     const folder = set.join('-');
@@ -96,7 +96,11 @@ async function takeSets(owner) {
         : [tradeScenes, recordScenes, reportScenes, settingsScenes].flatMap(
             area => area(words),
           );
-    if (!anyWanted(scenesIn(en), wanted)) continue;
+    if (
+      !new RegExp(options.sets).test(folder) ||
+      !anyWanted(scenesIn(en), wanted)
+    )
+      continue;
 
     const phone = await openPhone(await users[user](), {
       language,

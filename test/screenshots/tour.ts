@@ -15,7 +15,7 @@ interface Options {
   unanswered?: boolean;
 }
 
-const STILL_MS = 250;
+const STILL_MS = 150;
 
 /** Only the scenes that are wanted, and those on the way to one. */
 const pruned = (

@@ -5,6 +5,7 @@ import type {Browser, Frame, Locator} from 'playwright-core';
 import {en} from '../../app/src/locales/en';
 import {es} from '../../app/src/locales/es';
 import {zh} from '../../app/src/locales/zh';
+import {BAR_TEXT_SCALE} from '../../app/src/theme/fonts';
 import type {ApiClient} from '../../dev/apiClient';
 import {SWITCH_LABELS, type SwitchName} from '../../dev/browser/switches';
 
@@ -179,7 +180,7 @@ export async function startPhone(
 
     /** What axe finds against WCAG 2.1 AA on the screen as it stands. */
     async accessProblems() {
-      await app.evaluate(axe.source);
+      if (await app.evaluate('!window.axe')) await app.evaluate(axe.source);
       const {violations} = await app.evaluate<axe.AxeResults>(
         `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa']})`,
       );
@@ -190,17 +191,25 @@ export async function startPhone(
 
     /** Makes all text larger until the next restart, as the phone's text size setting does. */
     enlargeText: (scale = 1.3) =>
-      app.evaluate(factor => {
-        for (const rule of [...document.styleSheets].flatMap(sheet => [
-          ...sheet.cssRules,
-        ])) {
-          if (!(rule instanceof CSSStyleRule)) continue;
-          for (const size of ['fontSize', 'lineHeight'] as const) {
-            if (rule.style[size].endsWith('px'))
-              rule.style[size] = `${parseFloat(rule.style[size]) * factor}px`;
+      app.evaluate(
+        ([factor, inBars]) => {
+          for (const rule of [...document.styleSheets].flatMap(sheet => [
+            ...sheet.cssRules,
+          ])) {
+            if (!(rule instanceof CSSStyleRule)) continue;
+            for (const size of ['fontSize', 'lineHeight'] as const) {
+              if (rule.style[size].endsWith('px'))
+                rule.style[size] = `calc(${rule.style[size]} * var(--text))`;
+            }
           }
-        }
-      }, scale),
+          const sheet = new CSSStyleSheet();
+          sheet.replaceSync(
+            `:root {--text: ${factor}} [role=banner], [role=tab] {--text: ${inBars}}`,
+          );
+          document.adoptedStyleSheets.push(sheet);
+        },
+        [scale, Math.min(scale, BAR_TEXT_SCALE)],
+      ),
 
     /** Saves the screen as screenshots/<name>.png, which git ignores. */
     async screenshot(name: string) {

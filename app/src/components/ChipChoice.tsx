@@ -11,7 +11,7 @@ import {ChipRow} from './ChipRow';
 
 interface Props<Value> extends ChoiceProps<Value> {
   label: string;
-  /** Further chips, after the options. */
+  /** Further chips, before the options. */
   children?: ReactNode;
 }
 
@@ -36,6 +36,7 @@ export function ChipChoice<Value>({
 
   return (
     <ChipRow ref={row} label={label}>
+      {children}
       {options.map(option => (
         <View
           key={String(option.value)}
@@ -51,7 +52,6 @@ export function ChipChoice<Value>({
           />
         </View>
       ))}
-      {children}
     </ChipRow>
   );
 }

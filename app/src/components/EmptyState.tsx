@@ -12,7 +12,7 @@ interface Props {
   title: string;
   message?: string;
   /** The first is the main one. */
-  actions?: Action[];
+  actions?: (Action & {busy?: boolean})[];
 }
 
 export function EmptyState({icon, tone, title, message, actions = []}: Props) {

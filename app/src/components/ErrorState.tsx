@@ -1,6 +1,7 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useErrorText} from '../hooks/useErrorText';
-import {isOffline} from '../services/failure';
+import {asFailure} from '../services/failure';
 import {EmptyState} from './EmptyState';
 
 /** What a screen shows when it could not load, for want of a connection or otherwise. */
@@ -13,16 +14,30 @@ export function ErrorState({
 }) {
   const {t} = useTranslation();
   const errorText = useErrorText();
-  const offline = isOffline(error);
+  const [busy, setBusy] = useState(false);
+  const {code, status} = asFailure(error);
+  const serverFailed = (status ?? 0) >= 500;
+  const offline = code === 'offline' && !serverFailed;
+  const cause = serverFailed ? t('errors.codes.unavailable') : errorText(error);
+
+  async function retry() {
+    setBusy(true);
+    try {
+      await onRetry?.();
+    } finally {
+      setBusy(false);
+    }
+  }
+
   return (
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={offline ? 'caution' : 'bad'}
       title={t(offline ? 'errors.offlineTitle' : 'errors.loadTitle')}
-      message={offline ? t('errors.offlineMessage') : errorText(error)}
+      message={offline ? t('errors.offlineMessage') : cause}
       actions={
         onRetry && [
-          {label: t('common.retry'), icon: 'refresh', onPress: onRetry},
+          {label: t('common.retry'), icon: 'refresh', busy, onPress: retry},
         ]
       }
     />

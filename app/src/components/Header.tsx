@@ -7,6 +7,7 @@ import {useOnline} from '../hooks/useOnline';
 import {isTopLevel} from '../navigation/topLevel';
 import {useWarningCounts} from '../services/warningsApi';
 import {classes} from '../theme/classes';
+import {BAR_TEXT_SCALE} from '../theme/fonts';
 import type {Action} from './action';
 import {ActionSheet} from './ActionSheet';
 import {Icon} from './Icon';
@@ -14,7 +15,7 @@ import {IconButton} from './IconButton';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
-const LONG_TITLE = 13;
+const LONG_TITLE = 11;
 
 export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
   const {t} = useTranslation();
@@ -23,7 +24,11 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
   const long = title.length > LONG_TITLE;
 
   return (
-    <View className="bg-primary" style={{paddingTop: useSafeAreaInsets().top}}>
+    <View
+      role="banner"
+      className="bg-primary"
+      style={{paddingTop: useSafeAreaInsets().top}}
+    >
       <View className="min-h-[52px] flex-row items-center px-1.5">
         <IconButton
           label={t(topLevel ? 'common.menu' : 'common.back')}
@@ -41,6 +46,7 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
           variant={long ? 'strong' : 'heading'}
           tone="onPrimary"
           numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className={classes(
             'ml-1 flex-1 uppercase',
             long ? 'tracking-[0.5px]' : 'tracking-[1.5px]',
@@ -48,7 +54,7 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
         >
           {title}
         </Text>
-        <OnlineDot />
+        <OnlineDot wordless={topLevel && menu.length > 0} />
         {topLevel && <Bell />}
         {menu.length > 0 && <OverflowMenu title={title} actions={menu} />}
       </View>
@@ -56,20 +62,32 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
   );
 }
 
-function OnlineDot() {
+function OnlineDot({wordless}: {wordless: boolean}) {
   const {t} = useTranslation();
   const online = useOnline();
+  const word = t(online ? 'common.online' : 'common.offline');
   return (
-    <View aria-live="polite" className="mx-2 flex-row items-center gap-1">
-      <View
-        className={classes(
-          'h-2.5 w-2.5 rounded-full',
-          online ? 'bg-online' : 'border-2 border-offline',
-        )}
-      />
-      <Text variant="small" tone="onPrimary">
-        {t(online ? 'common.online' : 'common.offline')}
-      </Text>
+    <View
+      accessible
+      role="status"
+      aria-label={word}
+      aria-live="polite"
+      className="mx-2 flex-row items-center gap-1"
+    >
+      {online ? (
+        <View className="h-2.5 w-2.5 rounded-full bg-online" />
+      ) : (
+        <Icon name="cloud-offline" size={16} tone="onPrimary" />
+      )}
+      {!wordless && (
+        <Text
+          variant="small"
+          tone="onPrimary"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
+          {word}
+        </Text>
+      )}
     </View>
   );
 }

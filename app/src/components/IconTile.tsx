@@ -4,6 +4,7 @@ import type {Tone} from '../theme/colors';
 import {Icon, type IconName} from './Icon';
 
 const sizes = {
+  sm: {tile: 'h-8 w-8 rounded-[10px]', icon: 18},
   md: {tile: 'h-10 w-10 rounded-xl', icon: 22},
   lg: {tile: 'h-24 w-24 rounded-sheet', icon: 48},
 };

@@ -5,6 +5,7 @@ import {Card} from './Card';
 import {Divider} from './Divider';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {isLongFigure} from './longFigure';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
@@ -29,8 +30,6 @@ interface Props {
   children?: ReactNode;
 }
 
-const LONG_VALUE = 11;
-
 export function ListRow({
   title,
   subtitle,
@@ -48,6 +47,28 @@ export function ListRow({
   bare,
   children,
 }: Props) {
+  const below = isLongFigure(value);
+  const figures = Boolean(value || valueNote) && (
+    <View
+      className={
+        below
+          ? 'mt-1 flex-row flex-wrap items-baseline gap-x-2'
+          : 'max-w-[50%] items-end'
+      }
+    >
+      {value ? (
+        <Text variant="heading" weight="bold" tone={valueTone}>
+          {value}
+        </Text>
+      ) : null}
+      {valueNote ? (
+        <Text variant="caption" className="text-right">
+          {valueNote}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   const content = (
     <>
       <View className="flex-row items-center gap-2.5">
@@ -61,7 +82,7 @@ export function ListRow({
               <Text
                 variant="caption"
                 tone={subtitleTone}
-                numberOfLines={2}
+                numberOfLines={3}
                 className="shrink"
               >
                 {subtitle}
@@ -69,26 +90,9 @@ export function ListRow({
             ) : null}
             {badge}
           </View>
+          {below && figures}
         </View>
-        {value || valueNote ? (
-          <View className="max-w-[50%] items-end">
-            {value ? (
-              <Text
-                variant={value.length > LONG_VALUE ? 'strong' : 'heading'}
-                weight="bold"
-                tone={valueTone}
-                className="text-right"
-              >
-                {value}
-              </Text>
-            ) : null}
-            {valueNote ? (
-              <Text variant="caption" className="text-right">
-                {valueNote}
-              </Text>
-            ) : null}
-          </View>
-        ) : null}
+        {!below && figures}
         {trailing}
         {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
       </View>

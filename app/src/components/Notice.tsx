@@ -12,6 +12,8 @@ const icons = {
   accent: 'information-circle',
 } satisfies Record<string, IconName>;
 
+const ONE_GLANCE = 60;
+
 export interface NoticeProps {
   message: string;
   tone?: keyof typeof icons;
@@ -26,7 +28,10 @@ export function Notice({message, tone = 'accent', action}: NoticeProps) {
     >
       <View className={classes('w-1 self-stretch', toneClasses[tone].fill)} />
       <Icon name={icons[tone]} tone={tone} />
-      <Text variant="strong" className="flex-1 py-3.5">
+      <Text
+        variant={message.length > ONE_GLANCE ? 'body' : 'strong'}
+        className="flex-1 py-3.5"
+      >
         {message}
       </Text>
       {action && (

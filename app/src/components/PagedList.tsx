@@ -26,6 +26,7 @@ interface Props<Item> {
   footer?: ReactNode;
   /** No gap between rows, as in a table. */
   joined?: boolean;
+  drawDistance?: number;
   stickyHeaderIndices?: number[];
   getItemType?: (item: Item) => string;
   ref?: Ref<FlashListRef<Item>>;
@@ -101,6 +102,8 @@ export function PagedList<Item>({
         refreshControl={refreshControl}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        // With no row to stop at, a hardware keyboard scrolls the list itself.
+        tabIndex={items?.length ? undefined : 0}
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: 16,

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {classes} from '../theme/classes';
 import {Appear} from './Appear';
 import {IconButton} from './IconButton';
 import {Scrim} from './Scrim';
@@ -18,6 +19,8 @@ export interface SheetPanelProps {
   scroll?: boolean;
 }
 
+const LONG_TITLE = 24;
+
 export function SheetPanel({
   title,
   onClose,
@@ -27,6 +30,9 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  const overflows = needed - room > 1;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -45,7 +51,8 @@ export function SheetPanel({
             <Text
               role="heading"
               aria-level={2}
-              variant="title"
+              variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+              weight="bold"
               numberOfLines={3}
               className="flex-1"
             >
@@ -61,7 +68,12 @@ export function SheetPanel({
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-5 pb-4 pt-1"
+              onLayout={event => setRoom(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setNeeded(height)}
+              contentContainerClassName={classes(
+                'gap-3 px-5 pt-1',
+                footer ? 'pb-2.5' : 'pb-4',
+              )}
             >
               {children}
             </ScrollView>
@@ -71,7 +83,14 @@ export function SheetPanel({
             </View>
           )}
           {footer ? (
-            <View className="gap-2.5 px-5 pb-4 pt-1">{footer}</View>
+            <View
+              className={classes(
+                'gap-2.5 border-t px-5 pb-4 pt-2',
+                overflows ? 'border-line' : 'border-surface',
+              )}
+            >
+              {footer}
+            </View>
           ) : null}
         </View>
       </Appear>

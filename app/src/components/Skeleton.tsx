@@ -1,5 +1,5 @@
-import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,17 +7,21 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {classes} from '../theme/classes';
-import {useColors} from '../theme/useColors';
 
-/** A pulsing block that holds the place of what is loading. `className` gives its size. */
-export function Skeleton({className}: {className: string}) {
-  const {muted} = useColors();
-  const opacity = useSharedValue(0.2);
+export function Pulse({children}: {children: ReactNode}) {
+  const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.08, {duration: 800}), -1, true));
+    opacity.set(withRepeat(withTiming(0.45, {duration: 800}), -1, true));
   }, [opacity]);
   const pulse = useAnimatedStyle(() => ({opacity: opacity.get()}), [opacity]);
 
+  return (
+    <Animated.View style={[{flexGrow: 1}, pulse]}>{children}</Animated.View>
+  );
+}
+
+/** A pulsing block that holds the place of what is loading. `className` gives its size. */
+export function Skeleton({className}: {className: string}) {
   return (
     <View
       className={classes(
@@ -26,9 +30,9 @@ export function Skeleton({className}: {className: string}) {
         className,
       )}
     >
-      <Animated.View
-        style={[StyleSheet.absoluteFill, {backgroundColor: muted}, pulse]}
-      />
+      <Pulse>
+        <View className="flex-1 bg-muted/20" />
+      </Pulse>
     </View>
   );
 }

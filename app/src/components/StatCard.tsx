@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import type {Tone} from '../theme/colors';
 import {Card} from './Card';
 import {Text} from './Text';
@@ -11,13 +12,11 @@ interface Props {
   onPress?: () => void;
 }
 
-/** The largest type in which the figure fits half a small phone. */
-function variantFor({length}: string) {
-  if (length <= 9) return 'figure';
-  if (length <= 11) return 'title';
-  if (length <= 12) return 'heading';
-  return length <= 14 ? 'strong' : 'small';
-}
+const LARGEST_TYPE = 24;
+/** In ems, on average over a figure's digits and its narrower signs. */
+const CHARACTER_WIDTH = 0.61;
+/** Half a display's share of the gutters, with the card's own padding. */
+const MARGINS = 52;
 
 export function StatCard({
   label,
@@ -27,6 +26,10 @@ export function StatCard({
   footnote,
   onPress,
 }: Props) {
+  const {width, fontScale} = useWindowDimensions();
+  const largest = LARGEST_TYPE * fontScale;
+  const fitting = (width / 2 - MARGINS) / (value.length * CHARACTER_WIDTH);
+
   return (
     <Card
       onPress={onPress}
@@ -35,11 +38,14 @@ export function StatCard({
     >
       <Text variant="label">{label}</Text>
       <Text
-        variant={variantFor(value)}
-        weight="bold"
+        variant="figure"
+        allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{lineHeight: 30}}
+        style={{
+          fontSize: Math.min(largest, fitting),
+          lineHeight: largest * 1.25,
+        }}
       >
         {value}
       </Text>

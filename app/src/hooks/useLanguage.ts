@@ -1,4 +1,6 @@
 import type {Language} from '@stockslip/core/text/languages';
-import {useTranslation} from 'react-i18next';
+import {createContext, useContext} from 'react';
 
-export const useLanguage = () => useTranslation().i18n.language as Language;
+export const LanguageContext = createContext<Language>('en');
+
+export const useLanguage = () => useContext(LanguageContext);

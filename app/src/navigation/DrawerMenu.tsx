@@ -153,7 +153,11 @@ function MenuItem({label, icon, count, selected, onPress}: ItemProps) {
       >
         {label}
       </Text>
-      {count ? <Badge label={String(count)} /> : null}
+      {count ? (
+        <View>
+          <Badge label={String(count)} />
+        </View>
+      ) : null}
     </Tap>
   );
 }

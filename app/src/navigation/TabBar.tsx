@@ -5,6 +5,7 @@ import {Icon} from '../components/Icon';
 import {Tap} from '../components/Tap';
 import {Text} from '../components/Text';
 import {classes} from '../theme/classes';
+import {BAR_TEXT_SCALE} from '../theme/fonts';
 import {isTab, tabIcons} from './topLevel';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -42,7 +43,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               variant="small"
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
             >
               {t(`common.places.${name}`)}
             </Text>

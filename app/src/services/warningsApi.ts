@@ -18,7 +18,7 @@ export function useWarningCounts() {
   const {data} = warningsApi.useFirstWarningsQuery({query: {limit: 1}});
   const counts = data?.counts ?? NONE;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
-  return {...counts, total};
+  return {...counts, total, known: data !== undefined};
 }
 
 /** The part of a customer's debt that is past their credit days, if there is any. */

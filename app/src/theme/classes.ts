@@ -47,7 +47,7 @@ export const toneClasses: Record<
   onPrimary: {
     text: 'text-onPrimary',
     fill: 'bg-onPrimary',
-    tint: 'bg-onPrimary/15',
+    tint: 'bg-scrim/20',
     outline: 'border-onPrimary/30 bg-onPrimary/5',
   },
 };

@@ -5,7 +5,6 @@ const constant = {
   onPrimary: '#FFFFFF',
   danger: '#E11D48',
   online: '#86EFAC',
-  offline: '#FDE68A',
   scrim: '#020617',
   paper: '#FFFFFF',
   onPaper: '#000000',

@@ -6,3 +6,6 @@ export const fonts = {
   mono: 'IBMPlexMono-Regular',
   monoBold: 'IBMPlexMono-Bold',
 };
+
+/** The header and the tab bar follow the phone's text size only this far, as they have no room to wrap. */
+export const BAR_TEXT_SCALE = 1.15;

@@ -1,5 +1,6 @@
 export const common = {
   actionsFor: 'Actions for {{name}}',
+  add: 'Add',
   all: 'All',
   back: 'Back',
   bell_one: 'Warnings: {{count}}',

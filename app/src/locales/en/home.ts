@@ -3,6 +3,7 @@ export const home = {
   money: 'Money',
   drafts_one: '{{count}} draft',
   drafts_other: '{{count}} drafts',
+  toPost: '{{waiting}} to post',
   onThisPhone: 'on this phone',
   warnings_one: '{{count}} warning',
   warnings_other: '{{count}} warnings',

@@ -25,7 +25,7 @@ export const auth: Translation<typeof source> = {
     way: 'Invitación',
     label: 'Código de invitación',
     scan: 'Escanea la invitación',
-    join: 'Unirme a la empresa',
+    join: 'Unirme',
     notAnInvite: 'Eso no es una invitación de Stockslip.',
     wrong:
       'La invitación es incorrecta, ya se usó o caducó. Pide otra al propietario.',

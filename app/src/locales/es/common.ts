@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const common: Translation<typeof source> = {
   actionsFor: 'Acciones de {{name}}',
+  add: 'Añadir',
   all: 'Todo',
   back: 'Atrás',
   bell_one: 'Avisos: {{count}}',
@@ -29,7 +30,7 @@ export const common: Translation<typeof source> = {
   moreActions: 'Más acciones',
   name: 'Nombre',
   none: 'Ninguno',
-  offline: 'Sin conexión',
+  offline: 'Sin red',
   online: 'En línea',
   print: 'Imprimir',
   remove: 'Quitar',

@@ -6,6 +6,7 @@ export const home: Translation<typeof source> = {
   money: 'Dinero',
   drafts_one: '{{count}} borrador',
   drafts_other: '{{count}} borradores',
+  toPost: '{{waiting}} en espera',
   onThisPhone: 'sin registrar',
   warnings_one: '{{count}} aviso',
   warnings_other: '{{count}} avisos',

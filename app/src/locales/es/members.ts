@@ -7,7 +7,7 @@ export const members: Translation<typeof source> = {
   edit: 'Editar socio',
   create: 'Crear una tarjeta',
   choose: 'Elige una tarjeta de socio',
-  search: 'Tarjeta, teléfono o nombre',
+  search: 'Tarjeta o teléfono',
   none: 'Aún no hay socios',
   noneHint:
     'Una tarjeta da su descuento a un cliente habitual y suma puntos en cada venta.',

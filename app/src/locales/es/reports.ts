@@ -103,12 +103,12 @@ export const reports: Translation<typeof source> = {
     notInProfit: 'Fuera de la ganancia bruta',
   },
   home: {
-    sales: 'Ventas de hoy',
+    sales: 'Ventas hoy',
     collected: 'Cobrado',
     ownToday: 'Mis ventas hoy',
     ownMonth: 'Este mes',
     stockValue: 'Inventario',
-    bought: 'Compras de hoy',
+    bought: 'Compras hoy',
     change: {
       today: '{{change}} vs. ayer',
       thisMonth: '{{change}} mensual',

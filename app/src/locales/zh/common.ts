@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const common: Translation<typeof source> = {
   actionsFor: '{{name}}的操作',
+  add: '添加',
   all: '全部',
   back: '返回',
   bell_other: '预警：{{count}}',

@@ -5,6 +5,7 @@ export const home: Translation<typeof source> = {
   goods: '货品',
   money: '资金',
   drafts_other: '{{count}} 份草稿',
+  toPost: '{{waiting}} 份待过账',
   onThisPhone: '保存在本机',
   warnings_other: '{{count}} 条预警',
   stockAndDebts: '库存与欠款',

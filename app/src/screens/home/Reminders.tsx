@@ -4,7 +4,10 @@ import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
-import {selectDraftCount} from '../../features/drafts/selectors';
+import {
+  selectDraftCount,
+  selectWaitingCount,
+} from '../../features/drafts/selectors';
 import {useAppNavigation} from '../../navigation/types';
 import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
@@ -15,6 +18,7 @@ export function Reminders() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const drafts = useAppSelector(selectDraftCount);
+  const waiting = useAppSelector(selectWaitingCount);
   const warnings = useWarningCounts();
   const gravest = (['overdue', 'low_stock', 'over_stock'] as const).find(
     kind => warnings[kind] > 0,
@@ -23,15 +27,20 @@ export function Reminders() {
   return (
     <View className="flex-row flex-wrap gap-3">
       <Reminder
-        icon="create-outline"
+        icon={waiting ? 'cloud-upload-outline' : 'create-outline'}
+        tone={waiting ? 'caution' : 'accent'}
         title={t('home.drafts', {count: drafts})}
-        note={t('home.onThisPhone')}
+        note={waiting ? t('home.toPost', {waiting}) : t('home.onThisPhone')}
         onPress={() => navigate('Drafts')}
       />
       <Reminder
         icon="warning-outline"
         tone={gravest ? 'caution' : 'accent'}
-        title={t('home.warnings', {count: warnings.total})}
+        title={
+          warnings.known
+            ? t('home.warnings', {count: warnings.total})
+            : t('common.places.Warnings')
+        }
         note={
           gravest
             ? t(`home.kinds.${gravest}`, {count: warnings[gravest]})
@@ -56,9 +65,9 @@ function Reminder({icon, tone, title, note, onPress}: Props) {
     <Card
       flush
       onPress={onPress}
-      className="min-w-[48%] max-w-full grow flex-row items-center gap-2 py-2.5 pl-2.5 pr-1"
+      className="min-w-[48%] max-w-full grow flex-row items-center gap-2 py-2.5 pl-2.5 pr-0.5"
     >
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={tone} size="sm" />
       <View className="shrink">
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{note}</Text>

@@ -36,7 +36,7 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
     <Screen
       title={t('common.places.Members')}
       scroll={false}
-      menu={[importFile]}
+      menu={noMembers ? undefined : [importFile]}
       floating={!noMembers && <ActionButton {...create} />}
     >
       <PagedList

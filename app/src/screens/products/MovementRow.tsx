@@ -7,11 +7,13 @@ import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useWarehouses} from '../../sync/useLists';
 import {joinNotes} from '../records/joinNotes';
+import {usePeriodText} from '../reports/usePeriodText';
 
 export function MovementRow({movement}: {movement: StockMovement}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const periodText = usePeriodText();
   const warehouses = useWarehouses();
   const {type, documentId, number, date, warehouseId, qty} = movement;
   const incoming = dec(qty).gt(ZERO);
@@ -29,7 +31,7 @@ export function MovementRow({movement}: {movement: StockMovement}) {
       subtitle={number}
       value={(incoming ? '+' : '') + format.qty(qty)}
       valueTone={incoming ? 'good' : 'ink'}
-      valueNote={date ? format.date(date) : undefined}
+      valueNote={date ? periodText({from: date, to: date}) : undefined}
       onPress={
         documentId
           ? () => navigation.navigate('DocumentDetail', {id: documentId})

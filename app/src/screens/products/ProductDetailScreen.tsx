@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../components/ActionButton';
+import {Button} from '../../components/Button';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -46,7 +46,7 @@ function ProductDetail({product}: {product: StockedProduct}) {
     <Screen
       title={t('products.one')}
       menu={menu}
-      floating={edit && <ActionButton {...edit} />}
+      footer={edit && <Button {...edit} />}
       scroll={false}
     >
       <PagedList

@@ -13,10 +13,12 @@ export function useChangeNote() {
   ) => {
     const change = changeFrom(before, now)?.round(2);
     if (!change || change.eq(ZERO)) return undefined;
+    // Every morning starts 100% down, and a rise of thousands says only that the last figure was tiny.
+    if (ZERO.eq(now) || change.abs().gte('10')) return undefined;
     const rose = change.gt(ZERO);
     const tone: Tone = rose === (wanted === 'up') ? 'good' : 'bad';
     return {
-      text: `${rose ? '▲' : '▼'} ${format.percent(change.abs(), 0)}`,
+      text: `${rose ? '▲' : '▼'}\u00a0${format.percent(change.abs(), 0)}`,
       tone,
     };
   };

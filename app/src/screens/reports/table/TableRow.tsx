@@ -3,6 +3,7 @@ import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isLongFigure} from '../../../components/longFigure';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {classes} from '../../../theme/classes';
@@ -32,8 +33,17 @@ export function TableRow({report, columns, row, dated, last, onPress}: Props) {
 
   const content = (
     <>
-      <View className="flex-row items-baseline">
-        <Text variant="strong" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-baseline justify-end">
+        {' '}
+        <Text
+          variant="strong"
+          numberOfLines={2}
+          className={
+            isLongFigure(text.figure(row, report.headline))
+              ? 'w-full'
+              : 'flex-1'
+          }
+        >
           {title}
         </Text>
         {columns.map(({figure, width}) => (

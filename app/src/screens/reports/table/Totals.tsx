@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
+import {isLongFigure} from '../../../components/longFigure';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRowText} from './useRowText';
@@ -26,6 +27,8 @@ export function Totals({report, totals}: Props) {
   const name = t(
     headline === 'amount' ? 'reports.total' : `reports.figures.${headline}`,
   );
+
+  const wide = others.some(figure => isLongFigure(text.figure(totals, figure)));
 
   const minor = (figure: Figure, className: string) => (
     <View key={figure} className={className}>
@@ -46,13 +49,15 @@ export function Totals({report, totals}: Props) {
           </Text>
         </View>
         {others.length === 1 &&
-          others.map(figure => minor(figure, 'items-end'))}
+          others.map(figure => minor(figure, 'ml-auto items-end'))}
       </View>
       {others.length > 1 && (
         <>
           <Divider className="my-2.5" />
           <View className="flex-row flex-wrap gap-y-2">
-            {others.map(figure => minor(figure, 'min-w-[33%] pr-3'))}
+            {others.map(figure =>
+              minor(figure, wide ? 'min-w-[50%] pr-2' : 'min-w-[33%] pr-3'),
+            )}
           </View>
         </>
       )}

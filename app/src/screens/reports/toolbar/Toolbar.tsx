@@ -34,6 +34,17 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
     ),
   }));
 
+  const filtered = report.filters.length > 0;
+  const datesChip = (
+    <Chip
+      icon="calendar-outline"
+      label={periodText(period)}
+      accessibleName={`${t('reports.dates')}: ${periodText(period)}`}
+      selected={!dates.preset}
+      onPress={() => setChoosing(true)}
+    />
+  );
+
   return (
     <>
       <ChipChoice
@@ -41,25 +52,23 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
         options={presets}
         value={dates.preset}
         onChange={preset => preset && dates.choose(preset)}
-      />
-      <ChipRow label={t('reports.filters')}>
-        <Chip
-          icon="calendar-outline"
-          label={periodText(period)}
-          accessibleName={`${t('reports.dates')}: ${periodText(period)}`}
-          selected={!dates.preset}
-          onPress={() => setChoosing(true)}
-        />
-        {report.filters.map(filter => (
-          <FilterChip
-            key={filter}
-            report={report}
-            filter={filter}
-            id={filters[filter]}
-            onChange={id => onFilter({...filters, [filter]: id})}
-          />
-        ))}
-      </ChipRow>
+      >
+        {!filtered && datesChip}
+      </ChipChoice>
+      {filtered && (
+        <ChipRow label={t('reports.filters')}>
+          {datesChip}
+          {report.filters.map(filter => (
+            <FilterChip
+              key={filter}
+              report={report}
+              filter={filter}
+              id={filters[filter]}
+              onChange={id => onFilter({...filters, [filter]: id})}
+            />
+          ))}
+        </ChipRow>
+      )}
       <DatesSheet
         visible={choosing}
         period={period}

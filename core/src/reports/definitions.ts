@@ -25,7 +25,7 @@ export interface ReportDefinition<Name extends string = ReportName> {
   snapshot?: true;
   filters: readonly Filter[];
   /** The filter that it cannot do without. */
-  needs?: 'partnerId' | 'accountId';
+  needs?: Filter;
   /** Whether its partners are customers or suppliers. */
   side?: Side;
   /** The first heads the row. */

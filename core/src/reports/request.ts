@@ -64,12 +64,3 @@ export function reportRequest(
 
   return {name, from, to, sort, order, filters, staffId: staff.id};
 }
-
-const LISTS = {partnerId: 'partners', accountId: 'accounts'} as const;
-
-/** The record that a statement is of, which must exist. */
-export function subjectOf({name, filters}: ReportRequest) {
-  const {needs} = reports[name];
-  const id = needs && filters[needs];
-  return needs && id ? {list: LISTS[needs], id} : undefined;
-}

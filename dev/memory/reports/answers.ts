@@ -1,12 +1,12 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
+import {refuseProblems} from '@stockslip/core/api/errors';
 import type {
   ChartPoint,
   ReportPage,
   ReportRow,
 } from '@stockslip/core/api/reports';
 import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
-import {noSuchRecord} from '@stockslip/core/records/rules';
 import {
   reports,
   SHARES,
@@ -14,7 +14,7 @@ import {
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import {reportSheet} from '@stockslip/core/reports/reportSheet';
-import {subjectOf, type ReportRequest} from '@stockslip/core/reports/request';
+import type {ReportRequest} from '@stockslip/core/reports/request';
 import type {SheetFormat} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
 import {sheetWriters} from '@stockslip/server/spreadsheets/download';
@@ -47,12 +47,24 @@ function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
     .filter(point => !isZero(point.value));
 }
 
+const FILTERED_LISTS = [
+  ['productId', 'products'],
+  ['partnerId', 'partners'],
+  ['warehouseId', 'warehouses'],
+  ['accountId', 'accounts'],
+  ['categoryId', 'categories'],
+] as const;
+
+function requireOwnFilters({records}: ReportSource, {filters}: ReportRequest) {
+  for (const [filter, list] of FILTERED_LISTS) {
+    const id = filters[filter];
+    if (id && !records[list].has(id)) refuseProblems({[filter]: 'not_found'});
+  }
+}
+
 /** A whole report by plain folds over the entries. It does all its own summing, and so checks the SQL. */
 function wholeReport(source: ReportSource, request: ReportRequest) {
-  const subject = subjectOf(request);
-  if (subject && !source.records[subject.list].has(subject.id))
-    throw noSuchRecord();
-
+  requireOwnFilters(source, request);
   const report = reports[request.name];
   const {facts, totals} = folds[request.name](source, request);
   const all = rowsOf(source, report, facts);

@@ -66,9 +66,12 @@ export async function searchDocuments(
 ) {
   if (type) requireReader(roles, type);
   const after = readCursor(cursor, sortKey);
+  // Told which types to leave out, a planner without statistics still expects many rows and reads by date.
+  const readable = readableTypes(roles);
+  const hidden = DOCUMENT_TYPES.filter(each => !readable.includes(each));
   const filters = [
     sql`d.company_id = ${companyId}`,
-    type ? sql`d.type = ${type}` : sql`d.type = any(${readableTypes(roles)})`,
+    type ? sql`d.type = ${type}` : sql`d.type <> all(${hidden})`,
     from && sql`d.date >= ${from}`,
     to && sql`d.date <= ${to}`,
     partnerId && sql`d.partner_id = ${partnerId}`,

@@ -1,9 +1,8 @@
 import type {ReportSelection} from '@stockslip/core/api/reports';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn} from '@stockslip/core/dates/calendar';
-import {noSuchRecord} from '@stockslip/core/records/rules';
 import {reportFileName, reportSheet} from '@stockslip/core/reports/reportSheet';
-import {reportRequest, subjectOf} from '@stockslip/core/reports/request';
+import {reportRequest} from '@stockslip/core/reports/request';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {longRead} from '../db/longReads';
@@ -11,33 +10,26 @@ import {sheetDownload} from '../spreadsheets/download';
 import type {Scope} from './query';
 import {readPage, readWhole} from './read';
 
-export function serveReports({serve, db, pool, clock}: Context) {
-  async function scopeOf(
+export function serveReports({serve, pool, clock}: Context) {
+  function scopeOf(
     name: string,
     query: ReportSelection,
     {companyId, company, staffId, roles}: Caller,
-  ): Promise<Scope> {
+  ): Scope {
     const today = dayIn(company.timeZone, clock());
-    const request = reportRequest(name, query, {id: staffId, roles}, today);
-    const subject = subjectOf(request);
-    if (subject) {
-      await db
-        .selectFrom(subject.list)
-        .select('id')
-        .where('companyId', '=', companyId)
-        .where('id', '=', subject.id)
-        .executeTakeFirstOrThrow(noSuchRecord);
-    }
-    return {...request, companyId};
+    return {
+      ...reportRequest(name, query, {id: staffId, roles}, today),
+      companyId,
+    };
   }
 
   serve(routes.getReport, async ({params, query, caller}) => {
-    const scope = await scopeOf(params.name, query, caller);
+    const scope = scopeOf(params.name, query, caller);
     return longRead(pool, 'report', db => readPage(db, scope, query));
   });
 
   serve(routes.exportReport, async ({params, query, caller, reply}) => {
-    const scope = await scopeOf(params.name, query, caller);
+    const scope = scopeOf(params.name, query, caller);
     const {format, language} = query;
     const fileName = reportFileName(scope, language, format);
     return sheetDownload(pool, reply, {fileName, format}, db =>

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import type {Writable} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
 import {PLACES} from '@stockslip/core/numbers/decimal';
 import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
 import type Excel from 'exceljs';
@@ -8,6 +9,12 @@ type Kind = SheetColumn['kind'];
 
 /** Excel's limit, less the heading. Further rows go on to another worksheet. */
 const MOST_ROWS = 1_048_575;
+
+/**
+ * exceljs does not wait for its compressor, which takes one piece for each turn
+ * of the event loop. Given too few turns, the sheet piles up in memory.
+ */
+const ROWS_PER_TURN = 10;
 
 const decimals = (places: number) => ({numFmt: `#,##0.${'0'.repeat(places)}`});
 
@@ -98,7 +105,7 @@ export async function writeXlsx(
         );
       }
       addRow(worksheet, cells, columns);
-      written++;
+      if (++written % ROWS_PER_TURN === 0) await setImmediate();
     }
     if (out.writableNeedDrain) await once(out, 'drain', {signal});
   }

@@ -2,15 +2,14 @@ import * as field from '@stockslip/core/api/fields';
 import {routes} from '@stockslip/core/api/routes';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {movementSeenBy, stockSeenBy} from '@stockslip/core/records/stock';
-import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run} from '../db/transaction';
 import {products} from '../records/kinds';
-import {matches, sortNameKey} from '../records/search';
+import {sortNameKey} from '../records/search';
 import {found} from '../records/store';
-import {readMovements, selectStock} from './queries';
+import {readMovements, readStock} from './queries';
 
 const stockKey = z.tuple([sortNameKey, field.id, field.id]);
 const movementKey = z.tuple([
@@ -21,27 +20,13 @@ const movementKey = z.tuple([
 
 export function serveStock({serve, db, pool}: Context) {
   serve(routes.listStock, async ({query, caller}) => {
-    const {q = '', productId, warehouseId, limit} = query;
+    const {limit} = query;
     const last = readCursor(query.cursor, stockKey);
-    let select = selectStock(db, caller.companyId)
-      .select('p.sortName')
-      .where(matches('p.search', products.rules.readings(q)));
-    if (productId) select = select.where('s.productId', '=', productId);
-    if (warehouseId) select = select.where('s.warehouseId', '=', warehouseId);
-    if (last) {
-      // The first follows from the second, but is the one that an index can serve.
-      select = select
-        .where(sql<boolean>`(p.sort_name, p.id) >= (${last[0]}, ${last[1]})`)
-        .where(
-          sql<boolean>`(p.sort_name, p.id, s.warehouse_id) > (${sql.join(last)})`,
-        );
-    }
-    const rows = await select
-      .orderBy('p.sortName')
-      .orderBy('p.id')
-      .orderBy('s.warehouseId')
-      .limit(limit + 1)
-      .execute();
+    const rows = await readStock(db, caller.companyId, {
+      ...query,
+      last,
+      limit: limit + 1,
+    });
     const {items, next} = toPage(rows, limit, row => [
       row.sortName,
       row.productId,

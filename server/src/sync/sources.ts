@@ -2,11 +2,11 @@ import type {StoredRecord} from '@stockslip/core/records/rules';
 import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
-import {isoTime} from '../books/columns';
 import type {Db} from '../db/database';
 import {ENTRY_CONFIG_FIELDS} from '../records/entryConfigs';
 import * as kinds from '../records/kinds';
 import type {RecordTable} from '../records/table';
+import {heldColumns} from '../stock/queries';
 
 /** Whose rows are read, and which of them. */
 export interface Scope {
@@ -55,21 +55,12 @@ const records = <Whole extends Seen, Seen extends StoredRecord, Changes>(
     rules.seenBy(scope.caller.roles, record),
   );
 
-// The cost price stands in for an average only where nothing is held, so only there is it looked up.
-const selectHeld = sql.raw<HeldStock>(`
-  select product_id, warehouse_id, qty, value, idle_cost, ${isoTime('updated_at')} as updated_at,
-    case when qty = 0
-      then (select cost_price from products where company_id = stock.company_id and id = product_id)
-      else 0
-    end as cost_price
-  from stock`);
-
 export const longLists = (scope: Scope) => ({
   partners: records(scope, kinds.partners),
   products: records(scope, kinds.products),
   stock: source(
     scope,
-    selectHeld,
+    sql<HeldStock>`select ${heldColumns} from stock`,
     ['productId', 'warehouseId'],
     (held: HeldStock) => stockSeenBy(scope.caller.roles, held),
   ),

@@ -16,14 +16,14 @@ export const debtEntries = (scope: Scope, side: Side) =>
 
 /** Each partner's balance at the end of a day: today's, less what has moved since. */
 export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
-  select * from (
-    select id as partner_id, ${sql.ref(side)} - coalesce(moved, 0) as balance
-    from partners left join (
-      select partner_id, sum(billed - paid - waived) as moved from partner_entries
-      where ${matching(scope, byEntry)} and side = ${side} and date > ${day} group by partner_id
-    ) since on partner_id = id
-    where ${matching(scope, {partnerId: 'id'})}
-  ) balances where balance <> 0`;
+  select partner_id, sum(balance) as balance
+  from (
+    select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
+    union all
+    select partner_id, paid + waived - billed from partner_entries
+    where ${matching(scope, byEntry)} and side = ${side} and date > ${day}
+  ) parts
+  where balance <> 0 group by partner_id having sum(balance) <> 0`;
 
 const openingDebts = (scope: Scope, side: Side) =>
   debtsAt(scope, side, shiftDay(scope.from, -1));
@@ -59,14 +59,14 @@ export const dailyDebts =
     rows: sql`
     select *, closing - ${change} as opening
     from (
-      select date, partner_id, added, settled,
-        coalesce(balance, 0) + sum(${change}) over (partition by partner_id order by date) as closing
+      select *, sum(${change}) over (partition by partner_id order by date nulls first) as closing
       from (
         select date, partner_id, ${changes} from ${debtEntries(scope, side)}
         group by partner_id, date having sum(weight) > 0
+        union all
+        select null, partner_id, balance, 0 from openings
       ) moved
-      left join openings using (partner_id)
-    ) days`,
+    ) days where date is not null`,
     totals: carriedOver(change),
   });
 

@@ -3,6 +3,7 @@ import {forbidden, signedOut} from '@stockslip/server/auth/caller';
 import type {Clock} from '@stockslip/server/clock';
 import {createApp} from '@stockslip/server/http/app';
 import {requireAccess, type Guard} from '@stockslip/server/http/guard';
+import type {Owns} from '@stockslip/server/http/filters';
 import {createServe} from '@stockslip/server/http/serve';
 import type {Live} from '@stockslip/server/live/live';
 import type {Senders} from '@stockslip/server/messages/senders';
@@ -77,8 +78,14 @@ export async function buildMemoryServer({
   app.decorateRequest('session', null);
   const companies = new Map<string, MemoryCompany>();
   const tokens = createTokens(companies);
+  const owns: Owns = async (companyId, kind, id) => {
+    const company = companies.get(companyId);
+    const stored =
+      kind === 'documents' ? company?.books.documents : company?.records[kind];
+    return Boolean(stored?.get(id));
+  };
   const context: MemoryContext = {
-    serve: createServe(app, guardWith(tokens), startLive(app, tokens)),
+    serve: createServe(app, owns, guardWith(tokens), startLive(app, tokens)),
     clock,
     senders: {mail},
     companies,

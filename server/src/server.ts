@@ -12,6 +12,7 @@ import {QUICK_MS, run, statement} from './db/transaction';
 import {serveDocuments} from './documents/routes';
 import {serveExports} from './exports/routes';
 import {createApp} from './http/app';
+import {ownsIn} from './http/filters';
 import {createGuard} from './http/guard';
 import type {LogOptions} from './http/log';
 import {openApiDocument} from './http/openApi';
@@ -79,10 +80,11 @@ export async function buildServer({
   const keys = await createKeys(tokenSecret, clock);
   const live = await startLive(app, databaseUrl, pool, keys);
   const guard = await createGuard(app, pool, keys, rateLimit);
-  const serve = createServe(app, pool, guard, live);
+  const db = queryBuilder(pool);
+  const serve = createServe(app, ownsIn(db), guard, live);
   const context: Context = {
     serve,
-    db: queryBuilder(pool),
+    db,
     pool,
     clock,
     live,

@@ -1,31 +1,45 @@
 import {refuseProblems} from '@stockslip/core/api/errors';
-import type pg from 'pg';
-import {run, statement} from '../db/transaction';
+import type {Db} from '../db/database';
 
-const inTable = (table: string) =>
-  statement(`select from ${table} where company_id = $1 and id = $2`);
+const FILTERED = {
+  productId: 'products',
+  partnerId: 'partners',
+  warehouseId: 'warehouses',
+  accountId: 'accounts',
+  categoryId: 'categories',
+  salespersonId: 'staff',
+  sourceId: 'documents',
+} as const;
 
-const lookUps = Object.entries({
-  productId: inTable('products'),
-  partnerId: inTable('partners'),
-  warehouseId: inTable('warehouses'),
-  accountId: inTable('accounts'),
-  categoryId: inTable('categories'),
-  salespersonId: inTable('staff'),
-  sourceId: inTable('documents'),
-});
+/** Whether a company has a record of that kind and id. */
+export type Owns = (
+  companyId: string,
+  kind: (typeof FILTERED)[keyof typeof FILTERED],
+  id: string,
+) => Promise<boolean>;
+
+export const ownsIn =
+  (db: Db): Owns =>
+  async (companyId, kind, id) => {
+    const found = await db
+      .selectFrom(kind)
+      .select('id')
+      .where('companyId', '=', companyId)
+      .where('id', '=', id)
+      .execute();
+    return found.length > 0;
+  };
 
 /** A filter by an id that is not the company's is refused, since an empty answer would read as "nothing happened". */
 export async function requireOwnFilters(
-  pool: pg.Pool,
+  owns: Owns,
   companyId: string,
   query: object,
 ) {
   const filters = new Map<string, string>(Object.entries(query));
-  for (const [field, lookUp] of lookUps) {
+  for (const [field, kind] of Object.entries(FILTERED)) {
     const id = filters.get(field);
-    if (!id) continue;
-    const found = await run(pool, lookUp, [companyId, id]);
-    if (found.length === 0) refuseProblems({[field]: 'not_found'});
+    if (id && !(await owns(companyId, kind, id)))
+      refuseProblems({[field]: 'not_found'});
   }
 }

@@ -7,12 +7,11 @@ import type {
   FastifyRequest,
   RouteOptions,
 } from 'fastify';
-import type pg from 'pg';
 import type {Caller, Session} from '../auth/caller';
 import {lostToAnother} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
-import {requireOwnFilters} from './filters';
+import {requireOwnFilters, type Owns} from './filters';
 import type {Guard} from './guard';
 
 type Identity<R extends Route> = R['access'] extends 'public'
@@ -78,7 +77,7 @@ async function retryingLosses<Done>(
 }
 
 export const createServe =
-  (app: FastifyInstance, pool: pg.Pool, guard: Guard, live: Live): Serve =>
+  (app: FastifyInstance, owns: Owns, guard: Guard, live: Live): Serve =>
   (route, handler) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
     const options: RouteOptions = {
@@ -89,7 +88,7 @@ export const createServe =
       async handler(request, reply) {
         const call = callOf(route, request, reply);
         if (call.query && call.caller)
-          await requireOwnFilters(pool, call.caller.companyId, call.query);
+          await requireOwnFilters(owns, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);
         const result = await retryingLosses(
           () => handler(call as unknown as Call<typeof route>),

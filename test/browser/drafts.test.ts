@@ -108,6 +108,8 @@ test('a draft whose id was posted with other contents is shown beside that docum
     /Differs\s+1 each · 8.00\s+2 each · 8.00/,
   );
 
+  expect(await phone.accessProblems()).toEqual([]);
+
   await phone.tap('Keep as a new draft');
   await phone.see('Make this a separate draft?');
   await phone.tap('Keep as a new draft');

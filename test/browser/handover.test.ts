@@ -95,3 +95,26 @@ test('a long draft is gathered in any order, wrong codes are explained, and a dr
   await phone.tap('Take back');
   await phone.control('button', 'Post').waitFor();
 });
+
+test('a draft that is scanned again replaces a changed copy only when told to', async () => {
+  const phone = await openPhone(shop.owner);
+  const draft = sampleDraft(1, {owner: {companyId: shop.company.id}});
+  const [code] = draftCodes(draft);
+  const editor = editorOn(phone);
+  async function receive(answer?) {
+    await phone.tap('Receive a draft');
+    await scan(phone.page, code);
+    if (answer) await phone.tap(answer);
+    const total = await editor.total();
+    await phone.tap(/^Increase/);
+    await expect.poll(editor.total).not.toBe(total);
+    const changed = await editor.total();
+    await phone.tap('Back');
+    return {total, changed};
+  }
+
+  await phone.goTo('Drafts');
+  const first = await receive();
+  expect((await receive('Keep my copy')).total).toBe(first.changed);
+  expect((await receive('Replace my copy')).total).toBe(first.total);
+});

@@ -3,6 +3,7 @@ import type {RouteName} from '@stockslip/core/api/routes';
 import type {Devices} from '../devices/devices';
 import {credentialStore, isExpiring, type Credentials} from './credentials';
 import {asFailure, isOffline, type Failure} from './failure';
+import {addTokenInterceptors, type GetToken} from './tokenInterceptors';
 import {call, exchange, type Call} from './transport';
 
 export interface ClientEvents {
@@ -33,6 +34,7 @@ export function createClient(
 ) {
   const store = credentialStore(devices);
   let current: SignIn | null = null;
+  addTokenInterceptors(devices.http);
 
   const stamped = ({accessToken, refreshToken}: Tokens) => ({
     accessToken,
@@ -58,10 +60,11 @@ export function createClient(
   async function sendAs<Name extends RouteName>(
     signIn: SignIn,
     request: Call<Name>,
+    getToken?: GetToken,
   ) {
     const reply = await exchange(
       devices.http,
-      signIn.credentials,
+      {address: signIn.credentials.address, getToken},
       request,
     ).catch((error: unknown) => {
       events.reached(!isOffline(error));
@@ -95,22 +98,19 @@ export function createClient(
       signIn.renewal = undefined;
     }));
 
-  async function freshToken(signIn: SignIn) {
-    if (signIn.renewal || isExpiring(signIn.credentials, devices.clock.now()))
-      await renew(signIn);
+  async function freshToken(signIn: SignIn, refused?: string) {
+    if (signIn !== current) throw SIGNED_OUT;
+    const {credentials, renewal} = signIn;
+    const spent =
+      credentials.accessToken === refused ||
+      isExpiring(credentials, devices.clock.now());
+    if (renewal || spent) await renew(signIn);
     return signIn.credentials.accessToken;
   }
 
   async function send<Name extends RouteName>(request: Call<Name>) {
     const signIn = active();
-    const sentWith = await freshToken(signIn);
-    try {
-      return await sendAs(signIn, request);
-    } catch (error) {
-      if (!isUnauthorized(error) || signIn !== current) throw error;
-      if (signIn.credentials.accessToken === sentWith) await renew(signIn);
-      return sendAs(signIn, request);
-    }
+    return sendAs(signIn, request, refused => freshToken(signIn, refused));
   }
 
   return {

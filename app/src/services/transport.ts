@@ -8,6 +8,7 @@ import {
 import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
 import type {AxiosInstance, AxiosResponse} from 'axios';
 import type {Failure} from './failure';
+import type {GetToken} from './tokenInterceptors';
 
 export type Reply<Name extends RouteName> = ReplyOf<Routes[Name]>;
 
@@ -30,13 +31,14 @@ export const call = <Name extends RouteName>(
   request?: Request<Name>,
 ): Call<Name> => ({name, ...request});
 
+const NO_REPLY: Failure = {code: 'offline', status: null};
 const TIMEOUT_MS = 10_000;
 const FILE_TIMEOUT_MS = 300_000;
 
 /** One HTTP exchange. It rejects only with a Failure. */
 export async function exchange<Name extends RouteName>(
   http: AxiosInstance,
-  {address, accessToken}: {address: string; accessToken?: string},
+  {address, getToken}: {address: string; getToken?: GetToken},
   {name, params, query, body}: Call<Name>,
 ): Promise<Reply<Name>> {
   const route: Route = routes[name];
@@ -51,17 +53,17 @@ export async function exchange<Name extends RouteName>(
       params: query,
       // axios would send the whole buffer behind a view.
       data: upload ? body.slice().buffer : body,
-      headers: {
-        Authorization: accessToken && `Bearer ${accessToken}`,
-        'Content-Type': body !== undefined && type,
-      },
+      headers: {'Content-Type': body !== undefined && type},
+      getToken,
       responseType: route.download ? 'arraybuffer' : undefined,
       timeout: upload || route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       validateStatus: null,
     })
-    .catch(() => undefined);
+    .catch((error: unknown) => {
+      // Whatever is no Error is already a Failure, from getting the token.
+      throw error instanceof Error ? NO_REPLY : error;
+    });
 
-  if (!response) throw {code: 'offline', status: null} satisfies Failure;
   if (!succeeded(route, response)) throw failureOf(response);
   return route.reply
     ? response.data

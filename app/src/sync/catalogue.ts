@@ -112,7 +112,6 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     },
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
-    stock: (productIds: readonly string[]) => readStock(db, productIds),
     /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
     async bookQuantities(
       productIds: readonly string[],

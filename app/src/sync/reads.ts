@@ -1,5 +1,7 @@
 import type {Pack, Partner, Product} from '@stockslip/core/api/records';
 import type {StockLevel} from '@stockslip/core/api/stock';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import {codeKey} from '@stockslip/core/records/rules';
 import {barcodeKey} from '@stockslip/core/text/barcode';
@@ -42,6 +44,9 @@ export const noLists = (): Lists => ({
   staff: [],
   entryConfigs: [],
 });
+
+export const entryConfigOf = ({entryConfigs}: Lists, type: DocumentType) =>
+  entryConfigs.find(config => config.type === type) ?? defaultEntryConfig(type);
 
 export async function readLists(db: Reader) {
   const rows = await db.query<{list: keyof Lists; record: string}>(
@@ -130,9 +135,14 @@ export async function findByCode(
 }
 
 export async function countRecords(db: Reader) {
-  const [counts] = await db.query<{products: number; partners: number}>(
+  const [counts] = await db.query<{
+    products: number;
+    partners: number;
+    stocked: 0 | 1;
+  }>(
     `select (select count(*) from products) as products,
-            (select count(*) from partners) as partners`,
+            (select count(*) from partners) as partners,
+            exists (select 1 from stock where qty <> 0) as stocked`,
   );
-  return counts ?? {products: 0, partners: 0};
+  return counts ?? {products: 0, partners: 0, stocked: 0};
 }

@@ -1,6 +1,6 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
-import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {entryConfigOf} from './reads';
 import {useCatalogue} from './useCatalogue';
 import {LIST_TOPICS} from './writes';
 
@@ -19,6 +19,6 @@ export const useCategories = () => useLists().categories;
 export const useStaffNames = () => useLists().staff;
 
 export function useEntryConfig(type: DocumentType) {
-  const stored = useLists().entryConfigs.find(config => config.type === type);
-  return useMemo(() => stored ?? defaultEntryConfig(type), [stored, type]);
+  const lists = useLists();
+  return useMemo(() => entryConfigOf(lists, type), [lists, type]);
 }

@@ -18,11 +18,11 @@ import {
 } from '@stockslip/core/drafts/draft';
 import {withDefaults} from '@stockslip/core/drafts/header';
 import {isCount, seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
-import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
+import {entryConfigOf} from '../../sync/reads';
 import {selectSession} from '../session/selectors';
 import {selectDraftOwner} from './selectors';
 
@@ -53,14 +53,12 @@ const newOrigin =
     };
   };
 
-const configOf = (catalogue: Catalogue, type: DocumentType) =>
-  catalogue.lists().entryConfigs.find(config => config.type === type) ??
-  defaultEntryConfig(type);
-
 const fresh =
   ({type, partner, lines = []}: FreshSeed, catalogue: Catalogue): Grow =>
   async dispatch => {
-    const pricing = {source: configOf(catalogue, type).priceSource};
+    const pricing = {
+      source: entryConfigOf(catalogue.lists(), type).priceSource,
+    };
     return {
       ...emptyDraft(dispatch(newOrigin(type))),
       partner: partner ? namedOf(partner) : null,
@@ -112,6 +110,6 @@ export const draftFromSeed =
   (seed: DraftSeed, catalogue: Catalogue): Grow =>
   async dispatch => {
     const draft = await dispatch(grow(seed, catalogue));
-    const config = configOf(catalogue, draft.type);
+    const config = entryConfigOf(catalogue.lists(), draft.type);
     return withDefaults(draft, config, catalogue.lists());
   };

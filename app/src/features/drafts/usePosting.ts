@@ -4,17 +4,17 @@ import type {EntryRules} from '@stockslip/core/drafts/request';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppDispatch} from '../../store/hooks';
+import {entryConfigOf} from '../../sync/reads';
 import {useLists} from '../../sync/useLists';
 import {usePull} from '../../sync/useSync';
 import {postDraft} from './posting';
 
 export function useEntryRules() {
-  const {entryConfigs} = useLists();
+  const lists = useLists();
   const {company} = useSession();
   const {can} = usePermissions();
   return (type: DocumentType): EntryRules => ({
-    requiredFields:
-      entryConfigs.find(config => config.type === type)?.requiredFields ?? [],
+    requiredFields: entryConfigOf(lists, type).requiredFields,
     waiveLimit: can('waiveAnyAmount') ? null : company.waiveLimit,
   });
 }

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const inspection: Translation<typeof source> = {
   title: 'Revisión',
   modes: {normal: 'Normal', partial: 'Parcial'},
-  progress: 'Revisado: {{inspected}} de {{ordered}}',
+  progress: '{{inspected}} / {{ordered}}',
   search: 'Escanea o busca una línea',
   useKeyboard: 'Buscar o usar un lector de mano',
   status: {

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
@@ -11,25 +11,19 @@ import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import {DocumentRow} from './DocumentRow';
 import {FilterChips, type Filters} from './FilterChips';
 
-export function DocumentsScreen({
-  route: {params},
-  navigation,
-}: ScreenProps<'Documents'>) {
+export function DocumentsScreen({navigation}: ScreenProps<'Documents'>) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState<Filters>({...params});
+  const [filters, setFilters] = useState<Filters>({});
   const q = useDebounced(text).trim() || undefined;
   const pages = usePages(
     useListDocumentsInfiniteQuery({query: {...filters, q}}),
   );
 
-  function startOver(next: Filters) {
+  function startOver() {
     setText('');
-    setFilters(next);
+    setFilters({});
   }
-
-  // A tab stays mounted, so a later visit's filters arrive as new params.
-  useEffect(() => params && startOver(params), [params]);
 
   const empty =
     q || Object.values(filters).some(Boolean) ? (
@@ -37,9 +31,7 @@ export function DocumentsScreen({
         icon="search-outline"
         title={t('documents.noMatch')}
         message={t('documents.noMatchHint')}
-        actions={[
-          {label: t('documents.clearFilters'), onPress: () => startOver({})},
-        ]}
+        actions={[{label: t('documents.clearFilters'), onPress: startOver}]}
       />
     ) : (
       <EmptyState

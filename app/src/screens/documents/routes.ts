@@ -3,7 +3,7 @@ import {DocumentDetailScreen} from './DocumentDetailScreen';
 import {DocumentsScreen} from './DocumentsScreen';
 
 export type DocumentsParams = {
-  Documents: {partnerId: string} | undefined;
+  Documents: undefined;
   DocumentDetail: {id: string};
 };
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {SearchField} from '../../components/SearchField';
 import {CameraPanel} from './CameraPanel';
@@ -15,27 +15,33 @@ interface Props {
   onScan: ScanHandler;
   /** `once` scans in a sheet; `continuous` keeps the camera open under the field. */
   mode?: 'once' | 'continuous';
+  /** Keeps a camera that was last left open closed, until its button is tapped. */
+  startClosed?: boolean;
   autoFocus?: boolean;
 }
 
-export function ScanSearchField({
+export const ScanSearchField = memo(function ScanSearchField({
   onChangeText,
   onScan,
   mode = 'once',
+  startClosed = false,
   ...field
 }: Props) {
   const keyboardScanner = useKeyboardScanner(onScan, onChangeText);
   const [panelOpen, setPanelOpen] = useRememberedSwitch('cameraOpen');
+  const [heldClosed, setHeldClosed] = useState(startClosed);
   const [sheetOpen, setSheetOpen] = useState(false);
 
   const continuous = mode === 'continuous';
   // Search results need the room more than the camera does.
-  const panelShown = continuous && panelOpen && field.value === '';
+  const panelShown =
+    continuous && panelOpen && !heldClosed && field.value === '';
 
   function pressScanButton() {
     Keyboard.dismiss();
     if (!continuous) return setSheetOpen(true);
     onChangeText('');
+    setHeldClosed(false);
     setPanelOpen(!panelShown);
   }
 
@@ -50,4 +56,4 @@ export function ScanSearchField({
       />
     </View>
   );
-}
+});

@@ -3,7 +3,7 @@ import {hasField} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures, isPaidInFull} from '@stockslip/core/drafts/figures';
 import {paymentProblems} from '@stockslip/core/drafts/request';
-import {dec, isZero, ONE, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, fixed, isZero, ONE, ZERO} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -12,11 +12,12 @@ import {ChipRow} from '../../../components/ChipRow';
 import {useEntryRules} from '../../../features/drafts/usePosting';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAccounts} from '../../../sync/useLists';
+import {moneyAsTyped} from '../../records/figures';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
-import {moneyAsTyped, typed} from '../keypad/keys';
+import {typed} from '../keypad/keys';
 import {RecordChips} from '../keypad/RecordChips';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 import {Overdrafts} from './Overdrafts';
@@ -129,7 +130,7 @@ export function CheckoutSheet({words, onClose}: Props) {
                 })}
                 selected={roundedOff}
                 onPress={() =>
-                  form.set('waived', roundedOff ? '' : moneyAsTyped(odd))
+                  form.set('waived', roundedOff ? '' : fixed(odd, 'amount'))
                 }
               />
             )}

@@ -7,6 +7,7 @@ import {Icon} from '../../../components/Icon';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
+import {joinNotes} from '../../records/joinNotes';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
@@ -69,9 +70,10 @@ function Payment() {
     if (!hasField(type, 'paid')) return t('editor.fields.waived');
     if (isZero(total)) return t(`${words}.title`);
     if (isZero(paid)) return t(`${words}.nothing`);
-    return [t(`${words}.summary`, {amount: format.money(paid)}), account?.name]
-      .filter(Boolean)
-      .join(' · ');
+    return joinNotes(
+      t(`${words}.summary`, {amount: format.money(paid)}),
+      account?.name,
+    );
   }
   const notes = [
     ZERO.lt(owed) && t(`${words}.rest`, {amount: format.money(owed)}),

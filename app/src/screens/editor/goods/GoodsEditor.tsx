@@ -2,9 +2,11 @@ import type {Product} from '@stockslip/core/api/records';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {useDraftReader} from '../../../features/drafts/useDraft';
 import {QuickProductSheet} from '../../products/QuickProductSheet';
 import {ScanSearchField} from '../../scanning/ScanSearchField';
 import {useSteady} from '../../scanning/useSteady';
+import {useEditorTools} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {GoodsLines} from './GoodsLines';
 import {ProductResults} from './ProductResults';
@@ -22,16 +24,20 @@ export function GoodsEditor({onSearching}: Props) {
   const {height, fontScale} = useWindowDimensions();
   const [search, setSearch] = useState('');
   const [listHeight, setListHeight] = useState(0);
+  const readDraft = useDraftReader(useEditorTools().draftId);
+  const [openedWithLines] = useState(() => Boolean(readDraft()?.lines.length));
   const adding = useAddProduct();
 
   const query = search.trim();
   // Otherwise it scrolls away with the lines, and only the search field stays.
   const headerPinned = height / fontScale >= ROOMY;
 
-  function changeSearch(text: string) {
+  const scan = useSteady(adding.scan);
+
+  const changeSearch = useSteady((text: string) => {
     setSearch(text);
     onSearching(text.trim() !== '');
-  }
+  });
 
   const pick = useSteady((product: Product) => {
     Keyboard.dismiss();
@@ -45,10 +51,12 @@ export function GoodsEditor({onSearching}: Props) {
         {headerPinned && !query && <DraftHeader />}
         <ScanSearchField
           mode="continuous"
+          // Lines that are already there need the room more than the camera does.
+          startClosed={openedWithLines}
           value={search}
           onChangeText={changeSearch}
           placeholder={t('editor.addProduct')}
-          onScan={adding.scan}
+          onScan={scan}
         />
       </View>
       <View className="flex-1 overflow-hidden">

@@ -14,6 +14,7 @@ import {SwipeRow} from '../../../components/SwipeRow';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
+import {joinNotes} from '../../records/joinNotes';
 import {useStockText} from '../../stock/useStockText';
 import {Problem} from '../Problem';
 import {useLineObjectionText} from '../useObjectionText';
@@ -54,13 +55,13 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
   const unpriced = priced && isZero(line.price);
 
-  const terms = [
+  const terms = joinNotes(
     priced
       ? t('editor.pricePer', {price: format.price(line.price), unit: line.unit})
       : line.unit,
     !isZero(line.discount) &&
       t('editor.percentOff', {percent: format.percent(line.discount)}),
-  ];
+  );
 
   return (
     <View role="group" aria-label={line.name}>
@@ -78,8 +79,12 @@ export const GoodsLineCard = memo(function GoodsLineCard({
         ]}
       >
         <View className="gap-1 p-3.5">
-          <View className="flex-row gap-3">
-            <Text variant="strong" numberOfLines={3} className="flex-1">
+          <View className="flex-row flex-wrap justify-end gap-x-3">
+            <Text
+              variant="strong"
+              numberOfLines={3}
+              className="shrink grow basis-40"
+            >
               {line.name}
             </Text>
             {priced && (
@@ -105,7 +110,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
           >
             <View pointerEvents="none" className="flex-1">
               <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
-                {terms.filter(Boolean).join(' · ')}
+                {terms}
               </Text>
               <StockNote {...stock} />
               {cutShort && (

@@ -17,10 +17,11 @@ import {ChipChoice} from '../../../components/ChipChoice';
 import {DetailRow} from '../../../components/DetailRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {useProduct} from '../../../sync/useRecords';
+import {moneyAsTyped} from '../../records/figures';
 import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
-import {asTyped, moneyAsTyped, typed} from '../keypad/keys';
+import {asTyped, typed} from '../keypad/keys';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 
 export interface OpenLine {

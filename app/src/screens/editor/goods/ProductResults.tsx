@@ -13,6 +13,7 @@ import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
 import {useFirstPull} from '../../../sync/useSync';
 import {ProductThumb} from '../../products/ProductThumb';
+import {joinNotes} from '../../records/joinNotes';
 import {useEditor, useEditorTools} from '../editorContext';
 
 interface Props {
@@ -80,13 +81,11 @@ const Result = memo(function Result({
   return (
     <ListRow
       title={product.name}
-      subtitle={[
-        product.code,
-        product.spec,
+      subtitle={joinNotes(
         stockKnown && t('editor.inStock', {qty}),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+        product.spec,
+        product.code,
+      )}
       leading={<ProductThumb product={product} />}
       value={isPriced(type) ? format.price(price) : undefined}
       valueNote={product.unit}

@@ -12,6 +12,7 @@ import {TextField} from '../../../components/TextField';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {useStaffNames} from '../../../sync/useLists';
 import {MemberCardPicker} from '../../members/MemberCardPicker';
+import {joinNotes} from '../../records/joinNotes';
 import {useEditor} from '../editorContext';
 import {useFieldObjection} from '../useObjectionText';
 import {SourceSheet} from './SourceSheet';
@@ -57,9 +58,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
       {hasField(type, 'memberCardId') && can('useMemberCards') && (
         <PickerField
           label={t('editor.fields.memberCard')}
-          value={[memberCard?.cardNo, memberCard?.holder]
-            .filter(Boolean)
-            .join(' · ')}
+          value={joinNotes(memberCard?.cardNo, memberCard?.holder)}
           placeholder={t('common.none')}
           error={objection('memberCardId')}
           onPress={() => setPicking('card')}

@@ -17,6 +17,7 @@ import {usePages} from '../../../hooks/usePages';
 import {useListDocumentsInfiniteQuery} from '../../../services/documentsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
+import {joinNotes} from '../../records/joinNotes';
 import {useEditor} from '../editorContext';
 
 /** Links a return to the sale or purchase that it undoes. */
@@ -90,9 +91,10 @@ export function SourceSheet({onClose}: {onClose: () => void}) {
         renderItem={document => (
           <ListRow
             title={document.number}
-            subtitle={[format.date(document.date), document.partnerName]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinNotes(
+              format.date(document.date),
+              document.partnerName,
+            )}
             value={format.amount(document.total)}
             onPress={() => attempt(() => link(document))}
           />

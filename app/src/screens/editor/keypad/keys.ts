@@ -23,7 +23,3 @@ export const typed = (rule: z.ZodType<string, string>, whenBlank = '') =>
 /** A figure as one would type it: no spare zeros, and nothing at all for zero. */
 export const asTyped = (figure: DecimalSource) =>
   isZero(figure) ? '' : dec(figure).toFixed();
-
-/** The same for money, where 2.1 is written 2.10. */
-export const moneyAsTyped = (figure: DecimalSource) =>
-  asTyped(figure).replace(/\.\d$/, '$&0');

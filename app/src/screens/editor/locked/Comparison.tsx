@@ -17,6 +17,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
 import {useGetDocumentQuery} from '../../../services/documentsApi';
+import {joinNotes} from '../../records/joinNotes';
 import {useStockText} from '../../stock/useStockText';
 
 type Row = [label: string, inDraft?: string | null, posted?: string | null];
@@ -39,12 +40,10 @@ function useRows(draft: Draft, document?: PostedDocument) {
       : [label];
   const sideText = ({unit}: ComparedLine, side?: ComparedSide) =>
     side &&
-    [
+    joinNotes(
       unit && withUnit(side.qty.toString(), unit),
       hasMoney && format.amount(side.amount),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   const rows: Row[] = [
     moneyRow(t('common.total'), 'total'),
@@ -98,7 +97,7 @@ export function Comparison({draft}: {draft: Draft}) {
       keyOf={(_, index) => String(index)}
       error={posted.error}
       onRetry={posted.refetch}
-      toolbar={
+      header={
         <>
           <Notice
             tone="bad"

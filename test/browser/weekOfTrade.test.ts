@@ -40,6 +40,7 @@ async function importProducts(phone) {
   await phone.tap('Done');
   await phone.see('Arabica beans');
   await phone.tap('Back');
+  await phone.see('2 of 4');
 }
 
 async function inviteClerk(owner) {
@@ -82,14 +83,12 @@ async function postAndLeave(phone) {
 async function reorderMilk(phone) {
   await phone.tap(/^1 warning/);
   await phone.tap('Reorder low stock');
-  await editorOn(phone).openDraft('Purchase order');
   await phone.tap(/^Supplier:/);
   await phone.fill('Name or phone', 'Hill Dairy');
   await phone.tap('Create a supplier');
   await phone.tap('Save');
   await editorOn(phone).editLine('Oat milk', {qty: '24'});
   await postAndLeave(phone);
-  await phone.tap('Back');
   await phone.tap('Back');
 }
 

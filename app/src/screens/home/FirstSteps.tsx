@@ -1,4 +1,3 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -16,8 +15,10 @@ import {useAppDispatch} from '../../store/hooks';
 import {useRecordCounts} from '../../sync/useRecords';
 
 /** Undefined until the server has answered. */
-function useHasPosted(type: DocumentType) {
-  const {data} = useListDocumentsInfiniteQuery({query: {type, limit: 1}});
+function useHasSold() {
+  const {data} = useListDocumentsInfiniteQuery({
+    query: {type: 'sale', limit: 1},
+  });
   return data?.pages.some(page => page.items.length > 0);
 }
 
@@ -28,8 +29,7 @@ export function FirstSteps({companyId}: {companyId: string}) {
   const {navigate} = useAppNavigation();
   const {start} = useStartDocument();
   const counts = useRecordCounts().data;
-  const bought = useHasPosted('purchase');
-  const sold = useHasPosted('sale');
+  const sold = useHasSold();
 
   useEffect(() => {
     if (sold) dispatch(firstStepsPassed(companyId));
@@ -48,7 +48,11 @@ export function FirstSteps({companyId}: {companyId: string}) {
       done: counts.partners > 0,
       onPress: () => navigate('Partners'),
     },
-    {name: 'purchase', done: bought, onPress: () => start({type: 'purchase'})},
+    {
+      name: 'purchase',
+      done: counts.stocked > 0,
+      onPress: () => start({type: 'purchase'}),
+    },
     {name: 'sale', done: sold, onPress: () => start({type: 'sale'})},
   ] as const;
   const taken = steps.filter(step => step.done).length;

@@ -51,7 +51,7 @@ export function ReorderButton() {
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const pull = usePull();
-  const {create} = useStartDocument();
+  const {start, create} = useStartDocument();
   const toast = useToast();
   const attempt = useAttempt();
   const [busy, setBusy] = useState(false);
@@ -60,9 +60,13 @@ export function ReorderButton() {
     const reorders = await dispatch(stillToOrder());
     // The server may name a product or supplier that this phone has yet to hear of.
     await pull();
-    const saved = await create(
-      await Promise.all(reorders.map(each => purchaseOf(each, catalogue))),
+    const purchases = await Promise.all(
+      reorders.map(each => purchaseOf(each, catalogue)),
     );
+    const [first, second] = purchases;
+    if (first && !second) return start(first);
+
+    const saved = await create(purchases);
     navigation.navigate('Drafts');
 
     const count = reorders.length;

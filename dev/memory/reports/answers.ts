@@ -1,6 +1,5 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {refuseProblems} from '@stockslip/core/api/errors';
 import type {
   ChartPoint,
   ReportPage,
@@ -47,24 +46,8 @@ function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
     .filter(point => !isZero(point.value));
 }
 
-const FILTERED_LISTS = [
-  ['productId', 'products'],
-  ['partnerId', 'partners'],
-  ['warehouseId', 'warehouses'],
-  ['accountId', 'accounts'],
-  ['categoryId', 'categories'],
-] as const;
-
-function requireOwnFilters({records}: ReportSource, {filters}: ReportRequest) {
-  for (const [filter, list] of FILTERED_LISTS) {
-    const id = filters[filter];
-    if (id && !records[list].has(id)) refuseProblems({[filter]: 'not_found'});
-  }
-}
-
 /** A whole report by plain folds over the entries. It does all its own summing, and so checks the SQL. */
 function wholeReport(source: ReportSource, request: ReportRequest) {
-  requireOwnFilters(source, request);
   const report = reports[request.name];
   const {facts, totals} = folds[request.name](source, request);
   const all = rowsOf(source, report, facts);

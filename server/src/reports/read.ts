@@ -62,6 +62,7 @@ function chartPoints(
       select date as label, ${rounded(chart.figure, sql`sum(${figure})`)}::text as value
       from summed group by date having sum(${figure}) <> 0 order by date`;
   }
+  // Usually the largest rows head the page, and need not be found again.
   const headsPage =
     !after &&
     limit >= SHARES &&

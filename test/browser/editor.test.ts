@@ -211,3 +211,19 @@ test('a refund suggests the customer’s credit and warns of an overdraft; other
   expect((await shop.balanceOf(shop.customer)).receivable).toBe('0.00');
   expect(await shop.fundsIn()).toBe('4.00');
 });
+
+test('a transfer with only one warehouse leads the owner to add another', async () => {
+  const phone = await openPhone((await openShop(server)).owner);
+  const editor = editorOn(phone);
+  await editor.start('transfer');
+  await phone.see('A transfer needs a second warehouse.');
+  await phone.tap('Add');
+  await phone.tap('Create a warehouse');
+  await phone.fill('Name', 'Van');
+  await phone.tap('Save');
+  await phone.seeNo('New warehouse');
+  await phone.tap('Back');
+  await editor.choose('to', 'Van');
+  await phone.control('button', 'To: Van').waitFor();
+  await phone.seeNo('A transfer needs a second warehouse.');
+});

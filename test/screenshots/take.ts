@@ -65,7 +65,7 @@ async function takeForReadme(owner) {
     await saveStrip(
       browser,
       found.pictures,
-      inRepository(`docs/images/${name}.png`),
+      inRepository(`docs/images/${name}-${theme}.png`),
     );
     faults.push(...found.faults);
     await phone.close();

@@ -8,8 +8,11 @@ import {
   type FeedbackState,
 } from './context';
 
-const readingTime = ({message, action}: NoticeProps) =>
-  (action ? 6000 : 2500) + message.length * 40;
+/** Good news needs only a glance. A problem or an offer stays until it can have been read. */
+function readingTime({message, tone = 'good', action}: NoticeProps) {
+  if (tone === 'good' && !action) return 2500;
+  return (action ? 6000 : 2500) + message.length * 40;
+}
 
 /** Holds the current toast and question, which outlast the screen that raised them. */
 export function FeedbackProvider({children}: {children: ReactNode}) {

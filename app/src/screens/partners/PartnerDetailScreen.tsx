@@ -71,7 +71,7 @@ function PartnerDetail({partner}: {partner: Partner}) {
             <CopyAge />
             <PartnerSummary partner={partner} />
             {canReadReport(roles, 'partner-expenses') && (
-              <PartnerExpenses partnerId={partner.id} />
+              <PartnerExpenses partner={partner} />
             )}
             <Section title={t('partners.history')} />
           </>

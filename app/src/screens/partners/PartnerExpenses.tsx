@@ -1,3 +1,4 @@
+import type {Partner} from '@stockslip/core/api/records';
 import {useNavigation} from '@react-navigation/native';
 import {periodOf} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
@@ -15,7 +16,11 @@ import {useGetReportQuery} from '../../services/reportsApi';
 const REPORT = 'partner-expenses';
 
 /** This year's expenses that name the partner, by category. */
-export function PartnerExpenses({partnerId}: {partnerId: string}) {
+export function PartnerExpenses({
+  partner: {id: partnerId, kind},
+}: {
+  partner: Partner;
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -25,6 +30,9 @@ export function PartnerExpenses({partnerId}: {partnerId: string}) {
     params: {name: REPORT},
     query: {partnerId, ...period},
   });
+
+  // Few shops ever spend on a customer.
+  if (kind === 'customer' && !data?.rows.length) return null;
 
   function content() {
     if (!data && error) return <Text tone="muted">{errorText(error)}</Text>;

@@ -7,10 +7,13 @@ import {inPacks, unitFor} from './inPacks';
 export function useStockText() {
   const language = useLanguage();
   const format = useFormat();
+  const unitOf = (qty: string, unit: string) =>
+    unitFor(dec(qty).toString(), unit, language);
   return {
+    unitOf,
     inPacks: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
       inPacks(product, qty, language, format.qty),
     withUnit: (qty: string, unit: string) =>
-      `${format.qty(qty)} ${unitFor(dec(qty).toString(), unit, language)}`,
+      `${format.qty(qty)} ${unitOf(qty, unit)}`,
   };
 }

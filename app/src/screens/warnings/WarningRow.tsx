@@ -7,6 +7,7 @@ import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import type {Tone} from '../../theme/colors';
+import {useStockText} from '../stock/useStockText';
 
 const looks: Record<WarningKind, {icon: IconName; tone: Tone}> = {
   low_stock: {icon: 'trending-down', tone: 'caution'},
@@ -18,6 +19,7 @@ export function WarningRow({warning}: {warning: Warning}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const {unitOf} = useStockText();
   const {kind, refId: id, figure, limit} = warning;
   const {icon, tone} = looks[kind];
   const row = {
@@ -44,7 +46,7 @@ export function WarningRow({warning}: {warning: Warning}) {
         {limit: format.qty(limit)},
       )}
       value={format.qty(figure)}
-      valueNote={warning.unit ?? undefined}
+      valueNote={unitOf(figure, warning.unit ?? '')}
       onPress={() => navigation.navigate('ProductDetail', {id})}
     />
   );

@@ -118,7 +118,6 @@ export function settingsScenes({
   ];
 }
 
-/** Each follows from the one before. */
 export function signInScenes(
   {auth}: Words,
   codeFor: (address: string) => string,
@@ -127,13 +126,18 @@ export function signInScenes(
   return [
     scene('sign-in', []),
     scene('sign-in-invite', [tap(auth.invite.way), tap(auth.invite.join)]),
-    scene('sign-in-code', [
-      tap(auth.address.way),
-      fill(auth.address.label, address),
-      tap(auth.code.send),
-    ]),
-    scene('create-company', phone =>
-      phone.fill(auth.code.label, codeFor(address)),
+    scene(
+      'sign-in-code',
+      [
+        tap(auth.address.way),
+        fill(auth.address.label, address),
+        tap(auth.code.send),
+      ],
+      [
+        scene('create-company', phone =>
+          phone.fill(auth.code.label, codeFor(address)),
+        ),
+      ],
     ),
   ];
 }

@@ -68,7 +68,7 @@ export async function tour(
   const depth = () =>
     app
       .locator(
-        `[aria-label="${common.back}"]:has(+ h1), [role=dialog] [aria-label="${common.close}"]`,
+        `[aria-label="${common.back}"], [role=dialog] [aria-label="${common.close}"]`,
       )
       .count();
 

@@ -6,7 +6,6 @@ import {
   fetching,
   fill,
   goTo,
-  ofRecords,
   row,
   scene,
   scrollTo,

@@ -26,7 +26,7 @@ test('a short order takes one code', () => {
 });
 
 test('100 lines arrive whole from codes read in any order, some of them twice', () => {
-  const {owner, savedAt, sendState, handedOver, lines, ...header} =
+  const {owner, savedAt, dateStamped, sendState, handedOver, lines, ...header} =
     sampleDraft(100);
   const codes = draftCodes(sampleDraft(100));
   const scans = [...codes, ...codes.slice(0, 3)];

@@ -29,6 +29,7 @@ const DICTIONARY = strToU8(
 const parcelSchema = draftSchema.omit({
   owner: true,
   savedAt: true,
+  dateStamped: true,
   sendState: true,
   handedOver: true,
 });

@@ -27,6 +27,7 @@ export function receivedDraft(
     ...parcel,
     owner,
     savedAt: now.toISOString(),
+    dateStamped: false,
     sendState: 'unsent',
     handedOver: false,
   };

@@ -71,7 +71,7 @@ export const es: ReportWords = {
     over90: 'Más de 90',
   },
   partners: {receivable: 'Cliente', payable: 'Proveedor'},
-  nobody: {receivable: 'Cliente de paso', payable: 'Sin proveedor'},
+  nobody: {receivable: 'Cliente de mostrador', payable: 'Sin proveedor'},
   code: 'Código',
   unit: 'Unidad',
   note: 'Nota',

@@ -44,9 +44,18 @@ export function averageCost(
 export const shareOf = (value: Decimal, part: Decimal, whole: Decimal) =>
   round(value.times(part).div(whole), 'value');
 
+const SETTLED_PLACES = 14;
+
+/**
+ * A remembered unit cost stops at 20 places, which can leave a product just
+ * short of an exact half. Rounding that error away first keeps it exact.
+ */
+const worthAt = (unitCost: string, qty: Decimal) =>
+  round(qty.times(unitCost).round(SETTLED_PLACES), 'value');
+
 function atAverage(held: Position, qty: Decimal, costPrice: string): Effect {
   const value = isZero(held.qty)
-    ? round(averageCost(held, costPrice).times(qty), 'value')
+    ? worthAt(held.idleCost ?? costPrice, qty)
     : shareOf(held.value, qty, held.qty);
   return {qty, value, correction: ZERO};
 }
@@ -86,12 +95,11 @@ const comeIn: Rule = (held, {qty, worth, costPrice}) => {
 const sendBack: Rule = (held, given) => {
   const worth = (given.worth ?? ZERO).neg();
   const after = held.qty.minus(given.qty);
-  const worthAt = (unitCost: string) => round(after.times(unitCost), 'value');
   const left =
     after.gt(ZERO) && held.lowCost && held.highCost
       ? max(
-          worthAt(held.lowCost),
-          min(held.value.plus(worth), worthAt(held.highCost)),
+          worthAt(held.lowCost, after),
+          min(held.value.plus(worth), worthAt(held.highCost, after)),
         )
       : held.value.plus(goOut(held, given).value);
   return leaving(held, given.qty.neg(), worth, left);

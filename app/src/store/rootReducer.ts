@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
 import {draftsReducer} from '../features/drafts/draftsReducer';
+import {entryConfigReducer} from '../features/entryConfig/entryConfigSlice';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
 import {printSettingsReducer} from '../features/printSettings/printSettingsReducer';
 import {sessionSlice} from '../features/session/sessionSlice';
@@ -11,6 +12,7 @@ export const rootReducer = (storage: KeyValueStorage) =>
     api: api.reducer,
     session: sessionSlice.reducer,
     drafts: draftsReducer,
+    entryConfig: entryConfigReducer(storage),
     preferences: preferencesReducer(storage),
     printSettings: printSettingsReducer(storage),
   });

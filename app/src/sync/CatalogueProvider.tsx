@@ -1,4 +1,5 @@
 import {useEffect, useState, type ReactNode} from 'react';
+import {entryConfigsReceived} from '../features/entryConfig/entryConfigSlice';
 import {
   selectServerAddress,
   selectSession,
@@ -26,7 +27,16 @@ const openCopy =
     const puller = createPuller({
       catalogue,
       clock,
-      fetchPage: cursor => dispatch(request('pullChanges', {query: {cursor}})),
+      async fetchPage(cursor) {
+        const page = await dispatch(request('pullChanges', {query: {cursor}}));
+        dispatch(
+          entryConfigsReceived({
+            companyId: owner.companyId,
+            configs: page.entryConfigs,
+          }),
+        );
+        return page;
+      },
       onFailure,
     });
 

@@ -24,9 +24,6 @@ export type Puller = ReturnType<typeof createPuller>;
 export type Editable = Exclude<Topic, 'stock' | 'staff'>;
 export type RecordOf<T extends Editable> = Records[T][number];
 
-const keyOf = (record: RecordOf<Editable>) =>
-  'id' in record ? record.id : record.type;
-
 /** Keeps a catalogue level with the server. */
 export function createPuller({
   catalogue,
@@ -101,11 +98,11 @@ export function createPuller({
     async keep<T extends Editable>(topic: T, saving: Promise<RecordOf<T>>) {
       const pulled = new Set<string>();
       const watcher = (page: Changes) => {
-        for (const record of page[topic]) pulled.add(keyOf(record));
+        for (const record of page[topic]) pulled.add(record.id);
       };
       pageWatchers.add(watcher);
       const record = await saving.finally(() => pageWatchers.delete(watcher));
-      if (!stopped && !pulled.has(keyOf(record)))
+      if (!stopped && !pulled.has(record.id))
         await catalogue.store({[topic]: [record]}).catch(fail);
       void pull();
       return record;

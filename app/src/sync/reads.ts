@@ -1,7 +1,5 @@
 import type {Pack, Partner, Product} from '@stockslip/core/api/records';
 import type {StockLevel} from '@stockslip/core/api/stock';
-import type {DocumentType} from '@stockslip/core/documents/types';
-import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import {codeKey} from '@stockslip/core/records/rules';
 import {barcodeKey} from '@stockslip/core/text/barcode';
@@ -42,11 +40,7 @@ export const noLists = (): Lists => ({
   accounts: [],
   categories: [],
   staff: [],
-  entryConfigs: [],
 });
-
-export const entryConfigOf = ({entryConfigs}: Lists, type: DocumentType) =>
-  entryConfigs.find(config => config.type === type) ?? defaultEntryConfig(type);
 
 export async function readLists(db: Reader) {
   const rows = await db.query<{list: keyof Lists; record: string}>(

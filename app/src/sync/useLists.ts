@@ -1,6 +1,4 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {entryConfigOf} from './reads';
+import {useCallback, useSyncExternalStore} from 'react';
 import {useCatalogue} from './useCatalogue';
 import {LIST_TOPICS} from './writes';
 
@@ -17,8 +15,3 @@ export const useWarehouses = () => useLists().warehouses;
 export const useAccounts = () => useLists().accounts;
 export const useCategories = () => useLists().categories;
 export const useStaffNames = () => useLists().staff;
-
-export function useEntryConfig(type: DocumentType) {
-  const lists = useLists();
-  return useMemo(() => entryConfigOf(lists, type), [lists, type]);
-}

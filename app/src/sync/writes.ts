@@ -9,11 +9,18 @@ import {fold} from '@stockslip/core/text/search';
 import type {SqlStatement} from '../devices/sqlite';
 import {TABLES} from './schema';
 
-export type Records = Omit<Changes, 'reset' | 'cursor' | 'remaining'>;
+export type Records = Omit<
+  Changes,
+  'reset' | 'cursor' | 'remaining' | 'entryConfigs'
+>;
 export type Topic = keyof Records;
 
-const NAMED_LISTS = ['warehouses', 'accounts', 'categories', 'staff'] as const;
-export const LIST_TOPICS = [...NAMED_LISTS, 'entryConfigs'] as const;
+export const LIST_TOPICS = [
+  'warehouses',
+  'accounts',
+  'categories',
+  'staff',
+] as const;
 export const TOPICS: readonly Topic[] = [
   ...LIST_TOPICS,
   'partners',
@@ -41,17 +48,12 @@ function upsert(
 }
 
 const writeLists = (records: Partial<Records>) =>
-  upsert('lists', [
-    ...NAMED_LISTS.flatMap(list =>
+  upsert(
+    'lists',
+    LIST_TOPICS.flatMap(list =>
       (records[list] ?? []).map(item => [list, item.id, sortKeyOf(item), item]),
     ),
-    ...(records.entryConfigs ?? []).map(config => [
-      'entryConfigs',
-      config.type,
-      config.type,
-      config,
-    ]),
-  ]);
+  );
 
 function writeProducts(products: Product[]): SqlStatement[] {
   if (products.length === 0) return [];

@@ -16,6 +16,7 @@ const changes = z.object({
   warehouses: z.array(warehouse),
   accounts: z.array(account),
   categories: z.array(category),
+  /** All of them, changed or not, on the first page of each pull. */
   entryConfigs: z.array(entryConfig),
   staff: z.array(
     z.object({id: z.string(), name: z.string(), active: z.boolean()}),

@@ -41,9 +41,7 @@ export function serveSync({serve, companyOf}: MemoryContext) {
       warehouses: changedIn(records.warehouses),
       accounts: changedIn(records.accounts),
       categories: changedIn(records.categories),
-      entryConfigs: DOCUMENT_TYPES.map(configOf).filter(config =>
-        hasChanged(config.type, config),
-      ),
+      entryConfigs: DOCUMENT_TYPES.map(configOf),
       staff: [...records.staff.values()]
         .filter(staff => hasChanged(staff.id, staff))
         .map(({id, name, active}) => ({id, name, active})),

@@ -85,7 +85,6 @@ export async function readShortLists(scope: Scope) {
         .selectFrom('entryConfigs')
         .select(ENTRY_CONFIG_FIELDS)
         .where('companyId', '=', caller.companyId)
-        .where(changed)
         .execute(),
       db
         .selectFrom('staff')

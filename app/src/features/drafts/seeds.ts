@@ -22,7 +22,7 @@ import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
-import {entryConfigOf} from '../../sync/reads';
+import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
 import {selectDraftOwner} from './selectors';
 
@@ -54,10 +54,10 @@ const newOrigin =
   };
 
 const fresh =
-  ({type, partner, lines = []}: FreshSeed, catalogue: Catalogue): Grow =>
-  async dispatch => {
+  ({type, partner, lines = []}: FreshSeed): Grow =>
+  async (dispatch, getState) => {
     const pricing = {
-      source: entryConfigOf(catalogue.lists(), type).priceSource,
+      source: selectEntryConfigOf(getState())(type).priceSource,
     };
     return {
       ...emptyDraft(dispatch(newOrigin(type))),
@@ -102,14 +102,14 @@ const returnOf =
 function grow(seed: DraftSeed, catalogue: Catalogue) {
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
-  return fresh(seed, catalogue);
+  return fresh(seed);
 }
 
 /** Only a return needs the server, to learn what is left to return. */
 export const draftFromSeed =
   (seed: DraftSeed, catalogue: Catalogue): Grow =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const draft = await dispatch(grow(seed, catalogue));
-    const config = entryConfigOf(catalogue.lists(), draft.type);
+    const config = selectEntryConfigOf(getState())(draft.type);
     return withDefaults(draft, config, catalogue.lists());
   };

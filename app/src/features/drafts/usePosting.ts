@@ -3,18 +3,17 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import type {EntryRules} from '@stockslip/core/drafts/request';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
-import {useAppDispatch} from '../../store/hooks';
-import {entryConfigOf} from '../../sync/reads';
-import {useLists} from '../../sync/useLists';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
+import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {postDraft} from './posting';
 
 export function useEntryRules() {
-  const lists = useLists();
+  const configOf = useAppSelector(selectEntryConfigOf);
   const {company} = useSession();
   const {can} = usePermissions();
   return (type: DocumentType): EntryRules => ({
-    requiredFields: entryConfigOf(lists, type).requiredFields,
+    requiredFields: configOf(type).requiredFields,
     waiveLimit: can('waiveAnyAmount') ? null : company.waiveLimit,
   });
 }

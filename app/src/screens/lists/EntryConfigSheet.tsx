@@ -12,9 +12,12 @@ import {CheckRow} from '../../components/CheckRow';
 import {FormSelect, FormSwitch} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Section} from '../../components/Section';
+import {entryConfigsReceived} from '../../features/entryConfig/entryConfigSlice';
+import {useSession} from '../../hooks/useSession';
+import {useAppDispatch} from '../../store/hooks';
 import {useUpdateEntryConfigMutation} from '../../services/listsApi';
-import {useEntryConfig, useLists} from '../../sync/useLists';
-import {useKeep} from '../../sync/useSync';
+import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
+import {useLists} from '../../sync/useLists';
 import {FormSheet} from '../records/FormSheet';
 
 const schema = entryConfig.omit({type: true});
@@ -26,7 +29,8 @@ interface Props {
 
 export function EntryConfigSheet({type, onClose}: Props) {
   const {t} = useTranslation();
-  const keep = useKeep();
+  const dispatch = useAppDispatch();
+  const {company} = useSession();
   const [update] = useUpdateEntryConfigMutation();
   const config = useEntryConfig(type);
   const lists = useLists();
@@ -44,7 +48,8 @@ export function EntryConfigSheet({type, onClose}: Props) {
         accounts.find(({id}) => id === config.defaultAccountId)?.id ?? null,
     },
     async onSubmit(body) {
-      await keep('entryConfigs', update({params: {type}, body}).unwrap());
+      const saved = await update({params: {type}, body}).unwrap();
+      dispatch(entryConfigsReceived({companyId: company.id, configs: [saved]}));
       onClose();
     },
   });

@@ -148,7 +148,6 @@ create table entry_configs (
   price_source text not null,
   allow_negative boolean not null default false,
   required_fields text[] not null default '{}',
-  changed xid8 not null default pg_current_xact_id(),
   primary key (company_id, type),
   foreign key (company_id, default_warehouse_id) references warehouses,
   foreign key (company_id, default_account_id) references accounts
@@ -181,4 +180,3 @@ create trigger mark_changed before update on accounts for each row execute funct
 create trigger mark_changed before update on categories for each row execute function mark_changed();
 create trigger mark_changed before update on products for each row execute function mark_changed();
 create trigger mark_changed before update on partners for each row execute function mark_changed();
-create trigger mark_changed before update on entry_configs for each row execute function mark_changed();

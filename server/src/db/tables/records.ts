@@ -41,7 +41,7 @@ export interface RecordsTables {
     staffId: string;
     createdAt: Date;
   };
-  entryConfigs: EntryConfig & Owned & Synced;
+  entryConfigs: EntryConfig & Owned;
   warnings: Breach &
     Owned & {
       id: Generated<string>;

@@ -3,6 +3,8 @@ import {defineProject} from 'vitest/config';
 export default defineProject({
   test: {
     name: 'server',
+    isolate: false,
+    restoreMocks: true,
     globalSetup: '../support/databaseSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,19 +1,14 @@
-import {afterAll, expect, inject, onTestFinished} from 'vitest';
+import {expect, inject, onTestFinished} from 'vitest';
 import type {ApiClient} from '../../dev/apiClient';
 import {launchChromium} from './browserChromium';
 import {startPhone, type PhoneOptions} from './browserPhone';
 import {startServer} from './server';
 
-/** A test file that imports this has its own Chromium, and its own real server on PostgreSQL. */
+/** Each worker has its own Chromium and its own real server on PostgreSQL, which end with it. */
 export const [browser, server] = await Promise.all([
   launchChromium(),
   startServer(inject('databaseUrl')),
 ]);
-
-afterAll(async () => {
-  await browser.close();
-  await server.stop();
-});
 
 /**
  * A phone for the length of one test: `openPhone(shop.sales)` is signed in, and

@@ -105,17 +105,15 @@ export function serveWarnings({serve, clock, companyOf}: MemoryContext) {
     const low = refresh(company, clock()).filter(
       ({kind}) => kind === 'low_stock',
     );
-    const shortages = company.records.products
-      .search()
-      .flatMap(product =>
-        low
-          .filter(({refId}) => refId === product.id)
-          .map(({figure}) => ({
-            product,
-            qty: figure,
-            last: last.get(product.id) ?? null,
-          })),
-      );
+    const shortages = company.records.products.search().flatMap(product =>
+      low
+        .filter(({refId}) => refId === product.id)
+        .map(({figure}) => ({
+          product,
+          qty: figure,
+          last: last.get(product.id) ?? null,
+        })),
+    );
     return {items: planReorders(shortages)};
   });
 }

@@ -8,10 +8,14 @@ export const scanning: Translation<typeof source> = {
     title: 'Escanear un código de barras',
     hint: 'Coloca el código de barras dentro del marco.',
   },
-  qr: {title: 'Escanear un código QR', hint: 'Coloca el código QR dentro del marco.'},
+  qr: {
+    title: 'Escanear un código QR',
+    hint: 'Coloca el código QR dentro del marco.',
+  },
   denied: {
     title: 'Permite la cámara para escanear',
-    message: 'Stockslip no tiene permiso para usar la cámara. Actívalo en los ajustes del teléfono.',
+    message:
+      'Stockslip no tiene permiso para usar la cámara. Actívalo en los ajustes del teléfono.',
   },
   missing: {
     title: 'Este teléfono no tiene cámara',

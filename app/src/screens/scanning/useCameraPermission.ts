@@ -16,7 +16,8 @@ export function useCameraPermission() {
     ask();
     const returning = AppState.addEventListener('change', async appState => {
       if (appState !== 'active') return;
-      if ((await permissions.check('camera')) === 'granted') setState('granted');
+      if ((await permissions.check('camera')) === 'granted')
+        setState('granted');
     });
     return () => returning.remove();
   }, [ask, permissions]);

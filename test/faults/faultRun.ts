@@ -66,7 +66,8 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
       place === Math.floor((spacing * 3) / 4)
     ) {
       tally('database cuts');
-      dice.one(nodes).cutDatabase();
+      // Not one that is starting, which rightly gives up without its database.
+      dice.one(nodes.filter(node => node.url)).cutDatabase();
     }
     if (place !== Math.floor(spacing / 2) || counts.kills === kills) return;
     tally('kills');

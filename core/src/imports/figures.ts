@@ -1,12 +1,14 @@
 export type DecimalSign = '.' | ',';
 
-// eslint-disable-next-line no-restricted-properties -- only the server reads files
-const CURRENCY_CODES = Intl.supportedValuesOf('currency');
-const CURRENCY = `(?:[a-z]{0,3}\\p{Sc}|${CURRENCY_CODES.join('|')}|rmb|元|s/\\.?|(?:rs|rp|rm|kr|ksh|bs)\\.?|zł)`;
-const CURRENCY_AT_EDGE = new RegExp(
-  `(?<=^[-+(]?)${CURRENCY}|${CURRENCY}(?=\\)?$)`,
-  'giu',
-);
+let currencyAtEdge: RegExp | undefined;
+
+function currencyPattern() {
+  // eslint-disable-next-line no-restricted-properties -- only the server reads files
+  const codes = Intl.supportedValuesOf('currency');
+  const currency = `(?:[a-z]{0,3}\\p{Sc}|${codes.join('|')}|rmb|元|s/\\.?|(?:rs|rp|rm|kr|ksh|bs)\\.?|zł)`;
+  return new RegExp(`(?<=^[-+(]?)${currency}|${currency}(?=\\)?$)`, 'giu');
+}
+
 const WITH_EXPONENT = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
 const PLAIN = /^-?[\d.,]+$/;
 
@@ -19,7 +21,7 @@ export const bareFigure = (text: string) =>
         .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, '')
         .replace(/(?<!\d)\s|\s(?!\d)|^'/g, '')
         .replace(/[−–—]/g, '-')
-        .replace(CURRENCY_AT_EDGE, '')
+        .replace((currencyAtEdge ??= currencyPattern()), '')
         .replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2')
         .replace(/^\+/, '');
 

@@ -71,6 +71,7 @@ async function addCustomer(phone) {
   await phone.fill('Name', 'Harbour Café');
   await phone.fill('Credit days', '3');
   await phone.tap('Save');
+  await phone.control('textbox', 'Credit days').waitFor({state: 'detached'});
   await phone.tap('Back');
 }
 

@@ -1,3 +1,5 @@
+import {typeNames} from '@stockslip/core/documents/words/en';
+
 export const common = {
   actionsFor: 'Actions for {{name}}',
   add: 'Add',
@@ -57,30 +59,6 @@ export const common = {
     warehouse: 'Warehouse',
     bookkeeper: 'Bookkeeper',
   },
-  documentTypes: {
-    sale: 'Sales order',
-    purchase: 'Purchase order',
-    transfer: 'Stock transfer',
-    sale_return: 'Sales return',
-    purchase_return: 'Purchase return',
-    count: 'Stock count',
-    receipt: 'Receipt',
-    payment: 'Payment',
-    fund_transfer: 'Fund transfer',
-    cash_expense: 'Cash expense',
-    general_expense: 'General expense',
-  },
-  documentTiles: {
-    sale: 'Sale',
-    purchase: 'Purchase',
-    transfer: 'Transfer',
-    sale_return: 'Sales return',
-    purchase_return: 'Purchase return',
-    count: 'Stock count',
-    receipt: 'Receipt',
-    payment: 'Payment',
-    fund_transfer: 'Fund transfer',
-    cash_expense: 'Cash expense',
-    general_expense: 'General expense',
-  },
+  documentTypes: typeNames.full,
+  documentTiles: typeNames.short,
 };

@@ -1,3 +1,4 @@
+import {typeNames} from '@stockslip/core/documents/words/es';
 import type {common as source} from '../en/common';
 import type {Translation} from '../translation';
 
@@ -60,30 +61,6 @@ export const common: Translation<typeof source> = {
     warehouse: 'Almacén',
     bookkeeper: 'Contabilidad',
   },
-  documentTypes: {
-    sale: 'Nota de venta',
-    purchase: 'Orden de compra',
-    transfer: 'Traslado de existencias',
-    sale_return: 'Devolución de venta',
-    purchase_return: 'Devolución de compra',
-    count: 'Recuento',
-    receipt: 'Cobro',
-    payment: 'Pago',
-    fund_transfer: 'Traspaso de fondos',
-    cash_expense: 'Gasto de caja',
-    general_expense: 'Gasto general',
-  },
-  documentTiles: {
-    sale: 'Venta',
-    purchase: 'Compra',
-    transfer: 'Traslado',
-    sale_return: 'Devolución de venta',
-    purchase_return: 'Devolución de compra',
-    count: 'Recuento',
-    receipt: 'Cobro',
-    payment: 'Pago',
-    fund_transfer: 'Traspaso',
-    cash_expense: 'Gasto de caja',
-    general_expense: 'Gasto general',
-  },
+  documentTypes: typeNames.full,
+  documentTiles: typeNames.short,
 };

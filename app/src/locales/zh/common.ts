@@ -1,3 +1,4 @@
+import {typeNames} from '@stockslip/core/documents/words/zh';
 import type {common as source} from '../en/common';
 import type {Translation} from '../translation';
 
@@ -59,30 +60,6 @@ export const common: Translation<typeof source> = {
     warehouse: '仓管',
     bookkeeper: '财务',
   },
-  documentTypes: {
-    sale: '销售单',
-    purchase: '采购单',
-    transfer: '同价调拨单',
-    sale_return: '销售退货单',
-    purchase_return: '采购退货单',
-    count: '盘点单',
-    receipt: '收款单',
-    payment: '付款单',
-    fund_transfer: '转款单',
-    cash_expense: '现金费用单',
-    general_expense: '一般费用单',
-  },
-  documentTiles: {
-    sale: '销售',
-    purchase: '采购',
-    transfer: '调拨',
-    sale_return: '销售退货',
-    purchase_return: '采购退货',
-    count: '盘点',
-    receipt: '收款',
-    payment: '付款',
-    fund_transfer: '转款',
-    cash_expense: '现金费用',
-    general_expense: '一般费用',
-  },
+  documentTypes: typeNames.full,
+  documentTiles: typeNames.short,
 };

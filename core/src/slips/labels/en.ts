@@ -1,21 +1,7 @@
-import type {DocumentType} from '../../documents/types';
-
-const titles: Record<DocumentType, string> = {
-  sale: 'Sales order',
-  purchase: 'Purchase order',
-  transfer: 'Stock transfer',
-  sale_return: 'Sales return',
-  purchase_return: 'Purchase return',
-  count: 'Stock count',
-  receipt: 'Receipt',
-  payment: 'Payment',
-  fund_transfer: 'Fund transfer',
-  cash_expense: 'Cash expense',
-  general_expense: 'General expense',
-};
+import {typeNames} from '../../documents/words/en';
 
 export const en = {
-  titles,
+  titles: typeNames.full,
   draft: 'DRAFT - NOT POSTED',
   voided: 'VOIDED',
   voidedBy: 'Voided by',

@@ -1,19 +1,8 @@
+import {typeNames} from '../../documents/words/es';
 import type {SlipLabels} from './en';
 
 export const es: SlipLabels = {
-  titles: {
-    sale: 'Nota de venta',
-    purchase: 'Orden de compra',
-    transfer: 'Traslado de existencias',
-    sale_return: 'Devolución de venta',
-    purchase_return: 'Devolución de compra',
-    count: 'Recuento de existencias',
-    receipt: 'Recibo de cobro',
-    payment: 'Comprobante de pago',
-    fund_transfer: 'Traspaso de fondos',
-    cash_expense: 'Gasto de caja',
-    general_expense: 'Gasto general',
-  },
+  titles: typeNames.full,
   draft: 'BORRADOR SIN REGISTRAR',
   voided: 'ANULADO',
   voidedBy: 'Anulado por',

@@ -1,19 +1,8 @@
+import {typeNames} from '../../documents/words/zh';
 import type {SlipLabels} from './en';
 
 export const zh: SlipLabels = {
-  titles: {
-    sale: '销售单',
-    purchase: '采购单',
-    transfer: '同价调拨单',
-    sale_return: '销售退货单',
-    purchase_return: '采购退货单',
-    count: '盘点单',
-    receipt: '收款单',
-    payment: '付款单',
-    fund_transfer: '转款单',
-    cash_expense: '现金费用单',
-    general_expense: '一般费用单',
-  },
+  titles: typeNames.full,
   draft: '草稿 未过账',
   voided: '已作废',
   voidedBy: '作废人',

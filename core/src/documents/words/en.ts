@@ -1,0 +1,33 @@
+import type {DocumentType} from '../types';
+
+/** Each type's name: in full as a title, and short for tiles and rows. */
+export type TypeNames = Record<'full' | 'short', Record<DocumentType, string>>;
+
+export const typeNames: TypeNames = {
+  full: {
+    sale: 'Sales order',
+    purchase: 'Purchase order',
+    transfer: 'Stock transfer',
+    sale_return: 'Sales return',
+    purchase_return: 'Purchase return',
+    count: 'Stock count',
+    receipt: 'Receipt',
+    payment: 'Payment',
+    fund_transfer: 'Fund transfer',
+    cash_expense: 'Cash expense',
+    general_expense: 'General expense',
+  },
+  short: {
+    sale: 'Sale',
+    purchase: 'Purchase',
+    transfer: 'Transfer',
+    sale_return: 'Sales return',
+    purchase_return: 'Purchase return',
+    count: 'Stock count',
+    receipt: 'Receipt',
+    payment: 'Payment',
+    fund_transfer: 'Fund transfer',
+    cash_expense: 'Cash expense',
+    general_expense: 'General expense',
+  },
+};

@@ -46,7 +46,10 @@ export const lineKinds = {
 
 export type LineKind = keyof typeof lineKinds;
 
-/** How a line moves stock. `books/valuation.ts` values each. */
+/**
+ * How a line moves stock. `books/valuation.ts` values each. `sell` and
+ * `take_back` go by the average cost, so they also serve lines with no price.
+ */
 export type StockEffect =
   'buy' | 'sell' | 'send_back' | 'take_back' | 'move' | 'count';
 
@@ -70,6 +73,8 @@ export interface DocumentTypeRow<Type extends string = DocumentType> {
   returns?: Type;
   /** Whether a member card earns (1) or gives back (-1) points. */
   points?: 1 | -1;
+  /** Whether a keeper may check its draft against the goods before it is posted. */
+  inspectable?: true;
 }
 
 const defineTypes = <Type extends string>(
@@ -79,7 +84,7 @@ const defineTypes = <Type extends string>(
 const trade = ['partnerId', 'warehouseId', 'accountId', 'paid'] as const;
 const settlement = ['partnerId', 'accountId', 'waived', 'refund'] as const;
 
-/** The editor, validation, posting and slips all read this table. */
+/** The editor, validation, posting, reports and slips all read this table. */
 export const documentTypes = defineTypes({
   sale: {
     prefix: 'SO',
@@ -91,6 +96,7 @@ export const documentTypes = defineTypes({
     bills: 1,
     money: 'in',
     points: 1,
+    inspectable: true,
   },
   purchase: {
     prefix: 'PO',

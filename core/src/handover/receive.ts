@@ -1,3 +1,4 @@
+import {documentTypes} from '../documents/types';
 import type {Draft, DraftOwner} from '../drafts/draft';
 import {canPost} from '../roles/permissions';
 import {holdsAny, type Roles} from '../roles/roles';
@@ -14,7 +15,8 @@ interface Receiver {
 
 /** A keeper receives a sale to inspect it, though only the sales role can post it. */
 const mayReceive = (roles: Roles, {type}: Parcel) =>
-  canPost(roles, type) || (type === 'sale' && holdsAny(roles, ['warehouse']));
+  canPost(roles, type) ||
+  (documentTypes[type].inspectable && holdsAny(roles, ['warehouse']));
 
 /** The parcel as a draft of this phone. It keeps its id, so it is posted only once, and its salesperson. */
 export function receivedDraft(

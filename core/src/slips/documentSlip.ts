@@ -65,7 +65,9 @@ function totals(content: SlipContent, wording: Wording) {
 
 function closing(content: SlipContent, labels: SlipLabels) {
   const {points = 0, note, voidReason} = content;
-  const walkInSale = content.type === 'sale' && !content.partnerName;
+  const {side, bills} = documentTypes[content.type];
+  const walkInSale =
+    side === 'receivable' && bills === 1 && !content.partnerName;
   return blocksOf(
     fact(labels.member, content.memberCardNo),
     points !== 0 &&

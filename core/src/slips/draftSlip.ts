@@ -1,8 +1,8 @@
 import type {Day} from '../dates/calendar';
 import {lineAmount} from '../documents/amounts';
-import {documentTypes} from '../documents/types';
 import type {Draft} from '../drafts/draft';
 import {draftFigures} from '../drafts/figures';
+import {isCount} from '../drafts/lines';
 import {blocksOf, gap, qr, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
 import {documentSlip} from './documentSlip';
@@ -10,7 +10,6 @@ import {slipLabels} from './labels';
 
 function draftContent(draft: Draft, today: Day): SlipContent {
   const {lines, total, paid, waived} = draftFigures(draft);
-  const isCount = documentTypes[draft.type].line === 'counted';
   return {
     type: draft.type,
     date: draft.date ?? today,
@@ -30,7 +29,7 @@ function draftContent(draft: Draft, today: Day): SlipContent {
     lines: [
       ...lines.map(line => ({
         ...line,
-        ...(isCount && {countedQty: line.qty, qty: null}),
+        ...(isCount(draft.type) && {countedQty: line.qty, qty: null}),
         amount: lineAmount(line).toString(),
       })),
       ...draft.moneyLines.map(({amount, category, account}) => ({

@@ -1,6 +1,6 @@
 import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
-import {dec, sum} from '@stockslip/core/numbers/decimal';
+import {dec, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {agesOn} from '@stockslip/core/reports/ages';
 import type {ReportRequest} from '@stockslip/core/reports/request';
 import {billsOf} from '@stockslip/core/warnings/ageing';
@@ -26,12 +26,13 @@ export const collections: Fold = (source, request) => ({
 
 export const ledger: Fold = (source, request) => ({
   facts: entriesOn('receivable', source, request).map(entry => {
-    const {date, type, billed, paid, waived} = entry;
+    const {date, billed, paid, waived} = entry;
     const closing = balanceChange(entry);
     if (date < request.from)
       return {about: entry, figures: {opening: closing, closing}};
-    const bill =
-      type === 'sale_return' ? {returns: dec(billed).neg()} : {sales: billed};
+    const bill = dec(billed).lt(ZERO)
+      ? {returns: dec(billed).neg()}
+      : {sales: billed};
     return {about: entry, figures: {...bill, receipts: paid, waived, closing}};
   }),
 });

@@ -1,4 +1,9 @@
 import type {StockEntry} from '@stockslip/core/books/entries';
+import {
+  ADJUSTING_TYPES,
+  BUYING_TYPES,
+  SELLING_TYPES,
+} from '@stockslip/core/documents/groups';
 import {dec, isZero, sum} from '@stockslip/core/numbers/decimal';
 import {
   entriesUpTo,
@@ -8,9 +13,9 @@ import {
   type Fold,
 } from './source';
 
-const isSale = ({kind}: StockEntry) => kind === 'sell' || kind === 'take_back';
-const isPurchase = ({kind}: StockEntry) =>
-  kind === 'buy' || kind === 'send_back';
+const among = (types: readonly string[]) => (entry: StockEntry) =>
+  types.includes(entry.type);
+const isSale = among(SELLING_TYPES);
 
 function sold(entry: StockEntry): Fact {
   const cost = dec(entry.value).plus(entry.correction).neg();
@@ -55,13 +60,13 @@ export const goodsSold: Fold = ({books}, request) => ({
 
 export const goodsBought: Fold = ({books}, request) => ({
   facts: entriesWithin(books, books.stockEntries, request)
-    .filter(isPurchase)
+    .filter(among(BUYING_TYPES))
     .map(moved),
 });
 
 export const countDifferences: Fold = ({books}, request) => {
   const counts = entriesWithin(books, books.stockEntries, request).filter(
-    entry => entry.kind === 'count',
+    among(ADJUSTING_TYPES),
   );
   return {facts: ofLinesWith('qty', counts).map(moved)};
 };

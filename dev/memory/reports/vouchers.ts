@@ -1,4 +1,11 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  SELLING_TYPES,
+  typesWithCategory,
+} from '@stockslip/core/documents/groups';
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
 import {dec} from '@stockslip/core/numbers/decimal';
 import type {ReportRequest} from '@stockslip/core/reports/request';
 import {matches, type Fact, type Fold, type ReportSource} from './source';
@@ -6,7 +13,7 @@ import {matches, type Fact, type Fold, type ReportSource} from './source';
 const posted = (
   {books}: ReportSource,
   {from, to}: ReportRequest,
-  ...types: DocumentType[]
+  types: DocumentType[],
 ) =>
   [...books.documents.values()].filter(
     ({type, status, date}) =>
@@ -14,11 +21,13 @@ const posted = (
   );
 
 const sales = (source: ReportSource, request: ReportRequest): Fact[] =>
-  posted(source, request, 'sale', 'sale_return')
+  posted(source, request, SELLING_TYPES)
     .filter(document => matches(document, request.filters))
     .map(document => {
       const amount =
-        document.type === 'sale' ? document.total : dec(document.total).neg();
+        documentTypes[document.type].bills === 1
+          ? document.total
+          : dec(document.total).neg();
       return {
         about: {...document, documentId: document.id},
         figures: {amount, sales: amount},
@@ -28,9 +37,9 @@ const sales = (source: ReportSource, request: ReportRequest): Fact[] =>
 const categoryLines = (
   source: ReportSource,
   request: ReportRequest,
-  ...types: DocumentType[]
+  types: DocumentType[],
 ): Fact[] =>
-  posted(source, request, ...types)
+  posted(source, request, types)
     .flatMap(document =>
       document.lines.map(({categoryId, amount}, lineNo) => ({
         about: {...document, documentId: document.id, categoryId, lineNo},
@@ -48,10 +57,10 @@ export const ownSales: Fold = (source, request) => ({
 export const income: Fold = (source, request) => ({
   facts: [
     ...sales(source, request),
-    ...categoryLines(source, request, 'receipt'),
+    ...categoryLines(source, request, typesWithCategory('income')),
   ],
 });
 
 export const expenses: Fold = (source, request) => ({
-  facts: categoryLines(source, request, 'cash_expense', 'general_expense'),
+  facts: categoryLines(source, request, typesWithCategory('expense')),
 });

@@ -3,6 +3,7 @@ import {routes} from '@stockslip/core/api/routes';
 import type {Warning} from '@stockslip/core/api/warnings';
 import {balanceChange} from '@stockslip/core/books/money';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
+import {documentTypes} from '@stockslip/core/documents/types';
 import {isZero, sum} from '@stockslip/core/numbers/decimal';
 import {billsOf} from '@stockslip/core/warnings/ageing';
 import {
@@ -64,7 +65,7 @@ function lastPurchases({books, records}: MemoryCompany) {
   );
   for (const {type, status, partnerId, lines} of oldestFirst) {
     const supplier = records.partners.get(partnerId ?? '');
-    if (type !== 'purchase' || status !== 'posted') continue;
+    if (documentTypes[type].stock !== 'buy' || status !== 'posted') continue;
     if (!supplier?.active || supplier.kind === 'customer') continue;
     for (const {productId, unit, factor, price} of lines) {
       if (unit && factor && price && !isZero(price))

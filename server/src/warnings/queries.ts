@@ -70,7 +70,7 @@ const lastPurchase = sql<LastPurchase | null>`(
   join documents d on d.company_id = e.company_id and d.id = e.document_id
   join document_lines l
     on l.company_id = e.company_id and l.document_id = e.document_id and l.line_no = e.line_no
-  where e.company_id = p.company_id and e.product_id = p.id and e.type = 'purchase'
+  where e.company_id = p.company_id and e.product_id = p.id and e.kind = 'buy'
     and d.status = 'posted' and l.price > 0 and s.active and s.kind <> 'customer'
   order by e.date desc, e.seq desc, e.id desc limit 1
 )`;

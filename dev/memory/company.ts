@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {Company} from '@stockslip/core/api/auth';
 import type {Closing} from '@stockslip/core/api/documents';
 import type {EntryConfig} from '@stockslip/core/api/records';
@@ -27,13 +26,12 @@ import {RecordStore} from './recordStore';
 
 /** Everything that the in-memory server holds for one company. */
 export function createCompany(
-  settings: Pick<Company, 'name' | 'currency' | 'timeZone'>,
+  settings: Pick<Company, 'id' | 'name' | 'currency' | 'timeZone'>,
   language: Language,
   now: Date,
 ) {
   const profile: Company = {
     ...settings,
-    id: randomUUID(),
     waiveLimit: '1.00',
     closedThrough: null,
     createdAt: now.toISOString(),

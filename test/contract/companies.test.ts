@@ -1,9 +1,22 @@
+import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {newCompany, signIn} from '../support/company';
+import {addStaff, newCompany, signIn} from '../support/company';
 import {listen} from '../support/live';
 import {refusal} from '../support/refusal';
 import {onBothServers, startMemoryServer} from './servers';
+
+/** Sends one request three times at once. */
+async function thrice(client, route, body) {
+  const responses = await Promise.all(
+    [1, 2, 3].map(() => client.send(route, {body})),
+  );
+  expect(responses.map(({status}) => status).sort()).toEqual([200, 200, 201]);
+  return Promise.all(responses.map(response => response.json()));
+}
+
+const RUIZ = {name: 'Ruiz', currency: 'eur', timeZone: 'UTC', ownerName: 'Ana'};
+const REUSED = {status: 409, code: 'id_reused'};
 
 onBothServers(server => {
   test('a new user has no company, and can reach no records', async () => {
@@ -30,6 +43,56 @@ onBothServers(server => {
     ).toMatchObject([{kind: 'expense'}, {kind: 'income'}]);
     expect(await owner.listProducts()).toEqual({items: [], next: null});
     expect(await owner.listPartners()).toEqual({items: [], next: null});
+  });
+
+  test('a company sent again with its id is created once, and each reply opens it', async () => {
+    const founder = await signIn(server);
+    const body = {...RUIZ, id: randomUUID()};
+    for (const reply of await thrice(founder, 'createCompany', body)) {
+      const owner = createApiClient(server.url, reply);
+      expect(await owner.me()).toMatchObject({
+        staff: {roles: ['owner']},
+        company: reply.company,
+        companies: [{id: body.id}],
+      });
+      expect((await owner.listWarehouses()).items).toHaveLength(1);
+    }
+    expect(
+      await refusal(founder.createCompany({body: {...body, currency: 'USD'}})),
+    ).toMatchObject(REUSED);
+  });
+
+  test('a company’s id lets in neither a stranger nor a founder who was removed', async () => {
+    const {company, address, owner} = await newCompany(server, RUIZ);
+    const heir = await addStaff(owner, 'Heir', ['owner']);
+    await heir.updateStaff({
+      params: {id: owner.staffId},
+      body: {active: false},
+    });
+    for (const user of [await signIn(server), await signIn(server, address)]) {
+      expect(
+        await refusal(user.createCompany({body: {...RUIZ, id: company.id}})),
+      ).toMatchObject(REUSED);
+      expect((await user.me()).companies).toEqual([]);
+    }
+  });
+
+  test('a staff member sent again with their id is added once, with one code, until it is used', async () => {
+    const {owner} = await newCompany(server);
+    const body = {id: randomUUID(), name: 'Ida', roles: ['warehouse', 'sales']};
+    const [first, ...repeats] = await thrice(owner, 'createStaff', body);
+    expect(repeats).toEqual([first, first]);
+    expect(
+      await refusal(owner.createStaff({body: {...body, roles: ['owner']}})),
+    ).toMatchObject(REUSED);
+
+    await createApiClient(server.url).signIn({
+      body: {inviteCode: first.inviteCode},
+    });
+    expect(await refusal(owner.createStaff({body}))).toMatchObject(REUSED);
+    expect((await owner.listStaff({query: {q: 'Ida'}})).items).toMatchObject([
+      {id: body.id, roles: ['sales', 'warehouse'], joined: true},
+    ]);
   });
 
   test('a refresh gives tokens that work, and an unknown token is a 401', async () => {

@@ -113,10 +113,11 @@ export const authRoutes = defineRoutes({
   createCompany: {
     method: 'POST',
     path: '/companies',
-    summary: 'Create a company and become its owner',
+    summary:
+      'Create a company and become its owner. A repeat with the same `id` answers 200',
     access: 'user',
     // The language is that of its first warehouse, account and categories.
-    body: newCompany.extend({language}),
+    body: newCompany.extend({id: field.id.optional(), language}),
     reply: tokens.extend({company}),
     status: 201,
   },

@@ -22,7 +22,10 @@ const invited = staff.extend({
 
 export const newStaff = z.object({
   name: field.name,
-  roles: roles.min(1).max(ROLES.length),
+  roles: roles
+    .min(1)
+    .max(ROLES.length)
+    .overwrite(given => ROLES.filter(role => given.includes(role))),
 });
 
 export const staffRoutes = defineRoutes({
@@ -37,9 +40,10 @@ export const staffRoutes = defineRoutes({
   createStaff: {
     method: 'POST',
     path: '/staff',
-    summary: 'Add a staff member and get their invite code',
+    summary:
+      'Add a staff member and get their invite code. A repeat with the same `id` answers 200',
     access: 'manageCompany',
-    body: newStaff,
+    body: newStaff.extend({id: field.id.optional()}),
     reply: invited,
     status: 201,
   },

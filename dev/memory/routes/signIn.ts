@@ -3,7 +3,8 @@ import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
 import {CODE_MINUTES} from '@stockslip/server/auth/codes';
 import {signInMessage} from '@stockslip/server/messages/signInMessage';
-import {createCompany} from '../company';
+import {idTaken, requireSame} from '@stockslip/server/records/repeats';
+import {createCompany, type MemoryCompany} from '../company';
 import type {MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';
 
@@ -76,8 +77,23 @@ export function serveSignIn(
     companies: companiesOf(session.signIn),
   }));
 
-  serve(routes.createCompany, async ({body, session}) => {
-    const {ownerName: name, language, ...settings} = body;
+  serve(routes.createCompany, async ({body, session, reply}) => {
+    const {ownerName: name, language, ...fields} = body;
+    const settings = {...fields, id: body.id ?? randomUUID()};
+    const opened = ({profile}: MemoryCompany) => ({
+      company: profile,
+      ...tokens.issue(session.signIn, profile.id),
+    });
+
+    const stored = companies.get(settings.id);
+    if (stored) {
+      if (!companiesOf(session.signIn).some(({id}) => id === settings.id))
+        throw idTaken();
+      requireSame(stored.profile, settings);
+      reply.code(200);
+      return opened(stored);
+    }
+
     const company = createCompany(settings, language, clock());
     const id = randomUUID();
     company.records.staff.set(id, {
@@ -89,10 +105,7 @@ export function serveSignIn(
     });
     company.members.set(session.signIn, id);
     companies.set(company.profile.id, company);
-    return {
-      company: company.profile,
-      ...tokens.issue(session.signIn, company.profile.id),
-    };
+    return opened(company);
   });
 
   serve(routes.updateCompany, async ({body, caller}) =>

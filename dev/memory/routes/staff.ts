@@ -6,11 +6,14 @@ import {noSuchRecord} from '@stockslip/core/records/rules';
 import {fold} from '@stockslip/core/text/search';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {after, DAY} from '@stockslip/server/clock';
+import {idTaken, requireSame} from '@stockslip/server/records/repeats';
 import {pageOf, type MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';
 
 const canRunCompany = ({roles, active, joined}: Staff) =>
   roles.includes('owner') && active && joined;
+
+const codeFrom = (uuid: string) => uuid.slice(9, 23).toUpperCase();
 
 export function serveStaff(
   {serve, clock, companyOf}: MemoryContext,
@@ -24,9 +27,9 @@ export function serveStaff(
     return staff;
   }
 
-  function invite(caller: Caller, staff: Staff) {
+  function invite(caller: Caller, staff: Staff, seed: string = randomUUID()) {
     if (!staff.active) throw invalid({id: 'inactive'});
-    const inviteCode = randomUUID().slice(9, 23).toUpperCase();
+    const inviteCode = codeFrom(seed);
     companyOf(caller).invites.set(staff.id, inviteCode);
     return {
       ...staff,
@@ -44,10 +47,17 @@ export function serveStaff(
     ),
   );
 
-  serve(routes.createStaff, async ({body, caller}) => {
-    const staff = {...body, id: randomUUID(), active: true, joined: false};
-    staffOf(caller).set(staff.id, staff);
-    return invite(caller, staff);
+  serve(routes.createStaff, async ({body, caller, reply}) => {
+    const {id = randomUUID(), ...fields} = body;
+    const stored = staffOf(caller).get(id);
+    if (stored) {
+      requireSame(stored, fields);
+      if (companyOf(caller).invites.get(id) !== codeFrom(id)) throw idTaken();
+      reply.code(200);
+    }
+    const staff = stored ?? {...fields, id, active: true, joined: false};
+    staffOf(caller).set(id, staff);
+    return invite(caller, staff, id);
   });
 
   serve(routes.inviteStaff, async ({params, caller}) =>

@@ -1,4 +1,4 @@
-import {randomInt} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {Refusal} from '@stockslip/core/api/errors';
 import {after, DAY} from '../clock';
 import type {Context} from '../context';
@@ -10,8 +10,22 @@ const INVITE_LIFE = 7 * DAY;
 // Crockford's base 32, which has no two signs that look alike. Twenty of them are 100 bits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-const randomGroup = () =>
-  Array.from({length: 5}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+/** It takes the server's secret to get from a seed to its code. */
+function codeFrom(
+  {keys}: Context,
+  {companyId, staffId}: StaffKey,
+  seed: string,
+) {
+  const bytes = Buffer.from(
+    keys.hash('invite code', companyId, staffId, seed),
+    'base64url',
+  );
+  const signs = Array.from(bytes, byte => ALPHABET[byte % ALPHABET.length]);
+  return [0, 5, 10, 15].map(at => signs.slice(at, at + 5).join('')).join('-');
+}
+
+/** The seed of a new staff member's code, which can thus be told again though it is not stored. */
+export const FIRST_INVITE = 'first';
 
 const plain = (code: string) =>
   code
@@ -23,22 +37,37 @@ const plain = (code: string) =>
 
 /** Makes an invite for a staff member, in place of any that they had. */
 export async function issueInvite(
-  {db, clock, keys}: Context,
-  {companyId, staffId}: StaffKey,
+  context: Context,
+  key: StaffKey,
+  seed: string = randomUUID(),
 ) {
-  const inviteCode = Array.from({length: 4}, randomGroup).join('-');
+  const {db, clock, keys} = context;
+  const inviteCode = codeFrom(context, key, seed);
   const fresh = {
     codeHash: keys.hash('invite', plain(inviteCode)),
     expiresAt: after(clock(), INVITE_LIFE),
   };
   await db
     .insertInto('invites')
-    .values({companyId, staffId, ...fresh})
+    .values({...key, ...fresh})
     .onConflict(conflict =>
       conflict.columns(['companyId', 'staffId']).doUpdateSet(fresh),
     )
     .execute();
   return {inviteCode, inviteExpiresAt: fresh.expiresAt.toISOString()};
+}
+
+/** A staff member's first invite, unless it has been used, ended or replaced. */
+export async function findFirstInvite(context: Context, key: StaffKey) {
+  const {db, clock, keys} = context;
+  const inviteCode = codeFrom(context, key, FIRST_INVITE);
+  const open = await db
+    .selectFrom('invites')
+    .select('expiresAt')
+    .where('codeHash', '=', keys.hash('invite', plain(inviteCode)))
+    .where('expiresAt', '>', clock())
+    .executeTakeFirst();
+  return open && {inviteCode, inviteExpiresAt: open.expiresAt.toISOString()};
 }
 
 /** Frees a user to take this staff record: a user has one in a company, and a record has one user. */

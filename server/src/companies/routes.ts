@@ -1,46 +1,44 @@
+import {randomUUID} from 'node:crypto';
 import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
-import {openSession} from '../auth/sessions';
+import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {addStarterRecords} from '../records/starter';
+import {idTaken, requireSame} from '../records/repeats';
 import {toCompany} from './company';
+import {addCompany} from './create';
 
 export function serveCompanies(context: Context) {
-  const {serve, db, pool, clock} = context;
+  const {serve, db, pool} = context;
 
-  serve(routes.createCompany, async ({body, session: {userId, signIn}}) => {
-    if (!userId)
-      throw new Refusal(
-        'forbidden',
-        'Sign in with an address to create a company.',
-      );
-    const {ownerName, language, ...settings} = body;
-    return transaction(pool, async tx => {
-      const company = await tx.db
-        .insertInto('companies')
-        .values({...settings, createdAt: clock()})
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      const owner = await tx.db
-        .insertInto('staff')
-        .values({
-          companyId: company.id,
-          userId,
-          name: ownerName,
-          roles: ['owner'],
-          joined: true,
-        })
-        .returning(['companyId', 'id as staffId'])
-        .executeTakeFirstOrThrow();
-      await addStarterRecords(tx.db, company.id, language);
-      const tokens = await openSession(
-        {...context, db: tx.db},
-        {userId, signIn, ...owner},
-      );
-      return {company: toCompany(company), ...tokens};
-    });
-  });
+  serve(
+    routes.createCompany,
+    async ({body, session: {userId, signIn}, reply}) => {
+      if (!userId)
+        throw new Refusal(
+          'forbidden',
+          'Sign in with an address to create a company.',
+        );
+      const {id = randomUUID(), name, currency, timeZone} = body;
+      return transaction(pool, async tx => {
+        const inside = {...context, db: tx.db};
+        const isNew = await addCompany(inside, userId, {...body, id});
+        // A repeat opens no more than a switch of company would.
+        const open = await companiesOf(inside, userId, signIn);
+        const staff = open.find(({companyId}) => companyId === id);
+        if (!staff) throw idTaken();
+        const company = await tx.db
+          .selectFrom('companies')
+          .selectAll()
+          .where('id', '=', id)
+          .executeTakeFirstOrThrow();
+        requireSame(company, {name, currency, timeZone});
+        if (!isNew) reply.code(200);
+        const tokens = await openSession(inside, {userId, signIn, ...staff});
+        return {company: toCompany(company), ...tokens};
+      });
+    },
+  );
 
   serve(routes.updateCompany, async ({body, caller}) => {
     if (Object.keys(body).length === 0) return caller.company;

@@ -3,10 +3,18 @@ import {Refusal} from '@stockslip/core/api/errors';
 import type {RecordRules, StoredRecord} from '@stockslip/core/records/rules';
 import type {Roles} from '@stockslip/core/roles/roles';
 
-/**
- * A request to create a record that exists may only repeat what the record says.
- * Figures hidden from these roles are not compared, which would give them away.
- */
+export const idTaken = () =>
+  new Refusal('id_reused', 'A different record already has this id.');
+
+/** A request to create something that exists may only repeat what is stored. */
+export function requireSame<Stored extends object>(
+  stored: Stored,
+  fields: Partial<Stored>,
+) {
+  if (!isDeepStrictEqual({...stored}, {...stored, ...fields})) throw idTaken();
+}
+
+/** The same for a record. Figures hidden from these roles are not compared, which would give them away. */
 export function requireRepeat<
   Whole extends Seen,
   Seen extends StoredRecord,
@@ -17,11 +25,5 @@ export function requireRepeat<
   stored: Whole,
   fields: Changes,
 ) {
-  if (
-    !isDeepStrictEqual(
-      seenBy(roles, stored),
-      seenBy(roles, apply(stored, fields)),
-    )
-  )
-    throw new Refusal('id_reused', 'A different record already has this id.');
+  requireSame(seenBy(roles, stored), seenBy(roles, apply(stored, fields)));
 }

@@ -1,18 +1,17 @@
+import {randomUUID} from 'node:crypto';
 import {Refusal, invalid} from '@stockslip/core/api/errors';
 import * as field from '@stockslip/core/api/fields';
 import {routes} from '@stockslip/core/api/routes';
-import {ROLES, type Roles} from '@stockslip/core/roles/roles';
 import {sql} from 'kysely';
 import {z} from 'zod';
-import {issueInvite} from '../auth/invites';
+import {findFirstInvite, FIRST_INVITE, issueInvite} from '../auth/invites';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {transaction} from '../db/transaction';
+import {idTaken, requireSame} from '../records/repeats';
 import {lockStaff, shutOut, STAFF_COLUMNS} from './queries';
 
 const sortKey = z.tuple([field.name, field.id]);
-
-const onceEach = (roles: Roles) => ROLES.filter(role => roles.includes(role));
 
 const lastOwner = () =>
   new Refusal('last_owner', 'The company needs an owner who can sign in.');
@@ -38,15 +37,26 @@ export function serveStaff(context: Context) {
     return toPage(rows, limit, ({name, id}) => [name, id]);
   });
 
-  serve(routes.createStaff, ({body, caller: {companyId}}) =>
+  serve(routes.createStaff, ({body, caller: {companyId}, reply}) =>
     transaction(pool, async ({db}) => {
-      const staff = await db
+      const inside = {...context, db};
+      const {id = randomUUID(), ...fields} = body;
+      const key = {companyId, staffId: id};
+      const added = await db
         .insertInto('staff')
-        .values({companyId, name: body.name, roles: onceEach(body.roles)})
+        .values({companyId, id, ...fields})
+        .onConflict(conflict => conflict.doNothing())
         .returning(STAFF_COLUMNS)
-        .executeTakeFirstOrThrow();
-      const key = {companyId, staffId: staff.id};
-      return {...staff, ...(await issueInvite({...context, db}, key))};
+        .executeTakeFirst();
+      if (added)
+        return {...added, ...(await issueInvite(inside, key, FIRST_INVITE))};
+
+      const {staff} = await lockStaff(db, key);
+      requireSame(staff, fields);
+      const invite = await findFirstInvite(inside, key);
+      if (!invite) throw idTaken();
+      reply.code(200);
+      return {...staff, ...invite};
     }),
   );
 
@@ -57,7 +67,7 @@ export function serveStaff(context: Context) {
       const {name, roles, active} = {...staff, ...body};
       if (!hasOtherOwner && !(active && roles.includes('owner')))
         throw lastOwner();
-      const changes = {name, roles: onceEach(roles), active};
+      const changes = {name, roles, active};
       await tx.db
         .updateTable('staff')
         .set(changes)

@@ -1,9 +1,11 @@
 import {newStaff, type Staff} from '@stockslip/core/api/staff';
 import {can} from '@stockslip/core/roles/permissions';
 import {ROLES, type Role} from '@stockslip/core/roles/roles';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {v4 as uuid} from 'uuid';
 import {Button} from '../../components/Button';
 import {CheckRow} from '../../components/CheckRow';
 import {FormTextField} from '../../components/form/fields';
@@ -13,8 +15,10 @@ import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {asFailure} from '../../services/failure';
 import {
   useCreateStaffMutation,
+  useInviteStaffMutation,
   useUpdateStaffMutation,
 } from '../../services/staffApi';
 import type {Invited} from './InviteSheet';
@@ -32,13 +36,26 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
   const {staff: me} = useSession();
   const [create] = useCreateStaffMutation();
   const [update] = useUpdateStaffMutation();
+  const [invite] = useInviteStaffMutation();
+  const [id] = useState(() => uuid());
+
+  /** A try that seemed to fail may have added them, under what was typed then. */
+  async function add(body: Pick<Staff, 'name' | 'roles'>) {
+    try {
+      return await create({body: {...body, id}}).unwrap();
+    } catch (error) {
+      if (asFailure(error).code !== 'id_reused') throw error;
+      await update({params: {id}, body}).unwrap();
+      return invite({params: {id}}).unwrap();
+    }
+  }
 
   const {control, submit, busy, unsaved} = useAppForm({
     schema: newStaff,
     defaultValues: {name: member?.name ?? '', roles: member?.roles ?? []},
     async onSubmit(body) {
       if (member) await update({params: {id: member.id}, body}).unwrap();
-      else onInvited(await create({body}).unwrap());
+      else onInvited(await add(body));
       onClose();
       if (member?.id === me.id && !can(body.roles, 'manageCompany'))
         navigation.goBack();

@@ -78,7 +78,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
               message={t('print.posted', {number: document.number})}
               action={{label: t('print.next'), onPress: startNext}}
             />
-            {restId && <RestNotice draftId={restId} />}
+            {restId ? <RestNotice draftId={restId} /> : null}
           </>
         )
       }

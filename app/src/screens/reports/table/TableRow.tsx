@@ -34,7 +34,6 @@ export function TableRow({report, columns, row, dated, last, onPress}: Props) {
   const content = (
     <>
       <View className="flex-row flex-wrap items-baseline justify-end">
-        {' '}
         <Text
           variant="strong"
           numberOfLines={2}

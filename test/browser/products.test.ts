@@ -85,6 +85,29 @@ test('the product form explains each mistake beside its field, then stores every
     .toMatchObject({name: 'Cola', photoUrl: null, packs: []});
 });
 
+test('a product with no code is given the next that is free, also where the phone has not heard of the last', async () => {
+  const shop = await openShop(server);
+  await shop.addProduct('Cups', {code: 'P00003'});
+  const phone = await openPhone(shop.warehouse);
+  await phone.goTo('Products');
+  await phone.see('Cups');
+  await phone.page.route(`${server.url}/sync*`, () => {});
+  await shop.addProduct('Lids', {code: 'p00004'});
+
+  await phone.tap('Create a product');
+  await phone.fill('Name', 'Straws');
+  await phone.fill('Code', 'X'.repeat(65));
+  await phone.tap('Save');
+  await phone.see('This is too long.');
+  await phone.fill('Code', ' ');
+  await phone.tap('Save');
+  await expect
+    .poll(
+      async () => (await shop.owner.listProducts({query: {q: 'straws'}})).items,
+    )
+    .toMatchObject([{code: 'P00005'}]);
+});
+
 test('an edit outlives a failed save, and leaves a colleague’s change to another field alone', async () => {
   const shop = await openShop(server);
   const params = {id: shop.product.id};

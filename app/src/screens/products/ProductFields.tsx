@@ -19,6 +19,7 @@ export function IdentityFields({control}: Props) {
           control={control}
           name="code"
           label={t('products.code')}
+          placeholder={t('products.madeUpCode')}
           autoCapitalize="characters"
           autoCorrect={false}
           className="flex-[3]"

@@ -4,13 +4,15 @@ import {
   type NewProduct,
 } from '@stockslip/core/records/products';
 import type {Control} from 'react-hook-form';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {moneyAsTyped, qtyAsTyped, zeroIfBlank} from '../records/figures';
 
-const {costPrice, retailPrice, wholesalePrice} = newProduct.shape;
+const {code, costPrice, retailPrice, wholesalePrice} = newProduct.shape;
 
 export const productForm = newProduct
   .extend({
+    // Left blank, it is made up when the product is saved.
+    code: z.string().trim().pipe(z.literal('').or(code)),
     costPrice: zeroIfBlank(costPrice),
     retailPrice: zeroIfBlank(retailPrice),
     wholesalePrice: zeroIfBlank(wholesalePrice),

@@ -1,16 +1,48 @@
 import type {Product} from '@stockslip/core/api/records';
 import type {NewProduct} from '@stockslip/core/records/products';
+import {asFailure} from '../../services/failure';
 import {
   useCreateProductMutation,
   useUpdateProductMutation,
 } from '../../services/productsApi';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {useKeptSaver} from '../records/useKeptSaver';
 import type {Saver} from '../records/useRecordForm';
 
+function isCodeTaken(error: unknown) {
+  const failure = asFailure(error);
+  return failure.code === 'duplicate' && failure.field === 'code';
+}
+
+/** A product whose code is left blank gets one such as P00042. */
 export function useProductSaver(): Saver<NewProduct, Product> {
-  return useKeptSaver(
+  const catalogue = useCatalogue();
+  const {create, update} = useKeptSaver<'products', NewProduct>(
     'products',
     useCreateProductMutation(),
     useUpdateProductMutation(),
   );
+
+  async function withCode<Fields extends object>(
+    fields: Fields,
+    save: (fields: Fields) => Promise<Product>,
+  ) {
+    if (!('code' in fields) || fields.code) return save(fields);
+    const {products} = await catalogue.counts();
+    for (let number = products + 1; ; number++) {
+      const code = `P${String(number).padStart(5, '0')}`;
+      if (await catalogue.findByCode(code)) continue;
+      try {
+        return await save({...fields, code});
+      } catch (error) {
+        // Another phone may have taken it since this one last heard.
+        if (!isCodeTaken(error)) throw error;
+      }
+    }
+  }
+
+  return {
+    create: fields => withCode(fields, create),
+    update: (id, changes) => withCode(changes, coded => update(id, coded)),
+  };
 }

@@ -16,9 +16,8 @@ export function ErrorState({
   const errorText = useErrorText();
   const [busy, setBusy] = useState(false);
   const {code, status} = asFailure(error);
-  const serverFailed = (status ?? 0) >= 500;
-  const offline = code === 'offline' && !serverFailed;
-  const cause = serverFailed ? t('errors.codes.unavailable') : errorText(error);
+  const offline = code === 'offline';
+  const cause = (status ?? 0) >= 500 ? 'serverDown' : 'noSignal';
 
   async function retry() {
     setBusy(true);
@@ -33,8 +32,8 @@ export function ErrorState({
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={offline ? 'caution' : 'bad'}
-      title={t(offline ? 'errors.offlineTitle' : 'errors.loadTitle')}
-      message={offline ? t('errors.offlineMessage') : cause}
+      title={t(offline ? 'errors.offline.title' : 'errors.loadTitle')}
+      message={offline ? t(`errors.offline.${cause}`) : errorText(error)}
       actions={
         onRetry && [
           {label: t('common.retry'), icon: 'refresh', busy, onPress: retry},

@@ -23,7 +23,6 @@ export const drafts = {
     posted: 'Posted as {{number}}',
     postedWithRest:
       'Posted as {{number}}. What was not delivered is a new draft.',
-    offline: 'Offline — saved as draft',
     storageFailed:
       'The draft could not be saved, so nothing was sent. Free some space on the phone and try again.',
   },

@@ -1,7 +1,12 @@
 export const errors = {
   offlineTitle: 'No connection',
-  offlineMessage:
-    'This needs the server. Check your connection and try again. Drafts still work.',
+  offline: {
+    title: 'Offline — saved as draft',
+    noSignal:
+      'Anything you have not posted is safe in Drafts. To look this up, check your connection.',
+    serverDown:
+      'Anything you have not posted is safe in Drafts. The server is not available, so try again shortly.',
+  },
   loadTitle: 'This could not be loaded',
   crash: {
     title: 'This screen stopped working',

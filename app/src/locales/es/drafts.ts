@@ -26,7 +26,6 @@ export const drafts: Translation<typeof source> = {
     posted: 'Registrado como {{number}}',
     postedWithRest:
       'Registrado como {{number}}. Lo no entregado es un borrador nuevo.',
-    offline: 'Sin conexión: guardado como borrador',
     storageFailed:
       'No se pudo guardar el borrador, así que no se envió. Libera espacio en el teléfono e inténtalo de nuevo.',
   },

@@ -3,8 +3,13 @@ import type {Translation} from '../translation';
 
 export const errors: Translation<typeof source> = {
   offlineTitle: 'Sin conexión',
-  offlineMessage:
-    'Esto necesita el servidor. Revisa la conexión y vuelve a intentarlo. Los borradores siguen funcionando.',
+  offline: {
+    title: 'Sin conexión: guardado como borrador',
+    noSignal:
+      'Lo que no has registrado sigue en Borradores. Para consultar esto, revisa la conexión.',
+    serverDown:
+      'Lo que no has registrado sigue en Borradores. El servidor no está disponible por ahora.',
+  },
   loadTitle: 'No se pudo cargar',
   crash: {
     title: 'Esta pantalla dejó de funcionar',

@@ -24,7 +24,6 @@ export const drafts: Translation<typeof source> = {
   outcomes: {
     posted: '已过账：{{number}}',
     postedWithRest: '已过账：{{number}}。未发部分已存为新草稿。',
-    offline: '离线——已存为草稿',
     storageFailed: '草稿无法保存，因此没有发送。请清理手机空间后重试。',
   },
   delete: {

@@ -3,7 +3,11 @@ import type {Translation} from '../translation';
 
 export const errors: Translation<typeof source> = {
   offlineTitle: '无法连接',
-  offlineMessage: '此功能需要连接服务器。请检查网络后重试，草稿仍可使用。',
+  offline: {
+    title: '离线——已存为草稿',
+    noSignal: '未过账的单据都保存在草稿中。查询需要联网，请检查网络。',
+    serverDown: '未过账的单据都保存在草稿中。服务器暂时不可用，请稍后重试。',
+  },
   loadTitle: '加载失败',
   crash: {
     title: '此页面出错了',

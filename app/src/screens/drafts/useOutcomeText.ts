@@ -24,7 +24,7 @@ export function useOutcomeText() {
       case 'conflict':
         return {message: t('errors.codes.id_reused'), tone: 'bad'};
       case 'offline':
-        return {message: t('drafts.outcomes.offline'), tone: 'caution'};
+        return {message: t('errors.offline.title'), tone: 'caution'};
       case 'storage_failed':
         return {message: t('drafts.outcomes.storageFailed'), tone: 'bad'};
       default:

@@ -55,6 +55,9 @@ test('a filtered report is exported as it is shown, and offline no other day’s
   await phone.tap(/^Tea Tea/);
   await expect.poll(report.totals).toContain('TOTAL $20.00');
 
+  await phone.see(/^Product$/);
+  await phone.seeNo(/^Date$/);
+
   await phone.tap('More actions');
   const [file] = await Promise.all([
     phone.page.waitForEvent('download'),
@@ -67,7 +70,7 @@ test('a filtered report is exported as it is shown, and offline no other day’s
 
   await phone.flip('offline');
   await phone.tap('Yesterday');
-  await phone.see('Retry');
+  await phone.see('Offline — saved as draft');
   await phone.seeNo('$20.00');
 });
 

@@ -78,6 +78,7 @@ export function ReportTable({
           ? REVERSED[sorting.order]
           : firstOrderOf(report, sort),
     });
+  const dated = period.from < period.to;
   const isNarrowed = report.filters.some(
     filter => filter !== report.needs && filters[filter],
   );
@@ -96,6 +97,7 @@ export function ReportTable({
               report={report}
               columns={columns}
               tableWidth={tableWidth}
+              dated={dated}
               sorting={sorting}
               onSort={sortBy}
               onMoreSorts={() => setChoosingSort(true)}
@@ -105,7 +107,7 @@ export function ReportTable({
               report={report}
               columns={columns}
               row={row}
-              dated={period.from < period.to}
+              dated={dated}
               last={index === rows?.length}
               onPress={openerOf(row)}
             />

@@ -53,6 +53,8 @@ interface Props {
   columns: Column[];
   /** Stuck to the top of the list, the head is outside the list's gutters and must keep its own width. */
   tableWidth: number;
+  /** False where every row has the same date. */
+  dated: boolean;
   sorting: Sorting;
   onSort: (sort: Sort) => void;
   /** Offers the figures that have no column. */
@@ -63,6 +65,7 @@ export function TableHead({
   report,
   columns,
   tableWidth,
+  dated,
   sorting,
   onSort,
   onMoreSorts,
@@ -80,6 +83,18 @@ export function TableHead({
     return {name, label, order, onPress: () => onSort(sort)};
   }
 
+  function subjectHeading() {
+    const subject = text.heading(report.subjects[0]);
+    if (subjectSortOf(report) === 'name')
+      return <Heading {...sortedBy('name', subject)} />;
+    if (dated) return <Heading {...sortedBy('date', text.heading('date'))} />;
+    return (
+      <Text variant="small" tone="muted" className="self-center py-3.5">
+        {subject}
+      </Text>
+    );
+  }
+
   const more = sortedOther
     ? sortedBy(sortedOther, t(`reports.figures.${sortedOther}`))
     : ({
@@ -92,7 +107,7 @@ export function TableHead({
     <View className="self-center bg-canvas" style={{width: tableWidth}}>
       <View className="flex-row rounded-t-card border border-line bg-surface px-3.5">
         <View className="flex-1 flex-row flex-wrap gap-x-4">
-          <Heading {...sortedBy(subjectSortOf(report), text.heading)} />
+          {subjectHeading()}
           {others.length > 0 && <Heading {...more} onPress={onMoreSorts} />}
         </View>
         {columns.map(({figure, width}) => (

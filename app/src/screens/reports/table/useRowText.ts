@@ -48,13 +48,12 @@ export function useRowText({subjects, side}: ReportDefinition) {
     (side ? BALANCES : DEBTS).includes(figure) &&
     dec(figures[figure] ?? ZERO).lt(ZERO);
 
-  const sortedBy = subjects.includes('date') ? 'date' : subjects[0];
   return {
     nobody,
-    heading:
-      sortedBy === 'partner' && side
+    heading: (subject: Subject) =>
+      subject === 'partner' && side
         ? t(`reports.partners.${side}`)
-        : t(`reports.subjects.${sortedBy}`),
+        : t(`reports.subjects.${subject}`),
 
     /** A row's title, and then its details. */
     subjects: (row: ReportRow, dated: boolean) =>

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {openDocument, voidOpenDocument} from '../support/documentScreens';
 import {editorOn} from '../support/editor';
+import {printedSlips, withPrinter} from '../support/paper';
 import {openShop} from '../support/shop';
 
 const trade = (partnerName, price, total) => ({
@@ -51,21 +52,23 @@ const ENTRIES = {
 };
 
 test(
-  'each of the 11 types is entered, posted, found and voided',
+  'each of the 11 types is entered, posted, printed, found and voided',
   {timeout: 400_000},
   async () => {
     const shop = await openShop(server);
     await shop.buy(shop.line('10', '5'));
     await shop.owner.createWarehouse({body: {name: 'Van'}});
     await shop.owner.createAccount({body: {name: 'Savings'}});
-    const phone = await openPhone(shop.owner);
+    const phone = await openPhone(shop.owner, {storage: withPrinter()});
     const editor = editorOn(phone);
 
-    for (const type of DOCUMENT_TYPES) {
+    for (const [before, type] of DOCUMENT_TYPES.entries()) {
       await phone.goTo('Home');
       await editor.start(type);
       await ENTRIES[type].enter(editor);
       const number = await editor.post();
+      await phone.tap('Print');
+      expect((await printedSlips(phone, before + 1))[before]).toContain(number);
       await phone.tap('Back');
 
       const {items} = await shop.owner.listDocuments({query: {number}});

@@ -1,6 +1,8 @@
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {newCompany} from '../support/company';
+import {editorOn, goOffline} from '../support/editor';
+import {openShop} from '../support/shop';
 
 test('the owner adds a warehouse, an account and a category, and sets how sales are entered', async () => {
   const {owner} = await newCompany(server);
@@ -53,4 +55,42 @@ test('the owner adds a warehouse, an account and a category, and sets how sales 
     allowNegative: true,
     requiredFields: ['note'],
   });
+});
+
+test('a sale starts as it is configured, offline too, asks for its required field and may go below zero', async () => {
+  const shop = await openShop(server);
+  const van = await shop.owner.createWarehouse({body: {name: 'Van'}});
+  const bank = await shop.owner.createAccount({body: {name: 'Savings'}});
+  const cups = await shop.addProduct('Cups', {
+    retailPrice: '5',
+    wholesalePrice: '4',
+  });
+  await shop.configure('sale', {
+    defaultWarehouseId: van.id,
+    defaultAccountId: bank.id,
+    priceSource: 'wholesale',
+    allowNegative: true,
+    requiredFields: ['note'],
+  });
+  const phone = await openPhone(shop.sales);
+  const editor = editorOn(phone);
+  await expect
+    .poll(() =>
+      phone.app.evaluate(() => localStorage.getItem('persist:entryConfig')),
+    )
+    .toContain(van.id);
+  await goOffline(phone);
+
+  await editor.start('sale');
+  await editor.addProduct('Cups');
+  await phone.see('Paid $4.00 · Savings');
+  await phone.tap('Post');
+  await phone.see('This is required.');
+
+  await phone.flip('offline', false);
+  await phone.tap('More');
+  await phone.fill('Note', 'Market day');
+  await editor.done();
+  await editor.post();
+  expect((await shop.stock(van, cups)).qty).toBe('-1.000');
 });

@@ -40,7 +40,7 @@ function read(cells: Cells) {
   const fields = parseOrRefuse(cardRow, {
     cardNo: cells.code('cardNo'),
     holder: cells.names('holder').name,
-    phone: cells.code('phone'),
+    phone: cells.phone(),
     level: cells.text('level'),
     discount: discountOf(cells),
   });

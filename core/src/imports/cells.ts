@@ -1,5 +1,6 @@
 import type {ImportColumn} from '../api/imports';
 import {dec} from '../numbers/decimal';
+import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
 import type {Field} from './fields';
 import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
@@ -64,7 +65,12 @@ export function layoutOf(
   return layout;
 }
 
-const WORKED_OUT: Column['field'][] = ['stock', 'stockValue', 'costPrice'];
+const WORKED_OUT: Column['field'][] = [
+  'stock',
+  'stockValue',
+  'costPrice',
+  'points',
+];
 
 const BARCODES: Column['field'][] = ['barcode', 'packBarcode'];
 /** 4,006,381,333,931 or 4006381333931.00 */
@@ -75,6 +81,13 @@ const EXCEL_DIGITS = 15;
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** Tills write `variable` for a price that is asked at each sale. */
 const NO_FIGURE = /^(-*|n\/?a|none|variable)$/i;
+
+/** What a spreadsheet shows for a formula that failed, or in a column that is too narrow. */
+const ERROR_VALUE =
+  /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO|SPILL|CALC|ERROR)[!?]|#{3,})$/;
+
+/** Enough of a phone number's end to know it with or without its prefixes. */
+const phoneKey = (phone: string) => phoneDigits(phone).slice(-8);
 
 const SURNAME = /last|surname|family|apellido/i;
 
@@ -99,7 +112,12 @@ export class Cells {
   }
 
   finding(code: RemarkCode, {heading, index}: Column, other?: string): Finding {
-    return {code, column: heading, value: textOf(this.#cells[index]), other};
+    return {code, column: heading, value: this.#shown(index), other};
+  }
+
+  #shown(index: number) {
+    // Exports put an apostrophe before what a spreadsheet would take for a formula.
+    return textOf(this.#cells[index]).replace(/^'(?=[=+\-@])/, '');
   }
 
   textAt(column?: Column) {
@@ -107,8 +125,10 @@ export class Cells {
     if (!column || !isFilled(cell)) return undefined;
     if (cell instanceof Date)
       throw new LeftOut(this.finding('became_date', column));
-    // Exports put an apostrophe before what a spreadsheet would take for a formula.
-    return textOf(cell).replace(/^'(?=[=+\-@])/, '');
+    const text = this.#shown(column.index);
+    if (ERROR_VALUE.test(text))
+      throw new LeftOut(this.finding('error_value', column));
+    return text;
   }
 
   /** Text in which every digit matters, such as a barcode or a phone number. */
@@ -167,12 +187,16 @@ export class Cells {
   }
 
   /** The first value among a field's columns. Any that differs from it is noted. */
-  #first(field: Field, read: (column: Column) => string | undefined) {
+  #first(
+    field: Field,
+    read: (column: Column) => string | undefined,
+    keyOf = (value: string) => value,
+  ) {
     let kept: string | undefined;
     for (const column of this.columns(field)) {
       const value = read(column);
       kept ??= value;
-      if (value && value !== kept)
+      if (value && kept && keyOf(value) !== keyOf(kept))
         this.notes.push(this.finding('one_kept', column, kept));
     }
     return kept;
@@ -186,6 +210,10 @@ export class Cells {
     return this.#first(field, column => this.codeAt(column));
   }
 
+  phone() {
+    return this.#first('phone', column => this.codeAt(column), phoneKey);
+  }
+
   figure(field: Field, places: number, words?: RegExp) {
     return this.#first(field, column => this.figureAt(column, places, words));
   }
@@ -195,7 +223,8 @@ export class Cells {
   }
 
   joined(field: Field, separator: string) {
-    return this.texts(field).join(separator) || undefined;
+    const parts = this.texts(field).map(text => text.replace(/,$/, ''));
+    return parts.join(separator) || undefined;
   }
 
   /** The name in a field, and any person's that is given in parts. A lone surname completes the name. */

@@ -2,6 +2,7 @@ import {invalid} from '../api/errors';
 import type {ImportColumn, ImportOptions} from '../api/imports';
 import {codeKey} from '../records/rules';
 import type {Roles} from '../roles/roles';
+import {plainHeadings} from './dialects';
 import {
   FIELDS,
   maySet,
@@ -9,7 +10,7 @@ import {
   type Field,
   type ImportKind,
 } from './fields';
-import {headingKey, knownHeadings} from './headings';
+import {headingKey, isKnownHeading, knownHeadings} from './headings';
 import {best, isFilled, textOf, type Table} from './table';
 import {quoted} from './wording';
 
@@ -39,6 +40,7 @@ const IN_BRACKETS = /^(.+?)[[【](.+)[\]】]$/s;
 const SQUARE_STOCK = /^(current quantity|cantidad actual) (.+)$/i;
 const A_WAREHOUSE =
   /^((warehouse|store|shop|almac[eé]n|bodega|tienda|仓库|门店) ?\d+|(?!默认|所).+仓库?)$/i;
+const A_NAME = /^\p{L}{2}/u;
 const SHORT_REMARK = /[(（][^)）]{0,20}[)）]/g;
 
 /** One way to read a heading. */
@@ -52,15 +54,26 @@ const reading = (words: string, place?: string): Reading => ({
   place: place?.trim() ?? null,
 });
 
-/** The ways to read a heading, surest first. `places` are those that it may name without brackets. */
-function readingsOf(heading: string, places: string[]): Reading[] {
+/** The ways to read a column's heading, surest first. `places` are those that it may name without brackets. */
+function readingsOf(
+  kind: ImportKind,
+  heading: string,
+  example: string,
+  places: string[],
+): Reading[] {
+  const whole = reading(heading);
+  if (A_WAREHOUSE.test(heading))
+    return A_NAME.test(example)
+      ? [reading('warehouse')]
+      : [reading('stock', heading)];
   const [, words, place] =
     IN_BRACKETS.exec(heading) ?? SQUARE_STOCK.exec(heading) ?? [];
-  if (words) return [reading(words, place)];
-  if (A_WAREHOUSE.test(heading)) return [reading('stock', heading)];
+  if (words) return [reading(words, place), reading(words)];
+  // "Stock (min)" is no stock, and "Wholesale price" is not the price in a warehouse called Wholesale.
+  if (isKnownHeading(kind, whole.key)) return [whole];
   const text = codeKey(heading);
   return [
-    reading(heading),
+    whole,
     ...places
       .filter(name => text.includes(codeKey(name)))
       .map(name => reading(text.replace(codeKey(name), '') || 'stock', name)),
@@ -135,23 +148,24 @@ export function understandColumns(
     ...warehouseNames,
     ...headings.flatMap(heading => SQUARE_STOCK.exec(heading)?.[2] ?? []),
   ];
+  const plain = plainHeadings(kind, headings);
   const columns = headings.map((heading, index): Candidate => {
-    const readings = readingsOf(heading, places);
+    const example = textOf(
+      lines.find(({cells}) => isFilled(cells[index]))?.cells[index],
+    );
+    const readings = readingsOf(kind, plain[index] ?? '', example, places);
     const field = mapping[index] ?? null;
     const named =
       field && BY_PLACE.includes(field)
         ? readings.find(({place}) => place)
         : undefined;
-    const example = lines.find(({cells}) => isFilled(cells[index]))?.cells[
-      index
-    ];
     return {
       index,
       heading,
       field,
       place: named?.place ?? null,
       forbidden: false,
-      example: quoted(textOf(example)),
+      example: quoted(example),
       readings,
     };
   });

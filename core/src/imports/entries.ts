@@ -1,8 +1,7 @@
 import type {ImportColumn} from '../api/imports';
 import {codeKey, type StoredRecord} from '../records/rules';
-import type {Language} from '../text/languages';
 import {Cells, type Layout} from './cells';
-import type {Entry, Importer} from './importer';
+import type {Entry, Importer, Source} from './importer';
 import {identityKey} from './matching';
 import {LeftOut} from './remarks';
 import type {Sifter} from './sifter';
@@ -10,24 +9,23 @@ import {isFilled, textOf, type Line} from './table';
 
 const TOTAL = /^((grand |sub)?total(s|es| general)?|合计|总计|小计)[:：]?$/i;
 
-/** Leaves out a row that only looks like a record: a total, or the header over again. */
+const A_WORD = /[\p{L}\p{N}]/u;
+
+/** Leaves out a row that only looks like a record: a total, a ruled line, or the header over again. */
 function requireRecord(
   {cells}: Line,
-  width: number,
-  used: ImportColumn[],
+  headings: string[],
   naming: ImportColumn[],
 ) {
-  if (cells.slice(width).some(isFilled))
-    throw new LeftOut({code: 'extra_cells'});
   const names = naming.map(({index}) => cells[index]).filter(isFilled);
   const isTotal = names.length === 1 && TOTAL.test(textOf(names[0]));
-  const saysNothing =
-    used.length > 0 &&
-    used.every(
-      ({index, heading}) =>
-        !isFilled(cells[index]) || textOf(cells[index]) === heading,
-    );
-  if (isTotal || saysNothing) throw new LeftOut({code: 'not_a_record'});
+  const saysSomething = cells.some(
+    (cell, index) =>
+      A_WORD.test(textOf(cell)) && textOf(cell) !== headings[index],
+  );
+  if (isTotal || !saysSomething) throw new LeftOut({code: 'not_a_record'});
+  if (cells.slice(headings.length).some(isFilled))
+    throw new LeftOut({code: 'extra_cells'});
 }
 
 /** Whether a row only repeats an earlier one in order to give its stock in another warehouse. */
@@ -43,11 +41,8 @@ function addsPlace<Changes>(
   );
 }
 
-interface Reading {
-  /** How many columns the header has. */
-  width: number;
+interface Reading extends Source {
   layout: Layout;
-  language: Language;
   sifter: Sifter;
   onRow(index: number): void;
 }
@@ -60,24 +55,24 @@ export function readEntries<
 >(
   importer: Importer<Whole, Seen, Changes>,
   lines: Line[],
-  {width, layout, language, sifter, onRow}: Reading,
+  {layout, sifter, onRow, ...source}: Reading,
 ) {
   const {nameField, codes} = importer;
-  const used = Object.values(layout).flat();
-  const naming = used.filter(
-    ({field}) =>
-      field === nameField || field === codes?.field || field === 'barcode',
-  );
-  const read = importer.reader(language);
+  const naming = (
+    [nameField, 'personName', codes?.field, 'barcode'] as const
+  ).flatMap(field => (field && layout[field]) ?? []);
+  const read = importer.reader(source);
   const entries = new Map<string, Entry<Changes>>();
 
   sifter.sift(lines, (line, index) => {
     onRow(index);
-    requireRecord(line, width, used, naming);
+    requireRecord(line, source.headings, naming);
     const cells = new Cells(layout, line);
     const entry = {row: line.row, ...read(cells), notes: cells.notes};
     const identity = importer.identify(entry.changes);
-    const value = identity.code ?? identity.barcode ?? identity.name;
+    const {code, barcode, name, detail} = identity;
+    const value =
+      code ?? barcode ?? (name && detail ? `${name}, ${detail}` : name);
     if (!value)
       throw new LeftOut({
         code: 'required',

@@ -44,6 +44,12 @@ export interface Identity {
   detail?: string | null;
 }
 
+/** What holds for every row of a file. */
+export interface Source {
+  headings: string[];
+  language: Language;
+}
+
 export interface Defaults {
   roles: Roles;
   language: Language;
@@ -64,7 +70,7 @@ export interface Importer<
   codes?: {field: 'code' | 'cardNo'; prefix: string};
   /** Makes the function that reads a file's rows, which it is given in order. */
   reader(
-    language: Language,
+    source: Source,
   ): (cells: Cells) => Pick<Entry<Changes>, 'changes' | 'openings'>;
   identify(record: Changes | Whole): Identity;
   /** The unique keys that a row names, by their scope. */

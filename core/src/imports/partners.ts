@@ -11,6 +11,7 @@ import {
 } from '../records/partners';
 import {fold} from '../text/search';
 import type {Cells} from './cells';
+import {zeroIsNoLimit} from './dialects';
 import {openingsOf, type Defaults, type Importer} from './importer';
 
 const partnerRow = newPartner.partial();
@@ -37,21 +38,30 @@ export const kindOfNew = ({
 }: Pick<Defaults, 'partnerKind' | 'roles'>) =>
   partnerKind ?? (canEditPartner(roles, 'customer') ? 'customer' : 'supplier');
 
-function read(cells: Cells) {
+/** Zoho repeats the partner's name as its contact, beside the person's own in parts. */
+function contactOf(cells: Cells, name?: string, person?: string) {
+  const contact = cells.text('contact');
+  return cells.columns('personName').length > 0
+    ? [contact, person].find(other => other && other !== name)
+    : contact;
+}
+
+function read(cells: Cells, zeroIsNone: boolean) {
   const {name, person} = cells.names('name');
   const creditDays = cells.figure('creditDays', 0, DAYS);
+  const creditLimit = cells.figure('creditLimit', PLACES.amount);
   const fields = parseOrRefuse(partnerRow, {
-    name: name ?? person,
+    name,
     kind: cells.choice('kind', [
       [BOTH, 'both'],
       [CUSTOMER, 'customer'],
       [SUPPLIER, 'supplier'],
     ]),
-    contact: cells.text('contact') ?? (name !== person ? person : undefined),
-    phone: cells.code('phone'),
+    contact: contactOf(cells, name, person),
+    phone: cells.phone(),
     address: cells.joined('address', ', '),
     creditDays: creditDays && Number(creditDays),
-    creditLimit: cells.figure('creditLimit', PLACES.amount),
+    creditLimit: zeroIsNone && creditLimit === '0' ? undefined : creditLimit,
   });
   return {
     changes: {active: cells.active(), ...fields},
@@ -76,7 +86,10 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
   {
     rules: partnerRules,
     nameField: 'name',
-    reader: () => read,
+    reader({headings}) {
+      const zeroIsNone = zeroIsNoLimit(headings);
+      return cells => read(cells, zeroIsNone);
+    },
     identify: ({name, phone, address}) => ({name, detail: phone ?? address}),
     keys: {},
     forNew: (changes, defaults) => ({

@@ -11,7 +11,7 @@ import {barcodeKey} from '../text/barcode';
 import type {Language} from '../text/languages';
 import type {Cells} from './cells';
 import {PACK_FIELDS} from './fields';
-import type {Importer, Opening} from './importer';
+import type {Importer, Opening, Source} from './importer';
 import {LeftOut} from './remarks';
 import {WORDS} from './wording';
 
@@ -74,7 +74,7 @@ const stockOf = (cells: Cells) =>
     };
   });
 
-function reader(language: Language) {
+function reader({language}: Source) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
@@ -95,8 +95,9 @@ function reader(language: Language) {
     const variant = variantOf(cells);
     const code = cells.code('code');
     const barcode = cells.code('barcode');
-    // Shopify gives each further picture of an item a row.
-    if (items.has(handle) && !(stated.name || variant || code || barcode))
+    // Shopify gives each further picture of an item a row, and Loyverse each further part.
+    const followsItem = handle ? items.has(handle) : items.size > 0;
+    if (followsItem && !(stated.name || variant || code || barcode))
       throw new LeftOut({code: 'not_a_record'});
 
     const fields = parseOrRefuse(productRow, {

@@ -14,6 +14,7 @@ export const REMARK_CODES = [
   'unclear_discount',
   'lost_digits',
   'became_date',
+  'error_value',
   'repeated',
   'shared_key',
   'taken',

@@ -24,9 +24,13 @@ export function createSifter(layout: Layout, language: Language) {
     const [, nth = '0', part] = /^packs\.(\d+)\.(\w+)$/.exec(path) ?? [];
     const name = (part ? `pack${part}` : path).toLowerCase();
     const field = ALL_FIELDS.find(known => known.toLowerCase() === name);
-    return field
-      ? (layout[field]?.[Number(nth)]?.heading ?? WORDS[language].fields[field])
-      : path;
+    if (!field) return path;
+    // A name that may also come in parts has no one heading.
+    const column =
+      field === 'name' && layout.personName
+        ? undefined
+        : layout[field]?.[Number(nth)];
+    return column?.heading ?? WORDS[language].fields[field];
   }
 
   function findingIn(error: unknown): Finding {

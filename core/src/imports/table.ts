@@ -1,5 +1,5 @@
-import {FIELDS, type ImportKind} from './fields';
-import {headingKey, knownHeadings} from './headings';
+import type {ImportKind} from './fields';
+import {headingKey, isKnownHeading} from './headings';
 import {LIMITS} from './limits';
 import {unreadable} from './wording';
 
@@ -34,8 +34,7 @@ function countKnown(kind: ImportKind, {cells}: Line) {
   const keys = new Set(
     cells.map(cell => headingKey(textOf(cell).replace(QUALIFIER, ''))),
   );
-  const known = FIELDS[kind].flatMap(field => knownHeadings(kind, field));
-  return new Set(known.filter(key => keys.has(key))).size;
+  return [...keys].filter(key => isKnownHeading(kind, key)).length;
 }
 
 /** The first of the items that score highest. */

@@ -62,7 +62,7 @@ async function understand<
   const layout = layoutOf(columns, lines, decimalSign);
   const sifter = createSifter(layout, language);
   const entries = readEntries(importer, lines, {
-    width: columns.length,
+    headings: columns.map(({heading}) => heading),
     layout,
     language,
     sifter,

@@ -80,7 +80,7 @@ test('a workbook’s cells are read as they are shown, from the sheet that has t
   expect(result.ignoredSheets).toEqual(['Help']);
   expect(causes(result.notes)).toEqual(['3 rounded']);
   expect(causes(result.problems)).toEqual([
-    '4 not_a_number',
+    '4 error_value',
     '5 became_date',
     '6 lost_digits',
   ]);
@@ -137,8 +137,12 @@ test('every row left out is named with its cause', async () => {
     `J,${'x'.repeat(201)}`,
     'Code,Name,Barcode,Price,Min,Max',
     'Total,,,99',
+    '```',
+    '---,---,---',
+    'K,Looked up,#N/A',
+    'L,#¡REF!',
   ]);
-  expect(result).toMatchObject({accepted: 1, leftOut: 12});
+  expect(result).toMatchObject({accepted: 1, leftOut: 16});
   expect(causes(result.problems)).toEqual([
     '4 repeated',
     '5 shared_key',
@@ -152,6 +156,10 @@ test('every row left out is named with its cause', async () => {
     '13 too_long',
     '14 not_a_record',
     '15 not_a_record',
+    '16 not_a_record',
+    '17 not_a_record',
+    '18 error_value',
+    '19 error_value',
   ]);
 });
 
@@ -186,6 +194,39 @@ test('columns are listed with what they were taken for, and can be corrected', a
     expect(await refusal(read(file, {mapping}))).toMatchObject({
       code: 'invalid',
     });
+});
+
+test.for([
+  ['products', 'Stock (min)', '5', 'minStock'],
+  ['products', 'Price (wholesale)', '5', 'wholesalePrice'],
+  ['products', 'Barcode [EAN]', '96385074', 'barcode'],
+  ['products', '东区仓库', '5', 'stock'],
+  ['products', '存放仓库', '东区', 'warehouse'],
+  ['partners', '预付款', '5', null],
+  ['cards', '预付款', '5', 'balance'],
+  ['cards', 'Owes', '5', null],
+])(
+  'among %s, %s over %s is taken for %s',
+  async ([kind, heading, cell, field]) => {
+    const {columns} = await preview(owner, kind, [
+      `Name,${heading}`,
+      `A,${cell}`,
+    ]);
+    expect(columns[1].field).toBe(field);
+  },
+);
+
+test('a heading that we know is not taken for a warehouse’s name', async () => {
+  const other = await newCompany(server);
+  await other.owner.createWarehouse({body: {name: 'Wholesale'}});
+  const {columns} = await preview(other.owner, 'products', [
+    'Name,Wholesale price,Wholesale stock',
+    'Tea,3,40',
+  ]);
+  expect(columns.slice(1)).toMatchObject([
+    {field: 'wholesalePrice', place: null},
+    {field: 'stock', place: 'Wholesale'},
+  ]);
 });
 
 function zipStating(size) {

@@ -91,19 +91,54 @@ const SHAPES = {
         retailPrice: '4.00',
         wholesalePrice: '3.00',
         packs: [{unit: '箱', factor: '15.000', barcode: '3002'}],
-        stock: {总仓: '30 = 60', 仓库2: '15 = 30'},
+        stock: {总仓: '30 = 60', 东门店: '15 = 30'},
+      },
+    ],
+  },
+  'jsherp-early': {
+    problems: ['4 repeated'],
+    notes: [],
+    products: [
+      {
+        name: '宣纸',
+        spec: '四尺',
+        unit: '刀',
+        minStock: '30.000',
+        costPrice: '36.0000',
+        retailPrice: '60.00',
+        wholesalePrice: '52.50',
+      },
+      {
+        name: '毛笔',
+        spec: '小',
+        costPrice: '0.6500',
+        minStock: null,
+        active: false,
+      },
+    ],
+  },
+  'jsherp-ledger': {
+    problems: [],
+    notes: [],
+    products: [
+      {
+        name: '墨汁',
+        costPrice: '5.0000',
+        retailPrice: '0.00',
+        stock: {'Main warehouse': '46 = 230'},
       },
     ],
   },
 };
 
+const fixture = name =>
+  readFileSync(new URL(`../../fixtures/imports/${name}.csv`, import.meta.url));
+
 test.for(Object.entries(SHAPES))(
   'a file in the shape of %s needs no mapping, and changes nothing the second time',
   async ([name, {problems, notes, products}]) => {
     const {owner} = await newCompany(server);
-    const file = readFileSync(
-      new URL(`../../fixtures/imports/${name}.csv`, import.meta.url),
-    );
+    const file = fixture(name);
     const result = await commit(owner, 'products', file);
     expect([causes(result.problems), causes(result.notes)]).toEqual([
       problems,
@@ -119,6 +154,115 @@ test.for(Object.entries(SHAPES))(
       warehouses: [],
     });
     expect(await productsOf(owner)).toEqual(stored);
+  },
+);
+
+const PARTNER_SHAPES = {
+  'loyverse-customers': {
+    problems: [],
+    notes: [],
+    partners: [
+      {
+        name: 'Ana Ruiz',
+        kind: 'customer',
+        phone: '07700900123',
+        address: '4 Quay Lane, Hull, HU1 1AA, GB',
+      },
+    ],
+  },
+  'square-customers': {
+    problems: ['Name is missing.'],
+    notes: [],
+    partners: [
+      {
+        name: 'Corner Deli',
+        contact: 'Jo Hart',
+        phone: '+12025550143',
+        address: '9 Elm St, Unit 2, Salem, MA, 01970',
+      },
+    ],
+  },
+  'shopify-customers': {
+    problems: ['Name is missing.'],
+    notes: [
+      'Phone: +447700900789 is not kept. There is room for one, which is 07700 900456.',
+    ],
+    partners: [
+      {
+        name: 'Ana Ruiz',
+        phone: '07700 900123',
+        address: '4 Quay Lane, Hull, ENG, GB, HU1 1AA',
+        receivable: '0.00',
+      },
+      {name: 'Corner Deli', contact: 'Jo Hart'},
+    ],
+  },
+  'zoho-customers': {
+    problems: [],
+    notes: [],
+    partners: [
+      {
+        name: 'Corner Deli',
+        contact: 'Jo Hart',
+        creditLimit: null,
+        creditDays: 0,
+        receivable: '1250.50',
+        address: '9 Elm St, Salem',
+      },
+      {
+        name: 'Hill Hotel',
+        contact: null,
+        creditLimit: '5000.00',
+        creditDays: 30,
+        active: false,
+      },
+    ],
+  },
+  'zoho-vendors': {
+    problems: [],
+    notes: [],
+    partners: [
+      {
+        name: 'North Mill',
+        kind: 'supplier',
+        phone: '+1-2025550177',
+        payable: '300.00',
+      },
+    ],
+  },
+  'jsherp-suppliers': {
+    problems: [],
+    notes: [],
+    partners: [
+      {name: '青山纸业', kind: 'supplier', contact: '小林', payable: '860.50'},
+    ],
+  },
+};
+
+test.for(Object.entries(PARTNER_SHAPES))(
+  'a file in the shape of %s gives partners with no mapping',
+  async ([name, {problems, notes, partners}]) => {
+    const {owner} = await newCompany(server);
+    const said = messages => messages.map(message => ({message}));
+    expect(await commit(owner, 'partners', fixture(name))).toMatchObject({
+      problems: said(problems),
+      notes: said(notes),
+    });
+    expect((await owner.listPartners()).items).toMatchObject(partners);
+  },
+);
+
+test.for(
+  Object.entries({
+    'loyverse-customers': {cardNo: '0042', holder: 'Ana Ruiz', points: 13},
+    'jsherp-members': {cardNo: '20260018', holder: '小周', balance: '970.00'},
+  }),
+)(
+  'a file in the shape of %s gives member cards with no mapping',
+  async ([name, card]) => {
+    const {owner} = await newCompany(server);
+    await commit(owner, 'cards', fixture(name));
+    expect((await owner.listMemberCards()).items).toMatchObject([card]);
   },
 );
 

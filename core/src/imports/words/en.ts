@@ -46,7 +46,7 @@ export const en = {
   } satisfies Record<Field, string>,
   remarks: {
     not_a_record:
-      'Nothing to import: a total, a repeated heading, or an extra line of the item above.',
+      'Nothing to import: a total, a ruled line, a repeated heading, or an extra line of the item above.',
     extra_cells:
       'It has more cells than there are headings. A comma or semicolon inside a value may have split it.',
     required: '{{column}} is missing.',
@@ -65,7 +65,10 @@ export const en = {
       '{{column}}: Excel turned this into {{value}} and lost digits. Format the column as text and enter it again.',
     became_date:
       '{{column}}: Excel turned this into the date {{value}}. Format the column as text and enter it again.',
-    repeated: '“{{value}}” is already on row {{other}}.',
+    error_value:
+      '{{column}} holds the error {{value}}. Correct the cell, or empty it.',
+    repeated:
+      '“{{value}}” is already on row {{other}}. If this is another one, tell them apart in the file.',
     shared_key: '{{column}} is the same as on row {{other}}.',
     taken: '{{column}} is already used by {{other}}.',
     several_matches:

@@ -42,7 +42,7 @@ export const es: ImportWords = {
   },
   remarks: {
     not_a_record:
-      'Nada que importar: es un total, un encabezado repetido o una línea más del artículo anterior.',
+      'Nada que importar: es un total, una línea divisoria, un encabezado repetido o una línea más del artículo anterior.',
     extra_cells:
       'Tiene más celdas que encabezados. Puede que una coma o un punto y coma haya partido un valor.',
     required: 'Falta «{{column}}».',
@@ -61,7 +61,10 @@ export const es: ImportWords = {
       '{{column}}: Excel lo convirtió en {{value}} y perdió dígitos. Da formato de texto a la columna y escríbelo de nuevo.',
     became_date:
       '{{column}}: Excel lo convirtió en la fecha {{value}}. Da formato de texto a la columna y escríbelo de nuevo.',
-    repeated: '«{{value}}» ya está en la fila {{other}}.',
+    error_value:
+      '«{{column}}» contiene el error {{value}}. Corrige la celda o vacíala.',
+    repeated:
+      '«{{value}}» ya está en la fila {{other}}. Si es otro, distínguelos en el archivo.',
     shared_key: '«{{column}}» es igual que en la fila {{other}}.',
     taken: '«{{column}}» ya lo usa {{other}}.',
     several_matches:

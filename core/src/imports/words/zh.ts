@@ -41,7 +41,8 @@ export const zh: ImportWords = {
     points: '积分',
   },
   remarks: {
-    not_a_record: '没有可导入的内容：这是合计、重复的表头，或上一项的附加行。',
+    not_a_record:
+      '没有可导入的内容：这是合计、分隔线、重复的表头，或上一项的附加行。',
     extra_cells: '单元格比表头多，可能是内容里的逗号或分号把它拆开了。',
     required: '缺少“{{column}}”。',
     invalid: '“{{column}}”与本行其他内容不符。',
@@ -59,7 +60,9 @@ export const zh: ImportWords = {
       '{{column}}：Excel 把它变成了 {{value}}，部分数字已丢失。请把该列设为文本后重新输入。',
     became_date:
       '{{column}}：Excel 把它变成了日期 {{value}}。请把该列设为文本后重新输入。',
-    repeated: '“{{value}}”已出现在第 {{other}} 行。',
+    error_value: '“{{column}}”是错误值 {{value}}，请改正或清空该单元格。',
+    repeated:
+      '“{{value}}”已出现在第 {{other}} 行。如果不是同一个，请在文件里加以区分。',
     shared_key: '“{{column}}”与第 {{other}} 行相同。',
     taken: '“{{column}}”已被 {{other}} 使用。',
     several_matches: '已有多个“{{value}}”，无法判断本行是哪一个。',

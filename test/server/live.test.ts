@@ -1,8 +1,10 @@
 import {MINUTE} from '@stockslip/server/clock';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
 import {newCompany, signIn} from '../support/company';
+import {startDatabaseRelay} from '../support/databaseRelay';
 import {listen} from '../support/live';
+import {startServer} from '../support/server';
 import {serverForFile} from '../support/serverForFile';
 
 const here = serverForFile();
@@ -77,3 +79,31 @@ test.each([
     expect(kept.socket.connected).toBe(true);
   },
 );
+
+test('a server that loses its database again just as it starts to listen still tells the others, and hears them', async () => {
+  const relay = await startDatabaseRelay(here.databaseUrl);
+  onTestFinished(relay.stop);
+  const shaky = await startServer(relay.url);
+  onTestFinished(shaky.stop);
+  const {owner} = await newCompany(here);
+
+  let tries = 0;
+  relay.requests.on('data', bytes => {
+    if (bytes.includes('LISTEN') && ++tries === 1) relay.cut();
+  });
+  relay.cut();
+  // The adapter answers that one loss with two more tries.
+  await expect.poll(() => tries, {timeout: 30_000}).toBeGreaterThanOrEqual(3);
+
+  for (const [from, to] of [
+    [shaky, there],
+    [there, shaky],
+  ]) {
+    const {events} = await phoneOf(owner, to);
+    const writer = createApiClient(from.url, owner.tokens);
+    await vi.waitFor(async () => {
+      await writer.updateCompany({body: {name: 'Heard'}});
+      expect(events).toContainEqual(['changed']);
+    }, 10_000);
+  }
+});

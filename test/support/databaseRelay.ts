@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import pg from 'pg';
 
@@ -10,6 +10,7 @@ export async function startDatabaseRelay(databaseUrl: string) {
     : {host, port, noDelay: true};
   const sockets = new Set<Socket>();
   let away = false;
+  const requests = new EventEmitter<{data: [Buffer]}>();
 
   function forward(from: Socket, to: Socket) {
     sockets.add(from);
@@ -25,6 +26,7 @@ export async function startDatabaseRelay(databaseUrl: string) {
   const relay = createServer({noDelay: true}, client => {
     if (away) return void client.resetAndDestroy();
     const database = connect(target);
+    client.on('data', bytes => requests.emit('data', bytes));
     forward(client, database);
     forward(database, client);
   }).listen(0, '127.0.0.1');
@@ -37,6 +39,8 @@ export async function startDatabaseRelay(databaseUrl: string) {
 
   return {
     url: url.href,
+    /** What the server sends, before the database gets it. */
+    requests,
     /** Breaks the open connections. New ones work. */
     cut,
     goAway() {

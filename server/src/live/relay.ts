@@ -3,6 +3,9 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import {openPool} from '../db/database';
 
+const listens = (client: pg.PoolClient) =>
+  client.listenerCount('notification') > 0;
+
 /**
  * Carries events between servers through PostgreSQL. The adapter keeps one
  * connection to listen on and takes another when that is lost, but neither
@@ -16,7 +19,13 @@ export function openRelay(databaseUrl: string) {
   pool.on('acquire', client => {
     taken.add(client);
     client.once('drain', () => {
-      if (client.listenerCount('notification') > 0) events.emit('listening');
+      if (!taken.has(client) || !listens(client)) return;
+      // After a failed LISTEN the adapter may hold two, and leave none to send on.
+      // It must not hear the spare one end, or it would take yet another.
+      for (const spare of taken)
+        if (spare !== client && listens(spare))
+          spare.removeAllListeners('end').release(true);
+      events.emit('listening');
     });
   });
   pool.on('release', (_, client) => taken.delete(client));

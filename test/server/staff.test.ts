@@ -128,3 +128,30 @@ test('of two owners who step down at once, one stays', async () => {
     await change(stayed, went, {roles: ['owner']});
   }
 });
+
+test.each([
+  ['deactivated', (owner, other) => change(owner, other, {active: false})],
+  ['made a clerk', (owner, other) => change(owner, other, {roles: ['sales']})],
+  [
+    'signed out',
+    (owner, {staffId}) => owner.signOutStaff({params: {id: staffId}}),
+  ],
+])(
+  'an owner who is %s cannot come back by an invite that they kept',
+  async (_, remove) => {
+    const {owner, sales} = await newCompany(server);
+    const other = await addStaff(owner, 'Otto', ['owner']);
+    const enter = ({inviteCode}) =>
+      newVisitor(server.url).signIn({body: {inviteCode}});
+    const params = {id: owner.staffId};
+
+    const kept = await other.inviteStaff({params});
+    await remove(owner, other);
+    expect(await refusal(enter(kept))).toMatchObject({code: 'wrong_code'});
+
+    // A clerk has seen no codes, so theirs is the only one that goes with them.
+    const unseen = await owner.inviteStaff({params});
+    await remove(owner, sales);
+    expect(await enter(unseen)).toHaveProperty('accessToken');
+  },
+);

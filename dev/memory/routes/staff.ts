@@ -7,11 +7,9 @@ import {fold} from '@stockslip/core/text/search';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {after, DAY} from '@stockslip/server/clock';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
+import {runsCompany} from '@stockslip/server/staff/queries';
 import {pageOf, type MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';
-
-const canRunCompany = ({roles, active, joined}: Staff) =>
-  roles.includes('owner') && active && joined;
 
 const codeFrom = (uuid: string) => uuid.slice(9, 23).toUpperCase();
 
@@ -67,7 +65,7 @@ export function serveStaff(
   serve(routes.updateStaff, async ({params, body, caller}) => {
     const changed = {...find(caller, params.id), ...body};
     const everyone = new Map(staffOf(caller)).set(changed.id, changed);
-    if (![...everyone.values()].some(canRunCompany))
+    if (![...everyone.values()].some(runsCompany))
       throw new Refusal('last_owner', 'The company needs an owner.');
     staffOf(caller).set(changed.id, changed);
     return changed;

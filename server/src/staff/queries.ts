@@ -1,4 +1,5 @@
 import {Refusal} from '@stockslip/core/api/errors';
+import type {Staff} from '@stockslip/core/api/staff';
 import {sql} from 'kysely';
 import type {StaffKey} from '../auth/sessions';
 import type {Db} from '../db/database';
@@ -10,6 +11,10 @@ export const STAFF_COLUMNS = [
   'active',
   'joined',
 ] as const;
+
+/** An owner who has never signed in does not count, since their invite may lapse. */
+export const runsCompany = ({roles, active, joined}: Staff) =>
+  roles.includes('owner') && active && joined;
 
 /**
  * Locks a staff member together with the company's owners, so that two owners
@@ -27,10 +32,7 @@ export async function lockStaff(db: Db, {companyId, staffId}: StaffKey) {
   const found = rows.find(({id}) => id === staffId);
   if (!found) throw new Refusal('not_found', 'No such staff member.');
   const {userId, ...staff} = found;
-  // An owner who has never signed in does not count, since their invite may lapse.
-  const hasOtherOwner = rows.some(
-    row => row !== found && row.active && row.joined,
-  );
+  const hasOtherOwner = rows.some(row => row !== found && runsCompany(row));
   return {staff, hasAddress: userId !== null, hasOtherOwner};
 }
 
@@ -54,4 +56,14 @@ export async function shutOut(db: Db, {companyId, staffId}: StaffKey) {
     .returning('id')
     .execute();
   return ended.map(({id}) => id);
+}
+
+/** An owner may hold the code of any open invite, even another owner's, so none outlasts their access. */
+export async function endInvitesSeenBy(
+  db: Db,
+  companyId: string,
+  staff: Staff,
+) {
+  if (runsCompany(staff))
+    await db.deleteFrom('invites').where('companyId', '=', companyId).execute();
 }

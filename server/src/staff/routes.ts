@@ -9,7 +9,7 @@ import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
-import {lockStaff, shutOut, STAFF_COLUMNS} from './queries';
+import {endInvitesSeenBy, lockStaff, shutOut, STAFF_COLUMNS} from './queries';
 
 const sortKey = z.tuple([field.name, field.id]);
 
@@ -65,8 +65,10 @@ export function serveStaff(context: Context) {
       const key = {companyId, staffId: params.id};
       const {staff, hasOtherOwner} = await lockStaff(tx.db, key);
       const {name, roles, active} = {...staff, ...body};
-      if (!hasOtherOwner && !(active && roles.includes('owner')))
-        throw lastOwner();
+      if (!active || !roles.includes('owner')) {
+        if (!hasOtherOwner) throw lastOwner();
+        await endInvitesSeenBy(tx.db, companyId, staff);
+      }
       const changes = {name, roles, active};
       await tx.db
         .updateTable('staff')
@@ -93,8 +95,9 @@ export function serveStaff(context: Context) {
   serve(routes.signOutStaff, async ({params, caller: {companyId}}) => {
     const ended = await transaction(pool, async ({db}) => {
       const key = {companyId, staffId: params.id};
-      const {hasAddress, hasOtherOwner} = await lockStaff(db, key);
+      const {staff, hasAddress, hasOtherOwner} = await lockStaff(db, key);
       if (!hasOtherOwner && !hasAddress) throw lastOwner();
+      await endInvitesSeenBy(db, companyId, staff);
       return shutOut(db, key);
     });
     live.disconnect(ended);

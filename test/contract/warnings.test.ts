@@ -123,6 +123,24 @@ onBothServers(server => {
     expect(await overdue()).toBeUndefined();
   });
 
+  test('one customer’s overdue debt is found among namesakes', async () => {
+    const {owner, customer, setTerms} = await shopWithCreditDays(0);
+    await setTerms({openingReceivable: '5'});
+    await owner.createPartner({
+      body: {
+        name: customer.name,
+        kind: 'customer',
+        creditDays: 0,
+        openingReceivable: '9',
+      },
+    });
+    server.now = '2027-03-16T12:00:00Z';
+    expect(await open(owner)).toHaveLength(2);
+    expect(await open(owner, {partnerId: customer.id})).toMatchObject([
+      {figure: '5.00'},
+    ]);
+  });
+
   test('an opening balance ages from the day it was entered', async () => {
     const {setTerms, overdue} = await shopWithCreditDays(0);
     await setTerms({openingReceivable: '500'});

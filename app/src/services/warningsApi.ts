@@ -22,10 +22,10 @@ export function useWarningCounts() {
 }
 
 /** The part of a customer's debt that is past their credit days, if there is any. */
-export function useOverdue({id, name, creditDays, receivable}: Partner) {
+export function useOverdue({id, creditDays, receivable}: Partner) {
   const {currentData} = warningsApi.useFirstWarningsQuery(
     receivable && creditDays !== null
-      ? {query: {kind: 'overdue', q: name}}
+      ? {query: {kind: 'overdue', partnerId: id}}
       : skipToken,
   );
   return currentData?.items.find(({refId}) => refId === id)?.figure;

@@ -42,7 +42,10 @@ export const warningsRoutes = defineRoutes({
     path: '/warnings',
     summary: 'Open warnings',
     access: 'staff',
-    query: field.listQuery.extend({kind: kind.optional()}),
+    query: field.listQuery.extend({
+      kind: kind.optional(),
+      partnerId: field.id.optional(),
+    }),
     reply: field.pageOf(warning).extend({counts: z.record(kind, z.number())}),
   },
   listReorders: {

@@ -88,7 +88,9 @@ export function serveWarnings({serve, clock, companyOf}: MemoryContext) {
     const found = [...products.search(query.q), ...partners.search(query.q)];
     const wanted = visible.filter(
       ({kind, refId}) =>
-        kind === (query.kind ?? kind) && found.some(({id}) => id === refId),
+        kind === (query.kind ?? kind) &&
+        refId === (query.partnerId ?? refId) &&
+        found.some(({id}) => id === refId),
     );
     return {
       ...pageOf(wanted, query),

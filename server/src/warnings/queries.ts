@@ -11,6 +11,7 @@ import {totalHeld} from './refresh';
 interface Wanted {
   kinds: WarningKind[];
   q?: string;
+  partnerId?: string;
   before?: number;
   limit: number;
 }
@@ -18,7 +19,7 @@ interface Wanted {
 export async function readWarnings(
   db: Db,
   companyId: string,
-  {kinds, q = '', before, limit}: Wanted,
+  {kinds, q = '', partnerId, before, limit}: Wanted,
 ) {
   const {rows} = await sql<Omit<Warning, 'message'> & {seq: string}>`
     select w.id, w.seq, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit,
@@ -26,6 +27,7 @@ export async function readWarnings(
     from (
       select * from warnings
       where company_id = ${companyId} and not resolved and kind = any(${kinds})
+        and ${partnerId ? sql`ref_id = ${partnerId}` : sql`true`}
         and ${before ? sql`seq < ${before}` : sql`true`}
       -- Put in order first, so that only the page's names are looked up.
       order by seq desc

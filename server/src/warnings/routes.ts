@@ -23,7 +23,7 @@ export function serveWarnings({serve, db, pool, clock}: Context) {
 
   serve(
     routes.listWarnings,
-    async ({query: {q, kind, limit, cursor}, caller}) => {
+    async ({query: {q, kind, partnerId, limit, cursor}, caller}) => {
       const before = readCursor(cursor, z.int());
       const visible = visibleWarningKinds(caller.roles);
       const kinds = visible.filter(each => !kind || each === kind);
@@ -32,6 +32,7 @@ export function serveWarnings({serve, db, pool, clock}: Context) {
         readWarnings(db, caller.companyId, {
           kinds,
           q,
+          partnerId,
           before,
           limit: limit + 1,
         }),

@@ -15,34 +15,23 @@ import {moneyAsTyped, zeroIfBlank} from '../records/figures';
 import {FormSheet} from '../records/FormSheet';
 import {OpeningFigures} from '../records/OpeningFigures';
 import {useKeptSaver} from '../records/useKeptSaver';
-import {useRecordForm, type Saver} from '../records/useRecordForm';
-import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
+import {ShortListScreen} from './ShortListScreen';
+import {useSheetForm, type EditSheetProps} from './useSheetForm';
 
 const schema = newAccount.extend({
   openingBalance: zeroIfBlank(newAccount.shape.openingBalance),
 });
 
-function useSaver(): Saver<z.output<typeof newAccount>, Account> {
-  return useKeptSaver(
-    'accounts',
-    useCreateAccountMutation(),
-    useUpdateAccountMutation(),
-  );
-}
+type Fields = z.output<typeof newAccount>;
 
-function AccountSheet({record, onClose}: EditSheetProps<Account>) {
+function AccountSheet(props: EditSheetProps<Fields, Account>) {
+  const {record, onClose} = props;
   const {t} = useTranslation();
   const format = useFormat();
   const {can} = usePermissions();
-  const form = useRecordForm({
-    id: record?.id,
-    schema,
-    defaultValues: {
-      name: record?.name ?? '',
-      openingBalance: moneyAsTyped(record?.openingBalance),
-    },
-    saver: useSaver(),
-    onSaved: onClose,
+  const form = useSheetForm(props, schema, {
+    name: record?.name ?? '',
+    openingBalance: moneyAsTyped(record?.openingBalance),
   });
 
   return (
@@ -75,7 +64,11 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {can} = usePermissions();
-  const {update} = useSaver();
+  const saver = useKeptSaver<'accounts', Fields>(
+    'accounts',
+    useCreateAccountMutation(),
+    useUpdateAccountMutation(),
+  );
   const accounts = useAccounts();
 
   return (
@@ -84,7 +77,7 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
       icon="wallet-outline"
       records={accounts}
       mayManage={can('manageCompany')}
-      update={update}
+      saver={saver}
       EditSheet={AccountSheet}
       rowOf={({balance}) => ({
         value: balance && format.money(balance),

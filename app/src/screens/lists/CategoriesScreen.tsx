@@ -10,30 +10,22 @@ import {
 import {useCategories} from '../../sync/useLists';
 import {FormSheet} from '../records/FormSheet';
 import {useKeptSaver} from '../records/useKeptSaver';
-import {useRecordForm, type Saver} from '../records/useRecordForm';
-import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
+import {ShortListScreen} from './ShortListScreen';
+import {useSheetForm, type EditSheetProps} from './useSheetForm';
 
 const looks = {
   expense: {icon: 'arrow-up-circle-outline', iconTone: 'bad'},
   income: {icon: 'arrow-down-circle-outline', iconTone: 'good'},
 } as const;
 
-function useSaver(): Saver<z.output<typeof newCategory>, Category> {
-  return useKeptSaver(
-    'categories',
-    useCreateCategoryMutation(),
-    useUpdateCategoryMutation(),
-  );
-}
+type Fields = z.output<typeof newCategory>;
 
-function CategorySheet({record, onClose}: EditSheetProps<Category>) {
+function CategorySheet(props: EditSheetProps<Fields, Category>) {
+  const {record, onClose} = props;
   const {t} = useTranslation();
-  const form = useRecordForm({
-    id: record?.id,
-    schema: newCategory,
-    defaultValues: {name: record?.name ?? '', kind: record?.kind ?? 'expense'},
-    saver: useSaver(),
-    onSaved: onClose,
+  const form = useSheetForm(props, newCategory, {
+    name: record?.name ?? '',
+    kind: record?.kind ?? 'expense',
   });
   return (
     <FormSheet
@@ -62,7 +54,11 @@ function CategorySheet({record, onClose}: EditSheetProps<Category>) {
 export function CategoriesScreen() {
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const {update} = useSaver();
+  const saver = useKeptSaver<'categories', Fields>(
+    'categories',
+    useCreateCategoryMutation(),
+    useUpdateCategoryMutation(),
+  );
   const byKind = [...useCategories()].sort((a, b) =>
     a.kind.localeCompare(b.kind),
   );
@@ -72,7 +68,7 @@ export function CategoriesScreen() {
       icon="folder-outline"
       records={byKind}
       mayManage={can('editCategories')}
-      update={update}
+      saver={saver}
       EditSheet={CategorySheet}
       rowOf={({kind}) => ({
         ...looks[kind],

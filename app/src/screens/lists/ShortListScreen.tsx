@@ -13,6 +13,8 @@ import {useFirstPull, usePull} from '../../sync/useSync';
 import {CopyAge} from '../records/CopyAge';
 import {InactiveBadge} from '../records/InactiveBadge';
 import {useRecordActions} from '../records/useRecordActions';
+import type {Saver} from '../records/useRecordForm';
+import type {EditSheetProps} from './useSheetForm';
 
 interface Named {
   id: string;
@@ -20,35 +22,29 @@ interface Named {
   active: boolean;
 }
 
-export interface EditSheetProps<Item> {
-  /** With none, the sheet creates one. */
-  record?: Item;
-  onClose: () => void;
-}
-
-interface Props<Item> {
+interface Props<Fields, Item> {
   list: 'warehouses' | 'accounts' | 'categories';
   icon: IconName;
   records: Item[];
   /** Whether this user may create, rename and deactivate them. */
   mayManage: boolean;
-  update(id: string, changes: {active: boolean}): Promise<unknown>;
-  EditSheet(props: EditSheetProps<Item>): ReactNode;
+  saver: Saver<NoInfer<Fields>, Item>;
+  EditSheet(props: EditSheetProps<Fields, Item>): ReactNode;
   rowOf?(record: Item): Partial<ComponentProps<typeof ListRow>>;
   moreActions?(record: Item): Action[];
 }
 
 /** A list that is short enough to need no search, whose records are edited in a sheet. */
-export function ShortListScreen<Item extends Named>({
+export function ShortListScreen<Fields, Item extends Named>({
   list,
   icon,
   records,
   mayManage,
-  update,
+  saver,
   EditSheet,
   rowOf,
   moreActions = () => [],
-}: Props<Item>) {
+}: Props<Fields, Item>) {
   const {t} = useTranslation();
   const pull = usePull();
   const firstPull = useFirstPull();
@@ -57,7 +53,7 @@ export function ShortListScreen<Item extends Named>({
     mayEdit: () => mayManage,
     nameOf: ({name}) => name,
     edit: record => setEditing({record}),
-    update,
+    update: saver.update,
   });
 
   const create: Action = {
@@ -114,7 +110,11 @@ export function ShortListScreen<Item extends Named>({
         }
       />
       {editing && (
-        <EditSheet {...editing} onClose={() => setEditing(undefined)} />
+        <EditSheet
+          {...editing}
+          saver={saver}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Screen>
   );

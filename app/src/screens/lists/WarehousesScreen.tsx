@@ -10,26 +10,15 @@ import {
 import {useWarehouses} from '../../sync/useLists';
 import {FormSheet} from '../records/FormSheet';
 import {useKeptSaver} from '../records/useKeptSaver';
-import {useRecordForm, type Saver} from '../records/useRecordForm';
-import {ShortListScreen, type EditSheetProps} from './ShortListScreen';
+import {ShortListScreen} from './ShortListScreen';
+import {useSheetForm, type EditSheetProps} from './useSheetForm';
 
-function useSaver(): Saver<z.output<typeof newWarehouse>, Warehouse> {
-  return useKeptSaver(
-    'warehouses',
-    useCreateWarehouseMutation(),
-    useUpdateWarehouseMutation(),
-  );
-}
+type Fields = z.output<typeof newWarehouse>;
 
-function WarehouseSheet({record, onClose}: EditSheetProps<Warehouse>) {
+function WarehouseSheet(props: EditSheetProps<Fields, Warehouse>) {
+  const {record, onClose} = props;
   const {t} = useTranslation();
-  const form = useRecordForm({
-    id: record?.id,
-    schema: newWarehouse,
-    defaultValues: {name: record?.name ?? ''},
-    saver: useSaver(),
-    onSaved: onClose,
-  });
+  const form = useSheetForm(props, newWarehouse, {name: record?.name ?? ''});
   return (
     <FormSheet
       title={t(`lists.warehouses.${record ? 'edit' : 'new'}`)}
@@ -48,7 +37,11 @@ function WarehouseSheet({record, onClose}: EditSheetProps<Warehouse>) {
 
 export function WarehousesScreen() {
   const {can} = usePermissions();
-  const {update} = useSaver();
+  const saver = useKeptSaver<'warehouses', Fields>(
+    'warehouses',
+    useCreateWarehouseMutation(),
+    useUpdateWarehouseMutation(),
+  );
   const warehouses = useWarehouses();
   return (
     <ShortListScreen
@@ -56,7 +49,7 @@ export function WarehousesScreen() {
       icon="business-outline"
       records={warehouses}
       mayManage={can('manageCompany')}
-      update={update}
+      saver={saver}
       EditSheet={WarehouseSheet}
     />
   );

@@ -10,7 +10,7 @@ import {
 } from '@stockslip/core/records/rules';
 import type {Roles} from '@stockslip/core/roles/roles';
 
-export const matches = (text: string, readings: string[][]) =>
+const matches = (text: string, readings: string[][]) =>
   readings.some(words => words.every(word => text.includes(word)));
 
 /** In the order of PostgreSQL's "C" collation. */

@@ -5,7 +5,7 @@ export interface Network {
   subscribe(onChange: (online: boolean) => void): () => void;
 }
 
-export interface LiveOptions {
+interface LiveOptions {
   address: string;
   /** Asked before each attempt to connect, and sent as socket.io's `auth.token`. */
   getToken(): Promise<string>;

@@ -9,8 +9,6 @@ import type {AppThunk, ThunkExtra} from '../store/types';
 import {asFailure, type Failure} from './failure';
 import {call, type Call, type Reply, type Request} from './transport';
 
-export {call};
-
 export const TAGS = [
   'Me',
   'Staff',

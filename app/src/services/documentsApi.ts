@@ -12,7 +12,7 @@ const MOVED_BY_A_DOCUMENT: Tag[] = [
 ];
 
 // Posting has no hook: a document goes up only as a draft, through features/drafts/posting.ts.
-export const documentsApi = api.injectEndpoints({
+const documentsApi = api.injectEndpoints({
   endpoints: build => ({
     listDocuments: pages(build, 'listDocuments', ['Documents']),
     getDocument: query(build, 'getDocument', ['Documents']),

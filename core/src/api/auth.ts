@@ -12,7 +12,7 @@ const language = z.enum(LANGUAGES).default('en');
 const tokens = z.object({accessToken: z.string(), refreshToken: z.string()});
 export type Tokens = z.output<typeof tokens>;
 
-export const company = z.object({
+const company = z.object({
   id: z.string(),
   name: z.string(),
   currency: z.string(),

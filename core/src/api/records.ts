@@ -116,7 +116,7 @@ export const category = z.object({...stored, name: text, kind: categoryKind});
 export type Category = z.output<typeof category>;
 export const newCategory = z.object({name: field.name, kind: categoryKind});
 
-export const memberCard = z.object({
+const memberCard = z.object({
   ...stored,
   cardNo: text,
   holder: text,

@@ -3,7 +3,7 @@ import {DOCUMENT_TYPES} from '../documents/types';
 import {inspectionSchema} from '../inspection/inspection';
 import {isDecimalText} from '../numbers/decimal';
 
-export const DRAFT_VERSION = 1;
+const DRAFT_VERSION = 1;
 
 const text = z.string();
 const figure = text.refine(isDecimalText);
@@ -55,7 +55,6 @@ export type MoneyLine = z.output<typeof moneyLine>;
  * - `conflict`: a different document was posted under its id.
  */
 const sendState = z.enum(['unsent', 'waiting', 'unanswered', 'conflict']);
-export type SendState = z.output<typeof sendState>;
 
 export const draftSchema = z.object({
   version: z.literal(DRAFT_VERSION),

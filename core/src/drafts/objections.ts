@@ -38,7 +38,7 @@ const ANSWERED_BY = {
 } satisfies Record<string, (keyof Draft)[]>;
 
 export type ObjectedField = keyof typeof ANSWERED_BY;
-export type FieldObjections = Partial<Record<ObjectedField, FieldProblem>>;
+type FieldObjections = Partial<Record<ObjectedField, FieldProblem>>;
 
 export interface Objections {
   fields: FieldObjections;
@@ -48,7 +48,7 @@ export interface Objections {
   whole?: ApiError;
 }
 
-export const NO_OBJECTIONS: Objections = {fields: {}, lines: new Map()};
+const NO_OBJECTIONS: Objections = {fields: {}, lines: new Map()};
 
 function fieldObjections(draft: Draft, refused: Refused) {
   const objections: FieldObjections = {};

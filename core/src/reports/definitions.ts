@@ -12,7 +12,7 @@ import type {Preset} from './periods';
 
 /** The questions that the Reports tab is arranged by. */
 export const REPORT_GROUPS = ['sales', 'debts', 'money', 'stock'] as const;
-export type ReportGroup = (typeof REPORT_GROUPS)[number];
+type ReportGroup = (typeof REPORT_GROUPS)[number];
 
 export interface ReportDefinition<Name extends string = ReportName> {
   /** Absent where the report has a place of its own, or is reached from a record. */

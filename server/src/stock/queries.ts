@@ -14,11 +14,7 @@ export const heldColumns = sql.raw(`
     else 0
   end as cost_price`);
 
-export type StockKey = [
-  sortName: string,
-  productId: string,
-  warehouseId: string,
-];
+type StockKey = [sortName: string, productId: string, warehouseId: string];
 
 interface Wanted {
   q?: string;

@@ -14,7 +14,7 @@ const schema = z.object({
   /** The companies whose Home no longer shows the first steps. */
   pastFirstSteps: z.array(z.string()),
 });
-export type Preferences = z.output<typeof schema>;
+type Preferences = z.output<typeof schema>;
 
 const initialState: Preferences = {
   theme: 'dark',

@@ -1,13 +1,8 @@
 import {invalid} from '../api/errors';
 import type {Outcome} from '../api/imports';
 import {dec, isZero, ZERO} from '../numbers/decimal';
-import {
-  codeKey,
-  revise,
-  type Revision,
-  type StoredRecord,
-  type UniqueKey,
-} from '../records/rules';
+import {codeKey, revise, type StoredRecord} from '../records/rules';
+import {settleClaims, type Claimant} from './claims';
 import {differences} from './differences';
 import type {Defaults, Entry, Importer, Opening, Standing} from './importer';
 import {createMatcher, indexBy} from './matching';
@@ -16,7 +11,7 @@ import {LeftOut, type Finding} from './remarks';
 import type {Sifter} from './sifter';
 
 /** What an accepted row does. */
-export interface Step<Whole, Changes> extends Revision<Whole> {
+export interface Step<Whole, Changes> extends Claimant<Whole> {
   row: number;
   entry: Entry<Changes>;
   outcome: Outcome;
@@ -148,16 +143,9 @@ export function createPlanner<
       identify,
     );
     const standingsOf = indexBy(standings, ({id}) => id);
-    const nameOf = ({scope, key}: UniqueKey) => `${scope} ${key}`;
-    const holders = new Map(
-      records.flatMap(record =>
-        rules.uniqueKeys(record).map(key => [nameOf(key), record]),
-      ),
-    );
-    const rowOfKey = new Map<string, number>();
     const rowOfRecord = new Map<Whole | undefined, number>();
 
-    return sifter.sift(entries, entry => {
+    const steps = sifter.sift(entries, entry => {
       const before = match(identify(entry.changes));
       if (before && rowOfRecord.has(before))
         throw new LeftOut({
@@ -166,27 +154,10 @@ export function createPlanner<
           other: String(rowOfRecord.get(before)),
         });
       const step = stepFor(entry, before, standingsOf(before?.id));
-      const keys = rules.uniqueKeys(step.after);
-      for (const key of keys) {
-        const holder = holders.get(nameOf(key));
-        const row = rowOfKey.get(nameOf(key));
-        if (holder && holder !== before)
-          throw new LeftOut({
-            code: 'taken',
-            column: sifter.headingOf(key.field),
-            other: rules.nameOf(holder),
-          });
-        if (row)
-          throw new LeftOut({
-            code: 'shared_key',
-            column: sifter.headingOf(key.field),
-            other: String(row),
-          });
-      }
-      for (const key of keys) rowOfKey.set(nameOf(key), entry.row);
       if (before) rowOfRecord.set(before, entry.row);
       return step;
     });
+    return settleClaims(rules, steps, records, sifter);
   }
 
   /** The same steps, against their records as they stand now that they are locked. */
@@ -196,9 +167,10 @@ export function createPlanner<
   ) {
     const recordOf = new Map(records.map(record => [record.id, record]));
     const standingsOf = indexBy(standings, ({id}) => id);
-    return sifter.sift(steps, ({entry, after: {id}}) =>
-      stepFor(entry, recordOf.get(id), standingsOf(id)),
-    );
+    return sifter.sift(steps, ({entry, after: {id}, takesOver}) => ({
+      ...stepFor(entry, recordOf.get(id), standingsOf(id)),
+      takesOver,
+    }));
   }
 
   return {plan, replan};

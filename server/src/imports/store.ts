@@ -1,3 +1,4 @@
+import {keyName} from '@stockslip/core/imports/claims';
 import type {Destination} from '@stockslip/core/imports/places';
 import type {Planner, Step} from '@stockslip/core/imports/plan';
 import type {StoredRecord} from '@stockslip/core/records/rules';
@@ -6,7 +7,7 @@ import {lockBooks, occasionOf} from '../books/lock';
 import {inBatches} from '../records/batches';
 import {warehouses} from '../records/kinds';
 import {storeRecords} from '../records/store';
-import type {Edit} from '../records/table';
+import type {Edit, RecordTable} from '../records/table';
 import type {Target} from './targets';
 
 /** So that one batch is prepared while the database stores another. */
@@ -24,6 +25,22 @@ export const createWarehouses = (
       .filter(({isNew}) => isNew)
       .map(({warehouse}) => ({after: warehouse})),
   );
+
+/** The table, blind to the keys that these steps take from records that may not have let go of them yet. */
+function withoutTakeovers<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(table: RecordTable<Whole, Seen, Changes>, steps: Step<Whole, Changes>[]) {
+  const awaited = new Map(
+    steps.map(({after, takesOver}) => [after, takesOver]),
+  );
+  const uniqueKeys = (record: Whole) =>
+    table.rules
+      .uniqueKeys(record)
+      .filter(key => !awaited.get(record)?.includes(keyName(key)));
+  return {...table, rules: {...table.rules, uniqueKeys}};
+}
 
 /**
  * Stores a plan, and gives its steps as they turned out. New records come
@@ -51,7 +68,12 @@ export async function storeSteps<
   const done = steps.filter(({outcome}) => outcome === 'unchanged');
 
   async function store(batch: typeof steps) {
-    await storeRecords(tx, table, caller.companyId, batch);
+    await storeRecords(
+      tx,
+      withoutTakeovers(table, batch),
+      caller.companyId,
+      batch,
+    );
     const opened = batch.filter(({openings}) => openings.length > 0);
     if (opened.length > 0) await open(edit, opened);
     done.push(...batch);
@@ -86,5 +108,11 @@ export async function storeSteps<
     ]);
     await store(replan(batch, {records, standings}));
   }
+
+  // Stored once more, and as if new, a record claims whichever of its keys it lacks.
+  const takers = done
+    .filter(({takesOver}) => takesOver)
+    .map(({after}) => ({after}));
+  await storeRecords(tx, table, caller.companyId, takers);
   return done;
 }

@@ -91,6 +91,58 @@ test('a row matches by code, else by barcode, and by name only if it has neither
   ).toEqual(['2 several_matches']);
 });
 
+test('barcodes pass between products in one file, unless the row that gives one up is left out', async () => {
+  const {owner, addProduct} = await openShop(server);
+  for (const code of 'ABCDEFGH') await addProduct(code, {barcode: `${code}1`});
+  const file = [
+    'Code,Name,Barcode,Active',
+    'N,N,C1',
+    'A,A,B1',
+    'B,B,A1',
+    'C,C,C2',
+    'O,O,D1',
+    'D,D,,no',
+    'E,E,F1',
+    'F,F,G1',
+    'G,G,C2',
+    'P,P,H1',
+    'H,H',
+  ];
+  const leftOut = ['8 taken', '9 taken', '10 shared_key', '11 taken'];
+  expect(causes((await preview(owner, 'products', file)).problems)).toEqual(
+    leftOut,
+  );
+  expect(causes((await commit(owner, 'products', file)).problems)).toEqual(
+    leftOut,
+  );
+
+  const holders = {
+    A1: 'B',
+    B1: 'A',
+    C1: 'N',
+    C2: 'C',
+    D1: 'O',
+    E1: 'E',
+    F1: 'F',
+    G1: 'G',
+    H1: 'H',
+  };
+  const products = (await productsOf(owner)).filter(({active}) => active);
+  for (const [barcode, name] of Object.entries(holders)) {
+    expect(
+      products.filter(product => product.barcode === barcode),
+    ).toMatchObject([{name}]);
+    expect(await refusal(addProduct('Rival', {barcode}))).toMatchObject({
+      code: 'duplicate',
+      name,
+    });
+  }
+  expect(await commit(owner, 'products', file)).toMatchObject({
+    created: 0,
+    changed: 0,
+  });
+});
+
 test('opening figures are set only where there are no entries, and a traded product keeps its unit', async () => {
   const shop = await openShop(server);
   const {owner} = shop;

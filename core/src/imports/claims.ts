@@ -1,0 +1,87 @@
+import type {
+  RecordRules,
+  Revision,
+  StoredRecord,
+  UniqueKey,
+} from '../records/rules';
+import {indexBy} from './matching';
+import type {Finding} from './remarks';
+import type {Sifter} from './sifter';
+
+/** A row that wants its record's codes and barcodes. */
+export interface Claimant<Whole> extends Revision<Whole> {
+  row: number;
+  /** The keys, by `keyName`, that it takes from records whose own rows give them up. */
+  takesOver?: string[];
+}
+
+export const keyName = ({scope, key}: UniqueKey) => `${scope} ${key}`;
+
+/** The rows whose keys will be theirs alone once they are all stored. The others are left out. */
+export function settleClaims<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+  Row extends Claimant<Whole>,
+>(
+  rules: RecordRules<Whole, Seen, Changes>,
+  rows: Row[],
+  stored: Whole[],
+  sifter: Sifter,
+) {
+  const keysOf = (record: Whole) => rules.uniqueKeys(record).map(keyName);
+  const holders = new Map(
+    stored.flatMap(record => keysOf(record).map(key => [key, record])),
+  );
+  const takeovers = (stored.length > 0 ? rows : []).flatMap(taker =>
+    rules.uniqueKeys(taker.after).flatMap(key => {
+      const holder = holders.get(keyName(key));
+      return holder && holder !== taker.before ? {taker, key, holder} : [];
+    }),
+  );
+  const takeoversFrom = indexBy(takeovers, ({holder}) => holder.id);
+  const rowsOf = indexBy(rows, ({before}) => before?.id);
+  const leftOut = new Set<Row>();
+
+  const clash = (code: Finding['code'], {field}: UniqueKey, other: string) => ({
+    code,
+    column: sifter.headingOf(field),
+    other,
+  });
+  const taken = ({taker, key, holder}: (typeof takeovers)[number]) =>
+    [taker, clash('taken', key, rules.nameOf(holder))] as const;
+
+  /** A row that is left out gives nothing up, so the rows that counted on it follow it. */
+  function leaveOut(...first: readonly [Row, Finding]) {
+    const queue = [first];
+    for (const [claimant, finding] of queue) {
+      if (leftOut.has(claimant)) continue;
+      leftOut.add(claimant);
+      sifter.problems.push({row: claimant.row, ...finding});
+      for (const next of takeoversFrom(claimant.before?.id))
+        queue.push(taken(next));
+    }
+  }
+
+  for (const takeover of takeovers) {
+    const {taker, key, holder} = takeover;
+    const [giver] = rowsOf(holder.id);
+    if (!giver || keysOf(giver.after).includes(keyName(key)))
+      leaveOut(...taken(takeover));
+    else (taker.takesOver ??= []).push(keyName(key));
+  }
+
+  const rowOfKey = new Map<string, number>();
+  for (const claimant of rows) {
+    if (leftOut.has(claimant)) continue;
+    const keys = rules.uniqueKeys(claimant.after);
+    const shared = keys.find(key => rowOfKey.has(keyName(key)));
+    if (shared)
+      leaveOut(
+        claimant,
+        clash('shared_key', shared, String(rowOfKey.get(keyName(shared)))),
+      );
+    else for (const key of keys) rowOfKey.set(keyName(key), claimant.row);
+  }
+  return rows.filter(claimant => !leftOut.has(claimant));
+}

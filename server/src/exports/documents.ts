@@ -1,21 +1,13 @@
 import {slipLabels} from '@stockslip/core/slips/labels';
-import {contentsOf, yesOrNo, type Source} from './sheet';
+import {contentsOf, inCompany, yesOrNo, type Source} from './sheet';
 
 /** A row for each line of each document, voided ones included, oldest first. */
 export function documentsSheet({db, companyId, language, words}: Source) {
   const {fields, headings} = words;
   const query = db
     .selectFrom('documents as d')
-    .innerJoin('documentLines as l', join =>
-      join
-        .onRef('l.companyId', '=', 'd.companyId')
-        .onRef('l.documentId', '=', 'd.id'),
-    )
-    .leftJoin('accounts as a', join =>
-      join
-        .onRef('a.companyId', '=', 'l.companyId')
-        .onRef('a.id', '=', 'l.accountId'),
-    )
+    .innerJoin('documentLines as l', inCompany('l.documentId', 'd.id'))
+    .leftJoin('accounts as a', inCompany('a.id', 'l.accountId'))
     .select([
       'd.number',
       'd.date',

@@ -3,7 +3,13 @@ import {fixed} from '@stockslip/core/numbers/decimal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {codeKey} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
-import {contentsOf, yesOrNo, type Column, type Source} from './sheet';
+import {
+  contentsOf,
+  inCompany,
+  yesOrNo,
+  type Column,
+  type Source,
+} from './sheet';
 
 interface StockedProduct extends WholeProduct {
   stock: {id: string; qty: string; value: string}[] | null;
@@ -103,16 +109,8 @@ export async function productsSheet(source: Source) {
 export function stockSheet({db, companyId, words: {fields, headings}}: Source) {
   const query = db
     .selectFrom('stock as s')
-    .innerJoin('products as p', join =>
-      join
-        .onRef('p.companyId', '=', 's.companyId')
-        .onRef('p.id', '=', 's.productId'),
-    )
-    .innerJoin('warehouses as w', join =>
-      join
-        .onRef('w.companyId', '=', 's.companyId')
-        .onRef('w.id', '=', 's.warehouseId'),
-    )
+    .innerJoin('products as p', inCompany('p.id', 's.productId'))
+    .innerJoin('warehouses as w', inCompany('w.id', 's.warehouseId'))
     .select([
       'p.code',
       'p.name',

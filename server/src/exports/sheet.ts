@@ -2,7 +2,7 @@ import type {ImportWords} from '@stockslip/core/imports/words/en';
 import {dec} from '@stockslip/core/numbers/decimal';
 import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
-import type {Expression} from 'kysely';
+import {sql, type Expression, type JoinBuilder} from 'kysely';
 import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
 
@@ -29,6 +29,17 @@ const unmistakable = (qty: string) =>
 
 export const yesOrNo = ({yes, no}: ImportWords, answer: boolean) =>
   answer ? yes : no;
+
+type Qualified = `${string}.${string}`;
+
+/** Joins two tables on these columns, and on the company, with which every key begins. */
+export function inCompany(left: Qualified, right: Qualified) {
+  const keyOf = (column: Qualified) =>
+    sql`(${sql.ref(column.replace(/\..+/, '.companyId'))}, ${sql.ref(column)})`;
+  return <Tables, Joined extends keyof Tables>(
+    join: JoinBuilder<Tables, Joined>,
+  ) => join.on(keyOf(left), '=', keyOf(right));
+}
 
 /** A query's rows under these columns, read as they are written. */
 export function contentsOf<Row>(

@@ -1,52 +1,110 @@
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
-const ERROR_TYPE = ' t="e"';
-const WHOLE_NUMBER_CELL = /<c r="(\w+)" s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g;
 
-const formatIdOf = (tag: string) => /numFmtId="(\d+)"/.exec(tag)?.[1];
+/** One character for each byte, so that any text is given back as it was. */
+const BYTEWISE = 'latin1';
 
-/** For each cell style, how many digits a format such as 000000 pads a number to. */
-function paddedWidths(styles: string) {
-  const widths = new Map(
-    (styles.match(/<numFmt [^<>]*>/g) ?? []).map(tag => [
-      formatIdOf(tag),
-      /formatCode="(00+)"/.exec(tag)?.[1]?.length,
-    ]),
-  );
-  const cellStyles = styles.slice(
-    styles.indexOf('<cellXfs'),
-    styles.indexOf('</cellXfs>'),
-  );
-  return (cellStyles.match(/<xf\b[^<>]*>/g) ?? []).map(tag =>
-    widths.get(formatIdOf(tag)),
+// Programs differ in the order of attributes, and some put a prefix on every tag.
+const CELL =
+  /<((?:\w+:)?c)( [^<>]*[^/<>])>((?:[^<]*<\/?(?:\w+:)?[fv]\b[^<>]*>){1,4})\s*<\/\1>/g;
+const VALUE = /<(?:\w+:)?v>([^<]+)</;
+const FORMULA = /<(?:\w+:)?f\b/;
+const ERROR_OR_FORMULA = [' t="e"', '</f>', ':f>'];
+
+/** A piece of a format such as 000000 or "SKU-"000\-00: text in quotes, an escaped sign, or any other. A semicolon ends it. */
+const PIECE = /&quot;(.*?)&quot;|\\(.)|([^;])/gy;
+const PLAIN_SIGN = /[-0 ()]/;
+
+const attributeOf = (name: string) => {
+  const pattern = new RegExp(` ${name}="([^"]*)"`);
+  return (tag: string) => pattern.exec(tag)?.[1];
+};
+const addressOf = attributeOf('r');
+const styleOf = attributeOf('s');
+const typeOf = attributeOf('t');
+const formatIdOf = attributeOf('numFmtId');
+const formatCodeOf = attributeOf('formatCode');
+
+/** The opening tags of one name within a list. */
+function tagsIn(xml: string, list: string, name: string) {
+  const [, inside = ''] = xml.split(new RegExp(`</?(?:\\w+:)?${list}\\b`), 2);
+  return inside.match(new RegExp(`<(?:\\w+:)?${name}\\b[^<]*`, 'g')) ?? [];
+}
+
+/** A format's fixed text, with null for each digit. */
+type Mask = (string | null)[];
+
+/** The mask of a format that makes a code out of a whole number. */
+function maskOf(format = ''): Mask | undefined {
+  const pieces = [...format.matchAll(PIECE)];
+  const isCode =
+    format.includes('00') &&
+    pieces.every(([, , , sign]) => !sign || PLAIN_SIGN.test(sign));
+  if (!isCode) return undefined;
+  return pieces.map(([piece, quoted, escaped]) =>
+    piece === '0' ? null : (quoted ?? escaped ?? piece),
   );
 }
 
+function fill(mask: Mask, number: string) {
+  const places = mask.filter(text => text === null).length;
+  const digits = [...number.padStart(places, '0')];
+  // The first place takes any digits that there is no other room for.
+  digits.unshift(digits.splice(0, digits.length - places + 1).join(''));
+  return mask.map(text => text ?? digits.shift()).join('');
+}
+
+/** The mask, if any, of each cell style. */
+function masksOf(styles: string) {
+  const masks = new Map(
+    tagsIn(styles, 'numFmts', 'numFmt').map(tag => [
+      formatIdOf(tag),
+      maskOf(formatCodeOf(tag)),
+    ]),
+  );
+  return tagsIn(styles, 'cellXfs', 'xf').map(tag => masks.get(formatIdOf(tag)));
+}
+
+/** A cell's text, if it is one of those that the reader would change. */
+function shownText(attributes: string, content: string, mask?: Mask) {
+  const type = typeOf(attributes) ?? 'n';
+  const value = VALUE.exec(content)?.[1];
+  if (type === 'e') return value;
+  if (type !== 'n') return undefined;
+  if (!value) return FORMULA.test(content) ? '#N/A' : undefined;
+  return mask && /^\d+$/.test(value) ? fill(mask, value) : undefined;
+}
+
+/** A sheet in pieces. `replace` would first gather every cell of it in memory. */
+function* rewritten(sheet: Buffer, masks: (Mask | undefined)[]) {
+  let done = 0;
+  for (const match of sheet.toString(BYTEWISE).matchAll(CELL)) {
+    const [cell, , attributes = '', content = ''] = match;
+    const text = shownText(
+      attributes,
+      content,
+      masks[Number(styleOf(attributes))],
+    );
+    if (!text) continue;
+    yield sheet.subarray(done, match.index);
+    yield Buffer.from(
+      `<c r="${addressOf(attributes)}" t="str"><v>${text}</v></c>`,
+      BYTEWISE,
+    );
+    done = match.index + cell.length;
+  }
+  yield sheet.subarray(done);
+}
+
 /**
- * Turns into text the two kinds of cell that read-excel-file would change
- * unannounced: a number shown with leading zeros, which would lose them, and an
- * error such as #N/A, which would pass for an empty cell.
+ * Turns into text the cells that read-excel-file would change unannounced: a
+ * number shown as a code, which would lose its zeros, and a formula that failed
+ * or was never worked out, which would pass for an empty cell.
  */
 export function keepAsShown(parts: Map<string, Buffer>) {
-  const widths = paddedWidths(String(parts.get('xl/styles.xml') ?? ''));
-  for (const [name, bytes] of parts) {
-    if (
-      !SHEET.test(name) ||
-      !(widths.some(Boolean) || bytes.includes(ERROR_TYPE))
-    )
-      continue;
-    // Latin-1 gives back every byte as it was, whatever the text.
-    const xml = bytes
-      .toString('latin1')
-      .replace(/(<c [^<>]*) t="e"/g, '$1 t="str"')
-      .replace(
-        WHOLE_NUMBER_CELL,
-        (cell, address: string, style: string, digits: string) => {
-          const width = widths[Number(style)] ?? 0;
-          return digits.length < width
-            ? `<c r="${address}" t="str"><v>${digits.padStart(width, '0')}</v>`
-            : cell;
-        },
-      );
-    parts.set(name, Buffer.from(xml, 'latin1'));
-  }
+  const masks = masksOf(parts.get('xl/styles.xml')?.toString(BYTEWISE) ?? '');
+  const mayChange = (sheet: Buffer) =>
+    masks.some(Boolean) || ERROR_OR_FORMULA.some(mark => sheet.includes(mark));
+  for (const [name, bytes] of parts)
+    if (SHEET.test(name) && mayChange(bytes))
+      parts.set(name, Buffer.concat([...rewritten(bytes, masks)]));
 }

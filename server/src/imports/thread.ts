@@ -12,6 +12,9 @@ const SCRIPT = new URL('importWorker.js', import.meta.url);
 /** Long enough for the commit that follows a preview. After it, the thread's memory is given back. */
 const IDLE_MS = MINUTE / 2;
 
+/** Room for the largest list that is allowed. Node's --max-old-space-size, where it is given, overrides it. */
+const MEMORY = {maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 96};
+
 function explain(error: NodeJS.ErrnoException): never {
   throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
     ? unreadable('too_many_cells')
@@ -28,7 +31,7 @@ export function createImportThread(databaseUrl?: string) {
       idle?.worker ??
       new Worker(SCRIPT, {
         workerData: databaseUrl,
-        resourceLimits: {maxYoungGenerationSizeMb: 96},
+        resourceLimits: MEMORY,
       });
     clearTimeout(idle?.timer);
     idle = undefined;

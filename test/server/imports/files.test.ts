@@ -1,5 +1,5 @@
 import {LIMITS} from '@stockslip/core/imports/limits';
-import {zipSync} from 'fflate';
+import {strToU8, unzipSync, zipSync} from 'fflate';
 import {beforeAll, expect, test} from 'vitest';
 import {newCompany} from '../../support/company';
 import {causes, preview, workbook} from '../../support/importing';
@@ -84,6 +84,51 @@ test('a workbook’s cells are read as they are shown, from the sheet that has t
     '5 became_date',
     '6 lost_digits',
   ]);
+});
+
+test('codes keep their format, and a formula with no result is no empty cell, however the workbook is written', async () => {
+  const file = await workbook({
+    List: [
+      ['Code', 'Name', 'Price'],
+      [{value: 7, numFmt: '"货-"000'}, 'Prefix'],
+      [{value: 1234, numFmt: '000\\-00;@'}, 'Dash'],
+      [{value: 123456, numFmt: '00-00'}, 'Longer'],
+      [{value: {formula: '4+4', result: 8}, numFmt: '000'}, 'Worked out'],
+      ['A', 'Money', {value: 5, numFmt: '0.00'}],
+      ['B', 'Never worked out', {formula: '2*3'}],
+      [{error: '#REF!'}, 'Failed'],
+    ],
+  });
+  const parts = unzipSync(file);
+  const sheet = 'xl/worksheets/sheet1.xml';
+  const restyled = Buffer.from(parts[sheet])
+    .toString()
+    .replace(/<c (r="\w+") (s="\d+")/g, '<c $2 $1')
+    .replace(/<(\/?)(?=\w)/g, '<$1x:')
+    .replace('xmlns=', 'xmlns:x=');
+
+  for (const bytes of [file, zipSync({...parts, [sheet]: strToU8(restyled)})]) {
+    const result = await read(bytes);
+    expect(valuesIn(result).map(({code}) => code)).toEqual([
+      '货-007',
+      '012-34',
+      '1234-56',
+      '008',
+      'A',
+    ]);
+    expect(causes(result.problems)).toEqual(['7 error_value', '8 error_value']);
+  }
+});
+
+test('a workbook that there is no memory for is refused, and the next file is read', async () => {
+  // One stray cell in Excel's last column makes every row that wide.
+  const stray = [...Array(16_383).fill(null), 'x'];
+  const file = await workbook({List: [stray, ...Array(10_000).fill(['Tea'])]});
+  expect(await refusal(read(file))).toMatchObject({
+    status: 400,
+    cause: 'too_many_cells',
+  });
+  expect(await read(['Name', 'Tea'])).toMatchObject({created: 1});
 });
 
 test('1,234 is decided by its column or by the user, and never guessed', async () => {

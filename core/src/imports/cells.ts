@@ -65,6 +65,8 @@ export function layoutOf(
   return layout;
 }
 
+const NO_COLUMNS: readonly Column[] = [];
+
 const WORKED_OUT: Column['field'][] = [
   'stock',
   'stockValue',
@@ -108,7 +110,7 @@ export class Cells {
   }
 
   columns(field: Field) {
-    return this.#layout[field] ?? [];
+    return this.#layout[field] ?? NO_COLUMNS;
   }
 
   finding(code: RemarkCode, {heading, index}: Column, other?: string): Finding {

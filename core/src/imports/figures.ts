@@ -10,6 +10,7 @@ function currencyPattern() {
 }
 
 const WITH_EXPONENT = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
+const AS_STORED = /^\d+(\.\d+)?$/;
 const PLAIN = /^-?[\d.,]+$/;
 
 /** A figure's minus, digits, points and commas, without its currency or the spaces that group it. */
@@ -40,6 +41,8 @@ function readWith(sign: DecimalSign, figure: string) {
 
 /** Every decimal that a bare figure may be: none, one, or for the likes of 1,234 with no sign known, two. */
 export function readFigure(figure: string, sign?: DecimalSign) {
+  if (AS_STORED.test(figure) && (sign === '.' || !figure.includes('.')))
+    return [figure];
   if (WITH_EXPONENT.test(figure)) return [figure.replace(',', '.')];
   const byPoint = readWith('.', figure);
   const byComma = readWith(',', figure);

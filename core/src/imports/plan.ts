@@ -37,6 +37,7 @@ const ledgerOf = ({warehouseId, field}: Opening) => warehouseId ?? field;
 
 /** Two places may go to one warehouse. */
 function addUp(openings: Opening[]) {
+  if (openings.length < 2) return openings;
   const totals = new Map<string, Opening>();
   for (const opening of openings) {
     const other = totals.get(ledgerOf(opening));

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {invalid, parseOrRefuse} from '../api/errors';
 import {MOST_PACKS, newProduct, type Product} from '../api/records';
 import {dec, fits, fixed, ONE, PLACES, sum, ZERO} from '../numbers/decimal';
@@ -15,7 +16,7 @@ import type {Importer, Opening, Source} from './importer';
 import {LeftOut} from './remarks';
 import {WORDS} from './wording';
 
-const productRow = newProduct.partial();
+const productRow = z.compile(newProduct.partial());
 
 /** What Shopify and Square call the only variant of an item that has none. */
 const NO_VARIANT = /^(default title|regular)$/i;
@@ -39,6 +40,7 @@ function packsOf(cells: Cells, language: Language) {
   const count = Math.max(
     ...PACK_FIELDS.map(field => cells.columns(field).length),
   );
+  if (count === 0) return undefined;
   const packs = Array.from({length: count}, (_, nth) => {
     const [unit, factor, barcode, retailPrice, wholesalePrice] =
       PACK_FIELDS.map(field => cells.columns(field)[nth]);
@@ -113,7 +115,7 @@ function reader({language}: Source) {
       maxStock: limitOf(cells, 'maxStock'),
       packs: packsOf(cells, language),
     });
-    return {changes: {active, ...fields}, openings: stockOf(cells)};
+    return {changes: Object.assign(fields, {active}), openings: stockOf(cells)};
   };
 }
 

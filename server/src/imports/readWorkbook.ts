@@ -1,4 +1,3 @@
-import {buffer} from 'node:stream/consumers';
 import {Refusal} from '@stockslip/core/api/errors';
 import {LIMITS, MEGABYTE} from '@stockslip/core/imports/limits';
 import {isFilled, type Cell} from '@stockslip/core/imports/table';
@@ -23,11 +22,14 @@ async function unpack(bytes: Buffer) {
   }
 
   const parts = new Map<string, Buffer>();
-  for (const entry of entries)
-    parts.set(
-      entry.fileName,
-      await buffer(await zip.openReadStreamPromise(entry)),
-    );
+  for (const entry of entries) {
+    // Filled in place, since joining its pieces would hold the part three times over.
+    const part = Buffer.alloc(entry.uncompressedSize);
+    let filled = 0;
+    for await (const piece of await zip.openReadStreamPromise(entry))
+      filled += (piece as Buffer).copy(part, filled);
+    parts.set(entry.fileName, part);
+  }
   return parts;
 }
 

@@ -11,12 +11,11 @@ import {createSifter} from '@stockslip/core/imports/sifter';
 import {summarise} from '@stockslip/core/imports/summary';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type pg from 'pg';
-// Ids in order of time go to the end of each index, which is quicker than anywhere in it.
-import {v7 as newId} from 'uuid';
 import {lockBooks, lockImports, occasionOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
 import {run, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
+import {idMaker} from './ids';
 import type {Job} from './job';
 import {lastMadeUpCode, readStored, readWarehouses} from './lookups';
 import {readFile} from './readFile';
@@ -52,7 +51,10 @@ async function understand<
   warehouseNames: string[],
   onProgress: OnProgress,
 ) {
-  const {table, ignoredSheets} = await readFile(kind, Buffer.from(bytes));
+  const {table, ignoredSheets} = await readFile(
+    kind,
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+  );
   const {header, lines} = table;
   const columns = understandColumns(kind, table, {
     roles,
@@ -103,6 +105,7 @@ async function importInto<
   const summary = await transaction(pool, async tx => {
     const edit = {tx, caller, now};
     const {company} = options.commit ? await beginCommit(edit) : caller;
+    const newId = idMaker();
     const destinations = findDestinations(entries, {
       ...options,
       roles,

@@ -10,7 +10,7 @@ import {
   readProducts,
   readProgress,
   readStock,
-  withStock,
+  readStockedProduct,
   type Reader,
 } from './reads';
 import {openDatabase} from './schema';
@@ -105,11 +105,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     counts: () => countRecords(db),
     /** By a barcode in any of its forms, a pack's barcode, or the product's code. Active products only. */
     findByCode: (code: string) => findByCode(db, code),
-    async product(id: string) {
-      const found = await readProducts(db, [id]);
-      const [product] = await withStock(db, [...found.values()]);
-      return product ?? null;
-    },
+    product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
     /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */

@@ -97,31 +97,36 @@ export async function readStock(db: Reader, productIds: readonly string[]) {
   return stock;
 }
 
-export async function withStock(
-  db: Reader,
-  products: readonly Product[],
-): Promise<StockedProduct[]> {
-  const stock = await readStock(
+/** A product's record with its stock inside, which saves a second trip to the database. */
+export const STOCKED_RECORD = `json_set(record, '$.stock', json((
+  select json_group_array(json(stock.record)) from stock where product_id = products.id))) as record`;
+
+export async function readStockedProduct(db: Reader, id: string) {
+  const [product] = await readRecords<StockedProduct>(
     db,
-    products.map(({id}) => id),
+    `select ${STOCKED_RECORD} from products where id = ?`,
+    [id],
   );
-  return products.map(product => ({
-    ...product,
-    stock: stock.get(product.id) ?? [],
-  }));
+  return product ?? null;
 }
 
 /** Where one product's barcode is another's code, the barcode wins. */
+export const idOfCode = (code: string) => ({
+  sql: `(select product_id from product_codes
+         where (scope = 'barcode' and key = ?) or (scope = 'code' and key = ?)
+         order by scope limit 1)`,
+  params: [barcodeKey(code), codeKey(code)],
+});
+
 export async function findByCode(
   db: Reader,
   code: string,
 ): Promise<CodeMatch | null> {
+  const id = idOfCode(code);
   const [product] = await readRecords<Product>(
     db,
-    `select record from product_codes join products on id = product_id
-     where (scope = 'barcode' and key = ?) or (scope = 'code' and key = ?)
-     order by scope limit 1`,
-    [barcodeKey(code), codeKey(code)],
+    `select record from products where id = ${id.sql}`,
+    id.params,
   );
   if (!product) return null;
   const labelled = unitOfBarcode(product, code);

@@ -1,8 +1,9 @@
-import type {Partner, Product} from '@stockslip/core/api/records';
+import type {Partner} from '@stockslip/core/api/records';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
 import type {SqlValue} from '../devices/sqlite';
-import {findByCode, readRecords, withStock, type Reader} from './reads';
+import {idOfCode, readRecords, STOCKED_RECORD, type Reader} from './reads';
+import type {StockedProduct} from './stockLevels';
 import {sortKeyOf} from './writes';
 
 export interface Listed {
@@ -49,9 +50,11 @@ function matching({active = true}: Filter, readings: string[][]) {
   return conditions;
 }
 
+const RECORDS = {products: STOCKED_RECORD, partners: 'record'};
+
 function readPage<Item>(
   db: Reader,
-  table: 'products' | 'partners',
+  table: keyof typeof RECORDS,
   conditions: Condition[],
   {limit, after}: Slice,
 ) {
@@ -61,7 +64,7 @@ function readPage<Item>(
   const all = [start, ...conditions];
   return readRecords<Item>(
     db,
-    `select record from ${table} where ${all.map(([sql]) => sql).join(' and ')}
+    `select ${RECORDS[table]} from ${table} where ${all.map(([sql]) => sql).join(' and ')}
      order by sort_key, id limit ?`,
     [...all.flatMap(([, ...params]) => params), limit],
   );
@@ -92,20 +95,17 @@ export async function searchProducts(
 ) {
   const conditions = productConditions(filter);
   const page = (slice: Slice, ...more: Condition[]) =>
-    readPage<Product>(db, 'products', [...conditions, ...more], slice);
+    readPage<StockedProduct>(db, 'products', [...conditions, ...more], slice);
+  if (!filter.q) return page({limit, after});
 
-  const exactId = filter.q && (await findByCode(db, filter.q))?.product.id;
-  if (!exactId) return withStock(db, await page({limit, after}));
-
-  const exact = after ? [] : await page({limit}, ['id = ?', exactId]);
-  const others = await page(
-    {
-      limit: limit - exact.length,
-      after: after?.id === exactId ? undefined : after,
-    },
-    ['id <> ?', exactId],
-  );
-  return withStock(db, [...exact, ...others]);
+  const {sql, params} = idOfCode(filter.q);
+  const inexact: Condition = [`id is not ${sql}`, ...params];
+  const [exact, others] = await Promise.all([
+    page({limit}, [`id = ${sql}`, ...params]),
+    page({limit, after}, inexact),
+  ]);
+  if (!after) return [...exact, ...others].slice(0, limit);
+  return after.id === exact[0]?.id ? page({limit}, inexact) : others;
 }
 
 export function searchPartners(

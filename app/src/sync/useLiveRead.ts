@@ -1,3 +1,4 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
@@ -10,6 +11,12 @@ interface Answer<Data> {
   read?: Read<Data>;
   data?: Data;
   error?: unknown;
+}
+
+/** What has not changed keeps its identity, so that someone else's sale redraws only its own rows. */
+function after<Data>(before: Answer<Data>, read: Read<Data>, fresh: Data) {
+  const data = copyWithStructuralSharing<Data>(before.data, fresh);
+  return read === before.read && data === before.data ? before : {read, data};
 }
 
 /**
@@ -26,7 +33,8 @@ export function useLiveRead<Data>(topics: readonly Topic[], read: Read<Data>) {
     oneAtATime(async () => {
       const {catalogue, read} = latest.current;
       try {
-        setAnswer({read, data: await read(catalogue)});
+        const data = await read(catalogue);
+        setAnswer(before => after(before, read, data));
       } catch (error) {
         setAnswer({read, error});
       }

@@ -40,6 +40,8 @@ function useSearch<Item extends Listed>(
     ref: useListTop<Item>(search),
     items: undecided ? undefined : data,
     error: undecided ? firstPull.error : error,
+    /** The items are still those of an earlier search. */
+    stale,
     onRetry: refresh,
     onRefresh: refresh,
     onEndReached() {

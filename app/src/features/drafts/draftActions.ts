@@ -71,7 +71,7 @@ export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
 };
 
 /** A short draft is written at once. A long one takes long enough that the screen should go first. */
-const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 2, 500);
+const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 10, 100);
 
 export type DraftEdit = (draft: Draft) => Draft;
 

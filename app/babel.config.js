@@ -4,4 +4,6 @@ module.exports = {
     ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
     'nativewind/babel',
   ],
+  // It compiles what is marked 'use memo', as dev/viteConfig.ts does for the browser.
+  plugins: [['babel-plugin-react-compiler', {compilationMode: 'annotation'}]],
 };

@@ -1,29 +1,15 @@
 import {fileURLToPath} from 'node:url';
-import {transformAsync} from '@babel/core';
 import tailwind from 'tailwindcss';
 import type {InlineConfig, Plugin} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-/** Gesture Handler's swipe row animates only once Reanimated's Babel plugin has been over it. */
-const worklets = {
-  name: 'worklets',
-  transform: {
-    filter: {id: /ReanimatedSwipeable\/ReanimatedSwipeable\.js$/},
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        cwd: here('.'),
-        babelrc: false,
-        configFile: false,
-        parserOpts: {plugins: ['jsx']},
-        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
-      });
-      return result?.code;
-    },
-  },
-} satisfies Plugin;
+/** As in app/babel.config.js, but a marked function that cannot be compiled fails the build. */
+const reactCompiler = [
+  'babel-plugin-react-compiler',
+  {compilationMode: 'annotation', panicThreshold: 'all_errors'},
+];
 
 /** The React Native plugin defines `global` as `window`, which SQLite's worker lacks. */
 const globalInWorkers: Plugin = {
@@ -37,13 +23,15 @@ export const viteConfig = (): InlineConfig => ({
   root: here('browser'),
 
   logLevel: 'warn',
-  plugins: [rnw({jsxImportSource: 'nativewind'}), worklets, globalInWorkers],
+  plugins: [
+    rnw({jsxImportSource: 'nativewind', babel: {plugins: [reactCompiler]}}),
+    globalInWorkers,
+  ],
   css: {postcss: {plugins: [tailwind(here('../app/tailwind.config.ts'))]}},
   worker: {format: 'es'},
   optimizeDeps: {
     include: ['comlink'],
     exclude: ['@sqlite.org/sqlite-wasm'],
-    rolldownOptions: {plugins: [worklets]},
   },
   build: {
     rolldownOptions: {

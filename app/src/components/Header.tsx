@@ -18,6 +18,7 @@ import {Text} from './Text';
 const LONG_TITLE = 11;
 
 export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
+  'use memo';
   const {t} = useTranslation();
   const navigation = useNavigation();
   const topLevel = isTopLevel(useRoute());

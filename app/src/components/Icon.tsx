@@ -2,6 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import {memo} from 'react';
 import type {Tone} from '../theme/colors';
 import {useColors} from '../theme/useColors';
 
@@ -14,8 +15,8 @@ interface Props {
 }
 
 /** Decoration only: whatever holds an icon carries the words. */
-export function Icon({name, size = 20, tone = 'ink'}: Props) {
+export const Icon = memo(function Icon({name, size = 20, tone = 'ink'}: Props) {
   return (
     <Ionicons aria-hidden name={name} size={size} color={useColors()[tone]} />
   );
-}
+});

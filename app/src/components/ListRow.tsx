@@ -47,6 +47,7 @@ export function ListRow({
   bare,
   children,
 }: Props) {
+  'use memo';
   const below = isLongFigure(value);
   const figures = Boolean(value || valueNote) && (
     <View

@@ -32,7 +32,11 @@ interface Props<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const Gap = () => <View className="h-3" />;
+const gap = <View className="h-3" />;
+const Gap = () => gap;
+
+/** FlashList's own choice on a phone. Left to itself in a browser, it draws twice as far. */
+const DRAW_DISTANCE = 250;
 
 // Otherwise a row that arrives at the top would land out of sight.
 const FOLLOW_THE_TOP = {disabled: true};
@@ -51,8 +55,12 @@ export function PagedList<Item>({
   header,
   footer,
   joined,
-  ...list
+  drawDistance = DRAW_DISTANCE,
+  stickyHeaderIndices,
+  getItemType,
+  ref,
 }: Props<Item>) {
+  'use memo';
   const {t} = useTranslation();
   const errorText = useErrorText();
   const clearance = useContext(ScrollClearance);
@@ -72,7 +80,10 @@ export function PagedList<Item>({
         </View>
       ) : null}
       <FlashList
-        {...list}
+        ref={ref}
+        drawDistance={drawDistance}
+        stickyHeaderIndices={stickyHeaderIndices}
+        getItemType={getItemType}
         data={items}
         keyExtractor={keyOf}
         renderItem={({item, index}) => renderItem(item, index)}

@@ -22,6 +22,8 @@ interface Props {
   menu?: Action[];
   /** The contents of the bottom action bar. */
   footer?: ReactNode;
+  /** Takes the bar away for a while, without the cost of building it again. */
+  footerHidden?: boolean;
   /** An ActionButton or FanButton. */
   floating?: ReactNode;
   /** Turn off where the child scrolls by itself, as a PagedList does. */
@@ -39,11 +41,13 @@ export function Screen({
   children,
   menu,
   footer,
+  footerHidden,
   floating,
   scroll = true,
   onRefresh,
   unsaved = false,
 }: Props) {
+  'use memo';
   const navigation = useNavigation();
   const focused = useIsFocused();
   const confirmDiscard = useConfirmDiscard();
@@ -56,7 +60,7 @@ export function Screen({
   });
 
   const homeBar = aboveTabs ? 0 : insets.bottom;
-  const edge = GUTTER + (footer ? 0 : homeBar);
+  const edge = GUTTER + (footer && !footerHidden ? 0 : homeBar);
   const clearance = edge + (floating ? FLOATING_ROOM : 0);
 
   return (
@@ -93,7 +97,11 @@ export function Screen({
           ) : null}
           {focused && <ToastOutlet position={{bottom: clearance}} />}
         </View>
-        {footer ? <ActionBar inset={homeBar}>{footer}</ActionBar> : null}
+        {footer ? (
+          <View style={{display: footerHidden ? 'none' : 'flex'}}>
+            <ActionBar inset={homeBar}>{footer}</ActionBar>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </OverlayHost>
   );

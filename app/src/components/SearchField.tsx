@@ -15,7 +15,14 @@ interface Props extends InputBoxProps {
   onSubmit?: (text: string) => void;
 }
 
-export function SearchField({onScan, onSubmit, ...input}: Props) {
+export function SearchField({
+  value,
+  onChangeText,
+  onScan,
+  onSubmit,
+  ...input
+}: Props) {
+  'use memo';
   const {t} = useTranslation();
   return (
     <View className="flex-row items-center gap-2.5">
@@ -29,18 +36,20 @@ export function SearchField({onScan, onSubmit, ...input}: Props) {
         className="flex-1"
         leading={<Icon name="search-outline" tone="muted" />}
         trailing={
-          input.value !== '' && (
+          value !== '' && (
             <View className="-mr-3">
               <IconButton
                 label={t('common.clear')}
                 icon="close-circle"
                 size={18}
                 tone="muted"
-                onPress={() => input.onChangeText('')}
+                onPress={() => onChangeText('')}
               />
             </View>
           )
         }
+        value={value}
+        onChangeText={onChangeText}
         {...input}
       />
       {onScan && (

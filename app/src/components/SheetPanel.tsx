@@ -28,6 +28,7 @@ export function SheetPanel({
   footer,
   scroll = true,
 }: SheetPanelProps) {
+  'use memo';
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(Infinity);

@@ -24,6 +24,7 @@ export function Stepper({
   canIncrease = true,
   onPressValue,
 }: Props) {
+  'use memo';
   const {t} = useTranslation();
   const figure = (
     <Text aria-live="polite" weight="bold" className="min-w-11 text-center">

@@ -1,9 +1,8 @@
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import {classes} from '../theme/classes';
 import type {Action} from './action';
 import {ActionSheet} from './ActionSheet';
@@ -12,6 +11,7 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Tap, TapsIgnored} from './Tap';
 import {Text} from './Text';
+import {useSwipe} from './useSwipe';
 
 interface Props {
   /** What the row is about. It titles the menu. */
@@ -33,17 +33,14 @@ export function SwipeRow({
   menu = true,
   children,
 }: Props) {
+  'use memo';
   const {t} = useTranslation();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState(false);
+  const width = actions.length * ACTION_WIDTH;
+  const {gesture, style, swiped, close, reset} = useSwipe(width);
   const [menuOpen, setMenuOpen] = useState(false);
-  const close = () => swipeable.current?.close();
 
   // Lists reuse a row for another item.
-  useEffect(() => {
-    swipeable.current?.reset();
-    setSwiped(false);
-  }, [label]);
+  useEffect(() => reset, [reset, label]);
 
   if (actions.length === 0)
     return (
@@ -52,67 +49,61 @@ export function SwipeRow({
       </Card>
     );
 
-  const renderActions = () => (
-    <View className="flex-row" style={{width: actions.length * ACTION_WIDTH}}>
-      {swiped &&
-        actions.map(action => (
-          <Tap
-            key={action.label}
-            className={classes(
-              'flex-1 items-center justify-center gap-1 px-1',
-              action.destructive ? 'bg-danger' : 'bg-primary',
-            )}
-            onPress={() => {
-              close();
-              action.onPress();
-            }}
-          >
-            {action.icon && <Icon name={action.icon} tone="onPrimary" />}
-            <Text
-              variant="small"
-              tone="onPrimary"
-              numberOfLines={2}
-              className="text-center"
-            >
-              {action.label}
-            </Text>
-          </Tap>
-        ))}
-    </View>
-  );
-
   return (
     <Card flush invalid={invalid}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => setSwiped(true)}
-        onSwipeableClose={() => setSwiped(false)}
-      >
-        <View className="flex-row items-center bg-surface">
-          <View className={classes('flex-1', menu && '-mr-3.5')}>
-            <TapsIgnored value={swiped}>{children}</TapsIgnored>
-          </View>
-          {menu && (
-            <IconButton
-              label={t('common.actionsFor', {name: label})}
-              icon="ellipsis-vertical"
-              size={18}
-              tone="muted"
-              onPress={() => setMenuOpen(true)}
-            />
-          )}
-          {swiped && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={close}
-              className="absolute inset-0"
-            />
-          )}
+      {swiped && (
+        <View className="absolute inset-y-0 right-0 flex-row" style={{width}}>
+          {actions.map(action => (
+            <Tap
+              key={action.label}
+              className={classes(
+                'flex-1 items-center justify-center gap-1 px-1',
+                action.destructive ? 'bg-danger' : 'bg-primary',
+              )}
+              onPress={() => {
+                close();
+                action.onPress();
+              }}
+            >
+              {action.icon && <Icon name={action.icon} tone="onPrimary" />}
+              <Text
+                variant="small"
+                tone="onPrimary"
+                numberOfLines={2}
+                className="text-center"
+              >
+                {action.label}
+              </Text>
+            </Tap>
+          ))}
         </View>
-      </Swipeable>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={style}>
+          <View className="flex-row items-center bg-surface">
+            <View className={classes('flex-1', menu && '-mr-3.5')}>
+              <TapsIgnored value={swiped}>{children}</TapsIgnored>
+            </View>
+            {menu && (
+              <IconButton
+                label={t('common.actionsFor', {name: label})}
+                icon="ellipsis-vertical"
+                size={18}
+                tone="muted"
+                onPress={() => setMenuOpen(true)}
+              />
+            )}
+            {swiped && (
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={close}
+                className="absolute inset-0"
+              />
+            )}
+          </View>
+        </Animated.View>
+      </GestureDetector>
       {menuOpen && (
         <ActionSheet
           visible

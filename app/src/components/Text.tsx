@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import {classes, toneClasses} from '../theme/classes';
 import type {Tone} from '../theme/colors';
@@ -48,7 +49,7 @@ interface Props extends TextProps {
   weight?: Weight;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   weight,
@@ -69,4 +70,4 @@ export function Text({
       style={[!isHyphenated(props.children) && tabular, style]}
     />
   );
-}
+});

@@ -26,6 +26,7 @@ import {classes} from '../theme/classes';
 import {drawerIcons, drawerRouteKey, type DrawerName} from './topLevel';
 
 export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
+  'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
   const insets = useSafeAreaInsets();

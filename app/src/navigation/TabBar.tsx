@@ -7,49 +7,64 @@ import {Text} from '../components/Text';
 import {classes} from '../theme/classes';
 import {BAR_TEXT_SCALE} from '../theme/fonts';
 import {isTab, tabIcons} from './topLevel';
+import type {TabName} from './types';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
-  const {t} = useTranslation();
   return (
     <View
       role="tablist"
       className="flex-row border-t border-line bg-surface"
       style={{paddingBottom: insets.bottom}}
     >
-      {state.routeNames.filter(isTab).map((name, index) => {
-        const selected = index === state.index;
-        const tone = selected ? 'accent' : 'muted';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            className="flex-1 items-center gap-0.5 py-2"
-          >
-            <View
-              className={classes(
-                'h-[30px] w-14 items-center justify-center rounded-full',
-                selected ? 'bg-brand/15' : 'bg-surface',
-              )}
-            >
-              <Icon
-                name={selected ? tabIcons[name] : `${tabIcons[name]}-outline`}
-                size={22}
-                tone={tone}
-              />
-            </View>
-            <Text
-              variant="small"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            >
-              {t(`common.places.${name}`)}
-            </Text>
-          </Tap>
-        );
-      })}
+      {state.routeNames.filter(isTab).map((name, index) => (
+        <Tab
+          key={name}
+          name={name}
+          selected={index === state.index}
+          onOpen={navigation.navigate}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps {
+  name: TabName;
+  selected: boolean;
+  onOpen: (name: TabName) => void;
+}
+
+function Tab({name, selected, onOpen}: TabProps) {
+  'use memo';
+  const {t} = useTranslation();
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      onPress={() => onOpen(name)}
+      className="flex-1 items-center gap-0.5 py-2"
+    >
+      <View
+        className={classes(
+          'h-[30px] w-14 items-center justify-center rounded-full',
+          selected ? 'bg-brand/15' : 'bg-surface',
+        )}
+      >
+        <Icon
+          name={selected ? tabIcons[name] : `${tabIcons[name]}-outline`}
+          size={22}
+          tone={tone}
+        />
+      </View>
+      <Text
+        variant="small"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
+        {t(`common.places.${name}`)}
+      </Text>
+    </Tap>
   );
 }

@@ -69,6 +69,7 @@ export function Editor({draft, refused, sending}: Props) {
 }
 
 const Layout = memo(function Layout({sending}: {sending: Sending}) {
+  'use memo';
   const {t} = useTranslation();
   const {draftId, type} = useEditorTools();
   const commands = useDraftCommands(draftId, type, sending);
@@ -80,13 +81,12 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
       title={t(`common.documentTypes.${type}`)}
       menu={commands.menu}
       scroll={false}
+      footerHidden={searching}
       footer={
-        !searching && (
-          <>
-            <TotalBar />
-            <EditorButtons commands={commands} busy={sending.busy} />
-          </>
-        )
+        <>
+          <TotalBar />
+          <EditorButtons commands={commands} busy={sending.busy} />
+        </>
       }
     >
       <UnsavedNotice draftId={draftId} />

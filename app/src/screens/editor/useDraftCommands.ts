@@ -19,6 +19,7 @@ export function useDraftCommands(
   type: DocumentType,
   sending: Sending,
 ) {
+  'use memo';
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

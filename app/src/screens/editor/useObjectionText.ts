@@ -17,6 +17,7 @@ export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ObjectedField>> = {
 };
 
 export function useFieldObjection() {
+  'use memo';
   const {fields, whole} = useEditor().objections;
   const errorText = useErrorText();
   const problemText = useProblemText();
@@ -41,6 +42,7 @@ const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
   field in LINE_FIELDS;
 
 export function useLineObjectionText() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();

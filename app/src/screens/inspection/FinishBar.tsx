@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function FinishBar({progress, onFinish}: Props) {
+  'use memo';
   const {t} = useTranslation();
   return (
     <>

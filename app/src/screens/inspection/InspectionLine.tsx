@@ -46,6 +46,7 @@ export const InspectionLine = memo(function InspectionLine({
   onTap,
   onType,
 }: Props) {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const unitsText = useUnitsText();

@@ -32,6 +32,7 @@ export function InspectionToolbar({
   onQuery,
   onScan,
 }: Props) {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const [byKeyboard, setByKeyboard] = useRememberedSwitch('inspectByKeyboard');

@@ -32,6 +32,7 @@ const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
 ];
 
 export function Inspector({draft}: {draft: Draft}) {
+  'use memo';
   const {t} = useTranslation();
   const {id, lines, inspection} = draft;
   const [query, setQuery] = useState('');

@@ -18,6 +18,8 @@ interface Props {
   /** Keeps a camera that was last left open closed, until its button is tapped. */
   startClosed?: boolean;
   autoFocus?: boolean;
+  onFocus?: () => void;
+  onBlur?: () => void;
 }
 
 export const ScanSearchField = memo(function ScanSearchField({
@@ -27,6 +29,7 @@ export const ScanSearchField = memo(function ScanSearchField({
   startClosed = false,
   ...field
 }: Props) {
+  'use memo';
   const keyboardScanner = useKeyboardScanner(onScan, onChangeText);
   const [panelOpen, setPanelOpen] = useRememberedSwitch('cameraOpen');
   const [heldClosed, setHeldClosed] = useState(startClosed);

@@ -29,6 +29,7 @@ export function Viewfinder({
   shape = 'barcode',
   inSheet,
 }: ViewfinderProps) {
+  'use memo';
   const {t} = useTranslation();
   const {CameraView} = useDevices().scanner;
   const onFrontScreen = useOnFrontScreen();

@@ -11,6 +11,7 @@ export function useKeyboardScanner(
   onScan: ScanHandler,
   setText: (text: string) => void,
 ) {
+  'use memo';
   const {clock} = useDevices();
   const toast = useToast();
   const scan = useScanQueue(onScan);

@@ -1,5 +1,6 @@
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
@@ -23,10 +24,17 @@ interface Props {
   /** The warehouse whose quantity heads the card. With none, the total does. */
   warehouseId?: string;
   expanded: boolean;
-  onToggle: () => void;
+  /** Null closes the card. */
+  onExpand: (id: string | null) => void;
 }
 
-export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
+export const StockCard = memo(function StockCard({
+  product,
+  warehouseId,
+  expanded,
+  onExpand,
+}: Props) {
+  'use memo';
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -36,10 +44,13 @@ export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
 
   return (
     <Card flush label={product.name}>
-      <Tap aria-expanded={expanded} onPress={onToggle}>
+      <Tap
+        aria-expanded={expanded}
+        onPress={() => onExpand(expanded ? null : product.id)}
+      >
         <ListRow
           bare
-          leading={<ProductThumb product={product} />}
+          leading={<ProductThumb product={{photoUrl: product.photoUrl}} />}
           title={product.name}
           subtitle={joinNotes(
             product.code,
@@ -74,4 +85,4 @@ export function StockCard({product, warehouseId, expanded, onToggle}: Props) {
       )}
     </Card>
   );
-}
+});

@@ -18,6 +18,7 @@ const ALL = 'all';
 const LOW = 'low';
 
 export function StockScreen() {
+  'use memo';
   const {t} = useTranslation();
   const [q, setQ] = useState('');
   const [chip, setChip] = useState(ALL);
@@ -97,9 +98,7 @@ export function StockScreen() {
             product={product}
             warehouseId={heldIn}
             expanded={product.id === expandedId}
-            onToggle={() =>
-              setChosenId(product.id === expandedId ? null : product.id)
-            }
+            onExpand={setChosenId}
           />
         )}
         empty={empty()}

@@ -5,6 +5,7 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {inPacks, unitFor} from './inPacks';
 
 export function useStockText() {
+  'use memo';
   const language = useLanguage();
   const format = useFormat();
   const unitOf = (qty: string, unit: string) =>

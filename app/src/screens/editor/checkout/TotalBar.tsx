@@ -21,6 +21,7 @@ export function TotalBar() {
 }
 
 function MoneyTotal() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const objection = useFieldObjection();
@@ -57,6 +58,7 @@ function MoneyTotal() {
 
 /** Says how the total is settled, and opens the checkout. */
 function Payment() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {draft, figures} = useEditor();

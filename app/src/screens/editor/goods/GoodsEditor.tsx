@@ -20,9 +20,11 @@ interface Props {
 }
 
 export function GoodsEditor({onSearching}: Props) {
+  'use memo';
   const {t} = useTranslation();
   const {height, fontScale} = useWindowDimensions();
   const [search, setSearch] = useState('');
+  const [focused, setFocused] = useState(false);
   const [listHeight, setListHeight] = useState(0);
   const readDraft = useDraftReader(useEditorTools().draftId);
   const [openedWithLines] = useState(() => Boolean(readDraft()?.lines.length));
@@ -57,6 +59,8 @@ export function GoodsEditor({onSearching}: Props) {
           onChangeText={changeSearch}
           placeholder={t('editor.addProduct')}
           onScan={scan}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
         />
       </View>
       <View className="flex-1 overflow-hidden">
@@ -68,14 +72,12 @@ export function GoodsEditor({onSearching}: Props) {
         >
           <GoodsLines withHeader={!headerPinned} lastAdded={adding.last} />
         </View>
-        {query ? (
-          <View className="absolute inset-0 bg-canvas">
-            <ProductResults
-              query={query}
-              onPick={pick}
-              onCreate={() => adding.create({name: query})}
-            />
-          </View>
+        {focused || query ? (
+          <ProductResults
+            query={query}
+            onPick={pick}
+            onCreate={() => adding.create({name: query})}
+          />
         ) : null}
       </View>
       {adding.creating && (

@@ -1,6 +1,6 @@
 import {lineAmount} from '@stockslip/core/documents/amounts';
 import type {DocumentType} from '@stockslip/core/documents/types';
-import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
 import {canStepDown} from '@stockslip/core/drafts/lines';
 import type {LineObjection} from '@stockslip/core/drafts/objections';
 import {isPriced} from '@stockslip/core/drafts/prices';
@@ -23,9 +23,9 @@ import type {OpenLine} from './LineSheet';
 import {StockNote} from './StockNote';
 
 export interface LineActions {
-  open(opened: OpenLine): void;
-  step(line: GoodsLine, step: 1 | -1): void;
-  remove(line: GoodsLine): void;
+  open(id: string, first: OpenLine['first']): void;
+  step(id: string, step: 1 | -1): void;
+  remove(line: Named): void;
 }
 
 interface Props {
@@ -41,16 +41,20 @@ interface Props {
 }
 
 export const GoodsLineCard = memo(function GoodsLineCard({
+  type,
+  line,
+  warehouseId,
+  units,
   inspected,
   objection,
   actions,
-  ...stock
 }: Props) {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
   const objectionText = useLineObjectionText();
-  const {type, line} = stock;
+  const {id, name} = line;
   const priced = isPriced(type);
   const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
   const unpriced = priced && isZero(line.price);
@@ -64,9 +68,9 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   );
 
   return (
-    <View role="group" aria-label={line.name}>
+    <View role="group" aria-label={name}>
       <SwipeRow
-        label={line.name}
+        label={name}
         menu={false}
         invalid={Boolean(objection)}
         actions={[
@@ -74,7 +78,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             label: t('common.remove'),
             icon: 'trash-outline',
             destructive: true,
-            onPress: () => actions.remove(line),
+            onPress: () => actions.remove({id, name}),
           },
         ]}
       >
@@ -85,7 +89,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               numberOfLines={3}
               className="shrink grow basis-40"
             >
-              {line.name}
+              {name}
             </Text>
             {priced && (
               <Text
@@ -98,10 +102,8 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             )}
           </View>
           <Tap
-            aria-label={t('editor.editLine', {name: line.name})}
-            onPress={() =>
-              actions.open({line, first: unpriced ? 'price' : 'qty'})
-            }
+            aria-label={t('editor.editLine', {name})}
+            onPress={() => actions.open(id, unpriced ? 'price' : 'qty')}
             className="absolute inset-0 active:bg-raised/50"
           />
           <View
@@ -112,7 +114,12 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
                 {terms}
               </Text>
-              <StockNote {...stock} />
+              <StockNote
+                type={type}
+                line={line}
+                warehouseId={warehouseId}
+                units={units}
+              />
               {cutShort && (
                 <Text variant="caption" tone="caution">
                   {t('editor.postsInspected', {
@@ -122,17 +129,17 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               )}
             </View>
             <Stepper
-              label={line.name}
+              label={name}
               value={format.qty(line.qty)}
               canDecrease={canStepDown(type, line)}
-              onDecrease={() => actions.step(line, -1)}
-              onIncrease={() => actions.step(line, 1)}
-              onPressValue={() => actions.open({line, first: 'qty'})}
+              onDecrease={() => actions.step(id, -1)}
+              onIncrease={() => actions.step(id, 1)}
+              onPressValue={() => actions.open(id, 'qty')}
             />
           </View>
           <Problem message={objection && objectionText(objection)} />
           {objection?.kind === 'book_changed' && (
-            <BookChangedChoice {...objection} counted={stock.units} />
+            <BookChangedChoice {...objection} counted={units} />
           )}
         </View>
       </SwipeRow>

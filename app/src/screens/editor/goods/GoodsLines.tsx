@@ -2,9 +2,10 @@ import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
 import {inspectedUnits} from '@stockslip/core/inspection/inspection';
-import {memo, useMemo, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/PagedList';
+import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, hasNotices} from '../header/DraftNotices';
@@ -22,29 +23,25 @@ interface Props {
   lastAdded?: LastAdded;
 }
 
-export const GoodsLines = memo(function GoodsLines({
-  withHeader,
-  lastAdded,
-}: Props) {
+export function GoodsLines({withHeader, lastAdded}: Props) {
+  'use memo';
   const {t} = useTranslation();
   const {draft, figures, refused, objections, edit} = useEditor();
   const remove = useRemoveLine();
+  const readDraft = useDraftReader(draft.id);
   const list = useRef<FlashListRef<GoodsLine>>(null);
   const [opened, setOpened] = useState<OpenLine>();
   const {type, inspection} = draft;
-  const lines = useMemo(
-    () => inShownOrder(draft.lines, lastAdded),
-    [draft.lines, lastAdded],
-  );
+  const lines = inShownOrder(draft.lines, lastAdded);
 
-  const actions = useMemo(
-    (): LineActions => ({
-      open: setOpened,
-      step: (line, step) => edit(current => stepLine(current, line.id, step)),
-      remove,
-    }),
-    [edit, remove],
-  );
+  const actions: LineActions = {
+    open: (id, first) => {
+      const line = readDraft()?.lines.find(each => each.id === id);
+      setOpened(line && {line, first});
+    },
+    step: (id, step) => edit(current => stepLine(current, id, step)),
+    remove,
+  };
 
   useScrollTo(list, lastAdded, () =>
     lines.findIndex(line => line.id === lastAdded?.lineId),
@@ -53,7 +50,7 @@ export const GoodsLines = memo(function GoodsLines({
     lines.findIndex(line => objections.lines.has(line.id)),
   );
 
-  const units = useMemo(() => unitsByProduct(figures.lines), [figures.lines]);
+  const units = unitsByProduct(figures.lines);
 
   const notices = hasNotices(draft, objections) && <DraftNotices />;
   const fill = isCount(type) && <FillCountButton />;
@@ -103,4 +100,4 @@ export const GoodsLines = memo(function GoodsLines({
       )}
     </>
   );
-});
+}

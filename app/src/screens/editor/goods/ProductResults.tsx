@@ -1,8 +1,9 @@
 import type {Product} from '@stockslip/core/api/records';
 import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
 import {basePack} from '@stockslip/core/records/packs';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
 import {PagedList} from '../../../components/PagedList';
@@ -12,9 +13,11 @@ import {usePermissions} from '../../../hooks/usePermissions';
 import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
 import {useFirstPull} from '../../../sync/useSync';
+import {classes} from '../../../theme/classes';
 import {ProductThumb} from '../../products/ProductThumb';
 import {joinNotes} from '../../records/joinNotes';
 import {useEditor, useEditorTools} from '../editorContext';
+import {useSought} from './useSought';
 
 interface Props {
   query: string;
@@ -22,42 +25,65 @@ interface Props {
   onCreate: () => void;
 }
 
+/** Every row that is drawn is drawn again at each key, so only one lies ready below the fold. */
+const DRAW_DISTANCE = 40;
+
+/** Its rows are built out of sight while the keyboard comes up, so that a first key only changes their words. */
 export function ProductResults({query, onPick, onCreate}: Props) {
+  'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
   const {warehouse} = useEditor().draft;
-  const firstPull = useFirstPull();
-  const search = useProductSearch({q: query, active: true});
+  const {height} = useWindowDimensions();
+  const sought = useSought(query);
+  const search = useProductSearch({q: sought, active: true});
 
-  // The copy answers sooner than a skeleton could be drawn.
-  if (firstPull.done && !search.items && !search.error) return null;
+  const [wasShown, setWasShown] = useState(false);
+  const shown =
+    query !== '' && (wasShown || (sought === query && !search.stale));
+  if (shown !== wasShown) setWasShown(shown);
 
   return (
-    <PagedList
-      {...search}
-      keyOf={product => product.id}
-      // Right under the search field, where the keyboard cannot cover it.
-      header={
-        search.items?.length === 0 && (
-          <>
-            <Text tone="muted" className="py-3 text-center">
-              {t('editor.noMatch', {query})}
-            </Text>
-            {can('editProducts') && (
-              <Button
-                label={t('editor.createProduct')}
-                icon="add"
-                onPress={onCreate}
-              />
-            )}
-          </>
-        )
-      }
-      empty={null}
-      renderItem={product => (
-        <Result product={product} warehouseId={warehouse?.id} onPick={onPick} />
+    <View
+      aria-hidden={!shown}
+      pointerEvents={shown ? 'auto' : 'none'}
+      className={classes(
+        'absolute inset-x-0 top-0 bg-canvas',
+        !shown && 'opacity-0 web:invisible',
       )}
-    />
+      style={{height: shown ? '100%' : height}}
+    >
+      <PagedList
+        {...search}
+        drawDistance={DRAW_DISTANCE}
+        keyOf={product => product.id}
+        // Right under the search field, where the keyboard cannot cover it.
+        header={
+          search.items?.length === 0 && (
+            <>
+              <Text tone="muted" className="py-3 text-center">
+                {t('editor.noMatch', {query: sought})}
+              </Text>
+              {can('editProducts') && (
+                <Button
+                  label={t('editor.createProduct')}
+                  icon="add"
+                  onPress={onCreate}
+                />
+              )}
+            </>
+          )
+        }
+        empty={null}
+        renderItem={product => (
+          <Result
+            product={product}
+            warehouseId={warehouse?.id}
+            onPick={onPick}
+          />
+        )}
+      />
+    </View>
   );
 }
 
@@ -71,6 +97,7 @@ const Result = memo(function Result({
   warehouseId,
   onPick,
 }: ResultProps) {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {type, pricing} = useEditorTools();
@@ -86,7 +113,7 @@ const Result = memo(function Result({
         product.spec,
         product.code,
       )}
-      leading={<ProductThumb product={product} />}
+      leading={<ProductThumb product={{photoUrl: product.photoUrl}} />}
       value={isPriced(type) ? format.price(price) : undefined}
       valueNote={product.unit}
       onPress={() => onPick(product)}

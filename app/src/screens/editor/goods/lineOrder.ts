@@ -22,9 +22,11 @@ export const afterAdding = (
 
 export function inShownOrder(lines: readonly GoodsLine[], last?: LastAdded) {
   if (!last?.raised.size) return lines;
-  const byId = new Map(lines.map(line => [line.id, line]));
-  return [
-    ...[...last.raised].flatMap(id => byId.get(id) ?? []),
-    ...lines.filter(line => !last.raised.has(line.id)),
-  ];
+  const raised = new Map<string, GoodsLine>();
+  const rest: GoodsLine[] = [];
+  for (const line of lines) {
+    if (last.raised.has(line.id)) raised.set(line.id, line);
+    else rest.push(line);
+  }
+  return [...last.raised].flatMap(id => raised.get(id) ?? []).concat(rest);
 }

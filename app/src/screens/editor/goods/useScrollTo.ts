@@ -14,6 +14,11 @@ export function useScrollTo<Item>(
     handled.current = occasion;
     const index = findIndex();
     if (index < 0) list.current?.scrollToTop({animated: true});
-    else void list.current?.scrollToIndex({index, viewPosition: 0.5});
+    else
+      void list.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: false,
+      });
   });
 }

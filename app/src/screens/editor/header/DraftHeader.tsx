@@ -6,6 +6,7 @@ import {RouteCard} from './RouteCard';
 
 /** The fields above the lines. The type's row in the table decides which there are. */
 export function DraftHeader() {
+  'use memo';
   const {type} = useEditor().draft;
   return (
     <>

@@ -1,18 +1,18 @@
-import {shiftDay} from '@stockslip/core/dates/calendar';
-import {documentTypes, hasField} from '@stockslip/core/documents/types';
-import type {Draft} from '@stockslip/core/drafts/draft';
-import {setDate, setRefund} from '@stockslip/core/drafts/header';
+import {
+  documentTypes,
+  hasField,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
+import {setRefund} from '@stockslip/core/drafts/header';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
-import {useDatePicker} from '../../../components/useDatePicker';
-import {useFormat} from '../../../hooks/useFormat';
-import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
+import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
 import {PlaceSheet} from './PlaceSheet';
 
@@ -24,29 +24,24 @@ const BEHIND_MORE = [
 ] as const;
 
 /** A transfer shows both its ends on a card, and goods choose their account at checkout. */
-function placeOnChip({type}: Draft) {
+function placeOnChip(type: DocumentType) {
   if (hasField(type, 'toWarehouseId') || hasField(type, 'toAccountId'))
     return undefined;
   return documentTypes[type].stock ? 'warehouse' : 'account';
 }
 
 export function HeaderChips() {
+  'use memo';
   const {t} = useTranslation();
-  const format = useFormat();
-  const today = useToday();
   const {draft, edit} = useEditor();
   const objection = useFieldObjection();
-  const {pickDate, datePicker} = useDatePicker();
   const [sheet, setSheet] = useState<'place' | 'more'>();
   const closeSheet = () => setSheet(undefined);
   const openMore = () => setSheet('more');
 
-  const place = placeOnChip(draft);
+  const place = placeOnChip(draft.type);
   const placeLabel = t(`editor.fields.${place ?? 'account'}`);
   const placeName = (place && draft[place]?.name) ?? t('common.choose');
-  const day = draft.date ?? today;
-  const dayName = day === today ? t('common.today') : format.date(day);
-  const dateLabel = t('editor.fields.date');
 
   return (
     <View className="gap-1.5">
@@ -63,23 +58,7 @@ export function HeaderChips() {
             onPress={() => setSheet('place')}
           />
         )}
-        <Chip
-          label={dayName}
-          accessibleName={t('editor.labelled', {
-            label: dateLabel,
-            value: dayName,
-          })}
-          icon="calendar-outline"
-          invalid={Boolean(objection('date'))}
-          onPress={() =>
-            pickDate({
-              title: dateLabel,
-              value: day,
-              max: shiftDay(today, 1),
-              onPick: date => edit(current => setDate(current, date)),
-            })
-          }
-        />
+        <DateChip date={draft.date} invalid={Boolean(objection('date'))} />
         {hasField(draft.type, 'refund') && (
           <Chip
             label={t('editor.refund')}
@@ -99,7 +78,7 @@ export function HeaderChips() {
       {place && (
         <Problem label={placeLabel} message={objection(`${place}Id`)} />
       )}
-      <Problem label={dateLabel} message={objection('date')} />
+      <Problem label={t('editor.fields.date')} message={objection('date')} />
       {BEHIND_MORE.map(([field, name]) => (
         <Problem
           key={field}
@@ -108,7 +87,6 @@ export function HeaderChips() {
         />
       ))}
 
-      {datePicker}
       {sheet === 'more' && <MoreSheet onClose={closeSheet} />}
       {sheet === 'place' && place && (
         <PlaceSheet place={place} title={placeLabel} onClose={closeSheet} />

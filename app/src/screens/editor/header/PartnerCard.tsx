@@ -19,6 +19,7 @@ import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
 
 export function PartnerCard() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {standing} = usePartnerText();

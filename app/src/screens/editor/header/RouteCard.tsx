@@ -17,6 +17,7 @@ import {holdsGoods, PlaceSheet, type Place} from './PlaceSheet';
 
 /** The two ends of a transfer of goods or of money. */
 export function RouteCard({from, to}: {from: Place; to: Place}) {
+  'use memo';
   const {t} = useTranslation();
   const {fields} = useEditor().objections;
   const objection = useFieldObjection();
@@ -72,6 +73,7 @@ function OnlyOnePlace({goods}: {goods: boolean}) {
 }
 
 function RouteEnd({place, label}: {place: Place; label: string}) {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const chosen = useEditor().draft[place];

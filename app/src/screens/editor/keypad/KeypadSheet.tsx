@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function KeypadSheet({form, onRemove, children, ...sheet}: Props) {
+  'use memo';
   const {t} = useTranslation();
   return (
     <Sheet

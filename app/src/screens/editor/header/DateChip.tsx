@@ -1,0 +1,45 @@
+import {shiftDay, type Day} from '@stockslip/core/dates/calendar';
+import {setDate} from '@stockslip/core/drafts/header';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../../components/Chip';
+import {useDatePicker} from '../../../components/useDatePicker';
+import {useFormat} from '../../../hooks/useFormat';
+import {useToday} from '../../../hooks/useToday';
+import {useEditorTools} from '../editorContext';
+
+export function DateChip({
+  date,
+  invalid,
+}: {
+  date: Day | null;
+  invalid: boolean;
+}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const {edit} = useEditorTools();
+  const {pickDate, datePicker} = useDatePicker();
+  const day = date ?? today;
+  const label = t('editor.fields.date');
+  const value = day === today ? t('common.today') : format.date(day);
+
+  return (
+    <>
+      <Chip
+        label={value}
+        accessibleName={t('editor.labelled', {label, value})}
+        icon="calendar-outline"
+        invalid={invalid}
+        onPress={() =>
+          pickDate({
+            title: label,
+            value: day,
+            max: shiftDay(today, 1),
+            onPick: picked => edit(current => setDate(current, picked)),
+          })
+        }
+      />
+      {datePicker}
+    </>
+  );
+}

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {base32crockford} from '@scure/base';
 import {Refusal} from '@stockslip/core/api/errors';
 import {after, DAY} from '../clock';
 import type {Context} from '../context';
@@ -7,10 +8,10 @@ import type {StaffKey} from './sessions';
 
 const INVITE_LIFE = 7 * DAY;
 
-// Crockford's base 32, which has no two signs that look alike. Twenty of them are 100 bits.
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-
-/** It takes the server's secret to get from a seed to its code. */
+/**
+ * 100 bits in Crockford's base 32, which has no two signs that look alike.
+ * It takes the server's secret to get from a seed to its code.
+ */
 function codeFrom(
   {keys}: Context,
   {companyId, staffId}: StaffKey,
@@ -20,8 +21,8 @@ function codeFrom(
     keys.hash('invite code', companyId, staffId, seed),
     'base64url',
   );
-  const signs = Array.from(bytes, byte => ALPHABET[byte % ALPHABET.length]);
-  return [0, 5, 10, 15].map(at => signs.slice(at, at + 5).join('')).join('-');
+  const signs = base32crockford.encode(bytes);
+  return [0, 5, 10, 15].map(at => signs.slice(at, at + 5)).join('-');
 }
 
 /** The seed of a new staff member's code, which can thus be told again though it is not stored. */

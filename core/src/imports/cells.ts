@@ -76,7 +76,7 @@ const WORKED_OUT: Column['field'][] = [
 
 const BARCODES: Column['field'][] = ['barcode', 'packBarcode'];
 /** 4,006,381,333,931 or 4006381333931.00 */
-const SHOWN_AS_NUMBER = /^(\d{1,3}(?:[\s.,']\d{3}){2,}|\d{8,})(?:[.,]00?)?$/;
+const SHOWN_AS_NUMBER = /^(\d{1,3}(?:[\s.,']\d{3}){2,}|\d+)(?:[.,]00?)?$/;
 
 /** Excel keeps this many digits of a number. */
 const EXCEL_DIGITS = 15;
@@ -90,6 +90,10 @@ const ERROR_VALUE =
 
 /** Enough of a phone number's end to know it with or without its prefixes. */
 const phoneKey = (phone: string) => phoneDigits(phone).slice(-8);
+
+/** The apostrophe that keeps a cell from being a formula, and the invisible marks that come with pasted text. */
+const UNSEEN = /^'(?=[=+\-@])|[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
+const HARD_SPACE = /[\u00a0\u202f]/g;
 
 const SURNAME = /last|surname|family|apellido/i;
 
@@ -118,8 +122,9 @@ export class Cells {
   }
 
   #shown(index: number) {
-    // Exports put an apostrophe before what a spreadsheet would take for a formula.
-    return textOf(this.#cells[index]).replace(/^'(?=[=+\-@])/, '');
+    return textOf(this.#cells[index])
+      .replace(UNSEEN, '')
+      .replace(HARD_SPACE, ' ');
   }
 
   textAt(column?: Column) {
@@ -130,7 +135,7 @@ export class Cells {
     const text = this.#shown(column.index);
     if (ERROR_VALUE.test(text))
       throw new LeftOut(this.finding('error_value', column));
-    return text;
+    return text || undefined;
   }
 
   /** Text in which every digit matters, such as a barcode or a phone number. */

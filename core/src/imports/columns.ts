@@ -2,7 +2,7 @@ import {invalid} from '../api/errors';
 import type {ImportColumn, ImportOptions} from '../api/imports';
 import {codeKey} from '../records/rules';
 import type {Roles} from '../roles/roles';
-import {plainHeadings} from './dialects';
+import {isWord, plainHeadings} from './dialects';
 import {
   FIELDS,
   maySet,
@@ -40,7 +40,6 @@ const IN_BRACKETS = /^(.+?)[[【](.+)[\]】]$/s;
 const SQUARE_STOCK = /^(current quantity|cantidad actual) (.+)$/i;
 const A_WAREHOUSE =
   /^((warehouse|store|shop|almac[eé]n|bodega|tienda|仓库|门店) ?\d+|(?!默认|所).+仓库?)$/i;
-const A_NAME = /^\p{L}{2}/u;
 const SHORT_REMARK = /[(（][^)）]{0,20}[)）]/g;
 
 /** One way to read a heading. */
@@ -63,7 +62,7 @@ function readingsOf(
 ): Reading[] {
   const whole = reading(heading);
   if (A_WAREHOUSE.test(heading))
-    return A_NAME.test(example)
+    return isWord(example)
       ? [reading('warehouse')]
       : [reading('stock', heading)];
   const [, words, place] =
@@ -148,12 +147,17 @@ export function understandColumns(
     ...warehouseNames,
     ...headings.flatMap(heading => SQUARE_STOCK.exec(heading)?.[2] ?? []),
   ];
-  const plain = plainHeadings(kind, headings);
+  const plainHeading = plainHeadings(kind, headings);
   const columns = headings.map((heading, index): Candidate => {
     const example = textOf(
       lines.find(({cells}) => isFilled(cells[index]))?.cells[index],
     );
-    const readings = readingsOf(kind, plain[index] ?? '', example, places);
+    const readings = readingsOf(
+      kind,
+      plainHeading(index, example),
+      example,
+      places,
+    );
     const field = mapping[index] ?? null;
     const named =
       field && BY_PLACE.includes(field)

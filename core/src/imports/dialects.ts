@@ -1,10 +1,15 @@
 import type {ImportKind} from './fields';
-import {headingKey} from './headings';
+import {headingKey, isKnownHeading} from './headings';
 
 /** Where jshERP's own columns of a product end, which differs between its versions. */
 const LAST_OF_JSHERP = ['状态', '批号', '备注'];
+const UNUSED_OF_JSHERP =
+  /^(基础重量|保质期|最低售价|期初成本价|序列号|仓位货架|扩展|自定义)/;
 
-/** The headings, with plainer ones in place of those whose meaning only the others give away. */
+/** Whether a cell is a word, where a quantity might have stood. */
+export const isWord = (example: string) => /^\p{L}{2}/u.test(example);
+
+/** Makes the function that gives a plainer heading for a column whose meaning only the others give away. */
 export function plainHeadings(kind: ImportKind, headings: string[]) {
   const keys = headings.map(headingKey);
   const has = (...wanted: string[]) => wanted.every(key => keys.includes(key));
@@ -13,15 +18,21 @@ export function plainHeadings(kind: ImportKind, headings: string[]) {
     ? Math.max(...LAST_OF_JSHERP.map(key => keys.indexOf(key))) + 1
     : Infinity;
 
-  return headings.map((heading, index) => {
-    if (heading && index >= firstWarehouse) return `stock [${heading}]`;
+  return (index: number, example: string) => {
+    const [heading = '', key = ''] = [headings[index], keys[index]];
+    const mayBeWarehouse =
+      heading &&
+      /\d/.test(example) &&
+      !isWord(example) &&
+      !isKnownHeading(kind, key) &&
+      !UNUSED_OF_JSHERP.test(key);
+    if (index >= firstWarehouse && mayBeWarehouse) return `stock [${heading}]`;
     // In a stock ledger, the unit price is what the stock cost.
-    if (keys[index] === '单价' && has('结存金额')) return 'cost';
+    if (key === '单价' && has('结存金额')) return 'cost';
     // Before it had a heading for them, jshERP listed card numbers as names.
-    if (kind === 'cards' && keys[index] === '名称' && has('联系人'))
-      return 'number';
+    if (kind === 'cards' && key === '名称' && has('联系人')) return 'number';
     return heading;
-  });
+  };
 }
 
 /** Zoho writes a credit limit of 0 for a customer who has none. Here, 0 allows no credit at all. */

@@ -5,8 +5,9 @@ import {LeftOut} from './remarks';
 
 const codeOf = ({code}: Identity) => code && codeKey(code);
 const barcodeOf = ({barcode}: Identity) => barcode && barcodeKey(barcode);
-const nameOf = ({name}: Identity) => name && codeKey(name);
-const detailOf = ({detail}: Identity) => codeKey(detail ?? '');
+const wordsKey = (words: string) => codeKey(words).replace(/\s+/g, ' ');
+const nameOf = ({name}: Identity) => name && wordsKey(name);
+const detailOf = ({detail}: Identity) => wordsKey(detail ?? '');
 
 /** The same for two rows that stand for one record. */
 export function identityKey(identity: Identity) {

@@ -45,6 +45,11 @@ test.for(
       '007\tTé verde\t￥1,234.50\t2\r',
       '008\tRice\t３元\t1.5\r',
     ],
+    'text pasted from a web page': [
+      'Code,Name,Price,Stock',
+      '\u202a007\u202c,Té\u00a0verde,1\u202f234.5,2',
+      '008\u200b,Rice,3\u200e,1.5',
+    ],
     'a title, empty rows and spaces': [
       'Price list, spring',
       '',
@@ -157,11 +162,13 @@ test('a barcode that was formatted as a number keeps just its digits', async () 
     'A;4.006.381.333.931',
     'B;96385074.0',
     'C;12.500',
+    'D;3001.0',
   ]);
   expect(valuesIn(result).map(({barcode}) => barcode)).toEqual([
     '4006381333931',
     '96385074',
     '12.500',
+    '3001',
   ]);
 });
 
@@ -260,6 +267,15 @@ test.for([
     expect(columns[1].field).toBe(field);
   },
 );
+
+test('of the columns after jshERP’s own, only those of unknown figures are warehouses', async () => {
+  const {warehouses, problems} = await read([
+    '名称*,副条码,最低售价,状态*,东门店,保质期(天),零售价,Remarks,Spare',
+    '绿茶,,2,1,30,270,4,checked 3 times,',
+  ]);
+  expect(problems).toEqual([]);
+  expect(warehouses).toMatchObject([{place: '东门店', name: 'Main warehouse'}]);
+});
 
 test('a heading that we know is not taken for a warehouse’s name', async () => {
   const other = await newCompany(server);

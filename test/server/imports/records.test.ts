@@ -252,7 +252,7 @@ test('a customer in a list of suppliers becomes both, and is owed the balance', 
   const shop = await openShop(server);
   await commit(shop.owner, 'partners', [
     'Supplier,Payment terms,Balance',
-    'Harbour Café,Net 30,45',
+    'Harbour  Café,Net 30,45',
   ]);
   expect(await shop.balanceOf(shop.customer)).toMatchObject({
     kind: 'both',

@@ -1,7 +1,14 @@
 import {baseQty} from '../documents/amounts';
 import type {DocumentLine, UnnumberedDocument} from '../documents/document';
 import {documentTypes} from '../documents/types';
-import {dec, fixed, isZero, ZERO, type Decimal} from '../numbers/decimal';
+import {
+  dec,
+  fixed,
+  isZero,
+  quotient,
+  ZERO,
+  type Decimal,
+} from '../numbers/decimal';
 import type {StockEntry} from './entries';
 import type {Records} from './references';
 import type {NewMovement} from './replay';
@@ -114,7 +121,9 @@ export function withStockFigures(
     if (!booked) return line;
     const {qty, worth, givenQty} = booked;
     const cost = fixed(
-      isZero(qty) ? ZERO : worth.times(line.factor ?? '1').div(qty),
+      isZero(qty)
+        ? ZERO
+        : quotient(worth.times(line.factor ?? '1'), qty, 'price'),
       'price',
     );
     if (line.countedQty === null) return {...line, cost};

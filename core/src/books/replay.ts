@@ -76,9 +76,11 @@ function rewind(holdings: readonly Holding[], steps: Required<Step>[]) {
   const positions = new Map<string, Position>();
   for (const holding of holdings) {
     positions.set(placeOf(holding), {
-      ...holding,
       qty: dec(holding.qty),
       value: dec(holding.value),
+      idleCost: holding.idleCost,
+      lowCost: holding.lowCost,
+      highCost: holding.highCost,
     });
   }
   for (const {movement, booked} of [...steps].reverse()) {

@@ -3,6 +3,7 @@ import {
   isZero,
   max,
   min,
+  quotient,
   round,
   ZERO,
   type Decimal,
@@ -42,7 +43,7 @@ export function averageCost(
 
 /** Multiplies before dividing, so that the last unit takes exactly what is left. */
 export const shareOf = (value: Decimal, part: Decimal, whole: Decimal) =>
-  round(value.times(part).div(whole), 'value');
+  quotient(value.times(part), whole, 'value');
 
 const SETTLED_PLACES = 14;
 

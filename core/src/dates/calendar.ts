@@ -33,10 +33,17 @@ function formatterFor(timeZone: string) {
   return formatter;
 }
 
+// Posting asks several times for each sale.
+let lastAsked = {timeZone: '', second: NaN, day: ''};
+
 /** The date on a wall calendar in that time zone at that moment. */
 export function dayIn(timeZone: string, moment: Date): Day {
-  const [month, day, year] = formatterFor(timeZone).format(moment).split('/');
-  return `${year}-${month}-${day}`;
+  const second = Math.floor(moment.getTime() / 1000);
+  if (second !== lastAsked.second || timeZone !== lastAsked.timeZone) {
+    const [month, day, year] = formatterFor(timeZone).format(moment).split('/');
+    lastAsked = {timeZone, second, day: `${year}-${month}-${day}`};
+  }
+  return lastAsked.day;
 }
 
 export function isTimeZone(name: string) {

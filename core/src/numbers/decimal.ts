@@ -42,6 +42,21 @@ export const isZero = (source: DecimalSource) => dec(source).eq(ZERO);
 export const round = (source: DecimalSource, kind: FigureKind) =>
   dec(source).round(PLACES[kind]);
 
+/** Rounded as `round` would, without working out the digits that it would drop. */
+export function quotient(
+  dividend: Decimal,
+  divisor: Decimal,
+  kind: FigureKind,
+) {
+  const usual = Exact.DP;
+  Exact.DP = PLACES[kind];
+  try {
+    return dividend.div(divisor);
+  } finally {
+    Exact.DP = usual;
+  }
+}
+
 /** A figure as the API writes it: "8.00" for an amount, "4.000" for a quantity. */
 export const fixed = (source: DecimalSource, kind: FigureKind) =>
   // Rounding first keeps a tiny negative from reading "-0.00".

@@ -2,7 +2,8 @@ import type {Company} from '@stockslip/core/api/auth';
 import {Refusal} from '@stockslip/core/api/errors';
 import type {Role} from '@stockslip/core/roles/roles';
 import type pg from 'pg';
-import {toCompany, type CompanyRow} from '../companies/company';
+import {isoTime} from '../books/columns';
+import {forEachId, part} from '../db/parts';
 import {QUICK_MS, run, statement} from '../db/transaction';
 
 /** An active staff member, as the database has them at the start of the request. */
@@ -23,23 +24,42 @@ export interface Session {
   caller: Caller | null;
 }
 
-interface Row extends CompanyRow, Pick<Session, 'signIn' | 'userId'> {
+interface Row extends Company, Pick<Session, 'signIn' | 'userId'> {
+  sessionId: string;
   staffId: string | null;
   staffName: string;
   roles: Role[];
 }
 
-const findSession = statement<Row>(
-  `
-  select s.sign_in as "signIn", s.user_id as "userId", s.staff_id as "staffId",
+const sessionsWhere = (chosen: string) => `
+  select s.id as "sessionId", s.sign_in::text as "signIn", s.user_id as "userId", s.staff_id as "staffId",
     f.name as "staffName", f.roles, c.id, c.name, c.currency, c.time_zone as "timeZone",
-    c.waive_limit as "waiveLimit", c.closed_through as "closedThrough", c.created_at as "createdAt"
+    c.waive_limit::text as "waiveLimit", c.closed_through as "closedThrough", ${isoTime('c.created_at')} as "createdAt"
   from sessions s
   left join staff f on f.company_id = s.company_id and f.id = s.staff_id
   left join companies c on c.id = s.company_id
-  where s.id = $1 and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`,
-  QUICK_MS,
+  where ${chosen} and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`;
+
+const findSession = statement<Row>(sessionsWhere('s.id = $1'), QUICK_MS);
+
+export const sessionsById = part<Row>(
+  forEachId(sessionsWhere('s.id = wanted.id and c.id = $1')),
 );
+
+export function toSession({
+  sessionId: id,
+  signIn,
+  userId,
+  staffId,
+  staffName: name,
+  roles,
+  ...company
+}: Row): Session {
+  const caller = staffId
+    ? {companyId: company.id, staffId, name, roles, company}
+    : null;
+  return {id, signIn, userId, caller};
+}
 
 export const signedOut = () => new Refusal('unauthorized', 'Sign in first.');
 
@@ -49,9 +69,5 @@ export const forbidden = () =>
 export async function loadSession(pool: pg.Pool, id: string): Promise<Session> {
   const [row] = await run(pool, findSession, [id]);
   if (!row) throw signedOut();
-  const {signIn, userId, staffId, staffName: name, roles, ...company} = row;
-  const caller = staffId
-    ? {companyId: company.id, staffId, name, roles, company: toCompany(company)}
-    : null;
-  return {id, signIn, userId, caller};
+  return toSession(row);
 }

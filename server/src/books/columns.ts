@@ -37,6 +37,7 @@ export function columns<Row>(types: Record<keyof Row & string, SqlType>) {
       .map(([field, type]) => sql(field, type))
       .join(', ');
   return {
+    types,
     names: list(snakeCase),
     /** The rows of a parameter that holds a JSON array, as a table named `given`. */
     given: (parameter: string) =>

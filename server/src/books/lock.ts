@@ -1,9 +1,17 @@
 import type {Occasion} from '@stockslip/core/books/change';
+import type {Day} from '@stockslip/core/dates/calendar';
 import type {Caller} from '../auth/caller';
 import {statement, type Transaction} from '../db/transaction';
 
-const takeLocks = statement<{closedThrough: string | null; seq: number}>(
-  'select closed_through as "closedThrough", seq::float8 from lock_books($1, $2, $3, $4)',
+interface Locked {
+  /** The books may have been closed while this waited. */
+  closedThrough: Day | null;
+  /** A place in posting order for each document. */
+  seqs: [number, ...number[]];
+}
+
+const takeLocks = statement<Locked>(
+  'select closed_through as "closedThrough", to_json(seqs) as seqs from lock_books($1, $2, $3, $4)',
 );
 
 const shutOthersOut = statement(
@@ -22,33 +30,29 @@ export const occasionOf = (
 export const distinctIds = (ids: readonly (string | null | undefined)[]) =>
   [...new Set(ids)].filter(id => id != null);
 
-interface Subjects {
-  documentId?: string;
-  productIds?: string[];
-  partnerIds?: string[];
+export interface Subjects {
+  documentIds: string[];
+  productIds: string[];
+  partnerIds: string[];
 }
 
-/** Locks what a change will touch, and gives it a place in posting order. */
+export function lockSubjects(
+  tx: Transaction,
+  companyId: string,
+  {documentIds = [], productIds = [], partnerIds = []}: Partial<Subjects>,
+) {
+  const values = [companyId, documentIds, productIds, partnerIds];
+  return tx.one(takeLocks, values);
+}
+
+/** Locks what one change will touch, and gives it a place in posting order. */
 export async function lockBooks(
   tx: Transaction,
-  occasion: Occasion,
-  {documentId, productIds = [], partnerIds = []}: Subjects,
+  {company, staff, now}: Occasion,
+  subjects: Partial<Subjects>,
 ) {
-  const {company, staff, now} = occasion;
-  const [locked] = await tx.run(takeLocks, [
-    company.id,
-    documentId,
-    productIds,
-    partnerIds,
-  ]);
-  if (!locked) throw new Error('lock_books gave no row');
-  // The books may have been closed while this waited.
-  return {
-    staff,
-    now,
-    company: {...company, closedThrough: locked.closedThrough},
-    seq: locked.seq,
-  };
+  const {closedThrough, seqs} = await lockSubjects(tx, company.id, subjects);
+  return {staff, now, company: {...company, closedThrough}, seq: seqs[0]};
 }
 
 /** Waits for the company's imports, on any server, and holds back later ones. */

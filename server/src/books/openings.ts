@@ -4,13 +4,13 @@ import {
   planOpeningStock,
   type OpeningStock,
 } from '@stockslip/core/books/openings';
-import {shiftDay} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
+import {readParts} from '../db/parts';
 import {statement, type Transaction} from '../db/transaction';
 import {distinctIds, lockBooks, occasionOf} from './lock';
-import {openStockHistory} from './stockHistory';
-import {storeChange} from './store';
+import {historyReader, holdingsOf} from './stockHistory';
+import {storeChanges} from './store';
 
 const findPartnerOpenings = statement<{id: string} & Record<Side, string>>(`
   select id, opening_receivable as receivable, opening_payable as payable
@@ -61,7 +61,7 @@ export async function setOpeningBalances(
     },
     occasion,
   );
-  await storeChange(tx, occasion, change);
+  await storeChanges(tx, caller.companyId, now, [change]);
 }
 
 /** Sets what products began with, and values whatever has moved since again. */
@@ -72,18 +72,12 @@ export async function setOpeningStock(
   openings: readonly OpeningStock[],
 ) {
   const productIds = distinctIds(openings.map(opening => opening.productId));
-  const [occasion, readStock] = await Promise.all([
+  const [occasion, [holdings]] = await Promise.all([
     lockBooks(tx, occasionOf(caller, now), {productIds}),
-    openStockHistory(
-      tx,
-      caller.companyId,
-      productIds,
-      shiftDay(OPENING_DAY, 1),
-    ),
+    readParts(tx, caller.companyId, [holdingsOf(productIds)]),
   ]);
-  await storeChange(
-    tx,
-    occasion,
-    planOpeningStock(openings, {...occasion, stock: await readStock()}),
-  );
+  const readStock = historyReader(tx, caller.companyId, holdings);
+  const stock = await readStock(productIds, OPENING_DAY);
+  const change = planOpeningStock(openings, {...occasion, stock});
+  await storeChanges(tx, caller.companyId, now, [change]);
 }

@@ -1,6 +1,9 @@
-import type {BookChange, Occasion} from '@stockslip/core/books/change';
-import type {AccountEntry} from '@stockslip/core/books/entries';
-import {sum, ZERO} from '@stockslip/core/numbers/decimal';
+import type {BookChange} from '@stockslip/core/books/change';
+import type {AccountEntry, PartnerEntry} from '@stockslip/core/books/entries';
+import {balanceChange} from '@stockslip/core/books/money';
+import type {Side} from '@stockslip/core/documents/types';
+import {sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
+import {rowsPart, writeParts, type Part} from '../db/parts';
 import {statement, type Transaction} from '../db/transaction';
 import {
   accountEntryColumns,
@@ -10,38 +13,58 @@ import {
 } from './columns';
 import {distinctIds} from './lock';
 
-const storeEntries = statement(`
-  with held as (
-    insert into stock (company_id, updated_at, ${holdingColumns.names})
-    select $1, $2, given.* from ${holdingColumns.given('$3')}
-    on conflict (company_id, product_id, warehouse_id) do update set
-      qty = excluded.qty, value = excluded.value, idle_cost = excluded.idle_cost,
-      low_cost = excluded.low_cost, high_cost = excluded.high_cost,
-      updated_at = excluded.updated_at, changed = excluded.changed
-  ), moved as (
-    insert into stock_entries (company_id, ${stockEntryColumns.names})
-    select $1, given.* from ${stockEntryColumns.given('$4')}
-  ), banked as (
-    insert into account_entries (company_id, ${accountEntryColumns.names})
-    select $1, given.* from ${accountEntryColumns.given('$5')}
-  ), owed as (
-    insert into partner_entries (company_id, ${partnerEntryColumns.names})
-    select $1, given.* from ${partnerEntryColumns.given('$6')}
-    returning partner_id, side, type = 'opening' as opens, billed - paid - waived as amount
-  ), change as (
-    select partner_id,
-      coalesce(sum(amount) filter (where side = 'receivable'), 0) as receivable,
-      coalesce(sum(amount) filter (where side = 'payable'), 0) as payable,
-      coalesce(sum(amount) filter (where side = 'receivable' and opens), 0) as opening_receivable,
-      coalesce(sum(amount) filter (where side = 'payable' and opens), 0) as opening_payable
-    from owed group by partner_id
-  )
+const storeHoldings = rowsPart(`
+  insert into stock (company_id, updated_at, ${holdingColumns.names})
+  select $1, $3, given.* from ${holdingColumns.given('$2')}
+  on conflict (company_id, product_id, warehouse_id) do update set
+    qty = excluded.qty, value = excluded.value, idle_cost = excluded.idle_cost,
+    low_cost = excluded.low_cost, high_cost = excluded.high_cost,
+    updated_at = excluded.updated_at, changed = excluded.changed`);
+
+export const appendTo = (
+  table: string,
+  {names, given}: Pick<typeof holdingColumns, 'names' | 'given'>,
+) =>
+  rowsPart(
+    `insert into ${table} (company_id, ${names}) select $1, given.* from ${given('$2')}`,
+  );
+
+const appendStock = appendTo('stock_entries', stockEntryColumns);
+const appendAccounts = appendTo('account_entries', accountEntryColumns);
+const appendPartners = appendTo('partner_entries', partnerEntryColumns);
+
+type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
+
+const movePartners = rowsPart(`
   update partners p set
-    receivable = p.receivable + change.receivable,
-    payable = p.payable + change.payable,
-    opening_receivable = p.opening_receivable + change.opening_receivable,
-    opening_payable = p.opening_payable + change.opening_payable
-  from change where p.company_id = $1 and p.id = change.partner_id and p.id = any($7)`);
+    receivable = p.receivable + given.receivable,
+    payable = p.payable + given.payable,
+    opening_receivable = p.opening_receivable + given.opening_receivable,
+    opening_payable = p.opening_payable + given.opening_payable
+  from json_to_recordset($2) as given(
+    id uuid, receivable numeric, payable numeric, opening_receivable numeric, opening_payable numeric)
+  where p.company_id = $1 and p.id = given.id and p.id = any($3)`);
+
+function partnerChanges(entries: PartnerEntry[]) {
+  const changes = new Map<string, PartnerChange>();
+  for (const entry of entries) {
+    const {partnerId: id, side, type} = entry;
+    if (!id) continue;
+    const change = changes.get(id) ?? {
+      id,
+      receivable: ZERO,
+      payable: ZERO,
+      opening_receivable: ZERO,
+      opening_payable: ZERO,
+    };
+    const opening = `opening_${side}` as const;
+    const amount = balanceChange(entry);
+    change[side] = change[side].plus(amount);
+    if (type === 'opening') change[opening] = change[opening].plus(amount);
+    changes.set(id, change);
+  }
+  return changes;
+}
 
 const storePoints = statement(
   'update member_cards set points = points + $3 where company_id = $1 and id = $2',
@@ -64,29 +87,38 @@ const accountChanges = (entries: AccountEntry[]) =>
     });
 
 /**
- * Appends a change's entries and moves the balances with them, in one round
+ * Appends the changes' entries and moves the balances with them, in one round
  * trip. Accounts come last and in order of id, since every sale waits on them.
  */
-export function storeChange(
+export function storeChanges(
   tx: Transaction,
-  {company, now}: Occasion,
-  change: BookChange,
+  companyId: string,
+  now: Date,
+  changes: BookChange[],
+  alongside?: Part,
 ) {
-  const {holdings, stockEntries, accountEntries, partnerEntries, cardPoints} =
-    change;
-  const rows = [holdings, stockEntries, accountEntries, partnerEntries];
-  const partnerIds = distinctIds(partnerEntries.map(entry => entry.partnerId));
+  const holdings = changes.flatMap(change => change.holdings);
+  const stockEntries = changes.flatMap(change => change.stockEntries);
+  const accountEntries = changes.flatMap(change => change.accountEntries);
+  const partnerEntries = changes.flatMap(change => change.partnerEntries);
+  const partners = partnerChanges(partnerEntries);
   return Promise.all([
-    tx.run(storeEntries, [
-      company.id,
-      now.toISOString(),
-      ...rows.map(list => JSON.stringify(list)),
-      partnerIds,
+    writeParts(tx, companyId, [
+      alongside,
+      storeHoldings(holdings, now.toISOString()),
+      appendStock(stockEntries),
+      appendAccounts(accountEntries),
+      appendPartners(partnerEntries),
+      movePartners([...partners.values()], [...partners.keys()]),
     ]),
-    cardPoints &&
-      tx.run(storePoints, [company.id, cardPoints.cardId, cardPoints.points]),
+    ...changes
+      .flatMap(change => change.cardPoints ?? [])
+      .sort((a, b) => (a.cardId < b.cardId ? -1 : 1))
+      .map(({cardId, points}) =>
+        tx.run(storePoints, [companyId, cardId, points]),
+      ),
     ...accountChanges(accountEntries).map(values =>
-      tx.run(moveAccount, [company.id, ...values]),
+      tx.run(moveAccount, [companyId, ...values]),
     ),
   ]);
 }

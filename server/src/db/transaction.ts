@@ -92,6 +92,13 @@ export class Transaction {
     });
   }
 
+  /** For a statement that always gives one row. */
+  async one<Row>(prepared: Statement<Row>, values?: Value[]) {
+    const [row] = await this.run(prepared, values);
+    if (!row) throw new Error('The statement gave no row.');
+    return row;
+  }
+
   /** Await it together with the last statements, to let go of their locks a round trip sooner. */
   commit() {
     this.#committed ??= this.#connection.query('commit').then(({command}) => {
@@ -108,8 +115,11 @@ export class Transaction {
 }
 
 const BEGIN = {
-  write: 'begin isolation level read committed',
-  snapshot: 'begin isolation level repeatable read read only',
+  write: statement('begin isolation level read committed', QUICK_MS),
+  snapshot: statement(
+    'begin isolation level repeatable read read only',
+    QUICK_MS,
+  ),
 };
 
 /** Commits when `work` returns, and rolls back when it throws. A snapshot reads one moment's data throughout. */
@@ -124,7 +134,7 @@ export async function transaction<Result>(
   let broken = false;
   try {
     const [, result] = await Promise.all([
-      batching(client).query(BEGIN[mode]),
+      run(batching(client), BEGIN[mode]),
       start(),
     ]);
     await tx.commit();

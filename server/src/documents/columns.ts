@@ -56,6 +56,18 @@ export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
   amount: 'numeric',
 });
 
+export const storedDocumentColumns = columns({
+  ...documentColumns.types,
+  seq: 'bigint',
+  fingerprint: 'text',
+});
+
+export const storedLineColumns = columns({
+  ...lineColumns.types,
+  documentId: 'uuid',
+  lineNo: 'integer',
+});
+
 /** A document with no partner has no balances, where its row has nulls. */
 export const fromRow = <Row extends DocumentSummary>(row: Row): Row => ({
   ...row,

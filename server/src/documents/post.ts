@@ -1,92 +1,104 @@
 import {hash} from 'node:crypto';
-import type {Occasion} from '@stockslip/core/books/change';
+import {Refusal} from '@stockslip/core/api/errors';
 import {todayOf} from '@stockslip/core/books/periods';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
-import {shiftDay} from '@stockslip/core/dates/calendar';
+import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
-import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
-import {lockBooks} from '../books/lock';
-import {openStockHistory} from '../books/stockHistory';
-import {storeChange} from '../books/store';
-import {statement, type Transaction} from '../db/transaction';
-import {documentColumns, lineColumns} from './columns';
+import {
+  requirePoster,
+  visibleDocument,
+} from '@stockslip/core/documents/visibility';
+import {signedOut} from '../auth/caller';
+import {distinctIds, lockSubjects, occasionOf} from '../books/lock';
+import type {Transaction} from '../db/transaction';
+import type {Group} from './groups';
 import {findDocument, readDocument} from './read';
-import {readReferences, subjectsOf} from './references';
+import {idsIn, readReferences} from './references';
+import {storeDocuments} from './store';
 
-const storeLines = statement(`
-  insert into document_lines (company_id, document_id, line_no, ${lineColumns.names})
-  select $1, $2, row_number() over () - 1, given.* from ${lineColumns.given('$3')}`);
+export interface Post {
+  companyId: string;
+  sessionId: string;
+  request: DocumentInput;
+}
 
-// The counter moves in the document's own transaction, so a refusal or a crash leaves no gap.
-const numberAndStore = statement<{number: string}>(`
-  with given as (select * from ${documentColumns.given('$2')}),
-  counted as (
-    insert into document_counters (company_id, type, date, last) select $1, type, date, 1 from given
-    on conflict (company_id, type, date) do update set last = document_counters.last + 1
-    returning last::text
-  )
-  insert into documents (company_id, number, seq, fingerprint, ${documentColumns.names})
-  select $1, $3 || lpad(last, greatest(length(last), ${SEQUENCE_DIGITS}), '0'), $4, $5, given.*
-  from counted, given returning number`);
+export interface Posted {
+  /** As the caller may see it. */
+  document: PostedDocument;
+  repeated: boolean;
+}
+
+function keepRefusal(error: unknown) {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
 
 /**
- * Posts in two round trips, however many lines: lock and read, then write and
- * commit. A link to a source and later movements each add one.
+ * Posts documents of one company, type, date and source that lock nothing in
+ * common. However many and however long, that is two round trips: lock and read,
+ * then write and commit. A source, a repeat and later movements need more.
  */
-export async function postDocument(
+export async function postDocuments(
   tx: Transaction,
-  occasion: Occasion,
-  request: DocumentInput,
-) {
-  const companyId = occasion.company.id;
-  const {id, sourceId} = request;
+  posts: Group<Post>,
+  now: Date,
+): Promise<(Posted | Refusal)[]> {
+  const {companyId} = posts[0];
+  const {type, sourceId} = posts[0].request;
   const findSource = () =>
     sourceId ? findDocument(tx, companyId, sourceId) : undefined;
   // A linked return needs a first look at its source to know whose balance to lock.
-  const input = sourceId
-    ? withSourceDefaults(request, await findSource())
-    : request;
-  const subjects = subjectsOf(input);
+  const seen = sourceId ? await findSource() : undefined;
+  const ids = idsIn(posts.map(post => withSourceDefaults(post.request, seen)));
+  const sessionIds = distinctIds(posts.map(post => post.sessionId));
 
-  const [locked, references, readStock, source] = await Promise.all([
-    lockBooks(tx, occasion, subjects),
-    readReferences(tx, companyId, input),
-    openStockHistory(
-      tx,
-      companyId,
-      subjects.productIds,
-      shiftDay(input.date ?? todayOf(occasion), 1),
-    ),
-    findSource(),
-  ]);
+  const [{seqs}, {sessions, stored, config, records, readStock}, source] =
+    await Promise.all([
+      lockSubjects(tx, companyId, ids),
+      readReferences(tx, companyId, type, ids, sessionIds),
+      findSource(),
+    ]);
 
-  const fingerprint = hash('sha256', contentOf(request), 'base64url');
-  if (references.fingerprint) {
-    if (references.fingerprint !== fingerprint) throw idReused();
-    const {document} = await readDocument(tx, companyId, id);
-    return {document, repeated: true};
+  async function decide({sessionId, request}: Post, seq: number) {
+    const caller = sessions.get(sessionId)?.caller;
+    if (!caller) throw signedOut();
+    const {roles} = caller;
+    requirePoster(roles, type);
+
+    const fingerprint = hash('sha256', contentOf(request), 'base64url');
+    const earlier = stored.get(request.id);
+    if (earlier) {
+      if (earlier.fingerprint !== fingerprint) throw idReused();
+      return {roles, repeat: await readDocument(tx, companyId, request.id)};
+    }
+
+    const occasion = occasionOf(caller, now);
+    const stock = await readStock(
+      distinctIds(request.lines.map(line => line.productId)),
+      request.date ?? todayOf(occasion),
+    );
+    const facts = {seq, config, records, source, stock, ...occasion};
+    return {roles, plan: {seq, fingerprint, ...planPost(request, facts)}};
   }
 
-  const {document, change} = planPost(input, {
-    ...locked,
-    ...references,
-    stock: await readStock(),
-    source,
-  });
-  const [, , [stored]] = await Promise.all([
-    tx.run(storeLines, [companyId, id, JSON.stringify(document.lines)]),
-    storeChange(tx, locked, change),
-    tx.run(numberAndStore, [
-      companyId,
-      JSON.stringify([{...document, lines: undefined}]),
-      numberStem(document),
-      locked.seq,
-      fingerprint,
-    ]),
+  const decided = await Promise.all(
+    posts.map((post, at) => decide(post, seqs[at]!).catch(keepRefusal)),
+  );
+  const plans = decided.flatMap(one =>
+    one instanceof Refusal ? [] : (one.plan ?? []),
+  );
+  const [numbered] = await Promise.all([
+    storeDocuments(tx, companyId, now, plans),
     tx.commit(),
   ]);
-  if (!stored) throw new Error('The document was given no number');
-  return {document: Object.assign(document, stored), repeated: false};
+  return decided.map(one => {
+    if (one instanceof Refusal) return one;
+    const document = one.repeat?.document ?? numbered.shift()!;
+    return {
+      document: visibleDocument(document, one.roles),
+      repeated: Boolean(one.repeat),
+    };
+  });
 }

@@ -3,76 +3,130 @@ import type {RecordFacts, Records} from '@stockslip/core/books/references';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
+import {sessionsById, toSession} from '../auth/caller';
 import {distinctIds} from '../books/lock';
-import {statement, type Transaction} from '../db/transaction';
+import {historyReader, holdingsOf} from '../books/stockHistory';
+import {forEachId, part, readParts} from '../db/parts';
+import type {Transaction} from '../db/transaction';
 
-type Found = {
-  [Kind in keyof RecordFacts]: [string, RecordFacts[Kind]][] | null;
+type Row<Kind extends keyof RecordFacts> = RecordFacts[Kind] & {id: string};
+
+const ofFew = (table: string, fields: string) =>
+  `select id, ${fields} from ${table} where company_id = $1 and id = any($2)`;
+
+const ofMany = (table: string, fields: string) =>
+  forEachId(
+    `select id, ${fields} from ${table} where company_id = $1 and id = wanted.id`,
+  );
+
+const byId = {
+  products: part<Row<'products'>>(
+    ofMany(
+      'products',
+      'active, code, name, unit, packs, cost_price::text as "costPrice"',
+    ),
+  ),
+  partners: part<Row<'partners'>>(
+    ofMany(
+      'partners',
+      'active, name, kind, receivable::text, payable::text, credit_limit::text as "creditLimit"',
+    ),
+  ),
+  warehouses: part<Row<'warehouses'>>(ofFew('warehouses', 'active, name')),
+  accounts: part<Row<'accounts'>>(ofFew('accounts', 'active, name')),
+  categories: part<Row<'categories'>>(
+    ofFew('categories', 'active, name, kind'),
+  ),
+  staff: part<Row<'staff'>>(ofFew('staff', 'active, name')),
+  memberCards: part<Row<'memberCards'>>(
+    ofMany('member_cards', 'active, card_no as "cardNo"'),
+  ),
+  documents: part<{id: string; fingerprint: string}>(
+    ofMany('documents', 'fingerprint'),
+  ),
 };
 
-const byId = (table: string, ids: string, fields: string) => `(
-  select json_agg(json_build_array(wanted.id, found)) from unnest(${ids}::uuid[]) as wanted(id),
-    lateral (select active, ${fields} from ${table} where company_id = $1 and id = wanted.id offset 0) found)`;
+const configsOf = part<PostingFacts['config']>(`
+  select allow_negative as "allowNegative", required_fields as "requiredFields"
+  from entry_configs where company_id = $1 and type = any($2)`);
 
-const selectReferences = statement<
-  Found & {fingerprint: string | null; config: PostingFacts['config'] | null}
->(`
-  select
-    (select fingerprint from documents where company_id = $1 and id = $2),
-    (select json_build_object('allowNegative', allow_negative, 'requiredFields', required_fields)
-      from entry_configs where company_id = $1 and type = $3) as config,
-    ${byId('products', '$4', 'code, name, unit, packs, cost_price::text as "costPrice"')} as products,
-    ${byId('partners', '$5', 'name, kind, receivable::text, payable::text, credit_limit::text as "creditLimit"')} as partners,
-    ${byId('warehouses', '$6', 'name')} as warehouses,
-    ${byId('accounts', '$7', 'name')} as accounts,
-    ${byId('categories', '$8', 'name, kind')} as categories,
-    ${byId('staff', '$9', 'name')} as staff,
-    ${byId('member_cards', '$10', 'card_no as "cardNo"')} as "memberCards"`);
+const keyed = <Found extends {id: string}>(rows: Found[]) =>
+  new Map(rows.map(row => [row.id, row]));
 
 type Referrer = DocumentInput | PostedDocument;
 
-/** What must be locked to post or void it. */
-export const subjectsOf = ({id, lines, partnerId}: Referrer) => ({
-  documentId: id,
-  productIds: distinctIds(lines.map(line => line.productId)),
-  partnerIds: distinctIds([partnerId]),
-});
+/** Every id that the documents name. The first three kinds must be locked to post or void them. */
+export function idsIn(documents: Referrer[]) {
+  const lines = documents.flatMap<Referrer['lines'][number]>(one => one.lines);
+  const named = (
+    field: keyof DocumentInput & keyof PostedDocument & `${string}Id`,
+  ) => documents.map(one => one[field]);
+  return {
+    documentIds: documents.map(one => one.id),
+    productIds: distinctIds(lines.map(line => line.productId)),
+    partnerIds: distinctIds(named('partnerId')),
+    warehouseIds: distinctIds(
+      named('warehouseId').concat(named('toWarehouseId')),
+    ),
+    accountIds: distinctIds(
+      named('accountId').concat(
+        named('toAccountId'),
+        lines.map(line => line.accountId),
+      ),
+    ),
+    categoryIds: distinctIds(lines.map(line => line.categoryId)),
+    staffIds: distinctIds(named('salespersonId')),
+    cardIds: distinctIds(named('memberCardId')),
+  };
+}
 
-/** The records that a document names, its type's settings, and its fingerprint if it is already stored. */
+/** All that posting or voiding documents of one type needs to know, by one statement. */
 export async function readReferences(
   tx: Transaction,
   companyId: string,
-  document: Referrer,
+  type: DocumentInput['type'],
+  ids: ReturnType<typeof idsIn>,
+  sessionIds: string[] = [],
 ) {
-  const {id, type, lines} = document;
-  const [found] = await tx.run(selectReferences, [
-    companyId,
-    id,
-    type,
-    distinctIds(lines.map(line => line.productId)),
-    distinctIds([document.partnerId]),
-    distinctIds([document.warehouseId, document.toWarehouseId]),
-    distinctIds([
-      document.accountId,
-      document.toAccountId,
-      ...lines.map(line => line.accountId),
-    ]),
-    distinctIds(lines.map(line => line.categoryId)),
-    distinctIds([document.salespersonId]),
-    distinctIds([document.memberCardId]),
+  const [
+    products,
+    partners,
+    warehouses,
+    accounts,
+    categories,
+    staff,
+    memberCards,
+    documents,
+    [config],
+    holdings,
+    sessions,
+  ] = await readParts(tx, companyId, [
+    byId.products(ids.productIds),
+    byId.partners(ids.partnerIds),
+    byId.warehouses(ids.warehouseIds),
+    byId.accounts(ids.accountIds),
+    byId.categories(ids.categoryIds),
+    byId.staff(ids.staffIds),
+    byId.memberCards(ids.cardIds),
+    byId.documents(ids.documentIds),
+    configsOf([type]),
+    holdingsOf(ids.productIds),
+    sessionsById(sessionIds),
   ]);
   const records: Records = {
-    products: new Map(found?.products),
-    partners: new Map(found?.partners),
-    warehouses: new Map(found?.warehouses),
-    accounts: new Map(found?.accounts),
-    categories: new Map(found?.categories),
-    staff: new Map(found?.staff),
-    memberCards: new Map(found?.memberCards),
+    products: keyed(products),
+    partners: keyed(partners),
+    warehouses: keyed(warehouses),
+    accounts: keyed(accounts),
+    categories: keyed(categories),
+    staff: keyed(staff),
+    memberCards: keyed(memberCards),
   };
   return {
     records,
-    config: found?.config ?? defaultEntryConfig(type),
-    fingerprint: found?.fingerprint,
+    config: config ?? defaultEntryConfig(type),
+    stored: keyed(documents),
+    sessions: keyed(sessions.map(toSession)),
+    readStock: historyReader(tx, companyId, holdings),
   };
 }

@@ -2,7 +2,6 @@ import {routes} from '@stockslip/core/api/routes';
 import {returnableLines} from '@stockslip/core/books/returns';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
 import {
-  requirePoster,
   requireReader,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
@@ -10,21 +9,27 @@ import {occasionOf} from '../books/lock';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {findLastPrices} from './lastPrices';
-import {postDocument} from './post';
+import {createPoster} from './poster';
 import {readDocument} from './read';
-import {readReferences} from './references';
+import {idsIn, readReferences} from './references';
 import {searchDocuments} from './search';
 import {voidDocument} from './void';
 
 export function serveDocuments({serve, db, pool, clock}: Context) {
-  serve(routes.postDocument, async ({caller, body, reply}) => {
-    requirePoster(caller.roles, body.type);
-    const {document, repeated} = await transaction(pool, tx =>
-      postDocument(tx, occasionOf(caller, clock()), body),
-    );
-    if (repeated) reply.code(200);
-    return visibleDocument(document, caller.roles);
-  });
+  const post = createPoster(pool, clock);
+  serve(
+    routes.postDocument,
+    async ({session, caller: {companyId}, body, reply}) => {
+      const {document, repeated} = await post({
+        companyId,
+        sessionId: session.id,
+        request: body,
+      });
+      if (repeated) reply.code(200);
+      return document;
+    },
+    {rereadsSession: true},
+  );
 
   serve(routes.voidDocument, ({caller, params, body}) =>
     transaction(pool, tx =>
@@ -55,7 +60,8 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
         const {records} = await readReferences(
           tx,
           caller.companyId,
-          source.document,
+          source.document.type,
+          idsIn([source.document]),
         );
         return {items: returnableLines(source, describeFrom(records.products))};
       },

@@ -1,11 +1,10 @@
 import type {Occasion} from '@stockslip/core/books/change';
 import {planVoid} from '@stockslip/core/books/void';
 import {lockBooks} from '../books/lock';
-import {openStockHistory} from '../books/stockHistory';
-import {storeChange} from '../books/store';
+import {storeChanges} from '../books/store';
 import {statement, type Transaction} from '../db/transaction';
 import {readDocument} from './read';
-import {readReferences, subjectsOf} from './references';
+import {idsIn, readReferences} from './references';
 
 const markVoided = statement(`
   update documents set status = 'voided', voided_by = $3, voided_by_name = $4, voided_at = $5, void_reason = $6
@@ -20,25 +19,25 @@ export async function voidDocument(
   const {company, staff, now} = occasion;
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, seq} = await readDocument(tx, company.id, id);
-  const subjects = subjectsOf(seen);
-  const [locked, {document, returns}, references, readStock] =
+  const ids = idsIn([seen]);
+  const [locked, {document, returns}, {config, records, readStock}] =
     await Promise.all([
-      lockBooks(tx, occasion, subjects),
+      lockBooks(tx, occasion, ids),
       readDocument(tx, company.id, id),
-      readReferences(tx, company.id, seen),
-      openStockHistory(tx, company.id, subjects.productIds, seen.date, seq),
+      readReferences(tx, company.id, seen.type, ids),
     ]);
   if (document.status === 'voided') return document;
 
   const plan = planVoid(document, reason, {
     ...locked,
-    ...references,
-    stock: await readStock(),
+    config,
+    records,
+    stock: await readStock(ids.productIds, seen.date, seq),
     returns,
   });
   await Promise.all([
     tx.run(markVoided, [company.id, id, staff.id, staff.name, now, reason]),
-    storeChange(tx, locked, plan.change),
+    storeChanges(tx, company.id, now, [plan.change]),
     tx.commit(),
   ]);
   return plan.document;

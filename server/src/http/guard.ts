@@ -3,7 +3,7 @@ import {admits, type Access} from '@stockslip/core/api/route';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type pg from 'pg';
 import {forbidden, loadSession, signedOut, type Session} from '../auth/caller';
-import type {Keys} from '../auth/keys';
+import type {Claims, Keys} from '../auth/keys';
 import {tooOften} from '../auth/limits';
 import {MINUTE} from '../clock';
 
@@ -18,6 +18,7 @@ declare module 'fastify' {
 /** Makes the hook that lets a request in. It runs before any of the body is read. */
 export type Guard = (
   access: Access,
+  rereadsSession?: boolean,
 ) => (request: FastifyRequest) => Promise<void>;
 
 export function requireAccess({caller}: Session, access: Access) {
@@ -39,7 +40,9 @@ export async function createGuard(
     keyGenerator: request => request.subject,
   });
 
-  return access => async request => {
+  const admitted = new WeakMap<Claims, Session>();
+
+  return (access, rereadsSession) => async request => {
     const [, token] =
       /^Bearer (.+)/i.exec(request.headers.authorization ?? '') ?? [];
     const claims = token && (await keys.readAccessToken(token));
@@ -49,7 +52,10 @@ export async function createGuard(
     const rate = await count(request);
     if (!rate.isAllowed && rate.isExceeded) throw tooOften(rate.ttlInSeconds);
 
-    request.session = await loadSession(pool, claims.sid);
+    request.session =
+      (rereadsSession && admitted.get(claims)) ||
+      (await loadSession(pool, claims.sid));
+    admitted.set(claims, request.session);
     requireAccess(request.session, access);
   };
 }

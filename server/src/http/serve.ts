@@ -33,6 +33,10 @@ type Result<R extends Route> = R extends {download: true}
 export type Serve = <R extends Route>(
   route: R,
   handler: (call: Call<R>) => Promise<Result<R>>,
+  options?: {
+    /** The handler reads the session in its own round trip. Of `caller`, it may then trust only the ids. */
+    rereadsSession: boolean;
+  },
 ) => void;
 
 const MOST_TRIES = 3;
@@ -78,13 +82,14 @@ async function retryingLosses<Done>(
 
 export const createServe =
   (app: FastifyInstance, owns: Owns, guard: Guard, live: Live): Serve =>
-  (route, handler) => {
+  (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
       bodyLimit: bodyLimitOf(route),
-      onRequest: route.access === 'public' ? [] : guard(route.access),
+      onRequest:
+        route.access === 'public' ? [] : guard(route.access, rereadsSession),
       async handler(request, reply) {
         const call = callOf(route, request, reply);
         if (call.query && call.caller)

@@ -1,3 +1,4 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
 import {
   FILTERS,
   type Figure,
@@ -40,6 +41,10 @@ export function matching({companyId, filters}: Scope, columns: Columns) {
   });
   return sql.join([sql`company_id = ${companyId}`, ...narrowed], sql` and `);
 }
+
+/** As literals, which the planner can match to an index and its statistics. */
+export const ofType = (types: DocumentType[]) =>
+  sql`type in (${sql.join(types.map(sql.lit))})`;
 
 export const within = (scope: Scope, columns: Columns) =>
   sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;

@@ -1,9 +1,11 @@
 import {shiftDay, type Day} from '@stockslip/core/dates/calendar';
+import {typesBilling} from '@stockslip/core/documents/groups';
 import type {Side} from '@stockslip/core/documents/types';
 import {sql} from 'kysely';
 import {
   carriedOver,
   matching,
+  ofType,
   within,
   type ReportQuery,
   type Scope,
@@ -45,8 +47,8 @@ export const receivablesLedger = (scope: Scope): ReportQuery => ({
         coalesce(receipts, 0) as receipts, coalesce(waived, 0) as waived, coalesce(balance, 0) as closing
       from (
         select partner_id, sum(paid) as receipts, sum(waived) as waived,
-          sum(billed) filter (where type = 'sale') as sales,
-          -sum(billed) filter (where type = 'sale_return') as returns
+          sum(billed) filter (where ${ofType(typesBilling(1))}) as sales,
+          -sum(billed) filter (where ${ofType(typesBilling(-1))}) as returns
         from ${debtEntries(scope, 'receivable')} group by partner_id
       ) moved full join (${debtsAt(scope, 'receivable', scope.to)}) closings using (partner_id)
     ) ledger`,

@@ -1,8 +1,14 @@
+import {
+  ADJUSTING_TYPES,
+  BUYING_TYPES,
+  SELLING_TYPES,
+} from '@stockslip/core/documents/groups';
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import {
   matching,
+  ofType,
   within,
   type QueryOf,
   type ReportQuery,
@@ -16,7 +22,7 @@ const byEntry = {
   salespersonId: 'staff_id',
 };
 
-const isSale = sql`type in ('sale', 'sale_return')`;
+const isSale = ofType(SELLING_TYPES);
 
 /** Newest first, a document's lines still read downwards. Each leaves a place after it for its correction. */
 const linePlace = sql`2 * (seq * ${sql.lit(MOST_LINES)} - line_no)`;
@@ -72,12 +78,12 @@ export const topSales = (scope: Scope): ReportQuery => ({
 export const topPurchases = (scope: Scope): ReportQuery => ({
   rows: sql`
     select product_id, sum(qty) as qty, sum(billed) as amount
-    from stock_entries where ${within(scope, byEntry)} and type in ('purchase', 'purchase_return')
+    from stock_entries where ${within(scope, byEntry)} and ${ofType(BUYING_TYPES)}
     group by product_id`,
 });
 
 export const countEntries = (scope: Scope) =>
-  sql`stock_entries where ${within(scope, byEntry)} and type = 'count'`;
+  sql`stock_entries where ${within(scope, byEntry)} and ${ofType(ADJUSTING_TYPES)}`;
 
 export const countDifferences = (scope: Scope): ReportQuery => ({
   rows: sql`

@@ -1,7 +1,11 @@
+import {
+  SELLING_TYPES,
+  typesBilling,
+  typesWithCategory,
+} from '@stockslip/core/documents/groups';
 import {MOST_LINES} from '@stockslip/core/documents/input';
-import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {sql} from 'kysely';
-import {within, type ReportQuery, type Scope} from '../query';
+import {ofType, within, type ReportQuery, type Scope} from '../query';
 
 const byDocument = {
   partnerId: 'partner_id',
@@ -17,14 +21,11 @@ const documentPlace = sql`seq * ${sql.lit(MOST_LINES)}`;
 
 const sales = (scope: Scope) => sql`
   select date, id as document_id, partner_id, null::uuid as category_id, ${documentPlace} as place,
-    case type when 'sale' then total else -total end as amount
-  from documents where ${posted(scope)} and type in ('sale', 'sale_return')`;
+    case when ${ofType(typesBilling(1))} then total else -total end as amount
+  from documents where ${posted(scope)} and ${ofType(SELLING_TYPES)}`;
 
 /** Expenses or other income: the lines that name such a category. */
 export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
-  const types = DOCUMENT_TYPES.filter(
-    type => documentTypes[type].category === kind,
-  );
   // "offset 0" keeps it as one look-up a document. The planner would rather read every line ever posted.
   return sql`
     select date, id as document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
@@ -32,7 +33,7 @@ export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
       select line_no, category_id, amount from document_lines
       where company_id = d.company_id and document_id = d.id and category_id is not null offset 0
     ) lines
-    where ${posted(scope)} and type in (${sql.join(types)})`;
+    where ${posted(scope)} and ${ofType(typesWithCategory(kind))}`;
 }
 
 export const ownSales = (scope: Scope): ReportQuery => ({

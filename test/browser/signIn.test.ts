@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
-import {newAddress, newCompany} from '../support/company';
+import {newAddress, newCompany, signIn} from '../support/company';
 
 async function enterByCode(phone, address, button = 'Send me a code') {
   await phone.fill('E-mail or phone number', address);
@@ -34,8 +34,17 @@ test('the first user signs in by code, creates a company and is shown its first 
   await phone.tap(/^Time zone/);
   await phone.fill('City or country', 'wellington');
   await phone.tap(/Pacific . Auckland/);
+  await phone.page.route(
+    `${server.url}/companies`,
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await phone.tap('Create company');
+  await phone.see('The server can’t be reached.');
   await phone.tap('Create company');
   await phone.see('0 of 4');
+  const founder = await signIn(server, address);
+  expect((await founder.me()).companies).toHaveLength(1);
 
   await phone.goTo('Settings');
   await phone.tap(/Kea Traders · NZD/);

@@ -1,6 +1,8 @@
 import {newCompany, type Me} from '@stockslip/core/api/auth';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
+import {v4 as uuid, v5 as uuidOf} from 'uuid';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
@@ -22,6 +24,7 @@ export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const attempt = useAttempt();
+  const [formId] = useState(() => uuid());
 
   const {control, submit, busy} = useAppForm({
     schema: newCompany,
@@ -31,7 +34,16 @@ export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
       currency: getCurrencies()[0] ?? '',
       timeZone: getTimeZone(),
     },
-    onSubmit: company => dispatch(createCompany({...company, language})),
+    // The same answers get the same id, so trying again after a lost reply makes one
+    // company. Other answers make another, since a currency cannot be corrected.
+    onSubmit: company =>
+      dispatch(
+        createCompany({
+          ...company,
+          language,
+          id: uuidOf(JSON.stringify(company), formId),
+        }),
+      ),
   });
 
   return (

@@ -8,7 +8,7 @@ import {printedSlips} from '../support/paper';
 
 async function chooseFile(phone, name, buffer) {
   const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose a file');
+  await phone.tap(phone.words.imports.choose);
   await (
     await chooser
   ).setFiles({name, buffer, mimeType: 'application/octet-stream'});
@@ -57,6 +57,26 @@ test('a new owner gets from a spreadsheet to a first printed sale', async () => 
   expect((await printedSlips(phone))[0]).toMatch(
     /Jasmine rice\n 1 pc x 8.50 +8.50/,
   );
+});
+
+test('in Chinese, an owner from jshERP is told to save the file again, and that it brings no stock', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner, {language: 'zh'});
+  await phone.tap(/添加或导入商品/);
+  await phone.tap('导入文件');
+  await chooseFile(phone, '商品信息', Buffer.from('d0cf11e0a1b11ae1', 'hex'));
+  await phone.see(/这是旧版 Excel 文件/);
+  await phone.tap('知道了');
+
+  const saved = new URL(
+    '../fixtures/imports/jsherp-early.csv',
+    import.meta.url,
+  );
+  await chooseFile(phone, '商品信息.csv', await readFile(saved));
+  await phone.see(/没有库存列/);
+  await phone.tap('导入 2 个商品');
+  await phone.see('已导入 2 个商品');
+  await phone.see(/没有库存列/);
 });
 
 test('an unreadable file and a lost connection are explained, and what is imported can be exported', async () => {

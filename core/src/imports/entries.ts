@@ -72,7 +72,7 @@ export function readEntries<
     const identity = importer.identify(entry.changes);
     const {code, barcode, name, detail} = identity;
     const value =
-      code ?? barcode ?? (name && detail ? `${name}, ${detail}` : name);
+      code ?? barcode ?? (name && detail ? `${name} · ${detail}` : name);
     if (!value)
       throw new LeftOut({
         code: 'required',

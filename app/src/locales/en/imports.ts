@@ -34,7 +34,7 @@ export const imports = {
   nothingNew: 'Nothing to import',
   limits: '.xlsx or CSV, up to {{megabytes}} MB and {{rows}} rows',
   otherApps:
-    'Exports from Loyverse, Square, Zoho, Shopify and jshERP need no editing.',
+    'Exports from Loyverse, Square, Zoho, Shopify and jshERP need no editing. Save an old .xls as .xlsx first.',
   previewFirst: 'You check it before anything is saved.',
   stages: {
     none: 'Sending the file…',
@@ -53,6 +53,8 @@ export const imports = {
   rows_other: '{{n}} rows',
   noCost:
     'No column gives a cost, so new products’ stock will be worth 0, and its profit overstated.',
+  noStock:
+    'No column gives stock, so new products start with none to sell. Import the file with a Stock column, or enter a purchase or a stock count.',
   noNames: 'No column of names was found. Tap the one that has them, below.',
   ignoredSheets: 'One sheet is read. These are not: {{names}}.',
   groups: {

@@ -36,7 +36,7 @@ export const imports: Translation<typeof source> = {
   nothingNew: 'Nada que importar',
   limits: '.xlsx o CSV, hasta {{megabytes}} MB y {{rows}} filas',
   otherApps:
-    'Lo exportado de Loyverse, Square, Zoho, Shopify y jshERP sirve sin editar.',
+    'Lo exportado de Loyverse, Square, Zoho, Shopify y jshERP sirve sin editar. Si es un .xls, guárdalo antes como .xlsx.',
   previewFirst: 'Lo revisas antes de guardar nada.',
   stages: {
     none: 'Enviando el archivo…',
@@ -55,6 +55,8 @@ export const imports: Translation<typeof source> = {
   rows_other: '{{n}} filas',
   noCost:
     'Ninguna columna da el coste: las existencias de los productos nuevos valdrán 0 y su ganancia saldrá inflada.',
+  noStock:
+    'Ninguna columna indica las existencias, así que los productos nuevos empiezan sin nada que vender. Importa el archivo con una columna Existencias, o registra una compra o un recuento.',
   noNames: 'No se encontró la columna de nombres. Toca abajo la que los tiene.',
   ignoredSheets: 'Se lee una sola hoja. Estas no: {{names}}.',
   groups: {

@@ -29,7 +29,8 @@ export const imports: Translation<typeof source> = {
   change: '更换',
   nothingNew: '没有需要导入的内容',
   limits: '.xlsx 或 CSV，最大 {{megabytes}} MB、{{rows}} 行',
-  otherApps: 'Loyverse、Square、Zoho、Shopify 和 jshERP 导出的内容无需修改。',
+  otherApps:
+    'Loyverse、Square、Zoho、Shopify 和 jshERP 导出的内容无需修改。旧版 .xls 请先另存为 .xlsx。',
   previewFirst: '核对之后才会保存。',
   stages: {
     none: '正在上传文件…',
@@ -45,6 +46,8 @@ export const imports: Translation<typeof source> = {
     '服务器没有回应，无法确定是否已导入。可以放心重试，不会重复添加。',
   rows_other: '共 {{n}} 行',
   noCost: '没有成本列，新商品的库存金额将记为 0，利润会偏高。',
+  noStock:
+    '没有库存列，新商品还没有库存可卖。可以在文件里加一列“库存”再导入，也可以采购入库或盘点。',
   noNames: '没有找到名称列。请在下方点选名称所在的列。',
   ignoredSheets: '只读取一个工作表。未读取：{{names}}。',
   groups: {

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Outcomes} from './Outcomes';
+import {StockNotice} from './StockNotice';
 import {useCount} from './useCount';
 
 export function Imported({
@@ -25,6 +26,7 @@ export function Imported({
         </Text>
       </View>
       <Outcomes preview={result} />
+      {kind === 'products' && <StockNotice preview={result} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type {Field, ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportKind} from '@stockslip/core/imports/fields';
 import {assignableKinds} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +11,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {classes} from '../../theme/classes';
 import {ColumnList} from './ColumnList';
 import {Outcomes} from './Outcomes';
+import {hasColumn, StockNotice} from './StockNotice';
 import {useCount} from './useCount';
 import type {Answer, Choices} from './useImport';
 import {WarehouseList} from './WarehouseList';
@@ -39,14 +40,10 @@ export function Preview({
   const count = useCount();
   const partnerKinds = assignableKinds(usePermissions().roles);
   const {columns, problems, ignoredSheets} = preview;
-  const has = (...fields: Field[]) =>
-    columns.some(({field}) => field && fields.includes(field));
   const asksKind =
-    preview.partnerKind && partnerKinds.length > 1 && !has('kind');
-  const lacksCost =
-    preview.created > 0 &&
-    preview.warehouses.length > 0 &&
-    !has('costPrice', 'stockValue');
+    preview.partnerKind &&
+    partnerKinds.length > 1 &&
+    !hasColumn(preview, 'kind');
   const asksSign =
     choices.decimalSign ?? problems.some(({code}) => code === 'unclear_number');
 
@@ -66,9 +63,10 @@ export function Preview({
         }
         onPress={onPick}
       />
-      {preview.leftOut > 0 && !has('name', 'holder', 'personName') && (
-        <Notice tone="caution" message={t('imports.noNames')} />
-      )}
+      {preview.leftOut > 0 &&
+        !hasColumn(preview, 'name', 'holder', 'personName') && (
+          <Notice tone="caution" message={t('imports.noNames')} />
+        )}
       {ignoredSheets.length > 0 && (
         <Notice
           message={t('imports.ignoredSheets', {
@@ -77,7 +75,7 @@ export function Preview({
         />
       )}
       <Outcomes preview={preview} />
-      {lacksCost && <Notice tone="caution" message={t('imports.noCost')} />}
+      {kind === 'products' && <StockNotice preview={preview} />}
       {asksSign && (
         <Section title={t('imports.decimalSign')}>
           <ChipChoice

@@ -63,3 +63,47 @@ test('a refused camera is explained, works once allowed, and is still open after
   await scan(phone.page, MILK);
   await phone.see('$1.00');
 });
+
+test('results wait for a key, and a new search never opens on the last one’s', async () => {
+  const phone = await selling();
+  const result = name => phone.control('button', new RegExp(`^${name} `));
+  await phone.control('textbox', 'Add a product').focus();
+  await phone.app.getByText('10.00').waitFor({state: 'attached'});
+  expect(await result('Beans').isVisible()).toBe(false);
+  expect(await phone.control('button', 'Post').isVisible()).toBe(true);
+
+  await phone.fill('Add a product', 'bean');
+  await result('Beans').waitFor();
+  await phone.fill('Add a product', '');
+  await phone.fill('Add a product', 'milk');
+  expect(await result('Beans').isVisible()).toBe(false);
+  await result('Milk').click();
+  await phone.see('$1.00');
+});
+
+test('each line scanned comes into view, and a swipe that is let go early opens and removes nothing', async () => {
+  const phone = await selling();
+  await phone.tap('Scan');
+  await scan(phone.page, BEANS);
+  await scan(phone.page, MILK);
+  await phone.see('$11.00');
+
+  const milk = phone.control('group', 'Milk').locator('..');
+  const total = await phone.control('status', 'Total').boundingBox();
+  const bottomOf = ({y, height}) => y + height;
+  await expect
+    .poll(async () => bottomOf(await milk.boundingBox()))
+    .toBeLessThan(total.y);
+
+  const {x, y} = await milk.boundingBox();
+  await phone.page.mouse.move(x + 100, y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + 20, y, {steps: 6});
+  await phone.see('Remove');
+  await phone.page.mouse.move(x + 110, y, {steps: 6});
+  await phone.page.mouse.up();
+  await phone.seeNo('Remove');
+  expect(await phone.app.getByRole('dialog').count()).toBe(0);
+  await phone.tap('Increase Milk');
+  await phone.see('$12.00');
+});

@@ -22,11 +22,13 @@ export function useSwipe(width: number) {
   const [swiped, setSwiped] = useState(false);
 
   const controls = useMemo(() => {
+    // Not at once, or the finger that lets go of the row would also tap it.
+    const onShut = () => void setTimeout(() => setSwiped(false), 0);
     const settle = (at: number) => {
       'worklet';
       shift.set(
         withTiming(at, {duration: 180}, arrived => {
-          if (arrived && at === 0) scheduleOnRN(setSwiped, false);
+          if (arrived && at === 0) scheduleOnRN(onShut);
         }),
       );
     };

@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Refused} from '@stockslip/core/drafts/objections';
 import {draftKey, type StoredDrafts} from './draftStorage';
@@ -52,6 +52,8 @@ const slice = createSlice({
       const key = draftKey(draft);
       const entry = state.entries[key];
       const revision = (entry?.revision ?? 0) + 1;
+      // Immer would otherwise look through every line, at every edit.
+      freeze(draft);
       state.entries[key] = {...entry, draft, revision, save: 'saving'};
     },
     written(state, {payload}: About<{revision: number}>) {

@@ -1,13 +1,13 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
 import {oncePerLine} from '@stockslip/core/drafts/oncePerLine';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
 import {searchText, searchWords} from '@stockslip/core/text/search';
-import {useMemo, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useListTop} from '../../sync/useListTop';
 import {UnsavedNotice} from '../editor/UnsavedNotice';
 import {CountSheet} from './CountSheet';
 import {FinishBar} from './FinishBar';
@@ -38,27 +38,14 @@ export function Inspector({draft}: {draft: Draft}) {
   const [query, setQuery] = useState('');
   const [onlyShort, setOnlyShort] = useState(false);
   const [typingFor, setTypingFor] = useState<GoodsLine>();
-  const [scannedId, setScannedId] = useState<string>();
-  const {scan, tap, type} = useCounting(id);
+  const {scanned, scan, tap, type} = useCounting(id);
   const {setMode, finish, menu} = useInspectionCommands(draft);
-  const list = useRef<FlashListRef<GoodsLine>>(null);
+  const list = useListTop<GoodsLine>(scanned);
 
-  const progress = useMemo(
-    () => progressOf({lines, inspection}),
-    [lines, inspection],
-  );
+  const progress = progressOf({lines, inspection});
   const listed = onlyShort
     ? lines.filter(line => lineStatus(inspection, line) !== 'complete')
     : lines;
-
-  async function scanAndReveal(code: string) {
-    const reply = await scan(code);
-    if (reply.lineId) {
-      setScannedId(reply.lineId);
-      list.current?.scrollToTop();
-    }
-    return reply;
-  }
 
   return (
     <Screen
@@ -77,7 +64,7 @@ export function Inspector({draft}: {draft: Draft}) {
       <UnsavedNotice draftId={id} />
       <PagedList
         ref={list}
-        items={withFirst(scannedId, matching(listed, query))}
+        items={withFirst(scanned?.lineId, matching(listed, query))}
         keyOf={line => line.id}
         renderItem={line => (
           <InspectionLine
@@ -95,7 +82,7 @@ export function Inspector({draft}: {draft: Draft}) {
             query={query}
             onMode={setMode}
             onQuery={setQuery}
-            onScan={scanAndReveal}
+            onScan={scan}
           />
         }
         empty={

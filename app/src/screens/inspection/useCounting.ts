@@ -11,7 +11,7 @@ import {
   orderedUnits,
 } from '@stockslip/core/inspection/inspection';
 import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
-import {useMemo} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/useToast';
 import {editDraft} from '../../features/drafts/draftActions';
@@ -37,62 +37,67 @@ const applyCount =
 
 /** The three ways to count: by scan, by tap and by typing. */
 export function useCounting(draftId: string) {
+  'use memo';
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const toast = useToast();
   const unitsText = useUnitsText();
 
-  return useMemo(() => {
-    const apply = (countOn: (draft: Draft) => Count) =>
-      dispatch(applyCount(draftId, countOn));
+  const [scanned, setScanned] = useState<{lineId: string}>();
 
-    function wordsFor(count: Count) {
-      if (count.result === 'not_on_order') return t('inspection.notOnOrder');
-      const {line} = count;
-      const {name} = line;
-      if (count.result === 'counted') {
-        return t('inspection.counted', {
-          name,
-          inspected: unitsText(line, inspectedUnits(count.inspection, line)),
-          ordered: unitsText(line, orderedUnits(line)),
-        });
-      }
-      return isZero(count.toGo)
-        ? t('inspection.alreadyComplete', {name})
-        : t('inspection.tooMany', {name, qty: unitsText(line, count.toGo)});
+  const apply = (countOn: (draft: Draft) => Count) =>
+    dispatch(applyCount(draftId, countOn));
+
+  function wordsFor(count: Count) {
+    if (count.result === 'not_on_order') return t('inspection.notOnOrder');
+    const {line} = count;
+    const {name} = line;
+    if (count.result === 'counted') {
+      return t('inspection.counted', {
+        name,
+        inspected: unitsText(line, inspectedUnits(count.inspection, line)),
+        ordered: unitsText(line, orderedUnits(line)),
+      });
     }
+    return isZero(count.toGo)
+      ? t('inspection.alreadyComplete', {name})
+      : t('inspection.tooMany', {name, qty: unitsText(line, count.toGo)});
+  }
 
-    async function countCode(code: string) {
-      const count = apply(draft => countScan(draft, itemOnOrder(draft, code)));
-      if (count.result !== 'not_on_order') return count;
-
-      // The product may have been given this barcode since the order was written.
-      const found = await catalogue.findByCode(code);
-      const item = found && {
+  async function itemInCatalogue(code: string) {
+    const found = await catalogue.findByCode(code);
+    return (
+      found && {
         productId: found.product.id,
         factor: found.pack?.factor ?? '1',
-      };
-      return apply(draft => countScan(draft, item));
-    }
+      }
+    );
+  }
 
-    return {
-      async scan(code: string): Promise<ScanReply & {lineId?: string}> {
-        const count = await countCode(code);
-        return {
-          outcome: count.result === 'counted' ? 'accepted' : 'refused',
-          message: wordsFor(count),
-          lineId: 'line' in count ? count.line.id : undefined,
-        };
-      },
-      tap(line: GoodsLine) {
-        const count = apply(draft => countTap(draft, line));
-        if (count.result !== 'counted')
-          toast({message: wordsFor(count), tone: 'bad'});
-      },
-      type(line: GoodsLine, units: Decimal) {
-        apply(draft => countTyped(draft, line, units));
-      },
-    };
-  }, [catalogue, dispatch, draftId, t, toast, unitsText]);
+  return {
+    /** Anew with each scan that names a line. */
+    scanned,
+    scan: async (code: string): Promise<ScanReply> => {
+      let count = apply(draft => countScan(draft, itemOnOrder(draft, code)));
+      if (count.result === 'not_on_order') {
+        // The product may have been given this barcode since the order was written.
+        const item = await itemInCatalogue(code);
+        count = apply(draft => countScan(draft, item));
+      }
+      if ('line' in count) setScanned({lineId: count.line.id});
+      return {
+        outcome: count.result === 'counted' ? 'accepted' : 'refused',
+        message: wordsFor(count),
+      };
+    },
+    tap: (line: GoodsLine) => {
+      const count = apply(draft => countTap(draft, line));
+      if (count.result !== 'counted')
+        toast({message: wordsFor(count), tone: 'bad'});
+    },
+    type: (line: GoodsLine, units: Decimal) => {
+      apply(draft => countTyped(draft, line, units));
+    },
+  };
 }

@@ -11,23 +11,26 @@ import type {Action} from '../../components/action';
 import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
 import {editDraft, saveDraft} from '../../features/drafts/draftActions';
+import {useDraftReader} from '../../features/drafts/useDraft';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 
-export function useInspectionCommands(draft: Draft) {
+export function useInspectionCommands({id: draftId, type, inspection}: Draft) {
+  'use memo';
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const format = useFormat();
-  const mayPost = usePermissions().canPost(draft.type);
-  const draftId = draft.id;
+  const mayPost = usePermissions().canPost(type);
+  const readDraft = useDraftReader(draftId);
+  const started = inspection !== null;
 
-  const write = (inspection: Inspection | null) =>
-    dispatch(editDraft(draftId, current => ({...current, inspection})));
+  const write = (next: Inspection | null) =>
+    dispatch(editDraft(draftId, current => ({...current, inspection: next})));
 
   const handBack: Action = {
     label: t('inspection.handBack'),
@@ -51,13 +54,14 @@ export function useInspectionCommands(draft: Draft) {
   };
 
   async function finish() {
-    const inspection = finishInspection(draft);
-    if (!inspection) return;
-    write(inspection);
+    const draft = readDraft();
+    const finished = draft && finishInspection(draft);
+    if (!finished) return;
+    write(finished);
     // The screen stays to show a failed save, with its Retry.
     if (!(await dispatch(saveDraft(draftId)))) return;
 
-    const {owed, total} = draftFigures({...draft, inspection});
+    const {owed, total} = draftFigures({...draft, inspection: finished});
     toast(
       ZERO.gt(owed)
         ? {
@@ -71,11 +75,9 @@ export function useInspectionCommands(draft: Draft) {
   }
 
   return {
-    setMode: (mode: InspectionMode) => write(withMode(draft.inspection, mode)),
+    setMode: (mode: InspectionMode) =>
+      write(withMode(readDraft()?.inspection ?? null, mode)),
     finish,
-    menu: [
-      ...(mayPost ? [] : [handBack]),
-      ...(draft.inspection ? [restart] : []),
-    ],
+    menu: [...(mayPost ? [] : [handBack]), ...(started ? [restart] : [])],
   };
 }

@@ -199,4 +199,11 @@ test('the Stock tab pages through a long list, and narrows it to a warehouse or 
   await phone.tap('Low');
   await phone.see('Zinc buckets');
   await phone.seeNo('Tea');
+
+  // A narrowed list rests while it is covered, and catches up on return.
+  await phone.goTo('Products');
+  await shop.addProduct('Anvils', {minStock: '1'});
+  await phone.see('Anvils');
+  await phone.goTo('Stock');
+  await phone.control('group', 'Anvils').waitFor();
 });

@@ -1,6 +1,7 @@
 import {TEXT_LIMITS} from '@stockslip/core/api/fields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSteady} from '../hooks/useSteady';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {InputBox, type InputBoxProps} from './InputBox';
@@ -24,6 +25,10 @@ export function SearchField({
 }: Props) {
   'use memo';
   const {t} = useTranslation();
+  const filled = value !== '';
+  const clear = useSteady(() => onChangeText(''));
+  const scan = useSteady(() => onScan?.());
+  const scans = onScan !== undefined;
   return (
     <View className="flex-row items-center gap-2.5">
       <InputBox
@@ -36,14 +41,14 @@ export function SearchField({
         className="flex-1"
         leading={<Icon name="search-outline" tone="muted" />}
         trailing={
-          value !== '' && (
+          filled && (
             <View className="-mr-3">
               <IconButton
                 label={t('common.clear')}
                 icon="close-circle"
                 size={18}
                 tone="muted"
-                onPress={() => onChangeText('')}
+                onPress={clear}
               />
             </View>
           )
@@ -52,12 +57,12 @@ export function SearchField({
         onChangeText={onChangeText}
         {...input}
       />
-      {onScan && (
+      {scans && (
         <IconButton
           label={t('common.scan')}
           icon="barcode-outline"
           variant="primary"
-          onPress={onScan}
+          onPress={scan}
         />
       )}
     </View>

@@ -1,5 +1,6 @@
+import {NavigationContext} from '@react-navigation/native';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
 import {useCatalogue} from './useCatalogue';
@@ -22,10 +23,18 @@ function after<Data>(before: Answer<Data>, read: Read<Data>, fresh: Data) {
 /**
  * Runs a read now, and again when it or one of its topics changes. Reads never
  * queue up behind quick typing, and the last answer stays, marked `stale`,
- * until the next is in. Both arguments must keep their identity between renders.
+ * until the next is in. `topics` and `read` must keep their identity between renders.
+ *
+ * A `costly` read waits while its screen is covered, or a scan would queue behind it.
  */
-export function useLiveRead<Data>(topics: readonly Topic[], read: Read<Data>) {
+export function useLiveRead<Data>(
+  topics: readonly Topic[],
+  read: Read<Data>,
+  costly = false,
+) {
   const catalogue = useCatalogue();
+  const navigation = useContext(NavigationContext);
+  const screen = costly ? navigation : undefined;
   const [answer, setAnswer] = useState<Answer<Data>>({});
   const latest = useRef({catalogue, read});
 
@@ -44,8 +53,14 @@ export function useLiveRead<Data>(topics: readonly Topic[], read: Read<Data>) {
   useEffect(() => {
     latest.current = {catalogue, read};
     void refetch();
-    return catalogue.watch(topics, refetch);
-  }, [catalogue, topics, read, refetch]);
+    const stops = [
+      catalogue.watch(topics, () => {
+        if (screen?.isFocused() ?? true) void refetch();
+      }),
+      screen?.addListener('focus', refetch),
+    ];
+    return () => stops.forEach(stop => stop?.());
+  }, [catalogue, topics, read, refetch, screen]);
 
   /** Puts `next` in the place of `data`, unless a newer answer has come since. */
   const amend = useCallback(

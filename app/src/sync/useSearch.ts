@@ -28,11 +28,16 @@ function createWindow<Item extends Listed>(
 function useSearch<Item extends Listed>(
   topics: readonly Topic[],
   search: (slice: Slice) => Promise<Item[]>,
+  costly?: boolean,
 ) {
   const pull = usePull();
   const firstPull = useFirstPull();
   const shown = useMemo(() => createWindow(search), [search]);
-  const {data, error, stale, refetch, amend} = useLiveRead(topics, shown.read);
+  const {data, error, stale, refetch, amend} = useLiveRead(
+    topics,
+    shown.read,
+    costly,
+  );
   const refresh = () => pull().then(refetch);
   const undecided = data?.length === 0 && !firstPull.done;
 
@@ -40,8 +45,8 @@ function useSearch<Item extends Listed>(
     ref: useListTop<Item>(search),
     items: undecided ? undefined : data,
     error: undecided ? firstPull.error : error,
-    /** The items are still those of an earlier search. */
     stale,
+    skeleton: !firstPull.done,
     onRetry: refresh,
     onRefresh: refresh,
     onEndReached() {
@@ -60,6 +65,8 @@ export function useProductSearch({q, active, heldIn, low}: ProductFilter) {
       (slice: Slice) => searchProducts({q, active, heldIn, low}, slice),
       [searchProducts, q, active, heldIn, low],
     ),
+    // One that few products pass reads them all.
+    Boolean(q || heldIn || low),
   );
 }
 

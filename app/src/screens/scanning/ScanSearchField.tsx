@@ -23,6 +23,7 @@ interface Props {
 }
 
 export const ScanSearchField = memo(function ScanSearchField({
+  value,
   onChangeText,
   onScan,
   mode = 'once',
@@ -37,8 +38,7 @@ export const ScanSearchField = memo(function ScanSearchField({
 
   const continuous = mode === 'continuous';
   // Search results need the room more than the camera does.
-  const panelShown =
-    continuous && panelOpen && !heldClosed && field.value === '';
+  const panelShown = continuous && panelOpen && !heldClosed && value === '';
 
   function pressScanButton() {
     Keyboard.dismiss();
@@ -50,7 +50,12 @@ export const ScanSearchField = memo(function ScanSearchField({
 
   return (
     <View className="gap-3">
-      <SearchField {...field} {...keyboardScanner} onScan={pressScanButton} />
+      <SearchField
+        {...field}
+        {...keyboardScanner}
+        value={value}
+        onScan={pressScanButton}
+      />
       {panelShown && <CameraPanel onScan={onScan} />}
       <ScanSheet
         visible={sheetOpen}

@@ -2,8 +2,8 @@ import {useCallback, useRef} from 'react';
 import {useFeedback} from '../../components/feedback/context';
 import {useDevices} from '../../devices/useDevices';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useSteady} from '../../hooks/useSteady';
 import type {ScanHandler, ScanReply} from './scanReply';
-import {useSteady} from './useSteady';
 
 /** Handles scans one at a time and in order, with feedback for each and the reason for a refusal. */
 export function useScanQueue(onScan: ScanHandler) {

@@ -72,6 +72,22 @@ test('a product cannot change its unit under a post that moves it', async () => 
   expect(await changed).toMatchObject({fields: {unit: 'in_use'}});
 });
 
+test('a change of stock that is slow to commit keeps no other waiting, and the dashboard counts both', async () => {
+  const {till, buy, count, line, addProduct, report} = await openShop(server);
+  const {id: productId} = await addProduct('Rice', {costPrice: '300'});
+  await buy(line('1', '1'));
+  const other = await holdAccount(till);
+
+  const slow = buy(line('1', '20'), {paid: '20'});
+  await other.untilWaiting(1);
+  await count({productId, countedQty: '1'});
+  expect((await report('dashboard')).totals.stockValue).toBe('301.00');
+  await other.release();
+
+  await slow;
+  expect((await report('dashboard')).totals.stockValue).toBe('321.00');
+});
+
 test('a post that loses a deadlock is posted all the same, once', async () => {
   const {customer, till, post, fundsIn} = await openShop(server);
   const other = await holdAccount(till);

@@ -24,6 +24,10 @@ const figures: Record<string, [stored: string, rebuilt: string]> = {
     `select company_id, product_id || ' in ' || warehouse_id, value from stock`,
     `select company_id, product_id || ' in ' || warehouse_id, value from stock_entries`,
   ],
+  'total stock value': [
+    'select company_id, company_id, value from stock_value_shares',
+    'select company_id, company_id, value from stock_entries',
+  ],
   receivable: [
     'select company_id, id, receivable from partners',
     partnerSum('receivable'),

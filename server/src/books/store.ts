@@ -2,7 +2,7 @@ import type {BookChange} from '@stockslip/core/books/change';
 import type {AccountEntry, PartnerEntry} from '@stockslip/core/books/entries';
 import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
-import {sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
+import {isZero, sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {rowsPart, writeParts, type Part} from '../db/parts';
 import {statement, type Transaction} from '../db/transaction';
 import {
@@ -20,6 +20,13 @@ const storeHoldings = rowsPart(`
     qty = excluded.qty, value = excluded.value, idle_cost = excluded.idle_cost,
     low_cost = excluded.low_cost, high_cost = excluded.high_cost,
     updated_at = excluded.updated_at, changed = excluded.changed`);
+
+const moveStockValue = statement(`
+  insert into stock_value_shares (company_id, id, value)
+  values ($1, coalesce(
+    (select id from stock_value_shares where company_id = $1 limit 1 for no key update skip locked),
+    gen_random_uuid()), $2)
+  on conflict (company_id, id) do update set value = stock_value_shares.value + $2`);
 
 export const appendTo = (
   table: string,
@@ -101,12 +108,16 @@ export function storeChanges(
   const stockEntries = changes.flatMap(change => change.stockEntries);
   const accountEntries = changes.flatMap(change => change.accountEntries);
   const partnerEntries = changes.flatMap(change => change.partnerEntries);
+  const valueChange = sum(stockEntries, entry => entry.value);
   const partners = partnerChanges(partnerEntries);
   return Promise.all([
     writeParts(tx, companyId, [
       alongside,
       storeHoldings(holdings, now.toISOString()),
       appendStock(stockEntries),
+      isZero(valueChange)
+        ? undefined
+        : {sql: moveStockValue, values: [valueChange.toFixed()]},
       appendAccounts(accountEntries),
       appendPartners(partnerEntries),
       movePartners([...partners.values()], [...partners.keys()]),

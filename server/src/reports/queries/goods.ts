@@ -13,6 +13,7 @@ import {
   type QueryOf,
   type ReportQuery,
   type Scope,
+  type Sql,
 } from '../query';
 
 const byEntry = {
@@ -93,8 +94,8 @@ export const countDifferences = (scope: Scope): ReportQuery => ({
     having sum(qty) <> 0`,
 });
 
-/** The tables that add up to the stock at the end of the range, from the nearer end of the books: their start, or what is held now. */
-async function heldAtEnd(scope: Scope, db: Db) {
+/** Whether the stock at the end of the range is quicker to sum from the start of the books than back from now. */
+async function endsEarly(scope: Scope, db: Db) {
   const {isEarly} = await db
     .selectFrom('documents')
     .select(
@@ -104,28 +105,28 @@ async function heldAtEnd(scope: Scope, db: Db) {
     )
     .where('companyId', '=', scope.companyId)
     .executeTakeFirstOrThrow();
-  const own = matching(scope, byEntry);
-  return isEarly
-    ? [
-        sql`select warehouse_id, product_id, qty, value from stock_entries where ${own} and date <= ${scope.to}`,
-      ]
-    : [
-        sql`select warehouse_id, product_id, qty, value from stock where ${own}`,
-        sql`select warehouse_id, product_id, -qty as qty, -value as value from stock_entries where ${own} and date > ${scope.to}`,
-      ];
+  return isEarly;
 }
 
+/** The whole company's. */
 export async function stockValueAtEnd(scope: Scope, db: Db) {
-  const sums = (await heldAtEnd(scope, db)).map(
-    held => sql`(select coalesce(sum(value), 0) from (${held}) held)`,
-  );
-  return sql.join(sums, sql` + `);
+  const valueIn = (table: string, chosen: Sql) =>
+    sql`(select coalesce(sum(value), 0) from ${sql.table(table)} where company_id = ${scope.companyId} and ${chosen})`;
+  return (await endsEarly(scope, db))
+    ? valueIn('stock_entries', sql`date <= ${scope.to}`)
+    : sql`${valueIn('stock_value_shares', sql`true`)} - ${valueIn('stock_entries', sql`date > ${scope.to}`)}`;
 }
 
 export const stockBy =
   (subject: 'warehouse_id' | 'product_id'): QueryOf =>
   async (scope, db) => {
-    const held = sql.join(await heldAtEnd(scope, db), sql` union all `);
+    const own = matching(scope, byEntry);
+    const held = (await endsEarly(scope, db))
+      ? sql`select warehouse_id, product_id, qty, value from stock_entries where ${own} and date <= ${scope.to}`
+      : sql`
+        select warehouse_id, product_id, qty, value from stock where ${own}
+        union all
+        select warehouse_id, product_id, -qty, -value from stock_entries where ${own} and date > ${scope.to}`;
     // With a group for nearly every row, sorting is quicker than the hash table that the planner would choose.
     const order = subject === 'product_id' ? sql`order by product_id` : sql``;
     return {

@@ -72,9 +72,9 @@ export async function setOpeningStock(
   openings: readonly OpeningStock[],
 ) {
   const productIds = distinctIds(openings.map(opening => opening.productId));
-  const [occasion, [holdings]] = await Promise.all([
+  const [occasion, {holdings}] = await Promise.all([
     lockBooks(tx, occasionOf(caller, now), {productIds}),
-    readParts(tx, caller.companyId, [holdingsOf(productIds)]),
+    readParts(tx, caller.companyId, {holdings: holdingsOf(productIds)}),
   ]);
   const readStock = historyReader(tx, caller.companyId, holdings);
   const stock = await readStock(productIds, OPENING_DAY);

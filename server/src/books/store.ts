@@ -96,6 +96,7 @@ const accountChanges = (entries: AccountEntry[]) =>
 /**
  * Appends the changes' entries and moves the balances with them, in one round
  * trip. Accounts come last and in order of id, since every sale waits on them.
+ * No two changes may have a product in common.
  */
 export function storeChanges(
   tx: Transaction,

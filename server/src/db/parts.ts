@@ -5,7 +5,7 @@ import {
   type Value,
 } from './transaction';
 
-/** SQL that can share a statement with others, each of which costs more to send than a look-up by key does to run. */
+/** SQL that can share a statement with more, since a statement costs more to send than a look-up by key does to run. */
 export interface Part<Row = never> {
   sql: Statement<Row>;
   /** From `$2` on. `$1` is the company. */
@@ -32,29 +32,44 @@ export function rowsPart(text: string) {
 export const forEachId = (query: string) =>
   `select found.* from unnest($2::uuid[]) as wanted(id), lateral (${query} offset 0) found`;
 
-const joined = new Map<string, Statement<unknown>>();
-
-function runJoined<Row>(
-  tx: Transaction,
-  companyId: string,
-  parts: Part<unknown>[],
-  join: (texts: string[]) => string,
-) {
-  const key = parts.map(({sql}) => sql.name).join();
-  if (!joined.has(key)) {
-    let taken = 0;
-    const texts = parts.map(({sql, values}) => {
-      const text = sql.text.replace(/\$(\d+)/g, (_, at) =>
-        at === '1' ? '$1' : `$${Number(at) + taken}`,
-      );
-      taken += values.length;
-      return text;
-    });
-    joined.set(key, statement(join(texts)));
-  }
-  const values = [companyId, ...parts.flatMap(({values}) => values)];
-  return tx.one(joined.get(key) as Statement<Row>, values);
+/** Numbers each part's values on from those of the part before it. */
+function renumbered(parts: Part<unknown>[]) {
+  let taken = 0;
+  return parts.map(({sql, values}) => {
+    const text = sql.text.replace(/\$(\d+)/g, (_, at) =>
+      at === '1' ? '$1' : `$${Number(at) + taken}`,
+    );
+    taken += values.length;
+    return text;
+  });
 }
+
+/** Runs whichever parts are there as the statement that `join` makes of them. */
+function joinedBy<Row>(join: (texts: string[]) => string) {
+  const made = new Map<string, Statement<Row>>();
+  return (
+    tx: Transaction,
+    companyId: string,
+    given: (Part<unknown> | undefined)[],
+  ) => {
+    const parts = given.filter(one => one !== undefined);
+    if (parts.length === 0) return undefined;
+    const key = parts.map(({sql}) => sql.name).join();
+    const joined = made.get(key) ?? statement<Row>(join(renumbered(parts)));
+    made.set(key, joined);
+    return tx.one(joined, [companyId, ...parts.flatMap(({values}) => values)]);
+  };
+}
+
+/** Several writes, by one statement and so in no particular order. */
+export const writeParts = joinedBy(
+  texts => `with ${texts.map((text, at) => `part${at} as (${text})`)} select`,
+);
+
+const selectParts = joinedBy<{lists: unknown[][]}>(
+  texts =>
+    `select json_build_array(${texts.map(text => `array(select found from (${text}) found)`)}) as lists`,
+);
 
 type Found<Parts> = {
   [Name in keyof Parts]: NonNullable<Parts[Name]> extends Part<infer Row>
@@ -64,30 +79,10 @@ type Found<Parts> = {
 
 /** The rows of several queries, by one statement. */
 export async function readParts<
-  const Parts extends readonly (Part<unknown> | undefined)[],
+  Parts extends Record<string, Part<unknown> | undefined>,
 >(tx: Transaction, companyId: string, parts: Parts) {
-  const {found} = await runJoined<{found: unknown[][]}>(
-    tx,
-    companyId,
-    parts.filter(one => one !== undefined),
-    texts =>
-      `select json_build_array(${texts.map(text => `array(select found from (${text}) found)`)}) as found`,
-  );
-  return parts.map(one => (one ? found.shift() : [])) as Found<Parts>;
-}
-
-/** Several writes, by one statement and so in no particular order. */
-export function writeParts(
-  tx: Transaction,
-  companyId: string,
-  parts: (Part | undefined)[],
-) {
-  const writes = parts.filter(one => one !== undefined);
-  if (writes.length === 0) return undefined;
-  return runJoined(
-    tx,
-    companyId,
-    writes,
-    texts => `with ${texts.map((text, at) => `part${at} as (${text})`)} select`,
-  );
+  const row = await selectParts(tx, companyId, Object.values(parts));
+  const found: Record<string, unknown> = {};
+  for (const name in parts) found[name] = parts[name] ? row?.lists.shift() : [];
+  return found as Found<Parts>;
 }

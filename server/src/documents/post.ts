@@ -13,7 +13,7 @@ import {
 import {signedOut} from '../auth/caller';
 import {distinctIds, lockSubjects, occasionOf} from '../books/lock';
 import type {Transaction} from '../db/transaction';
-import type {Group} from './groups';
+import type {Group} from './queue';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {storeDocuments} from './store';

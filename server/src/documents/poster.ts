@@ -4,7 +4,7 @@ import {distinctIds} from '../books/lock';
 import type {Clock} from '../clock';
 import {isDatabaseAway} from '../db/errors';
 import {transaction} from '../db/transaction';
-import {inGroups, type Group} from './groups';
+import {inGroups, type Group} from './queue';
 import {postDocuments, type Post, type Posted} from './post';
 
 /**

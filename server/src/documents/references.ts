@@ -11,6 +11,7 @@ import type {Transaction} from '../db/transaction';
 
 type Row<Kind extends keyof RecordFacts> = RecordFacts[Kind] & {id: string};
 
+/** For a short list, which is quick by any plan. */
 const ofFew = (table: string, fields: string) =>
   `select id, ${fields} from ${table} where company_id = $1 and id = any($2)`;
 
@@ -88,45 +89,33 @@ export async function readReferences(
   ids: ReturnType<typeof idsIn>,
   sessionIds: string[] = [],
 ) {
-  const [
-    products,
-    partners,
-    warehouses,
-    accounts,
-    categories,
-    staff,
-    memberCards,
-    documents,
-    [config],
-    holdings,
-    sessions,
-  ] = await readParts(tx, companyId, [
-    byId.products(ids.productIds),
-    byId.partners(ids.partnerIds),
-    byId.warehouses(ids.warehouseIds),
-    byId.accounts(ids.accountIds),
-    byId.categories(ids.categoryIds),
-    byId.staff(ids.staffIds),
-    byId.memberCards(ids.cardIds),
-    byId.documents(ids.documentIds),
-    configsOf([type]),
-    holdingsOf(ids.productIds),
-    sessionsById(sessionIds),
-  ]);
+  const found = await readParts(tx, companyId, {
+    products: byId.products(ids.productIds),
+    partners: byId.partners(ids.partnerIds),
+    warehouses: byId.warehouses(ids.warehouseIds),
+    accounts: byId.accounts(ids.accountIds),
+    categories: byId.categories(ids.categoryIds),
+    staff: byId.staff(ids.staffIds),
+    memberCards: byId.memberCards(ids.cardIds),
+    stored: byId.documents(ids.documentIds),
+    configs: configsOf([type]),
+    holdings: holdingsOf(ids.productIds),
+    sessions: sessionsById(sessionIds),
+  });
   const records: Records = {
-    products: keyed(products),
-    partners: keyed(partners),
-    warehouses: keyed(warehouses),
-    accounts: keyed(accounts),
-    categories: keyed(categories),
-    staff: keyed(staff),
-    memberCards: keyed(memberCards),
+    products: keyed(found.products),
+    partners: keyed(found.partners),
+    warehouses: keyed(found.warehouses),
+    accounts: keyed(found.accounts),
+    categories: keyed(found.categories),
+    staff: keyed(found.staff),
+    memberCards: keyed(found.memberCards),
   };
   return {
     records,
-    config: config ?? defaultEntryConfig(type),
-    stored: keyed(documents),
-    sessions: keyed(sessions.map(toSession)),
-    readStock: historyReader(tx, companyId, holdings),
+    config: found.configs[0] ?? defaultEntryConfig(type),
+    stored: keyed(found.stored),
+    sessions: keyed(found.sessions.map(toSession)),
+    readStock: historyReader(tx, companyId, found.holdings),
   };
 }

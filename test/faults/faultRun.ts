@@ -5,16 +5,18 @@ import {createDatabase, queryOnce} from '../support/database';
 import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
 import {createCast, withIds} from '../support/stories/cast';
-import {dayByDay, storyOf} from '../support/stories/story';
+import {dayByDay, inARush, storyOf} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';
 
-const CLIENTS = 8;
+const USUAL = {pace: dayByDay, clients: 8};
+/** It takes many clients to make queues, and so groups, on two servers. */
+const RUSH = {pace: inARush, clients: 40};
 const STEPS_PER_COMPANY = 1000;
 
 /** Clients race through one story. Gives the number and status that each document was confirmed with. */
-async function trade(story, ids, send, onDocument) {
+async function trade(story, ids, clients, send, onDocument) {
   const confirmed = new Map();
 
   async function take(step) {
@@ -43,7 +45,7 @@ async function trade(story, ids, send, onDocument) {
 
   const steps = story.steps.values();
   await Promise.all(
-    Array.from({length: CLIENTS}, async () => {
+    Array.from({length: clients}, async () => {
       for (const step of steps) await take(step);
     }),
   );
@@ -75,11 +77,12 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     return (restarted = restarted.then(() => dice.one(nodes).killAndRestart()));
   }
 
-  while (counts.documents < documents) {
+  for (let turn = 0; counts.documents < documents; turn++) {
+    const {pace, clients} = turn % 4 === 1 ? RUSH : USUAL;
     const story = storyOf(
       storyDice.below(2 ** 31),
       Math.min(STEPS_PER_COMPANY, documents / 2),
-      dayByDay,
+      pace,
     );
     if (storyDice.chance(0.5)) story.allowNegative = [];
     const {owner, company} = await newCompany(steadyServer);
@@ -87,6 +90,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     const confirmed = await trade(
       story,
       ids,
+      clients,
       (...call) => network(owner.tokens, ...call),
       onDocument,
     ).finally(() => restarted);
@@ -109,7 +113,11 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     'select deadlocks from pg_stat_database where datname = current_database()',
   );
   assert.equal(deadlocks, '0', 'expected no deadlock');
-  return counts;
+  const [{grouped}] = await queryOnce(
+    databaseUrl,
+    'select count(*) - count(distinct xmin::text) as grouped from documents',
+  );
+  return {...counts, 'posts that joined a group': Number(grouped)};
 }
 
 /**

@@ -214,16 +214,28 @@ const TYPES = [
   'sale_return',
 ] as DocumentType[];
 
-/** How many days after the first a step is dated. */
-type Calendar = (choose: Choose, index: number) => number;
+interface Pace {
+  types: DocumentType[];
+  /** How many days after the first a step is dated. */
+  dayOf(choose: Choose, index: number): number;
+}
 
-const inNoOrder: Calendar = choose => choose.below(DAYS);
+const inNoOrder: Pace = {types: TYPES, dayOf: choose => choose.below(DAYS)};
 
 /** Five steps a day, a quarter of them back-dated, so that replays stay short however long the story. */
-export const dayByDay: Calendar = (choose, index) =>
-  Math.floor(index / 5) - (choose.below(4) ? 0 : 1 + choose.below(5));
+export const dayByDay: Pace = {
+  types: TYPES,
+  dayOf: (choose, index) =>
+    Math.floor(index / 5) - (choose.below(4) ? 0 : 1 + choose.below(5)),
+};
 
-function toSteps(choices: number[][], calendar: Calendar) {
+/** Mostly sales of one date, which a server posts in groups. */
+export const inARush: Pace = {
+  types: ['purchase', 'sale', 'sale', 'sale'],
+  dayOf: (_, index) => Math.floor(index / 100),
+};
+
+function toSteps(choices: number[][], {types, dayOf}: Pace) {
   const documents: DocumentRequest[] = [];
   return choices.map(chooser).map((choose, index): Step => {
     const roll = choose.below(100);
@@ -231,11 +243,11 @@ function toSteps(choices: number[][], calendar: Calendar) {
       return {void: choose.one(...documents.slice(-100)).id};
     if (roll >= 96)
       return {close: choose.one(null, shiftDay(FIRST_DAY, choose.below(3)))};
-    const type = choose.one(...TYPES);
+    const type = choose.one(...types);
     const post = {
       id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
       type,
-      date: shiftDay(FIRST_DAY, calendar(choose, index)),
+      date: shiftDay(FIRST_DAY, dayOf(choose, index)),
       ...bodies[type](choose, documents.slice(-40)),
     };
     documents.push(post);
@@ -246,12 +258,8 @@ function toSteps(choices: number[][], calendar: Calendar) {
 const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
-/** All 11 types, with voids and closings. Some steps will be refused. */
-export function storyOf(
-  seed: number,
-  length: number,
-  calendar = inNoOrder,
-): Story {
+/** Documents, with voids and closings. Some steps will be refused. */
+export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
   const stories = fc.record({
     allowNegative: fc.subarray<DocumentType>([
       'sale',
@@ -260,7 +268,7 @@ export function storyOf(
       'purchase_return',
     ]),
     steps: exactly(length, exactly(41, fc.noBias(fc.nat(999_999_999)))).map(
-      choices => toSteps(choices, calendar),
+      choices => toSteps(choices, pace),
     ),
   });
   return fc.sample(stories, {seed, numRuns: 1})[0]!;

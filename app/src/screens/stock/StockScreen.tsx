@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipChoice} from '../../components/ChipChoice';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
@@ -13,9 +12,7 @@ import {CopyAge} from '../records/CopyAge';
 import {NoMatches} from '../records/NoMatches';
 import {SyncProgress} from '../records/SyncProgress';
 import {StockCard} from './StockCard';
-
-const ALL = 'all';
-const LOW = 'low';
+import {ALL, LOW, StockChips} from './StockChips';
 
 export function StockScreen() {
   'use memo';
@@ -25,23 +22,15 @@ export function StockScreen() {
   /** Null once the user has closed a card. Until they touch one, a lone result is open. */
   const [chosenId, setChosenId] = useState<string | null>();
 
-  const warehouses = useWarehouses().filter(({active}) => active);
-  const heldIn = warehouses.find(({id}) => id === chip)?.id;
+  const heldIn = useWarehouses().find(
+    ({id, active}) => active && id === chip,
+  )?.id;
   const low = chip === LOW;
   const search = useProductSearch({q, heldIn, low});
   const noProducts = useRecordCounts().data?.products === 0;
 
   const loneId = search.items?.length === 1 ? search.items[0]?.id : null;
   const expandedId = chosenId === undefined ? loneId : chosenId;
-
-  const chips = [
-    {value: ALL, label: t('common.all')},
-    ...(warehouses.length > 1 ? warehouses : []).map(({id, name}) => ({
-      value: id,
-      label: name,
-    })),
-    {value: LOW, label: t('stock.low')},
-  ];
 
   function empty() {
     if (noProducts) return <NoProducts />;
@@ -81,9 +70,7 @@ export function StockScreen() {
               }}
             />
             {!noProducts && (
-              <ChipChoice
-                label={t('lists.show')}
-                options={chips}
+              <StockChips
                 value={heldIn ?? (low ? LOW : ALL)}
                 onChange={setChip}
               />

@@ -50,7 +50,11 @@ export function GoodsEditor({onSearching}: Props) {
   return (
     <View className="flex-1">
       <View className="z-10 -mb-3 gap-3 bg-canvas px-4 pb-2 pt-4">
-        {headerPinned && !query && <DraftHeader />}
+        {headerPinned && (
+          <View className="gap-3" style={{display: query ? 'none' : 'flex'}}>
+            <DraftHeader />
+          </View>
+        )}
         <ScanSearchField
           mode="continuous"
           // Lines that are already there need the room more than the camera does.

@@ -14,7 +14,7 @@ import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
 import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
-import {PlaceSheet} from './PlaceSheet';
+import {PlaceChip} from './PlaceChip';
 
 const BEHIND_MORE = [
   ['salespersonId', 'salesperson'],
@@ -35,27 +35,18 @@ export function HeaderChips() {
   const {t} = useTranslation();
   const {draft, edit} = useEditor();
   const objection = useFieldObjection();
-  const [sheet, setSheet] = useState<'place' | 'more'>();
-  const closeSheet = () => setSheet(undefined);
-  const openMore = () => setSheet('more');
-
+  const [moreOpen, setMoreOpen] = useState(false);
   const place = placeOnChip(draft.type);
-  const placeLabel = t(`editor.fields.${place ?? 'account'}`);
-  const placeName = (place && draft[place]?.name) ?? t('common.choose');
+  const chosen = place === 'warehouse' ? draft.warehouse : draft.account;
 
   return (
     <View className="gap-1.5">
       <ChipRow>
         {place && (
-          <Chip
-            label={placeName}
-            accessibleName={t('editor.labelled', {
-              label: placeLabel,
-              value: placeName,
-            })}
-            icon={place === 'warehouse' ? 'business-outline' : 'wallet-outline'}
+          <PlaceChip
+            place={place}
+            chosen={chosen}
             invalid={Boolean(objection(`${place}Id`))}
-            onPress={() => setSheet('place')}
           />
         )}
         <DateChip date={draft.date} invalid={Boolean(objection('date'))} />
@@ -71,12 +62,15 @@ export function HeaderChips() {
           label={t('common.more')}
           trailingIcon="chevron-down"
           invalid={BEHIND_MORE.some(([field]) => objection(field))}
-          onPress={openMore}
+          onPress={() => setMoreOpen(true)}
         />
       </ChipRow>
 
       {place && (
-        <Problem label={placeLabel} message={objection(`${place}Id`)} />
+        <Problem
+          label={t(`editor.fields.${place}`)}
+          message={objection(`${place}Id`)}
+        />
       )}
       <Problem label={t('editor.fields.date')} message={objection('date')} />
       {BEHIND_MORE.map(([field, name]) => (
@@ -87,10 +81,7 @@ export function HeaderChips() {
         />
       ))}
 
-      {sheet === 'more' && <MoreSheet onClose={closeSheet} />}
-      {sheet === 'place' && place && (
-        <PlaceSheet place={place} title={placeLabel} onClose={closeSheet} />
-      )}
+      {moreOpen && <MoreSheet onClose={() => setMoreOpen(false)} />}
     </View>
   );
 }

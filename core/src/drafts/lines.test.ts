@@ -102,6 +102,19 @@ describe('prices', () => {
     );
   });
 
+  test.each([
+    ['sale', 'last', {retailPrice: '0.00'}, '1.8000'],
+    ['sale', 'wholesale', {wholesalePrice: '0.00'}, '2.1000'],
+    ['purchase', 'last', {costPrice: '0.0000'}, '0.0000'],
+  ])(
+    'a %s by the %s price of a product with %o starts at %s',
+    (type, source, lacking, price) => {
+      const product = {...milk, ...lacking};
+      const draft = withProduct(draftOf(type), product, {pricing: {source}});
+      expect(column(draft, 'price')).toEqual([price]);
+    },
+  );
+
   test('last prices come and go with the partner, but never over a typed price', () => {
     const typed = retype(both, 1, {price: '7.5'});
     const theirs = reprice(setPartner(typed, cafe), lastPrices);

@@ -1,7 +1,7 @@
 import type {LastPrice} from '../api/documents';
 import type {EntryConfig, Pack, Product} from '../api/records';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, fixed} from '../numbers/decimal';
+import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import {packPrice, type PriceField} from '../records/packs';
 import type {Draft, GoodsLine} from './draft';
 
@@ -19,10 +19,12 @@ export const indexLastPrices = (prices: readonly LastPrice[]): LastPrices =>
 export const isPriced = (type: DocumentType) =>
   documentTypes[type].line === 'priced';
 
-function priceField(type: DocumentType, {source}: Pricing): PriceField {
-  if (source === 'wholesale') return 'wholesalePrice';
-  const buying = documentTypes[type].side === 'payable';
-  return source === 'last' && buying ? 'costPrice' : 'retailPrice';
+/** Where a price is looked for, in order. A product with only one selling price is sold at it. */
+function priceFields(type: DocumentType, {source}: Pricing): PriceField[] {
+  const chosen = source === 'wholesale' ? 'wholesalePrice' : 'retailPrice';
+  if (documentTypes[type].side === 'payable')
+    return [source === 'last' ? 'costPrice' : chosen];
+  return [chosen, chosen === 'retailPrice' ? 'wholesalePrice' : 'retailPrice'];
 }
 
 /** The same rate for a unit of another size. */
@@ -48,7 +50,10 @@ export function suggestedPrice(
   pricing: Pricing,
 ): Pick<GoodsLine, 'price' | 'listPrice'> {
   if (!isPriced(type)) return {price: '0', listPrice: null};
-  const listPrice = packPrice(product, pack, priceField(type, pricing));
+  const listPrice =
+    priceFields(type, pricing)
+      .map(field => packPrice(product, pack, field))
+      .find(price => !isZero(price)) ?? fixed(ZERO, 'price');
   const last = lastPriceOf(product.id, pack.factor, pricing.lastPrices);
   return {price: last ?? listPrice, listPrice};
 }

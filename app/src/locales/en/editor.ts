@@ -183,7 +183,8 @@ export const editor = {
   },
 
   objections: {
-    short: 'Not enough stock: {{qty}} available.',
+    short:
+      'Not enough stock: {{qty}} available. If there is more, post a purchase or a count first.',
     bookChanged: 'Stock has moved. The books now show {{qty}}.',
     overReturn: 'At most {{qty}} can be returned, at up to {{price}} each.',
     nothingReturnable:

@@ -196,7 +196,8 @@ export const editor: Translation<typeof source> = {
   },
 
   objections: {
-    short: 'Faltan existencias. Disponible: {{qty}}.',
+    short:
+      'Faltan existencias. Disponible: {{qty}}. Si hay más, hace falta antes una compra o un recuento.',
     bookChanged: 'Hubo movimientos. Ahora constan {{qty}}.',
     overReturn:
       'Se pueden devolver hasta {{qty}}, a un máximo de {{price}} por unidad.',

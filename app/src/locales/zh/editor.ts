@@ -166,7 +166,7 @@ export const editor: Translation<typeof source> = {
   },
 
   objections: {
-    short: '库存不足，可用 {{qty}}。',
+    short: '库存不足，可用 {{qty}}。如实际有货，请先过账采购单或盘点单。',
     bookChanged: '库存已变动，现在账面为 {{qty}}。',
     overReturn: '最多可退 {{qty}}，单价不超过 {{price}}。',
     nothingReturnable: '原单中此商品已没有可退数量。',

@@ -1,6 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {openDocument} from '../support/documentScreens';
+import {editorOn} from '../support/editor';
 import {printedSlips, withPrinter} from '../support/paper';
 import {openShop} from '../support/shop';
 
@@ -22,6 +23,26 @@ async function openPreview(options, document = sale) {
 }
 
 const sentFromPhone = phone => phone.panel('Sent from the phone').textContent();
+
+test('a product’s spec follows it from the editor to the paper', async () => {
+  const own = await openShop(server);
+  const {id: productId} = await own.addProduct('Pencil', {
+    spec: '2B',
+    retailPrice: '0.80',
+  });
+  await own.buy(own.line('10', '0.30', {productId}));
+  const phone = await openPhone(own.owner, {storage: withPrinter()});
+  const editor = editorOn(phone);
+
+  await editor.start('sale');
+  await editor.addProduct('Pencil');
+  expect(await editor.line('Pencil').innerText()).toContain('2B');
+  await editor.post();
+  await phone.tap('Print');
+
+  const [slip] = await printedSlips(phone, 1);
+  expect(slip).toContain('Pencil (2B)\n 1 each x 0.80');
+});
 
 test('each obstacle has its way out, and none touches the document', async () => {
   const phone = await openPreview();

@@ -199,6 +199,7 @@ export const sampleDraft = (lineCount, changes = {}) => ({
     code: `P-${index}`,
     name: `${['Arabica beans', 'Crème fraîche', '茉莉花茶'][index % 3]} ${index + 1}`,
     unit: 'bag',
+    spec: null,
     baseUnit: 'bag',
     factor: '1',
     barcodes: [{barcode: String(4006381333931 + index * 7919), factor: '1'}],

@@ -37,6 +37,7 @@ function composeLine(
     accountId,
     code: product?.code ?? null,
     name: named?.name ?? '',
+    spec: product?.spec ?? null,
     unit: line.unit ?? product?.unit ?? null,
     factor: factor ? fixed(factor, 'qty') : null,
     qty,

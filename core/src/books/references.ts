@@ -11,7 +11,10 @@ interface Named {
 }
 
 export type ProductFacts = Required<
-  Pick<Product, 'code' | 'name' | 'unit' | 'costPrice' | 'packs' | 'active'>
+  Pick<
+    Product,
+    'code' | 'name' | 'spec' | 'unit' | 'costPrice' | 'packs' | 'active'
+  >
 >;
 
 export interface RecordFacts {

@@ -11,6 +11,7 @@ const documentLine = z.object({
   code: maybe,
   /** The product's name, or else the category's, or else the account's, when it was posted. */
   name: text,
+  spec: maybe,
   unit: maybe,
   factor: maybe,
   /** On a count, the difference from the books in the product's own unit, on its first line. */

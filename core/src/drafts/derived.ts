@@ -43,6 +43,7 @@ function goodsLine(
     productId,
     code,
     name,
+    spec: product?.spec ?? null,
     unit,
     baseUnit: product?.unit ?? unit,
     factor,

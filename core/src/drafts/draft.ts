@@ -21,6 +21,7 @@ const goodsLine = z.object({
   productId: text,
   code: text,
   name: text,
+  spec: text.nullable().default(null),
   unit: text,
   /** The product's own unit, of which `unit` holds `factor`. */
   baseUnit: text,

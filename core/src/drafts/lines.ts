@@ -36,6 +36,7 @@ export function productLine({
     productId: product.id,
     code: product.code,
     name: product.name,
+    spec: product.spec,
     unit: pack.unit,
     baseUnit: product.unit,
     factor: pack.factor,

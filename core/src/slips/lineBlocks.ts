@@ -6,7 +6,11 @@ import {slipLabels} from './labels';
 
 type Writer = (lines: SlipLine[], wording: Wording) => Block[];
 
-const nameRow = ({name}: SlipLine) => row(name, '');
+/** Many shops tell their products apart by the spec alone. */
+export const nameWithSpec = ({name, spec}: Pick<SlipLine, 'name' | 'spec'>) =>
+  spec ? `${name} (${spec})` : name;
+
+const nameRow = (line: SlipLine) => row(nameWithSpec(line), '');
 
 /** "5 bag", or for a pack "2 case of 24". */
 export function quantityText(
@@ -49,7 +53,7 @@ const priced: Writer = (lines, wording) =>
 
 // A transfer's slip travels with the goods, so it leaves their cost out.
 const moved: Writer = (lines, wording) =>
-  lines.map(line => row(line.name, quantityText(line, wording)));
+  lines.map(line => row(nameWithSpec(line), quantityText(line, wording)));
 
 const counted: Writer = (lines, wording) => {
   const labels = slipLabels[wording.language];

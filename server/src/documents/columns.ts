@@ -47,6 +47,7 @@ export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
   accountId: 'uuid',
   code: 'text',
   name: 'text',
+  spec: 'text',
   unit: 'text',
   factor: 'numeric',
   qty: 'numeric',

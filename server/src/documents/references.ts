@@ -24,7 +24,7 @@ const byId = {
   products: part<Row<'products'>>(
     ofMany(
       'products',
-      'active, code, name, unit, packs, cost_price::text as "costPrice"',
+      'active, code, name, spec, unit, packs, cost_price::text as "costPrice"',
     ),
   ),
   partners: part<Row<'partners'>>(

@@ -137,7 +137,7 @@ test('a document keeps its names and balances', async () => {
   });
   await owner.updateProduct({
     params: {id: shop.product.id},
-    body: {name: 'Green tea', code: 'GT'},
+    body: {name: 'Green tea', code: 'GT', spec: 'Loose'},
   });
   await owner.updatePartner({
     params: {id: shop.customer.id},

@@ -15,10 +15,15 @@ test('drafts stored by version 1 open whole, and send the requests that they sen
   expect(drafts.map(requestOf)).toEqual(version1.requests);
 });
 
-test('the longest count, with 60-character names and two barcodes each, fits the 2 MB that Android reads back', async () => {
+test('the longest count, with 60-character names, 30-character specs and two barcodes each, fits the 2 MB that Android reads back', async () => {
   const holdings = Array.from({length: MOST_LINES}, (_, index) => ({
     lineId: String(index).padStart(10, '0'),
-    product: {...milk, id: idOf(index), name: 'n'.repeat(60)},
+    product: {
+      ...milk,
+      id: idOf(index),
+      name: 'n'.repeat(60),
+      spec: 's'.repeat(30),
+    },
     onHand: '1250.000',
   }));
   const draft = fillCount(draftOf('count'), holdings, 'books');

@@ -4,7 +4,11 @@ import {
   type DocumentType,
 } from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
-import {differenceText, quantityText} from '@stockslip/core/slips/lineBlocks';
+import {
+  differenceText,
+  nameWithSpec,
+  quantityText,
+} from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../hooks/useFormat';
@@ -57,7 +61,7 @@ export function LineRow({
 
   return (
     <ListRow
-      title={line.name || t(`common.documentTypes.${type}`)}
+      title={nameWithSpec(line) || t(`common.documentTypes.${type}`)}
       {...figures()}
       onPress={
         productId

@@ -12,6 +12,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
+import {joinNotes} from '../records/joinNotes';
 import {useUnitsText} from './useUnitsText';
 
 const looks = {
@@ -81,7 +82,7 @@ export const InspectionLine = memo(function InspectionLine({
           <View className="flex-1">
             <Text variant="strong">{name}</Text>
             <Text variant="caption" tone={tone}>
-              {note}
+              {joinNotes(line.spec, note)}
             </Text>
           </View>
         </Tap>

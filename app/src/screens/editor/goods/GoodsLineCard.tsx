@@ -60,6 +60,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const unpriced = priced && isZero(line.price);
 
   const terms = joinNotes(
+    line.spec,
     priced
       ? t('editor.pricePer', {price: format.price(line.price), unit: line.unit})
       : line.unit,

@@ -29,8 +29,21 @@ const WHOLE_DIGITS: Record<FigureKind, number> = {
   value: 14,
 };
 
-export const dec = (source: DecimalSource): Decimal =>
-  typeof source === 'string' ? new Exact(source) : source;
+// A sale reads each of its few short figures many times, and a decimal is never changed.
+const SHORT_FIGURE = 8;
+const MOST_REMEMBERED = 500;
+const remembered = new Map<string, Decimal>();
+
+export function dec(source: DecimalSource): Decimal {
+  if (typeof source !== 'string') return source;
+  if (source.length > SHORT_FIGURE) return new Exact(source);
+  let figure = remembered.get(source);
+  if (!figure) {
+    if (remembered.size === MOST_REMEMBERED) remembered.clear();
+    remembered.set(source, (figure = new Exact(source)));
+  }
+  return figure;
+}
 
 export const ZERO = dec('0');
 export const ONE = dec('1');

@@ -39,10 +39,14 @@ export async function run<Row>(
   return rows as Row[];
 }
 
-/** What is sent in one turn leaves in one packet: a write to the socket costs more than most statements do. */
-function batching(client: pg.PoolClient) {
+/**
+ * On a busy server, what is sent in one turn leaves in one packet, since a write to the socket
+ * costs more than most statements do. On an idle one PostgreSQL may as well start at once.
+ */
+function batching(pool: pg.Pool, client: pg.PoolClient) {
   const {stream} = client.connection;
-  if (!stream.writableCorked) {
+  const isBusy = pool.totalCount - pool.idleCount > 1;
+  if (isBusy && !stream.writableCorked) {
     stream.cork();
     process.nextTick(() => stream.uncork());
   }
@@ -54,6 +58,7 @@ function batching(client: pg.PoolClient) {
  * sent, so those that are awaited together cost one round trip.
  */
 export class Transaction {
+  readonly #pool: pg.Pool;
   readonly #client: pg.PoolClient;
   readonly #renewPlans: () => void;
   #db?: Db;
@@ -62,7 +67,8 @@ export class Transaction {
   failure?: unknown;
   #open = true;
 
-  constructor(client: pg.PoolClient) {
+  constructor(pool: pg.Pool, client: pg.PoolClient) {
+    this.#pool = pool;
     this.#client = client;
     this.#renewPlans = planRenewer(client);
   }
@@ -71,7 +77,7 @@ export class Transaction {
   get #connection() {
     if (!this.#open) throw new Error('The transaction has ended.');
     this.#renewPlans();
-    return batching(this.#client);
+    return batching(this.#pool, this.#client);
   }
 
   /** The query builder, inside this transaction. */
@@ -129,12 +135,12 @@ export async function transaction<Result>(
   mode: keyof typeof BEGIN = 'write',
 ) {
   const client = await pool.connect();
-  const tx = new Transaction(client);
+  const tx = new Transaction(pool, client);
   const start = async () => work(tx);
   let broken = false;
   try {
     const [, result] = await Promise.all([
-      run(batching(client), BEGIN[mode]),
+      run(batching(pool, client), BEGIN[mode]),
       start(),
     ]);
     await tx.commit();

@@ -23,28 +23,28 @@ function counter(ms = 5) {
   return {groups, send};
 }
 
-test('jobs start at once until two are under way, and the rest go together, each with its own outcome', async () => {
+test('jobs start at once until three are under way, and the rest go together, each with its own outcome', async () => {
   const {groups, send} = counter();
-  const outcomes = send(['a', 'b', 'c', 'x', 'd']);
-  expect(groups).toEqual(['a', 'b']);
+  const outcomes = send(['1', '2', '3', 'c', 'x', 'd']);
+  expect(groups).toEqual(['1', '2', '3']);
   await vi.runAllTimersAsync();
-  expect(groups).toEqual(['a', 'b', 'c x d']);
-  expect(await outcomes).toEqual(['A', 'B', 'C', 'refused', 'D']);
+  expect(groups).toEqual(['1', '2', '3', 'c x d']);
+  expect(await outcomes).toEqual(['1', '2', '3', 'C', 'refused', 'D']);
 });
 
 test('jobs that claim the same thing, or very much, are kept apart', async () => {
   const {groups, send} = counter();
   const long = 'z'.repeat(201);
-  send(['a', 'b', 'cd', 'de', long, 'f']);
+  send(['1', '2', '3', 'cd', 'de', long, 'f']);
   await vi.runAllTimersAsync();
-  expect(groups).toEqual(['a', 'b', 'cd f', 'de', long]);
+  expect(groups).toEqual(['1', '2', '3', 'cd f', 'de', long]);
 });
 
 test('no job waits for another kind, nor long for a group that is stuck', async () => {
   const {groups, send} = counter(60_000);
-  send(['a', 'b', 'c']);
+  send(['1', '2', '3', 'c']);
   send(['d'], 'receipt');
-  expect(groups).toEqual(['a', 'b', 'd']);
+  expect(groups).toEqual(['1', '2', '3', 'd']);
   await vi.advanceTimersByTimeAsync(50);
-  expect(groups).toEqual(['a', 'b', 'd', 'c']);
+  expect(groups).toEqual(['1', '2', '3', 'd', 'c']);
 });

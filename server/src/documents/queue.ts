@@ -1,5 +1,5 @@
-/** One group is worked out here while another is with the database. */
-const AT_ONCE = 2;
+/** One group is worked out here while others are with the database. */
+const AT_ONCE = 3;
 /** A group that takes longer is waiting for a lock or replaying, and holds no others back. */
 const PATIENCE_MS = 50;
 /** Keeps a group quick, and a long document out of the counter's way. */

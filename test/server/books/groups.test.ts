@@ -40,11 +40,11 @@ async function busyShop() {
       }),
     ),
   });
-  /** Two free sales go ahead, so that these have to wait. Each gives its document or its error. */
+  /** Three free sales go ahead, so that these have to wait. Each gives its document or its error. */
   const together = sales =>
-    [sale(6, {price: '0'}), sale(7, {price: '0'}), ...sales]
+    [...[5, 6, 7].map(at => sale(at, {price: '0'})), ...sales]
       .map(one => post(one).catch(error => error))
-      .slice(2);
+      .slice(3);
   return {...shop, products, pool, post, sale, together};
 }
 

@@ -10,15 +10,20 @@ const PLAIN: Record<string, string> = {
   ς: 'σ',
 };
 
+// Most of a catalogue needs no more than its case changed, and Unicode's tables are slow on a phone.
+const ALREADY_PLAIN = /^[!-~]+( [!-~]+)*$/;
+
 /** Text as it is compared in a search: no letter case, accents or full-width forms. */
 export const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøđłıς]/g, letter => PLAIN[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+  ALREADY_PLAIN.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[ßæœøđłıς]/g, letter => PLAIN[letter] ?? letter)
+        .replace(/\s+/g, ' ')
+        .trim();
 
 /** What a record is found by. */
 export const searchText = (...fields: (string | null | undefined)[]) =>

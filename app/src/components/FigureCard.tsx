@@ -18,7 +18,7 @@ const CHARACTER_WIDTH = 0.61;
 /** Half a display's share of the gutters, with the card's own padding. */
 const MARGINS = 52;
 
-export function StatCard({
+export function FigureCard({
   label,
   value,
   note,

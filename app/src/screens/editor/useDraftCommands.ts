@@ -1,4 +1,7 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
 import {isBlank, lineCount, type Draft} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
@@ -80,7 +83,7 @@ export function useDraftCommands(
     },
   };
 
-  const inspectable = type === 'sale';
+  const {inspectable} = documentTypes[type];
   const inspected = inspection === 'complete' || inspection === 'partial';
   // Whoever may not post it was handed it, to inspect it and hand it back.
   const nextForHelper = inspectable && !inspected ? inspect : handOver;

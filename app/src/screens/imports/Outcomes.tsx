@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from '../../components/Notice';
-import {StatCard} from '../../components/StatCard';
+import {FigureCard} from '../../components/FigureCard';
 import {RowsSheet, type RowGroup} from './RowsSheet';
 import {useCount} from './useCount';
 
@@ -17,7 +17,7 @@ export function Outcomes({preview}: {preview: ImportPreview}) {
     const some = preview[group] > 0;
     const isLeftOut = group === 'leftOut';
     return (
-      <StatCard
+      <FigureCard
         label={t(`imports.groups.${group}`)}
         value={count(preview[group]).n}
         note={

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
 import {Screen} from '../../components/Screen';
-import {StatCard} from '../../components/StatCard';
+import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
@@ -62,11 +62,11 @@ function MemberDetail({card, onRefresh}: Props) {
         action={<CallButton phone={card.phone} />}
       />
       <View className="flex-row gap-2.5">
-        <StatCard
+        <FigureCard
           label={t('members.points')}
           value={format.qty(String(card.points))}
         />
-        <StatCard
+        <FigureCard
           label={t('members.balance')}
           value={format.money(card.balance)}
         />

@@ -7,7 +7,7 @@ import {View} from 'react-native';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {StatCard} from '../../components/StatCard';
+import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useOverdue} from '../../services/warningsApi';
@@ -24,7 +24,7 @@ function BalanceCard({side, state, amount}: Balance) {
   const format = useFormat();
   const inCredit = state === 'credit';
   return (
-    <StatCard
+    <FigureCard
       label={t(
         `partners.balance.${side}.${inCredit ? 'creditLabel' : 'label'}`,
       )}

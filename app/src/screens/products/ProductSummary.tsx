@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {SettingsGroup} from '../../components/SettingsGroup';
-import {StatCard} from '../../components/StatCard';
+import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import type {StockedProduct} from '../../sync/stockLevels';
 import {FactsCard} from '../records/FactsCard';
@@ -45,12 +45,12 @@ export function ProductSummary({product}: {product: StockedProduct}) {
         }
       />
       <View className="flex-row gap-2.5">
-        <StatCard
+        <FigureCard
           label={t('products.inStock')}
           value={total ? format.qty(total) : UNKNOWN_QTY}
           note={joinNotes(unit, total && inPacks(product, total))}
         />
-        <StatCard
+        <FigureCard
           label={t('products.retailPrice')}
           value={format.money(product.retailPrice)}
           note={t('products.perUnit', {unit})}

@@ -12,7 +12,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Skeleton} from '../../components/Skeleton';
-import {StatCard} from '../../components/StatCard';
+import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
@@ -65,7 +65,7 @@ function HomeFigure({label, name, preset}: (typeof CARDS)[number]) {
   }
 
   return (
-    <StatCard
+    <FigureCard
       {...note()}
       label={t(`reports.home.${label}`)}
       value={figure ? format.money(figure) : '—'}

@@ -10,12 +10,12 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Stepper} from '../../../components/Stepper';
-import {SwipeRow} from '../../../components/SwipeRow';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {joinNotes} from '../../records/joinNotes';
 import {useStockText} from '../../stock/useStockText';
+import {LineCard} from '../LineCard';
 import {Problem} from '../Problem';
 import {useLineObjectionText} from '../useObjectionText';
 import {BookChangedChoice} from './BookChangedChoice';
@@ -69,81 +69,68 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   );
 
   return (
-    <View role="group" aria-label={name}>
-      <SwipeRow
-        label={name}
-        menu={false}
-        invalid={Boolean(objection)}
-        actions={[
-          {
-            label: t('common.remove'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => actions.remove({id, name}),
-          },
-        ]}
-      >
-        <View className="gap-1 p-3.5">
-          <View className="flex-row flex-wrap justify-end gap-x-3">
+    <LineCard
+      name={name}
+      invalid={Boolean(objection)}
+      onRemove={() => actions.remove({id, name})}
+    >
+      <View className="gap-1 p-3.5">
+        <View className="flex-row flex-wrap justify-end gap-x-3">
+          <Text
+            variant="strong"
+            numberOfLines={3}
+            className="shrink grow basis-40"
+          >
+            {name}
+          </Text>
+          {priced && (
             <Text
               variant="strong"
-              numberOfLines={3}
-              className="shrink grow basis-40"
+              tone={cutShort ? 'muted' : 'ink'}
+              className={cutShort ? 'line-through' : undefined}
             >
-              {name}
+              {format.amount(lineAmount(line))}
             </Text>
-            {priced && (
-              <Text
-                variant="strong"
-                tone={cutShort ? 'muted' : 'ink'}
-                className={cutShort ? 'line-through' : undefined}
-              >
-                {format.amount(lineAmount(line))}
+          )}
+        </View>
+        <Tap
+          aria-label={t('editor.editLine', {name})}
+          onPress={() => actions.open(id, unpriced ? 'price' : 'qty')}
+          className="absolute inset-0 active:bg-raised/50"
+        />
+        <View pointerEvents="box-none" className="flex-row items-center gap-2">
+          <View pointerEvents="none" className="flex-1">
+            <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
+              {terms}
+            </Text>
+            <StockNote
+              type={type}
+              line={line}
+              warehouseId={warehouseId}
+              units={units}
+            />
+            {cutShort && (
+              <Text variant="caption" tone="caution">
+                {t('editor.postsInspected', {
+                  qty: withUnit(inspected, line.baseUnit),
+                })}
               </Text>
             )}
           </View>
-          <Tap
-            aria-label={t('editor.editLine', {name})}
-            onPress={() => actions.open(id, unpriced ? 'price' : 'qty')}
-            className="absolute inset-0 active:bg-raised/50"
+          <Stepper
+            label={name}
+            value={format.qty(line.qty)}
+            canDecrease={canStepDown(type, line)}
+            onDecrease={() => actions.step(id, -1)}
+            onIncrease={() => actions.step(id, 1)}
+            onPressValue={() => actions.open(id, 'qty')}
           />
-          <View
-            pointerEvents="box-none"
-            className="flex-row items-center gap-2"
-          >
-            <View pointerEvents="none" className="flex-1">
-              <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
-                {terms}
-              </Text>
-              <StockNote
-                type={type}
-                line={line}
-                warehouseId={warehouseId}
-                units={units}
-              />
-              {cutShort && (
-                <Text variant="caption" tone="caution">
-                  {t('editor.postsInspected', {
-                    qty: withUnit(inspected, line.baseUnit),
-                  })}
-                </Text>
-              )}
-            </View>
-            <Stepper
-              label={name}
-              value={format.qty(line.qty)}
-              canDecrease={canStepDown(type, line)}
-              onDecrease={() => actions.step(id, -1)}
-              onIncrease={() => actions.step(id, 1)}
-              onPressValue={() => actions.open(id, 'qty')}
-            />
-          </View>
-          <Problem message={objection && objectionText(objection)} />
-          {objection?.kind === 'book_changed' && (
-            <BookChangedChoice {...objection} counted={units} />
-          )}
         </View>
-      </SwipeRow>
-    </View>
+        <Problem message={objection && objectionText(objection)} />
+        {objection?.kind === 'book_changed' && (
+          <BookChangedChoice {...objection} counted={units} />
+        )}
+      </View>
+    </LineCard>
   );
 });

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
-import {Keypad} from './Keypad';
+import {NumberPad} from './NumberPad';
 import type {Key} from './keys';
 
 interface Props {
@@ -24,7 +24,7 @@ export function KeypadSheet({form, onRemove, children, ...sheet}: Props) {
       unsaved={form.unsaved}
       footer={
         <>
-          <Keypad onKey={form.onKey} />
+          <NumberPad onKey={form.onKey} />
           <View className="flex-row gap-2">
             {onRemove && (
               <Button

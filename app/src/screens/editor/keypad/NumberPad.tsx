@@ -14,7 +14,7 @@ const ROWS: Key[][] = [
   ['point', '0', 'back'],
 ];
 
-export const Keypad = memo(function Keypad({
+export const NumberPad = memo(function NumberPad({
   onKey,
 }: {
   onKey: (key: Key) => void;

@@ -8,13 +8,13 @@ import {Button} from '../../../components/Button';
 import {documentLooks} from '../../../components/documentLooks';
 import {ListRow} from '../../../components/ListRow';
 import {PagedList} from '../../../components/PagedList';
-import {SwipeRow} from '../../../components/SwipeRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, hasNotices} from '../header/DraftNotices';
 import {newLineId} from '../newLineId';
+import {LineCard} from '../LineCard';
 import {NoLines} from '../NoLines';
 import {Problem} from '../Problem';
 import {useLineObjectionText} from '../useObjectionText';
@@ -74,37 +74,27 @@ export function MoneyEditor() {
         renderItem={line => {
           const objection = objections.lines.get(line.id);
           return (
-            <View role="group" aria-label={nameOf(line)}>
-              <SwipeRow
-                label={nameOf(line)}
-                menu={false}
-                invalid={Boolean(objection)}
-                actions={[
-                  {
-                    label: t('common.remove'),
-                    icon: 'trash-outline',
-                    destructive: true,
-                    onPress: () => remove(line),
-                  },
-                ]}
+            <LineCard
+              name={nameOf(line)}
+              invalid={Boolean(objection)}
+              onRemove={() => remove(line)}
+            >
+              <ListRow
+                bare
+                icon={documentLooks[type].icon}
+                iconTone={documentLooks[type].tone}
+                title={nameOf(line)}
+                subtitle={
+                  documentTypes[type].line === 'settled'
+                    ? (line.account ?? draft.account)?.name
+                    : undefined
+                }
+                value={format.amount(line.amount)}
+                onPress={() => setOpened(line)}
               >
-                <ListRow
-                  bare
-                  icon={documentLooks[type].icon}
-                  iconTone={documentLooks[type].tone}
-                  title={nameOf(line)}
-                  subtitle={
-                    documentTypes[type].line === 'settled'
-                      ? (line.account ?? draft.account)?.name
-                      : undefined
-                  }
-                  value={format.amount(line.amount)}
-                  onPress={() => setOpened(line)}
-                >
-                  {objection && <Problem message={objectionText(objection)} />}
-                </ListRow>
-              </SwipeRow>
-            </View>
+                {objection && <Problem message={objectionText(objection)} />}
+              </ListRow>
+            </LineCard>
           );
         }}
       />

@@ -5,7 +5,7 @@ import type {ReportName} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
-import {StatCard} from '../../../components/StatCard';
+import {FigureCard} from '../../../components/FigureCard';
 import {useFormat} from '../../../hooks/useFormat';
 import {useChangeNote} from '../useChangeNote';
 
@@ -48,12 +48,12 @@ export function Indicators({now, before, onOpen}: Props) {
   return (
     <>
       <View className="flex-row gap-3">
-        <StatCard {...card('sales', 'sales-detail')} />
-        <StatCard {...card('grossProfit', 'product-ranking')} {...margin} />
+        <FigureCard {...card('sales', 'sales-detail')} />
+        <FigureCard {...card('grossProfit', 'product-ranking')} {...margin} />
       </View>
       <View className="flex-row gap-3">
-        <StatCard {...card('receipts', 'sales-collections')} />
-        <StatCard {...card('expenses', 'daily-expenses', 'down')} />
+        <FigureCard {...card('receipts', 'sales-collections')} />
+        <FigureCard {...card('expenses', 'daily-expenses', 'down')} />
       </View>
       <ListRow
         chevron

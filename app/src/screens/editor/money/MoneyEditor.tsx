@@ -3,7 +3,6 @@ import type {MoneyLine} from '@stockslip/core/drafts/draft';
 import {leftToSettle} from '@stockslip/core/drafts/figures';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {documentLooks} from '../../../components/documentLooks';
 import {ListRow} from '../../../components/ListRow';

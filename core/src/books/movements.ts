@@ -126,7 +126,7 @@ export function withStockFigures(
         : quotient(worth.times(line.factor ?? '1'), qty, 'price'),
       'price',
     );
-    if (line.countedQty === null) return {...line, cost};
+    if (line.countedQty === null) return Object.assign({}, line, {cost});
     return {
       ...line,
       cost,

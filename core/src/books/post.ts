@@ -78,5 +78,5 @@ export function planPost(
   if (debt && partner)
     Object.assign(document, checkedBalance(input, debt, partner, facts));
 
-  return {document, change: {...goods, ...money}};
+  return {document, change: Object.assign(goods, money)};
 }

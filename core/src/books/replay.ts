@@ -97,12 +97,17 @@ function rewind(holdings: readonly Holding[], steps: Required<Step>[]) {
   return positions;
 }
 
-/** The entry that takes a movement from what was booked to what is now true. */
+/** What takes a movement from what was booked to what is now true. */
+const difference = (booked: Effect, now: Effect): Effect => ({
+  qty: now.qty.minus(booked.qty),
+  value: now.value.minus(booked.value),
+  correction: now.correction.minus(booked.correction),
+});
+
 function entryFor(
   movement: NewMovement,
   met: CostMemory,
-  booked: Effect,
-  now: Effect,
+  change: Effect,
   weight: StockEntry['weight'],
 ): StockEntry {
   // Field by field, since spreading the movement costs more than valuing it does.
@@ -122,10 +127,13 @@ function entryFor(
     sourceId: movement.sourceId,
     partnerId: movement.partnerId,
     weight,
-    qty: fixed(now.qty.minus(booked.qty), 'qty'),
-    value: fixed(now.value.minus(booked.value), 'value'),
-    correction: fixed(now.correction.minus(booked.correction), 'value'),
-    billed: fixed(dec(movement.billed).times(String(weight)), 'amount'),
+    qty: fixed(change.qty, 'qty'),
+    value: fixed(change.value, 'value'),
+    correction: fixed(change.correction, 'value'),
+    billed:
+      weight === 1
+        ? movement.billed
+        : fixed(dec(movement.billed).times(String(weight)), 'amount'),
     idleCost: met.idleCost,
     lowCost: met.lowCost,
     highCost: met.highCost,
@@ -191,7 +199,7 @@ export function replay(
     const {booked} = step;
     if (booked && step.movement.documentId === voidedId) {
       stockEntries.push(
-        entryFor(step.movement, booked.met, booked, NO_EFFECT, -1),
+        entryFor(step.movement, booked.met, difference(booked, NO_EFFECT), -1),
       );
       continue;
     }
@@ -200,10 +208,11 @@ export function replay(
     const {effect, after} = valueMovement(held, movement);
     positions.set(placeOf(movement), after);
     links.note(movement, effect);
-    if (!booked)
-      stockEntries.push(entryFor(movement, held, NO_EFFECT, effect, 1));
+    if (!booked) stockEntries.push(entryFor(movement, held, effect, 1));
     else if (!sameEffect(booked, effect) || !sameMemory(booked.met, held)) {
-      stockEntries.push(entryFor(movement, held, booked, effect, 0));
+      stockEntries.push(
+        entryFor(movement, held, difference(booked, effect), 0),
+      );
     }
   }
 

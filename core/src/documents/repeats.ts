@@ -2,10 +2,11 @@ import {Refusal} from '../api/errors';
 import {isZero} from '../numbers/decimal';
 import type {DocumentInput} from './input';
 
-const stated = (fields: object) =>
-  Object.entries(fields)
-    .filter(([, value]) => value != null && value !== false)
-    .sort(([a], [b]) => (a < b ? -1 : 1));
+const stated = (fields: Record<string, unknown>) =>
+  Object.keys(fields)
+    .filter(name => fields[name] != null && fields[name] !== false)
+    .sort()
+    .map(name => [name, fields[name]]);
 
 /**
  * What a post says, in a form that is equal for a repeat. Its hash is stored,

@@ -50,7 +50,7 @@ export const ONE = dec('1');
 
 export const isDecimalText = (text: string) => /^-?\d+(\.\d+)?$/.test(text);
 
-export const isZero = (source: DecimalSource) => dec(source).eq(ZERO);
+export const isZero = (source: DecimalSource) => dec(source).c[0] === 0;
 
 export const round = (source: DecimalSource, kind: FigureKind) =>
   dec(source).round(PLACES[kind]);
@@ -70,10 +70,17 @@ export function quotient(
   }
 }
 
+const isWritten = (text: string, places: number) =>
+  text[text.length - 1 - places] === '.' && /^(0|[1-9]\d*)\.\d+$/.test(text);
+
 /** A figure as the API writes it: "8.00" for an amount, "4.000" for a quantity. */
-export const fixed = (source: DecimalSource, kind: FigureKind) =>
-  // Rounding first keeps a tiny negative from reading "-0.00".
-  round(source, kind).toFixed(PLACES[kind]);
+export function fixed(source: DecimalSource, kind: FigureKind) {
+  const places = PLACES[kind];
+  if (typeof source === 'string' && isWritten(source, places)) return source;
+  const text = dec(source).toFixed(places);
+  // A tiny negative must not read "-0.00".
+  return text[0] === '-' && !/[1-9]/.test(text) ? text.slice(1) : text;
+}
 
 export const fits = (source: DecimalSource, kind: FigureKind) =>
   dec(source).e < WHOLE_DIGITS[kind];

@@ -105,10 +105,12 @@ export function storeChanges(
   changes: BookChange[],
   alongside?: Part,
 ) {
-  const holdings = changes.flatMap(change => change.holdings);
-  const stockEntries = changes.flatMap(change => change.stockEntries);
-  const accountEntries = changes.flatMap(change => change.accountEntries);
-  const partnerEntries = changes.flatMap(change => change.partnerEntries);
+  const all = <Row>(rows: (change: BookChange) => Row | Row[]) =>
+    ([] as Row[]).concat(...changes.map(rows));
+  const holdings = all(change => change.holdings);
+  const stockEntries = all(change => change.stockEntries);
+  const accountEntries = all(change => change.accountEntries);
+  const partnerEntries = all(change => change.partnerEntries);
   const valueChange = sum(stockEntries, entry => entry.value);
   const partners = partnerChanges(partnerEntries);
   return Promise.all([
@@ -123,8 +125,7 @@ export function storeChanges(
       appendPartners(partnerEntries),
       movePartners([...partners.values()], [...partners.keys()]),
     ]),
-    ...changes
-      .flatMap(change => change.cardPoints ?? [])
+    ...all(change => change.cardPoints ?? [])
       .sort((a, b) => (a.cardId < b.cardId ? -1 : 1))
       .map(({cardId, points}) =>
         tx.run(storePoints, [companyId, cardId, points]),

@@ -54,20 +54,25 @@ export async function postDocuments(
   const ids = idsIn(posts.map(post => withSourceDefaults(post.request, seen)));
   const sessionIds = distinctIds(posts.map(post => post.sessionId));
 
+  const reading = Promise.all([
+    lockSubjects(tx, companyId, ids),
+    readReferences(tx, companyId, type, ids, sessionIds),
+    findSource(),
+  ]);
+  // Worked out while PostgreSQL reads.
+  const fingerprints = posts.map(({request}) =>
+    hash('sha256', contentOf(request), 'base64url'),
+  );
   const [{seqs}, {sessions, stored, config, records, readStock}, source] =
-    await Promise.all([
-      lockSubjects(tx, companyId, ids),
-      readReferences(tx, companyId, type, ids, sessionIds),
-      findSource(),
-    ]);
+    await reading;
 
-  async function decide({sessionId, request}: Post, seq: number) {
+  async function decide({sessionId, request}: Post, at: number) {
     const caller = sessions.get(sessionId)?.caller;
     if (!caller) throw signedOut();
     const {roles} = caller;
     requirePoster(roles, type);
 
-    const fingerprint = hash('sha256', contentOf(request), 'base64url');
+    const fingerprint = fingerprints[at]!;
     const earlier = stored.get(request.id);
     if (earlier) {
       if (earlier.fingerprint !== fingerprint) throw idReused();
@@ -79,12 +84,16 @@ export async function postDocuments(
       distinctIds(request.lines.map(line => line.productId)),
       request.date ?? todayOf(occasion),
     );
-    const facts = {seq, config, records, source, stock, ...occasion};
-    return {roles, plan: {seq, fingerprint, ...planPost(request, facts)}};
+    const seq = seqs[at]!;
+    const {document, change} = planPost(
+      request,
+      Object.assign(occasion, {seq, config, records, source, stock}),
+    );
+    return {roles, plan: {seq, fingerprint, document, change}};
   }
 
   const decided = await Promise.all(
-    posts.map((post, at) => decide(post, seqs[at]!).catch(keepRefusal)),
+    posts.map((post, at) => decide(post, at).catch(keepRefusal)),
   );
   const plans = decided.flatMap(one =>
     one instanceof Refusal ? [] : (one.plan ?? []),

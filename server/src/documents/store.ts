@@ -38,12 +38,11 @@ export async function storeDocuments(
 ): Promise<PostedDocument[]> {
   const first = posts[0]?.document;
   if (!first) return [];
+  // Object.assign, since a spread beside other fields takes several times as long.
   const lines = posts.flatMap(({document}) =>
-    document.lines.map((line, lineNo) => ({
-      documentId: document.id,
-      lineNo,
-      ...line,
-    })),
+    document.lines.map((line, lineNo) =>
+      Object.assign({documentId: document.id, lineNo}, line),
+    ),
   );
   const [, stored] = await Promise.all([
     storeChanges(
@@ -60,12 +59,9 @@ export async function storeDocuments(
       posts.length,
       numberStem(first),
       JSON.stringify(
-        posts.map(({document, seq, fingerprint}) => ({
-          seq,
-          fingerprint,
-          ...document,
-          lines: undefined,
-        })),
+        posts.map(({document, seq, fingerprint}) =>
+          Object.assign({seq, fingerprint}, document, {lines: undefined}),
+        ),
       ),
     ]),
   ]);

@@ -7,6 +7,7 @@ import type {
   FastifyRequest,
   RouteOptions,
 } from 'fastify';
+import {z} from 'zod';
 import type {Caller, Session} from '../auth/caller';
 import {lostToAnother} from '../db/errors';
 import type {Live} from '../live/live';
@@ -84,6 +85,7 @@ export const createServe =
   (app: FastifyInstance, owns: Owns, guard: Guard, live: Live): Serve =>
   (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
+    const compiled = {...route, body: route.body && z.compile(route.body)};
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
@@ -91,7 +93,7 @@ export const createServe =
       onRequest:
         route.access === 'public' ? [] : guard(route.access, rereadsSession),
       async handler(request, reply) {
-        const call = callOf(route, request, reply);
+        const call = callOf(compiled, request, reply);
         if (call.query && call.caller)
           await requireOwnFilters(owns, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);

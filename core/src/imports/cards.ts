@@ -1,6 +1,7 @@
 import {invalid, parseOrRefuse} from '../api/errors';
 import {newMemberCard, type MemberCard} from '../api/records';
 import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
+import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
 import {codeKey} from '../records/rules';
 import type {Cells} from './cells';
@@ -57,7 +58,7 @@ export const cardImporter: Importer<MemberCard, MemberCard, MemberCardChanges> =
   {
     rules: memberCardRules,
     nameField: 'holder',
-    codes: {field: 'cardNo', prefix: 'M'},
+    codes: {field: 'cardNo', prefix: CODE_PREFIXES.card},
     reader: () => read,
     identify: ({cardNo, holder, phone}) => ({
       code: cardNo,

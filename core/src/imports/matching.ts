@@ -1,3 +1,4 @@
+import {madeUpCode} from '../records/madeUpCodes';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
 import type {Entry, Identity, Importer} from './importer';
@@ -84,8 +85,6 @@ export function createMatcher<Whole extends StoredRecord>(
       : byName(row);
 }
 
-const CODE_DIGITS = 5;
-
 /** Makes up codes such as P00042, counting on from the last one stored and passing over those in the file. */
 export function codeMaker<
   Whole extends Seen,
@@ -99,7 +98,7 @@ export function codeMaker<
   const inFile = new Set(entries.map(({changes}) => codeOf(identify(changes))));
   return () => {
     let code;
-    do code = (codes?.prefix ?? '') + String(++last).padStart(CODE_DIGITS, '0');
+    do code = madeUpCode(codes?.prefix ?? '', ++last);
     while (inFile.has(codeKey(code)));
     return code;
   };

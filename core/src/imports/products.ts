@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {invalid, parseOrRefuse} from '../api/errors';
 import {MOST_PACKS, newProduct, type Product} from '../api/records';
 import {dec, fits, fixed, ONE, PLACES, sum, ZERO} from '../numbers/decimal';
+import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {
   productRules,
   type ProductChanges,
@@ -146,7 +147,7 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
   {
     rules: productRules,
     nameField: 'name',
-    codes: {field: 'code', prefix: 'P'},
+    codes: {field: 'code', prefix: CODE_PREFIXES.product},
     reader,
     identify: ({code, barcode, name, spec}) => ({
       code,

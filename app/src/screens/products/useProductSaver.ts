@@ -1,4 +1,5 @@
 import type {Product} from '@stockslip/core/api/records';
+import {CODE_PREFIXES, madeUpCode} from '@stockslip/core/records/madeUpCodes';
 import type {NewProduct} from '@stockslip/core/records/products';
 import {asFailure} from '../../services/failure';
 import {
@@ -30,7 +31,7 @@ export function useProductSaver(): Saver<NewProduct, Product> {
     if (!('code' in fields) || fields.code) return save(fields);
     const {products} = await catalogue.counts();
     for (let number = products + 1; ; number++) {
-      const code = `P${String(number).padStart(5, '0')}`;
+      const code = madeUpCode(CODE_PREFIXES.product, number);
       if (await catalogue.findByCode(code)) continue;
       try {
         return await save({...fields, code});

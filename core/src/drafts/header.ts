@@ -17,7 +17,14 @@ function preferred(choices: Choices, id: string | null) {
   return choice ? namedOf(choice) : null;
 }
 
-/** Fills in a missing warehouse and account: the entry settings' own, or else the first. */
+function onlyOther(choices: Choices, from: Named | null) {
+  const [other, ...more] = choices.filter(
+    ({id, active}) => active && id !== from?.id,
+  );
+  return other && more.length === 0 ? namedOf(other) : null;
+}
+
+/** Fills in a missing warehouse and account: the entry settings' own, or else the first. A transfer goes to the only other. */
 export function withDefaults(
   draft: Draft,
   config: Pick<EntryConfig, 'defaultWarehouseId' | 'defaultAccountId'>,
@@ -29,9 +36,17 @@ export function withDefaults(
   const account = hasField(draft.type, 'accountId')
     ? (draft.account ?? preferred(accounts, config.defaultAccountId))
     : null;
-  return warehouse === draft.warehouse && account === draft.account
+  const toWarehouse = hasField(draft.type, 'toWarehouseId')
+    ? (draft.toWarehouse ?? onlyOther(warehouses, warehouse))
+    : null;
+  const toAccount = hasField(draft.type, 'toAccountId')
+    ? (draft.toAccount ?? onlyOther(accounts, account))
+    : null;
+  const places = {warehouse, account, toWarehouse, toAccount};
+  const names = Object.keys(places) as (keyof typeof places)[];
+  return names.every(name => places[name] === draft[name])
     ? draft
-    : {...draft, warehouse, account};
+    : {...draft, ...places};
 }
 
 export const setDate = (draft: Draft, date: Day): Draft => ({

@@ -173,6 +173,18 @@ describe('the header', () => {
     ).toBeNull();
   });
 
+  test('a transfer goes to the other account, where there is just one', () => {
+    const config = {defaultWarehouseId: null, defaultAccountId: till.id};
+    const destination = (...accounts) =>
+      withDefaults(draftOf('fund_transfer'), config, {
+        warehouses: [],
+        accounts: accounts.map(account => ({...account, active: true})),
+      }).toAccount;
+    expect(destination(bank, till)).toEqual(bank);
+    expect(destination(till)).toBeNull();
+    expect(destination(bank, till, {id: idOf(9), name: 'Safe'})).toBeNull();
+  });
+
   test.each([
     [null, false, '2027-01-07'],
     ['2027-01-05', true, '2027-01-05'],

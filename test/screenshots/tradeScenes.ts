@@ -101,7 +101,7 @@ export function tradeScenes(words: Phone['words']) {
       ]),
     ),
     scene('drafts', goTo('Drafts'), [
-      scene('drafts-create', [menu, tap(drafts.create)]),
+      scene('drafts-create', [menu, tap(documents.create)]),
     ]),
     fetching(
       scene('documents', goTo('Documents'), [

@@ -1,5 +1,4 @@
 export const drafts = {
-  create: 'Create a document',
   receive: 'Receive a draft',
   postAll: 'Post all ({{waiting}} waiting)',
   postedSome: '{{posted}} of {{all}} posted',

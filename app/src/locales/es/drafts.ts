@@ -2,7 +2,6 @@ import type {drafts as source} from '../en/drafts';
 import type {Translation} from '../translation';
 
 export const drafts: Translation<typeof source> = {
-  create: 'Crear un documento',
   receive: 'Recibir un borrador',
   postAll: 'Registrar todos ({{waiting}} en espera)',
   postedSome: 'Registrados: {{posted}} de {{all}}',

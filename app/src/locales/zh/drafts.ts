@@ -2,7 +2,6 @@ import type {drafts as source} from '../en/drafts';
 import type {Translation} from '../translation';
 
 export const drafts: Translation<typeof source> = {
-  create: '新建单据',
   receive: '接收草稿',
   postAll: '全部过账（{{waiting}} 张待过账）',
   postedSome: '已过账 {{posted}}/{{all}} 张',

@@ -6,15 +6,16 @@ import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePages} from '../../hooks/usePages';
-import type {ScreenProps} from '../../navigation/types';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
+import {NewDocumentSheet} from '../drafts/NewDocumentSheet';
 import {DocumentRow} from './DocumentRow';
 import {FilterChips, type Filters} from './FilterChips';
 
-export function DocumentsScreen({navigation}: ScreenProps<'Documents'>) {
+export function DocumentsScreen() {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
+  const [creating, setCreating] = useState(false);
   const q = useDebounced(text).trim() || undefined;
   const pages = usePages(
     useListDocumentsInfiniteQuery({query: {...filters, q}}),
@@ -42,7 +43,7 @@ export function DocumentsScreen({navigation}: ScreenProps<'Documents'>) {
           {
             label: t('documents.create'),
             icon: 'add',
-            onPress: () => navigation.navigate('Tabs', {screen: 'Home'}),
+            onPress: () => setCreating(true),
           },
         ]}
       />
@@ -69,6 +70,9 @@ export function DocumentsScreen({navigation}: ScreenProps<'Documents'>) {
           </>
         }
       />
+      {creating && (
+        <NewDocumentSheet visible onClose={() => setCreating(false)} />
+      )}
     </Screen>
   );
 }

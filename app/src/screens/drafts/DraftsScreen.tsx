@@ -1,11 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
-import {ActionSheet} from '../../components/ActionSheet';
 import {Button} from '../../components/Button';
-import {documentLooks} from '../../components/documentLooks';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
@@ -14,11 +11,10 @@ import {
   selectDraftEntries,
   selectDraftsLoad,
 } from '../../features/drafts/selectors';
-import {useStartDocument} from '../../features/drafts/useStartDocument';
-import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {DraftRow} from './DraftRow';
+import {NewDocumentSheet} from './NewDocumentSheet';
 import {PostAllSheet} from './PostAllSheet';
 import {StorageTrouble} from './StorageTrouble';
 import {usePostAll} from './usePostAll';
@@ -26,8 +22,6 @@ import {usePostAll} from './usePostAll';
 export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {canPost} = usePermissions();
-  const {start} = useStartDocument();
   // Under the editor, this list would otherwise redraw with every edit.
   const covered = !useIsFocused();
   const entries = useAppSelector(
@@ -46,7 +40,7 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
     onPress: () => navigation.navigate('ReceiveDraft'),
   };
   const create: Action = {
-    label: t('drafts.create'),
+    label: t('documents.create'),
     icon: 'add',
     onPress: () => setChoosingType(true),
   };
@@ -87,14 +81,8 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
         renderItem={entry => <DraftRow entry={entry} />}
       />
       {results && <PostAllSheet results={results} onClose={dismiss} />}
-      <ActionSheet
+      <NewDocumentSheet
         visible={choosingType}
-        title={create.label}
-        actions={DOCUMENT_TYPES.filter(canPost).map(type => ({
-          label: t(`common.documentTypes.${type}`),
-          icon: documentLooks[type].icon,
-          onPress: () => start({type}),
-        }))}
         onClose={() => setChoosingType(false)}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
-import {editorOn, goOffline} from '../support/editor';
+import {editorOn, goOffline, loseNextReply} from '../support/editor';
 import {scan} from '../support/scanner';
 import {openShop} from '../support/shop';
 
@@ -19,17 +19,8 @@ async function clerkAtWork() {
   return {shop, phone, editor: editorOn(phone), sales};
 }
 
-/** The post reaches the server, changed by `tamper`, but the signal goes before its reply, and the app is restarted. */
-async function postAndLoseReply(phone, tamper = body => body) {
-  await phone.page.route(
-    `${server.url}/documents`,
-    async route => {
-      await route.fetch({postData: tamper(route.request().postDataJSON())});
-      await phone.flip('offline');
-      await route.abort();
-    },
-    {times: 1},
-  );
+async function postAndLoseReply(phone, tamper?) {
+  await loseNextReply(phone, tamper);
   await phone.tap('Post');
   await phone.see('Offline — saved as draft');
   await phone.see('this may be posted already');

@@ -27,6 +27,7 @@ import {SETS, SIZES, STATES} from './sets';
 import {saveStrip} from './strip';
 import {anyWanted, tour} from './tour';
 import {tradeScenes} from './tradeScenes';
+import {troubleScenes} from './troubleScenes';
 
 const PER_SHEET = 8;
 
@@ -93,9 +94,13 @@ async function takeSets(owner) {
     const scenesIn = (words: Phone['words']) =>
       user === 'nobody'
         ? signInScenes(words, mailbox.codeFor)
-        : [tradeScenes, recordScenes, reportScenes, settingsScenes].flatMap(
-            area => area(words),
-          );
+        : [
+            tradeScenes,
+            recordScenes,
+            reportScenes,
+            settingsScenes,
+            troubleScenes,
+          ].flatMap(area => area(words));
     if (
       !new RegExp(options.sets).test(folder) ||
       !anyWanted(scenesIn(en), wanted)

@@ -114,3 +114,15 @@ export async function goOffline(phone: Phone) {
   await phone.flip('offline');
   await phone.restart();
 }
+
+/** The next post reaches the server, changed by `tamper`, but the signal goes before its reply. */
+export const loseNextReply = (phone: Phone, tamper = body => body) =>
+  phone.page.route(
+    '**/documents',
+    async route => {
+      await route.fetch({postData: tamper(route.request().postDataJSON())});
+      await phone.flip('offline');
+      await route.abort();
+    },
+    {times: 1},
+  );

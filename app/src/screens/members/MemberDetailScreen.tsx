@@ -61,7 +61,7 @@ function MemberDetail({card, onRefresh}: Props) {
         badges={<InactiveBadge record={card} />}
         action={<CallButton phone={card.phone} />}
       />
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <FigureCard
           label={t('members.points')}
           value={format.qty(String(card.points))}

@@ -61,7 +61,7 @@ export function PartnerSummary({partner}: {partner: Partner}) {
         action={<CallButton phone={partner.phone} />}
       />
       {balances.length > 0 && (
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           {balances.map(balance => (
             <BalanceCard key={balance.side} {...balance} />
           ))}

@@ -21,7 +21,7 @@ import {ProductThumb} from './ProductThumb';
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {inPacks, withUnit} = useStockText();
+  const {inPacks, unitOf, withUnit} = useStockText();
   const heldQty = useHeldQty();
   const {unit, stock, costPrice, minStock, maxStock} = product;
   const total = heldQty(product);
@@ -44,11 +44,14 @@ export function ProductSummary({product}: {product: StockedProduct}) {
           </>
         }
       />
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <FigureCard
           label={t('products.inStock')}
           value={total ? format.qty(total) : UNKNOWN_QTY}
-          note={joinNotes(unit, total && inPacks(product, total))}
+          note={joinNotes(
+            unitOf(total || '0', unit),
+            total && inPacks(product, total),
+          )}
         />
         <FigureCard
           label={t('products.retailPrice')}

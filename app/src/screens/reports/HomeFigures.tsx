@@ -78,7 +78,7 @@ export function HomeFigures() {
   const {roles} = usePermissions();
   const cards = CARDS.filter(card => canReadReport(roles, card.name));
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {cards.slice(0, 2).map(card => (
         <HomeFigure key={card.label} {...card} />
       ))}

@@ -47,11 +47,11 @@ export function Indicators({now, before, onOpen}: Props) {
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FigureCard {...card('sales', 'sales-detail')} />
         <FigureCard {...card('grossProfit', 'product-ranking')} {...margin} />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FigureCard {...card('receipts', 'sales-collections')} />
         <FigureCard {...card('expenses', 'daily-expenses', 'down')} />
       </View>

@@ -87,11 +87,17 @@ export function TableHead({
     const subject = text.heading(report.subjects[0]);
     if (subjectSortOf(report) === 'name')
       return <Heading {...sortedBy('name', subject)} />;
-    if (dated) return <Heading {...sortedBy('date', text.heading('date'))} />;
+    const byDate = dated && (
+      <Heading {...sortedBy('date', text.heading('date'))} />
+    );
+    if (byDate && report.subjects[0] === 'date') return byDate;
     return (
-      <Text variant="small" tone="muted" className="self-center py-3.5">
-        {subject}
-      </Text>
+      <>
+        <Text variant="small" tone="muted" className="self-center py-3.5">
+          {subject}
+        </Text>
+        {byDate}
+      </>
     );
   }
 

@@ -7,6 +7,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {DetailRow} from '../../../components/DetailRow';
 import {Divider} from '../../../components/Divider';
 import {isLongFigure} from '../../../components/longFigure';
 import {Text} from '../../../components/Text';
@@ -54,11 +55,20 @@ export function Totals({report, totals}: Props) {
       {others.length > 1 && (
         <>
           <Divider className="my-2.5" />
-          <View className="flex-row flex-wrap gap-y-2">
-            {others.map(figure =>
-              minor(figure, wide ? 'min-w-[50%] pr-2' : 'min-w-[33%] pr-3'),
-            )}
-          </View>
+          {wide ? (
+            others.map(figure => (
+              <DetailRow
+                key={figure}
+                label={t(`reports.figures.${figure}`)}
+                value={text.figure(totals, figure)}
+                tone={text.tone(totals, figure)}
+              />
+            ))
+          ) : (
+            <View className="flex-row flex-wrap gap-y-2">
+              {others.map(figure => minor(figure, 'min-w-[33%] pr-3'))}
+            </View>
+          )}
         </>
       )}
     </Card>

@@ -50,7 +50,7 @@ test('the owner closes the books and reopens them, and the history shows both', 
   const {phone, company} = await ownerInSettings();
   await phone.tap(/^Close the books/);
   await phone.see('The books have never been closed.');
-  await phone.tap(/^Last closed day/);
+  await phone.tap(/^Last day to close/);
   await phone.pickDate('2025-03-31');
   await phone.tap('Close the books');
   await phone.see('Close the books through Mar 31, 2025?');

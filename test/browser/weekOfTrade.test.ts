@@ -215,7 +215,7 @@ async function voidMistake(phone, number) {
 async function closeBooks(phone) {
   await phone.goTo('Settings');
   await phone.tap(/^Close the books/);
-  await phone.tap(/^Last closed day/);
+  await phone.tap(/^Last day to close/);
   await phone.pickDate(daysAgo(1));
   await phone.tap('Close the books');
   await phone.see(/^Close the books through/);

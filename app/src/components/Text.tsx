@@ -39,9 +39,9 @@ const variants = {
 
 const tabular: TextStyle = {fontVariant: ['tabular-nums']};
 
-/** Inter's tabular hyphen is as wide as a minus sign, which pulls a word or a code apart. */
+/** Inter's tabular hyphen is as wide as a minus sign, which pulls a word, a code or a phone number apart. */
 const isHyphenated = (text: unknown) =>
-  typeof text === 'string' && /[a-z]-/i.test(text);
+  typeof text === 'string' && /\w-/.test(text);
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;

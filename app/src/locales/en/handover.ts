@@ -6,7 +6,7 @@ export const handover = {
   next: 'Next code',
   how_one: 'On the other phone, open Drafts and scan this code.',
   how_other:
-    'On the other phone, open Drafts and scan all {{count}} codes, in any order.',
+    'On the other phone, open Drafts and scan the {{count}} codes, in any order.',
   locked: 'Your copy is locked until it is handed back or you take it back.',
   scanBack: 'Scan it back',
   takeBack: 'Take back',

@@ -56,7 +56,7 @@ export const settings = {
     allOpen: 'All dates are open',
     explanation:
       'Nothing can be posted or voided on a closed day, so its figures stay as you reported them.',
-    lastDay: 'Last closed day',
+    lastDay: 'Last day to close',
     history: 'History',
     noHistory: 'The books have never been closed.',
     canReopen: 'You can reopen them later. The history shows who did.',

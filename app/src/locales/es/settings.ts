@@ -59,7 +59,7 @@ export const settings: Translation<typeof source> = {
     allOpen: 'Todas las fechas están abiertas',
     explanation:
       'En un día cerrado no se puede registrar ni anular nada, así que sus cifras no cambian.',
-    lastDay: 'Último día cerrado',
+    lastDay: 'Último día que se cierra',
     history: 'Historial',
     noHistory: 'Los libros nunca se han cerrado.',
     canReopen: 'Podrás reabrirlos después. El historial muestra quién lo hizo.',

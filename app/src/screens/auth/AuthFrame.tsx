@@ -7,6 +7,7 @@ import {ToastOutlet} from '../../components/feedback/ToastOutlet';
 import {IconButton} from '../../components/IconButton';
 import {StatusBarGround} from '../../components/StatusBarGround';
 import {Text} from '../../components/Text';
+import {classes} from '../../theme/classes';
 import {LanguageSheet} from '../settings/LanguageSheet';
 import {Mark} from './Mark';
 
@@ -33,9 +34,14 @@ export function AuthFrame({title, message, children, footer, onBack}: Props) {
           bounces={false}
           contentContainerClassName="grow"
         >
-          <View className="grow justify-center bg-primary px-6 pb-14 pt-6">
+          <View
+            className={classes(
+              'grow justify-center bg-primary px-6 pb-14',
+              onBack ? 'pt-12' : 'pt-6',
+            )}
+          >
             {onBack && (
-              <View className="-ml-[18px] -mt-5 self-start">
+              <View className="absolute left-1.5 top-1">
                 <IconButton
                   label={t('common.back')}
                   icon="arrow-back"

@@ -5,11 +5,13 @@ import {Notice} from '../../components/Notice';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {asFailure} from '../../services/failure';
+import {useStockText} from '../stock/useStockText';
 
 /** Why a void was refused, and what to do about it. */
 export function VoidRefusal({error}: {error: unknown}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {unitOf} = useStockText();
   const errorText = useErrorText();
   const failure = asFailure(error);
 
@@ -38,7 +40,7 @@ export function VoidRefusal({error}: {error: unknown}) {
               label={name}
               value={t('documents.void.left', {
                 qty: format.qty(available),
-                unit,
+                unit: unitOf(available, unit),
               })}
             />
           ),

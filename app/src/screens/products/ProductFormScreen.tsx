@@ -61,11 +61,6 @@ function ProductEditor({
       unsaved={form.unsaved || (photo !== undefined && !form.busy)}
       footer={<SaveButton form={form} />}
     >
-      <PhotoField
-        photoUrl={product.photoUrl}
-        change={photo}
-        onChange={setPhoto}
-      />
       <IdentityFields control={control} />
       <FormTextField
         control={control}
@@ -83,6 +78,11 @@ function ProductEditor({
       <Section title={t('products.packs')}>
         <PackFields control={control} />
       </Section>
+      <PhotoField
+        photoUrl={product.photoUrl}
+        change={photo}
+        onChange={setPhoto}
+      />
     </Screen>
   );
 }

@@ -14,12 +14,18 @@ import {Sheet} from '../../components/Sheet';
 const readable = (zone: string) =>
   zone.replace(/_/g, ' ').replace(/\//g, ' / ');
 
-function zonesMatching(query: string) {
+/** Those in the country of the present zone come first. */
+function zonesMatching(query: string, present: string) {
   const words = searchWords(query);
-  return rawTimeZones.filter(({name, countryName, mainCities}) => {
+  const home = rawTimeZones.find(({group}) => group.includes(present));
+  const found = rawTimeZones.filter(({name, countryName, mainCities}) => {
     const text = searchText(readable(name), countryName, ...mainCities);
     return words.every(word => text.includes(word));
   });
+  return [
+    ...found.filter(zone => zone.countryCode === home?.countryCode),
+    ...found.filter(zone => zone.countryCode !== home?.countryCode),
+  ];
 }
 
 export function TimeZoneField<Values extends FieldValues, Output>(
@@ -46,6 +52,7 @@ export function TimeZoneField<Values extends FieldValues, Output>(
         onClose={() => setOpen(false)}
       >
         <ZoneList
+          present={String(value)}
           onPick={zone => {
             onChange(zone);
             setOpen(false);
@@ -56,7 +63,13 @@ export function TimeZoneField<Values extends FieldValues, Output>(
   );
 }
 
-function ZoneList({onPick}: {onPick: (zone: string) => void}) {
+function ZoneList({
+  present,
+  onPick,
+}: {
+  present: string;
+  onPick: (zone: string) => void;
+}) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   return (
@@ -68,7 +81,7 @@ function ZoneList({onPick}: {onPick: (zone: string) => void}) {
           placeholder={t('settings.timeZone.search')}
         />
       }
-      items={zonesMatching(query)}
+      items={zonesMatching(query, present)}
       keyOf={zone => zone.name}
       renderItem={({name, countryName, mainCities}) => (
         <ListRow

@@ -3,6 +3,7 @@ import {documentTypes} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {isPriced} from '@stockslip/core/drafts/prices';
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -76,7 +77,7 @@ export function LockedDraft({draft, sending}: Props) {
         renderItem={line =>
           'productId' in line ? (
             <ListRow
-              title={line.name}
+              title={nameWithSpec(line)}
               subtitle={withUnit(line.qty, line.unit)}
               value={
                 isPriced(type) ? format.amount(lineAmount(line)) : undefined

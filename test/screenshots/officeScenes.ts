@@ -113,7 +113,7 @@ export function settingsScenes({
       scene('join', row(auth.join.title)),
       scene('sign-out', row(auth.signOut.action)),
     ]),
-    scene('drawer', tap(common.menu)),
+    {...scene('drawer', tap(common.menu)), exit: tap(common.places.Home)},
   ];
 }
 

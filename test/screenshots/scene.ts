@@ -7,6 +7,8 @@ export interface Scene {
   name: string;
   steps: Step[];
   within: Scene[];
+  /** The way out, where that is not Back or Close. */
+  exit?: Step;
   /** It is reached through one of the demo company's records. */
   needsRecords?: boolean;
   /** It shows what the server sent, so it can be loading, failed or offline. */

@@ -96,6 +96,7 @@ export async function tour(
         faults.push(`${folder}/${name}: ${fault}`);
     }
     for (const inner of within) await visit(inner);
+    await scene.exit?.(phone);
     if ((await depth()) > from) await leave();
   }
 

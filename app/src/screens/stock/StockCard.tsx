@@ -38,7 +38,7 @@ export const StockCard = memo(function StockCard({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const {inPacks} = useStockText();
+  const {inPacks, unitOf} = useStockText();
   const heldQty = useHeldQty();
   const qty = heldQty(product, warehouseId);
 
@@ -60,7 +60,7 @@ export const StockCard = memo(function StockCard({
           badge={<StockBadge product={product} />}
           value={qty ? format.qty(qty) : UNKNOWN_QTY}
           valueTone={qty && dec(qty).lt(ZERO) ? 'bad' : 'ink'}
-          valueNote={product.unit}
+          valueNote={unitOf(qty ?? '0', product.unit)}
         />
       </Tap>
       {expanded && (

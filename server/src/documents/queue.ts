@@ -1,5 +1,5 @@
 /** One group is worked out here while others are with the database. */
-const AT_ONCE = 3;
+const AT_ONCE = 4;
 /** A group that takes longer is waiting for a lock or replaying, and holds no others back. */
 const PATIENCE_MS = 50;
 /** Keeps a group quick, and a long document out of the counter's way. */
@@ -47,7 +47,10 @@ export function inGroups<Job, Done>(
   async function serve(kind: string, queue: Queue<Job, Done>) {
     queue.running++;
     while (queue.waiting.length > 0) {
+      // On a busy server, more have often arrived in this same turn.
+      if (queue.running > 1) await new Promise(next => setImmediate(next));
       const group = takeGroup(queue);
+      if (group.length === 0) break;
       const outcomes = work(group.map(({job}) => job) as Group<Job>);
       outcomes.forEach((outcome, at) => group[at]?.settle(outcome));
       await new Promise(moveOn => {

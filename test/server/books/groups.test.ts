@@ -40,11 +40,11 @@ async function busyShop() {
       }),
     ),
   });
-  /** Three free sales go ahead, so that these have to wait. Each gives its document or its error. */
+  /** A free sale goes ahead, so that these have to wait. Each gives its document or its error. */
   const together = sales =>
-    [...[5, 6, 7].map(at => sale(at, {price: '0'})), ...sales]
+    [sale(7, {price: '0'}), ...sales]
       .map(one => post(one).catch(error => error))
-      .slice(3);
+      .slice(1);
   return {...shop, products, pool, post, sale, together};
 }
 

@@ -56,7 +56,8 @@ export const auth = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your drafts stay on this phone until you sign in again.',
+    message:
+      'Your drafts stay on this phone, ready for when you sign in again.',
     needsInvite:
       'You will need a new invite from the owner to sign in again. Your drafts stay on this phone.',
   },

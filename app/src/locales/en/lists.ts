@@ -61,9 +61,10 @@ export const lists = {
       wholesale: 'Wholesale price',
     },
     lastPriceHint:
-      'The last price is the partner’s own. With none, it is the retail price when selling and the cost price when buying.',
+      'The price last used with this partner. If there is none, sales use the retail price and purchases the cost price.',
     allowNegative: 'Allow negative stock',
-    allowNegativeHint: 'Posting or voiding one may take stock below zero.',
+    allowNegativeHint:
+      'Posting or voiding these documents may take stock below zero.',
     negativeAllowed: 'Negative stock allowed',
     required: 'Required fields',
     requiredCount_one: '{{count}} required field',

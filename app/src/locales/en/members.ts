@@ -6,6 +6,7 @@ export const members = {
   choose: 'Choose a member card',
   search: 'Card, phone or name',
   none: 'No members yet',
+  addThere: 'Create cards under Members, in the menu.',
   noneHint:
     'A card gives a regular their discount, and earns them points on every sale.',
   unknownCard: 'No card matches {{code}}.',

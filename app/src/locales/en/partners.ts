@@ -45,6 +45,8 @@ export const partners = {
   creditLimit: 'Credit limit',
   creditLimitHint: 'The most they may owe you. Left blank, there is no limit.',
   creditLeft: 'Credit left',
+  termsOf_one: '{{count}}-day terms',
+  termsOf_other: '{{count}}-day terms',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   openings: 'Opening balances',

@@ -43,7 +43,7 @@ export const products = {
     unit: 'Pack name',
     example: 'e.g. case',
     holds: 'Holds',
-    priceHint: 'With no price of its own, it costs what the units in it do.',
+    priceHint: 'Left blank, it is the unit price times what the pack holds.',
   },
   photo: {
     title: 'Photo',

@@ -6,8 +6,8 @@ export const warnings = {
   },
   minimum: 'Minimum {{limit}}',
   maximum: 'Maximum {{limit}}',
-  unpaid_one: '{{amount}} unpaid after {{count}} day',
-  unpaid_other: '{{amount}} unpaid after {{count}} days',
+  unpaid_one: '{{amount}} past its {{count}}-day terms',
+  unpaid_other: '{{amount}} past its {{count}}-day terms',
   none: 'No warnings',
   noneHint:
     'You are warned when stock passes a product’s minimum or maximum, and when a customer is past their credit days.',

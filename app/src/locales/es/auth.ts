@@ -59,7 +59,7 @@ export const auth: Translation<typeof source> = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message:
-      'Tus borradores se quedan en este teléfono hasta que vuelvas a entrar.',
+      'Tus borradores se quedan en este teléfono para cuando vuelvas a entrar.',
     needsInvite:
       'Necesitarás otra invitación del propietario para volver a entrar. Tus borradores se quedan en este teléfono.',
   },

@@ -114,7 +114,7 @@ export const editor: Translation<typeof source> = {
   },
 
   count: {
-    fill: 'Rellenar con el almacén',
+    fill: 'Cargar productos',
     emptyWarehouse: 'No constan existencias en {{name}}.',
     start: {
       books: 'Partir de lo registrado',

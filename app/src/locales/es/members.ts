@@ -9,6 +9,7 @@ export const members: Translation<typeof source> = {
   choose: 'Elige una tarjeta de socio',
   search: 'Tarjeta o teléfono',
   none: 'Aún no hay socios',
+  addThere: 'Crea las tarjetas en Socios, desde el menú.',
   noneHint:
     'Una tarjeta da su descuento a un cliente habitual y suma puntos en cada venta.',
   unknownCard: 'Ninguna tarjeta coincide con {{code}}.',

@@ -48,6 +48,8 @@ export const partners: Translation<typeof source> = {
   creditLimit: 'Límite de crédito',
   creditLimitHint: 'Lo máximo que puede deberte. En blanco, no hay límite.',
   creditLeft: 'Crédito disponible',
+  termsOf_one: 'a {{count}} día',
+  termsOf_other: 'a {{count}} días',
   days_one: '{{count}} día',
   days_other: '{{count}} días',
   openings: 'Saldos iniciales',

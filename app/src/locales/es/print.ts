@@ -17,7 +17,7 @@ export const print: Translation<typeof source> = {
   choose: 'Elige una impresora',
   paired: 'Vinculada',
   nonePaired: 'Ninguna vinculada',
-  pairedDevices: 'Vinculados a este teléfono',
+  pairedDevices: 'Vinculadas a este teléfono',
   nearby: 'Cerca',
   links: {classic: 'Bluetooth', ble: 'Bluetooth LE'},
   inUse: 'En uso',

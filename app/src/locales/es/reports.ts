@@ -83,7 +83,7 @@ export const reports: Translation<typeof source> = {
     lastWeek: '{{figure}}, últimos 7 días',
     none: 'Nada en estos días',
   },
-  share: '{{figure}}: reparto',
+  share: '{{figure}}: desglose',
   others: 'Otros',
   ages: {
     title: 'Días de retraso',

@@ -9,8 +9,8 @@ export const warnings: Translation<typeof source> = {
   },
   minimum: 'Mínimo {{limit}}',
   maximum: 'Máximo {{limit}}',
-  unpaid_one: '{{amount}} sin pagar tras {{count}} día',
-  unpaid_other: '{{amount}} sin pagar tras {{count}} días',
+  unpaid_one: '{{amount}} fuera del plazo de {{count}} día',
+  unpaid_other: '{{amount}} fuera del plazo de {{count}} días',
   none: 'No hay avisos',
   noneHint:
     'Te avisamos cuando un producto pasa de su mínimo o máximo y cuando un cliente supera sus días de crédito.',

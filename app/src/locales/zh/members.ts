@@ -9,6 +9,7 @@ export const members: Translation<typeof source> = {
   choose: '选择会员卡',
   search: '卡号、电话或姓名',
   none: '还没有会员',
+  addThere: '请在菜单的“会员”里新建会员卡。',
   noneHint: '会员卡让老顾客享受折扣，每次消费还能积分。',
   unknownCard: '没有与 {{code}} 匹配的会员卡。',
   cardNo: '卡号',

@@ -46,6 +46,7 @@ export const partners: Translation<typeof source> = {
   creditLimit: '信用额度',
   creditLimitHint: '对方最多可欠的金额；不填则不限。',
   creditLeft: '剩余额度',
+  termsOf_other: '账期 {{count}} 天',
   days_other: '{{count}} 天',
   openings: '期初余额',
   openingsHint: '在这里开第一张单据之前的欠款；负数表示预收或预付。',

@@ -57,7 +57,7 @@ export const reports: Translation<typeof source> = {
     warehouseId: '仓库',
     partnerId: '往来单位',
     productId: '商品',
-    salespersonId: '业务员',
+    salespersonId: '经手人',
     accountId: '账户',
     categoryId: '类别',
   },

@@ -1,5 +1,6 @@
 import type {MemberCard} from '@stockslip/core/api/records';
 import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Sheet} from '../../components/Sheet';
 import {NoMatches} from '../records/NoMatches';
@@ -38,7 +39,17 @@ function OpenPicker({title, none, onPick, onClose}: Props) {
             onPress={card.active ? () => pick(card) : undefined}
           />
         )}
-        empty={<NoMatches q={q} />}
+        empty={
+          q ? (
+            <NoMatches q={q} />
+          ) : (
+            <EmptyState
+              icon="card-outline"
+              title={t('members.none')}
+              message={t('members.addThere')}
+            />
+          )
+        }
       />
     </Sheet>
   );

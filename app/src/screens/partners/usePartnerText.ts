@@ -28,6 +28,10 @@ export function usePartnerText() {
     creditDays,
     /** "Owes $312.40 · 30 days". With a `kind`, only that side's balance is told. */
     standing: (partner: Partner, kind?: TradeKind) =>
-      joinNotes(debts(partner, kind), creditDays(partner)),
+      joinNotes(
+        debts(partner, kind),
+        partner.creditDays !== null &&
+          t('partners.termsOf', {count: partner.creditDays}),
+      ),
   };
 }

@@ -14,7 +14,7 @@ export interface FieldProps {
 export const fieldBox = (invalid: unknown, focused?: boolean) =>
   classes(
     'min-h-12 flex-row items-center gap-2 rounded-control border bg-surface px-3.5',
-    invalid ? 'border-bad' : focused ? 'border-accent' : 'border-brand/40',
+    invalid ? 'border-bad' : focused ? 'border-accent' : 'border-brand',
   );
 
 /** An input between its label and its error or hint. */

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {Divider} from '../../components/Divider';
+import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -26,7 +27,7 @@ export function PartnerExpenses({
   const format = useFormat();
   const errorText = useErrorText();
   const period = periodOf('thisYear', useToday());
-  const {data, error} = useGetReportQuery({
+  const {data, error, refetch} = useGetReportQuery({
     params: {name: REPORT},
     query: {partnerId, ...period},
   });
@@ -35,7 +36,6 @@ export function PartnerExpenses({
   if (kind === 'customer' && !data?.rows.length) return null;
 
   function content() {
-    if (!data && error) return <Text tone="muted">{errorText(error)}</Text>;
     if (!data) return <Skeleton className="h-5" />;
     if (data.rows.length === 0)
       return <Text tone="muted">{t('partners.noExpenses')}</Text>;
@@ -71,7 +71,15 @@ export function PartnerExpenses({
           }),
       }}
     >
-      <Card label={t('partners.expenses')}>{content()}</Card>
+      {!data && error ? (
+        <Notice
+          tone="caution"
+          message={errorText(error)}
+          action={{label: t('common.retry'), onPress: refetch}}
+        />
+      ) : (
+        <Card label={t('partners.expenses')}>{content()}</Card>
+      )}
     </Section>
   );
 }

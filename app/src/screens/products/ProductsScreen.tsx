@@ -12,6 +12,7 @@ import type {ScreenProps} from '../../navigation/types';
 import type {StockedProduct} from '../../sync/stockLevels';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
+import {CopyAge} from '../records/CopyAge';
 import {joinNotes} from '../records/joinNotes';
 import {NoMatches} from '../records/NoMatches';
 import {SyncProgress} from '../records/SyncProgress';
@@ -73,6 +74,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
               />
             )}
             <SyncProgress />
+            <CopyAge />
           </>
         }
         keyOf={product => product.id}

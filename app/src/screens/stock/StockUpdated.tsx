@@ -13,7 +13,7 @@ export function StockUpdated({levels}: {levels: StockLevel[]}) {
   );
   if (!when) return null;
   return (
-    <Text variant="caption" className="shrink">
+    <Text variant="caption" className="shrink py-2">
       {t('stock.updated', {when})}
     </Text>
   );

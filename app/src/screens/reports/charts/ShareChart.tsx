@@ -68,7 +68,7 @@ export function ShareChart({figure, largest, total}: Props) {
               <Text
                 variant="caption"
                 tone="ink"
-                numberOfLines={1}
+                numberOfLines={2}
                 className="flex-1"
               >
                 {label}

@@ -24,7 +24,7 @@ export function TopSales({
       {products.map(({label, value}, rank) => (
         <View key={rank} className="gap-1">
           <View className="flex-row gap-3">
-            <Text numberOfLines={1} className="flex-1">
+            <Text numberOfLines={2} className="flex-1">
               {label}
             </Text>
             <Text variant="strong">{format.amount(value)}</Text>

@@ -2,6 +2,8 @@ import type {Closing} from '@stockslip/core/api/documents';
 import {routes} from '@stockslip/core/api/routes';
 import {requireClosable} from '@stockslip/core/books/periods';
 import {z} from 'zod';
+import {changeOf, logChanges} from '../activity/log';
+import {lockCompany} from '../companies/company';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run, statement, transaction} from '../db/transaction';
@@ -22,17 +24,15 @@ export function serveBooks({serve, pool, clock}: Context) {
   serve(routes.closeBooks, async ({caller, body: {closedThrough}}) => {
     const now = clock();
     requireClosable(occasionOf(caller, now), closedThrough);
-    await transaction(pool, tx =>
-      Promise.all([
-        lockAllBooks(tx, caller.companyId),
-        tx.run(recordClosing, [
-          caller.companyId,
-          closedThrough,
-          caller.staffId,
-          now,
-        ]),
-      ]),
-    );
+    await transaction(pool, async tx => {
+      const {companyId, staffId} = caller;
+      await lockAllBooks(tx, companyId);
+      const before = await lockCompany(tx.db, companyId);
+      await tx.run(recordClosing, [companyId, closedThrough, staffId, now]);
+      await logChanges({tx, caller, now}, [
+        changeOf('company', before, before, {...before, closedThrough}),
+      ]);
+    });
     return {
       closedThrough,
       staffName: caller.name,

@@ -1,6 +1,6 @@
 import type {Company} from '@stockslip/core/api/auth';
 import type {Selectable} from 'kysely';
-import type {Tables} from '../db/database';
+import type {Db, Tables} from '../db/database';
 
 export type CompanyRow = Selectable<Tables['companies']>;
 
@@ -8,3 +8,12 @@ export const toCompany = (row: CompanyRow): Company => ({
   ...row,
   createdAt: row.createdAt.toISOString(),
 });
+
+/** Makes changes to a company's settings take turns. Posting does not wait for it. */
+export const lockCompany = (db: Db, id: string) =>
+  db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();

@@ -1,15 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {changeOf, logChanges} from '../activity/log';
 import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
-import {toCompany} from './company';
+import {lockCompany, toCompany} from './company';
 import {addCompany} from './create';
 
 export function serveCompanies(context: Context) {
-  const {serve, db, pool} = context;
+  const {serve, pool, clock} = context;
 
   serve(
     routes.createCompany,
@@ -42,13 +43,18 @@ export function serveCompanies(context: Context) {
 
   serve(routes.updateCompany, async ({body, caller}) => {
     if (Object.keys(body).length === 0) return caller.company;
-    return toCompany(
-      await db
+    return transaction(pool, async tx => {
+      const before = await lockCompany(tx.db, caller.companyId);
+      const after = await tx.db
         .updateTable('companies')
         .set(body)
         .where('id', '=', caller.companyId)
         .returningAll()
-        .executeTakeFirstOrThrow(),
-    );
+        .executeTakeFirstOrThrow();
+      await logChanges({tx, caller, now: clock()}, [
+        changeOf('company', after, before, after),
+      ]);
+      return toCompany(after);
+    });
   });
 }

@@ -2,19 +2,21 @@ import {randomBytes} from 'node:crypto';
 import {routes} from '@stockslip/core/api/routes';
 import {photoUrlOf, requireJpeg} from '@stockslip/core/records/photos';
 import {noSuchRecord} from '@stockslip/core/records/rules';
+import {logRevisions} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {products} from '../records/kinds';
 import {found} from '../records/store';
 
-export function servePhotos({serve, db, pool}: Context) {
+export function servePhotos({serve, db, pool, clock}: Context) {
   const replacePhoto = (
-    {companyId, roles}: Caller,
+    caller: Caller,
     productId: string,
     jpeg: Uint8Array | null,
   ) =>
     transaction(pool, async tx => {
+      const {companyId, roles} = caller;
       const product = found(
         await tx.run(products.lock, [companyId, [productId]]),
       );
@@ -36,7 +38,11 @@ export function servePhotos({serve, db, pool}: Context) {
         .where('companyId', '=', companyId)
         .where('id', '=', productId)
         .execute();
-      return products.rules.seenBy(roles, {...product, photoUrl});
+      const after = {...product, photoUrl};
+      await logRevisions({tx, caller, now: clock()}, products, [
+        {before: product, after},
+      ]);
+      return products.rules.seenBy(roles, after);
     });
 
   serve(routes.setProductPhoto, async ({params, body, caller}) => {

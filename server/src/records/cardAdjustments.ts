@@ -3,14 +3,14 @@ import {
   requireSameAdjustment,
   type CardAdjustment,
 } from '@stockslip/core/records/memberCards';
+import {changeOf, logChanges} from '../activity/log';
 import {memberCards} from './kinds';
 import {found} from './store';
 import type {Edit} from './table';
 
-export async function adjustCard(
-  {tx, caller: {companyId, staffId}, now}: Edit,
-  adjustment: CardAdjustment,
-) {
+export async function adjustCard(edit: Edit, adjustment: CardAdjustment) {
+  const {tx, caller, now} = edit;
+  const {companyId, staffId} = caller;
   const card = found(
     await tx.run(memberCards.lock, [companyId, [adjustment.cardId]]),
   );
@@ -39,5 +39,10 @@ export async function adjustCard(
     .where('companyId', '=', companyId)
     .where('id', '=', card.id)
     .execute();
-  return {...card, balance};
+  const after = {...card, balance};
+  const named = {id: card.id, name: card.holder};
+  await logChanges(edit, [
+    {...changeOf('card', named, card, after), note: adjustment.note},
+  ]);
+  return after;
 }

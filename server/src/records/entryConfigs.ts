@@ -5,7 +5,10 @@ import {
   defaultEntryConfig,
   entryConfigProblems,
 } from '@stockslip/core/records/entryConfig';
+import {changeOf, logChanges} from '../activity/log';
+import {lockCompany} from '../companies/company';
 import type {Db} from '../db/database';
+import type {Edit} from './table';
 
 export const ENTRY_CONFIG_FIELDS = entryConfig.keyof().options;
 
@@ -24,11 +27,12 @@ export async function readEntryConfig(
 }
 
 export async function changeEntryConfig(
-  db: Db,
-  companyId: string,
+  edit: Edit,
   type: DocumentType,
   changes: Partial<EntryConfig>,
 ) {
+  const {db} = edit.tx;
+  const {companyId} = edit.caller;
   const find = async (table: 'warehouses' | 'accounts', id?: string | null) =>
     id
       ? db
@@ -44,7 +48,9 @@ export async function changeEntryConfig(
       defaultAccountId: await find('accounts', changes.defaultAccountId),
     }),
   );
-  return db
+  await lockCompany(db, companyId);
+  const before = await readEntryConfig(db, companyId, type);
+  const after = await db
     .insertInto('entryConfigs')
     .values({companyId, ...defaultEntryConfig(type), ...changes})
     .onConflict(conflict =>
@@ -52,4 +58,8 @@ export async function changeEntryConfig(
     )
     .returning(ENTRY_CONFIG_FIELDS)
     .executeTakeFirstOrThrow();
+  await logChanges(edit, [
+    changeOf('entry_config', {id: companyId, name: type}, before, after),
+  ]);
+  return after;
 }

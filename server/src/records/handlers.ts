@@ -9,6 +9,7 @@ import {
 } from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
 import {z} from 'zod';
+import {logRevisions} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import {lockBooks, occasionOf} from '../books/lock';
 import type {Context} from '../context';
@@ -42,6 +43,7 @@ export function serveKind<
     const {tx, caller} = edit;
     await storeRecords(tx, table, caller.companyId, [revision]);
     await table.afterEdit?.(edit, revision);
+    await logRevisions(edit, table, [revision]);
     const rows = await tx.run(table.find, [
       caller.companyId,
       [revision.after.id],

@@ -23,6 +23,7 @@ const findCategoryLine = statement(
 
 export const products = recordTable({
   name: 'products',
+  subject: 'product',
   rules: productRules,
   fields: {
     code: 'text',
@@ -49,6 +50,7 @@ export const products = recordTable({
 
 export const partners = recordTable({
   name: 'partners',
+  subject: 'partner',
   rules: partnerRules,
   fields: {
     name: 'text',
@@ -78,6 +80,7 @@ export const partners = recordTable({
 
 export const accounts = recordTable({
   name: 'accounts',
+  subject: 'account',
   rules: accountRules,
   fields: {name: 'text', openingBalance: 'numeric', balance: 'numeric'},
   readOnly: ['openingBalance', 'balance'],
@@ -89,12 +92,14 @@ export const accounts = recordTable({
 
 export const warehouses = recordTable({
   name: 'warehouses',
+  subject: 'warehouse',
   rules: warehouseRules,
   fields: {name: 'text'},
 });
 
 export const categories = recordTable({
   name: 'categories',
+  subject: 'category',
   rules: categoryRules,
   fields: {name: 'text', kind: 'text'},
   async afterEdit({tx, caller}, {before, after: {id, kind}}) {
@@ -108,6 +113,7 @@ export const categories = recordTable({
 
 export const memberCards = recordTable({
   name: 'member_cards',
+  subject: 'card',
   rules: memberCardRules,
   fields: {
     cardNo: 'text',

@@ -27,6 +27,8 @@ export function serveRecords(context: Context) {
     readEntryConfig(db, caller.companyId, params.type),
   );
   serve(routes.updateEntryConfig, ({params, body, caller}) =>
-    changeEntryConfig(db, caller.companyId, params.type, body),
+    transaction(pool, tx =>
+      changeEntryConfig({tx, caller, now: clock()}, params.type, body),
+    ),
   );
 }

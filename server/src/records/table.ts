@@ -1,3 +1,4 @@
+import type {Subject} from '@stockslip/core/activity/events';
 import type {
   RecordRules,
   Revision,
@@ -17,6 +18,8 @@ export interface Edit {
 
 interface Definition<Whole extends Seen, Seen extends StoredRecord, Changes> {
   name: string;
+  /** What Activity calls one of them. */
+  subject: Subject;
   rules: RecordRules<Whole, Seen, Changes>;
   fields: Record<Exclude<keyof Whole, keyof StoredRecord>, SqlType>;
   /** Fields that storing a record leaves alone, such as the balances that the books keep. */
@@ -32,6 +35,7 @@ export function recordTable<
   Changes,
 >({
   name,
+  subject,
   rules,
   fields,
   readOnly = [],
@@ -55,6 +59,7 @@ export function recordTable<
 
   return {
     name,
+    subject,
     rules,
     afterEdit,
     /** Whole records from the table, which it calls `r`. */

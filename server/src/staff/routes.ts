@@ -4,6 +4,7 @@ import * as field from '@stockslip/core/api/fields';
 import {routes} from '@stockslip/core/api/routes';
 import {sql} from 'kysely';
 import {z} from 'zod';
+import {changeOf, logChanges, type Change} from '../activity/log';
 import {findFirstInvite, FIRST_INVITE, issueInvite} from '../auth/invites';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
@@ -16,8 +17,13 @@ const sortKey = z.tuple([field.name, field.id]);
 const lastOwner = () =>
   new Refusal('last_owner', 'The company needs an owner who can sign in.');
 
+const doneTo = (
+  {id, name}: {id: string; name: string},
+  action: Change['action'],
+): Change => ({subject: 'staff', subjectId: id, name, action});
+
 export function serveStaff(context: Context) {
-  const {serve, pool, live} = context;
+  const {serve, pool, live, clock} = context;
 
   serve(routes.listStaff, async ({query: {q, limit, cursor}, caller}) => {
     const last = readCursor(cursor, sortKey);
@@ -37,8 +43,10 @@ export function serveStaff(context: Context) {
     return toPage(rows, limit, ({name, id}) => [name, id]);
   });
 
-  serve(routes.createStaff, ({body, caller: {companyId}, reply}) =>
-    transaction(pool, async ({db}) => {
+  serve(routes.createStaff, ({body, caller, reply}) =>
+    transaction(pool, async tx => {
+      const {db} = tx;
+      const {companyId} = caller;
       const inside = {...context, db};
       const {id = randomUUID(), ...fields} = body;
       const key = {companyId, staffId: id};
@@ -48,8 +56,12 @@ export function serveStaff(context: Context) {
         .onConflict(conflict => conflict.doNothing())
         .returning(STAFF_COLUMNS)
         .executeTakeFirst();
-      if (added)
+      if (added) {
+        await logChanges({tx, caller, now: clock()}, [
+          changeOf('staff', added, undefined, added),
+        ]);
         return {...added, ...(await issueInvite(inside, key, FIRST_INVITE))};
+      }
 
       const {staff} = await lockStaff(db, key);
       requireSame(staff, fields);
@@ -60,8 +72,9 @@ export function serveStaff(context: Context) {
     }),
   );
 
-  serve(routes.updateStaff, ({params, body, caller: {companyId}}) =>
+  serve(routes.updateStaff, ({params, body, caller}) =>
     transaction(pool, async tx => {
+      const {companyId} = caller;
       const key = {companyId, staffId: params.id};
       const {staff, hasOtherOwner} = await lockStaff(tx.db, key);
       const {name, roles, active} = {...staff, ...body};
@@ -77,27 +90,37 @@ export function serveStaff(context: Context) {
         .where('id', '=', staff.id)
         .execute();
       const ended = active ? [] : await shutOut(tx.db, key);
+      await logChanges({tx, caller, now: clock()}, [
+        changeOf('staff', {id: staff.id, name}, staff, changes),
+      ]);
       await tx.commit();
       live.disconnect(ended);
       return {...staff, ...changes};
     }),
   );
 
-  serve(routes.inviteStaff, ({params, caller: {companyId}}) =>
-    transaction(pool, async ({db}) => {
-      const key = {companyId, staffId: params.id};
+  serve(routes.inviteStaff, ({params, caller}) =>
+    transaction(pool, async tx => {
+      const {db} = tx;
+      const key = {companyId: caller.companyId, staffId: params.id};
       const {staff} = await lockStaff(db, key);
       if (!staff.active) throw invalid({id: 'inactive'});
+      await logChanges({tx, caller, now: clock()}, [doneTo(staff, 'invited')]);
       return {...staff, ...(await issueInvite({...context, db}, key))};
     }),
   );
 
-  serve(routes.signOutStaff, async ({params, caller: {companyId}}) => {
-    const ended = await transaction(pool, async ({db}) => {
+  serve(routes.signOutStaff, async ({params, caller}) => {
+    const {companyId} = caller;
+    const ended = await transaction(pool, async tx => {
+      const {db} = tx;
       const key = {companyId, staffId: params.id};
       const {staff, hasAddress, hasOtherOwner} = await lockStaff(db, key);
       if (!hasOtherOwner && !hasAddress) throw lastOwner();
       await endInvitesSeenBy(db, companyId, staff);
+      await logChanges({tx, caller, now: clock()}, [
+        doneTo(staff, 'signed_out'),
+      ]);
       return shutOut(db, key);
     });
     live.disconnect(ended);

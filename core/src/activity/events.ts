@@ -1,0 +1,30 @@
+export const RECORD_SUBJECTS = [
+  'product',
+  'partner',
+  'card',
+  'warehouse',
+  'account',
+  'category',
+] as const;
+
+export const SUBJECTS = [
+  'document',
+  ...RECORD_SUBJECTS,
+  'import',
+  'staff',
+  'company',
+  'entry_config',
+] as const;
+export type Subject = (typeof SUBJECTS)[number];
+
+export const ACTIONS = [
+  'posted',
+  'voided',
+  'created',
+  'changed',
+  'imported',
+  'undone',
+  'invited',
+  'signed_out',
+] as const;
+export type Action = (typeof ACTIONS)[number];

@@ -1,0 +1,75 @@
+import {
+  fieldChanges,
+  type FieldChange,
+  type Snapshot,
+} from '@stockslip/core/activity/changes';
+import type {Action, Subject} from '@stockslip/core/activity/events';
+import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
+import {columns} from '../books/columns';
+import {statement} from '../db/transaction';
+import type {Edit} from '../records/table';
+
+/** Something done to a record, a staff member or a setting. */
+export interface Change {
+  subject: Subject;
+  subjectId: string;
+  /** The subject's name at the time. */
+  name: string;
+  action: Action;
+  fields?: FieldChange[];
+  note?: string;
+  /** Activity lists an import once, and its changes only under it and under their records. */
+  importId?: string;
+}
+
+const changeColumns = columns<Change>({
+  subject: 'text',
+  subjectId: 'uuid',
+  name: 'text',
+  action: 'text',
+  fields: 'jsonb',
+  note: 'text',
+  importId: 'uuid',
+});
+
+const append = statement(`
+  insert into changes (company_id, staff_id, staff_name, created_at, ${changeColumns.names})
+  select $1, $2, $3, $4, given.* from ${changeColumns.given('$5')}`);
+
+/** Keeps who did what, in the transaction that does it. An edit that altered nothing is left out. */
+export async function logChanges({tx, caller, now}: Edit, changes: Change[]) {
+  const made = changes.filter(
+    ({action, fields}) => action !== 'changed' || fields?.length,
+  );
+  if (made.length === 0) return;
+  const {companyId, staffId, name} = caller;
+  await tx.run(append, [companyId, staffId, name, now, JSON.stringify(made)]);
+}
+
+/** The change from `before` to `after`, or with no `before` a creation. */
+export const changeOf = (
+  subject: Subject,
+  {id, name}: {id: string; name: string},
+  before: Snapshot | undefined,
+  after: Snapshot,
+): Change => ({
+  subject,
+  subjectId: id,
+  name,
+  action: before ? 'changed' : 'created',
+  fields: fieldChanges(before, after),
+});
+
+export const logRevisions = <Whole extends StoredRecord>(
+  edit: Edit,
+  table: {subject: Subject; rules: {nameOf(record: Whole): string}},
+  revisions: readonly Revision<Whole>[],
+  importId?: string,
+) =>
+  logChanges(
+    edit,
+    revisions.map(({before, after}) => {
+      const record = {id: after.id, name: table.rules.nameOf(after)};
+      return {...changeOf(table.subject, record, before, after), importId};
+    }),
+  );

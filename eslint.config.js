@@ -21,6 +21,7 @@ const nativeLibraries = {
     '@react-native-firebase/*',
     'expo-file-system',
     'expo-image-picker',
+    'react-native-background-timer',
     'react-native-ble-manager',
     'react-native-bluetooth-classic',
     'react-native-camera-kit',

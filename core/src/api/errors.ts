@@ -4,6 +4,7 @@ import type {z} from 'zod';
 const FIELD_PROBLEMS = [
   'required',
   'invalid',
+  'unknown',
   'not_allowed',
   'not_found',
   'inactive',
@@ -168,10 +169,15 @@ export function problemOf(issue: z.core.$ZodRawIssue): FieldProblem {
 
 export function fieldProblems(issues: readonly z.core.$ZodIssue[]) {
   const fields: FieldProblems = {};
-  for (const {path, message} of issues) {
-    fields[path.join('.') || 'body'] ??= isFieldProblem(message)
-      ? message
-      : 'invalid';
+  for (const issue of issues) {
+    const {path, message} = issue;
+    if (issue.code === 'unrecognized_keys')
+      for (const key of issue.keys.slice(0, MOST_FIELDS_IN_MESSAGE))
+        fields[[...path, key].join('.')] = 'unknown';
+    else
+      fields[path.join('.') || 'body'] ??= isFieldProblem(message)
+        ? message
+        : 'invalid';
   }
   return fields;
 }

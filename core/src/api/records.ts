@@ -298,6 +298,8 @@ export const recordsRoutes = defineRoutes({
     summary: 'A product’s photo',
     access: 'staff',
     params: field.byId,
+    // `photoUrl` carries a version, which only tells caches that the photo is new.
+    query: z.object({v: z.string().optional()}),
     download: true,
   },
   removeProductPhoto: {

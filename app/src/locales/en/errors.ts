@@ -8,6 +8,8 @@ export const errors = {
       'Anything you have not posted is safe in Drafts. The server is not available, so try again shortly.',
   },
   loadTitle: 'This could not be loaded',
+  eitherFigure:
+    'This could be {{grouped}} or {{decimal}}. Type the one you mean.',
   crash: {
     title: 'This screen stopped working',
     message: 'Your drafts and posted documents are safe.',
@@ -45,6 +47,7 @@ export const errors = {
   fields: {
     required: 'This is required.',
     invalid: 'Check what is entered here.',
+    unknown: 'The server does not know this field. It may need an update.',
     not_allowed: 'This can’t be set here.',
     not_found: 'This no longer exists. Choose another.',
     inactive: 'This has been deactivated. Choose another.',
@@ -52,7 +55,7 @@ export const errors = {
     too_many: 'There are too many.',
     too_large: 'This number is too large.',
     too_small: 'This number is too small.',
-    not_a_number: 'Enter a number, without thousands separators.',
+    not_a_number: 'Enter a number.',
     too_many_decimals: 'Use fewer decimal places.',
     negative: 'This can’t be below zero.',
     not_positive: 'This must be more than zero.',

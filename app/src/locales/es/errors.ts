@@ -11,6 +11,7 @@ export const errors: Translation<typeof source> = {
       'Lo que no has registrado sigue en Borradores. El servidor no está disponible por ahora.',
   },
   loadTitle: 'No se pudo cargar',
+  eitherFigure: 'Puede ser {{grouped}} o {{decimal}}. Escribe el que quieres.',
   crash: {
     title: 'Esta pantalla dejó de funcionar',
     message: 'Tus borradores y documentos registrados están a salvo.',
@@ -51,6 +52,7 @@ export const errors: Translation<typeof source> = {
   fields: {
     required: 'Este dato es obligatorio.',
     invalid: 'Revisa lo que has escrito.',
+    unknown: 'El servidor no conoce este campo. Quizá haya que actualizarlo.',
     not_allowed: 'Esto no se puede indicar aquí.',
     not_found: 'Ya no existe. Elige otro.',
     inactive: 'Está desactivado. Elige otro.',
@@ -58,7 +60,7 @@ export const errors: Translation<typeof source> = {
     too_many: 'Hay demasiados.',
     too_large: 'El número es demasiado grande.',
     too_small: 'El número es demasiado pequeño.',
-    not_a_number: 'Escribe un número, sin separador de miles.',
+    not_a_number: 'Escribe un número.',
     too_many_decimals: 'Usa menos decimales.',
     negative: 'No puede ser menor que cero.',
     not_positive: 'Debe ser mayor que cero.',

@@ -9,6 +9,8 @@ export const errors: Translation<typeof source> = {
     serverDown: '未过账的单据都保存在草稿中。服务器暂时不可用，请稍后重试。',
   },
   loadTitle: '加载失败',
+  eitherFigure:
+    '这可能是 {{grouped}}，也可能是 {{decimal}}。请输入你要的那个。',
   crash: {
     title: '此页面出错了',
     message: '草稿和已过账的单据不受影响。',
@@ -41,6 +43,7 @@ export const errors: Translation<typeof source> = {
   fields: {
     required: '此项必填。',
     invalid: '请检查填写的内容。',
+    unknown: '服务器不认识这一项，可能需要升级。',
     not_allowed: '此处不能填写这一项。',
     not_found: '此项已不存在，请另选。',
     inactive: '此项已停用，请另选。',
@@ -48,7 +51,7 @@ export const errors: Translation<typeof source> = {
     too_many: '数量过多。',
     too_large: '数值太大。',
     too_small: '数值太小。',
-    not_a_number: '请输入数字，不要带千位分隔符。',
+    not_a_number: '请输入数字。',
     too_many_decimals: '小数位数过多。',
     negative: '不能小于零。',
     not_positive: '必须大于零。',

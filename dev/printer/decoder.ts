@@ -11,8 +11,8 @@ export interface Cell {
 
 export type PrintedLine =
   | {kind: 'text'; cells: Cell[]}
-  /** Rows of dots from the paper's left edge. True is black. */
-  | {kind: 'image'; rows: boolean[][]};
+  /** Rows of dots from the left. True is black. */
+  | {kind: 'image'; rows: boolean[][]; centred: boolean};
 
 export interface Printout {
   lines: PrintedLine[];
@@ -48,11 +48,16 @@ const RESTATEMENTS = [
   '1d574002',
   '1d6100',
   '1d7201',
-  '1b6100',
 ];
 
 // Like most cheap printers, this one starts in Chinese mode.
-const AT_START = {chinese: true, codePage: 'cp437', bold: false, large: false};
+const AT_START = {
+  chinese: true,
+  codePage: 'cp437',
+  bold: false,
+  large: false,
+  centred: false,
+};
 
 const hex = (bytes: Uint8Array) =>
   Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
@@ -96,17 +101,21 @@ export function decode(
 
   function raster() {
     if (cells.length > 0) fail('an image inside a line');
+    const scale = choice({0: 1, 3: 2});
+    const scaled = <Dots>(dots: Dots) => Array<Dots>(scale).fill(dots);
     const [rowBytes, height] = [number(2), number(2)];
-    if (rowBytes * 8 > WIDEST_PAPER * DOTS_PER_COLUMN)
+    if (rowBytes * 8 * scale > WIDEST_PAPER * DOTS_PER_COLUMN)
       fail('an image wider than the paper');
     const rows = Array.from({length: height}, () =>
-      [...take(rowBytes)].flatMap(byte =>
-        Array.from({length: 8}, (_, bit) => (byte & (0x80 >> bit)) !== 0),
-      ),
-    );
+      [...take(rowBytes)]
+        .flatMap(byte =>
+          Array.from({length: 8}, (_, bit) => (byte & (0x80 >> bit)) !== 0),
+        )
+        .flatMap(scaled),
+    ).flatMap(scaled);
     const above = printout.lines.at(-1);
     if (above?.kind === 'image') above.rows.push(...rows);
-    else printout.lines.push({kind: 'image', rows});
+    else printout.lines.push({kind: 'image', rows, centred: state.centred});
   }
 
   const commands: Record<string, () => unknown> = {
@@ -118,7 +127,10 @@ export function decode(
     '1c2e': () => (state.chinese = false),
     '1b24': () => moveTo(number(2)),
     '1b5c': () => moveTo(widthOf(cells) * DOTS_PER_COLUMN + number(2)),
-    '1d763000': raster,
+    '1b61': () => (state.centred = choice({0: false, 1: true})),
+    '1d7630': raster,
+    // A request for the paper's status prints nothing.
+    '100404': () => {},
     '1d564200': () => (printout.cut = true),
   };
   const known = [...Object.keys(commands), ...RESTATEMENTS];
@@ -133,6 +145,7 @@ export function decode(
   }
 
   function characters() {
+    if (state.centred) fail('text that the printer would move');
     const length = bytes.subarray(at).findIndex(byte => byte < SPACE);
     const run = take(length === -1 ? bytes.length - at : length);
     const {chinese, codePage, bold, large} = state;

@@ -7,8 +7,11 @@ import {HandOverRefusal, refuseIfSent} from './refusal';
  * A code reads STOCKSLIP:version:company:set:position/count:data:checksum.
  * The data of a set's codes, joined, is the packed draft in base 32. All of it
  * is in QR's alphanumeric alphabet, which takes 5.5 bits a character, not 8.
+ *
+ * Raise the version when drafts gain a field that an older app must not drop.
+ * Earlier versions stay readable, since new fields have defaults.
  */
-const VERSION = 1;
+const VERSION = 2;
 const OURS = /^STOCKSLIP:(\d+):/;
 const CODE = /^(STOCKSLIP:\d+:(\w+):(\w+):(\d+)\/(\d+):([A-Z2-7]+)):(\w+)$/;
 

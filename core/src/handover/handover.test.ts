@@ -101,7 +101,7 @@ describe('refusals', () => {
     ['foreign', 'https://example.com/menu'],
     ['foreign', '4006381333931'],
     ['damaged', code.slice(0, -20)],
-    ['newer_version', code.replace('STOCKSLIP:1', 'STOCKSLIP:2')],
+    ['newer_version', code.replace(/^STOCKSLIP:\d+/, 'STOCKSLIP:99')],
     [
       'other_company',
       draftCodes(sampleDraft(1, {owner: {companyId: 'another'}}))[0],

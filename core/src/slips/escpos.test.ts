@@ -164,3 +164,18 @@ test.each(PAPER_WIDTHS)(
     ).toEqual(codes);
   },
 );
+
+test.each(PAPER_WIDTHS)(
+  '20 lines and their codes take under 16 kB on %i mm paper',
+  width => {
+    const draft = sampleDraft(20);
+    const slip = draftSlip(
+      draft,
+      wordingIn('en'),
+      '2027-01-07',
+      draftCodes(draft),
+    );
+    const bytes = pageBytes(layOut(slip, stationery({width})), {cut: false});
+    expect(bytes.length).toBeLessThan(16_000);
+  },
+);

@@ -1,5 +1,5 @@
 import {charsets, encodeText, type Charset} from './charsets';
-import {COLUMNS, DOTS_PER_COLUMN, type Page, type TextLine} from './paper';
+import type {Page, TextLine} from './paper';
 import {qrModules} from './qrModules';
 
 const LF = 0x0a;
@@ -10,12 +10,17 @@ const GS = 0x1d;
 const INITIALISE = [ESC, 0x40];
 const CHINESE_ON = [FS, 0x26];
 const CHINESE_OFF = [FS, 0x2e];
+const ALIGN_LEFT = [ESC, 0x61, 0];
+const ALIGN_CENTRE = [ESC, 0x61, 1];
+/** The printer makes 2 by 2 dots of each bit, so an image takes a quarter of the bytes. */
+const DOUBLED_RASTER = [GS, 0x76, 0x30, 3];
 const FEED_AND_CUT = [GS, 0x56, 0x42, 0x00];
 const FEED_TO_TEAR_BAR = [LF, LF, LF, LF];
 
-/** Rows of dots in one raster command. A cheap printer drops an image that overflows its buffer. */
+/** Rows in one raster command. A cheap printer drops an image that overflows its buffer. */
 const BAND_ROWS = 24;
-const LARGEST_MODULE_DOTS = 6;
+/** Once doubled, half a millimetre. */
+const MODULE_BITS = 2;
 
 const twoBytes = (value: number) => [value & 0xff, value >> 8];
 
@@ -35,41 +40,33 @@ const restyle = (from: Style, to: TextLine) => [
   ...(from.large === to.large ? [] : [GS, 0x21, to.large ? 0x11 : 0]),
 ];
 
-/** A centred QR code as an image, which also prints where the firmware has no QR command. */
-function qrImage(data: string, paperDots: number) {
-  const modules = qrModules(data);
-  const scale = Math.min(
-    Math.floor(paperDots / modules.length),
-    LARGEST_MODULE_DOTS,
+/** A row of modules as raster bytes, leftmost in the high bits. */
+function rasterRow(modules: boolean[]) {
+  const bits = modules.flatMap(dark => Array<boolean>(MODULE_BITS).fill(dark));
+  return Array.from({length: Math.ceil(bits.length / 8)}, (_, index) =>
+    bits
+      .slice(index * 8, index * 8 + 8)
+      .reduce((byte, dark, bit) => (dark ? byte | (0x80 >> bit) : byte), 0),
   );
-  const margin = Math.floor((paperDots - modules.length * scale) / 2);
-  const rowBytes = Math.ceil((paperDots - margin) / 8);
+}
 
-  const rows = modules.flatMap(row => {
-    const bytes = Array.from({length: rowBytes}, (_, index) => {
-      let byte = 0;
-      for (let dot = index * 8; dot < index * 8 + 8; dot++) {
-        byte = (byte << 1) | (row[Math.floor((dot - margin) / scale)] ? 1 : 0);
-      }
-      return byte;
-    });
-    return Array.from({length: scale}, () => bytes);
-  });
-
+/** A centred QR code as an image, which also prints where the firmware has no QR command. */
+function qrImage(data: string) {
+  const rows = qrModules(data).flatMap(row =>
+    Array<number[]>(MODULE_BITS).fill(rasterRow(row)),
+  );
   const bands = [];
   for (let top = 0; top < rows.length; top += BAND_ROWS) {
     const band = rows.slice(top, top + BAND_ROWS);
+    const bytes = band.flat();
     bands.push([
-      GS,
-      0x76,
-      0x30,
-      0x00,
-      ...twoBytes(rowBytes),
+      ...DOUBLED_RASTER,
+      ...twoBytes(bytes.length / band.length),
       ...twoBytes(band.length),
-      ...band.flat(),
+      ...bytes,
     ]);
   }
-  return bands;
+  return [ALIGN_CENTRE, ...bands, ALIGN_LEFT];
 }
 
 /** One copy as ESC/POS. It starts by resetting the printer, so each copy can be sent on its own. */
@@ -79,9 +76,7 @@ export function pageBytes(page: Page, {cut}: {cut: boolean}) {
 
   for (const line of page.lines) {
     if (line.kind === 'qr') {
-      commands.push(
-        ...qrImage(line.data, COLUMNS[page.width] * DOTS_PER_COLUMN),
-      );
+      commands.push(...qrImage(line.data));
     } else {
       commands.push([
         ...restyle(style, line),

@@ -5,7 +5,6 @@ export const PAPER_WIDTHS = [58, 80] as const;
 export type PaperWidth = (typeof PAPER_WIDTHS)[number];
 
 export const COLUMNS: Record<PaperWidth, number> = {58: 32, 80: 48};
-export const DOTS_PER_COLUMN = 12;
 
 /** Already wrapped, and aligned with spaces, so that whatever shows it has nothing left to decide. */
 export interface TextLine {

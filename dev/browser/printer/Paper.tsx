@@ -87,6 +87,7 @@ export const Paper = memo(function Paper({
             src={pictureOf(line.rows)}
             style={{
               display: 'block',
+              marginInline: line.centred ? 'auto' : undefined,
               width: columnsOf(line) * PIXELS_PER_COLUMN,
             }}
           />

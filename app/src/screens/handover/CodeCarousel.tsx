@@ -1,3 +1,4 @@
+import {useKeepAwake} from 'expo-keep-awake';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -16,6 +17,7 @@ export function CodeCarousel({codes}: {codes: string[]}) {
   const [turn, setTurn] = useState(0);
   const [turning, setTurning] = useState(codes.length > 1);
   const index = turn % codes.length;
+  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
 
   useEffect(() => {
     if (!turning) return;

@@ -55,11 +55,11 @@ export function PaperView({
             {line.kind === 'text' ? (
               <PaperText line={line} cell={cell} />
             ) : (
-              <View className="self-start">
+              <View style={{width: columns * cell}}>
                 <QrCode
                   value={line.data}
                   label={t('handover.code')}
-                  size={columns * cell}
+                  size={COLUMNS[58] * cell}
                 />
               </View>
             )}

@@ -3,6 +3,7 @@ export const SWITCH_LABELS = {
   bluetoothOff: 'Bluetooth off',
   permissionDenied: 'Permissions denied',
   noPrinter: 'No printer in range',
+  paperOut: 'Printer out of paper',
   sendFailure: 'Sending to the printer fails',
   unauthorized: 'Server answers 401',
 };

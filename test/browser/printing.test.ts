@@ -81,6 +81,10 @@ test('each obstacle has its way out, and none touches the document', async () =>
   await phone.tap('Retry');
   await phone.see('Pocket printer does not answer.');
   await phone.flip('noPrinter', false);
+  await phone.flip('paperOut');
+  await phone.tap('Retry');
+  await phone.see('Pocket printer is out of paper.');
+  await phone.flip('paperOut', false);
   await phone.tap('Retry');
   await phone.see('Sent to Pocket printer');
 

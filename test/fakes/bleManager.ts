@@ -1,5 +1,5 @@
 // react-native-ble-manager, after index.ts, SwiftBleManager.swift and BleManager.java. It rejects with strings.
-import {deliver, deviceAt, emit, listen, never, radio} from './radio';
+import {deliver, deviceAt, emit, hangUp, listen, never, radio} from './radio';
 import {Platform} from './reactNative';
 
 export const BleState = {
@@ -9,6 +9,8 @@ export const BleState = {
   On: 'on',
 };
 export const BleScanMode = {LowLatency: 2};
+
+const valueListeners = new Set();
 
 const writing =
   property =>
@@ -24,6 +26,9 @@ const writing =
     if (maxByteSize > (device.mtu ?? 23) - 3) throw 'Invalid attribute length';
     device.lastWrite = {property, maxByteSize};
     await deliver(device, data, 'Write failed');
+    const value = device.unread.splice(0);
+    if (device.notifying && value.length > 0)
+      valueListeners.forEach(listener => listener({peripheral: id, value}));
   };
 
 export default {
@@ -64,7 +69,16 @@ export default {
   },
 
   async disconnect(id) {
-    Object.assign(deviceAt(id), {connected: false, broken: false});
+    hangUp(deviceAt(id));
+  },
+
+  async startNotification(id) {
+    deviceAt(id).notifying = true;
+  },
+
+  onDidUpdateValueForCharacteristic(listener) {
+    valueListeners.add(listener);
+    return {remove: () => valueListeners.delete(listener)};
   },
 
   retrieveServices: async id => ({

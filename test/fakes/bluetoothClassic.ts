@@ -1,5 +1,5 @@
 // react-native-bluetooth-classic, after BluetoothModule.js and RNBluetoothClassicModule.java.
-import {deliver, deviceAt, emit, listen, never, radio} from './radio';
+import {deliver, deviceAt, emit, hangUp, listen, never, radio} from './radio';
 
 const failure = code => Object.assign(new Error(code), {code});
 
@@ -77,8 +77,13 @@ export default {
     return true;
   },
 
+  async readFromDevice(address) {
+    const unread = Buffer.from(connection(address).unread.splice(0));
+    return unread.length > 0 ? `${unread.toString('base64')}\n` : '';
+  },
+
   async disconnectFromDevice(address) {
-    Object.assign(connection(address), {connected: false, broken: false});
+    hangUp(connection(address));
     return true;
   },
 };

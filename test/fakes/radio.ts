@@ -22,7 +22,12 @@ export const aDevice = traits => ({
   /** The link breaks, or a write hangs, once this many bytes have arrived. */
   dropsAt: Infinity,
   stallsAt: Infinity,
+  /** Its answer to a request for the paper's status. Many printers give none. */
+  paperByte: undefined,
+  unread: [],
   received: [],
+  /** The connection was closed while bytes may still have been on their way. */
+  cutShort: false,
   ...traits,
 });
 
@@ -45,5 +50,20 @@ export function deliver(device, bytes, failure) {
     device.broken = true;
   }
   if (device.broken) throw failure;
-  device.received.push(...bytes);
+  if (Buffer.from(bytes).toString('hex') === '100404') {
+    if (device.paperByte) device.unread.push(device.paperByte);
+  } else {
+    device.received.push(...bytes);
+    device.lastByteAt = Date.now();
+  }
+}
+
+export function hangUp(device) {
+  device.cutShort ||= Date.now() - device.lastByteAt < 2000;
+  Object.assign(device, {
+    connected: false,
+    broken: false,
+    notifying: false,
+    unread: [],
+  });
 }

@@ -15,6 +15,8 @@ export type PrinterFailureReason =
   | 'unreachable'
   /** It answered, but offers no way to print. */
   | 'not_a_printer'
+  /** The printer said so, before the slip or after it. One that says nothing is taken to have paper. */
+  | 'paper_out'
   /** Some of the bytes may have arrived. */
   | 'send_failed';
 
@@ -43,4 +45,6 @@ export interface PrinterTransport {
   pair(printer: Printer): Promise<void>;
   /** Connects if need be and paces the bytes. It does not retry; after a failure the next call connects afresh. */
   send(printer: Printer, bytes: Uint8Array): Promise<void>;
+  /** Frees the printer for other phones once it has what was sent. An idle printer is freed anyway, a little later. */
+  release(): void;
 }

@@ -23,6 +23,11 @@ function obstacle() {
   return switches.isOn('noPrinter') ? 'unreachable' : undefined;
 }
 
+function fault() {
+  if (switches.isOn('paperOut')) return 'paper_out';
+  return switches.isOn('sendFailure') ? 'send_failed' : undefined;
+}
+
 /** Two printers that decode the app's real bytes. In Chinese mode one reads GB18030, the other UTF-8. */
 export const browserPrinter: PrinterTransport = {
   state: async () => (switches.isOn('bluetoothOff') ? 'off' : 'on'),
@@ -46,8 +51,7 @@ export const browserPrinter: PrinterTransport = {
   },
 
   async send({id}, bytes) {
-    const reason =
-      obstacle() ?? (switches.isOn('sendFailure') && 'send_failed');
+    const reason = obstacle() ?? fault();
     if (reason) {
       tray.countFailure();
       throw new PrinterFailure(reason);
@@ -59,4 +63,6 @@ export const browserPrinter: PrinterTransport = {
       throw new PrinterFailure('send_failed', error);
     }
   },
+
+  release() {},
 };

@@ -67,6 +67,8 @@ export const print = {
       '{{name}} does not answer. Check that it is on, close by and not in use by another phone.',
     not_a_printer:
       '{{name}} is not a printer that Stockslip can use. Choose another.',
+    paper_out:
+      '{{name}} is out of paper. Put in a new roll and close the cover.',
     send_failed:
       'The slip did not get through to {{name}}. Check its paper and battery.',
   },

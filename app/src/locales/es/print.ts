@@ -71,6 +71,7 @@ export const print: Translation<typeof source> = {
       '{{name}} no responde. Comprueba que esté encendida, cerca y que no la use otro teléfono.',
     not_a_printer:
       '{{name}} no es una impresora que Stockslip pueda usar. Elige otra.',
+    paper_out: '{{name}} no tiene papel. Pon un rollo nuevo y cierra la tapa.',
     send_failed: 'El tique no llegó a {{name}}. Revisa el papel y la batería.',
   },
 };

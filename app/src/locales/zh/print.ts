@@ -65,6 +65,7 @@ export const print: Translation<typeof source> = {
     unreachable:
       '{{name}} 没有响应。请确认它已开机、在附近，且未被其他手机占用。',
     not_a_printer: '{{name}} 不是 Stockslip 能使用的打印机，请另选一台。',
+    paper_out: '{{name}} 缺纸。请装入新纸卷并合上纸仓盖。',
     send_failed: '小票未能发送到 {{name}}。请检查纸张和电量。',
   },
 };

@@ -19,6 +19,7 @@ import {Section} from '../../components/Section';
 import {Switch} from '../../components/Switch';
 import {TextField} from '../../components/TextField';
 import {useToast} from '../../components/useToast';
+import {useDevices} from '../../devices/useDevices';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import type {ScreenProps} from '../../navigation/types';
 import {usePrint} from '../../printing/usePrint';
@@ -39,6 +40,7 @@ export function PrinterSettingsScreen({
 }: ScreenProps<'PrinterSettings'>) {
   const {t} = useTranslation();
   const toast = useToast();
+  const {printer: transport} = useDevices();
   const [settings, change] = usePrintSettings();
   const stationery = useStationery();
   const {print, busy} = usePrint();
@@ -53,6 +55,7 @@ export function PrinterSettingsScreen({
 
   function forget() {
     change({printer: null});
+    transport.release();
     toast({
       message: t('print.forgotten'),
       action: {label: t('common.undo'), onPress: () => change({printer})},

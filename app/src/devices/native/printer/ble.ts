@@ -2,7 +2,7 @@ import {Linking, Platform} from 'react-native';
 import Ble, {BleScanMode, BleState} from 'react-native-ble-manager';
 import {PrinterFailure} from '../../printer';
 import {findPrintChannel} from './bleChannel';
-import type {PrinterLink, Write} from './link';
+import type {Channel, PrinterLink} from './link';
 import {pause} from './waiting';
 
 const SEARCH_MS = 8000;
@@ -23,17 +23,37 @@ async function packetSize(id: string) {
   return Math.min(await offered.catch(() => SMALLEST_PACKET), LARGEST_PACKET);
 }
 
-async function openChannel(id: string): Promise<Write> {
+async function openChannel(id: string) {
   await Ble.connect(id);
   const {characteristics = []} = await Ble.retrieveServices(id);
-  const channel = findPrintChannel(characteristics);
-  if (!channel) throw new PrinterFailure('not_a_printer');
+  const {print, status} = findPrintChannel(characteristics) ?? {};
+  if (!print) throw new PrinterFailure('not_a_printer');
 
-  const {service, characteristic, properties} = channel;
+  const {service, characteristic, properties} = print;
   const size = await packetSize(id);
   // Only acknowledged writes let a slow printer hold the phone back.
   const method = properties.Write ? 'write' : 'writeWithoutResponse';
-  return bytes => Ble[method](id, service, characteristic, [...bytes], size);
+
+  // A printer that will not report its status can still print.
+  if (status)
+    await Ble.startNotification(
+      id,
+      status.service,
+      status.characteristic,
+    ).catch(() => {});
+  const unread: number[] = [];
+  const reports = Ble.onDidUpdateValueForCharacteristic(
+    ({peripheral, value}) => {
+      if (peripheral.toLowerCase() === id.toLowerCase()) unread.push(...value);
+    },
+  );
+
+  return {
+    write: (bytes: Uint8Array) =>
+      Ble[method](id, service, characteristic, [...bytes], size),
+    read: async () => unread.splice(0),
+    close: () => reports.remove(),
+  };
 }
 
 export function createBleLink(): PrinterLink {
@@ -41,14 +61,21 @@ export function createBleLink(): PrinterLink {
   let started: Promise<void> | undefined;
   const start = () => (started ??= Ble.start({showAlert: false}));
 
-  const channels = new Map<string, Write>();
+  const channels = new Map<string, Channel & {close(): void}>();
+
+  function close(id: string) {
+    channels.get(id)?.close();
+    channels.delete(id);
+  }
 
   async function connect(id: string) {
     await start();
     const open = (await Ble.isPeripheralConnected(id)) && channels.get(id);
-    const write = open || (await openChannel(id));
-    channels.set(id, write);
-    return write;
+    if (open) return open;
+    close(id);
+    const channel = await openChannel(id);
+    channels.set(id, channel);
+    return channel;
   }
 
   return {
@@ -96,7 +123,7 @@ export function createBleLink(): PrinterLink {
     connect,
 
     disconnect(id) {
-      channels.delete(id);
+      close(id);
       return Ble.disconnect(id);
     },
   };

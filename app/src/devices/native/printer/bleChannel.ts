@@ -2,16 +2,18 @@ import type {Characteristic} from 'react-native-ble-manager';
 
 /** BLE has no printing profile. These are the services and characteristics that ESC/POS printers use. */
 const PRINT_CHANNELS = [
-  ['18f0', '2af1'],
-  [
-    '49535343-fe7d-4ae5-8fa9-9fafd205e455',
-    '49535343-8841-43f4-a8d4-ecbe34729bb3',
-  ],
-  [
-    'e7810a71-73ae-499d-8c15-faa9aef0c3f2',
-    'bef8d6c9-9c21-4c9e-b632-bd58c1009f9f',
-  ],
-  ['ff00', 'ff02'],
+  {service: '18f0', print: '2af1', status: '2af0'},
+  {
+    service: '49535343-fe7d-4ae5-8fa9-9fafd205e455',
+    print: '49535343-8841-43f4-a8d4-ecbe34729bb3',
+    status: '49535343-1e4d-4bd9-ba61-23c647249616',
+  },
+  {
+    service: 'e7810a71-73ae-499d-8c15-faa9aef0c3f2',
+    print: 'bef8d6c9-9c21-4c9e-b632-bd58c1009f9f',
+    status: 'bef8d6c9-9c21-4c9e-b632-bd58c1009f9f',
+  },
+  {service: 'ff00', print: 'ff02', status: 'ff01'},
 ];
 
 const shortForm = (uuid: string) =>
@@ -19,11 +21,18 @@ const shortForm = (uuid: string) =>
 
 /** Only a known one: writing to whatever is writable could reconfigure some other gadget. */
 export function findPrintChannel(offered: Characteristic[]) {
-  return PRINT_CHANNELS.flatMap(([service, characteristic]) =>
-    offered.filter(
+  const find = (service: string, characteristic: string) =>
+    offered.find(
       offer =>
         shortForm(offer.service) === service &&
         shortForm(offer.characteristic) === characteristic,
-    ),
-  ).find(({properties}) => properties.Write || properties.WriteWithoutResponse);
+    );
+
+  for (const known of PRINT_CHANNELS) {
+    const print = find(known.service, known.print);
+    const status = find(known.service, known.status);
+    if (print?.properties.Write || print?.properties.WriteWithoutResponse)
+      return {print, status: status?.properties.Notify ? status : undefined};
+  }
+  return undefined;
 }

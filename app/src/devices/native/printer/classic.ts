@@ -57,7 +57,15 @@ export const classicLink: PrinterLink = {
 
   async connect(id) {
     await Bluetooth.connectToDevice(id, {connectionType: 'binary'});
-    return bytes => Bluetooth.writeToDevice(id, base64.encode(bytes), 'base64');
+    return {
+      write: bytes =>
+        Bluetooth.writeToDevice(id, base64.encode(bytes), 'base64'),
+      async read() {
+        // Android breaks its base 64 into lines.
+        const lines = await Bluetooth.readFromDevice(id);
+        return [...base64.decode(lines.replace(/\s/g, ''))];
+      },
+    };
   },
 
   disconnect: id => Bluetooth.disconnectFromDevice(id),

@@ -1,6 +1,7 @@
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {power} from '../../../../../test/fakes/power';
 import {aDevice, radio, resetRadio} from '../../../../../test/fakes/radio';
-import {Linking, runOn} from '../../../../../test/fakes/reactNative';
+import {Linking, moveAppTo, runOn} from '../../../../../test/fakes/reactNative';
 import {createBleLink} from './ble';
 import {classicLink} from './classic';
 import {createPrinterTransport} from './transport';
@@ -14,6 +15,11 @@ vi.mock(
   'react-native-bluetooth-classic',
   () => import('../../../../../test/fakes/bluetoothClassic'),
 );
+vi.mock(
+  'react-native-background-timer',
+  () => import('../../../../../test/fakes/power'),
+);
+vi.mock('expo-keep-awake', () => import('../../../../../test/fakes/power'));
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -32,12 +38,16 @@ const ble = traits =>
     id: 'ble',
     link: 'ble',
     type: 'LOW_ENERGY',
-    characteristics: [channel('18F0', '2AF1', 'Write', 'WriteWithoutResponse')],
+    characteristics: [
+      channel('18F0', '2AF1', 'Write', 'WriteWithoutResponse'),
+      channel('18F0', '2AF0', 'Notify'),
+    ],
     ...traits,
   });
 
 function phone(system, ...devices) {
   runOn(system);
+  moveAppTo('active');
   resetRadio(...devices);
   return createPrinterTransport({
     classic: system === 'android' ? classicLink : undefined,
@@ -55,6 +65,13 @@ async function outcome(work) {
   return settled;
 }
 
+/** Lets only as much time pass as the work takes. */
+async function finish(work) {
+  let done = false;
+  void work.then(() => (done = true));
+  while (!done) await vi.advanceTimersByTimeAsync(25);
+}
+
 async function found(transport) {
   const printers = [];
   const report = ({id, link}) => printers.push(`${id} by ${link}`);
@@ -69,13 +86,100 @@ describe.each([
   ['BLE', 'android', ble],
   ['BLE', 'ios', ble],
 ])('%s on %s', (_link, system, aPrinter) => {
-  test('every byte arrives as it is, and the connection stays open', async () => {
+  test('every byte arrives as it is', async () => {
     const printer = aPrinter();
     expect(await outcome(phone(system, printer).send(printer, SLIP))).toBe(
       'done',
     );
     expect(printer.received).toEqual([...SLIP]);
-    expect(printer.connected).toBe(true);
+  });
+
+  test('the printer is kept between slips, and let go after 10 idle seconds', async () => {
+    const printer = aPrinter();
+    const transport = phone(system, printer);
+    for (let slip = 0; slip < 3; slip++) {
+      await finish(transport.send(printer, SLIP));
+      await vi.advanceTimersByTimeAsync(9500);
+      expect([printer.connected, power.keptRunning]).toEqual([true, true]);
+    }
+    await vi.advanceTimersByTimeAsync(1000);
+    expect([printer.connected, power.keptRunning]).toEqual([false, false]);
+
+    expect(await outcome(transport.send(printer, SLIP))).toBe('done');
+    expect(printer.received).toHaveLength(4 * SLIP.length);
+    expect(printer.cutShort).toBe(false);
+  });
+
+  describe.each([
+    ['going to the background', () => moveAppTo('background')],
+    ['Forget', transport => transport.release()],
+  ])('%s lets go sooner, and the slip is whole', (_cause, leave) => {
+    test.each(['during', 'after'])('%s it', async moment => {
+      const printer = aPrinter();
+      const transport = phone(system, printer);
+      const long = new Uint8Array(30_000).fill(7);
+      const sending = transport.send(printer, long);
+      await (moment === 'during'
+        ? vi.advanceTimersByTimeAsync(1000)
+        : finish(sending));
+      leave(transport);
+      await finish(sending);
+      await vi.advanceTimersByTimeAsync(5100);
+      expect(printer.received).toHaveLength(long.length);
+      expect([printer.connected, printer.cutShort]).toEqual([false, false]);
+    });
+  });
+
+  test('a printer that was only paired is let go too', async () => {
+    const printer = aPrinter();
+    expect(await outcome(phone(system, printer).pair(printer))).toBe('done');
+    expect([printer.connected, power.keptRunning]).toEqual([false, false]);
+  });
+
+  test('the screen stays awake for as long as a slip is being sent', async () => {
+    const printer = aPrinter({stallsAt: 300});
+    const sending = phone(system, printer).send(printer, SLIP);
+    await vi.advanceTimersByTimeAsync(2000);
+    expect(power.screenTags.size).toBe(1);
+    await outcome(sending);
+    expect(power.screenTags.size).toBe(0);
+  });
+
+  test('a printer with no paper is sent nothing until it has some', async () => {
+    const printer = aPrinter({paperByte: 0x72});
+    const transport = phone(system, printer);
+    expect(await outcome(transport.send(printer, SLIP))).toBe('paper_out');
+    expect(printer.received).toEqual([]);
+    printer.paperByte = 0x12;
+    expect(await outcome(transport.send(printer, SLIP))).toBe('done');
+    expect(printer.received).toEqual([...SLIP]);
+  });
+
+  test('paper that runs out during a slip is reported', async () => {
+    const printer = aPrinter({paperByte: 0x12});
+    const sending = phone(system, printer).send(printer, new Uint8Array(9000));
+    setTimeout(() => (printer.paperByte = 0x7e), 2000);
+    expect(await outcome(sending)).toBe('paper_out');
+  });
+
+  test.each([
+    ['paper that is only low', 0x1e],
+    ['a byte that is no answer', 0xff],
+  ])('%s stops nothing', async (_what, paperByte) => {
+    const printer = aPrinter({paperByte});
+    expect(await outcome(phone(system, printer).send(printer, SLIP))).toBe(
+      'done',
+    );
+  });
+
+  test('only the first slip waits for a printer that never answers', async () => {
+    const printer = aPrinter();
+    const transport = phone(system, printer);
+    await finish(transport.send(printer, SLIP));
+    const next = transport.send(printer, SLIP);
+    await vi.advanceTimersByTimeAsync(0);
+    expect(printer.received.length).toBeGreaterThan(SLIP.length);
+    await outcome(next);
   });
 
   test('two slips sent at once do not mix', async () => {
@@ -110,7 +214,7 @@ describe.each([
     const printer = aPrinter();
     const transport = phone(system, printer);
     await outcome(transport.state());
-    setTimeout(() => (radio.on = false), 150);
+    setTimeout(() => (radio.on = false), 550);
     expect(await outcome(transport.send(printer, SLIP))).toBe('bluetooth_off');
     expect(printer.received).not.toEqual([]);
     expect(await outcome(transport.send(printer, SLIP))).toBe('bluetooth_off');

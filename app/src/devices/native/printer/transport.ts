@@ -1,10 +1,13 @@
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {
   PrinterFailure,
   type Printer,
   type PrinterFailureReason,
   type PrinterTransport,
 } from '../../printer';
-import type {PrinterLink} from './link';
+import type {Channel, PrinterLink} from './link';
+import {paperStatus} from './paperStatus';
+import {createTurns} from './turns';
 import {pause, within} from './waiting';
 
 const LIMIT_MS = {
@@ -23,6 +26,14 @@ const BLOCK_PAUSE_MS = 100;
 interface Links {
   classic?: PrinterLink;
   ble: PrinterLink;
+}
+
+/** Android refuses both calls once the app has no window, and the slip should go on. */
+function withScreenAwake(work: Promise<void>) {
+  activateKeepAwakeAsync('printing').catch(() => {});
+  return work.finally(
+    () => void deactivateKeepAwake('printing').catch(() => {}),
+  );
 }
 
 export function createPrinterTransport(links: Links): PrinterTransport {
@@ -49,30 +60,55 @@ export function createPrinterTransport(links: Links): PrinterTransport {
     }
   }
 
-  // Jobs take turns, so that two slips never mix. The connection stays open after
-  // a success, since closing it cuts off whatever the printer has yet to receive.
-  let lastJob: Promise<unknown> = Promise.resolve();
-  function inTurn(
+  // This rejects where the connection has gone already.
+  const disconnect = async ({link, id}: Printer) =>
+    links[link] &&
+    within(LIMIT_MS.answer, links[link].disconnect(id)).catch(() => {});
+
+  const turns = createTurns(disconnect);
+
+  const inTurn = (
     printer: Printer,
     job: (link: PrinterLink) => Promise<unknown>,
-  ) {
-    const run = async () => {
+  ) =>
+    turns.take(printer, async () => {
       const link = links[printer.link];
       if (!link) throw new PrinterFailure('unreachable');
       await requireBluetooth();
       try {
         await job(link);
       } catch (failure) {
-        // This rejects where the connection has gone already.
-        await within(LIMIT_MS.answer, link.disconnect(printer.id)).catch(
-          () => {},
-        );
+        await disconnect(printer);
         throw failure;
       }
-    };
-    const turn = lastJob.then(run, run);
-    lastJob = turn;
-    return turn;
+    });
+
+  /** Printers that left the last request unanswered. Their slips do not wait for another. */
+  const silent = new Set<string>();
+
+  async function requirePaper({id}: Printer, channel: Channel) {
+    // A request that fails after the last byte must not have the whole slip sent again.
+    const paper = await within(LIMIT_MS.answer, paperStatus(channel)).catch(
+      () => 'unknown',
+    );
+    if (paper === 'unknown') silent.add(id);
+    else silent.delete(id);
+    if (paper === 'out') throw new PrinterFailure('paper_out');
+  }
+
+  async function print(printer: Printer, link: PrinterLink, bytes: Uint8Array) {
+    const channel = await attempt(
+      'unreachable',
+      'connect',
+      link.connect(printer.id),
+    );
+    if (!silent.has(printer.id)) await requirePaper(printer, channel);
+    for (let at = 0; at < bytes.length; at += BLOCK_BYTES) {
+      const block = bytes.subarray(at, at + BLOCK_BYTES);
+      await attempt('send_failed', 'write', channel.write(block));
+      await pause(BLOCK_PAUSE_MS);
+    }
+    await requirePaper(printer, channel);
   }
 
   return {
@@ -109,17 +145,8 @@ export function createPrinterTransport(links: Links): PrinterTransport {
       ),
 
     send: (printer, bytes) =>
-      inTurn(printer, async link => {
-        const write = await attempt(
-          'unreachable',
-          'connect',
-          link.connect(printer.id),
-        );
-        for (let at = 0; at < bytes.length; at += BLOCK_BYTES) {
-          const block = bytes.subarray(at, at + BLOCK_BYTES);
-          await attempt('send_failed', 'write', write(block));
-          await pause(BLOCK_PAUSE_MS);
-        }
-      }),
+      inTurn(printer, link => withScreenAwake(print(printer, link, bytes))),
+
+    release: turns.release,
   };
 }

@@ -33,6 +33,7 @@ export function createCompany(
   const profile: Company = {
     ...settings,
     waiveLimit: '1.00',
+    backdateDays: 14,
     closedThrough: null,
     createdAt: now.toISOString(),
   };

@@ -21,6 +21,7 @@ test('a new user has no company until they create one, and then owns it', async 
   expect(company).toMatchObject({
     currency: 'EUR',
     waiveLimit: '1.00',
+    backdateDays: 14,
     closedThrough: null,
   });
   expect(await createApiClient(server.url, tokens).me()).toEqual({

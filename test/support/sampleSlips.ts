@@ -209,6 +209,8 @@ export const sampleDraft = (lineCount, changes = {}) => ({
     discount: '0',
     discountedByHand: false,
     bookQty: null,
+    priceFactor: null,
+    sourceLine: null,
   })),
   ...changes,
 });

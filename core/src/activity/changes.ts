@@ -37,6 +37,7 @@ export const FIELD_KINDS = {
   currency: 'text',
   timeZone: 'text',
   waiveLimit: 'price',
+  backdateDays: 'text',
   closedThrough: 'day',
   defaultWarehouseId: 'warehouse',
   defaultAccountId: 'account',

@@ -19,6 +19,8 @@ const company = z.object({
   timeZone: z.string(),
   /** The most that staff other than the owner and bookkeeper may round off. */
   waiveLimit: z.string(),
+  /** How many days back they may date a document. A sign-in that 1.1.0 stored on a phone lacks it. */
+  backdateDays: z.int().default(14),
   /** The last day of the closed period. */
   closedThrough: z.string().nullable(),
   createdAt: z.string(),
@@ -39,7 +41,13 @@ export const newCompany = z.object({
 });
 
 export const companyChanges = z
-  .object({name: field.name, timeZone, waiveLimit: field.amount})
+  .object({
+    name: field.name,
+    timeZone,
+    waiveLimit: field.amount,
+    // Never 0, which would refuse a sale that is on its way at midnight.
+    backdateDays: z.int().min(1).max(9999),
+  })
   .partial();
 
 const me = z.object({

@@ -5,7 +5,10 @@ import type {StockChange} from './replay';
 
 /** Who is changing which company's books, and when. */
 export interface Occasion {
-  company: Pick<Company, 'id' | 'timeZone' | 'waiveLimit' | 'closedThrough'>;
+  company: Pick<
+    Company,
+    'id' | 'timeZone' | 'waiveLimit' | 'backdateDays' | 'closedThrough'
+  >;
   staff: {id: string; name: string; roles: Roles};
   now: Date;
 }

@@ -1,21 +1,24 @@
-import {dec, ONE, round, sum, ZERO} from '../numbers/decimal';
+import {dec, ONE, quotient, round, sum, ZERO} from '../numbers/decimal';
 
 interface Figures {
   qty?: string | null;
+  factor?: string | null;
   price?: string | null;
+  priceFactor?: string | null;
   discount?: string | null;
   amount?: string | null;
 }
 
 /** Quantity × price less the discount, or the amount itself on a money line. */
-export function lineAmount({qty, price, discount, amount}: Figures) {
+export function lineAmount(line: Figures) {
+  const {qty, factor, price, priceFactor, discount, amount} = line;
   if (qty == null || price == null) return dec(amount ?? ZERO);
-  return round(
-    dec(qty)
-      .times(price)
-      .times(ONE.minus(discount ?? ZERO)),
-    'amount',
-  );
+  const net = dec(qty)
+    .times(price)
+    .times(ONE.minus(discount ?? ZERO));
+  return priceFactor
+    ? quotient(net.times(factor ?? ONE), dec(priceFactor), 'amount')
+    : round(net, 'amount');
 }
 
 export const documentTotal = (lines: readonly Figures[]) =>

@@ -17,7 +17,13 @@ const documentLine = z.object({
   /** On a count, the difference from the books in the product's own unit, on its first line. */
   qty: maybe,
   price: maybe,
+  /** How many of the product's own unit the price is for, as on a broken pack. Null where it is for the line's unit. */
+  priceFactor: maybe,
   discount: maybe,
+  /** On a linked return, the source's line that it named, from 0. */
+  sourceLine: z.int().nullable(),
+  /** On a linked return, its share of the stock that the source moved. Any other line moves quantity × factor, rounded. */
+  baseQty: maybe,
   countedQty: maybe,
   /** On a count, what the books held, in the product's own unit, on its first line. */
   bookQty: maybe,

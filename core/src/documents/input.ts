@@ -12,7 +12,15 @@ const line = z.object({
   factor: field.positiveQty.nullish(),
   qty: field.positiveQty.nullish(),
   price: field.price.nullish(),
+  /** How many of the product's own unit the price is for. Left out, the price is for the line's unit. */
+  priceFactor: field.positiveQty.nullish(),
   discount: field.discount.nullish(),
+  /** On a linked return, the source's line that it takes back, from 0. With no price it is worth its share of that line. */
+  sourceLine: z
+    .int()
+    .min(0)
+    .max(MOST_LINES - 1)
+    .nullish(),
   countedQty: field.qty.nullish(),
   /** The stock that the counter was shown, in the product's own unit. */
   bookQty: field.signedQty.nullish(),

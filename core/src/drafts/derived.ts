@@ -50,10 +50,12 @@ function goodsLine(
     barcodes: product ? lineBarcodes(product) : [],
     qty,
     price,
+    priceFactor: null,
     listPrice: null,
     discount,
     discountedByHand: !isZero(discount),
     bookQty: null,
+    sourceLine: null,
   };
 }
 

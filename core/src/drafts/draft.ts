@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {inspectionSchema} from '../inspection/inspection';
 import {isDecimalText} from '../numbers/decimal';
+import {tallySchema} from '../returns/tally';
 
 const DRAFT_VERSION = 1;
 
@@ -31,12 +32,16 @@ const goodsLine = z.object({
   /** In `unit`. On a count, what was counted. */
   qty: figure,
   price: figure,
+  /** How many of the product's own unit the price is for, as on a broken pack. Null where it is for `unit`. */
+  priceFactor: figure.nullable().default(null),
   /** The catalogue's price. Null once the price is set by hand, which then stays. */
   listPrice: figure.nullable(),
   discount: figure,
   discountedByHand: z.boolean(),
   /** On a count, the stock that the counter was shown, in the product's own unit. */
   bookQty: figure.nullable(),
+  /** On a linked return, the source's line that it takes back, from 0. */
+  sourceLine: z.int().nullable().default(null),
 });
 export type GoodsLine = z.output<typeof goodsLine>;
 
@@ -79,6 +84,8 @@ export const draftSchema = z.object({
     .nullable(),
   /** The document that a return is linked to. */
   source: z.object({id: text, number: text}).nullable(),
+  /** The source's figures as the server last gave them, so that the return's can be worked out offline. */
+  sourceTally: tallySchema.nullable().default(null),
   /** Null until chosen: in full with no partner, and otherwise nothing. */
   paid: z.union([z.literal('full'), figure]).nullable(),
   waived: figure,
@@ -110,6 +117,7 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   toAccount: null,
   memberCard: null,
   source: null,
+  sourceTally: null,
   paid: null,
   waived: '0',
   refund: false,

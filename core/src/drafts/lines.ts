@@ -43,10 +43,12 @@ export function productLine({
     barcodes: lineBarcodes(product),
     qty,
     price,
+    priceFactor: null,
     listPrice: null,
     discount: '0',
     discountedByHand: false,
     bookQty: null,
+    sourceLine: null,
   };
 }
 

@@ -23,6 +23,9 @@ const grants = {
   /** Opening balances and stock, credit days and credit limits. */
   setTerms: ['bookkeeper'],
   waiveAnyAmount: ['bookkeeper'],
+  dateAnyDay: ['bookkeeper'],
+  /** With no link, more than the customer has bought or at a higher price. */
+  takeBackAnything: ['bookkeeper'],
   exceedCreditLimit: [],
   voidDocuments: [],
   /** Staff, warehouses, accounts, entry settings, closing the books, exporting everything. */

@@ -52,7 +52,10 @@ export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
   factor: 'numeric',
   qty: 'numeric',
   price: 'numeric',
+  priceFactor: 'numeric',
   discount: 'numeric',
+  sourceLine: 'integer',
+  baseQty: 'numeric',
   countedQty: 'numeric',
   amount: 'numeric',
 });

@@ -67,6 +67,11 @@ export const errors = {
     exceeds_total: 'This is more than the total.',
     required_on_credit: 'Choose who owes or is owed, or pay in full.',
     over_waive_limit: 'This is more than you may round off.',
+    over_daily_waive_limit:
+      'With their other receipts of that day, this is more than you may round off.',
+    exceeds_debt: 'This is more than is left owing. Lower it, or the amount.',
+    over_backdate_limit:
+      'This is further back than you may date a document. Choose a later day, or hand the draft over to the owner.',
     differs_from_source: 'This must match the original document.',
     before_source: 'This can’t be before the original document.',
     below_minimum: 'This can’t be below the minimum.',

@@ -72,6 +72,12 @@ export const errors: Translation<typeof source> = {
     exceeds_total: 'Supera el total.',
     required_on_credit: 'Elige de quién es la deuda o paga el total.',
     over_waive_limit: 'Es más de lo que puedes redondear.',
+    over_daily_waive_limit:
+      'Con sus otros cobros de ese día, es más de lo que puedes redondear.',
+    exceeds_debt:
+      'Es más de lo que queda por pagar. Bájalo, o baja el importe.',
+    over_backdate_limit:
+      'No puedes poner una fecha tan antigua. Elige un día posterior o pasa el borrador al propietario.',
     differs_from_source: 'Debe coincidir con el documento original.',
     before_source: 'No puede ser anterior al documento original.',
     below_minimum: 'No puede ser menor que el mínimo.',

@@ -63,6 +63,11 @@ export const errors: Translation<typeof source> = {
     exceeds_total: '不能超过合计金额。',
     required_on_credit: '请选择往来单位，或全额付清。',
     over_waive_limit: '超出你可以抹零的上限。',
+    over_daily_waive_limit:
+      '加上对方当天的其他收款单，已超出你可以抹零的上限。',
+    exceeds_debt: '超出剩余欠款。请减少抹零或金额。',
+    over_backdate_limit:
+      '超出你可以补录的日期范围。请选择较近的日期，或把草稿转交给老板。',
     differs_from_source: '必须与原单一致。',
     before_source: '不能早于原单日期。',
     below_minimum: '不能低于下限。',

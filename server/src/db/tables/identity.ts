@@ -8,6 +8,7 @@ export interface IdentityTables {
     currency: string;
     timeZone: string;
     waiveLimit: Generated<string>;
+    backdateDays: Generated<number>;
     closedThrough: string | null;
     createdAt: Date;
   };

@@ -1,0 +1,35 @@
+import {z} from 'zod';
+import {isDecimalText} from '../numbers/decimal';
+
+const figure = z.string().refine(isDecimalText);
+
+const sums = z.object({total: figure, waived: figure, points: z.int()});
+
+const soldLine = z.object({
+  /** Its place in its document, from 0. */
+  sourceLine: z.int(),
+  productId: z.string(),
+  unit: z.string(),
+  factor: figure,
+  qty: figure,
+  price: figure,
+  priceFactor: figure.nullable(),
+  discount: figure,
+  amount: figure,
+  returned: z.object({
+    /** Quantity × factor, not rounded. Shares go by this. */
+    exactQty: figure,
+    /** What that moved in stock. */
+    baseQty: figure,
+    /** How much of the line's amount that used up. */
+    amount: figure,
+  }),
+});
+export type SoldLine = z.output<typeof soldLine>;
+
+/** What a sale or purchase came to, and how much of it has come back: all that a further return's figures depend on. */
+export const tallySchema = sums.extend({
+  returned: sums,
+  lines: z.array(soldLine),
+});
+export type Tally = z.output<typeof tallySchema>;

@@ -37,3 +37,25 @@ export function inspectionAfterEdit(
   }
   return {...inspection, state: 'in_progress', inspected};
 }
+
+/**
+ * The inspection of `restored`, to which a line that was removed from `before`
+ * has been put back. The line has its count again, and if nothing else has
+ * changed since, the inspection is as finished as it was.
+ */
+export function inspectionAfterUndo(
+  restored: Order,
+  before: Order,
+  lineId: string,
+): Inspection | null {
+  const {inspection, lines} = restored;
+  const earlier = inspectionAfterEdit(before, lines);
+  if (!inspection || !earlier) return inspection;
+
+  const count = earlier.inspected[lineId];
+  const inspected = {...inspection.inspected, ...(count && {[lineId]: count})};
+  const untouched =
+    inspection.mode === earlier.mode &&
+    lines.every(({id}) => inspected[id] === earlier.inspected[id]);
+  return untouched ? earlier : {...inspection, state: 'in_progress', inspected};
+}

@@ -5,7 +5,10 @@ import {
   type Draft,
 } from '@stockslip/core/drafts/draft';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
+import {canPost} from '@stockslip/core/roles/permissions';
+import {shallowEqual} from 'react-redux';
 import type {AppThunk} from '../../store/types';
+import {selectSession} from '../session/selectors';
 import {draftEvents} from './draftsReducer';
 import {
   draftKey,
@@ -73,9 +76,12 @@ export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
 /** A short draft is written at once. A long one takes long enough that the screen should go first. */
 const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 10, 100);
 
+const onlyInspected = (before: Draft, after: Draft) =>
+  shallowEqual(before, {...after, inspection: before.inspection});
+
 export type DraftEdit = (draft: Draft) => Draft;
 
-/** Changes a draft and saves it. A locked draft stays as it is. */
+/** Changes a draft and saves it. A locked draft stays as it is, and whoever may not post it changes only its inspection. */
 export const editDraft =
   (id: string, edit: DraftEdit): AppThunk =>
   (dispatch, getState, {clock}) => {
@@ -84,15 +90,17 @@ export const editDraft =
     const before = entry.draft;
     const after = edit(before);
     if (after === before) return;
+    const roles = selectSession(getState())?.staff.roles ?? [];
+    if (!canPost(roles, before.type) && !onlyInspected(before, after)) return;
     if (entry.save === 'untouched' && isBlank(after)) {
       dispatch(draftEvents.opened(after));
       return;
     }
 
     const inspection =
-      after.lines === before.lines
-        ? after.inspection
-        : inspectionAfterEdit(before, after.lines);
+      after.inspection === before.inspection
+        ? inspectionAfterEdit(before, after.lines)
+        : after.inspection;
     dispatch(
       draftEvents.changed({
         ...after,

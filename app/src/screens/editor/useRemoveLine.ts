@@ -1,4 +1,5 @@
 import {removeLine, restoreLine} from '@stockslip/core/drafts/lines';
+import {inspectionAfterUndo} from '@stockslip/core/inspection/reopen';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/useToast';
@@ -21,7 +22,12 @@ export function useRemoveLine() {
         message: t('editor.removed', {name}),
         action: {
           label: t('common.undo'),
-          onPress: () => edit(current => restoreLine(current, before, id)),
+          onPress: () =>
+            edit(current => {
+              const restored = restoreLine(current, before, id);
+              const inspection = inspectionAfterUndo(restored, before, id);
+              return {...restored, inspection};
+            }),
         },
       });
     },

@@ -98,7 +98,9 @@ onBothServers(server => {
   test('a refresh gives tokens that work, and an unknown token is a 401', async () => {
     const {owner} = await newCompany(server);
     const visitor = createApiClient(server.url);
-    const renewed = await visitor.refresh({body: owner.tokens});
+    const renewed = await visitor.refresh({
+      body: {refreshToken: owner.tokens.refreshToken},
+    });
     expect(await createApiClient(server.url, renewed).me()).toEqual(
       await owner.me(),
     );
@@ -168,7 +170,9 @@ test('the stand-in sign-in accepts anything, gives a fixed token, and can be swi
   const user = createApiClient(url, tokens);
   force401(true);
   expect(await refusal(user.me())).toMatchObject({status: 401});
-  expect(await refusal(visitor.refresh({body: tokens}))).toMatchObject({
+  expect(
+    await refusal(visitor.refresh({body: {refreshToken: tokens.refreshToken}})),
+  ).toMatchObject({
     status: 401,
   });
   force401(false);

@@ -259,8 +259,8 @@ onBothServers(server => {
     expect(
       await refusal(other.updateProduct({params, body: {name: 'X'}})),
     ).toMatchObject({status: 404});
-    expect((await other.send('createProduct', {body: product})).status).toBe(
-      201,
-    );
+    const {id, code, name, unit} = product;
+    const body = {id, code, name, unit};
+    expect((await other.send('createProduct', {body})).status).toBe(201);
   });
 });

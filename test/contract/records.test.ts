@@ -227,7 +227,9 @@ onBothServers(server => {
         expect((await reply.json()).id).toBe(body.id);
       expect(
         await refusal(
-          owner[route]({body: {...body, name: 'Other', holder: 'Other'}}),
+          owner[route]({
+            body: {...body, ['name' in body ? 'name' : 'holder']: 'Other'},
+          }),
         ),
       ).toMatchObject({status: 409, code: 'id_reused'});
     }

@@ -55,7 +55,9 @@ test('a restored backup has the same books, and a phone that was ahead of it rec
   const lost = await sales.postDocument({body: sale});
   await owner.createProduct({body: {code: 'LATE', name: 'Late', unit: 'tin'}});
   for (let times = 0; times < 2; times++)
-    sales.tokens = await sales.refresh({body: sales.tokens});
+    sales.tokens = await sales.refresh({
+      body: {refreshToken: sales.tokens.refreshToken},
+    });
   expect(await pull()).not.toEqual(catalogue);
 
   const url = await emptyDatabase();

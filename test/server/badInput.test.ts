@@ -184,12 +184,50 @@ test(
   6000 * TRIES_FOR_EACH_ROUTE,
 );
 
+test('an unknown field anywhere in a call is refused by name, and changes nothing', async () => {
+  const {owner, ids} = await tradingCompany(server);
+  const rows = await watchRows(inject('databaseUrl'), [ids.company]);
+  const before = await rows();
+  const named = new Set();
+
+  for (const {route, request} of [...publicCalls(), ...sampleCalls(ids)]) {
+    const {method, uploadLimit} = routes[route];
+    const body = method === 'GET' || uploadLimit ? undefined : {};
+    for (const [path, value] of placesIn({query: {}, body, ...request})) {
+      if (path[0] === 'params' || value?.constructor !== Object) continue;
+      const misspelt = replaceAt(request, [...path, 'payed'], '1');
+      const {error} = await (await owner.send(route, misspelt)).json();
+      const field = [...path.slice(1), 'payed'].join('.');
+      expect.soft(error?.fields, route).toEqual({[field]: 'unknown'});
+      named.add(field);
+    }
+  }
+  expect([...named]).toEqual(
+    expect.arrayContaining(['payed', 'lines.0.payed', 'packs.0.payed']),
+  );
+  expect(await rows()).toEqual(before);
+});
+
+test('the OpenAPI document lets no object in a request have further fields', async () => {
+  const {paths} = await (await fetch(`${server.url}/openapi.json`)).json();
+  const objects = [...placesIn(paths)].filter(
+    ([path, schema]) => path.includes('requestBody') && schema?.properties,
+  );
+  expect(objects.length).toBeGreaterThan(20);
+  for (const [path, schema] of objects)
+    expect.soft(schema.additionalProperties, path.join(' ')).toBe(false);
+});
+
 test('a cursor with an odd value inside gives no 5xx', async () => {
   const {owner, ids} = await tradingCompany(server);
   const tried = new Set();
   for (const {route, request} of sampleCalls(ids)) {
-    if (!parametersOf[route].some(([, name]) => name === 'cursor')) continue;
-    const page = await owner[route](replaceAt(request, ['query', 'limit'], 1));
+    const takes = wanted =>
+      parametersOf[route].some(([, name]) => name === wanted);
+    if (!takes('cursor')) continue;
+    const page = await owner[route](
+      takes('limit') ? replaceAt(request, ['query', 'limit'], 1) : request,
+    );
     const cursor = page.next ?? page.cursor;
     if (!cursor) continue;
     const key = JSON.parse(Buffer.from(cursor, 'base64url').toString());
@@ -326,7 +364,7 @@ test('the log holds no token, code, address or contents', async () => {
   });
   await sendRaw(owner, routes.postDocument, '{"note": Saffron');
   await sendRaw(owner, {method: 'GET', path: '/Saffron?q=Saffron'}, undefined);
-  await owner.refresh({body: owner.tokens});
+  await owner.refresh({body: {refreshToken: owner.tokens.refreshToken}});
   await owner.listClosings();
 
   await expect

@@ -39,7 +39,7 @@ test('a change reaches each role on every server, with no data, and no other com
     expect(events).toEqual(events.map(() => ['changed']));
   }
   // Whatever was sent to the stranger has arrived by the time their connection is closed.
-  await stranger.signOut({body: stranger.tokens});
+  await stranger.signOut({body: {refreshToken: stranger.tokens.refreshToken}});
   await expect.poll(() => outside.socket.connected).toBe(false);
   expect(outside.events).toEqual([]);
 });
@@ -64,7 +64,11 @@ test.each([
     'a sign-out by the owner',
     ({owner, sales}) => owner.signOutStaff({params: {id: sales.staffId}}),
   ],
-  ['signing out', ({sales}) => sales.signOut({body: sales.tokens})],
+  [
+    'signing out',
+    ({sales}) =>
+      sales.signOut({body: {refreshToken: sales.tokens.refreshToken}}),
+  ],
 ])(
   '%s closes that connection on another server, and no one else’s',
   async (_, end) => {

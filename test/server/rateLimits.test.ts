@@ -67,7 +67,9 @@ test('RATE_LIMIT counts each user apart, and a new token does not reset it', asy
   const {sales, warehouse} = await newCompany(servers[0]);
   sales.url = warehouse.url = servers[1].url;
   expect(await tally(12, () => sales.send('me'))).toEqual({200: 10, 429: 2});
-  sales.tokens = await sales.refresh({body: sales.tokens});
+  sales.tokens = await sales.refresh({
+    body: {refreshToken: sales.tokens.refreshToken},
+  });
   expect(
     Number((await sales.send('me')).headers.get('retry-after')),
   ).toBeGreaterThan(0);

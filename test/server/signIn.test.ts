@@ -252,8 +252,8 @@ describe('tokens', () => {
     const second = await owner.createCompany({
       body: {name: 'B', currency: 'USD', timeZone: 'UTC', ownerName: 'O'},
     });
-    await owner.signOut({body: second});
-    await owner.signOut({body: second});
+    await owner.signOut({body: {refreshToken: second.refreshToken}});
+    await owner.signOut({body: {refreshToken: second.refreshToken}});
     expect(await statusWith(second.accessToken)).toBe(401);
     expect(await refusal(owner.me())).toMatchObject(SIGNED_OUT);
   });

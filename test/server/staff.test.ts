@@ -57,7 +57,7 @@ test('deactivation ends sign-ins and invites, and reactivation brings neither ba
     status: 401,
   });
   sales.tokens = await visitor.signIn({
-    body: await owner.inviteStaff({params}),
+    body: {inviteCode: (await owner.inviteStaff({params})).inviteCode},
   });
   expect(await sales.me()).toMatchObject({staff: {name: 'Sam'}});
 });

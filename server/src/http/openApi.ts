@@ -3,6 +3,7 @@ import {routes} from '@stockslip/core/api/routes';
 import {ROLES} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
 import {version} from '../../package.json';
+import {inputsOf} from './strict';
 
 const BYTES = {'application/octet-stream': {}};
 
@@ -36,7 +37,8 @@ function parameters(place: 'path' | 'query', object?: z.ZodType) {
   }));
 }
 
-function requestBody({body, uploadLimit}: Route) {
+function requestBody(route: Route) {
+  const {body, uploadLimit} = route;
   if (uploadLimit)
     return {
       description: `A file of up to ${uploadLimit} bytes`,
@@ -46,7 +48,7 @@ function requestBody({body, uploadLimit}: Route) {
   return (
     body && {
       required: !body.safeParse(undefined).success,
-      content: json(body, 'input'),
+      content: json(inputsOf(route).body, 'input'),
     }
   );
 }
@@ -85,7 +87,12 @@ export function openApiDocument() {
   }
   return {
     openapi: '3.1.0',
-    info: {title: 'Stockslip', version},
+    info: {
+      title: 'Stockslip',
+      version,
+      description:
+        'A field or query parameter that is not listed is refused with 400, and named in `error.fields` as `unknown`.',
+    },
     paths,
     components: {
       securitySchemes: {

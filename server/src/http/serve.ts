@@ -14,6 +14,7 @@ import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
 import {requireOwnFilters, type Owns} from './filters';
 import type {Guard} from './guard';
+import {inputsOf} from './strict';
 
 type Identity<R extends Route> = R['access'] extends 'public'
   ? unknown
@@ -48,18 +49,22 @@ const withoutBlanks = (query: unknown) =>
     Object.entries(query ?? {}).filter(([, value]) => value !== ''),
   );
 
-function callOf(route: Route, request: FastifyRequest, reply: FastifyReply) {
-  const {params, query, body, session} = request;
-  return {
-    request,
-    reply,
-    session,
-    caller: session?.caller,
-    params: route.params && parseOrRefuse(route.params, params),
-    query: route.query && parseOrRefuse(route.query, withoutBlanks(query)),
-    body: route.uploadLimit
-      ? (body ?? Buffer.alloc(0))
-      : route.body && parseOrRefuse(route.body, body),
+function callReader(route: Route) {
+  const inputs = inputsOf(route);
+  const bodySchema = z.compile(inputs.body);
+  return (request: FastifyRequest, reply: FastifyReply) => {
+    const {params, query, body, session} = request;
+    return {
+      request,
+      reply,
+      session,
+      caller: session?.caller,
+      params: route.params && parseOrRefuse(route.params, params),
+      query: parseOrRefuse(inputs.query, withoutBlanks(query)),
+      body: route.uploadLimit
+        ? (body ?? Buffer.alloc(0))
+        : parseOrRefuse(bodySchema, body),
+    };
   };
 }
 
@@ -85,7 +90,7 @@ export const createServe =
   (app: FastifyInstance, owns: Owns, guard: Guard, live: Live): Serve =>
   (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
-    const compiled = {...route, body: route.body && z.compile(route.body)};
+    const callOf = callReader(route);
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
@@ -93,7 +98,7 @@ export const createServe =
       onRequest:
         route.access === 'public' ? [] : guard(route.access, rereadsSession),
       async handler(request, reply) {
-        const call = callOf(compiled, request, reply);
+        const call = callOf(request, reply);
         if (call.query && call.caller)
           await requireOwnFilters(owns, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);

@@ -21,11 +21,10 @@ export async function createCast(
   for (const kind of Object.keys(makers) as (keyof typeof makers)[]) {
     for (const [key, fields] of Object.entries<object>(cast[kind])) {
       const body = {
-        name: `The ${key}`,
-        code: key,
-        unit: 'each',
-        cardNo: key,
-        holder: key,
+        ...(kind === 'cards'
+          ? {cardNo: key, holder: key}
+          : {name: `The ${key}`}),
+        ...(kind === 'products' && {code: key, unit: 'each'}),
         ...fields,
       };
       ids[key] = (await owner[makers[kind]]({body} as never)).id;

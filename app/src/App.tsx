@@ -1,4 +1,5 @@
 import '../global.css';
+import type {Language} from '@stockslip/core/text/languages';
 import {useLayoutEffect, useState} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -41,11 +42,15 @@ export function App({devices: given}: {devices: Devices}) {
 function AsPreferred() {
   const theme = useAppSelector(state => state.preferences.theme);
   const chosen = useAppSelector(state => state.preferences.language);
-  const language = chosen === 'system' ? phoneLanguage : chosen;
+  const wanted = chosen === 'system' ? phoneLanguage : chosen;
 
+  // Metro loads a module at its first use, so until this has run there are no words to draw.
+  const [language, setLanguage] = useState<Language>();
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
+    void i18n.changeLanguage(wanted);
+    setLanguage(wanted);
+  }, [wanted]);
+  if (!language) return null;
 
   return (
     <LanguageContext value={language}>

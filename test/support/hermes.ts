@@ -4,21 +4,36 @@ import {build} from 'esbuild';
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
 
-const REMOVE_WHAT_HERMES_LACKS = `
+const AS_ON_HERMES = `unknownZones => {
   for (const name of Object.getOwnPropertyNames(Intl)) {
     if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name)) delete Intl[name];
   }
   delete Intl.NumberFormat.prototype.formatToParts;
   delete globalThis.WebAssembly;
-  globalThis.global = globalThis.window = globalThis.self = globalThis;
-`;
+
+  const withOptions = (Format, adjust) => new Proxy(Format, {
+    construct: (_, [locale, options = {}]) => new Format(locale, adjust(options)),
+  });
+  Intl.NumberFormat = withOptions(Intl.NumberFormat, options =>
+    options.currencyDisplay === 'narrowSymbol' ? {...options, currencyDisplay: 'symbol'} : options);
+  Intl.DateTimeFormat = withOptions(Intl.DateTimeFormat, options => {
+    if (unknownZones.includes(options.timeZone)) throw new RangeError('Invalid timezone name!');
+    return options;
+  });
+}`;
 
 /**
- * Loads files, with the packages that Metro would pick, in a context that has
- * none of Node's globals and only the parts of Intl that Hermes has. The engine
- * is still V8. Gives each file's exports by its path.
+ * A context that has none of Node's globals and only the parts of Intl that
+ * Hermes has, which takes its time zones from the phone. The engine is still V8.
  */
-export async function loadAsOnHermes(files: string[]) {
+export function hermesContext(globals: object, unknownZones: string[] = []) {
+  const context = createContext({TextEncoder, atob, btoa, ...globals});
+  runInContext(AS_ON_HERMES, context)(unknownZones);
+  return context;
+}
+
+/** Loads files there, with the packages that Metro would pick. Gives each file's exports by its path. */
+export async function loadAsOnHermes(files: string[], unknownZones?: string[]) {
   const {outputFiles} = await build({
     stdin: {
       contents: `globalThis.loaded = {${files.map(file => `'${file}': require('./${file}')`)}};`,
@@ -33,13 +48,14 @@ export async function loadAsOnHermes(files: string[]) {
     define: {'process.env.NODE_ENV': '"production"'},
   });
 
-  const context = createContext({
-    console,
-    setTimeout,
-    clearTimeout,
-    TextEncoder,
-  });
-  runInContext(REMOVE_WHAT_HERMES_LACKS + outputFiles[0].text, context);
+  const context = hermesContext(
+    {console, setTimeout, clearTimeout},
+    unknownZones,
+  );
+  runInContext(
+    `globalThis.global = globalThis.window = globalThis.self = globalThis; ${outputFiles[0].text}`,
+    context,
+  );
   return {
     loaded: context.loaded,
     evaluate: (code: string) => runInContext(code, context),

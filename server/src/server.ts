@@ -1,4 +1,5 @@
 import {routes} from '@stockslip/core/api/routes';
+import {serveActivity} from './activity/routes';
 import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
@@ -42,6 +43,7 @@ const AREAS = [
   serveReports,
   serveImports,
   serveExports,
+  serveActivity,
 ];
 
 const ping = statement('select', QUICK_MS);

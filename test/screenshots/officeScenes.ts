@@ -63,6 +63,7 @@ const chooseFile: Step = async ({page, tap, words}) => {
 };
 
 export function settingsScenes({
+  activity,
   common,
   settings,
   staff,
@@ -71,6 +72,7 @@ export function settingsScenes({
   imports,
   print,
 }: Words) {
+  const actionsFor = row(common.actionsFor.replace('{{name}}', LONG.person));
   const list = (name: 'warehouses' | 'accounts' | 'categories') =>
     fetching(
       scene(name, row(settings[name]), [
@@ -86,7 +88,8 @@ export function settingsScenes({
       fetching(
         scene('staff', row(staff.title), [
           scene('staff-form', tap(staff.add)),
-          scene('invite', [row(common.actionsFor), tap(staff.newInvite)]),
+          scene('history', [actionsFor, tap(activity.history)]),
+          scene('invite', [actionsFor, tap(staff.newInvite)]),
         ]),
       ),
       list('warehouses'),
@@ -113,6 +116,12 @@ export function settingsScenes({
       scene('join', row(auth.join.title)),
       scene('sign-out', row(auth.signOut.action)),
     ]),
+    fetching(
+      scene('activity', goTo('Activity'), [
+        scene('activity-who', row(`${activity.who}:`)),
+        scene('activity-marked', tap(activity.marked)),
+      ]),
+    ),
     {...scene('drawer', tap(common.menu)), exit: tap(common.places.Home)},
   ];
 }

@@ -204,6 +204,7 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
     ),
 
     call('listClosings', OWNER),
+    call('listActivity', OWNER),
     call('closeBooks', OWNER, {body: {closedThrough: null}}),
   ];
 }

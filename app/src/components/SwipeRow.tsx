@@ -35,7 +35,8 @@ export function SwipeRow({
 }: Props) {
   'use memo';
   const {t} = useTranslation();
-  const width = actions.length * ACTION_WIDTH;
+  const behind = actions.filter(action => !action.menuOnly);
+  const width = behind.length * ACTION_WIDTH;
   const {gesture, style, swiped, close, reset} = useSwipe(width);
   const [menuOpen, setMenuOpen] = useState(false);
 
@@ -53,7 +54,7 @@ export function SwipeRow({
     <Card flush invalid={invalid}>
       {swiped && (
         <View className="absolute inset-y-0 right-0 flex-row" style={{width}}>
-          {actions.map(action => (
+          {behind.map(action => (
             <Tap
               key={action.label}
               className={classes(

@@ -5,6 +5,8 @@ export interface Action {
   icon?: IconName;
   onPress: () => void;
   destructive?: boolean;
+  /** Too rare to take room behind a swiped row. */
+  menuOnly?: boolean;
 }
 
 export interface Option<Value> {

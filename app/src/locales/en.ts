@@ -1,3 +1,4 @@
+import {activity} from './en/activity';
 import {auth} from './en/auth';
 import {common} from './en/common';
 import {documents} from './en/documents';
@@ -21,6 +22,7 @@ import {stock} from './en/stock';
 import {warnings} from './en/warnings';
 
 export const en = {
+  activity,
   auth,
   common,
   documents,

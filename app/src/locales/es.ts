@@ -1,3 +1,4 @@
+import {activity} from './es/activity';
 import {auth} from './es/auth';
 import {common} from './es/common';
 import {documents} from './es/documents';
@@ -21,6 +22,7 @@ import {stock} from './es/stock';
 import {warnings} from './es/warnings';
 
 export const es = {
+  activity,
   auth,
   common,
   documents,

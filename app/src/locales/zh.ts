@@ -1,3 +1,4 @@
+import {activity} from './zh/activity';
 import {auth} from './zh/auth';
 import {common} from './zh/common';
 import {documents} from './zh/documents';
@@ -21,6 +22,7 @@ import {stock} from './zh/stock';
 import {warnings} from './zh/warnings';
 
 export const zh = {
+  activity,
   auth,
   common,
   documents,

@@ -39,8 +39,12 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
 
   const [main] = state.routes;
   const current = (main && getFocusedRouteNameFromRoute(main)) ?? 'Tabs';
+  const allowed: Partial<Record<DrawerName, boolean>> = {
+    Members: can('useMemberCards'),
+    Activity: can('manageCompany'),
+  };
   const places = (Object.keys(drawerIcons) as DrawerName[]).filter(
-    name => name !== 'Members' || can('useMemberCards'),
+    name => allowed[name] ?? true,
   );
 
   const goHome = () => {

@@ -1,3 +1,4 @@
+import {activityScreens} from '../screens/activity/routes';
 import {documentsScreens} from '../screens/documents/routes';
 import {draftsScreens} from '../screens/drafts/routes';
 import {editorScreens} from '../screens/editor/routes';
@@ -17,6 +18,7 @@ import {stockScreens} from '../screens/stock/routes';
 import {warningsScreens} from '../screens/warnings/routes';
 
 export const screens = {
+  ...activityScreens,
   ...documentsScreens,
   ...draftsScreens,
   ...editorScreens,

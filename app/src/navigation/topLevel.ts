@@ -14,6 +14,7 @@ export const drawerIcons = {
   Partners: 'people',
   Members: 'card',
   Warnings: 'warning',
+  Activity: 'pulse',
   Settings: 'settings',
 } as const satisfies Partial<Record<keyof StackParams, IconName>>;
 

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
+import type {ActivityParams} from '../screens/activity/routes';
 import type {DocumentsParams} from '../screens/documents/routes';
 import type {DraftsParams} from '../screens/drafts/routes';
 import type {EditorParams} from '../screens/editor/routes';
@@ -23,7 +24,8 @@ import type {StaffParams} from '../screens/staff/routes';
 import type {StockParams} from '../screens/stock/routes';
 import type {WarningsParams} from '../screens/warnings/routes';
 
-export type AreaParams = DocumentsParams &
+export type AreaParams = ActivityParams &
+  DocumentsParams &
   DraftsParams &
   EditorParams &
   HandoverParams &

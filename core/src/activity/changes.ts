@@ -72,10 +72,9 @@ const FIGURES: readonly string[] = ['price', 'qty', 'percent'];
 
 /** What a new record holds without anyone having entered it. */
 const isDefault = (field: ChangedField, held: FieldValue) =>
-  field === 'active'
-    ? held === true
-    : held === null ||
-      (FIGURES.includes(FIELD_KINDS[field]) && isZero(String(held)));
+  held === null ||
+  held === true ||
+  (FIGURES.includes(FIELD_KINDS[field]) && isZero(String(held)));
 
 const differences = (before: Fields | undefined, after: Fields, of?: string) =>
   FIELDS.flatMap((field): FieldChange[] => {

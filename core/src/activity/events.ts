@@ -1,4 +1,4 @@
-export const RECORD_SUBJECTS = [
+const RECORD_SUBJECTS = [
   'product',
   'partner',
   'card',
@@ -28,3 +28,13 @@ export const ACTIONS = [
   'signed_out',
 ] as const;
 export type Action = (typeof ACTIONS)[number];
+
+/** The parts that Activity can be narrowed to. */
+export const TOPICS = ['documents', 'records', 'settings'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export const subjectsOf: Record<Topic, readonly Subject[]> = {
+  documents: ['document'],
+  records: [...RECORD_SUBJECTS, 'import'],
+  settings: ['staff', 'company', 'entry_config'],
+};

@@ -1,3 +1,4 @@
+import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
 import {documentsRoutes} from './documents';
 import {importsRoutes} from './imports';
@@ -19,6 +20,7 @@ export const routes = {
   ...documentsRoutes,
   ...reportsRoutes,
   ...importsRoutes,
+  ...activityRoutes,
 };
 
 export type Routes = typeof routes;

@@ -46,6 +46,15 @@ export function dayIn(timeZone: string, moment: Date): Day {
   return lastAsked.day;
 }
 
+const QUARTER_HOUR = 15 * 60_000;
+
+/** The first moment after that day, in that time zone. Every zone lies a whole number of quarter hours from UTC. */
+export function endOfDay(timeZone: string, day: Day) {
+  let moment = Date.parse(day);
+  while (dayIn(timeZone, new Date(moment)) <= day) moment += QUARTER_HOUR;
+  return new Date(moment);
+}
+
 export function isTimeZone(name: string) {
   try {
     formatterFor(name);

@@ -4,6 +4,7 @@ import {
   type Snapshot,
 } from '@stockslip/core/activity/changes';
 import type {Action, Subject} from '@stockslip/core/activity/events';
+import {changeMarks, type Mark} from '@stockslip/core/activity/marks';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import {columns} from '../books/columns';
 import {statement} from '../db/transaction';
@@ -22,12 +23,13 @@ export interface Change {
   importId?: string;
 }
 
-const changeColumns = columns<Change>({
+const changeColumns = columns<Change & {marks: Mark[]}>({
   subject: 'text',
   subjectId: 'uuid',
   name: 'text',
   action: 'text',
   fields: 'jsonb',
+  marks: 'text[]',
   note: 'text',
   importId: 'uuid',
 });
@@ -38,9 +40,11 @@ const append = statement(`
 
 /** Keeps who did what, in the transaction that does it. An edit that altered nothing is left out. */
 export async function logChanges({tx, caller, now}: Edit, changes: Change[]) {
-  const made = changes.filter(
-    ({action, fields}) => action !== 'changed' || fields?.length,
-  );
+  const made = changes.flatMap(change => {
+    const {action, fields = []} = change;
+    if (action !== 'changed') return {...change, marks: []};
+    return fields.length > 0 ? {...change, marks: changeMarks(fields)} : [];
+  });
   if (made.length === 0) return;
   const {companyId, staffId, name} = caller;
   await tx.run(append, [companyId, staffId, name, now, JSON.stringify(made)]);

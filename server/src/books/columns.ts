@@ -10,6 +10,7 @@ export type SqlType =
   | 'jsonb'
   | 'uuid'
   | 'text'
+  | 'text[]'
   | 'date'
   | 'numeric'
   | 'integer'

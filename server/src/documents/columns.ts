@@ -64,6 +64,7 @@ export const storedDocumentColumns = columns({
   ...documentColumns.types,
   seq: 'bigint',
   fingerprint: 'text',
+  marks: 'text[]',
 });
 
 export const storedLineColumns = columns({

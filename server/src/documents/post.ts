@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {documentMarks} from '@stockslip/core/activity/marks';
 import {Refusal} from '@stockslip/core/api/errors';
 import {todayOf} from '@stockslip/core/books/periods';
 import {planPost} from '@stockslip/core/books/post';
@@ -89,7 +90,11 @@ export async function postDocuments(
       request,
       Object.assign(occasion, {seq, config, records, source, stock}),
     );
-    return {roles, plan: {seq, fingerprint, document, change}};
+    const marks = documentMarks(document, {
+      today: todayOf(occasion),
+      inheritedSalespersonId: source?.document.salespersonId,
+    });
+    return {roles, plan: {seq, fingerprint, marks, document, change}};
   }
 
   const decided = await Promise.all(

@@ -1,3 +1,4 @@
+import type {Mark} from '@stockslip/core/activity/marks';
 import type {BookChange} from '@stockslip/core/books/change';
 import type {
   PostedDocument,
@@ -27,6 +28,7 @@ interface PlannedPost {
   change: BookChange;
   seq: number;
   fingerprint: string;
+  marks: Mark[];
 }
 
 /** Writes and numbers documents of one type and date, in one round trip. Gives them in the same order. */
@@ -59,8 +61,10 @@ export async function storeDocuments(
       posts.length,
       numberStem(first),
       JSON.stringify(
-        posts.map(({document, seq, fingerprint}) =>
-          Object.assign({seq, fingerprint}, document, {lines: undefined}),
+        posts.map(({document, seq, fingerprint, marks}) =>
+          Object.assign({seq, fingerprint, marks}, document, {
+            lines: undefined,
+          }),
         ),
       ),
     ]),

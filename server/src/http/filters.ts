@@ -8,6 +8,7 @@ const FILTERED = {
   accountId: 'accounts',
   categoryId: 'categories',
   salespersonId: 'staff',
+  staffId: 'staff',
   sourceId: 'documents',
 } as const;
 

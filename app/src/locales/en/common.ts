@@ -51,6 +51,7 @@ export const common = {
     Partners: 'Partners',
     Members: 'Members',
     Warnings: 'Warnings',
+    Activity: 'Activity',
     Settings: 'Settings',
   },
   roles: {

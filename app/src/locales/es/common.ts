@@ -53,6 +53,7 @@ export const common: Translation<typeof source> = {
     Partners: 'Contactos',
     Members: 'Socios',
     Warnings: 'Avisos',
+    Activity: 'Actividad',
     Settings: 'Ajustes',
   },
   roles: {

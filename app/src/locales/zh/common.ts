@@ -52,6 +52,7 @@ export const common: Translation<typeof source> = {
     Partners: '往来单位',
     Members: '会员',
     Warnings: '预警',
+    Activity: '操作记录',
     Settings: '设置',
   },
   roles: {

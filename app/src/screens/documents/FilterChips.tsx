@@ -3,9 +3,8 @@ import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
 import {readableTypes} from '@stockslip/core/roles/permissions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
+import {ChoiceFilter, FilterChip} from '../../components/ChoiceFilter';
 import {documentLooks} from '../../components/documentLooks';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
@@ -19,7 +18,7 @@ export type Filters = Pick<
   'type' | 'from' | 'to' | 'partnerId' | 'status'
 >;
 
-type FilterName = 'type' | 'dates' | 'partner' | 'status';
+type FilterName = 'dates' | 'partner';
 
 interface Props {
   filters: Filters;
@@ -41,18 +40,13 @@ export function FilterChips({filters, onChange}: Props) {
     return to && t('documents.until', {date: format.date(to)});
   }
 
-  const chip = (name: FilterName, value: string | undefined) => {
-    const title = t(`documents.filters.${name}`);
-    return (
-      <Chip
-        label={value || title}
-        accessibleName={`${title}: ${value || t('common.all')}`}
-        selected={Boolean(value)}
-        trailingIcon="chevron-down"
-        onPress={() => setOpen(name)}
-      />
-    );
-  };
+  const chip = (name: FilterName, chosen: string | undefined) => (
+    <FilterChip
+      title={t(`documents.filters.${name}`)}
+      chosen={chosen}
+      onPress={() => setOpen(name)}
+    />
+  );
 
   const sheet = (name: FilterName) => ({
     visible: open === name,
@@ -63,28 +57,32 @@ export function FilterChips({filters, onChange}: Props) {
   return (
     <>
       <ChipRow>
-        {chip('type', type && t(`common.documentTiles.${type}`))}
+        <ChoiceFilter
+          title={t('documents.filters.type')}
+          options={readableTypes(roles).map(value => ({
+            value,
+            label: t(`common.documentTiles.${value}`),
+            icon: documentLooks[value].icon,
+          }))}
+          value={type}
+          onChange={value => onChange({type: value})}
+        />
         {chip('dates', datesText())}
         {chip(
           'partner',
           partnerId && (partner?.name ?? t('documents.filters.partner')),
         )}
-        {chip('status', status && t(`documents.statuses.${status}`))}
+        <ChoiceFilter
+          title={t('documents.filters.status')}
+          options={DOCUMENT_STATUSES.map(value => ({
+            value,
+            label: t(`documents.statuses.${value}`),
+          }))}
+          value={status}
+          onChange={value => onChange({status: value})}
+        />
       </ChipRow>
 
-      <ChoiceSheet
-        {...sheet('type')}
-        options={[
-          {value: undefined, label: t('common.all'), icon: 'documents-outline'},
-          ...readableTypes(roles).map(value => ({
-            value,
-            label: t(`common.documentTiles.${value}`),
-            icon: documentLooks[value].icon,
-          })),
-        ]}
-        value={type}
-        onChange={value => onChange({type: value})}
-      />
       <DateFilterSheet
         {...sheet('dates')}
         value={{from, to}}
@@ -99,18 +97,6 @@ export function FilterChips({filters, onChange}: Props) {
           onPick: () => onChange({partnerId: undefined}),
         }}
         onPick={({id}) => onChange({partnerId: id})}
-      />
-      <ChoiceSheet
-        {...sheet('status')}
-        options={[
-          {value: undefined, label: t('common.all')},
-          ...DOCUMENT_STATUSES.map(value => ({
-            value,
-            label: t(`documents.statuses.${value}`),
-          })),
-        ]}
-        value={status}
-        onChange={value => onChange({status: value})}
       />
     </>
   );

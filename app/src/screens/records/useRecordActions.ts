@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
 import {useToast} from '../../components/useToast';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 
 interface Options<Item> {
   mayEdit(record: Item): boolean;
@@ -11,7 +12,7 @@ interface Options<Item> {
   update(id: string, changes: {active: boolean}): Promise<unknown>;
 }
 
-/** Gives a record's actions: Edit, then Deactivate (with Undo) or Reactivate. There are none for who may not edit it. */
+/** Gives a record's actions: Edit, History, then Deactivate (with Undo) or Reactivate. There are none for who may not edit it. */
 export function useRecordActions<Item extends StoredRecord>({
   mayEdit,
   nameOf,
@@ -21,6 +22,7 @@ export function useRecordActions<Item extends StoredRecord>({
   const {t} = useTranslation();
   const toast = useToast();
   const attempt = useAttempt();
+  const historyOf = useHistoryAction();
 
   const reactivate = (record: Item) => () =>
     attempt(async () => {
@@ -46,6 +48,7 @@ export function useRecordActions<Item extends StoredRecord>({
         icon: 'create-outline',
         onPress: () => edit(record),
       },
+      ...historyOf(record.id, nameOf(record)),
       record.active
         ? {
             label: t('lists.deactivate'),

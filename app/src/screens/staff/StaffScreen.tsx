@@ -9,6 +9,7 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {SwipeRow} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {usePages} from '../../hooks/usePages';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useSession} from '../../hooks/useSession';
@@ -26,6 +27,7 @@ export function StaffScreen() {
   const [editing, setEditing] = useState<{member?: Staff}>();
   const [invited, setInvited] = useState<Invited>();
   const actionsFor = useStaffActions(setInvited);
+  const historyOf = useHistoryAction();
 
   return (
     <Screen
@@ -43,7 +45,13 @@ export function StaffScreen() {
         {...list}
         keyOf={member => member.id}
         renderItem={member => (
-          <SwipeRow label={member.name} actions={actionsFor(member)}>
+          <SwipeRow
+            label={member.name}
+            actions={[
+              ...historyOf(member.id, member.name),
+              ...actionsFor(member),
+            ]}
+          >
             <ListRow
               bare
               leading={<Avatar name={member.name} />}

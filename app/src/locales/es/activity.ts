@@ -1,0 +1,57 @@
+import type {activity as source} from '../en/activity';
+import type {Translation} from '../translation';
+
+export const activity: Translation<typeof source> = {
+  history: 'Historial',
+  marked: 'Para revisar',
+  who: 'Quién',
+  what: 'Qué',
+  when: 'Cuándo',
+  topics: {
+    documents: 'Documentos',
+    records: 'Fichas y precios',
+    settings: 'Personal y ajustes',
+  },
+  showAll: 'Mostrar todo',
+  none: 'Aún no hay actividad',
+  noneHint: 'Aquí verás cada documento y cada cambio, quién lo hizo y cuándo.',
+  noHistory: 'Aún no hay cambios',
+  noHistoryHint: 'Aquí verás cada cambio, quién lo hizo y cuándo.',
+  actions: {
+    posted: 'Lo registró {{name}}',
+    voided: 'Lo anuló {{name}}',
+    created: 'Lo creó {{name}}',
+    changed: 'Lo cambió {{name}}',
+    imported: 'Lo importó {{name}}',
+    undone: 'Lo deshizo {{name}}',
+    invited: 'Invitación de {{name}}',
+    signed_out: 'Sesión cerrada por {{name}}',
+  },
+  byImport: '{{deed}}, desde un archivo',
+  imports: {
+    products: 'Archivo de productos',
+    partners: 'Archivo de clientes y proveedores',
+    cards: 'Archivo de tarjetas de socio',
+  },
+  marks: {
+    voided: '{{number}} ya no cuenta',
+    back_dated: 'Con fecha anterior: {{date}}',
+    sent_late: 'Esperaba en un teléfono desde el {{date}}',
+    correction: 'Sustituye a un documento anulado del {{date}}',
+    unlinked_return: 'Devolución sin documento original',
+    zero_price: 'Un precio de 0',
+    other_name: 'A nombre de {{name}}',
+    opening_changed: 'Cambió una cifra inicial',
+  },
+  reason: 'Motivo: {{note}}',
+  yes: 'Sí',
+  no: 'No',
+  newPhoto: 'Una nueva',
+  fields: {
+    openingCost: 'Coste inicial',
+    backdateDays: 'Días que el personal puede atrasar la fecha',
+    closedThrough: 'Libros cerrados hasta',
+    recordsCreated: 'Altas',
+    recordsChanged: 'Cambios',
+  },
+};

@@ -1,0 +1,53 @@
+import type {activity as source} from '../en/activity';
+import type {Translation} from '../translation';
+
+export const activity: Translation<typeof source> = {
+  history: '修改记录',
+  marked: '需留意',
+  who: '操作人',
+  what: '内容',
+  when: '日期',
+  topics: {documents: '单据', records: '资料和价格', settings: '员工和设置'},
+  showAll: '显示全部',
+  none: '还没有操作记录',
+  noneHint: '每张单据和每次修改都会列在这里，并注明操作人和时间。',
+  noHistory: '还没有修改',
+  noHistoryHint: '每次修改都会列在这里，并注明操作人和时间。',
+  actions: {
+    posted: '{{name}}过账',
+    voided: '{{name}}作废',
+    created: '{{name}}新建',
+    changed: '{{name}}修改',
+    imported: '{{name}}导入',
+    undone: '{{name}}撤销',
+    invited: '{{name}}发出邀请',
+    signed_out: '{{name}}令其退出登录',
+  },
+  byImport: '{{deed}}（文件导入）',
+  imports: {
+    products: '商品文件',
+    partners: '往来单位文件',
+    cards: '会员卡文件',
+  },
+  marks: {
+    voided: '{{number}}不再计入',
+    back_dated: '补录，单据日期为{{date}}',
+    sent_late: '自{{date}}起在手机上等待发送',
+    correction: '更正{{date}}的作废单据',
+    unlinked_return: '退货未关联原单',
+    zero_price: '价格为0',
+    other_name: '记在{{name}}名下',
+    opening_changed: '期初数据有改动',
+  },
+  reason: '原因：{{note}}',
+  yes: '是',
+  no: '否',
+  newPhoto: '新照片',
+  fields: {
+    openingCost: '期初成本',
+    backdateDays: '员工可补录天数',
+    closedThrough: '结账至',
+    recordsCreated: '新增',
+    recordsChanged: '修改',
+  },
+};

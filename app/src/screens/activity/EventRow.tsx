@@ -1,0 +1,95 @@
+import type {Subject} from '@stockslip/core/activity/events';
+import type {ActivityEvent} from '@stockslip/core/api/activity';
+import {hasTotal} from '@stockslip/core/slips/totals';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {documentLooks} from '../../components/documentLooks';
+import {Icon, type IconName} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {useAppNavigation} from '../../navigation/types';
+import {ChangedField} from './ChangedField';
+import {useEventText} from './useEventText';
+
+const icons: Record<Subject, IconName> = {
+  document: 'document-outline',
+  product: 'pricetag-outline',
+  partner: 'people-outline',
+  card: 'card-outline',
+  warehouse: 'business-outline',
+  account: 'wallet-outline',
+  category: 'folder-outline',
+  import: 'cloud-upload-outline',
+  staff: 'person-outline',
+  company: 'storefront-outline',
+  entry_config: 'options-outline',
+};
+
+const detailScreens = {
+  document: 'DocumentDetail',
+  product: 'ProductDetail',
+  partner: 'PartnerDetail',
+  card: 'MemberDetail',
+} as const;
+
+const hasDetail = (subject: Subject): subject is keyof typeof detailScreens =>
+  subject in detailScreens;
+
+interface Props {
+  event: ActivityEvent;
+  /** The screen is already about this event's subject, so the row neither names nor opens it. */
+  subjectShown?: boolean;
+}
+
+export function EventRow({event, subjectShown}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const {title, deed, when, marks} = useEventText(event);
+  const {subject, subjectId: id, document, fields, note} = event;
+  const tone = event.action === 'voided' ? 'bad' : 'caution';
+
+  const open = () =>
+    hasDetail(subject)
+      ? navigation.push(detailScreens[subject], {id})
+      : navigation.push('History', {id, name: title});
+
+  return (
+    <ListRow
+      icon={document ? documentLooks[document.type].icon : icons[subject]}
+      iconTone={marks.length > 0 ? tone : 'accent'}
+      title={subjectShown ? deed : title}
+      subtitle={subjectShown ? when : `${deed} · ${when}`}
+      value={
+        document && hasTotal(document)
+          ? format.amount(document.total)
+          : undefined
+      }
+      onPress={subjectShown ? undefined : open}
+    >
+      {(marks.length > 0 || fields.length > 0) && (
+        <View className="gap-1.5">
+          {marks.map(mark => (
+            <View key={mark} className="flex-row items-center gap-1.5">
+              <Icon name="flag" size={14} tone={tone} />
+              <Text variant="small" tone={tone} className="flex-1">
+                {mark}
+              </Text>
+            </View>
+          ))}
+          {fields.map(change => (
+            <ChangedField
+              key={`${change.field} ${change.of}`}
+              change={change}
+              withBefore={event.action === 'changed'}
+            />
+          ))}
+          {note ? (
+            <Text variant="caption">{t('activity.reason', {note})}</Text>
+          ) : null}
+        </View>
+      )}
+    </ListRow>
+  );
+}

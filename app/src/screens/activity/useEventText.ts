@@ -1,0 +1,36 @@
+import type {ActivityEvent} from '@stockslip/core/api/activity';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+
+/** What an event was about, who did what and when, and why it deserves a look. */
+export function useEventText(event: ActivityEvent) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {subject, name, action, staffName, importId, document} = event;
+
+  function title() {
+    if (document)
+      return `${t(`common.documentTiles.${document.type}`)} · ${document.partnerName ?? name}`;
+    if (subject === 'entry_config')
+      return `${t('lists.entry.title')} · ${t(`common.documentTiles.${name as DocumentType}`)}`;
+    return subject === 'import'
+      ? t(`activity.imports.${name as ImportKind}`)
+      : name;
+  }
+
+  const deed = t(`activity.actions.${action}`, {name: staffName});
+  return {
+    title: title(),
+    deed: importId ? t('activity.byImport', {deed}) : deed,
+    when: format.dateTime(event.at),
+    marks: event.marks.map(mark =>
+      t(`activity.marks.${mark}`, {
+        number: name,
+        date: document && format.date(document.date),
+        name: document?.salespersonName,
+      }),
+    ),
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  FIELD_KINDS,
+  type ChangedField,
+  type FieldValue,
+} from '@stockslip/core/activity/changes';
+import type {Category, EntryConfig, Partner} from '@stockslip/core/api/records';
+import type {Roles} from '@stockslip/core/roles/roles';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {useRolesText} from '../../hooks/useRolesText';
+import {useLists} from '../../sync/useLists';
+
+/** Gives a field's value as its own screen shows it. */
+export function useValueText() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const rolesText = useRolesText();
+  const {warehouses, accounts} = useLists();
+
+  function textOf(field: ChangedField, value: NonNullable<FieldValue>) {
+    const kind = FIELD_KINDS[field];
+    switch (kind) {
+      case 'text':
+        return String(value);
+      case 'price':
+      case 'qty':
+      case 'percent':
+        return format[kind](String(value));
+      case 'day':
+        return format.date(String(value));
+      case 'yesNo':
+        return t(value ? 'activity.yes' : 'activity.no');
+      case 'photo':
+        return t('activity.newPhoto');
+      case 'roles':
+        return rolesText(value as Roles);
+      case 'warehouse':
+      case 'account':
+        return [...warehouses, ...accounts].find(({id}) => id === value)?.name;
+      case 'priceSource':
+        return t(`lists.entry.prices.${value as EntryConfig['priceSource']}`);
+      case 'requiredFields':
+        return (value as EntryConfig['requiredFields'])
+          .map(required => t(`lists.entry.fields.${required}`))
+          .join(' · ');
+      case 'kind': {
+        const held = value as (Partner | Category)['kind'];
+        return held === 'expense' || held === 'income'
+          ? t(`lists.categories.${held}`)
+          : t(`partners.kinds.${held}`);
+      }
+    }
+  }
+
+  return (field: ChangedField, value: FieldValue) =>
+    (value !== null && textOf(field, value)) || t('common.none');
+}

@@ -1,0 +1,97 @@
+import {subjectsOf} from '@stockslip/core/activity/events';
+import type {ActivityEvent} from '@stockslip/core/api/activity';
+import {routes} from '@stockslip/core/api/routes';
+import {dayIn, endOfDay} from '@stockslip/core/dates/calendar';
+import {sql} from 'kysely';
+import {z} from 'zod';
+import type {Context} from '../context';
+import {readCursor, toPage} from '../db/cursor';
+
+const ofDocument = `
+  'document' as subject, id as subject_id, number::text collate "default" as name, '[]'::jsonb as fields, null::uuid as import_id,
+  jsonb_build_object('type', type, 'date', date, 'total', total::text,
+    'partnerName', partner_name, 'salespersonName', salesperson_name) as document`;
+
+/** The three kinds of event, each read in order from an index of its own. At one moment, a later kind stands first. */
+const KINDS = [
+  {
+    table: 'changes',
+    at: 'created_at',
+    serial: 'id',
+    staffId: 'staff_id',
+    marks: 'marks',
+    columns: `action, staff_name, note, subject, subject_id, name, coalesce(fields, '[]') as fields, import_id, null::jsonb as document`,
+  },
+  {
+    table: 'documents',
+    at: 'created_at',
+    serial: 'seq',
+    staffId: 'created_by',
+    marks: 'marks',
+    columns: `'posted' as action, created_by_name as staff_name, null as note, ${ofDocument}`,
+  },
+  {
+    table: 'documents',
+    at: 'voided_at',
+    serial: 'seq',
+    staffId: 'voided_by',
+    marks: `array['voided']`,
+    columns: `'voided' as action, voided_by_name as staff_name, void_reason as note, ${ofDocument}`,
+  },
+];
+
+const sortKey = z.tuple([z.iso.datetime(), z.int32(), z.int()]);
+
+type Row = Omit<ActivityEvent, 'id' | 'at'> & {
+  at: Date;
+  kind: number;
+  serial: string;
+};
+
+export function serveActivity({serve, db, clock}: Context) {
+  serve(routes.listActivity, async ({query, caller: {company}}) => {
+    const {about, marked, staffId, subjectId, to, cursor, limit} = query;
+    const last = readCursor(cursor, sortKey);
+    const {timeZone} = company;
+    const end = to && to < dayIn(timeZone, clock()) && endOfDay(timeZone, to);
+    const wantedChanges = subjectId
+      ? sql`(subject_id = ${subjectId} or import_id = ${subjectId})`
+      : sql`import_id is null`;
+
+    const newest = KINDS.map((from, kind) => {
+      const [at, serial] = [sql.ref(from.at), sql.ref(from.serial)];
+      const filters = [
+        sql`company_id = ${company.id} and ${at} is not null`,
+        ...(from.table === 'changes'
+          ? [wantedChanges, about && sql`subject = any(${subjectsOf[about]})`]
+          : [sql.lit(!subjectId && (about ?? 'documents') === 'documents')]),
+        marked && sql`${sql.raw(from.marks)} <> '{}'`,
+        staffId && sql`${sql.ref(from.staffId)} = ${staffId}`,
+        end && sql`${at} < ${end}`,
+        last &&
+          sql`${at} <= ${last[0]} and (${at}, ${sql.lit(kind)}, ${serial}) < (${sql.join(last)})`,
+      ].filter(Boolean);
+      return sql`(
+        select ${at} as at, ${sql.lit(kind)} as kind, ${serial} as serial, ${sql.raw(from.marks)} as marks, ${sql.raw(from.columns)}
+        from ${sql.table(from.table)} where ${sql.join(filters, sql` and `)}
+        order by 1 desc, 3 desc limit ${limit + 1})`;
+    });
+    const {rows} = await sql<Row>`
+      ${sql.join(newest, sql` union all `)}
+      order by at desc, kind desc, serial desc limit ${limit + 1}`.execute(db);
+
+    const {items, next} = toPage(rows, limit, ({at, kind, serial}) => [
+      at,
+      kind,
+      Number(serial),
+    ]);
+    return {
+      items: items.map(({at, kind, serial, ...event}) => ({
+        id: `${kind}-${serial}`,
+        at: at.toISOString(),
+        ...event,
+      })),
+      next,
+    };
+  });
+}

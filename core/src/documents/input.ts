@@ -4,6 +4,8 @@ import {DOCUMENT_TYPES} from './types';
 
 export const MOST_LINES = 5000;
 
+export const LONGEST_WAIT_SECONDS = 366 * 24 * 60 * 60;
+
 const line = z.object({
   productId: field.id.nullish(),
   /** A pack's unit. Left out, it is the product's own. */
@@ -33,8 +35,12 @@ const line = z.object({
 export const documentInput = z.object({
   id: field.id,
   type: z.enum(DOCUMENT_TYPES),
-  /** Left out, it is today in the company's time zone. */
+  /** Left out, it is the replaced document's, or else the day of the first Post in the company's time zone. */
   date: field.day.nullish(),
+  /** How long ago Post was first tapped, by the caller's own clock. A repeat may differ in it. */
+  waitedSeconds: z.number().min(0).max(LONGEST_WAIT_SECONDS).nullish(),
+  /** The voided document that this one corrects. */
+  replacesId: field.id.nullish(),
   partnerId: field.id.nullish(),
   warehouseId: field.id.nullish(),
   toWarehouseId: field.id.nullish(),

@@ -14,6 +14,7 @@ const stated = (fields: Record<string, unknown>) =>
  */
 export const contentOf = ({
   exceedCreditLimit,
+  waitedSeconds,
   lines,
   ...header
 }: DocumentInput) =>

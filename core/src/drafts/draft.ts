@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {ApiError} from '../api/errors';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {inspectionSchema} from '../inspection/inspection';
 import {isDecimalText} from '../numbers/decimal';
@@ -62,6 +63,10 @@ export type MoneyLine = z.output<typeof moneyLine>;
  */
 const sendState = z.enum(['unsent', 'waiting', 'unanswered', 'conflict']);
 
+const refusal = z.custom<ApiError>(
+  error => z.object({code: text}).safeParse(error).success,
+);
+
 export const draftSchema = z.object({
   version: z.literal(DRAFT_VERSION),
   /** Also the id of its document, so that it can be posted only once. */
@@ -69,10 +74,17 @@ export const draftSchema = z.object({
   owner,
   type: z.enum(DOCUMENT_TYPES),
   savedAt: z.iso.datetime(),
-  /** Null until the user chooses a day or first taps Post. */
+  /** Null until the user chooses a day, or a Post goes unanswered. */
   date: z.iso.date().nullable(),
   /** The date came from the phone's clock, and not from the user. */
   dateStamped: z.boolean(),
+  /** When its first Post that went unanswered was tapped, by the phone's own clock. */
+  waitingSince: z.iso.datetime().nullable().default(null),
+  /** The voided document that this corrects. */
+  replaces: z
+    .object({id: text, number: text, date: z.iso.date()})
+    .nullable()
+    .default(null),
   partner: named.nullable(),
   warehouse: named.nullable(),
   toWarehouse: named.nullable(),
@@ -96,6 +108,8 @@ export const draftSchema = z.object({
   moneyLines: z.array(moneyLine),
   inspection: inspectionSchema.nullable(),
   sendState,
+  /** Why it was last turned down, until it is changed or posted again. */
+  refusal: refusal.nullable().default(null),
   /** Locked while another phone has it. */
   handedOver: z.boolean(),
 });
@@ -110,6 +124,8 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   version: DRAFT_VERSION,
   date: null,
   dateStamped: false,
+  waitingSince: null,
+  replaces: null,
   partner: null,
   warehouse: null,
   toWarehouse: null,
@@ -126,6 +142,7 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   moneyLines: [],
   inspection: null,
   sendState: 'unsent',
+  refusal: null,
   handedOver: false,
   ...origin,
 });

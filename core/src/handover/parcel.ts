@@ -30,7 +30,9 @@ const parcelSchema = draftSchema.omit({
   owner: true,
   savedAt: true,
   dateStamped: true,
+  waitingSince: true,
   sendState: true,
+  refusal: true,
   handedOver: true,
 });
 export type Parcel = z.output<typeof parcelSchema>;
@@ -69,9 +71,21 @@ function renumbered(draft: Draft): Draft {
   };
 }
 
+const shapes = [parcelSchema.shape, parcelSchema.shape.lines.element.shape];
+
+/** These read as null when they are left out, so a null need take no room in the code. */
+const NULL_BY_DEFAULT = shapes
+  .flatMap(shape => Object.entries<z.ZodType>(shape))
+  .filter(([, field]) => field.safeParse(undefined).data === null)
+  .map(([name]) => name);
+
+const unlessDefault = (name: string, value: unknown) =>
+  value === null && NULL_BY_DEFAULT.includes(name) ? undefined : value;
+
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */
 export function pack(draft: Draft) {
-  const json = strToU8(JSON.stringify(parcelSchema.parse(renumbered(draft))));
+  const parcel = parcelSchema.parse(renumbered(draft));
+  const json = strToU8(JSON.stringify(parcel, unlessDefault));
   if (json.length > MOST_UNPACKED_BYTES) throw new HandOverRefusal('too_large');
   return base32nopad.encode(
     deflateSync(json, {level: 9, dictionary: DICTIONARY}),

@@ -30,7 +30,9 @@ export function receivedDraft(
     owner,
     savedAt: now.toISOString(),
     dateStamped: false,
+    waitingSince: null,
     sendState: 'unsent',
+    refusal: null,
     handedOver: false,
   };
 }

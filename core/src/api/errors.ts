@@ -62,6 +62,7 @@ export interface RefusalDetails {
   unauthorized: NoDetails;
   wrong_code: NoDetails;
   forbidden: NoDetails;
+  sign_up_closed: NoDetails;
   not_found: NoDetails;
   /** `name` is that of the record which already has the value. */
   duplicate: {field: string; id: string; name: string};
@@ -75,10 +76,15 @@ export interface RefusalDetails {
   period_locked: {closedThrough: string};
   /** `limit` is the most later movements that one post or void values again. */
   too_far_back: {limit: number};
+  photos_full: {limitMb: number};
   too_large: NoDetails;
   rate_limited: {retryAfter: number};
+  /** The whole server has sent as many as it may in a day. */
+  sms_used_up: {retryAfter: number};
   internal: NoDetails;
   unavailable: NoDetails;
+  /** The mail server or SMS endpoint refused, failed or was too slow. */
+  code_not_sent: NoDetails;
 }
 
 export type RefusalCode = keyof RefusalDetails;
@@ -89,6 +95,7 @@ const STATUS: Record<RefusalCode, number> = {
   unauthorized: 401,
   wrong_code: 401,
   forbidden: 403,
+  sign_up_closed: 403,
   not_found: 404,
   duplicate: 409,
   last_owner: 409,
@@ -100,10 +107,13 @@ const STATUS: Record<RefusalCode, number> = {
   credit_limit: 409,
   period_locked: 409,
   too_far_back: 409,
+  photos_full: 409,
   too_large: 413,
   rate_limited: 429,
+  sms_used_up: 429,
   internal: 500,
   unavailable: 503,
+  code_not_sent: 503,
 };
 
 /** The `error` of a reply. */

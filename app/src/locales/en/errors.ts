@@ -26,7 +26,15 @@ export const errors = {
     forbidden: 'Your role does not allow this. Ask the owner.',
     not_found: 'This could not be found in your company.',
     duplicate: 'Already used by {{name}}.',
-    last_owner: 'A company needs an owner. Make someone else an owner first.',
+    last_owner:
+      'A company needs an owner who can sign in again. Another owner must first add an e-mail or phone number in Settings.',
+    sign_up_closed: 'On this server only an owner can create another company.',
+    photos_full:
+      'The photo was not saved, because your company has no room for more. Remove some, or ask whoever runs the server.',
+    sms_used_up:
+      'This server has sent all its text messages for today. Use e-mail, or ask the owner for an invite.',
+    code_not_sent:
+      'The server could not send the code. Check the address and try again. If it keeps failing, tell whoever runs the server.',
     insufficient_stock: 'Not enough stock of {{names}}.',
     book_changed: 'Stock has moved since you counted {{names}}.',
     over_return:

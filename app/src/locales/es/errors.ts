@@ -29,7 +29,15 @@ export const errors: Translation<typeof source> = {
     not_found: 'No se encontró en tu empresa.',
     duplicate: 'Ya lo usa {{name}}.',
     last_owner:
-      'La empresa necesita un propietario. Nombra antes a otra persona.',
+      'La empresa necesita un propietario que pueda volver a entrar. Antes, otro propietario debe añadir su correo o teléfono en Ajustes.',
+    sign_up_closed:
+      'En este servidor solo un propietario puede crear otra empresa.',
+    photos_full:
+      'La foto no se guardó porque tu empresa no tiene sitio para más. Quita algunas o consulta a quien administra el servidor.',
+    sms_used_up:
+      'Este servidor ya envió todos sus SMS de hoy. Usa el correo o pide una invitación al propietario.',
+    code_not_sent:
+      'El servidor no pudo enviar el código. Revisa la dirección y vuelve a intentarlo. Si sigue fallando, avisa a quien lo administra.',
     insufficient_stock: 'No hay existencias suficientes de {{names}}.',
     book_changed: 'Las existencias cambiaron desde que contaste {{names}}.',
     over_return:

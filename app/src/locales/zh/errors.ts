@@ -26,7 +26,14 @@ export const errors: Translation<typeof source> = {
     forbidden: '你的角色没有此权限，请联系老板。',
     not_found: '在本公司找不到此记录。',
     duplicate: '已被“{{name}}”使用。',
-    last_owner: '公司至少要有一位老板，请先把其他人设为老板。',
+    last_owner:
+      '公司至少要有一位能再次登录的老板。请先让另一位老板在设置中添加邮箱或手机号。',
+    sign_up_closed: '在此服务器上，只有老板可以再创建公司。',
+    photos_full:
+      '公司的照片空间已满，照片未保存。请删除一些照片，或联系服务器管理员。',
+    sms_used_up: '此服务器今天的短信已发完。请改用邮箱，或向老板索取邀请码。',
+    code_not_sent:
+      '服务器未能发出验证码。请检查地址后重试；如仍失败，请联系服务器管理员。',
     insufficient_stock: '库存不足：{{names}}。',
     book_changed: '盘点后库存有变动：{{names}}。',
     over_return: '超出原单可退的范围：{{names}}。',

@@ -15,6 +15,7 @@ describe('bytes from receiptline, an independent encoder', () => {
   test.each([
     ['cp437', 'Café niño £'],
     ['cp858', 'ÁÍÓÚ São €'],
+    ['cp866', 'Чай Ёлка №1'],
     ['cp1252', 'Crème œuf €'],
   ])('%s', (encoding, name) => {
     expect(textOf(fromReceiptline(`${name} | 9.50`, encoding))).toBe(

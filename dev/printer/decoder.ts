@@ -30,6 +30,7 @@ const CODE_PAGES: Record<number, string> = {
   0: 'cp437',
   2: 'cp850',
   16: 'cp1252',
+  17: 'cp866',
   19: 'cp858',
 };
 
@@ -156,9 +157,11 @@ export function decode(
       const wide =
         chinese &&
         (firmware === 'utf-8' ? eastAsianWidth(point) === 2 : point > 0x7f);
+      const combining =
+        firmware === 'utf-8' && /\p{Mn}|\p{Me}/u.test(character);
       cells.push({
         character,
-        columns: (wide ? 2 : 1) * (large ? 2 : 1),
+        columns: combining ? 0 : (wide ? 2 : 1) * (large ? 2 : 1),
         bold,
         large,
       });

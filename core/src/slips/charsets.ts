@@ -9,6 +9,7 @@ export const CHARSETS = [
   'gbk',
   'gb18030',
   'utf8',
+  'cp866',
 ] as const;
 export type Charset = (typeof CHARSETS)[number];
 
@@ -27,6 +28,8 @@ export const charsets: Record<Charset, CharsetRow> = {
   gbk: {name: 'GBK'},
   gb18030: {name: 'GB18030'},
   utf8: {name: 'UTF-8'},
+  // Makers agree on its number, which they do not for Windows-1251.
+  cp866: {name: 'CP866', codePage: 17},
 };
 
 export const hasChinese = (charset: Charset) =>
@@ -58,10 +61,16 @@ export function canPrint(character: string, charset: Charset) {
   return answer;
 }
 
+/** Drawn over or under the letter before it, as Thai's vowels and tones are. */
+const COMBINING = /[\p{Mn}\p{Me}]/u;
+
 /** In a Chinese code page, whatever is not ASCII takes two columns: é as well as 茶. */
 export function characterColumns(character: string, charset: Charset) {
   if (isAscii(character) || !hasChinese(charset)) return 1;
-  return charset === 'utf8' ? eastAsianWidth(character.codePointAt(0) ?? 0) : 2;
+  if (charset !== 'utf8') return 2;
+  return COMBINING.test(character)
+    ? 0
+    : eastAsianWidth(character.codePointAt(0) ?? 0);
 }
 
 export function columnsOf(text: string, charset: Charset) {

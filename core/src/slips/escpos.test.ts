@@ -135,8 +135,8 @@ test('the paper is cut when asked', () => {
 });
 
 test.each([
-  ['gbk', ['cp437', 'cp850', 'cp858', 'cp1252', 'gbk', 'gb18030']],
-  ['utf8', ['cp437', 'cp850', 'cp858', 'cp1252', 'utf8']],
+  ['gbk', ['cp437', 'cp850', 'cp858', 'cp1252', 'gbk', 'gb18030', 'cp866']],
+  ['utf8', ['cp437', 'cp850', 'cp858', 'cp1252', 'utf8', 'cp866']],
 ])(
   'the test print of a %s printer reads right in just the sets that it has',
   (charset, expected) => {

@@ -43,6 +43,14 @@ const LOOKALIKES: Record<string, string> = {
   ł: 'l',
   Ł: 'L',
   ı: 'i',
+  // Cyrillic letters that CP866 lacks.
+  І: 'I',
+  і: 'i',
+  Ј: 'J',
+  ј: 'j',
+  Ґ: 'Г',
+  ґ: 'г',
+  ʼ: "'",
 };
 
 /** Where currencies share a sign, the company's own wins, and otherwise the first. */

@@ -13,6 +13,7 @@ export const CHARSET_SAMPLES: Record<Charset, string> = {
   gbk: '中文打印 茶叶 ￥9.50',
   gb18030: '中文打印 茶叶 䶮 €9.50',
   utf8: '中文打印 niño €9.50',
+  cp866: 'Чай Ёлка Їжак №1 9.50',
 };
 
 export const charsetLabel = (charset: Charset) =>

@@ -34,6 +34,22 @@ describe('wrapping', () => {
     ]);
   });
 
+  test('gives a combining mark no column, and never parts it from its letter', () => {
+    expect(linesOf(row('น้ำดื่มสิงห์', '9.50'), 'utf8')).toEqual([
+      `น้ำดื่มสิงห์${' '.repeat(21)}9.50`,
+    ]);
+    expect(linesOf(text('ดื่'.repeat(33)), 'utf8')).toEqual([
+      'ดื่'.repeat(32),
+      'ดื่',
+    ]);
+  });
+
+  test('keeps Cyrillic in CP866, with a lookalike for a letter that it lacks', () => {
+    expect(linesOf(row('Чай «Їжак» білий', '₽9'), 'cp866')).toEqual([
+      `Чай "Їжак" б\x69лий${' '.repeat(11)}RUB 9`,
+    ]);
+  });
+
   test('moves a figure that would touch its label to the next line', () => {
     expect(linesOf(row('x'.repeat(28), '9.50'))).toEqual([
       'x'.repeat(28),

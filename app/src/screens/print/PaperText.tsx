@@ -7,14 +7,19 @@ import {fonts} from '../../theme/fonts';
 const ADVANCE = 0.6;
 const LINE_HEIGHT = 1.4;
 
-/** Wide characters come from a fallback font of another width, so each is put at its own column. */
+/** Scripts from Hebrew to Khmer, such as Thai, and then the gap before a figure. */
+const ENDS_OFF_THE_GRID = /[\u0590-\u1cff].* {2}$/;
+
+/** What the slip's font lacks has another width, so each wide character, and a figure after Thai, is put at its own column. */
 function runsOf({text, charset}: TextLine) {
   const runs: {text: string; column: number; wide: boolean}[] = [];
   let column = 0;
   for (const character of text) {
     const columns = characterColumns(character, charset);
     const last = runs.at(-1);
-    if (last && !last.wide && columns === 1) last.text += character;
+    const onGrid = last && !last.wide && !ENDS_OFF_THE_GRID.test(last.text);
+    if (last && (columns === 0 || (columns === 1 && onGrid)))
+      last.text += character;
     else runs.push({text: character, column, wide: columns > 1});
     column += columns;
   }

@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {
   duplicate,
+  listingKeys,
   noSuchRecord,
   revise,
-  sortName,
   type RecordRules,
   type Revision,
   type StoredRecord,
 } from '@stockslip/core/records/rules';
 import type {Roles} from '@stockslip/core/roles/roles';
+import {pinyinOf, sendingPinyin} from '@stockslip/server/records/pinyin';
 
 const matches = (text: string, readings: string[][]) =>
   readings.some(words => words.every(word => text.includes(word)));
@@ -23,8 +24,11 @@ export class RecordStore<
   Seen extends StoredRecord,
   Changes,
 > extends Map<string, Whole> {
-  constructor(readonly rules: RecordRules<Whole, Seen, Changes>) {
+  readonly rules: RecordRules<Whole, Seen, Changes>;
+
+  constructor(rules: RecordRules<Whole, Seen, Changes>) {
     super();
+    this.rules = sendingPinyin(rules);
   }
 
   find(id: string) {
@@ -36,10 +40,17 @@ export class RecordStore<
   search(query = '') {
     const {rules} = this;
     const readings = rules.readings(query);
-    const orderOf = (record: Whole) => sortName(rules.nameOf(record));
     return [...this.values()]
-      .filter(record => matches(rules.searchText(record), readings))
-      .sort((a, b) => byBytes(orderOf(a), orderOf(b)) || byBytes(a.id, b.id));
+      .map(record => ({
+        record,
+        ...listingKeys<Seen>(rules, record, pinyinOf(rules.nameOf(record))),
+      }))
+      .filter(({search}) => matches(search, readings))
+      .sort(
+        (a, b) =>
+          byBytes(a.sortName, b.sortName) || byBytes(a.record.id, b.record.id),
+      )
+      .map(({record}) => record);
   }
 
   /** Checks a change to a record, or a new one with that id. It stores nothing. */

@@ -171,6 +171,7 @@ onBothServers(server => {
     );
     const names = [
       'apple',
+      '茶',
       'Éclair',
       'Fig',
       'Fig',
@@ -178,7 +179,6 @@ onBothServers(server => {
       'Tea',
       longest,
       longest,
-      '茶',
     ];
     for (const [n, name] of [...names.entries()].reverse())
       if (name !== 'Tea')

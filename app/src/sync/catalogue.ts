@@ -13,6 +13,7 @@ import {
   readStockedProduct,
   type Reader,
 } from './reads';
+import {rebuildOutdatedKeys} from './rebuildKeys';
 import {openDatabase} from './schema';
 import {
   searchPartners,
@@ -49,10 +50,12 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
 
   // A file that would not open, on a full disk for instance, is tried again at its next use.
   const database = () =>
-    (opening ??= openDatabase(sqlite, fileName).catch((error: unknown) => {
-      opening = undefined;
-      throw error;
-    }));
+    (opening ??= openDatabase(sqlite, fileName, rebuildOutdatedKeys).catch(
+      (error: unknown) => {
+        opening = undefined;
+        throw error;
+      },
+    ));
 
   const db: Reader = {
     query: async (sql, params) => (await database()).query(sql, params),

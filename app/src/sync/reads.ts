@@ -1,7 +1,7 @@
 import type {Pack, Partner, Product} from '@stockslip/core/api/records';
 import type {StockLevel} from '@stockslip/core/api/stock';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
-import {codeKey} from '@stockslip/core/records/rules';
+import {codeKey, typedCodeKeys} from '@stockslip/core/records/rules';
 import {barcodeKey} from '@stockslip/core/text/barcode';
 import type {SqliteDatabase, SqlValue} from '../devices/sqlite';
 import type {StockedProduct} from './stockLevels';
@@ -113,9 +113,9 @@ export async function readStockedProduct(db: Reader, id: string) {
 /** Where one product's barcode is another's code, the barcode wins. */
 export const idOfCode = (code: string) => ({
   sql: `(select product_id from product_codes
-         where (scope = 'barcode' and key = ?) or (scope = 'code' and key = ?)
-         order by scope limit 1)`,
-  params: [barcodeKey(code), codeKey(code)],
+         where (scope = 'barcode' and key = ?) or (scope = 'code' and key in (?, ?))
+         order by scope, key <> ? limit 1)`,
+  params: [barcodeKey(code), ...typedCodeKeys(code), codeKey(code)],
 });
 
 export async function findByCode(

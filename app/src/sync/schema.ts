@@ -1,6 +1,10 @@
 import {v5 as uuidFromName} from 'uuid';
 import type {Sqlite, SqliteDatabase} from '../devices/sqlite';
 
+/** While there is a memo by this name, the copy's keys are those of an older release. */
+export const KEYS_OUTDATED = 'keysOutdated';
+const OUTDATE_KEYS = `insert or replace into memos select '${KEYS_OUTDATED}', '{}' from progress`;
+
 /**
  * Each row keeps its record as the server's JSON, so decimals stay text. The
  * other columns only find and order rows; quantities there are in thousandths.
@@ -36,6 +40,7 @@ const STEPS = [
        on partners (sort_key, id, active, kind, search)`,
     `create table memos (key text primary key, record text not null)`,
   ],
+  [OUTDATE_KEYS],
 ];
 
 export const TABLES = [
@@ -77,10 +82,15 @@ async function prepare(db: SqliteDatabase) {
   await db.batch([...due, stamp].map(sql => ({sql})));
 }
 
-export async function openDatabase(sqlite: Sqlite, fileName: string) {
+export async function openDatabase(
+  sqlite: Sqlite,
+  fileName: string,
+  finishUpgrade: (db: SqliteDatabase) => Promise<void>,
+) {
   const db = await sqlite.open(fileName);
   try {
     await prepare(db);
+    await finishUpgrade(db);
     return db;
   } catch (error) {
     await db.close();

@@ -9,6 +9,7 @@ import {sortKeyOf} from './writes';
 export interface Listed {
   id: string;
   name: string;
+  pinyin?: string;
 }
 
 export interface Slice {

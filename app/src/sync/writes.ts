@@ -4,8 +4,7 @@ import {fixed} from '@stockslip/core/numbers/decimal';
 import {barcodesOf} from '@stockslip/core/records/packs';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
-import {codeKey} from '@stockslip/core/records/rules';
-import {fold} from '@stockslip/core/text/search';
+import {codeKey, listingKeys, sortName} from '@stockslip/core/records/rules';
 import type {SqlStatement} from '../devices/sqlite';
 import {TABLES} from './schema';
 
@@ -28,7 +27,13 @@ export const TOPICS: readonly Topic[] = [
   'stock',
 ];
 
-export const sortKeyOf = ({name}: {name: string}) => fold(name);
+export const sortKeyOf = ({name, pinyin}: {name: string; pinyin?: string}) =>
+  sortName(name, pinyin);
+
+const keyColumns = (keys: ReturnType<typeof listingKeys>) => [
+  keys.sortName,
+  keys.search,
+];
 
 const thousandths = (qty: string) => fixed(qty, 'qty').replace('.', '');
 
@@ -63,8 +68,7 @@ function writeProducts(products: Product[]): SqlStatement[] {
       products.map(product => [
         product.id,
         product.active,
-        sortKeyOf(product),
-        productRules.searchText(product),
+        ...keyColumns(listingKeys(productRules, product)),
         product.minStock && thousandths(product.minStock),
         product,
       ]),
@@ -93,8 +97,7 @@ export const writeRecords = (records: Partial<Records>): SqlStatement[] => [
     (records.partners ?? []).map(partner => [
       partner.id,
       partner.active,
-      sortKeyOf(partner),
-      partnerRules.searchText(partner),
+      ...keyColumns(listingKeys(partnerRules, partner)),
       partner.kind,
       partner,
     ]),

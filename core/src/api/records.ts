@@ -8,7 +8,12 @@ const text = z.string();
 const maybe = text.nullable();
 /** Absent for roles that may not see it. */
 const guarded = text.optional();
-const stored = {id: text, active: z.boolean()};
+const stored = {
+  id: text,
+  active: z.boolean(),
+  /** A syllable for each Chinese character of the name, such as "ke le". Absent if it has none. */
+  pinyin: text.optional(),
+};
 
 /** A larger unit, such as a case of 24. With no price of its own it costs `factor` single units. */
 const pack = z.object({

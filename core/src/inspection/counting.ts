@@ -3,7 +3,7 @@ import * as field from '../api/fields';
 import {baseQty} from '../documents/amounts';
 import type {GoodsLine} from '../drafts/draft';
 import {dec, isZero, min, sum, type Decimal} from '../numbers/decimal';
-import {codeKey} from '../records/rules';
+import {findByCode} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
 import {
   inspectedUnits,
@@ -41,8 +41,7 @@ export function itemOnOrder({lines}: Order, code: string): ScannedItem | null {
     const label = barcodes.find(({barcode}) => barcodeKey(barcode) === key);
     if (label) return {productId, factor: label.factor};
   }
-  const typed = codeKey(code);
-  const line = lines.find(line => codeKey(line.code) === typed);
+  const line = findByCode(lines, each => each.code, code);
   return line ? {productId: line.productId, factor: '1'} : null;
 }
 

@@ -1,7 +1,12 @@
 import type {Account, Category, Warehouse} from '../api/records';
 import {can} from '../roles/permissions';
 import {searchText} from '../text/search';
-import {plainReadings, withChanges, type RecordRules} from './rules';
+import {
+  plainReadings,
+  withChanges,
+  type RecordRules,
+  type WholeOf,
+} from './rules';
 
 /** What the short lists share: a record in one is little more than its name. */
 const named = {
@@ -35,7 +40,7 @@ export const categoryRules: RecordRules<Category, Category, CategoryChanges> = {
 /** Past expenses must not turn into income, so a category keeps its kind once a document names it. */
 export const CATEGORY_IN_USE = {kind: 'in_use'} as const;
 
-export type WholeAccount = Required<Account>;
+export type WholeAccount = WholeOf<Account>;
 export type AccountChanges = Partial<Omit<Account, 'id' | 'balance'>>;
 
 export const accountRules: RecordRules<WholeAccount, Account, AccountChanges> =

@@ -3,10 +3,10 @@ import {can, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {searchText} from '../text/search';
 import {contactReadings, phoneDigits} from './phones';
-import {withChanges, type RecordRules} from './rules';
+import {withChanges, type RecordRules, type WholeOf} from './rules';
 
 export type PartnerKind = Partner['kind'];
-export type WholePartner = Required<Partner>;
+export type WholePartner = WholeOf<Partner>;
 export type PartnerChanges = Partial<
   Omit<Partner, 'id' | 'receivable' | 'payable'>
 >;

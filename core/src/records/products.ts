@@ -3,17 +3,18 @@ import type {FieldProblems} from '../api/errors';
 import type {newProduct, Pack, Product} from '../api/records';
 import {dec} from '../numbers/decimal';
 import {can} from '../roles/permissions';
-import {searchText} from '../text/search';
+import {barcodeKey, searchedForms} from '../text/barcode';
+import {searchText, searchWords} from '../text/search';
 import {barcodesOf, unitsOf} from './packs';
 import {
   codeKey,
-  plainReadings,
   uniqueKey,
   withChanges,
   type RecordRules,
+  type WholeOf,
 } from './rules';
 
-export type WholeProduct = Required<Product>;
+export type WholeProduct = WholeOf<Product>;
 export type NewProduct = z.output<typeof newProduct>;
 export type ProductChanges = Partial<NewProduct & {active: boolean}>;
 
@@ -55,6 +56,12 @@ export function productProblems(fields: NewProduct) {
  */
 export const UNIT_IN_USE: FieldProblems = {unit: 'in_use'};
 
+/** As words, and as a barcode that is stored in another form. */
+function productReadings(query: string) {
+  const key = barcodeKey(query);
+  return (key.includes(query.trim()) ? [query] : [query, key]).map(searchWords);
+}
+
 export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
   {
     blank: {
@@ -83,15 +90,16 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
       })),
     ],
     nameOf: product => product.name,
-    // A barcode's key is its longest form, so it holds the shorter ones.
     searchText: product =>
       searchText(
         product.code,
-        ...barcodesOf(product).map(({key}) => key),
+        ...[product, ...product.packs].flatMap(({barcode}) =>
+          barcode ? searchedForms(barcode) : [],
+        ),
         product.name,
         product.spec,
       ),
-    readings: plainReadings,
+    readings: productReadings,
     seenBy(roles, product) {
       if (can(roles, 'seeCost')) return product;
       const {costPrice, ...seen} = product;

@@ -1,11 +1,18 @@
 import {Refusal, refuseProblems, type FieldProblems} from '../api/errors';
 import type {Roles} from '../roles/roles';
+import {ungrouped} from '../text/digits';
+import {searchedPinyin, sortedPinyin} from '../text/pinyin';
 import {fold, searchWords} from '../text/search';
 
 export interface StoredRecord {
   id: string;
   active: boolean;
+  /** Never stored. The server adds it to a record with a Chinese name, as it sends it. */
+  pinyin?: string;
 }
+
+/** A record with every field that is stored. */
+export type WholeOf<Seen> = Required<Omit<Seen, 'pinyin'>>;
 
 /** A value that only one record of a kind may hold. */
 export interface UniqueKey {
@@ -54,6 +61,23 @@ export function withChanges<Fields extends object>(
 export const codeKey = (code: string) =>
   code.trim().normalize('NFC').toLowerCase();
 
+/** The keys that a scanned or typed code may be stored under, the likelier first. */
+export const typedCodeKeys = (code: string) =>
+  [codeKey(code), ungrouped(codeKey(code))] as const;
+
+/** The one with that code: as it was scanned or typed, or else whatever its digits' script and grouping. */
+export const findByCode = <Item>(
+  items: readonly Item[],
+  codeOf: (item: Item) => string,
+  code: string,
+) => {
+  const [exact, plain] = typedCodeKeys(code);
+  return (
+    items.find(item => codeKey(codeOf(item)) === exact) ??
+    items.find(item => ungrouped(codeKey(codeOf(item))) === plain)
+  );
+};
+
 export const uniqueKey = (field: string, value: string): UniqueKey => ({
   scope: field,
   field,
@@ -74,8 +98,26 @@ export const noSuchRecord = () => new Refusal('not_found', 'No such record.');
 const SORTED_LETTERS = 100;
 
 /** What lists are ordered by. It is cut short to fit an index and a cursor. */
-export const sortName = (name: string) =>
-  [...fold(name)].slice(0, SORTED_LETTERS).join('');
+export function sortName(name: string, pinyin?: string) {
+  const whole = pinyin ? sortedPinyin(name, pinyin) : fold(name);
+  return whole.length > SORTED_LETTERS
+    ? [...whole].slice(0, SORTED_LETTERS).join('')
+    : whole;
+}
+
+/** What a record is ordered and found by, the same on the server and on a phone. */
+export function listingKeys<Seen extends StoredRecord>(
+  rules: {nameOf(record: Seen): string; searchText(record: Seen): string},
+  record: Seen,
+  pinyin = record.pinyin,
+) {
+  const name = rules.nameOf(record);
+  const text = rules.searchText(record);
+  return {
+    sortName: sortName(name, pinyin),
+    search: pinyin ? `${text} ${searchedPinyin(name, pinyin)}` : text,
+  };
+}
 
 /** A record before and after a request. A new one has no `before`. */
 export interface Revision<Whole> {

@@ -10,7 +10,7 @@ import {
   hasCorrections,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
-import {fold} from '@stockslip/core/text/search';
+import {sortNameOf} from '@stockslip/server/records/pinyin';
 import {byBytes} from '../recordStore';
 import {
   addUp,
@@ -76,7 +76,10 @@ const compareDates = (a: ReportRow, b: ReportRow) =>
   byBytes(a.date ?? '', b.date ?? '');
 
 function compareNames(report: ReportDefinition, a: ReportRow, b: ReportRow) {
-  const nameOf = (row: ReportRow) => fold(namesOf(report, row).join('\u0001'));
+  const nameOf = (row: ReportRow) =>
+    namesOf(report, row)
+      .map(name => sortNameOf(name ?? ''))
+      .join('\u0001');
   return (
     byBytes(nameOf(a), nameOf(b)) ||
     compareDates(a, b) ||

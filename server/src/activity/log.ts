@@ -10,6 +10,10 @@ import {columns} from '../books/columns';
 import {statement} from '../db/transaction';
 import type {Edit} from '../records/table';
 
+type Occasion = Omit<Edit, 'caller'> & {
+  caller: Pick<Edit['caller'], 'companyId' | 'staffId' | 'name'>;
+};
+
 /** Something done to a record, a staff member or a setting. */
 export interface Change {
   subject: Subject;
@@ -39,7 +43,10 @@ const append = statement(`
   select $1, $2, $3, $4, given.* from ${changeColumns.given('$5')}`);
 
 /** Keeps who did what, in the transaction that does it. An edit that altered nothing is left out. */
-export async function logChanges({tx, caller, now}: Edit, changes: Change[]) {
+export async function logChanges(
+  {tx, caller, now}: Occasion,
+  changes: Change[],
+) {
   const made = changes.flatMap(change => {
     const {action, fields = []} = change;
     if (action !== 'changed') return {...change, marks: []};
@@ -65,7 +72,7 @@ export const changeOf = (
 });
 
 export const logRevisions = <Whole extends StoredRecord>(
-  edit: Edit,
+  edit: Occasion,
   table: {subject: Subject; rules: {nameOf(record: Whole): string}},
   revisions: readonly Revision<Whole>[],
   importId?: string,

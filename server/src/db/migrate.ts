@@ -1,6 +1,7 @@
 import {readdir, readFile} from 'node:fs/promises';
 import {sql} from 'kysely';
 import type pg from 'pg';
+import {rebuildKeys} from '../records/rebuildKeys';
 import {transaction} from './transaction';
 
 // The build copies the folder beside the bundle.
@@ -19,7 +20,8 @@ export async function readMigrations() {
 /** Applies all that are missing, or none. Of servers that start together, one does it and the rest wait. */
 export async function migrate(pool: pg.Pool) {
   const migrations = await readMigrations();
-  return transaction(pool, async ({db}) => {
+  return transaction(pool, async tx => {
+    const {db} = tx;
     await sql`select pg_advisory_xact_lock(hashtext('stockslip migrations'))`.execute(
       db,
     );
@@ -45,6 +47,9 @@ export async function migrate(pool: pg.Pool) {
       await sql.raw(text).execute(db);
       await sql`insert into migrations (name) values (${name})`.execute(db);
     }
+    // Last, since it is today's code and needs today's tables.
+    if (missing.some(({name}) => name.endsWith('-record-keys.sql')))
+      await rebuildKeys(tx);
     return missing.map(({name}) => name);
   });
 }

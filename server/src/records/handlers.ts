@@ -3,7 +3,6 @@ import * as field from '@stockslip/core/api/fields';
 import type {RecordRoutes} from '@stockslip/core/api/records';
 import {
   revise,
-  sortName,
   type Revision,
   type StoredRecord,
 } from '@stockslip/core/records/rules';
@@ -15,6 +14,7 @@ import {lockBooks, occasionOf} from '../books/lock';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run, statement, transaction} from '../db/transaction';
+import {sortNameOf} from './pinyin';
 import {requireRepeat} from './repeats';
 import {matches, sortNameKey} from './search';
 import {found, storeRecords} from './store';
@@ -82,7 +82,7 @@ export function serveKind<
     return toPage(
       rows.map(record => rules.seenBy(caller.roles, record)),
       query.limit,
-      record => [sortName(rules.nameOf(record)), record.id],
+      record => [sortNameOf(rules.nameOf(record)), record.id],
     );
   });
 

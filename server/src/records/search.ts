@@ -5,7 +5,7 @@ import {z} from 'zod';
 /** A `sort_name` as it comes back in a cursor. */
 export const sortNameKey = z.string().refine(text => !text.includes('\0'));
 
-/** With the sort name, this is what one index entry can hold. Only hundreds of Korean syllables fold to more. */
+/** With the sort name, this is what one index entry can hold. Only hundreds of Korean syllables or Chinese characters come to more. */
 const SEARCHED_BYTES = 2200;
 
 export const fitToIndex = (search: string) =>

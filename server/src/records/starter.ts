@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {sortName} from '@stockslip/core/records/rules';
+import {warehouseRules} from '@stockslip/core/records/lists';
+import {listingKeys} from '@stockslip/core/records/rules';
 import {
   starterCategories,
   starterEntryConfig,
   starters,
 } from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
-import {searchText} from '@stockslip/core/text/search';
 import type {Db} from '../db/database';
+import {pinyinOf} from './pinyin';
 
 export async function addStarterRecords(
   db: Db,
@@ -20,8 +21,12 @@ export async function addStarterRecords(
   const named = (name: string) => ({
     companyId,
     name,
-    sortName: sortName(name),
-    search: searchText(name),
+    // All three kinds are listed by their name alone.
+    ...listingKeys(
+      warehouseRules,
+      {id: '', active: true, name},
+      pinyinOf(name),
+    ),
   });
   const categories = starterCategories(language).map(({name, kind}) => ({
     ...named(name),

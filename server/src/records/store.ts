@@ -1,7 +1,7 @@
 import {
   duplicate,
+  listingKeys,
   noSuchRecord,
-  sortName,
   type Revision,
   type StoredRecord,
   type UniqueKey,
@@ -9,6 +9,7 @@ import {
 import type {Transaction} from '../db/transaction';
 import {inBatches} from './batches';
 import {claimKeys, releaseKeys, type HeldKey} from './keys';
+import {pinyinOf} from './pinyin';
 import {fitToIndex} from './search';
 import type {RecordTable} from './table';
 
@@ -52,11 +53,11 @@ export async function storeRecords<
   );
 
   for (const batch of inBatches(revisions)) {
-    const rows = batch.map(({after}) => ({
-      sortName: sortName(rules.nameOf(after)),
-      search: fitToIndex(rules.searchText(after)),
-      ...after,
-    }));
+    const rows = batch.map(({after}) => {
+      const pinyin = pinyinOf(rules.nameOf(after));
+      const {sortName, search} = listingKeys<Seen>(rules, after, pinyin);
+      return {sortName, search: fitToIndex(search), ...after};
+    });
     const added = batch.flatMap(({before, after}) => keysOnlyOf(after, before));
     const passedOn = added.filter(key => dropped.delete(nameOfKey(key)));
     await releaseKeys(tx, companyId, passedOn);

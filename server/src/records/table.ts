@@ -8,6 +8,7 @@ import {sql} from 'kysely';
 import type {Caller} from '../auth/caller';
 import {columns, snakeCase, type SqlType} from '../books/columns';
 import {statement, type Transaction} from '../db/transaction';
+import {sendingPinyin} from './pinyin';
 
 /** Who is editing, when, and in which transaction. */
 export interface Edit {
@@ -60,7 +61,7 @@ export function recordTable<
   return {
     name,
     subject,
-    rules,
+    rules: sendingPinyin(rules),
     afterEdit,
     /** Whole records from the table, which it calls `r`. */
     select: sql.raw<Whole>(select),

@@ -1,5 +1,5 @@
 import type {Warning} from '@stockslip/core/api/warnings';
-import {plainReadings} from '@stockslip/core/records/rules';
+import {productRules} from '@stockslip/core/records/products';
 import type {LastPurchase, Shortage} from '@stockslip/core/warnings/reorders';
 import type {WarningKind} from '@stockslip/core/warnings/warnings';
 import {sql} from 'kysely';
@@ -36,7 +36,7 @@ export async function readWarnings(
       union all
       select name, null, search from partners where company_id = w.company_id and id = w.ref_id
     ) subject
-    where ${matches('subject.search', plainReadings(q))}
+    where ${matches('subject.search', productRules.readings(q))}
     order by w.seq desc limit ${limit}`.execute(db);
   return rows;
 }

@@ -1,7 +1,5 @@
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
-import {oncePerLine} from '@stockslip/core/drafts/oncePerLine';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
-import {searchText, searchWords} from '@stockslip/core/text/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../components/PagedList';
@@ -15,15 +13,7 @@ import {InspectionLine} from './InspectionLine';
 import {InspectionToolbar} from './InspectionToolbar';
 import {useCounting} from './useCounting';
 import {useInspectionCommands} from './useInspectionCommands';
-
-const textOf = oncePerLine(({name, code, barcodes}: GoodsLine) =>
-  searchText(name, code, ...barcodes.map(({barcode}) => barcode)),
-);
-
-function matching(lines: GoodsLine[], query: string) {
-  const words = searchWords(query);
-  return lines.filter(line => words.every(word => textOf(line).includes(word)));
-}
+import {useLineSearch} from './useLineSearch';
 
 /** A scanned line comes up to the camera, since a long scroll over unmeasured rows misses its mark. */
 const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
@@ -40,6 +30,7 @@ export function Inspector({draft}: {draft: Draft}) {
   const [typingFor, setTypingFor] = useState<GoodsLine>();
   const {scanned, scan, tap, type} = useCounting(id);
   const {setMode, finish, menu} = useInspectionCommands(draft);
+  const isFound = useLineSearch(lines, query);
   const list = useListTop<GoodsLine>(scanned);
 
   const progress = progressOf({lines, inspection});
@@ -64,7 +55,7 @@ export function Inspector({draft}: {draft: Draft}) {
       <UnsavedNotice draftId={id} />
       <PagedList
         ref={list}
-        items={withFirst(scanned?.lineId, matching(listed, query))}
+        items={withFirst(scanned?.lineId, listed.filter(isFound))}
         keyOf={line => line.id}
         renderItem={line => (
           <InspectionLine

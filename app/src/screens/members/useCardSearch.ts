@@ -1,5 +1,5 @@
 import type {MemberCard} from '@stockslip/core/api/records';
-import {codeKey} from '@stockslip/core/records/rules';
+import {findByCode} from '@stockslip/core/records/rules';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../hooks/useDebounced';
@@ -30,7 +30,7 @@ export function useCardSearch(onFound: (card: MemberCard) => void) {
       );
       if (items.length === 0)
         return {outcome: 'refused', message: t('members.unknownCard', {code})};
-      const card = items.find(({cardNo}) => codeKey(cardNo) === codeKey(code));
+      const card = findByCode(items, ({cardNo}) => cardNo, code);
       if (card?.active) onFound(card);
       else setTyped(code);
       return {outcome: 'accepted', message: ''};

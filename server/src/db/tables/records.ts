@@ -14,7 +14,7 @@ import type {Mark} from '../../sync/marks';
 type Owned = {companyId: string};
 type Defaulted = 'id' | 'active' | 'openingBalance' | 'balance';
 type Listed<Row> = Owned & {sortName: string; search: string} & {
-  [Field in keyof Row]: Field extends Defaulted
+  [Field in Exclude<keyof Row, 'pinyin'>]: Field extends Defaulted
     ? Generated<Row[Field]>
     : Row[Field];
 };

@@ -1,0 +1,37 @@
+import {
+  sortName,
+  type RecordRules,
+  type StoredRecord,
+} from '@stockslip/core/records/rules';
+import {CHINESE_RUN} from '@stockslip/core/text/pinyin';
+import {fold} from '@stockslip/core/text/search';
+import {customPinyin, pinyin} from 'pinyin-pro';
+
+// In a shop's books it is the surname, and not the adverb "ceng".
+customPinyin({曾: 'zēng'});
+
+/** Read word by word, so that 乐 is "le" in 可乐 and "yue" in 音乐. ü is "v", as on a keyboard. */
+export const pinyinOf = (name: string) =>
+  fold(name)
+    .match(CHINESE_RUN)
+    ?.map(run => pinyin(run, {toneType: 'none', v: true}))
+    .join(' ');
+
+/** The `sort_name` of a record with this name. */
+export const sortNameOf = (name: string) => sortName(name, pinyinOf(name));
+
+/** The same rules, with pinyin on each record that is sent out. */
+export const sendingPinyin = <
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(
+  rules: RecordRules<Whole, Seen, Changes>,
+): RecordRules<Whole, Seen, Changes> => ({
+  ...rules,
+  seenBy(roles, record) {
+    const seen = rules.seenBy(roles, record);
+    const spelt = pinyinOf(rules.nameOf(record));
+    return spelt ? {...seen, pinyin: spelt} : seen;
+  },
+});

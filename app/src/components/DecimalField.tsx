@@ -1,10 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../hooks/useFormat';
-import {typedToDecimal} from './decimalText';
 import {Tap} from './Tap';
 import {Text} from './Text';
 import {TextField, type TextFieldProps} from './TextField';
+import {useTypedFigures} from './useTypedFigures';
 
 export interface DecimalFieldProps extends Omit<
   TextFieldProps,
@@ -16,6 +14,8 @@ export interface DecimalFieldProps extends Omit<
   /** Adds a key for the minus sign, which decimal keypads lack. */
   signed?: boolean;
   whole?: boolean;
+  /** An amount of two decimals, so that 5,000 can only be five thousand. */
+  money?: boolean;
   suffix?: string;
 }
 
@@ -24,28 +24,22 @@ export function DecimalField({
   onChange,
   signed,
   whole,
+  money,
+  error,
   suffix,
   ...field
 }: DecimalFieldProps) {
   const {t} = useTranslation();
-  const {decimalSign} = useFormat();
-  // Kept as typed, so that "12," is not tidied away before the 5 follows.
-  const [typed, setTyped] = useState('');
-  const shown =
-    typedToDecimal(typed) === value ? typed : value.replace('.', decimalSign);
-
-  const change = (text: string) => {
-    setTyped(text);
-    onChange(typedToDecimal(text));
-  };
+  const inputFor = useTypedFigures(whole ?? money);
+  const input = inputFor(field.label, {value, onChange, error});
+  const {value: shown, onChangeText: change} = input;
 
   return (
     <TextField
       inputMode={whole ? 'numeric' : 'decimal'}
       selectTextOnFocus
       {...field}
-      value={shown}
-      onChangeText={change}
+      {...input}
       trailing={
         <>
           {suffix ? <Text tone="muted">{suffix}</Text> : null}

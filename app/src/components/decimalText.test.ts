@@ -1,21 +1,49 @@
 import {isDecimalText} from '@stockslip/core/numbers/decimal';
 import {expect, test} from 'vitest';
-import {typedToDecimal} from './decimalText';
+import {meaningsOf} from './decimalText';
+
+const FIELDS = {
+  'an English amount': {decimalSign: '.', fewDecimals: true},
+  'an English quantity': {decimalSign: '.'},
+  'a Spanish amount': {decimalSign: ',', fewDecimals: true},
+  'a Spanish quantity': {decimalSign: ','},
+};
 
 test.each([
   ['12,5', '12.5'],
+  ['12.50', '12.50'],
+  ['0,125', '0.125'],
+  ['1234.567', '1234.567'],
   ['12.', '12'],
   [',5', '0.5'],
   ['-.5', '-0.5'],
   [' １２。５ ', '12.5'],
-  ['', ''],
-])('"%s" is read as "%s"', (typed, decimal) => {
-  expect(typedToDecimal(typed)).toBe(decimal);
+  ['1,234.50', '1234.50'],
+  ['-1.234,50', '-1234.50'],
+  ['1.250.000', '1250000'],
+  ['1 234', '1234'],
+])('"%s" is read as "%s" in any field and language', (typed, decimal) => {
+  for (const notation of Object.values(FIELDS))
+    expect(meaningsOf(typed, notation)).toEqual([decimal]);
 });
 
-test.each(['1,234.50', '1.234,50', '1 234', '1e3', '-'])(
-  '"%s" is left for the schema to refuse',
+test.each([
+  ['5,000', 'an English amount', ['5000']],
+  ['12.500', 'a Spanish amount', ['12500']],
+  ['3.785', 'an English quantity', ['3.785']],
+  ['3,785', 'a Spanish quantity', ['3.785']],
+  ['5,000', 'an English quantity', ['5000', '5.000']],
+  ['12.500', 'a Spanish quantity', ['12.500', '12500']],
+  ['12.500', 'an English amount', ['12.500', '12500']],
+  ['5,000', 'a Spanish amount', ['5000', '5.000']],
+] as const)('"%s" in %s may mean %j', (typed, field, meanings) => {
+  expect(meaningsOf(typed, FIELDS[field])).toEqual(meanings);
+});
+
+test.each(['', '1,2,3', '1.2.50', '1,23.4', '1 23', '1e3', '-', '$5'])(
+  '"%s" is no figure',
   typed => {
-    expect(isDecimalText(typedToDecimal(typed))).toBe(false);
+    for (const notation of Object.values(FIELDS))
+      expect(meaningsOf(typed, notation).filter(isDecimalText)).toEqual([]);
   },
 );

@@ -1,16 +1,31 @@
+import {readFigure} from '@stockslip/core/imports/figures';
+
+export interface Notation {
+  /** That of the user's language. */
+  decimalSign: string;
+  /** Set for an amount of money or a whole number, which never has three decimals. */
+  fewDecimals?: boolean;
+}
+
 /**
- * What was typed, as the API writes a figure. Either decimal sign counts,
- * because a keypad offers the phone's and not the app's. Anything else, such as
- * "1,234.50", stays unreadable for the schema to refuse: a guess could be a
- * thousand times out.
+ * Every decimal that a typed figure may mean, as the API writes them.
+ *
+ * Either decimal sign counts, because a keypad offers the phone's and not the
+ * app's. So 12.500 is read as the language writes it only where the field
+ * agrees. Otherwise it has two meanings, and a guess could be a thousand times out.
  */
-export const typedToDecimal = (typed: string) =>
-  typed
+export function meaningsOf(
+  typed: string,
+  {decimalSign, fewDecimals = false}: Notation,
+) {
+  const figure = typed
     .normalize('NFKC')
     .trim()
-    .replace(/[,。]/g, '.')
-    .replace(
-      /^(-?)\.(\d*)$/,
-      (_, minus: string, fraction: string) => `${minus}0.${fraction}`,
-    )
-    .replace(/^(-?\d+)\.$/, '$1');
+    .replace(/。/g, '.')
+    .replace(/ (?=\d{3}(\D|$))/g, '');
+  const meanings = readFigure(figure);
+  const decimalAsWritten = figure.includes(decimalSign);
+  return meanings.length > 1 && decimalAsWritten !== fewDecimals
+    ? meanings.filter(meaning => meaning.includes('.') === decimalAsWritten)
+    : meanings;
+}

@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {problemOf} from '@stockslip/core/api/errors';
+import {useState} from 'react';
 import {
   get,
   useForm,
@@ -15,15 +16,34 @@ import {useToast} from '../useToast';
 interface Options<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
-  /** What it throws is shown: beside the fields that it names, or else in a toast. */
-  onSubmit: (values: Output) => unknown;
+  /** A last question. On a no, the form stays as it is. */
+  approve?: (values: Output, changes: Partial<Output>) => Promise<boolean>;
+  /**
+   * What it throws is shown: beside the fields that it names, or else in a toast.
+   * An edit sends only `changes`, so that a colleague's change to another field stands.
+   */
+  onSubmit: (values: Output, changes: Partial<Output>) => unknown;
   /** Puts a failure beside a field, in this form's own words. */
   explain?: (failure: Failure) => Partial<Record<Path<Input>, string>> | void;
+}
+
+/** A save that seemed to fail may have got through, so a field that was once sent changed is always sent. */
+function changeTracker(opened: FieldValues) {
+  const changed = new Set<string>();
+  return <Output>(entered: FieldValues, values: Output) => {
+    for (const [field, value] of Object.entries(entered))
+      if (JSON.stringify(value) !== JSON.stringify(opened[field]))
+        changed.add(field);
+    return Object.fromEntries(
+      [...changed].map(field => [field, values[field as keyof Output]]),
+    ) as Partial<Output>;
+  };
 }
 
 export function useAppForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
+  approve,
   onSubmit,
   explain,
 }: Options<Input, Output>) {
@@ -33,6 +53,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     resolver: zodResolver(schema, {error: problemOf}),
     defaultValues,
   });
+  const [changesIn] = useState(() => changeTracker(defaultValues));
 
   const showRefusal = (error: unknown) => {
     const failure = asFailure(error);
@@ -53,7 +74,9 @@ export function useAppForm<Input extends FieldValues, Output>({
 
   const save = form.handleSubmit(async values => {
     try {
-      await onSubmit(values);
+      const changes = changesIn(form.getValues(), values);
+      if (approve && !(await approve(values, changes))) return;
+      await onSubmit(values, changes);
       form.reset(form.getValues(), {keepErrors: true});
     } catch (error) {
       showRefusal(error);

@@ -51,6 +51,7 @@ function AccountSheet(props: EditSheetProps<Fields, Account>) {
         <FormDecimalField
           control={form.control}
           name="openingBalance"
+          money
           signed
           label={t('lists.accounts.opening')}
           placeholder={format.amount('0')}

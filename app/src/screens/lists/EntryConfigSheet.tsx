@@ -47,7 +47,7 @@ export function EntryConfigSheet({type, onClose}: Props) {
       defaultAccountId:
         accounts.find(({id}) => id === config.defaultAccountId)?.id ?? null,
     },
-    async onSubmit(body) {
+    async onSubmit(_, body) {
       const saved = await update({params: {type}, body}).unwrap();
       dispatch(entryConfigsReceived({companyId: company.id, configs: [saved]}));
       onClose();

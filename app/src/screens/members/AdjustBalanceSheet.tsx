@@ -64,6 +64,7 @@ export function AdjustBalanceSheet({card, onClose}: Props) {
       <FormDecimalField
         control={form.control}
         name="amount"
+        money
         label={t('members.adjust.amount')}
         hint={t('members.adjust.now', {amount: held})}
       />

@@ -9,8 +9,7 @@ import {
 } from '../../components/form/fields';
 import {Section} from '../../components/Section';
 import {OpeningFigures} from '../records/OpeningFigures';
-import {tradesAs} from './balances';
-import type {PartnerControl} from './usePartnerForm';
+import type {PartnerControl, ShowsTerm} from './usePartnerForm';
 
 interface Props {
   control: PartnerControl;
@@ -75,10 +74,9 @@ export function AddressFields({control}: Props) {
   );
 }
 
-export function TermsFields({control}: Props) {
+export function TermsFields({control, shows}: Props & {shows: ShowsTerm}) {
   const {t} = useTranslation();
-  const partner = {kind: useWatch({control, name: 'kind'})};
-  const customer = tradesAs(partner, 'customer');
+  const kind = useWatch({control, name: 'kind'});
 
   return (
     <>
@@ -92,10 +90,11 @@ export function TermsFields({control}: Props) {
           label={t('partners.creditDays')}
           hint={t('partners.creditDaysHint')}
         />
-        {customer && (
+        {shows('creditLimit', kind) && (
           <FormDecimalField
             control={control}
             name="creditLimit"
+            money
             optional
             label={t('partners.creditLimit')}
             hint={t('partners.creditLimitHint')}
@@ -104,18 +103,20 @@ export function TermsFields({control}: Props) {
       </Section>
       <Section title={t('partners.openings')}>
         <OpeningFigures hint={t('partners.openingsHint')}>
-          {customer && (
+          {shows('openingReceivable', kind) && (
             <FormDecimalField
               control={control}
               name="openingReceivable"
+              money
               signed
               label={t('partners.openingReceivable')}
             />
           )}
-          {tradesAs(partner, 'supplier') && (
+          {shows('openingPayable', kind) && (
             <FormDecimalField
               control={control}
               name="openingPayable"
+              money
               signed
               label={t('partners.openingPayable')}
             />

@@ -27,7 +27,7 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
     >
       <IdentityFields control={control} kinds={kinds} />
       <AddressFields control={control} />
-      {can('setTerms') && <TermsFields control={control} />}
+      {can('setTerms') && <TermsFields control={control} shows={form.shows} />}
     </Screen>
   );
 }

@@ -1,10 +1,15 @@
 import {newPartner, type Partner} from '@stockslip/core/api/records';
-import {assignableKinds} from '@stockslip/core/records/partners';
+import {
+  assignableKinds,
+  type PartnerKind,
+} from '@stockslip/core/records/partners';
 import type {Control} from 'react-hook-form';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
 import {moneyAsTyped, zeroIfBlank} from '../records/figures';
 import {useRecordForm} from '../records/useRecordForm';
+import {tradesAs} from './balances';
 import {usePartnerSaver} from './usePartnerSaver';
 
 const schema = newPartner.extend({
@@ -12,11 +17,17 @@ const schema = newPartner.extend({
   openingPayable: zeroIfBlank(newPartner.shape.openingPayable),
 });
 
-export type PartnerControl = Control<
-  z.input<typeof schema>,
-  unknown,
-  z.output<typeof schema>
->;
+type Values = z.input<typeof schema>;
+export type PartnerControl = Control<Values, unknown, z.output<typeof schema>>;
+
+/** The terms that belong to one kind of partner. */
+const KIND_OF_TERM = {
+  creditLimit: 'customer',
+  openingReceivable: 'customer',
+  openingPayable: 'supplier',
+} as const;
+type Term = keyof typeof KIND_OF_TERM;
+export type ShowsTerm = (term: Term, kind: PartnerKind) => boolean;
 
 /** `partner` is the one to change, or what a new one starts with. */
 export function usePartnerForm(
@@ -24,24 +35,41 @@ export function usePartnerForm(
   onSaved: (partner: Partner) => void,
 ) {
   const {roles} = usePermissions();
+  const {closedThrough} = useSession().company;
   const kinds = assignableKinds(roles, partner.id ? partner.kind : undefined);
+  const defaultValues = {
+    name: partner.name ?? '',
+    kind: kinds.find(kind => kind === partner.kind) ?? kinds[0],
+    contact: partner.contact ?? null,
+    phone: partner.phone ?? null,
+    address: partner.address ?? null,
+    creditDays: partner.creditDays ?? null,
+    creditLimit: partner.creditLimit ?? null,
+    openingReceivable: moneyAsTyped(partner.openingReceivable),
+    openingPayable: moneyAsTyped(partner.openingPayable),
+  };
+
+  // A figure that is stored stays in view whatever the kind, so that it can be put right.
+  const shows: ShowsTerm = (term, kind) =>
+    (term === 'creditLimit' || !closedThrough) &&
+    (tradesAs({kind}, KIND_OF_TERM[term]) || Boolean(defaultValues[term]));
+
+  /** What was typed in a field that has since been hidden is neither checked nor saved. */
+  const asShown = (values: Values): Values => ({
+    ...values,
+    ...Object.fromEntries(
+      (Object.keys(KIND_OF_TERM) as Term[])
+        .filter(term => !shows(term, values.kind))
+        .map(term => [term, defaultValues[term]]),
+    ),
+  });
 
   const form = useRecordForm({
     id: partner.id,
-    schema,
-    defaultValues: {
-      name: partner.name ?? '',
-      kind: kinds.find(kind => kind === partner.kind) ?? kinds[0],
-      contact: partner.contact ?? null,
-      phone: partner.phone ?? null,
-      address: partner.address ?? null,
-      creditDays: partner.creditDays ?? null,
-      creditLimit: partner.creditLimit ?? null,
-      openingReceivable: moneyAsTyped(partner.openingReceivable),
-      openingPayable: moneyAsTyped(partner.openingPayable),
-    },
+    schema: z.transform(asShown).pipe(schema),
+    defaultValues,
     saver: usePartnerSaver(),
     onSaved,
   });
-  return {...form, kinds};
+  return {...form, kinds, shows};
 }

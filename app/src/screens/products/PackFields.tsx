@@ -70,6 +70,7 @@ function PackCard({control, index, onRemove}: PackProps) {
             control={control}
             name={`packs.${index}.${price}`}
             optional
+            money
             label={t(`products.${price}`)}
             className="flex-1"
           />

@@ -52,6 +52,7 @@ export function PriceFields({control}: Props) {
           key={name}
           control={control}
           name={name}
+          money={name !== 'costPrice'}
           label={t(`products.${name}`)}
           placeholder={format.amount('0')}
           className="grow basis-2/5"

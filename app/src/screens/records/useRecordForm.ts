@@ -23,36 +23,16 @@ interface Options<Input extends FieldValues, Fields, Saved> {
   onSaved(record: Saved): unknown;
 }
 
-const changesFrom = <Fields extends object>(
-  versions: (Fields | undefined)[],
-  latest: Fields,
-) =>
-  Object.fromEntries(
-    Object.entries(latest).filter(([field, value]) =>
-      versions.some(
-        version =>
-          JSON.stringify(value) !==
-          JSON.stringify(version?.[field as keyof Fields]),
-      ),
-    ),
-  ) as Partial<Fields>;
-
-/** Sends only what was changed here, so that a colleague's change to another field stands. */
+/** The form that creates a record or changes one. */
 export function useRecordForm<
   Input extends FieldValues,
   Fields extends object,
   Saved extends {id: string},
 >({id, schema, defaultValues, saver, onSaved}: Options<Input, Fields, Saved>) {
-  // A save that seemed to fail may have got through. So a new record keeps one
-  // id, and the server may hold any version that was sent.
-  const [{newId, versions}] = useState(() => ({
-    newId: uuid(),
-    versions: id ? [schema.safeParse(defaultValues).data] : [],
-  }));
+  // A save that seemed to fail may have got through, so a new record keeps one id.
+  const [newId] = useState(() => uuid());
 
-  async function save(fields: Fields) {
-    const changes = changesFrom(versions, fields);
-    versions.push(fields);
+  async function save(fields: Fields, changes: Partial<Fields>) {
     if (id) return saver.update(id, changes);
     try {
       return await saver.create({...fields, id: newId});
@@ -65,6 +45,6 @@ export function useRecordForm<
   return useAppForm({
     schema,
     defaultValues,
-    onSubmit: fields => save(fields).then(onSaved),
+    onSubmit: (fields, changes) => save(fields, changes).then(onSaved),
   });
 }

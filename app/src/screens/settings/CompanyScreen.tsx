@@ -19,7 +19,7 @@ export function CompanyScreen() {
   const {control, submit, busy, unsaved} = useAppForm({
     schema: companyChanges,
     defaultValues: {name, timeZone, waiveLimit},
-    async onSubmit(body) {
+    async onSubmit(_, body) {
       await updateCompany({body}).unwrap();
       leaveSaved();
     },
@@ -42,6 +42,7 @@ export function CompanyScreen() {
       <FormDecimalField
         control={control}
         name="waiveLimit"
+        money
         label={t('settings.company.waiveLimit')}
         hint={t('settings.company.waiveLimitHint')}
         suffix={currency}

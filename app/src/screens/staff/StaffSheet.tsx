@@ -53,8 +53,9 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
   const {control, submit, busy, unsaved} = useAppForm({
     schema: newStaff,
     defaultValues: {name: member?.name ?? '', roles: member?.roles ?? []},
-    async onSubmit(body) {
-      if (member) await update({params: {id: member.id}, body}).unwrap();
+    async onSubmit(body, changes) {
+      if (member)
+        await update({params: {id: member.id}, body: changes}).unwrap();
       else onInvited(await add(body));
       onClose();
       if (member?.id === me.id && !can(body.roles, 'manageCompany'))

@@ -59,6 +59,7 @@ export function CheckoutSheet({words, onClose}: Props) {
       paid: isPaidInFull(draft) ? FULL : moneyAsTyped(figures.paid),
       waived: moneyAsTyped(draft.waived),
     },
+    money: true,
     first: pays ? 'paid' : 'waived',
     onSubmit({paid, waived}) {
       edit(current => ({

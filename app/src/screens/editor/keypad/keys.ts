@@ -1,6 +1,5 @@
 import {dec, isZero, type DecimalSource} from '@stockslip/core/numbers/decimal';
 import {z} from 'zod';
-import {typedToDecimal} from '../../../components/decimalText';
 
 export type Key = `${number}` | 'point' | 'back';
 
@@ -17,7 +16,7 @@ export function afterKey(text: string, key: Key) {
 export const typed = (rule: z.ZodType<string, string>, whenBlank = '') =>
   z
     .string()
-    .transform(text => typedToDecimal(text) || whenBlank)
+    .transform(text => text.replace(/\.$/, '') || whenBlank)
     .pipe(rule);
 
 /** A figure as one would type it: no spare zeros, and nothing at all for zero. */

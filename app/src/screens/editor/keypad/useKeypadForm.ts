@@ -2,8 +2,8 @@ import {useCallback, useRef, useState} from 'react';
 import type {DefaultValues, Path, PathValue} from 'react-hook-form';
 import type {z} from 'zod';
 import {useAppForm} from '../../../components/form/useAppForm';
+import {useTypedFigures} from '../../../components/useTypedFigures';
 import {useProblemText} from '../../../hooks/useErrorText';
-import {useFormat} from '../../../hooks/useFormat';
 import {afterKey, type Key} from './keys';
 
 export interface KeypadField {
@@ -21,6 +21,8 @@ interface Options<Texts, Figures> {
   /** Written with a point, whatever the user's decimal sign. */
   defaultValues: NoInfer<Texts>;
   first: NoInfer<Path<Texts>>;
+  /** Every field is an amount of two decimals. */
+  money?: boolean;
   onSubmit(figures: Figures): void;
 }
 
@@ -29,9 +31,10 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
   schema,
   defaultValues,
   first,
+  money,
   onSubmit,
 }: Options<Texts, Figures>) {
-  const {decimalSign} = useFormat();
+  const inputFor = useTypedFigures(money);
   const problemText = useProblemText();
   const form = useAppForm({
     schema,
@@ -70,16 +73,21 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
     shown: string = texts[name] ?? '',
   ): KeypadField => ({
     label,
-    value: shown.replace('.', decimalSign),
     active: name === active,
-    error: problemText(form.getFieldState(name, form.formState).error?.message),
+    ...inputFor(name, {
+      value: shown,
+      error: problemText(
+        form.getFieldState(name, form.formState).error?.message,
+      ),
+      onChange(figure, text) {
+        // The keypad may go on from a decimal sign that a keyboard typed.
+        set(name, /^\d+[.,]$/.test(text) ? `${figure}.` : figure);
+        replacing.current = false;
+      },
+    }),
     onFocus() {
       if (name !== active) replacing.current = true;
       setActive(name);
-    },
-    onChangeText(text) {
-      set(name, text);
-      replacing.current = false;
     },
     onSubmitEditing: form.submit,
   });

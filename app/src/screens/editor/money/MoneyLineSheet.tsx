@@ -43,6 +43,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
   const form = useKeypadForm({
     schema: amountForm,
     defaultValues: {amount: moneyAsTyped(line.amount)},
+    money: true,
     first: 'amount',
     onSubmit({amount}) {
       setTried(true);

@@ -110,6 +110,9 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
       query: {...range, partnerId: ids.customer, sourceId: ids.sale},
     }),
     call('listReturnable', either(SALES, BOOKS), at(ids.sale)),
+    call('getBought', either(SALES, BOOKS), {
+      query: {partnerId: ids.customer, productId: ids.product},
+    }),
     call('listReturnable', either(KEEPER, BOOKS), at(ids.purchase)),
     call(
       'listLastPrices',

@@ -6,6 +6,8 @@ import {
 } from '../documents/document';
 import {documentInput} from '../documents/input';
 import {DOCUMENT_TYPES} from '../documents/types';
+import {tallySchema} from '../returns/tally';
+import {boughtSchema} from '../returns/unlinked';
 import * as field from './fields';
 import {defineRoutes} from './route';
 
@@ -44,8 +46,15 @@ const returnableLine = unitPrice.extend({
   name: z.string(),
   qty: z.string(),
   discount: z.string(),
+  sourceLine: z.int(),
 });
 export type ReturnableLine = z.output<typeof returnableLine>;
+
+const returnable = z.object({
+  items: z.array(returnableLine),
+  tally: tallySchema,
+});
+export type Returnable = z.output<typeof returnable>;
 
 const closing = z.object({
   closedThrough: z.string().nullable(),
@@ -89,7 +98,16 @@ export const documentsRoutes = defineRoutes({
     summary:
       'What is left to return of a sale or purchase, as a return’s lines',
     params: field.byId,
-    reply: z.object({items: z.array(returnableLine)}),
+    reply: returnable,
+  },
+  getBought: {
+    ...byType,
+    method: 'GET',
+    path: '/bought',
+    summary:
+      'What a customer, or with none the walk-ins, bought of a product and has not returned',
+    query: z.object({productId: field.id, partnerId: field.id.optional()}),
+    reply: z.object({bought: boughtSchema.nullable()}),
   },
   voidDocument: {
     method: 'POST',

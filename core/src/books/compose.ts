@@ -4,7 +4,7 @@ import type {DocumentLine, UnnumberedDocument} from '../documents/document';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {paidOf} from '../documents/shape';
 import {documentTypes} from '../documents/types';
-import {fixed, ZERO, type Decimal} from '../numbers/decimal';
+import {fixed, sum, ZERO, type Decimal} from '../numbers/decimal';
 import type {Occasion} from './change';
 import {factorOf, type Records} from './references';
 import type {Source} from './returns';
@@ -31,7 +31,7 @@ function composeLine(
     records.categories.get(categoryId ?? '') ??
     records.accounts.get(accountId ?? input.toAccountId ?? '');
   const factor = product && factorOf(product, line);
-  return {
+  const composed = {
     productId,
     categoryId,
     accountId,
@@ -48,8 +48,10 @@ function composeLine(
     baseQty: null,
     countedQty,
     bookQty: null,
-    amount: fixed(lineAmount(line), 'amount'),
+    amount: line.amount ?? '0',
   };
+  composed.amount = fixed(lineAmount(composed), 'amount');
+  return composed;
 }
 
 function pointsOf({type, memberCardId}: DocumentInput, total: Decimal) {
@@ -59,18 +61,31 @@ function pointsOf({type, memberCardId}: DocumentInput, total: Decimal) {
     : 0;
 }
 
+/** A document's lines, and what they come to. */
+export interface Bill {
+  lines: DocumentLine[];
+  total: Decimal;
+  waived: string;
+  points: number;
+}
+
+export function composeBill(input: DocumentInput, records: Records): Bill {
+  const lines = input.lines.map(line => composeLine(line, input, records));
+  const total = sum(lines, line => line.amount);
+  return {lines, total, waived: input.waived, points: pointsOf(input, total)};
+}
+
 /** A checked post as the document that will be stored, with every name as it is now. */
 export function composeDocument(
   input: DocumentInput,
   date: Day,
-  total: Decimal,
+  {lines, total, waived, points}: Bill,
   {records, source, staff, now}: Occasion & {records: Records; source?: Source},
 ): UnnumberedDocument {
   const {
     id,
     type,
     refund,
-    waived,
     note = null,
     partnerId = null,
     warehouseId = null,
@@ -109,7 +124,7 @@ export function composeDocument(
     total: fixed(total, 'amount'),
     paid: fixed(paidOf(input, total), 'amount'),
     waived,
-    points: pointsOf(input, total),
+    points,
     note,
     createdBy: staff.id,
     createdByName: staff.name,
@@ -117,6 +132,6 @@ export function composeDocument(
     voidedAt: null,
     voidedByName: null,
     voidReason: null,
-    lines: input.lines.map(line => composeLine(line, input, records)),
+    lines,
   };
 }

@@ -1,19 +1,42 @@
 import {invalid, Refusal, type FieldProblems} from '../api/errors';
 import type {DocumentInput} from '../documents/input';
-import {dec, fits, fixed, max, ZERO} from '../numbers/decimal';
+import {documentTypes} from '../documents/types';
+import {
+  dec,
+  fits,
+  fixed,
+  isZero,
+  max,
+  ZERO,
+  type Decimal,
+} from '../numbers/decimal';
 import {can} from '../roles/permissions';
 import type {Occasion} from './change';
 import type {PartnerEntry} from './entries';
 import {balanceChange} from './money';
 import type {RecordFacts} from './references';
 
-export const waiveProblems = (
-  waived: string,
-  {company, staff}: Occasion,
-): FieldProblems =>
-  dec(waived).gt(company.waiveLimit) && !can(staff.roles, 'waiveAnyAmount')
-    ? {waived: 'over_waive_limit'}
+/** Whether what a receipt waives counts together with its partner's others of that day. */
+export const sharesWaiveLimit = (
+  {type, partnerId, waived}: DocumentInput,
+  {staff}: Occasion,
+) =>
+  documentTypes[type].line === 'settled' &&
+  Boolean(partnerId) &&
+  !isZero(waived) &&
+  !can(staff.roles, 'waiveAnyAmount');
+
+export function waiveProblems(
+  waived: Decimal,
+  waivedThatDay: string | undefined,
+  {company: {waiveLimit}, staff}: Occasion,
+): FieldProblems {
+  if (can(staff.roles, 'waiveAnyAmount')) return {};
+  if (waived.gt(waiveLimit)) return {waived: 'over_waive_limit'};
+  return waivedThatDay && waived.plus(waivedThatDay).gt(waiveLimit)
+    ? {waived: 'over_daily_waive_limit'}
     : {};
+}
 
 /** The partner's balance around an entry, or a refusal if it may not go there. */
 export function checkedBalance(
@@ -27,6 +50,9 @@ export function checkedBalance(
   if (!fits(after, 'amount')) throw invalid({lines: 'too_large'});
   if (input.refund && after.gt(ZERO))
     throw invalid({partnerId: 'exceeds_credit'});
+  // A bill's own round-off is bounded by its total, whatever the balance.
+  const forgives = !documentTypes[input.type].bills && ZERO.lt(entry.waived);
+  if (forgives && after.lt(ZERO)) throw invalid({waived: 'exceeds_debt'});
 
   const limit = entry.side === 'receivable' ? partner.creditLimit : null;
   const confirmed =

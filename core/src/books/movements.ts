@@ -85,7 +85,9 @@ export function movementsOf(
     const product = productId && products.get(productId);
     if (!product)
       throw new Error('A goods line reached the books without its product');
-    const qty = baseQty(line.countedQty ?? line.qty ?? '0', line.factor);
+    const qty = dec(
+      line.baseQty ?? baseQty(line.countedQty ?? line.qty ?? '0', line.factor),
+    );
     const movement: NewMovement = {
       documentId: id,
       type,

@@ -1,22 +1,23 @@
 import {refuseProblems} from '../api/errors';
 import type {EntryConfig} from '../api/records';
-import {shiftDay} from '../dates/calendar';
-import {documentTotal} from '../documents/amounts';
 import type {UnnumberedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
+import {dec, ZERO} from '../numbers/decimal';
+import {linkedBill} from '../returns/linkedBill';
+import {refuseUnbought, type Bought} from '../returns/unlinked';
 import type {BookChange, Occasion} from './change';
-import {composeDocument} from './compose';
+import {composeBill, composeDocument} from './compose';
 import {checkedBalance, waiveProblems} from './debtChecks';
 import {moneyChange} from './money';
 import {movementsOf, withStockFigures} from './movements';
-import {requireOpenPeriod, todayOf} from './periods';
+import {dateProblems, requireOpenPeriod, todayOf} from './periods';
 import {referenceProblems, type Records} from './references';
 import {replay, type StockHistory} from './replay';
 import {
-  refuseOverReturn,
   sourceProblems,
   withSourceDefaults,
+  withUnitsAsSold,
   type Source,
 } from './returns';
 import {
@@ -33,6 +34,10 @@ export interface PostingFacts extends Occasion {
   config: Pick<EntryConfig, 'allowNegative' | 'requiredFields'>;
   records: Records;
   source?: Source;
+  /** Where `isHeldToPurchases`: what its customer has bought of its products. */
+  bought?: readonly Bought[];
+  /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
+  waivedThatDay?: string;
   /** The document's products, with their entries dated after it. */
   stock: StockHistory;
 }
@@ -42,23 +47,37 @@ export function planPost(
   request: DocumentInput,
   facts: PostingFacts,
 ): {document: UnnumberedDocument; change: BookChange} {
-  const {config, records, source, stock, seq} = facts;
+  const {config, source, stock, seq} = facts;
+  const records = withUnitsAsSold(facts.records, source);
   const input = withSourceDefaults(request, source);
   const today = todayOf(facts);
   const date = input.date ?? today;
-  const total = documentTotal(input.lines);
-  refuseProblems({
-    ...(date > today && date > shiftDay(today, 1) && {date: 'future_date'}),
-    ...waiveProblems(input.waived, facts),
+  const describe = describeFrom(records.products);
+  const stated = composeBill(input, records);
+  const linked = source && linkedBill(stated, source, describe);
+  const bill = linked ?? stated;
+
+  const wronglyNamed = {
     ...sourceProblems(input, date, source),
     ...referenceProblems(input, records),
-    ...shapeProblems(input, config.requiredFields, total),
+  };
+  // Ahead of the other problems, since too much returned also upsets what is paid.
+  if (linked?.excess && Object.keys(wronglyNamed).length === 0)
+    throw linked.excess;
+  refuseProblems({
+    ...dateProblems(facts, date, today),
+    ...waiveProblems(
+      dec(bill.waived).minus(linked?.waivedShare ?? ZERO),
+      facts.waivedThatDay,
+      facts,
+    ),
+    ...wronglyNamed,
+    ...shapeProblems(input, config.requiredFields, bill),
   });
   requireOpenPeriod(facts, date);
+  if (facts.bought) refuseUnbought(bill.lines, facts.bought, describe);
 
-  const document = composeDocument(input, date, total, facts);
-  const describe = describeFrom(records.products);
-  if (source) refuseOverReturn(document.lines, source, describe);
+  const document = composeDocument(input, date, bill, facts);
   if (date >= today) refuseChangedBook(input, stock.holdings, describe);
 
   const goods = replay(stock, {

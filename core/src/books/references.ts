@@ -1,9 +1,15 @@
 import type {FieldProblems} from '../api/errors';
-import type {Category, MemberCard, Partner, Product} from '../api/records';
+import type {
+  Category,
+  MemberCard,
+  Pack,
+  Partner,
+  Product,
+} from '../api/records';
 import {baseQty} from '../documents/amounts';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {documentTypes, partnerKindOf} from '../documents/types';
-import {dec, fits} from '../numbers/decimal';
+import {dec, fits, isZero} from '../numbers/decimal';
 
 interface Named {
   name: string;
@@ -11,11 +17,8 @@ interface Named {
 }
 
 export type ProductFacts = Required<
-  Pick<
-    Product,
-    'code' | 'name' | 'spec' | 'unit' | 'costPrice' | 'packs' | 'active'
-  >
->;
+  Pick<Product, 'code' | 'name' | 'spec' | 'unit' | 'costPrice' | 'active'>
+> & {packs: readonly Pick<Pack, 'unit' | 'factor'>[]};
 
 export interface RecordFacts {
   products: ProductFacts;
@@ -41,10 +44,13 @@ export type Records = {
 };
 
 /** How many of the product's own unit a line's unit holds, or undefined if it has no such unit. */
-export const factorOf = (product: ProductFacts, {unit}: LineInput) =>
+export const factorOf = (product: ProductFacts, {unit, factor}: LineInput) =>
   !unit || unit === product.unit
     ? '1'
-    : product.packs.find(pack => pack.unit === unit)?.factor;
+    : product.packs.find(
+        pack =>
+          pack.unit === unit && dec(pack.factor).eq(factor ?? pack.factor),
+      )?.factor;
 
 function unitProblems(
   product: ProductFacts,
@@ -58,9 +64,7 @@ function unitProblems(
   const qty = line[field] ?? '0';
   const moved = baseQty(qty, factor);
   if (!fits(moved, 'qty')) return {[`${path}.${field}`]: 'too_large'};
-  return moved.eq(dec(qty).times(factor))
-    ? {}
-    : {[`${path}.${field}`]: 'too_many_decimals'};
+  return line.qty && isZero(moved) ? {[`${path}.qty`]: 'too_small'} : {};
 }
 
 /**

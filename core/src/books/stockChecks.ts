@@ -93,13 +93,12 @@ export function refuseChangedBook(
   );
 }
 
+/** Only a quantity can be too large. Refusing a value would give its cost away. */
 export function refuseOverflow(
   holdings: readonly Holding[],
   lines: readonly {productId?: string | null}[],
 ) {
-  const overflowing = holdings.find(
-    ({qty, value}) => !fits(qty, 'qty') || !fits(value, 'value'),
-  );
+  const overflowing = holdings.find(({qty}) => !fits(qty, 'qty'));
   if (!overflowing) return;
   const index = lines.findIndex(
     line => line.productId === overflowing.productId,

@@ -25,5 +25,9 @@ export const documentTotal = (lines: readonly Figures[]) =>
   sum(lines, lineAmount);
 
 /** A quantity of packs, in the product's own unit. */
+export const exactQty = (qty: string, factor?: string | null) =>
+  dec(qty).times(factor ?? ONE);
+
+/** The same, rounded as stock is kept. */
 export const baseQty = (qty: string, factor?: string | null) =>
-  round(dec(qty).times(factor ?? ONE), 'qty');
+  round(exactQty(qty, factor), 'qty');

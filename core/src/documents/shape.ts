@@ -1,7 +1,6 @@
 import type {FieldProblems} from '../api/errors';
 import type {EntryConfig} from '../api/records';
 import {dec, fits, isZero, type Decimal} from '../numbers/decimal';
-import {documentTotal} from './amounts';
 import type {DocumentInput} from './input';
 import {documentTypes, hasField, lineKinds, type LineField} from './types';
 
@@ -15,6 +14,12 @@ const REFERENCES = [
   'sourceId',
 ] as const;
 
+/** On a linked return these follow from its source, so the post alone does not give them. */
+interface Sums {
+  total: Decimal;
+  waived: string;
+}
+
 /** What moves through an account now. A type with no `paid` field is paid in full. */
 export const paidOf = (
   input: Pick<DocumentInput, 'type' | 'paid'>,
@@ -27,11 +32,11 @@ export const paidOf = (
  */
 export function shapeProblems(
   input: DocumentInput,
-  requiredFields: EntryConfig['requiredFields'] = [],
-  total = documentTotal(input.lines),
+  requiredFields: EntryConfig['requiredFields'],
+  sums: Sums,
 ): FieldProblems {
   const problems = {
-    ...moneyProblems(input, total),
+    ...moneyProblems(input, sums),
     ...headerProblems(input),
     ...lineProblems(input),
   };
@@ -62,7 +67,7 @@ function headerProblems(input: DocumentInput) {
   return problems;
 }
 
-function lineProblems({type, lines, refund}: DocumentInput) {
+function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
   const problems: FieldProblems = {};
   const row = documentTypes[type];
   const {required, optional} = lineKinds[row.line];
@@ -71,10 +76,13 @@ function lineProblems({type, lines, refund}: DocumentInput) {
     ...optional,
   ] satisfies LineField[]);
   if (!row.category || refund) allowed.delete('categoryId');
+  if (sourceId) allowed.add('sourceLine');
 
   lines.forEach((line, index) => {
+    const asSold = line.sourceLine != null && !line.priceFactor;
     for (const field of required) {
-      if (line[field] == null) problems[`lines.${index}.${field}`] = 'required';
+      if (line[field] == null && !(asSold && field === 'price'))
+        problems[`lines.${index}.${field}`] = 'required';
     }
     for (const [field, value] of Object.entries(line)) {
       if (value != null && !allowed.has(field))
@@ -84,9 +92,9 @@ function lineProblems({type, lines, refund}: DocumentInput) {
   return problems;
 }
 
-function moneyProblems(input: DocumentInput, total: Decimal) {
+function moneyProblems(input: DocumentInput, {total, waived}: Sums) {
   const problems: FieldProblems = {};
-  const {type, lines, waived} = input;
+  const {type, lines} = input;
   const row = documentTypes[type];
   const paid = paidOf(input, total);
 

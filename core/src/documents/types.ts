@@ -21,7 +21,9 @@ export type LineField =
   | 'factor'
   | 'qty'
   | 'price'
+  | 'priceFactor'
   | 'discount'
+  | 'sourceLine'
   | 'countedQty'
   | 'bookQty'
   | 'amount'
@@ -32,7 +34,7 @@ export type LineField =
 export const lineKinds = {
   priced: {
     required: ['productId', 'qty', 'price'],
-    optional: ['discount', 'unit', 'factor'],
+    optional: ['discount', 'unit', 'factor', 'priceFactor'],
   },
   moved: {required: ['productId', 'qty'], optional: ['unit', 'factor']},
   counted: {
@@ -81,7 +83,13 @@ const defineTypes = <Type extends string>(
   rows: Record<Type, DocumentTypeRow<NoInfer<Type>>>,
 ) => rows;
 
-const trade = ['partnerId', 'warehouseId', 'accountId', 'paid'] as const;
+const trade = [
+  'partnerId',
+  'warehouseId',
+  'accountId',
+  'paid',
+  'waived',
+] as const;
 const settlement = ['partnerId', 'accountId', 'waived', 'refund'] as const;
 
 /** The editor, validation, posting, reports and slips all read this table. */
@@ -89,7 +97,7 @@ export const documentTypes = defineTypes({
   sale: {
     prefix: 'SO',
     roles: ['sales'],
-    fields: [...trade, 'waived', 'memberCardId'],
+    fields: [...trade, 'memberCardId'],
     line: 'priced',
     stock: 'sell',
     side: 'receivable',
@@ -101,7 +109,7 @@ export const documentTypes = defineTypes({
   purchase: {
     prefix: 'PO',
     roles: ['warehouse'],
-    fields: [...trade, 'waived'],
+    fields: trade,
     line: 'priced',
     stock: 'buy',
     side: 'payable',

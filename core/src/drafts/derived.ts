@@ -23,6 +23,7 @@ import {
 } from './draft';
 import {lineBarcodes} from './lines';
 
+type EnteredGoods = Omit<ReturnableLine, 'sourceLine'>;
 type Products = ReadonlyMap<string, Product>;
 
 const named = (id: string | null, name: string | null | undefined) =>
@@ -33,7 +34,7 @@ export const returnTypeOf = (type: DocumentType) =>
   DOCUMENT_TYPES.find(other => documentTypes[other].returns === type);
 
 function goodsLine(
-  {productId, code, name, unit, factor, qty, price, discount}: ReturnableLine,
+  {productId, code, name, unit, factor, qty, price, discount}: EnteredGoods,
   index: number,
   products: Products,
 ): GoodsLine {
@@ -59,7 +60,7 @@ function goodsLine(
   };
 }
 
-const enteredGoods = (line: DocumentLine): ReturnableLine[] =>
+const enteredGoods = (line: DocumentLine): EnteredGoods[] =>
   line.productId
     ? [
         {

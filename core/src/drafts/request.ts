@@ -61,9 +61,10 @@ export function draftProblems(
   const parsed = documentInput.safeParse(requestOf(draft), {error: problemOf});
   if (!parsed.success) return fieldProblems(parsed.error.issues);
 
+  const {total, waived} = draftFigures(draft);
   return {
     ...paymentProblems(draft, waiveLimit),
-    ...shapeProblems(parsed.data, requiredFields),
+    ...shapeProblems(parsed.data, requiredFields, {total: dec(total), waived}),
   };
 }
 

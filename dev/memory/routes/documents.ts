@@ -26,9 +26,9 @@ export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
     pageOf(booksOf(caller).search(query, caller.roles), query),
   );
 
-  serve(routes.listReturnable, async ({params, caller}) => ({
-    items: booksOf(caller).returnable(params.id, caller.roles),
-  }));
+  serve(routes.listReturnable, async ({params, caller}) =>
+    booksOf(caller).returnable(params.id, caller.roles),
+  );
 
   serve(routes.listLastPrices, async ({params, query, caller}) => {
     const {id} = companyOf(caller).records.partners.find(params.id);

@@ -27,7 +27,8 @@ const selectDocument = statement<
     (select json_agg(entry) from (
       select ${stockEntryColumns.from('e')} from stock_entries e
       where e.company_id = $1 and e.date = d.date and e.seq = d.seq order by e.id) entry) as entries,
-    (select json_agg(json_build_object('number', r.number, 'lines', ${linesOf('r')}) order by r.seq)
+    (select json_agg(json_build_object('number', r.number, 'total', r.total::text, 'waived', r.waived::text,
+        'points', r.points, 'lines', ${linesOf('r')}) order by r.seq)
       from documents r where r.company_id = $1 and r.source_id = d.id and r.status = 'posted') as returns
   from documents d where d.company_id = $1 and d.id = $2`);
 

@@ -1,14 +1,15 @@
 import {routes} from '@stockslip/core/api/routes';
-import {returnableLines} from '@stockslip/core/books/returns';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
 import {
   requireReader,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
+import {returnableOf} from '@stockslip/core/returns/returnable';
 import {occasionOf} from '../books/lock';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {findLastPrices} from './lastPrices';
+import {readBought} from './limits';
 import {createPoster} from './poster';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
@@ -63,11 +64,22 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
           source.document.type,
           idsIn([source.document]),
         );
-        return {items: returnableLines(source, describeFrom(records.products))};
+        return returnableOf(source, describeFrom(records.products));
       },
       'snapshot',
     ),
   );
+
+  serve(routes.getBought, async ({caller: {companyId, roles}, query}) => {
+    requireReader(roles, 'sale');
+    const {partnerId = null, productId} = query;
+    const [bought = null] = await transaction(
+      pool,
+      tx => readBought(tx, companyId, partnerId, [productId]),
+      'snapshot',
+    );
+    return {bought};
+  });
 
   serve(routes.listDocuments, ({caller, query}) =>
     searchDocuments(db, caller, query),

@@ -1,0 +1,34 @@
+import {Refusal} from '../api/errors';
+import {aboutProducts, type DescribeProduct} from '../books/stockChecks';
+import {priceAtMost} from '../documents/rates';
+import {dec, fixed, type Decimal} from '../numbers/decimal';
+
+/** The most of a product that can be taken back, and the highest net price, both in its own unit. */
+export interface Bounds {
+  qty: Decimal;
+  rate: Decimal;
+}
+
+export const boundsAsTold = ({qty, rate}: Bounds) => ({
+  returnable: fixed(qty, 'qty'),
+  highestPrice: priceAtMost(rate),
+});
+
+/** The refusal of a return that passes these products' bounds, if there are any. */
+export function excessRefusal(
+  heading: string,
+  passed: ReadonlyMap<string, Bounds>,
+  describe: DescribeProduct,
+) {
+  if (passed.size === 0) return undefined;
+  const {list, details} = aboutProducts(
+    [...passed].map(([productId, bounds]) => ({
+      productId,
+      ...describe(productId),
+      ...boundsAsTold(bounds),
+    })),
+    ({returnable, highestPrice}) =>
+      `${dec(returnable).toFixed()} left, at up to ${highestPrice}`,
+  );
+  return new Refusal('over_return', `${heading}: ${list}`, details);
+}

@@ -1,0 +1,94 @@
+import type {Returnable, ReturnableLine} from '../api/documents';
+import type {DescribeProduct} from '../books/stockChecks';
+import {priceAtMost} from '../documents/rates';
+import {dec, fixed, isZero, ONE, sum} from '../numbers/decimal';
+import {qtyLeft, SoldLines} from './shares';
+import {isMeasured, isPricedLine, type Source} from '../books/returns';
+import type {SoldLine, Tally} from './tally';
+import {baseQty} from '../documents/amounts';
+
+type Standing = Omit<Source, 'entries'>;
+
+const NOTHING_RETURNED = {exactQty: '0', baseQty: '0.000', amount: '0.00'};
+
+const soldLinesOf = ({lines}: Source['document']) =>
+  lines.flatMap((line, sourceLine): SoldLine[] => {
+    if (!isPricedLine(line)) return [];
+    const {productId, unit, factor, qty, price, priceFactor, discount, amount} =
+      line;
+    const terms = {unit, factor, qty, price, priceFactor, discount, amount};
+    return [{sourceLine, productId, ...terms, returned: NOTHING_RETURNED}];
+  });
+
+export function tallyOf({document, returns}: Standing): Tally {
+  const sold = new SoldLines(
+    document.status === 'posted' ? soldLinesOf(document) : [],
+  );
+  const returned = returns.flatMap(({lines}) => lines).filter(isMeasured);
+  // Lines that name none go last, so that they take no place that another has named.
+  for (const named of [true, false]) {
+    for (const line of returned) {
+      if (named !== (line.sourceLine !== null)) continue;
+      sold.takeAsBooked(line, {
+        baseQty: dec(line.baseQty ?? baseQty(line.qty, line.factor)),
+        amount: dec(line.amount),
+      });
+    }
+  }
+  const given = (figure: 'total' | 'waived') =>
+    fixed(
+      sum(returns, one => one[figure]),
+      'amount',
+    );
+  return {
+    total: document.total,
+    waived: document.waived,
+    points: document.points,
+    returned: {
+      total: given('total'),
+      waived: given('waived'),
+      points: returns.reduce((points, one) => points - one.points, 0),
+    },
+    lines: sold.all(),
+  };
+}
+
+/** What is left of a line, in its own unit unless a pack has been broken. */
+function remainder(sold: SoldLine, baseUnit: string) {
+  const {unit, factor} = sold;
+  if (isZero(sold.returned.exactQty)) return {unit, factor, qty: sold.qty};
+  const left = qtyLeft(sold);
+  return isZero(left.mod(factor))
+    ? {unit, factor, qty: fixed(left.div(factor), 'qty')}
+    : {unit: baseUnit, factor: fixed(ONE, 'qty'), qty: fixed(left, 'qty')};
+}
+
+/** The lines of a return of everything that is left. Each `price` is the highest that its line could state. */
+export function returnableOf(
+  source: Standing,
+  describe: DescribeProduct,
+): Returnable {
+  const tally = tallyOf(source);
+  const items = tally.lines
+    .filter(sold => !isZero(qtyLeft(sold)))
+    .map((sold): ReturnableLine => {
+      const {sourceLine, productId, discount} = sold;
+      const {code, name} = source.document.lines[sourceLine]!;
+      const left = remainder(sold, describe(productId).unit);
+      const price = priceAtMost(
+        dec(sold.price)
+          .times(left.factor)
+          .div(sold.priceFactor ?? sold.factor),
+      );
+      return {
+        sourceLine,
+        productId,
+        code: code ?? '',
+        name,
+        ...left,
+        price,
+        discount,
+      };
+    });
+  return {items, tally};
+}

@@ -14,6 +14,7 @@ import {members} from './en/members';
 import {partners} from './en/partners';
 import {print} from './en/print';
 import {products} from './en/products';
+import {records} from './en/records';
 import {reports} from './en/reports';
 import {scanning} from './en/scanning';
 import {settings} from './en/settings';
@@ -38,6 +39,7 @@ export const en = {
   partners,
   print,
   products,
+  records,
   reports,
   scanning,
   settings,

@@ -14,6 +14,7 @@ import {members} from './es/members';
 import {partners} from './es/partners';
 import {print} from './es/print';
 import {products} from './es/products';
+import {records} from './es/records';
 import {reports} from './es/reports';
 import {scanning} from './es/scanning';
 import {settings} from './es/settings';
@@ -38,6 +39,7 @@ export const es = {
   partners,
   print,
   products,
+  records,
   reports,
   scanning,
   settings,

@@ -14,6 +14,7 @@ import {members} from './zh/members';
 import {partners} from './zh/partners';
 import {print} from './zh/print';
 import {products} from './zh/products';
+import {records} from './zh/records';
 import {reports} from './zh/reports';
 import {scanning} from './zh/scanning';
 import {settings} from './zh/settings';
@@ -38,6 +39,7 @@ export const zh = {
   partners,
   print,
   products,
+  records,
   reports,
   scanning,
   settings,

@@ -9,6 +9,7 @@ const FIELD_PROBLEMS = [
   'not_found',
   'inactive',
   'in_use',
+  'last_active',
   'too_long',
   'too_many',
   'too_large',

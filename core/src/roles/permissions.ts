@@ -26,6 +26,8 @@ const grants = {
   dateAnyDay: ['bookkeeper'],
   /** With no link, more than the customer has bought or at a higher price. */
   takeBackAnything: ['bookkeeper'],
+  /** A partner who owes or is owed something. */
+  deactivateWithBalance: ['bookkeeper'],
   exceedCreditLimit: [],
   voidDocuments: [],
   /** Staff, warehouses, accounts, entry settings, closing the books, exporting everything. */

@@ -59,6 +59,8 @@ export const errors = {
     not_allowed: 'This can’t be set here.',
     not_found: 'This no longer exists. Choose another.',
     inactive: 'This has been deactivated. Choose another.',
+    last_active:
+      'This is the only active one. Create or reactivate another first.',
     too_long: 'This is too long.',
     too_many: 'There are too many.',
     too_large: 'This number is too large.',

@@ -64,6 +64,7 @@ export const errors: Translation<typeof source> = {
     not_allowed: 'Esto no se puede indicar aquí.',
     not_found: 'Ya no existe. Elige otro.',
     inactive: 'Está desactivado. Elige otro.',
+    last_active: 'No hay más activos. Crea o reactiva otro primero.',
     too_long: 'Es demasiado largo.',
     too_many: 'Hay demasiados.',
     too_large: 'El número es demasiado grande.',

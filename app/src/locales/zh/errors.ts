@@ -54,6 +54,7 @@ export const errors: Translation<typeof source> = {
     not_allowed: '此处不能填写这一项。',
     not_found: '此项已不存在，请另选。',
     inactive: '此项已停用，请另选。',
+    last_active: '这是唯一启用的一个，请先新建或启用另一个。',
     too_long: '内容太长。',
     too_many: '数量过多。',
     too_large: '数值太大。',

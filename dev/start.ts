@@ -1,4 +1,3 @@
-import {randomBytes} from 'node:crypto';
 import {buildServer} from '@stockslip/server/server';
 import {seedDemo} from './demo/seed';
 import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
@@ -13,8 +12,9 @@ async function start() {
   const mailbox = createMailbox();
   const server = await buildServer({
     databaseUrl,
-    // A phone that was signed in before a restart just refreshes its tokens.
-    tokenSecret: randomBytes(32).toString('hex'),
+    // The same at every start, since a new one would sign everyone out and end open invites.
+    tokenSecret: 'only for development on this machine',
+    signUp: 'open',
     mail: mailbox.deliver,
     sms: mailbox.deliver,
   });

@@ -9,6 +9,7 @@ await build({
   entryPoints: {
     main: join(source, 'main.ts'),
     checkBooks: join(source, 'checkBooks.ts'),
+    inviteOwner: join(source, 'inviteOwner.ts'),
     importWorker: join(source, 'imports/worker.ts'),
   },
   outdir,

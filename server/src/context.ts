@@ -6,6 +6,15 @@ import type {Serve} from './http/serve';
 import type {Live} from './live/live';
 import type {Senders} from './messages/senders';
 
+/** What the operator lets the server's users spend. */
+export interface Allowances {
+  /** Whether someone who owns no company may create one, once the server has its first. */
+  signUp: 'closed' | 'open';
+  smsPerDay: number;
+  /** For each company. */
+  photoMb: number;
+}
+
 /** What each area's routes are built from. */
 export interface Context {
   serve: Serve;
@@ -15,4 +24,5 @@ export interface Context {
   live: Live;
   keys: Keys;
   senders: Senders;
+  allowances: Allowances;
 }

@@ -6,7 +6,7 @@ import {sweepExpired} from './auth/sweep';
 import {serveBooks} from './books/routes';
 import {HOUR, type Clock} from './clock';
 import {serveCompanies} from './companies/routes';
-import type {Context} from './context';
+import type {Allowances, Context} from './context';
 import {openPool, queryBuilder} from './db/database';
 import {migrate} from './db/migrate';
 import {QUICK_MS, run, statement} from './db/transaction';
@@ -48,7 +48,7 @@ const AREAS = [
 
 const ping = statement('select', QUICK_MS);
 
-export interface ServerOptions extends Senders {
+export interface ServerOptions extends Senders, Partial<Allowances> {
   databaseUrl: string;
   tokenSecret: string;
   poolSize?: number;
@@ -67,6 +67,9 @@ export async function buildServer({
   poolSize = 10,
   rateLimit = 3000,
   trustProxy = 'loopback',
+  signUp = 'closed',
+  smsPerDay = 100,
+  photoMb = 250,
   clock = () => new Date(),
   log = {level: 'error'},
   mail,
@@ -92,6 +95,7 @@ export async function buildServer({
     live,
     keys,
     senders: {mail, sms},
+    allowances: {signUp, smsPerDay, photoMb},
   };
 
   for (const serveArea of AREAS) serveArea(context);

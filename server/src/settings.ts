@@ -22,13 +22,16 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//),
 });
 
-export const serverSettings = databaseSettings
+export const secretSettings = databaseSettings.extend({
+  TOKEN_SECRET: z
+    .string({
+      error: 'must be at least 32 characters, as from: openssl rand -hex 32',
+    })
+    .min(32),
+});
+
+export const serverSettings = secretSettings
   .extend({
-    TOKEN_SECRET: z
-      .string({
-        error: 'must be at least 32 characters, as from: openssl rand -hex 32',
-      })
-      .min(32),
     SMTP_URL: z
       .url({
         protocol: /^smtps?$/,
@@ -53,6 +56,9 @@ export const serverSettings = databaseSettings
       .optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: whole(0, 65_535).default(8080),
+    SIGN_UP: z.enum(['closed', 'open'], 'must be closed or open').optional(),
+    SMS_PER_DAY: whole(1, 1_000_000).optional(),
+    PHOTO_MB: whole(0, 1_000_000).optional(),
     RATE_LIMIT: whole(1, Number.MAX_SAFE_INTEGER).optional(),
     POOL_SIZE: whole(2, 1000).optional(),
     TRUST_PROXY: z

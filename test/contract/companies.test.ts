@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {addStaff, newCompany, signIn} from '../support/company';
+import {addOwner, newCompany, signIn} from '../support/company';
 import {listen} from '../support/live';
 import {refusal} from '../support/refusal';
 import {onBothServers, startMemoryServer} from './servers';
@@ -25,6 +25,10 @@ onBothServers(server => {
       staff: null,
       company: null,
       companies: [],
+      address: null,
+      mustAddAddress: false,
+      mayCreateCompany: true,
+      removedFrom: [],
     });
     expect(await refusal(user.listProducts())).toMatchObject({status: 403});
   });
@@ -64,7 +68,7 @@ onBothServers(server => {
 
   test('a company’s id lets in neither a stranger nor a founder who was removed', async () => {
     const {company, address, owner} = await newCompany(server, RUIZ);
-    const heir = await addStaff(owner, 'Heir', ['owner']);
+    const heir = await addOwner(server, owner, 'Heir');
     await heir.updateStaff({
       params: {id: owner.staffId},
       body: {active: false},

@@ -74,7 +74,7 @@ test('each role may make just its own calls, and no reply holds a figure that it
   const company = await tradingCompany(server);
   const callsOf = Object.keys(HIDDEN_FROM).map(role => [
     role,
-    sampleCalls(company.ids),
+    sampleCalls(company.ids, company.address),
   ]);
   let shownToOwner = '';
 
@@ -82,7 +82,7 @@ test('each role may make just its own calls, and no reply holds a figure that it
     for (const [role, calls] of callsOf) {
       const {status, ok, text, label} = await attempt(company[role], calls[n]);
       const check = value => expect.soft(value, `As ${role}, ${label}`);
-      const refused = route === 'switchCompany' ? 404 : 403;
+      const refused = {switchCompany: 404, addAddress: 400}[route] ?? 403;
       check(status).toBe(
         roles.includes(role) ? (routes[route].status ?? 200) : refused,
       );

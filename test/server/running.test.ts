@@ -1,16 +1,20 @@
+import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {join} from 'node:path';
 import {json} from 'node:stream/consumers';
+import {promisify} from 'node:util';
 import {readMigrations} from '@stockslip/server/db/migrate';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
 import {buildBundle, startProcess} from '../support/builtServer';
-import {newAddress, newCompany, newVisitor} from '../support/company';
+import {newAddress, newCompany, newVisitor, signIn} from '../support/company';
 import {createDatabase, queryOnce} from '../support/database';
 import {startDatabaseRelay} from '../support/databaseRelay';
 import {listen} from '../support/live';
 import {refusal} from '../support/refusal';
+import {TOKEN_SECRET} from '../support/tokenSecret';
 
 const databaseUrl = inject('databaseUrl');
 let bundle;
@@ -92,6 +96,40 @@ test('the code goes to SMS_URL, and a failing endpoint is told to the caller', a
   expect(
     await refusal(visitor.sendCode({body: {address: newAddress()}})),
   ).toMatchObject({fields: {address: 'not_allowed'}});
+});
+
+test('without SIGN_UP, a newcomer cannot create a second company', async () => {
+  await newCompany(server);
+  const closed = await another(databaseUrl, {SIGN_UP: ''});
+  expect(await refusal(newCompany(closed))).toMatchObject({
+    code: 'sign_up_closed',
+  });
+});
+
+test('invite-owner lists the owners, and lets one in who has lost their address', async () => {
+  const run = (...words) =>
+    promisify(execFile)(
+      process.execPath,
+      [join(bundle.folder, 'inviteOwner.js'), ...words],
+      {env: {...process.env, DATABASE_URL: databaseUrl, TOKEN_SECRET}},
+    );
+  const {company, owner, sales} = await newCompany(server, {name: 'Ruiz\nCo'});
+  const listed = (await run()).stdout
+    .split('\n')
+    .filter(line => line.startsWith(company.id));
+  expect(listed).toEqual([expect.stringContaining('"Olivia" of "Ruiz\\nCo"')]);
+
+  const {stdout} = await run(listed[0].split(' ')[0]);
+  const [inviteCode] = /(\w{5}-){3}\w{5}$/m.exec(stdout);
+  const address = newAddress();
+  expect(await (await signIn(server, address, inviteCode)).me()).toMatchObject({
+    staff: {id: owner.staffId, roles: ['owner']},
+    address,
+  });
+  await expect(run(`${company.id}/${sales.staffId}`)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('no such owner'),
+  });
 });
 
 test('a setting that cannot be used stops it, with one line that names the setting', async () => {

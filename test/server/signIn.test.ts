@@ -154,6 +154,33 @@ describe('an invite', () => {
     expect(await refusal(accept(inviteCode))).toMatchObject(WRONG);
   });
 
+  test.each([
+    ['alone', async () => ({})],
+    ['with a code', askForCode],
+  ])(
+    'sent %s serves again after a lost reply, for that phone only',
+    async (_, prove) => {
+      const {owner} = await newCompany(server);
+      const {id, inviteCode} = await invite(owner);
+      const {address, code} = await prove();
+      const enter = (attemptId, body = {address, code, inviteCode}) =>
+        newVisitor(server.url).signIn({body: {...body, attemptId}});
+
+      const phones = [crypto.randomUUID(), crypto.randomUUID()];
+      const race = await Promise.allSettled(phones.map(phone => enter(phone)));
+      const [won, lost] = race[0].value ? phones : phones.toReversed();
+      expect(race.filter(({value}) => value)).toHaveLength(1);
+      expect(
+        await createApiClient(server.url, await enter(won)).me(),
+      ).toMatchObject({staff: {id}});
+      for (const other of [lost, undefined])
+        expect(await refusal(enter(other, {inviteCode}))).toMatchObject(WRONG);
+
+      await owner.signOutStaff({params: {id}});
+      expect(await refusal(enter(won))).toMatchObject(WRONG);
+    },
+  );
+
   test('ends after a week, or when another is issued', async () => {
     const {owner} = await newCompany(server);
     const first = await invite(owner);

@@ -1,6 +1,14 @@
-import {expect, test} from 'vitest';
+import {DAY} from '@stockslip/server/clock';
+import {describe, expect, onTestFinished, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {addStaff, newCompany, newVisitor, signIn} from '../support/company';
+import {
+  addOwner,
+  addStaff,
+  newAddress,
+  newCompany,
+  newVisitor,
+  signIn,
+} from '../support/company';
 import {refusal} from '../support/refusal';
 import {serverForFile} from '../support/serverForFile';
 
@@ -102,18 +110,110 @@ test('the last owner who has signed in can be neither demoted nor deactivated', 
   });
 });
 
-test('a last owner with no address cannot sign all their phones out', async () => {
-  const {owner} = await newCompany(server);
+async function addAddress(client, address = newAddress()) {
+  await newVisitor(server.url).sendCode({body: {address}});
+  const body = {address, code: server.mailbox.codeFor(address)};
+  await client.addAddress({body});
+  return body;
+}
+
+test('the last owner with an address stays until another has added one', async () => {
+  const {owner, address} = await newCompany(server);
   const heir = await addStaff(owner, 'Heir', ['owner']);
+  for (const body of [{active: false}, {roles: ['sales']}])
+    expect(await refusal(change(heir, owner, body))).toMatchObject({
+      code: 'last_owner',
+    });
+
+  await addAddress(heir);
   await change(heir, owner, {active: false});
+  expect(await (await signIn(server, address)).me()).toMatchObject({
+    company: null,
+    removedFrom: ['Harbour Wholesale'],
+  });
+});
+
+test('a company that an earlier release left with no owner’s address is told to add one', async () => {
+  const {owner, sales} = await newCompany(server);
+  const heir = await addStaff(owner, 'Heir', ['owner']);
+  const mustAdd = async client => (await client.me()).mustAddAddress;
+  expect(await mustAdd(heir)).toBe(false);
+  await server.sql('update staff set active = false where id = $1', [
+    owner.staffId,
+  ]);
+
+  expect([await mustAdd(heir), await mustAdd(sales)]).toEqual([true, false]);
   expect(
     await refusal(heir.signOutStaff({params: {id: heir.staffId}})),
   ).toMatchObject({code: 'last_owner'});
+  await change(heir, sales, {active: false});
+  await addAddress(heir);
+  expect(await mustAdd(heir)).toBe(false);
+});
+
+describe('adding an address', () => {
+  test('lets it sign in from then on, can be repeated, and shows to the owner', async () => {
+    const {owner, sales, company} = await newCompany(server);
+    const body = await addAddress(sales);
+    const {address} = body;
+    await sales.addAddress({body});
+
+    const me = {staff: {name: 'Sam'}, address, companies: [{id: company.id}]};
+    expect(await sales.me()).toMatchObject(me);
+    expect(await (await signIn(server, address)).me()).toMatchObject(me);
+    expect((await owner.listStaff({query: {q: 'Sam'}})).items).toMatchObject([
+      {address},
+    ]);
+    expect((await owner.listActivity({query: {limit: 2}})).items).toMatchObject(
+      [
+        {name: 'Sam', fields: [{field: 'address', after: address}]},
+        {action: 'created'},
+      ],
+    );
+  });
+
+  test('takes its code, and neither another’s address nor a second one', async () => {
+    const {owner, sales, address} = await newCompany(server);
+    expect(
+      await refusal(
+        sales.addAddress({body: {address: newAddress(), code: '1'}}),
+      ),
+    ).toMatchObject({status: 400, fields: {code: 'invalid'}});
+    expect(await refusal(addAddress(sales, address))).toMatchObject({
+      code: 'duplicate',
+      name: 'Olivia',
+    });
+    expect(await refusal(addAddress(owner))).toMatchObject({
+      fields: {address: 'repeated'},
+    });
+    expect((await sales.me()).address).toBeNull();
+    expect((await owner.me()).address).toBe(address);
+  });
+});
+
+test('the list says whose invite has ended unused', async () => {
+  const {owner} = await newCompany(server);
+  const ended = async () =>
+    (await owner.listStaff()).items
+      .filter(({inviteEnded}) => inviteEnded)
+      .map(({name}) => name);
+  const {id} = await owner.createStaff({body: {name: 'Ida', roles: ['sales']}});
+  expect(await ended()).toEqual([]);
+
+  const other = await addStaff(owner, 'Otto', ['owner']);
+  await change(owner, other, {active: false});
+  expect(await ended()).toEqual(['Ida']);
+  await owner.inviteStaff({params: {id}});
+  expect(await ended()).toEqual([]);
+
+  onTestFinished(server.clock.reset);
+  server.clock.advance(7 * DAY);
+  expect(await ended()).toEqual(['Ida']);
 });
 
 test('of two owners who step down at once, one stays', async () => {
   const {owner, company} = await newCompany(server);
-  const owners = [owner, await addStaff(owner, 'Otto', ['owner'])];
+  const owners = [owner, await addOwner(server, owner, 'Otto')];
   for (let round = 0; round < 10; round++) {
     await Promise.allSettled(
       owners.map(each => change(each, each, {roles: ['sales']})),

@@ -43,6 +43,8 @@ export async function startProcess(
       NODE_OPTIONS: NODE_FLAGS,
       PORT: '0',
       RATE_LIMIT: '100000000',
+      SIGN_UP: 'open',
+      SMS_PER_DAY: '1000000',
       ...settings,
     },
   });

@@ -39,6 +39,20 @@ export async function addStaff(owner: ApiClient, name: string, roles: Role[]) {
   return Object.assign(createApiClient(owner.url, tokens), {staffId: id});
 }
 
+/** Invites another owner, who joins with an address and so can sign in again. */
+export async function addOwner(
+  server: Reachable,
+  owner: ApiClient,
+  name: string,
+) {
+  const {id, inviteCode} = await owner.createStaff({
+    body: {name, roles: ['owner']},
+  });
+  return Object.assign(await signIn(server, newAddress(), inviteCode), {
+    staffId: id,
+  });
+}
+
 export type TestCompany = Awaited<ReturnType<typeof newCompany>>;
 
 /** A fresh company, with a client for each role. */

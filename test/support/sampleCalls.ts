@@ -49,7 +49,10 @@ export interface SampleCall {
 }
 
 /** Valid calls to every route that needs a sign-in, each with the roles that may make it. */
-export function sampleCalls(ids: Record<string, string>): SampleCall[] {
+export function sampleCalls(
+  ids: Record<string, string>,
+  ownerAddress = 'owner@example.com',
+): SampleCall[] {
   const call = (route, roles, request = {}) => ({route, roles, request});
   const at = (id, rest = {}) => ({params: {id}, ...rest});
   const unique = () => `N-${randomUUID().slice(0, 13)}`;
@@ -89,6 +92,8 @@ export function sampleCalls(ids: Record<string, string>): SampleCall[] {
     call('createCompany', OWNER, {
       body: {name: 'B', currency: 'EUR', timeZone: 'UTC', ownerName: 'O'},
     }),
+    // For the owner it is a repeat. The others were sent no code.
+    call('addAddress', OWNER, {body: {address: ownerAddress, code: '000000'}}),
     call('updateCompany', OWNER, {
       body: {name: 'Harbour', timeZone: 'UTC', waiveLimit: '2'},
     }),

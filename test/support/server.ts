@@ -29,6 +29,8 @@ export async function startServer(
     tokenSecret: TOKEN_SECRET,
     poolSize: 5,
     rateLimit: 1_000_000,
+    signUp: 'open',
+    smsPerDay: 1_000_000,
     clock: clock.now,
     mail: mailbox.deliver,
     sms: mailbox.deliver,

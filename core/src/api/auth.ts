@@ -6,6 +6,7 @@ import * as field from './fields';
 import {defineRoutes} from './route';
 
 const address = field.text(254);
+const code = field.text(20);
 const refreshToken = field.text(1000);
 const language = z.enum(LANGUAGES).default('en');
 
@@ -58,6 +59,14 @@ const me = z.object({
   company: company.nullable(),
   /** Every company that this sign-in can switch to. */
   companies: z.array(z.object({id: z.string(), name: z.string()})),
+  // The defaults are for a reply that a phone stored before these were added.
+  /** The e-mail address or phone number that opens this staff record. */
+  address: z.string().nullable().default(null),
+  /** The caller is an owner, and no owner could sign in again. */
+  mustAddAddress: z.boolean().default(false),
+  mayCreateCompany: z.boolean().default(false),
+  /** While no company is open, the names of those that have deactivated the user. */
+  removedFrom: z.array(z.string()).default([]),
 });
 export type Me = z.output<typeof me>;
 
@@ -80,10 +89,11 @@ export const authRoutes = defineRoutes({
   signIn: {
     method: 'POST',
     path: '/auth/sign-in',
-    summary: 'Sign in with a code, an invite code or both',
+    summary:
+      'Sign in with a code, an invite code or both. Only a repeat with the same `attemptId` can use them again',
     access: 'public',
     body: z
-      .object({address, code: field.text(20), inviteCode: field.text(100)})
+      .object({address, code, inviteCode: field.text(100), attemptId: field.id})
       .partial(),
     reply: tokens,
   },
@@ -117,6 +127,14 @@ export const authRoutes = defineRoutes({
     summary: 'The caller and their company',
     access: 'user',
     reply: me,
+  },
+  addAddress: {
+    method: 'POST',
+    path: '/me/address',
+    summary: 'Give the caller, who has none, an address to sign in by',
+    access: 'staff',
+    body: z.object({address, code}),
+    status: 204,
   },
   createCompany: {
     method: 'POST',

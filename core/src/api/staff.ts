@@ -15,6 +15,14 @@ const staff = z.object({
 });
 export type Staff = z.output<typeof staff>;
 
+const listedStaff = staff.extend({
+  /** What they sign in by. Without one they need an invite each time. */
+  address: z.string().nullable(),
+  /** They have never signed in, and their invite no longer works. */
+  inviteEnded: z.boolean(),
+});
+export type ListedStaff = z.output<typeof listedStaff>;
+
 const invited = staff.extend({
   inviteCode: z.string(),
   inviteExpiresAt: z.string(),
@@ -35,7 +43,7 @@ export const staffRoutes = defineRoutes({
     summary: 'List staff',
     access: 'manageCompany',
     query: field.listQuery,
-    reply: field.pageOf(staff),
+    reply: field.pageOf(listedStaff),
   },
   createStaff: {
     method: 'POST',

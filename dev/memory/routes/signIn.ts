@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
 import {CODE_MINUTES} from '@stockslip/server/auth/codes';
+import {deliver} from '@stockslip/server/messages/deliver';
 import {signInMessage} from '@stockslip/server/messages/signInMessage';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
 import {createCompany, type MemoryCompany} from '../company';
@@ -39,10 +40,8 @@ export function serveSignIn(
   }
 
   serve(routes.sendCode, async ({body: {address, language}}) => {
-    await senders.mail?.({
-      to: address,
-      ...signInMessage[language](ANY_CODE, CODE_MINUTES),
-    });
+    const words = signInMessage[language](ANY_CODE, CODE_MINUTES);
+    if (senders.mail) await deliver(senders.mail, {to: address, ...words});
   });
 
   serve(routes.signIn, async ({body: {address, inviteCode = ''}}) => {
@@ -75,6 +74,10 @@ export function serveSignIn(
     },
     company: caller && caller.company,
     companies: companiesOf(session.signIn),
+    address: caller && session.signIn,
+    mustAddAddress: false,
+    mayCreateCompany: true,
+    removedFrom: [],
   }));
 
   serve(routes.createCompany, async ({body, session, reply}) => {

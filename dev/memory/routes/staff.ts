@@ -40,6 +40,7 @@ export function serveStaff(
     pageOf(
       [...staffOf(caller).values()]
         .filter(({name}) => fold(name).includes(fold(query.q ?? '')))
+        .map(staff => ({...staff, address: null, inviteEnded: false}))
         .sort((a, b) => a.name.localeCompare(b.name)),
       query,
     ),

@@ -1,7 +1,8 @@
-import {randomInt} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {Refusal} from '@stockslip/core/api/errors';
 import {after, MINUTE} from '../clock';
 import type {Context} from '../context';
+import {readAddress} from './address';
 
 export const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
@@ -9,9 +10,14 @@ const MOST_TRIES = 5;
 export const wrongCode = () =>
   new Refusal('wrong_code', 'The code is wrong, used or too old.');
 
-/** Makes a code for an address, in place of any that it had. */
-export async function issueCode({db, clock, keys}: Context, address: string) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+export const newCode = () => String(randomInt(1_000_000)).padStart(6, '0');
+
+/** Gives an address its code, in place of any that it had. */
+export async function storeCode(
+  {db, clock, keys}: Context,
+  address: string,
+  code: string,
+) {
   const fresh = {
     codeHash: keys.hash('code', address, code),
     tries: 0,
@@ -22,36 +28,55 @@ export async function issueCode({db, clock, keys}: Context, address: string) {
     .values({address, ...fresh})
     .onConflict(conflict => conflict.column('address').doUpdateSet(fresh))
     .execute();
-  return code;
 }
 
-/** Uses up a try. Call it outside a transaction, whose rollback would give the try back. */
-export async function checkCode(
-  {db, clock, keys}: Context,
+export interface Proof {
+  address: string;
+  code: string;
+  attemptId: string;
+}
+
+export const readProof = (
   address: string,
   code: string,
-) {
+  attemptId: string = randomUUID(),
+): Proof => ({
+  address: readAddress(address).to,
+  code: code.normalize('NFKC').replace(/\s/g, ''),
+  attemptId,
+});
+
+/** Once used, a code is stored under a hash that takes in the attempt, so that only a repeat of that attempt matches it. */
+const hashesOf = ({keys}: Context, {address, code, attemptId}: Proof) => ({
+  unused: keys.hash('code', address, code),
+  used: keys.hash('code', address, code, attemptId),
+});
+
+/** Uses up a try. Call it outside a transaction, whose rollback would give the try back. */
+export async function checkCode(context: Context, proof: Proof) {
+  const {db, clock} = context;
+  const {unused, used} = hashesOf(context, proof);
   const stored = await db
     .updateTable('signInCodes')
     .set(eb => ({tries: eb('tries', '+', 1)}))
-    .where('address', '=', address)
+    .where('address', '=', proof.address)
     .where('tries', '<', MOST_TRIES)
     .where('expiresAt', '>', clock())
     .returning('codeHash')
     .executeTakeFirst();
-  if (stored?.codeHash !== keys.hash('code', address, code)) throw wrongCode();
+  if (!stored || ![unused, used].includes(stored.codeHash)) throw wrongCode();
 }
 
 /** Trades a checked code for the id of its user, who is created on their first sign-in. */
-export async function redeemCode(
-  {db, keys}: Context,
-  address: string,
-  code: string,
-) {
+export async function redeemCode(context: Context, proof: Proof) {
+  const {db} = context;
+  const {address} = proof;
+  const {unused, used} = hashesOf(context, proof);
   await db
-    .deleteFrom('signInCodes')
+    .updateTable('signInCodes')
+    .set({codeHash: used})
     .where('address', '=', address)
-    .where('codeHash', '=', keys.hash('code', address, code))
+    .where('codeHash', 'in', [unused, used])
     .returning('address')
     .executeTakeFirstOrThrow(wrongCode);
   const user = await db

@@ -8,12 +8,14 @@ import type {StaffKey} from './sessions';
 
 const INVITE_LIFE = 7 * DAY;
 
+type Issuer = Pick<Context, 'db' | 'clock' | 'keys'>;
+
 /**
  * 100 bits in Crockford's base 32, which has no two signs that look alike.
  * It takes the server's secret to get from a seed to its code.
  */
 function codeFrom(
-  {keys}: Context,
+  {keys}: Issuer,
   {companyId, staffId}: StaffKey,
   seed: string,
 ) {
@@ -38,7 +40,7 @@ const plain = (code: string) =>
 
 /** Makes an invite for a staff member, in place of any that they had. */
 export async function issueInvite(
-  context: Context,
+  context: Issuer,
   key: StaffKey,
   seed: string = randomUUID(),
 ) {
@@ -101,14 +103,34 @@ async function makeRoomFor(
     .execute();
 }
 
-/** Uses an invite up. With a user, their address opens the staff record from then on. */
+/** Marks a staff member as having signed in. With a user, their address opens the record from then on. */
+export async function joinStaff(
+  context: Context,
+  key: StaffKey,
+  userId: string | null,
+) {
+  if (userId) await makeRoomFor(context, userId, key);
+  await context.db
+    .updateTable('staff')
+    .set({joined: true, userId: userId ?? undefined})
+    .where('companyId', '=', key.companyId)
+    .where('id', '=', key.staffId)
+    .execute();
+}
+
+/**
+ * Uses an invite up for everyone but this attempt, whose reply may be lost:
+ * from now on it is stored under a hash that takes in the attempt's id.
+ */
 export async function redeemInvite(
   context: Context,
   code: string,
+  attemptId: string,
   userId: string | null,
 ): Promise<StaffKey> {
   const {db, clock, keys} = context;
-  const codeHash = keys.hash('invite', plain(code));
+  const unused = keys.hash('invite', plain(code));
+  const used = keys.hash('invite', plain(code), attemptId);
   // The staff row is locked before the invite, as it is when an owner changes either.
   const key = await db
     .selectFrom('invites')
@@ -118,23 +140,18 @@ export async function redeemInvite(
         .onRef('staff.id', '=', 'invites.staffId'),
     )
     .select(['invites.companyId', 'staffId'])
-    .where('codeHash', '=', codeHash)
+    .where('codeHash', 'in', [unused, used])
     .where('expiresAt', '>', clock())
     .where('active', '=', true)
     .forNoKeyUpdate('staff')
     .executeTakeFirstOrThrow(wrongCode);
   await db
-    .deleteFrom('invites')
+    .updateTable('invites')
+    .set({codeHash: used})
     .where('companyId', '=', key.companyId)
-    .where('codeHash', '=', codeHash)
+    .where('codeHash', 'in', [unused, used])
     .returning('staffId')
     .executeTakeFirstOrThrow(wrongCode);
-  if (userId) await makeRoomFor(context, userId, key);
-  await db
-    .updateTable('staff')
-    .set({joined: true, userId: userId ?? undefined})
-    .where('companyId', '=', key.companyId)
-    .where('id', '=', key.staffId)
-    .execute();
+  await joinStaff(context, key, userId);
   return key;
 }

@@ -2,19 +2,20 @@ import {normalizeIP} from '@fastify/rate-limit';
 import {Refusal} from '@stockslip/core/api/errors';
 import type {FastifyRequest} from 'fastify';
 import {after, DAY, HOUR, MINUTE} from '../clock';
-import type {Context} from '../context';
+import type {Allowances, Context} from '../context';
 import {run, statement} from '../db/transaction';
 
 /** A client is a network address, which a whole market may share. */
-const LIMITS = {
+const limitsOf = ({smsPerDay}: Allowances) => ({
   codesToAddress: {most: 5, within: 15 * MINUTE},
   dailyCodesToAddress: {most: 20, within: DAY},
   mailFromClient: {most: 300, within: HOUR},
   smsFromClient: {most: 30, within: HOUR},
   failuresFromClient: {most: 100, within: 15 * MINUTE},
-};
+  smsFromServer: {most: smsPerDay, within: DAY},
+});
 
-type Limit = keyof typeof LIMITS;
+export type Limit = keyof ReturnType<typeof limitsOf>;
 
 const count = statement<{used: number; expiresAt: Date}>(`
   insert into sign_in_limits as old (key, used, expires_at) values ($1, 1, $3)
@@ -39,21 +40,24 @@ export const tooOften = (retryAfter: number) =>
 
 /** Counts one use, in PostgreSQL so that all servers share the count, and refuses past the limit. */
 export async function spend(
-  {pool, clock, keys}: Context,
+  context: Context,
   limit: Limit,
-  who: string,
+  who = '',
+  refusal: (retryAfter: number) => Refusal = tooOften,
 ) {
-  const {most, within} = LIMITS[limit];
+  const {pool, clock, keys, allowances} = context;
+  const {most, within} = limitsOf(allowances)[limit];
   const now = clock();
   const [row] = await run(pool, count, [
     keys.hash(limit, who),
     now,
     after(now, within),
   ]);
-  if (row && row.used > most)
-    throw tooOften(Math.ceil((row.expiresAt.getTime() - now.getTime()) / 1000));
+  if (!row || row.used <= most) return;
+  await refund(context, limit, who);
+  throw refusal(Math.ceil((row.expiresAt.getTime() - now.getTime()) / 1000));
 }
 
-export async function refund({pool, keys}: Context, limit: Limit, who: string) {
+export async function refund({pool, keys}: Context, limit: Limit, who = '') {
   await run(pool, uncount, [keys.hash(limit, who)]);
 }

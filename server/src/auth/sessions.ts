@@ -1,6 +1,6 @@
 import {after, DAY} from '../clock';
 import type {Context} from '../context';
-import {signedOut} from './caller';
+import {signedOut, type Session} from './caller';
 
 /** A phone that has not been heard from for this long signs in again. */
 export const SESSION_IDLE_LIFE = 180 * DAY;
@@ -76,7 +76,12 @@ export function companiesOf({db}: Context, userId: string, signIn?: string) {
   const query = db
     .selectFrom('staff')
     .innerJoin('companies', 'companies.id', 'staff.companyId')
-    .select(['staff.companyId', 'staff.id as staffId', 'companies.name'])
+    .select([
+      'staff.companyId',
+      'staff.id as staffId',
+      'staff.roles',
+      'companies.name',
+    ])
     .where('staff.userId', '=', userId)
     .where('staff.active', '=', true)
     .orderBy(
@@ -91,3 +96,9 @@ export function companiesOf({db}: Context, userId: string, signIn?: string) {
     .orderBy('companies.createdAt');
   return (signIn ? query.where('firstSignIn', '<=', signIn) : query).execute();
 }
+
+/** A sign-in by an invite alone opens its one staff record, and no company by choice. */
+export const companiesOpenTo = async (
+  context: Context,
+  {userId, signIn}: Session,
+) => (userId ? companiesOf(context, userId, signIn) : []);

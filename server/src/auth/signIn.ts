@@ -1,8 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import {invalid} from '@stockslip/core/api/errors';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {readAddress} from './address';
-import {checkCode, redeemCode} from './codes';
+import {checkCode, readProof, redeemCode} from './codes';
 import {redeemInvite} from './invites';
 import {refund, spend} from './limits';
 import {companiesOf, openSession} from './sessions';
@@ -11,44 +11,41 @@ interface Credentials {
   address?: string;
   code?: string;
   inviteCode?: string;
+  attemptId: string;
 }
 
-function proofOfAddress({address, code, inviteCode}: Credentials) {
+function proofOfAddress({address, code, inviteCode, attemptId}: Credentials) {
   if (inviteCode && !address && !code) return undefined;
   if (!address) throw invalid({address: 'required'});
   if (!code) throw invalid({code: 'required'});
-  return {
-    address: readAddress(address).to,
-    code: code.normalize('NFKC').replace(/\s/g, ''),
-  };
+  return readProof(address, code, attemptId);
 }
 
 async function staffToOpen(
   context: Context,
   userId: string | null,
-  inviteCode?: string,
+  {inviteCode, attemptId}: Credentials,
 ) {
-  if (inviteCode) return redeemInvite(context, inviteCode, userId);
+  if (inviteCode) return redeemInvite(context, inviteCode, attemptId, userId);
   return userId ? (await companiesOf(context, userId))[0] : undefined;
 }
 
 export async function signIn(
   context: Context,
-  credentials: Credentials,
+  given: Partial<Credentials>,
   client: string,
 ) {
+  const credentials = {...given, attemptId: given.attemptId ?? randomUUID()};
   const proof = proofOfAddress(credentials);
   // Counted as a failure first, so that tries made at once cannot all slip under the limit.
   await spend(context, 'failuresFromClient', client);
-  if (proof) await checkCode(context, proof.address, proof.code);
+  if (proof) await checkCode(context, proof);
 
   // One transaction, so that a mistyped invite does not use up a good code.
   const tokens = await transaction(context.pool, async ({db}) => {
     const inside = {...context, db};
-    const userId = proof
-      ? await redeemCode(inside, proof.address, proof.code)
-      : null;
-    const staff = await staffToOpen(inside, userId, credentials.inviteCode);
+    const userId = proof ? await redeemCode(inside, proof) : null;
+    const staff = await staffToOpen(inside, userId, credentials);
     return openSession(inside, {userId, ...staff});
   });
   await refund(context, 'failuresFromClient', client);

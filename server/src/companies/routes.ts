@@ -8,38 +8,38 @@ import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
 import {lockCompany, toCompany} from './company';
 import {addCompany} from './create';
+import {requireSignUp} from './signUp';
 
 export function serveCompanies(context: Context) {
   const {serve, pool, clock} = context;
 
-  serve(
-    routes.createCompany,
-    async ({body, session: {userId, signIn}, reply}) => {
-      if (!userId)
-        throw new Refusal(
-          'forbidden',
-          'Sign in with an address to create a company.',
-        );
-      const {id = randomUUID(), name, currency, timeZone} = body;
-      return transaction(pool, async tx => {
-        const inside = {...context, db: tx.db};
-        const isNew = await addCompany(inside, userId, {...body, id});
-        // A repeat opens no more than a switch of company would.
-        const open = await companiesOf(inside, userId, signIn);
-        const staff = open.find(({companyId}) => companyId === id);
-        if (!staff) throw idTaken();
-        const company = await tx.db
-          .selectFrom('companies')
-          .selectAll()
-          .where('id', '=', id)
-          .executeTakeFirstOrThrow();
-        requireSame(company, {name, currency, timeZone});
-        if (!isNew) reply.code(200);
-        const tokens = await openSession(inside, {userId, signIn, ...staff});
-        return {company: toCompany(company), ...tokens};
-      });
-    },
-  );
+  serve(routes.createCompany, async ({body, session, reply}) => {
+    const {userId, signIn} = session;
+    if (!userId)
+      throw new Refusal(
+        'forbidden',
+        'Sign in with an address to create a company.',
+      );
+    const {id = randomUUID(), name, currency, timeZone} = body;
+    return transaction(pool, async tx => {
+      const inside = {...context, db: tx.db};
+      await requireSignUp(inside, session);
+      const isNew = await addCompany(inside, userId, {...body, id});
+      // A repeat opens no more than a switch of company would.
+      const open = await companiesOf(inside, userId, signIn);
+      const staff = open.find(({companyId}) => companyId === id);
+      if (!staff) throw idTaken();
+      const company = await tx.db
+        .selectFrom('companies')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      requireSame(company, {name, currency, timeZone});
+      if (!isNew) reply.code(200);
+      const tokens = await openSession(inside, {userId, signIn, ...staff});
+      return {company: toCompany(company), ...tokens};
+    });
+  });
 
   serve(routes.updateCompany, async ({body, caller}) => {
     if (Object.keys(body).length === 0) return caller.company;

@@ -30,7 +30,7 @@ export function sendError(
 ) {
   const {status, body} = toRefusal(error);
   if (status >= 500) request.log.error({err: error}, body.error.message);
-  if (body.error.code === 'rate_limited')
+  if ('retryAfter' in body.error)
     reply.header('retry-after', body.error.retryAfter);
   // A download may have named its file before it failed.
   reply.removeHeader('content-disposition');

@@ -1,6 +1,3 @@
-/** Less than the time that a phone waits for a reply. */
-export const DELIVERY_TIMEOUT_MS = 8000;
-
 export interface Mail {
   to: string;
   subject: string;
@@ -12,8 +9,8 @@ export interface Sms {
   text: string;
 }
 
-/** An address whose kind has no sender cannot be used to sign in. */
+/** An address whose kind has no sender cannot be used to sign in. The signal says when to give up. */
 export interface Senders {
-  mail?: (message: Mail) => Promise<void>;
-  sms?: (message: Sms) => Promise<void>;
+  mail?: (message: Mail, signal: AbortSignal) => Promise<void>;
+  sms?: (message: Sms, signal: AbortSignal) => Promise<void>;
 }

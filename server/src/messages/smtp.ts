@@ -1,16 +1,17 @@
+import {Socket} from 'node:net';
 import {createTransport} from 'nodemailer';
-import {DELIVERY_TIMEOUT_MS, type Mail} from './senders';
+import type {Mail} from './senders';
 
-export function smtpSender(url: string, from: string) {
-  const transport = createTransport({
-    url,
-    // Otherwise the password goes in the clear to a server that offers no STARTTLS.
-    requireTLS: new URL(url).password !== '',
-    connectionTimeout: DELIVERY_TIMEOUT_MS,
-    greetingTimeout: DELIVERY_TIMEOUT_MS,
-    socketTimeout: DELIVERY_TIMEOUT_MS,
-  });
-  return async ({to, subject, text}: Mail) => {
-    await transport.sendMail({from, to, subject, text});
+export const smtpSender =
+  (url: string, from: string) =>
+  async ({to, subject, text}: Mail, signal: AbortSignal) => {
+    // Nodemailer's own time limits start again at each step, so the whole is ended from here.
+    const socket = new Socket();
+    signal.addEventListener('abort', () => socket.destroy());
+    await createTransport({
+      url,
+      // Otherwise the password goes in the clear to a server that offers no STARTTLS.
+      requireTLS: new URL(url).password !== '',
+      socket,
+    }).sendMail({from, to, subject, text});
   };
-}

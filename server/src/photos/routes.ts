@@ -8,8 +8,9 @@ import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {products} from '../records/kinds';
 import {found} from '../records/store';
+import {requireRoom} from './room';
 
-export function servePhotos({serve, db, pool, clock}: Context) {
+export function servePhotos({serve, db, pool, clock, allowances}: Context) {
   const replacePhoto = (
     caller: Caller,
     productId: string,
@@ -17,6 +18,8 @@ export function servePhotos({serve, db, pool, clock}: Context) {
   ) =>
     transaction(pool, async tx => {
       const {companyId, roles} = caller;
+      if (jpeg)
+        await requireRoom(tx, {companyId, productId, jpeg}, allowances.photoMb);
       const product = found(
         await tx.run(products.lock, [companyId, [productId]]),
       );

@@ -32,9 +32,37 @@ export async function lockStaff(db: Db, {companyId, staffId}: StaffKey) {
   const found = rows.find(({id}) => id === staffId);
   if (!found) throw new Refusal('not_found', 'No such staff member.');
   const {userId, ...staff} = found;
-  const hasOtherOwner = rows.some(row => row !== found && runsCompany(row));
-  return {staff, hasAddress: userId !== null, hasOtherOwner};
+  return {
+    staff,
+    hasAddress: userId !== null,
+    /** Without them, no owner could sign in again after losing a phone. */
+    isLastOwner:
+      runsCompany(staff) &&
+      !rows.some(row => row !== found && runsCompany(row) && row.userId),
+  };
 }
+
+/** The address of the `staff` row in whose query it stands. */
+export const staffAddress = sql<
+  string | null
+>`(select address from users where users.id = staff.user_id)`.as('address');
+
+/** How a staff member, and any of their company's owners, could sign in again. */
+export const waysBackIn = (db: Db, {companyId, staffId}: StaffKey) =>
+  db
+    .selectFrom('staff')
+    .select([
+      staffAddress,
+      sql<boolean>`exists (
+        select from staff owner
+        where owner.company_id = staff.company_id
+          and 'owner' = any(owner.roles) and owner.active and owner.user_id is not null)`.as(
+        'anOwnerHasAddress',
+      ),
+    ])
+    .where('companyId', '=', companyId)
+    .where('id', '=', staffId)
+    .executeTakeFirstOrThrow();
 
 /** Ends a staff member's sessions and any unused invite. Gives the sessions' ids. */
 export async function shutOut(db: Db, {companyId, staffId}: StaffKey) {

@@ -10,12 +10,21 @@ import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
-import {endInvitesSeenBy, lockStaff, shutOut, STAFF_COLUMNS} from './queries';
+import {
+  endInvitesSeenBy,
+  lockStaff,
+  shutOut,
+  STAFF_COLUMNS,
+  staffAddress,
+} from './queries';
 
 const sortKey = z.tuple([field.name, field.id]);
 
 const lastOwner = () =>
-  new Refusal('last_owner', 'The company needs an owner who can sign in.');
+  new Refusal(
+    'last_owner',
+    'The company needs another owner who has an address to sign in by.',
+  );
 
 const doneTo = (
   {id, name}: {id: string; name: string},
@@ -29,7 +38,15 @@ export function serveStaff(context: Context) {
     const last = readCursor(cursor, sortKey);
     let select = context.db
       .selectFrom('staff')
-      .select(STAFF_COLUMNS)
+      .select([
+        ...STAFF_COLUMNS,
+        staffAddress,
+        sql<boolean>`not joined and not exists (
+          select from invites
+          where invites.company_id = staff.company_id and staff_id = staff.id and expires_at > ${clock()})`.as(
+          'inviteEnded',
+        ),
+      ])
       .where('companyId', '=', caller.companyId);
     if (q)
       select = select.where(sql<boolean>`strpos(lower(name), lower(${q})) > 0`);
@@ -76,10 +93,10 @@ export function serveStaff(context: Context) {
     transaction(pool, async tx => {
       const {companyId} = caller;
       const key = {companyId, staffId: params.id};
-      const {staff, hasOtherOwner} = await lockStaff(tx.db, key);
+      const {staff, isLastOwner} = await lockStaff(tx.db, key);
       const {name, roles, active} = {...staff, ...body};
       if (!active || !roles.includes('owner')) {
-        if (!hasOtherOwner) throw lastOwner();
+        if (isLastOwner) throw lastOwner();
         await endInvitesSeenBy(tx.db, companyId, staff);
       }
       const changes = {name, roles, active};
@@ -115,8 +132,8 @@ export function serveStaff(context: Context) {
     const ended = await transaction(pool, async tx => {
       const {db} = tx;
       const key = {companyId, staffId: params.id};
-      const {staff, hasAddress, hasOtherOwner} = await lockStaff(db, key);
-      if (!hasOtherOwner && !hasAddress) throw lastOwner();
+      const {staff, hasAddress, isLastOwner} = await lockStaff(db, key);
+      if (isLastOwner && !hasAddress) throw lastOwner();
       await endInvitesSeenBy(db, companyId, staff);
       await logChanges({tx, caller, now: clock()}, [
         doneTo(staff, 'signed_out'),

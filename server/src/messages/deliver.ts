@@ -1,0 +1,43 @@
+import {once} from 'node:events';
+
+/** Less than the 10 s that a phone waits for a reply. */
+const DELIVERY_TIMEOUT_MS = 8000;
+
+export const TOO_SLOW = `no answer in ${DELIVERY_TIMEOUT_MS / 1000} s`;
+
+/** The fields in which Nodemailer and `fetch` say what kind of failure it was. */
+interface Failure extends Error {
+  code?: string;
+  originalCode?: string;
+  command?: string;
+  responseCode?: number;
+  cause?: {code?: string};
+}
+
+/** The message is left out, since it quotes the other side, which may quote the address and the code. */
+const kindOf = ({
+  name,
+  code,
+  originalCode,
+  cause,
+  command,
+  responseCode,
+}: Failure) =>
+  [code, originalCode, cause?.code, command, responseCode]
+    .filter(Boolean)
+    .join(' ') || name;
+
+/** Sends a message, or else says why it could not, in words that are safe to log. */
+export function deliver<Message>(
+  send: (message: Message, signal: AbortSignal) => Promise<void>,
+  message: Message,
+) {
+  const signal = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);
+  return Promise.race([
+    once(signal, 'abort').then(() => TOO_SLOW),
+    send(message, signal).then(
+      () => undefined,
+      (error: Failure) => (signal.aborted ? TOO_SLOW : kindOf(error)),
+    ),
+  ]);
+}

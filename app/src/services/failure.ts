@@ -1,4 +1,5 @@
-import type {ApiError} from '@stockslip/core/api/errors';
+import {isPlainObject} from '@reduxjs/toolkit';
+import {Refusal, type ApiError} from '@stockslip/core/api/errors';
 
 /**
  * Why a call failed, as plain data that the store can hold. `offline` covers
@@ -12,14 +13,15 @@ export type Failure = (
   status: number | null;
 };
 
-const isFailure = (error: unknown): error is Failure =>
-  typeof error === 'object' &&
-  error !== null &&
-  'code' in error &&
-  'status' in error;
+/** A library's errors have codes too, but are no plain data. */
+const hasCode = (error: unknown): error is Failure | ApiError =>
+  isPlainObject(error) && 'code' in error;
 
-export const asFailure = (error: unknown): Failure =>
-  isFailure(error) ? error : {code: 'unexpected', status: null};
+/** A refusal made on the phone, thrown or kept as data, reads like one of the server's. */
+export function asFailure(error: unknown): Failure {
+  const given = error instanceof Refusal ? error.body.error : error;
+  return {status: null, ...(hasCode(given) ? given : {code: 'unexpected'})};
+}
 
 export const isOffline = (error: unknown) =>
   asFailure(error).code === 'offline';

@@ -3,11 +3,16 @@ import type {Clock, Devices} from '../devices/devices';
 /** Within this, the difference is the network's delay or too small to matter. */
 const TOLERANCE_MS = 60_000;
 
+export interface ServerClock extends Clock {
+  /** With no correction, which may come or go between two readings. For measuring how long something took. */
+  phoneNow(): Date;
+}
+
 /** The phone's clock, put right by each of the server's replies, so that a phone set to the wrong day misdates nothing. */
 export function serverClock({
   http,
   clock,
-}: Pick<Devices, 'http' | 'clock'>): Clock {
+}: Pick<Devices, 'http' | 'clock'>): ServerClock {
   let correction = 0;
 
   http.interceptors.response.use(response => {
@@ -19,5 +24,8 @@ export function serverClock({
     return response;
   });
 
-  return {now: () => new Date(clock.now().getTime() + correction)};
+  return {
+    now: () => new Date(clock.now().getTime() + correction),
+    phoneNow: () => clock.now(),
+  };
 }

@@ -1,6 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
-import type {Devices} from '../devices/devices';
 import {sessionSlice} from '../features/session/sessionSlice';
 import {api} from '../services/api';
 import {createClient, type Client} from '../services/client';
@@ -10,7 +9,7 @@ import type {ThunkExtra} from './types';
 const {signedIn, signedOut, reached} = sessionSlice.actions;
 
 /** Makes the store, and starts reading back what the phone has kept. */
-export function openStore(devices: Devices) {
+export function openStore(devices: Omit<ThunkExtra, 'client'>) {
   const client: Client = createClient(devices, {
     signedIn(who) {
       store.dispatch(signedIn(who));

@@ -1,7 +1,8 @@
 import type {Product} from '../api/records';
+import type {Day} from '../dates/calendar';
 import {MOST_LINES} from '../documents/input';
 import {dec, isZero, max, ZERO} from '../numbers/decimal';
-import type {Draft, GoodsLine} from './draft';
+import type {CountStart, Draft, GoodsLine} from './draft';
 import {productLine, unitsByProduct} from './lines';
 
 export interface Holding {
@@ -10,37 +11,85 @@ export interface Holding {
   onHand: string;
 }
 
+/** The place in time that a count is set against, where that is not now. One that waited keeps the quantities that it was shown. */
+export function earlierPlaceOf(
+  {date, dateStamped, replaces}: Draft,
+  today: Day,
+) {
+  if (!date || dateStamped) return undefined;
+  if (date === replaces?.date) return {date, replacesId: replaces.id};
+  return date < today ? {date} : undefined;
+}
+
+const startingQty = (startFrom: CountStart, onHand: string | null) =>
+  startFrom === 'books' ? max(dec(onHand ?? ZERO), ZERO) : ZERO;
+
 /** Adds every product that is not on the count yet, counted as the books have it or as none. */
 export function fillCount(
   draft: Draft,
   holdings: readonly Holding[],
-  startFrom: 'books' | 'zero',
+  startFrom: CountStart,
 ): Draft {
   const listed = new Set(draft.lines.map(line => line.productId));
   const added = holdings
     .filter(({product}) => !listed.has(product.id))
     .slice(0, MOST_LINES - draft.lines.length)
     .map(({lineId, product, onHand}) => {
-      const counted = startFrom === 'books' ? max(dec(onHand), ZERO) : ZERO;
+      const counted = startingQty(startFrom, onHand);
       return {
         ...productLine({id: lineId, product, qty: counted.toString()}),
         bookQty: onHand,
       };
     });
-  return {...draft, lines: [...draft.lines, ...added]};
+  return {
+    ...draft,
+    filledFrom: (listed.size > 0 && draft.filledFrom) || startFrom,
+    lines: [...draft.lines, ...added],
+  };
 }
 
-/** Sets the counted quantities against other book quantities, such as another warehouse's. */
-export const setBookQuantities = (
+/**
+ * Only what was counted by hand, for a count that moves to another warehouse or
+ * day. Lines that are still as they were filled in go, as do all book quantities.
+ */
+export function withoutBooks(draft: Draft): Draft {
+  const {filledFrom} = draft;
+  const isAsFilled = ({qty, unit, baseUnit, bookQty}: GoodsLine) =>
+    filledFrom && unit === baseUnit && startingQty(filledFrom, bookQty).eq(qty);
+  const counted = new Set(
+    draft.lines.filter(line => !isAsFilled(line)).map(line => line.productId),
+  );
+  return {
+    ...draft,
+    filledFrom: null,
+    lines: draft.lines
+      .filter(line => counted.has(line.productId))
+      .map(line => ({...line, bookQty: null})),
+  };
+}
+
+/** The products whose lines have no book quantity yet. */
+export const lackingBooks = ({lines}: Draft) => [
+  ...new Set(
+    lines.filter(line => line.bookQty === null).map(line => line.productId),
+  ),
+];
+
+/** Gives the lines that have no book quantity theirs. */
+export function setBookQuantities(
   draft: Draft,
   books: ReadonlyMap<string, string>,
-): Draft => ({
-  ...draft,
-  lines: draft.lines.map(line => ({
-    ...line,
-    bookQty: books.get(line.productId) ?? null,
-  })),
-});
+): Draft {
+  if (!lackingBooks(draft).some(id => books.has(id))) return draft;
+  return {
+    ...draft,
+    lines: draft.lines.map(line =>
+      line.bookQty === null
+        ? {...line, bookQty: books.get(line.productId) ?? null}
+        : line,
+    ),
+  };
+}
 
 /** Stock moved before the shelf was counted, so the count stands. */
 export const keepCount = (

@@ -57,11 +57,14 @@ export type MoneyLine = z.output<typeof moneyLine>;
 
 /**
  * - `unsent`: the server does not have it.
- * - `waiting`: the same, but Post was tapped.
+ * - `waiting`: the same, but a Post went unanswered, so Post all sends it.
  * - `unanswered`: it was sent and no answer came, so it may have been posted.
  * - `conflict`: a different document was posted under its id.
  */
 const sendState = z.enum(['unsent', 'waiting', 'unanswered', 'conflict']);
+
+export const COUNT_STARTS = ['books', 'zero'] as const;
+export type CountStart = (typeof COUNT_STARTS)[number];
 
 const refusal = z.custom<ApiError>(
   error => z.object({code: text}).safeParse(error).success,
@@ -77,7 +80,7 @@ export const draftSchema = z.object({
   /** Null until the user chooses a day, or a Post goes unanswered. */
   date: z.iso.date().nullable(),
   /** The date came from the phone's clock, and not from the user. */
-  dateStamped: z.boolean(),
+  dateStamped: z.boolean().default(false),
   /** When its first Post that went unanswered was tapped, by the phone's own clock. */
   waitingSince: z.iso.datetime().nullable().default(null),
   /** The voided document that this corrects. */
@@ -103,6 +106,8 @@ export const draftSchema = z.object({
   waived: figure,
   refund: z.boolean(),
   note: text,
+  /** What a count's lines began as, if they were filled from its warehouse. */
+  filledFrom: z.enum(COUNT_STARTS).nullable().default(null),
   /** A type has goods lines or money lines; the other list stays empty. */
   lines: z.array(goodsLine),
   moneyLines: z.array(moneyLine),
@@ -138,6 +143,7 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   waived: '0',
   refund: false,
   note: '',
+  filledFrom: null,
   lines: [],
   moneyLines: [],
   inspection: null,
@@ -161,7 +167,7 @@ export const lineCount = (draft: Draft) =>
 export const isLocked = ({handedOver, sendState}: Draft) =>
   handedOver || sendState === 'unanswered' || sendState === 'conflict';
 
-/** Post was tapped, and no verdict has come. */
+/** A Post went unanswered, and it has been neither posted nor changed since. */
 export const isWaiting = ({handedOver, sendState}: Draft) =>
   !handedOver && (sendState === 'waiting' || sendState === 'unanswered');
 

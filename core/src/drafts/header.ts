@@ -3,6 +3,7 @@ import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
 import {namedOf, type Draft, type Named} from './draft';
 import {reprice} from './prices';
+import {unstamped} from './stamp';
 
 type Choices = readonly (Named & {active: boolean})[];
 
@@ -49,21 +50,17 @@ export function withDefaults(
     : {...draft, ...places};
 }
 
-export const setDate = (draft: Draft, date: Day): Draft => ({
-  ...draft,
-  date,
-  dateStamped: false,
-});
+/** Another day than the one it has undoes any wait, so that it comes last in that day. */
+export const setDate = (draft: Draft, date: Day): Draft =>
+  date === draft.date ? draft : {...unstamped(draft), date};
 
-/**
- * A draft takes the day on which Post is first tapped. A stamp from before the
- * company began, or from the future, came from a wrong clock and is made again.
- */
-export function stampDate(draft: Draft, today: Day, firstDay: Day): Draft {
-  const {date, dateStamped} = draft;
-  const stands = date && (!dateStamped || (firstDay <= date && date <= today));
-  return stands ? draft : {...draft, date: today, dateStamped: true};
-}
+/** A correction as a new document, of today and by whoever posts it. */
+export const asNewDocument = (draft: Draft, salesperson: Named): Draft => ({
+  ...unstamped(draft),
+  date: null,
+  replaces: null,
+  salesperson: namedOf(salesperson),
+});
 
 /** The last partner's own prices go with them. */
 export const setPartner = (draft: Draft, partner: Named | null): Draft =>

@@ -29,8 +29,6 @@ const DICTIONARY = strToU8(
 const parcelSchema = draftSchema.omit({
   owner: true,
   savedAt: true,
-  dateStamped: true,
-  waitingSince: true,
   sendState: true,
   refusal: true,
   handedOver: true,
@@ -71,21 +69,26 @@ function renumbered(draft: Draft): Draft {
   };
 }
 
-const shapes = [parcelSchema.shape, parcelSchema.shape.lines.element.shape];
+/** A field that reads the same when it is left out need take no room in the code. */
+const withoutDefaults = (fields: object, shape: Record<string, z.ZodType>) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== shape[name]?.safeParse(undefined).data,
+    ),
+  );
 
-/** These read as null when they are left out, so a null need take no room in the code. */
-const NULL_BY_DEFAULT = shapes
-  .flatMap(shape => Object.entries<z.ZodType>(shape))
-  .filter(([, field]) => field.safeParse(undefined).data === null)
-  .map(([name]) => name);
-
-const unlessDefault = (name: string, value: unknown) =>
-  value === null && NULL_BY_DEFAULT.includes(name) ? undefined : value;
+function compact(parcel: Parcel) {
+  const {shape} = parcelSchema;
+  const lines = parcel.lines.map(line =>
+    withoutDefaults(line, shape.lines.element.shape),
+  );
+  return withoutDefaults({...parcel, lines}, shape);
+}
 
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */
 export function pack(draft: Draft) {
   const parcel = parcelSchema.parse(renumbered(draft));
-  const json = strToU8(JSON.stringify(parcel, unlessDefault));
+  const json = strToU8(JSON.stringify(compact(parcel)));
   if (json.length > MOST_UNPACKED_BYTES) throw new HandOverRefusal('too_large');
   return base32nopad.encode(
     deflateSync(json, {level: 9, dictionary: DICTIONARY}),

@@ -29,8 +29,6 @@ export function receivedDraft(
     ...parcel,
     owner,
     savedAt: now.toISOString(),
-    dateStamped: false,
-    waitingSince: null,
     sendState: 'unsent',
     refusal: null,
     handedOver: false,

@@ -4,6 +4,7 @@ import {
   lineCount,
   type Draft,
 } from '@stockslip/core/drafts/draft';
+import {stampAfterEdit} from '@stockslip/core/drafts/stamp';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {shallowEqual} from 'react-redux';
@@ -103,15 +104,28 @@ export const editDraft =
         : after.inspection;
     dispatch(
       draftEvents.changed({
-        ...after,
+        ...stampAfterEdit(before, after),
         inspection,
-        // Only an edit moves a draft in the order that Post all keeps.
+        refusal: null,
+        // Only an edit moves a draft up the list.
         savedAt: clock.now().toISOString(),
         // Post all must not send a draft that is half-way through being changed.
         sendState: 'unsent',
       }),
     );
     setTimeout(() => dispatch(store(draftKey(after))), writeDelayMs(after));
+  };
+
+/** Adds what the app has learnt to a draft. It is no edit, so the draft stays untouched, waiting or refused. */
+export const refreshDraft =
+  (id: string, refresh: DraftEdit): AppThunk =>
+  (dispatch, getState) => {
+    const entry = selectDraftEntry(getState(), id);
+    if (!entry || entry.busy) return;
+    const draft = refresh(entry.draft);
+    if (draft === entry.draft) return;
+    if (entry.save === 'untouched') dispatch(draftEvents.opened(draft));
+    else void dispatch(putDraft(draft));
   };
 
 export const setHandedOver =
@@ -136,7 +150,7 @@ export const erase =
       }
     });
 
-/** Leaving the editor keeps a draft only if there is something on it. */
+/** Leaving the editor keeps a draft only if it was changed, and has something on it. */
 export const closeDraft =
   (id: string): AppThunk =>
   (dispatch, getState) => {

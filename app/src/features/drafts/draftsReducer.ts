@@ -11,6 +11,7 @@ export interface DraftEntry {
   save: 'untouched' | 'saving' | 'saved' | 'failed';
   /** The server is being asked about it right now. */
   busy?: boolean;
+  /** It outlasts edits, so that what is not yet answered stays marked. */
   refused?: Refused;
 }
 
@@ -32,6 +33,10 @@ const initialState: DraftsState = {
 
 type About<Facts> = PayloadAction<{key: string} & Facts>;
 
+/** A draft stores only the start of a long refusal, so one that is known whole comes first. */
+const refusedOf = (draft: Draft, known?: Refused) =>
+  draft.refusal ? {draft, error: known?.error ?? draft.refusal} : known;
+
 const slice = createSlice({
   name: 'drafts',
   initialState,
@@ -39,8 +44,14 @@ const slice = createSlice({
     loaded(state, {payload}: PayloadAction<StoredDrafts>) {
       state.load = 'loaded';
       state.unreadableKeys = payload.unreadableKeys;
-      for (const draft of payload.drafts)
-        state.entries[draftKey(draft)] ??= {draft, revision: 0, save: 'saved'};
+      for (const draft of payload.drafts) {
+        state.entries[draftKey(draft)] ??= {
+          draft,
+          revision: 0,
+          save: 'saved',
+          refused: refusedOf(draft),
+        };
+      }
     },
     loadFailed(state) {
       state.load = 'failed';
@@ -54,7 +65,13 @@ const slice = createSlice({
       const revision = (entry?.revision ?? 0) + 1;
       // Immer would otherwise look through every line, at every edit.
       freeze(draft);
-      state.entries[key] = {...entry, draft, revision, save: 'saving'};
+      state.entries[key] = {
+        ...entry,
+        draft,
+        revision,
+        save: 'saving',
+        refused: refusedOf(draft, entry?.refused),
+      };
     },
     written(state, {payload}: About<{revision: number}>) {
       const entry = state.entries[payload.key];

@@ -1,14 +1,16 @@
 import {invalid, type ApiError} from '@stockslip/core/api/errors';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {restDraft} from '@stockslip/core/drafts/derived';
 import {sameOwner, type Draft} from '@stockslip/core/drafts/draft';
-import {stampDate} from '@stockslip/core/drafts/header';
+import {keptRefusal} from '@stockslip/core/drafts/keptRefusal';
 import {
   draftProblems,
   requestOf,
   type EntryRules,
 } from '@stockslip/core/drafts/request';
+import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {v5} from 'uuid';
 import {request, settle} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
@@ -64,12 +66,20 @@ const exclusively =
     }
   };
 
+/** A draft that the server is known not to have. One that had waited goes on waiting. */
+const unlocked = (draft: Draft): Draft => ({
+  ...draft,
+  sendState: draft.sendState === 'unsent' ? 'unsent' : 'waiting',
+});
+
+/** Takes the draft as it was before this Post, which so fixes neither its day nor its moment. */
 const refuse =
-  (draft: Draft, error: ApiError): AppThunk<Outcome> =>
-  dispatch => {
+  (draft: Draft, error: ApiError): Step =>
+  async dispatch => {
     dispatch(
       draftEvents.noted({key: draftKey(draft), refused: {draft, error}}),
     );
+    await dispatch(putDraft({...unlocked(draft), refusal: keptRefusal(error)}));
     return {kind: 'refused', error};
   };
 
@@ -89,16 +99,22 @@ const confirm =
     return {kind: 'posted', document, rest};
   };
 
+/** What a post says beside its draft. A repeat may differ in it. */
+type Circumstances = Pick<
+  DocumentRequest,
+  'exceedCreditLimit' | 'waitedSeconds'
+>;
+
 /** Sends a draft that is already stored as unanswered. */
 const send =
-  (draft: Draft, exceedCreditLimit?: boolean): Step =>
+  (draft: Draft, circumstances?: Circumstances): Step =>
   async (dispatch, getState, {crashReports}) => {
     const user = selectDraftOwner(getState());
     if (!user || !sameOwner(user, draft.owner)) return {kind: 'skipped'};
 
     let document: PostedDocument;
     try {
-      const body = {...requestOf(draft), exceedCreditLimit};
+      const body = {...requestOf(draft), ...circumstances};
       document = await dispatch(request('postDocument', {body}));
     } catch (error) {
       const failure = asFailure(error);
@@ -170,25 +186,35 @@ const checkAndSend =
     if (Object.keys(problems).length > 0)
       return dispatch(refuse(draft, invalid(problems).body.error));
 
+    const tappedAt = clock.phoneNow();
     const online = await dispatch(isWorthSending(draft));
     const {timeZone, createdAt} = session.company;
     const today = dayIn(timeZone, clock.now());
+    const firstDay = dayIn(timeZone, new Date(createdAt));
     const ready: Draft = {
-      ...stampDate(draft, today, dayIn(timeZone, new Date(createdAt))),
+      ...stamped(draft, {tappedAt, today, firstDay}),
+      refusal: null,
       sendState: online ? 'unanswered' : 'waiting',
     };
     // Stored first, so that after a crash the very same request is sent again.
     if (!(await dispatch(putDraft(ready)))) {
-      void dispatch(putDraft({...draft, sendState: 'unsent'}));
+      void dispatch(putDraft(unlocked(draft)));
       return {kind: 'storage_failed'};
     }
     if (!online) return {kind: 'offline'};
 
-    const outcome = await dispatch(send(ready, exceedCreditLimit));
-    if (outcome.kind !== 'refused') return outcome;
-    const unlocked: Draft = {...ready, sendState: 'unsent'};
-    await dispatch(putDraft(unlocked));
-    return dispatch(refuse(unlocked, outcome.error));
+    const hasWaited = ready.waitingSince === draft.waitingSince;
+    const outcome = await dispatch(
+      send(ready, {
+        exceedCreditLimit,
+        waitedSeconds: hasWaited
+          ? waitedSeconds(ready, clock.phoneNow())
+          : undefined,
+      }),
+    );
+    return outcome.kind === 'refused'
+      ? dispatch(refuse(draft, outcome.error))
+      : outcome;
   };
 
 export const postDraft = (id: string, options: PostOptions) =>

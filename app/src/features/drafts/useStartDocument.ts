@@ -21,9 +21,9 @@ export function useStartDocument() {
 
   async function open(seed: DraftSeed) {
     const draft = await dispatch(draftFromSeed(seed, catalogue));
-    if (lineCount(draft) > 0) void dispatch(putDraft(draft));
-    else if (!draft.source) dispatch(draftEvents.opened(draft));
-    else return toast({message: t('editor.nothingToReturn'), tone: 'caution'});
+    if (draft.source && lineCount(draft) === 0)
+      return toast({message: t('editor.nothingToReturn'), tone: 'caution'});
+    dispatch(draftEvents.opened(draft));
     navigation.navigate('Editor', {draftId: draft.id});
   }
 

@@ -5,7 +5,9 @@ import {Badge} from '../../components/Badge';
 import {documentLooks} from '../../components/documentLooks';
 import {ListRow} from '../../components/ListRow';
 import {SwipeRow} from '../../components/SwipeRow';
+import {Text} from '../../components/Text';
 import type {DraftEntry} from '../../features/drafts/draftsReducer';
+import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
@@ -26,10 +28,10 @@ const STATUS_TONES = {
 } as const;
 
 /** The one thing most worth knowing about it. */
-function statusOf({draft, save, refused}: DraftEntry) {
+function statusOf({draft, save}: DraftEntry) {
   if (save === 'failed') return 'notSaved';
-  if (refused?.draft === draft) return 'refused';
   if (draft.handedOver) return 'handedOver';
+  if (draft.refusal) return 'refused';
   return draft.sendState === 'unsent'
     ? draft.inspection?.state
     : draft.sendState;
@@ -39,6 +41,7 @@ export const DraftRow = memo(function DraftRow({entry}: {entry: DraftEntry}) {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const errorText = useErrorText();
   const navigation = useAppNavigation();
   const askAndDelete = useDeleteDraft();
   const {draft} = entry;
@@ -79,7 +82,13 @@ export const DraftRow = memo(function DraftRow({entry}: {entry: DraftEntry}) {
             : format.monthDay(savedOn)
         }
         onPress={() => navigation.navigate('Editor', {draftId: draft.id})}
-      />
+      >
+        {status === 'refused' && (
+          <Text variant="caption" tone="bad">
+            {errorText(draft.refusal)}
+          </Text>
+        )}
+      </ListRow>
     </SwipeRow>
   );
 });

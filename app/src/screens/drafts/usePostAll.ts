@@ -1,4 +1,5 @@
 import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
+import {inPostingOrder} from '@stockslip/core/drafts/stamp';
 import {useState} from 'react';
 import type {Outcome} from '../../features/drafts/posting';
 import {selectDraft} from '../../features/drafts/selectors';
@@ -11,7 +12,6 @@ export interface PostResult {
   outcome?: Outcome;
 }
 
-/** Takes the drafts as they are listed, newest first. */
 export function usePostAll(drafts: readonly Draft[]) {
   const store = useAppStore();
   const postDraft = usePostDraft();
@@ -25,8 +25,7 @@ export function usePostAll(drafts: readonly Draft[]) {
   }
 
   async function postAll() {
-    // Oldest first, so that goods are bought before they are sold.
-    const queue = [...waiting].reverse();
+    const queue = inPostingOrder(waiting);
     setResults(queue.map(draft => ({draft})));
     let offline = false;
     for (const draft of queue) {

@@ -23,6 +23,8 @@ export const netRate = ({factor, price, priceFactor, discount}: Terms) =>
     .times(ONE.minus(discount ?? ZERO))
     .div(priceFactor ?? factor);
 
+export const sameRate = (a: Terms, b: Terms) => netRate(a).eq(netRate(b));
+
 /** Rounded down, so that it can be stated as a price that must not be higher. */
 export const priceAtMost = (rate: Decimal) => rate.toFixed(PLACES.price, 0);
 

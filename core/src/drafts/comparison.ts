@@ -1,9 +1,9 @@
-import {lineAmount} from '../documents/amounts';
 import type {PostedDocument} from '../documents/document';
 import {documentTypes} from '../documents/types';
 import {linesToPost} from '../inspection/partial';
 import {dec, ZERO, type Decimal, type DecimalSource} from '../numbers/decimal';
 import type {Draft} from './draft';
+import {amountOn} from './figures';
 import {isPriced} from './prices';
 
 export interface ComparedSide {
@@ -40,7 +40,12 @@ export function compareLines(draft: Draft, document: PostedDocument) {
   }
 
   for (const line of linesToPost(draft))
-    add('draft', {...line, id: line.productId}, line.qty, lineAmount(line));
+    add(
+      'draft',
+      {...line, id: line.productId},
+      line.qty,
+      amountOn(draft, line),
+    );
   for (const {category, amount} of draft.moneyLines)
     add('draft', {name: null, ...category, unit: null}, ZERO, amount);
 

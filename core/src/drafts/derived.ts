@@ -1,4 +1,4 @@
-import type {ReturnableLine} from '../api/documents';
+import type {Returnable, ReturnableLine} from '../api/documents';
 import type {Product} from '../api/records';
 import type {
   DocumentLine,
@@ -22,8 +22,10 @@ import {
   type Named,
 } from './draft';
 import {lineBarcodes} from './lines';
+import {asSold} from './returns';
 
-type EnteredGoods = Omit<ReturnableLine, 'sourceLine'>;
+type EnteredGoods = Omit<ReturnableLine, 'sourceLine'> &
+  Partial<Pick<GoodsLine, 'priceFactor' | 'sourceLine'>>;
 type Products = ReadonlyMap<string, Product>;
 
 const named = (id: string | null, name: string | null | undefined) =>
@@ -34,7 +36,18 @@ export const returnTypeOf = (type: DocumentType) =>
   DOCUMENT_TYPES.find(other => documentTypes[other].returns === type);
 
 function goodsLine(
-  {productId, code, name, unit, factor, qty, price, discount}: EnteredGoods,
+  {
+    productId,
+    code,
+    name,
+    unit,
+    factor,
+    qty,
+    price,
+    priceFactor = null,
+    discount,
+    sourceLine = null,
+  }: EnteredGoods,
   index: number,
   products: Products,
 ): GoodsLine {
@@ -51,12 +64,12 @@ function goodsLine(
     barcodes: product ? lineBarcodes(product) : [],
     qty,
     price,
-    priceFactor: null,
+    priceFactor,
     listPrice: null,
     discount,
     discountedByHand: !isZero(discount),
     bookQty: null,
-    sourceLine: null,
+    sourceLine,
   };
 }
 
@@ -71,7 +84,9 @@ const enteredGoods = (line: DocumentLine): EnteredGoods[] =>
           factor: line.factor ?? '1',
           qty: line.countedQty ?? line.qty ?? '0',
           price: line.price ?? '0',
+          priceFactor: line.priceFactor,
           discount: line.discount ?? '0',
+          sourceLine: line.sourceLine,
         },
       ]
     : [];
@@ -110,6 +125,11 @@ const partiesOf = (document: DocumentSummary) => ({
     : null,
 });
 
+const salespersonOf = (document: DocumentSummary): Named => ({
+  id: document.salespersonId,
+  name: document.salespersonName,
+});
+
 function paidAsOn({type, total, paid, waived}: PostedDocument) {
   if (!hasField(type, 'paid') || isZero(paid)) return null;
   return dec(paid).plus(waived).eq(total) ? 'full' : paid;
@@ -124,13 +144,15 @@ export const copyDraft = (
 ): Draft => ({
   ...emptyDraft(origin),
   ...partiesOf(document),
+  ...(document.sourceId && {salesperson: salespersonOf(document)}),
   toWarehouse: named(document.toWarehouseId, document.toWarehouseName),
   toAccount: named(document.toAccountId, document.toAccountName),
   source: document.sourceId
     ? {id: document.sourceId, number: document.sourceNumber ?? ''}
     : null,
   paid: paidAsOn(document),
-  waived: document.waived,
+  // A linked return's share of what its source waived is worked out again.
+  waived: document.sourceId ? '0' : document.waived,
   refund: document.refund,
   note: document.note ?? '',
   lines: document.lines
@@ -145,25 +167,17 @@ export const copyDraft = (
 export const returnDraft = (
   origin: DraftOrigin,
   document: DocumentSummary,
-  returnable: readonly ReturnableLine[],
+  {items, tally}: Returnable,
   products: Products,
 ): Draft => ({
   ...emptyDraft(origin),
   ...partiesOf(document),
+  salesperson: salespersonOf(document),
   source: {id: document.id, number: document.number},
-  lines: returnable.map((line, index) => ({
-    ...goodsLine(line, index, products),
-    discountedByHand: true,
-  })),
-});
-
-/** Links a return that is under way to the source of `whole`. Lines already entered stay. */
-export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
-  ...draft,
-  source: whole.source,
-  partner: whole.partner,
-  memberCard: whole.memberCard,
-  lines: draft.lines.length > 0 ? draft.lines : whole.lines,
+  sourceTally: tally,
+  lines: items.map((item, index) =>
+    asSold(goodsLine(item, index, products), tally.lines[item.sourceLine]!),
+  ),
 });
 
 /** What a partial inspection left undelivered, as an order of its own. */

@@ -3,34 +3,48 @@ import {lineAmount} from '../documents/amounts';
 import {documentTypes, hasField, sideOf} from '../documents/types';
 import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
 import {linesToPost} from '../inspection/partial';
-import type {Draft} from './draft';
+import type {Draft, GoodsLine} from './draft';
 import {oncePerLine} from './oncePerLine';
+import {returnFigures} from './returnFigures';
 
 const amountOf = oncePerLine(lineAmount);
+
+/** Null unless the draft is a linked return. */
+export const sharesOf = oncePerLine(
+  ({sourceTally, lines}: Draft) =>
+    sourceTally && returnFigures(sourceTally, lines),
+);
+
+/** What a line of that draft will be booked at. */
+export const amountOn = (draft: Draft, line: GoodsLine) =>
+  sharesOf(draft)?.amounts.get(line.id) ?? amountOf(line);
 
 /** Nobody is there to owe the rest of a walk-in sale, so it starts as paid. */
 export const isPaidInFull = ({paid, partner}: Draft) =>
   paid === 'full' || (paid === null && !partner);
 
-function paidNow(draft: Draft, total: Decimal) {
+function paidNow(draft: Draft, total: Decimal, waived: Decimal) {
   if (!hasField(draft.type, 'paid')) return total;
-  if (isPaidInFull(draft)) return max(total.minus(draft.waived), ZERO);
+  if (isPaidInFull(draft)) return max(total.minus(waived), ZERO);
   return dec(draft.paid ?? ZERO);
 }
 
 /** A draft's goods and sums as they would be posted, a partial inspection applied. */
 export function draftFigures(draft: Draft) {
   const lines = linesToPost(draft);
-  const total = sum([...lines, ...draft.moneyLines], amountOf);
-  const paid = paidNow(draft, total);
+  const shares = sharesOf(draft);
+  const total = shares?.total ?? sum([...lines, ...draft.moneyLines], amountOf);
+  const waived = max(dec(draft.waived), shares?.waived ?? ZERO);
+  const paid = paidNow(draft, total, waived);
   const owed = documentTypes[draft.type].bills
-    ? total.minus(paid).minus(draft.waived)
+    ? total.minus(paid).minus(waived)
     : ZERO;
   return {
     lines,
+    shares,
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
-    waived: fixed(draft.waived, 'amount'),
+    waived: fixed(waived, 'amount'),
     owed: fixed(owed, 'amount'),
   };
 }

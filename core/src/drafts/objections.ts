@@ -1,7 +1,9 @@
 import type {ApiError, FieldProblem, RefusalDetails} from '../api/errors';
 import {linesToPost} from '../inspection/partial';
 import {dec} from '../numbers/decimal';
+import {boundsAsTold} from '../returns/excess';
 import type {Draft} from './draft';
+import {sharesOf} from './figures';
 import {unitsByProduct} from './lines';
 
 /** A draft as it was when it was turned down, and why. */
@@ -128,7 +130,9 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
           );
         case 'over_return':
           return (
-            draft.source !== null &&
+            draft.partner === refused.draft.partner &&
+            draft.source === refused.draft.source &&
+            draft.sourceTally === refused.draft.sourceTally &&
             (asRefused.has(line) || wanted.gt(objection.returnable))
           );
       }
@@ -137,13 +141,33 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
   });
 }
 
+/** A linked return knows what its source has left, and says so before it is sent. */
+function foreseenObjections(draft: Draft): Entry[] {
+  const passed = sharesOf(draft)?.passed;
+  if (!passed?.size) return [];
+  return draft.lines.flatMap(
+    ({id, productId, name, baseUnit: unit}): Entry[] => {
+      const bounds = passed.get(id);
+      const product = {productId, name, unit};
+      return bounds
+        ? [[id, {kind: 'over_return', ...product, ...boundsAsTold(bounds)}]]
+        : [];
+    },
+  );
+}
+
 /** Puts each part of a refusal beside its field or line, and drops those answered since. */
 export function objectionsTo(draft: Draft, refused?: Refused): Objections {
-  if (!refused) return NO_OBJECTIONS;
+  const foreseen = foreseenObjections(draft);
+  if (!refused)
+    return foreseen.length > 0
+      ? {fields: {}, lines: new Map(foreseen)}
+      : NO_OBJECTIONS;
   const fields = fieldObjections(draft, refused);
   const lines = new Map([
     ...lineFieldObjections(draft, refused),
     ...standingProductObjections(draft, refused),
+    ...foreseen,
   ]);
   const unplaced =
     draft === refused.draft &&

@@ -3,22 +3,35 @@ import type {EntryConfig} from '../api/records';
 import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
-import {dec, ZERO} from '../numbers/decimal';
+import {dec, fixed, ZERO} from '../numbers/decimal';
 import type {Draft, GoodsLine} from './draft';
 import {draftFigures} from './figures';
 
 type LineRequest = DocumentRequest['lines'][number];
 
-function goodsRequest(kind: LineKind, line: GoodsLine): LineRequest {
-  const {productId, unit, factor, qty, price, discount, bookQty} = line;
+function goodsRequest(
+  kind: LineKind,
+  line: GoodsLine,
+  asSold?: ReadonlySet<string>,
+): LineRequest {
+  const {productId, unit, factor, qty, bookQty, sourceLine} = line;
   const goods = {productId, unit, factor};
   if (kind === 'counted') return {...goods, countedQty: qty, bookQty};
-  return kind === 'priced' ? {...goods, qty, price, discount} : {...goods, qty};
+  if (kind !== 'priced') return {...goods, qty};
+  if (asSold?.has(line.id)) return {...goods, qty, sourceLine};
+  return {
+    ...goods,
+    qty,
+    price: line.price,
+    priceFactor: line.priceFactor ?? undefined,
+    discount: line.discount,
+    sourceLine: sourceLine ?? undefined,
+  };
 }
 
 /** The same draft always gives the same request, which is what makes sending it again safe. */
 export function requestOf(draft: Draft): DocumentRequest {
-  const {lines, paid, waived} = draftFigures(draft);
+  const {lines, shares, paid} = draftFigures(draft);
   const kind = documentTypes[draft.type].line;
   return {
     id: draft.id,
@@ -33,11 +46,11 @@ export function requestOf(draft: Draft): DocumentRequest {
     memberCardId: draft.memberCard?.id,
     sourceId: draft.source?.id,
     paid: hasField(draft.type, 'paid') ? paid : undefined,
-    waived,
+    waived: fixed(draft.waived, 'amount'),
     refund: draft.refund,
     note: draft.note,
     lines: [
-      ...lines.map(line => goodsRequest(kind, line)),
+      ...lines.map(line => goodsRequest(kind, line, shares?.asSold)),
       ...draft.moneyLines.map(({amount, category, account}) => ({
         amount,
         categoryId: category?.id,
@@ -73,9 +86,10 @@ export function paymentProblems(
   draft: Draft,
   waiveLimit: EntryRules['waiveLimit'],
 ): FieldProblems {
-  const {total, paid, waived, owed} = draftFigures(draft);
+  const {total, paid, waived, owed, shares} = draftFigures(draft);
   if (dec(paid).gt(total)) return {paid: 'exceeds_total'};
   if (ZERO.gt(owed)) return {waived: 'exceeds_total'};
-  const overLimit = waiveLimit !== null && dec(waived).gt(waiveLimit);
+  const own = dec(waived).minus(shares?.waived ?? ZERO);
+  const overLimit = waiveLimit !== null && own.gt(waiveLimit);
   return overLimit ? {waived: 'over_waive_limit'} : {};
 }

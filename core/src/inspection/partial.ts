@@ -1,5 +1,6 @@
 import type {GoodsLine} from '../drafts/draft';
-import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
+import {brokenPack, idsBeside} from '../drafts/splitLines';
+import {isZero, ONE, type Decimal} from '../numbers/decimal';
 import {
   inspectedUnits,
   orderedUnits,
@@ -15,18 +16,9 @@ export function inPacks(line: GoodsLine, units: Decimal) {
 
 export const isPackLine = (line: GoodsLine) => !ONE.eq(line.factor);
 
-/**
- * Each line cut down to some of its units. A broken pack becomes a line of
- * loose units at the pack's rate, since 5 of 24 is no exact number of cases.
- */
+/** Each line cut down to some of its units. A broken pack becomes a line of its own. */
 function cutLines(lines: GoodsLine[], unitsOf: (line: GoodsLine) => Decimal) {
-  const takenIds = new Set(lines.map(line => line.id));
-  const idBeside = (id: string): string => {
-    if (takenIds.has(id)) return idBeside(`${id}+`);
-    takenIds.add(id);
-    return id;
-  };
-
+  const idBeside = idsBeside(lines);
   return lines
     .flatMap((line): GoodsLine[] => {
       const units = unitsOf(line);
@@ -36,15 +28,7 @@ function cutLines(lines: GoodsLine[], unitsOf: (line: GoodsLine) => Decimal) {
       const {packs, loose} = inPacks(line, units);
       return [
         {...line, qty: packs.toString()},
-        {
-          ...line,
-          id: idBeside(line.id),
-          unit: line.baseUnit,
-          factor: '1',
-          qty: loose.toString(),
-          price: fixed(dec(line.price).div(line.factor), 'price'),
-          listPrice: null,
-        },
+        {...brokenPack(line, loose), id: idBeside(line.id)},
       ];
     })
     .filter(line => !isZero(line.qty));

@@ -1,7 +1,6 @@
 import type {Day} from '../dates/calendar';
-import {lineAmount} from '../documents/amounts';
 import type {Draft} from '../drafts/draft';
-import {draftFigures} from '../drafts/figures';
+import {amountOn, draftFigures} from '../drafts/figures';
 import {isCount} from '../drafts/lines';
 import {blocksOf, gap, qr, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
@@ -30,7 +29,7 @@ function draftContent(draft: Draft, today: Day): SlipContent {
       ...lines.map(line => ({
         ...line,
         ...(isCount(draft.type) && {countedQty: line.qty, qty: null}),
-        amount: lineAmount(line).toString(),
+        amount: amountOn(draft, line).toString(),
       })),
       ...draft.moneyLines.map(({amount, category, account}) => ({
         name: (category ?? account ?? draft.account)?.name ?? '',

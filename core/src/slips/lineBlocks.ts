@@ -23,6 +23,12 @@ export function quantityText(
   return `${figure} ${isPack ? slipLabels[language].pack(unit, format.qty(factor)) : unit}`;
 }
 
+/** "1.20", or for a broken pack "22.00/24". */
+export function priceText({price, priceFactor}: SlipLine, {format}: Wording) {
+  const figure = format.price(price ?? '0');
+  return priceFactor ? `${figure}/${format.qty(priceFactor)}` : figure;
+}
+
 export const differenceText = (qty: string, {format}: Wording) =>
   (dec(qty).gt(ZERO) ? '+' : '') + format.qty(qty);
 
@@ -44,7 +50,7 @@ const priced: Writer = (lines, wording) =>
     const discount = isZero(percent)
       ? ''
       : ` -${format.qty(percent.toString())}%`;
-    const detail = `${quantityText(line, wording)} x ${format.price(line.price ?? '0')}${discount}`;
+    const detail = `${quantityText(line, wording)} x ${priceText(line, wording)}${discount}`;
     return [
       nameRow(line),
       row(detail, format.amount(line.amount), {indent: true}),

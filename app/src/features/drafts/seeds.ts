@@ -18,6 +18,7 @@ import {
 } from '@stockslip/core/drafts/draft';
 import {withDefaults} from '@stockslip/core/drafts/header';
 import {isCount, seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import {withTally} from '@stockslip/core/drafts/returns';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
@@ -68,6 +69,8 @@ const fresh =
     };
   };
 
+const returnable = (id: string) => request('listReturnable', {params: {id}});
+
 const copyOf =
   (document: PostedDocument, catalogue: Catalogue): Grow =>
   async dispatch => {
@@ -78,6 +81,10 @@ const copyOf =
       await catalogue.products(productIds),
       catalogue.lists().accounts,
     );
+    if (copy.source) {
+      const {tally} = await dispatch(returnable(copy.source.id));
+      return withTally(copy, copy.source.id, tally);
+    }
     if (!isCount(copy.type)) return copy;
     return setBookQuantities(
       copy,
@@ -90,13 +97,11 @@ const returnOf =
   async dispatch => {
     const type = returnTypeOf(document.type);
     if (!type) throw new Error(`A ${document.type} cannot be returned`);
-    const {items} = await dispatch(
-      request('listReturnable', {params: {id: document.id}}),
-    );
+    const left = await dispatch(returnable(document.id));
     const products = await catalogue.products(
-      items.map(item => item.productId),
+      left.items.map(item => item.productId),
     );
-    return returnDraft(dispatch(newOrigin(type)), document, items, products);
+    return returnDraft(dispatch(newOrigin(type)), document, left, products);
   };
 
 function grow(seed: DraftSeed, catalogue: Catalogue) {

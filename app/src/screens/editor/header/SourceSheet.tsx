@@ -1,6 +1,7 @@
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {documentTypes} from '@stockslip/core/documents/types';
-import {linkReturn} from '@stockslip/core/drafts/derived';
+import {namedOf} from '@stockslip/core/drafts/draft';
+import {linkReturn, unlinkReturn} from '@stockslip/core/drafts/returns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
@@ -14,6 +15,7 @@ import {useAttempt} from '../../../hooks/useAttempt';
 import {useDebounced} from '../../../hooks/useDebounced';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePages} from '../../../hooks/usePages';
+import {useSession} from '../../../hooks/useSession';
 import {useListDocumentsInfiniteQuery} from '../../../services/documentsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
@@ -28,6 +30,7 @@ export function SourceSheet({onClose}: {onClose: () => void}) {
   const attempt = useAttempt();
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
+  const {staff} = useSession();
   const {draft, edit} = useEditor();
   const [search, setSearch] = useState('');
 
@@ -51,7 +54,7 @@ export function SourceSheet({onClose}: {onClose: () => void}) {
   }
 
   function unlink() {
-    edit(current => ({...current, source: null}));
+    edit(current => unlinkReturn(current, namedOf(staff)));
     onClose();
   }
 

@@ -1,0 +1,131 @@
+import {exactQty} from '../documents/amounts';
+import {atRateOf} from '../documents/rates';
+import {dec, isZero, round, type Decimal} from '../numbers/decimal';
+import {hasRoom, qtyLeft, SoldLines} from '../returns/shares';
+import type {SoldLine, Tally} from '../returns/tally';
+import type {Draft, GoodsLine, Named} from './draft';
+import {asReturnLine} from './returnFigures';
+import {brokenPack, idsBeside} from './splitLines';
+
+/** A line that takes back that sold line, on its terms. No partner or card changes them. */
+export const asSold = (line: GoodsLine, sold: SoldLine): GoodsLine => ({
+  ...line,
+  ...atRateOf(sold, line.factor),
+  sourceLine: sold.sourceLine,
+  listPrice: null,
+  discount: sold.discount,
+  discountedByHand: true,
+});
+
+const cutTo = (line: GoodsLine, units: Decimal) =>
+  isZero(units.mod(line.factor))
+    ? {...line, qty: units.div(line.factor).toString()}
+    : brokenPack(line, round(units, 'qty'));
+
+/**
+ * Takes a line's goods from what is left of the source, and first from its
+ * lines in the same unit. The last of those takes any excess, or it is dropped.
+ */
+function spread(
+  entered: GoodsLine,
+  soldLines: SoldLines,
+  excess: 'keep' | 'drop',
+) {
+  const otherUnit = ({unit}: SoldLine) => Number(unit !== entered.unit);
+  const open = soldLines
+    .open(entered.productId)
+    .sort((a, b) => otherUnit(a) - otherUnit(b) || a.sourceLine - b.sourceLine);
+  const {factor} = open.find(sold => !otherUnit(sold)) ?? entered;
+  const line = {...entered, factor};
+
+  const pieces: GoodsLine[] = [];
+  let wanted = exactQty(line.qty, factor);
+  for (const sold of open) {
+    const takesAll =
+      hasRoom(sold, wanted) ||
+      (excess === 'keep' && sold === open[open.length - 1]);
+    const units = takesAll ? wanted : qtyLeft(sold);
+    const whole = takesAll && pieces.length === 0;
+    const piece = asSold(whole ? line : cutTo(line, units), sold);
+    pieces.push(piece);
+    soldLines.take({...piece, price: null});
+    if (takesAll) break;
+    wanted = wanted.minus(units);
+  }
+  return pieces;
+}
+
+/** Adds scanned or chosen goods to a linked return as they were sold, as far as any are left to return. */
+export function addAsSold(draft: Draft, tally: Tally, added: GoodsLine): Draft {
+  const isIt = ({productId}: {productId: string}) =>
+    productId === added.productId;
+  const soldLines = new SoldLines(tally.lines.filter(isIt));
+  for (const line of draft.lines.filter(isIt))
+    soldLines.take(asReturnLine(line, soldLines));
+
+  const pieces = spread(added, soldLines, 'drop');
+  if (pieces.length === 0) return draft;
+  const lines = [...draft.lines];
+  const idBeside = idsBeside(lines);
+  for (const piece of pieces) {
+    const twin = lines.find(
+      ({sourceLine, unit, factor}) =>
+        sourceLine === piece.sourceLine &&
+        unit === piece.unit &&
+        dec(factor).eq(piece.factor),
+    );
+    if (!twin) lines.push({...piece, id: idBeside(piece.id)});
+    else {
+      const qty = dec(twin.qty).plus(piece.qty).toString();
+      lines[lines.indexOf(twin)] = {...twin, qty};
+    }
+  }
+  return {...draft, lines};
+}
+
+const unlinked = (line: GoodsLine): GoodsLine => ({...line, sourceLine: null});
+
+function relinked(lines: GoodsLine[], tally: Tally | null) {
+  const soldLines = new SoldLines(tally?.lines ?? []);
+  const idBeside = idsBeside(lines);
+  return lines.flatMap(line => {
+    const [first = unlinked(line), ...more] = spread(line, soldLines, 'keep');
+    return [first, ...more.map(piece => ({...piece, id: idBeside(piece.id)}))];
+  });
+}
+
+/** Links a return that is under way to the source of `whole`. Goods already entered stay, at the price as sold. */
+export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
+  ...draft,
+  source: whole.source,
+  sourceTally: whole.sourceTally,
+  partner: whole.partner,
+  memberCard: whole.memberCard,
+  warehouse: whole.warehouse,
+  account: whole.account,
+  salesperson: whole.salesperson,
+  lines:
+    draft.lines.length > 0
+      ? relinked(draft.lines, whole.sourceTally)
+      : whole.lines,
+});
+
+/** Without its link a return is no longer the source's salesperson's, but the user's own. */
+export const unlinkReturn = (draft: Draft, user: Named): Draft => ({
+  ...draft,
+  source: null,
+  sourceTally: null,
+  salesperson: user,
+  lines: draft.lines.map(unlinked),
+});
+
+/** Brings a linked return up to date with the returns posted or voided since it was started. */
+export const withTally = (
+  draft: Draft,
+  sourceId: string,
+  tally: Tally,
+): Draft =>
+  draft.source?.id !== sourceId ||
+  JSON.stringify(draft.sourceTally) === JSON.stringify(tally)
+    ? draft
+    : {...draft, sourceTally: tally};

@@ -1,4 +1,5 @@
 import {dec, fixed} from '@stockslip/core/numbers/decimal';
+import {checkDigit} from '@stockslip/core/text/barcode';
 import type {ApiClient} from '../apiClient';
 import {allPages, signIn, type Target} from './client';
 import {DEMO_LOGINS} from './logins';
@@ -35,11 +36,7 @@ export const named = <Named extends {name: string}>(
 /** An EAN-13 in the range kept for use inside a business, so that it is no real product's. */
 function barcodeOf(serial: number) {
   const digits = `200${String(serial).padStart(9, '0')}`;
-  const weighted = [...digits].reduce(
-    (total, digit, place) => total + Number(digit) * (place % 2 ? 3 : 1),
-    0,
-  );
-  return digits + ((10 - (weighted % 10)) % 10);
+  return digits + checkDigit(digits);
 }
 
 const productOf = (good: Good, index: number) => ({

@@ -34,6 +34,7 @@ export function createCompany(
     ...settings,
     waiveLimit: '1.00',
     backdateDays: 14,
+    scaleLabels: 'none',
     closedThrough: null,
     createdAt: now.toISOString(),
   };

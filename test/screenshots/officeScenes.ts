@@ -71,6 +71,7 @@ export function settingsScenes({
   auth,
   imports,
   print,
+  scanning,
 }: Words) {
   const actionsFor = row(common.actionsFor.replace('{{name}}', LONG.person));
   const list = (name: 'warehouses' | 'accounts' | 'categories') =>
@@ -100,6 +101,7 @@ export function settingsScenes({
           scene('entry-form', row(common.documentTypes.sale)),
         ]),
       ),
+      scene('scale-labels', row(scanning.scale.title)),
       fetching(scene('close-books', row(settings.closing.title))),
       scene('import', row(settings.importProducts), [
         scene('import-preview', chooseFile),

@@ -22,6 +22,7 @@ test('a new user has no company until they create one, and then owns it', async 
     currency: 'EUR',
     waiveLimit: '1.00',
     backdateDays: 14,
+    scaleLabels: 'none',
     closedThrough: null,
   });
   expect(await createApiClient(server.url, tokens).me()).toEqual({

@@ -3,6 +3,7 @@ import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {
   countRecords,
   findByCode,
+  hasOwnLabels,
   noLists,
   readLists,
   readMemo,
@@ -108,6 +109,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     counts: () => countRecords(db),
     /** By a barcode in any of its forms, a pack's barcode, or the product's code. Active products only. */
     findByCode: (code: string) => findByCode(db, code),
+    hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),

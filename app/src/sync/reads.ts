@@ -145,3 +145,12 @@ export async function countRecords(db: Reader) {
   );
   return counts ?? {products: 0, partners: 0, stocked: 0};
 }
+
+/** Whether any barcode is of the range that is kept for a shop's own labels, such as a scale's. */
+export async function hasOwnLabels(db: Reader) {
+  const found = await db.query(
+    `select 1 from product_codes
+     where scope = 'barcode' and key > '02' and key < '03' and length(key) = 14 limit 1`,
+  );
+  return found.length > 0;
+}

@@ -38,6 +38,7 @@ export const FIELD_KINDS = {
   timeZone: 'text',
   waiveLimit: 'price',
   backdateDays: 'text',
+  scaleLabels: 'scaleLabels',
   closedThrough: 'day',
   defaultWarehouseId: 'warehouse',
   defaultAccountId: 'account',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {isTimeZone} from '../dates/calendar';
 import {ROLES} from '../roles/roles';
+import {SCALE_LABELS} from '../scales/labels';
 import {LANGUAGES} from '../text/languages';
 import * as field from './fields';
 import {defineRoutes} from './route';
@@ -22,6 +23,8 @@ const company = z.object({
   waiveLimit: z.string(),
   /** How many days back they may date a document. A sign-in that 1.1.0 stored on a phone lacks it. */
   backdateDays: z.int().default(14),
+  /** What the figure on a scale's label is. */
+  scaleLabels: z.enum(SCALE_LABELS).default('none'),
   /** The last day of the closed period. */
   closedThrough: z.string().nullable(),
   createdAt: z.string(),
@@ -48,6 +51,7 @@ export const companyChanges = z
     waiveLimit: field.amount,
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
+    scaleLabels: z.enum(SCALE_LABELS),
   })
   .partial();
 

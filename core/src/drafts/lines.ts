@@ -81,11 +81,22 @@ export interface Addition {
 /** One more of that product in that unit: on its line if it has one, or else on a new one. */
 export function addProduct(
   draft: Draft,
-  {lineId, product, pack, onHand}: Addition,
+  addition: Addition,
   pricing: Pricing,
 ): Draft {
-  const existing = lineOf(draft, product.id, pack.unit);
-  if (existing) return stepLine(draft, existing.id, 1);
+  const existing = lineOf(draft, addition.product.id, addition.pack.unit);
+  return existing
+    ? stepLine(draft, existing.id, 1)
+    : addLine(draft, addition, pricing);
+}
+
+/** A new line of one, at the suggested price, except as `given`. */
+export function addLine(
+  draft: Draft,
+  {lineId, product, pack, onHand}: Addition,
+  pricing: Pricing,
+  given?: Partial<GoodsLine>,
+): Draft {
   if (isFull(draft)) return draft;
 
   const sibling = draft.lines.find(line => line.productId === product.id);
@@ -93,6 +104,7 @@ export function addProduct(
     ...seededLine(draft.type, {id: lineId, product, unit: pack.unit}, pricing),
     discount: draft.memberCard?.discount ?? '0',
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,
+    ...given,
   };
   return {...draft, lines: [...draft.lines, line]};
 }

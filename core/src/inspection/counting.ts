@@ -18,6 +18,8 @@ import {
 export interface ScannedItem {
   productId: string;
   factor: string;
+  /** It is a scale's label, so `factor` is a weight and not the size of a unit. */
+  weighed?: boolean;
 }
 
 export type Count =
@@ -46,19 +48,20 @@ export function itemOnOrder({lines}: Order, code: string): ScannedItem | null {
 }
 
 /**
- * Counts a scanned item whole or not at all. It goes to a line in its own unit
- * if one is still short, and otherwise fills the product's lines in order.
+ * Counts a scanned item whole or not at all. It goes to a line in its own unit, or of
+ * its own weight, if one is still short, and otherwise fills the product's lines in order.
  */
 export function countScan(order: Order, item: ScannedItem | null): Count {
   const {inspection} = order;
   const lines = order.lines.filter(line => line.productId === item?.productId);
   if (!item || !lines[0]) return {result: 'not_on_order'};
 
-  const otherUnit = (line: GoodsLine) =>
-    Number(!dec(line.factor).eq(item.factor));
+  const sizeOf = (line: GoodsLine) =>
+    item.weighed ? unitsToGo(inspection, line) : dec(line.factor);
+  const misfit = (line: GoodsLine) => Number(!sizeOf(line).eq(item.factor));
   const short = lines
     .filter(line => !isZero(unitsToGo(inspection, line)))
-    .sort((a, b) => otherUnit(a) - otherUnit(b));
+    .sort((a, b) => misfit(a) - misfit(b));
   const line = short[0] ?? lines[0];
   const toGo = sum(short, line => unitsToGo(inspection, line));
   if (toGo.lt(item.factor)) return {result: 'too_many', line, toGo};

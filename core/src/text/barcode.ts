@@ -61,6 +61,12 @@ export function barcodeKey(barcode: string) {
   return isGtin ? gtin.padStart(14, '0') : gtin;
 }
 
+/** A scanned code as it should be stored: without the batch or date that a GS1 code adds to its GTIN. */
+export function bareBarcode(scanned: string) {
+  const code = scanned.trim().replace(SYMBOLOGY, '');
+  return gtinIn(ungrouped(code))?.replace(/^0(?=\d{13}$)/, '') ?? code;
+}
+
 /** What a search must find a barcode by. Its key holds every shorter form but UPC-E. */
 export function searchedForms(barcode: string) {
   const key = barcodeKey(barcode);

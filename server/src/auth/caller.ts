@@ -34,7 +34,7 @@ interface Row extends Company, Pick<Session, 'signIn' | 'userId'> {
 const sessionsWhere = (chosen: string) => `
   select s.id as "sessionId", s.sign_in::text as "signIn", s.user_id as "userId", s.staff_id as "staffId",
     f.name as "staffName", f.roles, c.id, c.name, c.currency, c.time_zone as "timeZone",
-    c.waive_limit::text as "waiveLimit", c.backdate_days as "backdateDays",
+    c.waive_limit::text as "waiveLimit", c.backdate_days as "backdateDays", c.scale_labels as "scaleLabels",
     c.closed_through as "closedThrough", ${isoTime('c.created_at')} as "createdAt"
   from sessions s
   left join staff f on f.company_id = s.company_id and f.id = s.staff_id

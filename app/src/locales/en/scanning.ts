@@ -6,6 +6,27 @@ export const scanning = {
     hint: 'Hold the barcode inside the frame.',
   },
   qr: {title: 'Scan a QR code', hint: 'Hold the QR code inside the frame.'},
+  scale: {
+    title: 'Scale labels',
+    how: 'A scale writes the weight or the price into its barcode. Give the product that barcode with zeros there: {{barcode}}.',
+    question: 'What your labels carry',
+    kinds: {
+      none: 'No scale',
+      weight: 'Weight',
+      price: 'Price with cents',
+      wholePrice: 'Price without cents',
+    },
+    unread: 'Such labels are not read',
+    means: '{{figure}} is {{value}}',
+    kilograms: '{{qty}} kg',
+    notSetUp:
+      'This is a scale’s label for {{name}}. Does it carry weight or price?',
+    setUp: 'Choose',
+    askOwner:
+      'This is a scale’s label for {{name}}. Ask the owner to set up Scale labels in Settings.',
+    noPrice:
+      '{{name}} needs the retail price that the scale uses before its labels can be read.',
+  },
   denied: {
     title: 'Allow the camera to scan',
     message:

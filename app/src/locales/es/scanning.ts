@@ -12,6 +12,27 @@ export const scanning: Translation<typeof source> = {
     title: 'Escanear un código QR',
     hint: 'Coloca el código QR dentro del marco.',
   },
+  scale: {
+    title: 'Etiquetas de balanza',
+    how: 'La balanza escribe el peso o el importe en su código de barras. Dale al producto ese código con ceros en su lugar: {{barcode}}.',
+    question: 'Qué llevan tus etiquetas',
+    kinds: {
+      none: 'Sin balanza',
+      weight: 'Peso',
+      price: 'Importe con decimales',
+      wholePrice: 'Importe sin decimales',
+    },
+    unread: 'No se leen estas etiquetas',
+    means: '{{figure}} es {{value}}',
+    kilograms: '{{qty}} kg',
+    notSetUp:
+      'Es una etiqueta de balanza de {{name}}. ¿Lleva el peso o el importe?',
+    setUp: 'Elegir',
+    askOwner:
+      'Es una etiqueta de balanza de {{name}}. Pide al propietario que configure Etiquetas de balanza en Ajustes.',
+    noPrice:
+      'Para leer sus etiquetas, {{name}} necesita el precio minorista que usa la balanza.',
+  },
   denied: {
     title: 'Permite la cámara para escanear',
     message:

@@ -37,6 +37,7 @@ export const fieldLabels = {
   timeZone: 'settings.timeZone.label',
   waiveLimit: 'settings.company.waiveLimit',
   backdateDays: 'activity.fields.backdateDays',
+  scaleLabels: 'scanning.scale.title',
   closedThrough: 'activity.fields.closedThrough',
   defaultWarehouseId: 'lists.entry.warehouse',
   defaultAccountId: 'lists.entry.account',

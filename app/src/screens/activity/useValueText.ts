@@ -5,6 +5,7 @@ import {
 } from '@stockslip/core/activity/changes';
 import type {Category, EntryConfig, Partner} from '@stockslip/core/api/records';
 import type {Roles} from '@stockslip/core/roles/roles';
+import type {ScaleLabels} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useRolesText} from '../../hooks/useRolesText';
@@ -39,6 +40,8 @@ export function useValueText() {
         return [...warehouses, ...accounts].find(({id}) => id === value)?.name;
       case 'priceSource':
         return t(`lists.entry.prices.${value as EntryConfig['priceSource']}`);
+      case 'scaleLabels':
+        return t(`scanning.scale.kinds.${value as ScaleLabels}`);
       case 'requiredFields':
         return (value as EntryConfig['requiredFields'])
           .map(required => t(`lists.entry.fields.${required}`))

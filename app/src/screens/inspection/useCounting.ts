@@ -1,3 +1,4 @@
+import {baseQty} from '@stockslip/core/documents/amounts';
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
 import {
   countScan,
@@ -5,6 +6,7 @@ import {
   countTyped,
   itemOnOrder,
   type Count,
+  type ScannedItem,
 } from '@stockslip/core/inspection/counting';
 import {
   inspectedUnits,
@@ -20,6 +22,7 @@ import {useAppDispatch} from '../../store/hooks';
 import type {AppThunk} from '../../store/types';
 import {useCatalogue} from '../../sync/useCatalogue';
 import type {ScanReply} from '../scanning/scanReply';
+import {useScaleLabels} from '../scanning/useScaleLabels';
 import {useUnitsText} from './useUnitsText';
 
 /** Counts against the draft as it is now, since scans can outrun the screen. */
@@ -41,6 +44,7 @@ export function useCounting(draftId: string) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
+  const {readLabel} = useScaleLabels();
   const toast = useToast();
   const unitsText = useUnitsText();
 
@@ -65,32 +69,43 @@ export function useCounting(draftId: string) {
       : t('inspection.tooMany', {name, qty: unitsText(line, count.toGo)});
   }
 
-  async function itemInCatalogue(code: string) {
+  function replyTo(count: Count): ScanReply {
+    if ('line' in count) setScanned({lineId: count.line.id});
+    return {
+      outcome: count.result === 'counted' ? 'accepted' : 'refused',
+      message: wordsFor(count),
+    };
+  }
+
+  const countItem = (item: ScannedItem) =>
+    replyTo(apply(draft => countScan(draft, item)));
+
+  async function scan(code: string): Promise<ScanReply> {
+    const count = apply(draft => countScan(draft, itemOnOrder(draft, code)));
+    if (count.result !== 'not_on_order') return replyTo(count);
+
+    // The product may have been given this barcode since the order was written.
     const found = await catalogue.findByCode(code);
-    return (
-      found && {
+    if (found)
+      return countItem({
         productId: found.product.id,
         factor: found.pack?.factor ?? '1',
-      }
+      });
+
+    const reply = await readLabel(code, ({id}, {factor}, {qty}) =>
+      countItem({
+        productId: id,
+        factor: baseQty(qty, factor).toString(),
+        weighed: true,
+      }),
     );
+    return reply ?? replyTo(count);
   }
 
   return {
     /** Anew with each scan that names a line. */
     scanned,
-    scan: async (code: string): Promise<ScanReply> => {
-      let count = apply(draft => countScan(draft, itemOnOrder(draft, code)));
-      if (count.result === 'not_on_order') {
-        // The product may have been given this barcode since the order was written.
-        const item = await itemInCatalogue(code);
-        count = apply(draft => countScan(draft, item));
-      }
-      if ('line' in count) setScanned({lineId: count.line.id});
-      return {
-        outcome: count.result === 'counted' ? 'accepted' : 'refused',
-        message: wordsFor(count),
-      };
-    },
+    scan,
     tap: (line: GoodsLine) => {
       const count = apply(draft => countTap(draft, line));
       if (count.result !== 'counted')

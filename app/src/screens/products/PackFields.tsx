@@ -8,6 +8,7 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {ScannedField} from '../records/ScannedField';
+import {useScaleLabels} from '../scanning/useScaleLabels';
 import type {ProductControl} from './productForm';
 
 const BLANK_PACK = {
@@ -26,6 +27,7 @@ interface PackProps {
 
 function PackCard({control, index, onRemove}: PackProps) {
   const {t} = useTranslation();
+  const {barcodeToKeep} = useScaleLabels();
   const unit = useWatch({control, name: 'unit'});
   const title = t('products.pack.title', {number: index + 1});
 
@@ -62,6 +64,7 @@ function PackCard({control, index, onRemove}: PackProps) {
         control={control}
         name={`packs.${index}.barcode`}
         label={t('products.barcode')}
+        keep={barcodeToKeep}
       />
       <View className="flex-row gap-3">
         {(['retailPrice', 'wholesalePrice'] as const).map(price => (

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useFormat} from '../../hooks/useFormat';
 import {ScannedField} from '../records/ScannedField';
+import {useScaleLabels} from '../scanning/useScaleLabels';
 import type {ProductControl} from './productForm';
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
 
 export function IdentityFields({control}: Props) {
   const {t} = useTranslation();
+  const {barcodeToKeep} = useScaleLabels();
   return (
     <>
       <FormTextField control={control} name="name" label={t('common.name')} />
@@ -37,6 +39,7 @@ export function IdentityFields({control}: Props) {
         control={control}
         name="barcode"
         label={t('products.barcode')}
+        keep={barcodeToKeep}
       />
     </>
   );

@@ -1,5 +1,7 @@
 import type {Product} from '@stockslip/core/api/records';
+import {lastingBarcode} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../hooks/useSession';
 import {useCatalogue} from '../../sync/useCatalogue';
 import type {ScanReply} from '../scanning/scanReply';
 import {ScanSearchField} from '../scanning/ScanSearchField';
@@ -15,9 +17,13 @@ interface Props {
 export function ProductSearchField({onFound, onCreate, ...field}: Props) {
   const {t} = useTranslation();
   const catalogue = useCatalogue();
+  const {scaleLabels} = useSession().company;
 
   async function lookUp(code: string): Promise<ScanReply> {
-    const match = await catalogue.findByCode(code);
+    const barcode = lastingBarcode(code, scaleLabels);
+    const match =
+      (await catalogue.findByCode(code)) ??
+      (await catalogue.findByCode(barcode));
     if (match) {
       onFound(match.product);
       return {outcome: 'accepted', message: match.product.name};
@@ -36,7 +42,7 @@ export function ProductSearchField({onFound, onCreate, ...field}: Props) {
       message: t('products.unknownCode', {code}),
       action: onCreate && {
         label: t('common.create'),
-        onPress: () => onCreate(code),
+        onPress: () => onCreate(barcode),
       },
     };
   }

@@ -10,8 +10,13 @@ import {ScanSheet} from '../scanning/ScanSheet';
 /** A form's field for a code, which can be typed or read with the camera. */
 export function ScannedField<Values extends FieldValues, Output>({
   label,
+  keep = code => code,
   ...binding
-}: Binding<Values, Output> & {label: string}) {
+}: Binding<Values, Output> & {
+  label: string;
+  /** The part of a scanned code to keep. */
+  keep?: (scanned: string) => string;
+}) {
   const {t} = useTranslation();
   const {ref, value, error, onChange, onBlur} = useField(binding);
   const [scanning, setScanning] = useState(false);
@@ -42,7 +47,7 @@ export function ScannedField<Values extends FieldValues, Output>({
       />
       <ScanSheet
         visible={scanning}
-        onScan={code => void onChange(code)}
+        onScan={code => void onChange(keep(code))}
         onClose={() => setScanning(false)}
       />
     </>

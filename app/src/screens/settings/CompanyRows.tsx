@@ -5,6 +5,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useClosedText} from './useClosedText';
+import {useMayHaveScale} from './useMayHaveScale';
 
 /** The settings that the whole company shares, as far as the user may change them. */
 export function CompanyRows() {
@@ -13,6 +14,7 @@ export function CompanyRows() {
   const {company} = useSession();
   const {can} = usePermissions();
   const closedText = useClosedText();
+  const mayHaveScale = useMayHaveScale();
   const manages = can('manageCompany');
 
   return (
@@ -62,6 +64,14 @@ export function CompanyRows() {
             label={t('settings.entry')}
             value={t('settings.entryNote')}
             onPress={() => navigate('EntryConfig')}
+          />
+        )}
+        {manages && mayHaveScale && (
+          <SettingsRow
+            icon="barcode-outline"
+            label={t('scanning.scale.title')}
+            value={t(`scanning.scale.kinds.${company.scaleLabels}`)}
+            onPress={() => navigate('ScaleLabels')}
           />
         )}
         {manages && (

@@ -2,12 +2,14 @@ import type {Screens} from '../../navigation/types';
 import {CloseBooksScreen} from './CloseBooksScreen';
 import {CompanyScreen} from './CompanyScreen';
 import {JoinCompanyScreen} from './JoinCompanyScreen';
+import {ScaleLabelsScreen} from './ScaleLabelsScreen';
 import {SettingsScreen} from './SettingsScreen';
 
 export type SettingsParams = {
   Settings: undefined;
   Company: undefined;
   CloseBooks: undefined;
+  ScaleLabels: undefined;
   JoinCompany: undefined;
 };
 
@@ -15,5 +17,6 @@ export const settingsScreens: Screens<SettingsParams> = {
   Settings: SettingsScreen,
   Company: CompanyScreen,
   CloseBooks: CloseBooksScreen,
+  ScaleLabels: ScaleLabelsScreen,
   JoinCompany: JoinCompanyScreen,
 };

@@ -1,4 +1,5 @@
 import type {Role} from '@stockslip/core/roles/roles';
+import type {ScaleLabels} from '@stockslip/core/scales/labels';
 import type {Generated, GeneratedAlways} from 'kysely';
 
 export interface IdentityTables {
@@ -8,6 +9,7 @@ export interface IdentityTables {
     currency: string;
     timeZone: string;
     waiveLimit: Generated<string>;
+    scaleLabels: Generated<ScaleLabels>;
     backdateDays: Generated<number>;
     closedThrough: string | null;
     createdAt: Date;

@@ -6,7 +6,9 @@ import {
   isFull,
   lineOf,
 } from '@stockslip/core/drafts/lines';
+import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {basePack} from '@stockslip/core/records/packs';
+import type {Weighed} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/useToast';
@@ -16,6 +18,7 @@ import {usePermissions} from '../../../hooks/usePermissions';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useFirstPull} from '../../../sync/useSync';
 import type {ScanReply} from '../../scanning/scanReply';
+import {useScaleLabels} from '../../scanning/useScaleLabels';
 import {useStockText} from '../../stock/useStockText';
 import {useEditorTools} from '../editorContext';
 import {newLineId} from '../newLineId';
@@ -24,6 +27,8 @@ import {afterAdding, type LastAdded} from './lineOrder';
 interface NewProduct {
   barcode?: string;
   name?: string;
+  /** The code that nothing had. It may hold a weight too. */
+  scanned?: string;
 }
 
 export function useAddProduct() {
@@ -32,6 +37,7 @@ export function useAddProduct() {
   const {withUnit} = useStockText();
   const toast = useToast();
   const catalogue = useCatalogue();
+  const {readLabel, barcodeToKeep} = useScaleLabels();
   const firstPull = useFirstPull();
   const {can} = usePermissions();
   const {draftId, type, pricing, edit} = useEditorTools();
@@ -44,7 +50,11 @@ export function useAddProduct() {
     return (await catalogue.bookQuantities([id], warehouseId)).get(id);
   }
 
-  async function put(product: Product, pack?: Pack | null): Promise<ScanReply> {
+  async function put(
+    product: Product,
+    pack?: Pack | null,
+    weighed?: Weighed,
+  ): Promise<ScanReply> {
     const addition = {
       lineId: newLineId(),
       product,
@@ -52,10 +62,17 @@ export function useAddProduct() {
       onHand: isCount(type) ? await bookQty(product) : undefined,
     };
     const before = readDraft();
-    edit(current => addProduct(current, addition, pricing));
+    edit(current =>
+      weighed
+        ? addWeighed(current, addition, weighed, pricing)
+        : addProduct(current, addition, pricing),
+    );
     const after = readDraft();
 
-    const line = after && lineOf(after, product.id, addition.pack.unit);
+    const line =
+      after &&
+      (after.lines.find(({id}) => id === addition.lineId) ??
+        lineOf(after, product.id, addition.pack.unit));
     if (line && after !== before) {
       setLast(earlier => afterAdding(earlier, line.id, after.lines));
       const message = `${line.name} · ${withUnit(line.qty, line.unit)}`;
@@ -69,19 +86,23 @@ export function useAddProduct() {
   }
 
   async function add(product: Product) {
-    const {outcome, message} = await put(product);
+    const label = creating?.scanned;
+    const {outcome, message} =
+      (label && (await readLabel(label, put))) || (await put(product));
     if (outcome === 'refused') toast({message, tone: 'bad'});
   }
 
   async function scan(code: string): Promise<ScanReply> {
     const found = await catalogue.findByCode(code);
     if (found) return put(found.product, found.pack);
+    const reply = await readLabel(code, put);
+    if (reply) return reply;
     if (!firstPull.done)
       return {outcome: 'refused', message: t('editor.codeNotHereYet', {code})};
 
     const offer = {
       label: t('editor.createProduct'),
-      onPress: () => create({barcode: code}),
+      onPress: () => create({barcode: barcodeToKeep(code), scanned: code}),
     };
     return {
       outcome: 'refused',

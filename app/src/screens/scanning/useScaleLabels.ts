@@ -1,0 +1,68 @@
+import type {Pack, Product} from '@stockslip/core/api/records';
+import {basePack} from '@stockslip/core/records/packs';
+import {
+  lastingBarcode,
+  readFigure,
+  splitLabel,
+  type Weighed,
+} from '@stockslip/core/scales/labels';
+import {useTranslation} from 'react-i18next';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
+import {useCatalogue} from '../../sync/useCatalogue';
+import type {ScanReply} from './scanReply';
+
+type OnLabel = (
+  product: Product,
+  pack: Pack,
+  weighed: Weighed,
+) => ScanReply | Promise<ScanReply>;
+
+export function useScaleLabels() {
+  'use memo';
+  const {t} = useTranslation();
+  const catalogue = useCatalogue();
+  const navigation = useAppNavigation();
+  const {can} = usePermissions();
+  const kind = useSession().company.scaleLabels;
+
+  /** For a code that is no product's own. It gives nothing unless that is the label of a known product. */
+  async function readLabel(
+    code: string,
+    onLabel: OnLabel,
+  ): Promise<ScanReply | undefined> {
+    const label = splitLabel(code);
+    if (!label) return undefined;
+    const found = await catalogue.findByCode(label.barcode);
+    if (!found?.product.active) return undefined;
+    const {product} = found;
+    const {name} = product;
+
+    if (kind === 'none') {
+      if (!can('manageCompany'))
+        return {
+          outcome: 'refused',
+          message: t('scanning.scale.askOwner', {name}),
+        };
+      return {
+        outcome: 'refused',
+        message: t('scanning.scale.notSetUp', {name}),
+        action: {
+          label: t('scanning.scale.setUp'),
+          onPress: () => navigation.navigate('ScaleLabels'),
+        },
+      };
+    }
+    const pack = found.pack ?? basePack(product);
+    const weighed = readFigure(label.figure, kind, product, pack);
+    return weighed
+      ? onLabel(product, pack, weighed)
+      : {outcome: 'refused', message: t('scanning.scale.noPrice', {name})};
+  }
+
+  return {
+    readLabel,
+    barcodeToKeep: (code: string) => lastingBarcode(code, kind),
+  };
+}

@@ -1,0 +1,31 @@
+import {documentTypes} from '../documents/types';
+import {dec} from '../numbers/decimal';
+import type {Weighed} from '../scales/labels';
+import type {Draft, GoodsLine} from './draft';
+import {addLine, changeLine, lineOf, type Addition} from './lines';
+import type {Pricing} from './prices';
+
+/**
+ * Adds what a scale's label holds. A customer pays what a price label says, so it takes
+ * a line of its own, which no other price replaces. Anywhere else only the weight counts.
+ */
+export function addWeighed(
+  draft: Draft,
+  addition: Addition,
+  {qty, price}: Weighed,
+  pricing: Pricing,
+): Draft {
+  const withNewLine = (figures: Partial<GoodsLine>) =>
+    addLine(draft, addition, pricing, figures);
+  if (price && documentTypes[draft.type].side === 'receivable') {
+    const discount = draft.memberCard?.discount ?? '0';
+    return withNewLine({qty, price, discount, listPrice: null});
+  }
+
+  const existing = lineOf(draft, addition.product.id, addition.pack.unit);
+  if (!existing) return withNewLine({qty});
+  return changeLine(draft, existing.id, line => ({
+    ...line,
+    qty: dec(line.qty).plus(qty).toString(),
+  }));
+}

@@ -288,6 +288,7 @@ onBothServers(server => {
     expect(
       await refusal(configure('sale', {defaultAccountId: randomUUID()})),
     ).toMatchObject({status: 404, fields: {defaultAccountId: 'not_found'}});
+    await owner.createWarehouse({body: {name: 'Van'}});
     await owner.updateWarehouse({
       params: {id: store.id},
       body: {active: false},

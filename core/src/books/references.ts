@@ -8,8 +8,10 @@ import type {
 } from '../api/records';
 import {baseQty} from '../documents/amounts';
 import type {DocumentInput, LineInput} from '../documents/input';
-import {documentTypes, partnerKindOf} from '../documents/types';
-import {dec, fits, isZero} from '../numbers/decimal';
+import {documentTypes, hasField, partnerKindOf} from '../documents/types';
+import {dec, fits, isZero, ZERO} from '../numbers/decimal';
+import {takesInactive} from '../records/inactive';
+import {SIDE_OF, tradesAs} from '../records/partners';
 
 interface Named {
   name: string;
@@ -29,7 +31,7 @@ export interface RecordFacts {
     >
   >;
   warehouses: Named;
-  accounts: Named;
+  accounts: Named & {balance: string};
   categories: Omit<Category, 'id'>;
   staff: Named;
   memberCards: Pick<MemberCard, 'cardNo' | 'active'>;
@@ -67,14 +69,25 @@ function unitProblems(
   return line.qty && isZero(moved) ? {[`${path}.qty`]: 'too_small'} : {};
 }
 
-/**
- * Checks what a document names against the company's records. A deactivated
- * record takes no new business, but can still be settled, returned or emptied.
- */
+/** Whether anything is paid through the document's own account. */
+const usesAccount = ({type, paid, lines}: DocumentInput) =>
+  hasField(type, 'paid') ? !isZero(paid) : lines.some(line => !line.accountId);
+
+/** A balance can be settled whatever the partner's kind: an expense may be owed to a customer, and a kind may change. */
+function fitsPartner(input: DocumentInput, partner: RecordFacts['partners']) {
+  const kind = input.sourceId ? undefined : partnerKindOf(input);
+  return (
+    !kind ||
+    tradesAs(partner, kind) ||
+    (takesInactive(input.type) && !isZero(partner[SIDE_OF[kind]]))
+  );
+}
+
+/** Checks what a document names against the company's records. */
 export function referenceProblems(input: DocumentInput, records: Records) {
   const problems: FieldProblems = {};
   const row = documentTypes[input.type];
-  const windsDown = row.bills !== 1;
+  const windsDown = takesInactive(input.type);
 
   function find<Kind extends keyof Records>(
     kind: Kind,
@@ -88,16 +101,22 @@ export function referenceProblems(input: DocumentInput, records: Records) {
     return record;
   }
 
-  find('warehouses', input.warehouseId, 'warehouseId', row.line !== 'priced');
+  find('warehouses', input.warehouseId, 'warehouseId', windsDown);
   find('warehouses', input.toWarehouseId, 'toWarehouseId');
-  find('accounts', input.accountId, 'accountId', Boolean(input.toAccountId));
-  find('accounts', input.toAccountId, 'toAccountId');
+  find(
+    'accounts',
+    input.accountId,
+    'accountId',
+    Boolean(input.toAccountId) || !usesAccount(input),
+  );
+  const target = find('accounts', input.toAccountId, 'toAccountId', true);
+  if (target && !target.active && ZERO.lte(target.balance))
+    problems.toAccountId = 'inactive';
   find('staff', input.salespersonId, 'salespersonId', true);
   find('memberCards', input.memberCardId, 'memberCardId', windsDown);
 
   const partner = find('partners', input.partnerId, 'partnerId', windsDown);
-  const kind = input.sourceId ? undefined : partnerKindOf(input);
-  if (partner && kind && partner.kind !== kind && partner.kind !== 'both')
+  if (partner && !fitsPartner(input, partner))
     problems.partnerId = 'wrong_kind';
 
   input.lines.forEach((line, index) => {

@@ -1,4 +1,6 @@
 import {PARTNER_KINDS, type Partner} from '../api/records';
+import type {Side} from '../documents/types';
+import {isZero} from '../numbers/decimal';
 import {can, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {searchText} from '../text/search';
@@ -10,6 +12,16 @@ export type WholePartner = WholeOf<Partner>;
 export type PartnerChanges = Partial<
   Omit<Partner, 'id' | 'receivable' | 'payable'>
 >;
+
+export type TradeKind = 'customer' | 'supplier';
+
+export const SIDE_OF = {
+  customer: 'receivable',
+  supplier: 'payable',
+} as const satisfies Record<TradeKind, Side>;
+
+export const tradesAs = (partner: Pick<Partner, 'kind'>, kind: TradeKind) =>
+  partner.kind === kind || partner.kind === 'both';
 
 /** The fields that need the `setTerms` permission. */
 const TERMS = [
@@ -35,6 +47,14 @@ export function assignableKinds(
   return kinds.filter(kind => canEditPartner(roles, kind));
 }
 
+/** Deactivating takes a partner off the lists, which must be no way to hide a debt. */
+export const canDeactivatePartner = (
+  roles: Roles,
+  {receivable = '0', payable = '0'}: Partner,
+) =>
+  (isZero(receivable) && isZero(payable)) ||
+  can(roles, 'deactivateWithBalance');
+
 const blank: Omit<WholePartner, 'id'> = {
   active: true,
   name: '',
@@ -54,6 +74,8 @@ function mayEdit(roles: Roles, changes: PartnerChanges, before?: WholePartner) {
   const kind = changes.kind ?? before?.kind;
   if (!kind || !assignableKinds(roles, before?.kind).includes(kind))
     return false;
+  const deactivates = before?.active && changes.active === false;
+  if (deactivates && !canDeactivatePartner(roles, before)) return false;
   // A new partner's terms may be sent empty. Comparing with stored ones would give a hidden figure away.
   const setsTerms = TERMS.some(
     term =>

@@ -34,7 +34,9 @@ const byId = {
     ),
   ),
   warehouses: part<Row<'warehouses'>>(ofFew('warehouses', 'active, name')),
-  accounts: part<Row<'accounts'>>(ofFew('accounts', 'active, name')),
+  accounts: part<Row<'accounts'>>(
+    ofFew('accounts', 'active, name, balance::text'),
+  ),
   categories: part<Row<'categories'>>(
     ofFew('categories', 'active, name, kind'),
   ),

@@ -1,4 +1,5 @@
 import {invalid} from '@stockslip/core/api/errors';
+import {LAST_ACTIVE} from '@stockslip/core/records/inactive';
 import {
   accountRules,
   CATEGORY_IN_USE,
@@ -8,10 +9,11 @@ import {
 import {memberCardRules} from '@stockslip/core/records/memberCards';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
+import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import {lockAllBooks, lockBooks, occasionOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
-import {recordTable} from './table';
+import {recordTable, type Edit} from './table';
 
 const findMovement = statement(`
   select from stock_entries
@@ -20,6 +22,28 @@ const findMovement = statement(`
 const findCategoryLine = statement(
   'select from document_lines where company_id = $1 and category_id = $2 limit 1',
 );
+
+const lockList = statement(
+  'select pg_advisory_xact_lock(uuid_hash($1), hashtext($2))',
+);
+
+function keepingOneActive(table: 'warehouses' | 'accounts') {
+  const findActive = statement(
+    `select from ${table} where company_id = $1 and active limit 1`,
+  );
+  return async (
+    {tx, caller}: Edit,
+    {before, after}: Revision<StoredRecord>,
+  ) => {
+    if (!before?.active || after.active) return;
+    // Of two requests for the last two, the second must see what the first did.
+    await tx.run(lockList, [caller.companyId, table]);
+    const others = await tx.run(findActive, [caller.companyId]);
+    if (others.length === 0) throw invalid(LAST_ACTIVE);
+  };
+}
+
+const keepAnAccount = keepingOneActive('accounts');
 
 export const products = recordTable({
   name: 'products',
@@ -84,10 +108,13 @@ export const accounts = recordTable({
   rules: accountRules,
   fields: {name: 'text', openingBalance: 'numeric', balance: 'numeric'},
   readOnly: ['openingBalance', 'balance'],
-  afterEdit: ({tx, caller, now}, {after}) =>
-    setOpeningBalances(tx, caller, now, {
-      accounts: [{id: after.id, balance: after.openingBalance}],
-    }),
+  async afterEdit(edit, revision) {
+    const {id, openingBalance: balance} = revision.after;
+    await keepAnAccount(edit, revision);
+    await setOpeningBalances(edit.tx, edit.caller, edit.now, {
+      accounts: [{id, balance}],
+    });
+  },
 });
 
 export const warehouses = recordTable({
@@ -95,6 +122,7 @@ export const warehouses = recordTable({
   subject: 'warehouse',
   rules: warehouseRules,
   fields: {name: 'text'},
+  afterEdit: keepingOneActive('warehouses'),
 });
 
 export const categories = recordTable({

@@ -1,6 +1,7 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {AppThunk} from '../store/types';
 import {api, mutation, pages, query, type Tag} from './api';
+import {call, type Reply, type Request} from './transport';
 
 const MOVED_BY_A_DOCUMENT: Tag[] = [
   'Documents',
@@ -16,6 +17,15 @@ const documentsApi = api.injectEndpoints({
   endpoints: build => ({
     listDocuments: pages(build, 'listDocuments', ['Documents']),
     getDocument: query(build, 'getDocument', ['Documents']),
+    // Never from the cache, since a draft may already hold newer figures.
+    listReturnable: build.query<
+      Reply<'listReturnable'>,
+      Request<'listReturnable'>
+    >({
+      query: sent => call('listReturnable', sent),
+      providesTags: ['Documents'],
+      keepUnusedDataFor: 0,
+    }),
     voidDocument: mutation(build, 'voidDocument', MOVED_BY_A_DOCUMENT),
   }),
 });
@@ -23,6 +33,7 @@ const documentsApi = api.injectEndpoints({
 export const {
   useListDocumentsInfiniteQuery,
   useGetDocumentQuery,
+  useListReturnableQuery,
   useVoidDocumentMutation,
 } = documentsApi;
 

@@ -1,7 +1,6 @@
 import {
   dec,
   fits,
-  fixed,
   isZero,
   ONE,
   PLACES,
@@ -28,14 +27,22 @@ export const sameRate = (a: Terms, b: Terms) => netRate(a).eq(netRate(b));
 /** Rounded down, so that it can be stated as a price that must not be higher. */
 export const priceAtMost = (rate: Decimal) => rate.toFixed(PLACES.price, 0);
 
+/** The highest plain price for a unit of that size which is not above a line's own. */
+export const plainPrice = (from: Omit<Terms, 'discount'>, factor: string) =>
+  priceAtMost(
+    dec(from.price)
+      .times(factor)
+      .div(from.priceFactor ?? from.factor),
+  );
+
 /**
  * The same rate for a unit of another size. A broken pack keeps the pack's
  * price and size, since a 25,000th of 18.70 is no price with four decimals.
  */
 export function atRateOf(from: Omit<Terms, 'discount'>, factor: string) {
   const size = from.priceFactor ?? from.factor;
-  const price = dec(from.price).times(factor).div(size);
+  const price = plainPrice(from, factor);
   return isZero(dec(factor).mod(size)) && fits(price, 'price')
-    ? {price: fixed(price, 'price'), priceFactor: null}
+    ? {price, priceFactor: null}
     : {price: from.price, priceFactor: size};
 }

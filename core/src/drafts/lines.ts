@@ -1,11 +1,13 @@
 import type {Pack, Product} from '../api/records';
 import {MOST_LINES} from '../documents/input';
+import {atRateOf} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {orderedUnits} from '../inspection/inspection';
 import {dec, ONE, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
-import {priceForFactor, suggestedPrice, type Pricing} from './prices';
+import {suggestedPrice, type Pricing} from './prices';
+import {addAsSold} from './returns';
 
 export const lineBarcodes = (product: Product): GoodsLine['barcodes'] =>
   unitsOf(product).flatMap(({barcode, factor}) =>
@@ -85,7 +87,7 @@ export function addProduct(
   pricing: Pricing,
 ): Draft {
   const existing = lineOf(draft, addition.product.id, addition.pack.unit);
-  return existing
+  return existing && !draft.sourceTally
     ? stepLine(draft, existing.id, 1)
     : addLine(draft, addition, pricing);
 }
@@ -106,7 +108,9 @@ export function addLine(
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,
     ...given,
   };
-  return {...draft, lines: [...draft.lines, line]};
+  return draft.sourceTally
+    ? addAsSold(draft, draft.sourceTally, line)
+    : {...draft, lines: [...draft.lines, line]};
 }
 
 export const changeLine = (
@@ -143,8 +147,8 @@ export const withUnit = (
   unit: pack.unit,
   factor: pack.factor,
   ...(line.listPrice === null
-    ? {price: priceForFactor(line, pack.factor)}
-    : suggestedPrice(type, product, pack, pricing)),
+    ? atRateOf(line, pack.factor)
+    : {priceFactor: null, ...suggestedPrice(type, product, pack, pricing)}),
 });
 
 export const isCount = (type: DocumentType) =>

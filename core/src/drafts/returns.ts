@@ -1,6 +1,8 @@
+import type {Product} from '../api/records';
 import {exactQty} from '../documents/amounts';
 import {atRateOf} from '../documents/rates';
-import {dec, isZero, round, type Decimal} from '../numbers/decimal';
+import {dec, isZero, ONE, round, type Decimal} from '../numbers/decimal';
+import {basePack, unitsOf} from '../records/packs';
 import {hasRoom, qtyLeft, SoldLines} from '../returns/shares';
 import type {SoldLine, Tally} from '../returns/tally';
 import type {Draft, GoodsLine, Named} from './draft';
@@ -17,6 +19,24 @@ export const asSold = (line: GoodsLine, sold: SoldLine): GoodsLine => ({
   discountedByHand: true,
 });
 
+/** The units that a line can be entered in. On a linked return a case is the case that was sold. */
+export function unitsFor(
+  {sourceTally}: Draft,
+  line: GoodsLine,
+  product: Product,
+) {
+  const units = unitsOf(product);
+  const sold = sourceTally?.lines.find(
+    each => each.sourceLine === line.sourceLine,
+  );
+  if (!sold || sold.unit === product.unit) return units;
+  const {unit, factor} = sold;
+  return [
+    ...units.filter(pack => pack.unit !== unit),
+    {...basePack({unit}), factor},
+  ];
+}
+
 const cutTo = (line: GoodsLine, units: Decimal) =>
   isZero(units.mod(line.factor))
     ? {...line, qty: units.div(line.factor).toString()}
@@ -32,9 +52,18 @@ function spread(
   excess: 'keep' | 'drop',
 ) {
   const otherUnit = ({unit}: SoldLine) => Number(unit !== entered.unit);
+  // A weighed packet is known by its weight.
+  const weighed = !isZero(dec(entered.qty).mod(ONE));
+  const otherPacket = ({qty}: SoldLine) =>
+    Number(weighed && !dec(qty).eq(entered.qty));
   const open = soldLines
     .open(entered.productId)
-    .sort((a, b) => otherUnit(a) - otherUnit(b) || a.sourceLine - b.sourceLine);
+    .sort(
+      (a, b) =>
+        otherUnit(a) - otherUnit(b) ||
+        otherPacket(a) - otherPacket(b) ||
+        a.sourceLine - b.sourceLine,
+    );
   const {factor} = open.find(sold => !otherUnit(sold)) ?? entered;
   const line = {...entered, factor};
 

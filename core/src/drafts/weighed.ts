@@ -23,7 +23,7 @@ export function addWeighed(
   }
 
   const existing = lineOf(draft, addition.product.id, addition.pack.unit);
-  if (!existing) return withNewLine({qty});
+  if (!existing || draft.sourceTally) return withNewLine({qty});
   return changeLine(draft, existing.id, line => ({
     ...line,
     qty: dec(line.qty).plus(qty).toString(),

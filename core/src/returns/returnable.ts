@@ -1,6 +1,6 @@
 import type {Returnable, ReturnableLine} from '../api/documents';
 import type {DescribeProduct} from '../books/stockChecks';
-import {priceAtMost} from '../documents/rates';
+import {plainPrice} from '../documents/rates';
 import {dec, fixed, isZero, ONE, sum} from '../numbers/decimal';
 import {qtyLeft, SoldLines} from './shares';
 import {isMeasured, isPricedLine, type Source} from '../books/returns';
@@ -75,11 +75,7 @@ export function returnableOf(
       const {sourceLine, productId, discount} = sold;
       const {code, name} = source.document.lines[sourceLine]!;
       const left = remainder(sold, describe(productId).unit);
-      const price = priceAtMost(
-        dec(sold.price)
-          .times(left.factor)
-          .div(sold.priceFactor ?? sold.factor),
-      );
+      const price = plainPrice(sold, left.factor);
       return {
         sourceLine,
         productId,

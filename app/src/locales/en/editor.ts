@@ -50,6 +50,7 @@ export const editor = {
     counted: 'Counted',
     unit: 'Unit',
     price: 'Price',
+    priceUnit: 'What the price is for',
     discount: 'Discount',
     percentOff: 'Discount %',
     amount: 'Amount',
@@ -71,6 +72,7 @@ export const editor = {
   source: {
     linked: 'Return of {{number}}',
     search: 'Number or name',
+    noneLeft: '{{number}} has no more {{name}} to return.',
     unlink: 'No original document',
     noneTitle: 'No documents found',
     noneMessage: 'Try another number, or choose another partner.',
@@ -89,6 +91,7 @@ export const editor = {
   full: 'A document holds up to {{most}} lines. Put the rest on another.',
   editLine: 'Edit {{name}}',
   removed: 'Removed {{name}}',
+  priceFor: 'Price for {{qty}}',
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} off',
   inStock: 'In stock: {{qty}}',
@@ -163,6 +166,8 @@ export const editor = {
     roundOff: 'Round off {{amount}}',
     roundedOff: '{{amount}} rounded off',
     waiveLimit: 'You may round off up to {{amount}}.',
+    waivedShare:
+      'The original document was rounded off. This return’s share is {{amount}}.',
     waiveMeaning: 'This lowers the balance further, and moves no money.',
     pay: {
       title: 'Payment',
@@ -182,13 +187,23 @@ export const editor = {
     },
   },
 
+  overReturn: {
+    linked: {
+      none: 'None of this is left to return on the original document.',
+      qty: 'Only {{qty}} of this line can still be returned.',
+      price: 'The original document allows at most {{price}}, after discount.',
+    },
+    unlinked: {
+      none: 'No sale to this customer has any of this left to return. Only the owner can take it back.',
+      qty: 'Sales to this customer leave {{qty}} to return. Only the owner can take back more.',
+      price:
+        'Sales to this customer allow at most {{price}}, after discount. Lower the price, or choose the original document under More.',
+    },
+  },
   objections: {
     short:
       'Not enough stock: {{qty}} available. If there is more, post a purchase or a count first.',
     bookChanged: 'Stock has moved. The books now show {{qty}}.',
-    overReturn: 'At most {{qty}} can be returned, at up to {{price}} each.',
-    nothingReturnable:
-      'None of this is left to return on the original document.',
     unitChanged: 'This unit has been changed. Choose the unit again.',
     sameWarehouse: 'Choose two different warehouses.',
     sameAccount: 'Choose two different accounts.',

@@ -41,7 +41,10 @@ export const settings = {
     currencyFixed: 'The books are kept in it, so it can’t be changed.',
     waiveLimit: 'Round-off limit',
     waiveLimitHint:
-      'The most that sales and warehouse staff may round off on one document.',
+      'The most that sales and warehouse staff may round off on one bill, or on one customer’s receipts in a day.',
+    backdateDays: 'Back-dating limit, in days',
+    backdateDaysHint:
+      'How far back sales and warehouse staff may date a document, even one that waited offline.',
   },
   timeZone: {
     label: 'Time zone',

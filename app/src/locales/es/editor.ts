@@ -53,6 +53,7 @@ export const editor: Translation<typeof source> = {
     counted: 'Contado',
     unit: 'Unidad',
     price: 'Precio',
+    priceUnit: 'A qué corresponde el precio',
     discount: 'Descuento',
     percentOff: 'Dto. %',
     amount: 'Importe',
@@ -78,6 +79,7 @@ export const editor: Translation<typeof source> = {
   source: {
     linked: 'Devolución de {{number}}',
     search: 'Número o nombre',
+    noneLeft: 'En {{number}} no queda más {{name}} por devolver.',
     unlink: 'Sin documento original',
     noneTitle: 'No hay documentos',
     noneMessage: 'Prueba con otro número, cliente o proveedor.',
@@ -98,6 +100,7 @@ export const editor: Translation<typeof source> = {
   full: 'Un documento admite hasta {{most}} líneas. Pon el resto en otro.',
   editLine: 'Editar {{name}}',
   removed: 'Se quitó {{name}}',
+  priceFor: 'Precio por {{qty}}',
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} dto.',
   inStock: 'Existencias: {{qty}}',
@@ -176,6 +179,8 @@ export const editor: Translation<typeof source> = {
     roundOff: 'Redondear {{amount}}',
     roundedOff: '{{amount}} de redondeo',
     waiveLimit: 'Puedes redondear hasta {{amount}}.',
+    waivedShare:
+      'El documento original se redondeó. A esta devolución le corresponde {{amount}}.',
     waiveMeaning: 'Reduce el saldo un poco más, sin mover dinero.',
     pay: {
       title: 'Pago',
@@ -195,14 +200,24 @@ export const editor: Translation<typeof source> = {
     },
   },
 
+  overReturn: {
+    linked: {
+      none: 'En el documento original no queda nada de esto por devolver.',
+      qty: 'De esta línea solo queda por devolver: {{qty}}.',
+      price:
+        'El documento original permite como máximo {{price}}, tras el descuento.',
+    },
+    unlinked: {
+      none: 'En las ventas a este cliente no queda nada de esto por devolver. Solo el propietario puede aceptarlo.',
+      qty: 'De las ventas a este cliente queda por devolver: {{qty}}. Solo el propietario puede aceptar más.',
+      price:
+        'Las ventas a este cliente permiten como máximo {{price}}, tras el descuento. Baja el precio o elige el documento original en Más.',
+    },
+  },
   objections: {
     short:
       'Faltan existencias. Disponible: {{qty}}. Si hay más, hace falta antes una compra o un recuento.',
     bookChanged: 'Hubo movimientos. Ahora constan {{qty}}.',
-    overReturn:
-      'Se pueden devolver hasta {{qty}}, a un máximo de {{price}} por unidad.',
-    nothingReturnable:
-      'En el documento original no queda nada de esto por devolver.',
     unitChanged: 'Esta unidad ha cambiado. Elígela de nuevo.',
     sameWarehouse: 'Elige dos almacenes distintos.',
     sameAccount: 'Elige dos cuentas distintas.',

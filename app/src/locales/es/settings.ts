@@ -44,7 +44,10 @@ export const settings: Translation<typeof source> = {
     currencyFixed: 'Los libros se llevan en ella, así que no se puede cambiar.',
     waiveLimit: 'Límite de redondeo',
     waiveLimitHint:
-      'Lo máximo que ventas y almacén pueden perdonar en un documento.',
+      'Lo máximo que ventas y almacén pueden perdonar en un documento, o en los cobros de un cliente en un día.',
+    backdateDays: 'Límite de fecha atrasada, en días',
+    backdateDaysHint:
+      'Cuántos días atrás pueden fechar un documento ventas y almacén, aunque haya esperado sin conexión.',
   },
   timeZone: {
     label: 'Zona horaria',

@@ -47,6 +47,7 @@ export const editor: Translation<typeof source> = {
     counted: '实盘数量',
     unit: '单位',
     price: '单价',
+    priceUnit: '价格对应的数量',
     discount: '优惠',
     percentOff: '优惠 %',
     amount: '金额',
@@ -60,6 +61,7 @@ export const editor: Translation<typeof source> = {
   source: {
     linked: '原单 {{number}}',
     search: '单号或名称',
+    noneLeft: '{{number}} 中已没有可退的{{name}}。',
     unlink: '不关联原单',
     noneTitle: '没有找到单据',
     noneMessage: '请换一个单号或往来单位。',
@@ -77,6 +79,7 @@ export const editor: Translation<typeof source> = {
   full: '一张单据最多 {{most}} 行，其余请另开一张。',
   editLine: '修改{{name}}',
   removed: '已移除{{name}}',
+  priceFor: '每 {{qty}}的价格',
   pricePer: '{{price}}/{{unit}}',
   percentOff: '优惠 {{percent}}',
   inStock: '库存：{{qty}}',
@@ -146,6 +149,7 @@ export const editor: Translation<typeof source> = {
     roundOff: '抹零 {{amount}}',
     roundedOff: '已抹零 {{amount}}',
     waiveLimit: '你最多可抹零 {{amount}}。',
+    waivedShare: '原单有抹零，本次退货分摊 {{amount}}。',
     waiveMeaning: '抹零只减少欠款，不产生资金收付。',
     pay: {
       title: '结算',
@@ -165,11 +169,22 @@ export const editor: Translation<typeof source> = {
     },
   },
 
+  overReturn: {
+    linked: {
+      none: '原单中此商品已没有可退数量。',
+      qty: '此行最多还可退 {{qty}}。',
+      price: '按原单，折后单价不能超过 {{price}}。',
+    },
+    unlinked: {
+      none: '该客户的销售单中没有此商品可退，只有老板可以退。',
+      qty: '该客户的销售单中还可退 {{qty}}，超出部分只有老板可以退。',
+      price:
+        '按该客户的销售单，折后单价不能超过 {{price}}。请降低单价，或在“更多”中选择原单。',
+    },
+  },
   objections: {
     short: '库存不足，可用 {{qty}}。如实际有货，请先过账采购单或盘点单。',
     bookChanged: '库存已变动，现在账面为 {{qty}}。',
-    overReturn: '最多可退 {{qty}}，单价不超过 {{price}}。',
-    nothingReturnable: '原单中此商品已没有可退数量。',
     unitChanged: '此单位已被修改，请重新选择。',
     sameWarehouse: '请选择两个不同的仓库。',
     sameAccount: '请选择两个不同的账户。',

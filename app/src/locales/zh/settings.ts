@@ -43,7 +43,11 @@ export const settings: Translation<typeof source> = {
     currency: '币种',
     currencyFixed: '账目以此币种记录，不能更改。',
     waiveLimit: '抹零上限',
-    waiveLimitHint: '销售和仓管在一张单据上最多可抹去的金额。',
+    waiveLimitHint:
+      '销售和仓管在一张单据上，或在同一客户一天的收款中，最多可抹去的金额。',
+    backdateDays: '补录期限（天）',
+    backdateDaysHint:
+      '销售和仓管最多可把单据日期提前的天数，离线等待的单据也不例外。',
   },
   timeZone: {
     label: '时区',

@@ -7,6 +7,7 @@ import {isZero} from '@stockslip/core/numbers/decimal';
 import {
   differenceText,
   nameWithSpec,
+  priceText,
   quantityText,
 } from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +28,7 @@ export function LineRow({
   const format = useFormat();
   const wording = useWording(useLanguage());
   const navigation = useAppNavigation();
-  const {productId, code, qty, bookQty, price, discount, amount} = line;
+  const {productId, code, qty, bookQty, discount, amount} = line;
   const quantity = quantityText(line, wording);
 
   function figures() {
@@ -38,7 +39,7 @@ export function LineRow({
             ? ` · ${t('documents.off', {percent: format.percent(discount)})}`
             : '';
         return {
-          subtitle: `${quantity} × ${format.price(price ?? '0')}${off}`,
+          subtitle: `${quantity} × ${priceText(line, wording)}${off}`,
           value: format.amount(amount),
         };
       }

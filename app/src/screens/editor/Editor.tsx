@@ -17,6 +17,7 @@ import {GoodsEditor} from './goods/GoodsEditor';
 import {MoneyEditor} from './money/MoneyEditor';
 import {UnsavedNotice} from './UnsavedNotice';
 import {useDraftCommands} from './useDraftCommands';
+import {useFreshTally} from './useFreshTally';
 import {usePricing} from './usePricing';
 import type {Sending} from './useSending';
 
@@ -38,6 +39,7 @@ export function Editor({draft, refused, sending}: Props) {
     [dispatch, draftId],
   );
   const pricing = usePricing(draft, config.priceSource, edit);
+  useFreshTally(draft, busy, edit);
 
   // A draft can be started before the first warehouses and accounts have reached the phone.
   useEffect(

@@ -3,10 +3,8 @@ import type {
   LineObjection,
   ObjectedField,
 } from '@stockslip/core/drafts/objections';
-import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
-import {useFormat} from '../../hooks/useFormat';
 import {useStockText} from '../stock/useStockText';
 import {useEditor} from './editorContext';
 
@@ -44,7 +42,6 @@ const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
 export function useLineObjectionText() {
   'use memo';
   const {t} = useTranslation();
-  const format = useFormat();
   const {withUnit} = useStockText();
 
   return (objection: LineObjection) => {
@@ -58,12 +55,8 @@ export function useLineObjectionText() {
           qty: withUnit(objection.bookQty, objection.unit),
         });
       case 'over_return':
-        return isZero(objection.returnable)
-          ? t('editor.objections.nothingReturnable')
-          : t('editor.objections.overReturn', {
-              qty: withUnit(objection.returnable, objection.unit),
-              price: format.price(objection.highestPrice),
-            });
+        // Its words depend on the draft, so `OverReturn` has them.
+        return undefined;
       case 'field': {
         const {field} = objection;
         if (field === 'unit' || field === 'factor')

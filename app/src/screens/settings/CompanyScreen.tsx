@@ -13,12 +13,13 @@ import {TimeZoneField} from './TimeZoneField';
 export function CompanyScreen() {
   const {t} = useTranslation();
   const leaveSaved = useLeaveSaved();
-  const {name, currency, timeZone, waiveLimit} = useSession().company;
+  const {name, currency, timeZone, waiveLimit, backdateDays} =
+    useSession().company;
   const [updateCompany] = useUpdateCompanyMutation();
 
   const {control, submit, busy, unsaved} = useAppForm({
     schema: companyChanges,
-    defaultValues: {name, timeZone, waiveLimit},
+    defaultValues: {name, timeZone, waiveLimit, backdateDays},
     async onSubmit(_, body) {
       await updateCompany({body}).unwrap();
       leaveSaved();
@@ -46,6 +47,14 @@ export function CompanyScreen() {
         label={t('settings.company.waiveLimit')}
         hint={t('settings.company.waiveLimitHint')}
         suffix={currency}
+      />
+      <FormDecimalField
+        control={control}
+        name="backdateDays"
+        whole
+        numeric
+        label={t('settings.company.backdateDays')}
+        hint={t('settings.company.backdateDaysHint')}
       />
       <TextField
         label={t('settings.company.currency')}

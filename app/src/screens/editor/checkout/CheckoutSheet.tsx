@@ -48,6 +48,7 @@ export function CheckoutSheet({words, onClose}: Props) {
   const [account, setAccount] = useState(draft.account);
   const pays = hasField(draft.type, 'paid');
   const waives = hasField(draft.type, 'waived');
+  const share = figures.shares?.waived ?? ZERO;
 
   const form = useKeypadForm({
     schema: paymentForm.superRefine((payment, context) => {
@@ -57,7 +58,7 @@ export function CheckoutSheet({words, onClose}: Props) {
     }),
     defaultValues: {
       paid: isPaidInFull(draft) ? FULL : moneyAsTyped(figures.paid),
-      waived: moneyAsTyped(draft.waived),
+      waived: moneyAsTyped(figures.waived),
     },
     money: true,
     first: pays ? 'paid' : 'waived',
@@ -65,7 +66,8 @@ export function CheckoutSheet({words, onClose}: Props) {
       edit(current => ({
         ...current,
         paid: pays ? paid : null,
-        waived,
+        // Left as it is, a linked return's share goes on following its lines.
+        waived: share.lt(waived) ? waived : '0',
         account,
       }));
       onClose();
@@ -88,7 +90,9 @@ export function CheckoutSheet({words, onClose}: Props) {
 
   const odd = dec(figures.total).mod(ONE);
   const mayRoundOff =
-    waives && !isZero(odd) && (waiveLimit === null || odd.lte(waiveLimit));
+    waives &&
+    odd.gt(share) &&
+    (waiveLimit === null || odd.minus(share).lte(waiveLimit));
   const roundedOff = odd.eq(entered.waived);
 
   return (
@@ -103,6 +107,12 @@ export function CheckoutSheet({words, onClose}: Props) {
           ...(waives ? [waivedField] : []),
         ]}
       />
+      {!isZero(share) && (
+        <Fact
+          icon="link-outline"
+          text={t('editor.checkout.waivedShare', {amount: format.money(share)})}
+        />
+      )}
       {waives && waiveLimit !== null && waivedField.active && (
         <Fact
           icon="information-circle-outline"

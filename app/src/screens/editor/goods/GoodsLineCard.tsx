@@ -1,4 +1,3 @@
-import {lineAmount} from '@stockslip/core/documents/amounts';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
 import {canStepDown} from '@stockslip/core/drafts/lines';
@@ -20,6 +19,7 @@ import {Problem} from '../Problem';
 import {useLineObjectionText} from '../useObjectionText';
 import {BookChangedChoice} from './BookChangedChoice';
 import type {OpenLine} from './LineSheet';
+import {OverReturn} from './OverReturn';
 import {StockNote} from './StockNote';
 
 export interface LineActions {
@@ -31,6 +31,7 @@ export interface LineActions {
 interface Props {
   type: DocumentType;
   line: GoodsLine;
+  amount: string;
   warehouseId?: string;
   /** The product's quantity over all its lines, in its own unit. */
   units: string;
@@ -43,6 +44,7 @@ interface Props {
 export const GoodsLineCard = memo(function GoodsLineCard({
   type,
   line,
+  amount,
   warehouseId,
   units,
   inspected,
@@ -62,7 +64,12 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const terms = joinNotes(
     line.spec,
     priced
-      ? t('editor.pricePer', {price: format.price(line.price), unit: line.unit})
+      ? t('editor.pricePer', {
+          price: format.price(line.price),
+          unit: line.priceFactor
+            ? withUnit(line.priceFactor, line.baseUnit)
+            : line.unit,
+        })
       : line.unit,
     !isZero(line.discount) &&
       t('editor.percentOff', {percent: format.percent(line.discount)}),
@@ -89,7 +96,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               tone={cutShort ? 'muted' : 'ink'}
               className={cutShort ? 'line-through' : undefined}
             >
-              {format.amount(lineAmount(line))}
+              {format.amount(amount)}
             </Text>
           )}
         </View>
@@ -126,7 +133,11 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             onPressValue={() => actions.open(id, 'qty')}
           />
         </View>
-        <Problem message={objection && objectionText(objection)} />
+        {objection?.kind === 'over_return' ? (
+          <OverReturn objection={objection} line={line} units={units} />
+        ) : (
+          <Problem message={objection && objectionText(objection)} />
+        )}
         {objection?.kind === 'book_changed' && (
           <BookChangedChoice {...objection} counted={units} />
         )}

@@ -1,5 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {amountOn} from '@stockslip/core/drafts/figures';
 import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
 import {inspectedUnits} from '@stockslip/core/inspection/inspection';
 import {useRef, useState} from 'react';
@@ -79,6 +80,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
           <GoodsLineCard
             type={type}
             line={line}
+            amount={amountOn(draft, line).toString()}
             warehouseId={draft.warehouse?.id}
             units={units.get(line.productId)?.toString() ?? '0'}
             inspected={

@@ -1,6 +1,7 @@
 import * as field from '@stockslip/core/api/fields';
-import {lineAmount} from '@stockslip/core/documents/amounts';
+import {plainPrice} from '@stockslip/core/documents/rates';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {amountOn} from '@stockslip/core/drafts/figures';
 import {
   changeLine,
   isCount,
@@ -8,8 +9,8 @@ import {
   withUnit,
 } from '@stockslip/core/drafts/lines';
 import {isPriced} from '@stockslip/core/drafts/prices';
+import {unitsFor} from '@stockslip/core/drafts/returns';
 import {dec, isDecimalText, ONE} from '@stockslip/core/numbers/decimal';
-import {findUnit, unitsOf} from '@stockslip/core/records/packs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -18,6 +19,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {useProduct} from '../../../sync/useRecords';
 import {moneyAsTyped} from '../../records/figures';
+import {useStockText} from '../../stock/useStockText';
 import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
@@ -53,7 +55,10 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const format = useFormat();
   const {draft, pricing, edit} = useEditor();
   const {data: product} = useProduct(opened.productId);
-  const [line, setLine] = useState(opened);
+  const stockText = useStockText();
+  const [inUnit, setInUnit] = useState(opened);
+  const [pricedSingly, setPricedSingly] = useState(false);
+  const line = pricedSingly ? {...inUnit, priceFactor: null} : inUnit;
   const {type} = draft;
 
   const schema = isCount(type) ? countForm : lineForm;
@@ -66,23 +71,38 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
       discount: asTyped(dec(opened.discount).times('100')),
     },
     first,
-    onSubmit(figures) {
-      const changed = withFigures(line, figures);
+    onSubmit(submitted) {
+      const changed = withFigures(line, submitted);
       edit(current => changeLine(current, line.id, () => changed));
       onClose();
     },
   });
 
+  const units = product ? unitsFor(draft, opened, product) : [];
+
   function chooseUnit(unit: string) {
-    const pack = product && findUnit(product, unit);
+    const pack = units.find(each => each.unit === unit);
     if (!product || !pack) return;
     const changed = withUnit(type, opened, {product, pack}, pricing);
-    setLine(changed);
+    setInUnit(changed);
+    setPricedSingly(false);
     form.set('price', moneyAsTyped(changed.price));
   }
 
-  const entered = schema.safeParse(form.texts).data;
-  const units = product ? unitsOf(product) : [];
+  function choosePriceUnit(singly: boolean) {
+    const price = singly ? plainPrice(inUnit, inUnit.factor) : inUnit.price;
+    setPricedSingly(singly);
+    form.set('price', moneyAsTyped(price));
+  }
+
+  const figures = schema.safeParse(form.texts).data;
+  const entered = figures && withFigures(line, figures);
+  const amount =
+    entered &&
+    amountOn(
+      changeLine(draft, line.id, () => entered),
+      entered,
+    );
   const inUse = units.find(
     pack => pack.unit === line.unit && dec(pack.factor).eq(line.factor),
   );
@@ -114,11 +134,32 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
         />
       )}
       <KeypadFields fields={isPriced(type) ? [qty, ...terms] : [qty]} />
+      {inUnit.priceFactor && (
+        <ChipChoice
+          label={t('editor.fields.priceUnit')}
+          options={[
+            {
+              value: 'pack',
+              label: t('editor.priceFor', {
+                qty: stockText.withUnit(inUnit.priceFactor, line.baseUnit),
+              }),
+            },
+            {
+              value: 'single',
+              label: t('editor.priceFor', {
+                qty: stockText.withUnit('1', line.unit),
+              }),
+            },
+          ]}
+          value={pricedSingly ? 'single' : 'pack'}
+          onChange={value => choosePriceUnit(value === 'single')}
+        />
+      )}
       {isPriced(type) && (
         <DetailRow
           strong
           label={t('editor.fields.amount')}
-          value={entered ? format.money(lineAmount(entered)) : '–'}
+          value={amount ? format.money(amount) : '–'}
         />
       )}
     </KeypadSheet>

@@ -1,9 +1,11 @@
+import {earliestDay} from '@stockslip/core/books/periods';
 import {shiftDay, type Day} from '@stockslip/core/dates/calendar';
 import {setDate} from '@stockslip/core/drafts/header';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {useDatePicker} from '../../../components/useDatePicker';
 import {useFormat} from '../../../hooks/useFormat';
+import {useSession} from '../../../hooks/useSession';
 import {useToday} from '../../../hooks/useToday';
 import {useEditorTools} from '../editorContext';
 
@@ -17,6 +19,7 @@ export function DateChip({
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const min = earliestDay(useSession(), today);
   const {edit} = useEditorTools();
   const {pickDate, datePicker} = useDatePicker();
   const day = date ?? today;
@@ -33,7 +36,8 @@ export function DateChip({
         onPress={() =>
           pickDate({
             title: label,
-            value: day,
+            value: min && day < min ? min : day,
+            min,
             max: shiftDay(today, 1),
             onPick: picked => edit(current => setDate(current, picked)),
           })

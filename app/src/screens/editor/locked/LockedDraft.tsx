@@ -1,7 +1,6 @@
-import {lineAmount} from '@stockslip/core/documents/amounts';
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {draftFigures} from '@stockslip/core/drafts/figures';
+import {amountOn, draftFigures} from '@stockslip/core/drafts/figures';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useMemo} from 'react';
@@ -80,7 +79,9 @@ export function LockedDraft({draft, sending}: Props) {
               title={nameWithSpec(line)}
               subtitle={withUnit(line.qty, line.unit)}
               value={
-                isPriced(type) ? format.amount(lineAmount(line)) : undefined
+                isPriced(type)
+                  ? format.amount(amountOn(draft, line))
+                  : undefined
               }
             />
           ) : (

@@ -1,0 +1,44 @@
+import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import type {LineObjection} from '@stockslip/core/drafts/objections';
+import {orderedUnits} from '@stockslip/core/inspection/inspection';
+import {dec, isZero} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../hooks/useFormat';
+import {useStockText} from '../../stock/useStockText';
+import {useEditor} from '../editorContext';
+import {Problem} from '../Problem';
+
+interface Props {
+  objection: Extract<LineObjection, {kind: 'over_return'}>;
+  line: GoodsLine;
+  /** The product's quantity over all its lines, in its own unit. */
+  units: string;
+}
+
+/** Says which bound a returned line passes: its source line's, or with no link what the customer bought. */
+export function OverReturn({objection, line, units}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {withUnit} = useStockText();
+  const {source} = useEditor().draft;
+  const {returnable, highestPrice, unit} = objection;
+
+  const wanted = source ? orderedUnits(line) : dec(units);
+  const passed = wanted.gt(returnable) ? 'qty' : 'price';
+  const bound = isZero(returnable) ? 'none' : passed;
+
+  return (
+    <Problem
+      message={t(
+        `editor.overReturn.${source ? 'linked' : 'unlinked'}.${bound}`,
+        {
+          qty: withUnit(returnable, unit),
+          price: t('editor.pricePer', {
+            price: format.price(highestPrice),
+            unit,
+          }),
+        },
+      )}
+    />
+  );
+}

@@ -139,6 +139,8 @@ test('an edit outlives a failed save, and leaves a colleague’s change to anoth
 
   await phone.tap('Actions for Green tea');
   await phone.tap('Deactivate');
+  await phone.see('Deactivate Green tea?');
+  await phone.tap('Deactivate');
   await phone.see('There is nothing in this list.');
   await phone.tap('Undo');
   await phone.see('Green tea is active again.');

@@ -142,7 +142,7 @@ describe('finding a product by a scanned code', () => {
     expect((await catalogue.findByCode(cola.barcode)).product.id).toBe('cola');
   });
 
-  test('a barcode follows a change, and is freed by deactivation', async () => {
+  test('a barcode follows a change, and finds a deactivated product until an active one takes it', async () => {
     const catalogue = await holding({products: [cola]});
     await catalogue.store({products: [{...cola, barcode: '777'}]});
     expect(await catalogue.findByCode(cola.barcode)).toBeNull();
@@ -150,7 +150,9 @@ describe('finding a product by a scanned code', () => {
     await catalogue.store({
       products: [{...cola, barcode: '777', active: false}],
     });
-    expect(await catalogue.findByCode('777')).toBeNull();
+    expect((await catalogue.findByCode('777')).product.active).toBe(false);
+    await catalogue.store({products: [aProduct('777')]});
+    expect((await catalogue.findByCode('777')).product.id).toBe('777');
   });
 });
 

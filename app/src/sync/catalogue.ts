@@ -1,6 +1,7 @@
 import type {Changes} from '@stockslip/core/api/sync';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {
+  countHeldIn,
   countRecords,
   findByCode,
   hasOwnLabels,
@@ -107,7 +108,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
 
     lists: () => lists,
     counts: () => countRecords(db),
-    /** By a barcode in any of its forms, a pack's barcode, or the product's code. Active products only. */
+    /** By a barcode in any of its forms, a pack's barcode, or the product's code. It may be a deactivated one. */
     findByCode: (code: string) => findByCode(db, code),
     hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),
@@ -124,8 +125,9 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
         stock.map(([id, levels]) => [id, qtyIn(levels, warehouseId)]),
       );
     },
+    countHeldIn: (warehouseId: string) => countHeldIn(db, warehouseId),
     heldIn: (warehouseId: string, limit: number) =>
-      searchProducts(db, {heldIn: warehouseId}, {limit}),
+      searchProducts(db, {heldIn: warehouseId, active: 'any'}, {limit}),
     searchProducts: (filter: ProductFilter, slice: Slice) =>
       searchProducts(db, filter, slice),
     searchPartners: (filter: PartnerFilter, slice: Slice) =>

@@ -110,10 +110,11 @@ export async function readStockedProduct(db: Reader, id: string) {
   return product ?? null;
 }
 
-/** Where one product's barcode is another's code, the barcode wins. */
+/** An active product wins over a deactivated one, and then one's barcode over another's code. */
 export const idOfCode = (code: string) => ({
   sql: `(select product_id from product_codes
-         where (scope = 'barcode' and key = ?) or (scope = 'code' and key in (?, ?))
+         where (scope in ('barcode', 'inactive barcode') and key = ?)
+            or (scope in ('code', 'inactive code') and key in (?, ?))
          order by scope, key <> ? limit 1)`,
   params: [barcodeKey(code), ...typedCodeKeys(code), codeKey(code)],
 });
@@ -144,6 +145,15 @@ export async function countRecords(db: Reader) {
             exists (select 1 from stock where qty <> 0) as stocked`,
   );
   return counts ?? {products: 0, partners: 0, stocked: 0};
+}
+
+/** How many products a warehouse holds, or is short of. */
+export async function countHeldIn(db: Reader, warehouseId: string) {
+  const [held] = await db.query<{count: number}>(
+    'select count(*) as count from stock where warehouse_id = ? and qty <> 0',
+    [warehouseId],
+  );
+  return held?.count ?? 0;
 }
 
 /** Whether any barcode is of the range that is kept for a shop's own labels, such as a scale's. */

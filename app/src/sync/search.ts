@@ -1,6 +1,11 @@
 import type {Partner} from '@stockslip/core/api/records';
-import {partnerRules} from '@stockslip/core/records/partners';
+import {
+  partnerRules,
+  SIDE_OF,
+  type TradeKind,
+} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
+import {fold} from '@stockslip/core/text/search';
 import type {SqlValue} from '../devices/sqlite';
 import {idOfCode, readRecords, STOCKED_RECORD, type Reader} from './reads';
 import type {StockedProduct} from './stockLevels';
@@ -20,8 +25,8 @@ export interface Slice {
 
 interface Filter {
   q?: string;
-  /** Active records unless stated. */
-  active?: boolean | 'any';
+  /** Active records unless stated. `orHolding` adds the deactivated ones that still have stock or a balance. */
+  active?: boolean | 'any' | 'orHolding';
 }
 
 export interface ProductFilter extends Filter {
@@ -32,8 +37,10 @@ export interface ProductFilter extends Filter {
 }
 
 export interface PartnerFilter extends Filter {
-  /** A partner who is both is found as either. */
-  kind?: 'customer' | 'supplier';
+  /** A partner who is both is found as either. Where `active` is no boolean, so is anyone with a balance on that side. */
+  kind?: TradeKind;
+  /** Only those whose name begins with this. */
+  name?: string;
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
@@ -41,7 +48,8 @@ type Condition = [sql: string, ...params: SqlValue[]];
 /** `readings` are core's, so a search finds the same records here as on the server. */
 function matching({active = true}: Filter, readings: string[][]) {
   const conditions: Condition[] = [];
-  if (active !== 'any') conditions.push(['active = ?', Number(active)]);
+  if (typeof active === 'boolean')
+    conditions.push(['active = ?', Number(active)]);
   if (readings.every(words => words.length > 0)) {
     const anyReading = readings
       .map(words => words.map(() => 'instr(search, ?)').join(' and '))
@@ -74,6 +82,14 @@ function readPage<Item>(
 function productConditions(filter: ProductFilter) {
   const conditions = matching(filter, productRules.readings(filter.q ?? ''));
   const itsStock = 'from stock where product_id = products.id';
+  if (filter.active === 'orHolding') {
+    // Its very code still finds one that holds nothing, so that it is not created again.
+    const {sql, params} = idOfCode(filter.q ?? '');
+    conditions.push([
+      `(active or exists (select 1 ${itsStock} and qty <> 0) or id = ${sql})`,
+      ...params,
+    ]);
+  }
   if (filter.heldIn) {
     conditions.push([
       `exists (select 1 ${itsStock} and warehouse_id = ? and qty <> 0)`,
@@ -115,6 +131,16 @@ export function searchPartners(
   slice: Slice,
 ) {
   const conditions = matching(filter, partnerRules.readings(filter.q ?? ''));
-  if (filter.kind) conditions.push([`kind in (?, 'both')`, filter.kind]);
+  const {kind, active, name} = filter;
+  if (name) conditions.push(['instr(search, ?) = 1', fold(name)]);
+
+  const usual = [kind ? `kind in ('${kind}', 'both')` : 'true'];
+  if (active === 'orHolding') usual.push('active');
+  const sides = kind ? [SIDE_OF[kind]] : Object.values(SIDE_OF);
+  const owing =
+    typeof active === 'string'
+      ? sides.map(side => `cast(record ->> '${side}' as real) <> 0`)
+      : [];
+  conditions.push([`(${[usual.join(' and '), ...owing].join(' or ')})`]);
   return readPage<Partner>(db, 'partners', conditions, slice);
 }

@@ -1,6 +1,8 @@
 import {useCallback, useSyncExternalStore} from 'react';
+import type {Catalogue} from './catalogue';
 import {useCatalogue} from './useCatalogue';
-import {LIST_TOPICS} from './writes';
+import {useLiveRead} from './useLiveRead';
+import {LIST_TOPICS, type Topic} from './writes';
 
 export function useLists() {
   const catalogue = useCatalogue();
@@ -9,6 +11,23 @@ export function useLists() {
     [catalogue],
   );
   return useSyncExternalStore(subscribe, catalogue.lists);
+}
+
+const STOCKED_PLACES: Topic[] = ['warehouses', 'stock'];
+
+async function inactiveWithStock(catalogue: Catalogue) {
+  const ids: string[] = [];
+  for (const {id, active} of catalogue.lists().warehouses)
+    if (!active && (await catalogue.countHeldIn(id))) ids.push(id);
+  return ids;
+}
+
+/** The active warehouses, and any deactivated one that still holds something. */
+export function useWarehousesInUse() {
+  const stocked = useLiveRead(STOCKED_PLACES, inactiveWithStock, true).data;
+  return useWarehouses().filter(
+    ({id, active}) => active || stocked?.includes(id),
+  );
 }
 
 export const useWarehouses = () => useLists().warehouses;

@@ -79,12 +79,18 @@ function writeProducts(products: Product[]): SqlStatement[] {
     },
     ...upsert(
       'product_codes',
-      products
-        .filter(product => product.active)
-        .flatMap(product => [
-          [product.id, 'code', codeKey(product.code)],
-          ...barcodesOf(product).map(({key}) => [product.id, 'barcode', key]),
-        ]),
+      products.flatMap(product => {
+        const scope = (name: string) =>
+          product.active ? name : `inactive ${name}`;
+        return [
+          [product.id, scope('code'), codeKey(product.code)],
+          ...barcodesOf(product).map(({key}) => [
+            product.id,
+            scope('barcode'),
+            key,
+          ]),
+        ];
+      }),
     ),
   ];
 }

@@ -1,6 +1,7 @@
 import type {EntryConfig} from '../api/records';
 import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
+import {defaultAmong} from '../records/entryConfig';
 import {namedOf, type Draft, type Named} from './draft';
 import {reprice} from './prices';
 import {unstamped} from './stamp';
@@ -13,8 +14,7 @@ export interface EntryLists {
 }
 
 function preferred(choices: Choices, id: string | null) {
-  const active = choices.filter(choice => choice.active);
-  const choice = active.find(record => record.id === id) ?? active[0];
+  const choice = defaultAmong(choices, id);
   return choice ? namedOf(choice) : null;
 }
 
@@ -25,7 +25,7 @@ function onlyOther(choices: Choices, from: Named | null) {
   return other && more.length === 0 ? namedOf(other) : null;
 }
 
-/** Fills in a missing warehouse and account: the entry settings' own, or else the first. A transfer goes to the only other. */
+/** Fills in a missing warehouse and account from the entry settings. A transfer goes to the only other. */
 export function withDefaults(
   draft: Draft,
   config: Pick<EntryConfig, 'defaultWarehouseId' | 'defaultAccountId'>,

@@ -147,7 +147,7 @@ describe('the header', () => {
   });
 
   test('defaults fill only the fields that the type has, with active records', () => {
-    const config = {defaultWarehouseId: null, defaultAccountId: till.id};
+    const config = {defaultWarehouseId: store.id, defaultAccountId: till.id};
     const lists = tillIsActive => ({
       warehouses: [{...store, active: true}],
       accounts: [
@@ -165,6 +165,22 @@ describe('the header', () => {
     expect(
       withDefaults(draftOf('count'), config, lists(true)).account,
     ).toBeNull();
+  });
+
+  test('no default picks no account, and nor does a deactivated one with several to choose from', () => {
+    const accountOf = (defaultAccountId, ...accounts) =>
+      withDefaults(
+        draftOf('sale'),
+        {defaultWarehouseId: null, defaultAccountId},
+        {
+          warehouses: [],
+          accounts: accounts.map(account => ({active: true, ...account})),
+        },
+      ).account;
+    expect(accountOf(null, till)).toBeNull();
+    expect(accountOf(null, bank, till)).toBeNull();
+    const safe = {id: idOf(9), name: 'Safe', active: false};
+    expect(accountOf(safe.id, bank, safe, till)).toBeNull();
   });
 
   test('a transfer goes to the other account, where there is just one', () => {

@@ -20,6 +20,12 @@ function phoneForms(typed: string) {
     : [significant];
 }
 
+/** Whether two numbers are one, however each is spaced or prefixed. */
+export function samePhone(one: string, other: string) {
+  const forms = phoneForms(fold(one));
+  return phoneForms(fold(other)).some(form => forms.includes(form));
+}
+
 /**
  * The ways to read a search among records that have a phone number. A record
  * matches when its search text holds every word of any one reading.

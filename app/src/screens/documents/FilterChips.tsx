@@ -90,7 +90,7 @@ export function FilterChips({filters, onChange}: Props) {
       />
       <PartnerPicker
         {...sheet('partner')}
-        includeInactive
+        active="any"
         canCreate={false}
         none={{
           label: t('common.all'),

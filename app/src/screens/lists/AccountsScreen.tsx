@@ -1,5 +1,5 @@
 import {newAccount, type Account} from '@stockslip/core/api/records';
-import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
@@ -16,6 +16,7 @@ import {FormSheet} from '../records/FormSheet';
 import {OpeningFigures} from '../records/OpeningFigures';
 import {useKeptSaver} from '../records/useKeptSaver';
 import {ShortListScreen} from './ShortListScreen';
+import {usePlaceDeactivation} from './usePlaceDeactivation';
 import {useSheetForm, type EditSheetProps} from './useSheetForm';
 
 const schema = newAccount.extend({
@@ -71,6 +72,13 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
     useUpdateAccountMutation(),
   );
   const accounts = useAccounts();
+  const deactivation = usePlaceDeactivation(
+    accounts,
+    'defaultAccountId',
+    ({balance = '0'}) =>
+      !isZero(balance) &&
+      t('records.deactivate.account', {amount: format.money(balance)}),
+  );
 
   return (
     <ShortListScreen
@@ -79,6 +87,7 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
       records={accounts}
       mayManage={can('manageCompany')}
       saver={saver}
+      deactivation={deactivation}
       EditSheet={AccountSheet}
       rowOf={({balance}) => ({
         value: balance && format.money(balance),

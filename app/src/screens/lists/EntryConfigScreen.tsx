@@ -4,6 +4,7 @@ import {
   hasField,
   type DocumentType,
 } from '@stockslip/core/documents/types';
+import {defaultAmong} from '@stockslip/core/records/entryConfig';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {documentLooks} from '../../components/documentLooks';
@@ -23,11 +24,6 @@ const GROUPS = {
   money: DOCUMENT_TYPES.filter(type => !documentTypes[type].stock),
 };
 
-const nameAmong = (
-  records: {id: string; name: string; active: boolean}[],
-  id: string | null,
-) => records.find(record => record.active && record.id === id)?.name;
-
 function TypeRow({type, onPress}: {type: DocumentType; onPress: () => void}) {
   const {t} = useTranslation();
   const {warehouses, accounts} = useLists();
@@ -42,9 +38,9 @@ function TypeRow({type, onPress}: {type: DocumentType; onPress: () => void}) {
         config.allowNegative && t('lists.entry.negativeAllowed'),
         count > 0 && t('lists.entry.requiredCount', {count}),
         hasField(type, 'warehouseId') &&
-          nameAmong(warehouses, config.defaultWarehouseId),
+          defaultAmong(warehouses, config.defaultWarehouseId)?.name,
         hasField(type, 'accountId') &&
-          nameAmong(accounts, config.defaultAccountId),
+          defaultAmong(accounts, config.defaultAccountId)?.name,
         documentTypes[type].line === 'priced' &&
           t(`lists.entry.prices.${config.priceSource}`),
       )}

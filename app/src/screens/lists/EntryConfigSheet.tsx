@@ -4,7 +4,10 @@ import {
   hasField,
   type DocumentType,
 } from '@stockslip/core/documents/types';
-import {requirableFields} from '@stockslip/core/records/entryConfig';
+import {
+  defaultAmong,
+  requirableFields,
+} from '@stockslip/core/records/entryConfig';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -41,11 +44,10 @@ export function EntryConfigSheet({type, onClose}: Props) {
     schema,
     defaultValues: {
       ...config,
-      // A default that has since been deactivated no longer counts as one.
       defaultWarehouseId:
-        warehouses.find(({id}) => id === config.defaultWarehouseId)?.id ?? null,
+        defaultAmong(warehouses, config.defaultWarehouseId)?.id ?? null,
       defaultAccountId:
-        accounts.find(({id}) => id === config.defaultAccountId)?.id ?? null,
+        defaultAmong(accounts, config.defaultAccountId)?.id ?? null,
     },
     async onSubmit(_, body) {
       const saved = await update({params: {type}, body}).unwrap();

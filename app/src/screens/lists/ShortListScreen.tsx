@@ -12,15 +12,9 @@ import {Text} from '../../components/Text';
 import {useFirstPull, usePull} from '../../sync/useSync';
 import {CopyAge} from '../records/CopyAge';
 import {InactiveBadge} from '../records/InactiveBadge';
-import {useRecordActions} from '../records/useRecordActions';
-import type {Saver} from '../records/useRecordForm';
+import {useRecordActions, type Deactivation} from '../records/useRecordActions';
+import type {NamedRecord, Saver} from '../records/useRecordForm';
 import type {EditSheetProps} from './useSheetForm';
-
-interface Named {
-  id: string;
-  name: string;
-  active: boolean;
-}
 
 interface Props<Fields, Item> {
   list: 'warehouses' | 'accounts' | 'categories';
@@ -29,18 +23,20 @@ interface Props<Fields, Item> {
   /** Whether this user may create, rename and deactivate them. */
   mayManage: boolean;
   saver: Saver<NoInfer<Fields>, Item>;
+  deactivation?: Deactivation<Item>;
   EditSheet(props: EditSheetProps<Fields, Item>): ReactNode;
   rowOf?(record: Item): Partial<ComponentProps<typeof ListRow>>;
   moreActions?(record: Item): Action[];
 }
 
 /** A list that is short enough to need no search, whose records are edited in a sheet. */
-export function ShortListScreen<Fields, Item extends Named>({
+export function ShortListScreen<Fields, Item extends NamedRecord>({
   list,
   icon,
   records,
   mayManage,
   saver,
+  deactivation,
   EditSheet,
   rowOf,
   moreActions = () => [],
@@ -54,6 +50,7 @@ export function ShortListScreen<Fields, Item extends Named>({
     nameOf: ({name}) => name,
     edit: record => setEditing({record}),
     update: saver.update,
+    ...deactivation,
   });
 
   const create: Action = {
@@ -112,6 +109,7 @@ export function ShortListScreen<Fields, Item extends Named>({
       {editing && (
         <EditSheet
           {...editing}
+          records={records}
           saver={saver}
           onClose={() => setEditing(undefined)}
         />

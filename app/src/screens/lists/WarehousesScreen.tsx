@@ -7,10 +7,12 @@ import {
   useCreateWarehouseMutation,
   useUpdateWarehouseMutation,
 } from '../../services/listsApi';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {useWarehouses} from '../../sync/useLists';
 import {FormSheet} from '../records/FormSheet';
 import {useKeptSaver} from '../records/useKeptSaver';
 import {ShortListScreen} from './ShortListScreen';
+import {usePlaceDeactivation} from './usePlaceDeactivation';
 import {useSheetForm, type EditSheetProps} from './useSheetForm';
 
 type Fields = z.output<typeof newWarehouse>;
@@ -36,6 +38,8 @@ function WarehouseSheet(props: EditSheetProps<Fields, Warehouse>) {
 }
 
 export function WarehousesScreen() {
+  const {t} = useTranslation();
+  const catalogue = useCatalogue();
   const {can} = usePermissions();
   const saver = useKeptSaver<'warehouses', Fields>(
     'warehouses',
@@ -43,6 +47,14 @@ export function WarehousesScreen() {
     useUpdateWarehouseMutation(),
   );
   const warehouses = useWarehouses();
+  const deactivation = usePlaceDeactivation(
+    warehouses,
+    'defaultWarehouseId',
+    async ({id}) => {
+      const count = await catalogue.countHeldIn(id);
+      return count > 0 && t('records.deactivate.warehouse', {count});
+    },
+  );
   return (
     <ShortListScreen
       list="warehouses"
@@ -50,6 +62,7 @@ export function WarehousesScreen() {
       records={warehouses}
       mayManage={can('manageCompany')}
       saver={saver}
+      deactivation={deactivation}
       EditSheet={WarehouseSheet}
     />
   );

@@ -1,10 +1,17 @@
+import {areNamesakes} from '@stockslip/core/records/namesakes';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
-import {useRecordForm, type Saver} from '../records/useRecordForm';
+import {
+  useRecordForm,
+  type NamedRecord,
+  type Saver,
+} from '../records/useRecordForm';
 
 export interface EditSheetProps<Fields, Item> {
   /** With none, the sheet creates one. */
   record?: Item;
+  /** The whole list. */
+  records: Item[];
   saver: Saver<Fields, Item>;
   onClose: () => void;
 }
@@ -12,10 +19,10 @@ export interface EditSheetProps<Fields, Item> {
 /** The form of a short list's sheet, which closes once it is saved. */
 export const useSheetForm = <
   Input extends FieldValues,
-  Fields extends object,
-  Item extends {id: string},
+  Fields extends {name: string},
+  Item extends NamedRecord,
 >(
-  {record, saver, onClose}: EditSheetProps<NoInfer<Fields>, Item>,
+  {record, records, saver, onClose}: EditSheetProps<NoInfer<Fields>, Item>,
   schema: z.ZodType<Fields, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) =>
@@ -24,5 +31,6 @@ export const useSheetForm = <
     schema,
     defaultValues,
     saver,
+    namesakes: fields => records.filter(other => areNamesakes(fields, other)),
     onSaved: onClose,
   });

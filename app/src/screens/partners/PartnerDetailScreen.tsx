@@ -1,5 +1,8 @@
 import type {Partner} from '@stockslip/core/api/records';
 import {partnerKindOf} from '@stockslip/core/documents/types';
+import {ZERO} from '@stockslip/core/numbers/decimal';
+import {takesInactive} from '@stockslip/core/records/inactive';
+import {SIDE_OF, tradesAs} from '@stockslip/core/records/partners';
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,7 +22,6 @@ import {usePull} from '../../sync/useSync';
 import {DocumentRow} from '../documents/DocumentRow';
 import {CopyAge} from '../records/CopyAge';
 import {RecordScreen} from '../records/RecordScreen';
-import {tradesAs} from './balances';
 import {PartnerExpenses} from './PartnerExpenses';
 import {PartnerSummary} from './PartnerSummary';
 import {usePartnerActions} from './usePartnerActions';
@@ -38,7 +40,10 @@ function PartnerDetail({partner}: {partner: Partner}) {
 
   const types = STARTED_HERE.filter(type => {
     const kind = partnerKindOf({type});
-    return partner.active && canPost(type) && kind && tradesAs(partner, kind);
+    if (!kind || !canPost(type)) return false;
+    const settles =
+      takesInactive(type) && ZERO.lt(partner[SIDE_OF[kind]] ?? ZERO);
+    return settles || (partner.active && tradesAs(partner, kind));
   });
 
   return (

@@ -1,5 +1,8 @@
 import type {Partner} from '@stockslip/core/api/records';
-import {assignableKinds} from '@stockslip/core/records/partners';
+import {
+  assignableKinds,
+  type TradeKind,
+} from '@stockslip/core/records/partners';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,6 +13,7 @@ import {PagedList} from '../../components/PagedList';
 import {SearchField} from '../../components/SearchField';
 import {Sheet} from '../../components/Sheet';
 import {usePermissions} from '../../hooks/usePermissions';
+import type {PartnerFilter} from '../../sync/search';
 import {usePartnerSearch} from '../../sync/useSearch';
 import {InactiveBadge} from '../records/InactiveBadge';
 import {joinNotes} from '../records/joinNotes';
@@ -17,7 +21,6 @@ import {NoMatches} from '../records/NoMatches';
 import {NoneRow} from '../records/NoneRow';
 import type {PickerProps} from '../records/picker';
 import {SyncProgress} from '../records/SyncProgress';
-import type {TradeKind} from './balances';
 import {partnerIcons} from './partnerIcons';
 import {QuickPartnerSheet} from './QuickPartnerSheet';
 import {usePartnerText} from './usePartnerText';
@@ -26,7 +29,7 @@ interface Props extends PickerProps<Partner> {
   kind?: TradeKind;
   /** Offers to create one, to roles that may. On by default. */
   canCreate?: boolean;
-  includeInactive?: boolean;
+  active?: PartnerFilter['active'];
 }
 
 function OpenPicker({
@@ -34,7 +37,7 @@ function OpenPicker({
   kind,
   none,
   canCreate = true,
-  includeInactive,
+  active,
   onPick,
   onClose,
 }: Props) {
@@ -43,11 +46,7 @@ function OpenPicker({
   const {debts} = usePartnerText();
   const [q, setQ] = useState('');
   const [creating, setCreating] = useState(false);
-  const search = usePartnerSearch({
-    q,
-    kind,
-    active: includeInactive ? 'any' : true,
-  });
+  const search = usePartnerSearch({q, kind, active});
 
   const create: Action | undefined =
     canCreate && assignableKinds(roles).some(own => !kind || own === kind)

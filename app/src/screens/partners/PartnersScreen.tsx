@@ -1,4 +1,7 @@
-import {assignableKinds} from '@stockslip/core/records/partners';
+import {
+  assignableKinds,
+  type TradeKind,
+} from '@stockslip/core/records/partners';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
@@ -16,7 +19,6 @@ import {usePartnerSearch} from '../../sync/useSearch';
 import {CopyAge} from '../records/CopyAge';
 import {NoMatches} from '../records/NoMatches';
 import {SyncProgress} from '../records/SyncProgress';
-import type {TradeKind} from './balances';
 import {PartnerRow} from './PartnerRow';
 import {usePartnerActions} from './usePartnerActions';
 
@@ -29,7 +31,11 @@ export function PartnersScreen({navigation}: ScreenProps<'Partners'>) {
   const [q, setQ] = useState('');
   const [shown, setShown] = useState<Shown>('all');
   const kind = shown === 'all' || shown === 'inactive' ? undefined : shown;
-  const search = usePartnerSearch({q, kind, active: shown !== 'inactive'});
+  const search = usePartnerSearch({
+    q,
+    kind,
+    active: shown === 'inactive' ? false : 'orHolding',
+  });
   const noPartners = !useRecordCounts().data?.partners;
 
   const newKind =

@@ -1,7 +1,7 @@
 import type {Partner} from '@stockslip/core/api/records';
+import type {TradeKind} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../records/FormSheet';
-import type {TradeKind} from './balances';
 import {IdentityFields} from './PartnerFields';
 import {usePartnerForm} from './usePartnerForm';
 

@@ -1,16 +1,7 @@
 import type {Partner} from '@stockslip/core/api/records';
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
-
-export type TradeKind = 'customer' | 'supplier';
-
-export const SIDE_OF = {
-  customer: 'receivable',
-  supplier: 'payable',
-} as const satisfies Record<TradeKind, Side>;
-
-export const tradesAs = (partner: Pick<Partner, 'kind'>, kind: TradeKind) =>
-  partner.kind === kind || partner.kind === 'both';
+import {SIDE_OF, tradesAs} from '@stockslip/core/records/partners';
 
 export interface Balance {
   side: Side;

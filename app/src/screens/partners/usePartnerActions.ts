@@ -1,11 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Partner} from '@stockslip/core/api/records';
-import {canEditPartner} from '@stockslip/core/records/partners';
+import {
+  canDeactivatePartner,
+  canEditPartner,
+} from '@stockslip/core/records/partners';
+import {useTranslation} from 'react-i18next';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useRecordActions} from '../records/useRecordActions';
+import {balancesOf} from './balances';
 import {usePartnerSaver} from './usePartnerSaver';
+import {usePartnerText} from './usePartnerText';
 
 export function usePartnerActions() {
+  const {t} = useTranslation();
+  const {debts} = usePartnerText();
   const navigation = useNavigation();
   const {roles} = usePermissions();
   return useRecordActions<Partner>({
@@ -13,5 +21,12 @@ export function usePartnerActions() {
     nameOf: ({name}) => name,
     edit: ({id}) => navigation.navigate('PartnerForm', {id}),
     update: usePartnerSaver().update,
+    obstacle: partner =>
+      !canDeactivatePartner(roles, partner) &&
+      t('records.deactivate.partnerNotYours'),
+    consequences: partner => [
+      balancesOf(partner).some(({state}) => state !== 'settled') &&
+        t('records.deactivate.partner', {debts: debts(partner)}),
+    ],
   });
 }

@@ -1,15 +1,18 @@
+import {MOST_PER_PAGE} from '@stockslip/core/api/fields';
 import {newPartner, type Partner} from '@stockslip/core/api/records';
+import {areNamesakes} from '@stockslip/core/records/namesakes';
 import {
   assignableKinds,
+  tradesAs,
   type PartnerKind,
 } from '@stockslip/core/records/partners';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {moneyAsTyped, zeroIfBlank} from '../records/figures';
 import {useRecordForm} from '../records/useRecordForm';
-import {tradesAs} from './balances';
 import {usePartnerSaver} from './usePartnerSaver';
 
 const schema = newPartner.extend({
@@ -35,6 +38,7 @@ export function usePartnerForm(
   onSaved: (partner: Partner) => void,
 ) {
   const {roles} = usePermissions();
+  const {searchPartners} = useCatalogue();
   const {closedThrough} = useSession().company;
   const kinds = assignableKinds(roles, partner.id ? partner.kind : undefined);
   const defaultValues = {
@@ -69,6 +73,13 @@ export function usePartnerForm(
     schema: z.transform(asShown).pipe(schema),
     defaultValues,
     saver: usePartnerSaver(),
+    async namesakes(fields) {
+      const alike = await searchPartners(
+        {name: fields.name, active: 'any'},
+        {limit: MOST_PER_PAGE},
+      );
+      return alike.filter(other => areNamesakes(fields, other));
+    },
     onSaved,
   });
   return {...form, kinds, shows};

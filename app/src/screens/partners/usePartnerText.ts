@@ -1,8 +1,9 @@
 import type {Partner} from '@stockslip/core/api/records';
+import {SIDE_OF, type TradeKind} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../records/joinNotes';
-import {balancesOf, SIDE_OF, type TradeKind} from './balances';
+import {balancesOf} from './balances';
 
 export function usePartnerText() {
   const {t} = useTranslation();

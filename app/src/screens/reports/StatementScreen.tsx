@@ -1,4 +1,6 @@
+import type {Partner} from '@stockslip/core/api/records';
 import type {Side} from '@stockslip/core/documents/types';
+import {isZero} from '@stockslip/core/numbers/decimal';
 import {canReadReport, statementOf} from '@stockslip/core/reports/definitions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,13 +12,16 @@ import type {ScreenProps} from '../../navigation/types';
 import {usePartner} from '../../sync/useRecords';
 import {Report} from './Report';
 
-const SIDES = {
-  customer: ['receivable'],
-  supplier: ['payable'],
-  both: ['receivable', 'payable'],
-} as const;
+const SIDES = ['receivable', 'payable'] as const;
 
-/** A partner's statement. One who both buys and supplies has two. */
+/** The only side on which something is owed, or else that of the partner's kind. */
+function firstSide(partner: Partner): Side {
+  const [owed, ...more] = SIDES.filter(side => !isZero(partner[side] ?? '0'));
+  if (owed && more.length === 0) return owed;
+  return partner.kind === 'supplier' ? 'payable' : 'receivable';
+}
+
+/** A partner's two statements. Whatever their kind, either may have entries, such as an expense owed to a customer. */
 export function StatementScreen({route}: ScreenProps<'Statement'>) {
   const {t} = useTranslation();
   const {roles} = usePermissions();
@@ -31,10 +36,9 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
     );
   }
 
-  const sides = SIDES[partner.data?.kind ?? 'both'].filter(side =>
-    canReadReport(roles, statementOf(side)),
-  );
-  const side = chosen ?? sides[0] ?? 'receivable';
+  const sides = SIDES.filter(side => canReadReport(roles, statementOf(side)));
+  const wanted = chosen ?? (partner.data && firstSide(partner.data));
+  const side = sides.find(each => each === wanted) ?? 'receivable';
   return (
     <Report name={statementOf(side)} filters={route.params}>
       {sides.length > 1 && (

@@ -3,6 +3,7 @@ import {stockBreach} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import type {StockedProduct} from '../../sync/stockLevels';
+import {InactiveBadge} from '../records/InactiveBadge';
 import {useHeldQty} from './useHeldQty';
 
 /** Like the warnings, it speaks of the total in all warehouses. */
@@ -10,9 +11,9 @@ export function StockBadge({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const heldQty = useHeldQty();
   const total = heldQty(product);
+  if (!product.active) return <InactiveBadge record={product} />;
   if (!total) return null;
-  if (product.active && dec(total).lte(ZERO))
-    return <Badge label={t('stock.out')} tone="bad" />;
+  if (dec(total).lte(ZERO)) return <Badge label={t('stock.out')} tone="bad" />;
 
   switch (stockBreach(product, total)?.kind) {
     case 'low_stock':

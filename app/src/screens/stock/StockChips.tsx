@@ -1,21 +1,20 @@
+import type {Warehouse} from '@stockslip/core/api/records';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/ChipChoice';
-import {useWarehouses} from '../../sync/useLists';
 
 export const ALL = 'all';
 export const LOW = 'low';
 
 interface Props {
+  warehouses: Warehouse[];
   /** ALL, LOW or a warehouse's id. */
   value: string;
   onChange: (value: string) => void;
 }
 
-export function StockChips(props: Props) {
+export function StockChips({warehouses, ...props}: Props) {
   const {t} = useTranslation();
-  const warehouses = useWarehouses()
-    .filter(({active}) => active)
-    .map(({id, name}) => ({value: id, label: name}));
+  const places = warehouses.map(({id, name}) => ({value: id, label: name}));
 
   return (
     <ChipChoice
@@ -23,7 +22,7 @@ export function StockChips(props: Props) {
       label={t('lists.show')}
       options={[
         {value: ALL, label: t('common.all')},
-        ...(warehouses.length > 1 ? warehouses : []),
+        ...(places.length > 1 ? places : []),
         {value: LOW, label: t('stock.low')},
       ]}
     />

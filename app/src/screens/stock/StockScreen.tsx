@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
-import {useWarehouses} from '../../sync/useLists';
+import {useWarehousesInUse} from '../../sync/useLists';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
 import {NoProducts} from '../products/NoProducts';
@@ -22,11 +22,10 @@ export function StockScreen() {
   /** Null once the user has closed a card. Until they touch one, a lone result is open. */
   const [chosenId, setChosenId] = useState<string | null>();
 
-  const heldIn = useWarehouses().find(
-    ({id, active}) => active && id === chip,
-  )?.id;
+  const warehouses = useWarehousesInUse();
+  const heldIn = warehouses.find(({id}) => id === chip)?.id;
   const low = chip === LOW;
-  const search = useProductSearch({q, heldIn, low});
+  const search = useProductSearch({q, heldIn, low, active: low || 'orHolding'});
   const noProducts = useRecordCounts().data?.products === 0;
 
   const loneId = search.items?.length === 1 ? search.items[0]?.id : null;
@@ -71,6 +70,7 @@ export function StockScreen() {
             />
             {!noProducts && (
               <StockChips
+                warehouses={warehouses}
                 value={heldIn ?? (low ? LOW : ALL)}
                 onChange={setChip}
               />

@@ -1,4 +1,5 @@
 import type {Product} from '@stockslip/core/api/records';
+import {documentTypes} from '@stockslip/core/documents/types';
 import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
 import {basePack} from '@stockslip/core/records/packs';
 import {memo, useState} from 'react';
@@ -15,6 +16,7 @@ import {useProductSearch} from '../../../sync/useSearch';
 import {useFirstPull} from '../../../sync/useSync';
 import {classes} from '../../../theme/classes';
 import {ProductThumb} from '../../products/ProductThumb';
+import {InactiveBadge} from '../../records/InactiveBadge';
 import {joinNotes} from '../../records/joinNotes';
 import {useEditor, useEditorTools} from '../editorContext';
 import {useSought} from './useSought';
@@ -33,10 +35,14 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const {warehouse} = useEditor().draft;
+  const {type, warehouse} = useEditor().draft;
   const {height} = useWindowDimensions();
   const sought = useSought(query);
-  const search = useProductSearch({q: sought, active: true});
+  const search = useProductSearch({
+    q: sought,
+    // A customer may bring back what has since sold out and been deactivated.
+    active: documentTypes[type].stock === 'take_back' ? 'any' : 'orHolding',
+  });
 
   const [wasShown, setWasShown] = useState(false);
   const shown =
@@ -114,6 +120,7 @@ const Result = memo(function Result({
         product.code,
       )}
       leading={<ProductThumb product={{photoUrl: product.photoUrl}} />}
+      badge={!product.active && <InactiveBadge record={product} />}
       value={isPriced(type) ? format.price(price) : undefined}
       valueNote={product.unit}
       onPress={() => onPick(product)}

@@ -7,6 +7,7 @@ import {
   lineOf,
 } from '@stockslip/core/drafts/lines';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
+import {takesInactive} from '@stockslip/core/records/inactive';
 import {basePack} from '@stockslip/core/records/packs';
 import type {Weighed} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
@@ -23,6 +24,7 @@ import {useStockText} from '../../stock/useStockText';
 import {useEditorTools} from '../editorContext';
 import {newLineId} from '../newLineId';
 import {afterAdding, type LastAdded} from './lineOrder';
+import {useRefuseInactive} from './useRefuseInactive';
 
 interface NewProduct {
   barcode?: string;
@@ -38,6 +40,7 @@ export function useAddProduct() {
   const toast = useToast();
   const catalogue = useCatalogue();
   const {readLabel, barcodeToKeep} = useScaleLabels();
+  const refuseInactive = useRefuseInactive();
   const firstPull = useFirstPull();
   const {can} = usePermissions();
   const {draftId, type, pricing, edit} = useEditorTools();
@@ -55,6 +58,8 @@ export function useAddProduct() {
     pack?: Pack | null,
     weighed?: Weighed,
   ): Promise<ScanReply> {
+    if (!product.active && !takesInactive(type))
+      return refuseInactive(product, active => put(active, pack, weighed));
     const addition = {
       lineId: newLineId(),
       product,
@@ -87,9 +92,9 @@ export function useAddProduct() {
 
   async function add(product: Product) {
     const label = creating?.scanned;
-    const {outcome, message} =
+    const {outcome, ...notice} =
       (label && (await readLabel(label, put))) || (await put(product));
-    if (outcome === 'refused') toast({message, tone: 'bad'});
+    if (outcome === 'refused') toast({...notice, tone: 'bad'});
   }
 
   async function scan(code: string): Promise<ScanReply> {

@@ -3,6 +3,7 @@ import type {Named} from '@stockslip/core/drafts/draft';
 import {creditLeft} from '@stockslip/core/drafts/figures';
 import {setPartner} from '@stockslip/core/drafts/header';
 import {ZERO} from '@stockslip/core/numbers/decimal';
+import {takesInactive} from '@stockslip/core/records/inactive';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -78,6 +79,7 @@ export function PartnerCard() {
         <PartnerPicker
           visible
           kind={kind}
+          active={kind && takesInactive(draft.type) ? 'orHolding' : true}
           title={t(`${words}.choose`)}
           none={
             required

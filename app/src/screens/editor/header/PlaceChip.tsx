@@ -2,7 +2,8 @@ import type {Named} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
-import {holdsGoods, PlaceSheet} from './PlaceSheet';
+import {PlaceSheet} from './PlaceSheet';
+import {holdsGoods} from './usePlaces';
 
 interface Props {
   place: 'warehouse' | 'account';

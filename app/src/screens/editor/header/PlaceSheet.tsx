@@ -1,17 +1,13 @@
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {namedOf, type Named} from '@stockslip/core/drafts/draft';
 import {isCount} from '@stockslip/core/drafts/lines';
+import {useTranslation} from 'react-i18next';
 import {ChoiceSheet} from '../../../components/ChoiceSheet';
 import {useFormat} from '../../../hooks/useFormat';
 import {useCatalogue} from '../../../sync/useCatalogue';
-import {useLists} from '../../../sync/useLists';
+import {joinNotes} from '../../records/joinNotes';
 import {useEditor} from '../editorContext';
-
-/** Where goods or money come from or go to. */
-export type Place = 'warehouse' | 'toWarehouse' | 'account' | 'toAccount';
-
-export const holdsGoods = (place: Place) =>
-  place === 'warehouse' || place === 'toWarehouse';
+import {usePlaces, type Place} from './usePlaces';
 
 interface Props {
   place: Place;
@@ -20,12 +16,11 @@ interface Props {
 }
 
 export function PlaceSheet({place, title, onClose}: Props) {
+  const {t} = useTranslation();
   const format = useFormat();
   const catalogue = useCatalogue();
-  const {warehouses, accounts} = useLists();
   const {draft, edit} = useEditor();
-  const records: readonly (Named & {active: boolean; balance?: string})[] =
-    holdsGoods(place) ? warehouses : accounts;
+  const records = usePlaces(place);
 
   async function moveCount(warehouse: Named) {
     const books = await catalogue.bookQuantities(
@@ -46,13 +41,14 @@ export function PlaceSheet({place, title, onClose}: Props) {
     <ChoiceSheet
       visible
       title={title}
-      options={records
-        .filter(record => record.active)
-        .map(({id, name, balance}) => ({
-          value: id,
-          label: name,
-          note: balance && format.money(balance),
-        }))}
+      options={records.map(({id, name, active, balance}) => ({
+        value: id,
+        label: name,
+        note: joinNotes(
+          !active && t('common.inactive'),
+          balance && format.money(balance),
+        ),
+      }))}
       value={draft[place]?.id}
       onChange={choose}
       onClose={onClose}

@@ -9,14 +9,20 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {useAppNavigation} from '../../../navigation/types';
-import {useAccounts, useLists} from '../../../sync/useLists';
+import {useAccounts} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
-import {holdsGoods, PlaceSheet, type Place} from './PlaceSheet';
+import {PlaceSheet} from './PlaceSheet';
+import {holdsGoods, usePlaces, type Place} from './usePlaces';
+
+interface Ends {
+  from: Place;
+  to: Place;
+}
 
 /** The two ends of a transfer of goods or of money. */
-export function RouteCard({from, to}: {from: Place; to: Place}) {
+export function RouteCard({from, to}: Ends) {
   'use memo';
   const {t} = useTranslation();
   const {fields} = useEditor().objections;
@@ -35,7 +41,7 @@ export function RouteCard({from, to}: {from: Place; to: Place}) {
         <Icon name="arrow-forward" size={18} tone="accent" />
         <RouteEnd place={to} label={t('editor.fields.to')} />
       </Card>
-      <OnlyOnePlace goods={holdsGoods(to)} />
+      <OnlyOnePlace from={from} to={to} />
       <Problem label={t('editor.fields.from')} message={fromProblem} />
       {fields[`${to}Id`] === 'must_differ' ? (
         <Problem
@@ -53,13 +59,14 @@ export function RouteCard({from, to}: {from: Place; to: Place}) {
 }
 
 /** A new company has one warehouse and one account. */
-function OnlyOnePlace({goods}: {goods: boolean}) {
+function OnlyOnePlace({from, to}: Ends) {
   const {t} = useTranslation();
   const {can} = usePermissions();
   const {navigate} = useAppNavigation();
-  const places = useLists()[goods ? 'warehouses' : 'accounts'];
-  if (places.filter(place => place.active).length !== 1) return null;
+  const choices = [usePlaces(from), usePlaces(to)];
+  if (choices.some(places => places.length !== 1)) return null;
 
+  const goods = holdsGoods(to);
   const add = {
     label: t('common.add'),
     onPress: () => navigate(goods ? 'Warehouses' : 'Accounts'),

@@ -58,7 +58,6 @@ export function FilterChip({
     ...sheet,
     none: all,
     canCreate: false,
-    includeInactive: true,
     onPick: (record: {id: string}) => onChange(record.id),
   };
 
@@ -66,7 +65,12 @@ export function FilterChip({
     if (filter === 'productId') return <ProductPicker {...picker} />;
     if (filter === 'partnerId')
       return (
-        <PartnerPicker {...picker} title={title} kind={side && KINDS[side]} />
+        <PartnerPicker
+          {...picker}
+          active="any"
+          title={title}
+          kind={side && KINDS[side]}
+        />
       );
     const options = choices.map(choice => ({
       value: choice.id,

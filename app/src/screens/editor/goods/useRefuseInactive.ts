@@ -1,0 +1,33 @@
+import type {Product} from '@stockslip/core/api/records';
+import {useTranslation} from 'react-i18next';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {usePermissions} from '../../../hooks/usePermissions';
+import {useUpdateProductMutation} from '../../../services/productsApi';
+import {useKeep} from '../../../sync/useSync';
+import type {ScanReply} from '../../scanning/scanReply';
+
+/** Says that a product is deactivated. Whoever may edit it can reactivate it and carry on. */
+export function useRefuseInactive() {
+  const {t} = useTranslation();
+  const {can} = usePermissions();
+  const attempt = useAttempt();
+  const keep = useKeep();
+  const [update] = useUpdateProductMutation();
+
+  const reactivate = (id: string) =>
+    keep('products', update({params: {id}, body: {active: true}}).unwrap());
+
+  return (
+    {id, name}: Product,
+    carryOn: (product: Product) => unknown,
+  ): ScanReply => ({
+    outcome: 'refused',
+    message: t('records.isDeactivated', {name}),
+    action: can('editProducts')
+      ? {
+          label: t('lists.reactivate'),
+          onPress: () => attempt(() => reactivate(id).then(carryOn)),
+        }
+      : undefined,
+  });
+}

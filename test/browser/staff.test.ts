@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
-import {newCompany} from '../support/company';
+import {addStaff, newCompany} from '../support/company';
 
-test('inviting again after a lost reply adds one person, with what was typed last', async () => {
+test('inviting again after a lost reply adds one person, with what was typed last, and an invite that ends says so', async () => {
   const {owner} = await newCompany(server);
   const phone = await openPhone(owner);
   await phone.goTo('Settings');
@@ -23,4 +23,11 @@ test('inviting again after a lost reply adds one person, with what was typed las
   await phone.control('img', 'The invite as a QR code').waitFor();
   const {items} = await owner.listStaff({query: {q: 'Noor'}});
   expect(items).toMatchObject([{name: 'Noor Aziz', roles: ['sales']}]);
+
+  await phone.tap('Close');
+  await phone.see(/^Invited$/);
+  const other = await addStaff(owner, 'Otto', ['owner']);
+  await owner.signOutStaff({params: {id: other.staffId}});
+  await phone.see('Invite ended');
+  await phone.seeNo(/^Invited$/);
 });

@@ -3,7 +3,7 @@ import {OverlayHost} from '../components/OverlayHost';
 import {DraftKeeper} from '../features/drafts/DraftKeeper';
 import {selectSession} from '../features/session/selectors';
 import {SessionContext} from '../hooks/useSession';
-import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
+import {NoCompanyScreen} from '../screens/auth/NoCompanyScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
 import {reload, request, settle, TAGS} from '../services/api';
@@ -37,7 +37,7 @@ function SignedIn() {
     return (
       <OverlayHost>
         {me ? (
-          <CreateCompanyScreen companies={me.companies} />
+          <NoCompanyScreen me={me} />
         ) : (
           <WaitingScreen error={error} onRetry={refetch} />
         )}

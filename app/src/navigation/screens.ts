@@ -1,4 +1,5 @@
 import {activityScreens} from '../screens/activity/routes';
+import {authScreens} from '../screens/auth/routes';
 import {documentsScreens} from '../screens/documents/routes';
 import {draftsScreens} from '../screens/drafts/routes';
 import {editorScreens} from '../screens/editor/routes';
@@ -19,6 +20,7 @@ import {warningsScreens} from '../screens/warnings/routes';
 
 export const screens = {
   ...activityScreens,
+  ...authScreens,
   ...documentsScreens,
   ...draftsScreens,
   ...editorScreens,

@@ -6,6 +6,7 @@ import {
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {ActivityParams} from '../screens/activity/routes';
+import type {AuthParams} from '../screens/auth/routes';
 import type {DocumentsParams} from '../screens/documents/routes';
 import type {DraftsParams} from '../screens/drafts/routes';
 import type {EditorParams} from '../screens/editor/routes';
@@ -25,6 +26,7 @@ import type {StockParams} from '../screens/stock/routes';
 import type {WarningsParams} from '../screens/warnings/routes';
 
 export type AreaParams = ActivityParams &
+  AuthParams &
   DocumentsParams &
   DraftsParams &
   EditorParams &

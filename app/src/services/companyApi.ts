@@ -4,6 +4,7 @@ import {api, mutation, pages, settle, TAGS} from './api';
 
 export const {
   useMeQuery,
+  useAddAddressMutation,
   useUpdateCompanyMutation,
   useListClosingsInfiniteQuery,
   useCloseBooksMutation,
@@ -13,6 +14,7 @@ export const {
       queryFn: (_, {extra}) => settle((extra as ThunkExtra).client.identify()),
       providesTags: ['Me'],
     }),
+    addAddress: mutation(build, 'addAddress', ['Me', 'Staff']),
     updateCompany: mutation(build, 'updateCompany', TAGS),
     listClosings: pages(build, 'listClosings', ['Closings']),
     closeBooks: mutation(build, 'closeBooks', ['Closings', 'Me']),

@@ -11,7 +11,7 @@ export const {
     listStaff: pages(build, 'listStaff', ['Staff']),
     createStaff: mutation(build, 'createStaff', ['Staff']),
     updateStaff: mutation(build, 'updateStaff', ['Staff', 'Me']),
-    inviteStaff: mutation(build, 'inviteStaff'),
-    signOutStaff: mutation(build, 'signOutStaff'),
+    inviteStaff: mutation(build, 'inviteStaff', ['Staff']),
+    signOutStaff: mutation(build, 'signOutStaff', ['Staff']),
   }),
 });

@@ -64,7 +64,7 @@ export async function exchange<Name extends RouteName>(
       throw error instanceof Error ? NO_REPLY : error;
     });
 
-  if (!succeeded(route, response)) throw failureOf(response);
+  if (!succeeded(route, response)) throw failureOf(route, response);
   return route.reply
     ? response.data
     : ((route.download ? new Uint8Array(response.data) : null) as Reply<Name>);
@@ -80,10 +80,12 @@ function succeeded(route: Route, {status, headers, data}: AxiosResponse) {
     : status === (route.status ?? 200);
 }
 
-function failureOf(response: AxiosResponse): Failure {
+function failureOf(route: Route, response: AxiosResponse): Failure {
   const {status} = response;
   if (status === 413) return {code: 'too_large', message: 'Too large', status};
-  const error = status < 500 && refusalIn(response);
+  // Someone who is signing in must learn that the server's address was right.
+  const signingIn = route === routes.sendCode || route === routes.signIn;
+  const error = (status < 500 || signingIn) && refusalIn(response);
   return error ? {...error, status} : {code: 'offline', status};
 }
 

@@ -11,6 +11,8 @@ const schema = z.object({
   language: z.enum([...LANGUAGES, 'system']),
   /** The last server that answered, which Sign-in offers again. */
   serverAddress: z.string().nullable(),
+  /** Sent with each try at signing in until one succeeds, so that a lost reply uses up no invite. */
+  attemptId: z.string().nullable(),
   /** The companies whose Home no longer shows the first steps. */
   pastFirstSteps: z.array(z.string()),
 });
@@ -20,6 +22,7 @@ const initialState: Preferences = {
   theme: 'dark',
   language: 'system',
   serverAddress: null,
+  attemptId: null,
   pastFirstSteps: [],
 };
 
@@ -36,14 +39,22 @@ const slice = createSlice({
     serverChosen(state, {payload}: PayloadAction<string>) {
       state.serverAddress = payload;
     },
+    attemptKept(state, {payload}: PayloadAction<string | null>) {
+      state.attemptId = payload;
+    },
     firstStepsPassed(state, {payload: companyId}: PayloadAction<string>) {
       state.pastFirstSteps.push(companyId);
     },
   },
 });
 
-export const {themeChosen, languageChosen, serverChosen, firstStepsPassed} =
-  slice.actions;
+export const {
+  themeChosen,
+  languageChosen,
+  serverChosen,
+  attemptKept,
+  firstStepsPassed,
+} = slice.actions;
 
 export const preferencesReducer = (storage: KeyValueStorage) =>
   persisted({key: 'preferences', version: 1, schema, storage}, slice.reducer);

@@ -1,8 +1,9 @@
 import type {Tokens} from '@stockslip/core/api/auth';
+import {v4 as uuid} from 'uuid';
 import {api, request} from '../../services/api';
 import {call, exchange, type Request} from '../../services/transport';
 import type {AppThunk} from '../../store/types';
-import {serverChosen} from '../preferences/preferencesSlice';
+import {attemptKept, serverChosen} from '../preferences/preferencesSlice';
 import {selectServerAddress} from './selectors';
 
 type Task = AppThunk<Promise<void>>;
@@ -28,10 +29,17 @@ export const sendCode =
 
 export const signIn =
   (address: string, body: Request<'signIn'>['body']): Task =>
-  async (dispatch, _getState, {http}) => {
-    const tokens = await exchange(http, {address}, call('signIn', {body}));
+  async (dispatch, getState, {http}) => {
+    const attemptId = getState().preferences.attemptId ?? uuid();
+    dispatch(attemptKept(attemptId));
+    const tokens = await exchange(
+      http,
+      {address},
+      call('signIn', {body: {...body, attemptId}}),
+    );
     dispatch(serverChosen(address));
     await dispatch(enter(tokens, address));
+    dispatch(attemptKept(null));
   };
 
 export const createCompany =

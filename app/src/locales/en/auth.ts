@@ -44,8 +44,34 @@ export const auth = {
     currencyHint:
       'Three letters, such as USD or EUR. It can’t be changed later.',
     create: 'Create company',
-    orOpen: 'Or open one of yours',
+    another: 'Create another company',
+    anotherNote: 'With books and staff of its own',
     haveInvite: 'Invited? Go back to sign in',
+  },
+  noCompany: {
+    choose: {
+      title: 'Choose a company',
+      message: 'You have been given access since you signed in.',
+    },
+    removed: {
+      title: 'You no longer have access',
+      message:
+        'An owner of {{names}} has deactivated you. If that is a mistake, ask them to reactivate you, then sign in again. Any drafts stay on this phone.',
+    },
+    closed: {
+      title: 'You need an invite',
+      message:
+        'No company on this server has you on its staff, and only an owner can create another. Ask the owner for an invite, or sign in with the e-mail or phone number that you used before.',
+    },
+    back: 'Back to sign in',
+  },
+  addAddress: {
+    title: 'Add an e-mail or phone',
+    note: 'To sign in again without an invite',
+    message:
+      'With one you can sign in again, on any phone, without a new invite.',
+    action: 'Add it',
+    done: 'You can now sign in as {{address}}.',
   },
   join: {
     title: 'Join another company',
@@ -58,6 +84,9 @@ export const auth = {
     title: 'Sign out?',
     message:
       'Your drafts stay on this phone, ready for when you sign in again.',
+    lastOwnerTitle: 'Add an e-mail or phone first',
+    lastOwner:
+      'No owner of this company has one. If you signed out, nobody might be able to let you in again.',
     needsInvite:
       'You will need a new invite from the owner to sign in again. Your drafts stay on this phone.',
   },

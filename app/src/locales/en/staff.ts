@@ -5,6 +5,14 @@ export const staff = {
     'It is only you so far. Invite your staff, and each will see their own work on their own phone.',
   you: 'You',
   invited: 'Invited',
+  inviteEnded: 'Invite ended',
+  signsInAs: 'Signs in as {{address}}',
+  noAddress:
+    'Signs in by invite only. They can add an e-mail or phone in Settings.',
+  wayBack: {
+    address: 'They can sign in again as {{address}}.',
+    invite: 'They will need a new invite to sign in again.',
+  },
   name: 'Name',
   roles: 'Roles',
   needsRole: 'Choose at least one role.',
@@ -27,8 +35,7 @@ export const staff = {
   signOut: {
     action: 'Sign out phones',
     question: 'Sign {{name}} out everywhere?',
-    effect:
-      'Use this for a lost phone. They can sign in again by e-mail, by phone or with a new invite.',
+    effect: 'Use this for a lost phone. {{wayBack}}',
     done: '{{name}} is signed out.',
   },
   deactivate: {
@@ -40,7 +47,7 @@ export const staff = {
   reactivate: {
     action: 'Reactivate',
     question: 'Reactivate {{name}}?',
-    effect: 'They can sign in again by e-mail, by phone or with a new invite.',
+    effect: '{{wayBack}}',
     done: '{{name}} is active again.',
   },
 };

@@ -47,8 +47,34 @@ export const auth: Translation<typeof source> = {
     ownerName: 'Tu nombre',
     currencyHint: 'Tres letras, como EUR o MXN. No se puede cambiar después.',
     create: 'Crear empresa',
-    orOpen: 'O abre una de las tuyas',
+    another: 'Crear otra empresa',
+    anotherNote: 'Con sus propios libros y personal',
     haveInvite: '¿Tienes invitación? Vuelve al inicio',
+  },
+  noCompany: {
+    choose: {
+      title: 'Elige una empresa',
+      message: 'Te dieron acceso después de que iniciaras sesión.',
+    },
+    removed: {
+      title: 'Ya no tienes acceso',
+      message:
+        'Un propietario de {{names}} te desactivó. Si es un error, pídele que te reactive y vuelve a entrar. Tus borradores siguen en este teléfono.',
+    },
+    closed: {
+      title: 'Necesitas una invitación',
+      message:
+        'No figuras en el personal de ninguna empresa de este servidor, y solo un propietario puede crear otra. Pide una invitación al propietario, o entra con el correo o el teléfono que usabas.',
+    },
+    back: 'Volver al inicio',
+  },
+  addAddress: {
+    title: 'Añadir correo o teléfono',
+    note: 'Para volver a entrar sin invitación',
+    message:
+      'Así podrás volver a entrar, en cualquier teléfono, sin otra invitación.',
+    action: 'Añadir',
+    done: 'Ya puedes entrar con {{address}}.',
   },
   join: {
     title: 'Unirse a otra empresa',
@@ -60,6 +86,9 @@ export const auth: Translation<typeof source> = {
     title: '¿Cerrar sesión?',
     message:
       'Tus borradores se quedan en este teléfono para cuando vuelvas a entrar.',
+    lastOwnerTitle: 'Añade antes un correo o teléfono',
+    lastOwner:
+      'Ningún propietario de esta empresa tiene uno. Si cierras sesión, puede que nadie pueda volver a darte acceso.',
     needsInvite:
       'Necesitarás otra invitación del propietario para volver a entrar. Tus borradores se quedan en este teléfono.',
   },

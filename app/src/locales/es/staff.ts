@@ -8,6 +8,14 @@ export const staff: Translation<typeof source> = {
     'Por ahora solo estás tú. Invita a tu personal y cada uno verá su trabajo en su teléfono.',
   you: 'Tú',
   invited: 'Invitado',
+  inviteEnded: 'Invitación caducada',
+  signsInAs: 'Entra con {{address}}',
+  noAddress:
+    'Solo entra con invitación. Puede añadir su correo o teléfono en Ajustes.',
+  wayBack: {
+    address: 'Podrá volver a entrar con {{address}}.',
+    invite: 'Necesitará otra invitación para volver a entrar.',
+  },
   name: 'Nombre',
   roles: 'Roles',
   needsRole: 'Elige al menos un rol.',
@@ -31,8 +39,7 @@ export const staff: Translation<typeof source> = {
   signOut: {
     action: 'Cerrar sus sesiones',
     question: '¿Cerrar todas las sesiones de {{name}}?',
-    effect:
-      'Úsalo si se pierde un teléfono. Podrá volver a entrar con su correo, su número o una nueva invitación.',
+    effect: 'Úsalo si se pierde un teléfono. {{wayBack}}',
     done: 'Se cerraron las sesiones de {{name}}.',
   },
   deactivate: {
@@ -44,8 +51,7 @@ export const staff: Translation<typeof source> = {
   reactivate: {
     action: 'Reactivar',
     question: '¿Reactivar a {{name}}?',
-    effect:
-      'Podrá volver a entrar con su correo, su número o una nueva invitación.',
+    effect: '{{wayBack}}',
     done: 'Se reactivó a {{name}}.',
   },
 };

@@ -43,8 +43,33 @@ export const auth: Translation<typeof source> = {
     ownerName: '你的姓名',
     currencyHint: '三位字母，如 CNY、USD，创建后不能更改。',
     create: '创建公司',
-    orOpen: '或进入已有的公司',
+    another: '再创建一家公司',
+    anotherNote: '账目和员工各自独立',
     haveInvite: '已有邀请码？返回登录',
+  },
+  noCompany: {
+    choose: {
+      title: '选择公司',
+      message: '你登录后获得了新的访问权限。',
+    },
+    removed: {
+      title: '你已无权访问',
+      message:
+        '{{names}}的老板已将你停用。如有误，请对方重新启用后再登录。草稿仍保存在本机。',
+    },
+    closed: {
+      title: '你需要邀请码',
+      message:
+        '你不是此服务器上任何公司的员工，且只有老板可以再创建公司。请向老板索取邀请码，或用以前的邮箱或手机号登录。',
+    },
+    back: '返回登录',
+  },
+  addAddress: {
+    title: '添加邮箱或手机号',
+    note: '再次登录无需邀请码',
+    message: '添加后，你可以在任何手机上再次登录，无需新的邀请码。',
+    action: '添加',
+    done: '现在可以用 {{address}} 登录了。',
   },
   join: {
     title: '加入其他公司',
@@ -55,6 +80,8 @@ export const auth: Translation<typeof source> = {
     action: '退出登录',
     title: '退出登录？',
     message: '草稿会保留在本机，再次登录后可继续使用。',
+    lastOwnerTitle: '请先添加邮箱或手机号',
+    lastOwner: '本公司的老板都还没有添加。退出后，可能没有人能再邀请你。',
     needsInvite: '再次登录需要老板发新的邀请码。草稿会保留在本机。',
   },
 };

@@ -7,6 +7,13 @@ export const staff: Translation<typeof source> = {
   alone: '目前只有你一个人。邀请员工后，每人都能在自己的手机上处理各自的工作。',
   you: '你',
   invited: '已邀请',
+  inviteEnded: '邀请已失效',
+  signsInAs: '登录账号：{{address}}',
+  noAddress: '只能用邀请码登录。对方可在设置中添加邮箱或手机号。',
+  wayBack: {
+    address: '对方可用 {{address}} 再次登录。',
+    invite: '对方再次登录需要新的邀请码。',
+  },
   name: '姓名',
   roles: '角色',
   needsRole: '请至少选择一个角色。',
@@ -29,7 +36,7 @@ export const staff: Translation<typeof source> = {
   signOut: {
     action: '强制退出',
     question: '让{{name}}在所有手机上退出登录？',
-    effect: '适用于手机丢失。对方可用邮箱、手机号或新的邀请码再次登录。',
+    effect: '适用于手机丢失。{{wayBack}}',
     done: '{{name}}已退出登录。',
   },
   deactivate: {
@@ -41,7 +48,7 @@ export const staff: Translation<typeof source> = {
   reactivate: {
     action: '重新启用',
     question: '重新启用{{name}}？',
-    effect: '对方可用邮箱、手机号或新的邀请码再次登录。',
+    effect: '{{wayBack}}',
     done: '已重新启用{{name}}。',
   },
 };

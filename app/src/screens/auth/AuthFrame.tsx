@@ -1,6 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionBar} from '../../components/ActionBar';
 import {ToastOutlet} from '../../components/feedback/ToastOutlet';
@@ -24,6 +30,15 @@ export function AuthFrame({title, message, children, footer, onBack}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
+
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => back.remove();
+  }, [onBack]);
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-canvas">

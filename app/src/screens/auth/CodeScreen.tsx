@@ -1,32 +1,41 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, View} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {useToast} from '../../components/useToast';
-import {sendCode, signIn} from '../../features/session/sessionActions';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useLanguage} from '../../hooks/useLanguage';
-import {useAppDispatch} from '../../store/hooks';
 import {AuthFrame} from './AuthFrame';
-import type {AwaitedCode} from './useSignInForm';
+import {useCodeSender} from './useCodeSender';
 
 const CODE = /^\d{6}$/;
 
 const digitsOf = (typed: string) => typed.normalize('NFKC').replace(/\s/g, '');
 
+interface Props {
+  server: string;
+  /** Where the code was sent. */
+  address: string;
+  /** What the button says. */
+  action: string;
+  /** What to say if the server does not take the code. */
+  wrongCode?: string;
+  onCode: (code: string) => Promise<void>;
+  onBack: () => void;
+}
+
 export function CodeScreen({
   server,
   address,
-  inviteCode,
+  action,
+  wrongCode,
+  onCode,
   onBack,
-}: AwaitedCode & {onBack: () => void}) {
+}: Props) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const sender = useCodeSender();
   const attempt = useAttempt();
   const toast = useToast();
 
@@ -38,14 +47,10 @@ export function CodeScreen({
         .regex(CODE, t('auth.code.sixDigits')),
     }),
     defaultValues: {code: ''},
-    onSubmit: ({code}) => dispatch(signIn(server, {address, code, inviteCode})),
-    explain({code}) {
-      if (code === 'wrong_code')
-        return {
-          code: t(
-            inviteCode ? 'auth.code.eitherWrong' : 'errors.codes.wrong_code',
-          ),
-        };
+    onSubmit: ({code}) => onCode(code),
+    explain({code, fields}) {
+      if (code === 'wrong_code' || fields?.code)
+        return {code: wrongCode ?? t('errors.codes.wrong_code')};
     },
   });
 
@@ -55,18 +60,9 @@ export function CodeScreen({
     if (CODE.test(digitsOf(typed))) void onSixDigits();
   }, [typed]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => back.remove();
-  }, [onBack]);
-
   const sendAgain = () =>
     attempt(async () => {
-      await dispatch(sendCode(server, {address, language}));
+      await sender.send(server, address);
       reset();
       toast({message: t('auth.code.sentAgain')});
     });
@@ -75,22 +71,8 @@ export function CodeScreen({
     <AuthFrame
       title={t('auth.code.title')}
       message={t('auth.code.sentTo', {address})}
-      footer={
-        <View className="flex-row gap-2.5">
-          <Button
-            label={t('common.back')}
-            variant="secondary"
-            onPress={onBack}
-            className="min-w-24"
-          />
-          <Button
-            label={t('auth.signIn')}
-            busy={busy}
-            onPress={submit}
-            className="flex-1"
-          />
-        </View>
-      }
+      onBack={onBack}
+      footer={<Button label={action} busy={busy} onPress={submit} />}
     >
       <FormTextField
         control={control}

@@ -1,4 +1,4 @@
-import {newCompany, type Me} from '@stockslip/core/api/auth';
+import {newCompany} from '@stockslip/core/api/auth';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
@@ -6,24 +6,16 @@ import {v4 as uuid, v5 as uuidOf} from 'uuid';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {SettingsRow} from '../../components/SettingsRow';
-import {
-  createCompany,
-  signOut,
-  switchCompany,
-} from '../../features/session/sessionActions';
-import {useAttempt} from '../../hooks/useAttempt';
+import {createCompany, signOut} from '../../features/session/sessionActions';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppDispatch} from '../../store/hooks';
 import {TimeZoneField} from '../settings/TimeZoneField';
 import {AuthFrame} from './AuthFrame';
 
-export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
+export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const attempt = useAttempt();
   const [formId] = useState(() => uuid());
 
   const {control, submit, busy} = useAppForm({
@@ -50,6 +42,7 @@ export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
     <AuthFrame
       title={t('auth.company.title')}
       message={t('auth.company.message')}
+      onBack={onBack}
       footer={
         <Button label={t('auth.company.create')} busy={busy} onPress={submit} />
       }
@@ -77,21 +70,13 @@ export function CreateCompanyScreen({companies}: Pick<Me, 'companies'>) {
         maxLength={3}
       />
       <TimeZoneField control={control} name="timeZone" />
-      <SettingsGroup title={t('auth.company.orOpen')}>
-        {companies.map(({id, name}) => (
-          <SettingsRow
-            key={id}
-            icon="business-outline"
-            label={name}
-            onPress={() => attempt(() => dispatch(switchCompany(id)))}
-          />
-        ))}
-      </SettingsGroup>
-      <Button
-        label={t('auth.company.haveInvite')}
-        variant="ghost"
-        onPress={() => dispatch(signOut())}
-      />
+      {!onBack && (
+        <Button
+          label={t('auth.company.haveInvite')}
+          variant="ghost"
+          onPress={() => dispatch(signOut())}
+        />
+      )}
     </AuthFrame>
   );
 }

@@ -7,7 +7,8 @@ import {ChipChoice} from '../../components/ChipChoice';
 import {FormTextField} from '../../components/form/fields';
 import {Notice} from '../../components/Notice';
 import {readInviteLink} from '../../features/session/inviteLink';
-import {useAppSelector} from '../../store/hooks';
+import {signIn} from '../../features/session/sessionActions';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {ScanSheet} from '../scanning/ScanSheet';
 import {AuthFrame} from './AuthFrame';
 import {CodeScreen} from './CodeScreen';
@@ -21,6 +22,7 @@ interface Props {
 export function SignInScreen({onBack}: Props) {
   const joining = onBack !== undefined;
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const ended = useAppSelector(state => state.session.status === 'ended');
   const [awaited, setAwaited] = useState<AwaitedCode>();
   const [scanning, setScanning] = useState(false);
@@ -30,8 +32,19 @@ export function SignInScreen({onBack}: Props) {
   );
   const way = useWatch({control, name: 'way'});
 
-  if (awaited)
-    return <CodeScreen {...awaited} onBack={() => setAwaited(undefined)} />;
+  if (awaited) {
+    const {server, address, inviteCode} = awaited;
+    return (
+      <CodeScreen
+        server={server}
+        address={address}
+        action={t('auth.signIn')}
+        wrongCode={inviteCode && t('auth.code.eitherWrong')}
+        onCode={code => dispatch(signIn(server, {address, code, inviteCode}))}
+        onBack={() => setAwaited(undefined)}
+      />
+    );
+  }
 
   const takeInvite = (scanned: string) => {
     const invite = readInviteLink(scanned);

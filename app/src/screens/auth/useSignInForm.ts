@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useAppForm} from '../../components/form/useAppForm';
 import {useDevices} from '../../devices/useDevices';
-import {sendCode, signIn} from '../../features/session/sessionActions';
-import {useLanguage} from '../../hooks/useLanguage';
+import {signIn} from '../../features/session/sessionActions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {readServerAddress} from './serverAddress';
+import {useCodeSender} from './useCodeSender';
 
 export interface AwaitedCode {
   server: string;
@@ -21,7 +21,7 @@ export function useSignInForm(
 ) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const sender = useCodeSender();
   const {defaultServerAddress, allowsPlainHttp} = useDevices();
   const lastServer = useAppSelector(state => state.preferences.serverAddress);
 
@@ -63,7 +63,7 @@ export function useSignInForm(
 
     async onSubmit({way, server, address, inviteCode}) {
       if (!address) return dispatch(signIn(server, {inviteCode}));
-      await dispatch(sendCode(server, {address, language}));
+      await sender.send(server, address);
       onCodeSent({
         server,
         address,
@@ -71,12 +71,12 @@ export function useSignInForm(
       });
     },
 
-    explain({code, fields}) {
+    explain(failure) {
+      const {code} = failure;
       if (code === 'offline' || code === 'not_found')
         return {server: t('auth.server.unreachable')};
       if (code === 'wrong_code') return {inviteCode: t('auth.invite.wrong')};
-      if (fields?.address === 'not_allowed')
-        return {address: t('auth.address.noSender')};
+      return sender.explain(failure);
     },
   });
 }

@@ -4,14 +4,24 @@ import {selectSession} from '../../features/session/selectors';
 import {signOut} from '../../features/session/sessionActions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 
-export function useSignOut() {
+/** With `addAddress`, an owner whom nobody could invite again is led there instead. */
+export function useSignOut(addAddress?: () => void) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  // Only a sign-in with an address can list its companies.
-  const byInviteOnly = useAppSelector(
-    state => selectSession(state)?.companies.length === 0,
-  );
+  const session = useAppSelector(selectSession);
+  const byInviteOnly = session?.address === null;
+
+  if (addAddress && session?.mustAddAddress) {
+    return async () => {
+      const agreed = await confirm({
+        title: t('auth.signOut.lastOwnerTitle'),
+        message: t('auth.signOut.lastOwner'),
+        confirmLabel: t('auth.addAddress.action'),
+      });
+      if (agreed) addAddress();
+    };
+  }
 
   return async () => {
     const agreed = await confirm({

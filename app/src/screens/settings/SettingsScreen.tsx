@@ -21,13 +21,14 @@ import {LANGUAGE_NAMES, LanguageSheet} from './LanguageSheet';
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {staff, company, companies} = useSession();
+  const {staff, company, companies, address, mayCreateCompany} = useSession();
   const theme = useAppSelector(state => state.preferences.theme);
   const server = useAppSelector(selectServerAddress);
   const language = useLanguage();
   const rolesText = useRolesText();
   const attempt = useAttempt();
-  const signOut = useSignOut();
+  const addAddress = () => navigation.navigate('AddAddress');
+  const signOut = useSignOut(addAddress);
   const [choosing, setChoosing] = useState<'language' | 'theme' | 'company'>();
   const close = () => setChoosing(undefined);
 
@@ -55,6 +56,14 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.you')}>
+        {address === null && (
+          <SettingsRow
+            icon="mail-outline"
+            label={t('auth.addAddress.title')}
+            value={t('auth.addAddress.note')}
+            onPress={addAddress}
+          />
+        )}
         {companies.length > 1 && (
           <SettingsRow
             icon="swap-horizontal-outline"
@@ -71,6 +80,14 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('JoinCompany')}
           />
         )}
+        {mayCreateCompany && staff.roles.includes('owner') && (
+          <SettingsRow
+            icon="add-circle-outline"
+            label={t('auth.company.another')}
+            value={t('auth.company.anotherNote')}
+            onPress={() => navigation.navigate('NewCompany')}
+          />
+        )}
         <SettingsRow
           icon="log-out-outline"
           label={t('auth.signOut.action')}
@@ -80,6 +97,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         />
       </SettingsGroup>
       <Text variant="caption" selectable className="mt-2 text-center">
+        {address && `${address}\n`}
         {t('settings.server', {server})}
       </Text>
 

@@ -1,7 +1,6 @@
 import type {Screens} from '../../navigation/types';
 import {CloseBooksScreen} from './CloseBooksScreen';
 import {CompanyScreen} from './CompanyScreen';
-import {JoinCompanyScreen} from './JoinCompanyScreen';
 import {ScaleLabelsScreen} from './ScaleLabelsScreen';
 import {SettingsScreen} from './SettingsScreen';
 
@@ -10,7 +9,6 @@ export type SettingsParams = {
   Company: undefined;
   CloseBooks: undefined;
   ScaleLabels: undefined;
-  JoinCompany: undefined;
 };
 
 export const settingsScreens: Screens<SettingsParams> = {
@@ -18,5 +16,4 @@ export const settingsScreens: Screens<SettingsParams> = {
   Company: CompanyScreen,
   CloseBooks: CloseBooksScreen,
   ScaleLabels: ScaleLabelsScreen,
-  JoinCompany: JoinCompanyScreen,
 };

@@ -1,4 +1,4 @@
-import type {Staff} from '@stockslip/core/api/staff';
+import type {ListedStaff} from '@stockslip/core/api/staff';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
@@ -24,7 +24,7 @@ export function StaffScreen() {
   const list = usePages(
     useListStaffInfiniteQuery({query: {}}, {refetchOnMountOrArgChange: true}),
   );
-  const [editing, setEditing] = useState<{member?: Staff}>();
+  const [editing, setEditing] = useState<{member?: ListedStaff}>();
   const [invited, setInvited] = useState<Invited>();
   const actionsFor = useStaffActions(setInvited);
   const historyOf = useHistoryAction();
@@ -85,11 +85,13 @@ export function StaffScreen() {
   );
 }
 
-function Standing({member}: {member: Staff}) {
+function Standing({member}: {member: ListedStaff}) {
   const {t} = useTranslation();
   if (member.id === useSession().staff.id)
     return <Badge label={t('staff.you')} />;
   if (!member.active) return <Badge label={t('common.inactive')} tone="bad" />;
+  if (member.inviteEnded)
+    return <Badge label={t('staff.inviteEnded')} tone="bad" />;
   return member.joined ? null : (
     <Badge label={t('staff.invited')} tone="caution" />
   );

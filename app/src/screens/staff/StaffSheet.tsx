@@ -1,4 +1,8 @@
-import {newStaff, type Staff} from '@stockslip/core/api/staff';
+import {
+  newStaff,
+  type ListedStaff,
+  type Staff,
+} from '@stockslip/core/api/staff';
 import {can} from '@stockslip/core/roles/permissions';
 import {ROLES, type Role} from '@stockslip/core/roles/roles';
 import {useState} from 'react';
@@ -25,7 +29,7 @@ import type {Invited} from './InviteSheet';
 
 interface Props {
   /** Left out to invite someone new. */
-  member?: Staff;
+  member?: ListedStaff;
   onInvited: (invited: Invited) => void;
   onClose: () => void;
 }
@@ -91,6 +95,12 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
         control={control}
         name="name"
         label={t('staff.name')}
+        hint={
+          member &&
+          (member.address
+            ? t('staff.signsInAs', {address: member.address})
+            : t('staff.noAddress'))
+        }
         autoCapitalize="words"
       />
       <Section title={t('staff.roles')}>

@@ -1,4 +1,4 @@
-import type {Staff} from '@stockslip/core/api/staff';
+import type {ListedStaff} from '@stockslip/core/api/staff';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
 import {useConfirm} from '../../components/useConfirm';
@@ -23,9 +23,12 @@ export function useStaffActions(onInvited: (invited: Invited) => void) {
   const [signOut] = useSignOutStaffMutation();
   const [update] = useUpdateStaffMutation();
 
-  return ({id, name, active, joined}: Staff): Action[] => {
+  return ({id, name, active, joined, address}: ListedStaff): Action[] => {
     if (id === me.id) return [];
     const params = {id};
+    const wayBack = address
+      ? t('staff.wayBack.address', {address})
+      : t('staff.wayBack.invite');
 
     const afterAsking = (
       deed: 'signOut' | 'deactivate' | 'reactivate',
@@ -36,7 +39,7 @@ export function useStaffActions(onInvited: (invited: Invited) => void) {
         attempt(async () => {
           const agreed = await confirm({
             title: t(`staff.${deed}.question`, {name}),
-            message: t(`staff.${deed}.effect`),
+            message: t(`staff.${deed}.effect`, {wayBack}),
             confirmLabel: t(`staff.${deed}.action`),
             destructive: active,
           });

@@ -1,0 +1,77 @@
+import {authRoutes} from '@stockslip/core/api/auth';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {useToast} from '../../components/useToast';
+import {selectServerAddress} from '../../features/session/selectors';
+import {useAddAddressMutation} from '../../services/companyApi';
+import {useAppSelector} from '../../store/hooks';
+import {AuthFrame} from './AuthFrame';
+import {CodeScreen} from './CodeScreen';
+import {useCodeSender} from './useCodeSender';
+
+const schema = authRoutes.addAddress.body.pick({address: true});
+
+/** For someone who joined by an invite alone. */
+export function AddAddressScreen({onBack}: {onBack: () => void}) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const server = useAppSelector(selectServerAddress);
+  const sender = useCodeSender();
+  const [addAddress] = useAddAddressMutation();
+  const [sentTo, setSentTo] = useState<string>();
+
+  const {control, submit, busy} = useAppForm({
+    schema,
+    defaultValues: {address: ''},
+    async onSubmit({address}) {
+      await sender.send(server, address);
+      setSentTo(address);
+    },
+    explain: sender.explain,
+  });
+
+  if (sentTo) {
+    return (
+      <CodeScreen
+        server={server}
+        address={sentTo}
+        action={t('auth.addAddress.action')}
+        onCode={async code => {
+          await addAddress({body: {address: sentTo, code}}).unwrap();
+          onBack();
+          toast({
+            message: t('auth.addAddress.done', {address: sentTo}),
+            tone: 'good',
+          });
+        }}
+        onBack={() => setSentTo(undefined)}
+      />
+    );
+  }
+
+  return (
+    <AuthFrame
+      title={t('auth.addAddress.title')}
+      message={t('auth.addAddress.message')}
+      onBack={onBack}
+      footer={
+        <Button label={t('auth.code.send')} busy={busy} onPress={submit} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('auth.address.label')}
+        hint={t('auth.address.hint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+    </AuthFrame>
+  );
+}

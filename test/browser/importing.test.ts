@@ -36,10 +36,13 @@ test('a new owner gets from a spreadsheet to a first printed sale', async () => 
   await phone.tap(/^Left out 1/i);
   await phone.see(/Excel turned this into 6.9E\+12/);
   await phone.tap('Close');
-  await phone.tap(/^We charge/);
-  await phone.control('radio', 'Retail price').click();
-  await phone.seeNo('Ignored columns');
+  await phone.see('Which column has the selling price?');
+  await phone.see(/8.5\s+·\s+3\s+·\s+1/);
+  await phone.see('Answer the question above');
   expect(await phone.accessProblems()).toEqual([]);
+  await phone.control('radio', 'We charge').click();
+  await phone.seeNo('Ignored columns');
+  await phone.see('$210.00');
   expect((await owner.listProducts()).items).toEqual([]);
   await phone.tap('Import 2 products');
   await phone.see('2 products imported');
@@ -87,9 +90,7 @@ test('an unreadable file and a lost connection are explained, and what is import
   await phone.tap(/^Import partners/);
   await chooseFile(phone, 'lista.csv', Buffer.from(text, 'latin1'));
   await phone.see(/save it as “CSV UTF-8”/);
-  await phone.tap('OK');
-
-  await chooseFile(phone, 'lista.csv', Buffer.from(text));
+  await phone.control('radio', /Windows-1252/).click();
   await phone.tap('1.234,50');
   await phone.see('Import 1 partner');
   await phone.tap('Suppliers');
@@ -108,4 +109,56 @@ test('an unreadable file and a lost connection are explained, and what is import
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Molino Peña,Supplier,,,,,,0.00,1250.00,Yes',
   );
+});
+
+test('the owner picks a workbook’s sheet, is asked about doubtful rows, and sees every fault and rename', async () => {
+  const {owner} = await newCompany(server);
+  const addProduct = (code, name) =>
+    owner.createProduct({body: {code, name, unit: 'pc'}});
+  await addProduct('T-1', 'Tea');
+  await addProduct('J', 'Jam');
+  const phone = await openPhone(owner);
+  await phone.goTo('Settings');
+  await phone.tap(/^Import products/);
+  const header = ['Code', 'Name', 'Price', 'Qty', 'Aisle'];
+  await chooseFile(
+    phone,
+    'Lists.xlsx',
+    await workbook({
+      Tools: [header, ['H', 'Hammer', 9, 1]],
+      Food: [
+        header,
+        ['T', 'Tea', 3, 4, 7],
+        ['J', 'Plum jam', 2, 5, 7],
+        ['X', null, 'ask', 1, 8],
+        [null, 'Food total', null, 10],
+      ],
+    }),
+  );
+
+  await phone.see('Which sheet do you want to import?');
+  await phone.control('radio', 'Food').click();
+  await phone.see('Which column has the cost of one unit?');
+  await phone.control('radio', 'None of these').click();
+  await phone.see('Import 1 product');
+  await phone.see(/look like totals or headings/);
+  await phone.control('radio', /keep mine/).click();
+  await phone.see('Import 2 products');
+  await phone.see(/Stock with no cost: 9/);
+  await phone.tap(/^Left out 2/i);
+  await phone.see('Price: “ask” is not a number.');
+  await phone.see('Name is missing.');
+  await phone.tap('Close');
+  await phone.tap('See which');
+  await phone.see('Jam → Plum jam');
+  await phone.tap('Close');
+  await phone.tap('Import 2 products');
+  await phone.tap('Import the sheet “Tools”');
+  await phone.tap('Import 1 product');
+  await phone.see('1 product imported');
+  expect((await owner.listProducts()).items).toMatchObject([
+    {code: 'H'},
+    {code: 'J', name: 'Plum jam'},
+    {code: 'T-1', retailPrice: '3.00'},
+  ]);
 });

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {ALL_FIELDS} from '../imports/fields';
-import {LIMITS} from '../imports/limits';
-import {REMARK_CODES} from '../imports/remarks';
+import {ENCODINGS, LIMITS} from '../imports/limits';
+import {DECISIONS, REMARK_CODES} from '../imports/remarks';
 import {SHEET_FORMATS} from '../reports/sheet';
 import {LANGUAGES} from '../text/languages';
 import * as field from './fields';
@@ -45,6 +45,15 @@ const importQuery = z.object({
   decimalSign: z.enum(['.', ',']).optional(),
   /** For rows that state no kind. */
   partnerKind: z.enum(PARTNER_KINDS).optional(),
+  sheet: z.string().optional(),
+  encoding: z.enum(ENCODINGS).optional(),
+  /** For rows that resemble a stored record, but have another code, barcode or address. */
+  lookalikes: z.enum(DECISIONS.lookalikes.answers).optional(),
+  /** For rows that have a stored record's name, but another specification or phone. */
+  namesakes: z.enum(DECISIONS.namesakes.answers).optional(),
+  /** For rows that call an inactive record active. */
+  inactive: z.enum(DECISIONS.inactive.answers).optional(),
+  totalsAndHeadings: z.enum(DECISIONS.totalsAndHeadings.answers).optional(),
 });
 export type ImportOptions = z.output<typeof importQuery>;
 
@@ -60,6 +69,26 @@ const column = z.object({
   example: z.string(),
 });
 export type ImportColumn = z.output<typeof column>;
+
+/** A field that has no column, and the unused ones that could hold it. `mapping` answers it. */
+const question = z.object({
+  field: importField.extract([
+    'name',
+    'holder',
+    'retailPrice',
+    'costPrice',
+    'stock',
+    'balance',
+  ]),
+  columns: z.array(
+    z.object({
+      index: z.number(),
+      heading: z.string(),
+      values: z.array(z.string()),
+    }),
+  ),
+});
+export type ImportQuestion = z.output<typeof question>;
 
 const remark = z.object({
   /** As a spreadsheet numbers it. */
@@ -90,10 +119,29 @@ const previewRow = z.object({
 });
 export type PreviewRow = z.output<typeof previewRow>;
 
+const total = z.string().optional();
+
+/** What the import adds to the books. */
+const totals = z.object({
+  records: z.number(),
+  units: total,
+  stockValue: total,
+  unitsWithoutCost: total,
+  receivable: total,
+  payable: total,
+  balance: total,
+  points: total,
+});
+export type ImportTotals = z.output<typeof totals>;
+
 const preview = z.object({
   headerRow: z.number(),
+  /** A workbook's sheet that is read, those that are not, and all that look like such a list. */
+  sheet: z.string().optional(),
   ignoredSheets: z.array(z.string()),
+  likelySheets: z.array(z.string()),
   columns: z.array(column),
+  questions: z.array(question),
   /** Where stock goes. `place` is empty if the file names none, and `id` is null for a warehouse to be created. */
   warehouses: z.array(
     z.object({place: z.string(), id: z.string().nullable(), name: z.string()}),
@@ -101,12 +149,15 @@ const preview = z.object({
   partnerKind: z.enum(PARTNER_KINDS).optional(),
   /** The first rows of each outcome. */
   rows: z.array(previewRow),
+  /** Every stored record that gets another code, barcode or name, or is activated or deactivated. */
+  identityChanges: z.array(previewRow),
+  totals,
   accepted: z.number(),
   created: z.number(),
   changed: z.number(),
   unchanged: z.number(),
   leftOut: z.number(),
-  /** One for every row that is left out. */
+  /** Every fault of every row that is left out. */
   problems: z.array(remark),
   /** Whatever is not taken as written in a row that is accepted. */
   notes: z.array(remark),

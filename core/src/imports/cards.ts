@@ -1,12 +1,13 @@
-import {invalid, parseOrRefuse} from '../api/errors';
+import {invalid} from '../api/errors';
 import {newMemberCard, type MemberCard} from '../api/records';
 import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
 import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
 import {codeKey} from '../records/rules';
-import type {Cells} from './cells';
-import {openingsOf, type Importer} from './importer';
-import {LeftOut} from './remarks';
+import {phoneKey, type Cells} from './cells';
+import {parseRest} from './faults';
+import type {Importer} from './importer';
+import {unlessSame} from './matching';
 
 const cardRow = newMemberCard.partial();
 
@@ -33,12 +34,12 @@ function discountOf(cells: Cells) {
   const isUnclear = PERCENT.test(column.heading)
     ? value.gte('0.5') && value.lt(ONE)
     : mayBePaid;
-  if (isUnclear) throw new LeftOut(cells.finding('unclear_discount', column));
+  if (isUnclear) return cells.fault('unclear_discount', column);
   return share.toFixed();
 }
 
 function read(cells: Cells) {
-  const fields = parseOrRefuse(cardRow, {
+  const {fields, problems} = parseRest(cardRow, {
     cardNo: cells.code('cardNo'),
     holder: cells.names('holder').name,
     phone: cells.phone(),
@@ -47,10 +48,14 @@ function read(cells: Cells) {
   });
   return {
     changes: {active: cells.active(), ...fields},
-    openings: openingsOf([
-      ['points', cells.figure('points', 0)],
-      ['balance', cells.figure('balance', PLACES.amount)],
-    ]),
+    openings: (['points', 'balance'] as const).flatMap(field => {
+      const figure = cells.figure(
+        field,
+        field === 'points' ? 0 : PLACES.amount,
+      );
+      return figure ? {field, figure} : [];
+    }),
+    problems,
   };
 }
 
@@ -63,12 +68,18 @@ export const cardImporter: Importer<MemberCard, MemberCard, MemberCardChanges> =
     identify: ({cardNo, holder, phone}) => ({
       code: cardNo,
       name: holder,
-      detail: phone,
+      detail: phoneKey(phone ?? ''),
     }),
     keys: {cardNo: ({cardNo}) => (cardNo ? [codeKey(cardNo)] : [])},
     forNew: (changes, {newCode}) => ({
       ...changes,
       cardNo: changes.cardNo ?? newCode(),
+    }),
+    forStored: (changes, {cardNo, phone, level}) => ({
+      ...changes,
+      cardNo: unlessSame(codeKey, changes.cardNo, cardNo),
+      phone: unlessSame(String, changes.phone, phone),
+      level: unlessSame(String, changes.level, level),
     }),
     open(opening) {
       const {field, figure} = opening;

@@ -2,36 +2,17 @@ import type {ImportColumn} from '../api/imports';
 import {dec} from '../numbers/decimal';
 import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
-import type {Field} from './fields';
+import {FIGURES, type Field} from './fields';
 import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
-import {LeftOut, type Finding, type RemarkCode} from './remarks';
+import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
+import {NO, YES} from './values';
 
 export interface Column extends ImportColumn {
   decimalSign?: DecimalSign;
 }
 
 export type Layout = Partial<Record<Field, Column[]>>;
-
-const FIGURES: Field[] = [
-  'costPrice',
-  'retailPrice',
-  'wholesalePrice',
-  'stock',
-  'stockValue',
-  'minStock',
-  'maxStock',
-  'packFactor',
-  'packRetailPrice',
-  'packWholesalePrice',
-  'creditDays',
-  'creditLimit',
-  'receivable',
-  'payable',
-  'balance',
-  'discount',
-  'points',
-];
 
 /** The columns of each field, each with the decimal sign that its figures use. */
 export function layoutOf(
@@ -82,14 +63,15 @@ const SHOWN_AS_NUMBER = /^(\d{1,3}(?:[\s.,']\d{3}){2,}|\d+)(?:[.,]00?)?$/;
 const EXCEL_DIGITS = 15;
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** Tills write `variable` for a price that is asked at each sale. */
-const NO_FIGURE = /^(-*|n\/?a|none|variable)$/i;
+const NO_FIGURE = /^(-*|n\/?a|none|variable|not?tracked|unlimited)$/i;
 
 /** What a spreadsheet shows for a formula that failed, or in a column that is too narrow. */
 const ERROR_VALUE =
   /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO|SPILL|CALC|ERROR)[!?]|#{3,})$/;
 
 /** Enough of a phone number's end to know it with or without its prefixes. */
-const phoneKey = (phone: string) => phoneDigits(phone).slice(-8);
+export const phoneKey = (phone: string) =>
+  phoneDigits(phone).slice(-8).replace(/^0+/, '');
 
 /** The apostrophe that keeps a cell from being a formula, and the invisible marks that come with pasted text. */
 const UNSEEN = /^'(?=[=+\-@])|[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
@@ -97,14 +79,10 @@ const HARD_SPACE = /[\u00a0\u202f]/g;
 
 const SURNAME = /last|surname|family|apellido/i;
 
-const YES =
-  /^(1|y|yes|true|x|active|enabled|unlisted|s|si|verdadero|activ[oa]|是|启用|正常|上架|在售)$/;
-const NO =
-  /^(0|n|no|false|inactive|disabled|archived|draft|falso|inactiv[oa]|否|禁用|停用|下架)$/;
-
-/** Reads one row's cells as values. An empty cell gives undefined, and one that cannot be read leaves the row out. */
+/** Reads one row's cells as values. One that is empty or cannot be read gives undefined, and the latter is a fault. */
 export class Cells {
   readonly notes: Finding[] = [];
+  readonly faults: Finding[] = [];
   readonly #layout: Layout;
   readonly #cells: Line['cells'];
 
@@ -121,6 +99,10 @@ export class Cells {
     return {code, column: heading, value: this.#shown(index), other};
   }
 
+  fault(code: RemarkCode, column: Column): undefined {
+    this.faults.push(this.finding(code, column));
+  }
+
   #shown(index: number) {
     return textOf(this.#cells[index])
       .replace(UNSEEN, '')
@@ -130,11 +112,9 @@ export class Cells {
   textAt(column?: Column) {
     const cell = column && this.#cells[column.index];
     if (!column || !isFilled(cell)) return undefined;
-    if (cell instanceof Date)
-      throw new LeftOut(this.finding('became_date', column));
+    if (cell instanceof Date) return this.fault('became_date', column);
     const text = this.#shown(column.index);
-    if (ERROR_VALUE.test(text))
-      throw new LeftOut(this.finding('error_value', column));
+    if (ERROR_VALUE.test(text)) return this.fault('error_value', column);
     return text || undefined;
   }
 
@@ -148,7 +128,7 @@ export class Cells {
         ? cell >= 10 ** EXCEL_DIGITS
         : SCIENTIFIC.test(text)
     )
-      throw new LeftOut(this.finding('lost_digits', column));
+      return this.fault('lost_digits', column);
     // Both '007 and ="007" are ways to make a spreadsheet keep the zeros.
     const code = text.replace(/^'(?=\d)|^="(.*)"$/, '$1');
     const digits =
@@ -161,9 +141,7 @@ export class Cells {
     if (NO_FIGURE.test(bare)) return undefined;
     const [figure, rival] = readFigure(bare, column.decimalSign);
     if (!figure || rival)
-      throw new LeftOut(
-        this.finding(rival ? 'unclear_number' : 'not_a_number', column),
-      );
+      return this.fault(rival ? 'unclear_number' : 'not_a_number', column);
     return figure;
   }
 
@@ -187,10 +165,19 @@ export class Cells {
     if (!rounded.eq(exact)) {
       // Spare places that a formula or a program worked out are rounded. Typed ones are a mistake.
       if (!isNumber && !WORKED_OUT.includes(column.field))
-        throw new LeftOut(this.finding('too_many_decimals', column));
+        return this.fault('too_many_decimals', column);
       this.notes.push(this.finding('rounded', column, rounded.toFixed()));
     }
     return rounded.toFixed();
+  }
+
+  /** Reads a value that is not worth losing the row for. If it cannot be read, that is only noted. */
+  minor<Value>(read: () => Value) {
+    const before = this.faults.length;
+    const value = read();
+    for (const fault of this.faults.splice(before))
+      this.notes.push({...fault, code: 'unknown_word'});
+    return value;
   }
 
   /** The first value among a field's columns. Any that differs from it is noted. */

@@ -4,9 +4,9 @@ import type {
   StoredRecord,
   UniqueKey,
 } from '../records/rules';
+import type {Faults} from './faults';
 import {indexBy} from './matching';
 import type {Finding} from './remarks';
-import type {Sifter} from './sifter';
 
 /** A row that wants its record's codes and barcodes. */
 export interface Claimant<Whole> extends Revision<Whole> {
@@ -27,7 +27,7 @@ export function settleClaims<
   rules: RecordRules<Whole, Seen, Changes>,
   rows: Row[],
   stored: Whole[],
-  sifter: Sifter,
+  faults: Faults,
 ) {
   const keysOf = (record: Whole) => rules.uniqueKeys(record).map(keyName);
   const holders = new Map(
@@ -40,12 +40,12 @@ export function settleClaims<
     }),
   );
   const takeoversFrom = indexBy(takeovers, ({holder}) => holder.id);
-  const rowsOf = indexBy(rows, ({before}) => before?.id);
-  const leftOut = new Set<Row>();
+  const isSound = ({row}: Row) => !faults.has(row);
+  const rowsOf = indexBy(rows.filter(isSound), ({before}) => before?.id);
 
   const clash = (code: Finding['code'], {field}: UniqueKey, other: string) => ({
     code,
-    column: sifter.headingOf(field),
+    column: faults.headingOf(field),
     other,
   });
   const taken = ({taker, key, holder}: (typeof takeovers)[number]) =>
@@ -55,9 +55,9 @@ export function settleClaims<
   function leaveOut(...first: readonly [Row, Finding]) {
     const queue = [first];
     for (const [claimant, finding] of queue) {
-      if (leftOut.has(claimant)) continue;
-      leftOut.add(claimant);
-      sifter.problems.push({row: claimant.row, ...finding});
+      const wasSound = isSound(claimant);
+      faults.add(claimant.row, finding);
+      if (!wasSound) continue;
       for (const next of takeoversFrom(claimant.before?.id))
         queue.push(taken(next));
     }
@@ -73,7 +73,6 @@ export function settleClaims<
 
   const rowOfKey = new Map<string, number>();
   for (const claimant of rows) {
-    if (leftOut.has(claimant)) continue;
     const keys = rules.uniqueKeys(claimant.after);
     const shared = keys.find(key => rowOfKey.has(keyName(key)));
     if (shared)
@@ -81,7 +80,8 @@ export function settleClaims<
         claimant,
         clash('shared_key', shared, String(rowOfKey.get(keyName(shared)))),
       );
-    else for (const key of keys) rowOfKey.set(keyName(key), claimant.row);
+    else if (isSound(claimant))
+      for (const key of keys) rowOfKey.set(keyName(key), claimant.row);
   }
-  return rows.filter(claimant => !leftOut.has(claimant));
+  return rows.filter(isSound);
 }

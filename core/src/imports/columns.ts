@@ -2,7 +2,6 @@ import {invalid} from '../api/errors';
 import type {ImportColumn, ImportOptions} from '../api/imports';
 import {codeKey} from '../records/rules';
 import type {Roles} from '../roles/roles';
-import {isWord, plainHeadings} from './dialects';
 import {
   FIELDS,
   maySet,
@@ -10,8 +9,16 @@ import {
   type Field,
   type ImportKind,
 } from './fields';
-import {headingKey, isKnownHeading, knownHeadings} from './headings';
-import {best, isFilled, textOf, type Table} from './table';
+import {
+  fieldsInTurn,
+  isKnownHeading,
+  modelsFor,
+  withoutRemarks,
+  type Model,
+} from './headings';
+import {best, isFilled, textOf, type Line, type Table} from './table';
+import {hasDigit, isCode, isFigure, isName, type Look} from './values';
+import {gistOf, wordsIn, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
 /** Fields that take every column that fits. The others take the one that fits best. */
@@ -36,86 +43,160 @@ const BY_PLACE: Field[] = [
   'wholesalePrice',
 ];
 
+/** A column, with enough of its cells to judge it by. */
+export interface Sampled extends ImportColumn {
+  values: string[];
+  gist: Gist;
+}
+
+const SAMPLE_SIZE = 50;
+
+function sampleOf(lines: Line[], index: number) {
+  const values: string[] = [];
+  for (const {cells} of lines) {
+    if (isFilled(cells[index])) values.push(textOf(cells[index]));
+    if (values.length === SAMPLE_SIZE) break;
+  }
+  return values;
+}
+
+/** Whether at least half of a column looks so. An empty one may hold anything. */
+export const mostly = ({values}: Sampled, look: Look) =>
+  values.filter(look).length * 2 >= values.length;
+
+export const saysSomething = ({values}: Sampled) =>
+  values.some(value => /[1-9１-９]/.test(value));
+
 const IN_BRACKETS = /^(.+?)[[【](.+)[\]】]$/s;
-const SQUARE_STOCK = /^(current quantity|cantidad actual) (.+)$/i;
-const A_WAREHOUSE =
-  /^((warehouse|store|shop|almac[eé]n|bodega|tienda|仓库|门店) ?\d+|(?!默认|所).+仓库?)$/i;
-const SHORT_REMARK = /[(（][^)）]{0,20}[)）]/g;
+const A_PLACE = ['warehouse', 'shop'];
+
+/** The place that a column of figures names: Main in `inventory_Main`, or all of `Shop 2`. */
+function placeNamed(column: Sampled, hasPlainStock: boolean) {
+  const {heading, gist} = column;
+  const naming = wordsIn(heading).filter(
+    ({text, meanings}) =>
+      !meanings ||
+      hasDigit(text) ||
+      [...A_PLACE, 'address'].includes(meanings.join()),
+  );
+  const [first, last] = [naming[0]?.text, naming.at(-1)?.text];
+  if (!first || !last || !mostly(column, isFigure)) return [];
+  const place = heading.slice(
+    heading.indexOf(first),
+    heading.lastIndexOf(last) + last.length,
+  );
+  const rest = gistOf(heading.replace(place, ''));
+  const saysStock = modelsFor('products', rest).some(
+    ({field, isExact}) => field === 'stock' && !isExact,
+  );
+  if (naming.length > 1 && A_PLACE.some(word => gist.meanings.includes(word)))
+    return saysStock
+      ? place
+      : /^(qty)?$/.test(rest.meanings.join())
+        ? heading
+        : [];
+  // Beside a plain Stock, "Stock abroad" may be a part of it or something else.
+  return gist.hasUnknown && saysStock && !hasPlainStock ? place : [];
+}
 
 /** One way to read a heading. */
-interface Reading {
-  key: string;
+interface Reading extends Gist {
   place: string | null;
 }
 
 const reading = (words: string, place?: string): Reading => ({
-  key: headingKey(words),
+  ...gistOf(words),
   place: place?.trim() ?? null,
 });
 
-/** The ways to read a column's heading, surest first. `places` are those that it may name without brackets. */
-function readingsOf(
-  kind: ImportKind,
-  heading: string,
-  example: string,
-  places: string[],
-): Reading[] {
-  const whole = reading(heading);
-  if (A_WAREHOUSE.test(heading))
-    return isWord(example)
-      ? [reading('warehouse')]
-      : [reading('stock', heading)];
-  const [, words, place] =
-    IN_BRACKETS.exec(heading) ?? SQUARE_STOCK.exec(heading) ?? [];
+/** The ways to read a heading, surest first. `places` are those that it may name without brackets. */
+function readingsOf(kind: ImportKind, heading: string, places: string[]) {
+  const [, words, place] = IN_BRACKETS.exec(heading) ?? [];
   if (words) return [reading(words, place), reading(words)];
-  // "Stock (min)" is no stock, and "Wholesale price" is not the price in a warehouse called Wholesale.
-  if (isKnownHeading(kind, whole.key)) return [whole];
+  const whole = reading(heading);
+  // "Wholesale price" is not the price in a warehouse called Wholesale.
+  const isPlain =
+    !whole.hasUnknown && !hasDigit(heading) && isKnownHeading(kind, heading);
   const text = codeKey(heading);
+  const named = places.find(name => !isPlain && text.includes(codeKey(name)));
+  const rest = named && text.replace(codeKey(named), '');
   return [
-    whole,
-    ...places
-      .filter(name => text.includes(codeKey(name)))
-      .map(name => reading(text.replace(codeKey(name), '') || 'stock', name)),
-    reading(heading.replace(SHORT_REMARK, '')),
+    ...(named ? [reading(rest || 'stock', named)] : []),
+    reading(withoutRemarks(heading)),
   ];
 }
 
-interface Candidate extends ImportColumn {
-  readings: Reading[];
+const isOpening = ({meanings}: Gist) => meanings.includes('opening');
+
+/** Whether a column's cells, and the other columns, bear out a model that its heading fits. */
+function bearsOut(
+  column: Sampled,
+  columns: Sampled[],
+  {field, holds, isExact, rank, beside, harmless}: Model,
+  {hasUnknown}: Gist,
+) {
+  const isNeighbour = (other: Sampled) =>
+    other !== column &&
+    // A value that goes with the selling price is not what the stock cost.
+    other.field !== 'retailPrice' &&
+    saysSomething(other) &&
+    other.gist.meanings.some(meaning => meaning === beside) &&
+    other.gist.meanings.every(meaning =>
+      [beside, 'stock', 'balance', 'total', ...harmless].includes(meaning),
+    );
+  if (beside && !columns.some(isNeighbour)) return false;
+
+  // What the stock began at is not what today's is worth.
+  const isValued = (other: Sampled) =>
+    other.field === 'stock' && isOpening(other.gist) === isOpening(column.gist);
+  if (field === 'stockValue' && !columns.some(isValued)) return false;
+
+  const {values} = column;
+  if (!holds || values.length === 0) return true;
+  const isDoubtful = hasUnknown || (isExact && (rank > 0 || field === 'kind'));
+  if (!isDoubtful) return holds !== isFigure || values.some(hasDigit);
+  const mustDiffer = holds === isCode || (holds === isName && hasUnknown);
+  return (
+    mostly(column, holds) &&
+    (!mustDiffer || new Set(values).size * 3 > values.length)
+  );
 }
 
-/** Gives a field to the free columns whose headings fit it. */
-function assign(
-  kind: ImportKind,
-  field: Field,
-  free: Candidate[],
-  chosen: Candidate[],
-) {
-  const known = knownHeadings(kind, field);
-  const fits = free.flatMap(column => {
-    const fit = column.readings.find(
-      ({key, place}) =>
-        known.includes(key) && (!place || BY_PLACE.includes(field)),
-    );
-    if (!fit) return [];
-    const doubt =
-      known.indexOf(fit.key) + (fit === column.readings[0] ? 0 : 0.5);
-    return {column, place: fit.place, doubt};
-  });
-  const placed = fits.filter(fit => fit.place);
-  const plain = fits.filter(fit => !fit.place);
+/** How far down the list a fit goes. The books open with what the last ones hold now, not with what those began with. */
+const doubtOf = (column: Sampled, model: Model, {meanings, hasUnknown}: Gist) =>
+  model.rank +
+  (meanings.length - model.meanings.length) / 10 +
+  (meanings.includes('opening') ? 50 : 0) +
+  (hasUnknown ? 100 : 0) +
+  (model.holds === isFigure && column.values.length === 0 ? 75 : 0) +
+  (model.field.endsWith('Price') && !saysSomething(column) ? 20 : 0);
+
+interface Fit {
+  column: Sampled;
+  model: Model;
+  place: string | null;
+  doubt: number;
+}
+
+/** Gives a field to the columns that fit it. `isTaken` if the user has given it to one. */
+function assign(field: Field, fits: Fit[], isTaken: boolean) {
+  const surestIn = (place: string | null) =>
+    best(
+      fits.filter(fit => fit.place === place),
+      fit => -fit.doubt,
+    ) ?? [];
+  const places = new Set(fits.map(({place}) => place));
   // Beside the stock of each place, a plain column is their total.
-  const isTotal = placed.length > 0 && !field.endsWith('Price');
-  const surest =
-    chosen.length > 0 || isTotal ? undefined : best(plain, fit => -fit.doubt);
+  if (isTaken || (places.size > 1 && !field.endsWith('Price')))
+    places.delete(null);
   const taken = REPEATABLE.includes(field)
     ? fits
-    : [...placed, ...(surest ? [surest] : [])];
+    : [...places].flatMap(surestIn);
   for (const {column, place} of taken) Object.assign(column, {field, place});
 }
 
 /** Each column of stock needs a place of its own. Failing any other, its heading is one. */
-function separateStock(columns: Candidate[]) {
+function separateStock(columns: Sampled[]) {
   const stock = columns.filter(column => column.field === 'stock');
   const seen = new Set<string>();
   for (const column of stock.length > 1 ? stock : []) {
@@ -131,59 +212,77 @@ interface Circumstances extends Pick<ImportOptions, 'mapping'> {
   warehouseNames: string[];
 }
 
-/** What each column holds: as the user says, or else as its heading suggests. */
+/** What each column holds: as the user says, or else as its heading and its cells suggest. */
 export function understandColumns(
   kind: ImportKind,
   {header, lines}: Table,
   {roles, warehouseNames, mapping = {}}: Circumstances,
-): ImportColumn[] {
+): Sampled[] {
   const fields: readonly Field[] = FIELDS[kind];
-  const headings = header.cells.map(textOf);
   for (const [index, field] of Object.entries(mapping))
-    if (Number(index) >= headings.length || (field && !fields.includes(field)))
+    if (
+      Number(index) >= header.cells.length ||
+      (field && !fields.includes(field))
+    )
       throw invalid({[`mapping.${index}`]: 'invalid'});
 
-  const places = [
-    ...warehouseNames,
-    ...headings.flatMap(heading => SQUARE_STOCK.exec(heading)?.[2] ?? []),
-  ];
-  const plainHeading = plainHeadings(kind, headings);
-  const columns = headings.map((heading, index): Candidate => {
-    const example = textOf(
-      lines.find(({cells}) => isFilled(cells[index]))?.cells[index],
-    );
-    const readings = readingsOf(
-      kind,
-      plainHeading(index, example),
-      example,
-      places,
-    );
-    const field = mapping[index] ?? null;
-    const named =
-      field && BY_PLACE.includes(field)
-        ? readings.find(({place}) => place)
-        : undefined;
+  const columns = header.cells.map(textOf).map((heading, index): Sampled => {
+    const values = sampleOf(lines, index);
     return {
       index,
       heading,
-      field,
-      place: named?.place ?? null,
+      field: mapping[index] ?? null,
+      place: null,
       forbidden: false,
-      example: quoted(example),
-      readings,
+      example: quoted(values[0] ?? ''),
+      values,
+      gist: gistOf(heading),
     };
   });
+  const has = (field: Field) => columns.some(column => column.field === field);
 
-  for (const field of fields)
-    assign(
-      kind,
-      field,
-      columns.filter(column => !column.field && !(column.index in mapping)),
-      columns.filter(column => column.field === field),
+  const hasPlainStock = columns.some(
+    ({gist, values}) =>
+      !gist.hasUnknown &&
+      values.some(isFigure) &&
+      modelsFor(kind, gist).some(({field}) => field === 'stock'),
+  );
+  const places = [
+    ...warehouseNames,
+    ...columns.flatMap(column => placeNamed(column, hasPlainStock)),
+  ]
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length);
+
+  const possible = columns.flatMap(column => {
+    const readings = readingsOf(kind, column.heading, places);
+    if (column.field && BY_PLACE.includes(column.field))
+      column.place = readings[0]?.place ?? null;
+    return (column.index in mapping ? [] : readings).flatMap(read =>
+      modelsFor(kind, read)
+        .filter(({field}) => !read.place || BY_PLACE.includes(field))
+        .map(model => ({column, model, read})),
     );
+  });
+
+  for (const field of fieldsInTurn(kind)) {
+    const fits = new Map<Sampled, Fit>();
+    for (const {column, model, read} of possible) {
+      if (model.field !== field || column.field || fits.has(column)) continue;
+      if (!bearsOut(column, columns, model, read)) continue;
+      const doubt = doubtOf(column, model, read);
+      fits.set(column, {column, model, place: read.place, doubt});
+    }
+    assign(field, [...fits.values()], has(field));
+    // With no size there is no pack, and its columns are free for other fields.
+    if (field === 'packRetailPrice' && !has('packFactor'))
+      for (const column of columns)
+        if (column.field?.startsWith('pack') && !(column.index in mapping))
+          column.field = null;
+  }
   separateStock(columns);
 
-  return columns.map(({readings, ...column}) =>
+  return columns.map(column =>
     column.field && !maySet(roles, kind, column.field)
       ? {...column, field: null, forbidden: true}
       : column,

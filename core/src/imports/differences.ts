@@ -26,11 +26,12 @@ const shown = (record: Fields, field: Field) =>
 export const differences = (
   before: Fields,
   after: Fields,
+  among = ALL_FIELDS,
 ): PreviewRow['changes'] =>
-  ALL_FIELDS.filter(field => shown(before, field) !== shown(after, field)).map(
-    field => ({
+  among
+    .filter(field => shown(before, field) !== shown(after, field))
+    .map(field => ({
       field,
       from: shown(before, field) || null,
       to: shown(after, field),
-    }),
-  );
+    }));

@@ -1,29 +1,22 @@
-import type {ImportColumn} from '../api/imports';
+import type {ImportOptions} from '../api/imports';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {Cells, type Layout} from './cells';
+import type {Faults} from './faults';
 import type {Entry, Importer, Source} from './importer';
 import {identityKey} from './matching';
 import {LeftOut} from './remarks';
-import type {Sifter} from './sifter';
 import {isFilled, textOf, type Line} from './table';
-
-const TOTAL = /^((grand |sub)?total(s|es| general)?|合计|总计|小计)[:：]?$/i;
+import {findTotalsAndHeadings, isBareTotal} from './totalsAndHeadings';
 
 const A_WORD = /[\p{L}\p{N}]/u;
 
-/** Leaves out a row that only looks like a record: a total, a ruled line, or the header over again. */
-function requireRecord(
-  {cells}: Line,
-  headings: string[],
-  naming: ImportColumn[],
-) {
-  const names = naming.map(({index}) => cells[index]).filter(isFilled);
-  const isTotal = names.length === 1 && TOTAL.test(textOf(names[0]));
+/** Leaves out a ruled line, the header over again, or a row that does not fit under it. */
+function requireRecord({cells}: Line, headings: string[]) {
   const saysSomething = cells.some(
     (cell, index) =>
       A_WORD.test(textOf(cell)) && textOf(cell) !== headings[index],
   );
-  if (isTotal || !saysSomething) throw new LeftOut({code: 'not_a_record'});
+  if (!saysSomething) throw new LeftOut({code: 'not_a_record'});
   if (cells.slice(headings.length).some(isFilled))
     throw new LeftOut({code: 'extra_cells'});
 }
@@ -34,20 +27,22 @@ function addsPlace<Changes>(
   {changes, openings}: Entry<Changes>,
 ) {
   const taken = first.openings.map(({place}) => codeKey(place ?? ''));
+  // Each warehouse may have its own average cost.
+  const rest = (said: Changes) => JSON.stringify({...said, costPrice: null});
   return (
     openings.length > 0 &&
     openings.every(({place}) => place && !taken.includes(codeKey(place))) &&
-    JSON.stringify(changes) === JSON.stringify(first.changes)
+    rest(changes) === rest(first.changes)
   );
 }
 
-interface Reading extends Source {
+interface Reading extends Source, Pick<ImportOptions, 'totalsAndHeadings'> {
   layout: Layout;
-  sifter: Sifter;
+  faults: Faults;
   onRow(index: number): void;
 }
 
-/** What a file's rows say, with one entry for each record. */
+/** What a file's rows say, with one entry for each record. A faulty row has one too, so that its other faults are found. */
 export function readEntries<
   Whole extends Seen,
   Seen extends StoredRecord,
@@ -55,42 +50,58 @@ export function readEntries<
 >(
   importer: Importer<Whole, Seen, Changes>,
   lines: Line[],
-  {layout, sifter, onRow, ...source}: Reading,
+  {layout, faults, onRow, totalsAndHeadings, ...source}: Reading,
 ) {
-  const {nameField, codes} = importer;
-  const naming = (
-    [nameField, 'personName', codes?.field, 'barcode'] as const
-  ).flatMap(field => (field && layout[field]) ?? []);
   const read = importer.reader(source);
-  const entries = new Map<string, Entry<Changes>>();
+  const suspects = findTotalsAndHeadings(lines, layout);
+  const entries: Entry<Changes>[] = [];
+  const firstWith = new Map<string, Entry<Changes>>();
+  let section = '';
 
-  sifter.sift(lines, (line, index) => {
+  faults.tryEach(lines, (line, index) => {
     onRow(index);
-    requireRecord(line, source.headings, naming);
-    const cells = new Cells(layout, line);
-    const entry = {row: line.row, ...read(cells), notes: cells.notes};
-    const identity = importer.identify(entry.changes);
-    const {code, barcode, name, detail} = identity;
-    const value =
-      code ?? barcode ?? (name && detail ? `${name} · ${detail}` : name);
-    if (!value)
-      throw new LeftOut({
-        code: 'required',
-        column: sifter.headingOf(nameField),
-      });
+    const {row} = line;
+    const suspect = suspects.get(line);
+    if (suspect && isBareTotal(suspect.label))
+      throw new LeftOut({code: 'not_a_record'});
+    if (suspect && totalsAndHeadings !== 'add') {
+      if (suspect.isHeading) section = suspect.label;
+      throw new LeftOut({code: 'total_or_heading', value: suspect.label});
+    }
+    requireRecord(line, source.headings);
 
-    const key = identityKey(identity);
-    const first = entries.get(key);
-    if (!first) entries.set(key, entry);
-    else if (addsPlace(first, entry)) {
-      first.openings.push(...entry.openings);
+    const cells = new Cells(layout, line);
+    const {changes, openings, problems} = read(cells, section);
+    const identity = importer.identify(changes);
+    const entry: Entry<Changes> = {
+      row,
+      changes,
+      identity,
+      openings,
+      notes: cells.notes,
+    };
+    for (const fault of cells.faults)
+      if (fault.code === 'lost_digits') (entry.lostDigits ??= []).push(fault);
+      else faults.add(row, fault);
+    faults.addProblems(row, problems);
+
+    const key = faults.has(row) ? undefined : identityKey(identity);
+    const first = key && firstWith.get(key);
+    if (!first) {
+      if (key) firstWith.set(key, entry);
+      entries.push(entry);
+    } else if (addsPlace(first, entry)) {
+      first.openings.push(...openings);
       first.notes.push(...entry.notes, {
         code: 'joined',
-        value: entry.openings[0]?.place,
-        other: String(entry.row),
+        value: openings[0]?.place,
+        other: String(row),
       });
-    } else
-      throw new LeftOut({code: 'repeated', value, other: String(first.row)});
+    } else {
+      const {code, barcode, name} = identity;
+      const value = code ?? barcode ?? name;
+      faults.add(row, {code: 'repeated', value, other: String(first.row)});
+    }
   });
-  return [...entries.values()];
+  return entries;
 }

@@ -10,7 +10,7 @@ export const PACK_FIELDS = [
   'packWholesalePrice',
 ] as const;
 
-/** What a column can hold. Where a heading could mean two fields, the earlier has first pick. */
+/** What a column can hold. */
 export const FIELDS = {
   products: [
     'name',
@@ -28,6 +28,7 @@ export const FIELDS = {
     'maxStock',
     'variant',
     'handle',
+    'kind',
     ...PACK_FIELDS,
     'active',
     'inactive',
@@ -65,6 +66,26 @@ export type ImportKind = keyof typeof FIELDS;
 export type Field = (typeof FIELDS)[ImportKind][number];
 
 export const ALL_FIELDS: Field[] = [...new Set(Object.values(FIELDS).flat())];
+
+export const FIGURES: Field[] = [
+  'costPrice',
+  'retailPrice',
+  'wholesalePrice',
+  'stock',
+  'stockValue',
+  'minStock',
+  'maxStock',
+  'packFactor',
+  'packRetailPrice',
+  'packWholesalePrice',
+  'creditDays',
+  'creditLimit',
+  'receivable',
+  'payable',
+  'balance',
+  'discount',
+  'points',
+];
 
 const GUARDED: Record<ImportKind, [Permission, Field[]]> = {
   products: ['setTerms', ['stock', 'stockValue']],

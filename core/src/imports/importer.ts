@@ -1,3 +1,4 @@
+import type {FieldProblems} from '../api/errors';
 import type {PartnerKind} from '../records/partners';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
@@ -14,6 +15,10 @@ export interface Opening {
   warehouseId?: string;
   /** What the stock is worth. */
   value?: string;
+  /** Set where the books have this stock already, and only its value changes. */
+  valueBefore?: string;
+  /** For a balance marked CR or DR: the side that the mark puts it on. */
+  side?: 'receivable' | 'payable';
 }
 
 /** One of a record's figures that has entries already. */
@@ -23,6 +28,7 @@ export interface Standing {
   of: string;
   opening: string;
   present: string;
+  openingValue?: string;
   /** Whether a document has moved this stock. */
   traded?: boolean;
 }
@@ -31,8 +37,11 @@ export interface Standing {
 export interface Entry<Changes> {
   row: number;
   changes: Changes;
+  identity: Identity;
   openings: Opening[];
   notes: Finding[];
+  /** Codes that a spreadsheet cut short. A stored record keeps its own, and a new one cannot be made. */
+  lostDigits?: Finding[];
 }
 
 /** What a row or a record is recognised by. */
@@ -40,8 +49,10 @@ export interface Identity {
   code?: string;
   barcode?: string | null;
   name?: string;
-  /** Tells apart two of one name. */
-  detail?: string | null;
+  /** A specification or phone, in the form in which it is compared. Two of one name that differ in it are two records. */
+  detail: string;
+  /** Likewise, but two that differ in it may be one who has moved. */
+  address?: string;
 }
 
 /** What holds for every row of a file. */
@@ -68,27 +79,25 @@ export interface Importer<
   nameField: 'name' | 'holder';
   /** The field that holds the code, and how a made-up one begins. */
   codes?: {field: 'code' | 'cardNo'; prefix: string};
-  /** Makes the function that reads a file's rows, which it is given in order. */
-  reader(
-    source: Source,
-  ): (cells: Cells) => Pick<Entry<Changes>, 'changes' | 'openings'>;
+  /** Makes the function that reads a file's rows, which it is given in order, each with the heading of its section. */
+  reader(source: Source): (
+    cells: Cells,
+    section: string,
+  ) => Pick<Entry<Changes>, 'changes' | 'openings'> & {
+    problems?: FieldProblems;
+  };
   identify(record: Changes | Whole): Identity;
   /** The unique keys that a row names, by their scope. */
   keys: Record<string, (changes: Changes) => string[]>;
   /** A row's changes, with what a new record needs and the row lacks. */
   forNew(changes: Changes, defaults: Defaults): Changes;
   /** A row's changes, fitted to the record that it matched. */
-  forStored?(
+  forStored(
     changes: Changes,
     stored: Whole,
-    facts: Defaults & {standings: Standing[]},
+    standings: Standing[],
+    defaults: Defaults,
   ): Changes;
   /** An opening figure, with what only the whole record can say. */
   open(opening: Opening, record: Whole, defaults: Defaults): Opening;
 }
-
-/** The openings among these figures that the row has. */
-export const openingsOf = (
-  figures: [Opening['field'], string | undefined][],
-): Opening[] =>
-  figures.flatMap(([field, figure]) => (figure ? {field, figure} : []));

@@ -1,5 +1,16 @@
 export const MEGABYTE = 1024 * 1024;
 
+/** What spreadsheets save text in, where our three languages are spoken. */
+export const ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'gb18030',
+  'big5',
+  'utf-16le',
+  'macintosh',
+] as const;
+export type Encoding = (typeof ENCODINGS)[number];
+
 export const LIMITS = {
   bytes: 20 * MEGABYTE,
   unpackedBytes: 200 * MEGABYTE,

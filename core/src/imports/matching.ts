@@ -1,105 +1,233 @@
+import type {ImportOptions} from '../api/imports';
 import {madeUpCode} from '../records/madeUpCodes';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
-import type {Entry, Identity, Importer} from './importer';
-import {LeftOut} from './remarks';
+import type {Entry, Identity} from './importer';
+import type {Finding} from './remarks';
 
+/** What is left of a code once a spreadsheet has taken it for a number: 104 of 00104, +104 or 104.0. */
+export const asNumber = (code?: string | null) =>
+  code && /^\+?\d[\d.,]*$/.test(code)
+    ? code.replace(/([.,]\d*?)0+$/, '$1').replace(/^[+0]+(?=\d)|[.,]$/g, '')
+    : undefined;
+
+/** Whether a spreadsheet could have made the one of the other. Where a point groups thousands, 12.500 becomes 12500. */
+const isMangled = (given?: string | null, stored?: string | null) =>
+  !!given &&
+  !!stored &&
+  given.length < stored.length &&
+  [asNumber(stored), asNumber(stored.replace(/[.,](?=\d{3}\b)/g, ''))].includes(
+    given,
+  );
+
+/** Undefined, which is no change, where the two are one value written in two ways. */
+export const unlessSame = (
+  keyOf: (text: string) => string,
+  given?: string | null,
+  stored?: string | null,
+) =>
+  given && keyOf(given) !== keyOf(stored ?? '') && !isMangled(given, stored)
+    ? given
+    : undefined;
+
+export const wordsKey = (words?: string | null) =>
+  codeKey(words ?? '').replace(/\s+/g, ' ');
 const codeOf = ({code}: Identity) => code && codeKey(code);
 const barcodeOf = ({barcode}: Identity) => barcode && barcodeKey(barcode);
-const wordsKey = (words: string) => codeKey(words).replace(/\s+/g, ' ');
-const nameOf = ({name}: Identity) => name && wordsKey(name);
-const detailOf = ({detail}: Identity) => wordsKey(detail ?? '');
+const nameOf = ({name}: Identity) => wordsKey(name);
+const fullNameOf = (identity: Identity, detail = identity.detail) =>
+  `${nameOf(identity)}\n${detail}`;
 
-/** The same for two rows that stand for one record. */
+/** The same for two rows that surely stand for one record. */
 export function identityKey(identity: Identity) {
-  if (identity.code) return `code ${codeOf(identity)}`;
+  // 104 and 00104 may both have become 104.
+  if (identity.code)
+    return `code ${codeOf(identity)}\n${asNumber(identity.code) ? nameOf(identity) : ''}`;
   if (identity.barcode) return `barcode ${barcodeOf(identity)}`;
-  return `name ${nameOf(identity)}\n${detailOf(identity)}`;
+  return (
+    identity.name &&
+    `name ${fullNameOf(identity, identity.detail || identity.address)}`
+  );
 }
 
 type Key = string | null | undefined;
 
-/** Makes a function that finds the items with a key. */
+/** Makes a function that finds the items with a key. The index is built when it is first needed. */
 export function indexBy<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,
 ) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else if (key) groups.set(key, [item]);
+  let groups: Map<Key, Item[]> | undefined;
+  function build() {
+    const built = new Map<Key, Item[]>();
+    for (const item of items) {
+      const key = keyOf(item);
+      const group = built.get(key);
+      if (group) group.push(item);
+      else built.set(key, [item]);
+    }
+    return built;
   }
-  return (key: Key) => groups.get(key) ?? [];
+  return (key: Key) => (key && (groups ??= build()).get(key)) || [];
 }
 
+/** What a row is among the stored records. With no record and no fault, it is a new one. */
+export interface Match<Whole> {
+  record?: Whole;
+  /** The record keeps its code, barcode and address, which the row has otherwise. */
+  keepsIdentity?: boolean;
+  fault?: Finding;
+  note?: Finding;
+}
+
+const only = <Item>(items: Item[]) =>
+  items.length === 1 ? items[0] : undefined;
+
 /**
- * Makes the function that finds a row's record among those stored before the
- * import: by code, else by barcode, and by name only if the row has neither.
+ * Finds each row's record among those stored before the import. The surest ways
+ * are tried first on all the rows, so a record goes to the row that names it best.
  */
-export function createMatcher<Whole extends StoredRecord>(
+export function matchRows<Whole extends StoredRecord>(
   rows: Identity[],
-  stored: Whole[],
+  records: Whole[],
   identify: (record: Whole) => Identity,
+  {lookalikes, namesakes}: Pick<ImportOptions, 'lookalikes' | 'namesakes'>,
 ) {
-  const withCode = indexBy(stored, record => codeOf(identify(record)));
-  const withBarcode = indexBy(stored, record => barcodeOf(identify(record)));
-  const withName = indexBy(stored, record => nameOf(identify(record)));
-  const codesInFile = new Set(rows.map(codeOf).filter(Boolean));
-  const barcodesInFile = new Set(rows.map(barcodeOf).filter(Boolean));
+  const stored = records.map(record => ({record, ...identify(record)}));
+  type Stored = (typeof stored)[number];
+  const withCode = indexBy(stored, codeOf);
+  const withBarcode = indexBy(stored, barcodeOf);
+  const withCodeNumber = indexBy(stored, ({code}) => asNumber(code));
+  const withBarcodeNumber = indexBy(stored, ({barcode}) => asNumber(barcode));
+  const withName = indexBy(stored, nameOf);
+  const withFullName = indexBy(stored, own => fullNameOf(own));
   const rowsNamed = indexBy(rows, row =>
     row.code || row.barcode ? null : nameOf(row),
   );
 
-  // A record belongs to the row that names it most surely, wherever that row stands.
-  const unclaimed = (record: Whole) =>
-    !codesInFile.has(codeOf(identify(record)));
+  const matches = new Map<Identity, Match<Whole>>();
+  const matched = new Set<Whole | undefined>();
+  const isFree = ({record}: Stored) => !matched.has(record);
+  const mayBeNamed = (row: Identity) => (own: Stored) =>
+    !row.name || nameOf(own) === nameOf(row);
+
+  function byCode(row: Identity) {
+    const [exact] = withCode(codeOf(row));
+    if (exact && row.name && nameOf(exact) === nameOf(row)) return exact;
+    const mangled = [
+      ...new Set([
+        ...withCodeNumber(row.code),
+        ...(asNumber(row.code) ? withFullName(fullNameOf(row)) : []),
+      ]),
+    ].filter(({code}) => isMangled(row.code, code));
+    return row.name
+      ? (only(mangled.filter(mayBeNamed(row))) ?? exact)
+      : (exact ?? only(mangled));
+  }
 
   function byBarcode(row: Identity) {
-    const holders = withBarcode(barcodeOf(row)).filter(unclaimed);
-    // An inactive product's barcode is free for a product with another code.
+    const holders = [
+      ...withBarcode(barcodeOf(row)),
+      ...withBarcodeNumber(row.barcode).filter(mayBeNamed(row)),
+    ].filter(isFree);
+    // With a code and a name of its own, a row is another product that wants this barcode.
+    const fitting = row.code ? holders.filter(mayBeNamed(row)) : holders;
+    const active = fitting.find(({record}) => record.active);
+    return active ?? (row.code ? undefined : fitting[0]);
+  }
+
+  /** Namesakes are told apart by their address only where nothing else does. */
+  function byFullName(row: Identity) {
+    if (row.code || row.barcode) return undefined;
+    const alike = withFullName(fullNameOf(row)).filter(isFree);
+    const isOneOfMany = rowsNamed(nameOf(row)).length > 1;
     return (
-      holders.find(({active}) => active) ?? (row.code ? undefined : holders[0])
+      (row.detail ? only(alike) : undefined) ??
+      (row.address || isOneOfMany
+        ? only(alike.filter(({address}) => address === row.address))
+        : undefined)
     );
   }
 
-  function byName(row: Identity) {
-    const namesakes = withName(nameOf(row)).filter(
-      record =>
-        unclaimed(record) && !barcodesInFile.has(barcodeOf(identify(record))),
-    );
+  function lookalike(row: Identity, own: Stored): Match<Whole> {
+    if (lookalikes === 'add') return {};
+    if (lookalikes === 'update' || lookalikes === 'overwrite')
+      return {record: own.record, keepsIdentity: lookalikes === 'update'};
+    const other = [own.name, own.code].filter(Boolean).join(' · ');
+    return {fault: {code: 'lookalike', value: row.name, other}};
+  }
+
+  /** The free records of a row's name that no specification or phone sets apart from it. */
+  const alikeTo = (row: Identity) =>
+    (row.detail
+      ? [row.detail, ''].flatMap(detail =>
+          withFullName(fullNameOf(row, detail)),
+        )
+      : withName(nameOf(row))
+    ).filter(isFree);
+
+  function byName(row: Identity): Match<Whole> | undefined {
+    if (row.code || row.barcode) return undefined;
     const isAlone = rowsNamed(nameOf(row)).length === 1;
-    if (isAlone && namesakes.length <= 1) return namesakes[0];
-    const alike = namesakes.filter(
-      record => detailOf(identify(record)) === detailOf(row),
+    const [own, rival] = alikeTo(row).filter(
+      ({detail}) => isAlone || detail === row.detail,
     );
-    if (alike.length > 1 || (alike.length === 0 && isAlone && !row.detail))
-      throw new LeftOut({code: 'several_matches', value: row.name});
-    return alike[0];
+    if (rival) return {fault: {code: 'several_matches', value: row.name}};
+    if (own)
+      return row.address && own.address && row.address !== own.address
+        ? lookalike(row, own)
+        : own;
+    const namesake = withName(nameOf(row)).find(isFree);
+    if (!namesake) return undefined;
+    if (namesakes !== 'overwrite')
+      return {note: {code: 'namesake', value: row.name}};
+    return (
+      only(withName(nameOf(row)).filter(isFree)) ?? {
+        fault: {code: 'several_matches', value: row.name},
+      }
+    );
   }
 
-  return (row: Identity) =>
-    row.code || row.barcode
-      ? (withCode(codeOf(row))[0] ?? byBarcode(row))
-      : byName(row);
+  /** A row with a new code or barcode may be a record that was given another since the file was made. */
+  function byResemblance(row: Identity) {
+    if (!row.code && !row.barcode) return undefined;
+    const own = [
+      ...withCodeNumber(row.code).filter(isFree),
+      ...alikeTo(row),
+    ].find(
+      other =>
+        !row.barcode ||
+        !other.barcode ||
+        barcodeOf(other) === barcodeOf(row) ||
+        isMangled(row.barcode, other.barcode),
+    );
+    return own && lookalike(row, own);
+  }
+
+  const ways = [byCode, byBarcode, byFullName, byName, byResemblance];
+  for (const way of stored.length > 0 ? ways : [])
+    for (const row of rows) {
+      const match: Match<Whole> | undefined = matches.has(row)
+        ? undefined
+        : way(row);
+      if (!match) continue;
+      matches.set(row, match);
+      matched.add(match.record);
+    }
+  return matches;
 }
 
 /** Makes up codes such as P00042, counting on from the last one stored and passing over those in the file. */
-export function codeMaker<
-  Whole extends Seen,
-  Seen extends StoredRecord,
-  Changes,
->(
-  {codes, identify}: Importer<Whole, Seen, Changes>,
-  entries: Entry<Changes>[],
+export function codeMaker(
+  prefix: string,
+  entries: Entry<unknown>[],
   last: number,
 ) {
-  const inFile = new Set(entries.map(({changes}) => codeOf(identify(changes))));
+  const inFile = indexBy(entries, ({identity}) => codeOf(identity));
   return () => {
     let code;
-    do code = madeUpCode(codes?.prefix ?? '', ++last);
-    while (inFile.has(codeKey(code)));
+    do code = madeUpCode(prefix, ++last);
+    while (inFile(codeKey(code)).length > 0);
     return code;
   };
 }

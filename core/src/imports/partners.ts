@@ -1,7 +1,6 @@
-import {invalid, parseOrRefuse} from '../api/errors';
-import type {ImportColumn} from '../api/imports';
+import {invalid} from '../api/errors';
 import {newPartner, type Partner} from '../api/records';
-import {fits, PLACES} from '../numbers/decimal';
+import {dec, fits, PLACES} from '../numbers/decimal';
 import {
   canEditPartner,
   partnerRules,
@@ -10,26 +9,24 @@ import {
   type WholePartner,
 } from '../records/partners';
 import {fold} from '../text/search';
-import type {Cells} from './cells';
-import {zeroIsNoLimit} from './dialects';
-import {openingsOf, type Defaults, type Importer} from './importer';
+import {phoneKey, type Cells} from './cells';
+import {parseRest} from './faults';
+import type {Defaults, Importer, Opening} from './importer';
+import {unlessSame, wordsKey} from './matching';
+import {CUSTOMER, DEBIT_OR_CREDIT, SUPPLIER} from './values';
 
 const partnerRow = newPartner.partial();
 
-const CUSTOMER = /customer|client|receivable|cobrar|客户|应收/;
-const SUPPLIER = /supplier|vendor|proveedor|payable|pagar|供应商|应付/;
 const BOTH = new RegExp(
   `^(both|ambos|两者|(?=.*(${CUSTOMER.source}))(?=.*(${SUPPLIER.source})))`,
 );
-const DAYS = /net|days?|d[ií]as?|天|due on receipt|contado/gi;
+const DAYS = /neto?|days?|d[ií]as?|天|due on receipt|contado/gi;
 
-/** The kind of partner that the headings speak of, if they speak of only one. */
-export function kindInHeadings(
-  columns: ImportColumn[],
-): PartnerKind | undefined {
-  const headings = fold(columns.map(column => column.heading).join());
-  if (CUSTOMER.test(headings) === SUPPLIER.test(headings)) return undefined;
-  return CUSTOMER.test(headings) ? 'customer' : 'supplier';
+/** The kind of partner that a sheet's name, a title or some headings speak of, if they speak of only one. */
+export function kindNamedIn(text: string): PartnerKind | undefined {
+  const words = fold(text);
+  if (CUSTOMER.test(words) === SUPPLIER.test(words)) return undefined;
+  return CUSTOMER.test(words) ? 'customer' : 'supplier';
 }
 
 export const kindOfNew = ({
@@ -38,7 +35,7 @@ export const kindOfNew = ({
 }: Pick<Defaults, 'partnerKind' | 'roles'>) =>
   partnerKind ?? (canEditPartner(roles, 'customer') ? 'customer' : 'supplier');
 
-/** Zoho repeats the partner's name as its contact, beside the person's own in parts. */
+/** Some programs repeat the partner's name as its contact, beside the person's own in parts. */
 function contactOf(cells: Cells, name?: string, person?: string) {
   const contact = cells.text('contact');
   return cells.columns('personName').length > 0
@@ -46,40 +43,44 @@ function contactOf(cells: Cells, name?: string, person?: string) {
     : contact;
 }
 
-function read(cells: Cells, zeroIsNone: boolean) {
+function balancesOf(cells: Cells) {
+  const sides = (['receivable', 'payable'] as const).filter(
+    side => cells.texts(side).length > 0,
+  );
+  // Beside the two sides, a plain balance is only their difference.
+  const fields = sides.length > 0 ? sides : (['balance'] as const);
+  return fields.flatMap((field): Opening | [] => {
+    const figure = cells.figure(field, PLACES.amount, DEBIT_OR_CREDIT);
+    if (!figure) return [];
+    const mark = DEBIT_OR_CREDIT.exec(cells.texts(field)[0] ?? '')?.[0];
+    if (!mark) return {field, figure};
+    return {field, figure, side: /c/i.test(mark) ? 'payable' : 'receivable'};
+  });
+}
+
+function read(cells: Cells, section: string, zeroIsNoLimit: boolean) {
   const {name, person} = cells.names('name');
-  const creditDays = cells.figure('creditDays', 0, DAYS);
+  const creditDays = cells.minor(() => cells.figure('creditDays', 0, DAYS));
   const creditLimit = cells.figure('creditLimit', PLACES.amount);
-  const fields = parseOrRefuse(partnerRow, {
+  const {fields, problems} = parseRest(partnerRow, {
     name,
-    kind: cells.choice('kind', [
-      [BOTH, 'both'],
-      [CUSTOMER, 'customer'],
-      [SUPPLIER, 'supplier'],
-    ]),
+    kind:
+      cells.choice('kind', [
+        [BOTH, 'both'],
+        [CUSTOMER, 'customer'],
+        [SUPPLIER, 'supplier'],
+      ]) ?? kindNamedIn(section),
     contact: contactOf(cells, name, person),
     phone: cells.phone(),
     address: cells.joined('address', ', '),
     creditDays: creditDays && Number(creditDays),
-    creditLimit: zeroIsNone && creditLimit === '0' ? undefined : creditLimit,
+    creditLimit: zeroIsNoLimit && creditLimit === '0' ? undefined : creditLimit,
   });
   return {
     changes: {active: cells.active(), ...fields},
-    openings: openingsOf(
-      balancesIn(cells).map(field => [
-        field,
-        cells.figure(field, PLACES.amount),
-      ]),
-    ),
+    openings: balancesOf(cells),
+    problems,
   };
-}
-
-/** Beside the two sides, a plain balance is only their difference. */
-function balancesIn(cells: Cells) {
-  const sides = (['receivable', 'payable'] as const).filter(
-    side => cells.texts(side).length > 0,
-  );
-  return sides.length > 0 ? sides : (['balance'] as const);
 }
 
 export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
@@ -87,25 +88,35 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
     rules: partnerRules,
     nameField: 'name',
     reader({headings}) {
-      const zeroIsNone = zeroIsNoLimit(headings);
-      return cells => read(cells, zeroIsNone);
+      // Zoho writes a credit limit of 0 for a customer who has none. Here, 0 allows no credit at all.
+      const isZoho = headings.includes('Customer Sub Type');
+      return (cells, section) => read(cells, section, isZoho);
     },
-    identify: ({name, phone, address}) => ({name, detail: phone ?? address}),
+    identify: ({name, phone, address}) => ({
+      name,
+      detail: phoneKey(phone ?? ''),
+      address: wordsKey(address),
+    }),
     keys: {},
     forNew: (changes, defaults) => ({
       ...changes,
       kind: changes.kind ?? kindOfNew(defaults),
     }),
-    // A customer who turns up in a list of suppliers is both.
-    forStored: (changes, {kind}, {partnerKind = kind}) => ({
+    forStored: (changes, {kind, phone}, _, {partnerKind = kind}) => ({
       ...changes,
+      phone: unlessSame(String, changes.phone, phone),
+      // A customer who turns up in a list of suppliers is both.
       kind: changes.kind ?? (partnerKind === kind ? kind : 'both'),
     }),
-    open(opening, {kind}, {partnerKind}) {
-      if (!fits(opening.figure, 'amount'))
-        throw invalid({[opening.field]: 'too_large'});
-      if (opening.field !== 'balance') return opening;
+    open({field, figure, side}, {kind}, {partnerKind}) {
+      if (!fits(figure, 'amount')) throw invalid({[field]: 'too_large'});
       const weOwe = (kind === 'both' ? partnerKind : kind) === 'supplier';
-      return {...opening, field: weOwe ? 'payable' : 'receivable'};
+      const usual = weOwe ? 'payable' : 'receivable';
+      const own =
+        field === 'balance' ? (kind === 'both' && side) || usual : field;
+      if (!side) return {field: own, figure};
+      // A customer's 120.00 CR is credit, and so is a supplier's 120.00 DR.
+      const size = dec(figure).abs();
+      return {field: own, figure: (side === own ? size : size.neg()).toFixed()};
     },
   };

@@ -1,29 +1,30 @@
-import {invalid} from '../api/errors';
-import type {Outcome} from '../api/imports';
-import {dec, isZero, ZERO} from '../numbers/decimal';
+import type {ImportOptions, Outcome} from '../api/imports';
+import {isZero} from '../numbers/decimal';
 import {codeKey, revise, type StoredRecord} from '../records/rules';
 import {settleClaims, type Claimant} from './claims';
 import {differences} from './differences';
+import type {Faults} from './faults';
 import type {Defaults, Entry, Importer, Opening, Standing} from './importer';
-import {createMatcher, indexBy} from './matching';
+import {indexBy, matchRows, type Match} from './matching';
+import {addUp, ledgerOf, settleOpenings} from './openings';
 import type {Destination} from './places';
-import {LeftOut, type Finding} from './remarks';
-import type {Sifter} from './sifter';
+import type {Decision, Finding} from './remarks';
 
 /** What an accepted row does. */
 export interface Step<Whole, Changes> extends Claimant<Whole> {
   row: number;
   entry: Entry<Changes>;
+  keepsIdentity?: boolean;
   outcome: Outcome;
   /** The opening figures that it sets. */
   openings: Opening[];
   notes: Finding[];
 }
 
-export interface Circumstances extends Defaults {
+export interface Circumstances extends Defaults, Pick<ImportOptions, Decision> {
   booksClosed: boolean;
   destinations: Map<string, Destination>;
-  sifter: Sifter;
+  faults: Faults;
   newId(): string;
 }
 
@@ -33,36 +34,15 @@ export interface Stored<Whole> {
   standings: Standing[];
 }
 
-const ledgerOf = ({warehouseId, field}: Opening) => warehouseId ?? field;
-
-/** Two places may go to one warehouse. */
-function addUp(openings: Opening[]) {
-  if (openings.length < 2) return openings;
-  const totals = new Map<string, Opening>();
-  for (const opening of openings) {
-    const other = totals.get(ledgerOf(opening));
-    const total = (part: 'figure' | 'value') =>
-      dec(opening[part] ?? ZERO)
-        .plus(other?.[part] ?? ZERO)
-        .toFixed();
-    totals.set(
-      ledgerOf(opening),
-      other
-        ? {...other, figure: total('figure'), value: total('value')}
-        : opening,
-    );
-  }
-  return [...totals.values()];
-}
-
-/** Whether a figure is what the books began with or hold now, so that passing over it loses nothing. */
-function isInBooks(opening: Opening, standings: Standing[]) {
-  const standing = standings.find(({of}) => of === ledgerOf(opening));
-  const figure = dec(opening.figure);
-  return (
-    figure.eq(standing?.opening ?? ZERO) || figure.eq(standing?.present ?? ZERO)
-  );
-}
+/** As changes, these leave a record's own. */
+const OWN_IDENTITY = {
+  code: undefined,
+  cardNo: undefined,
+  barcode: undefined,
+  name: undefined,
+  holder: undefined,
+  address: undefined,
+};
 
 export type Planner<
   Whole extends Seen,
@@ -76,16 +56,11 @@ export function createPlanner<
   Changes,
 >(importer: Importer<Whole, Seen, Changes>, circumstances: Circumstances) {
   const {rules, identify} = importer;
-  const {roles, booksClosed, destinations, sifter, newId} = circumstances;
+  const {roles, booksClosed, destinations, faults, newId} = circumstances;
 
-  /** The opening figures that can be set, and why any other cannot. */
-  function settleOpenings(
-    entry: Entry<Changes>,
-    record: Whole,
-    standings: Standing[],
-  ) {
-    const notes = [...entry.notes];
-    const given = addUp(
+  /** A row's opening figures, each in its ledger. Stock for a warehouse that cannot be made is noted instead. */
+  const openingsOf = (entry: Entry<Changes>, record: Whole, notes: Finding[]) =>
+    addUp(
       entry.openings.flatMap(opening => {
         const {place, figure} = opening;
         const warehouseId = destinations.get(codeKey(place ?? ''))?.warehouse
@@ -100,37 +75,58 @@ export function createPlanner<
         return [];
       }),
     );
-    const openings = given.filter(opening => !isInBooks(opening, standings));
-    if (openings.length === 0 || (standings.length === 0 && !booksClosed))
-      return {openings, notes};
-    notes.push({
-      code: standings.length > 0 ? 'has_entries' : 'books_closed',
-      value: openings.map(({figure}) => figure).join('; '),
-    });
-    return {openings: [], notes};
+
+  function changesFor(
+    entry: Entry<Changes>,
+    {record, keepsIdentity}: Match<Whole>,
+    standings: Standing[],
+  ) {
+    if (record) {
+      const changes = keepsIdentity
+        ? {...entry.changes, ...OWN_IDENTITY}
+        : entry.changes;
+      return importer.forStored(changes, record, standings, circumstances);
+    }
+    for (const lost of entry.lostDigits ?? []) faults.add(entry.row, lost);
+    if (!entry.identity.name)
+      faults.addProblems(entry.row, {[importer.nameField]: 'required'});
+    return importer.forNew(entry.changes, circumstances);
   }
 
   function stepFor(
     entry: Entry<Changes>,
-    before: Whole | undefined,
+    match: Match<Whole>,
     standings: Standing[],
   ): Step<Whole, Changes> {
-    if (!before && !identify(entry.changes).name)
-      throw invalid({[importer.nameField]: 'required'});
-    const changes = before
-      ? (importer.forStored?.(entry.changes, before, {
-          ...circumstances,
-          standings,
-        }) ?? entry.changes)
-      : importer.forNew(entry.changes, circumstances);
+    const {row} = entry;
+    const {record: before, keepsIdentity, note} = match;
+    const changes = changesFor(entry, match, standings);
     const {after} = revise(rules, roles, before ?? newId(), changes);
-    const {openings, notes} = settleOpenings(entry, after, standings);
-    const isSame =
+    const notes = entry.notes.concat(note ?? []);
+    for (const lost of entry.lostDigits ?? [])
+      notes.push({...lost, code: 'digits_kept'});
+    // A file that was exported before the record was deactivated still says that it is active.
+    if (
       before &&
-      openings.length === 0 &&
-      differences(before, after).length === 0;
-    const outcome = isSame ? 'unchanged' : before ? 'changed' : 'created';
-    return {row: entry.row, entry, outcome, before, after, openings, notes};
+      !before.active &&
+      after.active &&
+      circumstances.inactive !== 'reactivate'
+    ) {
+      after.active = false;
+      notes.push({code: 'stays_inactive', value: rules.nameOf(before)});
+    }
+
+    const changed = before ? differences(before, after) : [];
+    const settled = settleOpenings(openingsOf(entry, after, notes), {
+      standings,
+      booksClosed,
+      newCost: changed.find(({field}) => field === 'costPrice')?.to,
+    });
+    const {openings} = settled;
+    notes.push(...settled.notes);
+    const isSame = changed.length + openings.length === 0;
+    const outcome = before ? (isSame ? 'unchanged' : 'changed') : 'created';
+    return {row, entry, keepsIdentity, outcome, before, after, openings, notes};
   }
 
   /** A step for each entry that can be accepted. No two touch one record or claim one key. */
@@ -138,27 +134,26 @@ export function createPlanner<
     entries: Entry<Changes>[],
     {records, standings}: Stored<Whole>,
   ) {
-    const match = createMatcher(
-      entries.map(entry => identify(entry.changes)),
-      records,
-      identify,
-    );
+    const identities = entries.map(({identity}) => identity);
+    const matches = matchRows(identities, records, identify, circumstances);
     const standingsOf = indexBy(standings, ({id}) => id);
-    const rowOfRecord = new Map<Whole | undefined, number>();
+    const rowOfRecord = new Map<Whole, number>();
 
-    const steps = sifter.sift(entries, entry => {
-      const before = match(identify(entry.changes));
-      if (before && rowOfRecord.has(before))
-        throw new LeftOut({
+    const steps = faults.tryEach(entries, entry => {
+      const match = matches.get(entry.identity) ?? {};
+      const {record, fault} = match;
+      if (fault) faults.add(entry.row, fault);
+      if (record && rowOfRecord.has(record))
+        faults.add(entry.row, {
           code: 'repeated',
-          value: rules.nameOf(before),
-          other: String(rowOfRecord.get(before)),
+          value: rules.nameOf(record),
+          other: String(rowOfRecord.get(record)),
         });
-      const step = stepFor(entry, before, standingsOf(before?.id));
-      if (before) rowOfRecord.set(before, entry.row);
+      const step = stepFor(entry, match, standingsOf(record?.id));
+      if (record && !faults.has(entry.row)) rowOfRecord.set(record, entry.row);
       return step;
     });
-    return settleClaims(rules, steps, records, sifter);
+    return settleClaims(rules, steps, records, faults);
   }
 
   /** The same steps, against their records as they stand now that they are locked. */
@@ -168,10 +163,17 @@ export function createPlanner<
   ) {
     const recordOf = new Map(records.map(record => [record.id, record]));
     const standingsOf = indexBy(standings, ({id}) => id);
-    return sifter.sift(steps, ({entry, after: {id}, takesOver}) => ({
-      ...stepFor(entry, recordOf.get(id), standingsOf(id)),
-      takesOver,
-    }));
+    return faults.tryEach(
+      steps,
+      ({entry, after: {id}, keepsIdentity, takesOver}) => ({
+        ...stepFor(
+          entry,
+          {record: recordOf.get(id), keepsIdentity},
+          standingsOf(id),
+        ),
+        takesOver,
+      }),
+    );
   }
 
   return {plan, replan};

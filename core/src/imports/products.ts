@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {invalid, parseOrRefuse} from '../api/errors';
+import {invalid} from '../api/errors';
 import {MOST_PACKS, newProduct, type Product} from '../api/records';
 import {dec, fits, fixed, ONE, PLACES, sum, ZERO} from '../numbers/decimal';
 import {CODE_PREFIXES} from '../records/madeUpCodes';
@@ -12,9 +12,12 @@ import {codeKey, withChanges} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
 import type {Language} from '../text/languages';
 import type {Cells} from './cells';
+import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {Importer, Opening, Source} from './importer';
+import {unlessSame, wordsKey} from './matching';
 import {LeftOut} from './remarks';
+import {PARENT, PIECES, SINGLE} from './values';
 import {WORDS} from './wording';
 
 const productRow = z.compile(newProduct.partial());
@@ -45,9 +48,10 @@ function packsOf(cells: Cells, language: Language) {
   const packs = Array.from({length: count}, (_, nth) => {
     const [unit, factor, barcode, retailPrice, wholesalePrice] =
       PACK_FIELDS.map(field => cells.columns(field)[nth]);
+    const size = () => cells.figureAt(factor, PLACES.qty, PIECES);
     return {
       unit: cells.textAt(unit),
-      factor: cells.figureAt(factor, PLACES.qty),
+      factor: unit ? size() : cells.minor(size),
       barcode: cells.codeAt(barcode),
       retailPrice: cells.figureAt(retailPrice, PLACES.amount),
       wholesalePrice: cells.figureAt(wholesalePrice, PLACES.amount),
@@ -61,9 +65,12 @@ function packsOf(cells: Cells, language: Language) {
   return packs.length > 0 ? packs : undefined;
 }
 
-const stockOf = (cells: Cells) =>
+/** The count's word in a price such as `2.00/kg` or `2.00 each`. */
+const PER_UNIT = /(?<=\d)\s*(\/\s*[\p{L}-]+|each|ea)\.?$/iu;
+
+const stockOf = (cells: Cells, cost?: string) =>
   cells.columns('stock').flatMap((column): Opening | [] => {
-    const figure = cells.figureAt(column, PLACES.qty);
+    const figure = cells.figureAt(column, PLACES.qty, PIECES);
     const place = column.place ?? cells.text('warehouse');
     if (!figure && !place) return [];
     const worth = cells
@@ -73,7 +80,12 @@ const stockOf = (cells: Cells) =>
       field: 'stock',
       figure: figure ?? '0',
       place: place ?? '',
-      value: cells.figureAt(worth, PLACES.value),
+      value:
+        cells.figureAt(worth, PLACES.value) ??
+        (cost &&
+          dec(figure ?? ZERO)
+            .times(cost)
+            .toFixed()),
     };
   });
 
@@ -95,28 +107,37 @@ function reader({language}: Source) {
     const {name, unit, active} = stated.name
       ? stated
       : withChanges(items.get(handle) ?? {}, stated);
-    const variant = variantOf(cells);
+    const type = cells.text('kind')?.toLowerCase() ?? '';
+    if (PARENT.test(type)) throw new LeftOut({code: 'parent', value: name});
+    // A web shop names its variants itself, and gives its other products options too.
+    const isNamed = SINGLE.test(type) || (type && name?.includes(' - '));
+    const variant = isNamed ? '' : variantOf(cells);
     const code = cells.code('code');
     const barcode = cells.code('barcode');
     // Shopify gives each further picture of an item a row, and Loyverse each further part.
     const followsItem = handle ? items.has(handle) : items.size > 0;
-    if (followsItem && !(stated.name || variant || code || barcode))
+    const namesNothing = !(stated.name || variant || code || barcode);
+    if (followsItem && namesNothing && cells.faults.length === 0)
       throw new LeftOut({code: 'not_a_record'});
 
-    const fields = parseOrRefuse(productRow, {
+    const {fields, problems} = parseRest(productRow, {
       code,
       barcode,
       name: name && variant ? `${name} - ${variant}` : name,
       unit,
       spec: cells.joined('spec', ' '),
-      costPrice: cells.figure('costPrice', PLACES.price),
-      retailPrice: cells.figure('retailPrice', PLACES.amount),
-      wholesalePrice: cells.figure('wholesalePrice', PLACES.amount),
+      costPrice: cells.figure('costPrice', PLACES.price, PER_UNIT),
+      retailPrice: cells.figure('retailPrice', PLACES.amount, PER_UNIT),
+      wholesalePrice: cells.figure('wholesalePrice', PLACES.amount, PER_UNIT),
       minStock: limitOf(cells, 'minStock'),
       maxStock: limitOf(cells, 'maxStock'),
       packs: packsOf(cells, language),
     });
-    return {changes: Object.assign(fields, {active}), openings: stockOf(cells)};
+    return {
+      changes: Object.assign(fields, {active}),
+      openings: stockOf(cells, fields.costPrice),
+      problems,
+    };
   };
 }
 
@@ -127,21 +148,16 @@ function mergePacks(stored: Packs, given: Packs) {
   const twinIn = (packs: Packs, {unit}: Packs[number]) =>
     packs.find(pack => codeKey(pack.unit) === codeKey(unit));
   const packs = [
-    ...stored.map(pack =>
-      withChanges(pack, {...twinIn(given, pack), unit: pack.unit}),
-    ),
+    ...stored.map(pack => {
+      const twin = twinIn(given, pack);
+      const barcode = unlessSame(barcodeKey, twin?.barcode, pack.barcode);
+      return withChanges(pack, {...twin, unit: pack.unit, barcode});
+    }),
     ...given.filter(pack => !twinIn(stored, pack)),
   ];
   if (packs.length > MOST_PACKS) throw invalid({packUnit: 'too_many'});
   return packs;
 }
-
-/** Undefined, which is no change, where the two are one value written in two ways. */
-const unlessSame = (
-  keyOf: (text: string) => string,
-  given?: string | null,
-  stored?: string | null,
-) => (given && keyOf(given) !== keyOf(stored ?? '') ? given : undefined);
 
 export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
   {
@@ -153,7 +169,7 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
       code,
       barcode,
       name,
-      detail: spec,
+      detail: wordsKey(spec).replaceAll(' ', ''),
     }),
     keys: {
       code: ({code}) => (code ? [codeKey(code)] : []),
@@ -167,7 +183,7 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
       code: changes.code ?? newCode(),
       unit: changes.unit ?? WORDS[language].usualUnit,
     }),
-    forStored(changes, stored, {standings}) {
+    forStored(changes, stored, standings) {
       const unit = unlessSame(codeKey, changes.unit, stored.unit);
       if (unit && standings.some(({traded}) => traded))
         throw new LeftOut({
@@ -180,6 +196,8 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
         unit,
         code: unlessSame(codeKey, changes.code, stored.code),
         barcode: unlessSame(barcodeKey, changes.barcode, stored.barcode),
+        name: unlessSame(String, changes.name, stored.name),
+        spec: unlessSame(String, changes.spec, stored.spec),
         packs: changes.packs && mergePacks(stored.packs, changes.packs),
       };
     },

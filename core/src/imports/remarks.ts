@@ -1,6 +1,8 @@
 export const REMARK_CODES = [
   // Why a row is left out.
   'not_a_record',
+  'parent',
+  'total_or_heading',
   'extra_cells',
   'required',
   'invalid',
@@ -19,6 +21,7 @@ export const REMARK_CODES = [
   'shared_key',
   'taken',
   'several_matches',
+  'lookalike',
   'unit_in_use',
   'forbidden',
   // What is not taken as written in a row that is accepted.
@@ -26,7 +29,11 @@ export const REMARK_CODES = [
   'one_kept',
   'unknown_word',
   'joined',
+  'digits_kept',
+  'namesake',
+  'stays_inactive',
   'has_entries',
+  'not_revalued',
   'books_closed',
   'no_warehouse',
 ] as const;
@@ -45,7 +52,7 @@ export interface Remark extends Finding {
   row: number;
 }
 
-/** Thrown to leave out the row in hand. */
+/** Thrown where a row cannot be read any further. */
 export class LeftOut extends Error {
   readonly finding: Finding;
 
@@ -54,6 +61,18 @@ export class LeftOut extends Error {
     this.finding = finding;
   }
 }
+
+/** What the user may decide about the rows that get a remark: the query field that says so, and its answers. The first stands until another is given. */
+export const DECISIONS = {
+  lookalikes: {
+    remark: 'lookalike',
+    answers: ['skip', 'update', 'overwrite', 'add'],
+  },
+  namesakes: {remark: 'namesake', answers: ['add', 'overwrite']},
+  inactive: {remark: 'stays_inactive', answers: ['keep', 'reactivate']},
+  totalsAndHeadings: {remark: 'total_or_heading', answers: ['skip', 'add']},
+} as const satisfies Record<string, {remark: RemarkCode; answers: string[]}>;
+export type Decision = keyof typeof DECISIONS;
 
 /** Why a whole file is refused. */
 export const FILE_CAUSES = [

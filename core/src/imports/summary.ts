@@ -1,12 +1,63 @@
-import {OUTCOMES, type Outcome, type PreviewRow} from '../api/imports';
-import {codeKey, type RecordRules, type StoredRecord} from '../records/rules';
+import {
+  OUTCOMES,
+  type ImportTotals,
+  type Outcome,
+  type PreviewRow,
+} from '../api/imports';
+import {dec, fixed, isZero, sum, ZERO} from '../numbers/decimal';
+import type {RecordRules, StoredRecord} from '../records/rules';
 import {differences} from './differences';
+import type {Field} from './fields';
+import type {Opening} from './importer';
 import {destinationsUsed, type Circumstances, type Step} from './plan';
 import {worded} from './wording';
 
 const SHOWN_OF_EACH_OUTCOME = 100;
 
+/** What people and scanners know a record by, and whether they find it at all. */
+const IDENTITY: Field[] = [
+  'code',
+  'cardNo',
+  'barcode',
+  'name',
+  'holder',
+  'active',
+];
+
 const byRow = (a: {row: number}, b: {row: number}) => a.row - b.row;
+
+/** What these opening figures add to the books. A kind of figure that none of them has is absent. */
+function totalsOf(openings: Opening[]): Omit<ImportTotals, 'records'> {
+  const of = (field: Opening['field']) =>
+    openings.filter(opening => opening.field === field);
+  const total = (field: Opening['field']) =>
+    of(field).length > 0
+      ? sum(of(field), ({figure}) => figure).toFixed(field === 'points' ? 0 : 2)
+      : undefined;
+  const stock = of('stock');
+  return {
+    ...(stock.length > 0 && {
+      units: fixed(
+        sum(stock, ({figure, valueBefore}) => (valueBefore ? ZERO : figure)),
+        'qty',
+      ),
+      stockValue: fixed(
+        sum(stock, ({value = '0', valueBefore = '0'}) =>
+          dec(value).minus(valueBefore),
+        ),
+        'amount',
+      ),
+      unitsWithoutCost: fixed(
+        sum(stock, ({figure, value = '0'}) => (isZero(value) ? figure : ZERO)),
+        'qty',
+      ),
+    }),
+    receivable: total('receivable'),
+    payable: total('payable'),
+    balance: total('balance'),
+    points: total('points'),
+  };
+}
 
 /** What the steps come to, as a preview tells it. */
 export function summarise<
@@ -16,11 +67,13 @@ export function summarise<
 >(
   rules: RecordRules<Whole, Seen, Changes>,
   steps: Step<Whole, Changes>[],
-  {language, destinations, sifter: {problems}}: Circumstances,
+  {language, destinations, faults}: Circumstances,
+  warehouseNames: Map<string | undefined, string>,
 ) {
   const ordered = [...steps].sort(byRow);
   const that = (outcome: Outcome) =>
     ordered.filter(step => step.outcome === outcome);
+  const [created, changed] = [that('created'), that('changed')];
 
   const shown = ({
     row,
@@ -39,12 +92,22 @@ export function summarise<
             ...change,
             from: null,
           }))),
-      ...openings.map(({field, figure, place}) => ({
-        field,
-        place: place && destinations.get(codeKey(place))?.warehouse.name,
-        from: null,
-        to: figure,
-      })),
+      ...openings.map(
+        ({field, figure, place, warehouseId, value = '0', valueBefore}) =>
+          valueBefore
+            ? {
+                field: 'stockValue' as const,
+                place: warehouseNames.get(warehouseId),
+                from: fixed(valueBefore, 'amount'),
+                to: fixed(value, 'amount'),
+              }
+            : {
+                field,
+                place: place && warehouseNames.get(warehouseId),
+                from: null,
+                to: figure,
+              },
+      ),
     ],
   });
 
@@ -61,12 +124,23 @@ export function summarise<
     )
       .sort(byRow)
       .map(shown),
+    identityChanges: changed.flatMap(({row, outcome, before, after}) => {
+      const changes = differences(before ?? after, after, IDENTITY);
+      return changes.length > 0
+        ? {row, outcome, name: rules.nameOf(before ?? after), changes}
+        : [];
+    }),
     accepted: steps.length,
-    created: that('created').length,
-    changed: that('changed').length,
+    created: created.length,
+    changed: changed.length,
     unchanged: that('unchanged').length,
-    leftOut: problems.length,
-    problems: [...problems]
+    leftOut: faults.rowCount,
+    totals: {
+      records: created.length + changed.length,
+      ...totalsOf(steps.flatMap(({openings}) => openings)),
+    },
+    problems: faults
+      .list()
       .sort(byRow)
       .map(problem => worded(problem, language)),
     notes: ordered.flatMap(({row, notes}) =>

@@ -1,6 +1,8 @@
 import type {ImportKind} from './fields';
-import {headingKey, isKnownHeading} from './headings';
+import {isKnownHeading} from './headings';
 import {LIMITS} from './limits';
+import {isFigure} from './values';
+import {gistOf} from './vocabulary';
 import {unreadable} from './wording';
 
 /** CSV has only text. A workbook's cells have types. */
@@ -13,6 +15,8 @@ export interface Line {
 }
 
 export interface Table {
+  /** Whatever stands above the header. */
+  title: string;
   header: Line;
   lines: Line[];
 }
@@ -25,16 +29,11 @@ export const textOf = (cell: Cell) =>
 export const isFilled = (cell: Cell) =>
   !/^(NULL|null|\\N|)$/.test(textOf(cell));
 
-/** A remark on a heading, as in `Price (USD)`, or its place, as in `Price [High Street]`. */
-const QUALIFIER = /[(（[【].*/s;
-
 function countKnown(kind: ImportKind, {cells}: Line) {
   if (cells.length > LIMITS.columns)
     throw unreadable('too_many_columns', {most: LIMITS.columns});
-  const keys = new Set(
-    cells.map(cell => headingKey(textOf(cell).replace(QUALIFIER, ''))),
-  );
-  return [...keys].filter(key => isKnownHeading(kind, key)).length;
+  const headings = new Set(cells.map(textOf));
+  return [...headings].filter(heading => isKnownHeading(kind, heading)).length;
 }
 
 /** The first of the items that score highest. */
@@ -53,10 +52,36 @@ export const familiarity = (kind: ImportKind, lines: Line[]) =>
     ...lines.slice(0, LIMITS.headRows).map(line => countKnown(kind, line)),
   );
 
+/** Two rows of headings as one. An upper cell that heads a group, such as "Closing balance", reaches to the next. */
+function stacked(upper: Line, lower: Line): Line {
+  let group = '';
+  const length = Math.max(upper.cells.length, lower.cells.length);
+  const cells = Array.from({length}, (_, index) => {
+    const [above, below] = [upper, lower].map(({cells}) =>
+      textOf(cells[index]),
+    );
+    if (above) group = below && !gistOf(above).hasUnknown ? above : '';
+    return below ? `${group} ${below}` : above;
+  });
+  return {row: lower.row, cells};
+}
+
+/** The last of these rows under one or both of the two above it, where they might all be headings. */
+function headersEndingIn(rows: Line[]) {
+  const [last, middle, top] = rows.slice(-3).reverse();
+  const hasFigure = ({cells}: Line) => cells.map(textOf).some(isFigure);
+  if (!last || !middle || hasFigure(last) || hasFigure(middle)) return [];
+  const two = stacked(middle, last);
+  return top ? [two, stacked(top, two), stacked(top, last)] : [two];
+}
+
 function findHeader(kind: ImportKind, lines: Line[]) {
   const head = lines.slice(0, LIMITS.headRows);
-  if (familiarity(kind, head) > 1)
-    return best(head, line => countKnown(kind, line));
+  const stacks = head.flatMap((_, end) =>
+    headersEndingIn(head.slice(0, end + 1)),
+  );
+  const likeliest = best([...head, ...stacks], line => countKnown(kind, line));
+  if (likeliest && countKnown(kind, likeliest) > 1) return likeliest;
   // One known word may be chance, so take the first row that is too wide for a title.
   const width = ({cells}: Line) => cells.filter(isFilled).length;
   const widest = Math.max(...head.map(width));
@@ -66,11 +91,13 @@ function findHeader(kind: ImportKind, lines: Line[]) {
 export const tooManyRows = () =>
   unreadable('too_many_rows', {most: LIMITS.rows});
 
-/** The header and the rows under it, without any title above. */
+/** The header and the rows under it. */
 export function findTable(kind: ImportKind, all: Line[]): Table {
   const header = findHeader(kind, all);
-  const lines = header ? all.slice(all.indexOf(header) + 1) : [];
+  const start = all.findIndex(({row}) => row === header?.row);
+  const lines = all.slice(start + 1);
   if (!header || lines.length === 0) throw unreadable('empty');
   if (lines.length > LIMITS.rows) throw tooManyRows();
-  return {header, lines};
+  const title = all.slice(0, start).flatMap(({cells}) => cells.map(textOf));
+  return {title: title.join(' '), header, lines};
 }

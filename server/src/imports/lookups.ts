@@ -1,18 +1,24 @@
 import type {Warehouse} from '@stockslip/core/api/records';
-import type {Entry} from '@stockslip/core/imports/importer';
+import type {Entry, Identity} from '@stockslip/core/imports/importer';
+import {asNumber} from '@stockslip/core/imports/matching';
 import type {Stored} from '@stockslip/core/imports/plan';
-import {sortName, type StoredRecord} from '@stockslip/core/records/rules';
+import type {StoredRecord} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {statement} from '../db/transaction';
 import {inBatches} from '../records/batches';
 import {findHolders} from '../records/keys';
+import {sortNameOf} from '../records/pinyin';
 import type {Edit} from '../records/table';
 import type {Target} from './targets';
 
 const findLastCode = statement<{last: number}>(`
   select coalesce(max(substr(key, 2)::integer), 0) as last from record_keys
   where company_id = $1 and scope = $2 and key ~ ('^' || lower($3) || '[0-9]{5,9}$')`);
+
+const findZeroPadded = statement<{id: string}>(`
+  select record_id as id from record_keys
+  where company_id = $1 and scope = any($2) and key like '0%' and ltrim(key, '0') in (select unnest($3::text[]))`);
 
 /** The company's warehouses. First comes the one that sales start from, or else the oldest. */
 export async function readWarehouses(db: Db, companyId: string) {
@@ -40,14 +46,14 @@ export async function lastMadeUpCode(
   return found?.last ?? 0;
 }
 
-/** The ids of the records that share a code, a barcode or, where it counts, a name with these entries. */
+/** The ids of the records that share a code, a barcode or a name with these entries. */
 async function findRelated<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
 >(
   {tx, caller: {companyId}}: Edit,
-  {importer: {keys, identify}, table}: Target<Whole, Seen, Changes>,
+  {importer: {keys}, table}: Target<Whole, Seen, Changes>,
   entries: Entry<Changes>[],
 ) {
   const ids = new Set<string>();
@@ -61,20 +67,30 @@ async function findRelated<
         ids.add(id);
   }
 
-  const uncoded = entries
-    .map(({changes}) => identify(changes))
-    .filter(({code}) => !code);
-  if (uncoded.length === 0) return [...ids];
-  const names = uncoded.flatMap(({barcode, name}) =>
-    name && !barcode ? sortName(name) : [],
+  const rows = entries.map(({identity}) => identity);
+  const namesOf = (some: Identity[]) => [
+    ...new Set(some.map(({name}) => sortNameOf(name ?? ''))),
+  ];
+  const barcoded = rows.filter(({barcode}) => barcode);
+  const named = sql`sort_name = any(${namesOf(rows.filter(({barcode}) => !barcode))})`;
+  // A namesake with another barcode is another product. An inactive one holds no key for its barcode.
+  const related =
+    barcoded.length > 0
+      ? sql`${named} or barcode is null and sort_name = any(${namesOf(barcoded)}) or not active`
+      : named;
+  // A spreadsheet drops the zeros that a code begins with.
+  const numbers = rows.flatMap(({code, barcode}) =>
+    [code, barcode].flatMap(key => asNumber(key) ?? []),
   );
-  // An inactive product holds no key for its barcode.
-  const {rows} = await sql<{id: string}>`
-    select id from ${sql.table(table.name)}
-    where company_id = ${companyId} and (sort_name = any(${names}) or not active)`.execute(
-    tx.db,
-  );
-  for (const {id} of rows) ids.add(id);
+  const [alike, padded] = await Promise.all([
+    sql<{
+      id: string;
+    }>`select id from ${sql.table(table.name)} where company_id = ${companyId} and (${related})`.execute(
+      tx.db,
+    ),
+    tx.run(findZeroPadded, [companyId, Object.keys(keys), numbers]),
+  ]);
+  for (const {id} of alike.rows.concat(padded)) ids.add(id);
   return [...ids];
 }
 

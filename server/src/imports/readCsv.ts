@@ -1,6 +1,6 @@
 import {isUtf8} from 'node:buffer';
 import type {ImportKind} from '@stockslip/core/imports/fields';
-import {LIMITS} from '@stockslip/core/imports/limits';
+import {LIMITS, type Encoding} from '@stockslip/core/imports/limits';
 import {
   best,
   familiarity,
@@ -9,6 +9,7 @@ import {
   type Line,
 } from '@stockslip/core/imports/table';
 import {unreadable} from '@stockslip/core/imports/wording';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -27,10 +28,16 @@ function separatorOf(kind: ImportKind, text: string) {
   );
 }
 
-export function readCsv(kind: ImportKind, bytes: Buffer) {
-  // UTF-16 with no byte-order mark passes for UTF-8, but for its zeros.
-  if (!isUtf8(bytes) || bytes.includes(0)) throw unreadable('encoding');
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+export function readCsv(
+  kind: ImportKind,
+  bytes: Buffer,
+  encoding: Encoding = 'utf-8',
+) {
+  // Not TextDecoder, which in Node 20 loses Windows-1252's euro sign and curly quotes.
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  // UTF-16 passes for the other encodings, but for its zeros.
+  if ((encoding === 'utf-8' && !isUtf8(bytes)) || text.includes('\0'))
+    throw unreadable('encoding');
 
   const lines: Line[] = [];
   let row = 0;

@@ -2,12 +2,13 @@ import type {ImportPreview, ImportProgress} from '@stockslip/core/api/imports';
 import {layoutOf} from '@stockslip/core/imports/cells';
 import {understandColumns} from '@stockslip/core/imports/columns';
 import {readEntries} from '@stockslip/core/imports/entries';
+import {Faults} from '@stockslip/core/imports/faults';
 import type {Importer} from '@stockslip/core/imports/importer';
 import {codeMaker} from '@stockslip/core/imports/matching';
-import {kindInHeadings, kindOfNew} from '@stockslip/core/imports/partners';
+import {kindNamedIn, kindOfNew} from '@stockslip/core/imports/partners';
 import {findDestinations} from '@stockslip/core/imports/places';
 import {createPlanner, destinationsUsed} from '@stockslip/core/imports/plan';
-import {createSifter} from '@stockslip/core/imports/sifter';
+import {questionsAbout} from '@stockslip/core/imports/questions';
 import {summarise} from '@stockslip/core/imports/summary';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type pg from 'pg';
@@ -42,32 +43,31 @@ async function understand<
   Changes,
 >(
   importer: Importer<Whole, Seen, Changes>,
-  {
-    kind,
-    bytes,
-    caller: {roles},
-    options: {mapping, decimalSign, language},
-  }: Job,
+  {kind, bytes, caller: {roles}, options}: Job,
   warehouseNames: string[],
   onProgress: OnProgress,
 ) {
-  const {table, ignoredSheets} = await readFile(
+  const {mapping, decimalSign, language, totalsAndHeadings} = options;
+  const {table, ...sheets} = await readFile(
     kind,
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    options,
   );
-  const {header, lines} = table;
+  const {title, header, lines} = table;
   const columns = understandColumns(kind, table, {
     roles,
     mapping,
     warehouseNames,
   });
   const layout = layoutOf(columns, lines, decimalSign);
-  const sifter = createSifter(layout, language);
+  const faults = new Faults(layout, language);
+  const headings = columns.map(({heading}) => heading);
   const entries = readEntries(importer, lines, {
-    headings: columns.map(({heading}) => heading),
+    headings,
     layout,
     language,
-    sifter,
+    faults,
+    totalsAndHeadings,
     onRow(done) {
       if (done % ROWS_BETWEEN_REPORTS === 0)
         onProgress({stage: 'checking', done, total: lines.length});
@@ -75,8 +75,18 @@ async function understand<
   });
   return {
     entries,
-    sifter,
-    shape: {headerRow: header.row, ignoredSheets, columns},
+    faults,
+    partnerKind:
+      options.partnerKind ??
+      [sheets.sheet ?? '', title, headings.join()]
+        .map(kindNamedIn)
+        .find(Boolean),
+    shape: {
+      ...sheets,
+      headerRow: header.row,
+      columns: columns.map(({values, gist, ...column}) => column),
+      questions: questionsAbout(kind, columns, {roles, mapping}),
+    },
   };
 }
 
@@ -94,34 +104,40 @@ async function importInto<
   const {caller, now, options} = job;
   const {roles} = caller;
   const warehouses = await readWarehouses(queryBuilder(pool), caller.companyId);
-  const {entries, sifter, shape} = await understand(
+  const {entries, faults, partnerKind, shape} = await understand(
     importer,
     job,
     warehouses.map(({name}) => name),
     onProgress,
   );
-  const partnerKind = options.partnerKind ?? kindInHeadings(shape.columns);
 
   const summary = await transaction(pool, async tx => {
     const edit = {tx, caller, now};
     const {company} = options.commit ? await beginCommit(edit) : caller;
     const newId = idMaker();
+    const existing = await readWarehouses(tx.db, caller.companyId);
     const destinations = findDestinations(entries, {
       ...options,
       roles,
-      stored: await readWarehouses(tx.db, caller.companyId),
+      stored: existing,
       newId,
     });
+    const warehouseNames = new Map(
+      [...destinations.values()]
+        .map(({warehouse}) => warehouse)
+        .concat(existing)
+        .map(({id, name}) => [id, name]),
+    );
     const circumstances = {
+      ...options,
       roles,
-      language: options.language,
       partnerKind,
       booksClosed: company.closedThrough !== null,
       destinations,
-      sifter,
+      faults,
       newId,
       newCode: codeMaker(
-        importer,
+        importer.codes?.prefix ?? '',
         entries,
         await lastMadeUpCode(edit, importer.codes),
       ),
@@ -131,13 +147,14 @@ async function importInto<
       entries,
       await readStored(edit, target, entries),
     );
-    if (!options.commit) return summarise(importer.rules, steps, circumstances);
+    if (!options.commit)
+      return summarise(importer.rules, steps, circumstances, warehouseNames);
 
     await createWarehouses(edit, destinationsUsed(steps, destinations));
     const stored = await storeSteps(edit, target, planner, steps, done =>
       onProgress({stage: 'storing', done, total: steps.length}),
     );
-    return summarise(importer.rules, stored, circumstances);
+    return summarise(importer.rules, stored, circumstances, warehouseNames);
   });
 
   if (

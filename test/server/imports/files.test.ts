@@ -290,6 +290,19 @@ test('a heading that we know is not taken for a warehouse’s name', async () =>
   ]);
 });
 
+test.for([
+  ['windows-1252', '4e616d650a436166e9209331802094', 'Café “1€ ”'],
+  ['gb18030', 'c3fbb3c60ac2ccb2e8', '绿茶'],
+  ['utf-16le', 'fffe4e0061006d0065000a005400e900', 'Té'],
+])(
+  'a file in %s is refused until its encoding is named',
+  async ([encoding, hex, name]) => {
+    const file = Buffer.from(hex, 'hex');
+    expect(await refusal(read(file))).toMatchObject({cause: 'encoding'});
+    expect((await read(file, {encoding})).rows).toMatchObject([{name}]);
+  },
+);
+
 function zipStating(size) {
   const zip = Buffer.from(
     zipSync({'xl/worksheets/sheet1.xml': new Uint8Array(100_000)}),

@@ -34,7 +34,7 @@ export const imports = {
   nothingNew: 'Nothing to import',
   limits: '.xlsx or CSV, up to {{megabytes}} MB and {{rows}} rows',
   otherApps:
-    'Exports from Loyverse, Square, Zoho, Shopify and jshERP need no editing. Save an old .xls as .xlsx first.',
+    'Lists from other programs and from suppliers usually need no editing. Save an old .xls as .xlsx first.',
   previewFirst: 'You check it before anything is saved.',
   stages: {
     none: 'Sending the file…',
@@ -51,16 +51,68 @@ export const imports = {
     'The server did not answer, so the file may or may not be imported. Trying again is safe: nothing is added twice.',
   rows_one: '1 row',
   rows_other: '{{n}} rows',
-  noCost:
-    'No column gives a cost, so new products’ stock will be worth 0, and its profit overstated.',
   noStock:
     'No column gives stock, so new products start with none to sell. Import the file with a Stock column, or enter a purchase or a stock count.',
-  noNames: 'No column of names was found. Tap the one that has them, below.',
-  ignoredSheets: 'One sheet is read. These are not: {{names}}.',
+  noCost:
+    'Stock with no cost: {{units}}. It is worth 0, so its profit will be overstated. Import the file again with a Cost column to value it.',
+  answerFirst: 'Answer the question above',
+  whichSheet: 'Which sheet do you want to import?',
+  nextSheet: 'Import the sheet “{{sheet}}”',
+  whichEncoding: 'Which encoding is the file in?',
+  readsAs: 'Names now read: {{sample}}',
+  encodings: {
+    'windows-1252': 'English or Spanish (Windows-1252)',
+    gb18030: 'Simplified Chinese (GBK)',
+    big5: 'Traditional Chinese (Big5)',
+    'utf-16le': 'Excel’s Unicode text (UTF-16)',
+    macintosh: 'Excel on a Mac (Mac Roman)',
+  },
+  whichColumn: {
+    name: 'Which column has the names?',
+    holder: 'Which column has the holders’ names?',
+    retailPrice: 'Which column has the selling price?',
+    costPrice: 'Which column has the cost of one unit?',
+    stock: 'Which column has the stock?',
+    moreStock: 'Does another column have a warehouse’s stock?',
+    balance: 'Which column has the balance?',
+  },
+  noneOfThese: 'None of these',
+  decisions: {
+    lookalikes:
+      'You have these already, with another code, barcode or address. Are they the same?',
+    namesakes:
+      'You have these names already, with another specification or phone. Are they new?',
+    inactive:
+      'These were deactivated here, and the file has them active. Which is right?',
+    totalsAndHeadings:
+      'These rows look like totals or headings. Leave them out?',
+  },
+  answers: {
+    skip: 'Leave them out',
+    add: 'Add them as new',
+    update: 'The same: keep mine where that differs',
+    overwrite: 'The same: take everything from the file',
+    keep: 'Keep them inactive',
+    reactivate: 'Make them active again',
+  },
+  totals: {
+    title: 'Added to the books',
+    records: 'New and changed records',
+    units: 'Units of stock',
+    stockValue: 'Stock value',
+    receivable: 'Owed to you',
+    payable: 'You owe',
+    balance: 'Money on cards',
+    points: 'Points',
+  },
+  identityChanges_one: '1 record gets another code, barcode, name or status.',
+  identityChanges_other:
+    '{{n}} records get another code, barcode, name or status.',
   groups: {
     created: 'New',
     changed: 'Changed',
     unchanged: 'Unchanged',
+    identityChanges: 'Code, barcode, name or status',
     leftOut: 'Left out',
     notes: 'Not taken as written',
   },

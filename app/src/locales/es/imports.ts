@@ -36,7 +36,7 @@ export const imports: Translation<typeof source> = {
   nothingNew: 'Nada que importar',
   limits: '.xlsx o CSV, hasta {{megabytes}} MB y {{rows}} filas',
   otherApps:
-    'Lo exportado de Loyverse, Square, Zoho, Shopify y jshERP sirve sin editar. Si es un .xls, guárdalo antes como .xlsx.',
+    'Las listas de otros programas y de proveedores suelen servir sin editar. Si es un .xls, guárdalo antes como .xlsx.',
   previewFirst: 'Lo revisas antes de guardar nada.',
   stages: {
     none: 'Enviando el archivo…',
@@ -53,16 +53,68 @@ export const imports: Translation<typeof source> = {
     'El servidor no respondió, así que no se sabe si se importó. Puedes reintentarlo: nada se añade dos veces.',
   rows_one: '1 fila',
   rows_other: '{{n}} filas',
-  noCost:
-    'Ninguna columna da el coste: las existencias de los productos nuevos valdrán 0 y su ganancia saldrá inflada.',
   noStock:
     'Ninguna columna indica las existencias, así que los productos nuevos empiezan sin nada que vender. Importa el archivo con una columna Existencias, o registra una compra o un recuento.',
-  noNames: 'No se encontró la columna de nombres. Toca abajo la que los tiene.',
-  ignoredSheets: 'Se lee una sola hoja. Estas no: {{names}}.',
+  noCost:
+    'Existencias sin coste: {{units}}. Valen 0, así que su ganancia saldrá inflada. Para valorarlas, importa de nuevo el archivo con una columna Coste.',
+  answerFirst: 'Responde a la pregunta de arriba',
+  whichSheet: '¿Qué hoja quieres importar?',
+  nextSheet: 'Importar la hoja «{{sheet}}»',
+  whichEncoding: '¿Qué codificación tiene el archivo?',
+  readsAs: 'Los nombres se leen así: {{sample}}',
+  encodings: {
+    'windows-1252': 'Español o inglés (Windows-1252)',
+    gb18030: 'Chino simplificado (GBK)',
+    big5: 'Chino tradicional (Big5)',
+    'utf-16le': 'Texto Unicode de Excel (UTF-16)',
+    macintosh: 'Excel en un Mac (Mac Roman)',
+  },
+  whichColumn: {
+    name: '¿Qué columna tiene los nombres?',
+    holder: '¿Qué columna tiene los titulares?',
+    retailPrice: '¿Qué columna tiene el precio de venta?',
+    costPrice: '¿Qué columna tiene el coste por unidad?',
+    stock: '¿Qué columna tiene las existencias?',
+    moreStock: '¿Otra columna tiene existencias de un almacén?',
+    balance: '¿Qué columna tiene el saldo?',
+  },
+  noneOfThese: 'Ninguna',
+  decisions: {
+    lookalikes:
+      'Ya tienes estos, con otro código, código de barras o dirección. ¿Son los mismos?',
+    namesakes:
+      'Ya tienes estos nombres, con otra especificación u otro teléfono. ¿Son nuevos?',
+    inactive:
+      'Estos se desactivaron aquí y el archivo los da por activos. ¿Qué hacemos?',
+    totalsAndHeadings: 'Estas filas parecen totales o títulos. ¿Se omiten?',
+  },
+  answers: {
+    skip: 'Omitir estas filas',
+    add: 'Añadir como nuevos',
+    update: 'Son los mismos: en eso, conservar lo mío',
+    overwrite: 'Son los mismos: tomar todo del archivo',
+    keep: 'Dejarlos inactivos',
+    reactivate: 'Activarlos de nuevo',
+  },
+  totals: {
+    title: 'Se añade a los libros',
+    records: 'Nuevos y con cambios',
+    units: 'Unidades',
+    stockValue: 'Valor de las existencias',
+    receivable: 'Te deben',
+    payable: 'Debes',
+    balance: 'Saldo en tarjetas',
+    points: 'Puntos',
+  },
+  identityChanges_one:
+    '1 registro cambia de código, código de barras, nombre o estado.',
+  identityChanges_other:
+    '{{n}} registros cambian de código, código de barras, nombre o estado.',
   groups: {
     created: 'Nuevos',
     changed: 'Con cambios',
     unchanged: 'Sin cambios',
+    identityChanges: 'Código, nombre o estado',
     leftOut: 'Omitidos',
     notes: 'No se toman tal cual',
   },

@@ -8,13 +8,19 @@ import {Preview} from './Preview';
 import {Progress} from './Progress';
 import {SetbackSheet} from './SetbackSheet';
 import {useCount} from './useCount';
-import {useImport} from './useImport';
+import {
+  firstAttempt,
+  mustPickSheet,
+  openQuestion,
+  useImport,
+} from './useImport';
 
 export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const {kind} = route.params;
   const {t} = useTranslation();
   const count = useCount();
-  const {answer, pending, setback, pick, send, dismiss} = useImport(kind);
+  const {answer, pending, setback, pick, send, markAbsent, dismiss} =
+    useImport(kind);
   const busy = pending !== undefined;
 
   function footer() {
@@ -29,16 +35,16 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
       );
     if (answer.commit)
       return <Button label={t('common.done')} onPress={navigation.goBack} />;
-    const toStore = answer.preview.created + answer.preview.changed;
+    const toStore = answer.preview.totals.records;
+    const obstacle =
+      mustPickSheet(answer) || openQuestion(answer)
+        ? t('imports.answerFirst')
+        : toStore === 0 && t('imports.nothingNew');
     return (
       <Button
-        label={
-          toStore > 0
-            ? t(`imports.${kind}.confirm`, count(toStore))
-            : t('imports.nothingNew')
-        }
+        label={obstacle || t(`imports.${kind}.confirm`, count(toStore))}
         icon="cloud-upload-outline"
-        disabled={toStore === 0}
+        disabled={Boolean(obstacle)}
         onPress={() => send({...answer, commit: true})}
       />
     );
@@ -49,16 +55,22 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
       return (
         <FilePrompt kind={kind} reading={pending?.file.name} onPick={pick} />
       );
-    if (answer.commit) return <Imported kind={kind} result={answer.preview} />;
+    if (answer.commit)
+      return (
+        <Imported
+          kind={kind}
+          result={answer.preview}
+          onSheet={sheet => send(firstAttempt(answer.file, sheet))}
+        />
+      );
     return (
       <Preview
         kind={kind}
         answer={answer}
         busy={busy}
         onPick={pick}
-        onCorrect={corrected =>
-          send({...answer, choices: {...answer.choices, ...corrected}})
-        }
+        onSend={send}
+        onAbsent={markAbsent}
       />
     );
   }

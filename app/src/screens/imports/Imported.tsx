@@ -2,19 +2,20 @@ import type {ImportPreview} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {Outcomes} from './Outcomes';
 import {StockNotice} from './StockNotice';
 import {useCount} from './useCount';
 
-export function Imported({
-  kind,
-  result,
-}: {
+interface Props {
   kind: ImportKind;
   result: ImportPreview;
-}) {
+  onSheet: (sheet: string) => void;
+}
+
+export function Imported({kind, result, onSheet}: Props) {
   const {t} = useTranslation();
   const count = useCount();
   return (
@@ -22,11 +23,21 @@ export function Imported({
       <View role="alert" className="items-center gap-3 py-4">
         <IconTile icon="checkmark" tone="good" size="lg" />
         <Text variant="title" className="text-center">
-          {t(`imports.${kind}.done`, count(result.created + result.changed))}
+          {t(`imports.${kind}.done`, count(result.totals.records))}
         </Text>
       </View>
       <Outcomes preview={result} />
       {kind === 'products' && <StockNotice preview={result} />}
+      {result.likelySheets
+        .filter(sheet => sheet !== result.sheet)
+        .map(sheet => (
+          <Button
+            key={sheet}
+            variant="secondary"
+            label={t('imports.nextSheet', {sheet})}
+            onPress={() => onSheet(sheet)}
+          />
+        ))}
     </>
   );
 }

@@ -1,10 +1,11 @@
-import type {ImportPreview} from '@stockslip/core/api/imports';
+import type {ImportPreview, Outcome} from '@stockslip/core/api/imports';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {FigureCard} from '../../components/FigureCard';
 import {RowsSheet, type RowGroup} from './RowsSheet';
+import {Totals} from './Totals';
 import {useCount} from './useCount';
 
 /** How many rows are new, changed, unchanged and left out. Each count opens its rows. */
@@ -13,7 +14,7 @@ export function Outcomes({preview}: {preview: ImportPreview}) {
   const count = useCount();
   const [shown, setShown] = useState<RowGroup>();
 
-  function card(group: Exclude<RowGroup, 'notes'>) {
+  function card(group: Outcome | 'leftOut') {
     const some = preview[group] > 0;
     const isLeftOut = group === 'leftOut';
     return (
@@ -39,16 +40,21 @@ export function Outcomes({preview}: {preview: ImportPreview}) {
         {card('unchanged')}
         {card('leftOut')}
       </View>
-      {preview.notes.length > 0 && (
-        <Notice
-          tone="caution"
-          message={t('imports.notes', count(preview.notes.length))}
-          action={{
-            label: t('imports.seeRows'),
-            onPress: () => setShown('notes'),
-          }}
-        />
+      {(['identityChanges', 'notes'] as const).map(
+        group =>
+          preview[group].length > 0 && (
+            <Notice
+              key={group}
+              tone="caution"
+              message={t(`imports.${group}`, count(preview[group].length))}
+              action={{
+                label: t('imports.seeRows'),
+                onPress: () => setShown(group),
+              }}
+            />
+          ),
       )}
+      <Totals totals={preview.totals} />
       {shown && (
         <RowsSheet
           preview={preview}

@@ -1,19 +1,29 @@
-import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {Field, ImportKind} from '@stockslip/core/imports/fields';
 import {assignableKinds} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipChoice} from '../../components/ChipChoice';
 import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {usePermissions} from '../../hooks/usePermissions';
 import {classes} from '../../theme/classes';
 import {ColumnList} from './ColumnList';
+import {ColumnQuestion} from './ColumnQuestion';
+import {EncodingQuestion} from './EncodingQuestion';
 import {Outcomes} from './Outcomes';
+import {QuestionCard} from './QuestionCard';
+import {RowQuestions} from './RowQuestions';
 import {hasColumn, StockNotice} from './StockNotice';
 import {useCount} from './useCount';
-import type {Answer, Choices} from './useImport';
+import {
+  firstAttempt,
+  mustPickSheet,
+  openQuestion,
+  type Answer,
+  type Attempt,
+  type Choices,
+} from './useImport';
 import {WarehouseList} from './WarehouseList';
 
 interface Props {
@@ -21,7 +31,8 @@ interface Props {
   answer: Answer;
   busy: boolean;
   onPick: () => void;
-  onCorrect: (choices: Choices) => void;
+  onSend: (attempt: Attempt) => void;
+  onAbsent: (field: Field) => void;
 }
 
 const DECIMAL_SIGNS = [
@@ -29,17 +40,21 @@ const DECIMAL_SIGNS = [
   {value: ',', label: '1.234,50'},
 ] as const;
 
-export function Preview({
-  kind,
-  answer: {file, choices, preview},
-  busy,
-  onPick,
-  onCorrect,
-}: Props) {
+/** Names with a letter that a wrong encoding would garble. */
+const sampleOf = ({preview}: Answer) =>
+  preview.rows
+    .map(({name}) => name)
+    .filter(name => /[^ -~]/.test(name))
+    .slice(0, 3)
+    .join(' · ');
+
+/** What the file will do, and every way to correct how it was understood. */
+function Findings({kind, answer, onSend, onAbsent}: Props) {
   const {t} = useTranslation();
-  const count = useCount();
   const partnerKinds = assignableKinds(usePermissions().roles);
-  const {columns, problems, ignoredSheets} = preview;
+  const {choices, preview} = answer;
+  const {columns, problems} = preview;
+  const question = openQuestion(answer);
   const asksKind =
     preview.partnerKind &&
     partnerKinds.length > 1 &&
@@ -47,35 +62,27 @@ export function Preview({
   const asksSign =
     choices.decimalSign ?? problems.some(({code}) => code === 'unclear_number');
 
+  const onCorrect = (corrected: Choices) =>
+    onSend({...answer, choices: {...choices, ...corrected}});
+  const map = (index: number, field: Field | null) =>
+    onCorrect({mapping: {...choices.mapping, [index]: field}});
+
   return (
-    <View
-      aria-busy={busy}
-      className={classes('gap-3', busy && 'pointer-events-none opacity-50')}
-    >
-      <ListRow
-        icon="document-text-outline"
-        title={file.name}
-        subtitle={t('imports.rows', count(preview.accepted + preview.leftOut))}
-        trailing={
-          <Text weight="bold" tone="accent">
-            {t('imports.change')}
-          </Text>
-        }
-        onPress={onPick}
-      />
-      {preview.leftOut > 0 &&
-        !hasColumn(preview, 'name', 'holder', 'personName') && (
-          <Notice tone="caution" message={t('imports.noNames')} />
-        )}
-      {ignoredSheets.length > 0 && (
-        <Notice
-          message={t('imports.ignoredSheets', {
-            names: ignoredSheets.join(', '),
-          })}
+    <>
+      {question && (
+        <ColumnQuestion
+          question={question}
+          isFurther={hasColumn(preview, question.field)}
+          onAnswer={index =>
+            index === null
+              ? onAbsent(question.field)
+              : map(index, question.field)
+          }
         />
       )}
+      <RowQuestions answer={answer} onCorrect={onCorrect} />
       <Outcomes preview={preview} />
-      {kind === 'products' && <StockNotice preview={preview} />}
+      {kind === 'products' && !question && <StockNotice preview={preview} />}
       {asksSign && (
         <Section title={t('imports.decimalSign')}>
           <ChipChoice
@@ -105,14 +112,74 @@ export function Preview({
           onCorrect({warehouses: {...choices.warehouses, [place]: id}})
         }
       />
+      {choices.encoding && (
+        <EncodingQuestion
+          value={choices.encoding}
+          sample={sampleOf(answer)}
+          onChange={encoding => onCorrect({encoding})}
+        />
+      )}
       <ColumnList
         kind={kind}
         columns={columns}
         headerRow={preview.headerRow}
-        onChange={(index, field) =>
-          onCorrect({mapping: {...choices.mapping, [index]: field}})
-        }
+        onChange={map}
       />
+    </>
+  );
+}
+
+export function Preview(props: Props) {
+  const {answer, busy, onPick, onSend} = props;
+  const {file, preview} = answer;
+  const {t} = useTranslation();
+  const count = useCount();
+  const {sheet, likelySheets, ignoredSheets} = preview;
+  const sheets = {
+    options: [...new Set(likelySheets.concat(sheet ?? [], ignoredSheets))].map(
+      name => ({value: name, label: name}),
+    ),
+    onChange: (name: string) => onSend(firstAttempt(file, name)),
+  };
+
+  return (
+    <View
+      aria-busy={busy}
+      className={classes('gap-3', busy && 'pointer-events-none opacity-50')}
+    >
+      <ListRow
+        icon="document-text-outline"
+        title={file.name}
+        subtitle={
+          mustPickSheet(answer)
+            ? null
+            : t('imports.rows', count(preview.accepted + preview.leftOut))
+        }
+        trailing={
+          <Text weight="bold" tone="accent">
+            {t('imports.change')}
+          </Text>
+        }
+        onPress={onPick}
+      />
+      {mustPickSheet(answer) ? (
+        <QuestionCard
+          {...sheets}
+          title={t('imports.whichSheet')}
+          value={undefined}
+        />
+      ) : (
+        <>
+          {sheets.options.length > 1 && (
+            <ChipChoice
+              {...sheets}
+              label={t('imports.whichSheet')}
+              value={sheet}
+            />
+          )}
+          <Findings {...props} />
+        </>
+      )}
     </View>
   );
 }

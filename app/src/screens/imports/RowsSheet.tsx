@@ -4,6 +4,7 @@ import type {
   Outcome,
   PreviewRow,
 } from '@stockslip/core/api/imports';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {PagedList} from '../../components/PagedList';
@@ -12,7 +13,7 @@ import {Text} from '../../components/Text';
 import {RowChanges} from './RowChanges';
 import {useCount} from './useCount';
 
-export type RowGroup = Outcome | 'leftOut' | 'notes';
+export type RowGroup = Outcome | 'leftOut' | 'notes' | 'identityChanges';
 
 interface Props {
   preview: ImportPreview;
@@ -20,20 +21,38 @@ interface Props {
   onClose: () => void;
 }
 
+interface RowRemarks {
+  row: number;
+  remarks: ImportRemark[];
+}
+
+/** The remarks come in the order of their rows. */
+function byRow(all: ImportRemark[]) {
+  const rows: RowRemarks[] = [];
+  for (const remark of all) {
+    const last = rows[rows.length - 1];
+    if (last?.row === remark.row) last.remarks.push(remark);
+    else rows.push({row: remark.row, remarks: [remark]});
+  }
+  return rows;
+}
+
 function rowsOf(
   preview: ImportPreview,
   group: RowGroup,
-): (PreviewRow | ImportRemark)[] {
-  if (group === 'leftOut') return preview.problems;
-  if (group === 'notes') return preview.notes;
+): (PreviewRow | RowRemarks)[] {
+  if (group === 'leftOut') return byRow(preview.problems);
+  if (group === 'notes') return byRow(preview.notes);
+  if (group === 'identityChanges') return preview.identityChanges;
   return preview.rows.filter(({outcome}) => outcome === group);
 }
 
 export function RowsSheet({preview, group, onClose}: Props) {
   const {t} = useTranslation();
   const count = useCount();
-  const rows = rowsOf(preview, group);
-  const unlisted = group === 'notes' ? 0 : preview[group] - rows.length;
+  const rows = useMemo(() => rowsOf(preview, group), [preview, group]);
+  const all = preview[group];
+  const unlisted = typeof all === 'number' ? all - rows.length : 0;
 
   return (
     <Sheet
@@ -54,12 +73,14 @@ export function RowsSheet({preview, group, onClose}: Props) {
             {'outcome' in item ? (
               <RowChanges row={item} />
             ) : (
-              <Text>
-                {t(`imports.remarks.${item.code}`, {
-                  replace: item,
-                  defaultValue: item.message,
-                })}
-              </Text>
+              item.remarks.map((remark, index) => (
+                <Text key={index}>
+                  {t(`imports.remarks.${remark.code}`, {
+                    replace: remark,
+                    defaultValue: remark.message,
+                  })}
+                </Text>
+              ))
             )}
           </Card>
         )}

@@ -7,6 +7,7 @@ import {Sheet} from '../../components/Sheet';
 import {FileTooLarge} from '../../devices/files';
 import {useErrorText} from '../../hooks/useErrorText';
 import {asFailure} from '../../services/failure';
+import {EncodingQuestion} from './EncodingQuestion';
 import type {Attempt, Setback} from './useImport';
 
 interface Props {
@@ -61,6 +62,13 @@ export function SetbackSheet({
       }
     >
       <Notice tone={mayBeStored ? 'caution' : 'bad'} message={message()} />
+      {attempt &&
+        failure.code === 'unreadable_file' &&
+        failure.cause === 'encoding' && (
+          <EncodingQuestion
+            onChange={encoding => onRetry({...attempt, choices: {encoding}})}
+          />
+        )}
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import type {ImportPreview} from '@stockslip/core/api/imports';
 import type {Field} from '@stockslip/core/imports/fields';
+import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
+import {useFormat} from '../../hooks/useFormat';
 
 export const hasColumn = ({columns}: ImportPreview, ...fields: Field[]) =>
   columns.some(({field}) => field && fields.includes(field));
@@ -9,11 +11,19 @@ export const hasColumn = ({columns}: ImportPreview, ...fields: Field[]) =>
 /** What a product list leaves unsaid about stock, which would otherwise first show at a sale. */
 export function StockNotice({preview}: {preview: ImportPreview}) {
   const {t} = useTranslation();
-  const {created, columns, warehouses} = preview;
-  if (created === 0 || columns.some(({forbidden}) => forbidden)) return null;
-  if (!hasColumn(preview, 'stock'))
-    return <Notice message={t('imports.noStock')} />;
-  if (warehouses.length === 0 || hasColumn(preview, 'costPrice', 'stockValue'))
-    return null;
-  return <Notice tone="caution" message={t('imports.noCost')} />;
+  const format = useFormat();
+  const {created, columns, totals} = preview;
+  const {unitsWithoutCost = '0'} = totals;
+  if (!isZero(unitsWithoutCost))
+    return (
+      <Notice
+        tone="caution"
+        message={t('imports.noCost', {units: format.qty(unitsWithoutCost)})}
+      />
+    );
+  const hasNone =
+    created > 0 &&
+    !hasColumn(preview, 'stock') &&
+    !columns.some(({forbidden}) => forbidden);
+  return hasNone ? <Notice message={t('imports.noStock')} /> : null;
 }

@@ -1,5 +1,5 @@
 import type {ImportOptions, ImportPreview} from '@stockslip/core/api/imports';
-import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {Field, ImportKind} from '@stockslip/core/imports/fields';
 import {LIMITS} from '@stockslip/core/imports/limits';
 import {useState} from 'react';
 import type {NamedFile} from '../../devices/files';
@@ -16,12 +16,29 @@ export type Choices = Omit<ImportOptions, 'commit' | 'language'>;
 export interface Attempt {
   file: NamedFile;
   choices: Choices;
+  /** The fields that the user says the file has no column for. */
+  absent: Field[];
   commit: boolean;
 }
 
 export interface Answer extends Attempt {
   preview: ImportPreview;
 }
+
+export const mustPickSheet = ({preview, choices}: Answer) =>
+  preview.likelySheets.length > 1 && !choices.sheet;
+
+/** The next column to ask about. An answer may settle the later questions, so they come one at a time. */
+export const openQuestion = ({preview, absent}: Answer) =>
+  preview.questions.find(({field}) => !absent.includes(field));
+
+/** A fresh start on a file, or on one of its sheets. */
+export const firstAttempt = (file: NamedFile, sheet?: string): Attempt => ({
+  file,
+  choices: {sheet},
+  absent: [],
+  commit: false,
+});
 
 export interface Setback {
   error: unknown;
@@ -63,7 +80,7 @@ export function useImport(kind: ImportKind) {
       const file = await files.pick({maxBytes: LIMITS.bytes});
       if (!file) return;
       setAnswer(undefined);
-      await send({file, choices: {}, commit: false});
+      await send(firstAttempt(file));
     } catch (error) {
       setSetback({error});
     }
@@ -75,6 +92,8 @@ export function useImport(kind: ImportKind) {
     setback,
     pick,
     send,
+    markAbsent: (field: Field) =>
+      setAnswer(answer && {...answer, absent: [...answer.absent, field]}),
     dismiss: () => setSetback(undefined),
   };
 }

@@ -47,6 +47,10 @@ export const en = {
   remarks: {
     not_a_record:
       'Nothing to import: a total, a ruled line, a repeated heading, or an extra line of the item above.',
+    parent:
+      '“{{value}}” only gathers its variants, which have rows of their own.',
+    total_or_heading:
+      '“{{value}}” looks like a total or the heading of a section.',
     extra_cells:
       'It has more cells than there are headings. A comma or semicolon inside a value may have split it.',
     required: '{{column}} is missing.',
@@ -73,6 +77,8 @@ export const en = {
     taken: '{{column}} is already used by {{other}}.',
     several_matches:
       'You have several called “{{value}}”, and this row doesn’t tell which it is.',
+    lookalike:
+      '“{{value}}” may be your {{other}}, with another code, barcode or address.',
     unit_in_use:
       'Its unit can’t change from {{other}} to {{value}} now that documents use it.',
     forbidden: 'Your role may not add or change this kind of partner.',
@@ -82,6 +88,13 @@ export const en = {
     unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',
     joined:
       'Row {{other}} is the same product, and gives its stock in {{value}}.',
+    digits_kept:
+      '{{column}}: Excel turned this into {{value}} and lost digits, so it is left as you have it.',
+    namesake:
+      'You have a “{{value}}” with another specification or phone. This one is added beside it.',
+    stays_inactive: '“{{value}}” was deactivated here, and stays so.',
+    not_revalued:
+      'The value of its opening stock is not changed, since documents use it or the books are closed. Correct it on the product.',
     has_entries:
       'It has entries already, so its opening figure is not set to {{value}}.',
     books_closed:
@@ -92,7 +105,7 @@ export const en = {
   causes: {
     empty: 'This file has no rows under a row of headings.',
     encoding:
-      'This file’s text encoding is not UTF-8. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx.',
+      'This file’s text encoding is not UTF-8. Name its encoding, or save it as “CSV UTF-8” or as .xlsx.',
     legacy_excel:
       'This is an old Excel file (.xls), or one with a password. Save it as .xlsx, with no password.',
     not_a_spreadsheet:

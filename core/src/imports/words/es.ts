@@ -43,6 +43,9 @@ export const es: ImportWords = {
   remarks: {
     not_a_record:
       'Nada que importar: es un total, una línea divisoria, un encabezado repetido o una línea más del artículo anterior.',
+    parent:
+      '«{{value}}» solo agrupa sus variantes, que tienen sus propias filas.',
+    total_or_heading: '«{{value}}» parece un total o el título de una sección.',
     extra_cells:
       'Tiene más celdas que encabezados. Puede que una coma o un punto y coma haya partido un valor.',
     required: 'Falta «{{column}}».',
@@ -69,6 +72,8 @@ export const es: ImportWords = {
     taken: '«{{column}}» ya lo usa {{other}}.',
     several_matches:
       'Tienes varios con el nombre «{{value}}» y esta fila no indica cuál es.',
+    lookalike:
+      '«{{value}}» puede ser tu {{other}}, con otro código, código de barras o dirección.',
     unit_in_use:
       'Su unidad no puede pasar de {{other}} a {{value}} porque ya hay documentos que la usan.',
     forbidden: 'Tu rol no permite crear ni cambiar este tipo de contacto.',
@@ -78,6 +83,13 @@ export const es: ImportWords = {
     unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',
     joined:
       'La fila {{other}} es el mismo producto y da sus existencias en {{value}}.',
+    digits_kept:
+      '{{column}}: Excel lo convirtió en {{value}} y perdió dígitos, así que se queda como lo tienes.',
+    namesake:
+      'Ya tienes un «{{value}}» con otra especificación u otro teléfono. Este se añade aparte.',
+    stays_inactive: '«{{value}}» se desactivó aquí y sigue así.',
+    not_revalued:
+      'El valor de sus existencias iniciales no cambia, porque hay documentos que las usan o los libros están cerrados. Corrígelo en el producto.',
     has_entries:
       'Ya tiene movimientos, así que su cifra inicial no pasa a {{value}}.',
     books_closed:
@@ -88,7 +100,7 @@ export const es: ImportWords = {
   causes: {
     empty: 'Este archivo no tiene filas bajo una fila de encabezados.',
     encoding:
-      'La codificación de este archivo no es UTF-8. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como .xlsx.',
+      'La codificación de este archivo no es UTF-8. Indica cuál es, o guárdalo como «CSV UTF-8» o como .xlsx.',
     legacy_excel:
       'Es un archivo antiguo de Excel (.xls) o tiene contraseña. Guárdalo como .xlsx, sin contraseña.',
     not_a_spreadsheet:

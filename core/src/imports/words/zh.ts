@@ -43,6 +43,8 @@ export const zh: ImportWords = {
   remarks: {
     not_a_record:
       '没有可导入的内容：这是合计、分隔线、重复的表头，或上一项的附加行。',
+    parent: '“{{value}}”只是各款式的汇总，每个款式另有一行。',
+    total_or_heading: '“{{value}}”像是合计或分组标题。',
     extra_cells: '单元格比表头多，可能是内容里的逗号或分号把它拆开了。',
     required: '缺少“{{column}}”。',
     invalid: '“{{column}}”与本行其他内容不符。',
@@ -66,12 +68,20 @@ export const zh: ImportWords = {
     shared_key: '“{{column}}”与第 {{other}} 行相同。',
     taken: '“{{column}}”已被 {{other}} 使用。',
     several_matches: '已有多个“{{value}}”，无法判断本行是哪一个。',
+    lookalike:
+      '“{{value}}”可能就是已有的 {{other}}，只是编码、条码或地址不同。',
     unit_in_use: '已有单据使用该商品，单位不能从“{{other}}”改为“{{value}}”。',
     forbidden: '你的角色不能新建或修改这类往来单位。',
     rounded: '“{{column}}”四舍五入为 {{other}}。',
     one_kept: '{{column}}：不保留 {{value}}。此项只能有一个，即 {{other}}。',
     unknown_word: '{{column}}：无法识别“{{value}}”，已忽略。',
     joined: '第 {{other}} 行是同一商品，记为它在 {{value}} 的库存。',
+    digits_kept:
+      '{{column}}：Excel 把它变成了 {{value}}，部分数字已丢失，因此保持原样。',
+    namesake: '已有一个规格或电话不同的“{{value}}”，本行将另行新增。',
+    stays_inactive: '“{{value}}”已在这里停用，仍保持停用。',
+    not_revalued:
+      '已有单据使用或已结账，期初库存金额不会改变。请在商品页更正。',
     has_entries: '已有账目记录，期初数不会设为 {{value}}。',
     books_closed: '已结账，期初数不会设为 {{value}}。',
     no_warehouse: '只有老板能新建仓库，因此不设置它在 {{value}} 的库存。',
@@ -79,7 +89,7 @@ export const zh: ImportWords = {
   causes: {
     empty: '文件里没有表头，或表头下没有数据。',
     encoding:
-      '文件的文字编码不是 UTF-8。请在表格软件中另存为“CSV UTF-8”或 .xlsx。',
+      '文件的文字编码不是 UTF-8。请指定它的编码，或另存为“CSV UTF-8”或 .xlsx。',
     legacy_excel:
       '这是旧版 Excel 文件（.xls）或带密码的文件。请另存为不带密码的 .xlsx。',
     not_a_spreadsheet:

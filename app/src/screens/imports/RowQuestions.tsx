@@ -1,0 +1,41 @@
+import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
+import {useTranslation} from 'react-i18next';
+import {QuestionCard} from './QuestionCard';
+import {useCount} from './useCount';
+import type {Answer, Choices} from './useImport';
+
+const NAMED = 3;
+
+interface Props {
+  answer: Answer;
+  onCorrect: (choices: Choices) => void;
+}
+
+/** What to do with the rows that might double, overwrite or reactivate a record. The harmless answer stands until another is given. */
+export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
+  const {t} = useTranslation();
+  const count = useCount();
+  const remarks = preview.problems.concat(preview.notes);
+
+  return (Object.keys(DECISIONS) as Decision[]).map(decision => {
+    const {remark, answers} = DECISIONS[decision];
+    const rows = remarks.filter(({code}) => code === remark);
+    if (rows.length === 0 && !choices[decision]) return null;
+    const names = rows.slice(0, NAMED).map(({value}) => value);
+    if (rows.length > NAMED)
+      names.push(t('imports.andMore', {n: count(rows.length - NAMED).n}));
+    return (
+      <QuestionCard
+        key={decision}
+        title={t(`imports.decisions.${decision}`)}
+        note={names.join(' · ')}
+        options={answers.map(value => ({
+          value,
+          label: t(`imports.answers.${value}`),
+        }))}
+        value={choices[decision] ?? answers[0]}
+        onChange={value => onCorrect({[decision]: value})}
+      />
+    );
+  });
+}

@@ -1,0 +1,38 @@
+import type {ImportTotals} from '@stockslip/core/api/imports';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {Section} from '../../components/Section';
+import {useFormat} from '../../hooks/useFormat';
+
+const FIGURES = [
+  ['records', 'qty'],
+  ['units', 'qty'],
+  ['stockValue', 'money'],
+  ['receivable', 'money'],
+  ['payable', 'money'],
+  ['balance', 'money'],
+  ['points', 'qty'],
+] as const;
+
+/** What the import adds to the books, to hold against the old program's totals. */
+export function Totals({totals}: {totals: ImportTotals}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const rows = FIGURES.filter(([figure]) => totals[figure] !== undefined);
+  // The counts above it give the records already.
+  if (rows.length === 1) return null;
+  return (
+    <Section title={t('imports.totals.title')}>
+      <Card label={t('imports.totals.title')}>
+        {rows.map(([figure, kind]) => (
+          <DetailRow
+            key={figure}
+            label={t(`imports.totals.${figure}`)}
+            value={format[kind](String(totals[figure]))}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

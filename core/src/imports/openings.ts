@@ -1,0 +1,92 @@
+import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
+import type {Opening, Standing} from './importer';
+import type {Finding} from './remarks';
+
+export const ledgerOf = ({warehouseId, field}: Opening) => warehouseId ?? field;
+
+/** Two places may go to one warehouse. */
+export function addUp(openings: Opening[]) {
+  if (openings.length < 2) return openings;
+  const totals = new Map<string, Opening>();
+  for (const opening of openings) {
+    const other = totals.get(ledgerOf(opening));
+    const total = (part: 'figure' | 'value') =>
+      dec(opening[part] ?? ZERO)
+        .plus(other?.[part] ?? ZERO)
+        .toFixed();
+    totals.set(
+      ledgerOf(opening),
+      other
+        ? {...other, figure: total('figure'), value: total('value')}
+        : opening,
+    );
+  }
+  return [...totals.values()];
+}
+
+/** Whether a figure is what the books began with or hold now, so that passing over it loses nothing. */
+function isInBooks(opening: Opening, standings: Standing[]) {
+  const standing = standings.find(({of}) => of === ledgerOf(opening));
+  const figure = dec(opening.figure);
+  return (
+    figure.eq(standing?.opening ?? ZERO) || figure.eq(standing?.present ?? ZERO)
+  );
+}
+
+/** The same opening stock at another value: the row's, or else, for stock that is worth 0, that of a new cost price. */
+function revalued(
+  {of, opening: figure, openingValue}: Standing,
+  given: Opening[],
+  newCost = '0',
+): Opening | [] {
+  if (openingValue === undefined) return [];
+  const stated = given.find(
+    opening => opening.warehouseId === of && dec(opening.figure).eq(figure),
+  )?.value;
+  const value = [
+    stated,
+    isZero(openingValue) && dec(figure).times(newCost),
+  ].find(worth => worth && !isZero(worth));
+  // A spreadsheet may have kept only the cents of an exported value.
+  if (!value || fixed(value, 'amount') === fixed(openingValue, 'amount'))
+    return [];
+  return {
+    field: 'stock',
+    warehouseId: of,
+    figure,
+    value: fixed(value, 'value'),
+    valueBefore: openingValue,
+  };
+}
+
+interface Facts {
+  standings: Standing[];
+  booksClosed: boolean;
+  /** The product's cost price, if the row changes it. */
+  newCost?: string;
+}
+
+/** The opening figures that a row sets, and why it cannot set any other. */
+export function settleOpenings(
+  given: Opening[],
+  {standings, booksClosed, newCost}: Facts,
+) {
+  const notes: Finding[] = [];
+  const passOver = (code: Finding['code'], openings: Opening[]) => {
+    const value = openings.map(({figure}) => figure).join('; ');
+    if (value) notes.push({code, value});
+    return [];
+  };
+
+  let openings = given.filter(opening => !isInBooks(opening, standings));
+  if (standings.length > 0) {
+    passOver('has_entries', openings);
+    const isTraded = standings.some(({traded}) => traded);
+    // Once stock has moved, a value in the file is today's.
+    openings = standings.flatMap(standing =>
+      revalued(standing, isTraded ? [] : given, newCost),
+    );
+    if (isTraded || booksClosed) openings = passOver('not_revalued', openings);
+  } else if (booksClosed) openings = passOver('books_closed', openings);
+  return {openings, notes};
+}

@@ -1,0 +1,75 @@
+import type {ImportOptions, ImportQuestion} from '../api/imports';
+import type {Roles} from '../roles/roles';
+import {mostly, saysSomething, type Sampled} from './columns';
+import {maySet, type Field, type ImportKind} from './fields';
+import {hasLetter, isFigure, type Look} from './values';
+import {quoted} from './wording';
+
+/** What no list should lose unasked: each field, and those that do as well in its place. */
+const VITAL: Record<ImportKind, [ImportQuestion['field'], ...Field[]][]> = {
+  products: [['name'], ['retailPrice'], ['costPrice', 'stockValue'], ['stock']],
+  partners: [
+    ['name', 'personName'],
+    ['balance', 'receivable', 'payable'],
+  ],
+  cards: [['holder', 'personName'], ['balance']],
+};
+
+/** Words that show a column of figures to be no price, stock or debt, unless one of the next is there too. */
+const OTHER_FIGURES =
+  /\b(unrelated|code|sku|reference|number|id|barcode|spec|size|option|tax|percent|discount|whether|active|inactive|status|published|kind|category|group|phone|address|day|term|point|min|max|reorder|order|level)\b/;
+const MONEY = /\b(price|cost|balance|owed|receivable|payable)\b/;
+
+/** Looser than a figure, so that a currency or a unit that we do not know hides no column. */
+const mayBeFigure: Look = text => /^\D{0,5}\d[\d\s.,'’]*\D{0,8}$/.test(text);
+
+const hasFigures = (column: Sampled) =>
+  saysSomething(column) && mostly(column, mayBeFigure);
+
+function couldHold(field: Field, column: Sampled) {
+  if (field === 'name' || field === 'holder')
+    return column.values.some(value => hasLetter(value) && !isFigure(value));
+  const meanings = column.gist.meanings.join(' ');
+  const isMoney = MONEY.test(meanings);
+  return (
+    hasFigures(column) &&
+    (isMoney ? field !== 'stock' : !OTHER_FIGURES.test(meanings))
+  );
+}
+
+/** Where stock has a column for each place, whether an unused one is headed in the same way. */
+function isAnotherPlace({field, heading, place}: Sampled, column: Sampled) {
+  if (field !== 'stock' || !place) return false;
+  const [start = ''] = heading.split(place);
+  return start
+    ? column.heading.startsWith(start) && hasFigures(column)
+    : column.gist.hasUnknown && couldHold(field, column);
+}
+
+const VALUES_SHOWN = 3;
+
+/** The vital fields that have no column, each with the unused columns that could hold it. */
+export function questionsAbout(
+  kind: ImportKind,
+  columns: Sampled[],
+  {roles, mapping = {}}: Pick<ImportOptions, 'mapping'> & {roles: Roles},
+): ImportQuestion[] {
+  const unused = columns.filter(
+    ({field, forbidden, index}) => !field && !forbidden && !(index in mapping),
+  );
+  return VITAL[kind].flatMap(fields => {
+    const [field] = fields;
+    const held = columns.find(({field}) => field && fields.includes(field));
+    if (!maySet(roles, kind, field)) return [];
+    const offered = unused
+      .filter(column =>
+        held ? isAnotherPlace(held, column) : couldHold(field, column),
+      )
+      .map(({index, heading, values}) => ({
+        index,
+        heading,
+        values: values.slice(0, VALUES_SHOWN).map(quoted),
+      }));
+    return offered.length > 0 ? {field, columns: offered} : [];
+  });
+}

@@ -1,0 +1,109 @@
+import type {Layout} from './cells';
+import {FIGURES} from './fields';
+import {bareFigure, readFigure} from './figures';
+import {isFilled, textOf, type Line} from './table';
+import {DEBIT_OR_CREDIT} from './values';
+import {gistOf} from './vocabulary';
+
+const TOTAL =
+  '(?:(?:grand |gran |sub[- ]?)?total(?:s|es)?|suma?|[合总小共]\\s*计)';
+const BARE_TOTAL = new RegExp(`^${TOTAL}( general)?\\s*[:：]?$`, 'i');
+const WITH_TOTAL = new RegExp(
+  `^${TOTAL}(?![a-z])|(?<![a-z])${TOTAL}[:：]?$`,
+  'i',
+);
+/** "Vendor (3)", above its three rows. */
+const COUNTED = /\((\d+)\)$/;
+
+export const isBareTotal = (text: string) => BARE_TOTAL.test(text);
+
+const width = (line?: Line) => line?.cells.filter(isFilled).length ?? 0;
+const isInCapitals = (text = '') =>
+  /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
+
+/**
+ * The rows that seem to sum up the rows above or to head those below. Such a row has
+ * one label and no code or phone, but so may "Total Energies", so there must be a further sign.
+ */
+export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
+  const columns = Object.values(layout).flat();
+  const figures = columns.filter(({field}) => field && FIGURES.includes(field));
+  const texts = columns.filter(column => !figures.includes(column));
+  const textsOf = ({cells}: Line) =>
+    texts
+      .map(({index}) => cells[index])
+      .filter(isFilled)
+      .map(textOf);
+  const labels = lines.map(line => {
+    const [label = '', other] = textsOf(line);
+    return other ? '' : label;
+  });
+
+  function isHeading(line: Line, label: string, at: number) {
+    const next = lines[at + 1];
+    if (!next) return false;
+    const count = COUNTED.exec(label)?.[1];
+    const end = at + Number(count) + 1;
+    const isGroup =
+      end === lines.length ||
+      [COUNTED, WITH_TOTAL].some(pattern => pattern.test(labels[end] ?? ''));
+    if (isGroup) return true;
+    return (
+      width(line) === 1 &&
+      width(next) > 1 &&
+      (/\(\d+\)$|[:：]$|^[-=*【]/.test(label) ||
+        /^(customer|supplier)$/.test(
+          gistOf(label).hasUnknown ? '' : gistOf(label).meanings.join(),
+        ) ||
+        (isInCapitals(label) &&
+          (width(next) > 2 || !textsOf(next).every(isInCapitals))))
+    );
+  }
+
+  // Floats will do, since these sums only tell a total from a record.
+  const figuresOf = ({cells}: Line) =>
+    figures.map(({index, decimalSign = '.'}) => {
+      const text = textOf(cells[index]).replace(DEBIT_OR_CREDIT, '');
+      return Number(readFigure(bareFigure(text), decimalSign)[0] ?? 0);
+    });
+  const overall = figures.map(() => 0);
+  let ofSection = [...overall];
+  let rowsInSection = 0;
+
+  const isTotal = (line: Line, label: string, at: number) =>
+    WITH_TOTAL.test(label) &&
+    (!gistOf(label).hasUnknown ||
+      figures.some(
+        ({field, index}) =>
+          field?.endsWith('Price') &&
+          !isFilled(line.cells[index]) &&
+          isFilled(lines[at - 1]?.cells[index]),
+      ) ||
+      figuresOf(line).some(
+        (figure, nth) =>
+          figure !== 0 &&
+          (rowsInSection !== 1 || !figures[nth]?.field?.endsWith('Price')) &&
+          [overall, ofSection].some(
+            sums => Math.abs(figure - (sums[nth] ?? 0)) < 0.011,
+          ),
+      ));
+
+  const found = new Map<Line, {label: string; isHeading: boolean}>();
+  const needsSums = labels.some(label => WITH_TOTAL.test(label));
+  lines.forEach((line, at) => {
+    const label = labels[at];
+    const sumsUp = label && (isBareTotal(label) || isTotal(line, label, at));
+    if (label && (sumsUp || isHeading(line, label, at))) {
+      found.set(line, {label, isHeading: !sumsUp});
+      ofSection = figures.map(() => 0);
+      rowsInSection = 0;
+    } else if (needsSums) {
+      rowsInSection++;
+      figuresOf(line).forEach((figure, nth) => {
+        for (const sums of [overall, ofSection])
+          sums[nth] = (sums[nth] ?? 0) + figure;
+      });
+    }
+  });
+  return found;
+}

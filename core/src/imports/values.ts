@@ -1,0 +1,42 @@
+import {fold} from '../text/search';
+import {bareFigure, readFigure} from './figures';
+
+export const YES =
+  /^(1|y|yes|true|x|active|enabled|publish(ed)?|unlisted|s|si|verdadero|activ[oa]|是|启用|正常|上架|在售)$/;
+export const NO =
+  /^(0|'?-1|n|no|false|inactive|not.active|disabled|archived|draft|falso|inactiv[oa]|否|禁用|停用|下架)$/;
+
+export const CUSTOMER = /customer|client|debtor|receivable|cobrar|客户|应收/;
+export const SUPPLIER =
+  /supplier|vendor|creditor|proveedor|payable|pagar|供应商|供货商|应付/;
+
+/** A web shop's types for a product that only gathers its variants, and for one that has none. */
+export const PARENT = /^(variable|configurable|grouped)\b/;
+export const SINGLE = /^simple\b/;
+
+/** The count's word in `5 pcs`. A weight or a volume may be a size instead, so it is not among them. */
+export const PIECES =
+  /(?<=[\d\s])(pcs?|pieces?|nos?|units?|ea|each|uds?|unidad(es)?|pzas?|[个件只])\.?$/i;
+/** An accountant's mark on a balance. */
+export const DEBIT_OR_CREDIT = /(?<=[\d\s])[cd]r\.?$/i;
+
+/** What a column's cells look like, which bears out or belies its heading. */
+export type Look = (text: string) => boolean;
+
+const says =
+  (...patterns: RegExp[]): Look =>
+  text =>
+    patterns.some(pattern => pattern.test(fold(text)));
+
+export const hasDigit: Look = text => /\p{Nd}/u.test(text);
+export const hasLetter: Look = text => /\p{L}/u.test(text);
+export const isFigure: Look = text =>
+  readFigure(bareFigure(text.replace(PIECES, '').replace(DEBIT_OR_CREDIT, '')))
+    .length > 0;
+export const isCode: Look = text =>
+  /^[!-~]+$/.test(text) && (hasDigit(text) || !/[a-z]/.test(text));
+export const isName: Look = text => hasLetter(text) && !isCode(text);
+export const isLongNumber: Look = text => /(\d\D{0,2}){6}/.test(text);
+export const isYesOrNo = says(YES, NO);
+export const isPartnerKind = says(CUSTOMER, SUPPLIER, /^(both|ambos|两者)/);
+export const isProductKind = says(PARENT, SINGLE, /^variation/);

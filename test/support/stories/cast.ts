@@ -1,6 +1,7 @@
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {ApiFailure, type ApiClient} from '../../../dev/apiClient';
-import {cast, type Story} from './story';
+import {cast} from './records';
+import type {Story} from './story';
 
 /** The id that each key of the cast has in one company. */
 export type Ids = Record<string, string>;

@@ -1,30 +1,8 @@
 // The books of a story, worked out from nothing but the documents that stand.
 // It shares no code with the product: whole numbers of millionths, one pass.
-import {cast} from './story';
-
-const UNIT = 1_000_000n;
-
-export function millionths(text = '0') {
-  const [whole, part = ''] = text.replace('-', '').split('.');
-  return (
-    BigInt(whole + part.padEnd(6, '0')) * (text.startsWith('-') ? -1n : 1n)
-  );
-}
-
-function divide(top, bottom) {
-  if (bottom < 0n) return divide(-top, -bottom);
-  return top < 0n ? -divide(-top, bottom) : (2n * top + bottom) / (2n * bottom);
-}
-
-const amountOf = ({amount, qty, price, discount}) =>
-  amount
-    ? millionths(amount)
-    : divide(
-        millionths(qty) * millionths(price) * (UNIT - millionths(discount)),
-        UNIT * UNIT * 10_000n,
-      ) * 10_000n;
-
-const total = lines => lines.reduce((sum, line) => sum + amountOf(line), 0n);
+import {amountOf, divide, millionths, total, UNIT} from './arithmetic';
+import {cast} from './records';
+import {withShares} from './shares';
 
 const worth = (qty, rate) => divide(rate.value * qty, rate.qty);
 
@@ -166,7 +144,7 @@ export function modelBooks(standing) {
     (shelves[`${product} ${warehouse}`] ??= new Shelf(
       cast.products[product].costPrice,
     ));
-  for (const document of standing.toSorted((a, b) =>
+  for (const document of withShares(standing).toSorted((a, b) =>
     a.date.localeCompare(b.date),
   )) {
     moveGoods(document, shelfOf, sales);

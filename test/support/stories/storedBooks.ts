@@ -1,5 +1,6 @@
 import {queryOnce} from '../database';
-import {millionths, withoutZeros} from './model';
+import {millionths} from './arithmetic';
+import {withoutZeros} from './model';
 
 /** A story's balances as PostgreSQL holds them, in the model's form. */
 export async function storedBooks(databaseUrl, companyId, ids) {

@@ -2,46 +2,14 @@ import {shiftDay} from '@stockslip/core/dates/calendar';
 import {documentTotal} from '@stockslip/core/documents/amounts';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import type {DocumentType} from '@stockslip/core/documents/types';
-import {dec, fixed, min} from '@stockslip/core/numbers/decimal';
+import {dec, fixed, min, type Decimal} from '@stockslip/core/numbers/decimal';
 import fc from 'fast-check';
+import {cast} from './records';
+import {refundDue} from './shares';
 
 export const FIRST_DAY = '2025-02-20';
 const DAYS = 14;
 export const LAST_DAY = shiftDay(FIRST_DAY, DAYS - 1);
-
-/** A story's documents name these by key. `cast.ts` makes them in a company. */
-export const cast = {
-  products: {
-    beans: {costPrice: '11.2'},
-    milk: {costPrice: '0.9333', packs: [{unit: 'case', factor: '12'}]},
-    cups: {costPrice: '0', packs: [{unit: 'case', factor: '3'}]},
-    sugar: {costPrice: '2.5'},
-  },
-  partners: {
-    cafe: {kind: 'customer', creditDays: 3},
-    hotel: {
-      kind: 'both',
-      creditDays: 7,
-      openingReceivable: '120.50',
-      openingPayable: '15.00',
-    },
-    roaster: {kind: 'supplier', creditDays: 5, openingPayable: '310.00'},
-    // Deep in credit on both sides, so that a refund is allowed in any order.
-    club: {
-      kind: 'both',
-      openingReceivable: '-900000.00',
-      openingPayable: '-900000.00',
-    },
-  },
-  warehouses: {shop: {}, van: {}},
-  accounts: {till: {openingBalance: '200.00'}, bank: {}},
-  categories: {
-    rent: {kind: 'expense'},
-    fuel: {kind: 'expense'},
-    interest: {kind: 'income'},
-  },
-  cards: {gold: {}},
-} as const;
 
 export type Step =
   {post: DocumentRequest} | {void: string} | {close: string | null};
@@ -76,6 +44,12 @@ function goods(choose: Choose, most: number) {
     : {productId, qty: choose.decimal(most, choose.one(0, 0, 0, 3))};
 }
 
+const paidOf = (choose: Choose, due: Decimal, partnerId: Body['partnerId']) =>
+  fixed(
+    due.times(partnerId ? choose.one('0', '0', '0.4', '1') : '1'),
+    'amount',
+  );
+
 function settle(
   choose: Choose,
   lines: Body['lines'],
@@ -87,18 +61,17 @@ function settle(
     mayWaive && choose.below(3) === 0
       ? min(total, dec(choose.decimal(1, 2)))
       : dec('0');
-  const share = partnerId ? choose.one('0', '0', '0.4', '1') : '1';
   return {
     partnerId,
     accountId: choose.one('till', 'bank'),
-    paid: fixed(total.minus(waived).times(share), 'amount'),
+    paid: paidOf(choose, total.minus(waived), partnerId),
     waived: fixed(waived, 'amount'),
     lines,
   };
 }
 
 const trade =
-  (partners: string[], most: number, mayWaive: boolean) =>
+  (partners: string[], most: number) =>
   (choose: Choose): Body => {
     const lines = choose.some(() => ({
       ...goods(choose, most),
@@ -107,31 +80,62 @@ const trade =
     }));
     return {
       warehouseId: choose.one('shop', 'shop', 'van'),
-      ...settle(choose, lines, choose.one(undefined, ...partners), mayWaive),
+      ...settle(choose, lines, choose.one(undefined, ...partners), true),
     };
   };
 
 const sold = ['cafe', 'hotel'];
 const bought = ['roaster', 'hotel'];
 
+/**
+ * A return's cents depend on the returns that stood when it was posted. So that
+ * a story can be retold from what stands, a source has either one return, or
+ * several of one date that are never voided.
+ */
+const isReturnedInPieces = (sourceId?: string | null) =>
+  /[02468]$/.test(sourceId ?? '');
+
+function returnedLine(choose: Choose, {lines}: DocumentRequest) {
+  const sourceLine = choose.below(lines.length);
+  const {price, discount, ...line} = lines[sourceLine]!;
+  const isAlone =
+    lines.filter(other => other.productId === line.productId).length === 1;
+  return choose.one<Body['lines'][number]>(
+    {...line, sourceLine},
+    {...line, sourceLine, qty: '1', unit: undefined},
+    {...line, sourceLine, qty: choose.decimal(1, 3)},
+    {...line, price, discount, qty: '1', ...(!isAlone && {sourceLine})},
+  );
+}
+
 const returnOf =
   (type: DocumentType, partners: string[]) =>
   (choose: Choose, earlier: DocumentRequest[]): Body => {
-    const sources = earlier.filter(document => document.type === type);
+    const returnsOf = (id: string) =>
+      earlier.filter(one => one.sourceId === id);
+    const sources = earlier.filter(
+      one =>
+        one.type === type &&
+        (isReturnedInPieces(one.id) || returnsOf(one.id).length === 0),
+    );
     if (sources.length === 0 || choose.below(3) === 0)
-      return trade(partners, 4, false)(choose);
+      return trade(partners, 4)(choose);
     const source = choose.one(...sources);
-    const line = choose.one(...source.lines);
-    const date = shiftDay(source.date!, choose.below(4));
+    const {id: sourceId, partnerId} = source;
+    const date = shiftDay(
+      source.date!,
+      isReturnedInPieces(sourceId) ? 1 : choose.below(4),
+    );
+    const lines = [returnedLine(choose, source)];
+    const due = refundDue([source, ...returnsOf(sourceId), {sourceId, lines}]);
     return {
-      sourceId: source.id,
+      sourceId,
+      partnerId,
       date: date > LAST_DAY ? [LAST_DAY, source.date].sort()[1] : date,
-      warehouseId: choose.one('shop', 'van'),
-      ...settle(
-        choose,
-        [{...line, qty: choose.one('1', line.qty)}],
-        source.partnerId,
-      ),
+      warehouseId: choose.one('shop', 'van', undefined),
+      accountId: choose.one('till', 'bank'),
+      paid: paidOf(choose, dec(due), partnerId),
+      lines,
     };
   };
 
@@ -139,11 +143,13 @@ const settlement =
   (partners: string[], income?: string) =>
   (choose: Choose): Body => {
     const refund = choose.below(5) === 0;
+    const waived = choose.one('0', '0', '0', choose.decimal(1, 2));
+    const debtor = waived === '0' ? choose.one(...partners) : 'chain';
     return {
       refund,
-      partnerId: refund ? 'club' : choose.one(...partners),
+      partnerId: refund ? 'club' : debtor,
       accountId: 'till',
-      waived: choose.one('0', '0', choose.decimal(1, 2)),
+      waived,
       lines: choose.some(() => ({
         amount: choose.decimal(40, 2),
         accountId: choose.one(undefined, 'bank'),
@@ -165,10 +171,10 @@ const bodies: Record<
   (choose: Choose, earlier: DocumentRequest[]) => Body
 > = {
   sale: choose => ({
-    ...trade(sold, 6, true)(choose),
+    ...trade(sold, 6)(choose),
     memberCardId: choose.one(undefined, 'gold'),
   }),
-  purchase: trade(bought, 12, true),
+  purchase: trade(bought, 12),
   sale_return: returnOf('sale', sold),
   purchase_return: returnOf('purchase', bought),
   transfer: choose => ({
@@ -239,8 +245,11 @@ function toSteps(choices: number[][], {types, dayOf}: Pace) {
   const documents: DocumentRequest[] = [];
   return choices.map(chooser).map((choose, index): Step => {
     const roll = choose.below(100);
-    if (roll < 14 && documents.length > 0)
-      return {void: choose.one(...documents.slice(-100)).id};
+    const voidable = documents
+      .slice(-100)
+      .filter(({sourceId}) => !isReturnedInPieces(sourceId));
+    if (roll < 14 && voidable.length > 0)
+      return {void: choose.one(...voidable).id};
     if (roll >= 96)
       return {close: choose.one(null, shiftDay(FIRST_DAY, choose.below(3)))};
     const type = choose.one(...types);

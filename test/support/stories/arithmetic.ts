@@ -1,0 +1,25 @@
+// The model's figures are whole numbers of millionths.
+export const UNIT = 1_000_000n;
+
+export function millionths(text = '0') {
+  const [whole, part = ''] = text.replace('-', '').split('.');
+  return (
+    BigInt(whole + part.padEnd(6, '0')) * (text.startsWith('-') ? -1n : 1n)
+  );
+}
+
+export function divide(top, bottom) {
+  if (bottom < 0n) return divide(-top, -bottom);
+  return top < 0n ? -divide(-top, bottom) : (2n * top + bottom) / (2n * bottom);
+}
+
+export const amountOf = ({amount, qty, price, discount}) =>
+  amount
+    ? millionths(amount)
+    : divide(
+        millionths(qty) * millionths(price) * (UNIT - millionths(discount)),
+        UNIT * UNIT * 10_000n,
+      ) * 10_000n;
+
+export const total = lines =>
+  lines.reduce((sum, line) => sum + amountOf(line), 0n);

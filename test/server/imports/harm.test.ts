@@ -295,7 +295,7 @@ test('a row lists all its faults, and counts once', async () => {
   await addProduct('Salt', {barcode: '555'});
   const result = await preview(owner, 'products', [
     'Code,Name,Barcode,Price,Cost,Stock',
-    `A,${'x'.repeat(201)},555,ask,-1,#N/A`,
+    `Tea,${'x'.repeat(201)},555,ask,-1,#N/A`,
     'B,Rice,,1,1,1',
   ]);
   expect(result).toMatchObject({accepted: 1, leftOut: 1});

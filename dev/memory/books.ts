@@ -11,8 +11,9 @@ import {withStockFigures} from '@stockslip/core/books/movements';
 import {planPost, type PostingFacts} from '@stockslip/core/books/post';
 import type {RecordFacts, Records} from '@stockslip/core/books/references';
 import {placeOf} from '@stockslip/core/books/replay';
-import {returnableLines, type Source} from '@stockslip/core/books/returns';
+import type {Source} from '@stockslip/core/books/returns';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
+import {anchorOf, turnOf, whenOf, type Turn} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
@@ -27,6 +28,7 @@ import {
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
 import {dec, fixed, isZero} from '@stockslip/core/numbers/decimal';
+import {returnableOf} from '@stockslip/core/returns/returnable';
 import {canRead} from '@stockslip/core/roles/permissions';
 import type {Roles} from '@stockslip/core/roles/roles';
 import {searchText, searchWords} from '@stockslip/core/text/search';
@@ -52,6 +54,7 @@ export class MemoryBooks {
   readonly partnerEntries: PartnerEntry[] = [];
   readonly accountEntries: AccountEntry[] = [];
   private readonly contents = new Map<string, string>();
+  private readonly turns = new Map<string, Turn>();
   private readonly counters = new Map<string, number>();
 
   constructor(
@@ -66,9 +69,11 @@ export class MemoryBooks {
     if (first && first !== contentOf(input)) throw idReused();
     if (first) return {document: this.read(input.id, roles), repeated: true};
 
+    const {turn, replaced} = this.findTurn(input, occasion);
     const {document, change} = planPost(input, {
       ...this.factsFor(input, occasion),
-      seq: this.documents.size + 1,
+      turn,
+      replaced,
       source:
         input.sourceId && this.documents.has(input.sourceId)
           ? this.find(input.sourceId)
@@ -77,6 +82,7 @@ export class MemoryBooks {
     const stem = numberStem(document);
     const sequence = (this.counters.get(stem) ?? 0) + 1;
     this.counters.set(stem, sequence);
+    this.turns.set(input.id, turn);
     this.contents.set(input.id, contentOf(input));
     this.documents.set(input.id, {
       ...document,
@@ -184,7 +190,7 @@ export class MemoryBooks {
   returnable(id: string, roles: Roles) {
     const source = this.find(id);
     requireReader(roles, source.document.type);
-    return returnableLines(source, describeFrom(this.records.products));
+    return returnableOf(source, describeFrom(this.records.products));
   }
 
   lastPrices(partnerId: string, type: DocumentType, roles: Roles) {
@@ -221,6 +227,26 @@ export class MemoryBooks {
         ({sourceId, status}) => sourceId === id && status === 'posted',
       ),
     };
+  }
+
+  private findTurn(input: DocumentInput, occasion: Occasion) {
+    const withTurn = (document?: PostedDocument) =>
+      document && {...document, ...this.turns.get(document.id)!};
+    const replaced = withTurn(this.documents.get(input.replacesId ?? ''));
+    const when = whenOf(input, occasion, replaced);
+    const anchors = [...this.documents.values()]
+      .filter(
+        ({date, waitedSince, createdAt}) =>
+          date === when.date &&
+          (waitedSince ?? createdAt) <= (when.waitedSince ?? ''),
+      )
+      .map(({id}) => anchorOf(this.turns.get(id)!));
+    const turn = turnOf(when, this.documents.size + 1, {
+      lastBefore: Math.max(0, ...anchors),
+      replaced,
+      source: this.turns.get(input.sourceId ?? ''),
+    });
+    return {turn, replaced};
   }
 
   private factsFor(

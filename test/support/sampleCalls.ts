@@ -149,6 +149,9 @@ export function sampleCalls(
     call('listStock', ALL, {
       query: {productId: ids.product, warehouseId: ids.warehouse},
     }),
+    call('listEarlierStock', ALL, {
+      query: {warehouseId: ids.warehouse, date: '2025-01-01'},
+    }),
     call('listMovements', ALL, at(ids.product)),
     call('listReorders', either(KEEPER, BOOKS)),
     ...record('Product', ids.product, KEEPER, () => ({

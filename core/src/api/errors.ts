@@ -68,7 +68,12 @@ export interface RefusalDetails {
   /** `name` is that of the record which already has the value. */
   duplicate: {field: string; id: string; name: string};
   last_owner: NoDetails;
-  insufficient_stock: AboutProducts<{warehouseId: string; available: string}>;
+  /** With `countedOn`, it is short just before the count of that day. */
+  insufficient_stock: AboutProducts<{
+    warehouseId: string;
+    available: string;
+    countedOn?: string;
+  }>;
   book_changed: AboutProducts<{bookQty: string}>;
   over_return: AboutProducts<{returnable: string; highestPrice: string}>;
   id_reused: NoDetails;

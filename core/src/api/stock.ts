@@ -25,6 +25,23 @@ const stockMovement = z.object({
 });
 export type StockMovement = z.output<typeof stockMovement>;
 
+/** They travel in the address, which proxies keep to 8 KB. */
+export const MOST_PRODUCTS_ASKED = 100;
+
+const earlierStockQuery = z.object({
+  warehouseId: field.id,
+  date: field.day,
+  /** A voided count of that date, for what the books held in its place. */
+  replacesId: field.id.optional(),
+  /** Separated by commas. Left out, it gives one product more than a count can hold, at most. */
+  productIds: z
+    .string()
+    .transform(ids => ids.split(','))
+    .pipe(z.array(field.id).max(MOST_PRODUCTS_ASKED))
+    .optional(),
+});
+export type EarlierStockQuery = z.output<typeof earlierStockQuery>;
+
 export const stockRoutes = defineRoutes({
   listStock: {
     method: 'GET',
@@ -36,6 +53,17 @@ export const stockRoutes = defineRoutes({
       warehouseId: field.id.optional(),
     }),
     reply: field.pageOf(stockLevel),
+  },
+  listEarlierStock: {
+    method: 'GET',
+    path: '/stock/earlier',
+    summary:
+      'The quantities other than 0 that a warehouse held at the end of a day',
+    access: 'staff',
+    query: earlierStockQuery,
+    reply: z.object({
+      items: z.array(stockLevel.pick({productId: true, qty: true})),
+    }),
   },
   listMovements: {
     method: 'GET',

@@ -1,4 +1,3 @@
-import type {Day} from '../dates/calendar';
 import {lineAmount} from '../documents/amounts';
 import type {DocumentLine, UnnumberedDocument} from '../documents/document';
 import type {DocumentInput, LineInput} from '../documents/input';
@@ -8,6 +7,7 @@ import {fixed, sum, ZERO, type Decimal} from '../numbers/decimal';
 import type {Occasion} from './change';
 import {factorOf, type Records} from './references';
 import type {Source} from './returns';
+import type {Replaced, Turn} from './turns';
 
 function composeLine(
   line: LineInput,
@@ -78,9 +78,15 @@ export function composeBill(input: DocumentInput, records: Records): Bill {
 /** A checked post as the document that will be stored, with every name as it is now. */
 export function composeDocument(
   input: DocumentInput,
-  date: Day,
+  {date, waitedSince}: Turn,
   {lines, total, waived, points}: Bill,
-  {records, source, staff, now}: Occasion & {records: Records; source?: Source},
+  {
+    records,
+    source,
+    replaced,
+    staff,
+    now,
+  }: Occasion & {records: Records; source?: Source; replaced?: Replaced},
 ): UnnumberedDocument {
   const {
     id,
@@ -94,6 +100,7 @@ export function composeDocument(
     toAccountId = null,
     memberCardId = null,
     sourceId = null,
+    replacesId = null,
   } = input;
   const nameOf = (
     kind: 'partners' | 'warehouses' | 'accounts' | 'staff',
@@ -120,6 +127,8 @@ export function composeDocument(
     memberCardNo: records.memberCards.get(memberCardId ?? '')?.cardNo ?? null,
     sourceId,
     sourceNumber: source?.document.number ?? null,
+    replacesId,
+    replacesNumber: replaced?.number ?? null,
     refund,
     total: fixed(total, 'amount'),
     paid: fixed(paidOf(input, total), 'amount'),
@@ -129,6 +138,7 @@ export function composeDocument(
     createdBy: staff.id,
     createdByName: staff.name,
     createdAt: now.toISOString(),
+    waitedSince,
     voidedAt: null,
     voidedByName: null,
     voidReason: null,

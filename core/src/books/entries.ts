@@ -1,5 +1,6 @@
 import type {Day} from '../dates/calendar';
 import type {DocumentType, Side, StockEffect} from '../documents/types';
+import type {Turn} from './turns';
 
 /** The date of opening figures: before any that a document may have. */
 export const OPENING_DAY: Day = '1000-01-01';
@@ -23,11 +24,9 @@ export type MovementKind =
   Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open';
 
 /** What happened to one product in one warehouse: all that is needed to value it again. */
-export interface Movement extends Omit<Entry, 'weight'> {
+export interface Movement extends Omit<Entry, 'weight'>, Turn {
   productId: string;
   warehouseId: string;
-  /** Posting order, which decides between movements of one date. */
-  seq: number;
   /** The line's place in its document, from 0. */
   lineNo: number;
   kind: MovementKind;

@@ -12,6 +12,7 @@ import {
 import type {StockEntry} from './entries';
 import type {Records} from './references';
 import type {NewMovement} from './replay';
+import type {Turn} from './turns';
 import {shareOf} from './valuation';
 
 interface Booked {
@@ -56,7 +57,7 @@ function oneCountEach(movements: NewMovement[]) {
 /** The stock movements that a document's lines ask for. */
 export function movementsOf(
   document: UnnumberedDocument,
-  seq: number,
+  {seq, afterSeq, waitedSince}: Turn,
   products: Records['products'],
   sourceEntries: readonly StockEntry[] = [],
 ): NewMovement[] {
@@ -96,6 +97,8 @@ export function movementsOf(
       productId,
       warehouseId,
       seq,
+      afterSeq,
+      waitedSince,
       lineNo,
       kind: stock === 'move' ? 'move_out' : stock,
       givenQty: fixed(qty, 'qty'),

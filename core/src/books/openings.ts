@@ -4,6 +4,7 @@ import {NO_CHANGE, type BookChange, type Occasion} from './change';
 import {OPENING_DAY} from './entries';
 import {requireOpenPeriod, todayOf} from './periods';
 import {replay, type NewMovement, type StockHistory} from './replay';
+import {lastIn} from './turns';
 
 /** An opening balance as it stands, and as it should. */
 interface Reopened {
@@ -80,7 +81,6 @@ export function planOpeningStock(
     ({productId, warehouseId, qty, value}, lineNo): NewMovement => ({
       productId,
       warehouseId,
-      seq: facts.seq,
       lineNo,
       kind: 'open',
       givenQty: fixed(qty, 'qty'),
@@ -90,6 +90,7 @@ export function planOpeningStock(
       partnerId: null,
       billed: fixed(ZERO, 'amount'),
       ...openingEntry(facts),
+      ...lastIn(OPENING_DAY, facts.seq),
     }),
   );
   return {...NO_CHANGE, ...replay(facts.stock, {added})};

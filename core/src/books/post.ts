@@ -26,19 +26,25 @@ import {
   refuseOverflow,
   refuseShortage,
 } from './stockChecks';
+import {
+  replacedProblems,
+  withReplacedDefaults,
+  type Replaced,
+  type Turn,
+} from './turns';
 
 /** All that posting needs to know, read under the locks that keep it true. */
 export interface PostingFacts extends Occasion {
-  /** This document's place in posting order. */
-  seq: number;
+  turn: Turn;
   config: Pick<EntryConfig, 'allowNegative' | 'requiredFields'>;
   records: Records;
   source?: Source;
+  replaced?: Replaced;
   /** Where `isHeldToPurchases`: what its customer has bought of its products. */
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
   waivedThatDay?: string;
-  /** The document's products, with their entries dated after it. */
+  /** The document's products, with their entries that come after it. */
   stock: StockHistory;
 }
 
@@ -47,11 +53,14 @@ export function planPost(
   request: DocumentInput,
   facts: PostingFacts,
 ): {document: UnnumberedDocument; change: BookChange} {
-  const {config, source, stock, seq} = facts;
+  const {config, source, replaced, stock, turn} = facts;
   const records = withUnitsAsSold(facts.records, source);
-  const input = withSourceDefaults(request, source);
+  const input = withSourceDefaults(
+    withReplacedDefaults(request, replaced),
+    source,
+  );
   const today = todayOf(facts);
-  const date = input.date ?? today;
+  const {date} = turn;
   const describe = describeFrom(records.products);
   const stated = composeBill(input, records);
   const linked = source && linkedBill(stated, source, describe);
@@ -59,6 +68,7 @@ export function planPost(
 
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
+    ...replacedProblems(input, replaced),
     ...referenceProblems(input, records),
   };
   // Ahead of the other problems, since too much returned also upsets what is paid.
@@ -77,19 +87,17 @@ export function planPost(
   requireOpenPeriod(facts, date);
   if (facts.bought) refuseUnbought(bill.lines, facts.bought, describe);
 
-  const document = composeDocument(input, date, bill, facts);
-  if (date >= today) refuseChangedBook(input, stock.holdings, describe);
-
+  const document = composeDocument(input, turn, bill, facts);
   const goods = replay(stock, {
-    added: movementsOf(document, seq, records.products, source?.entries),
+    added: movementsOf(document, turn, records.products, source?.entries),
   });
-  if (!config.allowNegative)
-    refuseShortage(stock.holdings, goods.holdings, describe);
-  refuseOverflow(goods.holdings, input.lines);
   document.lines = withStockFigures(
     document.lines,
-    goods.stockEntries.filter(entry => entry.seq === seq),
+    goods.stockEntries.filter(entry => entry.seq === turn.seq),
   );
+  refuseChangedBook(input.lines, document.lines, describe);
+  if (!config.allowNegative) refuseShortage(goods.shortages, describe);
+  refuseOverflow(goods.holdings, input.lines);
 
   const money = moneyChange(document, 1);
   const [debt] = money.partnerEntries;

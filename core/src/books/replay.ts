@@ -1,5 +1,7 @@
+import type {Day} from '../dates/calendar';
 import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
 import type {CostMemory, Holding, Movement, StockEntry} from './entries';
+import {compareTurns} from './turns';
 import {
   NOTHING_HELD,
   shareOf,
@@ -22,6 +24,14 @@ export interface StockChange {
   holdings: Holding[];
 }
 
+/** A quantity that a change lowers to below zero. */
+export interface Shortage extends Place {
+  /** What it was without the change. */
+  available: string;
+  /** Set where it is short just before a count, which would hide that. */
+  countedOn?: Day;
+}
+
 export type NewMovement = Movement & {billed: string};
 
 /** A movement, and what the ledger says of it so far. */
@@ -36,11 +46,8 @@ export const placeOf = ({productId, warehouseId}: Place) =>
 
 const NO_EFFECT: Effect = {qty: ZERO, value: ZERO, correction: ZERO};
 
-const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-
 const inBookOrder = ({movement: a}: Step, {movement: b}: Step) =>
-  compareText(a.date, b.date) ||
-  a.seq - b.seq ||
+  compareTurns(a, b) ||
   a.lineNo - b.lineNo ||
   Number(a.kind === 'move_in') - Number(b.kind === 'move_in');
 
@@ -119,6 +126,8 @@ function entryFor(
     productId: movement.productId,
     warehouseId: movement.warehouseId,
     seq: movement.seq,
+    afterSeq: movement.afterSeq,
+    waitedSince: movement.waitedSince,
     lineNo: movement.lineNo,
     kind: movement.kind,
     givenQty: movement.givenQty,
@@ -142,6 +151,17 @@ function entryFor(
 
 const sameEffect = (a: Effect, b: Effect) =>
   a.qty.eq(b.qty) && a.value.eq(b.value) && a.correction.eq(b.correction);
+
+/** Stock may always come in, even where it stays below zero. */
+const shortageOf = (
+  {productId, warehouseId}: Place,
+  was: Decimal,
+  is: Decimal,
+  countedOn?: Day,
+): Shortage[] =>
+  is.lt(ZERO) && is.lt(was)
+    ? [{productId, warehouseId, available: fixed(was, 'qty'), countedOn}]
+    : [];
 
 /** Carries cost from one movement to another: across a transfer, and from a sale to its returns. */
 class CostLinks {
@@ -185,7 +205,7 @@ class CostLinks {
 export function replay(
   history: StockHistory,
   {added = [], voidedId}: {added?: readonly NewMovement[]; voidedId?: string},
-): StockChange {
+): StockChange & {shortages: Shortage[]} {
   const standing = standingSteps(history.entries);
   const positions = rewind(history.holdings, standing);
   const steps = [
@@ -194,6 +214,7 @@ export function replay(
   ].sort(inBookOrder);
   const links = new CostLinks(steps);
   const stockEntries: StockEntry[] = [];
+  const shortages: Shortage[] = [];
 
   for (const step of steps) {
     const {booked} = step;
@@ -208,6 +229,10 @@ export function replay(
     const {effect, after} = valueMovement(held, movement);
     positions.set(placeOf(movement), after);
     links.note(movement, effect);
+    if (booked && movement.kind === 'count') {
+      const was = dec(movement.givenQty).minus(booked.qty);
+      shortages.push(...shortageOf(movement, was, held.qty, movement.date));
+    }
     if (!booked) stockEntries.push(entryFor(movement, held, effect, 1));
     else if (!sameEffect(booked, effect) || !sameMemory(booked.met, held)) {
       stockEntries.push(
@@ -230,5 +255,10 @@ export function replay(
       highCost,
     };
   });
-  return {stockEntries, holdings};
+  const before = new Map(history.holdings.map(one => [placeOf(one), one.qty]));
+  for (const holding of holdings) {
+    const was = dec(before.get(placeOf(holding)) ?? ZERO);
+    shortages.push(...shortageOf(holding, was, dec(holding.qty)));
+  }
+  return {stockEntries, holdings, shortages};
 }

@@ -98,5 +98,3 @@ export function sourceProblems(
   if (date < document.date) return {date: 'before_source'};
   return sourceLineProblems(input, document);
 }
-
-export {returnableOf as returnableLines} from '../returns/returnable';

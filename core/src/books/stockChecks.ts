@@ -1,8 +1,9 @@
 import {invalid, Refusal} from '../api/errors';
-import type {DocumentInput} from '../documents/input';
-import {dec, fits, fixed, ZERO} from '../numbers/decimal';
+import type {DocumentLine} from '../documents/document';
+import type {LineInput} from '../documents/input';
+import {dec, fits} from '../numbers/decimal';
 import type {Holding} from './entries';
-import {placeOf} from './replay';
+import type {Shortage} from './replay';
 
 export type DescribeProduct = (productId: string) => {
   name: string;
@@ -29,32 +30,14 @@ export function aboutProducts<
   return {list, details: {productIds, products}};
 }
 
-function quantities(holdings: readonly Holding[]) {
-  const held = new Map(
-    holdings.map(holding => [placeOf(holding), holding.qty]),
-  );
-  return (place: Pick<Holding, 'productId' | 'warehouseId'>) =>
-    fixed(held.get(placeOf(place)) ?? ZERO, 'qty');
-}
-
-/** Refuses a change that lowers a quantity to below zero. Stock may always come in. */
 export function refuseShortage(
-  before: readonly Holding[],
-  after: readonly Holding[],
+  shortages: readonly Shortage[],
   describe: DescribeProduct,
 ) {
-  const heldBefore = quantities(before);
-  const products = after
-    .filter(
-      holding =>
-        dec(holding.qty).lt(ZERO) && dec(holding.qty).lt(heldBefore(holding)),
-    )
-    .map(({productId, warehouseId}) => ({
-      productId,
-      ...describe(productId),
-      warehouseId,
-      available: heldBefore({productId, warehouseId}),
-    }));
+  const products = shortages.map(shortage => ({
+    ...shortage,
+    ...describe(shortage.productId),
+  }));
   if (products.length === 0) return;
   const {list, details} = aboutProducts(
     products,
@@ -63,18 +46,22 @@ export function refuseShortage(
   throw new Refusal('insufficient_stock', `Not enough stock: ${list}`, details);
 }
 
-/** Refuses a count whose counter was shown a quantity that has moved since. */
+/** Refuses a count whose counter was shown another quantity than the books hold at its place in time. */
 export function refuseChangedBook(
-  {warehouseId, lines}: DocumentInput,
-  holdings: readonly Holding[],
+  shown: readonly LineInput[],
+  booked: readonly DocumentLine[],
   describe: DescribeProduct,
 ) {
-  const heldNow = quantities(holdings);
+  const books = new Map(
+    booked
+      .filter(line => line.bookQty)
+      .map(line => [line.productId, line.bookQty]),
+  );
   const moved = new Map<string, string>();
-  for (const {productId, bookQty} of lines) {
-    if (!productId || !warehouseId || !bookQty) continue;
-    const held = heldNow({productId, warehouseId});
-    if (!dec(held).eq(bookQty)) moved.set(productId, held);
+  for (const {productId, bookQty} of shown) {
+    if (!productId || !bookQty) continue;
+    const held = books.get(productId);
+    if (held && !dec(held).eq(bookQty)) moved.set(productId, held);
   }
   if (moved.size === 0) return;
   const products = [...moved].map(([productId, bookQty]) => ({
@@ -84,7 +71,7 @@ export function refuseChangedBook(
   }));
   const {list, details} = aboutProducts(
     products,
-    ({bookQty}) => `now ${dec(bookQty).toFixed()}`,
+    ({bookQty}) => `the books hold ${dec(bookQty).toFixed()}`,
   );
   throw new Refusal(
     'book_changed',

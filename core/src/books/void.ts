@@ -9,7 +9,7 @@ import type {Source} from './returns';
 import {describeFrom, refuseShortage} from './stockChecks';
 
 /** Here `stock` has the entries from the document's own on. */
-export type VoidFacts = Omit<PostingFacts, 'seq' | 'source'> &
+export type VoidFacts = Omit<PostingFacts, 'turn' | 'source' | 'replaced'> &
   Pick<Source, 'returns'>;
 
 /** The entries that leave the books as if a standing document had never been posted. */
@@ -31,11 +31,7 @@ export function planVoid(
 
   const goods = replay(stock, {voidedId: document.id});
   if (!config.allowNegative)
-    refuseShortage(
-      stock.holdings,
-      goods.holdings,
-      describeFrom(records.products),
-    );
+    refuseShortage(goods.shortages, describeFrom(records.products));
 
   return {
     document: {

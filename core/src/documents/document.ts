@@ -58,6 +58,9 @@ export const documentSummary = z.object({
   memberCardNo: maybe,
   sourceId: maybe,
   sourceNumber: maybe,
+  /** The voided document that it corrects. */
+  replacesId: maybe,
+  replacesNumber: maybe,
   refund: z.boolean(),
   total: text,
   paid: text,
@@ -71,6 +74,8 @@ export const documentSummary = z.object({
   createdBy: text,
   createdByName: text,
   createdAt: text,
+  /** When Post was first tapped, if it waited. A correction that takes another's place has that one's. */
+  waitedSince: maybe,
   voidedAt: maybe,
   voidedByName: maybe,
   voidReason: maybe,

@@ -1,5 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import type {StockEntry} from '@stockslip/core/books/entries';
+import {compareTurns} from '@stockslip/core/books/turns';
 import {fixed, sum} from '@stockslip/core/numbers/decimal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {movementSeenBy, stockSeenBy} from '@stockslip/core/records/stock';
@@ -14,9 +15,7 @@ export const holdingsOf = (books: MemoryBooks, {id, costPrice}: WholeProduct) =>
     .map(held => ({...held, costPrice}));
 
 const newestFirst = (a: StockEntry, b: StockEntry) =>
-  byBytes(b.date, a.date) ||
-  b.seq - a.seq ||
-  byBytes(b.warehouseId, a.warehouseId);
+  compareTurns(b, a) || byBytes(b.warehouseId, a.warehouseId);
 
 function movementsOf(books: MemoryBooks, productId: string) {
   const entries = books.stockEntries

@@ -5,6 +5,7 @@ import type {
   PartnerEntry,
   StockEntry,
 } from '@stockslip/core/books/entries';
+import type {Turn} from '@stockslip/core/books/turns';
 
 export type SqlType =
   | 'jsonb'
@@ -72,10 +73,17 @@ const holding: Record<keyof Holding, SqlType> = {
 
 export const holdingColumns = columns<Holding>(holding);
 
+export const turnColumns = columns<Turn>({
+  date: 'date',
+  seq: 'bigint',
+  afterSeq: 'bigint',
+  waitedSince: 'timestamptz',
+});
+
 export const stockEntryColumns = columns<StockEntry>({
   ...entry,
   ...holding,
-  seq: 'bigint',
+  ...turnColumns.types,
   lineNo: 'integer',
   kind: 'text',
   givenQty: 'numeric',

@@ -5,6 +5,7 @@ import type {Day} from '@stockslip/core/dates/calendar';
 import {forEachId, part} from '../db/parts';
 import {statement, type Transaction, type Value} from '../db/transaction';
 import {holdingColumns, stockEntryColumns} from './columns';
+import {anchorIn} from './turns';
 
 /** A replay holds its movements in memory, and their products' sales wait for it. */
 const MOST_REPLAYED = 100_000;
@@ -12,7 +13,7 @@ const MOST_REPLAYED = 100_000;
 const ownEntries =
   'stock_entries e where e.company_id = $1 and e.product_id = wanted.id';
 
-const laterEntries = `${ownEntries} and e.date >= $3 and (e.date > $3 or e.seq >= $4)`;
+const laterEntries = `${ownEntries} and e.date >= $3 and (e.date > $3 or ${anchorIn('e')} >= $4)`;
 
 /** With the day on which the product last moved, in any warehouse. */
 type DatedHolding = Holding & {lastMoved: Day};
@@ -55,23 +56,24 @@ async function readMovements(tx: Transaction, values: Value[]) {
   return later > 0 ? tx.run(selectMovements, values) : [];
 }
 
-/** Gives some products' holdings with their movements after a day, or from the document of that day that has `seq`. */
+/** Gives some products' holdings with their movements after a day, or from those of that day that have an anchor. */
 export const historyReader =
   (tx: Transaction, companyId: string, all: DatedHolding[]) =>
   async (
     productIds: string[],
     day: Day,
-    seq?: number,
+    anchor: number | null = null,
   ): Promise<StockHistory> => {
     const wanted = new Set(productIds);
     const holdings = all.filter(({productId}) => wanted.has(productId));
     const hasLater = holdings.some(
-      ({lastMoved}) => lastMoved > day || seq !== undefined,
+      ({lastMoved}) =>
+        lastMoved > day || (lastMoved === day && anchor !== null),
     );
     return {
       holdings,
       entries: hasLater
-        ? await readMovements(tx, [companyId, productIds, day, seq])
+        ? await readMovements(tx, [companyId, productIds, day, anchor])
         : [],
     };
   };

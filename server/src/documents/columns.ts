@@ -25,6 +25,8 @@ export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
   memberCardNo: 'text',
   sourceId: 'uuid',
   sourceNumber: 'text',
+  replacesId: 'uuid',
+  replacesNumber: 'text',
   refund: 'boolean',
   total: 'numeric',
   paid: 'numeric',
@@ -36,6 +38,7 @@ export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
   createdBy: 'uuid',
   createdByName: 'text',
   createdAt: 'timestamptz',
+  waitedSince: 'timestamptz',
   voidedAt: 'timestamptz',
   voidedByName: 'text',
   voidReason: 'text',
@@ -63,6 +66,7 @@ export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
 export const storedDocumentColumns = columns({
   ...documentColumns.types,
   seq: 'bigint',
+  afterSeq: 'bigint',
   fingerprint: 'text',
   marks: 'text[]',
 });

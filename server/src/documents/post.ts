@@ -4,6 +4,7 @@ import {Refusal} from '@stockslip/core/api/errors';
 import {todayOf} from '@stockslip/core/books/periods';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
+import {withReplacedDefaults} from '@stockslip/core/books/turns';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
@@ -13,7 +14,9 @@ import {
 } from '@stockslip/core/documents/visibility';
 import {signedOut} from '../auth/caller';
 import {distinctIds, lockSubjects, occasionOf} from '../books/lock';
+import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
+import {readLimitFacts} from './limits';
 import type {Group} from './queue';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
@@ -39,7 +42,8 @@ function keepRefusal(error: unknown) {
 /**
  * Posts documents of one company, type, date and source that lock nothing in
  * common. However many and however long, that is two round trips: lock and read,
- * then write and commit. A source, a repeat and later movements need more.
+ * then write and commit. A source, a repeat, a wait, a correction and later
+ * movements need more.
  */
 export async function postDocuments(
   tx: Transaction,
@@ -47,12 +51,20 @@ export async function postDocuments(
   now: Date,
 ): Promise<(Posted | Refusal)[]> {
   const {companyId} = posts[0];
-  const {type, sourceId} = posts[0].request;
+  const {type, sourceId, replacesId} = posts[0].request;
   const findSource = () =>
     sourceId ? findDocument(tx, companyId, sourceId) : undefined;
   // A linked return needs a first look at its source to know whose balance to lock.
   const seen = sourceId ? await findSource() : undefined;
-  const ids = idsIn(posts.map(post => withSourceDefaults(post.request, seen)));
+  // What is voided stays so, and needs no lock.
+  const replaced = replacesId
+    ? await findReplaced(tx, companyId, replacesId)
+    : undefined;
+  const ids = idsIn(
+    posts.map(({request}) =>
+      withSourceDefaults(withReplacedDefaults(request, replaced), seen),
+    ),
+  );
   const sessionIds = distinctIds(posts.map(post => post.sessionId));
 
   const reading = Promise.all([
@@ -81,20 +93,32 @@ export async function postDocuments(
     }
 
     const occasion = occasionOf(caller, now);
+    const turn = await findTurn(tx, occasion, request, seqs[at]!, {
+      replaced,
+      source: source?.turn,
+    });
+    const limits = await readLimitFacts(tx, occasion, request, turn.date);
     const stock = await readStock(
       distinctIds(request.lines.map(line => line.productId)),
-      request.date ?? todayOf(occasion),
+      turn.date,
+      turn.afterSeq,
     );
-    const seq = seqs[at]!;
     const {document, change} = planPost(
       request,
-      Object.assign(occasion, {seq, config, records, source, stock}),
+      Object.assign(occasion, limits, {
+        turn,
+        config,
+        records,
+        source,
+        replaced,
+        stock,
+      }),
     );
     const marks = documentMarks(document, {
       today: todayOf(occasion),
-      inheritedSalespersonId: source?.document.salespersonId,
+      inheritedSalespersonId: (replaced ?? source?.document)?.salespersonId,
     });
-    return {roles, plan: {seq, fingerprint, marks, document, change}};
+    return {roles, plan: {turn, fingerprint, marks, document, change}};
   }
 
   const decided = await Promise.all(

@@ -32,6 +32,9 @@ export function createPoster(pool: pg.Pool, clock: Clock) {
   const join = inGroups(postTogether);
   return (post: Post) => {
     const {id, type, date, sourceId, partnerId, lines} = post.request;
+    // Its date may follow from when it happened, and a group has only one.
+    if (post.request.waitedSeconds || post.request.replacesId)
+      return postTogether([post])[0]!;
     return join(
       [post.companyId, type, date, sourceId].join(),
       distinctIds([

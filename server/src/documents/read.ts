@@ -1,6 +1,7 @@
 import type {StockEntry} from '@stockslip/core/books/entries';
 import {withStockFigures} from '@stockslip/core/books/movements';
 import type {Source} from '@stockslip/core/books/returns';
+import type {Turn} from '@stockslip/core/books/turns';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {noSuchDocument} from '@stockslip/core/documents/visibility';
 import {stockEntryColumns} from '../books/columns';
@@ -8,7 +9,7 @@ import {statement, type Transaction} from '../db/transaction';
 import {documentColumns, fromRow, lineColumns} from './columns';
 
 export interface StoredDocument extends Source {
-  seq: number;
+  turn: Turn;
 }
 
 const linesOf = (document: string) => `(
@@ -17,13 +18,13 @@ const linesOf = (document: string) => `(
     where l.company_id = $1 and l.document_id = ${document}.id order by l.line_no) line)`;
 
 const selectDocument = statement<
-  PostedDocument & {
-    seq: number;
-    entries: StockEntry[] | null;
-    returns: Source['returns'] | null;
-  }
+  PostedDocument &
+    Turn & {
+      entries: StockEntry[] | null;
+      returns: Source['returns'] | null;
+    }
 >(`
-  select d.number, d.seq::float8, ${documentColumns.from('d')}, ${linesOf('d')} as lines,
+  select d.number, d.seq::float8, d.after_seq::float8 as "afterSeq", ${documentColumns.from('d')}, ${linesOf('d')} as lines,
     (select json_agg(entry) from (
       select ${stockEntryColumns.from('e')} from stock_entries e
       where e.company_id = $1 and e.date = d.date and e.seq = d.seq order by e.id) entry) as entries,
@@ -40,9 +41,9 @@ export async function findDocument(
 ): Promise<StoredDocument | undefined> {
   const [row] = await tx.run(selectDocument, [companyId, id]);
   if (!row) return undefined;
-  const {seq, entries, returns, lines, ...summary} = fromRow(row);
+  const {seq, afterSeq, entries, returns, lines, ...summary} = fromRow(row);
   return {
-    seq,
+    turn: {date: row.date, seq, afterSeq, waitedSince: row.waitedSince},
     entries: entries ?? [],
     returns: returns ?? [],
     document: {...summary, lines: withStockFigures(lines, entries ?? [])},

@@ -1,5 +1,6 @@
 import type {Mark} from '@stockslip/core/activity/marks';
 import type {BookChange} from '@stockslip/core/books/change';
+import type {Turn} from '@stockslip/core/books/turns';
 import type {
   PostedDocument,
   UnnumberedDocument,
@@ -26,7 +27,7 @@ const numberAndStore = statement<{id: string; number: string}>(`
 interface PlannedPost {
   document: UnnumberedDocument;
   change: BookChange;
-  seq: number;
+  turn: Turn;
   fingerprint: string;
   marks: Mark[];
 }
@@ -61,8 +62,8 @@ export async function storeDocuments(
       posts.length,
       numberStem(first),
       JSON.stringify(
-        posts.map(({document, seq, fingerprint, marks}) =>
-          Object.assign({seq, fingerprint, marks}, document, {
+        posts.map(({document, turn: {seq, afterSeq}, fingerprint, marks}) =>
+          Object.assign({seq, afterSeq, fingerprint, marks}, document, {
             lines: undefined,
           }),
         ),

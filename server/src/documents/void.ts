@@ -1,4 +1,5 @@
 import type {Occasion} from '@stockslip/core/books/change';
+import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import {lockBooks} from '../books/lock';
 import {storeChanges} from '../books/store';
@@ -18,7 +19,7 @@ export async function voidDocument(
 ) {
   const {company, staff, now} = occasion;
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
-  const {document: seen, seq} = await readDocument(tx, company.id, id);
+  const {document: seen, turn} = await readDocument(tx, company.id, id);
   const ids = idsIn([seen]);
   const [locked, {document, returns}, {config, records, readStock}] =
     await Promise.all([
@@ -32,7 +33,7 @@ export async function voidDocument(
     ...locked,
     config,
     records,
-    stock: await readStock(ids.productIds, seen.date, seq),
+    stock: await readStock(ids.productIds, turn.date, anchorOf(turn)),
     returns,
   });
   await Promise.all([

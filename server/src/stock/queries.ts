@@ -3,6 +3,7 @@ import {productRules} from '@stockslip/core/records/products';
 import type {HeldStock} from '@stockslip/core/records/stock';
 import {sql} from 'kysely';
 import {isoTime} from '../books/columns';
+import {turnIn} from '../books/turns';
 import type {Db} from '../db/database';
 import {matches} from '../records/search';
 
@@ -57,17 +58,23 @@ export async function readMovements(
   limit: number,
   last?: MovementKey,
 ) {
+  const place = sql.raw(`(${turnIn('e')}, e.seq, e.warehouse_id)`);
+  const own = sql`stock_entries e where company_id = ${companyId} and product_id = ${productId}`;
+  const older =
+    last &&
+    sql`date <= ${last[0]} and ${place} < (
+      select ${sql.raw(turnIn('e'))}, seq, warehouse_id from ${own}
+      and (date, seq, warehouse_id) = (${sql.join(last)}) limit 1)`;
   const {rows} = await sql<Required<StockMovement> & {seq: string}>`
-    select moved.*, (select number from documents where company_id = ${companyId} and id = moved.document_id)
+    select date, seq, warehouse_id, type, document_id, qty, value,
+      (select number from documents where company_id = ${companyId} and id = e.document_id)
     from (
-      select date, seq, warehouse_id, type, document_id, sum(qty) as qty, sum(value) as value
-      from stock_entries
-      where company_id = ${companyId} and product_id = ${productId}
-        and ${last ? sql`(date, seq, warehouse_id) < (${sql.join(last)})` : sql`true`}
-      group by date, seq, warehouse_id, type, document_id
+      select date, seq, after_seq, waited_since, warehouse_id, type, document_id, sum(qty) as qty, sum(value) as value
+      from ${own} and ${older ?? sql`true`}
+      group by date, seq, after_seq, waited_since, warehouse_id, type, document_id
       having sum(weight) > 0
-      order by date desc, seq desc, warehouse_id desc limit ${limit}
-    ) moved
-    order by date desc, seq desc, warehouse_id desc`.execute(db);
+      order by date desc, ${place} desc limit ${limit}
+    ) e
+    order by ${place} desc`.execute(db);
   return rows;
 }

@@ -9,6 +9,7 @@ import {run} from '../db/transaction';
 import {products} from '../records/kinds';
 import {sortNameKey} from '../records/search';
 import {found} from '../records/store';
+import {readEarlierStock} from './earlier';
 import {readMovements, readStock} from './queries';
 
 const stockKey = z.tuple([sortNameKey, field.id, field.id]);
@@ -34,6 +35,10 @@ export function serveStock({serve, db, pool}: Context) {
     ]);
     return {items: items.map(held => stockSeenBy(caller.roles, held)), next};
   });
+
+  serve(routes.listEarlierStock, async ({query, caller}) => ({
+    items: await readEarlierStock(db, caller.companyId, query),
+  }));
 
   serve(routes.listMovements, async ({params, query, caller}) => {
     const {companyId, roles} = caller;

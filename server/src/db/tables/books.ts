@@ -15,17 +15,22 @@ type Stored<Row, Own> = Omit<Row, keyof Own> & Own & {companyId: string};
 /** For reading. The books are written only by `books/store.ts` and `documents/`. */
 export interface BooksTables {
   stock: Stored<Holding, {updatedAt: Date; changed: string}>;
-  stockEntries: Stored<StockEntry, {id: string; seq: string}>;
+  stockEntries: Stored<
+    StockEntry,
+    {id: string; seq: string; afterSeq: string | null; waitedSince: Date | null}
+  >;
   partnerEntries: Stored<PartnerEntry, {id: string}>;
   accountEntries: Stored<AccountEntry, {id: string}>;
   documents: Stored<
     DocumentSummary,
     {
       seq: string;
+      afterSeq: string | null;
       points: string;
       balanceBefore: string | null;
       balanceAfter: string | null;
       createdAt: Date;
+      waitedSince: Date | null;
       voidedAt: Date | null;
     }
   >;

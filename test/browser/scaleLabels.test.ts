@@ -82,12 +82,13 @@ test('price labels are sold at their amounts and inspected, beside a GS1 code an
   await phone.see('$13.50');
 
   await editor.fromMenu(phone.words.editor.inspect);
-  await phone.fill(phone.words.inspection.search, 'kele');
-  await phone.control('button', /^Add one: 可乐/).waitFor();
-  await phone.seeNo('Cheese');
-  await phone.fill(phone.words.inspection.search, '');
   for (const code of [LABEL_500, '010590123412345715270301', LABEL_750])
     await scan(phone.page, code);
+  await phone.see('1.266 of 1.266');
+  await phone.tap(phone.words.inspection.useKeyboard);
+  await phone.fill(phone.words.inspection.search, 'kele');
+  await phone.seeNo('Cheese');
+  await phone.see('可乐');
   await phone.tap('Finish');
   await phone.see('Inspected in full.');
 

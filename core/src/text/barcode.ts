@@ -50,6 +50,9 @@ function expandUpcE(digits: string) {
  * or a scanner gives it. Keys are stored, so a change here needs a migration.
  */
 export function barcodeKey(barcode: string) {
+  // Nearly all of a catalogue, which a phone goes through on its first pull.
+  if (/^(?!0000)\d{12,14}$/.test(barcode)) return barcode.padStart(14, '0');
+
   const code = barcode.trim().replace(SYMBOLOGY, '');
   const plain = ungrouped(code);
   const number = (plain.length > 14 && gtinIn(plain)) || plain;

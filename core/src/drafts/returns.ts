@@ -14,6 +14,8 @@ export const asSold = (line: GoodsLine, sold: SoldLine): GoodsLine => ({
   ...line,
   ...atRateOf(sold, line.factor),
   sourceLine: sold.sourceLine,
+  // Only an inspection reads them, and the stored draft needs their room for its source's figures.
+  barcodes: [],
   listPrice: null,
   discount: sold.discount,
   discountedByHand: true,

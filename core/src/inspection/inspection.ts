@@ -10,6 +10,8 @@ export const inspectionSchema = z.object({
   state: z.enum(['in_progress', 'complete', 'partial']),
   /** By line id, in the product's own unit, since a pack can be inspected piece by piece. */
   inspected: z.record(z.string(), z.string().refine(isDecimalText)),
+  /** A broken pack goes at a rounded price, as it did up to 1.1.0. */
+  roundsPrices: z.literal(true).optional(),
 });
 export type Inspection = z.output<typeof inspectionSchema>;
 export type InspectionMode = Inspection['mode'];

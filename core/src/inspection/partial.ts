@@ -1,6 +1,6 @@
 import type {GoodsLine} from '../drafts/draft';
 import {brokenPack, idsBeside} from '../drafts/splitLines';
-import {isZero, ONE, type Decimal} from '../numbers/decimal';
+import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
 import {
   inspectedUnits,
   orderedUnits,
@@ -34,11 +34,20 @@ function cutLines(lines: GoodsLine[], unitsOf: (line: GoodsLine) => Decimal) {
     .filter(line => !isZero(line.qty));
 }
 
+const withRoundedPrice = ({priceFactor, ...line}: GoodsLine): GoodsLine => ({
+  ...line,
+  price: priceFactor
+    ? fixed(dec(line.price).div(priceFactor), 'price')
+    : line.price,
+  priceFactor: null,
+});
+
 /** The lines as they are posted: after a partial finish, only what was inspected. */
-export const linesToPost = ({lines, inspection}: Order) =>
-  inspection?.state === 'partial'
-    ? cutLines(lines, line => inspectedUnits(inspection, line))
-    : lines;
+export function linesToPost({lines, inspection}: Order) {
+  if (inspection?.state !== 'partial') return lines;
+  const cut = cutLines(lines, line => inspectedUnits(inspection, line));
+  return inspection.roundsPrices ? cut.map(withRoundedPrice) : cut;
+}
 
 /** What a partial finish leaves undelivered, for a new draft. */
 export const linesLeftOver = ({lines, inspection}: Order) =>

@@ -1,6 +1,8 @@
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {fillCount} from '@stockslip/core/drafts/count';
+import {productLine} from '@stockslip/core/drafts/lines';
 import {requestOf} from '@stockslip/core/drafts/request';
+import {asSold} from '@stockslip/core/drafts/returns';
 import {expect, test} from 'vitest';
 import version1 from '../../../../test/fixtures/drafts-v1.json';
 import {memoryStorage} from '../../../../test/support/faultyPhone';
@@ -27,6 +29,43 @@ test('the longest count, with 60-character names, 30-character specs and two bar
     onHand: '1250.000',
   }));
   const draft = fillCount(draftOf('count'), holdings, 'books');
+  const items = new Map();
+  await writeDraft(memoryStorage(items), draft);
+
+  expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
+  expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
+});
+
+test('so does a return of the longest sale', async () => {
+  const returned = {exactQty: '0', baseQty: '0.000', amount: '0.00'};
+  const sold = Array.from({length: MOST_LINES}, (_, sourceLine) => ({
+    sourceLine,
+    productId: idOf(sourceLine),
+    unit: 'case',
+    factor: '12.000',
+    qty: '10.000',
+    price: '24.0000',
+    priceFactor: null,
+    discount: '0.000',
+    amount: '240.00',
+    returned,
+  }));
+  const sums = {total: '0.00', waived: '0.00', points: 0};
+  const draft = draftOf('sale_return', {
+    sourceTally: {...sums, returned: sums, lines: sold},
+    lines: sold.map(line => {
+      const product = {
+        ...milk,
+        id: line.productId,
+        name: 'n'.repeat(60),
+        spec: 's'.repeat(30),
+      };
+      return asSold(
+        productLine({...line, id: String(line.sourceLine), product}),
+        line,
+      );
+    }),
+  });
   const items = new Map();
   await writeDraft(memoryStorage(items), draft);
 

@@ -27,26 +27,52 @@ export const draftKey = ({owner, id}: Pick<Draft, 'owner' | 'id'>) =>
 
 type Row = Record<string, unknown>;
 
+interface Table {
+  fields: string[];
+  rows: unknown[][];
+}
+
 /** Names each field once, which keeps 5,000 lines under the 2 MB that Android can read back. */
-const linesAsTable = createTransform<
-  Row[],
-  {fields: string[]; rows: unknown[][]}
+function toTable(lines: Row[]): Table {
+  const fields = Object.keys(lines[0] ?? {});
+  return {fields, rows: lines.map(line => fields.map(field => line[field]))};
+}
+
+const fromTable = ({fields, rows}: Table): Row[] =>
+  rows.map(row =>
+    Object.fromEntries(fields.map((field, index) => [field, row[index]])),
+  );
+
+const linesAsTable = createTransform(toTable, fromTable, {
+  whitelist: ['lines'],
+});
+
+const tallyAsTables = createTransform<
+  {lines: Row[]} | null,
+  {lines: Table; returnedLines: Table} | null
 >(
-  lines => {
-    const fields = Object.keys(lines[0] ?? {});
-    return {fields, rows: lines.map(line => fields.map(field => line[field]))};
+  tally =>
+    tally && {
+      ...tally,
+      lines: toTable(tally.lines.map(({returned, ...sold}) => sold)),
+      returnedLines: toTable(tally.lines.map(sold => sold.returned as Row)),
+    },
+  stored => {
+    if (!stored) return null;
+    const returned = fromTable(stored.returnedLines);
+    const lines = fromTable(stored.lines).map((sold, at) => ({
+      ...sold,
+      returned: returned[at],
+    }));
+    return {...stored, lines};
   },
-  ({fields, rows}) =>
-    rows.map(row =>
-      Object.fromEntries(fields.map((field, index) => [field, row[index]])),
-    ),
-  {whitelist: ['lines']},
+  {whitelist: ['sourceTally']},
 );
 
 const configOf = (storage: KeyValueStorage, key: string) => ({
   key,
   storage,
-  transforms: [linesAsTable],
+  transforms: [linesAsTable, tallyAsTables],
 });
 
 export async function writeDraft(storage: KeyValueStorage, draft: Draft) {
@@ -63,6 +89,16 @@ export async function writeDraft(storage: KeyValueStorage, draft: Draft) {
 
 export async function eraseDraft(storage: KeyValueStorage, key: string) {
   await purgeStoredState(configOf(storage, key));
+}
+
+/** What 1.1.0 sent and got no answer to must be sent alike, to be known as a repeat. */
+function asDraft(state: object = {}): Draft {
+  const draft = draftSchema.parse(state);
+  const {inspection, sendState} = draft;
+  const isOld = !('sourceTally' in state);
+  return isOld && sendState === 'unanswered' && inspection
+    ? {...draft, inspection: {...inspection, roundsPrices: true}}
+    : draft;
 }
 
 export interface StoredDrafts {
@@ -85,7 +121,7 @@ export async function readDrafts(
     keys.map(async key => {
       try {
         const state = await getStoredState(configOf(storage, key));
-        stored.drafts.push(draftSchema.parse(state));
+        stored.drafts.push(asDraft(state));
       } catch {
         stored.unreadableKeys.push(key);
       }

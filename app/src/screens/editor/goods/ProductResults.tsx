@@ -2,6 +2,7 @@ import type {Product} from '@stockslip/core/api/records';
 import {documentTypes} from '@stockslip/core/documents/types';
 import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
 import {basePack} from '@stockslip/core/records/packs';
+import type {Tally} from '@stockslip/core/returns/tally';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -35,7 +36,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const {type, warehouse} = useEditor().draft;
+  const {type, warehouse, sourceTally} = useEditor().draft;
   const {height} = useWindowDimensions();
   const sought = useSought(query);
   const search = useProductSearch({
@@ -85,6 +86,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
           <Result
             product={product}
             warehouseId={warehouse?.id}
+            sourceTally={sourceTally}
             onPick={onPick}
           />
         )}
@@ -96,11 +98,13 @@ export function ProductResults({query, onPick, onCreate}: Props) {
 interface ResultProps extends Pick<Props, 'onPick'> {
   product: StockedProduct;
   warehouseId?: string;
+  sourceTally: Tally | null;
 }
 
 const Result = memo(function Result({
   product,
   warehouseId,
+  sourceTally,
   onPick,
 }: ResultProps) {
   'use memo';
@@ -109,7 +113,13 @@ const Result = memo(function Result({
   const {type, pricing} = useEditorTools();
   const stockKnown = useFirstPull().done;
   const qty = format.qty(qtyIn(product.stock, warehouseId));
-  const {price} = suggestedPrice(type, product, basePack(product), pricing);
+  // A linked return takes goods only as they were sold.
+  const offer = sourceTally
+    ? sourceTally.lines.find(sold => sold.productId === product.id)
+    : {
+        ...suggestedPrice(type, product, basePack(product), pricing),
+        unit: product.unit,
+      };
 
   return (
     <ListRow
@@ -121,8 +131,8 @@ const Result = memo(function Result({
       )}
       leading={<ProductThumb product={{photoUrl: product.photoUrl}} />}
       badge={!product.active && <InactiveBadge record={product} />}
-      value={isPriced(type) ? format.price(price) : undefined}
-      valueNote={product.unit}
+      value={offer && isPriced(type) ? format.price(offer.price) : undefined}
+      valueNote={offer?.unit}
       onPress={() => onPick(product)}
     />
   );

@@ -174,7 +174,7 @@ test('a linked return gives back no more than was sold, and nothing posts into c
 
   await phone.tap('Increase Oat milk');
   await phone.tap('Post');
-  await phone.see(/At most 3 cartons? can be returned, at up to 2.00 each/);
+  await phone.see('Only 3 cartons of this line can still be returned.');
   await phone.tap('Decrease Oat milk');
 
   await phone.tap(/^Date:/);

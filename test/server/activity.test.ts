@@ -116,6 +116,27 @@ test('documents stand by when they were entered, marked where they deserve a loo
   ).toEqual([events[1], events[3]]);
 });
 
+test('a sale that waited overnight, and its correction, are not called back-dated', async () => {
+  setClock('2027-03-10T08:00:00Z');
+  const shop = await openShop(server);
+  const buy = header => shop.buy(shop.line('1', '1'), header);
+  const waitedSeconds = 12 * 3600;
+  await buy({waitedSeconds: 60});
+  await buy({waitedSeconds, date: '2027-03-08'});
+  const waited = await buy({waitedSeconds});
+  await shop.void(waited);
+  await buy({replacesId: waited.id});
+
+  const events = await activityOf(shop, {about: 'documents'});
+  expect(events.map(({marks}) => marks).reverse()).toEqual([
+    [],
+    ['back_dated'],
+    ['sent_late'],
+    ['voided'],
+    ['correction'],
+  ]);
+});
+
 test('a day ends by the company’s clock, and pages miss nothing entered at one moment', async () => {
   setClock('2027-03-31T18:10:00Z');
   // Midnight there is 18:15 UTC.

@@ -1,4 +1,4 @@
-import type {Day} from '../dates/calendar';
+import {dayIn} from '../dates/calendar';
 import type {UnnumberedDocument} from '../documents/document';
 import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
@@ -20,26 +20,30 @@ export type Mark = (typeof MARKS)[number];
 const marksWhere = (holds: Partial<Record<Mark, unknown>>) =>
   MARKS.filter(mark => holds[mark]);
 
-interface Circumstances {
-  today: Day;
-  /** Whose document it returns or corrects, which makes it theirs too. */
-  inheritedSalespersonId?: string;
-}
+type Earlier = Pick<UnnumberedDocument, 'date' | 'salespersonId'>;
 
+/** A return keeps its source's salesperson, and a correction the date too. Neither is marked for that. */
 export function documentMarks(
   document: UnnumberedDocument,
-  {today, inheritedSalespersonId}: Circumstances,
+  timeZone: string,
+  {source, replaced}: {source?: Earlier; replaced?: Earlier},
 ) {
-  const {type, date, sourceId, salespersonId, lines} = document;
+  const {type, date, createdAt, waitedSince, salespersonId, lines} = document;
   const {returns, line} = documentTypes[type];
+  const isBefore = (moment: string) => date < dayIn(timeZone, new Date(moment));
+  const late = date !== replaced?.date && isBefore(createdAt);
+  const backDated = late && isBefore(waitedSince ?? createdAt);
   return marksWhere({
-    back_dated: date < today,
-    unlinked_return: returns && !sourceId,
+    back_dated: backDated,
+    // That it waited is only the phone's word.
+    sent_late: late && !backDated,
+    correction: replaced,
+    unlinked_return: returns && !source,
     zero_price:
-      line === 'priced' && !sourceId && lines.some(one => isZero(one.amount)),
+      line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_name:
       salespersonId !== document.createdBy &&
-      salespersonId !== inheritedSalespersonId,
+      salespersonId !== (replaced ?? source)?.salespersonId,
   });
 }
 

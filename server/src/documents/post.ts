@@ -1,7 +1,6 @@
 import {hash} from 'node:crypto';
 import {documentMarks} from '@stockslip/core/activity/marks';
 import {Refusal} from '@stockslip/core/api/errors';
-import {todayOf} from '@stockslip/core/books/periods';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
 import {withReplacedDefaults} from '@stockslip/core/books/turns';
@@ -114,9 +113,9 @@ export async function postDocuments(
         stock,
       }),
     );
-    const marks = documentMarks(document, {
-      today: todayOf(occasion),
-      inheritedSalespersonId: (replaced ?? source?.document)?.salespersonId,
+    const marks = documentMarks(document, caller.company.timeZone, {
+      source: source?.document,
+      replaced,
     });
     return {roles, plan: {turn, fingerprint, marks, document, change}};
   }

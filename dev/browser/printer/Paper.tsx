@@ -31,7 +31,7 @@ const columnsOf = (line: PrintedLine) =>
     : (line.rows[0]?.length ?? 0) / DOTS_PER_COLUMN;
 
 function character({character, columns, bold, large}: Cell, index: number) {
-  if (columns === 0 || (columns === 1 && !bold)) return character;
+  if (columns === 1 && !bold) return character;
   const style: CSSProperties = {
     display: 'inline-block',
     width: columns * PIXELS_PER_COLUMN,

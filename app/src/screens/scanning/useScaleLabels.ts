@@ -35,7 +35,7 @@ export function useScaleLabels() {
     const label = splitLabel(code);
     if (!label) return undefined;
     const found = await catalogue.findByCode(label.barcode);
-    if (!found?.product.active) return undefined;
+    if (!found) return undefined;
     const {product} = found;
     const {name} = product;
 

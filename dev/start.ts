@@ -1,4 +1,5 @@
 import {buildServer} from '@stockslip/server/server';
+import {createClock} from './clock';
 import {seedDemo} from './demo/seed';
 import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
 import {startDevPage} from './devPage';
@@ -10,11 +11,13 @@ async function start() {
   await prepareDatabase();
 
   const mailbox = createMailbox();
+  const clock = createClock();
   const server = await buildServer({
     databaseUrl,
     // The same at every start, since a new one would sign everyone out and end open invites.
     tokenSecret: 'only for development on this machine',
     signUp: 'open',
+    clock: clock.now,
     mail: mailbox.deliver,
     sms: mailbox.deliver,
   });
@@ -31,10 +34,7 @@ async function start() {
   await forgetSignInLimits();
   const [pageUrl] = await Promise.all([
     startDevPage({apiUrl, mailbox, forgetSignInLimits}),
-    seedDemo({
-      url: apiUrl,
-      readCode: async address => mailbox.codeFor(address),
-    }),
+    seedDemo({url: apiUrl, readCode: mailbox.codeFor}, clock),
   ]);
   console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
 }

@@ -1,3 +1,4 @@
+import {createClock} from './clock';
 import {seedDemo} from './demo/seed';
 import {startDevPage} from './devPage';
 import {createMailbox} from './mailbox';
@@ -5,7 +6,11 @@ import {buildMemoryServer} from './memory/server';
 
 async function start() {
   const mailbox = createMailbox();
-  const {app} = await buildMemoryServer({mail: mailbox.deliver});
+  const clock = createClock();
+  const {app} = await buildMemoryServer({
+    clock: clock.now,
+    mail: mailbox.deliver,
+  });
   const port = Number(process.env.PORT ?? 8080);
   const apiUrl = await app
     .listen({host: '127.0.0.1', port})
@@ -19,7 +24,7 @@ async function start() {
   const [pageUrl] = await Promise.all([
     startDevPage({apiUrl, mailbox}),
     // Fewer days than usual, since they are posted again at every start.
-    seedDemo({url: apiUrl, readCode: mailbox.codeFor}, {days: 21}),
+    seedDemo({url: apiUrl, readCode: mailbox.codeFor}, clock, 21),
   ]);
   console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
   console.log('  Any code signs in, and nothing is kept once this stops.\n');

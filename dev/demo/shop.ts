@@ -1,24 +1,31 @@
 import {randomUUID} from 'node:crypto';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {documentTypes} from '@stockslip/core/documents/types';
-import type {ApiClient} from '../apiClient';
+import type {Role} from '@stockslip/core/roles/roles';
 import {named, type Catalogue} from './catalogue';
+import {signIn, type Target} from './client';
+import {DEMO_LOGINS} from './logins';
 import {CUSTOMERS, GOODS, PLACES} from './riverside';
 
 /** The demo company as its staff know it: its records, and the stock and debts that follow from what they post. */
-export function openShop(api: ApiClient, catalogue: Catalogue) {
-  const {staff, warehouses, accounts, categories, products, partners} =
-    catalogue;
+export async function openShop(
+  target: Target,
+  catalogue: Catalogue,
+  onPost: () => void,
+) {
+  const {warehouses, accounts, categories, products, partners} = catalogue;
+  const phones = await Promise.all(
+    DEMO_LOGINS.map(async ({role, address}) => ({
+      role,
+      api: await signIn(target, address),
+    })),
+  );
+  const phoneOf = (wanted?: Role) =>
+    phones.find(({role}) => role === wanted)!.api;
   const stock = new Map(
     catalogue.stock.map(level => [
       `${level.warehouseId}/${level.productId}`,
       Number(level.qty),
-    ]),
-  );
-  const debts = new Map(
-    partners.map(({id, kind, receivable, payable}) => [
-      id,
-      kind === 'supplier' ? payable : receivable,
     ]),
   );
 
@@ -32,14 +39,16 @@ export function openShop(api: ApiClient, catalogue: Catalogue) {
     );
   }
 
-  async function post(request: Omit<DocumentRequest, 'id'>) {
+  async function post({
+    byOwner,
+    ...request
+  }: Omit<DocumentRequest, 'id'> & {byOwner?: boolean}) {
     const {roles, stock: effect} = documentTypes[request.type];
-    const clerk = staff.find(member =>
-      member.roles.some(role => role === roles.at(-1)),
-    );
-    const document = await api.postDocument({
-      body: {id: randomUUID(), salespersonId: clerk?.id, ...request},
+    const clerk = byOwner ? 'owner' : roles.at(-1);
+    const document = await phoneOf(clerk).postDocument({
+      body: {id: randomUUID(), ...request},
     });
+    onPost();
     const leaves =
       effect === 'sell' || effect === 'send_back' || effect === 'move';
     for (const {productId, qty, factor} of document.lines) {
@@ -48,17 +57,19 @@ export function openShop(api: ApiClient, catalogue: Catalogue) {
       move(document.warehouseId, productId, leaves ? -moved : moved);
       if (effect === 'move') move(document.toWarehouseId, productId, moved);
     }
-    if (document.partnerId)
-      debts.set(document.partnerId, document.balanceAfter);
     return document;
   }
 
   return {
     post,
     held,
-    debtOf: (partnerId: string) => debts.get(partnerId) ?? '0',
+    async debtOf(id: string) {
+      const {kind, receivable, payable} = await phoneOf('owner').getPartner({
+        params: {id},
+      });
+      return (kind === 'supplier' ? payable : receivable) ?? '0';
+    },
     category: (name: string) => named(categories, name)?.id,
-    owner: staff.find(member => member.roles.includes('owner'))?.id,
     store: named(warehouses, PLACES.store)?.id,
     van: named(warehouses, PLACES.van)?.id,
     cash: named(accounts, PLACES.cash)?.id,
@@ -75,4 +86,4 @@ export function openShop(api: ApiClient, catalogue: Catalogue) {
     }),
   };
 }
-export type Shop = ReturnType<typeof openShop>;
+export type Shop = Awaited<ReturnType<typeof openShop>>;

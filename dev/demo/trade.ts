@@ -147,7 +147,7 @@ async function sell({shop, dice, date}: TradingDay) {
     memberCardId: card?.id,
     warehouseId,
     lines,
-    ...(dice.chance(0.3) && {salespersonId: shop.owner}),
+    byOwner: dice.chance(0.3),
     ...(!customer?.creditDays && {
       accountId: shop.cash,
       paid: fixed(total.minus(waived), 'amount'),
@@ -164,7 +164,7 @@ async function settle(
   every: number,
 ) {
   for (const [turn, {id}] of partners.entries()) {
-    const debt = dec(shop.debtOf(id));
+    const debt = dec(await shop.debtOf(id));
     if ((age + turn) % every !== 0 || debt.lte(ZERO)) continue;
     const roundSum = debt.div('3').round(-2).plus('100');
     const amount = fixed(min(debt, roundSum), 'amount');

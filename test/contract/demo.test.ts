@@ -10,7 +10,11 @@ import {onBothServers, TODAY} from './servers';
 
 onBothServers(server => {
   test('the demo company has all kinds of trade and warning, and a later start only adds the new days', async () => {
-    const seed = () => seedDemo(server, {days: 21, now: new Date(server.now)});
+    const clock = {
+      now: () => new Date(server.now),
+      advance: ms => (server.now = clock.now().getTime() + ms),
+    };
+    const seed = () => seedDemo(server, clock, 21);
     await seed();
     for (const {address, role} of DEMO_LOGINS) {
       const user = await signIn(server, address);

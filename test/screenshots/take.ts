@@ -136,7 +136,7 @@ async function takeSets(owner) {
 }
 
 try {
-  await seedDemo({url, readCode: mailbox.codeFor});
+  await seedDemo({url, readCode: mailbox.codeFor}, server.clock);
   const owner = await signIn(server, DEMO_OWNER.address);
   await (options.readme ? takeForReadme(owner) : takeSets(owner));
 } finally {

@@ -1,19 +1,8 @@
 import {buildServer, type ServerOptions} from '@stockslip/server/server';
 import {queryOnce} from './database';
+import {createClock} from '../../dev/clock';
 import {createMailbox} from '../../dev/mailbox';
 import {TOKEN_SECRET} from './tokenSecret';
-
-function createClock() {
-  let offset = 0;
-  return {
-    now: () => new Date(Date.now() + offset),
-    /** The clock runs on from that moment. */
-    set: (moment: string | Date) =>
-      void (offset = new Date(moment).getTime() - Date.now()),
-    advance: (ms: number) => void (offset += ms),
-    reset: () => void (offset = 0),
-  };
-}
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 

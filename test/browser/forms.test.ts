@@ -1,5 +1,6 @@
-import {expect, test} from 'vitest';
+import {expect, inject, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
+import {queryOnce} from '../support/database';
 import {editorOn} from '../support/editor';
 import {openShop} from '../support/shop';
 
@@ -100,4 +101,59 @@ test('the settings forms leave alone what another owner changed while they were 
   await expect
     .poll(async () => (await owner.me()).company)
     .toMatchObject({name: 'Quay Wholesale', waiveLimit: '5.00'});
+});
+
+test('with no default account, a paid sale asks for one', async () => {
+  const shop = await openShop(server);
+  const bank = await shop.owner.createAccount({body: {name: 'Bank'}});
+  await shop.buy(shop.line('10', '5'));
+  const phone = await openPhone(shop.owner);
+  const editor = editorOn(phone);
+  await phone.goTo('Settings');
+  await phone.tap(/^Entry configuration/);
+  await phone.tap(/^Sales order/);
+  await phone
+    .control('combobox', 'Default account')
+    .selectOption({label: 'No default'});
+  await phone.tap('Save');
+  await phone.tap('Back');
+
+  await phone.goTo('Home');
+  await editor.start('sale');
+  await editor.addProduct('Tea', {price: '8'});
+  await phone.tap('Post');
+  await phone.see('Account: This is required.');
+  await editor.openCheckout();
+  await editor.inSheet('Cash');
+  await editor.done();
+  await editor.post();
+  expect([await shop.fundsIn(), await shop.fundsIn(bank)]).toEqual([
+    '8.00',
+    '0.00',
+  ]);
+});
+
+test('a company stored with a made-up currency opens, and its owner picks the real one', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '5'));
+  await queryOnce(
+    inject('databaseUrl'),
+    `update companies set currency = 'UDS' where id = $1`,
+    [shop.company.id],
+  );
+  const phone = await openPhone(shop.owner);
+  await phone.goTo('Settings');
+  await phone.tap(/Harbour Wholesale · UDS/);
+  await phone.see('UDS is not a currency in use.');
+  await phone.tap('Currency: UDS');
+  await phone.fill('Name or code', 'uds');
+  await phone.see('No currency found');
+  await phone.fill('Name or code', 'usd');
+  await phone.tap(/^US dollar/);
+  await phone.tap('Save');
+  await phone.tap(/Harbour Wholesale · USD/);
+  await phone.see('so it can’t be changed');
+  await phone.tap('Back');
+  await phone.goTo('Partners');
+  await phone.see('You owe $50.00');
 });

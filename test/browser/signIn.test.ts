@@ -38,7 +38,9 @@ test('the first user signs in by code, creates a company and is shown its first 
 
   await phone.fill('Company name', 'Kea Traders');
   await phone.fill('Your name', 'Aroha');
-  await phone.fill('Currency', 'nzd');
+  await phone.tap(/^Currency/);
+  await phone.fill('Name or code', 'nzd');
+  await phone.tap(/^New Zealand dollar/);
   await phone.tap(/^Time zone/);
   await phone.fill('City or country', 'wellington');
   await phone.tap(/Pacific . Auckland/);

@@ -23,7 +23,7 @@ async function foundCompany(phone) {
   await phone.fill('Code', server.mailbox.codeFor(address));
   await phone.fill('Company name', 'Kea Traders');
   await phone.fill('Your name', 'Aroha');
-  await phone.fill('Currency', 'USD');
+  await phone.see('US dollar · USD');
   await phone.tap('Create company');
 }
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {isTimeZone} from '../dates/calendar';
+import {isCurrency} from '../numbers/currencies';
 import {ROLES} from '../roles/roles';
 import {SCALE_LABELS} from '../scales/labels';
 import {LANGUAGES} from '../text/languages';
@@ -33,13 +34,17 @@ export type Company = z.output<typeof company>;
 
 const timeZone = field.text(64).refine(isTimeZone, field.problem('invalid'));
 
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .min(1)
+  .refine(isCurrency, field.problem('invalid'))
+  .describe('An ISO 4217 code');
+
 export const newCompany = z.object({
   name: field.name,
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/),
+  currency,
   timeZone,
   ownerName: field.name,
 });
@@ -47,6 +52,7 @@ export const newCompany = z.object({
 export const companyChanges = z
   .object({
     name: field.name,
+    currency,
     timeZone,
     waiveLimit: field.amount,
     // Never 0, which would refuse a sale that is on its way at midnight.

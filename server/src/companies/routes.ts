@@ -8,6 +8,7 @@ import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
 import {lockCompany, toCompany} from './company';
 import {addCompany} from './create';
+import {requireCurrencyOpen} from './currency';
 import {requireSignUp} from './signUp';
 
 export function serveCompanies(context: Context) {
@@ -45,6 +46,8 @@ export function serveCompanies(context: Context) {
     if (Object.keys(body).length === 0) return caller.company;
     return transaction(pool, async tx => {
       const before = await lockCompany(tx.db, caller.companyId);
+      if (body.currency && body.currency !== before.currency)
+        await requireCurrencyOpen(tx.db, before);
       const after = await tx.db
         .updateTable('companies')
         .set(body)

@@ -41,8 +41,6 @@ export const auth = {
     title: 'Create your company',
     message: 'You will be its owner, and can invite your staff next.',
     ownerName: 'Your name',
-    currencyHint:
-      'Three letters, such as USD or EUR. It can’t be changed later.',
     create: 'Create company',
     another: 'Create another company',
     anotherNote: 'With books and staff of its own',

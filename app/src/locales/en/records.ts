@@ -34,6 +34,6 @@ export const records = {
     noMatchHint: 'Try its three-letter code, such as USD or EUR.',
     hint: 'It is fixed once you post a document.',
     unknown:
-      '{{code}} is not a currency. Choose the one that your books are in. No amount will change.',
+      '{{code}} is not a currency in use. Choose the one that your books are in. No amount will change.',
   },
 };

@@ -45,7 +45,6 @@ export const auth: Translation<typeof source> = {
     title: 'Crea tu empresa',
     message: 'Serás su propietario y después podrás invitar a tu personal.',
     ownerName: 'Tu nombre',
-    currencyHint: 'Tres letras, como EUR o MXN. No se puede cambiar después.',
     create: 'Crear empresa',
     another: 'Crear otra empresa',
     anotherNote: 'Con sus propios libros y personal',

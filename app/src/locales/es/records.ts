@@ -37,6 +37,6 @@ export const records: Translation<typeof source> = {
     noMatchHint: 'Prueba con su código de tres letras, como EUR o MXN.',
     hint: 'Queda fija al registrar el primer documento.',
     unknown:
-      '{{code}} no es una moneda. Elige aquella en la que llevas los libros. Ningún importe cambiará.',
+      '{{code}} no es una moneda vigente. Elige aquella en la que llevas los libros. Ningún importe cambiará.',
   },
 };

@@ -41,7 +41,6 @@ export const auth: Translation<typeof source> = {
     title: '创建公司',
     message: '你将成为公司的老板，之后可以邀请员工。',
     ownerName: '你的姓名',
-    currencyHint: '三位字母，如 CNY、USD，创建后不能更改。',
     create: '创建公司',
     another: '再创建一家公司',
     anotherNote: '账目和员工各自独立',

@@ -1,4 +1,5 @@
 import {newCompany} from '@stockslip/core/api/auth';
+import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
@@ -9,6 +10,7 @@ import {useAppForm} from '../../components/form/useAppForm';
 import {createCompany, signOut} from '../../features/session/sessionActions';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppDispatch} from '../../store/hooks';
+import {CurrencyField} from '../settings/CurrencyField';
 import {TimeZoneField} from '../settings/TimeZoneField';
 import {AuthFrame} from './AuthFrame';
 
@@ -23,11 +25,10 @@ export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {
     defaultValues: {
       name: '',
       ownerName: '',
-      currency: getCurrencies()[0] ?? '',
+      currency: getCurrencies().find(isCurrency) ?? '',
       timeZone: getTimeZone(),
     },
-    // The same answers get the same id, so trying again after a lost reply makes one
-    // company. Other answers make another, since a currency cannot be corrected.
+    // The same answers get the same id, so trying again after a lost reply makes one company.
     onSubmit: company =>
       dispatch(
         createCompany({
@@ -60,15 +61,7 @@ export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {
         autoCapitalize="words"
         autoComplete="name"
       />
-      <FormTextField
-        control={control}
-        name="currency"
-        label={t('settings.company.currency')}
-        hint={t('auth.company.currencyHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={3}
-      />
+      <CurrencyField control={control} name="currency" />
       <TimeZoneField control={control} name="timeZone" />
       {!onBack && (
         <Button

@@ -1,14 +1,22 @@
 import {companyChanges} from '@stockslip/core/api/auth';
+import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
+import {usePages} from '../../hooks/usePages';
 import {useSession} from '../../hooks/useSession';
 import {useUpdateCompanyMutation} from '../../services/companyApi';
+import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import {useLeaveSaved} from '../records/useLeaveSaved';
+import {CurrencyField} from './CurrencyField';
 import {TimeZoneField} from './TimeZoneField';
+
+// A stored code that names no currency must not stop the other settings from being saved.
+const schema = companyChanges.extend({currency: z.string()});
 
 export function CompanyScreen() {
   const {t} = useTranslation();
@@ -16,10 +24,14 @@ export function CompanyScreen() {
   const {name, currency, timeZone, waiveLimit, backdateDays} =
     useSession().company;
   const [updateCompany] = useUpdateCompanyMutation();
+  const documents = usePages(
+    useListDocumentsInfiniteQuery({query: {limit: 1}}),
+  );
+  const currencyOpen = !isCurrency(currency) || documents.items?.length === 0;
 
   const {control, submit, busy, unsaved} = useAppForm({
-    schema: companyChanges,
-    defaultValues: {name, timeZone, waiveLimit, backdateDays},
+    schema,
+    defaultValues: {name, currency, timeZone, waiveLimit, backdateDays},
     async onSubmit(_, body) {
       await updateCompany({body}).unwrap();
       leaveSaved();
@@ -56,12 +68,16 @@ export function CompanyScreen() {
         label={t('settings.company.backdateDays')}
         hint={t('settings.company.backdateDaysHint')}
       />
-      <TextField
-        label={t('settings.company.currency')}
-        hint={t('settings.company.currencyFixed')}
-        value={currency}
-        editable={false}
-      />
+      {currencyOpen ? (
+        <CurrencyField control={control} name="currency" />
+      ) : (
+        <TextField
+          label={t('settings.company.currency')}
+          hint={t('settings.company.currencyFixed')}
+          value={currency}
+          editable={false}
+        />
+      )}
     </Screen>
   );
 }

@@ -108,6 +108,22 @@ onBothServers(server => {
     ]);
   });
 
+  test('so are staff', async () => {
+    for (const name of ['张三', '李四'])
+      await owner.createStaff({body: {name, roles: ['sales']}});
+    const listed = async q =>
+      names((await owner.listStaff({query: {q}})).items);
+    expect(await listed('')).toEqual([
+      'Bea',
+      '李四',
+      'Olivia',
+      'Sam',
+      'Wen',
+      '张三',
+    ]);
+    expect(await listed('zs')).toEqual(['张三']);
+  });
+
   test('a card is found whatever the groups of its number', async () => {
     const {id} = await owner.createMemberCard({
       body: {cardNo: '6011 2233 4455', holder: 'Ana'},

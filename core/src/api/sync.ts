@@ -19,7 +19,12 @@ const changes = z.object({
   /** All of them, changed or not, on the first page of each pull. */
   entryConfigs: z.array(entryConfig),
   staff: z.array(
-    z.object({id: z.string(), name: z.string(), active: z.boolean()}),
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      active: z.boolean(),
+      pinyin: z.string().optional(),
+    }),
   ),
   partners: z.array(partner),
   products: z.array(product),

@@ -106,7 +106,7 @@ export function sortName(name: string, pinyin?: string) {
 }
 
 /** What a record is ordered and found by, the same on the server and on a phone. */
-export function listingKeys<Seen extends StoredRecord>(
+export function listingKeys<Seen extends Pick<StoredRecord, 'pinyin'>>(
   rules: {nameOf(record: Seen): string; searchText(record: Seen): string},
   record: Seen,
   pinyin = record.pinyin,

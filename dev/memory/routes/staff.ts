@@ -3,12 +3,12 @@ import {invalid, Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
 import type {Staff} from '@stockslip/core/api/staff';
 import {noSuchRecord} from '@stockslip/core/records/rules';
-import {fold} from '@stockslip/core/text/search';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {after, DAY} from '@stockslip/server/clock';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
 import {runsCompany} from '@stockslip/server/staff/queries';
-import {pageOf, type MemoryContext} from '../context';
+import {pageByName} from '@stockslip/server/staff/pageByName';
+import type {MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';
 
 const codeFrom = (uuid: string) => uuid.slice(9, 23).toUpperCase();
@@ -37,11 +37,12 @@ export function serveStaff(
   }
 
   serve(routes.listStaff, async ({query, caller}) =>
-    pageOf(
-      [...staffOf(caller).values()]
-        .filter(({name}) => fold(name).includes(fold(query.q ?? '')))
-        .map(staff => ({...staff, address: null, inviteEnded: false}))
-        .sort((a, b) => a.name.localeCompare(b.name)),
+    pageByName(
+      [...staffOf(caller).values()].map(staff => ({
+        ...staff,
+        address: null,
+        inviteEnded: false,
+      })),
       query,
     ),
   );

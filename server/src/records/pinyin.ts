@@ -1,10 +1,11 @@
 import {
+  listingKeys,
   sortName,
   type RecordRules,
   type StoredRecord,
 } from '@stockslip/core/records/rules';
 import {CHINESE_RUN} from '@stockslip/core/text/pinyin';
-import {fold} from '@stockslip/core/text/search';
+import {fold, searchText} from '@stockslip/core/text/search';
 import {customPinyin, pinyin} from 'pinyin-pro';
 
 // In a shop's books it is the surname, and not the adverb "ceng".
@@ -19,6 +20,13 @@ export const pinyinOf = (name: string) =>
 
 /** The `sort_name` of a record with this name. */
 export const sortNameOf = (name: string) => sortName(name, pinyinOf(name));
+
+/** What something that is only a name is ordered and found by. */
+export const keysOfName = (name: string) =>
+  listingKeys(
+    {nameOf: () => name, searchText: () => searchText(name)},
+    {pinyin: pinyinOf(name)},
+  );
 
 /** The same rules, with pinyin on each record that is sent out. */
 export const sendingPinyin = <

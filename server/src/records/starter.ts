@@ -1,7 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {warehouseRules} from '@stockslip/core/records/lists';
-import {listingKeys} from '@stockslip/core/records/rules';
 import {
   starterCategories,
   starterEntryConfig,
@@ -9,7 +7,7 @@ import {
 } from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
 import type {Db} from '../db/database';
-import {pinyinOf} from './pinyin';
+import {keysOfName} from './pinyin';
 
 export async function addStarterRecords(
   db: Db,
@@ -21,12 +19,7 @@ export async function addStarterRecords(
   const named = (name: string) => ({
     companyId,
     name,
-    // All three kinds are listed by their name alone.
-    ...listingKeys(
-      warehouseRules,
-      {id: '', active: true, name},
-      pinyinOf(name),
-    ),
+    ...keysOfName(name),
   });
   const categories = starterCategories(language).map(({name, kind}) => ({
     ...named(name),

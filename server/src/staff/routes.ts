@@ -1,15 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal, invalid} from '@stockslip/core/api/errors';
-import * as field from '@stockslip/core/api/fields';
 import {routes} from '@stockslip/core/api/routes';
 import {sql} from 'kysely';
-import {z} from 'zod';
 import {changeOf, logChanges, type Change} from '../activity/log';
 import {findFirstInvite, FIRST_INVITE, issueInvite} from '../auth/invites';
 import type {Context} from '../context';
-import {readCursor, toPage} from '../db/cursor';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
+import {pageByName} from './pageByName';
 import {
   endInvitesSeenBy,
   lockStaff,
@@ -17,8 +15,6 @@ import {
   STAFF_COLUMNS,
   staffAddress,
 } from './queries';
-
-const sortKey = z.tuple([field.name, field.id]);
 
 const lastOwner = () =>
   new Refusal(
@@ -34,9 +30,8 @@ const doneTo = (
 export function serveStaff(context: Context) {
   const {serve, pool, live, clock} = context;
 
-  serve(routes.listStaff, async ({query: {q, limit, cursor}, caller}) => {
-    const last = readCursor(cursor, sortKey);
-    let select = context.db
+  serve(routes.listStaff, async ({query, caller}) => {
+    const rows = await context.db
       .selectFrom('staff')
       .select([
         ...STAFF_COLUMNS,
@@ -47,17 +42,9 @@ export function serveStaff(context: Context) {
           'inviteEnded',
         ),
       ])
-      .where('companyId', '=', caller.companyId);
-    if (q)
-      select = select.where(sql<boolean>`strpos(lower(name), lower(${q})) > 0`);
-    if (last)
-      select = select.where(sql<boolean>`(name, id) > (${sql.join(last)})`);
-    const rows = await select
-      .orderBy('name')
-      .orderBy('id')
-      .limit(limit + 1)
+      .where('companyId', '=', caller.companyId)
       .execute();
-    return toPage(rows, limit, ({name, id}) => [name, id]);
+    return pageByName(rows, query);
   });
 
   serve(routes.createStaff, ({body, caller, reply}) =>

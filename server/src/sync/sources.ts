@@ -5,6 +5,7 @@ import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
 import {ENTRY_CONFIG_FIELDS} from '../records/entryConfigs';
 import * as kinds from '../records/kinds';
+import {pinyinOf} from '../records/pinyin';
 import type {RecordTable} from '../records/table';
 import {heldColumns} from '../stock/queries';
 
@@ -93,5 +94,11 @@ export async function readShortLists(scope: Scope) {
         .where(changed)
         .execute(),
     ]);
-  return {warehouses, accounts, categories, entryConfigs, staff};
+  return {
+    warehouses,
+    accounts,
+    categories,
+    entryConfigs,
+    staff: staff.map(one => ({...one, pinyin: pinyinOf(one.name)})),
+  };
 }

@@ -1,4 +1,5 @@
 import {baseQty, exactQty, lineAmount} from '../documents/amounts';
+import {byProduct} from '../documents/byProduct';
 import {netRate, type Terms} from '../documents/rates';
 import {
   dec,
@@ -101,21 +102,17 @@ function dealOut(
 export class SoldLines {
   private readonly byPlace = new Map<number, SoldLine>();
   /** Each product's lines of which something is left, cheapest first. */
-  private readonly lots = new Map<string, {sold: SoldLine; rate: Decimal}[]>();
+  private readonly lots: Map<string, {sold: SoldLine; rate: Decimal}[]>;
 
   constructor(lines: readonly SoldLine[]) {
     for (const line of lines) this.byPlace.set(line.sourceLine, {...line});
     const cheapestFirst = this.all()
       .filter(sold => !isZero(qtyLeft(sold)))
-      .map(sold => ({sold, rate: netRate(sold)}))
+      .map(sold => ({productId: sold.productId, sold, rate: netRate(sold)}))
       .sort(
         (a, b) => a.rate.cmp(b.rate) || a.sold.sourceLine - b.sold.sourceLine,
       );
-    for (const lot of cheapestFirst) {
-      const others = this.lots.get(lot.sold.productId);
-      if (others) others.push(lot);
-      else this.lots.set(lot.sold.productId, [lot]);
-    }
+    this.lots = byProduct(cheapestFirst);
   }
 
   all() {

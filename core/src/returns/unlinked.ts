@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {DescribeProduct} from '../books/stockChecks';
 import {exactQty} from '../documents/amounts';
+import {byProduct} from '../documents/byProduct';
 import type {DocumentLine} from '../documents/document';
 import {netRate, type Terms} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
@@ -42,22 +43,12 @@ export const isHeldToPurchases = (
   roles: Roles,
 ) => type === 'sale_return' && !sourceId && !can(roles, 'takeBackAnything');
 
-export function byProductId<Line extends TradeLine>(lines: readonly Line[]) {
-  const groups = new Map<string, Line[]>();
-  for (const line of lines) {
-    const group = groups.get(line.productId);
-    if (group) group.push(line);
-    else groups.set(line.productId, [line]);
-  }
-  return groups;
-}
-
 // Summed before rounding, so that how the goods were split into lines changes nothing.
 const qtyOf = ({qty, factor}: TradeLine) => exactQty(qty, factor);
 const worthOf = (line: TradeLine) => qtyOf(line).times(netRate(line));
 
 export function boughtFrom(traded: readonly TradedLine[]): Bought[] {
-  return [...byProductId(traded)].flatMap(([productId, lines]) => {
+  return [...byProduct(traded)].flatMap(([productId, lines]) => {
     const sold = lines.filter(({type}) => documentTypes[type].bills === 1);
     const returned = lines.filter(({type}) => documentTypes[type].bills === -1);
     if (sold.length === 0) return [];
@@ -101,7 +92,7 @@ export function refuseUnbought(
 ) {
   const boughtOf = new Map(bought.map(one => [one.productId, one]));
   const passed = new Map<string, Bounds>();
-  for (const [productId, group] of byProductId(lines.filter(isPricedLine))) {
+  for (const [productId, group] of byProduct(lines.filter(isPricedLine))) {
     const bounds = boundsPassed(group, boughtOf.get(productId));
     if (bounds) passed.set(productId, bounds);
   }

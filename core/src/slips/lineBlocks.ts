@@ -1,3 +1,4 @@
+import {byProduct} from '../documents/byProduct';
 import {documentTypes, type LineKind} from '../documents/types';
 import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
 import {blocksOf, row, type Block} from './blocks';
@@ -32,17 +33,6 @@ export function priceText({price, priceFactor}: SlipLine, {format}: Wording) {
 export const differenceText = (qty: string, {format}: Wording) =>
   (dec(qty).gt(ZERO) ? '+' : '') + format.qty(qty);
 
-/** Each product's lines together, since a count compares their sum with the books. */
-export function byProduct<Line extends SlipLine>(lines: Line[]) {
-  const groups = new Map<Line['productId'], [Line, ...Line[]]>();
-  for (const line of lines) {
-    const group = groups.get(line.productId);
-    if (group) group.push(line);
-    else groups.set(line.productId, [line]);
-  }
-  return [...groups.values()];
-}
-
 const priced: Writer = (lines, wording) =>
   lines.flatMap(line => {
     const {format} = wording;
@@ -63,7 +53,8 @@ const moved: Writer = (lines, wording) =>
 
 const counted: Writer = (lines, wording) => {
   const labels = slipLabels[wording.language];
-  const products = byProduct(lines).flatMap(group => {
+  // A count compares the sum of a product's lines with the books.
+  const products = [...byProduct(lines).values()].flatMap(group => {
     const [first] = group;
     const found = group.map(line => quantityText(line, wording)).join(' + ');
     const book = first.bookQty

@@ -1,5 +1,5 @@
+import {byProduct} from '@stockslip/core/documents/byProduct';
 import type {PostedDocument} from '@stockslip/core/documents/document';
-import {byProduct} from '@stockslip/core/slips/lineBlocks';
 import {hasTotal, settlementOf} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -76,7 +76,7 @@ export function DocumentHead({document}: {document: PostedDocument}) {
             <DetailRow
               strong
               label={t('common.places.Products')}
-              value={String(byProduct(document.lines).length)}
+              value={String(byProduct(document.lines).size)}
             />
           )}
           {settlement.map(({label, amount}) => (

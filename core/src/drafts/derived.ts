@@ -23,6 +23,7 @@ import {
 } from './draft';
 import {lineBarcodes} from './lines';
 import {asSold} from './returns';
+import {unstamped} from './stamp';
 
 type EnteredGoods = Omit<ReturnableLine, 'sourceLine'> &
   Partial<Pick<GoodsLine, 'priceFactor' | 'sourceLine'>>;
@@ -135,7 +136,13 @@ function paidAsOn({type, total, paid, waived}: PostedDocument) {
   return dec(paid).plus(waived).eq(total) ? 'full' : paid;
 }
 
-/** The document as it was entered, but undated and with an id of its own. */
+const asCorrection = (document: DocumentSummary) => ({
+  date: document.date,
+  replaces: {id: document.id, number: document.number, date: document.date},
+  salesperson: salespersonOf(document),
+});
+
+/** The document as it was entered, with an id of its own. It is undated, unless it corrects a voided one. */
 export const copyDraft = (
   origin: DraftOrigin,
   document: PostedDocument,
@@ -145,6 +152,7 @@ export const copyDraft = (
   ...emptyDraft(origin),
   ...partiesOf(document),
   ...(document.sourceId && {salesperson: salespersonOf(document)}),
+  ...(document.status === 'voided' && asCorrection(document)),
   toWarehouse: named(document.toWarehouseId, document.toWarehouseName),
   toAccount: named(document.toAccountId, document.toAccountName),
   source: document.sourceId
@@ -185,9 +193,10 @@ export function restDraft(draft: Draft, id: string): Draft | undefined {
   const lines = linesLeftOver(draft);
   if (lines.length === 0) return undefined;
   return {
-    ...draft,
+    ...unstamped(draft),
     id,
     date: null,
+    replaces: null,
     paid: draft.paid === 'full' ? 'full' : null,
     waived: '0',
     lines,

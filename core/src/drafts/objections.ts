@@ -4,7 +4,7 @@ import {dec} from '../numbers/decimal';
 import {boundsAsTold} from '../returns/excess';
 import type {Draft} from './draft';
 import {sharesOf} from './figures';
-import {unitsByProduct} from './lines';
+import {isCount, unitsByProduct} from './lines';
 
 /** A draft as it was when it was turned down, and why. */
 export interface Refused {
@@ -110,6 +110,9 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
   if (byProduct.size === 0) return [];
   const units = unitsByProduct(linesToPost(draft));
   const asRefused = new Set(refused.draft.lines);
+  const inPlace =
+    draft.warehouse?.id === refused.draft.warehouse?.id &&
+    draft.date === refused.draft.date;
 
   return draft.lines.flatMap((line): Entry[] => {
     const objection = byProduct.get(line.productId);
@@ -119,13 +122,16 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
     const stands = () => {
       switch (objection.kind) {
         case 'insufficient_stock':
+          // A count falls short by being too low, not too high.
           return (
-            draft.warehouse === refused.draft.warehouse &&
-            wanted.gt(objection.available)
+            inPlace &&
+            (isCount(draft.type)
+              ? asRefused.has(line)
+              : wanted.gt(objection.available))
           );
         case 'book_changed':
           return (
-            draft.warehouse === refused.draft.warehouse &&
+            inPlace &&
             !dec(objection.bookQty).eq(line.bookQty ?? objection.bookQty)
           );
         case 'over_return':

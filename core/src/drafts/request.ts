@@ -45,6 +45,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     salespersonId: draft.salesperson.id,
     memberCardId: draft.memberCard?.id,
     sourceId: draft.source?.id,
+    replacesId: draft.replaces?.id,
     paid: hasField(draft.type, 'paid') ? paid : undefined,
     waived: fixed(draft.waived, 'amount'),
     refund: draft.refund,

@@ -20,12 +20,13 @@ export async function readEarlierStock(
       where company_id = ${companyId} and id = ${replacesId ?? null} and date = ${date}),
     e.date > ${date})`;
   const {rows} = await sql<{productId: string; qty: string}>`
-    select s.product_id, s.qty - later.qty as qty from stock s, lateral (
+    select s.product_id, s.qty - later.qty as qty from stock s
+    join products p on p.company_id = s.company_id and p.id = s.product_id, lateral (
       select coalesce(sum(e.qty), 0) as qty from stock_entries e
       where e.company_id = s.company_id and e.product_id = s.product_id and e.warehouse_id = s.warehouse_id
         and e.date >= ${date} and ${isLater}) later
     where s.company_id = ${companyId} and s.warehouse_id = ${warehouseId} and s.qty <> later.qty
       and ${productIds ? sql`s.product_id = any(${productIds})` : sql`true`}
-    order by s.product_id limit ${MOST_LINES + 1}`.execute(db);
+    order by p.sort_name, p.id limit ${MOST_LINES + 1}`.execute(db);
   return rows;
 }

@@ -1,11 +1,16 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {loadDrafts, saveAllDrafts} from './draftActions';
+import {followNames} from './names';
+import {selectDraftsLoad} from './selectors';
 
-/** Reads the stored drafts, and writes any that are unsaved as the app is left or returned to. */
+/** Reads the stored drafts, keeps their names current, and writes any that are unsaved as the app is left or returned to. */
 export function DraftKeeper() {
   const dispatch = useAppDispatch();
+  const catalogue = useCatalogue();
+  const load = useAppSelector(selectDraftsLoad);
 
   useEffect(() => {
     void dispatch(loadDrafts());
@@ -14,6 +19,11 @@ export function DraftKeeper() {
     );
     return () => watching.remove();
   }, [dispatch]);
+
+  useEffect(
+    () => dispatch(followNames(catalogue)),
+    [dispatch, catalogue, load],
+  );
 
   return null;
 }

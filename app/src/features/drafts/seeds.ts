@@ -17,7 +17,7 @@ import {
   type Named,
 } from '@stockslip/core/drafts/draft';
 import {withDefaults} from '@stockslip/core/drafts/header';
-import {isCount, seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
 import {withTally} from '@stockslip/core/drafts/returns';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
@@ -25,6 +25,8 @@ import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
+import {booksAtHand} from './countBooks';
+import {withCurrentNames} from './names';
 import {selectDraftOwner} from './selectors';
 
 interface FreshSeed {
@@ -85,10 +87,9 @@ const copyOf =
       const {tally} = await dispatch(returnable(copy.source.id));
       return withTally(copy, copy.source.id, tally);
     }
-    if (!isCount(copy.type)) return copy;
     return setBookQuantities(
       copy,
-      await catalogue.bookQuantities(productIds, document.warehouseId),
+      await dispatch(booksAtHand(copy, productIds, catalogue)),
     );
   };
 
@@ -116,5 +117,8 @@ export const draftFromSeed =
   async (dispatch, getState) => {
     const draft = await dispatch(grow(seed, catalogue));
     const config = selectEntryConfigOf(getState())(draft.type);
-    return withDefaults(draft, config, catalogue.lists());
+    return withCurrentNames(
+      withDefaults(draft, config, catalogue.lists()),
+      catalogue,
+    );
   };

@@ -25,6 +25,8 @@ export const documents = {
   handledBy: 'Handled by',
   postedBy: 'Posted by',
   postedAt: 'Posted on',
+  corrects: 'Corrects',
+  waitedSince: 'Waited since',
   voidedBy: 'Voided by {{name}}',
   voidedAt: 'Voided on',
   refund: 'Refund',
@@ -44,6 +46,7 @@ export const documents = {
     insufficient_stock:
       'Some of these goods have since gone out, so voiding would take stock below zero. Void those documents first, or bring stock in.',
     left: '{{qty}} {{unit}} left',
+    leftThen: '{{qty}} {{unit}} before the count of {{date}}',
     period_locked:
       'The books are closed through {{date}}. Reopen them in Settings to void this.',
     offline:

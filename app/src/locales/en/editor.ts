@@ -17,6 +17,13 @@ export const editor = {
   needsLines: 'Add a line first.',
   waiting:
     'Waiting for a connection. Post it here, or with Post all in Drafts.',
+  bookedAsOf: 'Booked as of {{time}}, when Post was first tapped.',
+  correction: {
+    inPlace:
+      'Corrects {{number}}, and keeps its date and its place in that day.',
+    redated: 'Corrects {{number}}, on another date.',
+    makeNew: 'Make it new',
+  },
   unanswered:
     'The server did not answer, so this may be posted already. It can be changed again once the server has been asked. Posting again is safe.',
   handedOver:
@@ -112,6 +119,10 @@ export const editor = {
       zero: 'Start from zero',
       zeroNote: 'Then scan or enter all that you find.',
     },
+    filledAgain:
+      'Filled again from those books. The lines that you changed were kept.',
+    earlier: 'Set against the books as they stood then.',
+    earlierOffline: 'The books as they stood then need a connection.',
     agrees: 'Books: {{book}}',
     surplus: 'Books: {{book}} · {{qty}} over',
     shortage: 'Books: {{book}} · {{qty}} short',
@@ -119,9 +130,9 @@ export const editor = {
     differences_other: '{{count}} differences',
     answerAll: 'Answer for all {{lines}} moved lines',
     keepCount: 'Keep my count',
-    keepCountWhen: 'If you counted after the goods moved',
+    keepCountWhen: 'If you counted after the goods came or went',
     keepDifference: 'Keep my difference',
-    keepDifferenceWhen: 'If you counted before the goods moved',
+    keepDifferenceWhen: 'If you counted before the goods came or went',
   },
 
   addAmount: 'Add an amount',
@@ -203,7 +214,11 @@ export const editor = {
   objections: {
     short:
       'Not enough stock: {{qty}} available. If there is more, post a purchase or a count first.',
-    bookChanged: 'Stock has moved. The books now show {{qty}}.',
+    shortThen:
+      'Only {{qty}} before the count of {{date}}. If there was more, post the missing purchase with an earlier date first.',
+    shortOfLater:
+      'More than this has gone out since. Check the count, or post what came in first.',
+    bookChanged: 'Stock has moved. The books show {{qty}}.',
     unitChanged: 'This unit has been changed. Choose the unit again.',
     sameWarehouse: 'Choose two different warehouses.',
     sameAccount: 'Choose two different accounts.',

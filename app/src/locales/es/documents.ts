@@ -34,6 +34,8 @@ export const documents: Translation<typeof source> = {
   handledBy: 'Responsable',
   postedBy: 'Registrado por',
   postedAt: 'Registrado el',
+  corrects: 'Corrige',
+  waitedSince: 'En espera desde',
   voidedBy: 'Anulado por {{name}}',
   voidedAt: 'Anulado el',
   refund: 'Reembolso',
@@ -53,6 +55,7 @@ export const documents: Translation<typeof source> = {
     insufficient_stock:
       'Parte de esta mercancía ya salió, y anularlo dejaría las existencias bajo cero. Anula antes esos documentos o da entrada a más existencias.',
     left: 'Quedan {{qty}} {{unit}}',
+    leftThen: '{{qty}} {{unit}} antes del recuento del {{date}}',
     period_locked:
       'Los libros están cerrados hasta el {{date}}. Reábrelos en Ajustes para anularlo.',
     offline:

@@ -20,6 +20,12 @@ export const editor: Translation<typeof source> = {
   needsLines: 'Añade primero una línea.',
   waiting:
     'Esperando conexión. Regístralo aquí o con «Registrar todos» en Borradores.',
+  bookedAsOf: 'Cuenta desde el {{time}}, el primer intento de registrarlo.',
+  correction: {
+    inPlace: 'Corrige {{number}} y conserva su fecha y su lugar en ese día.',
+    redated: 'Corrige {{number}}, con otra fecha.',
+    makeNew: 'Crear como nuevo',
+  },
   unanswered:
     'El servidor no respondió, así que puede estar ya registrado. Podrás cambiarlo cuando el servidor lo confirme. Registrarlo otra vez no lo duplica.',
   handedOver:
@@ -125,6 +131,10 @@ export const editor: Translation<typeof source> = {
       zero: 'Partir de cero',
       zeroNote: 'Luego escanea o anota todo lo que encuentres.',
     },
+    filledAgain:
+      'Productos cargados de nuevo. Se conservan las líneas que cambiaste.',
+    earlier: 'Se compara con lo que constaba entonces.',
+    earlierOffline: 'Para ver lo que constaba entonces hace falta conexión.',
     agrees: 'En libros: {{book}}',
     surplus: 'En libros: {{book}} · sobrante {{qty}}',
     shortage: 'En libros: {{book}} · faltante {{qty}}',
@@ -132,9 +142,9 @@ export const editor: Translation<typeof source> = {
     differences_other: '{{count}} diferencias',
     answerAll: 'Decidir las {{lines}} líneas a la vez',
     keepCount: 'Mantener mi recuento',
-    keepCountWhen: 'Si contaste después del movimiento',
+    keepCountWhen: 'Si contaste después de la entrada o salida',
     keepDifference: 'Mantener mi diferencia',
-    keepDifferenceWhen: 'Si contaste antes del movimiento',
+    keepDifferenceWhen: 'Si contaste antes de la entrada o salida',
   },
 
   addAmount: 'Añadir un importe',
@@ -217,7 +227,11 @@ export const editor: Translation<typeof source> = {
   objections: {
     short:
       'Faltan existencias. Disponible: {{qty}}. Si hay más, hace falta antes una compra o un recuento.',
-    bookChanged: 'Hubo movimientos. Ahora constan {{qty}}.',
+    shortThen:
+      'Solo había {{qty}} antes del recuento del {{date}}. Si había más, registra antes la compra que falta, con fecha anterior.',
+    shortOfLater:
+      'Desde entonces salió más que esto. Revisa el recuento o registra antes lo que entró.',
+    bookChanged: 'Hubo movimientos. Constan {{qty}}.',
     unitChanged: 'Esta unidad ha cambiado. Elígela de nuevo.',
     sameWarehouse: 'Elige dos almacenes distintos.',
     sameAccount: 'Elige dos cuentas distintas.',

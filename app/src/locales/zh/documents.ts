@@ -27,6 +27,8 @@ export const documents: Translation<typeof source> = {
   handledBy: '经手人',
   postedBy: '过账人',
   postedAt: '过账时间',
+  corrects: '更正的单据',
+  waitedSince: '开始等待',
   voidedBy: '已由 {{name}} 作废',
   voidedAt: '作废时间',
   refund: '退款',
@@ -46,6 +48,7 @@ export const documents: Translation<typeof source> = {
     insufficient_stock:
       '部分商品已经出库，作废会使库存为负。请先作废那些单据，或先入库。',
     left: '剩余 {{qty}} {{unit}}',
+    leftThen: '{{date}}盘点前剩余 {{qty}} {{unit}}',
     period_locked: '已结账至{{date}}。请先在设置中反结账，再作废。',
     offline: '服务器没有响应。请联网后重试，重复作废不会有影响。',
   },

@@ -18,6 +18,12 @@ export const editor: Translation<typeof source> = {
   sending: '正在过账，请稍候。',
   needsLines: '请先添加一行。',
   waiting: '等待联网。可在此过账，或在草稿中“全部过账”。',
+  bookedAsOf: '按首次点击过账的时间（{{time}}）入账。',
+  correction: {
+    inPlace: '更正 {{number}}，沿用其日期和当天的先后顺序。',
+    redated: '更正 {{number}}，日期已更改。',
+    makeNew: '改为新单',
+  },
   unanswered:
     '服务器没有响应，此单可能已经过账。向服务器确认后才能修改。再次过账不会重复。',
   handedOver: '草稿已转交到另一部手机，取回前不能修改。',
@@ -100,6 +106,9 @@ export const editor: Translation<typeof source> = {
       zero: '从零开始',
       zeroNote: '逐一扫描或录入实有商品。',
     },
+    filledAgain: '已重新载入商品，您修改过的行已保留。',
+    earlier: '与当时的账面数量比较。',
+    earlierOffline: '联网后才能显示当时的账面数量。',
     agrees: '账面：{{book}}',
     surplus: '账面：{{book}} · 盘盈 {{qty}}',
     shortage: '账面：{{book}} · 盘亏 {{qty}}',
@@ -184,7 +193,10 @@ export const editor: Translation<typeof source> = {
   },
   objections: {
     short: '库存不足，可用 {{qty}}。如实际有货，请先过账采购单或盘点单。',
-    bookChanged: '库存已变动，现在账面为 {{qty}}。',
+    shortThen:
+      '{{date}}盘点前只有 {{qty}}。如实际更多，请先补录日期更早的采购单。',
+    shortOfLater: '此后的出库多于该数量。请核对实盘数量，或先过账入库单据。',
+    bookChanged: '库存已变动，账面为 {{qty}}。',
     unitChanged: '此单位已被修改，请重新选择。',
     sameWarehouse: '请选择两个不同的仓库。',
     sameAccount: '请选择两个不同的账户。',

@@ -43,6 +43,17 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
             label={t('documents.postedBy')}
             value={document.createdByName}
           />
+          {document.replacesNumber ? (
+            <DetailRow
+              label={t('documents.corrects')}
+              value={document.replacesNumber}
+            />
+          ) : document.waitedSince ? (
+            <DetailRow
+              label={t('documents.waitedSince')}
+              value={format.dateTime(document.waitedSince)}
+            />
+          ) : null}
           <DetailRow
             label={t('documents.postedAt')}
             value={format.dateTime(document.createdAt)}

@@ -34,11 +34,12 @@ export function VoidRefusal({error}: {error: unknown}) {
       <Notice tone="bad" message={message()} />
       {failure.code === 'insufficient_stock' &&
         failure.products.map(
-          ({productId, warehouseId, name, unit, available}) => (
+          ({productId, warehouseId, name, unit, available, countedOn}) => (
             <DetailRow
               key={productId + warehouseId}
               label={name}
-              value={t('documents.void.left', {
+              value={t(`documents.void.${countedOn ? 'leftThen' : 'left'}`, {
+                date: countedOn && format.date(countedOn),
                 qty: format.qty(available),
                 unit: unitOf(available, unit),
               })}

@@ -17,6 +17,7 @@ import {GoodsEditor} from './goods/GoodsEditor';
 import {MoneyEditor} from './money/MoneyEditor';
 import {UnsavedNotice} from './UnsavedNotice';
 import {useDraftCommands} from './useDraftCommands';
+import {useEarlierBooks} from './useEarlierBooks';
 import {useFreshTally} from './useFreshTally';
 import {usePricing} from './usePricing';
 import type {Sending} from './useSending';
@@ -40,6 +41,7 @@ export function Editor({draft, refused, sending}: Props) {
   );
   const pricing = usePricing(draft, config.priceSource, edit);
   useFreshTally(draft, busy, edit);
+  useEarlierBooks(draft);
 
   // A draft can be started before the first warehouses and accounts have reached the phone.
   useEffect(

@@ -43,7 +43,11 @@ export function useDraftCommands(
   };
 
   const opening = (screen: 'PrintPreview' | 'Inspection' | 'HandOver') =>
-    givenLines(() => navigation.navigate(screen, {draftId}));
+    givenLines(() => {
+      // A copy that was never changed is kept from here on.
+      void dispatch(saveDraft(draftId));
+      navigation.navigate(screen, {draftId});
+    });
 
   async function saveAndLeave() {
     const draft = readDraft();

@@ -1,12 +1,14 @@
 import type {RefusalCode} from '@stockslip/core/api/errors';
+import {isCount} from '@stockslip/core/drafts/lines';
 import type {
   LineObjection,
   ObjectedField,
 } from '@stockslip/core/drafts/objections';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
 import {useStockText} from '../stock/useStockText';
-import {useEditor} from './editorContext';
+import {useEditor, useEditorTools} from './editorContext';
 
 /** Refusals of a whole document that one field can answer. */
 export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ObjectedField>> = {
@@ -42,14 +44,23 @@ const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
 export function useLineObjectionText() {
   'use memo';
   const {t} = useTranslation();
+  const format = useFormat();
   const {withUnit} = useStockText();
+  const {type} = useEditorTools();
 
   return (objection: LineObjection) => {
     switch (objection.kind) {
-      case 'insufficient_stock':
-        return t('editor.objections.short', {
-          qty: withUnit(objection.available, objection.unit),
-        });
+      case 'insufficient_stock': {
+        const {available, unit, countedOn} = objection;
+        const qty = withUnit(available, unit);
+        if (isCount(type)) return t('editor.objections.shortOfLater');
+        return countedOn
+          ? t('editor.objections.shortThen', {
+              qty,
+              date: format.date(countedOn),
+            })
+          : t('editor.objections.short', {qty});
+      }
       case 'book_changed':
         return t('editor.objections.bookChanged', {
           qty: withUnit(objection.bookQty, objection.unit),

@@ -9,7 +9,7 @@ import {PagedList} from '../../../components/PagedList';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
-import {DraftNotices, hasNotices} from '../header/DraftNotices';
+import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {NoLines} from '../NoLines';
 import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
@@ -53,7 +53,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
 
   const units = unitsByProduct(figures.lines);
 
-  const notices = hasNotices(draft, objections) && <DraftNotices />;
+  const notices = useHasNotices() && <DraftNotices />;
   const fill = isCount(type) && <FillCountButton />;
 
   return (

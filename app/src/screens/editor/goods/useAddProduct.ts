@@ -13,16 +13,18 @@ import type {Weighed} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/useToast';
+import {booksAtHand} from '../../../features/drafts/countBooks';
+import {newLineId} from '../../../features/drafts/newLineId';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
+import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useFirstPull} from '../../../sync/useSync';
 import type {ScanReply} from '../../scanning/scanReply';
 import {useScaleLabels} from '../../scanning/useScaleLabels';
 import {useStockText} from '../../stock/useStockText';
 import {useEditorTools} from '../editorContext';
-import {newLineId} from '../newLineId';
 import {afterAdding, type LastAdded} from './lineOrder';
 import {useRefuseInactive} from './useRefuseInactive';
 
@@ -38,6 +40,7 @@ export function useAddProduct() {
   const format = useFormat();
   const {withUnit} = useStockText();
   const toast = useToast();
+  const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const {readLabel, barcodeToKeep} = useScaleLabels();
   const refuseInactive = useRefuseInactive();
@@ -49,8 +52,7 @@ export function useAddProduct() {
   const [creating, create] = useState<NewProduct>();
 
   async function bookQty({id}: Product) {
-    const warehouseId = readDraft()?.warehouse?.id;
-    return (await catalogue.bookQuantities([id], warehouseId)).get(id);
+    return (await dispatch(booksAtHand(readDraft(), [id], catalogue))).get(id);
   }
 
   async function put(

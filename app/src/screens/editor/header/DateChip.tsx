@@ -7,7 +7,7 @@ import {useDatePicker} from '../../../components/useDatePicker';
 import {useFormat} from '../../../hooks/useFormat';
 import {useSession} from '../../../hooks/useSession';
 import {useToday} from '../../../hooks/useToday';
-import {useEditorTools} from '../editorContext';
+import {useMoveDraft} from './useMoveDraft';
 
 export function DateChip({
   date,
@@ -20,7 +20,7 @@ export function DateChip({
   const format = useFormat();
   const today = useToday();
   const min = earliestDay(useSession(), today);
-  const {edit} = useEditorTools();
+  const move = useMoveDraft();
   const {pickDate, datePicker} = useDatePicker();
   const day = date ?? today;
   const label = t('editor.fields.date');
@@ -39,7 +39,7 @@ export function DateChip({
             value: min && day < min ? min : day,
             min,
             max: shiftDay(today, 1),
-            onPick: picked => edit(current => setDate(current, picked)),
+            onPick: picked => move(current => setDate(current, picked)),
           })
         }
       />

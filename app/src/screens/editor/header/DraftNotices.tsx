@@ -1,13 +1,13 @@
-import type {Draft} from '@stockslip/core/drafts/draft';
-import type {Objections} from '@stockslip/core/drafts/objections';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from '../../../components/Notice';
 import {useErrorText} from '../../../hooks/useErrorText';
+import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
 import {Problem} from '../Problem';
 import {FIELD_OF_REFUSAL, useFieldObjection} from '../useObjectionText';
+import {hasTimeNotices, TimeNotices} from './TimeNotices';
 
 const INSPECTION_TONES = {
   in_progress: 'caution',
@@ -15,16 +15,23 @@ const INSPECTION_TONES = {
   complete: 'good',
 } as const;
 
-export const hasNotices = (draft: Draft, {whole, fields}: Objections) =>
-  draft.sendState === 'waiting' ||
-  [
-    whole,
-    fields.lines,
-    draft.inspection,
-    draft.source,
-    draft.memberCard,
-    draft.note.trim(),
-  ].some(Boolean);
+export function useHasNotices() {
+  const {
+    draft,
+    objections: {whole, fields},
+  } = useEditor();
+  return (
+    hasTimeNotices(draft, useToday()) ||
+    [
+      whole,
+      fields.lines,
+      draft.inspection,
+      draft.source,
+      draft.memberCard,
+      draft.note.trim(),
+    ].some(Boolean)
+  );
+}
 
 /** Where the draft stands, and what has been set behind More. */
 export function DraftNotices() {
@@ -32,7 +39,7 @@ export function DraftNotices() {
   const errorText = useErrorText();
   const objection = useFieldObjection();
   const {draft, objections} = useEditor();
-  const {sendState, inspection, source, memberCard, note} = draft;
+  const {inspection, source, memberCard, note} = draft;
   const {whole} = objections;
 
   return (
@@ -41,13 +48,7 @@ export function DraftNotices() {
         <Notice tone="bad" message={errorText(whole)} />
       )}
       <Problem label={t('common.total')} message={objection('lines')} />
-      {sendState === 'waiting' && (
-        <Fact
-          icon="cloud-offline-outline"
-          tone="caution"
-          text={t('editor.waiting')}
-        />
-      )}
+      <TimeNotices draft={draft} />
       {inspection && (
         <Fact
           icon="checkmark-done-outline"

@@ -7,12 +7,12 @@ import {Button} from '../../../components/Button';
 import {documentLooks} from '../../../components/documentLooks';
 import {ListRow} from '../../../components/ListRow';
 import {PagedList} from '../../../components/PagedList';
+import {newLineId} from '../../../features/drafts/newLineId';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
-import {DraftNotices, hasNotices} from '../header/DraftNotices';
-import {newLineId} from '../newLineId';
+import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {LineCard} from '../LineCard';
 import {NoLines} from '../NoLines';
 import {Problem} from '../Problem';
@@ -27,6 +27,7 @@ export function MoneyEditor() {
   const objectionText = useLineObjectionText();
   const removeLine = useRemoveLine();
   const {draft, figures, objections} = useEditor();
+  const hasNotices = useHasNotices();
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
 
@@ -61,7 +62,7 @@ export function MoneyEditor() {
         header={
           <>
             <DraftHeader />
-            {hasNotices(draft, objections) && <DraftNotices />}
+            {hasNotices && <DraftNotices />}
           </>
         }
         footer={moneyLines.length > 0 && addButton}

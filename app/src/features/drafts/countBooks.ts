@@ -1,0 +1,161 @@
+import {MOST_PRODUCTS_ASKED} from '@stockslip/core/api/stock';
+import {dayIn} from '@stockslip/core/dates/calendar';
+import {MOST_LINES} from '@stockslip/core/documents/input';
+import {
+  earlierPlaceOf,
+  fillCount,
+  lackingBooks,
+  setBookQuantities,
+  withoutBooks,
+  type Holding,
+} from '@stockslip/core/drafts/count';
+import type {CountStart, Draft} from '@stockslip/core/drafts/draft';
+import {isCount} from '@stockslip/core/drafts/lines';
+import {shallowEqual} from 'react-redux';
+import {request} from '../../services/api';
+import type {AppThunk} from '../../store/types';
+import type {Catalogue} from '../../sync/catalogue';
+import {qtyIn} from '../../sync/stockLevels';
+import {selectSession} from '../session/selectors';
+import {editDraft, refreshDraft, type DraftEdit} from './draftActions';
+import {newLineId} from './newLineId';
+import {selectDraft} from './selectors';
+
+/** Which books a count is set against. Only the server has those of an earlier `date`. */
+interface Books {
+  warehouseId: string;
+  date?: string;
+  replacesId?: string;
+}
+
+const booksOf =
+  (draft?: Draft): AppThunk<Books | undefined> =>
+  (_dispatch, getState, {clock}) => {
+    const company = selectSession(getState())?.company;
+    if (!company || !draft?.warehouse || !isCount(draft.type)) return undefined;
+    const today = dayIn(company.timeZone, clock.now());
+    return {warehouseId: draft.warehouse.id, ...earlierPlaceOf(draft, today)};
+  };
+
+/** Leaves a count alone that has moved while those books were being read. */
+const ifStillOn =
+  (books: Books, change: DraftEdit): AppThunk<DraftEdit> =>
+  dispatch =>
+  draft =>
+    shallowEqual(books, dispatch(booksOf(draft))) ? change(draft) : draft;
+
+const readEarlier =
+  (
+    query: Books & {date: string; productIds?: string},
+  ): AppThunk<Promise<Map<string, string>>> =>
+  async dispatch => {
+    const {items} = await dispatch(request('listEarlierStock', {query}));
+    return new Map(items.map(({productId, qty}) => [productId, qty]));
+  };
+
+/** The book quantities that the phone has for a count, which for an earlier day is none. */
+export const booksAtHand =
+  (
+    draft: Draft | undefined,
+    productIds: string[],
+    catalogue: Catalogue,
+  ): AppThunk<Promise<ReadonlyMap<string, string>>> =>
+  async dispatch => {
+    const books = dispatch(booksOf(draft));
+    return books && !books.date
+      ? catalogue.bookQuantities(productIds, books.warehouseId)
+      : new Map();
+  };
+
+/** Asks the server for the book quantities that a count of an earlier day lacks. */
+export const fetchEarlierBooks =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    const books = dispatch(booksOf(draft));
+    if (!draft || !books?.date) return;
+    const {date} = books;
+    const wanted = lackingBooks(draft);
+    const found = new Map<string, string>();
+    while (wanted.length > 0) {
+      const asked = wanted.splice(0, MOST_PRODUCTS_ASKED);
+      const held = await dispatch(
+        readEarlier({...books, date, productIds: asked.join()}),
+      );
+      for (const productId of asked)
+        found.set(productId, held.get(productId) ?? '0');
+    }
+    const complete: DraftEdit = current => setBookQuantities(current, found);
+    dispatch(refreshDraft(id, dispatch(ifStillOn(books, complete))));
+  };
+
+const readHoldings =
+  (
+    {date, ...books}: Books,
+    catalogue: Catalogue,
+  ): AppThunk<Promise<Omit<Holding, 'lineId'>[]>> =>
+  async dispatch => {
+    const {warehouseId} = books;
+    if (!date) {
+      const held = await catalogue.heldIn(warehouseId, MOST_LINES + 1);
+      return held.map(product => ({
+        product,
+        onHand: qtyIn(product.stock, warehouseId),
+      }));
+    }
+    const held = await dispatch(readEarlier({...books, date}));
+    const products = await catalogue.products([...held.keys()]);
+    return [...held].flatMap(([productId, onHand]) => {
+      const product = products.get(productId);
+      return product ? {product, onHand} : [];
+    });
+  };
+
+/** Adds what a count's books hold. Resolves to how many products that is. */
+export const fillFromBooks =
+  (
+    id: string,
+    startFrom: CountStart,
+    catalogue: Catalogue,
+  ): AppThunk<Promise<number>> =>
+  async (dispatch, getState) => {
+    const books = dispatch(booksOf(selectDraft(getState(), id)));
+    if (!books) return 0;
+    const held = await dispatch(readHoldings(books, catalogue));
+    const holdings = held.map(holding => ({...holding, lineId: newLineId()}));
+    const fill: DraftEdit = current => fillCount(current, holdings, startFrom);
+    dispatch(editDraft(id, dispatch(ifStillOn(books, fill))));
+    return held.length;
+  };
+
+/**
+ * Changes where or when a draft is. A count that so comes to other books keeps
+ * what was counted by hand, and whatever was filled in is filled again.
+ * Resolves to whether it was.
+ */
+export const moveDraft =
+  (
+    id: string,
+    move: DraftEdit,
+    catalogue: Catalogue,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    if (!draft) return false;
+    const books = dispatch(booksOf(move(draft)));
+    if (!books || shallowEqual(books, dispatch(booksOf(draft)))) {
+      dispatch(editDraft(id, move));
+      return false;
+    }
+
+    const moved = withoutBooks(move(draft));
+    dispatch(editDraft(id, () => moved));
+    const found = await dispatch(
+      booksAtHand(moved, lackingBooks(moved), catalogue),
+    );
+    const complete: DraftEdit = current => setBookQuantities(current, found);
+    dispatch(refreshDraft(id, dispatch(ifStillOn(books, complete))));
+    if (!draft.filledFrom || draft.lines.length === 0) return false;
+    await dispatch(fillFromBooks(id, draft.filledFrom, catalogue));
+    return true;
+  };

@@ -1,0 +1,55 @@
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {withProductNames, withRecordNames} from '@stockslip/core/drafts/names';
+import type {AppThunk} from '../../store/types';
+import type {Catalogue} from '../../sync/catalogue';
+import {oneAtATime} from '../../sync/oneAtATime';
+import {LIST_TOPICS, type Topic} from '../../sync/writes';
+import {refreshDraft, type DraftEdit} from './draftActions';
+import {selectDraft} from './selectors';
+
+type ReadNames = (draft: Draft, catalogue: Catalogue) => Promise<DraftEdit>;
+
+const recordNames: ReadNames = async (draft, catalogue) => {
+  const partner = draft.partner && (await catalogue.partner(draft.partner.id));
+  const records = {...catalogue.lists(), partners: partner ? [partner] : []};
+  return current => withRecordNames(current, records);
+};
+
+const productNames: ReadNames = async ({lines}, catalogue) => {
+  const products = await catalogue.products(lines.map(line => line.productId));
+  return current => withProductNames(current, products);
+};
+
+/** Apart, since every sale changes a partner or an account, and a draft may have 5,000 products. */
+const SOURCES: [readonly Topic[], ReadNames][] = [
+  [[...LIST_TOPICS, 'partners'], recordNames],
+  [['products'], productNames],
+];
+
+/** For a draft made from a document, which has the names that it was posted with. */
+export async function withCurrentNames(draft: Draft, catalogue: Catalogue) {
+  const edits = await Promise.all(
+    SOURCES.map(([, read]) => read(draft, catalogue)),
+  );
+  return edits.reduce((current, rename) => rename(current), draft);
+}
+
+/** Renames what the user's drafts name, now and whenever the catalogue changes. Gives the way to stop. */
+export const followNames =
+  (catalogue: Catalogue): AppThunk<() => void> =>
+  (dispatch, getState, {crashReports}) => {
+    const stops = SOURCES.map(([topics, read]) => {
+      const renameAll = oneAtATime(async () => {
+        try {
+          for (const {draft} of Object.values(getState().drafts.entries))
+            if (selectDraft(getState(), draft.id))
+              dispatch(refreshDraft(draft.id, await read(draft, catalogue)));
+        } catch (error) {
+          crashReports.record({kind: 'storage_failed', error});
+        }
+      });
+      void renameAll();
+      return catalogue.watch(topics, renameAll);
+    });
+    return () => stops.forEach(stop => stop());
+  };

@@ -1,0 +1,59 @@
+import type {Product} from '../api/records';
+import type {Draft, Named} from './draft';
+
+export type NamedRecords = Record<
+  'partners' | 'warehouses' | 'accounts' | 'categories' | 'staff',
+  readonly Named[]
+>;
+
+/** The same object unless something differs, so that nothing is drawn or stored again. */
+function amended<Whole extends object>(whole: Whole, parts: Partial<Whole>) {
+  const names = Object.keys(parts) as (keyof Whole)[];
+  return names.every(name => parts[name] === whole[name])
+    ? whole
+    : {...whole, ...parts};
+}
+
+function eachAmended<Item>(items: Item[], amend: (item: Item) => Item) {
+  const after = items.map(amend);
+  return after.every((item, at) => item === items[at]) ? items : after;
+}
+
+function renamed<Kept extends Named | null>(
+  kept: Kept,
+  records: readonly Named[],
+): Kept {
+  const name = records.find(({id}) => id === kept?.id)?.name;
+  return name && name !== kept?.name ? {...kept, name} : kept;
+}
+
+/** A draft names its records as they are called now. One that is not among them keeps its name. */
+export const withRecordNames = (
+  draft: Draft,
+  {partners, warehouses, accounts, categories, staff}: NamedRecords,
+): Draft =>
+  amended(draft, {
+    partner: renamed(draft.partner, partners),
+    warehouse: renamed(draft.warehouse, warehouses),
+    toWarehouse: renamed(draft.toWarehouse, warehouses),
+    account: renamed(draft.account, accounts),
+    toAccount: renamed(draft.toAccount, accounts),
+    salesperson: renamed(draft.salesperson, staff),
+    moneyLines: eachAmended(draft.moneyLines, line =>
+      amended(line, {
+        category: renamed(line.category, categories),
+        account: renamed(line.account, accounts),
+      }),
+    ),
+  });
+
+export const withProductNames = (
+  draft: Draft,
+  products: ReadonlyMap<string, Product>,
+): Draft =>
+  amended(draft, {
+    lines: eachAmended(draft.lines, line => {
+      const {code, name, spec} = products.get(line.productId) ?? line;
+      return amended(line, {code, name, spec});
+    }),
+  });

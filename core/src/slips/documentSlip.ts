@@ -1,9 +1,10 @@
+import {byProduct} from '../documents/byProduct';
 import {documentTypes} from '../documents/types';
 import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
 import {slipLabels} from './labels';
 import type {SlipLabels} from './labels/en';
-import {byProduct, lineBlocks} from './lineBlocks';
+import {lineBlocks} from './lineBlocks';
 import {hasTotal, settlementOf} from './totals';
 
 const stamp = (words: string) =>
@@ -48,7 +49,7 @@ function totals(content: SlipContent, wording: Wording) {
   const labels = slipLabels[wording.language];
   if (!hasTotal(content)) {
     return [
-      row(labels.products, String(byProduct(content.lines).length), {
+      row(labels.products, String(byProduct(content.lines).size), {
         bold: true,
       }),
     ];

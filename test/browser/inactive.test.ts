@@ -89,6 +89,14 @@ test('a deactivated product stays in Stock, says so when scanned into a sale, an
   await phone.tap('Reactivate');
   await editor.line('Tea').waitFor();
   expect((await shop.owner.getProduct({params})).active).toBe(true);
+
+  // One that holds nothing shows only where it would otherwise be created again.
+  const {id} = await shop.addProduct('Teapot');
+  await shop.owner.updateProduct({params: {id}, body: {active: false}});
+  await phone.fill(phone.words.editor.addProduct, 'pot');
+  await phone.control('button', /^Teapot.*Inactive/).waitFor();
+  await phone.fill(phone.words.editor.addProduct, 'tea');
+  await phone.seeNo('Teapot');
 });
 
 test('the last warehouse and account stay; another is deactivated with a word on what it holds, and is then emptied', async () => {

@@ -8,7 +8,7 @@ export const LONG = {
   person: 'Alexandra Wilhelmina Featherstonehaugh-Montgomery de la Cruz',
 };
 
-/** Adds the longest names and largest amounts that a screen must hold. */
+/** Adds the longest names and largest amounts that a screen must hold, and a deactivated product with stock. */
 export async function addExtremes(owner: ApiClient) {
   const product = await owner.createProduct({
     body: {
@@ -39,4 +39,17 @@ export async function addExtremes(owner: ApiClient) {
     });
   await trade('purchase', '250', '987654.32');
   await trade('sale', '100', product.retailPrice);
+
+  const {id} = await owner.createProduct({
+    body: {name: 'Advent calendar', code: 'AD-24', unit: 'box'},
+  });
+  await owner.postDocument({
+    body: {
+      id: randomUUID(),
+      type: 'count',
+      warehouseId: store!.id,
+      lines: [{productId: id, countedQty: '12'}],
+    },
+  });
+  await owner.updateProduct({params: {id}, body: {active: false}});
 }

@@ -6,6 +6,7 @@ import {
   fetching,
   fill,
   goTo,
+  ofRecords,
   row,
   scene,
   scrollTo,
@@ -78,6 +79,12 @@ export function settingsScenes({
     fetching(
       scene(name, row(settings[name]), [
         scene(`${name}-form`, tap(lists[name].create)),
+        ofRecords(
+          scene(`${name}-deactivate`, [
+            row(common.actionsFor),
+            tap(lists.deactivate),
+          ]),
+        ),
       ]),
     );
 
@@ -129,7 +136,7 @@ export function settingsScenes({
 }
 
 export function signInScenes(
-  {auth}: Words,
+  {auth, settings}: Words,
   codeFor: (address: string) => string,
 ) {
   const address = newAddress();
@@ -144,8 +151,10 @@ export function signInScenes(
         tap(auth.code.send),
       ],
       [
-        scene('create-company', phone =>
-          phone.fill(auth.code.label, codeFor(address)),
+        scene(
+          'create-company',
+          phone => phone.fill(auth.code.label, codeFor(address)),
+          [scene('currency', row(settings.company.currency))],
         ),
       ],
     ),

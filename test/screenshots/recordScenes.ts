@@ -1,9 +1,19 @@
 import type {Phone} from '../support/browserPhone';
 import {LONG} from './extremes';
-import {fetching, goTo, ofRecords, row, scene, scrollTo, tap} from './scene';
+import {
+  fetching,
+  fill,
+  goTo,
+  ofRecords,
+  row,
+  scene,
+  scrollTo,
+  tap,
+} from './scene';
 
 export function recordScenes({
   common,
+  lists,
   products,
   partners,
   members,
@@ -23,6 +33,12 @@ export function recordScenes({
       ]),
       scene('product-form', tap(products.create), [
         scene('product-form-refused', tap(common.save)),
+        scene('product-form-either', [
+          fill(products.costPrice, '12,500'),
+          fill(products.retailPrice, '12,500'),
+          tap(common.save),
+          scrollTo(250),
+        ]),
         scene('product-form-end', [tap(products.pack.add), scrollTo(2000)]),
       ]),
     ]),
@@ -31,8 +47,20 @@ export function recordScenes({
         fetching(scene('statement', row(partners.statement))),
         fetching(scene('partner-end', scrollTo(2000))),
       ]),
+      ofRecords(
+        scene('partner-deactivate', [
+          tap(common.actionsFor.replace('{{name}}', LONG.partner)),
+          tap(lists.deactivate),
+        ]),
+      ),
       scene('partner-form', tap(partners.create.both), [
         scene('partner-form-end', scrollTo(2000)),
+        ofRecords(
+          scene('partner-namesake', [
+            fill(common.name, LONG.partner),
+            tap(common.save),
+          ]),
+        ),
       ]),
     ]),
     scene('members', goTo('Members'), [

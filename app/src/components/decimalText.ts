@@ -1,4 +1,5 @@
 import {readFigure} from '@stockslip/core/imports/figures';
+import {plainDigits} from '@stockslip/core/text/digits';
 
 export interface Notation {
   /** That of the user's language. */
@@ -18,8 +19,7 @@ export function meaningsOf(
   typed: string,
   {decimalSign, fewDecimals = false}: Notation,
 ) {
-  const figure = typed
-    .normalize('NFKC')
+  const figure = plainDigits(typed.normalize('NFKC'))
     .trim()
     .replace(/。/g, '.')
     .replace(/ (?=\d{3}(\D|$))/g, '');

@@ -7,7 +7,7 @@ import {usePartnerForm} from './usePartnerForm';
 
 interface Props {
   name: string;
-  /** The kind that the document needs. With none, the user chooses. */
+  /** The kind that the document needs. An expense needs none, so its payee starts as a supplier and the user may choose. */
   kind?: TradeKind;
   onCreated: (partner: Partner) => void;
   onClose: () => void;
@@ -16,7 +16,7 @@ interface Props {
 /** Creates a partner without leaving the document that needs one. */
 export function QuickPartnerSheet({name, kind, onCreated, onClose}: Props) {
   const {t} = useTranslation();
-  const form = usePartnerForm({name, kind}, onCreated);
+  const form = usePartnerForm({name, kind: kind ?? 'supplier'}, onCreated);
   return (
     <FormSheet
       title={t(`partners.new.${kind ?? 'both'}`)}

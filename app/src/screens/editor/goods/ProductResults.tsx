@@ -3,7 +3,7 @@ import {documentTypes} from '@stockslip/core/documents/types';
 import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
 import {basePack} from '@stockslip/core/records/packs';
 import type {Tally} from '@stockslip/core/returns/tally';
-import {memo, useState} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -50,6 +50,15 @@ export function ProductResults({query, onPick, onCreate}: Props) {
     query !== '' && (wasShown || (sought === query && !search.stale));
   if (shown !== wasShown) setWasShown(shown);
 
+  const row = (product: StockedProduct) => (
+    <Result
+      product={product}
+      warehouseId={warehouse?.id}
+      sourceTally={sourceTally}
+      onPick={onPick}
+    />
+  );
+
   return (
     <View
       aria-hidden={!shown}
@@ -68,9 +77,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
         header={
           search.items?.length === 0 && (
             <>
-              <Text tone="muted" className="py-3 text-center">
-                {t('editor.noMatch', {query: sought})}
-              </Text>
+              <NoneInUse q={sought} row={row} />
               {can('editProducts') && (
                 <Button
                   label={t('editor.createProduct')}
@@ -82,16 +89,32 @@ export function ProductResults({query, onPick, onCreate}: Props) {
           )
         }
         empty={null}
-        renderItem={product => (
-          <Result
-            product={product}
-            warehouseId={warehouse?.id}
-            sourceTally={sourceTally}
-            onPick={onPick}
-          />
-        )}
+        renderItem={row}
       />
     </View>
+  );
+}
+
+const MOST_INACTIVE = 3;
+
+/** Shows any deactivated products that match, so that one is not created again. */
+function NoneInUse({
+  q,
+  row,
+}: {
+  q: string;
+  row: (product: StockedProduct) => ReactNode;
+}) {
+  const {t} = useTranslation();
+  const {items = []} = useProductSearch({q, active: false});
+  return items.length > 0 ? (
+    items
+      .slice(0, MOST_INACTIVE)
+      .map(product => <View key={product.id}>{row(product)}</View>)
+  ) : (
+    <Text tone="muted" className="py-3 text-center">
+      {t('editor.noMatch', {query: q})}
+    </Text>
   );
 }
 

@@ -14,8 +14,22 @@ test('both projects start the component that index.js registers', () => {
     read('android/app/src/main/java/com/stockslip/app/MainActivity.kt'),
   ).toContain(`getMainComponentName(): String = "${name}"`);
   expect(read('ios/Stockslip/AppDelegate.swift')).toContain(
-    `withModuleName: "${name}"`,
+    `reactNativeFactoryModuleName = "${name}"`,
   );
+});
+
+test('iOS leaves its window to the scene delegate that Expo has', () => {
+  const [, delegate] = /UISceneDelegateClassName<\/key>\s*<string>(\w+)/.exec(
+    infoPlist,
+  );
+  expect(
+    read('../node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  ).toContain(`@objc(${delegate})`);
+  const appDelegate = read('ios/Stockslip/AppDelegate.swift');
+  expect(appDelegate).toContain(
+    'ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+  );
+  expect(appDelegate).not.toContain('UIWindow(');
 });
 
 test.each(Object.values(fonts))('%s is shipped, and declared to iOS', font => {

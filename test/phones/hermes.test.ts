@@ -14,7 +14,21 @@ const files = [
     .map(file => `core/src/${file}`),
 ];
 
-const hermes = await loadAsOnHermes(files);
+const NEWER_THAN_ANDROID_7 = [
+  'America/Ciudad_Juarez',
+  'America/Coyhaique',
+  'America/Nuuk',
+  'America/Punta_Arenas',
+  'Asia/Atyrau',
+  'Asia/Famagusta',
+  'Asia/Qostanay',
+  'Asia/Yangon',
+  'Europe/Kyiv',
+  'Europe/Saratov',
+  'Pacific/Kanton',
+];
+
+const hermes = await loadAsOnHermes(files, NEWER_THAN_ANDROID_7);
 
 /** Does the work twice, and expects Hermes's globals to give what Node's give. */
 async function onBoth(work) {
@@ -72,6 +86,39 @@ test.each(LANGUAGES)('figures and dates read the same in %s', language =>
       format.ago(moment),
     ];
   }),
+);
+
+test.each([
+  ['en-US', 'MXN', '$1,250.50'],
+  ['en-US', 'NGN', '₦1,250.50'],
+  ['es-MX', 'USD', '$1,250.50'],
+  ['es-ES', 'USD', '1.250,50\u00a0$'],
+  ['es-AR', 'ARS', '$\u00a01.250,50'],
+  ['zh-CN', 'USD', '$1,250.50'],
+  ['en-KE', 'KES', 'Ksh\u00a01,250.50'],
+])(
+  'in %s, %s takes its short sign on both',
+  async (locale, currency, money) => {
+    const written = await onBoth(async load => {
+      const {createFormat} = await load('app/src/locales/format.ts');
+      return createFormat('en', locale, clock, currency).money('1250.5');
+    });
+    expect(written).toBe(money);
+  },
+);
+
+test.each(NEWER_THAN_ANDROID_7)(
+  'a phone that lacks %s keeps its time all year',
+  zone =>
+    onBoth(async load => {
+      const {createFormat} = await load('app/src/locales/format.ts');
+      const {dayIn} = await load('core/src/dates/calendar.ts');
+      const format = createFormat('en', 'en', clock, 'USD', zone);
+      return Array.from({length: 1800}, (_, step) => {
+        const moment = new Date(Date.UTC(2027, 0, 1, step * 5));
+        return [dayIn(zone, moment), format.time(moment.toISOString())];
+      });
+    }),
 );
 
 test.each(CHARSETS)('every slip has the same bytes in %s', charset =>

@@ -1,4 +1,5 @@
 import type {Day} from '@stockslip/core/dates/calendar';
+import {knownZone} from '@stockslip/core/dates/timeZones';
 import {dec, PLACES, type DecimalSource} from '@stockslip/core/numbers/decimal';
 import type {Language} from '@stockslip/core/text/languages';
 import {formatDistance} from 'date-fns/formatDistance';
@@ -6,6 +7,7 @@ import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
 import {zhCN} from 'date-fns/locale/zh-CN';
 import type {Clock} from '../devices/devices';
+import {withBareSign} from './currencySigns';
 
 const dateLocales = {en: enUS, zh: zhCN, es};
 
@@ -24,11 +26,10 @@ function numberFormats(locale: string, currency: string) {
   const [groupSign = ',', decimalSign = '.'] =
     sample(12345.6).match(/\D/g) ?? [];
   const onePercent = sample(0.01, {style: 'percent'});
-  const oneCoin = sample(1, {
-    style: 'currency',
+  const oneCoin = withBareSign(
+    sample(1, {style: 'currency', currency}),
     currency,
-    currencyDisplay: 'narrowSymbol',
-  });
+  );
 
   function digits(
     source: DecimalSource,
@@ -117,7 +118,7 @@ export const createFormat = (
   timeZone?: string,
 ) => ({
   ...numberFormats(locale, currency),
-  ...dateFormats(language, locale, clock, timeZone),
+  ...dateFormats(language, locale, clock, knownZone(timeZone)),
 });
 
 export type Format = ReturnType<typeof createFormat>;

@@ -2,6 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
+import {knownZone} from './timeZones';
 
 /** A calendar date, `YYYY-MM-DD`. It has no time zone, and sorts as text. */
 export type Day = string;
@@ -24,7 +25,7 @@ function formatterFor(timeZone: string) {
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -55,11 +56,4 @@ export function endOfDay(timeZone: string, day: Day) {
   return new Date(moment);
 }
 
-export function isTimeZone(name: string) {
-  try {
-    formatterFor(name);
-    return true;
-  } catch {
-    return false;
-  }
-}
+export const isTimeZone = (name: string) => knownZone(name) !== undefined;

@@ -39,6 +39,8 @@ export default {
   async startDiscovery() {
     requireOn();
     if (radio.searching.size) throw failure('BLUETOOTH_IN_DISCOVERY');
+    // As patched. Before Android 12, the system refuses a search while Location is off.
+    if (!radio.locationOn) throw failure('DISCOVERY_FAILED');
     radio.searching.add('classic');
     const found = radio.devices.map(described);
     [...found, ...found].forEach(device => emit({device}));

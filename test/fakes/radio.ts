@@ -5,6 +5,7 @@ export function resetRadio(...devices) {
   Object.assign(radio, {
     on: true,
     userAgrees: true,
+    locationOn: true,
     appPaused: false,
     bleStartedAt: undefined,
     searching: new Set(),

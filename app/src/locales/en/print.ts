@@ -22,7 +22,8 @@ export const print = {
   searching: 'Searching…',
   searchAgain: 'Search again',
   noneFound: 'No printer found',
-  noneFoundHint: 'Switch the printer on, bring it close and search again.',
+  noneFoundHint:
+    'Switch the printer on, bring it close and search again. On Android 11 or older, turn Location on too.',
   forget: 'Forget this printer',
   forgotten: 'Printer forgotten',
   width: 'Paper width',

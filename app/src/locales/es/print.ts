@@ -25,7 +25,8 @@ export const print: Translation<typeof source> = {
   searching: 'Buscando…',
   searchAgain: 'Buscar de nuevo',
   noneFound: 'No se encontró ninguna impresora',
-  noneFoundHint: 'Enciende la impresora, acércala y busca de nuevo.',
+  noneFoundHint:
+    'Enciende la impresora, acércala y busca de nuevo. En Android 11 o anterior, activa también la ubicación.',
   forget: 'Olvidar esta impresora',
   forgotten: 'Impresora olvidada',
   width: 'Ancho del papel',

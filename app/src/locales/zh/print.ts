@@ -24,7 +24,8 @@ export const print: Translation<typeof source> = {
   searching: '正在搜索…',
   searchAgain: '重新搜索',
   noneFound: '未找到打印机',
-  noneFoundHint: '请打开打印机并放在手机旁，然后重新搜索。',
+  noneFoundHint:
+    '请打开打印机并放在手机旁，然后重新搜索。安卓 11 及更早版本还需开启定位。',
   forget: '移除此打印机',
   forgotten: '已移除打印机',
   width: '纸宽',

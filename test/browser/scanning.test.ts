@@ -36,7 +36,7 @@ test('a code held in view counts once, and again once it has been taken away', a
   await phone.see('$20.00');
 });
 
-test('a scanner that types is heard code by code, however fast', async () => {
+test('a scanner that types is heard code by code, however fast, in the field or outside it', async () => {
   const phone = await selling();
   await phone.control('textbox', 'Add a product').focus();
   await phone.page.keyboard.type(
@@ -44,6 +44,10 @@ test('a scanner that types is heard code by code, however fast', async () => {
   );
   await phone.see('$23.00');
   expect(await phone.control('textbox', 'Add a product').inputValue()).toBe('');
+
+  await phone.control('button', 'Back').focus();
+  await phone.page.keyboard.type([BEANS, MILK, ''].join('\n'));
+  await phone.see('$34.00');
 });
 
 test('a refused camera is explained, works once allowed, and is still open after a restart', async () => {

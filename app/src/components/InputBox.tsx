@@ -1,8 +1,17 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {classes} from '../theme/classes';
 import {useColors} from '../theme/useColors';
 import {fieldBox} from './Field';
+import {Presence} from './presence';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -11,6 +20,8 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 export function InputBox({
+  ref,
+  autoFocus,
   leading,
   trailing,
   invalid,
@@ -21,11 +32,22 @@ export function InputBox({
 }: InputBoxProps & {invalid?: boolean}) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!, []);
+
+  // Android raises no keyboard for a field whose window is still opening.
+  const wantsFocus = autoFocus && use(Presence) !== 'offScreen';
+  useEffect(() => {
+    if (wantsFocus) field.current?.focus();
+  }, [wantsFocus]);
+
   return (
     <View className={classes(fieldBox(invalid, focused), className)}>
       {leading}
       <TextInput
         {...input}
+        ref={field}
+        autoFocus={wantsFocus}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}

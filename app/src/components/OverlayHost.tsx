@@ -7,8 +7,12 @@ import {ConfirmOutlet} from './feedback/ConfirmOutlet';
 import {useFeedback} from './feedback/context';
 import {ToastOutlet} from './feedback/ToastOutlet';
 import {PutLayer, type Layer} from './Overlay';
+import {Presence} from './presence';
 
 type Layers = Map<string, Layer>;
+
+const presence = (onScreen: boolean, onTop: boolean) =>
+  !onScreen ? 'offScreen' : onTop ? 'inFront' : 'underSheet';
 
 interface Props {
   /** A screen that another covers shows none of its sheets, and asks no question. */
@@ -33,7 +37,9 @@ export function OverlayHost({covered, children}: Props) {
 
   return (
     <PutLayer value={put}>
-      {children}
+      <Presence value={presence(!covered, layers.size === 0)}>
+        {children}
+      </Presence>
       {!covered && <ConfirmOutlet />}
       {!covered && layers.size > 0 && <ModalWindow layers={layers} />}
     </PutLayer>
@@ -44,6 +50,7 @@ function ModalWindow({layers}: {layers: Layers}) {
   const id = useId();
   const {openLayer} = useFeedback();
   const insets = useSafeAreaInsets();
+  const [opened, setOpened] = useState(false);
   const top = [...layers.values()].at(-1);
 
   useEffect(() => openLayer(id), [id, openLayer]);
@@ -54,6 +61,7 @@ function ModalWindow({layers}: {layers: Layers}) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setOpened(true)}
       onRequestClose={top?.onClose}
     >
       <GestureHandlerRootView>
@@ -65,7 +73,9 @@ function ModalWindow({layers}: {layers: Layers}) {
               aria-hidden={layer !== top}
               className="absolute inset-0"
             >
-              {layer.children}
+              <Presence value={presence(opened, layer === top)}>
+                {layer.children}
+              </Presence>
             </View>
           ))}
           <ToastOutlet layer={id} position={{top: insets.top + 8}} />

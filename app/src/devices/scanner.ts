@@ -1,15 +1,19 @@
 import type {ComponentType} from 'react';
 
-export interface CameraViewProps {
-  /** Called several times a second for as long as a code is in view. */
+export interface ReaderProps {
   onRead(code: string): void;
 }
 
 export type ScanOutcome = 'accepted' | 'refused';
 
 export interface Scanner {
-  /** Fills its parent. Mount it only once the `camera` permission is granted. */
-  CameraView: ComponentType<CameraViewProps>;
+  /**
+   * Fills its parent, and several times a second reads one of the codes that
+   * can be seen there. Mount it only once the `camera` permission is granted.
+   */
+  CameraView: ComponentType<ReaderProps>;
+  /** Draws nothing, and reads what a handheld scanner types outside any field. */
+  KeyReader: ComponentType<ReaderProps>;
   /** Tells how a scan went to someone who is looking at the goods, not the screen. */
   feedback(outcome: ScanOutcome): void;
 }

@@ -79,6 +79,7 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
     >
       <Profile />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           gap: 4,
           padding: 12,

@@ -6,7 +6,8 @@ import {
 } from 'expo-haptics';
 import {StyleSheet} from 'react-native';
 import {Camera, CameraType, type CodeFormat} from 'react-native-camera-kit';
-import type {CameraViewProps, Scanner} from '../scanner';
+import type {ReaderProps, Scanner} from '../scanner';
+import {KeyReader} from './KeyReader';
 
 // Android and iOS have different names for some of these.
 const FORMATS: CodeFormat[] = [
@@ -15,6 +16,7 @@ const FORMATS: CodeFormat[] = [
   'upc-a',
   'upc-e',
   'itf',
+  'interleaved-2of5',
   'itf-14',
   'code-128',
   'code-39',
@@ -37,7 +39,7 @@ const LIBRARY_DEFAULTS = {
   resetFocusWhenMotionDetected: true,
 };
 
-function CameraView({onRead}: CameraViewProps) {
+function CameraView({onRead}: ReaderProps) {
   return (
     <Camera
       {...LIBRARY_DEFAULTS}
@@ -56,6 +58,7 @@ function CameraView({onRead}: CameraViewProps) {
 
 export const scanner: Scanner = {
   CameraView,
+  KeyReader,
   feedback(outcome) {
     const buzz =
       outcome === 'accepted'

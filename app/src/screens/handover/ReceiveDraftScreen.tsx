@@ -4,6 +4,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {CameraPanel} from '../scanning/CameraPanel';
+import {HandheldScanner} from '../scanning/HandheldScanner';
 import {useReceiveDraft} from './useReceiveDraft';
 
 export function ReceiveDraftScreen() {
@@ -18,6 +19,7 @@ export function ReceiveDraftScreen() {
   return (
     <Screen title={t('handover.receiveTitle')}>
       <CameraPanel shape="qr" onScan={onScan} />
+      <HandheldScanner onScan={onScan} />
       {missing.length > 0 ? (
         <Card className="gap-2">
           <Text variant="strong" aria-live="polite">

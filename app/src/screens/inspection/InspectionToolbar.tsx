@@ -8,6 +8,7 @@ import {SearchField} from '../../components/SearchField';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {CameraPanel} from '../scanning/CameraPanel';
+import {HandheldScanner} from '../scanning/HandheldScanner';
 import type {ScanHandler} from '../scanning/scanReply';
 import {useKeyboardScanner} from '../scanning/useKeyboardScanner';
 import {useRememberedSwitch} from '../scanning/useRememberedSwitch';
@@ -40,6 +41,7 @@ export function InspectionToolbar({
 
   return (
     <>
+      <HandheldScanner onScan={onScan} />
       {byKeyboard === false && <CameraPanel onScan={onScan} />}
       {byKeyboard && (
         <SearchField

@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {SearchField} from '../../components/SearchField';
 import {CameraPanel} from './CameraPanel';
+import {HandheldScanner} from './HandheldScanner';
 import type {ScanHandler} from './scanReply';
 import {ScanSheet} from './ScanSheet';
 import {useKeyboardScanner} from './useKeyboardScanner';
@@ -57,6 +58,7 @@ export const ScanSearchField = memo(function ScanSearchField({
         onScan={pressScanButton}
       />
       {panelShown && <CameraPanel onScan={onScan} />}
+      <HandheldScanner onScan={onScan} />
       <ScanSheet
         visible={sheetOpen}
         onScan={onScan}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {CameraPanel} from './CameraPanel';
+import {HandheldScanner} from './HandheldScanner';
 import type {ScanReply} from './scanReply';
 import type {ViewfinderProps} from './Viewfinder';
 
@@ -47,7 +48,8 @@ export function ScanSheet({
       title={title ?? t(`scanning.${shape}.title`)}
       onClose={onClose}
     >
-      <CameraPanel inSheet shape={shape} onScan={scanOnce} />
+      <CameraPanel shape={shape} onScan={scanOnce} />
+      <HandheldScanner onScan={scanOnce} />
       <Text variant="caption" className="text-center">
         {t(`scanning.${shape}.hint`)}
       </Text>

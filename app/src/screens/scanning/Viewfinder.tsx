@@ -1,40 +1,31 @@
 import {useCallback, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FeedbackStateContext} from '../../components/feedback/context';
 import {Icon} from '../../components/Icon';
+import {Presence} from '../../components/presence';
 import {Text} from '../../components/Text';
 import {useDevices} from '../../devices/useDevices';
 import {classes} from '../../theme/classes';
 import {palettes} from '../../theme/colors';
 import {watchCodesInView} from './codesInView';
 import type {ScanHandler, ScanReply} from './scanReply';
-import {useOnFrontScreen} from './useOnFrontScreen';
 import {useScanQueue} from './useScanQueue';
 
 export interface ViewfinderProps {
   onScan: ScanHandler;
   /** What to aim at. Every kind of code is read either way. */
   shape?: 'barcode' | 'qr';
-  /** On a screen, it ignores what it sees while any sheet is open. */
-  inSheet?: boolean;
 }
 
 // A camera's picture is dark in either theme.
 const {accent, good, bad} = palettes.dark;
 const aimColors = {waiting: accent, accepted: good, refused: bad};
 
-export function Viewfinder({
-  onScan,
-  shape = 'barcode',
-  inSheet,
-}: ViewfinderProps) {
+export function Viewfinder({onScan, shape = 'barcode'}: ViewfinderProps) {
   'use memo';
   const {t} = useTranslation();
   const {CameraView} = useDevices().scanner;
-  const onFrontScreen = useOnFrontScreen();
-  const {topLayer} = useContext(FeedbackStateContext);
-  const covered = !inSheet && topLayer !== undefined;
+  const presence = useContext(Presence);
   const scan = useScanQueue(onScan);
   const [reply, setReply] = useState<ScanReply>();
   const [codeInView, setCodeInView] = useState(false);
@@ -45,9 +36,9 @@ export function Viewfinder({
     async (code: string) => {
       if (!codes.see(code)) return;
       setCodeInView(true);
-      if (!covered) setReply(await scan(code));
+      if (presence === 'inFront') setReply(await scan(code));
     },
-    [codes, covered, scan],
+    [codes, presence, scan],
   );
 
   return (
@@ -57,7 +48,7 @@ export function Viewfinder({
       aria-busy={codeInView}
       className="flex-1 items-center justify-center"
     >
-      {onFrontScreen && <CameraView onRead={onRead} />}
+      {presence !== 'offScreen' && <CameraView onRead={onRead} />}
       <View
         className={classes(
           'items-center justify-center rounded-control border-2',

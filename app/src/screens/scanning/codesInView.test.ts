@@ -20,6 +20,23 @@ test('two labels side by side count once each', () => {
   expect(counted(watchCodesInView(vi.fn()), frames)).toEqual(['a', 'b']);
 });
 
+test('so do two that take long turns at being the one that is read', () => {
+  const frames = [...'abab'].flatMap(code => Array(15).fill(code));
+  expect(counted(watchCodesInView(vi.fn()), frames)).toEqual(['a', 'b']);
+});
+
+test('items that follow each other briskly all count', () => {
+  const frames = [...'ababa'].flatMap(code => [
+    code,
+    code,
+    null,
+    null,
+    null,
+    null,
+  ]);
+  expect(counted(watchCodesInView(vi.fn()), frames)).toEqual([...'ababa']);
+});
+
 test('a code taken away and shown again counts again', () => {
   const onAllGone = vi.fn();
   const frames = ['a', ...Array(6).fill(null), 'a'];

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useToast} from '../../components/useToast';
+import {readKeyboardScans} from '../../devices/keyboardScans';
 import {useDevices} from '../../devices/useDevices';
-import {readKeyboardScans} from './keyboardScans';
 import type {ScanHandler} from './scanReply';
 import {useScanQueue} from './useScanQueue';
 
@@ -13,8 +12,7 @@ export function useKeyboardScanner(
 ) {
   'use memo';
   const {clock} = useDevices();
-  const toast = useToast();
-  const scan = useScanQueue(onScan);
+  const scan = useScanQueue(onScan, {announce: true});
   const [keys] = useState(() => readKeyboardScans(() => clock.now().getTime()));
 
   async function onSubmit(text: string) {
@@ -23,10 +21,8 @@ export function useKeyboardScanner(
     if (entry.kind !== 'code') return;
 
     setText('');
-    const {outcome, message} = await scan(entry.code);
-    if (outcome === 'accepted') {
-      if (message) toast({message, tone: 'good'});
-    } else if (entry.byHand) {
+    const {outcome} = await scan(entry.code);
+    if (outcome === 'refused' && entry.byHand) {
       keys.reset();
       setText(entry.code);
     }

@@ -5,8 +5,11 @@ import {useErrorText} from '../../hooks/useErrorText';
 import {useSteady} from '../../hooks/useSteady';
 import type {ScanHandler, ScanReply} from './scanReply';
 
-/** Handles scans one at a time and in order, with feedback for each and the reason for a refusal. */
-export function useScanQueue(onScan: ScanHandler) {
+/**
+ * Handles scans one at a time and in order, with feedback for each and the reason
+ * for a refusal. With `announce`, a toast also tells of each that was accepted.
+ */
+export function useScanQueue(onScan: ScanHandler, {announce = false} = {}) {
   const {scanner} = useDevices();
   const {toast, dismissToast} = useFeedback();
   const errorText = useErrorText();
@@ -26,6 +29,8 @@ export function useScanQueue(onScan: ScanHandler) {
     refusalShown.current = reply.outcome === 'refused' && reply.message !== '';
     if (refusalShown.current) {
       toast({message: reply.message, action: reply.action, tone: 'bad'});
+    } else if (announce && reply.message) {
+      toast({message: reply.message, tone: 'good'});
     }
     return reply;
   });

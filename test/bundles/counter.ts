@@ -37,3 +37,10 @@ export async function atTheCounter(
   await phone.tap('Home');
   return {shop, phone, printer};
 }
+
+/** From Home. */
+export async function openSetting(phone, row: RegExp) {
+  await phone.tap('Menu');
+  await phone.tap('Settings');
+  await phone.tap(row);
+}

@@ -17,44 +17,24 @@ function bundleFor(platform) {
   }));
 }
 
-/** They end with the app, and wait while it is paused. */
-function createTimers(stopped: AbortSignal) {
-  const due = new Map();
-  let paused = false;
-
+function createTimers(areStopped: () => boolean) {
   const timer =
     start =>
     (work, ms, ...args) => {
-      const id = Number(
-        start(() => {
-          if (stopped.aborted) clearTimeout(id);
-          else if (paused) due.set(id, () => work(...args));
-          else work(...args);
-        }, ms),
+      const id = start(
+        () => (areStopped() ? clearTimeout(id) : work(...args)),
+        ms,
       );
-      return id;
+      return Number(id);
     };
-  function clear(id) {
-    clearTimeout(id);
-    due.delete(id);
-  }
-
   return {
-    timers: {
-      setTimeout: timer(setTimeout),
-      setInterval: timer(setInterval),
-      requestAnimationFrame: work =>
-        timer(setTimeout)(() => work(performance.now()), 16),
-      clearTimeout: clear,
-      clearInterval: clear,
-      cancelAnimationFrame: clear,
-    },
-    pause(now: boolean) {
-      paused = now;
-      if (paused) return;
-      due.forEach(work => work());
-      due.clear();
-    },
+    setTimeout: timer(setTimeout),
+    setInterval: timer(setInterval),
+    requestAnimationFrame: work =>
+      timer(setTimeout)(() => work(performance.now()), 16),
+    clearTimeout,
+    clearInterval,
+    cancelAnimationFrame: clearTimeout,
   };
 }
 
@@ -62,7 +42,8 @@ function createTimers(stopped: AbortSignal) {
 export function launch(platform, {system, storage, views}) {
   const running = new AbortController();
   const stopped = running.signal;
-  const {timers, pause} = createTimers(stopped);
+  let paused = false;
+  const timers = createTimers(() => paused || stopped.aborted);
   const callable = {};
 
   const emit = (event, details?) =>
@@ -72,6 +53,9 @@ export function launch(platform, {system, storage, views}) {
     {
       ...timers,
       ...nativeGlobals({system, storage, views, timers, emit, stopped}),
+      // So that the fakes' bytes pass for the app's own.
+      Uint8Array,
+      ArrayBuffer,
       HermesInternal: {hasPromise: () => true},
       RN$registerCallableModule: (name, get) => (callable[name] = get),
       nativePerformanceNow: () => performance.now(),
@@ -87,10 +71,10 @@ export function launch(platform, {system, storage, views}) {
   return {
     emit,
     stop: () => running.abort(),
-    goTo(state: 'background' | 'active') {
-      emit('appStateDidChange', {app_state: state});
+    leave() {
+      emit('appStateDidChange', {app_state: 'background'});
       // iOS lets an app that asks for it finish its work.
-      pause(platform === 'android' && state === 'background');
+      paused = platform === 'android';
     },
   };
 }

@@ -10,8 +10,10 @@ export const isCamera = view => view.type === 'CKCamera';
 /** The view and all in it, less covered screens and whatever else has left the window. */
 export function attached(view, skips = _view => false) {
   const {type, props, children} = view;
-  if (props.display === 'none' || props.activityState === 0 || skips(view))
-    return [];
+  const hidden =
+    props.display === 'none' || props.activityState === 0 || skips(view);
+  // What slides in, as the drawer does, is revealed by a worklet, and none runs here.
+  if (hidden && !props.transform) return [];
   const front = type === 'RNSScreenStack' ? children.slice(-1) : children;
   return [view, ...front.flatMap(child => attached(child, skips))];
 }

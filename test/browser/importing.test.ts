@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {newCompany} from '../support/company';
 import {editorOn} from '../support/editor';
-import {workbook} from '../support/importing';
+import {commit, workbook} from '../support/importing';
 import {printedSlips} from '../support/paper';
 
 async function chooseFile(phone, name, buffer) {
@@ -161,4 +161,51 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
     {code: 'J', name: 'Plum jam'},
     {code: 'T-1', retailPrice: '3.00'},
   ]);
+});
+
+test('an undone import leaves the phone, and a draft that names its product is refused and kept', async () => {
+  const {owner} = await newCompany(server);
+  await commit(
+    owner,
+    'products',
+    ['Name,Price,Stock', 'Rice,3,5', 'Salt,1,5'],
+    {fileName: 'Wrong.csv'},
+  );
+  const {items} = await owner.listProducts({query: {q: 'Salt'}});
+  await owner.updateProduct({params: {id: items[0].id}, body: {spec: 'Fine'}});
+  const phone = await openPhone(owner);
+  const editor = editorOn(phone);
+  await editor.start('sale');
+  await editor.addProduct('Rice');
+  await editor.addProduct('Salt');
+  await phone.flip('offline');
+  await phone.tap('Post');
+  await phone.see('Offline — saved as draft');
+  await phone.tap('Back');
+  await phone.flip('offline', false);
+
+  await phone.goTo('Settings');
+  await phone.tap(/^Import products/);
+  await phone.tap(/^Wrong.csv/);
+  await phone.see('It was changed since');
+  await phone.tap('Undo this import');
+  await phone.tap('Yes, undo it');
+  await phone.see('The import is undone');
+  await phone.seeNo('Undo this import');
+  await phone.tap('See every change');
+  await phone.tap(/^Rice Undone/);
+  await phone.see(/^Created by Olivia/);
+  await phone.restart();
+
+  await phone.goTo('Products');
+  await phone.see('Salt');
+  await phone.seeNo('Rice');
+  await phone.restart();
+  await phone.goTo('Drafts');
+  await editor.openDraft('Sales order');
+  await phone.tap('Post');
+  await phone.see(/This no longer exists/);
+  await editor.swipeAway('Rice');
+  await editor.post();
+  expect((await owner.listDocuments()).items).toMatchObject([{total: '1.00'}]);
 });

@@ -210,6 +210,9 @@ export function sampleCalls(
     call('importPartners', ALL, upload(`Name,Phone\n${unique()},555 0100`)),
     call('importMemberCards', SALES, upload(`Card,Holder\n${unique()},Iker`)),
     call('getImportProgress', ALL),
+    call('listImports', OWNER),
+    call('getImport', OWNER, at(ids.import)),
+    call('undoImport', OWNER, at(ids.import)),
     ...['products', 'stock', 'partners', 'cards', 'documents'].map(name =>
       call('exportAll', OWNER, {params: {name}, query: {format: 'csv'}}),
     ),

@@ -69,6 +69,12 @@ export function sampleDocuments(ids: Record<string, string>) {
 export async function tradingCompany(server) {
   const company = await newCompany(server);
   const {owner} = company;
+  // The in-memory server imports nothing, and so gives no id.
+  const imported = await owner.send('importMemberCards', {
+    query: {commit: 'true'},
+    body: Buffer.from('Card,Holder\nM-9,Unai'),
+  });
+  const {importId} = await imported.json();
   const records = {
     warehouse: await owner.createWarehouse({body: {name: 'Quay'}}),
     shed: await owner.createWarehouse({body: {name: 'Shed'}}),
@@ -109,6 +115,7 @@ export async function tradingCompany(server) {
       body: {cardNo: 'M-1', holder: 'Nerea'},
     }),
     staff: await owner.createStaff({body: {name: 'Ida', roles: ['sales']}}),
+    import: {id: importId},
     clerk: {id: company.sales.staffId},
     company: company.company,
   };

@@ -20,6 +20,7 @@ export const TAGS = [
   'Members',
   'Warnings',
   'Reports',
+  'Imports',
 ] as const;
 export type Tag = (typeof TAGS)[number];
 

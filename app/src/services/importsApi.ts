@@ -1,13 +1,22 @@
 import type {ImportOptions} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
-import {api, query, request} from './api';
+import {api, mutation, query, request, TAGS} from './api';
 
-export const {useGetImportProgressQuery} = api.injectEndpoints({
+export const {
+  useGetImportProgressQuery,
+  useListImportsQuery,
+  useGetImportQuery,
+  useUndoImportMutation,
+} = api.injectEndpoints({
   endpoints: build => ({
     getImportProgress: {
       ...query(build, 'getImportProgress'),
       keepUnusedDataFor: 0,
     },
+    listImports: query(build, 'listImports', ['Imports']),
+    // Untagged, since it is too much work to repeat after every sale.
+    getImport: {...query(build, 'getImport'), keepUnusedDataFor: 0},
+    undoImport: mutation(build, 'undoImport', TAGS),
   }),
 });
 

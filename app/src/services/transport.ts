@@ -56,7 +56,8 @@ export async function exchange<Name extends RouteName>(
       headers: {'Content-Type': body !== undefined && type},
       getToken,
       responseType: route.download ? 'arraybuffer' : undefined,
-      timeout: upload || route.download ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      timeout:
+        upload || route.download || route.slow ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       validateStatus: null,
     })
     .catch((error: unknown) => {

@@ -45,6 +45,8 @@ const importQuery = z.object({
   decimalSign: z.enum(['.', ',']).optional(),
   /** For rows that state no kind. */
   partnerKind: z.enum(PARTNER_KINDS).optional(),
+  /** Shown in the list of imports. */
+  fileName: field.text(field.TEXT_LIMITS.note).optional(),
   sheet: z.string().optional(),
   encoding: z.enum(ENCODINGS).optional(),
   /** For rows that resemble a stored record, but have another code, barcode or address. */
@@ -135,6 +137,8 @@ const totals = z.object({
 export type ImportTotals = z.output<typeof totals>;
 
 const preview = z.object({
+  /** Given by a commit that stored something. */
+  importId: z.string().optional(),
   headerRow: z.number(),
   /** A workbook's sheet that is read, those that are not, and all that look like such a list. */
   sheet: z.string().optional(),
@@ -163,6 +167,29 @@ const preview = z.object({
   notes: z.array(remark),
 });
 export type ImportPreview = z.output<typeof preview>;
+
+const pastImport = z.object({
+  id: z.string(),
+  kind: z.enum(['products', 'partners', 'cards']),
+  fileName: z.string().nullable(),
+  staffName: z.string(),
+  createdAt: z.string(),
+  created: z.number(),
+  changed: z.number(),
+  undone: z.boolean(),
+});
+export type PastImport = z.output<typeof pastImport>;
+
+const undoState = pastImport.extend({
+  toRemove: z.number(),
+  toRestore: z.number(),
+  kept: z.number(),
+  /** The first of them. `taken` means that another record now has its old code or barcode. */
+  keptRecords: z.array(
+    z.object({name: z.string(), reason: z.enum(['used', 'changed', 'taken'])}),
+  ),
+});
+export type UndoState = z.output<typeof undoState>;
 
 const progress = z.object({
   stage: z.enum(['none', 'waiting', 'reading', 'checking', 'storing']),
@@ -208,6 +235,34 @@ export const importsRoutes = defineRoutes({
     summary: 'How far this server is with the caller’s import',
     access: 'staff',
     reply: progress,
+  },
+  listImports: {
+    method: 'GET',
+    path: '/imports',
+    summary: 'The imports that stored something, newest first',
+    access: 'manageCompany',
+    query: field.listQuery
+      .omit({q: true})
+      .extend({kind: pastImport.shape.kind.optional()}),
+    reply: field.pageOf(pastImport),
+  },
+  getImport: {
+    method: 'GET',
+    path: '/imports/:id',
+    summary: 'An import, and what undoing it would do',
+    access: 'manageCompany',
+    params: field.byId,
+    slow: true,
+    reply: undoState,
+  },
+  undoImport: {
+    method: 'POST',
+    path: '/imports/:id/undo',
+    summary: 'Undo an import, but for the records used or changed since',
+    access: 'manageCompany',
+    params: field.byId,
+    slow: true,
+    reply: undoState,
   },
   exportAll: {
     method: 'GET',

@@ -22,6 +22,8 @@ export interface Route {
   uploadLimit?: number;
   /** The reply is a file's bytes. */
   download?: true;
+  /** It may take as long as a file does. */
+  slow?: true;
   reply?: z.ZodType;
   /** 200 unless stated. */
   status?: 201 | 202 | 204;

@@ -29,8 +29,8 @@ export interface Standing {
   opening: string;
   present: string;
   openingValue?: string;
-  /** Whether a document has moved this stock. */
-  traded?: boolean;
+  /** Whether anything but an opening has moved the record's figures. */
+  traded: boolean;
 }
 
 /** What one row says. */

@@ -79,9 +79,10 @@ export function settleOpenings(
   };
 
   let openings = given.filter(opening => !isInBooks(opening, standings));
-  if (standings.length > 0) {
+  const isTraded = standings.some(({traded}) => traded);
+  // An opening that was undone leaves entries that come to nothing.
+  if (isTraded || standings.some(({opening}) => !isZero(opening))) {
     passOver('has_entries', openings);
-    const isTraded = standings.some(({traded}) => traded);
     // Once stock has moved, a value in the file is today's.
     openings = standings.flatMap(standing =>
       revalued(standing, isTraded ? [] : given, newCost),

@@ -25,6 +25,8 @@ export interface Change {
   note?: string;
   /** Activity lists an import once, and its changes only under it and under their records. */
   importId?: string;
+  /** What undoing that import needs to put the record back. */
+  undo?: object;
 }
 
 const changeColumns = columns<Change & {marks: Mark[]}>({
@@ -36,6 +38,7 @@ const changeColumns = columns<Change & {marks: Mark[]}>({
   marks: 'text[]',
   note: 'text',
   importId: 'uuid',
+  undo: 'jsonb',
 });
 
 const append = statement(`

@@ -2,10 +2,19 @@ import type {ImportOptions, ImportProgress} from '@stockslip/core/api/imports';
 import {routes} from '@stockslip/core/api/routes';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {canEditPartner} from '@stockslip/core/records/partners';
+import {z} from 'zod';
 import {forbidden, type Caller} from '../auth/caller';
 import {tooOften} from '../auth/limits';
+import {lockImports} from '../books/lock';
 import type {Context} from '../context';
+import {readCursor, toPage} from '../db/cursor';
+import {run, transaction} from '../db/transaction';
+import {found} from '../records/store';
+import type {Edit} from '../records/table';
+import {findImport, findImportsBefore} from './history';
+import {withTarget} from './targets';
 import {createImportThread} from './thread';
+import {undoImport, undoStateOf} from './undo';
 
 /** Each holds its file in memory while it waits. */
 const MOST_UNDER_WAY = 8;
@@ -48,4 +57,45 @@ export function serveImports({serve, pool, clock}: Context) {
       [...underWay].find(({staffId}) => staffId === caller.staffId)?.progress ??
       at('none'),
   );
+
+  serve(routes.listImports, async ({caller, query: {kind, cursor, limit}}) => {
+    const rows = await run(pool, findImportsBefore, [
+      caller.companyId,
+      readCursor(cursor, z.int()),
+      limit + 1,
+      kind,
+    ]);
+    const {items, next} = toPage(rows, limit, ({serial}) => serial);
+    return {items: items.map(({serial, ...past}) => past), next};
+  });
+
+  async function readImport({tx, caller}: Edit, id: string) {
+    const {serial, ...past} = found(
+      await tx.run(findImport, [caller.companyId, id]),
+    );
+    return past;
+  }
+
+  const stateOf = (caller: Caller, id: string) =>
+    transaction(
+      pool,
+      async tx => {
+        const edit = {tx, caller, now: clock()};
+        const past = await readImport(edit, id);
+        return withTarget(past.kind, target => undoStateOf(edit, target, past));
+      },
+      'snapshot',
+    );
+
+  serve(routes.getImport, ({caller, params}) => stateOf(caller, params.id));
+
+  serve(routes.undoImport, async ({caller, params}) => {
+    await transaction(pool, async tx => {
+      const edit = {tx, caller, now: clock()};
+      const past = await readImport(edit, params.id);
+      await lockImports(tx, caller.companyId);
+      await withTarget(past.kind, target => undoImport(edit, target, past));
+    });
+    return stateOf(caller, params.id);
+  });
 }

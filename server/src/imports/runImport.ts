@@ -16,12 +16,13 @@ import {lockBooks, lockImports, occasionOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
 import {run, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
+import {logImport} from './history';
 import {idMaker} from './ids';
 import type {Job} from './job';
 import {lastMadeUpCode, readStored, readWarehouses} from './lookups';
 import {readFile} from './readFile';
 import {createWarehouses, storeSteps} from './store';
-import * as targets from './targets';
+import {withTarget, type Target} from './targets';
 
 type OnProgress = (progress: ImportProgress) => void;
 
@@ -95,7 +96,7 @@ async function importInto<
   Seen extends StoredRecord,
   Changes,
 >(
-  target: targets.Target<Whole, Seen, Changes>,
+  target: Target<Whole, Seen, Changes>,
   pool: pg.Pool,
   job: Job,
   onProgress: OnProgress,
@@ -150,11 +151,20 @@ async function importInto<
     if (!options.commit)
       return summarise(importer.rules, steps, circumstances, warehouseNames);
 
-    await createWarehouses(edit, destinationsUsed(steps, destinations));
-    const stored = await storeSteps(edit, target, planner, steps, done =>
+    const commit = {...edit, importId: newId(), warehouseNames};
+    await createWarehouses(commit, destinationsUsed(steps, destinations));
+    const stored = await storeSteps(commit, target, planner, steps, done =>
       onProgress({stage: 'storing', done, total: steps.length}),
     );
-    return summarise(importer.rules, stored, circumstances, warehouseNames);
+    const result = summarise(
+      importer.rules,
+      stored,
+      circumstances,
+      warehouseNames,
+    );
+    if (result.totals.records === 0) return result;
+    await logImport(commit, job.kind, options.fileName, result);
+    return {...result, importId: commit.importId};
   });
 
   if (
@@ -172,13 +182,5 @@ async function importInto<
 }
 
 /** Previews a file, or stores all its accepted rows in one transaction. */
-export function runImport(pool: pg.Pool, job: Job, onProgress: OnProgress) {
-  switch (job.kind) {
-    case 'products':
-      return importInto(targets.products, pool, job, onProgress);
-    case 'partners':
-      return importInto(targets.partners, pool, job, onProgress);
-    case 'cards':
-      return importInto(targets.cards, pool, job, onProgress);
-  }
-}
+export const runImport = (pool: pg.Pool, job: Job, onProgress: OnProgress) =>
+  withTarget(job.kind, target => importInto(target, pool, job, onProgress));

@@ -3,28 +3,28 @@ import type {Destination} from '@stockslip/core/imports/places';
 import type {Planner, Step} from '@stockslip/core/imports/plan';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import pLimit from 'p-limit';
+import {logRevisions} from '../activity/log';
 import {lockBooks, occasionOf} from '../books/lock';
 import {inBatches} from '../records/batches';
 import {warehouses} from '../records/kinds';
 import {storeRecords} from '../records/store';
-import type {Edit, RecordTable} from '../records/table';
+import type {RecordTable} from '../records/table';
+import {logSteps, type ImportEdit} from './history';
 import type {Target} from './targets';
 
 /** So that one batch is prepared while the database stores another. */
 const BATCHES_UNDER_WAY = 3;
 
-export const createWarehouses = (
-  {tx, caller}: Edit,
+export async function createWarehouses(
+  edit: ImportEdit,
   destinations: Destination[],
-) =>
-  storeRecords(
-    tx,
-    warehouses,
-    caller.companyId,
-    destinations
-      .filter(({isNew}) => isNew)
-      .map(({warehouse}) => ({after: warehouse})),
-  );
+) {
+  const revisions = destinations
+    .filter(({isNew}) => isNew)
+    .map(({warehouse}) => ({after: warehouse}));
+  await storeRecords(edit.tx, warehouses, edit.caller.companyId, revisions);
+  await logRevisions(edit, warehouses, revisions, edit.importId);
+}
 
 /** The table, blind to the keys that these steps take from records that may not have let go of them yet. */
 function withoutTakeovers<
@@ -52,7 +52,7 @@ export async function storeSteps<
   Seen extends StoredRecord,
   Changes,
 >(
-  edit: Edit,
+  edit: ImportEdit,
   {
     table,
     findStandings,
@@ -76,6 +76,7 @@ export async function storeSteps<
     );
     const opened = batch.filter(({openings}) => openings.length > 0);
     if (opened.length > 0) await open(edit, opened);
+    await logSteps(edit, table, batch);
     done.push(...batch);
     onProgress(done.length);
   }

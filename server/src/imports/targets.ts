@@ -1,5 +1,6 @@
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {cardImporter} from '@stockslip/core/imports/cards';
+import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {
   Importer,
   Opening,
@@ -28,7 +29,12 @@ export interface Target<
   findStandings: Statement<Standing>;
   /** Whether no document may move the record's stock while this step is stored. */
   holdsStock?(step: Step<Whole, Changes>): boolean;
-  open(edit: Edit, steps: Step<Whole, Changes>[]): Promise<unknown>;
+  open(
+    edit: Edit,
+    steps: {after: Whole; openings: Opening[]}[],
+  ): Promise<unknown>;
+  /** Deletes records that no document names, with their opening entries. Takes the company and their ids. */
+  remove: Statement<never>;
 }
 
 const target = <Whole extends Seen, Seen extends StoredRecord, Changes>(
@@ -46,7 +52,7 @@ const figuresOf = ({
   ...Object.fromEntries(openings.map(({field, figure}) => [field, figure])),
 });
 
-export const products = target({
+const products = target({
   importer: productImporter,
   table: kinds.products,
   analyse: statement(
@@ -61,6 +67,17 @@ export const products = target({
       select warehouse_id, qty from stock where company_id = $1 and product_id = wanted.id offset 0) s, lateral (
       select coalesce(sum(e.qty), 0) as opening, coalesce(sum(e.value), 0) as "openingValue" from stock_entries e
       where (e.company_id, e.product_id, e.date, e.warehouse_id) = ($1, wanted.id, '${OPENING_DAY}', s.warehouse_id)) opened`),
+  remove: statement(`
+    with emptied as (
+      delete from stock where company_id = $1 and product_id = any($2) returning value
+    ), devalued as (
+      insert into stock_value_shares select $1, gen_random_uuid(), -sum(value) from emptied having sum(value) <> 0
+    ), photos as (
+      delete from product_photos where company_id = $1 and product_id = any($2)
+    ), locks as (
+      delete from product_locks where company_id = $1 and product_id = any($2)
+    )
+    delete from products where company_id = $1 and id = any($2)`),
   holdsStock: ({before, after, openings}) =>
     openings.length > 0 || before?.unit !== after.unit,
   open: ({tx, caller, now}, steps) =>
@@ -78,24 +95,31 @@ export const products = target({
     ),
 });
 
-export const partners = target({
+const partners = target({
   importer: partnerImporter,
   table: kinds.partners,
   analyse: statement('analyze partners, partner_entries'),
   findStandings: statement(`
-    select p.id, side.* from partners p,
-      lateral (select from partner_entries e where e.company_id = $1 and e.partner_id = p.id limit 1) entered,
+    select p.id, side.*, entered.date > '${OPENING_DAY}' as traded from partners p,
+      lateral (select date from partner_entries e where e.company_id = $1 and e.partner_id = p.id order by date desc limit 1) entered,
       lateral (values ('receivable', opening_receivable, receivable), ('payable', opening_payable, payable)) side(of, opening, present)
     where p.company_id = $1 and p.id = any($2)`),
+  remove: statement(`
+    with removed as (
+      delete from partners where company_id = $1 and id = any($2) returning receivable, payable
+    )
+    select exists(select from removed where (receivable, payable) <> (0, 0)) as "hadOpenings"`),
   open: ({tx, caller, now}, steps) =>
     setOpeningBalances(tx, caller, now, {partners: steps.map(figuresOf)}),
 });
 
-// A card's balance is the sum of its adjustments, so the first is one too.
+// A card's balance is the sum of its adjustments, so the first is one too. Only an undo finds an earlier one.
 const openCards = statement(`
   with given as (
     select id, coalesce(points, 0) as points, coalesce(balance, 0) as balance
     from json_to_recordset($2) as given(id uuid, points bigint, balance numeric)
+  ), cleared as (
+    delete from card_adjustments where company_id = $1 and card_id in (select id from given)
   ), adjusted as (
     insert into card_adjustments (company_id, id, card_id, amount, note, staff_id, created_at)
     select $1, gen_random_uuid(), id, balance, 'Imported', $3, $4 from given where balance <> 0
@@ -103,16 +127,21 @@ const openCards = statement(`
   update member_cards c set opening_points = given.points, points = given.points, balance = given.balance
   from given where c.company_id = $1 and c.id = given.id`);
 
-export const cards = target({
+const cards = target({
   importer: cardImporter,
   table: kinds.memberCards,
   analyse: statement('analyze member_cards, record_keys, card_adjustments'),
   findStandings: statement(`
-    select c.id, figure.* from member_cards c,
+    select c.id, figure.*, true as traded from member_cards c,
       lateral (values ('points', opening_points, points), ('balance', balance, balance)) figure(of, opening, present)
     where c.company_id = $1 and c.id = any($2) and (
       c.points <> 0 or c.opening_points <> 0 or c.balance <> 0
       or c.id in (select card_id from card_adjustments where company_id = $1 and card_id = any($2)))`),
+  remove: statement(`
+    with cleared as (
+      delete from card_adjustments where company_id = $1 and card_id = any($2)
+    )
+    delete from member_cards where company_id = $1 and id = any($2)`),
   open: ({tx, caller, now}, steps) =>
     tx.run(openCards, [
       caller.companyId,
@@ -121,3 +150,14 @@ export const cards = target({
       now,
     ]),
 });
+
+type Work<Result> = <Whole extends Seen, Seen extends StoredRecord, Changes>(
+  target: Target<Whole, Seen, Changes>,
+) => Result;
+
+export const withTarget = <Result>(kind: ImportKind, work: Work<Result>) =>
+  kind === 'products'
+    ? work(products)
+    : kind === 'partners'
+      ? work(partners)
+      : work(cards);

@@ -18,13 +18,14 @@ export type Mark = z.output<typeof mark>;
 /**
  * A restored dump puts the tables in new files. Restored files and a failover
  * can only be told by PostgreSQL having started afresh, so any restart begins
- * a new era too.
+ * a new era too. So does undoing an import, since a removed row leaves no mark.
  */
-export const markNow = (db: Db): Promise<Mark> =>
+export const markNow = (db: Db, companyId: string): Promise<Mark> =>
   db
     .selectFrom(sql`pg_current_snapshot()`.as('moment'))
     .select([
-      sql<string>`left(md5(pg_relation_filepath('products') || extract(epoch from pg_postmaster_start_time())), 16)`.as(
+      sql<string>`left(md5(pg_relation_filepath('products') || extract(epoch from pg_postmaster_start_time()) || (
+        select count(*) from changes where company_id = ${companyId} and subject = 'import' and action = 'undone')), 16)`.as(
         'era',
       ),
       sql<number>`pg_snapshot_xmax(moment)::text::float8`.as('next'),

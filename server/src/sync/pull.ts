@@ -92,7 +92,7 @@ export async function pullChanges(
   caller: Caller,
   cursor?: string,
 ): Promise<Changes> {
-  const now = await markNow(db);
+  const now = await markNow(db, caller.companyId);
   const viewer = [caller.staffId, ...caller.roles].join();
   const at = resume(cursor, viewer, now);
   const {since = null, round} = at ?? {};

@@ -100,7 +100,7 @@ export async function refreshWarnings(
     db,
   );
   const [mark, last] = await Promise.all([
-    markNow(db),
+    markNow(db, companyId),
     db
       .selectFrom('warningChecks')
       .select(['mark', 'day'])

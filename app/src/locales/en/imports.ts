@@ -132,6 +132,28 @@ export const imports = {
   column: 'Column {{number}}',
   ignore: 'Ignore',
   notYourRole: 'Your role can’t set this',
+  past: {
+    title: 'Import',
+    list: 'Earlier imports',
+    history: 'See every change',
+    offer: 'Not right? Undo it',
+    undo: 'Undo this import',
+    question: 'Undo this import?',
+    confirm: 'Yes, undo it',
+    done: 'The import is undone',
+    undone: 'Undone',
+    toRemove_one: 'Undoing removes 1 new record, with its opening figures.',
+    toRemove_other:
+      'Undoing removes {{n}} new records, with their opening figures.',
+    toRestore_one: 'Undoing puts 1 changed record back as it was.',
+    toRestore_other: 'Undoing puts {{n}} changed records back as they were.',
+    kept: 'Can’t be undone: {{n}}',
+    reasons: {
+      used: 'A document has used it since',
+      changed: 'It was changed since',
+      taken: 'Another record now has its old code or barcode',
+    },
+  },
   export: {
     title: 'Export',
     format: 'File type',

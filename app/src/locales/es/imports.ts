@@ -134,6 +134,29 @@ export const imports: Translation<typeof source> = {
   column: 'Columna {{number}}',
   ignore: 'Ignorar',
   notYourRole: 'Tu rol no lo permite',
+  past: {
+    title: 'Importación',
+    list: 'Importaciones anteriores',
+    history: 'Ver todos los cambios',
+    offer: '¿No quedó bien? Deshazla',
+    undo: 'Deshacer la importación',
+    question: '¿Deshacer esta importación?',
+    confirm: 'Sí, deshacer',
+    done: 'Importación deshecha',
+    undone: 'Deshecha',
+    toRemove_one:
+      'Deshacer elimina 1 registro nuevo, con sus cifras iniciales.',
+    toRemove_other:
+      'Deshacer elimina {{n}} registros nuevos, con sus cifras iniciales.',
+    toRestore_one: 'Deshacer deja 1 registro cambiado como estaba.',
+    toRestore_other: 'Deshacer deja {{n}} registros cambiados como estaban.',
+    kept: 'No se pueden deshacer: {{n}}',
+    reasons: {
+      used: 'Un documento lo usó después',
+      changed: 'Se cambió después',
+      taken: 'Otro registro tiene ahora su código anterior',
+    },
+  },
   export: {
     title: 'Exportar',
     format: 'Tipo de archivo',

@@ -50,17 +50,21 @@ export function EventRow({event, subjectShown}: Props) {
   const {subject, subjectId: id, document, fields, note} = event;
   const tone = event.action === 'voided' ? 'bad' : 'caution';
 
-  const open = () =>
-    hasDetail(subject)
-      ? navigation.push(detailScreens[subject], {id})
-      : navigation.push('History', {id, name: title});
+  function open() {
+    if (subject === 'import') navigation.push('PastImport', {id});
+    // A record that an import made is gone if that was undone, but its history stays.
+    else if (hasDetail(subject) && !event.importId)
+      navigation.push(detailScreens[subject], {id});
+    else navigation.push('History', {id, name: title});
+  }
 
   return (
     <ListRow
       icon={document ? documentLooks[document.type].icon : icons[subject]}
       iconTone={marks.length > 0 ? tone : 'accent'}
       title={subjectShown ? deed : title}
-      subtitle={subjectShown ? when : `${deed} · ${when}`}
+      subtitle={subjectShown ? null : deed}
+      badge={<Text variant="caption">{when}</Text>}
       value={
         document && hasTotal(document)
           ? format.amount(document.total)
@@ -82,11 +86,16 @@ export function EventRow({event, subjectShown}: Props) {
             <ChangedField
               key={`${change.field} ${change.of}`}
               change={change}
-              withBefore={event.action === 'changed'}
+              withBefore={
+                event.action === 'changed' ||
+                (event.action === 'undone' && subject !== 'import')
+              }
             />
           ))}
           {note ? (
-            <Text variant="caption">{t('activity.reason', {note})}</Text>
+            <Text variant="caption">
+              {subject === 'import' ? note : t('activity.reason', {note})}
+            </Text>
           ) : null}
         </View>
       )}

@@ -6,6 +6,8 @@ import {Icon, type IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {Tap} from '../../components/Tap';
 import {Text} from '../../components/Text';
+import {usePermissions} from '../../hooks/usePermissions';
+import {PastImports} from './PastImports';
 import {useCount} from './useCount';
 
 interface Props {
@@ -29,6 +31,7 @@ function Hint({icon, text}: {icon: IconName; text: string}) {
 export function FilePrompt({kind, reading, onPick}: Props) {
   const {t} = useTranslation();
   const count = useCount();
+  const {can} = usePermissions();
   return (
     <>
       <Tap
@@ -53,6 +56,7 @@ export function FilePrompt({kind, reading, onPick}: Props) {
       <Hint icon="grid-outline" text={t(`imports.${kind}.hint`)} />
       <Hint icon="swap-horizontal-outline" text={t('imports.otherApps')} />
       <Hint icon="eye-outline" text={t('imports.previewFirst')} />
+      {can('manageCompany') && <PastImports kind={kind} />}
     </>
   );
 }

@@ -5,6 +5,8 @@ import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useAppNavigation} from '../../navigation/types';
 import {Outcomes} from './Outcomes';
 import {StockNotice} from './StockNotice';
 import {useCount} from './useCount';
@@ -18,6 +20,9 @@ interface Props {
 export function Imported({kind, result, onSheet}: Props) {
   const {t} = useTranslation();
   const count = useCount();
+  const navigation = useAppNavigation();
+  const {can} = usePermissions();
+  const {importId: id} = result;
   return (
     <>
       <View role="alert" className="items-center gap-3 py-4">
@@ -38,6 +43,14 @@ export function Imported({kind, result, onSheet}: Props) {
             onPress={() => onSheet(sheet)}
           />
         ))}
+      {id && can('manageCompany') && (
+        <Button
+          variant="ghost"
+          icon="arrow-undo-outline"
+          label={t('imports.past.offer')}
+          onPress={() => navigation.replace('PastImport', {id})}
+        />
+      )}
     </>
   );
 }

@@ -62,7 +62,12 @@ export function useImport(kind: ImportKind) {
     setPending(attempt);
     try {
       const preview = await dispatch(
-        sendImport(kind, file.bytes, {...choices, commit, language}),
+        sendImport(kind, file.bytes, {
+          ...choices,
+          commit,
+          language,
+          fileName: file.name,
+        }),
       );
       setAnswer({...attempt, preview});
       if (commit) {

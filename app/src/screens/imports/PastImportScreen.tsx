@@ -1,0 +1,130 @@
+import type {UndoState} from '@stockslip/core/api/imports';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {FigureCard} from '../../components/FigureCard';
+import {ListRow} from '../../components/ListRow';
+import {Loaded} from '../../components/Loaded';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {SettingsGroup} from '../../components/SettingsGroup';
+import {Text} from '../../components/Text';
+import {useConfirm} from '../../components/useConfirm';
+import {useToast} from '../../components/useToast';
+import {useAttempt} from '../../hooks/useAttempt';
+import type {ScreenProps} from '../../navigation/types';
+import {
+  useGetImportQuery,
+  useUndoImportMutation,
+} from '../../services/importsApi';
+import {usePull} from '../../sync/useSync';
+import {PastImportRow} from './PastImports';
+import {useCount} from './useCount';
+
+function KeptRecords({past: {kept, keptRecords}}: {past: UndoState}) {
+  const {t} = useTranslation();
+  const count = useCount();
+  const unlisted = kept - keptRecords.length;
+  return (
+    <>
+      <SettingsGroup title={t('imports.past.kept', {n: count(kept).n})}>
+        {keptRecords.map(({name, reason}, index) => (
+          <ListRow
+            key={index}
+            bare
+            title={name}
+            subtitle={t(`imports.past.reasons.${reason}`)}
+          />
+        ))}
+      </SettingsGroup>
+      {unlisted > 0 && (
+        <Text variant="caption" className="text-center">
+          {t('imports.andMore', {n: count(unlisted).n})}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function PastImportScreen({
+  route,
+  navigation,
+}: ScreenProps<'PastImport'>) {
+  const {params} = route;
+  const {t} = useTranslation();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const count = useCount();
+  const pull = usePull();
+  const toast = useToast();
+  const query = useGetImportQuery({params});
+  const [undoImport, {isLoading}] = useUndoImportMutation();
+
+  const effects = (['toRemove', 'toRestore'] as const).flatMap(effect => {
+    const records = query.data?.[effect];
+    return records ? t(`imports.past.${effect}`, count(records)) : [];
+  });
+
+  async function undo() {
+    const agreed = await confirm({
+      title: t('imports.past.question'),
+      message: effects.join(' '),
+      confirmLabel: t('imports.past.confirm'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    await attempt(async () => {
+      await undoImport({params}).unwrap();
+      void pull();
+      void query.refetch();
+      toast({message: t('imports.past.done'), tone: 'good'});
+    });
+  }
+
+  return (
+    <Screen
+      title={t('imports.past.title')}
+      footer={
+        effects.length > 0 && (
+          <Button
+            variant="danger"
+            icon="arrow-undo-outline"
+            label={t('imports.past.undo')}
+            busy={isLoading || query.isFetching}
+            onPress={undo}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {past => (
+          <>
+            <PastImportRow past={past} />
+            <View className="flex-row gap-3">
+              {(['created', 'changed'] as const).map(group => (
+                <FigureCard
+                  key={group}
+                  label={t(`imports.groups.${group}`)}
+                  value={count(past[group]).n}
+                />
+              ))}
+            </View>
+            <ListRow
+              chevron
+              icon="time-outline"
+              title={t('imports.past.history')}
+              onPress={() =>
+                navigation.navigate('History', {
+                  id: past.id,
+                  name: past.fileName ?? t(`imports.exports.${past.kind}`),
+                })
+              }
+            />
+            {effects.length > 0 && <Notice message={effects.join(' ')} />}
+            <KeptRecords past={past} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

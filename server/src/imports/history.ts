@@ -1,0 +1,124 @@
+import {fieldChanges} from '@stockslip/core/activity/changes';
+import type {PastImport} from '@stockslip/core/api/imports';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {Opening} from '@stockslip/core/imports/importer';
+import type {Step} from '@stockslip/core/imports/plan';
+import {openingStockChanges} from '@stockslip/core/records/openingStock';
+import type {StoredRecord} from '@stockslip/core/records/rules';
+import {changeOf, logChanges} from '../activity/log';
+import {isoTime} from '../books/columns';
+import {statement} from '../db/transaction';
+import type {Edit, RecordTable} from '../records/table';
+
+/** A commit, with what its entries in Activity need. */
+export interface ImportEdit extends Edit {
+  importId: string;
+  warehouseNames: Map<string | undefined, string>;
+}
+
+/** What puts a changed record back: the fields as they were, and the opening figures to set. */
+export interface Undo<Whole> {
+  fields: Partial<Whole>;
+  openings: Opening[];
+}
+
+function undoOf<Whole extends object>(
+  before: Whole,
+  after: Whole,
+  openings: Opening[],
+): Undo<Whole> {
+  const fields: Partial<Whole> = {};
+  for (const field in before)
+    if (JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+      fields[field] = before[field];
+  return {
+    fields,
+    openings: openings.map(({field, warehouseId, figure, valueBefore}) => ({
+      field,
+      warehouseId,
+      figure: valueBefore ? figure : '0',
+      value: valueBefore ?? '0',
+    })),
+  };
+}
+
+const LOGGED_AS = {
+  receivable: 'openingReceivable',
+  payable: 'openingPayable',
+  balance: 'balance',
+  points: 'points',
+} as const;
+
+export function logSteps<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(
+  edit: ImportEdit,
+  {subject, rules}: RecordTable<Whole, Seen, Changes>,
+  steps: Step<Whole, Changes>[],
+) {
+  const opened = ({
+    field,
+    figure,
+    value = '0',
+    valueBefore,
+    warehouseId,
+  }: Opening) =>
+    field === 'stock'
+      ? openingStockChanges(
+          edit.warehouseNames.get(warehouseId),
+          valueBefore ? {qty: figure, value: valueBefore} : undefined,
+          {qty: figure, value},
+        )
+      : [{field: LOGGED_AS[field], before: null, after: figure}];
+
+  return logChanges(
+    edit,
+    steps.map(({before, after, openings}) => {
+      const record = {id: after.id, name: rules.nameOf(after)};
+      const change = changeOf(subject, record, before, after);
+      change.fields?.push(...openings.flatMap(opened));
+      change.importId = edit.importId;
+      change.undo = before && undoOf(before, after, openings);
+      return change;
+    }),
+  );
+}
+
+export const logImport = (
+  edit: ImportEdit,
+  kind: ImportKind,
+  fileName: string | undefined,
+  {created, changed}: {created: number; changed: number},
+) =>
+  logChanges(edit, [
+    {
+      subject: 'import',
+      subjectId: edit.importId,
+      name: kind,
+      action: 'imported',
+      note: fileName,
+      fields: fieldChanges(undefined, {
+        recordsCreated: created,
+        recordsChanged: changed,
+      }),
+    },
+  ]);
+
+const counted = (field: string) =>
+  `coalesce(jsonb_path_query_first(fields, '$[*] ? (@.field == "${field}").after')::integer, 0)`;
+
+const imports = `
+  select subject_id as id, name as kind, note as "fileName", staff_name as "staffName", ${isoTime('created_at')} as "createdAt",
+    ${counted('recordsCreated')} as created, ${counted('recordsChanged')} as changed, c.id::float8 as serial,
+    exists(select from changes later where (later.company_id, later.subject_id, later.action) = ($1, c.subject_id, 'undone')) as undone
+  from changes c where company_id = $1 and subject = 'import' and action = 'imported'`;
+
+type Listed = PastImport & {serial: number};
+
+export const findImport = statement<Listed>(`${imports} and subject_id = $2`);
+
+export const findImportsBefore = statement<Listed>(
+  `${imports} and ($2::bigint is null or c.id < $2) and name = coalesce($4, name) order by c.id desc limit $3`,
+);

@@ -117,6 +117,8 @@ export const draftSchema = z.object({
   refusal: refusal.nullable().default(null),
   /** Locked while another phone has it. */
   handedOver: z.boolean(),
+  /** Checksums of the orders and inspections that this phone has shown or scanned, by which it knows an old code. */
+  exchanged: z.array(z.number()).default([]),
 });
 export type Draft = z.output<typeof draftSchema>;
 
@@ -150,6 +152,7 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   sendState: 'unsent',
   refusal: null,
   handedOver: false,
+  exchanged: [],
   ...origin,
 });
 

@@ -26,8 +26,16 @@ test('a short order takes one code', () => {
 });
 
 test('100 lines arrive whole from codes read in any order, some of them twice', () => {
-  const {owner, savedAt, sendState, refusal, handedOver, lines, ...header} =
-    sampleDraft(100);
+  const {
+    owner,
+    savedAt,
+    sendState,
+    refusal,
+    handedOver,
+    exchanged,
+    lines,
+    ...header
+  } = sampleDraft(100);
   const codes = draftCodes(sampleDraft(100));
   const scans = [...codes, ...codes.slice(0, 3)];
 

@@ -32,6 +32,7 @@ const parcelSchema = draftSchema.omit({
   sendState: true,
   refusal: true,
   handedOver: true,
+  exchanged: true,
 });
 export type Parcel = z.output<typeof parcelSchema>;
 

@@ -32,5 +32,6 @@ export function receivedDraft(
     sendState: 'unsent',
     refusal: null,
     handedOver: false,
+    exchanged: [],
   };
 }

@@ -5,6 +5,7 @@ import {newCompany} from '../support/company';
 import {editorOn} from '../support/editor';
 import {commit, workbook} from '../support/importing';
 import {printedSlips} from '../support/paper';
+import {openShop} from '../support/shop';
 
 async function chooseFile(phone, name, buffer) {
   const chooser = phone.page.waitForEvent('filechooser');
@@ -208,4 +209,22 @@ test('an undone import leaves the phone, and a draft that names its product is r
   await editor.swipeAway('Rice');
   await editor.post();
   expect((await owner.listDocuments()).items).toMatchObject([{total: '1.00'}]);
+});
+
+test('opening stock is corrected on the product', async () => {
+  const shop = await openShop(server);
+  await commit(shop.owner, 'products', ['Name,Stock', 'Tea,10']);
+  await shop.sell(shop.line('4', '8'));
+  const phone = await openPhone(shop.owner);
+  await phone.goTo('Products');
+  await phone.tap(/^Tea/);
+  await phone.tap(/^Opening stock/);
+  await phone.fill('Quantity', '3');
+  await phone.fill('Cost of one unit', '5');
+  await phone.tap('Save');
+  await phone.see('More than this has gone out since.');
+  await phone.fill('Quantity', '11');
+  await phone.tap('Save');
+  await phone.see('Opening stock saved');
+  await phone.see(/35\.00/);
 });

@@ -153,6 +153,14 @@ export function sampleCalls(
       query: {warehouseId: ids.warehouse, date: '2025-01-01'},
     }),
     call('listMovements', ALL, at(ids.product)),
+    call('listOpeningStock', BOOKS, at(ids.product)),
+    call(
+      'setOpeningStock',
+      BOOKS,
+      at(ids.product, {
+        body: {warehouseId: ids.warehouse, qty: '3', unitCost: '6.1379'},
+      }),
+    ),
     call('listReorders', either(KEEPER, BOOKS)),
     ...record('Product', ids.product, KEEPER, () => ({
       code: unique(),

@@ -42,6 +42,13 @@ const earlierStockQuery = z.object({
 });
 export type EarlierStockQuery = z.output<typeof earlierStockQuery>;
 
+const openingStock = z.object({
+  warehouseId: z.string(),
+  qty: z.string(),
+  unitCost: z.string(),
+});
+export type OpeningStock = z.output<typeof openingStock>;
+
 export const stockRoutes = defineRoutes({
   listStock: {
     method: 'GET',
@@ -64,6 +71,28 @@ export const stockRoutes = defineRoutes({
     reply: z.object({
       items: z.array(stockLevel.pick({productId: true, qty: true})),
     }),
+  },
+  listOpeningStock: {
+    method: 'GET',
+    path: '/products/:id/opening-stock',
+    summary: 'What a product began with in each warehouse',
+    access: 'setTerms',
+    params: field.byId,
+    reply: z.object({items: z.array(openingStock)}),
+  },
+  setOpeningStock: {
+    method: 'PUT',
+    path: '/products/:id/opening-stock',
+    summary:
+      'Correct what a product began with in one warehouse, and value what has moved since again',
+    access: 'setTerms',
+    params: field.byId,
+    body: z.object({
+      warehouseId: field.id,
+      qty: field.signedQty,
+      unitCost: field.price,
+    }),
+    reply: openingStock,
   },
   listMovements: {
     method: 'GET',

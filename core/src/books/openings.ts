@@ -3,7 +3,12 @@ import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import {NO_CHANGE, type BookChange, type Occasion} from './change';
 import {OPENING_DAY} from './entries';
 import {requireOpenPeriod, todayOf} from './periods';
-import {replay, type NewMovement, type StockHistory} from './replay';
+import {
+  replay,
+  type NewMovement,
+  type Shortage,
+  type StockHistory,
+} from './replay';
 import {lastIn} from './turns';
 
 /** An opening balance as it stands, and as it should. */
@@ -75,7 +80,7 @@ export function planOpeningBalances(
 export function planOpeningStock(
   openings: readonly OpeningStock[],
   facts: Occasion & {seq: number; stock: StockHistory},
-): BookChange {
+): BookChange & {shortages: Shortage[]} {
   if (openings.length > 0) requireOpenPeriod(facts, OPENING_DAY);
   const added = openings.map(
     ({productId, warehouseId, qty, value}, lineNo): NewMovement => ({

@@ -80,4 +80,5 @@ export async function setOpeningStock(
   const stock = await readStock(productIds, OPENING_DAY);
   const change = planOpeningStock(openings, {...occasion, stock});
   await storeChanges(tx, caller.companyId, now, [change]);
+  return change;
 }

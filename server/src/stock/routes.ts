@@ -10,6 +10,7 @@ import {products} from '../records/kinds';
 import {sortNameKey} from '../records/search';
 import {found} from '../records/store';
 import {readEarlierStock} from './earlier';
+import {serveOpeningStock} from './openingStock';
 import {readMovements, readStock} from './queries';
 
 const stockKey = z.tuple([sortNameKey, field.id, field.id]);
@@ -19,7 +20,10 @@ const movementKey = z.tuple([
   field.id,
 ]);
 
-export function serveStock({serve, db, pool}: Context) {
+export function serveStock(context: Context) {
+  const {serve, db, pool} = context;
+  serveOpeningStock(context);
+
   serve(routes.listStock, async ({query, caller}) => {
     const {limit} = query;
     const last = readCursor(query.cursor, stockKey);

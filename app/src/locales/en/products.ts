@@ -33,6 +33,15 @@ export const products = {
   itsSales: 'Sales of this product',
   noMovements:
     'Its purchases, sales, transfers and counts will be listed here.',
+  opening: {
+    correct: 'Correct opening stock',
+    hint: 'What you had before the first document. The cost of everything sold since is worked out again. For today’s quantity, enter a stock count.',
+    warehouse: 'Warehouse',
+    qty: 'Quantity',
+    unitCost: 'Cost of one unit',
+    tooFew: 'More than this has gone out since.',
+    saved: 'Opening stock saved',
+  },
   openingStock: 'Opening stock',
   packs: 'Packs',
   pack: {

@@ -35,6 +35,15 @@ export const products: Translation<typeof source> = {
   movements: 'Movimientos',
   itsSales: 'Sus ventas',
   noMovements: 'Aquí aparecerán sus compras, ventas, traslados y recuentos.',
+  opening: {
+    correct: 'Corregir existencias iniciales',
+    hint: 'Lo que tenías antes del primer documento. Se recalcula el coste de todo lo vendido desde entonces. Para la cantidad de hoy, haz un recuento.',
+    warehouse: 'Almacén',
+    qty: 'Cantidad',
+    unitCost: 'Coste por unidad',
+    tooFew: 'Desde entonces ha salido más que esto.',
+    saved: 'Existencias iniciales guardadas',
+  },
   openingStock: 'Existencias iniciales',
   packs: 'Embalajes',
   pack: {

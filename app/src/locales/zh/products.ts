@@ -35,6 +35,15 @@ export const products: Translation<typeof source> = {
   movements: '出入库记录',
   itsSales: '销售明细',
   noMovements: '该商品的采购、销售、调拨和盘点会列在这里。',
+  opening: {
+    correct: '更正期初库存',
+    hint: '这是第一张单据之前的库存。此后售出商品的成本会重新计算。要调整现在的数量，请做盘点。',
+    warehouse: '仓库',
+    qty: '数量',
+    unitCost: '成本单价',
+    tooFew: '此后的出库数量已超过这个数。',
+    saved: '期初库存已保存',
+  },
   openingStock: '期初库存',
   packs: '包装单位',
   pack: {

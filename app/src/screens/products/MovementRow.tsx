@@ -9,7 +9,13 @@ import {useWarehouses} from '../../sync/useLists';
 import {joinNotes} from '../records/joinNotes';
 import {usePeriodText} from '../reports/usePeriodText';
 
-export function MovementRow({movement}: {movement: StockMovement}) {
+interface Props {
+  movement: StockMovement;
+  /** What a tap on opening stock does, which has no document to show. */
+  onOpening?: () => void;
+}
+
+export function MovementRow({movement, onOpening}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -35,7 +41,9 @@ export function MovementRow({movement}: {movement: StockMovement}) {
       onPress={
         documentId
           ? () => navigation.navigate('DocumentDetail', {id: documentId})
-          : undefined
+          : type === 'opening'
+            ? onOpening
+            : undefined
       }
     />
   );

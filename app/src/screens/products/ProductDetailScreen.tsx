@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {canReadReport} from '@stockslip/core/reports/definitions';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {PagedList} from '../../components/PagedList';
@@ -16,13 +17,15 @@ import {usePull} from '../../sync/useSync';
 import {CopyAge} from '../records/CopyAge';
 import {RecordScreen} from '../records/RecordScreen';
 import {MovementRow} from './MovementRow';
+import {OpeningStockSheet} from './OpeningStockSheet';
 import {ProductSummary} from './ProductSummary';
 import {useProductActions} from './useProductActions';
 
 function ProductDetail({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {roles} = usePermissions();
+  const {roles, can} = usePermissions();
+  const [isCorrecting, setCorrecting] = useState(false);
   const pull = usePull();
   const actionsFor = useProductActions();
   const movements = usePages(
@@ -30,6 +33,16 @@ function ProductDetail({product}: {product: StockedProduct}) {
   );
 
   const [edit, ...menu] = actionsFor(product);
+  const correctOpening = can('setTerms')
+    ? () => setCorrecting(true)
+    : undefined;
+  if (correctOpening) {
+    menu.unshift({
+      label: t('products.opening.correct'),
+      icon: 'flag-outline',
+      onPress: correctOpening,
+    });
+  }
   if (canReadReport(roles, 'sales-detail')) {
     menu.unshift({
       label: t('products.itsSales'),
@@ -60,9 +73,17 @@ function ProductDetail({product}: {product: StockedProduct}) {
           </>
         }
         keyOf={(_, index) => String(index)}
-        renderItem={movement => <MovementRow movement={movement} />}
+        renderItem={movement => (
+          <MovementRow movement={movement} onOpening={correctOpening} />
+        )}
         empty={<Text tone="muted">{t('products.noMovements')}</Text>}
       />
+      {isCorrecting && (
+        <OpeningStockSheet
+          product={product}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
     </Screen>
   );
 }

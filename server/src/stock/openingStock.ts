@@ -1,0 +1,85 @@
+import {refuseProblems} from '@stockslip/core/api/errors';
+import {routes} from '@stockslip/core/api/routes';
+import {OPENING_DAY} from '@stockslip/core/books/entries';
+import {refuseShortage} from '@stockslip/core/books/stockChecks';
+import {dec, fixed} from '@stockslip/core/numbers/decimal';
+import {
+  openingStockChanges,
+  unitCostOf,
+} from '@stockslip/core/records/openingStock';
+import {logChanges} from '../activity/log';
+import {lockBooks, occasionOf} from '../books/lock';
+import {setOpeningStock} from '../books/openings';
+import type {Context} from '../context';
+import {run, statement, transaction} from '../db/transaction';
+import {readEntryConfig} from '../records/entryConfigs';
+import {products, warehouses} from '../records/kinds';
+import {found} from '../records/store';
+
+const findOpenings = statement<{
+  warehouseId: string;
+  qty: string;
+  value: string;
+}>(`
+  select warehouse_id as "warehouseId", sum(qty) as qty, sum(value) as value from stock_entries
+  where (company_id, product_id, date) = ($1, $2, '${OPENING_DAY}') group by warehouse_id order by warehouse_id`);
+
+const NONE = {qty: '0', value: '0'};
+
+export function serveOpeningStock({serve, pool, clock}: Context) {
+  serve(
+    routes.listOpeningStock,
+    async ({params: {id}, caller: {companyId}}) => {
+      found(await run(pool, products.find, [companyId, [id]]));
+      const rows = await run(pool, findOpenings, [companyId, id]);
+      return {
+        items: rows.flatMap(({warehouseId, qty, value}) => {
+          const unitCost = unitCostOf({qty, value});
+          return unitCost ? {warehouseId, qty, unitCost} : [];
+        }),
+      };
+    },
+  );
+
+  serve(routes.setOpeningStock, ({params: {id: productId}, body, caller}) =>
+    transaction(pool, async tx => {
+      const now = clock();
+      const {companyId} = caller;
+      const {warehouseId, qty, unitCost} = body;
+      const [, stored, [warehouse], openings] = await Promise.all([
+        lockBooks(tx, occasionOf(caller, now), {productIds: [productId]}),
+        tx.run(products.find, [companyId, [productId]]),
+        tx.run(warehouses.find, [companyId, [warehouseId]]),
+        tx.run(findOpenings, [companyId, productId]),
+      ]);
+      const product = found(stored);
+      refuseProblems(warehouse ? {} : {warehouseId: 'not_found'});
+
+      const before = openings.find(held => held.warehouseId === warehouseId);
+      const after = {qty, value: fixed(dec(qty).times(unitCost), 'value')};
+      const fields = openingStockChanges(
+        warehouse?.name,
+        before ?? NONE,
+        after,
+      );
+      if (fields.length === 0) return body;
+
+      const {shortages} = await setOpeningStock(tx, caller, now, [
+        {productId, warehouseId, ...after},
+      ]);
+      const {allowNegative} = await readEntryConfig(tx.db, companyId, 'sale');
+      const {name, unit} = product;
+      if (!allowNegative) refuseShortage(shortages, () => ({name, unit}));
+      await logChanges({tx, caller, now}, [
+        {
+          subject: 'product',
+          subjectId: productId,
+          name,
+          action: 'changed',
+          fields,
+        },
+      ]);
+      return body;
+    }),
+  );
+}

@@ -141,7 +141,7 @@ test('worked example 14: a count whose stock has moved keeps its difference, or 
   await shop.sell(shop.line('3', '8'));
 
   await phone.tap('Post');
-  await phone.see('The books now show 7 each.');
+  await phone.see('The books show 7 each.');
   await phone.tap(/^Keep my difference/);
   await phone.see('Books: 7 · 1 short');
 

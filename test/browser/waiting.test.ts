@@ -151,8 +151,7 @@ test('worked example 30: the copy of a voided sale corrects it; backing out leav
     const {x, y, width, height} = post.getBoundingClientRect();
     return new Promise(tapped => {
       new MutationObserver((_, observer) => {
-        if (!/Posted/.test(document.querySelector('[role=alert]')?.textContent))
-          return;
+        if (!document.body.textContent.includes('Posted as')) return;
         observer.disconnect();
         const hit = document.elementFromPoint(x + width / 2, y + height / 2);
         tapped(hit.closest('[role=button]')?.textContent ?? 'nothing');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {queryOnce} from '../support/database';
+import {asTheyHappened} from '../support/stories/happened';
 import {modelBooks} from '../support/stories/model';
 import {storedBooks} from '../support/stories/storedBooks';
 
@@ -10,12 +11,12 @@ export async function checkCompany(
 ) {
   const stored = await queryOnce(
     databaseUrl,
-    'select id, number, status from documents where company_id = $1 order by seq',
+    'select id, number, status, created_at from documents where company_id = $1 order by seq',
     [companyId],
   );
 
   assert.deepEqual(
-    Object.fromEntries(stored.map(({id, ...told}) => [id, told])),
+    Object.fromEntries(stored.map(({id, created_at, ...told}) => [id, told])),
     Object.fromEntries(confirmed),
     'expected each confirmed document once, and no refused one',
   );
@@ -35,9 +36,13 @@ export async function checkCompany(
   const sent = new Map(
     story.steps.flatMap(({post}) => (post ? [[post.id, post]] : [])),
   );
-  const standing = stored
-    .filter(({status}) => status === 'posted')
-    .map(({id}) => sent.get(id));
+  const standing = asTheyHappened(
+    stored.map(({id, status, created_at}) => ({
+      sent: sent.get(id),
+      arrivedAt: created_at,
+      stands: status === 'posted',
+    })),
+  );
   const books = await storedBooks(databaseUrl, companyId, ids);
   assert.deepEqual(
     books,

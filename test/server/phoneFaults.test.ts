@@ -421,3 +421,56 @@ test.each(['2001-01-01', '2099-01-01'])(
     });
   },
 );
+
+describe('the moment of a post', () => {
+  const refuseOnce = (phone, error) => {
+    phone.fault = on(POST, async () => {
+      phone.mend();
+      return {
+        status: 409,
+        headers: {'content-type': 'application/json'},
+        config: {},
+        data: {error},
+      };
+    });
+  };
+  const closed = {code: 'period_locked', closedThrough: '2099-01-01'};
+
+  test('is fixed by neither a refusal nor an answer that comes at once', async () => {
+    const {phone, app, id} = await phoneWithSale();
+    refuseOnce(phone, closed);
+    await app.dispatch(post(id));
+
+    const restarted = await phone.start();
+    expect(restarted.entry(id)).toMatchObject({
+      refused: {error: closed},
+      draft: {sendState: 'unsent', date: null, waitingSince: null},
+    });
+    expect(await restarted.dispatch(post(id))).toMatchObject({
+      document: {waitedSince: null},
+    });
+  });
+
+  test('outlasts a refusal and a restart, on a phone whose clock is ten minutes slow', async () => {
+    const {phone, id} = await phoneWithSale();
+    const slowBy = minutes => () => new Date(Date.now() - minutes * 60_000);
+    phone.now = slowBy(10 + 5);
+    phone.online = false;
+    await (await phone.start()).dispatch(post(id));
+
+    phone.now = slowBy(10);
+    phone.online = true;
+    refuseOnce(phone, closed);
+    await (await phone.start()).dispatch(post(id));
+    const restarted = await phone.start();
+    expect(restarted.drafts()).toMatchObject([
+      {sendState: 'waiting', refusal: closed},
+    ]);
+
+    const {createdAt, waitedSince} = (await restarted.dispatch(post(id)))
+      .document;
+    expect(
+      (Date.parse(createdAt) - Date.parse(waitedSince)) / 60_000,
+    ).toBeCloseTo(5, 0);
+  });
+});

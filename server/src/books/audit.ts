@@ -68,6 +68,11 @@ const figures: Record<string, [stored: string, rebuilt: string]> = {
     `select company_id, id, total from documents where status = 'posted' and warehouse_id is not null`,
     'select company_id, document_id, abs(billed) * weight from stock_entries',
   ],
+  'stock entries at their document’s place in time': [
+    `select company_id, d.id, 1 from stock_entries e join documents d using (company_id, date, seq)
+     where (d.id, d.after_seq, d.waited_since) is not distinct from (e.document_id, e.after_seq, e.waited_since)`,
+    'select company_id, document_id, 1 from stock_entries where document_id is not null',
+  ],
   'documents numbered': [
     `select company_id, type || ' on ' || date, last from document_counters`,
     `select company_id, type || ' on ' || date, 1 from documents`,

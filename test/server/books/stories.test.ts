@@ -6,7 +6,7 @@ import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
 import {modelBooks} from '../../support/stories/model';
 import {storedBooks} from '../../support/stories/storedBooks';
-import {storyOf} from '../../support/stories/story';
+import {SECONDS_A_STEP, storyOf} from '../../support/stories/story';
 
 const server = serverForFile();
 
@@ -22,9 +22,9 @@ const ledgersOf = companyId =>
     [companyId],
   );
 
-async function tell(story) {
+async function tell(story, beforeStep?) {
   const {owner, company} = await newCompany(server);
-  const played = await playStory(owner, story);
+  const played = await playStory(owner, story, beforeStep);
   return {
     ...played,
     companyId: company.id,
@@ -37,7 +37,10 @@ const seeds = process.env.SEEDS?.split(',').map(Number) ?? [1, 2, 3, 4, 5];
 test.each(seeds)(
   'the books depend only on the documents that stand: seed %i',
   async seed => {
-    const {standing, ids, companyId, ledgers} = await tell(storyOf(seed, 130));
+    const {standing, ids, companyId, ledgers} = await tell(
+      storyOf(seed, 130),
+      () => server.clock.advance(SECONDS_A_STEP * 1000),
+    );
     expect(standing.length).toBeGreaterThan(30);
 
     expect(
@@ -58,9 +61,10 @@ test.each(seeds)(
       retell(standing),
       retell(standing.toSorted((a, b) => a.date.localeCompare(b.date))),
     ]);
-    expect(ledgers, 'voiding equals never posting').toEqual(
-      neverPosted.ledgers,
-    );
+    expect(
+      ledgers,
+      'voiding equals never posting, and waiting equals sending at once',
+    ).toEqual(neverPosted.ledgers);
     expect(ledgers, 'back-dating equals entering on time').toEqual(
       onTime.ledgers,
     );

@@ -1,5 +1,6 @@
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {ApiFailure, type ApiClient} from '../../../dev/apiClient';
+import {asTheyHappened, type Arrival} from './happened';
 import {cast} from './records';
 import type {Story} from './story';
 
@@ -46,28 +47,31 @@ export const withIds = (document: DocumentRequest, ids: Ids): DocumentRequest =>
 
 /**
  * Tells a story to a fresh company through the API. `outcomes` has each step's
- * number or refusal, and `standing` the documents left, in posting order.
+ * number or refusal, and `standing` the documents left, as they happened.
  */
 export async function playStory(
   owner: ApiClient,
   {allowNegative, steps}: Story,
+  beforeStep?: () => void,
 ) {
   const ids = await createCast(owner, allowNegative);
-  const standing = new Map<string, DocumentRequest>();
+  const arrivals = new Map<string, Arrival>();
   const outcomes: string[] = [];
   for (const step of steps) {
+    beforeStep?.();
     try {
       if ('post' in step) {
-        outcomes.push(
-          (await owner.postDocument({body: withIds(step.post, ids)})).number,
-        );
-        standing.set(step.post.id, step.post);
+        const {id, number, createdAt} = await owner.postDocument({
+          body: withIds(step.post, ids),
+        });
+        outcomes.push(number);
+        arrivals.set(id, {sent: step.post, arrivedAt: createdAt, stands: true});
       } else if ('void' in step) {
         outcomes.push(
           (await owner.voidDocument({params: {id: step.void}, body: {}}))
             .status,
         );
-        standing.delete(step.void);
+        arrivals.get(step.void)!.stands = false;
       } else {
         await owner.closeBooks({body: {closedThrough: step.close}});
         outcomes.push('closed');
@@ -77,5 +81,5 @@ export async function playStory(
       outcomes.push(error.code);
     }
   }
-  return {ids, outcomes, standing: [...standing.values()]};
+  return {ids, outcomes, standing: asTheyHappened(arrivals.values())};
 }

@@ -241,24 +241,38 @@ export const inARush: Pace = {
   dayOf: (_, index) => Math.floor(index / 100),
 };
 
+/** Where a clock is moved on by this much at each step, what waited lands between the others. */
+export const SECONDS_A_STEP = 600;
+
 function toSteps(choices: number[][], {types, dayOf}: Pace) {
   const documents: DocumentRequest[] = [];
+  const voided: DocumentRequest[] = [];
   return choices.map(chooser).map((choose, index): Step => {
     const roll = choose.below(100);
     const voidable = documents
       .slice(-100)
       .filter(({sourceId}) => !isReturnedInPieces(sourceId));
-    if (roll < 14 && voidable.length > 0)
-      return {void: choose.one(...voidable).id};
+    if (roll < 14 && voidable.length > 0) {
+      voided.unshift(choose.one(...voidable));
+      return {void: voided[0]!.id};
+    }
     if (roll >= 96)
       return {close: choose.one(null, shiftDay(FIRST_DAY, choose.below(3)))};
-    const type = choose.one(...types);
-    const post = {
+    const replaced =
+      roll < 22 ? choose.one(undefined, ...voided.slice(0, 4)) : undefined;
+    const type = replaced?.type ?? choose.one(...types);
+    const post: DocumentRequest = {
       id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
       type,
       date: shiftDay(FIRST_DAY, dayOf(choose, index)),
       ...bodies[type](choose, documents.slice(-40)),
     };
+    if (replaced && !post.sourceId) {
+      post.replacesId = replaced.id;
+      if (choose.below(5)) post.date = replaced.date;
+    }
+    if (roll % 4 === 0 && !post.sourceId)
+      post.waitedSeconds = (choose.below(60) + 0.5) * SECONDS_A_STEP;
     documents.push(post);
     return {post};
   });
@@ -267,7 +281,7 @@ function toSteps(choices: number[][], {types, dayOf}: Pace) {
 const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
-/** Documents, with voids and closings. Some steps will be refused. */
+/** Documents, with waits, voids, corrections and closings. Some steps will be refused. */
 export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
   const stories = fc.record({
     allowNegative: fc.subarray<DocumentType>([

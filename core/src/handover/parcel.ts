@@ -44,6 +44,7 @@ const isSound = ({lines, moneyLines, inspection}: Parcel) =>
   lines.every(
     line =>
       dec(line.factor).gt(ZERO) &&
+      ZERO.lt(line.priceFactor ?? line.factor) &&
       inspectedUnits(inspection, line).gte(ZERO) &&
       unitsToGo(inspection, line).gte(ZERO),
   );
@@ -83,7 +84,15 @@ function compact(parcel: Parcel) {
   const lines = parcel.lines.map(line =>
     withoutDefaults(line, shape.lines.element.shape),
   );
-  return withoutDefaults({...parcel, lines}, shape);
+  // A return's figures need only its own products' source lines. The editor fetches the rest.
+  const productIds = new Set(parcel.lines.map(line => line.productId));
+  const sourceTally = parcel.sourceTally && {
+    ...parcel.sourceTally,
+    lines: parcel.sourceTally.lines.filter(sold =>
+      productIds.has(sold.productId),
+    ),
+  };
+  return withoutDefaults({...parcel, lines, sourceTally}, shape);
 }
 
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */

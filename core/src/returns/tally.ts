@@ -1,7 +1,8 @@
 import {z} from 'zod';
-import {isDecimalText} from '../numbers/decimal';
+import {isDecimalText, ZERO} from '../numbers/decimal';
 
 const figure = z.string().refine(isDecimalText);
+const divisor = z.string().refine(text => isDecimalText(text) && ZERO.lt(text));
 
 const sums = z.object({total: figure, waived: figure, points: z.int()});
 
@@ -10,10 +11,10 @@ const soldLine = z.object({
   sourceLine: z.int(),
   productId: z.string(),
   unit: z.string(),
-  factor: figure,
-  qty: figure,
+  factor: divisor,
+  qty: divisor,
   price: figure,
-  priceFactor: figure.nullable(),
+  priceFactor: divisor.nullable(),
   discount: figure,
   amount: figure,
   returned: z.object({

@@ -83,7 +83,8 @@ test('sales are net of returns, and a voided sale counts nowhere', async () => {
       opening: '21.50',
       sales: '0.00',
       returns: '8.00',
-      closing: '13.50',
+      waived: '-0.13',
+      closing: '13.63',
     },
     {
       partnerId: null,

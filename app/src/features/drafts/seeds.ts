@@ -117,8 +117,15 @@ export const draftFromSeed =
   async (dispatch, getState) => {
     const draft = await dispatch(grow(seed, catalogue));
     const config = selectEntryConfigOf(getState())(draft.type);
+    const lists = catalogue.lists();
+    // No refund can go through the source's account once that has been deactivated.
+    const isClosed =
+      draft.source &&
+      lists.accounts.some(
+        ({id, active}) => id === draft.account?.id && !active,
+      );
     return withCurrentNames(
-      withDefaults(draft, config, catalogue.lists()),
+      withDefaults(isClosed ? {...draft, account: null} : draft, config, lists),
       catalogue,
     );
   };

@@ -16,6 +16,7 @@ import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
 import {MoneyEditor} from './money/MoneyEditor';
 import {UnsavedNotice} from './UnsavedNotice';
+import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
 import {useEarlierBooks} from './useEarlierBooks';
 import {useFreshTally} from './useFreshTally';
@@ -41,6 +42,7 @@ export function Editor({draft, refused, sending}: Props) {
   );
   const pricing = usePricing(draft, config.priceSource, edit);
   useFreshTally(draft, busy, edit);
+  useBoughtPrices(draft, edit);
   useEarlierBooks(draft);
 
   // A draft can be started before the first warehouses and accounts have reached the phone.

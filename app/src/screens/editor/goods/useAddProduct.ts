@@ -1,11 +1,7 @@
 import type {Pack, Product} from '@stockslip/core/api/records';
 import {MOST_LINES} from '@stockslip/core/documents/input';
-import {
-  addProduct,
-  isCount,
-  isFull,
-  lineOf,
-} from '@stockslip/core/drafts/lines';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {addProduct, isCount, isFull} from '@stockslip/core/drafts/lines';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {takesInactive} from '@stockslip/core/records/inactive';
 import {basePack} from '@stockslip/core/records/packs';
@@ -46,7 +42,7 @@ export function useAddProduct() {
   const refuseInactive = useRefuseInactive();
   const firstPull = useFirstPull();
   const {can} = usePermissions();
-  const {draftId, type, pricing, edit} = useEditorTools();
+  const {draftId, type, pricing, busy, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
   const [last, setLast] = useState<LastAdded>();
   const [creating, create] = useState<NewProduct>();
@@ -76,20 +72,21 @@ export function useAddProduct() {
     );
     const after = readDraft();
 
-    const line =
-      after &&
-      (after.lines.find(({id}) => id === addition.lineId) ??
-        lineOf(after, product.id, addition.pack.unit));
-    if (line && after !== before) {
+    const line = after?.lines.find((each, at) => each !== before?.lines[at]);
+    if (after && line) {
       setLast(earlier => afterAdding(earlier, line.id, after.lines));
       const message = `${line.name} · ${withUnit(line.qty, line.unit)}`;
       return {outcome: 'accepted', message};
     }
-    const message =
-      after && isFull(after)
-        ? t('editor.full', {most: format.qty(String(MOST_LINES))})
-        : t('editor.sending');
-    return {outcome: 'refused', message};
+    return {outcome: 'refused', message: whyNotAdded(product, after)};
+  }
+
+  function whyNotAdded({name}: Product, draft?: Draft) {
+    if (draft && isFull(draft))
+      return t('editor.full', {most: format.qty(String(MOST_LINES))});
+    return draft?.source && !busy
+      ? t('editor.source.noneLeft', {number: draft.source.number, name})
+      : t('editor.sending');
   }
 
   async function add(product: Product) {

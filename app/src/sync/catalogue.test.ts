@@ -229,3 +229,40 @@ test('each server, company and staff member has a file of their own', () => {
   expect(new Set(names).size).toBe(4);
   expect(fileNameOf({...owner})).toBe(names[0]);
 });
+
+test('a record that holds something is found though it is deactivated or of the other kind', async () => {
+  const catalogue = await holding({
+    products: [
+      aProduct('new'),
+      ...['empty', 'held', 'short'].map(id => aProduct(id, {active: false})),
+    ],
+    stock: [
+      aLevel('empty', 'van', '0.000'),
+      aLevel('held', 'van', '0.001'),
+      aLevel('short', 'shop', '-2.000'),
+    ],
+    partners: [
+      aPartner('buyer', {receivable: '5.00'}),
+      aPartner('gone', {kind: 'supplier', active: false}),
+      aPartner('landlord', {payable: '450.00'}),
+      aPartner('overpaid', {kind: 'supplier', active: false, payable: '-0.01'}),
+      aPartner('seller', {kind: 'supplier'}),
+      aPartner('unseen', {payable: undefined}),
+    ],
+  });
+  const active = 'orHolding';
+  expect(await found(catalogue, {active})).toEqual(['held', 'new', 'short']);
+  expect(await found(catalogue, {active, q: 'empt'})).toEqual([]);
+  expect(await found(catalogue, {active, q: 'empty'})).toEqual(['empty']);
+  expect(ids(await catalogue.heldIn('van', 10))).toEqual(['held']);
+
+  const suppliers = async filter =>
+    ids(
+      await catalogue.searchPartners(
+        {kind: 'supplier', ...filter},
+        {limit: 10},
+      ),
+    );
+  expect(await suppliers({})).toEqual(['seller']);
+  expect(await suppliers({active})).toEqual(['landlord', 'overpaid', 'seller']);
+});

@@ -18,7 +18,7 @@ export const toneClasses: Record<
     text: 'text-muted',
     fill: 'bg-muted',
     tint: 'bg-muted/15',
-    outline: 'border-muted/30 bg-muted/5',
+    outline: 'border-muted/30',
   },
   accent: {
     text: 'text-accent',

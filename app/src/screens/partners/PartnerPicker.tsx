@@ -46,7 +46,13 @@ function OpenPicker({
   const {debts} = usePartnerText();
   const [q, setQ] = useState('');
   const [creating, setCreating] = useState(false);
-  const search = usePartnerSearch({q, kind, active});
+  // Anyone may have a past on either side, so a search of the past finds every kind.
+  const anyKind = active === 'any' && q !== '';
+  const search = usePartnerSearch({
+    q,
+    kind: anyKind ? undefined : kind,
+    active,
+  });
 
   const create: Action | undefined =
     canCreate && assignableKinds(roles).some(own => !kind || own === kind)

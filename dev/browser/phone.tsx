@@ -3,6 +3,10 @@ import {App} from '@stockslip/app/src/App';
 import {createRoot} from 'react-dom/client';
 import {browserDevices} from './browserDevices';
 import {Panels} from './panels/Panels';
+import {setTextSize} from './standIns/textSize';
+
+const fontScale = localStorage.getItem('fontScale');
+if (fontScale) setTextSize(Number(fontScale));
 
 createRoot(document.getElementById('root')!).render(
   <App devices={browserDevices} />,

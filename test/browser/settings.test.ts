@@ -2,9 +2,9 @@ import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {newCompany} from '../support/company';
 
-async function ownerInSettings() {
+async function ownerInSettings(options?) {
   const shop = await newCompany(server);
-  const phone = await openPhone(shop.owner);
+  const phone = await openPhone(shop.owner, options);
   await phone.goTo('Settings');
   return {phone, shop, company: async () => (await shop.owner.me()).company};
 }
@@ -112,9 +112,8 @@ test('an invite is scanned off the owner’s screen, a new role shows at once, a
 });
 
 test('a swipe deactivates someone, and the last owner stays one', async () => {
-  const {phone, shop} = await ownerInSettings();
+  const {phone, shop} = await ownerInSettings({fontScale: 1.3});
   await phone.tap(/^Staff and roles/);
-  await phone.enlargeText();
   await phone.swipe(phone.control('button', /^Sam/));
   await phone.tap('Deactivate');
   await phone.see('Deactivate Sam?');

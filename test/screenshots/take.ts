@@ -111,10 +111,10 @@ async function takeSets(owner) {
       language,
       theme,
       size: SIZES[size],
+      fontScale: textSize / 100,
       storage: {'switch:offline': String(uncopied)},
     });
     await arrange?.(phone, url);
-    await phone.enlargeText(textSize / 100);
     const found = await tour(phone, scenesIn(phone.words), {
       folder,
       wanted,

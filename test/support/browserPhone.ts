@@ -5,7 +5,6 @@ import type {Browser, Frame, Locator} from 'playwright-core';
 import {en} from '../../app/src/locales/en';
 import {es} from '../../app/src/locales/es';
 import {zh} from '../../app/src/locales/zh';
-import {BAR_TEXT_SCALE} from '../../app/src/theme/fonts';
 import type {ApiClient} from '../../dev/apiClient';
 import {SWITCH_LABELS, type SwitchName} from '../../dev/browser/switches';
 
@@ -13,6 +12,8 @@ export interface PhoneOptions {
   theme?: 'dark' | 'light' | 'system';
   language?: Language;
   size?: {width: number; height: number};
+  /** The phone's text size: 1.3 is 130%. */
+  fontScale?: number;
   /** The phone's own, which need not be the company's. */
   timeZone?: string;
   /** What is in the phone's storage before its first start. */
@@ -48,6 +49,7 @@ export async function startPhone(
     theme = 'dark',
     language = 'en',
     size = {width: 360, height: 640},
+    fontScale,
     timeZone = 'UTC',
     storage,
   }: PhoneOptions = {},
@@ -63,6 +65,7 @@ export async function startPhone(
         me: null,
       }),
     }),
+    ...(fontScale && {fontScale: String(fontScale)}),
     ...storage,
   };
   const context = await browser.newContext({
@@ -188,28 +191,6 @@ export async function startPhone(
         nodes.map(({html}) => `${id}: ${html}`),
       );
     },
-
-    /** Makes all text larger until the next restart, as the phone's text size setting does. */
-    enlargeText: (scale = 1.3) =>
-      app.evaluate(
-        ([factor, inBars]) => {
-          for (const rule of [...document.styleSheets].flatMap(sheet => [
-            ...sheet.cssRules,
-          ])) {
-            if (!(rule instanceof CSSStyleRule)) continue;
-            for (const size of ['fontSize', 'lineHeight'] as const) {
-              if (rule.style[size].endsWith('px'))
-                rule.style[size] = `calc(${rule.style[size]} * var(--text))`;
-            }
-          }
-          const sheet = new CSSStyleSheet();
-          sheet.replaceSync(
-            `:root {--text: ${factor}} [role=banner], [role=tab] {--text: ${inBars}}`,
-          );
-          document.adoptedStyleSheets.push(sheet);
-        },
-        [scale, Math.min(scale, BAR_TEXT_SCALE)],
-      ),
 
     /** Saves the screen as screenshots/<name>.png, which git ignores. */
     async screenshot(name: string) {

@@ -65,7 +65,7 @@ test('a filtered report is exported as it is shown, and offline no other day’s
   ]);
   expect(file.suggestedFilename()).toBe(`Sales detail ${today}.csv`);
   expect(await readFile(await file.path(), 'utf8')).toContain(
-    'Total,,,,,,2.000,20.00,10.00,10.00',
+    'Total,,,,,,2,20.00,10.00,10.00',
   );
 
   await phone.flip('offline');

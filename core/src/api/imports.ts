@@ -2,11 +2,11 @@ import {z} from 'zod';
 import {ALL_FIELDS} from '../imports/fields';
 import {ENCODINGS, LIMITS} from '../imports/limits';
 import {DECISIONS, REMARK_CODES} from '../imports/remarks';
-import {SHEET_FORMATS} from '../reports/sheet';
 import {LANGUAGES} from '../text/languages';
 import * as field from './fields';
 import {PARTNER_KINDS} from './records';
 import {defineRoutes, type Access} from './route';
+import {sheetQuery} from './sheetQuery';
 
 const importField = z.enum(ALL_FIELDS);
 const language = z.enum(LANGUAGES).default('en');
@@ -270,7 +270,7 @@ export const importsRoutes = defineRoutes({
     summary: 'All the records of one kind, as a spreadsheet',
     access: 'manageCompany',
     params: z.object({name: z.enum(EXPORTS)}),
-    query: z.object({format: z.enum(SHEET_FORMATS).default('xlsx'), language}),
+    query: sheetQuery,
     download: true,
   },
 });

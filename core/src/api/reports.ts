@@ -2,10 +2,9 @@ import {z} from 'zod';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {FIGURES, FILTERS, ORDERS, SORTS} from '../reports/columns';
 import {REPORT_NAMES} from '../reports/definitions';
-import {SHEET_FORMATS} from '../reports/sheet';
-import {LANGUAGES} from '../text/languages';
 import * as field from './fields';
 import {defineRoutes} from './route';
+import {sheetQuery} from './sheetQuery';
 
 const anyOf = <Key extends string, Value extends z.ZodType>(
   keys: readonly Key[],
@@ -94,10 +93,7 @@ export const reportsRoutes = defineRoutes({
     ...byReport,
     path: '/reports/:name/export',
     summary: 'A whole report or statement as a spreadsheet',
-    query: selection.extend({
-      format: z.enum(SHEET_FORMATS).default('xlsx'),
-      language: z.enum(LANGUAGES).default('en'),
-    }),
+    query: selection.extend(sheetQuery.shape),
     download: true,
   },
 });

@@ -1,6 +1,6 @@
 import type {ReportFigures, ReportRow} from '../api/reports';
 import type {Language} from '../text/languages';
-import {kindOf, type Subject} from './columns';
+import {FILTERS, kindOf, type Filters, type Subject} from './columns';
 import {
   hasCorrections,
   reports,
@@ -72,11 +72,47 @@ function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
 /** A whole report as it is read: its rows in batches, and last its totals. */
 export type ReportPart = {rows: ReportRow[]} | {totals: ReportFigures};
 
+/** Which report a sheet holds, and whose. */
+export interface ReportTitle extends Period {
+  name: ReportName;
+  company: {name: string; currency: string};
+  /** The name of the record that each filter picks. */
+  filterNames: Filters;
+}
+
+function titleOf(
+  {name, company, from, to, filterNames}: ReportTitle,
+  words: ReportWords,
+) {
+  const {side, snapshot} = reports[name];
+  const {subjects, colon} = words;
+  const labels: Required<Filters> = {
+    warehouseId: subjects.warehouse,
+    partnerId: side ? words.partners[side] : subjects.partner,
+    productId: subjects.product,
+    salespersonId: words.salesperson,
+    accountId: subjects.account,
+    categoryId: subjects.category,
+  };
+  return [
+    company.name,
+    words.names[name],
+    ...FILTERS.filter(filter => filterNames[filter]).map(
+      filter => labels[filter] + colon + filterNames[filter],
+    ),
+    snapshot || from === to
+      ? subjects.date + colon + to
+      : `${words.dates}${colon}${from} – ${to}`,
+    words.currency + colon + company.currency,
+  ];
+}
+
 export function reportSheet(
-  name: ReportName,
+  title: ReportTitle,
   language: Language,
   parts: AsyncIterable<ReportPart> | Iterable<ReportPart>,
 ): Sheet {
+  const {name} = title;
   const report = reports[name];
   const words = WORDS[language];
   const columns = columnsOf(report, words);
@@ -90,7 +126,12 @@ export function reportSheet(
         : [[totalLabel, ...cellsOf(part.totals).slice(1)]];
     }
   }
-  return {name: words.names[name], columns, batches: batches()};
+  return {
+    name: words.names[name],
+    title: titleOf(title, words),
+    columns,
+    batches: batches(),
+  };
 }
 
 export function reportFileName(

@@ -18,7 +18,16 @@ export type Cell = string | null | undefined;
 
 export interface Sheet {
   name: string;
+  /** Lines that stand above the headings, and say whose figures these are and which. */
+  title?: string[];
   columns: readonly SheetColumn[];
   /** Rows, some hundreds at a time. The next batch is asked for once the last is written. */
   batches: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
 }
+
+export const isFigure = (kind: SheetColumn['kind']) =>
+  kind !== 'text' && kind !== 'date';
+
+/** An empty row follows a title, so that a spreadsheet sorts and filters the table without it. */
+export const titleRows = (title?: string[]) =>
+  title ? [...title, ''].map(line => [line]) : [];

@@ -5,6 +5,7 @@ import type {
   ReportPage,
   ReportRow,
 } from '@stockslip/core/api/reports';
+import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {
   reports,
@@ -12,10 +13,11 @@ import {
   totalsOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
-import {reportSheet} from '@stockslip/core/reports/reportSheet';
+import {
+  reportSheet,
+  type ReportTitle,
+} from '@stockslip/core/reports/reportSheet';
 import type {ReportRequest} from '@stockslip/core/reports/request';
-import type {SheetFormat} from '@stockslip/core/reports/sheet';
-import type {Language} from '@stockslip/core/text/languages';
 import {sheetWriters} from '@stockslip/server/spreadsheets/download';
 import {pageOf} from '../context';
 import {folds} from './folds';
@@ -78,14 +80,18 @@ export function reportPage(
 export async function reportFile(
   source: ReportSource,
   request: ReportRequest,
-  {format, language}: {format: SheetFormat; language: Language},
+  company: ReportTitle['company'],
+  {format, language, decimalSign}: SheetOptions,
 ) {
   const {rows, totals} = wholeReport(source, request);
   const file = new PassThrough();
-  const sheet = reportSheet(request.name, language, [{rows}, {totals}]);
+  const sheet = reportSheet({...request, company, filterNames: {}}, language, [
+    {rows},
+    {totals},
+  ]);
   const [bytes] = await Promise.all([
     buffer(file),
-    sheetWriters[format](sheet, file),
+    sheetWriters[format](sheet, file, decimalSign),
   ]);
   return bytes;
 }

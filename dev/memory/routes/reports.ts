@@ -27,6 +27,6 @@ export function serveReports({serve, clock, companyOf}: MemoryContext) {
   serve(routes.exportReport, async ({params, query, caller, reply}) => {
     const request = requestOf(params.name, query, caller);
     reply.type(MIME_TYPES[query.format]);
-    return reportFile(companyOf(caller), request, query);
+    return reportFile(companyOf(caller), request, caller.company, query);
   });
 }

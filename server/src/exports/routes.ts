@@ -23,12 +23,8 @@ const SHEETS: Record<
 export function serveExports({serve, pool, clock}: Context) {
   serve(
     routes.exportAll,
-    async ({
-      params: {name},
-      query: {format, language},
-      caller: {companyId, company},
-      reply,
-    }) => {
+    async ({params: {name}, query, caller: {companyId, company}, reply}) => {
+      const {format, language} = query;
       const words = WORDS[language];
       const fileName = exportFileName(
         name,
@@ -36,7 +32,7 @@ export function serveExports({serve, pool, clock}: Context) {
         language,
         format,
       );
-      return sheetDownload(pool, reply, {fileName, format}, async db => ({
+      return sheetDownload(pool, reply, {fileName, ...query}, async db => ({
         name: words.exports[name],
         ...(await SHEETS[name]({db, companyId, language, words})),
       }));

@@ -1,5 +1,4 @@
 import type {ImportWords} from '@stockslip/core/imports/words/en';
-import {dec} from '@stockslip/core/numbers/decimal';
 import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
 import {sql, type Expression, type JoinBuilder} from 'kysely';
@@ -21,12 +20,6 @@ export type Column<Row> = [
   cell: (row: Row) => Cell,
 ];
 
-/** A quantity without its three places, since 4.000 and 1.250 are thousands in much of the world. */
-const unmistakable = (qty: string) =>
-  dec(qty)
-    .toFixed()
-    .replace(/\.\d{3}$/, '$&0');
-
 export const yesOrNo = ({yes, no}: ImportWords, answer: boolean) =>
   answer ? yes : no;
 
@@ -47,11 +40,7 @@ export function contentsOf<Row>(
   query: Expression<Row>,
   columns: Column<NoInfer<Row>>[],
 ): Contents {
-  const cellsOf = (row: Row) =>
-    columns.map(([, kind, cellOf]) => {
-      const cell = cellOf(row);
-      return cell && kind === 'qty' ? unmistakable(cell) : cell;
-    });
+  const cellsOf = (row: Row) => columns.map(([, , cellOf]) => cellOf(row));
   async function* batches() {
     for await (const rows of readInBatches(db, query)) yield rows.map(cellsOf);
   }

@@ -1,7 +1,7 @@
 import {refuseProblems} from '@stockslip/core/api/errors';
 import type {Db} from '../db/database';
 
-const FILTERED = {
+export const FILTERED = {
   productId: 'products',
   partnerId: 'partners',
   warehouseId: 'warehouses',

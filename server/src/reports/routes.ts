@@ -1,14 +1,38 @@
 import type {ReportSelection} from '@stockslip/core/api/reports';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn} from '@stockslip/core/dates/calendar';
+import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
 import {reportFileName, reportSheet} from '@stockslip/core/reports/reportSheet';
 import {reportRequest} from '@stockslip/core/reports/request';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
+import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
+import {FILTERED} from '../http/filters';
 import {sheetDownload} from '../spreadsheets/download';
 import type {Scope} from './query';
 import {readPage, readWhole} from './read';
+
+async function readFilterNames(
+  db: Db,
+  {companyId, name, filters, staffId}: Scope,
+) {
+  const ids =
+    name === 'own-sales' ? {...filters, salespersonId: staffId} : filters;
+  const names: Filters = {};
+  for (const filter of FILTERS) {
+    const id = ids[filter];
+    if (!id) continue;
+    const record = await db
+      .selectFrom(FILTERED[filter])
+      .select('name')
+      .where('companyId', '=', companyId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+    names[filter] = record?.name;
+  }
+  return names;
+}
 
 export function serveReports({serve, pool, clock}: Context) {
   function scopeOf(
@@ -32,8 +56,10 @@ export function serveReports({serve, pool, clock}: Context) {
     const scope = scopeOf(params.name, query, caller);
     const {format, language} = query;
     const fileName = reportFileName(scope, language, format);
-    return sheetDownload(pool, reply, {fileName, format}, db =>
-      reportSheet(scope.name, language, readWhole(db, scope)),
-    );
+    return sheetDownload(pool, reply, {fileName, ...query}, async db => {
+      const filterNames = await readFilterNames(db, scope);
+      const title = {...scope, company: caller.company, filterNames};
+      return reportSheet(title, language, readWhole(db, scope));
+    });
   });
 }

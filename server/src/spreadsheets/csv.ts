@@ -1,19 +1,57 @@
 import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import type {Cell, Sheet} from '@stockslip/core/reports/sheet';
+import {dec} from '@stockslip/core/numbers/decimal';
+import {
+  isFigure,
+  titleRows,
+  type Cell,
+  type Sheet,
+} from '@stockslip/core/reports/sheet';
 import Papa from 'papaparse';
 
 // Without it, Excel reads the file in the computer's legacy code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
 // What Excel would take for a formula. A plain negative number is not one.
-const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+const FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-const lines = (rows: Cell[][]) =>
-  `${Papa.unparse(rows, {escapeFormulae: FORMULA})}\r\n`;
+// LibreOffice parts cells at either sign unless told otherwise.
+const needsQuotes = (cell: Cell) => /[,;]/.test(cell ?? '');
 
-export const writeCsv = ({columns, batches}: Sheet, out: Writable) =>
-  pipeline(async function* () {
-    yield BYTE_ORDER_MARK + lines([columns.map(column => column.heading)]);
-    for await (const rows of batches) if (rows.length > 0) yield lines(rows);
+/** A figure with any number of places but three, since 4.000 and 1.125 are thousands in much of the world. */
+const unmistakable = (figure: string) =>
+  /\.\d{3}$/.test(figure)
+    ? dec(figure)
+        .toFixed()
+        .replace(/\.\d{3}$/, '$&0')
+    : figure;
+
+/** A spreadsheet that writes 2,50 expects semicolons between the cells. */
+export function writeCsv(
+  {title, columns, batches}: Sheet,
+  out: Writable,
+  decimalSign = '.',
+) {
+  const lines = (rows: Cell[][]) =>
+    `${Papa.unparse(rows, {
+      delimiter: decimalSign === ',' ? ';' : ',',
+      escapeFormulae: FORMULA,
+      quotes: needsQuotes,
+    })}\r\n`;
+  const figures = columns.map(({kind}) => isFigure(kind));
+  const written = (cells: Cell[]) =>
+    cells.map((cell, index) =>
+      cell && figures[index]
+        ? unmistakable(cell).replace('.', decimalSign)
+        : cell,
+    );
+
+  return pipeline(async function* () {
+    yield (
+      BYTE_ORDER_MARK +
+      lines([...titleRows(title), columns.map(({heading}) => heading)])
+    );
+    for await (const rows of batches)
+      if (rows.length > 0) yield lines(rows.map(written));
   }, out);
+}

@@ -1,4 +1,5 @@
 import {PassThrough, type Writable} from 'node:stream';
+import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {
   MIME_TYPES,
   type Sheet,
@@ -15,7 +16,7 @@ import {writeXlsx} from './xlsx';
 /** Each ends `out` when the sheet is written, and reads no faster than `out` takes it. */
 export const sheetWriters: Record<
   SheetFormat,
-  (sheet: Sheet, out: Writable) => Promise<void>
+  (sheet: Sheet, out: Writable, decimalSign?: string) => Promise<void>
 > = {
   csv: writeCsv,
   xlsx: writeXlsx,
@@ -28,7 +29,7 @@ export const sheetWriters: Record<
 export function sheetDownload(
   pool: pg.Pool,
   reply: FastifyReply,
-  {fileName, format}: {fileName: string; format: SheetFormat},
+  {fileName, format, decimalSign}: SheetOptions & {fileName: string},
   sheetOf: (db: Db) => Sheet | Promise<Sheet>,
 ) {
   reply
@@ -43,7 +44,7 @@ export function sheetDownload(
   const body = new PassThrough();
   longRead(pool, 'export', async db => {
     const sheet = await sheetOf(db);
-    if (!body.destroyed) await sheetWriters[format](sheet, body);
+    if (!body.destroyed) await sheetWriters[format](sheet, body, decimalSign);
   }).catch(error => body.destroy(error));
   return body;
 }

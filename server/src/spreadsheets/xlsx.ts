@@ -2,13 +2,19 @@ import {once} from 'node:events';
 import type {Writable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {PLACES} from '@stockslip/core/numbers/decimal';
-import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
+import {
+  isFigure,
+  titleRows,
+  type Cell,
+  type Sheet,
+  type SheetColumn,
+} from '@stockslip/core/reports/sheet';
 import type Excel from 'exceljs';
 
 type Kind = SheetColumn['kind'];
 
-/** Excel's limit, less the heading. Further rows go on to another worksheet. */
-const MOST_ROWS = 1_048_575;
+/** Excel's limit, less room for the title and headings. Further rows go on to another worksheet. */
+const MOST_ROWS = 1_048_560;
 
 /**
  * exceljs does not wait for its compressor, which takes one piece for each turn
@@ -30,7 +36,7 @@ const STYLES: Record<Kind, Partial<Excel.Style>> = {
   price: decimals(PLACES.price),
 };
 
-const isFigure = (kind: Kind) => kind !== 'text' && kind !== 'date';
+const BOLD = {name: 'Calibri', size: 11, bold: true};
 
 function valueOf(cell: string, kind: Kind) {
   if (isFigure(kind)) return Number(cell);
@@ -41,18 +47,24 @@ function valueOf(cell: string, kind: Kind) {
 function addWorksheet(
   book: Excel.Workbook,
   name: string,
-  columns: Sheet['columns'],
+  {title, columns}: Sheet,
 ) {
+  const above = titleRows(title);
   const worksheet = book.addWorksheet(name, {
-    views: [{state: 'frozen', ySplit: 1}],
+    views: [{state: 'frozen', ySplit: above.length + 1}],
   });
   worksheet.columns = columns.map(({kind}) => ({
     width: kind === 'text' ? 24 : 16,
   }));
+  for (const [index, cells] of above.entries()) {
+    const row = worksheet.addRow(cells.filter(Boolean));
+    if (index === 0) row.getCell(1).style = {font: {...BOLD, size: 14}};
+    row.commit();
+  }
   const row = worksheet.addRow(columns.map(column => column.heading));
   columns.forEach(({kind}, index) => {
     row.getCell(index + 1).style = {
-      font: {name: 'Calibri', size: 11, bold: true},
+      font: BOLD,
       alignment: {horizontal: isFigure(kind) ? 'right' : 'left'},
     };
   });
@@ -76,10 +88,8 @@ function addRow(
   row.commit();
 }
 
-export async function writeXlsx(
-  {name, columns, batches}: Sheet,
-  out: Writable,
-) {
+export async function writeXlsx(sheet: Sheet, out: Writable) {
+  const {name, columns, batches} = sheet;
   // exceljs neither waits for a slow reader nor notices one that has left.
   const reader = new AbortController();
   const {signal} = reader;
@@ -91,7 +101,7 @@ export async function writeXlsx(
     stream: out,
     useStyles: true,
   });
-  let worksheet = addWorksheet(book, name, columns);
+  let worksheet = addWorksheet(book, name, sheet);
   let written = 0;
   for await (const rows of batches) {
     signal.throwIfAborted();
@@ -101,7 +111,7 @@ export async function writeXlsx(
         worksheet = addWorksheet(
           book,
           `${name} ${written / MOST_ROWS + 1}`,
-          columns,
+          sheet,
         );
       }
       addRow(worksheet, cells, columns);

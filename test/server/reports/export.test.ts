@@ -32,10 +32,15 @@ const download = async query =>
 
 test('a CSV file is marked as UTF-8, and what looks like a formula stays text', async () => {
   expect((await download({format: 'csv'})).toString().split('\r\n')).toEqual([
-    '\ufeffDate,Document,Customer,Code,Product,Unit,Qty,Amount,Cost,Profit,Note',
-    `2025-03-01,SO202503010001,Harbour Café,007,"'=1+1",each,2.500,2500.00,0.00,2500.00,`,
-    `2025-03-01,SR202503010001,Walk-in,"'-A1","龙井 ""Thé"", 1 kg",each,-1.000,-8.50,0.00,-8.50,`,
-    'Total,,,,,,1.500,2491.50,0.00,2491.50,',
+    '\ufeffHarbour Wholesale',
+    'Sales detail',
+    'Date: 2025-03-01',
+    'Currency: USD',
+    '',
+    'Date,Document,Customer,Code,Product,Unit,Qty,Amount,Cost,Profit,Note',
+    `2025-03-01,SO202503010001,Harbour Café,007,"'=1+1",each,2.5,2500.00,0.00,2500.00,`,
+    `2025-03-01,SR202503010001,Walk-in,"'-A1","龙井 ""Thé"", 1 kg",each,-1,-8.50,0.00,-8.50,`,
+    'Total,,,,,,1.5,2491.50,0.00,2491.50,',
     '',
   ]);
 });
@@ -48,6 +53,13 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
     {
       sheet: '销售明细',
       data: [
+        ...[
+          'Harbour Wholesale',
+          '销售明细',
+          '日期：2025-03-01',
+          '币种：USD',
+          null,
+        ].map(line => [line, ...Array(10).fill(null)]),
         [
           '日期',
           '单据',
@@ -95,8 +107,55 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
 
 test('an export holds every row, past any page', async () => {
   const [{data}] = await readSheets(await download({to: '2025-03-02'}));
-  expect(data).toHaveLength(LONG_SALE + 2);
+  expect(data).toHaveLength(LONG_SALE + 7);
   expect(data.at(-1)).toContain(LONG_SALE * 2);
+});
+
+test('with a decimal comma, a CSV file has semicolons, and no quantity looks like thousands', async () => {
+  const file = await download({
+    format: 'csv',
+    language: 'es',
+    decimalSign: ',',
+  });
+  expect(file.toString()).toContain(
+    ';each;-1;"-8,50";"0,00";"-8,50";\r\nTotal;;;;;;"1,5";"2491,50"',
+  );
+});
+
+test('a file names its subject and every filter', async () => {
+  const titleOf = async (name, query) => {
+    const file = await shop.owner.exportReport({
+      params: {name},
+      query: {from: '2025-02-01', to: '2025-03-01', format: 'csv', ...query},
+    });
+    return Buffer.from(file)
+      .toString()
+      .split('\r\n\r\n')[0]
+      .split('\r\n')
+      .slice(1, -1);
+  };
+  const dates = 'Dates: 2025-02-01 – 2025-03-01';
+  const {customer, till, store, product, sales} = shop;
+  expect(await titleOf('customer-statement', {partnerId: customer.id})).toEqual(
+    ['Customer statement', 'Customer: Harbour Café', dates],
+  );
+  expect(await titleOf('account-statement', {accountId: till.id})).toContain(
+    `Account: ${till.name}`,
+  );
+  expect(await titleOf('own-sales', {})).toContain('Salesperson: Olivia');
+  expect(
+    await titleOf('sales-detail', {
+      warehouseId: store.id,
+      productId: product.id,
+      salespersonId: sales.staffId,
+    }),
+  ).toEqual([
+    'Sales detail',
+    'Warehouse: Main warehouse',
+    'Product: Tea',
+    'Salesperson: Sam',
+    dates,
+  ]);
 });
 
 test('a file is named for its report and its days', async () => {

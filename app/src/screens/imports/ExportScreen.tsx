@@ -16,6 +16,7 @@ import {SettingsGroup} from '../../components/SettingsGroup';
 import {Text} from '../../components/Text';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useToday} from '../../hooks/useToday';
 import {request} from '../../services/api';
@@ -37,6 +38,7 @@ export function ExportScreen() {
   const colors = useColors();
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
   const today = useToday();
   const [format, setFormat] = useState<SheetFormat>('xlsx');
   const [preparing, setPreparing] = useState<ExportName>();
@@ -50,7 +52,10 @@ export function ExportScreen() {
         name: exportFileName(name, today, language, format),
         mimeType: MIME_TYPES[format],
         bytes: await dispatch(
-          request('exportAll', {params: {name}, query: {format, language}}),
+          request('exportAll', {
+            params: {name},
+            query: {format, language, decimalSign},
+          }),
         ),
       }),
     );

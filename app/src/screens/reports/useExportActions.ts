@@ -12,6 +12,7 @@ import type {Action} from '../../components/action';
 import {useToast} from '../../components/useToast';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {request} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
@@ -28,6 +29,7 @@ export function useExportActions(
   const attempt = useAttempt();
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
   const toast = useToast();
 
   async function share(format: SheetFormat) {
@@ -35,7 +37,7 @@ export function useExportActions(
     const bytes = await dispatch(
       request('exportReport', {
         params: {name},
-        query: {...selection, format, language},
+        query: {...selection, format, language, decimalSign},
       }),
     );
     await sharing.shareFile({

@@ -79,6 +79,10 @@ export const en = {
   note: 'Note',
   correction: 'Cost correction',
   total: 'Total',
+  salesperson: 'Salesperson',
+  currency: 'Currency',
+  dates: 'Dates',
+  colon: ': ',
   totalOfAll: 'All products',
 };
 

@@ -77,5 +77,9 @@ export const es: ReportWords = {
   note: 'Nota',
   correction: 'Ajuste de coste',
   total: 'Total',
+  salesperson: 'Vendedor',
+  currency: 'Moneda',
+  dates: 'Fechas',
+  colon: ': ',
   totalOfAll: 'Todos los productos',
 };

@@ -77,5 +77,9 @@ export const zh: ReportWords = {
   note: '备注',
   correction: '成本调整',
   total: '合计',
+  salesperson: '经手人',
+  currency: '币种',
+  dates: '期间',
+  colon: '：',
   totalOfAll: '全部商品',
 };

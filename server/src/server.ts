@@ -12,6 +12,7 @@ import {migrate} from './db/migrate';
 import {QUICK_MS, run, statement} from './db/transaction';
 import {serveDocuments} from './documents/routes';
 import {serveExports} from './exports/routes';
+import {serveHandover} from './handover/routes';
 import {createApp} from './http/app';
 import {ownsIn} from './http/filters';
 import {createGuard} from './http/guard';
@@ -39,6 +40,7 @@ const AREAS = [
   serveSync,
   serveWarnings,
   serveDocuments,
+  serveHandover,
   serveBooks,
   serveReports,
   serveImports,

@@ -1,8 +1,11 @@
+import {namedOf} from '@stockslip/core/drafts/draft';
+import {productLine} from '@stockslip/core/drafts/lines';
 import {draftCodes} from '@stockslip/core/handover/codes';
 import {beforeAll, expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
-import {editorOn} from '../support/editor';
+import {editorOn, goOffline} from '../support/editor';
 import {printedImages, printedSlips, withPrinter} from '../support/paper';
+import {draftOf} from '../support/sampleDrafts';
 import {sampleDraft} from '../support/sampleSlips';
 import {scan, showQrImage} from '../support/scanner';
 import {openShop} from '../support/shop';
@@ -43,27 +46,108 @@ test('a clerk’s draft reaches the keeper on its slip, comes back inspected on 
 
   await openReceiver(keeper);
   await showQrImage(keeper.page, onPaper);
+  await keeper.see('Harbour Café');
+  await keeper.see(/^Sold by Sam · /);
   await keeper.tap(/^Add one: Tea/);
   await keeper.tap(/^Add one: Tea/);
   await keeper.tap('Finish');
+  await keeper.tap('Done');
+
+  // The slip is still on the box, and is scanned again.
+  await keeper.restart();
+  await openReceiver(keeper);
+  await showQrImage(keeper.page, onPaper);
+  await keeper.see('Your inspection is kept.');
+  await keeper.see('2 of 2 inspected');
+  await keeper.tap('Back');
+  await editorOn(keeper).openDraft('Harbour Café');
+  await keeper.see('Only sales staff can change or post it.');
+  expect(
+    await keeper.control('button', /^(Increase|Post|Checkout)/).count(),
+  ).toBe(0);
+  expect(await keeper.app.getByRole('textbox').count()).toBe(0);
+  await keeper.tap('Hand back');
   const onScreen = await keeper.control('img', 'Hand-over code').screenshot();
 
   await clerk.tap('Get it back');
   await clerk.tap('Scan it back');
   await showQrImage(clerk.page, onScreen);
   await clerk.see('Inspected in full.');
+  await editor.swipeAway('Tea');
+  await clerk.seeNo('Inspected in full.');
+  await clerk.tap('Undo');
+  await clerk.see('Inspected in full.');
   const number = await editor.post();
 
-  // The slip is still lying about, and is scanned again.
-  await clerk.tap('Back');
-  await openReceiver(clerk);
-  await showQrImage(clerk.page, onPaper);
-  expect(await editor.post()).toBe(number);
+  const posted = `This draft has already been posted, as ${number}.`;
+  await keeper.flip('offline', false);
+  await keeper.see(posted);
+  for (const phone of [clerk, keeper]) {
+    await phone.flip('offline');
+    await phone.restart();
+    await phone.goTo('Drafts');
+    await phone.see('No drafts');
+    await phone.tap('Receive a draft');
+    await showQrImage(phone.page, onPaper);
+    await phone.see(posted);
+  }
 
   const {items} = await shop.owner.listDocuments({query: {type: 'sale'}});
   expect(items).toMatchObject([
     {number, total: '16.00', salespersonName: 'Sam'},
   ]);
+});
+
+test('an old code on a third phone brings back neither the order nor its delivered rest', async () => {
+  const depot = await openShop(server);
+  await depot.buy(depot.line('10', '5.00'));
+  const order = draftOf('sale', {
+    id: crypto.randomUUID(),
+    owner: {companyId: depot.company.id},
+    salesperson: {id: depot.sales.staffId, name: 'Sam'},
+    partner: namedOf(depot.customer),
+    warehouse: namedOf(depot.store),
+    account: namedOf(depot.till),
+    lines: [
+      productLine({id: 'a', product: depot.product, qty: '5', price: '8'}),
+    ],
+    inspection: {mode: 'partial', state: 'partial', inspected: {a: '3'}},
+  });
+  const [code] = draftCodes(order);
+  const [clerk, owner] = [
+    await openPhone(depot.sales),
+    await openPhone(depot.owner),
+  ];
+  await goOffline(owner);
+
+  await openReceiver(clerk);
+  await scan(clerk.page, code);
+  const number = await editorOn(clerk).post();
+  await clerk.tap('Back');
+  await editorOn(clerk).openDraft('Harbour Café');
+  await editorOn(clerk).post();
+
+  await openReceiver(owner);
+  await scan(owner.page, code);
+  await owner.tap('Post');
+  await owner.see('Offline — saved as draft');
+  await owner.restart();
+  await owner.flip('offline', false);
+  await owner.goTo('Drafts');
+  await owner.tap(/^Post all/);
+  await owner.see(new RegExp(`^Posted as ${number}$`));
+  await owner.restart();
+  await owner.goTo('Drafts');
+  await owner.see('No drafts');
+
+  // A phone that has signal, but has never met the order, learns it at once.
+  const keeper = await openPhone(depot.warehouse);
+  await openReceiver(keeper);
+  await scan(keeper.page, code);
+  await keeper.see(`This draft has already been posted, as ${number}.`);
+
+  const {items} = await depot.owner.listDocuments({query: {type: 'sale'}});
+  expect(items.map(({total}) => total)).toEqual(['16.00', '24.00']);
 });
 
 test('a long draft is gathered in any order, wrong codes are explained, and a draft can be taken back', async () => {

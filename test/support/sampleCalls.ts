@@ -97,6 +97,9 @@ export function sampleCalls(
     call('updateCompany', OWNER, {
       body: {name: 'Harbour', timeZone: 'UTC', waiveLimit: '2'},
     }),
+    call('listDocumentNumbers', ALL, {
+      query: {ids: `${ids.sale},${ids.purchase}`},
+    }),
     call('listStaff', OWNER),
     call('createStaff', OWNER, {body: {name: 'Jo', roles: ['sales']}}),
     call(

@@ -17,6 +17,7 @@ const documentsApi = api.injectEndpoints({
   endpoints: build => ({
     listDocuments: pages(build, 'listDocuments', ['Documents']),
     getDocument: query(build, 'getDocument', ['Documents']),
+    listDocumentNumbers: query(build, 'listDocumentNumbers', ['Documents']),
     // Never from the cache, since a draft may already hold newer figures.
     listReturnable: build.query<
       Reply<'listReturnable'>,
@@ -33,6 +34,7 @@ const documentsApi = api.injectEndpoints({
 export const {
   useListDocumentsInfiniteQuery,
   useGetDocumentQuery,
+  useListDocumentNumbersQuery,
   useListReturnableQuery,
   useVoidDocumentMutation,
 } = documentsApi;

@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
 import {draftsReducer} from '../features/drafts/draftsReducer';
+import {postedOrdersReducer} from '../features/drafts/postedOrdersSlice';
 import {entryConfigReducer} from '../features/entryConfig/entryConfigSlice';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
 import {printSettingsReducer} from '../features/printSettings/printSettingsReducer';
@@ -12,6 +13,7 @@ export const rootReducer = (storage: KeyValueStorage) =>
     api: api.reducer,
     session: sessionSlice.reducer,
     drafts: draftsReducer,
+    postedOrders: postedOrdersReducer(storage),
     entryConfig: entryConfigReducer(storage),
     preferences: preferencesReducer(storage),
     printSettings: printSettingsReducer(storage),

@@ -1,6 +1,7 @@
 import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
 import {documentsRoutes} from './documents';
+import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
 import {recordsRoutes} from './records';
 import {reportsRoutes} from './reports';
@@ -18,6 +19,7 @@ export const routes = {
   ...syncRoutes,
   ...warningsRoutes,
   ...documentsRoutes,
+  ...handoverRoutes,
   ...reportsRoutes,
   ...importsRoutes,
   ...activityRoutes,

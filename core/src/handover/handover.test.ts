@@ -5,7 +5,7 @@ import {inspectedUnits} from '../inspection/inspection';
 import {qrModules} from '../slips/qrModules';
 import {draftCodes, joinParts, readCode, withPart} from './codes';
 import {unpack} from './parcel';
-import {receivedDraft} from './receive';
+import {receiveParcel} from './receive';
 import {base32nopad} from '@scure/base';
 import {deflateSync, strToU8} from 'fflate';
 
@@ -157,7 +157,7 @@ describe('receiving', () => {
   };
 
   test('keeps the id and the salesperson, and unlocks the draft for its new owner', () => {
-    expect(receivedDraft(parcel, keeper)).toMatchObject({
+    expect(receiveParcel(parcel, keeper).draft).toMatchObject({
       id: sent.id,
       salesperson: sent.salesperson,
       owner: keeper.owner,
@@ -168,7 +168,7 @@ describe('receiving', () => {
 
   test('keeps a purchase’s costs from the sales role', () => {
     expect(() =>
-      receivedDraft(
+      receiveParcel(
         {...parcel, type: 'purchase'},
         {...keeper, roles: ['sales']},
       ),
@@ -177,7 +177,7 @@ describe('receiving', () => {
 
   test('never replaces a copy that may have been posted', () => {
     expect(() =>
-      receivedDraft(parcel, {
+      receiveParcel(parcel, {
         ...keeper,
         existing: {...sent, sendState: 'unanswered'},
       }),

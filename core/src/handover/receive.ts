@@ -1,7 +1,8 @@
-import {documentTypes} from '../documents/types';
 import type {Draft, DraftOwner} from '../drafts/draft';
-import {canPost} from '../roles/permissions';
-import {holdsAny, type Roles} from '../roles/roles';
+import {canPost, canReceive} from '../roles/permissions';
+import type {Roles} from '../roles/roles';
+import {afterExchange} from './exchanged';
+import {merged, type Arrival} from './merge';
 import type {Parcel} from './parcel';
 import {HandOverRefusal, refuseIfSent} from './refusal';
 
@@ -13,19 +14,15 @@ interface Receiver {
   now: Date;
 }
 
-/** A keeper receives a sale to inspect it, though only the sales role can post it. */
-const mayReceive = (roles: Roles, {type}: Parcel) =>
-  canPost(roles, type) ||
-  (documentTypes[type].inspectable && holdsAny(roles, ['warehouse']));
-
 /** The parcel as a draft of this phone. It keeps its id, so it is posted only once, and its salesperson. */
-export function receivedDraft(
+export function receiveParcel(
   parcel: Parcel,
   {owner, roles, existing, now}: Receiver,
-): Draft {
-  if (!mayReceive(roles, parcel)) throw new HandOverRefusal('not_your_role');
+): Arrival {
+  if (!canReceive(roles, parcel.type))
+    throw new HandOverRefusal('not_your_role');
   if (existing) refuseIfSent(existing);
-  return {
+  const scanned: Draft = {
     ...parcel,
     owner,
     savedAt: now.toISOString(),
@@ -34,4 +31,7 @@ export function receivedDraft(
     handedOver: false,
     exchanged: [],
   };
+  return existing
+    ? merged(existing, scanned, canPost(roles, parcel.type))
+    : {draft: afterExchange(scanned), losesWork: false};
 }

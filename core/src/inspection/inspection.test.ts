@@ -12,7 +12,7 @@ import {
 import {inspectedUnits, orderedUnits} from './inspection';
 import {linesLeftOver, linesToPost} from './partial';
 import {finishInspection, progressOf, withMode} from './progress';
-import {inspectionAfterEdit} from './reopen';
+import {inspectionAfterEdit, inspectionAfterUndo} from './reopen';
 
 const CAN = '036000291452';
 const CASE = '10036000291459';
@@ -221,6 +221,20 @@ describe('editing an inspected order', () => {
       inspected,
     });
   });
+
+  test.each([
+    ['nothing else', cola, {a: '2'}, 'complete'],
+    ['a higher quantity', cans('a', '3'), {a: '2'}, 'in_progress'],
+    ['a lower count', cola, {a: '1'}, 'in_progress'],
+  ])(
+    'undoing a removal after %s gives the line its count back',
+    (_, kept, inspected, state) => {
+      const inspection = {mode: 'partial', state: 'in_progress', inspected};
+      expect(
+        inspectionAfterUndo({lines: [kept, other], inspection}, order, 'b'),
+      ).toEqual({mode: 'partial', state, inspected: {...inspected, b: '1'}});
+    },
+  );
 });
 
 test('whatever is scanned, no unit is lost, invented or counted past the order', () => {

@@ -38,6 +38,30 @@ export function inspectionAfterEdit(
   return {...inspection, state: 'in_progress', inspected};
 }
 
+/** The inspection as it holds for the lines of another phone's copy, which have ids of their own. */
+export function inspectionOnCopy(
+  {lines: own, inspection}: Order,
+  lines: readonly GoodsLine[],
+): Inspection | null {
+  if (!inspection || lines === own) return inspection;
+  const unmatched = [...lines];
+  const inspected: Inspection['inspected'] = {};
+  const renamed = own.map(line => {
+    const at = unmatched.findIndex(
+      ({productId, unit}) => productId === line.productId && unit === line.unit,
+    );
+    const [twin] = at < 0 ? [] : unmatched.splice(at, 1);
+    const id = twin?.id ?? `removed ${line.id}`;
+    const count = inspection.inspected[line.id];
+    if (count) inspected[id] = count;
+    return {...line, id};
+  });
+  return inspectionAfterEdit(
+    {lines: renamed, inspection: {...inspection, inspected}},
+    lines,
+  );
+}
+
 /**
  * The inspection of `restored`, to which a line that was removed from `before`
  * has been put back. The line has its count again, and if nothing else has

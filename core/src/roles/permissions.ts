@@ -45,6 +45,11 @@ export const canPost = (roles: Roles, type: DocumentType) =>
 export const canRead = (roles: Roles, type: DocumentType) =>
   canPost(roles, type) || can(roles, 'readAllDocuments');
 
+/** A keeper is handed a sale to inspect it, though only the sales role can change or post it. */
+export const canReceive = (roles: Roles, type: DocumentType) =>
+  canPost(roles, type) ||
+  (documentTypes[type].inspectable && holdsAny(roles, ['warehouse']));
+
 export const readableTypes = (roles: Roles) =>
   DOCUMENT_TYPES.filter(type => canRead(roles, type));
 

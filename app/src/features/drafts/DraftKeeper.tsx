@@ -5,12 +5,14 @@ import {useCatalogue} from '../../sync/useCatalogue';
 import {loadDrafts, saveAllDrafts} from './draftActions';
 import {followNames} from './names';
 import {selectDraftsLoad} from './selectors';
+import {usePostedElsewhere} from './usePostedElsewhere';
 
-/** Reads the stored drafts, keeps their names current, and writes any that are unsaved as the app is left or returned to. */
+/** Reads the stored drafts, keeps them current, and writes any that are unsaved as the app is left or returned to. */
 export function DraftKeeper() {
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const load = useAppSelector(selectDraftsLoad);
+  usePostedElsewhere();
 
   useEffect(() => {
     void dispatch(loadDrafts());

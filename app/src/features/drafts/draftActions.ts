@@ -5,6 +5,7 @@ import {
   type Draft,
 } from '@stockslip/core/drafts/draft';
 import {stampAfterEdit} from '@stockslip/core/drafts/stamp';
+import {afterExchange} from '@stockslip/core/handover/exchanged';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {shallowEqual} from 'react-redux';
@@ -132,7 +133,9 @@ export const setHandedOver =
   (id: string, handedOver: boolean): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const draft = selectDraft(getState(), id);
-    return draft ? dispatch(putDraft({...draft, handedOver})) : false;
+    return draft
+      ? dispatch(putDraft({...afterExchange(draft), handedOver}))
+      : false;
   };
 
 /** Resolves to whether what was stored under that key is gone. */

@@ -11,6 +11,7 @@ import {
   type EntryRules,
 } from '@stockslip/core/drafts/request';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
+import {isShared} from '@stockslip/core/handover/exchanged';
 import {v5} from 'uuid';
 import {request, settle} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
@@ -20,6 +21,8 @@ import {selectSession} from '../session/selectors';
 import {erase, putDraft} from './draftActions';
 import {draftEvents} from './draftsReducer';
 import {draftKey} from './draftStorage';
+import {unlessDelivered} from './postedElsewhere';
+import {orderPosted} from './postedOrdersSlice';
 import {selectDraftEntry, selectDraftOwner} from './selectors';
 
 export type Outcome =
@@ -86,7 +89,10 @@ const refuse =
 const confirm =
   (draft: Draft, document: PostedDocument): Step =>
   async (dispatch, getState) => {
-    const rest = restDraft(draft, successorId(draft, 'rest'));
+    if (isShared(draft)) dispatch(orderPosted(document));
+    const rest = await dispatch(
+      unlessDelivered(restDraft(draft, successorId(draft, 'rest'))),
+    );
     const restIsSafe =
       !rest ||
       draftKey(rest) in getState().drafts.entries ||

@@ -21,6 +21,16 @@ export const handover = {
   progress: '{{read}} of {{total}} codes read',
   missing: 'Still to scan: {{positions}}',
   received: 'Draft received',
+  kept: {
+    order: 'Inspection received. Your later changes to the order are kept.',
+    inspection: 'You already had this order. Your inspection is kept.',
+  },
+  postedElsewhere:
+    'Another phone has posted one of your drafts, as {{number}}.',
+  inspectOnly:
+    'You can inspect this order and hand it back. Only sales staff can change or post it.',
+  readOnly:
+    'Your role can’t change or post this draft. Hand it to someone who can.',
   notStored: 'Draft received, but not saved. The phone’s storage may be full.',
   replaceTitle: 'You already have this draft',
   replaceMessage:
@@ -39,6 +49,7 @@ export const handover = {
       'This code is from a newer Stockslip. Update the app on this phone.',
     other_company: 'This draft belongs to another company.',
     not_your_role: 'Your role does not work with this kind of document.',
+    posted: 'This draft has already been posted, as {{number}}.',
     already_sent:
       'This phone has already sent this draft to the server. Open it in Drafts to see what became of it.',
   },

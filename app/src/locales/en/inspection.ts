@@ -1,5 +1,6 @@
 export const inspection = {
   title: 'Inspection',
+  soldBy: 'Sold by {{name}}',
   modes: {normal: 'Normal', partial: 'Partial'},
   progress: '{{inspected}} of {{ordered}} inspected',
   search: 'Scan, or find a line',
@@ -45,10 +46,6 @@ export const inspection = {
   finished: 'Inspection finished',
   overpaid: 'The total is now {{total}}. Lower the payment before posting.',
   openOrder: 'Open the order',
-  gone: {
-    title: 'This draft is no longer here',
-    message: 'It has been posted or deleted.',
-  },
   locked: {
     title: 'This order is locked',
     message: 'It has been handed over or sent for posting.',

@@ -24,6 +24,16 @@ export const handover: Translation<typeof source> = {
   progress: 'Códigos leídos: {{read}} de {{total}}',
   missing: 'Falta escanear: {{positions}}',
   received: 'Borrador recibido',
+  kept: {
+    order: 'Revisión recibida. Se conservan tus cambios posteriores al pedido.',
+    inspection: 'Ya tenías este pedido. Se conserva tu revisión.',
+  },
+  postedElsewhere:
+    'Otro teléfono registró uno de tus borradores como {{number}}.',
+  inspectOnly:
+    'Puedes revisar este pedido y devolverlo. Solo el personal de ventas puede cambiarlo o registrarlo.',
+  readOnly:
+    'Tu rol no puede cambiar ni registrar este borrador. Pásalo a alguien que pueda.',
   notStored:
     'Borrador recibido, pero sin guardar. Puede que el teléfono no tenga espacio.',
   replaceTitle: 'Ya tienes este borrador',
@@ -44,6 +54,7 @@ export const handover: Translation<typeof source> = {
       'Este código es de un Stockslip más reciente. Actualiza la aplicación en este teléfono.',
     other_company: 'Este borrador pertenece a otra empresa.',
     not_your_role: 'Tu rol no trabaja con este tipo de documento.',
+    posted: 'Este borrador ya se registró como {{number}}.',
     already_sent:
       'Este teléfono ya envió este borrador al servidor. Ábrelo en Borradores para ver qué pasó con él.',
   },

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const inspection: Translation<typeof source> = {
   title: 'Revisión',
+  soldBy: 'Vendedor: {{name}}',
   modes: {normal: 'Normal', partial: 'Parcial'},
   progress: '{{inspected}} / {{ordered}}',
   search: 'Escanea o busca una línea',
@@ -49,10 +50,6 @@ export const inspection: Translation<typeof source> = {
   finished: 'Revisión terminada',
   overpaid: 'Ahora el total es {{total}}. Reduce el pago antes de registrar.',
   openOrder: 'Abrir el pedido',
-  gone: {
-    title: 'Este borrador ya no está',
-    message: 'Se ha registrado o eliminado.',
-  },
   locked: {
     title: 'Este pedido está bloqueado',
     message: 'Se ha pasado a otro teléfono o se ha enviado a registrar.',

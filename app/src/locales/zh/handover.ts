@@ -21,6 +21,14 @@ export const handover: Translation<typeof source> = {
   progress: '已读取 {{read}} 个，共 {{total}} 个',
   missing: '还需扫描：{{positions}}',
   received: '已接收草稿',
+  kept: {
+    order: '已接收验货结果，你之后对订单的修改已保留。',
+    inspection: '本机已有这份订单，你的验货结果已保留。',
+  },
+  postedElsewhere:
+    '你的一份草稿已在另一部手机上过账，单号 {{number}}，本机不再保留。',
+  inspectOnly: '你可以验货并交回这份订单，只有销售人员可以修改或过账。',
+  readOnly: '你的角色不能修改或过账这份草稿，请转交给有权限的人。',
   notStored: '已接收草稿，但未能保存。手机存储空间可能已满。',
   replaceTitle: '本机已有这份草稿',
   replaceMessage: '替换后，你在本机的修改和验货结果将丢失。',
@@ -35,6 +43,7 @@ export const handover: Translation<typeof source> = {
     newer_version: '此二维码来自更新版本的 Stockslip，请先更新本机应用。',
     other_company: '这份草稿属于另一家公司。',
     not_your_role: '你的角色不能处理这类单据。',
+    posted: '这份草稿已过账，单号 {{number}}。',
     already_sent: '本机已把这份草稿发往服务器，请在“草稿”中打开查看结果。',
   },
 };

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const inspection: Translation<typeof source> = {
   title: '验货',
+  soldBy: '经手人：{{name}}',
   modes: {normal: '整单', partial: '部分'},
   progress: '已验 {{inspected}} / {{ordered}}',
   search: '扫码或查找商品',
@@ -42,7 +43,6 @@ export const inspection: Translation<typeof source> = {
   finished: '验货完成',
   overpaid: '合计已变为 {{total}}，请在过账前调低收款金额。',
   openOrder: '打开订单',
-  gone: {title: '草稿已不存在', message: '它已过账或被删除。'},
   locked: {title: '订单已锁定', message: '它已交给他人，或已提交过账。'},
   noLines: {title: '暂无可验商品', message: '请先在订单中添加商品。'},
 };

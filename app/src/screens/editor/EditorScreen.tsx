@@ -3,13 +3,13 @@ import {isLocked} from '@stockslip/core/drafts/draft';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
 import {closeDraft} from '../../features/drafts/draftActions';
+import {GoneDraft} from '../../features/drafts/GoneDraft';
 import {selectDraftEntry} from '../../features/drafts/selectors';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {useOnline} from '../../hooks/useOnline';
-import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {Editor} from './Editor';
 import {ConflictedDraft} from './locked/ConflictedDraft';
@@ -45,7 +45,7 @@ export function EditorScreen({route, navigation}: ScreenProps<'Editor'>) {
 
 function OpenDraft({id, sending}: {id: string; sending: Sending}) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const {canPost} = usePermissions();
 
   // The screen stands still while it is covered. So it does during a post, in
   // which the draft is first locked and then gone.
@@ -58,20 +58,10 @@ function OpenDraft({id, sending}: {id: string; sending: Sending}) {
     (shown, latest) => still || shallowEqual(shown, latest),
   );
 
-  if (!draft) {
-    return (
-      <Screen title={t('editor.draft')}>
-        <EmptyState
-          icon="document-outline"
-          title={t('editor.gone.title')}
-          message={t('editor.gone.message')}
-          actions={[{label: t('common.close'), onPress: navigation.goBack}]}
-        />
-      </Screen>
-    );
-  }
+  if (!draft) return <GoneDraft title={t('editor.draft')} draftId={id} />;
   if (draft.sendState === 'conflict')
     return <ConflictedDraft draft={draft} sending={sending} />;
-  if (isLocked(draft)) return <LockedDraft draft={draft} sending={sending} />;
+  if (isLocked(draft) || !canPost(draft.type))
+    return <LockedDraft draft={draft} sending={sending} />;
   return <Editor draft={draft} refused={refused} sending={sending} />;
 }

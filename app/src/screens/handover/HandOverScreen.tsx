@@ -11,6 +11,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useConfirm} from '../../components/useConfirm';
 import {setHandedOver} from '../../features/drafts/draftActions';
+import {GoneDraft} from '../../features/drafts/GoneDraft';
 import {useDraft} from '../../features/drafts/useDraft';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
@@ -49,12 +50,14 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
     navigation.goBack();
   }
 
-  if (!draft || !codes) {
+  if (!draft)
+    return <GoneDraft title={t('handover.title')} draftId={draftId} />;
+  if (!codes) {
     return (
       <Screen title={t('handover.title')}>
         <EmptyState
           icon="qr-code-outline"
-          title={t(problem ? 'handover.cannot' : 'handover.gone')}
+          title={t('handover.cannot')}
           message={
             problem &&
             t(`handover.problems.${problem}`, {most: MOST_LINES_HANDED_OVER})

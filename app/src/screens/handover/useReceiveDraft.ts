@@ -4,19 +4,21 @@ import {
   withPart,
   type Part,
 } from '@stockslip/core/handover/codes';
-import {receivedDraft} from '@stockslip/core/handover/receive';
+import type {Parcel} from '@stockslip/core/handover/parcel';
+import {receiveParcel} from '@stockslip/core/handover/receive';
 import {problemIn} from '@stockslip/core/handover/refusal';
-import type {Draft} from '@stockslip/core/drafts/draft';
+import type {DraftOwner} from '@stockslip/core/drafts/draft';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
 import {useDevices} from '../../devices/useDevices';
 import {putDraft} from '../../features/drafts/draftActions';
-import {selectDraftOwner, selectDrafts} from '../../features/drafts/selectors';
+import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectDraft, selectDraftOwner} from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppStore} from '../../store/hooks';
 import type {ScanReply} from '../scanning/scanReply';
 
 const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
@@ -30,8 +32,7 @@ export function useReceiveDraft() {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
-  const owner = useAppSelector(selectDraftOwner);
-  const drafts = useAppSelector(selectDrafts);
+  const {getState} = useAppStore();
   const [parts, setParts] = useState<Part[]>([]);
   // Two codes on a slip can be read between one render and the next.
   const gathered = useRef(parts);
@@ -41,9 +42,7 @@ export function useReceiveDraft() {
     setParts(next);
   }
 
-  const mayReplace = async (existing: Draft | undefined) =>
-    !existing ||
-    existing.handedOver ||
+  const mayReplace = () =>
     confirm({
       title: t('handover.replaceTitle'),
       message: t('handover.replaceMessage'),
@@ -52,7 +51,27 @@ export function useReceiveDraft() {
       destructive: true,
     });
 
+  async function open(parcel: Parcel, owner: DraftOwner) {
+    const draftId = parcel.id;
+    const {draft, kept, losesWork} = receiveParcel(parcel, {
+      owner,
+      roles,
+      existing: selectDraft(getState(), draftId),
+      now: clock.now(),
+    });
+    if (!losesWork || (await mayReplace())) {
+      const stored = await dispatch(putDraft(draft));
+      toast(
+        stored
+          ? {message: t(kept ? `handover.kept.${kept}` : 'handover.received')}
+          : {message: t('handover.notStored'), tone: 'bad'},
+      );
+    }
+    navigation.popTo(canPost(draft.type) ? 'Editor' : 'Inspection', {draftId});
+  }
+
   async function onScan(code: string): Promise<ScanReply> {
+    const owner = selectDraftOwner(getState());
     if (!owner) throw new Error('Only a signed-in user can receive a draft.');
     try {
       gather(withPart(gathered.current, readCode(code, owner.companyId)));
@@ -60,24 +79,13 @@ export function useReceiveDraft() {
       if (!parcel) return ACCEPTED;
 
       gather([]);
-      const existing = drafts.find(({id}) => id === parcel.id);
-      const draft = receivedDraft(parcel, {
-        owner,
-        roles,
-        existing,
-        now: clock.now(),
-      });
-      if (await mayReplace(existing)) {
-        const stored = await dispatch(putDraft(draft));
-        toast(
-          stored
-            ? {message: t('handover.received')}
-            : {message: t('handover.notStored'), tone: 'bad'},
-        );
-      }
-      navigation.popTo(canPost(draft.type) ? 'Editor' : 'Inspection', {
-        draftId: draft.id,
-      });
+      const number = selectPostedNumber(getState(), parcel.id);
+      if (number)
+        return {
+          outcome: 'refused',
+          message: t('handover.problems.posted', {number}),
+        };
+      await open(parcel, owner);
       return ACCEPTED;
     } catch (error) {
       return {

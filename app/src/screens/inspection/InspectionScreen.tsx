@@ -1,21 +1,16 @@
-import {isLocked, type Draft} from '@stockslip/core/drafts/draft';
+import {isLocked} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {GoneDraft} from '../../features/drafts/GoneDraft';
 import {useDraft} from '../../features/drafts/useDraft';
 import type {ScreenProps} from '../../navigation/types';
 import {Inspector} from './Inspector';
 
 const obstacleIcons = {
-  gone: 'document-outline',
   locked: 'lock-closed-outline',
   noLines: 'cube-outline',
 } as const;
-
-function obstacleOf(draft: Draft | undefined) {
-  if (!draft) return 'gone';
-  return isLocked(draft) ? 'locked' : 'noLines';
-}
 
 export function InspectionScreen({
   route,
@@ -25,17 +20,16 @@ export function InspectionScreen({
   const {draftId} = route.params;
   const draft = useDraft(draftId);
 
-  if (draft?.lines.length && !isLocked(draft)) {
+  if (!draft)
+    return <GoneDraft title={t('inspection.title')} draftId={draftId} />;
+  if (draft.lines.length > 0 && !isLocked(draft))
     return <Inspector key={draftId} draft={draft} />;
-  }
 
-  const obstacle = obstacleOf(draft);
-  const wayOut = draft
-    ? {
-        label: t('inspection.openOrder'),
-        onPress: () => navigation.popTo('Editor', {draftId}),
-      }
-    : {label: t('common.close'), onPress: navigation.goBack};
+  const obstacle = isLocked(draft) ? 'locked' : 'noLines';
+  const wayOut = {
+    label: t('inspection.openOrder'),
+    onPress: () => navigation.popTo('Editor', {draftId}),
+  };
   return (
     <Screen title={t('inspection.title')}>
       <EmptyState

@@ -2,6 +2,7 @@ import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -14,6 +15,7 @@ import {InspectionToolbar} from './InspectionToolbar';
 import {useCounting} from './useCounting';
 import {useInspectionCommands} from './useInspectionCommands';
 import {useLineSearch} from './useLineSearch';
+import {WhoseOrder} from './WhoseOrder';
 
 /** A scanned line comes up to the camera, since a long scroll over unmeasured rows misses its mark. */
 const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
@@ -24,7 +26,8 @@ const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
 export function Inspector({draft}: {draft: Draft}) {
   'use memo';
   const {t} = useTranslation();
-  const {id, lines, inspection} = draft;
+  const {id, lines, inspection, partner, salesperson, warehouse} = draft;
+  const note = draft.note.trim();
   const [query, setQuery] = useState('');
   const [onlyShort, setOnlyShort] = useState(false);
   const [typingFor, setTypingFor] = useState<GoodsLine>();
@@ -53,6 +56,11 @@ export function Inspector({draft}: {draft: Draft}) {
       footer={<FinishBar progress={progress} onFinish={finish} />}
     >
       <UnsavedNotice draftId={id} />
+      <WhoseOrder
+        partner={partner}
+        salesperson={salesperson}
+        warehouse={warehouse}
+      />
       <PagedList
         ref={list}
         items={withFirst(scanned?.lineId, listed.filter(isFound))}
@@ -76,6 +84,7 @@ export function Inspector({draft}: {draft: Draft}) {
             onScan={scan}
           />
         }
+        header={note !== '' && <Notice message={note} />}
         empty={
           <Text tone="muted" className="py-8 text-center">
             {t(query ? 'inspection.noMatch' : 'inspection.noneShort')}

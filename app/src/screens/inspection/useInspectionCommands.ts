@@ -63,7 +63,7 @@ export function useInspectionCommands({id: draftId, type, inspection}: Draft) {
 
     const {owed, total} = draftFigures({...draft, inspection: finished});
     toast(
-      ZERO.gt(owed)
+      mayPost && ZERO.gt(owed)
         ? {
             message: t('inspection.overpaid', {total: format.money(total)}),
             tone: 'caution',

@@ -1,5 +1,5 @@
 import {documentTypes} from '@stockslip/core/documents/types';
-import type {Draft} from '@stockslip/core/drafts/draft';
+import {isLocked, type Draft} from '@stockslip/core/drafts/draft';
 import {amountOn, draftFigures} from '@stockslip/core/drafts/figures';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
@@ -23,24 +23,34 @@ interface Props {
   sending: Sending;
 }
 
-/** A draft that can be read but not changed: another phone has it, or the server might. */
+/** A draft that can be read but not changed: another phone has it, the server might, or the user may not post it. */
 export function LockedDraft({draft, sending}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
-  const {print, post, handOver, remove} = useDraftCommands(
-    draft.id,
-    draft.type,
-    sending,
-  );
+  const commands = useDraftCommands(draft.id, draft.type, sending);
+  const {print, post, handOver, remove} = commands;
   const {lines, total} = useMemo(() => draftFigures(draft), [draft]);
   const {type, partner, handedOver} = draft;
-  const main = handedOver ? {...handOver, label: t('editor.getBack')} : post;
+  const {notice, main, menu} = isLocked(draft)
+    ? {
+        notice: t(handedOver ? 'editor.handedOver' : 'editor.unanswered'),
+        main: handedOver ? {...handOver, label: t('editor.getBack')} : post,
+        menu: [remove],
+      }
+    : {
+        ...commands,
+        notice: t(
+          documentTypes[type].inspectable
+            ? 'handover.inspectOnly'
+            : 'handover.readOnly',
+        ),
+      };
 
   return (
     <Screen
       title={t(`common.documentTypes.${type}`)}
-      menu={[remove]}
+      menu={menu}
       scroll={false}
       footer={
         <>
@@ -64,10 +74,8 @@ export function LockedDraft({draft, sending}: Props) {
         header={
           <>
             <Notice
-              tone="caution"
-              message={t(
-                handedOver ? 'editor.handedOver' : 'editor.unanswered',
-              )}
+              tone={isLocked(draft) ? 'caution' : undefined}
+              message={notice}
             />
             {partner && <ListRow icon="person-outline" title={partner.name} />}
           </>

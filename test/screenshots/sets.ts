@@ -4,6 +4,7 @@ import {LONG} from './extremes';
 import type {Scene} from './scene';
 
 export const SIZES = {
+  narrow: {width: 320, height: 640},
   small: {width: 360, height: 640},
   large: {width: 430, height: 900},
 };
@@ -78,11 +79,11 @@ export const STATES: Record<string, State> = {
 /** State, language, theme, size of phone and size of text. Spanish is the longest, so it gets the least room. */
 export const SETS = [
   ['full', 'en', 'dark', 'small', 100],
-  ['full', 'es', 'light', 'small', 130],
+  ['full', 'es', 'light', 'narrow', 130],
   ['full', 'zh', 'light', 'large', 100],
   ['empty', 'zh', 'dark', 'small', 130],
   ['empty', 'en', 'light', 'large', 130],
-  ['signedOut', 'es', 'dark', 'small', 130],
+  ['signedOut', 'es', 'dark', 'narrow', 130],
   ['signedOut', 'en', 'light', 'large', 100],
   ['loading', 'en', 'light', 'small', 100],
   ['loadingOne', 'zh', 'dark', 'small', 100],

@@ -7,7 +7,6 @@ import {codeKey} from '../records/rules';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
 import type {Importer} from './importer';
-import {unlessSame} from './matching';
 
 const cardRow = newMemberCard.partial();
 
@@ -74,12 +73,6 @@ export const cardImporter: Importer<MemberCard, MemberCard, MemberCardChanges> =
     forNew: (changes, {newCode}) => ({
       ...changes,
       cardNo: changes.cardNo ?? newCode(),
-    }),
-    forStored: (changes, {cardNo, phone, level}) => ({
-      ...changes,
-      cardNo: unlessSame(codeKey, changes.cardNo, cardNo),
-      phone: unlessSame(String, changes.phone, phone),
-      level: unlessSame(String, changes.level, level),
     }),
     open(opening) {
       const {field, figure} = opening;

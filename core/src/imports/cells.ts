@@ -29,18 +29,22 @@ export function layoutOf(
         )
       : [],
   );
-  const onlyPoints =
-    new Set(shown.flat()).size === 1 && shown.flat()[0] === '.';
+  const [usual, other] = new Set(shown.flat());
   const layout: Layout = {};
   for (const column of columns) {
     if (!column.field) continue;
     const [own, rival] = shown[column.index] ?? [];
-    // Beside prices such as 2.50, nobody writes a thousand as 1.000.
+    // Beside prices such as 2.50 nobody writes a thousand as 1.000, nor as 1,000 beside 2,50.
     const likeTheRest = () =>
-      onlyPoints &&
-      !lines.some(({cells}) => textOf(cells[column.index]).includes(','));
+      !other &&
+      FIGURES.some(field => field === column.field) &&
+      !lines.some(({cells}) =>
+        textOf(cells[column.index]).includes(usual === '.' ? ',' : '.'),
+      );
     const decimalSign =
-      (rival ? undefined : own) ?? stated ?? (likeTheRest() ? '.' : undefined);
+      (rival ? undefined : own) ??
+      stated ??
+      (likeTheRest() ? usual : undefined);
     (layout[column.field] ??= []).push({...column, decimalSign});
   }
   return layout;

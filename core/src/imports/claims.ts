@@ -71,17 +71,18 @@ export function settleClaims<
     else (taker.takesOver ??= []).push(keyName(key));
   }
 
-  const rowOfKey = new Map<string, number>();
+  const firstWith = new Map<string, Row>();
   for (const claimant of rows) {
     const keys = rules.uniqueKeys(claimant.after);
-    const shared = keys.find(key => rowOfKey.has(keyName(key)));
-    if (shared)
-      leaveOut(
-        claimant,
-        clash('shared_key', shared, String(rowOfKey.get(keyName(shared)))),
-      );
-    else if (isSound(claimant))
-      for (const key of keys) rowOfKey.set(keyName(key), claimant.row);
+    const name = rules.nameOf(claimant.after);
+    for (const key of keys) {
+      const first = firstWith.get(keyName(key));
+      // A faulty second row of one record has no further fault in having its keys.
+      if (first && (isSound(claimant) || rules.nameOf(first.after) !== name))
+        leaveOut(claimant, clash('shared_key', key, String(first.row)));
+    }
+    if (isSound(claimant))
+      for (const key of keys) firstWith.set(keyName(key), claimant);
   }
   return rows.filter(isSound);
 }

@@ -2,9 +2,10 @@ import type {ImportOptions} from '../api/imports';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {Cells, type Layout} from './cells';
 import type {Faults} from './faults';
+import {FIGURES} from './fields';
 import type {Entry, Importer, Source} from './importer';
 import {identityKey} from './matching';
-import {LeftOut} from './remarks';
+import {LeftOut, type Finding} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {findTotalsAndHeadings, isBareTotal} from './totalsAndHeadings';
 
@@ -57,6 +58,10 @@ export function readEntries<
   const entries: Entry<Changes>[] = [];
   const firstWith = new Map<string, Entry<Changes>>();
   let section = '';
+  const figures = FIGURES.flatMap(field => layout[field] ?? []);
+  const spoilsText = ({code, column}: Finding) =>
+    (code === 'lost_digits' || code === 'became_date') &&
+    !figures.some(({heading}) => heading === column);
 
   faults.tryEach(lines, (line, index) => {
     onRow(index);
@@ -71,17 +76,18 @@ export function readEntries<
     requireRecord(line, source.headings);
 
     const cells = new Cells(layout, line);
-    const {changes, openings, problems} = read(cells, section);
+    const {changes, ifNew, openings, problems} = read(cells, section);
     const identity = importer.identify(changes);
     const entry: Entry<Changes> = {
       row,
       changes,
+      ifNew,
       identity,
       openings,
       notes: cells.notes,
     };
     for (const fault of cells.faults)
-      if (fault.code === 'lost_digits') (entry.lostDigits ??= []).push(fault);
+      if (spoilsText(fault)) (entry.spoiled ??= []).push(fault);
       else faults.add(row, fault);
     faults.addProblems(row, problems);
 

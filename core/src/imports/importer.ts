@@ -37,11 +37,13 @@ export interface Standing {
 export interface Entry<Changes> {
   row: number;
   changes: Changes;
+  /** What it says only of a new record. */
+  ifNew?: Changes;
   identity: Identity;
   openings: Opening[];
   notes: Finding[];
-  /** Codes that a spreadsheet cut short. A stored record keeps its own, and a new one cannot be made. */
-  lostDigits?: Finding[];
+  /** Text that a spreadsheet cut short or made a date of. A stored record keeps its own, and a new one cannot be made. */
+  spoiled?: Finding[];
 }
 
 /** What a row or a record is recognised by. */
@@ -83,7 +85,7 @@ export interface Importer<
   reader(source: Source): (
     cells: Cells,
     section: string,
-  ) => Pick<Entry<Changes>, 'changes' | 'openings'> & {
+  ) => Pick<Entry<Changes>, 'changes' | 'ifNew' | 'openings'> & {
     problems?: FieldProblems;
   };
   identify(record: Changes | Whole): Identity;
@@ -92,7 +94,7 @@ export interface Importer<
   /** A row's changes, with what a new record needs and the row lacks. */
   forNew(changes: Changes, defaults: Defaults): Changes;
   /** A row's changes, fitted to the record that it matched. */
-  forStored(
+  forStored?(
     changes: Changes,
     stored: Whole,
     standings: Standing[],

@@ -4,31 +4,7 @@ import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
 import type {Entry, Identity} from './importer';
 import type {Finding} from './remarks';
-
-/** What is left of a code once a spreadsheet has taken it for a number: 104 of 00104, +104 or 104.0. */
-export const asNumber = (code?: string | null) =>
-  code && /^\+?\d[\d.,]*$/.test(code)
-    ? code.replace(/([.,]\d*?)0+$/, '$1').replace(/^[+0]+(?=\d)|[.,]$/g, '')
-    : undefined;
-
-/** Whether a spreadsheet could have made the one of the other. Where a point groups thousands, 12.500 becomes 12500. */
-const isMangled = (given?: string | null, stored?: string | null) =>
-  !!given &&
-  !!stored &&
-  given.length < stored.length &&
-  [asNumber(stored), asNumber(stored.replace(/[.,](?=\d{3}\b)/g, ''))].includes(
-    given,
-  );
-
-/** Undefined, which is no change, where the two are one value written in two ways. */
-export const unlessSame = (
-  keyOf: (text: string) => string,
-  given?: string | null,
-  stored?: string | null,
-) =>
-  given && keyOf(given) !== keyOf(stored ?? '') && !isMangled(given, stored)
-    ? given
-    : undefined;
+import {isRetyped, mayBeRetyped, withoutZeros} from './retyping';
 
 export const wordsKey = (words?: string | null) =>
   codeKey(words ?? '').replace(/\s+/g, ' ');
@@ -42,7 +18,7 @@ const fullNameOf = (identity: Identity, detail = identity.detail) =>
 export function identityKey(identity: Identity) {
   // 104 and 00104 may both have become 104.
   if (identity.code)
-    return `code ${codeOf(identity)}\n${asNumber(identity.code) ? nameOf(identity) : ''}`;
+    return `code ${codeOf(identity)}\n${mayBeRetyped(identity.code) ? nameOf(identity) : ''}`;
   if (identity.barcode) return `barcode ${barcodeOf(identity)}`;
   return (
     identity.name &&
@@ -97,8 +73,10 @@ export function matchRows<Whole extends StoredRecord>(
   type Stored = (typeof stored)[number];
   const withCode = indexBy(stored, codeOf);
   const withBarcode = indexBy(stored, barcodeOf);
-  const withCodeNumber = indexBy(stored, ({code}) => asNumber(code));
-  const withBarcodeNumber = indexBy(stored, ({barcode}) => asNumber(barcode));
+  const withCodeNumber = indexBy(stored, ({code}) => withoutZeros(code));
+  const withBarcodeNumber = indexBy(stored, ({barcode}) =>
+    withoutZeros(barcode),
+  );
   const withName = indexBy(stored, nameOf);
   const withFullName = indexBy(stored, own => fullNameOf(own));
   const rowsNamed = indexBy(rows, row =>
@@ -109,20 +87,16 @@ export function matchRows<Whole extends StoredRecord>(
   const matched = new Set<Whole | undefined>();
   const isFree = ({record}: Stored) => !matched.has(record);
   const mayBeNamed = (row: Identity) => (own: Stored) =>
-    !row.name || nameOf(own) === nameOf(row);
+    !row.name || nameOf(own) === nameOf(row) || isRetyped(row.name, own.name);
 
   function byCode(row: Identity) {
     const [exact] = withCode(codeOf(row));
-    if (exact && row.name && nameOf(exact) === nameOf(row)) return exact;
-    const mangled = [
-      ...new Set([
-        ...withCodeNumber(row.code),
-        ...(asNumber(row.code) ? withFullName(fullNameOf(row)) : []),
-      ]),
-    ].filter(({code}) => isMangled(row.code, code));
-    return row.name
-      ? (only(mangled.filter(mayBeNamed(row))) ?? exact)
-      : (exact ?? only(mangled));
+    if (!row.code || !mayBeRetyped(row.code)) return exact;
+    if (exact && mayBeNamed(row)(exact)) return exact;
+    const retyped = [
+      ...new Set([...withCodeNumber(row.code), ...withName(nameOf(row))]),
+    ].filter(({code}) => isRetyped(row.code, code));
+    return only(retyped.filter(mayBeNamed(row))) ?? exact;
   }
 
   function byBarcode(row: Identity) {
@@ -199,7 +173,7 @@ export function matchRows<Whole extends StoredRecord>(
         !row.barcode ||
         !other.barcode ||
         barcodeOf(other) === barcodeOf(row) ||
-        isMangled(row.barcode, other.barcode),
+        isRetyped(row.barcode, other.barcode),
     );
     return own && lookalike(row, own);
   }

@@ -12,7 +12,7 @@ import {fold} from '../text/search';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
 import type {Defaults, Importer, Opening} from './importer';
-import {unlessSame, wordsKey} from './matching';
+import {wordsKey} from './matching';
 import {CUSTOMER, DEBIT_OR_CREDIT, SUPPLIER} from './values';
 
 const partnerRow = newPartner.partial();
@@ -102,9 +102,8 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
       ...changes,
       kind: changes.kind ?? kindOfNew(defaults),
     }),
-    forStored: (changes, {kind, phone}, _, {partnerKind = kind}) => ({
+    forStored: (changes, {kind}, _, {partnerKind = kind}) => ({
       ...changes,
-      phone: unlessSame(String, changes.phone, phone),
       // A customer who turns up in a list of suppliers is both.
       kind: changes.kind ?? (partnerKind === kind ? kind : 'both'),
     }),

@@ -9,6 +9,7 @@ import {indexBy, matchRows, type Match} from './matching';
 import {addUp, ledgerOf, settleOpenings} from './openings';
 import type {Destination} from './places';
 import type {Decision, Finding} from './remarks';
+import {withoutRetyped} from './retyping';
 
 /** What an accepted row does. */
 export interface Step<Whole, Changes> extends Claimant<Whole> {
@@ -82,15 +83,19 @@ export function createPlanner<
     standings: Standing[],
   ) {
     if (record) {
-      const changes = keepsIdentity
-        ? {...entry.changes, ...OWN_IDENTITY}
-        : entry.changes;
-      return importer.forStored(changes, record, standings, circumstances);
+      const changes = withoutRetyped(
+        keepsIdentity ? {...entry.changes, ...OWN_IDENTITY} : entry.changes,
+        record,
+      );
+      return (
+        importer.forStored?.(changes, record, standings, circumstances) ??
+        changes
+      );
     }
-    for (const lost of entry.lostDigits ?? []) faults.add(entry.row, lost);
+    for (const lost of entry.spoiled ?? []) faults.add(entry.row, lost);
     if (!entry.identity.name)
       faults.addProblems(entry.row, {[importer.nameField]: 'required'});
-    return importer.forNew(entry.changes, circumstances);
+    return importer.forNew({...entry.changes, ...entry.ifNew}, circumstances);
   }
 
   function stepFor(
@@ -103,8 +108,8 @@ export function createPlanner<
     const changes = changesFor(entry, match, standings);
     const {after} = revise(rules, roles, before ?? newId(), changes);
     const notes = entry.notes.concat(note ?? []);
-    for (const lost of entry.lostDigits ?? [])
-      notes.push({...lost, code: 'digits_kept'});
+    for (const lost of entry.spoiled ?? [])
+      notes.push({...lost, code: 'left_as_stored'});
     // A file that was exported before the record was deactivated still says that it is active.
     if (
       before &&
@@ -143,7 +148,8 @@ export function createPlanner<
       const match = matches.get(entry.identity) ?? {};
       const {record, fault} = match;
       if (fault) faults.add(entry.row, fault);
-      if (record && rowOfRecord.has(record))
+      // A faulty row may only have meant to give the record's stock in another warehouse.
+      if (record && rowOfRecord.has(record) && !faults.has(entry.row))
         faults.add(entry.row, {
           code: 'repeated',
           value: rules.nameOf(record),

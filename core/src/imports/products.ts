@@ -15,9 +15,11 @@ import type {Cells} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {Importer, Opening, Source} from './importer';
-import {unlessSame, wordsKey} from './matching';
+import {wordsKey} from './matching';
 import {LeftOut} from './remarks';
+import {isRetyped} from './retyping';
 import {PARENT, PIECES, SINGLE} from './values';
+import {gistOf} from './vocabulary';
 import {WORDS} from './wording';
 
 const productRow = z.compile(newProduct.partial());
@@ -96,6 +98,8 @@ function reader({language}: Source) {
     {name?: string; unit?: string; active?: boolean}
   >();
 
+  let costIsAverage: boolean | undefined;
+
   return (cells: Cells) => {
     const handle = cells.text('handle');
     const stated = {
@@ -133,13 +137,32 @@ function reader({language}: Source) {
       maxStock: limitOf(cells, 'maxStock'),
       packs: packsOf(cells, language),
     });
+    const {costPrice} = fields;
+    // A stock report's average cost says what the stock is worth, and is no new cost price.
+    costIsAverage ??= cells
+      .columns('costPrice')
+      .some(({heading}) => gistOf(heading).meanings.includes('average'));
     return {
-      changes: Object.assign(fields, {active}),
-      openings: stockOf(cells, fields.costPrice),
+      changes: Object.assign(fields, {
+        active,
+        costPrice: costIsAverage ? undefined : costPrice,
+      }),
+      ifNew: costIsAverage ? {costPrice} : undefined,
+      openings: stockOf(cells, costPrice),
       problems,
     };
   };
 }
+
+/** Undefined, which is no change, where the two are one value written in two ways. */
+const unlessSame = (
+  keyOf: (text: string) => string,
+  given?: string | null,
+  stored?: string | null,
+) =>
+  given && keyOf(given) !== keyOf(stored ?? '') && !isRetyped(given, stored)
+    ? given
+    : undefined;
 
 type Packs = NonNullable<ProductChanges['packs']>;
 
@@ -196,8 +219,6 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
         unit,
         code: unlessSame(codeKey, changes.code, stored.code),
         barcode: unlessSame(barcodeKey, changes.barcode, stored.barcode),
-        name: unlessSame(String, changes.name, stored.name),
-        spec: unlessSame(String, changes.spec, stored.spec),
         packs: changes.packs && mergePacks(stored.packs, changes.packs),
       };
     },

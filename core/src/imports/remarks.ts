@@ -29,7 +29,7 @@ export const REMARK_CODES = [
   'one_kept',
   'unknown_word',
   'joined',
-  'digits_kept',
+  'left_as_stored',
   'namesake',
   'stays_inactive',
   'has_entries',

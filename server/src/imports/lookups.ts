@@ -1,7 +1,7 @@
 import type {Warehouse} from '@stockslip/core/api/records';
 import type {Entry, Identity} from '@stockslip/core/imports/importer';
-import {asNumber} from '@stockslip/core/imports/matching';
 import type {Stored} from '@stockslip/core/imports/plan';
+import {mayBeRetyped, withoutZeros} from '@stockslip/core/imports/retyping';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
@@ -71,8 +71,11 @@ async function findRelated<
   const namesOf = (some: Identity[]) => [
     ...new Set(some.map(({name}) => sortNameOf(name ?? ''))),
   ];
-  const barcoded = rows.filter(({barcode}) => barcode);
-  const named = sql`sort_name = any(${namesOf(rows.filter(({barcode}) => !barcode))})`;
+  // Where a spreadsheet may have retyped both the code and the barcode, only the name is left.
+  const isBarcoded = ({code = '', barcode}: Identity) =>
+    Boolean(barcode) && !mayBeRetyped(code);
+  const barcoded = rows.filter(isBarcoded);
+  const named = sql`sort_name = any(${namesOf(rows.filter(row => !isBarcoded(row)))})`;
   // A namesake with another barcode is another product. An inactive one holds no key for its barcode.
   const related =
     barcoded.length > 0
@@ -80,7 +83,7 @@ async function findRelated<
       : named;
   // A spreadsheet drops the zeros that a code begins with.
   const numbers = rows.flatMap(({code, barcode}) =>
-    [code, barcode].flatMap(key => asNumber(key) ?? []),
+    [code, barcode].flatMap(key => withoutZeros(key) ?? []),
   );
   const [alike, padded] = await Promise.all([
     sql<{

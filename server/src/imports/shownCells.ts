@@ -1,3 +1,5 @@
+import {dec} from '@stockslip/core/numbers/decimal';
+
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 
 /** One character for each byte, so that any text is given back as it was. */
@@ -53,36 +55,53 @@ function fill(mask: Mask, number: string) {
   return mask.map(text => text ?? digits.shift()).join('');
 }
 
-/** The mask, if any, of each cell style. */
-function masksOf(styles: string) {
-  const masks = new Map(
-    tagsIn(styles, 'numFmts', 'numFmt').map(tag => [
-      formatIdOf(tag),
-      maskOf(formatCodeOf(tag)),
-    ]),
+/** A number as its cell's format shows it, where that says more than the number does. */
+type Format = (number: string) => string | undefined;
+
+const asPercent: Format = number =>
+  `${dec(Number(number).toPrecision(15)).times('100').toFixed()}%`;
+
+function formatOf(code = ''): Format | undefined {
+  if (/^[0#][^&]*%$/.test(code)) return asPercent;
+  const mask = maskOf(code);
+  return (
+    mask && (number => (/^\d+$/.test(number) ? fill(mask, number) : undefined))
   );
-  return tagsIn(styles, 'cellXfs', 'xf').map(tag => masks.get(formatIdOf(tag)));
+}
+
+/** The format, if any, of each cell style. Excel's own 9 and 10 are percentages. */
+function formatsOf(styles: string) {
+  const formats = new Map([
+    ['9', asPercent],
+    ['10', asPercent],
+    ...tagsIn(styles, 'numFmts', 'numFmt').map(
+      tag => [formatIdOf(tag), formatOf(formatCodeOf(tag))] as const,
+    ),
+  ]);
+  return tagsIn(styles, 'cellXfs', 'xf').map(tag =>
+    formats.get(formatIdOf(tag)),
+  );
 }
 
 /** A cell's text, if it is one of those that the reader would change. */
-function shownText(attributes: string, content: string, mask?: Mask) {
+function shownText(attributes: string, content: string, format?: Format) {
   const type = typeOf(attributes) ?? 'n';
   const value = VALUE.exec(content)?.[1];
   if (type === 'e') return value;
   if (type !== 'n') return undefined;
   if (!value) return FORMULA.test(content) ? '#N/A' : undefined;
-  return mask && /^\d+$/.test(value) ? fill(mask, value) : undefined;
+  return format?.(value);
 }
 
 /** A sheet in pieces. `replace` would first gather every cell of it in memory. */
-function* rewritten(sheet: Buffer, masks: (Mask | undefined)[]) {
+function* rewritten(sheet: Buffer, formats: (Format | undefined)[]) {
   let done = 0;
   for (const match of sheet.toString(BYTEWISE).matchAll(CELL)) {
     const [cell, , attributes = '', content = ''] = match;
     const text = shownText(
       attributes,
       content,
-      masks[Number(styleOf(attributes))],
+      formats[Number(styleOf(attributes))],
     );
     if (!text) continue;
     yield sheet.subarray(done, match.index);
@@ -97,14 +116,17 @@ function* rewritten(sheet: Buffer, masks: (Mask | undefined)[]) {
 
 /**
  * Turns into text the cells that read-excel-file would change unannounced: a
- * number shown as a code, which would lose its zeros, and a formula that failed
- * or was never worked out, which would pass for an empty cell.
+ * number shown as a code or a percentage, which would lose its zeros or its sign,
+ * and a formula that failed or was never worked out, which would pass for empty.
  */
 export function keepAsShown(parts: Map<string, Buffer>) {
-  const masks = masksOf(parts.get('xl/styles.xml')?.toString(BYTEWISE) ?? '');
+  const formats = formatsOf(
+    parts.get('xl/styles.xml')?.toString(BYTEWISE) ?? '',
+  );
   const mayChange = (sheet: Buffer) =>
-    masks.some(Boolean) || ERROR_OR_FORMULA.some(mark => sheet.includes(mark));
+    formats.some(Boolean) ||
+    ERROR_OR_FORMULA.some(mark => sheet.includes(mark));
   for (const [name, bytes] of parts)
     if (SHEET.test(name) && mayChange(bytes))
-      parts.set(name, Buffer.concat([...rewritten(bytes, masks)]));
+      parts.set(name, Buffer.concat([...rewritten(bytes, formats)]));
 }

@@ -86,15 +86,15 @@ test.for([
   ['xlsx', 'en'],
   ['csv', 'en'],
   ['csv', 'zh'],
-  ['csv', 'es'],
+  ['csv', 'es', ','],
 ])(
   'an export as %s in %s gives a new company the same records, stock value and balances',
-  async ([format, language]) => {
+  async ([format, language, decimalSign = '.']) => {
     const {owner, company} = await newCompany(server);
     for (const name of ['products', 'partners', 'cards']) {
       const file = await shop.owner.exportAll({
         params: {name},
-        query: {format, language},
+        query: {format, language, decimalSign},
       });
       const result = await commit(owner, name, file);
       expect(result).toMatchObject({problems: [], notes: []});

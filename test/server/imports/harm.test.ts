@@ -45,7 +45,7 @@ test('an export whose codes lost their zeros in a spreadsheet changes only its p
     '7,Tea,12345678905,14,8',
   ]);
   expect(result).toMatchObject({changed: 4, problems: [], identityChanges: []});
-  expect(causes(result.notes)).toEqual(['4 digits_kept']);
+  expect(causes(result.notes)).toEqual(['4 left_as_stored']);
   expect(await productsOf(owner)).toEqual(
     before.map(product => ({
       ...product,

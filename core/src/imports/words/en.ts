@@ -88,8 +88,8 @@ export const en = {
     unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',
     joined:
       'Row {{other}} is the same product, and gives its stock in {{value}}.',
-    digits_kept:
-      '{{column}}: Excel turned this into {{value}} and lost digits, so it is left as you have it.',
+    left_as_stored:
+      '{{column}}: a spreadsheet turned this into {{value}}, so it is left as you have it.',
     namesake:
       'You have a “{{value}}” with another specification or phone. This one is added beside it.',
     stays_inactive: '“{{value}}” was deactivated here, and stays so.',

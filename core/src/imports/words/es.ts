@@ -83,8 +83,8 @@ export const es: ImportWords = {
     unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',
     joined:
       'La fila {{other}} es el mismo producto y da sus existencias en {{value}}.',
-    digits_kept:
-      '{{column}}: Excel lo convirtió en {{value}} y perdió dígitos, así que se queda como lo tienes.',
+    left_as_stored:
+      '{{column}}: la hoja de cálculo lo convirtió en {{value}}, así que se queda como lo tienes.',
     namesake:
       'Ya tienes un «{{value}}» con otra especificación u otro teléfono. Este se añade aparte.',
     stays_inactive: '«{{value}}» se desactivó aquí y sigue así.',

@@ -76,8 +76,7 @@ export const zh: ImportWords = {
     one_kept: '{{column}}：不保留 {{value}}。此项只能有一个，即 {{other}}。',
     unknown_word: '{{column}}：无法识别“{{value}}”，已忽略。',
     joined: '第 {{other}} 行是同一商品，记为它在 {{value}} 的库存。',
-    digits_kept:
-      '{{column}}：Excel 把它变成了 {{value}}，部分数字已丢失，因此保持原样。',
+    left_as_stored: '{{column}}：表格软件把它变成了 {{value}}，因此保持原样。',
     namesake: '已有一个规格或电话不同的“{{value}}”，本行将另行新增。',
     stays_inactive: '“{{value}}”已在这里停用，仍保持停用。',
     not_revalued:

@@ -69,6 +69,7 @@ test('worked examples 21 and 22: what waited overnight lands where it happened, 
   await editor.editLine('Sugar', {qty: '4'});
   await phone.control('button', 'Date: Today').waitFor();
   await phone.tap('Post');
+  await phone.see('If you counted after 2 went out');
   await phone.tap(/^Keep my count/);
   await editor.post();
   expect(await held(sugar)).toBe('4.000');
@@ -103,7 +104,7 @@ test('a count follows its warehouse and its date, and keeps only what was counte
 
   await phone.tap(/^Date:/);
   await phone.pickDate(ago(3));
-  await phone.see('Set against the books as they stood then.');
+  await phone.see(/^Set against the books of/);
   await shows('Tea', /Books: 100\n\D*100/);
   await shows('Coffee', /Books: 3 · 1 short/);
   await editor.addProduct('Sugar');
@@ -139,7 +140,7 @@ test('worked example 30: the copy of a voided sale corrects it; backing out leav
   await open();
   await phone.see(/^Voided by/);
   await phone.tap('Copy to draft');
-  await phone.tap('Make it new');
+  await phone.tap(/^Make it a new document/);
   await phone.control('button', 'Date: Today').waitFor();
   await phone.tap('Back');
   await phone.tap('Copy to draft');

@@ -103,6 +103,16 @@ export const keepCount = (
   ),
 });
 
+/** How far a product's book quantity is from the one that the counter was shown. */
+export function movedSinceShown(
+  draft: Draft,
+  productId: string,
+  bookQty: string,
+) {
+  const shown = draft.lines.find(line => line.productId === productId)?.bookQty;
+  return dec(bookQty).minus(shown ?? bookQty);
+}
+
 /** What the shelf holds now, if stock moved after it was counted. In the product's own unit. */
 export function countKeepingDifference(
   draft: Draft,
@@ -111,7 +121,7 @@ export function countKeepingDifference(
 ) {
   const lines = draft.lines.filter(line => line.productId === productId);
   const counted = unitsByProduct(lines).get(productId) ?? ZERO;
-  const moved = dec(bookQty).minus(lines[0]?.bookQty ?? bookQty);
+  const moved = movedSinceShown(draft, productId, bookQty);
   return max(counted.plus(moved), ZERO).toString();
 }
 

@@ -22,7 +22,7 @@ export const editor = {
     inPlace:
       'Corrects {{number}}, and keeps its date and its place in that day.',
     redated: 'Corrects {{number}}, on another date.',
-    makeNew: 'Make it new',
+    makeNew: 'Make it a new document instead',
   },
   unanswered:
     'The server did not answer, so this may be posted already. It can be changed again once the server has been asked. Posting again is safe.',
@@ -121,8 +121,8 @@ export const editor = {
     },
     filledAgain:
       'Filled again from those books. The lines that you changed were kept.',
-    earlier: 'Set against the books as they stood then.',
-    earlierOffline: 'The books as they stood then need a connection.',
+    earlier: 'Set against the books of {{date}}.',
+    earlierOffline: 'The books of {{date}} need a connection.',
     agrees: 'Books: {{book}}',
     surplus: 'Books: {{book}} · {{qty}} over',
     shortage: 'Books: {{book}} · {{qty}} short',
@@ -130,9 +130,13 @@ export const editor = {
     differences_other: '{{count}} differences',
     answerAll: 'Answer for all {{lines}} moved lines',
     keepCount: 'Keep my count',
-    keepCountWhen: 'If you counted after the goods came or went',
+    keepCountWhen: 'If you counted after the goods moved',
+    keepCountIn: 'If you counted after {{qty}} came in',
+    keepCountOut: 'If you counted after {{qty}} went out',
     keepDifference: 'Keep my difference',
-    keepDifferenceWhen: 'If you counted before the goods came or went',
+    keepDifferenceWhen: 'If you counted before the goods moved',
+    keepDifferenceIn: 'If you counted before {{qty}} came in',
+    keepDifferenceOut: 'If you counted before {{qty}} went out',
   },
 
   addAmount: 'Add an amount',

@@ -20,11 +20,11 @@ export const editor: Translation<typeof source> = {
   needsLines: 'Añade primero una línea.',
   waiting:
     'Esperando conexión. Regístralo aquí o con «Registrar todos» en Borradores.',
-  bookedAsOf: 'Cuenta desde el {{time}}, el primer intento de registrarlo.',
+  bookedAsOf: 'Se anotará con la hora del primer intento: {{time}}.',
   correction: {
     inPlace: 'Corrige {{number}} y conserva su fecha y su lugar en ese día.',
     redated: 'Corrige {{number}}, con otra fecha.',
-    makeNew: 'Crear como nuevo',
+    makeNew: 'Convertir en documento nuevo',
   },
   unanswered:
     'El servidor no respondió, así que puede estar ya registrado. Podrás cambiarlo cuando el servidor lo confirme. Registrarlo otra vez no lo duplica.',
@@ -133,8 +133,8 @@ export const editor: Translation<typeof source> = {
     },
     filledAgain:
       'Productos cargados de nuevo. Se conservan las líneas que cambiaste.',
-    earlier: 'Se compara con lo que constaba entonces.',
-    earlierOffline: 'Para ver lo que constaba entonces hace falta conexión.',
+    earlier: 'Se compara con los libros del {{date}}.',
+    earlierOffline: 'Los libros del {{date}} necesitan conexión.',
     agrees: 'En libros: {{book}}',
     surplus: 'En libros: {{book}} · sobrante {{qty}}',
     shortage: 'En libros: {{book}} · faltante {{qty}}',
@@ -142,9 +142,13 @@ export const editor: Translation<typeof source> = {
     differences_other: '{{count}} diferencias',
     answerAll: 'Decidir las {{lines}} líneas a la vez',
     keepCount: 'Mantener mi recuento',
-    keepCountWhen: 'Si contaste después de la entrada o salida',
+    keepCountWhen: 'Si contaste después del movimiento',
+    keepCountIn: 'Si contaste tras la entrada de {{qty}}',
+    keepCountOut: 'Si contaste tras la salida de {{qty}}',
     keepDifference: 'Mantener mi diferencia',
-    keepDifferenceWhen: 'Si contaste antes de la entrada o salida',
+    keepDifferenceWhen: 'Si contaste antes del movimiento',
+    keepDifferenceIn: 'Si contaste antes de la entrada de {{qty}}',
+    keepDifferenceOut: 'Si contaste antes de la salida de {{qty}}',
   },
 
   addAmount: 'Añadir un importe',

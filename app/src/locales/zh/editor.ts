@@ -22,7 +22,7 @@ export const editor: Translation<typeof source> = {
   correction: {
     inPlace: '更正 {{number}}，沿用其日期和当天的先后顺序。',
     redated: '更正 {{number}}，日期已更改。',
-    makeNew: '改为新单',
+    makeNew: '改为新单据',
   },
   unanswered:
     '服务器没有响应，此单可能已经过账。向服务器确认后才能修改。再次过账不会重复。',
@@ -107,8 +107,8 @@ export const editor: Translation<typeof source> = {
       zeroNote: '逐一扫描或录入实有商品。',
     },
     filledAgain: '已重新载入商品，您修改过的行已保留。',
-    earlier: '与当时的账面数量比较。',
-    earlierOffline: '联网后才能显示当时的账面数量。',
+    earlier: '与{{date}}的账面数量比较。',
+    earlierOffline: '联网后才能显示{{date}}的账面数量。',
     agrees: '账面：{{book}}',
     surplus: '账面：{{book}} · 盘盈 {{qty}}',
     shortage: '账面：{{book}} · 盘亏 {{qty}}',
@@ -116,8 +116,12 @@ export const editor: Translation<typeof source> = {
     answerAll: '统一处理 {{lines}} 行库存变动',
     keepCount: '保留实盘数量',
     keepCountWhen: '盘点在货物变动之后',
+    keepCountIn: '盘点在入库 {{qty}} 之后',
+    keepCountOut: '盘点在出库 {{qty}} 之后',
     keepDifference: '保留盘点差异',
     keepDifferenceWhen: '盘点在货物变动之前',
+    keepDifferenceIn: '盘点在入库 {{qty}} 之前',
+    keepDifferenceOut: '盘点在出库 {{qty}} 之前',
   },
 
   addAmount: '添加金额',

@@ -2,7 +2,9 @@ import {
   countKeepingDifference,
   keepCount,
   keepDifference,
+  movedSinceShown,
 } from '@stockslip/core/drafts/count';
+import {ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Tap} from '../../../components/Tap';
@@ -12,7 +14,7 @@ import {useEditor} from '../editorContext';
 
 interface Props {
   productId: string;
-  /** What the books hold now. */
+  /** What the books hold at the count's place in time. */
   bookQty: string;
   counted: string;
 }
@@ -21,6 +23,8 @@ export function BookChangedChoice({productId, bookQty, counted}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {draft, edit} = useEditor();
+  const moved = movedSinceShown(draft, productId, bookQty);
+  const way = moved.gt(ZERO) ? 'In' : 'Out';
 
   const choices = [
     {name: 'keepCount', keep: keepCount, qty: counted},
@@ -40,7 +44,7 @@ export function BookChangedChoice({productId, bookQty, counted}: Props) {
       <View className="flex-1">
         <Text variant="strong">{t(`editor.count.${name}`)}</Text>
         <Text variant="caption" tone="ink">
-          {t(`editor.count.${name}When`)}
+          {t(`editor.count.${name}${way}`, {qty: format.qty(moved.abs())})}
         </Text>
       </View>
       <Text variant="heading" weight="bold" tone="accent">

@@ -1,8 +1,9 @@
-import {earlierPlaceOf} from '@stockslip/core/drafts/count';
+import {earlierPlaceOf, lackingBooks} from '@stockslip/core/drafts/count';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {asNewDocument} from '@stockslip/core/drafts/header';
 import {isCount} from '@stockslip/core/drafts/lines';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {useFormat} from '../../../hooks/useFormat';
 import {useOnline} from '../../../hooks/useOnline';
@@ -16,7 +17,7 @@ const isEarlierCount = (draft: Draft, today: string) =>
 
 export const hasTimeNotices = (draft: Draft, today: string) =>
   draft.sendState === 'waiting' ||
-  Boolean(draft.waitingSince || draft.replaces) ||
+  Boolean((draft.waitingSince && draft.dateStamped) || draft.replaces) ||
   isEarlierCount(draft, today);
 
 /** Says so when a draft will not go into the books as of now. */
@@ -27,21 +28,25 @@ export function TimeNotices({draft}: {draft: Draft}) {
   const online = useOnline();
   const {staff} = useSession();
   const move = useMoveDraft();
-  const {date, replaces, sendState, refusal, waitingSince} = draft;
+  const {date, dateStamped, replaces, sendState, refusal, waitingSince} = draft;
 
   return (
     <>
       {replaces && (
-        <Notice
-          message={t(
-            `editor.correction.${date === replaces.date ? 'inPlace' : 'redated'}`,
-            {number: replaces.number},
-          )}
-          action={{
-            label: t('editor.correction.makeNew'),
-            onPress: () => move(current => asNewDocument(current, staff)),
-          }}
-        />
+        <>
+          <Notice
+            message={t(
+              `editor.correction.${date === replaces.date ? 'inPlace' : 'redated'}`,
+              {number: replaces.number},
+            )}
+          />
+          <Button
+            label={t('editor.correction.makeNew')}
+            variant="ghost"
+            onPress={() => move(current => asNewDocument(current, staff))}
+            className="-my-1.5"
+          />
+        </>
       )}
       {sendState === 'waiting' && !refusal && (
         <Fact
@@ -50,18 +55,21 @@ export function TimeNotices({draft}: {draft: Draft}) {
           text={t('editor.waiting')}
         />
       )}
-      {waitingSince && date !== replaces?.date ? (
+      {waitingSince && dateStamped ? (
         <Fact
           icon="time-outline"
           text={t('editor.bookedAsOf', {time: format.dateTime(waitingSince)})}
         />
       ) : null}
-      {isEarlierCount(draft, today) && (
+      {date && isEarlierCount(draft, today) ? (
         <Fact
           icon="calendar-outline"
-          text={t(`editor.count.${online ? 'earlier' : 'earlierOffline'}`)}
+          text={t(
+            `editor.count.${online || lackingBooks(draft).length === 0 ? 'earlier' : 'earlierOffline'}`,
+            {date: format.date(date)},
+          )}
         />
-      )}
+      ) : null}
     </>
   );
 }

@@ -123,6 +123,7 @@ export function settingsScenes({
       scene('settings-end', scrollTo(2000)),
       scene('language', row(settings.language)),
       scene('join', row(auth.join.title)),
+      scene('new-company', row(auth.company.another)),
       scene('sign-out', row(auth.signOut.action)),
     ]),
     fetching(

@@ -10,7 +10,7 @@ export const SIZES = {
 };
 
 interface State {
-  user: 'nobody' | 'newcomer' | 'owner';
+  user: 'nobody' | 'newcomer' | 'owner' | 'keeper';
   shows(scene: Scene): boolean;
   /** The phone starts with no network, and so copies nothing before `arrange`. */
   uncopied?: boolean;
@@ -58,6 +58,7 @@ export const STATES: Record<string, State> = {
       name === 'drafts' || Boolean(fetches && !needsRecords),
   },
   full: {user: 'owner', shows: () => true},
+  keeper: {user: 'keeper', shows: () => true},
   loading: fromTheStart(neverAnswer),
   loadingOne: forOneRecord(neverAnswer),
   failed: fromTheStart(fail),
@@ -85,6 +86,8 @@ export const SETS = [
   ['empty', 'en', 'light', 'large', 130],
   ['signedOut', 'es', 'dark', 'narrow', 130],
   ['signedOut', 'en', 'light', 'large', 100],
+  ['keeper', 'en', 'dark', 'small', 100],
+  ['keeper', 'es', 'light', 'small', 130],
   ['loading', 'en', 'light', 'small', 100],
   ['loadingOne', 'zh', 'dark', 'small', 100],
   ['failed', 'es', 'dark', 'small', 130],

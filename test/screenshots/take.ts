@@ -14,11 +14,13 @@ import {
   type PhoneOptions,
 } from '../support/browserPhone';
 import {servePage} from '../support/browserSetup';
-import {newCompany, signIn} from '../support/company';
+import {addStaff, newCompany, signIn} from '../support/company';
 import {createDatabase} from '../support/database';
 import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
+import {openShop} from '../support/shop';
 import {addExtremes} from './extremes';
+import {keeperScenes} from './keeperScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
@@ -75,7 +77,9 @@ async function takeForReadme(owner) {
 
 async function takeSets(owner) {
   await addExtremes(owner);
+  const depot = await openShop(server);
   const users = {
+    keeper: () => addStaff(depot.owner, 'Wen', ['warehouse']),
     nobody: async () => server,
     newcomer: async () => (await newCompany(server)).owner,
     // Phones that shared one sign-in would end it for each other.
@@ -91,16 +95,17 @@ async function takeSets(owner) {
     const folder = set.join('-');
     const wanted = (scene: Scene) =>
       shows(scene) && new RegExp(options.scenes).test(scene.name);
-    const scenesIn = (words: Phone['words']) =>
-      user === 'nobody'
-        ? signInScenes(words, mailbox.codeFor)
-        : [
-            tradeScenes,
-            recordScenes,
-            reportScenes,
-            settingsScenes,
-            troubleScenes,
-          ].flatMap(area => area(words));
+    const scenesIn = (words: Phone['words']) => {
+      if (user === 'nobody') return signInScenes(words, mailbox.codeFor);
+      if (user === 'keeper') return keeperScenes(words, depot, mailbox.codeFor);
+      return [
+        tradeScenes,
+        recordScenes,
+        reportScenes,
+        settingsScenes,
+        troubleScenes,
+      ].flatMap(area => area(words));
+    };
     if (
       !new RegExp(options.sets).test(folder) ||
       !anyWanted(scenesIn(en), wanted)

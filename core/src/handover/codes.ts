@@ -20,6 +20,7 @@ const MOST_DATA_PER_CODE = 690;
 const MOST_CODES = 60;
 
 export interface Part {
+  version: number;
   /** The checksum of the whole, which its codes share. */
   set: string;
   position: number;
@@ -51,13 +52,19 @@ export function draftCodes(draft: Draft): string[] {
 
 export function readCode(scanned: string, companyId: string): Part {
   const code = scanned.trim();
-  const version = OURS.exec(code)?.[1];
+  const version = Number(OURS.exec(code)?.[1]);
   if (!version) throw new HandOverRefusal('foreign');
-  if (Number(version) > VERSION) throw new HandOverRefusal('newer_version');
+  if (version > VERSION) throw new HandOverRefusal('newer_version');
 
   const [, body = '', company, set = '', position, count, data = '', check] =
     CODE.exec(code) ?? [];
-  const part = {set, position: Number(position), count: Number(count), data};
+  const part = {
+    version,
+    set,
+    position: Number(position),
+    count: Number(count),
+    data,
+  };
   const inBounds =
     part.position >= 1 &&
     part.position <= part.count &&
@@ -85,5 +92,5 @@ export function joinParts(parts: readonly Part[]): Parcel | undefined {
   if (!first || parts.length < first.count) return undefined;
   const whole = parts.map(part => part.data).join('');
   if (checksum(whole) !== first.set) throw new HandOverRefusal('damaged');
-  return unpack(whole);
+  return unpack(whole, first.version);
 }

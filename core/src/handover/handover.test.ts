@@ -77,6 +77,14 @@ test('the inspection stays with its lines', () => {
   ).toEqual(['5', '0', '2']);
 });
 
+test('ids arrive whole, however many there are, repeated or inside a note', () => {
+  const ids = sampleDraft(300).lines.map(line => line.productId);
+  const note = `${ids.join('\t')} ${ids[0]}${ids[0].toUpperCase()}`;
+  const parcel = receive(draftCodes(sampleDraft(2, {note})));
+  expect(parcel.note).toBe(note);
+  expect(parcel.lines.map(line => line.productId)).toEqual(ids.slice(0, 2));
+});
+
 test('codes of two versions of a draft are never mixed', () => {
   const [first] = draftCodes(sampleDraft(20));
   const changed = draftCodes(sampleDraft(20, {note: 'Changed'}));
@@ -141,8 +149,8 @@ describe('refusals', () => {
       base32nopad.encode(
         deflateSync(strToU8(JSON.stringify({...receive([code]), note}))),
       );
-    expect(unpack(packed('x')).note).toBe('x');
-    expect(() => unpack(packed('x'.repeat(1_000_000)))).toThrow('damaged');
+    expect(unpack(packed('x'), 1).note).toBe('x');
+    expect(() => unpack(packed('x'.repeat(1_000_000)), 1)).toThrow('damaged');
   });
 });
 

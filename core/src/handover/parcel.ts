@@ -4,6 +4,7 @@ import type {z} from 'zod';
 import {draftSchema, type Draft} from '../drafts/draft';
 import {inspectedUnits, unitsToGo} from '../inspection/inspection';
 import {dec, ZERO} from '../numbers/decimal';
+import {liftIds, readIds} from './ids';
 import {HandOverRefusal} from './refusal';
 
 export const MOST_LINES_HANDED_OVER = 100;
@@ -98,21 +99,28 @@ function compact(parcel: Parcel) {
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */
 export function pack(draft: Draft) {
   const parcel = parcelSchema.parse(renumbered(draft));
-  const json = strToU8(JSON.stringify(compact(parcel)));
+  const {text, head} = liftIds(JSON.stringify(compact(parcel)));
+  const json = strToU8(text);
   if (json.length > MOST_UNPACKED_BYTES) throw new HandOverRefusal('too_large');
-  return base32nopad.encode(
-    deflateSync(json, {level: 9, dictionary: DICTIONARY}),
-  );
+  const deflated = deflateSync(json, {level: 9, dictionary: DICTIONARY});
+  return base32nopad.encode(Uint8Array.from([...head, ...deflated]));
 }
 
-export function unpack(packed: string): Parcel {
+export function unpack(packed: string, version?: number): Parcel {
   try {
+    const bytes = base32nopad.decode(packed);
+    // Version 1 had no ids in front.
+    const {rest, fill} = readIds(
+      version === 1 ? Uint8Array.from([0, ...bytes]) : bytes,
+    );
     // Given a buffer, fflate cuts off whatever would overflow it, and that is no longer JSON.
-    const json = inflateSync(base32nopad.decode(packed), {
+    const json = inflateSync(rest, {
       dictionary: DICTIONARY,
       out: new Uint8Array(MOST_UNPACKED_BYTES),
     });
-    return parcelSchema.refine(isSound).parse(JSON.parse(strFromU8(json)));
+    return parcelSchema
+      .refine(isSound)
+      .parse(JSON.parse(fill(strFromU8(json))));
   } catch (error) {
     throw new HandOverRefusal('damaged', error);
   }

@@ -37,6 +37,7 @@ export function documentsSheet({db, companyId, language, words}: Source) {
       'l.qty',
       'l.countedQty',
       'l.price',
+      'l.priceFactor',
       'l.discount',
       'l.amount',
       'a.name as lineAccountName',
@@ -78,5 +79,6 @@ export function documentsSheet({db, companyId, language, words}: Source) {
     [headings.source, 'text', row => row.sourceNumber],
     [headings.note, 'text', row => row.note],
     [headings.voidReason, 'text', row => row.voidReason],
+    [headings.priceFactor, 'qty', row => row.priceFactor],
   ]);
 }

@@ -48,7 +48,7 @@ beforeAll(async () => {
   sale = await shop.sell(
     [
       line('1', '8'),
-      line('5', '1', {productId: cola.id}),
+      line('5', '24', {productId: cola.id, priceFactor: '24'}),
       line('2', '4', {productId: jam.id}),
     ],
     {paid: '1.50'},
@@ -154,6 +154,7 @@ test('documents have a row for each line, state their total once, and keep a nam
       Number: sale.number,
       'Product or category': `'=Cola, "zero"`,
       Quantity: '5',
+      'Units that the price is for': '24',
       Total: '',
     },
     {Number: sale.number, Amount: '8.00'},

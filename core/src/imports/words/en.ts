@@ -151,6 +151,7 @@ export const en = {
     qty: 'Quantity',
     countedQty: 'Counted',
     price: 'Price',
+    priceFactor: 'Units that the price is for',
     amount: 'Amount',
     total: 'Total',
     paid: 'Paid',

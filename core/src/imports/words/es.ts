@@ -145,6 +145,7 @@ export const es: ImportWords = {
     qty: 'Cantidad',
     countedQty: 'Contado',
     price: 'Precio',
+    priceFactor: 'Unidades que cubre el precio',
     amount: 'Importe',
     total: 'Total',
     paid: 'Pagado',

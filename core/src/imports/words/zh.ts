@@ -128,6 +128,7 @@ export const zh: ImportWords = {
     qty: '数量',
     countedQty: '实盘数量',
     price: '单价',
+    priceFactor: '单价对应数量',
     amount: '金额',
     total: '合计',
     paid: '已付',

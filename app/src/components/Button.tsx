@@ -5,6 +5,7 @@ import {useColors} from '../theme/useColors';
 import {Icon, type IconName} from './Icon';
 import {Tap} from './Tap';
 import {Text} from './Text';
+import {useCramped} from './useTextRoom';
 
 const looks = {
   primary: {ground: 'bg-primary', tone: 'onPrimary'},
@@ -34,6 +35,7 @@ export function Button({
   className,
 }: Props) {
   const colors = useColors();
+  const cramped = useCramped();
   const {ground, tone} = looks[disabled ? 'disabled' : variant];
   return (
     <Tap
@@ -42,7 +44,8 @@ export function Button({
       disabled={disabled || busy}
       onPress={onPress}
       className={classes(
-        'flex-row items-center justify-center gap-2 rounded-control px-3.5 py-[15px]',
+        'flex-row items-center justify-center gap-2 rounded-control py-[15px]',
+        cramped ? 'px-2.5' : 'px-3.5',
         ground,
         className,
       )}
@@ -50,7 +53,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon name={icon} tone={tone} size={18} />
+        icon && !cramped && <Icon name={icon} tone={tone} size={18} />
       )}
       <Text weight="bold" tone={tone} className="shrink text-center">
         {label}

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
+import {classes} from '../theme/classes';
 import type {Tone} from '../theme/colors';
 import {Text} from './Text';
+import {useCramped} from './useTextRoom';
 
 interface Props {
   label: string;
@@ -10,19 +12,25 @@ interface Props {
 }
 
 export function DetailRow({label, value, tone, strong}: Props) {
+  const cramped = useCramped();
   return (
-    <View className="flex-row items-baseline gap-4 py-1.5">
+    <View
+      className={classes(
+        'flex-row items-baseline gap-x-4 py-1.5',
+        cramped && 'flex-wrap',
+      )}
+    >
       <Text
         variant={strong ? 'strong' : 'body'}
         tone={strong ? 'ink' : 'muted'}
-        className="max-w-[55%]"
+        className={cramped ? 'shrink' : 'max-w-[55%]'}
       >
         {label}
       </Text>
       <Text
         variant={strong ? 'heading' : 'body'}
         tone={tone}
-        className="flex-1 text-right"
+        className={classes('text-right', cramped ? 'shrink grow' : 'flex-1')}
       >
         {value}
       </Text>

@@ -14,15 +14,19 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Tap} from './Tap';
 import {Text} from './Text';
+import {useTextRoom} from './useTextRoom';
 
 const LONG_TITLE = 11;
+/** In less room than this, any title is long. */
+const WIDE = 350;
 
 export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
   'use memo';
   const {t} = useTranslation();
   const navigation = useNavigation();
   const topLevel = isTopLevel(useRoute());
-  const long = title.length > LONG_TITLE;
+  const narrow = useTextRoom() < WIDE;
+  const long = narrow || title.length > LONG_TITLE;
 
   return (
     <View
@@ -55,7 +59,7 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
         >
           {title}
         </Text>
-        <OnlineDot wordless={topLevel && menu.length > 0} />
+        <OnlineDot wordless={narrow || (topLevel && menu.length > 0)} />
         {topLevel && <Bell />}
         {menu.length > 0 && <OverflowMenu title={title} actions={menu} />}
       </View>

@@ -8,6 +8,7 @@ import {IconTile} from './IconTile';
 import {isLongFigure} from './longFigure';
 import {Tap} from './Tap';
 import {Text} from './Text';
+import {useCramped} from './useTextRoom';
 
 interface Props {
   title: string;
@@ -48,7 +49,7 @@ export function ListRow({
   children,
 }: Props) {
   'use memo';
-  const below = isLongFigure(value);
+  const below = useCramped() || isLongFigure(value);
   const figures = Boolean(value || valueNote) && (
     <View
       className={

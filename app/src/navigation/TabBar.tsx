@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Icon} from '../components/Icon';
 import {Tap} from '../components/Tap';
 import {Text} from '../components/Text';
+import {useCramped} from '../components/useTextRoom';
 import {classes} from '../theme/classes';
 import {BAR_TEXT_SCALE} from '../theme/fonts';
 import {isTab, tabIcons} from './topLevel';
@@ -37,13 +38,17 @@ interface TabProps {
 function Tab({name, selected, onOpen}: TabProps) {
   'use memo';
   const {t} = useTranslation();
+  const cramped = useCramped();
   const tone = selected ? 'accent' : 'muted';
   return (
     <Tap
       role="tab"
       aria-selected={selected}
       onPress={() => onOpen(name)}
-      className="flex-1 items-center gap-0.5 py-2"
+      className={classes(
+        'items-center gap-0.5 py-2',
+        cramped ? 'grow' : 'flex-1',
+      )}
     >
       <View
         className={classes(

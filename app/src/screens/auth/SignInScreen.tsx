@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {ChipChoice} from '../../components/ChipChoice';
 import {FormTextField} from '../../components/form/fields';
 import {Notice} from '../../components/Notice';
@@ -72,7 +72,7 @@ export function SignInScreen({onBack}: Props) {
       title={t(joining ? 'auth.join.title' : 'auth.signIn')}
       onBack={onBack}
       footer={
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           {invited && (
             <Button
               label={t('common.scan')}
@@ -85,9 +85,8 @@ export function SignInScreen({onBack}: Props) {
             label={t(invited ? 'auth.invite.join' : 'auth.code.send')}
             busy={busy}
             onPress={submit}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       }
     >
       {ended && <Notice tone="caution" message={t('auth.ended')} />}

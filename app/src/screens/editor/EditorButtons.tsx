@@ -1,6 +1,7 @@
-import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {IconButton} from '../../components/IconButton';
+import {useTextRoom} from '../../components/useTextRoom';
 import type {DraftCommands} from './useDraftCommands';
 
 /** The least width, at the usual text size, in which three worded buttons fit in any language. */
@@ -12,17 +13,12 @@ interface Props {
 }
 
 export function EditorButtons({commands: {save, print, main}, busy}: Props) {
-  const {width, fontScale} = useWindowDimensions();
+  const wide = useTextRoom() >= WIDE;
   return (
-    <View className="flex-row flex-wrap items-center gap-2.5">
-      <Button {...save} variant="secondary" disabled={busy} className="grow" />
-      {width / fontScale >= WIDE ? (
-        <Button
-          {...print}
-          variant="secondary"
-          disabled={busy}
-          className="grow"
-        />
+    <ButtonRow>
+      <Button {...save} variant="secondary" disabled={busy} />
+      {wide ? (
+        <Button {...print} variant="secondary" disabled={busy} />
       ) : (
         <IconButton
           {...print}
@@ -31,12 +27,7 @@ export function EditorButtons({commands: {save, print, main}, busy}: Props) {
           disabled={busy}
         />
       )}
-      <Button
-        label={main.label}
-        onPress={main.onPress}
-        busy={busy}
-        className="grow-[20] basis-24"
-      />
-    </View>
+      <Button label={main.label} onPress={main.onPress} busy={busy} />
+    </ButtonRow>
   );
 }

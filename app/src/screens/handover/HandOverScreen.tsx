@@ -4,8 +4,8 @@ import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/parcel';
 import {problemIn} from '@stockslip/core/handover/refusal';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -71,7 +71,7 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
     <Screen
       title={t('handover.title')}
       footer={
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('common.print')}
@@ -81,29 +81,26 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
           <Button
             label={t('common.done')}
             onPress={() => navigation.popToTop()}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <CodeCarousel codes={codes} />
       <Text variant="caption" className="text-center">
         {t('handover.how', {count: codes.length})} {t('handover.locked')}
       </Text>
-      <View className="flex-row gap-2.5">
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('handover.scanBack')}
           onPress={() => navigation.replace('ReceiveDraft')}
-          className="shrink grow"
         />
         <Button
           variant="secondary"
           label={t('handover.takeBack')}
           onPress={takeBack}
-          className="shrink grow"
         />
-      </View>
+      </ButtonRow>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {documentLooks} from '../../components/documentLooks';
 import {IconTile} from '../../components/IconTile';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {useTextRoom} from '../../components/useTextRoom';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 
@@ -34,6 +35,7 @@ export function DocumentTiles() {
 function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
   const {t} = useTranslation();
   const {start} = useStartDocument();
+  const room = useTextRoom();
   if (types.length === 0) return null;
 
   return (
@@ -43,7 +45,7 @@ function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
           <View
             key={type}
             className="p-1"
-            style={{width: `${100 / columnsFor(types.length)}%`}}
+            style={{width: `${100 / columnsFor(types.length, room)}%`}}
           >
             <Card
               flush
@@ -62,5 +64,8 @@ function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
   );
 }
 
-/** Three abreast, or fewer where that fills the rows. */
-const columnsFor = (tiles: number) => (tiles === 4 ? 2 : Math.min(tiles, 3));
+const ROOM_FOR_THREE = 245;
+
+/** Three abreast, or fewer where that fills the rows or keeps a long word whole. */
+const columnsFor = (tiles: number, room: number) =>
+  Math.min(tiles, tiles === 4 || room < ROOM_FOR_THREE ? 2 : 3);

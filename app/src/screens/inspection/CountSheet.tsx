@@ -10,6 +10,7 @@ import {isZero, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {DetailRow} from '../../components/DetailRow';
 import {FormDecimalField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
@@ -57,20 +58,15 @@ export function CountSheet({line, inspection, onCount, onClose}: Props) {
       unsaved={form.unsaved}
       onClose={onClose}
       footer={
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           <Button
             label={t('inspection.sheet.all')}
             icon="checkmark-done"
             variant="secondary"
-            className="flex-1"
             onPress={() => count(ordered)}
           />
-          <Button
-            label={t('common.save')}
-            className="flex-1"
-            onPress={form.submit}
-          />
-        </View>
+          <Button label={t('common.save')} onPress={form.submit} />
+        </ButtonRow>
       }
     >
       <DetailRow

@@ -5,6 +5,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useDevices} from '../../devices/useDevices';
@@ -70,7 +71,7 @@ export function SlipPreview({slip, notice, onPrinted}: Props) {
             <PrinterRow />
             <CopiesRow value={copies} onChange={setCopies} />
           </View>
-          <View className="flex-row gap-2.5">
+          <ButtonRow>
             <Button
               label={t('common.share')}
               icon="share-social-outline"
@@ -86,9 +87,8 @@ export function SlipPreview({slip, notice, onPrinted}: Props) {
               icon="print-outline"
               busy={busy}
               onPress={printCopies}
-              className="flex-1"
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >

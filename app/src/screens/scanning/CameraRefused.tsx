@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
@@ -27,7 +28,7 @@ export function CameraRefused({missing, onRetry}: Props) {
         </View>
       </View>
       {!missing && (
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           <Button
             label={t('common.retry')}
             variant="secondary"
@@ -35,10 +36,9 @@ export function CameraRefused({missing, onRetry}: Props) {
           />
           <Button
             label={t('scanning.openSettings')}
-            className="flex-1"
             onPress={() => permissions.openSettings()}
           />
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
 import {DateField} from '../../components/DateField';
 import {IconTile} from '../../components/IconTile';
@@ -50,7 +51,7 @@ export function CloseBooksScreen() {
       title={t('settings.closing.title')}
       scroll={false}
       footer={
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           {closedThrough !== null && (
             <Button
               label={t('settings.closing.reopenAll.action')}
@@ -63,9 +64,8 @@ export function CloseBooksScreen() {
             busy={busy}
             disabled={day === closedThrough}
             onPress={() => closeThrough(day, change)}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <PagedList

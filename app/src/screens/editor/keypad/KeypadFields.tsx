@@ -1,5 +1,6 @@
 import {TextInput, View} from 'react-native';
 import {Field, fieldBox} from '../../../components/Field';
+import {useCramped} from '../../../components/useTextRoom';
 import {classes} from '../../../theme/classes';
 import {useColors} from '../../../theme/useColors';
 import {Problem} from '../Problem';
@@ -15,12 +16,19 @@ export function KeypadFields({fields}: {fields: KeypadField[]}) {
   const colors = useColors();
   const crowded =
     fields.reduce((width, {value}) => width + widthOf(value), 0) > ROW_WIDTH;
+  const twoAbreast = useCramped() && crowded;
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-end gap-2">
+      <View className="flex-row flex-wrap items-end gap-2">
         {fields.map(({label, active, error, ...input}) => (
-          <View key={label} style={{flex: widthOf(input.value)}}>
+          <View
+            key={label}
+            style={{
+              flexGrow: widthOf(input.value),
+              flexBasis: twoAbreast ? '33%' : 0,
+            }}
+          >
             <Field label={label}>
               <TextInput
                 {...input}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Sheet} from '../../../components/Sheet';
 import {NumberPad} from './NumberPad';
 import type {Key} from './keys';
@@ -25,7 +25,7 @@ export function KeypadSheet({form, onRemove, children, ...sheet}: Props) {
       footer={
         <>
           <NumberPad onKey={form.onKey} />
-          <View className="flex-row gap-2">
+          <ButtonRow>
             {onRemove && (
               <Button
                 label={t('common.remove')}
@@ -37,12 +37,8 @@ export function KeypadSheet({form, onRemove, children, ...sheet}: Props) {
                 }}
               />
             )}
-            <Button
-              label={t('common.done')}
-              onPress={form.submit}
-              className="flex-1"
-            />
-          </View>
+            <Button label={t('common.done')} onPress={form.submit} />
+          </ButtonRow>
         </>
       }
     >

@@ -109,7 +109,9 @@ export function Comparison({draft}: {draft: Draft}) {
             }}
           />
           <View className="flex-row justify-between gap-3 px-3.5">
-            <Text variant="label">{t('editor.conflict.thisDraft')}</Text>
+            <Text variant="label" className="flex-1">
+              {t('editor.conflict.thisDraft')}
+            </Text>
             <Text variant="label">{posted.data?.number}</Text>
           </View>
         </>

@@ -5,8 +5,8 @@ import {isPriced} from '@stockslip/core/drafts/prices';
 import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {DetailRow} from '../../../components/DetailRow';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
@@ -61,10 +61,10 @@ export function LockedDraft({draft, sending}: Props) {
               value={format.money(total)}
             />
           )}
-          <View className="flex-row gap-2.5">
+          <ButtonRow>
             <Button {...print} variant="secondary" />
-            <Button {...main} busy={sending.busy} className="flex-1" />
-          </View>
+            <Button {...main} busy={sending.busy} />
+          </ButtonRow>
         </>
       }
     >

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DonutChart} from 'react-native-chart-kit/v2';
 import {Text} from '../../../components/Text';
+import {useCramped} from '../../../components/useTextRoom';
 import {useFormat} from '../../../hooks/useFormat';
 import {useColors} from '../../../theme/useColors';
 import {ChartCard} from './ChartCard';
@@ -23,6 +24,7 @@ export function ShareChart({figure, largest, total}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const colors = useColors();
+  const cramped = useCramped();
   const palette = OPACITIES.map(opacity => colors.accent + opacity);
 
   const named = sum(largest, part => part.value);
@@ -44,7 +46,7 @@ export function ShareChart({figure, largest, total}: Props) {
     <ChartCard
       title={t('reports.share', {figure: t(`reports.figures.${figure}`)})}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-center gap-2">
         <View aria-hidden className="-my-2 -ml-2">
           <DonutChart
             data={parts}
@@ -58,7 +60,7 @@ export function ShareChart({figure, largest, total}: Props) {
             theme={{background: colors.surface, plotBackground: colors.surface}}
           />
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className={cramped ? 'w-full gap-0.5' : 'flex-1 gap-0.5'}>
           {parts.map(({label, percent, color}) => (
             <View key={color} className="flex-row items-center gap-2">
               <View

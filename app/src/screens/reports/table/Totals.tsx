@@ -11,6 +11,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {Divider} from '../../../components/Divider';
 import {isLongFigure} from '../../../components/longFigure';
 import {Text} from '../../../components/Text';
+import {useCramped} from '../../../components/useTextRoom';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRowText} from './useRowText';
 
@@ -29,6 +30,8 @@ export function Totals({report, totals}: Props) {
     headline === 'amount' ? 'reports.total' : `reports.figures.${headline}`,
   );
 
+  const total = text.figure(totals, headline, format.money);
+  const tooLong = useCramped() && isLongFigure(total);
   const wide = others.some(figure => isLongFigure(text.figure(totals, figure)));
 
   const minor = (figure: Figure, className: string) => (
@@ -45,9 +48,7 @@ export function Totals({report, totals}: Props) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <Text variant="label">{top ? t('reports.totalOfAll') : name}</Text>
-          <Text variant="figure">
-            {text.figure(totals, headline, format.money)}
-          </Text>
+          <Text variant={tooLong ? 'title' : 'figure'}>{total} </Text>
         </View>
         {others.length === 1 &&
           others.map(figure => minor(figure, 'ml-auto items-end'))}

@@ -1,5 +1,6 @@
 import type {Request} from 'playwright-core';
 import type {Phone} from '../support/browserPhone';
+import {brokenWords} from './brokenWords';
 import type {Scene} from './scene';
 
 export interface Picture {
@@ -91,6 +92,9 @@ export async function tour(
       pictures.push({name, png: await phone.screenshot(`${folder}/${name}`)});
       for (const fault of [
         ...(await phone.accessProblems()),
+        ...(await app.evaluate(brokenWords)).map(
+          word => `“${word}” is split over two lines`,
+        ),
         ...phone.errors.splice(0),
       ])
         faults.push(`${folder}/${name}: ${fault}`);

@@ -87,6 +87,19 @@ export function tradeScenes(words: Phone['words']) {
             fetching(scene('return-source', inSheet(editor.fields.source))),
           ]),
         ]),
+        ofRecords(
+          scene(
+            'return-linked',
+            [
+              tap(tiles.sale_return),
+              tap(common.more),
+              inSheet(editor.fields.source),
+              inSheet('SO'),
+              tap(common.done),
+            ],
+            [scene('return-checkout', row(editor.checkout.name))],
+          ),
+        ),
         scene('transfer', tap(tiles.transfer)),
         scene('count', tap(tiles.count), [
           scene('count-fill', tap(editor.count.fill)),

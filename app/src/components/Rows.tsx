@@ -24,6 +24,8 @@ export interface RowsProps<Item> {
   footer?: ReactNode;
   /** No gap between rows, as in a table. */
   joined?: boolean;
+  /** No row can be tapped. */
+  readOnly?: boolean;
   drawDistance?: number;
   stickyHeaderIndices?: number[];
   getItemType?: (item: Item) => string;
@@ -49,6 +51,7 @@ function RecycledRows<Item>({
   header,
   footer,
   joined,
+  readOnly,
   underToolbar,
   drawDistance = DRAW_DISTANCE,
   ...list
@@ -82,7 +85,7 @@ function RecycledRows<Item>({
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
       // With no row to stop at, a hardware keyboard scrolls the list itself.
-      tabIndex={items?.length ? undefined : 0}
+      tabIndex={items?.length && !readOnly ? undefined : 0}
       contentContainerStyle={{
         flexGrow: 1,
         paddingHorizontal: 16,

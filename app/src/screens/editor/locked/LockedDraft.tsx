@@ -69,6 +69,7 @@ export function LockedDraft({draft, sending}: Props) {
       }
     >
       <PagedList
+        readOnly
         items={[...lines, ...draft.moneyLines]}
         keyOf={line => line.id}
         header={

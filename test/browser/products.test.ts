@@ -16,7 +16,7 @@ test('the product form explains each mistake beside its field, then stores every
   await phone.tap('Scan');
   await scan(phone.page, '5012345678900');
   await phone.fill('Specification', '330 ml');
-  await phone.fill('Retail price', '1.205');
+  await phone.fill('Retail price', '0.205');
   await phone.fill('Cost price', '0.4125');
   await phone.fill('Minimum stock', '48');
   await phone.fill('Maximum stock', '24');

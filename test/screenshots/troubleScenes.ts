@@ -1,6 +1,7 @@
+import {dayIn, shiftDay} from '@stockslip/core/dates/calendar';
 import type {Phone} from '../support/browserPhone';
-import {loseNextReply} from '../support/editor';
-import {goTo, row, scene, tap, type Step} from './scene';
+import {editorOn, loseNextReply} from '../support/editor';
+import {fill, goTo, row, scene, startingWith, tap, type Step} from './scene';
 import {addProduct} from './tradeScenes';
 
 const crashStaffScreen: Step = async phone => {
@@ -13,8 +14,20 @@ const crashStaffScreen: Step = async phone => {
   errors.length = 0;
 };
 
+const postAndOpen: Step = async phone => {
+  const number = await editorOn(phone).post();
+  await phone.tap(phone.words.common.back);
+  await phone.goTo('Documents');
+  await phone.tap(new RegExp(number));
+};
+
 /** What goes wrong. These come last, since they leave drafts behind and end on a crash. */
-export function troubleScenes({common, editor, drafts}: Phone['words']) {
+export function troubleScenes({
+  common,
+  editor,
+  drafts,
+  documents,
+}: Phone['words']) {
   const sell = (qty: string) => [
     goTo('Home'),
     tap(common.documentTiles.sale),
@@ -22,6 +35,26 @@ export function troubleScenes({common, editor, drafts}: Phone['words']) {
   ];
   return [
     scene('sale-refused', [...sell('9999'), tap(editor.post)]),
+    scene('drafts-refused', goTo('Drafts')),
+    scene('count-earlier', [
+      goTo('Home'),
+      tap(common.documentTiles.count),
+      addProduct('Oat milk 1 L', '5'),
+      row(editor.fields.date),
+      phone => phone.pickDate(shiftDay(dayIn('UTC', new Date()), -3)),
+    ]),
+    scene(
+      'voided-document',
+      [
+        ...sell('1'),
+        postAndOpen,
+        tap(documents.void.action),
+        fill(documents.void.reason, 'Wrong price'),
+        tap(documents.void.confirm),
+        phone => phone.see(startingWith(documents.voidedBy)),
+      ],
+      [scene('correction', tap(documents.copy))],
+    ),
     scene('sale-unanswered', [
       ...sell('2'),
       phone =>

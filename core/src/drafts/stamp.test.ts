@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {draftOf, idOf, milk} from '../../../test/support/sampleDrafts';
+import {pack, unpack} from '../handover/parcel';
 import {fillCount, keepCount, keepDifference} from './count';
 import {setDate} from './header';
 import {stepLine} from './lines';
@@ -92,6 +93,10 @@ describe('after a wait', () => {
   test('a sale that is changed still happened then', () => {
     const sale = {...count, type: 'sale'};
     expect(stampAfterEdit(sale, stepLine(sale, 'a', -1))).toMatchObject(waited);
+  });
+
+  test('the phone that it is handed to posts it as of then', () => {
+    expect(unpack(pack(count))).toMatchObject(waited);
   });
 
   test('choosing another day lets go of the moment', () => {

@@ -41,9 +41,12 @@ export const followNames =
     const stops = SOURCES.map(([topics, read]) => {
       const renameAll = oneAtATime(async () => {
         try {
-          for (const {draft} of Object.values(getState().drafts.entries))
-            if (selectDraft(getState(), draft.id))
+          for (const entry of Object.values(getState().drafts.entries)) {
+            const draft = selectDraft(getState(), entry.draft.id);
+            // One in conflict is compared, name by name, with a posted document.
+            if (draft && draft.sendState !== 'conflict')
               dispatch(refreshDraft(draft.id, await read(draft, catalogue)));
+          }
         } catch (error) {
           crashReports.record({kind: 'storage_failed', error});
         }

@@ -111,6 +111,9 @@ test.for([
 
 test.for([
   ['name|-', 'Item|Description', 'Jasmine rice|Long grain'],
+  ['-|code|name', 'ITEM|CODIGO|PRODUCTO', '1|A1|ARROZ'],
+  ['name|-', 'Product/Kit Name|Description', 'Tea|Loose leaf'],
+  ['name|retailPrice|costPrice', 'name|list_price|standard_price', 'Tea|9|4'],
   ['code|name', 'Artículo|Descripción', 'A104|Arroz'],
   ['name|retailPrice|-', 'Name|Regular price|Sale price', 'Tea|9|8'],
   ['name|-|retailPrice', 'Name|MRP|Sale price', 'Tea|9|8'],
@@ -184,6 +187,9 @@ test('a vital field with no column is asked about, among the unused columns that
       'Tea|4|2|1|2',
     ),
   ).toEqual(['stock: Stock Old Town']);
+  expect(asked('products', 'Name|Price|RRP|Margin', 'Tea|2|3|33%')).toEqual([
+    'costPrice: RRP,Price',
+  ]);
   expect(asked('partners', 'Name|Fax|Tab', 'Ana|5550100|12.50')).toEqual([
     'balance: Tab',
   ]);

@@ -17,7 +17,14 @@ import {
   type Model,
 } from './headings';
 import {best, isFilled, textOf, type Line, type Table} from './table';
-import {hasDigit, isCode, isFigure, isName, type Look} from './values';
+import {
+  hasDigit,
+  hasLetter,
+  isCode,
+  isFigure,
+  isName,
+  type Look,
+} from './values';
 import {gistOf, wordsIn, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
@@ -49,13 +56,19 @@ export interface Sampled extends ImportColumn {
   gist: Gist;
 }
 
-const SAMPLE_SIZE = 50;
+const SAMPLE_SIZE = 500;
 
+/** A column's first values, and then some from all the way down, since a list is often sorted. */
 function sampleOf(lines: Line[], index: number) {
+  const stride = Math.ceil(lines.length / SAMPLE_SIZE);
   const values: string[] = [];
-  for (const {cells} of lines) {
-    if (isFilled(cells[index])) values.push(textOf(cells[index]));
-    if (values.length === SAMPLE_SIZE) break;
+  for (
+    let at = 0;
+    at < lines.length;
+    at += values.length < SAMPLE_SIZE ? 1 : stride
+  ) {
+    const cell = lines[at]?.cells[index];
+    if (isFilled(cell)) values.push(textOf(cell));
   }
   return values;
 }
@@ -132,7 +145,7 @@ const isOpening = ({meanings}: Gist) => meanings.includes('opening');
 function bearsOut(
   column: Sampled,
   columns: Sampled[],
-  {field, holds, isExact, rank, beside, harmless}: Model,
+  {field, holds, isExact, rank, beside, unless, harmless}: Model,
   {hasUnknown}: Gist,
 ) {
   const isNeighbour = (other: Sampled) =>
@@ -145,6 +158,8 @@ function bearsOut(
       [beside, 'stock', 'balance', 'total', ...harmless].includes(meaning),
     );
   if (beside && !columns.some(isNeighbour)) return false;
+  if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
+    return false;
 
   // What the stock began at is not what today's is worth.
   const isValued = (other: Sampled) =>
@@ -153,7 +168,9 @@ function bearsOut(
 
   const {values} = column;
   if (!holds || values.length === 0) return true;
-  const isDoubtful = hasUnknown || (isExact && (rank > 0 || field === 'kind'));
+  // One Supplier among many a Retail and Trade must not pass for a customer.
+  if (field === 'kind') return values.some(holds);
+  const isDoubtful = hasUnknown || (isExact && rank > 0);
   if (!isDoubtful) return holds !== isFigure || values.some(hasDigit);
   const mustDiffer = holds === isCode || (holds === isName && hasUnknown);
   return (
@@ -162,18 +179,27 @@ function bearsOut(
   );
 }
 
-/** How far down the list a fit goes. The books open with what the last ones hold now, not with what those began with. */
-const doubtOf = (column: Sampled, model: Model, {meanings, hasUnknown}: Gist) =>
-  model.rank +
-  (meanings.length - model.meanings.length) / 10 +
-  (meanings.includes('opening') ? 50 : 0) +
-  (hasUnknown ? 100 : 0) +
-  (model.holds === isFigure && column.values.length === 0 ? 75 : 0) +
-  (model.field.endsWith('Price') && !saysSomething(column) ? 20 : 0);
+/** Of the columns that fit a field, the one with the least doubt gets it. */
+function doubtOf(column: Sampled, model: Model, read: Gist) {
+  const {field, holds, meanings, rank} = model;
+  const saysWhoseName = field === 'name' && meanings.length > 1;
+  const reasons: [boolean, number][] = [
+    [read.hasUnknown, saysWhoseName ? 2 : 100],
+    [holds === isFigure && column.values.length === 0, 75],
+    // The books open with what the last ones hold now, not with what those began with.
+    [isOpening(read), 50],
+    [field.endsWith('Price') && !saysSomething(column), 20],
+    [holds === isName && !mostly(column, hasLetter), 4],
+    [read.meanings.length > meanings.length, 0.5],
+  ];
+  return reasons.reduce(
+    (doubt, [applies, weight]) => doubt + (applies ? weight : 0),
+    rank,
+  );
+}
 
 interface Fit {
   column: Sampled;
-  model: Model;
   place: string | null;
   doubt: number;
 }
@@ -271,7 +297,7 @@ export function understandColumns(
       if (model.field !== field || column.field || fits.has(column)) continue;
       if (!bearsOut(column, columns, model, read)) continue;
       const doubt = doubtOf(column, model, read);
-      fits.set(column, {column, model, place: read.place, doubt});
+      fits.set(column, {column, place: read.place, doubt});
     }
     assign(field, [...fits.values()], has(field));
     // With no size there is no pack, and its columns are free for other fields.

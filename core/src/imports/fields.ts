@@ -45,6 +45,7 @@ export const FIELDS = {
     'receivable',
     'payable',
     'balance',
+    'side',
     'active',
     'inactive',
   ],

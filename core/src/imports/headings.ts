@@ -17,7 +17,8 @@ interface Description {
   /**
    * Model headings, surest first. A heading fits one if its words mean the same, in any
    * order or language. It may have further words, unless the model begins with `=`.
-   * `rate beside value` fits only where another column is headed as a value.
+   * `rate beside value` fits only where another column is headed as a value,
+   * and with `unless balance` after it, only where none is headed as a balance.
    */
   like: string;
   /** The further words that leave its meaning as it is. Any other that we know changes it. */
@@ -28,7 +29,7 @@ interface Description {
 
 const figure = (like: string, also: string) => ({like, also, holds: isFigure});
 const price = (like: string, also = '') =>
-  figure(like, `price rate unit variant tax current ${also}`);
+  figure(like, `price rate unit variant tax current standard ${also}`);
 const debt = (like: string, also = '') =>
   figure(like, `balance owed value total account current opening ${also}`);
 
@@ -93,7 +94,7 @@ const DESCRIPTIONS: {
       `${STOCK} current available balance total opening`,
     ),
     costPrice: price(
-      'cost, purchase price, purchase rate, supplier price, =purchase, =average price, =average rate, =stock rate, rate beside value',
+      'cost, purchase price, purchase rate, supplier price, =purchase, =average price, =average rate, =stock rate, =valuation rate, =standard price beside list, rate beside value',
       'purchase supplier average last opening balance',
     ),
     wholesalePrice: price(
@@ -103,7 +104,7 @@ const DESCRIPTIONS: {
     retailPrice: price(
       `retail, selling price, selling rate, regular price, price, sale price, sale rate, =selling,
         list price, list retail, =list, =rate, =unit rate, =rate per unit, =unit value, pack price`,
-      'selling retail description shop',
+      'selling retail description shop level',
     ),
     stockValue: figure(
       'stock value, balance value, =opening value, =total cost, value beside rate',
@@ -115,8 +116,8 @@ const DESCRIPTIONS: {
     ),
     maxStock: figure('max stock, =max qty, =max level, =max', `${STOCK} limit`),
     unit: {
-      like: 'unit, =unit name, =unit code, =unit kind',
-      also: 'stock selling',
+      like: 'unit, =unit name, =unit code, =unit id, =unit kind',
+      also: 'stock selling sale standard',
       holds: hasLetter,
     },
     spec: {like: 'spec, size, =pack, =qty per unit', also: 'pack unit'},
@@ -136,6 +137,11 @@ const DESCRIPTIONS: {
       also: 'name company address billing',
       holds: hasLetter,
     },
+    side: {
+      like: 'debit credit, balance kind, =receivable payable',
+      also: 'balance opening current',
+      holds: hasLetter,
+    },
     kind: {like: '=kind, =contact kind, =group', holds: isPartnerKind},
     contact: {like: 'contact name, =contact', holds: hasLetter},
     ...PERSON,
@@ -150,8 +156,12 @@ const DESCRIPTIONS: {
       'credit limit, owed limit, max credit, =limit',
       'value',
     ),
-    receivable: debt('receivable, debit balance beside credit'),
-    payable: debt('payable, credit balance beside debit'),
+    receivable: debt(
+      'receivable, debit balance beside credit, debit beside credit unless balance',
+    ),
+    payable: debt(
+      'payable, credit balance beside debit, credit beside debit unless balance',
+    ),
     balance: debt('owed, balance, =debit', 'debit'),
   },
   cards: {
@@ -191,12 +201,22 @@ function modelsOf(kind: ImportKind) {
   ][];
   return described.flatMap(([field, {like, also = '', holds}]) =>
     like.split(/,\s*/).map((model, rank) => {
-      const [words = '', beside] = model.split(' beside ');
+      const [words = '', beside, unless] = model.split(/ beside | unless /);
       const {meanings} = gistOf(words);
       const isExact = model.startsWith('=');
       const harmless = [...SUBJECTS[kind], ...gistOf(`per ${also}`).meanings];
       const allowed = [...meanings, ...(isExact ? SUBJECTS[kind] : harmless)];
-      return {field, rank, meanings, isExact, allowed, harmless, beside, holds};
+      return {
+        field,
+        rank,
+        meanings,
+        isExact,
+        allowed,
+        harmless,
+        beside,
+        unless,
+        holds,
+      };
     }),
   );
 }

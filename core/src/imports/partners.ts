@@ -21,6 +21,10 @@ const BOTH = new RegExp(
   `^(both|ambos|两者|(?=.*(${CUSTOMER.source}))(?=.*(${SUPPLIER.source})))`,
 );
 const DAYS = /neto?|days?|d[ií]as?|天|due on receipt|contado/gi;
+const SIDES: [RegExp, Opening['side']][] = [
+  [/^(d|借)|receiv|collect|cobrar/, 'receivable'],
+  [/^(c|haber|acreedor|贷)|pay|pagar/, 'payable'],
+];
 
 /** The kind of partner that a sheet's name, a title or some headings speak of, if they speak of only one. */
 export function kindNamedIn(text: string): PartnerKind | undefined {
@@ -53,8 +57,10 @@ function balancesOf(cells: Cells) {
     const figure = cells.figure(field, PLACES.amount, DEBIT_OR_CREDIT);
     if (!figure) return [];
     const mark = DEBIT_OR_CREDIT.exec(cells.texts(field)[0] ?? '')?.[0];
-    if (!mark) return {field, figure};
-    return {field, figure, side: /c/i.test(mark) ? 'payable' : 'receivable'};
+    const side = mark
+      ? SIDES.find(([pattern]) => pattern.test(fold(mark)))?.[1]
+      : cells.choice('side', SIDES);
+    return {field, figure, side};
   });
 }
 

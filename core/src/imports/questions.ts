@@ -18,10 +18,12 @@ const VITAL: Record<ImportKind, [ImportQuestion['field'], ...Field[]][]> = {
 /** Words that show a column of figures to be no price, stock or debt, unless one of the next is there too. */
 const OTHER_FIGURES =
   /\b(unrelated|code|sku|reference|number|id|barcode|spec|size|option|tax|percent|discount|whether|active|inactive|status|published|kind|category|group|phone|address|day|term|point|min|max|reorder|order|level)\b/;
-const MONEY = /\b(price|cost|balance|owed|receivable|payable)\b/;
+const MONEY = /\b(price|cost|list|balance|owed|receivable|payable)\b/;
+const NO_MONEY = /\b(qty|day)\b/;
 
 /** Looser than a figure, so that a currency or a unit that we do not know hides no column. */
-const mayBeFigure: Look = text => /^\D{0,5}\d[\d\s.,'’]*\D{0,8}$/.test(text);
+const mayBeFigure: Look = text =>
+  /^\D{0,5}\d[\d\s.,'’]*[^\d%]{0,8}$/.test(text);
 
 const hasFigures = (column: Sampled) =>
   saysSomething(column) && mostly(column, mayBeFigure);
@@ -30,6 +32,7 @@ function couldHold(field: Field, column: Sampled) {
   if (field === 'name' || field === 'holder')
     return column.values.some(value => hasLetter(value) && !isFigure(value));
   const meanings = column.gist.meanings.join(' ');
+  if (field !== 'stock' && NO_MONEY.test(meanings)) return false;
   const isMoney = MONEY.test(meanings);
   return (
     hasFigures(column) &&
@@ -46,6 +49,11 @@ function isAnotherPlace({field, heading, place}: Sampled, column: Sampled) {
     : column.gist.hasUnknown && couldHold(field, column);
 }
 
+/** On a supplier's list, the price is our cost. */
+const isBarePrice = ({field, gist}: Sampled) =>
+  field === 'retailPrice' &&
+  !/retail|selling|sale|regular|list/.test(gist.meanings.join());
+
 const VALUES_SHOWN = 3;
 
 /** The vital fields that have no column, each with the unused columns that could hold it. */
@@ -61,15 +69,23 @@ export function questionsAbout(
     const [field] = fields;
     const held = columns.find(({field}) => field && fields.includes(field));
     if (!maySet(roles, kind, field)) return [];
-    const offered = unused
-      .filter(column =>
-        held ? isAnotherPlace(held, column) : couldHold(field, column),
-      )
-      .map(({index, heading, values}) => ({
+    const offered = unused.filter(column =>
+      held ? isAnotherPlace(held, column) : couldHold(field, column),
+    );
+    if (offered.length === 0) return [];
+    if (field === 'costPrice')
+      offered.push(
+        ...columns.filter(
+          column => !(column.index in mapping) && isBarePrice(column),
+        ),
+      );
+    return {
+      field,
+      columns: offered.map(({index, heading, values}) => ({
         index,
         heading,
         values: values.slice(0, VALUES_SHOWN).map(quoted),
-      }));
-    return offered.length > 0 ? {field, columns: offered} : [];
+      })),
+    };
   });
 }

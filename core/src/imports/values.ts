@@ -23,6 +23,8 @@ export const DEBIT_OR_CREDIT = /(?<=[\d\s])[cd]r\.?$/i;
 /** What a column's cells look like, which bears out or belies its heading. */
 export type Look = (text: string) => boolean;
 
+const LONGEST_FIGURE = 40;
+
 const says =
   (...patterns: RegExp[]): Look =>
   text =>
@@ -31,6 +33,7 @@ const says =
 export const hasDigit: Look = text => /\p{Nd}/u.test(text);
 export const hasLetter: Look = text => /\p{L}/u.test(text);
 export const isFigure: Look = text =>
+  text.length <= LONGEST_FIGURE &&
   readFigure(bareFigure(text.replace(PIECES, '').replace(DEBIT_OR_CREDIT, '')))
     .length > 0;
 export const isCode: Look = text =>

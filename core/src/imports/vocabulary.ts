@@ -5,7 +5,7 @@ import {fold} from '../text/search';
  * is itself such a word. Plurals, accents and letter case need no entry.
  */
 const SYNONYMS = {
-  product: `item prod article goods material merchandise part articulo art producto mercancia mercaderia
+  product: `item prod article goods material merchandise part service servicio articulo art producto mercancia mercaderia
     商品 产品 货品 货物 物料 物品 存货 材料 配件 药品 品`,
   name: 'title particulars designation label nombre nom titulo denominacion 名称 全称 全名 姓名 名字 标题 名',
   description: 'desc descr descrip detail descripcion detalle concepto 描述',
@@ -37,6 +37,7 @@ const SYNONYMS = {
   wholesale:
     'whole trade dealer reseller mayorista mayor mayoreo distribuidor 批发',
   regular: 'normal habitual',
+  standard: 'std estandar 标准',
   list: 'rrp srp msrp mrp recommended suggested lista recomendado sugerido 建议 市场 吊牌 标',
   average: 'avg medio promedio 平均 均',
   tax: 'vat gst iva igv impuesto 含税 不含税 税',
@@ -48,7 +49,7 @@ const SYNONYMS = {
     'inventory inv stk hand soh qoh existencia exist inventario 库存 存量 结存 现存',
   qty: 'quantity quantities count cantidad cant 数量 量 数',
   available: 'avail free disponible 可用',
-  min: 'minimum low safety minimo minima bajo baja critico seguridad 最低 最小 下限 安全',
+  min: 'minimum minimal low safety minimo minima bajo baja critico seguridad 最低 最小 下限 安全',
   max: 'maximum maximo maxima 最高 最大 上限',
   reorder: 'reorden reposicion 补货',
   alert: 'warning threshold alerta aviso 预警 警戒',
@@ -82,6 +83,7 @@ const SYNONYMS = {
   billing: 'bill invoice po facturacion fiscal',
   credit: 'cr credito haber acreedor 信用 贷方',
   debit: 'dr debe deudor 借方',
+  'debit credit': '借贷 方向',
   limit: 'limite cupo 额度 限额',
   day: 'dia 天数 天',
   term: 'plazo condicion termino 账期 期限',
@@ -117,9 +119,9 @@ const SYNONYMS = {
 
   // These change nothing in a heading.
   '': `the of in on at by for to or and a an our your my with without inc incl including included ex exc excl excluding excluded
-    default standard std base basic primary internal lookup display full short long line open net gross one two three
+    default base basic primary internal lookup display full short long line open net gross one two three
     de del la el los al en y o con sin defecto completo social neto interno interna predeterminado
-    usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 标准 参考 预计 预设 详细 存放 所在 所属 必填 选填`,
+    usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填`,
   // These make it something that is not kept here.
   unrelated: `date time created updated modified image photo url link email mail fax web website online seo meta tag note comment
     brand manufacturer department class parent weight height width length depth volume gram hsn hs sac sat nif cif rfc ruc rut nit cuit dni

@@ -18,7 +18,7 @@ const findLastCode = statement<{last: number}>(`
 
 const findZeroPadded = statement<{id: string}>(`
   select record_id as id from record_keys
-  where company_id = $1 and scope = any($2) and key like '0%' and ltrim(key, '0') in (select unnest($3::text[]))`);
+  where company_id = $1 and scope = $2 and key like '0%' and ltrim(key, '0') in (select unnest($3::text[]))`);
 
 /** The company's warehouses. First comes the one that sales start from, or else the oldest. */
 export async function readWarehouses(db: Db, companyId: string) {
@@ -58,42 +58,46 @@ async function findRelated<
 ) {
   const ids = new Set<string>();
   for (const [scope, keysOf] of Object.entries(keys)) {
-    for (const batch of inBatches(
-      entries.flatMap(({changes}) => keysOf(changes)),
-    ))
+    const wanted = entries.flatMap(({changes}) => keysOf(changes));
+    for (const batch of inBatches(wanted))
       for (const id of (
         await findHolders(tx, companyId, scope, batch)
       ).values())
         ids.add(id);
+    // A spreadsheet drops the zeros that a code begins with.
+    const numbers = wanted.filter(key => key === withoutZeros(key));
+    if (numbers.length > 0)
+      for (const {id} of await tx.run(findZeroPadded, [
+        companyId,
+        scope,
+        numbers,
+      ]))
+        ids.add(id);
   }
 
   const rows = entries.map(({identity}) => identity);
-  const namesOf = (some: Identity[]) => [
-    ...new Set(some.map(({name}) => sortNameOf(name ?? ''))),
-  ];
-  // Where a spreadsheet may have retyped both the code and the barcode, only the name is left.
+  const named = (some: Identity[]) => {
+    const names = new Set(some.map(({name = ''}) => name));
+    return sql`sort_name = any(${[...names].map(sortNameOf)})`;
+  };
+  // A namesake with another barcode is another product, unless a spreadsheet has retyped the row.
   const isBarcoded = ({code = '', barcode}: Identity) =>
     Boolean(barcode) && !mayBeRetyped(code);
-  const barcoded = rows.filter(isBarcoded);
-  const named = sql`sort_name = any(${namesOf(rows.filter(row => !isBarcoded(row)))})`;
-  // A namesake with another barcode is another product. An inactive one holds no key for its barcode.
-  const related =
-    barcoded.length > 0
-      ? sql`${named} or barcode is null and sort_name = any(${namesOf(barcoded)}) or not active`
-      : named;
-  // A spreadsheet drops the zeros that a code begins with.
-  const numbers = rows.flatMap(({code, barcode}) =>
-    [code, barcode].flatMap(key => withoutZeros(key) ?? []),
-  );
-  const [alike, padded] = await Promise.all([
-    sql<{
-      id: string;
-    }>`select id from ${sql.table(table.name)} where company_id = ${companyId} and (${related})`.execute(
+  const conditions = [
+    named(rows.filter(row => !isBarcoded(row))),
+    rows.some(isBarcoded) &&
+      sql`barcode is null and ${named(rows.filter(isBarcoded))}`,
+    // An inactive product holds no key for its barcode.
+    rows.some(({barcode}) => barcode) &&
+      sql`not active and barcode is not null`,
+  ];
+  for (const condition of conditions.filter(Boolean)) {
+    const found = await sql<{id: string}>`
+      select id from ${sql.table(table.name)} where company_id = ${companyId} and ${condition}`.execute(
       tx.db,
-    ),
-    tx.run(findZeroPadded, [companyId, Object.keys(keys), numbers]),
-  ]);
-  for (const {id} of alike.rows.concat(padded)) ids.add(id);
+    );
+    for (const {id} of found.rows) ids.add(id);
+  }
   return [...ids];
 }
 

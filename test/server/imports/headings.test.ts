@@ -98,3 +98,33 @@ test('a question shows the first values, and naming a column or ignoring it answ
   expect(await asked(owner, {mapping: '{"3": null}'})).toEqual([]);
   expect(await asked(warehouse)).toEqual([]);
 });
+
+test.for([
+  [
+    {receivable: '60.00'},
+    'Name,Balance,Balance type',
+    'Ana,100,To receive',
+    'Bo,40,To pay',
+  ],
+  [
+    {receivable: '100.00', payable: '40.00'},
+    'Name,Debit,Credit',
+    'Ana,100,',
+    'Bo,,40',
+  ],
+  [
+    {receivable: '60.00'},
+    'Nombre,Debe,Haber,Saldo',
+    'Ana,100,40,60',
+    'Bo,5,5,0',
+  ],
+])(
+  'a debt’s side may stand in a column of its own: %j from %s',
+  async ([totals, ...file]) => {
+    const {owner} = await newCompany(server);
+    expect((await preview(owner, 'partners', file)).totals).toEqual({
+      records: 2,
+      ...totals,
+    });
+  },
+);

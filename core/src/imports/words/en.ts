@@ -38,6 +38,7 @@ export const en = {
     receivable: 'Receivable',
     payable: 'Payable',
     balance: 'Balance',
+    side: 'Debit or credit',
     cardNo: 'Card number',
     holder: 'Holder',
     level: 'Level',

@@ -34,6 +34,7 @@ export const es: ImportWords = {
     receivable: 'Por cobrar',
     payable: 'Por pagar',
     balance: 'Saldo',
+    side: 'Debe o haber',
     cardNo: 'Número de tarjeta',
     holder: 'Titular',
     level: 'Nivel',

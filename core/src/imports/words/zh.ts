@@ -34,6 +34,7 @@ export const zh: ImportWords = {
     receivable: '应收',
     payable: '应付',
     balance: '余额',
+    side: '借贷方向',
     cardNo: '卡号',
     holder: '持卡人',
     level: '等级',

@@ -117,3 +117,18 @@ test('in inspection a label goes to the line of its own weight', () => {
   const item = {productId: 'cheese', factor: '0.5', weighed: true};
   expect(countScan(order, item).inspection.inspected).toEqual({1: '0.5'});
 });
+
+test('on a linked return a label takes back the line that it was sold on', () => {
+  const sold = scanned({}, 'price', '00900', '00603').lines.map(
+    (line, sourceLine) => ({
+      ...line,
+      sourceLine,
+      amount: lineAmount(line).toString(),
+      returned: {exactQty: '0', baseQty: '0', amount: '0'},
+    }),
+  );
+  const header = {type: 'sale_return', sourceTally: {lines: sold}};
+  expect(scanned(header, 'price', '00603').lines).toMatchObject([
+    {sourceLine: 1, qty: sold[1].qty, price: sold[1].price},
+  ]);
+});

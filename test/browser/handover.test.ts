@@ -79,9 +79,8 @@ test('a clerk’s draft reaches the keeper on its slip, comes back inspected on 
   await clerk.see('Inspected in full.');
   const number = await editor.post();
 
-  const posted = `This draft has already been posted, as ${number}.`;
   await keeper.flip('offline', false);
-  await keeper.see(posted);
+  await keeper.see(`Posted as ${number}`);
   for (const phone of [clerk, keeper]) {
     await phone.flip('offline');
     await phone.restart();
@@ -89,7 +88,7 @@ test('a clerk’s draft reaches the keeper on its slip, comes back inspected on 
     await phone.see('No drafts');
     await phone.tap('Receive a draft');
     await showQrImage(phone.page, onPaper);
-    await phone.see(posted);
+    await phone.see(`This draft has already been posted, as ${number}.`);
   }
 
   const {items} = await shop.owner.listDocuments({query: {type: 'sale'}});
@@ -144,7 +143,7 @@ test('an old code on a third phone brings back neither the order nor its deliver
   const keeper = await openPhone(depot.warehouse);
   await openReceiver(keeper);
   await scan(keeper.page, code);
-  await keeper.see(`This draft has already been posted, as ${number}.`);
+  await keeper.see(`Posted as ${number}`);
 
   const {items} = await depot.owner.listDocuments({query: {type: 'sale'}});
   expect(items.map(({total}) => total)).toEqual(['16.00', '24.00']);

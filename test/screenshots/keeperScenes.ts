@@ -6,6 +6,11 @@ import {scan} from '../support/scanner';
 import {LONG} from './extremes';
 import {fill, goTo, row, scene, tap, type Step} from './scene';
 
+const seeToast =
+  (words: string): Step =>
+  phone =>
+    phone.see(words).then(() => phone.seeNo(words));
+
 /** A keeper who joined `shop` by an invite alone: from an order to inspect, to being removed. */
 export function keeperScenes(
   {auth, common, drafts, handover}: Phone['words'],
@@ -30,7 +35,7 @@ export function keeperScenes(
   ];
 
   async function deactivate(phone: Phone) {
-    await phone.see(auth.addAddress.done.replace('{{address}}', address));
+    await seeToast(auth.addAddress.done.replace('{{address}}', address))(phone);
     const {items} = await shop.owner.listStaff();
     const {id} = items.find(staff => staff.address === address);
     await shop.owner.updateStaff({params: {id}, body: {active: false}});
@@ -44,15 +49,16 @@ export function keeperScenes(
         goTo('Drafts'),
         tap(drafts.receive),
         phone => scan(phone.page, code),
-        phone => phone.see(handover.received),
-        phone => phone.seeNo(handover.received),
+        seeToast(handover.received),
       ],
       [
         scene('keeper-order', [tap(common.back), row(LONG.partner)]),
         scene('posted-elsewhere', async phone => {
           await shop.buy(shop.line('1', '5'));
           const {number} = await shop.sell(shop.line('1', '8'), {id});
-          await phone.see(number);
+          await seeToast(
+            handover.postedElsewhere.replace('{{number}}', number),
+          )(phone);
         }),
       ],
     ),

@@ -10,17 +10,22 @@ export function GoneDraft({title, draftId}: {title: string; draftId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const number = useAppSelector(state => selectPostedNumber(state, draftId));
+  const reason = number
+    ? ({
+        icon: 'checkmark-done-outline',
+        title: t('drafts.outcomes.posted', {number}),
+        message: t('handover.gone'),
+      } as const)
+    : ({
+        icon: 'document-outline',
+        title: t('editor.gone.title'),
+        message: t('editor.gone.message'),
+      } as const);
 
   return (
     <Screen title={title}>
       <EmptyState
-        icon={number ? 'checkmark-done-outline' : 'document-outline'}
-        title={t('editor.gone.title')}
-        message={
-          number
-            ? t('handover.problems.posted', {number})
-            : t('editor.gone.message')
-        }
+        {...reason}
         actions={[{label: t('common.close'), onPress: navigation.goBack}]}
       />
     </Screen>

@@ -2,12 +2,12 @@ import {authRoutes} from '@stockslip/core/api/auth';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {useToast} from '../../components/useToast';
 import {selectServerAddress} from '../../features/session/selectors';
 import {useAddAddressMutation} from '../../services/companyApi';
 import {useAppSelector} from '../../store/hooks';
+import {AddressField} from './AddressField';
 import {AuthFrame} from './AuthFrame';
 import {CodeScreen} from './CodeScreen';
 import {useCodeSender} from './useCodeSender';
@@ -61,15 +61,10 @@ export function AddAddressScreen({onBack}: {onBack: () => void}) {
         <Button label={t('auth.code.send')} busy={busy} onPress={submit} />
       }
     >
-      <FormTextField
+      <AddressField
         control={control}
         name="address"
-        label={t('auth.address.label')}
         hint={t('auth.address.hint')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={submit}
       />
     </AuthFrame>

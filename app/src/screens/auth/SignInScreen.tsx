@@ -10,6 +10,7 @@ import {readInviteLink} from '../../features/session/inviteLink';
 import {signIn} from '../../features/session/sessionActions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {ScanSheet} from '../scanning/ScanSheet';
+import {AddressField} from './AddressField';
 import {AuthFrame} from './AuthFrame';
 import {CodeScreen} from './CodeScreen';
 import {useSignInForm, type AwaitedCode} from './useSignInForm';
@@ -130,17 +131,15 @@ export function SignInScreen({onBack}: Props) {
           autoCapitalize="characters"
         />
       )}
-      <FormTextField
-        {...input}
+      <AddressField
+        control={control}
         name="address"
-        label={t('auth.address.label')}
         hint={t(
           joining
             ? 'auth.join.addressHint'
             : `auth.address.${invited ? 'optionalHint' : 'hint'}`,
         )}
-        inputMode="email"
-        autoComplete="email"
+        onSubmitEditing={submit}
       />
       <ScanSheet
         visible={scanning}

@@ -27,7 +27,6 @@ export function Inspector({draft}: {draft: Draft}) {
   'use memo';
   const {t} = useTranslation();
   const {id, lines, inspection, partner, salesperson, warehouse} = draft;
-  const note = draft.note.trim();
   const [query, setQuery] = useState('');
   const [onlyShort, setOnlyShort] = useState(false);
   const [typingFor, setTypingFor] = useState<GoodsLine>();
@@ -36,6 +35,8 @@ export function Inspector({draft}: {draft: Draft}) {
   const isFound = useLineSearch(lines, query);
   const list = useListTop<GoodsLine>(scanned);
 
+  // Once scanning begins, the scanned line needs the place under the camera.
+  const note = scanned ? '' : draft.note.trim();
   const progress = progressOf({lines, inspection});
   const listed = onlyShort
     ? lines.filter(line => lineStatus(inspection, line) !== 'complete')

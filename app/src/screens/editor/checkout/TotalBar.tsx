@@ -6,7 +6,9 @@ import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
+import {useCramped} from '../../../components/useTextRoom';
 import {useFormat} from '../../../hooks/useFormat';
+import {classes} from '../../../theme/classes';
 import {joinNotes} from '../../records/joinNotes';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
@@ -32,7 +34,7 @@ function MoneyTotal() {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View role="status" aria-label={t('common.total')}>
+        <View role="status" aria-label={t('common.total')} className="shrink">
           <Text variant="label">
             {t('common.total')} · {t('editor.lines', {count})}
           </Text>
@@ -62,6 +64,7 @@ function Payment() {
   const {t} = useTranslation();
   const format = useFormat();
   const {draft, figures} = useEditor();
+  const cramped = useCramped();
   const [open, setOpen] = useState(false);
   const {type, account} = draft;
   const {total, paid, waived, owed} = figures;
@@ -91,7 +94,10 @@ function Payment() {
           value: [headline(), ...notes].join(', '),
         })}
         onPress={() => setOpen(true)}
-        className="shrink grow basis-40 flex-row items-center justify-end gap-1"
+        className={classes(
+          'shrink grow flex-row items-center justify-end gap-1',
+          !cramped && 'basis-40',
+        )}
       >
         <View className="shrink">
           <Text

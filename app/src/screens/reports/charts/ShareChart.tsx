@@ -60,7 +60,9 @@ export function ShareChart({figure, largest, total}: Props) {
             theme={{background: colors.surface, plotBackground: colors.surface}}
           />
         </View>
-        <View className={cramped ? 'w-full gap-0.5' : 'flex-1 gap-0.5'}>
+        <View
+          className={cramped ? 'w-full gap-0.5' : 'min-w-40 flex-1 gap-0.5'}
+        >
           {parts.map(({label, percent, color}) => (
             <View key={color} className="flex-row items-center gap-2">
               <View

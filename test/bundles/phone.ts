@@ -125,6 +125,23 @@ export function openPhone(
       until(wanted, () => texts().find(text => matches(text, wanted))),
     read: async label => (await named(label, isField)).text,
 
+    /** The names of the list rows that can be tapped. */
+    rows: () =>
+      onScreen()
+        .filter(
+          ({props}) => props.role === 'button' && !props.accessibilityLabel,
+        )
+        .map(nameOf),
+
+    async settle() {
+      await sleep(100);
+      await until('the end of loading', () =>
+        onScreen().every(
+          ({props}) => props.accessibilityLabel !== en.common.loading,
+        ),
+      );
+    },
+
     async tap(name) {
       touch(
         await named(

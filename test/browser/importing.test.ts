@@ -143,7 +143,7 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
   await phone.control('radio', 'None of these').click();
   await phone.see('Import 1 product');
   await phone.see(/look like totals or headings/);
-  await phone.control('radio', /keep mine/).click();
+  await phone.control('radio', /keep their codes/).click();
   await phone.see('Import 2 products');
   await phone.see(/Stock with no cost: 9/);
   await phone.tap(/^Left out 2/i);

@@ -8,6 +8,8 @@ export const LONG = {
   person: 'Alexandra Wilhelmina Featherstonehaugh-Montgomery de la Cruz',
 };
 
+export const PAST_IMPORT = 'Spring list.csv';
+
 /** Adds the longest names and largest amounts that a screen must hold, and a deactivated product with stock. */
 export async function addExtremes(owner: ApiClient) {
   const product = await owner.createProduct({
@@ -17,6 +19,10 @@ export async function addExtremes(owner: ApiClient) {
       unit: 'container',
       retailPrice: '1234567.89',
     },
+  });
+  await owner.importProducts({
+    query: {commit: 'true', fileName: PAST_IMPORT},
+    body: Buffer.from('Code,Name,Wholesale\nCF-900,,1200000\nY-1,Yerba mate,4'),
   });
   const partner = await owner.createPartner({
     body: {name: LONG.partner, kind: 'both', creditDays: 30},

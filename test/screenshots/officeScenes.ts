@@ -2,6 +2,7 @@ import {REPORT_NAMES, reports} from '@stockslip/core/reports/definitions';
 import type {Phone} from '../support/browserPhone';
 import {newAddress} from '../support/company';
 import {LONG} from './extremes';
+import {importScene} from './importScenes';
 import {
   fetching,
   fill,
@@ -11,7 +12,6 @@ import {
   scene,
   scrollTo,
   tap,
-  type Step,
 } from './scene';
 
 type Words = Phone['words'];
@@ -46,34 +46,9 @@ export function reportScenes({common, reports: words}: Words) {
   ];
 }
 
-const PRICE_LIST = `Name,Price,Stock,Shelf
-Rooibos,6.50,12,A1
-"${LONG.product} XL",123456789,1,A2
-Chamomile,ask,3,B4`;
-
-const chooseFile: Step = async ({page, tap, words}) => {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(words.imports.choose),
-  ]);
-  await chooser.setFiles({
-    name: 'Price list.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(PRICE_LIST),
-  });
-};
-
-export function settingsScenes({
-  activity,
-  common,
-  settings,
-  staff,
-  lists,
-  auth,
-  imports,
-  print,
-  scanning,
-}: Words) {
+export function settingsScenes(words: Words) {
+  const {activity, common, settings, staff, lists, auth, print, scanning} =
+    words;
   const actionsFor = row(common.actionsFor.replace('{{name}}', LONG.person));
   const list = (name: 'warehouses' | 'accounts' | 'categories') =>
     fetching(
@@ -110,11 +85,7 @@ export function settingsScenes({
       ),
       scene('scale-labels', row(scanning.scale.title)),
       fetching(scene('close-books', row(settings.closing.title))),
-      scene('import', row(settings.importProducts), [
-        scene('import-preview', chooseFile),
-        scene('import-left-out', row(imports.groups.leftOut)),
-        scene('import-columns', scrollTo(2000)),
-      ]),
+      importScene(words),
       scene('export', row(settings.export)),
       scene('printer', row(settings.printer), [
         scene('printer-end', scrollTo(2000)),

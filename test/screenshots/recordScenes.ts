@@ -30,6 +30,12 @@ export function recordScenes({
       ofRecords(scene('product-actions', row(common.actionsFor))),
       detail('product', row(LONG.product), [
         scene('product-end', scrollTo(2000)),
+        fetching(
+          scene('opening-stock', [
+            tap(common.moreActions),
+            tap(products.opening.correct),
+          ]),
+        ),
       ]),
       scene('product-form', tap(products.create), [
         scene('product-form-refused', tap(common.save)),

@@ -8,6 +8,7 @@ export const OPENING_DAY: Day = '1000-01-01';
 /**
  * Ledgers are only appended to. A void or a revaluation adds entries under the
  * document's own date, so the plain sum over any range of dates is right.
+ * Only an unused record's opening entries ever go, when its import is undone.
  */
 export interface Entry {
   /** Null on an opening figure. */

@@ -15,11 +15,18 @@ const WITH_TOTAL = new RegExp(
 /** "Vendor (3)", above its three rows. */
 const COUNTED = /\((\d+)\)$/;
 
+const MARKED = /\(\d+\)$|[:：]$|^[-=*【]/;
+
 export const isBareTotal = (text: string) => BARE_TOTAL.test(text);
 
 const width = (line?: Line) => line?.cells.filter(isFilled).length ?? 0;
 const isInCapitals = (text = '') =>
   /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
+
+function namesKind(label: string) {
+  const {meanings, hasUnknown} = gistOf(label);
+  return !hasUnknown && /^(customer|supplier)$/.test(meanings.join());
+}
 
 /**
  * The rows that seem to sum up the rows above or to head those below. Such a row has
@@ -39,6 +46,15 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
     return other ? '' : label;
   });
 
+  // A price list that begins with a lone word, and whose other rows are all full.
+  const isInSections =
+    Boolean(layout.retailPrice ?? layout.costPrice ?? layout.stock) &&
+    width(lines[0]) === 1 &&
+    lines.every(
+      (line, at) =>
+        width(line) > 2 || (width(line) === 1 && width(lines[at + 1]) > 2),
+    );
+
   function isHeading(line: Line, label: string, at: number) {
     const next = lines[at + 1];
     if (!next) return false;
@@ -48,16 +64,11 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
       end === lines.length ||
       [COUNTED, WITH_TOTAL].some(pattern => pattern.test(labels[end] ?? ''));
     if (isGroup) return true;
-    return (
-      width(line) === 1 &&
-      width(next) > 1 &&
-      (/\(\d+\)$|[:：]$|^[-=*【]/.test(label) ||
-        /^(customer|supplier)$/.test(
-          gistOf(label).hasUnknown ? '' : gistOf(label).meanings.join(),
-        ) ||
-        (isInCapitals(label) &&
-          (width(next) > 2 || !textsOf(next).every(isInCapitals))))
-    );
+    if (width(line) > 1 || width(next) === 1) return false;
+    const standsOut =
+      isInCapitals(label) &&
+      (width(next) > 2 || !textsOf(next).every(isInCapitals));
+    return isInSections || standsOut || MARKED.test(label) || namesKind(label);
   }
 
   // Floats will do, since these sums only tell a total from a record.

@@ -224,6 +224,15 @@ test('totals and the headings of sections are left out, and records that are nam
       'Drinks total,,9',
     ],
     ['products', [2], 'Code,Name,Price', 'DRINKS,,', 'C1,COLA,1'],
+    [
+      'products',
+      [2, 4],
+      '名称,单位,售价',
+      '饮料',
+      '可乐,瓶,3',
+      '粮油',
+      '米,斤,2',
+    ],
     ['products', [4], '名称,库存', '可乐,5', '茶,4', '饮料小计,9'],
     [
       'products',

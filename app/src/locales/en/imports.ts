@@ -78,8 +78,8 @@ export const imports = {
   },
   noneOfThese: 'None of these',
   decisions: {
-    lookalikes:
-      'You have these already, with another code, barcode or address. Are they the same?',
+    lookalikes: 'Do you have these already, under another code or barcode?',
+    lookalikes_partners: 'Do you have these already, at another address?',
     namesakes:
       'You have these names already, with another specification or phone. Are they new?',
     inactive:
@@ -90,14 +90,15 @@ export const imports = {
   answers: {
     skip: 'Leave them out',
     add: 'Add them as new',
-    update: 'The same: keep mine where that differs',
-    overwrite: 'The same: take everything from the file',
+    update: 'Update mine, but keep their codes',
+    update_partners: 'Update mine, but keep their addresses',
+    overwrite: 'Update mine with all that the file says',
     keep: 'Keep them inactive',
     reactivate: 'Make them active again',
   },
   totals: {
     title: 'Added to the books',
-    records: 'New and changed records',
+    records: 'Records',
     units: 'Units of stock',
     stockValue: 'Stock value',
     receivable: 'Owed to you',

@@ -57,7 +57,7 @@ export const imports: Translation<typeof source> = {
     'Ninguna columna indica las existencias, así que los productos nuevos empiezan sin nada que vender. Importa el archivo con una columna Existencias, o registra una compra o un recuento.',
   noCost:
     'Existencias sin coste: {{units}}. Valen 0, así que su ganancia saldrá inflada. Para valorarlas, importa de nuevo el archivo con una columna Coste.',
-  answerFirst: 'Responde a la pregunta de arriba',
+  answerFirst: 'Responde a la pregunta',
   whichSheet: '¿Qué hoja quieres importar?',
   nextSheet: 'Importar la hoja «{{sheet}}»',
   whichEncoding: '¿Qué codificación tiene el archivo?',
@@ -80,8 +80,8 @@ export const imports: Translation<typeof source> = {
   },
   noneOfThese: 'Ninguna',
   decisions: {
-    lookalikes:
-      'Ya tienes estos, con otro código, código de barras o dirección. ¿Son los mismos?',
+    lookalikes: '¿Ya tienes estos con otro código?',
+    lookalikes_partners: '¿Ya tienes estos con otra dirección?',
     namesakes:
       'Ya tienes estos nombres, con otra especificación u otro teléfono. ¿Son nuevos?',
     inactive:
@@ -91,14 +91,15 @@ export const imports: Translation<typeof source> = {
   answers: {
     skip: 'Omitir estas filas',
     add: 'Añadir como nuevos',
-    update: 'Son los mismos: en eso, conservar lo mío',
-    overwrite: 'Son los mismos: tomar todo del archivo',
+    update: 'Actualizar los míos, sin cambiar sus códigos',
+    update_partners: 'Actualizar los míos, sin cambiar su dirección',
+    overwrite: 'Actualizar los míos con todo lo del archivo',
     keep: 'Dejarlos inactivos',
     reactivate: 'Activarlos de nuevo',
   },
   totals: {
     title: 'Se añade a los libros',
-    records: 'Nuevos y con cambios',
+    records: 'Registros',
     units: 'Unidades',
     stockValue: 'Valor de las existencias',
     receivable: 'Te deben',

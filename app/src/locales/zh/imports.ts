@@ -71,7 +71,8 @@ export const imports: Translation<typeof source> = {
   },
   noneOfThese: '都不是',
   decisions: {
-    lookalikes: '已有下列记录，只是编码、条码或地址不同。是同一个吗？',
+    lookalikes: '下列记录是否已有，只是编码或条码不同？',
+    lookalikes_partners: '下列记录是否已有，只是地址不同？',
     namesakes: '已有同名记录，但规格或电话不同。这些是新的吗？',
     inactive: '下列记录已在这里停用，文件里却是启用。以哪个为准？',
     totalsAndHeadings: '下列各行像是合计或标题。是否跳过？',
@@ -79,14 +80,15 @@ export const imports: Translation<typeof source> = {
   answers: {
     skip: '不导入这些行',
     add: '作为新记录添加',
-    update: '是同一个：这几项保持原样',
-    overwrite: '是同一个：全部以文件为准',
+    update: '更新已有记录，编码和条码不变',
+    update_partners: '更新已有记录，地址不变',
+    overwrite: '更新已有记录，全部以文件为准',
     keep: '保持停用',
     reactivate: '重新启用',
   },
   totals: {
     title: '记入账目',
-    records: '新增和修改的记录',
+    records: '记录数',
     units: '库存数量',
     stockValue: '库存金额',
     receivable: '应收',

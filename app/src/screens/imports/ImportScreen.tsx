@@ -43,7 +43,7 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
     return (
       <Button
         label={obstacle || t(`imports.${kind}.confirm`, count(toStore))}
-        icon="cloud-upload-outline"
+        icon={obstacle ? undefined : 'cloud-upload-outline'}
         disabled={Boolean(obstacle)}
         onPress={() => send({...answer, commit: true})}
       />

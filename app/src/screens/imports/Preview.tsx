@@ -69,7 +69,7 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
 
   return (
     <>
-      {question && (
+      {question ? (
         <ColumnQuestion
           question={question}
           isFurther={hasColumn(preview, question.field)}
@@ -79,8 +79,9 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
               : map(index, question.field)
           }
         />
+      ) : (
+        <RowQuestions answer={answer} onCorrect={onCorrect} />
       )}
-      <RowQuestions answer={answer} onCorrect={onCorrect} />
       <Outcomes preview={preview} />
       {kind === 'products' && !question && <StockNotice preview={preview} />}
       {asksSign && (

@@ -15,6 +15,8 @@ interface Props {
 export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
   const {t} = useTranslation();
   const count = useCount();
+  // A partner has no code, so there it is the address that differs.
+  const wording = {context: preview.partnerKind && 'partners'};
   const remarks = preview.problems.concat(preview.notes);
 
   return (Object.keys(DECISIONS) as Decision[]).map(decision => {
@@ -27,11 +29,11 @@ export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
     return (
       <QuestionCard
         key={decision}
-        title={t(`imports.decisions.${decision}`)}
+        title={t(`imports.decisions.${decision}`, wording)}
         note={names.join(' · ')}
         options={answers.map(value => ({
           value,
-          label: t(`imports.answers.${value}`),
+          label: t(`imports.answers.${value}`, wording),
         }))}
         value={choices[decision] ?? answers[0]}
         onChange={value => onCorrect({[decision]: value})}

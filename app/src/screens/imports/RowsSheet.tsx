@@ -6,6 +6,7 @@ import type {
 } from '@stockslip/core/api/imports';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {PagedList} from '../../components/PagedList';
 import {Sheet} from '../../components/Sheet';
@@ -66,23 +67,29 @@ export function RowsSheet({preview, group, onClose}: Props) {
         keyOf={(_, index) => String(index)}
         empty={null}
         renderItem={item => (
-          <Card className="gap-1">
-            <Text variant="label" tone={group === 'leftOut' ? 'bad' : 'muted'}>
-              {t('imports.row', {row: item.row})}
-            </Text>
-            {'outcome' in item ? (
-              <RowChanges row={item} />
-            ) : (
-              item.remarks.map((remark, index) => (
-                <Text key={index}>
-                  {t(`imports.remarks.${remark.code}`, {
-                    replace: remark,
-                    defaultValue: remark.message,
-                  })}
-                </Text>
-              ))
-            )}
-          </Card>
+          // A keyboard scrolls the list by stopping at its rows.
+          <View tabIndex={0}>
+            <Card className="gap-1">
+              <Text
+                variant="label"
+                tone={group === 'leftOut' ? 'bad' : 'muted'}
+              >
+                {t('imports.row', {row: item.row})}
+              </Text>
+              {'outcome' in item ? (
+                <RowChanges row={item} />
+              ) : (
+                item.remarks.map((remark, index) => (
+                  <Text key={index}>
+                    {t(`imports.remarks.${remark.code}`, {
+                      replace: remark,
+                      defaultValue: remark.message,
+                    })}
+                  </Text>
+                ))
+              )}
+            </Card>
+          </View>
         )}
         footer={
           unlisted > 0 && (

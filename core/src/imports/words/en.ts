@@ -79,7 +79,7 @@ export const en = {
     several_matches:
       'You have several called “{{value}}”, and this row doesn’t tell which it is.',
     lookalike:
-      '“{{value}}” may be your {{other}}, with another code, barcode or address.',
+      'This may be your {{other}}, with another code, barcode or address.',
     unit_in_use:
       'Its unit can’t change from {{other}} to {{value}} now that documents use it.',
     forbidden: 'Your role may not add or change this kind of partner.',

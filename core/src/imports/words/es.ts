@@ -73,8 +73,7 @@ export const es: ImportWords = {
     taken: '«{{column}}» ya lo usa {{other}}.',
     several_matches:
       'Tienes varios con el nombre «{{value}}» y esta fila no indica cuál es.',
-    lookalike:
-      '«{{value}}» puede ser tu {{other}}, con otro código, código de barras o dirección.',
+    lookalike: 'Puede ser tu {{other}}, con otro código u otra dirección.',
     unit_in_use:
       'Su unidad no puede pasar de {{other}} a {{value}} porque ya hay documentos que la usan.',
     forbidden: 'Tu rol no permite crear ni cambiar este tipo de contacto.',

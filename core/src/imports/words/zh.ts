@@ -69,8 +69,7 @@ export const zh: ImportWords = {
     shared_key: '“{{column}}”与第 {{other}} 行相同。',
     taken: '“{{column}}”已被 {{other}} 使用。',
     several_matches: '已有多个“{{value}}”，无法判断本行是哪一个。',
-    lookalike:
-      '“{{value}}”可能就是已有的 {{other}}，只是编码、条码或地址不同。',
+    lookalike: '可能就是已有的 {{other}}，只是编码、条码或地址不同。',
     unit_in_use: '已有单据使用该商品，单位不能从“{{other}}”改为“{{value}}”。',
     forbidden: '你的角色不能新建或修改这类往来单位。',
     rounded: '“{{column}}”四舍五入为 {{other}}。',

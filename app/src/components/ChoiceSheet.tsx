@@ -1,6 +1,5 @@
-import {View} from 'react-native';
 import type {ChoiceProps} from './action';
-import {CheckRow} from './CheckRow';
+import {RadioGroup} from './RadioGroup';
 import {Sheet} from './Sheet';
 
 interface Props<Value> extends ChoiceProps<Value> {
@@ -11,26 +10,20 @@ interface Props<Value> extends ChoiceProps<Value> {
 
 export function ChoiceSheet<Value>({
   options,
-  value: chosen,
+  value,
   onChange,
   ...sheet
 }: Props<Value>) {
   return (
     <Sheet {...sheet}>
-      <View role="radiogroup">
-        {options.map(({value, ...option}) => (
-          <CheckRow
-            key={String(value)}
-            {...option}
-            role="radio"
-            checked={value === chosen}
-            onPress={() => {
-              sheet.onClose();
-              onChange(value);
-            }}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        options={options}
+        value={value}
+        onChange={chosen => {
+          sheet.onClose();
+          onChange(chosen);
+        }}
+      />
     </Sheet>
   );
 }

@@ -9,23 +9,12 @@ import {
   type Field,
   type ImportKind,
 } from './fields';
-import {
-  fieldsInTurn,
-  isKnownHeading,
-  modelsFor,
-  withoutRemarks,
-  type Model,
-} from './headings';
-import {best, isFilled, textOf, type Line, type Table} from './table';
-import {
-  hasDigit,
-  hasLetter,
-  isCode,
-  isFigure,
-  isName,
-  type Look,
-} from './values';
-import {gistOf, wordsIn, type Gist} from './vocabulary';
+import {fieldsInTurn, modelsFor, type Model} from './headings';
+import {placesIn, readingsOf} from './placesInHeadings';
+import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
+import {best, textOf, type Table} from './table';
+import {hasDigit, hasLetter, isCode, isFigure, isName} from './values';
+import {gistOf, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
 /** Fields that take every column that fits. The others take the one that fits best. */
@@ -49,95 +38,6 @@ const BY_PLACE: Field[] = [
   'retailPrice',
   'wholesalePrice',
 ];
-
-/** A column, with enough of its cells to judge it by. */
-export interface Sampled extends ImportColumn {
-  values: string[];
-  gist: Gist;
-}
-
-const SAMPLE_SIZE = 500;
-
-/** A column's first values, and then some from all the way down, since a list is often sorted. */
-function sampleOf(lines: Line[], index: number) {
-  const stride = Math.ceil(lines.length / SAMPLE_SIZE);
-  const values: string[] = [];
-  for (
-    let at = 0;
-    at < lines.length;
-    at += values.length < SAMPLE_SIZE ? 1 : stride
-  ) {
-    const cell = lines[at]?.cells[index];
-    if (isFilled(cell)) values.push(textOf(cell));
-  }
-  return values;
-}
-
-/** Whether at least half of a column looks so. An empty one may hold anything. */
-export const mostly = ({values}: Sampled, look: Look) =>
-  values.filter(look).length * 2 >= values.length;
-
-export const saysSomething = ({values}: Sampled) =>
-  values.some(value => /[1-9１-９]/.test(value));
-
-const IN_BRACKETS = /^(.+?)[[【](.+)[\]】]$/s;
-const A_PLACE = ['warehouse', 'shop'];
-
-/** The place that a column of figures names: Main in `inventory_Main`, or all of `Shop 2`. */
-function placeNamed(column: Sampled, hasPlainStock: boolean) {
-  const {heading, gist} = column;
-  const naming = wordsIn(heading).filter(
-    ({text, meanings}) =>
-      !meanings ||
-      hasDigit(text) ||
-      [...A_PLACE, 'address'].includes(meanings.join()),
-  );
-  const [first, last] = [naming[0]?.text, naming.at(-1)?.text];
-  if (!first || !last || !mostly(column, isFigure)) return [];
-  const place = heading.slice(
-    heading.indexOf(first),
-    heading.lastIndexOf(last) + last.length,
-  );
-  const rest = gistOf(heading.replace(place, ''));
-  const saysStock = modelsFor('products', rest).some(
-    ({field, isExact}) => field === 'stock' && !isExact,
-  );
-  if (naming.length > 1 && A_PLACE.some(word => gist.meanings.includes(word)))
-    return saysStock
-      ? place
-      : /^(qty)?$/.test(rest.meanings.join())
-        ? heading
-        : [];
-  // Beside a plain Stock, "Stock abroad" may be a part of it or something else.
-  return gist.hasUnknown && saysStock && !hasPlainStock ? place : [];
-}
-
-/** One way to read a heading. */
-interface Reading extends Gist {
-  place: string | null;
-}
-
-const reading = (words: string, place?: string): Reading => ({
-  ...gistOf(words),
-  place: place?.trim() ?? null,
-});
-
-/** The ways to read a heading, surest first. `places` are those that it may name without brackets. */
-function readingsOf(kind: ImportKind, heading: string, places: string[]) {
-  const [, words, place] = IN_BRACKETS.exec(heading) ?? [];
-  if (words) return [reading(words, place), reading(words)];
-  const whole = reading(heading);
-  // "Wholesale price" is not the price in a warehouse called Wholesale.
-  const isPlain =
-    !whole.hasUnknown && !hasDigit(heading) && isKnownHeading(kind, heading);
-  const text = codeKey(heading);
-  const named = places.find(name => !isPlain && text.includes(codeKey(name)));
-  const rest = named && text.replace(codeKey(named), '');
-  return [
-    ...(named ? [reading(rest || 'stock', named)] : []),
-    reading(withoutRemarks(heading)),
-  ];
-}
 
 const isOpening = ({meanings}: Gist) => meanings.includes('opening');
 
@@ -267,19 +167,7 @@ export function understandColumns(
   });
   const has = (field: Field) => columns.some(column => column.field === field);
 
-  const hasPlainStock = columns.some(
-    ({gist, values}) =>
-      !gist.hasUnknown &&
-      values.some(isFigure) &&
-      modelsFor(kind, gist).some(({field}) => field === 'stock'),
-  );
-  const places = [
-    ...warehouseNames,
-    ...columns.flatMap(column => placeNamed(column, hasPlainStock)),
-  ]
-    .filter(Boolean)
-    .sort((a, b) => b.length - a.length);
-
+  const places = placesIn(columns, warehouseNames);
   const possible = columns.flatMap(column => {
     const readings = readingsOf(kind, column.heading, places);
     if (column.field && BY_PLACE.includes(column.field))

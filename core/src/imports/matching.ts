@@ -56,6 +56,9 @@ export interface Match<Whole> {
   note?: Finding;
 }
 
+/** A row with a new code is held against this many namesakes, so that a list of one name cannot take hours. */
+const MOST_COMPARED = 200;
+
 const only = <Item>(items: Item[]) =>
   items.length === 1 ? items[0] : undefined;
 
@@ -94,7 +97,10 @@ export function matchRows<Whole extends StoredRecord>(
     if (!row.code || !mayBeRetyped(row.code)) return exact;
     if (exact && mayBeNamed(row)(exact)) return exact;
     const retyped = [
-      ...new Set([...withCodeNumber(row.code), ...withName(nameOf(row))]),
+      ...new Set([
+        ...withCodeNumber(row.code),
+        ...withName(nameOf(row)).slice(0, MOST_COMPARED),
+      ]),
     ].filter(({code}) => isRetyped(row.code, code));
     return only(retyped.filter(mayBeNamed(row))) ?? exact;
   }
@@ -132,13 +138,11 @@ export function matchRows<Whole extends StoredRecord>(
   }
 
   /** The free records of a row's name that no specification or phone sets apart from it. */
-  const alikeTo = (row: Identity) =>
+  const alikeTo = (row: Identity, most?: number) =>
     (row.detail
-      ? [row.detail, ''].flatMap(detail =>
-          withFullName(fullNameOf(row, detail)),
-        )
-      : withName(nameOf(row))
-    ).filter(isFree);
+      ? [row.detail, ''].map(detail => withFullName(fullNameOf(row, detail)))
+      : [withName(nameOf(row))]
+    ).flatMap(group => group.slice(0, most).filter(isFree));
 
   function byName(row: Identity): Match<Whole> | undefined {
     if (row.code || row.barcode) return undefined;
@@ -167,7 +171,7 @@ export function matchRows<Whole extends StoredRecord>(
     if (!row.code && !row.barcode) return undefined;
     const own = [
       ...withCodeNumber(row.code).filter(isFree),
-      ...alikeTo(row),
+      ...alikeTo(row, MOST_COMPARED),
     ].find(
       other =>
         !row.barcode ||

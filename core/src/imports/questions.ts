@@ -1,7 +1,7 @@
 import type {ImportOptions, ImportQuestion} from '../api/imports';
 import type {Roles} from '../roles/roles';
-import {mostly, saysSomething, type Sampled} from './columns';
 import {maySet, type Field, type ImportKind} from './fields';
+import {mostly, saysSomething, type Sampled} from './samples';
 import {hasLetter, isFigure, type Look} from './values';
 import {quoted} from './wording';
 

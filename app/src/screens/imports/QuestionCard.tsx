@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import type {ChoiceProps} from '../../components/action';
 import {Card} from '../../components/Card';
-import {CheckRow} from '../../components/CheckRow';
 import {Divider} from '../../components/Divider';
 import {IconTile} from '../../components/IconTile';
+import {RadioGroup} from '../../components/RadioGroup';
 import {Text} from '../../components/Text';
 
 interface Props<Value> extends ChoiceProps<Value> {
@@ -11,15 +11,9 @@ interface Props<Value> extends ChoiceProps<Value> {
   note?: string;
 }
 
-export function QuestionCard<Value>({
-  title,
-  note,
-  options,
-  value: chosen,
-  onChange,
-}: Props<Value>) {
+export function QuestionCard<Value>({title, note, ...choice}: Props<Value>) {
   return (
-    <Card>
+    <Card className="pb-1.5">
       <View className="flex-row items-center gap-2.5">
         <IconTile icon="help" tone="caution" />
         <View className="flex-1">
@@ -30,17 +24,7 @@ export function QuestionCard<Value>({
         </View>
       </View>
       <Divider className="mb-1 mt-3" />
-      <View role="radiogroup" aria-label={title} className="-mb-2">
-        {options.map(({value, ...option}) => (
-          <CheckRow
-            key={String(value)}
-            {...option}
-            role="radio"
-            checked={value === chosen}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
+      <RadioGroup {...choice} label={title} />
     </Card>
   );
 }

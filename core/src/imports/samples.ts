@@ -1,0 +1,34 @@
+import type {ImportColumn} from '../api/imports';
+import {isFilled, textOf, type Line} from './table';
+import type {Look} from './values';
+import type {Gist} from './vocabulary';
+
+/** A column, with enough of its cells to judge it by. */
+export interface Sampled extends ImportColumn {
+  values: string[];
+  gist: Gist;
+}
+
+const SAMPLE_SIZE = 500;
+
+/** A column's first values, and then some from all the way down, since a list is often sorted. */
+export function sampleOf(lines: Line[], index: number) {
+  const stride = Math.ceil(lines.length / SAMPLE_SIZE);
+  const values: string[] = [];
+  for (
+    let at = 0;
+    at < lines.length;
+    at += values.length < SAMPLE_SIZE ? 1 : stride
+  ) {
+    const cell = lines[at]?.cells[index];
+    if (isFilled(cell)) values.push(textOf(cell));
+  }
+  return values;
+}
+
+/** Whether at least half of a column looks so. An empty one may hold anything. */
+export const mostly = ({values}: Sampled, look: Look) =>
+  values.filter(look).length * 2 >= values.length;
+
+export const saysSomething = ({values}: Sampled) =>
+  values.some(value => /[1-9１-９]/.test(value));

@@ -1,5 +1,5 @@
 import {invalid} from '../api/errors';
-import type {ImportColumn, ImportOptions} from '../api/imports';
+import type {ImportOptions} from '../api/imports';
 import {codeKey} from '../records/rules';
 import type {Roles} from '../roles/roles';
 import {

@@ -5,7 +5,7 @@ import type {Opening} from '@stockslip/core/imports/importer';
 import type {Step} from '@stockslip/core/imports/plan';
 import {openingStockChanges} from '@stockslip/core/records/openingStock';
 import type {StoredRecord} from '@stockslip/core/records/rules';
-import {changeOf, logChanges} from '../activity/log';
+import {logChanges} from '../activity/log';
 import {isoTime} from '../books/columns';
 import {statement} from '../db/transaction';
 import type {Edit, RecordTable} from '../records/table';
@@ -75,14 +75,18 @@ export function logSteps<
 
   return logChanges(
     edit,
-    steps.map(({before, after, openings}) => {
-      const record = {id: after.id, name: rules.nameOf(after)};
-      const change = changeOf(subject, record, before, after);
-      change.fields?.push(...openings.flatMap(opened));
-      change.importId = edit.importId;
-      change.undo = before && undoOf(before, after, openings);
-      return change;
-    }),
+    steps.map(({before, after, openings}) => ({
+      subject,
+      subjectId: after.id,
+      name: rules.nameOf(after),
+      action: before ? 'changed' : 'created',
+      // Copying each new record would slow a large import, and any later change keeps what it had.
+      fields: (before ? fieldChanges(before, after) : []).concat(
+        openings.flatMap(opened),
+      ),
+      importId: edit.importId,
+      undo: before && undoOf(before, after, openings),
+    })),
   );
 }
 

@@ -1,15 +1,7 @@
 import type {Phone} from '../support/browserPhone';
 import {workbook} from '../support/importing';
 import {LONG, PAST_IMPORT} from './extremes';
-import {
-  fetching,
-  ofRecords,
-  row,
-  scene,
-  scrollTo,
-  tap,
-  type Step,
-} from './scene';
+import {ofRecords, row, scene, scrollTo, tap, type Step} from './scene';
 
 const HEADER = ['Code', 'Name', 'Price', 'Stock', 'Landed', 'Shelf'];
 
@@ -44,11 +36,9 @@ const answer =
 export const importScene = ({settings, imports}: Phone['words']) =>
   scene('import', row(settings.importProducts), [
     ofRecords(
-      fetching(
-        scene('import-past', row(PAST_IMPORT), [
-          scene('import-undo', tap(imports.past.undo)),
-        ]),
-      ),
+      scene('import-past', row(PAST_IMPORT), [
+        scene('import-undo', tap(imports.past.undo)),
+      ]),
     ),
     scene(
       'import-encoding',

@@ -63,6 +63,11 @@ test('a document of each type, copied to a draft and posted, says what the origi
     amount: '2',
     categoryId: categories.find(({kind}) => kind === 'income').id,
   };
+  // Only a debt can be rounded off.
+  await owner.updatePartner({
+    params: {id: customer.id},
+    body: {openingReceivable: '20'},
+  });
   const cases = {productId: milk.id, unit: 'case'};
 
   const originals = [

@@ -22,7 +22,7 @@ async function busyShop() {
   );
   const pool = openPool(server.databaseUrl);
   onTestFinished(() => pool.end());
-  const post = createPoster(pool, () => new Date());
+  const post = createPoster(pool, () => new Date('2026-03-10T12:00Z'));
 
   const sale = (
     at,

@@ -29,6 +29,8 @@ export function TimeNotices({draft}: {draft: Draft}) {
   const {staff} = useSession();
   const move = useMoveDraft();
   const {date, dateStamped, replaces, sendState, refusal, waitingSince} = draft;
+  // A linked return stays with whoever made the sale.
+  const salesperson = draft.source ? draft.salesperson : staff;
 
   return (
     <>
@@ -43,7 +45,7 @@ export function TimeNotices({draft}: {draft: Draft}) {
           <Button
             label={t('editor.correction.makeNew')}
             variant="ghost"
-            onPress={() => move(current => asNewDocument(current, staff))}
+            onPress={() => move(current => asNewDocument(current, salesperson))}
             className="-my-1.5"
           />
         </>

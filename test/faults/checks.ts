@@ -1,23 +1,22 @@
 import assert from 'node:assert/strict';
 import {queryOnce} from '../support/database';
-import {asTheyHappened} from '../support/stories/happened';
 import {modelBooks} from '../support/stories/model';
 import {storedBooks} from '../support/stories/storedBooks';
+import {historyOf} from './history';
+import {judgeRace} from './verdicts';
 
 /** Compares one company's books with what its clients were told. */
-export async function checkCompany(
-  databaseUrl,
-  {companyId, ids, story, confirmed},
-) {
+export async function checkCompany(databaseUrl, company, story, told) {
+  const {companyId} = company;
   const stored = await queryOnce(
     databaseUrl,
-    'select id, number, status, created_at from documents where company_id = $1 order by seq',
+    'select id, number, status from documents where company_id = $1 order by seq',
     [companyId],
   );
 
   assert.deepEqual(
-    Object.fromEntries(stored.map(({id, created_at, ...told}) => [id, told])),
-    Object.fromEntries(confirmed),
+    Object.fromEntries(stored.map(({id, ...rest}) => [id, rest])),
+    Object.fromEntries(told.confirmed),
     'expected each confirmed document once, and no refused one',
   );
 
@@ -33,17 +32,9 @@ export async function checkCompany(
     'expected numbers with no gaps and no repeats',
   );
 
-  const sent = new Map(
-    story.steps.flatMap(({post}) => (post ? [[post.id, post]] : [])),
-  );
-  const standing = asTheyHappened(
-    stored.map(({id, status, created_at}) => ({
-      sent: sent.get(id),
-      arrivedAt: created_at,
-      stands: status === 'posted',
-    })),
-  );
-  const books = await storedBooks(databaseUrl, companyId, ids);
+  const history = await historyOf(databaseUrl, companyId, told.posts);
+  const standing = judgeRace(story.allowNegative, history, told);
+  const books = await storedBooks(databaseUrl, company);
   assert.deepEqual(
     books,
     modelBooks(standing),

@@ -9,6 +9,8 @@ test('the books survive killed servers, cut connections and a bad network', asyn
     'connections broken',
     'replies dropped',
     'requests repeated',
+    'refused: insufficient_stock',
+    'refused: book_changed',
   ]) {
     expect(counts[fault], fault).toBeGreaterThan(0);
   }

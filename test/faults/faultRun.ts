@@ -4,53 +4,18 @@ import {newCompany} from '../support/company';
 import {createDatabase, queryOnce} from '../support/database';
 import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
-import {createCast, withIds} from '../support/stories/cast';
+import {createCast} from '../support/stories/cast';
 import {dayByDay, inARush, storyOf} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';
+import {noteVoidsAndClosings} from './history';
+import {trade} from './trade';
 
 const USUAL = {pace: dayByDay, clients: 8};
 /** It takes many clients to make queues, and so groups, on two servers. */
 const RUSH = {pace: inARush, clients: 40};
 const STEPS_PER_COMPANY = 1000;
-
-/** Clients race through one story. Gives the number and status that each document was confirmed with. */
-async function trade(story, ids, clients, send, onDocument) {
-  const confirmed = new Map();
-
-  async function take(step) {
-    if ('close' in step)
-      return send('closeBooks', {body: {closedThrough: step.close}});
-    const replies = await (step.post
-      ? send('postDocument', {body: withIds(step.post, ids)})
-      : send('voidDocument', {params: {id: step.void}}));
-    for (const {status, body} of replies) {
-      assert.ok(
-        ![401, 403, 429].includes(status) && body.error?.code !== 'id_reused',
-        body.error?.message,
-      );
-      if (status >= 400) continue;
-      const earlier = confirmed.get(body.id);
-      assert.equal(
-        body.number,
-        earlier?.number ?? body.number,
-        'expected a repeat to have the first number',
-      );
-      if (earlier?.status !== 'voided')
-        confirmed.set(body.id, {number: body.number, status: body.status});
-      if (!earlier) await onDocument();
-    }
-  }
-
-  const steps = story.steps.values();
-  await Promise.all(
-    Array.from({length: clients}, async () => {
-      for (const step of steps) await take(step);
-    }),
-  );
-  return confirmed;
-}
 
 async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
   const storyDice = createDice(seed);
@@ -87,20 +52,22 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     if (storyDice.chance(0.5)) story.allowNegative = [];
     const {owner, company} = await newCompany(steadyServer);
     const ids = await createCast(owner, story.allowNegative);
-    const confirmed = await trade(
+    const told = await trade(
       story,
       ids,
       clients,
       (...call) => network(owner.tokens, ...call),
       onDocument,
     ).finally(() => restarted);
-    assert.ok(confirmed.size > 0, 'expected the story to post something');
-    await checkCompany(databaseUrl, {
-      companyId: company.id,
-      ids,
+    assert.ok(told.confirmed.size > 0, 'expected the story to post something');
+    await checkCompany(
+      databaseUrl,
+      {owner, companyId: company.id, ids},
       story,
-      confirmed,
-    });
+      told,
+    );
+    for (const {verdict} of told.refusals)
+      tally(`refused: ${verdict.split(' ')[0]}`);
   }
 
   assert.deepEqual(
@@ -130,6 +97,7 @@ export async function faultRun(plan) {
   const steadyServer = await startServer(database.url);
   const cluster = await startCluster(database.url);
   try {
+    await noteVoidsAndClosings(database.url);
     return await run(database.url, steadyServer, cluster.nodes, plan);
   } catch (cause) {
     throw new Error(

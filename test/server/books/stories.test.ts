@@ -2,13 +2,16 @@ import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {audit} from '../../support/audit';
 import {newCompany} from '../../support/company';
+import {seedsOr} from '../../support/seeds';
 import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
+import {ACCEPTED, createJudge} from '../../support/stories/judge';
 import {modelBooks} from '../../support/stories/model';
 import {storedBooks} from '../../support/stories/storedBooks';
 import {SECONDS_A_STEP, storyOf} from '../../support/stories/story';
 
 const server = serverForFile();
+const USUAL = [1, 2, 3, 4, 5];
 
 /** What the three ledgers hold against each document and date. */
 const ledgersOf = companyId =>
@@ -22,25 +25,31 @@ const ledgersOf = companyId =>
     [companyId],
   );
 
-async function tell(story, beforeStep?) {
+async function tell(story, timeOfNextStep?) {
   const {owner, company} = await newCompany(server);
-  const played = await playStory(owner, story, beforeStep);
+  const played = await playStory(owner, story, timeOfNextStep);
   return {
     ...played,
+    owner,
     companyId: company.id,
     ledgers: await ledgersOf(company.id),
   };
 }
 
-const seeds = process.env.SEEDS?.split(',').map(Number) ?? [1, 2, 3, 4, 5];
+function aStepLater() {
+  server.clock.advance(SECONDS_A_STEP * 1000);
+  return server.clock.now();
+}
 
-test.each(seeds)(
+test.each(seedsOr(...USUAL))(
   'the books depend only on the documents that stand: seed %i',
   async seed => {
-    const {standing, ids, companyId, ledgers} = await tell(
-      storyOf(seed, 130),
-      () => server.clock.advance(SECONDS_A_STEP * 1000),
-    );
+    const told = await tell(storyOf(seed, 130), aStepLater);
+    const {outcomes, standing, companyId, ledgers} = told;
+    expect(
+      outcomes.filter(({got, expected}) => got !== expected),
+      'each step is accepted or refused as the model says',
+    ).toEqual([]);
     expect(standing.length).toBeGreaterThan(30);
 
     expect(
@@ -48,7 +57,7 @@ test.each(seeds)(
       'balances equal their ledgers',
     ).toEqual([]);
     expect(
-      await storedBooks(server.databaseUrl, companyId, ids),
+      await storedBooks(server.databaseUrl, told),
       'balances equal the model’s',
     ).toEqual(modelBooks(standing));
 
@@ -74,4 +83,27 @@ test.each(seeds)(
 test('a story has every type of document', () => {
   const types = storyOf(1, 130).steps.flatMap(step => step.post?.type ?? []);
   expect(new Set(types)).toEqual(new Set(DOCUMENT_TYPES));
+});
+
+test('the usual stories meet every refusal, and counts whose book quantities are right', () => {
+  const met = new Set();
+  for (const {allowNegative, steps} of USUAL.map(seed => storyOf(seed, 130))) {
+    const judge = createJudge(allowNegative);
+    steps.forEach((step, index) => {
+      const now = index * SECONDS_A_STEP * 1000;
+      const [verdict] = judge.verdictOn(step, now).split(' ');
+      if (verdict === ACCEPTED) judge.accept(step, now);
+      if (verdict !== ACCEPTED || step.post?.lines[0].bookQty) met.add(verdict);
+    });
+  }
+  expect([...met].sort()).toEqual([
+    ACCEPTED,
+    'book_changed',
+    'has_returns',
+    'insufficient_stock',
+    'invalid',
+    'not_found',
+    'over_return',
+    'period_locked',
+  ]);
 });

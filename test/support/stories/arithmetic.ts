@@ -1,11 +1,18 @@
 // The model's figures are whole numbers of millionths.
 export const UNIT = 1_000_000n;
+export const CENT = UNIT / 100n;
 
 export function millionths(text = '0') {
   const [whole, part = ''] = text.replace('-', '').split('.');
   return (
     BigInt(whole + part.padEnd(6, '0')) * (text.startsWith('-') ? -1n : 1n)
   );
+}
+
+export function written(figure) {
+  if (figure < 0n) return `-${written(-figure)}`;
+  const part = String(figure % UNIT).padStart(6, '0');
+  return `${figure / UNIT}.${part}`.replace(/\.?0*$/, '');
 }
 
 export function divide(top, bottom) {

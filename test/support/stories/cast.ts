@@ -1,8 +1,8 @@
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {ApiFailure, type ApiClient} from '../../../dev/apiClient';
-import {asTheyHappened, type Arrival} from './happened';
+import {ACCEPTED, asVerdict, createJudge} from './judge';
 import {cast} from './records';
-import type {Story} from './story';
+import type {Step, Story} from './story';
 
 /** The id that each key of the cast has in one company. */
 export type Ids = Record<string, string>;
@@ -45,41 +45,37 @@ export const withIds = (document: DocumentRequest, ids: Ids): DocumentRequest =>
     key.endsWith('Id') ? (ids[value] ?? value) : value,
   );
 
+/** The route that takes a step, and its request. */
+export function callFor(step: Step, ids: Ids) {
+  if ('post' in step) return ['postDocument', {body: withIds(step.post, ids)}];
+  if ('void' in step)
+    return ['voidDocument', {params: {id: step.void}, body: {}}];
+  return ['closeBooks', {body: {closedThrough: step.close}}];
+}
+
 /**
- * Tells a story to a fresh company through the API. `outcomes` has each step's
- * number or refusal, and `standing` the documents left, as they happened.
+ * Tells a story to a fresh company through the API. `outcomes` has how each step
+ * ended and how it should have, and `standing` the documents left, as they happened.
  */
 export async function playStory(
   owner: ApiClient,
   {allowNegative, steps}: Story,
-  beforeStep?: () => void,
+  timeOfNextStep = () => new Date(),
 ) {
   const ids = await createCast(owner, allowNegative);
-  const arrivals = new Map<string, Arrival>();
-  const outcomes: string[] = [];
+  const judge = createJudge(allowNegative);
+  const outcomes = [];
   for (const step of steps) {
-    beforeStep?.();
+    const expected = judge.verdictOn(step, +timeOfNextStep());
+    const [route, request] = callFor(step, ids);
     try {
-      if ('post' in step) {
-        const {id, number, createdAt} = await owner.postDocument({
-          body: withIds(step.post, ids),
-        });
-        outcomes.push(number);
-        arrivals.set(id, {sent: step.post, arrivedAt: createdAt, stands: true});
-      } else if ('void' in step) {
-        outcomes.push(
-          (await owner.voidDocument({params: {id: step.void}, body: {}}))
-            .status,
-        );
-        arrivals.get(step.void)!.stands = false;
-      } else {
-        await owner.closeBooks({body: {closedThrough: step.close}});
-        outcomes.push('closed');
-      }
+      const {createdAt} = await owner[route](request);
+      judge.accept(step, Date.parse(createdAt));
+      outcomes.push({step, expected, got: ACCEPTED});
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status >= 500) throw error;
-      outcomes.push(error.code);
+      outcomes.push({step, expected, got: asVerdict(error.error, ids)});
     }
   }
-  return {ids, outcomes, standing: asTheyHappened(arrivals.values())};
+  return {ids, outcomes, standing: judge.standing()};
 }

@@ -1,7 +1,7 @@
 // The books of a story, worked out from nothing but the documents that stand.
 // It shares no code with the product: whole numbers of millionths, one pass.
-import {amountOf, divide, millionths, total, UNIT} from './arithmetic';
-import {cast} from './records';
+import {amountOf, CENT, divide, millionths, total, UNIT} from './arithmetic';
+import {cast, unitsOf} from './records';
 import {withShares} from './shares';
 
 const worth = (qty, rate) => divide(rate.value * qty, rate.qty);
@@ -53,9 +53,8 @@ class Shelf {
 function moveGoods(document, shelfOf, sales) {
   const counted = {};
   for (const line of document.lines.filter(line => line.productId)) {
-    const {productId, unit} = line;
-    const factor = BigInt(unit ? cast.products[productId].packs[0].factor : 1);
-    const qty = millionths(line.qty ?? line.countedQty) * factor;
+    const {productId} = line;
+    const qty = unitsOf(line);
     const shelf = shelfOf(productId, document.warehouseId);
     const sale = (sales[`${document.sourceId ?? document.id} ${productId}`] ??=
       {qty: 0n, value: 0n});
@@ -120,12 +119,21 @@ function moveMoney(
   })[type]?.();
 }
 
+/** Which way each type's bill goes. A count's difference is no part of gross profit. */
+const TAKINGS = {
+  sale: 1n,
+  sale_return: -1n,
+  purchase: -1n,
+  purchase_return: 1n,
+  transfer: 0n,
+};
+
 export const withoutZeros = figures =>
   Object.fromEntries(
     Object.entries(figures).filter(([, figure]) => figure !== 0n),
   );
 
-/** Every balance that is not 0, for standing documents given in posting order. */
+/** Every balance, and every day's gross profit, that is not 0, for standing documents as they happened. */
 export function modelBooks(standing) {
   const figures = {};
   const add = (key, amount) => (figures[key] = (figures[key] ?? 0n) + amount);
@@ -144,12 +152,25 @@ export function modelBooks(standing) {
     (shelves[`${product} ${warehouse}`] ??= new Shelf(
       cast.products[product].costPrice,
     ));
+  const stockValue = () =>
+    Object.values(shelves).reduce((sum, {value}) => sum + value, 0n);
+  // What was billed plus what the stock gained, which takes in costs and cost corrections alike.
+  const profits = {};
   for (const document of withShares(standing).toSorted((a, b) =>
     a.date.localeCompare(b.date),
   )) {
+    const {type, date, lines, memberCardId, points} = document;
+    const before = stockValue();
     moveGoods(document, shelfOf, sales);
     moveMoney(document, add);
+    if (!(type in TAKINGS)) continue;
+    add(`${memberCardId} points`, TAKINGS[type] * points);
+    const profit = TAKINGS[type] * total(lines) + stockValue() - before;
+    for (const span of [date, 'all'])
+      profits[span] = (profits[span] ?? 0n) + profit;
   }
+  for (const [span, profit] of Object.entries(profits))
+    add(`${span} profit`, divide(profit, CENT) * CENT);
   for (const [place, {qty, value}] of Object.entries(shelves)) {
     add(`${place} qty`, qty);
     add(`${place} value`, value);

@@ -1,3 +1,5 @@
+import {millionths} from './arithmetic';
+
 /** A story's documents name these by key. `cast.ts` makes them in a company. */
 export const cast = {
   products: {
@@ -37,3 +39,8 @@ export const cast = {
   },
   cards: {gold: {}},
 } as const;
+
+/** A line's quantity in its product's own unit. */
+export const unitsOf = ({productId, unit, qty, countedQty}) =>
+  millionths(qty ?? countedQty) *
+  BigInt(unit ? cast.products[productId].packs[0].factor : 1);

@@ -4,6 +4,8 @@ import type {DocumentRequest} from '@stockslip/core/documents/input';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {dec, fixed, min, type Decimal} from '@stockslip/core/numbers/decimal';
 import fc from 'fast-check';
+import {written} from './arithmetic';
+import {ACCEPTED, createJudge} from './judge';
 import {cast} from './records';
 import {refundDue} from './shares';
 
@@ -84,6 +86,10 @@ const trade =
     };
   };
 
+const card = (choose: Choose) => ({
+  memberCardId: choose.one(undefined, 'gold'),
+});
+
 const sold = ['cafe', 'hotel'];
 const bought = ['roaster', 'hotel'];
 
@@ -102,6 +108,7 @@ function returnedLine(choose: Choose, {lines}: DocumentRequest) {
     lines.filter(other => other.productId === line.productId).length === 1;
   return choose.one<Body['lines'][number]>(
     {...line, sourceLine},
+    {...line, sourceLine, qty: dec(line.qty!).plus('0.001').toFixed()},
     {...line, sourceLine, qty: '1', unit: undefined},
     {...line, sourceLine, qty: choose.decimal(1, 3)},
     {...line, price, discount, qty: '1', ...(!isAlone && {sourceLine})},
@@ -119,7 +126,10 @@ const returnOf =
         (isReturnedInPieces(one.id) || returnsOf(one.id).length === 0),
     );
     if (sources.length === 0 || choose.below(3) === 0)
-      return trade(partners, 4)(choose);
+      return {
+        ...trade(partners, 4)(choose),
+        ...(type === 'sale' && card(choose)),
+      };
     const source = choose.one(...sources);
     const {id: sourceId, partnerId} = source;
     const date = shiftDay(
@@ -134,7 +144,7 @@ const returnOf =
       date: date > LAST_DAY ? [LAST_DAY, source.date].sort()[1] : date,
       warehouseId: choose.one('shop', 'van', undefined),
       accountId: choose.one('till', 'bank'),
-      paid: paidOf(choose, dec(due), partnerId),
+      paid: paidOf(choose, dec(written(due)), partnerId),
       lines,
     };
   };
@@ -172,7 +182,7 @@ const bodies: Record<
 > = {
   sale: choose => ({
     ...trade(sold, 6)(choose),
-    memberCardId: choose.one(undefined, 'gold'),
+    ...card(choose),
   }),
   purchase: trade(bought, 12),
   sale_return: returnOf('sale', sold),
@@ -278,11 +288,32 @@ function toSteps(choices: number[][], {types, dayOf}: Pace) {
   });
 }
 
+/** How far a count's book quantity is out, in millionths. */
+const STALENESS = [0n, 0n, 0n, 0n, 0n, 0n, 1000n, -3_000_000n];
+
+/** Gives most counts the book quantities that they meet when the steps are taken in turn, or stale ones. */
+function withBookQuantities(story: Story, choose: Choose) {
+  const judge = createJudge(story.allowNegative);
+  story.steps.forEach((step, index) => {
+    const now = index * SECONDS_A_STEP * 1000;
+    if ('post' in step && step.post.type === 'count' && choose.below(5)) {
+      for (const line of step.post.lines)
+        line.bookQty = written(
+          judge.bookQty(step.post, line.productId, now) +
+            choose.one(...STALENESS),
+        );
+    }
+    if (judge.verdictOn(step, now) === ACCEPTED) judge.accept(step, now);
+  });
+  return story;
+}
+
 const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
 /** Documents, with waits, voids, corrections and closings. Some steps will be refused. */
 export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
+  const numbers = exactly(41, fc.noBias(fc.nat(999_999_999)));
   const stories = fc.record({
     allowNegative: fc.subarray<DocumentType>([
       'sale',
@@ -290,9 +321,11 @@ export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
       'transfer',
       'purchase_return',
     ]),
-    steps: exactly(length, exactly(41, fc.noBias(fc.nat(999_999_999)))).map(
-      choices => toSteps(choices, pace),
-    ),
+    steps: exactly(length, numbers).map(choices => toSteps(choices, pace)),
   });
-  return fc.sample(stories, {seed, numRuns: 1})[0]!;
+  const [story, forCounts] = fc.sample(fc.tuple(stories, numbers), {
+    seed,
+    numRuns: 1,
+  })[0]!;
+  return withBookQuantities(story, chooser(forCounts));
 }

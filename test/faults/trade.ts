@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import {callFor} from '../support/stories/cast';
+import {asVerdict} from '../support/stories/judge';
+import {nameOf} from './verdicts';
+
+/** A count with the book quantities that its refusal gave, as "keep my count" sends it. */
+const keptCount = (count, {products}, ids) => ({
+  ...count,
+  lines: count.lines.map(line => ({
+    ...line,
+    bookQty: (
+      products.find(one => one.productId === ids[line.productId]) ?? line
+    ).bookQty,
+  })),
+});
+
+/** Clients race through one story. Gives all that they were told, and when. */
+export async function trade(story, ids, clients, send, onDocument) {
+  const told = {
+    /** Each document's number and status, by its id. */
+    confirmed: new Map(),
+    posts: new Map(),
+    confirmedAt: new Map(),
+    refusals: [],
+  };
+
+  async function confirm(step, {id, number, status}) {
+    const earlier = told.confirmed.get(id);
+    assert.equal(
+      number,
+      earlier?.number ?? number,
+      'expected a repeat to have the first number',
+    );
+    if (earlier?.status !== 'voided') told.confirmed.set(id, {number, status});
+    if (step.post) told.posts.set(id, step.post);
+    if (!told.confirmedAt.has(nameOf(step)))
+      told.confirmedAt.set(nameOf(step), Date.now());
+    if (!earlier) await onDocument();
+  }
+
+  /** Gives the error, if no reply accepted the step. */
+  async function take(step) {
+    const sentAt = Date.now();
+    const replies = await send(...callFor(step, ids));
+    const answeredAt = Date.now();
+    for (const {body} of replies) {
+      if (body.error) {
+        const verdict = asVerdict(body.error, ids);
+        told.refusals.push({step, verdict, sentAt, answeredAt});
+      } else if (!('close' in step)) await confirm(step, body);
+    }
+    if (replies.every(({body}) => body.error)) return replies[0].body.error;
+  }
+
+  const steps = story.steps.values();
+  await Promise.all(
+    Array.from({length: clients}, async () => {
+      for (const step of steps) {
+        const error = await take(step);
+        if (error?.code === 'book_changed')
+          await take({post: keptCount(step.post, error, ids)});
+      }
+    }),
+  );
+  return told;
+}

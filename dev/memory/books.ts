@@ -1,4 +1,4 @@
-import type {DocumentSearch, LastPrice} from '@stockslip/core/api/documents';
+import type {DocumentSearch} from '@stockslip/core/api/documents';
 import type {BookChange, Occasion} from '@stockslip/core/books/change';
 import type {
   AccountEntry,
@@ -27,7 +27,7 @@ import {
   visibleDocument,
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
-import {dec, fixed, isZero} from '@stockslip/core/numbers/decimal';
+import {dec, fixed} from '@stockslip/core/numbers/decimal';
 import {returnableOf} from '@stockslip/core/returns/returnable';
 import {canRead} from '@stockslip/core/roles/permissions';
 import type {Roles} from '@stockslip/core/roles/roles';
@@ -191,24 +191,6 @@ export class MemoryBooks {
     const source = this.find(id);
     requireReader(roles, source.document.type);
     return returnableOf(source, describeFrom(this.records.products));
-  }
-
-  lastPrices(partnerId: string, type: DocumentType, roles: Roles) {
-    requireReader(roles, type);
-    const prices = new Map<string, LastPrice>();
-    for (const document of this.newestFirst().reverse()) {
-      if (
-        document.partnerId !== partnerId ||
-        document.type !== type ||
-        document.status !== 'posted'
-      )
-        continue;
-      for (const {productId, unit, factor, price} of document.lines) {
-        if (productId && unit && factor && price && !isZero(price))
-          prices.set(productId, {productId, unit, factor, price});
-      }
-    }
-    return [...prices.values()];
   }
 
   private newestFirst() {

@@ -190,8 +190,9 @@ onBothServers(server => {
       body: {name: 'Other', kind: 'supplier'},
     });
     const productId = cola.id;
+    const sugar = await addProduct('Sugar', {minStock: '5'});
     await buy([
-      line('1', '9.60', {productId, unit: 'case'}),
+      line('1', '9.60', {productId, unit: 'case', discount: '0.1'}),
       line('1', '0', {productId}),
     ]);
     await buy(line('1', '0.5', {productId}), {
@@ -200,6 +201,13 @@ onBothServers(server => {
     });
     await shop.void(
       await buy(line('1', '0.6', {productId}), {partnerId: other.id}),
+    );
+    await buy(
+      [
+        line('1', '2', {productId: sugar.id, discount: '0.05'}),
+        line('1', '1', {productId}),
+      ],
+      {partnerId: null, paid: '2.90'},
     );
 
     expect((await warehouse.listReorders()).items).toEqual([
@@ -212,6 +220,7 @@ onBothServers(server => {
             unit: 'case',
             factor: '24.000',
             price: '9.6000',
+            discount: '0.100',
           },
         ],
       },
@@ -224,7 +233,13 @@ onBothServers(server => {
             unit: 'each',
             factor: '1.000',
             price: '0.3000',
+            discount: '0.000',
           },
+          expect.objectContaining({
+            productId: sugar.id,
+            price: '2.0000',
+            discount: '0.050',
+          }),
         ],
       },
     ]);

@@ -66,7 +66,7 @@ test('a large catalogue comes in pages, and what changes behind them follows', a
     warehouses: [{}],
     partners: [{}, {}],
     stock: [],
-    remaining: 4,
+    remaining: 5,
   });
 
   const {id} = first.products[0];

@@ -26,6 +26,7 @@ export const aLevel = (productId, warehouseId, qty) => ({
 
 export const aPage = (fields = {}) => ({
   reset: false,
+  narrowed: false,
   warehouses: [],
   accounts: [],
   categories: [],
@@ -34,6 +35,8 @@ export const aPage = (fields = {}) => ({
   partners: [],
   products: [],
   stock: [],
+  repricings: [],
+  lastPrices: [],
   cursor: 'end',
   remaining: 0,
   ...fields,

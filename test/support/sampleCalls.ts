@@ -123,16 +123,6 @@ export function sampleCalls(
     }),
     call('listReturnable', either(KEEPER, BOOKS), at(ids.purchase)),
     call(
-      'listLastPrices',
-      either(SALES, BOOKS),
-      at(ids.customer, {query: {type: 'sale'}}),
-    ),
-    call(
-      'listLastPrices',
-      either(KEEPER, BOOKS),
-      at(ids.supplier, {query: {type: 'purchase'}}),
-    ),
-    call(
       'voidDocument',
       OWNER,
       at(ids.fund_transfer, {body: {reason: 'Entered twice'}}),

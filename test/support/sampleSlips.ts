@@ -206,6 +206,8 @@ export const sampleDraft = (lineCount, changes = {}) => ({
     qty: '5',
     price: `${index + 18}.50`,
     listPrice: `${index + 18}.50`,
+    listedAs: 'retailPrice',
+    last: null,
     discount: '0',
     discountedByHand: false,
     bookQty: null,

@@ -194,19 +194,17 @@ test('a page that cannot be stored leaves neither records nor its cursor', async
   expect((await catalogue.load()).cursor).toBe('first');
 });
 
-test('a reset takes away all that was there, and tells every watcher', async () => {
+test('losing a role takes away all that was there, and tells every watcher', async () => {
   const catalogue = await holding({
     products: [aProduct('p', {costPrice: '5.0000'})],
     partners: [aPartner('s', {payable: '10.00'})],
     accounts: [{id: 'a', name: 'Bank', active: true, balance: '900.00'}],
     stock: [aLevel('p', 'w', '1.000')],
   });
-  await catalogue.remember('prices', ['5.00']);
-  expect(await catalogue.recall('prices')).toEqual(['5.00']);
   const onChange = vi.fn();
   catalogue.watch(['partners'], onChange);
 
-  await catalogue.storePage(aPage({reset: true}), null);
+  await catalogue.storePage(aPage({reset: true, narrowed: true}), null);
 
   expect(onChange).toHaveBeenCalledOnce();
   expect(await catalogue.counts()).toEqual({
@@ -215,7 +213,6 @@ test('a reset takes away all that was there, and tells every watcher', async () 
     stocked: 0,
   });
   expect(catalogue.lists().accounts).toEqual([]);
-  expect(await catalogue.recall('prices')).toBeUndefined();
 });
 
 test('each server, company and staff member has a file of their own', () => {

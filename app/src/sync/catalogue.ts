@@ -1,5 +1,7 @@
 import type {Changes} from '@stockslip/core/api/sync';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
+import {aroundPage, eraseAll} from './editions';
+import {readLastPrices, type PricesWanted} from './lastPrices';
 import {
   countHeldIn,
   countRecords,
@@ -7,7 +9,6 @@ import {
   hasOwnLabels,
   noLists,
   readLists,
-  readMemo,
   readPartner,
   readProducts,
   readProgress,
@@ -26,11 +27,8 @@ import {
 } from './search';
 import {qtyIn} from './stockLevels';
 import {
-  eraseAll,
   LIST_TOPICS,
   TOPICS,
-  writeMemo,
-  writeProgress,
   writeRecords,
   type Records,
   type Topic,
@@ -89,22 +87,16 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     },
 
     /** A page and its cursor are stored together, so a pull that is cut short resumes without a gap. */
-    storePage: (page: Changes, pulledAt: string | null) =>
-      write(
-        [
-          ...(page.reset ? eraseAll : []),
-          ...writeRecords(page),
-          ...writeProgress(page.cursor, pulledAt),
-        ],
-        page.reset ? TOPICS : topicsIn(page),
-      ),
+    async storePage(page: Changes, pulledAt: string | null) {
+      const {before, after, removes} = await aroundPage(db, page, pulledAt);
+      await write(
+        [...before, ...writeRecords(page), ...after],
+        removes ? TOPICS : topicsIn(page),
+      );
+    },
     store: (records: Partial<Records>) =>
       write(writeRecords(records), topicsIn(records)),
     erase: () => write(eraseAll, TOPICS),
-
-    /** Keeps an answer from the server for use offline. It is erased with the rest of the copy. */
-    remember: (key: string, value: object) => write(writeMemo(key, value), []),
-    recall: <Value extends object>(key: string) => readMemo<Value>(db, key),
 
     lists: () => lists,
     counts: () => countRecords(db),
@@ -114,6 +106,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
+    lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
     /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
     async bookQuantities(
       productIds: readonly string[],

@@ -130,3 +130,26 @@ test('a file that would not open is tried again', async () => {
   await puller.pull();
   expect(puller.status()).toEqual({pulledAt: NOW, progress: null});
 });
+
+test('when everything is sent again, the old copy serves until the new one is whole, across a restart too', async () => {
+  const first = startPhone();
+  const names = async ({catalogue}) =>
+    (await catalogue.searchProducts({}, {limit: 9})).map(({name}) => name);
+  first.fetchPage
+    .mockResolvedValueOnce(
+      aPage({products: ['a', 'b', 'lost'].map(id => aProduct(id))}),
+    )
+    .mockResolvedValueOnce({...firstOfFour, reset: true});
+  await first.puller.pull();
+  await first.puller.pull();
+  expect(first.puller.status()).toMatchObject({pulledAt: NOW, error: offline});
+  expect(await names(first)).toEqual(['a', 'b', 'lost']);
+
+  const again = startPhone(first.sqlite);
+  await again.catalogue.store({products: [aProduct('saved meanwhile')]});
+  again.fetchPage.mockResolvedValueOnce(aPage({products: [aProduct('b')]}));
+  await again.puller.pull();
+  expect(again.fetchPage).toHaveBeenCalledWith('after a');
+  expect(await names(again)).toEqual(['a', 'b', 'saved meanwhile']);
+  expect(await again.catalogue.findByCode('lost')).toBeNull();
+});

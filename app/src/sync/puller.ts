@@ -1,4 +1,5 @@
 import type {Changes} from '@stockslip/core/api/sync';
+import {PRICES_PER_ROW} from '@stockslip/core/prices/lastPrices';
 import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
@@ -21,8 +22,20 @@ interface PullerOptions {
 
 export type Puller = ReturnType<typeof createPuller>;
 
-export type Editable = Exclude<Topic, 'stock' | 'staff'>;
+export type Editable = Exclude<
+  Topic,
+  'stock' | 'staff' | 'repricings' | 'lastPrices'
+>;
 export type RecordOf<T extends Editable> = Records[T][number];
+
+/** As the server counts those that remain. */
+function rowsIn(page: Changes) {
+  let rows = 0;
+  for (const topic of TOPICS)
+    if (topic !== 'lastPrices') rows += page[topic].length;
+  for (const {lines} of page.lastPrices) rows += lines.length / PRICES_PER_ROW;
+  return rows;
+}
 
 /** Keeps a catalogue level with the server. */
 export function createPuller({
@@ -63,7 +76,7 @@ export function createPuller({
     const start = stored ?? (await load());
     let {pulledAt} = start;
     let received = 0;
-    let asking = stopped ? undefined : ask(start.cursor);
+    let asking = stopped ? undefined : ask(start.cursor ?? undefined);
     while (asking) {
       const {askedAt, page} = await asking;
       if (stopped) return;
@@ -71,13 +84,13 @@ export function createPuller({
       asking = page.remaining > 0 ? ask(page.cursor) : undefined;
       asking?.catch(() => {});
 
-      if (page.reset) pulledAt = null;
+      if (page.narrowed) pulledAt = null;
       if (!asking) pulledAt = askedAt;
       for (const watcher of pageWatchers) watcher(page);
       await catalogue.storePage(page, pulledAt);
       stored = {cursor: page.cursor, pulledAt};
 
-      for (const topic of TOPICS) received += page[topic].length;
+      received += rowsIn(page);
       const progress = asking ? received / (received + page.remaining) : null;
       report({pulledAt, progress});
     }

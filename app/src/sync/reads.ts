@@ -13,7 +13,7 @@ export type Reader = Pick<SqliteDatabase, 'query'>;
 export type Lists = Pick<Records, (typeof LIST_TOPICS)[number]>;
 
 export interface Progress {
-  cursor?: string;
+  cursor?: string | null;
   /** When the copy was last known to be complete and current. Null until it has been. */
   pulledAt: string | null;
 }
@@ -53,7 +53,7 @@ export async function readLists(db: Reader) {
 
 export async function readProgress(db: Reader): Promise<Progress> {
   const [progress] = await db.query<Progress>(
-    'select cursor, pulled_at as pulledAt from progress',
+    `select nullif(cursor, '') as cursor, pulled_at as pulledAt from progress`,
   );
   return progress ?? {pulledAt: null};
 }

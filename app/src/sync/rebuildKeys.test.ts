@@ -26,7 +26,7 @@ const productRow = (id, fields) => {
   );
 };
 
-test('a copy left by 1.1.0 is brought up to date with no server, and keeps its place in the pull', async () => {
+test('a copy left by 1.1.0 is brought up to date with no server, and serves until it has been pulled again', async () => {
   const sqlite = memorySqlite();
   const old = await sqlite.open('copy');
   await old.batch([
@@ -54,7 +54,7 @@ test('a copy left by 1.1.0 is brought up to date with no server, and keeps its p
 
   const catalogue = createCatalogue(sqlite, 'copy');
   expect(await catalogue.load()).toMatchObject({
-    cursor: 'here',
+    cursor: null,
     pulledAt: '2027-01-07T10:00:00.000Z',
   });
   for (const code of ['96385074', '00000096385074'])

@@ -41,16 +41,43 @@ const STEPS = [
     `create table memos (key text primary key, record text not null)`,
   ],
   [OUTDATE_KEYS],
+  [
+    // These are many and small, so they are plain columns. No partner is ''.
+    `create table last_prices (
+       type text, partner_id text, product_id text, unit text,
+       factor text not null, price text, discount text not null,
+       by_card integer not null, lapsed integer not null, turn text,
+       primary key (type, partner_id, product_id, unit)) without rowid`,
+    `create index prices_paid on last_prices (product_id) where turn is not null`,
+    // Each whole pull is a new edition of the copy, and every row has that of its last writing.
+    ...[
+      'progress',
+      'lists',
+      'products',
+      'product_codes',
+      'stock',
+      'partners',
+      'last_prices',
+    ].map(
+      table => `alter table ${table} add edition integer not null default 0`,
+    ),
+    `alter table progress add renewing integer not null default 0`,
+    `update progress set cursor = ''`,
+    ...['receivable', 'payable'].map(
+      side =>
+        `create index partners_with_${side} on partners (id) where cast(record ->> '${side}' as real) <> 0`,
+    ),
+    `delete from memos where key like 'last prices %'`,
+  ],
 ];
 
-export const TABLES = [
-  'progress',
+export const RECORD_TABLES = [
   'lists',
   'products',
   'product_codes',
   'stock',
   'partners',
-  'memos',
+  'last_prices',
 ] as const;
 
 export interface CopyOwner {

@@ -6,11 +6,13 @@ import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
 import {codeKey, listingKeys, sortName} from '@stockslip/core/records/rules';
 import type {SqlStatement} from '../devices/sqlite';
-import {TABLES} from './schema';
+import {EDITION} from './editions';
+import {writeLastPrices} from './lastPrices';
+import type {RECORD_TABLES} from './schema';
 
 export type Records = Omit<
   Changes,
-  'reset' | 'cursor' | 'remaining' | 'entryConfigs'
+  'reset' | 'narrowed' | 'cursor' | 'remaining' | 'entryConfigs'
 >;
 export type Topic = keyof Records;
 
@@ -25,6 +27,8 @@ export const TOPICS: readonly Topic[] = [
   'partners',
   'products',
   'stock',
+  'repricings',
+  'lastPrices',
 ];
 
 export const sortKeyOf = ({name, pinyin}: {name: string; pinyin?: string}) =>
@@ -39,14 +43,14 @@ const thousandths = (qty: string) => fixed(qty, 'qty').replace('.', '');
 
 /** One statement for any number of rows, each given as its columns in the table's order. */
 function upsert(
-  table: (typeof TABLES)[number],
+  table: (typeof RECORD_TABLES)[number],
   rows: readonly unknown[][],
 ): SqlStatement[] {
   const columns = rows[0]?.map((_, index) => `value ->> ${index}`);
   if (!columns) return [];
   return [
     {
-      sql: `insert or replace into ${table} select ${columns.join(', ')} from json_each(?)`,
+      sql: `insert or replace into ${table} select ${columns.join(', ')}, ${EDITION} from json_each(?)`,
       params: [JSON.stringify(rows)],
     },
   ];
@@ -117,14 +121,5 @@ export const writeRecords = (records: Partial<Records>): SqlStatement[] => [
       level,
     ]),
   ),
+  ...writeLastPrices(records),
 ];
-
-export const writeProgress = (cursor: string, pulledAt: string | null) =>
-  upsert('progress', [[1, cursor, pulledAt]]);
-
-export const writeMemo = (key: string, value: object) =>
-  upsert('memos', [[key, value]]);
-
-export const eraseAll: SqlStatement[] = TABLES.map(table => ({
-  sql: `delete from ${table}`,
-}));

@@ -33,15 +33,11 @@ const search = field.listQuery
   });
 export type DocumentSearch = z.output<typeof search>;
 
-const unitPrice = z.object({
+const returnableLine = z.object({
   productId: z.string(),
   unit: z.string(),
   factor: z.string(),
   price: z.string(),
-});
-export type LastPrice = z.output<typeof unitPrice>;
-
-const returnableLine = unitPrice.extend({
   code: z.string(),
   name: z.string(),
   qty: z.string(),
@@ -117,15 +113,6 @@ export const documentsRoutes = defineRoutes({
     params: field.byId,
     body: z.object({reason: field.note}).nullish(),
     reply: postedDocument,
-  },
-  listLastPrices: {
-    ...byType,
-    method: 'GET',
-    path: '/partners/:id/last-prices',
-    summary: 'The partner’s last price above 0 for each product on a type',
-    params: field.byId,
-    query: z.object({type}),
-    reply: z.object({items: z.array(unitPrice)}),
   },
   listClosings: {
     method: 'GET',

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {partnerPrices, repricing} from '../prices/lastPrices';
 import {
   account,
   category,
@@ -11,8 +12,10 @@ import {defineRoutes} from './route';
 import {stockLevel} from './stock';
 
 const changes = z.object({
-  /** The phone must empty its copy before storing this page: its roles changed, or the database may have been restored. */
+  /** Everything is being sent again, since roles changed or the database may have been restored. What does not come is gone. */
   reset: z.boolean(),
+  /** The copy may hold what its user can no longer see, and must be emptied before this page is stored. */
+  narrowed: z.boolean(),
   warehouses: z.array(warehouse),
   accounts: z.array(account),
   categories: z.array(category),
@@ -29,6 +32,10 @@ const changes = z.object({
   partners: z.array(partner),
   products: z.array(product),
   stock: z.array(stockLevel),
+  /** Customers' last prices that were sent before these have lapsed. */
+  repricings: z.array(repricing),
+  /** For the types that the caller posts. */
+  lastPrices: z.array(partnerPrices),
   /** Stored with this page, and sent with the next pull. */
   cursor: z.string(),
   /** About how many rows are still to come. At 0 the phone is up to date. */

@@ -29,6 +29,7 @@ const reorder = z.object({
       productId: z.string(),
       qty: z.string(),
       price: z.string(),
+      discount: z.string(),
       unit: z.string(),
       factor: z.string(),
     }),

@@ -106,6 +106,7 @@ export function composeDocument(
     kind: 'partners' | 'warehouses' | 'accounts' | 'staff',
     recordId?: string | null,
   ) => records[kind].get(recordId ?? '')?.name ?? null;
+  const card = records.memberCards.get(memberCardId ?? '');
   return {
     id,
     type,
@@ -124,7 +125,8 @@ export function composeDocument(
     salespersonId: input.salespersonId ?? staff.id,
     salespersonName: nameOf('staff', input.salespersonId) ?? staff.name,
     memberCardId,
-    memberCardNo: records.memberCards.get(memberCardId ?? '')?.cardNo ?? null,
+    memberCardNo: card?.cardNo ?? null,
+    memberCardDiscount: card?.discount ?? null,
     sourceId,
     sourceNumber: source?.document.number ?? null,
     replacesId,

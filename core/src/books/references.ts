@@ -34,7 +34,7 @@ export interface RecordFacts {
   accounts: Named & {balance: string};
   categories: Omit<Category, 'id'>;
   staff: Named;
-  memberCards: Pick<MemberCard, 'cardNo' | 'active'>;
+  memberCards: Pick<MemberCard, 'cardNo' | 'discount' | 'active'>;
 }
 
 /** The company's records by id: at least those that the document names. */

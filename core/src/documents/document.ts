@@ -56,6 +56,8 @@ export const documentSummary = z.object({
   salespersonName: text,
   memberCardId: maybe,
   memberCardNo: maybe,
+  /** What the card gave when this was posted. */
+  memberCardDiscount: maybe,
   sourceId: maybe,
   sourceNumber: maybe,
   /** The voided document that it corrects. */

@@ -12,7 +12,7 @@ import {
   type DocumentType,
 } from '../documents/types';
 import {linesLeftOver} from '../inspection/partial';
-import {dec, isZero} from '../numbers/decimal';
+import {dec, isZero, ZERO} from '../numbers/decimal';
 import {
   emptyDraft,
   type Draft,
@@ -67,8 +67,10 @@ function goodsLine(
     price,
     priceFactor,
     listPrice: null,
+    listedAs: null,
+    last: null,
     discount,
-    discountedByHand: !isZero(discount),
+    discountedByHand: false,
     bookQty: null,
     sourceLine,
   };
@@ -115,13 +117,12 @@ const partiesOf = (document: DocumentSummary) => ({
   partner: named(document.partnerId, document.partnerName),
   warehouse: named(document.warehouseId, document.warehouseName),
   account: named(document.accountId, document.accountName),
-  // The lines already carry the discount that the card gave.
   memberCard: document.memberCardId
     ? {
         id: document.memberCardId,
         cardNo: document.memberCardNo ?? '',
         holder: '',
-        discount: '0',
+        discount: document.memberCardDiscount ?? '0',
       }
     : null,
 });
@@ -163,9 +164,12 @@ export const copyDraft = (
   waived: document.sourceId ? '0' : document.waived,
   refund: document.refund,
   note: document.note ?? '',
-  lines: document.lines
-    .flatMap(enteredGoods)
-    .map((line, index) => goodsLine(line, index, products)),
+  lines: document.lines.flatMap(enteredGoods).map((line, index) => ({
+    ...goodsLine(line, index, products),
+    discountedByHand:
+      document.sourceId !== null ||
+      !dec(line.discount).eq(document.memberCardDiscount ?? ZERO),
+  })),
   moneyLines: document.lines
     .filter(line => !line.productId)
     .map((line, index) => moneyLine(line, index, document, accounts)),

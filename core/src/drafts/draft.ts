@@ -37,6 +37,16 @@ const goodsLine = z.object({
   priceFactor: figure.nullable().default(null),
   /** The catalogue's price. Null once the price is set by hand, which then stays. */
   listPrice: figure.nullable(),
+  /** Which of the catalogue's prices that is. */
+  listedAs: z
+    .enum(['retailPrice', 'wholesalePrice', 'costPrice'])
+    .nullable()
+    .default(null),
+  /** Whose last price the line has in its place, and the discount that came with it. */
+  last: z
+    .object({whose: z.enum(['partner', 'anyone']), discount: figure})
+    .nullable()
+    .default(null),
   discount: figure,
   discountedByHand: z.boolean(),
   /** On a count, the stock that the counter was shown, in the product's own unit. */

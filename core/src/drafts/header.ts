@@ -3,7 +3,7 @@ import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
 import {defaultAmong} from '../records/entryConfig';
 import {namedOf, type Draft, type Named} from './draft';
-import {reprice} from './prices';
+import {givenDiscount, reprice} from './prices';
 import {unstamped} from './stamp';
 
 type Choices = readonly (Named & {active: boolean})[];
@@ -80,7 +80,9 @@ export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
       discount,
     },
     lines: draft.lines.map(line =>
-      line.discountedByHand ? line : {...line, discount},
+      line.discountedByHand
+        ? line
+        : {...line, discount: givenDiscount(line.last, card)},
     ),
   };
 }

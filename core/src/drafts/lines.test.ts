@@ -19,7 +19,7 @@ import {
   withFigures,
   withUnit,
 } from './lines';
-import {indexLastPrices, reprice} from './prices';
+import {reprice} from './prices';
 import {stockOutlook} from './stockOutlook';
 
 const column = (draft, field) => draft.lines.map(line => line[field]);
@@ -76,10 +76,20 @@ describe('lines', () => {
 });
 
 describe('prices', () => {
-  const lastPrices = indexLastPrices([
-    {productId: milk.id, unit: 'case', factor: '12', price: '18'},
-    {productId: tea.id, unit: 'tin', factor: '1', price: '7'},
-  ]);
+  const lastOf = ({id, unit}, price) => [
+    {
+      partnerId: cafe.id,
+      productId: id,
+      unit,
+      factor: '1',
+      price,
+      discount: '0',
+    },
+  ];
+  const lastPrices = {
+    [milk.id]: lastOf(milk, '1.5'),
+    [tea.id]: lastOf(tea, '7'),
+  };
 
   test.each([
     ['sale', {source: 'retail'}, '2.1000'],
@@ -88,7 +98,6 @@ describe('prices', () => {
     ['sale_return', {source: 'last'}, '2.1000'],
     ['purchase', {source: 'last'}, '1.2000'],
     ['purchase_return', {source: 'last'}, '1.2000'],
-    ['sale', {source: 'last', lastPrices}, '1.5000'],
     ['transfer', {source: 'retail'}, '0'],
   ])('a %s priced by %o starts at %s', (type, pricing, price) => {
     expect(withProduct(draftOf(type), milk, {pricing}).lines[0].price).toBe(
@@ -123,7 +132,7 @@ describe('prices', () => {
   test('another unit takes its own list price, or the rate of a typed one', () => {
     const asCase = ({lines}) =>
       withUnit(
-        'sale',
+        both,
         lines[0],
         {product: milk, pack: milk.packs[0]},
         {source: 'retail'},

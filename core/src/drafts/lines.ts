@@ -3,10 +3,10 @@ import {MOST_LINES} from '../documents/input';
 import {atRateOf} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {orderedUnits} from '../inspection/inspection';
-import {dec, ONE, type Decimal} from '../numbers/decimal';
+import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
-import {suggestedPrice, type Pricing} from './prices';
+import {withSuggestedPrice, type PricedFor, type Pricing} from './prices';
 import {addAsSold} from './returns';
 
 export const lineBarcodes = (product: Product): GoodsLine['barcodes'] =>
@@ -19,7 +19,6 @@ export interface LineSeed {
   /** Left out, it is the product's own. */
   unit?: string | null;
   qty?: string;
-  price?: string;
 }
 
 const packOf = (product: Product, unit?: string | null) =>
@@ -31,7 +30,7 @@ export function productLine({
   unit,
   qty = '1',
   price = '0',
-}: LineSeed & {id: string}): GoodsLine {
+}: LineSeed & {id: string; price?: string}): GoodsLine {
   const pack = packOf(product, unit);
   return {
     id,
@@ -47,6 +46,8 @@ export function productLine({
     price,
     priceFactor: null,
     listPrice: null,
+    listedAs: null,
+    last: null,
     discount: '0',
     discountedByHand: false,
     bookQty: null,
@@ -54,17 +55,18 @@ export function productLine({
   };
 }
 
-/** A line at its seed's price, or else at the one that the entry settings suggest. */
-export function seededLine(
-  type: DocumentType,
+/** A line at the price that the entry settings suggest. */
+export const seededLine = (
+  draft: PricedFor,
   seed: LineSeed & {id: string},
   pricing: Pricing,
-): GoodsLine {
-  const line = productLine(seed);
-  if (seed.price !== undefined) return line;
-  const pack = packOf(seed.product, seed.unit);
-  return {...line, ...suggestedPrice(type, seed.product, pack, pricing)};
-}
+) =>
+  withSuggestedPrice(
+    draft,
+    productLine(seed),
+    {product: seed.product, pack: packOf(seed.product, seed.unit)},
+    pricing,
+  );
 
 export const lineOf = (draft: Draft, productId: string, unit: string) =>
   draft.lines.find(line => line.productId === productId && line.unit === unit);
@@ -103,8 +105,7 @@ export function addLine(
 
   const sibling = draft.lines.find(line => line.productId === product.id);
   const line: GoodsLine = {
-    ...seededLine(draft.type, {id: lineId, product, unit: pack.unit}, pricing),
-    discount: draft.memberCard?.discount ?? '0',
+    ...seededLine(draft, {id: lineId, product, unit: pack.unit}, pricing),
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,
     ...given,
   };
@@ -124,32 +125,39 @@ export const changeLine = (
 
 export type LineFigures = Pick<GoodsLine, 'qty' | 'price' | 'discount'>;
 
-/** A price or discount that was typed over no longer follows the partner or the card. */
-export const withFigures = (
-  line: GoodsLine,
-  figures: LineFigures,
-): GoodsLine => ({
-  ...line,
-  ...figures,
-  listPrice: dec(figures.price).eq(line.price) ? line.listPrice : null,
-  discountedByHand:
-    line.discountedByHand || !dec(figures.discount).eq(line.discount),
-});
+/**
+ * A price or discount that was typed over no longer follows the partner or the
+ * card. Nor does a last price's discount, once a price was typed beside it.
+ */
+export function withFigures(line: GoodsLine, figures: LineFigures): GoodsLine {
+  const discountedByHand =
+    line.discountedByHand || !dec(figures.discount).eq(line.discount);
+  if (dec(figures.price).eq(line.price))
+    return {...line, ...figures, discountedByHand};
+  const lastDiscount = dec(line.last?.discount ?? ZERO);
+  return {
+    ...line,
+    ...figures,
+    listPrice: null,
+    last: null,
+    discountedByHand:
+      discountedByHand ||
+      (lastDiscount.gt(ZERO) && lastDiscount.eq(line.discount)),
+  };
+}
 
 /** The line in another of its product's units. A price set by hand keeps its rate. */
-export const withUnit = (
-  type: DocumentType,
+export function withUnit(
+  draft: PricedFor,
   line: GoodsLine,
-  {product, pack}: Pick<Addition, 'product' | 'pack'>,
+  goods: Pick<Addition, 'product' | 'pack'>,
   pricing: Pricing,
-): GoodsLine => ({
-  ...line,
-  unit: pack.unit,
-  factor: pack.factor,
-  ...(line.listPrice === null
-    ? atRateOf(line, pack.factor)
-    : {priceFactor: null, ...suggestedPrice(type, product, pack, pricing)}),
-});
+): GoodsLine {
+  const {unit, factor} = goods.pack;
+  return line.listPrice === null
+    ? {...line, unit, factor, ...atRateOf(line, factor)}
+    : withSuggestedPrice(draft, {...line, unit, factor}, goods, pricing);
+}
 
 export const isCount = (type: DocumentType) =>
   documentTypes[type].line === 'counted';

@@ -1,20 +1,17 @@
-import type {LastPrice} from '../api/documents';
 import type {EntryConfig, Pack, Product} from '../api/records';
+import {plainPrice} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
+import {dec, fixed, isZero} from '../numbers/decimal';
+import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
 import {packPrice, type PriceField} from '../records/packs';
 import type {Draft, GoodsLine} from './draft';
-
-/** A partner's last prices, by product id. */
-export type LastPrices = ReadonlyMap<string, LastPrice>;
 
 export interface Pricing {
   source: EntryConfig['priceSource'];
   lastPrices?: LastPrices;
 }
 
-export const indexLastPrices = (prices: readonly LastPrice[]): LastPrices =>
-  new Map(prices.map(price => [price.productId, price]));
+export type PricedFor = Pick<Draft, 'type' | 'partner' | 'memberCard'>;
 
 export const isPriced = (type: DocumentType) =>
   documentTypes[type].line === 'priced';
@@ -22,51 +19,101 @@ export const isPriced = (type: DocumentType) =>
 /** Where a price is looked for, in order. A product with only one selling price is sold at it. */
 function priceFields(type: DocumentType, {source}: Pricing): PriceField[] {
   const chosen = source === 'wholesale' ? 'wholesalePrice' : 'retailPrice';
-  if (documentTypes[type].side === 'payable')
-    return [source === 'last' ? 'costPrice' : chosen];
+  if (isBuying(type)) return [source === 'last' ? 'costPrice' : chosen];
   return [chosen, chosen === 'retailPrice' ? 'wholesalePrice' : 'retailPrice'];
 }
 
-/** The same rate for a unit of another size. */
-export const priceForFactor = (
-  from: {price: string; factor: string},
-  factor: string,
-) => fixed(dec(from.price).times(factor).div(from.factor), 'price');
+const newestFirst = (a: LastPrice, b: LastPrice) =>
+  (a.turn ?? '') < (b.turn ?? '') ? 1 : -1;
 
-function lastPriceOf(
-  productId: string,
-  factor: string,
+function lastTerms(
+  {type, partner}: PricedFor,
+  line: GoodsLine,
   lastPrices?: LastPrices,
 ) {
-  const last = lastPrices?.get(productId);
-  return last && priceForFactor(last, factor);
+  const known = lastPrices?.[line.productId] ?? [];
+  const inUnit = known.filter(
+    ({unit, factor}) => unit === line.unit && dec(factor).eq(line.factor),
+  );
+  const own = inUnit.find(({partnerId}) => partnerId === partner?.id);
+  if (own) {
+    // A return gives back what was paid, whatever the goods would cost now.
+    const asPaid = Boolean(documentTypes[type].returns);
+    if (own.lapsed && !asPaid) return undefined;
+    const discount = own.byCard && !asPaid ? '0' : own.discount;
+    return {
+      price: fixed(own.price, 'price'),
+      last: {whose: 'partner', discount},
+    } as const;
+  }
+
+  const [latest] = isBuying(type)
+    ? [...(inUnit.length > 0 ? inUnit : known)].sort(newestFirst)
+    : [];
+  return (
+    latest &&
+    ({
+      price: plainPrice({...latest, priceFactor: null}, line.factor),
+      last: {whose: 'anyone', discount: latest.discount},
+    } as const)
+  );
 }
 
-/** The price that the entry settings suggest for one unit of a product. */
-export function suggestedPrice(
-  type: DocumentType,
-  product: Product,
-  pack: Pack,
+/** Showing a card never costs a customer the better discount that they had last time. */
+export function givenDiscount(
+  last: GoodsLine['last'],
+  card: Draft['memberCard'],
+) {
+  const discount = card?.discount ?? '0';
+  return last && dec(last.discount).gt(discount) ? last.discount : discount;
+}
+
+function repriced(
+  draft: PricedFor,
+  line: GoodsLine,
+  lastPrices?: LastPrices,
+): GoodsLine {
+  if (line.listPrice === null) return line;
+  const {price, last} = lastTerms(draft, line, lastPrices) ?? {
+    price: line.listPrice,
+    last: null,
+  };
+  const discount = line.discountedByHand
+    ? line.discount
+    : givenDiscount(last, draft.memberCard);
+  const same =
+    price === line.price &&
+    line.priceFactor === null &&
+    discount === line.discount &&
+    last?.whose === line.last?.whose &&
+    last?.discount === line.last?.discount;
+  return same ? line : {...line, price, priceFactor: null, discount, last};
+}
+
+/** A line at the price and discount that the entry settings suggest for its unit. */
+export function withSuggestedPrice(
+  draft: PricedFor,
+  line: GoodsLine,
+  {product, pack}: {product: Product; pack: Pack},
   pricing: Pricing,
-): Pick<GoodsLine, 'price' | 'listPrice'> {
-  if (!isPriced(type)) return {price: '0', listPrice: null};
-  const listPrice =
-    priceFields(type, pricing)
-      .map(field => packPrice(product, pack, field))
-      .find(price => !isZero(price)) ?? fixed(ZERO, 'price');
-  const last = lastPriceOf(product.id, pack.factor, pricing.lastPrices);
-  return {price: last ?? listPrice, listPrice};
+): GoodsLine {
+  if (!isPriced(draft.type)) return line;
+  const offers = priceFields(draft.type, pricing).map(listedAs => ({
+    listedAs,
+    listPrice: packPrice(product, pack, listedAs),
+  }));
+  const listed = offers.find(({listPrice}) => !isZero(listPrice)) ?? offers[0];
+  return repriced(draft, {...line, ...listed}, pricing.lastPrices);
 }
 
-/** Gives every line that was not priced by hand a partner's last price, or else the list's. */
+/** Gives every line that was not priced by hand its last price, or else the list's. */
 export function reprice(draft: Draft, lastPrices?: LastPrices): Draft {
-  const lines = draft.lines.map(line => {
-    if (line.listPrice === null) return line;
-    const price =
-      lastPriceOf(line.productId, line.factor, lastPrices) ?? line.listPrice;
-    return price === line.price ? line : {...line, price};
-  });
+  const lines = draft.lines.map(line => repriced(draft, line, lastPrices));
   return lines.every((line, index) => line === draft.lines[index])
     ? draft
     : {...draft, lines};
 }
+
+/** Whose price a line has, if the app filled it in. */
+export const priceOrigin = ({listPrice, last, listedAs}: GoodsLine) =>
+  listPrice === null ? null : (last?.whose ?? listedAs);

@@ -19,7 +19,7 @@ export function addWeighed(
     addLine(draft, addition, pricing, figures);
   if (price && documentTypes[draft.type].side === 'receivable') {
     const discount = draft.memberCard?.discount ?? '0';
-    return withNewLine({qty, price, discount, listPrice: null});
+    return withNewLine({qty, price, discount, listPrice: null, last: null});
   }
 
   const existing = lineOf(draft, addition.product.id, addition.pack.unit);

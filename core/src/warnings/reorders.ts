@@ -4,12 +4,13 @@ import {MOST_LINES} from '../documents/input';
 import {dec, fixed, isZero, ONE, ZERO} from '../numbers/decimal';
 import {basePack, findUnit} from '../records/packs';
 
-/** A product's latest purchase line that had a price. */
+/** A product's latest purchase line that had a price: from a supplier who can still be bought from, or else with none. */
 export interface LastPurchase {
   partnerId: string | null;
   unit: string;
   factor: string;
   price: string;
+  discount: string;
 }
 
 export interface Shortage {
@@ -57,6 +58,7 @@ export function planReorders(shortages: Iterable<Shortage>): Reorder[] {
       productId: shortage.product.id,
       qty: fixed(qtyToBuy(shortage, factor), 'qty'),
       price: fixed(price, 'price'),
+      discount: fixed(shortage.last?.discount ?? ZERO, 'discount'),
       unit,
       factor,
     });

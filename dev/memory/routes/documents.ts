@@ -30,11 +30,6 @@ export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
     booksOf(caller).returnable(params.id, caller.roles),
   );
 
-  serve(routes.listLastPrices, async ({params, query, caller}) => {
-    const {id} = companyOf(caller).records.partners.find(params.id);
-    return {items: booksOf(caller).lastPrices(id, query.type, caller.roles)};
-  });
-
   serve(routes.closeBooks, async ({body: {closedThrough}, caller}) => {
     requireClosable(occasion(caller), closedThrough);
     const {profile, closings} = companyOf(caller);

@@ -36,8 +36,10 @@ export function serveSync({serve, companyOf}: MemoryContext) {
         .filter(record => hasChanged(record.id, record))
         .map(record => store.rules.seenBy(roles, record));
 
+    const reset = cursor !== '' && since === 0;
     return {
-      reset: cursor !== '' && since === 0,
+      reset,
+      narrowed: reset,
       warehouses: changedIn(records.warehouses),
       accounts: changedIn(records.accounts),
       categories: changedIn(records.categories),
@@ -51,6 +53,8 @@ export function serveSync({serve, companyOf}: MemoryContext) {
         .flatMap(product => holdingsOf(books, product))
         .filter(held => hasChanged(placeOf(held), held))
         .map(held => stockSeenBy(roles, held)),
+      repricings: [],
+      lastPrices: [],
       cursor: `${viewer}/${pull}`,
       remaining: 0,
     };

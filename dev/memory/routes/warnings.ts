@@ -66,10 +66,12 @@ function lastPurchases({books, records}: MemoryCompany) {
   for (const {type, status, partnerId, lines} of oldestFirst) {
     const supplier = records.partners.get(partnerId ?? '');
     if (documentTypes[type].stock !== 'buy' || status !== 'posted') continue;
-    if (!supplier?.active || supplier.kind === 'customer') continue;
-    for (const {productId, unit, factor, price} of lines) {
-      if (unit && factor && price && !isZero(price))
-        last.set(productId, {partnerId, unit, factor, price});
+    const from =
+      supplier?.active && supplier.kind !== 'customer' ? partnerId : null;
+    for (const {productId, unit, factor, price, discount} of lines) {
+      if (!from && last.get(productId)?.partnerId) continue;
+      if (unit && factor && price && discount && !isZero(price))
+        last.set(productId, {partnerId: from, unit, factor, price, discount});
     }
   }
   return last;

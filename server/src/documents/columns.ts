@@ -23,6 +23,7 @@ export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
   salespersonName: 'text',
   memberCardId: 'uuid',
   memberCardNo: 'text',
+  memberCardDiscount: 'numeric',
   sourceId: 'uuid',
   sourceNumber: 'text',
   replacesId: 'uuid',

@@ -42,7 +42,7 @@ const byId = {
   ),
   staff: part<Row<'staff'>>(ofFew('staff', 'active, name')),
   memberCards: part<Row<'memberCards'>>(
-    ofMany('member_cards', 'active, card_no as "cardNo"'),
+    ofMany('member_cards', 'active, card_no as "cardNo", discount::text'),
   ),
   documents: part<{id: string; fingerprint: string}>(
     ofMany('documents', 'fingerprint'),

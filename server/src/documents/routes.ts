@@ -8,7 +8,6 @@ import {returnableOf} from '@stockslip/core/returns/returnable';
 import {occasionOf} from '../books/lock';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {findLastPrices} from './lastPrices';
 import {readBought} from './limits';
 import {createPoster} from './poster';
 import {readDocument} from './read';
@@ -84,8 +83,4 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
   serve(routes.listDocuments, ({caller, query}) =>
     searchDocuments(db, caller, query),
   );
-
-  serve(routes.listLastPrices, async ({caller, params, query}) => ({
-    items: await findLastPrices(db, caller, params.id, query.type),
-  }));
 }

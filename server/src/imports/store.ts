@@ -76,6 +76,7 @@ export async function storeSteps<
     );
     const opened = batch.filter(({openings}) => openings.length > 0);
     if (opened.length > 0) await open(edit, opened);
+    await table.afterChanges?.(edit, batch);
     await logSteps(edit, table, batch);
     done.push(...batch);
     onProgress(done.length);

@@ -173,6 +173,7 @@ export async function undoImport<
   for (const ids of inBatches(removed)) await tx.run(remove, [companyId, ids]);
   await tx.run(forget, [companyId, removed]);
   await storeRecords(tx, table, companyId, revisions);
+  await table.afterChanges?.(edit, revisions);
   for (const batch of inBatches(
     revisions.filter(({openings}) => openings.length > 0),
   ))

@@ -43,6 +43,7 @@ export function serveKind<
     const {tx, caller} = edit;
     await storeRecords(tx, table, caller.companyId, [revision]);
     await table.afterEdit?.(edit, revision);
+    await table.afterChanges?.(edit, [revision]);
     await logRevisions(edit, table, [revision]);
     const rows = await tx.run(table.find, [
       caller.companyId,

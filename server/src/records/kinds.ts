@@ -13,6 +13,7 @@ import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import {lockAllBooks, lockBooks, occasionOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
+import {noteListPriceChanges} from './listPrices';
 import {recordTable, type Edit} from './table';
 
 const findMovement = statement(`
@@ -64,6 +65,7 @@ export const products = recordTable({
     packs: 'jsonb',
   },
   readOnly: ['photoUrl'],
+  afterChanges: noteListPriceChanges,
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
     if (!before || before.unit === unit) return;
     await lockBooks(tx, occasionOf(caller, now), {productIds: [id]});

@@ -27,6 +27,11 @@ interface Definition<Whole extends Seen, Seen extends StoredRecord, Changes> {
   readOnly?: (keyof Whole & string)[];
   /** What else an edit must check or write, once the record is stored. */
   afterEdit?(edit: Edit, revision: Revision<Whole>): Promise<void>;
+  /** What else follows from any change, an import's too. */
+  afterChanges?(
+    edit: Edit,
+    revisions: readonly Revision<Whole>[],
+  ): Promise<void>;
 }
 
 /** One kind of record, with the SQL that reads and writes it. */
@@ -41,6 +46,7 @@ export function recordTable<
   fields,
   readOnly = [],
   afterEdit,
+  afterChanges,
 }: Definition<Whole, Seen, Changes>) {
   const own: Record<string, SqlType> = {active: 'boolean', ...fields};
   const written: Record<string, SqlType> = {
@@ -63,6 +69,7 @@ export function recordTable<
     subject,
     rules: sendingPinyin(rules),
     afterEdit,
+    afterChanges,
     /** Whole records from the table, which it calls `r`. */
     select: sql.raw<Whole>(select),
     find: statement<Whole>(byIds),

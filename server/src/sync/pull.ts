@@ -1,9 +1,13 @@
 import * as field from '@stockslip/core/api/fields';
 import type {Changes} from '@stockslip/core/api/sync';
+import {REMEMBERED_TYPES} from '@stockslip/core/prices/lastPrices';
+import {canPost} from '@stockslip/core/roles/permissions';
+import {holdsAny, type Role} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
 import type {Caller} from '../auth/caller';
 import {readCursor, writeCursor} from '../db/cursor';
 import type {Db} from '../db/database';
+import {byPartner, lastPrices, repricings} from './lastPrices';
 import {changedBetween, leadsTo, mark, markNow, type Mark} from './marks';
 import {
   longLists,
@@ -16,11 +20,8 @@ import {
 /** About 300 kB, which a poor connection still carries before the app gives up. */
 export const ROWS_PER_PAGE = 1000;
 
-const longList = z.enum(['partners', 'products', 'stock']);
-type LongList = z.output<typeof longList>;
-
 /** The lists that a round has not finished, each with the last key sent. */
-const unfinished = z.partialRecord(longList, z.array(field.id));
+const unfinished = z.record(z.string(), z.array(field.id));
 type Unfinished = z.output<typeof unfinished>;
 
 /**
@@ -34,34 +35,61 @@ const position = z.object({
 });
 type Position = z.output<typeof position>;
 
-/** Where the phone left off, unless its copy can no longer be brought up to date. */
-function resume(cursor: string | undefined, viewer: string, now: Mark) {
+function positionOf(cursor?: string) {
   try {
-    const at = readCursor(cursor, position);
-    const latest = at?.round?.began ?? at?.since;
-    return latest && leadsTo(latest, now) && at?.viewer === viewer
-      ? at
-      : undefined;
+    return readCursor(cursor, position);
   } catch {
     // A phone keeps its cursor, so refusing one would stop it for good.
     return undefined;
   }
 }
 
-async function readLongLists(scope: Scope, from: Unfinished) {
+const viewerOf = ({staffId, roles}: Caller) => [staffId, ...roles].join();
+
+/** Whether the caller may still see all that was sent to that viewer. */
+function seesAllOf(viewer: string, caller: Caller) {
+  const [staffId, ...roles] = viewer.split(',');
+  return (
+    staffId === caller.staffId &&
+    roles.every(role => holdsAny(caller.roles, [role as Role]))
+  );
+}
+
+/** Whether a copy that got that far can be brought up to date. */
+function canResume(at: Position, viewer: string, now: Mark) {
+  const latest = at.round?.began ?? at.since;
+  return latest && leadsTo(latest, now) && at.viewer === viewer;
+}
+
+/** A page of the lists that are `from` an earlier page, or with none of all of them. */
+async function readLongLists(scope: Scope, from?: Unfinished) {
   const left: Unfinished = {};
+  const counts: (() => Promise<number>)[] = [];
   let room = ROWS_PER_PAGE;
 
-  async function take<Row>(list: LongList, source: Source<Row>) {
-    const start = from[list];
+  async function take<Row>(list: string, source: Source<Row>) {
+    const start = from ? from[list] : [];
     if (!start) return [];
-    const rows = room > 0 ? await source.read(start, room) : [];
-    room -= rows.length;
-    if (room === 0) {
+    const {perRow = 1} = source;
+    const rows = room > 0 ? await source.read(start, room * perRow) : [];
+    room -= Math.floor(rows.length / perRow);
+    if (room <= 0) {
       const lastRow = rows.at(-1);
-      left[list] = lastRow ? source.keyOf(lastRow) : start;
+      const last = lastRow ? source.keyOf(lastRow) : start;
+      left[list] = last;
+      counts.push(() => source.count(last));
     }
     return rows;
+  }
+
+  async function takeLastPrices() {
+    const groups = [];
+    for (const type of REMEMBERED_TYPES) {
+      if (!canPost(scope.caller.roles, type)) continue;
+      const found = await take(`${type} prices`, lastPrices(scope, type));
+      groups.push(...byPartner(type, found));
+    }
+    return groups;
   }
 
   const {partners, products, stock} = longLists(scope);
@@ -69,21 +97,20 @@ async function readLongLists(scope: Scope, from: Unfinished) {
     partners: await take('partners', partners),
     products: await take('products', products),
     stock: await take('stock', stock),
+    // Before the last prices, or the phone would let those lapse that were charged since.
+    repricings: await take('repricings', repricings(scope)),
+    lastPrices: await takeLastPrices(),
   };
-  return {lists, left};
+  return {lists, left, counts};
 }
 
 /** Counted once a round, and from then on only estimated. */
-async function rowsToCome(scope: Scope, left: Unfinished, before?: number) {
-  if (Object.keys(left).length === 0) return 0;
+async function rowsToCome(counts: (() => Promise<number>)[], before?: number) {
+  if (counts.length === 0) return 0;
   if (before !== undefined) return Math.max(1, before - ROWS_PER_PAGE);
-  const sources = longLists(scope);
-  let count = 0;
-  for (const list of longList.options) {
-    const last = left[list];
-    if (last) count += await sources[list].count(last);
-  }
-  return count;
+  let rows = 0;
+  for (const count of counts) rows += await count();
+  return Math.max(1, rows);
 }
 
 /** `db` must read from one snapshot throughout. */
@@ -93,19 +120,22 @@ export async function pullChanges(
   cursor?: string,
 ): Promise<Changes> {
   const now = await markNow(db, caller.companyId);
-  const viewer = [caller.staffId, ...caller.roles].join();
-  const at = resume(cursor, viewer, now);
+  const viewer = viewerOf(caller);
+  const was = positionOf(cursor);
+  const at = was && canResume(was, viewer, now) ? was : undefined;
   const {since = null, round} = at ?? {};
-  const scope = {db, caller, changed: changedBetween(since, now)};
+  const scope = {
+    db,
+    caller,
+    changed: changedBetween(since, now),
+    whole: !since,
+  };
 
-  const [shortLists, {lists, left}] = await Promise.all([
+  const [shortLists, {lists, left, counts}] = await Promise.all([
     round ? NO_SHORT_LISTS : readShortLists(scope),
-    readLongLists(
-      scope,
-      round?.unfinished ?? {partners: [], products: [], stock: []},
-    ),
+    readLongLists(scope, round?.unfinished),
   ]);
-  const remaining = await rowsToCome(scope, left, round?.remaining);
+  const remaining = await rowsToCome(counts, round?.remaining);
   const began = round?.began ?? now;
   const next: Position =
     remaining > 0
@@ -113,6 +143,7 @@ export async function pullChanges(
       : {viewer, since: began};
   return {
     reset: Boolean(cursor) && !at,
+    narrowed: Boolean(cursor) && !(was && seesAllOf(was.viewer, caller)),
     ...shortLists,
     ...lists,
     cursor: writeCursor(next),

@@ -14,6 +14,8 @@ export interface Scope {
   db: Db;
   caller: Caller;
   changed: RawBuilder<boolean>;
+  /** Every row counts as changed. */
+  whole: boolean;
 }
 
 /** A table that may need many pages. It is read in order of its key, from just past `last`. */
@@ -21,6 +23,13 @@ export interface Source<Row> {
   read(last: string[], limit: number | null): Promise<Row[]>;
   count(last: string[]): Promise<number>;
   keyOf(row: Row): string[];
+  /** How many of these take the room of one record on a page, if they are smaller. */
+  perRow?: number;
+}
+
+export async function countOf(db: Db, rows: RawBuilder<unknown>) {
+  const query = sql<{count: string}>`select count(*) from (${rows}) pending`;
+  return Number((await query.execute(db)).rows[0]?.count);
 }
 
 function source<Stored, Row>(
@@ -39,12 +48,7 @@ function source<Stored, Row>(
       const query = sql<Stored>`${rowsPast(last)} order by ${order} limit ${limit}`;
       return (await query.execute(db)).rows.map(show);
     },
-    async count(last) {
-      const query = sql<{
-        count: string;
-      }>`select count(*) from (${rowsPast(last)}) pending`;
-      return Number((await query.execute(db)).rows[0]?.count);
-    },
+    count: last => countOf(db, rowsPast(last)),
   };
 }
 

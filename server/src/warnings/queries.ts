@@ -2,8 +2,9 @@ import type {Warning} from '@stockslip/core/api/warnings';
 import {productRules} from '@stockslip/core/records/products';
 import type {LastPurchase, Shortage} from '@stockslip/core/warnings/reorders';
 import type {WarningKind} from '@stockslip/core/warnings/warnings';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {isoTime} from '../books/columns';
+import {turnIn} from '../books/turns';
 import type {Db} from '../db/database';
 import {matches} from '../records/search';
 import {totalHeld} from './refresh';
@@ -63,19 +64,24 @@ export async function countWarnings(
   return counts;
 }
 
-// Of the product called `p`, from a supplier who can still be bought from.
-const lastPurchase = sql<LastPurchase | null>`(
+/** Of the product called `p`. Its supplier, `s`, is null unless they can still be bought from. */
+const lastPurchaseWhere = (supplier: RawBuilder<unknown>) => sql`(
   select json_build_object(
-    'partnerId', e.partner_id, 'unit', l.unit, 'factor', l.factor::text, 'price', l.price::text)
+    'partnerId', s.id, 'unit', l.unit, 'factor', l.factor::text,
+    'price', l.price::text, 'discount', l.discount::text)
   from stock_entries e
-  join partners s on s.company_id = e.company_id and s.id = e.partner_id
   join documents d on d.company_id = e.company_id and d.id = e.document_id
   join document_lines l
     on l.company_id = e.company_id and l.document_id = e.document_id and l.line_no = e.line_no
+  left join partners s
+    on s.company_id = e.company_id and s.id = e.partner_id and s.active and s.kind <> 'customer'
   where e.company_id = p.company_id and e.product_id = p.id and e.kind = 'buy'
-    and d.status = 'posted' and l.price > 0 and s.active and s.kind <> 'customer'
-  order by e.date desc, e.seq desc, e.id desc limit 1
+    and d.status = 'posted' and l.price > 0 and l.price_factor is null and ${supplier}
+  order by e.date desc, (${sql.raw(turnIn('e'))}, e.seq, e.line_no) desc limit 1
 )`;
+
+const lastPurchase = sql<LastPurchase | null>`coalesce(
+  ${lastPurchaseWhere(sql`s.id is not null`)}, ${lastPurchaseWhere(sql`true`)})`;
 
 export async function readShortages(
   db: Db,

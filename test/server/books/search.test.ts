@@ -52,18 +52,3 @@ test('a role finds only the types that it reads', async () => {
     status: 403,
   });
 });
-
-test('the last price is the latest by date that stands and is above 0', async () => {
-  const {items} = await shop.sales.listLastPrices({
-    params: {id: shop.customer.id},
-    query: {type: 'sale'},
-  });
-  expect(items).toEqual([
-    {
-      productId: shop.product.id,
-      unit: 'each',
-      factor: '1.000',
-      price: '4.0000',
-    },
-  ]);
-});

@@ -6,7 +6,12 @@ import {asSold} from '@stockslip/core/drafts/returns';
 import {expect, test} from 'vitest';
 import version1 from '../../../../test/fixtures/drafts-v1.json';
 import {memoryStorage} from '../../../../test/support/faultyPhone';
-import {draftOf, idOf, milk} from '../../../../test/support/sampleDrafts';
+import {
+  draftOf,
+  idOf,
+  milk,
+  withProduct,
+} from '../../../../test/support/sampleDrafts';
 import {readDrafts, writeDraft} from './draftStorage';
 
 test('drafts stored by version 1 open whole, and send the requests that they sent then', async () => {
@@ -34,6 +39,32 @@ test('the longest count, with 60-character names, 30-character specs and two bar
 
   expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
   expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
+});
+
+test('so does the longest sale at last prices', async () => {
+  const [line] = withProduct(draftOf('sale'), milk).lines;
+  const lines = Array.from({length: MOST_LINES}, (_, index) => {
+    const text = length => String(index).padStart(length, '1');
+    const discount = `0.${index % 1000}`;
+    return {
+      ...line,
+      id: text(10),
+      productId: idOf(index),
+      code: text(6),
+      name: text(60),
+      spec: text(30),
+      qty: text(1),
+      price: `${index}.0000`,
+      listPrice: `${index}.5000`,
+      discount,
+      last: {whose: 'partner', discount},
+    };
+  });
+  const draft = draftOf('sale', {lines});
+  const items = new Map();
+  await writeDraft(memoryStorage(items), draft);
+
+  expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
 });
 
 test('so does a return of the longest sale', async () => {

@@ -28,20 +28,32 @@ export const draftKey = ({owner, id}: Pick<Draft, 'owner' | 'id'>) =>
 type Row = Record<string, unknown>;
 
 interface Table {
+  /** The fields in which all rows agree. */
+  shared?: Row;
   fields: string[];
   rows: unknown[][];
 }
 
 /** Names each field once, which keeps 5,000 lines under the 2 MB that Android can read back. */
 function toTable(lines: Row[]): Table {
-  const fields = Object.keys(lines[0] ?? {});
-  return {fields, rows: lines.map(line => fields.map(field => line[field]))};
+  const shared: Row = {};
+  const fields: string[] = [];
+  for (const [field, value] of Object.entries(lines[0] ?? {})) {
+    if (lines.every(line => line[field] === value)) shared[field] = value;
+    else fields.push(field);
+  }
+  return {
+    shared,
+    fields,
+    rows: lines.map(line => fields.map(field => line[field])),
+  };
 }
 
-const fromTable = ({fields, rows}: Table): Row[] =>
-  rows.map(row =>
-    Object.fromEntries(fields.map((field, index) => [field, row[index]])),
-  );
+const fromTable = ({shared, fields, rows}: Table): Row[] =>
+  rows.map(row => ({
+    ...shared,
+    ...Object.fromEntries(fields.map((field, index) => [field, row[index]])),
+  }));
 
 const linesAsTable = createTransform(toTable, fromTable, {
   whitelist: ['lines'],

@@ -2,7 +2,10 @@ import type {
   DocumentSummary,
   PostedDocument,
 } from '@stockslip/core/documents/document';
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {
   copyDraft,
@@ -16,8 +19,9 @@ import {
   type DraftOrigin,
   type Named,
 } from '@stockslip/core/drafts/draft';
-import {withDefaults} from '@stockslip/core/drafts/header';
+import {setMemberCard, withDefaults} from '@stockslip/core/drafts/header';
 import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
@@ -27,12 +31,15 @@ import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
 import {booksAtHand} from './countBooks';
 import {withCurrentNames} from './names';
+import {readPricing} from './pricing';
 import {selectDraftOwner} from './selectors';
 
 interface FreshSeed {
   type: DocumentType;
   partner?: Named | null;
   lines?: LineSeed[];
+  /** Left out, it is the entry settings'. */
+  priceSource?: Pricing['source'];
 }
 
 /** What a new draft starts from. */
@@ -57,19 +64,38 @@ const newOrigin =
   };
 
 const fresh =
-  ({type, partner, lines = []}: FreshSeed): Grow =>
+  (
+    {type, partner, lines = [], priceSource}: FreshSeed,
+    catalogue: Catalogue,
+  ): Grow =>
   async (dispatch, getState) => {
-    const pricing = {
-      source: selectEntryConfigOf(getState())(type).priceSource,
-    };
-    return {
+    const draft = {
       ...emptyDraft(dispatch(newOrigin(type))),
       partner: partner ? namedOf(partner) : null,
+    };
+    if (lines.length === 0) return draft;
+    const pricing = await readPricing(catalogue, {
+      source: priceSource ?? selectEntryConfigOf(getState())(type).priceSource,
+      type,
+      partnerId: partner?.id,
+      productIds: lines.map(line => line.product.id),
+    });
+    return {
+      ...draft,
       lines: lines.map((line, index) =>
-        seededLine(type, {...line, id: String(index)}, pricing),
+        seededLine(draft, {...line, id: String(index)}, pricing),
       ),
     };
   };
+
+/** A new sale gets what the card gives today. With no answer, it gets what the card gave then. */
+const withCardAsNow =
+  (copy: Draft, id: string): Grow =>
+  dispatch =>
+    dispatch(request('getMemberCard', {params: {id}})).then(
+      card => setMemberCard(copy, card.active ? card : null),
+      () => copy,
+    );
 
 const returnable = (id: string) => request('listReturnable', {params: {id}});
 
@@ -87,6 +113,8 @@ const copyOf =
       const {tally} = await dispatch(returnable(copy.source.id));
       return withTally(copy, copy.source.id, tally);
     }
+    if (copy.memberCard && !copy.replaces && !documentTypes[copy.type].returns)
+      return dispatch(withCardAsNow(copy, copy.memberCard.id));
     return setBookQuantities(
       copy,
       await dispatch(booksAtHand(copy, productIds, catalogue)),
@@ -108,7 +136,7 @@ const returnOf =
 function grow(seed: DraftSeed, catalogue: Catalogue) {
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
-  return fresh(seed);
+  return fresh(seed, catalogue);
 }
 
 /** Only a return needs the server, to learn what is left to return. */

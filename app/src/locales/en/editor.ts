@@ -99,6 +99,13 @@ export const editor = {
   editLine: 'Edit {{name}}',
   removed: 'Removed {{name}}',
   priceFor: 'Price for {{qty}}',
+  priceOrigins: {
+    partner: 'Their last price',
+    anyone: 'Last price paid to anyone',
+    retailPrice: 'Retail price',
+    wholesalePrice: 'Wholesale price',
+    costPrice: 'Cost price',
+  },
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} off',
   inStock: 'In stock: {{qty}}',

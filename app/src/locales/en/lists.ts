@@ -61,7 +61,7 @@ export const lists = {
       wholesale: 'Wholesale price',
     },
     lastPriceHint:
-      'The price last used with this partner. If there is none, sales use the retail price and purchases the cost price.',
+      'The price and discount last used with this partner in that unit. Failing that, or once the list price changes, sales use the retail price. Purchases use the last price paid to anyone, or the cost price.',
     allowNegative: 'Allow negative stock',
     allowNegativeHint:
       'Posting or voiding these documents may take stock below zero.',

@@ -107,6 +107,13 @@ export const editor: Translation<typeof source> = {
   editLine: 'Editar {{name}}',
   removed: 'Se quitó {{name}}',
   priceFor: 'Precio por {{qty}}',
+  priceOrigins: {
+    partner: 'Su último precio',
+    anyone: 'Último precio pagado',
+    retailPrice: 'Precio minorista',
+    wholesalePrice: 'Precio mayorista',
+    costPrice: 'Precio de coste',
+  },
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} dto.',
   inStock: 'Existencias: {{qty}}',

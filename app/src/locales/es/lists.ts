@@ -66,7 +66,7 @@ export const lists: Translation<typeof source> = {
       wholesale: 'Precio mayorista',
     },
     lastPriceHint:
-      'El último precio es el de ese contacto. Si no hay, se usa el minorista al vender y el de coste al comprar.',
+      'El último precio y descuento de ese contacto en esa unidad. Si no hay, o si cambia el precio de lista, se vende al minorista. Al comprar se usa el último precio pagado, o el de coste.',
     allowNegative: 'Permitir existencias negativas',
     allowNegativeHint:
       'Al registrar o anular, las existencias pueden quedar bajo cero.',

@@ -86,6 +86,13 @@ export const editor: Translation<typeof source> = {
   editLine: '修改{{name}}',
   removed: '已移除{{name}}',
   priceFor: '每 {{qty}}的价格',
+  priceOrigins: {
+    partner: '该单位上次价格',
+    anyone: '最近进价',
+    retailPrice: '零售价',
+    wholesalePrice: '批发价',
+    costPrice: '成本价',
+  },
   pricePer: '{{price}}/{{unit}}',
   percentOff: '优惠 {{percent}}',
   inStock: '库存：{{qty}}',

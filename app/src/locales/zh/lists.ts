@@ -62,7 +62,7 @@ export const lists: Translation<typeof source> = {
       wholesale: '批发价',
     },
     lastPriceHint:
-      '上次价格指该往来单位最近一次的价格；没有记录时，销售用零售价，采购用成本价。',
+      '该往来单位上次按同一计量单位成交的价格和优惠。没有记录或售价已调整时，销售用零售价；采购用最近进价，没有则用成本价。',
     allowNegative: '允许负库存',
     allowNegativeHint: '过账或作废此类单据时，库存可以小于零。',
     negativeAllowed: '允许负库存',

@@ -20,7 +20,7 @@ import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
 import {useEarlierBooks} from './useEarlierBooks';
 import {useFreshTally} from './useFreshTally';
-import {usePricing} from './usePricing';
+import {useRepricing} from './usePricing';
 import type {Sending} from './useSending';
 
 interface Props {
@@ -40,7 +40,7 @@ export function Editor({draft, refused, sending}: Props) {
     (change: DraftEdit) => dispatch(editDraft(draftId, change)),
     [dispatch, draftId],
   );
-  const pricing = usePricing(draft, config.priceSource, edit);
+  useRepricing(draft, config.priceSource, edit);
   useFreshTally(draft, busy, edit);
   useBoughtPrices(draft, edit);
   useEarlierBooks(draft);
@@ -52,8 +52,8 @@ export function Editor({draft, refused, sending}: Props) {
   );
 
   const tools = useMemo(
-    () => ({draftId, type, config, pricing, busy, edit}),
-    [draftId, type, config, pricing, busy, edit],
+    () => ({draftId, type, config, busy, edit}),
+    [draftId, type, config, busy, edit],
   );
   const contents = useMemo(
     () => ({

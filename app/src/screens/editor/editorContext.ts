@@ -3,7 +3,6 @@ import type {DocumentType} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {DraftFigures} from '@stockslip/core/drafts/figures';
 import type {Objections, Refused} from '@stockslip/core/drafts/objections';
-import type {Pricing} from '@stockslip/core/drafts/prices';
 import {createContext, useContext, type Context} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
 
@@ -11,7 +10,6 @@ interface Tools {
   draftId: string;
   type: DocumentType;
   config: EntryConfig;
-  pricing: Pricing;
   /** The draft is being posted, and takes no edits. */
   busy: boolean;
   edit(change: DraftEdit): void;

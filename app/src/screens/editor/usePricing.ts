@@ -1,65 +1,69 @@
-import type {LastPrice} from '@stockslip/core/api/documents';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {
-  indexLastPrices,
-  isPriced,
-  reprice,
-  type LastPrices,
-  type Pricing,
-} from '@stockslip/core/drafts/prices';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {reprice, type Pricing} from '@stockslip/core/drafts/prices';
+import {useEffect, useMemo, useRef} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
-import {request} from '../../services/api';
-import {useAppDispatch} from '../../store/hooks';
+import {readPricing, usesLastPrices} from '../../features/drafts/pricing';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useSteady} from '../../hooks/useSteady';
+import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
+import {useLiveRead} from '../../sync/useLiveRead';
+import {useFirstPull} from '../../sync/useSync';
+import type {Topic} from '../../sync/writes';
+import {useEditor} from './editorContext';
 
-/** Where new lines take their price from. A partner's last prices are kept on the phone for use offline. */
-export function usePricing(
+const PRICES: Topic[] = ['lastPrices', 'repricings'];
+
+const NONE = [] as const;
+const readNothing = async () => undefined;
+
+/** Gives the function that finds a product's last prices for the open draft. It gives undefined while they are being read. */
+export function useLastPrices(productIds: readonly string[]) {
+  const {draft, type, config} = useEditor();
+  const partnerId = draft.partner?.id;
+  const wanted = usesLastPrices({source: config.priceSource, type, partnerId});
+  const ids = wanted ? productIds.join() : '';
+  const read = useMemo(
+    () =>
+      ids
+        ? (catalogue: Catalogue) =>
+            catalogue.lastPrices({type, partnerId, productIds: ids.split(',')})
+        : readNothing,
+    [type, partnerId, ids],
+  );
+  const {data} = useLiveRead<Pricing['lastPrices']>(PRICES, read);
+  return (productId: string) => (wanted ? data?.[productId] : NONE);
+}
+
+/** Prices on a reopened draft may have been quoted, so they stay until its partner changes or the first pull ends. */
+export function useRepricing(
   {type, partner, lines}: Draft,
   source: Pricing['source'],
   edit: (change: DraftEdit) => void,
-): Pricing {
-  const dispatch = useAppDispatch();
+) {
   const catalogue = useCatalogue();
-  const [known, setKnown] = useState<{partnerId: string; prices: LastPrices}>();
-  const partnerId =
-    source === 'last' && isPriced(type) ? partner?.id : undefined;
+  const attempt = useAttempt();
+  const {done} = useFirstPull();
+  const partnerId = partner?.id;
+  const priced = useRef({partnerId, done});
 
-  // Prices on a reopened draft may have been quoted, so they stay until its partner changes.
-  const quotedTo = useRef(lines.length > 0 ? partner?.id : undefined);
+  const priceAgain = useSteady(() =>
+    attempt(async () => {
+      const productIds = lines.map(line => line.productId);
+      const wanted = {source, type, partnerId, productIds};
+      const {lastPrices} = await readPricing(catalogue, wanted);
+      edit(draft =>
+        draft.partner?.id === partnerId && draft.sendState === 'unsent'
+          ? reprice(draft, lastPrices)
+          : draft,
+      );
+    }),
+  );
 
   useEffect(() => {
-    if (quotedTo.current !== partnerId) quotedTo.current = undefined;
-    if (!partnerId) return;
-    const memo = `last prices ${type} ${partnerId}`;
-    let wanted = true;
-
-    const take = (items?: LastPrice[] | null) => {
-      if (!wanted || !items) return;
-      const prices = indexLastPrices(items);
-      setKnown({partnerId, prices});
-      if (quotedTo.current) return;
-      edit(draft =>
-        draft.sendState === 'unsent' ? reprice(draft, prices) : draft,
-      );
-    };
-
-    const load = async () => {
-      take(await catalogue.recall<LastPrice[]>(memo));
-      const {items} = await dispatch(
-        request('listLastPrices', {params: {id: partnerId}, query: {type}}),
-      );
-      take(items);
-      await catalogue.remember(memo, items);
-    };
-    // Without an answer the kept prices serve, or else the list's.
-    load().catch(() => undefined);
-
-    return () => {
-      wanted = false;
-    };
-  }, [dispatch, catalogue, edit, type, partnerId]);
-
-  const lastPrices = known?.partnerId === partnerId ? known?.prices : undefined;
-  return useMemo(() => ({source, lastPrices}), [source, lastPrices]);
+    const before = priced.current;
+    priced.current = {partnerId, done};
+    if (before.partnerId !== partnerId || (done && !before.done))
+      void priceAgain();
+  }, [partnerId, done, priceAgain]);
 }

@@ -36,10 +36,11 @@ async function purchaseOf({partnerId, lines}: Reorder, catalogue: Catalogue) {
   const products = await catalogue.products(lines.map(line => line.productId));
   return {
     type: 'purchase' as const,
+    priceSource: 'last' as const,
     partner: partnerId ? await catalogue.partner(partnerId) : null,
-    lines: lines.flatMap(({productId, unit, qty, price}) => {
+    lines: lines.flatMap(({productId, unit, qty}) => {
       const product = products.get(productId);
-      return product ? {product, unit, qty, price} : [];
+      return product ? {product, unit, qty} : [];
     }),
   };
 }

@@ -2,7 +2,7 @@ import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
 import {canStepDown} from '@stockslip/core/drafts/lines';
 import type {LineObjection} from '@stockslip/core/drafts/objections';
-import {isPriced} from '@stockslip/core/drafts/prices';
+import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
 import {orderedUnits} from '@stockslip/core/inspection/inspection';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
@@ -59,6 +59,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const {id, name} = line;
   const priced = isPriced(type);
   const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
+  const origin = priceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
   const terms = joinNotes(
@@ -110,6 +111,11 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
               {terms}
             </Text>
+            {origin && (
+              <Text variant="caption" tone={line.last ? 'accent' : 'muted'}>
+                {t(`editor.priceOrigins.${origin}`)}
+              </Text>
+            )}
             <StockNote
               type={type}
               line={line}

@@ -25,6 +25,7 @@ import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
 import {asTyped, typed} from '../keypad/keys';
 import {useKeypadForm} from '../keypad/useKeypadForm';
+import {useLastPrices} from '../usePricing';
 
 export interface OpenLine {
   line: GoodsLine;
@@ -43,6 +44,9 @@ const percentOff = z
   )
   .pipe(field.discount);
 
+const typedPercent = ({discount}: GoodsLine) =>
+  asTyped(dec(discount).times('100'));
+
 const lineForm = z.object({
   qty: typed(field.positiveQty),
   price: typed(field.price, '0'),
@@ -53,7 +57,8 @@ const countForm = lineForm.extend({qty: typed(field.qty, '0')});
 export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {draft, pricing, edit} = useEditor();
+  const {draft, config, edit} = useEditor();
+  const lastPricesOf = useLastPrices([opened.productId]);
   const {data: product} = useProduct(opened.productId);
   const stockText = useStockText();
   const [inUnit, setInUnit] = useState(opened);
@@ -68,7 +73,7 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
     defaultValues: {
       qty: asTyped(opened.qty),
       price: moneyAsTyped(opened.price),
-      discount: asTyped(dec(opened.discount).times('100')),
+      discount: typedPercent(opened),
     },
     first,
     onSubmit(submitted) {
@@ -83,7 +88,18 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   function chooseUnit(unit: string) {
     const pack = units.find(each => each.unit === unit);
     if (!product || !pack) return;
-    const changed = withUnit(type, opened, {product, pack}, pricing);
+    const changed = withUnit(
+      draft,
+      opened,
+      {product, pack},
+      {
+        source: config.priceSource,
+        lastPrices: {[product.id]: lastPricesOf(product.id) ?? []},
+      },
+    );
+    // A discount that was typed meanwhile stays.
+    if (form.texts.discount === typedPercent(inUnit))
+      form.set('discount', typedPercent(changed));
     setInUnit(changed);
     setPricedSingly(false);
     form.set('price', moneyAsTyped(changed.price));

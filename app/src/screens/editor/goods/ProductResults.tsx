@@ -1,7 +1,9 @@
 import type {Product} from '@stockslip/core/api/records';
 import {documentTypes} from '@stockslip/core/documents/types';
-import {isPriced, suggestedPrice} from '@stockslip/core/drafts/prices';
-import {basePack} from '@stockslip/core/records/packs';
+import type {Named} from '@stockslip/core/drafts/draft';
+import {seededLine} from '@stockslip/core/drafts/lines';
+import {isPriced} from '@stockslip/core/drafts/prices';
+import type {LastPrice} from '@stockslip/core/prices/lastPrices';
 import type {Tally} from '@stockslip/core/returns/tally';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +22,7 @@ import {ProductThumb} from '../../products/ProductThumb';
 import {InactiveBadge} from '../../records/InactiveBadge';
 import {joinNotes} from '../../records/joinNotes';
 import {useEditor, useEditorTools} from '../editorContext';
+import {useLastPrices} from '../usePricing';
 import {useSought} from './useSought';
 
 interface Props {
@@ -36,7 +39,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const {type, warehouse, sourceTally} = useEditor().draft;
+  const {type, partner, warehouse, sourceTally} = useEditor().draft;
   const {height} = useWindowDimensions();
   const sought = useSought(query);
   const search = useProductSearch({
@@ -44,6 +47,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
     // A customer may bring back what has since sold out and been deactivated.
     active: documentTypes[type].stock === 'take_back' ? 'any' : 'orHolding',
   });
+  const lastPricesOf = useLastPrices(search.items?.map(({id}) => id) ?? []);
 
   const [wasShown, setWasShown] = useState(false);
   const shown =
@@ -54,6 +58,8 @@ export function ProductResults({query, onPick, onCreate}: Props) {
     <Result
       product={product}
       warehouseId={warehouse?.id}
+      partner={partner}
+      lastPrices={lastPricesOf(product.id)}
       sourceTally={sourceTally}
       onPick={onPick}
     />
@@ -121,28 +127,34 @@ function NoneInUse({
 interface ResultProps extends Pick<Props, 'onPick'> {
   product: StockedProduct;
   warehouseId?: string;
+  partner: Named | null;
+  lastPrices?: readonly LastPrice[];
   sourceTally: Tally | null;
 }
 
 const Result = memo(function Result({
   product,
   warehouseId,
+  partner,
+  lastPrices,
   sourceTally,
   onPick,
 }: ResultProps) {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const {type, pricing} = useEditorTools();
+  const {type, config} = useEditorTools();
   const stockKnown = useFirstPull().done;
   const qty = format.qty(qtyIn(product.stock, warehouseId));
   // A linked return takes goods only as they were sold.
   const offer = sourceTally
     ? sourceTally.lines.find(sold => sold.productId === product.id)
-    : {
-        ...suggestedPrice(type, product, basePack(product), pricing),
-        unit: product.unit,
-      };
+    : lastPrices &&
+      seededLine(
+        {type, partner, memberCard: null},
+        {id: product.id, product},
+        {source: config.priceSource, lastPrices: {[product.id]: lastPrices}},
+      );
 
   return (
     <ListRow

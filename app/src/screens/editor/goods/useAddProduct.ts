@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/useToast';
 import {booksAtHand} from '../../../features/drafts/countBooks';
 import {newLineId} from '../../../features/drafts/newLineId';
+import {readPricing} from '../../../features/drafts/pricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
@@ -42,7 +43,7 @@ export function useAddProduct() {
   const refuseInactive = useRefuseInactive();
   const firstPull = useFirstPull();
   const {can} = usePermissions();
-  const {draftId, type, pricing, busy, edit} = useEditorTools();
+  const {draftId, type, config, busy, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
   const [last, setLast] = useState<LastAdded>();
   const [creating, create] = useState<NewProduct>();
@@ -64,6 +65,12 @@ export function useAddProduct() {
       pack: pack ?? basePack(product),
       onHand: isCount(type) ? await bookQty(product) : undefined,
     };
+    const pricing = await readPricing(catalogue, {
+      source: config.priceSource,
+      type,
+      partnerId: readDraft()?.partner?.id,
+      productIds: [product.id],
+    });
     const before = readDraft();
     edit(current =>
       weighed

@@ -1,0 +1,62 @@
+import type {Changes} from '@stockslip/core/api/sync';
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  isBuying,
+  rememberedUnder,
+  type LastPrice,
+  type LastPrices,
+} from '@stockslip/core/prices/lastPrices';
+import type {SqliteDatabase, SqlStatement} from '../devices/sqlite';
+import {EDITION} from './editions';
+
+// Only a purchase has a turn, and only a sale's price lapses.
+const LAPSE = `
+  update last_prices set lapsed = 1
+  where turn is null and not lapsed and (product_id, unit) in (
+    select product.value ->> 'productId', unit.value
+    from json_each(?) product, json_each(product.value, '$.units') unit)`;
+
+// "materialized" reads each partner's JSON once, and not again for each of its lines.
+const STORE = `
+  with given as materialized (
+    select value ->> 'type' as kind, coalesce(value ->> 'partnerId', '') as partner, value -> 'lines' as lines
+    from json_each(?))
+  insert or replace into last_prices
+  select kind, partner, ${[0, 1, 2, 3, 4, 5, 6, 7].map(at => `value ->> ${at}`)}, ${EDITION}
+  from given, json_each(lines)`;
+
+const withRows = (sql: string, rows: object[] = []): SqlStatement[] =>
+  rows.length > 0 ? [{sql, params: [JSON.stringify(rows)]}] : [];
+
+export const writeLastPrices = ({repricings, lastPrices}: Partial<Changes>) => [
+  ...withRows(LAPSE, repricings),
+  ...withRows(STORE, lastPrices),
+];
+
+export interface PricesWanted {
+  type: DocumentType;
+  partnerId?: string;
+  productIds: readonly string[];
+}
+
+/** That partner's, and when buying everyone's. Every product asked for has an entry. */
+export async function readLastPrices(
+  db: Pick<SqliteDatabase, 'query'>,
+  {type, partnerId = '', productIds}: PricesWanted,
+): Promise<LastPrices> {
+  const [whose, ...params] = isBuying(type)
+    ? ['indexed by prices_paid where turn is not null']
+    : ['where partner_id = ?', partnerId];
+  const rows = await db.query<LastPrice>(
+    `select nullif(partner_id, '') as partnerId, product_id as productId, unit, factor,
+       price, discount, by_card as byCard, lapsed, turn
+     from last_prices ${whose} and type = ? and price is not null
+       and product_id in (select value from json_each(?))`,
+    [...params, rememberedUnder(type), JSON.stringify(productIds)],
+  );
+  const prices = Object.fromEntries(
+    productIds.map(id => [id, [] as LastPrice[]]),
+  );
+  for (const row of rows) prices[row.productId]?.push(row);
+  return prices;
+}

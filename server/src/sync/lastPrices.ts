@@ -1,0 +1,140 @@
+import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  isBuying,
+  PRICES_PER_ROW,
+  type PartnerPrices,
+  type Repricing,
+} from '@stockslip/core/prices/lastPrices';
+import {sql, type RawBuilder} from 'kysely';
+import {anchorIn, turnIn} from '../books/turns';
+import {countOf, type Scope, type Source} from './sources';
+
+/** Stands for no partner, and sorts before every id. */
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+
+interface Found {
+  partnerId: string;
+  line: PartnerPrices['lines'][number];
+}
+
+const hex = (number: string) => `lpad(to_hex(${number}), 11, '0')`;
+
+const TURN = sql.raw(`concat(
+  to_char(d.date, 'YYYYMMDD'), ${hex(anchorIn('d'))},
+  ${hex('coalesce(extract(epoch from d.waited_since) * 1000, 0)::bigint')}, ${hex('d.seq')})`);
+
+// A sale that waited or was back-dated happened before it was posted, and a correction when its original did.
+const LAPSED = sql`(
+  select count(*) from list_price_changes c
+  where c.company_id = d.company_id and c.product_id = d.product_id and c.unit = d.unit
+    and (d.date < c.date or (c.made_at, c.seq) > (coalesce(
+      d.waited_since,
+      (select created_at from documents where company_id = d.company_id and date = d.date and seq = d.after_seq),
+      d.created_at), ${sql.raw(anchorIn('d'))})))`;
+
+/**
+ * The last prices that the changed documents of a type bear on, by partner and
+ * product. They are worked out from the documents that stand, so that voids and
+ * back-dating need no care when they are posted.
+ */
+export function lastPrices(
+  {db, caller: {companyId}, changed, whole}: Scope,
+  type: DocumentType,
+): Source<Found> {
+  const buying = isBuying(type);
+  const ofType = sql`documents where company_id = ${companyId} and type = ${type}`;
+
+  // A post can only displace prices from its own date on. A void may uncover any.
+  const partners = whole
+    ? sql`
+      select id, '-infinity'::date as from_date from partners where company_id = ${companyId}
+      union all select ${NOBODY}::uuid, '-infinity'`
+    : sql`
+      select coalesce(partner_id, ${NOBODY}) as id,
+        min(case status when 'posted' then date else '-infinity' end) as from_date,
+        array_agg(id) as document_ids
+      from ${ofType} and ${changed} group by 1`;
+  const touched = whole
+    ? sql`true`
+    : sql`(l.product_id in (
+        select product_id from document_lines
+        where company_id = ${companyId} and document_id = any(p.document_ids))) is true`;
+
+  const documentsWhere = (partner: RawBuilder<unknown>) =>
+    sql`select * from ${ofType} and date >= p.from_date and ${partner}`;
+
+  // A voided line comes first only where none stands, and then tells the phone to forget its price.
+  const latest = sql`
+    select distinct on (l.product_id, l.unit collate "C")
+      l.product_id, l.unit, l.factor, l.price, l.discount,
+      d.company_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
+    from (
+      ${documentsWhere(sql`partner_id = p.id`)}
+      union all ${documentsWhere(sql`partner_id is null and p.id = ${NOBODY} and ${buying}`)}
+    ) d, lateral (
+      select * from document_lines where company_id = d.company_id and document_id = d.id offset 0
+    ) l
+    where l.price > 0 and l.price_factor is null and ${touched}
+      and l.product_id > p.past and (d.status = 'posted' or ${!whole})
+    order by l.product_id, l.unit collate "C", d.status <> 'posted',
+      (${sql.raw(turnIn('d'))}, d.seq, l.line_no) desc`;
+
+  return {
+    perRow: PRICES_PER_ROW,
+    keyOf: ({partnerId, line: [productId]}) => [partnerId, productId],
+    async read([partnerId = NOBODY, productId = NOBODY], limit) {
+      const query = sql<Found>`
+        select p.id as partner_id, json_build_array(
+          d.product_id, d.unit, trim_scale(d.factor)::text,
+          case d.status when 'posted' then trim_scale(d.price)::text end, trim_scale(d.discount)::text,
+          (d.discount is not distinct from d.member_card_discount)::int,
+          ${buying ? sql`0, ${TURN}` : sql`${LAPSED}, null`}) as line
+        from (
+          select *, case id when ${partnerId} then ${productId}::uuid else ${NOBODY} end as past
+          from (${partners}) every where id >= ${partnerId} order by id offset 0
+        ) p, lateral (${latest}) d
+        order by p.id, d.product_id
+        -- A product's units stay on one page.
+        fetch first (${limit}) rows with ties`;
+      return (await query.execute(db)).rows;
+    },
+    // A document leaves about a row's worth of prices.
+    count: ([partnerId = NOBODY]) =>
+      countOf(
+        db,
+        sql`select from ${ofType} and ${changed} and partner_id >= ${partnerId}`,
+      ),
+  };
+}
+
+export function byPartner(type: DocumentType, found: Found[]) {
+  const groups: PartnerPrices[] = [];
+  for (const {partnerId: id, line} of found) {
+    const partnerId = id === NOBODY ? null : id;
+    const group = groups.at(-1);
+    if (group?.partnerId === partnerId) group.lines.push(line);
+    else groups.push({type, partnerId, lines: [line]});
+  }
+  return groups;
+}
+
+/** A whole pull needs none, since each price that it brings says whether it has lapsed. */
+export function repricings({
+  db,
+  caller,
+  changed,
+  whole,
+}: Scope): Source<Repricing> {
+  const past = (productId = NOBODY) => sql`
+    select product_id, array_agg(unit) as units from list_price_changes
+    where company_id = ${caller.companyId} and ${!whole} and ${changed} and product_id > ${productId}
+    group by product_id`;
+  return {
+    keyOf: ({productId}) => [productId],
+    async read([last], limit) {
+      const query = sql<Repricing>`${past(last)} order by product_id limit ${limit}`;
+      return (await query.execute(db)).rows;
+    },
+    count: ([last]) => countOf(db, past(last)),
+  };
+}

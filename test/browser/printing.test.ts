@@ -94,7 +94,7 @@ test('each obstacle has its way out, and none touches the document', async () =>
   expect(await shop.reread(sale)).toEqual(sale);
 });
 
-test('a test print leads to the right character set; a reprint says so; shared text loses nothing', async () => {
+test('a test print leads to the right character set; a reprint says so on paper; shared text loses nothing', async () => {
   const phone = await openPreview({storage: withPrinter()});
   await phone.see('This character set prints some characters as “?”.');
   expect(await phone.accessProblems()).toEqual([]);
@@ -118,6 +118,50 @@ test('a test print leads to the right character set; a reprint says so; shared t
   expect(original).toContain(`${'-'.repeat(48)}\n茉莉花茶`);
   expect(original).not.toContain('REPRINT');
   expect(reprint.replace(/ +\*\* REPRINT \*\*\n/, '')).toBe(original);
+
+  await phone.tap('Share');
+  await expect.poll(() => sentFromPhone(phone)).toContain('-'.repeat(48));
+  expect(await sentFromPhone(phone)).not.toContain('REPRINT');
+});
+
+test('a header and footer print only for their own company, also those stored for the whole phone', async () => {
+  const {owner} = await openShop(server);
+  const phone = await openPhone(owner, {
+    storage: withPrinter({header: '12 Quay St', footer: 'Bank 12-3456'}),
+  });
+  let printed = 0;
+  async function printDraft() {
+    await editorOn(phone).start('fund_transfer');
+    await editorOn(phone).addAmount('5');
+    await phone.tap('Print');
+    await phone.control('region', 'Slip preview').waitFor();
+    await phone.tap('Print');
+    const slips = await printedSlips(phone, ++printed);
+    await phone.tap('Back');
+    await phone.tap('Back');
+    return slips.at(-1);
+  }
+
+  await phone.goTo('Settings');
+  await phone.tap(/^Create another company/);
+  await phone.fill('Company name', 'East Depot');
+  await phone.fill('Your name', 'Olivia');
+  await phone.tap('Create company');
+  expect(await printDraft()).not.toMatch(/Quay|Bank/);
+
+  await phone.goTo('Settings');
+  await phone.tap(/^Printer/);
+  await phone.fill('Header', '3 Hill Rd');
+  await phone.tap('Back');
+  await phone.restart();
+  expect(await printDraft()).toMatch(/East Depot\s+3 Hill Rd/);
+
+  await phone.goTo('Settings');
+  await phone.tap(/^Switch company/);
+  await phone.control('radio', 'Harbour Wholesale').click();
+  const slip = await printDraft();
+  expect(slip).toMatch(/Harbour Wholesale\s+12 Quay St.*Bank 12-3456/s);
+  expect(slip).not.toContain('Hill Rd');
 });
 
 test('of 1,000 lines the preview draws only those in view, and the printer gets them all', async () => {

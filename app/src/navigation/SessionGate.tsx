@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {OverlayHost} from '../components/OverlayHost';
 import {DraftKeeper} from '../features/drafts/DraftKeeper';
+import {claimLetterhead} from '../features/printSettings/letterhead';
 import {selectSession} from '../features/session/selectors';
 import {SessionContext} from '../hooks/useSession';
 import {NoCompanyScreen} from '../screens/auth/NoCompanyScreen';
@@ -32,6 +33,7 @@ function SignedIn() {
   const session = useAppSelector(selectSession);
   const {error, refetch} = useMeQuery();
   useProbeWhileAway();
+  useClaimLetterhead(session?.company.id);
 
   if (!session) {
     return (
@@ -52,6 +54,13 @@ function SignedIn() {
       </CatalogueProvider>
     </SessionContext>
   );
+}
+
+function useClaimLetterhead(companyId?: string) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (companyId) dispatch(claimLetterhead(companyId));
+  }, [companyId, dispatch]);
 }
 
 /** While the server is away, asks after it now and then, and reloads what is on screen once it answers. */

@@ -2,7 +2,10 @@ import type {Company} from '@stockslip/core/api/auth';
 import {hasChinese} from '@stockslip/core/slips/charsets';
 import type {Stationery} from '@stockslip/core/slips/layout';
 import type {Language} from '@stockslip/core/text/languages';
-import type {PrintSettings} from '../features/printSettings/printSettingsReducer';
+import type {
+  Letterhead,
+  PrintSettings,
+} from '../features/printSettings/printSettingsReducer';
 
 export function stationeryOf(
   {
@@ -10,7 +13,7 @@ export function stationeryOf(
     header,
     footer,
     charset: chosen,
-  }: Pick<PrintSettings, 'width' | 'header' | 'footer' | 'charset'>,
+  }: Pick<PrintSettings, 'width' | 'charset'> & Letterhead,
   {name, currency}: Company,
   language: Language,
 ): Stationery {

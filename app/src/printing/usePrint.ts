@@ -7,6 +7,7 @@ import {useConfirm} from '../components/useConfirm';
 import {useToast} from '../components/useToast';
 import type {Printer} from '../devices/printer';
 import {useDevices} from '../devices/useDevices';
+import {selectLetterhead} from '../features/printSettings/letterhead';
 import {useLanguage} from '../hooks/useLanguage';
 import {useSession} from '../hooks/useSession';
 import {useAppNavigation} from '../navigation/types';
@@ -76,7 +77,11 @@ export function usePrint() {
 
     const {printer, cut} = settings();
     if (!printer) return 0;
-    const stationery = stationeryOf(settings(), company, language);
+    const stationery = stationeryOf(
+      {...settings(), ...selectLetterhead(store.getState(), company.id)},
+      company,
+      language,
+    );
     const pages = copiesOf(layOut(slip, stationery), count, stationery);
     return deliver(
       printer,

@@ -1,15 +1,19 @@
 import {useMemo} from 'react';
-import {usePrintSettings} from '../features/printSettings/usePrintSettings';
+import {
+  useLetterhead,
+  usePrintSettings,
+} from '../features/printSettings/usePrintSettings';
 import {useLanguage} from '../hooks/useLanguage';
 import {useSession} from '../hooks/useSession';
 import {stationeryOf} from './stationery';
 
 export function useStationery() {
-  const [{width, header, footer, charset}] = usePrintSettings();
+  const [{width, charset}] = usePrintSettings();
+  const [letterhead] = useLetterhead();
   const {company} = useSession();
   const language = useLanguage();
   return useMemo(
-    () => stationeryOf({width, header, footer, charset}, company, language),
-    [width, header, footer, charset, company, language],
+    () => stationeryOf({width, charset, ...letterhead}, company, language),
+    [width, charset, letterhead, company, language],
   );
 }

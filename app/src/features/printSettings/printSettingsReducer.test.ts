@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {expect, test} from 'vitest';
 import version1 from '../../../../test/fixtures/print-settings-v1.json';
+import {claimLetterhead} from './letterhead';
 import {
   documentPrinted,
   printSettingsChanged,
@@ -10,11 +11,15 @@ import {
 
 const KEY = 'persist:printSettings';
 
+const letterhead = {
+  header: '12 Quay St\n海港路12号',
+  footer: 'Returns within 7 days',
+};
 const stored = {
   printer: {id: '02:00:00:00:00:01', name: 'Counter printer', link: 'classic'},
   width: 80,
-  header: '12 Quay St\n海港路12号',
-  footer: 'Returns within 7 days',
+  letterheads: {},
+  unclaimed: letterhead,
   copies: 2,
   charset: 'gb18030',
   cut: true,
@@ -41,6 +46,27 @@ test('settings stored by version 1 open whole', async () => {
   expect((await launch({...version1})).settings).toEqual(stored);
 });
 
+test.each([
+  ['the company that the phone is in', ['north', 'south'], 'south'],
+  ['no company that is new to the phone', ['north'], 'north'],
+  ['the first company, if the phone knows none', [], 'south'],
+])('version 1’s header and footer go, once, to %s', async (_, known, heir) => {
+  const disk = {...version1};
+  const byCompany = Object.fromEntries(known.map(id => [id, {}]));
+  for (const entered of ['south', 'north', 'east']) {
+    const {store, flush} = await launch(disk);
+    claimLetterhead(entered)(store.dispatch, () => ({
+      entryConfig: {byCompany},
+    }));
+    await flush();
+  }
+  expect((await launch(disk)).settings).toEqual({
+    ...stored,
+    letterheads: {[heir]: letterhead},
+    unclaimed: null,
+  });
+});
+
 test('changes outlive a restart', async () => {
   const disk = {};
   const {store, flush} = await launch(disk);
@@ -50,10 +76,15 @@ test('changes outlive a restart', async () => {
 });
 
 test('a damaged setting costs only itself', async () => {
-  const damaged = JSON.stringify({...JSON.parse(version1[KEY]), copies: '99'});
+  const damaged = JSON.stringify({
+    ...JSON.parse(version1[KEY]),
+    copies: '99',
+    header: '5',
+  });
   expect((await launch({[KEY]: damaged})).settings).toEqual({
     ...stored,
     copies: 1,
+    unclaimed: {...letterhead, header: ''},
   });
 });
 

@@ -2,12 +2,17 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {CHARSETS} from '@stockslip/core/slips/charsets';
 import {LONGEST_HEADER, MOST_COPIES} from '@stockslip/core/slips/layout';
 import {PAPER_WIDTHS} from '@stockslip/core/slips/paper';
+import type {PersistedState} from 'redux-persist';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';
 
 /** More than one phone prints in a day, which is as far back as a slip can be an original. */
 const MOST_REMEMBERED = 1000;
+
+const slipText = z.string().max(LONGEST_HEADER).catch('');
+const letterhead = z.object({header: slipText, footer: slipText});
+export type Letterhead = z.output<typeof letterhead>;
 
 const schema = z.object({
   printer: z
@@ -18,8 +23,10 @@ const schema = z.object({
     })
     .nullable(),
   width: z.literal(PAPER_WIDTHS),
-  header: z.string().max(LONGEST_HEADER),
-  footer: z.string().max(LONGEST_HEADER),
+  /** By company id. */
+  letterheads: z.record(z.string(), letterhead),
+  /** Version 1 kept one for the whole phone. It waits here until it is given to a company. */
+  unclaimed: letterhead.nullable(),
   copies: z.int().min(1).max(MOST_COPIES),
   /** Null until the user picks one: the usual set for the app's language. */
   charset: z.enum(CHARSETS).nullable(),
@@ -32,8 +39,8 @@ export type PrintSettings = z.output<typeof schema>;
 const initialState: PrintSettings = {
   printer: null,
   width: 58,
-  header: '',
-  footer: '',
+  letterheads: {},
+  unclaimed: null,
   copies: 1,
   charset: null,
   cut: false,
@@ -48,6 +55,18 @@ const slice = createSlice({
       state,
       {payload}: PayloadAction<Partial<PrintSettings>>,
     ) => ({...state, ...payload}),
+    letterheadChanged(
+      state,
+      {
+        payload: {companyId, ...texts},
+      }: PayloadAction<Letterhead & {companyId: string}>,
+    ) {
+      state.letterheads[companyId] = texts;
+    },
+    letterheadClaimed(state, {payload: companyId}: PayloadAction<string>) {
+      if (state.unclaimed) state.letterheads[companyId] = state.unclaimed;
+      state.unclaimed = null;
+    },
     documentPrinted(state, {payload: id}: PayloadAction<string>) {
       if (!state.printed.includes(id))
         state.printed = [...state.printed, id].slice(-MOST_REMEMBERED);
@@ -55,7 +74,20 @@ const slice = createSlice({
   },
 });
 
-export const {printSettingsChanged, documentPrinted} = slice.actions;
+export const {
+  printSettingsChanged,
+  letterheadChanged,
+  letterheadClaimed,
+  documentPrinted,
+} = slice.actions;
+
+const migrations = {
+  2: (stored: PersistedState) =>
+    stored && {...stored, unclaimed: letterhead.parse(stored)},
+};
 
 export const printSettingsReducer = (storage: KeyValueStorage) =>
-  persisted({key: 'printSettings', version: 1, schema, storage}, slice.reducer);
+  persisted(
+    {key: 'printSettings', version: 2, schema, storage, migrations},
+    slice.reducer,
+  );

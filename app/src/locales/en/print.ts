@@ -28,7 +28,7 @@ export const print = {
   forgotten: 'Printer forgotten',
   width: 'Paper width',
   millimetres: '{{width}} mm',
-  onEverySlip: 'On every slip',
+  onEverySlip: 'On every slip of {{company}}',
   header: 'Header',
   headerExample: 'Address, phone or tax number',
   footer: 'Footer',

@@ -31,7 +31,7 @@ export const print: Translation<typeof source> = {
   forgotten: 'Impresora olvidada',
   width: 'Ancho del papel',
   millimetres: '{{width}} mm',
-  onEverySlip: 'En cada tique',
+  onEverySlip: 'En cada tique de {{company}}',
   header: 'Encabezado',
   headerExample: 'Dirección, teléfono o número fiscal',
   footer: 'Pie',

@@ -30,7 +30,7 @@ export const print: Translation<typeof source> = {
   forgotten: '已移除打印机',
   width: '纸宽',
   millimetres: '{{width}} 毫米',
-  onEverySlip: '每张小票都打印',
+  onEverySlip: '{{company}}的每张小票都打印',
   header: '页眉',
   headerExample: '地址、电话或税号',
   footer: '页脚',

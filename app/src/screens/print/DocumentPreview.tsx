@@ -69,6 +69,8 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
   return (
     <SlipPreview
       slip={slip}
+      // Only paper has an original: a message can be forwarded at will.
+      toShare={() => documentSlip(document, wording)}
       onPrinted={() => dispatch(documentPrinted(document.id))}
       notice={
         justPosted && (

@@ -20,7 +20,10 @@ import {Switch} from '../../components/Switch';
 import {TextField} from '../../components/TextField';
 import {useToast} from '../../components/useToast';
 import {useDevices} from '../../devices/useDevices';
-import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
+import {
+  useLetterhead,
+  usePrintSettings,
+} from '../../features/printSettings/usePrintSettings';
 import type {ScreenProps} from '../../navigation/types';
 import {usePrint} from '../../printing/usePrint';
 import {useStationery} from '../../printing/useStationery';
@@ -42,6 +45,7 @@ export function PrinterSettingsScreen({
   const toast = useToast();
   const {printer: transport} = useDevices();
   const [settings, change] = usePrintSettings();
+  const [letterhead, changeLetterhead] = useLetterhead();
   const stationery = useStationery();
   const {print, busy} = usePrint();
   const [choosingCharset, setChoosingCharset] = useState(false);
@@ -110,15 +114,15 @@ export function PrinterSettingsScreen({
         />
       </Section>
 
-      <Section title={t('print.onEverySlip')}>
+      <Section title={t('print.onEverySlip', {company: stationery.company})}>
         {(['header', 'footer'] as const).map(part => (
           <TextField
             key={part}
             label={t(`print.${part}`)}
             placeholder={t(`print.${part}Example`)}
-            hint={`${settings[part].length} / ${LONGEST_HEADER}`}
-            value={settings[part]}
-            onChangeText={text => change({[part]: text})}
+            hint={`${letterhead[part].length} / ${LONGEST_HEADER}`}
+            value={letterhead[part]}
+            onChangeText={text => changeLetterhead({[part]: text})}
             maxLength={LONGEST_HEADER}
             multiline
           />

@@ -20,12 +20,19 @@ import {PrinterRow} from './PrinterRow';
 
 interface Props {
   slip: Slip;
+  /** What Share sends, if not the same. */
+  toShare?: () => Slip;
   /** Shown above the paper. */
   notice?: ReactNode;
   onPrinted?: () => void;
 }
 
-export function SlipPreview({slip, notice, onPrinted}: Props) {
+export function SlipPreview({
+  slip,
+  toShare = () => slip,
+  notice,
+  onPrinted,
+}: Props) {
   const {t} = useTranslation();
   const {sharing} = useDevices();
   const navigation = useAppNavigation();
@@ -46,7 +53,7 @@ export function SlipPreview({slip, notice, onPrinted}: Props) {
   const share = () =>
     attempt(() =>
       sharing.shareText(
-        pageText(layOut(slip, {...stationery, charset: 'utf8'})),
+        pageText(layOut(toShare(), {...stationery, charset: 'utf8'})),
         slip.title,
       ),
     );

@@ -129,6 +129,8 @@ test('costs leave the phone of a keeper who becomes a clerk, and everything does
     params: {id: shop.warehouse.staffId},
     body: {roles: ['sales']},
   });
+  await phone.see(/^Your roles have changed/);
+  await phone.goTo('Stock');
   await expect
     .poll(cardText(phone, 'Tea'))
     .toContain('Main warehouse 10 Updated');

@@ -129,14 +129,13 @@ test('a header and footer print only for their own company, also those stored fo
   const phone = await openPhone(owner, {
     storage: withPrinter({header: '12 Quay St', footer: 'Bank 12-3456'}),
   });
-  let printed = 0;
-  async function printDraft() {
+  async function printDraft(nth) {
     await editorOn(phone).start('fund_transfer');
     await editorOn(phone).addAmount('5');
     await phone.tap('Print');
     await phone.control('region', 'Slip preview').waitFor();
     await phone.tap('Print');
-    const slips = await printedSlips(phone, ++printed);
+    const slips = await printedSlips(phone, nth);
     await phone.tap('Back');
     await phone.tap('Back');
     return slips.at(-1);
@@ -147,19 +146,19 @@ test('a header and footer print only for their own company, also those stored fo
   await phone.fill('Company name', 'East Depot');
   await phone.fill('Your name', 'Olivia');
   await phone.tap('Create company');
-  expect(await printDraft()).not.toMatch(/Quay|Bank/);
+  expect(await printDraft(1)).not.toMatch(/Quay|Bank/);
 
   await phone.goTo('Settings');
   await phone.tap(/^Printer/);
   await phone.fill('Header', '3 Hill Rd');
   await phone.tap('Back');
   await phone.restart();
-  expect(await printDraft()).toMatch(/East Depot\s+3 Hill Rd/);
+  expect(await printDraft(1)).toMatch(/East Depot\s+3 Hill Rd/);
 
   await phone.goTo('Settings');
   await phone.tap(/^Switch company/);
   await phone.control('radio', 'Harbour Wholesale').click();
-  const slip = await printDraft();
+  const slip = await printDraft(2);
   expect(slip).toMatch(/Harbour Wholesale\s+12 Quay St.*Bank 12-3456/s);
   expect(slip).not.toContain('Hill Rd');
 });

@@ -1,6 +1,10 @@
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {addStaff, newCompany} from '../support/company';
+import {openDocument} from '../support/documentScreens';
+import {editorOn} from '../support/editor';
+import {reportsOn} from '../support/reportScreen';
+import {openShop} from '../support/shop';
 
 test('inviting again after a lost reply adds one person, with what was typed last, and an invite that ends says so', async () => {
   const {owner} = await newCompany(server);
@@ -30,4 +34,58 @@ test('inviting again after a lost reply adds one person, with what was typed las
   await owner.signOutStaff({params: {id: other.staffId}});
   await phone.see('Invite ended');
   await phone.seeNo(/^Invited$/);
+});
+
+test('a role that is taken away takes its costs off the screen, and one that is added disturbs nothing', async () => {
+  const shop = await openShop(server);
+  const purchase = await shop.buy(shop.line('10', '5.37'));
+  const phone = await openPhone(shop.warehouse);
+  const editor = editorOn(phone);
+  const give = (...roles) =>
+    shop.owner.updateStaff({
+      params: {id: shop.warehouse.staffId},
+      body: {roles},
+    });
+  async function takeAway() {
+    await phone.see(/53\.70/);
+    await give('sales');
+    await phone
+      .control('button', phone.words.common.documentTiles.sale)
+      .waitFor();
+    await phone.see(/^Your roles have changed/);
+    // Covered screens count too.
+    expect(await phone.app.getByText(/53\.70|5\.37/).count()).toBe(0);
+  }
+  async function giveBack() {
+    await give('sales', 'warehouse');
+    await phone
+      .control('button', phone.words.common.documentTiles.purchase)
+      .waitFor();
+  }
+
+  await reportsOn(phone).open('Capital occupancy');
+  await takeAway();
+
+  await giveBack();
+  await openDocument(phone, purchase);
+  await phone.tap('Print');
+  await phone.control('region', 'Slip preview').waitFor();
+  await takeAway();
+  await phone.flip('offline');
+  await phone.goTo('Documents');
+  await phone.control('button', 'Retry').waitFor();
+  await phone.seeNo(/53\.70/);
+  await phone.flip('offline', false);
+  await phone.goTo('Home');
+
+  await giveBack();
+  await editor.start('purchase');
+  await editor.addProduct('Tea', {qty: '10', price: '5.37'});
+  await takeAway();
+  await phone.goTo('Drafts');
+  await phone.see(/purchase drafts are hidden/);
+  await phone.seeNo(/53\.70/);
+  await give('sales', 'warehouse');
+  await phone.see(/53\.70/);
+  await phone.control('heading', 'Drafts').waitFor();
 });

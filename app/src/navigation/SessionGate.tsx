@@ -12,6 +12,7 @@ import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
 import {AppNavigator} from './AppNavigator';
+import {WithinRoles} from './WithinRoles';
 
 const PROBE_INTERVAL_MS = 5000;
 
@@ -50,7 +51,9 @@ function SignedIn() {
     <SessionContext key={session.staff.id} value={session}>
       <CatalogueProvider>
         <DraftKeeper />
-        <AppNavigator />
+        <WithinRoles>
+          <AppNavigator />
+        </WithinRoles>
       </CatalogueProvider>
     </SessionContext>
   );

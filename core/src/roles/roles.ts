@@ -5,3 +5,7 @@ export type Roles = readonly Role[];
 /** The owner may do everything, so lists of allowed roles leave the owner out. */
 export const holdsAny = (roles: Roles, allowed: Roles) =>
   roles.some(role => role === 'owner' || allowed.includes(role));
+
+/** Whether a change of roles takes anything away. */
+export const narrows = (before: Roles, after: Roles) =>
+  before.some(role => !holdsAny(after, [role]));

@@ -1,9 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {documentTypes} from '@stockslip/core/documents/types';
 import {
   isWaiting,
   sameOwner,
+  type Draft,
   type DraftOwner,
 } from '@stockslip/core/drafts/draft';
+import {can} from '@stockslip/core/roles/permissions';
 import type {RootState} from '../../store/types';
 import {selectServerAddress, selectSession} from '../session/selectors';
 import {draftKey, ownerPrefix} from './draftStorage';
@@ -26,8 +29,7 @@ export function selectDraftEntry(state: RootState, id: string) {
 export const selectDraft = (state: RootState, id: string) =>
   selectDraftEntry(state, id)?.draft;
 
-/** The signed-in user's drafts, last saved first. */
-export const selectDraftEntries = createSelector(
+const selectOwnEntries = createSelector(
   [selectDraftOwner, (state: RootState) => state.drafts.entries],
   (owner, entries) =>
     Object.values(entries)
@@ -37,6 +39,23 @@ export const selectDraftEntries = createSelector(
       )
       .sort((a, b) => b.draft.savedAt.localeCompare(a.draft.savedAt)),
 );
+
+function showsCost({type}: Draft) {
+  const {line, side} = documentTypes[type];
+  return line === 'priced' && side === 'payable';
+}
+
+/** The signed-in user's drafts that their roles may see, last saved first. */
+export const selectDraftEntries = createSelector(
+  [selectOwnEntries, selectSession],
+  (entries, session) =>
+    can(session?.staff.roles ?? [], 'seeCost')
+      ? entries
+      : entries.filter(({draft}) => !showsCost(draft)),
+);
+
+export const selectHasWithheldDrafts = (state: RootState) =>
+  selectOwnEntries(state).length > selectDraftEntries(state).length;
 
 export const selectDrafts = createSelector([selectDraftEntries], entries =>
   entries.map(entry => entry.draft),

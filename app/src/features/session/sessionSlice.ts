@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Me} from '@stockslip/core/api/auth';
+import {narrows} from '@stockslip/core/roles/roles';
 
 interface SessionState {
   /** `ended` is signed out by the server's choice and not the user's. */
@@ -9,6 +10,8 @@ interface SessionState {
   me: Me | null;
   /** Whether the last call got an answer. */
   reachable: boolean;
+  /** Rises whenever the user loses a role, so that what was read under it can be dropped. */
+  narrowings: number;
 }
 
 const initialState: SessionState = {
@@ -16,6 +19,7 @@ const initialState: SessionState = {
   address: '',
   me: null,
   reachable: true,
+  narrowings: 0,
 };
 
 /** Mirrors the client's sign-in, without the tokens. */
@@ -27,6 +31,9 @@ export const sessionSlice = createSlice({
       state,
       {payload}: PayloadAction<Pick<SessionState, 'address' | 'me'>>,
     ) {
+      const before = state.me?.staff?.roles ?? [];
+      const after = payload.me && (payload.me.staff?.roles ?? []);
+      if (after && narrows(before, after)) state.narrowings++;
       Object.assign(state, payload);
       state.status = 'signedIn';
     },

@@ -2,6 +2,8 @@ export const drafts = {
   receive: 'Receive a draft',
   postAll: 'Post all ({{waiting}} waiting)',
   postedSome: '{{posted}} of {{all}} posted',
+  withheld:
+    'Your roles no longer show costs, so your purchase drafts are hidden. They stay on this phone.',
   empty: {
     title: 'No drafts',
     message:

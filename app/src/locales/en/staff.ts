@@ -15,6 +15,7 @@ export const staff = {
   },
   name: 'Name',
   roles: 'Roles',
+  yourRolesChanged: 'Your roles have changed, so open screens were closed.',
   needsRole: 'Choose at least one role.',
   duties: {
     owner: 'Everything, including staff, settings and voiding',

@@ -5,6 +5,8 @@ export const drafts: Translation<typeof source> = {
   receive: 'Recibir un borrador',
   postAll: 'Registrar todos ({{waiting}} en espera)',
   postedSome: 'Registrados: {{posted}} de {{all}}',
+  withheld:
+    'Tus roles ya no muestran costes, así que tus borradores de compra están ocultos. Siguen en este teléfono.',
   empty: {
     title: 'No hay borradores',
     message:

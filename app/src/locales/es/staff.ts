@@ -18,6 +18,8 @@ export const staff: Translation<typeof source> = {
   },
   name: 'Nombre',
   roles: 'Roles',
+  yourRolesChanged:
+    'Tus roles han cambiado, así que se cerraron las pantallas abiertas.',
   needsRole: 'Elige al menos un rol.',
   duties: {
     owner: 'Todo, incluidos personal, ajustes y anulaciones',

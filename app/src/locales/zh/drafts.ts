@@ -5,6 +5,7 @@ export const drafts: Translation<typeof source> = {
   receive: '接收草稿',
   postAll: '全部过账（{{waiting}} 张待过账）',
   postedSome: '已过账 {{posted}}/{{all}} 张',
+  withheld: '你的角色已无权查看成本，采购草稿已隐藏，仍保存在这部手机上。',
   empty: {
     title: '没有草稿',
     message: '单据会边填边存到这里，过账前只保存在这部手机上。',

@@ -16,6 +16,7 @@ export const staff: Translation<typeof source> = {
   },
   name: '姓名',
   roles: '角色',
+  yourRolesChanged: '你的角色已变更，之前打开的页面已关闭。',
   needsRole: '请至少选择一个角色。',
   duties: {
     owner: '全部功能，包括员工、设置和作废',

@@ -4,12 +4,14 @@ import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/action';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {loadDrafts} from '../../features/drafts/draftActions';
 import {
   selectDraftEntries,
   selectDraftsLoad,
+  selectHasWithheldDrafts,
 } from '../../features/drafts/selectors';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -29,6 +31,7 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
     (shown, latest) => covered || shown === latest,
   );
   const load = useAppSelector(selectDraftsLoad);
+  const withheld = useAppSelector(selectHasWithheldDrafts);
   const {count, results, postAll, dismiss} = usePostAll(
     entries.map(entry => entry.draft),
   );
@@ -68,6 +71,7 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
         items={load === 'loading' && entries.length === 0 ? undefined : entries}
         keyOf={entry => entry.draft.id}
         onRefresh={() => dispatch(loadDrafts())}
+        header={withheld && <Notice message={t('drafts.withheld')} />}
         empty={
           load === 'loaded' && (
             <EmptyState

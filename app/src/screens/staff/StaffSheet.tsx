@@ -3,7 +3,6 @@ import {
   type ListedStaff,
   type Staff,
 } from '@stockslip/core/api/staff';
-import {can} from '@stockslip/core/roles/permissions';
 import {ROLES, type Role} from '@stockslip/core/roles/roles';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
@@ -17,8 +16,6 @@ import {useAppForm} from '../../components/form/useAppForm';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
-import {useSession} from '../../hooks/useSession';
-import {useAppNavigation} from '../../navigation/types';
 import {asFailure} from '../../services/failure';
 import {
   useCreateStaffMutation,
@@ -36,8 +33,6 @@ interface Props {
 
 export function StaffSheet({member, onInvited, onClose}: Props) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const {staff: me} = useSession();
   const [create] = useCreateStaffMutation();
   const [update] = useUpdateStaffMutation();
   const [invite] = useInviteStaffMutation();
@@ -62,8 +57,6 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
         await update({params: {id: member.id}, body: changes}).unwrap();
       else onInvited(await add(body));
       onClose();
-      if (member?.id === me.id && !can(body.roles, 'manageCompany'))
-        navigation.goBack();
     },
     explain({code}) {
       if (code === 'last_owner') return {roles: t('errors.codes.last_owner')};

@@ -155,3 +155,35 @@ test('a phone is sent the last prices of only what its user posts', async () => 
   expect(await typesFor('warehouse')).toEqual(['purchase']);
   expect(await typesFor('bookkeeper')).toEqual([]);
 });
+
+test('more prices than a page holds all arrive, in every unit', async () => {
+  const {owner, company, buy, supplier} = await openShop(server);
+  const units = ['each', 'box', 'case'];
+  const packs = units.slice(1).map(unit => ({
+    unit,
+    factor: '6.000',
+    barcode: null,
+    retailPrice: null,
+    wholesalePrice: null,
+  }));
+  const products = await server.sql(
+    `insert into products (company_id, code, name, unit, sort_name, search, packs)
+     select $1, n, n, 'each', n, n, $2 from generate_series(1, 1400) n returning id`,
+    [company.id, JSON.stringify(packs)],
+  );
+  const productIds = products.map(({id}) => id);
+  await buy(
+    productIds.flatMap(productId =>
+      units.map(unit => ({productId, unit, qty: '1', price: '2'})),
+    ),
+  );
+
+  const phone = pricingPhone(owner);
+  await phone.pull();
+  const held = await phone.catalogue.lastPrices({
+    type: 'purchase',
+    partnerId: supplier.id,
+    productIds,
+  });
+  expect(Object.values(held).flat()).toHaveLength(4200);
+});

@@ -5,6 +5,8 @@ import {describe, expect, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
 import {signIn} from '../support/company';
 import {createDatabase, queryOnce} from '../support/database';
+import {pricingPhone} from '../support/pricingPhone';
+import {draftOf} from '../support/sampleDrafts';
 import {startServer} from '../support/server';
 import {readWholeBooks} from '../support/wholeBooks';
 
@@ -42,6 +44,13 @@ describe.each(readdirSync(releases))('release %s', version => {
 
     const {type, date, partnerId, warehouseId, lines} = books.PO202603100001;
     const {productId} = lines[0];
+    const phone = pricingPhone(owner);
+    await phone.pull();
+    const draft = draftOf(type, {partner: {id: partnerId}});
+    expect(
+      (await phone.add(draft, productId, lines[0].unit)).lines,
+    ).toMatchObject([{price: lines[0].price, last: {whose: 'partner'}}]);
+
     const body = {
       id: crypto.randomUUID(),
       type,

@@ -125,6 +125,29 @@ test('phones start again when the tables have been rewritten, as a restore does'
   const pull = phoneOf(owner);
   await pull();
   await own.sql('vacuum full products');
-  expect(await pull()).toMatchObject({reset: true, products: [{name: 'Tea'}]});
+  expect(await pull()).toMatchObject({
+    reset: true,
+    narrowed: false,
+    products: [{name: 'Tea'}],
+  });
   expect(await pull()).toMatchObject({reset: false, products: []});
+});
+
+test('a copy must be emptied at once only if it may hold what its user can no longer see', async () => {
+  const {owner, sales} = await openShop(server);
+  const {staff} = await sales.me();
+  const pull = phoneOf(sales);
+  await pull();
+  for (const [roles, narrowed] of [
+    [['sales', 'warehouse'], false],
+    [['owner'], false],
+    [['warehouse'], true],
+    [['sales'], true],
+  ]) {
+    await owner.updateStaff({params: {id: staff.id}, body: {roles}});
+    expect(await pull()).toMatchObject({reset: true, narrowed});
+  }
+  expect(
+    await sales.pullChanges({query: {cursor: 'unreadable'}}),
+  ).toMatchObject({reset: true, narrowed: true});
 });

@@ -13,11 +13,19 @@ export const productsToBound = ({type, source, lines}: Draft) =>
     ? [...new Set(lines.filter(isSuggested).map(line => line.productId))]
     : [];
 
+/** A lowered price is no longer the list's or the last one, and must not be labelled so. */
+const UNLABELLED = {listedAs: null, last: null};
+
 function lowered(lines: GoodsLine[], bought: Bought) {
   const {dearest} = bought;
   const atMostDearest = lines.map(line =>
     isSuggested(line) && netRate(line).gt(netRate(dearest))
-      ? {...line, ...atRateOf(dearest, line.factor), discount: dearest.discount}
+      ? {
+          ...line,
+          ...UNLABELLED,
+          ...atRateOf(dearest, line.factor),
+          discount: dearest.discount,
+        }
       : line,
   );
   const average = boundsPassed(atMostDearest, bought)?.rate;
@@ -25,7 +33,7 @@ function lowered(lines: GoodsLine[], bought: Bought) {
     if (!average || !isSuggested(line) || netRate(line).lte(average))
       return line;
     const price = priceAtMost(average.times(line.factor));
-    return {...line, price, priceFactor: null, discount: '0'};
+    return {...line, ...UNLABELLED, price, priceFactor: null, discount: '0'};
   });
 }
 

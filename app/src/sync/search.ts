@@ -1,4 +1,5 @@
 import type {Partner} from '@stockslip/core/api/records';
+import type {Side} from '@stockslip/core/documents/types';
 import {
   partnerRules,
   SIDE_OF,
@@ -125,6 +126,10 @@ export async function searchProducts(
   return after.id === exact[0]?.id ? page({limit}, inexact) : others;
 }
 
+/** It repeats the condition of that side's index, so that no record has to be read. */
+const hasBalance = (side: Side) =>
+  `id in (select id from partners where cast(record ->> '${side}' as real) <> 0)`;
+
 export function searchPartners(
   db: Reader,
   filter: PartnerFilter,
@@ -137,10 +142,7 @@ export function searchPartners(
   const usual = [kind ? `kind in ('${kind}', 'both')` : 'true'];
   if (active === 'orHolding') usual.push('active');
   const sides = kind ? [SIDE_OF[kind]] : Object.values(SIDE_OF);
-  const owing =
-    typeof active === 'string'
-      ? sides.map(side => `cast(record ->> '${side}' as real) <> 0`)
-      : [];
+  const owing = typeof active === 'string' ? sides.map(hasBalance) : [];
   conditions.push([`(${[usual.join(' and '), ...owing].join(' or ')})`]);
   return readPage<Partner>(db, 'partners', conditions, slice);
 }

@@ -75,6 +75,13 @@ export function tradeScenes(words: Phone['words']) {
             ofRecords(
               scene('product-results', fill(editor.addProduct, 'beans')),
             ),
+            ofRecords(
+              scene('last-prices', [
+                choosePartner('Harbour Café'),
+                addProduct('Oat milk 1 L', '2'),
+                addProduct(LONG.product, '1'),
+              ]),
+            ),
             scene('quick-product', [
               fill(editor.addProduct, 'Rooibos'),
               tap(editor.createProduct),

@@ -39,7 +39,7 @@ export interface PricesWanted {
   productIds: readonly string[];
 }
 
-/** That partner's, and when buying everyone's. Every product asked for has an entry. */
+/** That partner's, and when buying the latest of everyone else's. Every product asked for has an entry. */
 export async function readLastPrices(
   db: Pick<SqliteDatabase, 'query'>,
   {type, partnerId = '', productIds}: PricesWanted,
@@ -47,12 +47,14 @@ export async function readLastPrices(
   const [whose, ...params] = isBuying(type)
     ? ['indexed by prices_paid where turn is not null']
     : ['where partner_id = ?', partnerId];
+  // Beside max(), SQLite takes the other columns from the row that has it.
   const rows = await db.query<LastPrice>(
     `select nullif(partner_id, '') as partnerId, product_id as productId, unit, factor,
-       price, discount, by_card as byCard, lapsed, turn
+       price, discount, by_card as byCard, lapsed, max(turn) as turn
      from last_prices ${whose} and type = ? and price is not null
-       and product_id in (select value from json_each(?))`,
-    [...params, rememberedUnder(type), JSON.stringify(productIds)],
+       and product_id in (select value from json_each(?))
+     group by product_id, unit, factor, partner_id = ?`,
+    [...params, rememberedUnder(type), JSON.stringify(productIds), partnerId],
   );
   const prices = Object.fromEntries(
     productIds.map(id => [id, [] as LastPrice[]]),

@@ -153,3 +153,14 @@ test('when everything is sent again, the old copy serves until the new one is wh
   expect(await names(again)).toEqual(['a', 'b', 'saved meanwhile']);
   expect(await again.catalogue.findByCode('lost')).toBeNull();
 });
+
+test('stock is known before the last prices have all come', async () => {
+  const {puller, fetchPage} = startPhone();
+  const lines = [['a', 'pc', '1', '2', '0', 0, 0, null]];
+  fetchPage.mockResolvedValueOnce({
+    ...firstOfFour,
+    lastPrices: [{type: 'sale', partnerId: 'c', lines}],
+  });
+  await puller.pull();
+  expect(puller.status()).toMatchObject({pulledAt: NOW, error: offline});
+});

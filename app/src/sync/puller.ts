@@ -86,6 +86,8 @@ export function createPuller({
 
       if (page.narrowed) pulledAt = null;
       if (!asking) pulledAt = askedAt;
+      // Last prices come after all the records, and stock need not wait for them.
+      else if (page.lastPrices.length > 0) pulledAt ??= askedAt;
       for (const watcher of pageWatchers) watcher(page);
       await catalogue.storePage(page, pulledAt);
       stored = {cursor: page.cursor, pulledAt};

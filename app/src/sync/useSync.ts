@@ -19,5 +19,14 @@ export function useFirstPull() {
   return {done, error};
 }
 
+/** Whether nothing more is on its way, last prices included. */
+export function useCopyIsWhole() {
+  const {subscribe, status} = usePuller();
+  return useSyncExternalStore(
+    subscribe,
+    () => status().pulledAt !== null && status().progress === null,
+  );
+}
+
 /** Gives a function that waits for a save and puts its record in the copy, where it shows at once. */
 export const useKeep = () => usePuller().keep;

@@ -8,7 +8,7 @@ import {useSteady} from '../../hooks/useSteady';
 import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
-import {useFirstPull} from '../../sync/useSync';
+import {useCopyIsWhole} from '../../sync/useSync';
 import type {Topic} from '../../sync/writes';
 import {useEditor} from './editorContext';
 
@@ -35,7 +35,10 @@ export function useLastPrices(productIds: readonly string[]) {
   return (productId: string) => (wanted ? data?.[productId] : NONE);
 }
 
-/** Prices on a reopened draft may have been quoted, so they stay until its partner changes or the first pull ends. */
+/**
+ * Prices the lines again when the partner changes, or a long pull has brought
+ * the last prices. Those of a reopened draft may have been quoted, so they stay with its partner.
+ */
 export function useRepricing(
   {type, partner, lines}: Draft,
   source: Pricing['source'],
@@ -43,9 +46,9 @@ export function useRepricing(
 ) {
   const catalogue = useCatalogue();
   const attempt = useAttempt();
-  const {done} = useFirstPull();
+  const whole = useCopyIsWhole();
   const partnerId = partner?.id;
-  const priced = useRef({partnerId, done});
+  const priced = useRef({partnerId, whole, quoted: lines.length > 0});
 
   const priceAgain = useSteady(() =>
     attempt(async () => {
@@ -62,8 +65,9 @@ export function useRepricing(
 
   useEffect(() => {
     const before = priced.current;
-    priced.current = {partnerId, done};
-    if (before.partnerId !== partnerId || (done && !before.done))
-      void priceAgain();
-  }, [partnerId, done, priceAgain]);
+    const samePartner = before.partnerId === partnerId;
+    const quoted = before.quoted && samePartner;
+    priced.current = {partnerId, whole, quoted};
+    if (!samePartner || (whole && !before.whole && !quoted)) void priceAgain();
+  }, [partnerId, whole, priceAgain]);
 }

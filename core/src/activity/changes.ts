@@ -1,5 +1,18 @@
 import {z} from 'zod';
+import type {Company} from '../api/auth';
+import type {
+  Account,
+  EntryConfig,
+  MemberCard,
+  Partner,
+  Product,
+} from '../api/records';
 import {isZero} from '../numbers/decimal';
+
+type Editable = Exclude<
+  keyof (Product & Partner & Account & MemberCard & EntryConfig & Company),
+  'id' | 'type' | 'createdAt' | 'packs' | 'pinyin' | 'receivable' | 'payable'
+>;
 
 /** Every field whose changes are kept, with how its values are shown. */
 export const FIELD_KINDS = {
@@ -47,7 +60,7 @@ export const FIELD_KINDS = {
   requiredFields: 'requiredFields',
   recordsCreated: 'qty',
   recordsChanged: 'qty',
-} as const;
+} as const satisfies Record<Editable, string> & Record<string, string>;
 
 export type ChangedField = keyof typeof FIELD_KINDS;
 const FIELDS = Object.keys(FIELD_KINDS) as ChangedField[];

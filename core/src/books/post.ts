@@ -9,6 +9,7 @@ import {refuseUnbought, type Bought} from '../returns/unlinked';
 import type {BookChange, Occasion} from './change';
 import {composeBill, composeDocument} from './compose';
 import {checkedBalance, waiveProblems} from './debtChecks';
+import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
 import {movementsOf, withStockFigures} from './movements';
 import {dateProblems, requireOpenPeriod, todayOf} from './periods';
@@ -40,6 +41,8 @@ export interface PostingFacts extends Occasion {
   records: Records;
   source?: Source;
   replaced?: Replaced;
+  /** Those of `productsInFormerPacks`. */
+  formerPacks?: readonly FormerPack[];
   /** Where `isHeldToPurchases`: what its customer has bought of its products. */
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
@@ -54,7 +57,10 @@ export function planPost(
   facts: PostingFacts,
 ): {document: UnnumberedDocument; change: BookChange} {
   const {config, source, replaced, stock, turn} = facts;
-  const records = withUnitsAsSold(facts.records, source);
+  const records = withUnitsAsSold(
+    withFormerPacks(facts.records, facts.formerPacks),
+    source,
+  );
   const input = withSourceDefaults(
     withReplacedDefaults(request, replaced),
     source,

@@ -10,7 +10,7 @@ const line = z.object({
   productId: field.id.nullish(),
   /** A pack's unit. Left out, it is the product's own. */
   unit: field.text(field.TEXT_LIMITS.unit).nullish(),
-  /** The pack's size as the caller knows it, so that a pack redefined since is refused. */
+  /** The pack's size as the caller knows it, so that a pack redefined since is refused, unless the post waited or is a correction. */
   factor: field.positiveQty.nullish(),
   qty: field.positiveQty.nullish(),
   price: field.price.nullish(),

@@ -15,6 +15,7 @@ import {signedOut} from '../auth/caller';
 import {distinctIds, lockSubjects, occasionOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
+import {readFormerPacks} from './formerPacks';
 import {readLimitFacts} from './limits';
 import type {Group} from './queue';
 import {findDocument, readDocument} from './read';
@@ -97,6 +98,7 @@ export async function postDocuments(
       source: source?.turn,
     });
     const limits = await readLimitFacts(tx, occasion, request, turn.date);
+    const formerPacks = await readFormerPacks(tx, companyId, request, records);
     const stock = await readStock(
       distinctIds(request.lines.map(line => line.productId)),
       turn.date,
@@ -110,6 +112,7 @@ export async function postDocuments(
         records,
         source,
         replaced,
+        formerPacks,
         stock,
       }),
     );

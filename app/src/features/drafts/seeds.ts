@@ -7,6 +7,7 @@ import {
   type DocumentType,
 } from '@stockslip/core/documents/types';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
+import {inCurrentUnits} from '@stockslip/core/drafts/currentUnits';
 import {
   copyDraft,
   returnDraft,
@@ -103,12 +104,14 @@ const copyOf =
   (document: PostedDocument, catalogue: Catalogue): Grow =>
   async dispatch => {
     const productIds = document.lines.flatMap(line => line.productId ?? []);
-    const copy = copyDraft(
+    const products = await catalogue.products(productIds);
+    const entered = copyDraft(
       dispatch(newOrigin(document.type)),
       document,
-      await catalogue.products(productIds),
+      products,
       catalogue.lists().accounts,
     );
+    const copy = entered.replaces ? entered : inCurrentUnits(entered, products);
     if (copy.source) {
       const {tally} = await dispatch(returnable(copy.source.id));
       return withTally(copy, copy.source.id, tally);

@@ -1,0 +1,36 @@
+import type {Pack} from '../api/records';
+import type {DocumentInput} from '../documents/input';
+import {factorOf, type Records} from './references';
+
+/** A size that a pack had before it was changed or removed. */
+export type FormerPack = Pick<Pack, 'unit' | 'factor'> & {productId: string};
+
+/**
+ * The products whose former packs a post may need. A document that waited, or a
+ * correction, tells of goods that moved earlier, in the packs of that time.
+ */
+export function productsInFormerPacks(
+  {waitedSeconds, replacesId, lines}: DocumentInput,
+  {products}: Records,
+) {
+  if (!waitedSeconds && !replacesId) return [];
+  return lines.flatMap(line => {
+    const product = products.get(line.productId ?? '');
+    return product && line.factor && !factorOf(product, line)
+      ? [line.productId]
+      : [];
+  });
+}
+
+export function withFormerPacks(
+  records: Records,
+  former: readonly FormerPack[] = [],
+): Records {
+  if (former.length === 0) return records;
+  function get(id: string) {
+    const product = records.products.get(id);
+    const had = former.filter(pack => pack.productId === id);
+    return product && {...product, packs: [...product.packs, ...had]};
+  }
+  return {...records, products: {get}};
+}

@@ -1,0 +1,22 @@
+import type {Product} from '../api/records';
+import {orderedUnits} from '../inspection/inspection';
+import {dec} from '../numbers/decimal';
+import {findUnit} from '../records/packs';
+import type {Draft} from './draft';
+import {brokenPack} from './splitLines';
+
+/** A line in a pack that has since changed or gone becomes the same goods loose, at the same rate. */
+export const inCurrentUnits = (
+  draft: Draft,
+  products: ReadonlyMap<string, Product>,
+): Draft => ({
+  ...draft,
+  lines: draft.lines.map(line => {
+    const product = products.get(line.productId);
+    if (!product) return line;
+    const pack = findUnit(product, line.unit);
+    return pack && dec(pack.factor).eq(line.factor)
+      ? line
+      : brokenPack(line, orderedUnits(line));
+  }),
+});

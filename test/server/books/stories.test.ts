@@ -2,6 +2,7 @@ import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {audit} from '../../support/audit';
 import {newCompany} from '../../support/company';
+import {ledgersOf} from '../../support/ledgers';
 import {seedsOr} from '../../support/seeds';
 import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
@@ -13,18 +14,6 @@ import {SECONDS_A_STEP, storyOf} from '../../support/stories/story';
 const server = serverForFile();
 const USUAL = [1, 2, 3, 4, 5];
 
-/** What the three ledgers hold against each document and date. */
-const ledgersOf = companyId =>
-  server.sql(
-    `select document_id, date, part, sum(a) as a, sum(b) as b, sum(c) as c, sum(d) as d from (
-       select document_id, date, line_no || kind as part, qty as a, value as b, correction as c, billed as d
-         from stock_entries where company_id = $1
-       union all select document_id, date, side, billed, paid, waived, 0 from partner_entries where company_id = $1
-       union all select document_id, date, 'funds ' || sign(amount * weight), amount, 0, 0, 0 from account_entries where company_id = $1
-     ) entries group by 1, 2, 3 having (sum(a), sum(b), sum(c), sum(d)) <> (0, 0, 0, 0) order by 1, 2, 3`,
-    [companyId],
-  );
-
 async function tell(story, timeOfNextStep?) {
   const {owner, company} = await newCompany(server);
   const played = await playStory(owner, story, timeOfNextStep);
@@ -32,7 +21,7 @@ async function tell(story, timeOfNextStep?) {
     ...played,
     owner,
     companyId: company.id,
-    ledgers: await ledgersOf(company.id),
+    ledgers: await ledgersOf(server, company.id),
   };
 }
 

@@ -1,0 +1,129 @@
+import {draftFigures} from '@stockslip/core/drafts/figures';
+import {dec, min, sum} from '@stockslip/core/numbers/decimal';
+import {canPost} from '@stockslip/core/roles/permissions';
+import {beforeEach, describe, expect, test} from 'vitest';
+import {
+  makeAMove,
+  resizePack,
+  voidAndMaybeCorrect,
+} from '../../support/draftStories/moves';
+import {withOutages} from '../../support/draftStories/outages';
+import {writeBill, writeReturn} from '../../support/draftStories/trading';
+import {
+  openWholesaler,
+  stockedCompany,
+} from '../../support/draftStories/wholesaler';
+import {ledgersOf} from '../../support/ledgers';
+import {seedsOr} from '../../support/seeds';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = serverForFile();
+const MINUTE = 60_000;
+
+beforeEach(() => server.clock.set('2027-03-30T02:00:00Z'));
+
+const letTimePass = ({dice}) =>
+  server.clock.advance((1 + dice.below(12)) * 13 * MINUTE);
+
+/** All that a document and its returns must leave as it was, but for the stock's value. */
+async function balancesOf({companyId, phones}) {
+  const rows = await server.sql(
+    `select product_id || ' in ' || warehouse_id as key, qty as figure from stock where company_id = $1
+     union all select name || ' owes', receivable from partners where company_id = $1
+     union all select name || ' is owed', payable from partners where company_id = $1
+     union all select name, balance from accounts where company_id = $1
+     union all select card_no, points from member_cards where company_id = $1`,
+    [companyId],
+  );
+  const balances = Object.fromEntries(rows.map(row => [row.key, row.figure]));
+  for (const {staff, ask} of phones.filter(one =>
+    canPost(one.staff.roles, 'sale'),
+  )) {
+    const {totals} = await ask('getReport', {
+      params: {name: 'own-sales'},
+      query: {from: '2027-01-01', to: '2027-12-31'},
+    });
+    balances[`sold by ${staff.name}`] = totals;
+  }
+  return balances;
+}
+
+async function stockValueOf({companyId}) {
+  const [{value}] = await server.sql(
+    'select sum(value) as value from stock where company_id = $1',
+    [companyId],
+  );
+  return Number(value);
+}
+
+/** Refunds what was paid as soon as it can. Now and then a piece is voided, or a pack changes its size. */
+async function returnInPieces(shop, source) {
+  const {dice} = shop;
+  const pieces = () =>
+    [...shop.standing.values()].filter(one => one.sourceId === source.id);
+  const left = async () =>
+    (await shop.owner.listReturnable({params: {id: source.id}})).items;
+
+  while ((await left()).length > 0) {
+    if (dice.chance(0.2))
+      await resizePack(shop, {id: dice.one(source.lines).productId});
+    if (pieces().length > 0 && dice.chance(0.15))
+      await voidAndMaybeCorrect(shop, dice.one(pieces()));
+    const editor = await writeReturn(shop, source);
+    if (!editor) continue;
+    if (source.partnerId) {
+      const unrefunded = dec(source.paid).minus(sum(pieces(), one => one.paid));
+      editor.set({
+        paid: min(unrefunded, dec(draftFigures(editor.draft()).owed)).toFixed(),
+      });
+    }
+    await shop.post(editor);
+  }
+}
+
+describe.each(seedsOr(1, 2))('story %i', seed => {
+  test('what the app fills in is accepted, and booked as it was shown', async () => {
+    const shop = await openWholesaler(server, seed);
+    for (let moves = 0; moves < 60; moves++) {
+      letTimePass(shop);
+      await makeAMove(shop);
+    }
+    expect(shop.standing.size).toBeGreaterThan(20);
+  });
+
+  test('returning everything, in any pieces and units, undoes the document', async () => {
+    const shop = await openWholesaler(server, seed);
+    for (const type of ['purchase', 'sale', 'sale', 'sale', 'sale', 'sale']) {
+      const [before, value] = [
+        await balancesOf(shop),
+        await stockValueOf(shop),
+      ];
+      const {document} = await shop.post(await writeBill(shop, type));
+      await returnInPieces(shop, document);
+      expect(await balancesOf(shop), JSON.stringify(document)).toEqual(before);
+      if (type === 'sale')
+        expect(await stockValueOf(shop)).toBeCloseTo(value, 4);
+    }
+  });
+
+  test('documents that waited leave the books as if sent at once', async () => {
+    const [shop, twin] = await Promise.all([
+      openWholesaler(server, seed),
+      stockedCompany(server),
+    ]);
+    const postAll = withOutages(shop, twin);
+    for (let moves = 0; moves < 50; moves++) {
+      letTimePass(shop);
+      if (shop.dice.chance(0.5)) await postAll(shop.dice.one(shop.phones));
+      await makeAMove(shop);
+    }
+    server.clock.advance(24 * 60 * MINUTE);
+    for (const phone of shop.phones) await postAll(phone);
+
+    const waited = [...shop.standing.values()].filter(one => one.waitedSince);
+    expect(waited.length).toBeGreaterThan(0);
+    expect(await ledgersOf(server, shop.companyId)).toEqual(
+      await ledgersOf(server, twin.companyId),
+    );
+  });
+});

@@ -1,0 +1,206 @@
+// What happens in a working day. A move that finds nothing to work on does nothing.
+import {draftFigures, leftToSettle} from '@stockslip/core/drafts/figures';
+import {putMoneyLine} from '@stockslip/core/drafts/lines';
+import {dec, isZero} from '@stockslip/core/numbers/decimal';
+import {basePack, unitsOf} from '@stockslip/core/records/packs';
+import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
+import {qtyIn} from '../../../app/src/sync/stockLevels';
+import {
+  addGoods,
+  anyPartner,
+  anyProduct,
+  choosePlace,
+  figure,
+  someOf,
+  writeBill,
+  writeReturn,
+} from './trading';
+
+/** Goods that have come back on a return that still waits are neither returned again nor voided. */
+function anyDocument({dice, standing, phones}, suits) {
+  const spokenFor = phones
+    .flatMap(phone => phone.drafts())
+    .map(draft => draft.waitingSince && draft.source?.id);
+  return dice.one(
+    [...standing.values()].filter(
+      one => suits(one) && !spokenFor.includes(one.id),
+    ),
+  );
+}
+
+const ofType =
+  (...types) =>
+  ({type}) =>
+    types.includes(type);
+
+const bill = type => async shop => {
+  const editor = await writeBill(shop, type);
+  const {rest} = await shop.post(editor);
+  if (rest) await shop.post(editor.phone.reopen(rest));
+};
+
+async function takeBack(shop) {
+  const source = anyDocument(shop, ofType('sale', 'purchase'));
+  const editor = source && (await writeReturn(shop, source));
+  if (!editor) return;
+  if (shop.dice.chance(0.4)) editor.set({paid: 'full'});
+  await shop.post(editor);
+}
+
+async function takeBackWithNoLink(shop) {
+  const {dice} = shop;
+  const sale = anyDocument(shop, ofType('sale'));
+  const phone = await shop.phoneFor('sale_return');
+  if (!sale || !phone.hasSignal()) return;
+  const {productId} = dice.one(sale.lines);
+  const partner = shop.partners.find(({id}) => id === sale.partnerId);
+  const {bought} = await phone.ask('getBought', {
+    query: {productId, partnerId: partner?.id},
+  });
+  const product = await phone.catalogue.product(productId);
+  const pack = dice.one(unitsOf(product));
+  const qty = someOf(dice, dec(bought.qty).div(pack.factor));
+  if (isZero(qty)) return;
+
+  const editor = await phone.open({type: 'sale_return', partner});
+  await editor.type(await editor.scan(product, pack), {qty});
+  await shop.post(editor);
+}
+
+/** The owner raises a product's minimum above what is held, and someone taps Reorder. */
+async function reorder(shop) {
+  const {dice, asOwner} = shop;
+  const phone = await shop.phoneFor('purchase');
+  if (!phone.hasSignal()) return;
+  const product = await anyProduct(shop, phone);
+  const setMinimum = minStock =>
+    asOwner('updateProduct', {params: {id: product.id}, body: {minStock}});
+  await setMinimum(
+    dec(qtyIn(product.stock))
+      .plus(figure(dice, 90, 1))
+      .toFixed(),
+  );
+  const {
+    items: [{partnerId, lines}],
+  } = await phone.ask('listReorders');
+  await setMinimum(null);
+  const editor = await phone.open({
+    type: 'purchase',
+    priceSource: 'last',
+    partner: shop.partners.find(({id}) => id === partnerId),
+    lines: lines.map(({unit, qty}) => ({product, unit, qty})),
+  });
+  await shop.post(editor);
+}
+
+async function transfer(shop) {
+  const editor = await (
+    await shop.phoneFor('transfer')
+  ).open({type: 'transfer'});
+  await addGoods(shop, editor);
+  await shop.post(editor);
+}
+
+async function count(shop) {
+  const {dice} = shop;
+  const phone = await shop.phoneFor('count');
+  const editor = await phone.open({type: 'count'});
+  const product = await anyProduct(shop, phone);
+  if (dice.chance(0.5))
+    await phone.dispatch(
+      fillFromBooks(editor.draft().id, 'books', phone.catalogue),
+    );
+  const loose = await editor.scan(product, basePack(product));
+  await editor.type(loose, {
+    qty: dec(loose.bookQty)
+      .minus(figure(dice, 5, 1))
+      .toFixed(),
+  });
+  await editor.scan(product, dice.one(unitsOf(product)));
+  if (phone.hasSignal()) await choosePlace(shop, editor);
+  await shop.post(editor);
+}
+
+const settle = type => async shop => {
+  const phone = await shop.phoneFor(type);
+  const partner = await phone.catalogue.partner(anyPartner(shop, type).id);
+  const editor = await phone.open({type, partner});
+  const amount = leftToSettle(
+    editor.draft(),
+    draftFigures(editor.draft()),
+    partner,
+  );
+  if (isZero(amount)) return;
+  editor.edit(draft =>
+    putMoneyLine(draft, {id: 'debt', amount, category: null, account: null}),
+  );
+  await shop.post(editor);
+};
+
+async function postCopy(shop, {id, type}) {
+  const phone = await shop.phoneFor(type);
+  if (!phone.hasSignal()) return;
+  const editor = await phone.open({
+    copyOf: await phone.ask('getDocument', {params: {id}}),
+  });
+  if (type === 'sale' && shop.dice.chance(0.3)) await addGoods(shop, editor);
+  await shop.post(editor);
+}
+
+/** Not of a return or a settlement, which may have left nothing to do again. */
+async function copy(shop) {
+  const document = anyDocument(
+    shop,
+    ofType('sale', 'purchase', 'transfer', 'count'),
+  );
+  if (document) await postCopy(shop, document);
+}
+
+export async function voidAndMaybeCorrect(shop, document) {
+  await shop.asOwner('voidDocument', {params: {id: document.id}, body: {}});
+  shop.standing.delete(document.id);
+  if (shop.dice.chance(0.7)) await postCopy(shop, document);
+}
+
+async function correct(shop) {
+  const sources = [...shop.standing.values()].map(one => one.sourceId);
+  const document = anyDocument(shop, ({id}) => !sources.includes(id));
+  if (document) await voidAndMaybeCorrect(shop, document);
+}
+
+export async function resizePack(
+  {dice, products, asOwner},
+  {id} = dice.one(products),
+) {
+  const packs = products
+    .find(product => product.id === id)
+    .packs.map(pack => ({
+      ...pack,
+      factor: dec(pack.factor)
+        .times(dice.one(['0.5', '1', '1.25']))
+        .toFixed(3),
+    }))
+    .filter(() => dice.chance(0.9));
+  await asOwner('updateProduct', {params: {id}, body: {packs}});
+}
+
+const changePrice = ({dice, products, asOwner}) =>
+  asOwner('updateProduct', {
+    params: {id: dice.one(products).id},
+    body: {retailPrice: figure(dice, 2, 2)},
+  });
+
+const MOVES = [
+  ...Array(5).fill(bill('sale')),
+  ...Array(2).fill(bill('purchase')),
+  ...Array(3).fill(takeBack),
+  ...Array(2).fill([count, copy, correct, takeBackWithNoLink]).flat(),
+  transfer,
+  reorder,
+  settle('receipt'),
+  settle('payment'),
+  resizePack,
+  changePrice,
+];
+
+export const makeAMove = shop => shop.dice.one(MOVES)(shop);

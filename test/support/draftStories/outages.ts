@@ -1,0 +1,91 @@
+import {keepCount} from '@stockslip/core/drafts/count';
+import {isWaiting} from '@stockslip/core/drafts/draft';
+import {requestOf} from '@stockslip/core/drafts/request';
+import {inPostingOrder} from '@stockslip/core/drafts/stamp';
+import {expect} from 'vitest';
+import {expectBooked} from './posting';
+
+const lost = () => Promise.reject(new Error('Lost on purpose'));
+
+const whilePosting = fault => device => {
+  device.fault = act =>
+    act.name === 'POST /documents' ? fault(act) : act.perform();
+};
+
+/**
+ * Makes a shop's phones lose their signal now and then, while its `twin` is sent
+ * every document at the moment that Post is tapped. Gives Post all.
+ */
+export function withOutages(shop, twin) {
+  const {dice, phones, asOwner, post} = shop;
+  const inTwin = request =>
+    JSON.parse(JSON.stringify(request), (key, value) =>
+      key === 'bookQty'
+        ? undefined
+        : (twin.records[shop.records.indexOf(value)] ?? value),
+    );
+  const waitingOn = phone => phone.drafts().filter(isWaiting);
+  /** The drafts written with all that comes before them in view, until the past changes. */
+  const wellInformed = new Set();
+
+  const lostReplies = new Map();
+  const waysToLoseSignal = [
+    device => (device.online = false),
+    whilePosting(lost),
+    whilePosting(async act => {
+      const document = JSON.parse((await act.perform()).data);
+      lostReplies.set(document.id, document);
+      return lost();
+    }),
+  ];
+
+  shop.asOwner = (route, request) => {
+    if (route === 'voidDocument') wellInformed.clear();
+    return Promise.all([
+      asOwner(route, request),
+      twin.owner[route](inTwin(request)),
+    ]);
+  };
+
+  shop.post = async editor => {
+    const {phone} = editor;
+    const draft = editor.draft();
+    if (draft.date) wellInformed.clear();
+    // With no signal a pack may have changed unseen, which only a post that waited gets past.
+    const waitedSeconds = phone.hasSignal() ? undefined : 0.001;
+    await twin.owner.postDocument({
+      body: inTwin({...requestOf(draft), waitedSeconds}),
+    });
+    if (phone.hasSignal()) {
+      if (dice.chance(0.7)) return post(editor);
+      if (phones.flatMap(waitingOn).length === 0) wellInformed.add(draft.id);
+      dice.one(waysToLoseSignal)(phone.device);
+    }
+    const outcome = await phone.post(draft);
+    expect(outcome).toEqual({kind: 'offline'});
+    phone.device.online = false;
+    return outcome;
+  };
+
+  return async function postAll(phone) {
+    phone.device.online = true;
+    phone.device.mend();
+    for (const waiting of inPostingOrder(waitingOn(phone))) {
+      let draft = waiting;
+      let outcome = await phone.post(draft);
+      if (
+        outcome.error?.code === 'book_changed' &&
+        !wellInformed.has(draft.id)
+      ) {
+        const editor = phone.reopen(draft);
+        for (const {productId, bookQty} of outcome.error.products)
+          editor.edit(current => keepCount(current, productId, bookQty));
+        draft = editor.draft();
+        outcome = await phone.post(draft);
+      }
+      // A repeat gives a count's differences as they are by now.
+      const document = lostReplies.get(draft.id) ?? outcome.document;
+      expectBooked(shop, draft, {...outcome, document});
+    }
+  };
+}

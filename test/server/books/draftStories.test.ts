@@ -1,4 +1,5 @@
 import {draftFigures} from '@stockslip/core/drafts/figures';
+import {setMemberCard} from '@stockslip/core/drafts/header';
 import {dec, min, sum} from '@stockslip/core/numbers/decimal';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {beforeEach, describe, expect, test} from 'vitest';
@@ -93,12 +94,17 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
 
   test('returning everything, in any pieces and units, undoes the document', async () => {
     const shop = await openWholesaler(server, seed);
-    for (const type of ['purchase', 'sale', 'sale', 'sale', 'sale', 'sale']) {
+    const pointsOnly = shop.cards.find(card => card.cardNo === 'plain');
+    await shop.post(await writeBill(shop, 'purchase'));
+    // A return to a supplier goes last, since a back-dated sale rightly changes what it is worth.
+    for (const type of ['sale', 'sale', 'sale', 'sale', 'sale', 'purchase']) {
       const [before, value] = [
         await balancesOf(shop),
         await stockValueOf(shop),
       ];
-      const {document} = await shop.post(await writeBill(shop, type));
+      const editor = await writeBill(shop, type);
+      if (type === 'sale' && !editor.draft().memberCard) editor.edit(draft => setMemberCard(draft, pointsOnly));
+      const {document} = await shop.post(editor);
       await returnInPieces(shop, document);
       expect(await balancesOf(shop), JSON.stringify(document)).toEqual(before);
       if (type === 'sale')

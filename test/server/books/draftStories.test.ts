@@ -103,7 +103,8 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
         await stockValueOf(shop),
       ];
       const editor = await writeBill(shop, type);
-      if (type === 'sale' && !editor.draft().memberCard) editor.edit(draft => setMemberCard(draft, pointsOnly));
+      if (type === 'sale' && !editor.draft().memberCard)
+        editor.edit(draft => setMemberCard(draft, pointsOnly));
       const {document} = await shop.post(editor);
       await returnInPieces(shop, document);
       expect(await balancesOf(shop), JSON.stringify(document)).toEqual(before);

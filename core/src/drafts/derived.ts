@@ -110,6 +110,7 @@ const moneyLine = (
           line.accountId,
           accounts.find(({id}) => id === line.accountId)?.name,
         ),
+  filledIn: false,
 });
 
 /** Who a document was with and where, which both its copy and its return share. */

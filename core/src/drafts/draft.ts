@@ -62,6 +62,8 @@ const moneyLine = z.object({
   category: named.nullable(),
   /** Null for the document's own account. */
   account: named.nullable(),
+  /** The amount is the rest of the partner's debt, and not a figure of the user's. */
+  filledIn: z.boolean().default(false),
 });
 export type MoneyLine = z.output<typeof moneyLine>;
 

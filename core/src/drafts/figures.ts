@@ -1,6 +1,6 @@
 import type {Partner} from '../api/records';
 import {lineAmount} from '../documents/amounts';
-import {documentTypes, hasField, sideOf} from '../documents/types';
+import {documentTypes, hasField} from '../documents/types';
 import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
 import {linesToPost} from '../inspection/partial';
 import type {Draft, GoodsLine} from './draft';
@@ -76,16 +76,4 @@ export function creditLeft(
   if (side !== 'receivable' || bills !== 1 || !creditLimit || !receivable)
     return undefined;
   return dec(creditLimit).minus(receivable).minus(owed);
-}
-
-/** What one more line of a receipt or payment would need to bring its partner's balance to zero. */
-export function leftToSettle(
-  draft: Draft,
-  {total, waived}: DraftFigures,
-  partner: Partner,
-) {
-  const side = documentTypes[draft.type].line === 'settled' && sideOf(draft);
-  const balance = dec((side && partner[side]) || ZERO);
-  const open = draft.refund ? balance.neg() : balance;
-  return fixed(max(open.minus(total).minus(waived), ZERO), 'amount');
 }

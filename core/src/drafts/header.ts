@@ -4,6 +4,7 @@ import {hasField} from '../documents/types';
 import {defaultAmong} from '../records/entryConfig';
 import {namedOf, type Draft, type Named} from './draft';
 import {givenDiscount, reprice} from './prices';
+import {refill, type Balances} from './settling';
 import {unstamped} from './stamp';
 
 type Choices = readonly (Named & {active: boolean})[];
@@ -62,11 +63,17 @@ export const asNewDocument = (draft: Draft, salesperson: Named): Draft => ({
   salesperson: namedOf(salesperson),
 });
 
-/** The last partner's own prices go with them. */
-export const setPartner = (draft: Draft, partner: Named | null): Draft =>
+/** The last partner's own prices, and their debt, go with them. */
+export const setPartner = (
+  draft: Draft,
+  partner: (Named & Balances) | null,
+): Draft =>
   partner?.id === draft.partner?.id
     ? draft
-    : reprice({...draft, partner: partner && namedOf(partner)});
+    : refill(
+        reprice({...draft, partner: partner && namedOf(partner)}),
+        partner,
+      );
 
 /** A card gives its discount to every line that was not discounted by hand. */
 export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
@@ -88,9 +95,11 @@ export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
 }
 
 /** A refund is with the other kind of partner, and is never other income. */
-export const setRefund = (draft: Draft, refund: boolean): Draft => ({
-  ...draft,
-  refund,
-  partner: null,
-  moneyLines: draft.moneyLines.map(line => ({...line, category: null})),
-});
+export function setRefund(draft: Draft, refund: boolean): Draft {
+  const unnamed = setPartner(draft, null);
+  const moneyLines = unnamed.moneyLines.map(line => ({
+    ...line,
+    category: null,
+  }));
+  return {...unnamed, refund, moneyLines};
+}

@@ -13,7 +13,7 @@ import {
 import {invalid} from '../api/errors';
 import {fillCount, keepCount, keepDifference} from './count';
 import {restDraft} from './derived';
-import {creditLeft, draftFigures, leftToSettle, outgoings} from './figures';
+import {creditLeft, draftFigures, outgoings} from './figures';
 import {removeLine, stepLine} from './lines';
 import {objectionsTo} from './objections';
 import {draftProblems, requestOf} from './request';
@@ -57,23 +57,6 @@ describe('figures', () => {
         receivable: '90',
       }).toString(),
     ).toBe('-8.1');
-  });
-
-  test('a receipt suggests what is still owed, and a refund the credit', () => {
-    const suggested = (draft, partner) =>
-      leftToSettle(draft, draftFigures(draft), partner);
-    expect(
-      suggested(draftOf('receipt', {moneyLines: [amount('12')]}), {
-        receivable: '32',
-      }),
-    ).toBe('20.00');
-    expect(
-      suggested(draftOf('payment', {refund: true}), {
-        receivable: '-7',
-        payable: '50',
-      }),
-    ).toBe('7.00');
-    expect(suggested(draftOf('general_expense'), {payable: '50'})).toBe('0.00');
   });
 
   test('a payment draws on each line’s account', () => {

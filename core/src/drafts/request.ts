@@ -90,6 +90,9 @@ export function paymentProblems(
   const {total, paid, waived, owed, shares} = draftFigures(draft);
   if (dec(paid).gt(total)) return {paid: 'exceeds_total'};
   if (ZERO.gt(owed)) return {waived: 'exceeds_total'};
+  // A round-off has used up the amount that it comes out of.
+  if (draft.moneyLines.some(line => ZERO.gte(line.amount)))
+    return {waived: 'too_large'};
   const own = dec(waived).minus(shares?.waived ?? ZERO);
   const overLimit = waiveLimit !== null && own.gt(waiveLimit);
   return overLimit ? {waived: 'over_waive_limit'} : {};

@@ -190,7 +190,8 @@ export const editor = {
     waiveLimit: 'You may round off up to {{amount}}.',
     waivedShare:
       'The original document was rounded off. This return’s share is {{amount}}.',
-    waiveMeaning: 'This lowers the balance further, and moves no money.',
+    waiveMeaning:
+      'This much is let go: it counts as settled, and no money moves.',
     pay: {
       title: 'Payment',
       field: 'Paid',

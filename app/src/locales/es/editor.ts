@@ -202,7 +202,7 @@ export const editor: Translation<typeof source> = {
     waiveLimit: 'Puedes redondear hasta {{amount}}.',
     waivedShare:
       'El documento original se redondeó. A esta devolución le corresponde {{amount}}.',
-    waiveMeaning: 'Reduce el saldo un poco más, sin mover dinero.',
+    waiveMeaning: 'Esta parte se perdona: queda saldada sin mover dinero.',
     pay: {
       title: 'Pago',
       field: 'Pagado',

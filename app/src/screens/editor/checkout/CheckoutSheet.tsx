@@ -3,7 +3,15 @@ import {hasField} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures, isPaidInFull} from '@stockslip/core/drafts/figures';
 import {paymentProblems} from '@stockslip/core/drafts/request';
-import {dec, fixed, isZero, ONE, ZERO} from '@stockslip/core/numbers/decimal';
+import {debtToSettle, setRoundOff} from '@stockslip/core/drafts/settling';
+import {
+  dec,
+  fixed,
+  isZero,
+  max,
+  ONE,
+  ZERO,
+} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -12,6 +20,7 @@ import {ChipRow} from '../../../components/ChipRow';
 import {useEntryRules} from '../../../features/drafts/usePosting';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAccounts} from '../../../sync/useLists';
+import {usePartner} from '../../../sync/useRecords';
 import {moneyAsTyped} from '../../records/figures';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
@@ -45,14 +54,19 @@ export function CheckoutSheet({words, onClose}: Props) {
   const accounts = useAccounts();
   const {draft, figures, edit} = useEditor();
   const {waiveLimit} = useEntryRules()(draft.type);
+  const {data: partner} = usePartner(draft.partner?.id);
   const [account, setAccount] = useState(draft.account);
   const pays = hasField(draft.type, 'paid');
   const waives = hasField(draft.type, 'waived');
   const share = figures.shares?.waived ?? ZERO;
+  const withPayment = (
+    {paid, waived}: Pick<Draft, 'paid' | 'waived'>,
+    base = draft,
+  ) => setRoundOff({...base, paid, account}, waived, partner);
 
   const form = useKeypadForm({
     schema: paymentForm.superRefine((payment, context) => {
-      const problems = paymentProblems({...draft, ...payment}, waiveLimit);
+      const problems = paymentProblems(withPayment(payment), waiveLimit);
       for (const [name, message] of Object.entries(problems))
         context.addIssue({code: 'custom', path: [name], message});
     }),
@@ -63,23 +77,22 @@ export function CheckoutSheet({words, onClose}: Props) {
     money: true,
     first: pays ? 'paid' : 'waived',
     onSubmit({paid, waived}) {
-      edit(current => ({
-        ...current,
-        paid: pays ? paid : null,
-        // Left as it is, a linked return's share goes on following its lines.
-        waived: share.lt(waived) ? waived : '0',
-        account,
-      }));
+      edit(current =>
+        withPayment(
+          {
+            paid: pays ? paid : null,
+            // Left as it is, a linked return's share goes on following its lines.
+            waived: share.lt(waived) ? waived : '0',
+          },
+          current,
+        ),
+      );
       onClose();
     },
   });
 
-  const entered: Draft = {
-    ...draft,
-    ...paymentForm.safeParse(form.texts).data,
-    account,
-  };
-  const {paid, owed} = draftFigures(entered);
+  const entered = withPayment(paymentForm.safeParse(form.texts).data ?? draft);
+  const {total, paid, owed} = draftFigures(entered);
   const inFull = form.texts.paid === FULL;
   const paidField = form.field(
     'paid',
@@ -88,16 +101,27 @@ export function CheckoutSheet({words, onClose}: Props) {
   );
   const waivedField = form.field('waived', t('editor.fields.waived'));
 
-  const odd = dec(figures.total).mod(ONE);
+  const due = pays ? dec(total) : debtToSettle(draft, partner);
+  const odd = due.mod(ONE);
   const mayRoundOff =
     waives &&
     odd.gt(share) &&
+    (pays || odd.lt(due)) &&
     (waiveLimit === null || odd.minus(share).lte(waiveLimit));
   const roundedOff = odd.eq(entered.waived);
+  const roundOffChip = mayRoundOff && (
+    <Chip
+      label={t('editor.checkout.roundOff', {
+        amount: format.amount(odd),
+      })}
+      selected={roundedOff}
+      onPress={() => form.set('waived', roundedOff ? '' : fixed(odd, 'amount'))}
+    />
+  );
 
   return (
     <KeypadSheet
-      title={`${t('common.total')} ${format.money(figures.total)}`}
+      title={`${t('common.total')} ${format.money(max(dec(total), ZERO))}`}
       form={form}
       onClose={onClose}
     >
@@ -134,17 +158,7 @@ export function CheckoutSheet({words, onClose}: Props) {
               selected={!inFull && isZero(paid)}
               onPress={() => form.set('paid', '')}
             />
-            {mayRoundOff && (
-              <Chip
-                label={t('editor.checkout.roundOff', {
-                  amount: format.amount(odd),
-                })}
-                selected={roundedOff}
-                onPress={() =>
-                  form.set('waived', roundedOff ? '' : fixed(odd, 'amount'))
-                }
-              />
-            )}
+            {roundOffChip}
           </ChipRow>
           <RecordChips
             label={t('editor.fields.account')}
@@ -162,10 +176,13 @@ export function CheckoutSheet({words, onClose}: Props) {
           )}
         </>
       ) : (
-        <Fact
-          icon="information-circle-outline"
-          text={t('editor.checkout.waiveMeaning')}
-        />
+        <>
+          {roundOffChip && <ChipRow>{roundOffChip}</ChipRow>}
+          <Fact
+            icon="information-circle-outline"
+            text={t('editor.checkout.waiveMeaning')}
+          />
+        </>
       )}
     </KeypadSheet>
   );

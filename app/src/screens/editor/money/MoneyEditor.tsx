@@ -1,6 +1,6 @@
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {MoneyLine} from '@stockslip/core/drafts/draft';
-import {leftToSettle} from '@stockslip/core/drafts/figures';
+import {nextMoneyLine} from '@stockslip/core/drafts/settling';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -26,7 +26,7 @@ export function MoneyEditor() {
   const format = useFormat();
   const objectionText = useLineObjectionText();
   const removeLine = useRemoveLine();
-  const {draft, figures, objections} = useEditor();
+  const {draft, objections} = useEditor();
   const hasNotices = useHasNotices();
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
@@ -43,14 +43,7 @@ export function MoneyEditor() {
       label={t('editor.addAmount')}
       icon="add"
       variant={moneyLines.length === 0 ? 'primary' : 'secondary'}
-      onPress={() =>
-        setOpened({
-          id: newLineId(),
-          amount: partner ? leftToSettle(draft, figures, partner) : '0',
-          category: null,
-          account: null,
-        })
-      }
+      onPress={() => setOpened(nextMoneyLine(draft, newLineId(), partner))}
     />
   );
 

@@ -1,7 +1,8 @@
 import * as field from '@stockslip/core/api/fields';
 import {documentTypes} from '@stockslip/core/documents/types';
-import type {MoneyLine} from '@stockslip/core/drafts/draft';
+import type {MoneyLine, Named} from '@stockslip/core/drafts/draft';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
+import {dec} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -40,21 +41,39 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
   );
   const accounts = lists.accounts.filter(({active}) => active);
 
+  const opening = moneyAsTyped(line.amount);
   const form = useKeypadForm({
     schema: amountForm,
-    defaultValues: {amount: moneyAsTyped(line.amount)},
+    defaultValues: {amount: opening},
     money: true,
     first: 'amount',
     onSubmit({amount}) {
       setTried(true);
       if (needsCategory && !category) return;
       const ownAccount = account?.id === draft.account?.id ? null : account;
+      const filledIn =
+        line.filledIn && !category && dec(amount).eq(line.amount);
       edit(current =>
-        putMoneyLine(current, {...line, amount, category, account: ownAccount}),
+        putMoneyLine(current, {
+          ...line,
+          amount,
+          category,
+          account: ownAccount,
+          filledIn,
+        }),
       );
       onClose();
     },
   });
+
+  // The debt that was filled in is no measure of other income.
+  function chooseCategory(chosen: Named | null) {
+    setCategory(chosen);
+    if (!line.filledIn) return;
+    const {amount} = form.texts;
+    if (chosen && !category && amount === opening) form.set('amount', '');
+    if (!chosen && !amount) form.set('amount', opening);
+  }
 
   return (
     <KeypadSheet
@@ -74,13 +93,13 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
           label={t('editor.fields.category')}
           records={categories}
           value={category}
-          onChange={setCategory}
+          onChange={chooseCategory}
         >
           {!needsCategory && (
             <Chip
               label={t(`editor.money.${purposeOf(draft)}.line`)}
               selected={!category}
-              onPress={() => setCategory(null)}
+              onPress={() => chooseCategory(null)}
             />
           )}
         </RecordChips>

@@ -78,6 +78,7 @@ test('in Chinese, an owner from jshERP is told to save the file again, and that 
   );
   await chooseFile(phone, '商品信息.csv', await readFile(saved));
   await phone.see(/没有库存列/);
+  await phone.control('radio', /只保留第一行/).click();
   await phone.tap('导入 2 个商品');
   await phone.see('已导入 2 个商品');
   await phone.see(/没有库存列/);
@@ -161,6 +162,35 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
     {code: 'H'},
     {code: 'J', name: 'Plum jam'},
     {code: 'T-1', retailPrice: '3.00'},
+  ]);
+});
+
+test('a list of open invoices is not imported until the owner says what its repeated rows are', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner);
+  await phone.goTo('Settings');
+  await phone.tap(/^Import partners/);
+  const text = 'Customer,Disputed balance,Left\nAna,1,30\nBo,2,5\nAna,0,12';
+  await chooseFile(phone, 'Invoices.csv', Buffer.from(text));
+  await phone.see('Which column has the balance?');
+  await phone.control('radio', 'Left').click();
+  await phone.see(/on more than one row/);
+  await phone.see('Answer the question above');
+  await phone.control('radio', /add them up/).click();
+  await phone.see('$47.00');
+  await phone.tap('Import 2 partners');
+  await phone.tap('Done');
+
+  await phone.tap(/^Import partners/);
+  const other = 'Customer,Disputed balance,Left\nCy,9,30';
+  await chooseFile(phone, 'Other.csv', Buffer.from(other));
+  await phone.control('radio', 'None of these').click();
+  await phone.tap('Import 1 partner');
+  await phone.see('1 partner imported');
+  expect((await owner.listPartners()).items).toMatchObject([
+    {name: 'Ana', receivable: '42.00'},
+    {name: 'Bo', receivable: '5.00'},
+    {name: 'Cy', receivable: '0.00'},
   ]);
 });
 

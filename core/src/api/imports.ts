@@ -49,6 +49,8 @@ const importQuery = z.object({
   fileName: field.text(field.TEXT_LIMITS.note).optional(),
   sheet: z.string().optional(),
   encoding: z.enum(ENCODINGS).optional(),
+  /** For rows that have the code, barcode or name of an earlier row. */
+  repeats: z.enum(DECISIONS.repeats.answers).optional(),
   /** For rows that resemble a stored record, but have another code, barcode or address. */
   lookalikes: z.enum(DECISIONS.lookalikes.answers).optional(),
   /** For rows that have a stored record's name, but another specification or phone. */
@@ -72,13 +74,14 @@ const column = z.object({
 });
 export type ImportColumn = z.output<typeof column>;
 
-/** A field that has no column, and the unused ones that could hold it. `mapping` answers it. */
+/** A field that has no column or a doubtful one, and the columns that could hold it. `mapping` answers it. */
 const question = z.object({
   field: importField.extract([
     'name',
     'holder',
     'retailPrice',
     'costPrice',
+    'wholesalePrice',
     'stock',
     'balance',
   ]),
@@ -140,6 +143,8 @@ const preview = z.object({
   /** Given by a commit that stored something. */
   importId: z.string().optional(),
   headerRow: z.number(),
+  /** The rows that were read. Several may make one record. */
+  rowCount: z.number(),
   /** A workbook's sheet that is read, those that are not, and all that look like such a list. */
   sheet: z.string().optional(),
   ignoredSheets: z.array(z.string()),

@@ -70,6 +70,14 @@ function bearsOut(
   if (!holds || values.length === 0) return true;
   // One Supplier among many a Retail and Trade must not pass for a customer.
   if (field === 'kind') return values.some(holds);
+  // A number may be a count, as in "# Variants". Codes differ about as often as names do.
+  if (field === 'code' && column.gist.meanings.includes('number')) {
+    const names = new Set(
+      columns.find(other => other.field === 'name')?.values,
+    );
+    if (new Set(values).size * 3 <= Math.min(names.size, values.length))
+      return false;
+  }
   const isDoubtful = hasUnknown || (isExact && rank > 0);
   if (!isDoubtful) return holds !== isFigure || values.some(hasDigit);
   const mustDiffer = holds === isCode || (holds === isName && hasUnknown);

@@ -1,3 +1,4 @@
+import {TEXT_LIMITS} from '../api/fields';
 import type {ImportOptions} from '../api/imports';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {Cells, type Layout} from './cells';
@@ -22,6 +23,9 @@ function requireRecord({cells}: Line, headings: string[]) {
     throw new LeftOut({code: 'extra_cells'});
 }
 
+const isAlike = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
 /** Whether a row only repeats an earlier one in order to give its stock in another warehouse. */
 function addsPlace<Changes>(
   first: Entry<Changes>,
@@ -29,15 +33,16 @@ function addsPlace<Changes>(
 ) {
   const taken = first.openings.map(({place}) => codeKey(place ?? ''));
   // Each warehouse may have its own average cost.
-  const rest = (said: Changes) => JSON.stringify({...said, costPrice: null});
+  const rest = (said: Changes) => ({...said, costPrice: null});
   return (
     openings.length > 0 &&
     openings.every(({place}) => place && !taken.includes(codeKey(place))) &&
-    rest(changes) === rest(first.changes)
+    isAlike(rest(changes), rest(first.changes))
   );
 }
 
-interface Reading extends Source, Pick<ImportOptions, 'totalsAndHeadings'> {
+interface Reading
+  extends Source, Pick<ImportOptions, 'totalsAndHeadings' | 'repeats'> {
   layout: Layout;
   faults: Faults;
   onRow(index: number): void;
@@ -51,7 +56,7 @@ export function readEntries<
 >(
   importer: Importer<Whole, Seen, Changes>,
   lines: Line[],
-  {layout, faults, onRow, totalsAndHeadings, ...source}: Reading,
+  {layout, faults, onRow, totalsAndHeadings, repeats, ...source}: Reading,
 ) {
   const read = importer.reader(source);
   const suspects = findTotalsAndHeadings(lines, layout);
@@ -62,6 +67,25 @@ export function readEntries<
   const spoilsText = ({code, column}: Finding) =>
     (code === 'lost_digits' || code === 'became_date') &&
     !figures.some(({heading}) => heading === column);
+
+  const lastNumberOf = new Map<Entry<Changes>, number>();
+  /** A repeat as a record of its own, such as "Hinge (2)". The first keeps the code and the barcode. */
+  function numbered(entry: Entry<Changes>, first: Entry<Changes>) {
+    const number = (lastNumberOf.get(first) ?? 1) + 1;
+    lastNumberOf.set(first, number);
+    const {name, barcode} = entry.identity;
+    const changes = {
+      ...entry.changes,
+      [importer.nameField]: name && `${name} (${number})`,
+      ...(importer.codes && {[importer.codes.field]: undefined}),
+      ...(barcode &&
+        barcode === first.identity.barcode && {barcode: undefined}),
+    };
+    const identity = importer.identify(changes);
+    if (identity.name && identity.name.length > TEXT_LIMITS.name)
+      faults.addProblems(entry.row, {[importer.nameField]: 'too_long'});
+    return {...entry, changes, identity};
+  }
 
   faults.tryEach(lines, (line, index) => {
     onRow(index);
@@ -96,6 +120,10 @@ export function readEntries<
     if (!first) {
       if (key) firstWith.set(key, entry);
       entries.push(entry);
+    } else if (repeats === 'sum') {
+      first.openings.push(...openings);
+      if (!isAlike(changes, first.changes))
+        first.notes.push({code: 'summed', other: String(row)});
     } else if (addsPlace(first, entry)) {
       first.openings.push(...openings);
       first.notes.push(...entry.notes, {
@@ -103,6 +131,8 @@ export function readEntries<
         value: openings[0]?.place,
         other: String(row),
       });
+    } else if (repeats === 'number') {
+      entries.push(numbered(entry, first));
     } else {
       const {code, barcode, name} = identity;
       const value = code ?? barcode ?? name;

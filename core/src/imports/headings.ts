@@ -67,7 +67,7 @@ const DESCRIPTIONS: {
     },
     code: {
       like: `=code, sku, product code, code, product number, stock number, reference,
-        =supplier sku, =supplier product code, product id, =stock id, =id, =product`,
+        =supplier sku, =supplier product code, product id, =order code, =stock id, =id, =product`,
       also: 'code number id variant stock',
       holds: isCode,
     },
@@ -107,11 +107,11 @@ const DESCRIPTIONS: {
       'selling retail description shop level',
     ),
     stockValue: figure(
-      'stock value, balance value, =opening value, =total cost, value beside rate',
-      'total cost purchase current opening',
+      'stock value, balance value, =opening value, =total cost, =total cost tax, value beside rate',
+      'total cost purchase tax current opening',
     ),
     minStock: figure(
-      'min stock, reorder level, reorder point, order point, alert, =min qty, =min level, =min, =reorder',
+      'min stock, reorder min, reorder level, reorder point, order point, alert, =min qty, =min level, =min, =reorder',
       `${STOCK} min alert value limit`,
     ),
     maxStock: figure('max stock, =max qty, =max level, =max', `${STOCK} limit`),
@@ -120,8 +120,10 @@ const DESCRIPTIONS: {
       also: 'stock selling sale standard',
       holds: hasLetter,
     },
-    spec: {like: 'spec, size, =pack, =qty per unit', also: 'pack unit'},
-    warehouse: {like: '=warehouse, =warehouse name, =shop name'},
+    spec: {like: 'spec, size, =pack, =qty per unit', also: 'size pack unit'},
+    warehouse: {
+      like: '=warehouse, =warehouse name, =shop name, =shop warehouse',
+    },
     variant: {
       like: '=variant, =variant name, option value, =variant value',
       also: 'variant',
@@ -249,8 +251,12 @@ export const withoutRemarks = (heading: string) =>
 
 const LONGEST_HEADING = 200;
 
-export function isKnownHeading(kind: ImportKind, heading: string) {
+/** Whether we know a heading for that of a field, or of any if none is given. */
+export function isKnownHeading(kind: ImportKind, heading: string, of?: Field) {
   if (!heading || heading.length > LONGEST_HEADING) return false;
   const gist = gistOf(withoutRemarks(heading));
-  return !gist.hasUnknown && modelsFor(kind, gist).length > 0;
+  return (
+    !gist.hasUnknown &&
+    modelsFor(kind, gist).some(({field}) => !of || field === of)
+  );
 }

@@ -9,7 +9,7 @@ const IN_BRACKETS = /^(.+?)[[【](.+)[\]】]$/s;
 const A_PLACE = ['warehouse', 'shop'];
 
 /** The place that a column of figures names: Main in `inventory_Main`, or all of `Shop 2`. */
-function placeNamed(column: Sampled, hasPlainStock: boolean) {
+function placeNamed(column: Sampled, mayGuess: boolean) {
   const {heading, gist} = column;
   const naming = wordsIn(heading).filter(
     ({text, meanings}) =>
@@ -30,10 +30,7 @@ function placeNamed(column: Sampled, hasPlainStock: boolean) {
   const saysPlace =
     naming.length > 1 && A_PLACE.some(word => gist.meanings.includes(word));
   if (saysPlace && rest.meanings.every(word => word === 'qty')) return heading;
-  // Beside a plain Stock, "Stock abroad" may be a part of it or something else.
-  return saysStock && (saysPlace || (gist.hasUnknown && !hasPlainStock))
-    ? place
-    : [];
+  return saysStock && (saysPlace || (gist.hasUnknown && mayGuess)) ? place : [];
 }
 
 /** The places that headings may name, longest first so that Shop 12 is not taken for Shop 1. */
@@ -44,8 +41,14 @@ export function placesIn(columns: Sampled[], warehouseNames: string[]) {
       modelsFor('products', gist).some(({field}) => field === 'stock') &&
       values.some(isFigure),
   );
+  const hasWarehouse = columns.some(
+    ({heading}) =>
+      !hasDigit(heading) && isKnownHeading('products', heading, 'warehouse'),
+  );
+  // Beside either of these, "Stock blocked" is a part of the stock, and not that of a place.
+  const mayGuess = !hasPlainStock && !hasWarehouse;
   return warehouseNames
-    .concat(columns.flatMap(column => placeNamed(column, hasPlainStock)))
+    .concat(columns.flatMap(column => placeNamed(column, mayGuess)))
     .filter(Boolean)
     .sort((a, b) => b.length - a.length);
 }

@@ -60,22 +60,21 @@ export function createPlanner<
   const {roles, booksClosed, destinations, faults, newId} = circumstances;
 
   /** A row's opening figures, each in its ledger. Stock for a warehouse that cannot be made is noted instead. */
-  const openingsOf = (entry: Entry<Changes>, record: Whole, notes: Finding[]) =>
-    addUp(
-      entry.openings.flatMap(opening => {
-        const {place, figure} = opening;
-        const warehouseId = destinations.get(codeKey(place ?? ''))?.warehouse
-          .id;
-        if (place === undefined || warehouseId)
-          return importer.open(
-            {warehouseId, ...opening},
-            record,
-            circumstances,
-          );
-        if (!isZero(figure)) notes.push({code: 'no_warehouse', value: place});
-        return [];
-      }),
-    );
+  function openingsOf(entry: Entry<Changes>, record: Whole, notes: Finding[]) {
+    const open = (opening: Opening) =>
+      importer.open(opening, record, circumstances);
+    const parts = entry.openings.flatMap(opening => {
+      const {place, figure} = opening;
+      const warehouseId = destinations.get(codeKey(place ?? ''))?.warehouse.id;
+      if (place === undefined || warehouseId)
+        return open({warehouseId, ...opening});
+      if (!isZero(figure)) notes.push({code: 'no_warehouse', value: place});
+      return [];
+    });
+    const sums = addUp(parts);
+    // A sum may be too large though none of its parts is.
+    return sums.length < parts.length ? sums.map(open) : sums;
+  }
 
   function changesFor(
     entry: Entry<Changes>,
@@ -151,7 +150,7 @@ export function createPlanner<
       // A faulty row may only have meant to give the record's stock in another warehouse.
       if (record && rowOfRecord.has(record) && !faults.has(entry.row))
         faults.add(entry.row, {
-          code: 'repeated',
+          code: 'same_record',
           value: rules.nameOf(record),
           other: String(rowOfRecord.get(record)),
         });

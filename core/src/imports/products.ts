@@ -34,6 +34,14 @@ function variantOf(cells: Cells) {
   return NO_VARIANT.test(variant) ? '' : variant;
 }
 
+/** Some programs give the colour and the size together, as "Red;XL", and again one by one. */
+function specOf(cells: Cells) {
+  const parts = cells.texts('spec');
+  const isNew = (part: string, nth: number) =>
+    !parts.slice(0, nth).some(earlier => earlier.split(';').includes(part));
+  return parts.filter(isNew).join(' ') || undefined;
+}
+
 /** Warnings compare the total across warehouses, so the shops' limits add up. */
 function limitOf(cells: Cells, field: 'minStock' | 'maxStock') {
   const limits = cells
@@ -78,12 +86,22 @@ const stockOf = (cells: Cells, cost?: string) =>
     const worth = cells
       .columns('stockValue')
       .find(other => other.place === column.place);
+    const value = cells.figureAt(worth, PLACES.value);
+    // Found here, this costs only its own row, and not the product's rows for other warehouses.
+    if (
+      worth &&
+      value &&
+      dec(figure ?? ZERO)
+        .times(value)
+        .lt(ZERO)
+    )
+      cells.fault('invalid', worth);
     return {
       field: 'stock',
       figure: figure ?? '0',
       place: place ?? '',
       value:
-        cells.figureAt(worth, PLACES.value) ??
+        value ??
         (cost &&
           dec(figure ?? ZERO)
             .times(cost)
@@ -129,7 +147,7 @@ function reader({language}: Source) {
       barcode,
       name: name && variant ? `${name} - ${variant}` : name,
       unit,
-      spec: cells.joined('spec', ' '),
+      spec: specOf(cells),
       costPrice: cells.figure('costPrice', PLACES.price, PER_UNIT),
       retailPrice: cells.figure('retailPrice', PLACES.amount, PER_UNIT),
       wholesalePrice: cells.figure('wholesalePrice', PLACES.amount, PER_UNIT),

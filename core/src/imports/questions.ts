@@ -1,13 +1,21 @@
 import type {ImportOptions, ImportQuestion} from '../api/imports';
 import type {Roles} from '../roles/roles';
-import {maySet, type Field, type ImportKind} from './fields';
+import {FIGURES, maySet, type Field, type ImportKind} from './fields';
+import {withoutRemarks} from './headings';
 import {mostly, saysSomething, type Sampled} from './samples';
 import {hasLetter, isFigure, type Look} from './values';
+import {gistOf} from './vocabulary';
 import {quoted} from './wording';
 
 /** What no list should lose unasked: each field, and those that do as well in its place. */
 const VITAL: Record<ImportKind, [ImportQuestion['field'], ...Field[]][]> = {
-  products: [['name'], ['retailPrice'], ['costPrice', 'stockValue'], ['stock']],
+  products: [
+    ['name'],
+    ['retailPrice'],
+    ['wholesalePrice'],
+    ['costPrice', 'stockValue'],
+    ['stock'],
+  ],
   partners: [
     ['name', 'personName'],
     ['balance', 'receivable', 'payable'],
@@ -20,10 +28,12 @@ const OTHER_FIGURES =
   /\b(unrelated|code|sku|reference|number|id|barcode|spec|size|option|tax|percent|discount|whether|active|inactive|status|published|kind|category|group|phone|address|day|term|point|min|max|reorder|order|level)\b/;
 const MONEY = /\b(price|cost|list|balance|owed|receivable|payable)\b/;
 const NO_MONEY = /\b(qty|day)\b/;
+/** All that the heading of a second selling price says, as in `Price B` or `Tarifa 2`. */
+const PRICE_LEVEL = ['price', 'selling', 'level', 'unit'];
 
-/** Looser than a figure, so that a currency or a unit that we do not know hides no column. */
+/** Looser than a figure, so that a currency or a unit that we do not know hides no column. `A01` is a code. */
 const mayBeFigure: Look = text =>
-  /^\D{0,5}\d[\d\s.,'’]*[^\d%]{0,8}$/.test(text);
+  /^(?![A-Z]+0\d)\D{0,5}\d[\d\s.,'’]*[^\d%]{0,8}$/.test(text);
 
 const hasFigures = (column: Sampled) =>
   saysSomething(column) && mostly(column, mayBeFigure);
@@ -31,6 +41,12 @@ const hasFigures = (column: Sampled) =>
 function couldHold(field: Field, column: Sampled) {
   if (field === 'name' || field === 'holder')
     return column.values.some(value => hasLetter(value) && !isFigure(value));
+  if (field === 'wholesalePrice')
+    return (
+      hasFigures(column) &&
+      column.gist.meanings.includes('price') &&
+      column.gist.meanings.every(meaning => PRICE_LEVEL.includes(meaning))
+    );
   const meanings = column.gist.meanings.join(' ');
   if (field !== 'stock' && NO_MONEY.test(meanings)) return false;
   const isMoney = MONEY.test(meanings);
@@ -44,10 +60,22 @@ function couldHold(field: Field, column: Sampled) {
 function isAnotherPlace({field, heading, place}: Sampled, column: Sampled) {
   if (field !== 'stock' || !place) return false;
   const [start = ''] = heading.split(place);
-  return start
-    ? column.heading.startsWith(start) && hasFigures(column)
-    : column.gist.hasUnknown && couldHold(field, column);
+  if (start && column.heading.startsWith(start)) return hasFigures(column);
+  // Without brackets the place is only a guess: "Stock blocked" may stand beside the real stock.
+  return (
+    !/[[【]/.test(start) && column.gist.hasUnknown && couldHold(field, column)
+  );
 }
+
+/** Whether a figure's column was taken in spite of a word that we do not know. */
+const isGuess = ({field, heading, place}: Sampled) =>
+  FIGURES.some(figure => figure === field) &&
+  !place &&
+  gistOf(withoutRemarks(heading)).hasUnknown;
+
+/** Where a list has no names, its records can go by their numbers. */
+const isNumbering = ({gist, values}: Sampled) =>
+  values.length > 0 && /\b(number|code|id)\b/.test(gist.meanings.join());
 
 /** On a supplier's list, the price is our cost. */
 const isBarePrice = ({field, gist}: Sampled) =>
@@ -56,7 +84,7 @@ const isBarePrice = ({field, gist}: Sampled) =>
 
 const VALUES_SHOWN = 3;
 
-/** The vital fields that have no column, each with the unused columns that could hold it. */
+/** The vital fields that have no column or only a guess, each with the columns that could hold it. */
 export function questionsAbout(
   kind: ImportKind,
   columns: Sampled[],
@@ -69,10 +97,20 @@ export function questionsAbout(
     const [field] = fields;
     const held = columns.find(({field}) => field && fields.includes(field));
     if (!maySet(roles, kind, field)) return [];
+    const hasPrice = columns.some(({field}) => field === 'retailPrice');
+    if (field === 'wholesalePrice' && !hasPrice) return [];
+    const guess =
+      held?.field === field &&
+      !(held.index in mapping) &&
+      isGuess(held) &&
+      held;
     const offered = unused.filter(column =>
-      held ? isAnotherPlace(held, column) : couldHold(field, column),
+      held && !guess ? isAnotherPlace(held, column) : couldHold(field, column),
     );
+    if (field === 'name' && !held && offered.length === 0)
+      offered.push(...unused.filter(isNumbering));
     if (offered.length === 0) return [];
+    if (guess) offered.unshift(guess);
     if (field === 'costPrice')
       offered.push(
         ...columns.filter(
@@ -84,7 +122,7 @@ export function questionsAbout(
       columns: offered.map(({index, heading, values}) => ({
         index,
         heading,
-        values: values.slice(0, VALUES_SHOWN).map(quoted),
+        values: [...new Set(values)].slice(0, VALUES_SHOWN).map(quoted),
       })),
     };
   });

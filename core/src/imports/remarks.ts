@@ -3,6 +3,7 @@ export const REMARK_CODES = [
   'not_a_record',
   'parent',
   'total_or_heading',
+  'above_headings',
   'extra_cells',
   'required',
   'invalid',
@@ -18,6 +19,7 @@ export const REMARK_CODES = [
   'became_date',
   'error_value',
   'repeated',
+  'same_record',
   'shared_key',
   'taken',
   'several_matches',
@@ -29,6 +31,7 @@ export const REMARK_CODES = [
   'one_kept',
   'unknown_word',
   'joined',
+  'summed',
   'left_as_stored',
   'namesake',
   'stays_inactive',
@@ -64,6 +67,7 @@ export class LeftOut extends Error {
 
 /** What the user may decide about the rows that get a remark: the query field that says so, and its answers. The first stands until another is given. */
 export const DECISIONS = {
+  repeats: {remark: 'repeated', answers: ['first', 'sum', 'number']},
   lookalikes: {
     remark: 'lookalike',
     answers: ['skip', 'update', 'overwrite', 'add'],
@@ -81,6 +85,7 @@ export const FILE_CAUSES = [
   'legacy_excel',
   'not_a_spreadsheet',
   'broken_quotes',
+  'side_by_side',
   'too_many_bytes',
   'too_large_unpacked',
   'too_many_rows',

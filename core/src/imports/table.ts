@@ -19,6 +19,8 @@ export interface Table {
   title: string;
   header: Line;
   lines: Line[];
+  /** The rows of another list, which stands above this one. */
+  passedOver: Line[];
 }
 
 export const textOf = (cell: Cell) =>
@@ -66,13 +68,17 @@ function stacked(upper: Line, lower: Line): Line {
   return {row: lower.row, cells};
 }
 
+const figuresIn = ({cells}: Line) => cells.map(textOf).filter(isFigure).length;
+
 /** The last of these rows under one or both of the two above it, where they might all be headings. */
 function headersEndingIn(rows: Line[]) {
   const [last, middle, top] = rows.slice(-3).reverse();
-  const hasFigure = ({cells}: Line) => cells.map(textOf).some(isFigure);
-  if (!last || !middle || hasFigure(last) || hasFigure(middle)) return [];
+  if (!last || !middle || figuresIn(last) + figuresIn(middle) > 0) return [];
   const two = stacked(middle, last);
-  return top ? [two, stacked(top, two), stacked(top, last)] : [two];
+  // A title may hold one figure, such as a year.
+  return top && figuresIn(top) < 2
+    ? [two, stacked(top, two), stacked(top, last)]
+    : [two];
 }
 
 function findHeader(kind: ImportKind, lines: Line[]) {
@@ -88,6 +94,18 @@ function findHeader(kind: ImportKind, lines: Line[]) {
   return head.find(line => width(line) > widest / 2);
 }
 
+/** Whether a name's heading and the next come twice, as on a price list that is laid out to fill a page. */
+function isSideBySide(kind: ImportKind, {cells}: Line) {
+  const headings = cells.map(textOf);
+  const pairs = headings.flatMap((heading, index) => {
+    const next = headings[index + 1];
+    return next && isKnownHeading(kind, heading, 'name')
+      ? `${heading}\n${next}`
+      : [];
+  });
+  return new Set(pairs).size < pairs.length;
+}
+
 export const tooManyRows = () =>
   unreadable('too_many_rows', {most: LIMITS.rows});
 
@@ -98,6 +116,17 @@ export function findTable(kind: ImportKind, all: Line[]): Table {
   const lines = all.slice(start + 1);
   if (!header || lines.length === 0) throw unreadable('empty');
   if (lines.length > LIMITS.rows) throw tooManyRows();
-  const title = all.slice(0, start).flatMap(({cells}) => cells.map(textOf));
-  return {title: title.join(' '), header, lines};
+  if (isSideBySide(kind, header)) throw unreadable('side_by_side');
+  const above = all.slice(0, start);
+  const otherHeader = above.find(
+    line => figuresIn(line) === 0 && countKnown(kind, line) > 1,
+  );
+  return {
+    title: above.flatMap(({cells}) => cells.map(textOf)).join(' '),
+    header,
+    lines,
+    passedOver: above.filter(
+      line => otherHeader && line.row > otherHeader.row && figuresIn(line) > 0,
+    ),
+  };
 }

@@ -17,6 +17,8 @@ const COUNTED = /\((\d+)\)$/;
 
 const MARKED = /\(\d+\)$|[:：]$|^[-=*【]/;
 
+const SENTENCE = /^(\S+\s+){4}\S/;
+
 export const isBareTotal = (text: string) => BARE_TOTAL.test(text);
 
 const width = (line?: Line) => line?.cells.filter(isFilled).length ?? 0;
@@ -55,9 +57,16 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
         width(line) > 2 || (width(line) === 1 && width(lines[at + 1]) > 2),
     );
 
+  /** A closing sentence, such as "All our prices are before tax". */
+  const isFootnote = (line: Line, label: string) =>
+    width(line) === 1 &&
+    SENTENCE.test(label) &&
+    lines.length > 1 &&
+    lines.every(other => other === line || width(other) > 1);
+
   function isHeading(line: Line, label: string, at: number) {
     const next = lines[at + 1];
-    if (!next) return false;
+    if (!next) return isFootnote(line, label);
     const count = COUNTED.exec(label)?.[1];
     const end = at + Number(count) + 1;
     const isGroup =

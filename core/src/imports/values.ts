@@ -4,7 +4,7 @@ import {bareFigure, readFigure} from './figures';
 export const YES =
   /^(1|y|yes|true|x|active|enabled|publish(ed)?|unlisted|s|si|verdadero|activ[oa]|是|启用|正常|上架|在售)$/;
 export const NO =
-  /^(0|'?-1|n|no|false|inactive|not.active|disabled|archived|draft|falso|inactiv[oa]|否|禁用|停用|下架)$/;
+  /^(0|'?-1|n|no|false|inactive|not.active|disabled|archived|discontinued|draft|falso|inactiv[oa]|descontinuad[oa]|否|禁用|停[用售产]|下架)$/;
 
 export const CUSTOMER = /customer|client|debtor|receivable|cobrar|客户|应收/;
 export const SUPPLIER =

@@ -14,7 +14,7 @@ const SYNONYMS = {
   reference: 'ref referencia',
   number: 'no num nr nro n numero # 号码 号',
   id: 'identifier identificador',
-  barcode: 'gtin ean upc isbn bar barra 条码 条形码 国条',
+  barcode: 'gtin ean upc isbn bar barra 条码 条形码 国条 国标码',
   spec: 'specification model colour color especificacion modelo presentacion formato 规格 型号 颜色',
   size: 'talla talle tamano 尺码 尺寸',
   unit: `uom um udm u ud und unid unidad unitario unitaria measure measurement medida
@@ -46,12 +46,12 @@ const SYNONYMS = {
   total: '合计 总计',
 
   stock:
-    'inventory inv stk hand soh qoh existencia exist inventario 库存 存量 结存 现存',
+    'inventory inv stk hand soh qoh existencia exist inventario 库存 库容 存量 结存 现存',
   qty: 'quantity quantities count cantidad cant 数量 量 数',
   available: 'avail free disponible 可用',
   min: 'minimum minimal low safety minimo minima bajo baja critico seguridad 最低 最小 下限 安全',
   max: 'maximum maximo maxima 最高 最大 上限',
-  reorder: 'reorden reposicion 补货',
+  reorder: 'reordering reorden reposicion 补货',
   alert: 'warning threshold alerta aviso 预警 警戒',
   level: 'tier nivel 等级 级别',
   warehouse:
@@ -173,7 +173,9 @@ function split(run: string): string[] {
   if (humps.length > 1) return humps.flatMap(split);
   const pieces = (fold(run).match(KNOWN_WORD) ?? []).filter(p => p !== 's');
   const isCompound = pieces.every(p => p.length > 1 && MEANINGS.has(p));
-  return CHINESE.test(run) || isCompound ? pieces : [run];
+  // Price levels are lettered, as in PRECIOB.
+  const isLevel = pieces.length === 2 && /^(price|precio)[a-c]$/i.test(run);
+  return CHINESE.test(run) || isCompound || isLevel ? pieces : [run];
 }
 
 export interface Word {

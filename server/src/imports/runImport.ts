@@ -48,13 +48,13 @@ async function understand<
   warehouseNames: string[],
   onProgress: OnProgress,
 ) {
-  const {mapping, decimalSign, language, totalsAndHeadings} = options;
+  const {mapping, decimalSign, language, totalsAndHeadings, repeats} = options;
   const {table, ...sheets} = await readFile(
     kind,
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
     options,
   );
-  const {title, header, lines} = table;
+  const {title, header, lines, passedOver} = table;
   const columns = understandColumns(kind, table, {
     roles,
     mapping,
@@ -62,6 +62,7 @@ async function understand<
   });
   const layout = layoutOf(columns, lines, decimalSign);
   const faults = new Faults(layout, language);
+  for (const {row} of passedOver) faults.add(row, {code: 'above_headings'});
   const headings = columns.map(({heading}) => heading);
   const entries = readEntries(importer, lines, {
     headings,
@@ -69,6 +70,7 @@ async function understand<
     language,
     faults,
     totalsAndHeadings,
+    repeats,
     onRow(done) {
       if (done % ROWS_BETWEEN_REPORTS === 0)
         onProgress({stage: 'checking', done, total: lines.length});
@@ -85,6 +87,7 @@ async function understand<
     shape: {
       ...sheets,
       headerRow: header.row,
+      rowCount: lines.length + passedOver.length,
       columns: columns.map(({values, gist, ...column}) => column),
       questions: questionsAbout(kind, columns, {roles, mapping}),
     },

@@ -73,11 +73,13 @@ export const imports = {
     retailPrice: 'Which column has the selling price?',
     costPrice: 'Which column has the cost of one unit?',
     stock: 'Which column has the stock?',
+    wholesalePrice: 'Which column has the wholesale price?',
     moreStock: 'Does another column have a warehouse’s stock?',
     balance: 'Which column has the balance?',
   },
   noneOfThese: 'None of these',
   decisions: {
+    repeats: 'These are on more than one row. What are the further rows?',
     lookalikes: 'Do you have these already, under another code or barcode?',
     lookalikes_partners: 'Do you have these already, at another address?',
     namesakes:
@@ -88,6 +90,10 @@ export const imports = {
       'These rows look like totals or headings. Leave them out?',
   },
   answers: {
+    first: 'Doubles: keep only the first',
+    sum: 'More of the same: add them up',
+    sum_partners: 'More that is owed: add them up',
+    number: 'Different ones: add each, with a number',
     skip: 'Leave them out',
     add: 'Add them as new',
     update: 'Update mine, but keep their codes',

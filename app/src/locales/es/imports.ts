@@ -75,11 +75,13 @@ export const imports: Translation<typeof source> = {
     retailPrice: '¿Qué columna tiene el precio de venta?',
     costPrice: '¿Qué columna tiene el coste por unidad?',
     stock: '¿Qué columna tiene las existencias?',
+    wholesalePrice: '¿Qué columna tiene el precio mayorista?',
     moreStock: '¿Otra columna tiene existencias de un almacén?',
     balance: '¿Qué columna tiene el saldo?',
   },
   noneOfThese: 'Ninguna',
   decisions: {
+    repeats: 'Estos están en más de una fila. ¿Qué son las demás filas?',
     lookalikes: '¿Ya tienes estos con otro código?',
     lookalikes_partners: '¿Ya tienes estos con otra dirección?',
     namesakes:
@@ -89,6 +91,10 @@ export const imports: Translation<typeof source> = {
     totalsAndHeadings: 'Estas filas parecen totales o títulos. ¿Se omiten?',
   },
   answers: {
+    first: 'Duplicados: dejar solo la primera',
+    sum: 'Más de lo mismo: sumarlas',
+    sum_partners: 'Más deuda: sumarlas',
+    number: 'Otros distintos: añadir cada uno con un número',
     skip: 'Omitir estas filas',
     add: 'Añadir como nuevos',
     update: 'Actualizar los míos, sin cambiar sus códigos',

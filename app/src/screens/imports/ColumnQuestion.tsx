@@ -1,9 +1,11 @@
 import type {ImportQuestion} from '@stockslip/core/api/imports';
 import {useTranslation} from 'react-i18next';
 import {QuestionCard} from './QuestionCard';
+import type {Choices} from './useImport';
 
 interface Props {
   question: ImportQuestion;
+  mapping: Choices['mapping'];
   /** Whether other columns have this field already, as stock may. */
   isFurther: boolean;
   /** Null for none of the columns. */
@@ -12,6 +14,7 @@ interface Props {
 
 export function ColumnQuestion({
   question: {field, columns},
+  mapping,
   isFurther,
   onAnswer,
 }: Props) {
@@ -27,7 +30,7 @@ export function ColumnQuestion({
         })),
         {value: null, label: t('imports.noneOfThese')},
       ]}
-      value={undefined}
+      value={columns.find(({index}) => mapping?.[index] === field)?.index}
       onChange={onAnswer}
     />
   );

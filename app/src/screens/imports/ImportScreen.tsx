@@ -11,6 +11,7 @@ import {useCount} from './useCount';
 import {
   firstAttempt,
   mustPickSheet,
+  mustSettleRepeats,
   openQuestion,
   useImport,
 } from './useImport';
@@ -21,7 +22,6 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const count = useCount();
   const {answer, pending, setback, pick, send, markAbsent, dismiss} =
     useImport(kind);
-  const busy = pending !== undefined;
 
   function footer() {
     if (pending) return <Progress committing={pending.commit} />;
@@ -37,7 +37,7 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
       return <Button label={t('common.done')} onPress={navigation.goBack} />;
     const toStore = answer.preview.totals.records;
     const obstacle =
-      mustPickSheet(answer) || openQuestion(answer)
+      mustPickSheet(answer) || openQuestion(answer) || mustSettleRepeats(answer)
         ? t('imports.answerFirst')
         : toStore === 0 && t('imports.nothingNew');
     return (
@@ -67,7 +67,7 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
       <Preview
         kind={kind}
         answer={answer}
-        busy={busy}
+        pending={pending}
         onPick={pick}
         onSend={send}
         onAbsent={markAbsent}

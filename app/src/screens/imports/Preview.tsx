@@ -29,7 +29,7 @@ import {WarehouseList} from './WarehouseList';
 interface Props {
   kind: ImportKind;
   answer: Answer;
-  busy: boolean;
+  pending?: Attempt;
   onPick: () => void;
   onSend: (attempt: Attempt) => void;
   onAbsent: (field: Field) => void;
@@ -67,17 +67,27 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
   const map = (index: number, field: Field | null) =>
     onCorrect({mapping: {...choices.mapping, [index]: field}});
 
+  const guess = question?.columns.find(
+    ({index}) => columns[index]?.field === question.field,
+  );
+  function onColumn(field: Field, index: number | null) {
+    if (index !== null) return map(index, field);
+    if (!guess) return onAbsent(field);
+    onSend({
+      ...answer,
+      absent: [...answer.absent, field],
+      choices: {...choices, mapping: {...choices.mapping, [guess.index]: null}},
+    });
+  }
+
   return (
     <>
       {question ? (
         <ColumnQuestion
           question={question}
-          isFurther={hasColumn(preview, question.field)}
-          onAnswer={index =>
-            index === null
-              ? onAbsent(question.field)
-              : map(index, question.field)
-          }
+          mapping={choices.mapping}
+          isFurther={hasColumn(preview, question.field) && !guess}
+          onAnswer={index => onColumn(question.field, index)}
         />
       ) : (
         <RowQuestions answer={answer} onCorrect={onCorrect} />
@@ -131,7 +141,10 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
 }
 
 export function Preview(props: Props) {
-  const {answer, busy, onPick, onSend} = props;
+  const {answer, pending, onPick, onSend} = props;
+  const busy = pending !== undefined;
+  // A choice shows as made while the server is still working out what it comes to.
+  const {choices} = pending?.file === answer.file ? pending : answer;
   const {file, preview} = answer;
   const {t} = useTranslation();
   const count = useCount();
@@ -154,7 +167,7 @@ export function Preview(props: Props) {
         subtitle={
           mustPickSheet(answer)
             ? null
-            : t('imports.rows', count(preview.accepted + preview.leftOut))
+            : t('imports.rows', count(preview.rowCount))
         }
         trailing={
           <Text weight="bold" tone="accent">
@@ -167,7 +180,7 @@ export function Preview(props: Props) {
         <QuestionCard
           {...sheets}
           title={t('imports.whichSheet')}
-          value={undefined}
+          value={choices.sheet}
         />
       ) : (
         <>
@@ -175,10 +188,10 @@ export function Preview(props: Props) {
             <ChipChoice
               {...sheets}
               label={t('imports.whichSheet')}
-              value={sheet}
+              value={choices.sheet ?? sheet}
             />
           )}
-          <Findings {...props} />
+          <Findings {...props} answer={{...answer, choices}} />
         </>
       )}
     </View>

@@ -11,7 +11,7 @@ interface Props {
   onCorrect: (choices: Choices) => void;
 }
 
-/** What to do with the rows that might double, overwrite or reactivate a record. The harmless answer stands until another is given. */
+/** What to do with the rows that might double, overwrite or reactivate a record. The harmless answer, where there is one, stands until another is given. */
 export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
   const {t} = useTranslation();
   const count = useCount();
@@ -23,9 +23,11 @@ export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
     const {remark, answers} = DECISIONS[decision];
     const rows = remarks.filter(({code}) => code === remark);
     if (rows.length === 0 && !choices[decision]) return null;
-    const names = rows.slice(0, NAMED).map(({value}) => value);
-    if (rows.length > NAMED)
-      names.push(t('imports.andMore', {n: count(rows.length - NAMED).n}));
+    const all = [...new Set(rows.map(({value}) => value))];
+    const names = all.slice(0, NAMED);
+    if (all.length > NAMED)
+      names.push(t('imports.andMore', {n: count(all.length - NAMED).n}));
+    const harmless = decision === 'repeats' ? undefined : answers[0];
     return (
       <QuestionCard
         key={decision}
@@ -35,7 +37,7 @@ export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
           value,
           label: t(`imports.answers.${value}`, wording),
         }))}
-        value={choices[decision] ?? answers[0]}
+        value={choices[decision] ?? harmless}
         onChange={value => onCorrect({[decision]: value})}
       />
     );

@@ -28,6 +28,10 @@ export interface Answer extends Attempt {
 export const mustPickSheet = ({preview, choices}: Answer) =>
   preview.likelySheets.length > 1 && !choices.sheet;
 
+/** No answer about repeated rows is harmless: one loses stock or debts, and another may double them. */
+export const mustSettleRepeats = ({preview, choices}: Answer) =>
+  !choices.repeats && preview.problems.some(({code}) => code === 'repeated');
+
 /** The next column to ask about. An answer may settle the later questions, so they come one at a time. */
 export const openQuestion = ({preview, absent}: Answer) =>
   preview.questions.find(({field}) => !absent.includes(field));

@@ -52,6 +52,8 @@ export const en = {
       '“{{value}}” only gathers its variants, which have rows of their own.',
     total_or_heading:
       '“{{value}}” looks like a total or the heading of a section.',
+    above_headings:
+      'It belongs to another list, above the headings that were read. Import that list from a file of its own.',
     extra_cells:
       'It has more cells than there are headings. A comma or semicolon inside a value may have split it.',
     required: '{{column}} is missing.',
@@ -72,8 +74,8 @@ export const en = {
       '{{column}}: Excel turned this into the date {{value}}. Format the column as text and enter it again.',
     error_value:
       '{{column}} holds the error {{value}}. Correct the cell, or empty it.',
-    repeated:
-      '“{{value}}” is already on row {{other}}. If this is another one, tell them apart in the file.',
+    repeated: '“{{value}}” is already on row {{other}}.',
+    same_record: 'Row {{other}} already stands for your {{value}}.',
     shared_key: '{{column}} is the same as on row {{other}}.',
     taken: '{{column}} is already used by {{other}}.',
     several_matches:
@@ -89,6 +91,8 @@ export const en = {
     unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',
     joined:
       'Row {{other}} is the same product, and gives its stock in {{value}}.',
+    summed:
+      'Row {{other}} is added to this one, but its other details differ and are not kept.',
     left_as_stored:
       '{{column}}: a spreadsheet turned this into {{value}}, so it is left as you have it.',
     namesake:
@@ -113,6 +117,8 @@ export const en = {
       'This is not a CSV or .xlsx file, or it is damaged. Save it again as .xlsx.',
     broken_quotes:
       'A quotation mark on row {{row}} is not closed where its cell ends. Correct it, or save the file as .xlsx.',
+    side_by_side:
+      'This sheet has several lists side by side. Put them one below the other, under one row of headings.',
     too_many_bytes:
       'This file is larger than {{most}} MB. Split it into smaller ones.',
     too_large_unpacked:

@@ -47,6 +47,8 @@ export const es: ImportWords = {
     parent:
       '«{{value}}» solo agrupa sus variantes, que tienen sus propias filas.',
     total_or_heading: '«{{value}}» parece un total o el título de una sección.',
+    above_headings:
+      'Es de otra lista, situada sobre los encabezados leídos. Importa esa lista desde un archivo aparte.',
     extra_cells:
       'Tiene más celdas que encabezados. Puede que una coma o un punto y coma haya partido un valor.',
     required: 'Falta «{{column}}».',
@@ -67,8 +69,8 @@ export const es: ImportWords = {
       '{{column}}: Excel lo convirtió en la fecha {{value}}. Da formato de texto a la columna y escríbelo de nuevo.',
     error_value:
       '«{{column}}» contiene el error {{value}}. Corrige la celda o vacíala.',
-    repeated:
-      '«{{value}}» ya está en la fila {{other}}. Si es otro, distínguelos en el archivo.',
+    repeated: '«{{value}}» ya está en la fila {{other}}.',
+    same_record: 'La fila {{other}} ya corresponde a «{{value}}».',
     shared_key: '«{{column}}» es igual que en la fila {{other}}.',
     taken: '«{{column}}» ya lo usa {{other}}.',
     several_matches:
@@ -83,6 +85,8 @@ export const es: ImportWords = {
     unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',
     joined:
       'La fila {{other}} es el mismo producto y da sus existencias en {{value}}.',
+    summed:
+      'La fila {{other}} se suma a esta, pero sus demás datos son distintos y no se guardan.',
     left_as_stored:
       '{{column}}: la hoja de cálculo lo convirtió en {{value}}, así que se queda como lo tienes.',
     namesake:
@@ -107,6 +111,8 @@ export const es: ImportWords = {
       'No es un archivo CSV ni .xlsx, o está dañado. Guárdalo de nuevo como .xlsx.',
     broken_quotes:
       'Unas comillas de la fila {{row}} no se cierran al final de su celda. Corrígelas o guarda el archivo como .xlsx.',
+    side_by_side:
+      'Esta hoja tiene varias listas una al lado de otra. Ponlas una debajo de otra, bajo una sola fila de encabezados.',
     too_many_bytes:
       'Este archivo supera los {{most}} MB. Divídelo en otros más pequeños.',
     too_large_unpacked:

@@ -46,6 +46,8 @@ export const zh: ImportWords = {
       '没有可导入的内容：这是合计、分隔线、重复的表头，或上一项的附加行。',
     parent: '“{{value}}”只是各款式的汇总，每个款式另有一行。',
     total_or_heading: '“{{value}}”像是合计或分组标题。',
+    above_headings:
+      '本行属于表头上方的另一张清单。请把那张清单单独存成文件再导入。',
     extra_cells: '单元格比表头多，可能是内容里的逗号或分号把它拆开了。',
     required: '缺少“{{column}}”。',
     invalid: '“{{column}}”与本行其他内容不符。',
@@ -64,8 +66,8 @@ export const zh: ImportWords = {
     became_date:
       '{{column}}：Excel 把它变成了日期 {{value}}。请把该列设为文本后重新输入。',
     error_value: '“{{column}}”是错误值 {{value}}，请改正或清空该单元格。',
-    repeated:
-      '“{{value}}”已出现在第 {{other}} 行。如果不是同一个，请在文件里加以区分。',
+    repeated: '“{{value}}”已出现在第 {{other}} 行。',
+    same_record: '第 {{other}} 行已对应“{{value}}”。',
     shared_key: '“{{column}}”与第 {{other}} 行相同。',
     taken: '“{{column}}”已被 {{other}} 使用。',
     several_matches: '已有多个“{{value}}”，无法判断本行是哪一个。',
@@ -76,6 +78,7 @@ export const zh: ImportWords = {
     one_kept: '{{column}}：不保留 {{value}}。此项只能有一个，即 {{other}}。',
     unknown_word: '{{column}}：无法识别“{{value}}”，已忽略。',
     joined: '第 {{other}} 行是同一商品，记为它在 {{value}} 的库存。',
+    summed: '第 {{other}} 行已累加到本行，但其他内容与本行不同，未予保留。',
     left_as_stored: '{{column}}：表格软件把它变成了 {{value}}，因此保持原样。',
     namesake: '已有一个规格或电话不同的“{{value}}”，本行将另行新增。',
     stays_inactive: '“{{value}}”已在这里停用，仍保持停用。',
@@ -95,6 +98,8 @@ export const zh: ImportWords = {
       '这不是 CSV 或 .xlsx 文件，或文件已损坏。请重新另存为 .xlsx。',
     broken_quotes:
       '第 {{row}} 行的引号没有在单元格末尾闭合。请改正，或另存为 .xlsx。',
+    side_by_side:
+      '这张表里有几份清单左右并排。请把它们上下排列，只留一行表头。',
     too_many_bytes: '文件超过 {{most}} MB，请拆成几个较小的文件。',
     too_large_unpacked: '工作簿解压后超过 {{most}} MB，请拆成几个较小的文件。',
     too_many_rows: '文件超过 {{most}} 行，请拆成几个较小的文件。',

@@ -1,0 +1,151 @@
+import {expect, test} from 'vitest';
+import {newCompany} from '../../support/company';
+import {causes, commit, preview, productsOf} from '../../support/importing';
+import {serverForFile} from '../../support/serverForFile';
+
+const server = serverForFile();
+
+const asked = ({questions}) =>
+  questions.map(
+    ({field, columns}) => `${field}: ${columns.map(({heading}) => heading)}`,
+  );
+
+test('a row for each open invoice adds up to each partner’s debt, once', async () => {
+  const {owner} = await newCompany(server);
+  const file = [
+    'Customer,Invoice,Balance',
+    'Ana,F1,100',
+    'Bo,F2,7',
+    'Ana,F3,50',
+    'Ana,N1,20 CR',
+  ];
+  expect(causes((await preview(owner, 'partners', file)).problems)).toEqual([
+    '4 repeated',
+    '5 repeated',
+  ]);
+  const sum = {repeats: 'sum'};
+  expect(await commit(owner, 'partners', file, sum)).toMatchObject({
+    leftOut: 0,
+    totals: {records: 2, receivable: '137.00'},
+  });
+  expect(await commit(owner, 'partners', file, sum)).toMatchObject({
+    unchanged: 2,
+    notes: [],
+  });
+});
+
+test('a product’s lots add up in each warehouse, unless their sum could not be stored', async () => {
+  const {owner} = await newCompany(server);
+  const result = await commit(
+    owner,
+    'products',
+    [
+      'Name,Warehouse,Qty,Cost',
+      'Oil,North,2,5',
+      'Oil,North,3,6',
+      'Oil,South,1,5',
+      'Ink,North,3,1',
+      'Ink,North,-2,9',
+    ],
+    {repeats: 'sum'},
+  );
+  expect(causes(result.notes)).toEqual(['2 summed']);
+  expect(causes(result.problems)).toEqual(['5 invalid']);
+  expect(await productsOf(owner)).toMatchObject([
+    {name: 'Oil', stock: {North: '5 = 28', South: '1 = 5'}},
+  ]);
+});
+
+test('different products under one name or code are numbered, and found again', async () => {
+  const {owner} = await newCompany(server);
+  const file = [
+    'Code,Name,Barcode,Price,Stock',
+    ',Hinge,,2,5',
+    ',Hinge,,3,6',
+    'N1,Nail,96385074,1,7',
+    'N1,Nail,96385074,4,8',
+  ];
+  await commit(owner, 'products', file, {repeats: 'number'});
+  expect(await productsOf(owner)).toMatchObject([
+    {name: 'Hinge', retailPrice: '2.00'},
+    {name: 'Hinge (2)', retailPrice: '3.00'},
+    {name: 'Nail', code: 'N1', barcode: '96385074'},
+    {name: 'Nail (2)', barcode: null, retailPrice: '4.00'},
+  ]);
+  expect(
+    await commit(owner, 'products', file, {repeats: 'number'}),
+  ).toMatchObject({unchanged: 4});
+});
+
+test('stock by shop keeps its value, and one impossible value costs only its row', async () => {
+  const {owner} = await newCompany(server);
+  const result = await commit(owner, 'products', [
+    '店仓,品名,库存数量,含税成本金额',
+    '东门,黄酒,4,40',
+    '西门,黄酒,2,-3',
+    '南门,黄酒,1,11',
+  ]);
+  expect(causes(result.problems)).toEqual(['3 invalid']);
+  expect((await productsOf(owner))[0].stock).toEqual({
+    东门: '4 = 40',
+    南门: '1 = 11',
+  });
+});
+
+test('a count is not taken for a code, and a specification is not said twice', async () => {
+  const {owner} = await newCompany(server);
+  await commit(owner, 'products', [
+    'Name,# Product Variants,Reordering Min Qty,Colour and size,Colour,Size,Status',
+    'Cap,1,2,Red;L,Red,L,Active',
+    'Mug,1,0,,,,Discontinued',
+    'Pen,1,0,,,,Active',
+  ]);
+  expect(await productsOf(owner)).toMatchObject([
+    {code: 'P00001', spec: 'Red;L', minStock: '2.000'},
+    {name: 'Mug', active: false},
+    {name: 'Pen'},
+  ]);
+});
+
+test.each([
+  [
+    'products',
+    'Name,Warehouse,Unrestricted,Stock blocked⏎Nut,W1,9,1',
+    'stock: Stock blocked,Unrestricted',
+  ],
+  [
+    'products',
+    'Name,Unrestricted,Stock blocked⏎Nut,9,1',
+    'stock: Unrestricted',
+  ],
+  [
+    'products',
+    'nombre,precioa,preciob,precioc⏎Sal,9,8,7',
+    'wholesalePrice: preciob,precioc',
+  ],
+  ['partners', 'Customer number,Balance⏎1041,25', 'name: Customer number'],
+])('a list of %s such as %s asks about %s', async (kind, file, question) => {
+  const {owner} = await newCompany(server);
+  expect(asked(await preview(owner, kind, file.split('⏎')))).toContain(
+    question,
+  );
+});
+
+test('no other list on the sheet is passed over in silence, and a footnote is no product', async () => {
+  const {owner} = await newCompany(server);
+  await expect(
+    preview(owner, 'products', ['Name,Price,Name,Price', 'Awl,2,Glue,3']),
+  ).rejects.toThrow(/side by side/);
+  const result = await preview(owner, 'products', [
+    'Prices for,2026',
+    'Name,Price',
+    'Awl,2',
+    'Name,Unit,Price',
+    'Glue,tin,3',
+    'All our prices are before tax',
+  ]);
+  expect(causes(result.problems)).toEqual([
+    '3 above_headings',
+    '6 total_or_heading',
+  ]);
+});

@@ -1,8 +1,13 @@
 // What happens in a working day. A move that finds nothing to work on does nothing.
-import {draftFigures, leftToSettle} from '@stockslip/core/drafts/figures';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
-import {dec, isZero} from '@stockslip/core/numbers/decimal';
+import {
+  debtToSettle,
+  nextMoneyLine,
+  setRoundOff,
+} from '@stockslip/core/drafts/settling';
+import {dec, isZero, ONE} from '@stockslip/core/numbers/decimal';
 import {basePack, unitsOf} from '@stockslip/core/records/packs';
+import {isHeldToPurchases} from '@stockslip/core/returns/unlinked';
 import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
 import {qtyIn} from '../../../app/src/sync/stockLevels';
 import {
@@ -125,25 +130,36 @@ const settle = type => async shop => {
   const phone = await shop.phoneFor(type);
   const partner = await phone.catalogue.partner(anyPartner(shop, type).id);
   const editor = await phone.open({type, partner});
-  const amount = leftToSettle(
-    editor.draft(),
-    draftFigures(editor.draft()),
-    partner,
-  );
-  if (isZero(amount)) return;
-  editor.edit(draft =>
-    putMoneyLine(draft, {id: 'debt', amount, category: null, account: null}),
-  );
+  const line = nextMoneyLine(editor.draft(), 'debt', partner);
+  if (isZero(line.amount)) return;
+  editor.edit(draft => putMoneyLine(draft, line));
+  // Rounding off is held to the debt as it is on arrival, however long the receipt waited.
+  if (!shop.hasOutages && ONE.lt(line.amount) && shop.dice.chance(0.6))
+    editor.edit(draft =>
+      setRoundOff(draft, dec(line.amount).mod(ONE).toFixed(), partner),
+    );
   await shop.post(editor);
 };
 
-async function postCopy(shop, {id, type}) {
+async function postCopy(shop, {id, type, sourceId, partnerId, total, waived}) {
   const phone = await shop.phoneFor(type);
+  // What was bought may have come back or been voided since, and then it takes the owner.
+  if (isHeldToPurchases({type, sourceId}, phone.staff.roles)) return;
   if (!phone.hasSignal()) return;
   const editor = await phone.open({
     copyOf: await phone.ask('getDocument', {params: {id}}),
   });
-  if (type === 'sale' && shop.dice.chance(0.3)) await addGoods(shop, editor);
+  if (editor.draft().moneyLines.length > 0 && !isZero(waived)) {
+    const debt = debtToSettle(
+      editor.draft(),
+      await phone.catalogue.partner(partnerId),
+    );
+    if (debt.minus(total).lt(waived)) editor.set({waived: '0'});
+  }
+  if (type === 'sale' && shop.dice.chance(0.3)) {
+    const product = await anyProduct(shop, phone);
+    await editor.scan(product, shop.dice.one(unitsOf(product)));
+  }
   await shop.post(editor);
 }
 

@@ -1,7 +1,8 @@
 import {keepCount} from '@stockslip/core/drafts/count';
 import {isWaiting} from '@stockslip/core/drafts/draft';
 import {requestOf} from '@stockslip/core/drafts/request';
-import {inPostingOrder} from '@stockslip/core/drafts/stamp';
+import {inPostingOrder, waitedSeconds} from '@stockslip/core/drafts/stamp';
+import {isHeldToPurchases} from '@stockslip/core/returns/unlinked';
 import {expect} from 'vitest';
 import {expectBooked} from './posting';
 
@@ -28,6 +29,11 @@ export function withOutages(shop, twin) {
   /** The drafts written with all that comes before them in view, until the past changes. */
   const wellInformed = new Set();
 
+  /** For a clerk's return with no link, what its customer had bought when Post was tapped. */
+  const boughtThen = new Map();
+  const boughtFor = ({partner, lines: [{productId}]}) =>
+    shop.owner.getBought({query: {productId, partnerId: partner?.id}});
+
   const lostReplies = new Map();
   const waysToLoseSignal = [
     device => (device.online = false),
@@ -38,6 +44,8 @@ export function withOutages(shop, twin) {
       return lost();
     }),
   ];
+
+  shop.hasOutages = true;
 
   shop.asOwner = (route, request) => {
     if (route === 'voidDocument') wellInformed.clear();
@@ -51,10 +59,12 @@ export function withOutages(shop, twin) {
     const {phone} = editor;
     const draft = editor.draft();
     if (draft.date) wellInformed.clear();
+    if (isHeldToPurchases(requestOf(draft), phone.staff.roles))
+      boughtThen.set(draft.id, await boughtFor(draft));
     // With no signal a pack may have changed unseen, which only a post that waited gets past.
-    const waitedSeconds = phone.hasSignal() ? undefined : 0.001;
+    const waited = !phone.hasSignal() && {waitedSeconds: 0.001};
     await twin.owner.postDocument({
-      body: inTwin({...requestOf(draft), waitedSeconds}),
+      body: inTwin({...requestOf(draft), ...waited}),
     });
     if (phone.hasSignal()) {
       if (dice.chance(0.7)) return post(editor);
@@ -67,19 +77,29 @@ export function withOutages(shop, twin) {
     return outcome;
   };
 
+  /** Answers a refusal that the rules call for because of what happened during the wait. */
+  async function answer(error, {draft, edit, phone}) {
+    if (error.code === 'book_changed' && !wellInformed.has(draft().id)) {
+      for (const {productId, bookQty} of error.products)
+        edit(current => keepCount(current, productId, bookQty));
+    }
+    if (error.code === 'over_return' && boughtThen.has(draft().id)) {
+      expect(await boughtFor(draft())).not.toEqual(boughtThen.get(draft().id));
+      const waited = {
+        waitedSeconds: waitedSeconds(draft(), phone.device.now()),
+      };
+      await shop.owner.postDocument({body: {...requestOf(draft()), ...waited}});
+    }
+  }
+
   return async function postAll(phone) {
     phone.device.online = true;
     phone.device.mend();
-    for (const waiting of inPostingOrder(waitingOn(phone))) {
-      let draft = waiting;
+    for (const editor of inPostingOrder(waitingOn(phone)).map(phone.reopen)) {
+      let draft = editor.draft();
       let outcome = await phone.post(draft);
-      if (
-        outcome.error?.code === 'book_changed' &&
-        !wellInformed.has(draft.id)
-      ) {
-        const editor = phone.reopen(draft);
-        for (const {productId, bookQty} of outcome.error.products)
-          editor.edit(current => keepCount(current, productId, bookQty));
+      if (outcome.error) {
+        await answer(outcome.error, editor);
         draft = editor.draft();
         outcome = await phone.post(draft);
       }

@@ -9,6 +9,7 @@ import {
   voidAndMaybeCorrect,
 } from '../../support/draftStories/moves';
 import {withOutages} from '../../support/draftStories/outages';
+import {staffPhone} from '../../support/draftStories/staffPhone';
 import {writeBill, writeReturn} from '../../support/draftStories/trading';
 import {
   openWholesaler,
@@ -17,6 +18,7 @@ import {
 import {ledgersOf} from '../../support/ledgers';
 import {seedsOr} from '../../support/seeds';
 import {serverForFile} from '../../support/serverForFile';
+import {openShop} from '../../support/shop';
 
 const server = serverForFile();
 const MINUTE = 60_000;
@@ -133,4 +135,32 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
       await ledgersOf(server, twin.companyId),
     );
   });
+});
+
+test('a return that waited while another took the odd cent still undoes the sale', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '0.5'));
+  const sale = await shop.sell(shop.line('2', '1.99', {discount: '0.5'}), {
+    partnerId: null,
+    paid: '1.99',
+  });
+  const phone = await staffPhone(shop.sales, server.clock, 0);
+  await phone.pull();
+  const {draft, type} = await phone.open({returnOf: sale});
+  await type(draft().lines[0], {qty: '1'});
+
+  phone.device.online = false;
+  await phone.post(draft());
+  await shop.takeBack(shop.line('1', null, {sourceLine: 0}), {
+    sourceId: sale.id,
+    partnerId: null,
+    paid: '1.00',
+  });
+  phone.device.online = true;
+
+  expect(await phone.post(draft())).toMatchObject({
+    kind: 'posted',
+    document: {total: '0.99', paid: '0.99'},
+  });
+  expect(await shop.fundsIn()).toBe('0.00');
 });

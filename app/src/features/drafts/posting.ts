@@ -10,6 +10,7 @@ import {
   requestOf,
   type EntryRules,
 } from '@stockslip/core/drafts/request';
+import {withTally} from '@stockslip/core/drafts/returns';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import {v5} from 'uuid';
@@ -181,6 +182,18 @@ const isWorthSending =
     return 'data' in (await settle(dispatch(request('health'))));
   };
 
+/** While a linked return waited, another from its source may have moved its share by a cent. */
+const withSharesAsNow =
+  (draft: Draft): AppThunk<Promise<Draft>> =>
+  async dispatch => {
+    const id = draft.source?.id;
+    if (!id) return draft;
+    return dispatch(request('listReturnable', {params: {id}})).then(
+      ({tally}) => withTally(draft, id, tally),
+      () => draft,
+    );
+  };
+
 const checkAndSend =
   (draft: Draft, {rules, exceedCreditLimit}: PostOptions): Step =>
   async (dispatch, getState, {clock}) => {
@@ -218,9 +231,13 @@ const checkAndSend =
           : undefined,
       }),
     );
-    return outcome.kind === 'refused'
-      ? dispatch(refuse(draft, outcome.error))
-      : outcome;
+    if (outcome.kind !== 'refused') return outcome;
+    const updated = hasWaited ? await dispatch(withSharesAsNow(draft)) : draft;
+    return dispatch(
+      updated === draft
+        ? refuse(draft, outcome.error)
+        : checkAndSend(updated, {rules, exceedCreditLimit}),
+    );
   };
 
 export const postDraft = (id: string, options: PostOptions) =>

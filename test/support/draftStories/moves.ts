@@ -5,7 +5,7 @@ import {
   nextMoneyLine,
   setRoundOff,
 } from '@stockslip/core/drafts/settling';
-import {dec, isZero, ONE} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, ONE, sum} from '@stockslip/core/numbers/decimal';
 import {basePack, unitsOf} from '@stockslip/core/records/packs';
 import {isHeldToPurchases} from '@stockslip/core/returns/unlinked';
 import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
@@ -126,6 +126,19 @@ async function count(shop) {
   await shop.post(editor);
 }
 
+/** Within a day's limit. Not with outages, since it is held to the debt as it is on arrival. */
+function mayRoundOff({hasOutages, standing, today}, partner, cents) {
+  const todays = [...standing.values()]
+    .filter(ofType('receipt'))
+    .filter(one => one.partnerId === partner.id && one.date === today());
+  return (
+    !hasOutages &&
+    sum(todays, one => one.waived)
+      .plus(cents)
+      .lte(ONE)
+  );
+}
+
 const settle = type => async shop => {
   const phone = await shop.phoneFor(type);
   const partner = await phone.catalogue.partner(anyPartner(shop, type).id);
@@ -133,11 +146,13 @@ const settle = type => async shop => {
   const line = nextMoneyLine(editor.draft(), 'debt', partner);
   if (isZero(line.amount)) return;
   editor.edit(draft => putMoneyLine(draft, line));
-  // Rounding off is held to the debt as it is on arrival, however long the receipt waited.
-  if (!shop.hasOutages && ONE.lt(line.amount) && shop.dice.chance(0.6))
-    editor.edit(draft =>
-      setRoundOff(draft, dec(line.amount).mod(ONE).toFixed(), partner),
-    );
+  const cents = dec(line.amount).mod(ONE);
+  if (
+    ONE.lt(line.amount) &&
+    mayRoundOff(shop, partner, cents) &&
+    shop.dice.chance(0.6)
+  )
+    editor.edit(draft => setRoundOff(draft, cents.toFixed(), partner));
   await shop.post(editor);
 };
 

@@ -75,13 +75,6 @@ export function tradeScenes(words: Phone['words']) {
             ofRecords(
               scene('product-results', fill(editor.addProduct, 'beans')),
             ),
-            ofRecords(
-              scene('last-prices', [
-                choosePartner('Harbour Café'),
-                addProduct('Oat milk 1 L', '2'),
-                addProduct(LONG.product, '1'),
-              ]),
-            ),
             scene('quick-product', [
               fill(editor.addProduct, 'Rooibos'),
               tap(editor.createProduct),
@@ -89,6 +82,12 @@ export function tradeScenes(words: Phone['words']) {
           ]),
         ),
         ofRecords(sale),
+        ofRecords(
+          scene('last-prices', [
+            tap(tiles.purchase),
+            addProduct('Oat milk 1 L', '24'),
+          ]),
+        ),
         scene('return', tap(tiles.sale_return), [
           scene('return-details', tap(common.more), [
             fetching(scene('return-source', inSheet(editor.fields.source))),

@@ -1,6 +1,7 @@
 import {dayIn, shiftDay} from '@stockslip/core/dates/calendar';
 import {priceOrigin} from '@stockslip/core/drafts/prices';
 import {expect, test} from 'vitest';
+import {commit} from '../support/importing';
 import {pricingPhone} from '../support/pricingPhone';
 import {draftOf} from '../support/sampleDrafts';
 import {serverForFile} from '../support/serverForFile';
@@ -102,6 +103,9 @@ test('a price rise reaches the customer, whatever is posted late, but not their 
   await change({retailPrice: '1.3'});
   await sell(line('1', '1.1'));
   expect(await quote()).toBe('1.1 less 0, partner');
+
+  await commit(shop.owner, 'products', ['Code,Retail price', 'Cola,1.40']);
+  expect(await quote()).toBe('1.4 less 0, retailPrice');
 });
 
 test('a card’s discount stays with the card, and one by hand with the customer', async () => {

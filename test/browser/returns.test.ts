@@ -238,7 +238,8 @@ test('a sale dated too far back is refused beside its date, and posts under it o
 
   await shop.owner.updateCompany({body: {backdateDays: 7}});
   await clerk.tap('Post');
-  await clerk.see('Date: This is further back than you may date a document.');
+  await clerk.see('This is further back than you may date a document.');
+  await clerk.see('Date: This is past the 7-day limit on back-dating.');
 
   const owner = await openPhone(shop.owner, TALL);
   await owner.goTo('Settings');

@@ -6,7 +6,7 @@ import {useFormat} from './useFormat';
 
 const MOST_NAMED = 5;
 
-const some = (names: string[]) =>
+export const someNames = (names: string[]) =>
   names.slice(0, MOST_NAMED).join(', ') +
   (names.length > MOST_NAMED ? '…' : '');
 
@@ -31,11 +31,11 @@ export function useErrorText() {
         case 'book_changed':
         case 'over_return':
           return t(`errors.codes.${failure.code}`, {
-            names: some(failure.products.map(({name}) => name)),
+            names: someNames(failure.products.map(({name}) => name)),
           });
         case 'has_returns':
           return t('errors.codes.has_returns', {
-            numbers: some(failure.numbers),
+            numbers: someNames(failure.numbers),
           });
         case 'credit_limit':
           return t('errors.codes.credit_limit', {

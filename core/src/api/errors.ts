@@ -32,6 +32,7 @@ const FIELD_PROBLEMS = [
   'over_backdate_limit',
   'differs_from_source',
   'before_source',
+  'voided',
   'below_minimum',
   'repeated',
   'not_an_address',

@@ -90,7 +90,7 @@ export function sourceProblems(
   const {document} = source;
   if (document.type !== documentTypes[input.type].returns)
     return {sourceId: 'wrong_kind'};
-  if (document.status !== 'posted') return {sourceId: 'inactive'};
+  if (document.status !== 'posted') return {sourceId: 'voided'};
   if (input.partnerId !== document.partnerId)
     return {partnerId: 'differs_from_source'};
   if (input.memberCardId !== document.memberCardId)

@@ -128,6 +128,7 @@ function relinked(lines: GoodsLine[], tally: Tally | null) {
 /** Links a return that is under way to the source of `whole`. Goods already entered stay, at the price as sold. */
 export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
   ...draft,
+  date: whole.date ?? draft.date,
   source: whole.source,
   sourceTally: whole.sourceTally,
   partner: whole.partner,

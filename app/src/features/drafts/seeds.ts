@@ -1,3 +1,4 @@
+import {dayIn} from '@stockslip/core/dates/calendar';
 import type {
   DocumentSummary,
   PostedDocument,
@@ -8,6 +9,7 @@ import {
 } from '@stockslip/core/documents/types';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {inCurrentUnits} from '@stockslip/core/drafts/currentUnits';
+import {withoutDeactivatedPlaces} from '@stockslip/core/drafts/deactivated';
 import {
   copyDraft,
   returnDraft,
@@ -126,14 +128,21 @@ const copyOf =
 
 const returnOf =
   (document: DocumentSummary, catalogue: Catalogue): Grow =>
-  async dispatch => {
+  async (dispatch, getState, {clock}) => {
     const type = returnTypeOf(document.type);
     if (!type) throw new Error(`A ${document.type} cannot be returned`);
     const left = await dispatch(returnable(document.id));
     const products = await catalogue.products(
       left.items.map(item => item.productId),
     );
-    return returnDraft(dispatch(newOrigin(type)), document, left, products);
+    const origin = dispatch(newOrigin(type));
+    const {timeZone} = selectSession(getState())!.company;
+    // Its source may be dated tomorrow, and a return is never dated before it.
+    const isAhead = document.date > dayIn(timeZone, clock.now());
+    return {
+      ...returnDraft(origin, document, left, products),
+      date: isAhead ? document.date : null,
+    };
   };
 
 function grow(seed: DraftSeed, catalogue: Catalogue) {
@@ -149,14 +158,8 @@ export const draftFromSeed =
     const draft = await dispatch(grow(seed, catalogue));
     const config = selectEntryConfigOf(getState())(draft.type);
     const lists = catalogue.lists();
-    // No refund can go through the source's account once that has been deactivated.
-    const isClosed =
-      draft.source &&
-      lists.accounts.some(
-        ({id, active}) => id === draft.account?.id && !active,
-      );
     return withCurrentNames(
-      withDefaults(isClosed ? {...draft, account: null} : draft, config, lists),
+      withDefaults(withoutDeactivatedPlaces(draft, lists), config, lists),
       catalogue,
     );
   };

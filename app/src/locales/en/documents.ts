@@ -45,8 +45,10 @@ export const documents = {
     done: '{{number}} is voided',
     insufficient_stock:
       'Some of these goods have since gone out, so voiding would take stock below zero. Void those documents first, or bring stock in.',
+    beforeCount:
+      'Some of these goods went out before a count, so voiding would take stock below zero. Void those documents first, or post what came in with a date before that count.',
     left: '{{qty}} {{unit}} left',
-    leftThen: '{{qty}} {{unit}} before the count of {{date}}',
+    leftThen: '{{qty}} {{unit}} left before the count of {{date}}',
     period_locked:
       'The books are closed through {{date}}. Reopen them in Settings to void this.',
     offline:

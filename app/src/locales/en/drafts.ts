@@ -20,10 +20,19 @@ export const drafts = {
     partial: 'Partly inspected',
     complete: 'Inspected',
   },
+  date: {
+    old: 'This is past the {{days}}-day limit on back-dating. To keep it, hand the draft over to the owner, or ask them to raise the limit.',
+    oldCorrection:
+      'This is past the {{days}}-day limit on back-dating. Hand the correction over to the owner, or make it a new document.',
+    closed:
+      'The books are closed through {{date}}. Choose a later day, or have the owner reopen them in Settings.',
+  },
   outcomes: {
     posted: 'Posted as {{number}}',
     postedWithRest:
       'Posted as {{number}}. What was not delivered is a new draft.',
+    deactivated:
+      'Deactivated: {{names}}. Have that undone and post again, or choose another.',
     storageFailed:
       'The draft could not be saved, so nothing was sent. Free some space on the phone and try again.',
   },

@@ -38,7 +38,7 @@ export const errors = {
     insufficient_stock: 'Not enough stock of {{names}}.',
     book_changed: 'Stock has moved since you counted {{names}}.',
     over_return:
-      'This gives back more than the original document allows: {{names}}.',
+      'This gives back more than was bought, or at a higher price: {{names}}.',
     id_reused: 'This draft was already posted with different contents.',
     has_returns: 'Void its returns first: {{numbers}}.',
     credit_limit:
@@ -83,6 +83,7 @@ export const errors = {
     over_backdate_limit:
       'This is further back than you may date a document. Choose a later day, or hand the draft over to the owner.',
     differs_from_source: 'This must match the original document.',
+    voided: 'This has been voided. Choose its correction, or none.',
     before_source: 'This can’t be before the original document.',
     below_minimum: 'This can’t be below the minimum.',
     repeated: 'This is entered twice.',

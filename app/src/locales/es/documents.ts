@@ -54,8 +54,10 @@ export const documents: Translation<typeof source> = {
     done: '{{number}} anulado',
     insufficient_stock:
       'Parte de esta mercancía ya salió, y anularlo dejaría las existencias bajo cero. Anula antes esos documentos o da entrada a más existencias.',
+    beforeCount:
+      'Parte de esta mercancía salió antes de un recuento, y anularlo dejaría las existencias bajo cero. Anula antes esos documentos o registra lo que entró con fecha anterior a ese recuento.',
     left: 'Quedan {{qty}} {{unit}}',
-    leftThen: '{{qty}} {{unit}} antes del recuento del {{date}}',
+    leftThen: 'Había {{qty}} {{unit}} antes del recuento del {{date}}',
     period_locked:
       'Los libros están cerrados hasta el {{date}}. Reábrelos en Ajustes para anularlo.',
     offline:

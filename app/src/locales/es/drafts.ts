@@ -23,10 +23,19 @@ export const drafts: Translation<typeof source> = {
     partial: 'Revisado en parte',
     complete: 'Revisado',
   },
+  date: {
+    old: 'Supera el límite de fecha atrasada ({{days}} d). Para conservarla, pasa el borrador al propietario o pídele que amplíe el límite.',
+    oldCorrection:
+      'Supera el límite de fecha atrasada ({{days}} d). Pasa la corrección al propietario o conviértela en documento nuevo.',
+    closed:
+      'Los libros están cerrados hasta el {{date}}. Elige un día posterior, o que el propietario los reabra en Ajustes.',
+  },
   outcomes: {
     posted: 'Registrado como {{number}}',
     postedWithRest:
       'Registrado como {{number}}. Lo no entregado es un borrador nuevo.',
+    deactivated:
+      'Se ha desactivado: {{names}}. Pide que se reactive y vuelve a registrar, o elige otro.',
     storageFailed:
       'No se pudo guardar el borrador, así que no se envió. Libera espacio en el teléfono e inténtalo de nuevo.',
   },

@@ -41,7 +41,7 @@ export const errors: Translation<typeof source> = {
     insufficient_stock: 'No hay existencias suficientes de {{names}}.',
     book_changed: 'Las existencias cambiaron desde que contaste {{names}}.',
     over_return:
-      'Se devuelve más de lo que permite el documento original: {{names}}.',
+      'Se devuelve más de lo comprado, o a un precio mayor: {{names}}.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
     credit_limit:
@@ -88,6 +88,7 @@ export const errors: Translation<typeof source> = {
     over_backdate_limit:
       'No puedes poner una fecha tan antigua. Elige un día posterior o pasa el borrador al propietario.',
     differs_from_source: 'Debe coincidir con el documento original.',
+    voided: 'Está anulado. Elige su corrección, o ninguno.',
     before_source: 'No puede ser anterior al documento original.',
     below_minimum: 'No puede ser menor que el mínimo.',
     repeated: 'Está repetido.',

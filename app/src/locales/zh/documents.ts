@@ -47,6 +47,8 @@ export const documents: Translation<typeof source> = {
     done: '{{number}} 已作废',
     insufficient_stock:
       '部分商品已经出库，作废会使库存为负。请先作废那些单据，或先入库。',
+    beforeCount:
+      '部分商品在盘点前已经出库，作废会使库存为负。请先作废那些单据，或按盘点前的日期补录入库。',
     left: '剩余 {{qty}} {{unit}}',
     leftThen: '{{date}}盘点前剩余 {{qty}} {{unit}}',
     period_locked: '已结账至{{date}}。请先在设置中反结账，再作废。',

@@ -21,9 +21,16 @@ export const drafts: Translation<typeof source> = {
     partial: '部分验货',
     complete: '已验货',
   },
+  date: {
+    old: '已超过{{days}}天的补录期限。要保留此日期，请把草稿转交给老板，或请老板放宽期限。',
+    oldCorrection:
+      '已超过{{days}}天的补录期限。请把这张更正单转交给老板，或改为新单据。',
+    closed: '已结账至{{date}}。请选择之后的日期，或请老板在设置中反结账。',
+  },
   outcomes: {
     posted: '已过账：{{number}}',
     postedWithRest: '已过账：{{number}}。未发部分已存为新草稿。',
+    deactivated: '已停用：{{names}}。请重新启用后再过账，或另选。',
     storageFailed: '草稿无法保存，因此没有发送。请清理手机空间后重试。',
   },
   delete: {

@@ -36,7 +36,7 @@ export const errors: Translation<typeof source> = {
       '服务器未能发出验证码。请检查地址后重试；如仍失败，请联系服务器管理员。',
     insufficient_stock: '库存不足：{{names}}。',
     book_changed: '盘点后库存有变动：{{names}}。',
-    over_return: '超出原单可退的范围：{{names}}。',
+    over_return: '退货数量或价格超过了购买时的：{{names}}。',
     id_reused: '此草稿已过账，但内容不同。',
     has_returns: '请先作废它的退货单：{{numbers}}。',
     credit_limit: '超出客户的信用额度 {{limit}}，剩余可用 {{available}}。',
@@ -77,6 +77,7 @@ export const errors: Translation<typeof source> = {
     over_backdate_limit:
       '超出你可以补录的日期范围。请选择较近的日期，或把草稿转交给老板。',
     differs_from_source: '必须与原单一致。',
+    voided: '此单据已作废。请选择它的更正单，或不关联原单。',
     before_source: '不能早于原单日期。',
     below_minimum: '不能低于下限。',
     repeated: '此项重复。',

@@ -18,8 +18,12 @@ export function VoidRefusal({error}: {error: unknown}) {
   function message() {
     switch (failure.code) {
       case 'insufficient_stock':
+        // Stock that comes in today is no help before a count.
+        return failure.products.some(({countedOn}) => countedOn)
+          ? t('documents.void.beforeCount')
+          : t('documents.void.insufficient_stock');
       case 'offline':
-        return t(`documents.void.${failure.code}`);
+        return t('documents.void.offline');
       case 'period_locked':
         return t('documents.void.period_locked', {
           date: format.date(failure.closedThrough),

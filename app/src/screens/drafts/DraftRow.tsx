@@ -7,13 +7,13 @@ import {ListRow} from '../../components/ListRow';
 import {SwipeRow} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
 import type {DraftEntry} from '../../features/drafts/draftsReducer';
-import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from './useDeleteDraft';
 import {useDraftTitle} from './useDraftTitle';
+import {useRefusalText} from './useOutcomeText';
 
 const STATUS_TONES = {
   notSaved: 'bad',
@@ -41,7 +41,7 @@ export const DraftRow = memo(function DraftRow({entry}: {entry: DraftEntry}) {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const errorText = useErrorText();
+  const refusalText = useRefusalText();
   const navigation = useAppNavigation();
   const askAndDelete = useDeleteDraft();
   const {draft} = entry;
@@ -83,9 +83,9 @@ export const DraftRow = memo(function DraftRow({entry}: {entry: DraftEntry}) {
         }
         onPress={() => navigation.navigate('Editor', {draftId: draft.id})}
       >
-        {status === 'refused' && (
+        {status === 'refused' && draft.refusal && (
           <Text variant="caption" tone="bad">
-            {errorText(draft.refusal)}
+            {refusalText({draft, error: draft.refusal})}
           </Text>
         )}
       </ListRow>

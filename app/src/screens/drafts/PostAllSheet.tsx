@@ -65,7 +65,7 @@ function Result({draft, outcome, onPress}: PostResult & {onPress?(): void}) {
   const {t} = useTranslation();
   const outcomeText = useOutcomeText();
   const {title, total} = useDraftTitle(draft);
-  const report = outcome && outcomeText(outcome);
+  const report = outcome && outcomeText(draft, outcome);
   const tone = report?.tone ?? 'muted';
 
   return (

@@ -1,18 +1,33 @@
+import {deactivatedNames} from '@stockslip/core/drafts/deactivated';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import type {Refused} from '@stockslip/core/drafts/objections';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '../../features/drafts/posting';
-import {useErrorText} from '../../hooks/useErrorText';
+import {someNames, useErrorText} from '../../hooks/useErrorText';
 
 export interface OutcomeText {
   message: string;
   tone: 'good' | 'bad' | 'caution';
 }
 
+/** Words a draft's refusal for where its fields are not in view. */
+export function useRefusalText() {
+  const {t} = useTranslation();
+  const errorText = useErrorText();
+  return (refused: Refused) => {
+    const names = someNames(deactivatedNames(refused));
+    return names
+      ? t('drafts.outcomes.deactivated', {names})
+      : errorText(refused.error);
+  };
+}
+
 /** Words what became of a draft, where there is anything to say. */
 export function useOutcomeText() {
   const {t} = useTranslation();
-  const errorText = useErrorText();
+  const refusalText = useRefusalText();
 
-  return (outcome: Outcome): OutcomeText | undefined => {
+  return (draft: Draft, outcome: Outcome): OutcomeText | undefined => {
     switch (outcome.kind) {
       case 'posted': {
         const {number} = outcome.document;
@@ -20,7 +35,10 @@ export function useOutcomeText() {
         return {message: t(`drafts.outcomes.${words}`, {number}), tone: 'good'};
       }
       case 'refused':
-        return {message: errorText(outcome.error), tone: 'bad'};
+        return {
+          message: refusalText({draft, error: outcome.error}),
+          tone: 'bad',
+        };
       case 'conflict':
         return {message: t('errors.codes.id_reused'), tone: 'bad'};
       case 'offline':

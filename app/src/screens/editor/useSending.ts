@@ -1,8 +1,7 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components/useConfirm';
-import {useToast} from '../../components/useToast';
+import {useFeedback} from '../../components/feedback/context';
 import {settleDraft, type Outcome} from '../../features/drafts/posting';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {useErrorText} from '../../hooks/useErrorText';
@@ -19,8 +18,7 @@ export function useSending() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const {confirm, toast, dismissToast} = useFeedback();
   const errorText = useErrorText();
   const outcomeText = useOutcomeText();
   const {can} = usePermissions();
@@ -28,13 +26,15 @@ export function useSending() {
   const askAndDelete = useDeleteDraft();
   const [busy, setBusy] = useState(false);
 
-  function follow(outcome: Outcome) {
+  function follow(draft: Draft, outcome: Outcome) {
     if (outcome.kind !== 'posted' || !navigation.isFocused()) {
       setBusy(false);
-      const report = outcomeText(outcome);
+      const report = outcomeText(draft, outcome);
       if (report) toast(report);
       return;
     }
+    // An earlier refusal, or an offer to undo an edit, no longer holds.
+    dismissToast();
     navigation.replace('PrintPreview', {
       documentId: outcome.document.id,
       justPosted: true,
@@ -69,6 +69,7 @@ export function useSending() {
       setBusy(true);
       const outcome = await postDraft(draft);
       follow(
+        draft,
         (await mayExceedCredit(outcome))
           ? await postDraft(draft, true)
           : outcome,
@@ -79,7 +80,7 @@ export function useSending() {
     async settle(draft: Draft) {
       setBusy(true);
       const outcome = await dispatch(settleDraft(draft.id));
-      if (outcome.kind === 'posted') follow(outcome);
+      if (outcome.kind === 'posted') follow(draft, outcome);
       else setBusy(false);
     },
 

@@ -15,6 +15,7 @@ import {useFieldObjection} from '../useObjectionText';
 import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
 import {PlaceChip} from './PlaceChip';
+import {useDateWarning} from './useDateWarning';
 
 const BEHIND_MORE = [
   ['salespersonId', 'salesperson'],
@@ -35,6 +36,7 @@ export function HeaderChips() {
   const {t} = useTranslation();
   const {draft, edit} = useEditor();
   const objection = useFieldObjection();
+  const dateProblem = useDateWarning(draft) ?? objection('date');
   const [moreOpen, setMoreOpen] = useState(false);
   const place = placeOnChip(draft.type);
   const chosen = place === 'warehouse' ? draft.warehouse : draft.account;
@@ -49,7 +51,7 @@ export function HeaderChips() {
             invalid={Boolean(objection(`${place}Id`))}
           />
         )}
-        <DateChip date={draft.date} invalid={Boolean(objection('date'))} />
+        <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
         {hasField(draft.type, 'refund') && (
           <Chip
             label={t('editor.refund')}
@@ -72,7 +74,7 @@ export function HeaderChips() {
           message={objection(`${place}Id`)}
         />
       )}
-      <Problem label={t('editor.fields.date')} message={objection('date')} />
+      <Problem label={t('editor.fields.date')} message={dateProblem} />
       {BEHIND_MORE.map(([field, name]) => (
         <Problem
           key={field}

@@ -35,7 +35,9 @@ export function PartnerCard() {
   const expected = required || documentTypes[draft.type].line === 'settled';
   const title =
     draft.partner?.name ?? t(expected ? `${words}.choose` : `${words}.none`);
-  const hint = !draft.partner && !expected && t(`${words}.choose`);
+  // A linked return is with its source's partner, and no other.
+  const open = !draft.source;
+  const hint = open && !draft.partner && !expected && t(`${words}.choose`);
   const subtitle = partner ? standing(partner, kind) : hint;
   const credit = partner && creditLeft(draft, figures, partner);
 
@@ -50,7 +52,7 @@ export function PartnerCard() {
           value: partner && subtitle ? `${title}, ${subtitle}` : title,
         })}
         invalid={Boolean(problem)}
-        onPress={() => setPicking(true)}
+        onPress={open ? () => setPicking(true) : undefined}
         className="flex-row items-center gap-2.5"
       >
         <IconTile
@@ -72,7 +74,7 @@ export function PartnerCard() {
             </Text>
           )}
         </View>
-        <Icon name="chevron-forward" size={18} tone="muted" />
+        {open && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Card>
       <Problem message={problem} />
       {picking && (

@@ -126,7 +126,11 @@ export function composeDocument(
     salespersonName: nameOf('staff', input.salespersonId) ?? staff.name,
     memberCardId,
     memberCardNo: card?.cardNo ?? null,
-    memberCardDiscount: card?.discount ?? null,
+    // A correction's lines carry what the card gave then.
+    memberCardDiscount:
+      replaced && replaced.memberCardId === memberCardId
+        ? replaced.memberCardDiscount
+        : (card?.discount ?? null),
     sourceId,
     sourceNumber: source?.document.number ?? null,
     replacesId,

@@ -42,7 +42,15 @@ const straightAfter = (turn: Turn, seq: number): Turn => ({
 
 /** The document that a correction names. */
 export type Replaced = Turn &
-  Pick<DocumentSummary, 'number' | 'type' | 'status' | 'salespersonId'>;
+  Pick<
+    DocumentSummary,
+    | 'number'
+    | 'type'
+    | 'status'
+    | 'salespersonId'
+    | 'memberCardId'
+    | 'memberCardDiscount'
+  >;
 
 type When = Pick<Turn, 'date' | 'waitedSince'>;
 

@@ -18,7 +18,8 @@ export const turnIn = (table: string) =>
   `${table}.date, ${anchorIn(table)}, coalesce(${table}.waited_since, '-infinity')`;
 
 const selectReplaced = statement<Replaced>(`
-  select number, type, status, salesperson_id as "salespersonId", ${turnColumns.from('d')}
+  select number, type, status, salesperson_id as "salespersonId", member_card_id as "memberCardId",
+    member_card_discount::text as "memberCardDiscount", ${turnColumns.from('d')}
   from documents d where company_id = $1 and id = $2`);
 
 const selectLastBefore = statement<{lastBefore: number}>(`

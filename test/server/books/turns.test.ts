@@ -198,6 +198,24 @@ describe('a correction', () => {
     expect(await held()).toBe('17.000');
   });
 
+  test('keeps what its card gave then, which would otherwise pass for a discount by hand', async () => {
+    const {id} = await shop.owner.createMemberCard({
+      body: {cardNo: 'M-1', holder: 'Bo Chen', discount: '0.05'},
+    });
+    const sell = header =>
+      shop.sell(line('1', '20', {discount: '0.05'}), {
+        memberCardId: id,
+        ...header,
+      });
+    await shop.buy(line('20', '1'));
+    const sale = await shop.void(await sell({}));
+    await shop.owner.updateMemberCard({params: {id}, body: {discount: '0.2'}});
+    expect((await sell({replacesId: sale.id})).memberCardDiscount).toBe(
+      '0.050',
+    );
+    expect((await sell({})).memberCardDiscount).toBe('0.200');
+  });
+
   test('must name a voided document of its own type and company', async () => {
     const purchase = await shop.buy(line('20', '1'));
     const voided = await shop.void(await shop.buy(line('1', '1')));

@@ -7,12 +7,28 @@ import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
 import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {NO, YES} from './values';
+import {wordsIn} from './vocabulary';
 
 export interface Column extends ImportColumn {
   decimalSign?: DecimalSign;
+  inCents?: boolean;
 }
 
 export type Layout = Partial<Record<Field, Column[]>>;
+
+const MONEY = /Price$|^(stockValue|creditLimit|receivable|payable|balance)$/;
+const IN_CENTS =
+  /(?<!\b(and|with|without|no|dollars|euros|pounds|y|con|sin|pesos) )\b(cents|pence|centavos)$/i;
+
+/** Whether a column of money is headed like `cost_cents`, and has only whole numbers. */
+const isInCents = ({field, heading, index}: ImportColumn, lines: Line[]) =>
+  MONEY.test(field ?? '') &&
+  IN_CENTS.test(
+    wordsIn(heading)
+      .map(({text}) => text)
+      .join(' '),
+  ) &&
+  !lines.some(({cells}) => /[.,]\d\d?\b/.test(textOf(cells[index])));
 
 /** The columns of each field, each with the decimal sign that its figures use. */
 export function layoutOf(
@@ -45,7 +61,11 @@ export function layoutOf(
       (rival ? undefined : own) ??
       stated ??
       (likeTheRest() ? usual : undefined);
-    (layout[column.field] ??= []).push({...column, decimalSign});
+    (layout[column.field] ??= []).push({
+      ...column,
+      decimalSign,
+      inCents: isInCents(column, lines),
+    });
   }
   return layout;
 }
@@ -164,7 +184,7 @@ export class Cells {
       : this.#spelledOut(text.replace(words, ''), column);
     if (!figure) return undefined;
 
-    const exact = dec(figure);
+    const exact = column.inCents ? dec(figure).times('0.01') : dec(figure);
     const rounded = exact.round(places);
     if (!rounded.eq(exact)) {
       // Spare places that a formula or a program worked out are rounded. Typed ones are a mistake.

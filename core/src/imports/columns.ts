@@ -14,7 +14,7 @@ import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
 import {best, textOf, type Table} from './table';
 import {hasDigit, hasLetter, isCode, isFigure, isName} from './values';
-import {gistOf, type Gist} from './vocabulary';
+import {gistOf, wordsIn, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
 /** Fields that take every column that fits. The others take the one that fits best. */
@@ -41,6 +41,21 @@ const BY_PLACE: Field[] = [
 
 const isOpening = ({meanings}: Gist) => meanings.includes('opening');
 
+const spelling = ({heading}: Sampled) =>
+  wordsIn(heading)
+    .map(({text}) => text.toLowerCase())
+    .join(' ');
+
+/** Beside `Qty out`, `Qty in` is what was received, and not what is left. */
+function isInward(column: Sampled, columns: Sampled[]) {
+  const own = spelling(column);
+  const outward = own.replace(/\bin\b/, 'out');
+  return (
+    /\bin$|^in (?!stock)/.test(own) &&
+    columns.some(other => spelling(other) === outward)
+  );
+}
+
 /** Whether a column's cells, and the other columns, bear out a model that its heading fits. */
 function bearsOut(
   column: Sampled,
@@ -60,6 +75,7 @@ function bearsOut(
   if (beside && !columns.some(isNeighbour)) return false;
   if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
     return false;
+  if (field === 'stock' && isInward(column, columns)) return false;
 
   // What the stock began at is not what today's is worth.
   const isValued = (other: Sampled) =>

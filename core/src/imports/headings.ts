@@ -150,7 +150,8 @@ const DESCRIPTIONS: {
     ...ACTIVE,
     address: {like: 'address', also: 'billing code contact company status'},
     creditDays: {
-      like: 'credit day, term, =payment day, =day',
+      // On a list of invoices, plain days are their age.
+      like: 'credit day, term, =payment day, =day unless billing',
       also: 'payment credit day name',
       holds: hasDigit,
     },
@@ -203,7 +204,8 @@ function modelsOf(kind: ImportKind) {
   ][];
   return described.flatMap(([field, {like, also = '', holds}]) =>
     like.split(/,\s*/).map((model, rank) => {
-      const [words = '', beside, unless] = model.split(/ beside | unless /);
+      const [wanted = '', unless] = model.split(' unless ');
+      const [words = '', beside] = wanted.split(' beside ');
       const {meanings} = gistOf(words);
       const isExact = model.startsWith('=');
       const harmless = [...SUBJECTS[kind], ...gistOf(`per ${also}`).meanings];

@@ -64,9 +64,19 @@ function balancesOf(cells: Cells) {
   });
 }
 
+function creditDaysOf(cells: Cells) {
+  const [column] = cells.columns('creditDays');
+  const days = cells.figure('creditDays', 0, DAYS);
+  if (!column || !days) return undefined;
+  return (
+    newPartner.shape.creditDays.safeParse(Number(days)).data ??
+    cells.fault('invalid', column)
+  );
+}
+
 function read(cells: Cells, section: string, zeroIsNoLimit: boolean) {
   const {name, person} = cells.names('name');
-  const creditDays = cells.minor(() => cells.figure('creditDays', 0, DAYS));
+  const creditDays = cells.minor(() => creditDaysOf(cells));
   const creditLimit = cells.figure('creditLimit', PLACES.amount);
   const {fields, problems} = parseRest(partnerRow, {
     name,
@@ -79,7 +89,7 @@ function read(cells: Cells, section: string, zeroIsNoLimit: boolean) {
     contact: contactOf(cells, name, person),
     phone: cells.phone(),
     address: cells.joined('address', ', '),
-    creditDays: creditDays && Number(creditDays),
+    creditDays,
     creditLimit: zeroIsNoLimit && creditLimit === '0' ? undefined : creditLimit,
   });
   return {

@@ -73,6 +73,19 @@ const isGuess = ({field, heading, place}: Sampled) =>
   !place &&
   gistOf(withoutRemarks(heading)).hasUnknown;
 
+/** Fewer rows than this may well be one of each. */
+const ROWS_TO_JUDGE_BY = 5;
+
+/** A quantity that is mostly 1, and is not called stock, may be what each price is for. */
+const mayBePricedQuantity = (column: Sampled) =>
+  column.field === 'stock' &&
+  !column.place &&
+  !/stock|current|available|balance|opening/.test(
+    column.gist.meanings.join(),
+  ) &&
+  column.values.length >= ROWS_TO_JUDGE_BY &&
+  mostly(column, value => /^1([.,]00?)?$/.test(value));
+
 /** Where a list has no names, its records can go by their numbers. */
 const isNumbering = ({gist, values}: Sampled) =>
   values.length > 0 && /\b(number|code|id)\b/.test(gist.meanings.join());
@@ -99,17 +112,15 @@ export function questionsAbout(
     if (!maySet(roles, kind, field)) return [];
     const hasPrice = columns.some(({field}) => field === 'retailPrice');
     if (field === 'wholesalePrice' && !hasPrice) return [];
-    const guess =
-      held?.field === field &&
-      !(held.index in mapping) &&
-      isGuess(held) &&
-      held;
+    const taken = held?.field === field && !(held.index in mapping) && held;
+    const isUnlikely = taken && mayBePricedQuantity(taken);
+    const guess = taken && (isUnlikely || isGuess(taken)) && taken;
     const offered = unused.filter(column =>
       held && !guess ? isAnotherPlace(held, column) : couldHold(field, column),
     );
     if (field === 'name' && !held && offered.length === 0)
       offered.push(...unused.filter(isNumbering));
-    if (offered.length === 0) return [];
+    if (offered.length === 0 && !isUnlikely) return [];
     if (guess) offered.unshift(guess);
     if (field === 'costPrice')
       offered.push(

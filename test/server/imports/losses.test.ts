@@ -149,3 +149,74 @@ test('no other list on the sheet is passed over in silence, and a footnote is no
     '6 total_or_heading',
   ]);
 });
+
+test.each([
+  ['Name,Qty In,Qty Out,Closing Balance⏎Nut,30,26,4', '4.000'],
+  ['Name,InQty,OutQty,Balance⏎Nut,30,26,4', '4.000'],
+  ['Name,Stock in,Stock out,Balance⏎Nut,30,26,4', '4.000'],
+  ['Name,Qty in stock,Qty out⏎Nut,30,26', '30.000'],
+])('the stock in %s is %s, and not what was received', async (file, units) => {
+  const {owner} = await newCompany(server);
+  const {totals} = await preview(owner, 'products', file.split('⏎'));
+  expect(totals.units).toBe(units);
+});
+
+test('a quantity that is mostly 1 is asked about, unless it is called stock', async () => {
+  const {owner} = await newCompany(server);
+  const read = (header, cells, query = {}) =>
+    preview(
+      owner,
+      'products',
+      [
+        header,
+        ...['Awl', 'Cap', 'Mug', 'Nut', 'Pen'].map(name => `${name},${cells}`),
+      ],
+      query,
+    );
+  expect(asked(await read('Name,UOM count', '1'))).toEqual([
+    'stock: UOM count',
+  ]);
+  expect(asked(await read('Name,Qty,Left', '1,8'))).toContain(
+    'stock: Qty,Left',
+  );
+  expect(asked(await read('Name,Stock', '1'))).toEqual([]);
+  expect(asked(await read('Name,Qty', '8'))).toEqual([]);
+  expect(
+    await read('Name,Qty,Left', '1,8', {mapping: '{"2":"stock"}'}),
+  ).toMatchObject({questions: [], totals: {units: '40.000'}});
+});
+
+test('whole numbers under a heading in cents are hundredths', async () => {
+  const {owner} = await newCompany(server);
+  await commit(owner, 'products', [
+    'Name,costCents,Retail price (cents),Wholesale price without cents,Stock',
+    'Gin,1250,1999,15,2',
+  ]);
+  await commit(owner, 'products', ['Name,Price in cents', 'Rum,12.50']);
+  expect(await productsOf(owner)).toMatchObject([
+    {
+      costPrice: '12.5000',
+      retailPrice: '19.99',
+      wholesalePrice: '15.00',
+      stock: {'Main warehouse': '2 = 25'},
+    },
+    {retailPrice: '12.50'},
+  ]);
+});
+
+test('an invoice’s age is no term of credit, and an impossible term costs no debt', async () => {
+  const {owner} = await newCompany(server);
+  const aged = await preview(owner, 'partners', [
+    'Customer,Invoice no,Balance,Days',
+    'Ana,F1,100,212',
+  ]);
+  expect(aged.columns[3].field).toBeNull();
+  const odd = await preview(owner, 'partners', [
+    'Customer,Balance,Days',
+    'Ana,100,9999',
+    'Bo,7,-1',
+    'Cy,3,0',
+  ]);
+  expect(odd.totals.receivable).toBe('110.00');
+  expect(causes(odd.notes)).toEqual(['2 unknown_word', '3 unknown_word']);
+});

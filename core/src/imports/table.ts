@@ -106,6 +106,26 @@ function isSideBySide(kind: ImportKind, {cells}: Line) {
   return new Set(pairs).size < pairs.length;
 }
 
+/** Figures with no heading are a column of their own if more than this share of the rows have them. */
+const STRAY_SHARE = 0.01;
+
+/**
+ * A stray comma pushes a row's figures past the headings, and a spreadsheet that
+ * saves the file again pads the header to that row's length, which would hide it.
+ */
+function unpadded(header: Line, lines: Line[]): Line {
+  const width = header.cells.map(isFilled).lastIndexOf(true) + 1;
+  if (width === header.cells.length) return header;
+  const beyond = lines.flatMap(({cells}) =>
+    cells.slice(width).filter(isFilled),
+  );
+  const isSpill =
+    beyond.length > 0 &&
+    beyond.length <= lines.length * STRAY_SHARE &&
+    beyond.every(cell => typeof cell === 'string' && isFigure(cell));
+  return isSpill ? {...header, cells: header.cells.slice(0, width)} : header;
+}
+
 export const tooManyRows = () =>
   unreadable('too_many_rows', {most: LIMITS.rows});
 
@@ -123,7 +143,7 @@ export function findTable(kind: ImportKind, all: Line[]): Table {
   );
   return {
     title: above.flatMap(({cells}) => cells.map(textOf)).join(' '),
-    header,
+    header: unpadded(header, lines),
     lines,
     passedOver: above.filter(
       line => otherHeader && line.row > otherHeader.row && figuresIn(line) > 0,

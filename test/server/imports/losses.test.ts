@@ -220,3 +220,15 @@ test('an invoice’s age is no term of credit, and an impossible term costs no d
   expect(odd.totals.receivable).toBe('110.00');
   expect(causes(odd.notes)).toEqual(['2 unknown_word', '3 unknown_word']);
 });
+
+test('a row that a comma has split is left out, though a spreadsheet has padded the header', async () => {
+  const {owner} = await newCompany(server);
+  const problemsWith = async (last, end = '') => {
+    const rows = Array.from({length: 100}, (_, n) => `Nut ${n},5,2,8,${end}`);
+    const file = ['Name,VAT,Price,Stock,', ...rows, last];
+    return causes((await preview(owner, 'products', file)).problems);
+  };
+  expect(await problemsWith('Jam, plum,5,30,4')).toEqual(['102 extra_cells']);
+  expect(await problemsWith('Jam,5,30,4,ask Bo')).toEqual([]);
+  expect(await problemsWith('Jam,5,30,4,7', '7')).toEqual([]);
+});

@@ -34,6 +34,8 @@ describe.each(readdirSync(releases))('release %s', version => {
     await queryOnce(url, read('database.sql'));
     const server = await startServer(url);
     onTestFinished(server.stop);
+    // The day after it was recorded, while its invites are still open.
+    server.clock.set('2026-03-11T09:00:00Z');
     const [{address}] = await server.sql('select address from users');
     const owner = await signIn(server, address);
 

@@ -46,6 +46,9 @@ test('a new owner gets from a spreadsheet to a first printed sale', async () => 
   await phone.see('$210.00');
   expect((await owner.listProducts()).items).toEqual([]);
   await phone.tap('Import 2 products');
+  await phone.see('Import without 1 row?');
+  await phone.screenshot('zz');
+  await phone.tap('Import the rest');
   await phone.see('2 products imported');
   await phone.tap('Done');
   await phone.see('Sea salt');
@@ -80,6 +83,7 @@ test('in Chinese, an owner from jshERP is told to save the file again, and that 
   await phone.see(/没有库存列/);
   await phone.control('radio', /只保留第一行/).click();
   await phone.tap('导入 2 个商品');
+  await phone.tap('导入其余各行');
   await phone.see('已导入 2 个商品');
   await phone.see(/没有库存列/);
 });
@@ -155,6 +159,7 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
   await phone.see('Jam → Plum jam');
   await phone.tap('Close');
   await phone.tap('Import 2 products');
+  await phone.tap('Import the rest');
   await phone.tap('Import the sheet “Tools”');
   await phone.tap('Import 1 product');
   await phone.see('1 product imported');

@@ -48,7 +48,9 @@ function totalsOf(openings: Opening[]): Omit<ImportTotals, 'records'> {
         'amount',
       ),
       unitsWithoutCost: fixed(
-        sum(stock, ({figure, value = '0'}) => (isZero(value) ? figure : ZERO)),
+        sum(stock, ({figure, value = '0'}) =>
+          isZero(value) ? dec(figure).abs() : ZERO,
+        ),
         'qty',
       ),
     }),

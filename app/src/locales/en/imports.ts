@@ -55,6 +55,13 @@ export const imports = {
     'No column gives stock, so new products start with none to sell. Import the file with a Stock column, or enter a purchase or a stock count.',
   noCost:
     'Stock with no cost: {{units}}. It is worth 0, so its profit will be overstated. Import the file again with a Cost column to value it.',
+  withoutRows: {
+    question_one: 'Import without {{n}} row?',
+    question_other: 'Import without {{n}} rows?',
+    effect:
+      'Nothing on a row that is left out comes in, be it a price, stock or a debt. You can correct the file and import it again, now or later.',
+    confirm: 'Import the rest',
+  },
   answerFirst: 'Answer the question above',
   whichSheet: 'Which sheet do you want to import?',
   nextSheet: 'Import the sheet “{{sheet}}”',

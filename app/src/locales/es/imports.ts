@@ -57,6 +57,13 @@ export const imports: Translation<typeof source> = {
     'Ninguna columna indica las existencias, así que los productos nuevos empiezan sin nada que vender. Importa el archivo con una columna Existencias, o registra una compra o un recuento.',
   noCost:
     'Existencias sin coste: {{units}}. Valen 0, así que su ganancia saldrá inflada. Para valorarlas, importa de nuevo el archivo con una columna Coste.',
+  withoutRows: {
+    question_one: '¿Importar sin {{n}} fila?',
+    question_other: '¿Importar sin {{n}} filas?',
+    effect:
+      'De una fila omitida no entra nada: ni precios, ni existencias, ni deudas. Puedes corregir el archivo y volver a importarlo, ahora o más tarde.',
+    confirm: 'Importar el resto',
+  },
   answerFirst: 'Responde a la pregunta',
   whichSheet: '¿Qué hoja quieres importar?',
   nextSheet: 'Importar la hoja «{{sheet}}»',

@@ -48,6 +48,12 @@ export const imports: Translation<typeof source> = {
     '没有库存列，新商品还没有库存可卖。可以在文件里加一列“库存”再导入，也可以采购入库或盘点。',
   noCost:
     '没有成本的库存数量：{{units}}。其金额记为 0，利润会偏高。加一列“成本价”再导入即可补上。',
+  withoutRows: {
+    question_other: '有{{n}}行不导入，是否继续？',
+    effect:
+      '这些行里的价格、库存和欠款都不会导入。可以现在或以后改好文件再导入一次。',
+    confirm: '导入其余各行',
+  },
   answerFirst: '请先回答上面的问题',
   whichSheet: '要导入哪个工作表？',
   nextSheet: '导入工作表“{{sheet}}”',

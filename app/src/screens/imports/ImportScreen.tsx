@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
+import {useConfirm} from '../../components/useConfirm';
 import type {ScreenProps} from '../../navigation/types';
 import {FilePrompt} from './FilePrompt';
 import {Imported} from './Imported';
@@ -22,6 +23,15 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const count = useCount();
   const {answer, pending, setback, pick, send, markAbsent, dismiss} =
     useImport(kind);
+  const confirm = useConfirm();
+
+  const mayLeaveOut = async (rows: number) =>
+    rows === 0 ||
+    confirm({
+      title: t('imports.withoutRows.question', count(rows)),
+      message: t('imports.withoutRows.effect'),
+      confirmLabel: t('imports.withoutRows.confirm'),
+    });
 
   function footer() {
     if (pending) return <Progress committing={pending.commit} />;
@@ -45,7 +55,10 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
         label={obstacle || t(`imports.${kind}.confirm`, count(toStore))}
         icon={obstacle ? undefined : 'cloud-upload-outline'}
         disabled={Boolean(obstacle)}
-        onPress={() => send({...answer, commit: true})}
+        onPress={async () => {
+          if (await mayLeaveOut(answer.preview.leftOut))
+            await send({...answer, commit: true});
+        }}
       />
     );
   }

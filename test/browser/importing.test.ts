@@ -47,7 +47,6 @@ test('a new owner gets from a spreadsheet to a first printed sale', async () => 
   expect((await owner.listProducts()).items).toEqual([]);
   await phone.tap('Import 2 products');
   await phone.see('Import without 1 row?');
-  await phone.screenshot('zz');
   await phone.tap('Import the rest');
   await phone.see('2 products imported');
   await phone.tap('Done');

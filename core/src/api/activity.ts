@@ -49,7 +49,6 @@ const search = field.listQuery.omit({q: true}).extend(
     })
     .partial().shape,
 );
-export type ActivitySearch = z.output<typeof search>;
 export type ActivityQuery = z.input<typeof search>;
 
 export const activityRoutes = defineRoutes({

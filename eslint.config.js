@@ -11,6 +11,11 @@ const workspaces = (...names) => ({
 
 const nodeBuiltIns = {regex: '^node:', message: 'This code runs on the phone.'};
 
+const httpTable = {
+  regex: '^(\\.\\./)+api/',
+  message: 'The HTTP table lies on top of the rules, which do not know it.',
+};
+
 // These bundle for a browser and fail only when called, so no build would notice a stray import.
 const nativeLibraries = {
   group: [
@@ -68,10 +73,17 @@ export default defineConfig(
     },
   },
   boundary(
-    ['core/src/**'],
+    ['core/src/api/**'],
     [],
     workspaces('app', 'server', 'dev'),
     nodeBuiltIns,
+  ),
+  boundary(
+    ['core/src/**'],
+    ['core/src/api/**'],
+    workspaces('app', 'server', 'dev'),
+    nodeBuiltIns,
+    httpTable,
   ),
   boundary(['server/src/**/*.ts'], [], workspaces('app', 'dev')),
   boundary(

@@ -1,5 +1,4 @@
 import type {Tokens} from '@stockslip/core/api/auth';
-import type {ApiError} from '@stockslip/core/api/errors';
 import {
   pathOf,
   type ReplyOf,
@@ -7,6 +6,7 @@ import {
   type Route,
 } from '@stockslip/core/api/route';
 import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
+import type {ApiError} from '@stockslip/core/checks/refusal';
 
 /** A reply other than 2xx. */
 export class ApiFailure extends Error {

@@ -1,4 +1,5 @@
-import {MOST_PER_PAGE, type Page} from '@stockslip/core/api/fields';
+import type {Page} from '@stockslip/core/api/paging';
+import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import type {RequestOf} from '@stockslip/core/api/route';
 import type {Routes} from '@stockslip/core/api/routes';
 import {createApiClient} from '../apiClient';

@@ -1,5 +1,5 @@
 import type {DocumentSearch} from '@stockslip/core/api/documents';
-import type {BookChange, Occasion} from '@stockslip/core/books/change';
+import type {BookChange, WhoAndWhen} from '@stockslip/core/books/change';
 import type {
   AccountEntry,
   Holding,
@@ -11,7 +11,7 @@ import {withStockFigures} from '@stockslip/core/books/movements';
 import {planPost, type PostingFacts} from '@stockslip/core/books/post';
 import type {RecordFacts, Records} from '@stockslip/core/books/references';
 import {placeOf} from '@stockslip/core/books/replay';
-import type {Source} from '@stockslip/core/books/returns';
+import type {ReturnSource} from '@stockslip/core/books/returns';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
 import {anchorOf, turnOf, whenOf, type Turn} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
@@ -62,16 +62,16 @@ export class MemoryBooks {
     private readonly configOf: (type: DocumentType) => PostingFacts['config'],
   ) {}
 
-  post(input: DocumentInput, occasion: Occasion) {
-    const {roles} = occasion.staff;
+  post(input: DocumentInput, whoAndWhen: WhoAndWhen) {
+    const {roles} = whoAndWhen.staff;
     requirePoster(roles, input.type);
     const first = this.contents.get(input.id);
     if (first && first !== contentOf(input)) throw idReused();
     if (first) return {document: this.read(input.id, roles), repeated: true};
 
-    const {turn, replaced} = this.findTurn(input, occasion);
+    const {turn, replaced} = this.findTurn(input, whoAndWhen);
     const {document, change} = planPost(input, {
-      ...this.factsFor(input, occasion),
+      ...this.factsFor(input, whoAndWhen),
       turn,
       replaced,
       source:
@@ -88,21 +88,21 @@ export class MemoryBooks {
       ...document,
       number: stem + String(sequence).padStart(SEQUENCE_DIGITS, '0'),
     });
-    this.apply(change, occasion.now);
+    this.apply(change, whoAndWhen.now);
     return {document: this.read(input.id, roles), repeated: false};
   }
 
-  void(id: string, reason: string | null, occasion: Occasion) {
+  void(id: string, reason: string | null, whoAndWhen: WhoAndWhen) {
     const {document, returns} = this.find(id);
     if (document.status === 'posted') {
       const plan = planVoid(document, reason, {
-        ...this.factsFor(document, occasion),
+        ...this.factsFor(document, whoAndWhen),
         returns,
       });
       this.documents.set(id, plan.document);
-      this.apply(plan.change, occasion.now);
+      this.apply(plan.change, whoAndWhen.now);
     }
-    return this.read(id, occasion.staff.roles);
+    return this.read(id, whoAndWhen.staff.roles);
   }
 
   apply(
@@ -199,7 +199,7 @@ export class MemoryBooks {
       .reverse();
   }
 
-  private find(id: string): Source {
+  private find(id: string): ReturnSource {
     const document = this.documents.get(id);
     if (!document) throw noSuchDocument();
     return {
@@ -211,11 +211,11 @@ export class MemoryBooks {
     };
   }
 
-  private findTurn(input: DocumentInput, occasion: Occasion) {
+  private findTurn(input: DocumentInput, whoAndWhen: WhoAndWhen) {
     const withTurn = (document?: PostedDocument) =>
       document && {...document, ...this.turns.get(document.id)!};
     const replaced = withTurn(this.documents.get(input.replacesId ?? ''));
-    const when = whenOf(input, occasion, replaced);
+    const when = whenOf(input, whoAndWhen, replaced);
     const anchors = [...this.documents.values()]
       .filter(
         ({date, waitedSince, createdAt}) =>
@@ -233,13 +233,13 @@ export class MemoryBooks {
 
   private factsFor(
     {type, lines}: DocumentInput | PostedDocument,
-    occasion: Occasion,
+    whoAndWhen: WhoAndWhen,
   ) {
     const productIds = new Set(lines.map(line => line.productId));
     const isTouched = ({productId}: {productId: string}) =>
       productIds.has(productId);
     return {
-      ...occasion,
+      ...whoAndWhen,
       config: this.configOf(type),
       records: this.records,
       stock: {

@@ -1,9 +1,8 @@
-import type {Company} from '@stockslip/core/api/auth';
 import type {Closing} from '@stockslip/core/api/documents';
-import type {EntryConfig} from '@stockslip/core/api/records';
 import type {Staff} from '@stockslip/core/api/staff';
-import type {Warning} from '@stockslip/core/api/warnings';
+import type {Company} from '@stockslip/core/company/company';
 import type {DocumentType} from '@stockslip/core/documents/types';
+import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import {
   accountRules,
   categoryRules,
@@ -21,6 +20,7 @@ import {
   starters,
 } from '@stockslip/core/records/starters';
 import type {Language} from '@stockslip/core/text/languages';
+import type {Warning} from '@stockslip/core/warnings/warnings';
 import {MemoryBooks} from './books';
 import {RecordStore} from './recordStore';
 

@@ -1,4 +1,4 @@
-import type {Page} from '@stockslip/core/api/fields';
+import type {Page} from '@stockslip/core/api/paging';
 import type {Caller} from '@stockslip/server/auth/caller';
 import type {Context} from '@stockslip/server/context';
 import {readCursor, writeCursor} from '@stockslip/server/db/cursor';

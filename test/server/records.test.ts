@@ -1,11 +1,11 @@
-import {randomUUID} from 'node:crypto';
-import {newProduct} from '@stockslip/core/api/records';
 import {revise} from '@stockslip/core/records/rules';
+import {newProduct} from '@stockslip/core/records/schemas';
 import {openPool} from '@stockslip/server/db/database';
 import {transaction} from '@stockslip/server/db/transaction';
 import {findHolders} from '@stockslip/server/records/keys';
 import {products} from '@stockslip/server/records/kinds';
 import {storeRecords} from '@stockslip/server/records/store';
+import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test} from 'vitest';
 import {newCompany} from '../support/company';
 import {serverForFile} from '../support/serverForFile';

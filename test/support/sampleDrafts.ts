@@ -1,9 +1,9 @@
-import type {Product} from '@stockslip/core/api/records';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {emptyDraft, type Draft} from '@stockslip/core/drafts/draft';
 import {addProduct} from '@stockslip/core/drafts/lines';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import {findUnit} from '@stockslip/core/records/packs';
+import type {Product} from '@stockslip/core/records/schemas';
 
 export const idOf = (n: number) =>
   `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;

@@ -1,4 +1,4 @@
-import {TEXT_LIMITS} from '@stockslip/core/api/fields';
+import {TEXT_LIMITS} from '@stockslip/core/checks/fields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSteady} from '../hooks/useSteady';

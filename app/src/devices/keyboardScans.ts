@@ -1,7 +1,7 @@
 /** Scanners type faster than this and thumbs slower. */
 const MS_PER_KEY = 80;
 
-type Entry =
+type TypedInput =
   {kind: 'nothing' | 'words'} | {kind: 'code'; code: string; byHand: boolean};
 
 const looksLikeACode = (text: string) => /^\S*\d\S*$/.test(text);
@@ -26,7 +26,7 @@ export function readKeyboardScans(now: () => number) {
     },
 
     /** What the return key has just ended. */
-    submit(fieldText: string): Entry {
+    submit(fieldText: string): TypedInput {
       const from = fieldText.startsWith(submitted) ? submitted.length : 0;
       const code = fieldText.slice(from).trim();
       const byHand =

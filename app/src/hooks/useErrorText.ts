@@ -1,4 +1,4 @@
-import {isFieldProblem} from '@stockslip/core/api/errors';
+import {isFieldProblem} from '@stockslip/core/checks/problems';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asFailure} from '../services/failure';

@@ -1,4 +1,4 @@
-import type {Page} from '@stockslip/core/api/fields';
+import type {Page} from '@stockslip/core/api/paging';
 import {useMemo} from 'react';
 
 interface PagedQuery<Item> {

@@ -1,4 +1,4 @@
-import type {Company} from '@stockslip/core/api/auth';
+import type {Company} from '@stockslip/core/company/company';
 import {hasChinese} from '@stockslip/core/slips/charsets';
 import type {Stationery} from '@stockslip/core/slips/layout';
 import type {Language} from '@stockslip/core/text/languages';

@@ -3,7 +3,7 @@ import {
   type BaseQueryFn,
   type EndpointBuilder,
 } from '@reduxjs/toolkit/query/react';
-import type {Page} from '@stockslip/core/api/fields';
+import type {Page} from '@stockslip/core/api/paging';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {AppThunk, ThunkExtra} from '../store/types';
 import {asFailure, type Failure} from './failure';

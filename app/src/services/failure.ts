@@ -1,5 +1,5 @@
 import {isPlainObject} from '@reduxjs/toolkit';
-import {Refusal, type ApiError} from '@stockslip/core/api/errors';
+import {Refusal, type ApiError} from '@stockslip/core/checks/refusal';
 
 /**
  * Why a call failed, as plain data that the store can hold. `offline` covers

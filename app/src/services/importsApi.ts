@@ -1,5 +1,5 @@
-import type {ImportOptions} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportOptions} from '@stockslip/core/imports/options';
 import {api, mutation, query, request, TAGS} from './api';
 
 export const {

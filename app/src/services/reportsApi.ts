@@ -1,6 +1,6 @@
-import {MOST_PER_PAGE} from '@stockslip/core/api/fields';
-import type {ReportPage, ReportSelection} from '@stockslip/core/api/reports';
+import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportPage, ReportSelection} from '@stockslip/core/reports/page';
 import type {AppThunk} from '../store/types';
 import {api, pages, query, request} from './api';
 

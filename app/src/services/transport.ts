@@ -1,4 +1,3 @@
-import type {ApiError} from '@stockslip/core/api/errors';
 import {
   pathOf,
   type ReplyOf,
@@ -6,6 +5,7 @@ import {
   type Route,
 } from '@stockslip/core/api/route';
 import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
+import type {ApiError} from '@stockslip/core/checks/refusal';
 import type {AxiosInstance, AxiosResponse} from 'axios';
 import type {Failure} from './failure';
 import type {GetToken} from './tokenInterceptors';

@@ -1,5 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import type {Partner} from '@stockslip/core/api/records';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {api, pages, query} from './api';
 
 const warningsApi = api.injectEndpoints({

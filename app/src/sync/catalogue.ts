@@ -31,7 +31,7 @@ import {
   TOPICS,
   writeRecords,
   type Records,
-  type Topic,
+  type CatalogueTable,
 } from './writes';
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
@@ -39,12 +39,17 @@ export type Catalogue = ReturnType<typeof createCatalogue>;
 const topicsIn = (records: Partial<Records>) =>
   TOPICS.filter(topic => records[topic]?.length);
 
-const overlap = (some: readonly Topic[], others: readonly Topic[]) =>
-  some.some(topic => others.includes(topic));
+const overlap = (
+  some: readonly CatalogueTable[],
+  others: readonly CatalogueTable[],
+) => some.some(topic => others.includes(topic));
 
 /** The phone's copy of one company's records, as one staff member may see them. */
 export function createCatalogue(sqlite: Sqlite, fileName: string) {
-  const watchers = new Set<{topics: readonly Topic[]; onChange(): void}>();
+  const watchers = new Set<{
+    topics: readonly CatalogueTable[];
+    onChange(): void;
+  }>();
   let opening: Promise<SqliteDatabase> | undefined;
   let lists = noLists();
 
@@ -61,13 +66,16 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     query: async (sql, params) => (await database()).query(sql, params),
   };
 
-  async function announce(changed: readonly Topic[]) {
+  async function announce(changed: readonly CatalogueTable[]) {
     if (overlap(changed, LIST_TOPICS)) lists = await readLists(db);
     for (const {topics, onChange} of watchers)
       if (overlap(changed, topics)) onChange();
   }
 
-  async function write(statements: SqlStatement[], changed: readonly Topic[]) {
+  async function write(
+    statements: SqlStatement[],
+    changed: readonly CatalogueTable[],
+  ) {
     await (await database()).batch(statements);
     await announce(changed);
   }
@@ -80,7 +88,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     },
     close: async () => (await opening)?.close(),
 
-    watch(topics: readonly Topic[], onChange: () => void) {
+    watch(topics: readonly CatalogueTable[], onChange: () => void) {
       const watcher = {topics, onChange};
       watchers.add(watcher);
       return () => void watchers.delete(watcher);

@@ -4,7 +4,7 @@ import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
 import type {Progress} from './reads';
-import {TOPICS, type Records, type Topic} from './writes';
+import {TOPICS, type Records, type CatalogueTable} from './writes';
 
 export interface SyncStatus extends Pick<Progress, 'pulledAt'> {
   /** From 0 to 1 during a pull of several pages, and otherwise null. */
@@ -23,7 +23,7 @@ interface PullerOptions {
 export type Puller = ReturnType<typeof createPuller>;
 
 export type Editable = Exclude<
-  Topic,
+  CatalogueTable,
   'stock' | 'staff' | 'repricings' | 'lastPrices'
 >;
 export type RecordOf<T extends Editable> = Records[T][number];

@@ -1,7 +1,7 @@
-import type {Pack, Partner, Product} from '@stockslip/core/api/records';
-import type {StockLevel} from '@stockslip/core/api/stock';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import {codeKey, typedCodeKeys} from '@stockslip/core/records/rules';
+import type {Pack, Partner, Product} from '@stockslip/core/records/schemas';
+import type {StockLevel} from '@stockslip/core/records/stock';
 import {barcodeKey} from '@stockslip/core/text/barcode';
 import type {SqliteDatabase, SqlValue} from '../devices/sqlite';
 import type {StockedProduct} from './stockLevels';

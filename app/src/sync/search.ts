@@ -1,4 +1,3 @@
-import type {Partner} from '@stockslip/core/api/records';
 import type {Side} from '@stockslip/core/documents/types';
 import {
   partnerRules,
@@ -6,6 +5,7 @@ import {
   type TradeKind,
 } from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {fold} from '@stockslip/core/text/search';
 import type {SqlValue} from '../devices/sqlite';
 import {idOfCode, readRecords, STOCKED_RECORD, type Reader} from './reads';

@@ -1,6 +1,6 @@
-import type {Product} from '@stockslip/core/api/records';
-import type {StockLevel} from '@stockslip/core/api/stock';
 import {fixed, sum} from '@stockslip/core/numbers/decimal';
+import type {Product} from '@stockslip/core/records/schemas';
+import type {StockLevel} from '@stockslip/core/records/stock';
 
 export type StockedProduct = Product & {stock: StockLevel[]};
 

@@ -2,7 +2,7 @@ import {useCallback, useSyncExternalStore} from 'react';
 import type {Catalogue} from './catalogue';
 import {useCatalogue} from './useCatalogue';
 import {useLiveRead} from './useLiveRead';
-import {LIST_TOPICS, type Topic} from './writes';
+import {LIST_TOPICS, type CatalogueTable} from './writes';
 
 export function useLists() {
   const catalogue = useCatalogue();
@@ -13,7 +13,7 @@ export function useLists() {
   return useSyncExternalStore(subscribe, catalogue.lists);
 }
 
-const STOCKED_PLACES: Topic[] = ['warehouses', 'stock'];
+const STOCKED_PLACES: CatalogueTable[] = ['warehouses', 'stock'];
 
 async function inactiveWithStock(catalogue: Catalogue) {
   const ids: string[] = [];

@@ -4,7 +4,7 @@ import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
 import {useCatalogue} from './useCatalogue';
-import type {Topic} from './writes';
+import type {CatalogueTable} from './writes';
 
 type Read<Data> = (catalogue: Catalogue) => Promise<Data>;
 
@@ -28,7 +28,7 @@ function after<Data>(before: Answer<Data>, read: Read<Data>, fresh: Data) {
  * A `costly` read waits while its screen is covered, or a scan would queue behind it.
  */
 export function useLiveRead<Data>(
-  topics: readonly Topic[],
+  topics: readonly CatalogueTable[],
   read: Read<Data>,
   costly = false,
 ) {

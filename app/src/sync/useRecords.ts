@@ -1,17 +1,17 @@
 import {useCallback} from 'react';
 import type {Catalogue} from './catalogue';
 import {useLiveRead} from './useLiveRead';
-import type {Topic} from './writes';
+import type {CatalogueTable} from './writes';
 
-const PARTNERS: Topic[] = ['partners'];
-const STOCKED_PRODUCTS: Topic[] = ['products', 'stock'];
-const COUNTED: Topic[] = ['products', 'partners', 'stock'];
+const PARTNERS: CatalogueTable[] = ['partners'];
+const STOCKED_PRODUCTS: CatalogueTable[] = ['products', 'stock'];
+const COUNTED: CatalogueTable[] = ['products', 'partners', 'stock'];
 
 type Id = string | null | undefined;
 
 /** `data` is null where the copy has no such record, and is never that of an earlier id. */
 function useOne<Item>(
-  topics: readonly Topic[],
+  topics: readonly CatalogueTable[],
   read: (catalogue: Catalogue, id: string) => Promise<Item | null>,
   id: Id,
 ) {

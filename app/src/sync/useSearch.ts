@@ -4,11 +4,11 @@ import {useCatalogue} from './useCatalogue';
 import {useListTop} from './useListTop';
 import {useLiveRead} from './useLiveRead';
 import {useFirstPull, usePull} from './useSync';
-import type {Topic} from './writes';
+import type {CatalogueTable} from './writes';
 
 const PAGE = 40;
-const PRODUCTS: Topic[] = ['products', 'stock'];
-const PARTNERS: Topic[] = ['partners'];
+const PRODUCTS: CatalogueTable[] = ['products', 'stock'];
+const PARTNERS: CatalogueTable[] = ['partners'];
 
 /** The part of a search's results that has been scrolled to. */
 function createWindow<Item extends Listed>(
@@ -26,7 +26,7 @@ function createWindow<Item extends Listed>(
 
 /** Gives the props of a PagedList. */
 function useSearch<Item extends Listed>(
-  topics: readonly Topic[],
+  topics: readonly CatalogueTable[],
   search: (slice: Slice) => Promise<Item[]>,
   costly?: boolean,
 ) {

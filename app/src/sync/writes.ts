@@ -1,10 +1,10 @@
-import type {Product} from '@stockslip/core/api/records';
 import type {Changes} from '@stockslip/core/api/sync';
 import {fixed} from '@stockslip/core/numbers/decimal';
 import {barcodesOf} from '@stockslip/core/records/packs';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
 import {codeKey, listingKeys, sortName} from '@stockslip/core/records/rules';
+import type {Product} from '@stockslip/core/records/schemas';
 import type {SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
 import {writeLastPrices} from './lastPrices';
@@ -14,7 +14,7 @@ export type Records = Omit<
   Changes,
   'reset' | 'narrowed' | 'cursor' | 'remaining' | 'entryConfigs'
 >;
-export type Topic = keyof Records;
+export type CatalogueTable = keyof Records;
 
 export const LIST_TOPICS = [
   'warehouses',
@@ -22,7 +22,7 @@ export const LIST_TOPICS = [
   'categories',
   'staff',
 ] as const;
-export const TOPICS: readonly Topic[] = [
+export const TOPICS: readonly CatalogueTable[] = [
   ...LIST_TOPICS,
   'partners',
   'products',

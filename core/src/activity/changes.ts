@@ -1,13 +1,8 @@
 import {z} from 'zod';
-import type {Company} from '../api/auth';
-import type {
-  Account,
-  EntryConfig,
-  MemberCard,
-  Partner,
-  Product,
-} from '../api/records';
+import type {Company} from '../company/company';
 import {isZero} from '../numbers/decimal';
+import type {EntryConfig} from '../records/entryConfig';
+import type {Account, MemberCard, Partner, Product} from '../records/schemas';
 
 type Editable = Exclude<
   keyof (Product & Partner & Account & MemberCard & EntryConfig & Company),

@@ -15,7 +15,7 @@ export const SUBJECTS = [
   'company',
   'entry_config',
 ] as const;
-export type Subject = (typeof SUBJECTS)[number];
+export type ActivitySubject = (typeof SUBJECTS)[number];
 
 export const ACTIONS = [
   'posted',
@@ -27,13 +27,13 @@ export const ACTIONS = [
   'invited',
   'signed_out',
 ] as const;
-export type Action = (typeof ACTIONS)[number];
+export type ActivityAction = (typeof ACTIONS)[number];
 
 /** The parts that Activity can be narrowed to. */
 export const TOPICS = ['documents', 'records', 'settings'] as const;
-export type Topic = (typeof TOPICS)[number];
+export type ActivityTopic = (typeof TOPICS)[number];
 
-export const subjectsOf: Record<Topic, readonly Subject[]> = {
+export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
   documents: ['document'],
   records: [...RECORD_SUBJECTS, 'import'],
   settings: ['staff', 'company', 'entry_config'],

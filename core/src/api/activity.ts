@@ -2,8 +2,9 @@ import {z} from 'zod';
 import {fieldChange} from '../activity/changes';
 import {ACTIONS, SUBJECTS, TOPICS} from '../activity/events';
 import {MARKS} from '../activity/marks';
+import * as field from '../checks/fields';
 import {documentSummary} from '../documents/document';
-import * as field from './fields';
+import {listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
 
 const text = z.string();
@@ -36,7 +37,7 @@ const activityEvent = z.object({
 });
 export type ActivityEvent = z.output<typeof activityEvent>;
 
-const search = field.listQuery.omit({q: true}).extend(
+const search = listQuery.omit({q: true}).extend(
   z
     .object({
       about: z.enum(TOPICS),
@@ -58,6 +59,6 @@ export const activityRoutes = defineRoutes({
     summary: 'Who entered and changed what, newest first',
     access: 'manageCompany',
     query: search,
-    reply: field.pageOf(activityEvent),
+    reply: pageOf(activityEvent),
   },
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import * as field from '../checks/fields';
 import {
   DOCUMENT_STATUSES,
   documentSummary,
@@ -6,14 +7,14 @@ import {
 } from '../documents/document';
 import {documentInput} from '../documents/input';
 import {DOCUMENT_TYPES} from '../documents/types';
-import {tallySchema} from '../returns/tally';
+import {returnable} from '../returns/returnable';
 import {boughtSchema} from '../returns/unlinked';
-import * as field from './fields';
+import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
 
 const type = z.enum(DOCUMENT_TYPES);
 
-const search = field.listQuery
+const search = listQuery
   .extend(
     z
       .object({
@@ -32,25 +33,6 @@ const search = field.listQuery
     error: field.problem('reversed_range'),
   });
 export type DocumentSearch = z.output<typeof search>;
-
-const returnableLine = z.object({
-  productId: z.string(),
-  unit: z.string(),
-  factor: z.string(),
-  price: z.string(),
-  code: z.string(),
-  name: z.string(),
-  qty: z.string(),
-  discount: z.string(),
-  sourceLine: z.int(),
-});
-export type ReturnableLine = z.output<typeof returnableLine>;
-
-const returnable = z.object({
-  items: z.array(returnableLine),
-  tally: tallySchema,
-});
-export type Returnable = z.output<typeof returnable>;
 
 const closing = z.object({
   closedThrough: z.string().nullable(),
@@ -77,14 +59,14 @@ export const documentsRoutes = defineRoutes({
     path: '/documents',
     summary: 'Search documents, newest first',
     query: search,
-    reply: field.pageOf(documentSummary),
+    reply: pageOf(documentSummary),
   },
   getDocument: {
     ...byType,
     method: 'GET',
     path: '/documents/:id',
     summary: 'Read a document',
-    params: field.byId,
+    params: byId,
     reply: postedDocument,
   },
   listReturnable: {
@@ -93,7 +75,7 @@ export const documentsRoutes = defineRoutes({
     path: '/documents/:id/returnable',
     summary:
       'What is left to return of a sale or purchase, as a return’s lines',
-    params: field.byId,
+    params: byId,
     reply: returnable,
   },
   getBought: {
@@ -110,7 +92,7 @@ export const documentsRoutes = defineRoutes({
     path: '/documents/:id/void',
     summary: 'Void a document',
     access: 'voidDocuments',
-    params: field.byId,
+    params: byId,
     body: z.object({reason: field.note}).nullish(),
     reply: postedDocument,
   },
@@ -119,8 +101,8 @@ export const documentsRoutes = defineRoutes({
     path: '/closings',
     summary: 'Who closed and reopened the books, newest first',
     access: 'manageCompany',
-    query: field.listQuery.omit({q: true}),
-    reply: field.pageOf(closing),
+    query: listQuery.omit({q: true}),
+    reply: pageOf(closing),
   },
   closeBooks: {
     method: 'POST',

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import * as field from './fields';
+import * as field from '../checks/fields';
 import {defineRoutes} from './route';
 
 export const MOST_NUMBERS_ASKED = 100;

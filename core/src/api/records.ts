@@ -1,173 +1,30 @@
 import {z} from 'zod';
-import {DOCUMENT_TYPES} from '../documents/types';
-import * as field from './fields';
+import * as field from '../checks/fields';
+import {entryConfig} from '../records/entryConfig';
+import {
+  account,
+  category,
+  memberCard,
+  newAccount,
+  newCategory,
+  newMemberCard,
+  newPartner,
+  newProduct,
+  newWarehouse,
+  partner,
+  product,
+  warehouse,
+} from '../records/schemas';
+import {byId, listQuery, pageOf, type Page} from './paging';
 import {defineRoutes, type Access, type Route} from './route';
 
-const {code: CODE, unit: UNIT, name: NAME} = field.TEXT_LIMITS;
-const text = z.string();
-const maybe = text.nullable();
-/** Absent for roles that may not see it. */
-const guarded = text.optional();
-const stored = {
-  id: text,
-  active: z.boolean(),
-  /** A syllable for each Chinese character of the name, such as "ke le". Absent if it has none. */
-  pinyin: text.optional(),
-};
-
-/** A larger unit, such as a case of 24. With no price of its own it costs `factor` single units. */
-const pack = z.object({
-  unit: text,
-  factor: text,
-  barcode: maybe,
-  retailPrice: maybe,
-  wholesalePrice: maybe,
-});
-export type Pack = z.output<typeof pack>;
-
-export const product = z.object({
-  ...stored,
-  code: text,
-  barcode: maybe,
-  name: text,
-  spec: maybe,
-  unit: text,
-  costPrice: guarded,
-  retailPrice: text,
-  wholesalePrice: text,
-  minStock: maybe,
-  maxStock: maybe,
-  photoUrl: maybe,
-  packs: z.array(pack),
-});
-export type Product = z.output<typeof product>;
-
-export const MOST_PACKS = 5;
-
-export const newProduct = z.object({
-  code: field.text(CODE),
-  name: field.name,
-  unit: field.text(UNIT),
-  barcode: field.optionalText(CODE),
-  spec: field.optionalText(NAME),
-  costPrice: field.price.optional(),
-  retailPrice: field.amount.optional(),
-  wholesalePrice: field.amount.optional(),
-  minStock: field.qty.nullish(),
-  maxStock: field.qty.nullish(),
-  packs: z
-    .array(
-      z.object({
-        unit: field.text(UNIT),
-        factor: field.positiveQty,
-        barcode: field.optionalText(CODE),
-        retailPrice: field.amount.nullish(),
-        wholesalePrice: field.amount.nullish(),
-      }),
-    )
-    .max(MOST_PACKS)
-    .optional(),
-});
-
-export const PARTNER_KINDS = ['customer', 'supplier', 'both'] as const;
-const partnerKind = z.enum(PARTNER_KINDS);
-
-export const partner = z.object({
-  ...stored,
-  name: text,
-  kind: partnerKind,
-  contact: maybe,
-  phone: maybe,
-  address: maybe,
-  creditDays: z.number().nullable(),
-  creditLimit: maybe.optional(),
-  openingReceivable: guarded,
-  openingPayable: guarded,
-  receivable: guarded,
-  payable: guarded,
-});
-export type Partner = z.output<typeof partner>;
-
-export const newPartner = z.object({
-  name: field.name,
-  kind: partnerKind,
-  contact: field.optionalText(NAME),
-  phone: field.optionalText(CODE),
-  address: field.note,
-  creditDays: z.int().min(0).max(3650).nullish(),
-  creditLimit: field.amount.nullish(),
-  openingReceivable: field.signedAmount.optional(),
-  openingPayable: field.signedAmount.optional(),
-});
-
-export const warehouse = z.object({...stored, name: text});
-export type Warehouse = z.output<typeof warehouse>;
-export const newWarehouse = z.object({name: field.name});
-
-export const account = z.object({
-  ...stored,
-  name: text,
-  openingBalance: guarded,
-  balance: guarded,
-});
-export type Account = z.output<typeof account>;
-export const newAccount = z.object({
-  name: field.name,
-  openingBalance: field.signedAmount.optional(),
-});
-
-const categoryKind = z.enum(['expense', 'income']);
-export const category = z.object({...stored, name: text, kind: categoryKind});
-export type Category = z.output<typeof category>;
-export const newCategory = z.object({name: field.name, kind: categoryKind});
-
-const memberCard = z.object({
-  ...stored,
-  cardNo: text,
-  holder: text,
-  phone: maybe,
-  level: maybe,
-  discount: text,
-  points: z.number(),
-  balance: text,
-});
-export type MemberCard = z.output<typeof memberCard>;
-export const newMemberCard = z.object({
-  cardNo: field.text(CODE),
-  holder: field.name,
-  phone: field.optionalText(CODE),
-  level: field.optionalText(CODE),
-  discount: field.discount.optional(),
-});
-
-export const PRICE_SOURCES = ['last', 'retail', 'wholesale'] as const;
-export const REQUIRABLE_FIELDS = [
-  'partnerId',
-  'accountId',
-  'memberCardId',
-  'sourceId',
-  'note',
-] as const;
-
-export const entryConfig = z.object({
-  type: z.enum(DOCUMENT_TYPES),
-  defaultWarehouseId: field.id.nullable(),
-  defaultAccountId: field.id.nullable(),
-  priceSource: z.enum(PRICE_SOURCES),
-  allowNegative: z.boolean(),
-  requiredFields: z
-    .array(z.enum(REQUIRABLE_FIELDS))
-    .max(REQUIRABLE_FIELDS.length),
-});
-export type EntryConfig = z.output<typeof entryConfig>;
-
-type OfOne<Seen> = Route & {params: typeof field.byId; reply: z.ZodType<Seen>};
+type OfOne<Seen> = Route & {params: typeof byId; reply: z.ZodType<Seen>};
 
 /** The four routes that every kind of record has. */
 export interface RecordRoutes<Seen, Changes> {
   list: Route & {
-    query: typeof field.listQuery;
-    reply: z.ZodType<field.Page<Seen>>;
+    query: typeof listQuery;
+    reply: z.ZodType<Page<Seen>>;
   };
   get: OfOne<Seen>;
   create: Route & {
@@ -199,15 +56,15 @@ function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>({
   create = update,
   narrowedBy,
 }: Kind<Reply, Shape>) {
-  const one = {path: `${path}/:id`, params: field.byId, reply};
+  const one = {path: `${path}/:id`, params: byId, reply};
   return {
     list: {
       method: 'GET',
       path,
       summary: `Search ${noun} records`,
       access: read,
-      query: field.listQuery,
-      reply: field.pageOf(reply),
+      query: listQuery,
+      reply: pageOf(reply),
     },
     get: {...one, method: 'GET', summary: `Read one ${noun}`, access: read},
     create: {
@@ -293,7 +150,7 @@ export const recordsRoutes = defineRoutes({
     path: '/products/:id/photo',
     summary: 'Store a JPEG photo of a product',
     access: 'editProducts',
-    params: field.byId,
+    params: byId,
     uploadLimit: 1024 * 1024,
     reply: product,
   },
@@ -302,7 +159,7 @@ export const recordsRoutes = defineRoutes({
     path: '/products/:id/photo',
     summary: 'A product’s photo',
     access: 'staff',
-    params: field.byId,
+    params: byId,
     // `photoUrl` carries a version, which only tells caches that the photo is new.
     query: z.object({v: z.string().optional()}),
     download: true,
@@ -312,7 +169,7 @@ export const recordsRoutes = defineRoutes({
     path: '/products/:id/photo',
     summary: 'Remove a product’s photo',
     access: 'editProducts',
-    params: field.byId,
+    params: byId,
     reply: product,
   },
   listPartners: partners.list,
@@ -341,7 +198,7 @@ export const recordsRoutes = defineRoutes({
     summary:
       'Add to or take from a card’s balance. A repeated `id` counts once',
     access: 'adjustMemberCards',
-    params: field.byId,
+    params: byId,
     body: z.object({
       id: field.id,
       amount: field.signedAmount,

@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import * as field from '../checks/fields';
 import {ROLES} from '../roles/roles';
-import * as field from './fields';
+import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
 
 const roles = z.array(z.enum(ROLES));
@@ -42,8 +43,8 @@ export const staffRoutes = defineRoutes({
     path: '/staff',
     summary: 'List staff',
     access: 'manageCompany',
-    query: field.listQuery,
-    reply: field.pageOf(listedStaff),
+    query: listQuery,
+    reply: pageOf(listedStaff),
   },
   createStaff: {
     method: 'POST',
@@ -60,7 +61,7 @@ export const staffRoutes = defineRoutes({
     path: '/staff/:id',
     summary: 'Rename, change roles, or deactivate',
     access: 'manageCompany',
-    params: field.byId,
+    params: byId,
     body: newStaff.extend({active: z.boolean()}).partial(),
     reply: staff,
   },
@@ -69,7 +70,7 @@ export const staffRoutes = defineRoutes({
     path: '/staff/:id/invite',
     summary: 'Issue another invite code',
     access: 'manageCompany',
-    params: field.byId,
+    params: byId,
     reply: invited,
   },
   signOutStaff: {
@@ -77,7 +78,7 @@ export const staffRoutes = defineRoutes({
     path: '/staff/:id/sign-out',
     summary: 'Sign a staff member out on every phone',
     access: 'manageCompany',
-    params: field.byId,
+    params: byId,
     status: 204,
   },
 });

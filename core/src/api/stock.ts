@@ -1,29 +1,8 @@
 import {z} from 'zod';
-import {DOCUMENT_TYPES} from '../documents/types';
-import * as field from './fields';
+import * as field from '../checks/fields';
+import {stockLevel, stockMovement} from '../records/stock';
+import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
-
-export const stockLevel = z.object({
-  productId: z.string(),
-  warehouseId: z.string(),
-  qty: z.string(),
-  avgCost: z.string().optional(),
-  value: z.string().optional(),
-  updatedAt: z.string(),
-});
-export type StockLevel = z.output<typeof stockLevel>;
-
-const stockMovement = z.object({
-  type: z.enum([...DOCUMENT_TYPES, 'opening']),
-  /** Null for opening stock, and for a document that the caller may not read. */
-  documentId: z.string().nullable(),
-  number: z.string().nullable(),
-  date: z.string().nullable(),
-  warehouseId: z.string(),
-  qty: z.string(),
-  value: z.string().optional(),
-});
-export type StockMovement = z.output<typeof stockMovement>;
 
 /** They travel in the address, which proxies keep to 8 KB. */
 export const MOST_PRODUCTS_ASKED = 100;
@@ -55,11 +34,11 @@ export const stockRoutes = defineRoutes({
     path: '/stock',
     summary: 'Stock of each product in each warehouse',
     access: 'staff',
-    query: field.listQuery.extend({
+    query: listQuery.extend({
       productId: field.id.optional(),
       warehouseId: field.id.optional(),
     }),
-    reply: field.pageOf(stockLevel),
+    reply: pageOf(stockLevel),
   },
   listEarlierStock: {
     method: 'GET',
@@ -77,7 +56,7 @@ export const stockRoutes = defineRoutes({
     path: '/products/:id/opening-stock',
     summary: 'What a product began with in each warehouse',
     access: 'setTerms',
-    params: field.byId,
+    params: byId,
     reply: z.object({items: z.array(openingStock)}),
   },
   setOpeningStock: {
@@ -86,7 +65,7 @@ export const stockRoutes = defineRoutes({
     summary:
       'Correct what a product began with in one warehouse, and value what has moved since again',
     access: 'setTerms',
-    params: field.byId,
+    params: byId,
     body: z.object({
       warehouseId: field.id,
       qty: field.signedQty,
@@ -99,8 +78,8 @@ export const stockRoutes = defineRoutes({
     path: '/products/:id/movements',
     summary: 'A product’s movements, newest first',
     access: 'staff',
-    params: field.byId,
-    query: field.listQuery.omit({q: true}),
-    reply: field.pageOf(stockMovement),
+    params: byId,
+    query: listQuery.omit({q: true}),
+    reply: pageOf(stockMovement),
   },
 });

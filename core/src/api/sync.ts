@@ -1,15 +1,15 @@
 import {z} from 'zod';
 import {partnerPrices, repricing} from '../prices/lastPrices';
+import {entryConfig} from '../records/entryConfig';
 import {
   account,
   category,
-  entryConfig,
   partner,
   product,
   warehouse,
-} from './records';
+} from '../records/schemas';
+import {stockLevel} from '../records/stock';
 import {defineRoutes} from './route';
-import {stockLevel} from './stock';
 
 const changes = z.object({
   /** Everything is being sent again, since roles changed or the database may have been restored. What does not come is gone. */

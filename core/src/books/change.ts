@@ -1,10 +1,10 @@
-import type {Company} from '../api/auth';
+import type {Company} from '../company/company';
 import type {Roles} from '../roles/roles';
 import type {AccountEntry, PartnerEntry} from './entries';
 import type {StockChange} from './replay';
 
 /** Who is changing which company's books, and when. */
-export interface Occasion {
+export interface WhoAndWhen {
   company: Pick<
     Company,
     'id' | 'timeZone' | 'waiveLimit' | 'backdateDays' | 'closedThrough'

@@ -4,9 +4,9 @@ import type {DocumentInput, LineInput} from '../documents/input';
 import {paidOf} from '../documents/shape';
 import {documentTypes} from '../documents/types';
 import {fixed, sum, ZERO, type Decimal} from '../numbers/decimal';
-import type {Occasion} from './change';
+import type {WhoAndWhen} from './change';
 import {factorOf, type Records} from './references';
-import type {Source} from './returns';
+import type {ReturnSource} from './returns';
 import type {Replaced, Turn} from './turns';
 
 function composeLine(
@@ -86,7 +86,11 @@ export function composeDocument(
     replaced,
     staff,
     now,
-  }: Occasion & {records: Records; source?: Source; replaced?: Replaced},
+  }: WhoAndWhen & {
+    records: Records;
+    source?: ReturnSource;
+    replaced?: Replaced;
+  },
 ): UnnumberedDocument {
   const {
     id,

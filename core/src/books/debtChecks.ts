@@ -1,4 +1,5 @@
-import {invalid, Refusal, type FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
+import {invalid, Refusal} from '../checks/refusal';
 import type {DocumentInput} from '../documents/input';
 import {documentTypes} from '../documents/types';
 import {
@@ -11,7 +12,7 @@ import {
   type Decimal,
 } from '../numbers/decimal';
 import {can} from '../roles/permissions';
-import type {Occasion} from './change';
+import type {WhoAndWhen} from './change';
 import type {PartnerEntry} from './entries';
 import {balanceChange} from './money';
 import type {RecordFacts} from './references';
@@ -19,7 +20,7 @@ import type {RecordFacts} from './references';
 /** Whether what a receipt waives counts together with its partner's others of that day. */
 export const sharesWaiveLimit = (
   {type, partnerId, waived}: DocumentInput,
-  {staff}: Occasion,
+  {staff}: WhoAndWhen,
 ) =>
   documentTypes[type].line === 'settled' &&
   Boolean(partnerId) &&
@@ -29,7 +30,7 @@ export const sharesWaiveLimit = (
 export function waiveProblems(
   waived: Decimal,
   waivedThatDay: string | undefined,
-  {company: {waiveLimit}, staff}: Occasion,
+  {company: {waiveLimit}, staff}: WhoAndWhen,
 ): FieldProblems {
   if (can(staff.roles, 'waiveAnyAmount')) return {};
   if (waived.gt(waiveLimit)) return {waived: 'over_waive_limit'};
@@ -43,7 +44,7 @@ export function checkedBalance(
   input: DocumentInput,
   entry: PartnerEntry,
   partner: RecordFacts['partners'],
-  {staff}: Occasion,
+  {staff}: WhoAndWhen,
 ) {
   const before = dec(partner[entry.side]);
   const after = before.plus(balanceChange(entry));

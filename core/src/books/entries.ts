@@ -10,13 +10,13 @@ export const OPENING_DAY: Day = '1000-01-01';
  * document's own date, so the plain sum over any range of dates is right.
  * Only an unused record's opening entries ever go, when its import is undone.
  */
-export interface Entry {
+export interface LedgerEntry {
   /** Null on an opening figure. */
   documentId: string | null;
   type: DocumentType | 'opening';
   date: Day;
-  /** 1 when posted, -1 when voided, 0 when valued again. What stands sums to 1. */
-  weight: 1 | 0 | -1;
+  /** 1 when posted, -1 when voided, 0 when valued again. The signs of a document that is not voided sum to 1. */
+  postingSign: 1 | 0 | -1;
   /** The document's salesperson, or whoever set the opening figure. */
   staffId: string;
 }
@@ -25,7 +25,7 @@ export type MovementKind =
   Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open';
 
 /** What happened to one product in one warehouse: all that is needed to value it again. */
-export interface Movement extends Omit<Entry, 'weight'>, Turn {
+export interface Movement extends Omit<LedgerEntry, 'postingSign'>, Turn {
   productId: string;
   warehouseId: string;
   /** The line's place in its document, from 0. */
@@ -50,8 +50,8 @@ export interface CostMemory {
   highCost: string | null;
 }
 
-/** Its `CostMemory` is the one that the movement met, so a replay can start from any movement. */
-export interface StockEntry extends Entry, Movement, CostMemory {
+/** Its `CostMemory` is the one from just before the movement, so a replay can start from any movement. */
+export interface StockEntry extends LedgerEntry, Movement, CostMemory {
   /** The change in quantity: below zero going out. */
   qty: string;
   /** The change in stock value. */
@@ -62,7 +62,7 @@ export interface StockEntry extends Entry, Movement, CostMemory {
   billed: string;
 }
 
-/** A product's standing in a warehouse: the sum of its entries. */
+/** What a warehouse holds of a product: the sum of its entries. */
 export interface Holding extends CostMemory {
   productId: string;
   warehouseId: string;
@@ -71,7 +71,7 @@ export interface Holding extends CostMemory {
 }
 
 /** The balance moves by billed − paid − waived. Returns and refunds are below zero. */
-export interface PartnerEntry extends Entry {
+export interface PartnerEntry extends LedgerEntry {
   /** Null for a walk-in, whose entry nets to zero. */
   partnerId: string | null;
   side: Side;
@@ -84,8 +84,8 @@ export interface PartnerEntry extends Entry {
   agesFrom: Day;
 }
 
-export interface AccountEntry extends Entry {
+export interface AccountEntry extends LedgerEntry {
   accountId: string;
-  /** Money came in where amount × weight is above zero. */
+  /** Money came in where amount × postingSign is above zero. */
   amount: string;
 }

@@ -1,5 +1,5 @@
-import type {Pack} from '../api/records';
 import type {DocumentInput} from '../documents/input';
+import type {Pack} from '../records/schemas';
 import {factorOf, type Records} from './references';
 
 /** A size that a pack had before it was changed or removed. */

@@ -9,9 +9,9 @@ import {
   type DecimalSource,
 } from '../numbers/decimal';
 import type {BookChange} from './change';
-import type {AccountEntry, Entry, PartnerEntry} from './entries';
+import type {AccountEntry, LedgerEntry, PartnerEntry} from './entries';
 
-type Weight = 1 | -1;
+type PostingSign = 1 | -1;
 
 const signed = (amount: DecimalSource, sign: number) =>
   fixed(sign < 0 ? dec(amount).neg() : amount, 'amount');
@@ -25,7 +25,7 @@ export const balanceChange = ({
 
 function partnerEntries(
   document: UnnumberedDocument,
-  entry: Entry,
+  entry: LedgerEntry,
 ): PartnerEntry[] {
   const side = sideOf(document);
   if (!side) return [];
@@ -35,7 +35,7 @@ function partnerEntries(
     ? document.paid
     : sum(document.lines, line => (line.categoryId ? ZERO : line.amount));
   if (!bills && isZero(paid) && isZero(document.waived)) return [];
-  const sign = entry.weight * (bills ?? (document.refund ? -1 : 1));
+  const sign = entry.postingSign * (bills ?? (document.refund ? -1 : 1));
   return [
     {
       partnerId: document.partnerId,
@@ -52,10 +52,10 @@ function partnerEntries(
 
 function accountEntries(
   document: UnnumberedDocument,
-  entry: Entry,
+  entry: LedgerEntry,
 ): AccountEntry[] {
   const {money, line} = documentTypes[document.type];
-  const sign = entry.weight * (money === 'in' ? 1 : -1);
+  const sign = entry.postingSign * (money === 'in' ? 1 : -1);
   const flows =
     line === 'settled'
       ? document.lines
@@ -73,15 +73,21 @@ function accountEntries(
 /** What posting (1) or voiding (-1) a document does to debts, accounts and points. */
 export function moneyChange(
   document: UnnumberedDocument,
-  weight: Weight,
+  postingSign: PostingSign,
 ): Omit<BookChange, 'stockEntries' | 'holdings'> {
   const {id, type, date, salespersonId, memberCardId, points} = document;
-  const entry = {documentId: id, type, date, weight, staffId: salespersonId};
+  const entry = {
+    documentId: id,
+    type,
+    date,
+    postingSign,
+    staffId: salespersonId,
+  };
   return {
     partnerEntries: partnerEntries(document, entry),
     accountEntries: accountEntries(document, entry),
     cardPoints: memberCardId
-      ? {cardId: memberCardId, points: points * weight}
+      ? {cardId: memberCardId, points: points * postingSign}
       : undefined,
   };
 }

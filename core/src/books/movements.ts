@@ -28,7 +28,7 @@ function bookedBy<Key extends 'lineNo' | 'productId'>(
 ) {
   const sums = new Map<StockEntry[Key], Booked>();
   for (const entry of entries) {
-    if (entry.weight === -1 || entry.kind === 'move_in') continue;
+    if (entry.postingSign === -1 || entry.kind === 'move_in') continue;
     const {qty = ZERO, worth = ZERO} = sums.get(entry[key]) ?? {};
     sums.set(entry[key], {
       qty: qty.plus(entry.qty),

@@ -1,6 +1,6 @@
 import type {Side} from '../documents/types';
 import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
-import {NO_CHANGE, type BookChange, type Occasion} from './change';
+import {NO_CHANGE, type BookChange, type WhoAndWhen} from './change';
 import {OPENING_DAY} from './entries';
 import {requireOpenPeriod, todayOf} from './periods';
 import {
@@ -26,7 +26,7 @@ export interface OpeningStock {
   value: string;
 }
 
-const openingEntry = ({staff}: Occasion) =>
+const openingEntry = ({staff}: WhoAndWhen) =>
   ({
     documentId: null,
     type: 'opening',
@@ -51,11 +51,11 @@ export function planOpeningBalances(
     partners?: readonly (Reopened & {side: Side})[];
     accounts?: readonly Reopened[];
   },
-  occasion: Occasion,
+  whoAndWhen: WhoAndWhen,
 ): BookChange {
-  const entry = {...openingEntry(occasion), weight: 1} as const;
+  const entry = {...openingEntry(whoAndWhen), postingSign: 1} as const;
   const nothing = fixed(ZERO, 'amount');
-  const agesFrom = todayOf(occasion);
+  const agesFrom = todayOf(whoAndWhen);
   const partnerEntries = differences(partners).map(({id, side, amount}) => ({
     ...entry,
     partnerId: id,
@@ -72,14 +72,14 @@ export function planOpeningBalances(
     amount,
   }));
   if (partnerEntries.length + accountEntries.length > 0)
-    requireOpenPeriod(occasion, OPENING_DAY);
+    requireOpenPeriod(whoAndWhen, OPENING_DAY);
   return {...NO_CHANGE, partnerEntries, accountEntries};
 }
 
 /** `stock` has the products' entries dated after the opening. */
 export function planOpeningStock(
   openings: readonly OpeningStock[],
-  facts: Occasion & {seq: number; stock: StockHistory},
+  facts: WhoAndWhen & {seq: number; stock: StockHistory},
 ): BookChange & {shortages: Shortage[]} {
   if (openings.length > 0) requireOpenPeriod(facts, OPENING_DAY);
   const added = openings.map(

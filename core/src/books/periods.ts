@@ -1,9 +1,10 @@
-import {invalid, Refusal, type FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
+import {invalid, Refusal} from '../checks/refusal';
 import {dayIn, shiftDay, type Day} from '../dates/calendar';
 import {can} from '../roles/permissions';
-import type {Occasion} from './change';
+import type {WhoAndWhen} from './change';
 
-export const todayOf = ({company, now}: Occasion) =>
+export const todayOf = ({company, now}: WhoAndWhen) =>
   dayIn(company.timeZone, now);
 
 /**
@@ -11,7 +12,7 @@ export const todayOf = ({company, now}: Occasion) =>
  * from today however long a document has waited, since only the sender knows that.
  */
 export const earliestDay = (
-  {company, staff}: Omit<Occasion, 'now'>,
+  {company, staff}: Omit<WhoAndWhen, 'now'>,
   today: Day,
 ) =>
   can(staff.roles, 'dateAnyDay')
@@ -19,19 +20,19 @@ export const earliestDay = (
     : shiftDay(today, -company.backdateDays);
 
 export function dateProblems(
-  occasion: Omit<Occasion, 'now'>,
+  whoAndWhen: Omit<WhoAndWhen, 'now'>,
   date: Day,
   today: Day,
 ): FieldProblems {
   if (date === today) return {};
   if (date > shiftDay(today, 1)) return {date: 'future_date'};
-  return date < (earliestDay(occasion, today) ?? date)
+  return date < (earliestDay(whoAndWhen, today) ?? date)
     ? {date: 'over_backdate_limit'}
     : {};
 }
 
 export function requireOpenPeriod(
-  {company: {closedThrough}}: Occasion,
+  {company: {closedThrough}}: WhoAndWhen,
   date: Day,
 ) {
   if (closedThrough && date <= closedThrough) {
@@ -43,7 +44,10 @@ export function requireOpenPeriod(
   }
 }
 
-export function requireClosable(occasion: Occasion, closedThrough: Day | null) {
-  if (closedThrough && closedThrough > todayOf(occasion))
+export function requireClosable(
+  whoAndWhen: WhoAndWhen,
+  closedThrough: Day | null,
+) {
+  if (closedThrough && closedThrough > todayOf(whoAndWhen))
     throw invalid({closedThrough: 'future_date'});
 }

@@ -1,12 +1,12 @@
-import {refuseProblems} from '../api/errors';
-import type {EntryConfig} from '../api/records';
+import {refuseProblems} from '../checks/refusal';
 import type {UnnumberedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {dec, ZERO} from '../numbers/decimal';
+import type {EntryConfig} from '../records/entryConfig';
 import {linkedBill} from '../returns/linkedBill';
 import {refuseUnbought, type Bought} from '../returns/unlinked';
-import type {BookChange, Occasion} from './change';
+import type {BookChange, WhoAndWhen} from './change';
 import {composeBill, composeDocument} from './compose';
 import {checkedBalance, waiveProblems} from './debtChecks';
 import {withFormerPacks, type FormerPack} from './formerPacks';
@@ -19,7 +19,7 @@ import {
   sourceProblems,
   withSourceDefaults,
   withUnitsAsSold,
-  type Source,
+  type ReturnSource,
 } from './returns';
 import {
   describeFrom,
@@ -35,11 +35,11 @@ import {
 } from './turns';
 
 /** All that posting needs to know, read under the locks that keep it true. */
-export interface PostingFacts extends Occasion {
+export interface PostingFacts extends WhoAndWhen {
   turn: Turn;
   config: Pick<EntryConfig, 'allowNegative' | 'requiredFields'>;
   records: Records;
-  source?: Source;
+  source?: ReturnSource;
   replaced?: Replaced;
   /** Those of `productsInFormerPacks`. */
   formerPacks?: readonly FormerPack[];

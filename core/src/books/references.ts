@@ -1,17 +1,17 @@
-import type {FieldProblems} from '../api/errors';
-import type {
-  Category,
-  MemberCard,
-  Pack,
-  Partner,
-  Product,
-} from '../api/records';
+import type {FieldProblems} from '../checks/problems';
 import {baseQty} from '../documents/amounts';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {documentTypes, hasField, partnerKindOf} from '../documents/types';
 import {dec, fits, isZero, ZERO} from '../numbers/decimal';
 import {takesInactive} from '../records/inactive';
 import {SIDE_OF, tradesAs} from '../records/partners';
+import type {
+  Category,
+  MemberCard,
+  Pack,
+  Partner,
+  Product,
+} from '../records/schemas';
 
 interface Named {
   name: string;

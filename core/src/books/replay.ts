@@ -35,9 +35,9 @@ export interface Shortage extends Place {
 export type NewMovement = Movement & {billed: string};
 
 /** A movement, and what the ledger says of it so far. */
-interface Step {
+interface BookedMovement {
   movement: NewMovement;
-  booked?: Effect & {met: CostMemory};
+  booked?: Effect & {costsBefore: CostMemory};
 }
 
 type Place = Pick<Holding, 'productId' | 'warehouseId'>;
@@ -46,7 +46,10 @@ export const placeOf = ({productId, warehouseId}: Place) =>
 
 const NO_EFFECT: Effect = {qty: ZERO, value: ZERO, correction: ZERO};
 
-const inBookOrder = ({movement: a}: Step, {movement: b}: Step) =>
+const inBookOrder = (
+  {movement: a}: BookedMovement,
+  {movement: b}: BookedMovement,
+) =>
   compareTurns(a, b) ||
   a.lineNo - b.lineNo ||
   Number(a.kind === 'move_in') - Number(b.kind === 'move_in');
@@ -56,30 +59,33 @@ const sameMemory = (a: CostMemory, b: CostMemory) =>
   a.lowCost === b.lowCost &&
   a.highCost === b.highCost;
 
-function standingSteps(entries: readonly StockEntry[]) {
-  const steps = new Map<string, Required<Step>>();
+function unvoidedMovements(entries: readonly StockEntry[]) {
+  const movements = new Map<string, Required<BookedMovement>>();
   for (const entry of entries) {
     const key = `${entry.seq} ${entry.lineNo} ${entry.kind}`;
-    const earlier = steps.get(key);
+    const earlier = movements.get(key);
     const {qty, value, correction} = earlier?.booked ?? NO_EFFECT;
-    if (entry.weight === -1) steps.delete(key);
+    if (entry.postingSign === -1) movements.delete(key);
     else {
-      steps.set(key, {
+      movements.set(key, {
         movement: earlier ? {...entry, billed: earlier.movement.billed} : entry,
         booked: {
           qty: qty.plus(entry.qty),
           value: value.plus(entry.value),
           correction: correction.plus(entry.correction),
-          met: entry,
+          costsBefore: entry,
         },
       });
     }
   }
-  return [...steps.values()].sort(inBookOrder);
+  return [...movements.values()].sort(inBookOrder);
 }
 
-/** The positions before the first of these steps. */
-function rewind(holdings: readonly Holding[], steps: Required<Step>[]) {
+/** The positions before the first of these movements. */
+function rewind(
+  holdings: readonly Holding[],
+  movements: Required<BookedMovement>[],
+) {
   const positions = new Map<string, Position>();
   for (const holding of holdings) {
     positions.set(placeOf(holding), {
@@ -90,9 +96,9 @@ function rewind(holdings: readonly Holding[], steps: Required<Step>[]) {
       highCost: holding.highCost,
     });
   }
-  for (const {movement, booked} of [...steps].reverse()) {
+  for (const {movement, booked} of [...movements].reverse()) {
     const {qty, value} = positions.get(placeOf(movement)) ?? NOTHING_HELD;
-    const {idleCost, lowCost, highCost} = booked.met;
+    const {idleCost, lowCost, highCost} = booked.costsBefore;
     positions.set(placeOf(movement), {
       qty: qty.minus(booked.qty),
       value: value.minus(booked.value),
@@ -113,9 +119,9 @@ const difference = (booked: Effect, now: Effect): Effect => ({
 
 function entryFor(
   movement: NewMovement,
-  met: CostMemory,
+  costsBefore: CostMemory,
   change: Effect,
-  weight: StockEntry['weight'],
+  postingSign: StockEntry['postingSign'],
 ): StockEntry {
   // Field by field, since spreading the movement costs more than valuing it does.
   return {
@@ -135,17 +141,17 @@ function entryFor(
     costPrice: movement.costPrice,
     sourceId: movement.sourceId,
     partnerId: movement.partnerId,
-    weight,
+    postingSign,
     qty: fixed(change.qty, 'qty'),
     value: fixed(change.value, 'value'),
     correction: fixed(change.correction, 'value'),
     billed:
-      weight === 1
+      postingSign === 1
         ? movement.billed
-        : fixed(dec(movement.billed).times(String(weight)), 'amount'),
-    idleCost: met.idleCost,
-    lowCost: met.lowCost,
-    highCost: met.highCost,
+        : fixed(dec(movement.billed).times(String(postingSign)), 'amount'),
+    idleCost: costsBefore.idleCost,
+    lowCost: costsBefore.lowCost,
+    highCost: costsBefore.highCost,
   };
 }
 
@@ -169,8 +175,8 @@ class CostLinks {
   private readonly sold = new Map<string, {qty: Decimal; value: Decimal}>();
   private readonly returnedFrom: Set<string | null>;
 
-  constructor(steps: Step[]) {
-    this.returnedFrom = new Set(steps.map(step => step.movement.sourceId));
+  constructor(movements: BookedMovement[]) {
+    this.returnedFrom = new Set(movements.map(each => each.movement.sourceId));
   }
 
   note({kind, documentId, productId}: Movement, effect: Effect) {
@@ -206,25 +212,30 @@ export function replay(
   history: StockHistory,
   {added = [], voidedId}: {added?: readonly NewMovement[]; voidedId?: string},
 ): StockChange & {shortages: Shortage[]} {
-  const standing = standingSteps(history.entries);
-  const positions = rewind(history.holdings, standing);
-  const steps = [
-    ...added.map((movement): Step => ({movement})),
-    ...standing,
+  const unvoided = unvoidedMovements(history.entries);
+  const positions = rewind(history.holdings, unvoided);
+  const movements = [
+    ...added.map((movement): BookedMovement => ({movement})),
+    ...unvoided,
   ].sort(inBookOrder);
-  const links = new CostLinks(steps);
+  const links = new CostLinks(movements);
   const stockEntries: StockEntry[] = [];
   const shortages: Shortage[] = [];
 
-  for (const step of steps) {
-    const {booked} = step;
-    if (booked && step.movement.documentId === voidedId) {
+  for (const each of movements) {
+    const {booked} = each;
+    if (booked && each.movement.documentId === voidedId) {
       stockEntries.push(
-        entryFor(step.movement, booked.met, difference(booked, NO_EFFECT), -1),
+        entryFor(
+          each.movement,
+          booked.costsBefore,
+          difference(booked, NO_EFFECT),
+          -1,
+        ),
       );
       continue;
     }
-    const movement = links.priced(step.movement);
+    const movement = links.priced(each.movement);
     const held = positions.get(placeOf(movement)) ?? NOTHING_HELD;
     const {effect, after} = valueMovement(held, movement);
     positions.set(placeOf(movement), after);
@@ -234,7 +245,10 @@ export function replay(
       shortages.push(...shortageOf(movement, was, held.qty, movement.date));
     }
     if (!booked) stockEntries.push(entryFor(movement, held, effect, 1));
-    else if (!sameEffect(booked, effect) || !sameMemory(booked.met, held)) {
+    else if (
+      !sameEffect(booked, effect) ||
+      !sameMemory(booked.costsBefore, held)
+    ) {
       stockEntries.push(
         entryFor(movement, held, difference(booked, effect), 0),
       );

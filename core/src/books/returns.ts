@@ -1,17 +1,17 @@
-import type {FieldProblems} from '../api/errors';
-import type {StockEntry} from './entries';
-import type {Records} from './references';
+import type {FieldProblems} from '../checks/problems';
 import type {Day} from '../dates/calendar';
 import type {DocumentLine, PostedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
 import {documentTypes} from '../documents/types';
 import {dec, isZero} from '../numbers/decimal';
+import type {StockEntry} from './entries';
+import type {Records} from './references';
 
 /** The document that a return is linked to. */
-export interface Source {
+export interface ReturnSource {
   document: PostedDocument;
   entries: readonly StockEntry[];
-  /** The linked returns that stand. */
+  /** Its linked returns that are not voided. */
   returns: readonly Pick<
     PostedDocument,
     'number' | 'total' | 'waived' | 'points' | 'lines'
@@ -32,7 +32,7 @@ export const isPricedLine = (
 /** What a linked return leaves out, it takes from its source. */
 export function withSourceDefaults(
   input: DocumentInput,
-  source?: Source,
+  source?: ReturnSource,
 ): DocumentInput {
   const document = source?.document;
   if (!document || document.type !== documentTypes[input.type].returns)
@@ -47,7 +47,10 @@ export function withSourceDefaults(
 }
 
 /** On a linked return a case is the case that was sold, though the product's may have changed or gone since. */
-export function withUnitsAsSold(records: Records, source?: Source): Records {
+export function withUnitsAsSold(
+  records: Records,
+  source?: ReturnSource,
+): Records {
   if (!source) return records;
   const units = new Map<string, Map<string, MeasuredLine>>();
   for (const line of source.document.lines.filter(isMeasured)) {
@@ -83,7 +86,7 @@ function sourceLineProblems({lines}: DocumentInput, document: PostedDocument) {
 export function sourceProblems(
   input: DocumentInput,
   date: Day,
-  source?: Source,
+  source?: ReturnSource,
 ): FieldProblems {
   if (!input.sourceId) return {};
   if (!source) return {sourceId: 'not_found'};

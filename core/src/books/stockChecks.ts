@@ -1,4 +1,4 @@
-import {invalid, Refusal} from '../api/errors';
+import {invalid, Refusal} from '../checks/refusal';
 import type {DocumentLine} from '../documents/document';
 import type {LineInput} from '../documents/input';
 import {dec, fits} from '../numbers/decimal';

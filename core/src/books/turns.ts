@@ -1,8 +1,8 @@
-import type {FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
 import {dayIn, type Day} from '../dates/calendar';
 import type {DocumentSummary} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
-import type {Occasion} from './change';
+import type {WhoAndWhen} from './change';
 
 /** A document's place in time. Most come last in their date, and have only `date` and `seq`. */
 export interface Turn {
@@ -57,7 +57,7 @@ type When = Pick<Turn, 'date' | 'waitedSince'>;
 /** The day and the moment at which a post says that it happened. */
 export function whenOf(
   {date, waitedSeconds}: DocumentInput,
-  {company, now}: Occasion,
+  {company, now}: WhoAndWhen,
   replaced?: Replaced,
 ): When {
   const tapped = waitedSeconds

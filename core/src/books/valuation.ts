@@ -11,7 +11,7 @@ import {
 } from '../numbers/decimal';
 import type {CostMemory, Movement, MovementKind} from './entries';
 
-/** A product's standing in a warehouse at one point of its history. */
+/** What a warehouse holds of a product at one point of its history. */
 export interface Position extends CostMemory {
   qty: Decimal;
   value: Decimal;

@@ -1,18 +1,18 @@
-import {Refusal} from '../api/errors';
+import {Refusal} from '../checks/refusal';
 import type {PostedDocument} from '../documents/document';
 import type {BookChange} from './change';
 import {moneyChange} from './money';
 import {requireOpenPeriod} from './periods';
 import type {PostingFacts} from './post';
 import {replay} from './replay';
-import type {Source} from './returns';
+import type {ReturnSource} from './returns';
 import {describeFrom, refuseShortage} from './stockChecks';
 
 /** Here `stock` has the entries from the document's own on. */
 export type VoidFacts = Omit<PostingFacts, 'turn' | 'source' | 'replaced'> &
-  Pick<Source, 'returns'>;
+  Pick<ReturnSource, 'returns'>;
 
-/** The entries that leave the books as if a standing document had never been posted. */
+/** The entries that leave the books as if the document had never been posted. */
 export function planVoid(
   document: PostedDocument,
   reason: string | null,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import * as field from '../api/fields';
+import * as field from '../checks/fields';
 import {DOCUMENT_TYPES} from './types';
 
 export const MOST_LINES = 5000;

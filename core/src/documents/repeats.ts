@@ -1,4 +1,4 @@
-import {Refusal} from '../api/errors';
+import {Refusal} from '../checks/refusal';
 import {isZero} from '../numbers/decimal';
 import type {DocumentInput} from './input';
 

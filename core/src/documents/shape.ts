@@ -1,6 +1,6 @@
-import type {FieldProblems} from '../api/errors';
-import type {EntryConfig} from '../api/records';
+import type {FieldProblems} from '../checks/problems';
 import {dec, fits, isZero, type Decimal} from '../numbers/decimal';
+import type {EntryConfig} from '../records/entryConfig';
 import type {DocumentInput} from './input';
 import {documentTypes, hasField, lineKinds, type LineField} from './types';
 

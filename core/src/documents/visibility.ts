@@ -1,4 +1,4 @@
-import {Refusal} from '../api/errors';
+import {Refusal} from '../checks/refusal';
 import {can, canPost, canRead, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import type {DocumentSummary, PostedDocument} from './document';

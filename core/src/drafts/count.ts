@@ -1,11 +1,11 @@
-import type {Product} from '../api/records';
 import type {Day} from '../dates/calendar';
 import {MOST_LINES} from '../documents/input';
 import {dec, isZero, max, ZERO} from '../numbers/decimal';
+import type {Product} from '../records/schemas';
 import type {CountStart, Draft, GoodsLine} from './draft';
 import {productLine, unitsByProduct} from './lines';
 
-export interface Holding {
+export interface StockOnHand {
   lineId: string;
   product: Product;
   onHand: string;
@@ -27,7 +27,7 @@ const startingQty = (startFrom: CountStart, onHand: string | null) =>
 /** Adds every product that is not on the count yet, counted as the books have it or as none. */
 export function fillCount(
   draft: Draft,
-  holdings: readonly Holding[],
+  holdings: readonly StockOnHand[],
   startFrom: CountStart,
 ): Draft {
   const listed = new Set(draft.lines.map(line => line.productId));

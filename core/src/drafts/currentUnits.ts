@@ -1,7 +1,7 @@
-import type {Product} from '../api/records';
 import {orderedUnits} from '../inspection/inspection';
 import {dec} from '../numbers/decimal';
 import {findUnit} from '../records/packs';
+import type {Product} from '../records/schemas';
 import type {Draft} from './draft';
 import {brokenPack} from './splitLines';
 

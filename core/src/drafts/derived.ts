@@ -1,5 +1,3 @@
-import type {Returnable, ReturnableLine} from '../api/documents';
-import type {Product} from '../api/records';
 import type {
   DocumentLine,
   DocumentSummary,
@@ -13,6 +11,8 @@ import {
 } from '../documents/types';
 import {linesLeftOver} from '../inspection/partial';
 import {dec, isZero, ZERO} from '../numbers/decimal';
+import type {Product} from '../records/schemas';
+import type {Returnable, ReturnableLine} from '../returns/returnable';
 import {
   emptyDraft,
   type Draft,

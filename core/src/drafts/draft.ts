@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {ApiError} from '../api/errors';
+import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {inspectionSchema} from '../inspection/inspection';
 import {isDecimalText} from '../numbers/decimal';

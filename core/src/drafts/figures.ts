@@ -1,8 +1,8 @@
-import type {Partner} from '../api/records';
 import {lineAmount} from '../documents/amounts';
 import {documentTypes, hasField} from '../documents/types';
-import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
 import {linesToPost} from '../inspection/partial';
+import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
+import type {Partner} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
 import {oncePerLine} from './oncePerLine';
 import {returnFigures} from './returnFigures';

@@ -1,7 +1,6 @@
-import type {EntryConfig} from '../api/records';
 import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
-import {defaultAmong} from '../records/entryConfig';
+import {defaultAmong, type EntryConfig} from '../records/entryConfig';
 import {namedOf, type Draft, type Named} from './draft';
 import {givenDiscount, reprice} from './prices';
 import {refill, type Balances} from './settling';

@@ -1,4 +1,4 @@
-import type {ApiError} from '../api/errors';
+import type {ApiError} from '../checks/refusal';
 
 /** A long draft nearly fills what a phone can store under one key. Posting it again names the rest. */
 const MOST_KEPT = 100;

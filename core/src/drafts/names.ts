@@ -1,4 +1,4 @@
-import type {Product} from '../api/records';
+import type {Product} from '../records/schemas';
 import type {Draft, Named} from './draft';
 
 export type NamedRecords = Record<

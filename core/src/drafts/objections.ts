@@ -1,4 +1,5 @@
-import type {ApiError, FieldProblem, RefusalDetails} from '../api/errors';
+import type {FieldProblem} from '../checks/problems';
+import type {ApiError, RefusalDetails} from '../checks/refusal';
 import {linesToPost} from '../inspection/partial';
 import {dec} from '../numbers/decimal';
 import {boundsAsTold} from '../returns/excess';
@@ -64,15 +65,18 @@ function fieldObjections(draft: Draft, refused: Refused) {
   return objections;
 }
 
-type Entry = [lineId: string, objection: LineObjection];
+type ObjectionToLine = [lineId: string, objection: LineObjection];
 
-function lineFieldObjections(draft: Draft, refused: Refused): Entry[] {
+function lineFieldObjections(
+  draft: Draft,
+  refused: Refused,
+): ObjectionToLine[] {
   const sent = [...linesToPost(refused.draft), ...refused.draft.moneyLines];
   const written = [...refused.draft.lines, ...refused.draft.moneyLines];
   const unchanged = new Set([...draft.lines, ...draft.moneyLines]);
 
   return Object.entries(refused.error.fields ?? {}).flatMap(
-    ([path, problem]): Entry[] => {
+    ([path, problem]): ObjectionToLine[] => {
       const [list, index, field] = path.split('.');
       const sentLine = list === 'lines' ? sent[Number(index)] : undefined;
       if (!sentLine || !field) return [];
@@ -103,7 +107,10 @@ function productObjections({error}: Refused) {
   }
 }
 
-function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
+function productObjectionsStillTrue(
+  draft: Draft,
+  refused: Refused,
+): ObjectionToLine[] {
   const byProduct = new Map(
     productObjections(refused).map(facts => [facts.productId, facts]),
   );
@@ -114,7 +121,7 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
     draft.warehouse?.id === refused.draft.warehouse?.id &&
     draft.date === refused.draft.date;
 
-  return draft.lines.flatMap((line): Entry[] => {
+  return draft.lines.flatMap((line): ObjectionToLine[] => {
     const objection = byProduct.get(line.productId);
     const wanted = units.get(line.productId);
     if (!objection || !wanted) return [];
@@ -148,11 +155,11 @@ function standingProductObjections(draft: Draft, refused: Refused): Entry[] {
 }
 
 /** A linked return knows what its source has left, and says so before it is sent. */
-function foreseenObjections(draft: Draft): Entry[] {
+function foreseenObjections(draft: Draft): ObjectionToLine[] {
   const passed = sharesOf(draft)?.passed;
   if (!passed?.size) return [];
   return draft.lines.flatMap(
-    ({id, productId, name, baseUnit: unit}): Entry[] => {
+    ({id, productId, name, baseUnit: unit}): ObjectionToLine[] => {
       const bounds = passed.get(id);
       const product = {productId, name, unit};
       return bounds
@@ -172,7 +179,7 @@ export function objectionsTo(draft: Draft, refused?: Refused): Objections {
   const fields = fieldObjections(draft, refused);
   const lines = new Map([
     ...lineFieldObjections(draft, refused),
-    ...standingProductObjections(draft, refused),
+    ...productObjectionsStillTrue(draft, refused),
     ...foreseen,
   ]);
   const unplaced =

@@ -1,9 +1,10 @@
-import type {EntryConfig, Pack, Product} from '../api/records';
 import {plainPrice} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, isZero} from '../numbers/decimal';
 import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
+import type {EntryConfig} from '../records/entryConfig';
 import {packPrice, type PriceField} from '../records/packs';
+import type {Pack, Product} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
 
 export interface Pricing {

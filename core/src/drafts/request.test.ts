@@ -10,7 +10,7 @@ import {
   till,
   withProduct,
 } from '../../../test/support/sampleDrafts';
-import {invalid} from '../api/errors';
+import {invalid} from '../checks/refusal';
 import {fillCount, keepCount, keepDifference} from './count';
 import {restDraft} from './derived';
 import {creditLeft, draftFigures, outgoings} from './figures';

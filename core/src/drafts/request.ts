@@ -1,9 +1,9 @@
-import {fieldProblems, problemOf, type FieldProblems} from '../api/errors';
-import type {EntryConfig} from '../api/records';
+import {fieldProblems, problemOf, type FieldProblems} from '../checks/problems';
 import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
 import {dec, fixed, ZERO} from '../numbers/decimal';
+import type {EntryConfig} from '../records/entryConfig';
 import type {Draft, GoodsLine} from './draft';
 import {draftFigures} from './figures';
 

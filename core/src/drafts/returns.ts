@@ -1,8 +1,8 @@
-import type {Product} from '../api/records';
 import {exactQty} from '../documents/amounts';
 import {atRateOf} from '../documents/rates';
 import {dec, isZero, ONE, round, type Decimal} from '../numbers/decimal';
 import {basePack, unitsOf} from '../records/packs';
+import type {Product} from '../records/schemas';
 import {hasRoom, qtyLeft, SoldLines} from '../returns/shares';
 import type {SoldLine, Tally} from '../returns/tally';
 import type {Draft, GoodsLine, Named} from './draft';

@@ -1,6 +1,6 @@
-import type {Partner} from '../api/records';
 import {documentTypes, sideOf} from '../documents/types';
 import {dec, fixed, isZero, max, sum, ZERO} from '../numbers/decimal';
+import type {Partner} from '../records/schemas';
 import type {Draft, MoneyLine} from './draft';
 import {putMoneyLine} from './lines';
 

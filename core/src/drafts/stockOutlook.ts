@@ -1,6 +1,6 @@
-import type {Product} from '../api/records';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, ZERO} from '../numbers/decimal';
+import type {Product} from '../records/schemas';
 import {stockBreach} from '../warnings/warnings';
 
 interface Held {

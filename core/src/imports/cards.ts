@@ -1,9 +1,9 @@
-import {invalid} from '../api/errors';
-import {newMemberCard, type MemberCard} from '../api/records';
+import {invalid} from '../checks/refusal';
 import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
 import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
 import {codeKey} from '../records/rules';
+import {newMemberCard, type MemberCard} from '../records/schemas';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
 import type {Importer} from './importer';

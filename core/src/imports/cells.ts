@@ -1,9 +1,9 @@
-import type {ImportColumn} from '../api/imports';
 import {dec} from '../numbers/decimal';
 import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
 import {FIGURES, type Field} from './fields';
 import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
+import type {ImportColumn} from './preview';
 import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {NO, YES} from './values';

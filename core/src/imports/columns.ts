@@ -1,5 +1,4 @@
-import {invalid} from '../api/errors';
-import type {ImportOptions} from '../api/imports';
+import {invalid} from '../checks/refusal';
 import {codeKey} from '../records/rules';
 import type {Roles} from '../roles/roles';
 import {
@@ -10,6 +9,7 @@ import {
   type ImportKind,
 } from './fields';
 import {fieldsInTurn, modelsFor, type Model} from './headings';
+import type {ImportOptions} from './options';
 import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
 import {best, textOf, type Table} from './table';

@@ -1,7 +1,7 @@
-import type {PreviewRow} from '../api/imports';
-import type {Pack} from '../api/records';
 import {dec} from '../numbers/decimal';
+import type {Pack} from '../records/schemas';
 import {ALL_FIELDS, type Field} from './fields';
+import type {PreviewRow} from './preview';
 
 type Fields = Partial<Record<Field, unknown>> & {packs?: Pack[]};
 

@@ -1,11 +1,11 @@
-import {TEXT_LIMITS} from '../api/fields';
-import type {ImportOptions} from '../api/imports';
+import {TEXT_LIMITS} from '../checks/fields';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {Cells, type Layout} from './cells';
 import type {Faults} from './faults';
 import {FIGURES} from './fields';
-import type {Entry, Importer, Source} from './importer';
+import type {ReadRow, Importer, FileFacts} from './importer';
 import {identityKey} from './matching';
+import type {ImportOptions} from './options';
 import {LeftOut, type Finding} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {findTotalsAndHeadings, isBareTotal} from './totalsAndHeadings';
@@ -28,8 +28,8 @@ const isAlike = (a: unknown, b: unknown) =>
 
 /** Whether a row only repeats an earlier one in order to give its stock in another warehouse. */
 function addsPlace<Changes>(
-  first: Entry<Changes>,
-  {changes, openings}: Entry<Changes>,
+  first: ReadRow<Changes>,
+  {changes, openings}: ReadRow<Changes>,
 ) {
   const taken = first.openings.map(({place}) => codeKey(place ?? ''));
   // Each warehouse may have its own average cost.
@@ -42,7 +42,7 @@ function addsPlace<Changes>(
 }
 
 interface Reading
-  extends Source, Pick<ImportOptions, 'totalsAndHeadings' | 'repeats'> {
+  extends FileFacts, Pick<ImportOptions, 'totalsAndHeadings' | 'repeats'> {
   layout: Layout;
   faults: Faults;
   onRow(index: number): void;
@@ -60,17 +60,17 @@ export function readEntries<
 ) {
   const read = importer.reader(source);
   const suspects = findTotalsAndHeadings(lines, layout);
-  const entries: Entry<Changes>[] = [];
-  const firstWith = new Map<string, Entry<Changes>>();
+  const entries: ReadRow<Changes>[] = [];
+  const firstWith = new Map<string, ReadRow<Changes>>();
   let section = '';
   const figures = FIGURES.flatMap(field => layout[field] ?? []);
   const spoilsText = ({code, column}: Finding) =>
     (code === 'lost_digits' || code === 'became_date') &&
     !figures.some(({heading}) => heading === column);
 
-  const lastNumberOf = new Map<Entry<Changes>, number>();
+  const lastNumberOf = new Map<ReadRow<Changes>, number>();
   /** A repeat as a record of its own, such as "Hinge (2)". The first keeps the code and the barcode. */
-  function numbered(entry: Entry<Changes>, first: Entry<Changes>) {
+  function numbered(entry: ReadRow<Changes>, first: ReadRow<Changes>) {
     const number = (lastNumberOf.get(first) ?? 1) + 1;
     lastNumberOf.set(first, number);
     const {name, barcode} = entry.identity;
@@ -102,7 +102,7 @@ export function readEntries<
     const cells = new Cells(layout, line);
     const {changes, ifNew, openings, problems} = read(cells, section);
     const identity = importer.identify(changes);
-    const entry: Entry<Changes> = {
+    const entry: ReadRow<Changes> = {
       row,
       changes,
       ifNew,

@@ -1,10 +1,6 @@
 import type {z} from 'zod';
-import {
-  fieldProblems,
-  problemOf,
-  Refusal,
-  type FieldProblems,
-} from '../api/errors';
+import {fieldProblems, problemOf, type FieldProblems} from '../checks/problems';
+import {Refusal} from '../checks/refusal';
 import type {Language} from '../text/languages';
 import type {Layout} from './cells';
 import {ALL_FIELDS} from './fields';

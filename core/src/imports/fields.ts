@@ -1,6 +1,15 @@
 import {can, type Permission} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 
+export const EXPORTS = [
+  'products',
+  'stock',
+  'partners',
+  'cards',
+  'documents',
+] as const;
+export type ExportName = (typeof EXPORTS)[number];
+
 /** The nth column of each of these describes a product's nth pack. */
 export const PACK_FIELDS = [
   'packUnit',

@@ -1,4 +1,4 @@
-import type {FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
 import type {PartnerKind} from '../records/partners';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
@@ -22,7 +22,7 @@ export interface Opening {
 }
 
 /** One of a record's figures that has entries already. */
-export interface Standing {
+export interface LedgerBalance {
   id: string;
   /** A warehouse's id for stock, or else the field. */
   of: string;
@@ -34,7 +34,7 @@ export interface Standing {
 }
 
 /** What one row says. */
-export interface Entry<Changes> {
+export interface ReadRow<Changes> {
   row: number;
   changes: Changes;
   /** What it says only of a new record. */
@@ -58,7 +58,7 @@ export interface Identity {
 }
 
 /** What holds for every row of a file. */
-export interface Source {
+export interface FileFacts {
   headings: string[];
   language: Language;
 }
@@ -82,10 +82,10 @@ export interface Importer<
   /** The field that holds the code, and how a made-up one begins. */
   codes?: {field: 'code' | 'cardNo'; prefix: string};
   /** Makes the function that reads a file's rows, which it is given in order, each with the heading of its section. */
-  reader(source: Source): (
+  reader(source: FileFacts): (
     cells: Cells,
     section: string,
-  ) => Pick<Entry<Changes>, 'changes' | 'ifNew' | 'openings'> & {
+  ) => Pick<ReadRow<Changes>, 'changes' | 'ifNew' | 'openings'> & {
     problems?: FieldProblems;
   };
   identify(record: Changes | Whole): Identity;
@@ -97,7 +97,7 @@ export interface Importer<
   forStored?(
     changes: Changes,
     stored: Whole,
-    standings: Standing[],
+    ledgerBalances: LedgerBalance[],
     defaults: Defaults,
   ): Changes;
   /** An opening figure, with what only the whole record can say. */

@@ -1,8 +1,8 @@
-import type {ImportOptions} from '../api/imports';
 import {madeUpCode} from '../records/madeUpCodes';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
-import type {Entry, Identity} from './importer';
+import type {ReadRow, Identity} from './importer';
+import type {ImportOptions} from './options';
 import type {Finding} from './remarks';
 import {isRetyped, mayBeRetyped, withoutZeros} from './retyping';
 
@@ -198,7 +198,7 @@ export function matchRows<Whole extends StoredRecord>(
 /** Makes up codes such as P00042, counting on from the last one stored and passing over those in the file. */
 export function codeMaker(
   prefix: string,
-  entries: Entry<unknown>[],
+  entries: ReadRow<unknown>[],
   last: number,
 ) {
   const inFile = indexBy(entries, ({identity}) => codeOf(identity));

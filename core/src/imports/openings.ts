@@ -1,5 +1,5 @@
 import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
-import type {Opening, Standing} from './importer';
+import type {Opening, LedgerBalance} from './importer';
 import type {Finding} from './remarks';
 
 export const ledgerOf = ({warehouseId, field}: Opening) => warehouseId ?? field;
@@ -25,17 +25,17 @@ export function addUp(openings: Opening[]) {
 }
 
 /** Whether a figure is what the books began with or hold now, so that passing over it loses nothing. */
-function isInBooks(opening: Opening, standings: Standing[]) {
-  const standing = standings.find(({of}) => of === ledgerOf(opening));
+function isInBooks(opening: Opening, ledgerBalances: LedgerBalance[]) {
+  const booked = ledgerBalances.find(({of}) => of === ledgerOf(opening));
   const figure = dec(opening.figure);
   return (
-    figure.eq(standing?.opening ?? ZERO) || figure.eq(standing?.present ?? ZERO)
+    figure.eq(booked?.opening ?? ZERO) || figure.eq(booked?.present ?? ZERO)
   );
 }
 
 /** The same opening stock at another value: the row's, or else, for stock that is worth 0, that of a new cost price. */
 function revalued(
-  {of, opening: figure, openingValue}: Standing,
+  {of, opening: figure, openingValue}: LedgerBalance,
   given: Opening[],
   newCost = '0',
 ): Opening | [] {
@@ -60,7 +60,7 @@ function revalued(
 }
 
 interface Facts {
-  standings: Standing[];
+  ledgerBalances: LedgerBalance[];
   booksClosed: boolean;
   /** The product's cost price, if the row changes it. */
   newCost?: string;
@@ -69,7 +69,7 @@ interface Facts {
 /** The opening figures that a row sets, and why it cannot set any other. */
 export function settleOpenings(
   given: Opening[],
-  {standings, booksClosed, newCost}: Facts,
+  {ledgerBalances, booksClosed, newCost}: Facts,
 ) {
   const notes: Finding[] = [];
   const passOver = (code: Finding['code'], openings: Opening[]) => {
@@ -78,14 +78,14 @@ export function settleOpenings(
     return [];
   };
 
-  let openings = given.filter(opening => !isInBooks(opening, standings));
-  const isTraded = standings.some(({traded}) => traded);
+  let openings = given.filter(opening => !isInBooks(opening, ledgerBalances));
+  const isTraded = ledgerBalances.some(({traded}) => traded);
   // An opening that was undone leaves entries that come to nothing.
-  if (isTraded || standings.some(({opening}) => !isZero(opening))) {
+  if (isTraded || ledgerBalances.some(({opening}) => !isZero(opening))) {
     passOver('has_entries', openings);
     // Once stock has moved, a value in the file is today's.
-    openings = standings.flatMap(standing =>
-      revalued(standing, isTraded ? [] : given, newCost),
+    openings = ledgerBalances.flatMap(booked =>
+      revalued(booked, isTraded ? [] : given, newCost),
     );
     if (isTraded || booksClosed) openings = passOver('not_revalued', openings);
   } else if (booksClosed) openings = passOver('books_closed', openings);

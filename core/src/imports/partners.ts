@@ -1,5 +1,4 @@
-import {invalid} from '../api/errors';
-import {newPartner, type Partner} from '../api/records';
+import {invalid} from '../checks/refusal';
 import {dec, fits, PLACES} from '../numbers/decimal';
 import {
   canEditPartner,
@@ -8,6 +7,7 @@ import {
   type PartnerKind,
   type WholePartner,
 } from '../records/partners';
+import {newPartner, type Partner} from '../records/schemas';
 import {fold} from '../text/search';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';

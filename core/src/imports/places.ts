@@ -1,12 +1,12 @@
-import {parseOrRefuse} from '../api/errors';
-import type {ImportOptions} from '../api/imports';
-import {newWarehouse, type Warehouse} from '../api/records';
+import {parseOrRefuse} from '../checks/refusal';
 import {codeKey, noSuchRecord} from '../records/rules';
+import {newWarehouse, type Warehouse} from '../records/schemas';
 import {starters} from '../records/starters';
 import {can} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
-import type {Entry} from './importer';
+import type {ReadRow} from './importer';
 import {LIMITS} from './limits';
+import type {ImportOptions} from './options';
 import {unreadable} from './wording';
 
 /** Where the stock of a place that the file names goes. */
@@ -23,7 +23,7 @@ interface Circumstances extends Pick<ImportOptions, 'language' | 'warehouses'> {
   newId(): string;
 }
 
-function placesIn(entries: Entry<unknown>[]) {
+function placesIn(entries: ReadRow<unknown>[]) {
   const spellings = new Set(
     entries.flatMap(({openings}) => openings.flatMap(({place}) => place ?? [])),
   );
@@ -35,7 +35,7 @@ function placesIn(entries: Entry<unknown>[]) {
 
 /** Each place's destination, by its `codeKey`. One that needs a warehouse that the caller may not create has none. */
 export function findDestinations(
-  entries: Entry<unknown>[],
+  entries: ReadRow<unknown>[],
   {roles, stored, warehouses = {}, language, newId}: Circumstances,
 ) {
   const places = placesIn(entries);

@@ -1,20 +1,27 @@
-import type {ImportOptions, Outcome} from '../api/imports';
 import {isZero} from '../numbers/decimal';
 import {codeKey, revise, type StoredRecord} from '../records/rules';
 import {settleClaims, type Claimant} from './claims';
 import {differences} from './differences';
 import type {Faults} from './faults';
-import type {Defaults, Entry, Importer, Opening, Standing} from './importer';
+import type {
+  Defaults,
+  ReadRow,
+  Importer,
+  Opening,
+  LedgerBalance,
+} from './importer';
 import {indexBy, matchRows, type Match} from './matching';
 import {addUp, ledgerOf, settleOpenings} from './openings';
+import type {ImportOptions} from './options';
 import type {Destination} from './places';
+import type {Outcome} from './preview';
 import type {Decision, Finding} from './remarks';
 import {withoutRetyped} from './retyping';
 
 /** What an accepted row does. */
-export interface Step<Whole, Changes> extends Claimant<Whole> {
+export interface RowPlan<Whole, Changes> extends Claimant<Whole> {
   row: number;
-  entry: Entry<Changes>;
+  entry: ReadRow<Changes>;
   keepsIdentity?: boolean;
   outcome: Outcome;
   /** The opening figures that it sets. */
@@ -32,7 +39,7 @@ export interface Circumstances extends Defaults, Pick<ImportOptions, Decision> {
 /** The stored records that rows may match or clash with, and their figures. */
 export interface Stored<Whole> {
   records: Whole[];
-  standings: Standing[];
+  ledgerBalances: LedgerBalance[];
 }
 
 /** As changes, these leave a record's own. */
@@ -60,7 +67,11 @@ export function createPlanner<
   const {roles, booksClosed, destinations, faults, newId} = circumstances;
 
   /** A row's opening figures, each in its ledger. Stock for a warehouse that cannot be made is noted instead. */
-  function openingsOf(entry: Entry<Changes>, record: Whole, notes: Finding[]) {
+  function openingsOf(
+    entry: ReadRow<Changes>,
+    record: Whole,
+    notes: Finding[],
+  ) {
     const open = (opening: Opening) =>
       importer.open(opening, record, circumstances);
     const parts = entry.openings.flatMap(opening => {
@@ -77,9 +88,9 @@ export function createPlanner<
   }
 
   function changesFor(
-    entry: Entry<Changes>,
+    entry: ReadRow<Changes>,
     {record, keepsIdentity}: Match<Whole>,
-    standings: Standing[],
+    ledgerBalances: LedgerBalance[],
   ) {
     if (record) {
       const changes = withoutRetyped(
@@ -87,7 +98,7 @@ export function createPlanner<
         record,
       );
       return (
-        importer.forStored?.(changes, record, standings, circumstances) ??
+        importer.forStored?.(changes, record, ledgerBalances, circumstances) ??
         changes
       );
     }
@@ -98,13 +109,13 @@ export function createPlanner<
   }
 
   function stepFor(
-    entry: Entry<Changes>,
+    entry: ReadRow<Changes>,
     match: Match<Whole>,
-    standings: Standing[],
-  ): Step<Whole, Changes> {
+    ledgerBalances: LedgerBalance[],
+  ): RowPlan<Whole, Changes> {
     const {row} = entry;
     const {record: before, keepsIdentity, note} = match;
-    const changes = changesFor(entry, match, standings);
+    const changes = changesFor(entry, match, ledgerBalances);
     const {after} = revise(rules, roles, before ?? newId(), changes);
     const notes = entry.notes.concat(note ?? []);
     for (const lost of entry.spoiled ?? [])
@@ -122,7 +133,7 @@ export function createPlanner<
 
     const changed = before ? differences(before, after) : [];
     const settled = settleOpenings(openingsOf(entry, after, notes), {
-      standings,
+      ledgerBalances,
       booksClosed,
       newCost: changed.find(({field}) => field === 'costPrice')?.to,
     });
@@ -135,12 +146,12 @@ export function createPlanner<
 
   /** A step for each entry that can be accepted. No two touch one record or claim one key. */
   function plan(
-    entries: Entry<Changes>[],
-    {records, standings}: Stored<Whole>,
+    entries: ReadRow<Changes>[],
+    {records, ledgerBalances}: Stored<Whole>,
   ) {
     const identities = entries.map(({identity}) => identity);
     const matches = matchRows(identities, records, identify, circumstances);
-    const standingsOf = indexBy(standings, ({id}) => id);
+    const balancesOf = indexBy(ledgerBalances, ({id}) => id);
     const rowOfRecord = new Map<Whole, number>();
 
     const steps = faults.tryEach(entries, entry => {
@@ -154,7 +165,7 @@ export function createPlanner<
           value: rules.nameOf(record),
           other: String(rowOfRecord.get(record)),
         });
-      const step = stepFor(entry, match, standingsOf(record?.id));
+      const step = stepFor(entry, match, balancesOf(record?.id));
       if (record && !faults.has(entry.row)) rowOfRecord.set(record, entry.row);
       return step;
     });
@@ -163,18 +174,18 @@ export function createPlanner<
 
   /** The same steps, against their records as they stand now that they are locked. */
   function replan(
-    steps: Step<Whole, Changes>[],
-    {records, standings}: Stored<Whole>,
+    steps: RowPlan<Whole, Changes>[],
+    {records, ledgerBalances}: Stored<Whole>,
   ) {
     const recordOf = new Map(records.map(record => [record.id, record]));
-    const standingsOf = indexBy(standings, ({id}) => id);
+    const balancesOf = indexBy(ledgerBalances, ({id}) => id);
     return faults.tryEach(
       steps,
       ({entry, after: {id}, keepsIdentity, takesOver}) => ({
         ...stepFor(
           entry,
           {record: recordOf.get(id), keepsIdentity},
-          standingsOf(id),
+          balancesOf(id),
         ),
         takesOver,
       }),
@@ -186,7 +197,7 @@ export function createPlanner<
 
 /** The destinations that these steps put stock in. */
 export function destinationsUsed(
-  steps: Step<unknown, unknown>[],
+  steps: RowPlan<unknown, unknown>[],
   destinations: Map<string, Destination>,
 ) {
   const used = new Set(steps.flatMap(({openings}) => openings.map(ledgerOf)));

@@ -1,6 +1,5 @@
 import {z} from 'zod';
-import {invalid} from '../api/errors';
-import {MOST_PACKS, newProduct, type Product} from '../api/records';
+import {invalid} from '../checks/refusal';
 import {dec, fits, fixed, ONE, PLACES, sum, ZERO} from '../numbers/decimal';
 import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {
@@ -9,12 +8,13 @@ import {
   type WholeProduct,
 } from '../records/products';
 import {codeKey, withChanges} from '../records/rules';
+import {MOST_PACKS, newProduct, type Product} from '../records/schemas';
 import {barcodeKey} from '../text/barcode';
 import type {Language} from '../text/languages';
 import type {Cells} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
-import type {Importer, Opening, Source} from './importer';
+import type {Importer, Opening, FileFacts} from './importer';
 import {wordsKey} from './matching';
 import {LeftOut} from './remarks';
 import {isRetyped} from './retyping';
@@ -109,7 +109,7 @@ const stockOf = (cells: Cells, cost?: string) =>
     };
   });
 
-function reader({language}: Source) {
+function reader({language}: FileFacts) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
@@ -224,9 +224,9 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
       code: changes.code ?? newCode(),
       unit: changes.unit ?? WORDS[language].usualUnit,
     }),
-    forStored(changes, stored, standings) {
+    forStored(changes, stored, ledgerBalances) {
       const unit = unlessSame(codeKey, changes.unit, stored.unit);
-      if (unit && standings.some(({traded}) => traded))
+      if (unit && ledgerBalances.some(({traded}) => traded))
         throw new LeftOut({
           code: 'unit_in_use',
           value: unit,

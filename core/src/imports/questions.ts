@@ -1,7 +1,8 @@
-import type {ImportOptions, ImportQuestion} from '../api/imports';
 import type {Roles} from '../roles/roles';
 import {FIGURES, maySet, type Field, type ImportKind} from './fields';
 import {withoutRemarks} from './headings';
+import type {ImportOptions} from './options';
+import type {ImportQuestion} from './preview';
 import {mostly, saysSomething, type Sampled} from './samples';
 import {hasLetter, isFigure, type Look} from './values';
 import {gistOf} from './vocabulary';

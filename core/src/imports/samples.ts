@@ -1,4 +1,4 @@
-import type {ImportColumn} from '../api/imports';
+import type {ImportColumn} from './preview';
 import {isFilled, textOf, type Line} from './table';
 import type {Look} from './values';
 import type {Gist} from './vocabulary';

@@ -1,15 +1,15 @@
-import {
-  OUTCOMES,
-  type ImportTotals,
-  type Outcome,
-  type PreviewRow,
-} from '../api/imports';
 import {dec, fixed, isZero, sum, ZERO} from '../numbers/decimal';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import {differences} from './differences';
 import type {Field} from './fields';
 import type {Opening} from './importer';
-import {destinationsUsed, type Circumstances, type Step} from './plan';
+import {destinationsUsed, type Circumstances, type RowPlan} from './plan';
+import {
+  OUTCOMES,
+  type ImportTotals,
+  type Outcome,
+  type PreviewRow,
+} from './preview';
 import {worded} from './wording';
 
 const SHOWN_OF_EACH_OUTCOME = 100;
@@ -68,7 +68,7 @@ export function summarise<
   Changes,
 >(
   rules: RecordRules<Whole, Seen, Changes>,
-  steps: Step<Whole, Changes>[],
+  steps: RowPlan<Whole, Changes>[],
   {language, destinations, faults}: Circumstances,
   warehouseNames: Map<string | undefined, string>,
 ) {
@@ -83,7 +83,7 @@ export function summarise<
     before,
     after,
     openings,
-  }: Step<Whole, Changes>): PreviewRow => ({
+  }: RowPlan<Whole, Changes>): PreviewRow => ({
     row,
     outcome,
     name: rules.nameOf(after),

@@ -1,8 +1,9 @@
-import {Refusal} from '../api/errors';
-import type {ExportName, ImportRemark} from '../api/imports';
+import {Refusal} from '../checks/refusal';
 import type {Day} from '../dates/calendar';
 import type {SheetFormat} from '../reports/sheet';
 import type {Language} from '../text/languages';
+import type {ExportName} from './fields';
+import type {ImportRemark} from './preview';
 import type {FileCause, Remark} from './remarks';
 import {en, type ImportWords} from './words/en';
 import {es} from './words/es';

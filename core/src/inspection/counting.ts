@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import * as field from '../api/fields';
+import * as field from '../checks/fields';
 import {baseQty} from '../documents/amounts';
 import type {GoodsLine} from '../drafts/draft';
 import {dec, isZero, min, sum, type Decimal} from '../numbers/decimal';

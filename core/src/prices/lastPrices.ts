@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {Product} from '../api/records';
 import {
   DOCUMENT_TYPES,
   documentTypes,
@@ -7,6 +6,7 @@ import {
 } from '../documents/types';
 import {isZero} from '../numbers/decimal';
 import {findUnit, packPrice, unitsOf} from '../records/packs';
+import type {Product} from '../records/schemas';
 
 export const isBuying = (type: DocumentType) =>
   documentTypes[type].side === 'payable';

@@ -1,7 +1,29 @@
-import type {FieldProblems} from '../api/errors';
-import {REQUIRABLE_FIELDS, type EntryConfig} from '../api/records';
-import {hasField, type DocumentType} from '../documents/types';
+import {z} from 'zod';
+import * as field from '../checks/fields';
+import type {FieldProblems} from '../checks/problems';
+import {DOCUMENT_TYPES, hasField, type DocumentType} from '../documents/types';
 import type {StoredRecord} from './rules';
+
+export const PRICE_SOURCES = ['last', 'retail', 'wholesale'] as const;
+export const REQUIRABLE_FIELDS = [
+  'partnerId',
+  'accountId',
+  'memberCardId',
+  'sourceId',
+  'note',
+] as const;
+
+export const entryConfig = z.object({
+  type: z.enum(DOCUMENT_TYPES),
+  defaultWarehouseId: field.id.nullable(),
+  defaultAccountId: field.id.nullable(),
+  priceSource: z.enum(PRICE_SOURCES),
+  allowNegative: z.boolean(),
+  requiredFields: z
+    .array(z.enum(REQUIRABLE_FIELDS))
+    .max(REQUIRABLE_FIELDS.length),
+});
+export type EntryConfig = z.output<typeof entryConfig>;
 
 export const defaultEntryConfig = (type: DocumentType): EntryConfig => ({
   type,

@@ -1,4 +1,3 @@
-import type {Account, Category, Warehouse} from '../api/records';
 import {can} from '../roles/permissions';
 import {searchText} from '../text/search';
 import {
@@ -7,6 +6,7 @@ import {
   type RecordRules,
   type WholeOf,
 } from './rules';
+import type {Account, Category, Warehouse} from './schemas';
 
 /** What the short lists share: a record in one is little more than its name. */
 const named = {

@@ -1,9 +1,9 @@
-import {invalid, Refusal} from '../api/errors';
-import type {MemberCard} from '../api/records';
+import {invalid, Refusal} from '../checks/refusal';
 import {dec, fits, fixed, isZero, ZERO} from '../numbers/decimal';
 import {searchText} from '../text/search';
 import {contactReadings, phoneDigits} from './phones';
 import {uniqueKey, withChanges, type RecordRules} from './rules';
+import type {MemberCard} from './schemas';
 
 export type MemberCardChanges = Partial<
   Omit<MemberCard, 'id' | 'points' | 'balance'>

@@ -1,6 +1,6 @@
-import type {Pack, Product} from '../api/records';
 import {dec, fixed, ONE, ZERO, type DecimalSource} from '../numbers/decimal';
 import {barcodeKey} from '../text/barcode';
+import type {Pack, Product} from './schemas';
 
 export type PriceField = 'retailPrice' | 'wholesalePrice' | 'costPrice';
 

@@ -1,4 +1,3 @@
-import {PARTNER_KINDS, type Partner} from '../api/records';
 import type {Side} from '../documents/types';
 import {isZero} from '../numbers/decimal';
 import {can, canSeeBalance} from '../roles/permissions';
@@ -6,6 +5,7 @@ import type {Roles} from '../roles/roles';
 import {searchText} from '../text/search';
 import {contactReadings, phoneDigits} from './phones';
 import {withChanges, type RecordRules, type WholeOf} from './rules';
+import {PARTNER_KINDS, type Partner} from './schemas';
 
 export type PartnerKind = Partner['kind'];
 export type WholePartner = WholeOf<Partner>;

@@ -1,6 +1,5 @@
 import type {z} from 'zod';
-import type {FieldProblems} from '../api/errors';
-import type {newProduct, Pack, Product} from '../api/records';
+import type {FieldProblems} from '../checks/problems';
 import {dec} from '../numbers/decimal';
 import {can} from '../roles/permissions';
 import {barcodeKey, searchedForms} from '../text/barcode';
@@ -13,6 +12,7 @@ import {
   type RecordRules,
   type WholeOf,
 } from './rules';
+import type {newProduct, Pack, Product} from './schemas';
 
 export type WholeProduct = WholeOf<Product>;
 export type NewProduct = z.output<typeof newProduct>;

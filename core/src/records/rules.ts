@@ -1,4 +1,5 @@
-import {Refusal, refuseProblems, type FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
+import {Refusal, refuseProblems} from '../checks/refusal';
 import type {Roles} from '../roles/roles';
 import {ungrouped} from '../text/digits';
 import {searchedPinyin, sortedPinyin} from '../text/pinyin';

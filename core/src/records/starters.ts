@@ -1,7 +1,6 @@
-import type {EntryConfig} from '../api/records';
 import {hasField, type DocumentType} from '../documents/types';
 import type {Language} from '../text/languages';
-import {defaultEntryConfig} from './entryConfig';
+import {defaultEntryConfig, type EntryConfig} from './entryConfig';
 
 interface Starters {
   warehouse: string;

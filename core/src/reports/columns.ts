@@ -1,7 +1,7 @@
 import type {FigureKind} from '../numbers/decimal';
 
 /** What a row is about. Each brings its id and name into the row. */
-export type Subject =
+export type RowSubject =
   | 'date'
   | 'document'
   | 'product'
@@ -56,11 +56,11 @@ export const SORTS = ['date', 'name', ...FIGURES] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const ORDERS = ['asc', 'desc'] as const;
-export type Order = (typeof ORDERS)[number];
+export type SortOrder = (typeof ORDERS)[number];
 
 export interface Sorting {
   sort: Sort;
-  order: Order;
+  order: SortOrder;
 }
 
 export const FILTERS = [

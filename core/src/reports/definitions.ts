@@ -6,7 +6,7 @@ import {
   type Filter,
   type Sort,
   type Sorting,
-  type Subject,
+  type RowSubject,
 } from './columns';
 import type {Preset} from './periods';
 
@@ -29,7 +29,7 @@ export interface ReportDefinition<Name extends string = ReportName> {
   /** Whether its partners are customers or suppliers. */
   side?: Side;
   /** The first heads the row. */
-  subjects: readonly [Subject, ...Subject[]];
+  subjects: readonly [RowSubject, ...RowSubject[]];
   figures: readonly Figure[];
   /** The figure that is read first. */
   headline: Figure;
@@ -56,7 +56,7 @@ const share = (figure: Figure) => ({kind: 'share', figure}) as const;
 
 const books = {roles: ['bookkeeper'], preset: 'thisMonth'} as const;
 const daily = {...books, preset: 'today', sorting: newest} as const;
-const standing = {...books, preset: 'today', snapshot: true} as const;
+const asOfOneDay = {...books, preset: 'today', snapshot: true} as const;
 
 const topTen = {
   preset: 'today',
@@ -95,7 +95,7 @@ const dailyDebts = {
 } as const;
 
 const ages = {
-  ...standing,
+  ...asOfOneDay,
   figures: [...AGE_FIGURES, 'balance'],
   headline: 'balance',
   sorting: most('balance'),
@@ -115,7 +115,7 @@ const statement = {
 } as const;
 
 const held = {
-  ...standing,
+  ...asOfOneDay,
   roles: ['warehouse', 'bookkeeper'],
   filters: ['warehouseId', 'productId'],
   figures: ['qty', 'value'],
@@ -196,7 +196,7 @@ export const reports = defineReports({
     opens: 'document',
   },
   'partner-balances': {
-    ...standing,
+    ...asOfOneDay,
     ...debts,
     figures: ['receivable', 'payable', 'overdue'],
     headline: 'receivable',

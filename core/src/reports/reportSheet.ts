@@ -1,6 +1,5 @@
-import type {ReportFigures, ReportRow} from '../api/reports';
 import type {Language} from '../text/languages';
-import {FILTERS, kindOf, type Filters, type Subject} from './columns';
+import {FILTERS, kindOf, type Filters, type RowSubject} from './columns';
 import {
   hasCorrections,
   reports,
@@ -8,6 +7,7 @@ import {
   type ReportDefinition,
   type ReportName,
 } from './definitions';
+import type {ReportFigures, ReportRow} from './page';
 import type {Period} from './periods';
 import type {Cell, Sheet, SheetColumn, SheetFormat} from './sheet';
 import {en, type ReportWords} from './words/en';
@@ -29,7 +29,7 @@ const text = (heading: string, cell: Column['cell']): Column => ({
 function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
   const {side} = report;
   const {subjects} = words;
-  const bySubject: [Subject, Column][] = [
+  const bySubject: [RowSubject, Column][] = [
     ['date', {heading: subjects.date, kind: 'date', cell: row => row.date}],
     ['document', text(subjects.document, row => row.number)],
     [

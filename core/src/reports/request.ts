@@ -1,4 +1,5 @@
-import {Refusal, refuseProblems, type FieldProblems} from '../api/errors';
+import type {FieldProblems} from '../checks/problems';
+import {Refusal, refuseProblems} from '../checks/refusal';
 import type {Day} from '../dates/calendar';
 import type {Roles} from '../roles/roles';
 import {FILTERS, type Filters, type Sort, type Sorting} from './columns';

@@ -2,24 +2,24 @@ import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
 import {eachWeekOfInterval} from 'date-fns/eachWeekOfInterval';
 import {eachYearOfInterval} from 'date-fns/eachYearOfInterval';
-import type {ChartPoint} from '../api/reports';
 import {dateToDay, dayToDate, type Day} from '../dates/calendar';
 import {dec, isZero, sum, type DecimalSource} from '../numbers/decimal';
+import type {ChartPoint} from './page';
 import {daysIn, type Period} from './periods';
 
 /** The time that one bar stands for. */
-export type Step = 'day' | 'week' | 'month' | 'year';
+export type BarPeriod = 'day' | 'week' | 'month' | 'year';
 
 const MOST_DAYS = {day: 31, week: 120, month: 731};
 
-const STARTS: Record<Step, (span: {start: Date; end: Date}) => Date[]> = {
+const STARTS: Record<BarPeriod, (span: {start: Date; end: Date}) => Date[]> = {
   day: eachDayOfInterval,
   week: span => eachWeekOfInterval(span, {weekStartsOn: 1}),
   month: eachMonthOfInterval,
   year: eachYearOfInterval,
 };
 
-function stepFor(days: number): Step {
+function stepFor(days: number): BarPeriod {
   if (days <= MOST_DAYS.day) return 'day';
   if (days <= MOST_DAYS.week) return 'week';
   return days <= MOST_DAYS.month ? 'month' : 'year';

@@ -1,5 +1,5 @@
-import {Refusal} from '../api/errors';
 import {aboutProducts, type DescribeProduct} from '../books/stockChecks';
+import {Refusal} from '../checks/refusal';
 import {priceAtMost} from '../documents/rates';
 import {dec, fixed, type Decimal} from '../numbers/decimal';
 

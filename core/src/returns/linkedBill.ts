@@ -6,12 +6,12 @@ import {dec, fixed, max, sum} from '../numbers/decimal';
 import {excessRefusal, type Bounds} from './excess';
 import {tallyOf} from './returnable';
 import {billShares, SoldLines} from './shares';
-import {isMeasured, type Source} from '../books/returns';
+import {isMeasured, type ReturnSource} from '../books/returns';
 
 /** A linked return's figures, as shares of its source's. `excess` refuses it if it takes back too much. */
 export function linkedBill(
   stated: Bill,
-  source: Source,
+  source: ReturnSource,
   describe: DescribeProduct,
 ) {
   const tally = tallyOf(source);

@@ -1,17 +1,36 @@
-import type {Returnable, ReturnableLine} from '../api/documents';
+import {z} from 'zod';
+import {isMeasured, isPricedLine, type ReturnSource} from '../books/returns';
 import type {DescribeProduct} from '../books/stockChecks';
+import {baseQty} from '../documents/amounts';
 import {plainPrice} from '../documents/rates';
 import {dec, fixed, isZero, ONE, sum} from '../numbers/decimal';
 import {qtyLeft, SoldLines} from './shares';
-import {isMeasured, isPricedLine, type Source} from '../books/returns';
-import type {SoldLine, Tally} from './tally';
-import {baseQty} from '../documents/amounts';
+import {tallySchema, type SoldLine, type Tally} from './tally';
 
-type Standing = Omit<Source, 'entries'>;
+const returnableLine = z.object({
+  productId: z.string(),
+  unit: z.string(),
+  factor: z.string(),
+  price: z.string(),
+  code: z.string(),
+  name: z.string(),
+  qty: z.string(),
+  discount: z.string(),
+  sourceLine: z.int(),
+});
+export type ReturnableLine = z.output<typeof returnableLine>;
+
+export const returnable = z.object({
+  items: z.array(returnableLine),
+  tally: tallySchema,
+});
+export type Returnable = z.output<typeof returnable>;
+
+type SourceAndReturns = Omit<ReturnSource, 'entries'>;
 
 const NOTHING_RETURNED = {exactQty: '0', baseQty: '0.000', amount: '0.00'};
 
-const soldLinesOf = ({lines}: Source['document']) =>
+const soldLinesOf = ({lines}: ReturnSource['document']) =>
   lines.flatMap((line, sourceLine): SoldLine[] => {
     if (!isPricedLine(line)) return [];
     const {productId, unit, factor, qty, price, priceFactor, discount, amount} =
@@ -20,7 +39,7 @@ const soldLinesOf = ({lines}: Source['document']) =>
     return [{sourceLine, productId, ...terms, returned: NOTHING_RETURNED}];
   });
 
-export function tallyOf({document, returns}: Standing): Tally {
+export function tallyOf({document, returns}: SourceAndReturns): Tally {
   const sold = new SoldLines(
     document.status === 'posted' ? soldLinesOf(document) : [],
   );
@@ -65,7 +84,7 @@ function remainder(sold: SoldLine, baseUnit: string) {
 
 /** The lines of a return of everything that is left. Each `price` is the highest that its line could state. */
 export function returnableOf(
-  source: Standing,
+  source: SourceAndReturns,
   describe: DescribeProduct,
 ): Returnable {
   const tally = tallyOf(source);

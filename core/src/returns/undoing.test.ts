@@ -3,7 +3,7 @@ import {createDice} from '../../../test/support/dice';
 import {draftOf, milk, tea} from '../../../test/support/sampleDrafts';
 import {composeBill} from '../books/compose';
 import type {Records} from '../books/references';
-import type {Source} from '../books/returns';
+import type {ReturnSource} from '../books/returns';
 import {describeFrom} from '../books/stockChecks';
 import {baseQty} from '../documents/amounts';
 import type {PostedDocument} from '../documents/document';
@@ -88,7 +88,7 @@ test('returning everything, in any pieces and units and with voids between, undo
       total: fixed(sold.total, 'amount'),
       waived: fixed(min(sold.total, dec(figure(1, 2))), 'amount'),
     } as PostedDocument;
-    const returns: Source['returns'][number][] = [];
+    const returns: ReturnSource['returns'][number][] = [];
     const source = {document, entries: [], returns};
     const everything = () =>
       returnDraft(blank, document, returnableOf(source, describe), products);

@@ -1,8 +1,8 @@
-import type {Pack, Product} from '../api/records';
 import {lineAmount} from '../documents/amounts';
 import {dec, fixed, isZero, quotient} from '../numbers/decimal';
 import {packPrice} from '../records/packs';
-import {bareBarcode, barcodeKey, checkDigit, checksOut} from '../text/barcode';
+import type {Pack, Product} from '../records/schemas';
+import {barcodeKey, bareBarcode, checkDigit, checksOut} from '../text/barcode';
 import {fold} from '../text/search';
 
 /** What the figure on a scale's label is: grams, cents or whole money. Nothing in the barcode says. */

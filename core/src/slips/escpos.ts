@@ -1,5 +1,5 @@
 import {charsets, encodeText, type Charset} from './charsets';
-import type {Page, TextLine} from './paper';
+import type {SlipPage, TextLine} from './paper';
 import {qrModules} from './qrModules';
 
 const LF = 0x0a;
@@ -70,7 +70,7 @@ function qrImage(data: string) {
 }
 
 /** One copy as ESC/POS. It starts by resetting the printer, so each copy can be sent on its own. */
-export function pageBytes(page: Page, {cut}: {cut: boolean}) {
+export function pageBytes(page: SlipPage, {cut}: {cut: boolean}) {
   const commands = [INITIALISE];
   let style: Style = {bold: false, large: false};
 

@@ -1,7 +1,7 @@
 import type {Language} from '../text/languages';
 import {blocksOf, gap, text, type Slip} from './blocks';
 import {slipLabels} from './labels';
-import type {Page} from './paper';
+import type {SlipPage} from './paper';
 import {typeset, type Paper} from './typeset';
 
 export const MOST_COPIES = 5;
@@ -15,7 +15,7 @@ export interface Stationery extends Paper {
   footer: string;
 }
 
-export function layOut(slip: Slip, stationery: Stationery): Page {
+export function layOut(slip: Slip, stationery: Stationery): SlipPage {
   const header = stationery.header.trim();
   const footer = stationery.footer.trim();
   return typeset(
@@ -33,10 +33,10 @@ export function layOut(slip: Slip, stationery: Stationery): Page {
 
 /** The page once for each copy, marked "Copy 1/2". A lone copy needs no mark. */
 export function copiesOf(
-  page: Page,
+  page: SlipPage,
   count: number,
   stationery: Stationery,
-): Page[] {
+): SlipPage[] {
   if (count === 1) return [page];
   return Array.from({length: count}, (_, index) => {
     const mark = slipLabels[stationery.language].copy(index + 1, count);

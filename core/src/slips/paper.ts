@@ -18,12 +18,12 @@ export interface TextLine {
 export type PageLine = TextLine | {kind: 'qr'; data: string};
 
 /** One copy of a slip, laid out. The preview, the printer's bytes and the shared text all come from it. */
-export interface Page {
+export interface SlipPage {
   width: PaperWidth;
   lines: PageLine[];
   /** False when the character set lacks some of the slip's characters. */
   whole: boolean;
 }
 
-export const pageText = ({lines}: Page) =>
+export const pageText = ({lines}: SlipPage) =>
   lines.flatMap(line => (line.kind === 'text' ? line.text : [])).join('\n');

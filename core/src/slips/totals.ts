@@ -34,7 +34,7 @@ export function settlementOf(
     });
   }
 
-  const standing = (balance: string, owed: string, credit: string) => ({
+  const balanceRow = (balance: string, owed: string, credit: string) => ({
     label: dec(balance).lt(ZERO) ? credit : owed,
     amount: dec(balance).abs().toString(),
   });
@@ -47,8 +47,8 @@ export function settlementOf(
     !dec(balanceBefore).eq(balanceAfter)
   ) {
     figures.push(
-      standing(balanceBefore, labels.owedBefore, labels.creditBefore),
-      standing(balanceAfter, labels.owedNow, labels.creditNow),
+      balanceRow(balanceBefore, labels.owedBefore, labels.creditBefore),
+      balanceRow(balanceAfter, labels.owedNow, labels.creditNow),
     );
   } else if (bills && unpaid.gt(ZERO)) {
     figures.push({

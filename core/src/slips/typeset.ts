@@ -2,7 +2,7 @@ import type {Block, RowStyle, TextStyle} from './blocks';
 import {columnsOf, type Charset} from './charsets';
 import {
   COLUMNS,
-  type Page,
+  type SlipPage,
   type PageLine,
   type PaperWidth,
   type TextLine,
@@ -19,7 +19,7 @@ export interface Paper {
 
 const LINE_BREAK = /\r\n|[\n\r]/;
 
-export function typeset(blocks: readonly Block[], paper: Paper): Page {
+export function typeset(blocks: readonly Block[], paper: Paper): SlipPage {
   const columns = COLUMNS[paper.width];
   let whole = true;
 

@@ -9,7 +9,7 @@ import {
 } from '../numbers/decimal';
 
 /** What a bill added to a debt, less what was paid on it and the returns linked to it. Above zero. */
-export interface Bill {
+export interface UnpaidBill {
   agesFrom: Day;
   amount: DecimalSource;
 }
@@ -23,7 +23,7 @@ type BillEntry = Pick<
  * The bills among one partner's entries on one side. An opening balance with
  * its corrections is one bill, and so is a refund.
  */
-export function billsOf(entries: Iterable<BillEntry>): Bill[] {
+export function billsOf(entries: Iterable<BillEntry>): UnpaidBill[] {
   const bills = new Map<string | null, {agesFrom: Day; amount: Decimal}>();
   for (const {billId, documentId, agesFrom, billed, paid, waived} of entries) {
     const key = billId ?? documentId;
@@ -40,7 +40,7 @@ export function billsOf(entries: Iterable<BillEntry>): Bill[] {
 export interface Debt {
   balance: DecimalSource;
   /** Bills older than the age asked about may be left out. */
-  bills: readonly Bill[];
+  bills: readonly UnpaidBill[];
 }
 
 /**

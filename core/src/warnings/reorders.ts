@@ -1,8 +1,24 @@
-import type {Product} from '../api/records';
-import type {Reorder} from '../api/warnings';
+import {z} from 'zod';
 import {MOST_LINES} from '../documents/input';
 import {dec, fixed, isZero, ONE, ZERO} from '../numbers/decimal';
 import {basePack, findUnit} from '../records/packs';
+import type {Product} from '../records/schemas';
+
+export const reorder = z.object({
+  /** The last supplier, or null for products never bought from one. */
+  partnerId: z.string().nullable(),
+  lines: z.array(
+    z.object({
+      productId: z.string(),
+      qty: z.string(),
+      price: z.string(),
+      discount: z.string(),
+      unit: z.string(),
+      factor: z.string(),
+    }),
+  ),
+});
+export type Reorder = z.output<typeof reorder>;
 
 /** A product's latest purchase line that had a price: from a supplier who can still be bought from, or else with none. */
 export interface LastPurchase {
@@ -13,7 +29,7 @@ export interface LastPurchase {
   discount: string;
 }
 
-export interface Shortage {
+export interface LowStock {
   product: Pick<
     Required<Product>,
     'id' | 'unit' | 'packs' | 'costPrice' | 'minStock' | 'maxStock'
@@ -24,7 +40,7 @@ export interface Shortage {
 }
 
 /** As it was last bought, or in its own unit if that pack has since changed. */
-function termsOf({product, last}: Shortage) {
+function termsOf({product, last}: LowStock) {
   if (!last) return {...basePack(product), price: product.costPrice};
   const pack = findUnit(product, last.unit);
   if (pack && dec(pack.factor).eq(last.factor)) return last;
@@ -32,7 +48,7 @@ function termsOf({product, last}: Shortage) {
 }
 
 /** Enough whole units to reach the maximum without passing it, and in any case the minimum. */
-function qtyToBuy({product, qty}: Shortage, factor: string) {
+function qtyToBuy({product, qty}: LowStock, factor: string) {
   const needed = dec(product.minStock ?? ZERO).minus(qty);
   const room = product.maxStock ? dec(product.maxStock).minus(qty) : needed;
   const spare = room.mod(factor);
@@ -42,7 +58,7 @@ function qtyToBuy({product, qty}: Shortage, factor: string) {
 }
 
 /** One purchase for each last supplier, or more where one document cannot hold the lines. */
-export function planReorders(shortages: Iterable<Shortage>): Reorder[] {
+export function planReorders(shortages: Iterable<LowStock>): Reorder[] {
   const reorders: Reorder[] = [];
   const open = new Map<string | null, Reorder>();
   for (const shortage of shortages) {

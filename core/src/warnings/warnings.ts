@@ -1,10 +1,29 @@
-import type {Product} from '../api/records';
-import {WARNING_KINDS, type Warning} from '../api/warnings';
+import {z} from 'zod';
 import type {Day} from '../dates/calendar';
 import {dec, fixed, isZero, type DecimalSource} from '../numbers/decimal';
+import type {Product} from '../records/schemas';
 import {canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {overdueOf, type Debt} from './ageing';
+
+export const WARNING_KINDS = ['low_stock', 'over_stock', 'overdue'] as const;
+export const warningKind = z.enum(WARNING_KINDS);
+
+export const warning = z.object({
+  id: z.string(),
+  kind: warningKind,
+  refId: z.string(),
+  message: z.string(),
+  createdAt: z.string(),
+  /** The product's or partner's name. With the next three, it lets the app word the warning. */
+  name: z.string(),
+  /** The quantity in stock, or the amount overdue. */
+  figure: z.string(),
+  /** The minimum, the maximum, or the credit days. */
+  limit: z.string(),
+  unit: z.string().nullable(),
+});
+export type Warning = z.output<typeof warning>;
 
 export type WarningKind = Warning['kind'];
 

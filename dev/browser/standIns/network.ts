@@ -1,6 +1,6 @@
 import type {Live, Network} from '@stockslip/app/src/devices/network';
 import {socketLive} from '@stockslip/app/src/devices/socketLive';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import axios, {AxiosError} from 'axios';
 import {switches} from '../switches';
 
@@ -29,9 +29,9 @@ export const http = axios.create({
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (!switches.isOn('unauthorized')) return axios.getAdapter('xhr')(config);
 
-    const {status, body} = new Refusal('unauthorized', 'The 401 switch is on.');
+    const {body} = new Refusal('unauthorized', 'The 401 switch is on.');
     return {
-      status,
+      status: 401,
       statusText: 'Unauthorized',
       data: body,
       headers: {'content-type': 'application/json'},

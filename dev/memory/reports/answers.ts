@@ -1,10 +1,3 @@
-import {PassThrough} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
-import type {
-  ChartPoint,
-  ReportPage,
-  ReportRow,
-} from '@stockslip/core/api/reports';
 import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {
@@ -13,12 +6,19 @@ import {
   totalsOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
+import type {
+  ChartPoint,
+  ReportPage,
+  ReportRow,
+} from '@stockslip/core/reports/page';
 import {
   reportSheet,
   type ReportTitle,
 } from '@stockslip/core/reports/reportSheet';
 import type {ReportRequest} from '@stockslip/core/reports/request';
 import {sheetWriters} from '@stockslip/server/spreadsheets/download';
+import {PassThrough} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
 import {pageOf} from '../context';
 import {folds} from './folds';
 import {namesOf, rowsOf, sorted, written} from './rows';

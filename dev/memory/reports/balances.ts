@@ -1,4 +1,4 @@
-import type {Entry} from '@stockslip/core/books/entries';
+import type {LedgerEntry} from '@stockslip/core/books/entries';
 import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
 import {
@@ -12,7 +12,7 @@ import type {ReportRequest} from '@stockslip/core/reports/request';
 import {entriesUpTo, groupBy, type About, type Fact, type Fold} from './source';
 
 interface Move extends Fact {
-  about: About & Entry;
+  about: About & LedgerEntry;
   change: Decimal;
 }
 

@@ -1,15 +1,15 @@
-import type {ReportFigures, ReportRow} from '@stockslip/core/api/reports';
 import {dec, fixed, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {
   kindOf,
   type Figure,
   type Sorting,
-  type Subject,
+  type RowSubject,
 } from '@stockslip/core/reports/columns';
 import {
   hasCorrections,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
+import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {sortNameOf} from '@stockslip/server/records/pinyin';
 import {byBytes} from '../recordStore';
 import {
@@ -35,7 +35,7 @@ export const written = (
 function describe(
   {books, records}: ReportSource,
   about: About,
-  subject: Subject,
+  subject: RowSubject,
 ): ReportRow {
   if (subject === 'date') return {date: about.date};
   const id = about[`${subject}Id`] ?? '';

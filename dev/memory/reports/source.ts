@@ -1,4 +1,4 @@
-import type {Entry} from '@stockslip/core/books/entries';
+import type {LedgerEntry} from '@stockslip/core/books/entries';
 import type {Day} from '@stockslip/core/dates/calendar';
 import {dec, ZERO, type DecimalSource} from '@stockslip/core/numbers/decimal';
 import {
@@ -51,7 +51,7 @@ export const matches = (about: About, filters: Filters) =>
   );
 
 /** The entries up to the end of the range, leaving out voided documents altogether. */
-export const entriesUpTo = <Kind extends Entry>(
+export const entriesUpTo = <Kind extends LedgerEntry>(
   {documents}: MemoryBooks,
   entries: Kind[],
   {to, filters}: ReportRequest,
@@ -63,7 +63,7 @@ export const entriesUpTo = <Kind extends Entry>(
       matches({...entry, salespersonId: entry.staffId}, filters),
   );
 
-export const entriesWithin = <Kind extends Entry>(
+export const entriesWithin = <Kind extends LedgerEntry>(
   books: MemoryBooks,
   entries: Kind[],
   request: ReportRequest,

@@ -1,21 +1,21 @@
 import {routes} from '@stockslip/core/api/routes';
 import {requireClosable} from '@stockslip/core/books/periods';
 import type {Caller} from '@stockslip/server/auth/caller';
-import {occasionOf} from '@stockslip/server/books/lock';
+import {whoAndWhenOf} from '@stockslip/server/books/lock';
 import {pageOf, type MemoryContext} from '../context';
 
 export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
   const booksOf = (caller: Caller) => companyOf(caller).books;
-  const occasion = (caller: Caller) => occasionOf(caller, clock());
+  const whoAndWhen = (caller: Caller) => whoAndWhenOf(caller, clock());
 
   serve(routes.postDocument, async ({body, caller, reply}) => {
-    const {document, repeated} = booksOf(caller).post(body, occasion(caller));
+    const {document, repeated} = booksOf(caller).post(body, whoAndWhen(caller));
     if (repeated) reply.code(200);
     return document;
   });
 
   serve(routes.voidDocument, async ({params, body, caller}) =>
-    booksOf(caller).void(params.id, body?.reason ?? null, occasion(caller)),
+    booksOf(caller).void(params.id, body?.reason ?? null, whoAndWhen(caller)),
   );
 
   serve(routes.getDocument, async ({params, caller}) =>
@@ -31,7 +31,7 @@ export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
   );
 
   serve(routes.closeBooks, async ({body: {closedThrough}, caller}) => {
-    requireClosable(occasion(caller), closedThrough);
+    requireClosable(whoAndWhen(caller), closedThrough);
     const {profile, closings} = companyOf(caller);
     const closing = {
       closedThrough,

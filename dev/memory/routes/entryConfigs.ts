@@ -1,5 +1,5 @@
-import {refuseProblems} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {refuseProblems} from '@stockslip/core/checks/refusal';
 import {entryConfigProblems} from '@stockslip/core/records/entryConfig';
 import type {MemoryContext} from '../context';
 

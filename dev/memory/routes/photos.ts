@@ -1,8 +1,8 @@
-import {randomUUID} from 'node:crypto';
+import {photoUrlOf, requireJpeg} from '@stockslip/core/api/photos';
 import {routes} from '@stockslip/core/api/routes';
-import {photoUrlOf, requireJpeg} from '@stockslip/core/records/photos';
 import {productRules} from '@stockslip/core/records/products';
 import {noSuchRecord} from '@stockslip/core/records/rules';
+import {randomUUID} from 'node:crypto';
 import type {MemoryContext} from '../context';
 
 export function servePhotos({serve, companyOf}: MemoryContext) {

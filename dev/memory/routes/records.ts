@@ -1,18 +1,18 @@
-import {randomUUID} from 'node:crypto';
 import {routesOfKind, type RecordRoutes} from '@stockslip/core/api/records';
 import {
   NO_CHANGE,
   type BookChange,
-  type Occasion,
+  type WhoAndWhen,
 } from '@stockslip/core/books/change';
-import {invalid} from '@stockslip/core/api/errors';
 import {planOpeningBalances} from '@stockslip/core/books/openings';
+import {invalid} from '@stockslip/core/checks/refusal';
 import {CATEGORY_IN_USE} from '@stockslip/core/records/lists';
 import {UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import type {Caller} from '@stockslip/server/auth/caller';
-import {occasionOf} from '@stockslip/server/books/lock';
+import {whoAndWhenOf} from '@stockslip/server/books/lock';
 import {requireRepeat} from '@stockslip/server/records/repeats';
+import {randomUUID} from 'node:crypto';
 import type {MemoryBooks} from '../books';
 import type {MemoryCompany} from '../company';
 import {pageOf, type MemoryContext} from '../context';
@@ -28,7 +28,7 @@ function serveKind<Whole extends Seen, Seen extends StoredRecord, Changes>(
   inBooks?: (
     revision: Revision<Whole>,
     books: MemoryBooks,
-    occasion: Occasion,
+    whoAndWhen: WhoAndWhen,
   ) => BookChange | void,
 ) {
   const storeOf = (caller: Caller) => pick(companyOf(caller).records);
@@ -37,11 +37,11 @@ function serveKind<Whole extends Seen, Seen extends StoredRecord, Changes>(
 
   function save(caller: Caller, subject: Whole | string, changes: Changes) {
     const {books} = companyOf(caller);
-    const occasion = occasionOf(caller, clock());
+    const whoAndWhen = whoAndWhenOf(caller, clock());
     const revision = storeOf(caller).revise(caller.roles, subject, changes);
-    const change = inBooks?.(revision, books, occasion) ?? NO_CHANGE;
+    const change = inBooks?.(revision, books, whoAndWhen) ?? NO_CHANGE;
     storeOf(caller).set(revision.after.id, revision.after);
-    books.apply(change, occasion.now);
+    books.apply(change, whoAndWhen.now);
     return shown(caller, revision.after);
   }
 
@@ -99,7 +99,7 @@ export function serveRecords(context: MemoryContext) {
     context,
     routesOfKind.partners,
     all => all.partners,
-    ({before, after: {id, ...after}}, _, occasion) =>
+    ({before, after: {id, ...after}}, _, whoAndWhen) =>
       planOpeningBalances(
         {
           partners: [
@@ -117,7 +117,7 @@ export function serveRecords(context: MemoryContext) {
             },
           ],
         },
-        occasion,
+        whoAndWhen,
       ),
   );
 
@@ -127,10 +127,10 @@ export function serveRecords(context: MemoryContext) {
     context,
     routesOfKind.accounts,
     all => all.accounts,
-    ({before, after: {id, openingBalance: to}}, _, occasion) =>
+    ({before, after: {id, openingBalance: to}}, _, whoAndWhen) =>
       planOpeningBalances(
         {accounts: [{id, from: before?.openingBalance ?? '0', to}]},
-        occasion,
+        whoAndWhen,
       ),
   );
 

@@ -1,6 +1,6 @@
-import type {ReportSelection} from '@stockslip/core/api/reports';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn} from '@stockslip/core/dates/calendar';
+import type {ReportSelection} from '@stockslip/core/reports/page';
 import {reportRequest} from '@stockslip/core/reports/request';
 import {MIME_TYPES} from '@stockslip/core/reports/sheet';
 import type {Caller} from '@stockslip/server/auth/caller';

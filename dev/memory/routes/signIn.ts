@@ -1,10 +1,10 @@
-import {randomUUID} from 'node:crypto';
-import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {CODE_MINUTES} from '@stockslip/server/auth/codes';
 import {deliver} from '@stockslip/server/messages/deliver';
 import {signInMessage} from '@stockslip/server/messages/signInMessage';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
+import {randomUUID} from 'node:crypto';
 import {createCompany, type MemoryCompany} from '../company';
 import type {MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';

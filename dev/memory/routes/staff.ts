@@ -1,13 +1,13 @@
-import {randomUUID} from 'node:crypto';
-import {invalid, Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
 import type {Staff} from '@stockslip/core/api/staff';
+import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {noSuchRecord} from '@stockslip/core/records/rules';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {after, DAY} from '@stockslip/server/clock';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
-import {runsCompany} from '@stockslip/server/staff/queries';
 import {pageByName} from '@stockslip/server/staff/pageByName';
+import {runsCompany} from '@stockslip/server/staff/queries';
+import {randomUUID} from 'node:crypto';
 import type {MemoryContext} from '../context';
 import type {FixedTokens} from '../tokens';
 

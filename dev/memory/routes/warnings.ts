@@ -1,6 +1,4 @@
-import {randomUUID} from 'node:crypto';
 import {routes} from '@stockslip/core/api/routes';
-import type {Warning} from '@stockslip/core/api/warnings';
 import {balanceChange} from '@stockslip/core/books/money';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
 import {documentTypes} from '@stockslip/core/documents/types';
@@ -15,8 +13,10 @@ import {
   stockBreach,
   visibleWarningKinds,
   warningMessage,
+  type Warning,
   type WarningKind,
 } from '@stockslip/core/warnings/warnings';
+import {randomUUID} from 'node:crypto';
 import type {MemoryCompany} from '../company';
 import {pageOf, type MemoryContext} from '../context';
 import {byBytes} from '../recordStore';

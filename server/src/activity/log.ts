@@ -3,24 +3,27 @@ import {
   type FieldChange,
   type Snapshot,
 } from '@stockslip/core/activity/changes';
-import type {Action, Subject} from '@stockslip/core/activity/events';
+import type {
+  ActivityAction,
+  ActivitySubject,
+} from '@stockslip/core/activity/events';
 import {changeMarks, type Mark} from '@stockslip/core/activity/marks';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import {columns} from '../books/columns';
 import {statement} from '../db/transaction';
 import type {Edit} from '../records/table';
 
-type Occasion = Omit<Edit, 'caller'> & {
+type LoggedEdit = Omit<Edit, 'caller'> & {
   caller: Pick<Edit['caller'], 'companyId' | 'staffId' | 'name'>;
 };
 
 /** Something done to a record, a staff member or a setting. */
 export interface Change {
-  subject: Subject;
+  subject: ActivitySubject;
   subjectId: string;
   /** The subject's name at the time. */
   name: string;
-  action: Action;
+  action: ActivityAction;
   fields?: FieldChange[];
   note?: string;
   /** Activity lists an import once, and its changes only under it and under their records. */
@@ -47,7 +50,7 @@ const append = statement(`
 
 /** Keeps who did what, in the transaction that does it. An edit that altered nothing is left out. */
 export async function logChanges(
-  {tx, caller, now}: Occasion,
+  {tx, caller, now}: LoggedEdit,
   changes: Change[],
 ) {
   const made = changes.flatMap(change => {
@@ -62,7 +65,7 @@ export async function logChanges(
 
 /** The change from `before` to `after`, or with no `before` a creation. */
 export const changeOf = (
-  subject: Subject,
+  subject: ActivitySubject,
   {id, name}: {id: string; name: string},
   before: Snapshot | undefined,
   after: Snapshot,
@@ -75,8 +78,8 @@ export const changeOf = (
 });
 
 export const logRevisions = <Whole extends StoredRecord>(
-  edit: Occasion,
-  table: {subject: Subject; rules: {nameOf(record: Whole): string}},
+  edit: LoggedEdit,
+  table: {subject: ActivitySubject; rules: {nameOf(record: Whole): string}},
   revisions: readonly Revision<Whole>[],
   importId?: string,
 ) =>

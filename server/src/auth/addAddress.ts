@@ -1,4 +1,4 @@
-import {invalid, Refusal} from '@stockslip/core/api/errors';
+import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {changeOf, logChanges} from '../activity/log';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';

@@ -1,4 +1,4 @@
-import {invalid} from '@stockslip/core/api/errors';
+import {invalid} from '@stockslip/core/checks/refusal';
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 import {z} from 'zod';
 

@@ -1,5 +1,5 @@
-import type {Company} from '@stockslip/core/api/auth';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
+import type {Company} from '@stockslip/core/company/company';
 import type {Role} from '@stockslip/core/roles/roles';
 import type pg from 'pg';
 import {isoTime} from '../books/columns';

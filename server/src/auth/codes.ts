@@ -1,5 +1,5 @@
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {randomInt, randomUUID} from 'node:crypto';
-import {Refusal} from '@stockslip/core/api/errors';
 import {after, MINUTE} from '../clock';
 import type {Context} from '../context';
 import {readAddress} from './address';

@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {base32crockford} from '@scure/base';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
+import {randomUUID} from 'node:crypto';
 import {after, DAY} from '../clock';
 import type {Context} from '../context';
 import {wrongCode} from './codes';

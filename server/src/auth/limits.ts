@@ -1,5 +1,5 @@
 import {normalizeIP} from '@fastify/rate-limit';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyRequest} from 'fastify';
 import {after, DAY, HOUR, MINUTE} from '../clock';
 import type {Allowances, Context} from '../context';

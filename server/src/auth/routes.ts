@@ -1,5 +1,5 @@
-import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Context} from '../context';
 import {addAddress} from './addAddress';
 import {readAddress} from './address';

@@ -1,4 +1,4 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Language} from '@stockslip/core/text/languages';
 import type {FastifyRequest} from 'fastify';
 import type {Context} from '../context';

@@ -1,5 +1,5 @@
+import {invalid} from '@stockslip/core/checks/refusal';
 import {randomUUID} from 'node:crypto';
-import {invalid} from '@stockslip/core/api/errors';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {checkCode, readProof, redeemCode} from './codes';

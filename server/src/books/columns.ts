@@ -1,6 +1,6 @@
 import type {
   AccountEntry,
-  Entry,
+  LedgerEntry,
   Holding,
   PartnerEntry,
   StockEntry,
@@ -53,11 +53,11 @@ export function columns<Row>(types: Record<keyof Row & string, SqlType>) {
   };
 }
 
-const entry: Record<keyof Entry, SqlType> = {
+const entry: Record<keyof LedgerEntry, SqlType> = {
   documentId: 'uuid',
   type: 'text',
   date: 'date',
-  weight: 'integer',
+  postingSign: 'integer',
   staffId: 'uuid',
 };
 

@@ -1,4 +1,4 @@
-import type {Occasion} from '@stockslip/core/books/change';
+import type {WhoAndWhen} from '@stockslip/core/books/change';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {Caller} from '../auth/caller';
 import {statement, type Transaction} from '../db/transaction';
@@ -22,10 +22,10 @@ const takeImportTurn = statement(
   "select pg_advisory_xact_lock(hashtext('import'), uuid_hash($1))",
 );
 
-export const occasionOf = (
+export const whoAndWhenOf = (
   {company, staffId, name, roles}: Caller,
   now: Date,
-): Occasion => ({company, staff: {id: staffId, name, roles}, now});
+): WhoAndWhen => ({company, staff: {id: staffId, name, roles}, now});
 
 export const distinctIds = (ids: readonly (string | null | undefined)[]) =>
   [...new Set(ids)].filter(id => id != null);
@@ -48,7 +48,7 @@ export function lockSubjects(
 /** Locks what one change will touch, and gives it a place in posting order. */
 export async function lockBooks(
   tx: Transaction,
-  {company, staff, now}: Occasion,
+  {company, staff, now}: WhoAndWhen,
   subjects: Partial<Subjects>,
 ) {
   const {closedThrough, seqs} = await lockSubjects(tx, company.id, subjects);

@@ -8,7 +8,7 @@ import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
 import {readParts} from '../db/parts';
 import {statement, type Transaction} from '../db/transaction';
-import {distinctIds, lockBooks, occasionOf} from './lock';
+import {distinctIds, lockBooks, whoAndWhenOf} from './lock';
 import {historyReader, holdingsOf} from './stockHistory';
 import {storeChanges} from './store';
 
@@ -38,8 +38,8 @@ export async function setOpeningBalances(
   const partners = byId(wanted.partners);
   const accounts = byId(wanted.accounts);
   const partnerIds = [...partners.keys()];
-  const [occasion, partnersNow, accountsNow] = await Promise.all([
-    lockBooks(tx, occasionOf(caller, now), {partnerIds}),
+  const [whoAndWhen, partnersNow, accountsNow] = await Promise.all([
+    lockBooks(tx, whoAndWhenOf(caller, now), {partnerIds}),
     tx.run(findPartnerOpenings, [caller.companyId, partnerIds]),
     tx.run(lockAccountOpenings, [caller.companyId, [...accounts.keys()]]),
   ]);
@@ -59,7 +59,7 @@ export async function setOpeningBalances(
         to: accounts.get(id)?.balance ?? balance,
       })),
     },
-    occasion,
+    whoAndWhen,
   );
   await storeChanges(tx, caller.companyId, now, [change]);
 }
@@ -72,13 +72,13 @@ export async function setOpeningStock(
   openings: readonly OpeningStock[],
 ) {
   const productIds = distinctIds(openings.map(opening => opening.productId));
-  const [occasion, {holdings}] = await Promise.all([
-    lockBooks(tx, occasionOf(caller, now), {productIds}),
+  const [whoAndWhen, {holdings}] = await Promise.all([
+    lockBooks(tx, whoAndWhenOf(caller, now), {productIds}),
     readParts(tx, caller.companyId, {holdings: holdingsOf(productIds)}),
   ]);
   const readStock = historyReader(tx, caller.companyId, holdings);
   const stock = await readStock(productIds, OPENING_DAY);
-  const change = planOpeningStock(openings, {...occasion, stock});
+  const change = planOpeningStock(openings, {...whoAndWhen, stock});
   await storeChanges(tx, caller.companyId, now, [change]);
   return change;
 }

@@ -8,7 +8,7 @@ import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run, statement, transaction} from '../db/transaction';
 import {isoTime} from './columns';
-import {lockAllBooks, occasionOf} from './lock';
+import {lockAllBooks, whoAndWhenOf} from './lock';
 
 const recordClosing = statement(`
   with closed as (update companies set closed_through = $2 where id = $1)
@@ -23,7 +23,7 @@ const findClosings = statement<Closing & {id: number}>(`
 export function serveBooks({serve, pool, clock}: Context) {
   serve(routes.closeBooks, async ({caller, body: {closedThrough}}) => {
     const now = clock();
-    requireClosable(occasionOf(caller, now), closedThrough);
+    requireClosable(whoAndWhenOf(caller, now), closedThrough);
     await transaction(pool, async tx => {
       const {companyId, staffId} = caller;
       await lockAllBooks(tx, companyId);

@@ -1,6 +1,6 @@
-import {Refusal} from '@stockslip/core/api/errors';
 import type {Holding, StockEntry} from '@stockslip/core/books/entries';
 import type {StockHistory} from '@stockslip/core/books/replay';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Day} from '@stockslip/core/dates/calendar';
 import {forEachId, part} from '../db/parts';
 import {statement, type Transaction, type Value} from '../db/transaction';
@@ -26,7 +26,7 @@ export const holdingsOf = part<DatedHolding>(
 
 const countMovements = statement<{later: number}>(`
   select count(*)::integer as later from (
-    ${forEachId(`select from ${laterEntries} and e.weight = 1`)} limit ${MOST_REPLAYED + 1}) counted`);
+    ${forEachId(`select from ${laterEntries} and e.posting_sign = 1`)} limit ${MOST_REPLAYED + 1}) counted`);
 
 const summed = Object.fromEntries(
   ['qty', 'value', 'correction', 'billed'].map(figure => [

@@ -1,4 +1,4 @@
-import type {Occasion} from '@stockslip/core/books/change';
+import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {
   turnOf,
   whenOf,
@@ -35,13 +35,13 @@ export const findReplaced = async (
 /** A post's place in time. It costs a statement only if the post waited. */
 export async function findTurn(
   tx: Transaction,
-  occasion: Occasion,
+  whoAndWhen: WhoAndWhen,
   request: DocumentInput,
   seq: number,
   {replaced, source}: {replaced?: Replaced; source?: Turn},
 ) {
-  const companyId = occasion.company.id;
-  const when = whenOf(request, occasion, replaced);
+  const companyId = whoAndWhen.company.id;
+  const when = whenOf(request, whoAndWhen, replaced);
   const [before] = when.waitedSince
     ? await tx.run(selectLastBefore, [companyId, when.date, when.waitedSince])
     : [];

@@ -1,4 +1,4 @@
-import type {Company} from '@stockslip/core/api/auth';
+import type {Company} from '@stockslip/core/company/company';
 import type {Selectable} from 'kysely';
 import type {Db, Tables} from '../db/database';
 

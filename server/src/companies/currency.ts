@@ -1,4 +1,4 @@
-import {invalid} from '@stockslip/core/api/errors';
+import {invalid} from '@stockslip/core/checks/refusal';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
 import type {Db} from '../db/database';
 import type {CompanyRow} from './company';

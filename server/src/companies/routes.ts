@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
-import {Refusal} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {Refusal} from '@stockslip/core/checks/refusal';
+import {randomUUID} from 'node:crypto';
 import {changeOf, logChanges} from '../activity/log';
 import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';

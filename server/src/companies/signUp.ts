@@ -1,4 +1,4 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Roles} from '@stockslip/core/roles/roles';
 import {sql} from 'kysely';
 import type {Session} from '../auth/caller';

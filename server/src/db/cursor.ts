@@ -1,5 +1,5 @@
-import {invalid} from '@stockslip/core/api/errors';
-import type {Page} from '@stockslip/core/api/fields';
+import type {Page} from '@stockslip/core/api/paging';
+import {invalid} from '@stockslip/core/checks/refusal';
 import type {z} from 'zod';
 
 /** A cursor is the sort key of the last row given out, so the last page costs what the first does. */

@@ -1,9 +1,8 @@
-import {hash} from 'node:crypto';
 import {documentMarks} from '@stockslip/core/activity/marks';
-import {Refusal} from '@stockslip/core/api/errors';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
 import {withReplacedDefaults} from '@stockslip/core/books/turns';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
@@ -11,8 +10,9 @@ import {
   requirePoster,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
+import {hash} from 'node:crypto';
 import {signedOut} from '../auth/caller';
-import {distinctIds, lockSubjects, occasionOf} from '../books/lock';
+import {distinctIds, lockSubjects, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
 import {readFormerPacks} from './formerPacks';
@@ -92,12 +92,12 @@ export async function postDocuments(
       return {roles, repeat: await readDocument(tx, companyId, request.id)};
     }
 
-    const occasion = occasionOf(caller, now);
-    const turn = await findTurn(tx, occasion, request, seqs[at]!, {
+    const whoAndWhen = whoAndWhenOf(caller, now);
+    const turn = await findTurn(tx, whoAndWhen, request, seqs[at]!, {
       replaced,
       source: source?.turn,
     });
-    const limits = await readLimitFacts(tx, occasion, request, turn.date);
+    const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
     const formerPacks = await readFormerPacks(tx, companyId, request, records);
     const stock = await readStock(
       distinctIds(request.lines.map(line => line.productId)),
@@ -106,7 +106,7 @@ export async function postDocuments(
     );
     const {document, change} = planPost(
       request,
-      Object.assign(occasion, limits, {
+      Object.assign(whoAndWhen, limits, {
         turn,
         config,
         records,

@@ -1,11 +1,11 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type pg from 'pg';
 import {distinctIds} from '../books/lock';
 import type {Clock} from '../clock';
 import {isDatabaseAway} from '../db/errors';
 import {transaction} from '../db/transaction';
-import {inGroups, type Group} from './queue';
 import {postDocuments, type Post, type Posted} from './post';
+import {inGroups, type Group} from './queue';
 
 /**
  * A company's sales all need one counter and one account, and hold them until

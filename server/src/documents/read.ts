@@ -1,6 +1,6 @@
 import type {StockEntry} from '@stockslip/core/books/entries';
 import {withStockFigures} from '@stockslip/core/books/movements';
-import type {Source} from '@stockslip/core/books/returns';
+import type {ReturnSource} from '@stockslip/core/books/returns';
 import type {Turn} from '@stockslip/core/books/turns';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {noSuchDocument} from '@stockslip/core/documents/visibility';
@@ -8,7 +8,7 @@ import {stockEntryColumns} from '../books/columns';
 import {statement, type Transaction} from '../db/transaction';
 import {documentColumns, fromRow, lineColumns} from './columns';
 
-export interface StoredDocument extends Source {
+export interface StoredDocument extends ReturnSource {
   turn: Turn;
 }
 
@@ -21,7 +21,7 @@ const selectDocument = statement<
   PostedDocument &
     Turn & {
       entries: StockEntry[] | null;
-      returns: Source['returns'] | null;
+      returns: ReturnSource['returns'] | null;
     }
 >(`
   select d.number, d.seq::float8, d.after_seq::float8 as "afterSeq", ${documentColumns.from('d')}, ${linesOf('d')} as lines,

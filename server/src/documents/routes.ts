@@ -5,7 +5,7 @@ import {
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
 import {returnableOf} from '@stockslip/core/returns/returnable';
-import {occasionOf} from '../books/lock';
+import {whoAndWhenOf} from '../books/lock';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {readBought} from './limits';
@@ -35,7 +35,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
     transaction(pool, tx =>
       voidDocument(
         tx,
-        occasionOf(caller, clock()),
+        whoAndWhenOf(caller, clock()),
         params.id,
         body?.reason ?? null,
       ),

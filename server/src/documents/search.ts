@@ -1,5 +1,5 @@
 import type {DocumentSearch} from '@stockslip/core/api/documents';
-import {day} from '@stockslip/core/api/fields';
+import {day} from '@stockslip/core/checks/fields';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';

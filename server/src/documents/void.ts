@@ -1,4 +1,4 @@
-import type {Occasion} from '@stockslip/core/books/change';
+import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import {lockBooks} from '../books/lock';
@@ -13,17 +13,17 @@ const markVoided = statement(`
 
 export async function voidDocument(
   tx: Transaction,
-  occasion: Occasion,
+  whoAndWhen: WhoAndWhen,
   id: string,
   reason: string | null,
 ) {
-  const {company, staff, now} = occasion;
+  const {company, staff, now} = whoAndWhen;
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, turn} = await readDocument(tx, company.id, id);
   const ids = idsIn([seen]);
   const [locked, {document, returns}, {config, records, readStock}] =
     await Promise.all([
-      lockBooks(tx, occasion, ids),
+      lockBooks(tx, whoAndWhen, ids),
       readDocument(tx, company.id, id),
       readReferences(tx, company.id, seen.type, ids),
     ]);

@@ -1,8 +1,13 @@
 import {slipLabels} from '@stockslip/core/slips/labels';
-import {contentsOf, inCompany, yesOrNo, type Source} from './sheet';
+import {contentsOf, inCompany, yesOrNo, type ExportContext} from './sheet';
 
 /** A row for each line of each document, voided ones included, oldest first. */
-export function documentsSheet({db, companyId, language, words}: Source) {
+export function documentsSheet({
+  db,
+  companyId,
+  language,
+  words,
+}: ExportContext) {
   const {fields, headings} = words;
   const query = db
     .selectFrom('documents as d')

@@ -1,7 +1,7 @@
 import {dec} from '@stockslip/core/numbers/decimal';
-import {contentsOf, yesOrNo, type Source} from './sheet';
+import {contentsOf, yesOrNo, type ExportContext} from './sheet';
 
-export function partnersSheet({db, companyId, words}: Source) {
+export function partnersSheet({db, companyId, words}: ExportContext) {
   const {fields} = words;
   const query = db
     .selectFrom('partners')
@@ -24,7 +24,7 @@ export function partnersSheet({db, companyId, words}: Source) {
   ]);
 }
 
-export function cardsSheet({db, companyId, words}: Source) {
+export function cardsSheet({db, companyId, words}: ExportContext) {
   const {fields} = words;
   const query = db
     .selectFrom('memberCards')

@@ -8,7 +8,7 @@ import {
   inCompany,
   yesOrNo,
   type Column,
-  type Source,
+  type ExportContext,
 } from './sheet';
 
 interface StockedProduct extends WholeProduct {
@@ -16,7 +16,7 @@ interface StockedProduct extends WholeProduct {
 }
 
 /** The warehouses, under names that tell them apart. */
-async function readPlaces({db, companyId}: Source) {
+async function readPlaces({db, companyId}: ExportContext) {
   const warehouses = await db
     .selectFrom('warehouses')
     .select(['id', 'name'])
@@ -36,7 +36,7 @@ async function readPlaces({db, companyId}: Source) {
 }
 
 /** A row for each product, with all that an import needs to set it up again. */
-export async function productsSheet(source: Source) {
+export async function productsSheet(source: ExportContext) {
   const {db, companyId, words} = source;
   const {fields} = words;
   const {mostPacks} = await db
@@ -106,7 +106,11 @@ export async function productsSheet(source: Source) {
 }
 
 /** A row for each product in each warehouse that has ever held it. */
-export function stockSheet({db, companyId, words: {fields, headings}}: Source) {
+export function stockSheet({
+  db,
+  companyId,
+  words: {fields, headings},
+}: ExportContext) {
   const query = db
     .selectFrom('stock as s')
     .innerJoin('products as p', inCompany('p.id', 's.productId'))

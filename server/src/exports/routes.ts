@@ -1,17 +1,17 @@
-import type {ExportName} from '@stockslip/core/api/imports';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn} from '@stockslip/core/dates/calendar';
+import type {ExportName} from '@stockslip/core/imports/fields';
 import {exportFileName, WORDS} from '@stockslip/core/imports/wording';
 import type {Context} from '../context';
 import {sheetDownload} from '../spreadsheets/download';
 import {documentsSheet} from './documents';
 import {cardsSheet, partnersSheet} from './people';
 import {productsSheet, stockSheet} from './products';
-import type {Contents, Source} from './sheet';
+import type {Contents, ExportContext} from './sheet';
 
 const SHEETS: Record<
   ExportName,
-  (source: Source) => Contents | Promise<Contents>
+  (source: ExportContext) => Contents | Promise<Contents>
 > = {
   products: productsSheet,
   stock: stockSheet,

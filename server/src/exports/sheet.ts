@@ -5,7 +5,7 @@ import {sql, type Expression, type JoinBuilder} from 'kysely';
 import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
 
-export interface Source {
+export interface ExportContext {
   db: Db;
   companyId: string;
   language: Language;

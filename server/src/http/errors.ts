@@ -1,4 +1,5 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {REFUSAL_STATUS} from '@stockslip/core/api/statuses';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isDatabaseAway, isOverflow, lostToAnother} from '../db/errors';
 
@@ -28,7 +29,8 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const {status, body} = toRefusal(error);
+  const {code, body} = toRefusal(error);
+  const status = REFUSAL_STATUS[code];
   if (status >= 500) request.log.error({err: error}, body.error.message);
   if ('retryAfter' in body.error)
     reply.header('retry-after', body.error.retryAfter);

@@ -1,4 +1,4 @@
-import {refuseProblems} from '@stockslip/core/api/errors';
+import {refuseProblems} from '@stockslip/core/checks/refusal';
 import type {Db} from '../db/database';
 
 export const FILTERED = {

@@ -1,12 +1,12 @@
-import type {Readable} from 'node:stream';
-import {parseOrRefuse} from '@stockslip/core/api/errors';
 import type {ParsedOf, ReplyOf, Route} from '@stockslip/core/api/route';
+import {parseOrRefuse} from '@stockslip/core/checks/refusal';
 import type {
   FastifyInstance,
   FastifyReply,
   FastifyRequest,
   RouteOptions,
 } from 'fastify';
+import type {Readable} from 'node:stream';
 import {z} from 'zod';
 import type {Caller, Session} from '../auth/caller';
 import {lostToAnother} from '../db/errors';

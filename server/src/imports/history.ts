@@ -2,7 +2,7 @@ import {fieldChanges} from '@stockslip/core/activity/changes';
 import type {PastImport} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {Opening} from '@stockslip/core/imports/importer';
-import type {Step} from '@stockslip/core/imports/plan';
+import type {RowPlan} from '@stockslip/core/imports/plan';
 import {openingStockChanges} from '@stockslip/core/records/openingStock';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {logChanges} from '../activity/log';
@@ -56,7 +56,7 @@ export function logSteps<
 >(
   edit: ImportEdit,
   {subject, rules}: RecordTable<Whole, Seen, Changes>,
-  steps: Step<Whole, Changes>[],
+  steps: RowPlan<Whole, Changes>[],
 ) {
   const opened = ({
     field,

@@ -1,10 +1,10 @@
-import type {ApiError} from '@stockslip/core/api/errors';
+import type {ApiError} from '@stockslip/core/checks/refusal';
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportOptions} from '@stockslip/core/imports/options';
 import type {
-  ImportOptions,
   ImportPreview,
   ImportProgress,
-} from '@stockslip/core/api/imports';
-import type {ImportKind} from '@stockslip/core/imports/fields';
+} from '@stockslip/core/imports/preview';
 import type {Caller} from '../auth/caller';
 
 /** What the server hands to the import thread. */

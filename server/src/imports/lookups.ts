@@ -1,8 +1,8 @@
-import type {Warehouse} from '@stockslip/core/api/records';
-import type {Entry, Identity} from '@stockslip/core/imports/importer';
+import type {ReadRow, Identity} from '@stockslip/core/imports/importer';
 import type {Stored} from '@stockslip/core/imports/plan';
 import {mayBeRetyped, withoutZeros} from '@stockslip/core/imports/retyping';
 import type {StoredRecord} from '@stockslip/core/records/rules';
+import type {Warehouse} from '@stockslip/core/records/schemas';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {statement} from '../db/transaction';
@@ -54,7 +54,7 @@ async function findRelated<
 >(
   {tx, caller: {companyId}}: Edit,
   {importer: {keys}, table}: Target<Whole, Seen, Changes>,
-  entries: Entry<Changes>[],
+  entries: ReadRow<Changes>[],
 ) {
   const ids = new Set<string>();
   for (const [scope, keysOf] of Object.entries(keys)) {
@@ -106,15 +106,19 @@ export async function readStored<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
->(edit: Edit, target: Target<Whole, Seen, Changes>, entries: Entry<Changes>[]) {
-  const stored: Stored<Whole> = {records: [], standings: []};
+>(
+  edit: Edit,
+  target: Target<Whole, Seen, Changes>,
+  entries: ReadRow<Changes>[],
+) {
+  const stored: Stored<Whole> = {records: [], ledgerBalances: []};
   for (const ids of inBatches(await findRelated(edit, target, entries))) {
-    const [records, standings] = await Promise.all([
+    const [records, ledgerBalances] = await Promise.all([
       edit.tx.run(target.table.find, [edit.caller.companyId, ids]),
-      edit.tx.run(target.findStandings, [edit.caller.companyId, ids]),
+      edit.tx.run(target.findBalances, [edit.caller.companyId, ids]),
     ]);
     stored.records = stored.records.concat(records);
-    stored.standings = stored.standings.concat(standings);
+    stored.ledgerBalances = stored.ledgerBalances.concat(ledgerBalances);
   }
   return stored;
 }

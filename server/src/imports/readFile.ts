@@ -1,6 +1,6 @@
-import {invalid} from '@stockslip/core/api/errors';
-import type {ImportOptions} from '@stockslip/core/api/imports';
+import {invalid} from '@stockslip/core/checks/refusal';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportOptions} from '@stockslip/core/imports/options';
 import {best, familiarity, findTable} from '@stockslip/core/imports/table';
 import {unreadable} from '@stockslip/core/imports/wording';
 import {readCsv} from './readCsv';

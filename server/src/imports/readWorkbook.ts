@@ -1,4 +1,4 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {LIMITS, MEGABYTE} from '@stockslip/core/imports/limits';
 import {isFilled, type Cell} from '@stockslip/core/imports/table';
 import {unreadable} from '@stockslip/core/imports/wording';

@@ -1,6 +1,7 @@
-import type {ImportOptions, ImportProgress} from '@stockslip/core/api/imports';
 import {routes} from '@stockslip/core/api/routes';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportOptions} from '@stockslip/core/imports/options';
+import type {ImportProgress} from '@stockslip/core/imports/preview';
 import {canEditPartner} from '@stockslip/core/records/partners';
 import {z} from 'zod';
 import {forbidden, type Caller} from '../auth/caller';

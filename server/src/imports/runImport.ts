@@ -1,4 +1,3 @@
-import type {ImportPreview, ImportProgress} from '@stockslip/core/api/imports';
 import {layoutOf} from '@stockslip/core/imports/cells';
 import {understandColumns} from '@stockslip/core/imports/columns';
 import {readEntries} from '@stockslip/core/imports/entries';
@@ -8,11 +7,15 @@ import {codeMaker} from '@stockslip/core/imports/matching';
 import {kindNamedIn, kindOfNew} from '@stockslip/core/imports/partners';
 import {findDestinations} from '@stockslip/core/imports/places';
 import {createPlanner, destinationsUsed} from '@stockslip/core/imports/plan';
+import type {
+  ImportPreview,
+  ImportProgress,
+} from '@stockslip/core/imports/preview';
 import {questionsAbout} from '@stockslip/core/imports/questions';
 import {summarise} from '@stockslip/core/imports/summary';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type pg from 'pg';
-import {lockBooks, lockImports, occasionOf} from '../books/lock';
+import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
 import {run, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
@@ -34,7 +37,7 @@ const ROWS_WORTH_ANALYSING = 1000;
 /** Waits for the company's other imports, on any server, so that a file sent twice is stored once. */
 async function beginCommit({tx, caller, now}: Edit) {
   await lockImports(tx, caller.companyId);
-  return lockBooks(tx, occasionOf(caller, now), {});
+  return lockBooks(tx, whoAndWhenOf(caller, now), {});
 }
 
 /** What the file says. Its cells, which take the most memory, are let go on return. */

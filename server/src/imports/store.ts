@@ -1,10 +1,10 @@
 import {keyName} from '@stockslip/core/imports/claims';
 import type {Destination} from '@stockslip/core/imports/places';
-import type {Planner, Step} from '@stockslip/core/imports/plan';
+import type {Planner, RowPlan} from '@stockslip/core/imports/plan';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import pLimit from 'p-limit';
 import {logRevisions} from '../activity/log';
-import {lockBooks, occasionOf} from '../books/lock';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {inBatches} from '../records/batches';
 import {warehouses} from '../records/kinds';
 import {storeRecords} from '../records/store';
@@ -31,7 +31,7 @@ function withoutTakeovers<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
->(table: RecordTable<Whole, Seen, Changes>, steps: Step<Whole, Changes>[]) {
+>(table: RecordTable<Whole, Seen, Changes>, steps: RowPlan<Whole, Changes>[]) {
   const awaited = new Map(
     steps.map(({after, takesOver}) => [after, takesOver]),
   );
@@ -55,13 +55,13 @@ export async function storeSteps<
   edit: ImportEdit,
   {
     table,
-    findStandings,
+    findBalances,
     analyse,
     holdsStock = () => false,
     open,
   }: Target<Whole, Seen, Changes>,
   {replan}: Planner<Whole, Seen, Changes>,
-  steps: Step<Whole, Changes>[],
+  steps: RowPlan<Whole, Changes>[],
   onProgress: (done: number) => void,
 ) {
   const {tx, caller, now} = edit;
@@ -103,12 +103,12 @@ export async function storeSteps<
   for (const batch of inBatches(stockLast)) {
     const ids = batch.map(({after}) => after.id);
     const productIds = batch.filter(holdsStock).map(({after}) => after.id);
-    const [records, , standings] = await Promise.all([
+    const [records, , ledgerBalances] = await Promise.all([
       tx.run(table.lock, [caller.companyId, ids]),
-      lockBooks(tx, occasionOf(caller, now), {productIds}),
-      tx.run(findStandings, [caller.companyId, ids]),
+      lockBooks(tx, whoAndWhenOf(caller, now), {productIds}),
+      tx.run(findBalances, [caller.companyId, ids]),
     ]);
-    await store(replan(batch, {records, standings}));
+    await store(replan(batch, {records, ledgerBalances}));
   }
 
   // Stored once more, and as if new, a record claims whichever of its keys it lacks.

@@ -4,10 +4,10 @@ import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {
   Importer,
   Opening,
-  Standing,
+  LedgerBalance,
 } from '@stockslip/core/imports/importer';
 import {partnerImporter} from '@stockslip/core/imports/partners';
-import type {Step} from '@stockslip/core/imports/plan';
+import type {RowPlan} from '@stockslip/core/imports/plan';
 import {productImporter} from '@stockslip/core/imports/products';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {setOpeningBalances, setOpeningStock} from '../books/openings';
@@ -26,9 +26,9 @@ export interface Target<
   /** Renews the statistics of the tables that it fills, and so every plan that is cached for them. */
   analyse: Statement<never>;
   /** Takes the company and the records' ids. */
-  findStandings: Statement<Standing>;
+  findBalances: Statement<LedgerBalance>;
   /** Whether no document may move the record's stock while this step is stored. */
-  holdsStock?(step: Step<Whole, Changes>): boolean;
+  holdsStock?(step: RowPlan<Whole, Changes>): boolean;
   open(
     edit: Edit,
     steps: {after: Whole; openings: Opening[]}[],
@@ -59,7 +59,7 @@ const products = target({
     'analyze products, record_keys, product_locks, stock, stock_entries',
   ),
   // "offset 0" keeps it as one look-up a product, whatever the planner believes of the table's size.
-  findStandings: statement(`
+  findBalances: statement(`
     select wanted.id, s.warehouse_id as of, s.qty as present, opened.*,
       (select max(e.date) from stock_entries e
         where (e.company_id, e.product_id) = ($1, wanted.id)) > '${OPENING_DAY}' as traded
@@ -99,7 +99,7 @@ const partners = target({
   importer: partnerImporter,
   table: kinds.partners,
   analyse: statement('analyze partners, partner_entries'),
-  findStandings: statement(`
+  findBalances: statement(`
     select p.id, side.*, entered.date > '${OPENING_DAY}' as traded from partners p,
       lateral (select date from partner_entries e where e.company_id = $1 and e.partner_id = p.id order by date desc limit 1) entered,
       lateral (values ('receivable', opening_receivable, receivable), ('payable', opening_payable, payable)) side(of, opening, present)
@@ -131,7 +131,7 @@ const cards = target({
   importer: cardImporter,
   table: kinds.memberCards,
   analyse: statement('analyze member_cards, record_keys, card_adjustments'),
-  findStandings: statement(`
+  findBalances: statement(`
     select c.id, figure.*, true as traded from member_cards c,
       lateral (values ('points', opening_points, points), ('balance', balance, balance)) figure(of, opening, present)
     where c.company_id = $1 and c.id = any($2) and (

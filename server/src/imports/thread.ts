@@ -1,8 +1,8 @@
+import {Refusal} from '@stockslip/core/checks/refusal';
+import type {ImportProgress} from '@stockslip/core/imports/preview';
+import {unreadable} from '@stockslip/core/imports/wording';
 import {on} from 'node:events';
 import {Worker} from 'node:worker_threads';
-import {Refusal} from '@stockslip/core/api/errors';
-import type {ImportProgress} from '@stockslip/core/api/imports';
-import {unreadable} from '@stockslip/core/imports/wording';
 import pLimit from 'p-limit';
 import {MINUTE} from '../clock';
 import type {Job, Report} from './job';

@@ -1,12 +1,12 @@
 import {fieldChanges, type FieldChange} from '@stockslip/core/activity/changes';
-import type {Subject} from '@stockslip/core/activity/events';
+import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {PastImport, UndoState} from '@stockslip/core/api/imports';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {requireOpenPeriod} from '@stockslip/core/books/periods';
 import {indexBy} from '@stockslip/core/imports/matching';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {logChanges} from '../activity/log';
-import {lockBooks, occasionOf} from '../books/lock';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {statement} from '../db/transaction';
 import {inBatches} from '../records/batches';
 import {findHolders} from '../records/keys';
@@ -18,7 +18,7 @@ import type {Target} from './targets';
 /** A record that an import made or changed, and why, if at all, that can no longer be undone. */
 interface Touched<Whole> {
   id: string;
-  subject: Subject;
+  subject: ActivitySubject;
   name: string;
   /** Both null for a record that it made. */
   undo: Undo<Whole> | null;
@@ -157,12 +157,12 @@ export async function undoImport<
   const readFree = async () =>
     (await readTouched(edit, past)).filter(({obstacle}) => !obstacle);
 
-  const occasion = await lockBooks(tx, occasionOf(caller, now), {});
-  requireOpenPeriod(occasion, OPENING_DAY);
+  const whoAndWhen = await lockBooks(tx, whoAndWhenOf(caller, now), {});
+  requireOpenPeriod(whoAndWhen, OPENING_DAY);
   for (const ids of inBatches(idsOf(await readFree())))
     await Promise.all([
       tx.run(table.lock, [companyId, ids]),
-      lockBooks(tx, occasion, {productIds: ids}),
+      lockBooks(tx, whoAndWhen, {productIds: ids}),
     ]);
   // Read again, since a sale may have come before the locks.
   const free = await readFree();

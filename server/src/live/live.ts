@@ -1,6 +1,6 @@
-import {once} from 'node:events';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyInstance} from 'fastify';
+import {once} from 'node:events';
 import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
 import {forbidden, loadSession, signedOut} from '../auth/caller';

@@ -1,4 +1,4 @@
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {statement, type Transaction} from '../db/transaction';
 
 const MB = 1024 * 1024;

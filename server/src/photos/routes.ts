@@ -1,7 +1,7 @@
-import {randomBytes} from 'node:crypto';
+import {photoUrlOf, requireJpeg} from '@stockslip/core/api/photos';
 import {routes} from '@stockslip/core/api/routes';
-import {photoUrlOf, requireJpeg} from '@stockslip/core/records/photos';
 import {noSuchRecord} from '@stockslip/core/records/rules';
+import {randomBytes} from 'node:crypto';
 import {logRevisions} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';

@@ -1,9 +1,10 @@
-import {refuseProblems} from '@stockslip/core/api/errors';
-import {entryConfig, type EntryConfig} from '@stockslip/core/api/records';
+import {refuseProblems} from '@stockslip/core/checks/refusal';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {
   defaultEntryConfig,
+  entryConfig,
   entryConfigProblems,
+  type EntryConfig,
 } from '@stockslip/core/records/entryConfig';
 import {changeOf, logChanges} from '../activity/log';
 import {lockCompany} from '../companies/company';

@@ -1,16 +1,16 @@
-import {randomUUID} from 'node:crypto';
-import * as field from '@stockslip/core/api/fields';
 import type {RecordRoutes} from '@stockslip/core/api/records';
+import * as field from '@stockslip/core/checks/fields';
 import {
   revise,
   type Revision,
   type StoredRecord,
 } from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {logRevisions} from '../activity/log';
 import type {Caller} from '../auth/caller';
-import {lockBooks, occasionOf} from '../books/lock';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run, statement, transaction} from '../db/transaction';
@@ -61,7 +61,7 @@ export function serveKind<
     transaction(pool, async tx => {
       const now = clock();
       const [, , stored] = await Promise.all([
-        lockBooks(tx, occasionOf(caller, now), {}),
+        lockBooks(tx, whoAndWhenOf(caller, now), {}),
         tx.run(lockId, [caller.companyId, id]),
         tx.run(table.lock, [caller.companyId, [id]]),
       ]);

@@ -1,4 +1,4 @@
-import {invalid} from '@stockslip/core/api/errors';
+import {invalid} from '@stockslip/core/checks/refusal';
 import {LAST_ACTIVE} from '@stockslip/core/records/inactive';
 import {
   accountRules,
@@ -10,7 +10,7 @@ import {memberCardRules} from '@stockslip/core/records/memberCards';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
-import {lockAllBooks, lockBooks, occasionOf} from '../books/lock';
+import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {noteListPriceChanges} from './listPrices';
@@ -68,7 +68,7 @@ export const products = recordTable({
   afterChanges: noteListPriceChanges,
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
     if (!before || before.unit === unit) return;
-    await lockBooks(tx, occasionOf(caller, now), {productIds: [id]});
+    await lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [id]});
     const moved = await tx.run(findMovement, [caller.companyId, id]);
     if (moved.length > 0) throw invalid(UNIT_IN_USE);
   },

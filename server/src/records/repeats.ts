@@ -1,7 +1,7 @@
-import {isDeepStrictEqual} from 'node:util';
-import {Refusal} from '@stockslip/core/api/errors';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {RecordRules, StoredRecord} from '@stockslip/core/records/rules';
 import type {Roles} from '@stockslip/core/roles/roles';
+import {isDeepStrictEqual} from 'node:util';
 
 export const idTaken = () =>
   new Refusal('id_reused', 'A different record already has this id.');

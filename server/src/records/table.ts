@@ -1,4 +1,4 @@
-import type {Subject} from '@stockslip/core/activity/events';
+import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {
   RecordRules,
   Revision,
@@ -20,7 +20,7 @@ export interface Edit {
 interface Definition<Whole extends Seen, Seen extends StoredRecord, Changes> {
   name: string;
   /** What Activity calls one of them. */
-  subject: Subject;
+  subject: ActivitySubject;
   rules: RecordRules<Whole, Seen, Changes>;
   fields: Record<Exclude<keyof Whole, keyof StoredRecord>, SqlType>;
   /** Fields that storing a record leaves alone, such as the balances that the books keep. */

@@ -3,7 +3,7 @@ import {
   kindOf,
   type Figure,
   type Sorting,
-  type Subject,
+  type RowSubject,
 } from '@stockslip/core/reports/columns';
 import {
   hasCorrections,
@@ -13,7 +13,7 @@ import {
 import {sql} from 'kysely';
 import type {Scope, Sql} from './query';
 
-type RecordSubject = Exclude<Subject, 'date'>;
+type RecordSubject = Exclude<RowSubject, 'date'>;
 
 /** Where each subject's record is, and what a row shows of it. */
 const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {

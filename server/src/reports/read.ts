@@ -1,11 +1,11 @@
-import * as field from '@stockslip/core/api/fields';
+import * as field from '@stockslip/core/checks/fields';
+import {isDecimalText} from '@stockslip/core/numbers/decimal';
+import {reports, SHARES, totalsOf} from '@stockslip/core/reports/definitions';
 import type {
   ReportFigures,
   ReportPage,
   ReportRow,
-} from '@stockslip/core/api/reports';
-import {isDecimalText} from '@stockslip/core/numbers/decimal';
-import {reports, SHARES, totalsOf} from '@stockslip/core/reports/definitions';
+} from '@stockslip/core/reports/page';
 import type {ReportPart} from '@stockslip/core/reports/reportSheet';
 import {sql} from 'kysely';
 import {z} from 'zod';

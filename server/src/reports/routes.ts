@@ -1,7 +1,7 @@
-import type {ReportSelection} from '@stockslip/core/api/reports';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
+import type {ReportSelection} from '@stockslip/core/reports/page';
 import {reportFileName, reportSheet} from '@stockslip/core/reports/reportSheet';
 import {reportRequest} from '@stockslip/core/reports/request';
 import type {Caller} from '../auth/caller';

@@ -1,4 +1,4 @@
-import type * as field from '@stockslip/core/api/fields';
+import type {listQuery, Page} from '@stockslip/core/api/paging';
 import {searchWords} from '@stockslip/core/text/search';
 import {z} from 'zod';
 import {readCursor, toPage} from '../db/cursor';
@@ -7,8 +7,8 @@ import {keysOfName} from '../records/pinyin';
 /** Searched and ordered as records are. Staff are few, so they have no stored keys. */
 export function pageByName<Row extends {id: string; name: string}>(
   rows: Row[],
-  {q = '', limit, cursor}: z.output<typeof field.listQuery>,
-): field.Page<Row> {
+  {q = '', limit, cursor}: z.output<typeof listQuery>,
+): Page<Row> {
   const last = readCursor(cursor, z.string()) ?? '';
   const words = searchWords(q);
   const found = rows

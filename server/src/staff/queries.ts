@@ -1,5 +1,5 @@
-import {Refusal} from '@stockslip/core/api/errors';
 import type {Staff} from '@stockslip/core/api/staff';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {sql} from 'kysely';
 import type {StaffKey} from '../auth/sessions';
 import type {Db} from '../db/database';

@@ -1,7 +1,7 @@
-import {randomUUID} from 'node:crypto';
-import {Refusal, invalid} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
+import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 import {changeOf, logChanges, type Change} from '../activity/log';
 import {findFirstInvite, FIRST_INVITE, issueInvite} from '../auth/invites';
 import type {Context} from '../context';

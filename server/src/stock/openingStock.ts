@@ -1,14 +1,14 @@
-import {refuseProblems} from '@stockslip/core/api/errors';
 import {routes} from '@stockslip/core/api/routes';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {refuseShortage} from '@stockslip/core/books/stockChecks';
+import {refuseProblems} from '@stockslip/core/checks/refusal';
 import {dec, fixed} from '@stockslip/core/numbers/decimal';
 import {
   openingStockChanges,
   unitCostOf,
 } from '@stockslip/core/records/openingStock';
 import {logChanges} from '../activity/log';
-import {lockBooks, occasionOf} from '../books/lock';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningStock} from '../books/openings';
 import type {Context} from '../context';
 import {run, statement, transaction} from '../db/transaction';
@@ -47,7 +47,7 @@ export function serveOpeningStock({serve, pool, clock}: Context) {
       const {companyId} = caller;
       const {warehouseId, qty, unitCost} = body;
       const [, stored, [warehouse], openings] = await Promise.all([
-        lockBooks(tx, occasionOf(caller, now), {productIds: [productId]}),
+        lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [productId]}),
         tx.run(products.find, [companyId, [productId]]),
         tx.run(warehouses.find, [companyId, [warehouseId]]),
         tx.run(findOpenings, [companyId, productId]),

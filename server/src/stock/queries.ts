@@ -1,6 +1,5 @@
-import type {StockMovement} from '@stockslip/core/api/stock';
 import {productRules} from '@stockslip/core/records/products';
-import type {HeldStock} from '@stockslip/core/records/stock';
+import type {HeldStock, StockMovement} from '@stockslip/core/records/stock';
 import {sql} from 'kysely';
 import {isoTime} from '../books/columns';
 import {turnIn} from '../books/turns';
@@ -50,7 +49,7 @@ export async function readStock(
 
 export type MovementKey = [date: string, seq: number, warehouseId: string];
 
-/** What each standing document did to a product in each warehouse, newest first. */
+/** What each document that is not voided did to a product in each warehouse, newest first. */
 export async function readMovements(
   db: Db,
   companyId: string,
@@ -72,7 +71,7 @@ export async function readMovements(
       select date, seq, after_seq, waited_since, warehouse_id, type, document_id, sum(qty) as qty, sum(value) as value
       from ${own} and ${older ?? sql`true`}
       group by date, seq, after_seq, waited_since, warehouse_id, type, document_id
-      having sum(weight) > 0
+      having sum(posting_sign) > 0
       order by date desc, ${place} desc limit ${limit}
     ) e
     order by ${place} desc`.execute(db);

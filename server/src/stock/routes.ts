@@ -1,6 +1,6 @@
-import * as field from '@stockslip/core/api/fields';
 import {routes} from '@stockslip/core/api/routes';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
+import * as field from '@stockslip/core/checks/fields';
 import {movementSeenBy, stockSeenBy} from '@stockslip/core/records/stock';
 import {z} from 'zod';
 import type {Context} from '../context';

@@ -7,7 +7,7 @@ import {
 } from '@stockslip/core/prices/lastPrices';
 import {sql, type RawBuilder} from 'kysely';
 import {anchorIn, turnIn} from '../books/turns';
-import {countOf, type Scope, type Source} from './sources';
+import {countOf, type Scope, type PagedTable} from './sources';
 
 /** Stands for no partner, and sorts before every id. */
 const NOBODY = '00000000-0000-0000-0000-000000000000';
@@ -40,7 +40,7 @@ const LAPSED = sql`(
 export function lastPrices(
   {db, caller: {companyId}, changed, whole}: Scope,
   type: DocumentType,
-): Source<Found> {
+): PagedTable<Found> {
   const buying = isBuying(type);
   const ofType = sql`documents where company_id = ${companyId} and type = ${type}`;
 
@@ -124,7 +124,7 @@ export function repricings({
   caller,
   changed,
   whole,
-}: Scope): Source<Repricing> {
+}: Scope): PagedTable<Repricing> {
   const past = (productId = NOBODY) => sql`
     select product_id, array_agg(unit) as units from list_price_changes
     where company_id = ${caller.companyId} and ${!whole} and ${changed} and product_id > ${productId}

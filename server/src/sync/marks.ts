@@ -13,14 +13,14 @@ export const mark = z.object({
   /** Nor had these earlier ones. */
   open: z.array(transactionId),
 });
-export type Mark = z.output<typeof mark>;
+export type SyncMark = z.output<typeof mark>;
 
 /**
  * A restored dump puts the tables in new files. Restored files and a failover
  * can only be told by PostgreSQL having started afresh, so any restart begins
  * a new era too. So does undoing an import, since a removed row leaves no mark.
  */
-export const markNow = (db: Db, companyId: string): Promise<Mark> =>
+export const markNow = (db: Db, companyId: string): Promise<SyncMark> =>
   db
     .selectFrom(sql`pg_current_snapshot()`.as('moment'))
     .select([
@@ -36,7 +36,7 @@ export const markNow = (db: Db, companyId: string): Promise<Mark> =>
     .executeTakeFirstOrThrow();
 
 /** Whether the database went from one mark to the other without losing anything. */
-export const leadsTo = (earlier: Mark, later: Mark) =>
+export const leadsTo = (earlier: SyncMark, later: SyncMark) =>
   earlier.era === later.era && earlier.next <= later.next;
 
 /**
@@ -44,7 +44,7 @@ export const leadsTo = (earlier: Mark, later: Mark) =>
  * With no first mark, every row has changed. The upper bound leaves out the
  * meaningless ids that rows bring with them from another cluster.
  */
-export function changedBetween(since: Mark | null, now: Mark) {
+export function changedBetween(since: SyncMark | null, now: SyncMark) {
   if (!since) return sql<boolean>`true`;
   return sql<boolean>`(changed >= ${since.next} and changed < ${now.next} or changed = any(${since.open}))`;
 }

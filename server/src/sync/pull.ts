@@ -1,5 +1,5 @@
-import * as field from '@stockslip/core/api/fields';
 import type {Changes} from '@stockslip/core/api/sync';
+import * as field from '@stockslip/core/checks/fields';
 import {REMEMBERED_TYPES} from '@stockslip/core/prices/lastPrices';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {holdsAny, type Role} from '@stockslip/core/roles/roles';
@@ -8,13 +8,13 @@ import type {Caller} from '../auth/caller';
 import {readCursor, writeCursor} from '../db/cursor';
 import type {Db} from '../db/database';
 import {byPartner, lastPrices, repricings} from './lastPrices';
-import {changedBetween, leadsTo, mark, markNow, type Mark} from './marks';
+import {changedBetween, leadsTo, mark, markNow, type SyncMark} from './marks';
 import {
   longLists,
   NO_SHORT_LISTS,
   readShortLists,
   type Scope,
-  type Source,
+  type PagedTable,
 } from './sources';
 
 /** About 300 kB, which a poor connection still carries before the app gives up. */
@@ -56,7 +56,7 @@ function seesAllOf(viewer: string, caller: Caller) {
 }
 
 /** Whether a copy that got that far can be brought up to date. */
-function canResume(at: Position, viewer: string, now: Mark) {
+function canResume(at: Position, viewer: string, now: SyncMark) {
   const latest = at.round?.began ?? at.since;
   return latest && leadsTo(latest, now) && at.viewer === viewer;
 }
@@ -67,7 +67,7 @@ async function readLongLists(scope: Scope, from?: Unfinished) {
   const counts: (() => Promise<number>)[] = [];
   let room = ROWS_PER_PAGE;
 
-  async function take<Row>(list: string, source: Source<Row>) {
+  async function take<Row>(list: string, source: PagedTable<Row>) {
     const start = from ? from[list] : [];
     if (!start) return [];
     const {perRow = 1} = source;

@@ -19,7 +19,7 @@ export interface Scope {
 }
 
 /** A table that may need many pages. It is read in order of its key, from just past `last`. */
-export interface Source<Row> {
+export interface PagedTable<Row> {
   read(last: string[], limit: number | null): Promise<Row[]>;
   count(last: string[]): Promise<number>;
   keyOf(row: Row): string[];
@@ -37,7 +37,7 @@ function source<Stored, Row>(
   select: RawBuilder<Stored>,
   key: (keyof Row & string)[],
   show: (stored: Stored) => Row,
-): Source<Row> {
+): PagedTable<Row> {
   const order = sql.join(key.map(field => sql.ref(field)));
   const rowsPast = (last: string[]) => sql`
     ${select} where company_id = ${caller.companyId} and ${changed}

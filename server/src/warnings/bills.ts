@@ -1,7 +1,7 @@
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
-import type {Bill} from '@stockslip/core/warnings/ageing';
+import type {UnpaidBill} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
 
 interface Reach {
@@ -17,7 +17,7 @@ export function billsOfPartner({side, at, days}: Reach) {
   const entries = sql`
     select coalesce(bill_id, document_id) as bill, ages_from, billed - paid - waived as amount
     from partner_entries where company_id = p.company_id and partner_id = p.id and side = ${side}`;
-  return sql<Bill[]>`(
+  return sql<UnpaidBill[]>`(
     select coalesce(json_agg(json_build_object('agesFrom', ages_from, 'amount', amount::text)), '[]')
     from (
       select ages_from, sum(amount) as amount

@@ -1,7 +1,6 @@
-import type {Warning} from '@stockslip/core/api/warnings';
 import {productRules} from '@stockslip/core/records/products';
-import type {LastPurchase, Shortage} from '@stockslip/core/warnings/reorders';
-import type {WarningKind} from '@stockslip/core/warnings/warnings';
+import type {LastPurchase, LowStock} from '@stockslip/core/warnings/reorders';
+import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import {isoTime} from '../books/columns';
 import {turnIn} from '../books/turns';
@@ -86,7 +85,7 @@ const lastPurchase = sql<LastPurchase | null>`coalesce(
 export async function readShortages(
   db: Db,
   companyId: string,
-): Promise<Shortage[]> {
+): Promise<LowStock[]> {
   const rows = await db
     .selectFrom('warnings as w')
     .innerJoin('products as p', join =>

@@ -1,5 +1,5 @@
-import type {Partner, Product} from '@stockslip/core/api/records';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
+import type {Partner, Product} from '@stockslip/core/records/schemas';
 import type {Debt} from '@stockslip/core/warnings/ageing';
 import {
   debtBreach,

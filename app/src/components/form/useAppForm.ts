@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {problemOf} from '@stockslip/core/api/errors';
+import {problemOf} from '@stockslip/core/checks/problems';
 import {useState} from 'react';
 import {
   get,

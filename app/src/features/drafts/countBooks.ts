@@ -7,7 +7,7 @@ import {
   lackingBooks,
   setBookQuantities,
   withoutBooks,
-  type Holding,
+  type StockOnHand,
 } from '@stockslip/core/drafts/count';
 import type {CountStart, Draft} from '@stockslip/core/drafts/draft';
 import {isCount} from '@stockslip/core/drafts/lines';
@@ -93,7 +93,7 @@ const readHoldings =
   (
     {date, ...books}: Books,
     catalogue: Catalogue,
-  ): AppThunk<Promise<Omit<Holding, 'lineId'>[]>> =>
+  ): AppThunk<Promise<Omit<StockOnHand, 'lineId'>[]>> =>
   async dispatch => {
     const {warehouseId} = books;
     if (!date) {

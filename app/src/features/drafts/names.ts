@@ -3,7 +3,7 @@ import {withProductNames, withRecordNames} from '@stockslip/core/drafts/names';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {oneAtATime} from '../../sync/oneAtATime';
-import {LIST_TOPICS, type Topic} from '../../sync/writes';
+import {LIST_TOPICS, type CatalogueTable} from '../../sync/writes';
 import {refreshDraft, type DraftEdit} from './draftActions';
 import {selectDraft} from './selectors';
 
@@ -21,7 +21,7 @@ const productNames: ReadNames = async ({lines}, catalogue) => {
 };
 
 /** Apart, since every sale changes a partner or an account, and a draft may have 5,000 products. */
-const SOURCES: [readonly Topic[], ReadNames][] = [
+const SOURCES: [readonly CatalogueTable[], ReadNames][] = [
   [[...LIST_TOPICS, 'partners'], recordNames],
   [['products'], productNames],
 ];

@@ -1,4 +1,4 @@
-import {invalid, type ApiError} from '@stockslip/core/api/errors';
+import {invalid, type ApiError} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
@@ -26,7 +26,7 @@ import {unlessDelivered} from './postedElsewhere';
 import {orderPosted} from './postedOrdersSlice';
 import {selectDraftEntry, selectDraftOwner} from './selectors';
 
-export type Outcome =
+export type PostOutcome =
   /** `rest` is the new draft of what a partial inspection left out. */
   | {kind: 'posted'; document: PostedDocument; rest?: Draft}
   | {kind: 'refused'; error: ApiError}
@@ -40,7 +40,7 @@ export type Outcome =
   /** The draft is gone, on another phone, or already being sent. */
   | {kind: 'skipped'};
 
-type Step = AppThunk<Promise<Outcome>>;
+type PostingThunk = AppThunk<Promise<PostOutcome>>;
 
 export interface PostOptions {
   rules: EntryRules;
@@ -57,7 +57,7 @@ const isVerdict = (failure: Failure): failure is Failure & ApiError =>
 
 /** Keeps edits and other steps away from a draft until this step ends. */
 const exclusively =
-  (id: string, step: (draft: Draft) => Step): Step =>
+  (id: string, step: (draft: Draft) => PostingThunk): PostingThunk =>
   async (dispatch, getState) => {
     const entry = selectDraftEntry(getState(), id);
     if (!entry || entry.busy) return {kind: 'skipped'};
@@ -78,7 +78,7 @@ const unlocked = (draft: Draft): Draft => ({
 
 /** Takes the draft as it was before this Post, which so fixes neither its day nor its moment. */
 const refuse =
-  (draft: Draft, error: ApiError): Step =>
+  (draft: Draft, error: ApiError): PostingThunk =>
   async dispatch => {
     dispatch(
       draftEvents.noted({key: draftKey(draft), refused: {draft, error}}),
@@ -88,7 +88,7 @@ const refuse =
   };
 
 const confirm =
-  (draft: Draft, document: PostedDocument): Step =>
+  (draft: Draft, document: PostedDocument): PostingThunk =>
   async (dispatch, getState) => {
     if (isShared(draft)) dispatch(orderPosted(document));
     const rest = await dispatch(
@@ -114,7 +114,7 @@ type Circumstances = Pick<
 
 /** Sends a draft that is already stored as unanswered. */
 const send =
-  (draft: Draft, circumstances?: Circumstances): Step =>
+  (draft: Draft, circumstances?: Circumstances): PostingThunk =>
   async (dispatch, getState, {crashReports}) => {
     const user = selectDraftOwner(getState());
     if (!user || !sameOwner(user, draft.owner)) return {kind: 'skipped'};
@@ -134,7 +134,7 @@ const send =
   };
 
 const markConflict =
-  (draft: Draft): Step =>
+  (draft: Draft): PostingThunk =>
   async dispatch => {
     await dispatch(putDraft({...draft, sendState: 'conflict'}));
     return {kind: 'conflict'};
@@ -142,7 +142,7 @@ const markConflict =
 
 /** Finds out what became of an unanswered post, and posts nothing new. */
 const lookUp =
-  (draft: Draft): Step =>
+  (draft: Draft): PostingThunk =>
   async dispatch => {
     try {
       await dispatch(request('getDocument', {params: {id: draft.id}}));
@@ -163,7 +163,7 @@ const lookUp =
   };
 
 const afterLookUp =
-  (draft: Draft, next: Step): Step =>
+  (draft: Draft, next: PostingThunk): PostingThunk =>
   async dispatch => {
     if (draft.sendState !== 'unanswered') return dispatch(next);
     const outcome = await dispatch(lookUp(draft));
@@ -195,7 +195,7 @@ const withSharesAsNow =
   };
 
 const checkAndSend =
-  (draft: Draft, {rules, exceedCreditLimit}: PostOptions): Step =>
+  (draft: Draft, {rules, exceedCreditLimit}: PostOptions): PostingThunk =>
   async (dispatch, getState, {clock}) => {
     const session = selectSession(getState());
     if (!session || draft.handedOver) return {kind: 'skipped'};

@@ -1,5 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {entryConfig, type EntryConfig} from '@stockslip/core/api/records';
+import {
+  entryConfig,
+  type EntryConfig,
+} from '@stockslip/core/records/entryConfig';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';

@@ -10,7 +10,7 @@ export const inspection = {
     short: '{{qty}} to go',
     complete: 'Complete',
   },
-  withPack: '{{standing}} · {{unit}} of {{factor}}',
+  withPack: '{{progress}} · {{unit}} of {{factor}}',
   addOne: 'Add one: {{name}}, {{note}}',
   typeCount: 'Type the count: {{name}}, {{inspected}} / {{ordered}}',
   counted: '{{name}}: {{inspected}} of {{ordered}}',

@@ -56,7 +56,7 @@ export const partners = {
   openingPayable: 'You owed them',
   settled: 'Nothing owed',
   overdue: '{{amount}} is overdue.',
-  standing: {
+  inBrief: {
     receivable: {
       owed: 'Owes {{amount}}',
       credit: '{{amount}} in credit',

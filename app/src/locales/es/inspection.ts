@@ -13,7 +13,7 @@ export const inspection: Translation<typeof source> = {
     short: 'Pendiente: {{qty}}',
     complete: 'Completa',
   },
-  withPack: '{{standing}} · {{unit}} de {{factor}}',
+  withPack: '{{progress}} · {{unit}} de {{factor}}',
   addOne: 'Sumar uno: {{name}}, {{note}}',
   typeCount: 'Escribir la cantidad: {{name}}, {{inspected}} / {{ordered}}',
   counted: '{{name}}: {{inspected}} de {{ordered}}',

@@ -59,7 +59,7 @@ export const partners: Translation<typeof source> = {
   openingPayable: 'Le debías',
   settled: 'Sin deuda',
   overdue: 'Hay {{amount}} vencidos.',
-  standing: {
+  inBrief: {
     receivable: {
       owed: 'Debe {{amount}}',
       credit: '{{amount}} a su favor',

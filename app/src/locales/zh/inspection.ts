@@ -9,7 +9,7 @@ export const inspection: Translation<typeof source> = {
   search: '扫码或查找商品',
   useKeyboard: '搜索或使用扫码枪',
   status: {not_started: '未开始', short: '还差 {{qty}}', complete: '已验齐'},
-  withPack: '{{standing}} · 每{{unit}} {{factor}}',
+  withPack: '{{progress}} · 每{{unit}} {{factor}}',
   addOne: '加一：{{name}}，{{note}}',
   typeCount: '输入数量：{{name}}，{{inspected}} / {{ordered}}',
   counted: '{{name}}：{{inspected}} / {{ordered}}',

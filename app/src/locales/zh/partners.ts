@@ -54,7 +54,7 @@ export const partners: Translation<typeof source> = {
   openingPayable: '期初应付',
   settled: '无欠款',
   overdue: '已逾期 {{amount}}。',
-  standing: {
+  inBrief: {
     receivable: {
       owed: '应收 {{amount}}',
       credit: '预收 {{amount}}',

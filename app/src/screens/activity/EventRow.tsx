@@ -1,4 +1,4 @@
-import type {Subject} from '@stockslip/core/activity/events';
+import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {ActivityEvent} from '@stockslip/core/api/activity';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +12,7 @@ import {useAppNavigation} from '../../navigation/types';
 import {ChangedField} from './ChangedField';
 import {useEventText} from './useEventText';
 
-const icons: Record<Subject, IconName> = {
+const icons: Record<ActivitySubject, IconName> = {
   document: 'document-outline',
   product: 'pricetag-outline',
   partner: 'people-outline',
@@ -33,8 +33,9 @@ const detailScreens = {
   card: 'MemberDetail',
 } as const;
 
-const hasDetail = (subject: Subject): subject is keyof typeof detailScreens =>
-  subject in detailScreens;
+const hasDetail = (
+  subject: ActivitySubject,
+): subject is keyof typeof detailScreens => subject in detailScreens;
 
 interface Props {
   event: ActivityEvent;

@@ -3,7 +3,8 @@ import {
   type ChangedField,
   type FieldValue,
 } from '@stockslip/core/activity/changes';
-import type {Category, EntryConfig, Partner} from '@stockslip/core/api/records';
+import type {EntryConfig} from '@stockslip/core/records/entryConfig';
+import type {Category, Partner} from '@stockslip/core/records/schemas';
 import type {Roles} from '@stockslip/core/roles/roles';
 import type {ScaleLabels} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {newCompany} from '@stockslip/core/api/auth';
+import {newCompany} from '@stockslip/core/company/company';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

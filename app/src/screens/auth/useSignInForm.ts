@@ -1,4 +1,4 @@
-import {problem} from '@stockslip/core/api/fields';
+import {problem} from '@stockslip/core/checks/fields';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useAppForm} from '../../components/form/useAppForm';

@@ -1,5 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {MOST_PER_PAGE} from '@stockslip/core/api/fields';
+import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {text, TEXT_LIMITS} from '@stockslip/core/api/fields';
+import {text, TEXT_LIMITS} from '@stockslip/core/checks/fields';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';

@@ -2,7 +2,7 @@ import {deactivatedNames} from '@stockslip/core/drafts/deactivated';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Refused} from '@stockslip/core/drafts/objections';
 import {useTranslation} from 'react-i18next';
-import type {Outcome} from '../../features/drafts/posting';
+import type {PostOutcome} from '../../features/drafts/posting';
 import {someNames, useErrorText} from '../../hooks/useErrorText';
 
 export interface OutcomeText {
@@ -27,7 +27,7 @@ export function useOutcomeText() {
   const {t} = useTranslation();
   const refusalText = useRefusalText();
 
-  return (draft: Draft, outcome: Outcome): OutcomeText | undefined => {
+  return (draft: Draft, outcome: PostOutcome): OutcomeText | undefined => {
     switch (outcome.kind) {
       case 'posted': {
         const {number} = outcome.document;

@@ -1,7 +1,7 @@
 import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
 import {inPostingOrder} from '@stockslip/core/drafts/stamp';
 import {useState} from 'react';
-import type {Outcome} from '../../features/drafts/posting';
+import type {PostOutcome} from '../../features/drafts/posting';
 import {selectDraft} from '../../features/drafts/selectors';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {useAppStore} from '../../store/hooks';
@@ -9,7 +9,7 @@ import {useAppStore} from '../../store/hooks';
 export interface PostResult {
   draft: Draft;
   /** Missing until its turn has come. */
-  outcome?: Outcome;
+  outcome?: PostOutcome;
 }
 
 export function usePostAll(drafts: readonly Draft[]) {
@@ -19,7 +19,7 @@ export function usePostAll(drafts: readonly Draft[]) {
   const [results, setResults] = useState<PostResult[]>();
 
   /** The queue goes on behind a closed sheet, where a draft can be changed before its turn. */
-  async function postIfWaiting({id}: Draft): Promise<Outcome> {
+  async function postIfWaiting({id}: Draft): Promise<PostOutcome> {
     const draft = selectDraft(store.getState(), id);
     return draft && isWaiting(draft) ? postDraft(draft) : {kind: 'skipped'};
   }
@@ -29,7 +29,7 @@ export function usePostAll(drafts: readonly Draft[]) {
     setResults(queue.map(draft => ({draft})));
     let offline = false;
     for (const draft of queue) {
-      const outcome: Outcome = offline
+      const outcome: PostOutcome = offline
         ? {kind: 'offline'}
         : await postIfWaiting(draft);
       offline = outcome.kind === 'offline';

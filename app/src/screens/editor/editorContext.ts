@@ -1,8 +1,8 @@
-import type {EntryConfig} from '@stockslip/core/api/records';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {DraftFigures} from '@stockslip/core/drafts/figures';
 import type {Objections, Refused} from '@stockslip/core/drafts/objections';
+import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import {createContext, useContext, type Context} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
 

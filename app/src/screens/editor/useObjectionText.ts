@@ -1,4 +1,4 @@
-import type {RefusalCode} from '@stockslip/core/api/errors';
+import type {RefusalCode} from '@stockslip/core/checks/refusal';
 import {isCount} from '@stockslip/core/drafts/lines';
 import type {
   LineObjection,

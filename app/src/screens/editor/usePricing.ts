@@ -9,10 +9,10 @@ import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
 import {useCopyIsWhole} from '../../sync/useSync';
-import type {Topic} from '../../sync/writes';
+import type {CatalogueTable} from '../../sync/writes';
 import {useEditor} from './editorContext';
 
-const PRICES: Topic[] = ['lastPrices', 'repricings'];
+const PRICES: CatalogueTable[] = ['lastPrices', 'repricings'];
 
 const NONE = [] as const;
 const readNothing = async () => undefined;

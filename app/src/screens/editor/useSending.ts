@@ -2,7 +2,7 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
-import {settleDraft, type Outcome} from '../../features/drafts/posting';
+import {settleDraft, type PostOutcome} from '../../features/drafts/posting';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePermissions} from '../../hooks/usePermissions';
@@ -26,7 +26,7 @@ export function useSending() {
   const askAndDelete = useDeleteDraft();
   const [busy, setBusy] = useState(false);
 
-  function follow(draft: Draft, outcome: Outcome) {
+  function follow(draft: Draft, outcome: PostOutcome) {
     if (outcome.kind !== 'posted' || !navigation.isFocused()) {
       setBusy(false);
       const report = outcomeText(draft, outcome);
@@ -50,7 +50,7 @@ export function useSending() {
       confirmLabel: t('editor.postAnyway'),
     });
 
-  const mayExceedCredit = async (outcome: Outcome) =>
+  const mayExceedCredit = async (outcome: PostOutcome) =>
     outcome.kind === 'refused' &&
     outcome.error.code === 'credit_limit' &&
     can('exceedCreditLimit') &&

@@ -1,10 +1,10 @@
-import type {ImportColumn} from '@stockslip/core/api/imports';
 import {
   FIELDS,
   maySet,
   type Field,
   type ImportKind,
 } from '@stockslip/core/imports/fields';
+import type {ImportColumn} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceSheet} from '../../components/ChoiceSheet';

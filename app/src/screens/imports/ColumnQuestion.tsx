@@ -1,4 +1,4 @@
-import type {ImportQuestion} from '@stockslip/core/api/imports';
+import type {ImportQuestion} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {QuestionCard} from './QuestionCard';
 import type {Choices} from './useImport';

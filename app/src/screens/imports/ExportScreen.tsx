@@ -1,4 +1,4 @@
-import {EXPORTS, type ExportName} from '@stockslip/core/api/imports';
+import {EXPORTS, type ExportName} from '@stockslip/core/imports/fields';
 import {exportFileName} from '@stockslip/core/imports/wording';
 import {
   MIME_TYPES,

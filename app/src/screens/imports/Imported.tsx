@@ -1,5 +1,5 @@
-import type {ImportPreview} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';

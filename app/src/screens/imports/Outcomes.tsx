@@ -1,9 +1,9 @@
-import type {ImportPreview, Outcome} from '@stockslip/core/api/imports';
+import type {ImportPreview, Outcome} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Notice} from '../../components/Notice';
 import {FigureCard} from '../../components/FigureCard';
+import {Notice} from '../../components/Notice';
 import {RowsSheet, type RowGroup} from './RowsSheet';
 import {Totals} from './Totals';
 import {useCount} from './useCount';

@@ -1,4 +1,4 @@
-import type {ImportProgress} from '@stockslip/core/api/imports';
+import type {ImportProgress} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {ProgressBar} from '../../components/ProgressBar';

@@ -1,6 +1,6 @@
-import type {PreviewRow} from '@stockslip/core/api/imports';
-import {PARTNER_KINDS} from '@stockslip/core/api/records';
 import type {Field} from '@stockslip/core/imports/fields';
+import type {PreviewRow} from '@stockslip/core/imports/preview';
+import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/Text';

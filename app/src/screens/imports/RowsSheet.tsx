@@ -3,7 +3,7 @@ import type {
   ImportRemark,
   Outcome,
   PreviewRow,
-} from '@stockslip/core/api/imports';
+} from '@stockslip/core/imports/preview';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
-import type {ImportPreview} from '@stockslip/core/api/imports';
 import type {Field} from '@stockslip/core/imports/fields';
+import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';

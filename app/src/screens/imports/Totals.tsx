@@ -1,4 +1,4 @@
-import type {ImportTotals} from '@stockslip/core/api/imports';
+import type {ImportTotals} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';

@@ -1,4 +1,4 @@
-import type {ImportPreview} from '@stockslip/core/api/imports';
+import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Option} from '../../components/action';

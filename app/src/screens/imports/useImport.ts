@@ -1,6 +1,7 @@
-import type {ImportOptions, ImportPreview} from '@stockslip/core/api/imports';
 import type {Field, ImportKind} from '@stockslip/core/imports/fields';
 import {LIMITS} from '@stockslip/core/imports/limits';
+import type {ImportOptions} from '@stockslip/core/imports/options';
+import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import type {NamedFile} from '../../devices/files';
 import {useDevices} from '../../devices/useDevices';

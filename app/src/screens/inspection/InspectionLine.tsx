@@ -58,17 +58,17 @@ export const InspectionLine = memo(function InspectionLine({
   const [count, target] = figuresOf(line, inspected).map(figure =>
     format.qty(figure),
   );
-  const standing = t(`inspection.status.${status}`, {
+  const progress = t(`inspection.status.${status}`, {
     qty: unitsText(line, ordered.minus(inspected)),
   });
   const note =
     isPackLine(line) && status !== 'short'
       ? t('inspection.withPack', {
-          standing,
+          progress,
           unit: line.unit,
           factor: format.qty(line.factor),
         })
-      : standing;
+      : progress;
 
   return (
     <Card flush label={name}>

@@ -7,9 +7,9 @@ import {searchText} from '@stockslip/core/text/search';
 import {useCallback} from 'react';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
-import type {Topic} from '../../sync/writes';
+import type {CatalogueTable} from '../../sync/writes';
 
-const PRODUCTS: Topic[] = ['products'];
+const PRODUCTS: CatalogueTable[] = ['products'];
 
 const textOf = oncePerLine(({name, code, barcodes}: GoodsLine) =>
   searchText(

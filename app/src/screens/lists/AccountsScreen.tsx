@@ -1,5 +1,5 @@
-import {newAccount, type Account} from '@stockslip/core/api/records';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {newAccount, type Account} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';

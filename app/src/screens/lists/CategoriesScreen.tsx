@@ -1,4 +1,4 @@
-import {newCategory, type Category} from '@stockslip/core/api/records';
+import {newCategory, type Category} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormSelect, FormTextField} from '../../components/form/fields';

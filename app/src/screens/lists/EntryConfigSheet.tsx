@@ -1,4 +1,3 @@
-import {entryConfig, PRICE_SOURCES} from '@stockslip/core/api/records';
 import {
   documentTypes,
   hasField,
@@ -6,6 +5,8 @@ import {
 } from '@stockslip/core/documents/types';
 import {
   defaultAmong,
+  entryConfig,
+  PRICE_SOURCES,
   requirableFields,
 } from '@stockslip/core/records/entryConfig';
 import {useController} from 'react-hook-form';
@@ -16,10 +17,10 @@ import {FormSelect, FormSwitch} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Section} from '../../components/Section';
 import {entryConfigsReceived} from '../../features/entryConfig/entryConfigSlice';
-import {useSession} from '../../hooks/useSession';
-import {useAppDispatch} from '../../store/hooks';
-import {useUpdateEntryConfigMutation} from '../../services/listsApi';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
+import {useSession} from '../../hooks/useSession';
+import {useUpdateEntryConfigMutation} from '../../services/listsApi';
+import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
 import {FormSheet} from '../records/FormSheet';
 

@@ -1,4 +1,4 @@
-import {newWarehouse, type Warehouse} from '@stockslip/core/api/records';
+import {newWarehouse, type Warehouse} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormTextField} from '../../components/form/fields';

@@ -1,5 +1,6 @@
-import {positiveAmount} from '@stockslip/core/api/fields';
-import {recordsRoutes, type MemberCard} from '@stockslip/core/api/records';
+import {recordsRoutes} from '@stockslip/core/api/records';
+import {positiveAmount} from '@stockslip/core/checks/fields';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';

@@ -1,4 +1,4 @@
-import type {MemberCard} from '@stockslip/core/api/records';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';

@@ -1,12 +1,12 @@
-import type {MemberCard} from '@stockslip/core/api/records';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {FigureCard} from '../../components/FigureCard';
 import {IconTile} from '../../components/IconTile';
 import {Screen} from '../../components/Screen';
-import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';

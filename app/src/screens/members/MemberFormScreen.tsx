@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {discount} from '@stockslip/core/api/fields';
-import {newMemberCard, type MemberCard} from '@stockslip/core/api/records';
+import {discount} from '@stockslip/core/checks/fields';
 import {dec, isDecimalText, isZero} from '@stockslip/core/numbers/decimal';
+import {newMemberCard, type MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';

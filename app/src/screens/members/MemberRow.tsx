@@ -1,5 +1,5 @@
-import type {MemberCard} from '@stockslip/core/api/records';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';

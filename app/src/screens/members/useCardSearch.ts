@@ -1,5 +1,5 @@
-import type {MemberCard} from '@stockslip/core/api/records';
 import {findByCode} from '@stockslip/core/records/rules';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../hooks/useDebounced';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import type {MemberCard} from '@stockslip/core/api/records';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';

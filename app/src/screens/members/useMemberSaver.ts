@@ -1,4 +1,4 @@
-import type {MemberCard, newMemberCard} from '@stockslip/core/api/records';
+import type {MemberCard, newMemberCard} from '@stockslip/core/records/schemas';
 import type {z} from 'zod';
 import {
   useCreateMemberCardMutation,

@@ -1,8 +1,8 @@
-import type {Partner} from '@stockslip/core/api/records';
 import {partnerKindOf} from '@stockslip/core/documents/types';
 import {ZERO} from '@stockslip/core/numbers/decimal';
 import {takesInactive} from '@stockslip/core/records/inactive';
 import {SIDE_OF, tradesAs} from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
-import type {Partner} from '@stockslip/core/api/records';
 import {useNavigation} from '@react-navigation/native';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {periodOf} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';

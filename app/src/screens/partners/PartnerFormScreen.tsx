@@ -1,4 +1,4 @@
-import type {Partner} from '@stockslip/core/api/records';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {usePermissions} from '../../hooks/usePermissions';

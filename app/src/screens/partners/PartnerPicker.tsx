@@ -1,8 +1,8 @@
-import type {Partner} from '@stockslip/core/api/records';
 import {
   assignableKinds,
   type TradeKind,
 } from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import type {Partner} from '@stockslip/core/api/records';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
 import {joinNotes} from '../records/joinNotes';
@@ -14,7 +14,7 @@ interface Props {
 /** Tells what is owed, or, where nothing is, who the partner is. */
 export function PartnerRow({partner, onPress}: Props) {
   const {t} = useTranslation();
-  const {standing} = usePartnerText();
+  const {debtsAndTerms} = usePartnerText();
   const settled = balancesOf(partner).every(({state}) => state === 'settled');
 
   return (
@@ -25,7 +25,7 @@ export function PartnerRow({partner, onPress}: Props) {
       subtitle={
         settled
           ? joinNotes(t(`partners.kinds.${partner.kind}`), partner.phone)
-          : standing(partner)
+          : debtsAndTerms(partner)
       }
       subtitleTone={settled ? 'muted' : 'accent'}
       onPress={onPress}

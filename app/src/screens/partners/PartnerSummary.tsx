@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Partner} from '@stockslip/core/api/records';
 import {dec, max, ZERO} from '@stockslip/core/numbers/decimal';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {canReadReport, statementOf} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FigureCard} from '../../components/FigureCard';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {FigureCard} from '../../components/FigureCard';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useOverdue} from '../../services/warningsApi';

@@ -1,5 +1,5 @@
-import type {Partner} from '@stockslip/core/api/records';
 import type {TradeKind} from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../records/FormSheet';
 import {IdentityFields} from './PartnerFields';

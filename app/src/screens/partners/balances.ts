@@ -1,7 +1,7 @@
-import type {Partner} from '@stockslip/core/api/records';
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {SIDE_OF, tradesAs} from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 
 export interface Balance {
   side: Side;

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Partner} from '@stockslip/core/api/records';
 import {
   canDeactivatePartner,
   canEditPartner,
 } from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useRecordActions} from '../records/useRecordActions';

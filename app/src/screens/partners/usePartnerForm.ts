@@ -1,11 +1,11 @@
-import {MOST_PER_PAGE} from '@stockslip/core/api/fields';
-import {newPartner, type Partner} from '@stockslip/core/api/records';
+import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import {areNamesakes} from '@stockslip/core/records/namesakes';
 import {
   assignableKinds,
   tradesAs,
   type PartnerKind,
 } from '@stockslip/core/records/partners';
+import {newPartner, type Partner} from '@stockslip/core/records/schemas';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {usePermissions} from '../../hooks/usePermissions';

@@ -1,4 +1,4 @@
-import type {newPartner, Partner} from '@stockslip/core/api/records';
+import type {newPartner, Partner} from '@stockslip/core/records/schemas';
 import type {z} from 'zod';
 import {
   useCreatePartnerMutation,

@@ -1,5 +1,5 @@
-import type {Partner} from '@stockslip/core/api/records';
 import {SIDE_OF, type TradeKind} from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../records/joinNotes';
@@ -16,7 +16,7 @@ export function usePartnerText() {
     const open = balances.map(
       ({side, state, amount}) =>
         state !== 'settled' &&
-        t(`partners.standing.${side}.${state}`, {amount: format.money(amount)}),
+        t(`partners.inBrief.${side}.${state}`, {amount: format.money(amount)}),
     );
     return balances.length > 0 && (joinNotes(...open) || t('partners.settled'));
   }
@@ -28,7 +28,7 @@ export function usePartnerText() {
     debts,
     creditDays,
     /** "Owes $312.40 · 30 days". With a `kind`, only that side's balance is told. */
-    standing: (partner: Partner, kind?: TradeKind) =>
+    debtsAndTerms: (partner: Partner, kind?: TradeKind) =>
       joinNotes(
         debts(partner, kind),
         partner.creditDays !== null &&

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {COLUMNS, type Page} from '@stockslip/core/slips/paper';
+import {COLUMNS, type SlipPage} from '@stockslip/core/slips/paper';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -15,7 +15,7 @@ export function PaperView({
   page,
   children,
 }: {
-  page: Page;
+  page: SlipPage;
   children?: ReactNode;
 }) {
   const {t} = useTranslation();

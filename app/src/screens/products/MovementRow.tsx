@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import type {StockMovement} from '@stockslip/core/api/stock';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import type {StockMovement} from '@stockslip/core/records/stock';
 import {useTranslation} from 'react-i18next';
 import {documentLooks} from '../../components/documentLooks';
 import {ListRow} from '../../components/ListRow';

@@ -1,6 +1,6 @@
 import {stockRoutes, type OpeningStock} from '@stockslip/core/api/stock';
-import type {Product} from '@stockslip/core/api/records';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
+import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {FormDecimalField, useField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';

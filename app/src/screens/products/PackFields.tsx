@@ -1,4 +1,4 @@
-import {MOST_PACKS} from '@stockslip/core/api/records';
+import {MOST_PACKS} from '@stockslip/core/records/schemas';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

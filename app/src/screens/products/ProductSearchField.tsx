@@ -1,4 +1,4 @@
-import type {Product} from '@stockslip/core/api/records';
+import type {Product} from '@stockslip/core/records/schemas';
 import {lastingBarcode} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';

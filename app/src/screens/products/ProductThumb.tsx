@@ -1,4 +1,4 @@
-import type {Product} from '@stockslip/core/api/records';
+import type {Product} from '@stockslip/core/records/schemas';
 import {Image, type ImageSource} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 import {IconTile} from '../../components/IconTile';

@@ -1,4 +1,4 @@
-import type {Product} from '@stockslip/core/api/records';
+import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../records/FormSheet';
 import {useRecordForm} from '../records/useRecordForm';

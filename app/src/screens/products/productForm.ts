@@ -1,8 +1,8 @@
-import {newProduct, type Product} from '@stockslip/core/api/records';
 import {
   productProblems,
   type NewProduct,
 } from '@stockslip/core/records/products';
+import {newProduct, type Product} from '@stockslip/core/records/schemas';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {moneyAsTyped, qtyAsTyped, zeroIfBlank} from '../records/figures';

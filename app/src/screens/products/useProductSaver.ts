@@ -1,6 +1,6 @@
-import type {Product} from '@stockslip/core/api/records';
 import {CODE_PREFIXES, madeUpCode} from '@stockslip/core/records/madeUpCodes';
 import type {NewProduct} from '@stockslip/core/records/products';
+import type {Product} from '@stockslip/core/records/schemas';
 import {asFailure} from '../../services/failure';
 import {
   useCreateProductMutation,

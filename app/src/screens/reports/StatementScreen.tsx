@@ -1,6 +1,6 @@
-import type {Partner} from '@stockslip/core/api/records';
 import type {Side} from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {canReadReport, statementOf} from '@stockslip/core/reports/definitions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import type {ReportSelection} from '@stockslip/core/api/reports';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportSelection} from '@stockslip/core/reports/page';
 import type {Period} from '@stockslip/core/reports/periods';
 import {reportFileName} from '@stockslip/core/reports/reportSheet';
 import {

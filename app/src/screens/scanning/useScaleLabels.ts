@@ -1,5 +1,5 @@
-import type {Pack, Product} from '@stockslip/core/api/records';
 import {basePack} from '@stockslip/core/records/packs';
+import type {Pack, Product} from '@stockslip/core/records/schemas';
 import {
   lastingBarcode,
   readFigure,

@@ -1,4 +1,4 @@
-import {companyChanges} from '@stockslip/core/api/auth';
+import {companyChanges} from '@stockslip/core/company/company';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';

@@ -1,9 +1,9 @@
 import {useSession} from '../../hooks/useSession';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
-import type {Topic} from '../../sync/writes';
+import type {CatalogueTable} from '../../sync/writes';
 
-const PRODUCTS: Topic[] = ['products'];
+const PRODUCTS: CatalogueTable[] = ['products'];
 const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
 
 /** A shop with no barcode that a scale could have printed is not asked about one. */

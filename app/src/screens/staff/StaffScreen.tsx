@@ -57,7 +57,7 @@ export function StaffScreen() {
               leading={<Avatar name={member.name} />}
               title={member.name}
               subtitle={rolesText(member.roles)}
-              badge={<Standing member={member} />}
+              badge={<StatusBadge member={member} />}
               onPress={() => setEditing({member})}
             />
           </SwipeRow>
@@ -85,7 +85,7 @@ export function StaffScreen() {
   );
 }
 
-function Standing({member}: {member: ListedStaff}) {
+function StatusBadge({member}: {member: ListedStaff}) {
   const {t} = useTranslation();
   if (member.id === useSession().staff.id)
     return <Badge label={t('staff.you')} />;

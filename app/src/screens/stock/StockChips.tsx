@@ -1,4 +1,4 @@
-import type {Warehouse} from '@stockslip/core/api/records';
+import type {Warehouse} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/ChipChoice';
 

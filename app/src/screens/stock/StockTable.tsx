@@ -1,5 +1,5 @@
-import type {StockLevel} from '@stockslip/core/api/stock';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import type {StockLevel} from '@stockslip/core/records/stock';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {DetailRow} from '../../components/DetailRow';

@@ -1,4 +1,4 @@
-import type {StockLevel} from '@stockslip/core/api/stock';
+import type {StockLevel} from '@stockslip/core/records/stock';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/Text';
 import {useAgo} from '../records/useAgo';

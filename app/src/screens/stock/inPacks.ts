@@ -1,5 +1,5 @@
-import type {Product} from '@stockslip/core/api/records';
 import {splitQty} from '@stockslip/core/records/packs';
+import type {Product} from '@stockslip/core/records/schemas';
 import type {Language} from '@stockslip/core/text/languages';
 import pluralize from 'pluralize';
 

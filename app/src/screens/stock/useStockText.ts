@@ -1,5 +1,5 @@
-import type {Product} from '@stockslip/core/api/records';
 import {dec} from '@stockslip/core/numbers/decimal';
+import type {Product} from '@stockslip/core/records/schemas';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {inPacks, unitFor} from './inPacks';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Reorder} from '@stockslip/core/api/warnings';
+import type {Reorder} from '@stockslip/core/warnings/reorders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Warning} from '@stockslip/core/api/warnings';
-import type {WarningKind} from '@stockslip/core/warnings/warnings';
+import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import type {IconName} from '../../components/Icon';

@@ -1,6 +1,6 @@
-import type {Warning} from '@stockslip/core/api/warnings';
 import {
   visibleWarningKinds,
+  type Warning,
   type WarningKind,
 } from '@stockslip/core/warnings/warnings';
 import {useState} from 'react';

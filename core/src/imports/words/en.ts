@@ -1,5 +1,4 @@
-import type {ExportName} from '../../api/imports';
-import type {Field} from '../fields';
+import type {ExportName, Field} from '../fields';
 import type {FileCause, RemarkCode} from '../remarks';
 
 /** The words that the import screen, the API's messages and exported files share. */

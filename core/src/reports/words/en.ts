@@ -1,4 +1,4 @@
-import type {Figure, Subject} from '../columns';
+import type {Figure, RowSubject} from '../columns';
 import type {ReportName} from '../definitions';
 
 /** The words that a report's screen and its spreadsheet share. */
@@ -38,7 +38,7 @@ export const en = {
     warehouse: 'Warehouse',
     account: 'Account',
     category: 'Category',
-  } satisfies Record<Subject, string>,
+  } satisfies Record<RowSubject, string>,
   figures: {
     qty: 'Qty',
     amount: 'Amount',

@@ -1,15 +1,15 @@
-import type {
-  Category,
-  EntryConfig,
-  MemberCard,
-  Warehouse,
-} from '@stockslip/core/api/records';
+import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import type {WholeAccount} from '@stockslip/core/records/lists';
 import type {WholePartner} from '@stockslip/core/records/partners';
 import type {WholeProduct} from '@stockslip/core/records/products';
+import type {
+  Category,
+  MemberCard,
+  Warehouse,
+} from '@stockslip/core/records/schemas';
 import type {Breach} from '@stockslip/core/warnings/warnings';
 import type {Generated, GeneratedAlways} from 'kysely';
-import type {Mark} from '../../sync/marks';
+import type {SyncMark} from '../../sync/marks';
 
 type Owned = {companyId: string};
 type Defaulted = 'id' | 'active' | 'openingBalance' | 'balance';
@@ -49,5 +49,5 @@ export interface RecordsTables {
       createdAt: Date;
       resolved: Generated<boolean>;
     };
-  warningChecks: Owned & {mark: Mark; day: string};
+  warningChecks: Owned & {mark: SyncMark; day: string};
 }

@@ -64,7 +64,7 @@ export const dailyDebts =
       select *, sum(${change}) over (partition by partner_id order by date nulls first) as closing
       from (
         select date, partner_id, ${changes} from ${debtEntries(scope, side)}
-        group by partner_id, date having sum(weight) > 0
+        group by partner_id, date having sum(posting_sign) > 0
         union all
         select null, partner_id, balance, 0 from openings
       ) moved
@@ -80,7 +80,7 @@ export const partnerStatement =
     select moved.*, coalesce(balance, 0) + sum(${change}) over (order by date, place) as balance
     from (
       select date, document_id, min(id) as place, ${changes}
-      from ${debtEntries(scope, side)} group by date, document_id having sum(weight) > 0
+      from ${debtEntries(scope, side)} group by date, document_id having sum(posting_sign) > 0
     ) moved left join openings on true`,
     totals: carriedOver(change),
   });

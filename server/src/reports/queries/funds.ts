@@ -13,15 +13,15 @@ const entriesOfAccount = ({companyId, from, to}: Scope) => sql`
   account_entries where company_id = ${companyId} and account_id = openings.account_id
     and date between ${from} and ${to}`;
 
-// A void has the opposite sign and weight, so it falls in the column that it takes back from.
+// A void reverses both the amount and the posting sign, so it falls in the column that it takes back from.
 const flows = sql`
-  coalesce(sum(amount) filter (where (amount > 0) = (weight > 0)), 0) as "in",
-  coalesce(-sum(amount) filter (where (amount > 0) <> (weight > 0)), 0) as "out"`;
+  coalesce(sum(amount) filter (where (amount > 0) = (posting_sign > 0)), 0) as "in",
+  coalesce(-sum(amount) filter (where (amount > 0) <> (posting_sign > 0)), 0) as "out"`;
 
 const change = sql`("in" - "out")`;
 
 const fundsByDay = (scope: Scope) =>
-  sql`lateral (select date, ${flows} from ${entriesOfAccount(scope)} group by date having sum(weight) > 0) moved`;
+  sql`lateral (select date, ${flows} from ${entriesOfAccount(scope)} group by date having sum(posting_sign) > 0) moved`;
 
 /** An account that did not move is shown once, on the last day, so that no balance is missing. */
 export const dailyFunds = (scope: Scope): ReportQuery => ({
@@ -48,7 +48,7 @@ export const accountStatement = (scope: Scope): ReportQuery => ({
       select moved.*, balance + sum(${change}) over (order by date, place) as balance
       from openings, lateral (
         select date, document_id, min(id) as place, ${flows}
-        from ${entriesOfAccount(scope)} group by date, document_id having sum(weight) > 0
+        from ${entriesOfAccount(scope)} group by date, document_id having sum(posting_sign) > 0
       ) moved
     ) balances`,
   days: sql`select moved.* from openings, ${fundsByDay(scope)}`,

@@ -56,7 +56,7 @@ export const salesDetail = (scope: Scope): ReportQuery => ({
     select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place, part.*
     from (select date from days order by date ${sql.raw(scope.order)}) day, lateral (
       select seq, line_no, document_id, product_id, partner_id, ${profitSums},
-        sum(weight) filter (where ${isSale}) > 0 as sold
+        sum(posting_sign) filter (where ${isSale}) > 0 as sold
       from ${profitEntries(scope)} and date = day.date
       group by seq, line_no, document_id, product_id, partner_id
     ) sums, ${parts}

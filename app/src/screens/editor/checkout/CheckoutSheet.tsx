@@ -1,4 +1,4 @@
-import * as field from '@stockslip/core/api/fields';
+import * as field from '@stockslip/core/checks/fields';
 import {hasField} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures, isPaidInFull} from '@stockslip/core/drafts/figures';

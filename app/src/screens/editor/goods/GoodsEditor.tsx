@@ -1,4 +1,4 @@
-import type {Product} from '@stockslip/core/api/records';
+import type {Product} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';

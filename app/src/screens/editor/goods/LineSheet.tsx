@@ -1,4 +1,4 @@
-import * as field from '@stockslip/core/api/fields';
+import * as field from '@stockslip/core/checks/fields';
 import {plainPrice} from '@stockslip/core/documents/rates';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {amountOn} from '@stockslip/core/drafts/figures';

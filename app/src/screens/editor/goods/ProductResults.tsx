@@ -1,9 +1,9 @@
-import type {Product} from '@stockslip/core/api/records';
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {Named} from '@stockslip/core/drafts/draft';
 import {seededLine} from '@stockslip/core/drafts/lines';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import type {LastPrice} from '@stockslip/core/prices/lastPrices';
+import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

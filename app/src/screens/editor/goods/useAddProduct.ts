@@ -1,10 +1,10 @@
-import type {Pack, Product} from '@stockslip/core/api/records';
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {addProduct, isCount, isFull} from '@stockslip/core/drafts/lines';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {takesInactive} from '@stockslip/core/records/inactive';
 import {basePack} from '@stockslip/core/records/packs';
+import type {Pack, Product} from '@stockslip/core/records/schemas';
 import type {Weighed} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

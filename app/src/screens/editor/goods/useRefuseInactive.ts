@@ -1,4 +1,4 @@
-import type {Product} from '@stockslip/core/api/records';
+import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {usePermissions} from '../../../hooks/usePermissions';

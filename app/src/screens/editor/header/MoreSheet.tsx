@@ -1,4 +1,4 @@
-import {TEXT_LIMITS} from '@stockslip/core/api/fields';
+import {TEXT_LIMITS} from '@stockslip/core/checks/fields';
 import {hasField} from '@stockslip/core/documents/types';
 import {namedOf, type Draft} from '@stockslip/core/drafts/draft';
 import {setMemberCard} from '@stockslip/core/drafts/header';

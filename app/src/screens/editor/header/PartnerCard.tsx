@@ -23,7 +23,7 @@ export function PartnerCard() {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const {standing} = usePartnerText();
+  const {debtsAndTerms} = usePartnerText();
   const {draft, figures, config, edit} = useEditor();
   const problem = useFieldObjection()('partnerId');
   const {data: partner} = usePartner(draft.partner?.id);
@@ -38,7 +38,7 @@ export function PartnerCard() {
   // A linked return is with its source's partner, and no other.
   const open = !draft.source;
   const hint = open && !draft.partner && !expected && t(`${words}.choose`);
-  const subtitle = partner ? standing(partner, kind) : hint;
+  const subtitle = partner ? debtsAndTerms(partner, kind) : hint;
   const credit = partner && creditLeft(draft, figures, partner);
 
   const pick = (picked: Named | null) =>

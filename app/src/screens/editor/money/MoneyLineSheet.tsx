@@ -1,4 +1,4 @@
-import * as field from '@stockslip/core/api/fields';
+import * as field from '@stockslip/core/checks/fields';
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {MoneyLine, Named} from '@stockslip/core/drafts/draft';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';

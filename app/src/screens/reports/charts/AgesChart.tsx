@@ -1,6 +1,6 @@
-import type {ReportFigures} from '@stockslip/core/api/reports';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {AGE_FIGURES} from '@stockslip/core/reports/columns';
+import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/Text';
 import {useColors} from '../../../theme/useColors';

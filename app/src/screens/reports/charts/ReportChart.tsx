@@ -1,5 +1,5 @@
-import type {ReportPage} from '@stockslip/core/api/reports';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+import type {ReportPage} from '@stockslip/core/reports/page';
 import type {Period} from '@stockslip/core/reports/periods';
 import {useRowText} from '../table/useRowText';
 import {AgesChart} from './AgesChart';

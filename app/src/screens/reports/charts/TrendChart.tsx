@@ -1,6 +1,6 @@
-import type {ChartPoint} from '@stockslip/core/api/reports';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {Figure} from '@stockslip/core/reports/columns';
+import type {ChartPoint} from '@stockslip/core/reports/page';
 import {daysIn, type Period} from '@stockslip/core/reports/periods';
 import {trendBars} from '@stockslip/core/reports/trend';
 import {useTranslation} from 'react-i18next';

@@ -1,11 +1,11 @@
-import type {ReportFigures} from '@stockslip/core/api/reports';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import type {Figure} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListRow} from '../../../components/ListRow';
 import {FigureCard} from '../../../components/FigureCard';
+import {ListRow} from '../../../components/ListRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {useChangeNote} from '../useChangeNote';
 

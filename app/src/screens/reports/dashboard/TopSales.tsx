@@ -1,4 +1,4 @@
-import type {ChartPoint} from '@stockslip/core/api/reports';
+import type {ChartPoint} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';

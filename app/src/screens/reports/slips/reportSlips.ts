@@ -1,8 +1,8 @@
-import type {ReportFigures, ReportPage} from '@stockslip/core/api/reports';
 import type {Day} from '@stockslip/core/dates/calendar';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {Figure} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportFigures, ReportPage} from '@stockslip/core/reports/page';
 import type {Period} from '@stockslip/core/reports/periods';
 import {
   blocksOf,

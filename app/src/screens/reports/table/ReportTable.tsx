@@ -1,4 +1,3 @@
-import type {ReportRow} from '@stockslip/core/api/reports';
 import type {
   Figure,
   Filters,
@@ -6,6 +5,7 @@ import type {
   Sorting,
 } from '@stockslip/core/reports/columns';
 import {reports, type ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportRow} from '@stockslip/core/reports/page';
 import type {Period} from '@stockslip/core/reports/periods';
 import {firstOrderOf} from '@stockslip/core/reports/request';
 import {useState, type ReactNode} from 'react';

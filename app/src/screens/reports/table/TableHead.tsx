@@ -1,4 +1,4 @@
-import type {Order, Sort, Sorting} from '@stockslip/core/reports/columns';
+import type {SortOrder, Sort, Sorting} from '@stockslip/core/reports/columns';
 import {
   subjectSortOf,
   type ReportDefinition,
@@ -17,7 +17,7 @@ const LEAST_WIDTH = 44;
 interface HeadingProps {
   name: string;
   label: string;
-  order?: Order;
+  order?: SortOrder;
   icon?: IconName;
   /** Given for a column of figures, which stand at its right. */
   width?: number;

@@ -1,6 +1,6 @@
-import type {ReportRow} from '@stockslip/core/api/reports';
 import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+import type {ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isLongFigure} from '../../../components/longFigure';

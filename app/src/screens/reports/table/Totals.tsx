@@ -1,9 +1,9 @@
-import type {ReportFigures} from '@stockslip/core/api/reports';
 import type {Figure} from '@stockslip/core/reports/columns';
 import {
   totalsOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
+import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';

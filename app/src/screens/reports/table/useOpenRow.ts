@@ -1,10 +1,10 @@
-import type {ReportRow} from '@stockslip/core/api/reports';
 import type {Filters} from '@stockslip/core/reports/columns';
 import {
   reports,
   type ReportDefinition,
   type ReportName,
 } from '@stockslip/core/reports/definitions';
+import type {ReportRow} from '@stockslip/core/reports/page';
 import {lastDays, type Period} from '@stockslip/core/reports/periods';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {useAppNavigation} from '../../../navigation/types';

@@ -1,6 +1,6 @@
-import type {ReportSelection} from '@stockslip/core/api/reports';
 import type {Sorting} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {ReportSelection} from '@stockslip/core/reports/page';
 import {useMemo, useState} from 'react';
 import {useReportPagesInfiniteQuery} from '../../../services/reportsApi';
 

@@ -1,7 +1,7 @@
-import type {ReportFigures, ReportRow} from '@stockslip/core/api/reports';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
-import type {Figure, Subject} from '@stockslip/core/reports/columns';
+import type {Figure, RowSubject} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
+import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import type {Tone} from '../../../theme/colors';
@@ -17,7 +17,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
   const periodText = usePeriodText();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
 
-  function describe(row: ReportRow, subject: Subject, dated: boolean) {
+  function describe(row: ReportRow, subject: RowSubject, dated: boolean) {
     const isTitle = subject === subjects[0];
     switch (subject) {
       case 'date':
@@ -50,7 +50,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
 
   return {
     nobody,
-    heading: (subject: Subject) =>
+    heading: (subject: RowSubject) =>
       subject === 'partner' && side
         ? t(`reports.partners.${side}`)
         : t(`reports.subjects.${subject}`),

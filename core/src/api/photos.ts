@@ -1,6 +1,6 @@
-import {invalid} from '../api/errors';
 import {recordsRoutes} from '../api/records';
 import {pathOf} from '../api/route';
+import {invalid} from '../checks/refusal';
 
 const JPEG_START = [0xff, 0xd8, 0xff];
 

@@ -10,7 +10,7 @@ import {
   type Decimal,
   type FigureKind,
 } from '../numbers/decimal';
-import type {FieldProblem} from './errors';
+import type {FieldProblem} from './problems';
 
 /** Lets the compiler check a schema's message. */
 export const problem = (code: FieldProblem) => code;
@@ -65,7 +65,7 @@ export const day = z.iso
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-const anyText = (longest: number) =>
+export const anyText = (longest: number) =>
   z
     .string()
     .trim()
@@ -84,21 +84,3 @@ export const TEXT_LIMITS = {name: 200, code: 64, unit: 20, note: 1000} as const;
 
 export const name = text(TEXT_LIMITS.name);
 export const note = optionalText(TEXT_LIMITS.note);
-
-export const byId = z.object({id});
-
-export const MOST_PER_PAGE = 200;
-
-export const listQuery = z.object({
-  q: anyText(TEXT_LIMITS.name).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MOST_PER_PAGE).default(50),
-  cursor: anyText(2000).optional(),
-});
-
-export const pageOf = <Item extends z.ZodType>(item: Item) =>
-  z.object({items: z.array(item), next: z.string().nullable()});
-
-export interface Page<Item> {
-  items: Item[];
-  next: string | null;
-}

@@ -1,0 +1,29 @@
+interface NamedProduct {
+  productId: string;
+  name: string;
+  unit: string;
+}
+
+/** Quantities here are in the product's own unit. */
+type AboutProducts<Facts> = {
+  productIds: string[];
+  products: (NamedProduct & Facts)[];
+};
+
+/** Why the books turn down a post or void, and what each refusal tells. */
+export interface BookRefusals {
+  /** With `countedOn`, it is short just before the count of that day. */
+  insufficient_stock: AboutProducts<{
+    warehouseId: string;
+    available: string;
+    countedOn?: string;
+  }>;
+  book_changed: AboutProducts<{bookQty: string}>;
+  over_return: AboutProducts<{returnable: string; highestPrice: string}>;
+  id_reused: Record<never, never>;
+  has_returns: {numbers: string[]};
+  credit_limit: {limit: string; available: string};
+  period_locked: {closedThrough: string};
+  /** `limit` is the most later movements that one post or void values again. */
+  too_far_back: {limit: number};
+}

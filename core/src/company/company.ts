@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import * as field from '../checks/fields';
+import {isTimeZone} from '../dates/calendar';
+import {isCurrency} from '../numbers/currencies';
+import {SCALE_LABELS} from '../scales/labels';
+
+export const company = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  /** The most that staff other than the owner and bookkeeper may round off. */
+  waiveLimit: z.string(),
+  /** How many days back they may date a document. A sign-in that 1.1.0 stored on a phone lacks it. */
+  backdateDays: z.int().default(14),
+  /** What the figure on a scale's label is. */
+  scaleLabels: z.enum(SCALE_LABELS).default('none'),
+  /** The last day of the closed period. */
+  closedThrough: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Company = z.output<typeof company>;
+
+const timeZone = field.text(64).refine(isTimeZone, field.problem('invalid'));
+
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .min(1)
+  .refine(isCurrency, field.problem('invalid'))
+  .describe('An ISO 4217 code');
+
+export const newCompany = z.object({
+  name: field.name,
+  currency,
+  timeZone,
+  ownerName: field.name,
+});
+
+export const companyChanges = z
+  .object({
+    name: field.name,
+    currency,
+    timeZone,
+    waiveLimit: field.amount,
+    // Never 0, which would refuse a sale that is on its way at midnight.
+    backdateDays: z.int().min(1).max(9999),
+    scaleLabels: z.enum(SCALE_LABELS),
+  })
+  .partial();

@@ -1,0 +1,139 @@
+import {z} from 'zod';
+import * as field from '../checks/fields';
+
+const {code: CODE, unit: UNIT, name: NAME} = field.TEXT_LIMITS;
+const text = z.string();
+const maybe = text.nullable();
+/** Absent for roles that may not see it. */
+const guarded = text.optional();
+const stored = {
+  id: text,
+  active: z.boolean(),
+  /** A syllable for each Chinese character of the name, such as "ke le". Absent if it has none. */
+  pinyin: text.optional(),
+};
+
+/** A larger unit, such as a case of 24. With no price of its own it costs `factor` single units. */
+const pack = z.object({
+  unit: text,
+  factor: text,
+  barcode: maybe,
+  retailPrice: maybe,
+  wholesalePrice: maybe,
+});
+export type Pack = z.output<typeof pack>;
+
+export const product = z.object({
+  ...stored,
+  code: text,
+  barcode: maybe,
+  name: text,
+  spec: maybe,
+  unit: text,
+  costPrice: guarded,
+  retailPrice: text,
+  wholesalePrice: text,
+  minStock: maybe,
+  maxStock: maybe,
+  photoUrl: maybe,
+  packs: z.array(pack),
+});
+export type Product = z.output<typeof product>;
+
+export const MOST_PACKS = 5;
+
+export const newProduct = z.object({
+  code: field.text(CODE),
+  name: field.name,
+  unit: field.text(UNIT),
+  barcode: field.optionalText(CODE),
+  spec: field.optionalText(NAME),
+  costPrice: field.price.optional(),
+  retailPrice: field.amount.optional(),
+  wholesalePrice: field.amount.optional(),
+  minStock: field.qty.nullish(),
+  maxStock: field.qty.nullish(),
+  packs: z
+    .array(
+      z.object({
+        unit: field.text(UNIT),
+        factor: field.positiveQty,
+        barcode: field.optionalText(CODE),
+        retailPrice: field.amount.nullish(),
+        wholesalePrice: field.amount.nullish(),
+      }),
+    )
+    .max(MOST_PACKS)
+    .optional(),
+});
+
+export const PARTNER_KINDS = ['customer', 'supplier', 'both'] as const;
+const partnerKind = z.enum(PARTNER_KINDS);
+
+export const partner = z.object({
+  ...stored,
+  name: text,
+  kind: partnerKind,
+  contact: maybe,
+  phone: maybe,
+  address: maybe,
+  creditDays: z.number().nullable(),
+  creditLimit: maybe.optional(),
+  openingReceivable: guarded,
+  openingPayable: guarded,
+  receivable: guarded,
+  payable: guarded,
+});
+export type Partner = z.output<typeof partner>;
+
+export const newPartner = z.object({
+  name: field.name,
+  kind: partnerKind,
+  contact: field.optionalText(NAME),
+  phone: field.optionalText(CODE),
+  address: field.note,
+  creditDays: z.int().min(0).max(3650).nullish(),
+  creditLimit: field.amount.nullish(),
+  openingReceivable: field.signedAmount.optional(),
+  openingPayable: field.signedAmount.optional(),
+});
+
+export const warehouse = z.object({...stored, name: text});
+export type Warehouse = z.output<typeof warehouse>;
+export const newWarehouse = z.object({name: field.name});
+
+export const account = z.object({
+  ...stored,
+  name: text,
+  openingBalance: guarded,
+  balance: guarded,
+});
+export type Account = z.output<typeof account>;
+export const newAccount = z.object({
+  name: field.name,
+  openingBalance: field.signedAmount.optional(),
+});
+
+const categoryKind = z.enum(['expense', 'income']);
+export const category = z.object({...stored, name: text, kind: categoryKind});
+export type Category = z.output<typeof category>;
+export const newCategory = z.object({name: field.name, kind: categoryKind});
+
+export const memberCard = z.object({
+  ...stored,
+  cardNo: text,
+  holder: text,
+  phone: maybe,
+  level: maybe,
+  discount: text,
+  points: z.number(),
+  balance: text,
+});
+export type MemberCard = z.output<typeof memberCard>;
+export const newMemberCard = z.object({
+  cardNo: field.text(CODE),
+  holder: field.name,
+  phone: field.optionalText(CODE),
+  level: field.optionalText(CODE),
+  discount: field.discount.optional(),
+});

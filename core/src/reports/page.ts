@@ -1,0 +1,70 @@
+import {z} from 'zod';
+import * as field from '../checks/fields';
+import {DOCUMENT_TYPES} from '../documents/types';
+import {FIGURES, FILTERS, ORDERS, SORTS} from './columns';
+
+const anyOf = <Key extends string, Value extends z.ZodType>(
+  keys: readonly Key[],
+  value: Value,
+) =>
+  z
+    .object(
+      Object.fromEntries(keys.map(key => [key, value])) as Record<Key, Value>,
+    )
+    .partial();
+
+const figures = anyOf(FIGURES, z.string());
+export type ReportFigures = z.output<typeof figures>;
+
+const text = z.string();
+
+/** Which of these a row has depends on its report's subjects and figures. */
+const row = z
+  .object({
+    date: text,
+    documentId: text,
+    number: text,
+    type: z.enum(DOCUMENT_TYPES),
+    productId: text,
+    productCode: text,
+    productName: text,
+    unit: text,
+    /** Null, like the name, for a walk-in. */
+    partnerId: text.nullable(),
+    partnerName: text.nullable(),
+    warehouseId: text,
+    warehouseName: text,
+    accountId: text,
+    accountName: text,
+    categoryId: text.nullable(),
+    categoryName: text.nullable(),
+    /** True where the row is a cost correction, and no sale. */
+    correction: z.boolean(),
+  })
+  .partial()
+  .extend(figures.shape);
+export type ReportRow = z.output<typeof row>;
+
+/** A day of a trend, or a row's name in a share. */
+const point = z.object({label: text.nullable(), value: text});
+export type ChartPoint = z.output<typeof point>;
+
+export const reportPage = z.object({
+  rows: z.array(row),
+  totals: figures,
+  /** Covers the whole range, as the totals do. */
+  chart: z.array(point),
+  next: text.nullable(),
+});
+export type ReportPage = z.output<typeof reportPage>;
+
+export const reportSelection = z
+  .object({
+    from: field.day,
+    to: field.day,
+    sort: z.enum(SORTS),
+    order: z.enum(ORDERS),
+  })
+  .partial()
+  .extend(anyOf(FILTERS, field.id).shape);
+export type ReportSelection = z.output<typeof reportSelection>;

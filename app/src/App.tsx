@@ -8,15 +8,15 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
-import {CrashBoundary} from './components/CrashBoundary';
 import {FeedbackProvider} from './components/feedback/FeedbackProvider';
+import {CrashBoundary} from './components/states/CrashBoundary';
 import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
 import {LanguageContext} from './hooks/useLanguage';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
-import {SessionGate} from './navigation/SessionGate';
 import {serverClock} from './services/serverClock';
+import {SessionGate} from './shell/SessionGate';
 import {useAppSelector} from './store/hooks';
 import {openStore} from './store/store';
 import {ThemeProvider} from './theme/ThemeProvider';

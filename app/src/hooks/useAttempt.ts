@@ -1,4 +1,4 @@
-import {useToast} from '../components/useToast';
+import {useToast} from '../components/feedback/useToast';
 import {useErrorText} from './useErrorText';
 
 /** Runs a task that has no form, and tells in a toast if it fails. */

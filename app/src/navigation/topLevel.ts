@@ -1,4 +1,4 @@
-import type {IconName} from '../components/Icon';
+import type {IconName} from '../components/basics/Icon';
 import type {StackParams, TabName} from './types';
 
 export const tabIcons = {

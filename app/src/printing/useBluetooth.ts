@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../components/useConfirm';
-import {useToast} from '../components/useToast';
+import {useConfirm} from '../components/feedback/useConfirm';
+import {useToast} from '../components/feedback/useToast';
 import {useDevices} from '../devices/useDevices';
 
 /** Gives a function that gets Bluetooth allowed and switched on, and tells whether it now is. */

@@ -1,9 +1,9 @@
 import {memo, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../Button';
-import {Overlay} from '../Overlay';
-import {SheetPanel} from '../SheetPanel';
-import {Text} from '../Text';
+import {Text} from '../basics/Text';
+import {Button} from '../buttons/Button';
+import {Overlay} from '../overlays/Overlay';
+import {SheetPanel} from '../overlays/SheetPanel';
 import {FeedbackStateContext} from './context';
 
 /** Without `memo`, it and the host that it draws in would redraw each other for ever. */

@@ -1,12 +1,12 @@
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import type {NoticeProps} from '../Notice';
 import {
   FeedbackContext,
   FeedbackStateContext,
   type Feedback,
   type FeedbackState,
 } from './context';
+import type {NoticeProps} from './Notice';
 
 /** Good news needs only a glance. A problem or an offer stays until it can have been read. */
 function readingTime({message, tone = 'good', action}: NoticeProps) {

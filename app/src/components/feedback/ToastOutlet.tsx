@@ -1,8 +1,8 @@
 import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {Appear} from '../Appear';
-import {Notice} from '../Notice';
+import {Appear} from '../basics/Appear';
 import {FeedbackStateContext, useFeedback} from './context';
+import {Notice} from './Notice';
 
 interface Props {
   layer?: string;

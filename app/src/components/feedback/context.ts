@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {NoticeProps} from '../Notice';
+import type {NoticeProps} from './Notice';
 
 export interface Question {
   title: string;

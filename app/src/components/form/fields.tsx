@@ -5,10 +5,10 @@ import {
   type Path,
 } from 'react-hook-form';
 import {useProblemText} from '../../hooks/useErrorText';
-import {DecimalField, type DecimalFieldProps} from '../DecimalField';
-import {Select, type SelectProps} from '../Select';
-import {Switch, type SwitchProps} from '../Switch';
-import {TextField, type TextFieldProps} from '../TextField';
+import {Select, type SelectProps} from '../choices/Select';
+import {Switch, type SwitchProps} from '../choices/Switch';
+import {DecimalField, type DecimalFieldProps} from '../inputs/DecimalField';
+import {TextField, type TextFieldProps} from '../inputs/TextField';
 
 export interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

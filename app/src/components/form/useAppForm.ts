@@ -11,7 +11,7 @@ import {
 import type {z} from 'zod';
 import {useErrorText} from '../../hooks/useErrorText';
 import {asFailure, type Failure} from '../../services/failure';
-import {useToast} from '../useToast';
+import {useToast} from '../feedback/useToast';
 
 interface Options<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;

@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {dateToDay} from '@stockslip/core/dates/calendar';
 import {useState} from 'react';
-import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/buttons/Button';
+import {Sheet} from '../../components/overlays/Sheet';
 import {palettes} from '../../theme/colors';
 import type {DatePickerProps} from '../datePicker';
 import {pickerDates} from './pickerDates';

@@ -9,8 +9,8 @@ vi.mock(
   '@react-native-community/datetimepicker',
   () => import('../../../../test/fakes/dateTimePicker'),
 );
-vi.mock('../../components/Button', () => ({Button: 'button'}));
-vi.mock('../../components/Sheet', async () => {
+vi.mock('../../components/buttons/Button', () => ({Button: 'button'}));
+vi.mock('../../components/overlays/Sheet', async () => {
   const {createElement} = await import('react');
   return {
     Sheet: ({children, footer}) =>

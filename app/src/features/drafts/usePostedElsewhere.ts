@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import type {DocumentNumber} from '@stockslip/core/api/handover';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/useToast';
+import {useToast} from '../../components/feedback/useToast';
 import {useListDocumentNumbersQuery} from '../../services/documentsApi';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {dropPosted, selectSharedIds} from './postedElsewhere';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {lineCount} from '@stockslip/core/drafts/draft';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/useToast';
+import {useToast} from '../../components/feedback/useToast';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useAppDispatch} from '../../store/hooks';
 import {useCatalogue} from '../../sync/useCatalogue';

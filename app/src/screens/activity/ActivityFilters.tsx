@@ -1,10 +1,10 @@
 import {TOPICS} from '@stockslip/core/activity/events';
 import type {ActivityQuery} from '@stockslip/core/api/activity';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../components/Chip';
-import {ChipRow} from '../../components/ChipRow';
-import {ChoiceFilter} from '../../components/ChoiceFilter';
-import {useDatePicker} from '../../components/useDatePicker';
+import {Chip} from '../../components/choices/Chip';
+import {ChipRow} from '../../components/choices/ChipRow';
+import {ChoiceFilter} from '../../components/choices/ChoiceFilter';
+import {useDatePicker} from '../../components/inputs/useDatePicker';
 import {useFormat} from '../../hooks/useFormat';
 import {useToday} from '../../hooks/useToday';
 import {useStaffNames} from '../../sync/useLists';

@@ -1,9 +1,9 @@
 import type {ActivityEvent, ActivityQuery} from '@stockslip/core/api/activity';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {usePages} from '../../hooks/usePages';
 import {useListActivityInfiniteQuery} from '../../services/activityApi';
 import {useListTop} from '../../sync/useListTop';

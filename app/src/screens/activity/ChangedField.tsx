@@ -1,7 +1,7 @@
 import type {FieldChange} from '@stockslip/core/activity/changes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
 import {fieldLabels} from './fieldLabels';
 import {useValueText} from './useValueText';
 

@@ -3,12 +3,12 @@ import type {ActivityEvent} from '@stockslip/core/api/activity';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {documentLooks} from '../../components/documentLooks';
-import {Icon, type IconName} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
+import {Icon, type IconName} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useAppNavigation} from '../../navigation/types';
+import {documentLooks} from '../../parts/documents/documentLooks';
 import {ChangedField} from './ChangedField';
 import {useEventText} from './useEventText';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {usePages} from '../../hooks/usePages';
 import type {ScreenProps} from '../../navigation/types';
 import {useListActivityInfiniteQuery} from '../../services/activityApi';

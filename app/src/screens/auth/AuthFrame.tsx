@@ -8,13 +8,13 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ActionBar} from '../../components/ActionBar';
+import {Text} from '../../components/basics/Text';
+import {IconButton} from '../../components/buttons/IconButton';
 import {ToastOutlet} from '../../components/feedback/ToastOutlet';
-import {IconButton} from '../../components/IconButton';
-import {StatusBarGround} from '../../components/StatusBarGround';
-import {Text} from '../../components/Text';
+import {ActionBar} from '../../components/screen/ActionBar';
+import {StatusBarGround} from '../../components/screen/StatusBarGround';
+import {LanguageSheet} from '../../parts/settings/LanguageSheet';
 import {classes} from '../../theme/classes';
-import {LanguageSheet} from '../settings/LanguageSheet';
 import {Mark} from './Mark';
 
 interface Props {

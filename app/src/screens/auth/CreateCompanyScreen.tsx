@@ -4,14 +4,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
 import {v4 as uuid, v5 as uuidOf} from 'uuid';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/buttons/Button';
 import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {createCompany, signOut} from '../../features/session/sessionActions';
 import {useLanguage} from '../../hooks/useLanguage';
+import {CurrencyField} from '../../parts/settings/CurrencyField';
+import {TimeZoneField} from '../../parts/settings/TimeZoneField';
 import {useAppDispatch} from '../../store/hooks';
-import {CurrencyField} from '../settings/CurrencyField';
-import {TimeZoneField} from '../settings/TimeZoneField';
 import {AuthFrame} from './AuthFrame';
 
 export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {

@@ -1,9 +1,9 @@
 import type {Me} from '@stockslip/core/api/auth';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {SettingsRow} from '../../components/SettingsRow';
+import {Button} from '../../components/buttons/Button';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {SettingsRow} from '../../components/cards/SettingsRow';
 import {signOut, switchCompany} from '../../features/session/sessionActions';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useAppDispatch} from '../../store/hooks';

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button} from '../../components/Button';
-import {ErrorState} from '../../components/ErrorState';
-import {StatusBarGround} from '../../components/StatusBarGround';
-import {useSignOut} from './useSignOut';
+import {Button} from '../../components/buttons/Button';
+import {StatusBarGround} from '../../components/screen/StatusBarGround';
+import {ErrorState} from '../../components/states/ErrorState';
+import {useSignOut} from '../../parts/settings/useSignOut';
 import {Mark} from './Mark';
 
 /** Carries the launch screen on until it is known who is signed in. */

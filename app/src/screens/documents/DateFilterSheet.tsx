@@ -1,10 +1,10 @@
 import {periodOf, PRESETS, type Period} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {DateField} from '../../components/DateField';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/buttons/Button';
+import {Chip} from '../../components/choices/Chip';
+import {DateField} from '../../components/inputs/DateField';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useToday} from '../../hooks/useToday';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Button} from '../../components/buttons/Button';
+import {Section} from '../../components/cards/Section';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {DocumentActions} from './DocumentActions';

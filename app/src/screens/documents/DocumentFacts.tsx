@@ -1,9 +1,9 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
-import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {Card} from '../../components/cards/Card';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Section} from '../../components/cards/Section';
 import {useFormat} from '../../hooks/useFormat';
 
 export function DocumentFacts({document}: {document: PostedDocument}) {

@@ -3,16 +3,16 @@ import type {PostedDocument} from '@stockslip/core/documents/document';
 import {hasTotal, settlementOf} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
-import {Divider} from '../../components/Divider';
-import {documentLooks} from '../../components/documentLooks';
-import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
+import {Badge} from '../../components/basics/Badge';
+import {Divider} from '../../components/basics/Divider';
+import {Card} from '../../components/cards/Card';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Notice} from '../../components/feedback/Notice';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
+import {documentLooks} from '../../parts/documents/documentLooks';
 
 /** Which document it is, whom it is with, and what it came to. */
 export function DocumentHead({document}: {document: PostedDocument}) {

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {SearchField} from '../../components/SearchField';
+import {SearchField} from '../../components/inputs/SearchField';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePages} from '../../hooks/usePages';
+import {DocumentRow} from '../../parts/documents/DocumentRow';
+import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
-import {NewDocumentSheet} from '../drafts/NewDocumentSheet';
-import {DocumentRow} from './DocumentRow';
 import {FilterChips, type Filters} from './FilterChips';
 
 export function DocumentsScreen() {

@@ -3,14 +3,14 @@ import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
 import {readableTypes} from '@stockslip/core/roles/permissions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipRow} from '../../components/ChipRow';
-import {ChoiceFilter, FilterChip} from '../../components/ChoiceFilter';
-import {documentLooks} from '../../components/documentLooks';
+import {ChipRow} from '../../components/choices/ChipRow';
+import {ChoiceFilter, FilterChip} from '../../components/choices/ChoiceFilter';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {PartnerPicker} from '../../parts/partners/PartnerPicker';
+import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {usePartner} from '../../sync/useRecords';
-import {PartnerPicker} from '../partners/PartnerPicker';
-import {usePeriodText} from '../reports/usePeriodText';
 import {DateFilterSheet} from './DateFilterSheet';
 
 export type Filters = Pick<

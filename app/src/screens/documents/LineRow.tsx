@@ -11,7 +11,7 @@ import {
   quantityText,
 } from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';

@@ -3,12 +3,12 @@ import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
 import {useTranslation} from 'react-i18next';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/cards/Section';
+import {DocumentRow} from '../../parts/documents/DocumentRow';
 import {
   useGetDocumentQuery,
   useListDocumentsInfiniteQuery,
 } from '../../services/documentsApi';
-import {DocumentRow} from './DocumentRow';
 
 /** A sale's or purchase's returns, or the document that a return gives back. */
 export function LinkedDocuments({

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {DetailRow} from '../../components/DetailRow';
-import {Notice} from '../../components/Notice';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Notice} from '../../components/feedback/Notice';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {useStockText} from '../../parts/stock/useStockText';
 import {asFailure} from '../../services/failure';
-import {useStockText} from '../stock/useStockText';
 
 /** Why a void was refused, and what to do about it. */
 export function VoidRefusal({error}: {error: unknown}) {

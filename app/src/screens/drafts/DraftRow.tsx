@@ -1,19 +1,19 @@
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../../components/Badge';
-import {documentLooks} from '../../components/documentLooks';
-import {ListRow} from '../../components/ListRow';
-import {SwipeRow} from '../../components/SwipeRow';
-import {Text} from '../../components/Text';
+import {Badge} from '../../components/basics/Badge';
+import {Text} from '../../components/basics/Text';
+import {ListRow} from '../../components/lists/ListRow';
+import {SwipeRow} from '../../components/lists/SwipeRow';
 import type {DraftEntry} from '../../features/drafts/draftsReducer';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import {useAppNavigation} from '../../navigation/types';
-import {useDeleteDraft} from './useDeleteDraft';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
+import {useRefusalText} from '../../parts/drafts/useOutcomeText';
 import {useDraftTitle} from './useDraftTitle';
-import {useRefusalText} from './useOutcomeText';
 
 const STATUS_TONES = {
   notSaved: 'bad',

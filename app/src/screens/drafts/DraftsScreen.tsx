@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Notice} from '../../components/Notice';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import type {Action} from '../../components/buttons/action';
+import {Button} from '../../components/buttons/Button';
+import {Notice} from '../../components/feedback/Notice';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {loadDrafts} from '../../features/drafts/draftActions';
 import {
   selectDraftEntries,
@@ -14,9 +14,9 @@ import {
   selectHasWithheldDrafts,
 } from '../../features/drafts/selectors';
 import type {ScreenProps} from '../../navigation/types';
+import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {DraftRow} from './DraftRow';
-import {NewDocumentSheet} from './NewDocumentSheet';
 import {PostAllSheet} from './PostAllSheet';
 import {StorageTrouble} from './StorageTrouble';
 import {usePostAll} from './usePostAll';

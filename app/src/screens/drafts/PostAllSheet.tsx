@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/cards/Card';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useAppNavigation} from '../../navigation/types';
+import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
 import {useDraftTitle} from './useDraftTitle';
-import {useOutcomeText} from './useOutcomeText';
 import type {PostResult} from './usePostAll';
 
 interface Props {

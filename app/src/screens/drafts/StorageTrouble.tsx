@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Notice} from '../../components/Notice';
-import {useConfirm} from '../../components/useConfirm';
+import {Button} from '../../components/buttons/Button';
+import {Notice} from '../../components/feedback/Notice';
+import {useConfirm} from '../../components/feedback/useConfirm';
 import {erase, loadDrafts} from '../../features/drafts/draftActions';
 import {
   selectDraftsLoad,

@@ -1,7 +1,7 @@
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
-import {IconButton} from '../../components/IconButton';
-import {useTextRoom} from '../../components/useTextRoom';
+import {useTextRoom} from '../../components/basics/useTextRoom';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {IconButton} from '../../components/buttons/IconButton';
 import type {DraftCommands} from './useDraftCommands';
 
 /** The least width, at the usual text size, in which three worded buttons fit in any language. */

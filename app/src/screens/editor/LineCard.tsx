@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {SwipeRow} from '../../components/SwipeRow';
+import {SwipeRow} from '../../components/lists/SwipeRow';
 
 interface Props {
   name: string;

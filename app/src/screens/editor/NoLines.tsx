@@ -1,9 +1,9 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {documentLooks} from '../../components/documentLooks';
-import {IconTile} from '../../components/IconTile';
-import {Text} from '../../components/Text';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import {documentLooks} from '../../parts/documents/documentLooks';
 
 interface Props {
   type: DocumentType;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
 
 interface Props {
   message: string | undefined;

@@ -4,8 +4,8 @@ import {
 } from '@stockslip/core/documents/types';
 import {isBlank, lineCount, type Draft} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {useToast} from '../../components/useToast';
+import type {Action} from '../../components/buttons/action';
+import {useToast} from '../../components/feedback/useToast';
 import {saveDraft} from '../../features/drafts/draftActions';
 import {selectDraft} from '../../features/drafts/selectors';
 import {useDraftReader} from '../../features/drafts/useDraft';

@@ -7,7 +7,7 @@ import type {
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
-import {useStockText} from '../stock/useStockText';
+import {useStockText} from '../../parts/stock/useStockText';
 import {useEditor, useEditorTools} from './editorContext';
 
 /** Refusals of a whole document that one field can answer. */

@@ -2,7 +2,7 @@ import {removeLine, restoreLine} from '@stockslip/core/drafts/lines';
 import {inspectionAfterUndo} from '@stockslip/core/inspection/reopen';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/useToast';
+import {useToast} from '../../components/feedback/useToast';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {useEditorTools} from './editorContext';
 

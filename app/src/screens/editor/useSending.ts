@@ -7,9 +7,9 @@ import {usePostDraft} from '../../features/drafts/usePosting';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
+import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
+import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
 import {useAppDispatch} from '../../store/hooks';
-import {useDeleteDraft} from '../drafts/useDeleteDraft';
-import {useOutcomeText} from '../drafts/useOutcomeText';
 
 export type Sending = ReturnType<typeof useSending>;
 

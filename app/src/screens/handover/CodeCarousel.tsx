@@ -2,9 +2,9 @@ import {useKeepAwake} from 'expo-keep-awake';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {QrCode} from '../../components/QrCode';
-import {Text} from '../../components/Text';
+import {QrCode} from '../../components/basics/QrCode';
+import {Text} from '../../components/basics/Text';
+import {IconButton} from '../../components/buttons/IconButton';
 
 const TURN_MS = 1500;
 const GUTTERS = 32;

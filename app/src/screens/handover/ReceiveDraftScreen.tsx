@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {CameraPanel} from '../scanning/CameraPanel';
-import {HandheldScanner} from '../scanning/HandheldScanner';
+import {ProgressBar} from '../../components/basics/ProgressBar';
+import {Text} from '../../components/basics/Text';
+import {Card} from '../../components/cards/Card';
+import {Screen} from '../../components/screen/Screen';
+import {CameraPanel} from '../../parts/scanning/CameraPanel';
+import {HandheldScanner} from '../../parts/scanning/HandheldScanner';
 import {useReceiveDraft} from './useReceiveDraft';
 
 export function ReceiveDraftScreen() {

@@ -1,3 +1,4 @@
+import type {DraftOwner} from '@stockslip/core/drafts/draft';
 import {
   joinParts,
   readCode,
@@ -7,19 +8,18 @@ import {
 import type {Parcel} from '@stockslip/core/handover/parcel';
 import {receiveParcel} from '@stockslip/core/handover/receive';
 import {problemIn} from '@stockslip/core/handover/refusal';
-import type {DraftOwner} from '@stockslip/core/drafts/draft';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components/useConfirm';
-import {useToast} from '../../components/useToast';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {useToast} from '../../components/feedback/useToast';
 import {useDevices} from '../../devices/useDevices';
 import {putDraft} from '../../features/drafts/draftActions';
 import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
 import {selectDraft, selectDraftOwner} from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
+import type {ScanReply} from '../../parts/scanning/scanReply';
 import {useAppDispatch, useAppStore} from '../../store/hooks';
-import type {ScanReply} from '../scanning/scanReply';
 
 const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
 

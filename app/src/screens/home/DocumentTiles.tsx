@@ -5,14 +5,14 @@ import {
 } from '@stockslip/core/documents/types';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {documentLooks} from '../../components/documentLooks';
-import {IconTile} from '../../components/IconTile';
-import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
-import {useTextRoom} from '../../components/useTextRoom';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import {useTextRoom} from '../../components/basics/useTextRoom';
+import {Card} from '../../components/cards/Card';
+import {Section} from '../../components/cards/Section';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
+import {documentLooks} from '../../parts/documents/documentLooks';
 
 /** A tile for each document that the user may post. */
 export function DocumentTiles() {

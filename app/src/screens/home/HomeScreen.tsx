@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {FanButton} from '../../components/FanButton';
-import {Screen} from '../../components/Screen';
+import type {Action} from '../../components/buttons/action';
+import {FanButton} from '../../components/buttons/FanButton';
+import {Screen} from '../../components/screen/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
+import {SyncProgress} from '../../parts/records/SyncProgress';
 import {reload, TAGS} from '../../services/api';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
-import {SyncProgress} from '../records/SyncProgress';
-import {HomeFigures} from '../reports/HomeFigures';
 import {DocumentTiles} from './DocumentTiles';
 import {FirstSteps} from './FirstSteps';
+import {HomeFigures} from './HomeFigures';
 import {Reminders} from './Reminders';
 
 export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import type {IconName} from '../../components/Icon';
-import {IconTile} from '../../components/IconTile';
-import {Text} from '../../components/Text';
+import type {IconName} from '../../components/basics/Icon';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import {Card} from '../../components/cards/Card';
 import {
   selectDraftCount,
   selectWaitingCount,

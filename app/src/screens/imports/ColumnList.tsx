@@ -7,8 +7,8 @@ import {
 import type {ImportColumn} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
 import {usePermissions} from '../../hooks/usePermissions';
 import {MappingRow} from './MappingRow';
 

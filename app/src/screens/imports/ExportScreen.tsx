@@ -8,12 +8,12 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {ChipChoice} from '../../components/ChipChoice';
-import {Icon, type IconName} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {Text} from '../../components/Text';
+import {Icon, type IconName} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/screen/Screen';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';

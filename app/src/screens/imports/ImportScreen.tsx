@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
-import {useConfirm} from '../../components/useConfirm';
+import {Button} from '../../components/buttons/Button';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {FilePrompt} from './FilePrompt';
 import {Imported} from './Imported';

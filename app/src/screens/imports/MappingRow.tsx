@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Tap} from '../../components/Tap';
-import {Text} from '../../components/Text';
+import {Icon} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Tap} from '../../components/buttons/Tap';
 
 interface Props {
   /** What the file has, and what it is taken for. */

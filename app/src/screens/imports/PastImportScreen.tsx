@@ -1,16 +1,16 @@
 import type {UndoState} from '@stockslip/core/api/imports';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {FigureCard} from '../../components/FigureCard';
-import {ListRow} from '../../components/ListRow';
-import {Loaded} from '../../components/Loaded';
-import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {Text} from '../../components/Text';
-import {useConfirm} from '../../components/useConfirm';
-import {useToast} from '../../components/useToast';
+import {Text} from '../../components/basics/Text';
+import {Button} from '../../components/buttons/Button';
+import {FigureCard} from '../../components/cards/FigureCard';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {Notice} from '../../components/feedback/Notice';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {useToast} from '../../components/feedback/useToast';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/screen/Screen';
+import {Loaded} from '../../components/states/Loaded';
 import {useAttempt} from '../../hooks/useAttempt';
 import type {ScreenProps} from '../../navigation/types';
 import {

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {PastImport} from '@stockslip/core/api/imports';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../../components/Badge';
-import {ListRow} from '../../components/ListRow';
-import {SettingsGroup} from '../../components/SettingsGroup';
+import {Badge} from '../../components/basics/Badge';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useListImportsQuery} from '../../services/importsApi';
 

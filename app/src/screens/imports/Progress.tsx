@@ -1,8 +1,8 @@
 import type {ImportProgress} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Text} from '../../components/Text';
+import {ProgressBar} from '../../components/basics/ProgressBar';
+import {Text} from '../../components/basics/Text';
 import {useGetImportProgressQuery} from '../../services/importsApi';
 import {useColors} from '../../theme/useColors';
 import {useCount} from './useCount';

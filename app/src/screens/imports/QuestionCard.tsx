@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import type {ChoiceProps} from '../../components/action';
-import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
-import {IconTile} from '../../components/IconTile';
-import {RadioGroup} from '../../components/RadioGroup';
-import {Text} from '../../components/Text';
+import {Divider} from '../../components/basics/Divider';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import type {ChoiceProps} from '../../components/buttons/action';
+import {Card} from '../../components/cards/Card';
+import {RadioGroup} from '../../components/choices/RadioGroup';
 
 interface Props<Value> extends ChoiceProps<Value> {
   title: string;

@@ -3,7 +3,7 @@ import type {PreviewRow} from '@stockslip/core/imports/preview';
 import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
 import {useFormat} from '../../hooks/useFormat';
 
 /** A row's name, and each value that it sets. */

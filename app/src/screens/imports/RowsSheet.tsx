@@ -7,10 +7,10 @@ import type {
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {PagedList} from '../../components/PagedList';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {Card} from '../../components/cards/Card';
+import {PagedList} from '../../components/lists/PagedList';
+import {Sheet} from '../../components/overlays/Sheet';
 import {RowChanges} from './RowChanges';
 import {useCount} from './useCount';
 

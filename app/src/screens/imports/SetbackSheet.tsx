@@ -1,9 +1,9 @@
 import {LIMITS, MEGABYTE} from '@stockslip/core/imports/limits';
 import {FILE_CAUSES} from '@stockslip/core/imports/remarks';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Notice} from '../../components/Notice';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/buttons/Button';
+import {Notice} from '../../components/feedback/Notice';
+import {Sheet} from '../../components/overlays/Sheet';
 import {FileTooLarge} from '../../devices/files';
 import {useErrorText} from '../../hooks/useErrorText';
 import {asFailure} from '../../services/failure';

@@ -2,7 +2,7 @@ import type {Field} from '@stockslip/core/imports/fields';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/Notice';
+import {Notice} from '../../components/feedback/Notice';
 import {useFormat} from '../../hooks/useFormat';
 
 export const hasColumn = ({columns}: ImportPreview, ...fields: Field[]) =>

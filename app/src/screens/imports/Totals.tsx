@@ -1,8 +1,8 @@
 import type {ImportTotals} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
-import {Section} from '../../components/Section';
+import {Card} from '../../components/cards/Card';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Section} from '../../components/cards/Section';
 import {useFormat} from '../../hooks/useFormat';
 
 const FIGURES = [

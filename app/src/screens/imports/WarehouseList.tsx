@@ -1,9 +1,9 @@
 import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Option} from '../../components/action';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {SettingsGroup} from '../../components/SettingsGroup';
+import type {Option} from '../../components/buttons/action';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useWarehouses} from '../../sync/useLists';
 import {MappingRow} from './MappingRow';

@@ -9,12 +9,12 @@ import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
 import {isZero, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
-import {DetailRow} from '../../components/DetailRow';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {DetailRow} from '../../components/cards/DetailRow';
 import {FormDecimalField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useUnitsText} from './useUnitsText';
 
 interface Props {

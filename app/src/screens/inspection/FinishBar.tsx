@@ -1,8 +1,8 @@
 import type {Progress} from '@stockslip/core/inspection/progress';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {Button} from '../../components/buttons/Button';
 
 function hintFor({inspected, shortLines, canFinish}: Progress) {
   if (isZero(inspected)) return 'start';

@@ -6,13 +6,13 @@ import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Tap} from '../../components/Tap';
-import {Text} from '../../components/Text';
+import {IconTile} from '../../components/basics/IconTile';
+import {ProgressBar} from '../../components/basics/ProgressBar';
+import {Text} from '../../components/basics/Text';
+import {Tap} from '../../components/buttons/Tap';
+import {Card} from '../../components/cards/Card';
 import {useFormat} from '../../hooks/useFormat';
-import {joinNotes} from '../records/joinNotes';
+import {joinNotes} from '../../parts/records/joinNotes';
 import {useUnitsText} from './useUnitsText';
 
 const looks = {

@@ -1,10 +1,10 @@
 import {isLocked} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {GoneDraft} from '../../features/drafts/GoneDraft';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {useDraft} from '../../features/drafts/useDraft';
 import type {ScreenProps} from '../../navigation/types';
+import {GoneDraft} from '../../parts/drafts/GoneDraft';
 import {Inspector} from './Inspector';
 
 const obstacleIcons = {

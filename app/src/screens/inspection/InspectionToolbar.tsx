@@ -2,16 +2,16 @@ import type {InspectionMode} from '@stockslip/core/inspection/inspection';
 import type {Progress} from '@stockslip/core/inspection/progress';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {IconButton} from '../../components/IconButton';
-import {SearchField} from '../../components/SearchField';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {IconButton} from '../../components/buttons/IconButton';
+import {Chip} from '../../components/choices/Chip';
+import {SearchField} from '../../components/inputs/SearchField';
 import {useFormat} from '../../hooks/useFormat';
-import {CameraPanel} from '../scanning/CameraPanel';
-import {HandheldScanner} from '../scanning/HandheldScanner';
-import type {ScanHandler} from '../scanning/scanReply';
-import {useKeyboardScanner} from '../scanning/useKeyboardScanner';
-import {useRememberedSwitch} from '../scanning/useRememberedSwitch';
+import {CameraPanel} from '../../parts/scanning/CameraPanel';
+import {HandheldScanner} from '../../parts/scanning/HandheldScanner';
+import type {ScanHandler} from '../../parts/scanning/scanReply';
+import {useKeyboardScanner} from '../../parts/scanning/useKeyboardScanner';
+import {useRememberedSwitch} from '../../parts/scanning/useRememberedSwitch';
 
 const MODES = ['normal', 'partial'] as const;
 

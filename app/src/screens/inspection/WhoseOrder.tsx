@@ -1,7 +1,7 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
 
 type Props = Pick<Draft, 'partner' | 'salesperson' | 'warehouse'>;
 

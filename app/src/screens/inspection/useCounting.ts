@@ -15,14 +15,14 @@ import {
 import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../components/useToast';
+import {useToast} from '../../components/feedback/useToast';
 import {editDraft} from '../../features/drafts/draftActions';
 import {selectDraft} from '../../features/drafts/selectors';
+import type {ScanReply} from '../../parts/scanning/scanReply';
+import {useScaleLabels} from '../../parts/scanning/useScaleLabels';
 import {useAppDispatch} from '../../store/hooks';
 import type {AppThunk} from '../../store/types';
 import {useCatalogue} from '../../sync/useCatalogue';
-import type {ScanReply} from '../scanning/scanReply';
-import {useScaleLabels} from '../scanning/useScaleLabels';
 import {useUnitsText} from './useUnitsText';
 
 /** Counts against the draft as it is now, since scans can outrun the screen. */

@@ -7,9 +7,9 @@ import type {
 import {finishInspection, withMode} from '@stockslip/core/inspection/progress';
 import {ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {useConfirm} from '../../components/useConfirm';
-import {useToast} from '../../components/useToast';
+import type {Action} from '../../components/buttons/action';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {useToast} from '../../components/feedback/useToast';
 import {editDraft, saveDraft} from '../../features/drafts/draftActions';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {useFormat} from '../../hooks/useFormat';

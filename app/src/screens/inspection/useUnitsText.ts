@@ -4,7 +4,7 @@ import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useCallback} from 'react';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import {unitFor} from '../stock/inPacks';
+import {unitFor} from '../../parts/stock/inPacks';
 
 /** Words a number of a product's own units: "2", or on a line of cases "1 case + 5 cans". */
 export function useUnitsText() {

@@ -6,15 +6,15 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
+import {moneyAsTyped, zeroIfBlank} from '../../parts/records/figures';
+import {FormSheet} from '../../parts/records/FormSheet';
+import {OpeningFigures} from '../../parts/records/OpeningFigures';
+import {useKeptSaver} from '../../parts/records/useKeptSaver';
 import {
   useCreateAccountMutation,
   useUpdateAccountMutation,
 } from '../../services/listsApi';
 import {useAccounts} from '../../sync/useLists';
-import {moneyAsTyped, zeroIfBlank} from '../records/figures';
-import {FormSheet} from '../records/FormSheet';
-import {OpeningFigures} from '../records/OpeningFigures';
-import {useKeptSaver} from '../records/useKeptSaver';
 import {ShortListScreen} from './ShortListScreen';
 import {usePlaceDeactivation} from './usePlaceDeactivation';
 import {useSheetForm, type EditSheetProps} from './useSheetForm';

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormSelect, FormTextField} from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
+import {FormSheet} from '../../parts/records/FormSheet';
+import {useKeptSaver} from '../../parts/records/useKeptSaver';
 import {
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
 } from '../../services/listsApi';
 import {useCategories} from '../../sync/useLists';
-import {FormSheet} from '../records/FormSheet';
-import {useKeptSaver} from '../records/useKeptSaver';
 import {ShortListScreen} from './ShortListScreen';
 import {useSheetForm, type EditSheetProps} from './useSheetForm';
 

@@ -7,16 +7,16 @@ import {
 import {defaultAmong} from '@stockslip/core/records/entryConfig';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {documentLooks} from '../../components/documentLooks';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {SettingsRow} from '../../components/SettingsRow';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {SettingsRow} from '../../components/cards/SettingsRow';
+import {Screen} from '../../components/screen/Screen';
+import {Loaded} from '../../components/states/Loaded';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {joinNotes} from '../../parts/records/joinNotes';
 import {useLists} from '../../sync/useLists';
 import {useFirstPull, usePull} from '../../sync/useSync';
-import {joinNotes} from '../records/joinNotes';
 import {EntryConfigSheet} from './EntryConfigSheet';
 
 const GROUPS = {

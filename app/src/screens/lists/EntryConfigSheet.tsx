@@ -12,17 +12,17 @@ import {
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {CheckRow} from '../../components/CheckRow';
+import {Section} from '../../components/cards/Section';
+import {CheckRow} from '../../components/choices/CheckRow';
 import {FormSelect, FormSwitch} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {Section} from '../../components/Section';
 import {entryConfigsReceived} from '../../features/entryConfig/entryConfigSlice';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
 import {useSession} from '../../hooks/useSession';
+import {FormSheet} from '../../parts/records/FormSheet';
 import {useUpdateEntryConfigMutation} from '../../services/listsApi';
 import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
-import {FormSheet} from '../records/FormSheet';
 
 const schema = entryConfig.omit({type: true});
 

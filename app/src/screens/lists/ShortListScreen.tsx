@@ -1,19 +1,22 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {ActionButton} from '../../components/ActionButton';
-import {EmptyState} from '../../components/EmptyState';
-import type {IconName} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {SwipeRow} from '../../components/SwipeRow';
-import {Text} from '../../components/Text';
+import type {IconName} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import type {Action} from '../../components/buttons/action';
+import {ActionButton} from '../../components/buttons/ActionButton';
+import {ListRow} from '../../components/lists/ListRow';
+import {PagedList} from '../../components/lists/PagedList';
+import {SwipeRow} from '../../components/lists/SwipeRow';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {CopyAge} from '../../parts/records/CopyAge';
+import {InactiveBadge} from '../../parts/records/InactiveBadge';
+import {
+  useRecordActions,
+  type Deactivation,
+} from '../../parts/records/useRecordActions';
+import type {NamedRecord, Saver} from '../../parts/records/useRecordForm';
 import {useFirstPull, usePull} from '../../sync/useSync';
-import {CopyAge} from '../records/CopyAge';
-import {InactiveBadge} from '../records/InactiveBadge';
-import {useRecordActions, type Deactivation} from '../records/useRecordActions';
-import type {NamedRecord, Saver} from '../records/useRecordForm';
 import type {EditSheetProps} from './useSheetForm';
 
 interface Props<Fields, Item> {

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormTextField} from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
+import {FormSheet} from '../../parts/records/FormSheet';
+import {useKeptSaver} from '../../parts/records/useKeptSaver';
 import {
   useCreateWarehouseMutation,
   useUpdateWarehouseMutation,
 } from '../../services/listsApi';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {useWarehouses} from '../../sync/useLists';
-import {FormSheet} from '../records/FormSheet';
-import {useKeptSaver} from '../records/useKeptSaver';
 import {ShortListScreen} from './ShortListScreen';
 import {usePlaceDeactivation} from './usePlaceDeactivation';
 import {useSheetForm, type EditSheetProps} from './useSheetForm';

@@ -5,9 +5,9 @@ import {
 } from '@stockslip/core/records/entryConfig';
 import {useTranslation} from 'react-i18next';
 import {selectEntryConfigOf} from '../../features/entryConfig/selectors';
+import type {Deactivation} from '../../parts/records/useRecordActions';
+import type {NamedRecord} from '../../parts/records/useRecordForm';
 import {useAppSelector} from '../../store/hooks';
-import type {Deactivation} from '../records/useRecordActions';
-import type {NamedRecord} from '../records/useRecordForm';
 
 /** What deactivating a warehouse or an account would mean. `holding` says what one still holds. */
 export function usePlaceDeactivation<Place extends NamedRecord>(

@@ -5,7 +5,7 @@ import {
   useRecordForm,
   type NamedRecord,
   type Saver,
-} from '../records/useRecordForm';
+} from '../../parts/records/useRecordForm';
 
 export interface EditSheetProps<Fields, Item> {
   /** With none, the sheet creates one. */

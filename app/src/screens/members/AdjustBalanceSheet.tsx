@@ -4,13 +4,13 @@ import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {ChipChoice} from '../../components/ChipChoice';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {useToast} from '../../components/feedback/useToast';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {useToast} from '../../components/useToast';
 import {useFormat} from '../../hooks/useFormat';
+import {FormSheet} from '../../parts/records/FormSheet';
 import {useAdjustMemberCardMutation} from '../../services/membersApi';
-import {FormSheet} from '../records/FormSheet';
 
 const schema = recordsRoutes.adjustMemberCard.body
   .pick({note: true})

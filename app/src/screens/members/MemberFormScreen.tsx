@@ -6,14 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
+import {RecordScreen} from '../../parts/records/RecordScreen';
+import {SaveButton} from '../../parts/records/SaveButton';
+import {ScannedField} from '../../parts/records/ScannedField';
+import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
+import {useRecordForm} from '../../parts/records/useRecordForm';
 import {useGetMemberCardQuery} from '../../services/membersApi';
-import {RecordScreen} from '../records/RecordScreen';
-import {SaveButton} from '../records/SaveButton';
-import {ScannedField} from '../records/ScannedField';
-import {useLeaveSaved} from '../records/useLeaveSaved';
-import {useRecordForm} from '../records/useRecordForm';
 import {useMemberSaver} from './useMemberSaver';
 
 /** What is no number passes unchanged, for the discount's own check to name. */

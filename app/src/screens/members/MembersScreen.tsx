@@ -1,16 +1,16 @@
 import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {ActionButton} from '../../components/ActionButton';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {SwipeRow} from '../../components/SwipeRow';
+import type {Action} from '../../components/buttons/action';
+import {ActionButton} from '../../components/buttons/ActionButton';
+import {PagedList} from '../../components/lists/PagedList';
+import {SwipeRow} from '../../components/lists/SwipeRow';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
-import {NoMatches} from '../records/NoMatches';
-import {ScanSearchField} from '../scanning/ScanSearchField';
-import {MemberRow} from './MemberRow';
-import {useCardSearch} from './useCardSearch';
+import {MemberRow} from '../../parts/members/MemberRow';
+import {useCardSearch} from '../../parts/members/useCardSearch';
+import {NoMatches} from '../../parts/records/NoMatches';
+import {ScanSearchField} from '../../parts/scanning/ScanSearchField';
 import {useMemberActions} from './useMemberActions';
 
 export function MembersScreen({navigation}: ScreenProps<'Members'>) {

@@ -4,7 +4,7 @@ import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
-import {useRecordActions} from '../records/useRecordActions';
+import {useRecordActions} from '../../parts/records/useRecordActions';
 import {useMemberSaver} from './useMemberSaver';
 
 export function useMemberActions() {

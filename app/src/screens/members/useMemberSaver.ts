@@ -1,10 +1,10 @@
 import type {MemberCard, newMemberCard} from '@stockslip/core/records/schemas';
 import type {z} from 'zod';
+import type {Saver} from '../../parts/records/useRecordForm';
 import {
   useCreateMemberCardMutation,
   useUpdateMemberCardMutation,
 } from '../../services/membersApi';
-import type {Saver} from '../records/useRecordForm';
 
 type NewCard = z.output<typeof newMemberCard>;
 

@@ -1,14 +1,18 @@
 import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/screen/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
+import {
+  AddressFields,
+  IdentityFields,
+  TermsFields,
+} from '../../parts/partners/PartnerFields';
+import {usePartnerForm} from '../../parts/partners/usePartnerForm';
+import {RecordScreen} from '../../parts/records/RecordScreen';
+import {SaveButton} from '../../parts/records/SaveButton';
+import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
 import {usePartner} from '../../sync/useRecords';
-import {RecordScreen} from '../records/RecordScreen';
-import {SaveButton} from '../records/SaveButton';
-import {useLeaveSaved} from '../records/useLeaveSaved';
-import {AddressFields, IdentityFields, TermsFields} from './PartnerFields';
-import {usePartnerForm} from './usePartnerForm';
 
 function PartnerEditor({partner}: {partner: Partial<Partner>}) {
   const {t} = useTranslation();

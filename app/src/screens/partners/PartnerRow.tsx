@@ -1,10 +1,10 @@
 import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../components/ListRow';
-import {joinNotes} from '../records/joinNotes';
-import {balancesOf} from './balances';
-import {partnerIcons} from './partnerIcons';
-import {usePartnerText} from './usePartnerText';
+import {ListRow} from '../../components/lists/ListRow';
+import {balancesOf} from '../../parts/partners/balances';
+import {partnerIcons} from '../../parts/partners/partnerIcons';
+import {usePartnerText} from '../../parts/partners/usePartnerText';
+import {joinNotes} from '../../parts/records/joinNotes';
 
 interface Props {
   partner: Partner;

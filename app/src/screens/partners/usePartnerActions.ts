@@ -6,10 +6,10 @@ import {
 import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {usePermissions} from '../../hooks/usePermissions';
-import {useRecordActions} from '../records/useRecordActions';
-import {balancesOf} from './balances';
-import {usePartnerSaver} from './usePartnerSaver';
-import {usePartnerText} from './usePartnerText';
+import {balancesOf} from '../../parts/partners/balances';
+import {usePartnerSaver} from '../../parts/partners/usePartnerSaver';
+import {usePartnerText} from '../../parts/partners/usePartnerText';
+import {useRecordActions} from '../../parts/records/useRecordActions';
 
 export function usePartnerActions() {
   const {t} = useTranslation();

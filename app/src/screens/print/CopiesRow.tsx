@@ -1,9 +1,9 @@
 import {MOST_COPIES} from '@stockslip/core/slips/layout';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconTile} from '../../components/IconTile';
-import {Stepper} from '../../components/Stepper';
-import {Text} from '../../components/Text';
+import {IconTile} from '../../components/basics/IconTile';
+import {Text} from '../../components/basics/Text';
+import {Stepper} from '../../components/inputs/Stepper';
 
 interface Props {
   value: number;

@@ -3,7 +3,7 @@ import {COLUMNS, type SlipPage} from '@stockslip/core/slips/paper';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {QrCode} from '../../components/QrCode';
+import {QrCode} from '../../components/basics/QrCode';
 import {PaperText} from './PaperText';
 
 const GUTTER = 16;

@@ -8,17 +8,17 @@ import {
 } from '@stockslip/core/slips/testSlip';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {ChipChoice} from '../../components/ChipChoice';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {Divider} from '../../components/Divider';
-import {PickerField} from '../../components/PickerField';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Switch} from '../../components/Switch';
-import {TextField} from '../../components/TextField';
-import {useToast} from '../../components/useToast';
+import {Divider} from '../../components/basics/Divider';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/cards/Card';
+import {Section} from '../../components/cards/Section';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
+import {Switch} from '../../components/choices/Switch';
+import {useToast} from '../../components/feedback/useToast';
+import {PickerField} from '../../components/inputs/PickerField';
+import {TextField} from '../../components/inputs/TextField';
+import {Screen} from '../../components/screen/Screen';
 import {useDevices} from '../../devices/useDevices';
 import {
   useLetterhead,

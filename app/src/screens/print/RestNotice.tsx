@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/Notice';
+import {Notice} from '../../components/feedback/Notice';
 import {useDraft} from '../../features/drafts/useDraft';
-import {useDeleteDraft} from '../drafts/useDeleteDraft';
+import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 
 /** The rest of an order is kept unless it is discarded, so no question stands between Post and Print. */
 export function RestNotice({draftId}: {draftId: string}) {

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import type {StockMovement} from '@stockslip/core/records/stock';
 import {useTranslation} from 'react-i18next';
-import {documentLooks} from '../../components/documentLooks';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {useWarehouses} from '../../sync/useLists';
-import {joinNotes} from '../records/joinNotes';
-import {usePeriodText} from '../reports/usePeriodText';
 
 interface Props {
   movement: StockMovement;

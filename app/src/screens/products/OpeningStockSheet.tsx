@@ -2,20 +2,20 @@ import {stockRoutes, type OpeningStock} from '@stockslip/core/api/stock';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
+import {Text} from '../../components/basics/Text';
+import {Select} from '../../components/choices/Select';
+import {useToast} from '../../components/feedback/useToast';
 import {FormDecimalField, useField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {Loaded} from '../../components/Loaded';
-import {Select} from '../../components/Select';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/useToast';
+import {Sheet} from '../../components/overlays/Sheet';
+import {Loaded} from '../../components/states/Loaded';
+import {FormSheet} from '../../parts/records/FormSheet';
 import {
   useListOpeningStockQuery,
   useSetOpeningStockMutation,
 } from '../../services/productsApi';
 import {useWarehouses} from '../../sync/useLists';
 import {usePull} from '../../sync/useSync';
-import {FormSheet} from '../records/FormSheet';
 
 interface Props {
   product: Product;

@@ -2,14 +2,14 @@ import {MOST_PACKS} from '@stockslip/core/records/schemas';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {Text} from '../../components/basics/Text';
+import {Button} from '../../components/buttons/Button';
+import {IconButton} from '../../components/buttons/IconButton';
+import {Card} from '../../components/cards/Card';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
-import {IconButton} from '../../components/IconButton';
-import {Text} from '../../components/Text';
-import {ScannedField} from '../records/ScannedField';
-import {useScaleLabels} from '../scanning/useScaleLabels';
-import type {ProductControl} from './productForm';
+import type {ProductControl} from '../../parts/products/productForm';
+import {ScannedField} from '../../parts/records/ScannedField';
+import {useScaleLabels} from '../../parts/scanning/useScaleLabels';
 
 const BLANK_PACK = {
   unit: '',

@@ -2,13 +2,13 @@ import {base64} from '@scure/base';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/useToast';
+import {Text} from '../../components/basics/Text';
+import {IconButton} from '../../components/buttons/IconButton';
+import {Card} from '../../components/cards/Card';
+import {useToast} from '../../components/feedback/useToast';
 import {useDevices} from '../../devices/useDevices';
-import {PhotoTile} from './ProductThumb';
-import {usePhotoSource} from './usePhotoSource';
+import {PhotoTile} from '../../parts/products/ProductThumb';
+import {usePhotoSource} from '../../parts/products/usePhotoSource';
 
 /** A new JPEG, null to remove the stored photo, or undefined to leave it as it is. */
 export type PhotoChange = Uint8Array | null | undefined;

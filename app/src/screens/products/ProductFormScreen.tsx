@@ -1,25 +1,29 @@
 import type {Product} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Section} from '../../components/cards/Section';
 import {FormTextField} from '../../components/form/fields';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
+import {
+  IdentityFields,
+  LimitFields,
+  PriceFields,
+} from '../../parts/products/ProductFields';
+import {productForm, productValues} from '../../parts/products/productForm';
+import {useProductSaver} from '../../parts/products/useProductSaver';
+import {RecordScreen} from '../../parts/records/RecordScreen';
+import {SaveButton} from '../../parts/records/SaveButton';
+import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
+import {useRecordForm} from '../../parts/records/useRecordForm';
 import {
   useRemoveProductPhotoMutation,
   useSetProductPhotoMutation,
 } from '../../services/productsApi';
 import {useProduct} from '../../sync/useRecords';
 import {useKeep} from '../../sync/useSync';
-import {RecordScreen} from '../records/RecordScreen';
-import {SaveButton} from '../records/SaveButton';
-import {useLeaveSaved} from '../records/useLeaveSaved';
-import {useRecordForm} from '../records/useRecordForm';
 import {PackFields} from './PackFields';
 import {PhotoField, type PhotoChange} from './PhotoField';
-import {IdentityFields, LimitFields, PriceFields} from './ProductFields';
-import {productForm, productValues} from './productForm';
-import {useProductSaver} from './useProductSaver';
 
 function useSavePhoto() {
   const keep = useKeep();

@@ -1,22 +1,22 @@
 import {packPrice} from '@stockslip/core/records/packs';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {FigureCard} from '../../components/FigureCard';
+import {Card} from '../../components/cards/Card';
+import {FigureCard} from '../../components/cards/FigureCard';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {ProductThumb} from '../../parts/products/ProductThumb';
+import {FactsCard} from '../../parts/records/FactsCard';
+import {InactiveBadge} from '../../parts/records/InactiveBadge';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {RecordHeading} from '../../parts/records/RecordHeading';
+import {StockBadge} from '../../parts/stock/StockBadge';
+import {StockTable} from '../../parts/stock/StockTable';
+import {StockUpdated} from '../../parts/stock/StockUpdated';
+import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
+import {useStockText} from '../../parts/stock/useStockText';
 import type {StockedProduct} from '../../sync/stockLevels';
-import {FactsCard} from '../records/FactsCard';
-import {InactiveBadge} from '../records/InactiveBadge';
-import {joinNotes} from '../records/joinNotes';
-import {RecordHeading} from '../records/RecordHeading';
-import {StockBadge} from '../stock/StockBadge';
-import {StockTable} from '../stock/StockTable';
-import {StockUpdated} from '../stock/StockUpdated';
-import {UNKNOWN_QTY, useHeldQty} from '../stock/useHeldQty';
-import {useStockText} from '../stock/useStockText';
-import {ProductThumb} from './ProductThumb';
 
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();

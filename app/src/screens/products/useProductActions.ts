@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useProductSaver} from '../../parts/products/useProductSaver';
+import {useRecordActions} from '../../parts/records/useRecordActions';
+import {useStockText} from '../../parts/stock/useStockText';
 import {qtyIn, type StockedProduct} from '../../sync/stockLevels';
-import {useRecordActions} from '../records/useRecordActions';
-import {useStockText} from '../stock/useStockText';
-import {useProductSaver} from './useProductSaver';
 
 export function useProductActions() {
   const {t} = useTranslation();

@@ -1,12 +1,12 @@
 import {reports} from '@stockslip/core/reports/definitions';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {Screen} from '../../components/Screen';
+import type {Action} from '../../components/buttons/action';
+import {Screen} from '../../components/screen/Screen';
+import type {ScreenParams} from '../../navigation/params';
 import {reload} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {Dashboard} from './dashboard/Dashboard';
-import type {ReportsParams} from './routes';
 import {StatementButton} from './slips/StatementButton';
 import {useDayEndSlip} from './slips/useDayEndSlip';
 import {ReportTable} from './table/ReportTable';
@@ -14,7 +14,7 @@ import {Toolbar} from './toolbar/Toolbar';
 import {usePeriod} from './toolbar/usePeriod';
 import {useExportActions} from './useExportActions';
 
-type Props = ReportsParams['Report'] & {
+type Props = ScreenParams['Report'] & {
   /** Further controls, above the period's. */
   children?: ReactNode;
 };

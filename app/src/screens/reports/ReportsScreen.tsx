@@ -7,9 +7,9 @@ import {
 } from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {ListRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
-import {SettingsGroup} from '../../components/SettingsGroup';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/screen/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';

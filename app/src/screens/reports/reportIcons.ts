@@ -1,5 +1,5 @@
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import type {IconName} from '../../components/Icon';
+import type {IconName} from '../../components/basics/Icon';
 
 export const reportIcons: Record<ReportName, IconName> = {
   dashboard: 'speedometer-outline',

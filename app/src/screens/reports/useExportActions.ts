@@ -8,8 +8,8 @@ import {
   type SheetFormat,
 } from '@stockslip/core/reports/sheet';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {useToast} from '../../components/useToast';
+import type {Action} from '../../components/buttons/action';
+import {useToast} from '../../components/feedback/useToast';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';

@@ -2,18 +2,18 @@ import {companyChanges} from '@stockslip/core/company/company';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/buttons/Button';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {Screen} from '../../components/Screen';
-import {TextField} from '../../components/TextField';
+import {TextField} from '../../components/inputs/TextField';
+import {Screen} from '../../components/screen/Screen';
 import {usePages} from '../../hooks/usePages';
 import {useSession} from '../../hooks/useSession';
+import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
+import {CurrencyField} from '../../parts/settings/CurrencyField';
+import {TimeZoneField} from '../../parts/settings/TimeZoneField';
 import {useUpdateCompanyMutation} from '../../services/companyApi';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
-import {useLeaveSaved} from '../records/useLeaveSaved';
-import {CurrencyField} from './CurrencyField';
-import {TimeZoneField} from './TimeZoneField';
 
 // A stored code that names no currency must not stop the other settings from being saved.
 const schema = companyChanges.extend({currency: z.string()});

@@ -2,18 +2,18 @@ import {SCALE_LABELS, type ScaleLabels} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {CheckRow} from '../../components/CheckRow';
-import {Icon} from '../../components/Icon';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
+import {Icon} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/cards/Card';
+import {Section} from '../../components/cards/Section';
+import {CheckRow} from '../../components/choices/CheckRow';
+import {Screen} from '../../components/screen/Screen';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
+import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
 import {useUpdateCompanyMutation} from '../../services/companyApi';
-import {useLeaveSaved} from '../records/useLeaveSaved';
 
 const SAMPLE = {
   item: '2300042',

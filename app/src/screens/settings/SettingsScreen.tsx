@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceSheet} from '../../components/ChoiceSheet';
-import {Screen} from '../../components/Screen';
-import {SettingsGroup} from '../../components/SettingsGroup';
-import {SettingsRow} from '../../components/SettingsRow';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/basics/Text';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {SettingsRow} from '../../components/cards/SettingsRow';
+import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
+import {Screen} from '../../components/screen/Screen';
 import {themeChosen, THEMES} from '../../features/preferences/preferencesSlice';
 import {selectServerAddress} from '../../features/session/selectors';
 import {switchCompany} from '../../features/session/sessionActions';
@@ -13,10 +13,13 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
+import {
+  LANGUAGE_NAMES,
+  LanguageSheet,
+} from '../../parts/settings/LanguageSheet';
+import {useSignOut} from '../../parts/settings/useSignOut';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {useSignOut} from '../auth/useSignOut';
 import {CompanyRows} from './CompanyRows';
-import {LANGUAGE_NAMES, LanguageSheet} from './LanguageSheet';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();

@@ -9,13 +9,13 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {v4 as uuid} from 'uuid';
-import {Button} from '../../components/Button';
-import {CheckRow} from '../../components/CheckRow';
+import {Button} from '../../components/buttons/Button';
+import {Section} from '../../components/cards/Section';
+import {CheckRow} from '../../components/choices/CheckRow';
+import {Notice} from '../../components/feedback/Notice';
 import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
-import {Notice} from '../../components/Notice';
-import {Section} from '../../components/Section';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/overlays/Sheet';
 import {asFailure} from '../../services/failure';
 import {
   useCreateStaffMutation,

@@ -1,8 +1,8 @@
 import type {ListedStaff} from '@stockslip/core/api/staff';
 import {useTranslation} from 'react-i18next';
-import type {Action} from '../../components/action';
-import {useConfirm} from '../../components/useConfirm';
-import {useToast} from '../../components/useToast';
+import type {Action} from '../../components/buttons/action';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {useToast} from '../../components/feedback/useToast';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useSession} from '../../hooks/useSession';
 import {

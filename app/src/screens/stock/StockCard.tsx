@@ -1,23 +1,23 @@
-import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {useNavigation} from '@react-navigation/native';
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Tap} from '../../components/Tap';
-import {Text} from '../../components/Text';
+import {Divider} from '../../components/basics/Divider';
+import {Icon} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Tap} from '../../components/buttons/Tap';
+import {Card} from '../../components/cards/Card';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {ProductThumb} from '../../parts/products/ProductThumb';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {StockBadge} from '../../parts/stock/StockBadge';
+import {StockTable} from '../../parts/stock/StockTable';
+import {StockUpdated} from '../../parts/stock/StockUpdated';
+import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
+import {useStockText} from '../../parts/stock/useStockText';
 import type {StockedProduct} from '../../sync/stockLevels';
-import {ProductThumb} from '../products/ProductThumb';
-import {joinNotes} from '../records/joinNotes';
-import {StockBadge} from './StockBadge';
-import {StockTable} from './StockTable';
-import {StockUpdated} from './StockUpdated';
-import {UNKNOWN_QTY, useHeldQty} from './useHeldQty';
-import {useStockText} from './useStockText';
 
 interface Props {
   product: StockedProduct;

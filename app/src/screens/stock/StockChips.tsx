@@ -1,6 +1,6 @@
 import type {Warehouse} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import {ChipChoice} from '../../components/ChipChoice';
+import {ChipChoice} from '../../components/choices/ChipChoice';
 
 export const ALL = 'all';
 export const LOW = 'low';

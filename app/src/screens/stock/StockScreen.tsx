@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {NoProducts} from '../../parts/products/NoProducts';
+import {ProductSearchField} from '../../parts/products/ProductSearchField';
+import {CopyAge} from '../../parts/records/CopyAge';
+import {NoMatches} from '../../parts/records/NoMatches';
+import {SyncProgress} from '../../parts/records/SyncProgress';
 import {useWarehousesInUse} from '../../sync/useLists';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
-import {NoProducts} from '../products/NoProducts';
-import {ProductSearchField} from '../products/ProductSearchField';
-import {CopyAge} from '../records/CopyAge';
-import {NoMatches} from '../records/NoMatches';
-import {SyncProgress} from '../records/SyncProgress';
 import {StockCard} from './StockCard';
 import {ALL, LOW, StockChips} from './StockChips';
 

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../../components/Badge';
-import type {IconName} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
+import {Badge} from '../../components/basics/Badge';
+import type {IconName} from '../../components/basics/Icon';
+import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {useStockText} from '../../parts/stock/useStockText';
 import type {Tone} from '../../theme/colors';
-import {useStockText} from '../stock/useStockText';
 
 const looks: Record<WarningKind, {icon: IconName; tone: Tone}> = {
   low_stock: {icon: 'trending-down', tone: 'caution'},

@@ -5,18 +5,18 @@ import {
 } from '@stockslip/core/warnings/warnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipChoice} from '../../components/ChipChoice';
-import {EmptyState} from '../../components/EmptyState';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import {usePages} from '../../hooks/usePages';
 import {usePermissions} from '../../hooks/usePermissions';
+import {joinNotes} from '../../parts/records/joinNotes';
 import {
   useListWarningsInfiniteQuery,
   useWarningCounts,
 } from '../../services/warningsApi';
 import {useListTop} from '../../sync/useListTop';
-import {joinNotes} from '../records/joinNotes';
 import {ReorderButton} from './ReorderButton';
 import {WarningRow} from './WarningRow';
 

@@ -15,13 +15,13 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
+import {Chip} from '../../../components/choices/Chip';
+import {ChipRow} from '../../../components/choices/ChipRow';
 import {useEntryRules} from '../../../features/drafts/usePosting';
 import {useFormat} from '../../../hooks/useFormat';
+import {moneyAsTyped} from '../../../parts/records/figures';
 import {useAccounts} from '../../../sync/useLists';
 import {usePartner} from '../../../sync/useRecords';
-import {moneyAsTyped} from '../../records/figures';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
 import {KeypadFields} from '../keypad/KeypadFields';

@@ -7,9 +7,9 @@ import {isCount} from '@stockslip/core/drafts/lines';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {ChoiceSheet} from '../../../components/ChoiceSheet';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
+import {Button} from '../../../components/buttons/Button';
+import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
 import {useEditor} from '../editorContext';
 
 /** A transfer or count moves no money, so it has lines to tally and no total. */

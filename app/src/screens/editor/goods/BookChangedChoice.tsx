@@ -7,8 +7,8 @@ import {
 import {ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Tap} from '../../../components/Tap';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
+import {Tap} from '../../../components/buttons/Tap';
 import {useFormat} from '../../../hooks/useFormat';
 import {useEditor} from '../editorContext';
 

@@ -5,7 +5,7 @@ import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
 import {inspectedUnits} from '@stockslip/core/inspection/inspection';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PagedList} from '../../../components/PagedList';
+import {PagedList} from '../../../components/lists/PagedList';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';

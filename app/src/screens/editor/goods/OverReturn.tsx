@@ -4,7 +4,7 @@ import {orderedUnits} from '@stockslip/core/inspection/inspection';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
-import {useStockText} from '../../stock/useStockText';
+import {useStockText} from '../../../parts/stock/useStockText';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 

@@ -4,12 +4,12 @@ import {isCount} from '@stockslip/core/drafts/lines';
 import {stockOutlook} from '@stockslip/core/drafts/stockOutlook';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {useFormat} from '../../../hooks/useFormat';
+import {useStockText} from '../../../parts/stock/useStockText';
 import {qtyIn} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
 import {useFirstPull} from '../../../sync/useSync';
-import {useStockText} from '../../stock/useStockText';
 
 interface Props {
   type: DocumentType;

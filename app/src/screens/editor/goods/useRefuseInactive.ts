@@ -2,9 +2,9 @@ import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {usePermissions} from '../../../hooks/usePermissions';
+import type {ScanReply} from '../../../parts/scanning/scanReply';
 import {useUpdateProductMutation} from '../../../services/productsApi';
 import {useKeep} from '../../../sync/useSync';
-import type {ScanReply} from '../../scanning/scanReply';
 
 /** Says that a product is deactivated. Whoever may edit it can reactivate it and carry on. */
 export function useRefuseInactive() {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Notice} from '../../../components/Notice';
+import {Notice} from '../../../components/feedback/Notice';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';

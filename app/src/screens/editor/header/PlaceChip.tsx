@@ -1,7 +1,7 @@
 import type {Named} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
+import {Chip} from '../../../components/choices/Chip';
 import {PlaceSheet} from './PlaceSheet';
 import {holdsGoods} from './usePlaces';
 

@@ -1,8 +1,8 @@
 import {namedOf} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
-import {ChoiceSheet} from '../../../components/ChoiceSheet';
+import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
 import {useFormat} from '../../../hooks/useFormat';
-import {joinNotes} from '../../records/joinNotes';
+import {joinNotes} from '../../../parts/records/joinNotes';
 import {useEditor} from '../editorContext';
 import {useMoveDraft} from './useMoveDraft';
 import {usePlaces, type Place} from './usePlaces';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../components/useToast';
+import {useToast} from '../../../components/feedback/useToast';
 import {moveDraft} from '../../../features/drafts/countBooks';
 import type {DraftEdit} from '../../../features/drafts/draftActions';
 import {useAttempt} from '../../../hooks/useAttempt';

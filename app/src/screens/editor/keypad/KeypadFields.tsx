@@ -1,6 +1,6 @@
 import {TextInput, View} from 'react-native';
-import {Field, fieldBox} from '../../../components/Field';
-import {useCramped} from '../../../components/useTextRoom';
+import {useCramped} from '../../../components/basics/useTextRoom';
+import {Field, fieldBox} from '../../../components/inputs/Field';
 import {classes} from '../../../theme/classes';
 import {useColors} from '../../../theme/useColors';
 import {Problem} from '../Problem';

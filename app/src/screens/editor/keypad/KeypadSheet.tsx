@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
-import {Sheet} from '../../../components/Sheet';
-import {NumberPad} from './NumberPad';
+import {Button} from '../../../components/buttons/Button';
+import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {Sheet} from '../../../components/overlays/Sheet';
 import type {Key} from './keys';
+import {NumberPad} from './NumberPad';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Tap} from '../../../components/Tap';
-import {Text} from '../../../components/Text';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Tap} from '../../../components/buttons/Tap';
 import {useFormat} from '../../../hooks/useFormat';
 import type {Key} from './keys';
 

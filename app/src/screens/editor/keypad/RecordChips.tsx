@@ -1,9 +1,9 @@
 import {namedOf, type Named} from '@stockslip/core/drafts/draft';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Chip} from '../../../components/Chip';
-import {Field} from '../../../components/Field';
-import type {IconName} from '../../../components/Icon';
+import type {IconName} from '../../../components/basics/Icon';
+import {Chip} from '../../../components/choices/Chip';
+import {Field} from '../../../components/inputs/Field';
 
 interface Props {
   label: string;

@@ -2,7 +2,7 @@ import {useCallback, useRef, useState} from 'react';
 import type {DefaultValues, Path, PathValue} from 'react-hook-form';
 import type {z} from 'zod';
 import {useAppForm} from '../../../components/form/useAppForm';
-import {useTypedFigures} from '../../../components/useTypedFigures';
+import {useTypedFigures} from '../../../components/inputs/useTypedFigures';
 import {useProblemText} from '../../../hooks/useErrorText';
 import {afterKey, type Key} from './keys';
 

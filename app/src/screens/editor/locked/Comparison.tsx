@@ -9,16 +9,16 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {PagedList} from '../../../components/PagedList';
-import {Text} from '../../../components/Text';
+import {Badge} from '../../../components/basics/Badge';
+import {Text} from '../../../components/basics/Text';
+import {Card} from '../../../components/cards/Card';
+import {Notice} from '../../../components/feedback/Notice';
+import {PagedList} from '../../../components/lists/PagedList';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
+import {joinNotes} from '../../../parts/records/joinNotes';
+import {useStockText} from '../../../parts/stock/useStockText';
 import {useGetDocumentQuery} from '../../../services/documentsApi';
-import {joinNotes} from '../../records/joinNotes';
-import {useStockText} from '../../stock/useStockText';
 
 type Row = [label: string, inDraft?: string | null, posted?: string | null];
 

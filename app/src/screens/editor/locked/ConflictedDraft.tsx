@@ -1,9 +1,9 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Screen} from '../../../components/Screen';
-import {useConfirm} from '../../../components/useConfirm';
-import {useToast} from '../../../components/useToast';
+import {Button} from '../../../components/buttons/Button';
+import {useConfirm} from '../../../components/feedback/useConfirm';
+import {useToast} from '../../../components/feedback/useToast';
+import {Screen} from '../../../components/screen/Screen';
 import {reissueDraft} from '../../../features/drafts/posting';
 import {useAppNavigation} from '../../../navigation/types';
 import {useAppDispatch} from '../../../store/hooks';

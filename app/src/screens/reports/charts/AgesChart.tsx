@@ -2,7 +2,7 @@ import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {AGE_FIGURES} from '@stockslip/core/reports/columns';
 import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {useColors} from '../../../theme/useColors';
 import {Bars} from './Bars';
 import {ChartCard} from './ChartCard';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
+import {Card} from '../../../components/cards/Card';
 
 export function ChartCard({
   title,

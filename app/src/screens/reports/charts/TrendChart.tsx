@@ -4,7 +4,7 @@ import type {ChartPoint} from '@stockslip/core/reports/page';
 import {daysIn, type Period} from '@stockslip/core/reports/periods';
 import {trendBars} from '@stockslip/core/reports/trend';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {Bars} from './Bars';
 import {ChartCard} from './ChartCard';

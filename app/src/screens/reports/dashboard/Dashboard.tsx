@@ -8,17 +8,17 @@ import {
   type Preset,
 } from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {Loaded} from '../../../components/Loaded';
-import {Notice} from '../../../components/Notice';
-import {SettingsGroup} from '../../../components/SettingsGroup';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
+import {SettingsGroup} from '../../../components/cards/SettingsGroup';
+import {Notice} from '../../../components/feedback/Notice';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Loaded} from '../../../components/states/Loaded';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
+import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
-import {usePeriodText} from '../usePeriodText';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {Indicators} from './Indicators';
 import {TopSales} from './TopSales';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Skeleton} from '../../../components/Skeleton';
+import {Skeleton} from '../../../components/states/Skeleton';
 
 const Pair = () => (
   <View className="flex-row gap-3">

@@ -4,10 +4,10 @@ import type {ReportName} from '@stockslip/core/reports/definitions';
 import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FigureCard} from '../../../components/FigureCard';
-import {ListRow} from '../../../components/ListRow';
+import {FigureCard} from '../../../components/cards/FigureCard';
+import {ListRow} from '../../../components/lists/ListRow';
 import {useFormat} from '../../../hooks/useFormat';
-import {useChangeNote} from '../useChangeNote';
+import {useChangeNote} from '../../../parts/reports/useChangeNote';
 
 interface Props {
   now: ReportFigures;

@@ -1,9 +1,9 @@
 import type {ChartPoint} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {ProgressBar} from '../../../components/ProgressBar';
-import {Text} from '../../../components/Text';
+import {ProgressBar} from '../../../components/basics/ProgressBar';
+import {Text} from '../../../components/basics/Text';
+import {Card} from '../../../components/cards/Card';
 import {useFormat} from '../../../hooks/useFormat';
 
 export function TopSales({

@@ -1,8 +1,8 @@
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import type {Period} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {useToast} from '../../../components/useToast';
+import {Button} from '../../../components/buttons/Button';
+import {useToast} from '../../../components/feedback/useToast';
 import {readReport} from '../../../services/reportsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {usePartner} from '../../../sync/useRecords';

@@ -1,13 +1,13 @@
-import type {SortOrder, Sort, Sorting} from '@stockslip/core/reports/columns';
+import type {Sort, Sorting, SortOrder} from '@stockslip/core/reports/columns';
 import {
   subjectSortOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, type IconName} from '../../../components/Icon';
-import {Tap} from '../../../components/Tap';
-import {Text} from '../../../components/Text';
+import {Icon, type IconName} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Tap} from '../../../components/buttons/Tap';
 import {withoutColumn, type Column} from './columns';
 import {useRowText} from './useRowText';
 

@@ -6,12 +6,12 @@ import {
 import type {ReportFigures} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
-import {Divider} from '../../../components/Divider';
-import {isLongFigure} from '../../../components/longFigure';
-import {Text} from '../../../components/Text';
-import {useCramped} from '../../../components/useTextRoom';
+import {Divider} from '../../../components/basics/Divider';
+import {isLongFigure} from '../../../components/basics/longFigure';
+import {Text} from '../../../components/basics/Text';
+import {useCramped} from '../../../components/basics/useTextRoom';
+import {Card} from '../../../components/cards/Card';
+import {DetailRow} from '../../../components/cards/DetailRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRowText} from './useRowText';
 

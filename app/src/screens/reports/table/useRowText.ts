@@ -4,8 +4,8 @@ import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
+import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import type {Tone} from '../../../theme/colors';
-import {usePeriodText} from '../usePeriodText';
 
 const DEBTS: readonly Figure[] = ['receivable', 'payable'];
 const BALANCES: readonly Figure[] = ['opening', 'closing', 'balance'];

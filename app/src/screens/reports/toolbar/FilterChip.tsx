@@ -2,12 +2,12 @@ import type {Filter} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/Chip';
-import {ChoiceSheet} from '../../../components/ChoiceSheet';
+import {Chip} from '../../../components/choices/Chip';
+import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
+import {PartnerPicker} from '../../../parts/partners/PartnerPicker';
+import {ProductPicker} from '../../../parts/products/ProductPicker';
 import {useLists} from '../../../sync/useLists';
 import {usePartner, useProduct} from '../../../sync/useRecords';
-import {PartnerPicker} from '../../partners/PartnerPicker';
-import {ProductPicker} from '../../products/ProductPicker';
 
 const KINDS = {receivable: 'customer', payable: 'supplier'} as const;
 

@@ -1,0 +1,38 @@
+import {qrModules} from '@stockslip/core/slips/qrModules';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import Svg, {Path, Rect} from 'react-native-svg';
+import {useColors} from '../../theme/useColors';
+
+function draw(value: string) {
+  const modules = qrModules(value);
+  const squares = modules.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return {path: squares.join(''), side: modules.length};
+}
+
+interface Props {
+  /** ASCII text. Capitals and digits make the smallest code. */
+  value: string;
+  label: string;
+  size: number;
+}
+
+export function QrCode({value, label, size}: Props) {
+  const {paper, onPaper} = useColors();
+  const {path, side} = useMemo(() => draw(value), [value]);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="self-center overflow-hidden rounded-lg"
+    >
+      <Svg width={size} height={size} viewBox={`0 0 ${side} ${side}`}>
+        <Rect width={side} height={side} fill={paper} />
+        <Path d={path} fill={onPaper} />
+      </Svg>
+    </View>
+  );
+}

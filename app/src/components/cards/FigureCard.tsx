@@ -1,0 +1,66 @@
+import {useWindowDimensions} from 'react-native';
+import type {Tone} from '../../theme/colors';
+import {Text} from '../basics/Text';
+import {Card} from './Card';
+
+interface Props {
+  label: string;
+  value: string;
+  note?: string;
+  noteTone?: Tone;
+  footnote?: string;
+  onPress?: () => void;
+}
+
+const LARGEST_TYPE = 24;
+/** A figure that would have to be smaller than this in half a row takes a whole one. */
+const SMALLEST_TYPE = 16;
+/** In ems, on average over a figure's digits and its narrower signs. */
+const CHARACTER_WIDTH = 0.61;
+/** Half a display's share of the gutters, with the card's own padding. */
+const MARGINS = 52;
+const GAP = 12;
+
+/** For a row of two that wraps. */
+export function FigureCard({
+  label,
+  value,
+  note,
+  noteTone,
+  footnote,
+  onPress,
+}: Props) {
+  const {width, fontScale} = useWindowDimensions();
+  const largest = LARGEST_TYPE * fontScale;
+  const fitting = (room: number) =>
+    (room - MARGINS) / (value.length * CHARACTER_WIDTH);
+  const wide = fitting(width / 2) < SMALLEST_TYPE * fontScale;
+
+  return (
+    <Card
+      onPress={onPress}
+      label={onPress ? undefined : label}
+      className={wide ? 'w-full' : 'flex-1'}
+    >
+      <Text variant="label">{label}</Text>
+      <Text
+        variant="figure"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{
+          fontSize: Math.min(largest, fitting(wide ? width - GAP : width / 2)),
+          lineHeight: largest * 1.25,
+        }}
+      >
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="caption" tone={noteTone}>
+          {note}
+        </Text>
+      ) : null}
+      {footnote ? <Text variant="caption">{footnote}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import {TEXT_LIMITS} from '@stockslip/core/checks/fields';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSteady} from '../../hooks/useSteady';
+import {Icon} from '../basics/Icon';
+import {IconButton} from '../buttons/IconButton';
+import {InputBox, type InputBoxProps} from './InputBox';
+
+interface Props extends InputBoxProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also its accessible name. */
+  placeholder: string;
+  onScan?: () => void;
+  /** The return key, which a handheld scanner also sends. */
+  onSubmit?: (text: string) => void;
+}
+
+export function SearchField({
+  value,
+  onChangeText,
+  onScan,
+  onSubmit,
+  ...input
+}: Props) {
+  'use memo';
+  const {t} = useTranslation();
+  const filled = value !== '';
+  const clear = useSteady(() => onChangeText(''));
+  const scan = useSteady(() => onScan?.());
+  const scans = onScan !== undefined;
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <InputBox
+        aria-label={input.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={TEXT_LIMITS.name}
+        onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
+        className="flex-1"
+        leading={<Icon name="search-outline" tone="muted" />}
+        trailing={
+          filled && (
+            <View className="-mr-3">
+              <IconButton
+                label={t('common.clear')}
+                icon="close-circle"
+                size={18}
+                tone="muted"
+                onPress={clear}
+              />
+            </View>
+          )
+        }
+        value={value}
+        onChangeText={onChangeText}
+        {...input}
+      />
+      {scans && (
+        <IconButton
+          label={t('common.scan')}
+          icon="barcode-outline"
+          variant="primary"
+          onPress={scan}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import {dec} from '@stockslip/core/numbers/decimal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {meaningsOf, type Notation} from './decimalText';
+
+interface Figure {
+  /** With a point, whatever the user sees; empty when blank. */
+  value: string;
+  onChange: (value: string, text: string) => void;
+  error?: string;
+}
+
+interface Typed {
+  text: string;
+  meanings: string[];
+  value: string;
+}
+
+/** Gives the props of a text input that shows and reads a form's figure in the user's language. */
+export function useTypedFigures(fewDecimals: Notation['fewDecimals']) {
+  const {t} = useTranslation();
+  const {decimalSign} = useFormat();
+  // Kept as typed, so that "12," is not tidied away before the 5 follows.
+  const [typedIn, setTypedIn] = useState<Record<string, Typed>>({});
+  const local = (figure: string) => figure.replace('.', decimalSign);
+
+  function whichOf(meanings: string[]) {
+    const [decimal, grouped] = meanings
+      .map(meaning => dec(meaning))
+      .sort((a, b) => a.abs().cmp(b.abs()))
+      .map(meaning => local(meaning.toFixed()));
+    return t('errors.eitherFigure', {grouped, decimal});
+  }
+
+  return (name: string, {value, onChange, error}: Figure) => {
+    const typed = typedIn[name]?.value === value ? typedIn[name] : undefined;
+    return {
+      value: typed?.text ?? local(value),
+      error: error && typed?.meanings[1] ? whichOf(typed.meanings) : error,
+      onChangeText(text: string) {
+        const meanings = meaningsOf(text, {decimalSign, fewDecimals});
+        // Two meanings make no decimal, and nor does text with none, so the form refuses both.
+        const read = meanings.join(' or ') || text.trim();
+        setTypedIn(all => ({...all, [name]: {text, meanings, value: read}}));
+        onChange(read, text);
+      },
+    };
+  };
+}

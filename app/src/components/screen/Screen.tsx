@@ -1,0 +1,108 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useContext, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Action} from '../buttons/action';
+import {ToastOutlet} from '../feedback/ToastOutlet';
+import {useConfirmDiscard} from '../feedback/useConfirm';
+import {usePullToRefresh} from '../lists/usePullToRefresh';
+import {OverlayHost} from '../overlays/OverlayHost';
+import {ActionBar} from './ActionBar';
+import {Header} from './Header';
+import {ScrollClearance} from './scrollClearance';
+
+interface Props {
+  title: string;
+  children?: ReactNode;
+  menu?: Action[];
+  /** The contents of the bottom action bar. */
+  footer?: ReactNode;
+  /** Takes the bar away for a while, without the cost of building it again. */
+  footerHidden?: boolean;
+  /** An ActionButton or FanButton. */
+  floating?: ReactNode;
+  /** Turn off where the child scrolls by itself, as a PagedList does. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  /** Asks before the user leaves. */
+  unsaved?: boolean;
+}
+
+const GUTTER = 16;
+const FLOATING_ROOM = 72;
+
+export function Screen({
+  title,
+  children,
+  menu,
+  footer,
+  footerHidden,
+  floating,
+  scroll = true,
+  onRefresh,
+  unsaved = false,
+}: Props) {
+  'use memo';
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const confirmDiscard = useConfirmDiscard();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const edge = GUTTER + (footer && !footerHidden ? 0 : homeBar);
+  const clearance = edge + (floating ? FLOATING_ROOM : 0);
+
+  return (
+    <OverlayHost covered={!focused}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that is given back.
+        keyboardVerticalOffset={Math.min(GUTTER - homeBar, 0)}
+        className="flex-1 bg-canvas"
+        style={{paddingLeft: insets.left, paddingRight: insets.right}}
+      >
+        <Header title={title} menu={menu} />
+        <View className="flex-1">
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={{
+                flexGrow: 1,
+                gap: 12,
+                padding: GUTTER,
+                paddingBottom: clearance,
+              }}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <ScrollClearance value={clearance}>{children}</ScrollClearance>
+          )}
+          {floating ? (
+            <View className="absolute right-4" style={{bottom: edge}}>
+              {floating}
+            </View>
+          ) : null}
+          {focused && <ToastOutlet position={{bottom: clearance}} />}
+        </View>
+        {footer ? (
+          <View style={{display: footerHidden ? 'none' : 'flex'}}>
+            <ActionBar inset={homeBar}>{footer}</ActionBar>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </OverlayHost>
+  );
+}

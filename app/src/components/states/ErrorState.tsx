@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useErrorText} from '../../hooks/useErrorText';
+import {asFailure} from '../../services/failure';
+import {EmptyState} from './EmptyState';
+
+/** What a screen shows when it could not load, for want of a connection or otherwise. */
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry?: () => unknown;
+}) {
+  const {t} = useTranslation();
+  const errorText = useErrorText();
+  const [busy, setBusy] = useState(false);
+  const {code, status} = asFailure(error);
+  const offline = code === 'offline';
+  const cause = (status ?? 0) >= 500 ? 'serverDown' : 'noSignal';
+
+  async function retry() {
+    setBusy(true);
+    try {
+      await onRetry?.();
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <EmptyState
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={offline ? 'caution' : 'bad'}
+      title={t(offline ? 'errors.offline.title' : 'errors.loadTitle')}
+      message={offline ? t(`errors.offline.${cause}`) : errorText(error)}
+      actions={
+        onRetry && [
+          {label: t('common.retry'), icon: 'refresh', busy, onPress: retry},
+        ]
+      }
+    />
+  );
+}

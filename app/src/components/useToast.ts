@@ -1,4 +1,0 @@
-import {useFeedback} from './feedback/context';
-
-/** Shows a passing message. Its tone is `good` unless stated. */
-export const useToast = () => useFeedback().toast;

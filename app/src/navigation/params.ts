@@ -1,0 +1,73 @@
+import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {Filters} from '@stockslip/core/reports/columns';
+import type {ReportName} from '@stockslip/core/reports/definitions';
+import type {Period} from '@stockslip/core/reports/periods';
+import type {Slip} from '@stockslip/core/slips/blocks';
+
+/** Every screen, and what it is opened with. */
+export type ScreenParams = {
+  Activity: undefined;
+  History: {id: string; name: string};
+
+  AddAddress: undefined;
+  JoinCompany: undefined;
+  NewCompany: undefined;
+
+  Documents: undefined;
+  DocumentDetail: {id: string};
+
+  Drafts: undefined;
+
+  Editor: {draftId: string};
+
+  HandOver: {draftId: string};
+  ReceiveDraft: undefined;
+
+  Home: undefined;
+
+  Import: {kind: ImportKind};
+  PastImport: {id: string};
+  Export: undefined;
+
+  Inspection: {draftId: string};
+
+  Warehouses: undefined;
+  Accounts: undefined;
+  Categories: undefined;
+  EntryConfig: undefined;
+
+  Members: undefined;
+  MemberDetail: {id: string};
+  MemberForm: {id?: string} | undefined;
+
+  Partners: undefined;
+  PartnerDetail: {id: string};
+  PartnerForm:
+    {id?: string; kind?: 'customer' | 'supplier' | 'both'} | undefined;
+
+  PrintPreview:
+    | {documentId: string; justPosted?: boolean; restId?: string}
+    | {draftId: string}
+    | {slip: Slip};
+  /** With `toPrint`, a slip is waiting: choosing a printer goes back to it. */
+  PrinterSettings: {toPrint: boolean} | undefined;
+
+  Products: undefined;
+  ProductDetail: {id: string};
+  ProductForm: {id?: string; barcode?: string} | undefined;
+
+  Reports: undefined;
+  Report: {name: ReportName; filters?: Filters} & Partial<Period>;
+  Statement: {partnerId: string};
+
+  Settings: undefined;
+  Company: undefined;
+  CloseBooks: undefined;
+  ScaleLabels: undefined;
+
+  Staff: undefined;
+
+  Stock: undefined;
+
+  Warnings: undefined;
+};

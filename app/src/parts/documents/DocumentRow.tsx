@@ -1,0 +1,36 @@
+import type {DocumentSummary} from '@stockslip/core/documents/document';
+import {hasTotal} from '@stockslip/core/slips/totals';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../components/basics/Badge';
+import {ListRow} from '../../components/lists/ListRow';
+import {useFormat} from '../../hooks/useFormat';
+import {useAppNavigation} from '../../navigation/types';
+import {usePeriodText} from '../reports/usePeriodText';
+import {documentLooks} from './documentLooks';
+
+/** A document in a list. A tap opens it. */
+export function DocumentRow({document}: {document: DocumentSummary}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const periodText = usePeriodText();
+  const navigation = useAppNavigation();
+  const {id, type, number, date, partnerName} = document;
+  const voided = document.status === 'voided';
+  const typeName = t(`common.documentTiles.${type}`);
+
+  return (
+    <ListRow
+      icon={documentLooks[type].icon}
+      iconTone={voided ? 'muted' : documentLooks[type].tone}
+      title={partnerName ?? typeName}
+      subtitle={partnerName ? `${typeName} ${number}` : number}
+      badge={
+        voided && <Badge label={t('documents.statuses.voided')} tone="bad" />
+      }
+      value={hasTotal(document) ? format.amount(document.total) : undefined}
+      valueTone={voided ? 'muted' : 'ink'}
+      valueNote={periodText({from: date, to: date})}
+      onPress={() => navigation.push('DocumentDetail', {id})}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import type {PartnerKind} from '@stockslip/core/records/partners';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Section} from '../../components/cards/Section';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {
+  FormDecimalField,
+  FormTextField,
+  useField,
+} from '../../components/form/fields';
+import {OpeningFigures} from '../records/OpeningFigures';
+import type {PartnerControl, ShowsTerm} from './usePartnerForm';
+
+interface Props {
+  control: PartnerControl;
+}
+
+/** `kinds` are those that this user may choose between. */
+export function IdentityFields({
+  control,
+  kinds,
+}: Props & {kinds: PartnerKind[]}) {
+  const {t} = useTranslation();
+  const kind = useField({control, name: 'kind'});
+  return (
+    <>
+      {kinds.length > 1 && (
+        <ChipChoice
+          label={t('partners.kind')}
+          options={kinds.map(value => ({
+            value,
+            label: t(`partners.kindChoice.${value}`),
+          }))}
+          value={kinds.find(value => value === kind.value)}
+          onChange={kind.onChange}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        optional
+        label={t('partners.phone')}
+        inputMode="tel"
+      />
+    </>
+  );
+}
+
+export function AddressFields({control}: Props) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="contact"
+        optional
+        label={t('partners.contact')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        optional
+        label={t('partners.address')}
+        multiline
+      />
+    </>
+  );
+}
+
+export function TermsFields({control, shows}: Props & {shows: ShowsTerm}) {
+  const {t} = useTranslation();
+  const kind = useWatch({control, name: 'kind'});
+
+  return (
+    <>
+      <Section title={t('partners.terms')}>
+        <FormDecimalField
+          control={control}
+          name="creditDays"
+          optional
+          whole
+          numeric
+          label={t('partners.creditDays')}
+          hint={t('partners.creditDaysHint')}
+        />
+        {shows('creditLimit', kind) && (
+          <FormDecimalField
+            control={control}
+            name="creditLimit"
+            money
+            optional
+            label={t('partners.creditLimit')}
+            hint={t('partners.creditLimitHint')}
+          />
+        )}
+      </Section>
+      <Section title={t('partners.openings')}>
+        <OpeningFigures hint={t('partners.openingsHint')}>
+          {shows('openingReceivable', kind) && (
+            <FormDecimalField
+              control={control}
+              name="openingReceivable"
+              money
+              signed
+              label={t('partners.openingReceivable')}
+            />
+          )}
+          {shows('openingPayable', kind) && (
+            <FormDecimalField
+              control={control}
+              name="openingPayable"
+              money
+              signed
+              label={t('partners.openingPayable')}
+            />
+          )}
+        </OpeningFigures>
+      </Section>
+    </>
+  );
+}

@@ -1,8 +1,0 @@
-import type {PartnerKind} from '@stockslip/core/records/partners';
-import type {IconName} from '../../components/Icon';
-
-export const partnerIcons: Record<PartnerKind, IconName> = {
-  customer: 'person-outline',
-  supplier: 'business-outline',
-  both: 'people-outline',
-};

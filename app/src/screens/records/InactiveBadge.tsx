@@ -1,7 +1,0 @@
-import {useTranslation} from 'react-i18next';
-import {Badge} from '../../components/Badge';
-
-export function InactiveBadge({record}: {record: {active: boolean}}) {
-  const {t} = useTranslation();
-  return !record.active && <Badge label={t('common.inactive')} tone="muted" />;
-}

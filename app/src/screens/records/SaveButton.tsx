@@ -1,9 +1,0 @@
-import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-
-export function SaveButton({form}: {form: {busy: boolean; submit(): void}}) {
-  const {t} = useTranslation();
-  return (
-    <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
-  );
-}

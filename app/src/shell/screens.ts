@@ -1,0 +1,91 @@
+import type {ComponentType} from 'react';
+import type {ScreenParams} from '../navigation/params';
+import type {ScreenProps} from '../navigation/types';
+import {ActivityScreen} from '../screens/activity/ActivityScreen';
+import {HistoryScreen} from '../screens/activity/HistoryScreen';
+import {AddAddressScreen} from '../screens/auth/AddAddressScreen';
+import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
+import {onStack} from '../screens/auth/onStack';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {DocumentDetailScreen} from '../screens/documents/DocumentDetailScreen';
+import {DocumentsScreen} from '../screens/documents/DocumentsScreen';
+import {DraftsScreen} from '../screens/drafts/DraftsScreen';
+import {EditorScreen} from '../screens/editor/EditorScreen';
+import {HandOverScreen} from '../screens/handover/HandOverScreen';
+import {ReceiveDraftScreen} from '../screens/handover/ReceiveDraftScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {ExportScreen} from '../screens/imports/ExportScreen';
+import {ImportScreen} from '../screens/imports/ImportScreen';
+import {PastImportScreen} from '../screens/imports/PastImportScreen';
+import {InspectionScreen} from '../screens/inspection/InspectionScreen';
+import {AccountsScreen} from '../screens/lists/AccountsScreen';
+import {CategoriesScreen} from '../screens/lists/CategoriesScreen';
+import {EntryConfigScreen} from '../screens/lists/EntryConfigScreen';
+import {WarehousesScreen} from '../screens/lists/WarehousesScreen';
+import {MemberDetailScreen} from '../screens/members/MemberDetailScreen';
+import {MemberFormScreen} from '../screens/members/MemberFormScreen';
+import {MembersScreen} from '../screens/members/MembersScreen';
+import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
+import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
+import {PartnersScreen} from '../screens/partners/PartnersScreen';
+import {PrinterSettingsScreen} from '../screens/print/PrinterSettingsScreen';
+import {PrintPreviewScreen} from '../screens/print/PrintPreviewScreen';
+import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
+import {ProductFormScreen} from '../screens/products/ProductFormScreen';
+import {ProductsScreen} from '../screens/products/ProductsScreen';
+import {ReportScreen} from '../screens/reports/ReportScreen';
+import {ReportsScreen} from '../screens/reports/ReportsScreen';
+import {StatementScreen} from '../screens/reports/StatementScreen';
+import {CloseBooksScreen} from '../screens/settings/CloseBooksScreen';
+import {CompanyScreen} from '../screens/settings/CompanyScreen';
+import {ScaleLabelsScreen} from '../screens/settings/ScaleLabelsScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {StaffScreen} from '../screens/staff/StaffScreen';
+import {StockScreen} from '../screens/stock/StockScreen';
+import {WarningsScreen} from '../screens/warnings/WarningsScreen';
+
+export const screens: {
+  [Name in keyof ScreenParams]: ComponentType<ScreenProps<Name>>;
+} = {
+  Activity: ActivityScreen,
+  History: HistoryScreen,
+  AddAddress: onStack(AddAddressScreen),
+  JoinCompany: onStack(SignInScreen),
+  NewCompany: onStack(CreateCompanyScreen),
+  Documents: DocumentsScreen,
+  DocumentDetail: DocumentDetailScreen,
+  Drafts: DraftsScreen,
+  Editor: EditorScreen,
+  HandOver: HandOverScreen,
+  ReceiveDraft: ReceiveDraftScreen,
+  Home: HomeScreen,
+  Import: ImportScreen,
+  PastImport: PastImportScreen,
+  Export: ExportScreen,
+  Inspection: InspectionScreen,
+  Warehouses: WarehousesScreen,
+  Accounts: AccountsScreen,
+  Categories: CategoriesScreen,
+  EntryConfig: EntryConfigScreen,
+  Members: MembersScreen,
+  MemberDetail: MemberDetailScreen,
+  MemberForm: MemberFormScreen,
+  Partners: PartnersScreen,
+  PartnerDetail: PartnerDetailScreen,
+  PartnerForm: PartnerFormScreen,
+  PrintPreview: PrintPreviewScreen,
+  PrinterSettings: PrinterSettingsScreen,
+  Products: ProductsScreen,
+  ProductDetail: ProductDetailScreen,
+  ProductForm: ProductFormScreen,
+  Reports: ReportsScreen,
+  Report: ReportScreen,
+  Statement: StatementScreen,
+  Settings: SettingsScreen,
+  Company: CompanyScreen,
+  CloseBooks: CloseBooksScreen,
+  ScaleLabels: ScaleLabelsScreen,
+  Staff: StaffScreen,
+  Stock: StockScreen,
+  Warnings: WarningsScreen,
+};

@@ -4,7 +4,7 @@ import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
 import type {ChangedField, FieldChange} from './changes';
 
-/** Why something deserves the owner's look. */
+/** The reasons for which Activity flags an event for the owner to check. */
 export const MARKS = [
   'voided',
   'back_dated',
@@ -35,7 +35,7 @@ export function documentMarks(
   const backDated = late && isBefore(waitedSince ?? createdAt);
   return marksWhere({
     back_dated: backDated,
-    // That it waited is only the phone's word.
+    // The server cannot verify that a post waited for a signal, so it is flagged too.
     sent_late: late && !backDated,
     correction: replaced,
     unlinked_return: returns && !source,
@@ -57,7 +57,7 @@ const OPENINGS: ChangedField[] = [
   'openingStock',
 ];
 
-/** For changes to a record that was already there. */
+/** The marks for an edit of an existing record. A new record gets none. */
 export const changeMarks = (fields: readonly FieldChange[]) =>
   marksWhere({
     zero_price: fields.some(

@@ -24,7 +24,7 @@ const me = z.object({
   // The defaults are for a reply that a phone stored before these were added.
   /** The e-mail address or phone number that opens this staff record. */
   address: z.string().nullable().default(null),
-  /** The caller is an owner, and no owner could sign in again. */
+  /** The caller is an owner, and no owner has an address to sign in with again. */
   mustAddAddress: z.boolean().default(false),
   mayCreateCompany: z.boolean().default(false),
   /** While no company is open, the names of those that have deactivated the user. */

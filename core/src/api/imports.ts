@@ -23,7 +23,7 @@ const undoState = pastImport.extend({
   toRemove: z.number(),
   toRestore: z.number(),
   kept: z.number(),
-  /** The first of them. `taken` means that another record now has its old code or barcode. */
+  /** The first few records that an undo would keep. `taken` means that another record now has its old code or barcode. */
   keptRecords: z.array(
     z.object({name: z.string(), reason: z.enum(['used', 'changed', 'taken'])}),
   ),

@@ -4,15 +4,15 @@ import {stockLevel, stockMovement} from '../records/stock';
 import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
 
-/** They travel in the address, which proxies keep to 8 KB. */
+/** Product ids are sent in the URL, which proxies keep to 8 KB. */
 export const MOST_PRODUCTS_ASKED = 100;
 
 const earlierStockQuery = z.object({
   warehouseId: field.id,
   date: field.day,
-  /** A voided count of that date, for what the books held in its place. */
+  /** A voided count of that date. The answer is then the stock just before that count. */
   replacesId: field.id.optional(),
-  /** Separated by commas. Left out, it gives one product more than a count can hold, at most. */
+  /** Separated by commas. Without it all products are listed, up to one more than a count can hold. */
   productIds: z
     .string()
     .transform(ids => ids.split(','))

@@ -14,7 +14,7 @@ import {defineRoutes} from './route';
 const changes = z.object({
   /** Everything is being sent again, since roles changed or the database may have been restored. What does not come is gone. */
   reset: z.boolean(),
-  /** The copy may hold what its user can no longer see, and must be emptied before this page is stored. */
+  /** The phone's copy may hold what its user can no longer see, and must be emptied before this page is stored. */
   narrowed: z.boolean(),
   warehouses: z.array(warehouse),
   accounts: z.array(account),
@@ -32,7 +32,7 @@ const changes = z.object({
   partners: z.array(partner),
   products: z.array(product),
   stock: z.array(stockLevel),
-  /** Customers' last prices that were sent before these have lapsed. */
+  /** Changes of list price. Each cancels the customers' last prices that were sent before it. */
   repricings: z.array(repricing),
   /** For the types that the caller posts. */
   lastPrices: z.array(partnerPrices),

@@ -11,7 +11,7 @@ export const company = z.object({
   timeZone: z.string(),
   /** The most that staff other than the owner and bookkeeper may round off. */
   waiveLimit: z.string(),
-  /** How many days back they may date a document. A sign-in that 1.1.0 stored on a phone lacks it. */
+  /** How many days back those staff may date a document. The default is for a company that 1.1.0 stored on a phone. */
   backdateDays: z.int().default(14),
   /** What the figure on a scale's label is. */
   scaleLabels: z.enum(SCALE_LABELS).default('none'),

@@ -3,7 +3,7 @@ export interface SignInRefusals {
   wrong_code: Record<never, never>;
   sign_up_closed: Record<never, never>;
   last_owner: Record<never, never>;
-  /** The whole server has sent as many as it may in a day. */
+  /** The whole server has sent as many text messages as it may in a day. */
   sms_used_up: {retryAfter: number};
   /** The mail server or SMS endpoint refused, failed or was too slow. */
   code_not_sent: Record<never, never>;

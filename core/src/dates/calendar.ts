@@ -34,7 +34,7 @@ function formatterFor(timeZone: string) {
   return formatter;
 }
 
-// Posting asks several times for each sale.
+// The last answer is cached, since posting one sale asks for the date several times.
 let lastAsked = {timeZone: '', second: NaN, day: ''};
 
 /** The date on a wall calendar in that time zone at that moment. */

@@ -1,4 +1,4 @@
-/** A phone's zones are as old as its system. These were named since Android 7, each with an older one that keeps its time. */
+/** An old phone does not know the zones named since Android 7, so each maps to an older zone with the same time. */
 const OLDER_NAMES = new Map([
   ['America/Ciudad_Juarez', 'America/Denver'],
   ['America/Coyhaique', 'America/Argentina/Ushuaia'],

@@ -5,27 +5,36 @@ import {unstamped} from '../drafts/stamp';
 import {inspectedUnits} from '../inspection/inspection';
 
 // Two phones share no clock, and a printed code can be scanned at any time. So
-// a phone tells an old code from a new one by whether it has met its contents.
+// a phone tells an old code from a new one by keeping a fingerprint of each
+// code that it has shown or scanned.
 
-const MOST_MARKS = 100;
+const MOST_FINGERPRINTS = 100;
 
-const markOf = (contents: unknown) => crc32.str(JSON.stringify(contents));
+const fingerprintOf = (contents: unknown) =>
+  crc32.str(JSON.stringify(contents));
 
 /** Stands for all that was ordered: from whom, what and at which prices. */
-export const orderMark = (draft: Draft) =>
-  markOf(requestOf({...unstamped(draft), inspection: null}));
+export const orderFingerprint = (draft: Draft) =>
+  fingerprintOf(requestOf({...unstamped(draft), inspection: null}));
 
-export const inspectionMark = ({id, lines, inspection}: Draft) =>
-  markOf([
+export const inspectionFingerprint = ({id, lines, inspection}: Draft) =>
+  fingerprintOf([
     id,
     inspection?.state,
     lines.map(line => [line.productId, `${inspectedUnits(inspection, line)}`]),
   ]);
 
-/** The draft, knowing that a code of `shown` has been on this phone's screen or before its camera. */
+/** Records in the draft that this phone has shown or scanned a QR code of `shown`. */
 export function afterExchange(draft: Draft, shown = draft): Draft {
-  const marks = [orderMark(shown), inspectionMark(shown), ...draft.exchanged];
-  return {...draft, exchanged: [...new Set(marks)].slice(0, MOST_MARKS)};
+  const fingerprints = [
+    orderFingerprint(shown),
+    inspectionFingerprint(shown),
+    ...draft.exchanged,
+  ];
+  return {
+    ...draft,
+    exchanged: [...new Set(fingerprints)].slice(0, MOST_FINGERPRINTS),
+  };
 }
 
 /** Another phone may hold it too, and post it. */
@@ -35,4 +44,5 @@ export const isShared = ({handedOver, exchanged}: Draft) =>
 /** This phone has neither changed the order nor tried to post it since its code was last shown or scanned. */
 export const isAsExchanged = (draft: Draft) =>
   draft.handedOver ||
-  (draft.sendState === 'unsent' && draft.exchanged.includes(orderMark(draft)));
+  (draft.sendState === 'unsent' &&
+    draft.exchanged.includes(orderFingerprint(draft)));

@@ -7,9 +7,9 @@ import {hex} from '@scure/base';
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const ID_BYTES = 16;
-/** Their number takes one byte. Any more stay in the text. */
+/** The count of ids is written in one byte. Any further ids stay in the text. */
 const MOST_IDS = 255;
-/** JSON never holds it unescaped. */
+/** Marks where an id was taken out. A tab is safe, since JSON never holds one unescaped. */
 const GAP = '\t';
 
 /** The text with a gap where each id first stood, and the ids. */

@@ -41,7 +41,7 @@ function phoneOf(role, draft?) {
       const inspection = inspectionAfterEdit(phone.draft, lines);
       phone.draft = {...phone.draft, lines, inspection, handedOver: false};
     },
-    standing() {
+    progress() {
       const {lines, inspection} = phone.draft;
       const counts = lines.map(
         ({id, qty}) => `${inspection?.inspected[id] ?? 0}/${qty}`,
@@ -69,7 +69,7 @@ test.each(['warehouse', 'owner'])(
     expect(keeper.scan(slip)).toBe('inspection');
     keeper.show();
     expect(keeper.scan(slip)).toBe('inspection');
-    expect(keeper.standing()).toBe('partial 5/5 3/5');
+    expect(keeper.progress()).toBe('partial 5/5 3/5');
   },
 );
 
@@ -81,7 +81,7 @@ test('the clerk’s own slip does not undo the inspection that came back', () =>
     'inspection',
     'taken',
   ]);
-  expect(clerk.standing()).toBe('partial 5/5 3/5');
+  expect(clerk.progress()).toBe('partial 5/5 3/5');
   expect(isAsExchanged(clerk.draft)).toBe(true);
 });
 
@@ -89,7 +89,7 @@ test('an order that was taken back and repriced keeps its price, and gains the i
   const {clerk, keeper} = inspectedOrder();
   clerk.edit(lines => first({price: '1'})(lines).toReversed());
   expect(clerk.scan(keeper.show())).toBe('order');
-  expect(clerk.standing()).toBe('partial 3/5 5/5');
+  expect(clerk.progress()).toBe('partial 3/5 5/5');
   expect(clerk.draft.lines[1].price).toBe('1');
   expect(isAsExchanged(clerk.draft)).toBe(false);
 });
@@ -98,7 +98,7 @@ test('a larger order keeps the keeper’s counts, and its first slip then needs 
   const {clerk, keeper, slip} = inspectedOrder();
   clerk.edit(first({qty: '7'}));
   expect(keeper.scan(clerk.show())).toBe('inspection');
-  expect(keeper.standing()).toBe('in_progress 5/7 3/5');
+  expect(keeper.progress()).toBe('in_progress 5/7 3/5');
   expect(keeper.scan(slip)).toBe('asks');
 });
 
@@ -111,7 +111,7 @@ test('a second round goes through, and its slip scanned again undoes nothing', (
   keeper.inspect('7', '2');
   expect(clerk.scan(keeper.show())).toBe('taken');
   expect(keeper.scan(slip)).toBe('asks');
-  expect([clerk, keeper].map(phone => phone.standing())).toEqual([
+  expect([clerk, keeper].map(phone => phone.progress())).toEqual([
     'partial 7/7 2/5',
     'partial 7/7 2/5',
   ]);

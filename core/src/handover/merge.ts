@@ -4,14 +4,14 @@ import {progressOf} from '../inspection/progress';
 import {inspectionOnCopy} from '../inspection/reopen';
 import {
   afterExchange,
-  inspectionMark,
+  inspectionFingerprint,
   isAsExchanged,
-  orderMark,
+  orderFingerprint,
 } from './exchanged';
 
-export interface Arrival {
+export interface ReceivedDraft {
   draft: Draft;
-  /** The part of the phone's own copy that stands, because the code's is older. */
+  /** The part of the phone's own copy that was kept, because the scanned one is older. */
   kept?: 'order' | 'inspection';
   /** Taking `draft` would undo something done on this phone, so the user is asked first. */
   losesWork: boolean;
@@ -26,7 +26,7 @@ const countsAtLeast = (
     inspectedUnits(more, line).gte(inspectedUnits(less, line)),
   );
 
-interface Meeting {
+interface TwoCopies {
   own: Draft;
   scanned: Draft;
   mayPost: boolean;
@@ -34,11 +34,12 @@ interface Meeting {
   newlyInspected: boolean;
 }
 
-function settleOrder({own, scanned, mayPost, newlyInspected}: Meeting) {
-  const mark = orderMark(scanned);
-  // One that waits to be posted keeps its place in time.
-  if (mark === orderMark(own)) return {draft: own.waitingSince ? own : scanned};
-  if (!own.exchanged.includes(mark))
+function mergeOrder({own, scanned, mayPost, newlyInspected}: TwoCopies) {
+  const fingerprint = orderFingerprint(scanned);
+  // A draft that is waiting for a signal must keep the time at which Post was tapped.
+  if (fingerprint === orderFingerprint(own))
+    return {draft: own.waitingSince ? own : scanned};
+  if (!own.exchanged.includes(fingerprint))
     return {draft: scanned, loses: mayPost && !isAsExchanged(own)};
   // The order is an earlier one: it was changed here while the other phone had it.
   return newlyInspected
@@ -46,13 +47,13 @@ function settleOrder({own, scanned, mayPost, newlyInspected}: Meeting) {
     : {draft: scanned, loses: true};
 }
 
-function settleInspection(
-  {own, scanned, mayPost, newlyInspected}: Meeting,
+function mergeInspection(
+  {own, scanned, mayPost, newlyInspected}: TwoCopies,
   lines: GoodsLine[],
 ) {
   const mine = inspectionOnCopy(own, lines);
   const theirs = inspectionOnCopy(scanned, lines);
-  // Whoever sent an order to be inspected expects the result, be it lower.
+  // Whoever sent an order to be inspected takes the result, even if it counts less than their own.
   if (!mine || (newlyInspected && mayPost && own.handedOver))
     return {inspection: theirs};
 
@@ -76,15 +77,19 @@ function settleInspection(
 
 /**
  * A scanned draft joined with the copy that the phone already has. The order
- * and its inspection change on different phones, so each is settled by itself.
+ * and its inspection change on different phones, so each is merged by itself.
  */
-export function merged(own: Draft, scanned: Draft, mayPost: boolean): Arrival {
+export function merged(
+  own: Draft,
+  scanned: Draft,
+  mayPost: boolean,
+): ReceivedDraft {
   const newlyInspected =
     scanned.inspection !== null &&
-    !own.exchanged.includes(inspectionMark(scanned));
-  const meeting = {own, scanned, mayPost, newlyInspected};
-  const order = settleOrder(meeting);
-  const counts = settleInspection(meeting, order.draft.lines);
+    !own.exchanged.includes(inspectionFingerprint(scanned));
+  const copies = {own, scanned, mayPost, newlyInspected};
+  const order = mergeOrder(copies);
+  const counts = mergeInspection(copies, order.draft.lines);
 
   const draft: Draft = {
     ...order.draft,

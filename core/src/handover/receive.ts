@@ -2,7 +2,7 @@ import type {Draft, DraftOwner} from '../drafts/draft';
 import {canPost, canReceive} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {afterExchange} from './exchanged';
-import {merged, type Arrival} from './merge';
+import {merged, type ReceivedDraft} from './merge';
 import type {Parcel} from './parcel';
 import {HandOverRefusal, refuseIfSent} from './refusal';
 
@@ -18,7 +18,7 @@ interface Receiver {
 export function receiveParcel(
   parcel: Parcel,
   {owner, roles, existing, now}: Receiver,
-): Arrival {
+): ReceivedDraft {
   if (!canReceive(roles, parcel.type))
     throw new HandOverRefusal('not_your_role');
   if (existing) refuseIfSent(existing);

@@ -29,7 +29,7 @@ const WHOLE_DIGITS: Record<FigureKind, number> = {
   value: 14,
 };
 
-// A sale reads each of its few short figures many times, and a decimal is never changed.
+// Short figures are cached, since a sale parses the same few many times. Decimals are immutable, so sharing is safe.
 const SHORT_FIGURE = 8;
 const MOST_REMEMBERED = 500;
 const remembered = new Map<string, Decimal>();

@@ -4,5 +4,5 @@ import {documentTypes, type DocumentType} from '../documents/types';
 export const takesInactive = (type: DocumentType) =>
   documentTypes[type].bills !== 1;
 
-/** With no warehouse or no account, there would be nowhere to move what the others hold. */
+/** The last active warehouse or account cannot be deactivated: stock and money need somewhere to go. */
 export const LAST_ACTIVE = {active: 'last_active'} as const;

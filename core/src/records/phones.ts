@@ -27,7 +27,7 @@ export function samePhone(one: string, other: string) {
 }
 
 /**
- * The ways to read a search among records that have a phone number. A record
+ * The forms in which to try a search among records that have a phone number. A record
  * matches when its search text holds every word of any one reading.
  */
 export function contactReadings(query: string): string[][] {

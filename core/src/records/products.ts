@@ -56,7 +56,7 @@ export function productProblems(fields: NewProduct) {
  */
 export const UNIT_IN_USE: FieldProblems = {unit: 'in_use'};
 
-/** As words, and as a barcode that is stored in another form. */
+/** A search is tried as words, and also as a barcode, which may be stored in a longer form. */
 function productReadings(query: string) {
   const key = barcodeKey(query);
   return (key.includes(query.trim()) ? [query] : [query, key]).map(searchWords);

@@ -35,7 +35,7 @@ export interface RecordRules<
   /** What a new record holds until its request says otherwise. */
   blank: Omit<Whole, 'id'>;
   apply(record: Whole, changes: Changes): Whole;
-  /** For kinds where a route's access is not the whole answer. */
+  /** A further check of roles, where the right to edit depends on the record or the fields changed. */
   mayEdit?(roles: Roles, changes: Changes, before?: Whole): boolean;
   problems?(record: Whole): FieldProblems;
   uniqueKeys(record: Whole): UniqueKey[];

@@ -2,7 +2,7 @@ import type {Day} from '../dates/calendar';
 import {dec} from '../numbers/decimal';
 import {overdueOn, type Debt} from '../warnings/ageing';
 
-/** Bills more than this many days past due all fall in the last age. */
+/** Bills more than this many days past due all fall in the last column of an ageing report. */
 export const AGED_DAYS = 90;
 
 /** A debt by how long it has been overdue. Credit, and a debt with no credit days, is not due. */

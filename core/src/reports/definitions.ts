@@ -28,7 +28,7 @@ export interface ReportDefinition<Name extends string = ReportName> {
   needs?: Filter;
   /** Whether its partners are customers or suppliers. */
   side?: Side;
-  /** The first heads the row. */
+  /** What each row is about. The first is the row's title. */
   subjects: readonly [RowSubject, ...RowSubject[]];
   figures: readonly Figure[];
   /** The figure that is read first. */

@@ -45,7 +45,7 @@ const row = z
   .extend(figures.shape);
 export type ReportRow = z.output<typeof row>;
 
-/** A day of a trend, or a row's name in a share. */
+/** `label` is a date in a trend chart, and a row's name in a share chart. */
 const point = z.object({label: text.nullable(), value: text});
 export type ChartPoint = z.output<typeof point>;
 

@@ -21,7 +21,7 @@ export interface ReportRequest extends Period, Sorting {
   staffId: string;
 }
 
-/** The way a column runs until it is asked to run the other way. */
+/** The order in which a column is sorted when none is asked for. */
 export function firstOrderOf(report: ReportDefinition, sort: Sort) {
   if (sort === report.sorting.sort) return report.sorting.order;
   return sort === 'name' ? 'asc' : 'desc';

@@ -24,9 +24,9 @@ const grants = {
   setTerms: ['bookkeeper'],
   waiveAnyAmount: ['bookkeeper'],
   dateAnyDay: ['bookkeeper'],
-  /** With no link, more than the customer has bought or at a higher price. */
+  /** On a return with no linked sale, take back more than the customer bought, or at a higher price. */
   takeBackAnything: ['bookkeeper'],
-  /** A partner who owes or is owed something. */
+  /** Deactivate a partner who owes or is owed something. */
   deactivateWithBalance: ['bookkeeper'],
   exceedCreditLimit: [],
   voidDocuments: [],
@@ -45,7 +45,7 @@ export const canPost = (roles: Roles, type: DocumentType) =>
 export const canRead = (roles: Roles, type: DocumentType) =>
   canPost(roles, type) || can(roles, 'readAllDocuments');
 
-/** A keeper is handed a sale to inspect it, though only the sales role can change or post it. */
+/** Warehouse staff are handed a sale to inspect it, though only the sales role can change or post it. */
 export const canReceive = (roles: Roles, type: DocumentType) =>
   canPost(roles, type) ||
   (documentTypes[type].inspectable && holdsAny(roles, ['warehouse']));

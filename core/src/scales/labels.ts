@@ -2,7 +2,12 @@ import {lineAmount} from '../documents/amounts';
 import {dec, fixed, isZero, quotient} from '../numbers/decimal';
 import {packPrice} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
-import {barcodeKey, bareBarcode, checkDigit, checksOut} from '../text/barcode';
+import {
+  barcodeKey,
+  bareBarcode,
+  checkDigit,
+  hasValidCheckDigit,
+} from '../text/barcode';
 import {fold} from '../text/search';
 
 /** What the figure on a scale's label is: grams, cents or whole money. Nothing in the barcode says. */
@@ -16,7 +21,7 @@ export type ScaleLabels = (typeof SCALE_LABELS)[number];
 export function splitLabel(code: string) {
   const key = barcodeKey(code);
   const [, item, figure] = /^0(2\d{6})(\d{5})\d$/.exec(key) ?? [];
-  if (!figure || isZero(figure) || !checksOut(key)) return undefined;
+  if (!figure || isZero(figure) || !hasValidCheckDigit(key)) return undefined;
   const blank = `${item}00000`;
   return {barcode: blank + checkDigit(blank), figure};
 }
@@ -40,7 +45,7 @@ function gramIn(unit: string) {
 }
 
 /** The weight that the scale must have had to reach that amount at the shelf price. */
-function worth(amount: string, product: Product, pack: Pack) {
+function weightForAmount(amount: string, product: Product, pack: Pack) {
   const shelfPrice = (['retailPrice', 'wholesalePrice'] as const)
     .map(field => packPrice(product, pack, field))
     .find(price => !isZero(price));
@@ -48,7 +53,7 @@ function worth(amount: string, product: Product, pack: Pack) {
   const weight = quotient(dec(amount), dec(shelfPrice), 'qty');
   if (isZero(weight)) return undefined;
 
-  // The label stands even if the scale rounded otherwise, or had another price.
+  // The label's amount is charged even if the scale rounded otherwise, or had another price.
   const qty = weight.toString();
   const price = [shelfPrice, fixed(dec(amount).div(weight), 'price')].find(
     each => lineAmount({qty, price: each}).eq(amount),
@@ -66,5 +71,5 @@ export function readFigure(
   const times = (step: string) => dec(figure).times(step).toString();
   return kind === 'weight'
     ? {qty: times(gramIn(pack.unit))}
-    : worth(times(kind === 'price' ? '0.01' : '1'), product, pack);
+    : weightForAmount(times(kind === 'price' ? '0.01' : '1'), product, pack);
 }

@@ -8,7 +8,7 @@ export function checkDigit(digits: string) {
   return String((10 - (sum % 10)) % 10);
 }
 
-export const checksOut = (gtin: string) =>
+export const hasValidCheckDigit = (gtin: string) =>
   gtin.endsWith(checkDigit(gtin.slice(0, -1)));
 
 /** What Android's camera, and a scanner that is told to, put in front to name the kind of barcode. */
@@ -26,7 +26,7 @@ const GTIN_IN_GS1 = [
 
 const gtinIn = (code: string) =>
   GTIN_IN_GS1.map(form => form.exec(code)?.[1]).find(
-    gtin => gtin && checksOut(gtin),
+    gtin => gtin && hasValidCheckDigit(gtin),
   );
 
 /** A UPC-E leaves out zeros, and its last digit but one says where. */
@@ -42,7 +42,9 @@ function expandUpcE(digits: string) {
     UPC_E_AS_UPC_A.find(([form]) => form.test(digits)) ?? [];
   const upcA = short && long && ungrouped(digits.replace(short, long));
   // No UPC-A starts with four zeros: those numbers are kept for EAN-8.
-  return upcA && checksOut(upcA) && !upcA.startsWith('0000') ? upcA : undefined;
+  return upcA && hasValidCheckDigit(upcA) && !upcA.startsWith('0000')
+    ? upcA
+    : undefined;
 }
 
 /**
@@ -50,7 +52,7 @@ function expandUpcE(digits: string) {
  * or a scanner gives it. Keys are stored, so a change here needs a migration.
  */
 export function barcodeKey(barcode: string) {
-  // Nearly all of a catalogue, which a phone goes through on its first pull.
+  // A fast path for plain GTINs, since a phone keys every barcode on its first sync.
   if (/^(?!0000)\d{12,14}$/.test(barcode)) return barcode.padStart(14, '0');
 
   const code = barcode.trim().replace(SYMBOLOGY, '');
@@ -60,7 +62,8 @@ export function barcodeKey(barcode: string) {
 
   const eight = /^(?:0{4,6})?(\d{8})$/.exec(number)?.[1];
   const gtin = (eight && expandUpcE(eight)) ?? number;
-  const isGtin = gtin.length === 8 ? checksOut(gtin) : gtin.length >= 12;
+  const isGtin =
+    gtin.length === 8 ? hasValidCheckDigit(gtin) : gtin.length >= 12;
   return isGtin ? gtin.padStart(14, '0') : gtin;
 }
 

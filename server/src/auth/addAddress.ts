@@ -2,23 +2,23 @@ import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {changeOf, logChanges} from '../activity/log';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {lockStaff, waysBackIn} from '../staff/queries';
+import {lockStaff, signInAddresses} from '../staff/queries';
 import type {Caller} from './caller';
-import {checkCode, redeemCode, type Proof} from './codes';
+import {checkCode, redeemCode, type CodeAttempt} from './codes';
 import {joinStaff} from './invites';
 
 async function tieAddress(
   context: Context,
   caller: Caller,
   sessionId: string,
-  proof: Proof,
+  attempt: CodeAttempt,
 ) {
-  await checkCode(context, proof);
+  await checkCode(context, attempt);
   await transaction(context.pool, async tx => {
     const inside = {...context, db: tx.db};
-    const userId = await redeemCode(inside, proof);
+    const userId = await redeemCode(inside, attempt);
     const {staff, hasAddress} = await lockStaff(tx.db, caller);
-    // Replacing one takes an invite, or a borrowed phone could take the record over.
+    // Replacing an address needs a new invite. Otherwise a borrowed phone could take the staff record over.
     if (hasAddress) throw invalid({address: 'repeated'});
     await joinStaff(inside, caller, userId);
     await tx.db
@@ -27,7 +27,7 @@ async function tieAddress(
       .where('id', '=', sessionId)
       .execute();
     await logChanges({tx, caller, now: context.clock()}, [
-      changeOf('staff', staff, {}, {address: proof.address}),
+      changeOf('staff', staff, {}, {address: attempt.address}),
     ]);
   });
 }
@@ -37,12 +37,12 @@ export async function addAddress(
   context: Context,
   caller: Caller,
   sessionId: string,
-  proof: Proof,
+  attempt: CodeAttempt,
 ) {
-  const {address} = await waysBackIn(context.db, caller);
+  const {address} = await signInAddresses(context.db, caller);
   // A repeat after a lost reply.
-  if (address === proof.address) return;
-  await tieAddress(context, caller, sessionId, proof).catch(error => {
+  if (address === attempt.address) return;
+  await tieAddress(context, caller, sessionId, attempt).catch(error => {
     // To someone who is signed in, a 401 would say that their token was refused.
     throw error instanceof Refusal && error.code === 'wrong_code'
       ? invalid({code: 'invalid'})

@@ -30,36 +30,39 @@ export async function storeCode(
     .execute();
 }
 
-export interface Proof {
+export interface CodeAttempt {
   address: string;
   code: string;
   attemptId: string;
 }
 
-export const readProof = (
+export const readCodeAttempt = (
   address: string,
   code: string,
   attemptId: string = randomUUID(),
-): Proof => ({
+): CodeAttempt => ({
   address: readAddress(address).to,
   code: code.normalize('NFKC').replace(/\s/g, ''),
   attemptId,
 });
 
 /** Once used, a code is stored under a hash that takes in the attempt, so that only a repeat of that attempt matches it. */
-const hashesOf = ({keys}: Context, {address, code, attemptId}: Proof) => ({
+const hashesOf = (
+  {keys}: Context,
+  {address, code, attemptId}: CodeAttempt,
+) => ({
   unused: keys.hash('code', address, code),
   used: keys.hash('code', address, code, attemptId),
 });
 
 /** Uses up a try. Call it outside a transaction, whose rollback would give the try back. */
-export async function checkCode(context: Context, proof: Proof) {
+export async function checkCode(context: Context, attempt: CodeAttempt) {
   const {db, clock} = context;
-  const {unused, used} = hashesOf(context, proof);
+  const {unused, used} = hashesOf(context, attempt);
   const stored = await db
     .updateTable('signInCodes')
     .set(eb => ({tries: eb('tries', '+', 1)}))
-    .where('address', '=', proof.address)
+    .where('address', '=', attempt.address)
     .where('tries', '<', MOST_TRIES)
     .where('expiresAt', '>', clock())
     .returning('codeHash')
@@ -68,10 +71,10 @@ export async function checkCode(context: Context, proof: Proof) {
 }
 
 /** Trades a checked code for the id of its user, who is created on their first sign-in. */
-export async function redeemCode(context: Context, proof: Proof) {
+export async function redeemCode(context: Context, attempt: CodeAttempt) {
   const {db} = context;
-  const {address} = proof;
-  const {unused, used} = hashesOf(context, proof);
+  const {address} = attempt;
+  const {unused, used} = hashesOf(context, attempt);
   await db
     .updateTable('signInCodes')
     .set({codeHash: used})

@@ -27,7 +27,7 @@ function codeFrom(
   return [0, 5, 10, 15].map(at => signs.slice(at, at + 5)).join('-');
 }
 
-/** The seed of a new staff member's code, which can thus be told again though it is not stored. */
+/** A first invite has a fixed seed, so that a repeated request gets the same code although only its hash is stored. */
 export const FIRST_INVITE = 'first';
 
 const plain = (code: string) =>

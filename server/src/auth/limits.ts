@@ -15,7 +15,7 @@ const limitsOf = ({smsPerDay}: Allowances) => ({
   smsFromServer: {most: smsPerDay, within: DAY},
 });
 
-export type Limit = keyof ReturnType<typeof limitsOf>;
+export type SignInLimit = keyof ReturnType<typeof limitsOf>;
 
 const count = statement<{used: number; expiresAt: Date}>(`
   insert into sign_in_limits as old (key, used, expires_at) values ($1, 1, $3)
@@ -39,9 +39,9 @@ export const tooOften = (retryAfter: number) =>
   );
 
 /** Counts one use, in PostgreSQL so that all servers share the count, and refuses past the limit. */
-export async function spend(
+export async function countUse(
   context: Context,
-  limit: Limit,
+  limit: SignInLimit,
   who = '',
   refusal: (retryAfter: number) => Refusal = tooOften,
 ) {
@@ -54,10 +54,14 @@ export async function spend(
     after(now, within),
   ]);
   if (!row || row.used <= most) return;
-  await refund(context, limit, who);
+  await uncountUse(context, limit, who);
   throw refusal(Math.ceil((row.expiresAt.getTime() - now.getTime()) / 1000));
 }
 
-export async function refund({pool, keys}: Context, limit: Limit, who = '') {
+export async function uncountUse(
+  {pool, keys}: Context,
+  limit: SignInLimit,
+  who = '',
+) {
   await run(pool, uncount, [keys.hash(limit, who)]);
 }

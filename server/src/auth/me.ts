@@ -1,7 +1,7 @@
 import type {Me} from '@stockslip/core/api/auth';
 import {mayCreateCompany} from '../companies/signUp';
 import type {Context} from '../context';
-import {waysBackIn} from '../staff/queries';
+import {signInAddresses} from '../staff/queries';
 import type {Session} from './caller';
 import {companiesOpenTo} from './sessions';
 
@@ -25,7 +25,7 @@ export async function describeMe(
   const {userId, caller} = session;
   const [open, ways] = await Promise.all([
     companiesOpenTo(context, session),
-    caller && waysBackIn(context.db, caller),
+    caller && signInAddresses(context.db, caller),
   ]);
   return {
     staff: caller && {

@@ -3,7 +3,7 @@ import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Context} from '../context';
 import {addAddress} from './addAddress';
 import {readAddress} from './address';
-import {readProof} from './codes';
+import {readCodeAttempt} from './codes';
 import {clientOf} from './limits';
 import {describeMe} from './me';
 import {sendCode} from './sendCode';
@@ -43,6 +43,11 @@ export function serveAuth(context: Context) {
   serve(routes.me, ({session}) => describeMe(context, session));
 
   serve(routes.addAddress, async ({body, session, caller}) =>
-    addAddress(context, caller, session.id, readProof(body.address, body.code)),
+    addAddress(
+      context,
+      caller,
+      session.id,
+      readCodeAttempt(body.address, body.code),
+    ),
   );
 }

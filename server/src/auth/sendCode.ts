@@ -6,7 +6,7 @@ import {deliver, TOO_SLOW} from '../messages/deliver';
 import {signInMessage} from '../messages/signInMessage';
 import type {Address} from './address';
 import {CODE_MINUTES, newCode, storeCode} from './codes';
-import {clientOf, refund, spend, type Limit} from './limits';
+import {clientOf, uncountUse, countUse, type SignInLimit} from './limits';
 
 /** Nothing here looks at users, so no reply can tell whether an address is known. */
 export async function sendCode(
@@ -21,16 +21,16 @@ export async function sendCode(
       fields: {address: 'not_allowed'},
     });
 
-  // Every try counts against its client. Only a code that leaves counts against the rest.
-  await spend(context, `${channel}FromClient`, clientOf(request));
-  const ofAddress: Limit[] = [];
+  // Every try counts against its client. The other limits count only codes that were really sent.
+  await countUse(context, `${channel}FromClient`, clientOf(request));
+  const ofAddress: SignInLimit[] = [];
   const code = newCode();
   try {
     for (const limit of ['codesToAddress', 'dailyCodesToAddress'] as const) {
-      await spend(context, limit, to);
+      await countUse(context, limit, to);
       ofAddress.push(limit);
     }
-    if (channel === 'sms') await spendSms(context, request);
+    if (channel === 'sms') await countSms(context, request);
 
     const message = {to, ...signInMessage[language](code, CODE_MINUTES)};
     const failure = await deliver(send, message);
@@ -38,19 +38,19 @@ export async function sendCode(
       request.log.error(`No code was sent by ${channel}: ${failure}`);
       // An endpoint that did not answer may yet have sent it, and charged for it.
       if (channel === 'sms' && failure !== TOO_SLOW)
-        await refund(context, 'smsFromServer');
+        await uncountUse(context, 'smsFromServer');
       throw new Refusal('code_not_sent', 'The code could not be sent.');
     }
   } catch (error) {
-    for (const limit of ofAddress) await refund(context, limit, to);
+    for (const limit of ofAddress) await uncountUse(context, limit, to);
     throw error;
   }
   // Stored last, so that a failure neither ends the code before it nor gives fresh guesses.
   await storeCode(context, to, code);
 }
 
-async function spendSms(context: Context, {log}: FastifyRequest) {
-  await spend(context, 'smsFromServer', undefined, retryAfter => {
+async function countSms(context: Context, {log}: FastifyRequest) {
+  await countUse(context, 'smsFromServer', undefined, retryAfter => {
     log.error('No code was sent by sms: SMS_PER_DAY is used up');
     return new Refusal(
       'sms_used_up',

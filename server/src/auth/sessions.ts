@@ -97,7 +97,7 @@ export function companiesOf({db}: Context, userId: string, signIn?: string) {
   return (signIn ? query.where('firstSignIn', '<=', signIn) : query).execute();
 }
 
-/** A sign-in by an invite alone opens its one staff record, and no company by choice. */
+/** The companies that a session may switch to. One opened by an invite alone has no user, and so none. */
 export const companiesOpenTo = async (
   context: Context,
   {userId, signIn}: Session,

@@ -2,9 +2,9 @@ import {invalid} from '@stockslip/core/checks/refusal';
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {checkCode, readProof, redeemCode} from './codes';
+import {checkCode, readCodeAttempt, redeemCode} from './codes';
 import {redeemInvite} from './invites';
-import {refund, spend} from './limits';
+import {uncountUse, countUse} from './limits';
 import {companiesOf, openSession} from './sessions';
 
 interface Credentials {
@@ -14,11 +14,11 @@ interface Credentials {
   attemptId: string;
 }
 
-function proofOfAddress({address, code, inviteCode, attemptId}: Credentials) {
+function codeAttemptOf({address, code, inviteCode, attemptId}: Credentials) {
   if (inviteCode && !address && !code) return undefined;
   if (!address) throw invalid({address: 'required'});
   if (!code) throw invalid({code: 'required'});
-  return readProof(address, code, attemptId);
+  return readCodeAttempt(address, code, attemptId);
 }
 
 async function staffToOpen(
@@ -36,18 +36,18 @@ export async function signIn(
   client: string,
 ) {
   const credentials = {...given, attemptId: given.attemptId ?? randomUUID()};
-  const proof = proofOfAddress(credentials);
+  const attempt = codeAttemptOf(credentials);
   // Counted as a failure first, so that tries made at once cannot all slip under the limit.
-  await spend(context, 'failuresFromClient', client);
-  if (proof) await checkCode(context, proof);
+  await countUse(context, 'failuresFromClient', client);
+  if (attempt) await checkCode(context, attempt);
 
   // One transaction, so that a mistyped invite does not use up a good code.
   const tokens = await transaction(context.pool, async ({db}) => {
     const inside = {...context, db};
-    const userId = proof ? await redeemCode(inside, proof) : null;
+    const userId = attempt ? await redeemCode(inside, attempt) : null;
     const staff = await staffToOpen(inside, userId, credentials);
     return openSession(inside, {userId, ...staff});
   });
-  await refund(context, 'failuresFromClient', client);
+  await uncountUse(context, 'failuresFromClient', client);
   return tokens;
 }

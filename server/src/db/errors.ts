@@ -24,6 +24,6 @@ export const isOverflow = (error: unknown) =>
   error instanceof pg.DatabaseError && error.code === '22003';
 
 /** Whether PostgreSQL undid this work to let another's go on: a deadlock or a serialisation failure. */
-export const lostToAnother = (error: unknown) =>
+export const isTransactionConflict = (error: unknown) =>
   error instanceof pg.DatabaseError &&
   (error.code === '40P01' || error.code === '40001');

@@ -7,7 +7,7 @@ import {
   contentsOf,
   inCompany,
   yesOrNo,
-  type Column,
+  type ExportColumn,
   type ExportContext,
 } from './sheet';
 
@@ -47,7 +47,7 @@ export async function productsSheet(source: ExportContext) {
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow();
 
-  const packColumns = (nth: number): Column<StockedProduct>[] => [
+  const packColumns = (nth: number): ExportColumn<StockedProduct>[] => [
     [`${fields.packUnit} ${nth + 1}`, 'text', row => row.packs[nth]?.unit],
     [`${fields.packFactor} ${nth + 1}`, 'qty', row => row.packs[nth]?.factor],
     [
@@ -73,7 +73,7 @@ export async function productsSheet(source: ExportContext) {
   }: {
     id: string;
     name: string;
-  }): Column<StockedProduct>[] {
+  }): ExportColumn<StockedProduct>[] {
     const held = (row: StockedProduct) =>
       row.stock?.find(level => level.id === id);
     return [

@@ -7,11 +7,11 @@ import {sheetDownload} from '../spreadsheets/download';
 import {documentsSheet} from './documents';
 import {cardsSheet, partnersSheet} from './people';
 import {productsSheet, stockSheet} from './products';
-import type {Contents, ExportContext} from './sheet';
+import type {SheetContents, ExportContext} from './sheet';
 
 const SHEETS: Record<
   ExportName,
-  (source: ExportContext) => Contents | Promise<Contents>
+  (source: ExportContext) => SheetContents | Promise<SheetContents>
 > = {
   products: productsSheet,
   stock: stockSheet,

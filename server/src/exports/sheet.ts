@@ -12,9 +12,9 @@ export interface ExportContext {
   words: ImportWords;
 }
 
-export type Contents = Omit<Sheet, 'name'>;
+export type SheetContents = Omit<Sheet, 'name'>;
 
-export type Column<Row> = [
+export type ExportColumn<Row> = [
   heading: string,
   kind: SheetColumn['kind'],
   cell: (row: Row) => Cell,
@@ -38,8 +38,8 @@ export function inCompany(left: Qualified, right: Qualified) {
 export function contentsOf<Row>(
   db: Db,
   query: Expression<Row>,
-  columns: Column<NoInfer<Row>>[],
-): Contents {
+  columns: ExportColumn<NoInfer<Row>>[],
+): SheetContents {
   const cellsOf = (row: Row) => columns.map(([, , cellOf]) => cellOf(row));
   async function* batches() {
     for await (const rows of readInBatches(db, query)) yield rows.map(cellsOf);

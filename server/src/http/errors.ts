@@ -1,7 +1,7 @@
 import {REFUSAL_STATUS} from '@stockslip/core/api/statuses';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {isDatabaseAway, isOverflow, lostToAnother} from '../db/errors';
+import {isDatabaseAway, isOverflow, isTransactionConflict} from '../db/errors';
 
 export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   if (error instanceof Refusal) return error;
@@ -19,7 +19,7 @@ export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
       'unavailable',
       'The database cannot be reached. Try again shortly.',
     );
-  if (lostToAnother(error))
+  if (isTransactionConflict(error))
     return new Refusal('unavailable', 'The books are busy. Try again shortly.');
   return new Refusal('internal', 'The server failed. Its log says why.');
 }

@@ -32,7 +32,7 @@ class OneLinePerRequest extends LogController {
   ) {
     request.log.info({
       method: request.method,
-      // The pattern, since the address itself holds what was searched for.
+      // The route's pattern is logged, since the URL itself would reveal what was searched for.
       route: request.routeOptions.url,
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),

@@ -9,7 +9,7 @@ import type {
 import type {Readable} from 'node:stream';
 import {z} from 'zod';
 import type {Caller, Session} from '../auth/caller';
-import {lostToAnother} from '../db/errors';
+import {isTransactionConflict} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
 import {requireOwnFilters, type Owns} from './filters';
@@ -69,7 +69,7 @@ function callReader(route: Route) {
 }
 
 /** A handler changes a company in one transaction, so one that PostgreSQL has undone can simply run again. */
-async function retryingLosses<Done>(
+async function retryingConflicts<Done>(
   work: () => Promise<Done>,
   {log}: FastifyRequest,
 ) {
@@ -77,7 +77,7 @@ async function retryingLosses<Done>(
     try {
       return await work();
     } catch (err) {
-      if (!lostToAnother(err) || tries === MOST_TRIES) throw err;
+      if (!isTransactionConflict(err) || tries === MOST_TRIES) throw err;
       log.error(
         {err},
         'The database undid a request, which is being tried again.',
@@ -102,7 +102,7 @@ export const createServe =
         if (call.query && call.caller)
           await requireOwnFilters(owns, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);
-        const result = await retryingLosses(
+        const result = await retryingConflicts(
           () => handler(call as unknown as Call<typeof route>),
           request,
         );

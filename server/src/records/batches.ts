@@ -1,4 +1,4 @@
-/** Small enough that other requests get their turn between two. */
+/** Small enough that other requests are served between two batches. */
 const BATCH_SIZE = 2000;
 
 export function* inBatches<Item>(items: readonly Item[]) {

@@ -8,7 +8,7 @@ export interface HeldKey extends UniqueKey {
 const GIVEN =
   'json_to_recordset($2) as given(scope text, key text, field text, "recordId" uuid)';
 
-// In one order, so that two requests after the same keys cannot deadlock.
+// Keys are inserted in sorted order, so that two requests for the same keys cannot deadlock.
 const insertKeys = statement<{taken: number}>(`
   with taken as (
     insert into record_keys (company_id, scope, key, record_id)
@@ -43,7 +43,7 @@ export async function claimKeys(
   const untaken = await tx.run(findUntaken, values);
   for (const {field, holderId} of untaken)
     if (holderId) return {field, holderId};
-  // Their holders let go of them between the two statements.
+  // The records that held these keys released them between the two statements, so try again.
   return claimKeys(tx, companyId, untaken);
 }
 

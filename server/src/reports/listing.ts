@@ -11,7 +11,7 @@ import {
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import {sql} from 'kysely';
-import type {Scope, Sql} from './query';
+import type {ReportScope, Sql} from './query';
 
 type RecordSubject = Exclude<RowSubject, 'date'>;
 
@@ -32,7 +32,7 @@ const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {
 };
 
 /** A row's sorted value, and its `place` among rows with the same. */
-export type Position = [value: string, place: string | number];
+export type ReportCursor = [value: string, place: string | number];
 
 export const isOfDocuments = (report: ReportDefinition) =>
   report.subjects.includes('document');
@@ -83,9 +83,9 @@ function alphabeticalPlace(report: ReportDefinition) {
  * are in posting order if they are documents, and otherwise alphabetical.
  */
 export function listing(
-  scope: Scope,
+  scope: ReportScope,
   rows: Sql,
-  {sort, order, after, limit}: Sorting & {after?: Position; limit?: number},
+  {sort, order, after, limit}: Sorting & {after?: ReportCursor; limit?: number},
 ) {
   const report = reports[scope.name];
   const ofDocuments = isOfDocuments(report);

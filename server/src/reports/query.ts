@@ -10,7 +10,7 @@ import type {Db} from '../db/database';
 
 export type Sql = RawBuilder<unknown>;
 
-export type Scope = ReportRequest & {companyId: string};
+export type ReportScope = ReportRequest & {companyId: string};
 
 /** What is particular to one report. Naming, rounding, sorting, paging and totalling are done for all alike. */
 export interface ReportQuery {
@@ -25,14 +25,14 @@ export interface ReportQuery {
 }
 
 export type QueryOf = (
-  scope: Scope,
+  scope: ReportScope,
   db: Db,
 ) => ReportQuery | Promise<ReportQuery>;
 
 /** The column that each filter narrows. */
 type Columns = Partial<Record<Filter, string>>;
 
-export function matching({companyId, filters}: Scope, columns: Columns) {
+export function matching({companyId, filters}: ReportScope, columns: Columns) {
   const narrowed = FILTERS.flatMap(filter => {
     const column = columns[filter];
     return column && filters[filter]
@@ -46,7 +46,7 @@ export function matching({companyId, filters}: Scope, columns: Columns) {
 export const ofType = (types: DocumentType[]) =>
   sql`type in (${sql.join(types.map(sql.lit))})`;
 
-export const within = (scope: Scope, columns: Columns) =>
+export const within = (scope: ReportScope, columns: Columns) =>
   sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;
 
 /** The range's opening, and its closing after the summed `change`. */

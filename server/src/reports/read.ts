@@ -17,15 +17,15 @@ import {
   listing,
   rounded,
   roundedRows,
-  type Position,
+  type ReportCursor,
 } from './listing';
 import {queries} from './queries';
-import type {ReportQuery, Scope, Sql} from './query';
+import type {ReportQuery, ReportScope, Sql} from './query';
 
-type PlacedRow = ReportRow & {place: Position[1]};
+type PlacedRow = ReportRow & {place: ReportCursor[1]};
 
 /** `found` has the rows as they are summed, and `listed` as they are shown. Totals are taken from `summed`. */
-function tables(scope: Scope, {openings, rows, days}: ReportQuery) {
+function tables(scope: ReportScope, {openings, rows, days}: ReportQuery) {
   const report = reports[scope.name];
   const all = roundedRows(report);
   const top =
@@ -40,7 +40,7 @@ function tables(scope: Scope, {openings, rows, days}: ReportQuery) {
 
 const listed = sql`table listed`;
 
-function totals({name}: Scope, query: ReportQuery) {
+function totals({name}: ReportScope, query: ReportQuery) {
   const columns = totalsOf(reports[name]).map(figure => {
     const exact = query.totals?.[figure] ?? sql`sum(${sql.ref(figure)})`;
     return sql`${rounded(figure, sql`coalesce(${exact}, 0)`)}::text as ${sql.ref(figure)}`;
@@ -49,8 +49,8 @@ function totals({name}: Scope, query: ReportQuery) {
 }
 
 function chartPoints(
-  scope: Scope,
-  {after, limit}: {after?: Position; limit: number},
+  scope: ReportScope,
+  {after, limit}: {after?: ReportCursor; limit: number},
 ) {
   const report = reports[scope.name];
   const {chart, subjects} = report;
@@ -83,7 +83,7 @@ function chartPoints(
 const asArray = (rows: Sql) =>
   sql`(select coalesce(json_agg(item), '[]') from (${rows}) item)`;
 
-function positionSchema({name, sort}: Scope) {
+function positionSchema({name, sort}: ReportScope) {
   const text = z.string().refine(value => !value.includes('\0'));
   const figure = z.string().max(40).refine(isDecimalText);
   return z.tuple([
@@ -95,7 +95,7 @@ function positionSchema({name, sort}: Scope) {
 /** One statement, so that a report's rows are worked out once for its page, totals and chart. */
 export async function readPage(
   db: Db,
-  scope: Scope,
+  scope: ReportScope,
   {limit, cursor}: {limit: number; cursor?: string},
 ): Promise<ReportPage> {
   const {name, sort} = scope;
@@ -129,7 +129,7 @@ export async function readPage(
 
 export async function* readWhole(
   db: Db,
-  scope: Scope,
+  scope: ReportScope,
 ): AsyncIterable<ReportPart> {
   const query = await queries[scope.name](scope, db);
   for await (const rows of readInBatches(

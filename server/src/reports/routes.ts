@@ -10,12 +10,12 @@ import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
 import {FILTERED} from '../http/filters';
 import {sheetDownload} from '../spreadsheets/download';
-import type {Scope} from './query';
+import type {ReportScope} from './query';
 import {readPage, readWhole} from './read';
 
 async function readFilterNames(
   db: Db,
-  {companyId, name, filters, staffId}: Scope,
+  {companyId, name, filters, staffId}: ReportScope,
 ) {
   const ids =
     name === 'own-sales' ? {...filters, salespersonId: staffId} : filters;
@@ -39,7 +39,7 @@ export function serveReports({serve, pool, clock}: Context) {
     name: string,
     query: ReportSelection,
     {companyId, company, staffId, roles}: Caller,
-  ): Scope {
+  ): ReportScope {
     const today = dayIn(company.timeZone, clock());
     return {
       ...reportRequest(name, query, {id: staffId, roles}, today),

@@ -48,7 +48,7 @@ export const staffAddress = sql<
 >`(select address from users where users.id = staff.user_id)`.as('address');
 
 /** How a staff member, and any of their company's owners, could sign in again. */
-export const waysBackIn = (db: Db, {companyId, staffId}: StaffKey) =>
+export const signInAddresses = (db: Db, {companyId, staffId}: StaffKey) =>
   db
     .selectFrom('staff')
     .select([

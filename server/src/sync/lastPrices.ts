@@ -7,7 +7,7 @@ import {
 } from '@stockslip/core/prices/lastPrices';
 import {sql, type RawBuilder} from 'kysely';
 import {anchorIn, turnIn} from '../books/turns';
-import {countOf, type Scope, type PagedTable} from './sources';
+import {countOf, type PullScope, type PagedTable} from './sources';
 
 /** Stands for no partner, and sorts before every id. */
 const NOBODY = '00000000-0000-0000-0000-000000000000';
@@ -38,7 +38,7 @@ const LAPSED = sql`(
  * back-dating need no care when they are posted.
  */
 export function lastPrices(
-  {db, caller: {companyId}, changed, whole}: Scope,
+  {db, caller: {companyId}, changed, whole}: PullScope,
   type: DocumentType,
 ): PagedTable<Found> {
   const buying = isBuying(type);
@@ -124,7 +124,7 @@ export function repricings({
   caller,
   changed,
   whole,
-}: Scope): PagedTable<Repricing> {
+}: PullScope): PagedTable<Repricing> {
   const past = (productId = NOBODY) => sql`
     select product_id, array_agg(unit) as units from list_price_changes
     where company_id = ${caller.companyId} and ${!whole} and ${changed} and product_id > ${productId}

@@ -13,7 +13,7 @@ import {
   longLists,
   NO_SHORT_LISTS,
   readShortLists,
-  type Scope,
+  type PullScope,
   type PagedTable,
 } from './sources';
 
@@ -33,9 +33,9 @@ const position = z.object({
   since: mark.nullable(),
   round: z.object({began: mark, unfinished, remaining: z.int()}).optional(),
 });
-type Position = z.output<typeof position>;
+type PullCursor = z.output<typeof position>;
 
-function positionOf(cursor?: string) {
+function readPullCursor(cursor?: string) {
   try {
     return readCursor(cursor, position);
   } catch {
@@ -56,13 +56,13 @@ function seesAllOf(viewer: string, caller: Caller) {
 }
 
 /** Whether a copy that got that far can be brought up to date. */
-function canResume(at: Position, viewer: string, now: SyncMark) {
+function canResume(at: PullCursor, viewer: string, now: SyncMark) {
   const latest = at.round?.began ?? at.since;
   return latest && leadsTo(latest, now) && at.viewer === viewer;
 }
 
 /** A page of the lists that are `from` an earlier page, or with none of all of them. */
-async function readLongLists(scope: Scope, from?: Unfinished) {
+async function readLongLists(scope: PullScope, from?: Unfinished) {
   const left: Unfinished = {};
   const counts: (() => Promise<number>)[] = [];
   let room = ROWS_PER_PAGE;
@@ -121,7 +121,7 @@ export async function pullChanges(
 ): Promise<Changes> {
   const now = await markNow(db, caller.companyId);
   const viewer = viewerOf(caller);
-  const was = positionOf(cursor);
+  const was = readPullCursor(cursor);
   const at = was && canResume(was, viewer, now) ? was : undefined;
   const {since = null, round} = at ?? {};
   const scope = {
@@ -137,7 +137,7 @@ export async function pullChanges(
   ]);
   const remaining = await rowsToCome(counts, round?.remaining);
   const began = round?.began ?? now;
-  const next: Position =
+  const next: PullCursor =
     remaining > 0
       ? {viewer, since, round: {began, unfinished: left, remaining}}
       : {viewer, since: began};

@@ -10,7 +10,7 @@ import type {RecordTable} from '../records/table';
 import {heldColumns} from '../stock/queries';
 
 /** Whose rows are read, and which of them. */
-export interface Scope {
+export interface PullScope {
   db: Db;
   caller: Caller;
   changed: RawBuilder<boolean>;
@@ -32,8 +32,8 @@ export async function countOf(db: Db, rows: RawBuilder<unknown>) {
   return Number((await query.execute(db)).rows[0]?.count);
 }
 
-function source<Stored, Row>(
-  {db, caller, changed}: Scope,
+function pagedTable<Stored, Row>(
+  {db, caller, changed}: PullScope,
   select: RawBuilder<Stored>,
   key: (keyof Row & string)[],
   show: (stored: Stored) => Row,
@@ -53,17 +53,17 @@ function source<Stored, Row>(
 }
 
 const records = <Whole extends Seen, Seen extends StoredRecord, Changes>(
-  scope: Scope,
+  scope: PullScope,
   {select, rules}: RecordTable<Whole, Seen, Changes>,
 ) =>
-  source<Whole, Seen>(scope, select, ['id'], record =>
+  pagedTable<Whole, Seen>(scope, select, ['id'], record =>
     rules.seenBy(scope.caller.roles, record),
   );
 
-export const longLists = (scope: Scope) => ({
+export const longLists = (scope: PullScope) => ({
   partners: records(scope, kinds.partners),
   products: records(scope, kinds.products),
-  stock: source(
+  stock: pagedTable(
     scope,
     sql<HeldStock>`select ${heldColumns} from stock`,
     ['productId', 'warehouseId'],
@@ -79,7 +79,7 @@ export const NO_SHORT_LISTS = {
   staff: [],
 };
 
-export async function readShortLists(scope: Scope) {
+export async function readShortLists(scope: PullScope) {
   const {db, caller, changed} = scope;
   const [warehouses, accounts, categories, entryConfigs, staff] =
     await Promise.all([

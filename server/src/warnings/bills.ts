@@ -4,7 +4,7 @@ import type {Side} from '@stockslip/core/documents/types';
 import type {UnpaidBill} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
 
-interface Reach {
+interface BillRange {
   side: Side;
   /** Bills are as they stood at the end of this day. */
   at: Day;
@@ -13,7 +13,7 @@ interface Reach {
 }
 
 /** The recent bills and the opening balance of the partner called `p`: core's `billsOf`, summed in SQL. */
-export function billsOfPartner({side, at, days}: Reach) {
+export function billsOfPartner({side, at, days}: BillRange) {
   const entries = sql`
     select coalesce(bill_id, document_id) as bill, ages_from, billed - paid - waived as amount
     from partner_entries where company_id = p.company_id and partner_id = p.id and side = ${side}`;

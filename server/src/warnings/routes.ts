@@ -14,7 +14,7 @@ import {refreshWarnings} from './refresh';
 import {sharedRuns} from './sharedRuns';
 
 export function serveWarnings({serve, db, pool, clock}: Context) {
-  // A live event makes every phone ask at once. They wait here, and not each on a connection.
+  // A live event makes every phone ask at once. They share one refresh, so that each does not hold a database connection.
   const share = sharedRuns();
   const refresh = (caller: Caller) =>
     share(caller.companyId, () =>

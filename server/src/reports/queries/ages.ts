@@ -7,7 +7,7 @@ import {sql} from 'kysely';
 import {readInBatches} from '../../db/batches';
 import type {Db} from '../../db/database';
 import {billsOfPartner} from '../../warnings/bills';
-import type {QueryOf, Scope} from '../query';
+import type {QueryOf, ReportScope} from '../query';
 import {debtsAt} from './debts';
 
 interface Debtor extends Debt {
@@ -27,7 +27,7 @@ const listOf = (values: string[]) => `{${values.join()}}`;
  */
 async function agedDebts<Name extends Figure>(
   db: Db,
-  scope: Scope,
+  scope: ReportScope,
   {side, days, figures}: {side: Side; days: number; figures: readonly Name[]},
   age: (debt: Debt, creditDays: number | null) => Record<Name, DecimalSource>,
 ) {

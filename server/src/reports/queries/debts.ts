@@ -8,16 +8,16 @@ import {
   ofType,
   within,
   type ReportQuery,
-  type Scope,
+  type ReportScope,
 } from '../query';
 
 const byEntry = {partnerId: 'partner_id', salespersonId: 'staff_id'};
 
-export const debtEntries = (scope: Scope, side: Side) =>
+export const debtEntries = (scope: ReportScope, side: Side) =>
   sql`partner_entries where ${within(scope, byEntry)} and side = ${side}`;
 
 /** Each partner's balance at the end of a day: today's, less what has moved since. */
-export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
+export const debtsAt = (scope: ReportScope, side: Side, day: Day) => sql`
   select partner_id, sum(balance) as balance
   from (
     select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
@@ -27,19 +27,19 @@ export const debtsAt = (scope: Scope, side: Side, day: Day) => sql`
   ) parts
   where balance <> 0 group by partner_id having sum(balance) <> 0`;
 
-const openingDebts = (scope: Scope, side: Side) =>
+const openingDebts = (scope: ReportScope, side: Side) =>
   debtsAt(scope, side, shiftDay(scope.from, -1));
 
 const changes = sql`sum(billed) as added, sum(paid + waived) as settled`;
 const change = sql`(added - settled)`;
 
-export const salesCollections = (scope: Scope): ReportQuery => ({
+export const salesCollections = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select partner_id, sum(billed) as sales, sum(paid) as collected, sum(waived) as waived
     from ${debtEntries(scope, 'receivable')} group by partner_id`,
 });
 
-export const receivablesLedger = (scope: Scope): ReportQuery => ({
+export const receivablesLedger = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select *, closing - sales + returns + receipts + waived as opening
     from (
@@ -56,7 +56,7 @@ export const receivablesLedger = (scope: Scope): ReportQuery => ({
 
 export const dailyDebts =
   (side: Side) =>
-  (scope: Scope): ReportQuery => ({
+  (scope: ReportScope): ReportQuery => ({
     openings: openingDebts(scope, side),
     rows: sql`
     select *, closing - ${change} as opening
@@ -74,7 +74,7 @@ export const dailyDebts =
 
 export const partnerStatement =
   (side: Side) =>
-  (scope: Scope): ReportQuery => ({
+  (scope: ReportScope): ReportQuery => ({
     openings: openingDebts(scope, side),
     rows: sql`
     select moved.*, coalesce(balance, 0) + sum(${change}) over (order by date, place) as balance

@@ -1,15 +1,20 @@
 import {sql} from 'kysely';
-import {carriedOver, matching, type ReportQuery, type Scope} from '../query';
+import {
+  carriedOver,
+  matching,
+  type ReportQuery,
+  type ReportScope,
+} from '../query';
 
 // The ledger's key has the account before the date, so it is read account by account.
-const openingFunds = (scope: Scope) => sql`
+const openingFunds = (scope: ReportScope) => sql`
   select id as account_id, balance - (
     select coalesce(sum(amount), 0) from account_entries
     where company_id = ${scope.companyId} and account_id = accounts.id and date >= ${scope.from}
   ) as balance
   from accounts where ${matching(scope, {accountId: 'id'})}`;
 
-const entriesOfAccount = ({companyId, from, to}: Scope) => sql`
+const entriesOfAccount = ({companyId, from, to}: ReportScope) => sql`
   account_entries where company_id = ${companyId} and account_id = openings.account_id
     and date between ${from} and ${to}`;
 
@@ -20,11 +25,11 @@ const flows = sql`
 
 const change = sql`("in" - "out")`;
 
-const fundsByDay = (scope: Scope) =>
+const fundsByDay = (scope: ReportScope) =>
   sql`lateral (select date, ${flows} from ${entriesOfAccount(scope)} group by date having sum(posting_sign) > 0) moved`;
 
 /** An account that did not move is shown once, on the last day, so that no balance is missing. */
-export const dailyFunds = (scope: Scope): ReportQuery => ({
+export const dailyFunds = (scope: ReportScope): ReportQuery => ({
   openings: openingFunds(scope),
   rows: sql`
     select *, closing - ${change} as opening
@@ -40,7 +45,7 @@ export const dailyFunds = (scope: Scope): ReportQuery => ({
   totals: carriedOver(change),
 });
 
-export const accountStatement = (scope: Scope): ReportQuery => ({
+export const accountStatement = (scope: ReportScope): ReportQuery => ({
   openings: openingFunds(scope),
   rows: sql`
     select *, (select partner_id from documents where company_id = ${scope.companyId} and id = document_id)

@@ -12,7 +12,7 @@ import {
   within,
   type QueryOf,
   type ReportQuery,
-  type Scope,
+  type ReportScope,
   type Sql,
 } from '../query';
 
@@ -29,7 +29,7 @@ const isSale = ofType(SELLING_TYPES);
 const linePlace = sql`2 * (seq * ${sql.lit(MOST_LINES)} - line_no)`;
 
 /** The entries that make up gross profit. */
-const profitEntries = (scope: Scope) =>
+const profitEntries = (scope: ReportScope) =>
   sql`stock_entries where ${within(scope, byEntry)} and (${isSale} or correction <> 0)`;
 
 const profitSums = sql`
@@ -45,12 +45,12 @@ const parts = sql`lateral (
   select true, 0.0, 0.0, corrections, -corrections where corrections <> 0
 ) part`;
 
-export const profitByDay = (scope: Scope) => sql`
+export const profitByDay = (scope: ReportScope) => sql`
   select date, qty, amount, corrections, cost + corrections as cost, amount - cost - corrections as profit
   from (select date, ${profitSums} from ${profitEntries(scope)} group by date) sums`;
 
 /** Lines are summed a day at a time, so that a page by date reads only its own days. */
-export const salesDetail = (scope: Scope): ReportQuery => ({
+export const salesDetail = (scope: ReportScope): ReportQuery => ({
   days: profitByDay(scope),
   rows: sql`
     select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place, part.*
@@ -63,30 +63,30 @@ export const salesDetail = (scope: Scope): ReportQuery => ({
     where correction or sold`,
 });
 
-export const productRanking = (scope: Scope): ReportQuery => ({
+export const productRanking = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select product_id, part.*
     from (select product_id, ${profitSums} from ${profitEntries(scope)} group by product_id) sums, ${parts}`,
 });
 
-export const topSales = (scope: Scope): ReportQuery => ({
+export const topSales = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select product_id, -sum(qty) as qty, sum(billed) as amount
     from stock_entries where ${within(scope, byEntry)} and ${isSale}
     group by product_id`,
 });
 
-export const topPurchases = (scope: Scope): ReportQuery => ({
+export const topPurchases = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select product_id, sum(qty) as qty, sum(billed) as amount
     from stock_entries where ${within(scope, byEntry)} and ${ofType(BUYING_TYPES)}
     group by product_id`,
 });
 
-export const countEntries = (scope: Scope) =>
+export const countEntries = (scope: ReportScope) =>
   sql`stock_entries where ${within(scope, byEntry)} and ${ofType(ADJUSTING_TYPES)}`;
 
-export const countDifferences = (scope: Scope): ReportQuery => ({
+export const countDifferences = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select date, document_id, product_id, warehouse_id, ${linePlace} as place, sum(qty) as qty, sum(value) as value
     from ${countEntries(scope)}
@@ -95,7 +95,7 @@ export const countDifferences = (scope: Scope): ReportQuery => ({
 });
 
 /** Whether the stock at the end of the range is quicker to sum from the start of the books than back from now. */
-async function endsEarly(scope: Scope, db: Db) {
+async function endsEarly(scope: ReportScope, db: Db) {
   const {isEarly} = await db
     .selectFrom('documents')
     .select(
@@ -109,7 +109,7 @@ async function endsEarly(scope: Scope, db: Db) {
 }
 
 /** The whole company's. */
-export async function stockValueAtEnd(scope: Scope, db: Db) {
+export async function stockValueAtEnd(scope: ReportScope, db: Db) {
   const valueIn = (table: string, chosen: Sql) =>
     sql`(select coalesce(sum(value), 0) from ${sql.table(table)} where company_id = ${scope.companyId} and ${chosen})`;
   return (await endsEarly(scope, db))

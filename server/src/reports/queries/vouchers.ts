@@ -5,7 +5,7 @@ import {
 } from '@stockslip/core/documents/groups';
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
-import {ofType, within, type ReportQuery, type Scope} from '../query';
+import {ofType, within, type ReportQuery, type ReportScope} from '../query';
 
 const byDocument = {
   partnerId: 'partner_id',
@@ -14,18 +14,18 @@ const byDocument = {
   categoryId: 'category_id',
 };
 
-const posted = (scope: Scope) =>
+const posted = (scope: ReportScope) =>
   sql`${within(scope, byDocument)} and status = 'posted'`;
 
 const documentPlace = sql`seq * ${sql.lit(MOST_LINES)}`;
 
-const sales = (scope: Scope) => sql`
+const sales = (scope: ReportScope) => sql`
   select date, id as document_id, partner_id, null::uuid as category_id, ${documentPlace} as place,
     case when ${ofType(typesBilling(1))} then total else -total end as amount
   from documents where ${posted(scope)} and ${ofType(SELLING_TYPES)}`;
 
 /** Expenses or other income: the lines that name such a category. */
-export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
+export function categoryLines(scope: ReportScope, kind: 'expense' | 'income') {
   // "offset 0" keeps it as one look-up a document. The planner would rather read every line ever posted.
   return sql`
     select date, id as document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
@@ -36,18 +36,18 @@ export function categoryLines(scope: Scope, kind: 'expense' | 'income') {
     where ${posted(scope)} and ${ofType(typesWithCategory(kind))}`;
 }
 
-export const ownSales = (scope: Scope): ReportQuery => ({
+export const ownSales = (scope: ReportScope): ReportQuery => ({
   rows: sales({
     ...scope,
     filters: {...scope.filters, salespersonId: scope.staffId},
   }),
 });
 
-export const incomeDetail = (scope: Scope): ReportQuery => ({
+export const incomeDetail = (scope: ReportScope): ReportQuery => ({
   rows: sql`${sales(scope)} union all ${categoryLines(scope, 'income')}`,
 });
 
-export const dailyIncome = (scope: Scope): ReportQuery => ({
+export const dailyIncome = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select date, sum(amount) as amount,
       coalesce(sum(amount) filter (where category_id is null), 0) as sales,
@@ -55,17 +55,17 @@ export const dailyIncome = (scope: Scope): ReportQuery => ({
     from (${incomeDetail(scope).rows}) income group by date`,
 });
 
-export const expenseDetail = (scope: Scope): ReportQuery => ({
+export const expenseDetail = (scope: ReportScope): ReportQuery => ({
   rows: categoryLines(scope, 'expense'),
 });
 
-export const dailyExpenses = (scope: Scope): ReportQuery => ({
+export const dailyExpenses = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select date, category_id, sum(amount) as amount
     from (${categoryLines(scope, 'expense')}) spent group by date, category_id`,
 });
 
-export const partnerExpenses = (scope: Scope): ReportQuery => ({
+export const partnerExpenses = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select partner_id, category_id, sum(amount) as amount
     from (${categoryLines(scope, 'expense')}) spent where partner_id is not null

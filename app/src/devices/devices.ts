@@ -2,7 +2,7 @@ import type {AxiosInstance} from 'axios';
 import type {CrashReports} from './crashReports';
 import type {DatePicker} from './datePicker';
 import type {Files, Photos, Sharing} from './files';
-import type {Live, Network} from './network';
+import type {LiveClient, Network} from './network';
 import type {Permissions} from './permissions';
 import type {PrinterTransport} from './printer';
 import type {Scanner} from './scanner';
@@ -17,7 +17,7 @@ export interface Clock {
 export interface Devices {
   /** A bare instance: the app sets its address, timeout and interceptors. */
   http: AxiosInstance;
-  live: Live;
+  live: LiveClient;
   /** What Sign-in offers until the user types an address. May be empty. */
   defaultServerAddress: string;
   /** False in release builds, where the phone refuses plain HTTP. */

@@ -16,7 +16,7 @@ interface LiveOptions {
   onChanged(): void;
 }
 
-export interface Live {
+export interface LiveClient {
   /** Connects, and keeps reconnecting until the returned function is called. */
   open(options: LiveOptions): () => void;
 }

@@ -1,9 +1,9 @@
 import {io} from 'socket.io-client';
-import type {Live} from './network';
+import type {LiveClient} from './network';
 
 const RETRY_AFTER_REFUSAL_MS = 3000;
 
-export const socketLive: Live = {
+export const socketLive: LiveClient = {
   open({address, getToken, onConnect, onDisconnect, onChanged}) {
     // socket.io would take the path of a server behind a proxy for a namespace.
     const {origin, pathname} = new URL(address);

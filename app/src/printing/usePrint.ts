@@ -16,7 +16,7 @@ import {sendCopies} from './sendCopies';
 import {stationeryOf} from './stationery';
 import {useBluetooth} from './useBluetooth';
 
-/** Prints a slip, and offers the way out of whatever stands in the way. */
+/** Prints a slip, first asking for Bluetooth or a printer if either is missing, and offering a retry if it fails. */
 export function usePrint() {
   const {t} = useTranslation();
   const {printer: transport, crashReports} = useDevices();

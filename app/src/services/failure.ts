@@ -13,7 +13,7 @@ export type Failure = (
   status: number | null;
 };
 
-/** A library's errors have codes too, but are no plain data. */
+/** Libraries' errors have a `code` too, but only ours are plain objects. */
 const hasCode = (error: unknown): error is Failure | ApiError =>
   isPlainObject(error) && 'code' in error;
 

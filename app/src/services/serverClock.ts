@@ -4,7 +4,7 @@ import type {Clock, Devices} from '../devices/devices';
 const TOLERANCE_MS = 60_000;
 
 export interface ServerClock extends Clock {
-  /** With no correction, which may come or go between two readings. For measuring how long something took. */
+  /** The uncorrected time, for measuring how long something took. The correction may change between two readings. */
   phoneNow(): Date;
 }
 

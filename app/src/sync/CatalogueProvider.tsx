@@ -15,7 +15,7 @@ import {createPuller} from './puller';
 import {fileNameOf, type CopyOwner} from './schema';
 import {LocalCopyContext, type LocalCopy} from './useCatalogue';
 
-/** Calls back once what the phone holds can be read, which needs no network. Returns the way to close. */
+/** Calls back once what the phone holds can be read, which needs no network. Returns a function that closes it. */
 const openCopy =
   (owner: CopyOwner, onOpen: (copy: LocalCopy) => void): AppThunk<() => void> =>
   (dispatch, getState, {sqlite, clock, crashReports}) => {
@@ -52,7 +52,7 @@ const openCopy =
       closed = true;
       puller.stop();
       stopRefreshing?.();
-      // Signed out, or gone to another company, the phone would not hear that a role was taken away.
+      // The copy is erased on sign-out or a switch of company, since the phone would no longer hear that a role was taken away.
       if (selectSession(getState())?.staff.id !== owner.staffId)
         await catalogue.erase();
       await catalogue.close();

@@ -12,7 +12,7 @@ import {
   readPartner,
   readProducts,
   readProgress,
-  readStock,
+  readStockLevels,
   readStockedProduct,
   type Reader,
 } from './reads';
@@ -27,27 +27,27 @@ import {
 } from './search';
 import {qtyIn} from './stockLevels';
 import {
-  LIST_TOPICS,
-  TOPICS,
+  LIST_TABLES,
+  CATALOGUE_TABLES,
   writeRecords,
-  type Records,
+  type CatalogueRecords,
   type CatalogueTable,
 } from './writes';
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
 
-const topicsIn = (records: Partial<Records>) =>
-  TOPICS.filter(topic => records[topic]?.length);
+const tablesIn = (records: Partial<CatalogueRecords>) =>
+  CATALOGUE_TABLES.filter(table => records[table]?.length);
 
 const overlap = (
   some: readonly CatalogueTable[],
   others: readonly CatalogueTable[],
-) => some.some(topic => others.includes(topic));
+) => some.some(table => others.includes(table));
 
 /** The phone's copy of one company's records, as one staff member may see them. */
 export function createCatalogue(sqlite: Sqlite, fileName: string) {
   const watchers = new Set<{
-    topics: readonly CatalogueTable[];
+    tables: readonly CatalogueTable[];
     onChange(): void;
   }>();
   let opening: Promise<SqliteDatabase> | undefined;
@@ -67,9 +67,9 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
   };
 
   async function announce(changed: readonly CatalogueTable[]) {
-    if (overlap(changed, LIST_TOPICS)) lists = await readLists(db);
-    for (const {topics, onChange} of watchers)
-      if (overlap(changed, topics)) onChange();
+    if (overlap(changed, LIST_TABLES)) lists = await readLists(db);
+    for (const {tables, onChange} of watchers)
+      if (overlap(changed, tables)) onChange();
   }
 
   async function write(
@@ -83,13 +83,13 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
   return {
     /** Reads the short lists into memory, and tells how far the last pull got. */
     async load() {
-      await announce(LIST_TOPICS);
+      await announce(LIST_TABLES);
       return readProgress(db);
     },
     close: async () => (await opening)?.close(),
 
-    watch(topics: readonly CatalogueTable[], onChange: () => void) {
-      const watcher = {topics, onChange};
+    watch(tables: readonly CatalogueTable[], onChange: () => void) {
+      const watcher = {tables, onChange};
       watchers.add(watcher);
       return () => void watchers.delete(watcher);
     },
@@ -99,12 +99,12 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       const {before, after, removes} = await aroundPage(db, page, pulledAt);
       await write(
         [...before, ...writeRecords(page), ...after],
-        removes ? TOPICS : topicsIn(page),
+        removes ? CATALOGUE_TABLES : tablesIn(page),
       );
     },
-    store: (records: Partial<Records>) =>
-      write(writeRecords(records), topicsIn(records)),
-    erase: () => write(eraseAll, TOPICS),
+    store: (records: Partial<CatalogueRecords>) =>
+      write(writeRecords(records), tablesIn(records)),
+    erase: () => write(eraseAll, CATALOGUE_TABLES),
 
     lists: () => lists,
     counts: () => countRecords(db),
@@ -121,7 +121,9 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       warehouseId?: string | null,
     ) {
       const {pulledAt} = await readProgress(db);
-      const stock = pulledAt ? [...(await readStock(db, productIds))] : [];
+      const stock = pulledAt
+        ? [...(await readStockLevels(db, productIds))]
+        : [];
       return new Map(
         stock.map(([id, levels]) => [id, qtyIn(levels, warehouseId)]),
       );

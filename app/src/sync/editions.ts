@@ -2,7 +2,7 @@ import type {Changes} from '@stockslip/core/api/sync';
 import type {SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {RECORD_TABLES} from './schema';
 
-/** What every row is marked with as it is written. */
+/** The edition counts the times that the server has sent everything again. Every row is marked with it as it is written. */
 export const EDITION = '(select coalesce(max(edition), 0) from progress)';
 
 export const eraseAll: SqlStatement[] = [

@@ -9,12 +9,12 @@ import type {Puller} from './puller';
 const RETRY_MS = 5000;
 /** Covers a live connection that a proxy blocks, or that died without a word. */
 const RECHECK_MS = 60_000;
-/** A busy shop changes several times a second, and open reports are dear to work out again. */
+/** A busy shop changes several times a second, and open reports are costly to work out again. */
 const REFETCH_GAP_MS = 1000;
 
 /**
  * Brings the copy, the session and whatever screens have asked of the server up
- * to date whenever something may have changed. Returns the way to stop.
+ * to date whenever something may have changed. Returns a function that stops it.
  */
 export const keepFresh =
   (puller: Puller): AppThunk<() => void> =>

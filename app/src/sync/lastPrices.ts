@@ -9,7 +9,7 @@ import {
 import type {SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
 
-// Only a purchase has a turn, and only a sale's price lapses.
+// A new list price cancels customers' last prices, but not suppliers'. Only suppliers' rows have a `turn`.
 const LAPSE = `
   update last_prices set lapsed = 1
   where turn is null and not lapsed and (product_id, unit) in (
@@ -39,7 +39,7 @@ export interface PricesWanted {
   productIds: readonly string[];
 }
 
-/** That partner's, and when buying the latest of everyone else's. Every product asked for has an entry. */
+/** The partner's last prices, and when buying also the latest from any other supplier. Every product asked for has an entry. */
 export async function readLastPrices(
   db: Pick<SqliteDatabase, 'query'>,
   {type, partnerId = '', productIds}: PricesWanted,

@@ -90,14 +90,14 @@ test('any number of changes during a pull lead to one more pull', async () => {
 
 test('a saved record shows even if the network then fails', async () => {
   const {catalogue, puller} = startPhone();
-  await puller.keep('products', Promise.resolve(aProduct('new')));
+  await puller.storeSaved('products', Promise.resolve(aProduct('new')));
   expect(await catalogue.findByCode('new')).not.toBeNull();
 });
 
 test('a slow answer to a save does not undo someone’s later change', async () => {
   const {catalogue, puller, fetchPage} = startPhone();
   const answer = deferred();
-  const saving = puller.keep('products', answer.promise);
+  const saving = puller.storeSaved('products', answer.promise);
   fetchPage.mockResolvedValueOnce(
     aPage({products: [aProduct('p', {name: 'Theirs'})]}),
   );

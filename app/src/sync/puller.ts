@@ -3,10 +3,14 @@ import {PRICES_PER_ROW} from '@stockslip/core/prices/lastPrices';
 import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
-import type {Progress} from './reads';
-import {TOPICS, type Records, type CatalogueTable} from './writes';
+import type {PullProgress} from './reads';
+import {
+  CATALOGUE_TABLES,
+  type CatalogueRecords,
+  type CatalogueTable,
+} from './writes';
 
-export interface SyncStatus extends Pick<Progress, 'pulledAt'> {
+export interface SyncStatus extends Pick<PullProgress, 'pulledAt'> {
   /** From 0 to 1 during a pull of several pages, and otherwise null. */
   progress: number | null;
   /** Why the last pull failed, if it did. */
@@ -22,22 +26,22 @@ interface PullerOptions {
 
 export type Puller = ReturnType<typeof createPuller>;
 
-export type Editable = Exclude<
+export type EditableTable = Exclude<
   CatalogueTable,
   'stock' | 'staff' | 'repricings' | 'lastPrices'
 >;
-export type RecordOf<T extends Editable> = Records[T][number];
+export type RecordOf<T extends EditableTable> = CatalogueRecords[T][number];
 
-/** As the server counts those that remain. */
+/** Counts a page's rows the way that the server counts `remaining`, so that progress is right. */
 function rowsIn(page: Changes) {
   let rows = 0;
-  for (const topic of TOPICS)
-    if (topic !== 'lastPrices') rows += page[topic].length;
+  for (const table of CATALOGUE_TABLES)
+    if (table !== 'lastPrices') rows += page[table].length;
   for (const {lines} of page.lastPrices) rows += lines.length / PRICES_PER_ROW;
   return rows;
 }
 
-/** Keeps a catalogue level with the server. */
+/** Keeps the phone's copy of the records up to date with the server. */
 export function createPuller({
   catalogue,
   clock,
@@ -47,7 +51,7 @@ export function createPuller({
   const listeners = new Set<() => void>();
   const pageWatchers = new Set<(page: Changes) => void>();
   let status: SyncStatus = {pulledAt: null, progress: null};
-  let stored: Progress | undefined;
+  let stored: PullProgress | undefined;
   let stopped = false;
 
   function report(next: SyncStatus) {
@@ -80,7 +84,7 @@ export function createPuller({
     while (asking) {
       const {askedAt, page} = await asking;
       if (stopped) return;
-      // The next page travels while this one is stored. If it fails, that is met in its turn.
+      // The next page travels while this one is stored. If it fails, the next `await asking` throws.
       asking = page.remaining > 0 ? ask(page.cursor) : undefined;
       asking?.catch(() => {});
 
@@ -110,15 +114,18 @@ export function createPuller({
      * pull brought that record meanwhile, the pulled one stands: it may be the
      * newer, and would not be sent again, while an older one is soon replaced.
      */
-    async keep<T extends Editable>(topic: T, saving: Promise<RecordOf<T>>) {
+    async storeSaved<T extends EditableTable>(
+      table: T,
+      saving: Promise<RecordOf<T>>,
+    ) {
       const pulled = new Set<string>();
       const watcher = (page: Changes) => {
-        for (const record of page[topic]) pulled.add(record.id);
+        for (const record of page[table]) pulled.add(record.id);
       };
       pageWatchers.add(watcher);
       const record = await saving.finally(() => pageWatchers.delete(watcher));
       if (!stopped && !pulled.has(record.id))
-        await catalogue.store({[topic]: [record]}).catch(fail);
+        await catalogue.store({[table]: [record]}).catch(fail);
       void pull();
       return record;
     },

@@ -5,14 +5,14 @@ import type {StockLevel} from '@stockslip/core/records/stock';
 import {barcodeKey} from '@stockslip/core/text/barcode';
 import type {SqliteDatabase, SqlValue} from '../devices/sqlite';
 import type {StockedProduct} from './stockLevels';
-import type {LIST_TOPICS, Records} from './writes';
+import type {LIST_TABLES, CatalogueRecords} from './writes';
 
 export type Reader = Pick<SqliteDatabase, 'query'>;
 
 /** The short lists, by name. They include inactive records, whose ids older drafts may hold. */
-export type Lists = Pick<Records, (typeof LIST_TOPICS)[number]>;
+export type Lists = Pick<CatalogueRecords, (typeof LIST_TABLES)[number]>;
 
-export interface Progress {
+export interface PullProgress {
   cursor?: string | null;
   /** When the copy was last known to be complete and current. Null until it has been. */
   pulledAt: string | null;
@@ -51,8 +51,8 @@ export async function readLists(db: Reader) {
   return lists;
 }
 
-export async function readProgress(db: Reader): Promise<Progress> {
-  const [progress] = await db.query<Progress>(
+export async function readProgress(db: Reader): Promise<PullProgress> {
+  const [progress] = await db.query<PullProgress>(
     `select nullif(cursor, '') as cursor, pulled_at as pulledAt from progress`,
   );
   return progress ?? {pulledAt: null};
@@ -86,7 +86,10 @@ export async function readMemo<Value>(db: Reader, key: string) {
 }
 
 /** Every product asked for has an entry, empty if it has never been in stock. */
-export async function readStock(db: Reader, productIds: readonly string[]) {
+export async function readStockLevels(
+  db: Reader,
+  productIds: readonly string[],
+) {
   const levels = await readRecords<StockLevel>(
     db,
     `select record from stock where product_id ${AMONG}`,

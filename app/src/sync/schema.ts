@@ -9,9 +9,9 @@ const OUTDATE_KEYS = `insert or replace into memos select '${KEYS_OUTDATED}', '{
  * Each row keeps its record as the server's JSON, so decimals stay text. The
  * other columns only find and order rows; quantities there are in thousandths.
  *
- * A release that changes the tables appends a step. It never edits one.
+ * A release that changes the tables appends a migration. It never edits one.
  */
-const STEPS = [
+const MIGRATIONS = [
   [
     `create table progress (
        id integer primary key check (id = 1),
@@ -103,9 +103,9 @@ async function prepare(db: SqliteDatabase) {
   const [stored] = await db.query<{user_version: number}>(
     'pragma user_version',
   );
-  const due = STEPS.slice(stored?.user_version).flat();
+  const due = MIGRATIONS.slice(stored?.user_version).flat();
   if (due.length === 0) return;
-  const stamp = `pragma user_version = ${STEPS.length}`;
+  const stamp = `pragma user_version = ${MIGRATIONS.length}`;
   await db.batch([...due, stamp].map(sql => ({sql})));
 }
 

@@ -2,12 +2,12 @@ import {useCallback, useSyncExternalStore} from 'react';
 import type {Catalogue} from './catalogue';
 import {useCatalogue} from './useCatalogue';
 import {useLiveRead} from './useLiveRead';
-import {LIST_TOPICS, type CatalogueTable} from './writes';
+import {LIST_TABLES, type CatalogueTable} from './writes';
 
 export function useLists() {
   const catalogue = useCatalogue();
   const subscribe = useCallback(
-    (onChange: () => void) => catalogue.watch(LIST_TOPICS, onChange),
+    (onChange: () => void) => catalogue.watch(LIST_TABLES, onChange),
     [catalogue],
   );
   return useSyncExternalStore(subscribe, catalogue.lists);

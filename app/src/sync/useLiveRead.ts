@@ -21,14 +21,14 @@ function after<Data>(before: Answer<Data>, read: Read<Data>, fresh: Data) {
 }
 
 /**
- * Runs a read now, and again when it or one of its topics changes. Reads never
+ * Runs a read now, and again when it or one of its tables changes. Reads never
  * queue up behind quick typing, and the last answer stays, marked `stale`,
- * until the next is in. `topics` and `read` must keep their identity between renders.
+ * until the next is in. `tables` and `read` must keep their identity between renders.
  *
  * A `costly` read waits while its screen is covered, or a scan would queue behind it.
  */
 export function useLiveRead<Data>(
-  topics: readonly CatalogueTable[],
+  tables: readonly CatalogueTable[],
   read: Read<Data>,
   costly = false,
 ) {
@@ -54,13 +54,13 @@ export function useLiveRead<Data>(
     latest.current = {catalogue, read};
     void refetch();
     const stops = [
-      catalogue.watch(topics, () => {
+      catalogue.watch(tables, () => {
         if (screen?.isFocused() ?? true) void refetch();
       }),
       screen?.addListener('focus', refetch),
     ];
     return () => stops.forEach(stop => stop?.());
-  }, [catalogue, topics, read, refetch, screen]);
+  }, [catalogue, tables, read, refetch, screen]);
 
   /** Puts `next` in the place of `data`, unless a newer answer has come since. */
   const amend = useCallback(

@@ -11,12 +11,12 @@ type Id = string | null | undefined;
 
 /** `data` is null where the copy has no such record, and is never that of an earlier id. */
 function useOne<Item>(
-  topics: readonly CatalogueTable[],
+  tables: readonly CatalogueTable[],
   read: (catalogue: Catalogue, id: string) => Promise<Item | null>,
   id: Id,
 ) {
   const {data, error, stale, refetch} = useLiveRead(
-    topics,
+    tables,
     useCallback(
       async (catalogue: Catalogue) => (id ? read(catalogue, id) : null),
       [read, id],

@@ -26,7 +26,7 @@ function createWindow<Item extends Listed>(
 
 /** Gives the props of a PagedList. */
 function useSearch<Item extends Listed>(
-  topics: readonly CatalogueTable[],
+  tables: readonly CatalogueTable[],
   search: (slice: Slice) => Promise<Item[]>,
   costly?: boolean,
 ) {
@@ -34,7 +34,7 @@ function useSearch<Item extends Listed>(
   const firstPull = useFirstPull();
   const shown = useMemo(() => createWindow(search), [search]);
   const {data, error, stale, refetch, amend} = useLiveRead(
-    topics,
+    tables,
     shown.read,
     costly,
   );
@@ -65,7 +65,7 @@ export function useProductSearch({q, active, heldIn, low}: ProductFilter) {
       (slice: Slice) => searchProducts({q, active, heldIn, low}, slice),
       [searchProducts, q, active, heldIn, low],
     ),
-    // One that few products pass reads them all.
+    // A filtered search is costly: if few products match, it reads them all.
     Boolean(q || heldIn || low),
   );
 }

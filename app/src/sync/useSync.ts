@@ -29,4 +29,4 @@ export function useCopyIsWhole() {
 }
 
 /** Gives a function that waits for a save and puts its record in the copy, where it shows at once. */
-export const useKeep = () => usePuller().keep;
+export const useStoreSaved = () => usePuller().storeSaved;

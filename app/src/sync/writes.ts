@@ -10,20 +10,20 @@ import {EDITION} from './editions';
 import {writeLastPrices} from './lastPrices';
 import type {RECORD_TABLES} from './schema';
 
-export type Records = Omit<
+export type CatalogueRecords = Omit<
   Changes,
   'reset' | 'narrowed' | 'cursor' | 'remaining' | 'entryConfigs'
 >;
-export type CatalogueTable = keyof Records;
+export type CatalogueTable = keyof CatalogueRecords;
 
-export const LIST_TOPICS = [
+export const LIST_TABLES = [
   'warehouses',
   'accounts',
   'categories',
   'staff',
 ] as const;
-export const TOPICS: readonly CatalogueTable[] = [
-  ...LIST_TOPICS,
+export const CATALOGUE_TABLES: readonly CatalogueTable[] = [
+  ...LIST_TABLES,
   'partners',
   'products',
   'stock',
@@ -56,10 +56,10 @@ function upsert(
   ];
 }
 
-const writeLists = (records: Partial<Records>) =>
+const writeLists = (records: Partial<CatalogueRecords>) =>
   upsert(
     'lists',
-    LIST_TOPICS.flatMap(list =>
+    LIST_TABLES.flatMap(list =>
       (records[list] ?? []).map(item => [list, item.id, sortKeyOf(item), item]),
     ),
   );
@@ -99,7 +99,9 @@ function writeProducts(products: Product[]): SqlStatement[] {
   ];
 }
 
-export const writeRecords = (records: Partial<Records>): SqlStatement[] => [
+export const writeRecords = (
+  records: Partial<CatalogueRecords>,
+): SqlStatement[] => [
   ...writeLists(records),
   ...writeProducts(records.products ?? []),
   ...upsert(

@@ -57,8 +57,8 @@ export const FIELD_KINDS = {
   recordsChanged: 'qty',
 } as const satisfies Record<Editable, string> & Record<string, string>;
 
-export type ChangedField = keyof typeof FIELD_KINDS;
-const FIELDS = Object.keys(FIELD_KINDS) as ChangedField[];
+export type LoggedField = keyof typeof FIELD_KINDS;
+const FIELDS = Object.keys(FIELD_KINDS) as LoggedField[];
 
 const value = z
   .union([z.string(), z.number(), z.boolean(), z.array(z.string()).readonly()])
@@ -74,13 +74,13 @@ export const fieldChange = z.object({
 });
 export type FieldChange = z.output<typeof fieldChange>;
 
-type Fields = Partial<Record<ChangedField, FieldValue>>;
+type Fields = Partial<Record<LoggedField, FieldValue>>;
 export type Snapshot = Fields & {packs?: readonly (Fields & {unit: string})[]};
 
 const FIGURES: readonly string[] = ['price', 'qty', 'percent'];
 
 /** What a new record holds without anyone having entered it. */
-const isDefault = (field: ChangedField, held: FieldValue) =>
+const isDefault = (field: LoggedField, held: FieldValue) =>
   held === null ||
   held === true ||
   (FIGURES.includes(FIELD_KINDS[field]) && isZero(String(held)));

@@ -2,7 +2,7 @@ import {dayIn} from '../dates/calendar';
 import type {UnnumberedDocument} from '../documents/document';
 import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
-import type {ChangedField, FieldChange} from './changes';
+import type {LoggedField, FieldChange} from './changes';
 
 /** The reasons for which Activity flags an event for the owner to check. */
 export const MARKS = [
@@ -47,10 +47,10 @@ export function documentMarks(
   });
 }
 
-const SELLING_PRICES: ChangedField[] = ['retailPrice', 'wholesalePrice'];
+const SELLING_PRICES: LoggedField[] = ['retailPrice', 'wholesalePrice'];
 
 /** Changing one moves a debt, cash or stock with no document. */
-const OPENINGS: ChangedField[] = [
+const OPENINGS: LoggedField[] = [
   'openingReceivable',
   'openingPayable',
   'openingBalance',

@@ -26,7 +26,7 @@ const openingStock = z.object({
   qty: z.string(),
   unitCost: z.string(),
 });
-export type OpeningStock = z.output<typeof openingStock>;
+export type OpeningStockRow = z.output<typeof openingStock>;
 
 export const stockRoutes = defineRoutes({
   listStock: {

@@ -19,7 +19,7 @@ const CODE = /^(STOCKSLIP:\d+:(\w+):(\w+):(\d+)\/(\d+):([A-Z2-7]+)):(\w+)$/;
 const MOST_DATA_PER_CODE = 690;
 const MOST_CODES = 60;
 
-export interface Part {
+export interface CodePart {
   version: number;
   /** The checksum of the whole, which its codes share. */
   set: string;
@@ -50,7 +50,7 @@ export function draftCodes(draft: Draft): string[] {
   });
 }
 
-export function readCode(scanned: string, companyId: string): Part {
+export function readCode(scanned: string, companyId: string): CodePart {
   const code = scanned.trim();
   const version = Number(OURS.exec(code)?.[1]);
   if (!version) throw new HandOverRefusal('foreign');
@@ -78,7 +78,7 @@ export function readCode(scanned: string, companyId: string): Part {
 }
 
 /** The parts read so far, in order, with one more. A part of another set starts afresh. */
-export const withPart = (parts: readonly Part[], part: Part) =>
+export const withPart = (parts: readonly CodePart[], part: CodePart) =>
   [
     ...parts.filter(
       ({set, position}) => set === part.set && position !== part.position,
@@ -87,7 +87,7 @@ export const withPart = (parts: readonly Part[], part: Part) =>
   ].sort((a, b) => a.position - b.position);
 
 /** The draft that the parts carry, or undefined while some are missing. */
-export function joinParts(parts: readonly Part[]): Parcel | undefined {
+export function joinParts(parts: readonly CodePart[]): Parcel | undefined {
   const [first] = parts;
   if (!first || parts.length < first.count) return undefined;
   const whole = parts.map(part => part.data).join('');

@@ -9,7 +9,7 @@ import {
 } from './definitions';
 import type {ReportFigures, ReportRow} from './page';
 import type {Period} from './periods';
-import type {Cell, Sheet, SheetColumn, SheetFormat} from './sheet';
+import type {SheetCell, Spreadsheet, SheetColumn, SheetFormat} from './sheet';
 import {en, type ReportWords} from './words/en';
 import {es} from './words/es';
 import {zh} from './words/zh';
@@ -17,7 +17,7 @@ import {zh} from './words/zh';
 const WORDS: Record<Language, ReportWords> = {en, zh, es};
 
 interface Column extends SheetColumn {
-  cell(row: ReportRow): Cell;
+  cell(row: ReportRow): SheetCell;
 }
 
 const text = (heading: string, cell: Column['cell']): Column => ({
@@ -111,7 +111,7 @@ export function reportSheet(
   title: ReportTitle,
   language: Language,
   parts: AsyncIterable<ReportPart> | Iterable<ReportPart>,
-): Sheet {
+): Spreadsheet {
   const {name} = title;
   const report = reports[name];
   const words = WORDS[language];

@@ -14,18 +14,18 @@ export interface SheetColumn {
 }
 
 /** Text, a `YYYY-MM-DD` date or a decimal string, as its column says. */
-export type Cell = string | null | undefined;
+export type SheetCell = string | null | undefined;
 
-export interface Sheet {
+export interface Spreadsheet {
   name: string;
   /** Lines that stand above the headings, and say whose figures these are and which. */
   title?: string[];
   columns: readonly SheetColumn[];
   /** Rows, some hundreds at a time. The next batch is asked for once the last is written. */
-  batches: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
+  batches: AsyncIterable<SheetCell[][]> | Iterable<SheetCell[][]>;
 }
 
-export const isFigure = (kind: SheetColumn['kind']) =>
+export const isFigureColumn = (kind: SheetColumn['kind']) =>
   kind !== 'text' && kind !== 'date';
 
 /** An empty row follows a title, so that a spreadsheet sorts and filters the table without it. */

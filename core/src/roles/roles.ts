@@ -7,5 +7,5 @@ export const holdsAny = (roles: Roles, allowed: Roles) =>
   roles.some(role => role === 'owner' || allowed.includes(role));
 
 /** Whether a change of roles takes anything away. */
-export const narrows = (before: Roles, after: Roles) =>
+export const losesRole = (before: Roles, after: Roles) =>
   before.some(role => !holdsAny(after, [role]));

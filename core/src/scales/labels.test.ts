@@ -6,7 +6,7 @@ import {lineAmount} from '../documents/amounts';
 import {addWeighed} from '../drafts/weighed';
 import {countScan} from '../inspection/counting';
 import {basePack} from '../records/packs';
-import {lastingBarcode, readFigure, splitLabel} from './labels';
+import {barcodeToStore, readScaleLabel, splitLabel} from './labels';
 
 const cheese = fields =>
   aProduct('cheese', {
@@ -17,7 +17,7 @@ const cheese = fields =>
   });
 
 const read = (figure, kind, product = cheese()) =>
-  readFigure(figure, kind, product, basePack(product));
+  readScaleLabel(figure, kind, product, basePack(product));
 
 function scanned(header, kind, ...figures) {
   const product = cheese();
@@ -51,7 +51,7 @@ test.each([
 ])(
   'a product made from %s, where labels carry %s, gets %s',
   (code, kind, kept) => {
-    expect(lastingBarcode(code, kind)).toBe(kept);
+    expect(barcodeToStore(code, kind)).toBe(kept);
   },
 );
 

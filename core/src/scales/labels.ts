@@ -27,7 +27,7 @@ export function splitLabel(code: string) {
 }
 
 /** The barcode to give a product, so that its other cartons and labels are found too. */
-export const lastingBarcode = (scanned: string, kind: ScaleLabels) =>
+export const barcodeToStore = (scanned: string, kind: ScaleLabels) =>
   (kind !== 'none' && splitLabel(scanned)?.barcode) || bareBarcode(scanned);
 
 export interface Weighed {
@@ -62,7 +62,7 @@ function weightForAmount(amount: string, product: Product, pack: Pack) {
 }
 
 /** What a label holds. A price label cannot be read for a product with no price. */
-export function readFigure(
+export function readScaleLabel(
   figure: string,
   kind: Exclude<ScaleLabels, 'none'>,
   product: Product,

@@ -1,4 +1,4 @@
-import type {Live, Network} from '@stockslip/app/src/devices/network';
+import type {LiveClient, Network} from '@stockslip/app/src/devices/network';
 import {socketLive} from '@stockslip/app/src/devices/socketLive';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import axios, {AxiosError} from 'axios';
@@ -40,7 +40,7 @@ export const http = axios.create({
   },
 });
 
-export const live: Live = {
+export const live: LiveClient = {
   open(options) {
     let close: (() => void) | undefined;
     const follow = (online: boolean) => {

@@ -1,5 +1,9 @@
 import type {ImportWords} from '@stockslip/core/imports/words/en';
-import type {Cell, Sheet, SheetColumn} from '@stockslip/core/reports/sheet';
+import type {
+  SheetCell,
+  Spreadsheet,
+  SheetColumn,
+} from '@stockslip/core/reports/sheet';
 import type {Language} from '@stockslip/core/text/languages';
 import {sql, type Expression, type JoinBuilder} from 'kysely';
 import {readInBatches} from '../db/batches';
@@ -12,12 +16,12 @@ export interface ExportContext {
   words: ImportWords;
 }
 
-export type SheetContents = Omit<Sheet, 'name'>;
+export type SheetContents = Omit<Spreadsheet, 'name'>;
 
 export type ExportColumn<Row> = [
   heading: string,
   kind: SheetColumn['kind'],
-  cell: (row: Row) => Cell,
+  cell: (row: Row) => SheetCell,
 ];
 
 export const yesOrNo = ({yes, no}: ImportWords, answer: boolean) =>

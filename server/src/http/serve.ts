@@ -24,7 +24,7 @@ type Identity<R extends Route> = R['access'] extends 'public'
     };
 
 /** `reply` is there to set a status or headers; the handler's result is the body. */
-export type Call<R extends Route> = ParsedOf<R> &
+export type RouteCall<R extends Route> = ParsedOf<R> &
   Identity<R> & {request: FastifyRequest; reply: FastifyReply};
 
 type Result<R extends Route> = R extends {download: true}
@@ -34,7 +34,7 @@ type Result<R extends Route> = R extends {download: true}
 /** Answers one route of the contract, once access has been checked and the input parsed. */
 export type Serve = <R extends Route>(
   route: R,
-  handler: (call: Call<R>) => Promise<Result<R>>,
+  handler: (call: RouteCall<R>) => Promise<Result<R>>,
   options?: {
     /** The handler reads the session in its own round trip. Of `caller`, it may then trust only the ids. */
     rereadsSession: boolean;
@@ -103,7 +103,7 @@ export const createServe =
           await requireOwnFilters(owns, call.caller.companyId, call.query);
         reply.code(route.status ?? 200);
         const result = await retryingConflicts(
-          () => handler(call as unknown as Call<typeof route>),
+          () => handler(call as unknown as RouteCall<typeof route>),
           request,
         );
         if (changesCompany && call.caller) live.announce(call.caller.companyId);

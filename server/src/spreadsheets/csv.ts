@@ -2,10 +2,10 @@ import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {
-  isFigure,
+  isFigureColumn,
   titleRows,
-  type Cell,
-  type Sheet,
+  type SheetCell,
+  type Spreadsheet,
 } from '@stockslip/core/reports/sheet';
 import Papa from 'papaparse';
 
@@ -16,7 +16,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
 // LibreOffice parts cells at either sign unless told otherwise.
-const needsQuotes = (cell: Cell) => /[,;]/.test(cell ?? '');
+const needsQuotes = (cell: SheetCell) => /[,;]/.test(cell ?? '');
 
 /** A figure with any number of places but three, since 4.000 and 1.125 are thousands in much of the world. */
 const unmistakable = (figure: string) =>
@@ -28,18 +28,18 @@ const unmistakable = (figure: string) =>
 
 /** A spreadsheet that writes 2,50 expects semicolons between the cells. */
 export function writeCsv(
-  {title, columns, batches}: Sheet,
+  {title, columns, batches}: Spreadsheet,
   out: Writable,
   decimalSign = '.',
 ) {
-  const lines = (rows: Cell[][]) =>
+  const lines = (rows: SheetCell[][]) =>
     `${Papa.unparse(rows, {
       delimiter: decimalSign === ',' ? ';' : ',',
       escapeFormulae: FORMULA,
       quotes: needsQuotes,
     })}\r\n`;
-  const figures = columns.map(({kind}) => isFigure(kind));
-  const written = (cells: Cell[]) =>
+  const figures = columns.map(({kind}) => isFigureColumn(kind));
+  const written = (cells: SheetCell[]) =>
     cells.map((cell, index) =>
       cell && figures[index]
         ? unmistakable(cell).replace('.', decimalSign)

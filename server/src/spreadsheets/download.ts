@@ -2,7 +2,7 @@ import {PassThrough, type Writable} from 'node:stream';
 import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {
   MIME_TYPES,
-  type Sheet,
+  type Spreadsheet,
   type SheetFormat,
 } from '@stockslip/core/reports/sheet';
 import type {FastifyReply} from 'fastify';
@@ -16,7 +16,7 @@ import {writeXlsx} from './xlsx';
 /** Each ends `out` when the sheet is written, and reads no faster than `out` takes it. */
 export const sheetWriters: Record<
   SheetFormat,
-  (sheet: Sheet, out: Writable, decimalSign?: string) => Promise<void>
+  (sheet: Spreadsheet, out: Writable, decimalSign?: string) => Promise<void>
 > = {
   csv: writeCsv,
   xlsx: writeXlsx,
@@ -30,7 +30,7 @@ export function sheetDownload(
   pool: pg.Pool,
   reply: FastifyReply,
   {fileName, format, decimalSign}: SheetOptions & {fileName: string},
-  sheetOf: (db: Db) => Sheet | Promise<Sheet>,
+  sheetOf: (db: Db) => Spreadsheet | Promise<Spreadsheet>,
 ) {
   reply
     .type(MIME_TYPES[format])

@@ -3,10 +3,10 @@ import type {Writable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {PLACES} from '@stockslip/core/numbers/decimal';
 import {
-  isFigure,
+  isFigureColumn,
   titleRows,
-  type Cell,
-  type Sheet,
+  type SheetCell,
+  type Spreadsheet,
   type SheetColumn,
 } from '@stockslip/core/reports/sheet';
 import type Excel from 'exceljs';
@@ -39,7 +39,7 @@ const STYLES: Record<Kind, Partial<Excel.Style>> = {
 const BOLD = {name: 'Calibri', size: 11, bold: true};
 
 function valueOf(cell: string, kind: Kind) {
-  if (isFigure(kind)) return Number(cell);
+  if (isFigureColumn(kind)) return Number(cell);
   // A column of dates also holds the word above its totals.
   return kind === 'date' && /^\d/.test(cell) ? new Date(cell) : cell;
 }
@@ -47,7 +47,7 @@ function valueOf(cell: string, kind: Kind) {
 function addWorksheet(
   book: Excel.Workbook,
   name: string,
-  {title, columns}: Sheet,
+  {title, columns}: Spreadsheet,
 ) {
   const above = titleRows(title);
   const worksheet = book.addWorksheet(name, {
@@ -65,7 +65,7 @@ function addWorksheet(
   columns.forEach(({kind}, index) => {
     row.getCell(index + 1).style = {
       font: BOLD,
-      alignment: {horizontal: isFigure(kind) ? 'right' : 'left'},
+      alignment: {horizontal: isFigureColumn(kind) ? 'right' : 'left'},
     };
   });
   row.commit();
@@ -74,8 +74,8 @@ function addWorksheet(
 
 function addRow(
   worksheet: Excel.Worksheet,
-  cells: Cell[],
-  columns: Sheet['columns'],
+  cells: SheetCell[],
+  columns: Spreadsheet['columns'],
 ) {
   const row = worksheet.addRow([]);
   columns.forEach(({kind}, index) => {
@@ -88,7 +88,7 @@ function addRow(
   row.commit();
 }
 
-export async function writeXlsx(sheet: Sheet, out: Writable) {
+export async function writeXlsx(sheet: Spreadsheet, out: Writable) {
   const {name, columns, batches} = sheet;
   // exceljs neither waits for a slow reader nor notices one that has left.
   const reader = new AbortController();

@@ -6,7 +6,7 @@ const transactionId = z.int().nonnegative();
 
 /** A moment in the database's history, told by which transactions had ended. */
 export const mark = z.object({
-  /** Marks of different eras cannot be compared. */
+  /** Changes whenever rows may have been lost or removed. Marks can be compared only while it is the same. */
   era: z.string(),
   /** No transaction from this one on had ended. */
   next: transactionId,

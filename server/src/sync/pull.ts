@@ -28,16 +28,16 @@ type Unfinished = z.output<typeof unfinished>;
  * A round sends, in one page or many, all that changed since `since`. The next
  * round starts from when this one began, and so catches what changed behind it.
  */
-const position = z.object({
+const pullCursor = z.object({
   viewer: z.string(),
   since: mark.nullable(),
   round: z.object({began: mark, unfinished, remaining: z.int()}).optional(),
 });
-type PullCursor = z.output<typeof position>;
+type PullCursor = z.output<typeof pullCursor>;
 
 function readPullCursor(cursor?: string) {
   try {
-    return readCursor(cursor, position);
+    return readCursor(cursor, pullCursor);
   } catch {
     // A phone keeps its cursor, so refusing one would stop it for good.
     return undefined;
@@ -61,7 +61,7 @@ function canResume(at: PullCursor, viewer: string, now: SyncMark) {
   return latest && leadsTo(latest, now) && at.viewer === viewer;
 }
 
-/** A page of the lists that are `from` an earlier page, or with none of all of them. */
+/** One page of the long lists. `from` says where the last page stopped; without it every list starts afresh. */
 async function readLongLists(scope: PullScope, from?: Unfinished) {
   const left: Unfinished = {};
   const counts: (() => Promise<number>)[] = [];
@@ -97,7 +97,7 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
     partners: await take('partners', partners),
     products: await take('products', products),
     stock: await take('stock', stock),
-    // Before the last prices, or the phone would let those lapse that were charged since.
+    // Sent before the last prices, or a change of list price would also cancel the prices charged after it.
     repricings: await take('repricings', repricings(scope)),
     lastPrices: await takeLastPrices(),
   };

@@ -12,7 +12,7 @@ import {
 import {reprice} from '@stockslip/core/drafts/prices';
 import {can} from '@stockslip/core/roles/permissions';
 import {
-  booksAtHand,
+  localBookQuantities,
   fetchEarlierBooks,
   moveDraft,
 } from '../../../app/src/features/drafts/countBooks';
@@ -77,7 +77,7 @@ function editorOf(phone, id) {
     async scan(product, pack) {
       const before = draft().lines;
       const books = await dispatch(
-        booksAtHand(draft(), [product.id], catalogue),
+        localBookQuantities(draft(), [product.id], catalogue),
       );
       const addition = {
         lineId: newLineId(),

@@ -1,7 +1,7 @@
 import {TEXT_LIMITS} from '@stockslip/core/checks/fields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSteady} from '../../hooks/useSteady';
+import {useStableHandler} from '../../hooks/useStableHandler';
 import {Icon} from '../basics/Icon';
 import {IconButton} from '../buttons/IconButton';
 import {InputBox, type InputBoxProps} from './InputBox';
@@ -26,8 +26,8 @@ export function SearchField({
   'use memo';
   const {t} = useTranslation();
   const filled = value !== '';
-  const clear = useSteady(() => onChangeText(''));
-  const scan = useSteady(() => onScan?.());
+  const clear = useStableHandler(() => onChangeText(''));
+  const scan = useStableHandler(() => onScan?.());
   const scans = onScan !== undefined;
   return (
     <View className="flex-row items-center gap-2.5">

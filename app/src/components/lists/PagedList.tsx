@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useErrorText} from '../../hooks/useErrorText';
-import {useSteady} from '../../hooks/useSteady';
+import {useStableHandler} from '../../hooks/useStableHandler';
 import {Notice} from '../feedback/Notice';
 import {ErrorState} from '../states/ErrorState';
 import {ListSkeleton} from '../states/ListSkeleton';
@@ -33,8 +33,10 @@ export function PagedList<Item>({
 }: Props<Item>) {
   const {t} = useTranslation();
   const errorText = useErrorText();
-  const refresh = useSteady(() => onRefresh?.());
-  const loadMore = useSteady(() => !rows.loadingMore && onEndReached?.());
+  const refresh = useStableHandler(() => onRefresh?.());
+  const loadMore = useStableHandler(
+    () => !rows.loadingMore && onEndReached?.(),
+  );
 
   function placeholder() {
     if (items?.length) return null;

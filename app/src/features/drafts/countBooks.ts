@@ -21,15 +21,15 @@ import {editDraft, refreshDraft, type DraftEdit} from './draftActions';
 import {newLineId} from './newLineId';
 import {selectDraft} from './selectors';
 
-/** Which books a count is set against. Only the server has those of an earlier `date`. */
-interface Books {
+/** The warehouse and day whose book quantities a count is compared with. Only the server has those of an earlier `date`. */
+interface CountBasis {
   warehouseId: string;
   date?: string;
   replacesId?: string;
 }
 
-const booksOf =
-  (draft?: Draft): AppThunk<Books | undefined> =>
+const basisOf =
+  (draft?: Draft): AppThunk<CountBasis | undefined> =>
   (_dispatch, getState, {clock}) => {
     const company = selectSession(getState())?.company;
     if (!company || !draft?.warehouse || !isCount(draft.type)) return undefined;
@@ -37,16 +37,16 @@ const booksOf =
     return {warehouseId: draft.warehouse.id, ...earlierPlaceOf(draft, today)};
   };
 
-/** Leaves a count alone that has moved while those books were being read. */
-const ifStillOn =
-  (books: Books, change: DraftEdit): AppThunk<DraftEdit> =>
+/** Skips the change if the count's warehouse or date was changed while the quantities were being read. */
+const ifBasisUnchanged =
+  (basis: CountBasis, change: DraftEdit): AppThunk<DraftEdit> =>
   dispatch =>
   draft =>
-    shallowEqual(books, dispatch(booksOf(draft))) ? change(draft) : draft;
+    shallowEqual(basis, dispatch(basisOf(draft))) ? change(draft) : draft;
 
 const readEarlier =
   (
-    query: Books & {date: string; productIds?: string},
+    query: CountBasis & {date: string; productIds?: string},
   ): AppThunk<Promise<Map<string, string>>> =>
   async dispatch => {
     const {items} = await dispatch(request('listEarlierStock', {query}));
@@ -54,16 +54,16 @@ const readEarlier =
   };
 
 /** The book quantities that the phone has for a count, which for an earlier day is none. */
-export const booksAtHand =
+export const localBookQuantities =
   (
     draft: Draft | undefined,
     productIds: string[],
     catalogue: Catalogue,
   ): AppThunk<Promise<ReadonlyMap<string, string>>> =>
   async dispatch => {
-    const books = dispatch(booksOf(draft));
-    return books && !books.date
-      ? catalogue.bookQuantities(productIds, books.warehouseId)
+    const basis = dispatch(basisOf(draft));
+    return basis && !basis.date
+      ? catalogue.bookQuantities(productIds, basis.warehouseId)
       : new Map();
   };
 
@@ -72,30 +72,30 @@ export const fetchEarlierBooks =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const draft = selectDraft(getState(), id);
-    const books = dispatch(booksOf(draft));
-    if (!draft || !books?.date) return;
-    const {date} = books;
+    const basis = dispatch(basisOf(draft));
+    if (!draft || !basis?.date) return;
+    const {date} = basis;
     const wanted = lackingBooks(draft);
     const found = new Map<string, string>();
     while (wanted.length > 0) {
       const asked = wanted.splice(0, MOST_PRODUCTS_ASKED);
       const held = await dispatch(
-        readEarlier({...books, date, productIds: asked.join()}),
+        readEarlier({...basis, date, productIds: asked.join()}),
       );
       for (const productId of asked)
         found.set(productId, held.get(productId) ?? '0');
     }
     const complete: DraftEdit = current => setBookQuantities(current, found);
-    dispatch(refreshDraft(id, dispatch(ifStillOn(books, complete))));
+    dispatch(refreshDraft(id, dispatch(ifBasisUnchanged(basis, complete))));
   };
 
-const readHoldings =
+const readStockOnHand =
   (
-    {date, ...books}: Books,
+    {date, ...basis}: CountBasis,
     catalogue: Catalogue,
   ): AppThunk<Promise<Omit<StockOnHand, 'lineId'>[]>> =>
   async dispatch => {
-    const {warehouseId} = books;
+    const {warehouseId} = basis;
     if (!date) {
       const held = await catalogue.heldIn(warehouseId, MOST_LINES + 1);
       return held.map(product => ({
@@ -103,7 +103,7 @@ const readHoldings =
         onHand: qtyIn(product.stock, warehouseId),
       }));
     }
-    const held = await dispatch(readEarlier({...books, date}));
+    const held = await dispatch(readEarlier({...basis, date}));
     const products = await catalogue.products([...held.keys()]);
     return [...held].flatMap(([productId, onHand]) => {
       const product = products.get(productId);
@@ -119,19 +119,19 @@ export const fillFromBooks =
     catalogue: Catalogue,
   ): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
-    const books = dispatch(booksOf(selectDraft(getState(), id)));
-    if (!books) return 0;
-    const held = await dispatch(readHoldings(books, catalogue));
+    const basis = dispatch(basisOf(selectDraft(getState(), id)));
+    if (!basis) return 0;
+    const held = await dispatch(readStockOnHand(basis, catalogue));
     const holdings = held.map(holding => ({...holding, lineId: newLineId()}));
     const fill: DraftEdit = current => fillCount(current, holdings, startFrom);
-    dispatch(editDraft(id, dispatch(ifStillOn(books, fill))));
+    dispatch(editDraft(id, dispatch(ifBasisUnchanged(basis, fill))));
     return held.length;
   };
 
 /**
- * Changes where or when a draft is. A count that so comes to other books keeps
- * what was counted by hand, and whatever was filled in is filled again.
- * Resolves to whether it was.
+ * Changes a draft's warehouse or date. A count then has other book quantities, so
+ * it keeps what was counted by hand and is filled from the books again.
+ * Resolves to whether it was filled again.
  */
 export const moveDraft =
   (
@@ -142,8 +142,8 @@ export const moveDraft =
   async (dispatch, getState) => {
     const draft = selectDraft(getState(), id);
     if (!draft) return false;
-    const books = dispatch(booksOf(move(draft)));
-    if (!books || shallowEqual(books, dispatch(booksOf(draft)))) {
+    const basis = dispatch(basisOf(move(draft)));
+    if (!basis || shallowEqual(basis, dispatch(basisOf(draft)))) {
       dispatch(editDraft(id, move));
       return false;
     }
@@ -151,10 +151,10 @@ export const moveDraft =
     const moved = withoutBooks(move(draft));
     dispatch(editDraft(id, () => moved));
     const found = await dispatch(
-      booksAtHand(moved, lackingBooks(moved), catalogue),
+      localBookQuantities(moved, lackingBooks(moved), catalogue),
     );
     const complete: DraftEdit = current => setBookQuantities(current, found);
-    dispatch(refreshDraft(id, dispatch(ifStillOn(books, complete))));
+    dispatch(refreshDraft(id, dispatch(ifBasisUnchanged(basis, complete))));
     if (!draft.filledFrom || draft.lines.length === 0) return false;
     await dispatch(fillFromBooks(id, draft.filledFrom, catalogue));
     return true;

@@ -15,7 +15,7 @@ import {draftEvents} from './draftsReducer';
 import {
   draftKey,
   eraseDraft,
-  inTurn,
+  queued,
   readDrafts,
   writeDraft,
 } from './draftStorage';
@@ -25,7 +25,7 @@ import {selectDraft, selectDraftEntry} from './selectors';
 export const loadDrafts =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, {storage, crashReports}) =>
-    inTurn(storage, async () => {
+    queued(storage, async () => {
       try {
         const isNew = (key: string) => !getState().drafts.entries[key];
         dispatch(draftEvents.loaded(await readDrafts(storage, isNew)));
@@ -35,11 +35,11 @@ export const loadDrafts =
       }
     });
 
-/** Writes a draft as it is when its turn comes, so a burst of changes costs two writes. */
+/** Writes the draft as it is when the write leaves the queue, so a burst of changes costs two writes. */
 const store =
   (key: string): AppThunk<Promise<boolean>> =>
   (dispatch, getState, {storage, crashReports}) =>
-    inTurn(storage, async () => {
+    queued(storage, async () => {
       const entry = getState().drafts.entries[key];
       if (!entry) return false;
       if (entry.save === 'saved') return true;
@@ -75,7 +75,7 @@ export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
     if (save === 'saving' || save === 'failed') void dispatch(store(key));
 };
 
-/** A short draft is written at once. A long one takes long enough that the screen should go first. */
+/** A short draft is written at once. A long one is slow to write, so the screen is redrawn first. */
 const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 10, 100);
 
 const onlyInspected = (before: Draft, after: Draft) =>
@@ -142,7 +142,7 @@ export const setHandedOver =
 export const erase =
   (key: string): AppThunk<Promise<boolean>> =>
   (dispatch, _getState, {storage, crashReports}) =>
-    inTurn(storage, async () => {
+    queued(storage, async () => {
       try {
         await eraseDraft(storage, key);
         dispatch(draftEvents.removed(key));

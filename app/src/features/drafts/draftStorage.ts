@@ -103,7 +103,7 @@ export async function eraseDraft(storage: KeyValueStorage, key: string) {
   await purgeStoredState(configOf(storage, key));
 }
 
-/** What 1.1.0 sent and got no answer to must be sent alike, to be known as a repeat. */
+/** A draft that 1.1.0 sent with no answer keeps 1.1.0's rounding, so that the server knows it as a repeat. */
 function asDraft(state: object = {}): Draft {
   const draft = draftSchema.parse(state);
   const {inspection, sendState} = draft;
@@ -145,11 +145,11 @@ export async function readDrafts(
 const queues = new WeakMap<KeyValueStorage, Promise<unknown>>();
 
 /** Runs one task at a time, so that a slow write cannot land on top of a later one. */
-export function inTurn<Result>(
+export function queued<Result>(
   storage: KeyValueStorage,
   task: () => Promise<Result>,
 ) {
-  const turn = (queues.get(storage) ?? Promise.resolve()).then(task, task);
-  queues.set(storage, turn);
-  return turn;
+  const result = (queues.get(storage) ?? Promise.resolve()).then(task, task);
+  queues.set(storage, result);
+  return result;
 }

@@ -11,7 +11,7 @@ export interface DraftEntry {
   save: 'untouched' | 'saving' | 'saved' | 'failed';
   /** The server is being asked about it right now. */
   busy?: boolean;
-  /** It outlasts edits, so that what is not yet answered stays marked. */
+  /** The last refusal. It outlasts edits, so that problems not yet fixed stay marked. */
   refused?: Refused;
 }
 
@@ -33,7 +33,7 @@ const initialState: DraftsState = {
 
 type About<Facts> = PayloadAction<{key: string} & Facts>;
 
-/** A draft stores only the start of a long refusal, so one that is known whole comes first. */
+/** A draft stores only the start of a long refusal, so the whole one in memory is preferred. */
 const refusedOf = (draft: Draft, known?: Refused) =>
   draft.refusal ? {draft, error: known?.error ?? draft.refusal} : known;
 

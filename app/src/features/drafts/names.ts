@@ -3,7 +3,7 @@ import {withProductNames, withRecordNames} from '@stockslip/core/drafts/names';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {oneAtATime} from '../../sync/oneAtATime';
-import {LIST_TOPICS, type CatalogueTable} from '../../sync/writes';
+import {LIST_TABLES, type CatalogueTable} from '../../sync/writes';
 import {refreshDraft, type DraftEdit} from './draftActions';
 import {selectDraft} from './selectors';
 
@@ -20,30 +20,30 @@ const productNames: ReadNames = async ({lines}, catalogue) => {
   return current => withProductNames(current, products);
 };
 
-/** Apart, since every sale changes a partner or an account, and a draft may have 5,000 products. */
-const SOURCES: [readonly CatalogueTable[], ReadNames][] = [
-  [[...LIST_TOPICS, 'partners'], recordNames],
+/** Products are watched separately: every sale changes a partner or an account, and must not reread a draft's 5,000 products. */
+const NAME_READERS: [readonly CatalogueTable[], ReadNames][] = [
+  [[...LIST_TABLES, 'partners'], recordNames],
   [['products'], productNames],
 ];
 
 /** For a draft made from a document, which has the names that it was posted with. */
 export async function withCurrentNames(draft: Draft, catalogue: Catalogue) {
   const edits = await Promise.all(
-    SOURCES.map(([, read]) => read(draft, catalogue)),
+    NAME_READERS.map(([, read]) => read(draft, catalogue)),
   );
   return edits.reduce((current, rename) => rename(current), draft);
 }
 
-/** Renames what the user's drafts name, now and whenever the catalogue changes. Gives the way to stop. */
+/** Renames what the user's drafts name, now and whenever the catalogue changes. Returns a function that stops it. */
 export const followNames =
   (catalogue: Catalogue): AppThunk<() => void> =>
   (dispatch, getState, {crashReports}) => {
-    const stops = SOURCES.map(([topics, read]) => {
+    const stops = NAME_READERS.map(([tables, read]) => {
       const renameAll = oneAtATime(async () => {
         try {
           for (const entry of Object.values(getState().drafts.entries)) {
             const draft = selectDraft(getState(), entry.draft.id);
-            // One in conflict is compared, name by name, with a posted document.
+            // A draft in conflict keeps its names, since it is compared with a posted document, which has the old ones.
             if (draft && draft.sendState !== 'conflict')
               dispatch(refreshDraft(draft.id, await read(draft, catalogue)));
           }
@@ -52,7 +52,7 @@ export const followNames =
         }
       });
       void renameAll();
-      return catalogue.watch(topics, renameAll);
+      return catalogue.watch(tables, renameAll);
     });
     return () => stops.forEach(stop => stop());
   };

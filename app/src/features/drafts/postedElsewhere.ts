@@ -41,8 +41,8 @@ export const dropPosted =
   };
 
 /**
- * Every phone that posts one order derives the same rest from it, so another
- * may have delivered that already, or do so later.
+ * `rest` is the draft of what a partial delivery left out. Every phone that posts
+ * the order makes it with the same id, so another may have posted it already.
  */
 export const unlessDelivered =
   (rest: Draft | undefined): AppThunk<Promise<Draft | undefined>> =>

@@ -30,7 +30,7 @@ export type PostOutcome =
   /** `rest` is the new draft of what a partial inspection left out. */
   | {kind: 'posted'; document: PostedDocument; rest?: Draft}
   | {kind: 'refused'; error: ApiError}
-  /** The server gave no verdict. The draft is in the phone's storage. */
+  /** The server neither posted nor refused it, as far as is known. The draft is in the phone's storage. */
   | {kind: 'offline'}
   | {kind: 'conflict'}
   /** The phone's storage failed, so nothing was sent or deleted. */
@@ -52,7 +52,7 @@ const successorId = (draft: Draft, purpose: 'rest' | 'reissue') =>
   v5(`stockslip:${purpose}:${draft.id}`, v5.URL);
 
 /** A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
-const isVerdict = (failure: Failure): failure is Failure & ApiError =>
+const isRefusal = (failure: Failure): failure is Failure & ApiError =>
   !['offline', 'unexpected', 'unauthorized'].includes(failure.code);
 
 /** Keeps edits and other steps away from a draft until this step ends. */
@@ -76,7 +76,7 @@ const unlocked = (draft: Draft): Draft => ({
   sendState: draft.sendState === 'unsent' ? 'unsent' : 'waiting',
 });
 
-/** Takes the draft as it was before this Post, which so fixes neither its day nor its moment. */
+/** Takes the draft as it was before Post was tapped, so that a refused post leaves no date or time on it. */
 const refuse =
   (draft: Draft, error: ApiError): PostingThunk =>
   async dispatch => {
@@ -106,27 +106,24 @@ const confirm =
     return {kind: 'posted', document, rest};
   };
 
-/** What a post says beside its draft. A repeat may differ in it. */
-type Circumstances = Pick<
-  DocumentRequest,
-  'exceedCreditLimit' | 'waitedSeconds'
->;
+/** Sent with a draft but not stored in it. The server ignores these when it checks for a repeat. */
+type SendOptions = Pick<DocumentRequest, 'exceedCreditLimit' | 'waitedSeconds'>;
 
 /** Sends a draft that is already stored as unanswered. */
 const send =
-  (draft: Draft, circumstances?: Circumstances): PostingThunk =>
+  (draft: Draft, options?: SendOptions): PostingThunk =>
   async (dispatch, getState, {crashReports}) => {
     const user = selectDraftOwner(getState());
     if (!user || !sameOwner(user, draft.owner)) return {kind: 'skipped'};
 
     let document: PostedDocument;
     try {
-      const body = {...requestOf(draft), ...circumstances};
+      const body = {...requestOf(draft), ...options};
       document = await dispatch(request('postDocument', {body}));
     } catch (error) {
       const failure = asFailure(error);
       crashReports.record({kind: 'post_failed', status: failure.status});
-      if (!isVerdict(failure)) return {kind: 'offline'};
+      if (!isRefusal(failure)) return {kind: 'offline'};
       if (failure.code === 'id_reused') return dispatch(markConflict(draft));
       return {kind: 'refused', error: failure};
     }
@@ -153,7 +150,7 @@ const lookUp =
       await dispatch(putDraft({...draft, sendState: 'waiting'}));
       return {kind: 'not_posted'};
     }
-    // The id is taken. A repeat has the server say whether by this very draft.
+    // A document has this id. Sending the draft again makes the server say whether it is the same one.
     const outcome = await dispatch(send(draft));
     if (outcome.kind !== 'refused') return outcome;
     // Unlocked, the draft would seem never to have been posted, and be entered again.
@@ -171,7 +168,7 @@ const afterLookUp =
   };
 
 /**
- * After a time out of touch the server is greeted first: a post with no answer
+ * After being offline, a health check goes first: a post with no answer
  * would lock its draft, and the reply puts a wrong clock right.
  */
 const isWorthSending =
@@ -183,7 +180,7 @@ const isWorthSending =
   };
 
 /** While a linked return waited, another from its source may have moved its share by a cent. */
-const withSharesAsNow =
+const withCurrentSource =
   (draft: Draft): AppThunk<Promise<Draft>> =>
   async dispatch => {
     const id = draft.source?.id;
@@ -232,7 +229,9 @@ const checkAndSend =
       }),
     );
     if (outcome.kind !== 'refused') return outcome;
-    const updated = hasWaited ? await dispatch(withSharesAsNow(draft)) : draft;
+    const updated = hasWaited
+      ? await dispatch(withCurrentSource(draft))
+      : draft;
     return dispatch(
       updated === draft
         ? refuse(draft, outcome.error)

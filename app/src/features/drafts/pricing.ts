@@ -7,7 +7,7 @@ export interface PricingWanted extends PricesWanted {
   source: Pricing['source'];
 }
 
-/** A walk-in customer has none, so a cash sale reads nothing. */
+/** A walk-in customer has no last prices, so a cash sale reads nothing. */
 export const usesLastPrices = ({
   source,
   type,

@@ -32,7 +32,7 @@ import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
-import {booksAtHand} from './countBooks';
+import {localBookQuantities} from './countBooks';
 import {withCurrentNames} from './names';
 import {readPricing} from './pricing';
 import {selectDraftOwner} from './selectors';
@@ -41,7 +41,7 @@ interface FreshSeed {
   type: DocumentType;
   partner?: Named | null;
   lines?: LineSeed[];
-  /** Left out, it is the entry settings'. */
+  /** Defaults to the one in the type's entry settings. */
   priceSource?: Pricing['source'];
 }
 
@@ -49,7 +49,7 @@ interface FreshSeed {
 export type DraftSeed =
   FreshSeed | {copyOf: PostedDocument} | {returnOf: DocumentSummary};
 
-type Grow = AppThunk<Promise<Draft>>;
+type DraftThunk = AppThunk<Promise<Draft>>;
 
 const newOrigin =
   (type: DocumentType): AppThunk<DraftOrigin> =>
@@ -70,7 +70,7 @@ const fresh =
   (
     {type, partner, lines = [], priceSource}: FreshSeed,
     catalogue: Catalogue,
-  ): Grow =>
+  ): DraftThunk =>
   async (dispatch, getState) => {
     const draft = {
       ...emptyDraft(dispatch(newOrigin(type))),
@@ -92,8 +92,8 @@ const fresh =
   };
 
 /** A new sale gets what the card gives today. With no answer, it gets what the card gave then. */
-const withCardAsNow =
-  (copy: Draft, id: string): Grow =>
+const withCurrentCard =
+  (copy: Draft, id: string): DraftThunk =>
   dispatch =>
     dispatch(request('getMemberCard', {params: {id}})).then(
       card => setMemberCard(copy, card.active ? card : null),
@@ -103,7 +103,7 @@ const withCardAsNow =
 const returnable = (id: string) => request('listReturnable', {params: {id}});
 
 const copyOf =
-  (document: PostedDocument, catalogue: Catalogue): Grow =>
+  (document: PostedDocument, catalogue: Catalogue): DraftThunk =>
   async dispatch => {
     const productIds = document.lines.flatMap(line => line.productId ?? []);
     const products = await catalogue.products(productIds);
@@ -119,15 +119,15 @@ const copyOf =
       return withTally(copy, copy.source.id, tally);
     }
     if (copy.memberCard && !copy.replaces && !documentTypes[copy.type].returns)
-      return dispatch(withCardAsNow(copy, copy.memberCard.id));
+      return dispatch(withCurrentCard(copy, copy.memberCard.id));
     return setBookQuantities(
       copy,
-      await dispatch(booksAtHand(copy, productIds, catalogue)),
+      await dispatch(localBookQuantities(copy, productIds, catalogue)),
     );
   };
 
 const returnOf =
-  (document: DocumentSummary, catalogue: Catalogue): Grow =>
+  (document: DocumentSummary, catalogue: Catalogue): DraftThunk =>
   async (dispatch, getState, {clock}) => {
     const type = returnTypeOf(document.type);
     if (!type) throw new Error(`A ${document.type} cannot be returned`);
@@ -145,7 +145,7 @@ const returnOf =
     };
   };
 
-function grow(seed: DraftSeed, catalogue: Catalogue) {
+function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
   return fresh(seed, catalogue);
@@ -153,9 +153,9 @@ function grow(seed: DraftSeed, catalogue: Catalogue) {
 
 /** Only a return needs the server, to learn what is left to return. */
 export const draftFromSeed =
-  (seed: DraftSeed, catalogue: Catalogue): Grow =>
+  (seed: DraftSeed, catalogue: Catalogue): DraftThunk =>
   async (dispatch, getState) => {
-    const draft = await dispatch(grow(seed, catalogue));
+    const draft = await dispatch(buildDraft(seed, catalogue));
     const config = selectEntryConfigOf(getState())(draft.type);
     const lists = catalogue.lists();
     return withCurrentNames(

@@ -7,9 +7,9 @@ export const selectLetterhead = (state: RootState, companyId: string) =>
   state.printSettings.letterheads[companyId] ?? BLANK;
 
 /**
- * Gives a header and footer that were stored with no company to the one being
- * entered. A company that is new to the phone cannot have written them, so then
- * they go to the first that it was used in, which its entry settings tell.
+ * Older releases stored one header and footer for the whole phone. They go to the
+ * company being opened. If that one is new to the phone it cannot have written
+ * them, so they go to the first company whose entry settings the phone stored.
  */
 export const claimLetterhead =
   (entered: string): AppThunk =>

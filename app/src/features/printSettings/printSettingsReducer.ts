@@ -7,7 +7,7 @@ import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';
 
-/** More than one phone prints in a day, which is as far back as a slip can be an original. */
+/** Enough for a day's printing. Older documents always print as copies, so they need not be remembered. */
 const MOST_REMEMBERED = 1000;
 
 const slipText = z.string().max(LONGEST_HEADER).catch('');

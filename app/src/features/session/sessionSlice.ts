@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Me} from '@stockslip/core/api/auth';
-import {narrows} from '@stockslip/core/roles/roles';
+import {losesRole} from '@stockslip/core/roles/roles';
 
 interface SessionState {
   /** `ended` is signed out by the server's choice and not the user's. */
@@ -33,7 +33,7 @@ export const sessionSlice = createSlice({
     ) {
       const before = state.me?.staff?.roles ?? [];
       const after = payload.me && (payload.me.staff?.roles ?? []);
-      if (after && narrows(before, after)) state.narrowings++;
+      if (after && losesRole(before, after)) state.narrowings++;
       Object.assign(state, payload);
       state.status = 'signedIn';
     },

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** `kinds` are those that this user may choose between. */
-export function IdentityFields({
+export function PartnerIdentityFields({
   control,
   kinds,
 }: Props & {kinds: PartnerKind[]}) {

@@ -2,7 +2,7 @@ import type {TradeKind} from '@stockslip/core/records/partners';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../records/FormSheet';
-import {IdentityFields} from './PartnerFields';
+import {PartnerIdentityFields} from './PartnerFields';
 import {usePartnerForm} from './usePartnerForm';
 
 interface Props {
@@ -23,7 +23,7 @@ export function QuickPartnerSheet({name, kind, onCreated, onClose}: Props) {
       form={form}
       onClose={onClose}
     >
-      <IdentityFields
+      <PartnerIdentityFields
         control={form.control}
         kinds={kind ? [kind] : form.kinds}
       />

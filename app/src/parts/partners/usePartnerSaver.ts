@@ -4,13 +4,13 @@ import {
   useCreatePartnerMutation,
   useUpdatePartnerMutation,
 } from '../../services/partnersApi';
-import {useKeptSaver} from '../records/useKeptSaver';
+import {useCatalogueSaver} from '../records/useCatalogueSaver';
 import type {Saver} from '../records/useRecordForm';
 
 type NewPartner = z.output<typeof newPartner>;
 
 export function usePartnerSaver(): Saver<NewPartner, Partner> {
-  return useKeptSaver(
+  return useCatalogueSaver(
     'partners',
     useCreatePartnerMutation(),
     useUpdatePartnerMutation(),

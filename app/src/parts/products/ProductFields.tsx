@@ -10,7 +10,7 @@ interface Props {
   control: ProductControl;
 }
 
-export function IdentityFields({control}: Props) {
+export function ProductIdentityFields({control}: Props) {
   const {t} = useTranslation();
   const {barcodeToKeep} = useScaleLabels();
   return (

@@ -1,5 +1,5 @@
 import type {Product} from '@stockslip/core/records/schemas';
-import {lastingBarcode} from '@stockslip/core/scales/labels';
+import {barcodeToStore} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useCatalogue} from '../../sync/useCatalogue';
@@ -20,7 +20,7 @@ export function ProductSearchField({onFound, onCreate, ...field}: Props) {
   const {scaleLabels} = useSession().company;
 
   async function lookUp(code: string): Promise<ScanReply> {
-    const barcode = lastingBarcode(code, scaleLabels);
+    const barcode = barcodeToStore(code, scaleLabels);
     const match =
       (await catalogue.findByCode(code)) ??
       (await catalogue.findByCode(barcode));

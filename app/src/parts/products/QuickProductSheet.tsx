@@ -2,7 +2,7 @@ import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../records/FormSheet';
 import {useRecordForm} from '../records/useRecordForm';
-import {IdentityFields, PriceFields} from './ProductFields';
+import {ProductIdentityFields, PriceFields} from './ProductFields';
 import {productForm, productValues} from './productForm';
 import {useProductSaver} from './useProductSaver';
 
@@ -33,7 +33,7 @@ function OpenSheet({barcode, name, onCreated, onClose}: Props) {
 
   return (
     <FormSheet title={t('products.new')} form={form} onClose={onClose}>
-      <IdentityFields control={form.control} />
+      <ProductIdentityFields control={form.control} />
       <PriceFields control={form.control} />
     </FormSheet>
   );

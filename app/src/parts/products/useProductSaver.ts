@@ -7,7 +7,7 @@ import {
   useUpdateProductMutation,
 } from '../../services/productsApi';
 import {useCatalogue} from '../../sync/useCatalogue';
-import {useKeptSaver} from '../records/useKeptSaver';
+import {useCatalogueSaver} from '../records/useCatalogueSaver';
 import type {Saver} from '../records/useRecordForm';
 
 function isCodeTaken(error: unknown) {
@@ -18,7 +18,7 @@ function isCodeTaken(error: unknown) {
 /** A product whose code is left blank gets one such as P00042. */
 export function useProductSaver(): Saver<NewProduct, Product> {
   const catalogue = useCatalogue();
-  const {create, update} = useKeptSaver<'products', NewProduct>(
+  const {create, update} = useCatalogueSaver<'products', NewProduct>(
     'products',
     useCreateProductMutation(),
     useUpdateProductMutation(),

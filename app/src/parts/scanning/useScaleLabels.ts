@@ -1,8 +1,8 @@
 import {basePack} from '@stockslip/core/records/packs';
 import type {Pack, Product} from '@stockslip/core/records/schemas';
 import {
-  lastingBarcode,
-  readFigure,
+  barcodeToStore,
+  readScaleLabel,
   splitLabel,
   type Weighed,
 } from '@stockslip/core/scales/labels';
@@ -55,7 +55,7 @@ export function useScaleLabels() {
       };
     }
     const pack = found.pack ?? basePack(product);
-    const weighed = readFigure(label.figure, kind, product, pack);
+    const weighed = readScaleLabel(label.figure, kind, product, pack);
     return weighed
       ? onLabel(product, pack, weighed)
       : {outcome: 'refused', message: t('scanning.scale.noPrice', {name})};
@@ -63,6 +63,6 @@ export function useScaleLabels() {
 
   return {
     readLabel,
-    barcodeToKeep: (code: string) => lastingBarcode(code, kind),
+    barcodeToKeep: (code: string) => barcodeToStore(code, kind),
   };
 }

@@ -2,7 +2,7 @@ import {useCallback, useRef} from 'react';
 import {useFeedback} from '../../components/feedback/context';
 import {useDevices} from '../../devices/useDevices';
 import {useErrorText} from '../../hooks/useErrorText';
-import {useSteady} from '../../hooks/useSteady';
+import {useStableHandler} from '../../hooks/useStableHandler';
 import type {ScanHandler, ScanReply} from './scanReply';
 
 /**
@@ -15,7 +15,7 @@ export function useScanQueue(onScan: ScanHandler, {announce = false} = {}) {
   const errorText = useErrorText();
   const refusalShown = useRef(false);
 
-  const handle = useSteady(async (code: string) => {
+  const handle = useStableHandler(async (code: string) => {
     let reply: ScanReply;
     try {
       reply = await onScan(code);

@@ -1,4 +1,4 @@
-import type {ChangedField} from '@stockslip/core/activity/changes';
+import type {LoggedField} from '@stockslip/core/activity/changes';
 
 /** A field goes by the name that its form gives it. */
 export const fieldLabels = {
@@ -46,4 +46,4 @@ export const fieldLabels = {
   requiredFields: 'lists.entry.required',
   recordsCreated: 'activity.fields.recordsCreated',
   recordsChanged: 'activity.fields.recordsChanged',
-} as const satisfies Record<ChangedField, string>;
+} as const satisfies Record<LoggedField, string>;

@@ -1,6 +1,6 @@
 import {
   FIELD_KINDS,
-  type ChangedField,
+  type LoggedField,
   type FieldValue,
 } from '@stockslip/core/activity/changes';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
@@ -19,7 +19,7 @@ export function useValueText() {
   const rolesText = useRolesText();
   const {warehouses, accounts} = useLists();
 
-  function textOf(field: ChangedField, value: NonNullable<FieldValue>) {
+  function textOf(field: LoggedField, value: NonNullable<FieldValue>) {
     const kind = FIELD_KINDS[field];
     switch (kind) {
       case 'text':
@@ -56,6 +56,6 @@ export function useValueText() {
     }
   }
 
-  return (field: ChangedField, value: FieldValue) =>
+  return (field: LoggedField, value: FieldValue) =>
     (value !== null && textOf(field, value)) || t('common.none');
 }

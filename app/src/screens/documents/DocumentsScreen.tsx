@@ -9,12 +9,12 @@ import {usePages} from '../../hooks/usePages';
 import {DocumentRow} from '../../parts/documents/DocumentRow';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
-import {FilterChips, type Filters} from './FilterChips';
+import {FilterChips, type DocumentFilters} from './FilterChips';
 
 export function DocumentsScreen() {
   const {t} = useTranslation();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState<DocumentFilters>({});
   const [creating, setCreating] = useState(false);
   const q = useDebounced(text).trim() || undefined;
   const pages = usePages(

@@ -13,7 +13,7 @@ import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {usePartner} from '../../sync/useRecords';
 import {DateFilterSheet} from './DateFilterSheet';
 
-export type Filters = Pick<
+export type DocumentFilters = Pick<
   DocumentSearch,
   'type' | 'from' | 'to' | 'partnerId' | 'status'
 >;
@@ -21,8 +21,8 @@ export type Filters = Pick<
 type FilterName = 'dates' | 'partner';
 
 interface Props {
-  filters: Filters;
-  onChange: (change: Filters) => void;
+  filters: DocumentFilters;
+  onChange: (change: DocumentFilters) => void;
 }
 
 export function FilterChips({filters, onChange}: Props) {

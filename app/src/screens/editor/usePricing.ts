@@ -4,7 +4,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
 import {readPricing, usesLastPrices} from '../../features/drafts/pricing';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useSteady} from '../../hooks/useSteady';
+import {useStableHandler} from '../../hooks/useStableHandler';
 import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
@@ -50,7 +50,7 @@ export function useRepricing(
   const partnerId = partner?.id;
   const priced = useRef({partnerId, whole, quoted: lines.length > 0});
 
-  const priceAgain = useSteady(() =>
+  const priceAgain = useStableHandler(() =>
     attempt(async () => {
       const productIds = lines.map(line => line.productId);
       const wanted = {source, type, partnerId, productIds};

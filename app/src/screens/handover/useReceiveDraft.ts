@@ -3,7 +3,7 @@ import {
   joinParts,
   readCode,
   withPart,
-  type Part,
+  type CodePart,
 } from '@stockslip/core/handover/codes';
 import type {Parcel} from '@stockslip/core/handover/parcel';
 import {receiveParcel} from '@stockslip/core/handover/receive';
@@ -33,11 +33,11 @@ export function useReceiveDraft() {
   const confirm = useConfirm();
   const toast = useToast();
   const {getState} = useAppStore();
-  const [parts, setParts] = useState<Part[]>([]);
+  const [parts, setParts] = useState<CodePart[]>([]);
   // Two codes on a slip can be read between one render and the next.
   const gathered = useRef(parts);
 
-  function gather(next: Part[]) {
+  function gather(next: CodePart[]) {
     gathered.current = next;
     setParts(next);
   }

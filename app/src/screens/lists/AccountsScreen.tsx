@@ -9,7 +9,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {moneyAsTyped, zeroIfBlank} from '../../parts/records/figures';
 import {FormSheet} from '../../parts/records/FormSheet';
 import {OpeningFigures} from '../../parts/records/OpeningFigures';
-import {useKeptSaver} from '../../parts/records/useKeptSaver';
+import {useCatalogueSaver} from '../../parts/records/useCatalogueSaver';
 import {
   useCreateAccountMutation,
   useUpdateAccountMutation,
@@ -66,7 +66,7 @@ export function AccountsScreen({navigation}: ScreenProps<'Accounts'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {can} = usePermissions();
-  const saver = useKeptSaver<'accounts', Fields>(
+  const saver = useCatalogueSaver<'accounts', Fields>(
     'accounts',
     useCreateAccountMutation(),
     useUpdateAccountMutation(),

@@ -4,7 +4,7 @@ import type {z} from 'zod';
 import {FormSelect, FormTextField} from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
 import {FormSheet} from '../../parts/records/FormSheet';
-import {useKeptSaver} from '../../parts/records/useKeptSaver';
+import {useCatalogueSaver} from '../../parts/records/useCatalogueSaver';
 import {
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
@@ -54,7 +54,7 @@ function CategorySheet(props: EditSheetProps<Fields, Category>) {
 export function CategoriesScreen() {
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const saver = useKeptSaver<'categories', Fields>(
+  const saver = useCatalogueSaver<'categories', Fields>(
     'categories',
     useCreateCategoryMutation(),
     useUpdateCategoryMutation(),

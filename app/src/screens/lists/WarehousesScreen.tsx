@@ -4,7 +4,7 @@ import type {z} from 'zod';
 import {FormTextField} from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
 import {FormSheet} from '../../parts/records/FormSheet';
-import {useKeptSaver} from '../../parts/records/useKeptSaver';
+import {useCatalogueSaver} from '../../parts/records/useCatalogueSaver';
 import {
   useCreateWarehouseMutation,
   useUpdateWarehouseMutation,
@@ -41,7 +41,7 @@ export function WarehousesScreen() {
   const {t} = useTranslation();
   const catalogue = useCatalogue();
   const {can} = usePermissions();
-  const saver = useKeptSaver<'warehouses', Fields>(
+  const saver = useCatalogueSaver<'warehouses', Fields>(
     'warehouses',
     useCreateWarehouseMutation(),
     useUpdateWarehouseMutation(),

@@ -5,7 +5,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {
   AddressFields,
-  IdentityFields,
+  PartnerIdentityFields,
   TermsFields,
 } from '../../parts/partners/PartnerFields';
 import {usePartnerForm} from '../../parts/partners/usePartnerForm';
@@ -29,7 +29,7 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
       unsaved={form.unsaved}
       footer={<SaveButton form={form} />}
     >
-      <IdentityFields control={control} kinds={kinds} />
+      <PartnerIdentityFields control={control} kinds={kinds} />
       <AddressFields control={control} />
       {can('setTerms') && <TermsFields control={control} shows={form.shows} />}
     </Screen>

@@ -1,4 +1,4 @@
-import {stockRoutes, type OpeningStock} from '@stockslip/core/api/stock';
+import {stockRoutes, type OpeningStockRow} from '@stockslip/core/api/stock';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 interface FormProps extends Props {
-  openings: OpeningStock[];
+  openings: OpeningStockRow[];
   warehouses: {value: string; label: string}[];
 }
 

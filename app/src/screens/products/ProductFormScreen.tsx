@@ -6,7 +6,7 @@ import {FormTextField} from '../../components/form/fields';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {
-  IdentityFields,
+  ProductIdentityFields,
   LimitFields,
   PriceFields,
 } from '../../parts/products/ProductFields';
@@ -21,18 +21,18 @@ import {
   useSetProductPhotoMutation,
 } from '../../services/productsApi';
 import {useProduct} from '../../sync/useRecords';
-import {useKeep} from '../../sync/useSync';
+import {useStoreSaved} from '../../sync/useSync';
 import {PackFields} from './PackFields';
 import {PhotoField, type PhotoChange} from './PhotoField';
 
 function useSavePhoto() {
-  const keep = useKeep();
+  const storeSaved = useStoreSaved();
   const [setPhoto] = useSetProductPhotoMutation();
   const [removePhoto] = useRemoveProductPhotoMutation();
   return (id: string, body: Uint8Array | null) => {
     const params = {id};
     const saving = body ? setPhoto({params, body}) : removePhoto({params});
-    return keep('products', saving.unwrap());
+    return storeSaved('products', saving.unwrap());
   };
 }
 
@@ -65,7 +65,7 @@ function ProductEditor({
       unsaved={form.unsaved || (photo !== undefined && !form.busy)}
       footer={<SaveButton form={form} />}
     >
-      <IdentityFields control={control} />
+      <ProductIdentityFields control={control} />
       <FormTextField
         control={control}
         name="spec"

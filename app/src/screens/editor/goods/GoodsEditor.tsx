@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useDraftReader} from '../../../features/drafts/useDraft';
-import {useSteady} from '../../../hooks/useSteady';
+import {useStableHandler} from '../../../hooks/useStableHandler';
 import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
 import {ScanSearchField} from '../../../parts/scanning/ScanSearchField';
 import {useEditorTools} from '../editorContext';
@@ -34,14 +34,14 @@ export function GoodsEditor({onSearching}: Props) {
   // Otherwise it scrolls away with the lines, and only the search field stays.
   const headerPinned = height / fontScale >= ROOMY;
 
-  const scan = useSteady(adding.scan);
+  const scan = useStableHandler(adding.scan);
 
-  const changeSearch = useSteady((text: string) => {
+  const changeSearch = useStableHandler((text: string) => {
     setSearch(text);
     onSearching(text.trim() !== '');
   });
 
-  const pick = useSteady((product: Product) => {
+  const pick = useStableHandler((product: Product) => {
     Keyboard.dismiss();
     changeSearch('');
     void adding.add(product);

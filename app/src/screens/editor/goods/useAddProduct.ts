@@ -9,7 +9,7 @@ import type {Weighed} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/feedback/useToast';
-import {booksAtHand} from '../../../features/drafts/countBooks';
+import {localBookQuantities} from '../../../features/drafts/countBooks';
 import {newLineId} from '../../../features/drafts/newLineId';
 import {readPricing} from '../../../features/drafts/pricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
@@ -49,7 +49,9 @@ export function useAddProduct() {
   const [creating, create] = useState<NewProduct>();
 
   async function bookQty({id}: Product) {
-    return (await dispatch(booksAtHand(readDraft(), [id], catalogue))).get(id);
+    return (
+      await dispatch(localBookQuantities(readDraft(), [id], catalogue))
+    ).get(id);
   }
 
   async function put(

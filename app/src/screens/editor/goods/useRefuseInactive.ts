@@ -4,18 +4,21 @@ import {useAttempt} from '../../../hooks/useAttempt';
 import {usePermissions} from '../../../hooks/usePermissions';
 import type {ScanReply} from '../../../parts/scanning/scanReply';
 import {useUpdateProductMutation} from '../../../services/productsApi';
-import {useKeep} from '../../../sync/useSync';
+import {useStoreSaved} from '../../../sync/useSync';
 
 /** Says that a product is deactivated. Whoever may edit it can reactivate it and carry on. */
 export function useRefuseInactive() {
   const {t} = useTranslation();
   const {can} = usePermissions();
   const attempt = useAttempt();
-  const keep = useKeep();
+  const storeSaved = useStoreSaved();
   const [update] = useUpdateProductMutation();
 
   const reactivate = (id: string) =>
-    keep('products', update({params: {id}, body: {active: true}}).unwrap());
+    storeSaved(
+      'products',
+      update({params: {id}, body: {active: true}}).unwrap(),
+    );
 
   return (
     {id, name}: Product,

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
-import {withoutColumn, type Column} from './columns';
+import {withoutColumn, type TableColumn} from './columns';
 import {useRowText} from './useRowText';
 
 const ARROWS = {asc: 'arrow-up', desc: 'arrow-down'} as const;
@@ -50,7 +50,7 @@ function Heading({
 
 interface Props {
   report: ReportDefinition;
-  columns: Column[];
+  columns: TableColumn[];
   /** Stuck to the top of the list, the head is outside the list's gutters and must keep its own width. */
   tableWidth: number;
   /** False where every row has the same date. */

@@ -7,12 +7,12 @@ import {isLongFigure} from '../../../components/basics/longFigure';
 import {Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
 import {classes} from '../../../theme/classes';
-import {withoutColumn, type Column} from './columns';
+import {withoutColumn, type TableColumn} from './columns';
 import {useRowText} from './useRowText';
 
 interface Props {
   report: ReportDefinition;
-  columns: Column[];
+  columns: TableColumn[];
   row: ReportRow;
   /** False where every row has the same date. */
   dated: boolean;

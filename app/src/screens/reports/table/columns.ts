@@ -1,7 +1,7 @@
 import type {Figure} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 
-export interface Column {
+export interface TableColumn {
   figure: Figure;
   width: number;
 }
@@ -18,7 +18,7 @@ export function columnsFor(
   {figures, headline}: ReportDefinition,
   lengthOf: (figure: Figure) => number,
   {width, fontScale}: {width: number; fontScale: number},
-): Column[] {
+): TableColumn[] {
   const columns = figures.map(figure => ({
     figure,
     width: Math.ceil(lengthOf(figure) * DIGIT_WIDTH * fontScale) + COLUMN_GAP,
@@ -33,5 +33,8 @@ export function columnsFor(
 }
 
 /** The figures that go under the name, each with its label. */
-export const withoutColumn = ({figures}: ReportDefinition, columns: Column[]) =>
+export const withoutColumn = (
+  {figures}: ReportDefinition,
+  columns: TableColumn[],
+) =>
   figures.filter(figure => !columns.some(column => column.figure === figure));

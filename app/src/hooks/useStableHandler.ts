@@ -1,7 +1,7 @@
 import {useCallback, useLayoutEffect, useRef} from 'react';
 
 /** A handler that keeps its identity, and always runs as it was last rendered. */
-export function useSteady<Inputs extends unknown[], Result>(
+export function useStableHandler<Inputs extends unknown[], Result>(
   handler: (...inputs: Inputs) => Result,
 ) {
   const latest = useRef(handler);

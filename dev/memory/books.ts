@@ -12,7 +12,6 @@ import {planPost, type PostingFacts} from '@stockslip/core/books/post';
 import type {RecordFacts, Records} from '@stockslip/core/books/references';
 import {placeOf} from '@stockslip/core/books/replay';
 import type {ReturnSource} from '@stockslip/core/books/returns';
-import {describeFrom} from '@stockslip/core/books/stockChecks';
 import {anchorOf, turnOf, whenOf, type Turn} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import type {PostedDocument} from '@stockslip/core/documents/document';
@@ -28,7 +27,6 @@ import {
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
 import {dec, fixed} from '@stockslip/core/numbers/decimal';
-import {returnableOf} from '@stockslip/core/returns/returnable';
 import {canRead} from '@stockslip/core/roles/permissions';
 import type {Roles} from '@stockslip/core/roles/roles';
 import {searchText, searchWords} from '@stockslip/core/text/search';
@@ -185,12 +183,6 @@ export class MemoryBooks {
             )),
       )
       .map(({lines, ...summary}) => visibleSummary(summary, roles));
-  }
-
-  returnable(id: string, roles: Roles) {
-    const source = this.find(id);
-    requireReader(roles, source.document.type);
-    return returnableOf(source, describeFrom(this.records.products));
   }
 
   private newestFirst() {

@@ -1,6 +1,6 @@
-import type {Closing} from '@stockslip/core/api/documents';
 import type {Staff} from '@stockslip/core/api/staff';
-import type {Company} from '@stockslip/core/company/company';
+import type {Records} from '@stockslip/core/books/references';
+import {company, type Company} from '@stockslip/core/company/company';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import {
@@ -8,10 +8,7 @@ import {
   categoryRules,
   warehouseRules,
 } from '@stockslip/core/records/lists';
-import {
-  memberCardRules,
-  type CardAdjustment,
-} from '@stockslip/core/records/memberCards';
+import {memberCardRules} from '@stockslip/core/records/memberCards';
 import {partnerRules} from '@stockslip/core/records/partners';
 import {productRules} from '@stockslip/core/records/products';
 import {
@@ -24,20 +21,24 @@ import type {Warning} from '@stockslip/core/warnings/warnings';
 import {MemoryBooks} from './books';
 import {RecordStore} from './recordStore';
 
+/** The books may ask for any kind of record. Of a kind that is not kept here, there are none. */
+const withNoOthers = <Kept extends object>(kept: Kept) =>
+  new Proxy(kept, {
+    get: (_, kind) => Reflect.get(kept, kind) ?? new Map(),
+  }) as Kept & Omit<Records, keyof Kept>;
+
 /** Everything that the in-memory server holds for one company. */
 export function createCompany(
   settings: Pick<Company, 'id' | 'name' | 'currency' | 'timeZone'>,
   language: Language,
   now: Date,
 ) {
-  const profile: Company = {
+  const profile = company.parse({
     ...settings,
     waiveLimit: '1.00',
-    backdateDays: 14,
-    scaleLabels: 'none',
     closedThrough: null,
     createdAt: now.toISOString(),
-  };
+  });
   const records = {
     products: new RecordStore(productRules),
     partners: new RecordStore(partnerRules),
@@ -63,16 +64,13 @@ export function createCompany(
     records,
     entryConfigs,
     configOf,
-    books: new MemoryBooks(records, configOf),
+    books: new MemoryBooks(withNoOthers(records), configOf),
     /** The staff id of each user who has joined. */
     members: new Map<string, string>(),
     /** Each staff member's unused invite code. */
     invites: new Map<string, string>(),
-    photos: new Map<string, Uint8Array>(),
-    cardAdjustments: new Map<string, CardAdjustment>(),
-    /** Newest first, like `closings`. */
+    /** Newest first. */
     warnings: [] as Warning[],
-    closings: [] as Closing[],
   };
 }
 

@@ -1,4 +1,5 @@
 import type {Page} from '@stockslip/core/api/paging';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Caller} from '@stockslip/server/auth/caller';
 import type {Context} from '@stockslip/server/context';
 import {readCursor, writeCursor} from '@stockslip/server/db/cursor';
@@ -12,6 +13,12 @@ export interface MemoryContext extends Pick<
   companies: Map<string, MemoryCompany>;
   companyOf(caller: Caller): MemoryCompany;
 }
+
+export const notSupported = () =>
+  new Refusal(
+    'not_supported',
+    'The in-memory server does not have this. The server on PostgreSQL does.',
+  );
 
 export function pageOf<Item>(
   all: Item[],

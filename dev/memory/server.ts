@@ -10,11 +10,9 @@ import type {Senders} from '@stockslip/server/messages/senders';
 import type {FastifyInstance} from 'fastify';
 import {Server} from 'socket.io';
 import type {MemoryCompany} from './company';
-import type {MemoryContext} from './context';
-import {serveCardAdjustments} from './routes/cardAdjustments';
+import {notSupported, type MemoryContext} from './context';
 import {serveDocuments} from './routes/documents';
 import {serveEntryConfigs} from './routes/entryConfigs';
-import {servePhotos} from './routes/photos';
 import {serveRecords} from './routes/records';
 import {serveReports} from './routes/reports';
 import {serveSignIn} from './routes/signIn';
@@ -28,9 +26,7 @@ const AREAS = [
   serveSignIn,
   serveStaff,
   serveRecords,
-  serveCardAdjustments,
   serveEntryConfigs,
-  servePhotos,
   serveStock,
   serveSync,
   serveWarnings,
@@ -69,7 +65,19 @@ function startLive(app: FastifyInstance, tokens: FixedTokens): Live {
   };
 }
 
-/** A stand-in for the server and its sign-in, built on core's rules. It needs no database, and keeps nothing. */
+function refuseOtherRoutes(app: FastifyInstance) {
+  const refuse = () => Promise.reject(notSupported());
+  for (const {method, path: url} of Object.values(routes)) {
+    // As a hook it answers before the body is read, which may be a file.
+    if (!app.hasRoute({method, url}))
+      app.route({method, url, onRequest: refuse, handler: refuse});
+  }
+}
+
+/**
+ * A stand-in for the server and its sign-in, built on core's rules. It needs no database, and keeps nothing.
+ * It serves everyday trade and what the app needs to start, and is not meant to grow.
+ */
 export async function buildMemoryServer({
   clock = () => new Date(),
   mail,
@@ -80,9 +88,11 @@ export async function buildMemoryServer({
   const tokens = createTokens(companies);
   const owns: Owns = async (companyId, kind, id) => {
     const company = companies.get(companyId);
-    const stored =
-      kind === 'documents' ? company?.books.documents : company?.records[kind];
-    return Boolean(stored?.get(id));
+    const stores: Partial<Record<string, ReadonlyMap<string, unknown>>> = {
+      ...company?.records,
+      documents: company?.books.documents,
+    };
+    return stores[kind]?.has(id) ?? false;
   };
   const context: MemoryContext = {
     serve: createServe(app, owns, guardWith(tokens), startLive(app, tokens)),
@@ -97,6 +107,7 @@ export async function buildMemoryServer({
   };
   for (const serveArea of AREAS) serveArea(context, tokens);
   context.serve(routes.health, async () => ({status: 'ok' as const}));
+  refuseOtherRoutes(app);
 
   return {
     app,

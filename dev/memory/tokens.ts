@@ -39,16 +39,6 @@ export function createTokens(companies: ReadonlyMap<string, MemoryCompany>) {
         caller: {companyId, staffId, name, roles, company: company.profile},
       };
     },
-
-    revoke(company: MemoryCompany, staffId: string) {
-      for (const [token, {sub, companyId}] of issued) {
-        if (
-          companyId === company.profile.id &&
-          company.members.get(sub) === staffId
-        )
-          issued.delete(token);
-      }
-    },
   };
   return tokens;
 }

@@ -1,6 +1,7 @@
 import {shiftDay} from '@stockslip/core/dates/calendar';
 import {reports, subjectSortOf} from '@stockslip/core/reports/definitions';
 import {beforeAll, describe, expect, test} from 'vitest';
+import {folds} from '../../dev/memory/reports/folds';
 import {newCompany} from '../support/company';
 import {everyReport, wholeReport} from '../support/reports';
 import {serverForFile} from '../support/serverForFile';
@@ -12,6 +13,7 @@ import {startMemoryServer} from './servers';
 const clock = () => new Date(`${LAST_DAY}T12:00:00Z`);
 const postgres = serverForFile({clock});
 
+const FOLDED = everyReport.filter(({name}) => name in folds);
 const WHOLE = {from: FIRST_DAY, to: LAST_DAY};
 const PERIODS = [
   WHOLE,
@@ -56,7 +58,7 @@ describe.each([71, 72])(
       return memory.stop;
     });
 
-    test.each(everyReport)('$name', async ({name, filters}) => {
+    test.each(FOLDED)('$name', async ({name, filters}) => {
       const report = reports[name];
       const sorts = [
         subjectSortOf(report),

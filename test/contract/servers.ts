@@ -1,4 +1,4 @@
-import {afterEach, beforeAll, describe, inject} from 'vitest';
+import {afterEach, beforeAll, describe, inject, test} from 'vitest';
 import {createMailbox} from '../../dev/mailbox';
 import {buildMemoryServer} from '../../dev/memory/server';
 import {startServer} from '../support/server';
@@ -15,14 +15,17 @@ export async function startMemoryServer(clock?: () => Date) {
   return {url, mailbox, force401, stop: () => app.close()};
 }
 
-const SERVERS = {
-  'on PostgreSQL': clock => startServer(inject('databaseUrl'), {clock}),
-  'in memory': startMemoryServer,
-};
+const SERVERS = [
+  ['on PostgreSQL', clock => startServer(inject('databaseUrl'), {clock}), test],
+  ['in memory', startMemoryServer, () => {}],
+] as const;
 
-/** Declares the same tests for the real server and for its stand-in. Each test begins at noon on `TODAY`. */
+/**
+ * Declares the same tests for the real server and for its stand-in. Each test begins at noon on `TODAY`.
+ * `declare` is also given `testOnPostgres`, for a test that needs more than the stand-in has.
+ */
 export function onBothServers(declare) {
-  describe.each(Object.entries(SERVERS))('%s', (_, start) => {
+  describe.each(SERVERS)('%s', (_, start, testOnPostgres) => {
     const noon = `${TODAY}T12:00:00.000Z`;
     const server = {now: noon};
     beforeAll(async () => {
@@ -31,6 +34,6 @@ export function onBothServers(declare) {
       return stop;
     });
     afterEach(() => void (server.now = noon));
-    declare(server);
+    declare(server, testOnPostgres);
   });
 }

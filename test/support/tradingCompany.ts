@@ -69,12 +69,10 @@ export function sampleDocuments(ids: Record<string, string>) {
 export async function tradingCompany(server) {
   const company = await newCompany(server);
   const {owner} = company;
-  // The in-memory server imports nothing, and so gives no id.
-  const imported = await owner.send('importMemberCards', {
+  const {importId} = await owner.importMemberCards({
     query: {commit: 'true'},
     body: Buffer.from('Card,Holder\nM-9,Unai'),
   });
-  const {importId} = await imported.json();
   const records = {
     warehouse: await owner.createWarehouse({body: {name: 'Quay'}}),
     shed: await owner.createWarehouse({body: {name: 'Shed'}}),

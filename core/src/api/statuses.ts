@@ -24,6 +24,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   rate_limited: 429,
   sms_used_up: 429,
   internal: 500,
+  not_supported: 501,
   unavailable: 503,
   code_not_sent: 503,
 };

@@ -24,6 +24,8 @@ export interface RefusalDetails
   rate_limited: {retryAfter: number};
   internal: NoDetails;
   unavailable: NoDetails;
+  /** The contract has this, but the server that was asked does not. */
+  not_supported: NoDetails;
 }
 
 export type RefusalCode = keyof RefusalDetails;

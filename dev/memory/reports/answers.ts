@@ -1,4 +1,3 @@
-import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {dec, fixed, isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {
   reports,
@@ -11,22 +10,15 @@ import type {
   ReportPage,
   ReportRow,
 } from '@stockslip/core/reports/page';
-import {
-  reportSheet,
-  type ReportTitle,
-} from '@stockslip/core/reports/reportSheet';
 import type {ReportRequest} from '@stockslip/core/reports/request';
-import {sheetWriters} from '@stockslip/server/spreadsheets/download';
-import {PassThrough} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
-import {pageOf} from '../context';
+import {notSupported, pageOf} from '../context';
 import {folds} from './folds';
 import {namesOf, rowsOf, sorted, written} from './rows';
 import {addUp, groupBy, type ReportSource} from './source';
 
 function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
   const {chart} = report;
-  if (!chart || chart.kind === 'ages') return [];
+  if (chart?.kind !== 'share' && chart?.kind !== 'trend') return [];
   const valueOf = (row: ReportRow) => row[chart.figure] ?? '0';
   if (chart.kind === 'share') {
     return sorted(report, rows, {sort: chart.figure, order: 'desc'})
@@ -51,7 +43,9 @@ function chartOf(report: ReportDefinition, rows: ReportRow[]): ChartPoint[] {
 /** A whole report by plain folds over the entries. It does all its own summing, and so checks the SQL. */
 function wholeReport(source: ReportSource, request: ReportRequest) {
   const report = reports[request.name];
-  const {facts, totals} = folds[request.name](source, request);
+  const fold = folds[request.name];
+  if (!fold) throw notSupported();
+  const {facts, totals} = fold(source, request);
   const all = rowsOf(source, report, facts);
   const kept = new Set(
     sorted(report, all, report.sorting).slice(0, report.top),
@@ -75,23 +69,4 @@ export function reportPage(
   const {rows, ...whole} = wholeReport(source, request);
   const {items, next} = pageOf(rows, page);
   return {...whole, rows: items, next};
-}
-
-export async function reportFile(
-  source: ReportSource,
-  request: ReportRequest,
-  company: ReportTitle['company'],
-  {format, language, decimalSign}: SheetOptions,
-) {
-  const {rows, totals} = wholeReport(source, request);
-  const file = new PassThrough();
-  const sheet = reportSheet({...request, company, filterNames: {}}, language, [
-    {rows},
-    {totals},
-  ]);
-  const [bytes] = await Promise.all([
-    buffer(file),
-    sheetWriters[format](sheet, file, decimalSign),
-  ]);
-  return bytes;
 }

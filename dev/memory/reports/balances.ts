@@ -16,7 +16,7 @@ interface Move extends Fact {
   change: Decimal;
 }
 
-/** One partner's or account's moves in the range, with the balances of their day and after their document. */
+/** One partner's or account's moves in the range, with the balances of their day. */
 function withBalances(moves: Move[], {from}: ReportRequest): Fact[] {
   const facts: Fact[] = [];
   let balance = ZERO;
@@ -25,11 +25,8 @@ function withBalances(moves: Move[], {from}: ReportRequest): Fact[] {
   );
   for (const day of groupBy(inOrder, move => move.about.date)) {
     facts.push({about: day[0].about, figures: {opening: balance}});
-    for (const document of groupBy(day, move => move.about.documentId)) {
-      balance = balance.plus(sum(document, move => move.change));
-      facts.push(...document, {about: document[0].about, figures: {balance}});
-    }
-    facts.push({about: day[0].about, figures: {closing: balance}});
+    balance = balance.plus(sum(day, move => move.change));
+    facts.push(...day, {about: day[0].about, figures: {closing: balance}});
   }
   return facts.filter(({about}) => about.date && about.date >= from);
 }
@@ -38,8 +35,7 @@ function endsOf(moves: Move[], {from}: ReportRequest) {
   const opening = sum(moves, move =>
     move.about.date < from ? move.change : ZERO,
   );
-  const closing = sum(moves, move => move.change);
-  return {opening, closing, balance: closing};
+  return {opening, closing: sum(moves, move => move.change)};
 }
 
 export const runningDebts =
@@ -63,29 +59,24 @@ export const runningDebts =
     };
   };
 
-export const runningFunds =
-  ({showsIdle}: {showsIdle: boolean}): Fold =>
-  ({books}, request) => {
-    const moves = entriesUpTo(books, books.accountEntries, request).map(
-      entry => {
-        const change = dec(entry.amount);
-        const {partnerId} = books.documents.get(entry.documentId ?? '') ?? {};
-        return {
-          about: {...entry, partnerId},
-          change,
-          figures: {in: max(change, ZERO), out: max(change.neg(), ZERO)},
-        };
-      },
-    );
-    const facts = groupBy(moves, move => move.about.accountId).flatMap(
-      ofAccount => {
-        const within = withBalances(ofAccount, request);
-        if (within.length > 0 || !showsIdle) return within;
-        return {
-          about: {...ofAccount[0].about, date: request.to},
-          figures: endsOf(ofAccount, request),
-        };
-      },
-    );
-    return {facts, totals: endsOf(moves, request)};
-  };
+export const runningFunds: Fold = ({books}, request) => {
+  const moves = entriesUpTo(books, books.accountEntries, request).map(entry => {
+    const change = dec(entry.amount);
+    return {
+      about: entry,
+      change,
+      figures: {in: max(change, ZERO), out: max(change.neg(), ZERO)},
+    };
+  });
+  const facts = groupBy(moves, move => move.about.accountId).flatMap(
+    ofAccount => {
+      const within = withBalances(ofAccount, request);
+      if (within.length > 0) return within;
+      return {
+        about: {...ofAccount[0].about, date: request.to},
+        figures: endsOf(ofAccount, request),
+      };
+    },
+  );
+  return {facts, totals: endsOf(moves, request)};
+};

@@ -51,10 +51,6 @@ const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
     },
   );
 
-export const ages =
-  (side: Side): Fold =>
-  (source, request) => ({facts: aged(side, source, request)});
-
 export const partnerBalances: Fold = (source, request) => ({
   facts: [
     ...aged('receivable', source, request).map(

@@ -1,6 +1,6 @@
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import {runningDebts, runningFunds} from './balances';
-import {ages, collections, ledger, partnerBalances} from './debts';
+import {collections, ledger, partnerBalances} from './debts';
 import {
   countDifferences,
   goodsBought,
@@ -37,32 +37,24 @@ const dashboard: Fold = (source, request) => {
   };
 };
 
-export const folds: Record<ReportName, Fold> = {
+/** The sixteen everyday reports. Any other is refused here, and tested by worked examples on PostgreSQL. */
+export const folds: Partial<Record<ReportName, Fold>> = {
   dashboard,
   'sales-detail': profits,
   'product-ranking': profits,
   'top-sales': goodsSold,
   'top-purchases': goodsBought,
   'capital-occupancy': stockHeld,
-  'stock-value': stockHeld,
-  'count-differences': countDifferences,
   'own-sales': ownSales,
   'daily-income': income,
-  'income-detail': income,
   'daily-expenses': expenses,
-  'expense-detail': expenses,
   'partner-expenses': (source, request) => ({
     facts: expenses(source, request).facts.filter(fact => fact.about.partnerId),
   }),
   'partner-balances': partnerBalances,
-  'receivable-ages': ages('receivable'),
-  'payable-ages': ages('payable'),
   'sales-collections': collections,
   'receivables-ledger': ledger,
   'daily-receivables': runningDebts('receivable'),
   'daily-payables': runningDebts('payable'),
-  'customer-statement': runningDebts('receivable'),
-  'supplier-statement': runningDebts('payable'),
-  'daily-funds': runningFunds({showsIdle: true}),
-  'account-statement': runningFunds({showsIdle: false}),
+  'daily-funds': runningFunds,
 };

@@ -3,7 +3,6 @@ import {
   kindOf,
   type Figure,
   type Sorting,
-  type RowSubject,
 } from '@stockslip/core/reports/columns';
 import {
   hasCorrections,
@@ -21,6 +20,21 @@ import {
   type ReportSource,
 } from './source';
 
+const SUBJECTS = [
+  'date',
+  'document',
+  'product',
+  'partner',
+  'category',
+  'warehouse',
+  'account',
+] as const;
+
+const subjectsOf = (report: ReportDefinition) =>
+  report.subjects.flatMap(
+    subject => SUBJECTS.find(known => known === subject) ?? [],
+  );
+
 export const written = (
   figures: Figures,
   wanted: readonly Figure[],
@@ -35,7 +49,7 @@ export const written = (
 function describe(
   {books, records}: ReportSource,
   about: About,
-  subject: RowSubject,
+  subject: (typeof SUBJECTS)[number],
 ): ReportRow {
   if (subject === 'date') return {date: about.date};
   const id = about[`${subject}Id`] ?? '';
@@ -65,8 +79,8 @@ function describe(
   }
 }
 
-export const namesOf = ({subjects}: ReportDefinition, row: ReportRow) =>
-  subjects.flatMap(subject =>
+export const namesOf = (report: ReportDefinition, row: ReportRow) =>
+  subjectsOf(report).flatMap(subject =>
     subject === 'date' || subject === 'document'
       ? []
       : [row[`${subject}Name`] ?? null],
@@ -96,7 +110,7 @@ export function rowsOf(
   const ofDocuments = report.subjects.includes('document');
   const keyOf = ({about}: Fact) =>
     [
-      ...report.subjects.map(subject =>
+      ...subjectsOf(report).map(subject =>
         subject === 'date' ? about.date : about[`${subject}Id`],
       ),
       about.isCorrection,
@@ -123,7 +137,7 @@ export function rowsOf(
       Object.assign(
         written(figures, report.figures),
         hasCorrections(report) && {correction: about.isCorrection ?? false},
-        ...report.subjects.map(subject => describe(source, about, subject)),
+        ...subjectsOf(report).map(subject => describe(source, about, subject)),
       ),
     );
   return ofDocuments ? rows : rows.sort((a, b) => compareNames(report, a, b));

@@ -1,5 +1,4 @@
 import {routes} from '@stockslip/core/api/routes';
-import {requireClosable} from '@stockslip/core/books/periods';
 import type {Caller} from '@stockslip/server/auth/caller';
 import {whoAndWhenOf} from '@stockslip/server/books/lock';
 import {pageOf, type MemoryContext} from '../context';
@@ -24,26 +23,5 @@ export function serveDocuments({serve, clock, companyOf}: MemoryContext) {
 
   serve(routes.listDocuments, async ({query, caller}) =>
     pageOf(booksOf(caller).search(query, caller.roles), query),
-  );
-
-  serve(routes.listReturnable, async ({params, caller}) =>
-    booksOf(caller).returnable(params.id, caller.roles),
-  );
-
-  serve(routes.closeBooks, async ({body: {closedThrough}, caller}) => {
-    requireClosable(whoAndWhen(caller), closedThrough);
-    const {profile, closings} = companyOf(caller);
-    const closing = {
-      closedThrough,
-      staffName: caller.name,
-      createdAt: clock().toISOString(),
-    };
-    profile.closedThrough = closedThrough;
-    closings.unshift(closing);
-    return closing;
-  });
-
-  serve(routes.listClosings, async ({query, caller}) =>
-    pageOf(companyOf(caller).closings, query),
   );
 }

@@ -1,5 +1,4 @@
 import {routes} from '@stockslip/core/api/routes';
-import {Refusal} from '@stockslip/core/checks/refusal';
 import {CODE_MINUTES} from '@stockslip/server/auth/codes';
 import {deliver} from '@stockslip/server/messages/deliver';
 import {signInMessage} from '@stockslip/server/messages/signInMessage';
@@ -59,12 +58,6 @@ export function serveSignIn(
 
   // The token is shared by all of a user's phones, so only the phone forgets it.
   serve(routes.signOut, async () => {});
-
-  serve(routes.switchCompany, async ({body: {companyId}, session}) => {
-    if (!companiesOf(session.signIn).some(({id}) => id === companyId))
-      throw new Refusal('not_found', 'No such company.');
-    return tokens.issue(session.signIn, companyId);
-  });
 
   serve(routes.me, async ({session, caller}) => ({
     staff: caller && {

@@ -9,14 +9,10 @@ import {pageByName} from '@stockslip/server/staff/pageByName';
 import {runsCompany} from '@stockslip/server/staff/queries';
 import {randomUUID} from 'node:crypto';
 import type {MemoryContext} from '../context';
-import type {FixedTokens} from '../tokens';
 
 const codeFrom = (uuid: string) => uuid.slice(9, 23).toUpperCase();
 
-export function serveStaff(
-  {serve, clock, companyOf}: MemoryContext,
-  tokens: FixedTokens,
-) {
+export function serveStaff({serve, clock, companyOf}: MemoryContext) {
   const staffOf = (caller: Caller) => companyOf(caller).records.staff;
 
   function find(caller: Caller, id: string) {
@@ -72,8 +68,4 @@ export function serveStaff(
     staffOf(caller).set(changed.id, changed);
     return changed;
   });
-
-  serve(routes.signOutStaff, async ({params, caller}) =>
-    tokens.revoke(companyOf(caller), find(caller, params.id).id),
-  );
 }

@@ -1,13 +1,8 @@
 import {routes} from '@stockslip/core/api/routes';
 import {balanceChange} from '@stockslip/core/books/money';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
-import {documentTypes} from '@stockslip/core/documents/types';
-import {isZero, sum} from '@stockslip/core/numbers/decimal';
+import {sum} from '@stockslip/core/numbers/decimal';
 import {billsOf} from '@stockslip/core/warnings/ageing';
-import {
-  planReorders,
-  type LastPurchase,
-} from '@stockslip/core/warnings/reorders';
 import {
   debtBreach,
   stockBreach,
@@ -58,25 +53,6 @@ function refresh(company: MemoryCompany, now: Date) {
   return company.warnings;
 }
 
-function lastPurchases({books, records}: MemoryCompany) {
-  const last = new Map<string | null, LastPurchase>();
-  const oldestFirst = [...books.documents.values()].sort((a, b) =>
-    byBytes(a.date, b.date),
-  );
-  for (const {type, status, partnerId, lines} of oldestFirst) {
-    const supplier = records.partners.get(partnerId ?? '');
-    if (documentTypes[type].stock !== 'buy' || status !== 'posted') continue;
-    const from =
-      supplier?.active && supplier.kind !== 'customer' ? partnerId : null;
-    for (const {productId, unit, factor, price, discount} of lines) {
-      if (!from && last.get(productId)?.partnerId) continue;
-      if (unit && factor && price && discount && !isZero(price))
-        last.set(productId, {partnerId: from, unit, factor, price, discount});
-    }
-  }
-  return last;
-}
-
 export function serveWarnings({serve, clock, companyOf}: MemoryContext) {
   serve(routes.listWarnings, async ({query, caller}) => {
     const company = companyOf(caller);
@@ -102,23 +78,5 @@ export function serveWarnings({serve, clock, companyOf}: MemoryContext) {
         overdue: count('overdue'),
       },
     };
-  });
-
-  serve(routes.listReorders, async ({caller}) => {
-    const company = companyOf(caller);
-    const last = lastPurchases(company);
-    const low = refresh(company, clock()).filter(
-      ({kind}) => kind === 'low_stock',
-    );
-    const shortages = company.records.products.search().flatMap(product =>
-      low
-        .filter(({refId}) => refId === product.id)
-        .map(({figure}) => ({
-          product,
-          qty: figure,
-          last: last.get(product.id) ?? null,
-        })),
-    );
-    return {items: planReorders(shortages)};
   });
 }

@@ -52,6 +52,8 @@ describe.each([71, 72])(
     beforeAll(async () => {
       const memory = await startMemoryServer(clock);
       const story = storyOf(seed, 130);
+      // The in-memory server closes no books.
+      story.steps = story.steps.filter(step => !('close' in step));
       [bySql, byFolds] = await Promise.all(
         [postgres, memory].map(server => reportsAfter(story, server)),
       );

@@ -5,6 +5,7 @@ import {
   type Route,
 } from '@stockslip/core/api/route';
 import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
+import {REFUSAL_STATUS} from '@stockslip/core/api/statuses';
 import type {ApiError} from '@stockslip/core/checks/refusal';
 import type {AxiosInstance, AxiosResponse} from 'axios';
 import type {Failure} from './failure';
@@ -86,7 +87,8 @@ function failureOf(route: Route, response: AxiosResponse): Failure {
   if (status === 413) return {code: 'too_large', message: 'Too large', status};
   // Someone who is signing in must learn that the server's address was right.
   const signingIn = route === routes.sendCode || route === routes.signIn;
-  const error = (status < 500 || signingIn) && refusalIn(response);
+  const isFinal = status < 500 || status === REFUSAL_STATUS.not_supported;
+  const error = (isFinal || signingIn) && refusalIn(response);
   return error ? {...error, status} : {code: 'offline', status};
 }
 

@@ -28,6 +28,15 @@ export function ErrorState({
     }
   }
 
+  if (code === 'not_supported')
+    return (
+      <EmptyState
+        icon="server-outline"
+        title={t('errors.notSupportedTitle')}
+        message={errorText(error)}
+      />
+    );
+
   return (
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}

@@ -7,6 +7,7 @@ export const errors = {
     serverDown:
       'Anything you have not posted is safe in Drafts. The server is not available, so try again shortly.',
   },
+  notSupportedTitle: 'Not on this server',
   loadTitle: 'This could not be loaded',
   eitherFigure:
     'This could be {{grouped}} or {{decimal}}. Type the one you mean.',
@@ -50,6 +51,8 @@ export const errors = {
     rate_limited_one: 'Too many tries. Wait a minute and try again.',
     rate_limited_other: 'Too many tries. Wait {{count}} minutes and try again.',
     internal: 'The server had a problem. Try again.',
+    not_supported:
+      'This server does not offer this. It needs the full, up-to-date Stockslip server.',
     unavailable: 'The server is not available. Try again shortly.',
   },
   fields: {

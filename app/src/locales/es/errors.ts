@@ -10,6 +10,7 @@ export const errors: Translation<typeof source> = {
     serverDown:
       'Lo que no has registrado sigue en Borradores. El servidor no está disponible por ahora.',
   },
+  notSupportedTitle: 'No está en este servidor',
   loadTitle: 'No se pudo cargar',
   eitherFigure: 'Puede ser {{grouped}} o {{decimal}}. Escribe el que quieres.',
   crash: {
@@ -55,6 +56,8 @@ export const errors: Translation<typeof source> = {
     rate_limited_other:
       'Demasiados intentos. Espera {{count}} minutos y vuelve a intentarlo.',
     internal: 'El servidor tuvo un problema. Vuelve a intentarlo.',
+    not_supported:
+      'Este servidor no ofrece esta función. Hace falta el servidor completo y actualizado de Stockslip.',
     unavailable: 'El servidor no está disponible. Inténtalo en un momento.',
   },
   fields: {

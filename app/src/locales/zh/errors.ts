@@ -8,6 +8,7 @@ export const errors: Translation<typeof source> = {
     noSignal: '未过账的单据都保存在草稿中。查询需要联网，请检查网络。',
     serverDown: '未过账的单据都保存在草稿中。服务器暂时不可用，请稍后重试。',
   },
+  notSupportedTitle: '此服务器没有这项功能',
   loadTitle: '加载失败',
   eitherFigure:
     '这可能是 {{grouped}}，也可能是 {{decimal}}。请输入你要的那个。',
@@ -45,6 +46,8 @@ export const errors: Translation<typeof source> = {
     too_large: '内容太大，无法发送。',
     rate_limited_other: '尝试次数过多，请 {{count}} 分钟后再试。',
     internal: '服务器出错了，请重试。',
+    not_supported:
+      '此服务器不提供这项功能，需要最新的完整版 Stockslip 服务器。',
     unavailable: '服务器暂时不可用，请稍后重试。',
   },
   fields: {

@@ -4,7 +4,6 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
 import type {ScreenParams} from './params';
 
 export type TabName = 'Home' | 'Documents' | 'Stock' | 'Reports';

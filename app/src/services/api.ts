@@ -1,3 +1,4 @@
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {
   createApi,
   type BaseQueryFn,
@@ -5,9 +6,16 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import type {Page} from '@stockslip/core/api/paging';
 import type {RouteName} from '@stockslip/core/api/routes';
-import type {AppThunk, ThunkExtra} from '../store/types';
+import type {Devices} from '../devices/devices';
+import type {Client} from './client';
 import {asFailure, type Failure} from './failure';
+import type {ServerClock} from './serverClock';
 import {call, type Call, type Reply, type Request} from './transport';
+
+/** What every thunk and query is handed. */
+export type ThunkExtra = Devices & {client: Client; clock: ServerClock};
+
+type Thunk<Result> = ThunkAction<Result, unknown, ThunkExtra, UnknownAction>;
 
 export const TAGS = [
   'Me',
@@ -86,13 +94,13 @@ export const request =
   <Name extends RouteName>(
     name: Name,
     sent?: Request<Name>,
-  ): AppThunk<Promise<Reply<Name>>> =>
+  ): Thunk<Promise<Reply<Name>>> =>
   (_dispatch, _getState, {client}) =>
     client.send(call(name, sent));
 
 /** Asks again for whatever is shown under these tags, and resolves when it has come. */
 export const reload =
-  (tags: readonly Tag[]): AppThunk<Promise<unknown>> =>
+  (tags: readonly Tag[]): Thunk<Promise<unknown>> =>
   dispatch => {
     dispatch(api.util.invalidateTags([...tags]));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));

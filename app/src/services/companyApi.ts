@@ -1,6 +1,5 @@
 import type {Me} from '@stockslip/core/api/auth';
-import type {ThunkExtra} from '../store/types';
-import {api, mutation, pages, settle, TAGS} from './api';
+import {api, mutation, pages, settle, TAGS, type ThunkExtra} from './api';
 
 export const {
   useMeQuery,

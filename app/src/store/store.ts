@@ -1,10 +1,9 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {sessionSlice} from '../features/session/sessionSlice';
-import {api} from '../services/api';
+import {api, type ThunkExtra} from '../services/api';
 import {createClient, type Client} from '../services/client';
 import {rootReducer} from './rootReducer';
-import type {ThunkExtra} from './types';
 
 const {signedIn, signedOut, reached} = sessionSlice.actions;
 

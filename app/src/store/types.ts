@@ -1,12 +1,8 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
-import type {Devices} from '../devices/devices';
-import type {Client} from '../services/client';
-import type {ServerClock} from '../services/serverClock';
+import type {ThunkExtra} from '../services/api';
 import type {rootReducer} from './rootReducer';
 
 export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
-
-export type ThunkExtra = Devices & {client: Client; clock: ServerClock};
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 

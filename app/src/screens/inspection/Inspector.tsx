@@ -2,6 +2,7 @@ import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {Notice} from '../../components/feedback/Notice';
 import {PagedList} from '../../components/lists/PagedList';
@@ -15,7 +16,24 @@ import {InspectionToolbar} from './InspectionToolbar';
 import {useCounting} from './useCounting';
 import {useInspectionCommands} from './useInspectionCommands';
 import {useLineSearch} from './useLineSearch';
-import {WhoseOrder} from './WhoseOrder';
+
+type Whose = Pick<Draft, 'partner' | 'salesperson' | 'warehouse'>;
+
+function WhoseOrder({partner, salesperson, warehouse}: Whose) {
+  'use memo';
+  const {t} = useTranslation();
+  return (
+    <View className="-mb-2 px-4 pt-2">
+      <Text variant="strong" numberOfLines={1}>
+        {partner?.name ?? t('editor.partner.customer.none')}
+      </Text>
+      <Text variant="caption" numberOfLines={1}>
+        {t('inspection.soldBy', {name: salesperson.name})}
+        {warehouse && ` · ${warehouse.name}`}
+      </Text>
+    </View>
+  );
+}
 
 /** A scanned line comes up to the camera, since a long scroll over unmeasured rows misses its mark. */
 const withFirst = (id: string | undefined, lines: GoodsLine[]) => [

@@ -7,17 +7,33 @@ import {Screen} from '../../components/screen/Screen';
 import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {useDevices} from '../../devices/useDevices';
+import {useDraft} from '../../features/drafts/useDraft';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {documentPrinted} from '../../features/printSettings/printSettingsReducer';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 import {useStationery} from '../../printing/useStationery';
 import {useWording} from '../../printing/useWording';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {useAppDispatch} from '../../store/hooks';
-import {RestNotice} from './RestNotice';
 import {SlipPreview} from './SlipPreview';
+
+/** The rest of an order is kept unless it is discarded, so no question stands between Post and Print. */
+function RestNotice({draftId}: {draftId: string}) {
+  const {t} = useTranslation();
+  const rest = useDraft(draftId);
+  const askAndDelete = useDeleteDraft();
+  if (!rest) return null;
+
+  return (
+    <Notice
+      message={t('print.restKept')}
+      action={{label: t('common.discard'), onPress: () => askAndDelete(rest)}}
+    />
+  );
+}
 
 interface Props {
   documentId: string;

@@ -1,8 +1,23 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentPreview} from './DocumentPreview';
 import {DraftPreview} from './DraftPreview';
-import {SecondTapGuard} from './SecondTapGuard';
 import {SlipPreview} from './SlipPreview';
+
+/** Longer than the gap in a double tap, and about what it takes to see a new screen and act on it. */
+const GUARDED_MS = 500;
+
+/** Print comes up where Post was. This covers the screen for a moment, so that a double tap does not print. */
+function SecondTapGuard() {
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), GUARDED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!guarding) return null;
+  return <View collapsable={false} className="absolute inset-0" />;
+}
 
 export function PrintPreviewScreen({
   route: {params},

@@ -4,8 +4,20 @@ import {SettingsRow} from '../../components/cards/SettingsRow';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import type {Catalogue} from '../../sync/catalogue';
+import {useLiveRead} from '../../sync/useLiveRead';
+import type {CatalogueTable} from '../../sync/writes';
 import {useClosedText} from './useClosedText';
-import {useMayHaveScale} from './useMayHaveScale';
+
+const PRODUCTS: CatalogueTable[] = ['products'];
+const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
+
+/** A shop with no barcode that a scale could have printed is not asked about one. */
+function useMayHaveScale() {
+  const {scaleLabels} = useSession().company;
+  const {data} = useLiveRead(PRODUCTS, hasOwnLabels);
+  return data || scaleLabels !== 'none';
+}
 
 /** The settings that the whole company shares, as far as the user may change them. */
 export function CompanyRows() {

@@ -12,6 +12,7 @@ import {Text} from '../../../components/basics/Text';
 import {Button} from '../../../components/buttons/Button';
 import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
+import {useDebounced} from '../../../hooks/useDebounced';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {ProductThumb} from '../../../parts/products/ProductThumb';
@@ -23,7 +24,21 @@ import {useFirstPull} from '../../../sync/useSync';
 import {classes} from '../../../theme/classes';
 import {useEditor, useEditorTools} from '../editorContext';
 import {useLastPrices} from '../usePricing';
-import {useSought} from './useSought';
+
+/** A handheld scanner's keys come closer together than this. */
+const KEY_GAP_MS = 30;
+
+/**
+ * What to search for: a first key at once, and the rest when the keys pause. An
+ * emptied field starts no search, since the line just added should be drawn first.
+ */
+function useSought(query: string) {
+  const settled = useDebounced(query, KEY_GAP_MS);
+  const [sought, setSought] = useState(query);
+  const due = query.length === 1 || (query !== '' && query === settled);
+  if (due && query !== sought) setSought(query);
+  return sought;
+}
 
 interface Props {
   query: string;

@@ -8,20 +8,37 @@ import {
   type Preset,
 } from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {SettingsGroup} from '../../../components/cards/SettingsGroup';
 import {Notice} from '../../../components/feedback/Notice';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Loaded} from '../../../components/states/Loaded';
+import {Skeleton} from '../../../components/states/Skeleton';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
-import {DashboardSkeleton} from './DashboardSkeleton';
 import {Indicators} from './Indicators';
 import {TopSales} from './TopSales';
+
+const Pair = () => (
+  <View className="flex-row gap-3">
+    <Skeleton className="h-24 flex-1 rounded-card" />
+    <Skeleton className="h-24 flex-1 rounded-card" />
+  </View>
+);
+
+const DashboardSkeleton = () => (
+  <>
+    <Pair />
+    <Pair />
+    <Skeleton className="h-[70px] rounded-card" />
+    <Skeleton className="h-48 rounded-card" />
+  </>
+);
 
 const LEAST_TREND_DAYS = 7;
 

@@ -7,7 +7,7 @@ import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {ChipRow} from '../../../components/choices/ChipRow';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {DatesSheet} from './DatesSheet';
-import {FilterChip} from './FilterChip';
+import {ReportFilter} from './ReportFilter';
 import type {Dates} from './usePeriod';
 
 interface Props {
@@ -59,7 +59,7 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
         <ChipRow label={t('reports.filters')}>
           {datesChip}
           {report.filters.map(filter => (
-            <FilterChip
+            <ReportFilter
               key={filter}
               report={report}
               filter={filter}

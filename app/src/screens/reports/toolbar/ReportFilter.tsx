@@ -2,7 +2,7 @@ import type {Filter} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/choices/Chip';
+import {FilterChip} from '../../../components/choices/ChoiceFilter';
 import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
 import {PartnerPicker} from '../../../parts/partners/PartnerPicker';
 import {ProductPicker} from '../../../parts/products/ProductPicker';
@@ -34,7 +34,7 @@ function useChoices(filter: Filter, id: string | null) {
   return choices[filter];
 }
 
-export function FilterChip({
+export function ReportFilter({
   report: {side, needs},
   filter,
   id,
@@ -91,11 +91,9 @@ export function FilterChip({
 
   return (
     <>
-      <Chip
-        label={chosen ?? title}
-        accessibleName={`${title}: ${chosen ?? t('common.all')}`}
-        trailingIcon="chevron-down"
-        selected={id !== undefined}
+      <FilterChip
+        title={title}
+        chosen={id && (chosen ?? title)}
         onPress={() => setVisible(true)}
       />
       {chooser()}

@@ -1,7 +1,10 @@
 import js from '@eslint/js';
+import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
+import {readdirSync} from 'node:fs';
+import {join} from 'node:path';
 import tseslint from 'typescript-eslint';
 
 const workspaces = (...names) => ({
@@ -46,6 +49,26 @@ const boundary = (files, ignores, ...patterns) => ({
   rules: {'no-restricted-imports': ['error', {patterns}]},
 });
 
+const appSource = join(import.meta.dirname, 'app/src');
+
+// From the top down. The app's other folders are the ground floor.
+const upperFloors = ['App.tsx', 'shell', 'screens', 'parts'];
+
+const floors = upperFloors.map((floor, depth) => ({
+  from: floor,
+  target: readdirSync(appSource).filter(
+    name => !upperFloors.slice(0, depth + 1).includes(name),
+  ),
+  message: `Nothing below ${floor} imports from it.`,
+}));
+
+const areas = readdirSync(join(appSource, 'screens')).map(area => ({
+  from: 'screens',
+  except: [area],
+  target: `screens/${area}`,
+  message: 'What two areas share belongs in parts.',
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/build', '**/.cache', 'app/android', 'app/ios']),
   js.configs.recommended,
@@ -70,6 +93,26 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['*/src/**/*.{ts,tsx}'],
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createNodeResolver({extensions: ['.ts', '.tsx']}),
+      ],
+    },
+    rules: {
+      'import-x/no-cycle': [
+        'error',
+        {includeTypes: true, ignoreExternal: true},
+      ],
+      'import-x/no-restricted-paths': [
+        'error',
+        {basePath: appSource, zones: [...floors, ...areas]},
+      ],
     },
   },
   boundary(

@@ -1,12 +1,20 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyRequest} from 'fastify';
-import {after, DAY, HOUR, MINUTE} from '../clock';
-import type {Allowances, Context} from '../context';
+import type pg from 'pg';
+import {after, DAY, HOUR, MINUTE, type Clock} from '../clock';
 import {run, statement} from '../db/transaction';
+import type {Keys} from './keys';
+
+interface Counter {
+  pool: pg.Pool;
+  clock: Clock;
+  keys: Keys;
+  allowances: {smsPerDay: number};
+}
 
 /** A client is a network address, which a whole market may share. */
-const limitsOf = ({smsPerDay}: Allowances) => ({
+const limitsOf = ({smsPerDay}: Counter['allowances']) => ({
   codesToAddress: {most: 5, within: 15 * MINUTE},
   dailyCodesToAddress: {most: 20, within: DAY},
   mailFromClient: {most: 300, within: HOUR},
@@ -40,7 +48,7 @@ export const tooOften = (retryAfter: number) =>
 
 /** Counts one use, in PostgreSQL so that all servers share the count, and refuses past the limit. */
 export async function countUse(
-  context: Context,
+  context: Counter,
   limit: SignInLimit,
   who = '',
   refusal: (retryAfter: number) => Refusal = tooOften,
@@ -59,7 +67,7 @@ export async function countUse(
 }
 
 export async function uncountUse(
-  {pool, keys}: Context,
+  {pool, keys}: Counter,
   limit: SignInLimit,
   who = '',
 ) {

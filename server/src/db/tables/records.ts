@@ -9,7 +9,6 @@ import type {
 } from '@stockslip/core/records/schemas';
 import type {Breach} from '@stockslip/core/warnings/warnings';
 import type {Generated, GeneratedAlways} from 'kysely';
-import type {SyncMark} from '../../sync/marks';
 
 type Owned = {companyId: string};
 type Defaulted = 'id' | 'active' | 'openingBalance' | 'balance';
@@ -49,5 +48,8 @@ export interface RecordsTables {
       createdAt: Date;
       resolved: Generated<boolean>;
     };
-  warningChecks: Owned & {mark: SyncMark; day: string};
+  warningChecks: Owned & {
+    mark: {era: string; next: number; open: number[]};
+    day: string;
+  };
 }

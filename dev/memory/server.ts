@@ -3,7 +3,7 @@ import {forbidden, signedOut} from '@stockslip/server/auth/caller';
 import type {Clock} from '@stockslip/server/clock';
 import {createApp} from '@stockslip/server/http/app';
 import {requireAccess, type Guard} from '@stockslip/server/http/guard';
-import type {Owns} from '@stockslip/server/http/filters';
+import type {OwnershipCheck} from '@stockslip/server/http/filters';
 import {createServe} from '@stockslip/server/http/serve';
 import type {Live} from '@stockslip/server/live/live';
 import type {Senders} from '@stockslip/server/messages/senders';
@@ -86,7 +86,7 @@ export async function buildMemoryServer({
   app.decorateRequest('session', null);
   const companies = new Map<string, MemoryCompany>();
   const tokens = createTokens(companies);
-  const owns: Owns = async (companyId, kind, id) => {
+  const owns: OwnershipCheck = async (companyId, kind, id) => {
     const company = companies.get(companyId);
     const stores: Partial<Record<string, ReadonlyMap<string, unknown>>> = {
       ...company?.records,

@@ -62,7 +62,7 @@ export async function exchange<Name extends RouteName>(
       validateStatus: null,
     })
     .catch((error: unknown) => {
-      // Whatever is no Error is already a Failure, from getting the token.
+      // Anything that is not an Error is already a Failure, from getting the token.
       throw error instanceof Error ? NO_REPLY : error;
     });
 
@@ -85,7 +85,7 @@ function succeeded(route: Route, {status, headers, data}: AxiosResponse) {
 function failureOf(route: Route, response: AxiosResponse): Failure {
   const {status} = response;
   if (status === 413) return {code: 'too_large', message: 'Too large', status};
-  // Someone who is signing in must learn that the server's address was right.
+  // A 5xx at sign-in is shown as itself, or the user would think that the server's address was wrong.
   const signingIn = route === routes.sendCode || route === routes.signIn;
   const isFinal = status < 500 || status === REFUSAL_STATUS.not_supported;
   const error = (isFinal || signingIn) && refusalIn(response);

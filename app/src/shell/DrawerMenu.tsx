@@ -60,7 +60,7 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
     navigation.closeDrawer();
   };
 
-  // A place replaces whatever lay over the tabs, so that Back from it leads to them.
+  // A screen opened from the drawer replaces whatever lay over the tabs, so that Back from it leads to them.
   const open = (name: DrawerName) => {
     const stack = container?.getRootState()?.routes[0]?.state;
     const routes = [

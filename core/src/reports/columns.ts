@@ -18,7 +18,7 @@ export const AGE_FIGURES = [
   'over90',
 ] as const;
 
-export const FIGURES = [
+export const REPORT_FIGURES = [
   'qty',
   'amount',
   'cost',
@@ -47,12 +47,12 @@ export const FIGURES = [
   'stockValue',
   ...AGE_FIGURES,
 ] as const;
-export type Figure = (typeof FIGURES)[number];
+export type Figure = (typeof REPORT_FIGURES)[number];
 
 export const kindOf = (figure: Figure) =>
   (figure === 'qty' ? 'qty' : 'amount') satisfies FigureKind;
 
-export const SORTS = ['date', 'name', ...FIGURES] as const;
+export const SORTS = ['date', 'name', ...REPORT_FIGURES] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const ORDERS = ['asc', 'desc'] as const;

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {DOCUMENT_TYPES} from '../documents/types';
-import {FIGURES, FILTERS, ORDERS, SORTS} from './columns';
+import {REPORT_FIGURES, FILTERS, ORDERS, SORTS} from './columns';
 
 const anyOf = <Key extends string, Value extends z.ZodType>(
   keys: readonly Key[],
@@ -13,7 +13,7 @@ const anyOf = <Key extends string, Value extends z.ZodType>(
     )
     .partial();
 
-const figures = anyOf(FIGURES, z.string());
+const figures = anyOf(REPORT_FIGURES, z.string());
 export type ReportFigures = z.output<typeof figures>;
 
 const text = z.string();

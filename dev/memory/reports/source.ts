@@ -2,7 +2,7 @@ import type {LedgerEntry} from '@stockslip/core/books/entries';
 import type {Day} from '@stockslip/core/dates/calendar';
 import {dec, ZERO, type DecimalSource} from '@stockslip/core/numbers/decimal';
 import {
-  FIGURES,
+  REPORT_FIGURES,
   FILTERS,
   type Figure,
   type Filter,
@@ -85,7 +85,7 @@ export function groupBy<Item>(items: Item[], keyOf: (item: Item) => unknown) {
 export function addUp(facts: Fact[]) {
   const sums: Figures = {};
   for (const {figures} of facts) {
-    for (const figure of FIGURES) {
+    for (const figure of REPORT_FIGURES) {
       const amount = figures[figure];
       if (amount) sums[figure] = dec(sums[figure] ?? ZERO).plus(amount);
     }

@@ -6,7 +6,7 @@ import type {Caller} from '@stockslip/server/auth/caller';
 import {after, DAY} from '@stockslip/server/clock';
 import {idTaken, requireSame} from '@stockslip/server/records/repeats';
 import {pageByName} from '@stockslip/server/staff/pageByName';
-import {runsCompany} from '@stockslip/server/staff/queries';
+import {isActiveOwner} from '@stockslip/server/staff/queries';
 import {randomUUID} from 'node:crypto';
 import type {MemoryContext} from '../context';
 
@@ -63,7 +63,7 @@ export function serveStaff({serve, clock, companyOf}: MemoryContext) {
   serve(routes.updateStaff, async ({params, body, caller}) => {
     const changed = {...find(caller, params.id), ...body};
     const everyone = new Map(staffOf(caller)).set(changed.id, changed);
-    if (![...everyone.values()].some(runsCompany))
+    if (![...everyone.values()].some(isActiveOwner))
       throw new Refusal('last_owner', 'The company needs an owner.');
     staffOf(caller).set(changed.id, changed);
     return changed;

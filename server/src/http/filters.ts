@@ -13,14 +13,14 @@ export const FILTERED = {
 } as const;
 
 /** Whether a company has a record of that kind and id. */
-export type Owns = (
+export type OwnershipCheck = (
   companyId: string,
   kind: (typeof FILTERED)[keyof typeof FILTERED],
   id: string,
 ) => Promise<boolean>;
 
 export const ownsIn =
-  (db: Db): Owns =>
+  (db: Db): OwnershipCheck =>
   async (companyId, kind, id) => {
     const found = await db
       .selectFrom(kind)
@@ -33,7 +33,7 @@ export const ownsIn =
 
 /** A filter by an id that is not the company's is refused, since an empty answer would read as "nothing happened". */
 export async function requireOwnFilters(
-  owns: Owns,
+  owns: OwnershipCheck,
   companyId: string,
   query: object,
 ) {

@@ -12,7 +12,7 @@ import type {Caller, Session} from '../auth/caller';
 import {isTransactionConflict} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
-import {requireOwnFilters, type Owns} from './filters';
+import {requireOwnFilters, type OwnershipCheck} from './filters';
 import type {Guard} from './guard';
 import {inputsOf} from './strict';
 
@@ -87,7 +87,12 @@ async function retryingConflicts<Done>(
 }
 
 export const createServe =
-  (app: FastifyInstance, owns: Owns, guard: Guard, live: Live): Serve =>
+  (
+    app: FastifyInstance,
+    owns: OwnershipCheck,
+    guard: Guard,
+    live: Live,
+  ): Serve =>
   (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany = route.method !== 'GET' && route.access !== 'user';
     const callOf = callReader(route);

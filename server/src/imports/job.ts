@@ -17,5 +17,5 @@ export interface Job {
 }
 
 /** What the thread sends back: progress any number of times, and then one of the others. */
-export type Report =
+export type ProgressReporter =
   {progress: ImportProgress} | {preview: ImportPreview} | {refusal: ApiError};

@@ -7,7 +7,7 @@ const takeTurn = statement(
   "select pg_advisory_xact_lock(hashtext('photos'), uuid_hash($1))",
 );
 
-// The length is in a value's header, so no photo is read.
+// PostgreSQL keeps the length in a value's header, so no photo is read.
 const measure = statement<{all: number; replaced: number}>(`
   select coalesce(sum(octet_length(jpeg)), 0)::float8 as all,
     coalesce(sum(octet_length(jpeg)) filter (where product_id = $2), 0)::float8 as replaced

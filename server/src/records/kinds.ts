@@ -37,7 +37,7 @@ function keepingOneActive(table: 'warehouses' | 'accounts') {
     {before, after}: Revision<StoredRecord>,
   ) => {
     if (!before?.active || after.active) return;
-    // Of two requests for the last two, the second must see what the first did.
+    // Locked, so that two requests cannot each deactivate one of the last two.
     await tx.run(lockList, [caller.companyId, table]);
     const others = await tx.run(findActive, [caller.companyId]);
     if (others.length === 0) throw invalid(LAST_ACTIVE);

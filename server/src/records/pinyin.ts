@@ -8,7 +8,7 @@ import {CHINESE_RUN} from '@stockslip/core/text/pinyin';
 import {fold, searchText} from '@stockslip/core/text/search';
 import {customPinyin, pinyin} from 'pinyin-pro';
 
-// In a shop's books it is the surname, and not the adverb "ceng".
+// In a shop's books 曾 is the surname "zeng", and not the adverb "ceng".
 customPinyin({曾: 'zēng'});
 
 /** Read word by word, so that 乐 is "le" in 可乐 and "yue" in 音乐. ü is "v", as on a keyboard. */

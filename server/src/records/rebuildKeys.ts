@@ -14,7 +14,7 @@ const LAST_MOVED_FIRST = sql`
   (select max(updated_at) from stock where (company_id, product_id) = (r.company_id, r.id)) desc nulls last,
   code`;
 
-/** Of barcodes that have become one, the first to come through here stays. */
+/** Where two barcodes now have the same key, the first one seen is kept and the other dropped. */
 function droppingRepeats() {
   const takenByActive = new Set<string>();
   return (product: WholeProduct) => {

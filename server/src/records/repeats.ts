@@ -14,7 +14,7 @@ export function requireSame<Stored extends object>(
   if (!isDeepStrictEqual({...stored}, {...stored, ...fields})) throw idTaken();
 }
 
-/** The same for a record. Figures hidden from these roles are not compared, which would give them away. */
+/** `requireSame` for a record. Figures hidden from these roles are skipped, since comparing them would give them away. */
 export function requireRepeat<
   Whole extends Seen,
   Seen extends StoredRecord,

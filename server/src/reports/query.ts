@@ -42,7 +42,7 @@ export function matching({companyId, filters}: ReportScope, columns: Columns) {
   return sql.join([sql`company_id = ${companyId}`, ...narrowed], sql` and `);
 }
 
-/** As literals, which the planner can match to an index and its statistics. */
+/** The types are written as literals, which the planner can match to an index and its statistics. */
 export const ofType = (types: DocumentType[]) =>
   sql`type in (${sql.join(types.map(sql.lit))})`;
 

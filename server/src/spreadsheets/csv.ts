@@ -15,7 +15,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 // What Excel would take for a formula. A plain negative number is not one.
 const FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-// LibreOffice parts cells at either sign unless told otherwise.
+// LibreOffice splits cells at both commas and semicolons unless told otherwise.
 const needsQuotes = (cell: SheetCell) => /[,;]/.test(cell ?? '');
 
 /** A figure with any number of places but three, since 4.000 and 1.125 are thousands in much of the world. */

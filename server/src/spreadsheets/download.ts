@@ -38,7 +38,7 @@ export function sheetDownload(
       'content-disposition',
       `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
     );
-  // A reader that has stalled must not keep its turn from others.
+  // A reader that has stalled must not keep other downloads waiting.
   reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
 
   const body = new PassThrough();

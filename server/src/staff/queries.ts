@@ -13,7 +13,7 @@ export const STAFF_COLUMNS = [
 ] as const;
 
 /** An owner who has never signed in does not count, since their invite may lapse. */
-export const runsCompany = ({roles, active, joined}: Staff) =>
+export const isActiveOwner = ({roles, active, joined}: Staff) =>
   roles.includes('owner') && active && joined;
 
 /**
@@ -37,8 +37,8 @@ export async function lockStaff(db: Db, {companyId, staffId}: StaffKey) {
     hasAddress: userId !== null,
     /** Without them, no owner could sign in again after losing a phone. */
     isLastOwner:
-      runsCompany(staff) &&
-      !rows.some(row => row !== found && runsCompany(row) && row.userId),
+      isActiveOwner(staff) &&
+      !rows.some(row => row !== found && isActiveOwner(row) && row.userId),
   };
 }
 
@@ -65,7 +65,7 @@ export const signInAddresses = (db: Db, {companyId, staffId}: StaffKey) =>
     .executeTakeFirstOrThrow();
 
 /** Ends a staff member's sessions and any unused invite. Gives the sessions' ids. */
-export async function shutOut(db: Db, {companyId, staffId}: StaffKey) {
+export async function revokeAccess(db: Db, {companyId, staffId}: StaffKey) {
   await db
     .updateTable('staff')
     .set({firstSignIn: sql`nextval('sign_in_order')`})
@@ -92,6 +92,6 @@ export async function endInvitesSeenBy(
   companyId: string,
   staff: Staff,
 ) {
-  if (runsCompany(staff))
+  if (isActiveOwner(staff))
     await db.deleteFrom('invites').where('companyId', '=', companyId).execute();
 }

@@ -11,7 +11,7 @@ import {pageByName} from './pageByName';
 import {
   endInvitesSeenBy,
   lockStaff,
-  shutOut,
+  revokeAccess,
   STAFF_COLUMNS,
   staffAddress,
 } from './queries';
@@ -93,7 +93,7 @@ export function serveStaff(context: Context) {
         .where('companyId', '=', companyId)
         .where('id', '=', staff.id)
         .execute();
-      const ended = active ? [] : await shutOut(tx.db, key);
+      const ended = active ? [] : await revokeAccess(tx.db, key);
       await logChanges({tx, caller, now: clock()}, [
         changeOf('staff', {id: staff.id, name}, staff, changes),
       ]);
@@ -125,7 +125,7 @@ export function serveStaff(context: Context) {
       await logChanges({tx, caller, now: clock()}, [
         doneTo(staff, 'signed_out'),
       ]);
-      return shutOut(db, key);
+      return revokeAccess(db, key);
     });
     live.disconnect(ended);
   });

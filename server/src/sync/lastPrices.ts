@@ -34,7 +34,7 @@ const LAPSED = sql`(
 
 /**
  * The last prices that the changed documents of a type bear on, by partner and
- * product. They are worked out from the documents that stand, so that voids and
+ * product. They are worked out from documents that are not voided, so that voids and
  * back-dating need no care when they are posted.
  */
 export function lastPrices(
@@ -63,7 +63,7 @@ export function lastPrices(
   const documentsWhere = (partner: RawBuilder<unknown>) =>
     sql`select * from ${ofType} and date >= p.from_date and ${partner}`;
 
-  // A voided line comes first only where none stands, and then tells the phone to forget its price.
+  // A voided line is chosen only where no other is left, and then tells the phone to forget its price.
   const latest = sql`
     select distinct on (l.product_id, l.unit collate "C")
       l.product_id, l.unit, l.factor, l.price, l.discount,

@@ -36,7 +36,7 @@ export function startCrashReports(
     const {getCrashlytics, recordError} = load();
     const crashlytics = getCrashlytics();
 
-    // That call installed a handler which uploads each uncaught error's message.
+    // Starting Crashlytics installed a handler which uploads each uncaught error's message.
     if (crashlytics.isCrashlyticsCollectionEnabled) {
       const upload = ErrorUtils.getGlobalHandler();
       ErrorUtils.setGlobalHandler((thrown, fatal) =>

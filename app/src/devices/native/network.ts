@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type {Network} from '../network';
 
 export function watchNetwork(): Network {
-  // The server may stand in the shop, so reaching the internet proves nothing.
+  // The server may be on the shop's own network, so reaching the internet proves nothing.
   NetInfo.configure({reachabilityShouldRun: () => false});
 
   const listeners = new Set<(online: boolean) => void>();

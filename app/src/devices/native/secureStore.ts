@@ -16,7 +16,7 @@ export const secureStore: SecureStore = {
   async setItem(key, value) {
     const stored = await setGenericPassword(key, value, {
       ...entry(key),
-      // The default would follow a backup onto another phone.
+      // By default the tokens would be copied to another phone with a backup.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
     if (!stored) throw new Error('The keychain refused the entry.');

@@ -46,7 +46,7 @@ function OpenPicker({
   const {debts} = usePartnerText();
   const [q, setQ] = useState('');
   const [creating, setCreating] = useState(false);
-  // Anyone may have a past on either side, so a search of the past finds every kind.
+  // A partner's kind may have changed since their documents were posted, so filters search every kind.
   const anyKind = active === 'any' && q !== '';
   const search = usePartnerSearch({
     q,

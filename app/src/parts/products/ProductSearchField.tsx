@@ -28,7 +28,7 @@ export function ProductSearchField({onFound, onCreate, ...field}: Props) {
       onFound(match.product);
       return {outcome: 'accepted', message: match.product.name};
     }
-    // The return key also sends words that were typed to search.
+    // The return key sends typed search words here too, so this may not be a barcode.
     const similar = await catalogue.searchProducts(
       {q: code, active: 'any'},
       {limit: 1},

@@ -36,7 +36,7 @@ export function useProductSaver(): Saver<NewProduct, Product> {
       try {
         return await save({...fields, code});
       } catch (error) {
-        // Another phone may have taken it since this one last heard.
+        // Another phone may have taken that code since this one last synced.
         if (!isCodeTaken(error)) throw error;
       }
     }

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDevices} from '../../devices/useDevices';
 
-/** Off until first turned on, and undefined while it is being read. Losing one costs a tap, so failures pass. */
+/** Off until first turned on, and undefined while it is being read. Storage failures are ignored, since losing the value costs only a tap. */
 export function useRememberedSwitch(name: 'cameraOpen' | 'inspectByKeyboard') {
   const {storage} = useDevices();
   const [on, setOn] = useState<boolean>();

@@ -27,7 +27,7 @@ export function useScaleLabels() {
   const {can} = usePermissions();
   const kind = useSession().company.scaleLabels;
 
-  /** For a code that is no product's own. It gives nothing unless that is the label of a known product. */
+  /** Tries a code that matched no product as a scale's label. Returns nothing unless the label's product is known. */
   async function readLabel(
     code: string,
     onLabel: OnLabel,

@@ -24,7 +24,7 @@ export function useScanQueue(onScan: ScanHandler, {announce = false} = {}) {
     }
     scanner.feedback(reply.outcome);
 
-    // Left up, the last refusal would seem to be about this scan.
+    // If its toast stayed up, the last refusal would seem to be about this scan.
     if (refusalShown.current) dismissToast();
     refusalShown.current = reply.outcome === 'refused' && reply.message !== '';
     if (refusalShown.current) {

@@ -4,7 +4,7 @@ import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
 import {languageChosen} from '../../features/preferences/preferencesSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 
-/** Each in its own words, so that it can be found from any other. */
+/** Each language is named in itself, so that its speakers can find it whatever the app is set to. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   zh: '简体中文',

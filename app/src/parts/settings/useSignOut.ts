@@ -4,7 +4,7 @@ import {selectSession} from '../../features/session/selectors';
 import {signOut} from '../../features/session/sessionActions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 
-/** With `addAddress`, an owner whom nobody could invite again is led there instead. */
+/** An owner who could not sign in again is offered `addAddress` instead, if it is given. */
 export function useSignOut(addAddress?: () => void) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();

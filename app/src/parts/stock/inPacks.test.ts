@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {inPacks} from './inPacks';
+import {packsText} from './inPacks';
 
 test.each([
   ['77.000', 'case', 'en', '3 cases + 5'],
@@ -14,6 +14,6 @@ test.each([
   '%s in packs of 24 named “%s” (%s) reads %s',
   (qty, unit, language, text) => {
     const product = {unit: 'bottle', packs: [{unit, factor: '24.000'}]};
-    expect(inPacks(product, qty, language, String)).toBe(text);
+    expect(packsText(product, qty, language, String)).toBe(text);
   },
 );

@@ -12,7 +12,7 @@ export const unitFor = (qty: string, unit: string, language: Language) =>
     : unit;
 
 /** "3 cases + 5", or nothing where the quantity does not fill a pack. */
-export function inPacks(
+export function packsText(
   product: Pick<Product, 'unit' | 'packs'>,
   qty: string,
   language: Language,

@@ -2,7 +2,7 @@ import {dec} from '@stockslip/core/numbers/decimal';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import {inPacks, unitFor} from './inPacks';
+import {packsText, unitFor} from './inPacks';
 
 export function useStockText() {
   'use memo';
@@ -12,8 +12,8 @@ export function useStockText() {
     unitFor(dec(qty).toString(), unit, language);
   return {
     unitOf,
-    inPacks: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
-      inPacks(product, qty, language, format.qty),
+    packsText: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
+      packsText(product, qty, language, format.qty),
     withUnit: (qty: string, unit: string) =>
       `${format.qty(qty)} ${unitOf(qty, unit)}`,
   };

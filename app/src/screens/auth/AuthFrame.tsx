@@ -15,7 +15,7 @@ import {ActionBar} from '../../components/screen/ActionBar';
 import {StatusBarGround} from '../../components/screen/StatusBarGround';
 import {LanguageSheet} from '../../parts/settings/LanguageSheet';
 import {classes} from '../../theme/classes';
-import {Mark} from './Mark';
+import {Logo} from './Logo';
 
 interface Props {
   title: string;
@@ -67,7 +67,7 @@ export function AuthFrame({title, message, children, footer, onBack}: Props) {
               </View>
             )}
             <View className="flex-row items-center gap-4">
-              <Mark height={64} />
+              <Logo height={64} />
               <View className="flex-1">
                 <Text variant="figure" tone="onPrimary">
                   Stockslip

@@ -5,7 +5,7 @@ import {Button} from '../../components/buttons/Button';
 import {StatusBarGround} from '../../components/screen/StatusBarGround';
 import {ErrorState} from '../../components/states/ErrorState';
 import {useSignOut} from '../../parts/settings/useSignOut';
-import {Mark} from './Mark';
+import {Logo} from './Logo';
 
 /** Carries the launch screen on until it is known who is signed in. */
 export function WaitingScreen({
@@ -36,7 +36,7 @@ export function WaitingScreen({
       aria-label={t('common.loading')}
       className="flex-1 items-center justify-center bg-primary"
     >
-      <Mark height={120} />
+      <Logo height={120} />
     </View>
   );
 }

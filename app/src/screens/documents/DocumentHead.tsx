@@ -24,7 +24,7 @@ export function DocumentHead({document}: {document: PostedDocument}) {
   const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
   const destination = toWarehouseName ?? toAccountName;
   const voided = t('documents.voidedBy', {name: document.voidedByName ?? ''});
-  // On screen "Owed now" would be taken for today's balance, which is a tap away.
+  // On screen "Owed now" would be taken for today's balance, so the balances are left out.
   const settlement = settlementOf(
     {...document, balanceAfter: undefined},
     {language},

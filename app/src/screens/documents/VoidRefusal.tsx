@@ -18,7 +18,7 @@ export function VoidRefusal({error}: {error: unknown}) {
   function message() {
     switch (failure.code) {
       case 'insufficient_stock':
-        // Stock that comes in today is no help before a count.
+        // A shortage just before a past count cannot be cured by buying today, so it needs other advice.
         return failure.products.some(({countedOn}) => countedOn)
           ? t('documents.void.beforeCount')
           : t('documents.void.insufficient_stock');

@@ -47,7 +47,7 @@ function OpenDraft({id, sending}: {id: string; sending: Sending}) {
   const {t} = useTranslation();
   const {canPost} = usePermissions();
 
-  // The screen stands still while it is covered. So it does during a post, in
+  // The screen does not redraw while it is covered, nor during a post, in
   // which the draft is first locked and then gone.
   const still = !useIsFocused() || sending.busy;
   const {draft, refused} = useAppSelector(

@@ -44,7 +44,7 @@ export function useDraftCommands(
 
   const opening = (screen: 'PrintPreview' | 'Inspection' | 'HandOver') =>
     givenLines(() => {
-      // A copy that was never changed is kept from here on.
+      // A copied document is not stored until it is edited, so it is saved here.
       void dispatch(saveDraft(draftId));
       navigation.navigate(screen, {draftId});
     });
@@ -89,7 +89,7 @@ export function useDraftCommands(
 
   const {inspectable} = documentTypes[type];
   const inspected = inspection === 'complete' || inspection === 'partial';
-  // Whoever may not post it was handed it, to inspect it and hand it back.
+  // A user who may not post the draft got it from another phone, to inspect it and hand it back.
   const nextForHelper = inspectable && !inspected ? inspect : handOver;
 
   return {

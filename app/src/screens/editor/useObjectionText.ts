@@ -10,7 +10,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useStockText} from '../../parts/stock/useStockText';
 import {useEditor, useEditorTools} from './editorContext';
 
-/** Refusals of a whole document that one field can answer. */
+/** Refusals of a whole document that are shown beside the one field that can fix them. */
 export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ObjectedField>> = {
   credit_limit: 'partnerId',
   period_locked: 'date',

@@ -103,7 +103,7 @@ export function useCounting(draftId: string) {
   }
 
   return {
-    /** Anew with each scan that names a line. */
+    /** The line last scanned. It is a new object after each scan, even of the same line. */
     scanned,
     scan,
     tap: (line: GoodsLine) => {

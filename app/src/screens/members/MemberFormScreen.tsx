@@ -16,7 +16,7 @@ import {useRecordForm} from '../../parts/records/useRecordForm';
 import {useGetMemberCardQuery} from '../../services/membersApi';
 import {useMemberSaver} from './useMemberSaver';
 
-/** What is no number passes unchanged, for the discount's own check to name. */
+/** Text that is not a number is left as it is, so that the discount's own check reports it. */
 const shareOf = (percent: string) =>
   isDecimalText(percent)
     ? dec(percent).times('0.01').toFixed()

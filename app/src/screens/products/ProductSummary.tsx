@@ -21,7 +21,7 @@ import type {StockedProduct} from '../../sync/stockLevels';
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {inPacks, unitOf, withUnit} = useStockText();
+  const {packsText, unitOf, withUnit} = useStockText();
   const heldQty = useHeldQty();
   const {unit, stock, costPrice, minStock, maxStock} = product;
   const total = heldQty(product);
@@ -50,7 +50,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
           value={total ? format.qty(total) : UNKNOWN_QTY}
           note={joinNotes(
             unitOf(total || '0', unit),
-            total && inPacks(product, total),
+            total && packsText(product, total),
           )}
         />
         <FigureCard

@@ -38,7 +38,7 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
   const [invite] = useInviteStaffMutation();
   const [id] = useState(() => uuid());
 
-  /** A try that seemed to fail may have added them, under what was typed then. */
+  /** An earlier try whose reply was lost may already have added this person, with the name and roles typed then. */
   async function add(body: Pick<Staff, 'name' | 'roles'>) {
     try {
       return await create({body: {...body, id}}).unwrap();

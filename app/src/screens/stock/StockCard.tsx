@@ -38,7 +38,7 @@ export const StockCard = memo(function StockCard({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const {inPacks, unitOf} = useStockText();
+  const {packsText, unitOf} = useStockText();
   const heldQty = useHeldQty();
   const qty = heldQty(product, warehouseId);
 
@@ -55,7 +55,7 @@ export const StockCard = memo(function StockCard({
           subtitle={joinNotes(
             product.code,
             product.spec,
-            qty && inPacks(product, qty),
+            qty && packsText(product, qty),
           )}
           badge={<StockBadge product={product} />}
           value={qty ? format.qty(qty) : UNKNOWN_QTY}

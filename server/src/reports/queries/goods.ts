@@ -108,7 +108,7 @@ async function endsEarly(scope: ReportScope, db: Db) {
   return isEarly;
 }
 
-/** The whole company's. */
+/** The value of all the company's stock at the end of the range. */
 export async function stockValueAtEnd(scope: ReportScope, db: Db) {
   const valueIn = (table: string, chosen: Sql) =>
     sql`(select coalesce(sum(value), 0) from ${sql.table(table)} where company_id = ${scope.companyId} and ${chosen})`;

@@ -14,12 +14,12 @@ import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldObjection} from '../useObjectionText';
 import {CheckoutSheet} from './CheckoutSheet';
-import {LineTally} from './LineTally';
+import {LineSummary} from './LineSummary';
 import {Overdrafts} from './Overdrafts';
 
 export function TotalBar() {
   const {type} = useEditor().draft;
-  return documentTypes[type].money ? <MoneyTotal /> : <LineTally />;
+  return documentTypes[type].money ? <MoneyTotal /> : <LineSummary />;
 }
 
 function MoneyTotal() {

@@ -15,7 +15,7 @@ interface Props {
   units: string;
 }
 
-/** Says which bound a returned line passes: its source line's, or with no link what the customer bought. */
+/** Says which limit a returned line exceeds: the linked document's line, or else all that the customer bought. */
 export function OverReturn({objection, line, units}: Props) {
   const {t} = useTranslation();
   const format = useFormat();

@@ -27,7 +27,7 @@ export function StockNote(props: Props) {
 function OnHand({type, line, warehouseId, units}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {inPacks} = useStockText();
+  const {packsText} = useStockText();
   const {data: product} = useProduct(line.productId);
   const stockKnown = useFirstPull().done;
   // An empty line of text keeps the card's height while the stock is read.
@@ -37,7 +37,7 @@ function OnHand({type, line, warehouseId, units}: Props) {
   const everywhere = qtyIn(product.stock);
   const outlook = stockOutlook(type, product, units, {here, everywhere});
   const shown = outlook?.qty ?? here;
-  const qty = inPacks(product, shown) ?? format.qty(shown);
+  const qty = packsText(product, shown) ?? format.qty(shown);
 
   return (
     <Text variant="caption" tone={outlook ? 'caution' : 'muted'}>

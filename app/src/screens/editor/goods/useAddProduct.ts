@@ -28,7 +28,7 @@ import {useRefuseInactive} from './useRefuseInactive';
 interface NewProduct {
   barcode?: string;
   name?: string;
-  /** The code that nothing had. It may hold a weight too. */
+  /** The scanned code that matched no product. If it is a scale's label, it holds a weight too. */
   scanned?: string;
 }
 

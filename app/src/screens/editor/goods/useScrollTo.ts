@@ -1,17 +1,17 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type RefObject} from 'react';
 
-/** Once for each new `whoAndWhen`, brings a row into view, or the list's header if there is no such row. */
+/** Once for each new `trigger`, brings a row into view, or the list's header if there is no such row. */
 export function useScrollTo<Item>(
   list: RefObject<FlashListRef<Item> | null>,
-  whoAndWhen: object | undefined,
+  trigger: object | undefined,
   findIndex: () => number,
 ) {
   const handled = useRef<object>(undefined);
 
   useEffect(() => {
-    if (!whoAndWhen || whoAndWhen === handled.current) return;
-    handled.current = whoAndWhen;
+    if (!trigger || trigger === handled.current) return;
+    handled.current = trigger;
     const index = findIndex();
     if (index < 0) list.current?.scrollToTop({animated: true});
     else

@@ -7,7 +7,7 @@ import {Problem} from '../Problem';
 import {LONGEST_FIGURE} from './keys';
 import type {KeypadField} from './useKeypadForm';
 
-/** In characters. A long figure takes room from its neighbours. */
+/** A field's width in characters. A long figure takes room from its neighbours. */
 const widthOf = (value: string) => Math.max(7, value.length + 2);
 const ROW_WIDTH = 24;
 

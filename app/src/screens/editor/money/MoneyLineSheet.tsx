@@ -66,7 +66,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
     },
   });
 
-  // The debt that was filled in is no measure of other income.
+  // A category makes the line other income, so an amount filled in from the partner's debt no longer applies.
   function chooseCategory(chosen: Named | null) {
     setCategory(chosen);
     if (!line.filledIn) return;

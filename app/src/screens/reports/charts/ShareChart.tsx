@@ -11,7 +11,7 @@ import {useColors} from '../../../theme/useColors';
 import {ChartCard} from './ChartCard';
 
 const SIZE = 116;
-/** In hexadecimal. The smaller the share, the fainter its slice. */
+/** Alpha values in hexadecimal. The smaller the share, the fainter its slice. */
 const OPACITIES = ['FF', 'C4', '94', '6C', '4A'];
 
 interface Props {

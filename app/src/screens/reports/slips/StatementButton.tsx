@@ -9,7 +9,7 @@ import {usePartner} from '../../../sync/useRecords';
 import {statementSlip, type Voice} from './reportSlips';
 import {useSlipPreview} from './useSlipPreview';
 
-// Already some five metres of paper.
+// This many rows already take some five metres of paper.
 const MOST_ON_A_SLIP = 400;
 
 interface Props {

@@ -12,8 +12,8 @@ import {Button} from '../../../components/buttons/Button';
 import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
 import {useEditor} from '../editorContext';
 
-/** A transfer or count moves no money, so it has lines to tally and no total. */
-export function LineTally() {
+/** A transfer or count moves no money, so it shows a summary of its lines in place of a total. */
+export function LineSummary() {
   const {t} = useTranslation();
   const {type, lines} = useEditor().draft;
   const differences = isCount(type) ? countDifferences(lines).size : 0;

@@ -2,7 +2,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useColors} from '../../theme/useColors';
 
 /** The app's icon: a carton on a slip. */
-export function Mark({height}: {height: number}) {
+export function Logo({height}: {height: number}) {
   const {paper, primary} = useColors();
   const line = {
     stroke: primary,

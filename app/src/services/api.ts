@@ -33,14 +33,14 @@ export const TAGS = [
 export type Tag = (typeof TAGS)[number];
 
 /** A promise's outcome in the form that RTK Query takes. */
-export const settle = <Data>(reply: Promise<Data>) =>
+export const asQueryResult = <Data>(reply: Promise<Data>) =>
   reply.then(
     data => ({data}),
     (error: unknown) => ({error: asFailure(error)}),
   );
 
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = (sent, {extra}) =>
-  settle((extra as ThunkExtra).client.send(sent));
+  asQueryResult((extra as ThunkExtra).client.send(sent));
 
 /** Each resource's file adds its endpoints to this. */
 export const api = createApi({

@@ -1,5 +1,12 @@
 import type {Me} from '@stockslip/core/api/auth';
-import {api, mutation, pages, settle, TAGS, type ThunkExtra} from './api';
+import {
+  api,
+  mutation,
+  pages,
+  asQueryResult,
+  TAGS,
+  type ThunkExtra,
+} from './api';
 
 export const {
   useMeQuery,
@@ -10,7 +17,8 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     me: build.query<Me, void>({
-      queryFn: (_, {extra}) => settle((extra as ThunkExtra).client.identify()),
+      queryFn: (_, {extra}) =>
+        asQueryResult((extra as ThunkExtra).client.identify()),
       providesTags: ['Me'],
     }),
     addAddress: mutation(build, 'addAddress', ['Me', 'Staff']),

@@ -7,7 +7,7 @@ import {SessionContext} from '../hooks/useSession';
 import {NoCompanyScreen} from '../screens/auth/NoCompanyScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
-import {reload, request, settle, TAGS} from '../services/api';
+import {reload, request, asQueryResult, TAGS} from '../services/api';
 import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
@@ -74,7 +74,7 @@ function useProbeWhileAway() {
   useEffect(() => {
     if (reachable) return;
     const probe = setInterval(async () => {
-      const outcome = await settle(dispatch(request('health')));
+      const outcome = await asQueryResult(dispatch(request('health')));
       if ('data' in outcome) await dispatch(reload(TAGS));
     }, PROBE_INTERVAL_MS);
     return () => clearInterval(probe);

@@ -7,14 +7,14 @@ import {useAppSelector} from '../store/hooks';
 export function WithinRoles({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const toast = useToast();
-  const narrowings = useAppSelector(state => state.session.narrowings);
-  const told = useRef(narrowings);
+  const roleLosses = useAppSelector(state => state.session.roleLosses);
+  const told = useRef(roleLosses);
 
   useEffect(() => {
-    if (told.current === narrowings) return;
-    told.current = narrowings;
+    if (told.current === roleLosses) return;
+    told.current = roleLosses;
     toast({tone: 'caution', message: t('staff.yourRolesChanged')});
-  }, [narrowings, t, toast]);
+  }, [roleLosses, t, toast]);
 
-  return <Fragment key={narrowings}>{children}</Fragment>;
+  return <Fragment key={roleLosses}>{children}</Fragment>;
 }

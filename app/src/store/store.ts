@@ -11,10 +11,10 @@ const {signedIn, signedOut, reached} = sessionSlice.actions;
 export function openStore(devices: Omit<ThunkExtra, 'client'>) {
   const client: Client = createClient(devices, {
     signedIn(who) {
-      const {narrowings} = store.getState().session;
+      const {roleLosses} = store.getState().session;
       store.dispatch(signedIn(who));
       // A query that is refused when asked again would keep its last answer.
-      if (store.getState().session.narrowings > narrowings)
+      if (store.getState().session.roleLosses > roleLosses)
         store.dispatch(api.util.resetApiState());
     },
     signedOut(how) {

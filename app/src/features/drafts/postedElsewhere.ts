@@ -9,7 +9,7 @@ import {
   isAsExchanged,
   isShared,
 } from '@stockslip/core/handover/exchanged';
-import {request, settle} from '../../services/api';
+import {request, asQueryResult} from '../../services/api';
 import type {AppThunk} from '../../store/types';
 import {erase} from './draftActions';
 import {draftKey} from './draftStorage';
@@ -48,7 +48,7 @@ export const unlessDelivered =
   (rest: Draft | undefined): AppThunk<Promise<Draft | undefined>> =>
   async dispatch => {
     if (!rest || !isShared(rest)) return rest;
-    const found = await settle(
+    const found = await asQueryResult(
       dispatch(request('listDocumentNumbers', {query: {ids: rest.id}})),
     );
     const delivered = 'data' in found && found.data.items.length > 0;

@@ -14,7 +14,7 @@ import {withTally} from '@stockslip/core/drafts/returns';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import {v5} from 'uuid';
-import {request, settle} from '../../services/api';
+import {request, asQueryResult} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
 import {asFailure, type Failure} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
@@ -176,7 +176,7 @@ const isWorthSending =
   async (dispatch, getState, {network}) => {
     if (!network.isOnline()) return false;
     if (getState().session.reachable && sendState !== 'waiting') return true;
-    return 'data' in (await settle(dispatch(request('health'))));
+    return 'data' in (await asQueryResult(dispatch(request('health'))));
   };
 
 /** While a linked return waited, another from its source may have moved its share by a cent. */

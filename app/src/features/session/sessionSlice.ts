@@ -11,7 +11,7 @@ interface SessionState {
   /** Whether the last call got an answer. */
   reachable: boolean;
   /** Rises whenever the user loses a role, so that what was read under it can be dropped. */
-  narrowings: number;
+  roleLosses: number;
 }
 
 const initialState: SessionState = {
@@ -19,7 +19,7 @@ const initialState: SessionState = {
   address: '',
   me: null,
   reachable: true,
-  narrowings: 0,
+  roleLosses: 0,
 };
 
 /** Mirrors the client's sign-in, without the tokens. */
@@ -33,7 +33,7 @@ export const sessionSlice = createSlice({
     ) {
       const before = state.me?.staff?.roles ?? [];
       const after = payload.me && (payload.me.staff?.roles ?? []);
-      if (after && losesRole(before, after)) state.narrowings++;
+      if (after && losesRole(before, after)) state.roleLosses++;
       Object.assign(state, payload);
       state.status = 'signedIn';
     },

@@ -4,7 +4,7 @@ import {isCount} from '@stockslip/core/drafts/lines';
 import {useEffect} from 'react';
 import {fetchEarlierBooks} from '../../features/drafts/countBooks';
 import {useOnline} from '../../hooks/useOnline';
-import {settle} from '../../services/api';
+import {asQueryResult} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 
 /** A count of an earlier day takes a line at once, and its book quantity when the server has given it. */
@@ -17,6 +17,6 @@ export function useEarlierBooks(draft: Draft) {
 
   useEffect(() => {
     // A line with no book quantity can still be posted.
-    if (lacking) void settle(dispatch(fetchEarlierBooks(id)));
+    if (lacking) void asQueryResult(dispatch(fetchEarlierBooks(id)));
   }, [dispatch, id, date, warehouse, lacking]);
 }

@@ -85,7 +85,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
   return (
     <SlipPreview
       slip={slip}
-      // Only paper has an original: a message can be forwarded at will.
+      // A shared slip is never marked as a reprint, since a message can be forwarded anyway.
       toShare={() => documentSlip(document, wording)}
       onPrinted={() => dispatch(documentPrinted(document.id))}
       notice={

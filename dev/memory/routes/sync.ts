@@ -1,4 +1,5 @@
 import {routes} from '@stockslip/core/api/routes';
+import type {Changes} from '@stockslip/core/api/sync';
 import {placeOf} from '@stockslip/core/books/replay';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import type {StoredRecord} from '@stockslip/core/records/rules';
@@ -6,6 +7,17 @@ import {stockSeenBy} from '@stockslip/core/records/stock';
 import type {MemoryContext} from '../context';
 import type {RecordStore} from '../recordStore';
 import {holdingsOf} from './stock';
+
+type ListName = {
+  [Name in keyof Changes]: Changes[Name] extends unknown[] ? Name : never;
+}[keyof Changes];
+
+/** Every list that a page has, with nothing in it. Those that are not kept here stay so. */
+const EMPTY_LISTS = Object.fromEntries(
+  Object.entries(routes.pullChanges.reply.shape)
+    .filter(([, schema]) => schema.type === 'array')
+    .map(([name]) => [name, []]),
+) as Record<ListName, never[]>;
 
 export function serveSync({serve, companyOf}: MemoryContext) {
   // A row counts as changed in the first pull that finds it different.
@@ -38,6 +50,7 @@ export function serveSync({serve, companyOf}: MemoryContext) {
 
     const reset = cursor !== '' && since === 0;
     return {
+      ...EMPTY_LISTS,
       reset,
       narrowed: reset,
       warehouses: changedIn(records.warehouses),
@@ -53,8 +66,6 @@ export function serveSync({serve, companyOf}: MemoryContext) {
         .flatMap(product => holdingsOf(books, product))
         .filter(held => hasChanged(placeOf(held), held))
         .map(held => stockSeenBy(roles, held)),
-      repricings: [],
-      lastPrices: [],
       cursor: `${viewer}/${pull}`,
       remaining: 0,
     };

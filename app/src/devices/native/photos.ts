@@ -10,7 +10,7 @@ import {PHOTO_SIDE, type Photos} from '../files';
 const JPEG_QUALITY = 80;
 const NO_ROTATION = 0;
 const IN_THE_CACHE = null;
-/** It would tell where the photo was taken. */
+/** Metadata would tell where the photo was taken. */
 const KEEP_METADATA = false;
 
 async function shrink({assets}: ImagePickerResult) {

@@ -10,7 +10,7 @@ import {useBluetooth} from '../../printing/useBluetooth';
 import {PrinterPicker} from './PrinterPicker';
 
 interface Props {
-  /** Only where Bluetooth is known to be ready. */
+  /** Opens the printer search at once. Set it only where Bluetooth is known to be ready. */
   startOpen?: boolean;
   onChosen?: () => void;
 }

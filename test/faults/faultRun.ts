@@ -13,7 +13,7 @@ import {noteVoidsAndClosings} from './history';
 import {trade} from './trade';
 
 const USUAL = {pace: dayByDay, clients: 8};
-/** It takes many clients to make queues, and so groups, on two servers. */
+/** It takes many clients to make queues for locks on two servers. */
 const RUSH = {pace: inARush, clients: 40};
 const STEPS_PER_COMPANY = 1000;
 
@@ -80,11 +80,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     'select deadlocks from pg_stat_database where datname = current_database()',
   );
   assert.equal(deadlocks, '0', 'expected no deadlock');
-  const [{grouped}] = await queryOnce(
-    databaseUrl,
-    'select count(*) - count(distinct xmin::text) as grouped from documents',
-  );
-  return {...counts, 'posts that joined a group': Number(grouped)};
+  return counts;
 }
 
 /**

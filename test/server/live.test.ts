@@ -93,10 +93,9 @@ test('a server that loses its database again just as it starts to listen still t
 
   let tries = 0;
   relay.requests.on('data', bytes => {
-    if (bytes.includes('LISTEN') && ++tries === 1) relay.cut();
+    if (bytes.includes('LISTEN') && ++tries <= 2) relay.cut();
   });
   relay.cut();
-  // The adapter answers that one loss with two more tries.
   await expect.poll(() => tries, {timeout: 30_000}).toBeGreaterThanOrEqual(3);
 
   for (const [from, to] of [

@@ -9,7 +9,6 @@ const SHARED_BY_ALL = [
   'sessions',
   'sign_in_codes',
   'sign_in_limits',
-  'socket_io_attachments',
   'users',
 ];
 

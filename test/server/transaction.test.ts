@@ -37,6 +37,11 @@ test('a swallowed failure is not taken for a commit', async () => {
   await expect(transaction(pool, work)).rejects.toMatchObject({code: '22012'});
 });
 
+test('a write that was sent and not awaited fails its transaction', async () => {
+  const work = async tx => tx.send(divide, [0]);
+  await expect(transaction(pool, work)).rejects.toMatchObject({code: '22012'});
+});
+
 test('a transaction that has ended runs nothing more', async () => {
   const ended = await transaction(pool, async tx => tx);
   expect(() => ended.run(divide, [1])).toThrow('has ended');

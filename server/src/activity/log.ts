@@ -9,7 +9,7 @@ import type {
 } from '@stockslip/core/activity/events';
 import {changeMarks, type Mark} from '@stockslip/core/activity/marks';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
-import {columns} from '../books/columns';
+import {columns} from '../db/columns';
 import {statement} from '../db/transaction';
 import type {Edit} from '../records/table';
 

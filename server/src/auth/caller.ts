@@ -1,10 +1,13 @@
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Company} from '@stockslip/core/company/company';
 import type {Role} from '@stockslip/core/roles/roles';
+import {sql, type Expression, type InferResult} from 'kysely';
+import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import type pg from 'pg';
-import {isoTime} from '../books/columns';
-import {forEachId, part} from '../db/parts';
-import {QUICK_MS, run, statement} from '../db/transaction';
+import {asText, isoTime} from '../db/columns';
+import type {Db} from '../db/database';
+import {prepare, type Params} from '../db/prepare';
+import {QUICK_MS, run} from '../db/transaction';
 
 /** An active staff member, as the database has them at the start of the request. */
 export interface Caller {
@@ -24,41 +27,58 @@ export interface Session {
   caller: Caller | null;
 }
 
-interface Row extends Company, Pick<Session, 'signIn' | 'userId'> {
-  sessionId: string;
-  staffId: string | null;
-  staffName: string;
-  roles: Role[];
-}
+/** It finds nothing once the staff member has been deactivated or signed out everywhere. */
+export const selectSession = (db: Db, id: Expression<string | null>) =>
+  db
+    .selectFrom('sessions as s')
+    .leftJoin('staff as f', join =>
+      join
+        .onRef('f.companyId', '=', 's.companyId')
+        .onRef('f.id', '=', 's.staffId'),
+    )
+    .select(eb => [
+      's.id',
+      asText(eb.ref('s.signIn')).as('signIn'),
+      's.userId',
+      's.staffId',
+      'f.name',
+      'f.roles',
+      jsonObjectFrom(
+        eb
+          .selectFrom('companies as c')
+          .whereRef('c.id', '=', 's.companyId')
+          .select(({ref}) => [
+            'c.id',
+            'c.name',
+            'c.currency',
+            'c.timeZone',
+            asText(ref('c.waiveLimit')).as('waiveLimit'),
+            'c.backdateDays',
+            'c.scaleLabels',
+            'c.closedThrough',
+            sql.raw<string>(isoTime('c.created_at')).as('createdAt'),
+          ]),
+      ).as('company'),
+    ])
+    .where('s.id', '=', id)
+    .where(
+      sql<boolean>`(s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`,
+    );
 
-const sessionsWhere = (chosen: string) => `
-  select s.id as "sessionId", s.sign_in::text as "signIn", s.user_id as "userId", s.staff_id as "staffId",
-    f.name as "staffName", f.roles, c.id, c.name, c.currency, c.time_zone as "timeZone",
-    c.waive_limit::text as "waiveLimit", c.backdate_days as "backdateDays", c.scale_labels as "scaleLabels",
-    c.closed_through as "closedThrough", ${isoTime('c.created_at')} as "createdAt"
-  from sessions s
-  left join staff f on f.company_id = s.company_id and f.id = s.staff_id
-  left join companies c on c.id = s.company_id
-  where ${chosen} and (s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`;
-
-const findSession = statement<Row>(sessionsWhere('s.id = $1'), QUICK_MS);
-
-export const sessionsById = part<Row>(
-  forEachId(sessionsWhere('s.id = wanted.id and c.id = $1')),
+const findSession = prepare(
+  (db, $: Params<{id: string}>) => selectSession(db, $.id),
+  QUICK_MS,
 );
 
-export function toSession({
-  sessionId: id,
-  signIn,
-  userId,
-  staffId,
-  staffName: name,
-  roles,
-  ...company
-}: Row): Session {
-  const caller = staffId
-    ? {companyId: company.id, staffId, name, roles, company}
-    : null;
+type SessionRow = InferResult<ReturnType<typeof selectSession>>[number];
+
+export function toSession(row: SessionRow | null | undefined): Session {
+  if (!row) throw signedOut();
+  const {id, signIn, userId, staffId, name, roles, company} = row;
+  const caller =
+    staffId && name !== null && roles && company
+      ? {companyId: company.id, staffId, name, roles, company}
+      : null;
   return {id, signIn, userId, caller};
 }
 
@@ -68,7 +88,6 @@ export const forbidden = () =>
   new Refusal('forbidden', 'Your roles do not allow this.');
 
 export async function loadSession(pool: pg.Pool, id: string): Promise<Session> {
-  const [row] = await run(pool, findSession, [id]);
-  if (!row) throw signedOut();
+  const [row] = await run(pool, findSession, {id});
   return toSession(row);
 }

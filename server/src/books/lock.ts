@@ -3,15 +3,8 @@ import type {Day} from '@stockslip/core/dates/calendar';
 import type {Caller} from '../auth/caller';
 import {statement, type Transaction} from '../db/transaction';
 
-interface Locked {
-  /** The books may have been closed while this waited. */
-  closedThrough: Day | null;
-  /** A place in posting order for each document. */
-  seqs: [number, ...number[]];
-}
-
-const takeLocks = statement<Locked>(
-  'select closed_through as "closedThrough", to_json(seqs) as seqs from lock_books($1, $2, $3, $4)',
+const takeLocks = statement<{closedThrough: Day | null; seq: number}>(
+  'select closed_through as "closedThrough", seq::float8 from lock_books($1, $2, $3, $4)',
 );
 
 const shutOthersOut = statement(
@@ -30,29 +23,27 @@ export const whoAndWhenOf = (
 export const distinctIds = (ids: readonly (string | null | undefined)[]) =>
   [...new Set(ids)].filter(id => id != null);
 
-export interface Subjects {
-  documentIds: string[];
-  productIds: string[];
-  partnerIds: string[];
-}
-
-export function lockSubjects(
-  tx: Transaction,
-  companyId: string,
-  {documentIds = [], productIds = [], partnerIds = []}: Partial<Subjects>,
-) {
-  const values = [companyId, documentIds, productIds, partnerIds];
-  return tx.one(takeLocks, values);
+interface Subjects {
+  documentId?: string;
+  productIds?: string[];
+  partnerIds?: string[];
 }
 
 /** Locks what one change will touch, and gives it a place in posting order. */
+export const lockSubjects = (
+  tx: Transaction,
+  companyId: string,
+  {documentId, productIds = [], partnerIds = []}: Subjects,
+) => tx.one(takeLocks, [companyId, documentId, productIds, partnerIds]);
+
+/** The same, with the company as it now is: its books may have been closed while this waited. */
 export async function lockBooks(
   tx: Transaction,
   {company, staff, now}: WhoAndWhen,
-  subjects: Partial<Subjects>,
+  subjects: Subjects,
 ) {
-  const {closedThrough, seqs} = await lockSubjects(tx, company.id, subjects);
-  return {staff, now, company: {...company, closedThrough}, seq: seqs[0]};
+  const {closedThrough, seq} = await lockSubjects(tx, company.id, subjects);
+  return {staff, now, company: {...company, closedThrough}, seq};
 }
 
 /** Waits for the company's imports, on any server, and holds back later ones. */
@@ -63,5 +54,7 @@ export const lockImports = (tx: Transaction, companyId: string) =>
  * Waits for every change under way, and holds back new ones. It lets an import
  * finish first, or sales would queue behind it for as long as that lasts.
  */
-export const lockAllBooks = (tx: Transaction, companyId: string) =>
-  Promise.all([lockImports(tx, companyId), tx.run(shutOthersOut, [companyId])]);
+export async function lockAllBooks(tx: Transaction, companyId: string) {
+  await lockImports(tx, companyId);
+  await tx.run(shutOthersOut, [companyId]);
+}

@@ -6,19 +6,11 @@ import {
 } from '@stockslip/core/books/openings';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
-import {readParts} from '../db/parts';
-import {statement, type Transaction} from '../db/transaction';
+import {anyOf} from '../db/columns';
+import type {Transaction} from '../db/transaction';
 import {distinctIds, lockBooks, whoAndWhenOf} from './lock';
-import {historyReader, holdingsOf} from './stockHistory';
-import {storeChanges} from './store';
-
-const findPartnerOpenings = statement<{id: string} & Record<Side, string>>(`
-  select id, opening_receivable as receivable, opening_payable as payable
-  from partners where company_id = $1 and id = any($2)`);
-
-const lockAccountOpenings = statement<{id: string; balance: string}>(`
-  select id, opening_balance as balance from accounts
-  where company_id = $1 and id = any($2) order by id for no key update`);
+import {findHoldings, historyReader} from './stockHistory';
+import {storeChange} from './store';
 
 export interface OpeningBalances {
   partners?: ({id: string} & Partial<Record<Side, string>>)[];
@@ -38,11 +30,27 @@ export async function setOpeningBalances(
   const partners = byId(wanted.partners);
   const accounts = byId(wanted.accounts);
   const partnerIds = [...partners.keys()];
-  const [whoAndWhen, partnersNow, accountsNow] = await Promise.all([
-    lockBooks(tx, whoAndWhenOf(caller, now), {partnerIds}),
-    tx.run(findPartnerOpenings, [caller.companyId, partnerIds]),
-    tx.run(lockAccountOpenings, [caller.companyId, [...accounts.keys()]]),
-  ]);
+  const whoAndWhen = await lockBooks(tx, whoAndWhenOf(caller, now), {
+    partnerIds,
+  });
+  const partnersNow = await tx.db
+    .selectFrom('partners')
+    .select([
+      'id',
+      'openingReceivable as receivable',
+      'openingPayable as payable',
+    ])
+    .where('companyId', '=', caller.companyId)
+    .where('id', '=', anyOf(partnerIds))
+    .execute();
+  const accountsNow = await tx.db
+    .selectFrom('accounts')
+    .select(['id', 'openingBalance as balance'])
+    .where('companyId', '=', caller.companyId)
+    .where('id', '=', anyOf([...accounts.keys()]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   const change = planOpeningBalances(
     {
       partners: partnersNow.flatMap(({id, ...from}) =>
@@ -61,7 +69,7 @@ export async function setOpeningBalances(
     },
     whoAndWhen,
   );
-  await storeChanges(tx, caller.companyId, now, [change]);
+  storeChange(tx, caller.companyId, now, change);
 }
 
 /** Sets what products began with, and values whatever has moved since again. */
@@ -72,13 +80,16 @@ export async function setOpeningStock(
   openings: readonly OpeningStock[],
 ) {
   const productIds = distinctIds(openings.map(opening => opening.productId));
-  const [whoAndWhen, {holdings}] = await Promise.all([
-    lockBooks(tx, whoAndWhenOf(caller, now), {productIds}),
-    readParts(tx, caller.companyId, {holdings: holdingsOf(productIds)}),
-  ]);
+  const whoAndWhen = await lockBooks(tx, whoAndWhenOf(caller, now), {
+    productIds,
+  });
+  const holdings = await tx.run(findHoldings, {
+    companyId: caller.companyId,
+    productIds,
+  });
   const readStock = historyReader(tx, caller.companyId, holdings);
   const stock = await readStock(productIds, OPENING_DAY);
   const change = planOpeningStock(openings, {...whoAndWhen, stock});
-  await storeChanges(tx, caller.companyId, now, [change]);
+  storeChange(tx, caller.companyId, now, change);
   return change;
 }

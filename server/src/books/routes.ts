@@ -1,4 +1,3 @@
-import type {Closing} from '@stockslip/core/api/documents';
 import {routes} from '@stockslip/core/api/routes';
 import {requireClosable} from '@stockslip/core/books/periods';
 import {z} from 'zod';
@@ -6,21 +5,10 @@ import {changeOf, logChanges} from '../activity/log';
 import {lockCompany} from '../companies/company';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
-import {run, statement, transaction} from '../db/transaction';
-import {isoTime} from './columns';
+import {transaction} from '../db/transaction';
 import {lockAllBooks, whoAndWhenOf} from './lock';
 
-const recordClosing = statement(`
-  with closed as (update companies set closed_through = $2 where id = $1)
-  insert into closings (company_id, closed_through, staff_id, created_at) values ($1, $2, $3, $4)`);
-
-const findClosings = statement<Closing & {id: number}>(`
-  select c.id::float8, c.closed_through as "closedThrough", s.name as "staffName", ${isoTime('c.created_at')} as "createdAt"
-  from closings c join staff s on s.company_id = c.company_id and s.id = c.staff_id
-  where c.company_id = $1 and ($2::bigint is null or c.id < $2)
-  order by c.id desc limit $3`);
-
-export function serveBooks({serve, pool, clock}: Context) {
+export function serveBooks({serve, db, pool, clock}: Context) {
   serve(routes.closeBooks, async ({caller, body: {closedThrough}}) => {
     const now = clock();
     requireClosable(whoAndWhenOf(caller, now), closedThrough);
@@ -28,7 +16,15 @@ export function serveBooks({serve, pool, clock}: Context) {
       const {companyId, staffId} = caller;
       await lockAllBooks(tx, companyId);
       const before = await lockCompany(tx.db, companyId);
-      await tx.run(recordClosing, [companyId, closedThrough, staffId, now]);
+      await tx.db
+        .updateTable('companies')
+        .set({closedThrough})
+        .where('id', '=', companyId)
+        .execute();
+      await tx.db
+        .insertInto('closings')
+        .values({companyId, closedThrough, staffId, createdAt: now})
+        .execute();
       await logChanges({tx, caller, now}, [
         changeOf('company', before, before, {...before, closedThrough}),
       ]);
@@ -41,12 +37,30 @@ export function serveBooks({serve, pool, clock}: Context) {
   });
 
   serve(routes.listClosings, async ({caller, query: {cursor, limit}}) => {
-    const rows = await run(pool, findClosings, [
-      caller.companyId,
-      readCursor(cursor, z.int()),
-      limit + 1,
-    ]);
-    const {items, next} = toPage(rows, limit, row => row.id);
-    return {items: items.map(({id, ...closing}) => closing), next};
+    const before = readCursor(cursor, z.int());
+    const rows = await db
+      .selectFrom('closings as c')
+      .innerJoin('staff as s', join =>
+        join
+          .onRef('s.companyId', '=', 'c.companyId')
+          .onRef('s.id', '=', 'c.staffId'),
+      )
+      .select(['c.id', 'c.closedThrough', 's.name as staffName', 'c.createdAt'])
+      .where('c.companyId', '=', caller.companyId)
+      .$if(before !== undefined, query =>
+        query.where('c.id', '<', String(before)),
+      )
+      .orderBy('c.id', 'desc')
+      .limit(limit + 1)
+      .execute();
+    const {items, next} = toPage(rows, limit, row => Number(row.id));
+    return {
+      items: items.map(({closedThrough, staffName, createdAt}) => ({
+        closedThrough,
+        staffName,
+        createdAt: createdAt.toISOString(),
+      })),
+      next,
+    };
   });
 }

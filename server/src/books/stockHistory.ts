@@ -1,50 +1,95 @@
-import type {Holding, StockEntry} from '@stockslip/core/books/entries';
+import type {Holding} from '@stockslip/core/books/entries';
 import type {StockHistory} from '@stockslip/core/books/replay';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Day} from '@stockslip/core/dates/calendar';
-import {forEachId, part} from '../db/parts';
-import {statement, type Transaction, type Value} from '../db/transaction';
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+import {forEachId, prepare, WANTED_ID, type Params} from '../db/prepare';
+import type {Transaction} from '../db/transaction';
 import {holdingColumns, stockEntryColumns} from './columns';
 import {anchorIn} from './turns';
 
 /** A replay holds its movements in memory, and their products' sales wait for it. */
 const MOST_REPLAYED = 100_000;
 
-const ownEntries =
-  'stock_entries e where e.company_id = $1 and e.product_id = wanted.id';
-
-const laterEntries = `${ownEntries} and e.date >= $3 and (e.date > $3 or ${anchorIn('e')} >= $4)`;
+type Products = {companyId: string; productIds: string[]};
+type Since = Products & {day: Day; anchor: number | null};
 
 /** With the day on which the product last moved, in any warehouse. */
 type DatedHolding = Holding & {lastMoved: Day};
 
-export const holdingsOf = part<DatedHolding>(
-  forEachId(`
-    select ${holdingColumns.from('s')}, (select date from ${ownEntries} order by date desc limit 1) as "lastMoved"
-    from stock s where s.company_id = $1 and s.product_id = wanted.id`),
+const ownEntries = (db: Db, $: Params<Products>) =>
+  db
+    .selectFrom('stockEntries as e')
+    .where('e.companyId', '=', $.companyId)
+    .where('e.productId', '=', WANTED_ID);
+
+const laterEntries = (db: Db, $: Params<Since>) =>
+  ownEntries(db, $)
+    .where('e.date', '>=', $.day)
+    .where(
+      sql<boolean>`(e.date > ${$.day} or ${sql.raw(anchorIn('e'))} >= ${$.anchor})`,
+    );
+
+export const selectHoldings = (db: Db, $: Params<Products>) =>
+  forEachId(
+    db,
+    $.productIds,
+    db
+      .selectFrom('stock as s')
+      .where('s.companyId', '=', $.companyId)
+      .where('s.productId', '=', WANTED_ID)
+      .select(holdingColumns.of('s'))
+      .select(
+        ownEntries(db, $)
+          .select('e.date')
+          .orderBy('e.date', 'desc')
+          .limit(sql.lit(1))
+          .$asScalar()
+          .$notNull()
+          .as('lastMoved'),
+      ),
+  );
+
+export const findHoldings = prepare(selectHoldings);
+
+const countMovements = prepare((db, $: Params<Since>) =>
+  db
+    .selectFrom(
+      forEachId(
+        db,
+        $.productIds,
+        laterEntries(db, $).where('e.postingSign', '=', sql.lit(1)),
+      )
+        .limit(sql.lit(MOST_REPLAYED + 1))
+        .as('counted'),
+    )
+    .select(sql<number>`count(*)::integer`.as('later')),
 );
 
-const countMovements = statement<{later: number}>(`
-  select count(*)::integer as later from (
-    ${forEachId(`select from ${laterEntries} and e.posting_sign = 1`)} limit ${MOST_REPLAYED + 1}) counted`);
+const MOVEMENT = 'e.date, e.seq, e.line_no, e.kind';
 
 const summed = Object.fromEntries(
   ['qty', 'value', 'correction', 'billed'].map(figure => [
     figure,
-    `(sum(e.${figure}) over movement)`,
+    `(sum(e.${figure}) over (partition by ${MOVEMENT}))`,
   ]),
 );
 
 // One row a movement, however often it has been valued: its last entry, with the sums of them all.
-const selectMovements = statement<StockEntry>(
-  forEachId(`
-    select distinct on (e.date, e.seq, e.line_no, e.kind) ${stockEntryColumns.from('e', summed)}
-    from ${laterEntries}
-    window movement as (partition by e.date, e.seq, e.line_no, e.kind)
-    order by e.date, e.seq, e.line_no, e.kind, e.id desc`),
+const selectMovements = prepare((db, $: Params<Since>) =>
+  forEachId(
+    db,
+    $.productIds,
+    laterEntries(db, $)
+      .distinctOn(sql.raw(MOVEMENT))
+      .select(stockEntryColumns.of('e', summed))
+      .orderBy(sql.raw(MOVEMENT))
+      .orderBy('e.id', 'desc'),
+  ),
 );
 
-async function readMovements(tx: Transaction, values: Value[]) {
+async function readMovements(tx: Transaction, values: Since) {
   const {later} = await tx.one(countMovements, values);
   if (later > MOST_REPLAYED) {
     throw new Refusal(
@@ -73,7 +118,7 @@ export const historyReader =
     return {
       holdings,
       entries: hasLater
-        ? await readMovements(tx, [companyId, productIds, day, anchor])
+        ? await readMovements(tx, {companyId, productIds, day, anchor})
         : [],
     };
   };

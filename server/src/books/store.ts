@@ -2,8 +2,10 @@ import type {BookChange} from '@stockslip/core/books/change';
 import type {AccountEntry, PartnerEntry} from '@stockslip/core/books/entries';
 import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
-import {isZero, sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
-import {rowsPart, writeParts, type Part} from '../db/parts';
+import {sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
+import {sql} from 'kysely';
+import {columns} from '../db/columns';
+import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
 import {
   accountEntryColumns,
@@ -13,44 +15,56 @@ import {
 } from './columns';
 import {distinctIds} from './lock';
 
-const storeHoldings = rowsPart(`
-  insert into stock (company_id, updated_at, ${holdingColumns.names})
-  select $1, $3, given.* from ${holdingColumns.given('$2')}
-  on conflict (company_id, product_id, warehouse_id) do update set
-    qty = excluded.qty, value = excluded.value, idle_cost = excluded.idle_cost,
-    low_cost = excluded.low_cost, high_cost = excluded.high_cost,
-    updated_at = excluded.updated_at, changed = excluded.changed`);
+const storedHoldingColumns = columns({
+  ...holdingColumns.types,
+  updatedAt: 'timestamptz',
+});
 
-const moveStockValue = statement(`
-  insert into stock_value_shares (company_id, id, value)
-  values ($1, coalesce(
-    (select id from stock_value_shares where company_id = $1 limit 1 for no key update skip locked),
-    gen_random_uuid()), $2)
-  on conflict (company_id, id) do update set value = stock_value_shares.value + $2`);
+/** Each is a JSON array. */
+type Rows = Record<
+  | 'holdings'
+  | 'stockEntries'
+  | 'accountEntries'
+  | 'partnerEntries'
+  | 'partners',
+  string
+>;
 
-export const appendTo = (
-  table: string,
-  {names, given}: Pick<typeof holdingColumns, 'names' | 'given'>,
-) =>
-  rowsPart(
-    `insert into ${table} (company_id, ${names}) select $1, given.* from ${given('$2')}`,
-  );
-
-const appendStock = appendTo('stock_entries', stockEntryColumns);
-const appendAccounts = appendTo('account_entries', accountEntryColumns);
-const appendPartners = appendTo('partner_entries', partnerEntryColumns);
-
-type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
-
-const movePartners = rowsPart(`
+// Its parts run in no particular order, so none may wait: their rows are locked already, or new.
+const storeLocked = prepare(
+  (
+    _,
+    $: Params<
+      Rows & {companyId: string; valueChange: string; partnerIds: string[]}
+    >,
+  ) => sql`
+  with holdings as (
+    ${storedHoldingColumns.insertInto('stock', $.companyId, $.holdings)}
+    on conflict (company_id, product_id, warehouse_id) do update set
+      qty = excluded.qty, value = excluded.value, idle_cost = excluded.idle_cost,
+      low_cost = excluded.low_cost, high_cost = excluded.high_cost,
+      updated_at = excluded.updated_at, changed = excluded.changed),
+  stock_value as (
+    insert into stock_value_shares (company_id, id, value)
+    select ${$.companyId}, coalesce(
+      (select id from stock_value_shares where company_id = ${$.companyId} limit 1 for no key update skip locked),
+      gen_random_uuid()), change
+    from cast(${$.valueChange} as numeric) change where change <> 0
+    on conflict (company_id, id) do update set value = stock_value_shares.value + excluded.value),
+  stock_ledger as (${stockEntryColumns.insertInto('stock_entries', $.companyId, $.stockEntries)}),
+  account_ledger as (${accountEntryColumns.insertInto('account_entries', $.companyId, $.accountEntries)}),
+  partner_ledger as (${partnerEntryColumns.insertInto('partner_entries', $.companyId, $.partnerEntries)})
   update partners p set
     receivable = p.receivable + given.receivable,
     payable = p.payable + given.payable,
     opening_receivable = p.opening_receivable + given.opening_receivable,
     opening_payable = p.opening_payable + given.opening_payable
-  from json_to_recordset($2) as given(
+  from json_to_recordset(${$.partners}) as given(
     id uuid, receivable numeric, payable numeric, opening_receivable numeric, opening_payable numeric)
-  where p.company_id = $1 and p.id = given.id and p.id = any($3)`);
+  where p.company_id = ${$.companyId} and p.id = given.id and p.id = any(${$.partnerIds})`,
+);
+
+type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
 
 function partnerChanges(entries: PartnerEntry[]) {
   const changes = new Map<string, PartnerChange>();
@@ -94,44 +108,33 @@ const accountChanges = (entries: AccountEntry[]) =>
     });
 
 /**
- * Appends the changes' entries and moves the balances with them, in one round
- * trip. Accounts come last and in order of id, since every sale waits on them.
- * No two changes may have a product in common.
+ * Appends a change's entries and moves the balances with them. The card is
+ * locked here, and then the accounts in order of id. They come last, since every
+ * sale waits on them.
  */
-export function storeChanges(
+export function storeChange(
   tx: Transaction,
   companyId: string,
   now: Date,
-  changes: BookChange[],
-  alongside?: Part,
+  change: BookChange,
 ) {
-  const all = <Row>(rows: (change: BookChange) => Row | Row[]) =>
-    ([] as Row[]).concat(...changes.map(rows));
-  const holdings = all(change => change.holdings);
-  const stockEntries = all(change => change.stockEntries);
-  const accountEntries = all(change => change.accountEntries);
-  const partnerEntries = all(change => change.partnerEntries);
-  const valueChange = sum(stockEntries, entry => entry.value);
+  const {stockEntries, accountEntries, partnerEntries, cardPoints} = change;
+  const updatedAt = now.toISOString();
   const partners = partnerChanges(partnerEntries);
-  return Promise.all([
-    writeParts(tx, companyId, [
-      alongside,
-      storeHoldings(holdings, now.toISOString()),
-      appendStock(stockEntries),
-      isZero(valueChange)
-        ? undefined
-        : {sql: moveStockValue, values: [valueChange.toFixed()]},
-      appendAccounts(accountEntries),
-      appendPartners(partnerEntries),
-      movePartners([...partners.values()], [...partners.keys()]),
-    ]),
-    ...all(change => change.cardPoints ?? [])
-      .sort((a, b) => (a.cardId < b.cardId ? -1 : 1))
-      .map(({cardId, points}) =>
-        tx.run(storePoints, [companyId, cardId, points]),
-      ),
-    ...accountChanges(accountEntries).map(values =>
-      tx.run(moveAccount, [companyId, ...values]),
+  tx.send(storeLocked, {
+    companyId,
+    holdings: JSON.stringify(
+      change.holdings.map(holding => Object.assign({}, holding, {updatedAt})),
     ),
-  ]);
+    valueChange: sum(stockEntries, entry => entry.value).toFixed(),
+    stockEntries: JSON.stringify(stockEntries),
+    accountEntries: JSON.stringify(accountEntries),
+    partnerEntries: JSON.stringify(partnerEntries),
+    partners: JSON.stringify([...partners.values()]),
+    partnerIds: [...partners.keys()],
+  });
+  if (cardPoints)
+    tx.send(storePoints, [companyId, cardPoints.cardId, cardPoints.points]);
+  for (const values of accountChanges(accountEntries))
+    tx.send(moveAccount, [companyId, ...values]);
 }

@@ -6,7 +6,8 @@ import {
   type Turn,
 } from '@stockslip/core/books/turns';
 import type {DocumentInput} from '@stockslip/core/documents/input';
-import {statement, type Transaction} from '../db/transaction';
+import {sql} from 'kysely';
+import type {Transaction} from '../db/transaction';
 import {turnColumns} from './columns';
 
 /** `anchorOf` in SQL, for a row of `documents` or `stock_entries`. */
@@ -17,20 +18,21 @@ export const anchorIn = (table: string) =>
 export const turnIn = (table: string) =>
   `${table}.date, ${anchorIn(table)}, coalesce(${table}.waited_since, '-infinity')`;
 
-const selectReplaced = statement<Replaced>(`
-  select number, type, status, salesperson_id as "salespersonId", member_card_id as "memberCardId",
-    member_card_discount::text as "memberCardDiscount", ${turnColumns.from('d')}
-  from documents d where company_id = $1 and id = $2`);
-
-const selectLastBefore = statement<{lastBefore: number}>(`
-  select coalesce(max(${anchorIn('d')}), 0)::float8 as "lastBefore" from documents d
-  where company_id = $1 and date = $2 and coalesce(waited_since, created_at) <= $3`);
-
-export const findReplaced = async (
-  tx: Transaction,
-  companyId: string,
-  id: string,
-) => (await tx.run(selectReplaced, [companyId, id]))[0];
+export const findReplaced = (tx: Transaction, companyId: string, id: string) =>
+  tx.db
+    .selectFrom('documents as d')
+    .select([
+      'number',
+      'type',
+      'status',
+      'salespersonId',
+      'memberCardId',
+      'memberCardDiscount',
+    ])
+    .select(turnColumns.of('d'))
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 /** A post's place in time. It costs a statement only if the post waited. */
 export async function findTurn(
@@ -42,8 +44,18 @@ export async function findTurn(
 ) {
   const companyId = whoAndWhen.company.id;
   const when = whenOf(request, whoAndWhen, replaced);
-  const [before] = when.waitedSince
-    ? await tx.run(selectLastBefore, [companyId, when.date, when.waitedSince])
-    : [];
+  const before = when.waitedSince
+    ? await tx.db
+        .selectFrom('documents as d')
+        .select(
+          sql
+            .raw<number>(`coalesce(max(${anchorIn('d')}), 0)::float8`)
+            .as('lastBefore'),
+        )
+        .where('companyId', '=', companyId)
+        .where('date', '=', when.date)
+        .where(sql`coalesce(waited_since, created_at)`, '<=', when.waitedSince)
+        .executeTakeFirst()
+    : undefined;
   return turnOf(when, seq, {lastBefore: before?.lastBefore, replaced, source});
 }

@@ -3,7 +3,7 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  type PostgresPool,
+  type PostgresDialectConfig,
 } from 'kysely';
 import pg from 'pg';
 import type {BooksTables} from './tables/books';
@@ -17,9 +17,14 @@ export type Db = Kysely<Tables>;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, text => text);
 
-const camelCase = new CamelCasePlugin();
+class CamelCase extends CamelCasePlugin {
+  /** For a row that did not come through Kysely. */
+  toFields = (row: pg.QueryResultRow) => this.mapRow(row);
+}
 
-export const queryBuilder = (pool: PostgresPool): Db =>
+export const camelCase = new CamelCase();
+
+export const queryBuilder = (pool: PostgresDialectConfig['pool']): Db =>
   new Kysely({dialect: new PostgresDialect({pool}), plugins: [camelCase]});
 
 export function openPool(url: string, size = 10) {

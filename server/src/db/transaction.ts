@@ -5,13 +5,13 @@ import {planRenewer} from './plans';
 type Scalar = string | number | boolean | Date | null | undefined;
 export type Value = Scalar | readonly Scalar[];
 
-/** SQL that each connection plans once. Its rows keep the column names that it gives them. */
-export interface Statement<Row> {
+/** SQL that each connection plans once. */
+export interface Statement<Row, Values = Value[]> {
   name: string;
   text: string;
   timeoutMs?: number;
-  /** Never set: it carries the type. */
-  row?: Row;
+  valuesOf(values: Values): Value[];
+  rowsOf(rows: pg.QueryResultRow[]): Row[];
 }
 
 /** For a statement that waits on no lock: past this, the database has gone silent. */
@@ -19,7 +19,7 @@ export const QUICK_MS = 8000;
 
 let statements = 0;
 
-/** Call it once for each text, at the top of a module. */
+/** For SQL that Kysely cannot build, so the row type is taken on trust. Call it at the top of a module. */
 export const statement = <Row = never>(
   text: string,
   timeoutMs?: number,
@@ -27,38 +27,25 @@ export const statement = <Row = never>(
   name: `s${++statements}`,
   text,
   timeoutMs,
+  valuesOf: values => values,
+  rowsOf: rows => rows as Row[],
 });
 
-export async function run<Row>(
+export async function run<Row, Values>(
   on: pg.Pool | pg.PoolClient,
-  {name, text, timeoutMs}: Statement<Row>,
-  values: Value[] = [],
+  {name, text, timeoutMs, valuesOf, rowsOf}: Statement<Row, Values>,
+  given?: NoInfer<Values>,
 ) {
+  const values = given ? valuesOf(given) : [];
   const query = {name, text, values, query_timeout: timeoutMs};
-  const {rows} = await on.query(query);
-  return rows as Row[];
+  return rowsOf((await on.query(query)).rows);
 }
 
 /**
- * On a busy server, what is sent in one turn leaves in one packet, since a write to the socket
- * costs more than most statements do. On an idle one PostgreSQL may as well start at once.
- */
-function batching(pool: pg.Pool, client: pg.PoolClient) {
-  const {stream} = client.connection;
-  const isBusy = pool.totalCount - pool.idleCount > 1;
-  if (isBusy && !stream.writableCorked) {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-  }
-  return client;
-}
-
-/**
- * Statements are sent without waiting for one another and run in the order
- * sent, so those that are awaited together cost one round trip.
+ * pg sends each statement at once, and PostgreSQL runs them in the order sent.
+ * So those that do not await one another cost one round trip.
  */
 export class Transaction {
-  readonly #pool: pg.Pool;
   readonly #client: pg.PoolClient;
   readonly #renewPlans: () => void;
   #db?: Db;
@@ -67,8 +54,7 @@ export class Transaction {
   failure?: unknown;
   #open = true;
 
-  constructor(pool: pg.Pool, client: pg.PoolClient) {
-    this.#pool = pool;
+  constructor(client: pg.PoolClient) {
     this.#client = client;
     this.#renewPlans = planRenewer(client);
   }
@@ -77,7 +63,7 @@ export class Transaction {
   get #connection() {
     if (!this.#open) throw new Error('The transaction has ended.');
     this.#renewPlans();
-    return batching(this.#pool, this.#client);
+    return this.#client;
   }
 
   /** The query builder, inside this transaction. */
@@ -91,7 +77,7 @@ export class Transaction {
     }));
   }
 
-  run<Row>(prepared: Statement<Row>, values?: Value[]) {
+  run<Row, Values>(prepared: Statement<Row, Values>, values?: NoInfer<Values>) {
     return run(this.#connection, prepared, values).catch((error: unknown) => {
       this.failure ??= error;
       throw error;
@@ -99,13 +85,26 @@ export class Transaction {
   }
 
   /** For a statement that always gives one row. */
-  async one<Row>(prepared: Statement<Row>, values?: Value[]) {
+  async one<Row, Values>(
+    prepared: Statement<Row, Values>,
+    values?: NoInfer<Values>,
+  ) {
     const [row] = await this.run(prepared, values);
     if (!row) throw new Error('The statement gave no row.');
     return row;
   }
 
-  /** Await it together with the last statements, to let go of their locks a round trip sooner. */
+  /** Sends a write and goes on. If it fails, so does all that follows it, the commit included. */
+  send<Values>(prepared: Statement<unknown, Values>, values?: NoInfer<Values>) {
+    this.run(prepared, values).catch(() => {});
+  }
+
+  /** Sends the commit behind the last statement, to let go of the locks a round trip sooner. */
+  async commitAfter<Result>(last: Promise<Result>) {
+    const [result] = await Promise.all([last, this.commit()]);
+    return result;
+  }
+
   commit() {
     this.#committed ??= this.#connection.query('commit').then(({command}) => {
       if (command !== 'COMMIT') throw new Error('The transaction had failed.');
@@ -135,14 +134,11 @@ export async function transaction<Result>(
   mode: keyof typeof BEGIN = 'write',
 ) {
   const client = await pool.connect();
-  const tx = new Transaction(pool, client);
+  const tx = new Transaction(client);
   const start = async () => work(tx);
   let broken = false;
   try {
-    const [, result] = await Promise.all([
-      run(batching(pool, client), BEGIN[mode]),
-      start(),
-    ]);
+    const [, result] = await Promise.all([tx.run(BEGIN[mode]), start()]);
     await tx.commit();
     return result;
   } catch (error) {

@@ -2,7 +2,7 @@ import type {
   DocumentLine,
   DocumentSummary,
 } from '@stockslip/core/documents/document';
-import {columns} from '../books/columns';
+import {columns} from '../db/columns';
 
 export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
   id: 'uuid',

@@ -9,44 +9,57 @@ import {
   SOLD_AND_TAKEN_BACK,
   type TradedLine,
 } from '@stockslip/core/returns/unlinked';
+import {sql} from 'kysely';
 import {distinctIds} from '../books/lock';
-import {forEachId} from '../db/parts';
-import {statement, type Transaction} from '../db/transaction';
-
-// Lines are found through the stock ledger, which unlike them is indexed by product.
-const selectTraded = statement<TradedLine>(
-  forEachId(`
-    select wanted.id as "productId", unvoided.type, sum(l.qty)::text as qty, l.factor::text,
-      l.price::text, l.price_factor::text as "priceFactor", l.discount::text
-    from (
-      select document_id, line_no, type from stock_entries
-      where company_id = $1 and product_id = wanted.id and partner_id is not distinct from $3::uuid and type = any($4)
-      group by document_id, line_no, type having sum(posting_sign) = 1) unvoided,
-    lateral (
-      select * from document_lines
-      where company_id = $1 and document_id = unvoided.document_id and line_no = unvoided.line_no offset 0) l
-    group by unvoided.type, l.factor, l.price, l.price_factor, l.discount`),
-);
-
-const selectWaived = statement<{waived: string}>(`
-  select coalesce(sum(waived), 0)::text as waived from documents
-  where company_id = $1 and partner_id = $2 and date = $3 and type = $4 and status = 'posted'`);
+import {anyOf} from '../db/columns';
+import {forEachId, WANTED_ID} from '../db/prepare';
+import type {Transaction} from '../db/transaction';
 
 /** With no partner, what the walk-ins bought. */
-export const readBought = async (
-  tx: Transaction,
+export async function readBought(
+  {db}: Transaction,
   companyId: string,
   partnerId: string | null,
   productIds: string[],
-) =>
-  boughtFrom(
-    await tx.run(selectTraded, [
-      companyId,
-      productIds,
-      partnerId,
-      SOLD_AND_TAKEN_BACK,
-    ]),
-  );
+) {
+  // Lines are found through the stock ledger, which unlike them is indexed by product.
+  const unvoided = db
+    .selectFrom('stockEntries')
+    .select(['documentId', 'lineNo', 'type'])
+    .where('companyId', '=', companyId)
+    .where('productId', '=', WANTED_ID)
+    .where('partnerId', 'is not distinct from', partnerId)
+    .where('type', '=', anyOf(SOLD_AND_TAKEN_BACK))
+    .groupBy(['documentId', 'lineNo', 'type'])
+    .having(sql`sum(posting_sign)`, '=', 1);
+  const terms = [
+    'unvoided.type',
+    'l.factor',
+    'l.price',
+    'l.priceFactor',
+    'l.discount',
+  ] as const;
+  const traded = db
+    .selectFrom(unvoided.as('unvoided'))
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('documentLines')
+        .selectAll()
+        .where('companyId', '=', companyId)
+        .whereRef('documentId', '=', 'unvoided.documentId')
+        .whereRef('lineNo', '=', 'unvoided.lineNo')
+        .offset(sql.lit(0))
+        .as('l'),
+    )
+    .select(({fn}) => [
+      WANTED_ID.as('productId'),
+      fn.sum<string>('l.qty').as('qty'),
+      ...terms,
+    ])
+    .groupBy(terms)
+    .$narrowType<TradedLine>();
+  return boughtFrom(await forEachId(db, sql.val(productIds), traded).execute());
+}
 
 /** What the limits on staff need to know of earlier documents. Most posts need nothing, and cost no statement. */
 export async function readLimitFacts(
@@ -62,11 +75,14 @@ export async function readLimitFacts(
     return {bought: await readBought(tx, company.id, partnerId, productIds)};
   }
   if (!sharesWaiveLimit(input, whoAndWhen)) return {};
-  const {waived} = await tx.one(selectWaived, [
-    company.id,
-    partnerId,
-    date,
-    type,
-  ]);
+  const {waived} = await tx.db
+    .selectFrom('documents')
+    .select(sql<string>`coalesce(sum(waived), 0)`.as('waived'))
+    .where('companyId', '=', company.id)
+    .where('partnerId', '=', partnerId)
+    .where('date', '=', date)
+    .where('type', '=', type)
+    .where('status', '=', 'posted')
+    .executeTakeFirstOrThrow();
   return {waivedThatDay: waived};
 }

@@ -2,8 +2,6 @@ import {documentMarks} from '@stockslip/core/activity/marks';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
 import {withReplacedDefaults} from '@stockslip/core/books/turns';
-import {Refusal} from '@stockslip/core/checks/refusal';
-import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
 import {
@@ -11,134 +9,83 @@ import {
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
 import {hash} from 'node:crypto';
-import {signedOut} from '../auth/caller';
-import {distinctIds, lockSubjects, whoAndWhenOf} from '../books/lock';
+import {signedOut, toSession} from '../auth/caller';
+import {lockSubjects, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
 import {readFormerPacks} from './formerPacks';
 import {readLimitFacts} from './limits';
-import type {Group} from './queue';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
-import {storeDocuments} from './store';
-
-export interface Post {
-  companyId: string;
-  sessionId: string;
-  request: DocumentInput;
-}
-
-export interface Posted {
-  /** As the caller may see it. */
-  document: PostedDocument;
-  repeated: boolean;
-}
-
-function keepRefusal(error: unknown) {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
+import {storeAndCommit} from './store';
 
 /**
- * Posts documents of one company, type, date and source that lock nothing in
- * common. However many and however long, that is two round trips: lock and read,
- * then write and commit. A source, a repeat, a wait, a correction and later
- * movements need more.
+ * However long the document, this locks, reads once and writes once. A source, a
+ * repeat, a wait, a correction and later movements each need more reading.
  */
-export async function postDocuments(
+export async function postDocument(
   tx: Transaction,
-  posts: Group<Post>,
+  {companyId, sessionId}: {companyId: string; sessionId: string},
+  request: DocumentInput,
   now: Date,
-): Promise<(Posted | Refusal)[]> {
-  const {companyId} = posts[0];
-  const {type, sourceId, replacesId} = posts[0].request;
+) {
+  const {type, sourceId, replacesId} = request;
   const findSource = () =>
     sourceId ? findDocument(tx, companyId, sourceId) : undefined;
   // A linked return needs a first look at its source to know whose balance to lock.
-  const seen = sourceId ? await findSource() : undefined;
+  const seen = await findSource();
   // What is voided stays so, and needs no lock.
   const replaced = replacesId
     ? await findReplaced(tx, companyId, replacesId)
     : undefined;
   const ids = idsIn(
-    posts.map(({request}) =>
-      withSourceDefaults(withReplacedDefaults(request, replaced), seen),
-    ),
+    withSourceDefaults(withReplacedDefaults(request, replaced), seen),
   );
-  const sessionIds = distinctIds(posts.map(post => post.sessionId));
 
-  const reading = Promise.all([
-    lockSubjects(tx, companyId, ids),
-    readReferences(tx, companyId, type, ids, sessionIds),
-    findSource(),
-  ]);
-  // Worked out while PostgreSQL reads.
-  const fingerprints = posts.map(({request}) =>
-    hash('sha256', contentOf(request), 'base64url'),
-  );
-  const [{seqs}, {sessions, stored, config, records, readStock}, source] =
-    await reading;
+  const {seq} = await lockSubjects(tx, companyId, ids);
+  const {session, storedFingerprint, config, records, readStock} =
+    await readReferences(tx, companyId, type, ids, sessionId);
+  const source = await findSource();
 
-  async function decide({sessionId, request}: Post, at: number) {
-    const caller = sessions.get(sessionId)?.caller;
-    if (!caller) throw signedOut();
-    const {roles} = caller;
-    requirePoster(roles, type);
+  const {caller} = toSession(session);
+  if (caller?.companyId !== companyId) throw signedOut();
+  requirePoster(caller.roles, type);
 
-    const fingerprint = fingerprints[at]!;
-    const earlier = stored.get(request.id);
-    if (earlier) {
-      if (earlier.fingerprint !== fingerprint) throw idReused();
-      return {roles, repeat: await readDocument(tx, companyId, request.id)};
-    }
-
-    const whoAndWhen = whoAndWhenOf(caller, now);
-    const turn = await findTurn(tx, whoAndWhen, request, seqs[at]!, {
-      replaced,
-      source: source?.turn,
-    });
-    const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
-    const formerPacks = await readFormerPacks(tx, companyId, request, records);
-    const stock = await readStock(
-      distinctIds(request.lines.map(line => line.productId)),
-      turn.date,
-      turn.afterSeq,
-    );
-    const {document, change} = planPost(
-      request,
-      Object.assign(whoAndWhen, limits, {
-        turn,
-        config,
-        records,
-        source,
-        replaced,
-        formerPacks,
-        stock,
-      }),
-    );
-    const marks = documentMarks(document, caller.company.timeZone, {
-      source: source?.document,
-      replaced,
-    });
-    return {roles, plan: {turn, fingerprint, marks, document, change}};
+  const fingerprint = hash('sha256', contentOf(request), 'base64url');
+  if (storedFingerprint !== null) {
+    if (storedFingerprint !== fingerprint) throw idReused();
+    const {document} = await readDocument(tx, companyId, request.id);
+    return {document: visibleDocument(document, caller.roles), repeated: true};
   }
 
-  const decided = await Promise.all(
-    posts.map((post, at) => decide(post, at).catch(keepRefusal)),
-  );
-  const plans = decided.flatMap(one =>
-    one instanceof Refusal ? [] : (one.plan ?? []),
-  );
-  const [numbered] = await Promise.all([
-    storeDocuments(tx, companyId, now, plans),
-    tx.commit(),
-  ]);
-  return decided.map(one => {
-    if (one instanceof Refusal) return one;
-    const document = one.repeat?.document ?? numbered.shift()!;
-    return {
-      document: visibleDocument(document, one.roles),
-      repeated: Boolean(one.repeat),
-    };
+  const whoAndWhen = whoAndWhenOf(caller, now);
+  const turn = await findTurn(tx, whoAndWhen, request, seq, {
+    replaced,
+    source: source?.turn,
   });
+  const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
+  const {document, change} = planPost(
+    request,
+    Object.assign(whoAndWhen, limits, {
+      turn,
+      config,
+      records,
+      source,
+      replaced,
+      formerPacks: await readFormerPacks(tx, companyId, request, records),
+      stock: await readStock(ids.productIds, turn.date, turn.afterSeq),
+    }),
+  );
+  const marks = documentMarks(document, caller.company.timeZone, {
+    source: source?.document,
+    replaced,
+  });
+  const posted = await storeAndCommit(tx, companyId, now, {
+    document,
+    change,
+    turn,
+    fingerprint,
+    marks,
+  });
+  return {document: visibleDocument(posted, caller.roles), repeated: false};
 }

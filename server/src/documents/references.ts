@@ -1,109 +1,143 @@
-import type {PostingFacts} from '@stockslip/core/books/post';
-import type {RecordFacts, Records} from '@stockslip/core/books/references';
+import type {Records} from '@stockslip/core/books/references';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
-import {sessionsById, toSession} from '../auth/caller';
+import {sql, type Expression, type SelectQueryBuilder} from 'kysely';
+import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
+import {selectSession} from '../auth/caller';
 import {distinctIds} from '../books/lock';
-import {historyReader, holdingsOf} from '../books/stockHistory';
-import {forEachId, part, readParts} from '../db/parts';
+import {historyReader, selectHoldings} from '../books/stockHistory';
+import {asText} from '../db/columns';
+import {forEachId, prepare, WANTED_ID, type Params} from '../db/prepare';
 import type {Transaction} from '../db/transaction';
 
-type Row<Kind extends keyof RecordFacts> = RecordFacts[Kind] & {id: string};
+/** Every id that a document names. Its own, its products' and its partner's must be locked to post or void it. */
+export function idsIn(document: DocumentInput | PostedDocument) {
+  const {lines} = document;
+  return {
+    documentId: document.id,
+    productIds: distinctIds(lines.map(line => line.productId)),
+    partnerIds: distinctIds([document.partnerId]),
+    warehouseIds: distinctIds([document.warehouseId, document.toWarehouseId]),
+    accountIds: distinctIds([
+      document.accountId,
+      document.toAccountId,
+      ...lines.map(line => line.accountId),
+    ]),
+    categoryIds: distinctIds(lines.map(line => line.categoryId)),
+    staffIds: distinctIds([document.salespersonId]),
+    cardIds: distinctIds([document.memberCardId]),
+  };
+}
 
-/** For a short list, which is quick by any plan. */
-const ofFew = (table: string, fields: string) =>
-  `select id, ${fields} from ${table} where company_id = $1 and id = any($2)`;
-
-const ofMany = (table: string, fields: string) =>
-  forEachId(
-    `select id, ${fields} from ${table} where company_id = $1 and id = wanted.id`,
-  );
-
-const byId = {
-  products: part<Row<'products'>>(
-    ofMany(
-      'products',
-      'active, code, name, spec, unit, packs, cost_price::text as "costPrice"',
-    ),
-  ),
-  partners: part<Row<'partners'>>(
-    ofMany(
-      'partners',
-      'active, name, kind, receivable::text, payable::text, credit_limit::text as "creditLimit"',
-    ),
-  ),
-  warehouses: part<Row<'warehouses'>>(ofFew('warehouses', 'active, name')),
-  accounts: part<Row<'accounts'>>(
-    ofFew('accounts', 'active, name, balance::text'),
-  ),
-  categories: part<Row<'categories'>>(
-    ofFew('categories', 'active, name, kind'),
-  ),
-  staff: part<Row<'staff'>>(ofFew('staff', 'active, name')),
-  memberCards: part<Row<'memberCards'>>(
-    ofMany('member_cards', 'active, card_no as "cardNo", discount::text'),
-  ),
-  documents: part<{id: string; fingerprint: string}>(
-    ofMany('documents', 'fingerprint'),
-  ),
+type Ids = ReturnType<typeof idsIn>;
+type Wanted = Ids & {
+  companyId: string;
+  type: DocumentInput['type'];
+  sessionId: string | null;
 };
 
-const configsOf = part<PostingFacts['config']>(`
-  select allow_negative as "allowNegative", required_fields as "requiredFields"
-  from entry_configs where company_id = $1 and type = any($2)`);
+// One statement, since each costs more to send than a look-up by key does to run.
+const selectReferences = prepare((db, $: Params<Wanted>) => {
+  const each = <From, Name extends keyof From, Row>(
+    ids: Expression<string[]>,
+    query: SelectQueryBuilder<From, Name, Row>,
+  ) =>
+    jsonArrayFrom(
+      forEachId(
+        db,
+        ids,
+        query.where(
+          sql<boolean>`company_id = ${$.companyId} and id = ${WANTED_ID}`,
+        ),
+      ),
+    );
+  const named = ['id', 'active', 'name'] as const;
+
+  return db.selectNoFrom([
+    each(
+      $.productIds,
+      db
+        .selectFrom('products')
+        .select(({ref}) => [
+          ...named,
+          'code',
+          'spec',
+          'unit',
+          'packs',
+          asText(ref('costPrice')).as('costPrice'),
+        ]),
+    ).as('products'),
+    each(
+      $.partnerIds,
+      db
+        .selectFrom('partners')
+        .select(({ref}) => [
+          ...named,
+          'kind',
+          asText(ref('receivable')).as('receivable'),
+          asText(ref('payable')).as('payable'),
+          asText(ref('creditLimit')).as('creditLimit'),
+        ]),
+    ).as('partners'),
+    each($.warehouseIds, db.selectFrom('warehouses').select(named)).as(
+      'warehouses',
+    ),
+    each(
+      $.accountIds,
+      db
+        .selectFrom('accounts')
+        .select(({ref}) => [...named, asText(ref('balance')).as('balance')]),
+    ).as('accounts'),
+    each(
+      $.categoryIds,
+      db.selectFrom('categories').select([...named, 'kind']),
+    ).as('categories'),
+    each($.staffIds, db.selectFrom('staff').select(named)).as('staff'),
+    each(
+      $.cardIds,
+      db
+        .selectFrom('memberCards')
+        .select(({ref}) => [
+          'id',
+          'active',
+          'cardNo',
+          asText(ref('discount')).as('discount'),
+        ]),
+    ).as('memberCards'),
+    jsonObjectFrom(
+      db
+        .selectFrom('entryConfigs')
+        .select(['allowNegative', 'requiredFields'])
+        .where('companyId', '=', $.companyId)
+        .where('type', '=', $.type),
+    ).as('config'),
+    db
+      .selectFrom('documents')
+      .select('fingerprint')
+      .where('companyId', '=', $.companyId)
+      .where('id', '=', $.documentId)
+      .as('fingerprint'),
+    jsonArrayFrom(selectHoldings(db, $)).as('holdings'),
+    jsonObjectFrom(selectSession(db, $.sessionId)).as('session'),
+  ]);
+});
 
 const keyed = <Found extends {id: string}>(rows: Found[]) =>
   new Map(rows.map(row => [row.id, row]));
 
-type Referrer = DocumentInput | PostedDocument;
-
-/** Every id that the documents name. The first three kinds must be locked to post or void them. */
-export function idsIn(documents: Referrer[]) {
-  const lines = documents.flatMap<Referrer['lines'][number]>(one => one.lines);
-  const named = (
-    field: keyof DocumentInput & keyof PostedDocument & `${string}Id`,
-  ) => documents.map(one => one[field]);
-  return {
-    documentIds: documents.map(one => one.id),
-    productIds: distinctIds(lines.map(line => line.productId)),
-    partnerIds: distinctIds(named('partnerId')),
-    warehouseIds: distinctIds(
-      named('warehouseId').concat(named('toWarehouseId')),
-    ),
-    accountIds: distinctIds(
-      named('accountId').concat(
-        named('toAccountId'),
-        lines.map(line => line.accountId),
-      ),
-    ),
-    categoryIds: distinctIds(lines.map(line => line.categoryId)),
-    staffIds: distinctIds(named('salespersonId')),
-    cardIds: distinctIds(named('memberCardId')),
-  };
-}
-
-/** All that posting or voiding documents of one type needs to know, by one statement. */
+/** All that posting or voiding a document needs to know. */
 export async function readReferences(
   tx: Transaction,
   companyId: string,
   type: DocumentInput['type'],
-  ids: ReturnType<typeof idsIn>,
-  sessionIds: string[] = [],
+  ids: Ids,
+  sessionId: string | null = null,
 ) {
-  const found = await readParts(tx, companyId, {
-    products: byId.products(ids.productIds),
-    partners: byId.partners(ids.partnerIds),
-    warehouses: byId.warehouses(ids.warehouseIds),
-    accounts: byId.accounts(ids.accountIds),
-    categories: byId.categories(ids.categoryIds),
-    staff: byId.staff(ids.staffIds),
-    memberCards: byId.memberCards(ids.cardIds),
-    stored: byId.documents(ids.documentIds),
-    configs: configsOf([type]),
-    holdings: holdingsOf(ids.productIds),
-    sessions: sessionsById(sessionIds),
-  });
+  const found = await tx.one(
+    selectReferences,
+    Object.assign({companyId, type, sessionId}, ids),
+  );
   const records: Records = {
     products: keyed(found.products),
     partners: keyed(found.partners),
@@ -115,9 +149,10 @@ export async function readReferences(
   };
   return {
     records,
-    config: found.configs[0] ?? defaultEntryConfig(type),
-    stored: keyed(found.stored),
-    sessions: keyed(found.sessions.map(toSession)),
+    config: found.config ?? defaultEntryConfig(type),
+    /** That of the request which has already posted this id, if one has. */
+    storedFingerprint: found.fingerprint,
+    session: found.session,
     readStock: historyReader(tx, companyId, found.holdings),
   };
 }

@@ -9,22 +9,19 @@ import {whoAndWhenOf} from '../books/lock';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {readBought} from './limits';
-import {createPoster} from './poster';
+import {postDocument} from './post';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {searchDocuments} from './search';
 import {voidDocument} from './void';
 
 export function serveDocuments({serve, db, pool, clock}: Context) {
-  const post = createPoster(pool, clock);
   serve(
     routes.postDocument,
     async ({session, caller: {companyId}, body, reply}) => {
-      const {document, repeated} = await post({
-        companyId,
-        sessionId: session.id,
-        request: body,
-      });
+      const {document, repeated} = await transaction(pool, tx =>
+        postDocument(tx, {companyId, sessionId: session.id}, body, clock()),
+      );
       if (repeated) reply.code(200);
       return document;
     },
@@ -61,7 +58,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
           tx,
           caller.companyId,
           source.document.type,
-          idsIn([source.document]),
+          idsIn(source.document),
         );
         return returnableOf(source, describeFrom(records.products));
       },

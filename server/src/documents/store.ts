@@ -6,23 +6,26 @@ import type {
   UnnumberedDocument,
 } from '@stockslip/core/documents/document';
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
-import {appendTo, storeChanges} from '../books/store';
+import {storeChange} from '../books/store';
+import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
 import {storedDocumentColumns, storedLineColumns} from './columns';
 
-const appendLines = appendTo('document_lines', storedLineColumns);
+const storeLines = prepare((_, $: Params<{companyId: string; lines: string}>) =>
+  storedLineColumns.insertInto('document_lines', $.companyId, $.lines),
+);
 
-// The counter moves in the documents' own transaction, so a refusal or a crash leaves no gap.
-const numberAndStore = statement<{id: string; number: string}>(`
+// The counter moves in the document's own transaction, so a refusal or a crash leaves no gap.
+const numberAndStore = statement<{number: string}>(`
   with counted as (
-    insert into document_counters (company_id, type, date, last) values ($1, $2, $3, $4)
-    on conflict (company_id, type, date) do update set last = document_counters.last + $4
-    returning last - $4 as before
+    insert into document_counters (company_id, type, date, last) values ($1, $2, $3, 1)
+    on conflict (company_id, type, date) do update set last = document_counters.last + 1
+    returning last
   )
   insert into documents (company_id, number, ${storedDocumentColumns.names})
-  select $1, $5 || to_char(before + row_number() over (), 'FM999999${'0'.repeat(SEQUENCE_DIGITS)}'), given.*
-  from counted, ${storedDocumentColumns.given('$6')}
-  returning id, number`);
+  select $1, $4 || to_char(last, 'FM999999${'0'.repeat(SEQUENCE_DIGITS)}'), given.*
+  from counted, ${storedDocumentColumns.given('$5')}
+  returning number`);
 
 interface PlannedPost {
   document: UnnumberedDocument;
@@ -32,46 +35,31 @@ interface PlannedPost {
   marks: Mark[];
 }
 
-/** Writes and numbers documents of one type and date, in one round trip. Gives them in the same order. */
-export async function storeDocuments(
+/** In one round trip, since every other sale of the company waits for its account and its counter meanwhile. */
+export async function storeAndCommit(
   tx: Transaction,
   companyId: string,
   now: Date,
-  posts: PlannedPost[],
-): Promise<PostedDocument[]> {
-  const first = posts[0]?.document;
-  if (!first) return [];
+  {document, change, turn: {seq, afterSeq}, fingerprint, marks}: PlannedPost,
+): Promise<PostedDocument> {
   // Object.assign, since a spread beside other fields takes several times as long.
-  const lines = posts.flatMap(({document}) =>
-    document.lines.map((line, lineNo) =>
-      Object.assign({documentId: document.id, lineNo}, line),
-    ),
+  const lines = document.lines.map((line, lineNo) =>
+    Object.assign({documentId: document.id, lineNo}, line),
   );
-  const [, stored] = await Promise.all([
-    storeChanges(
-      tx,
+  const header = Object.assign({seq, afterSeq, fingerprint, marks}, document, {
+    lines: undefined,
+  });
+
+  tx.send(storeLines, {companyId, lines: JSON.stringify(lines)});
+  storeChange(tx, companyId, now, change);
+  const {number} = await tx.commitAfter(
+    tx.one(numberAndStore, [
       companyId,
-      now,
-      posts.map(post => post.change),
-      appendLines(lines),
-    ),
-    tx.run(numberAndStore, [
-      companyId,
-      first.type,
-      first.date,
-      posts.length,
-      numberStem(first),
-      JSON.stringify(
-        posts.map(({document, turn: {seq, afterSeq}, fingerprint, marks}) =>
-          Object.assign({seq, afterSeq, fingerprint, marks}, document, {
-            lines: undefined,
-          }),
-        ),
-      ),
+      document.type,
+      document.date,
+      numberStem(document),
+      JSON.stringify([header]),
     ]),
-  ]);
-  const numbers = new Map(stored.map(({id, number}) => [id, number]));
-  return posts.map(({document}) =>
-    Object.assign(document, {number: numbers.get(document.id)!}),
   );
+  return Object.assign(document, {number});
 }

@@ -2,14 +2,10 @@ import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import {lockBooks} from '../books/lock';
-import {storeChanges} from '../books/store';
-import {statement, type Transaction} from '../db/transaction';
+import {storeChange} from '../books/store';
+import type {Transaction} from '../db/transaction';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
-
-const markVoided = statement(`
-  update documents set status = 'voided', voided_by = $3, voided_by_name = $4, voided_at = $5, void_reason = $6
-  where company_id = $1 and id = $2`);
 
 export async function voidDocument(
   tx: Transaction,
@@ -20,15 +16,17 @@ export async function voidDocument(
   const {company, staff, now} = whoAndWhen;
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, turn} = await readDocument(tx, company.id, id);
-  const ids = idsIn([seen]);
-  const [locked, {document, returns}, {config, records, readStock}] =
-    await Promise.all([
-      lockBooks(tx, whoAndWhen, ids),
-      readDocument(tx, company.id, id),
-      readReferences(tx, company.id, seen.type, ids),
-    ]);
+  const ids = idsIn(seen);
+  const locked = await lockBooks(tx, whoAndWhen, ids);
+  const {document, returns} = await readDocument(tx, company.id, id);
   if (document.status === 'voided') return document;
 
+  const {config, records, readStock} = await readReferences(
+    tx,
+    company.id,
+    seen.type,
+    ids,
+  );
   const plan = planVoid(document, reason, {
     ...locked,
     config,
@@ -36,10 +34,18 @@ export async function voidDocument(
     stock: await readStock(ids.productIds, turn.date, anchorOf(turn)),
     returns,
   });
-  await Promise.all([
-    tx.run(markVoided, [company.id, id, staff.id, staff.name, now, reason]),
-    storeChanges(tx, company.id, now, [plan.change]),
-    tx.commit(),
-  ]);
+  await tx.db
+    .updateTable('documents')
+    .set({
+      status: 'voided',
+      voidedBy: staff.id,
+      voidedByName: staff.name,
+      voidedAt: now,
+      voidReason: reason,
+    })
+    .where('companyId', '=', company.id)
+    .where('id', '=', id)
+    .execute();
+  storeChange(tx, company.id, now, plan.change);
   return plan.document;
 }

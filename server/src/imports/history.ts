@@ -6,7 +6,7 @@ import type {RowPlan} from '@stockslip/core/imports/plan';
 import {openingStockChanges} from '@stockslip/core/records/openingStock';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {logChanges} from '../activity/log';
-import {isoTime} from '../books/columns';
+import {isoTime} from '../db/columns';
 import {statement} from '../db/transaction';
 import type {Edit, RecordTable} from '../records/table';
 

@@ -1,6 +1,5 @@
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyInstance} from 'fastify';
-import {once} from 'node:events';
 import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
 import {forbidden, loadSession, signedOut} from '../auth/caller';
@@ -9,6 +8,9 @@ import {coalesce} from './coalesce';
 import {openRelay} from './relay';
 
 const EVENT_GAP_MS = 200;
+
+/** A room is a company's id or a session's. */
+type News = {event: 'changed' | 'signedOut'; room: string};
 
 export interface Live {
   /** Tells a company's phones, on every server, that there is something to pull. */
@@ -22,10 +24,8 @@ export async function startLive(
   pool: pg.Pool,
   keys: Keys,
 ): Promise<Live> {
-  const relay = openRelay(databaseUrl);
   // The one event has no data, so it can show no role more than it may see.
   const io = new Server<Record<never, never>, {changed(): void}>(app.server, {
-    adapter: relay.adapter,
     // Long polling would tie each phone to one server.
     transports: ['websocket'],
     serveClient: false,
@@ -52,15 +52,20 @@ export async function startLive(
   // Once more, since a sign-out during the handshake found no connection to close.
   io.on('connection', socket => admit(socket).catch(() => socket.conn.close()));
 
-  await once(relay.events, 'listening');
-  // While this server could not hear the others it may have missed a change or
-  // a sign-out. Its phones connect again, are checked again, and pull.
-  relay.events.on('listening', () => {
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  const relay = await openRelay<News>(databaseUrl, {
+    onMessage({event, room}) {
+      if (event === 'changed') io.to(room).emit('changed');
+      else io.in(room).disconnectSockets(true);
+    },
+    // This server may have missed a change or a sign-out. Its phones connect
+    // again, are checked again, and pull.
+    onBack() {
+      for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    },
   });
 
   const changes = coalesce(EVENT_GAP_MS, companyId =>
-    io.to(companyId).emit('changed'),
+    relay.tell({event: 'changed', room: companyId}),
   );
 
   app.addHook('preClose', async () => void io.engine.close());
@@ -73,8 +78,7 @@ export async function startLive(
   return {
     announce: changes.call,
     disconnect(sessionIds) {
-      // To socket.io, no rooms means everyone.
-      if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
+      for (const room of sessionIds) relay.tell({event: 'signedOut', room});
     },
   };
 }

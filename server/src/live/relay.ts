@@ -1,44 +1,69 @@
-import {EventEmitter} from 'node:events';
-import {createAdapter} from '@socket.io/postgres-adapter';
-import type pg from 'pg';
+import {randomUUID} from 'node:crypto';
+import {EventEmitter, once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {openPool} from '../db/database';
 
-const listens = (client: pg.PoolClient) =>
-  client.listenerCount('notification') > 0;
+const CHANNEL = 'stockslip';
+const RETRY_MS = 1000;
 
-/**
- * Carries events between servers through PostgreSQL. The adapter keeps one
- * connection to listen on and takes another when that is lost, but neither
- * gives the lost one back nor says when it hears again. This does both.
- */
-export function openRelay(databaseUrl: string) {
+interface Listener<Message> {
+  onMessage(message: Message): void;
+  /** The connection was lost, and has been made again. */
+  onBack(): void;
+}
+
+const ignore = () => {};
+
+/** Carries short messages to every server on a database, this one included, by LISTEN and NOTIFY. */
+export async function openRelay<Message>(
+  databaseUrl: string,
+  {onMessage, onBack}: Listener<Message>,
+) {
+  // One connection listens, and one sends.
   const pool = openPool(databaseUrl, 2);
+  const self = randomUUID();
   const events = new EventEmitter<{listening: []}>();
-  const taken = new Set<pg.PoolClient>();
+  const closing = new AbortController();
+  const {signal} = closing;
 
-  pool.on('acquire', client => {
-    taken.add(client);
-    client.once('drain', () => {
-      if (!taken.has(client) || !listens(client)) return;
-      // After a failed LISTEN the adapter may hold two, and leave none to send on.
-      // It must not hear the spare one end, or it would take yet another.
-      for (const spare of taken)
-        if (spare !== client && listens(spare))
-          spare.removeAllListeners('end').release(true);
+  async function listenUntilLost() {
+    const client = await pool.connect();
+    try {
+      client.on('notification', ({payload}) => {
+        const {from, message} = JSON.parse(payload!);
+        if (from !== self) onMessage(message);
+      });
+      await client.query(`LISTEN ${CHANNEL}`);
       events.emit('listening');
-    });
-  });
-  pool.on('release', (_, client) => taken.delete(client));
-  pool.on('connect', client =>
-    client.once('end', () => taken.has(client) && client.release(true)),
-  );
+      await once(client, 'end', {signal});
+    } finally {
+      client.release(true);
+    }
+  }
+
+  async function keepListening() {
+    while (!signal.aborted) {
+      await listenUntilLost().catch(ignore);
+      await sleep(RETRY_MS, undefined, {signal}).catch(ignore);
+    }
+  }
+
+  const listening = keepListening();
+  await once(events, 'listening');
+  events.on('listening', onBack);
 
   return {
-    adapter: createAdapter(pool),
-    events,
+    tell(message: Message) {
+      onMessage(message);
+      const payload = JSON.stringify({from: self, message});
+      // A phone that is not told still pulls at the next change.
+      pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(ignore);
+    },
     async close() {
-      // Queued behind the last events, which an ending pool would drop.
-      await Promise.allSettled([pool.query('select')]);
+      // Queued behind the last messages, which an ending pool would drop.
+      await pool.query('select').catch(ignore);
+      closing.abort();
+      await listening;
       await pool.end();
     },
   };

@@ -60,11 +60,9 @@ export function serveKind<
   ) =>
     transaction(pool, async tx => {
       const now = clock();
-      const [, , stored] = await Promise.all([
-        lockBooks(tx, whoAndWhenOf(caller, now), {}),
-        tx.run(lockId, [caller.companyId, id]),
-        tx.run(table.lock, [caller.companyId, [id]]),
-      ]);
+      await lockBooks(tx, whoAndWhenOf(caller, now), {});
+      await tx.run(lockId, [caller.companyId, id]);
+      const stored = await tx.run(table.lock, [caller.companyId, [id]]);
       return work({tx, caller, now}, stored);
     });
 

@@ -6,7 +6,7 @@ import type {
 } from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
 import type {Caller} from '../auth/caller';
-import {columns, snakeCase, type SqlType} from '../books/columns';
+import {columns, snakeCase, type SqlType} from '../db/columns';
 import {statement, type Transaction} from '../db/transaction';
 import {sendingPinyin} from './pinyin';
 

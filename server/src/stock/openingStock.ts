@@ -11,27 +11,33 @@ import {logChanges} from '../activity/log';
 import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningStock} from '../books/openings';
 import type {Context} from '../context';
-import {run, statement, transaction} from '../db/transaction';
+import type {Db} from '../db/database';
+import {run, transaction} from '../db/transaction';
 import {readEntryConfig} from '../records/entryConfigs';
 import {products, warehouses} from '../records/kinds';
 import {found} from '../records/store';
 
-const findOpenings = statement<{
-  warehouseId: string;
-  qty: string;
-  value: string;
-}>(`
-  select warehouse_id as "warehouseId", sum(qty) as qty, sum(value) as value from stock_entries
-  where (company_id, product_id, date) = ($1, $2, '${OPENING_DAY}') group by warehouse_id order by warehouse_id`);
+const findOpenings = (db: Db, companyId: string, productId: string) =>
+  db
+    .selectFrom('stockEntries')
+    .select(({fn}) => [
+      'warehouseId',
+      fn.sum<string>('qty').as('qty'),
+      fn.sum<string>('value').as('value'),
+    ])
+    .where(({and}) => and({companyId, productId, date: OPENING_DAY}))
+    .groupBy('warehouseId')
+    .orderBy('warehouseId')
+    .execute();
 
 const NONE = {qty: '0', value: '0'};
 
-export function serveOpeningStock({serve, pool, clock}: Context) {
+export function serveOpeningStock({serve, db, pool, clock}: Context) {
   serve(
     routes.listOpeningStock,
     async ({params: {id}, caller: {companyId}}) => {
       found(await run(pool, products.find, [companyId, [id]]));
-      const rows = await run(pool, findOpenings, [companyId, id]);
+      const rows = await findOpenings(db, companyId, id);
       return {
         items: rows.flatMap(({warehouseId, qty, value}) => {
           const unitCost = unitCostOf({qty, value});
@@ -46,13 +52,15 @@ export function serveOpeningStock({serve, pool, clock}: Context) {
       const now = clock();
       const {companyId} = caller;
       const {warehouseId, qty, unitCost} = body;
-      const [, stored, [warehouse], openings] = await Promise.all([
-        lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [productId]}),
-        tx.run(products.find, [companyId, [productId]]),
-        tx.run(warehouses.find, [companyId, [warehouseId]]),
-        tx.run(findOpenings, [companyId, productId]),
+      await lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [productId]});
+      const product = found(
+        await tx.run(products.find, [companyId, [productId]]),
+      );
+      const [warehouse] = await tx.run(warehouses.find, [
+        companyId,
+        [warehouseId],
       ]);
-      const product = found(stored);
+      const openings = await findOpenings(tx.db, companyId, productId);
       refuseProblems(warehouse ? {} : {warehouseId: 'not_found'});
 
       const before = openings.find(held => held.warehouseId === warehouseId);

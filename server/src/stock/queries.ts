@@ -1,8 +1,8 @@
 import {productRules} from '@stockslip/core/records/products';
 import type {HeldStock, StockMovement} from '@stockslip/core/records/stock';
 import {sql} from 'kysely';
-import {isoTime} from '../books/columns';
 import {turnIn} from '../books/turns';
+import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
 import {matches} from '../records/search';
 

@@ -245,7 +245,7 @@ export const dayByDay: Pace = {
     Math.floor(index / 5) - (choose.below(4) ? 0 : 1 + choose.below(5)),
 };
 
-/** Mostly sales of one date, which a server posts in groups. */
+/** Mostly sales of one date, which queue for one account and one counter. */
 export const inARush: Pace = {
   types: ['purchase', 'sale', 'sale', 'sale'],
   dayOf: (_, index) => Math.floor(index / 100),

@@ -8,11 +8,12 @@ import type {
   DocumentLine,
   DocumentSummary,
 } from '@stockslip/core/documents/document';
+import type {GeneratedAlways} from 'kysely';
 
 /** A row of core's, with the columns that the table adds or that pg gives in another form. */
 type Stored<Row, Own> = Omit<Row, keyof Own> & Own & {companyId: string};
 
-/** For reading. The books are written only by `books/store.ts` and `documents/`. */
+/** The books are written only by `books/store.ts` and `documents/`. */
 export interface BooksTables {
   stock: Stored<Holding, {updatedAt: Date; changed: string}>;
   stockEntries: Stored<
@@ -27,6 +28,8 @@ export interface BooksTables {
       seq: string;
       afterSeq: string | null;
       points: string;
+      fingerprint: string;
+      voidedBy: string | null;
       balanceBefore: string | null;
       balanceAfter: string | null;
       createdAt: Date;
@@ -38,4 +41,11 @@ export interface BooksTables {
     Omit<DocumentLine, 'cost' | 'bookQty'>,
     {documentId: string; lineNo: number}
   >;
+  closings: {
+    companyId: string;
+    id: GeneratedAlways<string>;
+    closedThrough: string | null;
+    staffId: string;
+    createdAt: Date;
+  };
 }

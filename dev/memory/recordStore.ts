@@ -39,7 +39,7 @@ export class RecordStore<
 
   search(query = '') {
     const {rules} = this;
-    const readings = rules.readings(query);
+    const readings = rules.queryForms(query);
     return [...this.values()]
       .map(record => ({
         record,

@@ -81,7 +81,7 @@ function readPage<Item>(
 }
 
 function productConditions(filter: ProductFilter) {
-  const conditions = matching(filter, productRules.readings(filter.q ?? ''));
+  const conditions = matching(filter, productRules.queryForms(filter.q ?? ''));
   const itsStock = 'from stock where product_id = products.id';
   if (filter.active === 'orHolding') {
     // Its very code still finds one that holds nothing, so that it is not created again.
@@ -135,7 +135,7 @@ export function searchPartners(
   filter: PartnerFilter,
   slice: Slice,
 ) {
-  const conditions = matching(filter, partnerRules.readings(filter.q ?? ''));
+  const conditions = matching(filter, partnerRules.queryForms(filter.q ?? ''));
   const {kind, active, name} = filter;
   if (name) conditions.push(['instr(search, ?) = 1', fold(name)]);
 

@@ -15,9 +15,9 @@ export const MARKS = [
   'other_name',
   'opening_changed',
 ] as const;
-export type Mark = (typeof MARKS)[number];
+export type ActivityMark = (typeof MARKS)[number];
 
-const marksWhere = (holds: Partial<Record<Mark, unknown>>) =>
+const marksWhere = (holds: Partial<Record<ActivityMark, unknown>>) =>
   MARKS.filter(mark => holds[mark]);
 
 type Earlier = Pick<UnnumberedDocument, 'date' | 'salespersonId'>;

@@ -1,7 +1,7 @@
 import {can} from '../roles/permissions';
 import {searchText} from '../text/search';
 import {
-  plainReadings,
+  plainQueryForms,
   withChanges,
   type RecordRules,
   type WholeOf,
@@ -14,7 +14,7 @@ const named = {
   uniqueKeys: () => [],
   nameOf: ({name}: {name: string}) => name,
   searchText: ({name}: {name: string}) => searchText(name),
-  readings: plainReadings,
+  queryForms: plainQueryForms,
 };
 
 export type WarehouseChanges = Partial<Omit<Warehouse, 'id'>>;

@@ -1,7 +1,7 @@
 import {invalid, Refusal} from '../checks/refusal';
 import {dec, fits, fixed, isZero, ZERO} from '../numbers/decimal';
 import {searchText} from '../text/search';
-import {contactReadings, phoneDigits} from './phones';
+import {contactQueryForms, phoneDigits} from './phones';
 import {uniqueKey, withChanges, type RecordRules} from './rules';
 import type {MemberCard} from './schemas';
 
@@ -29,7 +29,7 @@ export const memberCardRules: RecordRules<
   nameOf: card => card.holder,
   searchText: ({holder, cardNo, phone}) =>
     searchText(holder, cardNo, phoneDigits(phone)),
-  readings: contactReadings,
+  queryForms: contactQueryForms,
   seenBy: (_, card) => card,
 };
 

@@ -3,7 +3,7 @@ import {isZero} from '../numbers/decimal';
 import {can, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {searchText} from '../text/search';
-import {contactReadings, phoneDigits} from './phones';
+import {contactQueryForms, phoneDigits} from './phones';
 import {withChanges, type RecordRules, type WholeOf} from './rules';
 import {PARTNER_KINDS, type Partner} from './schemas';
 
@@ -93,7 +93,7 @@ export const partnerRules: RecordRules<WholePartner, Partner, PartnerChanges> =
     nameOf: partner => partner.name,
     searchText: ({name, contact, phone}) =>
       searchText(name, contact, phoneDigits(phone)),
-    readings: contactReadings,
+    queryForms: contactQueryForms,
     seenBy(roles, partner) {
       const {
         creditLimit,

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {contactReadings, phoneDigits} from './phones';
+import {contactQueryForms, phoneDigits} from './phones';
 
 const finds = (typed, stored) =>
-  contactReadings(typed).some(words =>
+  contactQueryForms(typed).some(words =>
     words.every(word => phoneDigits(stored).includes(word)),
   );
 

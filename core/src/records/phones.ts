@@ -28,9 +28,9 @@ export function samePhone(one: string, other: string) {
 
 /**
  * The forms in which to try a search among records that have a phone number. A record
- * matches when its search text holds every word of any one reading.
+ * matches when its search text holds every word of any one form.
  */
-export function contactReadings(query: string): string[][] {
+export function contactQueryForms(query: string): string[][] {
   const typed = fold(query);
   if (!PHONE_LIKE.test(typed)) return [searchWords(query)];
   // Spaces only group a number's digits, so it stays one word.

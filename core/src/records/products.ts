@@ -57,7 +57,7 @@ export function productProblems(fields: NewProduct) {
 export const UNIT_IN_USE: FieldProblems = {unit: 'in_use'};
 
 /** A search is tried as words, and also as a barcode, which may be stored in a longer form. */
-function productReadings(query: string) {
+function productQueryForms(query: string) {
   const key = barcodeKey(query);
   return (key.includes(query.trim()) ? [query] : [query, key]).map(searchWords);
 }
@@ -99,7 +99,7 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
         product.name,
         product.spec,
       ),
-    readings: productReadings,
+    queryForms: productQueryForms,
     seenBy(roles, product) {
       if (can(roles, 'seeCost')) return product;
       const {costPrice, ...seen} = product;

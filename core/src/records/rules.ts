@@ -41,8 +41,8 @@ export interface RecordRules<
   uniqueKeys(record: Whole): UniqueKey[];
   nameOf(record: Seen): string;
   searchText(record: Seen): string;
-  /** A record matches when its search text holds every word of any one reading. */
-  readings(query: string): string[][];
+  /** A record matches when its search text holds every word of any one form. */
+  queryForms(query: string): string[][];
   /** The record without what these roles may not see. */
   seenBy(roles: Roles, record: Whole): Seen;
 }
@@ -85,7 +85,7 @@ export const uniqueKey = (field: string, value: string): UniqueKey => ({
   key: codeKey(value),
 });
 
-export const plainReadings = (query: string) => [searchWords(query)];
+export const plainQueryForms = (query: string) => [searchWords(query)];
 
 export const duplicate = (field: string, holder: {id: string; name: string}) =>
   new Refusal('duplicate', `${field}: “${holder.name}” already has it`, {

@@ -7,7 +7,7 @@ import type {
   ActivityAction,
   ActivitySubject,
 } from '@stockslip/core/activity/events';
-import {changeMarks, type Mark} from '@stockslip/core/activity/marks';
+import {changeMarks, type ActivityMark} from '@stockslip/core/activity/marks';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import {columns} from '../db/columns';
 import {statement} from '../db/transaction';
@@ -32,7 +32,7 @@ export interface Change {
   undo?: object;
 }
 
-const changeColumns = columns<Change & {marks: Mark[]}>({
+const changeColumns = columns<Change & {marks: ActivityMark[]}>({
   subject: 'text',
   subjectId: 'uuid',
   name: 'text',

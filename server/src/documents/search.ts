@@ -7,7 +7,7 @@ import {
   requireReader,
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
-import {plainReadings} from '@stockslip/core/records/rules';
+import {plainQueryForms} from '@stockslip/core/records/rules';
 import {readableTypes} from '@stockslip/core/roles/permissions';
 import {sql, type RawBuilder} from 'kysely';
 import {z} from 'zod';
@@ -46,7 +46,7 @@ function numberHolds(companyId: string, part: string) {
 }
 
 const partnerMatches = (companyId: string, q: string) =>
-  sql`d.partner_id in (select id from partners where company_id = ${companyId} and ${matches('search', plainReadings(q))})`;
+  sql`d.partner_id in (select id from partners where company_id = ${companyId} and ${matches('search', plainQueryForms(q))})`;
 
 export async function searchDocuments(
   db: Db,

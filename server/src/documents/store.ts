@@ -1,4 +1,4 @@
-import type {Mark} from '@stockslip/core/activity/marks';
+import type {ActivityMark} from '@stockslip/core/activity/marks';
 import type {BookChange} from '@stockslip/core/books/change';
 import type {Turn} from '@stockslip/core/books/turns';
 import type {
@@ -32,7 +32,7 @@ interface PlannedPost {
   change: BookChange;
   turn: Turn;
   fingerprint: string;
-  marks: Mark[];
+  marks: ActivityMark[];
 }
 
 /** In one round trip, since every other sale of the company waits for its account and its counter meanwhile. */

@@ -72,7 +72,7 @@ export function serveKind<
     const ids = sql`
       select id from ${sql.table(table.name)}
       where company_id = ${caller.companyId}
-        and ${matches('search', rules.readings(query.q ?? ''))}
+        and ${matches('search', rules.queryForms(query.q ?? ''))}
         and ${last ? sql`(sort_name, id) > (${sql.join(last)})` : sql`true`}
       order by sort_name, id limit ${query.limit + 1}`;
     const {rows} = await sql<Whole>`

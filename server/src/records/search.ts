@@ -11,11 +11,11 @@ const SEARCHED_BYTES = 2200;
 export const fitToIndex = (search: string) =>
   Buffer.from(search).toString('utf8', 0, SEARCHED_BYTES);
 
-/** Whether a `search` column holds every word of any one reading. */
-export function matches(column: string, readings: string[][]) {
-  if (readings.some(words => words.length === 0)) return sql<boolean>`true`;
+/** Whether a `search` column holds every word of any one form of the query. */
+export function matches(column: string, queryForms: string[][]) {
+  if (queryForms.some(words => words.length === 0)) return sql<boolean>`true`;
   const holds = (word: string) =>
     sql`${sql.ref(column)} like ${containsPattern(word)}`;
-  const each = readings.map(words => sql.join(words.map(holds), sql` and `));
+  const each = queryForms.map(words => sql.join(words.map(holds), sql` and `));
   return sql<boolean>`(${sql.join(each, sql` or `)})`;
 }

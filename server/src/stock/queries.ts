@@ -32,10 +32,10 @@ export async function readStock(
 ) {
   const filters = [
     sql`p.company_id = ${companyId}`,
-    matches('p.search', productRules.readings(q)),
+    matches('p.search', productRules.queryForms(q)),
     productId && sql`p.id = ${productId}`,
     warehouseId && sql`warehouse_id = ${warehouseId}`,
-    // The first follows from the second, but is the one that an index can serve.
+    // The first condition follows from the second, but is the one that an index can serve.
     last && sql`(p.sort_name, p.id) >= (${last[0]}, ${last[1]})`,
     last && sql`(p.sort_name, p.id, warehouse_id) > (${sql.join(last)})`,
   ].filter(Boolean);

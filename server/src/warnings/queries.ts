@@ -36,7 +36,7 @@ export async function readWarnings(
       union all
       select name, null, search from partners where company_id = w.company_id and id = w.ref_id
     ) subject
-    where ${matches('subject.search', productRules.readings(q))}
+    where ${matches('subject.search', productRules.queryForms(q))}
     order by w.seq desc limit ${limit}`.execute(db);
   return rows;
 }
@@ -63,7 +63,7 @@ export async function countWarnings(
   return counts;
 }
 
-/** Of the product called `p`. Its supplier, `s`, is null unless they can still be bought from. */
+/** The last purchase of the product that the outer query calls `p`. Its supplier, `s`, is null unless they can still be bought from. */
 const lastPurchaseWhere = (supplier: RawBuilder<unknown>) => sql`(
   select json_build_object(
     'partnerId', s.id, 'unit', l.unit, 'factor', l.factor::text,

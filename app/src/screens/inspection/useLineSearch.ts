@@ -46,7 +46,7 @@ export function useLineSearch(lines: GoodsLine[], query: string) {
       [searching, lines],
     ),
   );
-  const readings = productRules.readings(query);
+  const readings = productRules.queryForms(query);
 
   return (line: GoodsLine) => {
     const holds = (word: string) =>

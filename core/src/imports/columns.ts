@@ -56,6 +56,13 @@ function isInward(column: Sampled, columns: Sampled[]) {
   );
 }
 
+/** Under a bare `No.`, small numbers that go up by one only count the rows. */
+const countsRows = ({gist, values}: Sampled) =>
+  gist.meanings.join() === 'number' &&
+  /^\d{1,3}\.?$/.test(values.find(hasDigit) ?? '') &&
+  values.filter((value, at) => Number(value) !== Number(values[at - 1]) + 1)
+    .length <= Math.ceil(values.length / 2);
+
 /** Whether a column's cells, and the other columns, bear out a model that its heading fits. */
 function bearsOut(
   column: Sampled,
@@ -76,6 +83,8 @@ function bearsOut(
   if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
     return false;
   if (field === 'stock' && isInward(column, columns)) return false;
+  if (field === 'costQty' && !columns.some(({field}) => field === 'costPrice'))
+    return false;
 
   // What the stock began at is not what today's is worth.
   const isValued = (other: Sampled) =>
@@ -88,6 +97,7 @@ function bearsOut(
   if (field === 'kind') return values.some(holds);
   // A number may be a count, as in "# Variants". Codes differ about as often as names do.
   if (field === 'code' && column.gist.meanings.includes('number')) {
+    if (countsRows(column)) return false;
     const names = new Set(
       columns.find(other => other.field === 'name')?.values,
     );
@@ -157,16 +167,20 @@ function separateStock(columns: Sampled[]) {
   }
 }
 
-interface Circumstances extends Pick<ImportOptions, 'mapping'> {
+/** What the user has said of the columns, and the roles that limit what they may hold. */
+export interface ColumnChoices extends Pick<ImportOptions, 'mapping'> {
   roles: Roles;
-  warehouseNames: string[];
 }
 
 /** What each column holds: as the user says, or else as its heading and its cells suggest. */
 export function understandColumns(
   kind: ImportKind,
   {header, lines}: Table,
-  {roles, warehouseNames, mapping = {}}: Circumstances,
+  {
+    roles,
+    warehouseNames,
+    mapping = {},
+  }: ColumnChoices & {warehouseNames: string[]},
 ): Sampled[] {
   const fields: readonly Field[] = FIELDS[kind];
   for (const [index, field] of Object.entries(mapping))

@@ -3,7 +3,7 @@ import type {Pack} from '../records/schemas';
 import {ALL_FIELDS, type Field} from './fields';
 import type {PreviewRow} from './preview';
 
-type Fields = Partial<Record<Field, unknown>> & {packs?: Pack[]};
+type RecordValues = Partial<Record<Field, unknown>> & {packs?: Pack[]};
 
 const packText = ({unit, factor, barcode, retailPrice, wholesalePrice}: Pack) =>
   [
@@ -15,7 +15,7 @@ const packText = ({unit, factor, barcode, retailPrice, wholesalePrice}: Pack) =>
     .filter(Boolean)
     .join(' ');
 
-const shown = (record: Fields, field: Field) =>
+const shown = (record: RecordValues, field: Field) =>
   String(
     (field === 'packUnit'
       ? record.packs?.map(packText).join('; ')
@@ -24,8 +24,8 @@ const shown = (record: Fields, field: Field) =>
 
 /** The fields in which two states of a record differ. */
 export const differences = (
-  before: Fields,
-  after: Fields,
+  before: RecordValues,
+  after: RecordValues,
   among = ALL_FIELDS,
 ): PreviewRow['changes'] =>
   among

@@ -1,6 +1,6 @@
 import {TEXT_LIMITS} from '../checks/fields';
 import {codeKey, type StoredRecord} from '../records/rules';
-import {Cells, type Layout} from './cells';
+import {Cells} from './cells';
 import type {Faults} from './faults';
 import {FIGURES} from './fields';
 import type {ReadRow, Importer, FileFacts} from './importer';
@@ -41,9 +41,8 @@ function addsPlace<Changes>(
   );
 }
 
-interface Reading
+interface RowOptions
   extends FileFacts, Pick<ImportOptions, 'totalsAndHeadings' | 'repeats'> {
-  layout: Layout;
   faults: Faults;
   onRow(index: number): void;
 }
@@ -56,9 +55,10 @@ export function readEntries<
 >(
   importer: Importer<Whole, Seen, Changes>,
   lines: Line[],
-  {layout, faults, onRow, totalsAndHeadings, repeats, ...source}: Reading,
+  {faults, onRow, totalsAndHeadings, repeats, ...file}: RowOptions,
 ) {
-  const read = importer.reader(source);
+  const {layout, headings} = file;
+  const read = importer.reader(file);
   const suspects = findTotalsAndHeadings(lines, layout);
   const entries: ReadRow<Changes>[] = [];
   const firstWith = new Map<string, ReadRow<Changes>>();
@@ -97,7 +97,7 @@ export function readEntries<
       if (suspect.isHeading) section = suspect.label;
       throw new LeftOut({code: 'total_or_heading', value: suspect.label});
     }
-    requireRecord(line, source.headings);
+    requireRecord(line, headings);
 
     const cells = new Cells(layout, line);
     const {changes, ifNew, openings, problems} = read(cells, section);

@@ -28,6 +28,7 @@ export const FIELDS = {
     'spec',
     'unit',
     'costPrice',
+    'costQty',
     'retailPrice',
     'wholesalePrice',
     'stock',
@@ -79,6 +80,7 @@ export const ALL_FIELDS: Field[] = [...new Set(Object.values(FIELDS).flat())];
 
 export const FIGURES: Field[] = [
   'costPrice',
+  'costQty',
   'retailPrice',
   'wholesalePrice',
   'stock',

@@ -67,7 +67,7 @@ const DESCRIPTIONS: {
     },
     code: {
       like: `=code, sku, product code, code, product number, stock number, reference,
-        =supplier sku, =supplier product code, product id, =order code, =stock id, =id, =product`,
+        =supplier sku, =supplier product code, product id, =order code, =stock id, =id, =product, =number`,
       also: 'code number id variant stock',
       holds: isCode,
     },
@@ -97,6 +97,7 @@ const DESCRIPTIONS: {
       'cost, purchase price, purchase rate, supplier price, =purchase, =average price, =average rate, =stock rate, =valuation rate, =standard price beside list, rate beside value',
       'purchase supplier average last opening balance',
     ),
+    costQty: figure('=cost qty, =cost unit qty, =cost factor', ''),
     wholesalePrice: price(
       'wholesale, =selling price beside retail, =price beside retail',
       'selling sale',

@@ -3,7 +3,7 @@ import type {PartnerKind} from '../records/partners';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
 import type {Language} from '../text/languages';
-import type {Cells} from './cells';
+import type {Cells, Layout} from './cells';
 import type {Finding} from './remarks';
 
 /** A figure that a record starts with. */
@@ -60,6 +60,7 @@ export interface Identity {
 /** What holds for every row of a file. */
 export interface FileFacts {
   headings: string[];
+  layout: Layout;
   language: Language;
 }
 

@@ -16,7 +16,10 @@ export interface Destination {
   isNew: boolean;
 }
 
-interface Circumstances extends Pick<ImportOptions, 'language' | 'warehouses'> {
+interface WarehouseChoices extends Pick<
+  ImportOptions,
+  'language' | 'warehouses'
+> {
   roles: Roles;
   /** The company's warehouses, the usual one first. */
   stored: Warehouse[];
@@ -36,7 +39,7 @@ function placesIn(entries: ReadRow<unknown>[]) {
 /** Each place's destination, by its `codeKey`. One that needs a warehouse that the caller may not create has none. */
 export function findDestinations(
   entries: ReadRow<unknown>[],
-  {roles, stored, warehouses = {}, language, newId}: Circumstances,
+  {roles, stored, warehouses = {}, language, newId}: WarehouseChoices,
 ) {
   const places = placesIn(entries);
   const active = stored.filter(warehouse => warehouse.active);

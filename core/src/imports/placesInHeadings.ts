@@ -54,11 +54,11 @@ export function placesIn(columns: Sampled[], warehouseNames: string[]) {
 }
 
 /** One way to read a heading. */
-interface Reading extends Gist {
+interface PlacedGist extends Gist {
   place: string | null;
 }
 
-const reading = (words: string, place?: string): Reading => ({
+const reading = (words: string, place?: string): PlacedGist => ({
   ...gistOf(words),
   place: place?.trim() ?? null,
 });

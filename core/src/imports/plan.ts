@@ -29,7 +29,7 @@ export interface RowPlan<Whole, Changes> extends Claimant<Whole> {
   notes: Finding[];
 }
 
-export interface Circumstances extends Defaults, Pick<ImportOptions, Decision> {
+export interface PlanContext extends Defaults, Pick<ImportOptions, Decision> {
   booksClosed: boolean;
   destinations: Map<string, Destination>;
   faults: Faults;
@@ -62,9 +62,9 @@ export function createPlanner<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
->(importer: Importer<Whole, Seen, Changes>, circumstances: Circumstances) {
+>(importer: Importer<Whole, Seen, Changes>, context: PlanContext) {
   const {rules, identify} = importer;
-  const {roles, booksClosed, destinations, faults, newId} = circumstances;
+  const {roles, booksClosed, destinations, faults, newId} = context;
 
   /** A row's opening figures, each in its ledger. Stock for a warehouse that cannot be made is noted instead. */
   function openingsOf(
@@ -72,8 +72,7 @@ export function createPlanner<
     record: Whole,
     notes: Finding[],
   ) {
-    const open = (opening: Opening) =>
-      importer.open(opening, record, circumstances);
+    const open = (opening: Opening) => importer.open(opening, record, context);
     const parts = entry.openings.flatMap(opening => {
       const {place, figure} = opening;
       const warehouseId = destinations.get(codeKey(place ?? ''))?.warehouse.id;
@@ -98,14 +97,14 @@ export function createPlanner<
         record,
       );
       return (
-        importer.forStored?.(changes, record, ledgerBalances, circumstances) ??
+        importer.forStored?.(changes, record, ledgerBalances, context) ??
         changes
       );
     }
     for (const lost of entry.spoiled ?? []) faults.add(entry.row, lost);
     if (!entry.identity.name)
       faults.addProblems(entry.row, {[importer.nameField]: 'required'});
-    return importer.forNew({...entry.changes, ...entry.ifNew}, circumstances);
+    return importer.forNew({...entry.changes, ...entry.ifNew}, context);
   }
 
   function stepFor(
@@ -125,7 +124,7 @@ export function createPlanner<
       before &&
       !before.active &&
       after.active &&
-      circumstances.inactive !== 'reactivate'
+      context.inactive !== 'reactivate'
     ) {
       after.active = false;
       notes.push({code: 'stays_inactive', value: rules.nameOf(before)});
@@ -150,7 +149,7 @@ export function createPlanner<
     {records, ledgerBalances}: Stored<Whole>,
   ) {
     const identities = entries.map(({identity}) => identity);
-    const matches = matchRows(identities, records, identify, circumstances);
+    const matches = matchRows(identities, records, identify, context);
     const balancesOf = indexBy(ledgerBalances, ({id}) => id);
     const rowOfRecord = new Map<Whole, number>();
 

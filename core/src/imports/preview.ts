@@ -16,6 +16,12 @@ const column = z.object({
 });
 export type ImportColumn = z.output<typeof column>;
 
+const columnWithValues = z.object({
+  index: z.number(),
+  heading: z.string(),
+  values: z.array(z.string()),
+});
+
 /** A field that has no column or a doubtful one, and the columns that could hold it. `mapping` answers it. */
 const question = z.object({
   field: importField.extract([
@@ -27,15 +33,13 @@ const question = z.object({
     'stock',
     'balance',
   ]),
-  columns: z.array(
-    z.object({
-      index: z.number(),
-      heading: z.string(),
-      values: z.array(z.string()),
-    }),
-  ),
+  columns: z.array(columnWithValues),
 });
 export type ImportQuestion = z.output<typeof question>;
+
+/** A column that is not imported, though it could hold one of these fields. `mapping` puts it to use or rules it out. */
+const leftOverColumn = columnWithValues.extend({fields: z.array(importField)});
+export type LeftOverColumn = z.output<typeof leftOverColumn>;
 
 const remark = z.object({
   /** As a spreadsheet numbers it. */
@@ -93,6 +97,7 @@ export const importPreview = z.object({
   likelySheets: z.array(z.string()),
   columns: z.array(column),
   questions: z.array(question),
+  leftOver: z.array(leftOverColumn),
   /** Where stock goes. `place` is empty if the file names none, and `id` is null for a warehouse to be created. */
   warehouses: z.array(
     z.object({place: z.string(), id: z.string().nullable(), name: z.string()}),

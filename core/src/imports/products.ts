@@ -1,6 +1,15 @@
 import {z} from 'zod';
 import {invalid} from '../checks/refusal';
-import {dec, fits, fixed, ONE, PLACES, sum, ZERO} from '../numbers/decimal';
+import {
+  dec,
+  fits,
+  fixed,
+  ONE,
+  PLACES,
+  quotient,
+  sum,
+  ZERO,
+} from '../numbers/decimal';
 import {CODE_PREFIXES} from '../records/madeUpCodes';
 import {
   productRules,
@@ -11,7 +20,7 @@ import {codeKey, withChanges} from '../records/rules';
 import {MOST_PACKS, newProduct, type Product} from '../records/schemas';
 import {barcodeKey} from '../text/barcode';
 import type {Language} from '../text/languages';
-import type {Cells} from './cells';
+import type {Cells, Column} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {Importer, Opening, FileFacts} from './importer';
@@ -78,6 +87,16 @@ function packsOf(cells: Cells, language: Language) {
 /** The count's word in a price such as `2.00/kg` or `2.00 each`. */
 const PER_UNIT = /(?<=\d)\s*(\/\s*[\p{L}-]+|each|ea)\.?$/iu;
 
+/** The cost of one unit. `count` is the column that says how many the file's cost is for. */
+function costOf(cells: Cells, count?: Column) {
+  const cost = cells.figure('costPrice', PLACES.price, PER_UNIT);
+  const units = cost && cells.figureAt(count, PLACES.qty, PIECES);
+  if (!count || !units || units === '0' || units === '1') return cost;
+  const each = quotient(dec(cost), dec(units), 'price').toFixed();
+  cells.notes.push(cells.finding('divided', count, each));
+  return each;
+}
+
 const stockOf = (cells: Cells, cost?: string) =>
   cells.columns('stock').flatMap((column): Opening | [] => {
     const figure = cells.figureAt(column, PLACES.qty, PIECES);
@@ -109,14 +128,21 @@ const stockOf = (cells: Cells, cost?: string) =>
     };
   });
 
-function reader({language}: FileFacts) {
+function reader({language, layout}: FileFacts) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
     {name?: string; unit?: string; active?: boolean}
   >();
 
-  let costIsAverage: boolean | undefined;
+  const costSays = (word: string) =>
+    layout.costPrice?.some(({heading}) =>
+      gistOf(heading).meanings.includes(word),
+    );
+  // A stock report's average cost says what the stock is worth, and is no new cost price.
+  const costIsAverage = costSays('average');
+  const [costCount] =
+    layout.costQty ?? (costSays('pack') ? layout.packFactor : undefined) ?? [];
 
   return (cells: Cells) => {
     const handle = cells.text('handle');
@@ -148,7 +174,7 @@ function reader({language}: FileFacts) {
       name: name && variant ? `${name} - ${variant}` : name,
       unit,
       spec: specOf(cells),
-      costPrice: cells.figure('costPrice', PLACES.price, PER_UNIT),
+      costPrice: costOf(cells, costCount),
       retailPrice: cells.figure('retailPrice', PLACES.amount, PER_UNIT),
       wholesalePrice: cells.figure('wholesalePrice', PLACES.amount, PER_UNIT),
       minStock: limitOf(cells, 'minStock'),
@@ -156,10 +182,6 @@ function reader({language}: FileFacts) {
       packs: packsOf(cells, language),
     });
     const {costPrice} = fields;
-    // A stock report's average cost says what the stock is worth, and is no new cost price.
-    costIsAverage ??= cells
-      .columns('costPrice')
-      .some(({heading}) => gistOf(heading).meanings.includes('average'));
     return {
       changes: Object.assign(fields, {
         active,

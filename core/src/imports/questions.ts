@@ -1,8 +1,7 @@
-import type {Roles} from '../roles/roles';
+import type {ColumnChoices} from './columns';
 import {FIGURES, maySet, type Field, type ImportKind} from './fields';
 import {withoutRemarks} from './headings';
-import type {ImportOptions} from './options';
-import type {ImportQuestion} from './preview';
+import type {ImportQuestion, LeftOverColumn} from './preview';
 import {mostly, saysSomething, type Sampled} from './samples';
 import {hasLetter, isFigure, type Look} from './values';
 import {gistOf} from './vocabulary';
@@ -24,11 +23,18 @@ const VITAL: Record<ImportKind, [ImportQuestion['field'], ...Field[]][]> = {
   cards: [['holder', 'personName'], ['balance']],
 };
 
-/** Words that show a column of figures to be no price, stock or debt, unless one of the next is there too. */
-const OTHER_FIGURES =
-  /\b(unrelated|code|sku|reference|number|id|barcode|spec|size|option|tax|percent|discount|whether|active|inactive|status|published|kind|category|group|phone|address|day|term|point|min|max|reorder|order|level)\b/;
-const MONEY = /\b(price|cost|list|balance|owed|receivable|payable)\b/;
-const NO_MONEY = /\b(qty|day)\b/;
+const MONEY =
+  /\b(price|cost|list|retail|wholesale|offer|value|balance|owed|overdue|receivable|payable)\b/;
+const COUNT = /\b(stock|qty|available|balance)\b/;
+/** A figure with one of these words is no money or stock, unless its heading also says that it is. */
+const OTHER_FIGURE =
+  /\b(unrelated|sku|reference|number|spec|size|tax|discount|active|inactive|status|published|kind|category|group|address|day|term|point|min|max|reorder|order)\b/;
+/** With one of these it is neither, whatever else its heading says. */
+const NO_AMOUNT = /\b(code|id|barcode|phone|option|percent|whether)\b/;
+const STOCK_LIMIT = /\b(min|max|reorder|order|alert)\b/;
+/** `Ex VAT` is a price, where `VAT` is not. */
+const WITH_OR_WITHOUT =
+  /(?<![a-z])(inc|ex(?!e)|with|before|after|con\b|sin\b)|含/i;
 /** All that the heading of a second selling price says, as in `Price B` or `Tarifa 2`. */
 const PRICE_LEVEL = ['price', 'selling', 'level', 'unit'];
 
@@ -39,23 +45,23 @@ const mayBeFigure: Look = text =>
 const hasFigures = (column: Sampled) =>
   saysSomething(column) && mostly(column, mayBeFigure);
 
+/** Any column of figures could hold money or stock, unless its heading says that it holds something else. */
 function couldHold(field: Field, column: Sampled) {
+  const {heading, gist, values} = column;
   if (field === 'name' || field === 'holder')
-    return column.values.some(value => hasLetter(value) && !isFigure(value));
-  if (field === 'wholesalePrice')
-    return (
-      hasFigures(column) &&
-      column.gist.meanings.includes('price') &&
-      column.gist.meanings.every(meaning => PRICE_LEVEL.includes(meaning))
-    );
-  const meanings = column.gist.meanings.join(' ');
-  if (field !== 'stock' && NO_MONEY.test(meanings)) return false;
-  const isMoney = MONEY.test(meanings);
-  return (
-    hasFigures(column) &&
-    (isMoney ? field !== 'stock' : !OTHER_FIGURES.test(meanings))
-  );
+    return values.some(value => hasLetter(value) && !isFigure(value));
+  const says = (words: RegExp) => words.test(gist.meanings.join(' '));
+  if (says(NO_AMOUNT) || !saysSomething(column)) return false;
+  const isMoney = says(MONEY) || (says(/tax/) && WITH_OR_WITHOUT.test(heading));
+  const isCount = says(COUNT) && !says(STOCK_LIMIT);
+  if (!isMoney && !isCount) return !says(OTHER_FIGURE) && hasFigures(column);
+  const wantsCount = field === 'stock' || field === 'costQty';
+  return (wantsCount ? isCount : isMoney) && values.some(mayBeFigure);
 }
+
+const isPriceLevel = ({gist: {meanings}}: Sampled) =>
+  meanings.includes('price') &&
+  meanings.every(meaning => PRICE_LEVEL.includes(meaning));
 
 /** Where stock has a column for each place, whether an unused one is headed in the same way. */
 function isAnotherPlace({field, heading, place}: Sampled, column: Sampled) {
@@ -98,11 +104,17 @@ const isBarePrice = ({field, gist}: Sampled) =>
 
 const VALUES_SHOWN = 3;
 
+const shown = ({index, heading, values}: Sampled) => ({
+  index,
+  heading,
+  values: [...new Set(values)].slice(0, VALUES_SHOWN).map(quoted),
+});
+
 /** The vital fields that have no column or only a guess, each with the columns that could hold it. */
 export function questionsAbout(
   kind: ImportKind,
   columns: Sampled[],
-  {roles, mapping = {}}: Pick<ImportOptions, 'mapping'> & {roles: Roles},
+  {roles, mapping = {}}: ColumnChoices,
 ): ImportQuestion[] {
   const unused = columns.filter(
     ({field, forbidden, index}) => !field && !forbidden && !(index in mapping),
@@ -117,7 +129,10 @@ export function questionsAbout(
     const isUnlikely = taken && mayBePricedQuantity(taken);
     const guess = taken && (isUnlikely || isGuess(taken)) && taken;
     const offered = unused.filter(column =>
-      held && !guess ? isAnotherPlace(held, column) : couldHold(field, column),
+      held && !guess
+        ? isAnotherPlace(held, column)
+        : couldHold(field, column) &&
+          (field !== 'wholesalePrice' || isPriceLevel(column)),
     );
     if (field === 'name' && !held && offered.length === 0)
       offered.push(...unused.filter(isNumbering));
@@ -129,13 +144,37 @@ export function questionsAbout(
           column => !(column.index in mapping) && isBarePrice(column),
         ),
       );
-    return {
-      field,
-      columns: offered.map(({index, heading, values}) => ({
-        index,
-        heading,
-        values: [...new Set(values)].slice(0, VALUES_SHOWN).map(quoted),
-      })),
-    };
+    return {field, columns: offered.map(shown)};
+  });
+}
+
+/** The fields that a column left over may be put to. */
+function usesIn(kind: ImportKind, has: (field: Field) => boolean): Field[] {
+  if (kind !== 'products')
+    return has('receivable') || has('payable')
+      ? ['receivable', 'payable']
+      : ['balance'];
+  const uses: Field[] = ['retailPrice', 'wholesalePrice', 'costPrice', 'stock'];
+  if (has('stock')) uses.push('stockValue');
+  if (has('costPrice')) uses.push('costQty');
+  return uses;
+}
+
+/** Every column that could hold a price, cost, stock or debt, and that is neither imported nor ruled out by the user. */
+export function leftOverIn(
+  kind: ImportKind,
+  columns: Sampled[],
+  {roles, mapping = {}}: ColumnChoices,
+): LeftOverColumn[] {
+  const uses = usesIn(kind, field =>
+    columns.some(column => column.field === field && column.values.length > 0),
+  ).filter(field => maySet(roles, kind, field));
+  return columns.flatMap(column => {
+    // Beside a receivable or a payable, a plain balance is not read.
+    const isRead =
+      column.field === 'balance' ? uses.includes('balance') : column.field;
+    if (isRead || column.forbidden || column.index in mapping) return [];
+    const fields = uses.filter(field => couldHold(field, column));
+    return fields.length > 0 ? {...shown(column), fields} : [];
   });
 }

@@ -28,6 +28,7 @@ export const REMARK_CODES = [
   'forbidden',
   // What is not taken as written in a row that is accepted.
   'rounded',
+  'divided',
   'one_kept',
   'unknown_word',
   'joined',

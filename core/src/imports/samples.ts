@@ -11,6 +11,8 @@ export interface Sampled extends ImportColumn {
 
 const SAMPLE_SIZE = 500;
 
+const isNonZero: Look = text => /[1-9１-９]/.test(text);
+
 /** A column's first values, and then some from all the way down, since a list is often sorted. */
 export function sampleOf(lines: Line[], index: number) {
   const stride = Math.ceil(lines.length / SAMPLE_SIZE);
@@ -23,12 +25,15 @@ export function sampleOf(lines: Line[], index: number) {
     const cell = lines[at]?.cells[index];
     if (isFilled(cell)) values.push(textOf(cell));
   }
-  return values;
+  // A few figures among many zeros must not pass for an empty column.
+  const rare = values.some(isNonZero)
+    ? undefined
+    : lines.find(({cells}) => isNonZero(textOf(cells[index])));
+  return rare ? [...values, textOf(rare.cells[index])] : values;
 }
 
 /** Whether at least half of a column looks so. An empty one may hold anything. */
 export const mostly = ({values}: Sampled, look: Look) =>
   values.filter(look).length * 2 >= values.length;
 
-export const saysSomething = ({values}: Sampled) =>
-  values.some(value => /[1-9１-９]/.test(value));
+export const saysSomething = ({values}: Sampled) => values.some(isNonZero);

@@ -3,7 +3,7 @@ import type {RecordRules, StoredRecord} from '../records/rules';
 import {differences} from './differences';
 import type {Field} from './fields';
 import type {Opening} from './importer';
-import {destinationsUsed, type Circumstances, type RowPlan} from './plan';
+import {destinationsUsed, type PlanContext, type RowPlan} from './plan';
 import {
   OUTCOMES,
   type ImportTotals,
@@ -69,7 +69,7 @@ export function summarise<
 >(
   rules: RecordRules<Whole, Seen, Changes>,
   steps: RowPlan<Whole, Changes>[],
-  {language, destinations, faults}: Circumstances,
+  {language, destinations, faults}: PlanContext,
   warehouseNames: Map<string | undefined, string>,
 ) {
   const ordered = [...steps].sort(byRow);

@@ -2,22 +2,23 @@ import type {Layout} from './cells';
 import {FIGURES} from './fields';
 import {bareFigure, readFigure} from './figures';
 import {isFilled, textOf, type Line} from './table';
-import {DEBIT_OR_CREDIT} from './values';
+import {DEBIT_OR_CREDIT, isFigure} from './values';
 import {gistOf} from './vocabulary';
 
 const TOTAL =
   '(?:(?:grand |gran |sub[- ]?)?total(?:s|es)?|suma?|[合总小共]\\s*计)';
 const BARE_TOTAL = new RegExp(`^${TOTAL}( general)?\\s*[:：]?$`, 'i');
-const WITH_TOTAL = new RegExp(
-  `^${TOTAL}(?![a-z])|(?<![a-z])${TOTAL}[:：]?$`,
-  'i',
-);
+const SUM = `(?:${TOTAL}|balance|due|outstanding|saldo|余额|欠款)`;
+const WITH_TOTAL = new RegExp(`^${SUM}(?![a-z])|(?<![a-z])${SUM}[:：]?$`, 'i');
 /** "Vendor (3)", above its three rows. */
 const COUNTED = /\((\d+)\)$/;
 
 const MARKED = /\(\d+\)$|[:：]$|^[-=*【]/;
 
-const SENTENCE = /^(\S+\s+){4}\S/;
+const CAPTION = /[:：]/;
+/** A sentence, a caption such as "Printed by:", a date or a page's number. */
+const NO_NAME =
+  /^(\S+\s+){4}\S|[:：!！。]|^[-=*]|\d[-/.]\d+[-/.]\d|^(page|p[aá]g(ina|\.)?|第)\s*\d/i;
 
 export const isBareTotal = (text: string) => BARE_TOTAL.test(text);
 
@@ -31,8 +32,8 @@ function namesKind(label: string) {
 }
 
 /**
- * The rows that seem to sum up the rows above or to head those below. Such a row has
- * one label and no code or phone, but so may "Total Energies", so there must be a further sign.
+ * The rows that seem to sum up the rows above, to head those below or to close the list. Such a
+ * row has one label and no code or phone, but so may "Total Energies", so there must be a further sign.
  */
 export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   const columns = Object.values(layout).flat();
@@ -57,16 +58,9 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
         width(line) > 2 || (width(line) === 1 && width(lines[at + 1]) > 2),
     );
 
-  /** A closing sentence, such as "All our prices are before tax". */
-  const isFootnote = (line: Line, label: string) =>
-    width(line) === 1 &&
-    SENTENCE.test(label) &&
-    lines.length > 1 &&
-    lines.every(other => other === line || width(other) > 1);
-
   function isHeading(line: Line, label: string, at: number) {
     const next = lines[at + 1];
-    if (!next) return isFootnote(line, label);
+    if (!next) return false;
     const count = COUNTED.exec(label)?.[1];
     const end = at + Number(count) + 1;
     const isGroup =
@@ -125,5 +119,28 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
       });
     }
   });
+
+  // The footer lies below the last figure. It begins after a total, or at a short row that reads like no name.
+  const hasFigure = ({cells}: Line) =>
+    figures.some(
+      ({index}) =>
+        isFilled(cells[index]) &&
+        (!CAPTION.test(cells.join()) || isFigure(textOf(cells[index]))),
+    );
+  const end = lines
+    .map(figures.length > 0 ? hasFigure : line => width(line) > 1)
+    .lastIndexOf(true);
+  const last = lines[end];
+  let isFooter = false;
+  let followsTotal = last && found.get(last)?.isHeading === false;
+  for (const line of last ? lines.slice(end + 1) : []) {
+    const texts = line.cells.filter(isFilled).map(textOf);
+    const [first = ''] = texts;
+    if (found.get(line)?.isHeading && !NO_NAME.test(first))
+      followsTotal = false;
+    isFooter ||=
+      followsTotal || (texts.length === 1 ? NO_NAME : CAPTION).test(first);
+    if (isFooter) found.set(line, {label: texts.join(' '), isHeading: false});
+  }
   return found;
 }

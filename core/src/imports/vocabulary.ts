@@ -39,6 +39,7 @@ const SYNONYMS = {
   regular: 'normal habitual',
   standard: 'std estandar 标准',
   list: 'rrp srp msrp mrp recommended suggested lista recomendado sugerido 建议 市场 吊牌 标',
+  offer: 'special promo discounted oferta rebajado promocional 促销 特价',
   average: 'avg medio promedio 平均 均',
   tax: 'vat gst iva igv impuesto 含税 不含税 税',
   value:
@@ -92,6 +93,7 @@ const SYNONYMS = {
   payable: 'pay pagar cxp 应付',
   balance: 'bal saldo 余额 结余',
   owed: 'owe owing outstanding due unpaid debt arrears pending deuda adeudo adeudado pendiente 欠 总欠 未收 未付 未结',
+  overdue: 'vencido 逾期',
   account: 'ac acct cuenta 账款 账户',
   prepaid:
     'prepayment advance deposit wallet anticipo monedero 储值 预付 预收 预存',
@@ -125,12 +127,12 @@ const SYNONYMS = {
   // These make it something that is not kept here.
   unrelated: `date time created updated modified image photo url link email mail fax web website online seo meta tag note comment
     brand manufacturer department class parent weight height width length depth volume gram hsn hs sac sat nif cif rfc ruc rut nit cuit dni
-    compare old new previous change special offer promo discounted margin markup profit exchange currency
-    sold spent paid received reserved committed allocated incoming inward outward out damaged overdue
+    compare old new previous change margin markup profit exchange currency
+    sold spent paid received reserved committed allocated incoming inward outward out damaged
     shipping ship delivery bank user salesperson rep batch lot serial sr sl row bin shelf position visit year month
-    fecha imagen foto correo nota marca fabricante familia departamento peso alto ancho anterior nuevo nueva oferta rebajado promocional
-    margen utilidad ganancia moneda vendido vendida reservado entrada salida vencido envio entrega banco usuario vendedor lote serie
-    日期 时间 图片 邮箱 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 促销 特价 毛利 利润 销量 入库 出库 在途 锁定 逾期
+    fecha imagen foto correo nota marca fabricante familia departamento peso alto ancho anterior nuevo nueva
+    margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor lote serie
+    日期 时间 图片 邮箱 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
     收货 开户行 账号 税号 识别号 业务员 批号 序列号 序号 排序 仓位 货架 助记 拼音 扩展 自定义`,
 };
 

@@ -11,7 +11,7 @@ import type {
   ImportPreview,
   ImportProgress,
 } from '@stockslip/core/imports/preview';
-import {questionsAbout} from '@stockslip/core/imports/questions';
+import {leftOverIn, questionsAbout} from '@stockslip/core/imports/questions';
 import {summarise} from '@stockslip/core/imports/summary';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type pg from 'pg';
@@ -93,6 +93,7 @@ async function understand<
       rowCount: lines.length + passedOver.length,
       columns: columns.map(({values, gist, ...column}) => column),
       questions: questionsAbout(kind, columns, {roles, mapping}),
+      leftOver: leftOverIn(kind, columns, {roles, mapping}),
     },
   };
 }
@@ -135,7 +136,7 @@ async function importInto<
         .concat(existing)
         .map(({id, name}) => [id, name]),
     );
-    const circumstances = {
+    const context = {
       ...options,
       roles,
       partnerKind,
@@ -149,25 +150,20 @@ async function importInto<
         await lastMadeUpCode(edit, importer.codes),
       ),
     };
-    const planner = createPlanner(importer, circumstances);
+    const planner = createPlanner(importer, context);
     const steps = planner.plan(
       entries,
       await readStored(edit, target, entries),
     );
     if (!options.commit)
-      return summarise(importer.rules, steps, circumstances, warehouseNames);
+      return summarise(importer.rules, steps, context, warehouseNames);
 
     const commit = {...edit, importId: newId(), warehouseNames};
     await createWarehouses(commit, destinationsUsed(steps, destinations));
     const stored = await storeSteps(commit, target, planner, steps, done =>
       onProgress({stage: 'storing', done, total: steps.length}),
     );
-    const result = summarise(
-      importer.rules,
-      stored,
-      circumstances,
-      warehouseNames,
-    );
+    const result = summarise(importer.rules, stored, context, warehouseNames);
     if (result.totals.records === 0) return result;
     await logImport(commit, job.kind, options.fileName, result);
     return {...result, importId: commit.importId};

@@ -44,7 +44,7 @@ test.for([
 ])('%s comes in whole, with no question', async ([file, ...products]) => {
   const {owner} = await newCompany(server);
   const result = await commit(owner, 'products', file.split('⏎'));
-  expect(result.questions).toEqual([]);
+  expect(result).toMatchObject({questions: [], leftOver: []});
   expect(await productsOf(owner)).toMatchObject(products);
 });
 

@@ -232,3 +232,31 @@ test('a row that a comma has split is left out, though a spreadsheet has padded 
   expect(await problemsWith('Jam,5,30,4,ask Bo')).toEqual([]);
   expect(await problemsWith('Jam,5,30,4,7', '7')).toEqual([]);
 });
+
+test.each([
+  ['Total,,12⏎Acme Ltd⏎Accrual basis', 3],
+  ['Thank you for your business⏎Acme Ltd', 2],
+  ['Page 1 of 1', 1],
+  ['Closing balance,,12⏎Printed 03/02/2026', 2],
+  ['制表人：,张三,审核人：', 1],
+])('the footer %s makes no partner', async (footer, leftOut) => {
+  const {owner} = await newCompany(server);
+  const file = `Name,Phone,Balance⏎Balance Gym,,5⏎Ana,,7⏎Bo⏎${footer}`;
+  expect(await preview(owner, 'partners', file.split('⏎'))).toMatchObject({
+    leftOut,
+    totals: {records: 3, receivable: '12.00'},
+  });
+});
+
+test('one supplier in a Type column of other words is owed, and does not owe', async () => {
+  const {owner} = await newCompany(server);
+  const {totals, notes} = await preview(owner, 'partners', [
+    'Name,Type,Balance',
+    'Ana,Retail,1',
+    'Bo,Trade,2',
+    'Cy,Retail,4',
+    'Mill,Supplier,80',
+  ]);
+  expect(totals).toMatchObject({receivable: '7.00', payable: '80.00'});
+  expect(notes.map(({value}) => value)).toEqual(['Retail', 'Trade', 'Retail']);
+});

@@ -94,7 +94,13 @@ beforeAll(async () => {
   });
 });
 
-const NO_CHANGE = {created: 0, changed: 0, problems: [], questions: []};
+const NO_CHANGE = {
+  created: 0,
+  changed: 0,
+  problems: [],
+  questions: [],
+  leftOver: [],
+};
 
 test.for(['en.csv', 'es.csv', 'es.xlsx'])(
   'exports that a spreadsheet saved again as %s change nothing',

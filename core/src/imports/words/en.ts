@@ -11,6 +11,7 @@ export const en = {
     spec: 'Specification',
     unit: 'Unit',
     costPrice: 'Cost price',
+    costQty: 'Cost quantity',
     retailPrice: 'Retail price',
     wholesalePrice: 'Wholesale price',
     stock: 'Stock',
@@ -85,6 +86,8 @@ export const en = {
       'Its unit can’t change from {{other}} to {{value}} now that documents use it.',
     forbidden: 'Your role may not add or change this kind of partner.',
     rounded: '{{column}} is rounded to {{other}}.',
+    divided:
+      '{{column}}: the cost is for {{value}} units, so one costs {{other}}.',
     one_kept:
       '{{column}}: {{value}} is not kept. There is room for one, which is {{other}}.',
     unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',

@@ -8,6 +8,7 @@ export const es: ImportWords = {
     spec: 'Especificación',
     unit: 'Unidad',
     costPrice: 'Precio de coste',
+    costQty: 'Cantidad del coste',
     retailPrice: 'Precio minorista',
     wholesalePrice: 'Precio mayorista',
     stock: 'Existencias',
@@ -80,6 +81,8 @@ export const es: ImportWords = {
       'Su unidad no puede pasar de {{other}} a {{value}} porque ya hay documentos que la usan.',
     forbidden: 'Tu rol no permite crear ni cambiar este tipo de contacto.',
     rounded: '«{{column}}» se redondea a {{other}}.',
+    divided:
+      '{{column}}: el coste es de {{value}} unidades, así que una cuesta {{other}}.',
     one_kept:
       '{{column}}: {{value}} no se guarda. Solo cabe uno, que es {{other}}.',
     unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',

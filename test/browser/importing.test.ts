@@ -80,6 +80,7 @@ test('in Chinese, an owner from jshERP is told to save the file again, and that 
   );
   await chooseFile(phone, '商品信息.csv', await readFile(saved));
   await phone.see(/没有库存列/);
+  await phone.control('radio', '不需要，不导入').click();
   await phone.control('radio', /只保留第一行/).click();
   await phone.tap('导入 2 个商品');
   await phone.tap('导入其余各行');
@@ -145,6 +146,7 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
   await phone.control('radio', 'Food').click();
   await phone.see('Which column has the cost of one unit?');
   await phone.control('radio', 'None of these').click();
+  await phone.control('radio', 'No, leave it out').click();
   await phone.see('Import 1 product');
   await phone.see(/look like totals or headings/);
   await phone.control('radio', /keep their codes/).click();
@@ -195,6 +197,25 @@ test('a list of open invoices is not imported until the owner says what its repe
     {name: 'Ana', receivable: '42.00'},
     {name: 'Bo', receivable: '5.00'},
     {name: 'Cy', receivable: '0.00'},
+  ]);
+});
+
+test('a price that would be left behind takes the place of the chosen one, and one tap leaves the others out', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner);
+  await phone.goTo('Settings');
+  await phone.tap(/^Import products/);
+  const text = 'Name,Cost,Sales price,MRP,Member price,Special\nTea,4,9,10,8,7';
+  await chooseFile(phone, 'Till.csv', Buffer.from(text));
+  await phone.control('radio', 'MRP').click();
+  await phone.see('In place of “Sales price”');
+  await phone.control('radio', 'Retail price').click();
+  await phone.see('Answer the question above');
+  await phone.control('radio', 'No, leave them all out').click();
+  await phone.tap('Import 1 product');
+  await phone.see('1 product imported');
+  expect((await owner.listProducts()).items).toMatchObject([
+    {retailPrice: '10.00', costPrice: '4.0000'},
   ]);
 });
 

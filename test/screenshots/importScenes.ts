@@ -18,12 +18,23 @@ const priceLists = () =>
     Coffees: [HEADER, ['M-1', 'Mocha', 9, 4, 5, 'C1']],
   });
 
+const TILL_LIST = [
+  'Name,Sales price,MRP,Member price,Cost,Qty',
+  ...['Awl', 'Cap', 'Mug', 'Nut', 'Nut'].map(
+    (name, nth) => `${name},${nth + 4}.50,${nth + 5}.00,${nth + 4}.25,3,1`,
+  ),
+].join('\n');
+
 const chooseFile =
-  (name: string, bytes: () => Buffer | Promise<Buffer>): Step =>
-  async ({page, tap, words}) => {
+  (
+    name: string,
+    bytes: () => Buffer | Promise<Buffer>,
+    replacing?: string,
+  ): Step =>
+  async phone => {
     const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      tap(words.imports.choose),
+      phone.page.waitForEvent('filechooser'),
+      replacing ? row(replacing)(phone) : phone.tap(phone.words.imports.choose),
     ]);
     await chooser.setFiles({name, mimeType: 'text/csv', buffer: await bytes()});
   };
@@ -44,7 +55,18 @@ export const importScene = ({settings, imports}: Phone['words']) =>
       'import-encoding',
       chooseFile('Lista.csv', () => Buffer.from('Name\nCafé', 'latin1')),
     ),
-    scene('import-sheets', chooseFile('Price lists.xlsx', priceLists)),
+    scene(
+      'import-quantity',
+      chooseFile('Till.csv', () => Buffer.from(TILL_LIST)),
+    ),
+    scene('import-left-over', answer('Qty'), [
+      scene('import-use-column', answer('MRP')),
+    ]),
+    scene('import-repeats', answer(imports.leftOver.leave_other)),
+    scene(
+      'import-sheets',
+      chooseFile('Price lists.xlsx', priceLists, 'Till.csv'),
+    ),
     scene('import-question', answer('Teas')),
     scene('import-doubts', answer('Landed')),
     scene('import-preview', scrollTo(620)),

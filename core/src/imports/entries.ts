@@ -9,8 +9,7 @@ import type {ImportOptions} from './options';
 import {LeftOut, type Finding} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {findTotalsAndHeadings, isBareTotal} from './totalsAndHeadings';
-
-const A_WORD = /[\p{L}\p{N}]/u;
+import {A_WORD} from './values';
 
 /** Leaves out a ruled line, the header over again, or a row that does not fit under it. */
 function requireRecord({cells}: Line, headings: string[]) {

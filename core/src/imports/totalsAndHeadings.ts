@@ -1,8 +1,8 @@
-import type {Layout} from './cells';
+import type {Column, Layout} from './cells';
 import {FIGURES} from './fields';
 import {bareFigure, readFigure} from './figures';
 import {isFilled, textOf, type Line} from './table';
-import {DEBIT_OR_CREDIT, isFigure} from './values';
+import {A_WORD, DEBIT_OR_CREDIT, isFigure} from './values';
 import {gistOf} from './vocabulary';
 
 const TOTAL =
@@ -29,6 +29,27 @@ const isInCapitals = (text = '') =>
 function namesKind(label: string) {
   const {meanings, hasUnknown} = gistOf(label);
   return !hasUnknown && /^(customer|supplier)$/.test(meanings.join());
+}
+
+type Suspects = Map<Line, {label: string; isHeading: boolean}>;
+
+/** The lone texts and captions below a list's last figure, from its total or from the first that reads like no name. */
+function* footerOf(lines: Line[], figures: Column[], suspects: Suspects) {
+  const hasFigure = ({cells}: Line) =>
+    figures.some(({index}) => isFigure(textOf(cells[index])));
+  const end = lines
+    .map(figures.length > 0 ? hasFigure : line => width(line) > 1)
+    .lastIndexOf(true);
+  const last = lines[end];
+  if (!last) return;
+  let hasBegun = suspects.get(last)?.isHeading === false;
+  for (const line of lines.slice(end + 1)) {
+    const texts = line.cells.filter(isFilled).map(textOf);
+    const [first = '', second] = texts;
+    const isText = second ? CAPTION.test(first) : A_WORD.test(first);
+    hasBegun ||= isText && NO_NAME.test(first);
+    if (isText && hasBegun) yield [line, texts.join(' ')] as const;
+  }
 }
 
 /**
@@ -102,7 +123,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
           ),
       ));
 
-  const found = new Map<Line, {label: string; isHeading: boolean}>();
+  const found: Suspects = new Map();
   const needsSums = labels.some(label => WITH_TOTAL.test(label));
   lines.forEach((line, at) => {
     const label = labels[at];
@@ -119,28 +140,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
       });
     }
   });
-
-  // The footer lies below the last figure. It begins after a total, or at a short row that reads like no name.
-  const hasFigure = ({cells}: Line) =>
-    figures.some(
-      ({index}) =>
-        isFilled(cells[index]) &&
-        (!CAPTION.test(cells.join()) || isFigure(textOf(cells[index]))),
-    );
-  const end = lines
-    .map(figures.length > 0 ? hasFigure : line => width(line) > 1)
-    .lastIndexOf(true);
-  const last = lines[end];
-  let isFooter = false;
-  let followsTotal = last && found.get(last)?.isHeading === false;
-  for (const line of last ? lines.slice(end + 1) : []) {
-    const texts = line.cells.filter(isFilled).map(textOf);
-    const [first = ''] = texts;
-    if (found.get(line)?.isHeading && !NO_NAME.test(first))
-      followsTotal = false;
-    isFooter ||=
-      followsTotal || (texts.length === 1 ? NO_NAME : CAPTION).test(first);
-    if (isFooter) found.set(line, {label: texts.join(' '), isHeading: false});
-  }
+  for (const [line, label] of footerOf(lines, figures, found))
+    found.set(line, {label, isHeading: false});
   return found;
 }

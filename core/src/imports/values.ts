@@ -14,6 +14,8 @@ export const SUPPLIER =
 export const PARENT = /^(variable|configurable|grouped)\b/;
 export const SINGLE = /^simple\b/;
 
+export const A_WORD = /[\p{L}\p{N}]/u;
+
 /** The count's word in `5 pcs`. A weight or a volume may be a size instead, so it is not among them. */
 export const PIECES =
   /(?<=[\d\s])(pcs?|pieces?|nos?|units?|ea|each|uds?|unidad(es)?|pzas?|[个件只])\.?$/i;

@@ -85,6 +85,16 @@ export const imports = {
     balance: 'Which column has the balance?',
   },
   noneOfThese: 'None of these',
+  leftOver: {
+    question_one:
+      'This column has figures that will not come in. Do you need it?',
+    question_other:
+      'These columns have figures that will not come in. Do you need any?',
+    leave_one: 'No, leave it out',
+    leave_other: 'No, leave them all out',
+    useAs: 'Use “{{column}}” as',
+    insteadOf: 'In place of “{{column}}”',
+  },
   decisions: {
     repeats: 'These are on more than one row. What are the further rows?',
     lookalikes: 'Do you have these already, under another code or barcode?',

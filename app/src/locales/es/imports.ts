@@ -87,6 +87,16 @@ export const imports: Translation<typeof source> = {
     balance: '¿Qué columna tiene el saldo?',
   },
   noneOfThese: 'Ninguna',
+  leftOver: {
+    question_one:
+      'Esta columna tiene cifras que no se importarán. ¿Hace falta?',
+    question_other:
+      'Estas columnas tienen cifras que no se importarán. ¿Hace falta alguna?',
+    leave_one: 'No, dejarla fuera',
+    leave_other: 'No, dejarlas todas fuera',
+    useAs: 'Usar «{{column}}» como',
+    insteadOf: 'En lugar de «{{column}}»',
+  },
   decisions: {
     repeats: 'Estos están en más de una fila. ¿Qué son las demás filas?',
     lookalikes: '¿Ya tienes estos con otro código?',

@@ -77,6 +77,12 @@ export const imports: Translation<typeof source> = {
     balance: '哪一列是余额？',
   },
   noneOfThese: '都不是',
+  leftOver: {
+    question_other: '以下列的数字不会导入。有需要的吗？',
+    leave_other: '不需要，不导入',
+    useAs: '将“{{column}}”用作',
+    insteadOf: '替换“{{column}}”',
+  },
   decisions: {
     repeats: '下列记录出现在多行。其余各行是什么？',
     lookalikes: '下列记录是否已有，只是编码或条码不同？',

@@ -11,6 +11,7 @@ import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
 import {usePermissions} from '../../hooks/usePermissions';
 import {MappingRow} from './MappingRow';
+import {useColumnWords} from './useColumnWords';
 
 interface Props {
   kind: ImportKind;
@@ -24,9 +25,8 @@ export function ColumnList({kind, columns, headerRow, onChange}: Props) {
   const {t} = useTranslation();
   const {roles} = usePermissions();
   const [open, setOpen] = useState<ImportColumn>();
+  const {titleOf} = useColumnWords();
 
-  const titleOf = ({heading, index}: ImportColumn) =>
-    heading || t('imports.column', {number: index + 1});
   const labelOf = (field: Field | null) =>
     field ? t(`imports.fields.${field}`) : t('imports.ignore');
   const offered = [

@@ -1,6 +1,7 @@
 import type {ImportQuestion} from '@stockslip/core/imports/preview';
 import {useTranslation} from 'react-i18next';
 import {QuestionCard} from './QuestionCard';
+import {useColumnWords} from './useColumnWords';
 import type {Choices} from './useImport';
 
 interface Props {
@@ -19,15 +20,12 @@ export function ColumnQuestion({
   onAnswer,
 }: Props) {
   const {t} = useTranslation();
+  const {optionFor} = useColumnWords();
   return (
     <QuestionCard
       title={t(`imports.whichColumn.${isFurther ? 'moreStock' : field}`)}
       options={[
-        ...columns.map(({index, heading, values}) => ({
-          value: index,
-          label: heading || t('imports.column', {number: index + 1}),
-          note: values.join('  ·  '),
-        })),
+        ...columns.map(optionFor),
         {value: null, label: t('imports.noneOfThese')},
       ]}
       value={columns.find(({index}) => mapping?.[index] === field)?.index}

@@ -9,13 +9,7 @@ import {Preview} from './Preview';
 import {Progress} from './Progress';
 import {SetbackSheet} from './SetbackSheet';
 import {useCount} from './useCount';
-import {
-  firstAttempt,
-  mustPickSheet,
-  mustSettleRepeats,
-  openQuestion,
-  useImport,
-} from './useImport';
+import {firstAttempt, mustAnswer, useImport} from './useImport';
 
 export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const {kind} = route.params;
@@ -46,10 +40,9 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
     if (answer.commit)
       return <Button label={t('common.done')} onPress={navigation.goBack} />;
     const toStore = answer.preview.totals.records;
-    const obstacle =
-      mustPickSheet(answer) || openQuestion(answer) || mustSettleRepeats(answer)
-        ? t('imports.answerFirst')
-        : toStore === 0 && t('imports.nothingNew');
+    const obstacle = mustAnswer(answer)
+      ? t('imports.answerFirst')
+      : toStore === 0 && t('imports.nothingNew');
     return (
       <Button
         label={obstacle || t(`imports.${kind}.confirm`, count(toStore))}

@@ -11,6 +11,7 @@ import {classes} from '../../theme/classes';
 import {ColumnList} from './ColumnList';
 import {ColumnQuestion} from './ColumnQuestion';
 import {EncodingQuestion} from './EncodingQuestion';
+import {LeftOverQuestion} from './LeftOverQuestion';
 import {Outcomes} from './Outcomes';
 import {QuestionCard} from './QuestionCard';
 import {RowQuestions} from './RowQuestions';
@@ -18,11 +19,14 @@ import {hasColumn, StockNotice} from './StockNotice';
 import {useCount} from './useCount';
 import {
   firstAttempt,
+  ignoring,
   mustPickSheet,
   openQuestion,
+  unaskedColumns,
   type Answer,
   type Attempt,
   type Choices,
+  type Mapping,
 } from './useImport';
 import {WarehouseList} from './WarehouseList';
 
@@ -55,6 +59,7 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
   const {choices, preview} = answer;
   const {columns, problems} = preview;
   const question = openQuestion(answer);
+  const leftOver = unaskedColumns(answer);
   const asksKind =
     preview.partnerKind &&
     partnerKinds.length > 1 &&
@@ -64,20 +69,21 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
 
   const onCorrect = (corrected: Choices) =>
     onSend({...answer, choices: {...choices, ...corrected}});
-  const map = (index: number, field: Field | null) =>
-    onCorrect({mapping: {...choices.mapping, [index]: field}});
+  const map = (mapping: Mapping, absent = answer.absent) =>
+    onSend({
+      ...answer,
+      absent,
+      choices: {...choices, mapping: {...choices.mapping, ...mapping}},
+    });
 
   const guess = question?.columns.find(
     ({index}) => columns[index]?.field === question.field,
   );
   function onColumn(field: Field, index: number | null) {
-    if (index !== null) return map(index, field);
-    if (!guess) return onAbsent(field);
-    onSend({
-      ...answer,
-      absent: [...answer.absent, field],
-      choices: {...choices, mapping: {...choices.mapping, [guess.index]: null}},
-    });
+    const withoutGuess = ignoring(guess ? [guess] : []);
+    if (index !== null) map({...withoutGuess, [index]: field});
+    else if (guess) map(withoutGuess, [...answer.absent, field]);
+    else onAbsent(field);
   }
 
   return (
@@ -88,6 +94,12 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
           mapping={choices.mapping}
           isFurther={hasColumn(preview, question.field) && !guess}
           onAnswer={index => onColumn(question.field, index)}
+        />
+      ) : leftOver.length > 0 ? (
+        <LeftOverQuestion
+          leftOver={leftOver}
+          columns={columns}
+          onAnswer={map}
         />
       ) : (
         <RowQuestions answer={answer} onCorrect={onCorrect} />
@@ -134,7 +146,7 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
         kind={kind}
         columns={columns}
         headerRow={preview.headerRow}
-        onChange={map}
+        onChange={(index, field) => map({[index]: field})}
       />
     </>
   );

@@ -14,6 +14,11 @@ import {usePull} from '../../sync/useSync';
 /** What the user has corrected in how the file was understood. */
 export type Choices = Omit<ImportOptions, 'commit' | 'language'>;
 
+export type Mapping = NonNullable<Choices['mapping']>;
+
+export const ignoring = (columns: {index: number}[]): Mapping =>
+  Object.fromEntries(columns.map(({index}) => [index, null]));
+
 export interface Attempt {
   file: NamedFile;
   choices: Choices;
@@ -30,12 +35,27 @@ export const mustPickSheet = ({preview, choices}: Answer) =>
   preview.likelySheets.length > 1 && !choices.sheet;
 
 /** No answer about repeated rows is harmless: one loses stock or debts, and another may double them. */
-export const mustSettleRepeats = ({preview, choices}: Answer) =>
+const mustSettleRepeats = ({preview, choices}: Answer) =>
   !choices.repeats && preview.problems.some(({code}) => code === 'repeated');
 
 /** The next column to ask about. An answer may settle the later questions, so they come one at a time. */
 export const openQuestion = ({preview, absent}: Answer) =>
   preview.questions.find(({field}) => !absent.includes(field));
+
+/** The columns left over, but for those that a question has offered for everything that they could hold. */
+export const unaskedColumns = ({preview: {leftOver, questions}}: Answer) =>
+  leftOver.filter(({index, fields}) => {
+    const offeredFor = questions
+      .filter(({columns}) => columns.some(column => column.index === index))
+      .map<Field>(({field}) => field);
+    return fields.some(field => !offeredFor.includes(field));
+  });
+
+export const mustAnswer = (answer: Answer) =>
+  mustPickSheet(answer) ||
+  openQuestion(answer) !== undefined ||
+  unaskedColumns(answer).length > 0 ||
+  mustSettleRepeats(answer);
 
 /** A fresh start on a file, or on one of its sheets. */
 export const firstAttempt = (file: NamedFile, sheet?: string): Attempt => ({

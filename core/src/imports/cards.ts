@@ -1,6 +1,6 @@
 import {invalid} from '../checks/refusal';
 import {dec, fits, ONE, PLACES, ZERO} from '../numbers/decimal';
-import {CODE_PREFIXES} from '../records/madeUpCodes';
+import {CODE_PREFIXES} from '../records/generatedCodes';
 import {memberCardRules, type MemberCardChanges} from '../records/memberCards';
 import {codeKey} from '../records/rules';
 import {newMemberCard, type MemberCard} from '../records/schemas';

@@ -1,7 +1,7 @@
 import {dec} from '../numbers/decimal';
 import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
-import {FIGURES, type Field} from './fields';
+import {FIGURES, type ImportField} from './fields';
 import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
 import type {ImportColumn} from './preview';
 import type {Finding, RemarkCode} from './remarks';
@@ -14,7 +14,7 @@ export interface Column extends ImportColumn {
   inCents?: boolean;
 }
 
-export type Layout = Partial<Record<Field, Column[]>>;
+export type Layout = Partial<Record<ImportField, Column[]>>;
 
 const MONEY = /Price$|^(stockValue|creditLimit|receivable|payable|balance)$/;
 const IN_CENTS =
@@ -115,7 +115,7 @@ export class Cells {
     this.#cells = cells;
   }
 
-  columns(field: Field) {
+  columns(field: ImportField) {
     return this.#layout[field] ?? NO_COLUMNS;
   }
 
@@ -206,7 +206,7 @@ export class Cells {
 
   /** The first value among a field's columns. Any that differs from it is noted. */
   #first(
-    field: Field,
+    field: ImportField,
     read: (column: Column) => string | undefined,
     keyOf = (value: string) => value,
   ) {
@@ -220,11 +220,11 @@ export class Cells {
     return kept;
   }
 
-  text(field: Field) {
+  text(field: ImportField) {
     return this.#first(field, column => this.textAt(column));
   }
 
-  code(field: Field) {
+  code(field: ImportField) {
     return this.#first(field, column => this.codeAt(column));
   }
 
@@ -232,21 +232,21 @@ export class Cells {
     return this.#first('phone', column => this.codeAt(column), phoneKey);
   }
 
-  figure(field: Field, places: number, words?: RegExp) {
+  figure(field: ImportField, places: number, words?: RegExp) {
     return this.#first(field, column => this.figureAt(column, places, words));
   }
 
-  texts(field: Field) {
+  texts(field: ImportField) {
     return this.columns(field).flatMap(column => this.textAt(column) ?? []);
   }
 
-  joined(field: Field, separator: string) {
+  joined(field: ImportField, separator: string) {
     const parts = this.texts(field).map(text => text.replace(/,$/, ''));
     return parts.join(separator) || undefined;
   }
 
   /** The name in a field, and any person's that is given in parts. A lone surname completes the name. */
-  names(field: Field) {
+  names(field: ImportField) {
     const name = this.text(field);
     const person = this.joined('personName', ' ');
     const isSurname = this.columns('personName').every(({heading}) =>
@@ -258,7 +258,7 @@ export class Cells {
   }
 
   /** The meaning whose pattern the cell matches, in any letter case and without accents. */
-  choice<Meaning>(field: Field, meanings: [RegExp, Meaning][]) {
+  choice<Meaning>(field: ImportField, meanings: [RegExp, Meaning][]) {
     const [column] = this.columns(field);
     const text = this.textAt(column);
     if (!column || !text) return undefined;

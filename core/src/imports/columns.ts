@@ -5,10 +5,10 @@ import {
   FIELDS,
   maySet,
   PACK_FIELDS,
-  type Field,
+  type ImportField,
   type ImportKind,
 } from './fields';
-import {fieldsInTurn, modelsFor, type Model} from './headings';
+import {fieldsInTurn, modelsFor, type HeadingPattern} from './headings';
 import type {ImportOptions} from './options';
 import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
@@ -18,7 +18,7 @@ import {gistOf, wordsIn, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
 /** Fields that take every column that fits. The others take the one that fits best. */
-const REPEATABLE: Field[] = [
+const REPEATABLE: ImportField[] = [
   'barcode',
   'spec',
   'variant',
@@ -29,7 +29,7 @@ const REPEATABLE: Field[] = [
 ];
 
 /** Fields that may have a column for each shop or warehouse. */
-const BY_PLACE: Field[] = [
+const BY_PLACE: ImportField[] = [
   'stock',
   'stockValue',
   'minStock',
@@ -67,7 +67,7 @@ const countsRows = ({gist, values}: Sampled) =>
 function bearsOut(
   column: Sampled,
   columns: Sampled[],
-  {field, holds, isExact, rank, beside, unless, harmless}: Model,
+  {field, holds, isExact, rank, beside, unless, harmless}: HeadingPattern,
   {hasUnknown}: Gist,
 ) {
   const isNeighbour = (other: Sampled) =>
@@ -93,7 +93,7 @@ function bearsOut(
 
   const {values} = column;
   if (!holds || values.length === 0) return true;
-  // One Supplier among many a Retail and Trade must not pass for a customer.
+  // One matching cell is enough, or a lone "Supplier" among many "Retail" and "Trade" would become a customer.
   if (field === 'kind') return values.some(holds);
   // A number may be a count, as in "# Variants". Codes differ about as often as names do.
   if (field === 'code' && column.gist.meanings.includes('number')) {
@@ -114,20 +114,20 @@ function bearsOut(
 }
 
 /** Of the columns that fit a field, the one with the least doubt gets it. */
-function doubtOf(column: Sampled, model: Model, read: Gist) {
+function doubtOf(column: Sampled, model: HeadingPattern, read: Gist) {
   const {field, holds, meanings, rank} = model;
   const saysWhoseName = field === 'name' && meanings.length > 1;
   const reasons: [boolean, number][] = [
     [read.hasUnknown, saysWhoseName ? 2 : 100],
     [holds === isFigure && column.values.length === 0, 75],
-    // The books open with what the last ones hold now, not with what those began with.
+    // Our opening figure is the old program's current balance, not its opening balance.
     [isOpening(read), 50],
     [field.endsWith('Price') && !saysSomething(column), 20],
     [holds === isName && !mostly(column, hasLetter), 4],
     [read.meanings.length > meanings.length, 0.5],
   ];
   return reasons.reduce(
-    (doubt, [applies, weight]) => doubt + (applies ? weight : 0),
+    (doubt, [applies, penalty]) => doubt + (applies ? penalty : 0),
     rank,
   );
 }
@@ -139,7 +139,7 @@ interface Fit {
 }
 
 /** Gives a field to the columns that fit it. `isTaken` if the user has given it to one. */
-function assign(field: Field, fits: Fit[], isTaken: boolean) {
+function assign(field: ImportField, fits: Fit[], isTaken: boolean) {
   const surestIn = (place: string | null) =>
     best(
       fits.filter(fit => fit.place === place),
@@ -182,7 +182,7 @@ export function understandColumns(
     mapping = {},
   }: ColumnChoices & {warehouseNames: string[]},
 ): Sampled[] {
-  const fields: readonly Field[] = FIELDS[kind];
+  const fields: readonly ImportField[] = FIELDS[kind];
   for (const [index, field] of Object.entries(mapping))
     if (
       Number(index) >= header.cells.length ||
@@ -203,7 +203,8 @@ export function understandColumns(
       gist: gistOf(heading),
     };
   });
-  const has = (field: Field) => columns.some(column => column.field === field);
+  const has = (field: ImportField) =>
+    columns.some(column => column.field === field);
 
   const places = placesIn(columns, warehouseNames);
   const possible = columns.flatMap(column => {

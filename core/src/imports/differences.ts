@@ -1,9 +1,9 @@
 import {dec} from '../numbers/decimal';
 import type {Pack} from '../records/schemas';
-import {ALL_FIELDS, type Field} from './fields';
+import {ALL_FIELDS, type ImportField} from './fields';
 import type {PreviewRow} from './preview';
 
-type RecordValues = Partial<Record<Field, unknown>> & {packs?: Pack[]};
+type RecordValues = Partial<Record<ImportField, unknown>> & {packs?: Pack[]};
 
 const packText = ({unit, factor, barcode, retailPrice, wholesalePrice}: Pack) =>
   [
@@ -15,7 +15,7 @@ const packText = ({unit, factor, barcode, retailPrice, wholesalePrice}: Pack) =>
     .filter(Boolean)
     .join(' ');
 
-const shown = (record: RecordValues, field: Field) =>
+const shown = (record: RecordValues, field: ImportField) =>
   String(
     (field === 'packUnit'
       ? record.packs?.map(packText).join('; ')

@@ -74,11 +74,13 @@ export const FIELDS = {
 } as const;
 
 export type ImportKind = keyof typeof FIELDS;
-export type Field = (typeof FIELDS)[ImportKind][number];
+export type ImportField = (typeof FIELDS)[ImportKind][number];
 
-export const ALL_FIELDS: Field[] = [...new Set(Object.values(FIELDS).flat())];
+export const ALL_FIELDS: ImportField[] = [
+  ...new Set(Object.values(FIELDS).flat()),
+];
 
-export const FIGURES: Field[] = [
+export const FIGURES: ImportField[] = [
   'costPrice',
   'costQty',
   'retailPrice',
@@ -99,7 +101,7 @@ export const FIGURES: Field[] = [
   'points',
 ];
 
-const GUARDED: Record<ImportKind, [Permission, Field[]]> = {
+const GUARDED: Record<ImportKind, [Permission, ImportField[]]> = {
   products: ['setTerms', ['stock', 'stockValue']],
   partners: [
     'setTerms',
@@ -108,7 +110,7 @@ const GUARDED: Record<ImportKind, [Permission, Field[]]> = {
   cards: ['adjustMemberCards', ['points', 'balance']],
 };
 
-export function maySet(roles: Roles, kind: ImportKind, field: Field) {
+export function maySet(roles: Roles, kind: ImportKind, field: ImportField) {
   const [permission, fields] = GUARDED[kind];
   return !fields.includes(field) || can(roles, permission);
 }

@@ -1,4 +1,4 @@
-import type {Field, FIELDS, ImportKind} from './fields';
+import type {ImportField, FIELDS, ImportKind} from './fields';
 import {
   hasDigit,
   hasLetter,
@@ -9,7 +9,7 @@ import {
   isPartnerKind,
   isProductKind,
   isYesOrNo,
-  type Look,
+  type CellTest,
 } from './values';
 import {gistOf, type Gist} from './vocabulary';
 
@@ -24,7 +24,7 @@ interface Description {
   /** The further words that leave its meaning as it is. Any other that we know changes it. */
   also?: string;
   /** What the cells must look like, where the heading leaves any doubt. */
-  holds?: Look;
+  holds?: CellTest;
 }
 
 const figure = (like: string, also: string) => ({like, also, holds: isFigure});
@@ -200,7 +200,7 @@ const SUBJECTS: Record<ImportKind, string[]> = {
 
 function modelsOf(kind: ImportKind) {
   const described = Object.entries(DESCRIPTIONS[kind]) as [
-    Field,
+    ImportField,
     Description,
   ][];
   return described.flatMap(([field, {like, also = '', holds}]) =>
@@ -226,7 +226,7 @@ function modelsOf(kind: ImportKind) {
   );
 }
 
-export type Model = ReturnType<typeof modelsOf>[number];
+export type HeadingPattern = ReturnType<typeof modelsOf>[number];
 
 const MODELS = {
   products: modelsOf('products'),
@@ -235,7 +235,7 @@ const MODELS = {
 };
 
 export const fieldsInTurn = (kind: ImportKind) =>
-  Object.keys(DESCRIPTIONS[kind]) as Field[];
+  Object.keys(DESCRIPTIONS[kind]) as ImportField[];
 
 /** The models that a heading fits. Only cells can vouch for a word that we do not know. */
 export const modelsFor = (kind: ImportKind, {meanings, hasUnknown}: Gist) =>
@@ -255,7 +255,11 @@ export const withoutRemarks = (heading: string) =>
 const LONGEST_HEADING = 200;
 
 /** Whether we know a heading for that of a field, or of any if none is given. */
-export function isKnownHeading(kind: ImportKind, heading: string, of?: Field) {
+export function isKnownHeading(
+  kind: ImportKind,
+  heading: string,
+  of?: ImportField,
+) {
   if (!heading || heading.length > LONGEST_HEADING) return false;
   const gist = gistOf(withoutRemarks(heading));
   return (

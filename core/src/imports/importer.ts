@@ -53,7 +53,7 @@ export interface Identity {
   name?: string;
   /** A specification or phone, in the form in which it is compared. Two of one name that differ in it are two records. */
   detail: string;
-  /** Likewise, but two that differ in it may be one who has moved. */
+  /** Also compared, but two that differ only in address may be one partner who has moved. */
   address?: string;
 }
 

@@ -1,4 +1,4 @@
-import {madeUpCode} from '../records/madeUpCodes';
+import {generatedCode} from '../records/generatedCodes';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
 import type {ReadRow, Identity} from './importer';
@@ -50,13 +50,13 @@ export function indexBy<Item>(
 /** What a row is among the stored records. With no record and no fault, it is a new one. */
 export interface Match<Whole> {
   record?: Whole;
-  /** The record keeps its code, barcode and address, which the row has otherwise. */
+  /** The record keeps its code, barcode and address, although the row gives different ones. */
   keepsIdentity?: boolean;
   fault?: Finding;
   note?: Finding;
 }
 
-/** A row with a new code is held against this many namesakes, so that a list of one name cannot take hours. */
+/** A row with a new code is compared with at most this many namesakes, so that a list of one name cannot take hours. */
 const MOST_COMPARED = 200;
 
 const only = <Item>(items: Item[]) =>
@@ -204,7 +204,7 @@ export function codeMaker(
   const inFile = indexBy(entries, ({identity}) => codeOf(identity));
   return () => {
     let code;
-    do code = madeUpCode(prefix, ++last);
+    do code = generatedCode(prefix, ++last);
     while (inFile(codeKey(code)).length > 0);
     return code;
   };

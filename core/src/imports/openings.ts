@@ -4,7 +4,7 @@ import type {Finding} from './remarks';
 
 export const ledgerOf = ({warehouseId, field}: Opening) => warehouseId ?? field;
 
-/** Two places may go to one warehouse. */
+/** Sums the openings of each ledger, since two places in a file may go to one warehouse. */
 export function addUp(openings: Opening[]) {
   if (openings.length < 2) return openings;
   const totals = new Map<string, Opening>();

@@ -42,7 +42,7 @@ export interface Stored<Whole> {
   ledgerBalances: LedgerBalance[];
 }
 
-/** As changes, these leave a record's own. */
+/** Spread over a row's changes, these keep the stored record's code, name and address. */
 const OWN_IDENTITY = {
   code: undefined,
   cardNo: undefined,

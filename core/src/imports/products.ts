@@ -10,7 +10,7 @@ import {
   sum,
   ZERO,
 } from '../numbers/decimal';
-import {CODE_PREFIXES} from '../records/madeUpCodes';
+import {CODE_PREFIXES} from '../records/generatedCodes';
 import {
   productRules,
   type ProductChanges,
@@ -106,7 +106,7 @@ const stockOf = (cells: Cells, cost?: string) =>
       .columns('stockValue')
       .find(other => other.place === column.place);
     const value = cells.figureAt(worth, PLACES.value);
-    // Found here, this costs only its own row, and not the product's rows for other warehouses.
+    // Checked here, so that the fault drops only its own row, and not the product's rows for other warehouses.
     if (
       worth &&
       value &&

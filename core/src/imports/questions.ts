@@ -1,27 +1,28 @@
 import type {ColumnChoices} from './columns';
-import {FIGURES, maySet, type Field, type ImportKind} from './fields';
+import {FIGURES, maySet, type ImportField, type ImportKind} from './fields';
 import {withoutRemarks} from './headings';
 import type {ImportQuestion, LeftOverColumn} from './preview';
 import {mostly, saysSomething, type Sampled} from './samples';
-import {hasLetter, isFigure, type Look} from './values';
+import {hasLetter, isFigure, type CellTest} from './values';
 import {gistOf} from './vocabulary';
 import {quoted} from './wording';
 
-/** What no list should lose unasked: each field, and those that do as well in its place. */
-const VITAL: Record<ImportKind, [ImportQuestion['field'], ...Field[]][]> = {
-  products: [
-    ['name'],
-    ['retailPrice'],
-    ['wholesalePrice'],
-    ['costPrice', 'stockValue'],
-    ['stock'],
-  ],
-  partners: [
-    ['name', 'personName'],
-    ['balance', 'receivable', 'payable'],
-  ],
-  cards: [['holder', 'personName'], ['balance']],
-};
+/** The fields to ask about if no column has them, each with the fields that can replace it. */
+const VITAL: Record<ImportKind, [ImportQuestion['field'], ...ImportField[]][]> =
+  {
+    products: [
+      ['name'],
+      ['retailPrice'],
+      ['wholesalePrice'],
+      ['costPrice', 'stockValue'],
+      ['stock'],
+    ],
+    partners: [
+      ['name', 'personName'],
+      ['balance', 'receivable', 'payable'],
+    ],
+    cards: [['holder', 'personName'], ['balance']],
+  };
 
 const MONEY =
   /\b(price|cost|list|retail|wholesale|offer|value|balance|owed|overdue|receivable|payable)\b/;
@@ -39,14 +40,14 @@ const WITH_OR_WITHOUT =
 const PRICE_LEVEL = ['price', 'selling', 'level', 'unit'];
 
 /** Looser than a figure, so that a currency or a unit that we do not know hides no column. `A01` is a code. */
-const mayBeFigure: Look = text =>
+const mayBeFigure: CellTest = text =>
   /^(?![A-Z]+0\d)\D{0,5}\d[\d\s.,'’]*[^\d%]{0,8}$/.test(text);
 
 const hasFigures = (column: Sampled) =>
   saysSomething(column) && mostly(column, mayBeFigure);
 
 /** Any column of figures could hold money or stock, unless its heading says that it holds something else. */
-function couldHold(field: Field, column: Sampled) {
+function couldHold(field: ImportField, column: Sampled) {
   const {heading, gist, values} = column;
   if (field === 'name' || field === 'holder')
     return values.some(value => hasLetter(value) && !isFigure(value));
@@ -149,12 +150,20 @@ export function questionsAbout(
 }
 
 /** The fields that a column left over may be put to. */
-function usesIn(kind: ImportKind, has: (field: Field) => boolean): Field[] {
+function usesIn(
+  kind: ImportKind,
+  has: (field: ImportField) => boolean,
+): ImportField[] {
   if (kind !== 'products')
     return has('receivable') || has('payable')
       ? ['receivable', 'payable']
       : ['balance'];
-  const uses: Field[] = ['retailPrice', 'wholesalePrice', 'costPrice', 'stock'];
+  const uses: ImportField[] = [
+    'retailPrice',
+    'wholesalePrice',
+    'costPrice',
+    'stock',
+  ];
   if (has('stock')) uses.push('stockValue');
   if (has('costPrice')) uses.push('costQty');
   return uses;

@@ -1,6 +1,6 @@
 import type {ImportColumn} from './preview';
 import {isFilled, textOf, type Line} from './table';
-import type {Look} from './values';
+import type {CellTest} from './values';
 import type {Gist} from './vocabulary';
 
 /** A column, with enough of its cells to judge it by. */
@@ -11,7 +11,7 @@ export interface Sampled extends ImportColumn {
 
 const SAMPLE_SIZE = 500;
 
-const isNonZero: Look = text => /[1-9１-９]/.test(text);
+const isNonZero: CellTest = text => /[1-9１-９]/.test(text);
 
 /** A column's first values, and then some from all the way down, since a list is often sorted. */
 export function sampleOf(lines: Line[], index: number) {
@@ -33,7 +33,7 @@ export function sampleOf(lines: Line[], index: number) {
 }
 
 /** Whether at least half of a column looks so. An empty one may hold anything. */
-export const mostly = ({values}: Sampled, look: Look) =>
+export const mostly = ({values}: Sampled, look: CellTest) =>
   values.filter(look).length * 2 >= values.length;
 
 export const saysSomething = ({values}: Sampled) => values.some(isNonZero);

@@ -1,7 +1,7 @@
 import {dec, fixed, isZero, sum, ZERO} from '../numbers/decimal';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import {differences} from './differences';
-import type {Field} from './fields';
+import type {ImportField} from './fields';
 import type {Opening} from './importer';
 import {destinationsUsed, type PlanContext, type RowPlan} from './plan';
 import {
@@ -15,7 +15,7 @@ import {worded} from './wording';
 const SHOWN_OF_EACH_OUTCOME = 100;
 
 /** What people and scanners know a record by, and whether they find it at all. */
-const IDENTITY: Field[] = [
+const IDENTITY: ImportField[] = [
   'code',
   'cardNo',
   'barcode',

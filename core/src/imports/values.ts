@@ -23,25 +23,25 @@ export const PIECES =
 export const DEBIT_OR_CREDIT = /(?<=[\d\s])[cd]r\.?$/i;
 
 /** What a column's cells look like, which bears out or belies its heading. */
-export type Look = (text: string) => boolean;
+export type CellTest = (text: string) => boolean;
 
 const LONGEST_FIGURE = 40;
 
 const says =
-  (...patterns: RegExp[]): Look =>
+  (...patterns: RegExp[]): CellTest =>
   text =>
     patterns.some(pattern => pattern.test(fold(text)));
 
-export const hasDigit: Look = text => /\p{Nd}/u.test(text);
-export const hasLetter: Look = text => /\p{L}/u.test(text);
-export const isFigure: Look = text =>
+export const hasDigit: CellTest = text => /\p{Nd}/u.test(text);
+export const hasLetter: CellTest = text => /\p{L}/u.test(text);
+export const isFigure: CellTest = text =>
   text.length <= LONGEST_FIGURE &&
   readFigure(bareFigure(text.replace(PIECES, '').replace(DEBIT_OR_CREDIT, '')))
     .length > 0;
-export const isCode: Look = text =>
+export const isCode: CellTest = text =>
   /^[!-~]+$/.test(text) && (hasDigit(text) || !/[a-z]/.test(text));
-export const isName: Look = text => hasLetter(text) && !isCode(text);
-export const isLongNumber: Look = text => /(\d\D{0,2}){6}/.test(text);
+export const isName: CellTest = text => hasLetter(text) && !isCode(text);
+export const isLongNumber: CellTest = text => /(\d\D{0,2}){6}/.test(text);
 export const isYesOrNo = says(YES, NO);
 export const isPartnerKind = says(CUSTOMER, SUPPLIER, /^(both|ambos|两者)/);
 export const isProductKind = says(PARENT, SINGLE, /^variation/);

@@ -10,7 +10,7 @@ export const products = {
   noneAskOwner: 'Ask the owner or the warehouse to add what you sell.',
   unknownCode: 'No product matches {{code}}.',
   code: 'Code',
-  madeUpCode: 'Automatic',
+  generatedCode: 'Automatic',
   unit: 'Unit',
   usualUnit: 'pc',
   barcode: 'Barcode',

@@ -13,7 +13,7 @@ export const products: Translation<typeof source> = {
   noneAskOwner: 'Pide al propietario o al almacén que añadan los productos.',
   unknownCode: 'Ningún producto coincide con {{code}}.',
   code: 'Código',
-  madeUpCode: 'Automático',
+  generatedCode: 'Automático',
   unit: 'Unidad',
   usualUnit: 'ud',
   barcode: 'Código de barras',

@@ -13,7 +13,7 @@ export const products: Translation<typeof source> = {
   noneAskOwner: '请让老板或仓管添加商品。',
   unknownCode: '没有与 {{code}} 匹配的商品。',
   code: '编码',
-  madeUpCode: '自动生成',
+  generatedCode: '自动生成',
   unit: '单位',
   usualUnit: '件',
   barcode: '条码',

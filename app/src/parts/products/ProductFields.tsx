@@ -21,7 +21,7 @@ export function ProductIdentityFields({control}: Props) {
           control={control}
           name="code"
           label={t('products.code')}
-          placeholder={t('products.madeUpCode')}
+          placeholder={t('products.generatedCode')}
           autoCapitalize="characters"
           autoCorrect={false}
           className="flex-[3]"

@@ -1,4 +1,7 @@
-import {CODE_PREFIXES, madeUpCode} from '@stockslip/core/records/madeUpCodes';
+import {
+  CODE_PREFIXES,
+  generatedCode,
+} from '@stockslip/core/records/generatedCodes';
 import type {NewProduct} from '@stockslip/core/records/products';
 import type {Product} from '@stockslip/core/records/schemas';
 import {asFailure} from '../../services/failure';
@@ -31,7 +34,7 @@ export function useProductSaver(): Saver<NewProduct, Product> {
     if (!('code' in fields) || fields.code) return save(fields);
     const {products} = await catalogue.counts();
     for (let number = products + 1; ; number++) {
-      const code = madeUpCode(CODE_PREFIXES.product, number);
+      const code = generatedCode(CODE_PREFIXES.product, number);
       if (await catalogue.findByCode(code)) continue;
       try {
         return await save({...fields, code});

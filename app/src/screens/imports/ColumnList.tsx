@@ -1,7 +1,7 @@
 import {
   FIELDS,
   maySet,
-  type Field,
+  type ImportField,
   type ImportKind,
 } from '@stockslip/core/imports/fields';
 import type {ImportColumn} from '@stockslip/core/imports/preview';
@@ -17,7 +17,7 @@ interface Props {
   kind: ImportKind;
   columns: ImportColumn[];
   headerRow: number;
-  onChange: (index: number, field: Field | null) => void;
+  onChange: (index: number, field: ImportField | null) => void;
 }
 
 /** How each of the file's columns was understood. A tap corrects one. */
@@ -27,7 +27,7 @@ export function ColumnList({kind, columns, headerRow, onChange}: Props) {
   const [open, setOpen] = useState<ImportColumn>();
   const {titleOf} = useColumnWords();
 
-  const labelOf = (field: Field | null) =>
+  const labelOf = (field: ImportField | null) =>
     field ? t(`imports.fields.${field}`) : t('imports.ignore');
   const offered = [
     null,

@@ -1,4 +1,4 @@
-import type {Field} from '@stockslip/core/imports/fields';
+import type {ImportField} from '@stockslip/core/imports/fields';
 import type {
   ImportColumn,
   LeftOverColumn,
@@ -25,7 +25,7 @@ export function LeftOverQuestion({leftOver, columns, onAnswer}: Props) {
   const count = leftOver.length;
 
   // Where stock has a column for each place, another one joins them.
-  const replacedAs = (use: Field) =>
+  const replacedAs = (use: ImportField) =>
     columns.filter(
       ({field, place}) => field === use && !(field === 'stock' && place),
     );

@@ -1,4 +1,4 @@
-import type {Field, ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportField, ImportKind} from '@stockslip/core/imports/fields';
 import {assignableKinds} from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -36,7 +36,7 @@ interface Props {
   pending?: Attempt;
   onPick: () => void;
   onSend: (attempt: Attempt) => void;
-  onAbsent: (field: Field) => void;
+  onAbsent: (field: ImportField) => void;
 }
 
 const DECIMAL_SIGNS = [
@@ -79,7 +79,7 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
   const guess = question?.columns.find(
     ({index}) => columns[index]?.field === question.field,
   );
-  function onColumn(field: Field, index: number | null) {
+  function onColumn(field: ImportField, index: number | null) {
     const withoutGuess = ignoring(guess ? [guess] : []);
     if (index !== null) map({...withoutGuess, [index]: field});
     else if (guess) map(withoutGuess, [...answer.absent, field]);

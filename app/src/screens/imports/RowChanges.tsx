@@ -1,4 +1,4 @@
-import type {Field} from '@stockslip/core/imports/fields';
+import type {ImportField} from '@stockslip/core/imports/fields';
 import type {PreviewRow} from '@stockslip/core/imports/preview';
 import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +11,7 @@ export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
   const {t} = useTranslation();
   const format = useFormat();
 
-  function shown(field: Field, value: string) {
+  function shown(field: ImportField, value: string) {
     switch (field) {
       case 'costPrice':
       case 'retailPrice':

@@ -1,11 +1,11 @@
-import type {Field} from '@stockslip/core/imports/fields';
+import type {ImportField} from '@stockslip/core/imports/fields';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
 import {useFormat} from '../../hooks/useFormat';
 
-export const hasColumn = ({columns}: ImportPreview, ...fields: Field[]) =>
+export const hasColumn = ({columns}: ImportPreview, ...fields: ImportField[]) =>
   columns.some(({field}) => field && fields.includes(field));
 
 /** What a product list leaves unsaid about stock, which would otherwise first show at a sale. */

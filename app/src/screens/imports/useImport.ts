@@ -1,4 +1,4 @@
-import type {Field, ImportKind} from '@stockslip/core/imports/fields';
+import type {ImportField, ImportKind} from '@stockslip/core/imports/fields';
 import {LIMITS} from '@stockslip/core/imports/limits';
 import type {ImportOptions} from '@stockslip/core/imports/options';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
@@ -23,7 +23,7 @@ export interface Attempt {
   file: NamedFile;
   choices: Choices;
   /** The fields that the user says the file has no column for. */
-  absent: Field[];
+  absent: ImportField[];
   commit: boolean;
 }
 
@@ -47,7 +47,7 @@ export const unaskedColumns = ({preview: {leftOver, questions}}: Answer) =>
   leftOver.filter(({index, fields}) => {
     const offeredFor = questions
       .filter(({columns}) => columns.some(column => column.index === index))
-      .map<Field>(({field}) => field);
+      .map<ImportField>(({field}) => field);
     return fields.some(field => !offeredFor.includes(field));
   });
 
@@ -122,7 +122,7 @@ export function useImport(kind: ImportKind) {
     setback,
     pick,
     send,
-    markAbsent: (field: Field) =>
+    markAbsent: (field: ImportField) =>
       setAnswer(answer && {...answer, absent: [...answer.absent, field]}),
     dismiss: () => setSetback(undefined),
   };

@@ -1,4 +1,4 @@
-import type {ExportName, Field} from '../fields';
+import type {ExportName, ImportField} from '../fields';
 import type {FileCause, RemarkCode} from '../remarks';
 
 /** The words that the import screen, the API's messages and exported files share. */
@@ -44,7 +44,7 @@ export const en = {
     level: 'Level',
     discount: 'Discount',
     points: 'Points',
-  } satisfies Record<Field, string>,
+  } satisfies Record<ImportField, string>,
   remarks: {
     not_a_record:
       'Nothing to import: a total, a ruled line, a repeated heading, or an extra line of the item above.',

@@ -1,5 +1,5 @@
 export const CODE_PREFIXES = {product: 'P', card: 'M'} as const;
 
 /** Such as P00042, for a record that was given no code. */
-export const madeUpCode = (prefix: string, number: number) =>
+export const generatedCode = (prefix: string, number: number) =>
   prefix + String(number).padStart(5, '0');

@@ -6,7 +6,6 @@ import type {
   PartnerEntry,
   StockEntry,
 } from '@stockslip/core/books/entries';
-import {balanceChange} from '@stockslip/core/books/money';
 import {withStockFigures} from '@stockslip/core/books/movements';
 import {planPost, type PostingFacts} from '@stockslip/core/books/post';
 import type {RecordFacts, Records} from '@stockslip/core/books/references';
@@ -124,7 +123,7 @@ export class MemoryBooks {
       const partner = this.records.partners.get(entry.partnerId ?? '');
       if (partner)
         partner[entry.side] = fixed(
-          balanceChange(entry).plus(partner[entry.side]),
+          dec(entry.owed).plus(partner[entry.side]),
           'amount',
         );
     }

@@ -1,85 +1,90 @@
 import {lineAmount} from '../documents/amounts';
-import type {DocumentLine, UnnumberedDocument} from '../documents/document';
+import type {UnnumberedDocument} from '../documents/document';
+import {headerRecords, perRecord} from '../documents/header';
 import type {DocumentInput, LineInput} from '../documents/input';
-import {paidOf} from '../documents/shape';
+import {
+  BLANK_LINE,
+  type AmountLine,
+  type DocumentLine,
+  type ProductLine,
+} from '../documents/lines';
+import type {PricedDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
-import {fixed, sum, ZERO, type Decimal} from '../numbers/decimal';
+import {fixed, ONE, ZERO} from '../numbers/decimal';
 import type {WhoAndWhen} from './change';
 import {factorOf, type Records} from './references';
 import type {ReturnSource} from './returns';
 import type {Replaced, Turn} from './turns';
 
-function composeLine(
+function amountLine(
   line: LineInput,
   input: DocumentInput,
   records: Records,
-): DocumentLine {
-  const {
-    productId = null,
-    categoryId = null,
-    qty = null,
-    price = null,
-    countedQty = null,
-  } = line;
+): AmountLine {
+  const {categoryId = null} = line;
   const accountId =
     documentTypes[input.type].line === 'settled'
       ? (line.accountId ?? input.accountId ?? null)
       : null;
-  const product = records.products.get(productId ?? '');
   const named =
-    product ??
     records.categories.get(categoryId ?? '') ??
     records.accounts.get(accountId ?? input.toAccountId ?? '');
-  const factor = product && factorOf(product, line);
-  const composed = {
-    productId,
+  return {
+    ...BLANK_LINE,
     categoryId,
     accountId,
-    code: product?.code ?? null,
     name: named?.name ?? '',
-    spec: product?.spec ?? null,
-    unit: line.unit ?? product?.unit ?? null,
-    factor: factor ? fixed(factor, 'qty') : null,
-    qty,
-    price,
-    priceFactor: line.priceFactor ?? null,
-    discount: price && fixed(line.discount ?? ZERO, 'discount'),
-    sourceLine: line.sourceLine ?? null,
-    baseQty: null,
-    countedQty,
-    bookQty: null,
-    amount: line.amount ?? '0',
+    amount: fixed(lineAmount(line), 'amount'),
   };
-  composed.amount = fixed(lineAmount(composed), 'amount');
-  return composed;
 }
 
-function pointsOf({type, memberCardId}: DocumentInput, total: Decimal) {
-  const wholeUnits = Number(total.toFixed(0, 0));
-  return memberCardId && wholeUnits
-    ? wholeUnits * (documentTypes[type].points ?? 0)
-    : 0;
+function productLine(
+  line: LineInput,
+  {type}: DocumentInput,
+  records: Records,
+): ProductLine {
+  const productId = line.productId ?? '';
+  const product = records.products.get(productId);
+  const goods = {
+    ...BLANK_LINE,
+    productId,
+    code: product?.code ?? '',
+    name: product?.name ?? '',
+    spec: product?.spec ?? null,
+    unit: line.unit ?? product?.unit ?? '',
+    factor: fixed((product && factorOf(product, line)) ?? ONE, 'qty'),
+  };
+  const kind = documentTypes[type].line;
+  if (kind === 'counted') return {...goods, countedQty: line.countedQty ?? '0'};
+  const qty = line.qty ?? '0';
+  if (kind === 'moved') return {...goods, qty};
+  const priced = {
+    ...goods,
+    qty,
+    price: line.price ?? '0',
+    priceFactor: line.priceFactor ?? null,
+    discount: fixed(line.discount ?? ZERO, 'discount'),
+    sourceLine: line.sourceLine ?? null,
+  };
+  priced.amount = fixed(lineAmount(priced), 'amount');
+  return priced;
 }
 
-/** A document's lines, and what they come to. */
-export interface Bill {
-  lines: DocumentLine[];
-  total: Decimal;
-  waived: string;
-  points: number;
-}
-
-export function composeBill(input: DocumentInput, records: Records): Bill {
-  const lines = input.lines.map(line => composeLine(line, input, records));
-  const total = sum(lines, line => line.amount);
-  return {lines, total, waived: input.waived, points: pointsOf(input, total)};
+/**
+ * A post's lines with their names and amounts. The post is checked afterwards,
+ * against what they come to, so whatever a line lacks is blank for now.
+ */
+export function composeLines(input: DocumentInput, records: Records) {
+  const compose = documentTypes[input.type].stock ? productLine : amountLine;
+  return input.lines.map((line): DocumentLine => compose(line, input, records));
 }
 
 /** A checked post as the document that will be stored, with every name as it is now. */
 export function composeDocument(
   input: DocumentInput,
   {date, waitedSince}: Turn,
-  {lines, total, waived, points}: Bill,
+  lines: DocumentLine[],
+  {total, paid, waived, points}: PricedDocument,
   {
     records,
     source,
@@ -97,37 +102,26 @@ export function composeDocument(
     type,
     refund,
     note = null,
-    partnerId = null,
-    warehouseId = null,
-    toWarehouseId = null,
-    accountId = null,
-    toAccountId = null,
     memberCardId = null,
     sourceId = null,
     replacesId = null,
   } = input;
-  const nameOf = (
-    kind: 'partners' | 'warehouses' | 'accounts' | 'staff',
-    recordId?: string | null,
-  ) => records[kind].get(recordId ?? '')?.name ?? null;
   const card = records.memberCards.get(memberCardId ?? '');
   return {
     id,
     type,
     date,
     status: 'posted',
-    partnerId,
-    partnerName: nameOf('partners', partnerId),
-    warehouseId,
-    warehouseName: nameOf('warehouses', warehouseId),
-    toWarehouseId,
-    toWarehouseName: nameOf('warehouses', toWarehouseId),
-    accountId,
-    accountName: nameOf('accounts', accountId),
-    toAccountId,
-    toAccountName: nameOf('accounts', toAccountId),
+    ...perRecord('Id', record => input[`${record}Id`] ?? null),
+    ...perRecord(
+      'Name',
+      record =>
+        records[headerRecords[record]].get(input[`${record}Id`] ?? '')?.name ??
+        null,
+    ),
     salespersonId: input.salespersonId ?? staff.id,
-    salespersonName: nameOf('staff', input.salespersonId) ?? staff.name,
+    salespersonName:
+      records.staff.get(input.salespersonId ?? '')?.name ?? staff.name,
     memberCardId,
     memberCardNo: card?.cardNo ?? null,
     // A correction's lines carry what the card gave then.
@@ -141,8 +135,8 @@ export function composeDocument(
     replacesNumber: replaced?.number ?? null,
     refund,
     total: fixed(total, 'amount'),
-    paid: fixed(paidOf(input, total), 'amount'),
-    waived,
+    paid: fixed(paid, 'amount'),
+    waived: fixed(waived, 'amount'),
     points,
     note,
     createdBy: staff.id,

@@ -14,7 +14,6 @@ import {
 import {can} from '../roles/permissions';
 import type {WhoAndWhen} from './change';
 import type {PartnerEntry} from './entries';
-import {balanceChange} from './money';
 import type {RecordFacts} from './references';
 
 /** Whether what a receipt waives counts together with its partner's others of that day. */
@@ -47,7 +46,7 @@ export function checkedBalance(
   {staff}: WhoAndWhen,
 ) {
   const before = dec(partner[entry.side]);
-  const after = before.plus(balanceChange(entry));
+  const after = before.plus(entry.owed);
   if (!fits(after, 'amount')) throw invalid({lines: 'too_large'});
   if (input.refund && after.gt(ZERO))
     throw invalid({partnerId: 'exceeds_credit'});

@@ -58,8 +58,8 @@ export interface StockEntry extends LedgerEntry, Movement, CostMemory {
   value: string;
   /** The part of the movement's worth that stock could not carry. It counts as cost. */
   correction: string;
-  /** The line's amount: above zero on a sale or purchase, below zero on a return. */
-  billed: string;
+  /** What the line counts as in sales or purchases: below zero on a return. */
+  net: string;
 }
 
 /** What a warehouse holds of a product: the sum of its entries. */
@@ -70,7 +70,7 @@ export interface Holding extends CostMemory {
   value: string;
 }
 
-/** The balance moves by billed − paid − waived. Returns and refunds are below zero. */
+/** Returns and refunds are below zero. */
 export interface PartnerEntry extends LedgerEntry {
   /** Null for a walk-in, whose entry nets to zero. */
   partnerId: string | null;
@@ -78,6 +78,8 @@ export interface PartnerEntry extends LedgerEntry {
   billed: string;
   paid: string;
   waived: string;
+  /** What is left of those, by which the balance moves. */
+  owed: string;
   /** The bill that it belongs to: its own document, or a linked return's source. Null on an opening and on what settles the oldest debt. */
   billId: string | null;
   /** The day that a debt ages from: the document's date, or the day an opening was entered. */

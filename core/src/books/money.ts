@@ -1,48 +1,32 @@
 import type {UnnumberedDocument} from '../documents/document';
+import type {PricedDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
-import {
-  dec,
-  fixed,
-  isZero,
-  sum,
-  ZERO,
-  type DecimalSource,
-} from '../numbers/decimal';
+import {fixed, isZero, type Decimal} from '../numbers/decimal';
 import type {BookChange} from './change';
 import type {AccountEntry, LedgerEntry, PartnerEntry} from './entries';
 
 type PostingSign = 1 | -1;
 
-const signed = (amount: DecimalSource, sign: number) =>
-  fixed(sign < 0 ? dec(amount).neg() : amount, 'amount');
-
-export const balanceChange = ({
-  billed,
-  paid,
-  waived,
-}: Pick<PartnerEntry, 'billed' | 'paid' | 'waived'>) =>
-  dec(billed).minus(paid).minus(waived);
+const signed = (amount: Decimal, sign: number) =>
+  fixed(sign < 0 ? amount.neg() : amount, 'amount');
 
 function partnerEntries(
   document: UnnumberedDocument,
+  {debt}: PricedDocument,
   entry: LedgerEntry,
 ): PartnerEntry[] {
   const side = sideOf(document);
-  if (!side) return [];
   const {bills} = documentTypes[document.type];
-  // A line with a category is other income: it settles nothing.
-  const paid = bills
-    ? document.paid
-    : sum(document.lines, line => (line.categoryId ? ZERO : line.amount));
-  if (!bills && isZero(paid) && isZero(document.waived)) return [];
+  if (!side || (!bills && isZero(debt.owed))) return [];
   const sign = entry.postingSign * (bills ?? (document.refund ? -1 : 1));
   return [
     {
       partnerId: document.partnerId,
       side,
-      billed: signed(bills ? document.total : ZERO, sign),
-      paid: signed(paid, sign),
-      waived: signed(document.waived, sign),
+      billed: signed(debt.billed, sign),
+      paid: signed(debt.paid, sign),
+      waived: signed(debt.waived, sign),
+      owed: signed(debt.owed, sign),
       billId: bills === 1 ? document.id : document.sourceId,
       agesFrom: document.date,
       ...entry,
@@ -50,29 +34,20 @@ function partnerEntries(
   ];
 }
 
-function accountEntries(
-  document: UnnumberedDocument,
+const accountEntries = (
+  {payments}: PricedDocument,
   entry: LedgerEntry,
-): AccountEntry[] {
-  const {money, line} = documentTypes[document.type];
-  const sign = entry.postingSign * (money === 'in' ? 1 : -1);
-  const flows =
-    line === 'settled'
-      ? document.lines
-      : [
-          {accountId: document.accountId, amount: document.paid},
-          {accountId: document.toAccountId, amount: signed(document.paid, -1)},
-        ];
-  return flows.flatMap(({accountId, amount}) =>
-    accountId && !isZero(amount)
-      ? [{accountId, amount: signed(amount, sign), ...entry}]
+): AccountEntry[] =>
+  payments.flatMap(({accountId, amount}) =>
+    accountId
+      ? [{accountId, amount: signed(amount, entry.postingSign), ...entry}]
       : [],
   );
-}
 
 /** What posting (1) or voiding (-1) a document does to debts, accounts and points. */
 export function moneyChange(
   document: UnnumberedDocument,
+  pricing: PricedDocument,
   postingSign: PostingSign,
 ): Omit<BookChange, 'stockEntries' | 'holdings'> {
   const {id, type, date, salespersonId, memberCardId, points} = document;
@@ -84,8 +59,8 @@ export function moneyChange(
     staffId: salespersonId,
   };
   return {
-    partnerEntries: partnerEntries(document, entry),
-    accountEntries: accountEntries(document, entry),
+    partnerEntries: partnerEntries(document, pricing, entry),
+    accountEntries: accountEntries(pricing, entry),
     cardPoints: memberCardId
       ? {cardId: memberCardId, points: points * postingSign}
       : undefined,

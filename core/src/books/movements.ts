@@ -1,5 +1,12 @@
 import {baseQty} from '../documents/amounts';
-import type {DocumentLine, UnnumberedDocument} from '../documents/document';
+import type {UnnumberedDocument} from '../documents/document';
+import {
+  enteredQty,
+  isCountedLine,
+  isProductLine,
+  type DocumentLine,
+} from '../documents/lines';
+import type {PricedDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {
   dec,
@@ -57,6 +64,7 @@ function oneCountEach(movements: NewMovement[]) {
 /** The stock movements that a document's lines ask for. */
 export function movementsOf(
   document: UnnumberedDocument,
+  pricing: PricedDocument,
   {seq, afterSeq, waitedSince}: Turn,
   products: Records['products'],
   sourceEntries: readonly StockEntry[] = [],
@@ -75,20 +83,20 @@ export function movementsOf(
   if (!stock || !warehouseId) return [];
   const sold = bookedBy('productId', sourceEntries);
 
-  function worthOf(productId: string, qty: Decimal, amount: string) {
-    if (stock === 'buy' || stock === 'send_back') return fixed(amount, 'value');
+  function worthOf(productId: string, qty: Decimal, stockCost: Decimal) {
+    if (stock === 'buy' || stock === 'send_back')
+      return fixed(stockCost, 'value');
     const sale = sold.get(productId);
     return sale ? fixed(shareOf(sale.worth, qty, sale.qty), 'value') : null;
   }
 
   const movements = document.lines.flatMap((line, lineNo): NewMovement[] => {
-    const {productId, amount} = line;
-    const product = productId && products.get(productId);
+    const product = isProductLine(line) && products.get(line.productId);
     if (!product)
       throw new Error('A goods line reached the books without its product');
-    const qty = dec(
-      line.baseQty ?? baseQty(line.countedQty ?? line.qty ?? '0', line.factor),
-    );
+    const {productId} = line;
+    const {net, stockCost} = pricing.lines[lineNo]!;
+    const qty = dec(line.baseQty ?? baseQty(enteredQty(line), line.factor));
     const movement: NewMovement = {
       documentId: id,
       type,
@@ -102,11 +110,11 @@ export function movementsOf(
       lineNo,
       kind: stock === 'move' ? 'move_out' : stock,
       givenQty: fixed(qty, 'qty'),
-      givenValue: worthOf(productId, qty, amount),
+      givenValue: worthOf(productId, qty, stockCost),
       costPrice: product.costPrice,
       sourceId,
       partnerId,
-      billed: fixed(dec(amount).times(String(bills)), 'amount'),
+      net: fixed(net.times(String(bills)), 'amount'),
     };
     return toWarehouseId
       ? [movement, {...movement, kind: 'move_in', warehouseId: toWarehouseId}]
@@ -123,15 +131,13 @@ export function withStockFigures(
   const byLine = bookedBy('lineNo', entries);
   return lines.map((line, lineNo) => {
     const booked = byLine.get(lineNo);
-    if (!booked) return line;
+    if (!booked || !isProductLine(line)) return line;
     const {qty, worth, givenQty} = booked;
     const cost = fixed(
-      isZero(qty)
-        ? ZERO
-        : quotient(worth.times(line.factor ?? '1'), qty, 'price'),
+      isZero(qty) ? ZERO : quotient(worth.times(line.factor), qty, 'price'),
       'price',
     );
-    if (line.countedQty === null) return Object.assign({}, line, {cost});
+    if (!isCountedLine(line)) return Object.assign({}, line, {cost});
     return {
       ...line,
       cost,

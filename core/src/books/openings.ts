@@ -63,6 +63,7 @@ export function planOpeningBalances(
     billed: amount,
     paid: nothing,
     waived: nothing,
+    owed: amount,
     billId: null,
     agesFrom,
   }));
@@ -93,7 +94,7 @@ export function planOpeningStock(
       costPrice: fixed(ZERO, 'price'),
       sourceId: null,
       partnerId: null,
-      billed: fixed(ZERO, 'amount'),
+      net: fixed(ZERO, 'amount'),
       ...openingEntry(facts),
       ...lastIn(OPENING_DAY, facts.seq),
     }),

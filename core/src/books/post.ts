@@ -1,13 +1,15 @@
 import {refuseProblems} from '../checks/refusal';
 import type {UnnumberedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
+import {priceDocument} from '../documents/pricing';
 import {shapeProblems} from '../documents/shape';
-import {dec, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
-import {linkedBill} from '../returns/linkedBill';
+import {refuseExcess} from '../returns/excess';
+import {linkedLines} from '../returns/linkedLines';
+import {tallyOf} from '../returns/returnable';
 import {refuseUnbought, type Bought} from '../returns/unlinked';
 import type {BookChange, WhoAndWhen} from './change';
-import {composeBill, composeDocument} from './compose';
+import {composeDocument, composeLines} from './compose';
 import {checkedBalance, waiveProblems} from './debtChecks';
 import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
@@ -68,9 +70,11 @@ export function planPost(
   const today = todayOf(facts);
   const {date} = turn;
   const describe = describeFrom(records.products);
-  const stated = composeBill(input, records);
-  const linked = source && linkedBill(stated, source, describe);
-  const bill = linked ?? stated;
+  const composed = composeLines(input, records);
+  const tally = source && tallyOf(source);
+  const linked = tally && linkedLines(composed, input.lines, tally);
+  const lines = linked?.lines ?? composed;
+  const pricing = priceDocument({...input, lines}, tally);
 
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
@@ -78,24 +82,34 @@ export function planPost(
     ...referenceProblems(input, records),
   };
   // Ahead of the other problems, since too much returned also upsets what is paid.
-  if (linked?.excess && Object.keys(wronglyNamed).length === 0)
-    throw linked.excess;
+  if (source && linked && Object.keys(wronglyNamed).length === 0)
+    refuseExcess(
+      `More than ${source.document.number} has left to return`,
+      linked.passed,
+      describe,
+    );
   refuseProblems({
     ...dateProblems(facts, date, today),
     ...waiveProblems(
-      dec(bill.waived).minus(linked?.waivedShare ?? ZERO),
+      pricing.waived.minus(pricing.waivedShare),
       facts.waivedThatDay,
       facts,
     ),
     ...wronglyNamed,
-    ...shapeProblems(input, config.requiredFields, bill),
+    ...shapeProblems(input, config.requiredFields, pricing),
   });
   requireOpenPeriod(facts, date);
-  if (facts.bought) refuseUnbought(bill.lines, facts.bought, describe);
+  if (facts.bought) refuseUnbought(lines, facts.bought, describe);
 
-  const document = composeDocument(input, turn, bill, facts);
+  const document = composeDocument(input, turn, lines, pricing, facts);
   const goods = replay(stock, {
-    added: movementsOf(document, turn, records.products, source?.entries),
+    added: movementsOf(
+      document,
+      pricing,
+      turn,
+      records.products,
+      source?.entries,
+    ),
   });
   document.lines = withStockFigures(
     document.lines,
@@ -105,7 +119,7 @@ export function planPost(
   if (!config.allowNegative) refuseShortage(goods.shortages, describe);
   refuseOverflow(goods.holdings, input.lines);
 
-  const money = moneyChange(document, 1);
+  const money = moneyChange(document, pricing, 1);
   const [debt] = money.partnerEntries;
   const partner = records.partners.get(document.partnerId ?? '');
   if (debt && partner)

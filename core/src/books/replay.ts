@@ -32,7 +32,7 @@ export interface Shortage extends Place {
   countedOn?: Day;
 }
 
-export type NewMovement = Movement & {billed: string};
+export type NewMovement = Movement & {net: string};
 
 /** A movement, and what the ledger says of it so far. */
 interface BookedMovement {
@@ -68,7 +68,7 @@ function unvoidedMovements(entries: readonly StockEntry[]) {
     if (entry.postingSign === -1) movements.delete(key);
     else {
       movements.set(key, {
-        movement: earlier ? {...entry, billed: earlier.movement.billed} : entry,
+        movement: earlier ? {...entry, net: earlier.movement.net} : entry,
         booked: {
           qty: qty.plus(entry.qty),
           value: value.plus(entry.value),
@@ -145,10 +145,10 @@ function entryFor(
     qty: fixed(change.qty, 'qty'),
     value: fixed(change.value, 'value'),
     correction: fixed(change.correction, 'value'),
-    billed:
+    net:
       postingSign === 1
-        ? movement.billed
-        : fixed(dec(movement.billed).times(String(postingSign)), 'amount'),
+        ? movement.net
+        : fixed(dec(movement.net).times(String(postingSign)), 'amount'),
     idleCost: costsBefore.idleCost,
     lowCost: costsBefore.lowCost,
     highCost: costsBefore.highCost,

@@ -1,7 +1,8 @@
 import type {FieldProblems} from '../checks/problems';
 import type {Day} from '../dates/calendar';
-import type {DocumentLine, PostedDocument} from '../documents/document';
+import type {PostedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
+import {isPricedLine, type PricedLine} from '../documents/lines';
 import {documentTypes} from '../documents/types';
 import {dec, isZero} from '../numbers/decimal';
 import type {StockEntry} from './entries';
@@ -17,17 +18,6 @@ export interface ReturnSource {
     'number' | 'total' | 'waived' | 'points' | 'lines'
   >[];
 }
-
-export type MeasuredLine = DocumentLine &
-  Record<'productId' | 'unit' | 'factor' | 'qty', string>;
-
-export const isMeasured = (line: DocumentLine): line is MeasuredLine =>
-  line.factor !== null && line.qty !== null;
-
-export const isPricedLine = (
-  line: DocumentLine,
-): line is MeasuredLine & Record<'price' | 'discount', string> =>
-  isMeasured(line) && line.price !== null;
 
 /** What a linked return leaves out, it takes from its source. */
 export function withSourceDefaults(
@@ -52,9 +42,9 @@ export function withUnitsAsSold(
   source?: ReturnSource,
 ): Records {
   if (!source) return records;
-  const units = new Map<string, Map<string, MeasuredLine>>();
-  for (const line of source.document.lines.filter(isMeasured)) {
-    const known = units.get(line.productId) ?? new Map<string, MeasuredLine>();
+  const units = new Map<string, Map<string, PricedLine>>();
+  for (const line of source.document.lines.filter(isPricedLine)) {
+    const known = units.get(line.productId) ?? new Map<string, PricedLine>();
     units.set(line.productId, known.set(line.unit, line));
   }
   function get(id: string) {

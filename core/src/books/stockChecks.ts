@@ -1,6 +1,6 @@
 import {invalid, Refusal} from '../checks/refusal';
-import type {DocumentLine} from '../documents/document';
 import type {LineInput} from '../documents/input';
+import type {DocumentLine} from '../documents/lines';
 import {dec, fits} from '../numbers/decimal';
 import type {Holding} from './entries';
 import type {Shortage} from './replay';

@@ -2,7 +2,6 @@ import type {FieldProblems} from '../checks/problems';
 import {dayIn, type Day} from '../dates/calendar';
 import type {DocumentSummary} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
-import type {WhoAndWhen} from './change';
 
 /** A document's place in time. Most come last in their date, and have only `date` and `seq`. */
 export interface Turn {
@@ -57,7 +56,7 @@ type When = Pick<Turn, 'date' | 'waitedSince'>;
 /** The day and the moment at which a post says that it happened. */
 export function whenOf(
   {date, waitedSeconds}: DocumentInput,
-  {company, now}: WhoAndWhen,
+  {company, now}: {company: {timeZone: string}; now: Date},
   replaced?: Replaced,
 ): When {
   const tapped = waitedSeconds

@@ -1,5 +1,6 @@
 import {Refusal} from '../checks/refusal';
 import type {PostedDocument} from '../documents/document';
+import {priceDocument} from '../documents/pricing';
 import type {BookChange} from './change';
 import {moneyChange} from './money';
 import {requireOpenPeriod} from './periods';
@@ -41,6 +42,6 @@ export function planVoid(
       voidedByName: staff.name,
       voidReason: reason,
     },
-    change: {...goods, ...moneyChange(document, -1)},
+    change: {...goods, ...moneyChange(document, priceDocument(document), -1)},
   };
 }

@@ -1,37 +1,10 @@
 import {z} from 'zod';
+import {perRecord} from './header';
+import {documentLine} from './lines';
 import {DOCUMENT_TYPES} from './types';
 
 const text = z.string();
 const maybe = text.nullable();
-
-const documentLine = z.object({
-  productId: maybe,
-  categoryId: maybe,
-  accountId: maybe,
-  code: maybe,
-  /** The product's name, or else the category's, or else the account's, when it was posted. */
-  name: text,
-  spec: maybe,
-  unit: maybe,
-  factor: maybe,
-  /** On a count, the difference from the books in the product's own unit, on its first line. */
-  qty: maybe,
-  price: maybe,
-  /** How many of the product's own unit the price is for, as on a broken pack. Null where it is for the line's unit. */
-  priceFactor: maybe,
-  discount: maybe,
-  /** On a linked return, the source's line that it named, from 0. */
-  sourceLine: z.int().nullable(),
-  /** On a linked return, its share of the stock that the source moved. Any other line moves quantity × factor, rounded. */
-  baseQty: maybe,
-  countedQty: maybe,
-  /** On a count, what the books held, in the product's own unit, on its first line. */
-  bookQty: maybe,
-  amount: text,
-  /** The stock cost of one unit of the line. Absent for roles that may not see it. */
-  cost: text.optional(),
-});
-export type DocumentLine = z.output<typeof documentLine>;
 
 export const DOCUMENT_STATUSES = ['posted', 'voided'] as const;
 
@@ -42,16 +15,8 @@ export const documentSummary = z.object({
   number: text,
   date: text,
   status: z.enum(DOCUMENT_STATUSES),
-  partnerId: maybe,
-  partnerName: maybe,
-  warehouseId: maybe,
-  warehouseName: maybe,
-  toWarehouseId: maybe,
-  toWarehouseName: maybe,
-  accountId: maybe,
-  accountName: maybe,
-  toAccountId: maybe,
-  toAccountName: maybe,
+  ...perRecord('Id', () => maybe),
+  ...perRecord('Name', () => maybe),
   salespersonId: text,
   salespersonName: text,
   memberCardId: maybe,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
+import {perRecord} from './header';
 import {DOCUMENT_TYPES} from './types';
 
 export const MOST_LINES = 5000;
@@ -41,11 +42,7 @@ export const documentInput = z.object({
   waitedSeconds: z.number().min(0).max(LONGEST_WAIT_SECONDS).nullish(),
   /** The voided document that this one corrects. */
   replacesId: field.id.nullish(),
-  partnerId: field.id.nullish(),
-  warehouseId: field.id.nullish(),
-  toWarehouseId: field.id.nullish(),
-  accountId: field.id.nullish(),
-  toAccountId: field.id.nullish(),
+  ...perRecord('Id', () => field.id.nullish()),
   salespersonId: field.id.nullish(),
   memberCardId: field.id.nullish(),
   sourceId: field.id.nullish(),

@@ -1,30 +1,10 @@
 import type {FieldProblems} from '../checks/problems';
-import {dec, fits, isZero, type Decimal} from '../numbers/decimal';
+import {fits, isZero, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
+import {HEADER_FIELDS} from './header';
 import type {DocumentInput} from './input';
+import type {PricedDocument} from './pricing';
 import {documentTypes, hasField, lineKinds, type LineField} from './types';
-
-const REFERENCES = [
-  'partnerId',
-  'warehouseId',
-  'toWarehouseId',
-  'accountId',
-  'toAccountId',
-  'memberCardId',
-  'sourceId',
-] as const;
-
-/** On a linked return these follow from its source, so the post alone does not give them. */
-interface Sums {
-  total: Decimal;
-  waived: string;
-}
-
-/** What moves through an account now. A type with no `paid` field is paid in full. */
-export const paidOf = (
-  input: Pick<DocumentInput, 'type' | 'paid'>,
-  total: Decimal,
-) => (hasField(input.type, 'paid') ? dec(input.paid) : total);
 
 /**
  * What is wrong with a document for its type, as far as can be told without
@@ -33,10 +13,10 @@ export const paidOf = (
 export function shapeProblems(
   input: DocumentInput,
   requiredFields: EntryConfig['requiredFields'],
-  sums: Sums,
+  pricing: PricedDocument,
 ): FieldProblems {
   const problems = {
-    ...moneyProblems(input, sums),
+    ...moneyProblems(input, pricing),
     ...headerProblems(input),
     ...lineProblems(input),
   };
@@ -50,7 +30,8 @@ export function shapeProblems(
 function headerProblems(input: DocumentInput) {
   const problems: FieldProblems = {};
   const {type} = input;
-  for (const field of [...REFERENCES, 'refund'] as const) {
+  for (const field of HEADER_FIELDS) {
+    if (field === 'paid' || field === 'waived') continue;
     if (input[field] && !hasField(type, field)) problems[field] = 'not_allowed';
   }
   for (const field of [
@@ -92,11 +73,13 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
   return problems;
 }
 
-function moneyProblems(input: DocumentInput, {total, waived}: Sums) {
+function moneyProblems(
+  input: DocumentInput,
+  {total, paid, waived, owed}: PricedDocument,
+) {
   const problems: FieldProblems = {};
   const {type, lines} = input;
   const row = documentTypes[type];
-  const paid = paidOf(input, total);
 
   if (!fits(total, 'amount')) problems.lines = 'too_large';
   if (!isZero(input.paid) && !paid.eq(input.paid))
@@ -107,10 +90,9 @@ function moneyProblems(input: DocumentInput, {total, waived}: Sums) {
     problems.accountId = 'required';
 
   if (row.bills) {
-    const owed = total.minus(paid);
     if (paid.gt(total)) problems.paid = 'exceeds_total';
-    else if (owed.lt(waived)) problems.waived ??= 'exceeds_total';
-    else if (owed.gt(waived) && !input.partnerId)
+    else if (owed.lt(ZERO)) problems.waived ??= 'exceeds_total';
+    else if (owed.gt(ZERO) && !input.partnerId)
       problems.partnerId = 'required_on_credit';
   } else if (row.line === 'settled' && !input.partnerId) {
     // Only other income, which has a category, needs nobody to have owed it.

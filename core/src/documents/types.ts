@@ -1,19 +1,8 @@
 import type {Roles} from '../roles/roles';
+import type {HeaderField} from './header';
 
 /** Which of a partner's two balances: what they owe us, or what we owe them. */
 export type Side = 'receivable' | 'payable';
-
-export type HeaderField =
-  | 'partnerId'
-  | 'warehouseId'
-  | 'toWarehouseId'
-  | 'accountId'
-  | 'toAccountId'
-  | 'memberCardId'
-  | 'sourceId'
-  | 'paid'
-  | 'waived'
-  | 'refund';
 
 export type LineField =
   | 'productId'

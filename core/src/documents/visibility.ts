@@ -35,6 +35,6 @@ export function visibleDocument(
   requireReader(roles, document.type);
   const lines = can(roles, 'seeCost')
     ? document.lines
-    : document.lines.map(({cost, ...line}) => line);
+    : document.lines.map(line => ({...line, cost: undefined}));
   return {...visibleSummary(document, roles), lines};
 }

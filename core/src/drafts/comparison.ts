@@ -1,9 +1,10 @@
 import type {PostedDocument} from '../documents/document';
+import {enteredQty, isProductLine} from '../documents/lines';
 import {documentTypes} from '../documents/types';
-import {linesToPost} from '../inspection/partial';
 import {dec, ZERO, type Decimal, type DecimalSource} from '../numbers/decimal';
 import type {Draft} from './draft';
 import {amountOn} from './figures';
+import {linesToPost} from './partialDelivery';
 import {isPriced} from './prices';
 
 export interface ComparedSide {
@@ -55,7 +56,7 @@ export function compareLines(draft: Draft, document: PostedDocument) {
     add(
       'posted',
       {...line, id: line.productId ?? line.categoryId},
-      line.countedQty ?? line.qty ?? ZERO,
+      isProductLine(line) ? enteredQty(line) : ZERO,
       valuedByBooks ? ZERO : line.amount,
     );
   }

@@ -1,8 +1,8 @@
-import {orderedUnits} from '../inspection/inspection';
 import {dec} from '../numbers/decimal';
 import {findUnit} from '../records/packs';
 import type {Product} from '../records/schemas';
 import type {Draft} from './draft';
+import {orderedUnits} from './inspection';
 import {brokenPack} from './splitLines';
 
 /** A line in a pack that has since changed or gone becomes the same goods loose, at the same rate. */

@@ -1,8 +1,8 @@
 import {documentTypes, hasField} from '../documents/types';
-import {linesToPost} from '../inspection/partial';
 import type {Draft, Named} from './draft';
 import type {EntryLists} from './header';
 import type {Refused} from './objections';
+import {linesToPost} from './partialDelivery';
 
 const unlessDeactivated = (place: Named | null, all: EntryLists['accounts']) =>
   all.some(({id, active}) => id === place?.id && !active) ? null : place;

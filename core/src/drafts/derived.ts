@@ -1,15 +1,19 @@
-import type {
-  DocumentLine,
-  DocumentSummary,
-  PostedDocument,
-} from '../documents/document';
+import type {DocumentSummary, PostedDocument} from '../documents/document';
+import {perRecord} from '../documents/header';
+import {
+  enteredQty,
+  isAmountLine,
+  isProductLine,
+  type AmountLine,
+  type ProductLine,
+} from '../documents/lines';
+import {priceDocument} from '../documents/pricing';
 import {
   DOCUMENT_TYPES,
   documentTypes,
   hasField,
   type DocumentType,
 } from '../documents/types';
-import {linesLeftOver} from '../inspection/partial';
 import {dec, isZero, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
 import type {Returnable, ReturnableLine} from '../returns/returnable';
@@ -22,6 +26,7 @@ import {
   type Named,
 } from './draft';
 import {lineBarcodes} from './lines';
+import {linesLeftOver} from './partialDelivery';
 import {asSold} from './returns';
 import {unstamped} from './stamp';
 
@@ -76,26 +81,15 @@ function goodsLine(
   };
 }
 
-const enteredGoods = (line: DocumentLine): EnteredGoods[] =>
-  line.productId
-    ? [
-        {
-          productId: line.productId,
-          code: line.code ?? '',
-          name: line.name,
-          unit: line.unit ?? '',
-          factor: line.factor ?? '1',
-          qty: line.countedQty ?? line.qty ?? '0',
-          price: line.price ?? '0',
-          priceFactor: line.priceFactor,
-          discount: line.discount ?? '0',
-          sourceLine: line.sourceLine,
-        },
-      ]
-    : [];
+const enteredGoods = (line: ProductLine): EnteredGoods => ({
+  ...line,
+  qty: enteredQty(line),
+  price: line.price ?? '0',
+  discount: line.discount ?? '0',
+});
 
 const moneyLine = (
-  line: DocumentLine,
+  line: AmountLine,
   index: number,
   document: PostedDocument,
   accounts: readonly Named[],
@@ -115,9 +109,9 @@ const moneyLine = (
 
 /** Who a document was with and where, which both its copy and its return share. */
 const partiesOf = (document: DocumentSummary) => ({
-  partner: named(document.partnerId, document.partnerName),
-  warehouse: named(document.warehouseId, document.warehouseName),
-  account: named(document.accountId, document.accountName),
+  ...perRecord('', record =>
+    named(document[`${record}Id`], document[`${record}Name`]),
+  ),
   memberCard: document.memberCardId
     ? {
         id: document.memberCardId,
@@ -133,9 +127,10 @@ const salespersonOf = (document: DocumentSummary): Named => ({
   name: document.salespersonName,
 });
 
-function paidAsOn({type, total, paid, waived}: PostedDocument) {
+function paidAsOn(document: PostedDocument) {
+  const {type, paid} = document;
   if (!hasField(type, 'paid') || isZero(paid)) return null;
-  return dec(paid).plus(waived).eq(total) ? 'full' : paid;
+  return isZero(priceDocument(document).owed) ? 'full' : paid;
 }
 
 const asCorrection = (document: DocumentSummary) => ({
@@ -155,8 +150,6 @@ export const copyDraft = (
   ...partiesOf(document),
   ...(document.sourceId && {salesperson: salespersonOf(document)}),
   ...(document.status === 'voided' && asCorrection(document)),
-  toWarehouse: named(document.toWarehouseId, document.toWarehouseName),
-  toAccount: named(document.toAccountId, document.toAccountName),
   source: document.sourceId
     ? {id: document.sourceId, number: document.sourceNumber ?? ''}
     : null,
@@ -165,14 +158,17 @@ export const copyDraft = (
   waived: document.sourceId ? '0' : document.waived,
   refund: document.refund,
   note: document.note ?? '',
-  lines: document.lines.flatMap(enteredGoods).map((line, index) => ({
-    ...goodsLine(line, index, products),
-    discountedByHand:
-      document.sourceId !== null ||
-      !dec(line.discount).eq(document.memberCardDiscount ?? ZERO),
-  })),
+  lines: document.lines
+    .filter(isProductLine)
+    .map(enteredGoods)
+    .map((line, index) => ({
+      ...goodsLine(line, index, products),
+      discountedByHand:
+        document.sourceId !== null ||
+        !dec(line.discount).eq(document.memberCardDiscount ?? ZERO),
+    })),
   moneyLines: document.lines
-    .filter(line => !line.productId)
+    .filter(isAmountLine)
     .map((line, index) => moneyLine(line, index, document, accounts)),
 });
 

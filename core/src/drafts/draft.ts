@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
-import {inspectionSchema} from '../inspection/inspection';
 import {isDecimalText} from '../numbers/decimal';
 import {tallySchema} from '../returns/tally';
 
@@ -55,6 +54,18 @@ const goodsLine = z.object({
   sourceLine: z.int().nullable().default(null),
 });
 export type GoodsLine = z.output<typeof goodsLine>;
+
+const inspectionSchema = z.object({
+  /** Only `partial` may finish with less than was ordered. */
+  mode: z.enum(['normal', 'partial']),
+  state: z.enum(['in_progress', 'complete', 'partial']),
+  /** By line id, in the product's own unit, since a pack can be inspected piece by piece. */
+  inspected: z.record(z.string(), z.string().refine(isDecimalText)),
+  /** A broken pack goes at a rounded price, as it did up to 1.1.0. */
+  roundsPrices: z.literal(true).optional(),
+});
+export type Inspection = z.output<typeof inspectionSchema>;
+export type InspectionMode = Inspection['mode'];
 
 const moneyLine = z.object({
   id: text,

@@ -1,10 +1,12 @@
 import {lineAmount} from '../documents/amounts';
-import {documentTypes, hasField} from '../documents/types';
-import {linesToPost} from '../inspection/partial';
-import {dec, fixed, max, sum, ZERO, type Decimal} from '../numbers/decimal';
+import {perRecord} from '../documents/header';
+import {priceDocument} from '../documents/pricing';
+import {documentTypes} from '../documents/types';
+import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
-import type {Draft, GoodsLine} from './draft';
+import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {oncePerLine} from './oncePerLine';
+import {linesToPost} from './partialDelivery';
 import {returnFigures} from './returnFigures';
 
 const amountOf = oncePerLine(lineAmount);
@@ -23,28 +25,38 @@ export const amountOn = (draft: Draft, line: GoodsLine) =>
 export const isPaidInFull = ({paid, partner}: Draft) =>
   paid === 'full' || (paid === null && !partner);
 
-function paidNow(draft: Draft, total: Decimal, waived: Decimal) {
-  if (!hasField(draft.type, 'paid')) return total;
-  if (isPaidInFull(draft)) return max(total.minus(waived), ZERO);
-  return dec(draft.paid ?? ZERO);
-}
+export const moneyRequest = ({amount, category, account}: MoneyLine) => ({
+  amount,
+  categoryId: category?.id,
+  accountId: account?.id,
+});
+
+export const priceDraft = (draft: Draft, lines = linesToPost(draft)) =>
+  priceDocument(
+    {
+      type: draft.type,
+      ...perRecord('Id', record => draft[record]?.id),
+      paid: isPaidInFull(draft) ? 'full' : (draft.paid ?? '0'),
+      waived: draft.waived,
+      lines: [
+        ...lines.map(line => ({amount: amountOn(draft, line)})),
+        ...draft.moneyLines.map(moneyRequest),
+      ],
+    },
+    draft.sourceTally,
+  );
 
 /** A draft's goods and sums as they would be posted, a partial inspection applied. */
 export function draftFigures(draft: Draft) {
   const lines = linesToPost(draft);
-  const shares = sharesOf(draft);
-  const total = shares?.total ?? sum([...lines, ...draft.moneyLines], amountOf);
-  const waived = max(dec(draft.waived), shares?.waived ?? ZERO);
-  const paid = paidNow(draft, total, waived);
-  const owed = documentTypes[draft.type].bills
-    ? total.minus(paid).minus(waived)
-    : ZERO;
+  const {total, paid, waived, waivedShare, owed} = priceDraft(draft, lines);
   return {
     lines,
-    shares,
+    shares: sharesOf(draft),
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),
+    waivedShare,
     owed: fixed(owed, 'amount'),
   };
 }
@@ -53,15 +65,10 @@ export type DraftFigures = ReturnType<typeof draftFigures>;
 /** What posting would take out of each account, by the account's id. */
 export function outgoings(draft: Draft, paid: string) {
   const taken = new Map<string, Decimal>();
-  const row = documentTypes[draft.type];
-  if (row.money !== 'out') return taken;
-
-  const parts =
-    row.line === 'settled' ? draft.moneyLines : [{account: null, amount: paid}];
-  for (const part of parts) {
-    const id = (part.account ?? draft.account)?.id;
-    if (id && ZERO.lt(part.amount))
-      taken.set(id, dec(part.amount).plus(taken.get(id) ?? ZERO));
+  if (documentTypes[draft.type].money !== 'out') return taken;
+  for (const {accountId, amount} of priceDraft({...draft, paid}).payments) {
+    if (accountId && amount.lt(ZERO))
+      taken.set(accountId, (taken.get(accountId) ?? ZERO).minus(amount));
   }
   return taken;
 }

@@ -1,11 +1,11 @@
 import {MOST_LINES} from '../documents/input';
 import {atRateOf} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {orderedUnits} from '../inspection/inspection';
 import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
+import {orderedUnits} from './inspection';
 import {withSuggestedPrice, type PricedFor, type Pricing} from './prices';
 import {addAsSold} from './returns';
 

@@ -1,11 +1,11 @@
 import type {FieldProblem} from '../checks/problems';
 import type {ApiError, RefusalDetails} from '../checks/refusal';
-import {linesToPost} from '../inspection/partial';
 import {dec} from '../numbers/decimal';
 import {boundsAsTold} from '../returns/excess';
 import type {Draft} from './draft';
 import {sharesOf} from './figures';
 import {isCount, unitsByProduct} from './lines';
+import {linesToPost} from './partialDelivery';
 
 /** A draft as it was when it was turned down, and why. */
 export interface Refused {

@@ -1,11 +1,12 @@
 import {fieldProblems, problemOf, type FieldProblems} from '../checks/problems';
+import {perRecord} from '../documents/header';
 import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
-import {dec, fixed, ZERO} from '../numbers/decimal';
+import {fixed, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
 import type {Draft, GoodsLine} from './draft';
-import {draftFigures} from './figures';
+import {draftFigures, moneyRequest, priceDraft} from './figures';
 
 type LineRequest = DocumentRequest['lines'][number];
 
@@ -37,11 +38,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     id: draft.id,
     type: draft.type,
     date: draft.date,
-    partnerId: draft.partner?.id,
-    warehouseId: draft.warehouse?.id,
-    toWarehouseId: draft.toWarehouse?.id,
-    accountId: draft.account?.id,
-    toAccountId: draft.toAccount?.id,
+    ...perRecord('Id', record => draft[record]?.id),
     salespersonId: draft.salesperson.id,
     memberCardId: draft.memberCard?.id,
     sourceId: draft.source?.id,
@@ -52,11 +49,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     note: draft.note,
     lines: [
       ...lines.map(line => goodsRequest(kind, line, shares?.asSold)),
-      ...draft.moneyLines.map(({amount, category, account}) => ({
-        amount,
-        categoryId: category?.id,
-        accountId: account?.id,
-      })),
+      ...draft.moneyLines.map(moneyRequest),
     ],
   };
 }
@@ -75,10 +68,9 @@ export function draftProblems(
   const parsed = documentInput.safeParse(requestOf(draft), {error: problemOf});
   if (!parsed.success) return fieldProblems(parsed.error.issues);
 
-  const {total, waived} = draftFigures(draft);
   return {
     ...paymentProblems(draft, waiveLimit),
-    ...shapeProblems(parsed.data, requiredFields, {total: dec(total), waived}),
+    ...shapeProblems(parsed.data, requiredFields, priceDraft(draft)),
   };
 }
 
@@ -87,13 +79,13 @@ export function paymentProblems(
   draft: Draft,
   waiveLimit: EntryRules['waiveLimit'],
 ): FieldProblems {
-  const {total, paid, waived, owed, shares} = draftFigures(draft);
-  if (dec(paid).gt(total)) return {paid: 'exceeds_total'};
+  const {total, paid, waived, waivedShare, owed} = priceDraft(draft);
+  if (paid.gt(total)) return {paid: 'exceeds_total'};
   if (ZERO.gt(owed)) return {waived: 'exceeds_total'};
   // A round-off has used up the amount that it comes out of.
   if (draft.moneyLines.some(line => ZERO.gte(line.amount)))
     return {waived: 'too_large'};
-  const own = dec(waived).minus(shares?.waived ?? ZERO);
+  const own = waived.minus(waivedShare);
   const overLimit = waiveLimit !== null && own.gt(waiveLimit);
   return overLimit ? {waived: 'over_waive_limit'} : {};
 }

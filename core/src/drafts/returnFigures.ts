@@ -1,9 +1,9 @@
 import {lineAmount} from '../documents/amounts';
 import {byProduct} from '../documents/byProduct';
 import {sameRate} from '../documents/rates';
-import {sum, type Decimal} from '../numbers/decimal';
+import type {Decimal} from '../numbers/decimal';
 import type {Bounds} from '../returns/excess';
-import {billShares, SoldLines, type ReturnLine} from '../returns/shares';
+import {SoldLines, type ReturnLine} from '../returns/shares';
 import type {SoldLine, Tally} from '../returns/tally';
 import type {GoodsLine} from './draft';
 import {oncePerLine} from './oncePerLine';
@@ -70,7 +70,5 @@ export function returnFigures(tally: Tally, lines: readonly GoodsLine[]) {
       if (share.passed) passed.set(id, share.passed);
     }
   }
-  const total = sum(amounts.values(), amount => amount);
-  const {waived} = billShares(tally, total);
-  return {amounts, asSold, passed, total, waived};
+  return {amounts, asSold, passed};
 }

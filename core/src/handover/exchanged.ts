@@ -1,8 +1,8 @@
 import crc32 from 'crc-32';
 import type {Draft} from '../drafts/draft';
+import {inspectedUnits} from '../drafts/inspection';
 import {requestOf} from '../drafts/request';
 import {unstamped} from '../drafts/stamp';
-import {inspectedUnits} from '../inspection/inspection';
 
 // Two phones share no clock, and a printed code can be scanned at any time. So
 // a phone tells an old code from a new one by keeping a fingerprint of each

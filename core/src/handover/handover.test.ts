@@ -1,13 +1,13 @@
+import {base32nopad} from '@scure/base';
 import fc from 'fast-check';
+import {deflateSync, strToU8} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import {sampleDraft} from '../../../test/support/sampleSlips';
-import {inspectedUnits} from '../inspection/inspection';
+import {inspectedUnits} from '../drafts/inspection';
 import {qrModules} from '../slips/qrModules';
 import {draftCodes, joinParts, readCode, withPart} from './codes';
 import {unpack} from './parcel';
 import {receiveParcel} from './receive';
-import {base32nopad} from '@scure/base';
-import {deflateSync, strToU8} from 'fflate';
 
 const {companyId} = sampleDraft(0).owner;
 

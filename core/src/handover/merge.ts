@@ -1,5 +1,5 @@
-import type {Draft, GoodsLine} from '../drafts/draft';
-import {inspectedUnits, type Inspection} from '../inspection/inspection';
+import type {Draft, GoodsLine, Inspection} from '../drafts/draft';
+import {inspectedUnits} from '../drafts/inspection';
 import {progressOf} from '../inspection/progress';
 import {inspectionOnCopy} from '../inspection/reopen';
 import {

@@ -2,7 +2,7 @@ import {base32nopad} from '@scure/base';
 import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate/browser';
 import type {z} from 'zod';
 import {draftSchema, type Draft} from '../drafts/draft';
-import {inspectedUnits, unitsToGo} from '../inspection/inspection';
+import {inspectedUnits, unitsToGo} from '../drafts/inspection';
 import {dec, ZERO} from '../numbers/decimal';
 import {liftIds, readIds} from './ids';
 import {HandOverRefusal} from './refusal';

@@ -1,18 +1,17 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {baseQty} from '../documents/amounts';
-import type {GoodsLine} from '../drafts/draft';
-import {dec, isZero, min, sum, type Decimal} from '../numbers/decimal';
-import {findByCode} from '../records/rules';
-import {barcodeKey} from '../text/barcode';
+import type {GoodsLine, Inspection} from '../drafts/draft';
 import {
   inspectedUnits,
   NEW_INSPECTION,
   orderedUnits,
   unitsToGo,
-  type Inspection,
   type Order,
-} from './inspection';
+} from '../drafts/inspection';
+import {dec, isZero, min, sum, type Decimal} from '../numbers/decimal';
+import {findByCode} from '../records/rules';
+import {barcodeKey} from '../text/barcode';
 
 /** What one scan stands for: a product, and how many of its own units. */
 export interface ScannedItem {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {documentTotal} from '../documents/amounts';
+import {inspectedUnits, orderedUnits} from '../drafts/inspection';
+import {linesLeftOver, linesToPost} from '../drafts/partialDelivery';
 import {dec, sum} from '../numbers/decimal';
 import {
   countScan,
@@ -9,8 +11,6 @@ import {
   itemOnOrder,
   typedCountSchema,
 } from './counting';
-import {inspectedUnits, orderedUnits} from './inspection';
-import {linesLeftOver, linesToPost} from './partial';
 import {finishInspection, progressOf, withMode} from './progress';
 import {inspectionAfterEdit, inspectionAfterUndo} from './reopen';
 

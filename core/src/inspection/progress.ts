@@ -1,13 +1,11 @@
-import type {GoodsLine} from '../drafts/draft';
-import {isZero, ZERO} from '../numbers/decimal';
+import type {GoodsLine, Inspection, InspectionMode} from '../drafts/draft';
 import {
   inspectedUnits,
   NEW_INSPECTION,
   orderedUnits,
-  type Inspection,
-  type InspectionMode,
   type Order,
-} from './inspection';
+} from '../drafts/inspection';
+import {isZero, ZERO} from '../numbers/decimal';
 
 export type LineStatus = 'not_started' | 'short' | 'complete';
 

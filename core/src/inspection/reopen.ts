@@ -1,5 +1,5 @@
-import type {GoodsLine} from '../drafts/draft';
-import {orderedUnits, type Inspection, type Order} from './inspection';
+import type {GoodsLine, Inspection} from '../drafts/draft';
+import {orderedUnits, type Order} from '../drafts/inspection';
 
 const sameGoods = (a: GoodsLine | undefined, b: GoodsLine) =>
   a === b ||

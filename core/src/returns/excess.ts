@@ -14,13 +14,13 @@ export const boundsAsTold = ({qty, rate}: Bounds) => ({
   highestPrice: priceAtMost(rate),
 });
 
-/** The refusal of a return that passes these products' bounds, if there are any. */
-export function excessRefusal(
+/** Refuses a return that passes these products' bounds, if there are any. */
+export function refuseExcess(
   heading: string,
   passed: ReadonlyMap<string, Bounds>,
   describe: DescribeProduct,
 ) {
-  if (passed.size === 0) return undefined;
+  if (passed.size === 0) return;
   const {list, details} = aboutProducts(
     [...passed].map(([productId, bounds]) => ({
       productId,
@@ -30,5 +30,5 @@ export function excessRefusal(
     ({returnable, highestPrice}) =>
       `${dec(returnable).toFixed()} left, at up to ${highestPrice}`,
   );
-  return new Refusal('over_return', `${heading}: ${list}`, details);
+  throw new Refusal('over_return', `${heading}: ${list}`, details);
 }

@@ -1,7 +1,8 @@
 import {z} from 'zod';
-import {isMeasured, isPricedLine, type ReturnSource} from '../books/returns';
+import type {ReturnSource} from '../books/returns';
 import type {DescribeProduct} from '../books/stockChecks';
 import {baseQty} from '../documents/amounts';
+import {isPricedLine} from '../documents/lines';
 import {plainPrice} from '../documents/rates';
 import {dec, fixed, isZero, ONE, sum} from '../numbers/decimal';
 import {qtyLeft, SoldLines} from './shares';
@@ -43,7 +44,7 @@ export function tallyOf({document, returns}: SourceAndReturns): Tally {
   const sold = new SoldLines(
     document.status === 'posted' ? soldLinesOf(document) : [],
   );
-  const returned = returns.flatMap(({lines}) => lines).filter(isMeasured);
+  const returned = returns.flatMap(({lines}) => lines).filter(isPricedLine);
   // Lines that name none go last, so that they take no place that another has named.
   for (const named of [true, false]) {
     for (const line of returned) {

@@ -15,7 +15,7 @@ import {
   type DecimalSource,
 } from '../numbers/decimal';
 import type {Bounds} from './excess';
-import type {SoldLine, Tally} from './tally';
+import type {SoldLine} from './tally';
 
 /** A line of a linked return. It names its source line, or a price, or both. */
 export interface ReturnLine extends Omit<Terms, 'price'> {
@@ -217,18 +217,4 @@ export class SoldLines {
       lots.filter(lot => lot.sold !== sold),
     );
   }
-}
-
-/** A return's share of what its source waived and earned. Both follow the money given back. */
-export function billShares(tally: Tally, total: Decimal) {
-  if (isZero(tally.total)) return {waived: ZERO, points: 0};
-  const {returned} = tally;
-  const back = min(total.plus(returned.total), dec(tally.total));
-  const soFar = (whole: string) => back.times(whole).div(tally.total);
-  const waived = round(soFar(tally.waived), 'amount').minus(returned.waived);
-  const points = Number(soFar(String(tally.points)).toFixed(0));
-  return {
-    waived: min(max(waived, ZERO), total),
-    points: Math.max(points - returned.points, 0),
-  };
 }

@@ -1,13 +1,14 @@
 import {expect, test} from 'vitest';
 import {createDice} from '../../../test/support/dice';
 import {draftOf, milk, tea} from '../../../test/support/sampleDrafts';
-import {composeBill} from '../books/compose';
+import {composeLines} from '../books/compose';
 import type {Records} from '../books/references';
 import type {ReturnSource} from '../books/returns';
 import {describeFrom} from '../books/stockChecks';
 import {baseQty} from '../documents/amounts';
 import type {PostedDocument} from '../documents/document';
 import {documentInput, type DocumentRequest} from '../documents/input';
+import {priceDocument} from '../documents/pricing';
 import {returnDraft} from '../drafts/derived';
 import type {Draft} from '../drafts/draft';
 import {amountOn, draftFigures} from '../drafts/figures';
@@ -16,8 +17,9 @@ import {requestOf} from '../drafts/request';
 import {addAsSold, linkReturn} from '../drafts/returns';
 import {dec, fixed, min, sum} from '../numbers/decimal';
 import {basePack} from '../records/packs';
-import {linkedBill} from './linkedBill';
-import {returnableOf} from './returnable';
+import {linkedLines} from './linkedLines';
+import {returnableOf, tallyOf} from './returnable';
+import type {Tally} from './tally';
 
 const SIZES = {case: '24', gallon: '3.785', sack: '25000', cup: '0.237'};
 const packs = Object.entries(SIZES).map(([unit, factor]) => ({
@@ -39,11 +41,15 @@ const records: Records = {
 const describe = describeFrom(products);
 const blank = draftOf('sale_return');
 
-const billOf = (request: Partial<DocumentRequest>) =>
-  composeBill(
-    documentInput.parse({id: blank.id, type: 'sale', ...request}),
-    records,
-  );
+function billOf(request: Partial<DocumentRequest>, tally?: Tally) {
+  const input = documentInput.parse({id: blank.id, type: 'sale', ...request});
+  const composed = composeLines(input, records);
+  const linked = tally && linkedLines(composed, input.lines, tally);
+  const lines = linked?.lines ?? composed;
+  const {total, waived, points} = priceDocument({...input, lines}, tally);
+  const [excess] = linked?.passed ?? [];
+  return {lines, total, waived: fixed(waived, 'amount'), points, excess};
+}
 
 const movedBy = (bills: readonly Pick<PostedDocument, 'lines'>[]) =>
   goods.map(({id}) =>
@@ -94,7 +100,7 @@ test('returning everything, in any pieces and units and with voids between, undo
       returnDraft(blank, document, returnableOf(source, describe), products);
 
     function post(draft: Draft) {
-      const bill = linkedBill(billOf(requestOf(draft)), source, describe);
+      const bill = billOf(requestOf(draft), tallyOf(source));
       const total = fixed(bill.total, 'amount');
       expect(bill.excess, `seed ${seed}`).toBeUndefined();
       expect(draftFigures(draft), `seed ${seed}`).toMatchObject({

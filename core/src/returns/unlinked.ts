@@ -2,14 +2,13 @@ import {z} from 'zod';
 import type {DescribeProduct} from '../books/stockChecks';
 import {exactQty} from '../documents/amounts';
 import {byProduct} from '../documents/byProduct';
-import type {DocumentLine} from '../documents/document';
+import {isPricedLine, type DocumentLine} from '../documents/lines';
 import {netRate, type Terms} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, max, min, round, sum, ZERO} from '../numbers/decimal';
 import {can} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
-import {excessRefusal, type Bounds} from './excess';
-import {isPricedLine} from '../books/returns';
+import {refuseExcess, type Bounds} from './excess';
 
 /** What one customer, or the walk-ins together, bought of a product. */
 export const boughtSchema = z.object({
@@ -96,10 +95,9 @@ export function refuseUnbought(
     const bounds = boundsPassed(group, boughtOf.get(productId));
     if (bounds) passed.set(productId, bounds);
   }
-  const refusal = excessRefusal(
+  refuseExcess(
     'Only the owner may take back more than was bought, or at a higher price',
     passed,
     describe,
   );
-  if (refusal) throw refusal;
 }

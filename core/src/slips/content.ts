@@ -1,8 +1,10 @@
-import type {DocumentLine, PostedDocument} from '../documents/document';
+import type {PostedDocument} from '../documents/document';
+import type {DocumentLine} from '../documents/lines';
 import type {Language} from '../text/languages';
 
+/** A line of any kind, of which a draft gives only the fields that it has. */
 export type SlipLine = Pick<DocumentLine, 'name' | 'amount'> &
-  Partial<DocumentLine>;
+  Partial<Pick<DocumentLine, keyof DocumentLine>>;
 
 /** What a slip tells of a posted document or a draft. */
 export type SlipContent = Pick<

@@ -1,4 +1,5 @@
 import type {Day} from '../dates/calendar';
+import {perRecord} from '../documents/header';
 import type {Draft} from '../drafts/draft';
 import {amountOn, draftFigures} from '../drafts/figures';
 import {isCount} from '../drafts/lines';
@@ -12,11 +13,7 @@ function draftContent(draft: Draft, today: Day): SlipContent {
   return {
     type: draft.type,
     date: draft.date ?? today,
-    partnerName: draft.partner?.name,
-    warehouseName: draft.warehouse?.name,
-    toWarehouseName: draft.toWarehouse?.name,
-    accountName: draft.account?.name,
-    toAccountName: draft.toAccount?.name,
+    ...perRecord('Name', record => draft[record]?.name),
     salespersonName: draft.salesperson.name,
     memberCardNo: draft.memberCard?.cardNo,
     sourceNumber: draft.source?.number,

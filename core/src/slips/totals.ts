@@ -1,3 +1,4 @@
+import {priceDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {dec, isZero, ZERO} from '../numbers/decimal';
 import type {SlipContent, Wording} from './content';
@@ -18,8 +19,7 @@ export function settlementOf(
   {language}: Pick<Wording, 'language'>,
 ): Figure[] {
   const labels = slipLabels[language];
-  const {total, paid, waived, accountName, balanceBefore, balanceAfter} =
-    content;
+  const {paid, waived, accountName, balanceBefore, balanceAfter} = content;
   const {bills, line} = documentTypes[content.type];
   const figures: Figure[] = [];
 
@@ -38,7 +38,7 @@ export function settlementOf(
     label: dec(balance).lt(ZERO) ? credit : owed,
     amount: dec(balance).abs().toString(),
   });
-  const unpaid = dec(total).minus(paid).minus(waived);
+  const unpaid = priceDocument(content).owed;
 
   if (
     content.status === 'posted' &&

@@ -45,9 +45,7 @@ test('a bill keeps its own date, and what a return gives back beyond it is no bi
     documentId,
     billId,
     agesFrom,
-    billed,
-    paid,
-    waived: '0',
+    owed: String(billed - Number(paid)),
   });
   const bills = billsOf([
     entry('return', 'sale', '2027-03-10', '-30'),

@@ -16,7 +16,7 @@ export interface UnpaidBill {
 
 type BillEntry = Pick<
   PartnerEntry,
-  'documentId' | 'billId' | 'agesFrom' | 'billed' | 'paid' | 'waived'
+  'documentId' | 'billId' | 'agesFrom' | 'owed'
 >;
 
 /**
@@ -25,12 +25,12 @@ type BillEntry = Pick<
  */
 export function billsOf(entries: Iterable<BillEntry>): UnpaidBill[] {
   const bills = new Map<string | null, {agesFrom: Day; amount: Decimal}>();
-  for (const {billId, documentId, agesFrom, billed, paid, waived} of entries) {
+  for (const {billId, documentId, agesFrom, owed} of entries) {
     const key = billId ?? documentId;
     const bill = bills.get(key) ?? {agesFrom, amount: ZERO};
     bills.set(key, {
       agesFrom: agesFrom < bill.agesFrom ? agesFrom : bill.agesFrom,
-      amount: bill.amount.plus(billed).minus(paid).minus(waived),
+      amount: bill.amount.plus(owed),
     });
   }
   return [...bills.values()].filter(bill => bill.amount.gt(ZERO));

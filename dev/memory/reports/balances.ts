@@ -1,5 +1,4 @@
 import type {LedgerEntry} from '@stockslip/core/books/entries';
-import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
 import {
   dec,
@@ -45,7 +44,7 @@ export const runningDebts =
       .filter(entry => entry.side === side)
       .map(entry => ({
         about: entry,
-        change: balanceChange(entry),
+        change: dec(entry.owed),
         figures: {
           added: entry.billed,
           settled: dec(entry.paid).plus(entry.waived),

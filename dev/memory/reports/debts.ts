@@ -1,4 +1,3 @@
-import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {agesOn} from '@stockslip/core/reports/ages';
@@ -27,7 +26,7 @@ export const collections: Fold = (source, request) => ({
 export const ledger: Fold = (source, request) => ({
   facts: entriesOn('receivable', source, request).map(entry => {
     const {date, billed, paid, waived} = entry;
-    const closing = balanceChange(entry);
+    const closing = dec(entry.owed);
     if (date < request.from)
       return {about: entry, figures: {opening: closing, closing}};
     const bill = dec(billed).lt(ZERO)
@@ -42,7 +41,7 @@ const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
     entries => {
       const [about] = entries;
       const debt = {
-        balance: sum(entries, balanceChange),
+        balance: sum(entries, entry => entry.owed),
         bills: billsOf(entries),
       };
       const creditDays =

@@ -19,10 +19,10 @@ const isSale = among(SELLING_TYPES);
 
 function sold(entry: StockEntry): Fact {
   const cost = dec(entry.value).plus(entry.correction).neg();
-  const profit = dec(entry.billed).minus(cost);
+  const profit = dec(entry.net).minus(cost);
   return {
     about: entry,
-    figures: {qty: dec(entry.qty).neg(), amount: entry.billed, cost, profit},
+    figures: {qty: dec(entry.qty).neg(), amount: entry.net, cost, profit},
   };
 }
 
@@ -33,7 +33,7 @@ const corrected = (entry: StockEntry): Fact => ({
 
 const moved = (entry: StockEntry): Fact => ({
   about: entry,
-  figures: {qty: entry.qty, amount: entry.billed, value: entry.value},
+  figures: {qty: entry.qty, amount: entry.net, value: entry.value},
 });
 
 /** The entries of those document lines whose `figure` still comes to something. */

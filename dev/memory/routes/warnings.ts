@@ -1,5 +1,4 @@
 import {routes} from '@stockslip/core/api/routes';
-import {balanceChange} from '@stockslip/core/books/money';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
 import {sum} from '@stockslip/core/numbers/decimal';
 import {billsOf} from '@stockslip/core/warnings/ageing';
@@ -24,7 +23,7 @@ function* breachesOf({records, books}: MemoryCompany, today: Day) {
         partnerId === partner.id && side === 'receivable' && date <= today,
     );
     const debt = {
-      balance: sum(entries, balanceChange),
+      balance: sum(entries, entry => entry.owed),
       bills: billsOf(entries),
     };
     const breach = debtBreach(partner, debt, today);

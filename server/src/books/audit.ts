@@ -12,7 +12,7 @@ export interface Difference {
 }
 
 const partnerSum = (side: string, filter = 'true') => `
-  select company_id, partner_id, billed - paid - waived from partner_entries where side = '${side}' and ${filter}`;
+  select company_id, partner_id, owed from partner_entries where side = '${side}' and ${filter}`;
 
 /** Each stored figure, and what it must be the sum of. Both give rows of company, subject and figure. */
 const figures: Record<string, [stored: string, rebuilt: string]> = {
@@ -66,7 +66,7 @@ const figures: Record<string, [stored: string, rebuilt: string]> = {
   ],
   'goods billed': [
     `select company_id, id, total from documents where status = 'posted' and warehouse_id is not null`,
-    'select company_id, document_id, abs(billed) * posting_sign from stock_entries',
+    'select company_id, document_id, abs(net) * posting_sign from stock_entries',
   ],
   'stock entries at their document’s place in time': [
     `select company_id, d.id, 1 from stock_entries e join documents d using (company_id, date, seq)

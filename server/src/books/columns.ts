@@ -47,7 +47,7 @@ export const stockEntryColumns = columns<StockEntry>({
   sourceId: 'uuid',
   partnerId: 'uuid',
   correction: 'numeric',
-  billed: 'numeric',
+  net: 'numeric',
 });
 
 export const partnerEntryColumns = columns<PartnerEntry>({
@@ -57,6 +57,7 @@ export const partnerEntryColumns = columns<PartnerEntry>({
   billed: 'numeric',
   paid: 'numeric',
   waived: 'numeric',
+  owed: 'numeric',
   billId: 'uuid',
   agesFrom: 'date',
 });

@@ -70,7 +70,7 @@ const countMovements = prepare((db, $: Params<Since>) =>
 const MOVEMENT = 'e.date, e.seq, e.line_no, e.kind';
 
 const summed = Object.fromEntries(
-  ['qty', 'value', 'correction', 'billed'].map(figure => [
+  ['qty', 'value', 'correction', 'net'].map(figure => [
     figure,
     `(sum(e.${figure}) over (partition by ${MOVEMENT}))`,
   ]),

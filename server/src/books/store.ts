@@ -1,6 +1,5 @@
 import type {BookChange} from '@stockslip/core/books/change';
 import type {AccountEntry, PartnerEntry} from '@stockslip/core/books/entries';
-import {balanceChange} from '@stockslip/core/books/money';
 import type {Side} from '@stockslip/core/documents/types';
 import {sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {sql} from 'kysely';
@@ -69,7 +68,7 @@ type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
 function partnerChanges(entries: PartnerEntry[]) {
   const changes = new Map<string, PartnerChange>();
   for (const entry of entries) {
-    const {partnerId: id, side, type} = entry;
+    const {partnerId: id, side, type, owed} = entry;
     if (!id) continue;
     const change = changes.get(id) ?? {
       id,
@@ -79,9 +78,8 @@ function partnerChanges(entries: PartnerEntry[]) {
       opening_payable: ZERO,
     };
     const opening = `opening_${side}` as const;
-    const amount = balanceChange(entry);
-    change[side] = change[side].plus(amount);
-    if (type === 'opening') change[opening] = change[opening].plus(amount);
+    change[side] = change[side].plus(owed);
+    if (type === 'opening') change[opening] = change[opening].plus(owed);
     changes.set(id, change);
   }
   return changes;

@@ -1,7 +1,5 @@
-import type {
-  DocumentLine,
-  DocumentSummary,
-} from '@stockslip/core/documents/document';
+import type {DocumentSummary} from '@stockslip/core/documents/document';
+import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {columns} from '../db/columns';
 
 export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({

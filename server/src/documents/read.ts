@@ -1,6 +1,7 @@
 import {withStockFigures} from '@stockslip/core/books/movements';
 import type {ReturnSource} from '@stockslip/core/books/returns';
 import type {Turn} from '@stockslip/core/books/turns';
+import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {noSuchDocument} from '@stockslip/core/documents/visibility';
 import {sql} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
@@ -23,7 +24,9 @@ const selectDocument = prepare(
           .select(sql.lit(null).as('bookQty'))
           .where('l.companyId', '=', $.companyId)
           .where('l.documentId', '=', sql.ref<string>(`${document}.id`))
-          .orderBy('l.lineNo'),
+          .orderBy('l.lineNo')
+          // One table holds the lines of every kind.
+          .$castTo<DocumentLine>(),
       ).as('lines');
 
     return db

@@ -15,7 +15,7 @@ interface BillRange {
 /** The recent bills and the opening balance of the partner called `p`: core's `billsOf`, summed in SQL. */
 export function billsOfPartner({side, at, days}: BillRange) {
   const entries = sql`
-    select coalesce(bill_id, document_id) as bill, ages_from, billed - paid - waived as amount
+    select coalesce(bill_id, document_id) as bill, ages_from, owed as amount
     from partner_entries where company_id = p.company_id and partner_id = p.id and side = ${side}`;
   return sql<UnpaidBill[]>`(
     select coalesce(json_agg(json_build_object('agesFrom', ages_from, 'amount', amount::text)), '[]')

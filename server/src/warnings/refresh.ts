@@ -51,7 +51,7 @@ function touchedDebtors(
 ) {
   // A document may be dated tomorrow, and then is not yet part of the debt.
   const balance = sql`receivable - (
-    select coalesce(sum(billed - paid - waived), 0) from partner_entries
+    select coalesce(sum(owed), 0) from partner_entries
     where company_id = p.company_id and partner_id = p.id and side = 'receivable' and date > ${today}
   )`;
   const bills = billsOfPartner({side: 'receivable', at: today, days: 0});

@@ -254,7 +254,7 @@ test('checking the books finds a balance that was changed behind the ledger’s 
 test('a change with over 100,000 later movements is refused', async () => {
   const purchase = await shop.buy(line('1', '5'), {date: '2026-01-01'});
   await server.sql(
-    `insert into stock_entries (company_id, seq, product_id, warehouse_id, staff_id, date, line_no, posting_sign, type, kind, qty, value, correction, billed, given_qty, cost_price)
+    `insert into stock_entries (company_id, seq, product_id, warehouse_id, staff_id, date, line_no, posting_sign, type, kind, qty, value, correction, net, given_qty, cost_price)
      select company_id, n, product_id, warehouse_id, staff_id, '2026-06-01', 0, 1, 'count', 'count', 0, 0, 0, 0, 1, 0
      from stock_entries, generate_series(1, 100001) n where company_id = $1`,
     [shop.company.id],

@@ -1,4 +1,4 @@
-import type {DocumentLine} from '@stockslip/core/documents/document';
+import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {
   documentTypes,
   type DocumentType,

@@ -1,11 +1,7 @@
-import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import type {GoodsLine, Inspection} from '@stockslip/core/drafts/draft';
+import {inspectedUnits, orderedUnits} from '@stockslip/core/drafts/inspection';
+import {inPacks, isPackLine} from '@stockslip/core/drafts/partialDelivery';
 import {typedCountSchema} from '@stockslip/core/inspection/counting';
-import {
-  inspectedUnits,
-  orderedUnits,
-  type Inspection,
-} from '@stockslip/core/inspection/inspection';
-import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
 import {isZero, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

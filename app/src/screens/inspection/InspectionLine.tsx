@@ -1,6 +1,6 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {orderedUnits} from '@stockslip/core/inspection/inspection';
-import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
+import {orderedUnits} from '@stockslip/core/drafts/inspection';
+import {inPacks, isPackLine} from '@stockslip/core/drafts/partialDelivery';
 import type {LineStatus} from '@stockslip/core/inspection/progress';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';

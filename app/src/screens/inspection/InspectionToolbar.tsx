@@ -1,4 +1,4 @@
-import type {InspectionMode} from '@stockslip/core/inspection/inspection';
+import type {InspectionMode} from '@stockslip/core/drafts/draft';
 import type {Progress} from '@stockslip/core/inspection/progress';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,6 @@
 import {baseQty} from '@stockslip/core/documents/amounts';
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
+import {inspectedUnits, orderedUnits} from '@stockslip/core/drafts/inspection';
 import {
   countScan,
   countTap,
@@ -8,10 +9,6 @@ import {
   type Count,
   type ScannedItem,
 } from '@stockslip/core/inspection/counting';
-import {
-  inspectedUnits,
-  orderedUnits,
-} from '@stockslip/core/inspection/inspection';
 import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

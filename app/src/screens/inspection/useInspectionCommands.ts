@@ -1,9 +1,9 @@
-import type {Draft} from '@stockslip/core/drafts/draft';
-import {draftFigures} from '@stockslip/core/drafts/figures';
 import type {
+  Draft,
   Inspection,
   InspectionMode,
-} from '@stockslip/core/inspection/inspection';
+} from '@stockslip/core/drafts/draft';
+import {draftFigures} from '@stockslip/core/drafts/figures';
 import {finishInspection, withMode} from '@stockslip/core/inspection/progress';
 import {ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';

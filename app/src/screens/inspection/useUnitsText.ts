@@ -1,5 +1,5 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {inPacks, isPackLine} from '@stockslip/core/inspection/partial';
+import {inPacks, isPackLine} from '@stockslip/core/drafts/partialDelivery';
 import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {useCallback} from 'react';
 import {useFormat} from '../../hooks/useFormat';

@@ -4,10 +4,8 @@ import type {
   PartnerEntry,
   StockEntry,
 } from '@stockslip/core/books/entries';
-import type {
-  DocumentLine,
-  DocumentSummary,
-} from '@stockslip/core/documents/document';
+import type {DocumentSummary} from '@stockslip/core/documents/document';
+import type {DocumentLine} from '@stockslip/core/documents/lines';
 import type {GeneratedAlways} from 'kysely';
 
 /** A row of core's, with the columns that the table adds or that pg gives in another form. */

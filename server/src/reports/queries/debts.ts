@@ -22,7 +22,7 @@ export const debtsAt = (scope: ReportScope, side: Side, day: Day) => sql`
   from (
     select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
     union all
-    select partner_id, paid + waived - billed from partner_entries
+    select partner_id, -owed from partner_entries
     where ${matching(scope, byEntry)} and side = ${side} and date > ${day}
   ) parts
   where balance <> 0 group by partner_id having sum(balance) <> 0`;

@@ -34,7 +34,7 @@ const profitEntries = (scope: ReportScope) =>
 
 const profitSums = sql`
   coalesce(-sum(qty) filter (where ${isSale}), 0) as qty,
-  coalesce(sum(billed) filter (where ${isSale}), 0) as amount,
+  coalesce(sum(net) filter (where ${isSale}), 0) as amount,
   coalesce(-sum(value + correction) filter (where ${isSale}), 0) as cost,
   coalesce(sum(correction) filter (where correction <> 0), 0) as corrections`;
 
@@ -71,14 +71,14 @@ export const productRanking = (scope: ReportScope): ReportQuery => ({
 
 export const topSales = (scope: ReportScope): ReportQuery => ({
   rows: sql`
-    select product_id, -sum(qty) as qty, sum(billed) as amount
+    select product_id, -sum(qty) as qty, sum(net) as amount
     from stock_entries where ${within(scope, byEntry)} and ${isSale}
     group by product_id`,
 });
 
 export const topPurchases = (scope: ReportScope): ReportQuery => ({
   rows: sql`
-    select product_id, sum(qty) as qty, sum(billed) as amount
+    select product_id, sum(qty) as qty, sum(net) as amount
     from stock_entries where ${within(scope, byEntry)} and ${ofType(BUYING_TYPES)}
     group by product_id`,
 });

@@ -58,7 +58,7 @@ export function CheckoutSheet({words, onClose}: Props) {
   const [account, setAccount] = useState(draft.account);
   const pays = hasField(draft.type, 'paid');
   const waives = hasField(draft.type, 'waived');
-  const share = figures.shares?.waived ?? ZERO;
+  const share = figures.waivedShare;
   const withPayment = (
     {paid, waived}: Pick<Draft, 'paid' | 'waived'>,
     base = draft,

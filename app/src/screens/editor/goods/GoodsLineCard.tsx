@@ -1,9 +1,9 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
+import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import {canStepDown} from '@stockslip/core/drafts/lines';
 import type {LineObjection} from '@stockslip/core/drafts/objections';
 import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
-import {orderedUnits} from '@stockslip/core/inspection/inspection';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,8 +1,8 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {amountOn} from '@stockslip/core/drafts/figures';
+import {inspectedUnits} from '@stockslip/core/drafts/inspection';
 import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
-import {inspectedUnits} from '@stockslip/core/inspection/inspection';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/lists/PagedList';

@@ -1,6 +1,6 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import type {LineObjection} from '@stockslip/core/drafts/objections';
-import {orderedUnits} from '@stockslip/core/inspection/inspection';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';

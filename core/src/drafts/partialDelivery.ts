@@ -1,12 +1,12 @@
-import type {GoodsLine} from '../drafts/draft';
-import {brokenPack, idsBeside} from '../drafts/splitLines';
 import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
+import type {GoodsLine} from './draft';
 import {
   inspectedUnits,
   orderedUnits,
   unitsToGo,
   type Order,
 } from './inspection';
+import {brokenPack, idsBeside} from './splitLines';
 
 /** Units as whole packs of the line's size and the loose ones left over. */
 export function inPacks(line: GoodsLine, units: Decimal) {

@@ -1,0 +1,39 @@
+import type {LineInput} from '../documents/input';
+import {isPricedLine, type DocumentLine} from '../documents/lines';
+import {atRateOf} from '../documents/rates';
+import {fixed} from '../numbers/decimal';
+import type {Bounds} from './excess';
+import {SoldLines} from './shares';
+import type {Tally} from './tally';
+
+/**
+ * A linked return's lines, with their shares of the source's. `asked` is the
+ * same lines as they were sent, and `passed` the products of which it asks too much.
+ */
+export function linkedLines(
+  composed: readonly DocumentLine[],
+  asked: readonly LineInput[],
+  tally: Tally,
+) {
+  const soldLines = new SoldLines(tally.lines);
+  const passed = new Map<string, Bounds>();
+
+  const lines = composed.map((line, lineNo): DocumentLine => {
+    const {qty, price = null} = asked[lineNo]!;
+    if (!isPricedLine(line) || !qty) return line;
+    const share = soldLines.take({...line, price});
+    if (!share) {
+      if (!passed.has(line.productId))
+        passed.set(line.productId, soldLines.bounds(line));
+      return line;
+    }
+    const sold = price === null && soldLines.at(line.sourceLine);
+    return {
+      ...line,
+      ...(sold && {...atRateOf(sold, line.factor), discount: sold.discount}),
+      baseQty: fixed(share.baseQty, 'qty'),
+      amount: fixed(share.amount, 'amount'),
+    };
+  });
+  return {lines, passed};
+}

@@ -11,8 +11,8 @@ import {
 import type {Roles} from '@stockslip/core/roles/roles';
 import {pinyinOf, sendingPinyin} from '@stockslip/server/records/pinyin';
 
-const matches = (text: string, readings: string[][]) =>
-  readings.some(words => words.every(word => text.includes(word)));
+const matches = (text: string, queryForms: string[][]) =>
+  queryForms.some(words => words.every(word => text.includes(word)));
 
 /** In the order of PostgreSQL's "C" collation. */
 export const byBytes = (a: string, b: string) =>
@@ -39,13 +39,13 @@ export class RecordStore<
 
   search(query = '') {
     const {rules} = this;
-    const readings = rules.queryForms(query);
+    const queryForms = rules.queryForms(query);
     return [...this.values()]
       .map(record => ({
         record,
         ...listingKeys<Seen>(rules, record, pinyinOf(rules.nameOf(record))),
       }))
-      .filter(({search}) => matches(search, readings))
+      .filter(({search}) => matches(search, queryForms))
       .sort(
         (a, b) =>
           byBytes(a.sortName, b.sortName) || byBytes(a.record.id, b.record.id),

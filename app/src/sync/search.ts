@@ -46,16 +46,16 @@ export interface PartnerFilter extends Filter {
 
 type Condition = [sql: string, ...params: SqlValue[]];
 
-/** `readings` are core's, so a search finds the same records here as on the server. */
-function matching({active = true}: Filter, readings: string[][]) {
+/** `queryForms` are core's, so a search finds the same records here as on the server. */
+function matching({active = true}: Filter, queryForms: string[][]) {
   const conditions: Condition[] = [];
   if (typeof active === 'boolean')
     conditions.push(['active = ?', Number(active)]);
-  if (readings.every(words => words.length > 0)) {
-    const anyReading = readings
+  if (queryForms.every(words => words.length > 0)) {
+    const anyForm = queryForms
       .map(words => words.map(() => 'instr(search, ?)').join(' and '))
       .join(' or ');
-    conditions.push([`(${anyReading})`, ...readings.flat()]);
+    conditions.push([`(${anyForm})`, ...queryForms.flat()]);
   }
   return conditions;
 }

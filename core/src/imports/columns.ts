@@ -8,7 +8,7 @@ import {
   type ImportField,
   type ImportKind,
 } from './fields';
-import {fieldsInTurn, modelsFor, type HeadingPattern} from './headings';
+import {fieldsInTurn, patternsFor, type HeadingPattern} from './headings';
 import type {ImportOptions} from './options';
 import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
@@ -63,7 +63,7 @@ const countsRows = ({gist, values}: Sampled) =>
   values.filter((value, at) => Number(value) !== Number(values[at - 1]) + 1)
     .length <= Math.ceil(values.length / 2);
 
-/** Whether a column's cells, and the other columns, bear out a model that its heading fits. */
+/** Whether a column's cells, and the other columns, bear out a pattern that its heading fits. */
 function bearsOut(
   column: Sampled,
   columns: Sampled[],
@@ -114,8 +114,8 @@ function bearsOut(
 }
 
 /** Of the columns that fit a field, the one with the least doubt gets it. */
-function doubtOf(column: Sampled, model: HeadingPattern, read: Gist) {
-  const {field, holds, meanings, rank} = model;
+function doubtOf(column: Sampled, pattern: HeadingPattern, read: Gist) {
+  const {field, holds, meanings, rank} = pattern;
   const saysWhoseName = field === 'name' && meanings.length > 1;
   const reasons: [boolean, number][] = [
     [read.hasUnknown, saysWhoseName ? 2 : 100],
@@ -212,18 +212,18 @@ export function understandColumns(
     if (column.field && BY_PLACE.includes(column.field))
       column.place = readings[0]?.place ?? null;
     return (column.index in mapping ? [] : readings).flatMap(read =>
-      modelsFor(kind, read)
+      patternsFor(kind, read)
         .filter(({field}) => !read.place || BY_PLACE.includes(field))
-        .map(model => ({column, model, read})),
+        .map(pattern => ({column, pattern, read})),
     );
   });
 
   for (const field of fieldsInTurn(kind)) {
     const fits = new Map<Sampled, Fit>();
-    for (const {column, model, read} of possible) {
-      if (model.field !== field || column.field || fits.has(column)) continue;
-      if (!bearsOut(column, columns, model, read)) continue;
-      const doubt = doubtOf(column, model, read);
+    for (const {column, pattern, read} of possible) {
+      if (pattern.field !== field || column.field || fits.has(column)) continue;
+      if (!bearsOut(column, columns, pattern, read)) continue;
+      const doubt = doubtOf(column, pattern, read);
       fits.set(column, {column, place: read.place, doubt});
     }
     assign(field, [...fits.values()], has(field));

@@ -15,8 +15,8 @@ import {gistOf, type Gist} from './vocabulary';
 
 interface Description {
   /**
-   * Model headings, surest first. A heading fits one if its words mean the same, in any
-   * order or language. It may have further words, unless the model begins with `=`.
+   * Heading patterns, surest first. A heading fits one if its words mean the same, in any
+   * order or language. It may have further words, unless the pattern begins with `=`.
    * `rate beside value` fits only where another column is headed as a value,
    * and with `unless balance` after it, only where none is headed as a balance.
    */
@@ -198,17 +198,17 @@ const SUBJECTS: Record<ImportKind, string[]> = {
   cards: ['customer', 'member'],
 };
 
-function modelsOf(kind: ImportKind) {
+function patternsOf(kind: ImportKind) {
   const described = Object.entries(DESCRIPTIONS[kind]) as [
     ImportField,
     Description,
   ][];
   return described.flatMap(([field, {like, also = '', holds}]) =>
-    like.split(/,\s*/).map((model, rank) => {
-      const [wanted = '', unless] = model.split(' unless ');
+    like.split(/,\s*/).map((pattern, rank) => {
+      const [wanted = '', unless] = pattern.split(' unless ');
       const [words = '', beside] = wanted.split(' beside ');
       const {meanings} = gistOf(words);
-      const isExact = model.startsWith('=');
+      const isExact = pattern.startsWith('=');
       const harmless = [...SUBJECTS[kind], ...gistOf(`per ${also}`).meanings];
       const allowed = [...meanings, ...(isExact ? SUBJECTS[kind] : harmless)];
       return {
@@ -226,24 +226,24 @@ function modelsOf(kind: ImportKind) {
   );
 }
 
-export type HeadingPattern = ReturnType<typeof modelsOf>[number];
+export type HeadingPattern = ReturnType<typeof patternsOf>[number];
 
-const MODELS = {
-  products: modelsOf('products'),
-  partners: modelsOf('partners'),
-  cards: modelsOf('cards'),
+const PATTERNS = {
+  products: patternsOf('products'),
+  partners: patternsOf('partners'),
+  cards: patternsOf('cards'),
 };
 
 export const fieldsInTurn = (kind: ImportKind) =>
   Object.keys(DESCRIPTIONS[kind]) as ImportField[];
 
-/** The models that a heading fits. Only cells can vouch for a word that we do not know. */
-export const modelsFor = (kind: ImportKind, {meanings, hasUnknown}: Gist) =>
-  MODELS[kind].filter(
-    model =>
-      model.meanings.every(meaning => meanings.includes(meaning)) &&
-      meanings.every(meaning => model.allowed.includes(meaning)) &&
-      (!hasUnknown || (!model.isExact && model.holds)),
+/** The patterns that a heading fits. Only cells can vouch for a word that we do not know. */
+export const patternsFor = (kind: ImportKind, {meanings, hasUnknown}: Gist) =>
+  PATTERNS[kind].filter(
+    pattern =>
+      pattern.meanings.every(meaning => meanings.includes(meaning)) &&
+      meanings.every(meaning => pattern.allowed.includes(meaning)) &&
+      (!hasUnknown || (!pattern.isExact && pattern.holds)),
   );
 
 const REMARK = /[(（[【][^)）\]】]*[)）\]】]?/g;
@@ -264,6 +264,6 @@ export function isKnownHeading(
   const gist = gistOf(withoutRemarks(heading));
   return (
     !gist.hasUnknown &&
-    modelsFor(kind, gist).some(({field}) => !of || field === of)
+    patternsFor(kind, gist).some(({field}) => !of || field === of)
   );
 }

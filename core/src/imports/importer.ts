@@ -83,7 +83,7 @@ export interface Importer<
   /** The field that holds the code, and how a made-up one begins. */
   codes?: {field: 'code' | 'cardNo'; prefix: string};
   /** Makes the function that reads a file's rows, which it is given in order, each with the heading of its section. */
-  reader(source: FileFacts): (
+  reader(facts: FileFacts): (
     cells: Cells,
     section: string,
   ) => Pick<ReadRow<Changes>, 'changes' | 'ifNew' | 'openings'> & {

@@ -1,6 +1,6 @@
 import {codeKey} from '../records/rules';
 import type {ImportKind} from './fields';
-import {isKnownHeading, modelsFor, withoutRemarks} from './headings';
+import {isKnownHeading, patternsFor, withoutRemarks} from './headings';
 import {mostly, type Sampled} from './samples';
 import {hasDigit, isFigure} from './values';
 import {gistOf, wordsIn, type Gist} from './vocabulary';
@@ -24,7 +24,7 @@ function placeNamed(column: Sampled, mayGuess: boolean) {
     heading.lastIndexOf(last) + last.length,
   );
   const rest = gistOf(heading.replace(place, ''));
-  const saysStock = modelsFor('products', rest).some(
+  const saysStock = patternsFor('products', rest).some(
     ({field, isExact}) => field === 'stock' && !isExact,
   );
   const saysPlace =
@@ -38,7 +38,7 @@ export function placesIn(columns: Sampled[], warehouseNames: string[]) {
   const hasPlainStock = columns.some(
     ({gist, values}) =>
       !gist.hasUnknown &&
-      modelsFor('products', gist).some(({field}) => field === 'stock') &&
+      patternsFor('products', gist).some(({field}) => field === 'stock') &&
       values.some(isFigure),
   );
   const hasWarehouse = columns.some(

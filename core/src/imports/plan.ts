@@ -107,7 +107,7 @@ export function createPlanner<
     return importer.forNew({...entry.changes, ...entry.ifNew}, context);
   }
 
-  function stepFor(
+  function planRow(
     entry: ReadRow<Changes>,
     match: Match<Whole>,
     ledgerBalances: LedgerBalance[],
@@ -143,7 +143,7 @@ export function createPlanner<
     return {row, entry, keepsIdentity, outcome, before, after, openings, notes};
   }
 
-  /** A step for each entry that can be accepted. No two touch one record or claim one key. */
+  /** A row plan for each entry that can be accepted. No two touch one record or claim one key. */
   function plan(
     entries: ReadRow<Changes>[],
     {records, ledgerBalances}: Stored<Whole>,
@@ -153,7 +153,7 @@ export function createPlanner<
     const balancesOf = indexBy(ledgerBalances, ({id}) => id);
     const rowOfRecord = new Map<Whole, number>();
 
-    const steps = faults.tryEach(entries, entry => {
+    const rowPlans = faults.tryEach(entries, entry => {
       const match = matches.get(entry.identity) ?? {};
       const {record, fault} = match;
       if (fault) faults.add(entry.row, fault);
@@ -164,24 +164,24 @@ export function createPlanner<
           value: rules.nameOf(record),
           other: String(rowOfRecord.get(record)),
         });
-      const step = stepFor(entry, match, balancesOf(record?.id));
+      const rowPlan = planRow(entry, match, balancesOf(record?.id));
       if (record && !faults.has(entry.row)) rowOfRecord.set(record, entry.row);
-      return step;
+      return rowPlan;
     });
-    return settleClaims(rules, steps, records, faults);
+    return settleClaims(rules, rowPlans, records, faults);
   }
 
-  /** The same steps, against their records as they stand now that they are locked. */
+  /** The same row plans, against their records as they stand now that they are locked. */
   function replan(
-    steps: RowPlan<Whole, Changes>[],
+    rowPlans: RowPlan<Whole, Changes>[],
     {records, ledgerBalances}: Stored<Whole>,
   ) {
     const recordOf = new Map(records.map(record => [record.id, record]));
     const balancesOf = indexBy(ledgerBalances, ({id}) => id);
     return faults.tryEach(
-      steps,
+      rowPlans,
       ({entry, after: {id}, keepsIdentity, takesOver}) => ({
-        ...stepFor(
+        ...planRow(
           entry,
           {record: recordOf.get(id), keepsIdentity},
           balancesOf(id),
@@ -194,12 +194,14 @@ export function createPlanner<
   return {plan, replan};
 }
 
-/** The destinations that these steps put stock in. */
+/** The destinations that these row plans put stock in. */
 export function destinationsUsed(
-  steps: RowPlan<unknown, unknown>[],
+  rowPlans: RowPlan<unknown, unknown>[],
   destinations: Map<string, Destination>,
 ) {
-  const used = new Set(steps.flatMap(({openings}) => openings.map(ledgerOf)));
+  const used = new Set(
+    rowPlans.flatMap(({openings}) => openings.map(ledgerOf)),
+  );
   return [...destinations.values()].filter(({warehouse}) =>
     used.has(warehouse.id),
   );

@@ -61,20 +61,20 @@ function totalsOf(openings: Opening[]): Omit<ImportTotals, 'records'> {
   };
 }
 
-/** What the steps come to, as a preview tells it. */
+/** What the row plans come to, as a preview tells it. */
 export function summarise<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
 >(
   rules: RecordRules<Whole, Seen, Changes>,
-  steps: RowPlan<Whole, Changes>[],
+  rowPlans: RowPlan<Whole, Changes>[],
   {language, destinations, faults}: PlanContext,
   warehouseNames: Map<string | undefined, string>,
 ) {
-  const ordered = [...steps].sort(byRow);
+  const ordered = [...rowPlans].sort(byRow);
   const that = (outcome: Outcome) =>
-    ordered.filter(step => step.outcome === outcome);
+    ordered.filter(rowPlan => rowPlan.outcome === outcome);
   const [created, changed] = [that('created'), that('changed')];
 
   const shown = ({
@@ -114,7 +114,7 @@ export function summarise<
   });
 
   return {
-    warehouses: destinationsUsed(steps, destinations).map(
+    warehouses: destinationsUsed(rowPlans, destinations).map(
       ({place, isNew, warehouse: {id, name}}) => ({
         place,
         id: isNew ? null : id,
@@ -132,14 +132,14 @@ export function summarise<
         ? {row, outcome, name: rules.nameOf(before ?? after), changes}
         : [];
     }),
-    accepted: steps.length,
+    accepted: rowPlans.length,
     created: created.length,
     changed: changed.length,
     unchanged: that('unchanged').length,
     leftOut: faults.rowCount,
     totals: {
       records: created.length + changed.length,
-      ...totalsOf(steps.flatMap(({openings}) => openings)),
+      ...totalsOf(rowPlans.flatMap(({openings}) => openings)),
     },
     problems: faults
       .list()

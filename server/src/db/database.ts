@@ -47,7 +47,7 @@ export function openPool(url: string, size = 10) {
     options: '-c jit=off -c datestyle=ISO',
     application_name: 'stockslip',
   });
-  // Unheard, a lost connection would end the process. Its queries fail by
+  // With no listener, a lost connection would end the process. Its queries fail by
   // themselves, and the pool opens another.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));

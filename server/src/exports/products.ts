@@ -36,8 +36,8 @@ async function readPlaces({db, companyId}: ExportContext) {
 }
 
 /** A row for each product, with all that an import needs to set it up again. */
-export async function productsSheet(source: ExportContext) {
-  const {db, companyId, words} = source;
+export async function productsSheet(context: ExportContext) {
+  const {db, companyId, words} = context;
   const {fields} = words;
   const {mostPacks} = await db
     .selectFrom('products')
@@ -100,7 +100,7 @@ export async function productsSheet(source: ExportContext) {
     [fields.minStock, 'qty', row => row.minStock],
     [fields.maxStock, 'qty', row => row.maxStock],
     [fields.active, 'text', row => yesOrNo(words, row.active)],
-    ...(await readPlaces(source)).flatMap(stockColumns),
+    ...(await readPlaces(context)).flatMap(stockColumns),
     ...Array.from({length: mostPacks}, (_, nth) => packColumns(nth)).flat(),
   ]);
 }

@@ -11,7 +11,7 @@ import type {SheetContents, ExportContext} from './sheet';
 
 const SHEETS: Record<
   ExportName,
-  (source: ExportContext) => SheetContents | Promise<SheetContents>
+  (context: ExportContext) => SheetContents | Promise<SheetContents>
 > = {
   products: productsSheet,
   stock: stockSheet,

@@ -56,7 +56,7 @@ export function logSteps<
 >(
   edit: ImportEdit,
   {subject, rules}: RecordTable<Whole, Seen, Changes>,
-  steps: RowPlan<Whole, Changes>[],
+  rowPlans: RowPlan<Whole, Changes>[],
 ) {
   const opened = ({
     field,
@@ -75,7 +75,7 @@ export function logSteps<
 
   return logChanges(
     edit,
-    steps.map(({before, after, openings}) => ({
+    rowPlans.map(({before, after, openings}) => ({
       subject,
       subjectId: after.id,
       name: rules.nameOf(after),

@@ -17,5 +17,5 @@ export interface Job {
 }
 
 /** What the thread sends back: progress any number of times, and then one of the others. */
-export type ProgressReporter =
+export type ThreadMessage =
   {progress: ImportProgress} | {preview: ImportPreview} | {refusal: ApiError};

@@ -33,7 +33,7 @@ export async function readWarehouses(db: Db, companyId: string) {
 }
 
 /** The number in the highest code that looks made up. */
-export async function lastMadeUpCode(
+export async function lastGeneratedCode(
   {tx, caller}: Edit,
   codes?: {field: string; prefix: string},
 ) {

@@ -35,7 +35,7 @@ export function readCsv(
 ) {
   // Not TextDecoder, which in Node 20 loses Windows-1252's euro sign and curly quotes.
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-  // UTF-16 passes for the other encodings, but for its zeros.
+  // UTF-16 decodes without error in the other encodings, so it is known by its zero bytes.
   if ((encoding === 'utf-8' && !isUtf8(bytes)) || text.includes('\0'))
     throw unreadable('encoding');
 

@@ -22,9 +22,9 @@ import type {Edit} from '../records/table';
 import {logImport} from './history';
 import {idMaker} from './ids';
 import type {Job} from './job';
-import {lastMadeUpCode, readStored, readWarehouses} from './lookups';
+import {lastGeneratedCode, readStored, readWarehouses} from './lookups';
 import {readFile} from './readFile';
-import {createWarehouses, storeSteps} from './store';
+import {createWarehouses, storeRowPlans} from './store';
 import {withTarget, type Target} from './targets';
 
 type OnProgress = (progress: ImportProgress) => void;
@@ -147,21 +147,25 @@ async function importInto<
       newCode: codeMaker(
         importer.codes?.prefix ?? '',
         entries,
-        await lastMadeUpCode(edit, importer.codes),
+        await lastGeneratedCode(edit, importer.codes),
       ),
     };
     const planner = createPlanner(importer, context);
-    const steps = planner.plan(
+    const rowPlans = planner.plan(
       entries,
       await readStored(edit, target, entries),
     );
     if (!options.commit)
-      return summarise(importer.rules, steps, context, warehouseNames);
+      return summarise(importer.rules, rowPlans, context, warehouseNames);
 
     const commit = {...edit, importId: newId(), warehouseNames};
-    await createWarehouses(commit, destinationsUsed(steps, destinations));
-    const stored = await storeSteps(commit, target, planner, steps, done =>
-      onProgress({stage: 'storing', done, total: steps.length}),
+    await createWarehouses(commit, destinationsUsed(rowPlans, destinations));
+    const stored = await storeRowPlans(
+      commit,
+      target,
+      planner,
+      rowPlans,
+      done => onProgress({stage: 'storing', done, total: rowPlans.length}),
     );
     const result = summarise(importer.rules, stored, context, warehouseNames);
     if (result.totals.records === 0) return result;

@@ -26,14 +26,17 @@ export async function createWarehouses(
   await logRevisions(edit, warehouses, revisions, edit.importId);
 }
 
-/** The table, blind to the keys that these steps take from records that may not have let go of them yet. */
+/** The table, blind to the keys that these row plans take from records that may not have let go of them yet. */
 function withoutTakeovers<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
->(table: RecordTable<Whole, Seen, Changes>, steps: RowPlan<Whole, Changes>[]) {
+>(
+  table: RecordTable<Whole, Seen, Changes>,
+  rowPlans: RowPlan<Whole, Changes>[],
+) {
   const awaited = new Map(
-    steps.map(({after, takesOver}) => [after, takesOver]),
+    rowPlans.map(({after, takesOver}) => [after, takesOver]),
   );
   const uniqueKeys = (record: Whole) =>
     table.rules
@@ -43,11 +46,11 @@ function withoutTakeovers<
 }
 
 /**
- * Stores a plan, and gives its steps as they turned out. New records come
+ * Stores a plan, and gives its row plans as they turned out. New records come
  * first, since nobody can be waiting for them. Stored ones, which a sale may
  * need, are locked last and in order of id, and planned again once they are.
  */
-export async function storeSteps<
+export async function storeRowPlans<
   Whole extends Seen,
   Seen extends StoredRecord,
   Changes,
@@ -61,13 +64,13 @@ export async function storeSteps<
     open,
   }: Target<Whole, Seen, Changes>,
   {replan}: Planner<Whole, Seen, Changes>,
-  steps: RowPlan<Whole, Changes>[],
+  rowPlans: RowPlan<Whole, Changes>[],
   onProgress: (done: number) => void,
 ) {
   const {tx, caller, now} = edit;
-  const done = steps.filter(({outcome}) => outcome === 'unchanged');
+  const done = rowPlans.filter(({outcome}) => outcome === 'unchanged');
 
-  async function store(batch: typeof steps) {
+  async function store(batch: typeof rowPlans) {
     await storeRecords(
       tx,
       withoutTakeovers(table, batch),
@@ -83,7 +86,7 @@ export async function storeSteps<
   }
 
   const [first, ...rest] = inBatches(
-    steps.filter(({outcome}) => outcome === 'created'),
+    rowPlans.filter(({outcome}) => outcome === 'created'),
   );
   if (first) await store(first);
   // Planned for a small table, each row's foreign key check would scan all the rows before it.
@@ -93,11 +96,11 @@ export async function storeSteps<
     inTurn.clearQueue,
   );
 
-  const changed = steps
+  const changed = rowPlans
     .filter(({outcome}) => outcome === 'changed')
     .sort((a, b) => (a.after.id < b.after.id ? -1 : 1));
   const stockLast = [
-    ...changed.filter(step => !holdsStock(step)),
+    ...changed.filter(rowPlan => !holdsStock(rowPlan)),
     ...changed.filter(holdsStock),
   ];
   for (const batch of inBatches(stockLast)) {

@@ -27,11 +27,11 @@ export interface Target<
   analyse: Statement<never>;
   /** Takes the company and the records' ids. */
   findBalances: Statement<LedgerBalance>;
-  /** Whether no document may move the record's stock while this step is stored. */
-  holdsStock?(step: RowPlan<Whole, Changes>): boolean;
+  /** Whether no document may move the record's stock while this row plan is stored. */
+  holdsStock?(rowPlan: RowPlan<Whole, Changes>): boolean;
   open(
     edit: Edit,
-    steps: {after: Whole; openings: Opening[]}[],
+    rowPlans: {after: Whole; openings: Opening[]}[],
   ): Promise<unknown>;
   /** Deletes records that no document names, with their opening entries. Takes the company and their ids. */
   remove: Statement<never>;
@@ -80,12 +80,12 @@ const products = target({
     delete from products where company_id = $1 and id = any($2)`),
   holdsStock: ({before, after, openings}) =>
     openings.length > 0 || before?.unit !== after.unit,
-  open: ({tx, caller, now}, steps) =>
+  open: ({tx, caller, now}, rowPlans) =>
     setOpeningStock(
       tx,
       caller,
       now,
-      steps.flatMap(({after, openings}) =>
+      rowPlans.flatMap(({after, openings}) =>
         openings.flatMap(({warehouseId, figure, value}) =>
           warehouseId && value
             ? {productId: after.id, warehouseId, qty: figure, value}
@@ -109,8 +109,8 @@ const partners = target({
       delete from partners where company_id = $1 and id = any($2) returning receivable, payable
     )
     select exists(select from removed where (receivable, payable) <> (0, 0)) as "hadOpenings"`),
-  open: ({tx, caller, now}, steps) =>
-    setOpeningBalances(tx, caller, now, {partners: steps.map(figuresOf)}),
+  open: ({tx, caller, now}, rowPlans) =>
+    setOpeningBalances(tx, caller, now, {partners: rowPlans.map(figuresOf)}),
 });
 
 // A card's balance is the sum of its adjustments, so the first is one too. Only an undo finds an earlier one.
@@ -142,10 +142,10 @@ const cards = target({
       delete from card_adjustments where company_id = $1 and card_id = any($2)
     )
     delete from member_cards where company_id = $1 and id = any($2)`),
-  open: ({tx, caller, now}, steps) =>
+  open: ({tx, caller, now}, rowPlans) =>
     tx.run(openCards, [
       caller.companyId,
-      JSON.stringify(steps.map(figuresOf)),
+      JSON.stringify(rowPlans.map(figuresOf)),
       caller.staffId,
       now,
     ]),

@@ -5,7 +5,7 @@ import {on} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import pLimit from 'p-limit';
 import {MINUTE} from '../clock';
-import type {Job, ProgressReporter} from './job';
+import type {Job, ThreadMessage} from './job';
 
 const SCRIPT = new URL('importWorker.js', import.meta.url);
 
@@ -52,7 +52,7 @@ export function createImportThread(databaseUrl?: string) {
     worker.postMessage(job);
     // This throws if the thread fails, and the next import then starts another.
     for await (const [message] of on(worker, 'message')) {
-      const report: ProgressReporter = message;
+      const report: ThreadMessage = message;
       if ('progress' in report) {
         onProgress(report.progress);
         continue;

@@ -1,10 +1,10 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import {openPool} from '../db/database';
 import {toRefusal} from '../http/errors';
-import type {Job, ProgressReporter} from './job';
+import type {Job, ThreadMessage} from './job';
 import {runImport} from './runImport';
 
-const send = (report: ProgressReporter) => parentPort?.postMessage(report);
+const send = (report: ThreadMessage) => parentPort?.postMessage(report);
 
 // An unforeseen failure is left to end the thread, which tells the server.
 parentPort?.on('message', async (job: Job) => {

@@ -67,17 +67,17 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
   const counts: (() => Promise<number>)[] = [];
   let room = ROWS_PER_PAGE;
 
-  async function take<Row>(list: string, source: PagedTable<Row>) {
+  async function take<Row>(list: string, table: PagedTable<Row>) {
     const start = from ? from[list] : [];
     if (!start) return [];
-    const {perRow = 1} = source;
-    const rows = room > 0 ? await source.read(start, room * perRow) : [];
+    const {perRow = 1} = table;
+    const rows = room > 0 ? await table.read(start, room * perRow) : [];
     room -= Math.floor(rows.length / perRow);
     if (room <= 0) {
       const lastRow = rows.at(-1);
-      const last = lastRow ? source.keyOf(lastRow) : start;
+      const last = lastRow ? table.keyOf(lastRow) : start;
       left[list] = last;
-      counts.push(() => source.count(last));
+      counts.push(() => table.count(last));
     }
     return rows;
   }

@@ -46,12 +46,12 @@ export function useLineSearch(lines: GoodsLine[], query: string) {
       [searching, lines],
     ),
   );
-  const readings = productRules.queryForms(query);
+  const queryForms = productRules.queryForms(query);
 
   return (line: GoodsLine) => {
     const holds = (word: string) =>
       textOf(line).includes(word) ||
       pinyin?.get(line.productId)?.includes(word);
-    return readings.some(words => words.every(holds));
+    return queryForms.some(words => words.every(holds));
   };
 }

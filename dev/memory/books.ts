@@ -8,7 +8,7 @@ import type {
 } from '@stockslip/core/books/entries';
 import {withStockFigures} from '@stockslip/core/books/movements';
 import {planPost, type PostingFacts} from '@stockslip/core/books/post';
-import type {RecordFacts, Records} from '@stockslip/core/books/references';
+import type {RecordFacts, RecordLookup} from '@stockslip/core/books/references';
 import {placeOf} from '@stockslip/core/books/replay';
 import type {ReturnSource} from '@stockslip/core/books/returns';
 import {anchorOf, turnOf, whenOf, type Turn} from '@stockslip/core/books/turns';
@@ -31,7 +31,7 @@ import type {Roles} from '@stockslip/core/roles/roles';
 import {searchText, searchWords} from '@stockslip/core/text/search';
 
 /** The company's records. The books keep their balances and points up to date in place. */
-export interface KeptRecords extends Records {
+export interface KeptRecords extends RecordLookup {
   accounts: ReadonlyMap<string, RecordFacts['accounts'] & {balance: string}>;
   memberCards: ReadonlyMap<
     string,

@@ -1,5 +1,5 @@
 import type {Staff} from '@stockslip/core/api/staff';
-import type {Records} from '@stockslip/core/books/references';
+import type {RecordLookup} from '@stockslip/core/books/references';
 import {company, type Company} from '@stockslip/core/company/company';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
@@ -25,7 +25,7 @@ import {RecordStore} from './recordStore';
 const withNoOthers = <Kept extends object>(kept: Kept) =>
   new Proxy(kept, {
     get: (_, kind) => Reflect.get(kept, kind) ?? new Map(),
-  }) as Kept & Omit<Records, keyof Kept>;
+  }) as Kept & Omit<RecordLookup, keyof Kept>;
 
 /** Everything that the in-memory server holds for one company. */
 export function createCompany(

@@ -4,7 +4,7 @@ import {CHARSETS} from '@stockslip/core/slips/charsets';
 import {LANGUAGES} from '@stockslip/core/text/languages';
 import {expect, test} from 'vitest';
 import {loadAsOnHermes} from '../support/hermes';
-import {sampleDocuments, sampleDraft, stationery} from '../support/sampleSlips';
+import {sampleDocuments, sampleDraft, pageSetup} from '../support/sampleSlips';
 
 const files = [
   'app/src/locales/i18n.ts',
@@ -134,7 +134,7 @@ test.each(CHARSETS)('every slip has the same bytes in %s', charset =>
     };
     return sampleDocuments.map(document => [
       ...pageBytes(
-        layOut(documentSlip(document, wording), stationery({charset})),
+        layOut(documentSlip(document, wording), pageSetup({charset})),
         {cut: true},
       ),
     ]);

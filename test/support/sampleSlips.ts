@@ -9,7 +9,7 @@ export const wordingIn = (language, currency = 'USD') => ({
   format: createFormat(language, language, {now: () => new Date()}, currency),
 });
 
-export const stationery = (changes = {}) => ({
+export const pageSetup = (changes = {}) => ({
   width: 58,
   charset: 'cp850',
   currency: 'USD',

@@ -13,7 +13,7 @@ import {useSession} from '../hooks/useSession';
 import {useAppNavigation} from '../navigation/types';
 import {useAppStore} from '../store/hooks';
 import {sendCopies} from './sendCopies';
-import {stationeryOf} from './stationery';
+import {pageSetupOf} from './pageSetup';
 import {useBluetooth} from './useBluetooth';
 
 /** Prints a slip, first asking for Bluetooth or a printer if either is missing, and offering a retry if it fails. */
@@ -77,12 +77,12 @@ export function usePrint() {
 
     const {printer, cut} = settings();
     if (!printer) return 0;
-    const stationery = stationeryOf(
+    const pageSetup = pageSetupOf(
       {...settings(), ...selectLetterhead(store.getState(), company.id)},
       company,
       language,
     );
-    const pages = copiesOf(layOut(slip, stationery), count, stationery);
+    const pages = copiesOf(layOut(slip, pageSetup), count, pageSetup);
     return deliver(
       printer,
       pages.map(page => pageBytes(page, {cut})),

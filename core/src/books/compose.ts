@@ -12,14 +12,14 @@ import type {PricedDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {fixed, ONE, ZERO} from '../numbers/decimal';
 import type {WhoAndWhen} from './change';
-import {factorOf, type Records} from './references';
+import {factorOf, type RecordLookup} from './references';
 import type {ReturnSource} from './returns';
 import type {Replaced, Turn} from './turns';
 
 function amountLine(
   line: LineInput,
   input: DocumentInput,
-  records: Records,
+  records: RecordLookup,
 ): AmountLine {
   const {categoryId = null} = line;
   const accountId =
@@ -41,7 +41,7 @@ function amountLine(
 function productLine(
   line: LineInput,
   {type}: DocumentInput,
-  records: Records,
+  records: RecordLookup,
 ): ProductLine {
   const productId = line.productId ?? '';
   const product = records.products.get(productId);
@@ -74,7 +74,7 @@ function productLine(
  * A post's lines with their names and amounts. The post is checked afterwards,
  * against what they come to, so whatever a line lacks is blank for now.
  */
-export function composeLines(input: DocumentInput, records: Records) {
+export function composeLines(input: DocumentInput, records: RecordLookup) {
   const compose = documentTypes[input.type].stock ? productLine : amountLine;
   return input.lines.map((line): DocumentLine => compose(line, input, records));
 }
@@ -92,7 +92,7 @@ export function composeDocument(
     staff,
     now,
   }: WhoAndWhen & {
-    records: Records;
+    records: RecordLookup;
     source?: ReturnSource;
     replaced?: Replaced;
   },

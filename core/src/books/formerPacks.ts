@@ -1,17 +1,17 @@
 import type {DocumentInput} from '../documents/input';
 import type {Pack} from '../records/schemas';
-import {factorOf, type Records} from './references';
+import {factorOf, type RecordLookup} from './references';
 
 /** A size that a pack had before it was changed or removed. */
 export type FormerPack = Pick<Pack, 'unit' | 'factor'> & {productId: string};
 
 /**
  * The products whose former packs a post may need. A document that waited, or a
- * correction, tells of goods that moved earlier, in the packs of that time.
+ * correction, records goods that moved earlier, in the packs of that time.
  */
 export function productsInFormerPacks(
   {waitedSeconds, replacesId, lines}: DocumentInput,
-  {products}: Records,
+  {products}: RecordLookup,
 ) {
   if (!waitedSeconds && !replacesId) return [];
   return lines.flatMap(line => {
@@ -23,9 +23,9 @@ export function productsInFormerPacks(
 }
 
 export function withFormerPacks(
-  records: Records,
+  records: RecordLookup,
   former: readonly FormerPack[] = [],
-): Records {
+): RecordLookup {
   if (former.length === 0) return records;
   function get(id: string) {
     const product = records.products.get(id);

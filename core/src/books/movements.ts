@@ -17,7 +17,7 @@ import {
   type Decimal,
 } from '../numbers/decimal';
 import type {StockEntry} from './entries';
-import type {Records} from './references';
+import type {RecordLookup} from './references';
 import type {NewMovement} from './replay';
 import type {Turn} from './turns';
 import {shareOf} from './valuation';
@@ -66,7 +66,7 @@ export function movementsOf(
   document: UnnumberedDocument,
   pricing: PricedDocument,
   {seq, afterSeq, waitedSince}: Turn,
-  products: Records['products'],
+  products: RecordLookup['products'],
   sourceEntries: readonly StockEntry[] = [],
 ): NewMovement[] {
   const {

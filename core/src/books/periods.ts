@@ -9,7 +9,7 @@ export const todayOf = ({company, now}: WhoAndWhen) =>
 
 /**
  * The first day that this person may date a document, if there is one. It counts
- * from today however long a document has waited, since only the sender knows that.
+ * from today however long a document has waited, since the server cannot verify a wait.
  */
 export const earliestDay = (
   {company, staff}: Omit<WhoAndWhen, 'now'>,

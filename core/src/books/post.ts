@@ -15,7 +15,7 @@ import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
 import {movementsOf, withStockFigures} from './movements';
 import {dateProblems, requireOpenPeriod, todayOf} from './periods';
-import {referenceProblems, type Records} from './references';
+import {referenceProblems, type RecordLookup} from './references';
 import {replay, type StockHistory} from './replay';
 import {
   sourceProblems,
@@ -40,12 +40,12 @@ import {
 export interface PostingFacts extends WhoAndWhen {
   turn: Turn;
   config: Pick<EntryConfig, 'allowNegative' | 'requiredFields'>;
-  records: Records;
+  records: RecordLookup;
   source?: ReturnSource;
   replaced?: Replaced;
   /** Those of `productsInFormerPacks`. */
   formerPacks?: readonly FormerPack[];
-  /** Where `isHeldToPurchases`: what its customer has bought of its products. */
+  /** Where `isLimitedToPurchases`: what its customer has bought of its products. */
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
   waivedThatDay?: string;

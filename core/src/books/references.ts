@@ -38,7 +38,7 @@ export interface RecordFacts {
 }
 
 /** The company's records by id: at least those that the document names. */
-export type Records = {
+export type RecordLookup = {
   [Kind in keyof RecordFacts]: Pick<
     ReadonlyMap<string, RecordFacts[Kind]>,
     'get'
@@ -84,12 +84,12 @@ function fitsPartner(input: DocumentInput, partner: RecordFacts['partners']) {
 }
 
 /** Checks what a document names against the company's records. */
-export function referenceProblems(input: DocumentInput, records: Records) {
+export function referenceProblems(input: DocumentInput, records: RecordLookup) {
   const problems: FieldProblems = {};
   const row = documentTypes[input.type];
   const windsDown = takesInactive(input.type);
 
-  function find<Kind extends keyof Records>(
+  function find<Kind extends keyof RecordLookup>(
     kind: Kind,
     id: string | null | undefined,
     path: string,

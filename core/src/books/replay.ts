@@ -7,7 +7,7 @@ import {
   shareOf,
   valueMovement,
   type Effect,
-  type Position,
+  type RunningHolding,
 } from './valuation';
 
 /** What a change to some products' stock needs to know of them. */
@@ -81,14 +81,14 @@ function unvoidedMovements(entries: readonly StockEntry[]) {
   return [...movements.values()].sort(inBookOrder);
 }
 
-/** The positions before the first of these movements. */
+/** The holdings before the first of these movements. */
 function rewind(
   holdings: readonly Holding[],
   movements: Required<BookedMovement>[],
 ) {
-  const positions = new Map<string, Position>();
+  const running = new Map<string, RunningHolding>();
   for (const holding of holdings) {
-    positions.set(placeOf(holding), {
+    running.set(placeOf(holding), {
       qty: dec(holding.qty),
       value: dec(holding.value),
       idleCost: holding.idleCost,
@@ -97,9 +97,9 @@ function rewind(
     });
   }
   for (const {movement, booked} of [...movements].reverse()) {
-    const {qty, value} = positions.get(placeOf(movement)) ?? NOTHING_HELD;
+    const {qty, value} = running.get(placeOf(movement)) ?? NOTHING_HELD;
     const {idleCost, lowCost, highCost} = booked.costsBefore;
-    positions.set(placeOf(movement), {
+    running.set(placeOf(movement), {
       qty: qty.minus(booked.qty),
       value: value.minus(booked.value),
       idleCost,
@@ -107,7 +107,7 @@ function rewind(
       highCost,
     });
   }
-  return positions;
+  return running;
 }
 
 /** What takes a movement from what was booked to what is now true. */
@@ -158,7 +158,7 @@ function entryFor(
 const sameEffect = (a: Effect, b: Effect) =>
   a.qty.eq(b.qty) && a.value.eq(b.value) && a.correction.eq(b.correction);
 
-/** Stock may always come in, even where it stays below zero. */
+/** A change that raises the quantity is never a shortage, even if it stays below zero. */
 const shortageOf = (
   {productId, warehouseId}: Place,
   was: Decimal,
@@ -213,7 +213,7 @@ export function replay(
   {added = [], voidedId}: {added?: readonly NewMovement[]; voidedId?: string},
 ): StockChange & {shortages: Shortage[]} {
   const unvoided = unvoidedMovements(history.entries);
-  const positions = rewind(history.holdings, unvoided);
+  const running = rewind(history.holdings, unvoided);
   const movements = [
     ...added.map((movement): BookedMovement => ({movement})),
     ...unvoided,
@@ -236,9 +236,9 @@ export function replay(
       continue;
     }
     const movement = links.priced(each.movement);
-    const held = positions.get(placeOf(movement)) ?? NOTHING_HELD;
+    const held = running.get(placeOf(movement)) ?? NOTHING_HELD;
     const {effect, after} = valueMovement(held, movement);
-    positions.set(placeOf(movement), after);
+    running.set(placeOf(movement), after);
     links.note(movement, effect);
     if (booked && movement.kind === 'count') {
       const was = dec(movement.givenQty).minus(booked.qty);
@@ -258,7 +258,7 @@ export function replay(
   const touched = new Map(stockEntries.map(entry => [placeOf(entry), entry]));
   const holdings = [...touched].map(([place, {productId, warehouseId}]) => {
     const {qty, value, idleCost, lowCost, highCost} =
-      positions.get(place) ?? NOTHING_HELD;
+      running.get(place) ?? NOTHING_HELD;
     return {
       productId,
       warehouseId,

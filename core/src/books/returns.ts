@@ -6,7 +6,7 @@ import {isPricedLine, type PricedLine} from '../documents/lines';
 import {documentTypes} from '../documents/types';
 import {dec, isZero} from '../numbers/decimal';
 import type {StockEntry} from './entries';
-import type {Records} from './references';
+import type {RecordLookup} from './references';
 
 /** The document that a return is linked to. */
 export interface ReturnSource {
@@ -38,9 +38,9 @@ export function withSourceDefaults(
 
 /** On a linked return a case is the case that was sold, though the product's may have changed or gone since. */
 export function withUnitsAsSold(
-  records: Records,
+  records: RecordLookup,
   source?: ReturnSource,
-): Records {
+): RecordLookup {
   if (!source) return records;
   const units = new Map<string, Map<string, PricedLine>>();
   for (const line of source.document.lines.filter(isPricedLine)) {

@@ -80,7 +80,7 @@ export function refuseChangedBook(
   );
 }
 
-/** Only a quantity can be too large. Refusing a value would give its cost away. */
+/** Only quantities are checked for size. Refusing a stock value would reveal costs to roles that may not see them. */
 export function refuseOverflow(
   holdings: readonly Holding[],
   lines: readonly {productId?: string | null}[],

@@ -11,13 +11,13 @@ import {
 } from '../numbers/decimal';
 import type {CostMemory, Movement, MovementKind} from './entries';
 
-/** What a warehouse holds of a product at one point of its history. */
-export interface Position extends CostMemory {
+/** What a warehouse holds of a product part-way through valuing its movements. */
+export interface RunningHolding extends CostMemory {
   qty: Decimal;
   value: Decimal;
 }
 
-export const NOTHING_HELD: Position = {
+export const NOTHING_HELD: RunningHolding = {
   qty: ZERO,
   value: ZERO,
   idleCost: null,
@@ -54,7 +54,11 @@ const SETTLED_PLACES = 14;
 const worthAt = (unitCost: string, qty: Decimal) =>
   round(qty.times(unitCost).round(SETTLED_PLACES), 'value');
 
-function atAverage(held: Position, qty: Decimal, costPrice: string): Effect {
+function atAverage(
+  held: RunningHolding,
+  qty: Decimal,
+  costPrice: string,
+): Effect {
   const value = isZero(held.qty)
     ? worthAt(held.idleCost ?? costPrice, qty)
     : shareOf(held.value, qty, held.qty);
@@ -63,7 +67,7 @@ function atAverage(held: Position, qty: Decimal, costPrice: string): Effect {
 
 /** A movement of a stated worth that leaves stock worth `left`. The rest is a cost correction. */
 function leaving(
-  held: Position,
+  held: RunningHolding,
   qty: Decimal,
   worth: Decimal,
   left: Decimal,
@@ -78,7 +82,7 @@ interface Given {
   costPrice: string;
 }
 
-type Rule = (held: Position, given: Given) => Effect;
+type Rule = (held: RunningHolding, given: Given) => Effect;
 
 const goOut: Rule = (held, {qty, costPrice}) =>
   atAverage(held, qty.neg(), costPrice);
@@ -122,7 +126,7 @@ const rules: Record<MovementKind, Rule> = {
   }),
 };
 
-function advance(held: Position, effect: Effect): Position {
+function advance(held: RunningHolding, effect: Effect): RunningHolding {
   const qty = held.qty.plus(effect.qty);
   const after = {...NOTHING_HELD, qty, value: held.value.plus(effect.value)};
   if (isZero(qty)) {
@@ -142,7 +146,7 @@ function advance(held: Position, effect: Effect): Position {
 
 /** Values one movement against the stock that it meets. */
 export function valueMovement(
-  held: Position,
+  held: RunningHolding,
   {
     kind,
     givenQty,

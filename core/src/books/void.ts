@@ -9,7 +9,7 @@ import {replay} from './replay';
 import type {ReturnSource} from './returns';
 import {describeFrom, refuseShortage} from './stockChecks';
 
-/** Here `stock` has the entries from the document's own on. */
+/** For a void, `stock` has the document's own entries and all later ones. */
 export type VoidFacts = Omit<PostingFacts, 'turn' | 'source' | 'replaced'> &
   Pick<ReturnSource, 'returns'>;
 

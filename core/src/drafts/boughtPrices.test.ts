@@ -5,7 +5,7 @@ import {
   milk,
   withProduct,
 } from '../../../test/support/sampleDrafts';
-import {boughtFrom, boundsPassed, type TradedLine} from '../returns/unlinked';
+import {boughtFrom, limitsExceeded, type TradedLine} from '../returns/unlinked';
 import {withinBought} from './boughtPrices';
 import {draftFigures} from './figures';
 import {setPartner} from './header';
@@ -48,7 +48,7 @@ test('goods bought at two prices come back for no more than they came to, which 
   const twice = bought({qty: '10', price: '1.80'}, {qty: '2'});
   const lowered = withinBought(cartons('12'), twice);
   expect(draftFigures(lowered).total).toBe('22.20');
-  expect(boundsPassed(lowered.lines, twice.get(milk.id))).toBeUndefined();
+  expect(limitsExceeded(lowered.lines, twice.get(milk.id))).toBeUndefined();
   expect(withinBought(lowered, twice)).toBe(lowered);
 });
 

@@ -1,6 +1,6 @@
 import {byProduct} from '../documents/byProduct';
 import {atRateOf, netRate, priceAtMost} from '../documents/rates';
-import {boundsPassed, type Bought} from '../returns/unlinked';
+import {limitsExceeded, type Bought} from '../returns/unlinked';
 import type {Draft, GoodsLine} from './draft';
 
 /** Its price and discount are the app's suggestion, and not the user's own. */
@@ -28,7 +28,7 @@ function lowered(lines: GoodsLine[], bought: Bought) {
         }
       : line,
   );
-  const average = boundsPassed(atMostDearest, bought)?.rate;
+  const average = limitsExceeded(atMostDearest, bought)?.rate;
   return atMostDearest.map(line => {
     if (!average || !isSuggested(line) || netRate(line).lte(average))
       return line;

@@ -11,7 +11,7 @@ export interface StockOnHand {
   onHand: string;
 }
 
-/** The place in time that a count is set against, where that is not now. One that waited keeps the quantities that it was shown. */
+/** The past date, or voided count, whose stock a count is compared with. A count that waited for a signal keeps the quantities that it was shown. */
 export function earlierPlaceOf(
   {date, dateStamped, replaces}: Draft,
   today: Day,

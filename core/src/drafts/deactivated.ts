@@ -1,7 +1,7 @@
 import {documentTypes, hasField} from '../documents/types';
 import type {Draft, Named} from './draft';
 import type {EntryLists} from './header';
-import type {Refused} from './objections';
+import type {Refused} from './inlineErrors';
 import {linesToPost} from './partialDelivery';
 
 const unlessDeactivated = (place: Named | null, all: EntryLists['accounts']) =>

@@ -25,7 +25,7 @@ function onlyOther(choices: Choices, from: Named | null) {
   return other && more.length === 0 ? namedOf(other) : null;
 }
 
-/** Fills in a missing warehouse and account from the entry settings. A transfer goes to the only other. */
+/** Fills in a missing warehouse and account from the entry settings. Where there are just two, a transfer's destination is the other one. */
 export function withDefaults(
   draft: Draft,
   config: Pick<EntryConfig, 'defaultWarehouseId' | 'defaultAccountId'>,
@@ -50,7 +50,7 @@ export function withDefaults(
     : {...draft, ...places};
 }
 
-/** Another day than the one it has undoes any wait, so that it comes last in that day. */
+/** Choosing another day forgets when Post was first tapped, so that the document comes last in that day. */
 export const setDate = (draft: Draft, date: Day): Draft =>
   date === draft.date ? draft : {...unstamped(draft), date};
 
@@ -62,7 +62,7 @@ export const asNewDocument = (draft: Draft, salesperson: Named): Draft => ({
   salesperson: namedOf(salesperson),
 });
 
-/** The last partner's own prices, and their debt, go with them. */
+/** Changing the partner drops the prices and the debt that were filled in for the previous one. */
 export const setPartner = (
   draft: Draft,
   partner: (Named & Balances) | null,

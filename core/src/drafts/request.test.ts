@@ -15,7 +15,7 @@ import {fillCount, keepCount, keepDifference} from './count';
 import {restDraft} from './derived';
 import {creditLeft, draftFigures, outgoings} from './figures';
 import {removeLine, stepLine} from './lines';
-import {objectionsTo} from './objections';
+import {inlineErrorsOf} from './inlineErrors';
 import {draftProblems, requestOf} from './request';
 
 const ANY = {requiredFields: [], waiveLimit: null};
@@ -124,15 +124,15 @@ describe('a partial inspection', () => {
     expect(restDraft(sale, idOf(7))).toBeUndefined();
   });
 
-  test('does not shift an objection onto a line that was left out', () => {
+  test('does not shift an error onto a line that was left out', () => {
     const {error} = invalid({'lines.0.productId': 'inactive'}).body;
-    expect([...objectionsTo(draft, {draft, error}).lines.keys()]).toEqual([
+    expect([...inlineErrorsOf(draft, {draft, error}).lines.keys()]).toEqual([
       teaLine.id,
     ]);
   });
 });
 
-describe('objections', () => {
+describe('inline errors', () => {
   test('each stays until its own field or line is changed', () => {
     const {error} = invalid({
       note: 'required',
@@ -140,7 +140,7 @@ describe('objections', () => {
       'lines.1.price': 'too_large',
     }).body;
     const edited = removeLine({...sale, note: 'Back door'}, milkLine.id);
-    const {fields, lines} = objectionsTo(edited, {draft: sale, error});
+    const {fields, lines} = inlineErrorsOf(edited, {draft: sale, error});
     expect(fields).toEqual({date: 'future_date'});
     expect(lines.get(teaLine.id)).toMatchObject({
       field: 'price',
@@ -157,16 +157,16 @@ describe('objections', () => {
       },
     };
     expect([
-      ...objectionsTo(stepLine(sale, teaLine.id, 1), refused).lines.keys(),
+      ...inlineErrorsOf(stepLine(sale, teaLine.id, 1), refused).lines.keys(),
     ]).toEqual([teaLine.id]);
     expect(
-      objectionsTo(stepLine(sale, teaLine.id, -1), refused).lines.size,
+      inlineErrorsOf(stepLine(sale, teaLine.id, -1), refused).lines.size,
     ).toBe(0);
   });
 
   test('one that fits no field or line is still shown', () => {
     const error = {code: 'forbidden'};
-    expect(objectionsTo(sale, {draft: sale, error}).whole).toBe(error);
+    expect(inlineErrorsOf(sale, {draft: sale, error}).whole).toBe(error);
   });
 });
 
@@ -206,8 +206,8 @@ describe('a count', () => {
   ])('of 13 against 14 answers a sale of 3 with %o', (keep, lines) => {
     const answered = keep(count, milk.id, '11');
     expect(requestOf(answered).lines).toMatchObject(lines);
-    expect(objectionsTo(count, refused).lines.size).toBe(2);
-    expect(objectionsTo(answered, refused).lines.size).toBe(0);
+    expect(inlineErrorsOf(count, refused).lines.size).toBe(2);
+    expect(inlineErrorsOf(answered, refused).lines.size).toBe(0);
   });
 
   test('is filled around what is counted already, and never below zero', () => {

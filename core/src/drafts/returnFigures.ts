@@ -2,7 +2,7 @@ import {lineAmount} from '../documents/amounts';
 import {byProduct} from '../documents/byProduct';
 import {sameRate} from '../documents/rates';
 import type {Decimal} from '../numbers/decimal';
-import type {Bounds} from '../returns/excess';
+import type {ReturnLimits} from '../returns/excess';
 import {SoldLines, type ReturnLine} from '../returns/shares';
 import type {SoldLine, Tally} from '../returns/tally';
 import type {GoodsLine} from './draft';
@@ -22,7 +22,7 @@ interface LineShare {
   amount: Decimal;
   asSold: boolean;
   /** Set where it takes back too much, or at too high a price. */
-  passed?: Bounds;
+  passed?: ReturnLimits;
 }
 
 function sharesOfProduct(lines: GoodsLine[], sold: readonly SoldLine[] = []) {
@@ -61,7 +61,7 @@ export function returnFigures(tally: Tally, lines: readonly GoodsLine[]) {
   const sharesOf = sharerFor(tally);
   const amounts = new Map<string, Decimal>();
   const asSold = new Set<string>();
-  const passed = new Map<string, Bounds>();
+  const passed = new Map<string, ReturnLimits>();
   for (const [productId, ofProduct] of byProduct(lines)) {
     for (const share of sharesOf(productId, ofProduct)) {
       const {id} = share.line;

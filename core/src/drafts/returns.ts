@@ -14,7 +14,7 @@ export const asSold = (line: GoodsLine, sold: SoldLine): GoodsLine => ({
   ...line,
   ...atRateOf(sold, line.factor),
   sourceLine: sold.sourceLine,
-  // Only an inspection reads them, and the stored draft needs their room for its source's figures.
+  // Only inspection reads barcodes. Dropping them leaves room in the stored draft for the source's figures.
   barcodes: [],
   listPrice: null,
   discount: sold.discount,

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {draftOf, idOf, milk} from '../../../test/support/sampleDrafts';
-import {pack, unpack} from '../handover/parcel';
+import {pack, unpack} from '../handover/payload';
 import {fillCount, keepCount, keepDifference} from './count';
 import {setDate} from './header';
 import {stepLine} from './lines';

@@ -37,7 +37,7 @@ export function stamped(
   return stands ? draft : {...draft, waitingSince};
 }
 
-/** What a post sent now says of its wait, by the phone's own clock. */
+/** How long ago Post was first tapped, by the phone's own clock. */
 export const waitedSeconds = ({waitingSince}: Draft, phoneNow: Date) =>
   waitingSince
     ? Math.min(
@@ -67,7 +67,7 @@ function isRecounted(before: Draft, after: Draft) {
   });
 }
 
-/** A count tells what a shelf held at one moment, so a new look at the shelf takes the day and the moment again. */
+/** A count tells what a shelf held at one moment, so counting again clears the day and moment of an earlier Post. */
 export const stampAfterEdit = (before: Draft, after: Draft) =>
   isCount(after.type) &&
   (after.dateStamped || after.waitingSince) &&

@@ -9,7 +9,7 @@ interface Held {
   everywhere: string;
 }
 
-/** What is worth a word of caution about posting that many units of a product. */
+/** The stock warning to show, if any, before posting that many units of a product. */
 export function stockOutlook(
   type: DocumentType,
   product: Product,

@@ -1,6 +1,11 @@
 import crc32 from 'crc-32';
 import {lineCount, type Draft} from '../drafts/draft';
-import {MOST_LINES_HANDED_OVER, pack, unpack, type Parcel} from './parcel';
+import {
+  MOST_LINES_HANDED_OVER,
+  pack,
+  unpack,
+  type DraftPayload,
+} from './payload';
 import {HandOverRefusal, refuseIfSent} from './refusal';
 
 /*
@@ -87,7 +92,9 @@ export const withPart = (parts: readonly CodePart[], part: CodePart) =>
   ].sort((a, b) => a.position - b.position);
 
 /** The draft that the parts carry, or undefined while some are missing. */
-export function joinParts(parts: readonly CodePart[]): Parcel | undefined {
+export function joinParts(
+  parts: readonly CodePart[],
+): DraftPayload | undefined {
   const [first] = parts;
   if (!first || parts.length < first.count) return undefined;
   const whole = parts.map(part => part.data).join('');

@@ -6,8 +6,8 @@ import {sampleDraft} from '../../../test/support/sampleSlips';
 import {inspectedUnits} from '../drafts/inspection';
 import {qrModules} from '../slips/qrModules';
 import {draftCodes, joinParts, readCode, withPart} from './codes';
-import {unpack} from './parcel';
-import {receiveParcel} from './receive';
+import {unpack} from './payload';
+import {receivePayload} from './receive';
 
 const {companyId} = sampleDraft(0).owner;
 
@@ -43,8 +43,8 @@ test('100 lines arrive whole from codes read in any order, some of them twice', 
     fc.property(
       fc.shuffledSubarray(scans, {minLength: scans.length}),
       order => {
-        const parcel = receive(order);
-        expect({...parcel, lines: withoutIds(parcel.lines)}).toEqual({
+        const payload = receive(order);
+        expect({...payload, lines: withoutIds(payload.lines)}).toEqual({
           ...header,
           lines: withoutIds(lines),
         });
@@ -80,9 +80,9 @@ test('the inspection stays with its lines', () => {
 test('ids arrive whole, however many there are, repeated or inside a note', () => {
   const ids = sampleDraft(300).lines.map(line => line.productId);
   const note = `${ids.join('\t')} ${ids[0]}${ids[0].toUpperCase()}`;
-  const parcel = receive(draftCodes(sampleDraft(2, {note})));
-  expect(parcel.note).toBe(note);
-  expect(parcel.lines.map(line => line.productId)).toEqual(ids.slice(0, 2));
+  const payload = receive(draftCodes(sampleDraft(2, {note})));
+  expect(payload.note).toBe(note);
+  expect(payload.lines.map(line => line.productId)).toEqual(ids.slice(0, 2));
 });
 
 test('codes of two versions of a draft are never mixed', () => {
@@ -163,7 +163,7 @@ describe('refusals', () => {
 
 describe('receiving', () => {
   const sent = sampleDraft(1, {handedOver: true, sendState: 'waiting'});
-  const parcel = receive(draftCodes(sent));
+  const payload = receive(draftCodes(sent));
   const keeper = {
     owner: {...sent.owner, staffId: 'keeper'},
     roles: ['warehouse'],
@@ -172,7 +172,7 @@ describe('receiving', () => {
   };
 
   test('keeps the id and the salesperson, and unlocks the draft for its new owner', () => {
-    expect(receiveParcel(parcel, keeper).draft).toMatchObject({
+    expect(receivePayload(payload, keeper).draft).toMatchObject({
       id: sent.id,
       salesperson: sent.salesperson,
       owner: keeper.owner,
@@ -183,8 +183,8 @@ describe('receiving', () => {
 
   test('keeps a purchase’s costs from the sales role', () => {
     expect(() =>
-      receiveParcel(
-        {...parcel, type: 'purchase'},
+      receivePayload(
+        {...payload, type: 'purchase'},
         {...keeper, roles: ['sales']},
       ),
     ).toThrow('not_your_role');
@@ -192,7 +192,7 @@ describe('receiving', () => {
 
   test('never replaces a copy that may have been posted', () => {
     expect(() =>
-      receiveParcel(parcel, {
+      receivePayload(payload, {
         ...keeper,
         existing: {...sent, sendState: 'unanswered'},
       }),

@@ -3,8 +3,8 @@ import {sampleDraft} from '../../../test/support/sampleSlips';
 import {finishInspection} from '../inspection/progress';
 import {inspectionAfterEdit} from '../inspection/reopen';
 import {afterExchange, isAsExchanged} from './exchanged';
-import {pack, unpack} from './parcel';
-import {receiveParcel} from './receive';
+import {pack, unpack} from './payload';
+import {receivePayload} from './receive';
 
 /** One phone's copy of an order for 5 each of two products. */
 function phoneOf(role, draft?) {
@@ -16,7 +16,7 @@ function phoneOf(role, draft?) {
     },
     /** Takes the code unless that needs a question, and tells what came of it. */
     scan(code) {
-      const {draft, kept, losesWork} = receiveParcel(unpack(code), {
+      const {draft, kept, losesWork} = receivePayload(unpack(code), {
         owner: {},
         roles: [role],
         existing: phone.draft,

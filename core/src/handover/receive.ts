@@ -3,7 +3,7 @@ import {canPost, canReceive} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {afterExchange} from './exchanged';
 import {merged, type ReceivedDraft} from './merge';
-import type {Parcel} from './parcel';
+import type {DraftPayload} from './payload';
 import {HandOverRefusal, refuseIfSent} from './refusal';
 
 interface Receiver {
@@ -14,16 +14,16 @@ interface Receiver {
   now: Date;
 }
 
-/** The parcel as a draft of this phone. It keeps its id, so it is posted only once, and its salesperson. */
-export function receiveParcel(
-  parcel: Parcel,
+/** The payload as a draft of this phone. It keeps its id, so it is posted only once, and its salesperson. */
+export function receivePayload(
+  payload: DraftPayload,
   {owner, roles, existing, now}: Receiver,
 ): ReceivedDraft {
-  if (!canReceive(roles, parcel.type))
+  if (!canReceive(roles, payload.type))
     throw new HandOverRefusal('not_your_role');
   if (existing) refuseIfSent(existing);
   const scanned: Draft = {
-    ...parcel,
+    ...payload,
     owner,
     savedAt: now.toISOString(),
     sendState: 'unsent',
@@ -32,6 +32,6 @@ export function receiveParcel(
     exchanged: [],
   };
   return existing
-    ? merged(existing, scanned, canPost(roles, parcel.type))
+    ? merged(existing, scanned, canPost(roles, payload.type))
     : {draft: afterExchange(scanned), losesWork: false};
 }

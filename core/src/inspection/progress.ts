@@ -34,7 +34,7 @@ export function progressOf({lines, inspection}: Order) {
     !isZero(inspected) && (shortLines === 0 || inspection?.mode === 'partial');
   return {ordered, inspected, shortLines, canFinish};
 }
-export type Progress = ReturnType<typeof progressOf>;
+export type InspectionProgress = ReturnType<typeof progressOf>;
 
 /** Leaving partial mode takes a partial finish back. */
 export function withMode(

@@ -3,8 +3,8 @@ import {changeFrom, trendBars} from './trend';
 
 function barsOf(days: Record<string, string>, from: string, to: string) {
   const points = Object.entries(days).map(([label, value]) => ({label, value}));
-  const {step, bars} = trendBars(points, {from, to});
-  return [step, ...bars.map(bar => `${bar.start} ${bar.value.toFixed()}`)];
+  const {barPeriod, bars} = trendBars(points, {from, to});
+  return [barPeriod, ...bars.map(bar => `${bar.start} ${bar.value.toFixed()}`)];
 }
 
 test('a quiet day keeps its bar', () => {
@@ -27,12 +27,12 @@ test('more than a month is gathered into weeks that start on Monday', () => {
 });
 
 test('a year has twelve bars', () => {
-  const [step, ...bars] = barsOf(
+  const [barPeriod, ...bars] = barsOf(
     {'2024-12-01': '1', '2024-12-31': '2'},
     '2024-01-01',
     '2024-12-31',
   );
-  expect([step, bars.length, bars.at(-1)]).toEqual([
+  expect([barPeriod, bars.length, bars.at(-1)]).toEqual([
     'month',
     12,
     '2024-12-01 3',

@@ -19,7 +19,7 @@ const STARTS: Record<BarPeriod, (span: {start: Date; end: Date}) => Date[]> = {
   year: eachYearOfInterval,
 };
 
-function stepFor(days: number): BarPeriod {
+function barPeriodFor(days: number): BarPeriod {
   if (days <= MOST_DAYS.day) return 'day';
   if (days <= MOST_DAYS.week) return 'week';
   return days <= MOST_DAYS.month ? 'month' : 'year';
@@ -32,8 +32,8 @@ export function trendBars(days: readonly ChartPoint[], period: Period) {
     daysIn(period) > MOST_DAYS.month
       ? {from: days[0]?.label ?? period.to, to: days.at(-1)?.label ?? period.to}
       : period;
-  const step = stepFor(daysIn({from, to}));
-  const [, ...laterStarts] = STARTS[step]({
+  const barPeriod = barPeriodFor(daysIn({from, to}));
+  const [, ...laterStarts] = STARTS[barPeriod]({
     start: dayToDate(from),
     end: dayToDate(to),
   }).map(dateToDay);
@@ -45,7 +45,7 @@ export function trendBars(days: readonly ChartPoint[], period: Period) {
     );
     return {start, value: sum(within, day => day.value)};
   });
-  return {step, bars};
+  return {barPeriod, bars};
 }
 
 /** The rise as a share of what was: 0.12 for 12% up. Null where there was nothing to rise from. */

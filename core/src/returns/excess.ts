@@ -4,12 +4,12 @@ import {priceAtMost} from '../documents/rates';
 import {dec, fixed, type Decimal} from '../numbers/decimal';
 
 /** The most of a product that can be taken back, and the highest net price, both in its own unit. */
-export interface Bounds {
+export interface ReturnLimits {
   qty: Decimal;
   rate: Decimal;
 }
 
-export const boundsAsTold = ({qty, rate}: Bounds) => ({
+export const limitsAsText = ({qty, rate}: ReturnLimits) => ({
   returnable: fixed(qty, 'qty'),
   highestPrice: priceAtMost(rate),
 });
@@ -17,7 +17,7 @@ export const boundsAsTold = ({qty, rate}: Bounds) => ({
 /** Refuses a return that passes these products' bounds, if there are any. */
 export function refuseExcess(
   heading: string,
-  passed: ReadonlyMap<string, Bounds>,
+  passed: ReadonlyMap<string, ReturnLimits>,
   describe: DescribeProduct,
 ) {
   if (passed.size === 0) return;
@@ -25,7 +25,7 @@ export function refuseExcess(
     [...passed].map(([productId, bounds]) => ({
       productId,
       ...describe(productId),
-      ...boundsAsTold(bounds),
+      ...limitsAsText(bounds),
     })),
     ({returnable, highestPrice}) =>
       `${dec(returnable).toFixed()} left, at up to ${highestPrice}`,

@@ -2,7 +2,7 @@ import type {LineInput} from '../documents/input';
 import {isPricedLine, type DocumentLine} from '../documents/lines';
 import {atRateOf} from '../documents/rates';
 import {fixed} from '../numbers/decimal';
-import type {Bounds} from './excess';
+import type {ReturnLimits} from './excess';
 import {SoldLines} from './shares';
 import type {Tally} from './tally';
 
@@ -16,7 +16,7 @@ export function linkedLines(
   tally: Tally,
 ) {
   const soldLines = new SoldLines(tally.lines);
-  const passed = new Map<string, Bounds>();
+  const passed = new Map<string, ReturnLimits>();
 
   const lines = composed.map((line, lineNo): DocumentLine => {
     const {qty, price = null} = asked[lineNo]!;

@@ -14,7 +14,7 @@ import {
   type Decimal,
   type DecimalSource,
 } from '../numbers/decimal';
-import type {Bounds} from './excess';
+import type {ReturnLimits} from './excess';
 import type {SoldLine} from './tally';
 
 /** A line of a linked return. It names its source line, or a price, or both. */
@@ -128,7 +128,7 @@ export class SoldLines {
     return (this.lots.get(productId) ?? []).map(({sold}) => sold);
   }
 
-  bounds({productId, sourceLine}: ReturnLine): Bounds {
+  bounds({productId, sourceLine}: ReturnLine): ReturnLimits {
     const named = this.at(sourceLine);
     const lines = named ? [named] : this.open(productId);
     return {
@@ -160,7 +160,7 @@ export class SoldLines {
     };
   }
 
-  /** Takes back a line of a return that stands, with the figures that it was given. */
+  /** Takes back a line of an earlier return, with the figures that it was posted with. */
   takeAsBooked(line: ReturnLine, booked: Share) {
     const pieces = this.piecesOf(line);
     const amounts = this.amountsOf(line, booked.amount, pieces);

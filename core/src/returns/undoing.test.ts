@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {createDice} from '../../../test/support/dice';
 import {draftOf, milk, tea} from '../../../test/support/sampleDrafts';
 import {composeLines} from '../books/compose';
-import type {Records} from '../books/references';
+import type {RecordLookup} from '../books/references';
 import type {ReturnSource} from '../books/returns';
 import {describeFrom} from '../books/stockChecks';
 import {baseQty} from '../documents/amounts';
@@ -29,7 +29,7 @@ const packs = Object.entries(SIZES).map(([unit, factor]) => ({
 const goods = [milk, tea].map(product => ({...product, costPrice: '1', packs}));
 const products = new Map(goods.map(product => [product.id, product]));
 const none = new Map<string, never>();
-const records: Records = {
+const records: RecordLookup = {
   products,
   partners: none,
   warehouses: none,

@@ -8,7 +8,7 @@ import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, max, min, round, sum, ZERO} from '../numbers/decimal';
 import {can} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
-import {refuseExcess, type Bounds} from './excess';
+import {refuseExcess, type ReturnLimits} from './excess';
 
 /** What one customer, or the walk-ins together, bought of a product. */
 export const boughtSchema = z.object({
@@ -28,16 +28,16 @@ export type Bought = z.output<typeof boughtSchema>;
 
 type TradeLine = Terms & {productId: string; qty: string};
 
-/** A line of a sale or of a sale return that stands, or several on the same terms. */
+/** A line of a sale or sale return that is not voided, or several on the same terms. */
 export type TradedLine = TradeLine & {type: DocumentType; discount: string};
 
 export const SOLD_AND_TAKEN_BACK: DocumentType[] = ['sale', 'sale_return'];
 
 /**
  * Whether a post may take back only what its customer has bought. A return to a
- * supplier is not held so: it pays nothing out, and may be of opening stock.
+ * supplier has no such limit: it pays nothing out, and may be of opening stock.
  */
-export const isHeldToPurchases = (
+export const isLimitedToPurchases = (
   {type, sourceId}: {type: DocumentType; sourceId?: string | null},
   roles: Roles,
 ) => type === 'sale_return' && !sourceId && !can(roles, 'takeBackAnything');
@@ -69,10 +69,10 @@ export function boughtFrom(traded: readonly TradedLine[]): Bought[] {
  * The bounds that one product's lines of a return pass, if they do. Beside the
  * highest price there is the sum, or one dear unit would reprice a thousand cheap ones.
  */
-export function boundsPassed(
+export function limitsExceeded(
   lines: readonly TradeLine[],
   bought: Bought | undefined,
-): Bounds | undefined {
+): ReturnLimits | undefined {
   if (!bought) return {qty: ZERO, rate: ZERO};
   const bounds = {qty: dec(bought.qty), rate: netRate(bought.dearest)};
   const qty = sum(lines, qtyOf);
@@ -90,9 +90,9 @@ export function refuseUnbought(
   describe: DescribeProduct,
 ) {
   const boughtOf = new Map(bought.map(one => [one.productId, one]));
-  const passed = new Map<string, Bounds>();
+  const passed = new Map<string, ReturnLimits>();
   for (const [productId, group] of byProduct(lines.filter(isPricedLine))) {
-    const bounds = boundsPassed(group, boughtOf.get(productId));
+    const bounds = limitsExceeded(group, boughtOf.get(productId));
     if (bounds) passed.set(productId, bounds);
   }
   refuseExcess(

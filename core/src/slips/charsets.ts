@@ -28,7 +28,7 @@ export const charsets: Record<Charset, CharsetRow> = {
   gbk: {name: 'GBK'},
   gb18030: {name: 'GB18030'},
   utf8: {name: 'UTF-8'},
-  // Makers agree on its number, which they do not for Windows-1251.
+  // Chosen over Windows-1251, whose code page number differs between printer makers.
   cp866: {name: 'CP866', codePage: 17},
 };
 

@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {
   sampleDocuments,
   sampleDraft,
-  stationery,
+  pageSetup,
   wordingIn,
 } from '../../../test/support/sampleSlips';
 import {documentSlip} from './documentSlip';
@@ -17,12 +17,12 @@ const sample = (type, changes = {}) => ({
 });
 
 const textOf = (slip, language = 'en') =>
-  pageText(layOut(slip, stationery({charset: 'utf8', language})));
+  pageText(layOut(slip, pageSetup({charset: 'utf8', language})));
 const slipText = (document, options) =>
   textOf(documentSlip(document, wordingIn('en'), options));
 
 test('a credit sale on 58 mm paper', () => {
-  const paper = stationery({header: 'Thanks', footer: 'Returns within 7 days'});
+  const paper = pageSetup({header: 'Thanks', footer: 'Returns within 7 days'});
   const sale = {
     type: 'sale',
     status: 'posted',

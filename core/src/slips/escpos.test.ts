@@ -5,7 +5,7 @@ import {readQrDots} from '../../../test/support/qrDots';
 import {
   sampleDocuments,
   sampleDraft,
-  stationery,
+  pageSetup,
   wordingIn,
 } from '../../../test/support/sampleSlips';
 import {DOCUMENT_TYPES} from '../documents/types';
@@ -58,7 +58,7 @@ test.each(CHARSETS)(
             document =>
               expectPrintedAsPreviewed(
                 documentSlip(document, wording),
-                stationery({charset, width, language}),
+                pageSetup({charset, width, language}),
               ).lines,
           )
           .filter(line =>
@@ -114,7 +114,7 @@ test('no text that a user can type becomes a command', () => {
         };
         expectPrintedAsPreviewed(
           documentSlip(document, wording),
-          stationery({
+          pageSetup({
             charset,
             width,
             company: typed,
@@ -130,7 +130,7 @@ test('no text that a user can type becomes a command', () => {
 
 test('the paper is cut when asked', () => {
   expect(
-    print({title: 'Slip', blocks: []}, stationery(), true).printout.cut,
+    print({title: 'Slip', blocks: []}, pageSetup(), true).printout.cut,
   ).toBe(true);
 });
 
@@ -140,7 +140,7 @@ test.each([
 ])(
   'the test print of a %s printer reads right in just the sets that it has',
   (charset, expected) => {
-    const paper = stationery({charset});
+    const paper = pageSetup({charset});
     const lines = textOf(print(testSlip(paper), paper).printout).split('\n');
     expect(
       CHARSETS.filter(each => lines.includes(CHARSET_SAMPLES[each])),
@@ -155,7 +155,7 @@ test.each(PAPER_WIDTHS)(
     const codes = draftCodes(draft);
     const {printout} = print(
       draftSlip(draft, wordingIn('en'), '2027-01-07', codes),
-      stationery({width}),
+      pageSetup({width}),
     );
     expect(
       printout.lines
@@ -175,7 +175,7 @@ test.each(PAPER_WIDTHS)(
       '2027-01-07',
       draftCodes(draft),
     );
-    const bytes = pageBytes(layOut(slip, stationery({width})), {cut: false});
+    const bytes = pageBytes(layOut(slip, pageSetup({width})), {cut: false});
     expect(bytes.length).toBeLessThan(16_000);
   },
 );

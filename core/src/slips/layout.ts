@@ -8,26 +8,26 @@ export const MOST_COPIES = 5;
 export const LONGEST_HEADER = 200;
 
 /** What every slip of this phone is printed on. */
-export interface Stationery extends Paper {
+export interface PageSetup extends Paper {
   language: Language;
   company: string;
   header: string;
   footer: string;
 }
 
-export function layOut(slip: Slip, stationery: Stationery): SlipPage {
-  const header = stationery.header.trim();
-  const footer = stationery.footer.trim();
+export function layOut(slip: Slip, pageSetup: PageSetup): SlipPage {
+  const header = pageSetup.header.trim();
+  const footer = pageSetup.footer.trim();
   return typeset(
     blocksOf(
-      text(stationery.company, {center: true, bold: true}),
+      text(pageSetup.company, {center: true, bold: true}),
       header && text(header, {center: true}),
       gap,
       text(slip.title.toUpperCase(), {center: true, bold: true}),
       slip.blocks,
       footer && [gap, text(footer, {center: true})],
     ),
-    stationery,
+    pageSetup,
   );
 }
 
@@ -35,12 +35,12 @@ export function layOut(slip: Slip, stationery: Stationery): SlipPage {
 export function copiesOf(
   page: SlipPage,
   count: number,
-  stationery: Stationery,
+  pageSetup: PageSetup,
 ): SlipPage[] {
   if (count === 1) return [page];
   return Array.from({length: count}, (_, index) => {
-    const mark = slipLabels[stationery.language].copy(index + 1, count);
-    const {lines} = typeset([text(mark, {center: true})], stationery);
+    const mark = slipLabels[pageSetup.language].copy(index + 1, count);
+    const {lines} = typeset([text(mark, {center: true})], pageSetup);
     return {...page, lines: [...page.lines, ...lines]};
   });
 }

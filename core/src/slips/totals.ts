@@ -4,7 +4,7 @@ import {dec, isZero, ZERO} from '../numbers/decimal';
 import type {SlipContent, Wording} from './content';
 import {slipLabels} from './labels';
 
-export interface Figure {
+export interface TotalRow {
   label: string;
   amount: string;
 }
@@ -17,11 +17,11 @@ export const hasTotal = ({type}: Pick<SlipContent, 'type'>) =>
 export function settlementOf(
   content: SlipContent,
   {language}: Pick<Wording, 'language'>,
-): Figure[] {
+): TotalRow[] {
   const labels = slipLabels[language];
   const {paid, waived, accountName, balanceBefore, balanceAfter} = content;
   const {bills, line} = documentTypes[content.type];
-  const figures: Figure[] = [];
+  const figures: TotalRow[] = [];
 
   if (!isZero(waived)) figures.push({label: labels.waived, amount: waived});
 

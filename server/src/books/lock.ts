@@ -36,7 +36,7 @@ export const lockSubjects = (
   {documentId, productIds = [], partnerIds = []}: Subjects,
 ) => tx.one(takeLocks, [companyId, documentId, productIds, partnerIds]);
 
-/** The same, with the company as it now is: its books may have been closed while this waited. */
+/** `lockSubjects`, with the company as it now is: its books may have been closed while this waited. */
 export async function lockBooks(
   tx: Transaction,
   {company, staff, now}: WhoAndWhen,

@@ -2,7 +2,7 @@ import {
   productsInFormerPacks,
   type FormerPack,
 } from '@stockslip/core/books/formerPacks';
-import type {Records} from '@stockslip/core/books/references';
+import type {RecordLookup} from '@stockslip/core/books/references';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {distinctIds} from '../books/lock';
 import {statement, type Transaction} from '../db/transaction';
@@ -21,7 +21,7 @@ export async function readFormerPacks(
   tx: Transaction,
   companyId: string,
   input: DocumentInput,
-  records: Records,
+  records: RecordLookup,
 ) {
   const productIds = distinctIds(productsInFormerPacks(input, records));
   return productIds.length > 0

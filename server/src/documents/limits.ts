@@ -5,7 +5,7 @@ import type {Day} from '@stockslip/core/dates/calendar';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {
   boughtFrom,
-  isHeldToPurchases,
+  isLimitedToPurchases,
   SOLD_AND_TAKEN_BACK,
   type TradedLine,
 } from '@stockslip/core/returns/unlinked';
@@ -70,7 +70,7 @@ export async function readLimitFacts(
 ): Promise<Pick<PostingFacts, 'bought' | 'waivedThatDay'>> {
   const {company, staff} = whoAndWhen;
   const {type, partnerId = null, lines} = input;
-  if (isHeldToPurchases(input, staff.roles)) {
+  if (isLimitedToPurchases(input, staff.roles)) {
     const productIds = distinctIds(lines.map(line => line.productId));
     return {bought: await readBought(tx, company.id, partnerId, productIds)};
   }

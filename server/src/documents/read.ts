@@ -62,7 +62,7 @@ const selectDocument = prepare(
   },
 );
 
-/** A document with its stock entries and the returns that stand against it. */
+/** A document with its stock entries and its linked returns that are not voided. */
 export async function findDocument(
   tx: Transaction,
   companyId: string,

@@ -1,4 +1,4 @@
-import type {Records} from '@stockslip/core/books/references';
+import type {RecordLookup} from '@stockslip/core/books/references';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {defaultEntryConfig} from '@stockslip/core/records/entryConfig';
@@ -138,7 +138,7 @@ export async function readReferences(
     selectReferences,
     Object.assign({companyId, type, sessionId}, ids),
   );
-  const records: Records = {
+  const records: RecordLookup = {
     products: keyed(found.products),
     partners: keyed(found.partners),
     warehouses: keyed(found.warehouses),
@@ -150,7 +150,7 @@ export async function readReferences(
   return {
     records,
     config: found.config ?? defaultEntryConfig(type),
-    /** That of the request which has already posted this id, if one has. */
+    /** The fingerprint of the request which has already posted this id, if one has. */
     storedFingerprint: found.fingerprint,
     session: found.session,
     readStock: historyReader(tx, companyId, found.holdings),

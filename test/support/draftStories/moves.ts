@@ -7,7 +7,7 @@ import {
 } from '@stockslip/core/drafts/settling';
 import {dec, isZero, ONE, sum} from '@stockslip/core/numbers/decimal';
 import {basePack, unitsOf} from '@stockslip/core/records/packs';
-import {isHeldToPurchases} from '@stockslip/core/returns/unlinked';
+import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
 import {qtyIn} from '../../../app/src/sync/stockLevels';
 import {
@@ -159,7 +159,7 @@ const settle = type => async shop => {
 async function postCopy(shop, {id, type, sourceId, partnerId, total, waived}) {
   const phone = await shop.phoneFor(type);
   // What was bought may have come back or been voided since, and then it takes the owner.
-  if (isHeldToPurchases({type, sourceId}, phone.staff.roles)) return;
+  if (isLimitedToPurchases({type, sourceId}, phone.staff.roles)) return;
   if (!phone.hasSignal()) return;
   const editor = await phone.open({
     copyOf: await phone.ask('getDocument', {params: {id}}),

@@ -2,7 +2,7 @@ import {keepCount} from '@stockslip/core/drafts/count';
 import {isWaiting} from '@stockslip/core/drafts/draft';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {inPostingOrder, waitedSeconds} from '@stockslip/core/drafts/stamp';
-import {isHeldToPurchases} from '@stockslip/core/returns/unlinked';
+import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {expect} from 'vitest';
 import {expectBooked} from './posting';
 
@@ -59,7 +59,7 @@ export function withOutages(shop, twin) {
     const {phone} = editor;
     const draft = editor.draft();
     if (draft.date) wellInformed.clear();
-    if (isHeldToPurchases(requestOf(draft), phone.staff.roles))
+    if (isLimitedToPurchases(requestOf(draft), phone.staff.roles))
       boughtThen.set(draft.id, await boughtFor(draft));
     // With no signal a pack may have changed unseen, which only a post that waited gets past.
     const waited = !phone.hasSignal() && {waitedSeconds: 0.001};

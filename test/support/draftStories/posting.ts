@@ -1,6 +1,6 @@
 import {countDifferences} from '@stockslip/core/drafts/count';
 import {amountOn, draftFigures} from '@stockslip/core/drafts/figures';
-import {objectionsTo} from '@stockslip/core/drafts/objections';
+import {inlineErrorsOf} from '@stockslip/core/drafts/inlineErrors';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {expect} from 'vitest';
@@ -42,7 +42,7 @@ const asBooked = ({date, salespersonId, total, paid, waived, lines}) => ({
 export function expectBooked(shop, draft, outcome) {
   const sent = JSON.stringify(requestOf(draft));
   expect(outcome.error?.message ?? outcome.kind, sent).toBe('posted');
-  expect([...objectionsTo(draft).lines.values()], sent).toEqual([]);
+  expect([...inlineErrorsOf(draft).lines.values()], sent).toEqual([]);
   expect(asBooked(outcome.document), sent).toEqual(
     asShown(draft, shop.today()),
   );

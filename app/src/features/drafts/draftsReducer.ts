@@ -1,6 +1,6 @@
 import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import type {Refused} from '@stockslip/core/drafts/objections';
+import type {Refused} from '@stockslip/core/drafts/inlineErrors';
 import {draftKey, type StoredDrafts} from './draftStorage';
 
 export interface DraftEntry {

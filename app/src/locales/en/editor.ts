@@ -223,7 +223,7 @@ export const editor = {
         'Sales to this customer allow at most {{price}}, after discount. Lower the price, or choose the original document under More.',
     },
   },
-  objections: {
+  inlineErrors: {
     short:
       'Not enough stock: {{qty}} available. If there is more, post a purchase or a count first.',
     shortThen:

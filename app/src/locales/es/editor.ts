@@ -235,7 +235,7 @@ export const editor: Translation<typeof source> = {
         'Las ventas a este cliente permiten como máximo {{price}}, tras el descuento. Baja el precio o elige el documento original en Más.',
     },
   },
-  objections: {
+  inlineErrors: {
     short:
       'Faltan existencias. Disponible: {{qty}}. Si hay más, hace falta antes una compra o un recuento.',
     shortThen:

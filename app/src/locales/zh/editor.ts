@@ -202,7 +202,7 @@ export const editor: Translation<typeof source> = {
         '按该客户的销售单，折后单价不能超过 {{price}}。请降低单价，或在“更多”中选择原单。',
     },
   },
-  objections: {
+  inlineErrors: {
     short: '库存不足，可用 {{qty}}。如实际有货，请先过账采购单或盘点单。',
     shortThen:
       '{{date}}盘点前只有 {{qty}}。如实际更多，请先补录日期更早的采购单。',

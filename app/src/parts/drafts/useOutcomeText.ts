@@ -1,6 +1,6 @@
 import {deactivatedNames} from '@stockslip/core/drafts/deactivated';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import type {Refused} from '@stockslip/core/drafts/objections';
+import type {Refused} from '@stockslip/core/drafts/inlineErrors';
 import {useTranslation} from 'react-i18next';
 import type {PostOutcome} from '../../features/drafts/posting';
 import {someNames, useErrorText} from '../../hooks/useErrorText';

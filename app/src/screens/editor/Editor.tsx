@@ -2,7 +2,10 @@ import {documentTypes} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {withDefaults} from '@stockslip/core/drafts/header';
-import {objectionsTo, type Refused} from '@stockslip/core/drafts/objections';
+import {
+  inlineErrorsOf,
+  type Refused,
+} from '@stockslip/core/drafts/inlineErrors';
 import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
@@ -60,7 +63,7 @@ export function Editor({draft, refused, sending}: Props) {
       draft,
       figures: draftFigures(draft),
       refused,
-      objections: objectionsTo(draft, refused),
+      inlineErrors: inlineErrorsOf(draft, refused),
     }),
     [draft, refused],
   );

@@ -1,7 +1,7 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {DraftFigures} from '@stockslip/core/drafts/figures';
-import type {Objections, Refused} from '@stockslip/core/drafts/objections';
+import type {InlineErrors, Refused} from '@stockslip/core/drafts/inlineErrors';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import {createContext, useContext, type Context} from 'react';
 import type {DraftEdit} from '../../features/drafts/draftActions';
@@ -19,7 +19,7 @@ interface Contents {
   draft: Draft;
   figures: DraftFigures;
   refused?: Refused;
-  objections: Objections;
+  inlineErrors: InlineErrors;
 }
 
 export const ToolsContext = createContext<Tools | null>(null);

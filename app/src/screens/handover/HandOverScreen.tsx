@@ -1,6 +1,6 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftCodes} from '@stockslip/core/handover/codes';
-import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/parcel';
+import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/payload';
 import {problemIn} from '@stockslip/core/handover/refusal';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';

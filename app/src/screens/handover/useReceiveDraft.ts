@@ -5,8 +5,8 @@ import {
   withPart,
   type CodePart,
 } from '@stockslip/core/handover/codes';
-import type {Parcel} from '@stockslip/core/handover/parcel';
-import {receiveParcel} from '@stockslip/core/handover/receive';
+import type {DraftPayload} from '@stockslip/core/handover/payload';
+import {receivePayload} from '@stockslip/core/handover/receive';
 import {problemIn} from '@stockslip/core/handover/refusal';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -51,9 +51,9 @@ export function useReceiveDraft() {
       destructive: true,
     });
 
-  async function open(parcel: Parcel, owner: DraftOwner) {
-    const draftId = parcel.id;
-    const {draft, kept, losesWork} = receiveParcel(parcel, {
+  async function open(payload: DraftPayload, owner: DraftOwner) {
+    const draftId = payload.id;
+    const {draft, kept, losesWork} = receivePayload(payload, {
       owner,
       roles,
       existing: selectDraft(getState(), draftId),
@@ -75,17 +75,17 @@ export function useReceiveDraft() {
     if (!owner) throw new Error('Only a signed-in user can receive a draft.');
     try {
       gather(withPart(gathered.current, readCode(code, owner.companyId)));
-      const parcel = joinParts(gathered.current);
-      if (!parcel) return ACCEPTED;
+      const payload = joinParts(gathered.current);
+      if (!payload) return ACCEPTED;
 
       gather([]);
-      const number = selectPostedNumber(getState(), parcel.id);
+      const number = selectPostedNumber(getState(), payload.id);
       if (number)
         return {
           outcome: 'refused',
           message: t('handover.problems.posted', {number}),
         };
-      await open(parcel, owner);
+      await open(payload, owner);
       return ACCEPTED;
     } catch (error) {
       return {

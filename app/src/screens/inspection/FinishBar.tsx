@@ -1,17 +1,17 @@
-import type {Progress} from '@stockslip/core/inspection/progress';
+import type {InspectionProgress} from '@stockslip/core/inspection/progress';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 
-function hintFor({inspected, shortLines, canFinish}: Progress) {
+function hintFor({inspected, shortLines, canFinish}: InspectionProgress) {
   if (isZero(inspected)) return 'start';
   if (shortLines === 0) return 'complete';
   return canFinish ? 'partial' : 'short';
 }
 
 interface Props {
-  progress: Progress;
+  progress: InspectionProgress;
   onFinish: () => void;
 }
 

@@ -1,5 +1,5 @@
 import type {InspectionMode} from '@stockslip/core/drafts/draft';
-import type {Progress} from '@stockslip/core/inspection/progress';
+import type {InspectionProgress} from '@stockslip/core/inspection/progress';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
@@ -17,7 +17,7 @@ const MODES = ['normal', 'partial'] as const;
 
 interface Props {
   mode: InspectionMode;
-  progress: Progress;
+  progress: InspectionProgress;
   query: string;
   onMode: (mode: InspectionMode) => void;
   onQuery: (query: string) => void;

@@ -14,7 +14,7 @@ import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
-import {useStationery} from '../../printing/useStationery';
+import {usePageSetup} from '../../printing/usePageSetup';
 import {useWording} from '../../printing/useWording';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {useAppDispatch} from '../../store/hooks';
@@ -50,7 +50,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [{printed}] = usePrintSettings();
-  const wording = useWording(useStationery().language);
+  const wording = useWording(usePageSetup().language);
   const {
     data: document,
     error,

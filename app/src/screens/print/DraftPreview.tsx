@@ -6,7 +6,7 @@ import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useDraft} from '../../features/drafts/useDraft';
 import {useToday} from '../../hooks/useToday';
-import {useStationery} from '../../printing/useStationery';
+import {usePageSetup} from '../../printing/usePageSetup';
 import {useWording} from '../../printing/useWording';
 import {SlipPreview} from './SlipPreview';
 
@@ -14,7 +14,7 @@ export function DraftPreview({draftId}: {draftId: string}) {
   const {t} = useTranslation();
   const draft = useDraft(draftId);
   const today = useToday();
-  const wording = useWording(useStationery().language);
+  const wording = useWording(usePageSetup().language);
 
   // Only a locked draft carries its codes, or two phones could go on changing it.
   const slip = useMemo(

@@ -26,7 +26,7 @@ import {
 } from '../../features/printSettings/usePrintSettings';
 import type {ScreenProps} from '../../navigation/types';
 import {usePrint} from '../../printing/usePrint';
-import {useStationery} from '../../printing/useStationery';
+import {usePageSetup} from '../../printing/usePageSetup';
 import {CopiesRow} from './CopiesRow';
 import {PrinterRow} from './PrinterRow';
 
@@ -46,14 +46,14 @@ export function PrinterSettingsScreen({
   const {printer: transport} = useDevices();
   const [settings, change] = usePrintSettings();
   const [letterhead, changeLetterhead] = useLetterhead();
-  const stationery = useStationery();
+  const pageSetup = usePageSetup();
   const {print, busy} = usePrint();
   const [choosingCharset, setChoosingCharset] = useState(false);
   const toPrint = route.params?.toPrint;
   const {printer} = settings;
 
   async function printTest() {
-    const sent = await print(testSlip(stationery), 1);
+    const sent = await print(testSlip(pageSetup), 1);
     if (sent > 0) setChoosingCharset(true);
   }
 
@@ -114,7 +114,7 @@ export function PrinterSettingsScreen({
         />
       </Section>
 
-      <Section title={t('print.onEverySlip', {company: stationery.company})}>
+      <Section title={t('print.onEverySlip', {company: pageSetup.company})}>
         {(['header', 'footer'] as const).map(part => (
           <TextField
             key={part}
@@ -133,7 +133,7 @@ export function PrinterSettingsScreen({
         <PickerField
           label={t('print.charset')}
           hint={t('print.charsetHint')}
-          value={charsetLabel(stationery.charset)}
+          value={charsetLabel(pageSetup.charset)}
           onPress={() => setChoosingCharset(true)}
         />
         <Card>
@@ -150,7 +150,7 @@ export function PrinterSettingsScreen({
         visible={choosingCharset}
         title={t('print.whichSample')}
         options={CHARSET_OPTIONS}
-        value={stationery.charset}
+        value={pageSetup.charset}
         onChange={charset => change({charset})}
         onClose={() => setChoosingCharset(false)}
       />

@@ -13,7 +13,7 @@ import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useAppNavigation} from '../../navigation/types';
 import {usePrint} from '../../printing/usePrint';
-import {useStationery} from '../../printing/useStationery';
+import {usePageSetup} from '../../printing/usePageSetup';
 import {CopiesRow} from './CopiesRow';
 import {PaperView} from './PaperView';
 import {PrinterRow} from './PrinterRow';
@@ -37,15 +37,15 @@ export function SlipPreview({
   const {sharing} = useDevices();
   const navigation = useAppNavigation();
   const attempt = useAttempt();
-  const stationery = useStationery();
+  const pageSetup = usePageSetup();
   const [settings] = usePrintSettings();
   const {print, busy} = usePrint();
   const [copies = settings.copies, setCopies] = useState<number>();
 
-  const page = useMemo(() => layOut(slip, stationery), [slip, stationery]);
+  const page = useMemo(() => layOut(slip, pageSetup), [slip, pageSetup]);
   const [firstCopy = page] = useMemo(
-    () => copiesOf(page, copies, stationery),
-    [page, copies, stationery],
+    () => copiesOf(page, copies, pageSetup),
+    [page, copies, pageSetup],
   );
 
   const openSettings = () => navigation.navigate('PrinterSettings');
@@ -53,7 +53,7 @@ export function SlipPreview({
   const share = () =>
     attempt(() =>
       sharing.shareText(
-        pageText(layOut(toShare(), {...stationery, charset: 'utf8'})),
+        pageText(layOut(toShare(), {...pageSetup, charset: 'utf8'})),
         slip.title,
       ),
     );

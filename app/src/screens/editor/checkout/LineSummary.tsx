@@ -42,10 +42,10 @@ const ANSWERS = {keepCount, keepDifference};
 /** A count that took all day may have a hundred lines whose stock has moved. */
 function AnswerAllMoved() {
   const {t} = useTranslation();
-  const {objections, edit} = useEditor();
+  const {inlineErrors, edit} = useEditor();
   const [choosing, setChoosing] = useState(false);
-  const moved = [...objections.lines.values()].filter(
-    objection => objection.kind === 'book_changed',
+  const moved = [...inlineErrors.lines.values()].filter(
+    inlineError => inlineError.kind === 'book_changed',
   );
   if (moved.length < 2) return null;
 

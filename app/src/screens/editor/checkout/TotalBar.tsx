@@ -12,7 +12,7 @@ import {joinNotes} from '../../../parts/records/joinNotes';
 import {classes} from '../../../theme/classes';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
-import {useFieldObjection} from '../useObjectionText';
+import {useFieldError} from '../useInlineErrorText';
 import {CheckoutSheet} from './CheckoutSheet';
 import {LineSummary} from './LineSummary';
 import {Overdrafts} from './Overdrafts';
@@ -26,7 +26,7 @@ function MoneyTotal() {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const objection = useFieldObjection();
+  const inlineError = useFieldError();
   const {draft, figures} = useEditor();
   const {type} = draft;
   const count = figures.lines.length + draft.moneyLines.length;
@@ -42,15 +42,15 @@ function MoneyTotal() {
         </View>
         {(hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
       </View>
-      <Problem label={t('editor.fields.paid')} message={objection('paid')} />
+      <Problem label={t('editor.fields.paid')} message={inlineError('paid')} />
       <Problem
         label={t('editor.fields.waived')}
-        message={objection('waived')}
+        message={inlineError('waived')}
       />
       {documentTypes[type].stock && (
         <Problem
           label={t('editor.fields.account')}
-          message={objection('accountId')}
+          message={inlineError('accountId')}
         />
       )}
       <Overdrafts draft={draft} paid={figures.paid} />

@@ -2,7 +2,7 @@ import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
 import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import {canStepDown} from '@stockslip/core/drafts/lines';
-import type {LineObjection} from '@stockslip/core/drafts/objections';
+import type {LineError} from '@stockslip/core/drafts/inlineErrors';
 import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
@@ -16,7 +16,7 @@ import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {LineCard} from '../LineCard';
 import {Problem} from '../Problem';
-import {useLineObjectionText} from '../useObjectionText';
+import {useLineErrorText} from '../useInlineErrorText';
 import {BookChangedChoice} from './BookChangedChoice';
 import type {OpenLine} from './LineSheet';
 import {OverReturn} from './OverReturn';
@@ -37,7 +37,7 @@ interface Props {
   units: string;
   /** After a partial inspection, how many of the line's units will be posted. */
   inspected?: string;
-  objection?: LineObjection;
+  inlineError?: LineError;
   actions: LineActions;
 }
 
@@ -48,14 +48,14 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   warehouseId,
   units,
   inspected,
-  objection,
+  inlineError,
   actions,
 }: Props) {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
-  const objectionText = useLineObjectionText();
+  const lineErrorText = useLineErrorText();
   const {id, name} = line;
   const priced = isPriced(type);
   const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
@@ -79,7 +79,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   return (
     <LineCard
       name={name}
-      invalid={Boolean(objection)}
+      invalid={Boolean(inlineError)}
       onRemove={() => actions.remove({id, name})}
     >
       <View className="gap-1 p-3.5">
@@ -139,13 +139,13 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             onPressValue={() => actions.open(id, 'qty')}
           />
         </View>
-        {objection?.kind === 'over_return' ? (
-          <OverReturn objection={objection} line={line} units={units} />
+        {inlineError?.kind === 'over_return' ? (
+          <OverReturn inlineError={inlineError} line={line} units={units} />
         ) : (
-          <Problem message={objection && objectionText(objection)} />
+          <Problem message={inlineError && lineErrorText(inlineError)} />
         )}
-        {objection?.kind === 'book_changed' && (
-          <BookChangedChoice {...objection} counted={units} />
+        {inlineError?.kind === 'book_changed' && (
+          <BookChangedChoice {...inlineError} counted={units} />
         )}
       </View>
     </LineCard>

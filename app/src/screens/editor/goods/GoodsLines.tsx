@@ -27,7 +27,7 @@ interface Props {
 export function GoodsLines({withHeader, lastAdded}: Props) {
   'use memo';
   const {t} = useTranslation();
-  const {draft, figures, refused, objections, edit} = useEditor();
+  const {draft, figures, refused, inlineErrors, edit} = useEditor();
   const remove = useRemoveLine();
   const readDraft = useDraftReader(draft.id);
   const list = useRef<FlashListRef<GoodsLine>>(null);
@@ -48,7 +48,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
     lines.findIndex(line => line.id === lastAdded?.lineId),
   );
   useScrollTo(list, refused, () =>
-    lines.findIndex(line => objections.lines.has(line.id)),
+    lines.findIndex(line => inlineErrors.lines.has(line.id)),
   );
 
   const units = unitsByProduct(figures.lines);
@@ -88,7 +88,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
                 ? inspectedUnits(inspection, line).toString()
                 : undefined
             }
-            objection={objections.lines.get(line.id)}
+            inlineError={inlineErrors.lines.get(line.id)}
             actions={actions}
           />
         )}

@@ -1,6 +1,6 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {orderedUnits} from '@stockslip/core/drafts/inspection';
-import type {LineObjection} from '@stockslip/core/drafts/objections';
+import type {LineError} from '@stockslip/core/drafts/inlineErrors';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
@@ -9,19 +9,19 @@ import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 
 interface Props {
-  objection: Extract<LineObjection, {kind: 'over_return'}>;
+  inlineError: Extract<LineError, {kind: 'over_return'}>;
   line: GoodsLine;
   /** The product's quantity over all its lines, in its own unit. */
   units: string;
 }
 
 /** Says which limit a returned line exceeds: the linked document's line, or else all that the customer bought. */
-export function OverReturn({objection, line, units}: Props) {
+export function OverReturn({inlineError, line, units}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
   const {source} = useEditor().draft;
-  const {returnable, highestPrice, unit} = objection;
+  const {returnable, highestPrice, unit} = inlineError;
 
   const wanted = source ? orderedUnits(line) : dec(units);
   const passed = wanted.gt(returnable) ? 'qty' : 'price';

@@ -6,7 +6,7 @@ import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
 import {Problem} from '../Problem';
-import {FIELD_OF_REFUSAL, useFieldObjection} from '../useObjectionText';
+import {FIELD_OF_REFUSAL, useFieldError} from '../useInlineErrorText';
 import {hasTimeNotices, TimeNotices} from './TimeNotices';
 
 const INSPECTION_TONES = {
@@ -18,7 +18,7 @@ const INSPECTION_TONES = {
 export function useHasNotices() {
   const {
     draft,
-    objections: {whole, fields},
+    inlineErrors: {whole, fields},
   } = useEditor();
   return (
     hasTimeNotices(draft, useToday()) ||
@@ -37,17 +37,17 @@ export function useHasNotices() {
 export function DraftNotices() {
   const {t} = useTranslation();
   const errorText = useErrorText();
-  const objection = useFieldObjection();
-  const {draft, objections} = useEditor();
+  const inlineError = useFieldError();
+  const {draft, inlineErrors} = useEditor();
   const {inspection, source, memberCard, note} = draft;
-  const {whole} = objections;
+  const {whole} = inlineErrors;
 
   return (
     <View className="gap-1.5">
       {whole && !FIELD_OF_REFUSAL[whole.code] && (
         <Notice tone="bad" message={errorText(whole)} />
       )}
-      <Problem label={t('common.total')} message={objection('lines')} />
+      <Problem label={t('common.total')} message={inlineError('lines')} />
       <TimeNotices draft={draft} />
       {inspection && (
         <Fact

@@ -16,7 +16,7 @@ import {useSession} from '../../../hooks/useSession';
 import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
-import {useFieldObjection} from '../useObjectionText';
+import {useFieldError} from '../useInlineErrorText';
 import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
 import {PlaceChip} from './PlaceChip';
@@ -57,8 +57,8 @@ export function HeaderChips() {
   'use memo';
   const {t} = useTranslation();
   const {draft, edit} = useEditor();
-  const objection = useFieldObjection();
-  const dateProblem = useDateWarning(draft) ?? objection('date');
+  const inlineError = useFieldError();
+  const dateProblem = useDateWarning(draft) ?? inlineError('date');
   const [moreOpen, setMoreOpen] = useState(false);
   const place = placeOnChip(draft.type);
   const chosen = place === 'warehouse' ? draft.warehouse : draft.account;
@@ -70,7 +70,7 @@ export function HeaderChips() {
           <PlaceChip
             place={place}
             chosen={chosen}
-            invalid={Boolean(objection(`${place}Id`))}
+            invalid={Boolean(inlineError(`${place}Id`))}
           />
         )}
         <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
@@ -85,7 +85,7 @@ export function HeaderChips() {
         <Chip
           label={t('common.more')}
           trailingIcon="chevron-down"
-          invalid={BEHIND_MORE.some(([field]) => objection(field))}
+          invalid={BEHIND_MORE.some(([field]) => inlineError(field))}
           onPress={() => setMoreOpen(true)}
         />
       </ChipRow>
@@ -93,7 +93,7 @@ export function HeaderChips() {
       {place && (
         <Problem
           label={t(`editor.fields.${place}`)}
-          message={objection(`${place}Id`)}
+          message={inlineError(`${place}Id`)}
         />
       )}
       <Problem label={t('editor.fields.date')} message={dateProblem} />
@@ -101,7 +101,7 @@ export function HeaderChips() {
         <Problem
           key={field}
           label={t(`editor.fields.${name}`)}
-          message={objection(field)}
+          message={inlineError(field)}
         />
       ))}
 

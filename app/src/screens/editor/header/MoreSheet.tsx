@@ -14,7 +14,7 @@ import {MemberCardPicker} from '../../../parts/members/MemberCardPicker';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStaffNames} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
-import {useFieldObjection} from '../useObjectionText';
+import {useFieldError} from '../useInlineErrorText';
 import {SourceSheet} from './SourceSheet';
 
 /** The header fields that most documents leave as they are. */
@@ -22,7 +22,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
   const {can} = usePermissions();
   const {draft, edit} = useEditor();
-  const objection = useFieldObjection();
+  const inlineError = useFieldError();
   const [picking, setPicking] = useState<'card' | 'source'>();
   const stopPicking = () => setPicking(undefined);
 
@@ -52,7 +52,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
         label={t('editor.fields.salesperson')}
         options={staff.map(({id, name}) => ({value: id, label: name}))}
         value={salesperson.id}
-        error={objection('salespersonId')}
+        error={inlineError('salespersonId')}
         onChange={chooseSalesperson}
       />
       {hasField(type, 'memberCardId') && can('useMemberCards') && (
@@ -60,7 +60,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
           label={t('editor.fields.memberCard')}
           value={joinNotes(memberCard?.cardNo, memberCard?.holder)}
           placeholder={t('common.none')}
-          error={objection('memberCardId')}
+          error={inlineError('memberCardId')}
           onPress={() => setPicking('card')}
         />
       )}
@@ -69,7 +69,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
           label={t('editor.fields.source')}
           value={source?.number}
           placeholder={t('common.none')}
-          error={objection('sourceId')}
+          error={inlineError('sourceId')}
           onPress={() => setPicking('source')}
         />
       )}
@@ -78,7 +78,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
         multiline
         maxLength={TEXT_LIMITS.note}
         value={note}
-        error={objection('note')}
+        error={inlineError('note')}
         onChangeText={text => edit(current => ({...current, note: text}))}
       />
 

@@ -17,7 +17,7 @@ import {usePartnerText} from '../../../parts/partners/usePartnerText';
 import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
-import {useFieldObjection} from '../useObjectionText';
+import {useFieldError} from '../useInlineErrorText';
 
 export function PartnerCard() {
   'use memo';
@@ -25,7 +25,7 @@ export function PartnerCard() {
   const format = useFormat();
   const {debtsAndTerms} = usePartnerText();
   const {draft, figures, config, edit} = useEditor();
-  const problem = useFieldObjection()('partnerId');
+  const problem = useFieldError()('partnerId');
   const {data: partner} = usePartner(draft.partner?.id);
   const [picking, setPicking] = useState(false);
 

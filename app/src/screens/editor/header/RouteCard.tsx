@@ -12,7 +12,7 @@ import {useAppNavigation} from '../../../navigation/types';
 import {useAccounts} from '../../../sync/useLists';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
-import {useFieldObjection} from '../useObjectionText';
+import {useFieldError} from '../useInlineErrorText';
 import {PlaceSheet} from './PlaceSheet';
 import {holdsGoods, usePlaces, type Place} from './usePlaces';
 
@@ -25,10 +25,10 @@ interface Ends {
 export function RouteCard({from, to}: Ends) {
   'use memo';
   const {t} = useTranslation();
-  const {fields} = useEditor().objections;
-  const objection = useFieldObjection();
-  const fromProblem = objection(`${from}Id`);
-  const toProblem = objection(`${to}Id`);
+  const {fields} = useEditor().inlineErrors;
+  const inlineError = useFieldError();
+  const fromProblem = inlineError(`${from}Id`);
+  const toProblem = inlineError(`${to}Id`);
 
   return (
     <View className="gap-1.5">
@@ -47,8 +47,8 @@ export function RouteCard({from, to}: Ends) {
         <Problem
           message={t(
             holdsGoods(to)
-              ? 'editor.objections.sameWarehouse'
-              : 'editor.objections.sameAccount',
+              ? 'editor.inlineErrors.sameWarehouse'
+              : 'editor.inlineErrors.sameAccount',
           )}
         />
       ) : (

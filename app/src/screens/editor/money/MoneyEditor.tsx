@@ -16,7 +16,7 @@ import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {LineCard} from '../LineCard';
 import {NoLines} from '../NoLines';
 import {Problem} from '../Problem';
-import {useLineObjectionText} from '../useObjectionText';
+import {useLineErrorText} from '../useInlineErrorText';
 import {useRemoveLine} from '../useRemoveLine';
 import {MoneyLineSheet} from './MoneyLineSheet';
 import {purposeOf} from './purpose';
@@ -24,9 +24,9 @@ import {purposeOf} from './purpose';
 export function MoneyEditor() {
   const {t} = useTranslation();
   const format = useFormat();
-  const objectionText = useLineObjectionText();
+  const lineErrorText = useLineErrorText();
   const removeLine = useRemoveLine();
-  const {draft, objections} = useEditor();
+  const {draft, inlineErrors} = useEditor();
   const hasNotices = useHasNotices();
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
@@ -65,11 +65,11 @@ export function MoneyEditor() {
           </NoLines>
         }
         renderItem={line => {
-          const objection = objections.lines.get(line.id);
+          const inlineError = inlineErrors.lines.get(line.id);
           return (
             <LineCard
               name={nameOf(line)}
-              invalid={Boolean(objection)}
+              invalid={Boolean(inlineError)}
               onRemove={() => remove(line)}
             >
               <ListRow
@@ -85,7 +85,9 @@ export function MoneyEditor() {
                 value={format.amount(line.amount)}
                 onPress={() => setOpened(line)}
               >
-                {objection && <Problem message={objectionText(objection)} />}
+                {inlineError && (
+                  <Problem message={lineErrorText(inlineError)} />
+                )}
               </ListRow>
             </LineCard>
           );

@@ -25,14 +25,14 @@ export function TrendChart({
 }: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {step, bars} = trendBars(days, period);
+  const {barPeriod, bars} = trendBars(days, period);
   const labelOf = {
     day: daysIn(period) > 7 ? format.monthDay : format.weekday,
     week: format.monthDay,
     month: bars.length > 12 ? format.monthYear : format.month,
     year: (day: Day) => day.slice(0, 4),
-  }[step];
-  const span = focusFrom > period.from ? 'lastWeek' : step;
+  }[barPeriod];
+  const span = focusFrom > period.from ? 'lastWeek' : barPeriod;
 
   return (
     <ChartCard

@@ -1,7 +1,7 @@
 import type {FieldProblem} from '../checks/problems';
 import type {ApiError, RefusalDetails} from '../checks/refusal';
 import {dec} from '../numbers/decimal';
-import {boundsAsTold} from '../returns/excess';
+import {limitsAsText} from '../returns/excess';
 import type {Draft} from './draft';
 import {sharesOf} from './figures';
 import {isCount, unitsByProduct} from './lines';
@@ -15,7 +15,7 @@ export interface Refused {
 
 type ProductRefusal = 'insufficient_stock' | 'book_changed' | 'over_return';
 
-export type LineObjection =
+export type LineError =
   | {kind: 'field'; field: string; problem: FieldProblem}
   | {
       [Code in ProductRefusal]: {
@@ -23,8 +23,8 @@ export type LineObjection =
       } & RefusalDetails[Code]['products'][number];
     }[ProductRefusal];
 
-/** For each field of the request, the parts of a draft whose change may answer an objection to it. */
-const ANSWERED_BY = {
+/** For each field of the request, the parts of a draft whose change may fix its error. */
+const FIXED_BY = {
   date: ['date'],
   partnerId: ['partner', 'paid', 'waived', 'source', 'moneyLines'],
   warehouseId: ['warehouse'],
@@ -40,43 +40,40 @@ const ANSWERED_BY = {
   lines: ['lines', 'moneyLines', 'inspection'],
 } satisfies Record<string, (keyof Draft)[]>;
 
-export type ObjectedField = keyof typeof ANSWERED_BY;
-type FieldObjections = Partial<Record<ObjectedField, FieldProblem>>;
+export type ErrorField = keyof typeof FIXED_BY;
+type HeaderErrors = Partial<Record<ErrorField, FieldProblem>>;
 
-export interface Objections {
-  fields: FieldObjections;
+export interface InlineErrors {
+  fields: HeaderErrors;
   /** By line id. */
-  lines: ReadonlyMap<string, LineObjection>;
+  lines: ReadonlyMap<string, LineError>;
   /** A refusal that is about no one field or line. */
   whole?: ApiError;
 }
 
-const NO_OBJECTIONS: Objections = {fields: {}, lines: new Map()};
+const NO_ERRORS: InlineErrors = {fields: {}, lines: new Map()};
 
-function fieldObjections(draft: Draft, refused: Refused) {
-  const objections: FieldObjections = {};
-  for (const field of Object.keys(ANSWERED_BY) as ObjectedField[]) {
+function headerErrors(draft: Draft, refused: Refused) {
+  const inlineErrors: HeaderErrors = {};
+  for (const field of Object.keys(FIXED_BY) as ErrorField[]) {
     const problem = refused.error.fields?.[field];
-    const stands = ANSWERED_BY[field].every(
+    const stands = FIXED_BY[field].every(
       part => draft[part] === refused.draft[part],
     );
-    if (problem && stands) objections[field] = problem;
+    if (problem && stands) inlineErrors[field] = problem;
   }
-  return objections;
+  return inlineErrors;
 }
 
-type ObjectionToLine = [lineId: string, objection: LineObjection];
+type ErrorOnLine = [lineId: string, inlineError: LineError];
 
-function lineFieldObjections(
-  draft: Draft,
-  refused: Refused,
-): ObjectionToLine[] {
+function lineFieldErrors(draft: Draft, refused: Refused): ErrorOnLine[] {
   const sent = [...linesToPost(refused.draft), ...refused.draft.moneyLines];
   const written = [...refused.draft.lines, ...refused.draft.moneyLines];
   const unchanged = new Set([...draft.lines, ...draft.moneyLines]);
 
   return Object.entries(refused.error.fields ?? {}).flatMap(
-    ([path, problem]): ObjectionToLine[] => {
+    ([path, problem]): ErrorOnLine[] => {
       const [list, index, field] = path.split('.');
       const sentLine = list === 'lines' ? sent[Number(index)] : undefined;
       if (!sentLine || !field) return [];
@@ -94,7 +91,7 @@ function lineFieldObjections(
   );
 }
 
-function productObjections({error}: Refused) {
+function productErrors({error}: Refused) {
   switch (error.code) {
     case 'insufficient_stock':
       return error.products.map(facts => ({kind: error.code, ...facts}));
@@ -107,12 +104,9 @@ function productObjections({error}: Refused) {
   }
 }
 
-function productObjectionsStillTrue(
-  draft: Draft,
-  refused: Refused,
-): ObjectionToLine[] {
+function productErrorsStillTrue(draft: Draft, refused: Refused): ErrorOnLine[] {
   const byProduct = new Map(
-    productObjections(refused).map(facts => [facts.productId, facts]),
+    productErrors(refused).map(facts => [facts.productId, facts]),
   );
   if (byProduct.size === 0) return [];
   const units = unitsByProduct(linesToPost(draft));
@@ -121,65 +115,65 @@ function productObjectionsStillTrue(
     draft.warehouse?.id === refused.draft.warehouse?.id &&
     draft.date === refused.draft.date;
 
-  return draft.lines.flatMap((line): ObjectionToLine[] => {
-    const objection = byProduct.get(line.productId);
+  return draft.lines.flatMap((line): ErrorOnLine[] => {
+    const inlineError = byProduct.get(line.productId);
     const wanted = units.get(line.productId);
-    if (!objection || !wanted) return [];
+    if (!inlineError || !wanted) return [];
 
     const stands = () => {
-      switch (objection.kind) {
+      switch (inlineError.kind) {
         case 'insufficient_stock':
           // A count falls short by being too low, not too high.
           return (
             inPlace &&
             (isCount(draft.type)
               ? asRefused.has(line)
-              : wanted.gt(objection.available))
+              : wanted.gt(inlineError.available))
           );
         case 'book_changed':
           return (
             inPlace &&
-            !dec(objection.bookQty).eq(line.bookQty ?? objection.bookQty)
+            !dec(inlineError.bookQty).eq(line.bookQty ?? inlineError.bookQty)
           );
         case 'over_return':
           return (
             draft.partner === refused.draft.partner &&
             draft.source === refused.draft.source &&
             draft.sourceTally === refused.draft.sourceTally &&
-            (asRefused.has(line) || wanted.gt(objection.returnable))
+            (asRefused.has(line) || wanted.gt(inlineError.returnable))
           );
       }
     };
-    return draft === refused.draft || stands() ? [[line.id, objection]] : [];
+    return draft === refused.draft || stands() ? [[line.id, inlineError]] : [];
   });
 }
 
 /** A linked return knows what its source has left, and says so before it is sent. */
-function foreseenObjections(draft: Draft): ObjectionToLine[] {
+function foreseenErrors(draft: Draft): ErrorOnLine[] {
   const passed = sharesOf(draft)?.passed;
   if (!passed?.size) return [];
   return draft.lines.flatMap(
-    ({id, productId, name, baseUnit: unit}): ObjectionToLine[] => {
+    ({id, productId, name, baseUnit: unit}): ErrorOnLine[] => {
       const bounds = passed.get(id);
       const product = {productId, name, unit};
       return bounds
-        ? [[id, {kind: 'over_return', ...product, ...boundsAsTold(bounds)}]]
+        ? [[id, {kind: 'over_return', ...product, ...limitsAsText(bounds)}]]
         : [];
     },
   );
 }
 
-/** Puts each part of a refusal beside its field or line, and drops those answered since. */
-export function objectionsTo(draft: Draft, refused?: Refused): Objections {
-  const foreseen = foreseenObjections(draft);
+/** Puts each part of a refusal beside its field or line, and drops those fixed since. */
+export function inlineErrorsOf(draft: Draft, refused?: Refused): InlineErrors {
+  const foreseen = foreseenErrors(draft);
   if (!refused)
     return foreseen.length > 0
       ? {fields: {}, lines: new Map(foreseen)}
-      : NO_OBJECTIONS;
-  const fields = fieldObjections(draft, refused);
+      : NO_ERRORS;
+  const fields = headerErrors(draft, refused);
   const lines = new Map([
-    ...lineFieldObjections(draft, refused),
-    ...productObjectionsStillTrue(draft, refused),
+    ...lineFieldErrors(draft, refused),
+    ...productErrorsStillTrue(draft, refused),
     ...foreseen,
   ]);
   const unplaced =

@@ -1,13 +1,13 @@
 import type {Company} from '@stockslip/core/company/company';
 import {hasChinese} from '@stockslip/core/slips/charsets';
-import type {Stationery} from '@stockslip/core/slips/layout';
+import type {PageSetup} from '@stockslip/core/slips/layout';
 import type {Language} from '@stockslip/core/text/languages';
 import type {
   Letterhead,
   PrintSettings,
 } from '../features/printSettings/printSettingsReducer';
 
-export function stationeryOf(
+export function pageSetupOf(
   {
     width,
     header,
@@ -16,7 +16,7 @@ export function stationeryOf(
   }: Pick<PrintSettings, 'width' | 'charset'> & Letterhead,
   {name, currency}: Company,
   language: Language,
-): Stationery {
+): PageSetup {
   // Nearly every printer has these two under the same commands.
   const charset = chosen ?? (language === 'zh' ? 'gbk' : 'cp850');
   return {

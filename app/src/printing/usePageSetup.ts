@@ -5,15 +5,15 @@ import {
 } from '../features/printSettings/usePrintSettings';
 import {useLanguage} from '../hooks/useLanguage';
 import {useSession} from '../hooks/useSession';
-import {stationeryOf} from './stationery';
+import {pageSetupOf} from './pageSetup';
 
-export function useStationery() {
+export function usePageSetup() {
   const [{width, charset}] = usePrintSettings();
   const [letterhead] = useLetterhead();
   const {company} = useSession();
   const language = useLanguage();
   return useMemo(
-    () => stationeryOf({width, charset, ...letterhead}, company, language),
+    () => pageSetupOf({width, charset, ...letterhead}, company, language),
     [width, charset, letterhead, company, language],
   );
 }

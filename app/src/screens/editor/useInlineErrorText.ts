@@ -1,9 +1,6 @@
 import type {RefusalCode} from '@stockslip/core/checks/refusal';
 import {isCount} from '@stockslip/core/drafts/lines';
-import type {
-  LineObjection,
-  ObjectedField,
-} from '@stockslip/core/drafts/objections';
+import type {LineError, ErrorField} from '@stockslip/core/drafts/inlineErrors';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
@@ -11,17 +8,17 @@ import {useStockText} from '../../parts/stock/useStockText';
 import {useEditor, useEditorTools} from './editorContext';
 
 /** Refusals of a whole document that are shown beside the one field that can fix them. */
-export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ObjectedField>> = {
+export const FIELD_OF_REFUSAL: Partial<Record<RefusalCode, ErrorField>> = {
   credit_limit: 'partnerId',
   period_locked: 'date',
 };
 
-export function useFieldObjection() {
+export function useFieldError() {
   'use memo';
-  const {fields, whole} = useEditor().objections;
+  const {fields, whole} = useEditor().inlineErrors;
   const errorText = useErrorText();
   const problemText = useProblemText();
-  return (field: ObjectedField) =>
+  return (field: ErrorField) =>
     whole && FIELD_OF_REFUSAL[whole.code] === field
       ? errorText(whole)
       : problemText(fields[field]);
@@ -41,38 +38,38 @@ const LINE_FIELDS = {
 const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
   field in LINE_FIELDS;
 
-export function useLineObjectionText() {
+export function useLineErrorText() {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
   const {type} = useEditorTools();
 
-  return (objection: LineObjection) => {
-    switch (objection.kind) {
+  return (inlineError: LineError) => {
+    switch (inlineError.kind) {
       case 'insufficient_stock': {
-        const {available, unit, countedOn} = objection;
+        const {available, unit, countedOn} = inlineError;
         const qty = withUnit(available, unit);
-        if (isCount(type)) return t('editor.objections.shortOfLater');
+        if (isCount(type)) return t('editor.inlineErrors.shortOfLater');
         return countedOn
-          ? t('editor.objections.shortThen', {
+          ? t('editor.inlineErrors.shortThen', {
               qty,
               date: format.date(countedOn),
             })
-          : t('editor.objections.short', {qty});
+          : t('editor.inlineErrors.short', {qty});
       }
       case 'book_changed':
-        return t('editor.objections.bookChanged', {
-          qty: withUnit(objection.bookQty, objection.unit),
+        return t('editor.inlineErrors.bookChanged', {
+          qty: withUnit(inlineError.bookQty, inlineError.unit),
         });
       case 'over_return':
         // Its words depend on the draft, so `OverReturn` has them.
         return undefined;
       case 'field': {
-        const {field} = objection;
+        const {field} = inlineError;
         if (field === 'unit' || field === 'factor')
-          return t('editor.objections.unitChanged');
-        const problem = t(`errors.fields.${objection.problem}`);
+          return t('editor.inlineErrors.unitChanged');
+        const problem = t(`errors.fields.${inlineError.problem}`);
         if (!isNamed(field)) return problem;
         const label = t(`editor.fields.${LINE_FIELDS[field]}`);
         return t('editor.labelled', {label, value: problem});

@@ -27,7 +27,7 @@ const DICTIONARY = strToU8(
 );
 
 /** A draft without what belongs to the phone that holds it. */
-const parcelSchema = draftSchema.omit({
+const payloadSchema = draftSchema.omit({
   owner: true,
   savedAt: true,
   sendState: true,
@@ -35,9 +35,9 @@ const parcelSchema = draftSchema.omit({
   handedOver: true,
   exchanged: true,
 });
-export type Parcel = z.output<typeof parcelSchema>;
+export type DraftPayload = z.output<typeof payloadSchema>;
 
-const isSound = ({lines, moneyLines, inspection}: Parcel) =>
+const isSound = ({lines, moneyLines, inspection}: DraftPayload) =>
   lines.length + moneyLines.length <= MOST_LINES_HANDED_OVER &&
   [lines, moneyLines].every(list =>
     list.every(({id}, index) => id === String(index)),
@@ -80,33 +80,33 @@ const withoutDefaults = (fields: object, shape: Record<string, z.ZodType>) =>
     ),
   );
 
-function compact(parcel: Parcel) {
-  const {shape} = parcelSchema;
-  const lines = parcel.lines.map(line =>
+function compact(payload: DraftPayload) {
+  const {shape} = payloadSchema;
+  const lines = payload.lines.map(line =>
     withoutDefaults(line, shape.lines.element.shape),
   );
   // A return's figures need only its own products' source lines. The editor fetches the rest.
-  const productIds = new Set(parcel.lines.map(line => line.productId));
-  const sourceTally = parcel.sourceTally && {
-    ...parcel.sourceTally,
-    lines: parcel.sourceTally.lines.filter(sold =>
+  const productIds = new Set(payload.lines.map(line => line.productId));
+  const sourceTally = payload.sourceTally && {
+    ...payload.sourceTally,
+    lines: payload.sourceTally.lines.filter(sold =>
       productIds.has(sold.productId),
     ),
   };
-  return withoutDefaults({...parcel, lines, sourceTally}, shape);
+  return withoutDefaults({...payload, lines, sourceTally}, shape);
 }
 
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */
 export function pack(draft: Draft) {
-  const parcel = parcelSchema.parse(renumbered(draft));
-  const {text, head} = liftIds(JSON.stringify(compact(parcel)));
+  const payload = payloadSchema.parse(renumbered(draft));
+  const {text, head} = liftIds(JSON.stringify(compact(payload)));
   const json = strToU8(text);
   if (json.length > MOST_UNPACKED_BYTES) throw new HandOverRefusal('too_large');
   const deflated = deflateSync(json, {level: 9, dictionary: DICTIONARY});
   return base32nopad.encode(Uint8Array.from([...head, ...deflated]));
 }
 
-export function unpack(packed: string, version?: number): Parcel {
+export function unpack(packed: string, version?: number): DraftPayload {
   try {
     const bytes = base32nopad.decode(packed);
     // Version 1 had no ids in front.
@@ -118,7 +118,7 @@ export function unpack(packed: string, version?: number): Parcel {
       dictionary: DICTIONARY,
       out: new Uint8Array(MOST_UNPACKED_BYTES),
     });
-    return parcelSchema
+    return payloadSchema
       .refine(isSound)
       .parse(JSON.parse(fill(strFromU8(json))));
   } catch (error) {

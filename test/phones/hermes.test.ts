@@ -143,7 +143,7 @@ test.each(CHARSETS)('every slip has the same bytes in %s', charset =>
 
 test('a draft is packed into QR codes and read back', async () => {
   const draft = sampleDraft(3);
-  const parcel = await onBoth(async load => {
+  const payload = await onBoth(async load => {
     const {draftCodes, joinParts, readCode} = await load(
       'core/src/handover/codes.ts',
     );
@@ -151,5 +151,5 @@ test('a draft is packed into QR codes and read back', async () => {
       draftCodes(draft).map(code => readCode(code, draft.owner.companyId)),
     );
   });
-  expect(parcel.lines[2].name).toBe('茉莉花茶 3');
+  expect(payload.lines[2].name).toBe('茉莉花茶 3');
 });

@@ -1,4 +1,4 @@
-import {stockBreach} from '@stockslip/core/warnings/warnings';
+import {stockWarning} from '@stockslip/core/warnings/warnings';
 import fc from 'fast-check';
 import {describe, expect, test, vi} from 'vitest';
 import {memorySqlite} from '../../../dev/browser/sqlite/memorySqlite';
@@ -109,7 +109,7 @@ describe('searching products', () => {
     const all = await catalogue.searchProducts({}, {limit: 400});
     const warned = all.filter(
       product =>
-        stockBreach(product, qtyIn(product.stock))?.kind === 'low_stock',
+        stockWarning(product, qtyIn(product.stock))?.kind === 'low_stock',
     );
     expect(warned.length).toBeGreaterThan(50);
     expect(await catalogue.searchProducts({low: true}, {limit: 400})).toEqual(

@@ -1,7 +1,7 @@
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
-import {stockBreach} from '../warnings/warnings';
+import {stockWarning} from '../warnings/warnings';
 
 interface Held {
   /** In the draft's warehouse. */
@@ -18,7 +18,7 @@ export function stockOutlook(
 ) {
   const effect = documentTypes[type].stock;
   if (effect === 'buy' || effect === 'take_back') {
-    const breach = stockBreach(product, dec(everywhere).plus(units));
+    const breach = stockWarning(product, dec(everywhere).plus(units));
     return breach?.kind === 'over_stock'
       ? ({kind: 'over', qty: breach.figure} as const)
       : undefined;
@@ -26,7 +26,7 @@ export function stockOutlook(
   if (dec(units).gt(here))
     return {kind: ZERO.lt(here) ? 'short' : 'out', qty: here} as const;
   if (effect === 'move') return undefined;
-  const breach = stockBreach(product, dec(everywhere).minus(units));
+  const breach = stockWarning(product, dec(everywhere).minus(units));
   return breach?.kind === 'low_stock'
     ? ({kind: 'low', qty: breach.figure} as const)
     : undefined;

@@ -28,10 +28,10 @@ export type Warning = z.output<typeof warning>;
 export type WarningKind = Warning['kind'];
 
 /** A limit that a product or partner is past. */
-export type Breach = Pick<Warning, 'kind' | 'refId' | 'figure' | 'limit'>;
+export type WarningCause = Pick<Warning, 'kind' | 'refId' | 'figure' | 'limit'>;
 
 /** `qty` is the total across warehouses. A product that is no longer traded raises no warning. */
-export function stockBreach(
+export function stockWarning(
   {
     id,
     active,
@@ -39,7 +39,7 @@ export function stockBreach(
     maxStock,
   }: Pick<Product, 'id' | 'active' | 'minStock' | 'maxStock'>,
   qty: DecimalSource,
-): Breach | undefined {
+): WarningCause | undefined {
   if (!active) return undefined;
   const held = dec(qty);
   const about = {refId: id, figure: fixed(held, 'qty')};
@@ -51,11 +51,11 @@ export function stockBreach(
 }
 
 /** `debt` is the partner's receivable. Deactivating a customer does not settle it. */
-export function debtBreach(
+export function overdueWarning(
   {id, creditDays}: {id: string; creditDays: number | null},
   debt: Debt,
   today: Day,
-): Breach | undefined {
+): WarningCause | undefined {
   const overdue = overdueOf(debt, creditDays, today);
   if (isZero(overdue)) return undefined;
   return {
@@ -78,7 +78,7 @@ export function warningMessage({
   figure,
   limit,
   unit,
-}: Breach & Pick<Warning, 'name' | 'unit'>) {
+}: WarningCause & Pick<Warning, 'name' | 'unit'>) {
   if (kind === 'overdue')
     return `${name}: ${figure} is still owed after ${limit} days`;
   const bound =

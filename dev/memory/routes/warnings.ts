@@ -3,8 +3,8 @@ import {dayIn, type Day} from '@stockslip/core/dates/calendar';
 import {sum} from '@stockslip/core/numbers/decimal';
 import {billsOf} from '@stockslip/core/warnings/ageing';
 import {
-  debtBreach,
-  stockBreach,
+  overdueWarning,
+  stockWarning,
   visibleWarningKinds,
   warningMessage,
   type Warning,
@@ -26,27 +26,25 @@ function* breachesOf({records, books}: MemoryCompany, today: Day) {
       balance: sum(entries, entry => entry.owed),
       bills: billsOf(entries),
     };
-    const breach = debtBreach(partner, debt, today);
-    if (breach) yield {...breach, name: partner.name, unit: null};
+    const cause = overdueWarning(partner, debt, today);
+    if (cause) yield {...cause, name: partner.name, unit: null};
   }
   for (const product of records.products.search()) {
     const qty = sum(holdingsOf(books, product), held => held.qty);
-    const breach = stockBreach(product, qty);
-    if (breach) yield {...breach, name: product.name, unit: product.unit};
+    const cause = stockWarning(product, qty);
+    if (cause) yield {...cause, name: product.name, unit: product.unit};
   }
 }
 
 /** Works every warning out afresh. One that was already open keeps its id. */
 function refresh(company: MemoryCompany, now: Date) {
-  const breaches = [
-    ...breachesOf(company, dayIn(company.profile.timeZone, now)),
-  ];
-  const warnings = breaches.map((breach): Warning => {
+  const causes = [...breachesOf(company, dayIn(company.profile.timeZone, now))];
+  const warnings = causes.map((cause): Warning => {
     const {id = randomUUID(), createdAt = now.toISOString()} =
       company.warnings.find(
-        ({kind, refId}) => kind === breach.kind && refId === breach.refId,
+        ({kind, refId}) => kind === cause.kind && refId === cause.refId,
       ) ?? {};
-    return {...breach, id, createdAt, message: warningMessage(breach)};
+    return {...cause, id, createdAt, message: warningMessage(cause)};
   });
   company.warnings = warnings.sort((a, b) => byBytes(b.createdAt, a.createdAt));
   return company.warnings;

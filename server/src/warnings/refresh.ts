@@ -2,9 +2,9 @@ import {dayIn, type Day} from '@stockslip/core/dates/calendar';
 import type {Partner, Product} from '@stockslip/core/records/schemas';
 import type {Debt} from '@stockslip/core/warnings/ageing';
 import {
-  debtBreach,
-  stockBreach,
-  type Breach,
+  overdueWarning,
+  stockWarning,
+  type WarningCause,
 } from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
@@ -62,17 +62,17 @@ function touchedDebtors(
     ${inOrderOfRaising}`;
 }
 
-/** Makes `breaches` the only open warnings about these products or partners. */
-const storeBreaches = (
+/** Makes `causes` the only open warnings about these products or partners. */
+const storeWarnings = (
   db: Db,
   companyId: string,
   ids: string[],
-  breaches: Breach[],
+  causes: WarningCause[],
   now: Date,
 ) =>
   sql`
     with given as (
-      select * from json_to_recordset(${JSON.stringify(breaches)})
+      select * from json_to_recordset(${JSON.stringify(causes)})
         as given("refId" uuid, kind text, figure numeric, "limit" numeric)
     ), ended as (
       update warnings set resolved = true
@@ -116,20 +116,20 @@ export async function refreshWarnings(
   let examinedAny = false;
   async function examine<Subject extends {id: string}>(
     subjects: RawBuilder<Subject>,
-    breachOf: (subject: Subject) => Breach | undefined,
+    causeOf: (subject: Subject) => WarningCause | undefined,
   ) {
     for await (const batch of readInBatches(db, subjects, SUBJECTS_AT_ONCE)) {
       const ids = batch.map(({id}) => id);
-      const breaches = batch.flatMap(subject => breachOf(subject) ?? []);
-      await storeBreaches(db, companyId, ids, breaches, now);
+      const causes = batch.flatMap(subject => causeOf(subject) ?? []);
+      await storeWarnings(db, companyId, ids, causes, now);
       examinedAny = true;
     }
   }
   await examine(touchedProducts(companyId, changed), product =>
-    stockBreach(product, product.qty),
+    stockWarning(product, product.qty),
   );
   await examine(touchedDebtors(companyId, aged, day), debtor =>
-    debtBreach(debtor, debtor, day),
+    overdueWarning(debtor, debtor, day),
   );
   if (!examinedAny) return;
 

@@ -1,5 +1,5 @@
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
-import {stockBreach} from '@stockslip/core/warnings/warnings';
+import {stockWarning} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
 import type {StockedProduct} from '../../sync/stockLevels';
@@ -15,7 +15,7 @@ export function StockBadge({product}: {product: StockedProduct}) {
   if (!total) return null;
   if (dec(total).lte(ZERO)) return <Badge label={t('stock.out')} tone="bad" />;
 
-  switch (stockBreach(product, total)?.kind) {
+  switch (stockWarning(product, total)?.kind) {
     case 'low_stock':
       return <Badge label={t('stock.low')} tone="caution" />;
     case 'over_stock':

@@ -7,7 +7,7 @@ import type {
   MemberCard,
   Warehouse,
 } from '@stockslip/core/records/schemas';
-import type {Breach} from '@stockslip/core/warnings/warnings';
+import type {WarningCause} from '@stockslip/core/warnings/warnings';
 import type {Generated, GeneratedAlways} from 'kysely';
 
 type Owned = {companyId: string};
@@ -41,7 +41,7 @@ export interface RecordsTables {
     createdAt: Date;
   };
   entryConfigs: EntryConfig & Owned;
-  warnings: Breach &
+  warnings: WarningCause &
     Owned & {
       id: Generated<string>;
       seq: GeneratedAlways<string>;

@@ -2,10 +2,10 @@ import {z} from 'zod';
 import type {Company} from '../company/company';
 import {isZero} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
-import type {Account, MemberCard, Partner, Product} from '../records/schemas';
+import type {Account, MemberCard, Partner, Product, TaxRate} from '../records/schemas';
 
 type Editable = Exclude<
-  keyof (Product & Partner & Account & MemberCard & EntryConfig & Company),
+  keyof (Product & Partner & Account & MemberCard & TaxRate & EntryConfig & Company),
   'id' | 'type' | 'createdAt' | 'packs' | 'pinyin' | 'receivable' | 'payable'
 >;
 
@@ -53,6 +53,19 @@ export const FIELD_KINDS = {
   priceSource: 'priceSource',
   allowNegative: 'yesNo',
   requiredFields: 'requiredFields',
+  service: 'yesNo',
+  email: 'text',
+  taxNumber: 'text',
+  taxRateId: 'taxRate',
+  percent: 'qty',
+  taxName: 'text',
+  retailIncludesTax: 'yesNo',
+  wholesaleIncludesTax: 'yesNo',
+  defaultTaxRateId: 'taxRate',
+  movedToRateId: 'taxRate',
+  productsMoved: 'qty',
+  categoriesMoved: 'qty',
+  partnersMoved: 'qty',
   recordsCreated: 'qty',
   recordsChanged: 'qty',
 } as const satisfies Record<Editable, string> & Record<string, string>;
@@ -82,7 +95,7 @@ const FIGURES: readonly string[] = ['price', 'qty', 'percent'];
 /** What a new record holds without anyone having entered it. */
 const isDefault = (field: LoggedField, held: FieldValue) =>
   held === null ||
-  held === true ||
+  held === (field === 'active') ||
   (FIGURES.includes(FIELD_KINDS[field]) && isZero(String(held)));
 
 const differences = (before: Fields | undefined, after: Fields, of?: string) =>

@@ -14,6 +14,7 @@ export const SUBJECTS = [
   'staff',
   'company',
   'entry_config',
+  'tax_rate',
 ] as const;
 export type ActivitySubject = (typeof SUBJECTS)[number];
 
@@ -26,6 +27,8 @@ export const ACTIONS = [
   'undone',
   'invited',
   'signed_out',
+  'moved',
+  'applied',
 ] as const;
 export type ActivityAction = (typeof ACTIONS)[number];
 
@@ -36,5 +39,5 @@ export type ActivityTopic = (typeof TOPICS)[number];
 export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
   documents: ['document'],
   records: [...RECORD_SUBJECTS, 'import'],
-  settings: ['staff', 'company', 'entry_config'],
+  settings: ['staff', 'company', 'entry_config', 'tax_rate'],
 };

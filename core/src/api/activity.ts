@@ -57,7 +57,7 @@ export const activityRoutes = defineRoutes({
     method: 'GET',
     path: '/activity',
     summary: 'Who entered and changed what, newest first',
-    access: 'manageCompany',
+    access: 'seeEverything',
     query: search,
     reply: pageOf(activityEvent),
   },

@@ -93,6 +93,7 @@ export const authRoutes = defineRoutes({
   addAddress: {
     method: 'POST',
     path: '/me/address',
+    personal: true,
     summary: 'Give the caller, who has none, an address to sign in by',
     access: 'staff',
     body: z.object({address, code}),

@@ -100,7 +100,7 @@ export const documentsRoutes = defineRoutes({
     method: 'GET',
     path: '/closings',
     summary: 'Who closed and reopened the books, newest first',
-    access: 'manageCompany',
+    access: 'seeEverything',
     query: listQuery.omit({q: true}),
     reply: pageOf(closing),
   },

@@ -63,7 +63,7 @@ export const importsRoutes = defineRoutes({
     method: 'GET',
     path: '/imports',
     summary: 'The imports that stored something, newest first',
-    access: 'manageCompany',
+    access: 'seeEverything',
     query: listQuery
       .omit({q: true})
       .extend({kind: pastImport.shape.kind.optional()}),
@@ -73,7 +73,7 @@ export const importsRoutes = defineRoutes({
     method: 'GET',
     path: '/imports/:id',
     summary: 'An import, and what undoing it would do',
-    access: 'manageCompany',
+    access: 'seeEverything',
     params: byId,
     slow: true,
     reply: undoState,
@@ -91,7 +91,7 @@ export const importsRoutes = defineRoutes({
     method: 'GET',
     path: '/exports/:name',
     summary: 'All the records of one kind, as a spreadsheet',
-    access: 'manageCompany',
+    access: 'seeEverything',
     params: z.object({name: z.enum(EXPORTS)}),
     query: sheetQuery,
     download: true,

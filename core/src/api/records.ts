@@ -10,9 +10,11 @@ import {
   newMemberCard,
   newPartner,
   newProduct,
+  newTaxRate,
   newWarehouse,
   partner,
   product,
+  taxRate,
   warehouse,
 } from '../records/schemas';
 import {byId, listQuery, pageOf, type Page} from './paging';
@@ -131,12 +133,23 @@ export const routesOfKind = {
     noun: 'member card',
     reply: memberCard,
     fresh: newMemberCard,
-    read: 'useMemberCards',
+    read: 'seeMemberCards',
     update: 'useMemberCards',
   }),
+  taxRates: recordRoutes({
+    path: '/tax-rates',
+    noun: 'tax rate',
+    reply: taxRate,
+    fresh: newTaxRate,
+    update: 'editTaxRates',
+  }),
 };
-const {products, partners, warehouses, accounts, categories, cards} =
+const {products, partners, warehouses, accounts, categories, cards, taxRates} =
   routesOfKind;
+
+/** How many records of each kind were given another rate. */
+const recordCounts = z.object({products: z.number(), categories: z.number(), partners: z.number()});
+export type RecordCounts = z.output<typeof recordCounts>;
 
 const byType = entryConfig.pick({type: true});
 
@@ -188,6 +201,33 @@ export const recordsRoutes = defineRoutes({
   getCategory: categories.get,
   createCategory: categories.create,
   updateCategory: categories.update,
+  listTaxRates: taxRates.list,
+  getTaxRate: taxRates.get,
+  createTaxRate: taxRates.create,
+  updateTaxRate: taxRates.update,
+  moveTaxRate: {
+    method: 'POST',
+    path: '/tax-rates/:id/move',
+    summary: 'Move every record on this rate to another rate, or to none',
+    access: 'editTaxRates',
+    params: byId,
+    body: z.object({toRateId: field.id.nullable()}),
+    reply: recordCounts,
+    slow: true,
+  },
+  applyTaxRate: {
+    method: 'POST',
+    path: '/tax-rates/:id/apply',
+    summary: 'Put on this rate all products, and the named categories, that have none',
+    access: 'editTaxRates',
+    params: byId,
+    body: z.object({
+      products: z.boolean().default(false),
+      categoryIds: z.array(field.id).max(1000).default([]),
+    }),
+    reply: recordCounts,
+    slow: true,
+  },
   listMemberCards: cards.list,
   getMemberCard: cards.get,
   createMemberCard: cards.create,

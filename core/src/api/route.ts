@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 import {can, type Permission} from '../roles/permissions';
-import type {Roles} from '../roles/roles';
+import {onlyReads, type Roles} from '../roles/roles';
 
 /**
  * Who may call a route: anyone, anyone signed in (with a company or not), any
@@ -15,6 +15,8 @@ export interface Route {
   access: Access;
   /** Set where the role that is needed also depends on what is asked for. */
   narrowedBy?: 'document type' | 'partner kind' | 'report';
+  /** It changes only how the caller signs in, and nothing of the company's. */
+  personal?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -57,6 +59,10 @@ export const admits = (access: Access, roles: Roles) =>
   access === 'user' ||
   access === 'staff' ||
   can(roles, access);
+
+/** Whoever only reads is refused every route that changes the company, whatever its `access` says. */
+export const refusesReader = ({method, access, personal}: Route, roles: Roles) =>
+  method !== 'GET' && access !== 'public' && access !== 'user' && !personal && onlyReads(roles);
 
 export const pathOf = (route: Route, params: Record<string, string> = {}) =>
   route.path.replace(/:(\w+)/g, (_, key: string) =>

@@ -42,7 +42,7 @@ export const staffRoutes = defineRoutes({
     method: 'GET',
     path: '/staff',
     summary: 'List staff',
-    access: 'manageCompany',
+    access: 'seeEverything',
     query: listQuery,
     reply: pageOf(listedStaff),
   },

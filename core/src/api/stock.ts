@@ -55,7 +55,7 @@ export const stockRoutes = defineRoutes({
     method: 'GET',
     path: '/products/:id/opening-stock',
     summary: 'What a product began with in each warehouse',
-    access: 'setTerms',
+    access: 'seeOpeningStock',
     params: byId,
     reply: z.object({items: z.array(openingStock)}),
   },

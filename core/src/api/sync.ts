@@ -6,6 +6,7 @@ import {
   category,
   partner,
   product,
+  taxRate,
   warehouse,
 } from '../records/schemas';
 import {stockLevel} from '../records/stock';
@@ -19,6 +20,7 @@ const changes = z.object({
   warehouses: z.array(warehouse),
   accounts: z.array(account),
   categories: z.array(category),
+  taxRates: z.array(taxRate),
   /** All of them, changed or not, on the first page of each pull. */
   entryConfigs: z.array(entryConfig),
   staff: z.array(

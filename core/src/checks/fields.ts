@@ -54,6 +54,11 @@ export const discount = figure('discount', value =>
   value.gt(ONE) ? 'too_large' : fromZero(value),
 );
 
+/** From 0 to 100 with up to three decimals, given back in its shortest form: "20", "5.5". */
+export const percent = figure('qty', value =>
+  value.gt('100') ? 'over_100_percent' : fromZero(value),
+).transform(text => dec(text).abs().toString());
+
 export const id = z.guid().toLowerCase();
 
 export const day = z.iso
@@ -84,3 +89,8 @@ export const TEXT_LIMITS = {name: 200, code: 64, unit: 20, note: 1000} as const;
 
 export const name = text(TEXT_LIMITS.name);
 export const note = optionalText(TEXT_LIMITS.note);
+
+export const email = optionalText(254).refine(
+  address => !address || z.regexes.email.test(address),
+  problem('not_an_email'),
+);

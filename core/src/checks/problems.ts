@@ -36,6 +36,11 @@ const FIELD_PROBLEMS = [
   'below_minimum',
   'repeated',
   'not_an_address',
+  'not_an_email',
+  'over_100_percent',
+  'has_no_stock',
+  'holds_stock',
+  'rate_in_use',
 ] as const;
 
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];

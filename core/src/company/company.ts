@@ -15,6 +15,12 @@ export const company = z.object({
   backdateDays: z.int().default(14),
   /** What the figure on a scale's label is. */
   scaleLabels: z.enum(SCALE_LABELS).default('none'),
+  /** What the country calls the tax, such as VAT. */
+  taxName: z.string().nullable().default(null),
+  retailIncludesTax: z.boolean().default(true),
+  wholesaleIncludesTax: z.boolean().default(false),
+  /** The rate that the app gives a new product. */
+  defaultTaxRateId: z.string().nullable().default(null),
   /** The last day of the closed period. */
   closedThrough: z.string().nullable(),
   createdAt: z.string(),
@@ -38,6 +44,13 @@ export const newCompany = z.object({
   ownerName: field.name,
 });
 
+export const taxSettings = z.object({
+  taxName: field.optionalText(20),
+  retailIncludesTax: z.boolean(),
+  wholesaleIncludesTax: z.boolean(),
+  defaultTaxRateId: field.id.nullable(),
+});
+
 export const companyChanges = z
   .object({
     name: field.name,
@@ -47,5 +60,6 @@ export const companyChanges = z
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
     scaleLabels: z.enum(SCALE_LABELS),
+    ...taxSettings.shape,
   })
   .partial();

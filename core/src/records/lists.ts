@@ -6,7 +6,7 @@ import {
   type RecordRules,
   type WholeOf,
 } from './rules';
-import type {Account, Category, Warehouse} from './schemas';
+import type {Account, Category, TaxRate, Warehouse} from './schemas';
 
 /** What the short lists share: a record in one is little more than its name. */
 const named = {
@@ -33,12 +33,22 @@ export type CategoryChanges = Partial<Omit<Category, 'id'>>;
 
 export const categoryRules: RecordRules<Category, Category, CategoryChanges> = {
   ...named,
-  blank: {active: true, name: '', kind: 'expense'},
+  blank: {active: true, name: '', kind: 'expense', taxRateId: null},
   seenBy: (_, category) => category,
 };
 
 /** Past expenses must not turn into income, so a category keeps its kind once a document names it. */
 export const CATEGORY_IN_USE = {kind: 'in_use'} as const;
+
+export const taxRateRules: RecordRules<
+  TaxRate,
+  TaxRate,
+  Partial<Omit<TaxRate, 'id'>>
+> = {
+  ...named,
+  blank: {active: true, name: '', percent: '0'},
+  seenBy: (_, rate) => rate,
+};
 
 export type WholeAccount = WholeOf<Account>;
 export type AccountChanges = Partial<Omit<Account, 'id' | 'balance'>>;

@@ -29,6 +29,7 @@ const TERMS = [
   'creditLimit',
   'openingReceivable',
   'openingPayable',
+  'taxRateId',
 ] as const;
 
 /** A partner who is both counts as a customer to sales staff, and as a supplier to the warehouse. */
@@ -62,6 +63,9 @@ const blank: Omit<WholePartner, 'id'> = {
   contact: null,
   phone: null,
   address: null,
+  email: null,
+  taxNumber: null,
+  taxRateId: null,
   creditDays: null,
   creditLimit: null,
   openingReceivable: '0.00',

@@ -33,6 +33,8 @@ export function productProblems(fields: NewProduct) {
   const {minStock, maxStock} = fields;
   if (minStock != null && maxStock != null && dec(maxStock).lt(minStock))
     problems.maxStock = 'below_minimum';
+  if (fields.service && minStock != null) problems.minStock = 'has_no_stock';
+  if (fields.service && maxStock != null) problems.maxStock = 'has_no_stock';
   if (!fields.packs?.length) return problems;
 
   const product = {...fields, packs: wholePacks(fields.packs)};
@@ -62,6 +64,9 @@ function productQueryForms(query: string) {
   return (key.includes(query.trim()) ? [query] : [query, key]).map(searchWords);
 }
 
+/** A product that becomes a service loses its stock limits. */
+export const NO_LIMITS = {minStock: null, maxStock: null};
+
 export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
   {
     blank: {
@@ -78,9 +83,11 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
       maxStock: null,
       photoUrl: null,
       packs: [],
+      taxRateId: null,
+      service: false,
     },
     apply: (product, {packs, ...changes}) =>
-      withChanges(product, {...changes, packs: packs && wholePacks(packs)}),
+      withChanges(changes.service ? {...product, ...NO_LIMITS} : product, {...changes, packs: packs && wholePacks(packs)}),
     problems: productProblems,
     uniqueKeys: product => [
       uniqueKey('code', product.code),

@@ -13,6 +13,10 @@ const stored = {
   pinyin: text.optional(),
 };
 
+export const taxRate = z.object({...stored, name: text, percent: text});
+export type TaxRate = z.output<typeof taxRate>;
+export const newTaxRate = z.object({name: field.name, percent: field.percent});
+
 /** A larger unit, such as a case of 24. With no price of its own it costs `factor` single units. */
 const pack = z.object({
   unit: text,
@@ -37,6 +41,9 @@ export const product = z.object({
   maxStock: maybe,
   photoUrl: maybe,
   packs: z.array(pack),
+  taxRateId: maybe,
+  /** Something sold or bought that has no stock, such as delivery. */
+  service: z.boolean(),
 });
 export type Product = z.output<typeof product>;
 
@@ -65,6 +72,8 @@ export const newProduct = z.object({
     )
     .max(MOST_PACKS)
     .optional(),
+  taxRateId: field.id.nullish(),
+  service: z.boolean().optional(),
 });
 
 export const PARTNER_KINDS = ['customer', 'supplier', 'both'] as const;
@@ -77,6 +86,10 @@ export const partner = z.object({
   contact: maybe,
   phone: maybe,
   address: maybe,
+  email: maybe,
+  taxNumber: maybe,
+  /** Comes before each product's own rate, for exempt and export trade. */
+  taxRateId: maybe,
   creditDays: z.number().nullable(),
   creditLimit: maybe.optional(),
   openingReceivable: guarded,
@@ -92,6 +105,9 @@ export const newPartner = z.object({
   contact: field.optionalText(NAME),
   phone: field.optionalText(CODE),
   address: field.note,
+  email: field.email,
+  taxNumber: field.optionalText(CODE),
+  taxRateId: field.id.nullish(),
   creditDays: z.int().min(0).max(3650).nullish(),
   creditLimit: field.amount.nullish(),
   openingReceivable: field.signedAmount.optional(),
@@ -115,9 +131,9 @@ export const newAccount = z.object({
 });
 
 const categoryKind = z.enum(['expense', 'income']);
-export const category = z.object({...stored, name: text, kind: categoryKind});
+export const category = z.object({...stored, name: text, kind: categoryKind, taxRateId: maybe});
 export type Category = z.output<typeof category>;
-export const newCategory = z.object({name: field.name, kind: categoryKind});
+export const newCategory = z.object({name: field.name, kind: categoryKind, taxRateId: field.id.nullish()});
 
 export const memberCard = z.object({
   ...stored,

@@ -17,7 +17,7 @@ type ReportGroup = (typeof REPORT_GROUPS)[number];
 export interface ReportDefinition<Name extends string = ReportName> {
   /** Absent where the report has a place of its own, or is reached from a record. */
   group?: ReportGroup;
-  /** Who reads it, besides the owner. */
+  /** Who reads it, besides the owner and the accountant. */
   roles: Roles;
   /** The period that it opens on. */
   preset: Preset;
@@ -317,7 +317,7 @@ export type ReportName = keyof typeof reports;
 export const REPORT_NAMES = Object.keys(reports) as ReportName[];
 
 export const canReadReport = (roles: Roles, name: ReportName) =>
-  holdsAny(roles, reports[name].roles);
+  holdsAny(roles, ['accountant', ...reports[name].roles]);
 
 export const totalsOf = (report: ReportDefinition) =>
   report.totals ?? report.figures;

@@ -12,15 +12,18 @@ const grants = {
   editCustomers: ['sales', 'bookkeeper'],
   editSuppliers: ['warehouse', 'bookkeeper'],
   editCategories: ['bookkeeper'],
+  editTaxRates: ['bookkeeper'],
+  seeMemberCards: ['sales', 'accountant'],
   useMemberCards: ['sales'],
   adjustMemberCards: [],
-  readAllDocuments: ['bookkeeper'],
-  seeCost: ['warehouse', 'bookkeeper'],
-  seeProfit: ['bookkeeper'],
-  seeReceivables: ['sales', 'bookkeeper'],
+  readAllDocuments: ['bookkeeper', 'accountant'],
+  seeCost: ['warehouse', 'bookkeeper', 'accountant'],
+  seeProfit: ['bookkeeper', 'accountant'],
+  seeReceivables: ['sales', 'bookkeeper', 'accountant'],
   /** Account balances and payables. */
-  seeFunds: ['bookkeeper'],
-  /** Opening balances and stock, credit days and credit limits. */
+  seeFunds: ['bookkeeper', 'accountant'],
+  seeOpeningStock: ['bookkeeper', 'accountant'],
+  /** Opening balances and stock, credit days and limits, and a partner's tax rate. */
   setTerms: ['bookkeeper'],
   waiveAnyAmount: ['bookkeeper'],
   dateAnyDay: ['bookkeeper'],
@@ -30,7 +33,9 @@ const grants = {
   deactivateWithBalance: ['bookkeeper'],
   exceedCreditLimit: [],
   voidDocuments: [],
-  /** Staff, warehouses, accounts, entry settings, closing the books, exporting everything. */
+  /** Activity, the staff list, past closings and imports, and whole exports. */
+  seeEverything: ['accountant'],
+  /** Staff, warehouses, accounts, settings, closing the books and undoing imports. */
   manageCompany: [],
 } satisfies Record<string, Roles>;
 

@@ -1,4 +1,4 @@
-export const ROLES = ['owner', 'sales', 'warehouse', 'bookkeeper'] as const;
+export const ROLES = ['owner', 'sales', 'warehouse', 'bookkeeper', 'accountant'] as const;
 export type Role = (typeof ROLES)[number];
 export type Roles = readonly Role[];
 
@@ -9,3 +9,6 @@ export const holdsAny = (roles: Roles, allowed: Roles) =>
 /** Whether a change of roles takes anything away. */
 export const losesRole = (before: Roles, after: Roles) =>
   before.some(role => !holdsAny(after, [role]));
+
+/** An accountant reads everything. With no other role beside it, they change nothing. */
+export const onlyReads = (roles: Roles) => roles.every(role => role === 'accountant');

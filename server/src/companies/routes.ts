@@ -6,6 +6,7 @@ import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
+import {requireActiveRate} from '../records/taxRates';
 import {lockCompany, toCompany} from './company';
 import {addCompany} from './create';
 import {requireCurrencyOpen} from './currency';
@@ -48,13 +49,16 @@ export function serveCompanies(context: Context) {
       const before = await lockCompany(tx.db, caller.companyId);
       if (body.currency && body.currency !== before.currency)
         await requireCurrencyOpen(tx.db, before);
+      const edit = {tx, caller, now: clock()};
+      if (body.defaultTaxRateId)
+        await requireActiveRate(edit, 'defaultTaxRateId', body.defaultTaxRateId);
       const after = await tx.db
         .updateTable('companies')
         .set(body)
         .where('id', '=', caller.companyId)
         .returningAll()
         .executeTakeFirstOrThrow();
-      await logChanges({tx, caller, now: clock()}, [
+      await logChanges(edit, [
         changeOf('company', after, before, after),
       ]);
       return toCompany(after);

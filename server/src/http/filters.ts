@@ -7,6 +7,7 @@ export const FILTERED = {
   warehouseId: 'warehouses',
   accountId: 'accounts',
   categoryId: 'categories',
+  taxRateId: 'taxRates',
   salespersonId: 'staff',
   staffId: 'staff',
   sourceId: 'documents',

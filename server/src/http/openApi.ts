@@ -1,4 +1,4 @@
-import {admits, type Route} from '@stockslip/core/api/route';
+import {admits, refusesReader, type Route} from '@stockslip/core/api/route';
 import {routes} from '@stockslip/core/api/routes';
 import {ROLES} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
@@ -58,7 +58,7 @@ const operation = (operationId: string, route: Route) => ({
   summary: route.summary,
   security: route.access === 'public' ? [] : [{accessToken: []}],
   'x-permission': route.access,
-  'x-roles': ROLES.filter(role => admits(route.access, [role])),
+  'x-roles': ROLES.filter(role => admits(route.access, [role]) && !refusesReader(route, [role])),
   'x-narrowed-by': route.narrowedBy,
   parameters: [
     ...parameters('path', route.params),

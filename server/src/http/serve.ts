@@ -1,4 +1,4 @@
-import type {ParsedOf, ReplyOf, Route} from '@stockslip/core/api/route';
+import {refusesReader, type ParsedOf, type ReplyOf, type Route} from '@stockslip/core/api/route';
 import {parseOrRefuse} from '@stockslip/core/checks/refusal';
 import type {
   FastifyInstance,
@@ -8,7 +8,7 @@ import type {
 } from 'fastify';
 import type {Readable} from 'node:stream';
 import {z} from 'zod';
-import type {Caller, Session} from '../auth/caller';
+import {forbidden, type Caller, type Session} from '../auth/caller';
 import {isTransactionConflict} from '../db/errors';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf} from './bodies';
@@ -103,6 +103,9 @@ export const createServe =
       onRequest:
         route.access === 'public' ? [] : guard(route.access, rereadsSession),
       async handler(request, reply) {
+        // A handler that reads the session again judges the roles that it finds.
+        const caller = !rereadsSession && request.session?.caller;
+        if (caller && refusesReader(route, caller.roles)) throw forbidden();
         const call = callOf(request, reply);
         if (call.query && call.caller)
           await requireOwnFilters(owns, call.caller.companyId, call.query);

@@ -4,6 +4,7 @@ import {
   accountRules,
   CATEGORY_IN_USE,
   categoryRules,
+  taxRateRules,
   warehouseRules,
 } from '@stockslip/core/records/lists';
 import {memberCardRules} from '@stockslip/core/records/memberCards';
@@ -14,7 +15,9 @@ import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {noteListPriceChanges} from './listPrices';
+import {checkServiceChanges} from './services';
 import {recordTable, type Edit} from './table';
+import {checkRateEdit, requireActiveRates} from './taxRates';
 
 const findMovement = statement(`
   select from stock_entries
@@ -63,9 +66,15 @@ export const products = recordTable({
     maxStock: 'numeric',
     photoUrl: 'text',
     packs: 'jsonb',
+    taxRateId: 'uuid',
+    service: 'boolean',
   },
   readOnly: ['photoUrl'],
-  afterChanges: noteListPriceChanges,
+  async afterChanges(edit, revisions) {
+    await requireActiveRates(edit, revisions);
+    await checkServiceChanges(edit, revisions);
+    await noteListPriceChanges(edit, revisions);
+  },
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
     if (!before || before.unit === unit) return;
     await lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [id]});
@@ -84,6 +93,9 @@ export const partners = recordTable({
     contact: 'text',
     phone: 'text',
     address: 'text',
+    email: 'text',
+    taxNumber: 'text',
+    taxRateId: 'uuid',
     creditDays: 'integer',
     creditLimit: 'numeric',
     openingReceivable: 'numeric',
@@ -92,6 +104,7 @@ export const partners = recordTable({
     payable: 'numeric',
   },
   readOnly: ['openingReceivable', 'openingPayable', 'receivable', 'payable'],
+  afterChanges: requireActiveRates,
   afterEdit: ({tx, caller, now}, {after}) =>
     setOpeningBalances(tx, caller, now, {
       partners: [
@@ -131,7 +144,8 @@ export const categories = recordTable({
   name: 'categories',
   subject: 'category',
   rules: categoryRules,
-  fields: {name: 'text', kind: 'text'},
+  fields: {name: 'text', kind: 'text', taxRateId: 'uuid'},
+  afterChanges: requireActiveRates,
   async afterEdit({tx, caller}, {before, after: {id, kind}}) {
     if (!before || before.kind === kind) return;
     // A post does not lock its categories, so one under way must be waited for.
@@ -139,6 +153,14 @@ export const categories = recordTable({
     const used = await tx.run(findCategoryLine, [caller.companyId, id]);
     if (used.length > 0) throw invalid(CATEGORY_IN_USE);
   },
+});
+
+export const taxRates = recordTable({
+  name: 'tax_rates',
+  subject: 'tax_rate',
+  rules: taxRateRules,
+  fields: {name: 'text', percent: 'numeric'},
+  afterEdit: checkRateEdit,
 });
 
 export const memberCards = recordTable({

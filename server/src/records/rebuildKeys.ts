@@ -83,5 +83,6 @@ export async function rebuildKeys(tx: Transaction) {
     await storeAgain(tx, id, kinds.warehouses);
     await storeAgain(tx, id, kinds.accounts);
     await storeAgain(tx, id, kinds.categories);
+    await storeAgain(tx, id, kinds.taxRates);
   }
 }

@@ -6,6 +6,7 @@ import {adjustCard} from './cardAdjustments';
 import {changeEntryConfig, readEntryConfig} from './entryConfigs';
 import {serveKind} from './handlers';
 import * as kinds from './kinds';
+import {serveTaxRateMoves} from './taxRateMoves';
 
 export function serveRecords(context: Context) {
   const {serve, db, pool, clock} = context;
@@ -16,6 +17,8 @@ export function serveRecords(context: Context) {
   serveKind(context, routesOfKind.accounts, kinds.accounts);
   serveKind(context, routesOfKind.categories, kinds.categories);
   serveKind(context, routesOfKind.cards, kinds.memberCards);
+  serveKind(context, routesOfKind.taxRates, kinds.taxRates);
+  serveTaxRateMoves(context);
 
   serve(routes.adjustMemberCard, ({params, body, caller}) =>
     transaction(pool, tx =>

@@ -75,17 +75,19 @@ export const NO_SHORT_LISTS = {
   warehouses: [],
   accounts: [],
   categories: [],
+  taxRates: [],
   entryConfigs: [],
   staff: [],
 };
 
 export async function readShortLists(scope: PullScope) {
   const {db, caller, changed} = scope;
-  const [warehouses, accounts, categories, entryConfigs, staff] =
+  const [warehouses, accounts, categories, taxRates, entryConfigs, staff] =
     await Promise.all([
       records(scope, kinds.warehouses).read([], null),
       records(scope, kinds.accounts).read([], null),
       records(scope, kinds.categories).read([], null),
+      records(scope, kinds.taxRates).read([], null),
       db
         .selectFrom('entryConfigs')
         .select(ENTRY_CONFIG_FIELDS)
@@ -102,6 +104,7 @@ export async function readShortLists(scope: PullScope) {
     warehouses,
     accounts,
     categories,
+    taxRates,
     entryConfigs,
     staff: staff.map(one => ({...one, pinyin: pinyinOf(one.name)})),
   };

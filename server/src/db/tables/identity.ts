@@ -11,6 +11,10 @@ export interface IdentityTables {
     waiveLimit: Generated<string>;
     scaleLabels: Generated<ScaleLabels>;
     backdateDays: Generated<number>;
+    taxName: string | null;
+    retailIncludesTax: Generated<boolean>;
+    wholesaleIncludesTax: Generated<boolean>;
+    defaultTaxRateId: string | null;
     closedThrough: string | null;
     createdAt: Date;
   };

@@ -5,6 +5,7 @@ import type {WholeProduct} from '@stockslip/core/records/products';
 import type {
   Category,
   MemberCard,
+  TaxRate,
   Warehouse,
 } from '@stockslip/core/records/schemas';
 import type {WarningCause} from '@stockslip/core/warnings/warnings';
@@ -19,11 +20,12 @@ type Listed<Row> = Owned & {sortName: string; search: string} & {
 };
 type Synced = {changed: GeneratedAlways<string>};
 
-/** The six kinds of record are written by `records/store.ts`, which keeps their search text and keys. */
+/** The kinds of record are written by `records/store.ts`, which keeps their search text and keys. */
 export interface RecordsTables {
   warehouses: Listed<Warehouse> & Synced;
   accounts: Listed<WholeAccount> & Synced;
   categories: Listed<Category> & Synced;
+  taxRates: Listed<TaxRate> & Synced;
   products: Listed<WholeProduct> & Synced;
   partners: Listed<WholePartner> & Synced;
   memberCards: Listed<Omit<MemberCard, 'points'>> & {

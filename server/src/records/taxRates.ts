@@ -1,0 +1,58 @@
+import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
+import type {Revision} from '@stockslip/core/records/rules';
+import type {TaxRate} from '@stockslip/core/records/schemas';
+import type {Edit} from './table';
+
+/** The tables whose records may name a tax rate. */
+export const RATED_TABLES = ['products', 'partners', 'categories'] as const;
+
+/** Refuses a rate that is unknown or deactivated, and keeps it from being deactivated until the edit ends. */
+export async function requireActiveRate({tx, caller}: Edit, field: string, id: string) {
+  const rate = await tx.db
+    .selectFrom('taxRates')
+    .select('active')
+    .where('companyId', '=', caller.companyId)
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirst();
+  if (!rate?.active) refuseProblems({[field]: rate ? 'inactive' : 'not_found'});
+}
+
+export async function requireActiveRates(
+  edit: Edit,
+  revisions: readonly Revision<{taxRateId: string | null}>[],
+) {
+  const named = revisions
+    .filter(({before, after}) => before?.taxRateId !== after.taxRateId)
+    .flatMap(({after}) => after.taxRateId ?? []);
+  for (const id of new Set(named)) await requireActiveRate(edit, 'taxRateId', id);
+}
+
+async function isOnARecord({tx, caller}: Edit, id: string) {
+  const company = await tx.db
+    .selectFrom('companies')
+    .select('id')
+    .where('id', '=', caller.companyId)
+    .where(eb =>
+      eb.or([
+        eb('defaultTaxRateId', '=', id),
+        ...RATED_TABLES.map(table =>
+          eb.exists(
+            tx.db
+              .selectFrom(table)
+              .select('id')
+              .where('companyId', '=', caller.companyId)
+              .where('taxRateId', '=', id),
+          ),
+        ),
+      ]),
+    )
+    .executeTakeFirst();
+  return company !== undefined;
+}
+
+export async function checkRateEdit(edit: Edit, {before, after}: Revision<TaxRate>) {
+  // Its products would go on being taxed at a rate that no list shows, so they must be moved first.
+  if (before?.active && !after.active && (await isOnARecord(edit, after.id)))
+    throw invalid({active: 'rate_in_use'});
+}

@@ -20,6 +20,7 @@ import {scanning} from './en/scanning';
 import {settings} from './en/settings';
 import {staff} from './en/staff';
 import {stock} from './en/stock';
+import {tax} from './en/tax';
 import {warnings} from './en/warnings';
 
 export const en = {
@@ -45,5 +46,6 @@ export const en = {
   settings,
   staff,
   stock,
+  tax,
   warnings,
 };

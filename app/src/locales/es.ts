@@ -20,6 +20,7 @@ import {scanning} from './es/scanning';
 import {settings} from './es/settings';
 import {staff} from './es/staff';
 import {stock} from './es/stock';
+import {tax} from './es/tax';
 import {warnings} from './es/warnings';
 
 export const es = {
@@ -45,5 +46,6 @@ export const es = {
   settings,
   staff,
   stock,
+  tax,
   warnings,
 };

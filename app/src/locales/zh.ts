@@ -20,6 +20,7 @@ import {scanning} from './zh/scanning';
 import {settings} from './zh/settings';
 import {staff} from './zh/staff';
 import {stock} from './zh/stock';
+import {tax} from './zh/tax';
 import {warnings} from './zh/warnings';
 
 export const zh = {
@@ -45,5 +46,6 @@ export const zh = {
   settings,
   staff,
   stock,
+  tax,
   warnings,
 };

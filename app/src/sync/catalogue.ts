@@ -3,10 +3,12 @@ import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
 import {
+  countByTaxRate,
   countHeldIn,
   countRecords,
   findByCode,
   hasOwnLabels,
+  hasServices,
   noLists,
   readLists,
   readPartner,
@@ -110,6 +112,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     counts: () => countRecords(db),
     /** By a barcode in any of its forms, a pack's barcode, or the product's code. It may be a deactivated one. */
     findByCode: (code: string) => findByCode(db, code),
+    hasServices: () => hasServices(db),
+    countByTaxRate: () => countByTaxRate(db),
     hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),

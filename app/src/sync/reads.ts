@@ -1,3 +1,4 @@
+import type {RecordCounts} from '@stockslip/core/api/records';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import {codeKey, typedCodeKeys} from '@stockslip/core/records/rules';
 import type {Pack, Partner, Product} from '@stockslip/core/records/schemas';
@@ -39,6 +40,7 @@ export const noLists = (): Lists => ({
   warehouses: [],
   accounts: [],
   categories: [],
+  taxRates: [],
   staff: [],
 });
 
@@ -167,3 +169,19 @@ export async function hasOwnLabels(db: Reader) {
   );
   return found.length > 0;
 }
+
+/** It repeats the condition of the index of services, so that no record has to be read. */
+export const SERVICE_IDS = `select id from products where record ->> 'service'`;
+
+export const hasServices = async (db: Reader) =>
+  (await db.query(`${SERVICE_IDS} limit 1`)).length > 0;
+
+/** How many records are on each tax rate. Those with none are counted under null. */
+export const countByTaxRate = (db: Reader) => db.query<RecordCounts & {rateId: string | null}>(
+    `select record ->> 'taxRateId' as rateId, sum(list = 'products') as products,
+       sum(list = 'categories') as categories, sum(list = 'partners') as partners
+     from (select list, record from lists where list = 'categories'
+       union all select 'products', record from products
+       union all select 'partners', record from partners)
+     group by 1`,
+  );

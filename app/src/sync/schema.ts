@@ -69,6 +69,15 @@ const MIGRATIONS = [
     ),
     `delete from memos where key like 'last prices %'`,
   ],
+  [
+    // Records gain their tax fields at once, so that the copy serves with no signal.
+    `update products set record = json_insert(record, '$.taxRateId', null, '$.service', json('false'))`,
+    `update partners set record = json_insert(record, '$.taxRateId', null, '$.taxNumber', null, '$.email', null)`,
+    `update lists set record = json_insert(record, '$.taxRateId', null) where list = 'categories'`,
+    `create index services on products (id) where record ->> 'service'`,
+    // An older app was sent the tax rates and dropped them, so everything is pulled again.
+    `update progress set cursor = ''`,
+  ],
 ];
 
 export const RECORD_TABLES = [

@@ -8,7 +8,7 @@ import {productRules} from '@stockslip/core/records/products';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {fold} from '@stockslip/core/text/search';
 import type {SqlValue} from '../devices/sqlite';
-import {idOfCode, readRecords, STOCKED_RECORD, type Reader} from './reads';
+import {idOfCode, readRecords, SERVICE_IDS, STOCKED_RECORD, type Reader} from './reads';
 import type {StockedProduct} from './stockLevels';
 import {sortKeyOf} from './writes';
 
@@ -35,6 +35,8 @@ export interface ProductFilter extends Filter {
   heldIn?: string;
   /** Only products whose total is below their minimum. */
   low?: boolean;
+  /** Leaves services out. */
+  goodsOnly?: boolean;
 }
 
 export interface PartnerFilter extends Filter {
@@ -97,6 +99,7 @@ function productConditions(filter: ProductFilter) {
       filter.heldIn,
     ]);
   }
+  if (filter.goodsOnly) conditions.push([`id not in (${SERVICE_IDS})`]);
   if (filter.low) {
     conditions.push([
       `min_qty is not null and min_qty > (select coalesce(sum(qty), 0) ${itsStock})`,

@@ -20,6 +20,7 @@ export const LIST_TABLES = [
   'warehouses',
   'accounts',
   'categories',
+  'taxRates',
   'staff',
 ] as const;
 export const CATALOGUE_TABLES: readonly CatalogueTable[] = [

@@ -22,6 +22,8 @@ export const activity = {
     changed: 'Changed by {{name}}',
     imported: 'Imported by {{name}}',
     undone: 'Undone by {{name}}',
+moved: 'Everything on it moved by {{name}}',
+applied: 'Applied by {{name}}',
     invited: 'Invited by {{name}}',
     signed_out: 'Signed out by {{name}}',
   },

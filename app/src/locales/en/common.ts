@@ -59,6 +59,7 @@ export const common = {
     sales: 'Sales',
     warehouse: 'Warehouse',
     bookkeeper: 'Bookkeeper',
+    accountant: 'Accountant',
   },
   documentTypes: typeNames.full,
   documentTiles: typeNames.short,

@@ -37,6 +37,7 @@ export const partners = {
   phone: 'Phone',
   call: 'Call',
   contact: 'Contact person',
+email: 'E-mail',
   address: 'Address',
   terms: 'Credit terms',
   creditDays: 'Credit days',

@@ -22,6 +22,7 @@ export const staff = {
     sales: 'Sells, takes returns and collects. Sees no costs',
     warehouse: 'Buys, moves and counts stock. Sees costs',
     bookkeeper: 'Payments, expenses, balances and profit',
+    accountant: 'Reads and exports everything, and changes nothing',
   },
   createInvite: 'Create invite',
   newInvite: 'New invite',

@@ -24,6 +24,8 @@ export const activity: Translation<typeof source> = {
     changed: 'Lo cambió {{name}}',
     imported: 'Lo importó {{name}}',
     undone: 'Lo deshizo {{name}}',
+moved: '{{name}} lo pasó todo a otro tipo',
+applied: 'Asignado por {{name}}',
     invited: 'Invitación de {{name}}',
     signed_out: 'Sesión cerrada por {{name}}',
   },

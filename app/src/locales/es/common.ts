@@ -61,6 +61,7 @@ export const common: Translation<typeof source> = {
     sales: 'Ventas',
     warehouse: 'Almacén',
     bookkeeper: 'Contabilidad',
+    accountant: 'Asesoría contable',
   },
   documentTypes: typeNames.full,
   documentTiles: typeNames.short,

@@ -26,6 +26,7 @@ export const staff: Translation<typeof source> = {
     sales: 'Vende, acepta devoluciones y cobra. No ve costes',
     warehouse: 'Compra, traslada y cuenta. Ve costes',
     bookkeeper: 'Pagos, gastos, saldos y ganancia',
+    accountant: 'Consulta y exporta todo, sin cambiar nada',
   },
   createInvite: 'Crear invitación',
   newInvite: 'Nueva invitación',

@@ -20,6 +20,8 @@ export const activity: Translation<typeof source> = {
     changed: '{{name}}修改',
     imported: '{{name}}导入',
     undone: '{{name}}撤销',
+moved: '{{name}} 整体转移了税率',
+applied: '{{name}} 批量应用',
     invited: '{{name}}发出邀请',
     signed_out: '{{name}}令其退出登录',
   },

@@ -60,6 +60,7 @@ export const common: Translation<typeof source> = {
     sales: '销售',
     warehouse: '仓管',
     bookkeeper: '财务',
+    accountant: '会计（只读）',
   },
   documentTypes: typeNames.full,
   documentTiles: typeNames.short,

@@ -23,6 +23,7 @@ export const staff: Translation<typeof source> = {
     sales: '销售、退货和收款，看不到成本',
     warehouse: '采购、调拨和盘点，可以看到成本',
     bookkeeper: '收付款、费用、余额和利润',
+    accountant: '可查看和导出全部内容，不能修改',
   },
   createInvite: '生成邀请码',
   newInvite: '重新邀请',

@@ -23,6 +23,7 @@ const icons: Record<ActivitySubject, IconName> = {
   import: 'cloud-upload-outline',
   staff: 'person-outline',
   company: 'storefront-outline',
+  tax_rate: 'calculator-outline',
   entry_config: 'options-outline',
 };
 

@@ -10,6 +10,7 @@ import type {ScaleLabels} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useRolesText} from '../../hooks/useRolesText';
+import {useTax} from '../../hooks/useTax';
 import {useLists} from '../../sync/useLists';
 
 /** Gives a field's value as its own screen shows it. */
@@ -17,6 +18,7 @@ export function useValueText() {
   const {t} = useTranslation();
   const format = useFormat();
   const rolesText = useRolesText();
+  const tax = useTax();
   const {warehouses, accounts} = useLists();
 
   function textOf(field: LoggedField, value: NonNullable<FieldValue>) {
@@ -39,6 +41,8 @@ export function useValueText() {
       case 'warehouse':
       case 'account':
         return [...warehouses, ...accounts].find(({id}) => id === value)?.name;
+      case 'taxRate':
+        return tax.labelOf(String(value));
       case 'priceSource':
         return t(`lists.entry.prices.${value as EntryConfig['priceSource']}`);
       case 'scaleLabels':

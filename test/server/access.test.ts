@@ -1,7 +1,7 @@
 import {routes} from '@stockslip/core/api/routes';
 import {beforeAll, expect, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {signIn} from '../support/company';
+import {addStaff, signIn} from '../support/company';
 import {watchRows} from '../support/companyRows';
 import {
   placesIn,
@@ -105,6 +105,37 @@ test('each role may make just its own calls, and no reply holds a figure that it
     );
     expect(new Set(items.map(({type}) => type))).toEqual(new Set(posted));
   }
+});
+
+test('an accountant reads all that the owner does, and every write is refused and changes nothing', async () => {
+  const {owner, ids} = await tradingCompany(server);
+  const accountant = await addStaff(owner, 'Ada', ['accountant']);
+  // Reading the warnings is what works them out.
+  await owner.listWarnings();
+  const rows = await watchRows(server.databaseUrl, [ids.company]);
+  const before = await rows();
+  let shown = '';
+
+  for (const call of sampleCalls(ids)) {
+    const {status, text, label} = await attempt(accountant, call);
+    const refused = {switchCompany: 404, addAddress: 400}[call.route] ?? 403;
+    expect
+      .soft(status, label)
+      .toBe(routes[call.route].method === 'GET' ? 200 : refused);
+    shown += text;
+  }
+
+  for (const figure of [COST, PROFIT, FUNDS, RECEIVABLES])
+    expect(figure.test(shown)).toBe(true);
+  for (const list of [
+    'listProducts',
+    'listPartners',
+    'listAccounts',
+    'listStock',
+    'listDocuments',
+  ])
+    expect(await accountant[list]()).toEqual(await owner[list]());
+  expect(await rows()).toEqual(before);
 });
 
 test('signed out, or with no company, every call is refused and changes nothing', async () => {

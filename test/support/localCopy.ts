@@ -30,6 +30,7 @@ export const aPage = (fields = {}) => ({
   warehouses: [],
   accounts: [],
   categories: [],
+  taxRates: [],
   entryConfigs: [],
   staff: [],
   partners: [],

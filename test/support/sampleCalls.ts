@@ -84,7 +84,7 @@ export function sampleCalls(
 
   return [
     ...`me pullChanges listProducts listPartners listWarehouses listAccounts listCategories
-        listStock listWarnings listDocuments`
+        listTaxRates listStock listWarnings listDocuments`
       .split(/\s+/)
       .map(route => call(route, ALL)),
     // The others came in by an invite code alone.
@@ -95,7 +95,14 @@ export function sampleCalls(
     // For the owner it is a repeat. The others were sent no code.
     call('addAddress', OWNER, {body: {address: ownerAddress, code: '000000'}}),
     call('updateCompany', OWNER, {
-      body: {name: 'Harbour', timeZone: 'UTC', waiveLimit: '2'},
+      body: {
+        name: 'Harbour',
+        timeZone: 'UTC',
+        waiveLimit: '2',
+        taxName: 'VAT',
+        retailIncludesTax: true,
+        defaultTaxRateId: ids.spareRate,
+      },
     }),
     call('listDocumentNumbers', ALL, {
       query: {ids: `${ids.sale},${ids.purchase}`},
@@ -160,6 +167,8 @@ export function sampleCalls(
       name: 'Saffron',
       unit: 'tin',
       costPrice: '6.1379',
+      taxRateId: ids.spareRate,
+      service: false,
       packs: [{unit: 'pair', factor: '2', barcode: unique()}],
     })),
     call('setProductPhoto', KEEPER, at(ids.product, {body: PHOTO})),
@@ -170,7 +179,7 @@ export function sampleCalls(
       'Partner',
       ids.customer,
       either(SALES, BOOKS),
-      named({kind: 'customer'}),
+      named({kind: 'customer', email: 'a@example.com', taxNumber: 'B1'}),
     ),
     ...record(
       'Partner',
@@ -178,16 +187,36 @@ export function sampleCalls(
       either(KEEPER, BOOKS),
       named({kind: 'supplier'}),
     ),
-    ...[{creditDays: 30}, {creditLimit: '900'}, {openingReceivable: '5'}].map(
-      terms =>
-        call('createPartner', BOOKS, {
-          body: {name: unique(), kind: 'customer', ...terms},
-        }),
+    ...[
+      {creditDays: 30},
+      {creditLimit: '900'},
+      {openingReceivable: '5'},
+      {taxRateId: ids.taxRate},
+    ].map(terms =>
+      call('createPartner', BOOKS, {
+        body: {name: unique(), kind: 'customer', ...terms},
+      }),
     ),
     ...record('Warehouse', ids.shed, OWNER, named()),
     ...record('Account', ids.bank, OWNER, named({openingBalance: '10'})),
     call('updateAccount', BOOKS, at(ids.bank, {body: {openingBalance: '20'}})),
-    ...record('Category', ids.category, BOOKS, named({kind: 'expense'})),
+    ...record(
+      'Category',
+      ids.category,
+      BOOKS,
+      named({kind: 'expense', taxRateId: ids.spareRate}),
+    ),
+    ...record('TaxRate', ids.spareRate, BOOKS, named({percent: '5.5'})),
+    call(
+      'applyTaxRate',
+      BOOKS,
+      at(ids.spareRate, {body: {products: true, categoryIds: [ids.category]}}),
+    ),
+    call(
+      'moveTaxRate',
+      BOOKS,
+      at(ids.spareRate, {body: {toRateId: ids.taxRate}}),
+    ),
     call('listMemberCards', SALES),
     ...record(
       'MemberCard',

@@ -112,6 +112,12 @@ export async function tradingCompany(server) {
     card: await owner.createMemberCard({
       body: {cardNo: 'M-1', holder: 'Nerea'},
     }),
+    taxRate: await owner.createTaxRate({
+      body: {name: 'Standard', percent: '20'},
+    }),
+    spareRate: await owner.createTaxRate({
+      body: {name: 'Reduced', percent: '5'},
+    }),
     staff: await owner.createStaff({body: {name: 'Ida', roles: ['sales']}}),
     import: {id: importId},
     clerk: {id: company.sales.staffId},

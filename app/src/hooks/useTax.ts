@@ -15,10 +15,14 @@ export function useTax() {
   const name = taxNameOf(useSession().company, useLanguage());
 
   return useMemo(() => {
-    const highestFirst = [...taxRates].sort((a, b) => dec(b.percent).cmp(a.percent));
+    const highestFirst = [...taxRates].sort((a, b) =>
+      dec(b.percent).cmp(a.percent),
+    );
     const rates = highestFirst.filter(({active}) => active);
-    const rateOf = (id?: string | null) => taxRates.find(rate => rate.id === id);
-    const percentText = (percent: string) => format.percent(dec(percent).times('0.01'), 3);
+    const rateOf = (id?: string | null) =>
+      taxRates.find(rate => rate.id === id);
+    const percentText = (percent: string) =>
+      format.percent(dec(percent).times('0.01'), 3);
     return {
       on: rates.length > 0,
       name,
@@ -31,7 +35,9 @@ export function useTax() {
       labelOf(id?: string | null) {
         const rate = rateOf(id);
         if (!rate) return t('tax.noRate', {tax: name});
-        return rate.name.includes('%') ? rate.name : `${rate.name} ${percentText(rate.percent)}`;
+        return rate.name.includes('%')
+          ? rate.name
+          : `${rate.name} ${percentText(rate.percent)}`;
       },
     };
   }, [taxRates, name, format, t]);

@@ -177,7 +177,8 @@ export const hasServices = async (db: Reader) =>
   (await db.query(`${SERVICE_IDS} limit 1`)).length > 0;
 
 /** How many records are on each tax rate. Those with none are counted under null. */
-export const countByTaxRate = (db: Reader) => db.query<RecordCounts & {rateId: string | null}>(
+export const countByTaxRate = (db: Reader) =>
+  db.query<RecordCounts & {rateId: string | null}>(
     `select record ->> 'taxRateId' as rateId, sum(list = 'products') as products,
        sum(list = 'categories') as categories, sum(list = 'partners') as partners
      from (select list, record from lists where list = 'categories'

@@ -8,7 +8,13 @@ import {productRules} from '@stockslip/core/records/products';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {fold} from '@stockslip/core/text/search';
 import type {SqlValue} from '../devices/sqlite';
-import {idOfCode, readRecords, SERVICE_IDS, STOCKED_RECORD, type Reader} from './reads';
+import {
+  idOfCode,
+  readRecords,
+  SERVICE_IDS,
+  STOCKED_RECORD,
+  type Reader,
+} from './reads';
 import type {StockedProduct} from './stockLevels';
 import {sortKeyOf} from './writes';
 

@@ -2,10 +2,22 @@ import {z} from 'zod';
 import type {Company} from '../company/company';
 import {isZero} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
-import type {Account, MemberCard, Partner, Product, TaxRate} from '../records/schemas';
+import type {
+  Account,
+  MemberCard,
+  Partner,
+  Product,
+  TaxRate,
+} from '../records/schemas';
 
 type Editable = Exclude<
-  keyof (Product & Partner & Account & MemberCard & TaxRate & EntryConfig & Company),
+  keyof (Product &
+    Partner &
+    Account &
+    MemberCard &
+    TaxRate &
+    EntryConfig &
+    Company),
   'id' | 'type' | 'createdAt' | 'packs' | 'pinyin' | 'receivable' | 'payable'
 >;
 

@@ -148,7 +148,11 @@ const {products, partners, warehouses, accounts, categories, cards, taxRates} =
   routesOfKind;
 
 /** How many records of each kind were given another rate. */
-const recordCounts = z.object({products: z.number(), categories: z.number(), partners: z.number()});
+const recordCounts = z.object({
+  products: z.number(),
+  categories: z.number(),
+  partners: z.number(),
+});
 export type RecordCounts = z.output<typeof recordCounts>;
 
 const byType = entryConfig.pick({type: true});
@@ -218,7 +222,8 @@ export const recordsRoutes = defineRoutes({
   applyTaxRate: {
     method: 'POST',
     path: '/tax-rates/:id/apply',
-    summary: 'Put on this rate all products, and the named categories, that have none',
+    summary:
+      'Put on this rate all products, and the named categories, that have none',
     access: 'editTaxRates',
     params: byId,
     body: z.object({

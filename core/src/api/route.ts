@@ -61,8 +61,15 @@ export const admits = (access: Access, roles: Roles) =>
   can(roles, access);
 
 /** Whoever only reads is refused every route that changes the company, whatever its `access` says. */
-export const refusesReader = ({method, access, personal}: Route, roles: Roles) =>
-  method !== 'GET' && access !== 'public' && access !== 'user' && !personal && onlyReads(roles);
+export const refusesReader = (
+  {method, access, personal}: Route,
+  roles: Roles,
+) =>
+  method !== 'GET' &&
+  access !== 'public' &&
+  access !== 'user' &&
+  !personal &&
+  onlyReads(roles);
 
 export const pathOf = (route: Route, params: Record<string, string> = {}) =>
   route.path.replace(/:(\w+)/g, (_, key: string) =>

@@ -1,11 +1,17 @@
 import type {Language} from '../text/languages';
 import type {Company} from './company';
 
-const PLAIN_NAME: Record<Language, string> = {en: 'Tax', es: 'Impuesto', zh: '税'};
+const PLAIN_NAME: Record<Language, string> = {
+  en: 'Tax',
+  es: 'Impuesto',
+  zh: '税款',
+};
 
 /** What screens, slips and sheets call the tax. */
-export const taxNameOf = ({taxName}: Pick<Company, 'taxName'>, language: Language) =>
-  taxName ?? PLAIN_NAME[language];
+export const taxNameOf = (
+  {taxName}: Pick<Company, 'taxName'>,
+  language: Language,
+) => taxName ?? PLAIN_NAME[language];
 
 /** Each name with the currencies that go with it, or the time zones where a currency spans countries. */
 const WHERE_USED = {
@@ -30,10 +36,16 @@ const WHERE_USED = {
   'Sales tax': 'USD',
 };
 
-const USUAL_NAME: Record<Language, string> = {en: 'VAT', es: 'IVA', zh: '增值税'};
+const USUAL_NAME: Record<Language, string> = {
+  en: 'VAT',
+  es: 'IVA',
+  zh: '增值税',
+};
 
 const nameUsedIn = (place: string) =>
-  Object.entries(WHERE_USED).find(([, places]) => places.split(' ').includes(place))?.[0];
+  Object.entries(WHERE_USED).find(([, places]) =>
+    places.split(' ').includes(place),
+  )?.[0];
 
 /** A first guess at the tax's name, for the owner to confirm. */
 export const suggestedTaxName = (

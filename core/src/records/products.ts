@@ -87,7 +87,10 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
       service: false,
     },
     apply: (product, {packs, ...changes}) =>
-      withChanges(changes.service ? {...product, ...NO_LIMITS} : product, {...changes, packs: packs && wholePacks(packs)}),
+      withChanges(changes.service ? {...product, ...NO_LIMITS} : product, {
+        ...changes,
+        packs: packs && wholePacks(packs),
+      }),
     problems: productProblems,
     uniqueKeys: product => [
       uniqueKey('code', product.code),

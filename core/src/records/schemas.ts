@@ -131,9 +131,18 @@ export const newAccount = z.object({
 });
 
 const categoryKind = z.enum(['expense', 'income']);
-export const category = z.object({...stored, name: text, kind: categoryKind, taxRateId: maybe});
+export const category = z.object({
+  ...stored,
+  name: text,
+  kind: categoryKind,
+  taxRateId: maybe,
+});
 export type Category = z.output<typeof category>;
-export const newCategory = z.object({name: field.name, kind: categoryKind, taxRateId: field.id.nullish()});
+export const newCategory = z.object({
+  name: field.name,
+  kind: categoryKind,
+  taxRateId: field.id.nullish(),
+});
 
 export const memberCard = z.object({
   ...stored,

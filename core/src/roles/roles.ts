@@ -1,4 +1,10 @@
-export const ROLES = ['owner', 'sales', 'warehouse', 'bookkeeper', 'accountant'] as const;
+export const ROLES = [
+  'owner',
+  'sales',
+  'warehouse',
+  'bookkeeper',
+  'accountant',
+] as const;
 export type Role = (typeof ROLES)[number];
 export type Roles = readonly Role[];
 
@@ -11,4 +17,5 @@ export const losesRole = (before: Roles, after: Roles) =>
   before.some(role => !holdsAny(after, [role]));
 
 /** An accountant reads everything. With no other role beside it, they change nothing. */
-export const onlyReads = (roles: Roles) => roles.every(role => role === 'accountant');
+export const onlyReads = (roles: Roles) =>
+  roles.every(role => role === 'accountant');

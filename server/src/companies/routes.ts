@@ -51,16 +51,18 @@ export function serveCompanies(context: Context) {
         await requireCurrencyOpen(tx.db, before);
       const edit = {tx, caller, now: clock()};
       if (body.defaultTaxRateId)
-        await requireActiveRate(edit, 'defaultTaxRateId', body.defaultTaxRateId);
+        await requireActiveRate(
+          edit,
+          'defaultTaxRateId',
+          body.defaultTaxRateId,
+        );
       const after = await tx.db
         .updateTable('companies')
         .set(body)
         .where('id', '=', caller.companyId)
         .returningAll()
         .executeTakeFirstOrThrow();
-      await logChanges(edit, [
-        changeOf('company', after, before, after),
-      ]);
+      await logChanges(edit, [changeOf('company', after, before, after)]);
       return toCompany(after);
     });
   });

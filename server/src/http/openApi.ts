@@ -58,7 +58,9 @@ const operation = (operationId: string, route: Route) => ({
   summary: route.summary,
   security: route.access === 'public' ? [] : [{accessToken: []}],
   'x-permission': route.access,
-  'x-roles': ROLES.filter(role => admits(route.access, [role]) && !refusesReader(route, [role])),
+  'x-roles': ROLES.filter(
+    role => admits(route.access, [role]) && !refusesReader(route, [role]),
+  ),
   'x-narrowed-by': route.narrowedBy,
   parameters: [
     ...parameters('path', route.params),

@@ -1,4 +1,9 @@
-import {refusesReader, type ParsedOf, type ReplyOf, type Route} from '@stockslip/core/api/route';
+import {
+  refusesReader,
+  type ParsedOf,
+  type ReplyOf,
+  type Route,
+} from '@stockslip/core/api/route';
 import {parseOrRefuse} from '@stockslip/core/checks/refusal';
 import type {
   FastifyInstance,

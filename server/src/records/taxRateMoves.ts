@@ -1,7 +1,7 @@
 import type {FieldChange} from '@stockslip/core/activity/changes';
 import type {RecordCounts} from '@stockslip/core/api/records';
 import {routes} from '@stockslip/core/api/routes';
-import {invalid} from '@stockslip/core/checks/refusal';
+import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
 import {logChanges} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import {lockImports} from '../books/lock';
@@ -33,11 +33,25 @@ async function moveRecords(
   return Number((await wanted.executeTakeFirst()).numUpdatedRows);
 }
 
+async function requireCategories({tx, caller}: Edit, ids: string[]) {
+  const own = await tx.db
+    .selectFrom('categories')
+    .select('id')
+    .where('companyId', '=', caller.companyId)
+    .execute();
+  const unknown = ids.findIndex(id => !own.some(row => row.id === id));
+  if (unknown >= 0) refuseProblems({[`categoryIds.${unknown}`]: 'not_found'});
+}
+
 /** The routes that give many records a rate in one step. Activity shows each step as one event of the rate. */
 export function serveTaxRateMoves({serve, pool, clock}: Context) {
   const inOneStep = (
     caller: Caller,
-    event: {subjectId: string; action: 'moved' | 'applied'; fields: FieldChange[]},
+    event: {
+      subjectId: string;
+      action: 'moved' | 'applied';
+      fields: FieldChange[];
+    },
     work: (edit: Edit) => Promise<RecordCounts>,
   ) =>
     transaction(pool, async tx => {
@@ -65,38 +79,54 @@ export function serveTaxRateMoves({serve, pool, clock}: Context) {
       return counts;
     });
 
-  serve(routes.moveTaxRate, ({params: {id: from}, body: {toRateId: to}, caller}) =>
-    inOneStep(
-      caller,
-      {subjectId: from, action: 'moved', fields: [{field: 'movedToRateId', before: null, after: to}]},
-      async edit => {
-        if (to === from) throw invalid({toRateId: 'must_differ'});
-        if (to) await requireActiveRate(edit, 'toRateId', to);
-        await edit.tx.db
-          .updateTable('companies')
-          .set({defaultTaxRateId: to})
-          .where('id', '=', caller.companyId)
-          .where('defaultTaxRateId', '=', from)
-          .execute();
-        return {
-          products: await moveRecords(edit, 'products', {from, to}),
-          categories: await moveRecords(edit, 'categories', {from, to}),
-          // Last, since a sale waits for its partner's row.
-          partners: await moveRecords(edit, 'partners', {from, to}),
-        };
-      },
-    ),
+  serve(
+    routes.moveTaxRate,
+    ({params: {id: from}, body: {toRateId: to}, caller}) =>
+      inOneStep(
+        caller,
+        {
+          subjectId: from,
+          action: 'moved',
+          fields: [{field: 'movedToRateId', before: null, after: to}],
+        },
+        async edit => {
+          if (to === from) throw invalid({toRateId: 'must_differ'});
+          if (to) await requireActiveRate(edit, 'toRateId', to);
+          await edit.tx.db
+            .updateTable('companies')
+            .set({defaultTaxRateId: to})
+            .where('id', '=', caller.companyId)
+            .where('defaultTaxRateId', '=', from)
+            .execute();
+          return {
+            products: await moveRecords(edit, 'products', {from, to}),
+            categories: await moveRecords(edit, 'categories', {from, to}),
+            // Last, since a sale waits for its partner's row.
+            partners: await moveRecords(edit, 'partners', {from, to}),
+          };
+        },
+      ),
   );
 
   serve(routes.applyTaxRate, ({params: {id}, body, caller}) =>
-    inOneStep(caller, {subjectId: id, action: 'applied', fields: []}, async edit => {
-      await requireActiveRate(edit, 'id', id);
-      const move = {from: null, to: id};
-      return {
-        products: body.products ? await moveRecords(edit, 'products', move) : 0,
-        categories: await moveRecords(edit, 'categories', {...move, among: body.categoryIds}),
-        partners: 0,
-      };
-    }),
+    inOneStep(
+      caller,
+      {subjectId: id, action: 'applied', fields: []},
+      async edit => {
+        await requireActiveRate(edit, 'id', id);
+        await requireCategories(edit, body.categoryIds);
+        const move = {from: null, to: id};
+        return {
+          products: body.products
+            ? await moveRecords(edit, 'products', move)
+            : 0,
+          categories: await moveRecords(edit, 'categories', {
+            ...move,
+            among: body.categoryIds,
+          }),
+          partners: 0,
+        };
+      },
+    ),
   );
 }

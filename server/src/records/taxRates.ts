@@ -7,7 +7,11 @@ import type {Edit} from './table';
 export const RATED_TABLES = ['products', 'partners', 'categories'] as const;
 
 /** Refuses a rate that is unknown or deactivated, and keeps it from being deactivated until the edit ends. */
-export async function requireActiveRate({tx, caller}: Edit, field: string, id: string) {
+export async function requireActiveRate(
+  {tx, caller}: Edit,
+  field: string,
+  id: string,
+) {
   const rate = await tx.db
     .selectFrom('taxRates')
     .select('active')
@@ -25,7 +29,8 @@ export async function requireActiveRates(
   const named = revisions
     .filter(({before, after}) => before?.taxRateId !== after.taxRateId)
     .flatMap(({after}) => after.taxRateId ?? []);
-  for (const id of new Set(named)) await requireActiveRate(edit, 'taxRateId', id);
+  for (const id of new Set(named))
+    await requireActiveRate(edit, 'taxRateId', id);
 }
 
 async function isOnARecord({tx, caller}: Edit, id: string) {
@@ -51,7 +56,10 @@ async function isOnARecord({tx, caller}: Edit, id: string) {
   return company !== undefined;
 }
 
-export async function checkRateEdit(edit: Edit, {before, after}: Revision<TaxRate>) {
+export async function checkRateEdit(
+  edit: Edit,
+  {before, after}: Revision<TaxRate>,
+) {
   // Its products would go on being taxed at a rate that no list shows, so they must be moved first.
   if (before?.active && !after.active && (await isOnARecord(edit, after.id)))
     throw invalid({active: 'rate_in_use'});

@@ -62,11 +62,12 @@ export const errors = {
     not_allowed: 'This can’t be set here.',
     not_found: 'This no longer exists. Choose another.',
     inactive: 'This has been deactivated. Choose another.',
-not_an_email: 'Enter an e-mail address, such as name@example.com.',
-over_100_percent: 'A rate can’t be more than 100%.',
-has_no_stock: 'A service has no stock.',
-holds_stock: 'This product has opening stock. Set that to 0 first.',
-rate_in_use: 'This rate is in use. Move everything on it to another rate first.',
+    not_an_email: 'Enter an e-mail address, such as name@example.com.',
+    over_100_percent: 'A rate can’t be more than 100%.',
+    has_no_stock: 'A service has no stock.',
+    holds_stock: 'This product has opening stock. Set that to 0 first.',
+    rate_in_use:
+      'This rate is in use. Move everything on it to another rate first.',
     last_active:
       'This is the only active one. Create or reactivate another first.',
     too_long: 'This is too long.',

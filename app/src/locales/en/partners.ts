@@ -37,7 +37,7 @@ export const partners = {
   phone: 'Phone',
   call: 'Call',
   contact: 'Contact person',
-email: 'E-mail',
+  email: 'E-mail',
   address: 'Address',
   terms: 'Credit terms',
   creditDays: 'Credit days',

@@ -40,7 +40,7 @@ export const partners: Translation<typeof source> = {
   phone: 'Teléfono',
   call: 'Llamar',
   contact: 'Persona de contacto',
-email: 'Correo electrónico',
+  email: 'Correo electrónico',
   address: 'Dirección',
   terms: 'Condiciones de crédito',
   creditDays: 'Días de crédito',

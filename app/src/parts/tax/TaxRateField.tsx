@@ -35,5 +35,7 @@ export function FormTaxRateField<Values extends FieldValues, Output>({
   ...props
 }: Binding<Values, Output> & Omit<Props, 'value' | 'onChange'>) {
   const {value, error, onChange} = useField({control, name});
-  return <TaxRateField {...props} value={value} error={error} onChange={onChange} />;
+  return (
+    <TaxRateField {...props} value={value} error={error} onChange={onChange} />
+  );
 }

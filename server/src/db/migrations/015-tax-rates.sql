@@ -12,20 +12,21 @@ create table tax_rates (
 );
 create trigger mark_changed before update on tax_rates for each row execute function mark_changed();
 
+-- These keys are checked at commit, so that the server can first refuse an unknown rate by name.
 alter table products
   add column tax_rate_id uuid,
   add column service boolean not null default false,
-  add foreign key (company_id, tax_rate_id) references tax_rates;
+  add foreign key (company_id, tax_rate_id) references tax_rates deferrable initially deferred;
 
 alter table categories
   add column tax_rate_id uuid,
-  add foreign key (company_id, tax_rate_id) references tax_rates;
+  add foreign key (company_id, tax_rate_id) references tax_rates deferrable initially deferred;
 
 alter table partners
   add column tax_rate_id uuid,
   add column tax_number text,
   add column email text,
-  add foreign key (company_id, tax_rate_id) references tax_rates;
+  add foreign key (company_id, tax_rate_id) references tax_rates deferrable initially deferred;
 
 alter table companies
   add column tax_name text,

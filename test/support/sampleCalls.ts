@@ -206,6 +206,7 @@ export function sampleCalls(
       BOOKS,
       named({kind: 'expense', taxRateId: ids.spareRate}),
     ),
+    call('updateCategory', BOOKS, at(ids.category, {body: {taxRateId: null}})),
     ...record('TaxRate', ids.spareRate, BOOKS, named({percent: '5.5'})),
     call(
       'applyTaxRate',

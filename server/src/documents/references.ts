@@ -91,7 +91,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
     ).as('accounts'),
     each(
       $.categoryIds,
-      db.selectFrom('categories').select([...named, 'kind']),
+      db.selectFrom('categories').select([...named, 'kind', 'taxRateId']),
     ).as('categories'),
     each($.staffIds, db.selectFrom('staff').select(named)).as('staff'),
     each(

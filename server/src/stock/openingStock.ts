@@ -62,6 +62,7 @@ export function serveOpeningStock({serve, db, pool, clock}: Context) {
       ]);
       const openings = await findOpenings(tx.db, companyId, productId);
       refuseProblems(warehouse ? {} : {warehouseId: 'not_found'});
+      refuseProblems(product.service ? {qty: 'has_no_stock'} : {});
 
       const before = openings.find(held => held.warehouseId === warehouseId);
       const after = {qty, value: fixed(dec(qty).times(unitCost), 'value')};

@@ -33,6 +33,7 @@ export async function readStock(
   const filters = [
     sql`p.company_id = ${companyId}`,
     matches('p.search', productRules.queryForms(q)),
+    sql`p.id not in (select id from products where company_id = ${companyId} and service)`,
     productId && sql`p.id = ${productId}`,
     warehouseId && sql`warehouse_id = ${warehouseId}`,
     // The first condition follows from the second, but is the one that an index can serve.

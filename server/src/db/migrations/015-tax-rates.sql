@@ -17,6 +17,7 @@ alter table products
   add column tax_rate_id uuid,
   add column service boolean not null default false,
   add foreign key (company_id, tax_rate_id) references tax_rates deferrable initially deferred;
+create index services on products (company_id, id) where service;
 
 alter table categories
   add column tax_rate_id uuid,

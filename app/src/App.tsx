@@ -13,6 +13,7 @@ import {CrashBoundary} from './components/states/CrashBoundary';
 import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
 import {LanguageContext} from './hooks/useLanguage';
+import {LayoutProvider} from './hooks/useLayout';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {serverClock} from './services/serverClock';
@@ -30,7 +31,9 @@ export function App({devices: given}: {devices: Devices}) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PersistGate persistor={persistor}>
-              <AsPreferred />
+              <LayoutProvider>
+                <AsPreferred />
+              </LayoutProvider>
             </PersistGate>
           </SafeAreaProvider>
         </GestureHandlerRootView>

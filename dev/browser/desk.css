@@ -6,6 +6,10 @@
   color-scheme: dark;
 }
 
+:root[data-as='tablet'] {
+  --phone-width: 820px;
+}
+
 * {
   box-sizing: border-box;
 }
@@ -145,12 +149,10 @@ body {
   display: none;
 }
 
-/* In a phone-sized window the app fills it, and a tab in its gutter pulls the panels over. */
-@media (max-width: 760px) {
-  :root {
-    --phone-width: 100vw;
-    --phone-height: 100dvh;
-  }
+/* As the desk, or in a phone-sized window, the app fills the page, and a tab in its gutter pulls the panels over. */
+:root.filled {
+  --phone-width: 100vw;
+  --phone-height: 100dvh;
 
   body {
     padding: 0;

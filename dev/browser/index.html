@@ -6,6 +6,15 @@
     <title>Stockslip</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./desk.css" />
+    <script>
+      const shown = new URLSearchParams(location.search).get('as');
+      const small = matchMedia('(max-width: 760px)');
+      const {dataset, classList} = document.documentElement;
+      if (shown) dataset.as = shown;
+      small.onchange = () =>
+        classList.toggle('filled', small.matches || shown === 'desk');
+      small.onchange();
+    </script>
   </head>
   <body>
     <!-- In a frame of its own, the app's window and modals are the size of the phone. -->

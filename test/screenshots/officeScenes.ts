@@ -8,6 +8,7 @@ import {
   fill,
   goTo,
   ofRecords,
+  onPhone,
   row,
   scene,
   scrollTo,
@@ -103,7 +104,10 @@ export function settingsScenes(words: Words) {
         scene('activity-marked', tap(activity.marked)),
       ]),
     ),
-    {...scene('drawer', tap(common.menu)), exit: tap(common.places.Home)},
+    {
+      ...scene('drawer', onPhone(tap(common.menu))),
+      exit: tap(common.places.Home),
+    },
   ];
 }
 

@@ -35,6 +35,12 @@ export const tap =
   phone =>
     phone.tap(name);
 
+/** A step that a wide window has no need of. */
+export const onPhone =
+  (step: Step): Step =>
+  async phone =>
+    phone.wide || step(phone);
+
 /** Taps the first button whose name begins so. */
 export const row =
   (words: string): Step =>

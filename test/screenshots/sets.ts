@@ -1,5 +1,5 @@
 import type {Route} from 'playwright-core';
-import type {Phone} from '../support/browserPhone';
+import {DESK, TABLET, type Phone} from '../support/browserPhone';
 import {LONG} from './extremes';
 import type {Scene} from './scene';
 
@@ -7,6 +7,8 @@ export const SIZES = {
   narrow: {width: 320, height: 640},
   small: {width: 360, height: 640},
   large: {width: 430, height: 900},
+  tablet: TABLET,
+  desk: DESK,
 };
 
 interface State {
@@ -82,10 +84,16 @@ export const SETS = [
   ['full', 'en', 'dark', 'small', 100],
   ['full', 'es', 'light', 'narrow', 130],
   ['full', 'zh', 'light', 'large', 100],
+  ['full', 'en', 'dark', 'desk', 100],
+  ['full', 'es', 'light', 'tablet', 100],
+  ['empty', 'zh', 'light', 'desk', 100],
   ['empty', 'zh', 'dark', 'small', 130],
   ['empty', 'en', 'light', 'large', 130],
   ['signedOut', 'es', 'dark', 'narrow', 130],
   ['signedOut', 'en', 'light', 'large', 100],
+  ['signedOut', 'en', 'light', 'desk', 100],
+  ['signedOut', 'es', 'dark', 'tablet', 100],
+  ['keeper', 'en', 'light', 'desk', 100],
   ['keeper', 'en', 'dark', 'small', 100],
   ['keeper', 'es', 'light', 'small', 130],
   ['loading', 'en', 'light', 'small', 100],

@@ -1,5 +1,5 @@
-import {editorOn} from '../support/editor';
 import type {Phone} from '../support/browserPhone';
+import {editorOn} from '../support/editor';
 import {LONG} from './extremes';
 import {
   fetching,
@@ -7,6 +7,7 @@ import {
   goTo,
   inSheet,
   ofRecords,
+  onPhone,
   row,
   scene,
   scrollTo,
@@ -59,8 +60,11 @@ export function tradeScenes(words: Phone['words']) {
     fetching(
       scene('home', goTo('Home'), [
         scene('home-end', scrollTo(2000)),
-        scene('shortcuts', tap(home.shortcuts)),
-        scene('receive-draft', [tap(home.shortcuts), tap(home.receiveDraft)]),
+        scene('shortcuts', onPhone(tap(home.shortcuts))),
+        scene('receive-draft', [
+          onPhone(tap(home.shortcuts)),
+          tap(home.receiveDraft),
+        ]),
         fetching(
           scene('sale', tap(tiles.sale), [
             fetching(

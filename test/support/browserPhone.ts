@@ -12,6 +12,8 @@ export interface PhoneOptions {
   theme?: 'dark' | 'light' | 'system';
   language?: Language;
   size?: {width: number; height: number};
+  /** It has a keyboard and addresses, as in a browser. Any size wider than a phone has them anyway. */
+  inBrowser?: boolean;
   /** The phone's text size: 1.3 is 130%. */
   fontScale?: number;
   /** The phone's own, which need not be the company's. */
@@ -19,6 +21,9 @@ export interface PhoneOptions {
   /** What is in the phone's storage before its first start. */
   storage?: Record<string, string>;
 }
+
+export const TABLET = {width: 820, height: 1100};
+export const DESK = {width: 1366, height: 768};
 
 type Name = string | RegExp;
 
@@ -49,6 +54,7 @@ export async function startPhone(
     theme = 'dark',
     language = 'en',
     size = {width: 360, height: 640},
+    inBrowser,
     fontScale,
     timeZone = 'UTC',
     storage,
@@ -106,7 +112,8 @@ export async function startPhone(
     );
     document.adoptedStyleSheets.push(sheet);
   }, size);
-  await page.goto(pageUrl);
+  const wide = size.width >= TABLET.width;
+  await page.goto(wide || inBrowser ? `${pageUrl}?as=browser` : pageUrl);
 
   const app = page.frame('phone')!;
   const words = {en, zh, es}[language];
@@ -128,6 +135,7 @@ export async function startPhone(
     /** Uncaught and logged errors so far. */
     errors,
     words,
+    wide,
     control,
     panel,
     tap,
@@ -138,6 +146,10 @@ export async function startPhone(
     /** Opens a tab or a place in the drawer, from a screen that has the menu button. */
     async goTo(place: keyof typeof en.common.places) {
       const {menu, places} = words.common;
+      if (wide)
+        return control('navigation', menu)
+          .getByRole('button', {name: places[place]})
+          .click();
       const isTab = TABS.includes(place);
       if (!isTab || !(await app.getByRole('tablist').isVisible())) {
         await tap(menu);
@@ -177,7 +189,25 @@ export async function startPhone(
 
     /** Kills the app and starts it again. Its storage and the switches stay. */
     async restart() {
-      await app.goto(app.url());
+      await app.goto(app.url().split('#')[0]);
+      await started();
+    },
+
+    /** The screen's address, from the app's root. */
+    address: () => app.url().split('#/')[1],
+
+    /** Loads the app at an address, as a bookmark does. */
+    async openAt(address: string) {
+      await app.goto('about:blank');
+      await app.goto(`${pageUrl}phone.html#/${address}`);
+      await started();
+    },
+
+    async reload() {
+      await Promise.all([
+        app.waitForNavigation(),
+        app.evaluate('location.reload()'),
+      ]);
       await started();
     },
 

@@ -2,7 +2,9 @@ import type {AxiosInstance} from 'axios';
 import type {CrashReports} from './crashReports';
 import type {DatePicker} from './datePicker';
 import type {Files, Photos, Sharing} from './files';
+import type {Keys} from './keys';
 import type {LiveClient, Network} from './network';
+import type {Page} from './page';
 import type {Permissions} from './permissions';
 import type {PrinterTransport} from './printer';
 import type {Scanner} from './scanner';
@@ -35,4 +37,7 @@ export interface Devices {
   files: Files;
   sharing: Sharing;
   crashReports: CrashReports;
+  /** Only a browser has these two. */
+  keys?: Keys;
+  page?: Page;
 }

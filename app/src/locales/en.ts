@@ -1,6 +1,7 @@
 import {activity} from './en/activity';
 import {auth} from './en/auth';
 import {common} from './en/common';
+import {desk} from './en/desk';
 import {documents} from './en/documents';
 import {drafts} from './en/drafts';
 import {editor} from './en/editor';
@@ -27,6 +28,7 @@ export const en = {
   activity,
   auth,
   common,
+  desk,
   documents,
   drafts,
   editor,

@@ -1,6 +1,7 @@
 import {activity} from './es/activity';
 import {auth} from './es/auth';
 import {common} from './es/common';
+import {desk} from './es/desk';
 import {documents} from './es/documents';
 import {drafts} from './es/drafts';
 import {editor} from './es/editor';
@@ -27,6 +28,7 @@ export const es = {
   activity,
   auth,
   common,
+  desk,
   documents,
   drafts,
   editor,

@@ -1,6 +1,7 @@
 import {activity} from './zh/activity';
 import {auth} from './zh/auth';
 import {common} from './zh/common';
+import {desk} from './zh/desk';
 import {documents} from './zh/documents';
 import {drafts} from './zh/drafts';
 import {editor} from './zh/editor';
@@ -27,6 +28,7 @@ export const zh = {
   activity,
   auth,
   common,
+  desk,
   documents,
   drafts,
   editor,

@@ -24,6 +24,8 @@ export type ScreenParams = {
   ReceiveDraft: undefined;
 
   Home: undefined;
+  /** With `refused`, the address is a screen's, but not one for this person's roles. */
+  NotFound: {address: string; refused?: boolean};
 
   Import: {kind: ImportKind};
   PastImport: {id: string};
@@ -71,3 +73,5 @@ export type ScreenParams = {
 
   Warnings: undefined;
 };
+
+export type ScreenName = keyof ScreenParams;

@@ -20,10 +20,15 @@ export const drawerIcons = {
 
 export type DrawerName = keyof typeof drawerIcons;
 
+export const placeIcons = {...tabIcons, ...drawerIcons};
+
+/** What the menus lead to. */
+export type Place = TabName | DrawerName;
+
 export const isTab = (name: string): name is TabName => name in tabIcons;
 
 export const drawerRouteKey = (name: string) => `drawer-${name}`;
 
 /** A tab, or a screen that the drawer opened. Opened from elsewhere, that screen has a way back in place of the menu. */
-export const isTopLevel = ({name, key}: {name: string; key: string}) =>
+export const isTopLevel = ({name, key}: {name: string; key?: string}) =>
   isTab(name) || key === drawerRouteKey(name);

@@ -5,15 +5,31 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {memo, type ComponentType, type ReactElement} from 'react';
+import {
+  memo,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import {HeaderSearch} from '../components/screen/Header';
 import {CrashBoundary} from '../components/states/CrashBoundary';
+import {useDevices} from '../devices/useDevices';
+import {useLayout, useWide} from '../hooks/useLayout';
+import {useSession} from '../hooks/useSession';
+import {useStableHandler} from '../hooks/useStableHandler';
 import {isTab, tabIcons} from '../navigation/topLevel';
+import {stackOf} from '../navigation/trail';
 import {palettes} from '../theme/colors';
 import {useColors, useScheme} from '../theme/useColors';
 import {DrawerMenu} from './DrawerMenu';
+import {followHistory, trailAt} from './followHistory';
 import {screens} from './screens';
+import {Search} from './search/Search';
+import {SideBar} from './SideBar';
 import {TabBar} from './TabBar';
 
 const Drawer = createDrawerNavigator();
@@ -53,11 +69,12 @@ const guarded = ({children, navigation}: LayoutProps) => (
 );
 
 function Tabs() {
+  const wide = useWide();
   return (
     <Tab.Navigator
       screenOptions={OWN_HEADER}
       screenLayout={guarded}
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => !wide && <TabBar {...props} />}
     >
       {Object.keys(tabIcons).map(
         name =>
@@ -82,27 +99,60 @@ function Main() {
   );
 }
 
+const MENU_WIDTHS = {phone: 300, tablet: 100, desk: 224};
+
+const search = <Search />;
+
+/** In a browser, the screens start from the page's address and keep to its history. */
+function useAddresses() {
+  const {page} = useDevices();
+  const {staff} = useSession();
+  const latestStaff = useStableHandler(() => staff);
+  const ref = useNavigationContainerRef();
+  const [initialState] = useState(
+    () =>
+      page && {routes: [{name: 'Main', state: stackOf(trailAt(page, staff))}]},
+  );
+  useEffect(
+    () => page && followHistory(page, ref, latestStaff),
+    [page, ref, latestStaff],
+  );
+  return {ref, initialState};
+}
+
 /** A drawer around a stack around the tabs. */
 export const AppNavigator = memo(function AppNavigator() {
   const colors = useColors();
+  const layout = useLayout();
+  const wide = useWide();
   return (
-    <NavigationContainer
-      theme={themes[useScheme()]}
-      documentTitle={{enabled: false}}
-    >
-      <Drawer.Navigator
-        drawerContent={props => <DrawerMenu {...props} />}
-        screenOptions={({route}) => ({
-          ...OWN_HEADER,
-          drawerType: 'front',
-          drawerStyle: {width: 300, backgroundColor: colors.surface},
-          // Deeper in the stack, a swipe from the edge goes back.
-          swipeEnabled:
-            (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
-        })}
+    <HeaderSearch value={search}>
+      <NavigationContainer
+        {...useAddresses()}
+        theme={themes[useScheme()]}
+        documentTitle={{enabled: false}}
       >
-        <Drawer.Screen name="Main" component={Main} />
-      </Drawer.Navigator>
-    </NavigationContainer>
+        <Drawer.Navigator
+          drawerContent={props =>
+            wide ? <SideBar state={props.state} /> : <DrawerMenu {...props} />
+          }
+          screenOptions={({route}) => ({
+            ...OWN_HEADER,
+            drawerType: wide ? 'permanent' : 'front',
+            drawerStyle: {
+              width: MENU_WIDTHS[layout],
+              backgroundColor: colors.surface,
+              borderRightColor: colors.line,
+              borderEndColor: colors.line,
+            },
+            // Deeper in the stack, a swipe from the edge goes back.
+            swipeEnabled:
+              (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
+          })}
+        >
+          <Drawer.Screen name="Main" component={Main} />
+        </Drawer.Navigator>
+      </NavigationContainer>
+    </HeaderSearch>
   );
 });

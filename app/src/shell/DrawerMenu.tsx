@@ -2,12 +2,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  NavigationContainerRefContext,
-} from '@react-navigation/native';
-import {useContext} from 'react';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,63 +11,24 @@ import {Badge} from '../components/basics/Badge';
 import {Icon, type IconName} from '../components/basics/Icon';
 import {Text} from '../components/basics/Text';
 import {Tap} from '../components/buttons/Tap';
-import {selectDraftCount} from '../features/drafts/selectors';
-import {usePermissions} from '../hooks/usePermissions';
 import {useRolesText} from '../hooks/useRolesText';
 import {useSession} from '../hooks/useSession';
-import {
-  drawerIcons,
-  drawerRouteKey,
-  type DrawerName,
-} from '../navigation/topLevel';
-import {useWarningCounts} from '../services/warningsApi';
-import {useAppSelector} from '../store/hooks';
+import {isTab} from '../navigation/topLevel';
 import {classes} from '../theme/classes';
+import {useOpenPlace, usePlaces} from './usePlaces';
 
 export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
   'use memo';
   const {t} = useTranslation();
-  const {can} = usePermissions();
   const insets = useSafeAreaInsets();
-  const container = useContext(NavigationContainerRefContext);
   const closed = useDrawerStatus() === 'closed';
-  const counts: Partial<Record<DrawerName, number>> = {
-    Drafts: useAppSelector(selectDraftCount),
-    Warnings: useWarningCounts().total,
-  };
+  const places = usePlaces().filter(
+    ({name}) => name === 'Home' || !isTab(name),
+  );
+  const openPlace = useOpenPlace();
 
   const [main] = state.routes;
   const current = (main && getFocusedRouteNameFromRoute(main)) ?? 'Tabs';
-  const allowed: Partial<Record<DrawerName, boolean>> = {
-    Members: can('useMemberCards'),
-    Activity: can('manageCompany'),
-  };
-  const places = (Object.keys(drawerIcons) as DrawerName[]).filter(
-    name => allowed[name] ?? true,
-  );
-
-  const goHome = () => {
-    navigation.navigate('Main', {
-      screen: 'Tabs',
-      params: {screen: 'Home'},
-      pop: true,
-    });
-    navigation.closeDrawer();
-  };
-
-  // A screen opened from the drawer replaces whatever lay over the tabs, so that Back from it leads to them.
-  const open = (name: DrawerName) => {
-    const stack = container?.getRootState()?.routes[0]?.state;
-    const routes = [
-      ...(stack?.routes.slice(0, 1) ?? []),
-      {name, key: drawerRouteKey(name)},
-    ];
-    navigation.dispatch({
-      ...CommonActions.reset({index: 1, routes} as never),
-      target: stack?.key,
-    });
-    navigation.closeDrawer();
-  };
 
   return (
     <View
@@ -90,20 +46,17 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
           paddingBottom: insets.bottom + 12,
         }}
       >
-        <MenuItem
-          label={t('common.places.Home')}
-          icon="home-outline"
-          selected={current === 'Tabs'}
-          onPress={goHome}
-        />
-        {places.map(name => (
+        {places.map(({name, icon, count}) => (
           <MenuItem
             key={name}
             label={t(`common.places.${name}`)}
-            icon={`${drawerIcons[name]}-outline`}
-            count={counts[name]}
-            selected={current === name}
-            onPress={() => open(name)}
+            icon={icon}
+            count={count}
+            selected={current === (name === 'Home' ? 'Tabs' : name)}
+            onPress={() => {
+              openPlace(name);
+              navigation.closeDrawer();
+            }}
           />
         ))}
       </ScrollView>

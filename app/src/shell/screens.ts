@@ -25,6 +25,7 @@ import {WarehousesScreen} from '../screens/lists/WarehousesScreen';
 import {MemberDetailScreen} from '../screens/members/MemberDetailScreen';
 import {MemberFormScreen} from '../screens/members/MemberFormScreen';
 import {MembersScreen} from '../screens/members/MembersScreen';
+import {NotFoundScreen} from '../screens/notFound/NotFoundScreen';
 import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
 import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
 import {PartnersScreen} from '../screens/partners/PartnersScreen';
@@ -59,6 +60,7 @@ export const screens: {
   HandOver: HandOverScreen,
   ReceiveDraft: ReceiveDraftScreen,
   Home: HomeScreen,
+  NotFound: NotFoundScreen,
   Import: ImportScreen,
   PastImport: PastImportScreen,
   Export: ExportScreen,

@@ -1,10 +1,13 @@
 import {ActivityIndicator} from 'react-native';
+import {useWide} from '../../hooks/useLayout';
 import {classes} from '../../theme/classes';
 import type {Tone} from '../../theme/colors';
 import {useColors} from '../../theme/useColors';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {useCramped} from '../basics/useTextRoom';
+import {KeyCap} from '../keys/KeyCap';
+import {useKeys} from '../keys/useKeys';
 import {Tap} from './Tap';
 
 const looks = {
@@ -22,7 +25,23 @@ interface Props {
   variant?: Exclude<keyof typeof looks, 'disabled'>;
   busy?: boolean;
   disabled?: boolean;
+  /** Enter in any field of its screen or sheet presses it. */
+  submits?: boolean;
+  /** Keys that press it, such as `Ctrl+P`. A wide window shows them on it. */
+  chord?: string;
   className?: string;
+}
+
+function PressedByKeys({
+  submits,
+  chord,
+  onPress,
+}: Pick<Props, 'submits' | 'chord' | 'onPress'>) {
+  useKeys({
+    Enter: submits ? ({on}) => on === 'field' && onPress() : undefined,
+    ...(chord && {[chord]: () => onPress()}),
+  });
+  return null;
 }
 
 export function Button({
@@ -32,9 +51,12 @@ export function Button({
   variant = 'primary',
   busy,
   disabled,
+  submits,
+  chord,
   className,
 }: Props) {
   const colors = useColors();
+  const wide = useWide();
   const cramped = useCramped();
   const {ground, tone} = looks[disabled ? 'disabled' : variant];
   return (
@@ -58,6 +80,10 @@ export function Button({
       <Text weight="bold" tone={tone} className="shrink text-center">
         {label}
       </Text>
+      {chord && wide ? <KeyCap chord={chord} tone={tone} /> : null}
+      {(submits || chord) && !disabled && !busy ? (
+        <PressedByKeys submits={submits} chord={chord} onPress={onPress} />
+      ) : null}
     </Tap>
   );
 }

@@ -1,4 +1,5 @@
 import {useWindowDimensions} from 'react-native';
+import {useWide} from '../../hooks/useLayout';
 import type {Tone} from '../../theme/colors';
 import {Text} from '../basics/Text';
 import {Card} from './Card';
@@ -20,6 +21,8 @@ const CHARACTER_WIDTH = 0.61;
 /** Half a display's share of the gutters, with the card's own padding. */
 const MARGINS = 52;
 const GAP = 12;
+/** The least that two of them get in a wide window. */
+const WIDE_ROW = 440;
 
 /** For a row of two that wraps. */
 export function FigureCard({
@@ -30,7 +33,8 @@ export function FigureCard({
   footnote,
   onPress,
 }: Props) {
-  const {width, fontScale} = useWindowDimensions();
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  const width = useWide() ? WIDE_ROW : windowWidth;
   const largest = LARGEST_TYPE * fontScale;
   const fitting = (room: number) =>
     (room - MARGINS) / (value.length * CHARACTER_WIDTH);

@@ -1,5 +1,6 @@
 import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
+import {useWide} from '../../hooks/useLayout';
 import {Appear} from '../basics/Appear';
 import {FeedbackStateContext, useFeedback} from './context';
 import {Notice} from './Notice';
@@ -12,6 +13,7 @@ interface Props {
 export function ToastOutlet({layer, position}: Props) {
   const {dismissToast} = useFeedback();
   const {toast, topLayer} = useContext(FeedbackStateContext);
+  const wide = useWide();
   // A modal window covers all that is outside it, so only the top one shows the toast.
   if (!toast || layer !== topLayer) return null;
 
@@ -25,7 +27,12 @@ export function ToastOutlet({layer, position}: Props) {
     <Appear
       key={message}
       rise={12}
-      style={[styles.toast, position, !action && styles.untouchable]}
+      style={[
+        styles.toast,
+        wide ? styles.centred : styles.across,
+        position,
+        !action && styles.untouchable,
+      ]}
     >
       <Notice
         message={message}
@@ -39,10 +46,10 @@ export function ToastOutlet({layer, position}: Props) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: 16,
-    right: 16,
     borderRadius: 14,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
+  across: {left: 16, right: 16},
+  centred: {alignSelf: 'center', width: 480, maxWidth: '90%'},
   untouchable: {pointerEvents: 'none'},
 });

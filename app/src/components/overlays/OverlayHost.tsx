@@ -71,6 +71,8 @@ function ModalWindow({layers}: {layers: Layers}) {
               key={key}
               collapsable={false}
               aria-hidden={layer !== top}
+              // Keeps a browser's Tab key out of the sheets below. React Native's types lack it.
+              {...{inert: layer !== top}}
               className="absolute inset-0"
             >
               <Presence value={presence(opened, layer === top)}>

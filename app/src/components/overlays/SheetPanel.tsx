@@ -2,10 +2,12 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWide} from '../../hooks/useLayout';
 import {classes} from '../../theme/classes';
 import {Appear} from '../basics/Appear';
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/IconButton';
+import {FocusArea} from '../keys/FocusArea';
 import {ScrollClearance} from '../screen/scrollClearance';
 import {Scrim} from './Scrim';
 
@@ -21,6 +23,7 @@ export interface SheetPanelProps {
 
 const LONG_TITLE = 24;
 
+/** Rises from the foot of a phone, and stands as a dialog in the middle of a wide window. */
 export function SheetPanel({
   title,
   onClose,
@@ -31,6 +34,7 @@ export function SheetPanel({
   'use memo';
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const wide = useWide();
   const [room, setRoom] = useState(Infinity);
   const [needed, setNeeded] = useState(0);
   const overflows = needed - room > 1;
@@ -38,15 +42,29 @@ export function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      className="flex-1 justify-end"
+      className={classes('flex-1', wide ? 'justify-center' : 'justify-end')}
       style={{paddingTop: insets.top + 24}}
     >
       <Scrim onPress={onClose} />
-      <Appear rise={80} style={[styles.panel, !scroll && styles.tall]}>
-        <View
+      <Appear
+        rise={wide ? 12 : 80}
+        style={[
+          styles.panel,
+          wide && styles.dialog,
+          !scroll && styles.tall,
+          !scroll && wide && styles.tallDialog,
+        ]}
+      >
+        <FocusArea
+          field
           onAccessibilityEscape={onClose}
-          className="-mx-px shrink grow rounded-t-sheet border border-b-0 border-line bg-surface"
-          style={{paddingBottom: insets.bottom}}
+          className={classes(
+            'shrink grow border border-line bg-surface',
+            wide
+              ? 'overflow-hidden rounded-card'
+              : '-mx-px rounded-t-sheet border-b-0',
+          )}
+          style={{paddingBottom: wide ? 4 : insets.bottom}}
         >
           <View className="flex-row items-center pb-1 pl-5 pr-2.5 pt-3.5">
             <Text
@@ -93,7 +111,7 @@ export function SheetPanel({
               {footer}
             </View>
           ) : null}
-        </View>
+        </FocusArea>
       </Appear>
     </KeyboardAvoidingView>
   );
@@ -102,4 +120,6 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   panel: {flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center'},
   tall: {flexGrow: 1},
+  dialog: {maxWidth: 520, marginBottom: 24},
+  tallDialog: {maxHeight: 640},
 });

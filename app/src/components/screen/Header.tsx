@@ -1,8 +1,9 @@
 import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
-import {useState} from 'react';
+import {createContext, useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWide} from '../../hooks/useLayout';
 import {useOnline} from '../../hooks/useOnline';
 import {isTopLevel} from '../../navigation/topLevel';
 import {useWarningCounts} from '../../services/warningsApi';
@@ -14,19 +15,32 @@ import {useTextRoom} from '../basics/useTextRoom';
 import type {Action} from '../buttons/action';
 import {IconButton} from '../buttons/IconButton';
 import {Tap} from '../buttons/Tap';
+import {useKeys} from '../keys/useKeys';
 import {ActionSheet} from '../overlays/ActionSheet';
 
 const LONG_TITLE = 11;
 /** In less room than this, any title is long. */
-const WIDE = 350;
+const ROOM_FOR_A_TITLE = 350;
 
-export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
+/** The search that stands in every header of a wide window. */
+export const HeaderSearch = createContext<ReactNode>(null);
+
+interface Props {
+  title: string;
+  menu?: Action[];
+  /** Escape does what its Back does. */
+  escapes: boolean;
+}
+
+export function Header({title, menu = [], escapes}: Props) {
   'use memo';
   const {t} = useTranslation();
   const navigation = useNavigation();
   const topLevel = isTopLevel(useRoute());
-  const narrow = useTextRoom() < WIDE;
-  const long = narrow || title.length > LONG_TITLE;
+  const search = useContext(HeaderSearch);
+  const narrow = useTextRoom() < ROOM_FOR_A_TITLE;
+  const wide = useWide();
+  const long = !wide && (narrow || title.length > LONG_TITLE);
 
   return (
     <View
@@ -34,18 +48,22 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
       className="bg-primary"
       style={{paddingTop: useSafeAreaInsets().top}}
     >
-      <View className="min-h-[52px] flex-row items-center px-1.5">
-        <IconButton
-          label={t(topLevel ? 'common.menu' : 'common.back')}
-          icon={topLevel ? 'menu' : 'arrow-back'}
-          tone="onPrimary"
-          size={24}
-          onPress={() =>
-            topLevel
-              ? navigation.dispatch(DrawerActions.openDrawer())
-              : navigation.goBack()
-          }
-        />
+      <View
+        className={classes(
+          'flex-row items-center',
+          wide ? 'min-h-14 px-3' : 'min-h-[52px] px-1.5',
+        )}
+      >
+        {!topLevel && <BackButton escapes={escapes} />}
+        {topLevel && !wide && (
+          <IconButton
+            label={t('common.menu')}
+            icon="menu"
+            tone="onPrimary"
+            size={24}
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+        )}
         <Text
           role="heading"
           variant={long ? 'strong' : 'heading'}
@@ -59,11 +77,30 @@ export function Header({title, menu = []}: {title: string; menu?: Action[]}) {
         >
           {title}
         </Text>
-        <OnlineDot wordless={narrow || (topLevel && menu.length > 0)} />
-        {topLevel && <Bell />}
+        {wide && search}
+        <OnlineDot
+          wordless={!wide && (narrow || (topLevel && menu.length > 0))}
+        />
+        {(topLevel || wide) && <Bell />}
         {menu.length > 0 && <OverflowMenu title={title} actions={menu} />}
       </View>
     </View>
+  );
+}
+
+function BackButton({escapes}: {escapes: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const back = () => navigation.goBack();
+  useKeys({Escape: escapes ? back : undefined});
+  return (
+    <IconButton
+      label={t('common.back')}
+      icon="arrow-back"
+      tone="onPrimary"
+      size={24}
+      onPress={back}
+    />
   );
 }
 

@@ -4,12 +4,16 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useContext, type ReactNode} from 'react';
+import {useContext, useEffect, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDevices} from '../../devices/useDevices';
+import {useWide} from '../../hooks/useLayout';
+import {usePageTitle} from '../../hooks/usePageTitle';
 import type {Action} from '../buttons/action';
 import {ToastOutlet} from '../feedback/ToastOutlet';
 import {useConfirmDiscard} from '../feedback/useConfirm';
+import {FocusArea} from '../keys/FocusArea';
 import {usePullToRefresh} from '../lists/usePullToRefresh';
 import {OverlayHost} from '../overlays/OverlayHost';
 import {ActionBar} from './ActionBar';
@@ -31,7 +35,14 @@ interface Props {
   onRefresh?: () => unknown;
   /** Asks before the user leaves. */
   unsaved?: boolean;
+  /**
+   * How much of a wide window it takes: a `column` to read or fill in, a `page`
+   * for two of them, or the `full` width. A `split` page has its footer at its side.
+   */
+  span?: keyof typeof WIDEST;
 }
+
+const WIDEST = {column: 720, page: 1120, split: 1120, full: undefined};
 
 const GUTTER = 16;
 const FLOATING_ROOM = 72;
@@ -45,7 +56,8 @@ export function Screen({
   floating,
   scroll = true,
   onRefresh,
-  unsaved = false,
+  unsaved,
+  span = 'column',
 }: Props) {
   'use memo';
   const navigation = useNavigation();
@@ -54,14 +66,24 @@ export function Screen({
   const refreshControl = usePullToRefresh(onRefresh);
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const {page} = useDevices();
+  usePageTitle(focused && title);
 
-  usePreventRemove(unsaved, async ({data}) => {
+  useEffect(() => {
+    if (unsaved) return page?.askBeforeLeaving();
+  }, [unsaved, page]);
+  usePreventRemove(Boolean(unsaved), async ({data}) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
-  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const homeBar = aboveTabs && !wide ? 0 : insets.bottom;
   const edge = GUTTER + (footer && !footerHidden ? 0 : homeBar);
   const clearance = edge + (floating ? FLOATING_ROOM : 0);
+  const split = wide && span === 'split';
+  const column = wide
+    ? ({width: '100%', maxWidth: WIDEST[span], alignSelf: 'center'} as const)
+    : undefined;
 
   return (
     <OverlayHost covered={!focused}>
@@ -72,36 +94,44 @@ export function Screen({
         className="flex-1 bg-canvas"
         style={{paddingLeft: insets.left, paddingRight: insets.right}}
       >
-        <Header title={title} menu={menu} />
-        <View className="flex-1">
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerStyle={{
-                flexGrow: 1,
-                gap: 12,
-                padding: GUTTER,
-                paddingBottom: clearance,
-              }}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <ScrollClearance value={clearance}>{children}</ScrollClearance>
-          )}
-          {floating ? (
-            <View className="absolute right-4" style={{bottom: edge}}>
-              {floating}
+        <Header title={title} menu={menu} escapes={span !== 'full'} />
+        <FocusArea
+          field={unsaved !== undefined}
+          className={split ? 'flex-1 flex-row' : 'flex-1'}
+        >
+          <View className="flex-1" style={scroll || split ? undefined : column}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}
+                contentContainerStyle={{
+                  ...column,
+                  flexGrow: 1,
+                  gap: 12,
+                  padding: GUTTER,
+                  paddingBottom: clearance,
+                }}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <ScrollClearance value={clearance}>{children}</ScrollClearance>
+            )}
+            {floating ? (
+              <View className="absolute right-4" style={{bottom: edge}}>
+                {floating}
+              </View>
+            ) : null}
+            {focused && <ToastOutlet position={{bottom: clearance}} />}
+          </View>
+          {footer ? (
+            <View style={{display: footerHidden ? 'none' : 'flex'}}>
+              <ActionBar inset={homeBar} column={column} beside={split}>
+                {footer}
+              </ActionBar>
             </View>
           ) : null}
-          {focused && <ToastOutlet position={{bottom: clearance}} />}
-        </View>
-        {footer ? (
-          <View style={{display: footerHidden ? 'none' : 'flex'}}>
-            <ActionBar inset={homeBar}>{footer}</ActionBar>
-          </View>
-        ) : null}
+        </FocusArea>
       </KeyboardAvoidingView>
     </OverlayHost>
   );

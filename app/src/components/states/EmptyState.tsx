@@ -17,7 +17,7 @@ interface Props {
 
 export function EmptyState({icon, tone, title, message, actions = []}: Props) {
   return (
-    <View className="grow items-center justify-center gap-3 px-6 py-3">
+    <View className="w-full max-w-[440px] grow items-center justify-center gap-3 self-center px-6 py-3">
       <IconTile icon={icon} tone={tone} size="lg" />
       <Text
         role="heading"

@@ -2,7 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {ListSkeleton} from '../../components/states/ListSkeleton';
 import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectDraftsLoad} from '../../features/drafts/selectors';
 import {useAppSelector} from '../../store/hooks';
 
 /** What a draft's screens show once the draft has left the phone. */
@@ -10,6 +12,8 @@ export function GoneDraft({title, draftId}: {title: string; draftId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const number = useAppSelector(state => selectPostedNumber(state, draftId));
+  // A browser can open on a draft before the stored ones have been read.
+  const loading = useAppSelector(selectDraftsLoad) === 'loading';
   const reason = number
     ? ({
         icon: 'checkmark-done-outline',
@@ -24,10 +28,14 @@ export function GoneDraft({title, draftId}: {title: string; draftId: string}) {
 
   return (
     <Screen title={title}>
-      <EmptyState
-        {...reason}
-        actions={[{label: t('common.close'), onPress: navigation.goBack}]}
-      />
+      {loading ? (
+        <ListSkeleton />
+      ) : (
+        <EmptyState
+          {...reason}
+          actions={[{label: t('common.close'), onPress: navigation.goBack}]}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,11 @@ import {Button} from '../../components/buttons/Button';
 export function SaveButton({form}: {form: {busy: boolean; submit(): void}}) {
   const {t} = useTranslation();
   return (
-    <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
+    <Button
+      submits
+      label={t('common.save')}
+      busy={form.busy}
+      onPress={form.submit}
+    />
   );
 }

@@ -34,6 +34,8 @@ export function ScannedField<Values extends FieldValues, Output>({
         autoCorrect={false}
         // A scanner that types then replaces the old code, and does not add to it.
         selectTextOnFocus
+        // A scanner ends with Enter, which must not save a half-filled form.
+        enterKeyHint="done"
         trailing={
           <View className="-mr-3">
             <IconButton

@@ -45,7 +45,12 @@ export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {
       message={t('auth.company.message')}
       onBack={onBack}
       footer={
-        <Button label={t('auth.company.create')} busy={busy} onPress={submit} />
+        <Button
+          submits
+          label={t('auth.company.create')}
+          busy={busy}
+          onPress={submit}
+        />
       }
     >
       <FormTextField

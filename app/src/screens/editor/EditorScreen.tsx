@@ -6,6 +6,7 @@ import {shallowEqual} from 'react-redux';
 import {closeDraft} from '../../features/drafts/draftActions';
 import {selectDraftEntry} from '../../features/drafts/selectors';
 import {useDraftReader} from '../../features/drafts/useDraft';
+import {useKeptOverReload} from '../../features/drafts/useKeptOverReload';
 import {useOnline} from '../../hooks/useOnline';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
@@ -22,6 +23,7 @@ export function EditorScreen({route, navigation}: ScreenProps<'Editor'>) {
   const readDraft = useDraftReader(draftId);
   const sending = useSending();
   const online = useOnline();
+  useKeptOverReload(draftId);
 
   useEffect(
     () =>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {FanButton} from '../../components/buttons/FanButton';
 import {Screen} from '../../components/screen/Screen';
+import {useWide} from '../../hooks/useLayout';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
@@ -13,18 +14,20 @@ import {DocumentTiles} from './DocumentTiles';
 import {FirstSteps} from './FirstSteps';
 import {HomeFigures} from './HomeFigures';
 import {Reminders} from './Reminders';
+import {WideHome} from './WideHome';
 
 export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {company} = useSession();
   const {can, canPost} = usePermissions();
+  const wide = useWide();
   const pull = usePull();
   const settledIn = useAppSelector(state =>
     state.preferences.pastFirstSteps.includes(company.id),
   );
 
-  const shortcuts: (Action | false)[] = [
+  const offers: (Action | false)[] = [
     (canPost('sale') || canPost('count')) && {
       label: t('home.receiveDraft'),
       icon: 'qr-code-outline',
@@ -46,6 +49,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
       onPress: () => navigate('ProductForm'),
     },
   ];
+  const shortcuts = offers.filter(action => action !== false);
 
   const refresh = () => Promise.all([dispatch(reload(TAGS)), pull()]);
 
@@ -53,11 +57,9 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
     <Screen
       title={t('common.places.Home')}
       onRefresh={refresh}
+      span="page"
       floating={
-        <FanButton
-          label={t('home.shortcuts')}
-          actions={shortcuts.filter(action => action !== false)}
-        />
+        !wide && <FanButton label={t('home.shortcuts')} actions={shortcuts} />
       }
     >
       {can('manageCompany') && !settledIn && (
@@ -65,9 +67,15 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
       )}
 
       <SyncProgress />
-      <HomeFigures />
-      <Reminders />
-      <DocumentTiles />
+      {wide ? (
+        <WideHome shortcuts={shortcuts} />
+      ) : (
+        <>
+          <HomeFigures />
+          <Reminders />
+          <DocumentTiles />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type {Partner} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
+import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
@@ -27,11 +28,18 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
         partner.id ? 'partners.edit' : `partners.new.${onlyKind || 'both'}`,
       )}
       unsaved={form.unsaved}
+      span="page"
       footer={<SaveButton form={form} />}
     >
-      <PartnerIdentityFields control={control} kinds={kinds} />
-      <AddressFields control={control} />
-      {can('setTerms') && <TermsFields control={control} shows={form.shows} />}
+      <Columns>
+        <PartnerIdentityFields control={control} kinds={kinds} />
+        <>
+          <AddressFields control={control} />
+          {can('setTerms') && (
+            <TermsFields control={control} shows={form.shows} />
+          )}
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -65,6 +65,7 @@ export function SlipPreview({
     <Screen
       title={t('common.print')}
       scroll={false}
+      span="split"
       menu={[
         {
           label: t('print.settings'),

@@ -3,12 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/cards/Section';
 import {FormTextField} from '../../components/form/fields';
+import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {
-  ProductIdentityFields,
   LimitFields,
   PriceFields,
+  ProductIdentityFields,
 } from '../../parts/products/ProductFields';
 import {productForm, productValues} from '../../parts/products/productForm';
 import {useProductSaver} from '../../parts/products/useProductSaver';
@@ -63,30 +64,37 @@ function ProductEditor({
     <Screen
       title={title}
       unsaved={form.unsaved || (photo !== undefined && !form.busy)}
+      span="page"
       footer={<SaveButton form={form} />}
     >
-      <ProductIdentityFields control={control} />
-      <FormTextField
-        control={control}
-        name="spec"
-        optional
-        label={t('products.spec')}
-        placeholder={t('products.specExample')}
-      />
-      <Section title={t('products.prices')}>
-        <PriceFields control={control} />
-      </Section>
-      <Section title={t('products.limits')}>
-        <LimitFields control={control} />
-      </Section>
-      <Section title={t('products.packs')}>
-        <PackFields control={control} />
-      </Section>
-      <PhotoField
-        photoUrl={product.photoUrl}
-        change={photo}
-        onChange={setPhoto}
-      />
+      <Columns>
+        <>
+          <ProductIdentityFields control={control} />
+          <FormTextField
+            control={control}
+            name="spec"
+            optional
+            label={t('products.spec')}
+            placeholder={t('products.specExample')}
+          />
+          <Section title={t('products.prices')}>
+            <PriceFields control={control} />
+          </Section>
+        </>
+        <>
+          <Section title={t('products.limits')}>
+            <LimitFields control={control} />
+          </Section>
+          <Section title={t('products.packs')}>
+            <PackFields control={control} />
+          </Section>
+          <PhotoField
+            photoUrl={product.photoUrl}
+            change={photo}
+            onChange={setPhoto}
+          />
+        </>
+      </Columns>
     </Screen>
   );
 }

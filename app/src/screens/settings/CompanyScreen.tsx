@@ -42,7 +42,9 @@ export function CompanyScreen() {
     <Screen
       title={t('settings.company.title')}
       unsaved={unsaved}
-      footer={<Button label={t('common.save')} busy={busy} onPress={submit} />}
+      footer={
+        <Button submits label={t('common.save')} busy={busy} onPress={submit} />
+      }
     >
       <FormTextField
         control={control}

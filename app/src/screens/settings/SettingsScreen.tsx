@@ -4,6 +4,7 @@ import {Text} from '../../components/basics/Text';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {SettingsRow} from '../../components/cards/SettingsRow';
 import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
+import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import {themeChosen, THEMES} from '../../features/preferences/preferencesSlice';
 import {selectServerAddress} from '../../features/session/selectors';
@@ -36,73 +37,77 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const close = () => setChoosing(undefined);
 
   return (
-    <Screen title={t('common.places.Settings')}>
-      <CompanyRows />
-      <SettingsGroup title={t('settings.groups.phone')}>
-        <SettingsRow
-          icon="print-outline"
-          label={t('settings.printer')}
-          value={t('settings.printerNote')}
-          onPress={() => navigation.navigate('PrinterSettings')}
-        />
-        <SettingsRow
-          icon="language-outline"
-          label={t('settings.language')}
-          value={LANGUAGE_NAMES[language]}
-          onPress={() => setChoosing('language')}
-        />
-        <SettingsRow
-          icon="contrast-outline"
-          label={t('settings.theme')}
-          value={t(`settings.themes.${theme}`)}
-          onPress={() => setChoosing('theme')}
-        />
-      </SettingsGroup>
-      <SettingsGroup title={t('settings.groups.you')}>
-        {address === null && (
-          <SettingsRow
-            icon="mail-outline"
-            label={t('auth.addAddress.title')}
-            value={t('auth.addAddress.note')}
-            onPress={addAddress}
-          />
-        )}
-        {companies.length > 1 && (
-          <SettingsRow
-            icon="swap-horizontal-outline"
-            label={t('settings.switchCompany')}
-            value={company.name}
-            onPress={() => setChoosing('company')}
-          />
-        )}
-        {companies.length > 0 && (
-          <SettingsRow
-            icon="ticket-outline"
-            label={t('auth.join.title')}
-            value={t('auth.join.note')}
-            onPress={() => navigation.navigate('JoinCompany')}
-          />
-        )}
-        {mayCreateCompany && staff.roles.includes('owner') && (
-          <SettingsRow
-            icon="add-circle-outline"
-            label={t('auth.company.another')}
-            value={t('auth.company.anotherNote')}
-            onPress={() => navigation.navigate('NewCompany')}
-          />
-        )}
-        <SettingsRow
-          icon="log-out-outline"
-          label={t('auth.signOut.action')}
-          value={`${staff.name} · ${rolesText(staff.roles)}`}
-          destructive
-          onPress={signOut}
-        />
-      </SettingsGroup>
-      <Text variant="caption" selectable className="mt-2 text-center">
-        {address && `${address}\n`}
-        {t('settings.server', {server})}
-      </Text>
+    <Screen title={t('common.places.Settings')} span="page">
+      <Columns>
+        <CompanyRows />
+        <>
+          <SettingsGroup title={t('settings.groups.phone')}>
+            <SettingsRow
+              icon="print-outline"
+              label={t('settings.printer')}
+              value={t('settings.printerNote')}
+              onPress={() => navigation.navigate('PrinterSettings')}
+            />
+            <SettingsRow
+              icon="language-outline"
+              label={t('settings.language')}
+              value={LANGUAGE_NAMES[language]}
+              onPress={() => setChoosing('language')}
+            />
+            <SettingsRow
+              icon="contrast-outline"
+              label={t('settings.theme')}
+              value={t(`settings.themes.${theme}`)}
+              onPress={() => setChoosing('theme')}
+            />
+          </SettingsGroup>
+          <SettingsGroup title={t('settings.groups.you')}>
+            {address === null && (
+              <SettingsRow
+                icon="mail-outline"
+                label={t('auth.addAddress.title')}
+                value={t('auth.addAddress.note')}
+                onPress={addAddress}
+              />
+            )}
+            {companies.length > 1 && (
+              <SettingsRow
+                icon="swap-horizontal-outline"
+                label={t('settings.switchCompany')}
+                value={company.name}
+                onPress={() => setChoosing('company')}
+              />
+            )}
+            {companies.length > 0 && (
+              <SettingsRow
+                icon="ticket-outline"
+                label={t('auth.join.title')}
+                value={t('auth.join.note')}
+                onPress={() => navigation.navigate('JoinCompany')}
+              />
+            )}
+            {mayCreateCompany && staff.roles.includes('owner') && (
+              <SettingsRow
+                icon="add-circle-outline"
+                label={t('auth.company.another')}
+                value={t('auth.company.anotherNote')}
+                onPress={() => navigation.navigate('NewCompany')}
+              />
+            )}
+            <SettingsRow
+              icon="log-out-outline"
+              label={t('auth.signOut.action')}
+              value={`${staff.name} · ${rolesText(staff.roles)}`}
+              destructive
+              onPress={signOut}
+            />
+          </SettingsGroup>
+          <Text variant="caption" selectable className="mt-2 text-center">
+            {address && `${address}\n`}
+            {t('settings.server', {server})}
+          </Text>
+        </>
+      </Columns>
 
       <LanguageSheet visible={choosing === 'language'} onClose={close} />
       <ChoiceSheet

@@ -80,6 +80,7 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
         <Button
           label={t(member ? 'common.save' : 'staff.createInvite')}
           busy={busy}
+          submits
           onPress={submit}
         />
       }

@@ -1,0 +1,111 @@
+import {getPathFromState, getStateFromPath} from '@react-navigation/native';
+import {day, id} from '@stockslip/core/checks/fields';
+import {FIELDS} from '@stockslip/core/imports/fields';
+import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
+import {FILTERS} from '@stockslip/core/reports/columns';
+import {REPORT_NAMES} from '@stockslip/core/reports/definitions';
+import type {Roles} from '@stockslip/core/roles/roles';
+import {z} from 'zod';
+import {directory, mayOpen, type Destination} from './directory';
+import type {ScreenName, ScreenParams} from './params';
+
+type KeysOf<Params> = Params extends object ? keyof Params : never;
+
+/** How each param is read from an address. One marked null is left out of it, and so ends with a reload. */
+type Readers = {
+  [
+    Name in ScreenName as ScreenParams[Name] extends undefined ? never : Name
+  ]: Record<KeysOf<ScreenParams[Name]>, z.ZodType | null>;
+};
+
+/** As in `partnerId.<id>_warehouseId.<id>`. */
+const filters = z.codec(
+  z.string(),
+  z.partialRecord(z.enum(FILTERS), id.optional()),
+  {
+    decode: text =>
+      Object.fromEntries(text.split('_').map(pair => pair.split('.'))),
+    encode: chosen =>
+      Object.entries(chosen)
+        .flatMap(([filter, value]) => (value ? `${filter}.${value}` : []))
+        .join('_'),
+  },
+);
+
+const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
+  NotFound: {address: null, refused: null},
+  DocumentDetail: {id},
+  PrintPreview: {
+    documentId: id.optional(),
+    draftId: id.optional(),
+    justPosted: null,
+    restId: null,
+    slip: null,
+  },
+  Report: {
+    name: z.enum(REPORT_NAMES),
+    from: day.optional(),
+    to: day.optional(),
+    filters: filters.optional(),
+  },
+  Editor: {draftId: id},
+  Inspection: {draftId: id},
+  HandOver: {draftId: id},
+  ProductDetail: {id},
+  ProductForm: {id: id.optional(), barcode: z.string().optional()},
+  PartnerDetail: {id},
+  Statement: {partnerId: id},
+  PartnerForm: {id: id.optional(), kind: z.enum(PARTNER_KINDS).optional()},
+  MemberDetail: {id},
+  MemberForm: {id: id.optional()},
+  History: {id, name: z.string()},
+  Import: {kind: z.enum(Object.keys(FIELDS))},
+  PastImport: {id},
+  PrinterSettings: {toPrint: null},
+} satisfies Readers;
+
+const paths = {
+  screens: Object.fromEntries(
+    Object.entries(directory).map(([name, {path}]) => [name, path]),
+  ),
+};
+
+const schemaOf = (name: ScreenName) =>
+  z
+    .object(
+      Object.fromEntries(
+        Object.entries(readers[name] ?? {}).flatMap(([param, reader]) =>
+          reader ? [[param, reader]] : [],
+        ),
+      ),
+    )
+    .refine(
+      ({documentId, draftId}) =>
+        name !== 'PrintPreview' || Boolean(documentId ?? draftId),
+    );
+
+/** Nothing for a screen that no address could open again, such as a report's slip. */
+export function addressOf({name, params = {}}: Destination) {
+  if (name === 'NotFound') return (params as ScreenParams['NotFound']).address;
+  const {data} = schemaOf(name).safeEncode({...params});
+  if (!data) return undefined;
+  const stated = Object.entries(data).filter(([, value]) => value);
+  const route = {name, params: Object.fromEntries(stated)};
+  return getPathFromState({routes: [route]}, paths).slice(1);
+}
+
+function read(address: string): Destination | undefined {
+  const [route] = getStateFromPath(address, paths)?.routes ?? [];
+  if (!route || route.name === 'NotFound') return undefined;
+  const name = route.name as ScreenName;
+  const {data: params} = schemaOf(name).safeParse(route.params ?? {});
+  return params && {name, params};
+}
+
+/** Where an address takes someone with these roles. */
+export function destinationOf(address: string, roles: Roles): Destination {
+  const found = read(address);
+  return found && mayOpen(roles, found)
+    ? found
+    : {name: 'NotFound', params: {address, refused: Boolean(found)}};
+}

@@ -1,0 +1,137 @@
+import {canReadReport} from '@stockslip/core/reports/definitions';
+import {can, type Permission} from '@stockslip/core/roles/permissions';
+import type {Roles} from '@stockslip/core/roles/roles';
+import type {ParseKeys} from 'i18next';
+import type {ScreenName, ScreenParams} from './params';
+import type {Place} from './topLevel';
+
+interface Listing<Params> {
+  /** Its address in a browser. Params that the path does not name follow a `?`. */
+  path: string;
+  /** Where it stands in the menu. */
+  place: Place;
+  /** What the search finds it by. Only a screen that needs no params can have one. */
+  title?: undefined extends Params ? ParseKeys : never;
+  /** Who may open it, if not everyone. */
+  admits?: (roles: Roles, params: Params) => boolean;
+}
+
+const holding =
+  (...permissions: Permission[]) =>
+  (roles: Roles) =>
+    permissions.some(permission => can(roles, permission));
+
+const owners = holding('manageCompany');
+const productEditors = holding('editProducts');
+const partnerEditors = holding('editCustomers', 'editSuppliers');
+const cardUsers = holding('useMemberCards');
+const importers = {
+  products: productEditors,
+  partners: partnerEditors,
+  cards: cardUsers,
+};
+
+const place = (name: Place, path: string) =>
+  ({path, place: name, title: `common.places.${name}`}) as const;
+
+const setting = (
+  path: string,
+  title: ParseKeys,
+  admits?: (roles: Roles) => boolean,
+) => ({path: `settings/${path}`, place: 'Settings', title, admits}) as const;
+
+/** Where each screen is found, and by whom. */
+export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
+  Home: place('Home', ''),
+  NotFound: {path: 'not-found', place: 'Home'},
+
+  Documents: place('Documents', 'documents'),
+  DocumentDetail: {path: 'documents/:id', place: 'Documents'},
+  PrintPreview: {path: 'print', place: 'Documents'},
+
+  Stock: place('Stock', 'stock'),
+
+  Reports: place('Reports', 'reports'),
+  Report: {
+    path: 'reports/:name',
+    place: 'Reports',
+    admits: (roles, {name}) => canReadReport(roles, name),
+  },
+
+  Drafts: place('Drafts', 'drafts'),
+  Editor: {path: 'drafts/:draftId', place: 'Drafts'},
+  Inspection: {path: 'drafts/:draftId/inspection', place: 'Drafts'},
+  HandOver: {path: 'drafts/:draftId/hand-over', place: 'Drafts'},
+  ReceiveDraft: {
+    path: 'drafts/receive',
+    place: 'Drafts',
+    title: 'home.receiveDraft',
+  },
+
+  Products: place('Products', 'products'),
+  ProductDetail: {path: 'products/:id', place: 'Products'},
+  ProductForm: {
+    path: 'products/form',
+    place: 'Products',
+    title: 'home.newProduct',
+    admits: productEditors,
+  },
+
+  Partners: place('Partners', 'partners'),
+  PartnerDetail: {path: 'partners/:id', place: 'Partners'},
+  Statement: {path: 'partners/:partnerId/statement', place: 'Partners'},
+  PartnerForm: {
+    path: 'partners/form',
+    place: 'Partners',
+    title: 'home.newPartner',
+    admits: partnerEditors,
+  },
+
+  Members: {...place('Members', 'members'), admits: cardUsers},
+  MemberDetail: {path: 'members/:id', place: 'Members', admits: cardUsers},
+  MemberForm: {
+    path: 'members/form',
+    place: 'Members',
+    title: 'home.newMember',
+    admits: cardUsers,
+  },
+
+  Warnings: place('Warnings', 'warnings'),
+
+  Activity: {...place('Activity', 'activity'), admits: owners},
+  History: {path: 'activity/:id', place: 'Activity', admits: owners},
+
+  Settings: place('Settings', 'settings'),
+  Company: setting('company', 'settings.company.title', owners),
+  Staff: setting('staff', 'staff.title', owners),
+  Warehouses: setting('warehouses', 'settings.warehouses', owners),
+  Accounts: setting('accounts', 'settings.accounts', holding('seeFunds')),
+  Categories: setting(
+    'categories',
+    'settings.categories',
+    holding('editCategories'),
+  ),
+  EntryConfig: setting('entry', 'settings.entry', owners),
+  ScaleLabels: setting('scale-labels', 'scanning.scale.title', owners),
+  CloseBooks: setting('close-books', 'settings.closing.title', owners),
+  Import: {
+    path: 'settings/import/:kind',
+    place: 'Settings',
+    admits: (roles, {kind}) => importers[kind](roles),
+  },
+  PastImport: {path: 'settings/imports/:id', place: 'Settings', admits: owners},
+  Export: setting('export', 'settings.export', owners),
+  PrinterSettings: setting('printer', 'settings.printer'),
+  AddAddress: {path: 'settings/add-address', place: 'Settings'},
+  JoinCompany: {path: 'settings/join', place: 'Settings'},
+  NewCompany: {path: 'settings/new-company', place: 'Settings', admits: owners},
+};
+
+/** A screen, with whatever it is opened with. */
+export interface Destination {
+  name: ScreenName;
+  params?: object;
+}
+
+export const mayOpen = (roles: Roles, {name, params}: Destination) =>
+  directory[name].admits?.(roles, params as never) ?? true;

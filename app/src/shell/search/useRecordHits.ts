@@ -1,0 +1,106 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {hasTotal} from '@stockslip/core/slips/totals';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDebounced} from '../../hooks/useDebounced';
+import {useFormat} from '../../hooks/useFormat';
+import {useAppNavigation} from '../../navigation/types';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {partnerIcons} from '../../parts/partners/partnerIcons';
+import {usePartnerText} from '../../parts/partners/usePartnerText';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
+import type {Catalogue} from '../../sync/catalogue';
+import {useLiveRead} from '../../sync/useLiveRead';
+import type {CatalogueTable} from '../../sync/writes';
+import type {Hit} from './HitRow';
+
+/** Of each kind. */
+const limit = 6;
+const TABLES: CatalogueTable[] = ['products', 'partners'];
+
+/** Active records, and after them deactivated ones. */
+async function activeFirst<Item>(search: (active: boolean) => Promise<Item[]>) {
+  const found = await search(true);
+  return found.length < limit
+    ? [...found, ...(await search(false))].slice(0, limit)
+    : found;
+}
+
+/** Products and partners, from the local copy. */
+export function useRecordHits(q: string) {
+  const {t} = useTranslation();
+  const {push} = useAppNavigation();
+  const partnerText = usePartnerText();
+  const read = useCallback(
+    async ({searchProducts, searchPartners}: Catalogue) => ({
+      products: q
+        ? await activeFirst(active => searchProducts({q, active}, {limit}))
+        : [],
+      partners: q
+        ? await activeFirst(active => searchPartners({q, active}, {limit}))
+        : [],
+    }),
+    [q],
+  );
+  const {data, stale} = useLiveRead(TABLES, read);
+  const {products = [], partners = []} = data ?? {};
+
+  const hits = [
+    ...products.map(({id, name, code, spec, active}): Hit => ({
+      key: id,
+      icon: 'pricetag-outline',
+      title: name,
+      note: joinNotes(
+        t('products.one'),
+        code,
+        spec,
+        !active && t('common.inactive'),
+      ),
+      open: () => push('ProductDetail', {id}),
+    })),
+    ...partners.map((partner): Hit => ({
+      key: partner.id,
+      icon: partnerIcons[partner.kind],
+      title: partner.name,
+      note: joinNotes(
+        t('partners.one'),
+        partnerText.debts(partner),
+        !partner.active && t('common.inactive'),
+      ),
+      open: () => push('PartnerDetail', {id: partner.id}),
+    })),
+  ];
+  return {hits, pending: stale};
+}
+
+/** Documents, which only the server can search. */
+export function useDocumentHits(query: string) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {push} = useAppNavigation();
+  const q = useDebounced(query, 150);
+  const {currentData, error} = useListDocumentsInfiniteQuery(
+    q ? {query: {q, limit}} : skipToken,
+  );
+  const settled = q === query;
+  const documents = (settled && currentData?.pages[0]?.items) || [];
+
+  const hits = documents.map((document): Hit => ({
+    key: document.id,
+    icon: documentLooks[document.type].icon,
+    title: `${t(`common.documentTiles.${document.type}`)} ${document.number}`,
+    note: joinNotes(
+      format.date(document.date),
+      document.partnerName,
+      document.status === 'voided' && t('documents.statuses.voided'),
+    ),
+    figure: hasTotal(document) ? format.amount(document.total) : undefined,
+    open: () => push('DocumentDetail', {id: document.id}),
+  }));
+  return {
+    hits,
+    pending: query !== '' && (!settled || !(currentData || error)),
+    failed: query !== '' && Boolean(error),
+  };
+}

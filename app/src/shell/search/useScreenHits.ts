@@ -1,0 +1,80 @@
+import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {REPORT_NAMES} from '@stockslip/core/reports/definitions';
+import {fold, searchWords} from '@stockslip/core/text/search';
+import type {ParseKeys} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {useStartDocument} from '../../features/drafts/useStartDocument';
+import {usePermissions} from '../../hooks/usePermissions';
+import {directory, mayOpen, type Destination} from '../../navigation/directory';
+import type {ScreenName} from '../../navigation/params';
+import {placeIcons} from '../../navigation/topLevel';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {documentLooks} from '../../parts/documents/documentLooks';
+import {useOpenPlace} from '../usePlaces';
+import type {Hit} from './HitRow';
+
+type Titled = Destination & {title: ParseKeys};
+
+const titled: Titled[] = [
+  ...Object.entries(directory).flatMap(([name, {title}]) =>
+    title ? {name: name as ScreenName, title} : [],
+  ),
+  {
+    name: 'Import',
+    params: {kind: 'products'},
+    title: 'settings.importProducts',
+  },
+  {
+    name: 'Import',
+    params: {kind: 'partners'},
+    title: 'settings.importPartners',
+  },
+  {name: 'Import', params: {kind: 'cards'}, title: 'settings.importMembers'},
+  ...REPORT_NAMES.map((name): Titled => ({
+    name: 'Report',
+    params: {name},
+    title: `reports.names.${name}`,
+  })),
+];
+
+/** The screens and new documents that the user may open and these words name. The very name comes first. */
+export function useScreenHits(query: string): Hit[] {
+  const {t} = useTranslation();
+  const {roles, canPost} = usePermissions();
+  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
+  const {start} = useStartDocument();
+
+  const documents = DOCUMENT_TYPES.filter(canPost).map((type): Hit => ({
+    key: type,
+    icon: documentLooks[type].icon,
+    title: t(`common.documentTiles.${type}`),
+    note: t('documents.create'),
+    open: () => start({type}),
+  }));
+
+  const screens = titled
+    .filter(screen => mayOpen(roles, screen))
+    .map(({name, params, title}): Hit => {
+      const {place} = directory[name];
+      return {
+        key: title,
+        icon: `${placeIcons[place]}-outline`,
+        title: t(title),
+        note: t(name === place ? 'common.menu' : `common.places.${place}`),
+        open: () =>
+          name === place
+            ? openPlace(place)
+            : navigation.dispatch(StackActions.push(name, params)),
+      };
+    });
+
+  const words = searchWords(query);
+  const named = [...documents, ...screens].filter(
+    ({title, note}) =>
+      words.every(word => fold(`${title} ${note}`).includes(word)) &&
+      (words.length === 0 || words.some(word => fold(title).includes(word))),
+  );
+  const isExact = ({title}: Hit) => Number(fold(title) === fold(query));
+  return named.sort((a, b) => isExact(b) - isExact(a));
+}

@@ -6,7 +6,7 @@ import type {Keys} from './keys';
 import type {LiveClient, Network} from './network';
 import type {Page} from './page';
 import type {Permissions} from './permissions';
-import type {PrinterTransport} from './printer';
+import type {Printers} from './printer';
 import type {Scanner} from './scanner';
 import type {Sqlite} from './sqlite';
 import type {KeyValueStorage, SecureStore} from './storage';
@@ -29,7 +29,7 @@ export interface Devices {
   storage: KeyValueStorage;
   secureStore: SecureStore;
   sqlite: Sqlite;
-  printer: PrinterTransport;
+  printer: Printers;
   scanner: Scanner;
   permissions: Permissions;
   DatePicker: DatePicker;

@@ -8,6 +8,6 @@ export interface Permissions {
   check(permission: DevicePermission): Promise<PermissionState>;
   /** Prompts if the phone still allows it. */
   request(permission: DevicePermission): Promise<PermissionState>;
-  /** Opens this app's page in the phone's settings. */
-  openSettings(): Promise<void>;
+  /** Opens this app's page in the phone's settings. A browser lets no page open its own. */
+  openSettings?(): Promise<void>;
 }

@@ -13,12 +13,16 @@ export function pageSetupOf(
     header,
     footer,
     charset: chosen,
-  }: Pick<PrintSettings, 'width' | 'charset'> & Letterhead,
+    byDialog,
+  }: Pick<PrintSettings, 'width' | 'charset'> &
+    Letterhead & {byDialog: boolean},
   {name, currency}: Company,
   language: Language,
 ): PageSetup {
   // Nearly every printer has these two under the same commands.
-  const charset = chosen ?? (language === 'zh' ? 'gbk' : 'cp850');
+  const usual = language === 'zh' ? 'gbk' : 'cp850';
+  // A browser's print dialog can draw any character.
+  const charset = byDialog ? 'utf8' : (chosen ?? usual);
   return {
     width,
     header,

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../components/feedback/useConfirm';
 import {useToast} from '../components/feedback/useToast';
+import type {PhonePrinters} from '../devices/printer';
 import {useDevices} from '../devices/useDevices';
 
 /** Gives a function that gets Bluetooth allowed and switched on, and tells whether it now is. */
 export function useBluetooth() {
   const {t} = useTranslation();
-  const {permissions, printer} = useDevices();
+  const {permissions} = useDevices();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -25,12 +26,12 @@ export function useBluetooth() {
       message: t('print.permission.message'),
       confirmLabel: t('print.permission.action'),
     });
-    if (agreed) await permissions.openSettings();
+    if (agreed) await permissions.openSettings?.();
     return false;
   }
 
-  async function switchedOn() {
-    const state = await printer.state();
+  async function switchedOn(printers: PhonePrinters) {
+    const state = await printers.state();
     if (state === 'on') return true;
     if (state === 'unsupported') return giveUp(t('print.noBluetooth'));
 
@@ -39,12 +40,14 @@ export function useBluetooth() {
       message: t('print.off.message'),
       confirmLabel: t('print.off.action'),
     });
-    return agreed && ((await printer.enable()) || giveUp(t('print.off.still')));
+    return (
+      agreed && ((await printers.enable()) || giveUp(t('print.off.still')))
+    );
   }
 
-  return async () => {
+  return async (printers: PhonePrinters) => {
     try {
-      return (await allowed()) && (await switchedOn());
+      return (await allowed()) && (await switchedOn(printers));
     } catch {
       return giveUp(t('print.bluetoothSilent'));
     }

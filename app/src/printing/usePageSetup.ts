@@ -6,14 +6,17 @@ import {
 import {useLanguage} from '../hooks/useLanguage';
 import {useSession} from '../hooks/useSession';
 import {pageSetupOf} from './pageSetup';
+import {usePrintsByDialog} from './usePrintsByDialog';
 
 export function usePageSetup() {
   const [{width, charset}] = usePrintSettings();
   const [letterhead] = useLetterhead();
   const {company} = useSession();
+  const byDialog = usePrintsByDialog();
   const language = useLanguage();
   return useMemo(
-    () => pageSetupOf({width, charset, ...letterhead}, company, language),
-    [width, charset, letterhead, company, language],
+    () =>
+      pageSetupOf({width, charset, byDialog, ...letterhead}, company, language),
+    [width, charset, byDialog, letterhead, company, language],
   );
 }

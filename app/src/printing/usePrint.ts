@@ -10,21 +10,19 @@ import {useDevices} from '../devices/useDevices';
 import {selectLetterhead} from '../features/printSettings/letterhead';
 import {useLanguage} from '../hooks/useLanguage';
 import {useSession} from '../hooks/useSession';
-import {useAppNavigation} from '../navigation/types';
 import {useAppStore} from '../store/hooks';
-import {sendCopies} from './sendCopies';
 import {pageSetupOf} from './pageSetup';
-import {useBluetooth} from './useBluetooth';
+import {sendCopies} from './sendCopies';
+import {useReadyPrinter} from './useReadyPrinter';
 
 /** Prints a slip, first asking for Bluetooth or a printer if either is missing, and offering a retry if it fails. */
 export function usePrint() {
   const {t} = useTranslation();
-  const {printer: transport, crashReports} = useDevices();
+  const {printer: printers, crashReports} = useDevices();
   const {company} = useSession();
   const language = useLanguage();
-  const navigation = useAppNavigation();
   const store = useAppStore();
-  const bluetoothReady = useBluetooth();
+  const readyPrinter = useReadyPrinter();
   const confirm = useConfirm();
   const toast = useToast();
   const [busy, setBusy] = useState(false);
@@ -33,22 +31,13 @@ export function usePrint() {
   // Read when needed, since a job can outlast a visit to Printer settings.
   const settings = () => store.getState().printSettings;
 
-  const visitSettings = () =>
-    new Promise<void>(resolve => {
-      const stop = navigation.addListener('focus', () => {
-        stop();
-        resolve();
-      });
-      navigation.navigate('PrinterSettings', {toPrint: true});
-    });
-
   async function deliver(
     printer: Printer,
     copies: Uint8Array[],
     before = 0,
   ): Promise<number> {
     const {failure, sent} = await sendCopies(copies.slice(before), bytes =>
-      transport.send(printer, bytes),
+      printers.send(printer, bytes),
     );
     const done = before + sent;
     if (!failure) {
@@ -66,26 +55,39 @@ export function usePrint() {
           : cause,
       confirmLabel: t('common.retry'),
     });
-    return again && (await bluetoothReady())
-      ? deliver(printer, copies, done)
-      : done;
+    const ready = again && (await readyPrinter());
+    return ready ? deliver(ready, copies, done) : done;
   }
 
-  async function run(slip: Slip, count: number) {
-    if (!(await bluetoothReady())) return 0;
-    if (!settings().printer) await visitSettings();
-
-    const {printer, cut} = settings();
-    if (!printer) return 0;
+  function pagesOf(slip: Slip, count: number, {byDialog = false} = {}) {
     const pageSetup = pageSetupOf(
-      {...settings(), ...selectLetterhead(store.getState(), company.id)},
+      {
+        ...settings(),
+        ...selectLetterhead(store.getState(), company.id),
+        byDialog,
+      },
       company,
       language,
     );
-    const pages = copiesOf(layOut(slip, pageSetup), count, pageSetup);
+    return copiesOf(layOut(slip, pageSetup), count, pageSetup);
+  }
+
+  async function run(slip: Slip, count: number) {
+    if (printers.kind === 'browser' && !settings().printer) {
+      try {
+        await printers.printInDialog(pagesOf(slip, count, {byDialog: true}));
+        return count;
+      } catch {
+        toast({message: t('print.dialogFailed'), tone: 'bad'});
+        return 0;
+      }
+    }
+
+    const printer = await readyPrinter();
+    if (!printer) return 0;
     return deliver(
       printer,
-      pages.map(page => pageBytes(page, {cut})),
+      pagesOf(slip, count).map(page => pageBytes(page, settings())),
     );
   }
 

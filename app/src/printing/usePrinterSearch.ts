@@ -1,11 +1,13 @@
 import {useEffect, useState} from 'react';
-import type {Printer, PrinterFailureReason} from '../devices/printer';
-import {useDevices} from '../devices/useDevices';
+import type {
+  PhonePrinters,
+  Printer,
+  PrinterFailureReason,
+} from '../devices/printer';
 import {reasonOf} from './sendCopies';
 
 /** The phone's paired devices at once, and those nearby as they answer. It stops when the screen goes. */
-export function usePrinterSearch() {
-  const {printer: transport} = useDevices();
+export function usePrinterSearch(printers: PhonePrinters) {
   const [paired, setPaired] = useState<Printer[]>([]);
   const [found, setFound] = useState<Printer[]>([]);
   const [searching, setSearching] = useState(true);
@@ -21,8 +23,8 @@ export function usePrinterSearch() {
 
     async function run() {
       try {
-        setPaired(await transport.paired());
-        if (!search.signal.aborted) await transport.scan(add, search.signal);
+        setPaired(await printers.paired());
+        if (!search.signal.aborted) await printers.scan(add, search.signal);
       } catch (error) {
         setFailure(reasonOf(error));
       }
@@ -30,7 +32,7 @@ export function usePrinterSearch() {
     }
     void run();
     return () => search.abort();
-  }, [transport, searching]);
+  }, [printers, searching]);
 
   return {
     paired,

@@ -1,7 +1,7 @@
 import {
   PrinterFailure,
+  type PhonePrinters,
   type Printer,
-  type PrinterTransport,
 } from '@stockslip/app/src/devices/printer';
 import {decode} from '../../printer/decoder';
 import {switches} from '../switches';
@@ -29,7 +29,8 @@ function fault() {
 }
 
 /** Two printers that decode the app's real bytes. In Chinese mode one reads GB18030, the other UTF-8. */
-export const browserPrinter: PrinterTransport = {
+export const browserPrinter: PhonePrinters = {
+  kind: 'phone',
   state: async () => (switches.isOn('bluetoothOff') ? 'off' : 'on'),
 
   async enable() {

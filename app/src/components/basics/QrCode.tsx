@@ -1,16 +1,8 @@
-import {qrModules} from '@stockslip/core/slips/qrModules';
+import {qrPath} from '@stockslip/core/slips/qrPath';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useColors} from '../../theme/useColors';
-
-function draw(value: string) {
-  const modules = qrModules(value);
-  const squares = modules.flatMap((row, y) =>
-    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
-  );
-  return {path: squares.join(''), side: modules.length};
-}
 
 interface Props {
   /** ASCII text. Capitals and digits make the smallest code. */
@@ -21,7 +13,7 @@ interface Props {
 
 export function QrCode({value, label, size}: Props) {
   const {paper, onPaper} = useColors();
-  const {path, side} = useMemo(() => draw(value), [value]);
+  const {path, side} = useMemo(() => qrPath(value), [value]);
   return (
     <View
       accessible

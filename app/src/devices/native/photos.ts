@@ -5,9 +5,8 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import {PHOTO_SIDE, type Photos} from '../files';
+import {PHOTO_QUALITY, PHOTO_SIDE, type Photos} from '../files';
 
-const JPEG_QUALITY = 80;
 const NO_ROTATION = 0;
 const IN_THE_CACHE = null;
 /** Metadata would tell where the photo was taken. */
@@ -22,7 +21,7 @@ async function shrink({assets}: ImagePickerResult) {
     PHOTO_SIDE,
     PHOTO_SIDE,
     'JPEG',
-    JPEG_QUALITY,
+    PHOTO_QUALITY,
     NO_ROTATION,
     IN_THE_CACHE,
     KEEP_METADATA,

@@ -19,7 +19,7 @@ const schema = z.object({
     .object({
       id: z.string(),
       name: z.string(),
-      link: z.enum(['classic', 'ble']),
+      link: z.enum(['classic', 'ble', 'serial']),
     })
     .nullable(),
   width: z.literal(PAPER_WIDTHS),

@@ -37,6 +37,7 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   scan: 'Scan',
+  copiedToPaste: 'Copied. Paste it into a message.',
   share: 'Share',
   today: 'Today',
   total: 'Total',

@@ -16,7 +16,21 @@ export const print = {
   nonePaired: 'None paired yet',
   pairedDevices: 'Paired with this phone',
   nearby: 'Nearby',
-  links: {classic: 'Bluetooth', ble: 'Bluetooth LE'},
+  links: {classic: 'Bluetooth', ble: 'Bluetooth LE', serial: 'Serial'},
+  dialog: 'Print dialog',
+  dialogFailed: 'The print dialog did not open. Reload the page and try again.',
+  anyPrinter: 'Any printer',
+  printerOn: '{{link}} printer',
+  suits: {
+    dialog: 'Any printer that this device has, or a PDF',
+    ble: 'Straight to a pocket or counter printer',
+    serial:
+      'Straight to one on a serial port, or paired by Bluetooth in this device’s settings',
+  },
+  dialogOnly:
+    'Printing straight to a receipt printer takes Chrome or Edge, and an HTTPS address.',
+  chooseAgain:
+    'Nothing was printed. Switch {{name}} on, and pick it in the browser’s list.',
   inUse: 'In use',
   pairing: 'Pairing…',
   searching: 'Searching…',
@@ -62,6 +76,8 @@ export const print = {
     bluetooth_off: 'Bluetooth was switched off.',
     scan_failed:
       'The search did not start. On older Android phones, Location has to be on.',
+    chooser_failed:
+      'The browser did not open its list of printers. Check that this site may use them, and try again.',
     pairing_failed:
       'Could not pair with {{name}}. If it asks for a PIN, try 0000 or 1234.',
     unreachable:

@@ -32,8 +32,27 @@ export const scanning = {
     message:
       'Stockslip may not use the camera. Allow it in the phone’s settings.',
   },
+  asking: 'Allow the camera when the browser asks.',
+  refused: {
+    title: 'The browser keeps the camera off',
+    message: 'Allow the camera for this site, by the icon beside the address.',
+  },
+  busy: {
+    title: 'The camera does not answer',
+    message:
+      'Check that it is connected, and that no other program is using it.',
+  },
+  insecure: {
+    title: 'The camera needs HTTPS',
+    message:
+      'Browsers give no camera to this address. Type the code, or use a handheld scanner.',
+  },
+  noDecoder: {
+    title: 'The code reader did not load',
+    message: 'It needs the server the first time. Check the connection.',
+  },
   missing: {
-    title: 'This phone has no camera',
+    title: 'This device has no camera',
     message: 'Type the code, or use a handheld scanner.',
   },
 };

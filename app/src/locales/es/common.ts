@@ -39,6 +39,7 @@ export const common: Translation<typeof source> = {
   save: 'Guardar',
   saved: 'Guardado',
   scan: 'Escanear',
+  copiedToPaste: 'Copiado. Pégalo en un mensaje.',
   share: 'Compartir',
   today: 'Hoy',
   total: 'Total',

@@ -19,7 +19,22 @@ export const print: Translation<typeof source> = {
   nonePaired: 'Ninguna vinculada',
   pairedDevices: 'Vinculadas a este teléfono',
   nearby: 'Cerca',
-  links: {classic: 'Bluetooth', ble: 'Bluetooth LE'},
+  links: {classic: 'Bluetooth', ble: 'Bluetooth LE', serial: 'serie'},
+  dialog: 'Diálogo de impresión',
+  dialogFailed:
+    'No se abrió el diálogo de impresión. Recarga la página e inténtalo de nuevo.',
+  anyPrinter: 'Cualquier impresora',
+  printerOn: 'Impresora {{link}}',
+  suits: {
+    dialog: 'Cualquier impresora de este dispositivo, o un PDF',
+    ble: 'Directo a una impresora portátil o de mostrador',
+    serial:
+      'Directo a una en un puerto serie, o vinculada por Bluetooth en los ajustes del dispositivo',
+  },
+  dialogOnly:
+    'Para imprimir directo en una impresora térmica hacen falta Chrome o Edge y una dirección HTTPS.',
+  chooseAgain:
+    'No se imprimió nada. Enciende {{name}} y elígela en la lista del navegador.',
   inUse: 'En uso',
   pairing: 'Vinculando…',
   searching: 'Buscando…',
@@ -66,6 +81,8 @@ export const print: Translation<typeof source> = {
     bluetooth_off: 'Se apagó el Bluetooth.',
     scan_failed:
       'La búsqueda no empezó. En los Android antiguos, la ubicación debe estar activada.',
+    chooser_failed:
+      'El navegador no abrió su lista de impresoras. Comprueba que este sitio tenga permiso para usarlas e inténtalo de nuevo.',
     pairing_failed:
       'No se pudo vincular {{name}}. Si pide un PIN, prueba 0000 o 1234.',
     unreachable:

@@ -38,8 +38,27 @@ export const scanning: Translation<typeof source> = {
     message:
       'Stockslip no tiene permiso para usar la cámara. Actívalo en los ajustes del teléfono.',
   },
+  asking: 'Permite la cámara cuando el navegador lo pida.',
+  refused: {
+    title: 'El navegador bloquea la cámara',
+    message:
+      'Permite la cámara para este sitio en el icono junto a la dirección.',
+  },
+  busy: {
+    title: 'La cámara no responde',
+    message: 'Comprueba que esté conectada y que no la use otro programa.',
+  },
+  insecure: {
+    title: 'La cámara necesita HTTPS',
+    message:
+      'Los navegadores no permiten la cámara en esta dirección. Escribe el código o usa un lector de mano.',
+  },
+  noDecoder: {
+    title: 'No se cargó el lector de códigos',
+    message: 'La primera vez necesita el servidor. Comprueba la conexión.',
+  },
   missing: {
-    title: 'Este teléfono no tiene cámara',
+    title: 'Este dispositivo no tiene cámara',
     message: 'Escribe el código o usa un lector de mano.',
   },
 };

@@ -38,6 +38,7 @@ export const common: Translation<typeof source> = {
   save: '保存',
   saved: '已保存',
   scan: '扫码',
+  copiedToPaste: '已复制，可粘贴到消息中。',
   share: '分享',
   today: '今天',
   total: '合计',

@@ -18,7 +18,18 @@ export const print: Translation<typeof source> = {
   nonePaired: '尚未配对',
   pairedDevices: '已与本机配对',
   nearby: '附近的设备',
-  links: {classic: '蓝牙', ble: '低功耗蓝牙'},
+  links: {classic: '蓝牙', ble: '低功耗蓝牙', serial: '串口'},
+  dialog: '打印对话框',
+  dialogFailed: '打印对话框未能打开。请刷新页面后重试。',
+  anyPrinter: '任意打印机',
+  printerOn: '{{link}}打印机',
+  suits: {
+    dialog: '本设备上的任意打印机，或存为 PDF',
+    ble: '直接发送到便携或台式小票打印机',
+    serial: '直接发送到串口打印机，或已在系统设置中配对的蓝牙打印机',
+  },
+  dialogOnly: '直接连接小票打印机需要 Chrome 或 Edge，以及 HTTPS 地址。',
+  chooseAgain: '未打印。请打开 {{name}}，并在浏览器的列表中选择它。',
   inUse: '使用中',
   pairing: '正在配对…',
   searching: '正在搜索…',
@@ -62,6 +73,8 @@ export const print: Translation<typeof source> = {
   failures: {
     bluetooth_off: '蓝牙已被关闭。',
     scan_failed: '无法开始搜索。较旧的安卓手机需要开启定位。',
+    chooser_failed:
+      '浏览器未能打开打印机列表。请确认本网站有权使用打印机，然后重试。',
     pairing_failed: '无法与 {{name}} 配对。如需 PIN 码，请试试 0000 或 1234。',
     unreachable:
       '{{name}} 没有响应。请确认它已开机、在附近，且未被其他手机占用。',

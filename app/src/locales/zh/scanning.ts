@@ -28,5 +28,22 @@ export const scanning: Translation<typeof source> = {
     title: '扫码需要相机权限',
     message: 'Stockslip 没有相机权限，请在手机设置中开启。',
   },
-  missing: {title: '这部手机没有相机', message: '请输入编码，或使用扫码枪。'},
+  asking: '浏览器询问时，请允许使用相机。',
+  refused: {
+    title: '浏览器已禁用相机',
+    message: '请点按地址旁的图标，允许本网站使用相机。',
+  },
+  busy: {
+    title: '相机没有响应',
+    message: '请确认相机已连接，且未被其他程序占用。',
+  },
+  insecure: {
+    title: '使用相机需要 HTTPS',
+    message: '浏览器不允许此地址使用相机。请输入编码，或使用扫码枪。',
+  },
+  noDecoder: {
+    title: '扫码组件未能加载',
+    message: '首次使用需要连接服务器，请检查网络。',
+  },
+  missing: {title: '这台设备没有相机', message: '请输入编码，或使用扫码枪。'},
 };

@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {View} from 'react-native';
+import type {CameraFailure} from '../../devices/scanner';
 import {classes} from '../../theme/classes';
 import {CameraRefused} from './CameraRefused';
 import {useCameraPermission} from './useCameraPermission';
@@ -7,9 +9,20 @@ import {Viewfinder, type ViewfinderProps} from './Viewfinder';
 /** The camera, open for item after item for as long as it is mounted. */
 export function CameraPanel(props: ViewfinderProps) {
   const {state, ask} = useCameraPermission();
+  const [failure, setFailure] = useState<CameraFailure>();
 
+  if (failure) {
+    return (
+      <CameraRefused cause={failure} onRetry={() => setFailure(undefined)} />
+    );
+  }
   if (state && state !== 'granted') {
-    return <CameraRefused missing={state === 'unavailable'} onRetry={ask} />;
+    return (
+      <CameraRefused
+        cause={state === 'unavailable' ? 'missing' : 'denied'}
+        onRetry={ask}
+      />
+    );
   }
   return (
     <View
@@ -18,7 +31,7 @@ export function CameraPanel(props: ViewfinderProps) {
         props.shape === 'qr' ? 'h-72' : 'h-[21vh] max-h-48 min-h-32',
       )}
     >
-      {state && <Viewfinder {...props} />}
+      {state && <Viewfinder {...props} onFailure={setFailure} />}
     </View>
   );
 }

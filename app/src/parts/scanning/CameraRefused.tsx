@@ -5,18 +5,19 @@ import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Card} from '../../components/cards/Card';
+import type {CameraFailure} from '../../devices/scanner';
 import {useDevices} from '../../devices/useDevices';
 
 interface Props {
-  /** The phone has no camera, so no setting would help. */
-  missing: boolean;
+  /** `denied` is a phone's refusal, which its settings can lift. */
+  cause: CameraFailure | 'denied';
   onRetry: () => void;
 }
 
-export function CameraRefused({missing, onRetry}: Props) {
+export function CameraRefused({cause, onRetry}: Props) {
   const {t} = useTranslation();
   const {permissions} = useDevices();
-  const cause = missing ? 'missing' : 'denied';
+  const curable = cause !== 'missing' && cause !== 'insecure';
 
   return (
     <Card className="gap-3">
@@ -27,17 +28,19 @@ export function CameraRefused({missing, onRetry}: Props) {
           <Text variant="caption">{t(`scanning.${cause}.message`)}</Text>
         </View>
       </View>
-      {!missing && (
+      {curable && (
         <ButtonRow>
           <Button
             label={t('common.retry')}
             variant="secondary"
             onPress={onRetry}
           />
-          <Button
-            label={t('scanning.openSettings')}
-            onPress={() => permissions.openSettings()}
-          />
+          {cause === 'denied' && (
+            <Button
+              label={t('scanning.openSettings')}
+              onPress={() => permissions.openSettings?.()}
+            />
+          )}
         </ButtonRow>
       )}
     </Card>

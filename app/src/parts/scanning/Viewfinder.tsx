@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Icon} from '../../components/basics/Icon';
 import {Text} from '../../components/basics/Text';
 import {Presence} from '../../components/overlays/presence';
+import type {CameraProps} from '../../devices/scanner';
 import {useDevices} from '../../devices/useDevices';
 import {classes} from '../../theme/classes';
 import {palettes} from '../../theme/colors';
@@ -21,13 +22,18 @@ export interface ViewfinderProps {
 const {accent, good, bad} = palettes.dark;
 const aimColors = {waiting: accent, accepted: good, refused: bad};
 
-export function Viewfinder({onScan, shape = 'barcode'}: ViewfinderProps) {
+export function Viewfinder({
+  onScan,
+  shape = 'barcode',
+  onFailure,
+}: ViewfinderProps & Pick<CameraProps, 'onFailure'>) {
   'use memo';
   const {t} = useTranslation();
   const {CameraView} = useDevices().scanner;
   const presence = useContext(Presence);
   const scan = useScanQueue(onScan);
   const [reply, setReply] = useState<ScanReply>();
+  const [asking, setAsking] = useState(false);
   const [codeInView, setCodeInView] = useState(false);
   const [codes] = useState(() => watchCodesInView(() => setCodeInView(false)));
   useEffect(() => codes.forget, [codes]);
@@ -48,7 +54,13 @@ export function Viewfinder({onScan, shape = 'barcode'}: ViewfinderProps) {
       aria-busy={codeInView}
       className="flex-1 items-center justify-center"
     >
-      {presence !== 'offScreen' && <CameraView onRead={onRead} />}
+      {presence !== 'offScreen' && (
+        <CameraView
+          onRead={onRead}
+          onAsking={setAsking}
+          onFailure={onFailure}
+        />
+      )}
       <View
         className={classes(
           'items-center justify-center rounded-control border-2',
@@ -71,6 +83,15 @@ export function Viewfinder({onScan, shape = 'barcode'}: ViewfinderProps) {
         aria-live="polite"
         className="absolute inset-x-2 bottom-2 items-center"
       >
+        {asking && (
+          <Text
+            variant="small"
+            tone="onPrimary"
+            className="bg-scrim px-2 text-center"
+          >
+            {t('scanning.asking')}
+          </Text>
+        )}
         {reply?.outcome === 'accepted' && reply.message !== '' && (
           <View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-primary px-3 py-1">
             <Icon name="checkmark-circle" size={16} tone="onPrimary" />

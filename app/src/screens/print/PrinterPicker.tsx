@@ -9,26 +9,25 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ListSkeleton} from '../../components/states/ListSkeleton';
-import type {Printer} from '../../devices/printer';
-import {useDevices} from '../../devices/useDevices';
+import type {PhonePrinters, Printer} from '../../devices/printer';
 import {reasonOf} from '../../printing/sendCopies';
 import {useBluetooth} from '../../printing/useBluetooth';
 import {usePrinterSearch} from '../../printing/usePrinterSearch';
 import {useColors} from '../../theme/useColors';
 
 interface Props {
+  printers: PhonePrinters;
   current: Printer | null;
   onPaired: (printer: Printer) => void;
   onClose: () => void;
 }
 
-export function PrinterPicker({current, onPaired, onClose}: Props) {
+export function PrinterPicker({printers, current, onPaired, onClose}: Props) {
   const {t} = useTranslation();
   const colors = useColors();
-  const {printer: transport} = useDevices();
   const bluetoothReady = useBluetooth();
   const {paired, nearby, searching, failure, stop, searchAgain} =
-    usePrinterSearch();
+    usePrinterSearch(printers);
   const [pairing, setPairing] = useState<Printer>();
   const [refusal, setRefusal] = useState<string>();
 
@@ -37,7 +36,7 @@ export function PrinterPicker({current, onPaired, onClose}: Props) {
   useEffect(() => {
     if (!pairing) return;
     let wanted = true;
-    transport.pair(pairing).then(
+    printers.pair(pairing).then(
       () => wanted && succeed(pairing),
       error => {
         setRefusal(
@@ -49,7 +48,7 @@ export function PrinterPicker({current, onPaired, onClose}: Props) {
     return () => {
       wanted = false;
     };
-  }, [transport, pairing, t]);
+  }, [printers, pairing, t]);
 
   function choose(printer: Printer) {
     if (pairing) return;
@@ -103,7 +102,9 @@ export function PrinterPicker({current, onPaired, onClose}: Props) {
           variant="secondary"
           busy={searching}
           disabled={Boolean(pairing)}
-          onPress={async () => (await bluetoothReady()) && searchAgain()}
+          onPress={async () =>
+            (await bluetoothReady(printers)) && searchAgain()
+          }
         />
       }
     >

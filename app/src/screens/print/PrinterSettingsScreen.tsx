@@ -25,8 +25,9 @@ import {
   usePrintSettings,
 } from '../../features/printSettings/usePrintSettings';
 import type {ScreenProps} from '../../navigation/types';
-import {usePrint} from '../../printing/usePrint';
 import {usePageSetup} from '../../printing/usePageSetup';
+import {usePrint} from '../../printing/usePrint';
+import {usePrintsByDialog} from '../../printing/usePrintsByDialog';
 import {CopiesRow} from './CopiesRow';
 import {PrinterRow} from './PrinterRow';
 
@@ -47,6 +48,7 @@ export function PrinterSettingsScreen({
   const [settings, change] = usePrintSettings();
   const [letterhead, changeLetterhead] = useLetterhead();
   const pageSetup = usePageSetup();
+  const byDialog = usePrintsByDialog();
   const {print, busy} = usePrint();
   const [choosingCharset, setChoosingCharset] = useState(false);
   const toPrint = route.params?.toPrint;
@@ -81,13 +83,15 @@ export function PrinterSettingsScreen({
           : undefined
       }
       footer={
-        <Button
-          label={t('print.test')}
-          icon="print-outline"
-          busy={busy}
-          disabled={!printer}
-          onPress={printTest}
-        />
+        !byDialog && (
+          <Button
+            label={t('print.test')}
+            icon="print-outline"
+            busy={busy}
+            disabled={!printer}
+            onPress={printTest}
+          />
+        )
       }
     >
       <Card className="gap-2.5">
@@ -129,22 +133,24 @@ export function PrinterSettingsScreen({
         ))}
       </Section>
 
-      <Section title={t('print.hardware')}>
-        <PickerField
-          label={t('print.charset')}
-          hint={t('print.charsetHint')}
-          value={charsetLabel(pageSetup.charset)}
-          onPress={() => setChoosingCharset(true)}
-        />
-        <Card>
-          <Switch
-            label={t('print.cut')}
-            note={t('print.cutHint')}
-            value={settings.cut}
-            onChange={cut => change({cut})}
+      {!byDialog && (
+        <Section title={t('print.hardware')}>
+          <PickerField
+            label={t('print.charset')}
+            hint={t('print.charsetHint')}
+            value={charsetLabel(pageSetup.charset)}
+            onPress={() => setChoosingCharset(true)}
           />
-        </Card>
-      </Section>
+          <Card>
+            <Switch
+              label={t('print.cut')}
+              note={t('print.cutHint')}
+              value={settings.cut}
+              onChange={cut => change({cut})}
+            />
+          </Card>
+        </Section>
+      )}
 
       <ChoiceSheet
         visible={choosingCharset}

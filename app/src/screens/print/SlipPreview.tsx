@@ -8,12 +8,12 @@ import {Button} from '../../components/buttons/Button';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/screen/Screen';
-import {useDevices} from '../../devices/useDevices';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useShareText} from '../../hooks/useShareText';
 import {useAppNavigation} from '../../navigation/types';
-import {usePrint} from '../../printing/usePrint';
 import {usePageSetup} from '../../printing/usePageSetup';
+import {usePrint} from '../../printing/usePrint';
 import {CopiesRow} from './CopiesRow';
 import {PaperView} from './PaperView';
 import {PrinterRow} from './PrinterRow';
@@ -34,7 +34,7 @@ export function SlipPreview({
   onPrinted,
 }: Props) {
   const {t} = useTranslation();
-  const {sharing} = useDevices();
+  const shareText = useShareText();
   const navigation = useAppNavigation();
   const attempt = useAttempt();
   const pageSetup = usePageSetup();
@@ -52,7 +52,7 @@ export function SlipPreview({
   // A message can hold the characters that the printer lacks.
   const share = () =>
     attempt(() =>
-      sharing.shareText(
+      shareText(
         pageText(layOut(toShare(), {...pageSetup, charset: 'utf8'})),
         slip.title,
       ),

@@ -33,13 +33,13 @@ export function PhotoField({photoUrl, change, onChange}: Props) {
 
   async function take() {
     if ((await permissions.request('camera')) === 'granted')
-      return photos.take();
+      return photos.take?.() ?? null;
     toast({
       message: t('products.photo.noCamera'),
       tone: 'caution',
       action: {
         label: t('products.photo.settings'),
-        onPress: () => permissions.openSettings(),
+        onPress: () => permissions.openSettings?.(),
       },
     });
     return null;
@@ -62,13 +62,15 @@ export function PhotoField({photoUrl, change, onChange}: Props) {
           {t('products.photo.title')}
         </Text>
         <View className="flex-row gap-2">
-          <IconButton
-            label={t('products.photo.take')}
-            icon="camera-outline"
-            variant="raised"
-            tone="accent"
-            onPress={() => accept(take())}
-          />
+          {photos.take && (
+            <IconButton
+              label={t('products.photo.take')}
+              icon="camera-outline"
+              variant="raised"
+              tone="accent"
+              onPress={() => accept(take())}
+            />
+          )}
           <IconButton
             label={t('products.photo.pick')}
             icon="images-outline"

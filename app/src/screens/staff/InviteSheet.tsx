@@ -3,12 +3,12 @@ import {QrCode} from '../../components/basics/QrCode';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Sheet} from '../../components/overlays/Sheet';
-import {useDevices} from '../../devices/useDevices';
 import {writeInviteLink} from '../../features/session/inviteLink';
 import {selectServerAddress} from '../../features/session/selectors';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
+import {useShareText} from '../../hooks/useShareText';
 import type {Reply} from '../../services/transport';
 import {useAppSelector} from '../../store/hooks';
 
@@ -22,7 +22,7 @@ export function InviteSheet({
   onClose: () => void;
 }) {
   const {t} = useTranslation();
-  const {sharing} = useDevices();
+  const shareText = useShareText();
   const {company} = useSession();
   const server = useAppSelector(selectServerAddress);
   const attempt = useAttempt();
@@ -33,7 +33,7 @@ export function InviteSheet({
 
   const share = () =>
     attempt(() =>
-      sharing.shareText(
+      shareText(
         `${t('staff.invite.message', {company: company.name, server, inviteCode})}\n${validity}`,
         title,
       ),

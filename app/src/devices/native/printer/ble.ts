@@ -1,16 +1,19 @@
 import {Linking, Platform} from 'react-native';
 import Ble, {BleScanMode, BleState} from 'react-native-ble-manager';
 import {PrinterFailure} from '../../printer';
-import {findPrintChannel} from './bleChannel';
-import type {Channel, PrinterLink} from './link';
+import {
+  findPrintChannel,
+  LARGEST_PACKET,
+  SMALLEST_PACKET,
+} from '../../printing/bleChannel';
+import type {Channel} from '../../printing/link';
+import type {BluetoothLink} from './link';
 import {pause} from './waiting';
 
 const SEARCH_MS = 8000;
 const STATE_POLL_MS = 100;
 const MOST_STATE_POLLS = 30;
 
-const SMALLEST_PACKET = 20;
-const LARGEST_PACKET = 100;
 const PACKET_HEADER = 3;
 
 async function packetSize(id: string) {
@@ -56,7 +59,7 @@ async function openChannel(id: string) {
   };
 }
 
-export function createBleLink(): PrinterLink {
+export function createBleLink(): BluetoothLink {
   // Not at launch, since starting is what makes iOS ask for the permission.
   let started: Promise<void> | undefined;
   const start = () => (started ??= Ble.start({showAlert: false}));

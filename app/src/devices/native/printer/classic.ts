@@ -3,7 +3,7 @@ import Bluetooth, {
   type BluetoothNativeDevice,
 } from 'react-native-bluetooth-classic';
 import type {Printer} from '../../printer';
-import type {PrinterLink} from './link';
+import type {BluetoothLink} from './link';
 import {pause} from './waiting';
 
 /** Android's search takes about 12 s, but never reports its end if the app is paused meanwhile. */
@@ -23,7 +23,7 @@ const isPaired = async (id: string) =>
   (await paired()).some(printer => printer.id === id);
 
 /** Android only. */
-export const classicLink: PrinterLink = {
+export const classicLink: BluetoothLink = {
   async state() {
     if (!(await Bluetooth.isBluetoothAvailable())) return 'unsupported';
     return (await Bluetooth.isBluetoothEnabled()) ? 'on' : 'off';

@@ -1,4 +1,6 @@
-import type {Characteristic} from 'react-native-ble-manager';
+/** In bytes: what every BLE connection carries, and what printers are known to take. */
+export const SMALLEST_PACKET = 20;
+export const LARGEST_PACKET = 100;
 
 /** BLE has no printing profile. These are the services and characteristics that ESC/POS printers use. */
 const PRINT_CHANNELS = [
@@ -16,16 +18,30 @@ const PRINT_CHANNELS = [
   {service: 'ff00', print: 'ff02', status: 'ff01'},
 ];
 
-const shortForm = (uuid: string) =>
-  uuid.toLowerCase().replace(/^0000(.{4})-0000-1000-8000-00805f9b34fb$/, '$1');
+const longForm = (uuid: string) =>
+  uuid.toLowerCase().replace(/^.{4}$/, '0000$&-0000-1000-8000-00805f9b34fb');
+
+export const PRINT_SERVICES = PRINT_CHANNELS.map(({service}) =>
+  longForm(service),
+);
+
+interface Characteristic {
+  service: string;
+  characteristic: string;
+  properties: Partial<
+    Record<'Write' | 'WriteWithoutResponse' | 'Notify', unknown>
+  >;
+}
 
 /** Only a known one: writing to whatever is writable could reconfigure some other gadget. */
-export function findPrintChannel(offered: Characteristic[]) {
+export function findPrintChannel<Offer extends Characteristic>(
+  offered: Offer[],
+) {
   const find = (service: string, characteristic: string) =>
     offered.find(
       offer =>
-        shortForm(offer.service) === service &&
-        shortForm(offer.characteristic) === characteristic,
+        longForm(offer.service) === longForm(service) &&
+        longForm(offer.characteristic) === longForm(characteristic),
     );
 
   for (const known of PRINT_CHANNELS) {

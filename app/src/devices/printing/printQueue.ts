@@ -1,7 +1,6 @@
 import {AppState} from 'react-native';
-import BackgroundTimer from 'react-native-background-timer';
-import type {Printer} from '../../printer';
-import {after} from './waiting';
+import type {Printer} from '../printer';
+import type {Waiting} from './waiting';
 
 /** The next slip of a busy counter needs no new connection. */
 const IDLE_MS = 10_000;
@@ -12,8 +11,10 @@ const DRAIN_MS = 5000;
  * Jobs take turns, so that two slips never mix. Most printers take one phone at a
  * time, so each is let go soon after its last job, and sooner if nobody is waiting to print.
  */
-export function createTurns(
+export function createPrintQueue(
   disconnect: (printer: Printer) => Promise<unknown>,
+  {runAfter}: Waiting,
+  onHolding?: (holding: boolean) => void,
 ) {
   const held = new Map<string, {printer: Printer; timers: (() => void)[]}>();
 
@@ -36,9 +37,9 @@ export function createTurns(
       if (held.get(id) !== hold) return;
       await disconnect(hold.printer);
       drop(id);
-      if (held.size === 0) BackgroundTimer.stop();
+      if (held.size === 0) onHolding?.(false);
     };
-    hold.timers.push(after(ms, () => void inTurn(letGo)));
+    hold.timers.push(runAfter(ms, () => void inTurn(letGo)));
   }
 
   const release = () =>
@@ -50,8 +51,7 @@ export function createTurns(
 
   const take = (printer: Printer, job: () => Promise<void>) =>
     inTurn(async () => {
-      // Or the phone could put the app to sleep with the printer in its hands.
-      if (held.size === 0) BackgroundTimer.start();
+      if (held.size === 0) onHolding?.(true);
       drop(printer.id);
       held.set(printer.id, {printer, timers: []});
       try {

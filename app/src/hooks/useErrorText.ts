@@ -42,6 +42,11 @@ export function useErrorText() {
             limit: format.money(failure.limit),
             available: format.money(failure.available),
           });
+        case 'repeated_reference':
+          return t('errors.codes.repeated_reference', {
+            number: failure.number,
+            date: format.date(failure.date),
+          });
         case 'period_locked':
           return t('errors.codes.period_locked', {
             date: format.date(failure.closedThrough),

@@ -1,13 +1,13 @@
 import type {Company} from '../company/company';
 import type {Roles} from '../roles/roles';
-import type {AccountEntry, PartnerEntry} from './entries';
+import type {AccountEntry, PartnerEntry, TaxEntry} from './entries';
 import type {StockChange} from './replay';
 
 /** Who is changing which company's books, and when. */
 export interface WhoAndWhen {
   company: Pick<
     Company,
-    'id' | 'timeZone' | 'waiveLimit' | 'backdateDays' | 'closedThrough'
+    'id' | 'name' | 'timeZone' | 'waiveLimit' | 'backdateDays' | 'closedThrough'
   >;
   staff: {id: string; name: string; roles: Roles};
   now: Date;
@@ -17,6 +17,7 @@ export interface WhoAndWhen {
 export interface BookChange extends StockChange {
   partnerEntries: PartnerEntry[];
   accountEntries: AccountEntry[];
+  taxEntries: TaxEntry[];
   cardPoints?: {cardId: string; points: number};
 }
 
@@ -25,4 +26,5 @@ export const NO_CHANGE: BookChange = {
   holdings: [],
   partnerEntries: [],
   accountEntries: [],
+  taxEntries: [],
 };

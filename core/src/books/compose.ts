@@ -1,3 +1,4 @@
+import {shiftDay} from '../dates/calendar';
 import {lineAmount} from '../documents/amounts';
 import type {UnnumberedDocument} from '../documents/document';
 import {headerRecords, perRecord} from '../documents/header';
@@ -8,13 +9,26 @@ import {
   type DocumentLine,
   type ProductLine,
 } from '../documents/lines';
-import type {PricedDocument} from '../documents/pricing';
+import type {PricedDocument, RateToApply} from '../documents/pricing';
+import {namedRateId, usualRateId} from '../documents/tax';
 import {documentTypes} from '../documents/types';
 import {fixed, ONE, ZERO} from '../numbers/decimal';
 import type {WhoAndWhen} from './change';
 import {factorOf, type RecordLookup} from './references';
 import type {ReturnSource} from './returns';
 import type {Replaced, Turn} from './turns';
+
+function rateIdOf(
+  line: LineInput,
+  {partnerId}: DocumentInput,
+  records: RecordLookup,
+  subject?: {taxRateId: string | null},
+) {
+  const named = namedRateId(line);
+  return named === undefined
+    ? usualRateId(records.partners.get(partnerId ?? ''), subject)
+    : named;
+}
 
 function amountLine(
   line: LineInput,
@@ -26,21 +40,22 @@ function amountLine(
     documentTypes[input.type].line === 'settled'
       ? (line.accountId ?? input.accountId ?? null)
       : null;
+  const category = records.categories.get(categoryId ?? '');
   const named =
-    records.categories.get(categoryId ?? '') ??
-    records.accounts.get(accountId ?? input.toAccountId ?? '');
+    category ?? records.accounts.get(accountId ?? input.toAccountId ?? '');
   return {
     ...BLANK_LINE,
     categoryId,
     accountId,
     name: named?.name ?? '',
+    taxRateId: category ? rateIdOf(line, input, records, category) : null,
     amount: fixed(lineAmount(line), 'amount'),
   };
 }
 
 function productLine(
   line: LineInput,
-  {type}: DocumentInput,
+  input: DocumentInput,
   records: RecordLookup,
 ): ProductLine {
   const productId = line.productId ?? '';
@@ -54,7 +69,7 @@ function productLine(
     unit: line.unit ?? product?.unit ?? '',
     factor: fixed((product && factorOf(product, line)) ?? ONE, 'qty'),
   };
-  const kind = documentTypes[type].line;
+  const kind = documentTypes[input.type].line;
   if (kind === 'counted') return {...goods, countedQty: line.countedQty ?? '0'};
   const qty = line.qty ?? '0';
   if (kind === 'moved') return {...goods, qty};
@@ -65,6 +80,8 @@ function productLine(
     priceFactor: line.priceFactor ?? null,
     discount: fixed(line.discount ?? ZERO, 'discount'),
     sourceLine: line.sourceLine ?? null,
+    service: product?.service ?? false,
+    taxRateId: rateIdOf(line, input, records, product),
   };
   priced.amount = fixed(lineAmount(priced), 'amount');
   return priced;
@@ -79,13 +96,33 @@ export function composeLines(input: DocumentInput, records: RecordLookup) {
   return input.lines.map((line): DocumentLine => compose(line, input, records));
 }
 
+/** The rates that these lines have, each with any tax that the post states for it. */
+export function ratesOf(
+  lines: readonly DocumentLine[],
+  {taxes}: DocumentInput,
+  records: RecordLookup,
+): RateToApply[] {
+  return [...new Set(lines.map(line => line.taxRateId))].flatMap(taxRateId => {
+    const rate = taxRateId && records.taxRates.get(taxRateId);
+    if (!rate) return [];
+    const stated = taxes?.find(each => each.taxRateId === taxRateId);
+    return {
+      taxRateId,
+      name: rate.name,
+      percent: rate.percent,
+      tax: stated?.tax,
+    };
+  });
+}
+
 /** A checked post as the document that will be stored, with every name as it is now. */
 export function composeDocument(
   input: DocumentInput,
   {date, waitedSince}: Turn,
   lines: DocumentLine[],
-  {total, paid, waived, points}: PricedDocument,
+  pricing: PricedDocument,
   {
+    company,
     records,
     source,
     replaced,
@@ -101,11 +138,17 @@ export function composeDocument(
     id,
     type,
     refund,
+    taxIncluded,
+    reference = null,
     note = null,
     memberCardId = null,
     sourceId = null,
     replacesId = null,
   } = input;
+  const {net, tax, taxes, total, paid, waived, points} = pricing;
+  const partner = records.partners.get(input.partnerId ?? '');
+  const creditDays =
+    documentTypes[type].bills === 1 ? partner?.creditDays : null;
   const card = records.memberCards.get(memberCardId ?? '');
   return {
     id,
@@ -119,6 +162,11 @@ export function composeDocument(
         records[headerRecords[record]].get(input[`${record}Id`] ?? '')?.name ??
         null,
     ),
+    partnerAddress: partner?.address ?? null,
+    partnerTaxNumber: partner?.taxNumber ?? null,
+    companyName: company.name,
+    companyAddress: null,
+    companyTaxNumber: null,
     salespersonId: input.salespersonId ?? staff.id,
     salespersonName:
       records.staff.get(input.salespersonId ?? '')?.name ?? staff.name,
@@ -134,10 +182,16 @@ export function composeDocument(
     replacesId,
     replacesNumber: replaced?.number ?? null,
     refund,
+    taxIncluded,
+    net: fixed(net, 'amount'),
+    tax: fixed(tax, 'amount'),
+    taxes,
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),
     points,
+    dueDate: creditDays == null ? null : shiftDay(date, creditDays),
+    reference,
     note,
     createdBy: staff.id,
     createdByName: staff.name,
@@ -146,6 +200,11 @@ export function composeDocument(
     voidedAt: null,
     voidedByName: null,
     voidReason: null,
-    lines,
+    lines: pricing.lines.map((figures, lineNo) =>
+      Object.assign({}, lines[lineNo], {
+        net: fixed(figures.net, 'amount'),
+        tax: fixed(figures.tax, 'amount'),
+      }),
+    ),
   };
 }

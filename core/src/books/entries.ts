@@ -21,8 +21,9 @@ export interface LedgerEntry {
   staffId: string;
 }
 
+/** A `service` moves no stock. It is entered so that sales and purchases are sums of one ledger. */
 export type MovementKind =
-  Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open';
+  Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open' | 'service';
 
 /** What happened to one product in one warehouse: all that is needed to value it again. */
 export interface Movement extends Omit<LedgerEntry, 'postingSign'>, Turn {
@@ -58,7 +59,7 @@ export interface StockEntry extends LedgerEntry, Movement, CostMemory {
   value: string;
   /** The part of the movement's worth that stock could not carry. It counts as cost. */
   correction: string;
-  /** What the line counts as in sales or purchases: below zero on a return. */
+  /** What the line counts as in sales or purchases, without tax: below zero on a return. */
   net: string;
 }
 
@@ -76,9 +77,11 @@ export interface PartnerEntry extends LedgerEntry {
   partnerId: string | null;
   side: Side;
   billed: string;
+  /** What was billed, without its tax. */
+  net: string;
   paid: string;
   waived: string;
-  /** What is left of those, by which the balance moves. */
+  /** What is left of the bill, by which the balance moves. */
   owed: string;
   /** The bill that it belongs to: its own document, or a linked return's source. Null on an opening and on what settles the oldest debt. */
   billId: string | null;
@@ -90,4 +93,13 @@ export interface AccountEntry extends LedgerEntry {
   accountId: string;
   /** Money came in where amount × postingSign is above zero. */
   amount: string;
+}
+
+/** What a document's lines at one rate come to. Returns are below zero. */
+export interface TaxEntry extends LedgerEntry {
+  taxRateId: string;
+  /** Other income counts with sales, and expenses with purchases. */
+  side: 'sales' | 'purchases';
+  net: string;
+  tax: string;
 }

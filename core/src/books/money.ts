@@ -1,14 +1,19 @@
 import type {UnnumberedDocument} from '../documents/document';
 import type {PricedDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
-import {fixed, isZero, type Decimal} from '../numbers/decimal';
+import {dec, fixed, isZero, type DecimalSource} from '../numbers/decimal';
 import type {BookChange} from './change';
-import type {AccountEntry, LedgerEntry, PartnerEntry} from './entries';
+import type {
+  AccountEntry,
+  LedgerEntry,
+  PartnerEntry,
+  TaxEntry,
+} from './entries';
 
 type PostingSign = 1 | -1;
 
-const signed = (amount: Decimal, sign: number) =>
-  fixed(sign < 0 ? amount.neg() : amount, 'amount');
+const signed = (amount: DecimalSource, sign: number) =>
+  fixed(sign < 0 ? dec(amount).neg() : amount, 'amount');
 
 function partnerEntries(
   document: UnnumberedDocument,
@@ -24,6 +29,7 @@ function partnerEntries(
       partnerId: document.partnerId,
       side,
       billed: signed(debt.billed, sign),
+      net: signed(debt.net, sign),
       paid: signed(debt.paid, sign),
       waived: signed(debt.waived, sign),
       owed: signed(debt.owed, sign),
@@ -44,7 +50,22 @@ const accountEntries = (
       : [],
   );
 
-/** What posting (1) or voiding (-1) a document does to debts, accounts and points. */
+function taxEntries(
+  {type, taxes}: UnnumberedDocument,
+  entry: LedgerEntry,
+): TaxEntry[] {
+  const {side, bills = 1} = documentTypes[type];
+  const sign = entry.postingSign * bills;
+  return taxes.map(({taxRateId, net, tax}) => ({
+    taxRateId,
+    side: side === 'receivable' ? 'sales' : 'purchases',
+    net: signed(net, sign),
+    tax: signed(tax, sign),
+    ...entry,
+  }));
+}
+
+/** What posting (1) or voiding (-1) a document does to debts, accounts, tax and points. */
 export function moneyChange(
   document: UnnumberedDocument,
   pricing: PricedDocument,
@@ -61,6 +82,7 @@ export function moneyChange(
   return {
     partnerEntries: partnerEntries(document, pricing, entry),
     accountEntries: accountEntries(pricing, entry),
+    taxEntries: taxEntries(document, entry),
     cardPoints: memberCardId
       ? {cardId: memberCardId, points: points * postingSign}
       : undefined,

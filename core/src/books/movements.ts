@@ -81,13 +81,16 @@ export function movementsOf(
   } = document;
   const {stock, bills = 0} = documentTypes[type];
   if (!stock || !warehouseId) return [];
+  const kind = stock === 'move' ? 'move_out' : stock;
   const sold = bookedBy('productId', sourceEntries);
 
   function worthOf(productId: string, qty: Decimal, stockCost: Decimal) {
     if (stock === 'buy' || stock === 'send_back')
       return fixed(stockCost, 'value');
     const sale = sold.get(productId);
-    return sale ? fixed(shareOf(sale.worth, qty, sale.qty), 'value') : null;
+    return sale && !isZero(sale.qty)
+      ? fixed(shareOf(sale.worth, qty, sale.qty), 'value')
+      : null;
   }
 
   const movements = document.lines.flatMap((line, lineNo): NewMovement[] => {
@@ -108,7 +111,7 @@ export function movementsOf(
       afterSeq,
       waitedSince,
       lineNo,
-      kind: stock === 'move' ? 'move_out' : stock,
+      kind: line.service ? 'service' : kind,
       givenQty: fixed(qty, 'qty'),
       givenValue: worthOf(productId, qty, stockCost),
       costPrice: product.costPrice,

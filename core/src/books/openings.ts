@@ -61,6 +61,7 @@ export function planOpeningBalances(
     partnerId: id,
     side,
     billed: amount,
+    net: amount,
     paid: nothing,
     waived: nothing,
     owed: amount,

@@ -9,7 +9,7 @@ import {linkedLines} from '../returns/linkedLines';
 import {tallyOf} from '../returns/returnable';
 import {refuseUnbought, type Bought} from '../returns/unlinked';
 import type {BookChange, WhoAndWhen} from './change';
-import {composeDocument, composeLines} from './compose';
+import {composeDocument, composeLines, ratesOf} from './compose';
 import {checkedBalance, waiveProblems} from './debtChecks';
 import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
@@ -29,6 +29,7 @@ import {
   refuseOverflow,
   refuseShortage,
 } from './stockChecks';
+import {repeatedReference, type SameReference} from './supplierInvoices';
 import {
   replacedProblems,
   withReplacedDefaults,
@@ -49,6 +50,8 @@ export interface PostingFacts extends WhoAndWhen {
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
   waivedThatDay?: string;
+  /** Where `checksReference`: the partner's earlier invoice of the same reference. */
+  sameReference?: SameReference;
   /** The document's products, with their entries that come after it. */
   stock: StockHistory;
 }
@@ -74,7 +77,8 @@ export function planPost(
   const tally = source && tallyOf(source);
   const linked = tally && linkedLines(composed, input.lines, tally);
   const lines = linked?.lines ?? composed;
-  const pricing = priceDocument({...input, lines}, tally);
+  const taxes = ratesOf(lines, input, records);
+  const pricing = priceDocument({...input, lines, taxes}, tally);
 
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
@@ -99,9 +103,10 @@ export function planPost(
     ...shapeProblems(input, config.requiredFields, pricing),
   });
   requireOpenPeriod(facts, date);
-  if (facts.bought) refuseUnbought(lines, facts.bought, describe);
+  if (facts.sameReference) throw repeatedReference(facts.sameReference);
 
   const document = composeDocument(input, turn, lines, pricing, facts);
+  if (facts.bought) refuseUnbought(document, facts.bought, describe);
   const goods = replay(stock, {
     added: movementsOf(
       document,

@@ -1,6 +1,7 @@
 import type {FieldProblems} from '../checks/problems';
 import {baseQty} from '../documents/amounts';
 import type {DocumentInput, LineInput} from '../documents/input';
+import {namedRateId} from '../documents/tax';
 import {documentTypes, hasField, partnerKindOf} from '../documents/types';
 import {dec, fits, isZero, ZERO} from '../numbers/decimal';
 import {takesInactive} from '../records/inactive';
@@ -19,7 +20,17 @@ interface Named {
 }
 
 export type ProductFacts = Required<
-  Pick<Product, 'code' | 'name' | 'spec' | 'unit' | 'costPrice' | 'active'>
+  Pick<
+    Product,
+    | 'code'
+    | 'name'
+    | 'spec'
+    | 'unit'
+    | 'costPrice'
+    | 'taxRateId'
+    | 'service'
+    | 'active'
+  >
 > & {packs: readonly Pick<Pack, 'unit' | 'factor'>[]};
 
 export interface RecordFacts {
@@ -27,12 +38,22 @@ export interface RecordFacts {
   partners: Required<
     Pick<
       Partner,
-      'name' | 'kind' | 'receivable' | 'payable' | 'creditLimit' | 'active'
+      | 'name'
+      | 'kind'
+      | 'receivable'
+      | 'payable'
+      | 'creditLimit'
+      | 'creditDays'
+      | 'address'
+      | 'taxNumber'
+      | 'taxRateId'
+      | 'active'
     >
   >;
   warehouses: Named;
   accounts: Named & {balance: string};
   categories: Omit<Category, 'id'>;
+  taxRates: Named & {percent: string};
   staff: Named;
   memberCards: Pick<MemberCard, 'cardNo' | 'discount' | 'active'>;
 }
@@ -119,12 +140,18 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
   if (partner && !fitsPartner(input, partner))
     problems.partnerId = 'wrong_kind';
 
+  // What happened earlier was taxed at the rates of that time.
+  const atFormerRates = Boolean(
+    row.returns ?? input.replacesId ?? input.waitedSeconds,
+  );
+  let services = 0;
   input.lines.forEach((line, index) => {
     const path = `lines.${index}`;
     find('accounts', line.accountId, `${path}.accountId`);
     const category = find('categories', line.categoryId, `${path}.categoryId`);
     if (category && category.kind !== row.category)
       problems[`${path}.categoryId`] = 'wrong_kind';
+    find('taxRates', namedRateId(line), `${path}.taxRateId`, atFormerRates);
     const product = find(
       'products',
       line.productId,
@@ -132,6 +159,11 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
       windsDown,
     );
     if (product) Object.assign(problems, unitProblems(product, line, path));
+    if (!product?.service) return;
+    services++;
+    if (row.line !== 'priced') problems[`${path}.productId`] = 'has_no_stock';
   });
+  if (row.stock === 'buy' && services === input.lines.length)
+    problems.lines = 'needs_goods';
   return problems;
 }

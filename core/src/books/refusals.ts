@@ -23,6 +23,8 @@ export interface BookRefusals {
   id_reused: Record<never, never>;
   has_returns: {numbers: string[]};
   credit_limit: {limit: string; available: string};
+  /** The document that has the reference already. */
+  repeated_reference: {documentId: string; number: string; date: string};
   period_locked: {closedThrough: string};
   /** `limit` is the most later movements that one post or void values again. */
   too_far_back: {limit: number};

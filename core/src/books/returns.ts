@@ -1,8 +1,10 @@
 import type {FieldProblems} from '../checks/problems';
 import type {Day} from '../dates/calendar';
+import {byProduct} from '../documents/byProduct';
 import type {PostedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
 import {isPricedLine, type PricedLine} from '../documents/lines';
+import {namedRateId} from '../documents/tax';
 import {documentTypes} from '../documents/types';
 import {dec, isZero} from '../numbers/decimal';
 import type {StockEntry} from './entries';
@@ -15,7 +17,7 @@ export interface ReturnSource {
   /** Its linked returns that are not voided. */
   returns: readonly Pick<
     PostedDocument,
-    'number' | 'total' | 'waived' | 'points' | 'lines'
+    'number' | 'total' | 'waived' | 'points' | 'taxes' | 'lines'
   >[];
 }
 
@@ -33,6 +35,9 @@ export function withSourceDefaults(
     memberCardId: input.memberCardId ?? document.memberCardId,
     warehouseId: input.warehouseId ?? document.warehouseId,
     salespersonId: input.salespersonId ?? document.salespersonId,
+    // Where the source has no tax, the two kinds of price are the same.
+    taxIncluded:
+      document.taxIncluded || (input.taxIncluded && document.taxes.length > 0),
   };
 }
 
@@ -73,6 +78,23 @@ function sourceLineProblems({lines}: DocumentInput, document: PostedDocument) {
   return problems;
 }
 
+/** A linked return has its source's rates, and may name no other. */
+function rateProblems({lines}: DocumentInput, document: PostedDocument) {
+  const problems: FieldProblems = {};
+  const soldOf = byProduct(document.lines);
+  lines.forEach((line, index) => {
+    const taxRateId = namedRateId(line);
+    const named = document.lines[line.sourceLine ?? -1];
+    const sold = named ? [named] : soldOf.get(line.productId ?? null);
+    if (
+      taxRateId !== undefined &&
+      sold?.every(one => one.taxRateId !== taxRateId)
+    )
+      problems[`lines.${index}.taxRateId`] = 'differs_from_source';
+  });
+  return problems;
+}
+
 export function sourceProblems(
   input: DocumentInput,
   date: Day,
@@ -88,6 +110,11 @@ export function sourceProblems(
     return {partnerId: 'differs_from_source'};
   if (input.memberCardId !== document.memberCardId)
     return {memberCardId: 'differs_from_source'};
+  if (input.taxIncluded !== document.taxIncluded)
+    return {taxIncluded: 'differs_from_source'};
   if (date < document.date) return {date: 'before_source'};
-  return sourceLineProblems(input, document);
+  return {
+    ...rateProblems(input, document),
+    ...sourceLineProblems(input, document),
+  };
 }

@@ -119,6 +119,11 @@ const rules: Record<MovementKind, Rule> = {
   send_back: sendBack,
   count: (held, {qty, costPrice}) =>
     atAverage(held, qty.minus(held.qty), costPrice),
+  service: (_, {worth}) => ({
+    qty: ZERO,
+    value: ZERO,
+    correction: worth?.neg() ?? ZERO,
+  }),
   open: (held, {qty, worth}) => ({
     qty: qty.minus(held.qty),
     value: (worth ?? ZERO).minus(held.value),

@@ -39,6 +39,7 @@ const FIELD_PROBLEMS = [
   'not_an_email',
   'over_100_percent',
   'has_no_stock',
+  'needs_goods',
   'holds_stock',
   'rate_in_use',
 ] as const;

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {perRecord} from './header';
 import {documentLine} from './lines';
+import {rateTotal} from './tax';
 import {DOCUMENT_TYPES} from './types';
 
 const text = z.string();
@@ -8,7 +9,7 @@ const maybe = text.nullable();
 
 export const DOCUMENT_STATUSES = ['posted', 'voided'] as const;
 
-/** Names are kept as they were at posting, so that a reprint never changes. */
+/** Names and addresses are kept as they were at posting, so that a reprint never changes. */
 export const documentSummary = z.object({
   id: text,
   type: z.enum(DOCUMENT_TYPES),
@@ -17,6 +18,12 @@ export const documentSummary = z.object({
   status: z.enum(DOCUMENT_STATUSES),
   ...perRecord('Id', () => maybe),
   ...perRecord('Name', () => maybe),
+  partnerAddress: maybe,
+  partnerTaxNumber: maybe,
+  /** Null on a document from before 1.3.0, which kept neither party's details. */
+  companyName: maybe,
+  companyAddress: maybe,
+  companyTaxNumber: maybe,
   salespersonId: text,
   salespersonName: text,
   memberCardId: maybe,
@@ -29,6 +36,10 @@ export const documentSummary = z.object({
   replacesId: maybe,
   replacesNumber: maybe,
   refund: z.boolean(),
+  taxIncluded: z.boolean(),
+  net: text,
+  tax: text,
+  taxes: z.array(rateTotal),
   total: text,
   paid: text,
   waived: text,
@@ -37,6 +48,9 @@ export const documentSummary = z.object({
   /** The partner's balance around this document. Absent with no partner, or for roles that may not see it. */
   balanceBefore: text.optional(),
   balanceAfter: text.optional(),
+  /** On a bill, its date plus the credit days that its partner had then. */
+  dueDate: maybe,
+  reference: maybe,
   note: maybe,
   createdBy: text,
   createdByName: text,

@@ -14,7 +14,7 @@ type HeaderRecord = keyof typeof headerRecords;
 
 const HEADER_RECORDS = Object.keys(headerRecords) as HeaderRecord[];
 
-/** The fields that only some types have. Every type has a date, a salesperson and a note. */
+/** The fields that only some types have. Every type has a date, a salesperson, a reference and a note. */
 export const HEADER_FIELDS = [
   ...HEADER_RECORDS.map(record => `${record}Id` as const),
   'memberCardId',
@@ -22,6 +22,8 @@ export const HEADER_FIELDS = [
   'paid',
   'waived',
   'refund',
+  'taxIncluded',
+  'taxes',
 ] as const;
 
 export type HeaderField = (typeof HEADER_FIELDS)[number];

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {perRecord} from './header';
+import {NO_TAX_RATE} from './tax';
 import {DOCUMENT_TYPES} from './types';
 
 export const MOST_LINES = 5000;
@@ -30,6 +31,8 @@ const line = z.object({
   amount: field.positiveAmount.nullish(),
   accountId: field.id.nullish(),
   categoryId: field.id.nullish(),
+  /** Left out, it is the partner's, or else the product's or category's. */
+  taxRateId: z.union([field.id, z.literal(NO_TAX_RATE)]).nullish(),
 });
 
 /** The form of a post. What each type needs of it is checked in `shape.ts`. */
@@ -49,6 +52,18 @@ export const documentInput = z.object({
   paid: field.amount.default('0.00'),
   waived: field.amount.default('0.00'),
   refund: z.boolean().default(false),
+  /** Whether its prices and amounts include tax. A linked return follows its source. */
+  taxIncluded: z.boolean().default(false),
+  /** The tax that a supplier's invoice states for a rate, where that is not what would be worked out. */
+  taxes: z
+    .array(z.object({taxRateId: field.id, tax: field.amount}))
+    .max(MOST_LINES)
+    .transform(taxes => (taxes.length > 0 ? taxes : null))
+    .nullish(),
+  /** The other side's number for it, such as a supplier's invoice or a customer's order. */
+  reference: field.optionalText(field.TEXT_LIMITS.code),
+  /** Asks for a refusal if the supplier's invoice of that reference has been entered already. */
+  checkReference: z.boolean().default(false),
   note: field.note,
   /** The owner's confirmation of a sale past the customer's credit limit. */
   exceedCreditLimit: z.boolean().default(false),

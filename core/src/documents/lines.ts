@@ -23,7 +23,13 @@ const blankLine = z.object({
   baseQty: none,
   countedQty: none,
   bookQty: none,
+  service: z.literal(false),
+  taxRateId: none,
+  /** With tax or without, as the document's `taxIncluded` says. */
   amount: text,
+  net: text,
+  /** Its share of its rate's tax. */
+  tax: text,
 });
 
 export const BLANK_LINE: z.output<typeof blankLine> = {
@@ -43,7 +49,11 @@ export const BLANK_LINE: z.output<typeof blankLine> = {
   baseQty: null,
   countedQty: null,
   bookQty: null,
+  service: false,
+  taxRateId: null,
   amount: '0.00',
+  net: '0.00',
+  tax: '0.00',
 };
 
 const productLine = blankLine.extend({
@@ -70,6 +80,8 @@ const pricedLine = movedLine.extend({
   sourceLine: z.int().nullable(),
   /** On a linked return, its share of the stock that the source moved. Any other line moves quantity × factor, rounded. */
   baseQty: maybe,
+  service: z.boolean(),
+  taxRateId: maybe,
 });
 export type PricedLine = z.output<typeof pricedLine>;
 
@@ -84,7 +96,11 @@ const countedLine = productLine.extend({
 export type CountedLine = z.output<typeof countedLine>;
 
 /** A line of a receipt, a payment, an expense or a fund transfer. */
-const amountLine = blankLine.extend({categoryId: maybe, accountId: maybe});
+const amountLine = blankLine.extend({
+  categoryId: maybe,
+  accountId: maybe,
+  taxRateId: maybe,
+});
 export type AmountLine = z.output<typeof amountLine>;
 
 export const documentLine = z.union([

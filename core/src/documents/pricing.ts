@@ -1,21 +1,21 @@
 import {
   dec,
+  fixed,
   isZero,
   max,
   sum,
   ZERO,
   type Decimal,
-  type DecimalSource,
 } from '../numbers/decimal';
-import {sharesOfSource, type SourceSums} from './sourceShares';
+import {lineFigures, type LineFigures, type LineToPrice} from './lineFigures';
+import {shareOfTax, sharesOfSource, type SourceSums} from './sourceShares';
+import {taxOn, type RateTotal} from './tax';
 import {documentTypes, hasField, type DocumentType} from './types';
 
-export interface LineToPrice {
-  amount: DecimalSource;
-  categoryId?: string | null;
-  /** On a receipt or payment. Left out, it is the document's own. */
-  accountId?: string | null;
-}
+/** A rate that a document's lines may name. A `tax` given with it stands in place of the one worked out. */
+export type RateToApply = Omit<RateTotal, 'net' | 'tax'> & {
+  tax?: string | null;
+};
 
 /** What a draft, a post and a stored document have in common. */
 export interface DocumentToPrice {
@@ -26,17 +26,9 @@ export interface DocumentToPrice {
   /** `full` pays whatever is not rounded off. */
   paid: string;
   waived: string;
+  taxIncluded?: boolean;
+  taxes?: readonly RateToApply[];
   lines: readonly LineToPrice[];
-}
-
-/** What one line means to each of the books. */
-export interface LineFigures {
-  /** What the partner is charged or credited for it. */
-  billed: Decimal;
-  /** What it counts as in sales, purchases, income or expenses. */
-  net: Decimal;
-  /** What its goods cost, where they are bought or sent back. */
-  stockCost: Decimal;
 }
 
 export interface Payment {
@@ -46,8 +38,12 @@ export interface Payment {
 }
 
 export interface PricedDocument {
-  lines: LineFigures[];
+  /** Worked out when first read, which an editor need not do at each scan. */
+  readonly lines: LineFigures[];
   net: Decimal;
+  tax: Decimal;
+  /** In the order in which the lines first name each rate. */
+  taxes: RateTotal[];
   total: Decimal;
   paid: Decimal;
   waived: Decimal;
@@ -57,10 +53,36 @@ export interface PricedDocument {
   owed: Decimal;
   payments: Payment[];
   /** Its figures on the partner's statement, before a return or refund turns them round. */
-  debt: Record<'billed' | 'paid' | 'waived' | 'owed', Decimal>;
+  debt: Record<'billed' | 'net' | 'paid' | 'waived' | 'owed', Decimal>;
   /** Earned, or below zero given back. */
   points: number;
 }
+
+/** Tax is worked out once for each rate, on the sum of its lines. */
+function totalsByRate<Rate extends RateToApply>(
+  lines: readonly LineToPrice[],
+  {taxes = [], taxIncluded}: {taxes?: readonly Rate[]; taxIncluded?: boolean},
+  taxOf: (rate: Rate, amount: Decimal, taxIncluded?: boolean) => Decimal,
+) {
+  const amounts = new Map<Rate, Decimal>();
+  for (const line of lines) {
+    const rate = taxes.find(({taxRateId}) => taxRateId === line.taxRateId);
+    if (rate) amounts.set(rate, (amounts.get(rate) ?? ZERO).plus(line.amount));
+  }
+  return [...amounts].map(([rate, amount]): RateTotal => {
+    const tax = isZero(amount) ? ZERO : taxOf(rate, amount, taxIncluded);
+    return {
+      taxRateId: rate.taxRateId,
+      name: rate.name,
+      percent: rate.percent,
+      net: fixed(taxIncluded ? amount.minus(tax) : amount, 'amount'),
+      tax: fixed(tax, 'amount'),
+    };
+  });
+}
+
+const ownTax = (rate: RateToApply, amount: Decimal, taxIncluded?: boolean) =>
+  rate.tax ? dec(rate.tax) : taxOn(amount, rate.percent, taxIncluded);
 
 /** A type with no `paid` field is paid in full. */
 function paidOf(
@@ -75,14 +97,19 @@ function paidOf(
 function paymentsOf(
   {type, accountId, toAccountId, lines}: DocumentToPrice,
   paid: Decimal,
+  figures: () => LineFigures[],
 ): Payment[] {
   const {money, line} = documentTypes[type];
-  const parts: readonly LineToPrice[] =
-    line === 'settled' ? lines : [{amount: paid}];
-  const payments = parts.map(part => ({
-    accountId: part.accountId ?? accountId,
-    amount: money === 'in' ? dec(part.amount) : dec(part.amount).neg(),
-  }));
+  const parts =
+    line === 'settled'
+      ? figures().map(({billed}, at) => ({
+          accountId: lines[at]!.accountId ?? accountId,
+          amount: billed,
+        }))
+      : [{accountId, amount: paid}];
+  const payments = parts.map(part =>
+    money === 'in' ? part : {...part, amount: part.amount.neg()},
+  );
   if (toAccountId) payments.push({accountId: toAccountId, amount: paid});
   return payments.filter(({amount}) => !isZero(amount));
 }
@@ -102,12 +129,20 @@ export function priceDocument(
   document: DocumentToPrice,
   source?: SourceSums | null,
 ): PricedDocument {
-  const {bills} = documentTypes[document.type];
-  const lines = document.lines.map(line => {
-    const amount = dec(line.amount);
-    return {billed: amount, net: amount, stockCost: amount};
-  });
-  const total = sum(lines, line => line.billed);
+  const {type, lines} = document;
+  const {bills} = documentTypes[type];
+  const {taxIncluded} = source ?? document;
+  const taxes = source
+    ? totalsByRate(lines, source, shareOfTax)
+    : totalsByRate(lines, document, ownTax);
+  const tax = sum(taxes, rate => rate.tax);
+  const entered = sum(lines, line => line.amount);
+  const net = taxIncluded ? entered.minus(tax) : entered;
+  const total = net.plus(tax);
+
+  let known: LineFigures[] | undefined;
+  const figures = () =>
+    (known ??= lineFigures(type, lines, taxes, taxIncluded));
 
   const shares = source && sharesOfSource(source, total);
   const waivedShare = shares?.waived ?? ZERO;
@@ -118,19 +153,23 @@ export function priceDocument(
   // A receipt's line with a category is other income: it settles nothing.
   const settled = bills
     ? paid
-    : sum(document.lines, line => (line.categoryId ? ZERO : line.amount));
+    : sum(lines, line => (line.categoryId ? ZERO : line.amount));
   const owed = billed.minus(settled).minus(waived);
 
   return {
-    lines,
-    net: total,
+    get lines() {
+      return figures();
+    },
+    net,
+    tax,
+    taxes,
     total,
     paid,
     waived,
     waivedShare,
     owed: bills ? owed : ZERO,
-    payments: paymentsOf(document, paid),
-    debt: {billed, paid: settled, waived, owed},
+    payments: paymentsOf(document, paid, figures),
+    debt: {billed, net: bills ? net : ZERO, paid: settled, waived, owed},
     points: shares ? 0 - shares.points : pointsOf(document, total),
   };
 }

@@ -1,6 +1,7 @@
 import {Refusal} from '../checks/refusal';
 import {isZero} from '../numbers/decimal';
-import type {DocumentInput} from './input';
+import type {DocumentInput, LineInput} from './input';
+import {namedRateId} from './tax';
 
 const stated = (fields: Record<string, unknown>) =>
   Object.keys(fields)
@@ -8,26 +9,25 @@ const stated = (fields: Record<string, unknown>) =>
     .sort()
     .map(name => [name, fields[name]]);
 
+const lineContent = (line: LineInput) =>
+  stated(
+    Object.assign({}, line, {
+      discount: line.discount && isZero(line.discount) ? null : line.discount,
+      taxRateId: namedRateId(line),
+    }),
+  );
+
 /**
  * What a post says, in a form that is equal for a repeat. Its hash is stored,
  * so a field added later must not change it while that field is left out.
  */
 export const contentOf = ({
   exceedCreditLimit,
+  checkReference,
   waitedSeconds,
   lines,
   ...header
-}: DocumentInput) =>
-  JSON.stringify([
-    stated(header),
-    lines.map(line =>
-      stated(
-        line.discount && isZero(line.discount)
-          ? {...line, discount: null}
-          : line,
-      ),
-    ),
-  ]);
+}: DocumentInput) => JSON.stringify([stated(header), lines.map(lineContent)]);
 
 export const idReused = () =>
   new Refusal(

@@ -4,6 +4,7 @@ import type {EntryConfig} from '../records/entryConfig';
 import {HEADER_FIELDS} from './header';
 import type {DocumentInput} from './input';
 import type {PricedDocument} from './pricing';
+import {amountAtRate, namedRateId} from './tax';
 import {documentTypes, hasField, lineKinds, type LineField} from './types';
 
 /**
@@ -16,6 +17,7 @@ export function shapeProblems(
   pricing: PricedDocument,
 ): FieldProblems {
   const problems = {
+    ...statedTaxProblems(input, pricing),
     ...moneyProblems(input, pricing),
     ...headerProblems(input),
     ...lineProblems(input),
@@ -55,6 +57,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
   const allowed = new Set<string>([
     ...required,
     ...optional,
+    'taxRateId',
   ] satisfies LineField[]);
   if (!row.category || refund) allowed.delete('categoryId');
   if (sourceId) allowed.add('sourceLine');
@@ -65,6 +68,10 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
       if (line[field] == null && !(asSold && field === 'price'))
         problems[`lines.${index}.${field}`] = 'required';
     }
+    // Goods, income and expenses bear tax. Settling a debt does not.
+    const taxable = row.line === 'priced' || Boolean(line.categoryId);
+    if (namedRateId(line) && !taxable)
+      problems[`lines.${index}.taxRateId`] = 'not_allowed';
     for (const [field, value] of Object.entries(line)) {
       if (value != null && !allowed.has(field))
         problems[`lines.${index}.${field}`] = 'not_allowed';
@@ -99,5 +106,23 @@ function moneyProblems(
     if (!isZero(waived) || lines.some(line => !line.categoryId))
       problems.partnerId = 'required';
   }
+  return problems;
+}
+
+function statedTaxProblems(
+  {taxes, taxIncluded}: DocumentInput,
+  pricing: PricedDocument,
+) {
+  const problems: FieldProblems = {};
+  const seen = new Set<string>();
+  taxes?.forEach(({taxRateId, tax}, index) => {
+    const rate = pricing.taxes.find(used => used.taxRateId === taxRateId);
+    if (!rate) problems[`taxes.${index}.taxRateId`] = 'not_found';
+    else if (seen.has(taxRateId))
+      problems[`taxes.${index}.taxRateId`] = 'repeated';
+    else if (amountAtRate(rate, taxIncluded).lt(tax))
+      problems[`taxes.${index}.tax`] = 'too_large';
+    seen.add(taxRateId);
+  });
   return problems;
 }

@@ -3,10 +3,12 @@ import {
   isZero,
   max,
   min,
+  quotient,
   round,
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
+import {amountAtRate, type RateTotal} from './tax';
 
 interface Sums {
   total: string;
@@ -14,8 +16,14 @@ interface Sums {
   points: number;
 }
 
+type SourceRate = RateTotal & {returned: Pick<RateTotal, 'net' | 'tax'>};
+
 /** What a sale or purchase came to, and what its linked returns have given back so far. */
-export type SourceSums = Sums & {returned: Sums};
+export type SourceSums = Sums & {
+  returned: Sums;
+  taxIncluded?: boolean;
+  taxes?: readonly SourceRate[];
+};
 
 /** A return's share of what its source waived and earned. Both follow the money given back. */
 export function sharesOfSource(source: SourceSums, total: Decimal) {
@@ -29,4 +37,20 @@ export function sharesOfSource(source: SourceSums, total: Decimal) {
     waived: min(max(waived, ZERO), total),
     points: Math.max(points - returned.points, 0),
   };
+}
+
+/** A return's tax at one rate: the share of all that has come back with this amount, less what earlier returns gave. */
+export function shareOfTax(
+  rate: SourceRate,
+  amount: Decimal,
+  taxIncluded?: boolean,
+) {
+  const whole = amountAtRate(rate, taxIncluded);
+  if (isZero(whole)) return ZERO;
+  const back = min(
+    amountAtRate(rate.returned, taxIncluded).plus(amount),
+    whole,
+  );
+  const soFar = quotient(back.times(rate.tax), whole, 'amount');
+  return max(soFar.minus(rate.returned.tax), ZERO);
 }

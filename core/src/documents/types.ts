@@ -17,7 +17,8 @@ export type LineField =
   | 'bookQty'
   | 'amount'
   | 'accountId'
-  | 'categoryId';
+  | 'categoryId'
+  | 'taxRateId';
 
 /** The fields that each kind of line must have, and those that it may have. */
 export const lineKinds = {
@@ -48,7 +49,7 @@ export interface DocumentTypeRow<Type extends string = DocumentType> {
   prefix: string;
   /** Who posts it, besides the owner. */
   roles: Roles;
-  /** Its header, beyond the date, salesperson and note that every type has. */
+  /** Its header, beyond the date, salesperson, reference and note that every type has. */
   fields: readonly HeaderField[];
   line: LineKind;
   stock?: StockEffect;
@@ -78,8 +79,10 @@ const trade = [
   'accountId',
   'paid',
   'waived',
+  'taxIncluded',
 ] as const;
 const settlement = ['partnerId', 'accountId', 'waived', 'refund'] as const;
+const expense = ['partnerId', 'accountId', 'taxIncluded', 'taxes'] as const;
 
 /** The editor, validation, posting, reports and slips all read this table. */
 export const documentTypes = defineTypes({
@@ -98,7 +101,7 @@ export const documentTypes = defineTypes({
   purchase: {
     prefix: 'PO',
     roles: ['warehouse'],
-    fields: trade,
+    fields: [...trade, 'taxes'],
     line: 'priced',
     stock: 'buy',
     side: 'payable',
@@ -145,7 +148,7 @@ export const documentTypes = defineTypes({
   receipt: {
     prefix: 'RV',
     roles: ['sales', 'bookkeeper'],
-    fields: settlement,
+    fields: [...settlement, 'taxIncluded'],
     line: 'settled',
     side: 'receivable',
     money: 'in',
@@ -169,7 +172,7 @@ export const documentTypes = defineTypes({
   cash_expense: {
     prefix: 'CE',
     roles: ['bookkeeper'],
-    fields: ['partnerId', 'accountId'],
+    fields: expense,
     line: 'spent',
     money: 'out',
     category: 'expense',
@@ -177,7 +180,7 @@ export const documentTypes = defineTypes({
   general_expense: {
     prefix: 'GE',
     roles: ['bookkeeper'],
-    fields: ['partnerId', 'accountId', 'paid'],
+    fields: [...expense, 'paid'],
     line: 'spent',
     side: 'payable',
     bills: 1,

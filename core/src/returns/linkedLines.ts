@@ -1,6 +1,7 @@
 import type {LineInput} from '../documents/input';
 import {isPricedLine, type DocumentLine} from '../documents/lines';
 import {atRateOf} from '../documents/rates';
+import {namedRateId} from '../documents/tax';
 import {fixed} from '../numbers/decimal';
 import type {ReturnLimits} from './excess';
 import {SoldLines} from './shares';
@@ -21,16 +22,18 @@ export function linkedLines(
   const lines = composed.map((line, lineNo): DocumentLine => {
     const {qty, price = null} = asked[lineNo]!;
     if (!isPricedLine(line) || !qty) return line;
-    const share = soldLines.take({...line, price});
+    const wanted = {...line, price, taxRateId: namedRateId(asked[lineNo])};
+    const share = soldLines.take(wanted);
     if (!share) {
       if (!passed.has(line.productId))
-        passed.set(line.productId, soldLines.bounds(line));
+        passed.set(line.productId, soldLines.bounds(wanted));
       return line;
     }
     const sold = price === null && soldLines.at(line.sourceLine);
     return {
       ...line,
       ...(sold && {...atRateOf(sold, line.factor), discount: sold.discount}),
+      taxRateId: share.taxRateId,
       baseQty: fixed(share.baseQty, 'qty'),
       amount: fixed(share.amount, 'amount'),
     };

@@ -37,8 +37,28 @@ const soldLinesOf = ({lines}: ReturnSource['document']) =>
     const {productId, unit, factor, qty, price, priceFactor, discount, amount} =
       line;
     const terms = {unit, factor, qty, price, priceFactor, discount, amount};
-    return [{sourceLine, productId, ...terms, returned: NOTHING_RETURNED}];
+    const rate = line.taxRateId && {taxRateId: line.taxRateId};
+    return [
+      {sourceLine, productId, ...terms, ...rate, returned: NOTHING_RETURNED},
+    ];
   });
+
+function taxesOf({document: {taxIncluded, taxes}, returns}: SourceAndReturns) {
+  if (taxes.length === 0) return undefined;
+  const givenBack = returns.flatMap(one => one.taxes);
+  return {
+    taxIncluded,
+    taxes: taxes.map(rate => {
+      const own = givenBack.filter(one => one.taxRateId === rate.taxRateId);
+      const given = (figure: 'net' | 'tax') =>
+        fixed(
+          sum(own, one => one[figure]),
+          'amount',
+        );
+      return {...rate, returned: {net: given('net'), tax: given('tax')}};
+    }),
+  };
+}
 
 export function tallyOf({document, returns}: SourceAndReturns): Tally {
   const sold = new SoldLines(
@@ -69,6 +89,7 @@ export function tallyOf({document, returns}: SourceAndReturns): Tally {
       waived: given('waived'),
       points: returns.reduce((points, one) => points - one.points, 0),
     },
+    ...taxesOf({document, returns}),
     lines: sold.all(),
   };
 }

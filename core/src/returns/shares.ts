@@ -23,6 +23,8 @@ export interface ReturnLine extends Omit<Terms, 'price'> {
   sourceLine: number | null;
   qty: string;
   price: string | null;
+  /** Null for no rate. Left out, the goods that it takes back decide. */
+  taxRateId?: string | null;
 }
 
 export interface Share {
@@ -38,6 +40,8 @@ interface Piece {
 
 const hasPrice = (line: ReturnLine): line is ReturnLine & Terms =>
   line.price !== null;
+
+const askedRate = (line: ReturnLine) => (hasPrice(line) ? netRate(line) : ZERO);
 
 const soldQty = ({qty, factor}: SoldLine) => baseQty(qty, factor);
 
@@ -128,9 +132,8 @@ export class SoldLines {
     return (this.lots.get(productId) ?? []).map(({sold}) => sold);
   }
 
-  bounds({productId, sourceLine}: ReturnLine): ReturnLimits {
-    const named = this.at(sourceLine);
-    const lines = named ? [named] : this.open(productId);
+  bounds(line: ReturnLine): ReturnLimits {
+    const lines = this.lotsFor(line).map(({sold}) => sold);
     return {
       qty: sum(lines, qtyLeft),
       rate: lines.map(netRate).reduce(max, ZERO),
@@ -138,7 +141,7 @@ export class SoldLines {
   }
 
   /** Takes a new line back and gives its figures, unless it is too much or too dear. */
-  take(line: ReturnLine): Share | undefined {
+  take(line: ReturnLine) {
     const pieces = this.piecesOf(line);
     const last = pieces[pieces.length - 1];
     if (!last || !hasRoom(last.sold, last.qty)) return undefined;
@@ -157,6 +160,7 @@ export class SoldLines {
     return {
       baseQty: sum(shares, share => share.baseQty),
       amount: sum(shares, share => share.amount),
+      taxRateId: last.sold.taxRateId ?? null,
     };
   }
 
@@ -174,17 +178,31 @@ export class SoldLines {
     return dealOut(amount, pieces, ({qty}) => partOf(amount, qty, line));
   }
 
+  /** A line has one tax rate, and so can come only from sold lines that share one. */
+  private lotsFor(line: ReturnLine) {
+    const named = this.at(line.sourceLine);
+    if (named) return [{sold: named, rate: netRate(named)}];
+    const lots = this.lots.get(line.productId) ?? [];
+    const asked = askedRate(line);
+    const taxed =
+      line.taxRateId === undefined
+        ? lots.find(({rate}) => rate.gte(asked))?.sold
+        : line;
+    return taxed
+      ? lots.filter(
+          ({sold}) => sold.taxRateId === (taxed.taxRateId ?? undefined),
+        )
+      : lots;
+  }
+
   /**
    * A line that names no sold line comes from the cheapest that cost at least
    * as much, so that a free item cannot come back at the price of a paid one.
    * Only the last piece can be more than is left.
    */
   private piecesOf(line: ReturnLine) {
-    const named = this.at(line.sourceLine);
-    const lots = named
-      ? [{sold: named, rate: netRate(named)}]
-      : (this.lots.get(line.productId) ?? []);
-    const asked = hasPrice(line) ? netRate(line) : ZERO;
+    const lots = this.lotsFor(line);
+    const asked = askedRate(line);
 
     const pieces: Piece[] = [];
     let wanted = exactQty(line.qty, line.factor);

@@ -1,10 +1,13 @@
 import {z} from 'zod';
+import {rateTotal} from '../documents/tax';
 import {isDecimalText, ZERO} from '../numbers/decimal';
 
 const figure = z.string().refine(isDecimalText);
 const divisor = z.string().refine(text => isDecimalText(text) && ZERO.lt(text));
 
 const sums = z.object({total: figure, waived: figure, points: z.int()});
+
+const taxed = z.object({net: figure, tax: figure});
 
 const soldLine = z.object({
   /** Its place in its document, from 0. */
@@ -17,6 +20,7 @@ const soldLine = z.object({
   priceFactor: divisor.nullable(),
   discount: figure,
   amount: figure,
+  taxRateId: z.string().optional(),
   returned: z.object({
     /** Quantity × factor, not rounded. Shares go by this. */
     exactQty: figure,
@@ -31,6 +35,11 @@ export type SoldLine = z.output<typeof soldLine>;
 /** What a sale or purchase came to, and how much of it has come back: all that a further return's figures depend on. */
 export const tallySchema = sums.extend({
   returned: sums,
+  /** Absent, like `taxes` and each line's rate, where there is no tax. */
+  taxIncluded: z.boolean().optional(),
+  taxes: z
+    .array(rateTotal.extend({...taxed.shape, returned: taxed}))
+    .optional(),
   lines: z.array(soldLine),
 });
 export type Tally = z.output<typeof tallySchema>;

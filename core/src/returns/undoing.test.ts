@@ -35,6 +35,7 @@ const records: RecordLookup = {
   warehouses: none,
   accounts: none,
   categories: none,
+  taxRates: none,
   staff: none,
   memberCards: none,
 };
@@ -46,9 +47,12 @@ function billOf(request: Partial<DocumentRequest>, tally?: Tally) {
   const composed = composeLines(input, records);
   const linked = tally && linkedLines(composed, input.lines, tally);
   const lines = linked?.lines ?? composed;
-  const {total, waived, points} = priceDocument({...input, lines}, tally);
+  const {total, taxes, waived, points} = priceDocument(
+    {...input, lines},
+    tally,
+  );
   const [excess] = linked?.passed ?? [];
-  return {lines, total, waived: fixed(waived, 'amount'), points, excess};
+  return {lines, total, taxes, waived: fixed(waived, 'amount'), points, excess};
 }
 
 const movedBy = (bills: readonly Pick<PostedDocument, 'lines'>[]) =>

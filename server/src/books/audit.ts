@@ -1,3 +1,4 @@
+import {typesBilling} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 
@@ -15,7 +16,31 @@ const partnerSum = (side: string, filter = 'true') => `
   select company_id, partner_id, owed from partner_entries where side = '${side}' and ${filter}`;
 
 /** Each stored figure, and what it must be the sum of. Both give rows of company, subject and figure. */
-const figures: Record<string, [stored: string, rebuilt: string]> = {
+type Figures = Record<string, [stored: string, rebuilt: string]>;
+
+const isReturn = `type in (${typesBilling(-1)
+  .map(type => `'${type}'`)
+  .join()})`;
+
+/** What a document states for each rate, against its lines and against the tax ledger. */
+function byRate(figure: 'net' | 'tax'): Figures {
+  const stated = (sign: string) => `
+    select company_id, id || ' at ' || (rate ->> 'taxRateId'), (rate ->> '${figure}')::numeric * ${sign}
+    from documents, jsonb_array_elements(taxes) rate`;
+  const summed = (table: string) => `
+    select company_id, document_id || ' at ' || tax_rate_id, ${figure} from ${table} where tax_rate_id is not null`;
+  return {
+    [`${figure} of lines by rate`]: [stated('1'), summed('document_lines')],
+    [`${figure} booked by rate`]: [
+      stated(
+        `case when status = 'voided' then 0 when ${isReturn} then -1 else 1 end`,
+      ),
+      summed('tax_entries'),
+    ],
+  };
+}
+
+const figures: Figures = {
   'stock quantity': [
     `select company_id, product_id || ' in ' || warehouse_id, qty from stock`,
     `select company_id, product_id || ' in ' || warehouse_id, qty from stock_entries`,
@@ -62,10 +87,24 @@ const figures: Record<string, [stored: string, rebuilt: string]> = {
   ],
   'document total': [
     'select company_id, id, total from documents',
+    'select company_id, document_id, net + tax from document_lines',
+  ],
+  'document net': [
+    'select company_id, id, net from documents',
+    'select company_id, document_id, net from document_lines',
+  ],
+  'document tax': [
+    'select company_id, id, tax from documents',
+    'select company_id, document_id, tax from document_lines',
+  ],
+  'amounts entered': [
+    'select company_id, id, case when tax_included then total else net end from documents',
     'select company_id, document_id, amount from document_lines',
   ],
+  ...byRate('net'),
+  ...byRate('tax'),
   'goods billed': [
-    `select company_id, id, total from documents where status = 'posted' and warehouse_id is not null`,
+    `select company_id, id, net from documents where status = 'posted' and warehouse_id is not null`,
     'select company_id, document_id, abs(net) * posting_sign from stock_entries',
   ],
   'stock entries at their document’s place in time': [

@@ -4,6 +4,7 @@ import type {
   Holding,
   PartnerEntry,
   StockEntry,
+  TaxEntry,
 } from '@stockslip/core/books/entries';
 import type {Turn} from '@stockslip/core/books/turns';
 import {columns, type SqlType} from '../db/columns';
@@ -55,6 +56,7 @@ export const partnerEntryColumns = columns<PartnerEntry>({
   partnerId: 'uuid',
   side: 'text',
   billed: 'numeric',
+  net: 'numeric',
   paid: 'numeric',
   waived: 'numeric',
   owed: 'numeric',
@@ -66,4 +68,12 @@ export const accountEntryColumns = columns<AccountEntry>({
   ...entry,
   accountId: 'uuid',
   amount: 'numeric',
+});
+
+export const taxEntryColumns = columns<TaxEntry>({
+  ...entry,
+  taxRateId: 'uuid',
+  side: 'text',
+  net: 'numeric',
+  tax: 'numeric',
 });

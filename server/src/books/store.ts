@@ -11,6 +11,7 @@ import {
   holdingColumns,
   partnerEntryColumns,
   stockEntryColumns,
+  taxEntryColumns,
 } from './columns';
 import {distinctIds} from './lock';
 
@@ -61,6 +62,10 @@ const storeLocked = prepare(
   from json_to_recordset(${$.partners}) as given(
     id uuid, receivable numeric, payable numeric, opening_receivable numeric, opening_payable numeric)
   where p.company_id = ${$.companyId} and p.id = given.id and p.id = any(${$.partnerIds})`,
+);
+
+const storeTax = prepare((_, $: Params<{companyId: string; entries: string}>) =>
+  taxEntryColumns.insertInto('tax_entries', $.companyId, $.entries),
 );
 
 type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
@@ -131,6 +136,8 @@ export function storeChange(
     partners: JSON.stringify([...partners.values()]),
     partnerIds: [...partners.keys()],
   });
+  if (change.taxEntries.length > 0)
+    tx.send(storeTax, {companyId, entries: JSON.stringify(change.taxEntries)});
   if (cardPoints)
     tx.send(storePoints, [companyId, cardPoints.cardId, cardPoints.points]);
   for (const values of accountChanges(accountEntries))

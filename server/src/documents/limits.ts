@@ -39,6 +39,9 @@ export async function readBought(
     'l.priceFactor',
     'l.discount',
   ] as const;
+  const addedTax = sql<string | null>`(
+    select percent::text from tax_rates r join documents d using (company_id)
+    where company_id = l.company_id and r.id = l.tax_rate_id and d.id = l.document_id and not d.tax_included)`;
   const traded = db
     .selectFrom(unvoided.as('unvoided'))
     .crossJoinLateral(eb =>
@@ -52,12 +55,13 @@ export async function readBought(
         .as('l'),
     )
     .select(({fn}) => [
+      addedTax.as('addedTax'),
       WANTED_ID.as('productId'),
       fn.sum<string>('l.qty').as('qty'),
       ...terms,
     ])
-    .groupBy(terms)
-    .$narrowType<TradedLine>();
+    .groupBy([...terms, 'addedTax'])
+    .$narrowType<Omit<TradedLine, 'addedTax'>>();
   return boughtFrom(await forEachId(db, sql.val(productIds), traded).execute());
 }
 

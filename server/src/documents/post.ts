@@ -17,6 +17,7 @@ import {readFormerPacks} from './formerPacks';
 import {readLimitFacts} from './limits';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
+import {findSameReference} from './sameReference';
 import {storeAndCommit} from './store';
 
 /**
@@ -72,6 +73,7 @@ export async function postDocument(
       records,
       source,
       replaced,
+      sameReference: await findSameReference(tx, companyId, request),
       formerPacks: await readFormerPacks(tx, companyId, request, records),
       stock: await readStock(ids.productIds, turn.date, turn.afterSeq),
     }),

@@ -65,6 +65,8 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
           'spec',
           'unit',
           'packs',
+          'taxRateId',
+          'service',
           asText(ref('costPrice')).as('costPrice'),
         ]),
     ).as('products'),
@@ -75,6 +77,10 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
         .select(({ref}) => [
           ...named,
           'kind',
+          'address',
+          'taxNumber',
+          'taxRateId',
+          'creditDays',
           asText(ref('receivable')).as('receivable'),
           asText(ref('payable')).as('payable'),
           asText(ref('creditLimit')).as('creditLimit'),
@@ -93,6 +99,13 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
       $.categoryIds,
       db.selectFrom('categories').select([...named, 'kind', 'taxRateId']),
     ).as('categories'),
+    // A company has few, and which of them apply depends on the other records.
+    jsonArrayFrom(
+      db
+        .selectFrom('taxRates')
+        .select(({ref}) => [...named, asText(ref('percent')).as('percent')])
+        .where('companyId', '=', $.companyId),
+    ).as('taxRates'),
     each($.staffIds, db.selectFrom('staff').select(named)).as('staff'),
     each(
       $.cardIds,
@@ -144,6 +157,7 @@ export async function readReferences(
     warehouses: keyed(found.warehouses),
     accounts: keyed(found.accounts),
     categories: keyed(found.categories),
+    taxRates: keyed(found.taxRates),
     staff: keyed(found.staff),
     memberCards: keyed(found.memberCards),
   };

@@ -48,6 +48,9 @@ function numberHolds(companyId: string, part: string) {
 const partnerMatches = (companyId: string, q: string) =>
   sql`d.partner_id in (select id from partners where company_id = ${companyId} and ${matches('search', plainQueryForms(q))})`;
 
+const textMatches = (q: string) =>
+  sql`d.search is not null and ${matches('d.search', plainQueryForms(q))}`;
+
 export async function searchDocuments(
   db: Db,
   {companyId, roles}: Caller,
@@ -84,9 +87,10 @@ export async function searchDocuments(
     select d.number, d.seq::float8, ${sql.raw(documentColumns.from('d'))} from documents d
     where ${sql.join([...filters, ...more], sql` and `)}
     order by d.date desc, d.seq desc limit ${limit + 1})`;
-  // Asked apart, the number and the partner can each use an index.
+  // Asked apart, the number, the partner and the text can each use an index.
   const found = q
-    ? sql`${newest(numberHolds(companyId, q))} union ${newest(partnerMatches(companyId, q))} order by date desc, seq desc`
+    ? sql`${newest(numberHolds(companyId, q))} union ${newest(partnerMatches(companyId, q))}
+        union ${newest(textMatches(q))} order by date desc, seq desc`
     : newest();
   const {rows} = await found
     .$castTo<DocumentSummary & {seq: number}>()

@@ -6,6 +6,7 @@ import type {
   UnnumberedDocument,
 } from '@stockslip/core/documents/document';
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
+import {searchText} from '@stockslip/core/text/search';
 import {storeChange} from '../books/store';
 import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
@@ -46,9 +47,14 @@ export async function storeAndCommit(
   const lines = document.lines.map((line, lineNo) =>
     Object.assign({documentId: document.id, lineNo}, line),
   );
-  const header = Object.assign({seq, afterSeq, fingerprint, marks}, document, {
-    lines: undefined,
-  });
+  const search = searchText(document.reference, document.note) || null;
+  const header = Object.assign(
+    {seq, afterSeq, fingerprint, marks, search},
+    document,
+    {
+      lines: undefined,
+    },
+  );
 
   tx.send(storeLines, {companyId, lines: JSON.stringify(lines)});
   storeChange(tx, companyId, now, change);

@@ -44,6 +44,8 @@ export const errors = {
     has_returns: 'Void its returns first: {{numbers}}.',
     credit_limit:
       'This passes the customer’s credit limit of {{limit}}. {{available}} is left.',
+    repeated_reference:
+      'This supplier’s invoice is already entered as {{number}}, dated {{date}}.',
     period_locked: 'The books are closed through {{date}}.',
     too_far_back:
       'Too much stock has moved since that date. Correct it with a return or a count dated today.',
@@ -93,6 +95,8 @@ export const errors = {
       'This is further back than you may date a document. Choose a later day, or hand the draft over to the owner.',
     differs_from_source: 'This must match the original document.',
     voided: 'This has been voided. Choose its correction, or none.',
+    needs_goods:
+      'A service can be bought only together with goods. Enter it as an expense instead.',
     before_source: 'This can’t be before the original document.',
     below_minimum: 'This can’t be below the minimum.',
     repeated: 'This is entered twice.',

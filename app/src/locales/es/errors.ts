@@ -47,6 +47,8 @@ export const errors: Translation<typeof source> = {
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
     credit_limit:
       'Supera el límite de crédito del cliente, de {{limit}}. Quedan {{available}}.',
+    repeated_reference:
+      'Esta factura del proveedor ya está registrada como {{number}}, con fecha {{date}}.',
     period_locked: 'Los libros están cerrados hasta el {{date}}.',
     too_far_back:
       'Se han movido demasiadas existencias desde esa fecha. Corrígelo con una devolución o un recuento con fecha de hoy.',
@@ -97,6 +99,8 @@ export const errors: Translation<typeof source> = {
       'No puedes poner una fecha tan antigua. Elige un día posterior o pasa el borrador al propietario.',
     differs_from_source: 'Debe coincidir con el documento original.',
     voided: 'Está anulado. Elige su corrección, o ninguno.',
+    needs_goods:
+      'Un servicio solo se compra junto con mercancía. Regístralo como gasto.',
     before_source: 'No puede ser anterior al documento original.',
     below_minimum: 'No puede ser menor que el mínimo.',
     repeated: 'Está repetido.',

@@ -41,6 +41,8 @@ export const errors: Translation<typeof source> = {
     id_reused: '此草稿已过账，但内容不同。',
     has_returns: '请先作废它的退货单：{{numbers}}。',
     credit_limit: '超出客户的信用额度 {{limit}}，剩余可用 {{available}}。',
+    repeated_reference:
+      '该供应商的这张发票已于{{date}}录入，单号为{{number}}。',
     period_locked: '{{date}}及之前已结账。',
     too_far_back: '该日期之后的库存变动过多。请用今天的退货单或盘点单更正。',
     too_large: '内容太大，无法发送。',
@@ -86,6 +88,7 @@ export const errors: Translation<typeof source> = {
       '超出你可以补录的日期范围。请选择较近的日期，或把草稿转交给老板。',
     differs_from_source: '必须与原单一致。',
     voided: '此单据已作废。请选择它的更正单，或不关联原单。',
+    needs_goods: '服务只能与商品一起采购。请改用费用单录入。',
     before_source: '不能早于原单日期。',
     below_minimum: '不能低于下限。',
     repeated: '此项重复。',

@@ -3,6 +3,7 @@ import type {
   Holding,
   PartnerEntry,
   StockEntry,
+  TaxEntry,
 } from '@stockslip/core/books/entries';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
@@ -20,6 +21,7 @@ export interface BooksTables {
   >;
   partnerEntries: Stored<PartnerEntry, {id: string}>;
   accountEntries: Stored<AccountEntry, {id: string}>;
+  taxEntries: Stored<TaxEntry, {id: string}>;
   documents: Stored<
     DocumentSummary,
     {

@@ -1,0 +1,24 @@
+import {dec, isZero, sum, ZERO, type Decimal} from './decimal';
+
+const CENT = dec('0.01');
+
+/**
+ * Shares an amount by weight, to the cent and with nothing left over. The odd
+ * cents go to the largest remainders, and among equal ones to the first.
+ */
+export function shareOut(amount: Decimal, weights: readonly Decimal[]) {
+  const whole = sum(weights, weight => weight);
+  if (isZero(amount) || isZero(whole)) return weights.map(() => ZERO);
+  const cents = amount.div(CENT);
+  const shares = weights.map((weight, at) => {
+    const exact = cents.times(weight);
+    const remainder = exact.mod(whole);
+    return {at, remainder, cents: exact.minus(remainder).div(whole)};
+  });
+  const odd = cents.minus(sum(shares, share => share.cents)).toNumber();
+  const roundedUp = [...shares]
+    .sort((a, b) => b.remainder.cmp(a.remainder) || a.at - b.at)
+    .slice(0, odd);
+  for (const share of roundedUp) share.cents = share.cents.plus('1');
+  return shares.map(share => share.cents.times(CENT));
+}

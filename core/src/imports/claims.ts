@@ -1,3 +1,4 @@
+import {indexBy} from '../collections/groups';
 import type {
   RecordRules,
   Revision,
@@ -5,7 +6,6 @@ import type {
   UniqueKey,
 } from '../records/rules';
 import type {Faults} from './faults';
-import {indexBy} from './matching';
 import type {Finding} from './remarks';
 
 /** A row that wants its record's codes and barcodes. */

@@ -121,6 +121,7 @@ export function readEntries<
       entries.push(entry);
     } else if (repeats === 'sum') {
       first.openings.push(...openings);
+      first.notes.push(...entry.notes);
       if (!isAlike(changes, first.changes))
         first.notes.push({code: 'summed', other: String(row)});
     } else if (addsPlace(first, entry)) {

@@ -1,3 +1,4 @@
+import {indexBy} from '../collections/groups';
 import {generatedCode} from '../records/generatedCodes';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {barcodeKey} from '../text/barcode';
@@ -24,27 +25,6 @@ export function identityKey(identity: Identity) {
     identity.name &&
     `name ${fullNameOf(identity, identity.detail || identity.address)}`
   );
-}
-
-type Key = string | null | undefined;
-
-/** Makes a function that finds the items with a key. The index is built when it is first needed. */
-export function indexBy<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-) {
-  let groups: Map<Key, Item[]> | undefined;
-  function build() {
-    const built = new Map<Key, Item[]>();
-    for (const item of items) {
-      const key = keyOf(item);
-      const group = built.get(key);
-      if (group) group.push(item);
-      else built.set(key, [item]);
-    }
-    return built;
-  }
-  return (key: Key) => (key && (groups ??= build()).get(key)) || [];
 }
 
 /** What a row is among the stored records. With no record and no fault, it is a new one. */

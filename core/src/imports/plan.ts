@@ -1,3 +1,4 @@
+import {indexBy} from '../collections/groups';
 import {isZero} from '../numbers/decimal';
 import {codeKey, revise, type StoredRecord} from '../records/rules';
 import {settleClaims, type Claimant} from './claims';
@@ -5,12 +6,12 @@ import {differences} from './differences';
 import type {Faults} from './faults';
 import type {
   Defaults,
-  ReadRow,
   Importer,
-  Opening,
   LedgerBalance,
+  Opening,
+  ReadRow,
 } from './importer';
-import {indexBy, matchRows, type Match} from './matching';
+import {matchRows, type Match} from './matching';
 import {addUp, ledgerOf, settleOpenings} from './openings';
 import type {ImportOptions} from './options';
 import type {Destination} from './places';

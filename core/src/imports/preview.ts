@@ -29,7 +29,6 @@ const question = z.object({
     'holder',
     'retailPrice',
     'costPrice',
-    'wholesalePrice',
     'stock',
     'balance',
   ]),

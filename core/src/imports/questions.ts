@@ -13,7 +13,6 @@ const VITAL: Record<ImportKind, [ImportQuestion['field'], ...ImportField[]][]> =
     products: [
       ['name'],
       ['retailPrice'],
-      ['wholesalePrice'],
       ['costPrice', 'stockValue'],
       ['stock'],
     ],
@@ -36,15 +35,10 @@ const STOCK_LIMIT = /\b(min|max|reorder|order|alert)\b/;
 /** `Ex VAT` is a price, where `VAT` is not. */
 const WITH_OR_WITHOUT =
   /(?<![a-z])(inc|ex(?!e)|with|before|after|con\b|sin\b)|含/i;
-/** All that the heading of a second selling price says, as in `Price B` or `Tarifa 2`. */
-const PRICE_LEVEL = ['price', 'selling', 'level', 'unit'];
 
 /** Looser than a figure, so that a currency or a unit that we do not know hides no column. `A01` is a code. */
 const mayBeFigure: CellTest = text =>
   /^(?![A-Z]+0\d)\D{0,5}\d[\d\s.,'’]*[^\d%]{0,8}$/.test(text);
-
-const hasFigures = (column: Sampled) =>
-  saysSomething(column) && mostly(column, mayBeFigure);
 
 /** Any column of figures could hold money or stock, unless its heading says that it holds something else. */
 function couldHold(field: ImportField, column: Sampled) {
@@ -55,24 +49,10 @@ function couldHold(field: ImportField, column: Sampled) {
   if (says(NO_AMOUNT) || !saysSomething(column)) return false;
   const isMoney = says(MONEY) || (says(/tax/) && WITH_OR_WITHOUT.test(heading));
   const isCount = says(COUNT) && !says(STOCK_LIMIT);
-  if (!isMoney && !isCount) return !says(OTHER_FIGURE) && hasFigures(column);
+  if (!isMoney && !isCount)
+    return !says(OTHER_FIGURE) && mostly(column, mayBeFigure);
   const wantsCount = field === 'stock' || field === 'costQty';
   return (wantsCount ? isCount : isMoney) && values.some(mayBeFigure);
-}
-
-const isPriceLevel = ({gist: {meanings}}: Sampled) =>
-  meanings.includes('price') &&
-  meanings.every(meaning => PRICE_LEVEL.includes(meaning));
-
-/** Where stock has a column for each place, whether an unused one is headed in the same way. */
-function isAnotherPlace({field, heading, place}: Sampled, column: Sampled) {
-  if (field !== 'stock' || !place) return false;
-  const [start = ''] = heading.split(place);
-  if (start && column.heading.startsWith(start)) return hasFigures(column);
-  // Without brackets the place is only a guess: "Stock blocked" may stand beside the real stock.
-  return (
-    !/[[【]/.test(start) && column.gist.hasUnknown && couldHold(field, column)
-  );
 }
 
 /** Whether a figure's column was taken in spite of a word that we do not know. */
@@ -93,6 +73,14 @@ const mayBePricedQuantity = (column: Sampled) =>
   ) &&
   column.values.length >= ROWS_TO_JUDGE_BY &&
   mostly(column, value => /^1([.,]00?)?$/.test(value));
+
+/** Names that most of the codes lack, where no variant takes its item's name. */
+const isSparseName = ({field, values}: Sampled, columns: Sampled[]) =>
+  field === 'name' &&
+  !columns.some(other => other.field === 'handle') &&
+  columns.some(
+    other => other.field === 'code' && other.values.length > values.length * 2,
+  );
 
 /** Where a list has no names, its records can go by their numbers. */
 const isNumbering = ({gist, values}: Sampled) =>
@@ -124,16 +112,16 @@ export function questionsAbout(
     const [field] = fields;
     const held = columns.find(({field}) => field && fields.includes(field));
     if (!maySet(roles, kind, field)) return [];
-    const hasPrice = columns.some(({field}) => field === 'retailPrice');
-    if (field === 'wholesalePrice' && !hasPrice) return [];
     const taken = held?.field === field && !(held.index in mapping) && held;
     const isUnlikely = taken && mayBePricedQuantity(taken);
-    const guess = taken && (isUnlikely || isGuess(taken)) && taken;
-    const offered = unused.filter(column =>
-      held && !guess
-        ? isAnotherPlace(held, column)
-        : couldHold(field, column) &&
-          (field !== 'wholesalePrice' || isPriceLevel(column)),
+    const lacksNames = taken && isSparseName(taken, columns);
+    const guess =
+      taken && (isUnlikely || lacksNames || isGuess(taken)) && taken;
+    if (held && !guess) return [];
+    // A wholesaler may have the names under Model, and a text for a few items under Description.
+    const specs = columns.filter(({field}) => lacksNames && field === 'spec');
+    const offered = [...specs, ...unused].filter(column =>
+      couldHold(field, column),
     );
     if (field === 'name' && !held && offered.length === 0)
       offered.push(...unused.filter(isNumbering));

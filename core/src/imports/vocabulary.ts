@@ -180,7 +180,7 @@ function split(run: string): string[] {
   return CHINESE.test(run) || isCompound || isLevel ? pieces : [run];
 }
 
-export interface Word {
+interface Word {
   text: string;
   /** Undefined for a word that we do not know. A number means nothing. */
   meanings?: string[];

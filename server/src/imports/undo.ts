@@ -3,7 +3,7 @@ import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {PastImport, UndoState} from '@stockslip/core/api/imports';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {requireOpenPeriod} from '@stockslip/core/books/periods';
-import {indexBy} from '@stockslip/core/imports/matching';
+import {indexBy} from '@stockslip/core/collections/groups';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {logChanges} from '../activity/log';
 import {lockBooks, whoAndWhenOf} from '../books/lock';

@@ -14,6 +14,10 @@ test.for([
     'Price 3,Tier 4,MRP,Member price,Special,Ex VAT,Wholesale (min 10),Landed,Shelf qty,Stock abroad,Precio oferta,会员价,特价,含税单价',
     'Tax rate,VAT,Weight,Category ID,Margin %,In stock?,Reorder quantity,税率',
   ],
+  ['products', '名称,总仓⏎茶,1', '城南', '序号'],
+  ['products', 'Name,Stock Quay⏎Tea,1', 'Stock Old Town', 'Weight'],
+  ['products', 'Name,Stock blocked⏎Nut,1', 'Unrestricted', 'Weight'],
+  ['products', 'nombre,precioa⏎Sal,9', 'preciob,precioc', 'peso'],
   [
     'partners',
     'Name,Balance⏎Ana,5',

@@ -80,8 +80,6 @@ export const imports = {
     retailPrice: 'Which column has the selling price?',
     costPrice: 'Which column has the cost of one unit?',
     stock: 'Which column has the stock?',
-    wholesalePrice: 'Which column has the wholesale price?',
-    moreStock: 'Does another column have a warehouse’s stock?',
     balance: 'Which column has the balance?',
   },
   noneOfThese: 'None of these',

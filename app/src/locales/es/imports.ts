@@ -82,8 +82,6 @@ export const imports: Translation<typeof source> = {
     retailPrice: '¿Qué columna tiene el precio de venta?',
     costPrice: '¿Qué columna tiene el coste por unidad?',
     stock: '¿Qué columna tiene las existencias?',
-    wholesalePrice: '¿Qué columna tiene el precio mayorista?',
-    moreStock: '¿Otra columna tiene existencias de un almacén?',
     balance: '¿Qué columna tiene el saldo?',
   },
   noneOfThese: 'Ninguna',

@@ -72,8 +72,6 @@ export const imports: Translation<typeof source> = {
     retailPrice: '哪一列是售价？',
     costPrice: '哪一列是成本单价？',
     stock: '哪一列是库存？',
-    wholesalePrice: '哪一列是批发价？',
-    moreStock: '还有哪一列是某个仓库的库存？',
     balance: '哪一列是余额？',
   },
   noneOfThese: '都不是',

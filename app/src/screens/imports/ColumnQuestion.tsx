@@ -7,8 +7,6 @@ import type {Choices} from './useImport';
 interface Props {
   question: ImportQuestion;
   mapping: Choices['mapping'];
-  /** Whether other columns have this field already, as stock may. */
-  isFurther: boolean;
   /** Null for none of the columns. */
   onAnswer: (index: number | null) => void;
 }
@@ -16,14 +14,13 @@ interface Props {
 export function ColumnQuestion({
   question: {field, columns},
   mapping,
-  isFurther,
   onAnswer,
 }: Props) {
   const {t} = useTranslation();
   const {optionFor} = useColumnWords();
   return (
     <QuestionCard
-      title={t(`imports.whichColumn.${isFurther ? 'moreStock' : field}`)}
+      title={t(`imports.whichColumn.${field}`)}
       options={[
         ...columns.map(optionFor),
         {value: null, label: t('imports.noneOfThese')},

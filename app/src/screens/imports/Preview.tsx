@@ -92,7 +92,6 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
         <ColumnQuestion
           question={question}
           mapping={choices.mapping}
-          isFurther={hasColumn(preview, question.field) && !guess}
           onAnswer={index => onColumn(question.field, index)}
         />
       ) : leftOver.length > 0 ? (

@@ -19,9 +19,9 @@ const priceLists = () =>
   });
 
 const TILL_LIST = [
-  'Name,Sales price,MRP,Member price,Cost,Qty',
+  'Name,Sales price,MRP,Member price,Cost,Qty,Case qty',
   ...['Awl', 'Cap', 'Mug', 'Nut', 'Nut'].map(
-    (name, nth) => `${name},${nth + 4}.50,${nth + 5}.00,${nth + 4}.25,3,1`,
+    (name, nth) => `${name},${nth + 4}.50,${nth + 5}.00,${nth + 4}.25,3,1,12`,
   ),
 ].join('\n');
 
@@ -59,7 +59,8 @@ export const importScene = ({settings, imports}: Phone['words']) =>
       'import-quantity',
       chooseFile('Till.csv', () => Buffer.from(TILL_LIST)),
     ),
-    scene('import-left-over', answer('Qty'), [
+    scene('import-pack', answer('Qty')),
+    scene('import-left-over', answer(imports.forWholePack), [
       scene('import-use-column', answer('MRP')),
     ]),
     scene('import-repeats', answer(imports.leftOver.leave_other)),

@@ -189,6 +189,11 @@ test('a vital field with no column is asked about, among the unused columns that
       'A3|Dock|It fits all',
     ),
   ).toEqual(['name: Description,Model']);
+  expect(asked('products', 'Name|Case qty|Price', 'Oil|4|9')).toEqual([
+    'packFactor: Case qty',
+  ]);
+  for (const header of ['Unit price', 'Price|Case price', 'Price|Unit'])
+    expect(asked('products', `Name|Case qty|${header}`, 'Oil|4|9')).toEqual([]);
   expect(asked('products', 'Name|Price|RRP|Margin', 'Tea|2|3|33%')).toEqual([
     'costPrice: RRP,Price',
   ]);

@@ -30,6 +30,7 @@ const question = z.object({
     'retailPrice',
     'costPrice',
     'stock',
+    'packFactor',
     'balance',
   ]),
   columns: z.array(columnWithValues),

@@ -82,6 +82,23 @@ const isSparseName = ({field, values}: Sampled, columns: Sampled[]) =>
     other => other.field === 'code' && other.values.length > values.length * 2,
   );
 
+/** Beside a pack's size, with no unit and nothing else about the pack, a price may be for one or for all. */
+function packQuestion(columns: Sampled[], mapping: object): ImportQuestion[] {
+  const [size, other] = columns.filter(
+    ({field}) => field === 'unit' || field?.startsWith('pack'),
+  );
+  const isUnclear = columns.some(
+    ({field, gist}) =>
+      field?.endsWith('Price') && !/unit|rate|pack/.test(gist.meanings.join()),
+  );
+  return size?.field === 'packFactor' &&
+    !(size.index in mapping) &&
+    !other &&
+    isUnclear
+    ? [{field: 'packFactor', columns: [shown(size)]}]
+    : [];
+}
+
 /** Where a list has no names, its records can go by their numbers. */
 const isNumbering = ({gist, values}: Sampled) =>
   values.length > 0 && /\b(number|code|id)\b/.test(gist.meanings.join());
@@ -108,7 +125,7 @@ export function questionsAbout(
   const unused = columns.filter(
     ({field, forbidden, index}) => !field && !forbidden && !(index in mapping),
   );
-  return VITAL[kind].flatMap(fields => {
+  const questions = VITAL[kind].flatMap(fields => {
     const [field] = fields;
     const held = columns.find(({field}) => field && fields.includes(field));
     if (!maySet(roles, kind, field)) return [];
@@ -135,6 +152,7 @@ export function questionsAbout(
       );
     return {field, columns: offered.map(shown)};
   });
+  return [...questions, ...packQuestion(columns, mapping)];
 }
 
 /** The fields that a column left over may be put to. */

@@ -81,7 +81,11 @@ export const imports = {
     costPrice: 'Which column has the cost of one unit?',
     stock: 'Which column has the stock?',
     balance: 'Which column has the balance?',
+    packFactor: 'Is each price for one unit, or for the whole pack?',
   },
+  forOneUnit: 'For one unit',
+  forWholePack: 'For the whole pack',
+  packIsUnit: 'A pack is sold and counted as one',
   noneOfThese: 'None of these',
   leftOver: {
     question_one:

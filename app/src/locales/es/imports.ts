@@ -83,7 +83,11 @@ export const imports: Translation<typeof source> = {
     costPrice: '¿Qué columna tiene el coste por unidad?',
     stock: '¿Qué columna tiene las existencias?',
     balance: '¿Qué columna tiene el saldo?',
+    packFactor: '¿Cada precio es de una unidad o del paquete entero?',
   },
+  forOneUnit: 'De una unidad',
+  forWholePack: 'Del paquete entero',
+  packIsUnit: 'El paquete se vende y se cuenta como uno',
   noneOfThese: 'Ninguna',
   leftOver: {
     question_one:

@@ -73,7 +73,11 @@ export const imports: Translation<typeof source> = {
     costPrice: '哪一列是成本单价？',
     stock: '哪一列是库存？',
     balance: '哪一列是余额？',
+    packFactor: '价格是单个的，还是整件的？',
   },
+  forOneUnit: '单个的',
+  forWholePack: '整件的',
+  packIsUnit: '整件按一个销售和计数',
   noneOfThese: '都不是',
   leftOver: {
     question_other: '以下列的数字不会导入。有需要的吗？',

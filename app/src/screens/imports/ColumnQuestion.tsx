@@ -18,13 +18,23 @@ export function ColumnQuestion({
 }: Props) {
   const {t} = useTranslation();
   const {optionFor} = useColumnWords();
+  const offered = columns.map(optionFor);
+  // With its size ignored, the pack is the product's unit.
+  const options =
+    field === 'packFactor'
+      ? offered.flatMap(({value, label, note}) => [
+          {value, label: t('imports.forOneUnit'), note: `${label}: ${note}`},
+          {
+            value: null,
+            label: t('imports.forWholePack'),
+            note: t('imports.packIsUnit'),
+          },
+        ])
+      : [...offered, {value: null, label: t('imports.noneOfThese')}];
   return (
     <QuestionCard
       title={t(`imports.whichColumn.${field}`)}
-      options={[
-        ...columns.map(optionFor),
-        {value: null, label: t('imports.noneOfThese')},
-      ]}
+      options={options}
       value={columns.find(({index}) => mapping?.[index] === field)?.index}
       onChange={onAnswer}
     />

@@ -6,7 +6,7 @@ import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
 import type {ImportColumn} from './preview';
 import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
-import {NO, YES} from './values';
+import {NO, NO_FIGURE, YES} from './values';
 import {wordsIn} from './vocabulary';
 
 export interface Column extends ImportColumn {
@@ -86,8 +86,6 @@ const SHOWN_AS_NUMBER = /^(\d{1,3}(?:[\s.,']\d{3}){2,}|\d+)(?:[.,]00?)?$/;
 /** Excel keeps this many digits of a number. */
 const EXCEL_DIGITS = 15;
 const SCIENTIFIC = /^\d([.,]\d+E\+?|E\+)\d+$/i;
-/** Tills write `variable` for a price that is asked at each sale. */
-const NO_FIGURE = /^(-*|n\/?a|none|variable|not?tracked|unlimited)$/i;
 
 /** What a spreadsheet shows for a formula that failed, or in a column that is too narrow. */
 const ERROR_VALUE =

@@ -192,8 +192,23 @@ test('a vital field with no column is asked about, among the unused columns that
   expect(asked('products', 'Name|Case qty|Price', 'Oil|4|9')).toEqual([
     'packFactor: Case qty',
   ]);
-  for (const header of ['Unit price', 'Price|Case price', 'Price|Unit'])
-    expect(asked('products', `Name|Case qty|${header}`, 'Oil|4|9')).toEqual([]);
+  for (const [header, cells] of [
+    ['Unit price', '9'],
+    ['Price|Case price', '9|30'],
+    ['Price|Unit', '9|tin'],
+  ])
+    expect(
+      asked('products', `Name|Case qty|${header}`, `Oil|4|${cells}`),
+    ).toEqual([]);
+  expect(
+    asked(
+      'products',
+      'Name|Cost|1 kg|MAP',
+      'Oud|1|6|N/A',
+      'Musk|1|7|N/A',
+      'Rose|1|8|9',
+    ),
+  ).toEqual(['retailPrice: 1 kg,MAP', 'stock: 1 kg,MAP']);
   expect(asked('products', 'Name|Price|RRP|Margin', 'Tea|2|3|33%')).toEqual([
     'costPrice: RRP,Price',
   ]);

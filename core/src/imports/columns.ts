@@ -56,6 +56,17 @@ function isInward(column: Sampled, columns: Sampled[]) {
   );
 }
 
+/** Figures under `Each`, `1 kg` or `Case` may be its price, where those under `Units` are a count. */
+function mayBeItsPrice(column: Sampled) {
+  const measure = column.gist.meanings.join();
+  return (
+    column.values.length > 0 &&
+    (measure === 'unit' || measure === 'pack') &&
+    !/s\b/i.test(column.heading) &&
+    mostly(column, isFigure)
+  );
+}
+
 /** Under a bare `No.`, small numbers that go up by one only count the rows. */
 const countsRows = ({gist, values}: Sampled) =>
   gist.meanings.join() === 'number' &&
@@ -82,6 +93,7 @@ function bearsOut(
   if (beside && !columns.some(isNeighbour)) return false;
   if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
     return false;
+  if (mayBeItsPrice(column)) return false;
   if (field === 'stock' && isInward(column, columns)) return false;
   if (field === 'costQty' && !columns.some(({field}) => field === 'costPrice'))
     return false;

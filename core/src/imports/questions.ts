@@ -3,7 +3,7 @@ import {FIGURES, maySet, type ImportField, type ImportKind} from './fields';
 import {withoutRemarks} from './headings';
 import type {ImportQuestion, LeftOverColumn} from './preview';
 import {mostly, saysSomething, type Sampled} from './samples';
-import {hasLetter, isFigure, type CellTest} from './values';
+import {hasLetter, isFigure, NO_FIGURE, type CellTest} from './values';
 import {gistOf} from './vocabulary';
 import {quoted} from './wording';
 
@@ -50,7 +50,10 @@ function couldHold(field: ImportField, column: Sampled) {
   const isMoney = says(MONEY) || (says(/tax/) && WITH_OR_WITHOUT.test(heading));
   const isCount = says(COUNT) && !says(STOCK_LIMIT);
   if (!isMoney && !isCount)
-    return !says(OTHER_FIGURE) && mostly(column, mayBeFigure);
+    return (
+      !says(OTHER_FIGURE) &&
+      mostly(column, text => mayBeFigure(text) || NO_FIGURE.test(text))
+    );
   const wantsCount = field === 'stock' || field === 'costQty';
   return (wantsCount ? isCount : isMoney) && values.some(mayBeFigure);
 }
@@ -74,13 +77,11 @@ const mayBePricedQuantity = (column: Sampled) =>
   column.values.length >= ROWS_TO_JUDGE_BY &&
   mostly(column, value => /^1([.,]00?)?$/.test(value));
 
-/** Names that most of the codes lack, where no variant takes its item's name. */
+/** Names that most of the rows lack, where no variant takes its item's name. */
 const isSparseName = ({field, values}: Sampled, columns: Sampled[]) =>
   field === 'name' &&
   !columns.some(other => other.field === 'handle') &&
-  columns.some(
-    other => other.field === 'code' && other.values.length > values.length * 2,
-  );
+  columns.some(other => other.field && other.values.length > values.length * 2);
 
 /** Beside a pack's size, with no unit and nothing else about the pack, a price may be for one or for all. */
 function packQuestion(columns: Sampled[], mapping: object): ImportQuestion[] {

@@ -16,6 +16,8 @@ export const SINGLE = /^simple\b/;
 
 export const A_WORD = /[\p{L}\p{N}]/u;
 
+/** Tills write `variable` for a price that is asked at each sale. */
+export const NO_FIGURE = /^(-*|n\/?a|none|variable|not?tracked|unlimited)$/i;
 /** The count's word in `5 pcs`. A weight or a volume may be a size instead, so it is not among them. */
 export const PIECES =
   /(?<=[\d\s])(pcs?|pieces?|nos?|units?|ea|each|uds?|unidad(es)?|pzas?|[个件只])\.?$/i;

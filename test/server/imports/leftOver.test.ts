@@ -11,7 +11,7 @@ test.for([
   [
     'products',
     'Name,Retail price,Wholesale price,Cost,Stock⏎Tea,9,8,4,5',
-    'Price 3,Tier 4,MRP,Member price,Special,Ex VAT,Wholesale (min 10),Landed,Shelf qty,Stock abroad,Precio oferta,会员价,特价,含税单价',
+    'Price 3,Tier 4,MRP,Member price,Special,Each,Case,Ex VAT,Wholesale (min 10),Landed,Shelf qty,Stock abroad,Precio oferta,会员价,特价,含税单价',
     'Tax rate,VAT,Weight,Category ID,Margin %,In stock?,Reorder quantity,税率',
   ],
   ['products', '名称,总仓⏎茶,1', '城南', '序号'],

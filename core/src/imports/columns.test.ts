@@ -212,6 +212,10 @@ test('a vital field with no column is asked about, among the unused columns that
   expect(asked('products', 'Name|Price|RRP|Margin', 'Tea|2|3|33%')).toEqual([
     'costPrice: RRP,Price',
   ]);
+  const insured = ['Ana', 'Bo', 'Cy', 'Di', 'Ed'].map(name => `Acme|${name}`);
+  expect(asked('partners', 'Company|Insured', ...insured)).toEqual([
+    'name: Company,Insured',
+  ]);
   expect(asked('partners', 'Name|Fax|Tab', 'Ana|5550100|12.50')).toEqual([
     'balance: Tab',
   ]);

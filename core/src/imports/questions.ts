@@ -77,11 +77,16 @@ const mayBePricedQuantity = (column: Sampled) =>
   column.values.length >= ROWS_TO_JUDGE_BY &&
   mostly(column, value => /^1([.,]00?)?$/.test(value));
 
-/** Names that most of the rows lack, where no variant takes its item's name. */
-const isSparseName = ({field, values}: Sampled, columns: Sampled[]) =>
+/** Names that most of the rows lack, or one name for them all, where no other column makes up for it. */
+const isUnlikelyName = ({field, values}: Sampled, columns: Sampled[]) =>
   field === 'name' &&
-  !columns.some(other => other.field === 'handle') &&
-  columns.some(other => other.field && other.values.length > values.length * 2);
+  !columns.some(
+    other => other.field === 'handle' || other.field === 'personName',
+  ) &&
+  (columns.some(
+    other => other.field && other.values.length > values.length * 2,
+  ) ||
+    (values.length >= ROWS_TO_JUDGE_BY && new Set(values).size === 1));
 
 /** Beside a pack's size, with no unit and nothing else about the pack, a price may be for one or for all. */
 function packQuestion(columns: Sampled[], mapping: object): ImportQuestion[] {
@@ -132,7 +137,7 @@ export function questionsAbout(
     if (!maySet(roles, kind, field)) return [];
     const taken = held?.field === field && !(held.index in mapping) && held;
     const isUnlikely = taken && mayBePricedQuantity(taken);
-    const lacksNames = taken && isSparseName(taken, columns);
+    const lacksNames = taken && isUnlikelyName(taken, columns);
     const guess =
       taken && (isUnlikely || lacksNames || isGuess(taken)) && taken;
     if (held && !guess) return [];

@@ -29,6 +29,11 @@ export const imports = {
     done_one: '1 card imported',
     done_other: '{{n}} cards imported',
   },
+  drop: {
+    ready: 'Drop a file here, or click to choose one',
+    hovering: 'Let go to read it',
+    instead: 'Let go to read this file instead.',
+  },
   choose: 'Choose a file',
   change: 'Change',
   nothingNew: 'Nothing to import',

@@ -31,6 +31,11 @@ export const imports: Translation<typeof source> = {
     done_one: '1 tarjeta importada',
     done_other: '{{n}} tarjetas importadas',
   },
+  drop: {
+    ready: 'Arrastra un archivo aquí o haz clic para elegirlo',
+    hovering: 'Suéltalo para leerlo',
+    instead: 'Suelta para leer este archivo en su lugar.',
+  },
   choose: 'Elegir un archivo',
   change: 'Cambiar',
   nothingNew: 'Nada que importar',

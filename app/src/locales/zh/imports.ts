@@ -25,6 +25,11 @@ export const imports: Translation<typeof source> = {
     confirm_other: '导入 {{n}} 张会员卡',
     done_other: '已导入 {{n}} 张会员卡',
   },
+  drop: {
+    ready: '把文件拖到这里，或点击选择',
+    hovering: '松开即可读取',
+    instead: '松开即可改为读取这个文件。',
+  },
   choose: '选择文件',
   change: '更换',
   nothingNew: '没有需要导入的内容',

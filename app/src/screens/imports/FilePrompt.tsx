@@ -7,13 +7,16 @@ import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
 import {Tap} from '../../components/buttons/Tap';
 import {usePermissions} from '../../hooks/usePermissions';
+import {classes} from '../../theme/classes';
 import {PastImports} from './PastImports';
 import {useCount} from './useCount';
+import type {DropState} from './useFileDrop';
 
 interface Props {
   kind: ImportKind;
   /** The name of the file that is being read. */
   reading?: string;
+  drop: DropState;
   onPick: () => void;
 }
 
@@ -28,7 +31,7 @@ function Hint({icon, text}: {icon: IconName; text: string}) {
   );
 }
 
-export function FilePrompt({kind, reading, onPick}: Props) {
+export function FilePrompt({kind, reading, drop, onPick}: Props) {
   const {t} = useTranslation();
   const count = useCount();
   const {can} = usePermissions();
@@ -37,7 +40,12 @@ export function FilePrompt({kind, reading, onPick}: Props) {
       <Tap
         onPress={onPick}
         disabled={reading !== undefined}
-        className="mb-1 items-center gap-1 rounded-card border-2 border-dashed border-line bg-surface px-5 py-6"
+        className={classes(
+          'mb-1 items-center gap-1 rounded-card border-2 border-dashed px-5 py-6',
+          drop === 'hovering'
+            ? 'border-accent bg-brand/10'
+            : 'border-line bg-surface',
+        )}
       >
         <IconTile
           icon={reading ? 'document-text-outline' : 'cloud-upload-outline'}
@@ -46,6 +54,11 @@ export function FilePrompt({kind, reading, onPick}: Props) {
         <Text variant="title" numberOfLines={2} className="mt-2 text-center">
           {reading ?? t(`imports.${kind}.prompt`)}
         </Text>
+        {drop !== 'impossible' && (
+          <Text tone="accent" weight="semibold" className="text-center">
+            {t(`imports.drop.${drop}`)}
+          </Text>
+        )}
         <Text variant="caption" className="text-center">
           {t('imports.limits', {
             megabytes: LIMITS.bytes / MEGABYTE,

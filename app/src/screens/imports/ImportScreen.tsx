@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/buttons/Button';
+import {Notice} from '../../components/feedback/Notice';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
@@ -15,7 +16,7 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const {kind} = route.params;
   const {t} = useTranslation();
   const count = useCount();
-  const {answer, pending, setback, pick, send, markAbsent, dismiss} =
+  const {answer, pending, setback, pick, drop, send, markAbsent, dismiss} =
     useImport(kind);
   const confirm = useConfirm();
 
@@ -59,7 +60,12 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   function content() {
     if (!answer)
       return (
-        <FilePrompt kind={kind} reading={pending?.file.name} onPick={pick} />
+        <FilePrompt
+          kind={kind}
+          drop={drop}
+          reading={pending?.file.name}
+          onPick={pick}
+        />
       );
     if (answer.commit)
       return (
@@ -83,6 +89,9 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
 
   return (
     <Screen title={t(`imports.${kind}.title`)} footer={footer()}>
+      {answer && drop === 'hovering' && (
+        <Notice message={t('imports.drop.instead')} />
+      )}
       {content()}
       {setback && (
         <SetbackSheet setback={setback} onRetry={send} onClose={dismiss} />

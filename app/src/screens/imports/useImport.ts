@@ -3,13 +3,14 @@ import {LIMITS} from '@stockslip/core/imports/limits';
 import type {ImportOptions} from '@stockslip/core/imports/options';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
 import {useState} from 'react';
-import type {NamedFile} from '../../devices/files';
+import type {Files, NamedFile} from '../../devices/files';
 import {useDevices} from '../../devices/useDevices';
 import {useLanguage} from '../../hooks/useLanguage';
 import {api, TAGS} from '../../services/api';
 import {sendImport} from '../../services/importsApi';
 import {useAppDispatch} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
+import {useFileDrop} from './useFileDrop';
 
 /** What the user has corrected in how the file was understood. */
 export type Choices = Omit<ImportOptions, 'commit' | 'language'>;
@@ -71,7 +72,7 @@ export interface Setback {
   attempt?: Attempt;
 }
 
-/** One file's way from the picker, through any number of previews, to its commit. */
+/** One file's way from the picker or a drop, through any number of previews, to its commit. */
 export function useImport(kind: ImportKind) {
   const {files} = useDevices();
   const dispatch = useAppDispatch();
@@ -105,9 +106,9 @@ export function useImport(kind: ImportKind) {
     setPending(undefined);
   }
 
-  async function pick() {
+  async function take(read: Files['pick']) {
     try {
-      const file = await files.pick({maxBytes: LIMITS.bytes});
+      const file = await read({maxBytes: LIMITS.bytes});
       if (!file) return;
       setAnswer(undefined);
       await send(firstAttempt(file));
@@ -116,11 +117,14 @@ export function useImport(kind: ImportKind) {
     }
   }
 
+  const drop = useFileDrop(take, !pending);
+
   return {
     answer,
     pending,
     setback,
-    pick,
+    pick: () => take(files.pick),
+    drop,
     send,
     markAbsent: (field: ImportField) =>
       setAnswer(answer && {...answer, absent: [...answer.absent, field]}),

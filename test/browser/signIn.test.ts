@@ -175,6 +175,7 @@ test('a start without a network stays signed in, and a refused refresh leads bac
   await phone.app.evaluate(() => {
     const stored = JSON.parse(localStorage.credentials);
     const {staff, company, companies} = stored.me;
+    for (const field in company) if (/tax/i.test(field)) delete company[field];
     localStorage.credentials = JSON.stringify({
       ...stored,
       me: {staff, company, companies},

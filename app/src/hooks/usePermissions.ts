@@ -5,6 +5,7 @@ import {
   canRead,
   type Permission,
 } from '@stockslip/core/roles/permissions';
+import {onlyReads} from '@stockslip/core/roles/roles';
 import {useMemo} from 'react';
 import {useSession} from './useSession';
 
@@ -13,6 +14,7 @@ export function usePermissions() {
   return useMemo(
     () => ({
       roles,
+      onlyReads: onlyReads(roles),
       can: (permission: Permission) => can(roles, permission),
       canPost: (type: DocumentType) => canPost(roles, type),
       canRead: (type: DocumentType) => canRead(roles, type),

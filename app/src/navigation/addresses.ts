@@ -52,7 +52,11 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   Inspection: {draftId: id},
   HandOver: {draftId: id},
   ProductDetail: {id},
-  ProductForm: {id: id.optional(), barcode: z.string().optional()},
+  ProductForm: {
+    id: id.optional(),
+    barcode: z.string().optional(),
+    kind: z.literal('service').optional(),
+  },
   PartnerDetail: {id},
   Statement: {partnerId: id},
   PartnerForm: {id: id.optional(), kind: z.enum(PARTNER_KINDS).optional()},

@@ -1,6 +1,6 @@
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {can, type Permission} from '@stockslip/core/roles/permissions';
-import type {Roles} from '@stockslip/core/roles/roles';
+import {onlyReads, type Roles} from '@stockslip/core/roles/roles';
 import type {ParseKeys} from 'i18next';
 import type {ScreenName, ScreenParams} from './params';
 import type {Place} from './topLevel';
@@ -22,8 +22,11 @@ const holding =
     permissions.some(permission => can(roles, permission));
 
 const owners = holding('manageCompany');
+const overseers = holding('seeEverything');
 const productEditors = holding('editProducts');
 const partnerEditors = holding('editCustomers', 'editSuppliers');
+const cardReaders = holding('seeMemberCards');
+const posters = (roles: Roles) => !onlyReads(roles);
 const cardUsers = holding('useMemberCards');
 const importers = {
   products: productEditors,
@@ -58,7 +61,7 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     admits: (roles, {name}) => canReadReport(roles, name),
   },
 
-  Drafts: place('Drafts', 'drafts'),
+  Drafts: {...place('Drafts', 'drafts'), admits: posters},
   Editor: {path: 'drafts/:draftId', place: 'Drafts'},
   Inspection: {path: 'drafts/:draftId/inspection', place: 'Drafts'},
   HandOver: {path: 'drafts/:draftId/hand-over', place: 'Drafts'},
@@ -66,6 +69,7 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     path: 'drafts/receive',
     place: 'Drafts',
     title: 'home.receiveDraft',
+    admits: posters,
   },
 
   Products: place('Products', 'products'),
@@ -87,8 +91,8 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     admits: partnerEditors,
   },
 
-  Members: {...place('Members', 'members'), admits: cardUsers},
-  MemberDetail: {path: 'members/:id', place: 'Members', admits: cardUsers},
+  Members: {...place('Members', 'members'), admits: cardReaders},
+  MemberDetail: {path: 'members/:id', place: 'Members', admits: cardReaders},
   MemberForm: {
     path: 'members/form',
     place: 'Members',
@@ -98,20 +102,21 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
 
   Warnings: place('Warnings', 'warnings'),
 
-  Activity: {...place('Activity', 'activity'), admits: owners},
-  History: {path: 'activity/:id', place: 'Activity', admits: owners},
+  Activity: {...place('Activity', 'activity'), admits: overseers},
+  History: {path: 'activity/:id', place: 'Activity', admits: overseers},
 
   Settings: place('Settings', 'settings'),
   Company: setting('company', 'settings.company.title', owners),
-  Staff: setting('staff', 'staff.title', owners),
-  Warehouses: setting('warehouses', 'settings.warehouses', owners),
+  Staff: setting('staff', 'staff.title', overseers),
+  Warehouses: setting('warehouses', 'settings.warehouses', overseers),
   Accounts: setting('accounts', 'settings.accounts', holding('seeFunds')),
   Categories: setting(
     'categories',
     'settings.categories',
-    holding('editCategories'),
+    holding('editCategories', 'seeEverything'),
   ),
   EntryConfig: setting('entry', 'settings.entry', owners),
+  Tax: setting('tax', 'tax.title', holding('seeFunds')),
   ScaleLabels: setting('scale-labels', 'scanning.scale.title', owners),
   CloseBooks: setting('close-books', 'settings.closing.title', owners),
   Import: {
@@ -119,8 +124,12 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     place: 'Settings',
     admits: (roles, {kind}) => importers[kind](roles),
   },
-  PastImport: {path: 'settings/imports/:id', place: 'Settings', admits: owners},
-  Export: setting('export', 'settings.export', owners),
+  PastImport: {
+    path: 'settings/imports/:id',
+    place: 'Settings',
+    admits: overseers,
+  },
+  Export: setting('export', 'settings.export', overseers),
   PrinterSettings: setting('printer', 'settings.printer'),
   AddAddress: {path: 'settings/add-address', place: 'Settings'},
   JoinCompany: {path: 'settings/join', place: 'Settings'},

@@ -56,7 +56,7 @@ export type ScreenParams = {
 
   Products: undefined;
   ProductDetail: {id: string};
-  ProductForm: {id?: string; barcode?: string} | undefined;
+  ProductForm: {id?: string; barcode?: string; kind?: 'service'} | undefined;
 
   Reports: undefined;
   Report: {name: ReportName; filters?: Filters} & Partial<Period>;
@@ -65,6 +65,7 @@ export type ScreenParams = {
   Settings: undefined;
   Company: undefined;
   CloseBooks: undefined;
+  Tax: undefined;
   ScaleLabels: undefined;
 
   Staff: undefined;

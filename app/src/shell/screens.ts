@@ -43,6 +43,7 @@ import {ScaleLabelsScreen} from '../screens/settings/ScaleLabelsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StaffScreen} from '../screens/staff/StaffScreen';
 import {StockScreen} from '../screens/stock/StockScreen';
+import {TaxScreen} from '../screens/tax/TaxScreen';
 import {WarningsScreen} from '../screens/warnings/WarningsScreen';
 
 export const screens: {
@@ -89,5 +90,6 @@ export const screens: {
   ScaleLabels: ScaleLabelsScreen,
   Staff: StaffScreen,
   Stock: StockScreen,
+  Tax: TaxScreen,
   Warnings: WarningsScreen,
 };

@@ -57,13 +57,20 @@ function useSearch<Item extends Listed>(
   };
 }
 
-export function useProductSearch({q, active, heldIn, low}: ProductFilter) {
+export function useProductSearch({
+  q,
+  active,
+  heldIn,
+  low,
+  goodsOnly,
+}: ProductFilter) {
   const {searchProducts} = useCatalogue();
   return useSearch(
     PRODUCTS,
     useCallback(
-      (slice: Slice) => searchProducts({q, active, heldIn, low}, slice),
-      [searchProducts, q, active, heldIn, low],
+      (slice: Slice) =>
+        searchProducts({q, active, heldIn, low, goodsOnly}, slice),
+      [searchProducts, q, active, heldIn, low, goodsOnly],
     ),
     // A filtered search is costly: if few products match, it reads them all.
     Boolean(q || heldIn || low),

@@ -42,6 +42,10 @@ export const starterCategories = (language: Language) =>
     starters[language][kind].map(name => ({name, kind})),
   );
 
+/** Rent and wages, which come first, often bear no tax. Nothing is known of a category that the company added. */
+export const isUsuallyTaxed = ({name}: {name: string}) =>
+  Object.values(starters).some(({expense}) => expense.slice(2).includes(name));
+
 /** The first warehouse and account stay each type's defaults when others are added. */
 export const starterEntryConfig = (
   type: DocumentType,

@@ -37,6 +37,7 @@ export const partners = {
   phone: 'Phone',
   call: 'Call',
   contact: 'Contact person',
+  addEmail: 'Add an e-mail address',
   email: 'E-mail',
   address: 'Address',
   terms: 'Credit terms',

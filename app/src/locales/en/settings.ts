@@ -2,10 +2,13 @@ export const settings = {
   groups: {
     business: 'Business',
     books: 'Books',
+    optional: 'Turn on when needed',
     data: 'Data',
     phone: 'This phone',
     you: 'Signed in',
   },
+  services: 'Services',
+  servicesNote: 'Sell or buy delivery, freight or labour, with no stock',
   staffNote: 'Who works here, and at what',
   warehouses: 'Warehouses',
   warehousesNote: 'Where stock is kept',

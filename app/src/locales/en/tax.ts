@@ -2,8 +2,8 @@ export const tax = {
   rate: '{{tax}} rate',
   noRate: 'No {{tax}}',
   number: 'Tax number',
-  included: 'incl. {{tax}}',
-  excluded: 'excl. {{tax}}',
+  priceWith: '{{price}} incl. {{tax}}',
+  priceWithout: '{{price}} excl. {{tax}}',
   partnerRateHint:
     'For exempt or export trade. It replaces each product’s own rate.',
   productsOwn: 'Each product’s own',

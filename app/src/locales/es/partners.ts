@@ -40,6 +40,7 @@ export const partners: Translation<typeof source> = {
   phone: 'Teléfono',
   call: 'Llamar',
   contact: 'Persona de contacto',
+  addEmail: 'Añadir un correo',
   email: 'Correo electrónico',
   address: 'Dirección',
   terms: 'Condiciones de crédito',

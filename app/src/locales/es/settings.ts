@@ -5,10 +5,13 @@ export const settings: Translation<typeof source> = {
   groups: {
     business: 'Negocio',
     books: 'Contabilidad',
+    optional: 'Para activar si hace falta',
     data: 'Datos',
     phone: 'Este teléfono',
     you: 'Sesión',
   },
+  services: 'Servicios',
+  servicesNote: 'Vende o compra repartos, fletes o trabajos, sin existencias',
   staffNote: 'Invita a personas y elige qué hacen',
   warehouses: 'Almacenes',
   warehousesNote: 'Dónde se guarda la mercancía',

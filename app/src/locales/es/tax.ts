@@ -2,8 +2,8 @@ export const tax = {
   rate: 'Tipo de {{tax}}',
   noRate: 'Sin {{tax}}',
   number: 'Número fiscal',
-  included: 'con {{tax}}',
-  excluded: 'sin {{tax}}',
+  priceWith: '{{price}} con {{tax}}',
+  priceWithout: '{{price}} sin {{tax}}',
   partnerRateHint:
     'Para operaciones exentas o de exportación. Sustituye al tipo de cada producto.',
   productsOwn: 'El de cada producto',

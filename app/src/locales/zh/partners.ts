@@ -39,6 +39,7 @@ export const partners: Translation<typeof source> = {
   phone: '电话',
   call: '拨打电话',
   contact: '联系人',
+  addEmail: '添加邮箱',
   email: '邮箱',
   address: '地址',
   terms: '信用条件',

@@ -5,10 +5,13 @@ export const settings: Translation<typeof source> = {
   groups: {
     business: '经营',
     books: '账务',
+    optional: '按需启用',
     data: '数据',
     phone: '本机',
     you: '当前登录',
   },
+  services: '服务',
+  servicesNote: '销售或采购送货、运费、人工等没有库存的项目',
   staffNote: '邀请员工并分配角色',
   warehouses: '仓库',
   warehousesNote: '存放货品的地方',

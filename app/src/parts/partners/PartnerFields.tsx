@@ -1,6 +1,9 @@
 import type {PartnerKind} from '@stockslip/core/records/partners';
+import type {Partner} from '@stockslip/core/records/schemas';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {
@@ -8,7 +11,10 @@ import {
   FormTextField,
   useField,
 } from '../../components/form/fields';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import {OpeningFigures} from '../records/OpeningFigures';
+import {FormTaxRateField} from '../tax/TaxRateField';
 import type {PartnerControl, ShowsTerm} from './usePartnerForm';
 
 interface Props {
@@ -70,6 +76,57 @@ export function AddressFields({control}: Props) {
         label={t('partners.address')}
         multiline
       />
+    </>
+  );
+}
+
+/** What an invoice needs. A company without tax is shown only those that hold something or are asked for. */
+export function InvoiceFields({
+  control,
+  partner,
+}: Props & {partner: Partial<Partner>}) {
+  const {t} = useTranslation();
+  const {on} = useTax();
+  const [wantsEmail, setWantsEmail] = useState(Boolean(partner.email));
+  const {can} = usePermissions();
+  return (
+    <>
+      {on || wantsEmail ? (
+        <FormTextField
+          control={control}
+          name="email"
+          optional
+          label={t('partners.email')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      ) : (
+        <Button
+          label={t('partners.addEmail')}
+          icon="mail-outline"
+          variant="ghost"
+          onPress={() => setWantsEmail(true)}
+        />
+      )}
+      {on || partner.taxNumber ? (
+        <FormTextField
+          control={control}
+          name="taxNumber"
+          optional
+          label={t('tax.number')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      ) : null}
+      {can('setTerms') && (
+        <FormTaxRateField
+          control={control}
+          name="taxRateId"
+          noneLabel={t('tax.productsOwn')}
+          hint={t('tax.partnerRateHint')}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,8 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useFormat} from '../../hooks/useFormat';
 import {ScannedField} from '../records/ScannedField';
 import {useScaleLabels} from '../scanning/useScaleLabels';
+import {FormTaxRateField} from '../tax/TaxRateField';
+import {usePriceLabel} from '../tax/usePriceLabel';
 import type {ProductControl} from './productForm';
 
 interface Props {
@@ -46,7 +48,7 @@ export function ProductIdentityFields({control}: Props) {
 }
 
 export function PriceFields({control}: Props) {
-  const {t} = useTranslation();
+  const priceLabel = usePriceLabel();
   const format = useFormat();
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -56,11 +58,16 @@ export function PriceFields({control}: Props) {
           control={control}
           name={name}
           money={name !== 'costPrice'}
-          label={t(`products.${name}`)}
+          label={priceLabel(name)}
           placeholder={format.amount('0')}
           className="grow basis-2/5"
         />
       ))}
+      <FormTaxRateField
+        control={control}
+        name="taxRateId"
+        className="grow basis-2/5"
+      />
     </View>
   );
 }

@@ -13,7 +13,8 @@ interface Sized {
 export function PhotoTile({
   source,
   size = 'md',
-}: Sized & {source?: ImageSource}) {
+  service,
+}: Sized & {source?: ImageSource; service?: boolean}) {
   return (
     <View
       aria-hidden
@@ -22,7 +23,7 @@ export function PhotoTile({
         size === 'md' ? 'rounded-xl' : 'rounded-sheet',
       )}
     >
-      <IconTile icon="cube-outline" size={size} />
+      <IconTile icon={service ? 'car-outline' : 'cube-outline'} size={size} />
       {source && (
         <Image
           alt=""
@@ -38,6 +39,12 @@ export function PhotoTile({
 export function ProductThumb({
   product,
   size,
-}: Sized & {product: Pick<Product, 'photoUrl'>}) {
-  return <PhotoTile source={usePhotoSource(product.photoUrl)} size={size} />;
+}: Sized & {product: Pick<Product, 'photoUrl'> & {service?: boolean}}) {
+  return (
+    <PhotoTile
+      source={usePhotoSource(product.photoUrl)}
+      service={product.service}
+      size={size}
+    />
+  );
 }

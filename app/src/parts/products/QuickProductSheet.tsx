@@ -1,8 +1,9 @@
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../hooks/useSession';
 import {FormSheet} from '../records/FormSheet';
 import {useRecordForm} from '../records/useRecordForm';
-import {ProductIdentityFields, PriceFields} from './ProductFields';
+import {PriceFields, ProductIdentityFields} from './ProductFields';
 import {productForm, productValues} from './productForm';
 import {useProductSaver} from './useProductSaver';
 
@@ -22,6 +23,7 @@ function OpenSheet({barcode, name, onCreated, onClose}: Props) {
     defaultValues: productValues({
       barcode,
       name,
+      taxRateId: useSession().company.defaultTaxRateId,
       unit: t('products.usualUnit'),
     }),
     saver: useProductSaver(),

@@ -1,4 +1,5 @@
 import {
+  NO_LIMITS,
   productProblems,
   type NewProduct,
 } from '@stockslip/core/records/products';
@@ -9,7 +10,7 @@ import {moneyAsTyped, qtyAsTyped, zeroIfBlank} from '../records/figures';
 
 const {code, costPrice, retailPrice, wholesalePrice} = newProduct.shape;
 
-export const productForm = newProduct
+const checked = newProduct
   .extend({
     // Left blank, it is made up when the product is saved.
     code: z.string().trim().pipe(z.literal('').or(code)),
@@ -23,7 +24,15 @@ export const productForm = newProduct
     return fields;
   });
 
-type ProductValues = z.input<typeof productForm>;
+type ProductValues = z.input<typeof checked>;
+
+/** A service's limits are hidden, so whatever was typed there is neither checked nor saved. */
+export const productForm = z
+  .transform((values: ProductValues): ProductValues =>
+    values.service ? {...values, ...NO_LIMITS} : values,
+  )
+  .pipe(checked);
+
 export type ProductControl = Control<ProductValues, unknown, NewProduct>;
 
 export const productValues = (product: Partial<Product>): ProductValues => ({
@@ -37,6 +46,8 @@ export const productValues = (product: Partial<Product>): ProductValues => ({
   costPrice: moneyAsTyped(product.costPrice),
   minStock: qtyAsTyped(product.minStock),
   maxStock: qtyAsTyped(product.maxStock),
+  taxRateId: product.taxRateId ?? null,
+  service: product.service ?? false,
   packs: (product.packs ?? []).map(pack => ({
     ...pack,
     factor: qtyAsTyped(pack.factor) ?? '',

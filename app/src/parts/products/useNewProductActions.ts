@@ -14,6 +14,11 @@ export function useNewProductActions() {
       icon: 'add',
       onPress: () => navigation.navigate('ProductForm'),
     },
+    service: {
+      label: t('products.newService'),
+      icon: 'car-outline',
+      onPress: () => navigation.navigate('ProductForm', {kind: 'service'}),
+    },
     import: {
       label: t('lists.import'),
       icon: 'cloud-upload-outline',

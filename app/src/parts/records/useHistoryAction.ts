@@ -9,7 +9,7 @@ export function useHistoryAction() {
   const navigation = useNavigation();
   const {can} = usePermissions();
   return (id: string, name: string): Action[] =>
-    can('manageCompany')
+    can('seeEverything')
       ? [
           {
             label: t('activity.history'),

@@ -22,7 +22,7 @@ interface Options<Item> extends Deactivation<Item> {
   update(id: string, changes: {active: boolean}): Promise<unknown>;
 }
 
-/** Gives a record's actions: Edit, History, then Deactivate (which asks) or Reactivate. There are none for who may not edit it. */
+/** Gives a record's actions: Edit, History, then Deactivate (which asks) or Reactivate. Whoever may not edit it gets History at most. */
 export function useRecordActions<Item extends StoredRecord>({
   mayEdit,
   nameOf,
@@ -67,14 +67,15 @@ export function useRecordActions<Item extends StoredRecord>({
     });
 
   return (record: Item): Action[] => {
-    if (!mayEdit(record)) return [];
+    const history = historyOf(record.id, nameOf(record));
+    if (!mayEdit(record)) return history;
     return [
       {
         label: t('common.edit'),
         icon: 'create-outline',
         onPress: () => edit(record),
       },
-      ...historyOf(record.id, nameOf(record)),
+      ...history,
       record.active
         ? {
             label: t('lists.deactivate'),

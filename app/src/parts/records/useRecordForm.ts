@@ -19,6 +19,21 @@ export interface Saver<Fields, Saved> {
   ): Promise<Saved>;
 }
 
+/** Creates a record. If an earlier try got through with other values, it changes that one. */
+export async function createOnce<Fields, Saved>(
+  saver: Saver<Fields, Saved>,
+  id: string,
+  fields: Fields,
+  changes: Partial<Fields> = fields,
+) {
+  try {
+    return await saver.create({...fields, id});
+  } catch (error) {
+    if (asFailure(error).code !== 'id_reused') throw error;
+    return saver.update(id, changes);
+  }
+}
+
 interface Options<Input extends FieldValues, Fields, Saved> {
   /** The record being changed. With none, the form creates one. */
   id?: string;
@@ -66,15 +81,8 @@ export function useRecordForm<
     );
   }
 
-  async function save(fields: Fields, changes: Partial<Fields>) {
-    if (id) return saver.update(id, changes);
-    try {
-      return await saver.create({...fields, id: newId});
-    } catch (error) {
-      if (asFailure(error).code !== 'id_reused') throw error;
-      return saver.update(newId, changes);
-    }
-  }
+  const save = (fields: Fields, changes: Partial<Fields>) =>
+    id ? saver.update(id, changes) : createOnce(saver, newId, fields, changes);
 
   return useAppForm({
     schema,

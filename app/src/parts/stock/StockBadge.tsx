@@ -12,6 +12,8 @@ export function StockBadge({product}: {product: StockedProduct}) {
   const heldQty = useHeldQty();
   const total = heldQty(product);
   if (!product.active) return <InactiveBadge record={product} />;
+  if (product.service)
+    return <Badge label={t('products.service')} tone="accent" />;
   if (!total) return null;
   if (dec(total).lte(ZERO)) return <Badge label={t('stock.out')} tone="bad" />;
 

@@ -6,6 +6,7 @@ import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePages} from '../../hooks/usePages';
+import {usePermissions} from '../../hooks/usePermissions';
 import {DocumentRow} from '../../parts/documents/DocumentRow';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
@@ -13,6 +14,7 @@ import {FilterChips, type DocumentFilters} from './FilterChips';
 
 export function DocumentsScreen() {
   const {t} = useTranslation();
+  const {onlyReads} = usePermissions();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<DocumentFilters>({});
   const [creating, setCreating] = useState(false);
@@ -39,13 +41,17 @@ export function DocumentsScreen() {
         icon="documents-outline"
         title={t('documents.none')}
         message={t('documents.noneHint')}
-        actions={[
-          {
-            label: t('documents.create'),
-            icon: 'add',
-            onPress: () => setCreating(true),
-          },
-        ]}
+        actions={
+          onlyReads
+            ? []
+            : [
+                {
+                  label: t('documents.create'),
+                  icon: 'add',
+                  onPress: () => setCreating(true),
+                },
+              ]
+        }
       />
     );
 

@@ -13,11 +13,13 @@ import {Section} from '../../components/cards/Section';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 import {documentLooks} from '../../parts/documents/documentLooks';
+import {AccountantLinks} from './AccountantLinks';
 
 /** A tile for each document that the user may post. */
 export function DocumentTiles() {
   const {t} = useTranslation();
   const types = DOCUMENT_TYPES.filter(usePermissions().canPost);
+  if (types.length === 0) return <AccountantLinks />;
   return (
     <>
       <TileGroup

@@ -20,7 +20,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {company} = useSession();
-  const {can, canPost} = usePermissions();
+  const {can, canPost, onlyReads} = usePermissions();
   const wide = useWide();
   const pull = usePull();
   const settledIn = useAppSelector(state =>
@@ -59,7 +59,10 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
       onRefresh={refresh}
       span="page"
       floating={
-        !wide && <FanButton label={t('home.shortcuts')} actions={shortcuts} />
+        !wide &&
+        !onlyReads && (
+          <FanButton label={t('home.shortcuts')} actions={shortcuts} />
+        )
       }
     >
       {can('manageCompany') && !settledIn && (

@@ -8,6 +8,7 @@ import {
   selectDraftCount,
   selectWaitingCount,
 } from '../../features/drafts/selectors';
+import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
 import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
@@ -17,6 +18,7 @@ import type {Tone} from '../../theme/colors';
 export function Reminders() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
+  const {onlyReads} = usePermissions();
   const drafts = useAppSelector(selectDraftCount);
   const waiting = useAppSelector(selectWaitingCount);
   const warnings = useWarningCounts();
@@ -26,13 +28,15 @@ export function Reminders() {
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <Reminder
-        icon={waiting ? 'cloud-upload-outline' : 'create-outline'}
-        tone={waiting ? 'caution' : 'accent'}
-        title={t('home.drafts', {count: drafts})}
-        note={waiting ? t('home.toPost', {waiting}) : t('home.onThisPhone')}
-        onPress={() => navigate('Drafts')}
-      />
+      {!onlyReads && (
+        <Reminder
+          icon={waiting ? 'cloud-upload-outline' : 'create-outline'}
+          tone={waiting ? 'caution' : 'accent'}
+          title={t('home.drafts', {count: drafts})}
+          note={waiting ? t('home.toPost', {waiting}) : t('home.onThisPhone')}
+          onPress={() => navigate('Drafts')}
+        />
+      )}
       <Reminder
         icon="warning-outline"
         tone={gravest ? 'caution' : 'accent'}

@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {FormSelect, FormTextField} from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import {FormSheet} from '../../parts/records/FormSheet';
+import {joinNotes} from '../../parts/records/joinNotes';
 import {useCatalogueSaver} from '../../parts/records/useCatalogueSaver';
+import {FormTaxRateField} from '../../parts/tax/TaxRateField';
 import {
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
@@ -26,6 +29,7 @@ function CategorySheet(props: EditSheetProps<Fields, Category>) {
   const form = useSheetForm(props, newCategory, {
     name: record?.name ?? '',
     kind: record?.kind ?? 'expense',
+    taxRateId: record?.taxRateId ?? null,
   });
   return (
     <FormSheet
@@ -47,6 +51,7 @@ function CategorySheet(props: EditSheetProps<Fields, Category>) {
           label: t(`lists.categories.${value}`),
         }))}
       />
+      <FormTaxRateField control={form.control} name="taxRateId" />
     </FormSheet>
   );
 }
@@ -54,6 +59,7 @@ function CategorySheet(props: EditSheetProps<Fields, Category>) {
 export function CategoriesScreen() {
   const {t} = useTranslation();
   const {can} = usePermissions();
+  const {labelOf} = useTax();
   const saver = useCatalogueSaver<'categories', Fields>(
     'categories',
     useCreateCategoryMutation(),
@@ -70,9 +76,12 @@ export function CategoriesScreen() {
       mayManage={can('editCategories')}
       saver={saver}
       EditSheet={CategorySheet}
-      rowOf={({kind}) => ({
+      rowOf={({kind, taxRateId}) => ({
         ...looks[kind],
-        subtitle: t(`lists.categories.${kind}`),
+        subtitle: joinNotes(
+          t(`lists.categories.${kind}`),
+          taxRateId && labelOf(taxRateId),
+        ),
       })}
     />
   );

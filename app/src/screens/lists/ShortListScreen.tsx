@@ -9,6 +9,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {SwipeRow} from '../../components/lists/SwipeRow';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {usePermissions} from '../../hooks/usePermissions';
 import {CopyAge} from '../../parts/records/CopyAge';
 import {InactiveBadge} from '../../parts/records/InactiveBadge';
 import {
@@ -45,6 +46,7 @@ export function ShortListScreen<Fields, Item extends NamedRecord>({
   moreActions = () => [],
 }: Props<Fields, Item>) {
   const {t} = useTranslation();
+  const {onlyReads} = usePermissions();
   const pull = usePull();
   const firstPull = useFirstPull();
   const [editing, setEditing] = useState<{record?: Item}>();
@@ -95,7 +97,7 @@ export function ShortListScreen<Fields, Item extends NamedRecord>({
               icon={icon}
               title={record.name}
               badge={<InactiveBadge record={record} />}
-              onPress={() => setEditing({record})}
+              onPress={onlyReads ? undefined : () => setEditing({record})}
               {...rowOf?.(record)}
             />
           </SwipeRow>

@@ -30,7 +30,8 @@ function MemberDetail({card, onRefresh}: Props) {
   const {can} = usePermissions();
   const actionsFor = useMemberActions();
   const [adjusting, setAdjusting] = useState(false);
-  const [edit, ...menu] = actionsFor(card);
+  const menu = actionsFor(card);
+  const edit = can('useMemberCards') && menu.shift();
   const discount = isZero(card.discount)
     ? t('common.none')
     : t('members.off', {percent: format.percent(card.discount)});
@@ -41,17 +42,19 @@ function MemberDetail({card, onRefresh}: Props) {
       menu={menu}
       onRefresh={onRefresh}
       footer={
-        <View className="flex-row flex-wrap gap-2.5">
-          {can('adjustMemberCards') && (
-            <Button
-              label={t('members.adjust.title')}
-              variant="secondary"
-              className="grow"
-              onPress={() => setAdjusting(true)}
-            />
-          )}
-          {edit && <Button {...edit} className="grow" />}
-        </View>
+        edit && (
+          <View className="flex-row flex-wrap gap-2.5">
+            {can('adjustMemberCards') && (
+              <Button
+                label={t('members.adjust.title')}
+                variant="secondary"
+                className="grow"
+                onPress={() => setAdjusting(true)}
+              />
+            )}
+            <Button {...edit} className="grow" />
+          </View>
+        )
       }
     >
       <RecordHeading

@@ -6,6 +6,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {SwipeRow} from '../../components/lists/SwipeRow';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {MemberRow} from '../../parts/members/MemberRow';
 import {useCardSearch} from '../../parts/members/useCardSearch';
@@ -15,6 +16,7 @@ import {useMemberActions} from './useMemberActions';
 
 export function MembersScreen({navigation}: ScreenProps<'Members'>) {
   const {t} = useTranslation();
+  const {onlyReads} = usePermissions();
   const actionsFor = useMemberActions();
   const open = ({id}: MemberCard) => navigation.navigate('MemberDetail', {id});
   const {q, list, field} = useCardSearch(open);
@@ -36,8 +38,8 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
     <Screen
       title={t('common.places.Members')}
       scroll={false}
-      menu={noMembers ? undefined : [importFile]}
-      floating={!noMembers && <ActionButton {...create} />}
+      menu={onlyReads || noMembers ? undefined : [importFile]}
+      floating={!onlyReads && !noMembers && <ActionButton {...create} />}
     >
       <PagedList
         {...list}
@@ -54,7 +56,7 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
               icon="card-outline"
               title={t('members.none')}
               message={t('members.noneHint')}
-              actions={[create, importFile]}
+              actions={onlyReads ? [] : [create, importFile]}
             />
           ) : (
             <NoMatches q={q} />

@@ -6,6 +6,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {
   AddressFields,
+  InvoiceFields,
   PartnerIdentityFields,
   TermsFields,
 } from '../../parts/partners/PartnerFields';
@@ -35,6 +36,7 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
         <PartnerIdentityFields control={control} kinds={kinds} />
         <>
           <AddressFields control={control} />
+          <InvoiceFields control={control} partner={partner} />
           {can('setTerms') && (
             <TermsFields control={control} shows={form.shows} />
           )}

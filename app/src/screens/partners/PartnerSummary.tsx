@@ -10,6 +10,7 @@ import {Notice} from '../../components/feedback/Notice';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import {balancesOf, type Balance} from '../../parts/partners/balances';
 import {partnerIcons} from '../../parts/partners/partnerIcons';
 import {usePartnerText} from '../../parts/partners/usePartnerText';
@@ -45,6 +46,7 @@ export function PartnerSummary({partner}: {partner: Partner}) {
   const format = useFormat();
   const {roles} = usePermissions();
   const {creditDays} = usePartnerText();
+  const tax = useTax();
   const overdue = useOverdue(partner);
   const {creditLimit, receivable} = partner;
   const balances = balancesOf(partner);
@@ -90,6 +92,12 @@ export function PartnerSummary({partner}: {partner: Partner}) {
           [t('partners.contact'), partner.contact],
           [t('partners.phone'), partner.phone],
           [t('partners.address'), partner.address],
+          [t('partners.email'), partner.email],
+          [t('tax.number'), partner.taxNumber],
+          [
+            t('tax.rate', {tax: tax.name}),
+            partner.taxRateId && tax.labelOf(partner.taxRateId),
+          ],
           [t('partners.terms'), creditDays(partner)],
           [t('partners.creditLimit'), creditLimit && format.money(creditLimit)],
           [t('partners.creditLeft'), creditLeft && format.money(creditLeft)],

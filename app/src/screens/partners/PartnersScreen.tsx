@@ -26,7 +26,7 @@ type Shown = 'all' | TradeKind | 'inactive';
 
 export function PartnersScreen({navigation}: ScreenProps<'Partners'>) {
   const {t} = useTranslation();
-  const {roles} = usePermissions();
+  const {roles, onlyReads} = usePermissions();
   const actionsFor = usePartnerActions();
   const [q, setQ] = useState('');
   const [shown, setShown] = useState<Shown>('all');
@@ -55,8 +55,8 @@ export function PartnersScreen({navigation}: ScreenProps<'Partners'>) {
     <Screen
       title={t('common.places.Partners')}
       scroll={false}
-      menu={noPartners ? undefined : [importFile]}
-      floating={!noPartners && <ActionButton {...create} />}
+      menu={onlyReads || noPartners ? undefined : [importFile]}
+      floating={!onlyReads && !noPartners && <ActionButton {...create} />}
     >
       <PagedList
         {...search}
@@ -101,7 +101,7 @@ export function PartnersScreen({navigation}: ScreenProps<'Partners'>) {
               icon="people-outline"
               title={t('partners.none')}
               message={t('partners.noneHint')}
-              actions={[create, importFile]}
+              actions={onlyReads ? [] : [create, importFile]}
             />
           ) : (
             <NoMatches q={q} />

@@ -10,6 +10,7 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import type {ProductControl} from '../../parts/products/productForm';
 import {ScannedField} from '../../parts/records/ScannedField';
 import {useScaleLabels} from '../../parts/scanning/useScaleLabels';
+import {usePriceLabel} from '../../parts/tax/usePriceLabel';
 
 const BLANK_PACK = {
   unit: '',
@@ -28,6 +29,7 @@ interface PackProps {
 function PackCard({control, index, onRemove}: PackProps) {
   const {t} = useTranslation();
   const {barcodeToKeep} = useScaleLabels();
+  const priceLabel = usePriceLabel();
   const unit = useWatch({control, name: 'unit'});
   const title = t('products.pack.title', {number: index + 1});
 
@@ -74,7 +76,7 @@ function PackCard({control, index, onRemove}: PackProps) {
             name={`packs.${index}.${price}`}
             optional
             money
-            label={t(`products.${price}`)}
+            label={priceLabel(price)}
             className="flex-1"
           />
         ))}

@@ -29,13 +29,16 @@ function ProductDetail({product}: {product: StockedProduct}) {
   const pull = usePull();
   const actionsFor = useProductActions();
   const movements = usePages(
-    useListMovementsInfiniteQuery({params: {id: product.id}, query: {}}),
+    useListMovementsInfiniteQuery(
+      {params: {id: product.id}, query: {}},
+      {skip: product.service},
+    ),
   );
 
-  const [edit, ...menu] = actionsFor(product);
-  const correctOpening = can('setTerms')
-    ? () => setCorrecting(true)
-    : undefined;
+  const menu = actionsFor(product);
+  const edit = can('editProducts') && menu.shift();
+  const correctOpening =
+    can('setTerms') && !product.service ? () => setCorrecting(true) : undefined;
   if (correctOpening) {
     menu.unshift({
       label: t('products.opening.correct'),
@@ -55,29 +58,39 @@ function ProductDetail({product}: {product: StockedProduct}) {
     });
   }
 
+  const summary = (
+    <>
+      <CopyAge />
+      <ProductSummary product={product} />
+    </>
+  );
+
   return (
     <Screen
       title={t('products.one')}
       menu={menu}
       footer={edit && <Button {...edit} />}
-      scroll={false}
+      scroll={product.service}
     >
-      <PagedList
-        {...movements}
-        onRefresh={() => Promise.all([pull(), movements.onRefresh()])}
-        header={
-          <>
-            <CopyAge />
-            <ProductSummary product={product} />
-            <Section title={t('products.movements')} />
-          </>
-        }
-        keyOf={(_, index) => String(index)}
-        renderItem={movement => (
-          <MovementRow movement={movement} onOpening={correctOpening} />
-        )}
-        empty={<Text tone="muted">{t('products.noMovements')}</Text>}
-      />
+      {product.service ? (
+        summary
+      ) : (
+        <PagedList
+          {...movements}
+          onRefresh={() => Promise.all([pull(), movements.onRefresh()])}
+          header={
+            <>
+              {summary}
+              <Section title={t('products.movements')} />
+            </>
+          }
+          keyOf={(_, index) => String(index)}
+          renderItem={movement => (
+            <MovementRow movement={movement} onOpening={correctOpening} />
+          )}
+          empty={<Text tone="muted">{t('products.noMovements')}</Text>}
+        />
+      )}
       {isCorrecting && (
         <OpeningStockSheet
           product={product}

@@ -5,9 +5,9 @@ import {Section} from '../../components/cards/Section';
 import {FormTextField} from '../../components/form/fields';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
+import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {
-  LimitFields,
   PriceFields,
   ProductIdentityFields,
 } from '../../parts/products/ProductFields';
@@ -25,6 +25,7 @@ import {useProduct} from '../../sync/useRecords';
 import {useStoreSaved} from '../../sync/useSync';
 import {PackFields} from './PackFields';
 import {PhotoField, type PhotoChange} from './PhotoField';
+import {StockFields} from './StockFields';
 
 function useSavePhoto() {
   const storeSaved = useStoreSaved();
@@ -82,9 +83,7 @@ function ProductEditor({
           </Section>
         </>
         <>
-          <Section title={t('products.limits')}>
-            <LimitFields control={control} />
-          </Section>
+          <StockFields control={control} wasService={product.service} />
           <Section title={t('products.packs')}>
             <PackFields control={control} />
           </Section>
@@ -101,9 +100,13 @@ function ProductEditor({
 
 export function ProductFormScreen({route}: ScreenProps<'ProductForm'>) {
   const {t} = useTranslation();
-  const {id, barcode} = route.params ?? {};
+  const {id, barcode, kind} = route.params ?? {};
+  const {defaultTaxRateId} = useSession().company;
+  const service = kind === 'service';
   const query = useProduct(id);
-  const title = t(id ? 'products.edit' : 'products.new');
+  const title = t(
+    id ? 'products.edit' : service ? 'products.newService' : 'products.new',
+  );
 
   return id ? (
     <RecordScreen title={title} query={query}>
@@ -112,7 +115,12 @@ export function ProductFormScreen({route}: ScreenProps<'ProductForm'>) {
   ) : (
     <ProductEditor
       title={title}
-      product={{barcode, unit: t('products.usualUnit')}}
+      product={{
+        barcode,
+        service,
+        taxRateId: defaultTaxRateId,
+        unit: t(service ? 'products.serviceUnit' : 'products.usualUnit'),
+      }}
     />
   );
 }

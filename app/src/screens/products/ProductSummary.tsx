@@ -6,6 +6,7 @@ import {FigureCard} from '../../components/cards/FigureCard';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {useTax} from '../../hooks/useTax';
 import {ProductThumb} from '../../parts/products/ProductThumb';
 import {FactsCard} from '../../parts/records/FactsCard';
 import {InactiveBadge} from '../../parts/records/InactiveBadge';
@@ -16,12 +17,15 @@ import {StockTable} from '../../parts/stock/StockTable';
 import {StockUpdated} from '../../parts/stock/StockUpdated';
 import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
 import {useStockText} from '../../parts/stock/useStockText';
+import {usePriceLabel} from '../../parts/tax/usePriceLabel';
 import type {StockedProduct} from '../../sync/stockLevels';
 
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText, unitOf, withUnit} = useStockText();
+  const priceLabel = usePriceLabel();
+  const tax = useTax();
   const heldQty = useHeldQty();
   const {unit, stock, costPrice, minStock, maxStock} = product;
   const total = heldQty(product);
@@ -45,16 +49,18 @@ export function ProductSummary({product}: {product: StockedProduct}) {
         }
       />
       <View className="flex-row flex-wrap gap-2.5">
+        {!product.service && (
+          <FigureCard
+            label={t('products.inStock')}
+            value={total ? format.qty(total) : UNKNOWN_QTY}
+            note={joinNotes(
+              unitOf(total || '0', unit),
+              total && packsText(product, total),
+            )}
+          />
+        )}
         <FigureCard
-          label={t('products.inStock')}
-          value={total ? format.qty(total) : UNKNOWN_QTY}
-          note={joinNotes(
-            unitOf(total || '0', unit),
-            total && packsText(product, total),
-          )}
-        />
-        <FigureCard
-          label={t('products.retailPrice')}
+          label={priceLabel('retailPrice')}
           value={format.money(product.retailPrice)}
           note={t('products.perUnit', {unit})}
         />
@@ -68,8 +74,12 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       <FactsCard
         title={t('products.details')}
         facts={[
-          [t('products.wholesalePrice'), format.amount(product.wholesalePrice)],
-          [t('products.costPrice'), costPrice && format.price(costPrice)],
+          [priceLabel('wholesalePrice'), format.amount(product.wholesalePrice)],
+          [priceLabel('costPrice'), costPrice && format.price(costPrice)],
+          [
+            t('tax.rate', {tax: tax.name}),
+            tax.on && tax.labelOf(product.taxRateId),
+          ],
           [t('products.barcode'), product.barcode],
           [t('products.minStock'), minStock && withUnit(minStock, unit)],
           [t('products.maxStock'), maxStock && withUnit(maxStock, unit)],

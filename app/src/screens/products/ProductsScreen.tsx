@@ -41,6 +41,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
     navigation.navigate('ProductForm', {barcode});
 
   function stockOf(product: StockedProduct) {
+    if (product.service) return t('products.service');
     const qty = heldQty(product);
     return qty && withUnit(qty, product.unit);
   }
@@ -49,7 +50,7 @@ export function ProductsScreen({navigation}: ScreenProps<'Products'>) {
     <Screen
       title={t('common.places.Products')}
       scroll={false}
-      menu={add && !noProducts ? [add.import] : undefined}
+      menu={add && !noProducts ? [add.import, add.service] : undefined}
       floating={add && !noProducts && <ActionButton {...add.create} />}
     >
       <PagedList

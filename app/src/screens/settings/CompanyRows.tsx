@@ -4,41 +4,30 @@ import {SettingsRow} from '../../components/cards/SettingsRow';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
-import type {Catalogue} from '../../sync/catalogue';
-import {useLiveRead} from '../../sync/useLiveRead';
-import type {CatalogueTable} from '../../sync/writes';
+import {OptionalFeatures} from './OptionalFeatures';
 import {useClosedText} from './useClosedText';
 
-const PRODUCTS: CatalogueTable[] = ['products'];
-const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
-
-/** A shop with no barcode that a scale could have printed is not asked about one. */
-function useMayHaveScale() {
-  const {scaleLabels} = useSession().company;
-  const {data} = useLiveRead(PRODUCTS, hasOwnLabels);
-  return data || scaleLabels !== 'none';
-}
-
-/** The settings that the whole company shares, as far as the user may change them. */
+/** The settings that the whole company shares, as far as the user may see them. */
 export function CompanyRows() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {company} = useSession();
   const {can} = usePermissions();
   const closedText = useClosedText();
-  const mayHaveScale = useMayHaveScale();
   const manages = can('manageCompany');
 
   return (
     <>
-      {manages && (
+      {can('seeEverything') && (
         <SettingsGroup title={t('settings.groups.business')}>
-          <SettingsRow
-            icon="storefront-outline"
-            label={t('settings.company.title')}
-            value={`${company.name} · ${company.currency}`}
-            onPress={() => navigate('Company')}
-          />
+          {manages && (
+            <SettingsRow
+              icon="storefront-outline"
+              label={t('settings.company.title')}
+              value={`${company.name} · ${company.currency}`}
+              onPress={() => navigate('Company')}
+            />
+          )}
           <SettingsRow
             icon="people-outline"
             label={t('staff.title')}
@@ -54,7 +43,7 @@ export function CompanyRows() {
         </SettingsGroup>
       )}
       <SettingsGroup title={t('settings.groups.books')}>
-        {can('setTerms') && (
+        {can('seeFunds') && (
           <SettingsRow
             icon="wallet-outline"
             label={t('settings.accounts')}
@@ -62,7 +51,7 @@ export function CompanyRows() {
             onPress={() => navigate('Accounts')}
           />
         )}
-        {can('editCategories') && (
+        {(can('editCategories') || can('seeEverything')) && (
           <SettingsRow
             icon="folder-open-outline"
             label={t('settings.categories')}
@@ -78,14 +67,6 @@ export function CompanyRows() {
             onPress={() => navigate('EntryConfig')}
           />
         )}
-        {manages && mayHaveScale && (
-          <SettingsRow
-            icon="barcode-outline"
-            label={t('scanning.scale.title')}
-            value={t(`scanning.scale.kinds.${company.scaleLabels}`)}
-            onPress={() => navigate('ScaleLabels')}
-          />
-        )}
         {manages && (
           <SettingsRow
             icon="lock-closed-outline"
@@ -95,6 +76,7 @@ export function CompanyRows() {
           />
         )}
       </SettingsGroup>
+      <OptionalFeatures />
       <SettingsGroup title={t('settings.groups.data')}>
         {can('editProducts') && (
           <SettingsRow
@@ -120,7 +102,7 @@ export function CompanyRows() {
             onPress={() => navigate('Import', {kind: 'cards'})}
           />
         )}
-        {manages && (
+        {can('seeEverything') && (
           <SettingsRow
             icon="cloud-download-outline"
             label={t('settings.export')}

@@ -10,6 +10,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {SwipeRow} from '../../components/lists/SwipeRow';
 import {Screen} from '../../components/screen/Screen';
 import {usePages} from '../../hooks/usePages';
+import {usePermissions} from '../../hooks/usePermissions';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useSession} from '../../hooks/useSession';
 import {useHistoryAction} from '../../parts/records/useHistoryAction';
@@ -20,6 +21,7 @@ import {useStaffActions} from './useStaffActions';
 
 export function StaffScreen() {
   const {t} = useTranslation();
+  const manages = usePermissions().can('manageCompany');
   const rolesText = useRolesText();
   const list = usePages(
     useListStaffInfiniteQuery({query: {}}, {refetchOnMountOrArgChange: true}),
@@ -34,11 +36,13 @@ export function StaffScreen() {
       title={t('staff.title')}
       scroll={false}
       footer={
-        <Button
-          label={t('staff.add')}
-          icon="person-add-outline"
-          onPress={() => setEditing({})}
-        />
+        manages && (
+          <Button
+            label={t('staff.add')}
+            icon="person-add-outline"
+            onPress={() => setEditing({})}
+          />
+        )
       }
     >
       <PagedList
@@ -49,7 +53,7 @@ export function StaffScreen() {
             label={member.name}
             actions={[
               ...historyOf(member.id, member.name),
-              ...actionsFor(member),
+              ...(manages ? actionsFor(member) : []),
             ]}
           >
             <ListRow
@@ -58,7 +62,7 @@ export function StaffScreen() {
               title={member.name}
               subtitle={rolesText(member.roles)}
               badge={<StatusBadge member={member} />}
-              onPress={() => setEditing({member})}
+              onPress={manages ? () => setEditing({member}) : undefined}
             />
           </SwipeRow>
         )}

@@ -25,7 +25,13 @@ export function StockScreen() {
   const warehouses = useWarehousesInUse();
   const heldIn = warehouses.find(({id}) => id === chip)?.id;
   const low = chip === LOW;
-  const search = useProductSearch({q, heldIn, low, active: low || 'orHolding'});
+  const search = useProductSearch({
+    q,
+    heldIn,
+    low,
+    goodsOnly: true,
+    active: low || 'orHolding',
+  });
   const noProducts = useRecordCounts().data?.products === 0;
 
   const loneId = search.items?.length === 1 ? search.items[0]?.id : null;

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {useSession} from '../../hooks/useSession';
+import {useTax} from '../../hooks/useTax';
+
+/** Names a product's price and, where the company has tax, says whether it is in the price. A cost never holds it. */
+export function usePriceLabel() {
+  const {t} = useTranslation();
+  const {on, name} = useTax();
+  const {retailIncludesTax, wholesaleIncludesTax} = useSession().company;
+  const includes = {
+    retailPrice: retailIncludesTax,
+    wholesalePrice: wholesaleIncludesTax,
+    costPrice: false,
+  };
+  return (price: keyof typeof includes) => {
+    const label = t(`products.${price}`);
+    if (!on) return label;
+    return t(includes[price] ? 'tax.priceWith' : 'tax.priceWithout', {
+      price: label,
+      tax: name,
+    });
+  };
+}

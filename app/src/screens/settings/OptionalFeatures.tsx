@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {SettingsRow} from '../../components/cards/SettingsRow';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import {useTax} from '../../hooks/useTax';
+import {useAppNavigation} from '../../navigation/types';
+import {joinNotes} from '../../parts/records/joinNotes';
+import type {Catalogue} from '../../sync/catalogue';
+import {useLiveRead} from '../../sync/useLiveRead';
+
+const PRODUCTS = ['products'] as const;
+const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
+
+/** The one place that names what a company can turn on. None of it shows elsewhere until it is used. */
+export function OptionalFeatures() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const {scaleLabels} = useSession().company;
+  const {can} = usePermissions();
+  const tax = useTax();
+  // A shop with no barcode that a scale could have printed is not asked about one.
+  const mayHaveScale =
+    useLiveRead(PRODUCTS, hasOwnLabels).data || scaleLabels !== 'none';
+
+  return (
+    <SettingsGroup title={t('settings.groups.optional')}>
+      {can(tax.on ? 'seeFunds' : 'manageCompany') && (
+        <SettingsRow
+          icon="calculator-outline"
+          label={t('tax.title')}
+          value={
+            tax.on
+              ? joinNotes(
+                  tax.name,
+                  ...tax.rates.map(rate => tax.percentText(rate.percent)),
+                )
+              : t('tax.off')
+          }
+          onPress={() => navigate('Tax')}
+        />
+      )}
+      {can('editProducts') && (
+        <SettingsRow
+          icon="car-outline"
+          label={t('settings.services')}
+          value={t('settings.servicesNote')}
+          onPress={() => navigate('ProductForm', {kind: 'service'})}
+        />
+      )}
+      {can('manageCompany') && mayHaveScale && (
+        <SettingsRow
+          icon="barcode-outline"
+          label={t('scanning.scale.title')}
+          value={t(`scanning.scale.kinds.${scaleLabels}`)}
+          onPress={() => navigate('ScaleLabels')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

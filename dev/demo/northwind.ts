@@ -14,6 +14,12 @@ export const NORTHWIND_FOLDER = fileURLToPath(
 
 const FIRST_DAY = '1996-07-01';
 const COST_SHARE = '0.6';
+const FREIGHT = {
+  code: 'NW-FREIGHT',
+  name: 'Freight',
+  unit: 'order',
+  service: true,
+};
 
 type Party = 'companyName' | 'contactName' | 'phone';
 
@@ -28,7 +34,7 @@ interface Columns {
     | 'reorderLevel';
   customers: 'customerID' | Party;
   suppliers: 'supplierID' | Party;
-  orders: 'orderID' | 'customerID' | 'orderDate';
+  orders: 'orderID' | 'customerID' | 'orderDate' | 'freight';
   order_details:
     'orderID' | 'productID' | 'unitPrice' | 'quantity' | 'discount';
 }
@@ -54,9 +60,13 @@ const documentId = (name: string) =>
 /**
  * Replays Microsoft's Northwind sample, as CSV files in `folder`, into a company
  * of its own: it buys all that was ever ordered plus what is in stock, then
- * posts each order as an unpaid sale.
+ * posts each order as an unpaid sale. `withFreight` bills its freight as a service.
  */
-export async function replayNorthwind(target: Target, folder: string) {
+export async function replayNorthwind(
+  target: Target,
+  folder: string,
+  {withFreight = false} = {},
+) {
   const products = await readTable(folder, 'products');
   const details = await readTable(folder, 'order_details');
   const {api} = await openCompany(target, NORTHWIND_OWNER, {
@@ -133,6 +143,11 @@ export async function replayNorthwind(target: Target, folder: string) {
       await partnerIdOf('customer', customer),
     );
 
+  const freight =
+    withFreight &&
+    (named(knownProducts, FREIGHT.name) ??
+      (await api.createProduct({body: FREIGHT})));
+
   for (const order of await readTable(folder, 'orders')) {
     await api.postDocument({
       body: {
@@ -142,14 +157,19 @@ export async function replayNorthwind(target: Target, folder: string) {
         partnerId: customerIds.get(order.customerID),
         warehouseId: warehouse?.id,
         note: `Order ${order.orderID}`,
-        lines: details
-          .filter(line => line.orderID === order.orderID)
-          .map(line => ({
-            productId: productIds.get(line.productID),
-            qty: line.quantity,
-            price: line.unitPrice,
-            discount: line.discount,
-          })),
+        lines: [
+          ...details
+            .filter(line => line.orderID === order.orderID)
+            .map(line => ({
+              productId: productIds.get(line.productID),
+              qty: line.quantity,
+              price: line.unitPrice,
+              discount: line.discount,
+            })),
+          ...(freight
+            ? [{productId: freight.id, qty: '1', price: order.freight}]
+            : []),
+        ],
       },
     });
   }

@@ -75,6 +75,8 @@ const MIGRATIONS = [
     `update partners set record = json_insert(record, '$.taxRateId', null, '$.taxNumber', null, '$.email', null)`,
     `update lists set record = json_insert(record, '$.taxRateId', null) where list = 'categories'`,
     `create index services on products (id) where record ->> 'service'`,
+    `alter table last_prices add tax_included integer`,
+    `alter table last_prices add tax_percent text`,
     // An older app was sent the tax rates and dropped them, so everything is pulled again.
     `update progress set cursor = ''`,
   ],

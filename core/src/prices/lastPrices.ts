@@ -37,6 +37,9 @@ export interface LastPrice {
   lapsed: 0 | 1;
   /** On a purchase, text that sorts as the documents do in time. */
   turn: string | null;
+  /** Both are null where the line had no rate, and its price is then of neither kind. */
+  taxIncluded: 0 | 1 | null;
+  taxPercent: string | null;
 }
 
 /** By product id. */
@@ -44,9 +47,20 @@ export type LastPrices = Readonly<Record<string, readonly LastPrice[]>>;
 
 /** There are several times as many of these as products, so they travel without field names. */
 const packedPrice = z
-  .tuple([text, text, text, text.nullable(), text, flag, flag, text.nullable()])
+  .tuple([
+    text,
+    text,
+    text,
+    text.nullable(),
+    text,
+    flag,
+    flag,
+    text.nullable(),
+    flag.optional(),
+    text.optional(),
+  ])
   .describe(
-    'productId, unit, factor, price, discount, byCard, lapsed, turn. The price is null once voids have left none',
+    'productId, unit, factor, price, discount, byCard, lapsed, turn, and if the line had a rate taxIncluded and taxPercent. The price is null once voids have left none',
   );
 
 /** A pull counts this many last prices as one row. */

@@ -15,6 +15,9 @@ export const reorder = z.object({
       discount: z.string(),
       unit: z.string(),
       factor: z.string(),
+      /** Both are absent where the price is the cost price, or comes from a line with no rate. */
+      taxIncluded: z.boolean().optional(),
+      taxPercent: z.string().optional(),
     }),
   ),
 });
@@ -27,6 +30,8 @@ export interface LastPurchase {
   factor: string;
   price: string;
   discount: string;
+  taxIncluded?: boolean;
+  taxPercent?: string | null;
 }
 
 export interface LowStock {
@@ -70,6 +75,7 @@ export function planReorders(shortages: Iterable<LowStock>): Reorder[] {
       reorders.push(reorder);
     }
     const {unit, factor, price} = termsOf(shortage);
+    const {taxIncluded, taxPercent} = shortage.last ?? {};
     reorder.lines.push({
       productId: shortage.product.id,
       qty: fixed(qtyToBuy(shortage, factor), 'qty'),
@@ -77,6 +83,7 @@ export function planReorders(shortages: Iterable<LowStock>): Reorder[] {
       discount: fixed(shortage.last?.discount ?? ZERO, 'discount'),
       unit,
       factor,
+      ...(taxPercent && {taxIncluded, taxPercent}),
     });
   }
   return reorders;

@@ -1,5 +1,6 @@
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
+import {sql} from 'kysely';
 import {columns} from '../db/columns';
 
 export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
@@ -98,3 +99,7 @@ export const fromRow = <Row extends DocumentSummary>(row: Row): Row => ({
   balanceBefore: row.balanceBefore ?? undefined,
   balanceAfter: row.balanceAfter ?? undefined,
 });
+
+/** The percent of a stored line's rate, as text. It cannot have changed since. */
+export const percentOf = (line: string) => sql<string | null>`(
+  select percent::text from tax_rates where (company_id, id) = (${sql.raw(line)}.company_id, ${sql.raw(line)}.tax_rate_id))`;

@@ -14,6 +14,7 @@ import {distinctIds} from '../books/lock';
 import {anyOf} from '../db/columns';
 import {forEachId, WANTED_ID} from '../db/prepare';
 import type {Transaction} from '../db/transaction';
+import {percentOf} from './columns';
 
 /** With no partner, what the walk-ins bought. */
 export async function readBought(
@@ -40,8 +41,7 @@ export async function readBought(
     'l.discount',
   ] as const;
   const addedTax = sql<string | null>`(
-    select percent::text from tax_rates r join documents d using (company_id)
-    where company_id = l.company_id and r.id = l.tax_rate_id and d.id = l.document_id and not d.tax_included)`;
+    select ${percentOf('l')} from documents where (company_id, id) = (l.company_id, l.document_id) and not tax_included)`;
   const traded = db
     .selectFrom(unvoided.as('unvoided'))
     .crossJoinLateral(eb =>

@@ -7,6 +7,7 @@ import {
 } from '@stockslip/core/prices/lastPrices';
 import {sql, type RawBuilder} from 'kysely';
 import {anchorIn, turnIn} from '../books/turns';
+import {percentOf} from '../documents/columns';
 import {countOf, type PullScope, type PagedTable} from './sources';
 
 /** Stands for no partner, and sorts before every id. */
@@ -66,7 +67,7 @@ export function lastPrices(
   // A voided line is chosen only where no other is left, and then tells the phone to forget its price.
   const latest = sql`
     select distinct on (l.product_id, l.unit collate "C")
-      l.product_id, l.unit, l.factor, l.price, l.discount,
+      l.product_id, l.unit, l.factor, l.price, l.discount, l.tax_rate_id, d.tax_included,
       d.company_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
     from (
       ${documentsWhere(sql`partner_id = p.id`)}
@@ -79,16 +80,20 @@ export function lastPrices(
     order by l.product_id, l.unit collate "C", d.status <> 'posted',
       (${sql.raw(turnIn('d'))}, d.seq, l.line_no) desc`;
 
+  const terms = sql`
+    d.product_id, d.unit, trim_scale(d.factor)::text,
+    case d.status when 'posted' then trim_scale(d.price)::text end, trim_scale(d.discount)::text,
+    (d.discount is not distinct from d.member_card_discount)::int,
+    ${buying ? sql`0, ${TURN}` : sql`${LAPSED}, null`}`;
+
   return {
     perRow: PRICES_PER_ROW,
     keyOf: ({partnerId, line: [productId]}) => [partnerId, productId],
     async read([partnerId = NOBODY, productId = NOBODY], limit) {
       const query = sql<Found>`
-        select p.id as partner_id, json_build_array(
-          d.product_id, d.unit, trim_scale(d.factor)::text,
-          case d.status when 'posted' then trim_scale(d.price)::text end, trim_scale(d.discount)::text,
-          (d.discount is not distinct from d.member_card_discount)::int,
-          ${buying ? sql`0, ${TURN}` : sql`${LAPSED}, null`}) as line
+        select p.id as partner_id,
+          case when d.tax_rate_id is null then json_build_array(${terms})
+          else json_build_array(${terms}, d.tax_included::int, ${percentOf('d')}) end as line
         from (
           select *, case id when ${partnerId} then ${productId}::uuid else ${NOBODY} end as past
           from (${partners}) every where id >= ${partnerId} order by id offset 0

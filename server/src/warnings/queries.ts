@@ -5,6 +5,7 @@ import {sql, type RawBuilder} from 'kysely';
 import {turnIn} from '../books/turns';
 import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
+import {percentOf} from '../documents/columns';
 import {matches} from '../records/search';
 import {totalHeld} from './refresh';
 
@@ -67,7 +68,8 @@ export async function countWarnings(
 const lastPurchaseWhere = (supplier: RawBuilder<unknown>) => sql`(
   select json_build_object(
     'partnerId', s.id, 'unit', l.unit, 'factor', l.factor::text,
-    'price', l.price::text, 'discount', l.discount::text)
+    'price', l.price::text, 'discount', l.discount::text,
+    'taxIncluded', d.tax_included, 'taxPercent', ${percentOf('l')})
   from stock_entries e
   join documents d on d.company_id = e.company_id and d.id = e.document_id
   join document_lines l

@@ -1,5 +1,6 @@
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
 import {audit} from '../../support/audit';
+import {pricingPhone} from '../../support/pricingPhone';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
 import {openTaxedShop} from '../../support/taxedShop';
@@ -323,6 +324,45 @@ test('with no link, staff give back no more than was paid with its tax', async (
     () => back('9.6', {}, higher),
   ])
     expect((await post()).total).toBe('12.00');
+});
+
+test('last prices and reorders say whether they included tax', async () => {
+  const sugar = await shop.addProduct('Sugar', {minStock: '5'});
+  await shop.owner.updateProduct({
+    params: {id: shop.product.id},
+    body: {minStock: '5'},
+  });
+  await shop.buy([line('2', '12'), line('1', '3', {productId: sugar.id})], {
+    taxIncluded: true,
+  });
+  await shop.sell(line('1', '15'));
+
+  const phone = pricingPhone(shop.owner);
+  await phone.pull();
+  const remembered = async (type, partner, {id} = shop.product) =>
+    (
+      await phone.catalogue.lastPrices({
+        type,
+        partnerId: partner.id,
+        productIds: [id],
+      })
+    )[id][0];
+  expect([
+    await remembered('purchase', shop.supplier),
+    await remembered('purchase', shop.supplier, sugar),
+    await remembered('sale', shop.customer),
+  ]).toMatchObject([
+    {price: '12', taxIncluded: 1, taxPercent: '20'},
+    {price: '3', taxIncluded: null, taxPercent: null},
+    {price: '15', taxIncluded: 0, taxPercent: '20'},
+  ]);
+  const [{lines}] = (await shop.owner.listReorders()).items;
+  expect(
+    lines.map(one => [one.price, one.taxIncluded, one.taxPercent]),
+  ).toEqual([
+    ['3.0000', undefined, undefined],
+    ['12.0000', true, '20'],
+  ]);
 });
 
 test('check-books finds tax that differs between a document, its lines and the ledger', async () => {

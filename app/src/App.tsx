@@ -13,7 +13,8 @@ import {CrashBoundary} from './components/states/CrashBoundary';
 import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
 import {LanguageContext} from './hooks/useLanguage';
-import {LayoutProvider} from './hooks/useLayout';
+import {LayoutProvider, useWide} from './hooks/useLayout';
+import {speakOfADevice} from './locales/deviceWords';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {serverClock} from './services/serverClock';
@@ -45,14 +46,16 @@ export function App({devices: given}: {devices: Devices}) {
 function AsPreferred() {
   const theme = useAppSelector(state => state.preferences.theme);
   const chosen = useAppSelector(state => state.preferences.language);
+  const wide = useWide();
   const wanted = chosen === 'system' ? phoneLanguage : chosen;
 
   // Metro loads a module at its first use, so until this has run there are no words to draw.
   const [language, setLanguage] = useState<Language>();
   useLayoutEffect(() => {
+    if (wide) speakOfADevice(wanted);
     void i18n.changeLanguage(wanted);
     setLanguage(wanted);
-  }, [wanted]);
+  }, [wanted, wide]);
   if (!language) return null;
 
   return (

@@ -11,11 +11,13 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {
   memo,
   useEffect,
+  useRef,
   useState,
   type ComponentType,
   type ReactElement,
 } from 'react';
-import {HeaderSearch} from '../components/screen/Header';
+import type {Layer} from '../components/overlays/Overlay';
+import {TopSheet} from '../components/overlays/OverlayHost';
 import {CrashBoundary} from '../components/states/CrashBoundary';
 import {useDevices} from '../devices/useDevices';
 import {useLayout, useWide} from '../hooks/useLayout';
@@ -101,58 +103,60 @@ function Main() {
 
 const MENU_WIDTHS = {phone: 300, tablet: 100, desk: 224};
 
-const search = <Search />;
-
 /** In a browser, the screens start from the page's address and keep to its history. */
 function useAddresses() {
   const {page} = useDevices();
   const {staff} = useSession();
   const latestStaff = useStableHandler(() => staff);
   const ref = useNavigationContainerRef();
+  const topSheet = useRef<Layer>(null);
   const [initialState] = useState(
     () =>
       page && {routes: [{name: 'Main', state: stackOf(trailAt(page, staff))}]},
   );
   useEffect(
-    () => page && followHistory(page, ref, latestStaff),
+    () => page && followHistory(page, ref, latestStaff, topSheet),
     [page, ref, latestStaff],
   );
-  return {ref, initialState};
+  return {ref, initialState, topSheet};
 }
 
 /** A drawer around a stack around the tabs. */
 export const AppNavigator = memo(function AppNavigator() {
   const colors = useColors();
+  const {topSheet, ...container} = useAddresses();
   const layout = useLayout();
   const wide = useWide();
   return (
-    <HeaderSearch value={search}>
+    <TopSheet value={topSheet}>
       <NavigationContainer
-        {...useAddresses()}
+        {...container}
         theme={themes[useScheme()]}
         documentTitle={{enabled: false}}
       >
-        <Drawer.Navigator
-          drawerContent={props =>
-            wide ? <SideBar state={props.state} /> : <DrawerMenu {...props} />
-          }
-          screenOptions={({route}) => ({
-            ...OWN_HEADER,
-            drawerType: wide ? 'permanent' : 'front',
-            drawerStyle: {
-              width: MENU_WIDTHS[layout],
-              backgroundColor: colors.surface,
-              borderRightColor: colors.line,
-              borderEndColor: colors.line,
-            },
-            // Deeper in the stack, a swipe from the edge goes back.
-            swipeEnabled:
-              (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
-          })}
-        >
-          <Drawer.Screen name="Main" component={Main} />
-        </Drawer.Navigator>
+        <Search>
+          <Drawer.Navigator
+            drawerContent={props =>
+              wide ? <SideBar state={props.state} /> : <DrawerMenu {...props} />
+            }
+            screenOptions={({route}) => ({
+              ...OWN_HEADER,
+              drawerType: wide ? 'permanent' : 'front',
+              drawerStyle: {
+                width: MENU_WIDTHS[layout],
+                backgroundColor: colors.surface,
+                borderRightColor: colors.line,
+                borderEndColor: colors.line,
+              },
+              // Deeper in the stack, a swipe from the edge goes back.
+              swipeEnabled:
+                (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
+            })}
+          >
+            <Drawer.Screen name="Main" component={Main} />
+          </Drawer.Navigator>
+        </Search>
       </NavigationContainer>
-    </HeaderSearch>
+    </TopSheet>
   );
 });

@@ -1,5 +1,7 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import type {Roles} from '@stockslip/core/roles/roles';
+import {type RefObject} from 'react';
+import type {Layer} from '../components/overlays/Overlay';
 import type {Page} from '../devices/page';
 import {addressOf, destinationOf} from '../navigation/addresses';
 import {isTopLevel} from '../navigation/topLevel';
@@ -41,6 +43,7 @@ export function followHistory(
   page: Page,
   navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
   staff: () => Staff,
+  topSheet: RefObject<Layer | null>,
 ) {
   /** What was shown at each position, since the page was loaded. */
   const shown: (Trail | undefined)[] = [];
@@ -89,6 +92,11 @@ export function followHistory(
     if (moving) {
       moving = false;
       return followScreens();
+    }
+
+    if (topSheet.current && position !== from) {
+      move(from - position);
+      return topSheet.current.onClose();
     }
 
     const root = navigation.getRootState();

@@ -1,5 +1,7 @@
 import {memo, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useWide} from '../../hooks/useLayout';
 import {Text} from '../basics/Text';
 import {Button} from '../buttons/Button';
 import {Overlay} from '../overlays/Overlay';
@@ -10,6 +12,7 @@ import {FeedbackStateContext} from './context';
 export const ConfirmOutlet = memo(function ConfirmOutlet() {
   const {t} = useTranslation();
   const {question} = useContext(FeedbackStateContext);
+  const wide = useWide();
   if (!question) return null;
 
   const {
@@ -28,14 +31,22 @@ export const ConfirmOutlet = memo(function ConfirmOutlet() {
         title={title}
         onClose={decline}
         footer={
-          <>
+          <View
+            className={wide ? 'flex-row-reverse flex-wrap gap-2.5' : 'gap-2.5'}
+          >
             <Button
               label={confirmLabel}
+              className="min-w-32"
               variant={destructive ? 'danger' : 'primary'}
               onPress={() => answer(true)}
             />
-            <Button label={cancelLabel} variant="secondary" onPress={decline} />
-          </>
+            <Button
+              label={cancelLabel}
+              className="min-w-32"
+              variant="secondary"
+              onPress={decline}
+            />
+          </View>
         }
       >
         {message ? <Text tone="muted">{message}</Text> : null}

@@ -1,4 +1,14 @@
-import {useCallback, useEffect, useId, useState, type ReactNode} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +19,9 @@ import {ToastOutlet} from '../feedback/ToastOutlet';
 import {PutLayer, type Layer} from './Overlay';
 import {Presence} from './presence';
 
+/** Is given the sheet in front, for a browser's Back to close. */
+export const TopSheet = createContext<Ref<Layer>>(null);
+
 type Layers = Map<string, Layer>;
 
 const presence = (onScreen: boolean, onTop: boolean) =>
@@ -17,6 +30,8 @@ const presence = (onScreen: boolean, onTop: boolean) =>
 interface Props {
   /** A screen that another covers shows none of its sheets, and asks no question. */
   covered?: boolean;
+  /** It lies around all screens, which ask the questions themselves. */
+  outer?: boolean;
   children: ReactNode;
 }
 
@@ -24,7 +39,8 @@ interface Props {
  * Stacks all of a screen's sheets in one modal window. With a window for each,
  * iOS freezes when two close together, or when one opens as another closes.
  */
-export function OverlayHost({covered, children}: Props) {
+export function OverlayHost({covered, outer, children}: Props) {
+  const around = useContext(Presence);
   const [layers, setLayers] = useState<Layers>(new Map());
   const put = useCallback((id: string, layer?: Layer) => {
     setLayers(before => {
@@ -37,10 +53,12 @@ export function OverlayHost({covered, children}: Props) {
 
   return (
     <PutLayer value={put}>
-      <Presence value={presence(!covered, layers.size === 0)}>
+      <Presence
+        value={presence(!covered, layers.size === 0 && around === 'inFront')}
+      >
         {children}
       </Presence>
-      {!covered && <ConfirmOutlet />}
+      {!covered && !outer && <ConfirmOutlet />}
       {!covered && layers.size > 0 && <ModalWindow layers={layers} />}
     </PutLayer>
   );
@@ -54,6 +72,9 @@ function ModalWindow({layers}: {layers: Layers}) {
   const top = [...layers.values()].at(-1);
 
   useEffect(() => openLayer(id), [id, openLayer]);
+
+  const topSheet = useContext(TopSheet);
+  useImperativeHandle(topSheet, () => top!, [top]);
 
   return (
     <Modal

@@ -1,3 +1,4 @@
+import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
 import {useConfirmDiscard} from '../feedback/useConfirm';
 import {Overlay} from './Overlay';
 import {SheetPanel, type SheetPanelProps} from './SheetPanel';
@@ -10,6 +11,7 @@ interface Props extends SheetPanelProps {
 
 export function Sheet({visible, unsaved, onClose, ...panel}: Props) {
   const confirmDiscard = useConfirmDiscard();
+  useAskBeforeLeaving(visible && unsaved);
   const close = async () => {
     if (!unsaved || (await confirmDiscard())) onClose();
   };

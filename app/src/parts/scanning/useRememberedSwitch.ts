@@ -1,8 +1,11 @@
 import {useEffect, useState} from 'react';
 import {useDevices} from '../../devices/useDevices';
 
-/** Off until first turned on, and undefined while it is being read. Storage failures are ignored, since losing the value costs only a tap. */
-export function useRememberedSwitch(name: 'cameraOpen' | 'inspectByKeyboard') {
+/** Undefined while it is being read. Storage failures are ignored, since losing the value costs only a tap. */
+export function useRememberedSwitch(
+  name: 'cameraOpen' | 'inspectByKeyboard',
+  atFirst = false,
+) {
   const {storage} = useDevices();
   const [on, setOn] = useState<boolean>();
   const key = `scanning:1:${name}`;
@@ -11,8 +14,10 @@ export function useRememberedSwitch(name: 'cameraOpen' | 'inspectByKeyboard') {
     void storage
       .getItem(key)
       .catch(() => null)
-      .then(stored => setOn(chosen => chosen ?? stored === 'true'));
-  }, [storage, key]);
+      .then(stored =>
+        setOn(chosen => chosen ?? (stored ? stored === 'true' : atFirst)),
+      );
+  }, [storage, key, atFirst]);
 
   const choose = (next: boolean) => {
     setOn(next);

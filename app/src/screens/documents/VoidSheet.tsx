@@ -48,7 +48,6 @@ export function VoidSheet({document: {id, number}, onClose}: Props) {
           variant="danger"
           label={t('documents.void.confirm')}
           busy={form.busy}
-          submits
           onPress={form.submit}
         />
       }

@@ -7,6 +7,7 @@ import {IconButton} from '../../components/buttons/IconButton';
 import {Chip} from '../../components/choices/Chip';
 import {SearchField} from '../../components/inputs/SearchField';
 import {useFormat} from '../../hooks/useFormat';
+import {useLayout} from '../../hooks/useLayout';
 import {CameraPanel} from '../../parts/scanning/CameraPanel';
 import {HandheldScanner} from '../../parts/scanning/HandheldScanner';
 import type {ScanHandler} from '../../parts/scanning/scanReply';
@@ -36,7 +37,10 @@ export function InspectionToolbar({
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const [byKeyboard, setByKeyboard] = useRememberedSwitch('inspectByKeyboard');
+  const [byKeyboard, setByKeyboard] = useRememberedSwitch(
+    'inspectByKeyboard',
+    useLayout() === 'desk',
+  );
   const keyboardScanner = useKeyboardScanner(onScan, onQuery);
 
   return (

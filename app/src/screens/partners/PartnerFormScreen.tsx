@@ -33,9 +33,11 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
       footer={<SaveButton form={form} />}
     >
       <Columns>
-        <PartnerIdentityFields control={control} kinds={kinds} />
         <>
+          <PartnerIdentityFields control={control} kinds={kinds} />
           <AddressFields control={control} />
+        </>
+        <>
           <InvoiceFields control={control} partner={partner} />
           {can('setTerms') && (
             <TermsFields control={control} shows={form.shows} />

@@ -94,6 +94,7 @@ export function SlipPreview({
               }
               icon="print-outline"
               busy={busy}
+              chord="Ctrl+P"
               onPress={printCopies}
             />
           </ButtonRow>

@@ -1,10 +1,10 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useFormat} from '../../hooks/useFormat';
-import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {partnerIcons} from '../../parts/partners/partnerIcons';
 import {usePartnerText} from '../../parts/partners/usePartnerText';
@@ -27,20 +27,33 @@ async function activeFirst<Item>(search: (active: boolean) => Promise<Item[]>) {
     : found;
 }
 
+/** The product whose very code was typed or scanned comes first. */
+async function findRecords(catalogue: Catalogue, q: string) {
+  if (!q) return {};
+  const [coded, named, partners] = await Promise.all([
+    catalogue.findByCode(q),
+    activeFirst(active => catalogue.searchProducts({q, active}, {limit})),
+    activeFirst(active => catalogue.searchPartners({q, active}, {limit})),
+  ]);
+  const others = named.filter(({id}) => id !== coded?.product.id);
+  return {products: coded ? [coded.product, ...others] : others, partners};
+}
+
+function usePush() {
+  const {dispatch} = useNavigation();
+  return (
+    name: 'ProductDetail' | 'PartnerDetail' | 'DocumentDetail',
+    params: {id: string},
+  ) => dispatch(StackActions.push(name, params));
+}
+
 /** Products and partners, from the local copy. */
 export function useRecordHits(q: string) {
   const {t} = useTranslation();
-  const {push} = useAppNavigation();
+  const push = usePush();
   const partnerText = usePartnerText();
   const read = useCallback(
-    async ({searchProducts, searchPartners}: Catalogue) => ({
-      products: q
-        ? await activeFirst(active => searchProducts({q, active}, {limit}))
-        : [],
-      partners: q
-        ? await activeFirst(active => searchPartners({q, active}, {limit}))
-        : [],
-    }),
+    (catalogue: Catalogue) => findRecords(catalogue, q),
     [q],
   );
   const {data, stale} = useLiveRead(TABLES, read);
@@ -78,7 +91,7 @@ export function useRecordHits(q: string) {
 export function useDocumentHits(query: string) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {push} = useAppNavigation();
+  const push = usePush();
   const q = useDebounced(query, 150);
   const {currentData, error} = useListDocumentsInfiniteQuery(
     q ? {query: {q, limit}} : skipToken,

@@ -185,10 +185,11 @@ test('the focus stays in a dialog and returns after it, Escape closes, and Enter
   await desk.fill('Code', 'ML-1');
   await desk.fill('Unit', 'carton');
   // A scanner's Enter saves nothing.
-  await desk.control('textbox', 'Barcode').pressSequentially('5012345678900\n');
+  await desk.control('textbox', 'Barcode').fill('5012345678900');
+  await keyboard.press('Enter');
   await desk.control('textbox', 'Name').fill('Oat milk 1 L');
   await keyboard.press('Enter');
-  await desk.see('Saved');
+  await expectAt(desk, 'Warehouses', 'settings/warehouses');
   const {items} = await shop.owner.listProducts({query: {q: 'oat'}});
   expect(items).toMatchObject([
     {name: 'Oat milk 1 L', barcode: '5012345678900'},

@@ -104,6 +104,11 @@ export function settingsScenes(words: Words) {
         scene('activity-marked', tap(activity.marked)),
       ]),
     ),
+    scene('search', async phone => {
+      if (!phone.wide) return;
+      await phone.tap(words.desk.search.prompt);
+      await phone.fill(words.desk.search.field, 'har');
+    }),
     {
       ...scene('drawer', onPhone(tap(common.menu))),
       exit: tap(common.places.Home),

@@ -4,10 +4,10 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useContext, useEffect, type ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDevices} from '../../devices/useDevices';
+import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
 import {useWide} from '../../hooks/useLayout';
 import {usePageTitle} from '../../hooks/usePageTitle';
 import type {Action} from '../buttons/action';
@@ -67,12 +67,9 @@ export function Screen({
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const wide = useWide();
-  const {page} = useDevices();
   usePageTitle(focused && title);
 
-  useEffect(() => {
-    if (unsaved) return page?.askBeforeLeaving();
-  }, [unsaved, page]);
+  useAskBeforeLeaving(unsaved);
   usePreventRemove(Boolean(unsaved), async ({data}) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });

@@ -8,8 +8,9 @@ import {join} from 'node:path';
 import tseslint from 'typescript-eslint';
 
 const workspaces = (...names) => ({
-  regex: `^(@stockslip/(${names.join('|')})(/|$)|(\\.\\./)+(dev|test|bench|(core|server|app)/src)/)`,
-  message: 'Shipped code imports only @stockslip/core and its own files.',
+  regex: `^(@stockslip/(${names.join('|')})(/|$)|(\\.\\./)+(dev|test|bench|(core|server|app|web)/src)/)`,
+  message:
+    'Shipped code imports its own files and @stockslip/core, and web also @stockslip/app.',
 });
 
 const nodeBuiltIns = {regex: '^node:', message: 'This code runs on the phone.'};
@@ -88,7 +89,7 @@ export default defineConfig(
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
   {
-    files: ['{app,dev}/**/*.{ts,tsx}'],
+    files: ['{app,web,dev}/**/*.{ts,tsx}'],
     plugins: {'react-hooks': reactHooks},
     rules: {
       'react-hooks/rules-of-hooks': 'error',
@@ -118,30 +119,38 @@ export default defineConfig(
   boundary(
     ['core/src/api/**'],
     [],
-    workspaces('app', 'server', 'dev'),
+    workspaces('app', 'server', 'web', 'dev'),
     nodeBuiltIns,
   ),
   boundary(
     ['core/src/**'],
     ['core/src/api/**'],
-    workspaces('app', 'server', 'dev'),
+    workspaces('app', 'server', 'web', 'dev'),
     nodeBuiltIns,
     httpTable,
   ),
-  boundary(['server/src/**/*.ts'], [], workspaces('app', 'dev')),
+  boundary(['server/src/**/*.ts'], [], workspaces('app', 'web', 'dev')),
   boundary(
     ['app/index.js', 'app/src/devices/native/**'],
     [],
-    workspaces('server', 'dev'),
+    workspaces('server', 'web', 'dev'),
     nodeBuiltIns,
   ),
   boundary(
     ['app/src/**'],
     ['app/src/devices/native/**'],
+    workspaces('server', 'web', 'dev'),
+    nodeBuiltIns,
+    nativeLibraries,
+  ),
+  boundary(
+    ['web/src/**'],
+    [],
     workspaces('server', 'dev'),
     nodeBuiltIns,
     nativeLibraries,
   ),
+  boundary(['web/*.ts'], [], workspaces('server', 'dev')),
   {
     files: ['{core,app}/src/**'],
     ignores: ['**/*.test.ts'],

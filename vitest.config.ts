@@ -9,7 +9,10 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{core,server,app}/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          include: [
+            '{core,server,app,web}/src/**/*.test.ts',
+            'dev/**/*.test.ts',
+          ],
           testTimeout: 30_000,
         },
       },

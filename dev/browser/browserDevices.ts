@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Devices} from '@stockslip/app/src/devices/devices';
 import {browserPrinter} from './printer/browserPrinter';
 import {browserScanner} from './scanner/browserScanner';
-import {browserSqlite} from './sqlite/browserSqlite';
+import {browserSqlite} from '@stockslip/web/src/sqlite/browserSqlite';
 import {BrowserDatePicker} from './standIns/BrowserDatePicker';
 import {crashReports} from './standIns/crashReports';
 import {files, photos, sharing} from './standIns/files';

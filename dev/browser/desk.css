@@ -1,4 +1,4 @@
-@import './fonts.css';
+@import '../../web/src/fonts.css';
 
 :root {
   --phone-width: 390px;

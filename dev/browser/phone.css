@@ -1,30 +1,7 @@
-@import './fonts.css';
-
-html,
-body,
-#root {
-  height: 100%;
-  margin: 0;
-  overflow: hidden;
-}
-
-#root {
-  display: flex;
-}
+@import '../../web/src/page.css';
 
 * {
   scrollbar-width: none;
-}
-
-/* On a phone a long word gives way to its neighbours, where a browser would push them out. */
-:where([dir='auto']) {
-  min-width: 0;
-}
-
-/* A covered screen keeps its size, as on a phone. At no height, FlashList would draw every row. */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
 }
 
 .date-picker {

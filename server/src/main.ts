@@ -1,3 +1,4 @@
+import {join} from 'node:path';
 import {smsSender} from './messages/sms';
 import {smtpSender} from './messages/smtp';
 import {buildServer} from './server';
@@ -25,6 +26,7 @@ async function start() {
     smsPerDay: settings.SMS_PER_DAY,
     photoMb: settings.PHOTO_MB,
     log: {level: settings.LOG_LEVEL},
+    webFolder: join(import.meta.dirname, 'web'),
     mail: SMTP_URL && MAIL_FROM ? smtpSender(SMTP_URL, MAIL_FROM) : undefined,
     sms: SMS_URL ? smsSender(SMS_URL) : undefined,
   }).catch(blame('DATABASE_URL'));

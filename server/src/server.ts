@@ -19,6 +19,7 @@ import {createGuard} from './http/guard';
 import type {LogOptions} from './http/log';
 import {openApiDocument} from './http/openApi';
 import {createServe} from './http/serve';
+import {serveWebApp} from './http/webApp';
 import {serveImports} from './imports/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
@@ -60,6 +61,8 @@ export interface ServerOptions extends Senders, Partial<Allowances> {
   trustProxy?: string;
   clock?: Clock;
   log?: LogOptions;
+  /** Holds the browser's app. Without it, only the API is served. */
+  webFolder?: string;
 }
 
 /** Migrates the database and gives a server that is ready to listen. Closing it closes its connections. */
@@ -74,6 +77,7 @@ export async function buildServer({
   photoMb = 250,
   clock = () => new Date(),
   log = {level: 'error'},
+  webFolder,
   mail,
   sms,
 }: ServerOptions) {
@@ -108,6 +112,7 @@ export async function buildServer({
   });
   let contract: object | undefined;
   app.get('/openapi.json', async () => (contract ??= openApiDocument()));
+  if (webFolder) await serveWebApp(app, webFolder);
 
   const sweeper = setInterval(
     () => sweepExpired(context).catch(err => app.log.error({err})),

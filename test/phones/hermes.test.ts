@@ -1,10 +1,10 @@
+import {CHARSETS} from '@stockslip/core/slips/paper';
+import {LANGUAGES} from '@stockslip/core/text/languages';
 import {readdirSync} from 'node:fs';
 import {resolve} from 'node:path';
-import {CHARSETS} from '@stockslip/core/slips/charsets';
-import {LANGUAGES} from '@stockslip/core/text/languages';
 import {expect, test} from 'vitest';
 import {loadAsOnHermes} from '../support/hermes';
-import {sampleDocuments, sampleDraft, pageSetup} from '../support/sampleSlips';
+import {pageSetup, sampleDocuments, sampleDraft} from '../support/sampleSlips';
 
 const files = [
   'app/src/locales/i18n.ts',

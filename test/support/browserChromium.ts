@@ -36,12 +36,15 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export const launchChromium = () =>
-  chromium.launch({
-    executablePath: findChromium(),
-    // Hinting changes the width of text, and phones do not hint.
-    args: [
-      '--font-render-hinting=none',
-      `--disable-features=${DISABLED_FEATURES.join()}`,
-    ],
-  });
+export const chromiumOptions = (args: string[] = []) => ({
+  executablePath: findChromium(),
+  // Hinting changes the width of text, and phones do not hint.
+  args: [
+    '--font-render-hinting=none',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+    ...args,
+  ],
+});
+
+export const launchChromium = (args?: string[]) =>
+  chromium.launch(chromiumOptions(args));

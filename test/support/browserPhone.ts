@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import type {Language} from '@stockslip/core/text/languages';
 import axe from 'axe-core';
-import type {Browser, Frame, Locator} from 'playwright-core';
+import type {Browser, Frame, Locator, Page} from 'playwright-core';
 import {en} from '../../app/src/locales/en';
 import {es} from '../../app/src/locales/es';
 import {zh} from '../../app/src/locales/zh';
@@ -28,7 +28,7 @@ export const DESK = {width: 1366, height: 768};
 type Name = string | RegExp;
 
 const TABS = ['Home', 'Documents', 'Stock', 'Reports'];
-const LOCALES = {en: 'en-US', zh: 'zh-CN', es: 'es-ES'};
+export const LOCALES = {en: 'en-US', zh: 'zh-CN', es: 'es-ES'};
 
 /** Chromium logs each refused request as an error, though the app has dealt with it. */
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection)/;
@@ -98,12 +98,7 @@ export async function startPhone(
   context.setDefaultTimeout(30_000);
 
   const page = await context.newPage();
-  const errors: string[] = [];
-  page.on('pageerror', error => errors.push(error.stack || error.message));
-  page.on('console', message => {
-    if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
-      errors.push(message.text());
-  });
+  const errors = errorsOf(page);
 
   await page.addInitScript(({width, height}) => {
     const sheet = new CSSStyleSheet();
@@ -116,6 +111,67 @@ export async function startPhone(
   await page.goto(wide || inBrowser ? `${pageUrl}?as=browser` : pageUrl);
 
   const app = page.frame('phone')!;
+  const panel = (name: string) => page.getByRole('region', {name, exact: true});
+
+  return {
+    ...(await driveApp(app, {
+      errors,
+      language,
+      wide,
+      root: `${pageUrl}phone.html#/`,
+    })),
+    panel,
+
+    /** Shows a code to the open camera for one frame. */
+    async scan(code: string) {
+      await panel('Scanner').getByLabel('Code to show').fill(code);
+      await panel('Scanner')
+        .getByRole('button', {name: 'Show to camera'})
+        .click();
+    },
+
+    flip: (name: SwitchName, on = true) =>
+      panel('Switches').getByLabel(SWITCH_LABELS[name]).setChecked(on),
+
+    /** Saves the screen as screenshots/<name>.png, which git ignores. */
+    async screenshot(name: string) {
+      await app.evaluate(() => document.fonts.ready);
+      return page.locator('iframe').screenshot({
+        animations: 'disabled',
+        path: fileURLToPath(
+          new URL(`../../screenshots/${name}.png`, import.meta.url),
+        ),
+      });
+    },
+
+    close: () => context.close(),
+  };
+}
+
+export function errorsOf(page: Page) {
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.stack || error.message));
+  page.on('console', message => {
+    if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+      errors.push(message.text());
+  });
+  return errors;
+}
+
+interface Surroundings {
+  errors: string[];
+  language: Language;
+  wide: boolean;
+  /** What each of the app's addresses begins with. */
+  root: string;
+}
+
+/** Waits for the app to start in a frame, and gives the ways to use it. */
+export async function driveApp(
+  app: Frame,
+  {errors, language, wide, root}: Surroundings,
+) {
+  const page = app.page();
   const words = {en, zh, es}[language];
   const started = () => app.getByRole('heading').first().waitFor();
   await started();
@@ -124,7 +180,6 @@ export async function startPhone(
   const control = (role: Parameters<Frame['getByRole']>[0], name: Name) =>
     app.getByRole(role, {name, exact: true}).last();
   const text = (words: Name) => app.getByText(words).filter({visible: true});
-  const panel = (name: string) => page.getByRole('region', {name, exact: true});
   const tap = (name: Name) => control('button', name).click();
 
   return {
@@ -137,7 +192,6 @@ export async function startPhone(
     words,
     wide,
     control,
-    panel,
     tap,
     fill: (label: Name, value: string) => control('textbox', label).fill(value),
     see: (words: Name) => text(words).first().waitFor(),
@@ -176,17 +230,6 @@ export async function startPhone(
       await tap(words.common.done);
     },
 
-    /** Shows a code to the open camera for one frame. */
-    async scan(code: string) {
-      await panel('Scanner').getByLabel('Code to show').fill(code);
-      await panel('Scanner')
-        .getByRole('button', {name: 'Show to camera'})
-        .click();
-    },
-
-    flip: (name: SwitchName, on = true) =>
-      panel('Switches').getByLabel(SWITCH_LABELS[name]).setChecked(on),
-
     /** Kills the app and starts it again. Its storage and the switches stay. */
     async restart() {
       await app.goto(app.url().split('#')[0]);
@@ -194,12 +237,12 @@ export async function startPhone(
     },
 
     /** The screen's address, from the app's root. */
-    address: () => app.url().split('#/')[1],
+    address: () => app.url().split(root)[1],
 
     /** Loads the app at an address, as a bookmark does. */
     async openAt(address: string) {
       await app.goto('about:blank');
-      await app.goto(`${pageUrl}phone.html#/${address}`);
+      await app.goto(root + address);
       await started();
     },
 
@@ -221,18 +264,5 @@ export async function startPhone(
         nodes.map(({html}) => `${id}: ${html}`),
       );
     },
-
-    /** Saves the screen as screenshots/<name>.png, which git ignores. */
-    async screenshot(name: string) {
-      await app.evaluate(() => document.fonts.ready);
-      return page.locator('iframe').screenshot({
-        animations: 'disabled',
-        path: fileURLToPath(
-          new URL(`../../screenshots/${name}.png`, import.meta.url),
-        ),
-      });
-    },
-
-    close: () => context.close(),
   };
 }

@@ -11,16 +11,18 @@ import {TOKEN_SECRET} from './tokenSecret';
 const NODE_FLAGS = manifest.scripts.start.match(/--\S+/g)!.join(' ');
 const KEPT_OUTPUT = 1_000_000;
 
-/** What `npm run build` makes, in a folder of its own. */
-export async function buildBundle() {
+/** What `npm run build` makes, in a folder of its own. The browser's app is slow to build, so it must be asked for. */
+export async function buildBundle({web = false} = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'stockslip-'));
-  await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'build.ts', folder],
-    {
-      cwd: new URL('../../server', import.meta.url),
-    },
-  );
+  const build = (workspace: string) =>
+    promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', 'build.ts', folder],
+      {
+        cwd: new URL(`../../${workspace}`, import.meta.url),
+      },
+    );
+  await Promise.all([build('server'), web && build('web')]);
   return {folder, remove: () => rm(folder, {recursive: true})};
 }
 

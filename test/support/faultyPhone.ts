@@ -80,6 +80,7 @@ export function faultyPhone() {
       http,
       clock: serverClock({http, clock: {now: () => phone.now()}}),
       network: {isOnline: () => phone.online},
+      sqlite: {},
       crashReports: {record() {}},
     });
     const {dispatch, getState} = store;

@@ -1,4 +1,5 @@
 import type {AxiosInstance} from 'axios';
+import type {Browser} from './browser';
 import type {CrashReports} from './crashReports';
 import type {DatePicker} from './datePicker';
 import type {Files, Photos, Sharing} from './files';
@@ -37,7 +38,8 @@ export interface Devices {
   files: Files;
   sharing: Sharing;
   crashReports: CrashReports;
-  /** Only a browser has these two. */
+  /** Only a browser has these three. */
+  browser?: Browser;
   keys?: Keys;
   page?: Page;
 }

@@ -20,4 +20,6 @@ export interface SqliteDatabase {
 export interface Sqlite {
   /** Opens the database with this file name, creating it if need be. */
   open(name: string): Promise<SqliteDatabase>;
+  /** Deletes every file, once all are closed. A browser needs it, as a tab may be closed before it has emptied its copy. */
+  deleteAll?(): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import {activity} from './en/activity';
 import {auth} from './en/auth';
+import {browser} from './en/browser';
 import {common} from './en/common';
 import {desk} from './en/desk';
 import {documents} from './en/documents';
@@ -27,6 +28,7 @@ import {warnings} from './en/warnings';
 export const en = {
   activity,
   auth,
+  browser,
   common,
   desk,
   documents,

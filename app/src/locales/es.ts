@@ -1,5 +1,6 @@
 import {activity} from './es/activity';
 import {auth} from './es/auth';
+import {browser} from './es/browser';
 import {common} from './es/common';
 import {desk} from './es/desk';
 import {documents} from './es/documents';
@@ -27,6 +28,7 @@ import {warnings} from './es/warnings';
 export const es = {
   activity,
   auth,
+  browser,
   common,
   desk,
   documents,

@@ -1,5 +1,6 @@
 import {activity} from './zh/activity';
 import {auth} from './zh/auth';
+import {browser} from './zh/browser';
 import {common} from './zh/common';
 import {desk} from './zh/desk';
 import {documents} from './zh/documents';
@@ -27,6 +28,7 @@ import {warnings} from './zh/warnings';
 export const zh = {
   activity,
   auth,
+  browser,
   common,
   desk,
   documents,

@@ -1,7 +1,12 @@
 import type {Me, Tokens} from '@stockslip/core/api/auth';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {Devices} from '../devices/devices';
-import {credentialStore, isExpiring, type Credentials} from './credentials';
+import {
+  credentialStore,
+  isExpiring,
+  sessionOf,
+  type Credentials,
+} from './credentials';
 import {asFailure, isOffline, type Failure} from './failure';
 import {addTokenInterceptors, type GetToken} from './tokenInterceptors';
 import {call, exchange, type Call} from './transport';
@@ -9,6 +14,8 @@ import {call, exchange, type Call} from './transport';
 export interface ClientEvents {
   signedIn(who: {address: string; me: Me | null}): void;
   signedOut(how: {byServer: boolean}): void;
+  /** Another tab has signed in afresh, or gone to another company. */
+  replaced(): void;
   reached(reachable: boolean): void;
 }
 
@@ -112,6 +119,26 @@ export function createClient(
     const signIn = active();
     return sendAs(signIn, request, refused => freshToken(signIn, refused));
   }
+
+  /** All of a browser's tabs share one sign-in. */
+  async function followOtherTab() {
+    const credentials = await store.read();
+    if (!credentials) {
+      if (current) events.signedOut({byServer: false});
+      current = null;
+    } else if (
+      current &&
+      sessionOf(current.credentials) === sessionOf(credentials)
+    ) {
+      // Each tab asks for itself who is signed in.
+      current.credentials = {...credentials, me: current.credentials.me};
+    } else {
+      current = {credentials};
+      announce(credentials);
+      events.replaced();
+    }
+  }
+  store.watch(followOtherTab);
 
   return {
     send,

@@ -2,6 +2,7 @@ import {authRoutes, type Tokens} from '@stockslip/core/api/auth';
 import {jwtDecode} from 'jwt-decode';
 import {z} from 'zod';
 import type {Devices} from '../devices/devices';
+import {ChangedElsewhere} from '../devices/storage';
 
 /**
  * One keychain item holds the tokens with the server and person that they
@@ -32,6 +33,7 @@ export function credentialStore({
   return {
     async read() {
       try {
+        await writes;
         const stored = await secureStore.getItem(KEY);
         return stored === null ? null : credentials.parse(JSON.parse(stored));
       } catch (error) {
@@ -50,11 +52,19 @@ export function credentialStore({
               )
             : secureStore.removeItem(KEY),
         )
-        .catch(report);
+        .catch(error => {
+          if (!(error instanceof ChangedElsewhere)) report(error);
+        });
       return writes;
     },
+    /** Calls back when another tab has changed them. */
+    watch: (onChange: () => void) =>
+      secureStore.watch?.(key => key === KEY && onChange()),
   };
 }
+
+export const sessionOf = ({accessToken}: Tokens) =>
+  jwtDecode<{sid: string}>(accessToken).sid;
 
 const RENEW_AT_SHARE_OF_LIFE = 0.9;
 

@@ -11,7 +11,7 @@ import {reload, request, asQueryResult, TAGS} from '../services/api';
 import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
-import {AppNavigator} from './AppNavigator';
+import {useAppNavigator} from './useAppNavigator';
 import {WithinRoles} from './WithinRoles';
 
 const PROBE_INTERVAL_MS = 5000;
@@ -33,6 +33,7 @@ function SignedIn() {
   const me = useAppSelector(state => state.session.me);
   const session = useAppSelector(selectSession);
   const {error, refetch} = useMeQuery();
+  const {AppNavigator, ...loading} = useAppNavigator();
   useProbeWhileAway();
   useClaimLetterhead(session?.company.id);
 
@@ -52,7 +53,13 @@ function SignedIn() {
       <CatalogueProvider>
         <DraftKeeper />
         <WithinRoles>
-          <AppNavigator />
+          {AppNavigator ? (
+            <AppNavigator />
+          ) : (
+            <OverlayHost>
+              <WaitingScreen error={loading.error} onRetry={loading.retry} />
+            </OverlayHost>
+          )}
         </WithinRoles>
       </CatalogueProvider>
     </SessionContext>

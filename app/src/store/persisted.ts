@@ -1,4 +1,4 @@
-import type {Reducer} from '@reduxjs/toolkit';
+import {createAction, type Reducer} from '@reduxjs/toolkit';
 import {
   createMigrate,
   persistReducer,
@@ -17,6 +17,11 @@ interface Options {
   migrations?: MigrationManifest;
 }
 
+/** Another tab of the browser has stored a slice. */
+export const storedElsewhere = createAction<{key: string; stored: object}>(
+  'storedElsewhere',
+);
+
 /** Keeps a slice on the phone. */
 export function persisted<State extends object>(
   {key, version, schema, storage, migrations = {}}: Options,
@@ -25,6 +30,14 @@ export function persisted<State extends object>(
   // After a failed read redux-persist writes the defaults over what was stored,
   // so nothing is written until the user changes something.
   let changed = false;
+
+  function withSound(stored: object, others: State): State {
+    const sound = Object.entries(schema.shape).flatMap(([field, rule]) => {
+      const {success, data} = rule.safeParse(Reflect.get(stored, field));
+      return success ? [[field, data]] : [];
+    });
+    return {...others, ...Object.fromEntries(sound)};
+  }
 
   return persistReducer<State>(
     {
@@ -39,15 +52,19 @@ export function persisted<State extends object>(
           if (changed) await storage.setItem(name, value);
         },
       },
-      stateReconciler: (stored: Record<string, unknown>, _before, defaults) => {
-        const sound = Object.entries(schema.shape).flatMap(([field, rule]) => {
-          const {success, data} = rule.safeParse(stored[field]);
-          return success ? [[field, data]] : [];
-        });
-        return {...defaults, ...Object.fromEntries(sound)};
-      },
+      stateReconciler: (stored, _before, defaults) =>
+        withSound(stored, defaults),
     },
     (state, action) => {
+      if (
+        state &&
+        storedElsewhere.match(action) &&
+        action.payload.key === key
+      ) {
+        // Written back, it would pass between the tabs for ever.
+        changed = false;
+        return withSound(action.payload.stored, state);
+      }
       const next = reducer(state, action);
       changed ||= state !== undefined && next !== state;
       return next;

@@ -3,6 +3,7 @@ import {persistStore} from 'redux-persist';
 import {sessionSlice} from '../features/session/sessionSlice';
 import {api, type ThunkExtra} from '../services/api';
 import {createClient, type Client} from '../services/client';
+import {followOtherTab} from './followOtherTab';
 import {rootReducer} from './rootReducer';
 
 const {signedIn, signedOut, reached} = sessionSlice.actions;
@@ -19,6 +20,14 @@ export function openStore(devices: Omit<ThunkExtra, 'client'>) {
     },
     signedOut(how) {
       store.dispatch(signedOut(how));
+      store.dispatch(api.util.resetApiState());
+      devices.sqlite
+        .deleteAll?.()
+        .catch(error =>
+          devices.crashReports.record({kind: 'storage_failed', error}),
+        );
+    },
+    replaced() {
       store.dispatch(api.util.resetApiState());
     },
     reached(reachable) {
@@ -39,6 +48,7 @@ export function openStore(devices: Omit<ThunkExtra, 'client'>) {
       }).concat(api.middleware),
   });
 
+  devices.storage.watch?.(item => store.dispatch(followOtherTab(item)));
   void client.restore();
   return {store, persistor: persistStore(store)};
 }

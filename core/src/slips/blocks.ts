@@ -1,4 +1,4 @@
-import type {Charset} from './charsets';
+import type {Charset} from './paper';
 
 export interface TextStyle {
   bold?: boolean;

@@ -1,17 +1,6 @@
 import {eastAsianWidth} from 'get-east-asian-width';
 import iconv from 'iconv-lite';
-
-export const CHARSETS = [
-  'cp437',
-  'cp850',
-  'cp858',
-  'cp1252',
-  'gbk',
-  'gb18030',
-  'utf8',
-  'cp866',
-] as const;
-export type Charset = (typeof CHARSETS)[number];
+import type {Charset} from './paper';
 
 interface CharsetRow {
   /** As printers' manuals and self-test pages spell it. */

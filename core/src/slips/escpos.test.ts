@@ -3,20 +3,19 @@ import {expect, test} from 'vitest';
 import {decode, textOf, widthOf} from '../../../dev/printer/decoder';
 import {readQrDots} from '../../../test/support/qrDots';
 import {
+  pageSetup,
   sampleDocuments,
   sampleDraft,
-  pageSetup,
   wordingIn,
 } from '../../../test/support/sampleSlips';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {draftCodes} from '../handover/codes';
 import {LANGUAGES} from '../text/languages';
-import {CHARSETS} from './charsets';
 import {documentSlip} from './documentSlip';
 import {draftSlip} from './draftSlip';
 import {pageBytes} from './escpos';
 import {layOut} from './layout';
-import {COLUMNS, pageText, PAPER_WIDTHS} from './paper';
+import {CHARSETS, COLUMNS, pageText, PAPER_WIDTHS} from './paper';
 import {CHARSET_SAMPLES, testSlip} from './testSlip';
 
 function print(slip, paper, cut = false) {

@@ -1,5 +1,5 @@
-import {charsets, encodeText, type Charset} from './charsets';
-import type {SlipPage, TextLine} from './paper';
+import {charsets, encodeText} from './charsets';
+import type {Charset, SlipPage, TextLine} from './paper';
 import {qrModules} from './qrModules';
 
 const LF = 0x0a;

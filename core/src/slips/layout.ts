@@ -4,9 +4,6 @@ import {slipLabels} from './labels';
 import type {SlipPage} from './paper';
 import {typeset, type Paper} from './typeset';
 
-export const MOST_COPIES = 5;
-export const LONGEST_HEADER = 200;
-
 /** What every slip of this phone is printed on. */
 export interface PageSetup extends Paper {
   language: Language;

@@ -1,4 +1,17 @@
-import type {Charset} from './charsets';
+export const MOST_COPIES = 5;
+export const LONGEST_HEADER = 200;
+
+export const CHARSETS = [
+  'cp437',
+  'cp850',
+  'cp858',
+  'cp1252',
+  'gbk',
+  'gb18030',
+  'utf8',
+  'cp866',
+] as const;
+export type Charset = (typeof CHARSETS)[number];
 
 export const PAPER_WIDTHS = [58, 80] as const;
 /** In millimetres. */

@@ -1,4 +1,5 @@
-import {canPrint, type Charset} from './charsets';
+import {canPrint} from './charsets';
+import type {Charset} from './paper';
 
 // eslint-disable-next-line no-control-regex -- these are what a printer would take for commands
 const CONTROLS_AND_SPACES = /[\x00-\x1f\x7f-\x9f\s]+/g;

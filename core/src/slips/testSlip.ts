@@ -1,8 +1,8 @@
 import type {Language} from '../text/languages';
 import {blocksOf, gap, rule, text, type Slip} from './blocks';
-import {charsets, CHARSETS, type Charset} from './charsets';
+import {charsets} from './charsets';
 import {slipLabels} from './labels';
-import {COLUMNS, type PaperWidth} from './paper';
+import {CHARSETS, COLUMNS, type Charset, type PaperWidth} from './paper';
 
 /** Each ends in plain digits, or a printer that misreads its last character could swallow the line feed. */
 export const CHARSET_SAMPLES: Record<Charset, string> = {

@@ -1,10 +1,11 @@
 import type {Block, RowStyle, TextStyle} from './blocks';
-import {columnsOf, type Charset} from './charsets';
+import {columnsOf} from './charsets';
 import {
   COLUMNS,
-  type SlipPage,
+  type Charset,
   type PageLine,
   type PaperWidth,
+  type SlipPage,
   type TextLine,
 } from './paper';
 import {printable} from './printable';

@@ -1,4 +1,5 @@
-import {columnsOf, type Charset} from './charsets';
+import {columnsOf} from './charsets';
+import type {Charset} from './paper';
 
 /** A word, or one Chinese character with its brackets and punctuation, and the space before it. */
 const PIECE =

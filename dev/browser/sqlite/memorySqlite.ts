@@ -1,6 +1,6 @@
 import initSqlite, {type Database} from '@sqlite.org/sqlite-wasm';
 import type {Sqlite} from '../../../app/src/devices/sqlite';
-import {wasmDatabase} from './wasmDatabase';
+import {wasmDatabase} from '../../../web/src/sqlite/wasmDatabase';
 
 const engine = await initSqlite();
 

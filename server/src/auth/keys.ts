@@ -13,6 +13,18 @@ export interface Claims {
   /** The session. */
   sid: string;
   exp: number;
+  /** The session is a browser's, whose refresh token is kept in a cookie. */
+  cookie?: boolean;
+}
+
+export interface RefreshToken {
+  sessionId: string;
+  generation: number;
+}
+
+export interface TokenFacts extends RefreshToken {
+  subject: string;
+  inCookie?: boolean;
 }
 
 export type Keys = Awaited<ReturnType<typeof createKeys>>;
@@ -52,11 +64,12 @@ export async function createKeys(secret: string, clock: Clock) {
   return {
     hash,
 
-    async issueTokens(
-      subject: string,
-      sessionId: string,
-      generation: number,
-    ): Promise<Tokens> {
+    async issueTokens({
+      subject,
+      sessionId,
+      generation,
+      inCookie,
+    }: TokenFacts): Promise<Tokens> {
       const now = clock();
       const proof = hash('refresh', sessionId, String(generation));
       return {
@@ -64,6 +77,7 @@ export async function createKeys(secret: string, clock: Clock) {
           sub: subject,
           sid: sessionId,
           jti: webcrypto.randomUUID(),
+          ...(inCookie && {cookie: true}),
         })
           .setProtectedHeader({alg: 'HS256'})
           .setIssuedAt(now)
@@ -80,7 +94,7 @@ export async function createKeys(secret: string, clock: Clock) {
         : undefined;
     },
 
-    readRefreshToken(token: string) {
+    readRefreshToken(token: string): RefreshToken | undefined {
       const [, sessionId, generation, proof] = REFRESH_TOKEN.exec(token) ?? [];
       if (!sessionId || !generation || !proof) return undefined;
       const expected = hash('refresh', sessionId, generation);

@@ -1,6 +1,7 @@
 import {after, DAY} from '../clock';
 import type {Context} from '../context';
 import {signedOut, type Session} from './caller';
+import type {RefreshToken, TokenFacts} from './keys';
 
 /** A phone that has not been heard from for this long signs in again. */
 export const SESSION_IDLE_LIFE = 180 * DAY;
@@ -10,6 +11,16 @@ export interface StaffKey {
   staffId: string;
 }
 
+/** A refresh token as a client has shown it. */
+export interface Presented extends RefreshToken {
+  inCookie?: boolean;
+  /** Another tab of the browser has rotated it already, so this one needs only an access token. */
+  isHeld?: boolean;
+}
+
+/** What a client is to be given tokens for. */
+export type Grant = Presented & TokenFacts;
+
 interface NewSession extends Partial<StaffKey> {
   userId: string | null;
   /** Left out for a new sign-in. */
@@ -17,15 +28,15 @@ interface NewSession extends Partial<StaffKey> {
 }
 
 export async function openSession(
-  {db, clock, keys}: Context,
+  {db, clock}: Context,
   {userId, signIn, companyId, staffId}: NewSession,
-) {
+): Promise<Grant> {
   const {id} = await db
     .insertInto('sessions')
     .values({userId, signIn, companyId, staffId, usedAt: clock()})
     .returning('id')
     .executeTakeFirstOrThrow();
-  return keys.issueTokens(userId ?? staffId ?? id, id, 0);
+  return {subject: userId ?? staffId ?? id, sessionId: id, generation: 0};
 }
 
 /** Ends a session, and those that its sign-in has in other companies. */
@@ -46,15 +57,16 @@ export async function endSignIn({db, live}: Context, sessionId: string) {
  * A token always has the same successor, so asking again after a lost reply is
  * harmless. Once the successor has been used, the older one can only be a copy.
  */
-export async function refreshSession(context: Context, refreshToken: string) {
-  const {db, clock, keys} = context;
-  const token = keys.readRefreshToken(refreshToken);
-  if (!token) throw signedOut();
-  const {sessionId, generation} = token;
+export async function refreshSession(
+  context: Context,
+  token: Presented,
+): Promise<Grant> {
+  const {db, clock} = context;
+  const {sessionId, generation, isHeld} = token;
   const now = clock();
   const session = await db
     .updateTable('sessions')
-    .set({generation, usedAt: now})
+    .set({generation: isHeld ? undefined : generation, usedAt: now})
     .where('id', '=', sessionId)
     .where('generation', '<=', generation)
     .where('usedAt', '>', after(now, -SESSION_IDLE_LIFE))
@@ -64,11 +76,11 @@ export async function refreshSession(context: Context, refreshToken: string) {
     await endSignIn(context, sessionId);
     throw signedOut();
   }
-  return keys.issueTokens(
-    session.userId ?? session.staffId ?? sessionId,
-    sessionId,
-    generation + 1,
-  );
+  return {
+    ...token,
+    subject: session.userId ?? session.staffId ?? sessionId,
+    generation: isHeld ? generation : generation + 1,
+  };
 }
 
 /** The companies that a user's sign-in may open, the one last used first. */

@@ -42,12 +42,12 @@ export async function signIn(
   if (attempt) await checkCode(context, attempt);
 
   // One transaction, so that a mistyped invite does not use up a good code.
-  const tokens = await transaction(context.pool, async ({db}) => {
+  const grant = await transaction(context.pool, async ({db}) => {
     const inside = {...context, db};
     const userId = attempt ? await redeemCode(inside, attempt) : null;
     const staff = await staffToOpen(inside, userId, credentials);
     return openSession(inside, {userId, ...staff});
   });
   await uncountUse(context, 'failuresFromClient', client);
-  return tokens;
+  return grant;
 }

@@ -2,6 +2,7 @@ import {routes} from '@stockslip/core/api/routes';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import {randomUUID} from 'node:crypto';
 import {changeOf, logChanges} from '../activity/log';
+import {handOut} from '../auth/cookie';
 import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
@@ -13,9 +14,9 @@ import {requireCurrencyOpen} from './currency';
 import {requireSignUp} from './signUp';
 
 export function serveCompanies(context: Context) {
-  const {serve, pool, clock} = context;
+  const {serve, pool, clock, keys} = context;
 
-  serve(routes.createCompany, async ({body, session, reply}) => {
+  serve(routes.createCompany, async ({body, session, request, reply}) => {
     const {userId, signIn} = session;
     if (!userId)
       throw new Refusal(
@@ -23,7 +24,7 @@ export function serveCompanies(context: Context) {
         'Sign in with an address to create a company.',
       );
     const {id = randomUUID(), name, currency, timeZone} = body;
-    return transaction(pool, async tx => {
+    const {company, grant} = await transaction(pool, async tx => {
       const inside = {...context, db: tx.db};
       await requireSignUp(inside, session);
       const isNew = await addCompany(inside, userId, {...body, id});
@@ -38,9 +39,11 @@ export function serveCompanies(context: Context) {
         .executeTakeFirstOrThrow();
       requireSame(company, {name, currency, timeZone});
       if (!isNew) reply.code(200);
-      const tokens = await openSession(inside, {userId, signIn, ...staff});
-      return {company: toCompany(company), ...tokens};
+      const grant = await openSession(inside, {userId, signIn, ...staff});
+      return {company: toCompany(company), grant};
     });
+    const {inCookie} = request;
+    return {company, ...(await handOut(keys, {...grant, inCookie}, reply))};
   });
 
   serve(routes.updateCompany, async ({body, caller}) => {

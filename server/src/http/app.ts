@@ -18,7 +18,7 @@ export async function createApp(trustProxy: string, log: LogOptions) {
   app.setErrorHandler(sendError).setNotFoundHandler(sendNotFound);
   acceptJson(app);
 
-  // Any origin may call, since only a bearer token opens anything, and no browser adds one by itself.
+  // Any origin may call, though never with cookies. Whatever opens anything takes a token, which no browser adds by itself.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['content-disposition', 'date', 'retry-after'],

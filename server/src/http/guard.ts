@@ -12,6 +12,8 @@ declare module 'fastify' {
     /** Whom the rate limit counts. */
     subject: string;
     session: Session | null;
+    /** The caller is a browser, to which no reply may show a refresh token. */
+    inCookie: boolean;
   }
 }
 
@@ -32,7 +34,10 @@ export async function createGuard(
   keys: Keys,
   requestsPerMinute: number,
 ): Promise<Guard> {
-  app.decorateRequest('subject', '').decorateRequest('session', null);
+  app
+    .decorateRequest('subject', '')
+    .decorateRequest('session', null)
+    .decorateRequest('inCookie', false);
   await app.register(rateLimit, {global: false});
   const count = app.createRateLimit({
     max: requestsPerMinute,
@@ -49,6 +54,7 @@ export async function createGuard(
     if (!claims) throw signedOut();
 
     request.subject = claims.sub;
+    request.inCookie = claims.cookie === true;
     const rate = await count(request);
     if (!rate.isAllowed && rate.isExceeded) throw tooOften(rate.ttlInSeconds);
 

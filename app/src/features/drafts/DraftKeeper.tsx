@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
+import {useDevices} from '../../devices/useDevices';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {loadDrafts, saveAllDrafts} from './draftActions';
@@ -12,7 +13,10 @@ export function DraftKeeper() {
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const load = useAppSelector(selectDraftsLoad);
+  const {browser} = useDevices();
   usePostedElsewhere();
+
+  useEffect(() => void browser?.askForLastingStorage(), [browser]);
 
   useEffect(() => {
     void dispatch(loadDrafts());

@@ -9,6 +9,7 @@ import {afterExchange} from '@stockslip/core/handover/exchanged';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {shallowEqual} from 'react-redux';
+import {ChangedElsewhere} from '../../devices/storage';
 import type {AppThunk} from '../../store/types';
 import {selectSession} from '../session/selectors';
 import {draftEvents} from './draftsReducer';
@@ -19,6 +20,7 @@ import {
   readDrafts,
   writeDraft,
 } from './draftStorage';
+import {takeStored} from './otherTabs';
 import {selectDraft, selectDraftEntry} from './selectors';
 
 /** Reads the stored drafts that are not open yet. */
@@ -35,18 +37,29 @@ export const loadDrafts =
       }
     });
 
+const write =
+  (key: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {storage}) => {
+    const entry = getState().drafts.entries[key];
+    if (!entry) return false;
+    if (entry.save === 'saved') return true;
+    try {
+      await writeDraft(storage, entry.draft);
+    } catch (error) {
+      if (!(error instanceof ChangedElsewhere)) throw error;
+      return !(await dispatch(takeStored(key))) && dispatch(write(key));
+    }
+    dispatch(draftEvents.written({key, revision: entry.revision}));
+    return true;
+  };
+
 /** Writes the draft as it is when the write leaves the queue, so a burst of changes costs two writes. */
 const store =
   (key: string): AppThunk<Promise<boolean>> =>
-  (dispatch, getState, {storage, crashReports}) =>
+  (dispatch, _getState, {storage, crashReports}) =>
     queued(storage, async () => {
-      const entry = getState().drafts.entries[key];
-      if (!entry) return false;
-      if (entry.save === 'saved') return true;
       try {
-        await writeDraft(storage, entry.draft);
-        dispatch(draftEvents.written({key, revision: entry.revision}));
-        return true;
+        return await dispatch(write(key));
       } catch (error) {
         crashReports.record({kind: 'storage_failed', error});
         dispatch(draftEvents.noted({key, save: 'failed'}));
@@ -70,10 +83,16 @@ export const saveDraft =
     return draft ? dispatch(store(draftKey(draft))) : false;
   };
 
-export const saveAllDrafts = (): AppThunk => (dispatch, getState) => {
-  for (const [key, {save}] of Object.entries(getState().drafts.entries))
-    if (save === 'saving' || save === 'failed') void dispatch(store(key));
-};
+/** Resolves to whether every changed draft is then in the phone's storage. */
+export const saveAllDrafts =
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+    const saved = await Promise.all(
+      Object.entries(getState().drafts.entries)
+        .filter(([, {save}]) => save === 'saving' || save === 'failed')
+        .map(([key]) => dispatch(store(key))),
+    );
+    return saved.every(Boolean);
+  };
 
 /** A short draft is written at once. A long one is slow to write, so the screen is redrawn first. */
 const writeDelayMs = (draft: Draft) => Math.min(lineCount(draft) / 10, 100);

@@ -104,7 +104,7 @@ export async function eraseDraft(storage: KeyValueStorage, key: string) {
 }
 
 /** A draft that 1.1.0 sent with no answer keeps 1.1.0's rounding, so that the server knows it as a repeat. */
-function asDraft(state: object = {}): Draft {
+function asDraft(state: object): Draft {
   const draft = draftSchema.parse(state);
   const {inspection, sendState} = draft;
   const isOld = !('sourceTally' in state);
@@ -112,6 +112,18 @@ function asDraft(state: object = {}): Draft {
     ? {...draft, inspection: {...inspection, roundsPrices: true}}
     : draft;
 }
+
+/** Nothing if no draft is stored under the key. It rejects if one is that cannot be read. */
+export async function readDraft(storage: KeyValueStorage, key: string) {
+  const state = await getStoredState(configOf(storage, key));
+  return state && asDraft(state);
+}
+
+/** The key of the draft that an item of the storage holds, if it holds one. */
+export const draftKeyIn = (item: string) =>
+  item.startsWith(KEY_PREFIX + DRAFT_PREFIX)
+    ? item.slice(KEY_PREFIX.length)
+    : undefined;
 
 export interface StoredDrafts {
   drafts: Draft[];
@@ -124,19 +136,15 @@ export async function readDrafts(
   isWanted: (key: string) => boolean = () => true,
 ): Promise<StoredDrafts> {
   const keys = (await storage.getAllKeys())
-    .filter(key => key.startsWith(KEY_PREFIX + DRAFT_PREFIX))
-    .map(key => key.slice(KEY_PREFIX.length))
+    .flatMap(item => draftKeyIn(item) ?? [])
     .filter(isWanted);
 
   const stored: StoredDrafts = {drafts: [], unreadableKeys: []};
   await Promise.all(
     keys.map(async key => {
-      try {
-        const state = await getStoredState(configOf(storage, key));
-        stored.drafts.push(asDraft(state));
-      } catch {
-        stored.unreadableKeys.push(key);
-      }
+      const draft = await readDraft(storage, key).catch(() => undefined);
+      if (draft) stored.drafts.push(draft);
+      else stored.unreadableKeys.push(key);
     }),
   );
   return stored;

@@ -37,6 +37,13 @@ type About<Facts> = PayloadAction<{key: string} & Facts>;
 const refusedOf = (draft: Draft, known?: Refused) =>
   draft.refusal ? {draft, error: known?.error ?? draft.refusal} : known;
 
+const asStored = (draft: Draft): DraftEntry => ({
+  draft,
+  revision: 0,
+  save: 'saved',
+  refused: refusedOf(draft),
+});
+
 const slice = createSlice({
   name: 'drafts',
   initialState,
@@ -44,14 +51,8 @@ const slice = createSlice({
     loaded(state, {payload}: PayloadAction<StoredDrafts>) {
       state.load = 'loaded';
       state.unreadableKeys = payload.unreadableKeys;
-      for (const draft of payload.drafts) {
-        state.entries[draftKey(draft)] ??= {
-          draft,
-          revision: 0,
-          save: 'saved',
-          refused: refusedOf(draft),
-        };
-      }
+      for (const draft of payload.drafts)
+        state.entries[draftKey(draft)] ??= asStored(draft);
     },
     loadFailed(state) {
       state.load = 'failed';
@@ -72,6 +73,12 @@ const slice = createSlice({
         save: 'saving',
         refused: refusedOf(draft, entry?.refused),
       };
+    },
+    /** Another tab has stored this. */
+    reread(state, {payload: draft}: PayloadAction<Draft>) {
+      const key = draftKey(draft);
+      const {revision = 0, busy} = state.entries[key] ?? {};
+      state.entries[key] = {...asStored(draft), revision: revision + 1, busy};
     },
     written(state, {payload}: About<{revision: number}>) {
       const entry = state.entries[payload.key];

@@ -214,6 +214,9 @@ const checkAndSend =
     };
     // Stored first, so that after a crash the very same request is sent again.
     if (!(await dispatch(putDraft(ready)))) {
+      // Another tab has changed or posted it first.
+      if (getState().drafts.entries[draftKey(draft)]?.draft !== ready)
+        return {kind: 'skipped'};
       void dispatch(putDraft(unlocked(draft)));
       return {kind: 'storage_failed'};
     }

@@ -15,6 +15,8 @@ const schema = z.object({
   attemptId: z.string().nullable(),
   /** The companies whose Home no longer shows the first steps. */
   pastFirstSteps: z.array(z.string()),
+  /** Home no longer says what HTTPS would add. */
+  knowsPlainHttp: z.boolean(),
 });
 type Preferences = z.output<typeof schema>;
 
@@ -24,6 +26,7 @@ const initialState: Preferences = {
   serverAddress: null,
   attemptId: null,
   pastFirstSteps: [],
+  knowsPlainHttp: false,
 };
 
 const slice = createSlice({
@@ -45,6 +48,9 @@ const slice = createSlice({
     firstStepsPassed(state, {payload: companyId}: PayloadAction<string>) {
       state.pastFirstSteps.push(companyId);
     },
+    plainHttpNoted(state) {
+      state.knowsPlainHttp = true;
+    },
   },
 });
 
@@ -54,6 +60,7 @@ export const {
   serverChosen,
   attemptKept,
   firstStepsPassed,
+  plainHttpNoted,
 } = slice.actions;
 
 export const preferencesReducer = (storage: KeyValueStorage) =>

@@ -1,7 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {CHARSETS} from '@stockslip/core/slips/charsets';
-import {LONGEST_HEADER, MOST_COPIES} from '@stockslip/core/slips/layout';
-import {PAPER_WIDTHS} from '@stockslip/core/slips/paper';
+import {
+  CHARSETS,
+  LONGEST_HEADER,
+  MOST_COPIES,
+  PAPER_WIDTHS,
+} from '@stockslip/core/slips/paper';
 import type {PersistedState} from 'redux-persist';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';

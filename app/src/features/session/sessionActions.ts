@@ -29,7 +29,7 @@ export const sendCode =
 
 export const signIn =
   (address: string, body: Request<'signIn'>['body']): Task =>
-  async (dispatch, getState, {http}) => {
+  async (dispatch, getState, {http, browser}) => {
     const attemptId = getState().preferences.attemptId ?? uuid();
     dispatch(attemptKept(attemptId));
     const tokens = await exchange(
@@ -38,6 +38,7 @@ export const signIn =
       call('signIn', {body: {...body, attemptId}}),
     );
     dispatch(serverChosen(address));
+    browser?.forgetInvite();
     await dispatch(enter(tokens, address));
     dispatch(attemptKept(null));
   };

@@ -28,11 +28,12 @@ export const staff = {
   newInvite: 'New invite',
   invite: {
     title: 'Invite for {{name}}',
-    howTo: 'On their phone, they open Stockslip, choose Invite and scan this.',
+    howTo:
+      'They scan this with their phone’s camera, or under Invite in the app. Share sends it as a link.',
     qr: 'The invite as a QR code',
     validity: 'It works once, until {{date}}.',
     message:
-      'Join {{company}} in Stockslip.\nServer address: {{server}}\nInvite code: {{inviteCode}}',
+      'Join {{company}} in Stockslip:\n{{link}}\n\nOr, in the app:\nServer address: {{server}}\nInvite code: {{inviteCode}}',
   },
   signOut: {
     action: 'Sign out phones',

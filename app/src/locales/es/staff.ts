@@ -33,11 +33,11 @@ export const staff: Translation<typeof source> = {
   invite: {
     title: 'Invitación para {{name}}',
     howTo:
-      'En su teléfono, debe abrir Stockslip, elegir Invitación y escanear esto.',
+      'Debe escanear esto con la cámara del móvil, o en Invitación dentro de la app. Compartir lo envía como enlace.',
     qr: 'La invitación como código QR',
     validity: 'Sirve una sola vez, hasta el {{date}}.',
     message:
-      'Únete a {{company}} en Stockslip.\nDirección del servidor: {{server}}\nCódigo de invitación: {{inviteCode}}',
+      'Únete a {{company}} en Stockslip:\n{{link}}\n\nO bien, en la app:\nDirección del servidor: {{server}}\nCódigo de invitación: {{inviteCode}}',
   },
   signOut: {
     action: 'Cerrar sus sesiones',

@@ -29,11 +29,12 @@ export const staff: Translation<typeof source> = {
   newInvite: '重新邀请',
   invite: {
     title: '{{name}}的邀请码',
-    howTo: '请对方在手机上打开 Stockslip，选择“邀请码”后扫描此码。',
+    howTo:
+      '请对方用手机相机扫描此码，或在应用中选择“邀请码”后扫描。点“分享”可发送链接。',
     qr: '邀请二维码',
     validity: '仅可使用一次，有效期至 {{date}}。',
     message:
-      '邀请你在 Stockslip 加入{{company}}。\n服务器地址：{{server}}\n邀请码：{{inviteCode}}',
+      '邀请你在 Stockslip 加入{{company}}：\n{{link}}\n\n也可以在应用中输入：\n服务器地址：{{server}}\n邀请码：{{inviteCode}}',
   },
   signOut: {
     action: '强制退出',

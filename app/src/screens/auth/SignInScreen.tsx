@@ -6,6 +6,7 @@ import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {Notice} from '../../components/feedback/Notice';
 import {FormTextField} from '../../components/form/fields';
+import {useDevices} from '../../devices/useDevices';
 import {readInviteLink} from '../../features/session/inviteLink';
 import {signIn} from '../../features/session/sessionActions';
 import {ScanSheet} from '../../parts/scanning/ScanSheet';
@@ -24,6 +25,7 @@ export function SignInScreen({onBack}: Props) {
   const joining = onBack !== undefined;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {browser} = useDevices();
   const ended = useAppSelector(state => state.session.status === 'ended');
   const [awaited, setAwaited] = useState<AwaitedCode>();
   const [scanning, setScanning] = useState(false);
@@ -54,7 +56,7 @@ export function SignInScreen({onBack}: Props) {
         outcome: 'refused',
         message: t('auth.invite.notAnInvite'),
       } as const;
-    setValue('server', invite.server);
+    if (!browser) setValue('server', invite.server);
     setValue('inviteCode', invite.inviteCode);
     clearErrors();
   };
@@ -115,14 +117,16 @@ export function SignInScreen({onBack}: Props) {
           }}
         />
       )}
-      <FormTextField
-        {...input}
-        name="server"
-        label={t('auth.server.label')}
-        hint={t('auth.server.hint')}
-        placeholder="stock.example.com"
-        inputMode="url"
-      />
+      {!browser && (
+        <FormTextField
+          {...input}
+          name="server"
+          label={t('auth.server.label')}
+          hint={t('auth.server.hint')}
+          placeholder="stock.example.com"
+          inputMode="url"
+        />
+      )}
       {invited && (
         <FormTextField
           {...input}

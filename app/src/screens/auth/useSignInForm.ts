@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {useAppForm} from '../../components/form/useAppForm';
 import {useDevices} from '../../devices/useDevices';
 import {signIn} from '../../features/session/sessionActions';
+import {useBrowserStatus} from '../../parts/browser/useBrowserStatus';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {readServerAddress} from './serverAddress';
 import {useCodeSender} from './useCodeSender';
@@ -22,7 +23,8 @@ export function useSignInForm(
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const sender = useCodeSender();
-  const {defaultServerAddress, allowsPlainHttp} = useDevices();
+  const {defaultServerAddress, allowsPlainHttp, browser} = useDevices();
+  const linkedInvite = useBrowserStatus()?.inviteCode;
   const lastServer = useAppSelector(state => state.preferences.serverAddress);
 
   const schema = z
@@ -55,10 +57,10 @@ export function useSignInForm(
   return useAppForm({
     schema,
     defaultValues: {
-      way: joining ? 'invite' : 'address',
+      way: joining || linkedInvite ? 'invite' : 'address',
       server: lastServer ?? defaultServerAddress,
       address: '',
-      inviteCode: '',
+      inviteCode: linkedInvite ?? '',
     },
 
     async onSubmit({way, server, address, inviteCode}) {
@@ -73,7 +75,7 @@ export function useSignInForm(
 
     explain(failure) {
       const {code} = failure;
-      if (code === 'offline' || code === 'not_found')
+      if (!browser && (code === 'offline' || code === 'not_found'))
         return {server: t('auth.server.unreachable')};
       if (code === 'wrong_code') return {inviteCode: t('auth.invite.wrong')};
       return sender.explain(failure);

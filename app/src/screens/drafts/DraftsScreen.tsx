@@ -14,6 +14,7 @@ import {
   selectHasWithheldDrafts,
 } from '../../features/drafts/selectors';
 import type {ScreenProps} from '../../navigation/types';
+import {EvictionNotice} from '../../parts/browser/EvictionNotice';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {DraftRow} from './DraftRow';
@@ -67,6 +68,7 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
       footer={entries.length > 0 && footer}
     >
       <StorageTrouble />
+      <EvictionNotice className="px-4 pt-4" />
       <PagedList
         items={load === 'loading' && entries.length === 0 ? undefined : entries}
         keyOf={entry => entry.draft.id}

@@ -10,6 +10,7 @@ import {SyncProgress} from '../../parts/records/SyncProgress';
 import {reload, TAGS} from '../../services/api';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
+import {BrowserNotices} from './BrowserNotices';
 import {DocumentTiles} from './DocumentTiles';
 import {FirstSteps} from './FirstSteps';
 import {HomeFigures} from './HomeFigures';
@@ -65,6 +66,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
         )
       }
     >
+      <BrowserNotices />
       {can('manageCompany') && !settledIn && (
         <FirstSteps companyId={company.id} />
       )}

@@ -1,4 +1,4 @@
-import {MOST_COPIES} from '@stockslip/core/slips/layout';
+import {MOST_COPIES} from '@stockslip/core/slips/paper';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconTile} from '../../components/basics/IconTile';

@@ -1,6 +1,8 @@
-import {CHARSETS} from '@stockslip/core/slips/charsets';
-import {LONGEST_HEADER} from '@stockslip/core/slips/layout';
-import {PAPER_WIDTHS} from '@stockslip/core/slips/paper';
+import {
+  CHARSETS,
+  LONGEST_HEADER,
+  PAPER_WIDTHS,
+} from '@stockslip/core/slips/paper';
 import {
   CHARSET_SAMPLES,
   charsetLabel,

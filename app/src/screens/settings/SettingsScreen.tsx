@@ -14,6 +14,7 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
+import {PlainHttpNotice} from '../../parts/browser/PlainHttpNotice';
 import {
   LANGUAGE_NAMES,
   LanguageSheet,
@@ -102,6 +103,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               onPress={signOut}
             />
           </SettingsGroup>
+          <PlainHttpNotice />
           <Text variant="caption" selectable className="mt-2 text-center">
             {address && `${address}\n`}
             {t('settings.server', {server})}

@@ -26,6 +26,7 @@ export function InviteSheet({
   const {company} = useSession();
   const server = useAppSelector(selectServerAddress);
   const attempt = useAttempt();
+  const link = writeInviteLink({server, inviteCode});
   const title = t('staff.invite.title', {name});
   const validity = t('staff.invite.validity', {
     date: useFormat().dateTime(inviteExpiresAt),
@@ -34,7 +35,7 @@ export function InviteSheet({
   const share = () =>
     attempt(() =>
       shareText(
-        `${t('staff.invite.message', {company: company.name, server, inviteCode})}\n${validity}`,
+        `${t('staff.invite.message', {company: company.name, link, server, inviteCode})}\n${validity}`,
         title,
       ),
     );
@@ -53,11 +54,7 @@ export function InviteSheet({
       }
     >
       <Text tone="muted">{t('staff.invite.howTo')}</Text>
-      <QrCode
-        value={writeInviteLink({server, inviteCode})}
-        label={t('staff.invite.qr')}
-        size={208}
-      />
+      <QrCode value={link} label={t('staff.invite.qr')} size={208} />
       <Text weight="monoBold" selectable className="text-center">
         {inviteCode}
       </Text>

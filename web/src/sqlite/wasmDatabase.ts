@@ -1,5 +1,5 @@
 import type {Database} from '@sqlite.org/sqlite-wasm';
-import type {SqliteDatabase, SqlValue} from '../../../app/src/devices/sqlite';
+import type {SqliteDatabase, SqlValue} from '@stockslip/app/src/devices/sqlite';
 
 // The library refuses even an empty list for a statement with no parameters.
 const bindings = (params?: readonly SqlValue[]) =>

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Notice} from '../../components/feedback/Notice';
+import {selectDraftCount} from '../../features/drafts/selectors';
+import {useAppSelector} from '../../store/hooks';
+import {useBrowserStatus} from './useBrowserStatus';
+
+/** Shown while there are drafts that the browser has not promised to keep. */
+export function EvictionNotice({className}: {className?: string}) {
+  const {t} = useTranslation();
+  const storage = useBrowserStatus()?.storage ?? 'lasting';
+  const hasDrafts = useAppSelector(state => selectDraftCount(state) > 0);
+  if (storage === 'lasting' || !hasDrafts) return null;
+  return (
+    <View className={className}>
+      <Notice tone="caution" message={t(`browser.drafts.${storage}`)} />
+    </View>
+  );
+}

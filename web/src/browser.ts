@@ -1,0 +1,43 @@
+import type {Browser, BrowserStatus} from '@stockslip/app/src/devices/browser';
+import {readInviteLink} from '@stockslip/app/src/features/session/inviteLink';
+import {keepOffline} from './offline/keepOffline';
+import {watched} from './watched';
+
+/** Takes the code out of the address bar, and so out of bookmarks and Back. */
+function takeInviteCode() {
+  const invite = readInviteLink(location.href);
+  if (invite) history.replaceState(history.state, '', location.pathname);
+  return invite?.inviteCode;
+}
+
+export function startBrowser(): Browser {
+  const status = watched<BrowserStatus>({
+    storage: isSecureContext ? 'lasting' : 'plainHttp',
+    updateReady: false,
+    inviteCode: takeInviteCode(),
+  });
+  const report = (change: Partial<BrowserStatus>) =>
+    status.set({...status.get(), ...change});
+
+  // A link opened in a tab that already shows the app loads no page.
+  addEventListener('hashchange', () => {
+    if (readInviteLink(location.href)) location.reload();
+  });
+
+  return {
+    status: status.get,
+    subscribe: status.subscribe,
+    forgetInvite: () => report({inviteCode: undefined}),
+    async askForLastingStorage() {
+      if (!isSecureContext) return;
+      // Firefox's question may never be answered.
+      if (!(await navigator.storage.persisted()))
+        report({storage: 'evictable'});
+      if (await navigator.storage.persist()) report({storage: 'lasting'});
+    },
+    update:
+      'serviceWorker' in navigator
+        ? keepOffline(() => report({updateReady: true}))
+        : async () => false,
+  };
+}

@@ -41,7 +41,7 @@ test('a clerk’s draft reaches the keeper on its slip, comes back inspected on 
   const [onPaper] = await printedImages(clerk);
   await clerk.tap('Back');
   await clerk.tap('Back');
-  await clerk.see('This draft is on another phone');
+  await clerk.see('This draft is on another device');
   expect(await clerk.control('button', 'Post').count()).toBe(0);
 
   await openReceiver(keeper);

@@ -108,7 +108,7 @@ test('during a first pull the products that have come can be used, and none is s
   await phone.flip('offline', false);
   await phone.goTo('Stock');
   await phone
-    .control('progressbar', 'Copying the catalogue to this phone')
+    .control('progressbar', 'Copying the catalogue to this device')
     .waitFor();
   expect(await cardText(phone, 'Tea')()).toContain('Tea Tea … each');
 

@@ -105,9 +105,9 @@ test('an invite is scanned off the owner’s screen, a new role shows at once, a
   await clerk.see('Stock count');
 
   await owner.tap('Actions for Noor');
-  await owner.tap('Sign out phones');
+  await owner.tap('Sign out devices');
   await owner.see('Sign Noor out everywhere?');
-  await owner.tap('Sign out phones');
+  await owner.tap('Sign out devices');
   await clerk.see('You were signed out.');
 });
 
@@ -154,7 +154,7 @@ test('the theme can follow the phone’s', async () => {
       .evaluate(text => getComputedStyle(text).color);
   await phone.page.emulateMedia({colorScheme: 'light'});
   await phone.tap(/^Theme/);
-  await phone.control('radio', 'Follow the phone').click();
+  await phone.control('radio', 'Follow the system').click();
   await expect.poll(ink).toBe('rgb(15, 23, 42)');
   await phone.page.emulateMedia({colorScheme: 'dark'});
   await expect.poll(ink).toBe('rgb(241, 245, 249)');

@@ -29,7 +29,7 @@ test('Android’s Back closes a sheet, keeps a draft, asks before typed text is 
   expect(await phone.read('Company name')).toBe('Harbour Foods');
   await phone.back();
   await phone.tap('Discard');
-  await phone.see('This phone');
+  await phone.see('This device');
   await phone.back();
   await phone.see('Sale');
   expect(phone.system.leftByBack).toBe(false);

@@ -36,7 +36,7 @@ export const activity = {
   marks: {
     voided: '{{number}} no longer counts',
     back_dated: 'Back-dated to {{date}}',
-    sent_late: 'Waited on a phone since {{date}}',
+    sent_late: 'Waited on a device since {{date}}',
     correction: 'Replaces a voided document of {{date}}',
     unlinked_return: 'A return with no original document',
     zero_price: 'A price of 0',

@@ -1,7 +1,7 @@
 export const auth = {
   tagline: 'Buy, sell, count and print.',
   signIn: 'Sign in',
-  ended: 'You were signed out. Your drafts are still on this phone.',
+  ended: 'You were signed out. Your drafts are still on this device.',
   server: {
     label: 'Server address',
     hint: 'Each business runs its own. The owner knows it.',
@@ -54,7 +54,7 @@ export const auth = {
     removed: {
       title: 'You no longer have access',
       message:
-        'An owner of {{names}} has deactivated you. If that is a mistake, ask them to reactivate you, then sign in again. Any drafts stay on this phone.',
+        'An owner of {{names}} has deactivated you. If that is a mistake, ask them to reactivate you, then sign in again. Any drafts stay on this device.',
     },
     closed: {
       title: 'You need an invite',
@@ -67,7 +67,7 @@ export const auth = {
     title: 'Add an e-mail or phone',
     note: 'To sign in again without an invite',
     message:
-      'With one you can sign in again, on any phone, without a new invite.',
+      'With one you can sign in again, on any device, without a new invite.',
     action: 'Add it',
     done: 'You can now sign in as {{address}}.',
   },
@@ -81,11 +81,11 @@ export const auth = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your drafts stay on this phone, ready for when you sign in again.',
+      'Your drafts stay on this device, ready for when you sign in again.',
     lastOwnerTitle: 'Add an e-mail or phone first',
     lastOwner:
       'No owner of this company has one. If you signed out, nobody might be able to let you in again.',
     needsInvite:
-      'You will need a new invite from the owner to sign in again. Your drafts stay on this phone.',
+      'You will need a new invite from the owner to sign in again. Your drafts stay on this device.',
   },
 };

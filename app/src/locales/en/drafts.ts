@@ -3,11 +3,11 @@ export const drafts = {
   postAll: 'Post all ({{waiting}} waiting)',
   postedSome: '{{posted}} of {{all}} posted',
   withheld:
-    'Your roles no longer show costs, so your purchase drafts are hidden. They stay on this phone.',
+    'Your roles no longer show costs, so your purchase drafts are hidden. They stay on this device.',
   empty: {
     title: 'No drafts',
     message:
-      'A document is saved here as you type, and stays on this phone until it is posted.',
+      'A document is saved here as you type, and stays on this device until it is posted.',
   },
   status: {
     notSaved: 'Not saved',
@@ -34,13 +34,13 @@ export const drafts = {
     deactivated:
       'Deactivated: {{names}}. Have that undone and post again, or choose another.',
     storageFailed:
-      'The draft could not be saved, so nothing was sent. Free some space on the phone and try again.',
+      'The draft could not be saved, so nothing was sent. Free some space on the device and try again.',
   },
   delete: {
     action: 'Delete draft',
     title: 'Delete this draft?',
     message: 'This can’t be undone.',
-    handedOver: 'The other phone keeps its copy, and can still post it.',
+    handedOver: 'The other device keeps its copy, and can still post it.',
     wasPosted:
       'It had already been posted as {{number}}. The owner can void it.',
     mayBePosted:
@@ -48,10 +48,10 @@ export const drafts = {
     failed: 'The draft could not be deleted. Try again.',
   },
   unreadable: {
-    all: 'The drafts on this phone could not be read. Nothing has been deleted.',
-    some_one: '{{count}} draft could not be read. It is still on this phone.',
+    all: 'The drafts on this device could not be read. Nothing has been deleted.',
+    some_one: '{{count}} draft could not be read. It is still on this device.',
     some_other:
-      '{{count}} drafts could not be read. They are still on this phone.',
+      '{{count}} drafts could not be read. They are still on this device.',
     delete_one: 'Delete the unreadable draft',
     delete_other: 'Delete the unreadable drafts',
   },

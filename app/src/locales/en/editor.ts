@@ -12,7 +12,7 @@ export const editor = {
   handBack: 'Hand back',
   getBack: 'Get it back',
   saved: 'Draft saved',
-  notSaved: 'Not saved. The phone’s storage may be full.',
+  notSaved: 'Not saved. The device’s storage may be full.',
   sending: 'Wait until this is posted.',
   needsLines: 'Add a line first.',
   waiting:
@@ -27,7 +27,7 @@ export const editor = {
   unanswered:
     'The server did not answer, so this may be posted already. It can be changed again once the server has been asked. Posting again is safe.',
   handedOver:
-    'This draft is on another phone, and locked until you get it back.',
+    'This draft is on another device, and locked until you get it back.',
   overCreditLimit: 'Over the credit limit',
   gone: {
     title: 'This draft is no longer here',
@@ -93,7 +93,7 @@ export const editor = {
   noGoods: 'Search for a product, or scan its barcode.',
   noMatch: 'No product matches “{{query}}”.',
   codeNotHereYet:
-    'Products are still being copied to this phone. Try {{code}} again shortly.',
+    'Products are still being copied to this device. Try {{code}} again shortly.',
   unknownCode: 'No product has the code {{code}}.',
   full: 'A document holds up to {{most}} lines. Put the rest on another.',
   editLine: 'Edit {{name}}',

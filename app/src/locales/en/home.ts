@@ -4,7 +4,7 @@ export const home = {
   drafts_one: '{{count}} draft',
   drafts_other: '{{count}} drafts',
   toPost: '{{waiting}} to post',
-  onThisPhone: 'on this phone',
+  onThisPhone: 'on this device',
   warnings_one: '{{count}} warning',
   warnings_other: '{{count}} warnings',
   stockAndDebts: 'stock, debts',

@@ -51,7 +51,7 @@ export const imports = {
   failed: 'Nothing was imported',
   understood: 'OK',
   notOpened:
-    'This file could not be opened. Save it to the phone and choose it again.',
+    'This file could not be opened. Save it to the device and choose it again.',
   mayBeStored:
     'The server did not answer, so the file may or may not be imported. Trying again is safe: nothing is added twice.',
   rows_one: '1 row',

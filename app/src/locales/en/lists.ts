@@ -7,14 +7,14 @@ export const lists = {
   deactivated: '{{name}} was deactivated.',
   reactivated: '{{name}} is active again.',
   import: 'Import a file',
-  pulling: 'Copying the catalogue to this phone',
+  pulling: 'Copying the catalogue to this device',
   offline: 'Offline. These figures are from {{when}}.',
   behind: 'Could not update. These figures are from {{when}}.',
   noMatches: 'Nothing found',
   noMatchesFor: 'Nothing matches “{{words}}”. Try fewer letters.',
   noneHere: 'There is nothing in this list.',
-  notHere: 'Not on this phone yet',
-  notHereHint: 'It will show once the phone has caught up with the server.',
+  notHere: 'Not on this device yet',
+  notHereHint: 'It will show once the device has caught up with the server.',
   openingsLocked:
     'The books are closed through {{date}}. Opening balances can be set once the owner reopens them.',
   warehouses: {

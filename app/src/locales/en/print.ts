@@ -14,7 +14,7 @@ export const print = {
   choose: 'Choose a printer',
   paired: 'Paired',
   nonePaired: 'None paired yet',
-  pairedDevices: 'Paired with this phone',
+  pairedDevices: 'Paired with this device',
   nearby: 'Nearby',
   links: {classic: 'Bluetooth', ble: 'Bluetooth LE', serial: 'Serial'},
   dialog: 'Print dialog',
@@ -54,13 +54,13 @@ export const print = {
   cut: 'Cut after each copy',
   cutHint: 'For printers with a cutter',
   test: 'Test print',
-  noBluetooth: 'This phone has no Bluetooth. Share the slip as text instead.',
+  noBluetooth: 'This device has no Bluetooth. Share the slip as text instead.',
   bluetoothSilent:
     'Bluetooth did not answer. Switch it off and on, then try again.',
   permission: {
     title: 'Allow Bluetooth to print',
     message:
-      'Stockslip uses Bluetooth only to find your printer and send it slips. Allow it in the phone’s settings, then try again.',
+      'Stockslip uses Bluetooth only to find your printer and send it slips. Allow it in the device’s settings, then try again.',
     action: 'Open settings',
   },
   off: {
@@ -81,7 +81,7 @@ export const print = {
     pairing_failed:
       'Could not pair with {{name}}. If it asks for a PIN, try 0000 or 1234.',
     unreachable:
-      '{{name}} does not answer. Check that it is on, close by and not in use by another phone.',
+      '{{name}} does not answer. Check that it is on, close by and not in use by another device.',
     not_a_printer:
       '{{name}} is not a printer that Stockslip can use. Choose another.',
     paper_out:

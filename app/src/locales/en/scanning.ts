@@ -30,7 +30,7 @@ export const scanning = {
   denied: {
     title: 'Allow the camera to scan',
     message:
-      'Stockslip may not use the camera. Allow it in the phone’s settings.',
+      'Stockslip may not use the camera. Allow it in the device’s settings.',
   },
   asking: 'Allow the camera when the browser asks.',
   refused: {

@@ -2,7 +2,7 @@ export const staff = {
   title: 'Staff and roles',
   add: 'Invite someone',
   alone:
-    'It is only you so far. Invite your staff, and each will see their own work on their own phone.',
+    'It is only you so far. Invite your staff, and each will see their own work on their own device.',
   you: 'You',
   invited: 'Invited',
   inviteEnded: 'Invite ended',
@@ -36,9 +36,9 @@ export const staff = {
       'Join {{company}} in Stockslip:\n{{link}}\n\nOr, in the app:\nServer address: {{server}}\nInvite code: {{inviteCode}}',
   },
   signOut: {
-    action: 'Sign out phones',
+    action: 'Sign out devices',
     question: 'Sign {{name}} out everywhere?',
-    effect: 'Use this for a lost phone. {{wayBack}}',
+    effect: 'Use this for a lost device. {{wayBack}}',
     done: '{{name}} is signed out.',
   },
   deactivate: {

@@ -16,5 +16,5 @@ export const warnings = {
   reordered_other: '{{count}} purchase drafts are ready.',
   alreadyDrafted: 'Everything that is low is already on a purchase draft.',
   notSaved:
-    'The drafts could not be saved on this phone. Free some space before closing the app.',
+    'The drafts could not be saved on this device. Free some space before closing the app.',
 };

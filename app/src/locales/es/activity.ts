@@ -38,7 +38,7 @@ export const activity: Translation<typeof source> = {
   marks: {
     voided: '{{number}} ya no cuenta',
     back_dated: 'Con fecha anterior: {{date}}',
-    sent_late: 'Esperaba en un teléfono desde el {{date}}',
+    sent_late: 'Esperaba en un dispositivo desde el {{date}}',
     correction: 'Sustituye a un documento anulado del {{date}}',
     unlinked_return: 'Devolución sin documento original',
     zero_price: 'Un precio de 0',

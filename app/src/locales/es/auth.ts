@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const auth: Translation<typeof source> = {
   tagline: 'Compra, vende, cuenta e imprime.',
   signIn: 'Iniciar sesión',
-  ended: 'Se cerró tu sesión. Tus borradores siguen en este teléfono.',
+  ended: 'Se cerró tu sesión. Tus borradores siguen en este dispositivo.',
   server: {
     label: 'Dirección del servidor',
     hint: 'Cada negocio tiene el suyo. Pregunta al propietario.',
@@ -58,7 +58,7 @@ export const auth: Translation<typeof source> = {
     removed: {
       title: 'Ya no tienes acceso',
       message:
-        'Un propietario de {{names}} te desactivó. Si es un error, pídele que te reactive y vuelve a entrar. Tus borradores siguen en este teléfono.',
+        'Un propietario de {{names}} te desactivó. Si es un error, pídele que te reactive y vuelve a entrar. Tus borradores siguen en este dispositivo.',
     },
     closed: {
       title: 'Necesitas una invitación',
@@ -71,7 +71,7 @@ export const auth: Translation<typeof source> = {
     title: 'Añadir correo o teléfono',
     note: 'Para volver a entrar sin invitación',
     message:
-      'Así podrás volver a entrar, en cualquier teléfono, sin otra invitación.',
+      'Así podrás volver a entrar, en cualquier dispositivo, sin otra invitación.',
     action: 'Añadir',
     done: 'Ya puedes entrar con {{address}}.',
   },
@@ -84,11 +84,11 @@ export const auth: Translation<typeof source> = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message:
-      'Tus borradores se quedan en este teléfono para cuando vuelvas a entrar.',
+      'Tus borradores se quedan en este dispositivo para cuando vuelvas a entrar.',
     lastOwnerTitle: 'Añade antes un correo o teléfono',
     lastOwner:
       'Ningún propietario de esta empresa tiene uno. Si cierras sesión, puede que nadie pueda volver a darte acceso.',
     needsInvite:
-      'Necesitarás otra invitación del propietario para volver a entrar. Tus borradores se quedan en este teléfono.',
+      'Necesitarás otra invitación del propietario para volver a entrar. Tus borradores se quedan en este dispositivo.',
   },
 };

@@ -6,11 +6,11 @@ export const drafts: Translation<typeof source> = {
   postAll: 'Registrar todos ({{waiting}} en espera)',
   postedSome: 'Registrados: {{posted}} de {{all}}',
   withheld:
-    'Tus roles ya no muestran costes, así que tus borradores de compra están ocultos. Siguen en este teléfono.',
+    'Tus roles ya no muestran costes, así que tus borradores de compra están ocultos. Siguen en este dispositivo.',
   empty: {
     title: 'No hay borradores',
     message:
-      'Cada documento se guarda aquí mientras escribes y sigue en este teléfono hasta que se registra.',
+      'Cada documento se guarda aquí mientras escribes y sigue en este dispositivo hasta que se registra.',
   },
   status: {
     notSaved: 'Sin guardar',
@@ -18,7 +18,7 @@ export const drafts: Translation<typeof source> = {
     conflict: 'Registrado distinto',
     unanswered: 'Sin respuesta',
     waiting: 'En espera',
-    handedOver: 'En otro teléfono',
+    handedOver: 'En otro dispositivo',
     in_progress: 'En revisión',
     partial: 'Revisado en parte',
     complete: 'Revisado',
@@ -37,13 +37,14 @@ export const drafts: Translation<typeof source> = {
     deactivated:
       'Se ha desactivado: {{names}}. Pide que se reactive y vuelve a registrar, o elige otro.',
     storageFailed:
-      'No se pudo guardar el borrador, así que no se envió. Libera espacio en el teléfono e inténtalo de nuevo.',
+      'No se pudo guardar el borrador, así que no se envió. Libera espacio en el dispositivo e inténtalo de nuevo.',
   },
   delete: {
     action: 'Eliminar borrador',
     title: '¿Eliminar este borrador?',
     message: 'No se puede deshacer.',
-    handedOver: 'El otro teléfono conserva su copia y aún puede registrarla.',
+    handedOver:
+      'El otro dispositivo conserva su copia y aún puede registrarla.',
     wasPosted:
       'Ya estaba registrado como {{number}}. El propietario puede anularlo.',
     mayBePosted:
@@ -51,10 +52,10 @@ export const drafts: Translation<typeof source> = {
     failed: 'No se pudo eliminar el borrador. Inténtalo de nuevo.',
   },
   unreadable: {
-    all: 'No se pudieron leer los borradores de este teléfono. No se ha eliminado nada.',
-    some_one: 'No se pudo leer {{count}} borrador. Sigue en este teléfono.',
+    all: 'No se pudieron leer los borradores de este dispositivo. No se ha eliminado nada.',
+    some_one: 'No se pudo leer {{count}} borrador. Sigue en este dispositivo.',
     some_other:
-      'No se pudieron leer {{count}} borradores. Siguen en este teléfono.',
+      'No se pudieron leer {{count}} borradores. Siguen en este dispositivo.',
     delete_one: 'Eliminar el borrador ilegible',
     delete_other: 'Eliminar los borradores ilegibles',
   },

@@ -11,11 +11,11 @@ export const editor: Translation<typeof source> = {
   post: 'Registrar',
   postAnyway: 'Registrar de todos modos',
   inspect: 'Revisar',
-  handOver: 'Pasar a otro teléfono',
+  handOver: 'Pasar a otro dispositivo',
   handBack: 'Devolver',
   getBack: 'Recuperarlo',
   saved: 'Borrador guardado',
-  notSaved: 'Sin guardar. Puede que el teléfono no tenga espacio.',
+  notSaved: 'Sin guardar. Puede que el dispositivo no tenga espacio.',
   sending: 'Espera a que se registre.',
   needsLines: 'Añade primero una línea.',
   waiting:
@@ -29,7 +29,7 @@ export const editor: Translation<typeof source> = {
   unanswered:
     'El servidor no respondió, así que puede estar ya registrado. Podrás cambiarlo cuando el servidor lo confirme. Registrarlo otra vez no lo duplica.',
   handedOver:
-    'Este borrador está en otro teléfono y queda bloqueado hasta que lo recuperes.',
+    'Este borrador está en otro dispositivo y queda bloqueado hasta que lo recuperes.',
   overCreditLimit: 'Supera el límite de crédito',
   gone: {
     title: 'Este borrador ya no está aquí',
@@ -101,7 +101,7 @@ export const editor: Translation<typeof source> = {
   noGoods: 'Busca un producto o escanea su código de barras.',
   noMatch: 'Ningún producto coincide con «{{query}}».',
   codeNotHereYet:
-    'Los productos aún se están copiando a este teléfono. Vuelve a probar {{code}} en un momento.',
+    'Los productos aún se están copiando a este dispositivo. Vuelve a probar {{code}} en un momento.',
   unknownCode: 'Ningún producto tiene el código {{code}}.',
   full: 'Un documento admite hasta {{most}} líneas. Pon el resto en otro.',
   editLine: 'Editar {{name}}',

@@ -7,20 +7,20 @@ export const handover: Translation<typeof source> = {
   position: 'Código {{position}} de {{total}}',
   previous: 'Código anterior',
   next: 'Código siguiente',
-  how_one: 'En el otro teléfono, abre Borradores y escanea este código.',
+  how_one: 'En el otro dispositivo, abre Borradores y escanea este código.',
   how_other:
-    'En el otro teléfono, abre Borradores y escanea los {{count}} códigos, en cualquier orden.',
+    'En el otro dispositivo, abre Borradores y escanea los {{count}} códigos, en cualquier orden.',
   locked: 'Tu copia queda bloqueada hasta que te la devuelvan o la recuperes.',
   scanBack: 'Escanear de vuelta',
   takeBack: 'Recuperar',
   takeBackTitle: '¿Recuperar este borrador?',
   takeBackMessage:
-    'No recibirás lo que se cambió o revisó en el otro teléfono. Solo una de las dos copias se podrá registrar.',
+    'No recibirás lo que se cambió o revisó en el otro dispositivo. Solo una de las dos copias se podrá registrar.',
   cannot: 'Este borrador no se puede pasar',
-  gone: 'Este borrador ya no está en este teléfono',
+  gone: 'Este borrador ya no está en este dispositivo',
   receiveTitle: 'Recibir borrador',
   receiveHow:
-    'Apunta la cámara al código del otro teléfono o del tique del borrador. No hace falta conexión.',
+    'Apunta la cámara al código del otro dispositivo o del tique del borrador. No hace falta conexión.',
   progress: 'Códigos leídos: {{read}} de {{total}}',
   missing: 'Falta escanear: {{positions}}',
   received: 'Borrador recibido',
@@ -29,16 +29,16 @@ export const handover: Translation<typeof source> = {
     inspection: 'Ya tenías este pedido. Se conserva tu revisión.',
   },
   postedElsewhere:
-    'Otro teléfono registró uno de tus borradores como {{number}}.',
+    'Otro dispositivo registró uno de tus borradores como {{number}}.',
   inspectOnly:
     'Puedes revisar este pedido y devolverlo. Solo el personal de ventas puede cambiarlo o registrarlo.',
   readOnly:
     'Tu rol no puede cambiar ni registrar este borrador. Pásalo a alguien que pueda.',
   notStored:
-    'Borrador recibido, pero sin guardar. Puede que el teléfono no tenga espacio.',
+    'Borrador recibido, pero sin guardar. Puede que el dispositivo no tenga espacio.',
   replaceTitle: 'Ya tienes este borrador',
   replaceMessage:
-    'Al reemplazar tu copia se pierde lo que cambiaste o revisaste en este teléfono.',
+    'Al reemplazar tu copia se pierde lo que cambiaste o revisaste en este dispositivo.',
   replace: 'Reemplazar mi copia',
   keepMine: 'Conservar mi copia',
   problems: {
@@ -51,11 +51,11 @@ export const handover: Translation<typeof source> = {
     damaged:
       'Este código está dañado. Pide que lo muestren o impriman de nuevo.',
     newer_version:
-      'Este código es de un Stockslip más reciente. Actualiza la aplicación en este teléfono.',
+      'Este código es de un Stockslip más reciente. Actualiza la aplicación en este dispositivo.',
     other_company: 'Este borrador pertenece a otra empresa.',
     not_your_role: 'Tu rol no trabaja con este tipo de documento.',
     posted: 'Este borrador ya se registró como {{number}}.',
     already_sent:
-      'Este teléfono ya envió este borrador al servidor. Ábrelo en Borradores para ver qué pasó con él.',
+      'Este dispositivo ya envió este borrador al servidor. Ábrelo en Borradores para ver qué pasó con él.',
   },
 };

@@ -53,7 +53,7 @@ export const imports: Translation<typeof source> = {
   failed: 'No se importó nada',
   understood: 'Entendido',
   notOpened:
-    'No se pudo abrir el archivo. Guárdalo en el teléfono y elígelo de nuevo.',
+    'No se pudo abrir el archivo. Guárdalo en el dispositivo y elígelo de nuevo.',
   mayBeStored:
     'El servidor no respondió, así que no se sabe si se importó. Puedes reintentarlo: nada se añade dos veces.',
   rows_one: '1 fila',

@@ -52,7 +52,7 @@ export const inspection: Translation<typeof source> = {
   openOrder: 'Abrir el pedido',
   locked: {
     title: 'Este pedido está bloqueado',
-    message: 'Se ha pasado a otro teléfono o se ha enviado a registrar.',
+    message: 'Se ha pasado a otro dispositivo o se ha enviado a registrar.',
   },
   noLines: {
     title: 'Aún no hay nada que revisar',

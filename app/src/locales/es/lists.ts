@@ -10,14 +10,15 @@ export const lists: Translation<typeof source> = {
   deactivated: 'Se desactivó {{name}}.',
   reactivated: 'Se reactivó {{name}}.',
   import: 'Importar un archivo',
-  pulling: 'Copiando el catálogo a este teléfono',
+  pulling: 'Copiando el catálogo a este dispositivo',
   offline: 'Sin conexión. Estas cifras son de {{when}}.',
   behind: 'No se pudo actualizar. Estas cifras son de {{when}}.',
   noMatches: 'Sin resultados',
   noMatchesFor: 'Nada coincide con «{{words}}». Prueba con menos letras.',
   noneHere: 'No hay nada en esta lista.',
-  notHere: 'Aún no está en este teléfono',
-  notHereHint: 'Aparecerá cuando el teléfono se ponga al día con el servidor.',
+  notHere: 'Aún no está en este dispositivo',
+  notHereHint:
+    'Aparecerá cuando el dispositivo se ponga al día con el servidor.',
   openingsLocked:
     'Los libros están cerrados hasta el {{date}}. Los saldos iniciales se podrán indicar cuando el propietario los reabra.',
   warehouses: {

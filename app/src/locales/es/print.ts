@@ -17,7 +17,7 @@ export const print: Translation<typeof source> = {
   choose: 'Elige una impresora',
   paired: 'Vinculada',
   nonePaired: 'Ninguna vinculada',
-  pairedDevices: 'Vinculadas a este teléfono',
+  pairedDevices: 'Vinculadas a este dispositivo',
   nearby: 'Cerca',
   links: {classic: 'Bluetooth', ble: 'Bluetooth LE', serial: 'serie'},
   dialog: 'Diálogo de impresión',
@@ -59,13 +59,13 @@ export const print: Translation<typeof source> = {
   cutHint: 'Para impresoras con cortador',
   test: 'Imprimir prueba',
   noBluetooth:
-    'Este teléfono no tiene Bluetooth. Comparte el tique como texto.',
+    'Este dispositivo no tiene Bluetooth. Comparte el tique como texto.',
   bluetoothSilent:
     'El Bluetooth no responde. Apágalo, enciéndelo e inténtalo de nuevo.',
   permission: {
     title: 'Permite el Bluetooth para imprimir',
     message:
-      'Stockslip solo usa el Bluetooth para encontrar tu impresora y enviarle tiques. Permítelo en los ajustes del teléfono e inténtalo de nuevo.',
+      'Stockslip solo usa el Bluetooth para encontrar tu impresora y enviarle tiques. Permítelo en los ajustes del dispositivo e inténtalo de nuevo.',
     action: 'Abrir ajustes',
   },
   off: {
@@ -86,7 +86,7 @@ export const print: Translation<typeof source> = {
     pairing_failed:
       'No se pudo vincular {{name}}. Si pide un PIN, prueba 0000 o 1234.',
     unreachable:
-      '{{name}} no responde. Comprueba que esté encendida, cerca y que no la use otro teléfono.',
+      '{{name}} no responde. Comprueba que esté encendida, cerca y que no la use otro dispositivo.',
     not_a_printer:
       '{{name}} no es una impresora que Stockslip pueda usar. Elige otra.',
     paper_out: '{{name}} no tiene papel. Pon un rollo nuevo y cierra la tapa.',

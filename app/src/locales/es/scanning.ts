@@ -36,7 +36,7 @@ export const scanning: Translation<typeof source> = {
   denied: {
     title: 'Permite la cámara para escanear',
     message:
-      'Stockslip no tiene permiso para usar la cámara. Actívalo en los ajustes del teléfono.',
+      'Stockslip no tiene permiso para usar la cámara. Actívalo en los ajustes del dispositivo.',
   },
   asking: 'Permite la cámara cuando el navegador lo pida.',
   refused: {

@@ -5,7 +5,7 @@ export const staff: Translation<typeof source> = {
   title: 'Personal y roles',
   add: 'Invitar a alguien',
   alone:
-    'Por ahora solo estás tú. Invita a tu personal y cada uno verá su trabajo en su teléfono.',
+    'Por ahora solo estás tú. Invita a tu personal y cada uno verá su trabajo en su dispositivo.',
   you: 'Tú',
   invited: 'Invitado',
   inviteEnded: 'Invitación caducada',
@@ -42,7 +42,7 @@ export const staff: Translation<typeof source> = {
   signOut: {
     action: 'Cerrar sus sesiones',
     question: '¿Cerrar todas las sesiones de {{name}}?',
-    effect: 'Úsalo si se pierde un teléfono. {{wayBack}}',
+    effect: 'Úsalo si se pierde un dispositivo. {{wayBack}}',
     done: 'Se cerraron las sesiones de {{name}}.',
   },
   deactivate: {

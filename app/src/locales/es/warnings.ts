@@ -19,5 +19,5 @@ export const warnings: Translation<typeof source> = {
   reordered_other: '{{count}} borradores de compra listos.',
   alreadyDrafted: 'Todo lo que falta ya está en un borrador de compra.',
   notSaved:
-    'No se pudieron guardar los borradores en este teléfono. Libera espacio antes de cerrar la aplicación.',
+    'No se pudieron guardar los borradores en este dispositivo. Libera espacio antes de cerrar la aplicación.',
 };

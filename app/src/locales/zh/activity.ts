@@ -34,7 +34,7 @@ export const activity: Translation<typeof source> = {
   marks: {
     voided: '{{number}}不再计入',
     back_dated: '补录，单据日期为{{date}}',
-    sent_late: '自{{date}}起在手机上等待发送',
+    sent_late: '自{{date}}起在设备上等待发送',
     correction: '更正{{date}}的作废单据',
     unlinked_return: '退货未关联原单',
     zero_price: '价格为0',

@@ -66,7 +66,7 @@ export const auth: Translation<typeof source> = {
   addAddress: {
     title: '添加邮箱或手机号',
     note: '再次登录无需邀请码',
-    message: '添加后，你可以在任何手机上再次登录，无需新的邀请码。',
+    message: '添加后，你可以在任何设备上再次登录，无需新的邀请码。',
     action: '添加',
     done: '现在可以用 {{address}} 登录了。',
   },

@@ -5,10 +5,10 @@ export const drafts: Translation<typeof source> = {
   receive: '接收草稿',
   postAll: '全部过账（{{waiting}} 张待过账）',
   postedSome: '已过账 {{posted}}/{{all}} 张',
-  withheld: '你的角色已无权查看成本，采购草稿已隐藏，仍保存在这部手机上。',
+  withheld: '你的角色已无权查看成本，采购草稿已隐藏，仍保存在这台设备上。',
   empty: {
     title: '没有草稿',
-    message: '单据会边填边存到这里，过账前只保存在这部手机上。',
+    message: '单据会边填边存到这里，过账前只保存在这台设备上。',
   },
   status: {
     notSaved: '未保存',
@@ -31,20 +31,20 @@ export const drafts: Translation<typeof source> = {
     posted: '已过账：{{number}}',
     postedWithRest: '已过账：{{number}}。未发部分已存为新草稿。',
     deactivated: '已停用：{{names}}。请重新启用后再过账，或另选。',
-    storageFailed: '草稿无法保存，因此没有发送。请清理手机空间后重试。',
+    storageFailed: '草稿无法保存，因此没有发送。请清理设备空间后重试。',
   },
   delete: {
     action: '删除草稿',
     title: '删除这张草稿？',
     message: '删除后无法恢复。',
-    handedOver: '另一部手机仍保留这张草稿，并且可以过账。',
+    handedOver: '另一台设备仍保留这张草稿，并且可以过账。',
     wasPosted: '它已经过账，单号 {{number}}。老板可以作废。',
     mayBePosted: '这张草稿可能已经过账，服务器响应后才能删除。',
     failed: '草稿删除失败，请重试。',
   },
   unreadable: {
-    all: '无法读取这部手机上的草稿，没有删除任何内容。',
-    some_other: '有 {{count}} 张草稿无法读取，仍保留在手机上。',
+    all: '无法读取这台设备上的草稿，没有删除任何内容。',
+    some_other: '有 {{count}} 张草稿无法读取，仍保留在设备上。',
     delete_other: '删除无法读取的草稿',
   },
 };

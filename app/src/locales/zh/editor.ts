@@ -14,7 +14,7 @@ export const editor: Translation<typeof source> = {
   handBack: '交回',
   getBack: '取回草稿',
   saved: '草稿已保存',
-  notSaved: '未保存，手机存储空间可能已满。',
+  notSaved: '未保存，设备存储空间可能已满。',
   sending: '正在过账，请稍候。',
   needsLines: '请先添加一行。',
   waiting: '等待联网。可在此过账，或在草稿中“全部过账”。',
@@ -26,7 +26,7 @@ export const editor: Translation<typeof source> = {
   },
   unanswered:
     '服务器没有响应，此单可能已经过账。向服务器确认后才能修改。再次过账不会重复。',
-  handedOver: '草稿已转交到另一部手机，取回前不能修改。',
+  handedOver: '草稿已转交到另一台设备，取回前不能修改。',
   overCreditLimit: '超出信用额度',
   gone: {title: '草稿已不存在', message: '它已过账或被删除。'},
 

@@ -45,7 +45,7 @@ export const imports: Translation<typeof source> = {
   },
   failed: '未导入任何内容',
   understood: '知道了',
-  notOpened: '无法打开该文件。请先保存到手机，再重新选择。',
+  notOpened: '无法打开该文件。请先保存到设备，再重新选择。',
   mayBeStored:
     '服务器没有回应，无法确定是否已导入。可以放心重试，不会重复添加。',
   rows_other: '共 {{n}} 行',

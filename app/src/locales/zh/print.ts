@@ -36,7 +36,7 @@ export const print: Translation<typeof source> = {
   searchAgain: '重新搜索',
   noneFound: '未找到打印机',
   noneFoundHint:
-    '请打开打印机并放在手机旁，然后重新搜索。安卓 11 及更早版本还需开启定位。',
+    '请打开打印机并放在设备旁，然后重新搜索。安卓 11 及更早版本还需开启定位。',
   forget: '移除此打印机',
   forgotten: '已移除打印机',
   width: '纸宽',
@@ -53,12 +53,12 @@ export const print: Translation<typeof source> = {
   cut: '每份打完后切纸',
   cutHint: '适用于带切刀的打印机',
   test: '打印测试页',
-  noBluetooth: '这部手机没有蓝牙，可改为分享小票文字。',
+  noBluetooth: '这台设备没有蓝牙，可改为分享小票文字。',
   bluetoothSilent: '蓝牙没有响应。请关闭后重新打开，再试一次。',
   permission: {
     title: '打印需要蓝牙权限',
     message:
-      'Stockslip 只用蓝牙查找打印机和发送小票。请在手机设置中允许，然后重试。',
+      'Stockslip 只用蓝牙查找打印机和发送小票。请在设备设置中允许，然后重试。',
     action: '打开设置',
   },
   off: {
@@ -77,7 +77,7 @@ export const print: Translation<typeof source> = {
       '浏览器未能打开打印机列表。请确认本网站有权使用打印机，然后重试。',
     pairing_failed: '无法与 {{name}} 配对。如需 PIN 码，请试试 0000 或 1234。',
     unreachable:
-      '{{name}} 没有响应。请确认它已开机、在附近，且未被其他手机占用。',
+      '{{name}} 没有响应。请确认它已开机、在附近，且未被其他设备占用。',
     not_a_printer: '{{name}} 不是 Stockslip 能使用的打印机，请另选一台。',
     paper_out: '{{name}} 缺纸。请装入新纸卷并合上纸仓盖。',
     send_failed: '小票未能发送到 {{name}}。请检查纸张和电量。',

@@ -26,7 +26,7 @@ export const scanning: Translation<typeof source> = {
   },
   denied: {
     title: '扫码需要相机权限',
-    message: 'Stockslip 没有相机权限，请在手机设置中开启。',
+    message: 'Stockslip 没有相机权限，请在设备设置中开启。',
   },
   asking: '浏览器询问时，请允许使用相机。',
   refused: {

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const staff: Translation<typeof source> = {
   title: '员工与角色',
   add: '邀请员工',
-  alone: '目前只有你一个人。邀请员工后，每人都能在自己的手机上处理各自的工作。',
+  alone: '目前只有你一个人。邀请员工后，每人都能在自己的设备上处理各自的工作。',
   you: '你',
   invited: '已邀请',
   inviteEnded: '邀请已失效',
@@ -30,7 +30,7 @@ export const staff: Translation<typeof source> = {
   invite: {
     title: '{{name}}的邀请码',
     howTo:
-      '请对方用手机相机扫描此码，或在应用中选择“邀请码”后扫描。点“分享”可发送链接。',
+      '请对方用设备相机扫描此码，或在应用中选择“邀请码”后扫描。点“分享”可发送链接。',
     qr: '邀请二维码',
     validity: '仅可使用一次，有效期至 {{date}}。',
     message:
@@ -38,8 +38,8 @@ export const staff: Translation<typeof source> = {
   },
   signOut: {
     action: '强制退出',
-    question: '让{{name}}在所有手机上退出登录？',
-    effect: '适用于手机丢失。{{wayBack}}',
+    question: '让{{name}}在所有设备上退出登录？',
+    effect: '适用于设备丢失。{{wayBack}}',
     done: '{{name}}已退出登录。',
   },
   deactivate: {

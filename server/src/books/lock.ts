@@ -30,7 +30,7 @@ interface Subjects {
 }
 
 /** Locks what one change will touch, and gives it a place in posting order. */
-export const lockSubjects = (
+const lockSubjects = (
   tx: Transaction,
   companyId: string,
   {documentId, productIds = [], partnerIds = []}: Subjects,
@@ -44,6 +44,18 @@ export async function lockBooks(
 ) {
   const {closedThrough, seq} = await lockSubjects(tx, company.id, subjects);
   return {staff, now, company: {...company, closedThrough}, seq};
+}
+
+/** Locks, and sends `read`'s statement behind that in the same round trip. It runs once the locks are held. */
+export async function lockAndRead<Found>(
+  tx: Transaction,
+  companyId: string,
+  subjects: Subjects,
+  read: () => Promise<Found>,
+) {
+  const locking = lockSubjects(tx, companyId, subjects);
+  const [{seq}, found] = await Promise.all([locking, read()]);
+  return {seq, found};
 }
 
 /** Waits for the company's imports, on any server, and holds back later ones. */

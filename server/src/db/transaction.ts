@@ -41,8 +41,14 @@ export async function run<Row, Values>(
   return rowsOf((await on.query(query)).rows);
 }
 
+/** Holds back what is sent until the code next waits, since a write to the socket costs more than most statements do. */
+function sendAsOnePacket({connection: {stream}}: pg.PoolClient) {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /**
- * pg sends each statement at once, and PostgreSQL runs them in the order sent.
+ * No statement waits for the reply to the one before, and they run in the order sent.
  * So those that do not await one another cost one round trip.
  */
 export class Transaction {
@@ -63,6 +69,7 @@ export class Transaction {
   get #connection() {
     if (!this.#open) throw new Error('The transaction has ended.');
     this.#renewPlans();
+    sendAsOnePacket(this.#client);
     return this.#client;
   }
 

@@ -10,7 +10,7 @@ import {
 } from '@stockslip/core/documents/visibility';
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
-import {lockSubjects, whoAndWhenOf} from '../books/lock';
+import {lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
 import {readFormerPacks} from './formerPacks';
@@ -34,7 +34,7 @@ export async function postDocument(
   const findSource = () =>
     sourceId ? findDocument(tx, companyId, sourceId) : undefined;
   // A linked return needs a first look at its source to know whose balance to lock.
-  const seen = await findSource();
+  const seen = sourceId ? await findSource() : undefined;
   // What is voided stays so, and needs no lock.
   const replaced = replacesId
     ? await findReplaced(tx, companyId, replacesId)
@@ -43,9 +43,10 @@ export async function postDocument(
     withSourceDefaults(withReplacedDefaults(request, replaced), seen),
   );
 
-  const {seq} = await lockSubjects(tx, companyId, ids);
-  const {session, storedFingerprint, config, records, readStock} =
-    await readReferences(tx, companyId, type, ids, sessionId);
+  const {seq, found} = await lockAndRead(tx, companyId, ids, () =>
+    readReferences(tx, companyId, type, ids, sessionId),
+  );
+  const {session, storedFingerprint, config, records, readStock} = found;
   const source = await findSource();
 
   const {caller} = toSession(session);

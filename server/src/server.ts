@@ -21,6 +21,7 @@ import {openApiDocument} from './http/openApi';
 import {createServe} from './http/serve';
 import {serveWebApp} from './http/webApp';
 import {serveImports} from './imports/routes';
+import {serveJournal} from './journal/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
 import {servePhotos} from './photos/routes';
@@ -46,6 +47,7 @@ const AREAS = [
   serveReports,
   serveImports,
   serveExports,
+  serveJournal,
   serveActivity,
 ];
 

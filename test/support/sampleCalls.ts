@@ -32,11 +32,13 @@ export const REPORT_READERS = {
   'capital-occupancy': either(KEEPER, BOOKS),
   'stock-value': either(KEEPER, BOOKS),
   'top-purchases': either(KEEPER, BOOKS),
+  'purchase-detail': either(KEEPER, BOOKS),
   ...Object.fromEntries(
     `dashboard sales-detail product-ranking partner-balances receivable-ages payable-ages
      sales-collections receivables-ledger daily-receivables daily-payables daily-funds
      daily-income daily-expenses partner-expenses count-differences expense-detail
-     income-detail supplier-statement account-statement`
+     income-detail supplier-statement account-statement
+     other-income profit-and-loss tax tax-detail`
       .split(/\s+/)
       .map(name => [name, BOOKS]),
   ),
@@ -244,9 +246,16 @@ export function sampleCalls(
     call('listImports', OWNER),
     call('getImport', OWNER, at(ids.import)),
     call('undoImport', OWNER, at(ids.import)),
-    ...['products', 'stock', 'partners', 'cards', 'documents'].map(name =>
+    ...['products', 'stock', 'partners', 'cards'].map(name =>
       call('exportAll', OWNER, {params: {name}, query: {format: 'csv'}}),
     ),
+    call('exportDocuments', BOOKS, {query: {...range, format: 'csv'}}),
+    call('exportJournal', BOOKS, {query: {...range, format: 'csv'}}),
+    call('listJournalAccounts', BOOKS),
+    call('nameJournalAccount', OWNER, {
+      params: {key: ids.account},
+      body: {name: '1000 Till'},
+    }),
 
     call('listClosings', OWNER),
     call('listActivity', OWNER),

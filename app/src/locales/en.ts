@@ -11,6 +11,7 @@ import {handover} from './en/handover';
 import {home} from './en/home';
 import {imports} from './en/imports';
 import {inspection} from './en/inspection';
+import {journal} from './en/journal';
 import {lists} from './en/lists';
 import {members} from './en/members';
 import {partners} from './en/partners';
@@ -39,6 +40,7 @@ export const en = {
   home,
   imports,
   inspection,
+  journal,
   lists,
   members,
   partners,

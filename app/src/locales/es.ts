@@ -11,6 +11,7 @@ import {handover} from './es/handover';
 import {home} from './es/home';
 import {imports} from './es/imports';
 import {inspection} from './es/inspection';
+import {journal} from './es/journal';
 import {lists} from './es/lists';
 import {members} from './es/members';
 import {partners} from './es/partners';
@@ -39,6 +40,7 @@ export const es = {
   home,
   imports,
   inspection,
+  journal,
   lists,
   members,
   partners,

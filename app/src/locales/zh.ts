@@ -11,6 +11,7 @@ import {handover} from './zh/handover';
 import {home} from './zh/home';
 import {imports} from './zh/imports';
 import {inspection} from './zh/inspection';
+import {journal} from './zh/journal';
 import {lists} from './zh/lists';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
@@ -39,6 +40,7 @@ export const zh = {
   home,
   imports,
   inspection,
+  journal,
   lists,
   members,
   partners,

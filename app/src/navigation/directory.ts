@@ -129,7 +129,12 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     place: 'Settings',
     admits: overseers,
   },
-  Export: setting('export', 'settings.export', overseers),
+  Export: setting('export', 'settings.export', holding('readAllDocuments')),
+  JournalAccounts: setting(
+    'journal-accounts',
+    'journal.accounts',
+    holding('seeProfit'),
+  ),
   PrinterSettings: setting('printer', 'settings.printer'),
   AddAddress: {path: 'settings/add-address', place: 'Settings'},
   JoinCompany: {path: 'settings/join', place: 'Settings'},

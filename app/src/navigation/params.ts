@@ -30,6 +30,7 @@ export type ScreenParams = {
   Import: {kind: ImportKind};
   PastImport: {id: string};
   Export: undefined;
+  JournalAccounts: undefined;
 
   Inspection: {draftId: string};
 

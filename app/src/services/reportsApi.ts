@@ -1,16 +1,8 @@
 import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import type {ReportPage, ReportSelection} from '@stockslip/core/reports/page';
-import type {AppThunk} from '../store/types';
-import {api, pages, query, request} from './api';
-
-export const {useGetReportQuery, useReportPagesInfiniteQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      getReport: query(build, 'getReport', ['Reports']),
-      reportPages: pages(build, 'getReport', ['Reports']),
-    }),
-  });
+import type {AppDispatch, AppThunk} from '../store/types';
+import {api, asQueryResult, pages, query, request} from './api';
 
 /** A report's pages as one. Its `next` is set only if there are more than `mostRows`. */
 export const readReport =
@@ -34,3 +26,22 @@ export const readReport =
     }
     return whole;
   };
+
+export const {
+  useGetReportQuery,
+  useReportPagesInfiniteQuery,
+  useWholeReportQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getReport: query(build, 'getReport', ['Reports']),
+    reportPages: pages(build, 'getReport', ['Reports']),
+    wholeReport: build.query<
+      ReportPage,
+      {name: ReportName; selection: ReportSelection}
+    >({
+      queryFn: ({name, selection}, {dispatch}) =>
+        asQueryResult((dispatch as AppDispatch)(readReport(name, selection))),
+      providesTags: ['Reports'],
+    }),
+  }),
+});

@@ -14,7 +14,8 @@ import {EditorScreen} from '../screens/editor/EditorScreen';
 import {HandOverScreen} from '../screens/handover/HandOverScreen';
 import {ReceiveDraftScreen} from '../screens/handover/ReceiveDraftScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
-import {ExportScreen} from '../screens/imports/ExportScreen';
+import {ExportScreen} from '../screens/exports/ExportScreen';
+import {JournalAccountsScreen} from '../screens/exports/JournalAccountsScreen';
 import {ImportScreen} from '../screens/imports/ImportScreen';
 import {PastImportScreen} from '../screens/imports/PastImportScreen';
 import {InspectionScreen} from '../screens/inspection/InspectionScreen';
@@ -65,6 +66,7 @@ export const screens: {
   Import: ImportScreen,
   PastImport: PastImportScreen,
   Export: ExportScreen,
+  JournalAccounts: JournalAccountsScreen,
   Inspection: InspectionScreen,
   Warehouses: WarehousesScreen,
   Accounts: AccountsScreen,

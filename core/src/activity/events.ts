@@ -15,6 +15,7 @@ export const SUBJECTS = [
   'company',
   'entry_config',
   'tax_rate',
+  'journal_account',
 ] as const;
 export type ActivitySubject = (typeof SUBJECTS)[number];
 
@@ -39,5 +40,5 @@ export type ActivityTopic = (typeof TOPICS)[number];
 export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
   documents: ['document'],
   records: [...RECORD_SUBJECTS, 'import'],
-  settings: ['staff', 'company', 'entry_config', 'tax_rate'],
+  settings: ['staff', 'company', 'entry_config', 'tax_rate', 'journal_account'],
 };

@@ -5,7 +5,7 @@ import {importOptions} from '../imports/options';
 import {importPreview, progress} from '../imports/preview';
 import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes, type Access} from './route';
-import {sheetQuery} from './sheetQuery';
+import {datedSheetQuery, sheetQuery} from './sheetQuery';
 
 const pastImport = z.object({
   id: z.string(),
@@ -87,12 +87,21 @@ export const importsRoutes = defineRoutes({
     slow: true,
     reply: undoState,
   },
+  exportDocuments: {
+    method: 'GET',
+    path: '/exports/documents',
+    summary:
+      'Every line of the documents of some dates, or of all, as a spreadsheet',
+    access: 'readAllDocuments',
+    query: datedSheetQuery,
+    download: true,
+  },
   exportAll: {
     method: 'GET',
     path: '/exports/:name',
     summary: 'All the records of one kind, as a spreadsheet',
     access: 'seeEverything',
-    params: z.object({name: z.enum(EXPORTS)}),
+    params: z.object({name: z.enum(EXPORTS).exclude(['documents'])}),
     query: sheetQuery,
     download: true,
   },

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import * as field from '../checks/fields';
 import {REPORT_NAMES} from '../reports/definitions';
 import {reportPage, reportSelection} from '../reports/page';
 import {listQuery} from './paging';
@@ -13,6 +14,12 @@ const byReport = {
   params: z.object({name: z.string().meta({enum: REPORT_NAMES})}),
 } as const;
 
+const comparedWith = field.day
+  .optional()
+  .describe(
+    'For profit-and-loss: the earlier period, if not the one just before',
+  );
+
 export const reportsRoutes = defineRoutes({
   getReport: {
     ...byReport,
@@ -26,7 +33,10 @@ export const reportsRoutes = defineRoutes({
     ...byReport,
     path: '/reports/:name/export',
     summary: 'A whole report or statement as a spreadsheet',
-    query: reportSelection.extend(sheetQuery.shape),
+    query: reportSelection.extend(sheetQuery.shape).extend({
+      beforeFrom: comparedWith,
+      beforeTo: comparedWith,
+    }),
     download: true,
   },
 });

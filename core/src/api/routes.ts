@@ -3,6 +3,7 @@ import {authRoutes} from './auth';
 import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
+import {journalRoutes} from './journal';
 import {recordsRoutes} from './records';
 import {reportsRoutes} from './reports';
 import {staffRoutes} from './staff';
@@ -22,6 +23,7 @@ export const routes = {
   ...handoverRoutes,
   ...reportsRoutes,
   ...importsRoutes,
+  ...journalRoutes,
   ...activityRoutes,
 };
 

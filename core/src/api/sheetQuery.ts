@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import * as field from '../checks/fields';
 import {SHEET_FORMATS} from '../reports/sheet';
 import {LANGUAGES} from '../text/languages';
 
@@ -12,3 +13,8 @@ export const sheetQuery = z.object({
     .describe('For CSV. With a decimal comma, semicolons part the cells'),
 });
 export type SheetOptions = z.output<typeof sheetQuery>;
+
+export const datedSheetQuery = sheetQuery.extend({
+  from: field.day.optional(),
+  to: field.day.optional(),
+});

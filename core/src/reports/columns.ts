@@ -8,7 +8,8 @@ export type RowSubject =
   | 'partner'
   | 'warehouse'
   | 'account'
-  | 'category';
+  | 'category'
+  | 'taxRate';
 
 export const AGE_FIGURES = [
   'notDue',
@@ -18,17 +19,36 @@ export const AGE_FIGURES = [
   'over90',
 ] as const;
 
+export const TAX_FIGURES = [
+  'salesNet',
+  'salesTax',
+  'purchasesNet',
+  'purchasesTax',
+  'due',
+] as const;
+
+/** The lines of the profit and loss, from top to bottom. */
+export const PROFIT_FIGURES = [
+  'sales',
+  'cost',
+  'grossProfit',
+  'otherIncome',
+  'expenses',
+  'stockLosses',
+  'roundedOff',
+  'cashShort',
+  'netProfit',
+] as const;
+
 export const REPORT_FIGURES = [
   'qty',
   'amount',
-  'cost',
   'profit',
   'value',
   'receivable',
   'payable',
   'overdue',
   'opening',
-  'sales',
   'returns',
   'collected',
   'receipts',
@@ -40,12 +60,12 @@ export const REPORT_FIGURES = [
   'closing',
   'balance',
   'other',
-  'expenses',
-  'grossProfit',
   'corrections',
   'countDifference',
   'stockValue',
   ...AGE_FIGURES,
+  ...TAX_FIGURES,
+  ...PROFIT_FIGURES,
 ] as const;
 export type Figure = (typeof REPORT_FIGURES)[number];
 
@@ -70,6 +90,7 @@ export const FILTERS = [
   'salespersonId',
   'accountId',
   'categoryId',
+  'taxRateId',
 ] as const;
 export type Filter = (typeof FILTERS)[number];
 export type Filters = Partial<Record<Filter, string>>;

@@ -2,16 +2,24 @@ import type {Side} from '../documents/types';
 import {holdsAny, type Roles} from '../roles/roles';
 import {
   AGE_FIGURES,
+  PROFIT_FIGURES,
+  TAX_FIGURES,
   type Figure,
   type Filter,
   type Sort,
   type Sorting,
   type RowSubject,
 } from './columns';
-import type {Preset} from './periods';
+import {ACCOUNTING_PRESETS, type Preset} from './periods';
 
 /** The questions that the Reports tab is arranged by. */
-export const REPORT_GROUPS = ['sales', 'debts', 'money', 'stock'] as const;
+export const REPORT_GROUPS = [
+  'sales',
+  'debts',
+  'money',
+  'stock',
+  'accounts',
+] as const;
 type ReportGroup = (typeof REPORT_GROUPS)[number];
 
 export interface ReportDefinition<Name extends string = ReportName> {
@@ -21,6 +29,8 @@ export interface ReportDefinition<Name extends string = ReportName> {
   roles: Roles;
   /** The period that it opens on. */
   preset: Preset;
+  /** The periods that it offers, where they are not the usual ones. */
+  presets?: readonly Preset[];
   /** Set where it shows how things stood at the end of `to`, whatever `from` is. */
   snapshot?: true;
   filters: readonly Filter[];
@@ -131,6 +141,9 @@ const spending = {
   headline: 'amount',
   opens: {report: 'expense-detail'},
 } as const;
+
+const accounting = {...books, presets: ACCOUNTING_PRESETS} as const;
+const taxed = {...accounting, figures: TAX_FIGURES, headline: 'due'} as const;
 
 const indicators = [
   'sales',
@@ -268,6 +281,19 @@ export const reports = defineReports({
     roles: ['warehouse', 'bookkeeper'],
     side: 'payable',
   },
+  'purchase-detail': {
+    ...books,
+    group: 'stock',
+    roles: ['warehouse', 'bookkeeper'],
+    filters: ['partnerId', 'productId', 'warehouseId'],
+    side: 'payable',
+    subjects: ['product', 'date', 'document', 'partner'],
+    figures: ['qty', 'amount'],
+    headline: 'amount',
+    sorting: newest,
+    chart: trend('amount'),
+    opens: 'document',
+  },
   'count-differences': {
     ...books,
     group: 'stock',
@@ -278,10 +304,44 @@ export const reports = defineReports({
     sorting: newest,
     opens: 'document',
   },
+  'profit-and-loss': {
+    ...accounting,
+    group: 'accounts',
+    filters: [],
+    subjects: ['category'],
+    figures: ['otherIncome', 'expenses'],
+    headline: 'netProfit',
+    totals: PROFIT_FIGURES,
+    sorting: most('expenses'),
+    opens: {report: 'expense-detail'},
+  },
+  tax: {
+    ...taxed,
+    group: 'accounts',
+    filters: [],
+    subjects: ['taxRate'],
+    sorting: most('salesNet'),
+    opens: {report: 'tax-detail'},
+  },
+  'tax-detail': {
+    ...taxed,
+    filters: ['taxRateId'],
+    subjects: ['document', 'date', 'partner', 'taxRate'],
+    sorting: newest,
+    opens: 'document',
+  },
   'stock-value': {...held, subjects: ['product'], opens: 'product'},
   'expense-detail': {
     ...daily,
     filters: spending.filters,
+    subjects: ['category', 'date', 'document', 'partner'],
+    figures: ['amount'],
+    headline: 'amount',
+    opens: 'document',
+  },
+  'other-income': {
+    ...daily,
+    filters: ['partnerId'],
     subjects: ['category', 'date', 'document', 'partner'],
     figures: ['amount'],
     headline: 'amount',

@@ -38,6 +38,9 @@ const row = z
     accountName: text,
     categoryId: text.nullable(),
     categoryName: text.nullable(),
+    taxRateId: text,
+    taxRateName: text,
+    percent: text,
     /** True where the row is a cost correction, and no sale. */
     correction: z.boolean(),
   })

@@ -1,4 +1,6 @@
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
+import {startOfQuarter} from 'date-fns/startOfQuarter';
 import {subMonths} from 'date-fns/subMonths';
 import {
   dateToDay,
@@ -22,13 +24,37 @@ export const PRESETS = [
   'lastMonth',
   'thisYear',
 ] as const;
-export type Preset = (typeof PRESETS)[number];
+
+/** The periods that accounts and tax returns are made for. */
+export const ACCOUNTING_PRESETS = [
+  'thisMonth',
+  'lastMonth',
+  'lastQuarter',
+  'thisYear',
+  'lastYear',
+] as const;
+
+export type Preset = (typeof PRESETS | typeof ACCOUNTING_PRESETS)[number];
 
 const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
-function monthBefore(day: Day): Period {
-  const to = shiftDay(firstOfMonth(day), -1);
-  return {from: firstOfMonth(to), to};
+const firstOfYear = (day: Day): Day => `${day.slice(0, 4)}-01-01`;
+
+const monthsEarlier = (day: Day, months: number) =>
+  dateToDay(subMonths(dayToDate(day), months));
+
+/** So many whole months, ending just before the first day of another. */
+const monthsUpTo = (first: Day, months: number): Period => ({
+  from: monthsEarlier(first, months),
+  to: shiftDay(first, -1),
+});
+
+/** None, unless the period begins and ends with a month. */
+function wholeMonthsIn({from, to}: Period) {
+  const next = shiftDay(to, 1);
+  return [from, next].every(day => day === firstOfMonth(day))
+    ? differenceInCalendarMonths(dayToDate(next), dayToDate(from))
+    : 0;
 }
 
 export const daysIn = ({from, to}: Period) => daysBetween(from, to) + 1;
@@ -49,15 +75,20 @@ export function periodOf(preset: Preset, today: Day): Period {
     case 'thisMonth':
       return {from: firstOfMonth(today), to: today};
     case 'lastMonth':
-      return monthBefore(today);
+      return monthsUpTo(firstOfMonth(today), 1);
+    case 'lastQuarter':
+      return monthsUpTo(dateToDay(startOfQuarter(dayToDate(today))), 3);
     case 'thisYear':
-      return {from: `${today.slice(0, 4)}-01-01`, to: today};
+      return {from: firstOfYear(today), to: today};
+    case 'lastYear':
+      return monthsUpTo(firstOfYear(today), 12);
   }
 }
 
 /**
  * What a period is compared with. A week, month or year so far is set against
- * the same days of the one before, and chosen dates against as many days before.
+ * the same days of the one before, whole months against as many months before,
+ * and other dates against as many days.
  */
 export function periodBefore(period: Period, preset?: Preset): Period {
   const moved = (move: (day: Day) => Day) => ({
@@ -65,18 +96,18 @@ export function periodBefore(period: Period, preset?: Preset): Period {
     to: move(period.to),
   });
   const monthsBack = (months: number) =>
-    moved(day => dateToDay(subMonths(dayToDate(day), months)));
+    moved(day => monthsEarlier(day, months));
 
   switch (preset) {
     case 'thisWeek':
       return moved(day => shiftDay(day, -7));
     case 'thisMonth':
       return monthsBack(1);
-    case 'lastMonth':
-      return monthBefore(period.from);
     case 'thisYear':
       return monthsBack(12);
-    default:
-      return moved(day => shiftDay(day, -daysIn(period)));
   }
+  const months = wholeMonthsIn(period);
+  return months
+    ? monthsUpTo(period.from, months)
+    : moved(day => shiftDay(day, -daysIn(period)));
 }

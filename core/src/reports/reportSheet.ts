@@ -1,3 +1,5 @@
+import type {Company} from '../company/company';
+import {taxNameOf} from '../company/tax';
 import type {Language} from '../text/languages';
 import {FILTERS, kindOf, type Filters, type RowSubject} from './columns';
 import {
@@ -9,7 +11,14 @@ import {
 } from './definitions';
 import type {ReportFigures, ReportRow} from './page';
 import type {Period} from './periods';
-import type {SheetCell, Spreadsheet, SheetColumn, SheetFormat} from './sheet';
+import type {StatementLine} from './profitStatement';
+import {
+  NOT_IN_NAMES,
+  type SheetCell,
+  type Spreadsheet,
+  type SheetColumn,
+  type SheetFormat,
+} from './sheet';
 import {en, type ReportWords} from './words/en';
 import {es} from './words/es';
 import {zh} from './words/zh';
@@ -48,6 +57,8 @@ function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
     ['warehouse', text(subjects.warehouse, row => row.warehouseName)],
     ['account', text(subjects.account, row => row.accountName)],
     ['category', text(subjects.category, row => row.categoryName)],
+    ['taxRate', text(subjects.taxRate, row => row.taxRateName)],
+    ['taxRate', {heading: '%', kind: 'qty', cell: row => row.percent}],
     ['product', text(words.code, row => row.productCode)],
     ['product', text(subjects.product, row => row.productName)],
     ['product', text(words.unit, row => row.unit)],
@@ -75,15 +86,24 @@ export type ReportPart = {rows: ReportRow[]} | {totals: ReportFigures};
 /** Which report a sheet holds, and whose. */
 export interface ReportTitle extends Period {
   name: ReportName;
-  company: {name: string; currency: string};
+  company: Pick<Company, 'name' | 'currency' | 'taxName'>;
   /** The name of the record that each filter picks. */
   filterNames: Filters;
 }
 
-function titleOf(
-  {name, company, from, to, filterNames}: ReportTitle,
-  words: ReportWords,
-) {
+const nameOf = (
+  {name, company}: Pick<ReportTitle, 'name' | 'company'>,
+  language: Language,
+) =>
+  WORDS[language].names[name].replace('{{tax}}', () =>
+    taxNameOf(company, language),
+  );
+
+const periodText = ({from, to}: Period) => `${from} – ${to}`;
+
+function titleOf(title: ReportTitle, language: Language) {
+  const {name, company, from, to, filterNames} = title;
+  const words = WORDS[language];
   const {side, snapshot} = reports[name];
   const {subjects, colon} = words;
   const labels: Required<Filters> = {
@@ -93,16 +113,17 @@ function titleOf(
     salespersonId: words.salesperson,
     accountId: subjects.account,
     categoryId: subjects.category,
+    taxRateId: subjects.taxRate,
   };
   return [
     company.name,
-    words.names[name],
+    nameOf(title, language),
     ...FILTERS.filter(filter => filterNames[filter]).map(
       filter => labels[filter] + colon + filterNames[filter],
     ),
     snapshot || from === to
       ? subjects.date + colon + to
-      : `${words.dates}${colon}${from} – ${to}`,
+      : words.dates + colon + periodText(title),
     words.currency + colon + company.currency,
   ];
 }
@@ -112,8 +133,7 @@ export function reportSheet(
   language: Language,
   parts: AsyncIterable<ReportPart> | Iterable<ReportPart>,
 ): Spreadsheet {
-  const {name} = title;
-  const report = reports[name];
+  const report = reports[title.name];
   const words = WORDS[language];
   const columns = columnsOf(report, words);
   const cellsOf = (row: ReportRow) => columns.map(column => column.cell(row));
@@ -127,18 +147,48 @@ export function reportSheet(
     }
   }
   return {
-    name: words.names[name],
-    title: titleOf(title, words),
+    name: nameOf(title, language).replace(NOT_IN_NAMES, ' '),
+    title: titleOf(title, language),
     columns,
     batches: batches(),
   };
 }
 
+/** The profit and loss reads downwards, with a column for each period. */
+export function profitSheet(
+  title: ReportTitle,
+  earlier: Period,
+  language: Language,
+  lines: StatementLine[],
+): Spreadsheet {
+  const {figures, subjects, costOfSales} = WORDS[language];
+  const name = nameOf(title, language);
+  return {
+    name,
+    title: titleOf(title, language),
+    columns: [
+      {heading: name, kind: 'text'},
+      {heading: subjects.category, kind: 'text'},
+      {heading: periodText(title), kind: 'amount'},
+      {heading: periodText(earlier), kind: 'amount'},
+    ],
+    batches: [
+      lines.map(({figure, category, now, before}) => [
+        category ? null : figure === 'cost' ? costOfSales : figures[figure],
+        category?.name,
+        now,
+        before,
+      ]),
+    ],
+  };
+}
+
 export function reportFileName(
-  {name, from, to}: Period & {name: ReportName},
+  title: Omit<ReportTitle, 'filterNames'>,
   language: Language,
   format: SheetFormat,
 ) {
+  const {name, from, to} = title;
   const dates = reports[name].snapshot || from === to ? to : `${from} ${to}`;
-  return `${WORDS[language].names[name]} ${dates}.${format}`;
+  return `${nameOf(title, language).replace(NOT_IN_NAMES, ' ')} ${dates}.${format}`;
 }

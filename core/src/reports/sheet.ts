@@ -8,6 +8,9 @@ export const MIME_TYPES: Record<SheetFormat, string> = {
   csv: 'text/csv',
 };
 
+/** What neither a file's name nor a worksheet's may hold, as in "GST/HST". */
+export const NOT_IN_NAMES = /[\\/:*?"'<>|[\]]/g;
+
 export interface SheetColumn {
   heading: string;
   kind: 'text' | 'date' | 'whole' | FigureKind;

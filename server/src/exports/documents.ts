@@ -1,18 +1,26 @@
+import type {Period} from '@stockslip/core/reports/periods';
 import {slipLabels} from '@stockslip/core/slips/labels';
-import {contentsOf, inCompany, yesOrNo, type ExportContext} from './sheet';
+import type {InferResult} from 'kysely';
+import {
+  contentsOf,
+  inCompany,
+  yesOrNo,
+  type ExportColumn,
+  type ExportContext,
+} from './sheet';
 
-/** A row for each line of each document, voided ones included, oldest first. */
-export function documentsSheet({
-  db,
-  companyId,
-  language,
-  words,
-}: ExportContext) {
+/** A row for each line of each document, voided ones included, oldest first. A company with no rates has no `taxName`. */
+export function documentsSheet(
+  {db, companyId, language, words}: ExportContext,
+  {from, to}: Period,
+  taxName: string | null,
+) {
   const {fields, headings} = words;
   const query = db
     .selectFrom('documents as d')
     .innerJoin('documentLines as l', inCompany('l.documentId', 'd.id'))
     .leftJoin('accounts as a', inCompany('a.id', 'l.accountId'))
+    .leftJoin('taxRates as r', inCompany('r.id', 'l.taxRateId'))
     .select([
       'd.number',
       'd.date',
@@ -32,6 +40,8 @@ export function documentsSheet({
       'd.waived',
       'd.note',
       'd.voidReason',
+      'd.reference',
+      'd.partnerTaxNumber',
     ])
     .select([
       'l.lineNo',
@@ -45,9 +55,15 @@ export function documentsSheet({
       'l.priceFactor',
       'l.discount',
       'l.amount',
+      'l.net',
+      'l.tax',
+      'r.name as rateName',
+      'r.percent',
       'a.name as lineAccountName',
     ])
     .where('d.companyId', '=', companyId)
+    .where('d.date', '>=', from)
+    .where('d.date', '<=', to)
     .orderBy('d.date')
     .orderBy('d.seq')
     .orderBy('l.lineNo');
@@ -55,6 +71,16 @@ export function documentsSheet({
   // A document's own figures stand on its first line only, so that their columns can be summed.
   const once = (row: {lineNo: number}, figure: string) =>
     row.lineNo === 0 ? figure : null;
+
+  const taxColumns: ExportColumn<InferResult<typeof query>[number]>[] = taxName
+    ? [
+        [headings.net, 'amount', row => row.net],
+        [headings.rate, 'text', row => row.rateName],
+        [`${taxName} %`, 'qty', row => row.percent],
+        [taxName, 'amount', row => row.tax],
+        [headings.partnerTaxNumber, 'text', row => row.partnerTaxNumber],
+      ]
+    : [];
 
   return contentsOf(db, query, [
     [headings.number, 'text', row => row.number],
@@ -85,5 +111,7 @@ export function documentsSheet({
     [headings.note, 'text', row => row.note],
     [headings.voidReason, 'text', row => row.voidReason],
     [headings.priceFactor, 'qty', row => row.priceFactor],
+    [headings.reference, 'text', row => row.reference],
+    ...taxColumns,
   ]);
 }

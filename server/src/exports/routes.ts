@@ -1,8 +1,14 @@
 import {routes} from '@stockslip/core/api/routes';
+import {taxNameOf} from '@stockslip/core/company/tax';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {ExportName} from '@stockslip/core/imports/fields';
 import {exportFileName, WORDS} from '@stockslip/core/imports/wording';
+import {
+  datedFileName,
+  periodOfExport,
+} from '@stockslip/core/reports/datedExport';
 import type {Context} from '../context';
+import {hasTaxRates} from '../records/hasTaxRates';
 import {sheetDownload} from '../spreadsheets/download';
 import {documentsSheet} from './documents';
 import {cardsSheet, partnersSheet} from './people';
@@ -10,17 +16,38 @@ import {productsSheet, stockSheet} from './products';
 import type {SheetContents, ExportContext} from './sheet';
 
 const SHEETS: Record<
-  ExportName,
+  Exclude<ExportName, 'documents'>,
   (context: ExportContext) => SheetContents | Promise<SheetContents>
 > = {
   products: productsSheet,
   stock: stockSheet,
   partners: partnersSheet,
   cards: cardsSheet,
-  documents: documentsSheet,
 };
 
 export function serveExports({serve, pool, clock}: Context) {
+  serve(routes.exportDocuments, async ({query, caller, reply}) => {
+    const {companyId, company} = caller;
+    const {language} = query;
+    const words = WORDS[language];
+    const name = words.exports.documents;
+    const period = periodOfExport(query);
+    const fileName = datedFileName(
+      name,
+      query,
+      dayIn(company.timeZone, clock()),
+    );
+    return sheetDownload(pool, reply, {fileName, ...query}, async db => {
+      const taxName = (await hasTaxRates(db, companyId))
+        ? taxNameOf(company, language)
+        : null;
+      return {
+        name,
+        ...documentsSheet({db, companyId, language, words}, period, taxName),
+      };
+    });
+  });
+
   serve(
     routes.exportAll,
     async ({params: {name}, query, caller: {companyId, company}, reply}) => {

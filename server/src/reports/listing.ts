@@ -29,6 +29,10 @@ const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {
   },
   account: {table: 'accounts', shows: sql`account.name as account_name`},
   category: {table: 'categories', shows: sql`category.name as category_name`},
+  taxRate: {
+    table: 'tax_rates',
+    shows: sql`tax_rate.name as tax_rate_name, tax_rate.percent::text`,
+  },
 };
 
 /** A row's sorted value, and its `place` among rows with the same. */

@@ -4,6 +4,8 @@ import {dashboard} from './queries/dashboard';
 import * as debts from './queries/debts';
 import {accountStatement, dailyFunds} from './queries/funds';
 import * as goods from './queries/goods';
+import {profitAndLoss} from './queries/profit';
+import {taxByRate, taxDetail} from './queries/tax';
 import * as vouchers from './queries/vouchers';
 import type {QueryOf} from './query';
 
@@ -13,12 +15,14 @@ export const queries: Record<ReportName, QueryOf> = {
   'product-ranking': goods.productRanking,
   'top-sales': goods.topSales,
   'top-purchases': goods.topPurchases,
+  'purchase-detail': goods.purchaseDetail,
   'capital-occupancy': goods.stockBy('warehouse_id'),
   'stock-value': goods.stockBy('product_id'),
   'count-differences': goods.countDifferences,
   'own-sales': vouchers.ownSales,
   'daily-income': vouchers.dailyIncome,
   'income-detail': vouchers.incomeDetail,
+  'other-income': vouchers.otherIncome,
   'daily-expenses': vouchers.dailyExpenses,
   'partner-expenses': vouchers.partnerExpenses,
   'expense-detail': vouchers.expenseDetail,
@@ -33,4 +37,7 @@ export const queries: Record<ReportName, QueryOf> = {
   'supplier-statement': debts.partnerStatement('payable'),
   'daily-funds': dailyFunds,
   'account-statement': accountStatement,
+  'profit-and-loss': profitAndLoss,
+  tax: taxByRate,
+  'tax-detail': taxDetail,
 };

@@ -16,6 +16,8 @@ export type ReportScope = ReportRequest & {companyId: string};
 export interface ReportQuery {
   /** A table that the other parts read as `openings`, with a `balance` before the range in each row. */
   openings?: Sql;
+  /** One row of sums over the whole range, which the totals read as `whole`. */
+  whole?: Sql;
   /** The ids of its subjects and its unrounded figures. Rows of documents add `place`, their posting order. */
   rows: Sql;
   /** The same figures by `date`, where that is quicker to total than the rows are. The rows may read it as `days`. */
@@ -48,6 +50,10 @@ export const ofType = (types: DocumentType[]) =>
 
 export const within = (scope: ReportScope, columns: Columns) =>
   sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;
+
+/** A report's `days` in order, as `day`. Where rows are summed a day at a time, a page by date reads only its own. */
+export const eachDay = ({order}: ReportScope) =>
+  sql`(select date from days order by date ${sql.raw(order)}) day`;
 
 /** The range's opening, and its closing after the summed `change`. */
 export function carriedOver(change: Sql) {

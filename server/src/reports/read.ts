@@ -25,13 +25,17 @@ import type {ReportQuery, ReportScope, Sql} from './query';
 type PlacedRow = ReportRow & {place: ReportCursor[1]};
 
 /** `found` has the rows as they are summed, and `listed` as they are shown. Totals are taken from `summed`. */
-function tables(scope: ReportScope, {openings, rows, days}: ReportQuery) {
+function tables(
+  scope: ReportScope,
+  {openings, whole, rows, days}: ReportQuery,
+) {
   const report = reports[scope.name];
   const all = roundedRows(report);
   const top =
     report.top && listing(scope, all, {...report.sorting, limit: report.top});
   return sql`
     with ${openings ? sql`openings as (${openings}),` : sql``}
+      ${whole ? sql`whole as (${whole}),` : sql``}
       ${days ? sql`days as (${days}),` : sql``}
       found as (${rows}),
       listed as ${top ? sql`(${top})` : sql`not materialized (${all})`},
@@ -127,6 +131,17 @@ export async function readPage(
   return {...found, rows: items.map(({place, ...row}) => row), next};
 }
 
+async function totalsBy(db: Db, scope: ReportScope, query: ReportQuery) {
+  const {rows} =
+    await sql<ReportFigures>`${tables(scope, query)} ${totals(scope, query)}`.execute(
+      db,
+    );
+  return rows[0]!;
+}
+
+export const readTotals = async (db: Db, scope: ReportScope) =>
+  totalsBy(db, scope, await queries[scope.name](scope, db));
+
 export async function* readWhole(
   db: Db,
   scope: ReportScope,
@@ -137,9 +152,15 @@ export async function* readWhole(
     sql<ReportRow>`${tables(scope, query)} ${listing(scope, listed, scope)}`,
   ))
     yield {rows};
-  const summed =
-    await sql<ReportFigures>`${tables(scope, query)} ${totals(scope, query)}`.execute(
-      db,
-    );
-  for (const figures of summed.rows) yield {totals: figures};
+  yield {totals: await totalsBy(db, scope, query)};
+}
+
+/** For a report with few rows. */
+export async function readAtOnce(db: Db, scope: ReportScope) {
+  const all: Pick<ReportPage, 'rows' | 'totals'> = {rows: [], totals: {}};
+  for await (const part of readWhole(db, scope)) {
+    if ('rows' in part) all.rows.push(...part.rows);
+    else all.totals = part.totals;
+  }
+  return all;
 }

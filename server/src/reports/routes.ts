@@ -1,8 +1,15 @@
 import {routes} from '@stockslip/core/api/routes';
+import {refuseProblems} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
 import type {ReportSelection} from '@stockslip/core/reports/page';
-import {reportFileName, reportSheet} from '@stockslip/core/reports/reportSheet';
+import {periodBefore} from '@stockslip/core/reports/periods';
+import {profitStatement} from '@stockslip/core/reports/profitStatement';
+import {
+  profitSheet,
+  reportFileName,
+  reportSheet,
+} from '@stockslip/core/reports/reportSheet';
 import {reportRequest} from '@stockslip/core/reports/request';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
@@ -11,7 +18,7 @@ import {longRead} from '../db/longReads';
 import {FILTERED} from '../http/filters';
 import {sheetDownload} from '../spreadsheets/download';
 import type {ReportScope} from './query';
-import {readPage, readWhole} from './read';
+import {readAtOnce, readPage, readWhole} from './read';
 
 async function readFilterNames(
   db: Db,
@@ -55,11 +62,29 @@ export function serveReports({serve, pool, clock}: Context) {
   serve(routes.exportReport, async ({params, query, caller, reply}) => {
     const scope = scopeOf(params.name, query, caller);
     const {format, language} = query;
-    const fileName = reportFileName(scope, language, format);
+    const fileName = reportFileName(
+      {...scope, company: caller.company},
+      language,
+      format,
+    );
+    const usual = periodBefore(scope);
+    const earlier = {
+      from: query.beforeFrom ?? usual.from,
+      to: query.beforeTo ?? usual.to,
+    };
+    refuseProblems(
+      earlier.from > earlier.to ? {beforeTo: 'reversed_range'} : {},
+    );
     return sheetDownload(pool, reply, {fileName, ...query}, async db => {
       const filterNames = await readFilterNames(db, scope);
       const title = {...scope, company: caller.company, filterNames};
-      return reportSheet(title, language, readWhole(db, scope));
+      if (scope.name !== 'profit-and-loss')
+        return reportSheet(title, language, readWhole(db, scope));
+      const lines = profitStatement(
+        await readAtOnce(db, scope),
+        await readAtOnce(db, {...scope, ...earlier}),
+      );
+      return profitSheet(title, earlier, language, lines);
     });
   });
 }

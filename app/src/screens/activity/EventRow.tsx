@@ -24,6 +24,7 @@ const icons: Record<ActivitySubject, IconName> = {
   staff: 'person-outline',
   company: 'storefront-outline',
   tax_rate: 'calculator-outline',
+  journal_account: 'book-outline',
   entry_config: 'options-outline',
 };
 

@@ -1,13 +1,19 @@
 import type {ActivityEvent} from '@stockslip/core/api/activity';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import {BOOK_ACCOUNTS} from '@stockslip/core/journal/accounts';
+import {journalWords} from '@stockslip/core/journal/words';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useTax} from '../../hooks/useTax';
 
 /** What an event was about, who did what and when, and why it deserves a look. */
 export function useEventText(event: ActivityEvent) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {accounts} = journalWords[useLanguage()];
+  const tax = useTax();
   const {subject, name, action, staffName, importId, document} = event;
 
   function title() {
@@ -15,6 +21,10 @@ export function useEventText(event: ActivityEvent) {
       return `${t(`common.documentTiles.${document.type}`)} · ${document.partnerName ?? name}`;
     if (subject === 'entry_config')
       return `${t('lists.entry.title')} · ${t(`common.documentTiles.${name as DocumentType}`)}`;
+    if (subject === 'journal_account') {
+      const key = BOOK_ACCOUNTS.find(account => account === name);
+      return `${t('journal.accounts')} · ${key ? accounts(tax.name)[key] : name}`;
+    }
     return subject === 'import'
       ? t(`activity.imports.${name as ImportKind}`)
       : name;

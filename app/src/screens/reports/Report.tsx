@@ -1,12 +1,15 @@
 import {reports} from '@stockslip/core/reports/definitions';
+import {periodBefore} from '@stockslip/core/reports/periods';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenParams} from '../../navigation/params';
+import {useReportNames} from '../../parts/reports/useReportNames';
 import {reload} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {Dashboard} from './dashboard/Dashboard';
+import {ProfitAndLoss} from './profit/ProfitAndLoss';
 import {StatementButton} from './slips/StatementButton';
 import {useDayEndSlip} from './slips/useDayEndSlip';
 import {ReportTable} from './table/ReportTable';
@@ -28,14 +31,30 @@ export function Report({name, children, ...opened}: Props) {
   const [filters, setFilters] = useState(opened.filters ?? {});
   const [sorting, setSorting] = useState(report.sorting);
   const {period} = dates;
-  const exports = useExportActions(name, {...period, ...filters, ...sorting});
+  const earlier = periodBefore(period, dates.preset);
+  const isProfit = name === 'profit-and-loss';
+  const exports = useExportActions(name, {
+    ...period,
+    ...filters,
+    ...sorting,
+    ...(isProfit && {beforeFrom: earlier.from, beforeTo: earlier.to}),
+  });
   const dayEnd = useDayEndSlip();
 
-  const title = t(`reports.names.${name}`);
+  const title = useReportNames().titleOf(name);
   const toolbar = {report, dates, filters, onFilter: setFilters};
+  const refresh = () => dispatch(reload(['Reports']));
+
+  if (isProfit) {
+    return (
+      <Screen title={title} menu={exports} onRefresh={refresh}>
+        <Toolbar {...toolbar} />
+        <ProfitAndLoss period={period} earlier={earlier} onRetry={refresh} />
+      </Screen>
+    );
+  }
 
   if (name === 'dashboard') {
-    const refresh = () => dispatch(reload(['Reports']));
     const printDayEnd: Action = {
       label: t('reports.dayEnd.title'),
       icon: 'print-outline',

@@ -1,7 +1,5 @@
 import {
-  canReadReport,
   REPORT_GROUPS,
-  REPORT_NAMES,
   reports,
   type ReportName,
 } from '@stockslip/core/reports/definitions';
@@ -10,20 +8,19 @@ import {ActivityIndicator} from 'react-native';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/screen/Screen';
-import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
+import {useReportNames} from '../../parts/reports/useReportNames';
 import {useColors} from '../../theme/useColors';
 import {reportIcons} from './reportIcons';
 import {useDayEndSlip} from './slips/useDayEndSlip';
 
 export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
   const {t} = useTranslation();
-  const {roles} = usePermissions();
   const colors = useColors();
   const today = useToday();
   const dayEnd = useDayEndSlip();
-  const readable = REPORT_NAMES.filter(name => canReadReport(roles, name));
+  const {offered, titleOf} = useReportNames();
 
   const entry = (name: ReportName) => (
     <ListRow
@@ -31,7 +28,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
       bare
       chevron
       icon={reportIcons[name]}
-      title={t(`reports.names.${name}`)}
+      title={titleOf(name)}
       subtitle={t(`reports.about.${name}`)}
       onPress={() => navigation.navigate('Report', {name})}
     />
@@ -39,7 +36,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
 
   return (
     <Screen title={t('common.places.Reports')}>
-      {readable.includes('dashboard') && (
+      {offered.includes('dashboard') && (
         <SettingsGroup>
           {entry('dashboard')}
           <ListRow
@@ -59,7 +56,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
       )}
       {REPORT_GROUPS.map(group => (
         <SettingsGroup key={group} title={t(`reports.groups.${group}`)}>
-          {readable.filter(name => reports[name].group === group).map(entry)}
+          {offered.filter(name => reports[name].group === group).map(entry)}
         </SettingsGroup>
       ))}
     </Screen>

@@ -14,6 +14,7 @@ import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useSession} from '../../hooks/useSession';
 import {request} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 
@@ -30,6 +31,7 @@ export function useExportActions(
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
+  const {company} = useSession();
   const toast = useToast();
 
   async function share(format: SheetFormat) {
@@ -41,7 +43,7 @@ export function useExportActions(
       }),
     );
     await sharing.shareFile({
-      name: reportFileName({...selection, name}, language, format),
+      name: reportFileName({...selection, name, company}, language, format),
       mimeType: MIME_TYPES[format],
       bytes,
     });

@@ -102,11 +102,15 @@ export function CompanyRows() {
             onPress={() => navigate('Import', {kind: 'cards'})}
           />
         )}
-        {can('seeEverything') && (
+        {can('readAllDocuments') && (
           <SettingsRow
             icon="cloud-download-outline"
             label={t('settings.export')}
-            value={t('settings.exportNote')}
+            value={t(
+              can('seeEverything')
+                ? 'settings.exportNote'
+                : 'journal.exportNote',
+            )}
             onPress={() => navigate('Export')}
           />
         )}

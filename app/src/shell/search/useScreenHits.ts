@@ -1,5 +1,4 @@
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {REPORT_NAMES} from '@stockslip/core/reports/definitions';
 import {fold, searchWords} from '@stockslip/core/text/search';
 import type {ParseKeys} from 'i18next';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import type {ScreenName} from '../../navigation/params';
 import {placeIcons} from '../../navigation/topLevel';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {documentLooks} from '../../parts/documents/documentLooks';
+import {useReportNames} from '../../parts/reports/useReportNames';
 import {useOpenPlace} from '../usePlaces';
 import type {Hit} from './HitRow';
 
@@ -30,11 +30,6 @@ const titled: Titled[] = [
     title: 'settings.importPartners',
   },
   {name: 'Import', params: {kind: 'cards'}, title: 'settings.importMembers'},
-  ...REPORT_NAMES.map((name): Titled => ({
-    name: 'Report',
-    params: {name},
-    title: `reports.names.${name}`,
-  })),
 ];
 
 /** The screens and new documents that the user may open and these words name. The very name comes first. */
@@ -44,6 +39,7 @@ export function useScreenHits(query: string): Hit[] {
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const {start} = useStartDocument();
+  const {offered, titleOf} = useReportNames();
 
   const documents = DOCUMENT_TYPES.filter(canPost).map((type): Hit => ({
     key: type,
@@ -53,14 +49,22 @@ export function useScreenHits(query: string): Hit[] {
     open: () => start({type}),
   }));
 
-  const screens = titled
+  const destinations: (Destination & {title: string})[] = [
+    ...titled.map(screen => ({...screen, title: t(screen.title)})),
+    ...offered.map(name => ({
+      name: 'Report' as const,
+      params: {name},
+      title: titleOf(name),
+    })),
+  ];
+  const screens = destinations
     .filter(screen => mayOpen(roles, screen))
     .map(({name, params, title}): Hit => {
       const {place} = directory[name];
       return {
-        key: title,
+        key: name + title,
         icon: `${placeIcons[place]}-outline`,
-        title: t(title),
+        title,
         note: t(name === place ? 'common.menu' : `common.places.${place}`),
         open: () =>
           name === place

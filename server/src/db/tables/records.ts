@@ -42,6 +42,7 @@ export interface RecordsTables {
     staffId: string;
     createdAt: Date;
   };
+  journalAccounts: Owned & {key: string; name: string};
   entryConfigs: EntryConfig & Owned;
   warnings: WarningCause &
     Owned & {

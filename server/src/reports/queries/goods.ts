@@ -2,11 +2,13 @@ import {
   ADJUSTING_TYPES,
   BUYING_TYPES,
   SELLING_TYPES,
+  typesBilling,
 } from '@stockslip/core/documents/groups';
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import {
+  eachDay,
   matching,
   ofType,
   within,
@@ -25,6 +27,11 @@ const byEntry = {
 
 const isSale = ofType(SELLING_TYPES);
 
+/** A service moves no stock, so its quantity is the one entered. Below zero on a return. */
+const serviceQty = sql`given_qty * posting_sign * case when ${ofType(typesBilling(1))} then 1 else -1 end`;
+const soldQty = sql`case kind when 'service' then ${serviceQty} else -qty end`;
+const boughtQty = sql`case kind when 'service' then ${serviceQty} else qty end`;
+
 /** Newest first, a document's lines still read downwards. Each leaves a place after it for its correction. */
 const linePlace = sql`2 * (seq * ${sql.lit(MOST_LINES)} - line_no)`;
 
@@ -33,7 +40,7 @@ const profitEntries = (scope: ReportScope) =>
   sql`stock_entries where ${within(scope, byEntry)} and (${isSale} or correction <> 0)`;
 
 const profitSums = sql`
-  coalesce(-sum(qty) filter (where ${isSale}), 0) as qty,
+  coalesce(sum(${soldQty}) filter (where ${isSale}), 0) as qty,
   coalesce(sum(net) filter (where ${isSale}), 0) as amount,
   coalesce(-sum(value + correction) filter (where ${isSale}), 0) as cost,
   coalesce(sum(correction) filter (where correction <> 0), 0) as corrections`;
@@ -49,12 +56,11 @@ export const profitByDay = (scope: ReportScope) => sql`
   select date, qty, amount, corrections, cost + corrections as cost, amount - cost - corrections as profit
   from (select date, ${profitSums} from ${profitEntries(scope)} group by date) sums`;
 
-/** Lines are summed a day at a time, so that a page by date reads only its own days. */
 export const salesDetail = (scope: ReportScope): ReportQuery => ({
   days: profitByDay(scope),
   rows: sql`
     select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place, part.*
-    from (select date from days order by date ${sql.raw(scope.order)}) day, lateral (
+    from ${eachDay(scope)}, lateral (
       select seq, line_no, document_id, product_id, partner_id, ${profitSums},
         sum(posting_sign) filter (where ${isSale}) > 0 as sold
       from ${profitEntries(scope)} and date = day.date
@@ -71,16 +77,28 @@ export const productRanking = (scope: ReportScope): ReportQuery => ({
 
 export const topSales = (scope: ReportScope): ReportQuery => ({
   rows: sql`
-    select product_id, -sum(qty) as qty, sum(net) as amount
+    select product_id, sum(${soldQty}) as qty, sum(net) as amount
     from stock_entries where ${within(scope, byEntry)} and ${isSale}
     group by product_id`,
 });
 
+const purchaseEntries = (scope: ReportScope) =>
+  sql`stock_entries where ${within(scope, byEntry)} and ${ofType(BUYING_TYPES)}`;
+
+const purchaseSums = sql`sum(${boughtQty}) as qty, sum(net) as amount`;
+
 export const topPurchases = (scope: ReportScope): ReportQuery => ({
+  rows: sql`select product_id, ${purchaseSums} from ${purchaseEntries(scope)} group by product_id`,
+});
+
+export const purchaseDetail = (scope: ReportScope): ReportQuery => ({
+  days: sql`select date, ${purchaseSums} from ${purchaseEntries(scope)} group by date`,
   rows: sql`
-    select product_id, sum(qty) as qty, sum(net) as amount
-    from stock_entries where ${within(scope, byEntry)} and ${ofType(BUYING_TYPES)}
-    group by product_id`,
+    select * from ${eachDay(scope)}, lateral (
+      select document_id, product_id, partner_id, ${linePlace} as place, ${purchaseSums}
+      from ${purchaseEntries(scope)} and date = day.date
+      group by seq, line_no, document_id, product_id, partner_id having sum(posting_sign) > 0
+    ) sums`,
 });
 
 export const countEntries = (scope: ReportScope) =>

@@ -21,7 +21,7 @@ const documentPlace = sql`seq * ${sql.lit(MOST_LINES)}`;
 
 const sales = (scope: ReportScope) => sql`
   select date, id as document_id, partner_id, null::uuid as category_id, ${documentPlace} as place,
-    case when ${ofType(typesBilling(1))} then total else -total end as amount
+    case when ${ofType(typesBilling(1))} then net else -net end as amount
   from documents where ${posted(scope)} and ${ofType(SELLING_TYPES)}`;
 
 /** Expenses or other income: the lines that name such a category. */
@@ -30,7 +30,7 @@ export function categoryLines(scope: ReportScope, kind: 'expense' | 'income') {
   return sql`
     select date, id as document_id, partner_id, category_id, ${documentPlace} - line_no as place, amount
     from documents d, lateral (
-      select line_no, category_id, amount from document_lines
+      select line_no, category_id, net as amount from document_lines
       where company_id = d.company_id and document_id = d.id and category_id is not null offset 0
     ) lines
     where ${posted(scope)} and ${ofType(typesWithCategory(kind))}`;
@@ -45,6 +45,10 @@ export const ownSales = (scope: ReportScope): ReportQuery => ({
 
 export const incomeDetail = (scope: ReportScope): ReportQuery => ({
   rows: sql`${sales(scope)} union all ${categoryLines(scope, 'income')}`,
+});
+
+export const otherIncome = (scope: ReportScope): ReportQuery => ({
+  rows: categoryLines(scope, 'income'),
 });
 
 export const dailyIncome = (scope: ReportScope): ReportQuery => ({

@@ -11,16 +11,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {SettingsGroup} from '../../../components/cards/SettingsGroup';
-import {Notice} from '../../../components/feedback/Notice';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Loaded} from '../../../components/states/Loaded';
 import {Skeleton} from '../../../components/states/Skeleton';
-import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
+import {StaleNotice} from '../StaleNotice';
 import {Indicators} from './Indicators';
 import {TopSales} from './TopSales';
 
@@ -61,7 +60,6 @@ interface Props {
 export function Dashboard({period, preset, onRetry}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const periodText = usePeriodText();
   const navigation = useAppNavigation();
 
@@ -84,13 +82,7 @@ export function Dashboard({period, preset, onRetry}: Props) {
     >
       {({totals}) => (
         <>
-          {error && (
-            <Notice
-              tone="caution"
-              message={errorText(error)}
-              action={{label: t('common.retry'), onPress: onRetry}}
-            />
-          )}
+          <StaleNotice error={error} onRetry={onRetry} />
           <Indicators now={totals} before={before?.totals} onOpen={open} />
           <Text variant="caption" className="-my-1 text-center">
             {t('reports.dashboard.comparedWith', {period: periodText(earlier)})}

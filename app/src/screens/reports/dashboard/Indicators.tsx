@@ -1,4 +1,4 @@
-import {dec, ZERO} from '@stockslip/core/numbers/decimal';
+import {ZERO} from '@stockslip/core/numbers/decimal';
 import type {Figure} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import type {ReportFigures} from '@stockslip/core/reports/page';
@@ -7,7 +7,7 @@ import {View} from 'react-native';
 import {FigureCard} from '../../../components/cards/FigureCard';
 import {ListRow} from '../../../components/lists/ListRow';
 import {useFormat} from '../../../hooks/useFormat';
-import {useChangeNote} from '../../../parts/reports/useChangeNote';
+import {useComparedFigures} from '../useComparedFigures';
 
 interface Props {
   now: ReportFigures;
@@ -19,31 +19,11 @@ interface Props {
 export function Indicators({now, before, onOpen}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const changeNote = useChangeNote();
-
-  const was = (figure: Figure) =>
-    before &&
-    t('reports.dashboard.was', {amount: format.amount(before[figure] ?? ZERO)});
-
-  function card(figure: Figure, opens: ReportName, wanted?: 'down') {
-    const change = changeNote(before?.[figure], now[figure], wanted);
-    return {
-      label: t(`reports.figures.${figure}`),
-      value: format.money(now[figure] ?? ZERO),
-      note: change?.text,
-      noteTone: change?.tone,
-      footnote: was(figure),
-      onPress: () => onOpen(opens),
-    };
-  }
-
-  const sales = dec(now.sales ?? ZERO);
-  const margin = sales.gt(ZERO) && {
-    note: t('reports.dashboard.margin', {
-      percent: format.percent(dec(now.grossProfit ?? ZERO).div(sales), 0),
-    }),
-    noteTone: undefined,
-  };
+  const {was, margin, ...compared} = useComparedFigures(now, before);
+  const card = (figure: Figure, opens: ReportName, wanted?: 'down') => ({
+    ...compared.card(figure, wanted),
+    onPress: () => onOpen(opens),
+  });
 
   return (
     <>

@@ -46,21 +46,31 @@ export function dayEndSlip(
     expenses,
     funds,
   }: Record<'dashboard' | 'income' | 'expenses' | 'funds', ReportPage>,
+  tax?: {name: string; totals: ReportFigures},
 ): Slip {
   const {t, format, currency} = voice;
   const {always, ifAny} = figureRows(voice);
   const {totals} = dashboard;
   const {other = ZERO} = income.totals;
+  // Sales and expenses are without tax, where what was collected and paid is with it.
+  const taxRow = (figure: 'salesTax' | 'purchasesTax') =>
+    tax &&
+    !isZero(tax.totals[figure] ?? ZERO) &&
+    row(
+      t(`reports.dayEnd.${figure}`, {tax: tax.name}),
+      format.amount(tax.totals[figure] ?? ZERO),
+    );
   return {
     title: t('reports.dayEnd.title'),
     blocks: blocksOf(
       row(day, currency),
       rule,
       always(totals, 'sales', bold),
+      taxRow('salesTax'),
       always({collected: totals.receipts}, 'collected', bold),
       ifAny(totals, 'waived'),
       !isZero(other) &&
-        row(t('reports.dayEnd.otherIncome'), format.amount(other)),
+        row(t('reports.figures.otherIncome'), format.amount(other)),
       always(totals, 'expenses', bold),
       expenses.rows.map(spent =>
         row(
@@ -69,6 +79,7 @@ export function dayEndSlip(
           indent,
         ),
       ),
+      taxRow('purchasesTax'),
       rule,
       funds.rows.flatMap(account =>
         blocksOf(

@@ -1,5 +1,7 @@
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import {useTax} from '../../../hooks/useTax';
+import {useReportNames} from '../../../parts/reports/useReportNames';
 import {readReport} from '../../../services/reportsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {dayEndSlip} from './reportSlips';
@@ -7,19 +9,27 @@ import {useSlipPreview} from './useSlipPreview';
 
 export function useDayEndSlip() {
   const dispatch = useAppDispatch();
+  const {name: taxName} = useTax();
+  const hasTax = useReportNames().offered.includes('tax');
   const {busy, preview} = useSlipPreview();
 
   const open = (day: Day) =>
     preview(async voice => {
       const read = (name: ReportName) =>
         dispatch(readReport(name, {from: day, to: day}));
-      const [dashboard, income, expenses, funds] = await Promise.all([
+      const [dashboard, income, expenses, funds, tax] = await Promise.all([
         read('dashboard'),
         read('daily-income'),
         read('daily-expenses'),
         read('daily-funds'),
+        hasTax ? read('tax') : undefined,
       ]);
-      return dayEndSlip(voice, day, {dashboard, income, expenses, funds});
+      return dayEndSlip(
+        voice,
+        day,
+        {dashboard, income, expenses, funds},
+        tax && {name: taxName, totals: tax.totals},
+      );
     });
 
   return {busy, open};

@@ -8,7 +8,10 @@ export interface TableColumn {
 
 const DIGIT_WIDTH = 8.4;
 const COLUMN_GAP = 20;
-const LEAST_NAME_WIDTH = 110;
+export const LEAST_NAME_WIDTH = 110;
+
+export const columnWidth = (digits: number, fontScale: number) =>
+  Math.ceil(digits * DIGIT_WIDTH * fontScale) + COLUMN_GAP;
 
 /**
  * The figures that get a column beside the name: all of them where they fit,
@@ -21,7 +24,7 @@ export function columnsFor(
 ): TableColumn[] {
   const columns = figures.map(figure => ({
     figure,
-    width: Math.ceil(lengthOf(figure) * DIGIT_WIDTH * fontScale) + COLUMN_GAP,
+    width: columnWidth(lengthOf(figure), fontScale),
   }));
   const needed = columns.reduce(
     (total, column) => total + column.width,

@@ -4,10 +4,11 @@ import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
+import {useTax} from '../../../hooks/useTax';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import type {Tone} from '../../../theme/colors';
 
-const DEBTS: readonly Figure[] = ['receivable', 'payable'];
+const DEBTS: readonly Figure[] = ['receivable', 'payable', 'due'];
 const BALANCES: readonly Figure[] = ['opening', 'closing', 'balance'];
 
 /** How a report's rows and totals read. */
@@ -15,6 +16,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
   const {t} = useTranslation();
   const format = useFormat();
   const periodText = usePeriodText();
+  const tax = useTax();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
 
   function describe(row: ReportRow, subject: RowSubject, dated: boolean) {
@@ -39,6 +41,10 @@ export function useRowText({subjects, side}: ReportDefinition) {
         ];
       case 'partner':
         return row.partnerName ?? (side && !row.correction && nobody);
+      case 'taxRate':
+        return tax.rateOf(row.taxRateId)
+          ? tax.labelOf(row.taxRateId)
+          : row.taxRateName;
       default:
         return row[`${subject}Name`];
     }

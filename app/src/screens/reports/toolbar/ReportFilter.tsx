@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilterChip} from '../../../components/choices/ChoiceFilter';
 import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
+import {useTax} from '../../../hooks/useTax';
 import {PartnerPicker} from '../../../parts/partners/PartnerPicker';
 import {ProductPicker} from '../../../parts/products/ProductPicker';
 import {useLists} from '../../../sync/useLists';
@@ -20,7 +21,8 @@ interface Props {
 
 /** What a filter can be set to. Partners and products are searched for, so here they have only the chosen one. */
 function useChoices(filter: Filter, id: string | null) {
-  const {warehouses, accounts, categories, staff} = useLists();
+  const {warehouses, accounts, categories, staff, taxRates} = useLists();
+  const {labelOf} = useTax();
   const partner = usePartner(filter === 'partnerId' ? id : null).data;
   const product = useProduct(filter === 'productId' ? id : null).data;
   const choices: Record<Filter, readonly {id: string; name: string}[]> = {
@@ -28,6 +30,7 @@ function useChoices(filter: Filter, id: string | null) {
     accountId: accounts,
     salespersonId: staff,
     categoryId: categories.filter(category => category.kind === 'expense'),
+    taxRateId: taxRates.map(rate => ({id: rate.id, name: labelOf(rate.id)})),
     partnerId: partner ? [partner] : [],
     productId: product ? [product] : [],
   };

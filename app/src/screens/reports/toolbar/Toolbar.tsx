@@ -1,12 +1,9 @@
 import type {Filters} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../../components/choices/Chip';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {ChipRow} from '../../../components/choices/ChipRow';
-import {usePeriodText} from '../../../parts/reports/usePeriodText';
-import {DatesSheet} from './DatesSheet';
+import {DatesChip} from '../../../parts/reports/DatesChip';
 import {ReportFilter} from './ReportFilter';
 import type {Dates} from './usePeriod';
 
@@ -19,8 +16,6 @@ interface Props {
 
 export function Toolbar({report, dates, filters, onFilter}: Props) {
   const {t} = useTranslation();
-  const periodText = usePeriodText();
-  const [choosing, setChoosing] = useState(false);
   const {snapshot} = report;
   const period = snapshot
     ? {...dates.period, from: dates.period.to}
@@ -36,12 +31,11 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
 
   const filtered = report.filters.length > 0;
   const datesChip = (
-    <Chip
-      icon="calendar-outline"
-      label={periodText(period)}
-      accessibleName={`${t('reports.dates')}: ${periodText(period)}`}
+    <DatesChip
+      period={period}
+      oneDay={snapshot}
       selected={!dates.preset}
-      onPress={() => setChoosing(true)}
+      onChoose={dates.choose}
     />
   );
 
@@ -69,13 +63,6 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
           ))}
         </ChipRow>
       )}
-      <DatesSheet
-        visible={choosing}
-        period={period}
-        oneDay={snapshot}
-        onChoose={dates.choose}
-        onClose={() => setChoosing(false)}
-      />
     </>
   );
 }

@@ -19,7 +19,8 @@ export function usePeriod(
   {to, from = to}: Partial<Period>,
 ) {
   const today = useToday();
-  const presets: readonly Preset[] = report.snapshot ? DAY_PRESETS : PRESETS;
+  const presets: readonly Preset[] =
+    report.presets ?? (report.snapshot ? DAY_PRESETS : PRESETS);
 
   const [choice, choose] = useState<Preset | Period>(() => {
     if (!from || !to) return report.preset;

@@ -1,9 +1,9 @@
 import type {Period} from '@stockslip/core/reports/periods';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/buttons/Button';
-import {DateField} from '../../../components/inputs/DateField';
-import {Sheet} from '../../../components/overlays/Sheet';
+import {Button} from '../../components/buttons/Button';
+import {DateField} from '../../components/inputs/DateField';
+import {Sheet} from '../../components/overlays/Sheet';
 
 interface Props {
   visible: boolean;

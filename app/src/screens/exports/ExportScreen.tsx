@@ -1,0 +1,168 @@
+import {EXPORTS, type ExportName} from '@stockslip/core/imports/fields';
+import {datedFileName} from '@stockslip/core/reports/datedExport';
+import {
+  ACCOUNTING_PRESETS,
+  periodOf,
+  type Period,
+} from '@stockslip/core/reports/periods';
+import {
+  MIME_TYPES,
+  SHEET_FORMATS,
+  type SheetFormat,
+} from '@stockslip/core/reports/sheet';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {Icon, type IconName} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Section} from '../../components/cards/Section';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/screen/Screen';
+import {useDevices} from '../../devices/useDevices';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useToday} from '../../hooks/useToday';
+import type {ScreenProps} from '../../navigation/types';
+import {DatesChip} from '../../parts/reports/DatesChip';
+import {request} from '../../services/api';
+import {useAppDispatch} from '../../store/hooks';
+import {useColors} from '../../theme/useColors';
+
+type Exported = ExportName | 'journal';
+type Dates = (typeof ACCOUNTING_PRESETS)[number] | Period | 'all';
+
+const RECORDS = EXPORTS.filter(name => name !== 'documents');
+
+const ICONS: Record<Exported, IconName> = {
+  products: 'pricetags-outline',
+  stock: 'cube-outline',
+  partners: 'people-outline',
+  cards: 'card-outline',
+  documents: 'documents-outline',
+  journal: 'book-outline',
+};
+
+export function ExportScreen({navigation}: ScreenProps<'Export'>) {
+  const {t} = useTranslation();
+  const {sharing} = useDevices();
+  const attempt = useAttempt();
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
+  const today = useToday();
+  const [format, setFormat] = useState<SheetFormat>('xlsx');
+  const {can} = usePermissions();
+  const [dates, setDates] = useState<Dates>('all');
+  const [preparing, setPreparing] = useState<Exported>();
+
+  const isChosen = typeof dates === 'object';
+  const period =
+    dates === 'all' ? undefined : isChosen ? dates : periodOf(dates, today);
+  const titleOf = (name: Exported) =>
+    t(name === 'journal' ? 'journal.title' : `imports.exports.${name}`);
+  const aboutOf = (name: Exported) =>
+    t(name === 'journal' ? 'journal.about' : `imports.export.${name}`);
+
+  function download(name: Exported) {
+    const query = {format, language, decimalSign} as const;
+    const dated = {query: {...query, ...period}};
+    if (name === 'journal') return dispatch(request('exportJournal', dated));
+    if (name === 'documents')
+      return dispatch(request('exportDocuments', dated));
+    return dispatch(request('exportAll', {params: {name}, query}));
+  }
+
+  async function share(name: Exported, covered?: Period) {
+    // A phone shows one share sheet at a time.
+    if (preparing) return;
+    setPreparing(name);
+    await attempt(async () =>
+      sharing.shareFile({
+        name: datedFileName(titleOf(name), {...covered, format}, today),
+        mimeType: MIME_TYPES[format],
+        bytes: await download(name),
+      }),
+    );
+    setPreparing(undefined);
+  }
+
+  const row = (name: Exported, covered?: Period) => (
+    <ListRow
+      key={name}
+      bare
+      icon={ICONS[name]}
+      title={titleOf(name)}
+      subtitle={
+        preparing === name ? t('imports.export.preparing') : aboutOf(name)
+      }
+      trailing={
+        preparing === name ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon name="share-outline" tone="accent" />
+        )
+      }
+      onPress={() => share(name, covered)}
+    />
+  );
+
+  return (
+    <Screen title={t('imports.export.title')}>
+      <ChipChoice
+        label={t('imports.export.format')}
+        options={SHEET_FORMATS.map(value => ({
+          value,
+          label: t(`imports.export.${value}`),
+        }))}
+        value={format}
+        onChange={setFormat}
+      />
+      {can('seeEverything') && (
+        <>
+          <SettingsGroup>{RECORDS.map(name => row(name))}</SettingsGroup>
+          <Text variant="caption" className="px-1">
+            {t('imports.export.hint')}
+          </Text>
+        </>
+      )}
+      <Section title={t('journal.forAccountant')}>
+        <ChipChoice
+          label={t('reports.period')}
+          options={[
+            {value: 'all' as const, label: t('journal.allDates')},
+            ...ACCOUNTING_PRESETS.map(value => ({
+              value,
+              label: t(`reports.presets.${value}`),
+            })),
+          ]}
+          value={isChosen ? undefined : dates}
+          onChange={value => value && setDates(value)}
+        >
+          <DatesChip
+            period={period ?? periodOf('thisYear', today)}
+            label={period ? undefined : t('reports.dates')}
+            selected={isChosen}
+            onChoose={setDates}
+          />
+        </ChipChoice>
+        <SettingsGroup>
+          {row('documents', period)}
+          {row('journal', period)}
+          <ListRow
+            bare
+            chevron
+            icon="create-outline"
+            title={t('journal.accounts')}
+            subtitle={t('journal.accountsNote')}
+            onPress={() => navigation.navigate('JournalAccounts')}
+          />
+        </SettingsGroup>
+      </Section>
+    </Screen>
+  );
+}

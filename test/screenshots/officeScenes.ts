@@ -27,8 +27,9 @@ export function reportScenes({common, reports: words}: Words) {
     ],
     'product-ranking': [scene('report-rows', scrollTo(500))],
   };
+  // The demo company has no tax rates.
   const listed = REPORT_NAMES.filter(
-    name => name === 'dashboard' || reports[name].group,
+    name => name === 'dashboard' || (reports[name].group && name !== 'tax'),
   );
 
   return [
@@ -87,7 +88,9 @@ export function settingsScenes(words: Words) {
       scene('scale-labels', row(scanning.scale.title)),
       fetching(scene('close-books', row(settings.closing.title))),
       importScene(words),
-      scene('export', row(settings.export)),
+      scene('export', row(settings.export), [
+        fetching(scene('journal-accounts', row(words.journal.accounts))),
+      ]),
       scene('printer', row(settings.printer), [
         scene('printer-end', scrollTo(2000)),
         scene('charset', row(print.charset)),

@@ -12,6 +12,7 @@ import {home} from './en/home';
 import {imports} from './en/imports';
 import {inspection} from './en/inspection';
 import {journal} from './en/journal';
+import {invoices} from './en/invoices';
 import {lists} from './en/lists';
 import {members} from './en/members';
 import {partners} from './en/partners';
@@ -41,6 +42,7 @@ export const en = {
   imports,
   inspection,
   journal,
+  invoices,
   lists,
   members,
   partners,

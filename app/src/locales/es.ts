@@ -12,6 +12,7 @@ import {home} from './es/home';
 import {imports} from './es/imports';
 import {inspection} from './es/inspection';
 import {journal} from './es/journal';
+import {invoices} from './es/invoices';
 import {lists} from './es/lists';
 import {members} from './es/members';
 import {partners} from './es/partners';
@@ -41,6 +42,7 @@ export const es = {
   imports,
   inspection,
   journal,
+  invoices,
   lists,
   members,
   partners,

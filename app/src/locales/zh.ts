@@ -12,6 +12,7 @@ import {home} from './zh/home';
 import {imports} from './zh/imports';
 import {inspection} from './zh/inspection';
 import {journal} from './zh/journal';
+import {invoices} from './zh/invoices';
 import {lists} from './zh/lists';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
@@ -41,6 +42,7 @@ export const zh = {
   imports,
   inspection,
   journal,
+  invoices,
   lists,
   members,
   partners,

@@ -7,7 +7,14 @@ import type {StockChange} from './replay';
 export interface WhoAndWhen {
   company: Pick<
     Company,
-    'id' | 'name' | 'timeZone' | 'waiveLimit' | 'backdateDays' | 'closedThrough'
+    | 'id'
+    | 'name'
+    | 'address'
+    | 'taxNumber'
+    | 'timeZone'
+    | 'waiveLimit'
+    | 'backdateDays'
+    | 'closedThrough'
   >;
   staff: {id: string; name: string; roles: Roles};
   now: Date;

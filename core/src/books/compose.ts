@@ -165,8 +165,8 @@ export function composeDocument(
     partnerAddress: partner?.address ?? null,
     partnerTaxNumber: partner?.taxNumber ?? null,
     companyName: company.name,
-    companyAddress: null,
-    companyTaxNumber: null,
+    companyAddress: company.address,
+    companyTaxNumber: company.taxNumber,
     salespersonId: input.salespersonId ?? staff.id,
     salespersonName:
       records.staff.get(input.salespersonId ?? '')?.name ?? staff.name,

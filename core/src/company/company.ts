@@ -2,7 +2,10 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import {isTimeZone} from '../dates/calendar';
 import {isCurrency} from '../numbers/currencies';
+import {PAPER_SIZES} from '../printouts/printout';
 import {SCALE_LABELS} from '../scales/labels';
+
+const detail = z.string().nullable().default(null);
 
 export const company = z.object({
   id: z.string(),
@@ -21,6 +24,15 @@ export const company = z.object({
   wholesaleIncludesTax: z.boolean().default(false),
   /** The rate that the app gives a new product. */
   defaultTaxRateId: z.string().nullable().default(null),
+  address: detail,
+  phone: detail,
+  email: detail,
+  taxNumber: detail,
+  /** How to pay, as invoices say it. */
+  paymentDetails: detail,
+  /** Null until the owner chooses one. */
+  paperSize: z.enum(PAPER_SIZES).nullable().default(null),
+  logoUrl: detail,
   /** The last day of the closed period. */
   closedThrough: z.string().nullable(),
   createdAt: z.string(),
@@ -51,9 +63,27 @@ export const taxSettings = z.object({
   defaultTaxRateId: field.id.nullable(),
 });
 
+/** What invoices and statements say of the company. */
+export const businessProfile = z.object({
+  name: field.name,
+  address: field.note,
+  phone: field.optionalText(field.TEXT_LIMITS.code),
+  email: field.email,
+  taxNumber: field.optionalText(field.TEXT_LIMITS.code),
+  paymentDetails: field.note,
+  paperSize: z.enum(PAPER_SIZES),
+});
+
+const LETTER_CURRENCIES =
+  'USD CAD MXN BZD CLP COP CRC DOP GTQ HNL NIO PAB PHP VES';
+
+/** The size that the owner chose, or else the usual one where the company's currency is used. */
+export const paperOf = ({paperSize, currency}: Company) =>
+  paperSize ?? (LETTER_CURRENCIES.includes(currency) ? 'letter' : 'a4');
+
 export const companyChanges = z
   .object({
-    name: field.name,
+    ...businessProfile.shape,
     currency,
     timeZone,
     waiveLimit: field.amount,

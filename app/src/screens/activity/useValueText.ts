@@ -3,6 +3,7 @@ import {
   type LoggedField,
   type FieldValue,
 } from '@stockslip/core/activity/changes';
+import type {PaperSize} from '@stockslip/core/printouts/printout';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import type {Category, Partner} from '@stockslip/core/records/schemas';
 import type {Roles} from '@stockslip/core/roles/roles';
@@ -45,6 +46,8 @@ export function useValueText() {
         return tax.labelOf(String(value));
       case 'priceSource':
         return t(`lists.entry.prices.${value as EntryConfig['priceSource']}`);
+      case 'paperSize':
+        return t(`invoices.profile.papers.${value as PaperSize}`);
       case 'scaleLabels':
         return t(`scanning.scale.kinds.${value as ScaleLabels}`);
       case 'requiredFields':

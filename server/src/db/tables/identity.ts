@@ -1,3 +1,4 @@
+import type {PaperSize} from '@stockslip/core/printouts/printout';
 import type {Role} from '@stockslip/core/roles/roles';
 import type {ScaleLabels} from '@stockslip/core/scales/labels';
 import type {Generated, GeneratedAlways} from 'kysely';
@@ -15,9 +16,17 @@ export interface IdentityTables {
     retailIncludesTax: Generated<boolean>;
     wholesaleIncludesTax: Generated<boolean>;
     defaultTaxRateId: string | null;
+    address: string | null;
+    phone: string | null;
+    email: string | null;
+    taxNumber: string | null;
+    paymentDetails: string | null;
+    logoUrl: string | null;
+    paperSize: PaperSize | null;
     closedThrough: string | null;
     createdAt: Date;
   };
+  companyLogos: {companyId: string; jpeg: Uint8Array};
   users: {id: Generated<string>; address: string};
   staff: {
     companyId: string;

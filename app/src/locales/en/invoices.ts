@@ -1,0 +1,33 @@
+export const invoices = {
+  profile: {
+    title: 'Business profile',
+    note: 'Logo, address and how to pay, for invoices',
+    identity: 'Who you are',
+    contact: 'Address and contact',
+    page: 'On invoices and statements',
+    emailHint: 'Replies to what you send by e-mail go here.',
+    keptHint:
+      'A document keeps the address and tax number that it was posted with.',
+    howToPay: 'How to pay',
+    howToPayHint: 'Such as your bank and account number.',
+    paper: 'Paper size',
+    papers: {a4: 'A4', letter: 'Letter'},
+  },
+  logo: {
+    title: 'Logo',
+    hint: 'A PNG or JPEG file of up to {{mb}} MB.',
+    choose: 'Choose a logo',
+    remove: 'Remove the logo',
+    removeQuestion: 'Remove the logo?',
+  },
+  pdf: 'PDF',
+  pdfOf: '{{title}} (PDF)',
+  preparing: 'Making the PDF…',
+  mailTo: 'E-mail to {{address}}',
+  addEmail: 'Add an e-mail address, to send it',
+  mailQuestion: 'Send it by e-mail?',
+  mailMessage: '{{what}} goes to {{address}} as a PDF.',
+  send: 'Send',
+  sending: 'Sending…',
+  sent: 'Sent to {{address}}',
+};

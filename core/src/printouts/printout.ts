@@ -1,0 +1,58 @@
+import type {Language} from '../text/languages';
+
+export const PAPER_SIZES = ['a4', 'letter'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
+export const PDF_TYPE = 'application/pdf';
+
+/** A company or partner, with the lines of its address and tax number. */
+export interface Party {
+  name: string;
+  details: string[];
+}
+
+export interface Labelled {
+  label: string;
+  value: string;
+  strong?: boolean;
+}
+
+/** Text, or text with a lesser line under it. */
+export type TableCell = string | {text: string; under: string};
+
+export interface PrintedTable {
+  /** The one `main` column takes the room that the others leave. */
+  columns: {heading: string; kind: 'main' | 'text' | 'figure'}[];
+  rows: TableCell[][];
+}
+
+/** What a document or statement says on a full page, already worded. The server lays it out as a PDF. */
+export interface Printout {
+  language: Language;
+  title: string;
+  /** A document's number, or a statement's dates. */
+  subtitle: string;
+  /** Written across every page. */
+  stamp?: string;
+  company: Party;
+  partner?: Party & {label: string};
+  facts: Labelled[];
+  lines: PrintedTable;
+  /** Beside the totals: tax by rate, or debts by age. */
+  breakdown?: PrintedTable;
+  totals: Labelled[];
+  /** The figure that the reader looks for, in large type. */
+  bottomLine?: Labelled;
+  notes: Labelled[];
+  /** What is to be filled in by hand, each over a rule. */
+  blanks: string[];
+  footer: string;
+}
+
+/** The items that are there, so that a list can hold `condition && item`. */
+export const present = <Item>(
+  ...items: (Item | false | '' | null | undefined)[]
+) => items.filter((item): item is Item => Boolean(item));
+
+export const labelled = (label: string, value?: string | false | null) =>
+  value ? {label, value} : undefined;

@@ -52,6 +52,8 @@ export const smallFonts = (): Plugin => ({
       const whole = await readFile(require.resolve(`${folder}/${family}.ttf`));
       const small = await subsetFont(whole, String.fromCodePoint(...signs), {
         targetFormat: 'woff2',
+        keepFeatures: ['kern', 'calt', 'tnum'],
+        noHinting: true,
       });
       const range = signs.map(sign => `U+${sign.toString(16)}`).join();
       return `@font-face{font-family:${family};src:url(${emit(family, 'woff2', small)});unicode-range:${range}}`;

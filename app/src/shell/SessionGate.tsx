@@ -1,27 +1,15 @@
-import {useEffect} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {OverlayHost} from '../components/overlays/OverlayHost';
-import {DraftKeeper} from '../features/drafts/DraftKeeper';
-import {claimLetterhead} from '../features/printSettings/letterhead';
-import {selectSession} from '../features/session/selectors';
-import {SessionContext} from '../hooks/useSession';
-import {NoCompanyScreen} from '../screens/auth/NoCompanyScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
-import {reload, request, asQueryResult, TAGS} from '../services/api';
-import {useMeQuery} from '../services/companyApi';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {CatalogueProvider} from '../sync/CatalogueProvider';
-import {useAppNavigator} from './useAppNavigator';
-import {WithinRoles} from './WithinRoles';
+import {useAppSelector} from '../store/hooks';
 
-const PROBE_INTERVAL_MS = 5000;
-
-/** Chooses between signing in, setting a company up, and the app proper. */
+/** Chooses between Sign-in and all that lies behind it. */
 export function SessionGate() {
   const status = useAppSelector(state => state.session.status);
   if (status === 'restoring') return <WaitingScreen />;
   return status === 'signedIn' ? (
-    <SignedIn />
+    <BehindSignIn />
   ) : (
     <OverlayHost>
       <SignInScreen />
@@ -29,61 +17,22 @@ export function SessionGate() {
   );
 }
 
-function SignedIn() {
-  const me = useAppSelector(state => state.session.me);
-  const session = useAppSelector(selectSession);
-  const {error, refetch} = useMeQuery();
-  const {AppNavigator, ...loading} = useAppNavigator();
-  useProbeWhileAway();
-  useClaimLetterhead(session?.company.id);
+type Loaded = Partial<typeof import('./SignedIn')> & {error?: unknown};
 
-  if (!session) {
-    return (
-      <OverlayHost>
-        {me ? (
-          <NoCompanyScreen me={me} />
-        ) : (
-          <WaitingScreen error={error} onRetry={refetch} />
-        )}
-      </OverlayHost>
-    );
-  }
-  return (
-    <SessionContext key={session.staff.id} value={session}>
-      <CatalogueProvider>
-        <DraftKeeper />
-        <WithinRoles>
-          {AppNavigator ? (
-            <AppNavigator />
-          ) : (
-            <OverlayHost>
-              <WaitingScreen error={loading.error} onRetry={loading.retry} />
-            </OverlayHost>
-          )}
-        </WithinRoles>
-      </CatalogueProvider>
-    </SessionContext>
+/** Loaded apart, so that a browser need not fetch it to show Sign-in. Suspense would hold it back for 300 ms. */
+function BehindSignIn() {
+  const [{SignedIn, error}, setLoaded] = useState<Loaded>({});
+  const load = useCallback(
+    () => import('./SignedIn').then(setLoaded, error => setLoaded({error})),
+    [],
   );
-}
+  useEffect(() => void load(), [load]);
 
-function useClaimLetterhead(companyId?: string) {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    if (companyId) dispatch(claimLetterhead(companyId));
-  }, [companyId, dispatch]);
-}
-
-/** While the server is away, asks after it now and then, and reloads what is on screen once it answers. */
-function useProbeWhileAway() {
-  const dispatch = useAppDispatch();
-  const reachable = useAppSelector(state => state.session.reachable);
-
-  useEffect(() => {
-    if (reachable) return;
-    const probe = setInterval(async () => {
-      const outcome = await asQueryResult(dispatch(request('health')));
-      if ('data' in outcome) await dispatch(reload(TAGS));
-    }, PROBE_INTERVAL_MS);
-    return () => clearInterval(probe);
-  }, [reachable, dispatch]);
+  return SignedIn ? (
+    <SignedIn />
+  ) : (
+    <OverlayHost>
+      <WaitingScreen error={error} onRetry={load} />
+    </OverlayHost>
+  );
 }

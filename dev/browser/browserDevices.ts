@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Devices} from '@stockslip/app/src/devices/devices';
+import {DatePicker} from '@stockslip/web/src/devices/DatePicker';
+import {browserSqlite} from '@stockslip/web/src/sqlite/browserSqlite';
 import {browserPrinter} from './printer/browserPrinter';
 import {browserScanner} from './scanner/browserScanner';
-import {browserSqlite} from '@stockslip/web/src/sqlite/browserSqlite';
-import {BrowserDatePicker} from './standIns/BrowserDatePicker';
 import {crashReports} from './standIns/crashReports';
 import {files, photos, sharing} from './standIns/files';
 import {http, live, network} from './standIns/network';
@@ -22,7 +22,7 @@ export const browserDevices: Devices = {
   printer: browserPrinter,
   scanner: browserScanner,
   permissions,
-  DatePicker: BrowserDatePicker,
+  DatePicker,
   photos,
   files,
   sharing,

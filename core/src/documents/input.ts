@@ -58,7 +58,6 @@ export const documentInput = z.object({
   taxes: z
     .array(z.object({taxRateId: field.id, tax: field.amount}))
     .max(MOST_LINES)
-    .transform(taxes => (taxes.length > 0 ? taxes : null))
     .nullish(),
   /** The other side's number for it, such as a supplier's invoice or a customer's order. */
   reference: field.optionalText(field.TEXT_LIMITS.code),

@@ -25,9 +25,14 @@ export const contentOf = ({
   exceedCreditLimit,
   checkReference,
   waitedSeconds,
+  taxes,
   lines,
   ...header
-}: DocumentInput) => JSON.stringify([stated(header), lines.map(lineContent)]);
+}: DocumentInput) =>
+  JSON.stringify([
+    stated(taxes?.length ? {...header, taxes} : header),
+    lines.map(lineContent),
+  ]);
 
 export const idReused = () =>
   new Refusal(

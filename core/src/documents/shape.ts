@@ -34,7 +34,8 @@ function headerProblems(input: DocumentInput) {
   const {type} = input;
   for (const field of HEADER_FIELDS) {
     if (field === 'paid' || field === 'waived') continue;
-    if (input[field] && !hasField(type, field)) problems[field] = 'not_allowed';
+    const given = field === 'taxes' ? input.taxes?.length : input[field];
+    if (given && !hasField(type, field)) problems[field] = 'not_allowed';
   }
   for (const field of [
     'warehouseId',

@@ -68,7 +68,7 @@ test('a document keeps both parties and its due date as they were', async () => 
       address: `${word} Street, ${whose}`,
       taxNumber: `${word}-${whose}`,
     });
-    await shop.owner.updateCompany({body: {name: `${word} us`}});
+    await shop.owner.updateCompany({body: details('us')});
     await shop.owner.updatePartner({
       params: {id: shop.customer.id},
       body: {...details('them'), creditDays},
@@ -80,6 +80,8 @@ test('a document keeps both parties and its due date as they were', async () => 
   await describeAs('New', 30);
   expect(await shop.reread(sale)).toMatchObject({
     companyName: 'Old us',
+    companyAddress: 'Old Street, us',
+    companyTaxNumber: 'Old-us',
     partnerName: 'Old them',
     partnerAddress: 'Old Street, them',
     partnerTaxNumber: 'Old-them',

@@ -1,5 +1,7 @@
 import {afterEach, beforeEach, expect, test} from 'vitest';
 import {audit} from '../../support/audit';
+import {commit} from '../../support/importing';
+import {checkJournal} from '../../support/journal';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
 import {openShop} from '../../support/shop';
@@ -14,6 +16,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   expect(await audit(server.databaseUrl, shop.company.id)).toEqual([]);
+  await checkJournal(shop.owner);
 });
 
 const sugar = (qty, price) => line(qty, price, {productId: other.id});
@@ -108,4 +111,17 @@ test('it cannot be bought alone, moved or counted', async () => {
     {'lines.0.productId': 'has_no_stock'},
     {'lines.0.productId': 'has_no_stock'},
   ]);
+});
+
+test('undoing the import that made it keeps a service that has been sold', async () => {
+  const {owner} = shop;
+  const {importId} = await commit(owner, 'products', [
+    'Code,Name',
+    'D,Delivery',
+  ]);
+  const [{id}] = (await owner.listProducts({query: {q: 'Delivery'}})).items;
+  await owner.updateProduct({params: {id}, body: {service: true}});
+  await shop.void(await shop.sell(line('1', '5', {productId: id})));
+  await owner.undoImport({params: {id: importId}});
+  expect(await owner.getProduct({params: {id}})).toMatchObject({service: true});
 });

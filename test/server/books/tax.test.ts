@@ -1,5 +1,6 @@
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
 import {audit} from '../../support/audit';
+import {checkJournal} from '../../support/journal';
 import {pricingPhone} from '../../support/pricingPhone';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
@@ -13,6 +14,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   expect(await audit(server.databaseUrl, shop.company.id)).toEqual([]);
+  await checkJournal(shop.owner);
 });
 
 const untaxed = {taxRateId: 'none'};
@@ -26,13 +28,7 @@ const editCustomer = body =>
   shop.owner.updatePartner({params: {id: shop.customer.id}, body});
 const category = (kind, taxRateId) =>
   shop.owner.createCategory({body: {name: `Taxed ${kind}`, kind, taxRateId}});
-async function due() {
-  const [{sum}] = await server.sql(
-    `select sum(case side when 'sales' then tax else -tax end) from tax_entries where company_id = $1`,
-    [shop.company.id],
-  );
-  return sum;
-}
+const due = async () => (await shop.report('tax')).totals.due;
 const threeLines = () => [1, 2, 3].map(() => line('1', '10.03'));
 
 test('T1, T2: tax is worked out once for a rate, and comes back in cumulative shares', async () => {
@@ -281,6 +277,25 @@ test('after a change in the law, the old rate serves only what happened before',
     '2.00',
   ]);
   expect((await shop.reread(kept)).taxes).toMatchObject([{name: 'Standard'}]);
+});
+
+test('one product sold at two rates comes back at each', async () => {
+  await stockUp();
+  const low = await shop.addRate('5');
+  const sale = await shop.sell([
+    line('2', '10'),
+    line('3', '10', {taxRateId: low.id}),
+  ]);
+  expect(
+    (await refusal(takeBack(sale, line('5', '10')))).products,
+  ).toMatchObject([{returnable: '2.000'}]);
+  expect((await takeBack(sale, line('1', '10', {taxRateId: low.id}))).tax).toBe(
+    '0.50',
+  );
+  expect((await takeBack(sale, [line('2', '10'), line('2', '10')])).tax).toBe(
+    '5.00',
+  );
+  expect([await owed(), await due()]).toEqual(['0.00', '0.00']);
 });
 
 test('a repeat may name no rate where the first try left it out, and may change no other tax', async () => {

@@ -16,6 +16,7 @@ import {ThemedRoot} from '../../theme/ThemedRoot';
 import {ConfirmOutlet} from '../feedback/ConfirmOutlet';
 import {useFeedback} from '../feedback/context';
 import {ToastOutlet} from '../feedback/ToastOutlet';
+import {inertIf} from '../keys/inert';
 import {PutLayer, type Layer} from './Overlay';
 import {Presence} from './presence';
 
@@ -92,8 +93,7 @@ function ModalWindow({layers}: {layers: Layers}) {
               key={key}
               collapsable={false}
               aria-hidden={layer !== top}
-              // Keeps a browser's Tab key out of the sheets below. React Native's types lack it.
-              {...{inert: layer !== top}}
+              {...inertIf(layer !== top)}
               className="absolute inset-0"
             >
               <Presence value={presence(opened, layer === top)}>

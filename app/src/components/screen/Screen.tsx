@@ -14,6 +14,7 @@ import type {Action} from '../buttons/action';
 import {ToastOutlet} from '../feedback/ToastOutlet';
 import {useConfirmDiscard} from '../feedback/useConfirm';
 import {FocusArea} from '../keys/FocusArea';
+import {inertIf} from '../keys/inert';
 import {usePullToRefresh} from '../lists/usePullToRefresh';
 import {OverlayHost} from '../overlays/OverlayHost';
 import {ActionBar} from './ActionBar';
@@ -85,6 +86,7 @@ export function Screen({
   return (
     <OverlayHost covered={!focused}>
       <KeyboardAvoidingView
+        {...inertIf(!focused)}
         behavior="padding"
         // The keyboard covers the home bar, so the room kept for that is given back.
         keyboardVerticalOffset={Math.min(GUTTER - homeBar, 0)}

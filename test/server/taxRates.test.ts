@@ -39,6 +39,17 @@ test('a percent runs from 0 to 100, with up to three decimals', async () => {
     expect(await problemsOf(addRate('A', sent))).toEqual({percent});
 });
 
+test('a percent is fixed once a document names it, even at 0% and voided', async () => {
+  const {owner, standard, buy, line, ...shop} = await shopWithRates();
+  const change = body => owner.updateTaxRate(at(standard, body));
+  await change({percent: '0'});
+  await shop.void(await buy(line('1', '0', {taxRateId: standard.id})));
+  expect(await problemsOf(change({percent: '20'}))).toEqual({
+    percent: 'in_use',
+  });
+  expect((await change({name: 'Zero', percent: '0.0'})).name).toBe('Zero');
+});
+
 test('a record or the company can name only an active rate of its own', async () => {
   const {owner, product, customer, raised} = await shopWithRates();
   const [category] = (await owner.listCategories()).items;

@@ -6,6 +6,7 @@ import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
 import type {ImportColumn} from './preview';
 import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
+import type {RateMatcher} from './taxRates';
 import {NO, NO_FIGURE, YES} from './values';
 import {wordsIn} from './vocabulary';
 
@@ -266,16 +267,32 @@ export class Cells {
     return match?.[1];
   }
 
+  yesOrNo(field: ImportField) {
+    return this.choice(field, [
+      [YES, true],
+      [NO, false],
+    ]);
+  }
+
   active() {
     return (
-      this.choice('active', [
-        [YES, true],
-        [NO, false],
-      ]) ??
+      this.yesOrNo('active') ??
       this.choice('inactive', [
         [YES, false],
         [NO, true],
       ])
+    );
+  }
+
+  taxRateId(ratesMeantBy: RateMatcher) {
+    const [column] = this.columns('taxRateId');
+    const text = this.textAt(column);
+    if (!column || !text) return undefined;
+    const ids = ratesMeantBy(text);
+    if (ids.length === 1) return ids[0];
+    return this.fault(
+      ids.length > 1 ? 'several_rates' : 'unknown_rate',
+      column,
     );
   }
 }

@@ -8,10 +8,11 @@ import {WORDS} from './wording';
 
 const OWNER = {roles: ['owner'], warehouseNames: []};
 
-function columnsOf(kind, ...rows) {
+function columnsFor(company, kind, ...rows) {
   const lines = rows.map((text, row) => ({row, cells: text.split('|')}));
-  return understandColumns(kind, findTable(kind, lines), OWNER);
+  return understandColumns(kind, findTable(kind, lines), company);
 }
+const columnsOf = (kind, ...rows) => columnsFor(OWNER, kind, ...rows);
 
 const understood = (kind, ...rows) =>
   columnsOf(kind, ...rows)
@@ -22,9 +23,12 @@ test.for(LANGUAGES)('our own headings in %s are all understood', language => {
   for (const [kind, fields] of Object.entries(FIELDS)) {
     const headings = fields.map(field => WORDS[language].fields[field]);
     const row = fields.map(field => (field === 'packFactor' ? '6' : ''));
-    expect(understood(kind, headings.join('|'), row.join('|'))).toBe(
-      fields.join('|'),
-    );
+    const taxed = {
+      ...OWNER,
+      taxRates: [{id: 'vat', name: 'VAT', percent: '20'}],
+    };
+    const columns = columnsFor(taxed, kind, headings.join('|'), row.join('|'));
+    expect(columns.map(({field, place}) => place ?? field)).toEqual(fields);
   }
 });
 

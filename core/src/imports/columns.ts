@@ -1,5 +1,6 @@
 import {invalid} from '../checks/refusal';
 import {codeKey} from '../records/rules';
+import type {TaxRate} from '../records/schemas';
 import type {Roles} from '../roles/roles';
 import {
   FIELDS,
@@ -13,7 +14,15 @@ import type {ImportOptions} from './options';
 import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
 import {best, textOf, type Table} from './table';
-import {hasDigit, hasLetter, isCode, isFigure, isName} from './values';
+import {rateMatcher} from './taxRates';
+import {
+  hasDigit,
+  hasLetter,
+  isCode,
+  isFigure,
+  isName,
+  WITH_OR_WITHOUT,
+} from './values';
 import {gistOf, wordsIn, type Gist} from './vocabulary';
 import {quoted} from './wording';
 
@@ -144,6 +153,21 @@ function doubtOf(column: Sampled, pattern: HeadingPattern, read: Gist) {
   );
 }
 
+const WHOLE_PERCENT = /^[1-9]\d?\s?%?$/;
+
+/** Under a bare `VAT` may stand an amount, so there the cells must look like rates. A company without rates reads none. */
+function holdsRates(column: Sampled, rates: TaxRate[]) {
+  if (rates.length === 0 || WITH_OR_WITHOUT.test(column.heading)) return false;
+  const ratesMeantBy = rateMatcher(rates);
+  const isRate = (text: string) =>
+    WHOLE_PERCENT.test(text) || Boolean(ratesMeantBy(text)[0]);
+  return (
+    column.gist.meanings.some(word => word === 'rate' || word === 'percent') ||
+    (column.values.some(isRate) &&
+      mostly(column, text => isRate(text) || ratesMeantBy(text).length > 0))
+  );
+}
+
 interface Fit {
   column: Sampled;
   place: string | null;
@@ -191,8 +215,9 @@ export function understandColumns(
   {
     roles,
     warehouseNames,
+    taxRates = [],
     mapping = {},
-  }: ColumnChoices & {warehouseNames: string[]},
+  }: ColumnChoices & {warehouseNames: string[]; taxRates?: TaxRate[]},
 ): Sampled[] {
   const fields: readonly ImportField[] = FIELDS[kind];
   for (const [index, field] of Object.entries(mapping))
@@ -235,6 +260,7 @@ export function understandColumns(
     for (const {column, pattern, read} of possible) {
       if (pattern.field !== field || column.field || fits.has(column)) continue;
       if (!bearsOut(column, columns, pattern, read)) continue;
+      if (field === 'taxRateId' && !holdsRates(column, taxRates)) continue;
       const doubt = doubtOf(column, pattern, read);
       fits.set(column, {column, place: read.place, doubt});
     }

@@ -13,6 +13,7 @@ const SHARED_CODES = [
   'too_large',
   'negative',
   'below_minimum',
+  'has_no_stock',
 ] as const;
 
 /** The fields that a schema accepts, and what is wrong with the others. */

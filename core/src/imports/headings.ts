@@ -1,8 +1,9 @@
-import type {ImportField, FIELDS, ImportKind} from './fields';
+import type {FIELDS, ImportField, ImportKind} from './fields';
 import {
   hasDigit,
   hasLetter,
   isCode,
+  isEmail,
   isFigure,
   isLongNumber,
   isName,
@@ -43,6 +44,11 @@ const ACTIVE = {
   inactive: {like: 'inactive', also: 'whether'},
 };
 
+const TAX_RATE = {
+  like: 'tax rate, tax percent, =tax, =selling tax, =tax kind, =tax name, =tax code, =tax category',
+  also: 'rate percent kind selling',
+};
+
 const PERSON = {
   personName: {
     like: 'first name, =first, last name, family name, surname',
@@ -60,6 +66,8 @@ const DESCRIPTIONS: {
   [Kind in ImportKind]: Record<(typeof FIELDS)[Kind][number], Description>;
 } = {
   products: {
+    service: {like: '=whether service, =service', holds: isYesOrNo},
+    taxRateId: TAX_RATE,
     name: {
       like: '=name, product name, name, =product, =stock product, description, product, =name spec',
       also: 'name description stock sku selling',
@@ -137,7 +145,7 @@ const DESCRIPTIONS: {
     name: {
       like: `=name, company name, =unit name, account name, =customer, =supplier, =partner, company,
         contact name, =contact, =account, name`,
-      also: 'name company address billing',
+      also: 'name company address billing fiscal',
       holds: hasLetter,
     },
     side: {
@@ -149,7 +157,21 @@ const DESCRIPTIONS: {
     contact: {like: 'contact name, =contact', holds: hasLetter},
     ...PERSON,
     ...ACTIVE,
-    address: {like: 'address', also: 'billing code contact company status'},
+    email: {
+      like: 'email',
+      also: 'address id contact billing company',
+      holds: isEmail,
+    },
+    taxNumber: {
+      like: 'tax number, tax id, fiscal number, fiscal id, fiscal code',
+      also: 'tax id number',
+      holds: isLongNumber,
+    },
+    taxRateId: TAX_RATE,
+    address: {
+      like: 'address',
+      also: 'billing fiscal code contact company status',
+    },
     creditDays: {
       // On a list of invoices, plain days are their age.
       like: 'credit day, term, =payment day, =day unless billing',
@@ -193,7 +215,7 @@ const DESCRIPTIONS: {
 
 /** What every heading of such a file is about, whether it says so or not. */
 const SUBJECTS: Record<ImportKind, string[]> = {
-  products: ['product'],
+  products: ['product', 'service'],
   partners: ['customer', 'supplier', 'partner'],
   cards: ['customer', 'member'],
 };

@@ -5,6 +5,7 @@ import type {Roles} from '../roles/roles';
 import type {Language} from '../text/languages';
 import type {Cells, Layout} from './cells';
 import type {Finding} from './remarks';
+import type {RateMatcher} from './taxRates';
 
 /** A figure that a record starts with. */
 export interface Opening {
@@ -61,6 +62,9 @@ export interface Identity {
 export interface FileFacts {
   headings: string[];
   layout: Layout;
+  ratesMeantBy: RateMatcher;
+  /** What a new product gets where the file has no column of rates. */
+  defaultTaxRateId: string | null;
   language: Language;
 }
 

@@ -13,6 +13,7 @@ import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
 import type {Defaults, Importer, Opening} from './importer';
 import {wordsKey} from './matching';
+import type {RateMatcher} from './taxRates';
 import {CUSTOMER, DEBIT_OR_CREDIT, SUPPLIER} from './values';
 
 const partnerRow = newPartner.partial();
@@ -74,7 +75,18 @@ function creditDaysOf(cells: Cells) {
   );
 }
 
-function read(cells: Cells, section: string, zeroIsNoLimit: boolean) {
+function emailOf(cells: Cells) {
+  const [column] = cells.columns('email');
+  const {success, data} = newPartner.shape.email.safeParse(cells.text('email'));
+  return column && !success ? cells.fault('invalid', column) : data;
+}
+
+function read(
+  cells: Cells,
+  section: string,
+  zeroIsNoLimit: boolean,
+  ratesMeantBy: RateMatcher,
+) {
   const {name, person} = cells.names('name');
   const creditDays = cells.minor(() => creditDaysOf(cells));
   const creditLimit = cells.figure('creditLimit', PLACES.amount);
@@ -89,6 +101,9 @@ function read(cells: Cells, section: string, zeroIsNoLimit: boolean) {
     contact: contactOf(cells, name, person),
     phone: cells.phone(),
     address: cells.joined('address', ', '),
+    email: cells.minor(() => emailOf(cells)),
+    taxNumber: cells.minor(() => cells.code('taxNumber')),
+    taxRateId: cells.taxRateId(ratesMeantBy),
     creditDays,
     creditLimit: zeroIsNoLimit && creditLimit === '0' ? undefined : creditLimit,
   });
@@ -103,10 +118,10 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
   {
     rules: partnerRules,
     nameField: 'name',
-    reader({headings}) {
+    reader({headings, ratesMeantBy}) {
       // Zoho writes a credit limit of 0 for a customer who has none. Here, 0 allows no credit at all.
       const isZoho = headings.includes('Customer Sub Type');
-      return (cells, section) => read(cells, section, isZoho);
+      return (cells, section) => read(cells, section, isZoho, ratesMeantBy);
     },
     identify: ({name, phone, address}) => ({
       name,

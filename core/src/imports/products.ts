@@ -4,6 +4,7 @@ import {
   dec,
   fits,
   fixed,
+  isZero,
   ONE,
   PLACES,
   quotient,
@@ -23,11 +24,11 @@ import type {Language} from '../text/languages';
 import type {Cells, Column} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
-import type {Importer, Opening, FileFacts} from './importer';
+import type {FileFacts, Importer, Opening} from './importer';
 import {wordsKey} from './matching';
 import {LeftOut} from './remarks';
 import {isRetyped} from './retyping';
-import {PARENT, PIECES, SINGLE} from './values';
+import {PARENT, PIECES, SERVICE, SINGLE} from './values';
 import {gistOf} from './vocabulary';
 import {WORDS} from './wording';
 
@@ -128,7 +129,7 @@ const stockOf = (cells: Cells, cost?: string) =>
     };
   });
 
-function reader({language, layout}: FileFacts) {
+function reader({language, layout, ratesMeantBy, defaultTaxRateId}: FileFacts) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
@@ -182,13 +183,29 @@ function reader({language, layout}: FileFacts) {
       packs: packsOf(cells, language),
     });
     const {costPrice} = fields;
+    const openings = stockOf(cells, costPrice);
+    const service = cells.yesOrNo('service');
+    const isStockless = [
+      fields.minStock,
+      fields.maxStock,
+      ...openings.map(({figure}) => figure),
+    ].every(qty => !qty || isZero(qty));
+    // Other programs give a service zeros for its stock and limits.
+    const isService = isStockless && (service ?? SERVICE.test(type));
+    if (isService) fields.minStock = fields.maxStock = undefined;
     return {
       changes: Object.assign(fields, {
         active,
+        service,
+        taxRateId: cells.taxRateId(ratesMeantBy),
         costPrice: costIsAverage ? undefined : costPrice,
       }),
-      ifNew: costIsAverage ? {costPrice} : undefined,
-      openings: stockOf(cells, costPrice),
+      ifNew: {
+        ...(costIsAverage && {costPrice}),
+        ...(isService && {service: true}),
+        ...(!layout.taxRateId && {taxRateId: defaultTaxRateId}),
+      },
+      openings,
       problems,
     };
   };
@@ -254,6 +271,11 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
           value: unit,
           other: stored.unit,
         });
+      if (
+        (changes.service ?? stored.service) !== stored.service &&
+        ledgerBalances.some(({traded, present}) => traded || !isZero(present))
+      )
+        throw new LeftOut({code: 'service_in_use'});
       return {
         ...changes,
         unit,
@@ -262,8 +284,9 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
         packs: changes.packs && mergePacks(stored.packs, changes.packs),
       };
     },
-    open(opening, {costPrice}) {
+    open(opening, {costPrice, service}) {
       const qty = dec(opening.figure);
+      if (service && !isZero(qty)) throw invalid({stock: 'has_no_stock'});
       const value = fixed(opening.value ?? qty.times(costPrice), 'value');
       if (!fits(qty, 'qty')) throw invalid({stock: 'too_large'});
       if (!fits(value, 'value')) throw invalid({stockValue: 'too_large'});

@@ -3,7 +3,13 @@ import {FIGURES, maySet, type ImportField, type ImportKind} from './fields';
 import {withoutRemarks} from './headings';
 import type {ImportQuestion, LeftOverColumn} from './preview';
 import {mostly, saysSomething, type Sampled} from './samples';
-import {hasLetter, isFigure, NO_FIGURE, type CellTest} from './values';
+import {
+  hasLetter,
+  isFigure,
+  NO_FIGURE,
+  WITH_OR_WITHOUT,
+  type CellTest,
+} from './values';
 import {gistOf} from './vocabulary';
 import {quoted} from './wording';
 
@@ -28,13 +34,10 @@ const MONEY =
 const COUNT = /\b(stock|qty|available|balance)\b/;
 /** A figure with one of these words is no money or stock, unless its heading also says that it is. */
 const OTHER_FIGURE =
-  /\b(unrelated|sku|reference|number|spec|size|tax|discount|active|inactive|status|published|kind|category|group|address|day|term|point|min|max|reorder|order)\b/;
+  /\b(unrelated|email|sku|reference|number|spec|size|tax|discount|active|inactive|status|published|kind|category|group|address|day|term|point|min|max|reorder|order)\b/;
 /** With one of these it is neither, whatever else its heading says. */
 const NO_AMOUNT = /\b(code|id|barcode|phone|option|percent|whether)\b/;
 const STOCK_LIMIT = /\b(min|max|reorder|order|alert)\b/;
-/** `Ex VAT` is a price, where `VAT` is not. */
-const WITH_OR_WITHOUT =
-  /(?<![a-z])(inc|ex(?!e)|with|before|after|con\b|sin\b)|含/i;
 
 /** Looser than a figure, so that a currency or a unit that we do not know hides no column. `A01` is a code. */
 const mayBeFigure: CellTest = text =>

@@ -25,6 +25,10 @@ export const REMARK_CODES = [
   'several_matches',
   'lookalike',
   'unit_in_use',
+  'service_in_use',
+  'has_no_stock',
+  'unknown_rate',
+  'several_rates',
   'forbidden',
   // What is not taken as written in a row that is accepted.
   'rounded',

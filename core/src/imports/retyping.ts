@@ -58,6 +58,7 @@ const TEXTS = [
   'contact',
   'phone',
   'address',
+  'taxNumber',
   'level',
 ] as const;
 type Texts = Partial<Record<(typeof TEXTS)[number], string | null>>;

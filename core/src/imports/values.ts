@@ -14,6 +14,12 @@ export const SUPPLIER =
 export const PARENT = /^(variable|configurable|grouped)\b/;
 export const SINGLE = /^simple\b/;
 
+export const SERVICE = /^(services?|servicios?|服务)$/;
+
+/** In a heading: `Ex VAT` is a price, where `VAT` is not. */
+export const WITH_OR_WITHOUT =
+  /(?<![a-z])(inc|ex(?!e)|with|before|after|con\b|sin\b)|含/i;
+
 export const A_WORD = /[\p{L}\p{N}]/u;
 
 /** Tills write `variable` for a price that is asked at each sale. */
@@ -44,6 +50,7 @@ export const isCode: CellTest = text =>
   /^[!-~]+$/.test(text) && (hasDigit(text) || !/[a-z]/.test(text));
 export const isName: CellTest = text => hasLetter(text) && !isCode(text);
 export const isLongNumber: CellTest = text => /(\d\D{0,2}){6}/.test(text);
+export const isEmail: CellTest = text => text.includes('@');
 export const isYesOrNo = says(YES, NO);
 export const isPartnerKind = says(CUSTOMER, SUPPLIER, /^(both|ambos|两者)/);
-export const isProductKind = says(PARENT, SINGLE, /^variation/);
+export const isProductKind = says(PARENT, SINGLE, SERVICE, /^variation/);

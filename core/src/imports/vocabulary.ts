@@ -5,7 +5,7 @@ import {fold} from '../text/search';
  * is itself such a word. Plurals, accents and letter case need no entry.
  */
 const SYNONYMS = {
-  product: `item prod article goods material merchandise part service servicio articulo art producto mercancia mercaderia
+  product: `item prod article goods material merchandise part articulo art producto mercancia mercaderia
     商品 产品 货品 货物 物料 物品 存货 材料 配件 药品 品`,
   name: 'title particulars designation label nombre nom titulo denominacion 名称 全称 全名 姓名 名字 标题 名',
   description: 'desc descr descrip detail descripcion detalle concepto 描述',
@@ -13,7 +13,7 @@ const SYNONYMS = {
   code: 'cod codigo clave cve 编码 编号 代码 自编码',
   reference: 'ref referencia',
   number: 'no num nr nro n numero # 号码 号',
-  id: 'identifier identificador',
+  id: 'identifier identification identificador identificacion',
   barcode: 'gtin ean upc isbn bar barra 条码 条形码 国条 国标码',
   spec: 'specification model colour color especificacion modelo presentacion formato 规格 型号 颜色',
   size: 'talla talle tamano 尺码 尺寸',
@@ -41,7 +41,8 @@ const SYNONYMS = {
   list: 'rrp srp msrp mrp recommended suggested lista recomendado sugerido 建议 市场 吊牌 标',
   offer: 'special promo discounted oferta rebajado promocional 促销 特价',
   average: 'avg medio promedio 平均 均',
-  tax: 'vat gst iva igv impuesto 含税 不含税 税',
+  tax: 'vat gst iva igv igic itbis impuesto 含税 不含税 增值税 纳税人 税',
+  fiscal: '',
   value:
     'amount amt valuation worth valor importe monto 金额 价值 总额 总值 总金额 总价值 总价 款 额 值',
   total: '合计 总计',
@@ -81,7 +82,8 @@ const SYNONYMS = {
     电话 手机 座机 联系方式`,
   address: `addr street city town region state county province postal postcode post zip pincode country
     direccion domicilio calle colonia ciudad poblacion localidad municipio comuna provincia cp pais 地址 城市 省份 邮编`,
-  billing: 'bill invoice po facturacion fiscal',
+  email: 'mail correo 邮箱 电子邮箱 邮件 电子邮件',
+  billing: 'bill invoice po facturacion',
   credit: 'cr credito haber acreedor 信用 贷方',
   debit: 'dr debe deudor 借方',
   'debit credit': '借贷 方向',
@@ -105,11 +107,14 @@ const SYNONYMS = {
   category: 'categories categoria 类别 分类',
   order: 'ordered pedido 订单 订货',
   per: 'por x 每',
-  percent: '% porcentaje 率',
+  percent: '% percentage porcentaje tasa alicuota 率',
   whether: '? is has use usa track tracked manage maintain allow control 是否',
 
   'retail price': 'pvp pv',
   'product number': 'mpn',
+  'product service': 'service servicio 服务',
+  'tax percent': 'impositivo',
+  'tax number': 'nif cif rfc ruc rut nit cuit gstin abn trn 税号 识别号',
   'company name': 'razon',
   'pack unit': '多单位 大单位',
   'pack barcode': '箱码',
@@ -121,19 +126,19 @@ const SYNONYMS = {
 
   // These change nothing in a heading.
   '': `the of in on at by for to or and a an our your my with without inc incl including included ex exc excl excluding excluded
-    default base basic primary internal lookup display full short long line open net gross one two three
-    de del la el los al en y o con sin defecto completo social neto interno interna predeterminado
+    default base basic primary internal lookup display registration reg full short long line open net gross one two three
+    de del la el los al en y o con sin defecto electronico completo social neto interno interna predeterminado
     usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填`,
   // These make it something that is not kept here.
-  unrelated: `date time created updated modified image photo url link email mail fax web website online seo meta tag note comment
-    brand manufacturer department class parent weight height width length depth volume gram hsn hs sac sat nif cif rfc ruc rut nit cuit dni
+  unrelated: `date time created updated modified image photo url link fax web website online seo meta tag note comment
+    brand manufacturer department class parent weight height width length depth volume gram hsn hs sac sat dni
     compare old new previous change margin markup profit exchange currency
     sold spent paid received reserved committed allocated incoming inward outward out damaged
     shipping ship delivery bank user salesperson rep batch lot serial sr sl row bin shelf position visit year month
-    fecha imagen foto correo nota marca fabricante familia departamento peso alto ancho anterior nuevo nueva
+    fecha imagen foto nota marca fabricante familia departamento peso alto ancho anterior nuevo nueva
     margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor lote serie
-    日期 时间 图片 邮箱 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
-    收货 开户行 账号 税号 识别号 业务员 批号 序列号 序号 排序 仓位 货架 助记 拼音 扩展 自定义`,
+    日期 时间 图片 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
+    收货 开户行 账号 业务员 批号 序列号 序号 排序 仓位 货架 助记 拼音 扩展 自定义`,
 };
 
 const wordsOf = (text: string) => text.match(/\S+/g) ?? [];
@@ -147,8 +152,9 @@ const MEANINGS = new Map(
 const CHINESE = /\p{Script=Han}/u;
 const RUN = /\p{Script=Han}+|[^\P{L}\p{Script=Han}]+|\d+|[?%#]/gu;
 const CAMEL_HUMP = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu})(?=\p{Lu}\p{Ll})/u;
-/** The stops in P.V.P., U/M and re-order. */
-const WITHIN_A_WORD = /(?<=\b[a-z])[./](?=[a-z]\b)|(?<=\bre)[- ](?=order)/gi;
+/** The stops in P.V.P., U/M, re-order and e-mail. */
+const WITHIN_A_WORD =
+  /(?<=\b[a-z])[./](?=[a-z]\b)|(?<=\bre)[- ](?=order)|(?<=\be)-(?=mail)/gi;
 
 /** The longest known word at each point, or else one letter. */
 const KNOWN_WORD = new RegExp(

@@ -1,8 +1,30 @@
 import {dec} from '@stockslip/core/numbers/decimal';
-import {contentsOf, yesOrNo, type ExportContext} from './sheet';
+import type {Partner} from '@stockslip/core/records/schemas';
+import {
+  contentsOf,
+  yesOrNo,
+  type ExportColumn,
+  type ExportContext,
+} from './sheet';
+import {taxRateColumns} from './taxColumns';
 
-export function partnersSheet({db, companyId, words}: ExportContext) {
+const OPTIONAL = ['email', 'taxNumber'] as const;
+
+export async function partnersSheet(context: ExportContext) {
+  const {db, companyId, words} = context;
   const {fields} = words;
+  const filled = await db
+    .selectFrom('partners')
+    .select(eb => OPTIONAL.map(field => eb.fn.max(field).as(field)))
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const optionalColumns = OPTIONAL.filter(field => filled[field]).map(
+    (field): ExportColumn<Pick<Partner, typeof field>> => [
+      fields[field],
+      'text',
+      row => row[field],
+    ],
+  );
   const query = db
     .selectFrom('partners')
     .selectAll()
@@ -16,6 +38,8 @@ export function partnersSheet({db, companyId, words}: ExportContext) {
     [fields.contact, 'text', row => row.contact],
     [fields.phone, 'text', row => row.phone],
     [fields.address, 'text', row => row.address],
+    ...optionalColumns,
+    ...(await taxRateColumns(context)),
     [fields.creditDays, 'whole', row => row.creditDays?.toString()],
     [fields.creditLimit, 'amount', row => row.creditLimit],
     [fields.receivable, 'amount', row => row.receivable],

@@ -10,6 +10,7 @@ import {
   type ExportColumn,
   type ExportContext,
 } from './sheet';
+import {taxRateColumns} from './taxColumns';
 
 interface StockedProduct extends WholeProduct {
   stock: {id: string; qty: string; value: string}[] | null;
@@ -39,11 +40,12 @@ async function readPlaces({db, companyId}: ExportContext) {
 export async function productsSheet(context: ExportContext) {
   const {db, companyId, words} = context;
   const {fields} = words;
-  const {mostPacks} = await db
+  const {mostPacks, hasServices} = await db
     .selectFrom('products')
     .select(
       sql<number>`coalesce(max(jsonb_array_length(packs)), 0)`.as('mostPacks'),
     )
+    .select(sql<boolean | null>`bool_or(service)`.as('hasServices'))
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow();
 
@@ -82,10 +84,14 @@ export async function productsSheet(context: ExportContext) {
     ];
   }
 
+  const serviceColumns: ExportColumn<StockedProduct>[] = hasServices
+    ? [[fields.service, 'text', row => yesOrNo(words, row.service)]]
+    : [];
+
   const query = sql<StockedProduct>`
     select p.*, (
       select json_agg(json_build_object('id', warehouse_id, 'qty', qty::text, 'value', value::text))
-      from stock s where s.company_id = p.company_id and s.product_id = p.id) as stock
+      from stock s where s.company_id = p.company_id and s.product_id = p.id and not p.service) as stock
     from products p where company_id = ${companyId} order by sort_name, id`;
 
   return contentsOf(db, query, [
@@ -97,6 +103,8 @@ export async function productsSheet(context: ExportContext) {
     [fields.costPrice, 'price', row => row.costPrice],
     [fields.retailPrice, 'amount', row => row.retailPrice],
     [fields.wholesalePrice, 'amount', row => row.wholesalePrice],
+    ...(await taxRateColumns(context)),
+    ...serviceColumns,
     [fields.minStock, 'qty', row => row.minStock],
     [fields.maxStock, 'qty', row => row.maxStock],
     [fields.active, 'text', row => yesOrNo(words, row.active)],
@@ -126,6 +134,7 @@ export function stockSheet({
       's.idleCost',
     ])
     .where('s.companyId', '=', companyId)
+    .where('p.service', '=', false)
     .orderBy('p.sortName')
     .orderBy('p.id')
     .orderBy('w.sortName');

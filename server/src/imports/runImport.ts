@@ -13,12 +13,15 @@ import type {
 } from '@stockslip/core/imports/preview';
 import {leftOverIn, questionsAbout} from '@stockslip/core/imports/questions';
 import {summarise} from '@stockslip/core/imports/summary';
+import {rateMatcher} from '@stockslip/core/imports/taxRates';
 import type {StoredRecord} from '@stockslip/core/records/rules';
+import type {TaxRate} from '@stockslip/core/records/schemas';
 import type pg from 'pg';
 import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
 import {queryBuilder} from '../db/database';
 import {run, transaction} from '../db/transaction';
 import type {Edit} from '../records/table';
+import {readActiveRates} from '../records/taxRates';
 import {logImport} from './history';
 import {idMaker} from './ids';
 import type {Job} from './job';
@@ -47,8 +50,9 @@ async function understand<
   Changes,
 >(
   importer: Importer<Whole, Seen, Changes>,
-  {kind, bytes, caller: {roles}, options}: Job,
+  {kind, bytes, caller: {roles, company}, options}: Job,
   warehouseNames: string[],
+  taxRates: TaxRate[],
   onProgress: OnProgress,
 ) {
   const {mapping, decimalSign, language, totalsAndHeadings, repeats} = options;
@@ -62,6 +66,7 @@ async function understand<
     roles,
     mapping,
     warehouseNames,
+    taxRates,
   });
   const layout = layoutOf(columns, lines, decimalSign);
   const faults = new Faults(layout, language);
@@ -71,6 +76,8 @@ async function understand<
     headings,
     layout,
     language,
+    ratesMeantBy: rateMatcher(taxRates),
+    defaultTaxRateId: company.defaultTaxRateId,
     faults,
     totalsAndHeadings,
     repeats,
@@ -116,6 +123,7 @@ async function importInto<
     importer,
     job,
     warehouses.map(({name}) => name),
+    await readActiveRates(queryBuilder(pool), caller.companyId),
     onProgress,
   );
 

@@ -173,11 +173,11 @@ export async function undoImport<
   for (const ids of inBatches(removed)) await tx.run(remove, [companyId, ids]);
   await tx.run(forget, [companyId, removed]);
   await storeRecords(tx, table, companyId, revisions);
-  await table.afterChanges?.(edit, revisions);
   for (const batch of inBatches(
     revisions.filter(({openings}) => openings.length > 0),
   ))
     await open(edit, batch);
+  await table.afterChanges?.(edit, revisions);
   const warehouses = await tx.run(removeWarehouses, [
     companyId,
     idsOf(free.filter(({subject}) => subject === 'warehouse')),

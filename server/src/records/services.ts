@@ -9,9 +9,11 @@ export async function checkServiceChanges(
   {tx, caller, now}: Edit,
   revisions: readonly Revision<WholeProduct>[],
 ) {
-  const productIds = revisions
+  const changed = revisions
     .filter(({before, after}) => before && before.service !== after.service)
-    .map(({after}) => after.id);
+    .map(({after}) => after);
+  const productIds = changed.map(({id}) => id);
+  const serviceIds = changed.filter(({service}) => service).map(({id}) => id);
   if (productIds.length === 0) return;
   await lockBooks(tx, whoAndWhenOf(caller, now), {productIds});
   const moved = await tx.db
@@ -27,7 +29,7 @@ export async function checkServiceChanges(
     .selectFrom('stock')
     .select('productId')
     .where('companyId', '=', caller.companyId)
-    .where('productId', '=', eb => eb.fn.any(eb.val(productIds)))
+    .where('productId', '=', eb => eb.fn.any(eb.val(serviceIds)))
     .where('qty', '<>', '0')
     .limit(1)
     .executeTakeFirst();

@@ -1,10 +1,20 @@
 import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {TaxRate} from '@stockslip/core/records/schemas';
+import {lockAllBooks} from '../books/lock';
+import type {Db} from '../db/database';
 import type {Edit} from './table';
 
 /** The tables whose records may name a tax rate. */
 export const RATED_TABLES = ['products', 'partners', 'categories'] as const;
+
+export const readActiveRates = (db: Db, companyId: string) =>
+  db
+    .selectFrom('taxRates')
+    .select(['id', 'name', 'percent', 'active'])
+    .where('companyId', '=', companyId)
+    .where('active', '=', true)
+    .execute();
 
 /** Refuses a rate that is unknown or deactivated, and keeps it from being deactivated until the edit ends. */
 export async function requireActiveRate(
@@ -56,11 +66,27 @@ async function isOnARecord({tx, caller}: Edit, id: string) {
   return company !== undefined;
 }
 
+async function isOnADocument({tx, caller}: Edit, id: string) {
+  // A post does not lock its rates, so one under way must be waited for.
+  await lockAllBooks(tx, caller.companyId);
+  const entry = await tx.db
+    .selectFrom('taxEntries')
+    .select('taxRateId')
+    .where('companyId', '=', caller.companyId)
+    .where('taxRateId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
 export async function checkRateEdit(
   edit: Edit,
   {before, after}: Revision<TaxRate>,
 ) {
+  if (!before) return;
+  if (before.percent !== after.percent && (await isOnADocument(edit, after.id)))
+    throw invalid({percent: 'in_use'});
   // Its products would go on being taxed at a rate that no list shows, so they must be moved first.
-  if (before?.active && !after.active && (await isOnARecord(edit, after.id)))
+  if (before.active && !after.active && (await isOnARecord(edit, after.id)))
     throw invalid({active: 'rate_in_use'});
 }

@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import {MappingRow} from './MappingRow';
 import {useColumnWords} from './useColumnWords';
 
@@ -24,6 +25,7 @@ interface Props {
 export function ColumnList({kind, columns, headerRow, onChange}: Props) {
   const {t} = useTranslation();
   const {roles} = usePermissions();
+  const tax = useTax();
   const [open, setOpen] = useState<ImportColumn>();
   const {titleOf} = useColumnWords();
 
@@ -31,7 +33,9 @@ export function ColumnList({kind, columns, headerRow, onChange}: Props) {
     field ? t(`imports.fields.${field}`) : t('imports.ignore');
   const offered = [
     null,
-    ...FIELDS[kind].filter(field => maySet(roles, kind, field)),
+    ...FIELDS[kind].filter(
+      field => maySet(roles, kind, field) && (tax.on || field !== 'taxRateId'),
+    ),
   ];
 
   const row = (column: ImportColumn) => (

@@ -12,6 +12,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/screen/Screen';
 import {Loaded} from '../../components/states/Loaded';
 import {useAttempt} from '../../hooks/useAttempt';
+import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {
   useGetImportQuery,
@@ -56,13 +57,16 @@ export function PastImportScreen({
   const confirm = useConfirm();
   const count = useCount();
   const pull = usePull();
+  const {can} = usePermissions();
   const toast = useToast();
   const query = useGetImportQuery({params});
   const [undoImport, {isLoading}] = useUndoImportMutation();
 
   const effects = (['toRemove', 'toRestore'] as const).flatMap(effect => {
     const records = query.data?.[effect];
-    return records ? t(`imports.past.${effect}`, count(records)) : [];
+    return records && can('manageCompany')
+      ? t(`imports.past.${effect}`, count(records))
+      : [];
   });
 
   async function undo() {

@@ -5,11 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {useFormat} from '../../hooks/useFormat';
+import {useTax} from '../../hooks/useTax';
 
 /** A row's name, and each value that it sets. */
 export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const tax = useTax();
 
   function shown(field: ImportField, value: string) {
     switch (field) {
@@ -28,6 +30,9 @@ export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
         return format.qty(value);
       case 'discount':
         return format.percent(value);
+      case 'taxRateId':
+        return tax.labelOf(value);
+      case 'service':
       case 'active':
         return t(value === 'true' ? 'imports.yes' : 'imports.no');
       case 'kind':

@@ -65,7 +65,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
           note={t('products.perUnit', {unit})}
         />
       </View>
-      {stock.length > 0 && (
+      {!product.service && stock.length > 0 && (
         <Card className="gap-2">
           <StockTable levels={stock} />
           <StockUpdated levels={stock} />

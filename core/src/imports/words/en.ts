@@ -19,6 +19,10 @@ export const en = {
     warehouse: 'Warehouse',
     minStock: 'Minimum stock',
     maxStock: 'Maximum stock',
+    taxRateId: 'Tax rate',
+    service: 'Service',
+    email: 'E-mail',
+    taxNumber: 'Tax number',
     variant: 'Variant',
     handle: 'Variant group',
     packUnit: 'Pack name',
@@ -82,6 +86,13 @@ export const en = {
       'You have several called “{{value}}”, and this row doesn’t tell which it is.',
     lookalike:
       'This may be your {{other}}, with another code, barcode or address.',
+    service_in_use:
+      'It has stock or documents, so it can’t change between goods and a service.',
+    has_no_stock: '{{column}}: a service has no stock.',
+    unknown_rate:
+      '{{column}}: you have no rate “{{value}}”. Add it in Settings → Tax, or correct the cell.',
+    several_rates:
+      '{{column}}: several of your rates are “{{value}}”. Write the name and the percent, such as Exempt (0%).',
     unit_in_use:
       'Its unit can’t change from {{other}} to {{value}} now that documents use it.',
     forbidden: 'Your role may not add or change this kind of partner.',

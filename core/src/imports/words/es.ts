@@ -16,6 +16,10 @@ export const es: ImportWords = {
     warehouse: 'Almacén',
     minStock: 'Existencias mínimas',
     maxStock: 'Existencias máximas',
+    taxRateId: 'Tipo impositivo',
+    service: 'Servicio',
+    email: 'Correo electrónico',
+    taxNumber: 'Número fiscal',
     variant: 'Variante',
     handle: 'Grupo de variantes',
     packUnit: 'Embalaje',
@@ -77,6 +81,13 @@ export const es: ImportWords = {
     several_matches:
       'Tienes varios con el nombre «{{value}}» y esta fila no indica cuál es.',
     lookalike: 'Puede ser tu {{other}}, con otro código u otra dirección.',
+    service_in_use:
+      'Tiene existencias o documentos, así que no puede cambiar entre mercancía y servicio.',
+    has_no_stock: '{{column}}: un servicio no tiene existencias.',
+    unknown_rate:
+      '{{column}}: no tienes el tipo «{{value}}». Añádelo en Ajustes → Impuestos o corrige la celda.',
+    several_rates:
+      '{{column}}: tienes varios tipos «{{value}}». Escribe el nombre y el porcentaje, como Exento (0%).',
     unit_in_use:
       'Su unidad no puede pasar de {{other}} a {{value}} porque ya hay documentos que la usan.',
     forbidden: 'Tu rol no permite crear ni cambiar este tipo de contacto.',

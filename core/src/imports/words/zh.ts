@@ -16,6 +16,10 @@ export const zh: ImportWords = {
     warehouse: '仓库',
     minStock: '最低库存',
     maxStock: '最高库存',
+    taxRateId: '税率',
+    service: '是否服务',
+    email: '邮箱',
+    taxNumber: '税号',
     variant: '款式',
     handle: '款式分组',
     packUnit: '包装名称',
@@ -73,6 +77,12 @@ export const zh: ImportWords = {
     taken: '“{{column}}”已被 {{other}} 使用。',
     several_matches: '已有多个“{{value}}”，无法判断本行是哪一个。',
     lookalike: '可能就是已有的 {{other}}，只是编码、条码或地址不同。',
+    service_in_use: '已有库存或单据，不能在商品和服务之间更改。',
+    has_no_stock: '{{column}}：服务没有库存。',
+    unknown_rate:
+      '{{column}}：没有“{{value}}”这个税率。请在“设置 → 税务”中添加，或修改单元格。',
+    several_rates:
+      '{{column}}：有多个税率都是“{{value}}”。请写明名称和百分比，如 免税 (0%)。',
     unit_in_use: '已有单据使用该商品，单位不能从“{{other}}”改为“{{value}}”。',
     forbidden: '你的角色不能新建或修改这类往来单位。',
     rounded: '“{{column}}”四舍五入为 {{other}}。',

@@ -27,6 +27,8 @@ export const milk: Product = {
   minStock: '10.000',
   maxStock: '100.000',
   photoUrl: null,
+  taxRateId: null,
+  service: false,
   packs: [
     {
       unit: 'case',

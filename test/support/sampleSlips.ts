@@ -213,6 +213,10 @@ export const sampleDraft = (lineCount, changes = {}) => ({
     bookQty: null,
     priceFactor: null,
     sourceLine: null,
+    service: false,
+    priceTyped: false,
+    taxRate: null,
+    followsRate: true,
   })),
   ...changes,
 });

@@ -1,5 +1,6 @@
 import {byProduct} from '../documents/byProduct';
 import {atRateOf, netRate, priceAtMost} from '../documents/rates';
+import {dec} from '../numbers/decimal';
 import {limitsExceeded, type Bought} from '../returns/unlinked';
 import type {Draft, GoodsLine} from './draft';
 
@@ -16,10 +17,14 @@ export const productsToBound = ({type, source, lines}: Draft) =>
 /** A lowered price is no longer the list's or the last one, and must not be labelled so. */
 const UNLABELLED = {listedAs: null, last: null};
 
-function lowered(lines: GoodsLine[], bought: Bought) {
+function lowered({taxIncluded}: Draft, lines: GoodsLine[], bought: Bought) {
   const {dearest} = bought;
+  const addedTax = ({taxRate}: GoodsLine) =>
+    taxRate && !taxIncluded ? taxRate.percent : '0';
   const atMostDearest = lines.map(line =>
-    isSuggested(line) && netRate(line).gt(netRate(dearest))
+    isSuggested(line) &&
+    dec(addedTax(line)).eq(dearest.addedTax ?? '0') &&
+    netRate(line).gt(netRate(dearest))
       ? {
           ...line,
           ...UNLABELLED,
@@ -28,7 +33,10 @@ function lowered(lines: GoodsLine[], bought: Bought) {
         }
       : line,
   );
-  const average = limitsExceeded(atMostDearest, bought)?.rate;
+  const average = limitsExceeded(
+    atMostDearest.map(line => ({...line, addedTax: addedTax(line)})),
+    bought,
+  )?.rate;
   return atMostDearest.map(line => {
     if (!average || !isSuggested(line) || netRate(line).lte(average))
       return line;
@@ -46,7 +54,7 @@ export function withinBought(
   for (const [productId, lines] of byProduct(draft.lines)) {
     const ofProduct = bought.get(productId);
     if (!ofProduct) continue;
-    lowered(lines, ofProduct).forEach((line, at) => {
+    lowered(draft, lines, ofProduct).forEach((line, at) => {
       if (line !== lines[at]) changed.set(lines[at]!, line);
     });
   }

@@ -52,6 +52,8 @@ export function deactivatedNames({draft, error}: Refused) {
     const [, index, field] = path.split('.');
     const money = draft.moneyLines[Number(index)];
     if (field === 'productId') return goods[Number(index)]?.name;
+    if (field === 'taxRateId')
+      return (goods[Number(index)] ?? money)?.taxRate?.name;
     if (field === 'accountId') return money?.account?.name;
     if (field === 'categoryId') return money?.category?.name;
     return header[path];

@@ -5,6 +5,7 @@ import {
   isAmountLine,
   isProductLine,
   type AmountLine,
+  type DocumentLine,
   type ProductLine,
 } from '../documents/lines';
 import {priceDocument} from '../documents/pricing';
@@ -25,10 +26,12 @@ import {
   type MoneyLine,
   type Named,
 } from './draft';
+import {NO_RATE, rateAmong, ratesAsPosted} from './lineRates';
 import {lineBarcodes} from './lines';
 import {linesLeftOver} from './partialDelivery';
 import {asSold} from './returns';
 import {unstamped} from './stamp';
+import {statedAmong} from './statedTaxes';
 
 type EnteredGoods = Omit<ReturnableLine, 'sourceLine'> &
   Partial<Pick<GoodsLine, 'priceFactor' | 'sourceLine'>>;
@@ -64,6 +67,7 @@ function goodsLine(
     code,
     name,
     spec: product?.spec ?? null,
+    service: product?.service ?? false,
     unit,
     baseUnit: product?.unit ?? unit,
     factor,
@@ -71,6 +75,7 @@ function goodsLine(
     qty,
     price,
     priceFactor,
+    priceTyped: false,
     listPrice: null,
     listedAs: null,
     last: null,
@@ -78,6 +83,7 @@ function goodsLine(
     discountedByHand: false,
     bookQty: null,
     sourceLine,
+    ...NO_RATE,
   };
 }
 
@@ -87,6 +93,9 @@ const enteredGoods = (line: ProductLine): EnteredGoods => ({
   price: line.price ?? '0',
   discount: line.discount ?? '0',
 });
+
+const rateOn = ({taxes}: DocumentSummary, {taxRateId}: DocumentLine) =>
+  rateAmong(ratesAsPosted(taxes), taxRateId);
 
 const moneyLine = (
   line: AmountLine,
@@ -105,6 +114,8 @@ const moneyLine = (
           accounts.find(({id}) => id === line.accountId)?.name,
         ),
   filledIn: false,
+  taxRate: rateOn(document, line),
+  followsRate: false,
 });
 
 /** Who a document was with and where, which both its copy and its return share. */
@@ -137,6 +148,10 @@ const asCorrection = (document: DocumentSummary) => ({
   date: document.date,
   replaces: {id: document.id, number: document.number, date: document.date},
   salesperson: salespersonOf(document),
+  reference: document.reference ?? '',
+  statedTaxes: hasField(document.type, 'taxes')
+    ? statedAmong(document.taxes, document.taxIncluded)
+    : [],
 });
 
 /** The document as it was entered, with an id of its own. It is undated, unless it corrects a voided one. */
@@ -157,16 +172,15 @@ export const copyDraft = (
   // A linked return's share of what its source waived is worked out again.
   waived: document.sourceId ? '0' : document.waived,
   refund: document.refund,
+  taxIncluded: document.taxIncluded,
   note: document.note ?? '',
-  lines: document.lines
-    .filter(isProductLine)
-    .map(enteredGoods)
-    .map((line, index) => ({
-      ...goodsLine(line, index, products),
-      discountedByHand:
-        document.sourceId !== null ||
-        !dec(line.discount).eq(document.memberCardDiscount ?? ZERO),
-    })),
+  lines: document.lines.filter(isProductLine).map((line, index) => ({
+    ...goodsLine(enteredGoods(line), index, products),
+    taxRate: rateOn(document, line),
+    discountedByHand:
+      document.sourceId !== null ||
+      !dec(line.discount ?? ZERO).eq(document.memberCardDiscount ?? ZERO),
+  })),
   moneyLines: document.lines
     .filter(isAmountLine)
     .map((line, index) => moneyLine(line, index, document, accounts)),
@@ -184,8 +198,13 @@ export const returnDraft = (
   salesperson: salespersonOf(document),
   source: {id: document.id, number: document.number},
   sourceTally: tally,
+  taxIncluded: document.taxIncluded,
   lines: items.map((item, index) =>
-    asSold(goodsLine(item, index, products), tally.lines[item.sourceLine]!),
+    asSold(
+      goodsLine(item, index, products),
+      tally.lines[item.sourceLine]!,
+      tally,
+    ),
   ),
 });
 

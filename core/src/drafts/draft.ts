@@ -16,6 +16,16 @@ export type Named = z.output<typeof named>;
 const owner = z.object({server: text, companyId: text, staffId: text});
 export type DraftOwner = z.output<typeof owner>;
 
+/** A tax rate with its percent, so that a draft comes to the same on every phone, and with no signal. */
+const lineRate = named.extend({percent: figure});
+export type LineRate = z.output<typeof lineRate>;
+
+const taxed = {
+  taxRate: lineRate.nullable().default(null),
+  /** The rate is the partner's, the product's or the category's, and changes with them. */
+  followsRate: z.boolean().default(false),
+};
+
 const goodsLine = z.object({
   /** Unique within its draft. */
   id: text,
@@ -23,6 +33,7 @@ const goodsLine = z.object({
   code: text,
   name: text,
   spec: text.nullable().default(null),
+  service: z.boolean().default(false),
   unit: text,
   /** The product's own unit, of which `unit` holds `factor`. */
   baseUnit: text,
@@ -34,6 +45,8 @@ const goodsLine = z.object({
   price: figure,
   /** How many of the product's own unit the price is for, as on a broken pack. Null where it is for `unit`. */
   priceFactor: figure.nullable().default(null),
+  /** The price was typed into this draft, and not taken from a list, a label or another document. */
+  priceTyped: z.boolean().default(false),
   /** The catalogue's price. Null once the price is set by hand, which then stays. */
   listPrice: figure.nullable(),
   /** Which of the catalogue's prices that is. */
@@ -52,6 +65,7 @@ const goodsLine = z.object({
   bookQty: figure.nullable(),
   /** On a linked return, the source's line that it takes back, from 0. */
   sourceLine: z.int().nullable().default(null),
+  ...taxed,
 });
 export type GoodsLine = z.output<typeof goodsLine>;
 
@@ -75,8 +89,18 @@ const moneyLine = z.object({
   account: named.nullable(),
   /** The amount is the rest of the partner's debt, and not a figure of the user's. */
   filledIn: z.boolean().default(false),
+  ...taxed,
 });
 export type MoneyLine = z.output<typeof moneyLine>;
+
+/** The tax that a supplier's invoice states for one rate. */
+const statedTax = z.object({
+  taxRateId: text,
+  tax: figure,
+  /** What the lines at that rate came to when it was entered, and whether that held the tax. */
+  amount: figure,
+  taxIncluded: z.boolean(),
+});
 
 /**
  * - `unsent`: the server does not have it.
@@ -128,6 +152,11 @@ export const draftSchema = z.object({
   paid: z.union([z.literal('full'), figure]).nullable(),
   waived: figure,
   refund: z.boolean(),
+  /** Whether the lines' prices and amounts hold their tax. */
+  taxIncluded: z.boolean().default(false),
+  statedTaxes: z.array(statedTax).default([]),
+  /** The other side's number for it. */
+  reference: text.default(''),
   note: text,
   /** What a count's lines began as, if they were filled from its warehouse. */
   filledFrom: z.enum(COUNT_STARTS).nullable().default(null),
@@ -167,6 +196,9 @@ export const emptyDraft = (origin: DraftOrigin): Draft => ({
   paid: null,
   waived: '0',
   refund: false,
+  taxIncluded: false,
+  statedTaxes: [],
+  reference: '',
   note: '',
   filledFrom: null,
   lines: [],
@@ -202,4 +234,5 @@ export const isBlank = (draft: Draft) =>
   lineCount(draft) === 0 &&
   !draft.partner &&
   !draft.memberCard &&
+  draft.reference.trim() === '' &&
   draft.note.trim() === '';

@@ -1,6 +1,6 @@
 import {lineAmount} from '../documents/amounts';
 import {perRecord} from '../documents/header';
-import {priceDocument} from '../documents/pricing';
+import {priceDocument, type RateToApply} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
@@ -8,6 +8,7 @@ import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {oncePerLine} from './oncePerLine';
 import {linesToPost} from './partialDelivery';
 import {returnFigures} from './returnFigures';
+import {statedAmong, stillStated} from './statedTaxes';
 
 const amountOf = oncePerLine(lineAmount);
 
@@ -25,34 +26,84 @@ export const amountOn = (draft: Draft, line: GoodsLine) =>
 export const isPaidInFull = ({paid, partner}: Draft) =>
   paid === 'full' || (paid === null && !partner);
 
-export const moneyRequest = ({amount, category, account}: MoneyLine) => ({
+export const moneyRequest = ({
+  amount,
+  category,
+  account,
+  taxRate,
+}: MoneyLine) => ({
   amount,
   categoryId: category?.id,
   accountId: account?.id,
+  taxRateId: taxRate?.id,
 });
 
-export const priceDraft = (draft: Draft, lines = linesToPost(draft)) =>
-  priceDocument(
-    {
-      type: draft.type,
-      ...perRecord('Id', record => draft[record]?.id),
-      paid: isPaidInFull(draft) ? 'full' : (draft.paid ?? '0'),
-      waived: draft.waived,
-      lines: [
-        ...lines.map(line => ({amount: amountOn(draft, line)})),
-        ...draft.moneyLines.map(moneyRequest),
-      ],
-    },
-    draft.sourceTally,
-  );
+function ratesOn(...lists: (readonly (GoodsLine | MoneyLine)[])[]) {
+  const rates = new Map<string, RateToApply>();
+  for (const lines of lists) {
+    for (const {taxRate} of lines) {
+      if (!taxRate || rates.has(taxRate.id)) continue;
+      const {id, name, percent} = taxRate;
+      rates.set(id, {taxRateId: id, name, percent});
+    }
+  }
+  return [...rates.values()];
+}
+
+export function priceDraft(draft: Draft, lines = linesToPost(draft)) {
+  const document = {
+    type: draft.type,
+    ...perRecord('Id', record => draft[record]?.id),
+    paid: isPaidInFull(draft) ? 'full' : (draft.paid ?? '0'),
+    waived: draft.waived,
+    taxIncluded: draft.taxIncluded,
+    taxes: ratesOn(lines, draft.moneyLines),
+    lines: [
+      ...lines.map(line => ({
+        amount: amountOn(draft, line),
+        taxRateId: line.taxRate?.id,
+      })),
+      ...draft.moneyLines.map(moneyRequest),
+    ],
+  };
+  const workedOut = priceDocument(document, draft.sourceTally);
+  const stated = stillStated(draft, workedOut.taxes);
+  if (stated.length === 0) return workedOut;
+  const taxes = document.taxes.map(rate => ({
+    ...rate,
+    tax: stated.find(({taxRateId}) => taxRateId === rate.taxRateId)?.tax,
+  }));
+  return priceDocument({...document, taxes});
+}
+
+/** Corrects the tax to a supplier's invoice. `taxes` is by rate id, and a rate that it leaves out is worked out. */
+export const setStatedTaxes = (
+  draft: Draft,
+  taxes: Readonly<Record<string, string>>,
+): Draft => ({
+  ...draft,
+  statedTaxes: statedAmong(
+    priceDraft({...draft, statedTaxes: []}).taxes,
+    draft.taxIncluded,
+    rate => taxes[rate.taxRateId] ?? rate.tax,
+  ),
+});
 
 /** A draft's goods and sums as they would be posted, a partial inspection applied. */
 export function draftFigures(draft: Draft) {
   const lines = linesToPost(draft);
-  const {total, paid, waived, waivedShare, owed} = priceDraft(draft, lines);
+  const {net, tax, taxes, total, paid, waived, waivedShare, owed} = priceDraft(
+    draft,
+    lines,
+  );
   return {
     lines,
     shares: sharesOf(draft),
+    net: fixed(net, 'amount'),
+    tax: fixed(tax, 'amount'),
+    taxes,
+    /** The supplier's figures that stand among `taxes`. */
+    stated: stillStated(draft, taxes),
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),

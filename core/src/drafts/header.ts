@@ -99,6 +99,7 @@ export function setRefund(draft: Draft, refund: boolean): Draft {
   const moneyLines = unnamed.moneyLines.map(line => ({
     ...line,
     category: null,
+    taxRate: null,
   }));
   return {...unnamed, refund, moneyLines};
 }

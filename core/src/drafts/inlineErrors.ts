@@ -23,6 +23,14 @@ export type LineError =
       } & RefusalDetails[Code]['products'][number];
     }[ProductRefusal];
 
+const IN_TOTAL = [
+  'lines',
+  'moneyLines',
+  'inspection',
+  'taxIncluded',
+  'statedTaxes',
+] as const;
+
 /** For each field of the request, the parts of a draft whose change may fix its error. */
 const FIXED_BY = {
   date: ['date'],
@@ -34,10 +42,11 @@ const FIXED_BY = {
   salespersonId: ['salesperson'],
   memberCardId: ['memberCard'],
   sourceId: ['source'],
+  reference: ['reference'],
   note: ['note'],
-  paid: ['paid', 'lines', 'moneyLines', 'inspection'],
-  waived: ['waived', 'paid', 'lines', 'inspection'],
-  lines: ['lines', 'moneyLines', 'inspection'],
+  paid: ['paid', ...IN_TOTAL],
+  waived: ['waived', 'paid', ...IN_TOTAL],
+  lines: [...IN_TOTAL],
 } satisfies Record<string, (keyof Draft)[]>;
 
 export type ErrorField = keyof typeof FIXED_BY;

@@ -1,7 +1,7 @@
 import {baseQty} from '../documents/amounts';
+import {dec, ZERO} from '../numbers/decimal';
 import type {GoodsLine, Inspection} from './draft';
 import {oncePerLine} from './oncePerLine';
-import {dec, ZERO} from '../numbers/decimal';
 
 /** The part of a draft that inspection is about. */
 export interface Order {
@@ -19,10 +19,18 @@ export const orderedUnits = oncePerLine(({qty, factor}: GoodsLine) =>
   baseQty(qty, factor),
 );
 
+/** The lines that there is something to count of. */
+export const goodsAmong = (lines: readonly GoodsLine[]) =>
+  lines.filter(line => !line.service);
+
+/** A service is never short, so it is charged in full with the first delivery. */
 export const inspectedUnits = (
   inspection: Inspection | null,
   line: GoodsLine,
-) => dec(inspection?.inspected[line.id] ?? ZERO);
+) =>
+  line.service
+    ? orderedUnits(line)
+    : dec(inspection?.inspected[line.id] ?? ZERO);
 
 export const unitsToGo = (inspection: Inspection | null, line: GoodsLine) =>
   orderedUnits(line).minus(inspectedUnits(inspection, line));

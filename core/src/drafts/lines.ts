@@ -6,7 +6,13 @@ import {basePack, findUnit, unitsOf} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {orderedUnits} from './inspection';
-import {withSuggestedPrice, type PricedFor, type Pricing} from './prices';
+import {NO_RATE, usualRate} from './lineRates';
+import {
+  isPriced,
+  withSuggestedPrice,
+  type PricedFor,
+  type Pricing,
+} from './prices';
 import {addAsSold} from './returns';
 
 export const lineBarcodes = (product: Product): GoodsLine['barcodes'] =>
@@ -38,6 +44,7 @@ export function productLine({
     code: product.code,
     name: product.name,
     spec: product.spec,
+    service: product.service,
     unit: pack.unit,
     baseUnit: product.unit,
     factor: pack.factor,
@@ -45,6 +52,7 @@ export function productLine({
     qty,
     price,
     priceFactor: null,
+    priceTyped: false,
     listPrice: null,
     listedAs: null,
     last: null,
@@ -52,10 +60,11 @@ export function productLine({
     discountedByHand: false,
     bookQty: null,
     sourceLine: null,
+    ...NO_RATE,
   };
 }
 
-/** A line at the price that the entry settings suggest. */
+/** A line at its usual tax rate, and at the price that the entry settings suggest. */
 export const seededLine = (
   draft: PricedFor,
   seed: LineSeed & {id: string},
@@ -63,7 +72,13 @@ export const seededLine = (
 ) =>
   withSuggestedPrice(
     draft,
-    productLine(seed),
+    {
+      ...productLine(seed),
+      ...(isPriced(draft.type) && {
+        taxRate: usualRate(pricing.tax, seed.product),
+        followsRate: true,
+      }),
+    },
     {product: seed.product, pack: packOf(seed.product, seed.unit)},
     pricing,
   );
@@ -138,6 +153,7 @@ export function withFigures(line: GoodsLine, figures: LineFigures): GoodsLine {
   return {
     ...line,
     ...figures,
+    priceTyped: true,
     listPrice: null,
     last: null,
     discountedByHand:

@@ -1,23 +1,11 @@
 import type {Product} from '../records/schemas';
+import {amended, eachAmended} from './amended';
 import type {Draft, Named} from './draft';
 
 export type NamedRecords = Record<
   'partners' | 'warehouses' | 'accounts' | 'categories' | 'staff',
   readonly Named[]
 >;
-
-/** The same object unless something differs, so that nothing is drawn or stored again. */
-function amended<Whole extends object>(whole: Whole, parts: Partial<Whole>) {
-  const names = Object.keys(parts) as (keyof Whole)[];
-  return names.every(name => parts[name] === whole[name])
-    ? whole
-    : {...whole, ...parts};
-}
-
-function eachAmended<Item>(items: Item[], amend: (item: Item) => Item) {
-  const after = items.map(amend);
-  return after.every((item, at) => item === items[at]) ? items : after;
-}
 
 function renamed<Kept extends Named | null>(
   kept: Kept,
@@ -53,7 +41,7 @@ export const withProductNames = (
 ): Draft =>
   amended(draft, {
     lines: eachAmended(draft.lines, line => {
-      const {code, name, spec} = products.get(line.productId) ?? line;
-      return amended(line, {code, name, spec});
+      const {code, name, spec, service} = products.get(line.productId) ?? line;
+      return amended(line, {code, name, spec, service});
     }),
   });

@@ -1,18 +1,26 @@
-import {plainPrice} from '../documents/rates';
+import {plainPrice, priceAtMost} from '../documents/rates';
+import {taxFactor} from '../documents/tax';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, fixed, isZero} from '../numbers/decimal';
+import {dec, isZero} from '../numbers/decimal';
 import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
 import type {EntryConfig} from '../records/entryConfig';
 import {packPrice, type PriceField} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
+import type {TaxSetup} from './lineRates';
+import {holdingTax, listPriceOn, taxInPrice} from './priceKinds';
 
 export interface Pricing {
   source: EntryConfig['priceSource'];
   lastPrices?: LastPrices;
+  /** Absent where the company has no tax rates. */
+  tax?: TaxSetup;
 }
 
-export type PricedFor = Pick<Draft, 'type' | 'partner' | 'memberCard'>;
+export type PricedFor = Pick<
+  Draft,
+  'type' | 'partner' | 'memberCard' | 'taxIncluded'
+>;
 
 export const isPriced = (type: DocumentType) =>
   documentTypes[type].line === 'priced';
@@ -27,11 +35,20 @@ function priceFields(type: DocumentType, {source}: Pricing): PriceField[] {
 const newestFirst = (a: LastPrice, b: LastPrice) =>
   (a.turn ?? '') < (b.turn ?? '') ? 1 : -1;
 
-function lastTerms(
-  {type, partner}: PricedFor,
-  line: GoodsLine,
-  lastPrices?: LastPrices,
-) {
+/** A last price as that line would state it. One that bore no rate is taken as it is. */
+function lastPriceOn(draft: PricedFor, line: GoodsLine, last: LastPrice) {
+  const price = plainPrice({...last, priceFactor: null}, line.factor);
+  if (!last.taxPercent) return price;
+  const held = last.taxIncluded ? last.taxPercent : '0';
+  const wanted = taxInPrice(draft, line);
+  // Rounded up, a return would give back more than was paid, and be refused.
+  return documentTypes[draft.type].returns
+    ? priceAtMost(taxFactor(wanted).times(price).div(taxFactor(held)))
+    : holdingTax(price, held, wanted);
+}
+
+function lastTerms(draft: PricedFor, line: GoodsLine, lastPrices?: LastPrices) {
+  const {type, partner} = draft;
   const known = lastPrices?.[line.productId] ?? [];
   const inUnit = known.filter(
     ({unit, factor}) => unit === line.unit && dec(factor).eq(line.factor),
@@ -43,7 +60,7 @@ function lastTerms(
     if (own.lapsed && !asPaid) return undefined;
     const discount = own.byCard && !asPaid ? '0' : own.discount;
     return {
-      price: fixed(own.price, 'price'),
+      price: lastPriceOn(draft, line, own),
       last: {whose: 'partner', discount},
     } as const;
   }
@@ -54,7 +71,7 @@ function lastTerms(
   return (
     latest &&
     ({
-      price: plainPrice({...latest, priceFactor: null}, line.factor),
+      price: lastPriceOn(draft, line, latest),
       last: {whose: 'anyone', discount: latest.discount},
     } as const)
   );
@@ -99,12 +116,15 @@ export function withSuggestedPrice(
   pricing: Pricing,
 ): GoodsLine {
   if (!isPriced(draft.type)) return line;
-  const offers = priceFields(draft.type, pricing).map(listedAs => ({
-    listedAs,
-    listPrice: packPrice(product, pack, listedAs),
-  }));
-  const listed = offers.find(({listPrice}) => !isZero(listPrice)) ?? offers[0];
-  return repriced(draft, {...line, ...listed}, pricing.lastPrices);
+  const offers = priceFields(draft.type, pricing).map(field => {
+    const listed = {product, field, price: packPrice(product, pack, field)};
+    return {
+      listedAs: field,
+      listPrice: listPriceOn(draft, line, listed, pricing.tax),
+    };
+  });
+  const offer = offers.find(({listPrice}) => !isZero(listPrice)) ?? offers[0];
+  return repriced(draft, {...line, ...offer}, pricing.lastPrices);
 }
 
 /** Gives every line that was not priced by hand its last price, or else the list's. */

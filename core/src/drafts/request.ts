@@ -2,13 +2,19 @@ import {fieldProblems, problemOf, type FieldProblems} from '../checks/problems';
 import {perRecord} from '../documents/header';
 import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
+import {NO_TAX_RATE} from '../documents/tax';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
 import {fixed, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
-import type {Draft, GoodsLine} from './draft';
+import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
 
 type LineRequest = DocumentRequest['lines'][number];
+
+/** A line always names its rate, so that it is booked as it was shown, whatever the records say by then. */
+const rateRequest = ({taxRate}: GoodsLine | MoneyLine) => ({
+  taxRateId: taxRate?.id ?? NO_TAX_RATE,
+});
 
 function goodsRequest(
   kind: LineKind,
@@ -27,12 +33,13 @@ function goodsRequest(
     priceFactor: line.priceFactor ?? undefined,
     discount: line.discount,
     sourceLine: sourceLine ?? undefined,
+    ...rateRequest(line),
   };
 }
 
 /** The same draft always gives the same request, which is what makes sending it again safe. */
 export function requestOf(draft: Draft): DocumentRequest {
-  const {lines, shares, paid} = draftFigures(draft);
+  const {lines, shares, taxes, stated, paid} = draftFigures(draft);
   const kind = documentTypes[draft.type].line;
   return {
     id: draft.id,
@@ -46,10 +53,20 @@ export function requestOf(draft: Draft): DocumentRequest {
     paid: hasField(draft.type, 'paid') ? paid : undefined,
     waived: fixed(draft.waived, 'amount'),
     refund: draft.refund,
+    // Each is left out where it says nothing, so that what an earlier release sent is still a repeat.
+    taxIncluded: (draft.taxIncluded && taxes.length > 0) || undefined,
+    taxes:
+      stated.length > 0
+        ? stated.map(({taxRateId, tax}) => ({taxRateId, tax}))
+        : undefined,
+    reference: draft.reference.trim() || undefined,
     note: draft.note,
     lines: [
       ...lines.map(line => goodsRequest(kind, line, shares?.asSold)),
-      ...draft.moneyLines.map(moneyRequest),
+      ...draft.moneyLines.map(line => ({
+        ...moneyRequest(line),
+        ...rateRequest(line),
+      })),
     ],
   };
 }
@@ -68,7 +85,11 @@ export function draftProblems(
   const parsed = documentInput.safeParse(requestOf(draft), {error: problemOf});
   if (!parsed.success) return fieldProblems(parsed.error.issues);
 
+  const buysNoGoods =
+    documentTypes[draft.type].stock === 'buy' &&
+    draft.lines.every(line => line.service);
   return {
+    ...(buysNoGoods && {lines: 'needs_goods'}),
     ...paymentProblems(draft, waiveLimit),
     ...shapeProblems(parsed.data, requiredFields, priceDraft(draft)),
   };

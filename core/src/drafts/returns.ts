@@ -6,19 +6,27 @@ import type {Product} from '../records/schemas';
 import {hasRoom, qtyLeft, SoldLines} from '../returns/shares';
 import type {SoldLine, Tally} from '../returns/tally';
 import type {Draft, GoodsLine, Named} from './draft';
+import {rateAmong, ratesAsPosted} from './lineRates';
 import {asReturnLine} from './returnFigures';
 import {brokenPack, idsBeside} from './splitLines';
 
 /** A line that takes back that sold line, on its terms. No partner or card changes them. */
-export const asSold = (line: GoodsLine, sold: SoldLine): GoodsLine => ({
+export const asSold = (
+  line: GoodsLine,
+  sold: SoldLine,
+  tally: Tally | null,
+): GoodsLine => ({
   ...line,
   ...atRateOf(sold, line.factor),
   sourceLine: sold.sourceLine,
   // Only inspection reads barcodes. Dropping them leaves room in the stored draft for the source's figures.
   barcodes: [],
+  priceTyped: false,
   listPrice: null,
   discount: sold.discount,
   discountedByHand: true,
+  taxRate: rateAmong(ratesAsPosted(tally?.taxes), sold.taxRateId),
+  followsRate: false,
 });
 
 /** The units that a line can be entered in. On a linked return a case is the case that was sold. */
@@ -50,6 +58,7 @@ const cutTo = (line: GoodsLine, units: Decimal) =>
  */
 function spread(
   entered: GoodsLine,
+  tally: Tally | null,
   soldLines: SoldLines,
   excess: 'keep' | 'drop',
 ) {
@@ -77,7 +86,7 @@ function spread(
       (excess === 'keep' && sold === open[open.length - 1]);
     const units = takesAll ? wanted : qtyLeft(sold);
     const whole = takesAll && pieces.length === 0;
-    const piece = asSold(whole ? line : cutTo(line, units), sold);
+    const piece = asSold(whole ? line : cutTo(line, units), sold, tally);
     pieces.push(piece);
     soldLines.take({...piece, price: null});
     if (takesAll) break;
@@ -94,7 +103,7 @@ export function addAsSold(draft: Draft, tally: Tally, added: GoodsLine): Draft {
   for (const line of draft.lines.filter(isIt))
     soldLines.take(asReturnLine(line, soldLines));
 
-  const pieces = spread(added, soldLines, 'drop');
+  const pieces = spread(added, tally, soldLines, 'drop');
   if (pieces.length === 0) return draft;
   const lines = [...draft.lines];
   const idBeside = idsBeside(lines);
@@ -120,7 +129,12 @@ function relinked(lines: GoodsLine[], tally: Tally | null) {
   const soldLines = new SoldLines(tally?.lines ?? []);
   const idBeside = idsBeside(lines);
   return lines.flatMap(line => {
-    const [first = unlinked(line), ...more] = spread(line, soldLines, 'keep');
+    const [first = unlinked(line), ...more] = spread(
+      line,
+      tally,
+      soldLines,
+      'keep',
+    );
     return [first, ...more.map(piece => ({...piece, id: idBeside(piece.id)}))];
   });
 }
@@ -131,6 +145,7 @@ export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
   date: whole.date ?? draft.date,
   source: whole.source,
   sourceTally: whole.sourceTally,
+  taxIncluded: whole.taxIncluded,
   partner: whole.partner,
   memberCard: whole.memberCard,
   warehouse: whole.warehouse,

@@ -30,7 +30,15 @@ export function nextMoneyLine(
   partner: Balances,
 ): MoneyLine {
   const amount = fixed(max(leftToSettle(draft, partner), ZERO), 'amount');
-  return {id, amount, category: null, account: null, filledIn: !isZero(amount)};
+  return {
+    id,
+    amount,
+    category: null,
+    account: null,
+    filledIn: !isZero(amount),
+    taxRate: null,
+    followsRate: true,
+  };
 }
 
 /**

@@ -1,8 +1,10 @@
 import {documentTypes} from '../documents/types';
 import {dec} from '../numbers/decimal';
-import type {Weighed} from '../scales/labels';
+import {shelfPriceField, type Weighed} from '../scales/labels';
 import type {Draft, GoodsLine} from './draft';
+import {usualRate} from './lineRates';
 import {addLine, changeLine, lineOf, type Addition} from './lines';
+import {listPriceOn} from './priceKinds';
 import type {Pricing} from './prices';
 
 /**
@@ -18,8 +20,16 @@ export function addWeighed(
   const withNewLine = (figures: Partial<GoodsLine>) =>
     addLine(draft, addition, pricing, figures);
   if (price && documentTypes[draft.type].side === 'receivable') {
-    const discount = draft.memberCard?.discount ?? '0';
-    return withNewLine({qty, price, discount, listPrice: null, last: null});
+    const {product, pack} = addition;
+    const taxRate = usualRate(pricing.tax, product);
+    const label = {product, field: shelfPriceField(product, pack), price};
+    return withNewLine({
+      qty,
+      price: listPriceOn(draft, {taxRate}, label, pricing.tax),
+      discount: draft.memberCard?.discount ?? '0',
+      listPrice: null,
+      last: null,
+    });
   }
 
   const existing = lineOf(draft, addition.product.id, addition.pack.unit);

@@ -1,4 +1,5 @@
 import crc32 from 'crc-32';
+import {NO_TAX_RATE} from '../documents/tax';
 import type {Draft} from '../drafts/draft';
 import {inspectedUnits} from '../drafts/inspection';
 import {requestOf} from '../drafts/request';
@@ -10,8 +11,12 @@ import {unstamped} from '../drafts/stamp';
 
 const MOST_FINGERPRINTS = 100;
 
+/** A line with no rate keeps the fingerprint that releases without tax gave it. */
+const unlessNoRate = (name: string, value: unknown) =>
+  name === 'taxRateId' && value === NO_TAX_RATE ? undefined : value;
+
 const fingerprintOf = (contents: unknown) =>
-  crc32.str(JSON.stringify(contents));
+  crc32.str(JSON.stringify(contents, unlessNoRate));
 
 /** Stands for all that was ordered: from whom, what and at which prices. */
 export const orderFingerprint = (draft: Draft) =>

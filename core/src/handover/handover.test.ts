@@ -63,6 +63,24 @@ test('the fullest code still prints at 4 dots a module on 58 mm paper', () => {
   expect(qrModules(fullest).length * 4).toBeLessThanOrEqual(384);
 });
 
+test('rates, services, the reference and a supplier’s tax arrive whole', () => {
+  const taxRate = {id: companyId, name: 'Reduced', percent: '5.5'};
+  const [goods, freight] = sampleDraft(2).lines;
+  const fields = {
+    type: 'purchase',
+    taxIncluded: true,
+    reference: 'INV-7',
+    statedTaxes: [
+      {taxRateId: taxRate.id, tax: '4.83', amount: '92.50', taxIncluded: true},
+    ],
+    lines: [
+      {...goods, id: '0', taxRate, priceTyped: true},
+      {...freight, id: '1', service: true, followsRate: false},
+    ],
+  };
+  expect(receive(draftCodes(sampleDraft(0, fields)))).toMatchObject(fields);
+});
+
 test('the inspection stays with its lines', () => {
   const draft = sampleDraft(3);
   draft.inspection = {
@@ -104,7 +122,16 @@ test.each([
 ])('a code printed by version %i still opens', (_, printed) => {
   expect(receive([printed])).toMatchObject({
     partner: {name: 'Harbour Café'},
-    lines: [{name: 'Arabica beans 1', qty: '5', price: '18.50'}],
+    taxIncluded: false,
+    lines: [
+      {
+        name: 'Arabica beans 1',
+        qty: '5',
+        price: '18.50',
+        taxRate: null,
+        followsRate: false,
+      },
+    ],
   });
 });
 

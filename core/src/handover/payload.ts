@@ -40,7 +40,10 @@ export type DraftPayload = z.output<typeof payloadSchema>;
 const isSound = ({lines, moneyLines, inspection}: DraftPayload) =>
   lines.length + moneyLines.length <= MOST_LINES_HANDED_OVER &&
   [lines, moneyLines].every(list =>
-    list.every(({id}, index) => id === String(index)),
+    list.every(
+      ({id, taxRate}, index) =>
+        id === String(index) && ZERO.lte(taxRate?.percent ?? ZERO),
+    ),
   ) &&
   lines.every(
     line =>
@@ -85,6 +88,11 @@ function compact(payload: DraftPayload) {
   const lines = payload.lines.map(line =>
     withoutDefaults(line, shape.lines.element.shape),
   );
+  const moneyLines = payload.moneyLines.map(line =>
+    withoutDefaults(line, shape.moneyLines.element.shape),
+  );
+  const statedTaxes =
+    payload.statedTaxes.length > 0 ? payload.statedTaxes : undefined;
   // A return's figures need only its own products' source lines. The editor fetches the rest.
   const productIds = new Set(payload.lines.map(line => line.productId));
   const sourceTally = payload.sourceTally && {
@@ -93,7 +101,10 @@ function compact(payload: DraftPayload) {
       productIds.has(sold.productId),
     ),
   };
-  return withoutDefaults({...payload, lines, sourceTally}, shape);
+  return withoutDefaults(
+    {...payload, lines, moneyLines, statedTaxes, sourceTally},
+    shape,
+  );
 }
 
 /** Names and barcodes travel too, so that a phone whose catalogue is behind can still inspect it. */

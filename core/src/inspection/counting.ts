@@ -3,6 +3,7 @@ import * as field from '../checks/fields';
 import {baseQty} from '../documents/amounts';
 import type {GoodsLine, Inspection} from '../drafts/draft';
 import {
+  goodsAmong,
   inspectedUnits,
   NEW_INSPECTION,
   orderedUnits,
@@ -52,7 +53,9 @@ export function itemOnOrder({lines}: Order, code: string): ScannedItem | null {
  */
 export function countScan(order: Order, item: ScannedItem | null): Count {
   const {inspection} = order;
-  const lines = order.lines.filter(line => line.productId === item?.productId);
+  const lines = goodsAmong(order.lines).filter(
+    line => line.productId === item?.productId,
+  );
   if (!item || !lines[0]) return {result: 'not_on_order'};
 
   const sizeOf = (line: GoodsLine) =>

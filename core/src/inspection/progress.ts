@@ -1,5 +1,6 @@
 import type {GoodsLine, Inspection, InspectionMode} from '../drafts/draft';
 import {
+  goodsAmong,
   inspectedUnits,
   NEW_INSPECTION,
   orderedUnits,
@@ -23,7 +24,7 @@ export function progressOf({lines, inspection}: Order) {
   let ordered = ZERO;
   let inspected = ZERO;
   let shortLines = 0;
-  for (const line of lines) {
+  for (const line of goodsAmong(lines)) {
     const wanted = orderedUnits(line);
     const found = inspectedUnits(inspection, line);
     ordered = ordered.plus(wanted);

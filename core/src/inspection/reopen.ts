@@ -1,5 +1,5 @@
 import type {GoodsLine, Inspection} from '../drafts/draft';
-import {orderedUnits, type Order} from '../drafts/inspection';
+import {goodsAmong, orderedUnits, type Order} from '../drafts/inspection';
 
 const sameGoods = (a: GoodsLine | undefined, b: GoodsLine) =>
   a === b ||
@@ -18,14 +18,17 @@ export function inspectionAfterEdit(
   const {inspection} = before;
   if (!inspection || lines === before.lines) return inspection;
 
-  const previous = new Map(before.lines.map(line => [line.id, line]));
+  const previous = new Map(
+    goodsAmong(before.lines).map(line => [line.id, line]),
+  );
+  const goods = goodsAmong(lines);
   const unchanged =
-    lines.length === previous.size &&
-    lines.every(line => sameGoods(previous.get(line.id), line));
+    goods.length === previous.size &&
+    goods.every(line => sameGoods(previous.get(line.id), line));
   if (unchanged) return inspection;
 
   const inspected: Inspection['inspected'] = {};
-  for (const line of lines) {
+  for (const line of goods) {
     const count = inspection.inspected[line.id];
     if (
       count !== undefined &&

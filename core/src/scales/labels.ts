@@ -1,6 +1,6 @@
 import {lineAmount} from '../documents/amounts';
 import {dec, fixed, isZero, quotient} from '../numbers/decimal';
-import {packPrice} from '../records/packs';
+import {packPrice, type PriceField} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {
   barcodeKey,
@@ -44,12 +44,16 @@ function gramIn(unit: string) {
   return /^(市?斤|500 ?(g|克))$/.test(name) ? '0.002' : '0.001';
 }
 
+/** A product with no retail price stands on the shelf at its wholesale price. */
+export const shelfPriceField = (product: Product, pack: Pack): PriceField =>
+  isZero(packPrice(product, pack, 'retailPrice'))
+    ? 'wholesalePrice'
+    : 'retailPrice';
+
 /** The weight that the scale must have had to reach that amount at the shelf price. */
 function weightForAmount(amount: string, product: Product, pack: Pack) {
-  const shelfPrice = (['retailPrice', 'wholesalePrice'] as const)
-    .map(field => packPrice(product, pack, field))
-    .find(price => !isZero(price));
-  if (!shelfPrice) return undefined;
+  const shelfPrice = packPrice(product, pack, shelfPriceField(product, pack));
+  if (isZero(shelfPrice)) return undefined;
   const weight = quotient(dec(amount), dec(shelfPrice), 'qty');
   if (isZero(weight)) return undefined;
 

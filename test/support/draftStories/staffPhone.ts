@@ -9,18 +9,20 @@ import {
   withFigures,
   withUnit,
 } from '@stockslip/core/drafts/lines';
-import {reprice} from '@stockslip/core/drafts/prices';
 import {can} from '@stockslip/core/roles/permissions';
 import {
-  localBookQuantities,
   fetchEarlierBooks,
+  localBookQuantities,
   moveDraft,
 } from '../../../app/src/features/drafts/countBooks';
 import {editDraft} from '../../../app/src/features/drafts/draftActions';
 import {draftEvents} from '../../../app/src/features/drafts/draftsReducer';
 import {newLineId} from '../../../app/src/features/drafts/newLineId';
 import {postDraft} from '../../../app/src/features/drafts/posting';
-import {readPricing} from '../../../app/src/features/drafts/pricing';
+import {
+  priceForPartner,
+  pricingFor,
+} from '../../../app/src/features/drafts/repricing';
 import {draftFromSeed} from '../../../app/src/features/drafts/seeds';
 import {entryConfigsReceived} from '../../../app/src/features/entryConfig/entryConfigSlice';
 import {selectEntryConfigOf} from '../../../app/src/features/entryConfig/selectors';
@@ -37,12 +39,7 @@ function editorOf(phone, id) {
   const draft = () => phone.entry(id).draft;
   const edit = change => dispatch(editDraft(id, change));
   const pricingOf = productIds =>
-    readPricing(catalogue, {
-      source: phone.configOf(draft().type).priceSource,
-      type: draft().type,
-      partnerId: draft().partner?.id,
-      productIds,
-    });
+    dispatch(pricingFor(draft(), productIds, catalogue));
 
   /** What an open editor asks the server after a change. */
   async function catchUp() {
@@ -67,10 +64,8 @@ function editorOf(phone, id) {
 
     async choosePartner(partner) {
       edit(current => setPartner(current, partner));
-      const {lastPrices} = await pricingOf(
-        draft().lines.map(line => line.productId),
-      );
-      await change(current => reprice(current, lastPrices));
+      await dispatch(priceForPartner(id, catalogue));
+      await catchUp();
     },
 
     /** Gives the line that it went on, if any. */

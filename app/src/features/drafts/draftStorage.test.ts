@@ -1,8 +1,10 @@
-import {MOST_LINES} from '@stockslip/core/documents/input';
+import {documentInput, MOST_LINES} from '@stockslip/core/documents/input';
+import {contentOf} from '@stockslip/core/documents/repeats';
 import {fillCount} from '@stockslip/core/drafts/count';
 import {productLine} from '@stockslip/core/drafts/lines';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {asSold} from '@stockslip/core/drafts/returns';
+import {orderFingerprint} from '@stockslip/core/handover/exchanged';
 import {expect, test} from 'vitest';
 import version1 from '../../../../test/fixtures/drafts-v1.json';
 import {memoryStorage} from '../../../../test/support/faultyPhone';
@@ -14,12 +16,25 @@ import {
 } from '../../../../test/support/sampleDrafts';
 import {readDrafts, writeDraft} from './draftStorage';
 
-test('drafts stored by version 1 open whole, and send the requests that they sent then', async () => {
+const RATES = [
+  null,
+  {id: idOf(1), name: 'Standard', percent: '20'},
+  {id: idOf(2), name: 'Reduced', percent: '5.5'},
+];
+
+const asRepeat = request => contentOf(documentInput.parse(request));
+
+test('drafts stored by version 1 open whole, and are known as what they sent or showed then', async () => {
   const storage = memoryStorage(new Map(Object.entries(version1.stored)));
   const {drafts, unreadableKeys} = await readDrafts(storage);
   expect(unreadableKeys).toEqual([]);
   expect(drafts).toMatchObject(version1.drafts);
-  expect(drafts.map(requestOf)).toEqual(version1.requests);
+  expect(drafts.map(requestOf).map(asRepeat)).toEqual(
+    version1.requests.map(asRepeat),
+  );
+  expect(drafts.map(orderFingerprint)).toEqual([
+    1145437868, -1386948458, -696633000, -840559950, 96576378,
+  ]);
 });
 
 test('the longest count, with 60-character names, 30-character specs and two barcodes each, fits the 2 MB that Android reads back', async () => {
@@ -58,6 +73,10 @@ test('so does the longest sale at last prices', async () => {
       listPrice: `${index}.5000`,
       discount,
       last: {whose: 'partner', discount},
+      taxRate: structuredClone(RATES[index % 3]),
+      followsRate: index > 0,
+      priceTyped: index === 0,
+      service: index === 0,
     };
   });
   const draft = draftOf('sale', {lines});
@@ -65,6 +84,7 @@ test('so does the longest sale at last prices', async () => {
   await writeDraft(memoryStorage(items), draft);
 
   expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
+  expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
 });
 
 test('so does a return of the longest sale', async () => {
@@ -79,11 +99,20 @@ test('so does a return of the longest sale', async () => {
     priceFactor: null,
     discount: '0.000',
     amount: '240.00',
+    taxRateId: RATES[sourceLine % 3]?.id,
     returned,
   }));
   const sums = {total: '0.00', waived: '0.00', points: 0};
+  const taxed = {net: '0.00', tax: '0.00'};
+  const taxes = RATES.slice(1).map(({id, ...rate}) => ({
+    taxRateId: id,
+    ...rate,
+    ...taxed,
+    returned: taxed,
+  }));
+  const sourceTally = {...sums, returned: sums, taxes, lines: sold};
   const draft = draftOf('sale_return', {
-    sourceTally: {...sums, returned: sums, lines: sold},
+    sourceTally,
     lines: sold.map(line => {
       const product = {
         ...milk,
@@ -94,6 +123,7 @@ test('so does a return of the longest sale', async () => {
       return asSold(
         productLine({...line, id: String(line.sourceLine), product}),
         line,
+        sourceTally,
       );
     }),
   });

@@ -3,6 +3,7 @@ import {
   type Draft,
   type DraftOwner,
 } from '@stockslip/core/drafts/draft';
+import {shallowEqual} from 'react-redux';
 import {
   createPersistoid,
   createTransform,
@@ -31,29 +32,56 @@ interface Table {
   /** The fields in which all rows agree. */
   shared?: Row;
   fields: string[];
+  /** For a field with few values, each of them once. A row holds its value's place here. */
+  choices?: Record<string, unknown[]>;
   rows: unknown[][];
+}
+
+const FEW_VALUES = [
+  'taxRate',
+  'taxRateId',
+  'followsRate',
+  'priceTyped',
+  'service',
+];
+
+function placeAmong(values: unknown[], value: unknown) {
+  const at = values.findIndex(known => shallowEqual(known, value));
+  return at < 0 ? values.push(value) - 1 : at;
 }
 
 /** Names each field once, which keeps 5,000 lines under the 2 MB that Android can read back. */
 function toTable(lines: Row[]): Table {
   const shared: Row = {};
   const fields: string[] = [];
+  const choices: Table['choices'] = {};
   for (const [field, value] of Object.entries(lines[0] ?? {})) {
     if (lines.every(line => line[field] === value)) shared[field] = value;
-    else fields.push(field);
+    else {
+      fields.push(field);
+      if (FEW_VALUES.includes(field)) choices[field] = [];
+    }
   }
+  const cell = (line: Row, field: string) =>
+    choices[field] ? placeAmong(choices[field], line[field]) : line[field];
   return {
     shared,
     fields,
-    rows: lines.map(line => fields.map(field => line[field])),
+    choices,
+    rows: lines.map(line => fields.map(field => cell(line, field))),
   };
 }
 
-const fromTable = ({shared, fields, rows}: Table): Row[] =>
-  rows.map(row => ({
+function fromTable({shared, fields, choices = {}, rows}: Table): Row[] {
+  const valueOf = (field: string, cell: unknown) =>
+    choices[field] ? choices[field][cell as number] : cell;
+  return rows.map(row => ({
     ...shared,
-    ...Object.fromEntries(fields.map((field, index) => [field, row[index]])),
+    ...Object.fromEntries(
+      fields.map((field, index) => [field, valueOf(field, row[index])]),
+    ),
   }));
+}
 
 const linesAsTable = createTransform(toTable, fromTable, {
   whitelist: ['lines'],
@@ -66,7 +94,9 @@ const tallyAsTables = createTransform<
   tally =>
     tally && {
       ...tally,
-      lines: toTable(tally.lines.map(({returned, ...sold}) => sold)),
+      lines: toTable(
+        tally.lines.map(({returned, ...sold}) => ({taxRateId: null, ...sold})),
+      ),
       returnedLines: toTable(tally.lines.map(sold => sold.returned as Row)),
     },
   stored => {
@@ -74,6 +104,7 @@ const tallyAsTables = createTransform<
     const returned = fromTable(stored.returnedLines);
     const lines = fromTable(stored.lines).map((sold, at) => ({
       ...sold,
+      taxRateId: sold.taxRateId ?? undefined,
       returned: returned[at],
     }));
     return {...stored, lines};

@@ -14,7 +14,7 @@ import {withTally} from '@stockslip/core/drafts/returns';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import {v5} from 'uuid';
-import {request, asQueryResult} from '../../services/api';
+import {asQueryResult, request} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
 import {asFailure, type Failure} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
@@ -42,9 +42,14 @@ export type PostOutcome =
 
 type PostingThunk = AppThunk<Promise<PostOutcome>>;
 
-export interface PostOptions {
-  rules: EntryRules;
+/** What the user has been asked about, and wants posted all the same. */
+export interface Confirmed {
   exceedCreditLimit?: boolean;
+  repeatReference?: boolean;
+}
+
+export interface PostOptions extends Confirmed {
+  rules: EntryRules;
 }
 
 /** Follows from the draft's own id, so that a step repeated after a crash makes no second draft. */
@@ -107,7 +112,10 @@ const confirm =
   };
 
 /** Sent with a draft but not stored in it. The server ignores these when it checks for a repeat. */
-type SendOptions = Pick<DocumentRequest, 'exceedCreditLimit' | 'waitedSeconds'>;
+type SendOptions = Pick<
+  DocumentRequest,
+  'exceedCreditLimit' | 'checkReference' | 'waitedSeconds'
+>;
 
 /** Sends a draft that is already stored as unanswered. */
 const send =
@@ -192,13 +200,13 @@ const withCurrentSource =
   };
 
 const checkAndSend =
-  (draft: Draft, {rules, exceedCreditLimit}: PostOptions): PostingThunk =>
+  (draft: Draft, options: PostOptions): PostingThunk =>
   async (dispatch, getState, {clock}) => {
     const session = selectSession(getState());
     if (!session || draft.handedOver) return {kind: 'skipped'};
     if (draft.sendState === 'conflict') return {kind: 'conflict'};
 
-    const problems = draftProblems(draft, rules);
+    const problems = draftProblems(draft, options.rules);
     if (Object.keys(problems).length > 0)
       return dispatch(refuse(draft, invalid(problems).body.error));
 
@@ -225,7 +233,8 @@ const checkAndSend =
     const hasWaited = ready.waitingSince === draft.waitingSince;
     const outcome = await dispatch(
       send(ready, {
-        exceedCreditLimit,
+        exceedCreditLimit: options.exceedCreditLimit,
+        checkReference: !options.repeatReference,
         waitedSeconds: hasWaited
           ? waitedSeconds(ready, clock.phoneNow())
           : undefined,
@@ -238,7 +247,7 @@ const checkAndSend =
     return dispatch(
       updated === draft
         ? refuse(draft, outcome.error)
-        : checkAndSend(updated, {rules, exceedCreditLimit}),
+        : checkAndSend(updated, options),
     );
   };
 

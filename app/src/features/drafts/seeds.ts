@@ -24,8 +24,11 @@ import {
 } from '@stockslip/core/drafts/draft';
 import {setMemberCard, withDefaults} from '@stockslip/core/drafts/header';
 import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import {startsTaxIncluded} from '@stockslip/core/drafts/priceKinds';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
+import {withRatesOfCopy} from '@stockslip/core/drafts/usualRates';
+import {rememberedUnder} from '@stockslip/core/prices/lastPrices';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
@@ -34,7 +37,7 @@ import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
 import {localBookQuantities} from './countBooks';
 import {withCurrentNames} from './names';
-import {readPricing} from './pricing';
+import {pricingFor, ratedRecordsOf} from './repricing';
 import {selectDraftOwner} from './selectors';
 
 interface FreshSeed {
@@ -66,23 +69,32 @@ const newOrigin =
     };
   };
 
+/** A return with no link starts with the kind of prices that its goods were traded at. */
+const usuallyIncludesTax =
+  (type: DocumentType): AppThunk<boolean> =>
+  (_dispatch, getState) =>
+    startsTaxIncluded(
+      type,
+      selectEntryConfigOf(getState())(rememberedUnder(type)).priceSource,
+      selectSession(getState())!.company,
+    );
+
 const fresh =
   (
     {type, partner, lines = [], priceSource}: FreshSeed,
     catalogue: Catalogue,
   ): DraftThunk =>
-  async (dispatch, getState) => {
+  async dispatch => {
     const draft = {
       ...emptyDraft(dispatch(newOrigin(type))),
       partner: partner ? namedOf(partner) : null,
+      taxIncluded: dispatch(usuallyIncludesTax(type)),
     };
     if (lines.length === 0) return draft;
-    const pricing = await readPricing(catalogue, {
-      source: priceSource ?? selectEntryConfigOf(getState())(type).priceSource,
-      type,
-      partnerId: partner?.id,
-      productIds: lines.map(line => line.product.id),
-    });
+    const productIds = lines.map(line => line.product.id);
+    const pricing = await dispatch(
+      pricingFor(draft, productIds, catalogue, priceSource),
+    );
     return {
       ...draft,
       lines: lines.map((line, index) =>
@@ -113,7 +125,13 @@ const copyOf =
       products,
       catalogue.lists().accounts,
     );
-    const copy = entered.replaces ? entered : inCurrentUnits(entered, products);
+    // Prices that bore no tax are of neither kind.
+    if (document.taxes.length === 0)
+      entered.taxIncluded = dispatch(usuallyIncludesTax(document.type));
+    const copy = withRatesOfCopy(
+      entered.replaces ? entered : inCurrentUnits(entered, products),
+      await dispatch(ratedRecordsOf(entered, catalogue)),
+    );
     if (copy.source) {
       const {tally} = await dispatch(returnable(copy.source.id));
       return withTally(copy, copy.source.id, tally);

@@ -6,7 +6,7 @@ import {useSession} from '../../hooks/useSession';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {usePull} from '../../sync/useSync';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
-import {postDraft} from './posting';
+import {postDraft, type Confirmed} from './posting';
 
 export function useEntryRules() {
   const configOf = useAppSelector(selectEntryConfigOf);
@@ -23,9 +23,9 @@ export function usePostDraft() {
   const rulesFor = useEntryRules();
   const pull = usePull();
 
-  return async ({id, type}: Draft, exceedCreditLimit?: boolean) => {
+  return async ({id, type}: Draft, confirmed?: Confirmed) => {
     const outcome = await dispatch(
-      postDraft(id, {rules: rulesFor(type), exceedCreditLimit}),
+      postDraft(id, {rules: rulesFor(type), ...confirmed}),
     );
     if (outcome.kind === 'posted') void pull();
     return outcome;

@@ -49,6 +49,7 @@ export const editor = {
     salesperson: 'Salesperson',
     memberCard: 'Member card',
     source: 'Original document',
+    reference: 'Reference',
     note: 'Note',
     paid: 'Paid',
     waived: 'Round off',
@@ -144,6 +145,33 @@ export const editor = {
     keepDifferenceWhen: 'If you counted before the goods moved',
     keepDifferenceIn: 'If you counted before {{qty}} came in',
     keepDifferenceOut: 'If you counted before {{qty}} went out',
+  },
+
+  repeatedReference: 'Enter this invoice again?',
+  withReference: 'Reference {{reference}}',
+  referenceHint: {
+    supplier: 'The number on the supplier’s invoice.',
+    other: 'The other side’s number for this, such as their order.',
+  },
+  service: 'Service',
+  freight: 'Service · added to the goods’ cost',
+  isService: '{{name}} is a service, and has no stock.',
+  tax: {
+    included: 'Includes {{tax}} {{amount}}',
+    added: '{{net}} + {{tax}} {{amount}}',
+    prices: 'Prices and amounts',
+    withTax: 'Include {{tax}}',
+    withoutTax: 'Exclude {{tax}}',
+    switching:
+      'Switching converts suggested prices. Typed figures stay as they are.',
+    asSource: 'A return has the rates and prices of its original document.',
+    correct: 'Correct to the invoice',
+    onInvoice: '{{tax}} on the invoice',
+    corrected: '{{tax}} is as on the supplier’s invoice.',
+    workOut: 'Work it out again',
+    lapsed:
+      'The lines have changed, so your correction no longer holds and {{tax}} was worked out again. Check it against the invoice.',
+    check: 'Check',
   },
 
   addAmount: 'Add an amount',

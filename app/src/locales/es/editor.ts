@@ -51,6 +51,7 @@ export const editor: Translation<typeof source> = {
     salesperson: 'Vendedor',
     memberCard: 'Tarjeta de socio',
     source: 'Documento original',
+    reference: 'Referencia',
     note: 'Nota',
     paid: 'Pagado',
     waived: 'Redondeo',
@@ -156,6 +157,34 @@ export const editor: Translation<typeof source> = {
     keepDifferenceWhen: 'Si contaste antes del movimiento',
     keepDifferenceIn: 'Si contaste antes de la entrada de {{qty}}',
     keepDifferenceOut: 'Si contaste antes de la salida de {{qty}}',
+  },
+
+  repeatedReference: '¿Registrar otra vez esta factura?',
+  withReference: 'Referencia {{reference}}',
+  referenceHint: {
+    supplier: 'El número de la factura del proveedor.',
+    other: 'El número que le da la otra parte, como su pedido.',
+  },
+  service: 'Servicio',
+  freight: 'Servicio · se suma al coste de la mercancía',
+  isService: '{{name}} es un servicio y no tiene existencias.',
+  tax: {
+    included: 'Incluye {{tax}} {{amount}}',
+    added: '{{net}} + {{tax}} {{amount}}',
+    prices: 'Precios e importes',
+    withTax: 'Con {{tax}}',
+    withoutTax: 'Sin {{tax}}',
+    switching:
+      'Al cambiar se convierten los precios sugeridos. Las cifras escritas quedan igual.',
+    asSource:
+      'Una devolución lleva los tipos y los precios de su documento original.',
+    correct: 'Ajustar a la factura',
+    onInvoice: '{{tax}} de la factura',
+    corrected: '{{tax}} según la factura del proveedor.',
+    workOut: 'Volver a calcular',
+    lapsed:
+      'Las líneas cambiaron, así que tu ajuste ya no vale y se volvió a calcular el {{tax}}. Compáralo con la factura.',
+    check: 'Revisar',
   },
 
   addAmount: 'Añadir un importe',

@@ -1,3 +1,5 @@
+import {listIncludesTax} from '@stockslip/core/drafts/priceKinds';
+import type {PriceField} from '@stockslip/core/records/packs';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useTax} from '../../hooks/useTax';
@@ -6,18 +8,16 @@ import {useTax} from '../../hooks/useTax';
 export function usePriceLabel() {
   const {t} = useTranslation();
   const {on, name} = useTax();
-  const {retailIncludesTax, wholesaleIncludesTax} = useSession().company;
-  const includes = {
-    retailPrice: retailIncludesTax,
-    wholesalePrice: wholesaleIncludesTax,
-    costPrice: false,
-  };
-  return (price: keyof typeof includes) => {
+  const {company} = useSession();
+  return (price: PriceField) => {
     const label = t(`products.${price}`);
     if (!on) return label;
-    return t(includes[price] ? 'tax.priceWith' : 'tax.priceWithout', {
-      price: label,
-      tax: name,
-    });
+    return t(
+      listIncludesTax(company, price) ? 'tax.priceWith' : 'tax.priceWithout',
+      {
+        price: label,
+        tax: name,
+      },
+    );
   };
 }

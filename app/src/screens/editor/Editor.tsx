@@ -23,7 +23,7 @@ import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
 import {useEarlierBooks} from './useEarlierBooks';
 import {useFreshTally} from './useFreshTally';
-import {useRepricing} from './usePricing';
+import {useRepricing, useUsualRates} from './usePricing';
 import type {Sending} from './useSending';
 
 interface Props {
@@ -43,7 +43,8 @@ export function Editor({draft, refused, sending}: Props) {
     (change: DraftEdit) => dispatch(editDraft(draftId, change)),
     [dispatch, draftId],
   );
-  useRepricing(draft, config.priceSource, edit);
+  useRepricing(draft);
+  useUsualRates(draft);
   useFreshTally(draft, busy, edit);
   useBoughtPrices(draft, edit);
   useEarlierBooks(draft);

@@ -1,18 +1,23 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {reprice, type Pricing} from '@stockslip/core/drafts/prices';
+import type {Pricing} from '@stockslip/core/drafts/prices';
 import {useEffect, useMemo, useRef} from 'react';
-import type {DraftEdit} from '../../features/drafts/draftActions';
-import {readPricing, usesLastPrices} from '../../features/drafts/pricing';
+import {usesLastPrices} from '../../features/drafts/pricing';
+import {followRates, priceForPartner} from '../../features/drafts/repricing';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useSession} from '../../hooks/useSession';
 import {useStableHandler} from '../../hooks/useStableHandler';
+import {useAppDispatch} from '../../store/hooks';
 import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
+import {useLists} from '../../sync/useLists';
 import {useLiveRead} from '../../sync/useLiveRead';
+import {usePartner} from '../../sync/useRecords';
 import {useCopyIsWhole} from '../../sync/useSync';
 import type {CatalogueTable} from '../../sync/writes';
 import {useEditor} from './editorContext';
 
 const PRICES: CatalogueTable[] = ['lastPrices', 'repricings'];
+const RATED: CatalogueTable[] = ['products', 'categories', 'taxRates'];
 
 const NONE = [] as const;
 const readNothing = async () => undefined;
@@ -35,15 +40,45 @@ export function useLastPrices(productIds: readonly string[]) {
   return (productId: string) => (wanted ? data?.[productId] : NONE);
 }
 
+/** What the open draft's lines take their tax from. Undefined where the company has no rates. */
+export function useTaxSetup(): Pricing['tax'] {
+  const {company} = useSession();
+  const {taxRates: rates} = useLists();
+  const partnerId = useEditor().draft.partner?.id;
+  const taxed = rates.length > 0;
+  const taxRateId =
+    usePartner(taxed ? partnerId : null).data?.taxRateId ?? null;
+  return useMemo(
+    () => (taxed ? {company, rates, partner: {taxRateId}} : undefined),
+    [taxed, company, rates, taxRateId],
+  );
+}
+
+/** Gives the lines their rates again on opening, and when a record that names one changes. */
+export function useUsualRates({id, partner}: Draft) {
+  const dispatch = useAppDispatch();
+  const catalogue = useCatalogue();
+  const attempt = useAttempt();
+  const taxed = useLists().taxRates.length > 0;
+  const partnerRateId =
+    usePartner(taxed ? partner?.id : null).data?.taxRateId ?? null;
+  const follow = useStableHandler(
+    () => void attempt(() => dispatch(followRates(id, catalogue))),
+  );
+
+  useEffect(() => {
+    if (!taxed) return undefined;
+    follow();
+    return catalogue.watch(RATED, follow);
+  }, [taxed, partnerRateId, catalogue, follow]);
+}
+
 /**
  * Prices the lines again when the partner changes, or a long pull has brought
  * the last prices. Those of a reopened draft may have been quoted, so they stay with its partner.
  */
-export function useRepricing(
-  {type, partner, lines}: Draft,
-  source: Pricing['source'],
-  edit: (change: DraftEdit) => void,
-) {
+export function useRepricing({id, partner, lines}: Draft) {
+  const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const attempt = useAttempt();
   const whole = useCopyIsWhole();
@@ -51,16 +86,7 @@ export function useRepricing(
   const priced = useRef({partnerId, whole, quoted: lines.length > 0});
 
   const priceAgain = useStableHandler(() =>
-    attempt(async () => {
-      const productIds = lines.map(line => line.productId);
-      const wanted = {source, type, partnerId, productIds};
-      const {lastPrices} = await readPricing(catalogue, wanted);
-      edit(draft =>
-        draft.partner?.id === partnerId && draft.sendState === 'unsent'
-          ? reprice(draft, lastPrices)
-          : draft,
-      );
-    }),
+    attempt(() => dispatch(priceForPartner(id, catalogue))),
   );
 
   useEffect(() => {

@@ -2,7 +2,11 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
-import {settleDraft, type PostOutcome} from '../../features/drafts/posting';
+import {
+  settleDraft,
+  type Confirmed,
+  type PostOutcome,
+} from '../../features/drafts/posting';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePermissions} from '../../hooks/usePermissions';
@@ -50,15 +54,30 @@ export function useSending() {
       confirmLabel: t('editor.postAnyway'),
     });
 
-  const mayExceedCredit = async (outcome: PostOutcome) =>
-    outcome.kind === 'refused' &&
-    outcome.error.code === 'credit_limit' &&
-    can('exceedCreditLimit') &&
-    confirm({
-      title: t('editor.overCreditLimit'),
-      message: errorText(outcome.error),
-      confirmLabel: t('editor.postAnyway'),
-    });
+  /** Posts, and where a refusal is the user's to overrule, asks and posts again. */
+  async function postAsking(
+    draft: Draft,
+    confirmed: Confirmed = {},
+  ): Promise<PostOutcome> {
+    const outcome = await postDraft(draft, confirmed);
+    if (outcome.kind !== 'refused') return outcome;
+    const {error} = outcome;
+    const ask = async (answer: keyof Confirmed, title: string) =>
+      !confirmed[answer] &&
+      (await confirm({
+        title,
+        message: errorText(error),
+        confirmLabel: t('editor.postAnyway'),
+      }))
+        ? postAsking(draft, {...confirmed, [answer]: true})
+        : outcome;
+
+    if (error.code === 'credit_limit' && can('exceedCreditLimit'))
+      return ask('exceedCreditLimit', t('editor.overCreditLimit'));
+    if (error.code === 'repeated_reference')
+      return ask('repeatReference', t('editor.repeatedReference'));
+    return outcome;
+  }
 
   return {
     busy,
@@ -67,13 +86,7 @@ export function useSending() {
       if (draft.sendState === 'unsent' && !(await mayPostUninspected(draft)))
         return;
       setBusy(true);
-      const outcome = await postDraft(draft);
-      follow(
-        draft,
-        (await mayExceedCredit(outcome))
-          ? await postDraft(draft, true)
-          : outcome,
-      );
+      follow(draft, await postAsking(draft));
     },
 
     /** Asks what became of a post that got no answer. */

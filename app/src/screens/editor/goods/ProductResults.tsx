@@ -1,7 +1,7 @@
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {Named} from '@stockslip/core/drafts/draft';
 import {seededLine} from '@stockslip/core/drafts/lines';
-import {isPriced} from '@stockslip/core/drafts/prices';
+import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
 import type {LastPrice} from '@stockslip/core/prices/lastPrices';
 import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
@@ -23,7 +23,7 @@ import {useProductSearch} from '../../../sync/useSearch';
 import {useFirstPull} from '../../../sync/useSync';
 import {classes} from '../../../theme/classes';
 import {useEditor, useEditorTools} from '../editorContext';
-import {useLastPrices} from '../usePricing';
+import {useLastPrices, useTaxSetup} from '../usePricing';
 
 /** A handheld scanner's keys come closer together than this. */
 const KEY_GAP_MS = 30;
@@ -54,13 +54,16 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
-  const {type, partner, warehouse, sourceTally} = useEditor().draft;
+  const {type, partner, warehouse, sourceTally, taxIncluded} =
+    useEditor().draft;
+  const tax = useTaxSetup();
   const {height} = useWindowDimensions();
   const sought = useSought(query);
   const search = useProductSearch({
     q: sought,
     // A customer may bring back what has since sold out and been deactivated.
     active: documentTypes[type].stock === 'take_back' ? 'any' : 'orHolding',
+    goodsOnly: !isPriced(type),
   });
   const lastPricesOf = useLastPrices(search.items?.map(({id}) => id) ?? []);
 
@@ -75,6 +78,8 @@ export function ProductResults({query, onPick, onCreate}: Props) {
       warehouseId={warehouse?.id}
       partner={partner}
       lastPrices={lastPricesOf(product.id)}
+      tax={tax}
+      taxIncluded={taxIncluded}
       sourceTally={sourceTally}
       onPick={onPick}
     />
@@ -144,6 +149,8 @@ interface ResultProps extends Pick<Props, 'onPick'> {
   warehouseId?: string;
   partner: Named | null;
   lastPrices?: readonly LastPrice[];
+  tax: Pricing['tax'];
+  taxIncluded: boolean;
   sourceTally: Tally | null;
 }
 
@@ -152,6 +159,8 @@ const Result = memo(function Result({
   warehouseId,
   partner,
   lastPrices,
+  tax,
+  taxIncluded,
   sourceTally,
   onPick,
 }: ResultProps) {
@@ -166,16 +175,22 @@ const Result = memo(function Result({
     ? sourceTally.lines.find(sold => sold.productId === product.id)
     : lastPrices &&
       seededLine(
-        {type, partner, memberCard: null},
+        {type, partner, memberCard: null, taxIncluded},
         {id: product.id, product},
-        {source: config.priceSource, lastPrices: {[product.id]: lastPrices}},
+        {
+          source: config.priceSource,
+          lastPrices: {[product.id]: lastPrices},
+          tax,
+        },
       );
 
   return (
     <ListRow
       title={product.name}
       subtitle={joinNotes(
-        stockKnown && t('editor.inStock', {qty}),
+        product.service
+          ? t('editor.service')
+          : stockKnown && t('editor.inStock', {qty}),
         product.spec,
         product.code,
       )}

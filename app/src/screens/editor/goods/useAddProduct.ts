@@ -1,6 +1,7 @@
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {addProduct, isCount, isFull} from '@stockslip/core/drafts/lines';
+import {isPriced} from '@stockslip/core/drafts/prices';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {takesInactive} from '@stockslip/core/records/inactive';
 import {basePack} from '@stockslip/core/records/packs';
@@ -11,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/feedback/useToast';
 import {localBookQuantities} from '../../../features/drafts/countBooks';
 import {newLineId} from '../../../features/drafts/newLineId';
-import {readPricing} from '../../../features/drafts/pricing';
+import {pricingFor} from '../../../features/drafts/repricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
@@ -43,7 +44,7 @@ export function useAddProduct() {
   const refuseInactive = useRefuseInactive();
   const firstPull = useFirstPull();
   const {can} = usePermissions();
-  const {draftId, type, config, busy, edit} = useEditorTools();
+  const {draftId, type, busy, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
   const [last, setLast] = useState<LastAdded>();
   const [creating, create] = useState<NewProduct>();
@@ -59,6 +60,11 @@ export function useAddProduct() {
     pack?: Pack | null,
     weighed?: Weighed,
   ): Promise<ScanReply> {
+    if (product.service && !isPriced(type))
+      return {
+        outcome: 'refused',
+        message: t('editor.isService', {name: product.name}),
+      };
     if (!product.active && !takesInactive(type))
       return refuseInactive(product, active => put(active, pack, weighed));
     const addition = {
@@ -67,12 +73,10 @@ export function useAddProduct() {
       pack: pack ?? basePack(product),
       onHand: isCount(type) ? await bookQty(product) : undefined,
     };
-    const pricing = await readPricing(catalogue, {
-      source: config.priceSource,
-      type,
-      partnerId: readDraft()?.partner?.id,
-      productIds: [product.id],
-    });
+    const partner = readDraft()?.partner ?? null;
+    const pricing = await dispatch(
+      pricingFor({type, partner}, [product.id], catalogue),
+    );
     const before = readDraft();
     edit(current =>
       weighed

@@ -106,11 +106,9 @@ export async function storeRowPlans<
   for (const batch of inBatches(stockLast)) {
     const ids = batch.map(({after}) => after.id);
     const productIds = batch.filter(holdsStock).map(({after}) => after.id);
-    const [records, , ledgerBalances] = await Promise.all([
-      tx.run(table.lock, [caller.companyId, ids]),
-      lockBooks(tx, whoAndWhenOf(caller, now), {productIds}),
-      tx.run(findBalances, [caller.companyId, ids]),
-    ]);
+    const records = await tx.run(table.lock, [caller.companyId, ids]);
+    await lockBooks(tx, whoAndWhenOf(caller, now), {productIds});
+    const ledgerBalances = await tx.run(findBalances, [caller.companyId, ids]);
     await store(replan(batch, {records, ledgerBalances}));
   }
 

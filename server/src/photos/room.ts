@@ -1,4 +1,5 @@
 import {Refusal} from '@stockslip/core/checks/refusal';
+import {sql} from 'kysely';
 import {statement, type Transaction} from '../db/transaction';
 
 const MB = 1024 * 1024;
@@ -8,10 +9,7 @@ const takeTurn = statement(
 );
 
 // PostgreSQL keeps the length in a value's header, so no photo is read.
-const measure = statement<{all: number; replaced: number}>(`
-  select coalesce(sum(octet_length(jpeg)), 0)::float8 as all,
-    coalesce(sum(octet_length(jpeg)) filter (where product_id = $2), 0)::float8 as replaced
-  from product_photos where company_id = $1`);
+const bytes = sql`sum(octet_length(jpeg))`;
 
 /** Refuses a photo that would take its company past the limit. One that needs no more room than the last is always taken. */
 export async function requireRoom(
@@ -20,10 +18,17 @@ export async function requireRoom(
   limitMb: number,
 ) {
   const {companyId, productId, jpeg} = photo;
-  const [, stored] = await Promise.all([
-    tx.run(takeTurn, [companyId]),
-    tx.one(measure, [companyId, productId]),
-  ]);
+  await tx.run(takeTurn, [companyId]);
+  const stored = await tx.db
+    .selectFrom('productPhotos')
+    .select([
+      sql<number>`coalesce(${bytes}, 0)::float8`.as('all'),
+      sql<number>`coalesce(${bytes} filter (where product_id = ${productId}), 0)::float8`.as(
+        'replaced',
+      ),
+    ])
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow();
   const added = jpeg.length - stored.replaced;
   if (added > 0 && stored.all + added > limitMb * MB)
     throw new Refusal(

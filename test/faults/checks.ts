@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {queryOnce} from '../support/database';
+import {checkJournal} from '../support/journal';
 import {modelBooks} from '../support/stories/model';
 import {storedBooks} from '../support/stories/storedBooks';
 import {historyOf} from './history';
@@ -40,6 +41,8 @@ export async function checkCompany(databaseUrl, company, story, told) {
     modelBooks(standing),
     'expected the model’s balances',
   );
+
+  await checkJournal(company.owner);
 
   if (story.allowNegative.length === 0) {
     const negative = Object.keys(books).filter(

@@ -2,6 +2,7 @@ import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {audit} from '../../support/audit';
 import {newCompany} from '../../support/company';
+import {checkJournal} from '../../support/journal';
 import {ledgersOf} from '../../support/ledgers';
 import {seedsOr} from '../../support/seeds';
 import {serverForFile} from '../../support/serverForFile';
@@ -49,6 +50,7 @@ test.each(seedsOr(...USUAL))(
       await storedBooks(server.databaseUrl, told),
       'balances equal the model’s',
     ).toEqual(modelBooks(standing));
+    await checkJournal(told.owner);
 
     const retell = documents =>
       tell({

@@ -2,6 +2,7 @@ import {shiftDay} from '@stockslip/core/dates/calendar';
 import {dec, fixed, sum} from '@stockslip/core/numbers/decimal';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {newCompany} from '../../support/company';
+import {checkJournal} from '../../support/journal';
 import {wholeReport} from '../../support/reports';
 import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
@@ -84,6 +85,10 @@ describe.each([61, 62])('the reports of story %i', seed => {
       );
     },
   );
+
+  test('have the journal’s balances', async () => {
+    for (const to of [MIDDLE, LAST_DAY]) await checkJournal(owner, to);
+  });
 
   test('close at the partners’ and the accounts’ balances', async () => {
     const partners = (await owner.listPartners()).items;

@@ -26,7 +26,7 @@ test('an accountant reads the profit beside the month before, follows tax down t
   await phone.control('group', 'Net profit 9.50, was 6.00').waitFor();
   await phone.seeNo('Cash short');
   expect(await phone.accessProblems()).toEqual([]);
-  await phone.tap('Power 8.00, was 0.00');
+  await phone.tap('Power -8.00, was 0.00');
   await expect.poll(report.totals).toMatch(/\$8\.00/);
   await phone.tap('Back');
   await phone.tap('Back');

@@ -1,8 +1,5 @@
 import {Refusal} from '../checks/refusal';
-import type {Day} from '../dates/calendar';
-import type {SheetFormat} from '../reports/sheet';
 import type {Language} from '../text/languages';
-import type {ExportName} from './fields';
 import type {ImportRemark} from './preview';
 import type {FileCause, Remark} from './remarks';
 import {en, type ImportWords} from './words/en';
@@ -35,10 +32,3 @@ export const unreadable = (cause: FileCause, values: Values = {}) =>
     cause,
     values,
   });
-
-export const exportFileName = (
-  name: ExportName,
-  today: Day,
-  language: Language,
-  format: SheetFormat,
-) => `${WORDS[language].exports[name]} ${today}.${format}`;

@@ -38,6 +38,8 @@ export interface ReportDefinition<Name extends string = ReportName> {
   needs?: Filter;
   /** Whether its partners are customers or suppliers. */
   side?: Side;
+  /** Set where its categories are of income, and not of expenses. */
+  categoryKind?: 'income';
   /** What each row is about. The first is the row's title. */
   subjects: readonly [RowSubject, ...RowSubject[]];
   figures: readonly Figure[];
@@ -341,7 +343,8 @@ export const reports = defineReports({
   },
   'other-income': {
     ...daily,
-    filters: ['partnerId'],
+    filters: ['categoryId', 'partnerId'],
+    categoryKind: 'income',
     subjects: ['category', 'date', 'document', 'partner'],
     figures: ['amount'],
     headline: 'amount',

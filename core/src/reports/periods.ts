@@ -50,7 +50,7 @@ const monthsUpTo = (first: Day, months: number): Period => ({
 });
 
 /** None, unless the period begins and ends with a month. */
-function wholeMonthsIn({from, to}: Period) {
+export function wholeMonthsIn({from, to}: Period) {
   const next = shiftDay(to, 1);
   return [from, next].every(day => day === firstOfMonth(day))
     ? differenceInCalendarMonths(dayToDate(next), dayToDate(from))

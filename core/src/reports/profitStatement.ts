@@ -1,8 +1,8 @@
-import {isZero, ZERO, fixed} from '../numbers/decimal';
+import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import {PROFIT_FIGURES, type Figure} from './columns';
 import type {ReportPage} from './page';
 
-/** One line of the profit and loss, with what it was in the period before. */
+/** One line of the profit and loss, with what it was in the period before. Below zero, it lowers the profit. */
 export interface StatementLine {
   figure: (typeof PROFIT_FIGURES)[number];
   /** Set where the line is one category's part of its figure. */
@@ -21,7 +21,30 @@ const ALWAYS_SHOWN: readonly Figure[] = [
   'netProfit',
 ];
 
-const NOTHING = fixed(ZERO, 'amount');
+const DEDUCTED: readonly Figure[] = [
+  'cost',
+  'expenses',
+  'stockLosses',
+  'roundedOff',
+  'cashShort',
+];
+
+function amountIn(
+  {rows, totals}: Figures,
+  figure: Figure,
+  categoryId?: string,
+) {
+  const figures = categoryId
+    ? rows.find(row => row.categoryId === categoryId)
+    : totals;
+  const amount = dec(figures?.[figure] ?? ZERO);
+  return fixed(DEDUCTED.includes(figure) ? amount.neg() : amount, 'amount');
+}
+
+const isShown = ({figure, category, now, before}: StatementLine) =>
+  !isZero(now) ||
+  !isZero(before) ||
+  (!category && ALWAYS_SHOWN.includes(figure));
 
 /** From sales down to net profit. A lesser line that was nothing in both periods is left out. */
 export function profitStatement(now: Figures, before: Figures) {
@@ -31,25 +54,14 @@ export function profitStatement(now: Figures, before: Figures) {
       row.categoryName!,
     ]),
   );
-  const partOf = ({rows}: Figures, id: string, figure: Figure) =>
-    rows.find(row => row.categoryId === id)?.[figure] ?? NOTHING;
+  const categories = [...names].map(([id, name]) => ({id, name}));
 
-  return PROFIT_FIGURES.flatMap((figure): StatementLine[] => [
-    {
+  return PROFIT_FIGURES.flatMap(figure =>
+    [undefined, ...categories].map((category): StatementLine => ({
       figure,
-      now: now.totals[figure] ?? NOTHING,
-      before: before.totals[figure] ?? NOTHING,
-    },
-    ...[...names].map(([id, name]) => ({
-      figure,
-      category: {id, name},
-      now: partOf(now, id, figure),
-      before: partOf(before, id, figure),
+      category,
+      now: amountIn(now, figure, category?.id),
+      before: amountIn(before, figure, category?.id),
     })),
-  ]).filter(
-    line =>
-      !isZero(line.now) ||
-      !isZero(line.before) ||
-      (!line.category && ALWAYS_SHOWN.includes(line.figure)),
-  );
+  ).filter(isShown);
 }

@@ -2,7 +2,7 @@ import {routes} from '@stockslip/core/api/routes';
 import {taxNameOf} from '@stockslip/core/company/tax';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {ExportName} from '@stockslip/core/imports/fields';
-import {exportFileName, WORDS} from '@stockslip/core/imports/wording';
+import {WORDS} from '@stockslip/core/imports/wording';
 import {
   datedFileName,
   periodOfExport,
@@ -51,13 +51,12 @@ export function serveExports({serve, pool, clock}: Context) {
   serve(
     routes.exportAll,
     async ({params: {name}, query, caller: {companyId, company}, reply}) => {
-      const {format, language} = query;
+      const {language} = query;
       const words = WORDS[language];
-      const fileName = exportFileName(
-        name,
+      const fileName = datedFileName(
+        words.exports[name],
+        query,
         dayIn(company.timeZone, clock()),
-        language,
-        format,
       );
       return sheetDownload(pool, reply, {fileName, ...query}, async db => ({
         name: words.exports[name],

@@ -177,14 +177,14 @@ describe('a month with tax and services', () => {
     expect(await lines({})).toEqual([
       'Profit and loss,Category,2025-03-01 – 2025-03-31,2025-02-01 – 2025-02-28',
       'Sales,,35.00,10.00',
-      'Cost of sales,,18.00,4.00',
+      'Cost of sales,,-18.00,-4.00',
       'Gross profit,,17.00,6.00',
       'Other income,,5.00,0.00',
       ',Crates,5.00,0.00',
-      'Expenses,,8.00,0.00',
-      ',Power,8.00,0.00',
-      'Stock losses,,6.00,0.00',
-      'Rounded off,,-1.50,0.00',
+      'Expenses,,-8.00,0.00',
+      ',Power,-8.00,0.00',
+      'Stock losses,,-6.00,0.00',
+      'Rounded off,,1.50,0.00',
       'Net profit,,9.50,6.00',
     ]);
     expect(

@@ -1,6 +1,6 @@
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import type {Period} from '@stockslip/core/reports/periods';
+import {wholeMonthsIn, type Period} from '@stockslip/core/reports/periods';
 import type {StatementLine} from '@stockslip/core/reports/profitStatement';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -91,7 +91,7 @@ function Line({
         navigation.push('Report', {
           name: opens,
           ...period,
-          filters: figure === 'expenses' ? {categoryId: category?.id} : {},
+          filters: category && {categoryId: category.id},
         })
       }
     >
@@ -124,6 +124,16 @@ export function StatementTable({lines, period, earlier}: Props) {
     room > 0 &&
     room - BORDERS_AND_PADDING - 2 * width < LEAST_NAME_WIDTH * fontScale;
 
+  function headingOf(dates: Period) {
+    const ends = new Set(
+      [dates.from, dates.to].map(day => format.monthYear(day)),
+    );
+    const text = wholeMonthsIn(dates)
+      ? [...ends].join(' – ')
+      : periodText(dates);
+    return text.replace('– ', '–\n');
+  }
+
   return (
     <View onLayout={onLayout}>
       <Card flush>
@@ -136,7 +146,7 @@ export function StatementTable({lines, period, earlier}: Props) {
               className="pl-2 text-right"
               style={{width}}
             >
-              {periodText(dates)}
+              {headingOf(dates)}
             </Text>
           ))}
         </View>

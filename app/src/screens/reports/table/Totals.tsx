@@ -67,7 +67,12 @@ export function Totals({report, totals}: Props) {
             ))
           ) : (
             <View className="flex-row flex-wrap gap-y-2">
-              {others.map(figure => minor(figure, 'min-w-[33%] pr-3'))}
+              {others.map(figure =>
+                minor(
+                  figure,
+                  others.length === 4 ? 'min-w-[50%] pr-3' : 'min-w-[33%] pr-3',
+                ),
+              )}
             </View>
           )}
         </>

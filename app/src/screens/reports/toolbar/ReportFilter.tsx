@@ -20,7 +20,11 @@ interface Props {
 }
 
 /** What a filter can be set to. Partners and products are searched for, so here they have only the chosen one. */
-function useChoices(filter: Filter, id: string | null) {
+function useChoices(
+  filter: Filter,
+  id: string | null,
+  categoryKind = 'expense',
+) {
   const {warehouses, accounts, categories, staff, taxRates} = useLists();
   const {labelOf} = useTax();
   const partner = usePartner(filter === 'partnerId' ? id : null).data;
@@ -29,7 +33,7 @@ function useChoices(filter: Filter, id: string | null) {
     warehouseId: warehouses,
     accountId: accounts,
     salespersonId: staff,
-    categoryId: categories.filter(category => category.kind === 'expense'),
+    categoryId: categories.filter(category => category.kind === categoryKind),
     taxRateId: taxRates.map(rate => ({id: rate.id, name: labelOf(rate.id)})),
     partnerId: partner ? [partner] : [],
     productId: product ? [product] : [],
@@ -38,14 +42,14 @@ function useChoices(filter: Filter, id: string | null) {
 }
 
 export function ReportFilter({
-  report: {side, needs},
+  report: {side, needs, categoryKind},
   filter,
   id,
   onChange,
 }: Props) {
   const {t} = useTranslation();
   const [visible, setVisible] = useState(false);
-  const choices = useChoices(filter, id ?? null);
+  const choices = useChoices(filter, id ?? null, categoryKind);
 
   const title =
     filter === 'partnerId' && side

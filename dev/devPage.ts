@@ -8,7 +8,7 @@ interface Options {
   apiUrl: string;
   mailbox: Mailbox;
   /** Lets a test login be used more often than the server sends codes to one address. */
-  forgetSignInLimits?: () => Promise<unknown>;
+  forgetCountedLimits?: () => Promise<unknown>;
 }
 
 const answerWith =
@@ -25,11 +25,11 @@ const answerWith =
           .end(error.message),
     );
 
-function panelRoutes({apiUrl, mailbox, forgetSignInLimits}: Options): Plugin {
+function panelRoutes({apiUrl, mailbox, forgetCountedLimits}: Options): Plugin {
   const api = createApiClient(apiUrl);
 
   async function signIn(address: string) {
-    await forgetSignInLimits?.();
+    await forgetCountedLimits?.();
     await api.sendCode({body: {address}});
     return api.signIn({body: {address, code: mailbox.codeFor(address)}});
   }

@@ -5,7 +5,7 @@ import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
 import {startDevPage} from './devPage';
 import {createMailbox} from './mailbox';
 
-const forgetSignInLimits = () => runSql('delete from sign_in_limits');
+const forgetCountedLimits = () => runSql('delete from sign_in_limits');
 
 async function start() {
   await prepareDatabase();
@@ -31,9 +31,9 @@ async function start() {
     });
 
   console.log('Bringing the demo company up to today…');
-  await forgetSignInLimits();
+  await forgetCountedLimits();
   const [pageUrl] = await Promise.all([
-    startDevPage({apiUrl, mailbox, forgetSignInLimits}),
+    startDevPage({apiUrl, mailbox, forgetCountedLimits}),
     seedDemo({url: apiUrl, readCode: mailbox.codeFor}, clock),
   ]);
   console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);

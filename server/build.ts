@@ -1,6 +1,7 @@
 import {cp, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {build} from 'esbuild';
+import manifest from './package.json' with {type: 'json'};
 
 const source = join(import.meta.dirname, 'src');
 const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
@@ -11,6 +12,7 @@ await build({
     checkBooks: join(source, 'checkBooks.ts'),
     inviteOwner: join(source, 'inviteOwner.ts'),
     importWorker: join(source, 'imports/worker.ts'),
+    pdfWorker: join(source, 'pdf/worker.ts'),
   },
   outdir,
   bundle: true,
@@ -32,5 +34,12 @@ await build({
 const migrations = join(outdir, 'migrations');
 await rm(migrations, {recursive: true, force: true});
 await cp(join(source, 'db/migrations'), migrations, {recursive: true});
+
+for (const font of Object.keys(manifest.imports))
+  await cp(new URL(import.meta.resolve(font)), join(outdir, font.slice(1)));
+
 // With this the folder runs wherever it is copied.
-await writeFile(join(outdir, 'package.json'), '{"type": "module"}\n');
+await writeFile(
+  join(outdir, 'package.json'),
+  JSON.stringify({type: 'module', imports: {'#fonts/*': './fonts/*'}}),
+);

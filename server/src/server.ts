@@ -24,6 +24,7 @@ import {serveImports} from './imports/routes';
 import {serveJournal} from './journal/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
+import {servePdfs} from './pdf/routes';
 import {servePhotos} from './photos/routes';
 import {serveRecords} from './records/routes';
 import {serveReports} from './reports/routes';
@@ -45,6 +46,7 @@ const AREAS = [
   serveHandover,
   serveBooks,
   serveReports,
+  servePdfs,
   serveImports,
   serveExports,
   serveJournal,

@@ -12,9 +12,20 @@ export async function startMailSink() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, {envelope}, done) {
-      const {subject, text = ''} = await PostalMime.parse(await buffer(stream));
+      const {
+        subject,
+        text = '',
+        replyTo,
+        attachments,
+      } = await PostalMime.parse(await buffer(stream));
       for (const {address} of envelope.rcptTo)
-        await mailbox.deliver({to: address, subject, text});
+        await mailbox.deliver({
+          to: address,
+          replyTo: replyTo?.[0]?.address,
+          subject,
+          text,
+          attachments,
+        });
       done();
     },
   });

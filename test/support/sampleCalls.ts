@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {LooseRequest} from '../../dev/apiClient';
+import {png} from './pictures';
 import {PHOTO, sampleDocuments} from './tradingCompany';
 
 // Who may do what is written out here, apart from core's tables, so that a slip in those shows.
@@ -71,6 +72,7 @@ export function sampleCalls(
     body: new TextEncoder().encode(csv),
   });
   const documents = sampleDocuments(ids);
+  const pdf = {language: 'es', locale: 'es-MX', paper: 'letter'};
   const range = {from: '2000-01-01', to: '2099-12-31'};
   const reportFilters = {
     'customer-statement': {partnerId: ids.customer},
@@ -122,6 +124,7 @@ export function sampleCalls(
     ...Object.entries(POSTED_BY).flatMap(([type, roles]) => [
       call('postDocument', roles, {body: documents[type]}),
       call('getDocument', either(roles, BOOKS), at(ids[type])),
+      call('getDocumentPdf', either(roles, BOOKS), at(ids[type])),
     ]),
     call('listDocuments', ALL, {
       query: {...range, partnerId: ids.customer, sourceId: ids.sale},
@@ -136,6 +139,25 @@ export function sampleCalls(
       OWNER,
       at(ids.fund_transfer, {body: {reason: 'Entered twice'}}),
     ),
+
+    call('mailDocument', either(SALES, BOOKS), at(ids.sale, {body: pdf})),
+    call('mailDocument', either(KEEPER, BOOKS), at(ids.purchase, {body: pdf})),
+    ...['customer-statement', 'supplier-statement'].flatMap(name => {
+      const options = {...pdf, ...range, ...reportFilters[name]};
+      return [
+        call('getStatementPdf', REPORT_READERS[name], {
+          params: {name},
+          query: options,
+        }),
+        call('mailStatement', REPORT_READERS[name], {
+          params: {name},
+          body: options,
+        }),
+      ];
+    }),
+    call('setLogo', OWNER, {body: png(4, 4)}),
+    call('getLogo', ALL),
+    call('removeLogo', OWNER),
 
     ...Object.entries(REPORT_READERS).flatMap(([name, roles]) => {
       const query = {...range, ...reportFilters[name]};

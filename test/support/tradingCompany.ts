@@ -96,6 +96,7 @@ export async function tradingCompany(server) {
     customer: await owner.createPartner({
       body: {
         name: 'Café Nerea',
+        email: 'nerea@example.com',
         kind: 'customer',
         creditDays: 0,
         openingReceivable: '54325000',
@@ -104,6 +105,7 @@ export async function tradingCompany(server) {
     supplier: await owner.createPartner({
       body: {
         name: 'Khorasan Spice',
+        email: 'khorasan@example.com',
         kind: 'supplier',
         creditDays: 0,
         openingPayable: '87655000',

@@ -107,6 +107,7 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
 
   Settings: place('Settings', 'settings'),
   Company: setting('company', 'settings.company.title', owners),
+  BusinessProfile: setting('profile', 'invoices.profile.title', owners),
   Staff: setting('staff', 'staff.title', overseers),
   Warehouses: setting('warehouses', 'settings.warehouses', overseers),
   Accounts: setting('accounts', 'settings.accounts', holding('seeFunds')),

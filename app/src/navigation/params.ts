@@ -65,6 +65,7 @@ export type ScreenParams = {
 
   Settings: undefined;
   Company: undefined;
+  BusinessProfile: undefined;
   CloseBooks: undefined;
   Tax: undefined;
   ScaleLabels: undefined;

@@ -1,9 +1,9 @@
 import type {Me} from '@stockslip/core/api/auth';
 import {
   api,
+  asQueryResult,
   mutation,
   pages,
-  asQueryResult,
   TAGS,
   type ThunkExtra,
 } from './api';
@@ -12,6 +12,8 @@ export const {
   useMeQuery,
   useAddAddressMutation,
   useUpdateCompanyMutation,
+  useSetLogoMutation,
+  useRemoveLogoMutation,
   useListClosingsInfiniteQuery,
   useCloseBooksMutation,
 } = api.injectEndpoints({
@@ -23,6 +25,8 @@ export const {
     }),
     addAddress: mutation(build, 'addAddress', ['Me', 'Staff']),
     updateCompany: mutation(build, 'updateCompany', TAGS),
+    setLogo: mutation(build, 'setLogo', ['Me']),
+    removeLogo: mutation(build, 'removeLogo', ['Me']),
     listClosings: pages(build, 'listClosings', ['Closings']),
     closeBooks: mutation(build, 'closeBooks', ['Closings', 'Me']),
   }),

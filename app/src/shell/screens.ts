@@ -11,11 +11,11 @@ import {DocumentDetailScreen} from '../screens/documents/DocumentDetailScreen';
 import {DocumentsScreen} from '../screens/documents/DocumentsScreen';
 import {DraftsScreen} from '../screens/drafts/DraftsScreen';
 import {EditorScreen} from '../screens/editor/EditorScreen';
+import {ExportScreen} from '../screens/exports/ExportScreen';
+import {JournalAccountsScreen} from '../screens/exports/JournalAccountsScreen';
 import {HandOverScreen} from '../screens/handover/HandOverScreen';
 import {ReceiveDraftScreen} from '../screens/handover/ReceiveDraftScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
-import {ExportScreen} from '../screens/exports/ExportScreen';
-import {JournalAccountsScreen} from '../screens/exports/JournalAccountsScreen';
 import {ImportScreen} from '../screens/imports/ImportScreen';
 import {PastImportScreen} from '../screens/imports/PastImportScreen';
 import {InspectionScreen} from '../screens/inspection/InspectionScreen';
@@ -38,6 +38,7 @@ import {ProductsScreen} from '../screens/products/ProductsScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {StatementScreen} from '../screens/reports/StatementScreen';
+import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {CloseBooksScreen} from '../screens/settings/CloseBooksScreen';
 import {CompanyScreen} from '../screens/settings/CompanyScreen';
 import {ScaleLabelsScreen} from '../screens/settings/ScaleLabelsScreen';
@@ -88,6 +89,7 @@ export const screens: {
   Statement: StatementScreen,
   Settings: SettingsScreen,
   Company: CompanyScreen,
+  BusinessProfile: BusinessProfileScreen,
   CloseBooks: CloseBooksScreen,
   ScaleLabels: ScaleLabelsScreen,
   Staff: StaffScreen,

@@ -4,6 +4,7 @@ import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
 import {journalRoutes} from './journal';
+import {printoutsRoutes} from './printouts';
 import {recordsRoutes} from './records';
 import {reportsRoutes} from './reports';
 import {staffRoutes} from './staff';
@@ -22,6 +23,7 @@ export const routes = {
   ...documentsRoutes,
   ...handoverRoutes,
   ...reportsRoutes,
+  ...printoutsRoutes,
   ...importsRoutes,
   ...journalRoutes,
   ...activityRoutes,

@@ -4,6 +4,8 @@ import type {RefusalCode} from '../checks/refusal';
 export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   invalid: 400,
   unreadable_file: 400,
+  bad_logo: 400,
+  statement_too_long: 400,
   unauthorized: 401,
   wrong_code: 401,
   forbidden: 403,
@@ -21,6 +23,8 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   period_locked: 409,
   too_far_back: 409,
   photos_full: 409,
+  no_email: 409,
+  no_mail_server: 409,
   too_large: 413,
   rate_limited: 429,
   sms_used_up: 429,
@@ -28,4 +32,5 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   not_supported: 501,
   unavailable: 503,
   code_not_sent: 503,
+  mail_not_sent: 503,
 };

@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import type {BookRefusals} from '../books/refusals';
 import type {SignInRefusals} from '../company/refusals';
+import type {PrintoutRefusals} from '../printouts/refusals';
 import type {RecordRefusals} from '../records/refusals';
 import {
   fieldProblems,
@@ -13,7 +14,7 @@ type NoDetails = Record<never, never>;
 
 /** Every refusal's code and details: each area's own, and here those that any request may meet. */
 export interface RefusalDetails
-  extends BookRefusals, RecordRefusals, SignInRefusals {
+  extends BookRefusals, PrintoutRefusals, RecordRefusals, SignInRefusals {
   invalid: {fields: FieldProblems};
   /** `cause` is one of the importer's own codes. */
   unreadable_file: {cause: string; values?: Record<string, string | number>};

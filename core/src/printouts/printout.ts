@@ -5,6 +5,15 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 
 export const PDF_TYPE = 'application/pdf';
 
+export const LOGO_LIMITS = {megabytes: 5, megapixels: 16};
+
+export const STATEMENTS = [
+  'customer-statement',
+  'supplier-statement',
+  'account-statement',
+] as const;
+export type StatementName = (typeof STATEMENTS)[number];
+
 /** A company or partner, with the lines of its address and tax number. */
 export interface Party {
   name: string;
@@ -40,14 +49,22 @@ export interface Printout {
   lines: PrintedTable;
   /** Beside the totals: tax by rate, or debts by age. */
   breakdown?: PrintedTable;
+  /** A sentence under the breakdown. */
+  remark?: string;
+  /** The strong one is the figure that the reader looks for. */
   totals: Labelled[];
-  /** The figure that the reader looks for, in large type. */
-  bottomLine?: Labelled;
   notes: Labelled[];
   /** What is to be filled in by hand, each over a rule. */
   blanks: string[];
   footer: string;
 }
+
+export type Titled = Pick<Printout, 'title' | 'subtitle'>;
+
+export const nameOf = ({title, subtitle}: Titled) => `${title} ${subtitle}`;
+
+export const fileNameOf = (printout: Titled) =>
+  `${nameOf(printout).replace(/\//g, '-')}.pdf`;
 
 /** The items that are there, so that a list can hold `condition && item`. */
 export const present = <Item>(

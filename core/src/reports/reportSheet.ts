@@ -15,15 +15,15 @@ import type {StatementLine} from './profitStatement';
 import {
   NOT_IN_NAMES,
   type SheetCell,
-  type Spreadsheet,
   type SheetColumn,
   type SheetFormat,
+  type Spreadsheet,
 } from './sheet';
 import {en, type ReportWords} from './words/en';
 import {es} from './words/es';
 import {zh} from './words/zh';
 
-const WORDS: Record<Language, ReportWords> = {en, zh, es};
+export const reportWords: Record<Language, ReportWords> = {en, zh, es};
 
 interface Column extends SheetColumn {
   cell(row: ReportRow): SheetCell;
@@ -95,7 +95,7 @@ const nameOf = (
   {name, company}: Pick<ReportTitle, 'name' | 'company'>,
   language: Language,
 ) =>
-  WORDS[language].names[name].replace('{{tax}}', () =>
+  reportWords[language].names[name].replace('{{tax}}', () =>
     taxNameOf(company, language),
   );
 
@@ -103,7 +103,7 @@ const periodText = ({from, to}: Period) => `${from} – ${to}`;
 
 function titleOf(title: ReportTitle, language: Language) {
   const {name, company, from, to, filterNames} = title;
-  const words = WORDS[language];
+  const words = reportWords[language];
   const {side, snapshot} = reports[name];
   const {subjects, colon} = words;
   const labels: Required<Filters> = {
@@ -134,7 +134,7 @@ export function reportSheet(
   parts: AsyncIterable<ReportPart> | Iterable<ReportPart>,
 ): Spreadsheet {
   const report = reports[title.name];
-  const words = WORDS[language];
+  const words = reportWords[language];
   const columns = columnsOf(report, words);
   const cellsOf = (row: ReportRow) => columns.map(column => column.cell(row));
   const totalLabel = report.top ? words.totalOfAll : words.total;
@@ -161,7 +161,7 @@ export function profitSheet(
   language: Language,
   lines: StatementLine[],
 ): Spreadsheet {
-  const {figures, subjects, costOfSales} = WORDS[language];
+  const {figures, subjects, costOfSales} = reportWords[language];
   const name = nameOf(title, language);
   return {
     name,

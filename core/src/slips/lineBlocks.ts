@@ -13,15 +13,19 @@ export const nameWithSpec = ({name, spec}: Pick<SlipLine, 'name' | 'spec'>) =>
 
 const nameRow = (line: SlipLine) => row(nameWithSpec(line), '');
 
-/** "5 bag", or for a pack "2 case of 24". */
-export function quantityText(
-  {qty, countedQty, unit, factor}: SlipLine,
+/** "bag", or for a pack "case of 24". */
+export const unitText = (
+  {unit, factor}: SlipLine,
   {language, format}: Wording,
-) {
-  const figure = format.qty(countedQty ?? qty ?? '0');
-  if (!unit) return figure;
-  const isPack = factor && !ONE.eq(factor);
-  return `${figure} ${isPack ? slipLabels[language].pack(unit, format.qty(factor)) : unit}`;
+) =>
+  unit && factor && !ONE.eq(factor)
+    ? slipLabels[language].pack(unit, format.qty(factor))
+    : unit;
+
+/** "5 bag", or "2 case of 24". */
+export function quantityText(line: SlipLine, wording: Wording) {
+  const figure = wording.format.qty(line.countedQty ?? line.qty ?? '0');
+  return line.unit ? `${figure} ${unitText(line, wording)}` : figure;
 }
 
 /** "1.20", or for a broken pack "22.00/24". */

@@ -21,9 +21,10 @@ const limitsOf = ({smsPerDay}: Counter['allowances']) => ({
   smsFromClient: {most: 30, within: HOUR},
   failuresFromClient: {most: 100, within: 15 * MINUTE},
   smsFromServer: {most: smsPerDay, within: DAY},
+  pdfsFromCompany: {most: 500, within: DAY},
 });
 
-export type SignInLimit = keyof ReturnType<typeof limitsOf>;
+export type CountedLimit = keyof ReturnType<typeof limitsOf>;
 
 const count = statement<{used: number; expiresAt: Date}>(`
   insert into sign_in_limits as old (key, used, expires_at) values ($1, 1, $3)
@@ -49,7 +50,7 @@ export const tooOften = (retryAfter: number) =>
 /** Counts one use, in PostgreSQL so that all servers share the count, and refuses past the limit. */
 export async function countUse(
   context: Counter,
-  limit: SignInLimit,
+  limit: CountedLimit,
   who = '',
   refusal: (retryAfter: number) => Refusal = tooOften,
 ) {
@@ -68,7 +69,7 @@ export async function countUse(
 
 export async function uncountUse(
   {pool, keys}: Counter,
-  limit: SignInLimit,
+  limit: CountedLimit,
   who = '',
 ) {
   await run(pool, uncount, [keys.hash(limit, who)]);

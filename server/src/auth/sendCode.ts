@@ -6,7 +6,7 @@ import {deliver, TOO_SLOW} from '../messages/deliver';
 import {signInMessage} from '../messages/signInMessage';
 import type {Address} from './address';
 import {CODE_MINUTES, newCode, storeCode} from './codes';
-import {clientOf, uncountUse, countUse, type SignInLimit} from './limits';
+import {clientOf, uncountUse, countUse, type CountedLimit} from './limits';
 
 /** Nothing here looks at users, so no reply can tell whether an address is known. */
 export async function sendCode(
@@ -23,7 +23,7 @@ export async function sendCode(
 
   // Every try counts against its client. The other limits count only codes that were really sent.
   await countUse(context, `${channel}FromClient`, clientOf(request));
-  const ofAddress: SignInLimit[] = [];
+  const ofAddress: CountedLimit[] = [];
   const code = newCode();
   try {
     for (const limit of ['codesToAddress', 'dailyCodesToAddress'] as const) {

@@ -1,7 +1,9 @@
 export interface Mail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
+  attachments?: {filename: string; contentType: string; content: Buffer}[];
 }
 
 export interface Sms {

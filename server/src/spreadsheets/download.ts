@@ -1,15 +1,16 @@
-import {PassThrough, type Writable} from 'node:stream';
 import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {
   MIME_TYPES,
-  type Spreadsheet,
   type SheetFormat,
+  type Spreadsheet,
 } from '@stockslip/core/reports/sheet';
 import type {FastifyReply} from 'fastify';
+import {PassThrough, type Writable} from 'node:stream';
 import type pg from 'pg';
 import {MINUTE} from '../clock';
 import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
+import {asAttachment} from '../http/attachment';
 import {writeCsv} from './csv';
 import {writeXlsx} from './xlsx';
 
@@ -32,12 +33,7 @@ export function sheetDownload(
   {fileName, format, decimalSign}: SheetOptions & {fileName: string},
   sheetOf: (db: Db) => Spreadsheet | Promise<Spreadsheet>,
 ) {
-  reply
-    .type(MIME_TYPES[format])
-    .header(
-      'content-disposition',
-      `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
-    );
+  asAttachment(reply, fileName, MIME_TYPES[format]);
   // A reader that has stalled must not keep other downloads waiting.
   reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
 

@@ -34,6 +34,15 @@ export const errors = {
       'The photo was not saved, because your company has no room for more. Remove some, or ask whoever runs the server.',
     sms_used_up:
       'This server has sent all its text messages for today. Use e-mail, or ask the owner for an invite.',
+    bad_logo:
+      'That will not do as a logo. Choose a whole PNG or JPEG picture of up to 5 MB and 16 megapixels.',
+    statement_too_long:
+      'That is too long for a PDF. Choose fewer days, or export a spreadsheet.',
+    no_email: 'This partner has no e-mail address. Add one to their record.',
+    no_mail_server:
+      'This server is not set up to send e-mail. Share the PDF instead.',
+    mail_not_sent:
+      'The mail server did not take it. Try again, or share the PDF instead.',
     code_not_sent:
       'The server could not send the code. Check the address and try again. If it keeps failing, tell whoever runs the server.',
     insufficient_stock: 'Not enough stock of {{names}}.',

@@ -37,6 +37,15 @@ export const errors: Translation<typeof source> = {
       'La foto no se guardó porque tu empresa no tiene sitio para más. Quita algunas o consulta a quien administra el servidor.',
     sms_used_up:
       'Este servidor ya envió todos sus SMS de hoy. Usa el correo o pide una invitación al propietario.',
+    bad_logo:
+      'Ese archivo no sirve como logo. Elige una imagen PNG o JPEG completa, de hasta 5 MB y 16 megapíxeles.',
+    statement_too_long:
+      'Es demasiado largo para un PDF. Elige menos días o exporta una hoja de cálculo.',
+    no_email: 'Este contacto no tiene correo. Añádelo en su ficha.',
+    no_mail_server:
+      'Este servidor no está configurado para enviar correo. Comparte el PDF.',
+    mail_not_sent:
+      'El servidor de correo no lo aceptó. Inténtalo de nuevo o comparte el PDF.',
     code_not_sent:
       'El servidor no pudo enviar el código. Revisa la dirección y vuelve a intentarlo. Si sigue fallando, avisa a quien lo administra.',
     insufficient_stock: 'No hay existencias suficientes de {{names}}.',

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Section} from '../../components/cards/Section';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
+import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {DocumentActions} from './DocumentActions';
 import {DocumentFacts} from './DocumentFacts';
@@ -33,11 +35,14 @@ export function DocumentDetailScreen({
       scroll={false}
       footer={
         document && (
-          <Button
-            label={t('common.print')}
-            icon="print-outline"
-            onPress={() => navigation.push('PrintPreview', {documentId: id})}
-          />
+          <ButtonRow>
+            <DocumentPdfButton document={document} />
+            <Button
+              label={t('common.print')}
+              icon="print-outline"
+              onPress={() => navigation.push('PrintPreview', {documentId: id})}
+            />
+          </ButtonRow>
         )
       }
     >

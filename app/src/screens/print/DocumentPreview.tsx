@@ -14,6 +14,7 @@ import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
+import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
 import {usePageSetup} from '../../printing/usePageSetup';
 import {useWording} from '../../printing/useWording';
 import {useGetDocumentQuery} from '../../services/documentsApi';
@@ -89,16 +90,19 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
       toShare={() => documentSlip(document, wording)}
       onPrinted={() => dispatch(documentPrinted(document.id))}
       notice={
-        justPosted && (
-          <>
+        <>
+          {justPosted && (
             <Notice
               tone="good"
               message={t('print.posted', {number: document.number})}
               action={{label: t('print.next'), onPress: startNext}}
             />
-            {restId ? <RestNotice draftId={restId} /> : null}
-          </>
-        )
+          )}
+          {justPosted && restId ? <RestNotice draftId={restId} /> : null}
+          {document.partnerId ? (
+            <DocumentPdfButton named document={document} />
+          ) : null}
+        </>
       }
     />
   );

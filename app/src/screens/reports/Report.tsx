@@ -1,10 +1,13 @@
+import {STATEMENTS} from '@stockslip/core/printouts/printout';
 import {reports} from '@stockslip/core/reports/definitions';
 import {periodBefore} from '@stockslip/core/reports/periods';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenParams} from '../../navigation/params';
+import {StatementPdfButton} from '../../parts/pdf/PdfButton';
 import {useReportNames} from '../../parts/reports/useReportNames';
 import {reload} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
@@ -42,6 +45,7 @@ export function Report({name, children, ...opened}: Props) {
   const dayEnd = useDayEndSlip();
 
   const title = useReportNames().titleOf(name);
+  const statement = STATEMENTS.find(each => each === name);
   const toolbar = {report, dates, filters, onFilter: setFilters};
   const refresh = () => dispatch(reload(['Reports']));
 
@@ -78,13 +82,22 @@ export function Report({name, children, ...opened}: Props) {
       menu={exports}
       scroll={false}
       footer={
-        report.needs === 'partnerId' &&
-        filters.partnerId && (
-          <StatementButton
-            name={name}
-            partnerId={filters.partnerId}
-            period={period}
-          />
+        statement &&
+        report.needs &&
+        filters[report.needs] && (
+          <ButtonRow>
+            <StatementPdfButton
+              name={statement}
+              selection={{...period, ...filters}}
+            />
+            {filters.partnerId ? (
+              <StatementButton
+                name={name}
+                partnerId={filters.partnerId}
+                period={period}
+              />
+            ) : null}
+          </ButtonRow>
         )
       }
     >

@@ -28,6 +28,14 @@ export function CompanyRows() {
               onPress={() => navigate('Company')}
             />
           )}
+          {manages && (
+            <SettingsRow
+              icon="document-text-outline"
+              label={t('invoices.profile.title')}
+              value={t('invoices.profile.note')}
+              onPress={() => navigate('BusinessProfile')}
+            />
+          )}
           <SettingsRow
             icon="people-outline"
             label={t('staff.title')}

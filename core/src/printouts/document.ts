@@ -1,0 +1,187 @@
+import type {PostedDocument} from '../documents/document';
+import {priceDocument} from '../documents/pricing';
+import {documentTypes, sideOf} from '../documents/types';
+import {dec, isZero, ZERO} from '../numbers/decimal';
+import {hasTotal} from '../slips/totals';
+import {documentLines, percentText} from './documentLines';
+import {
+  labelled,
+  present,
+  type Labelled,
+  type PrintedTable,
+  type Printout,
+} from './printout';
+import {printedTitle} from './titles';
+import {partyOf, type PrintoutWording} from './wording';
+
+const isForCustomer = (document: PostedDocument) =>
+  sideOf(document) === 'receivable';
+
+/** A bill that stands, and was not paid in full when it was posted. */
+const asksForPayment = (document: PostedDocument) =>
+  documentTypes[document.type].bills === 1 &&
+  document.status === 'posted' &&
+  priceDocument(document).owed.gt(ZERO);
+
+function factsOf(
+  document: PostedDocument,
+  {words, slip, report, format}: PrintoutWording,
+  withDueDate: boolean,
+) {
+  const {dueDate, warehouseName, accountName} = document;
+  const forCustomer = isForCustomer(document);
+  const destination = document.toWarehouseName ?? document.toAccountName;
+  return present<Labelled>(
+    labelled(report.subjects.date, format.date(document.date)),
+    withDueDate &&
+      dueDate && {label: words.due, value: format.date(dueDate), strong: true},
+    labelled(
+      forCustomer ? words.yourReference : words.reference,
+      document.reference,
+    ),
+    labelled(
+      forCustomer ? words.forInvoice : slip.returnOf,
+      document.sourceNumber,
+    ),
+    labelled(words.replaces, document.replacesNumber),
+    labelled(slip.member, document.memberCardNo),
+    destination
+      ? labelled(slip.from, warehouseName ?? accountName)
+      : labelled(slip.warehouse, !forCustomer && warehouseName),
+    labelled(slip.to, destination),
+    labelled(slip.staff, !forCustomer && document.salespersonName),
+  );
+}
+
+function taxByRate(
+  {taxes}: PostedDocument,
+  wording: PrintoutWording,
+): PrintedTable {
+  const {words, taxName, format} = wording;
+  return {
+    columns: [
+      {heading: words.rate, kind: 'main'},
+      {heading: words.net, kind: 'figure'},
+      {heading: taxName, kind: 'figure'},
+    ],
+    rows: taxes.map(({name, percent, net, tax}) => [
+      name.includes('%') ? name : `${name} ${percentText(percent, wording)}`,
+      format.amount(net),
+      format.amount(tax),
+    ]),
+  };
+}
+
+function sumsOf(document: PostedDocument, wording: PrintoutWording) {
+  const {words, slip, report, format, taxName} = wording;
+  const {bills} = documentTypes[document.type];
+  const {net, tax, total, paid, waived} = document;
+  const taxed = document.taxes.length > 0;
+  const sum = (label: string, amount: string) => ({
+    label,
+    value: format.amount(amount),
+  });
+  const {owed} = priceDocument(document);
+  // Where nothing is left to settle, it is the total that the reader looks for.
+  const open = document.status === 'posted' && owed.gt(ZERO);
+  return {
+    breakdown: taxed ? taxByRate(document, wording) : undefined,
+    totals: present(
+      taxed && sum(words.net, net),
+      taxed && sum(taxName, tax),
+      open
+        ? sum(report.total, total)
+        : {label: report.total, value: format.money(total), strong: true},
+      !isZero(waived) && sum(slip.waived, waived),
+      bills && sum(bills === 1 ? slip.paid : slip.refunded, paid),
+      open && {
+        label: bills === 1 ? words.toPay : slip.credited,
+        value: format.money(owed),
+        strong: true,
+      },
+    ),
+  };
+}
+
+function balanceText(
+  document: PostedDocument,
+  {words, format}: PrintoutWording,
+) {
+  const {balanceAfter, status} = document;
+  if (!balanceAfter || status === 'voided' || !isForCustomer(document))
+    return '';
+  const balance = dec(balanceAfter);
+  return (balance.lt(ZERO) ? words.credit : words.balance)(
+    format.money(balance.abs()),
+  );
+}
+
+/** Any type of document as a full page. As a delivery note, a sale shows its goods and no money. */
+export function documentPrintout(
+  document: PostedDocument,
+  wording: PrintoutWording,
+  deliveryNote = false,
+): Printout {
+  const {company, language, words, slip, report} = wording;
+  const {number, companyName, partnerName} = document;
+  const side = sideOf(document);
+  const withMoney = hasTotal(document) && !deliveryNote;
+  const unpaid = withMoney && asksForPayment(document);
+  // A document from before the company's details were kept takes today's.
+  const asPosted = companyName && {
+    name: companyName,
+    address: document.companyAddress,
+    taxNumber: document.companyTaxNumber,
+  };
+  const [partnerLabel = report.subjects.partner] = present(
+    deliveryNote && words.deliverTo,
+    document.type === 'sale' && words.billTo,
+    side && report.partners[side],
+  );
+
+  return {
+    language,
+    title: printedTitle(document, language, deliveryNote),
+    subtitle: number,
+    stamp: document.status === 'voided' ? slip.voided : undefined,
+    company: partyOf({...company, ...asPosted}, wording),
+    partner: partnerName
+      ? {
+          label: partnerLabel,
+          ...partyOf(
+            {
+              name: partnerName,
+              address: document.partnerAddress,
+              taxNumber: document.partnerTaxNumber,
+            },
+            wording,
+          ),
+        }
+      : undefined,
+    facts: factsOf(document, wording, unpaid),
+    lines: documentLines(document, wording, withMoney),
+    ...(withMoney ? sumsOf(document, wording) : {totals: []}),
+    remark:
+      withMoney && document.taxIncluded && document.taxes.length > 0
+        ? words.pricesInclude(wording.taxName)
+        : undefined,
+    notes: present(
+      labelled(slip.note, document.note),
+      labelled(
+        slip.voidedBy,
+        present(document.voidedByName, document.voidReason).join(report.colon),
+      ),
+      labelled(
+        words.howToPay,
+        unpaid &&
+          isForCustomer(document) &&
+          company.paymentDetails &&
+          `${company.paymentDetails}\n${words.quote(number)}`,
+      ),
+    ),
+    blanks: deliveryNote
+      ? [words.receivedBy, slip.signed, report.subjects.date]
+      : [],
+    footer: withMoney ? balanceText(document, wording) : '',
+  };
+}

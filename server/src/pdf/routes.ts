@@ -1,0 +1,87 @@
+import type {PdfOptions} from '@stockslip/core/api/printouts';
+import {routes} from '@stockslip/core/api/routes';
+import {paperOf} from '@stockslip/core/company/company';
+import {
+  fileNameOf,
+  PDF_TYPE,
+  type Printout,
+} from '@stockslip/core/printouts/printout';
+import type {FastifyReply} from 'fastify';
+import type {Caller} from '../auth/caller';
+import type {Context} from '../context';
+import {asAttachment} from '../http/attachment';
+import {findLogo, serveLogo} from './logo';
+import {mailToPartner} from './mail';
+import {readDocumentPrintout, readStatementPrintout} from './read';
+import {createPdfThreads} from './threads';
+
+export function servePdfs(context: Context) {
+  const {serve, db, pool, clock} = context;
+  const threads = createPdfThreads();
+  serveLogo(context, threads);
+
+  const pdfOf = async (
+    {company}: Caller,
+    printout: Printout,
+    {paper}: PdfOptions,
+  ) =>
+    threads.makePdf({
+      printout,
+      paper: paper ?? paperOf(company),
+      logo: await findLogo(db, company.id),
+    });
+
+  function download(
+    {
+      caller,
+      query,
+      reply,
+    }: {caller: Caller; query: PdfOptions; reply: FastifyReply},
+    {printout}: {printout: Printout},
+  ) {
+    asAttachment(reply, fileNameOf(printout), PDF_TYPE);
+    return pdfOf(caller, printout, query);
+  }
+
+  serve(routes.getDocumentPdf, async call =>
+    download(
+      call,
+      await readDocumentPrintout(pool, call.caller, call.params.id, call.query),
+    ),
+  );
+
+  serve(routes.getStatementPdf, async call =>
+    download(
+      call,
+      await readStatementPrintout(
+        pool,
+        call.caller,
+        call.params.name,
+        call.query,
+        clock(),
+      ),
+    ),
+  );
+
+  serve(routes.mailDocument, async call => {
+    const {caller, params, body} = call;
+    const read = await readDocumentPrintout(pool, caller, params.id, body);
+    return mailToPartner(context, call, read, () =>
+      pdfOf(caller, read.printout, body),
+    );
+  });
+
+  serve(routes.mailStatement, async call => {
+    const {caller, params, body} = call;
+    const read = await readStatementPrintout(
+      pool,
+      caller,
+      params.name,
+      body,
+      clock(),
+    );
+    return mailToPartner(context, call, read, () =>
+      pdfOf(caller, read.printout, body),
+    );
+  });
+}

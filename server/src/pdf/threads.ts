@@ -1,0 +1,38 @@
+import {once} from 'node:events';
+import {tooOften} from '../auth/limits';
+import {HOUR, MINUTE} from '../clock';
+import {createThread} from '../thread';
+import type {PdfJob} from './layout';
+
+const SCRIPT = new URL('pdfWorker.js', import.meta.url);
+
+/** More rows than this make a PDF a long one. */
+const FEW_ROWS = 100;
+const RETRY_SECONDS = 10;
+
+function lane(idleMs: number, mostWaiting: number) {
+  const thread = createThread(SCRIPT, idleMs);
+  return async function ask<Answer>(job: object): Promise<Answer> {
+    if (thread.waiting() >= mostWaiting) throw tooOften(RETRY_SECONDS);
+    const [answer] = await thread.run(worker => {
+      worker.postMessage(job);
+      return once(worker, 'message');
+    });
+    return answer;
+  };
+}
+
+/** PDFs are made off the main thread, so that no sale waits for one. Long jobs have a thread of their own, so that no invoice does. */
+export function createPdfThreads() {
+  const short = lane(HOUR, 100);
+  const long = lane(MINUTE / 2, 8);
+  return {
+    makePdf: (job: PdfJob) =>
+      (job.printout.lines.rows.length > FEW_ROWS ? long : short)<Uint8Array>(
+        job,
+      ),
+    shrinkLogo: (picture: Uint8Array) => long<Uint8Array | null>({picture}),
+  };
+}
+
+export type PdfThreads = ReturnType<typeof createPdfThreads>;

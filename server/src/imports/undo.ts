@@ -159,11 +159,10 @@ export async function undoImport<
 
   const whoAndWhen = await lockBooks(tx, whoAndWhenOf(caller, now), {});
   requireOpenPeriod(whoAndWhen, OPENING_DAY);
-  for (const ids of inBatches(idsOf(await readFree())))
-    await Promise.all([
-      tx.run(table.lock, [companyId, ids]),
-      lockBooks(tx, whoAndWhen, {productIds: ids}),
-    ]);
+  for (const ids of inBatches(idsOf(await readFree()))) {
+    await tx.run(table.lock, [companyId, ids]);
+    await lockBooks(tx, whoAndWhen, {productIds: ids});
+  }
   // Read again, since a sale may have come before the locks.
   const free = await readFree();
   const records = free.filter(({subject}) => subject === table.subject);

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {createDice} from '../../../test/support/dice';
 import {draftOf, milk, tea} from '../../../test/support/sampleDrafts';
-import {composeLines} from '../books/compose';
+import {composeLines, ratesOf} from '../books/compose';
 import type {RecordLookup} from '../books/references';
 import type {ReturnSource} from '../books/returns';
 import {describeFrom} from '../books/stockChecks';
@@ -28,6 +28,12 @@ const packs = Object.entries(SIZES).map(([unit, factor]) => ({
 }));
 const goods = [milk, tea].map(product => ({...product, costPrice: '1', packs}));
 const products = new Map(goods.map(product => [product.id, product]));
+const rates = ['5.5', '21'].map(percent => ({
+  id: crypto.randomUUID(),
+  name: percent,
+  percent,
+  active: true,
+}));
 const none = new Map<string, never>();
 const records: RecordLookup = {
   products,
@@ -35,7 +41,7 @@ const records: RecordLookup = {
   warehouses: none,
   accounts: none,
   categories: none,
-  taxRates: none,
+  taxRates: new Map(rates.map(rate => [rate.id, rate])),
   staff: none,
   memberCards: none,
 };
@@ -48,7 +54,7 @@ function billOf(request: Partial<DocumentRequest>, tally?: Tally) {
   const linked = tally && linkedLines(composed, input.lines, tally);
   const lines = linked?.lines ?? composed;
   const {total, taxes, waived, points} = priceDocument(
-    {...input, lines},
+    {...input, lines, taxes: ratesOf(lines, input, records)},
     tally,
   );
   const [excess] = linked?.passed ?? [];
@@ -76,7 +82,9 @@ test('returning everything, in any pieces and units and with voids between, undo
         qty: figure(most, dice.one([0, 0, 1, 2])),
       });
 
+    const taxIncluded = dice.chance(0.5);
     const sold = billOf({
+      taxIncluded,
       memberCardId: blank.id,
       lines: Array.from({length: 1 + dice.below(4)}, () => {
         const {productId, unit, qty} = someGoods(9);
@@ -86,12 +94,14 @@ test('returning everything, in any pieces and units and with voids between, undo
           unit,
           qty,
           price,
+          taxRateId: dice.one([null, ...rates.map(({id}) => id)]),
           discount: dice.one(['0', '0.5', '0.333', '1']),
         };
       }),
     });
     const document = {
       ...sold,
+      taxIncluded,
       id: blank.id,
       status: 'posted',
       salespersonId: blank.id,
@@ -137,5 +147,7 @@ test('returning everything, in any pieces and units and with voids between, undo
       {total, waived, points},
       movedBy([document]),
     ]);
+    for (const {net, tax, returned} of tally.taxes ?? [])
+      expect(returned, `seed ${seed}`).toEqual({net, tax});
   }
 });

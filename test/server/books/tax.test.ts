@@ -279,6 +279,20 @@ test('after a change in the law, the old rate serves only what happened before',
   expect((await shop.reread(kept)).taxes).toMatchObject([{name: 'Standard'}]);
 });
 
+test('a percent that is changed while a purchase is posted is either refused or on the purchase', async () => {
+  for (let round = 0; round < 5; round++) {
+    const {id} = await shop.addRate('10', `Round ${round}`);
+    const [purchase] = await Promise.all([
+      shop.buy(line('1', '100', {taxRateId: id})),
+      shop.owner
+        .updateTaxRate({params: {id}, body: {percent: '15'}})
+        .catch(() => {}),
+    ]);
+    const {percent} = await shop.owner.getTaxRate({params: {id}});
+    expect(purchase.tax).toBe(`${percent}.00`);
+  }
+});
+
 test('one product sold at two rates comes back at each', async () => {
   await stockUp();
   const low = await shop.addRate('5');

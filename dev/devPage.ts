@@ -1,6 +1,6 @@
 import {createServer, mergeConfig, type Connect, type Plugin} from 'vite';
 import {createApiClient} from './apiClient';
-import {DEMO_LOGINS} from './demo/logins';
+import {DEMO_LOGINS, loginPathOf, TAXED_LOGINS} from './demo/logins';
 import type {Mailbox} from './mailbox';
 import {viteConfig} from './viteConfig';
 
@@ -9,6 +9,7 @@ interface Options {
   mailbox: Mailbox;
   /** Lets a test login be used more often than the server sends codes to one address. */
   forgetCountedLimits?: () => Promise<unknown>;
+  hasTaxedDemo?: boolean;
 }
 
 const answerWith =
@@ -43,10 +44,10 @@ function panelRoutes({apiUrl, mailbox, forgetCountedLimits}: Options): Plugin {
         '/dev/mailbox',
         answerWith(async () => mailbox.messages),
       );
-      for (const {role, address} of DEMO_LOGINS)
+      for (const login of [...DEMO_LOGINS, ...TAXED_LOGINS])
         middlewares.use(
-          `/dev/logins/${role}`,
-          answerWith(() => signIn(address)),
+          loginPathOf(login),
+          answerWith(() => signIn(login.address)),
         );
     },
   };
@@ -59,7 +60,10 @@ export async function startDevPage(options: Options) {
     mergeConfig(viteConfig(), {
       appType: 'mpa',
       plugins: [panelRoutes(options)],
-      define: {'import.meta.env.VITE_API_URL': JSON.stringify(options.apiUrl)},
+      define: {
+        'import.meta.env.VITE_TAXED_DEMO': Boolean(options.hasTaxedDemo),
+        'import.meta.env.VITE_API_URL': JSON.stringify(options.apiUrl),
+      },
       server: {host: '127.0.0.1', port, warmup: {clientFiles: ['./phone.tsx']}},
     }),
   );

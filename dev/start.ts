@@ -1,6 +1,6 @@
 import {buildServer} from '@stockslip/server/server';
 import {createClock} from './clock';
-import {seedDemo} from './demo/seed';
+import {seedDemo, seedTaxedDemo} from './demo/seed';
 import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
 import {startDevPage} from './devPage';
 import {createMailbox} from './mailbox';
@@ -30,11 +30,13 @@ async function start() {
       );
     });
 
-  console.log('Bringing the demo company up to today…');
+  console.log('Bringing the demo companies up to today…');
   await forgetCountedLimits();
+  const target = {url: apiUrl, readCode: mailbox.codeFor};
   const [pageUrl] = await Promise.all([
-    startDevPage({apiUrl, mailbox, forgetCountedLimits}),
-    seedDemo({url: apiUrl, readCode: mailbox.codeFor}, clock),
+    startDevPage({apiUrl, mailbox, forgetCountedLimits, hasTaxedDemo: true}),
+    // One after the other, since each turns the server's clock back.
+    seedDemo(target, clock).then(() => seedTaxedDemo(target, clock)),
   ]);
   console.log(`\n  Stockslip  ${pageUrl}\n  Server     ${apiUrl}\n`);
 }

@@ -2,7 +2,7 @@ import {dec, fixed} from '@stockslip/core/numbers/decimal';
 import {checkDigit} from '@stockslip/core/text/barcode';
 import type {ApiClient} from '../apiClient';
 import {allPages, signIn, type Target} from './client';
-import {DEMO_LOGINS} from './logins';
+import {DEMO_LOGINS, type DemoLogin} from './logins';
 import {
   CUSTOMERS,
   GOODS,
@@ -75,12 +75,13 @@ const PARTNERS = [
   })),
 ].map((partner, index) => ({...partner, phone: `(202) 555-0${110 + index}`}));
 
-/** Creates whatever is missing, so that a run that was cut short can be finished. */
-export async function createCatalogue(api: ApiClient, target: Target) {
-  const {staff, warehouses, accounts, products, partners, cards} =
-    await readCatalogue(api);
-
-  for (const {role, name, address} of DEMO_LOGINS) {
+export async function inviteLogins(
+  api: ApiClient,
+  target: Target,
+  staff: Catalogue['staff'],
+  logins: DemoLogin[],
+) {
+  for (const {role, name, address} of logins) {
     const member = named(staff, name);
     if (member?.joined) continue;
     const {inviteCode} = member
@@ -88,6 +89,14 @@ export async function createCatalogue(api: ApiClient, target: Target) {
       : await api.createStaff({body: {name, roles: [role]}});
     await signIn(target, address, inviteCode);
   }
+}
+
+/** Creates whatever is missing, so that a run that was cut short can be finished. */
+export async function createCatalogue(api: ApiClient, target: Target) {
+  const {staff, warehouses, accounts, products, partners, cards} =
+    await readCatalogue(api);
+
+  await inviteLogins(api, target, staff, DEMO_LOGINS);
 
   const [first] = warehouses;
   if (first && !named(warehouses, PLACES.store))

@@ -19,3 +19,21 @@ export const DEMO_LOGINS: DemoLogin[] = [
   {role: 'warehouse', name: 'Wen Zhao', address: 'warehouse@riverside.example'},
   {role: 'bookkeeper', name: 'Ruth Adler', address: 'books@riverside.example'},
 ];
+
+export const TAXED_OWNER: DemoLogin = {
+  role: 'owner',
+  name: 'Priya Shah',
+  address: 'owner@thames.example',
+};
+export const ACCOUNTANT: DemoLogin = {
+  role: 'accountant',
+  name: 'Tom Ellis',
+  address: 'accountant@thames.example',
+};
+
+/** Those of the second company, which charges VAT. */
+export const TAXED_LOGINS = [TAXED_OWNER, ACCOUNTANT];
+
+/** Where the dev page gives out that login's tokens. */
+export const loginPathOf = (login: DemoLogin) =>
+  `/dev/logins/${TAXED_LOGINS.includes(login) ? 'taxed/' : ''}${login.role}`;

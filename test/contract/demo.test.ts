@@ -3,17 +3,19 @@ import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {fixed, sum} from '@stockslip/core/numbers/decimal';
 import {expect, test} from 'vitest';
 import {allPages, signIn} from '../../dev/demo/client';
-import {DEMO_LOGINS, DEMO_OWNER} from '../../dev/demo/logins';
+import {ACCOUNTANT, DEMO_LOGINS, DEMO_OWNER} from '../../dev/demo/logins';
 import {NORTHWIND_FOLDER, replayNorthwind} from '../../dev/demo/northwind';
-import {seedDemo} from '../../dev/demo/seed';
+import {seedDemo, seedTaxedDemo} from '../../dev/demo/seed';
+import {checkJournal} from '../support/journal';
 import {onBothServers, TODAY} from './servers';
 
-onBothServers(server => {
+onBothServers((server, testOnPostgres) => {
+  const clock = {
+    now: () => new Date(server.now),
+    advance: ms => (server.now = clock.now().getTime() + ms),
+  };
+
   test('the demo company has all kinds of trade and warning, and a later start only adds the new days', async () => {
-    const clock = {
-      now: () => new Date(server.now),
-      advance: ms => (server.now = clock.now().getTime() + ms),
-    };
     const seed = () => seedDemo(server, clock, 21);
     await seed();
     for (const {address, role} of DEMO_LOGINS) {
@@ -45,6 +47,20 @@ onBothServers(server => {
     expect(later[0].date).toBe('2027-03-17');
     expect(later.filter(({date}) => date <= TODAY)).toEqual(documents);
   });
+
+  testOnPostgres(
+    'the second demo company trades at three rates of VAT, which its accountant can read',
+    async () => {
+      await seedTaxedDemo(server, clock, 8);
+      const accountant = await signIn(server, ACCOUNTANT.address);
+      const {rows} = await accountant.getReport({
+        params: {name: 'tax'},
+        query: {from: '2027-03-01', to: TODAY},
+      });
+      expect(rows).toHaveLength(3);
+      await checkJournal(accountant);
+    },
+  );
 
   test('Northwind replays to its known figures', async ({skip}) => {
     skip(!existsSync(NORTHWIND_FOLDER), 'The Northwind files are absent.');

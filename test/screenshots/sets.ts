@@ -12,7 +12,8 @@ export const SIZES = {
 };
 
 interface State {
-  user: 'nobody' | 'newcomer' | 'owner' | 'keeper';
+  user:
+    'nobody' | 'newcomer' | 'owner' | 'keeper' | 'taxedOwner' | 'accountant';
   shows(scene: Scene): boolean;
   /** The phone starts with no network, and so copies nothing before `arrange`. */
   uncopied?: boolean;
@@ -60,6 +61,8 @@ export const STATES: Record<string, State> = {
       name === 'drafts' || Boolean(fetches && !needsRecords),
   },
   full: {user: 'owner', shows: () => true},
+  taxed: {user: 'taxedOwner', shows: () => true},
+  accountant: {user: 'accountant', shows: () => true},
   keeper: {user: 'keeper', shows: () => true},
   loading: fromTheStart(neverAnswer),
   loadingOne: forOneRecord(neverAnswer),
@@ -93,6 +96,10 @@ export const SETS = [
   ['signedOut', 'en', 'light', 'large', 100],
   ['signedOut', 'en', 'light', 'desk', 100],
   ['signedOut', 'es', 'dark', 'tablet', 100],
+  ['taxed', 'en', 'dark', 'small', 100],
+  ['taxed', 'es', 'light', 'narrow', 130],
+  ['taxed', 'zh', 'light', 'small', 100],
+  ['accountant', 'en', 'light', 'small', 100],
   ['keeper', 'en', 'light', 'desk', 100],
   ['keeper', 'en', 'dark', 'small', 100],
   ['keeper', 'es', 'light', 'small', 130],

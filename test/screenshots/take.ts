@@ -5,8 +5,8 @@
 import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
 import {en} from '../../app/src/locales/en';
-import {DEMO_OWNER} from '../../dev/demo/logins';
-import {seedDemo} from '../../dev/demo/seed';
+import {ACCOUNTANT, DEMO_OWNER, TAXED_OWNER} from '../../dev/demo/logins';
+import {seedDemo, seedTaxedDemo} from '../../dev/demo/seed';
 import {launchChromium} from '../support/browserChromium';
 import {
   startPhone,
@@ -27,6 +27,11 @@ import {recordScenes} from './recordScenes';
 import type {Scene} from './scene';
 import {SETS, SIZES, STATES} from './sets';
 import {saveStrip} from './strip';
+import {
+  accountantScenes,
+  taxedRecordScenes,
+  taxSetupScenes,
+} from './taxSetupScenes';
 import {anyWanted, tour} from './tour';
 import {tradeScenes} from './tradeScenes';
 import {troubleScenes} from './troubleScenes';
@@ -75,6 +80,12 @@ async function takeForReadme(owner) {
   }
 }
 
+// Phones that shared one sign-in would end it for each other.
+async function signInAfresh({address}) {
+  await server.sql('delete from sign_in_limits');
+  return signIn(server, address);
+}
+
 async function takeSets(owner) {
   await addExtremes(owner);
   const depot = await openShop(server);
@@ -82,11 +93,9 @@ async function takeSets(owner) {
     keeper: () => addStaff(depot.owner, 'Wen', ['warehouse']),
     nobody: async () => server,
     newcomer: async () => (await newCompany(server)).owner,
-    // Phones that shared one sign-in would end it for each other.
-    async owner() {
-      await server.sql('delete from sign_in_limits');
-      return signIn(server, DEMO_OWNER.address);
-    },
+    owner: () => signInAfresh(DEMO_OWNER),
+    taxedOwner: () => signInAfresh(TAXED_OWNER),
+    accountant: () => signInAfresh(ACCOUNTANT),
   };
 
   for (const set of SETS) {
@@ -98,11 +107,14 @@ async function takeSets(owner) {
     const scenesIn = (words: Phone['words']) => {
       if (user === 'nobody') return signInScenes(words, mailbox.codeFor);
       if (user === 'keeper') return keeperScenes(words, depot, mailbox.codeFor);
+      if (user === 'taxedOwner') return taxedRecordScenes(words);
+      if (user === 'accountant') return accountantScenes();
       return [
         tradeScenes,
         recordScenes,
         reportScenes,
         settingsScenes,
+        taxSetupScenes,
         troubleScenes,
       ].flatMap(area => area(words));
     };
@@ -141,7 +153,8 @@ async function takeSets(owner) {
 }
 
 try {
-  await seedDemo({url, readCode: mailbox.codeFor}, server.clock);
+  for (const seed of [seedDemo, seedTaxedDemo])
+    await seed({url, readCode: mailbox.codeFor}, server.clock);
   const owner = await signIn(server, DEMO_OWNER.address);
   await (options.readme ? takeForReadme(owner) : takeSets(owner));
 } finally {

@@ -13,8 +13,7 @@ import {CrashBoundary} from './components/states/CrashBoundary';
 import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
 import {LanguageContext} from './hooks/useLanguage';
-import {LayoutProvider, useWide} from './hooks/useLayout';
-import {speakOfADevice} from './locales/deviceWords';
+import {LayoutProvider} from './hooks/useLayout';
 import {i18n} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {serverClock} from './services/serverClock';
@@ -46,16 +45,14 @@ export function App({devices: given}: {devices: Devices}) {
 function AsPreferred() {
   const theme = useAppSelector(state => state.preferences.theme);
   const chosen = useAppSelector(state => state.preferences.language);
-  const wide = useWide();
   const wanted = chosen === 'system' ? phoneLanguage : chosen;
 
   // Metro loads a module at its first use, so until this has run there are no words to draw.
   const [language, setLanguage] = useState<Language>();
   useLayoutEffect(() => {
-    if (wide) speakOfADevice(wanted);
     void i18n.changeLanguage(wanted);
     setLanguage(wanted);
-  }, [wanted, wide]);
+  }, [wanted]);
   if (!language) return null;
 
   return (

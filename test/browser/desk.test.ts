@@ -40,6 +40,17 @@ test('Back, Forward and a reload follow the screens, and ask before typed text i
   await expectAt(desk, 'Company', 'settings/company');
 
   await desk.fill('Company name', 'Half typed');
+  for (const width of ['360px', '']) {
+    await desk.page
+      .locator('iframe')
+      .evaluate((frame, width) => (frame.style.width = width), width);
+    await desk
+      .control('button', /^Find a product/)
+      .waitFor({state: width ? 'detached' : 'visible'});
+  }
+  expect(await desk.control('textbox', 'Company name').inputValue()).toBe(
+    'Half typed',
+  );
   await back(desk);
   await desk.tap('Keep editing');
   await expectAt(desk, 'Company', 'settings/company');
@@ -196,4 +207,8 @@ test('the focus stays in a dialog and returns after it, Escape closes, and Enter
   ]);
   await keyboard.press('Escape');
   await expectAt(desk, 'Settings', 'settings');
+
+  await desk.control('button', /^Language/).press('Enter');
+  await desk.control('radio', /^Español/).press('Space');
+  await expectAt(desk, 'Ajustes', 'settings');
 });

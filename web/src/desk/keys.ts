@@ -2,6 +2,7 @@ import type {KeyPress, Keys, Listen} from '@stockslip/app/src/devices/keys';
 
 const FIELD = 'input:read-write, textarea:read-write';
 const CONTROL = 'button, input, select, a, [role][tabindex="0"]';
+const TOGGLE = '[role=checkbox], [role=radio], [role=switch]';
 /** Enough to find the way back through a few screens and dialogs. */
 const FOCUSES_KEPT = 100;
 
@@ -70,7 +71,7 @@ export function listenToKeys(): Keys {
   document.addEventListener(
     'keydown',
     event => {
-      const target = event.target as Element;
+      const target = event.target as HTMLElement;
       // Autofill sends a press with no key, and a <dialog> deals with its own.
       if (!event.key || event.isComposing || target.closest('dialog')) return;
       // Held down, these would answer each screen that comes up.
@@ -80,6 +81,11 @@ export function listenToKeys(): Keys {
         on: kindOf(target),
       });
       escapeTaken = taken && event.key === 'Escape';
+      // react-native-web presses these on Enter alone, but people expect Space to.
+      if (!taken && event.key === ' ' && target.matches(TOGGLE)) {
+        event.preventDefault();
+        target.click();
+      }
     },
     true,
   );

@@ -12,6 +12,7 @@ import {Text} from '../../components/basics/Text';
 import {IconButton} from '../../components/buttons/IconButton';
 import {ToastOutlet} from '../../components/feedback/ToastOutlet';
 import {FocusArea} from '../../components/keys/FocusArea';
+import {useKeys} from '../../components/keys/useKeys';
 import {ActionBar} from '../../components/screen/ActionBar';
 import {StatusBarGround} from '../../components/screen/StatusBarGround';
 import {useWide} from '../../hooks/useLayout';
@@ -35,6 +36,7 @@ export function AuthFrame({title, message, children, footer, onBack}: Props) {
   const wide = useWide();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   usePageTitle(title);
+  useKeys({Escape: onBack && (() => onBack())});
 
   useEffect(() => {
     if (!onBack || Platform.OS !== 'android') return;

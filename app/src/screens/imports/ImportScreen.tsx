@@ -88,7 +88,11 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   }
 
   return (
-    <Screen title={t(`imports.${kind}.title`)} footer={footer()}>
+    <Screen
+      title={t(`imports.${kind}.title`)}
+      span={answer && !answer.commit ? 'page' : 'column'}
+      footer={footer()}
+    >
       {answer && drop === 'hovering' && (
         <Notice message={t('imports.drop.instead')} />
       )}

@@ -5,7 +5,9 @@ import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {Section} from '../../components/cards/Section';
 import {ChipChoice} from '../../components/choices/ChipChoice';
+import {useKeys} from '../../components/keys/useKeys';
 import {ListRow} from '../../components/lists/ListRow';
+import {Columns} from '../../components/screen/Columns';
 import {usePermissions} from '../../hooks/usePermissions';
 import {classes} from '../../theme/classes';
 import {ColumnList} from './ColumnList';
@@ -87,67 +89,71 @@ function Findings({kind, answer, onSend, onAbsent}: Props) {
   }
 
   return (
-    <>
-      {question ? (
-        <ColumnQuestion
-          question={question}
-          mapping={choices.mapping}
-          onAnswer={index => onColumn(question.field, index)}
+    <Columns>
+      <>
+        {question ? (
+          <ColumnQuestion
+            question={question}
+            mapping={choices.mapping}
+            onAnswer={index => onColumn(question.field, index)}
+          />
+        ) : leftOver.length > 0 ? (
+          <LeftOverQuestion
+            leftOver={leftOver}
+            columns={columns}
+            onAnswer={map}
+          />
+        ) : (
+          <RowQuestions answer={answer} onCorrect={onCorrect} />
+        )}
+        <Outcomes preview={preview} />
+        {kind === 'products' && !question && <StockNotice preview={preview} />}
+        {asksSign && (
+          <Section title={t('imports.decimalSign')}>
+            <ChipChoice
+              label={t('imports.decimalSign')}
+              options={DECIMAL_SIGNS}
+              value={choices.decimalSign}
+              onChange={decimalSign => onCorrect({decimalSign})}
+            />
+          </Section>
+        )}
+        {asksKind && (
+          <Section title={t('imports.whoTheyAre')}>
+            <ChipChoice
+              label={t('imports.whoTheyAre')}
+              options={partnerKinds.map(value => ({
+                value,
+                label: t(`imports.kinds.${value}`),
+              }))}
+              value={preview.partnerKind}
+              onChange={partnerKind => onCorrect({partnerKind})}
+            />
+          </Section>
+        )}
+      </>
+      <>
+        <WarehouseList
+          destinations={preview.warehouses}
+          onChange={(place, id) =>
+            onCorrect({warehouses: {...choices.warehouses, [place]: id}})
+          }
         />
-      ) : leftOver.length > 0 ? (
-        <LeftOverQuestion
-          leftOver={leftOver}
+        {choices.encoding && (
+          <EncodingQuestion
+            value={choices.encoding}
+            sample={sampleOf(answer)}
+            onChange={encoding => onCorrect({encoding})}
+          />
+        )}
+        <ColumnList
+          kind={kind}
           columns={columns}
-          onAnswer={map}
+          headerRow={preview.headerRow}
+          onChange={(index, field) => map({[index]: field})}
         />
-      ) : (
-        <RowQuestions answer={answer} onCorrect={onCorrect} />
-      )}
-      <Outcomes preview={preview} />
-      {kind === 'products' && !question && <StockNotice preview={preview} />}
-      {asksSign && (
-        <Section title={t('imports.decimalSign')}>
-          <ChipChoice
-            label={t('imports.decimalSign')}
-            options={DECIMAL_SIGNS}
-            value={choices.decimalSign}
-            onChange={decimalSign => onCorrect({decimalSign})}
-          />
-        </Section>
-      )}
-      {asksKind && (
-        <Section title={t('imports.whoTheyAre')}>
-          <ChipChoice
-            label={t('imports.whoTheyAre')}
-            options={partnerKinds.map(value => ({
-              value,
-              label: t(`imports.kinds.${value}`),
-            }))}
-            value={preview.partnerKind}
-            onChange={partnerKind => onCorrect({partnerKind})}
-          />
-        </Section>
-      )}
-      <WarehouseList
-        destinations={preview.warehouses}
-        onChange={(place, id) =>
-          onCorrect({warehouses: {...choices.warehouses, [place]: id}})
-        }
-      />
-      {choices.encoding && (
-        <EncodingQuestion
-          value={choices.encoding}
-          sample={sampleOf(answer)}
-          onChange={encoding => onCorrect({encoding})}
-        />
-      )}
-      <ColumnList
-        kind={kind}
-        columns={columns}
-        headerRow={preview.headerRow}
-        onChange={(index, field) => map({[index]: field})}
-      />
-    </>
+      </>
+    </Columns>
   );
 }
 
@@ -159,6 +165,8 @@ export function Preview(props: Props) {
   const {file, preview} = answer;
   const {t} = useTranslation();
   const count = useCount();
+  // One Escape too many, after a dialog, must not throw the answers away.
+  useKeys({Escape: () => true});
   const {sheet, likelySheets, ignoredSheets} = preview;
   const sheets = {
     options: [...new Set(likelySheets.concat(sheet ?? [], ignoredSheets))].map(

@@ -4,11 +4,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {QrCode} from '../../components/basics/QrCode';
+import {useLayout} from '../../hooks/useLayout';
 import {PaperText} from './PaperText';
 
 const GUTTER = 16;
 const MARGIN = 14;
-const WIDEST_CELL = 8;
+/** A tablet must fit the widest paper beside its printer's card. */
+const WIDEST_CELL = {phone: 8, tablet: 7, desk: 11};
 
 /** A page as it will come out of the printer. Only the lines in view are drawn. */
 export function PaperView({
@@ -23,7 +25,7 @@ export function PaperView({
   const columns = COLUMNS[page.width];
   const fitting = Math.min(
     (width - 2 * (GUTTER + MARGIN)) / columns,
-    WIDEST_CELL * fontScale,
+    WIDEST_CELL[useLayout()] * fontScale,
   );
   // Whole pixels, or the rounding of each letter would add up along a line.
   const cell = Math.floor(fitting * scale) / scale;

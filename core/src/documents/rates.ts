@@ -17,12 +17,13 @@ export interface Terms {
 }
 
 /** The price of one of the product's own unit, after discount. It is for comparing, never for an amount. */
-export const netRate = ({factor, price, priceFactor, discount}: Terms) =>
+export const pricePerUnit = ({factor, price, priceFactor, discount}: Terms) =>
   dec(price)
     .times(ONE.minus(discount ?? ZERO))
     .div(priceFactor ?? factor);
 
-export const sameRate = (a: Terms, b: Terms) => netRate(a).eq(netRate(b));
+export const sameRate = (a: Terms, b: Terms) =>
+  pricePerUnit(a).eq(pricePerUnit(b));
 
 /** Rounded down, so that it can be stated as a price that must not be higher. */
 export const priceAtMost = (rate: Decimal) => rate.toFixed(PLACES.price, 0);

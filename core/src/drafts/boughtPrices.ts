@@ -1,5 +1,5 @@
 import {byProduct} from '../documents/byProduct';
-import {atRateOf, netRate, priceAtMost} from '../documents/rates';
+import {atRateOf, priceAtMost, pricePerUnit} from '../documents/rates';
 import {dec} from '../numbers/decimal';
 import {limitsExceeded, type Bought} from '../returns/unlinked';
 import type {Draft, GoodsLine} from './draft';
@@ -24,7 +24,7 @@ function lowered({taxIncluded}: Draft, lines: GoodsLine[], bought: Bought) {
   const atMostDearest = lines.map(line =>
     isSuggested(line) &&
     dec(addedTax(line)).eq(dearest.addedTax ?? '0') &&
-    netRate(line).gt(netRate(dearest))
+    pricePerUnit(line).gt(pricePerUnit(dearest))
       ? {
           ...line,
           ...UNLABELLED,
@@ -38,7 +38,7 @@ function lowered({taxIncluded}: Draft, lines: GoodsLine[], bought: Bought) {
     bought,
   )?.rate;
   return atMostDearest.map(line => {
-    if (!average || !isSuggested(line) || netRate(line).lte(average))
+    if (!average || !isSuggested(line) || pricePerUnit(line).lte(average))
       return line;
     const price = priceAtMost(average.times(line.factor));
     return {...line, ...UNLABELLED, price, priceFactor: null, discount: '0'};

@@ -3,7 +3,7 @@ import {Refusal} from '../checks/refusal';
 import {priceAtMost} from '../documents/rates';
 import {dec, fixed, type Decimal} from '../numbers/decimal';
 
-/** The most of a product that can be taken back, and the highest net price, both in its own unit. */
+/** The most of a product that can be taken back, and the highest price after discount, both in its own unit. */
 export interface ReturnLimits {
   qty: Decimal;
   rate: Decimal;

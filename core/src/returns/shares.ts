@@ -1,6 +1,6 @@
 import {baseQty, exactQty, lineAmount} from '../documents/amounts';
 import {byProduct} from '../documents/byProduct';
-import {netRate, type Terms} from '../documents/rates';
+import {pricePerUnit, type Terms} from '../documents/rates';
 import {
   dec,
   fixed,
@@ -41,7 +41,8 @@ interface Piece {
 const hasPrice = (line: ReturnLine): line is ReturnLine & Terms =>
   line.price !== null;
 
-const askedRate = (line: ReturnLine) => (hasPrice(line) ? netRate(line) : ZERO);
+const askedRate = (line: ReturnLine) =>
+  hasPrice(line) ? pricePerUnit(line) : ZERO;
 
 const soldQty = ({qty, factor}: SoldLine) => baseQty(qty, factor);
 
@@ -88,9 +89,10 @@ const PRICE_STEP = '0.0001';
 /** Whether a price is lower than as sold by more than rounding it could explain. */
 const isMarkedDown = (line: ReturnLine, sold: SoldLine) =>
   hasPrice(line) &&
-  netRate({...line, price: dec(line.price).plus(PRICE_STEP).toFixed()}).lte(
-    netRate(sold),
-  );
+  pricePerUnit({
+    ...line,
+    price: dec(line.price).plus(PRICE_STEP).toFixed(),
+  }).lte(pricePerUnit(sold));
 
 /** Deals a line's figure out to its pieces. The last gets what rounding leaves. */
 function dealOut(
@@ -112,7 +114,11 @@ export class SoldLines {
     for (const line of lines) this.byPlace.set(line.sourceLine, {...line});
     const cheapestFirst = this.all()
       .filter(sold => !isZero(qtyLeft(sold)))
-      .map(sold => ({productId: sold.productId, sold, rate: netRate(sold)}))
+      .map(sold => ({
+        productId: sold.productId,
+        sold,
+        rate: pricePerUnit(sold),
+      }))
       .sort(
         (a, b) => a.rate.cmp(b.rate) || a.sold.sourceLine - b.sold.sourceLine,
       );
@@ -136,7 +142,7 @@ export class SoldLines {
     const lines = this.lotsFor(line).map(({sold}) => sold);
     return {
       qty: sum(lines, qtyLeft),
-      rate: lines.map(netRate).reduce(max, ZERO),
+      rate: lines.map(pricePerUnit).reduce(max, ZERO),
     };
   }
 
@@ -181,7 +187,7 @@ export class SoldLines {
   /** A line has one tax rate, and so can come only from sold lines that share one. */
   private lotsFor(line: ReturnLine) {
     const named = this.at(line.sourceLine);
-    if (named) return [{sold: named, rate: netRate(named)}];
+    if (named) return [{sold: named, rate: pricePerUnit(named)}];
     const lots = this.lots.get(line.productId) ?? [];
     const asked = askedRate(line);
     const taxed =

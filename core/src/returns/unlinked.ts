@@ -4,7 +4,7 @@ import {exactQty} from '../documents/amounts';
 import {byProduct} from '../documents/byProduct';
 import type {UnnumberedDocument} from '../documents/document';
 import {isPricedLine} from '../documents/lines';
-import {netRate, type Terms} from '../documents/rates';
+import {pricePerUnit, type Terms} from '../documents/rates';
 import {taxFactor} from '../documents/tax';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, max, min, ONE, round, sum, ZERO} from '../numbers/decimal';
@@ -54,7 +54,8 @@ export const isLimitedToPurchases = (
 const withTax = ({addedTax}: TaxedTerms) => taxFactor(addedTax ?? '0');
 
 /** A return is held to what was paid, so that neither its price nor its rate can give back more. */
-const paidPerUnit = (terms: TaxedTerms) => netRate(terms).times(withTax(terms));
+const paidPerUnit = (terms: TaxedTerms) =>
+  pricePerUnit(terms).times(withTax(terms));
 
 // Summed before rounding, so that how the goods were split into lines changes nothing.
 const qtyOf = ({qty, factor}: TradeLine) => exactQty(qty, factor);

@@ -8,7 +8,7 @@ interface Options {
   apiUrl: string;
   mailbox: Mailbox;
   /** Lets a test login be used more often than the server sends codes to one address. */
-  forgetCountedLimits?: () => Promise<unknown>;
+  forgetSignInLimits?: () => Promise<unknown>;
   hasTaxedDemo?: boolean;
 }
 
@@ -26,11 +26,11 @@ const answerWith =
           .end(error.message),
     );
 
-function panelRoutes({apiUrl, mailbox, forgetCountedLimits}: Options): Plugin {
+function panelRoutes({apiUrl, mailbox, forgetSignInLimits}: Options): Plugin {
   const api = createApiClient(apiUrl);
 
   async function signIn(address: string) {
-    await forgetCountedLimits?.();
+    await forgetSignInLimits?.();
     await api.sendCode({body: {address}});
     return api.signIn({body: {address, code: mailbox.codeFor(address)}});
   }

@@ -5,7 +5,7 @@ import {databaseUrl, prepareDatabase, runSql} from './devDatabase';
 import {startDevPage} from './devPage';
 import {createMailbox} from './mailbox';
 
-const forgetCountedLimits = () => runSql('delete from sign_in_limits');
+const forgetSignInLimits = () => runSql('delete from sign_in_limits');
 
 async function start() {
   await prepareDatabase();
@@ -31,10 +31,10 @@ async function start() {
     });
 
   console.log('Bringing the demo companies up to today…');
-  await forgetCountedLimits();
+  await forgetSignInLimits();
   const target = {url: apiUrl, readCode: mailbox.codeFor};
   const [pageUrl] = await Promise.all([
-    startDevPage({apiUrl, mailbox, forgetCountedLimits, hasTaxedDemo: true}),
+    startDevPage({apiUrl, mailbox, forgetSignInLimits, hasTaxedDemo: true}),
     // One after the other, since each turns the server's clock back.
     seedDemo(target, clock).then(() => seedTaxedDemo(target, clock)),
   ]);

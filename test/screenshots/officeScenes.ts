@@ -67,6 +67,9 @@ export function settingsScenes(words: Words) {
 
   return [
     scene('settings', goTo('Settings'), [
+      scene('business-profile', row(words.invoices.profile.title), [
+        scene('business-profile-end', scrollTo(2000)),
+      ]),
       scene('company', row(settings.company.title), [
         scene('time-zone', row(settings.timeZone.label)),
       ]),

@@ -134,6 +134,7 @@ export function tradeScenes(words: Phone['words']) {
           ofRecords(
             scene('document', row(LONG.partner), [
               scene('void', tap(documents.void.action)),
+              scene('document-pdf', tap(words.invoices.pdf)),
               scene('document-end', scrollTo(2000)),
               scene('slip', tap(common.print), [
                 scene('printer-picker', row('Counter printer')),

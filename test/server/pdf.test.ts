@@ -169,6 +169,19 @@ test('Latin, Cyrillic and Chinese can be copied, whatever earlier PDFs held, and
   ).toContain('应付金额$12,500.50');
 });
 
+test('a word too long for its column is broken, and pushes no figure off the page', async () => {
+  const shop = await openShop(server);
+  const {id} = await shop.addProduct('W'.repeat(200), {code: 'X'.repeat(64)});
+  const purchase = await shop.buy(
+    {productId: id, qty: '99999', price: '1234.5678'},
+    {reference: 'Z'.repeat(60)},
+  );
+  // The reader leaves out whatever lies past the page's edge.
+  const {text} = await pdfOf(shop, purchase);
+  expect(text).toContain('99,999 each 1,234.5678 123,455,545.43');
+  expect(text.replaceAll(' ', '')).toMatch(/Z{60}.*W{200}X{64}/);
+});
+
 test('a statement carries the balance forward, and says what is late', async () => {
   const shop = await wholesaler();
   await shop.configure('sale', {allowNegative: true});

@@ -27,6 +27,15 @@ const PAGES = {
   letter: {width: 612, height: 792},
 };
 
+// In its `css` mode a line is as high in either font, so Chinese and Latin share a baseline.
+const BODY = {
+  font: 'latin',
+  fontSize: 9,
+  lineHeight: 1.35,
+  lineHeightMode: 'css',
+  color: COLORS.ink,
+};
+
 export interface PdfJob {
   printout: Printout;
   paper: PaperSize;
@@ -80,12 +89,7 @@ function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
     language: printout.language,
     pageSize: PAGES[paper],
     pageMargins: [MARGIN, MARGIN, MARGIN, 64],
-    defaultStyle: {
-      font: 'latin',
-      fontSize: 9,
-      lineHeight: 1.15,
-      color: COLORS.ink,
-    },
+    defaultStyle: BODY,
     watermark: stamp && {
       ...inFonts(stamp)[0],
       text: stamp,

@@ -10,8 +10,17 @@ export const COLORS = {
   rule: '#E2E8F0',
 };
 
+// A column is as wide as its longest word, so one that cannot break would push the others off the page.
+const LONG_WORD = /(\S{19,})/;
+
 export const text = (words: string, style: Style = {}): ContentText => ({
-  text: inFonts(words),
+  text: words
+    .split(LONG_WORD)
+    .flatMap((part, index) =>
+      inFonts(part).map(run =>
+        index % 2 ? {...run, wordBreak: 'break-all' as const} : run,
+      ),
+    ),
   ...style,
 });
 

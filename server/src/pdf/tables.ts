@@ -51,8 +51,8 @@ export function table({columns, rows}: PrintedTable): Content {
       vLineWidth: () => 0,
       paddingLeft: () => 6,
       paddingRight: () => 6,
-      paddingTop: () => 6,
-      paddingBottom: () => 5,
+      paddingTop: () => 4,
+      paddingBottom: () => 4,
     },
   };
 }

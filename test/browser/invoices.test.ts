@@ -26,7 +26,7 @@ test('the owner fills in the profile, and an invoice with it is shared and maile
   await phone.control('button', 'Remove the logo').waitFor();
   await phone.screenshot('business-profile');
   await phone.tap('Save');
-  await phone.seeNo('How to pay');
+  await phone.seeNo('Choose a logo');
 
   const sale = await shop.sell(shop.line('2', '8'));
   await phone.goTo('Documents');

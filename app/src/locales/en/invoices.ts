@@ -17,6 +17,7 @@ export const invoices = {
     title: 'Logo',
     hint: 'A PNG or JPEG file of up to {{mb}} MB.',
     choose: 'Choose a logo',
+    saved: 'Logo saved',
     remove: 'Remove the logo',
     removeQuestion: 'Remove the logo?',
   },

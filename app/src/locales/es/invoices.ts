@@ -20,6 +20,7 @@ export const invoices: Translation<typeof source> = {
     title: 'Logo',
     hint: 'Un archivo PNG o JPEG de hasta {{mb}} MB.',
     choose: 'Elegir un logo',
+    saved: 'Logo guardado',
     remove: 'Quitar el logo',
     removeQuestion: '¿Quitar el logo?',
   },

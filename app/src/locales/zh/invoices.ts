@@ -19,6 +19,7 @@ export const invoices: Translation<typeof source> = {
     title: '标志',
     hint: 'PNG 或 JPEG 文件，最大 {{mb}} MB。',
     choose: '选择标志',
+    saved: '标志已保存',
     remove: '移除标志',
     removeQuestion: '移除标志？',
   },

@@ -76,7 +76,7 @@ export function usePdfActions(partnerId?: string | null) {
           if (!confirmed) return;
           toast({message: t('invoices.sending'), tone: 'accent'});
           const {sentTo} = await dispatch(send(options));
-          toast({message: t('invoices.sent', {address: sentTo})});
+          toast({message: t('invoices.sent', {address: sentTo}), tone: 'good'});
         }),
     };
   }

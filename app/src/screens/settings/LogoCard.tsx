@@ -10,6 +10,7 @@ import {Button} from '../../components/buttons/Button';
 import {IconButton} from '../../components/buttons/IconButton';
 import {Card} from '../../components/cards/Card';
 import {useConfirm} from '../../components/feedback/useConfirm';
+import {useToast} from '../../components/feedback/useToast';
 import {FileTooLarge} from '../../devices/files';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
@@ -26,6 +27,7 @@ export function LogoCard() {
   const {files} = useDevices();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const toast = useToast();
   const {logoUrl} = useSession().company;
   const source = usePhotoSource(logoUrl);
   const [setLogo, {isLoading}] = useSetLogoMutation();
@@ -39,7 +41,9 @@ export function LogoCard() {
           ? new Refusal('bad_logo', error.name)
           : error;
       });
-    if (file) await setLogo({body: file.bytes}).unwrap();
+    if (!file) return;
+    await setLogo({body: file.bytes}).unwrap();
+    toast({message: t('invoices.logo.saved'), tone: 'good'});
   }
 
   async function remove() {

@@ -3,7 +3,7 @@ export type DecimalSign = '.' | ',';
 let currencyAtEdge: RegExp | undefined;
 
 function currencyPattern() {
-  // eslint-disable-next-line no-restricted-properties -- only the server reads files
+  // eslint-disable-next-line no-restricted-properties -- only the server reads files, and only a browser pasted rows
   const codes = Intl.supportedValuesOf('currency');
   const currency = `(?:[a-z]{0,3}\\p{Sc}|${codes.join('|')}|rmb|元|s/\\.?|(?:rs|rp|rm|kr|ksh|bs)\\.?|zł)`;
   return new RegExp(`(?<=^[-+(]?)${currency}|${currency}(?=\\)?$)`, 'giu');

@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import * as field from '../checks/fields';
+import type {DocumentType} from '../documents/types';
+import {dec, isDecimalText} from '../numbers/decimal';
+import type {GoodsLine} from './draft';
+import {isCount, withFigures, type LineFigures} from './lines';
+
+const percentOff = z
+  .string()
+  .transform(text =>
+    isDecimalText(text) ? dec(text).div('100').toFixed() : text,
+  )
+  .pipe(field.discount);
+
+/** Checks the figures that a user gives for a line. The discount is given in percent. */
+export const figureRules = (type: DocumentType) => ({
+  qty: isCount(type) ? field.qty : field.positiveQty,
+  price: field.price,
+  discount: percentOff,
+});
+
+/** A line with the figures that a user gave. They stay when the partner changes, even if they are the suggested ones. */
+export function withOwnFigures(
+  line: GoodsLine,
+  {qty, price, discount}: Partial<LineFigures>,
+): GoodsLine {
+  return {
+    ...withFigures(line, {
+      qty: qty ?? line.qty,
+      price: price ?? line.price,
+      discount: discount ?? line.discount,
+    }),
+    ...(price && {priceTyped: true, listPrice: null, last: null}),
+    ...(discount && {discountedByHand: true}),
+  };
+}

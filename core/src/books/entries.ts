@@ -76,9 +76,8 @@ export interface PartnerEntry extends LedgerEntry {
   /** Null for a walk-in, whose entry nets to zero. */
   partnerId: string | null;
   side: Side;
+  /** With tax. */
   billed: string;
-  /** What was billed, without its tax. */
-  net: string;
   paid: string;
   waived: string;
   /** What is left of the bill, by which the balance moves. */

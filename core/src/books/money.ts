@@ -29,7 +29,6 @@ function partnerEntries(
       partnerId: document.partnerId,
       side,
       billed: signed(debt.billed, sign),
-      net: signed(debt.net, sign),
       paid: signed(debt.paid, sign),
       waived: signed(debt.waived, sign),
       owed: signed(debt.owed, sign),

@@ -61,7 +61,6 @@ export function planOpeningBalances(
     partnerId: id,
     side,
     billed: amount,
-    net: amount,
     paid: nothing,
     waived: nothing,
     owed: amount,

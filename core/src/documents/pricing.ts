@@ -53,7 +53,7 @@ export interface PricedDocument {
   owed: Decimal;
   payments: Payment[];
   /** Its figures on the partner's statement, before a return or refund turns them round. */
-  debt: Record<'billed' | 'net' | 'paid' | 'waived' | 'owed', Decimal>;
+  debt: Record<'billed' | 'paid' | 'waived' | 'owed', Decimal>;
   /** Earned, or below zero given back. */
   points: number;
 }
@@ -169,7 +169,7 @@ export function priceDocument(
     waivedShare,
     owed: bills ? owed : ZERO,
     payments: paymentsOf(document, paid, figures),
-    debt: {billed, net: bills ? net : ZERO, paid: settled, waived, owed},
+    debt: {billed, paid: settled, waived, owed},
     points: shares ? 0 - shares.points : pointsOf(document, total),
   };
 }

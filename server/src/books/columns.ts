@@ -56,7 +56,6 @@ export const partnerEntryColumns = columns<PartnerEntry>({
   partnerId: 'uuid',
   side: 'text',
   billed: 'numeric',
-  net: 'numeric',
   paid: 'numeric',
   waived: 'numeric',
   owed: 'numeric',

@@ -27,9 +27,6 @@ alter table document_lines
   add column service boolean not null default false;
 alter table document_lines alter column net drop expression;
 
-alter table partner_entries add column net numeric(14, 2) not null generated always as (billed) stored;
-alter table partner_entries alter column net drop expression;
-
 create table tax_entries (
   company_id uuid not null,
   id bigint generated always as identity,

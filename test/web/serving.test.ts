@@ -40,7 +40,7 @@ test('the app is served beside the API, compressed, and kept only where its name
   });
 });
 
-test('Chromium finds it fit to install', async () => {
+test('Chromium reads its manifest, and each icon is of the size that it states', async () => {
   const {context, openTab} = await openComputer();
   const devTools = await context.newCDPSession((await openTab()).page);
   const {errors, data} = await devTools.send('Page.getAppManifest');

@@ -41,7 +41,7 @@ test('documents are found by type, dates, partner, number and status', async () 
   await phone.tap('Status: All');
   await phone.control('radio', 'Voided').click();
   await expectListed(phone, mistake);
-  await phone.fill('Number or partner', sale.number);
+  await phone.fill('Number, partner, reference or note', sale.number);
   await phone.tap('Clear filters');
 
   await phone.tap('Partner: All');

@@ -6,6 +6,7 @@ import {createHash} from 'node:crypto';
 export const wordingIn = (language, currency = 'USD') => ({
   language,
   currency,
+  taxName: 'VAT',
   format: createFormat(language, language, {now: () => new Date()}, currency),
 });
 

@@ -1,5 +1,7 @@
 import {taxNameOf} from '@stockslip/core/company/tax';
+import type {LineRate} from '@stockslip/core/drafts/draft';
 import {dec} from '@stockslip/core/numbers/decimal';
+import {percentText, rateText} from '@stockslip/core/slips/taxRows';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLists} from '../sync/useLists';
@@ -21,8 +23,9 @@ export function useTax() {
     const rates = highestFirst.filter(({active}) => active);
     const rateOf = (id?: string | null) =>
       taxRates.find(rate => rate.id === id);
-    const percentText = (percent: string) =>
-      format.percent(dec(percent).times('0.01'), 3);
+    /** Such as "Standard 20%", or "No VAT". */
+    const rateLabel = (rate?: {name: string; percent: string} | null) =>
+      rate ? rateText(rate, {format}) : t('tax.noRate', {tax: name});
     return {
       on: rates.length > 0,
       name,
@@ -30,15 +33,12 @@ export function useTax() {
       rates,
       inactiveRates: highestFirst.filter(({active}) => !active),
       rateOf,
-      percentText,
-      /** Such as "Standard 20%", or "No VAT". A name that already holds a percent stands alone. */
-      labelOf(id?: string | null) {
-        const rate = rateOf(id);
-        if (!rate) return t('tax.noRate', {tax: name});
-        return rate.name.includes('%')
-          ? rate.name
-          : `${rate.name} ${percentText(rate.percent)}`;
-      },
+      percentText: (percent: string) => percentText(percent, {format}),
+      rateLabel,
+      /** What a draft's line says of its rate: nothing, in a company without tax. */
+      lineLabel: (rate: LineRate | null) =>
+        rate || rates.length > 0 ? rateLabel(rate) : undefined,
+      labelOf: (id?: string | null) => rateLabel(rateOf(id)),
     };
   }, [taxRates, name, format, t]);
 }

@@ -1,3 +1,4 @@
+import {taxNameOf} from '@stockslip/core/company/tax';
 import type {Wording} from '@stockslip/core/slips/content';
 import type {Language} from '@stockslip/core/text/languages';
 import {useMemo} from 'react';
@@ -6,9 +7,11 @@ import {useSession} from '../hooks/useSession';
 
 export function useWording(language: Language): Wording {
   const format = useFormat();
-  const {currency} = useSession().company;
+  const {company} = useSession();
+  const {currency} = company;
+  const taxName = taxNameOf(company, language);
   return useMemo(
-    () => ({language, currency, format}),
-    [language, currency, format],
+    () => ({language, currency, taxName, format}),
+    [language, currency, taxName, format],
   );
 }

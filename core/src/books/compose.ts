@@ -1,6 +1,6 @@
-import {shiftDay} from '../dates/calendar';
 import {lineAmount} from '../documents/amounts';
 import type {UnnumberedDocument} from '../documents/document';
+import {dueDateOf} from '../documents/dueDate';
 import {headerRecords, perRecord} from '../documents/header';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {
@@ -147,8 +147,6 @@ export function composeDocument(
   } = input;
   const {net, tax, taxes, total, paid, waived, points} = pricing;
   const partner = records.partners.get(input.partnerId ?? '');
-  const creditDays =
-    documentTypes[type].bills === 1 ? partner?.creditDays : null;
   const card = records.memberCards.get(memberCardId ?? '');
   return {
     id,
@@ -190,7 +188,7 @@ export function composeDocument(
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),
     points,
-    dueDate: creditDays == null ? null : shiftDay(date, creditDays),
+    dueDate: dueDateOf(type, date, partner),
     reference,
     note,
     createdBy: staff.id,

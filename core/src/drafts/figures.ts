@@ -96,6 +96,7 @@ export function draftFigures(draft: Draft) {
     draft,
     lines,
   );
+  const stated = stillStated(draft, taxes);
   return {
     lines,
     shares: sharesOf(draft),
@@ -103,7 +104,9 @@ export function draftFigures(draft: Draft) {
     tax: fixed(tax, 'amount'),
     taxes,
     /** The supplier's figures that stand among `taxes`. */
-    stated: stillStated(draft, taxes),
+    stated,
+    /** One of them was entered for other lines than these, and no longer counts. */
+    statedLapsed: stated.length < draft.statedTaxes.length,
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),

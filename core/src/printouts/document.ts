@@ -2,8 +2,9 @@ import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
 import {dec, isZero, ZERO} from '../numbers/decimal';
-import {hasTotal} from '../slips/totals';
-import {documentLines, percentText} from './documentLines';
+import {rateText} from '../slips/taxRows';
+import {asksForPayment, hasTotal} from '../slips/totals';
+import {documentLines} from './documentLines';
 import {
   labelled,
   present,
@@ -16,12 +17,6 @@ import {partyOf, type PrintoutWording} from './wording';
 
 const isForCustomer = (document: PostedDocument) =>
   sideOf(document) === 'receivable';
-
-/** A bill that stands, and was not paid in full when it was posted. */
-const asksForPayment = (document: PostedDocument) =>
-  documentTypes[document.type].bills === 1 &&
-  document.status === 'posted' &&
-  priceDocument(document).owed.gt(ZERO);
 
 function factsOf(
   document: PostedDocument,
@@ -64,10 +59,10 @@ function taxByRate(
       {heading: words.net, kind: 'figure'},
       {heading: taxName, kind: 'figure'},
     ],
-    rows: taxes.map(({name, percent, net, tax}) => [
-      name.includes('%') ? name : `${name} ${percentText(percent, wording)}`,
-      format.amount(net),
-      format.amount(tax),
+    rows: taxes.map(rate => [
+      rateText(rate, wording),
+      format.amount(rate.net),
+      format.amount(rate.tax),
     ]),
   };
 }

@@ -6,8 +6,9 @@ import {
   type DocumentLine,
 } from '../documents/lines';
 import {documentTypes} from '../documents/types';
-import {dec, isZero} from '../numbers/decimal';
+import {isZero} from '../numbers/decimal';
 import {differenceText, priceText, unitText} from '../slips/lineBlocks';
+import {percentText} from '../slips/taxRows';
 import {present, type PrintedTable, type TableCell} from './printout';
 import type {PrintoutWording} from './wording';
 
@@ -23,9 +24,6 @@ function item({name, code, spec}: DocumentLine): TableCell {
   const under = present(code, spec).join(' · ');
   return under ? {text: name, under} : name;
 }
-
-export const percentText = (percent: string, {format}: PrintoutWording) =>
-  format.percent(dec(percent).times('0.01'), 3);
 
 /** The table of a document's lines. Discounts and rates get a column only where a line has one. */
 export function documentLines(

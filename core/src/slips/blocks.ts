@@ -30,6 +30,8 @@ export type Block =
  */
 export interface Slip {
   title: string;
+  /** The company's, which then stands under its name. */
+  taxNumber?: string | null;
   blocks: Block[];
 }
 

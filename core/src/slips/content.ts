@@ -1,5 +1,6 @@
 import type {PostedDocument} from '../documents/document';
 import type {DocumentLine} from '../documents/lines';
+import type {DecimalSource} from '../numbers/decimal';
 import type {Language} from '../text/languages';
 
 /** A line of any kind, of which a draft gives only the fields that it has. */
@@ -17,5 +18,13 @@ export type SlipContent = Pick<
 export interface Wording {
   language: Language;
   currency: string;
-  format: Record<'amount' | 'price' | 'qty', (figure: string) => string>;
+  taxName: string;
+  format: Record<'amount' | 'price' | 'qty', (figure: string) => string> & {
+    percent(share: DecimalSource, places: number): string;
+  };
+}
+
+export interface TotalRow {
+  label: string;
+  amount: string;
 }

@@ -176,3 +176,57 @@ describe('a slip is a reprint', () => {
     expect(isReprint(document, {...phone, ...change})).toBe(expected);
   });
 });
+
+describe('tax', () => {
+  const [beans, cream] = sampleDraft(2).lines;
+  const taxed = sampleDraft(0, {
+    taxIncluded: true,
+    reference: 'PO-4471',
+    lines: [
+      {...beans, qty: '2', price: '1.99', taxRate: {id: 'a', percent: '21'}},
+      {...cream, qty: '1', price: '0.85', taxRate: {id: 'b', percent: '4'}},
+    ],
+  });
+  const parties = {
+    company: {taxNumber: 'GB123456789'},
+    partner: {taxNumber: 'GB987654321', creditDays: 14},
+  };
+  const slipOf = (draft, known = parties) =>
+    textOf(draftSlip(draft, wordingIn('en'), '2027-01-07', [], known));
+
+  test('stands by rate, with both tax numbers, the reference and the due date', () => {
+    expect(slipOf(taxed)).toMatchInlineSnapshot(`
+      "      Riverside Wholesale
+            Tax no. GB123456789
+
+                SALES ORDER
+          ** DRAFT - NOT POSTED **
+      2027-01-07
+      Harbour Café
+      Tax no.              GB987654321
+      Reference                PO-4471
+      --------------------------------
+      Arabica beans 1              21%
+       2 bag x 1.99               3.98
+      Crème fraîche 2               4%
+       1 bag x 0.85               0.85
+      --------------------------------
+      Prices include VAT
+      Net                         4.11
+      VAT 21% on 3.29             0.69
+      VAT 4% on 0.82              0.03
+      TOTAL USD                   4.83
+      On credit                   4.83
+      Due                   2027-01-21
+      --------------------------------
+      Handled by                  Inés
+
+      Signed _________________________"
+    `);
+  });
+
+  test('leaves a slip without it as it was', () => {
+    const plain = sampleDraft(2);
+    expect(slipOf({...plain, taxIncluded: true})).toBe(slipOf(plain, {}));
+  });
+});

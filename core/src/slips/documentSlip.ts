@@ -1,17 +1,20 @@
 import {byProduct} from '../documents/byProduct';
 import {documentTypes} from '../documents/types';
 import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
-import type {SlipContent, Wording} from './content';
+import type {SlipContent, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
 import type {SlipLabels} from './labels/en';
 import {lineBlocks} from './lineBlocks';
-import {hasTotal, settlementOf} from './totals';
+import {taxRowsOf} from './taxRows';
+import {asksForPayment, hasTotal, settlementOf} from './totals';
 
 const stamp = (words: string) =>
   text(`** ${words} **`, {center: true, bold: true});
 
 const fact = (label: string, value?: string | null) =>
   value && row(label, value);
+
+const isTaxed = ({taxes = []}: SlipContent) => taxes.length > 0;
 
 const stamps = (
   {status, refund}: SlipContent,
@@ -34,6 +37,8 @@ function heading(content: SlipContent, labels: SlipLabels) {
   return blocksOf(
     content.number ? row(content.number, content.date) : text(content.date),
     content.partnerName && row(content.partnerName, ''),
+    isTaxed(content) && fact(labels.taxNumber, content.partnerTaxNumber),
+    fact(labels.reference, content.reference),
     fact(labels.returnOf, content.sourceNumber),
     destination
       ? blocksOf(
@@ -54,14 +59,18 @@ function totals(content: SlipContent, wording: Wording) {
       }),
     ];
   }
-  return [
+  const figure = ({label, amount}: TotalRow) =>
+    row(label, format.amount(amount));
+  const taxed = isTaxed(content);
+  return blocksOf(
+    taxed && content.taxIncluded && text(labels.pricesInclude(wording.taxName)),
+    taxRowsOf(content, wording).map(figure),
     row(`${labels.total} ${currency}`, format.amount(content.total), {
       bold: true,
     }),
-    ...settlementOf(content, wording).map(({label, amount}) =>
-      row(label, format.amount(amount)),
-    ),
-  ];
+    settlementOf(content, wording).map(figure),
+    taxed && asksForPayment(content) && fact(labels.due, content.dueDate),
+  );
 }
 
 function closing(content: SlipContent, labels: SlipLabels) {
@@ -92,6 +101,7 @@ export function documentSlip(
   const lines = lineBlocks(content, wording);
   return {
     title: labels.titles[content.type],
+    taxNumber: isTaxed(content) ? content.companyTaxNumber : null,
     blocks: blocksOf(
       stamps(content, labels, reprint),
       heading(content, labels),

@@ -1,24 +1,45 @@
+import type {Company} from '../company/company';
 import type {Day} from '../dates/calendar';
+import {dueDateOf} from '../documents/dueDate';
 import {perRecord} from '../documents/header';
 import type {Draft} from '../drafts/draft';
 import {amountOn, draftFigures} from '../drafts/figures';
 import {isCount} from '../drafts/lines';
+import type {Partner} from '../records/schemas';
 import {blocksOf, gap, qr, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
 import {documentSlip} from './documentSlip';
 import {slipLabels} from './labels';
 
-function draftContent(draft: Draft, today: Day): SlipContent {
-  const {lines, total, paid, waived} = draftFigures(draft);
+/** The two sides' records, which a posted document would keep the details of. */
+interface Parties {
+  company?: Pick<Company, 'taxNumber'>;
+  partner?: Partner | null;
+}
+
+function draftContent(
+  draft: Draft,
+  today: Day,
+  {company, partner}: Parties,
+): SlipContent {
+  const date = draft.date ?? today;
+  const {lines, net, taxes, total, paid, waived} = draftFigures(draft);
   return {
     type: draft.type,
-    date: draft.date ?? today,
+    date,
+    dueDate: dueDateOf(draft.type, date, partner),
+    companyTaxNumber: company?.taxNumber,
+    partnerTaxNumber: partner?.taxNumber,
     ...perRecord('Name', record => draft[record]?.name),
     salespersonName: draft.salesperson.name,
     memberCardNo: draft.memberCard?.cardNo,
     sourceNumber: draft.source?.number,
     refund: draft.refund,
+    reference: draft.reference.trim(),
     note: draft.note.trim(),
+    taxIncluded: draft.taxIncluded,
+    net,
+    taxes,
     total,
     paid,
     waived,
@@ -27,10 +48,12 @@ function draftContent(draft: Draft, today: Day): SlipContent {
         ...line,
         ...(isCount(draft.type) && {countedQty: line.qty, qty: null}),
         amount: amountOn(draft, line).toString(),
+        taxRateId: line.taxRate?.id,
       })),
-      ...draft.moneyLines.map(({amount, category, account}) => ({
+      ...draft.moneyLines.map(({amount, category, account, taxRate}) => ({
         name: (category ?? account ?? draft.account)?.name ?? '',
         amount,
+        taxRateId: taxRate?.id,
       })),
     ],
   };
@@ -42,13 +65,14 @@ export function draftSlip(
   wording: Wording,
   today: Day,
   codes: string[] = [],
+  parties: Parties = {},
 ): Slip {
   const labels = slipLabels[wording.language];
-  const {title, blocks} = documentSlip(draftContent(draft, today), wording);
+  const slip = documentSlip(draftContent(draft, today, parties), wording);
   return {
-    title,
+    ...slip,
     blocks: blocksOf(
-      blocks,
+      slip.blocks,
       codes.length > 0 && [gap, text(labels.handOver, {center: true})],
       codes.flatMap((code, index) =>
         blocksOf(

@@ -19,6 +19,10 @@ export function layOut(slip: Slip, pageSetup: PageSetup): SlipPage {
     blocksOf(
       text(pageSetup.company, {center: true, bold: true}),
       header && text(header, {center: true}),
+      slip.taxNumber &&
+        text(`${slipLabels[pageSetup.language].taxNumber} ${slip.taxNumber}`, {
+          center: true,
+        }),
       gap,
       text(slip.title.toUpperCase(), {center: true, bold: true}),
       slip.blocks,

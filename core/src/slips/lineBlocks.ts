@@ -4,14 +4,19 @@ import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
 import {blocksOf, row, type Block} from './blocks';
 import type {SlipContent, SlipLine, Wording} from './content';
 import {slipLabels} from './labels';
+import {linePercents} from './taxRows';
 
-type Writer = (lines: SlipLine[], wording: Wording) => Block[];
+type Writer = (
+  lines: SlipLine[],
+  wording: Wording,
+  percentOf: (line: SlipLine) => string,
+) => Block[];
 
 /** Many shops tell their products apart by the spec alone. */
 export const nameWithSpec = ({name, spec}: Pick<SlipLine, 'name' | 'spec'>) =>
   spec ? `${name} (${spec})` : name;
 
-const nameRow = (line: SlipLine) => row(nameWithSpec(line), '');
+const nameRow = (line: SlipLine, note = '') => row(nameWithSpec(line), note);
 
 /** "bag", or for a pack "case of 24". */
 export const unitText = (
@@ -37,7 +42,7 @@ export function priceText({price, priceFactor}: SlipLine, {format}: Wording) {
 export const differenceText = (qty: string, {format}: Wording) =>
   (dec(qty).gt(ZERO) ? '+' : '') + format.qty(qty);
 
-const priced: Writer = (lines, wording) =>
+const priced: Writer = (lines, wording, percentOf) =>
   lines.flatMap(line => {
     const {format} = wording;
     const percent = dec(line.discount ?? ZERO).times('100');
@@ -46,7 +51,7 @@ const priced: Writer = (lines, wording) =>
       : ` -${format.qty(percent.toString())}%`;
     const detail = `${quantityText(line, wording)} x ${priceText(line, wording)}${discount}`;
     return [
-      nameRow(line),
+      nameRow(line, percentOf(line)),
       row(detail, format.amount(line.amount), {indent: true}),
     ];
   });
@@ -74,8 +79,10 @@ const counted: Writer = (lines, wording) => {
   );
 };
 
-const amounts: Writer = (lines, {format}) =>
-  lines.map(line => row(line.name, format.amount(line.amount)));
+const amounts: Writer = (lines, {format}, percentOf) =>
+  lines.map(line =>
+    row(`${line.name} ${percentOf(line)}`.trim(), format.amount(line.amount)),
+  );
 
 const writers: Record<LineKind, Writer> = {
   priced,
@@ -83,8 +90,12 @@ const writers: Record<LineKind, Writer> = {
   counted,
   settled: amounts,
   spent: amounts,
-  plain: (lines, wording) => (lines.length > 1 ? amounts(lines, wording) : []),
+  plain: (lines, ...rest) => (lines.length > 1 ? amounts(lines, ...rest) : []),
 };
 
-export const lineBlocks = ({type, lines}: SlipContent, wording: Wording) =>
-  writers[documentTypes[type].line](lines, wording);
+export const lineBlocks = (content: SlipContent, wording: Wording) =>
+  writers[documentTypes[content.type].line](
+    content.lines,
+    wording,
+    linePercents(content, wording),
+  );

@@ -1,17 +1,18 @@
 import {priceDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {dec, isZero, ZERO} from '../numbers/decimal';
-import type {SlipContent, Wording} from './content';
+import type {SlipContent, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
-
-export interface TotalRow {
-  label: string;
-  amount: string;
-}
 
 /** Transfers and counts move goods and no money. */
 export const hasTotal = ({type}: Pick<SlipContent, 'type'>) =>
   documentTypes[type].money !== undefined;
+
+/** A bill that is not voided, and was not paid in full when it was written. */
+export const asksForPayment = (content: SlipContent) =>
+  documentTypes[content.type].bills === 1 &&
+  content.status !== 'voided' &&
+  priceDocument(content).owed.gt(ZERO);
 
 /** How the total was settled and where that leaves the partner: the rows under it, on paper and on screen. */
 export function settlementOf(

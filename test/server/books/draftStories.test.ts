@@ -31,10 +31,11 @@ const letTimePass = ({dice}) =>
 /** All that a document and its returns must leave as it was, but for the stock's value. */
 async function balancesOf({companyId, phones}) {
   const rows = await server.sql(
-    `select product_id || ' in ' || warehouse_id as key, qty as figure from stock where company_id = $1
+    `select product_id || ' in ' || warehouse_id as key, qty as figure from stock where company_id = $1 and qty <> 0
      union all select name || ' owes', receivable from partners where company_id = $1
      union all select name || ' is owed', payable from partners where company_id = $1
      union all select name, balance from accounts where company_id = $1
+     union all select 'tax', coalesce(sum(tax), 0.00) from tax_entries where company_id = $1
      union all select card_no, points from member_cards where company_id = $1`,
     [companyId],
   );
@@ -85,8 +86,11 @@ async function returnInPieces(shop, source) {
 }
 
 describe.each(seedsOr(1, 2))('story %i', seed => {
+  // One company in four has no tax.
+  const taxed = seed % 4 !== 1;
+
   test('what the app fills in is accepted, and booked as it was shown', async () => {
-    const shop = await openWholesaler(server, seed);
+    const shop = await openWholesaler(server, seed, taxed);
     for (let moves = 0; moves < 60; moves++) {
       letTimePass(shop);
       await makeAMove(shop);
@@ -95,7 +99,7 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
   });
 
   test('returning everything, in any pieces and units, undoes the document', async () => {
-    const shop = await openWholesaler(server, seed);
+    const shop = await openWholesaler(server, seed, taxed);
     const pointsOnly = shop.cards.find(card => card.cardNo === 'plain');
     await shop.post(await writeBill(shop, 'purchase'));
     // A return to a supplier goes last, since a back-dated sale rightly changes what it is worth.
@@ -117,8 +121,8 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
 
   test('documents that waited leave the books as if sent at once', async () => {
     const [shop, twin] = await Promise.all([
-      openWholesaler(server, seed),
-      stockedCompany(server),
+      openWholesaler(server, seed, taxed),
+      stockedCompany(server, taxed),
     ]);
     const postAll = withOutages(shop, twin);
     for (let moves = 0; moves < 50; moves++) {

@@ -1,4 +1,6 @@
 // What happens in a working day. A move that finds nothing to work on does nothing.
+import {namedOf} from '@stockslip/core/drafts/draft';
+import {usualRate} from '@stockslip/core/drafts/lineRates';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
 import {
   debtToSettle,
@@ -9,6 +11,7 @@ import {dec, isZero, ONE, sum} from '@stockslip/core/numbers/decimal';
 import {basePack, unitsOf} from '@stockslip/core/records/packs';
 import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
+import {pricingFor} from '../../../app/src/features/drafts/repricing';
 import {qtyIn} from '../../../app/src/sync/stockLevels';
 import {
   addGoods,
@@ -17,6 +20,7 @@ import {
   choosePlace,
   figure,
   someOf,
+  varyTax,
   writeBill,
   writeReturn,
 } from './trading';
@@ -68,6 +72,7 @@ async function takeBackWithNoLink(shop) {
   if (isZero(qty)) return;
 
   const editor = await phone.open({type: 'sale_return', partner});
+  varyTax(shop, editor);
   await editor.type(await editor.scan(product, pack), {qty});
   await shop.post(editor);
 }
@@ -156,6 +161,32 @@ const settle = type => async shop => {
   await shop.post(editor);
 };
 
+/** An expense or other income, whose partner is chosen last. */
+const byCategory = (type, kind) => async shop => {
+  const {dice} = shop;
+  const phone = await shop.phoneFor(type);
+  const editor = await phone.open({type});
+  const {tax} = await phone.dispatch(
+    pricingFor(editor.draft(), [], phone.catalogue),
+  );
+  const categories = phone.catalogue
+    .lists()
+    .categories.filter(one => one.kind === kind);
+  const taxed = categories.find(one => one.taxRateId) ?? categories[0];
+  for (const [at, category] of [taxed, dice.one(categories)].entries())
+    editor.edit(draft =>
+      putMoneyLine(draft, {
+        ...nextMoneyLine(draft, String(at), null),
+        amount: figure(dice, 90, 2),
+        category: namedOf(category),
+        taxRate: usualRate(tax, category),
+      }),
+    );
+  if (dice.chance(0.5)) await editor.choosePartner(anyPartner(shop, type));
+  varyTax(shop, editor);
+  await shop.post(editor);
+};
+
 async function postCopy(shop, {id, type, sourceId, partnerId, total, waived}) {
   const phone = await shop.phoneFor(type);
   // What was bought may have come back or been voided since, and then it takes the owner.
@@ -221,6 +252,12 @@ const changePrice = ({dice, products, asOwner}) =>
     body: {retailPrice: figure(dice, 2, 2)},
   });
 
+const changeRate = ({dice, products, rates, asOwner}) =>
+  asOwner('updateProduct', {
+    params: {id: dice.one(products).id},
+    body: {taxRateId: dice.one(rates)?.id ?? null},
+  });
+
 const MOVES = [
   ...Array(5).fill(bill('sale')),
   ...Array(2).fill(bill('purchase')),
@@ -232,6 +269,10 @@ const MOVES = [
   settle('payment'),
   resizePack,
   changePrice,
+  changeRate,
+  byCategory('cash_expense', 'expense'),
+  byCategory('general_expense', 'expense'),
+  byCategory('receipt', 'income'),
 ];
 
 export const makeAMove = shop => shop.dice.one(MOVES)(shop);

@@ -8,11 +8,11 @@ import {expect} from 'vitest';
 const plain = figure => dec(figure).toString();
 
 function asShown(draft, today) {
-  const {lines, total, paid, waived} = draftFigures(draft);
+  const {lines, net, taxes, total, paid, waived} = draftFigures(draft);
   return {
     date: draft.date ?? today,
     salespersonId: draft.salesperson.id,
-    sums: {total, paid, waived},
+    sums: {net, taxes, total, paid, waived},
     goods: lines.map(line => [
       line.unit,
       ...[line.factor, line.qty, amountOn(draft, line)].map(plain),
@@ -21,10 +21,19 @@ function asShown(draft, today) {
   };
 }
 
-const asBooked = ({date, salespersonId, total, paid, waived, lines}) => ({
+const asBooked = ({
   date,
   salespersonId,
-  sums: {total, paid, waived},
+  net,
+  taxes,
+  total,
+  paid,
+  waived,
+  lines,
+}) => ({
+  date,
+  salespersonId,
+  sums: {net, taxes, total, paid, waived},
   goods: lines
     .filter(line => line.productId)
     .map(line => [

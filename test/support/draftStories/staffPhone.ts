@@ -9,6 +9,7 @@ import {
   withFigures,
   withUnit,
 } from '@stockslip/core/drafts/lines';
+import {withChosenRate} from '@stockslip/core/drafts/usualRates';
 import {can} from '@stockslip/core/roles/permissions';
 import {
   fetchEarlierBooks,
@@ -94,6 +95,16 @@ function editorOf(phone, id) {
           return withFigures(line, {qty, price, discount, ...figures});
         }),
       ),
+
+    async chooseRate({id: lineId, productId}, rate) {
+      const pricing = await pricingOf([productId]);
+      const product = await catalogue.product(productId);
+      await change(current =>
+        changeLine(current, lineId, line =>
+          withChosenRate(current, line, rate?.id ?? null, product, pricing),
+        ),
+      );
+    },
 
     async chooseUnit({id: lineId}, product, pack) {
       const pricing = await pricingOf([product.id]);

@@ -1,11 +1,13 @@
 // How staff fill in sales, purchases and returns. They choose only what the rules allow them.
 import {shiftDay} from '@stockslip/core/dates/calendar';
+import {hasField} from '@stockslip/core/documents/types';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
 import {namedOf} from '@stockslip/core/drafts/draft';
-import {draftFigures} from '@stockslip/core/drafts/figures';
+import {draftFigures, setStatedTaxes} from '@stockslip/core/drafts/figures';
 import {setDate, setMemberCard} from '@stockslip/core/drafts/header';
-import {orderedUnits} from '@stockslip/core/drafts/inspection';
+import {goodsAmong, orderedUnits} from '@stockslip/core/drafts/inspection';
 import {removeLine} from '@stockslip/core/drafts/lines';
+import {setTaxIncluded} from '@stockslip/core/drafts/priceKinds';
 import {linkReturn, unitsFor} from '@stockslip/core/drafts/returns';
 import {countTyped} from '@stockslip/core/inspection/counting';
 import {finishInspection, withMode} from '@stockslip/core/inspection/progress';
@@ -58,11 +60,21 @@ export async function addGoods(shop, editor) {
 
 function inspectPart(dice, {draft, set}) {
   set({inspection: withMode(null, 'partial')});
-  for (const line of draft().lines) {
+  for (const line of goodsAmong(draft().lines)) {
     const found = dec(someOf(dice, orderedUnits(line)));
     set({inspection: countTyped(draft(), line, found).inspection});
   }
   set({inspection: finishInspection(draft())});
+}
+
+/** Now and then prices of the other kind, and a supplier whose tax is a cent less. */
+export function varyTax({dice, rates}, {draft, edit}) {
+  if (rates.length === 0) return;
+  if (dice.chance(0.35)) edit(now => setTaxIncluded(now, !now.taxIncluded));
+  const rate = dice.one(draftFigures(draft()).taxes);
+  if (!hasField(draft().type, 'taxes') || !rate || isZero(rate.tax)) return;
+  const stated = {[rate.taxRateId]: dec(rate.tax).minus('0.01').toFixed()};
+  if (dice.chance(0.5)) edit(now => setStatedTaxes(now, stated));
 }
 
 function checkOut(dice, {draft, set}) {
@@ -85,6 +97,9 @@ export async function writeBill(shop, type) {
       await editor.type(line, {
         discount: dice.one(['0.05', '0.333', '0.5', '1']),
       });
+    if (shop.rates.length > 0 && dice.chance(0.15))
+      await editor.chooseRate(line, dice.one([...shop.rates, null]));
+    varyTax(shop, editor);
   };
   const chooseParties = async () => {
     if (dice.chance(0.45)) await editor.choosePartner(anyPartner(shop, type));
@@ -95,6 +110,8 @@ export async function writeBill(shop, type) {
 
   await chooseParties();
   for (let lines = 1 + dice.below(4); lines > 0; lines--) await addLine();
+  for (const service of shop.services)
+    if (dice.chance(0.3)) await editor.scan(service, basePack(service));
   await chooseParties();
   await choosePlace(shop, editor);
   if (dice.chance(0.25)) inspectPart(dice, editor);

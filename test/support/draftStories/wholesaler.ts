@@ -60,8 +60,41 @@ const RECORDS = {
   ],
 };
 
+/** Mugs and the other categories have no rate, and the hotel is exempt. Delivery is a service. */
+async function setUpTax(owner, made) {
+  const rates = [];
+  for (const percent of ['21', '5.5', '0'])
+    rates.push(
+      await owner.createTaxRate({body: {name: `${percent}%`, percent}}),
+    );
+  const [standard, reduced, exempt] = rates;
+  const put = (route, {id}, rate) =>
+    owner[route]({params: {id}, body: {taxRateId: rate.id}});
+  for (const [at, rate] of [standard, standard, reduced, reduced].entries())
+    await put('updateProduct', made.createProduct[at], rate);
+  for (const kind of ['expense', 'income'])
+    await put(
+      'updateCategory',
+      made.createCategory.find(one => one.kind === kind),
+      standard,
+    );
+  await put('updatePartner', made.createPartner[1], exempt);
+  const delivery = await owner.createProduct({
+    body: {
+      name: 'delivery',
+      code: 'delivery',
+      unit: 'trip',
+      service: true,
+      costPrice: '3.33',
+      retailPrice: '4.99',
+      taxRateId: standard.id,
+    },
+  });
+  return {rates, services: [delivery]};
+}
+
 /** A company with so much stock that no story runs out. `records` come in the same order in each. */
-export async function stockedCompany(server) {
+export async function stockedCompany(server, taxed = false) {
   const {owner, company} = await newCompany(server, {timeZone: TIME_ZONE});
   const made = {
     createWarehouse: (await owner.listWarehouses()).items,
@@ -71,6 +104,8 @@ export async function stockedCompany(server) {
   for (const [route, bodies] of Object.entries(RECORDS))
     for (const body of bodies)
       (made[route] ??= []).push(await owner[route]({body}));
+
+  const {rates = [], services = []} = taxed ? await setUpTax(owner, made) : {};
 
   for (const [at, {id: warehouseId}] of made.createWarehouse.entries())
     await owner.postDocument({
@@ -96,19 +131,22 @@ export async function stockedCompany(server) {
     products: made.createProduct,
     partners: made.createPartner,
     cards: made.createMemberCard,
+    rates,
+    services,
     records: [
       ...Object.values(made)
         .flat()
         .map(({id}) => id),
+      ...[...rates, ...services].map(({id}) => id),
       ...users.map(user => user.staffId),
     ],
   };
 }
 
 /** Such a company with a phone in each role, some of whose clocks are hours out. */
-export async function openWholesaler(server, seed: number) {
+export async function openWholesaler(server, seed: number, taxed = false) {
   const dice = createDice(seed);
-  const company = await stockedCompany(server);
+  const company = await stockedCompany(server, taxed);
   const phones = await Promise.all(
     company.users.map(user =>
       staffPhone(user, server.clock, dice.one([0, 0, -7, 30]) * HOUR),

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 
 export const documents: Translation<typeof source> = {
   one: 'Documento',
-  search: 'Número o contacto',
+  search: 'Número, contacto, referencia o nota',
   filters: {
     type: 'Tipo',
     dates: 'Fechas',
@@ -29,6 +29,11 @@ export const documents: Translation<typeof source> = {
   to: 'Destino',
   note: 'Nota',
   details: 'Detalles',
+  due: 'Vence',
+  companyTaxNumber: 'Nuestra id. fiscal',
+  partnerTaxNumber: 'Su id. fiscal',
+  taxIncluded: 'con {{tax}} {{percent}}',
+  taxAdded: '+ {{tax}} {{percent}}',
   memberCard: 'Tarjeta de socio',
   points: 'Puntos',
   handledBy: 'Responsable',

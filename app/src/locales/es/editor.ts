@@ -51,6 +51,7 @@ export const editor: Translation<typeof source> = {
     salesperson: 'Vendedor',
     memberCard: 'Tarjeta de socio',
     source: 'Documento original',
+    taxRate: 'Tipo impositivo',
     reference: 'Referencia',
     note: 'Nota',
     paid: 'Pagado',
@@ -167,13 +168,13 @@ export const editor: Translation<typeof source> = {
   },
   service: 'Servicio',
   freight: 'Servicio · se suma al coste de la mercancía',
+  onlyServices: 'Solo tiene servicios, así que no hay nada que contar.',
   isService: '{{name}} es un servicio y no tiene existencias.',
   tax: {
     included: 'Incluye {{tax}} {{amount}}',
     added: '{{net}} + {{tax}} {{amount}}',
-    prices: 'Precios e importes',
-    withTax: 'Con {{tax}}',
-    withoutTax: 'Sin {{tax}}',
+    pricesInclude: 'Precios con {{tax}}',
+    pricesExclude: 'Precios sin {{tax}}',
     switching:
       'Al cambiar se convierten los precios sugeridos. Las cifras escritas quedan igual.',
     asSource:
@@ -181,10 +182,9 @@ export const editor: Translation<typeof source> = {
     correct: 'Ajustar a la factura',
     onInvoice: '{{tax}} de la factura',
     corrected: '{{tax}} según la factura del proveedor.',
-    workOut: 'Volver a calcular',
+    dropCorrection: 'Quitar ajuste',
     lapsed:
-      'Las líneas cambiaron, así que tu ajuste ya no vale y se volvió a calcular el {{tax}}. Compáralo con la factura.',
-    check: 'Revisar',
+      'Las líneas cambiaron y se recalculó el {{tax}}. Compáralo con la factura.',
   },
 
   addAmount: 'Añadir un importe',

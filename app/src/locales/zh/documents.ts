@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 
 export const documents: Translation<typeof source> = {
   one: '单据',
-  search: '单号或往来单位',
+  search: '单号、往来单位、对方单号或备注',
   filters: {type: '类型', dates: '日期', partner: '往来单位', status: '状态'},
   statuses: {posted: '已过账', voided: '已作废'},
   since: '{{date}}起',
@@ -22,6 +22,11 @@ export const documents: Translation<typeof source> = {
   to: '转入',
   note: '备注',
   details: '详情',
+  due: '到期日',
+  companyTaxNumber: '本方税号',
+  partnerTaxNumber: '对方税号',
+  taxIncluded: '含{{tax}} {{percent}}',
+  taxAdded: '另加{{tax}} {{percent}}',
   memberCard: '会员卡',
   points: '积分',
   handledBy: '经手人',

@@ -5,6 +5,7 @@ import {Badge} from '../../components/basics/Badge';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useAppNavigation} from '../../navigation/types';
+import {joinNotes} from '../records/joinNotes';
 import {usePeriodText} from '../reports/usePeriodText';
 import {documentLooks} from './documentLooks';
 
@@ -14,7 +15,7 @@ export function DocumentRow({document}: {document: DocumentSummary}) {
   const format = useFormat();
   const periodText = usePeriodText();
   const navigation = useAppNavigation();
-  const {id, type, number, date, partnerName} = document;
+  const {id, type, number, date, partnerName, reference} = document;
   const voided = document.status === 'voided';
   const typeName = t(`common.documentTiles.${type}`);
 
@@ -23,7 +24,10 @@ export function DocumentRow({document}: {document: DocumentSummary}) {
       icon={documentLooks[type].icon}
       iconTone={voided ? 'muted' : documentLooks[type].tone}
       title={partnerName ?? typeName}
-      subtitle={partnerName ? `${typeName} ${number}` : number}
+      subtitle={joinNotes(
+        partnerName ? `${typeName} ${number}` : number,
+        reference,
+      )}
       badge={
         voided && <Badge label={t('documents.statuses.voided')} tone="bad" />
       }

@@ -52,7 +52,7 @@ export function DocumentDetailScreen({
         onRefresh={refetch}
         keyOf={(_, index) => String(index)}
         renderItem={line =>
-          document ? <LineRow type={document.type} line={line} /> : null
+          document ? <LineRow document={document} line={line} /> : null
         }
         empty={null}
         header={

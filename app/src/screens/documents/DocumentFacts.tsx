@@ -11,6 +11,7 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
   const format = useFormat();
   const {note, warehouseName, toWarehouseName, memberCardNo, points, voidedAt} =
     document;
+  const taxed = document.taxes.length > 0;
 
   return (
     <>
@@ -26,6 +27,15 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
           {warehouseName && !toWarehouseName ? (
             <DetailRow label={t('documents.warehouse')} value={warehouseName} />
           ) : null}
+          {(['companyTaxNumber', 'partnerTaxNumber'] as const).map(whose =>
+            taxed && document[whose] ? (
+              <DetailRow
+                key={whose}
+                label={t(`documents.${whose}`)}
+                value={document[whose]}
+              />
+            ) : null,
+          )}
           {memberCardNo ? (
             <DetailRow label={t('documents.memberCard')} value={memberCardNo} />
           ) : null}

@@ -1,6 +1,12 @@
 import {byProduct} from '@stockslip/core/documents/byProduct';
 import type {PostedDocument} from '@stockslip/core/documents/document';
-import {hasTotal, settlementOf} from '@stockslip/core/slips/totals';
+import type {TotalRow} from '@stockslip/core/slips/content';
+import {taxRowsOf} from '@stockslip/core/slips/taxRows';
+import {
+  asksForPayment,
+  hasTotal,
+  settlementOf,
+} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../components/basics/Badge';
@@ -13,21 +19,26 @@ import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
+import {useWording} from '../../printing/useWording';
 
 /** Which document it is, whom it is with, and what it came to. */
 export function DocumentHead({document}: {document: PostedDocument}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const language = useLanguage();
+  const wording = useWording(useLanguage());
   const navigation = useAppNavigation();
   const {type, status, partnerId, partnerName, refund, voidReason} = document;
   const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
+  const {reference, dueDate} = document;
   const destination = toWarehouseName ?? toAccountName;
   const voided = t('documents.voidedBy', {name: document.voidedByName ?? ''});
   // On screen "Owed now" would be taken for today's balance, so the balances are left out.
   const settlement = settlementOf(
     {...document, balanceAfter: undefined},
-    {language},
+    wording,
+  );
+  const figure = ({label, amount}: TotalRow, at: number) => (
+    <DetailRow key={at} label={label} value={format.money(amount)} />
   );
 
   return (
@@ -66,6 +77,10 @@ export function DocumentHead({document}: {document: PostedDocument}) {
           </>
         ) : null}
         <View className="px-3.5 py-2">
+          {reference ? (
+            <DetailRow label={t('editor.fields.reference')} value={reference} />
+          ) : null}
+          {taxRowsOf(document, wording).map(figure)}
           {hasTotal(document) ? (
             <DetailRow
               strong
@@ -79,9 +94,13 @@ export function DocumentHead({document}: {document: PostedDocument}) {
               value={String(byProduct(document.lines).size)}
             />
           )}
-          {settlement.map(({label, amount}) => (
-            <DetailRow key={label} label={label} value={format.money(amount)} />
-          ))}
+          {settlement.map(figure)}
+          {dueDate && asksForPayment(document) ? (
+            <DetailRow
+              label={t('documents.due')}
+              value={format.date(dueDate)}
+            />
+          ) : null}
           {destination ? (
             <>
               <DetailRow

@@ -1,8 +1,6 @@
+import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
-import {
-  documentTypes,
-  type DocumentType,
-} from '@stockslip/core/documents/types';
+import {documentTypes} from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {
   differenceText,
@@ -10,18 +8,20 @@ import {
   priceText,
   quantityText,
 } from '@stockslip/core/slips/lineBlocks';
+import {percentText} from '@stockslip/core/slips/taxRows';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
+import {joinNotes} from '../../parts/records/joinNotes';
 import {useWording} from '../../printing/useWording';
 
 export function LineRow({
-  type,
+  document: {type, taxes, taxIncluded},
   line,
 }: {
-  type: DocumentType;
+  document: DocumentSummary;
   line: DocumentLine;
 }) {
   const {t} = useTranslation();
@@ -30,6 +30,13 @@ export function LineRow({
   const navigation = useAppNavigation();
   const {productId, code, qty, bookQty, discount, amount} = line;
   const quantity = quantityText(line, wording);
+  const rate = taxes.find(({taxRateId}) => taxRateId === line.taxRateId);
+  const taxNote =
+    rate &&
+    t(taxIncluded ? 'documents.taxIncluded' : 'documents.taxAdded', {
+      tax: wording.taxName,
+      percent: percentText(rate.percent, wording),
+    });
 
   function figures() {
     switch (documentTypes[type].line) {
@@ -39,7 +46,10 @@ export function LineRow({
             ? ` · ${t('documents.off', {percent: format.percent(discount)})}`
             : '';
         return {
-          subtitle: `${quantity} × ${priceText(line, wording)}${off}`,
+          subtitle: joinNotes(
+            `${quantity} × ${priceText(line, wording)}${off}`,
+            taxNote,
+          ),
           value: format.amount(amount),
         };
       }
@@ -56,7 +66,7 @@ export function LineRow({
           value: quantity,
         };
       default:
-        return {value: format.amount(amount)};
+        return {subtitle: taxNote, value: format.amount(amount)};
     }
   }
 

@@ -1,6 +1,6 @@
 import type {RefusalCode} from '@stockslip/core/checks/refusal';
+import type {ErrorField, LineError} from '@stockslip/core/drafts/inlineErrors';
 import {isCount} from '@stockslip/core/drafts/lines';
-import type {LineError, ErrorField} from '@stockslip/core/drafts/inlineErrors';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
@@ -33,6 +33,7 @@ const LINE_FIELDS = {
   amount: 'amount',
   accountId: 'account',
   categoryId: 'category',
+  taxRateId: 'taxRate',
 } as const;
 
 const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>

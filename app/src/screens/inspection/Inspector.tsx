@@ -1,4 +1,5 @@
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
+import {goodsAmong} from '@stockslip/core/drafts/inspection';
 import {lineStatus, progressOf} from '@stockslip/core/inspection/progress';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -44,7 +45,8 @@ const withFirst = (id: string | undefined, lines: GoodsLine[]) => [
 export function Inspector({draft}: {draft: Draft}) {
   'use memo';
   const {t} = useTranslation();
-  const {id, lines, inspection, partner, salesperson, warehouse} = draft;
+  const {id, inspection, partner, salesperson, warehouse} = draft;
+  const lines = goodsAmong(draft.lines);
   const [query, setQuery] = useState('');
   const [onlyShort, setOnlyShort] = useState(false);
   const [typingFor, setTypingFor] = useState<GoodsLine>();
@@ -106,7 +108,9 @@ export function Inspector({draft}: {draft: Draft}) {
         header={note !== '' && <Notice message={note} />}
         empty={
           <Text tone="muted" className="py-8 text-center">
-            {t(query ? 'inspection.noMatch' : 'inspection.noneShort')}
+            {lines.length === 0
+              ? t('editor.onlyServices')
+              : t(query ? 'inspection.noMatch' : 'inspection.noneShort')}
           </Text>
         }
       />

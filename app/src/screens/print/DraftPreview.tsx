@@ -5,14 +5,18 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useDraft} from '../../features/drafts/useDraft';
+import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import {usePageSetup} from '../../printing/usePageSetup';
 import {useWording} from '../../printing/useWording';
+import {usePartner} from '../../sync/useRecords';
 import {SlipPreview} from './SlipPreview';
 
 export function DraftPreview({draftId}: {draftId: string}) {
   const {t} = useTranslation();
   const draft = useDraft(draftId);
+  const {company} = useSession();
+  const {data: partner} = usePartner(draft?.partner?.id);
   const today = useToday();
   const wording = useWording(usePageSetup().language);
 
@@ -25,8 +29,9 @@ export function DraftPreview({draftId}: {draftId: string}) {
         wording,
         today,
         draft.handedOver ? draftCodes(draft) : [],
+        {company, partner},
       ),
-    [draft, wording, today],
+    [draft, wording, today, company, partner],
   );
 
   if (slip) return <SlipPreview slip={slip} />;

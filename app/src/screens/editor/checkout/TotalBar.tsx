@@ -8,14 +8,17 @@ import {Text} from '../../../components/basics/Text';
 import {useCramped} from '../../../components/basics/useTextRoom';
 import {Tap} from '../../../components/buttons/Tap';
 import {useFormat} from '../../../hooks/useFormat';
+import {useTax} from '../../../hooks/useTax';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {classes} from '../../../theme/classes';
 import {useEditor} from '../editorContext';
+import {Fact} from '../Fact';
 import {Problem} from '../Problem';
 import {useFieldError} from '../useInlineErrorText';
 import {CheckoutSheet} from './CheckoutSheet';
 import {LineSummary} from './LineSummary';
 import {Overdrafts} from './Overdrafts';
+import {Total} from './Total';
 
 export function TotalBar() {
   const {type} = useEditor().draft;
@@ -25,23 +28,24 @@ export function TotalBar() {
 function MoneyTotal() {
   'use memo';
   const {t} = useTranslation();
-  const format = useFormat();
+  const tax = useTax().name;
   const inlineError = useFieldError();
   const {draft, figures} = useEditor();
   const {type} = draft;
-  const count = figures.lines.length + draft.moneyLines.length;
 
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View role="status" aria-label={t('common.total')} className="shrink">
-          <Text variant="label">
-            {t('common.total')} · {t('editor.lines', {count})}
-          </Text>
-          <Text variant="figure">{format.money(figures.total)}</Text>
-        </View>
+        <Total />
         {(hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
       </View>
+      {figures.statedLapsed && (
+        <Fact
+          icon="warning-outline"
+          tone="caution"
+          text={t('editor.tax.lapsed', {tax})}
+        />
+      )}
       <Problem label={t('editor.fields.paid')} message={inlineError('paid')} />
       <Problem
         label={t('editor.fields.waived')}

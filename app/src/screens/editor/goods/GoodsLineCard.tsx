@@ -1,8 +1,8 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
+import type {LineError} from '@stockslip/core/drafts/inlineErrors';
 import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import {canStepDown} from '@stockslip/core/drafts/lines';
-import type {LineError} from '@stockslip/core/drafts/inlineErrors';
 import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
@@ -32,6 +32,8 @@ interface Props {
   type: DocumentType;
   line: GoodsLine;
   amount: string;
+  /** Its tax rate in words, where there is tax. */
+  rate?: string;
   warehouseId?: string;
   /** The product's quantity over all its lines, in its own unit. */
   units: string;
@@ -45,6 +47,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   type,
   line,
   amount,
+  rate,
   warehouseId,
   units,
   inspected,
@@ -74,6 +77,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
       : line.unit,
     !isZero(line.discount) &&
       t('editor.percentOff', {percent: format.percent(line.discount)}),
+    priced && rate,
   );
 
   return (

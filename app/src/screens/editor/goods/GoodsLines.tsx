@@ -7,6 +7,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useDraftReader} from '../../../features/drafts/useDraft';
+import {useTax} from '../../../hooks/useTax';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, useHasNotices} from '../header/DraftNotices';
@@ -28,6 +29,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {draft, figures, refused, inlineErrors, edit} = useEditor();
+  const {lineLabel} = useTax();
   const remove = useRemoveLine();
   const readDraft = useDraftReader(draft.id);
   const list = useRef<FlashListRef<GoodsLine>>(null);
@@ -81,6 +83,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
             type={type}
             line={line}
             amount={amountOn(draft, line).toString()}
+            rate={lineLabel(line.taxRate)}
             warehouseId={draft.warehouse?.id}
             units={units.get(line.productId)?.toString() ?? '0'}
             inspected={

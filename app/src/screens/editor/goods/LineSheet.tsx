@@ -10,6 +10,7 @@ import {
 } from '@stockslip/core/drafts/lines';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {unitsFor} from '@stockslip/core/drafts/returns';
+import {withChosenRate} from '@stockslip/core/drafts/usualRates';
 import {dec, isDecimalText, ONE} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,8 +25,10 @@ import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
 import {asTyped, typed} from '../keypad/keys';
+import {RateChips} from '../keypad/RateChips';
+import {useAmountLabel} from '../keypad/useAmountLabel';
 import {useKeypadForm} from '../keypad/useKeypadForm';
-import {useLastPrices} from '../usePricing';
+import {useLastPrices, useTaxSetup} from '../usePricing';
 
 export interface OpenLine {
   line: GoodsLine;
@@ -59,12 +62,14 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const format = useFormat();
   const {draft, config, edit} = useEditor();
   const lastPricesOf = useLastPrices([opened.productId]);
+  const tax = useTaxSetup();
   const {data: product} = useProduct(opened.productId);
   const stockText = useStockText();
   const [inUnit, setInUnit] = useState(opened);
   const [pricedSingly, setPricedSingly] = useState(false);
   const line = pricedSingly ? {...inUnit, priceFactor: null} : inUnit;
   const {type} = draft;
+  const amountLabel = useAmountLabel(line);
 
   const schema = isCount(type) ? countForm : lineForm;
 
@@ -85,18 +90,29 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
 
   const units = product ? unitsFor(draft, opened, product) : [];
 
+  const pricing = {
+    source: config.priceSource,
+    lastPrices: {[line.productId]: lastPricesOf(line.productId) ?? []},
+    tax,
+  };
+  const atRate = (from: GoodsLine, taxRateId: string | null) =>
+    taxRateId === (from.taxRate?.id ?? null)
+      ? from
+      : withChosenRate(draft, from, taxRateId, product, pricing);
+
+  function chooseRate(taxRateId: string | null) {
+    const changed = atRate(inUnit, taxRateId);
+    // A price that was typed meanwhile stays.
+    if (form.texts.price === moneyAsTyped(inUnit.price))
+      form.set('price', moneyAsTyped(changed.price));
+    setInUnit(changed);
+  }
+
   function chooseUnit(unit: string) {
     const pack = units.find(each => each.unit === unit);
     if (!product || !pack) return;
-    const changed = withUnit(
-      draft,
-      opened,
-      {product, pack},
-      {
-        source: config.priceSource,
-        lastPrices: {[product.id]: lastPricesOf(product.id) ?? []},
-      },
-    );
+    const rated = atRate(opened, line.taxRate?.id ?? null);
+    const changed = withUnit(draft, rated, {product, pack}, pricing);
     // A discount that was typed meanwhile stays.
     if (form.texts.discount === typedPercent(inUnit))
       form.set('discount', typedPercent(changed));
@@ -171,10 +187,13 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
           onChange={value => choosePriceUnit(value === 'single')}
         />
       )}
+      {isPriced(type) && !draft.source && (
+        <RateChips value={line.taxRate} onChange={chooseRate} />
+      )}
       {isPriced(type) && (
         <DetailRow
           strong
-          label={t('editor.fields.amount')}
+          label={amountLabel}
           value={amount ? format.money(amount) : '–'}
         />
       )}

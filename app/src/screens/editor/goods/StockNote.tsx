@@ -1,4 +1,7 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {isCount} from '@stockslip/core/drafts/lines';
 import {stockOutlook} from '@stockslip/core/drafts/stockOutlook';
@@ -19,9 +22,20 @@ interface Props {
 }
 
 export function StockNote(props: Props) {
-  const {bookQty} = props.line;
+  const {bookQty, service} = props.line;
+  if (service) return <Service type={props.type} />;
   if (!isCount(props.type)) return <OnHand {...props} />;
   return bookQty && <AgainstBooks bookQty={bookQty} counted={props.units} />;
+}
+
+function Service({type}: Pick<Props, 'type'>) {
+  const {t} = useTranslation();
+  const bought = documentTypes[type].stock === 'buy';
+  return (
+    <Text variant="caption">
+      {t(bought ? 'editor.freight' : 'editor.service')}
+    </Text>
+  );
 }
 
 function OnHand({type, line, warehouseId, units}: Props) {

@@ -28,6 +28,7 @@ export function useHasNotices() {
       draft.inspection,
       draft.source,
       draft.memberCard,
+      draft.reference.trim(),
       draft.note.trim(),
     ].some(Boolean)
   );
@@ -40,6 +41,7 @@ export function DraftNotices() {
   const inlineError = useFieldError();
   const {draft, inlineErrors} = useEditor();
   const {inspection, source, memberCard, note} = draft;
+  const reference = draft.reference.trim();
   const {whole} = inlineErrors;
 
   return (
@@ -63,6 +65,12 @@ export function DraftNotices() {
         <Fact
           icon="card-outline"
           text={t('editor.withCard', {cardNo: memberCard.cardNo})}
+        />
+      )}
+      {reference !== '' && (
+        <Fact
+          icon="pricetag-outline"
+          text={t('editor.withReference', {reference})}
         />
       )}
       {note.trim() !== '' && <Fact icon="chatbox-outline" text={note.trim()} />}

@@ -43,6 +43,7 @@ const BEHIND_MORE = [
   ['salespersonId', 'salesperson'],
   ['memberCardId', 'memberCard'],
   ['sourceId', 'source'],
+  ['reference', 'reference'],
   ['note', 'note'],
 ] as const;
 

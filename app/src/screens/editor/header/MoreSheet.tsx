@@ -26,7 +26,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
   const [picking, setPicking] = useState<'card' | 'source'>();
   const stopPicking = () => setPicking(undefined);
 
-  const {type, salesperson, memberCard, source, note} = draft;
+  const {type, salesperson, memberCard, source, reference, note} = draft;
   const staff = [
     salesperson,
     ...useStaffNames().filter(
@@ -73,6 +73,18 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
           onPress={() => setPicking('source')}
         />
       )}
+      <TextField
+        label={t('editor.fields.reference')}
+        hint={t(
+          `editor.referenceHint.${hasField(type, 'taxes') ? 'supplier' : 'other'}`,
+        )}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={TEXT_LIMITS.code}
+        value={reference}
+        error={inlineError('reference')}
+        onChangeText={text => edit(current => ({...current, reference: text}))}
+      />
       <TextField
         label={t('editor.fields.note')}
         multiline

@@ -15,6 +15,7 @@ import {Card} from '../../../components/cards/Card';
 import {Notice} from '../../../components/feedback/Notice';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useFormat} from '../../../hooks/useFormat';
+import {useTax} from '../../../hooks/useTax';
 import {useAppNavigation} from '../../../navigation/types';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStockText} from '../../../parts/stock/useStockText';
@@ -29,6 +30,7 @@ function useRows(draft: Draft, document?: PostedDocument) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
+  const taxName = useTax().name;
   if (!document) return undefined;
 
   const {type} = draft;
@@ -38,6 +40,8 @@ function useRows(draft: Draft, document?: PostedDocument) {
     hasMoney && (name === 'total' || hasField(type, name))
       ? [label, format.money(figures[name]), format.money(document[name])]
       : [label];
+  const taxText = ({tax, taxes}: Pick<PostedDocument, 'tax' | 'taxes'>) =>
+    taxes.length > 0 ? format.money(tax) : null;
   const sideText = ({unit}: ComparedLine, side?: ComparedSide) =>
     side &&
     joinNotes(
@@ -47,6 +51,7 @@ function useRows(draft: Draft, document?: PostedDocument) {
 
   const rows: Row[] = [
     moneyRow(t('common.total'), 'total'),
+    [taxName, taxText(figures), taxText(document)],
     ...compareLines(draft, document).map((line): Row => [
       line.name ?? t('editor.fields.amount'),
       sideText(line, line.draft),
@@ -76,6 +81,7 @@ function useRows(draft: Draft, document?: PostedDocument) {
       draft.memberCard?.cardNo,
       document.memberCardNo,
     ],
+    [t('editor.fields.reference'), draft.reference.trim(), document.reference],
     [t('editor.fields.note'), draft.note.trim(), document.note],
   ];
   return [

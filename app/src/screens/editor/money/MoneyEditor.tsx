@@ -8,7 +8,9 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
 import {newLineId} from '../../../features/drafts/newLineId';
 import {useFormat} from '../../../hooks/useFormat';
+import {useTax} from '../../../hooks/useTax';
 import {documentLooks} from '../../../parts/documents/documentLooks';
+import {joinNotes} from '../../../parts/records/joinNotes';
 import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
@@ -24,6 +26,7 @@ import {purposeOf} from './purpose';
 export function MoneyEditor() {
   const {t} = useTranslation();
   const format = useFormat();
+  const {lineLabel} = useTax();
   const lineErrorText = useLineErrorText();
   const removeLine = useRemoveLine();
   const {draft, inlineErrors} = useEditor();
@@ -77,11 +80,11 @@ export function MoneyEditor() {
                 icon={documentLooks[type].icon}
                 iconTone={documentLooks[type].tone}
                 title={nameOf(line)}
-                subtitle={
-                  documentTypes[type].line === 'settled'
-                    ? (line.account ?? draft.account)?.name
-                    : undefined
-                }
+                subtitle={joinNotes(
+                  documentTypes[type].line === 'settled' &&
+                    (line.account ?? draft.account)?.name,
+                  line.category && lineLabel(line.taxRate),
+                )}
                 value={format.amount(line.amount)}
                 onPress={() => setOpened(line)}
               >

@@ -1,6 +1,7 @@
 import * as field from '@stockslip/core/checks/fields';
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {MoneyLine, Named} from '@stockslip/core/drafts/draft';
+import {chosenRate, usualRate} from '@stockslip/core/drafts/lineRates';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
@@ -13,9 +14,12 @@ import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
 import {typed} from '../keypad/keys';
+import {RateChips} from '../keypad/RateChips';
 import {RecordChips} from '../keypad/RecordChips';
+import {useAmountLabel} from '../keypad/useAmountLabel';
 import {useKeypadForm} from '../keypad/useKeypadForm';
 import {Problem} from '../Problem';
+import {useTaxSetup} from '../usePricing';
 import {purposeOf} from './purpose';
 
 interface Props {
@@ -32,6 +36,10 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
   const {draft, edit} = useEditor();
   const [category, setCategory] = useState(line.category);
   const [account, setAccount] = useState(line.account ?? draft.account);
+  const tax = useTaxSetup();
+  const [{taxRate, followsRate}, setRate] =
+    useState<Pick<MoneyLine, 'taxRate' | 'followsRate'>>(line);
+  const amountLabel = useAmountLabel({taxRate});
   const [tried, setTried] = useState(false);
 
   const row = documentTypes[draft.type];
@@ -39,6 +47,8 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
   const categories = lists.categories.filter(
     ({kind, active}) => active && kind === row.category && !draft.refund,
   );
+  const recordOf = (named: Named | null) =>
+    lists.categories.find(({id}) => id === named?.id);
   const accounts = lists.accounts.filter(({active}) => active);
 
   const opening = moneyAsTyped(line.amount);
@@ -60,15 +70,27 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
           category,
           account: ownAccount,
           filledIn,
+          taxRate,
+          followsRate,
         }),
       );
       onClose();
     },
   });
 
+  function followCategory(chosen: Named | null) {
+    if (chosen && !followsRate) return;
+    const record = recordOf(chosen);
+    setRate({
+      taxRate: record ? usualRate(tax, record) : null,
+      followsRate: true,
+    });
+  }
+
   // A category makes the line other income, so an amount filled in from the partner's debt no longer applies.
   function chooseCategory(chosen: Named | null) {
     setCategory(chosen);
+    followCategory(chosen);
     if (!line.filledIn) return;
     const {amount} = form.texts;
     if (chosen && !category && amount === opening) form.set('amount', '');
@@ -82,9 +104,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
       onRemove={onRemove}
       onClose={onClose}
     >
-      <KeypadFields
-        fields={[form.field('amount', t('editor.fields.amount'))]}
-      />
+      <KeypadFields fields={[form.field('amount', amountLabel)]} />
       {tried && needsCategory && !category && (
         <Problem message={t('editor.needsCategory')} />
       )}
@@ -103,6 +123,12 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
             />
           )}
         </RecordChips>
+      )}
+      {category && (
+        <RateChips
+          value={taxRate}
+          onChange={id => setRate(chosenRate(tax, recordOf(category), id))}
+        />
       )}
       {row.line === 'settled' && accounts.length > 1 && (
         <RecordChips

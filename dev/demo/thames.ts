@@ -106,7 +106,7 @@ export async function createThames(api: ApiClient, target: Target) {
 
   for (const [name, kind, address, taxNumber, rate] of PARTNERS) {
     if (named(partners, name)) continue;
-    const email = `accounts@${fold(name).replace(/[^a-z]/g, '')}.example`;
+    const email = `pay@${fold(name).replace(/^the | .*/g, '')}.example`;
     await api.createPartner({
       body: {
         name,

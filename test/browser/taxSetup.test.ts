@@ -44,7 +44,8 @@ test('an owner sets tax up, adds a service, and follows a change in the law', as
 
   await tap(/^Services/);
   await fill('Name', 'Delivery');
-  await fill('Retail price incl. VAT', '6');
+  await fill('Retail price', '6');
+  await see('incl. VAT');
   await phone.seeNo('Minimum stock');
   await tap('Save');
 
@@ -109,6 +110,7 @@ test('an accountant is offered nothing that changes anything', async () => {
   await look('Posted by Olivia');
   await phone.goTo('Settings');
   await visit(/^Tax/, 'Reduced');
+  await visit(/^Export/, 'Journal');
   await visit(/^Staff/, 'Olivia');
   await visit(/^Accounts/, 'Savings');
   expect(refused).toEqual([]);

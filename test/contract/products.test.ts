@@ -33,6 +33,8 @@ onBothServers((server, testOnPostgres) => {
       minStock: '5.000',
       maxStock: null,
       photoUrl: null,
+      taxRateId: null,
+      service: false,
       packs: [
         {
           unit: 'case',

@@ -21,6 +21,7 @@ export const taxSetupScenes = ({tax}: Phone['words']) => [
 
 /** Rates and records in the demo company that charges VAT. */
 export function taxedRecordScenes({
+  activity,
   common,
   products,
   settings,
@@ -39,6 +40,7 @@ export function taxedRecordScenes({
           scene('tax-settings', row('VAT')),
           scene('tax-rate', row('Standard')),
           scene('tax-move', onStandard(tax.move.action)),
+          scene('tax-history', onStandard(activity.history)),
           scene('tax-apply', onStandard(tax.apply.action)),
         ]),
         scene('tax-categories', row(settings.categories), [

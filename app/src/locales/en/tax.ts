@@ -2,8 +2,8 @@ export const tax = {
   rate: '{{tax}} rate',
   noRate: 'No {{tax}}',
   number: 'Tax number',
-  priceWith: '{{price}} incl. {{tax}}',
-  priceWithout: '{{price}} excl. {{tax}}',
+  priceWith: 'incl. {{tax}}',
+  priceWithout: 'excl. {{tax}}',
   partnerRateHint:
     'For exempt or export trade. It replaces each product’s own rate.',
   productsOwn: 'Each product’s own',
@@ -63,6 +63,7 @@ export const tax = {
     done: 'Moved to {{rate}}.',
   },
   apply: {
+    title: 'Put on this rate',
     action: 'Put products and categories on it',
     products_one: 'The {{count}} product with no rate',
     products_other: 'All {{count}} products with no rate',

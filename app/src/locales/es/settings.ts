@@ -11,7 +11,7 @@ export const settings: Translation<typeof source> = {
     you: 'Sesión',
   },
   services: 'Servicios',
-  servicesNote: 'Vende o compra repartos, fletes o trabajos, sin existencias',
+  servicesNote: 'Repartos y fletes, sin existencias',
   staffNote: 'Invita a personas y elige qué hacen',
   warehouses: 'Almacenes',
   warehousesNote: 'Dónde se guarda la mercancía',

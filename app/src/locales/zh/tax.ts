@@ -2,8 +2,8 @@ export const tax = {
   rate: '{{tax}}税率',
   noRate: '不计{{tax}}',
   number: '税号',
-  priceWith: '{{price}}（含{{tax}}）',
-  priceWithout: '{{price}}（不含{{tax}}）',
+  priceWith: '含{{tax}}',
+  priceWithout: '不含{{tax}}',
   partnerRateHint: '用于免税或出口业务，优先于各商品自己的税率。',
   productsOwn: '按各商品的税率',
   title: '税务',
@@ -60,6 +60,7 @@ export const tax = {
     done: '已转到{{rate}}。',
   },
   apply: {
+    title: '使用此税率的项目',
     action: '应用到商品和类别',
     products_one: '{{count}} 个未设税率的商品',
     products_other: '全部 {{count}} 个未设税率的商品',

@@ -5,7 +5,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {ScannedField} from '../records/ScannedField';
 import {useScaleLabels} from '../scanning/useScaleLabels';
 import {FormTaxRateField} from '../tax/TaxRateField';
-import {usePriceLabel} from '../tax/usePriceLabel';
+import {usePriceNote} from '../tax/usePriceNote';
 import type {ProductControl} from './productForm';
 
 interface Props {
@@ -48,7 +48,8 @@ export function ProductIdentityFields({control}: Props) {
 }
 
 export function PriceFields({control}: Props) {
-  const priceLabel = usePriceLabel();
+  const {t} = useTranslation();
+  const priceNote = usePriceNote();
   const format = useFormat();
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -58,16 +59,13 @@ export function PriceFields({control}: Props) {
           control={control}
           name={name}
           money={name !== 'costPrice'}
-          label={priceLabel(name)}
+          label={t(`products.${name}`)}
+          hint={priceNote(name)}
           placeholder={format.amount('0')}
           className="grow basis-2/5"
         />
       ))}
-      <FormTaxRateField
-        control={control}
-        name="taxRateId"
-        className="grow basis-2/5"
-      />
+      <FormTaxRateField control={control} name="taxRateId" className="w-full" />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import type {ProductControl} from '../../parts/products/productForm';
 import {ScannedField} from '../../parts/records/ScannedField';
 import {useScaleLabels} from '../../parts/scanning/useScaleLabels';
-import {usePriceLabel} from '../../parts/tax/usePriceLabel';
+import {usePriceNote} from '../../parts/tax/usePriceNote';
 
 const BLANK_PACK = {
   unit: '',
@@ -29,7 +29,7 @@ interface PackProps {
 function PackCard({control, index, onRemove}: PackProps) {
   const {t} = useTranslation();
   const {barcodeToKeep} = useScaleLabels();
-  const priceLabel = usePriceLabel();
+  const priceNote = usePriceNote();
   const unit = useWatch({control, name: 'unit'});
   const title = t('products.pack.title', {number: index + 1});
 
@@ -76,7 +76,8 @@ function PackCard({control, index, onRemove}: PackProps) {
             name={`packs.${index}.${price}`}
             optional
             money
-            label={priceLabel(price)}
+            label={t(`products.${price}`)}
+            hint={priceNote(price)}
             className="flex-1"
           />
         ))}

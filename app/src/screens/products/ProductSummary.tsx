@@ -17,14 +17,14 @@ import {StockTable} from '../../parts/stock/StockTable';
 import {StockUpdated} from '../../parts/stock/StockUpdated';
 import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
 import {useStockText} from '../../parts/stock/useStockText';
-import {usePriceLabel} from '../../parts/tax/usePriceLabel';
+import {usePriceNote} from '../../parts/tax/usePriceNote';
 import type {StockedProduct} from '../../sync/stockLevels';
 
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText, unitOf, withUnit} = useStockText();
-  const priceLabel = usePriceLabel();
+  const priceNote = usePriceNote();
   const tax = useTax();
   const heldQty = useHeldQty();
   const {unit, stock, costPrice, minStock, maxStock} = product;
@@ -60,9 +60,12 @@ export function ProductSummary({product}: {product: StockedProduct}) {
           />
         )}
         <FigureCard
-          label={priceLabel('retailPrice')}
+          label={t('products.retailPrice')}
           value={format.money(product.retailPrice)}
-          note={t('products.perUnit', {unit})}
+          note={joinNotes(
+            t('products.perUnit', {unit}),
+            priceNote('retailPrice'),
+          )}
         />
       </View>
       {!product.service && stock.length > 0 && (
@@ -74,8 +77,18 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       <FactsCard
         title={t('products.details')}
         facts={[
-          [priceLabel('wholesalePrice'), format.amount(product.wholesalePrice)],
-          [priceLabel('costPrice'), costPrice && format.price(costPrice)],
+          [
+            t('products.wholesalePrice'),
+            joinNotes(
+              format.amount(product.wholesalePrice),
+              priceNote('wholesalePrice'),
+            ),
+          ],
+          [
+            t('products.costPrice'),
+            costPrice &&
+              joinNotes(format.price(costPrice), priceNote('costPrice')),
+          ],
           [
             t('tax.rate', {tax: tax.name}),
             tax.on && tax.labelOf(product.taxRateId),

@@ -2,6 +2,7 @@ import type {Category, TaxRate} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/buttons/Button';
+import {Section} from '../../components/cards/Section';
 import {useToast} from '../../components/feedback/useToast';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useAttempt} from '../../hooks/useAttempt';
@@ -63,7 +64,9 @@ export function ApplySheet({rate, onClose, ...unrated}: Props) {
         />
       }
     >
-      <UnratedChoices {...unrated} value={chosen} onChange={setChosen} />
+      <Section title={t('tax.apply.title')}>
+        <UnratedChoices {...unrated} value={chosen} onChange={setChosen} />
+      </Section>
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ import {CopyAge} from '../../parts/records/CopyAge';
 import {InactiveBadge} from '../../parts/records/InactiveBadge';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useRecordActions} from '../../parts/records/useRecordActions';
-import {usePriceLabel} from '../../parts/tax/usePriceLabel';
+import {usePriceNote} from '../../parts/tax/usePriceNote';
 import {useCategories} from '../../sync/useLists';
 import {usePull} from '../../sync/useSync';
 import {ApplySheet} from './ApplySheet';
@@ -37,7 +37,7 @@ export function TaxRates() {
   const {company} = useSession();
   const pull = usePull();
   const tax = useTax();
-  const priceLabel = usePriceLabel();
+  const priceNote = usePriceNote();
   const usesOf = useRateUses();
   const countsText = useCountsText();
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -105,10 +105,9 @@ export function TaxRates() {
       <ListRow
         icon="calculator-outline"
         title={tax.name}
-        subtitle={joinNotes(
-          priceLabel('retailPrice'),
-          priceLabel('wholesalePrice'),
-        )}
+        subtitle={(['retailPrice', 'wholesalePrice'] as const)
+          .map(price => joinNotes(t(`products.${price}`), priceNote(price)))
+          .join('\n')}
         chevron={can('manageCompany')}
         onPress={
           can('manageCompany') ? () => setSheet({name: 'settings'}) : undefined

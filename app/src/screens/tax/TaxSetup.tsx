@@ -88,7 +88,12 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
       title={t('tax.setup.title')}
       unsaved={unsaved}
       footer={
-        <Button label={t('tax.setup.turnOn')} busy={busy} onPress={submit} />
+        <Button
+          label={t('tax.setup.turnOn')}
+          submits
+          busy={busy}
+          onPress={submit}
+        />
       }
     >
       <TaxNameField control={control} name="taxName" />
@@ -103,20 +108,22 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
         }}
       >
         {fields.map(({id}, index) => (
-          <View key={id} className="flex-row items-end">
+          <View key={id} className="flex-row items-start">
             <RateFields
               control={control}
               name={`rates.${index}.name`}
               percent={`rates.${index}.percent`}
             />
             {index > 0 && (
-              <IconButton
-                label={t('tax.setup.removeRate')}
-                icon="trash-outline"
-                size={20}
-                tone="bad"
-                onPress={() => remove(index)}
-              />
+              <View className="mt-6">
+                <IconButton
+                  label={t('tax.setup.removeRate')}
+                  icon="trash-outline"
+                  size={20}
+                  tone="bad"
+                  onPress={() => remove(index)}
+                />
+              </View>
             )}
           </View>
         ))}

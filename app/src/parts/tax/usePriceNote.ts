@@ -4,20 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useTax} from '../../hooks/useTax';
 
-/** Names a product's price and, where the company has tax, says whether it is in the price. A cost never holds it. */
-export function usePriceLabel() {
+/** Says whether a product's price includes tax, where the company has any. A cost never does. */
+export function usePriceNote() {
   const {t} = useTranslation();
   const {on, name} = useTax();
   const {company} = useSession();
   return (price: PriceField) => {
-    const label = t(`products.${price}`);
-    if (!on) return label;
+    if (!on) return undefined;
     return t(
       listIncludesTax(company, price) ? 'tax.priceWith' : 'tax.priceWithout',
-      {
-        price: label,
-        tax: name,
-      },
+      {tax: name},
     );
   };
 }

@@ -4,7 +4,8 @@ import {ACTIONS, SUBJECTS, TOPICS} from '../activity/events';
 import {MARKS} from '../activity/marks';
 import * as field from '../checks/fields';
 import {documentSummary} from '../documents/document';
-import {listQuery, pageOf} from './paging';
+import {listSorts} from '../lists/sorting';
+import {listQuery, pageOf, tableQuery} from './paging';
 import {defineRoutes} from './route';
 
 const text = z.string();
@@ -37,19 +38,22 @@ const activityEvent = z.object({
 });
 export type ActivityEvent = z.output<typeof activityEvent>;
 
-const search = listQuery.omit({q: true}).extend(
-  z
-    .object({
-      about: z.enum(TOPICS),
-      marked: z.stringbool(),
-      staffId: field.id,
-      /** One record's own history, or all that an import did. */
-      subjectId: field.id,
-      /** The last day of entry. */
-      to: field.day,
-    })
-    .partial().shape,
-);
+const search = listQuery
+  .omit({q: true})
+  .extend(tableQuery(listSorts.activity))
+  .extend(
+    z
+      .object({
+        about: z.enum(TOPICS),
+        marked: z.stringbool(),
+        staffId: field.id,
+        /** One record's own history, or all that an import did. */
+        subjectId: field.id,
+        /** The last day of entry. */
+        to: field.day,
+      })
+      .partial().shape,
+  );
 export type ActivityQuery = z.input<typeof search>;
 
 export const activityRoutes = defineRoutes({
@@ -59,6 +63,8 @@ export const activityRoutes = defineRoutes({
     summary: 'Who entered and changed what, newest first',
     access: 'seeEverything',
     query: search,
-    reply: pageOf(activityEvent),
+    reply: pageOf(activityEvent).extend({
+      totals: z.object({count: z.number()}).optional(),
+    }),
   },
 });

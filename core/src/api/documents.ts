@@ -7,14 +7,16 @@ import {
 } from '../documents/document';
 import {documentInput} from '../documents/input';
 import {DOCUMENT_TYPES} from '../documents/types';
+import {listSorts} from '../lists/sorting';
 import {returnable} from '../returns/returnable';
 import {boughtSchema} from '../returns/unlinked';
-import {byId, listQuery, pageOf} from './paging';
+import {byId, listQuery, pageOf, tableQuery} from './paging';
 import {defineRoutes} from './route';
 
 const type = z.enum(DOCUMENT_TYPES);
 
 const search = listQuery
+  .extend(tableQuery(listSorts.documents))
   .extend(
     z
       .object({
@@ -33,6 +35,17 @@ const search = listQuery
     error: field.problem('reversed_range'),
   });
 export type DocumentSearch = z.output<typeof search>;
+
+/** What the documents of one type come to. Those that are voided are counted apart, and add nothing. */
+const typeTotal = z.object({
+  type,
+  count: z.number(),
+  voided: z.number(),
+  tax: z.string(),
+  paid: z.string(),
+  total: z.string(),
+});
+export type TypeTotal = z.output<typeof typeTotal>;
 
 const closing = z.object({
   closedThrough: z.string().nullable(),
@@ -57,9 +70,11 @@ export const documentsRoutes = defineRoutes({
     ...byType,
     method: 'GET',
     path: '/documents',
-    summary: 'Search documents, newest first',
+    summary: 'Search documents, newest first unless sorted',
     query: search,
-    reply: pageOf(documentSummary),
+    reply: pageOf(documentSummary).extend({
+      totals: z.array(typeTotal).optional(),
+    }),
   },
   getDocument: {
     ...byType,

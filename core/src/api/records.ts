@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
+import {listSorts} from '../lists/sorting';
 import {entryConfig} from '../records/entryConfig';
 import {
   account,
@@ -17,7 +18,7 @@ import {
   taxRate,
   warehouse,
 } from '../records/schemas';
-import {byId, listQuery, pageOf, type Page} from './paging';
+import {byId, listQuery, pageOf, tableQuery, type Page} from './paging';
 import {defineRoutes, type Access, type Route} from './route';
 
 type OfOne<Seen> = Route & {params: typeof byId; reply: z.ZodType<Seen>};
@@ -90,6 +91,25 @@ function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>({
   } as const;
 }
 
+const cardRoutes = recordRoutes({
+  path: '/members/cards',
+  noun: 'member card',
+  reply: memberCard,
+  fresh: newMemberCard,
+  read: 'seeMemberCards',
+  update: 'useMemberCards',
+});
+
+const cardList = {
+  ...cardRoutes.list,
+  query: listQuery.extend(tableQuery(listSorts.cards)),
+  reply: cardRoutes.list.reply.extend({
+    totals: z
+      .object({count: z.number(), points: z.string(), balance: z.string()})
+      .optional(),
+  }),
+};
+
 export const routesOfKind = {
   products: recordRoutes({
     path: '/products',
@@ -128,14 +148,7 @@ export const routesOfKind = {
     fresh: newCategory,
     update: 'editCategories',
   }),
-  cards: recordRoutes({
-    path: '/members/cards',
-    noun: 'member card',
-    reply: memberCard,
-    fresh: newMemberCard,
-    read: 'seeMemberCards',
-    update: 'useMemberCards',
-  }),
+  cards: {...cardRoutes, list: cardList},
   taxRates: recordRoutes({
     path: '/tax-rates',
     noun: 'tax rate',

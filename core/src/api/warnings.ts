@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
+import {listSorts} from '../lists/sorting';
 import {reorder} from '../warnings/reorders';
 import {warning, warningKind} from '../warnings/warnings';
-import {listQuery, pageOf} from './paging';
+import {listQuery, pageOf, tableQuery} from './paging';
 import {defineRoutes} from './route';
 
 export const warningsRoutes = defineRoutes({
@@ -14,8 +15,12 @@ export const warningsRoutes = defineRoutes({
     query: listQuery.extend({
       kind: warningKind.optional(),
       partnerId: field.id.optional(),
+      ...tableQuery(listSorts.warnings),
     }),
-    reply: pageOf(warning).extend({counts: z.record(warningKind, z.number())}),
+    reply: pageOf(warning).extend({
+      counts: z.record(warningKind, z.number()),
+      totals: z.object({overdue: z.string()}).optional(),
+    }),
   },
   listReorders: {
     method: 'GET',

@@ -1,3 +1,4 @@
+import type {Sorting as ListSorting} from '../lists/sorting';
 import type {FigureKind} from '../numbers/decimal';
 
 /** What a row is about. Each brings its id and name into the row. */
@@ -75,13 +76,7 @@ export const kindOf = (figure: Figure) =>
 export const SORTS = ['date', 'name', ...REPORT_FIGURES] as const;
 export type Sort = (typeof SORTS)[number];
 
-export const ORDERS = ['asc', 'desc'] as const;
-export type SortOrder = (typeof ORDERS)[number];
-
-export interface Sorting {
-  sort: Sort;
-  order: SortOrder;
-}
+export type Sorting = ListSorting<Sort>;
 
 export const FILTERS = [
   'warehouseId',

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {DOCUMENT_TYPES} from '../documents/types';
-import {REPORT_FIGURES, FILTERS, ORDERS, SORTS} from './columns';
+import {ORDERS} from '../lists/sorting';
+import {FILTERS, REPORT_FIGURES, SORTS} from './columns';
 
 const anyOf = <Key extends string, Value extends z.ZodType>(
   keys: readonly Key[],

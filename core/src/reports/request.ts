@@ -27,6 +27,11 @@ export function firstOrderOf(report: ReportDefinition, sort: Sort) {
   return sort === 'name' ? 'asc' : 'desc';
 }
 
+export const sortsOf = (report: ReportDefinition) => [
+  subjectSortOf(report),
+  ...report.figures,
+];
+
 export function reportRequest(
   asked: string,
   query: Partial<Period & Sorting> & Filters,
@@ -53,8 +58,7 @@ export function reportRequest(
   const problems: FieldProblems = {};
   const filters: Filters = {};
   if (from > to) problems.to = 'reversed_range';
-  if (![subjectSortOf(report), ...report.figures].includes(sort))
-    problems.sort = 'not_allowed';
+  if (!sortsOf(report).includes(sort)) problems.sort = 'not_allowed';
   if (report.needs && !query[report.needs]) problems[report.needs] = 'required';
   for (const filter of FILTERS) {
     if (!query[filter]) continue;

@@ -2,6 +2,7 @@ import {subjectsOf} from '@stockslip/core/activity/events';
 import type {ActivityEvent} from '@stockslip/core/api/activity';
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn, endOfDay} from '@stockslip/core/dates/calendar';
+import {listSorts, sortingOf} from '@stockslip/core/lists/sorting';
 import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Context} from '../context';
@@ -58,8 +59,14 @@ export function serveActivity({serve, db, clock}: Context) {
       ? sql`(subject_id = ${subjectId} or import_id = ${subjectId})`
       : sql`import_id is null`;
 
-    const newest = KINDS.map((from, kind) => {
-      const [at, serial] = [sql.ref(from.at), sql.ref(from.serial)];
+    const {order} = sortingOf(listSorts.activity, query);
+    const [way, beyond] = [
+      sql.raw(order),
+      sql.raw(order === 'asc' ? '>' : '<'),
+    ];
+
+    function eventsIn(from: (typeof KINDS)[number]) {
+      const at = sql.ref(from.at);
       const filters = [
         sql`company_id = ${company.id} and ${at} is not null`,
         ...(from.table === 'changes'
@@ -68,17 +75,34 @@ export function serveActivity({serve, db, clock}: Context) {
         marked && sql`${sql.raw(from.marks)} <> '{}'`,
         staffId && sql`${sql.ref(from.staffId)} = ${staffId}`,
         end && sql`${at} < ${end}`,
-        last &&
-          sql`${at} <= ${last[0]} and (${at}, ${sql.lit(kind)}, ${serial}) < (${sql.join(last)})`,
       ].filter(Boolean);
+      return sql`${sql.table(from.table)} where ${sql.join(filters, sql` and `)}`;
+    }
+
+    async function countAll() {
+      const counts = KINDS.map(
+        from => sql`(select count(*) from ${eventsIn(from)})`,
+      );
+      const {rows} = await sql<{count: number}>`
+        select (${sql.join(counts, sql` + `)})::int as count`.execute(db);
+      return rows[0];
+    }
+
+    const first = KINDS.map((from, kind) => {
+      const [at, serial] = [sql.ref(from.at), sql.ref(from.serial)];
+      const rest = last
+        ? sql`${at} ${beyond}= ${last[0]} and (${at}, ${sql.lit(kind)}, ${serial}) ${beyond} (${sql.join(last)})`
+        : sql`true`;
       return sql`(
         select ${at} as at, ${sql.lit(kind)} as kind, ${serial} as serial, ${sql.raw(from.marks)} as marks, ${sql.raw(from.columns)}
-        from ${sql.table(from.table)} where ${sql.join(filters, sql` and `)}
-        order by 1 desc, 3 desc limit ${limit + 1})`;
+        from ${eventsIn(from)} and ${rest}
+        order by 1 ${way}, 3 ${way} limit ${limit + 1})`;
     });
     const {rows} = await sql<Row>`
-      ${sql.join(newest, sql` union all `)}
-      order by at desc, kind desc, serial desc limit ${limit + 1}`.execute(db);
+      ${sql.join(first, sql` union all `)}
+      order by at ${way}, kind ${way}, serial ${way} limit ${limit + 1}`.execute(
+      db,
+    );
 
     const {items, next} = toPage(rows, limit, ({at, kind, serial}) => [
       at,
@@ -92,6 +116,7 @@ export function serveActivity({serve, db, clock}: Context) {
         ...event,
       })),
       next,
+      totals: query.totals ? await countAll() : undefined,
     };
   });
 }

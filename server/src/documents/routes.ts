@@ -7,12 +7,13 @@ import {
 import {returnableOf} from '@stockslip/core/returns/returnable';
 import {whoAndWhenOf} from '../books/lock';
 import type {Context} from '../context';
+import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
 import {readBought} from './limits';
 import {postDocument} from './post';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
-import {searchDocuments} from './search';
+import {readsEveryMatch, searchDocuments} from './search';
 import {voidDocument} from './void';
 
 export function serveDocuments({serve, db, pool, clock}: Context) {
@@ -78,6 +79,8 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
   });
 
   serve(routes.listDocuments, ({caller, query}) =>
-    searchDocuments(db, caller, query),
+    readsEveryMatch(query)
+      ? longRead(pool, 'report', db => searchDocuments(db, caller, query))
+      : searchDocuments(db, caller, query),
   );
 }

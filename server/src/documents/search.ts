@@ -1,5 +1,4 @@
-import type {DocumentSearch} from '@stockslip/core/api/documents';
-import {day} from '@stockslip/core/checks/fields';
+import type {DocumentSearch, TypeTotal} from '@stockslip/core/api/documents';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
@@ -7,17 +6,29 @@ import {
   requireReader,
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
+import {listSorts, sortingOf, type SortOf} from '@stockslip/core/lists/sorting';
 import {plainQueryForms} from '@stockslip/core/records/rules';
 import {readableTypes} from '@stockslip/core/roles/permissions';
 import {sql, type RawBuilder} from 'kysely';
-import {z} from 'zod';
 import type {Caller} from '../auth/caller';
-import {readCursor, toPage} from '../db/cursor';
 import type {Db} from '../db/database';
+import {asWords, keyset, type SortKey} from '../db/keyset';
 import {matches} from '../records/search';
 import {documentColumns, fromRow} from './columns';
 
-const sortKey = z.tuple([day, z.int()]);
+/** Each is followed by the date and the order of posting. */
+const SORT_KEYS: Record<SortOf<'documents'>, SortKey[]> = {
+  date: [],
+  number: [['d.number', 'text']],
+  type: [['d.type', 'text']],
+  partner: [asWords('p.sort_name')],
+  reference: [asWords('d.reference')],
+  salesperson: [asWords('d.salesperson_name')],
+  status: [['d.status', 'text']],
+  tax: [['d.tax', 'numeric']],
+  paid: [['d.paid', 'numeric']],
+  total: [['d.total', 'numeric']],
+};
 
 /** The days on which a number may hold more digits than a sequence has: they lie in its date, or start at the date's end. */
 function daysHolding(companyId: string, digits: string) {
@@ -51,24 +62,11 @@ const partnerMatches = (companyId: string, q: string) =>
 const textMatches = (q: string) =>
   sql`d.search is not null and ${matches('d.search', plainQueryForms(q))}`;
 
-export async function searchDocuments(
-  db: Db,
+function filtersOf(
   {companyId, roles}: Caller,
-  {
-    q,
-    type,
-    from,
-    to,
-    partnerId,
-    sourceId,
-    number,
-    status,
-    cursor,
-    limit,
-  }: DocumentSearch,
+  {type, from, to, partnerId, sourceId, number, status}: DocumentSearch,
 ) {
   if (type) requireReader(roles, type);
-  const after = readCursor(cursor, sortKey);
   // Told which types to leave out, a planner without statistics still expects many rows and reads by date.
   const readable = readableTypes(roles);
   const hidden = DOCUMENT_TYPES.filter(each => !readable.includes(each));
@@ -81,23 +79,65 @@ export async function searchDocuments(
     sourceId && sql`d.source_id = ${sourceId}`,
     status && sql`d.status = ${status}`,
     number && numberHolds(companyId, number),
-    after && sql`(d.date, d.seq) < (${after[0]}, ${after[1]})`,
-  ].filter(Boolean);
-  const newest = (...more: RawBuilder<unknown>[]) => sql`(
-    select d.number, d.seq::float8, ${sql.raw(documentColumns.from('d'))} from documents d
-    where ${sql.join([...filters, ...more], sql` and `)}
-    order by d.date desc, d.seq desc limit ${limit + 1})`;
+  ];
+  return sql.join(filters.filter(Boolean), sql` and `);
+}
+
+/** The ways in which a document may match what was typed. */
+const waysToMatch = (companyId: string, q?: string) =>
+  q
+    ? [numberHolds(companyId, q), partnerMatches(companyId, q), textMatches(q)]
+    : [sql`true`];
+
+export async function searchDocuments(
+  db: Db,
+  caller: Caller,
+  search: DocumentSearch,
+) {
+  const {companyId, roles} = caller;
+  const filters = filtersOf(caller, search);
+  const {sort, order} = sortingOf(listSorts.documents, search);
+  const paging = keyset(
+    [...SORT_KEYS[sort], ['d.date', 'date'], ['d.seq', 'bigint']],
+    order,
+    search,
+  );
+  // PostgreSQL drops the join where nothing sorts by it.
+  const first = (match: RawBuilder<unknown>) => sql`(
+    select d.id, ${paging.columns} from documents d
+    left join partners p on p.company_id = d.company_id and p.id = d.partner_id
+    where ${filters} and ${paging.rest} and ${match} ${paging.inOrder})`;
   // Asked apart, the number, the partner and the text can each use an index.
-  const found = q
-    ? sql`${newest(numberHolds(companyId, q))} union ${newest(partnerMatches(companyId, q))}
-        union ${newest(textMatches(q))} order by date desc, seq desc`
-    : newest();
-  const {rows} = await found
-    .$castTo<DocumentSummary & {seq: number}>()
-    .execute(db);
-  const {items, next} = toPage(rows, limit, row => [row.date, row.seq]);
+  const {rows} = await sql<DocumentSummary>`
+    select * from (${sql.join(waysToMatch(companyId, search.q).map(first), sql` union `)}) found,
+      lateral (
+        select d.number, ${sql.raw(documentColumns.from('d'))} from documents d
+        where d.company_id = ${companyId} and d.id = found.id limit 1
+      ) document
+    ${paging.inOrder}`.execute(db);
+  const {items, next} = paging.toPage(rows);
   return {
-    items: items.map(({seq, ...row}) => visibleSummary(fromRow(row), roles)),
+    items: items.map(row => visibleSummary(fromRow(row), roles)),
     next,
+    totals: search.totals ? await addUp(db, caller, search) : undefined,
   };
 }
+
+async function addUp(db: Db, caller: Caller, search: DocumentSearch) {
+  const posted = sql`filter (where d.status = 'posted')`;
+  const sums = ['tax', 'paid', 'total'].map(
+    figure =>
+      sql`coalesce(sum(${sql.ref(figure)}) ${posted}, 0.00) as ${sql.ref(figure)}`,
+  );
+  const {rows} = await sql<TypeTotal>`
+    select d.type, count(*) ${posted}::int as count,
+      (count(*) - count(*) ${posted})::int as voided, ${sql.join(sums)}
+    from documents d
+    where ${filtersOf(caller, search)} and (${sql.join(waysToMatch(caller.companyId, search.q), sql` or `)})
+    group by d.type`.execute(db);
+  return DOCUMENT_TYPES.flatMap(type => rows.filter(row => row.type === type));
+}
+
+/** No index serves these, since one for each would slow every post. */
+export const readsEveryMatch = ({sort = 'date', totals}: DocumentSearch) =>
+  totals || sort !== 'date';

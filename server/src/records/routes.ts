@@ -3,6 +3,7 @@ import {routes} from '@stockslip/core/api/routes';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {adjustCard} from './cardAdjustments';
+import {serveCardList} from './cardList';
 import {changeEntryConfig, readEntryConfig} from './entryConfigs';
 import {serveKind} from './handlers';
 import * as kinds from './kinds';
@@ -16,7 +17,12 @@ export function serveRecords(context: Context) {
   serveKind(context, routesOfKind.warehouses, kinds.warehouses);
   serveKind(context, routesOfKind.accounts, kinds.accounts);
   serveKind(context, routesOfKind.categories, kinds.categories);
-  serveKind(context, routesOfKind.cards, kinds.memberCards);
+  serveKind(
+    context,
+    {...routesOfKind.cards, list: undefined},
+    kinds.memberCards,
+  );
+  serveCardList(context);
   serveKind(context, routesOfKind.taxRates, kinds.taxRates);
   serveTaxRateMoves(context);
 

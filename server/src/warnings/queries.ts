@@ -1,46 +1,10 @@
-import {productRules} from '@stockslip/core/records/products';
 import type {LastPurchase, LowStock} from '@stockslip/core/warnings/reorders';
-import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
+import type {WarningKind} from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import {turnIn} from '../books/turns';
-import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
 import {percentOf} from '../documents/columns';
-import {matches} from '../records/search';
 import {totalHeld} from './refresh';
-
-interface Wanted {
-  kinds: WarningKind[];
-  q?: string;
-  partnerId?: string;
-  before?: number;
-  limit: number;
-}
-
-export async function readWarnings(
-  db: Db,
-  companyId: string,
-  {kinds, q = '', partnerId, before, limit}: Wanted,
-) {
-  const {rows} = await sql<Omit<Warning, 'message'> & {seq: string}>`
-    select w.id, w.seq, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit,
-      ${sql.raw(isoTime('w.created_at'))} as created_at
-    from (
-      select * from warnings
-      where company_id = ${companyId} and not resolved and kind = any(${kinds})
-        and ${partnerId ? sql`ref_id = ${partnerId}` : sql`true`}
-        and ${before ? sql`seq < ${before}` : sql`true`}
-      -- Put in order first, so that only the page's names are looked up.
-      order by seq desc
-    ) w, lateral (
-      select name, unit, search from products where company_id = w.company_id and id = w.ref_id
-      union all
-      select name, null, search from partners where company_id = w.company_id and id = w.ref_id
-    ) subject
-    where ${matches('subject.search', productRules.queryForms(q))}
-    order by w.seq desc limit ${limit}`.execute(db);
-  return rows;
-}
 
 export async function countWarnings(
   db: Db,

@@ -4,12 +4,11 @@ import {
   visibleWarningKinds,
   warningMessage,
 } from '@stockslip/core/warnings/warnings';
-import {z} from 'zod';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
-import {readCursor, toPage} from '../db/cursor';
 import {transaction} from '../db/transaction';
-import {countWarnings, readShortages, readWarnings} from './queries';
+import {addUpWarnings, readWarnings} from './list';
+import {countWarnings, readShortages} from './queries';
 import {refreshWarnings} from './refresh';
 import {sharedRuns} from './sharedRuns';
 
@@ -21,34 +20,27 @@ export function serveWarnings({serve, db, pool, clock}: Context) {
       transaction(pool, tx => refreshWarnings(tx.db, caller, clock())),
     );
 
-  serve(
-    routes.listWarnings,
-    async ({query: {q, kind, partnerId, limit, cursor}, caller}) => {
-      const before = readCursor(cursor, z.int());
-      const visible = visibleWarningKinds(caller.roles);
-      const kinds = visible.filter(each => !kind || each === kind);
-      await refresh(caller);
-      const [rows, counts] = await Promise.all([
-        readWarnings(db, caller.companyId, {
-          kinds,
-          q,
-          partnerId,
-          before,
-          limit: limit + 1,
-        }),
-        countWarnings(db, caller.companyId, visible),
-      ]);
-      const {items, next} = toPage(rows, limit, ({seq}) => Number(seq));
-      return {
-        items: items.map(({seq, ...warning}) => ({
-          ...warning,
-          message: warningMessage(warning),
-        })),
-        next,
-        counts,
-      };
-    },
-  );
+  serve(routes.listWarnings, async ({query, caller}) => {
+    const {companyId, roles} = caller;
+    const visible = visibleWarningKinds(roles);
+    const kinds = visible.filter(kind => kind === (query.kind ?? kind));
+    const wanted = {...query, companyId, kinds};
+    await refresh(caller);
+    const [{items, next}, counts, totals] = await Promise.all([
+      readWarnings(db, wanted),
+      countWarnings(db, companyId, visible),
+      query.totals ? addUpWarnings(db, wanted) : undefined,
+    ]);
+    return {
+      items: items.map(warning => ({
+        ...warning,
+        message: warningMessage(warning),
+      })),
+      next,
+      counts,
+      totals,
+    };
+  });
 
   serve(routes.listReorders, async ({caller}) => {
     await refresh(caller);

@@ -41,12 +41,13 @@ export const onPhone =
   async phone =>
     phone.wide || step(phone);
 
-/** Taps the first button whose name begins so. */
+/** Taps the first button, or cell of a table, whose name begins so. */
 export const row =
   (words: string): Step =>
   ({app}) =>
     app
       .getByRole('button', {name: startingWith(words)})
+      .or(app.getByRole('cell', {name: startingWith(words)}))
       .first()
       .click();
 

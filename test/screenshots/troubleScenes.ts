@@ -18,7 +18,9 @@ const postAndOpen: Step = async phone => {
   const number = await editorOn(phone).post();
   await phone.tap(phone.words.common.back);
   await phone.goTo('Documents');
-  await phone.tap(new RegExp(number));
+  await phone
+    .control(phone.wide ? 'row' : 'button', new RegExp(number))
+    .click();
 };
 
 /** What goes wrong. These come last, since they leave drafts behind and end on a crash. */

@@ -49,7 +49,10 @@ export function editorOn(phone: Phone) {
     },
 
     /** From the Drafts screen. */
-    openDraft: (title: string) => tap(startingWith(title)),
+    openDraft: (title: string) =>
+      phone
+        .control(phone.wide ? 'cell' : 'button', startingWith(title))
+        .click(),
 
     async choosePartner(name: string) {
       const labels = Object.values(words.partner).map(({label}) => label);

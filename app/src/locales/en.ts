@@ -11,8 +11,8 @@ import {handover} from './en/handover';
 import {home} from './en/home';
 import {imports} from './en/imports';
 import {inspection} from './en/inspection';
-import {journal} from './en/journal';
 import {invoices} from './en/invoices';
+import {journal} from './en/journal';
 import {lists} from './en/lists';
 import {members} from './en/members';
 import {partners} from './en/partners';
@@ -24,6 +24,7 @@ import {scanning} from './en/scanning';
 import {settings} from './en/settings';
 import {staff} from './en/staff';
 import {stock} from './en/stock';
+import {tables} from './en/tables';
 import {tax} from './en/tax';
 import {warnings} from './en/warnings';
 
@@ -54,6 +55,7 @@ export const en = {
   settings,
   staff,
   stock,
+  tables,
   tax,
   warnings,
 };

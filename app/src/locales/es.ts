@@ -11,8 +11,8 @@ import {handover} from './es/handover';
 import {home} from './es/home';
 import {imports} from './es/imports';
 import {inspection} from './es/inspection';
-import {journal} from './es/journal';
 import {invoices} from './es/invoices';
+import {journal} from './es/journal';
 import {lists} from './es/lists';
 import {members} from './es/members';
 import {partners} from './es/partners';
@@ -24,6 +24,7 @@ import {scanning} from './es/scanning';
 import {settings} from './es/settings';
 import {staff} from './es/staff';
 import {stock} from './es/stock';
+import {tables} from './es/tables';
 import {tax} from './es/tax';
 import {warnings} from './es/warnings';
 
@@ -54,6 +55,7 @@ export const es = {
   settings,
   staff,
   stock,
+  tables,
   tax,
   warnings,
 };

@@ -11,8 +11,8 @@ import {handover} from './zh/handover';
 import {home} from './zh/home';
 import {imports} from './zh/imports';
 import {inspection} from './zh/inspection';
-import {journal} from './zh/journal';
 import {invoices} from './zh/invoices';
+import {journal} from './zh/journal';
 import {lists} from './zh/lists';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
@@ -24,6 +24,7 @@ import {scanning} from './zh/scanning';
 import {settings} from './zh/settings';
 import {staff} from './zh/staff';
 import {stock} from './zh/stock';
+import {tables} from './zh/tables';
 import {tax} from './zh/tax';
 import {warnings} from './zh/warnings';
 
@@ -54,6 +55,7 @@ export const zh = {
   settings,
   staff,
   stock,
+  tables,
   tax,
   warnings,
 };

@@ -1,13 +1,14 @@
 import {getPathFromState, getStateFromPath} from '@react-navigation/native';
-import {day, id} from '@stockslip/core/checks/fields';
+import {id} from '@stockslip/core/checks/fields';
 import {FIELDS} from '@stockslip/core/imports/fields';
+import {SIDE_OF} from '@stockslip/core/records/partners';
 import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
-import {FILTERS} from '@stockslip/core/reports/columns';
 import {REPORT_NAMES} from '@stockslip/core/reports/definitions';
 import type {Roles} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
 import {directory, mayOpen, type Destination} from './directory';
 import type {ScreenName, ScreenParams} from './params';
+import {reportView, views} from './views';
 
 type KeysOf<Params> = Params extends object ? keyof Params : never;
 
@@ -18,22 +19,16 @@ type Readers = {
   ]: Record<KeysOf<ScreenParams[Name]>, z.ZodType | null>;
 };
 
-/** As in `partnerId.<id>_warehouseId.<id>`. */
-const filters = z.codec(
-  z.string(),
-  z.partialRecord(z.enum(FILTERS), id.optional()),
-  {
-    decode: text =>
-      Object.fromEntries(text.split('_').map(pair => pair.split('.'))),
-    encode: chosen =>
-      Object.entries(chosen)
-        .flatMap(([filter, value]) => (value ? `${filter}.${value}` : []))
-        .join('_'),
-  },
-);
-
 const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   NotFound: {address: null, refused: null},
+  Documents: views.Documents.shape,
+  Stock: views.Stock.shape,
+  Drafts: views.Drafts.shape,
+  Products: views.Products.shape,
+  Partners: views.Partners.shape,
+  Members: views.Members.shape,
+  Warnings: views.Warnings.shape,
+  Activity: views.Activity.shape,
   DocumentDetail: {id},
   PrintPreview: {
     documentId: id.optional(),
@@ -44,9 +39,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   },
   Report: {
     name: z.enum(REPORT_NAMES),
-    from: day.optional(),
-    to: day.optional(),
-    filters: filters.optional(),
+    ...reportView.shape,
   },
   Editor: {draftId: id},
   Inspection: {draftId: id},
@@ -58,7 +51,11 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
     kind: z.literal('service').optional(),
   },
   PartnerDetail: {id},
-  Statement: {partnerId: id},
+  Statement: {
+    partnerId: id,
+    side: z.enum(SIDE_OF).optional(),
+    ...reportView.shape,
+  },
   PartnerForm: {id: id.optional(), kind: z.enum(PARTNER_KINDS).optional()},
   MemberDetail: {id},
   MemberForm: {id: id.optional()},

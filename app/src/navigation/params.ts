@@ -1,22 +1,22 @@
+import type {Side} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
-import type {Filters} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import type {Period} from '@stockslip/core/reports/periods';
 import type {Slip} from '@stockslip/core/slips/blocks';
+import type {ReportView, Views} from './views';
 
 /** Every screen, and what it is opened with. */
 export type ScreenParams = {
-  Activity: undefined;
+  Activity: Views['Activity'] | undefined;
   History: {id: string; name: string};
 
   AddAddress: undefined;
   JoinCompany: undefined;
   NewCompany: undefined;
 
-  Documents: undefined;
+  Documents: Views['Documents'] | undefined;
   DocumentDetail: {id: string};
 
-  Drafts: undefined;
+  Drafts: Views['Drafts'] | undefined;
 
   Editor: {draftId: string};
 
@@ -39,11 +39,11 @@ export type ScreenParams = {
   Categories: undefined;
   EntryConfig: undefined;
 
-  Members: undefined;
+  Members: Views['Members'] | undefined;
   MemberDetail: {id: string};
   MemberForm: {id?: string} | undefined;
 
-  Partners: undefined;
+  Partners: Views['Partners'] | undefined;
   PartnerDetail: {id: string};
   PartnerForm:
     {id?: string; kind?: 'customer' | 'supplier' | 'both'} | undefined;
@@ -55,13 +55,13 @@ export type ScreenParams = {
   /** With `toPrint`, a slip is waiting: choosing a printer goes back to it. */
   PrinterSettings: {toPrint: boolean} | undefined;
 
-  Products: undefined;
+  Products: Views['Products'] | undefined;
   ProductDetail: {id: string};
   ProductForm: {id?: string; barcode?: string; kind?: 'service'} | undefined;
 
   Reports: undefined;
-  Report: {name: ReportName; filters?: Filters} & Partial<Period>;
-  Statement: {partnerId: string};
+  Report: {name: ReportName} & ReportView;
+  Statement: {partnerId: string; side?: Side} & ReportView;
 
   Settings: undefined;
   Company: undefined;
@@ -72,9 +72,9 @@ export type ScreenParams = {
 
   Staff: undefined;
 
-  Stock: undefined;
+  Stock: Views['Stock'] | undefined;
 
-  Warnings: undefined;
+  Warnings: Views['Warnings'] | undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

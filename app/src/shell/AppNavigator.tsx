@@ -25,11 +25,12 @@ import {useSession} from '../hooks/useSession';
 import {useStableHandler} from '../hooks/useStableHandler';
 import {isTab, tabIcons} from '../navigation/topLevel';
 import {stackOf} from '../navigation/trail';
+import {DetailScreens} from '../parts/lists/DetailPane';
 import {palettes} from '../theme/colors';
 import {useColors, useScheme} from '../theme/useColors';
 import {DrawerMenu} from './DrawerMenu';
 import {followHistory, trailAt} from './followHistory';
-import {screens} from './screens';
+import {detailScreens, screens} from './screens';
 import {Search} from './search/Search';
 import {SideBar} from './SideBar';
 import {TabBar} from './TabBar';
@@ -90,14 +91,16 @@ function Tabs() {
 
 function Main() {
   return (
-    <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guarded}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      {Object.entries(components)
-        .filter(([name]) => !isTab(name))
-        .map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-    </Stack.Navigator>
+    <DetailScreens value={detailScreens}>
+      <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guarded}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(components)
+          .filter(([name]) => !isTab(name))
+          .map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+      </Stack.Navigator>
+    </DetailScreens>
   );
 }
 

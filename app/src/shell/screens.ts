@@ -97,3 +97,13 @@ export const screens: {
   Tax: TaxScreen,
   Warnings: WarningsScreen,
 };
+
+/** Those that a table can open beside itself. */
+export const detailScreens = {
+  DocumentDetail: screens.DocumentDetail,
+  History: screens.History,
+  MemberDetail: screens.MemberDetail,
+  PartnerDetail: screens.PartnerDetail,
+  PastImport: screens.PastImport,
+  ProductDetail: screens.ProductDetail,
+};

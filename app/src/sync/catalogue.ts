@@ -14,8 +14,8 @@ import {
   readPartner,
   readProducts,
   readProgress,
-  readStockLevels,
   readStockedProduct,
+  readStockLevels,
   type Reader,
 } from './reads';
 import {rebuildOutdatedKeys} from './rebuildKeys';
@@ -28,9 +28,10 @@ import {
   type Slice,
 } from './search';
 import {qtyIn} from './stockLevels';
+import {countProducts, partnerTotals, stockValue} from './totals';
 import {
-  LIST_TABLES,
   CATALOGUE_TABLES,
+  LIST_TABLES,
   writeRecords,
   type CatalogueRecords,
   type CatalogueTable,
@@ -139,5 +140,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       searchProducts(db, filter, slice),
     searchPartners: (filter: PartnerFilter, slice: Slice) =>
       searchPartners(db, filter, slice),
+    countProducts: (filter: ProductFilter) => countProducts(db, filter),
+    stockValue: (filter: ProductFilter) => stockValue(db, filter),
+    partnerTotals: (filter: PartnerFilter) => partnerTotals(db, filter),
   };
 }

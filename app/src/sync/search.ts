@@ -1,5 +1,12 @@
 import type {Side} from '@stockslip/core/documents/types';
 import {
+  listSorts,
+  sortingOf,
+  type Sorting,
+  type SortOf,
+  type SortOrder,
+} from '@stockslip/core/lists/sorting';
+import {
   partnerRules,
   SIDE_OF,
   type TradeKind,
@@ -7,7 +14,6 @@ import {
 import {productRules} from '@stockslip/core/records/products';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {fold} from '@stockslip/core/text/search';
-import type {SqlValue} from '../devices/sqlite';
 import {
   idOfCode,
   readRecords,
@@ -15,6 +21,7 @@ import {
   STOCKED_RECORD,
   type Reader,
 } from './reads';
+import {partnerKey, productKey, stockOfProduct, type Sql} from './sorting';
 import type {StockedProduct} from './stockLevels';
 import {sortKeyOf} from './writes';
 
@@ -36,7 +43,8 @@ interface Filter {
   active?: boolean | 'any' | 'orHolding';
 }
 
-export interface ProductFilter extends Filter {
+export interface ProductFilter
+  extends Filter, Partial<Sorting<SortOf<'products'>>> {
   /** Only products whose quantity in this warehouse is not zero. */
   heldIn?: string;
   /** Only products whose total is below their minimum. */
@@ -45,18 +53,22 @@ export interface ProductFilter extends Filter {
   goodsOnly?: boolean;
 }
 
-export interface PartnerFilter extends Filter {
+export interface PartnerFilter
+  extends Filter, Partial<Sorting<SortOf<'partners'>>> {
   /** A partner who is both is found as either. Where `active` is no boolean, so is anyone with a balance on that side. */
   kind?: TradeKind;
   /** Only those whose name begins with this. */
   name?: string;
 }
 
-type Condition = [sql: string, ...params: SqlValue[]];
+export const allOf = (conditions: Sql[]): Sql => [
+  conditions.map(([sql]) => sql).join(' and ') || 'true',
+  ...conditions.flatMap(([, ...params]) => params),
+];
 
 /** `queryForms` are core's, so a search finds the same records here as on the server. */
 function matching({active = true}: Filter, queryForms: string[][]) {
-  const conditions: Condition[] = [];
+  const conditions: Sql[] = [];
   if (typeof active === 'boolean')
     conditions.push(['active = ?', Number(active)]);
   if (queryForms.every(words => words.length > 0)) {
@@ -70,27 +82,50 @@ function matching({active = true}: Filter, queryForms: string[][]) {
 
 const RECORDS = {products: STOCKED_RECORD, partners: 'record'};
 
+interface Order {
+  order: SortOrder;
+  /** What comes before the name. */
+  key?: Sql;
+}
+
 function readPage<Item>(
   db: Reader,
   table: keyof typeof RECORDS,
-  conditions: Condition[],
+  conditions: Sql[],
   {limit, after}: Slice,
+  {order, key}: Order,
 ) {
-  const start: Condition = after
-    ? ['(sort_key, id) > (?, ?)', sortKeyOf(after), after.id]
-    : ['true'];
-  const all = [start, ...conditions];
+  const [first, ...keyParams] = key ?? [];
+  const keys = [...(first ? [first] : []), 'sort_key', 'id'];
+  const beyond = `(${keys}) ${order === 'asc' ? '>' : '<'}`;
+
+  function rest(last: Listed): Sql {
+    if (!key) return [`${beyond} (?, ?)`, sortKeyOf(last), last.id];
+    const itsKeys = `(select ${keys} from ${table} where id = ?)`;
+    return [`${beyond} ${itsKeys}`, ...keyParams, ...keyParams, last.id];
+  }
+
+  const [where, ...params] = allOf(
+    after ? [rest(after), ...conditions] : conditions,
+  );
+  const inOrder = `order by ${keys.map(each => `${each} ${order}`)}`;
+  const page = `from ${table} where ${where} ${inOrder} limit ?`;
+  if (!key)
+    return readRecords<Item>(db, `select ${RECORDS[table]} ${page}`, [
+      ...params,
+      limit,
+    ]);
+  // No index has this order, so only row numbers are sorted, and not whole records.
   return readRecords<Item>(
     db,
-    `select ${RECORDS[table]} from ${table} where ${all.map(([sql]) => sql).join(' and ')}
-     order by sort_key, id limit ?`,
-    [...all.flatMap(([, ...params]) => params), limit],
+    `select ${RECORDS[table]} from ${table} where rowid in (select rowid ${page}) ${inOrder}`,
+    [...params, ...keyParams, limit, ...keyParams],
   );
 }
 
-function productConditions(filter: ProductFilter) {
+export function productConditions(filter: ProductFilter) {
   const conditions = matching(filter, productRules.queryForms(filter.q ?? ''));
-  const itsStock = 'from stock where product_id = products.id';
+  const [itsStock] = stockOfProduct();
   if (filter.active === 'orHolding') {
     // Its very code still finds one that holds nothing, so that it is not created again.
     const {sql, params} = idOfCode(filter.q ?? '');
@@ -114,19 +149,24 @@ function productConditions(filter: ProductFilter) {
   return conditions;
 }
 
-/** By name, except that the product whose very code was typed comes first: "A1" before "A10". */
+/** Whatever the order, the product whose very code was typed comes first: "A1" before "A10". */
 export async function searchProducts(
   db: Reader,
   filter: ProductFilter,
   {limit, after}: Slice,
 ) {
   const conditions = productConditions(filter);
-  const page = (slice: Slice, ...more: Condition[]) =>
-    readPage<StockedProduct>(db, 'products', [...conditions, ...more], slice);
+  const {sort, order} = sortingOf(listSorts.products, filter);
+  const key = productKey(sort, filter.heldIn);
+  const page = (slice: Slice, ...more: Sql[]) =>
+    readPage<StockedProduct>(db, 'products', [...conditions, ...more], slice, {
+      order,
+      key,
+    });
   if (!filter.q) return page({limit, after});
 
   const {sql, params} = idOfCode(filter.q);
-  const inexact: Condition = [`id is not ${sql}`, ...params];
+  const inexact: Sql = [`id is not ${sql}`, ...params];
   const [exact, others] = await Promise.all([
     page({limit}, [`id = ${sql}`, ...params]),
     page({limit, after}, inexact),
@@ -136,14 +176,10 @@ export async function searchProducts(
 }
 
 /** It repeats the condition of that side's index, so that no record has to be read. */
-const hasBalance = (side: Side) =>
+export const hasBalance = (side: Side) =>
   `id in (select id from partners where cast(record ->> '${side}' as real) <> 0)`;
 
-export function searchPartners(
-  db: Reader,
-  filter: PartnerFilter,
-  slice: Slice,
-) {
+export function partnerConditions(filter: PartnerFilter) {
   const conditions = matching(filter, partnerRules.queryForms(filter.q ?? ''));
   const {kind, active, name} = filter;
   if (name) conditions.push(['instr(search, ?) = 1', fold(name)]);
@@ -153,5 +189,17 @@ export function searchPartners(
   const sides = kind ? [SIDE_OF[kind]] : Object.values(SIDE_OF);
   const owing = typeof active === 'string' ? sides.map(hasBalance) : [];
   conditions.push([`(${[usual.join(' and '), ...owing].join(' or ')})`]);
-  return readPage<Partner>(db, 'partners', conditions, slice);
+  return conditions;
+}
+
+export function searchPartners(
+  db: Reader,
+  filter: PartnerFilter,
+  slice: Slice,
+) {
+  const {sort, order} = sortingOf(listSorts.partners, filter);
+  return readPage<Partner>(db, 'partners', partnerConditions(filter), slice, {
+    order,
+    key: partnerKey(sort),
+  });
 }

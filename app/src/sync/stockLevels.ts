@@ -4,16 +4,18 @@ import type {StockLevel} from '@stockslip/core/records/stock';
 
 export type StockedProduct = Product & {stock: StockLevel[]};
 
+export const levelsIn = (
+  levels: readonly StockLevel[],
+  warehouseId?: string | null,
+) => levels.filter(level => !warehouseId || level.warehouseId === warehouseId);
+
 /** The quantity in one warehouse, or in all of them when none is named. */
 export function qtyIn(
   levels: readonly StockLevel[] = [],
   warehouseId?: string | null,
 ) {
-  const counted = levels.filter(
-    level => !warehouseId || level.warehouseId === warehouseId,
-  );
   return fixed(
-    sum(counted, level => level.qty),
+    sum(levelsIn(levels, warehouseId), level => level.qty),
     'qty',
   );
 }

@@ -7,19 +7,22 @@ import {useFirstPull, usePull} from './useSync';
 import type {CatalogueTable} from './writes';
 
 const PAGE = 40;
-const PRODUCTS: CatalogueTable[] = ['products', 'stock'];
-const PARTNERS: CatalogueTable[] = ['partners'];
+/** A sorted page reads every record whatever its length, so there are fewer and longer ones. */
+const SORTED_PAGE = 200;
+export const PRODUCTS: CatalogueTable[] = ['products', 'stock'];
+export const PARTNERS: CatalogueTable[] = ['partners'];
 
 /** The part of a search's results that has been scrolled to. */
 function createWindow<Item extends Listed>(
   search: (slice: Slice) => Promise<Item[]>,
+  page: number,
 ) {
-  let size = PAGE;
+  let size = page;
   return {
     read: () => search({limit: size}),
     async widen(items: Item[]) {
-      size = items.length + PAGE;
-      return [...items, ...(await search({limit: PAGE, after: items.at(-1)}))];
+      size = items.length + page;
+      return [...items, ...(await search({limit: page, after: items.at(-1)}))];
     },
   };
 }
@@ -28,11 +31,12 @@ function createWindow<Item extends Listed>(
 function useSearch<Item extends Listed>(
   tables: readonly CatalogueTable[],
   search: (slice: Slice) => Promise<Item[]>,
-  costly?: boolean,
+  {sorted, costly = sorted}: {sorted: boolean; costly?: boolean},
 ) {
   const pull = usePull();
   const firstPull = useFirstPull();
-  const shown = useMemo(() => createWindow(search), [search]);
+  const page = sorted ? SORTED_PAGE : PAGE;
+  const shown = useMemo(() => createWindow(search, page), [search, page]);
   const {data, error, stale, refetch, amend} = useLiveRead(
     tables,
     shown.read,
@@ -50,7 +54,7 @@ function useSearch<Item extends Listed>(
     onRetry: refresh,
     onRefresh: refresh,
     onEndReached() {
-      const endsOnFullPage = data?.length && data.length % PAGE === 0;
+      const endsOnFullPage = data?.length && data.length % page === 0;
       if (endsOnFullPage && !stale)
         shown.widen(data).then(wider => amend(data, wider), refetch);
     },
@@ -63,27 +67,36 @@ export function useProductSearch({
   heldIn,
   low,
   goodsOnly,
+  sort,
+  order,
 }: ProductFilter) {
   const {searchProducts} = useCatalogue();
   return useSearch(
     PRODUCTS,
     useCallback(
       (slice: Slice) =>
-        searchProducts({q, active, heldIn, low, goodsOnly}, slice),
-      [searchProducts, q, active, heldIn, low, goodsOnly],
+        searchProducts({q, active, heldIn, low, goodsOnly, sort, order}, slice),
+      [searchProducts, q, active, heldIn, low, goodsOnly, sort, order],
     ),
-    // A filtered search is costly: if few products match, it reads them all.
-    Boolean(q || heldIn || low),
+    // A filtered or sorted search is costly, since it may read every product.
+    {sorted: Boolean(sort), costly: Boolean(q || heldIn || low || sort)},
   );
 }
 
-export function usePartnerSearch({q, active, kind}: PartnerFilter) {
+export function usePartnerSearch({
+  q,
+  active,
+  kind,
+  sort,
+  order,
+}: PartnerFilter) {
   const {searchPartners} = useCatalogue();
   return useSearch(
     PARTNERS,
     useCallback(
-      (slice: Slice) => searchPartners({q, active, kind}, slice),
-      [searchPartners, q, active, kind],
+      (slice: Slice) => searchPartners({q, active, kind, sort, order}, slice),
+      [searchPartners, q, active, kind, sort, order],
     ),
+    {sorted: Boolean(sort)},
   );
 }

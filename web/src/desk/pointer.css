@@ -22,7 +22,8 @@ button:has(> .rounded-full:only-child) {
       [role='tab'],
       [role='radio'],
       [role='checkbox'],
-      [role='option']
+      [role='option'],
+      [role='row'][tabindex]
     ):hover:not([aria-disabled='true']) {
     &:not(:has(> .rounded-full:only-child)),
     & > .rounded-full:only-child {

@@ -23,6 +23,7 @@ const variants = {
   },
   strong: {size: 'text-[15px] leading-[20px]', weight: 'semibold', tone: 'ink'},
   body: {size: 'text-[15px] leading-[20px]', weight: 'regular', tone: 'ink'},
+  cell: {size: 'text-[14px] leading-[18px]', weight: 'regular', tone: 'ink'},
   caption: {
     size: 'text-[13px] leading-[18px]',
     weight: 'regular',

@@ -2,6 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {useWide} from '../../hooks/useLayout';
 import type {Tone} from '../../theme/colors';
 import {Text} from '../basics/Text';
+import {useScreenWidth} from '../screen/Pane';
 import {Card} from './Card';
 
 interface Props {
@@ -33,8 +34,8 @@ export function FigureCard({
   footnote,
   onPress,
 }: Props) {
-  const {width: windowWidth, fontScale} = useWindowDimensions();
-  const width = useWide() ? WIDE_ROW : windowWidth;
+  const {fontScale} = useWindowDimensions();
+  const width = Math.min(useScreenWidth(), useWide() ? WIDE_ROW : Infinity);
   const largest = LARGEST_TYPE * fontScale;
   const fitting = (room: number) =>
     (room - MARGINS) / (value.length * CHARACTER_WIDTH);

@@ -1,5 +1,6 @@
 import type {ReactNode, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useWide} from '../../hooks/useLayout';
 
 interface Props {
   label?: string;
@@ -7,8 +8,18 @@ interface Props {
   children: ReactNode;
 }
 
-/** Scrolls sideways under the screen's gutters. The chips' spare touch height takes no room. */
+/** Scrolls sideways under the screen's gutters, or in a wide window wraps, since a mouse cannot swipe. The chips' spare touch height takes no room. */
 export function ChipRow({label, ref, children}: Props) {
+  if (useWide())
+    return (
+      <View
+        role="group"
+        aria-label={label}
+        className="-my-[5px] max-w-full flex-row flex-wrap items-center gap-x-2"
+      >
+        {children}
+      </View>
+    );
   return (
     <View role="group" aria-label={label} className="-mx-4 -my-[5px]">
       <ScrollView

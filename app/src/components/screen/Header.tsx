@@ -1,5 +1,5 @@
 import {DrawerActions, useNavigation, useRoute} from '@react-navigation/native';
-import {createContext, useContext, useState, type ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ import type {Action} from '../buttons/action';
 import {IconButton} from '../buttons/IconButton';
 import {Tap} from '../buttons/Tap';
 import {useKeys} from '../keys/useKeys';
-import {ActionSheet} from '../overlays/ActionSheet';
+import {OverflowMenu} from './OverflowMenu';
 
 const LONG_TITLE = 11;
 /** In less room than this, any title is long. */
@@ -82,7 +82,9 @@ export function Header({title, menu = [], escapes}: Props) {
           wordless={!wide && (narrow || (topLevel && menu.length > 0))}
         />
         {(topLevel || wide) && <Bell />}
-        {menu.length > 0 && <OverflowMenu title={title} actions={menu} />}
+        {menu.length > 0 && (
+          <OverflowMenu title={title} actions={menu} tone="onPrimary" />
+        )}
       </View>
     </View>
   );
@@ -153,27 +155,5 @@ function Bell() {
         </View>
       )}
     </Tap>
-  );
-}
-
-function OverflowMenu({title, actions}: {title: string; actions: Action[]}) {
-  const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        label={t('common.moreActions')}
-        icon="ellipsis-vertical"
-        tone="onPrimary"
-        size={20}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={open}
-        title={title}
-        actions={actions}
-        onClose={() => setOpen(false)}
-      />
-    </>
   );
 }

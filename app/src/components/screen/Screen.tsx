@@ -19,6 +19,7 @@ import {usePullToRefresh} from '../lists/usePullToRefresh';
 import {OverlayHost} from '../overlays/OverlayHost';
 import {ActionBar} from './ActionBar';
 import {Header} from './Header';
+import {ClosePane, Pane} from './Pane';
 import {ScrollClearance} from './scrollClearance';
 
 interface Props {
@@ -48,7 +49,17 @@ const WIDEST = {column: 720, page: 1120, split: 1120, full: undefined};
 const GUTTER = 16;
 const FLOATING_ROOM = 72;
 
-export function Screen({
+/** A whole screen, or a pane where a table has opened it beside itself. */
+export function Screen(props: Props) {
+  const closePane = useContext(ClosePane);
+  return closePane ? (
+    <Pane {...props} onClose={closePane} />
+  ) : (
+    <WholeScreen {...props} />
+  );
+}
+
+function WholeScreen({
   title,
   children,
   menu,

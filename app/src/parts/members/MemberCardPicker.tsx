@@ -1,4 +1,5 @@
 import type {MemberCard} from '@stockslip/core/records/schemas';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../components/lists/PagedList';
 import {Sheet} from '../../components/overlays/Sheet';
@@ -14,7 +15,8 @@ type Props = PickerProps<MemberCard>;
 
 function OpenPicker({title, none, onPick, onClose}: Props) {
   const {t} = useTranslation();
-  const {q, list, field} = useCardSearch(pick);
+  const [typed, setTyped] = useState('');
+  const {q, list, field} = useCardSearch({q: typed}, setTyped, pick);
 
   function pick(card: MemberCard) {
     onPick(card);

@@ -1,10 +1,10 @@
 import {findByCode} from '@stockslip/core/records/rules';
 import type {MemberCard} from '@stockslip/core/records/schemas';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePages} from '../../hooks/usePages';
+import type {Views} from '../../navigation/views';
 import {request} from '../../services/api';
 import {useListMemberCardsInfiniteQuery} from '../../services/membersApi';
 import {useAppDispatch} from '../../store/hooks';
@@ -12,14 +12,17 @@ import {useListTop} from '../../sync/useListTop';
 import type {ScanReply} from '../scanning/scanReply';
 
 /** The props of a search field and of its list of cards. A card's whole number, scanned or entered, goes to `onFound`. */
-export function useCardSearch(onFound: (card: MemberCard) => void) {
+export function useCardSearch(
+  {q: typed = '', sort, order}: Views['Members'],
+  setTyped: (text: string) => void,
+  onFound: (card: MemberCard) => void,
+) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const errorText = useErrorText();
-  const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const list = {
-    ...usePages(useListMemberCardsInfiniteQuery({query: {q}})),
+    ...usePages(useListMemberCardsInfiniteQuery({query: {q, sort, order}})),
     ref: useListTop<MemberCard>(q),
   };
 

@@ -6,6 +6,7 @@ import {joinNotes} from '../records/joinNotes';
 import {balancesOf} from './balances';
 
 export function usePartnerText() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
 

@@ -4,6 +4,7 @@ import {useToday} from '../../hooks/useToday';
 
 /** A period in few words: this year's dates go without their year. */
 export function usePeriodText() {
+  'use memo';
   const format = useFormat();
   const year = useToday().slice(0, 4);
   return ({from, to}: Period) => {

@@ -9,6 +9,7 @@ export const UNKNOWN_QTY = '…';
  * products before their stock, so until it ends there is none, and not 0.
  */
 export function useHeldQty() {
+  'use memo';
   const {done} = useFirstPull();
   return ({stock}: StockedProduct, warehouseId?: string | null) =>
     done ? qtyIn(stock, warehouseId) : undefined;

@@ -1,5 +1,4 @@
 import {TOPICS} from '@stockslip/core/activity/events';
-import type {ActivityQuery} from '@stockslip/core/api/activity';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/choices/Chip';
 import {ChipRow} from '../../components/choices/ChipRow';
@@ -7,11 +6,12 @@ import {ChoiceFilter} from '../../components/choices/ChoiceFilter';
 import {useDatePicker} from '../../components/inputs/useDatePicker';
 import {useFormat} from '../../hooks/useFormat';
 import {useToday} from '../../hooks/useToday';
+import type {Views} from '../../navigation/views';
 import {useStaffNames} from '../../sync/useLists';
 
 interface Props {
-  query: ActivityQuery;
-  onChange: (change: ActivityQuery) => void;
+  query: Views['Activity'];
+  onChange: (change: Views['Activity']) => void;
 }
 
 export function ActivityFilters({query, onChange}: Props) {

@@ -1,15 +1,13 @@
+import {StackActions} from '@react-navigation/native';
 import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {ActivityEvent} from '@stockslip/core/api/activity';
-import {hasTotal} from '@stockslip/core/slips/totals';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Icon, type IconName} from '../../components/basics/Icon';
+import type {IconName} from '../../components/basics/Icon';
 import {Text} from '../../components/basics/Text';
 import {ListRow} from '../../components/lists/ListRow';
-import {useFormat} from '../../hooks/useFormat';
 import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
-import {ChangedField} from './ChangedField';
+import {EventDetails, hasDetails, markToneOf} from './EventDetails';
+import {subjectOf} from './subjectOf';
 import {useEventText} from './useEventText';
 
 const icons: Record<ActivitySubject, IconName> = {
@@ -28,17 +26,6 @@ const icons: Record<ActivitySubject, IconName> = {
   entry_config: 'options-outline',
 };
 
-const detailScreens = {
-  document: 'DocumentDetail',
-  product: 'ProductDetail',
-  partner: 'PartnerDetail',
-  card: 'MemberDetail',
-} as const;
-
-const hasDetail = (
-  subject: ActivitySubject,
-): subject is keyof typeof detailScreens => subject in detailScreens;
-
 interface Props {
   event: ActivityEvent;
   /** The screen is already about this event's subject, so the row neither names nor opens it. */
@@ -46,62 +33,27 @@ interface Props {
 }
 
 export function EventRow({event, subjectShown}: Props) {
-  const {t} = useTranslation();
-  const format = useFormat();
   const navigation = useAppNavigation();
-  const {title, deed, when, marks} = useEventText(event);
-  const {subject, subjectId: id, document, fields, note} = event;
-  const tone = event.action === 'voided' ? 'bad' : 'caution';
+  const text = useEventText();
+  const [title, deed] = [text.title(event), text.deed(event)];
+  const {subject, document, marks} = event;
 
   function open() {
-    if (subject === 'import') navigation.push('PastImport', {id});
-    // A record that an import made is gone if that was undone, but its history stays.
-    else if (hasDetail(subject) && !event.importId)
-      navigation.push(detailScreens[subject], {id});
-    else navigation.push('History', {id, name: title});
+    const {name, params} = subjectOf(event, title);
+    navigation.dispatch(StackActions.push(name, params));
   }
 
   return (
     <ListRow
       icon={document ? documentLooks[document.type].icon : icons[subject]}
-      iconTone={marks.length > 0 ? tone : 'accent'}
+      iconTone={marks.length > 0 ? markToneOf(event) : 'accent'}
       title={subjectShown ? deed : title}
       subtitle={subjectShown ? null : deed}
-      badge={<Text variant="caption">{when}</Text>}
-      value={
-        document && hasTotal(document)
-          ? format.amount(document.total)
-          : undefined
-      }
+      badge={<Text variant="caption">{text.when(event)}</Text>}
+      value={text.total(event)}
       onPress={subjectShown ? undefined : open}
     >
-      {(marks.length > 0 || fields.length > 0) && (
-        <View className="gap-1.5">
-          {marks.map(mark => (
-            <View key={mark} className="flex-row items-center gap-1.5">
-              <Icon name="flag" size={14} tone={tone} />
-              <Text variant="small" tone={tone} className="flex-1">
-                {mark}
-              </Text>
-            </View>
-          ))}
-          {fields.map(change => (
-            <ChangedField
-              key={`${change.field} ${change.of}`}
-              change={change}
-              withBefore={
-                event.action === 'changed' ||
-                (event.action === 'undone' && subject !== 'import')
-              }
-            />
-          ))}
-          {note ? (
-            <Text variant="caption">
-              {subject === 'import' ? note : t('activity.reason', {note})}
-            </Text>
-          ) : null}
-        </View>
-      )}
+      {hasDetails(event) && <EventDetails event={event} />}
     </ListRow>
   );
 }

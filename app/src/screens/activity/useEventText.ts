@@ -3,20 +3,21 @@ import type {DocumentType} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {BOOK_ACCOUNTS} from '@stockslip/core/journal/accounts';
 import {journalWords} from '@stockslip/core/journal/words';
+import {hasTotal} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useTax} from '../../hooks/useTax';
 
 /** What an event was about, who did what and when, and why it deserves a look. */
-export function useEventText(event: ActivityEvent) {
+export function useEventText() {
+  'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {accounts} = journalWords[useLanguage()];
   const tax = useTax();
-  const {subject, name, action, staffName, importId, document} = event;
 
-  function title() {
+  function title({subject, name, document}: ActivityEvent) {
     if (document)
       return `${t(`common.documentTiles.${document.type}`)} · ${document.partnerName ?? name}`;
     if (subject === 'entry_config')
@@ -30,17 +31,24 @@ export function useEventText(event: ActivityEvent) {
       : name;
   }
 
-  const deed = t(`activity.actions.${action}`, {name: staffName});
   return {
-    title: title(),
-    deed: importId ? t('activity.byImport', {deed}) : deed,
-    when: format.dateTime(event.at),
-    marks: event.marks.map(mark =>
-      t(`activity.marks.${mark}`, {
-        number: name,
-        date: document && format.date(document.date),
-        name: document?.salespersonName,
-      }),
-    ),
+    title,
+    deed: ({action, staffName, importId}: ActivityEvent) => {
+      const deed = t(`activity.actions.${action}`, {name: staffName});
+      return importId ? t('activity.byImport', {deed}) : deed;
+    },
+    when: ({at}: ActivityEvent) => format.dateTime(at),
+    total: ({document}: ActivityEvent) =>
+      document && hasTotal(document)
+        ? format.amount(document.total)
+        : undefined,
+    marks: ({marks, name, document}: ActivityEvent) =>
+      marks.map(mark =>
+        t(`activity.marks.${mark}`, {
+          number: name,
+          date: document && format.date(document.date),
+          name: document?.salespersonName,
+        }),
+      ),
   };
 }

@@ -1,81 +1,104 @@
+import {listSorts} from '@stockslip/core/lists/sorting';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/buttons/action';
 import {SearchField} from '../../components/inputs/SearchField';
+import {ListTools} from '../../components/lists/ListTools';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useDebounced} from '../../hooks/useDebounced';
+import {useWide} from '../../hooks/useLayout';
 import {usePages} from '../../hooks/usePages';
 import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
 import {DocumentRow} from '../../parts/documents/DocumentRow';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
+import {idOf, sortable} from '../../parts/lists/listTable';
+import {useDetail} from '../../parts/lists/useDetail';
+import {useView} from '../../parts/lists/useView';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
-import {FilterChips, type DocumentFilters} from './FilterChips';
+import {DocumentsTable} from './DocumentsTable';
+import {FilterChips} from './FilterChips';
 
-export function DocumentsScreen() {
+const NO_FILTERS = {
+  q: '',
+  type: undefined,
+  from: undefined,
+  to: undefined,
+  partnerId: undefined,
+  status: undefined,
+};
+
+export function DocumentsScreen({route}: ScreenProps<'Documents'>) {
   const {t} = useTranslation();
   const {onlyReads} = usePermissions();
-  const [text, setText] = useState('');
-  const [filters, setFilters] = useState<DocumentFilters>({});
+  const wide = useWide();
+  const [view, change] = useView(route.params);
+  const {open, opened} = useDetail(view, change, 'DocumentDetail');
   const [creating, setCreating] = useState(false);
+  const {q: text = '', type, from, to, partnerId, status, sort, order} = view;
   const q = useDebounced(text).trim() || undefined;
+  const filters = {q, type, from, to, partnerId, status};
   const pages = usePages(
-    useListDocumentsInfiniteQuery({query: {...filters, q}}),
+    useListDocumentsInfiniteQuery({query: {...filters, sort, order}}),
   );
 
-  function startOver() {
-    setText('');
-    setFilters({});
-  }
+  const create: Action | false = !onlyReads && {
+    label: t('documents.create'),
+    icon: 'add',
+    onPress: () => setCreating(true),
+  };
 
-  const empty =
-    q || Object.values(filters).some(Boolean) ? (
-      <EmptyState
-        icon="search-outline"
-        title={t('documents.noMatch')}
-        message={t('documents.noMatchHint')}
-        actions={[{label: t('documents.clearFilters'), onPress: startOver}]}
-      />
-    ) : (
-      <EmptyState
-        icon="documents-outline"
-        title={t('documents.none')}
-        message={t('documents.noneHint')}
-        actions={
-          onlyReads
-            ? []
-            : [
-                {
-                  label: t('documents.create'),
-                  icon: 'add',
-                  onPress: () => setCreating(true),
-                },
-              ]
-        }
-      />
-    );
+  const empty = Object.values(filters).some(Boolean) ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('documents.noMatch')}
+      message={t('documents.noMatchHint')}
+      actions={[
+        {label: t('documents.clearFilters'), onPress: () => change(NO_FILTERS)},
+      ]}
+    />
+  ) : (
+    <EmptyState
+      icon="documents-outline"
+      title={t('documents.none')}
+      message={t('documents.noneHint')}
+      actions={create ? [create] : []}
+    />
+  );
+
+  const toolbar = (
+    <ListTools
+      search={
+        <SearchField
+          placeholder={t('documents.search')}
+          value={text}
+          onChangeText={typed => change({q: typed})}
+        />
+      }
+      filters={<FilterChips filters={filters} onChange={change} />}
+      create={create}
+    />
+  );
+  const list = {...pages, keyOf: idOf, empty, toolbar};
 
   return (
-    <Screen title={t('common.places.Documents')} scroll={false}>
-      <PagedList
-        {...pages}
-        keyOf={document => document.id}
-        renderItem={document => <DocumentRow document={document} />}
-        empty={empty}
-        toolbar={
-          <>
-            <SearchField
-              placeholder={t('documents.search')}
-              value={text}
-              onChangeText={setText}
-            />
-            <FilterChips
-              filters={filters}
-              onChange={change => setFilters({...filters, ...change})}
-            />
-          </>
-        }
-      />
+    <Screen title={t('common.places.Documents')} scroll={false} span="full">
+      {wide ? (
+        <DocumentsTable
+          {...list}
+          {...opened}
+          {...sortable(listSorts.documents, view, change)}
+          filters={filters}
+          onOpen={({id}) => open(id)}
+        />
+      ) : (
+        <PagedList
+          {...list}
+          renderItem={document => <DocumentRow document={document} />}
+        />
+      )}
       {creating && (
         <NewDocumentSheet visible onClose={() => setCreating(false)} />
       )}

@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {listSorts} from '@stockslip/core/lists/sorting';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
@@ -8,23 +9,30 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {loadDrafts} from '../../features/drafts/draftActions';
+import type {DraftEntry} from '../../features/drafts/draftsReducer';
 import {
   selectDraftEntries,
   selectDraftsLoad,
   selectHasWithheldDrafts,
 } from '../../features/drafts/selectors';
+import {useWide} from '../../hooks/useLayout';
 import type {ScreenProps} from '../../navigation/types';
 import {EvictionNotice} from '../../parts/browser/EvictionNotice';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
+import {sortable} from '../../parts/lists/listTable';
+import {useView} from '../../parts/lists/useView';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {DraftRow} from './DraftRow';
+import {DraftsTable} from './DraftsTable';
 import {PostAllSheet} from './PostAllSheet';
 import {StorageTrouble} from './StorageTrouble';
 import {usePostAll} from './usePostAll';
 
-export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
+export function DraftsScreen({route, navigation}: ScreenProps<'Drafts'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const wide = useWide();
+  const [view, change] = useView(route.params);
   // Under the editor, this list would otherwise redraw with every edit.
   const covered = !useIsFocused();
   const entries = useAppSelector(
@@ -60,32 +68,47 @@ export function DraftsScreen({navigation}: ScreenProps<'Drafts'>) {
       <Button {...receive} variant="secondary" />
     );
 
+  const notice = withheld && <Notice message={t('drafts.withheld')} />;
+  const list = {
+    items: load === 'loading' && entries.length === 0 ? undefined : entries,
+    keyOf: ({draft}: DraftEntry) => draft.id,
+    onRefresh: () => dispatch(loadDrafts()),
+    empty: load === 'loaded' && (
+      <EmptyState
+        icon="create-outline"
+        title={t('drafts.empty.title')}
+        message={t('drafts.empty.message')}
+        actions={[create, receive]}
+      />
+    ),
+  };
+
   return (
     <Screen
       title={t('common.places.Drafts')}
       menu={[create, receive]}
       scroll={false}
+      span="full"
       footer={entries.length > 0 && footer}
     >
       <StorageTrouble />
       <EvictionNotice className="px-4 pt-4" />
-      <PagedList
-        items={load === 'loading' && entries.length === 0 ? undefined : entries}
-        keyOf={entry => entry.draft.id}
-        onRefresh={() => dispatch(loadDrafts())}
-        header={withheld && <Notice message={t('drafts.withheld')} />}
-        empty={
-          load === 'loaded' && (
-            <EmptyState
-              icon="create-outline"
-              title={t('drafts.empty.title')}
-              message={t('drafts.empty.message')}
-              actions={[create, receive]}
-            />
-          )
-        }
-        renderItem={entry => <DraftRow entry={entry} />}
-      />
+      {wide ? (
+        <DraftsTable
+          {...list}
+          {...sortable(listSorts.drafts, view, change)}
+          toolbar={notice}
+          onOpen={({draft}) =>
+            navigation.navigate('Editor', {draftId: draft.id})
+          }
+        />
+      ) : (
+        <PagedList
+          {...list}
+          header={notice}
+          renderItem={entry => <DraftRow entry={entry} />}
+        />
+      )}
       {results && <PostAllSheet results={results} onClose={dismiss} />}
       <NewDocumentSheet
         visible={choosingType}

@@ -6,10 +6,10 @@ import {Icon, type IconName} from '../../components/basics/Icon';
 import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
 import {Tap} from '../../components/buttons/Tap';
+import {useCount} from '../../hooks/useCount';
 import {usePermissions} from '../../hooks/usePermissions';
 import {classes} from '../../theme/classes';
 import {PastImports} from './PastImports';
-import {useCount} from './useCount';
 import type {DropState} from './useFileDrop';
 
 interface Props {

@@ -3,13 +3,13 @@ import {Button} from '../../components/buttons/Button';
 import {Notice} from '../../components/feedback/Notice';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {Screen} from '../../components/screen/Screen';
+import {useCount} from '../../hooks/useCount';
 import type {ScreenProps} from '../../navigation/types';
 import {FilePrompt} from './FilePrompt';
 import {Imported} from './Imported';
 import {Preview} from './Preview';
 import {Progress} from './Progress';
 import {SetbackSheet} from './SetbackSheet';
-import {useCount} from './useCount';
 import {firstAttempt, mustAnswer, useImport} from './useImport';
 
 export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {

@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
+import {useCount} from '../../hooks/useCount';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
 import {Outcomes} from './Outcomes';
 import {StockNotice} from './StockNotice';
-import {useCount} from './useCount';
 
 interface Props {
   kind: ImportKind;

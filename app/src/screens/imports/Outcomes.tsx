@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FigureCard} from '../../components/cards/FigureCard';
 import {Notice} from '../../components/feedback/Notice';
+import {useCount} from '../../hooks/useCount';
 import {RowsSheet, type RowGroup} from './RowsSheet';
 import {Totals} from './Totals';
-import {useCount} from './useCount';
 
 /** How many rows are new, changed, unchanged and left out. Each count opens its rows. */
 export function Outcomes({preview}: {preview: ImportPreview}) {

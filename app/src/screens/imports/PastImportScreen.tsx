@@ -12,6 +12,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/screen/Screen';
 import {Loaded} from '../../components/states/Loaded';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useCount} from '../../hooks/useCount';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
 import {
@@ -20,7 +21,6 @@ import {
 } from '../../services/importsApi';
 import {usePull} from '../../sync/useSync';
 import {PastImportRow} from './PastImports';
-import {useCount} from './useCount';
 
 function KeptRecords({past: {kept, keptRecords}}: {past: UndoState}) {
   const {t} = useTranslation();

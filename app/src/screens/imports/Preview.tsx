@@ -8,6 +8,7 @@ import {ChipChoice} from '../../components/choices/ChipChoice';
 import {useKeys} from '../../components/keys/useKeys';
 import {ListRow} from '../../components/lists/ListRow';
 import {Columns} from '../../components/screen/Columns';
+import {useCount} from '../../hooks/useCount';
 import {usePermissions} from '../../hooks/usePermissions';
 import {classes} from '../../theme/classes';
 import {ColumnList} from './ColumnList';
@@ -18,7 +19,6 @@ import {Outcomes} from './Outcomes';
 import {QuestionCard} from './QuestionCard';
 import {RowQuestions} from './RowQuestions';
 import {hasColumn, StockNotice} from './StockNotice';
-import {useCount} from './useCount';
 import {
   firstAttempt,
   ignoring,

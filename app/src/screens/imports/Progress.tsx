@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {ProgressBar} from '../../components/basics/ProgressBar';
 import {Text} from '../../components/basics/Text';
+import {useCount} from '../../hooks/useCount';
 import {useGetImportProgressQuery} from '../../services/importsApi';
 import {useColors} from '../../theme/useColors';
-import {useCount} from './useCount';
 
 const POLL_MS = 700;
 

@@ -1,7 +1,7 @@
 import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
 import {useTranslation} from 'react-i18next';
+import {useCount} from '../../hooks/useCount';
 import {QuestionCard} from './QuestionCard';
-import {useCount} from './useCount';
 import type {Answer, Choices} from './useImport';
 
 const NAMED = 3;

@@ -11,8 +11,8 @@ import {Text} from '../../components/basics/Text';
 import {Card} from '../../components/cards/Card';
 import {PagedList} from '../../components/lists/PagedList';
 import {Sheet} from '../../components/overlays/Sheet';
+import {useCount} from '../../hooks/useCount';
 import {RowChanges} from './RowChanges';
-import {useCount} from './useCount';
 
 export type RowGroup = Outcome | 'leftOut' | 'notes' | 'identityChanges';
 

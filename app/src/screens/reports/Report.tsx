@@ -1,12 +1,14 @@
 import {STATEMENTS} from '@stockslip/core/printouts/printout';
-import {reports} from '@stockslip/core/reports/definitions';
+import type {Filters} from '@stockslip/core/reports/columns';
+import {reports, type ReportName} from '@stockslip/core/reports/definitions';
 import {periodBefore} from '@stockslip/core/reports/periods';
-import {useState, type ReactNode} from 'react';
+import {firstOrderOf, sortsOf} from '@stockslip/core/reports/request';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Screen} from '../../components/screen/Screen';
-import type {ScreenParams} from '../../navigation/params';
+import type {ReportView} from '../../navigation/views';
 import {StatementPdfButton} from '../../parts/pdf/PdfButton';
 import {useReportNames} from '../../parts/reports/useReportNames';
 import {reload} from '../../services/api';
@@ -20,19 +22,25 @@ import {Toolbar} from './toolbar/Toolbar';
 import {usePeriod} from './toolbar/usePeriod';
 import {useExportActions} from './useExportActions';
 
-type Props = ScreenParams['Report'] & {
+interface Props {
+  name: ReportName;
+  view: ReportView;
+  onChange: (view: ReportView) => void;
   /** Further controls, above the period's. */
   children?: ReactNode;
-};
+}
 
 /** Any report, drawn from its row in the table of definitions. */
-export function Report({name, children, ...opened}: Props) {
+export function Report({name, view, onChange, children}: Props) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const report = reports[name];
-  const dates = usePeriod(report, opened);
-  const [filters, setFilters] = useState(opened.filters ?? {});
-  const [sorting, setSorting] = useState(report.sorting);
+  const dates = usePeriod(report, view, onChange);
+  const {filters = {}, sort} = view;
+  const sorting =
+    sort && sortsOf(report).includes(sort)
+      ? {sort, order: view.order ?? firstOrderOf(report, sort)}
+      : report.sorting;
   const {period} = dates;
   const earlier = periodBefore(period, dates.preset);
   const isProfit = name === 'profit-and-loss';
@@ -46,7 +54,12 @@ export function Report({name, children, ...opened}: Props) {
 
   const title = useReportNames().titleOf(name);
   const statement = STATEMENTS.find(each => each === name);
-  const toolbar = {report, dates, filters, onFilter: setFilters};
+  const toolbar = {
+    report,
+    dates,
+    filters,
+    onFilter: (chosen: Filters) => onChange({filters: chosen}),
+  };
   const refresh = () => dispatch(reload(['Reports']));
 
   if (isProfit) {
@@ -68,6 +81,7 @@ export function Report({name, children, ...opened}: Props) {
       <Screen
         title={title}
         menu={[printDayEnd, ...exports]}
+        span="page"
         onRefresh={refresh}
       >
         <Toolbar {...toolbar} />
@@ -81,6 +95,7 @@ export function Report({name, children, ...opened}: Props) {
       title={title}
       menu={exports}
       scroll={false}
+      span="full"
       footer={
         statement &&
         report.needs &&
@@ -103,10 +118,11 @@ export function Report({name, children, ...opened}: Props) {
     >
       <ReportTable
         name={name}
+        title={title}
         period={period}
         filters={filters}
         sorting={sorting}
-        onSort={setSorting}
+        onSort={onChange}
         toolbar={
           <>
             {children}

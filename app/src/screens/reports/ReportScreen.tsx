@@ -1,6 +1,15 @@
 import type {ScreenProps} from '../../navigation/types';
+import {useView} from '../../parts/lists/useView';
 import {Report} from './Report';
 
-export const ReportScreen = ({route}: ScreenProps<'Report'>) => (
-  <Report key={JSON.stringify(route.params)} {...route.params} />
-);
+export function ReportScreen({route: {params}}: ScreenProps<'Report'>) {
+  const [view, change] = useView(params);
+  return (
+    <Report
+      key={params.name}
+      name={params.name}
+      view={view}
+      onChange={change}
+    />
+  );
+}

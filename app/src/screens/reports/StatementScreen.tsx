@@ -2,13 +2,13 @@ import type {Side} from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {canReadReport, statementOf} from '@stockslip/core/reports/definitions';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {Screen} from '../../components/screen/Screen';
 import {Loaded} from '../../components/states/Loaded';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
+import {useView} from '../../parts/lists/useView';
 import {usePartner} from '../../sync/useRecords';
 import {Report} from './Report';
 
@@ -26,7 +26,7 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
   const {t} = useTranslation();
   const {roles} = usePermissions();
   const partner = usePartner(route.params.partnerId);
-  const [chosen, setChosen] = useState<Side>();
+  const [view, change] = useView(route.params);
 
   if (partner.data === undefined) {
     return (
@@ -37,10 +37,14 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
   }
 
   const sides = SIDES.filter(side => canReadReport(roles, statementOf(side)));
-  const wanted = chosen ?? (partner.data && firstSide(partner.data));
+  const wanted = view.side ?? (partner.data && firstSide(partner.data));
   const side = sides.find(each => each === wanted) ?? 'receivable';
   return (
-    <Report name={statementOf(side)} filters={route.params}>
+    <Report
+      name={statementOf(side)}
+      view={{filters: {partnerId: view.partnerId}, ...view}}
+      onChange={change}
+    >
       {sides.length > 1 && (
         <ChipChoice
           label={t('reports.statement.title')}
@@ -49,7 +53,7 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
             label: t(`reports.statement.sides.${value}`),
           }))}
           value={side}
-          onChange={setChosen}
+          onChange={chosen => change({side: chosen})}
         />
       )}
     </Report>

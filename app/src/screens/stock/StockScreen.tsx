@@ -1,37 +1,49 @@
+import {listSorts} from '@stockslip/core/lists/sorting';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ListTools} from '../../components/lists/ListTools';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {useWide} from '../../hooks/useLayout';
+import type {ScreenProps} from '../../navigation/types';
+import {idOf, sortable} from '../../parts/lists/listTable';
+import {useDetail} from '../../parts/lists/useDetail';
+import {useView} from '../../parts/lists/useView';
 import {NoProducts} from '../../parts/products/NoProducts';
 import {ProductSearchField} from '../../parts/products/ProductSearchField';
 import {CopyAge} from '../../parts/records/CopyAge';
 import {NoMatches} from '../../parts/records/NoMatches';
 import {SyncProgress} from '../../parts/records/SyncProgress';
+import type {StockedProduct} from '../../sync/stockLevels';
 import {useWarehousesInUse} from '../../sync/useLists';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
+import {HoldingsTable} from './HoldingsTable';
 import {StockCard} from './StockCard';
 import {ALL, LOW, StockChips} from './StockChips';
 
-export function StockScreen() {
+export function StockScreen({route}: ScreenProps<'Stock'>) {
   'use memo';
   const {t} = useTranslation();
-  const [q, setQ] = useState('');
-  const [chip, setChip] = useState(ALL);
+  const wide = useWide();
+  const [view, change] = useView(route.params);
+  const {open, opened} = useDetail(view, change, 'ProductDetail');
+  const {q = '', show: chip, sort, order} = view;
   /** Null once the user has closed a card. Until they touch one, a lone result is open. */
   const [chosenId, setChosenId] = useState<string | null>();
 
   const warehouses = useWarehousesInUse();
   const heldIn = warehouses.find(({id}) => id === chip)?.id;
   const low = chip === LOW;
-  const search = useProductSearch({
+  const filter = {
     q,
     heldIn,
     low,
     goodsOnly: true,
     active: low || 'orHolding',
-  });
+  } as const;
+  const search = useProductSearch({...filter, sort, order});
   const noProducts = useRecordCounts().data?.products === 0;
 
   const loneId = search.items?.length === 1 ? search.items[0]?.id : null;
@@ -56,46 +68,60 @@ export function StockScreen() {
     );
   }
 
-  return (
-    <Screen title={t('common.places.Stock')} scroll={false}>
-      <PagedList
-        {...search}
-        toolbar={
-          <>
-            <ProductSearchField
-              value={q}
-              onChangeText={text => {
-                setQ(text);
-                setChosenId(undefined);
-              }}
-              onFound={product => {
-                setQ(product.code);
-                setChip(ALL);
-                setChosenId(product.id);
-              }}
-            />
-            {!noProducts && (
-              <StockChips
-                warehouses={warehouses}
-                value={heldIn ?? (low ? LOW : ALL)}
-                onChange={setChip}
-              />
-            )}
-            <SyncProgress />
-            <CopyAge />
-          </>
-        }
-        keyOf={product => product.id}
-        renderItem={product => (
-          <StockCard
-            product={product}
-            warehouseId={heldIn}
-            expanded={product.id === expandedId}
-            onExpand={setChosenId}
+  const card = (product: StockedProduct) => (
+    <StockCard
+      product={product}
+      warehouseId={heldIn}
+      expanded={product.id === expandedId}
+      onExpand={setChosenId}
+    />
+  );
+
+  const toolbar = (
+    <>
+      <ListTools
+        search={
+          <ProductSearchField
+            value={q}
+            onChangeText={typed => {
+              change({q: typed});
+              setChosenId(undefined);
+            }}
+            onFound={({id, code}) => {
+              change({q: code, show: undefined, open: id});
+              setChosenId(id);
+            }}
           />
-        )}
-        empty={empty()}
+        }
+        filters={
+          !noProducts && (
+            <StockChips
+              warehouses={warehouses}
+              value={heldIn ?? (low ? LOW : ALL)}
+              onChange={to => change({show: to === ALL ? undefined : to})}
+            />
+          )
+        }
       />
+      <SyncProgress />
+      <CopyAge />
+    </>
+  );
+  const list = {...search, keyOf: idOf, toolbar, empty: empty()};
+
+  return (
+    <Screen title={t('common.places.Stock')} scroll={false} span="full">
+      {wide ? (
+        <HoldingsTable
+          {...list}
+          {...opened}
+          {...sortable(listSorts.products, view, change)}
+          filter={filter}
+          onOpen={({id}) => open(id)}
+        />
+      ) : (
+        <PagedList {...list} renderItem={card} />
+      )}
     </Screen>
   );
 }

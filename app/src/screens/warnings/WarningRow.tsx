@@ -1,30 +1,28 @@
-import {useNavigation} from '@react-navigation/native';
-import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
+import type {Warning} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
-import type {IconName} from '../../components/basics/Icon';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useStockText} from '../../parts/stock/useStockText';
-import type {Tone} from '../../theme/colors';
+import {useLimitText, warningLooks} from './warningLooks';
 
-const looks: Record<WarningKind, {icon: IconName; tone: Tone}> = {
-  low_stock: {icon: 'trending-down', tone: 'caution'},
-  over_stock: {icon: 'trending-up', tone: 'accent'},
-  overdue: {icon: 'time-outline', tone: 'bad'},
-};
+interface Props {
+  warning: Warning;
+  onPress: () => void;
+}
 
-export function WarningRow({warning}: {warning: Warning}) {
+export function WarningRow({warning, onPress}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const limitText = useLimitText();
   const format = useFormat();
   const {unitOf} = useStockText();
-  const {kind, refId: id, figure, limit} = warning;
-  const {icon, tone} = looks[kind];
+  const {kind, figure, limit} = warning;
+  const {icon, tone} = warningLooks[kind];
   const row = {
     icon,
     iconTone: tone,
     title: warning.name,
+    onPress,
     badge: <Badge label={t(`warnings.kinds.${kind}`)} tone={tone} />,
   };
 
@@ -35,18 +33,13 @@ export function WarningRow({warning}: {warning: Warning}) {
         count: Number(limit),
         amount: format.money(figure),
       })}
-      onPress={() => navigation.navigate('PartnerDetail', {id})}
     />
   ) : (
     <ListRow
       {...row}
-      subtitle={t(
-        kind === 'low_stock' ? 'warnings.minimum' : 'warnings.maximum',
-        {limit: format.qty(limit)},
-      )}
+      subtitle={limitText(warning)}
       value={format.qty(figure)}
       valueNote={unitOf(figure, warning.unit ?? '')}
-      onPress={() => navigation.navigate('ProductDetail', {id})}
     />
   );
 }

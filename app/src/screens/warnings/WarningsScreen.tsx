@@ -1,16 +1,20 @@
+import {listSorts} from '@stockslip/core/lists/sorting';
 import {
   visibleWarningKinds,
   type Warning,
-  type WarningKind,
 } from '@stockslip/core/warnings/warnings';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {useWide} from '../../hooks/useLayout';
 import {usePages} from '../../hooks/usePages';
 import {usePermissions} from '../../hooks/usePermissions';
+import type {ScreenProps} from '../../navigation/types';
+import {idOf, sortable} from '../../parts/lists/listTable';
+import {useDetail} from '../../parts/lists/useDetail';
+import {useView} from '../../parts/lists/useView';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {
   useListWarningsInfiniteQuery,
@@ -19,58 +23,82 @@ import {
 import {useListTop} from '../../sync/useListTop';
 import {ReorderButton} from './ReorderButton';
 import {WarningRow} from './WarningRow';
+import {WarningsTable} from './WarningsTable';
 
-export function WarningsScreen() {
+export function WarningsScreen({route}: ScreenProps<'Warnings'>) {
   const {t} = useTranslation();
   const {roles, canPost} = usePermissions();
   const counts = useWarningCounts();
-  const [chosen, setChosen] = useState<WarningKind | null>(null);
+  const wide = useWide();
+  const [view, change] = useView(route.params);
+  const detail = useDetail(view, change);
+  const {sort, order} = view;
   const openKinds = visibleWarningKinds(roles).filter(kind => counts[kind] > 0);
-  const kind = openKinds.find(open => open === chosen);
-  const list = usePages(useListWarningsInfiniteQuery({query: {kind}}));
+  const kind = openKinds.find(open => open === view.kind);
+  const pages = usePages(
+    useListWarningsInfiniteQuery({query: {kind, sort, order}}),
+  );
   const listRef = useListTop<Warning>(kind);
 
   const lowInView = counts.low_stock > 0 && (!kind || kind === 'low_stock');
+
+  const openSubject = (warning: Warning) =>
+    detail.open(warning.id, {
+      name: warning.kind === 'overdue' ? 'PartnerDetail' : 'ProductDetail',
+      params: {id: warning.refId},
+    });
+
+  const toolbar = openKinds.length > 1 && (
+    <ChipChoice
+      label={t('lists.show')}
+      options={[
+        {value: null, label: t('common.all')},
+        ...openKinds.map(value => ({
+          value,
+          label: joinNotes(t(`warnings.kinds.${value}`), String(counts[value])),
+        })),
+      ]}
+      value={kind ?? null}
+      onChange={to => change({kind: to ?? undefined})}
+    />
+  );
+  const empty = (
+    <EmptyState
+      icon="checkmark-circle-outline"
+      tone="good"
+      title={t('warnings.none')}
+      message={t('warnings.noneHint')}
+    />
+  );
+  const list = {...pages, keyOf: idOf, toolbar, empty};
 
   return (
     <Screen
       title={t('common.places.Warnings')}
       scroll={false}
+      span="full"
       footer={lowInView && canPost('purchase') && <ReorderButton />}
     >
-      <PagedList
-        {...list}
-        ref={listRef}
-        toolbar={
-          openKinds.length > 1 && (
-            <ChipChoice
-              label={t('lists.show')}
-              options={[
-                {value: null, label: t('common.all')},
-                ...openKinds.map(value => ({
-                  value,
-                  label: joinNotes(
-                    t(`warnings.kinds.${value}`),
-                    String(counts[value]),
-                  ),
-                })),
-              ]}
-              value={kind ?? null}
-              onChange={setChosen}
+      {wide ? (
+        <WarningsTable
+          {...list}
+          {...detail.opened}
+          {...sortable(listSorts.warnings, view, change)}
+          kind={kind}
+          onOpen={openSubject}
+        />
+      ) : (
+        <PagedList
+          {...list}
+          ref={listRef}
+          renderItem={warning => (
+            <WarningRow
+              warning={warning}
+              onPress={() => openSubject(warning)}
             />
-          )
-        }
-        keyOf={warning => warning.id}
-        renderItem={warning => <WarningRow warning={warning} />}
-        empty={
-          <EmptyState
-            icon="checkmark-circle-outline"
-            tone="good"
-            title={t('warnings.none')}
-            message={t('warnings.noneHint')}
-          />
-        }
-      />
+          )}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {BarChart} from 'react-native-chart-kit/v2';
 import {G, Rect, Text as SvgText} from 'react-native-svg';
 import {useFormat} from '../../../hooks/useFormat';
+import {useWidth} from '../../../hooks/useWidth';
 import {fonts} from '../../../theme/fonts';
 import {useColors} from '../../../theme/useColors';
-import {useWidth} from '../useWidth';
 import {useShortFigure} from './useShortFigure';
 
 export interface Bar {

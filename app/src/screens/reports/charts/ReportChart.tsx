@@ -12,33 +12,42 @@ interface Props {
   page: ReportPage;
 }
 
-/** A report's chart. One day's bar or one row's share would only repeat the total, and is left out. */
+/** One day's bar or one row's share would only repeat the total, and is left out. */
+export function hasChart(
+  {chart}: ReportDefinition,
+  period: Period,
+  page: ReportPage,
+) {
+  if (!chart || page.rows.length === 0) return false;
+  return {
+    ages: true,
+    trend: period.from < period.to,
+    share: page.chart.length > 1,
+  }[chart.kind];
+}
+
 export function ReportChart({report, period, page}: Props) {
   const {nobody} = useRowText(report);
   const {chart} = report;
-  if (!chart || page.rows.length === 0) return null;
+  if (!chart || !hasChart(report, period, page)) return null;
 
   switch (chart.kind) {
     case 'ages':
       return <AgesChart totals={page.totals} />;
     case 'trend':
       return (
-        period.from < period.to && (
-          <TrendChart figure={chart.figure} days={page.chart} period={period} />
-        )
+        <TrendChart figure={chart.figure} days={page.chart} period={period} />
       );
     case 'share':
       return (
-        page.chart.length > 1 && (
-          <ShareChart
-            figure={chart.figure}
-            largest={page.chart.map(({label, value}) => ({
-              label: label ?? nobody,
-              value,
-            }))}
-            total={page.totals[chart.figure] ?? '0'}
-          />
-        )
+        <ShareChart
+          figure={chart.figure}
+          largest={page.chart.map(({label, value}) => ({
+            label: label ?? nobody,
+            value,
+          }))}
+          total={page.totals[chart.figure] ?? '0'}
+        />
       );
   }
 }

@@ -12,6 +12,7 @@ import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {SettingsGroup} from '../../../components/cards/SettingsGroup';
 import {ListRow} from '../../../components/lists/ListRow';
+import {Columns} from '../../../components/screen/Columns';
 import {Loaded} from '../../../components/states/Loaded';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {useFormat} from '../../../hooks/useFormat';
@@ -83,21 +84,32 @@ export function Dashboard({period, preset, onRetry}: Props) {
       {({totals}) => (
         <>
           <StaleNotice error={error} onRetry={onRetry} />
-          <Indicators now={totals} before={before?.totals} onOpen={open} />
-          <Text variant="caption" className="-my-1 text-center">
-            {t('reports.dashboard.comparedWith', {period: periodText(earlier)})}
-          </Text>
-          {trend && (
-            <TrendChart
-              figure="sales"
-              days={trend.chart}
-              period={charted}
-              focusFrom={period.from}
-            />
-          )}
-          {top && (
-            <TopSales products={top.chart} onPress={() => open('top-sales')} />
-          )}
+          <Columns>
+            <>
+              <Indicators now={totals} before={before?.totals} onOpen={open} />
+              <Text variant="caption" className="-my-1 text-center">
+                {t('reports.dashboard.comparedWith', {
+                  period: periodText(earlier),
+                })}
+              </Text>
+            </>
+            <>
+              {trend && (
+                <TrendChart
+                  figure="sales"
+                  days={trend.chart}
+                  period={charted}
+                  focusFrom={period.from}
+                />
+              )}
+              {top && (
+                <TopSales
+                  products={top.chart}
+                  onPress={() => open('top-sales')}
+                />
+              )}
+            </>
+          </Columns>
           <SettingsGroup>
             {ADJUSTMENTS.filter(
               ([figure]) => !isZero(totals[figure] ?? ZERO),

@@ -8,11 +8,11 @@ import {Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
 import {Card} from '../../../components/cards/Card';
 import {useFormat} from '../../../hooks/useFormat';
+import {useWidth} from '../../../hooks/useWidth';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {classes} from '../../../theme/classes';
 import {columnWidth, LEAST_NAME_WIDTH} from '../table/columns';
-import {useWidth} from '../useWidth';
 
 /** The report that lists what a line is made of. */
 const OPENS: Partial<Record<StatementLine['figure'], ReportName>> = {
@@ -131,7 +131,7 @@ export function StatementTable({lines, period, earlier}: Props) {
     const text = wholeMonthsIn(dates)
       ? [...ends].join(' – ')
       : periodText(dates);
-    return text.replace('– ', '–\n');
+    return text.replace(' – ', '–\n');
   }
 
   return (
@@ -143,7 +143,7 @@ export function StatementTable({lines, period, earlier}: Props) {
               key={at}
               variant="small"
               tone={at ? 'muted' : 'accent'}
-              className="pl-2 text-right"
+              className="text-right"
               style={{width}}
             >
               {headingOf(dates)}

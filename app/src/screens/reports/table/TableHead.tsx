@@ -1,4 +1,5 @@
-import type {Sort, Sorting, SortOrder} from '@stockslip/core/reports/columns';
+import type {SortOrder} from '@stockslip/core/lists/sorting';
+import type {Sort, Sorting} from '@stockslip/core/reports/columns';
 import {
   subjectSortOf,
   type ReportDefinition,
@@ -8,10 +9,10 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
+import {ARROWS} from '../../../components/table/sorting';
 import {withoutColumn, type TableColumn} from './columns';
 import {useRowText} from './useRowText';
 
-const ARROWS = {asc: 'arrow-up', desc: 'arrow-down'} as const;
 const LEAST_WIDTH = 44;
 
 interface HeadingProps {

@@ -50,6 +50,14 @@ export function useRowText({subjects, side}: ReportDefinition) {
     }
   }
 
+  const partsOf = (row: ReportRow, subject: RowSubject, dated = true) =>
+    [
+      subject === subjects[0] && row.correction && t('reports.correction'),
+      describe(row, subject, dated),
+    ]
+      .flat()
+      .filter(part => typeof part === 'string');
+
   const isCredit = (figures: ReportFigures, figure: Figure) =>
     (side ? BALANCES : DEBTS).includes(figure) &&
     dec(figures[figure] ?? ZERO).lt(ZERO);
@@ -61,12 +69,10 @@ export function useRowText({subjects, side}: ReportDefinition) {
         ? t(`reports.partners.${side}`)
         : t(`reports.subjects.${subject}`),
 
+    subject: partsOf,
     /** A row's title, and then its details. */
     subjects: (row: ReportRow, dated: boolean) =>
-      [
-        row.correction && t('reports.correction'),
-        ...subjects.flatMap(subject => describe(row, subject, dated)),
-      ].filter(part => typeof part === 'string'),
+      subjects.flatMap(subject => partsOf(row, subject, dated)),
 
     figure(figures: ReportFigures, figure: Figure, money = format.amount) {
       const value = dec(figures[figure] ?? ZERO);

@@ -1,4 +1,4 @@
-import {useFormat} from '../../hooks/useFormat';
+import {useFormat} from './useFormat';
 
 /** A count for i18next: `count` picks the plural form, and `n` is it with thousands separators. */
 export function useCount() {

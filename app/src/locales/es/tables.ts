@@ -1,0 +1,31 @@
+import type {tables as source} from '../en/tables';
+import type {Translation} from '../translation';
+
+export const tables: Translation<typeof source> = {
+  number: 'Número',
+  reference: 'Referencia',
+  paidThen: 'Pago inicial',
+  draft: 'Borrador',
+  lines: 'Líneas',
+  warning: 'Aviso',
+  limit: 'Límite',
+  noticed: 'Detectado',
+  now: 'Ahora',
+  chart: 'Gráfico',
+  documents_one: '{{n}} documento',
+  documents_other: '{{n}} documentos',
+  voidedLeftOut_one: 'Sin contar {{n}} anulado',
+  voidedLeftOut_other: 'Sin contar {{n}} anulados',
+  products_one: '{{n}} producto',
+  products_other: '{{n}} productos',
+  partners_one: '{{n}} contacto',
+  partners_other: '{{n}} contactos',
+  members_one: '{{n}} socio',
+  members_other: '{{n}} socios',
+  drafts_one: '{{n}} borrador',
+  drafts_other: '{{n}} borradores',
+  warnings_one: '{{n}} aviso',
+  warnings_other: '{{n}} avisos',
+  events_one: '{{n}} registro',
+  events_other: '{{n}} registros',
+};

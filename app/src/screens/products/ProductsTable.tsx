@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import type {Column, Columns} from '../../components/table/columns';
+import {PagedTable} from '../../components/table/PagedTable';
+import {useCount} from '../../hooks/useCount';
+import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
+import type {ListTableProps} from '../../parts/lists/listTable';
+import {useProductColumns} from '../../parts/products/useProductColumns';
+import type {Catalogue} from '../../sync/catalogue';
+import type {ProductFilter} from '../../sync/search';
+import type {StockedProduct} from '../../sync/stockLevels';
+import {useTotals} from '../../sync/useTotals';
+import {useProductActions} from './useProductActions';
+
+type Props = ListTableProps<StockedProduct, 'products'> & {
+  filter: ProductFilter;
+};
+
+const COUNTED = ['products'] as const;
+const countOf = (catalogue: Catalogue, filter: ProductFilter) =>
+  catalogue.countProducts(filter);
+
+export function ProductsTable({filter, ...list}: Props) {
+  'use memo';
+  const {t} = useTranslation();
+  const counted = useCount();
+  const format = useFormat();
+  const seesCost = usePermissions().can('seeCost');
+  const actionsOf = useProductActions();
+  const {code, name, unit, qtyIn} = useProductColumns();
+  const count = useTotals(COUNTED, filter, countOf);
+
+  const price = (
+    key: 'costPrice' | 'wholesalePrice' | 'retailPrice',
+  ): Column<StockedProduct> => ({
+    key,
+    title: t(`products.${key}`),
+    kind: 'figure',
+    text: product => product[key] && format.price(product[key]),
+  });
+
+  const columns: Columns<StockedProduct> = [
+    code,
+    name,
+    {
+      key: 'barcode',
+      title: t('products.barcode'),
+      kind: 'fact',
+      text: ({barcode}) => barcode,
+      tone: () => 'muted',
+      spare: 5,
+    },
+    qtyIn(),
+    unit,
+    seesCost && {...price('costPrice'), spare: 4},
+    {...price('wholesalePrice'), spare: 3},
+    {...price('retailPrice'), strong: true},
+  ];
+
+  return (
+    <PagedTable
+      {...list}
+      label={t('common.places.Products')}
+      columns={columns}
+      filteredBy={filter}
+      actionsOf={actionsOf}
+      totals={
+        count === undefined
+          ? undefined
+          : {rows: count, label: t('tables.products', counted(count))}
+      }
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import type {RowSubject} from '@stockslip/core/reports/columns';
+import {
+  subjectSortOf,
+  totalsOf,
+  type ReportDefinition,
+} from '@stockslip/core/reports/definitions';
+import type {ReportPage, ReportRow} from '@stockslip/core/reports/page';
+import {firstOrderOf, sortsOf} from '@stockslip/core/reports/request';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {Chip} from '../../../components/choices/Chip';
+import type {Column} from '../../../components/table/columns';
+import {PagedTable} from '../../../components/table/PagedTable';
+import {useLayout} from '../../../hooks/useLayout';
+import {joinNotes} from '../../../parts/records/joinNotes';
+import {hasChart, ReportChart} from '../charts/ReportChart';
+import {byIndex, type ReportLayoutProps} from './layout';
+import {useRowText} from './useRowText';
+
+/** More columns than this leave no room for a chart at their side. */
+const MOST_BESIDE_A_CHART = 4;
+/** In a lower window, a chart above the table would leave it only a few rows. */
+const HEIGHT_FOR_A_CHART = 900;
+
+const FACTS: readonly RowSubject[] = ['date', 'document'];
+
+function useColumns(report: ReportDefinition): Column<ReportRow>[] {
+  'use memo';
+  const {t} = useTranslation();
+  const text = useRowText(report);
+  const [first] = report.subjects;
+
+  return [
+    ...report.subjects.map((subject): Column<ReportRow> => ({
+      key:
+        subject === first && subjectSortOf(report) === 'name'
+          ? 'name'
+          : subject,
+      title: text.heading(subject),
+      kind: FACTS.includes(subject)
+        ? 'fact'
+        : subject === first
+          ? 'name'
+          : 'words',
+      text: row => text.subject(row, subject)[0],
+      note: row => joinNotes(...text.subject(row, subject).slice(1)),
+      strong: subject === first,
+    })),
+    ...report.figures.map((figure): Column<ReportRow> => ({
+      key: figure,
+      title: t(`reports.figures.${figure}`),
+      kind: 'figure',
+      text: row => text.figure(row, figure),
+      tone: row => text.tone(row, figure),
+      strong: figure === report.headline,
+    })),
+  ];
+}
+
+type Props = ReportLayoutProps & {title: string; filteredBy: object};
+
+/** A report in a wide window, where every subject and figure has a column. */
+export function WideReport({
+  title,
+  report,
+  period,
+  summary,
+  toolbar,
+  openerOf,
+  ...list
+}: Props) {
+  'use memo';
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const text = useRowText(report);
+  const columns = useColumns(report);
+  const [wanted, setWanted] = useState<boolean>();
+
+  const beside =
+    useLayout() === 'desk' && columns.length <= MOST_BESIDE_A_CHART;
+  const charted = summary && hasChart(report, period, summary);
+  const chartShown = wanted ?? (beside || height >= HEIGHT_FOR_A_CHART);
+  const chart = charted && chartShown && (
+    <ReportChart report={report} period={period} page={summary} />
+  );
+
+  const totalsRow = ({totals}: ReportPage) => ({
+    label: t(report.top ? 'reports.totalOfAll' : 'reports.total'),
+    // Such as a statement's opening balance.
+    note: joinNotes(
+      ...totalsOf(report)
+        .filter(figure => !report.figures.includes(figure))
+        .map(
+          figure =>
+            `${t(`reports.figures.${figure}`)} ${text.figure(totals, figure)}`,
+        ),
+    ),
+    figures: Object.fromEntries(
+      totalsOf(report).map(figure => [figure, text.figure(totals, figure)]),
+    ),
+  });
+
+  return (
+    <PagedTable
+      {...list}
+      label={title}
+      keyOf={byIndex}
+      columns={columns}
+      totals={summary && totalsRow(summary)}
+      sorts={Object.fromEntries(
+        sortsOf(report).map(sort => [sort, firstOrderOf(report, sort)]),
+      )}
+      onOpen={row => openerOf(row)?.()}
+      pane={beside && chart && <View className="w-[360px]">{chart}</View>}
+      toolbar={
+        <>
+          <View className="flex-row items-start gap-3">
+            <View className="flex-1 flex-row flex-wrap gap-x-6 gap-y-3">
+              {toolbar}
+            </View>
+            {charted && (
+              <View className="-my-[5px]">
+                <Chip
+                  label={t('tables.chart')}
+                  icon="bar-chart-outline"
+                  selected={chartShown}
+                  onPress={() => setWanted(!chartShown)}
+                />
+              </View>
+            )}
+          </View>
+          {!beside && chart}
+        </>
+      }
+    />
+  );
+}

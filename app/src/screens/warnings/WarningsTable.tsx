@@ -1,0 +1,93 @@
+import {dayIn} from '@stockslip/core/dates/calendar';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
+import {useTranslation} from 'react-i18next';
+import type {Columns} from '../../components/table/columns';
+import {PagedTable} from '../../components/table/PagedTable';
+import {useCount} from '../../hooks/useCount';
+import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
+import type {ListTableProps} from '../../parts/lists/listTable';
+import {usePeriodText} from '../../parts/reports/usePeriodText';
+import {useStockText} from '../../parts/stock/useStockText';
+import {
+  useListWarningsInfiniteQuery,
+  useWarningCounts,
+} from '../../services/warningsApi';
+import {useLimitText, warningLooks} from './warningLooks';
+
+type Props = ListTableProps<Warning, 'warnings'> & {kind?: WarningKind};
+
+export function WarningsTable({kind: shown, ...list}: Props) {
+  'use memo';
+  const {t} = useTranslation();
+  const counted = useCount();
+  const format = useFormat();
+  const periodText = usePeriodText();
+  const limitText = useLimitText();
+  const {withUnit} = useStockText();
+  const {timeZone} = useSession().company;
+  const count = useWarningCounts()[shown ?? 'total'];
+  const overdue = useListWarningsInfiniteQuery({
+    query: {kind: shown, totals: 'true', limit: 1},
+  }).currentData?.pages[0]?.totals?.overdue;
+
+  const columns: Columns<Warning> = [
+    {
+      key: 'name',
+      title: t('common.name'),
+      kind: 'name',
+      text: ({name}) => name,
+    },
+    {
+      key: 'kind',
+      title: t('tables.warning'),
+      kind: 'words',
+      text: ({kind}) => t(`warnings.kinds.${kind}`),
+      tone: ({kind}) => warningLooks[kind].tone,
+    },
+    {
+      key: 'limit',
+      title: t('tables.limit'),
+      kind: 'fact',
+      text: limitText,
+      tone: () => 'muted',
+      spare: 1,
+    },
+    {
+      key: 'since',
+      title: t('tables.noticed'),
+      kind: 'fact',
+      text: ({createdAt}) => {
+        const day = dayIn(timeZone, new Date(createdAt));
+        return periodText({from: day, to: day});
+      },
+      spare: 2,
+    },
+    {
+      key: 'figure',
+      title: t('tables.now'),
+      kind: 'figure',
+      strong: true,
+      text: ({figure, unit}) =>
+        unit === null ? format.money(figure) : withUnit(figure, unit),
+    },
+  ];
+
+  return (
+    <PagedTable
+      {...list}
+      label={t('common.places.Warnings')}
+      columns={columns}
+      filteredBy={{shown}}
+      totals={{
+        rows: count,
+        label: t('tables.warnings', counted(count)),
+        note:
+          overdue &&
+          !isZero(overdue) &&
+          t('partners.overdue', {amount: format.money(overdue)}),
+      }}
+    />
+  );
+}

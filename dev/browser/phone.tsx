@@ -1,9 +1,8 @@
 import './phone.css';
-import '../../web/src/desk/pointer.css';
 import {App} from '@stockslip/app/src/App';
+import {listenToKeys} from '@stockslip/web/src/desk/keys';
+import {pageAt} from '@stockslip/web/src/desk/page';
 import {createRoot} from 'react-dom/client';
-import {listenToKeys} from '../../web/src/desk/keys';
-import {pageAt} from '../../web/src/desk/page';
 import {browserDevices} from './browserDevices';
 import {Panels} from './panels/Panels';
 import {setTextSize} from './standIns/textSize';
@@ -11,8 +10,10 @@ import {setTextSize} from './standIns/textSize';
 const fontScale = localStorage.getItem('fontScale');
 if (fontScale) setTextSize(Number(fontScale));
 
-// The phone app has no keyboard or address bar. As anything else, the app gets the real ones.
-const devices = window.parent.document.documentElement.dataset.as
+// The phone app has no mouse, keyboard or address bar. As anything else, the app gets the real ones.
+const inBrowser = Boolean(window.parent.document.documentElement.dataset.as);
+if (inBrowser) void import('../../web/src/desk/pointer.css');
+const devices = inBrowser
   ? {...browserDevices, keys: listenToKeys(), page: pageAt('/phone.html#/')}
   : browserDevices;
 

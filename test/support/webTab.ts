@@ -31,13 +31,13 @@ export async function startTab(
     atHome,
 
     /** By a code that the server mails, and on to Home. */
-    async signIn(address: string) {
+    async signIn(address: string, landing = common.places.Home) {
       await tab.fill(auth.address.label, address);
       await tab.tap(auth.code.send);
       const field = tab.control('textbox', auth.code.label);
       await field.waitFor();
       await field.fill(mailbox.codeFor(address));
-      await atHome();
+      await tab.control('heading', landing).waitFor();
     },
 
     /** Waits until the app's files are kept for a start with no network. */

@@ -41,7 +41,7 @@ export function PaperView({
         contentContainerStyle={{padding: GUTTER}}
         tabIndex={0}
         ListHeaderComponent={
-          <View className="gap-3">
+          <View className="w-full max-w-[560px] gap-3 self-center">
             {children}
             <View
               className="h-3.5 self-center rounded-t border-x border-t border-muted/30 bg-paper"

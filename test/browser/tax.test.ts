@@ -42,7 +42,7 @@ test('T1 to T3 on screen, of which T3 waits with no signal while the law changes
   await editor.choosePartner('Embassy');
   await phone.see('30.09 + Tax 0.00');
   await editor.choosePartner('Harbour Café');
-  await phone.see('10.03 / each · Standard 20%');
+  await phone.see('10.03 / each · Tax 20%');
   expect(await editor.total()).toContain('36.11');
   await editor.post();
   const sale = await latest(shop);

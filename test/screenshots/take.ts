@@ -27,6 +27,7 @@ import {recordScenes} from './recordScenes';
 import type {Scene} from './scene';
 import {SETS, SIZES, STATES} from './sets';
 import {saveStrip} from './strip';
+import {taxedTradeScenes} from './taxedTradeScenes';
 import {
   accountantScenes,
   taxedRecordScenes,
@@ -107,7 +108,8 @@ async function takeSets(owner) {
     const scenesIn = (words: Phone['words']) => {
       if (user === 'nobody') return signInScenes(words, mailbox.codeFor);
       if (user === 'keeper') return keeperScenes(words, depot, mailbox.codeFor);
-      if (user === 'taxedOwner') return taxedRecordScenes(words);
+      if (user === 'taxedOwner')
+        return [...taxedRecordScenes(words), ...taxedTradeScenes(words)];
       if (user === 'accountant') return accountantScenes();
       return [
         tradeScenes,

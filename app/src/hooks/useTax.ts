@@ -1,7 +1,7 @@
 import {taxNameOf} from '@stockslip/core/company/tax';
 import type {LineRate} from '@stockslip/core/drafts/draft';
 import {dec} from '@stockslip/core/numbers/decimal';
-import {percentText, rateText} from '@stockslip/core/slips/taxRows';
+import {percentText, rateText, taxText} from '@stockslip/core/slips/taxRows';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLists} from '../sync/useLists';
@@ -36,8 +36,10 @@ export function useTax() {
       percentText: (percent: string) => percentText(percent, {format}),
       rateLabel,
       /** What a draft's line says of its rate: nothing, in a company without tax. */
-      lineLabel: (rate: LineRate | null) =>
-        rate || rates.length > 0 ? rateLabel(rate) : undefined,
+      lineLabel(rate: LineRate | null) {
+        if (rate) return taxText(rate, {format, taxName: name});
+        return rates.length > 0 ? rateLabel(null) : undefined;
+      },
       labelOf: (id?: string | null) => rateLabel(rateOf(id)),
     };
   }, [taxRates, name, format, t]);

@@ -136,8 +136,12 @@ export function priceDocument(
     ? totalsByRate(lines, source, shareOfTax)
     : totalsByRate(lines, document, ownTax);
   const tax = sum(taxes, rate => rate.tax);
-  const entered = sum(lines, line => line.amount);
-  const net = taxIncluded ? entered.minus(tax) : entered;
+  const untaxed = lines.filter(line =>
+    taxes.every(({taxRateId}) => taxRateId !== line.taxRateId),
+  );
+  const net = sum(taxes, rate => rate.net).plus(
+    sum(untaxed, line => line.amount),
+  );
   const total = net.plus(tax);
 
   let known: LineFigures[] | undefined;

@@ -7,6 +7,7 @@ import type {Pack, Product} from '../records/schemas';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {orderedUnits} from './inspection';
 import {NO_RATE, usualRate} from './lineRates';
+import {setTaxIncluded} from './priceKinds';
 import {
   isPriced,
   withSuggestedPrice,
@@ -224,7 +225,11 @@ export const restoreLine = (
   id: string,
 ): Draft => ({
   ...draft,
-  lines: putBack(draft.lines, before.lines, id),
+  lines: putBack(
+    draft.lines,
+    setTaxIncluded(before, draft.taxIncluded).lines,
+    id,
+  ),
   moneyLines: putBack(draft.moneyLines, before.moneyLines, id),
 });
 

@@ -17,7 +17,13 @@ import {basePack} from '../records/packs';
 import {withinBought} from './boughtPrices';
 import {restDraft} from './derived';
 import {draftFigures, setStatedTaxes} from './figures';
-import {changeLine, stepLine, withFigures} from './lines';
+import {
+  changeLine,
+  removeLine,
+  restoreLine,
+  stepLine,
+  withFigures,
+} from './lines';
 import {holdingTax, setTaxIncluded, startsTaxIncluded} from './priceKinds';
 import {draftProblems, requestOf} from './request';
 import {
@@ -120,6 +126,13 @@ describe('a price is converted on a document of the other kind', () => {
     const draft = addWeighed(draftOf('sale'), addition, label, pricingWith());
     expect(draftFigures(draft)).toMatchObject({net: '2.50', total: '3.00'});
     expect(terms(setTaxIncluded(draft, true))).toEqual([12, '20']);
+  });
+
+  test('a removed line that is put back after the switch', () => {
+    const before = withMug('sale', {taxIncluded: true});
+    const [{id}] = before.lines;
+    const switched = setTaxIncluded(removeLine(before, id), false);
+    expect(terms(restoreLine(switched, before, id))).toEqual([10, '20']);
   });
 
   test('but a typed one stays', () => {

@@ -13,23 +13,28 @@ export const percentText = (percent: string, {format}: Percents) =>
 export const rateText = ({name, percent}: Rate, wording: Percents) =>
   name.includes('%') ? name : `${name} ${percentText(percent, wording)}`;
 
+/** Such as "VAT 20%". A rate of zero goes by its name, such as Export, which says why nothing is charged. */
+export const taxText = (
+  rate: Rate,
+  wording: Percents & Pick<Wording, 'taxName'>,
+) =>
+  isZero(rate.percent)
+    ? rateText(rate, wording)
+    : `${wording.taxName} ${percentText(rate.percent, wording)}`;
+
 /** The net and each rate's tax: the rows above the total, on paper and on screen. */
 export function taxRowsOf(
   {net, taxes = []}: Pick<SlipContent, 'net' | 'taxes'>,
   wording: Wording,
 ): TotalRow[] {
   if (!net || taxes.length === 0) return [];
-  const {language, taxName, format} = wording;
+  const {language, format} = wording;
   const labels = slipLabels[language];
-  // The name of a rate of zero, such as Export, says why nothing is charged.
-  const called = (rate: Rate) =>
-    isZero(rate.percent)
-      ? rateText(rate, wording)
-      : `${taxName} ${percentText(rate.percent, wording)}`;
+  const highestFirst = [...taxes].sort((a, b) => dec(b.percent).cmp(a.percent));
   return [
     {label: labels.net, amount: net},
-    ...taxes.map(rate => ({
-      label: labels.taxOn(called(rate), format.amount(rate.net)),
+    ...highestFirst.map(rate => ({
+      label: labels.taxOn(taxText(rate, wording), format.amount(rate.net)),
       amount: rate.tax,
     })),
   ];

@@ -126,7 +126,7 @@ const copyOf =
       catalogue.lists().accounts,
     );
     // Prices that bore no tax are of neither kind.
-    if (document.taxes.length === 0)
+    if (document.taxes.length === 0 && !document.sourceId)
       entered.taxIncluded = dispatch(usuallyIncludesTax(document.type));
     const copy = withRatesOfCopy(
       entered.replaces ? entered : inCurrentUnits(entered, products),

@@ -24,7 +24,7 @@ export const documents = {
   companyTaxNumber: 'Our tax number',
   partnerTaxNumber: 'Their tax number',
   taxIncluded: 'incl. {{percent}} {{tax}}',
-  taxAdded: '+ {{percent}} {{tax}}',
+  taxAdded: 'plus {{percent}} {{tax}}',
   memberCard: 'Member card',
   points: 'Points',
   handledBy: 'Handled by',

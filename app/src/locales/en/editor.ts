@@ -155,7 +155,7 @@ export const editor = {
     other: 'The other side’s number for this, such as their order.',
   },
   service: 'Service',
-  freight: 'Service · added to the goods’ cost',
+  freight: 'Added to goods’ cost',
   onlyServices: 'It has only services, so there is nothing to count.',
   isService: '{{name}} is a service, and has no stock.',
   tax: {

@@ -33,7 +33,7 @@ export const documents: Translation<typeof source> = {
   companyTaxNumber: 'Nuestra id. fiscal',
   partnerTaxNumber: 'Su id. fiscal',
   taxIncluded: 'con {{tax}} {{percent}}',
-  taxAdded: '+ {{tax}} {{percent}}',
+  taxAdded: 'más {{tax}} {{percent}}',
   memberCard: 'Tarjeta de socio',
   points: 'Puntos',
   handledBy: 'Responsable',

@@ -167,7 +167,7 @@ export const editor: Translation<typeof source> = {
     other: 'El número que le da la otra parte, como su pedido.',
   },
   service: 'Servicio',
-  freight: 'Servicio · se suma al coste de la mercancía',
+  freight: 'Se suma al coste',
   onlyServices: 'Solo tiene servicios, así que no hay nada que contar.',
   isService: '{{name}} es un servicio y no tiene existencias.',
   tax: {
@@ -183,8 +183,7 @@ export const editor: Translation<typeof source> = {
     onInvoice: '{{tax}} de la factura',
     corrected: '{{tax}} según la factura del proveedor.',
     dropCorrection: 'Quitar ajuste',
-    lapsed:
-      'Las líneas cambiaron y se recalculó el {{tax}}. Compáralo con la factura.',
+    lapsed: 'Se recalculó el {{tax}}. Compáralo con la factura.',
   },
 
   addAmount: 'Añadir un importe',

@@ -140,7 +140,7 @@ export const editor: Translation<typeof source> = {
     other: '对方的编号，例如订单号。',
   },
   service: '服务',
-  freight: '服务 · 计入商品成本',
+  freight: '计入商品成本',
   onlyServices: '本单只有服务，无需验货。',
   isService: '{{name}} 是服务，没有库存。',
   tax: {

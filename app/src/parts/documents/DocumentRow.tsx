@@ -5,7 +5,6 @@ import {Badge} from '../../components/basics/Badge';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useAppNavigation} from '../../navigation/types';
-import {joinNotes} from '../records/joinNotes';
 import {usePeriodText} from '../reports/usePeriodText';
 import {documentLooks} from './documentLooks';
 
@@ -18,16 +17,14 @@ export function DocumentRow({document}: {document: DocumentSummary}) {
   const {id, type, number, date, partnerName, reference} = document;
   const voided = document.status === 'voided';
   const typeName = t(`common.documentTiles.${type}`);
+  const which = partnerName ? `${typeName} ${number}` : number;
 
   return (
     <ListRow
       icon={documentLooks[type].icon}
       iconTone={voided ? 'muted' : documentLooks[type].tone}
       title={partnerName ?? typeName}
-      subtitle={joinNotes(
-        partnerName ? `${typeName} ${number}` : number,
-        reference,
-      )}
+      subtitle={reference ? `${which}\n${reference}` : which}
       badge={
         voided && <Badge label={t('documents.statuses.voided')} tone="bad" />
       }

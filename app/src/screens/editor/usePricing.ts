@@ -54,17 +54,22 @@ export function useTaxSetup(): Pricing['tax'] {
   );
 }
 
-/** Gives the lines their rates again on opening, and when a record that names one changes. */
-export function useUsualRates({id, partner}: Draft) {
+export function useFollowRates(draftId: string) {
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const attempt = useAttempt();
+  return useStableHandler(
+    () => void attempt(() => dispatch(followRates(draftId, catalogue))),
+  );
+}
+
+/** Gives the lines their rates again on opening, and when a record that names one changes. */
+export function useUsualRates({id, partner}: Draft) {
+  const catalogue = useCatalogue();
   const taxed = useLists().taxRates.length > 0;
   const partnerRateId =
     usePartner(taxed ? partner?.id : null).data?.taxRateId ?? null;
-  const follow = useStableHandler(
-    () => void attempt(() => dispatch(followRates(id, catalogue))),
-  );
+  const follow = useFollowRates(id);
 
   useEffect(() => {
     if (!taxed) return undefined;

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/feedback/useToast';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {useEditorTools} from './editorContext';
+import {useFollowRates} from './usePricing';
 
 /** Removes a line at once, and offers Undo. */
 export function useRemoveLine() {
@@ -12,6 +13,7 @@ export function useRemoveLine() {
   const toast = useToast();
   const {draftId, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
+  const followRates = useFollowRates(draftId);
 
   return useCallback(
     ({id, name}: {id: string; name: string}) => {
@@ -22,15 +24,18 @@ export function useRemoveLine() {
         message: t('editor.removed', {name}),
         action: {
           label: t('common.undo'),
-          onPress: () =>
+          onPress() {
             edit(current => {
               const restored = restoreLine(current, before, id);
               const inspection = inspectionAfterUndo(restored, before, id);
               return {...restored, inspection};
-            }),
+            });
+            // The partner may have changed while the line was away.
+            followRates();
+          },
         },
       });
     },
-    [t, toast, readDraft, edit],
+    [t, toast, readDraft, edit, followRates],
   );
 }

@@ -1,23 +1,27 @@
 import type {LineRate} from '@stockslip/core/drafts/draft';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
+import {Field} from '../../../components/inputs/Field';
 import {useTax} from '../../../hooks/useTax';
 
 interface Props {
   value: LineRate | null;
+  /** Beside other chips, it needs its label in sight. */
+  labelled?: boolean;
   onChange: (taxRateId: string | null) => void;
 }
 
 /** Chooses a line's tax rate. A company without tax sees nothing. */
-export function RateChips({value, onChange}: Props) {
+export function RateChips({value, labelled, onChange}: Props) {
   const {t} = useTranslation();
   const {name, rates, rateLabel} = useTax();
   const isOffered = !value || rates.some(({id}) => id === value.id);
   const offered = isOffered ? rates : [...rates, value];
   if (offered.length === 0) return null;
-  return (
+  const label = t('tax.rate', {tax: name});
+  const chips = (
     <ChipChoice
-      label={t('tax.rate', {tax: name})}
+      label={label}
       options={[...offered, null].map(rate => ({
         value: rate?.id ?? null,
         label: rateLabel(rate),
@@ -26,4 +30,5 @@ export function RateChips({value, onChange}: Props) {
       onChange={onChange}
     />
   );
+  return labelled ? <Field label={label}>{chips}</Field> : chips;
 }

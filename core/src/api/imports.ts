@@ -25,7 +25,10 @@ const undoState = pastImport.extend({
   kept: z.number(),
   /** The first few records that an undo would keep. `taken` means that another record now has its old code or barcode. */
   keptRecords: z.array(
-    z.object({name: z.string(), reason: z.enum(['used', 'changed', 'taken'])}),
+    z.object({
+      name: z.string(),
+      reason: z.enum(['used', 'changed', 'taken', 'inactive_rate']),
+    }),
   ),
 });
 export type UndoState = z.output<typeof undoState>;

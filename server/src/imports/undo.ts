@@ -23,7 +23,7 @@ interface Touched<Whole> {
   /** Both null for a record that it made. */
   undo: Undo<Whole> | null;
   fields: FieldChange[] | null;
-  obstacle: 'undone' | 'used' | 'changed' | null;
+  obstacle: 'undone' | 'used' | 'changed' | 'inactive_rate' | null;
 }
 
 const isUndone = (change: string) => `exists(
@@ -45,6 +45,8 @@ const findTouched = statement<Touched<never>>(`
     when exists(
       select from changes later where (later.company_id, later.subject_id) = ($1, c.subject_id)
         and later.id > c.id and not ${isUndone('later')} offset 0) then 'changed'
+    when undo #>> '{fields,taxRateId}' in (
+      select id::text from tax_rates where company_id = $1 and not active) then 'inactive_rate'
     end as obstacle
   from changes c where company_id = $1 and import_id = $2 and action <> 'undone' order by subject_id`);
 

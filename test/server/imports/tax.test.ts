@@ -144,6 +144,29 @@ test('a service takes no stock, and goods that have some do not become one', asy
   expect((await productsOf(owner))[0].service).toBe(true);
 });
 
+test('undoing an import leaves a product alone whose old rate has been deactivated', async () => {
+  const {owner, rates} = await companyWithRates();
+  await commit(owner, 'products', ['Name,VAT %', 'Bread,5.5', 'Soap,Zero']);
+  const {importId: id} = await commit(owner, 'products', [
+    'Name,VAT %',
+    'Bread,21',
+    'Soap,21',
+  ]);
+  await owner.updateTaxRate({
+    params: {id: rates.Reduced},
+    body: {active: false},
+  });
+
+  expect((await owner.getImport({params: {id}})).keptRecords).toEqual([
+    {name: 'Bread', reason: 'inactive_rate'},
+  ]);
+  await owner.undoImport({params: {id}});
+  expect(await productsOf(owner)).toMatchObject([
+    {taxRateId: rates.Standard},
+    {taxRateId: rates.Zero},
+  ]);
+});
+
 test('a clerk’s file sets no partner’s rate, and a bad e-mail costs no row', async () => {
   const {sales} = await companyWithRates();
   const {notes, columns} = await commit(sales, 'partners', [

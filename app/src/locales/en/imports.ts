@@ -182,6 +182,7 @@ export const imports = {
     reasons: {
       used: 'A document has used it since',
       changed: 'It was changed since',
+      inactive_rate: 'Its old tax rate has been deactivated',
       taken: 'Another record now has its old code or barcode',
     },
   },

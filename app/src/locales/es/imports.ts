@@ -185,6 +185,7 @@ export const imports: Translation<typeof source> = {
     reasons: {
       used: 'Un documento lo usó después',
       changed: 'Se cambió después',
+      inactive_rate: 'Su tipo impositivo anterior está desactivado',
       taken: 'Otro registro tiene ahora su código anterior',
     },
   },

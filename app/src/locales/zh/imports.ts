@@ -161,6 +161,7 @@ export const imports: Translation<typeof source> = {
     reasons: {
       used: '之后已有单据使用',
       changed: '之后被修改过',
+      inactive_rate: '原税率已停用',
       taken: '原编码或条码已被其他记录使用',
     },
   },

@@ -105,9 +105,13 @@ export function TaxRates() {
       <ListRow
         icon="calculator-outline"
         title={tax.name}
-        subtitle={(['retailPrice', 'wholesalePrice'] as const)
-          .map(price => joinNotes(t(`products.${price}`), priceNote(price)))
-          .join('\n')}
+        subtitle={
+          tax.on
+            ? (['retailPrice', 'wholesalePrice'] as const)
+                .map(price => `${t(`products.${price}`)} ${priceNote(price)}`)
+                .join('\n')
+            : t('tax.off')
+        }
         chevron={can('manageCompany')}
         onPress={
           can('manageCompany') ? () => setSheet({name: 'settings'}) : undefined

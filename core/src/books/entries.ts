@@ -34,7 +34,7 @@ export interface Movement extends Omit<LedgerEntry, 'postingSign'>, Turn {
   kind: MovementKind;
   /** The quantity moved, counted or opened with, in the product's own unit. */
   givenQty: string;
-  /** What it is worth where stock does not decide that: what a purchase cost, or a linked return's cost. */
+  /** What it is worth where stock does not decide that: what a purchase or its return cost with any freight, or a linked sale return's cost. */
   givenValue: string | null;
   /** The product's cost price at posting, for stock that has never had an average. */
   costPrice: string;

@@ -7,7 +7,7 @@ import {
   type DocumentLine,
 } from '../documents/lines';
 import type {PricedDocument} from '../documents/pricing';
-import {documentTypes} from '../documents/types';
+import {documentTypes, type StockEffect} from '../documents/types';
 import {
   dec,
   fixed,
@@ -25,6 +25,7 @@ import {shareOf} from './valuation';
 interface Booked {
   qty: Decimal;
   worth: Decimal;
+  net: Decimal;
   givenQty: string;
 }
 
@@ -36,10 +37,11 @@ function bookedBy<Key extends 'lineNo' | 'productId'>(
   const sums = new Map<StockEntry[Key], Booked>();
   for (const entry of entries) {
     if (entry.postingSign === -1 || entry.kind === 'move_in') continue;
-    const {qty = ZERO, worth = ZERO} = sums.get(entry[key]) ?? {};
+    const {qty = ZERO, worth = ZERO, net = ZERO} = sums.get(entry[key]) ?? {};
     sums.set(entry[key], {
       qty: qty.plus(entry.qty),
       worth: worth.plus(entry.value).plus(entry.correction),
+      net: net.plus(entry.net),
       givenQty: entry.givenQty,
     });
   }
@@ -59,6 +61,24 @@ function oneCountEach(movements: NewMovement[]) {
     else counts.set(movement.productId, movement);
   }
   return [...counts.values()];
+}
+
+/** What a line's goods are worth, unless stock decides that. `source` is the same product on what a linked return undoes. */
+function worthOf(
+  stock: StockEffect,
+  qty: Decimal,
+  stockCost: Decimal,
+  source?: Booked,
+) {
+  if (stock === 'buy') return stockCost;
+  const hasMoved = source && !isZero(source.qty);
+  if (stock !== 'send_back')
+    return hasMoved ? shareOf(source.worth, qty, source.qty) : null;
+  // Or else the freight that these goods bore would stay behind on others.
+  const freight = hasMoved
+    ? shareOf(source.worth.minus(source.net), qty, source.qty)
+    : ZERO;
+  return stockCost.plus(freight);
 }
 
 /** The stock movements that a document's lines ask for. */
@@ -82,16 +102,7 @@ export function movementsOf(
   const {stock, bills = 0} = documentTypes[type];
   if (!stock || !warehouseId) return [];
   const kind = stock === 'move' ? 'move_out' : stock;
-  const sold = bookedBy('productId', sourceEntries);
-
-  function worthOf(productId: string, qty: Decimal, stockCost: Decimal) {
-    if (stock === 'buy' || stock === 'send_back')
-      return fixed(stockCost, 'value');
-    const sale = sold.get(productId);
-    return sale && !isZero(sale.qty)
-      ? fixed(shareOf(sale.worth, qty, sale.qty), 'value')
-      : null;
-  }
+  const ofSource = bookedBy('productId', sourceEntries);
 
   const movements = document.lines.flatMap((line, lineNo): NewMovement[] => {
     const product = isProductLine(line) && products.get(line.productId);
@@ -100,6 +111,7 @@ export function movementsOf(
     const {productId} = line;
     const {net, stockCost} = pricing.lines[lineNo]!;
     const qty = dec(line.baseQty ?? baseQty(enteredQty(line), line.factor));
+    const worth = worthOf(stock, qty, stockCost, ofSource.get(productId));
     const movement: NewMovement = {
       documentId: id,
       type,
@@ -113,7 +125,7 @@ export function movementsOf(
       lineNo,
       kind: line.service ? 'service' : kind,
       givenQty: fixed(qty, 'qty'),
-      givenValue: worthOf(productId, qty, stockCost),
+      givenValue: worth && fixed(worth, 'value'),
       costPrice: product.costPrice,
       sourceId,
       partnerId,

@@ -5,7 +5,13 @@ const valueAfter = (...movements) =>
   movements
     .reduce(
       (held, [kind, givenQty, givenValue = null]) =>
-        valueMovement(held, {kind, givenQty, givenValue, costPrice: '7'}).after,
+        valueMovement(held, {
+          kind,
+          givenQty,
+          givenValue,
+          net: '0',
+          costPrice: '7',
+        }).after,
       NOTHING_HELD,
     )
     .value.toFixed(6);

@@ -9,7 +9,7 @@ import {
   type Decimal,
   type DecimalSource,
 } from '../numbers/decimal';
-import type {CostMemory, Movement, MovementKind} from './entries';
+import type {CostMemory, MovementKind, StockEntry} from './entries';
 
 /** What a warehouse holds of a product part-way through valuing its movements. */
 export interface RunningHolding extends CostMemory {
@@ -79,6 +79,7 @@ function leaving(
 interface Given {
   qty: Decimal;
   worth: Decimal | null;
+  net: string;
   costPrice: string;
 }
 
@@ -97,6 +98,7 @@ const comeIn: Rule = (held, {qty, worth, costPrice}) => {
   return leaving(held, qty, worth, left);
 };
 
+/** The goods take their freight with them, but the supplier gives back only their net. */
 const sendBack: Rule = (held, given) => {
   const worth = (given.worth ?? ZERO).neg();
   const after = held.qty.minus(given.qty);
@@ -107,7 +109,7 @@ const sendBack: Rule = (held, given) => {
           min(held.value.plus(worth), worthAt(held.highCost, after)),
         )
       : held.value.plus(goOut(held, given).value);
-  return leaving(held, given.qty.neg(), worth, left);
+  return leaving(held, given.qty.neg(), dec(given.net), left);
 };
 
 const rules: Record<MovementKind, Rule> = {
@@ -156,12 +158,14 @@ export function valueMovement(
     kind,
     givenQty,
     givenValue,
+    net,
     costPrice,
-  }: Pick<Movement, 'kind' | 'givenQty' | 'givenValue' | 'costPrice'>,
+  }: Pick<StockEntry, 'kind' | 'givenQty' | 'givenValue' | 'net' | 'costPrice'>,
 ) {
   const given = {
     qty: dec(givenQty),
     worth: givenValue === null ? null : dec(givenValue),
+    net,
     costPrice,
   };
   const effect = rules[kind](held, given);

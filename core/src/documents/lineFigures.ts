@@ -30,7 +30,7 @@ export interface LineFigures {
   /** What it counts as in sales, purchases, income or expenses. */
   net: Decimal;
   tax: Decimal;
-  /** What it adds to the cost of goods when bought, or takes off when sent back. */
+  /** What it adds to the cost of goods when bought, with its share of any freight. Otherwise it is `net`. */
   stockCost: Decimal;
 }
 

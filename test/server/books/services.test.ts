@@ -76,6 +76,19 @@ test('refunded, it corrects the cost, and sending the goods back too leaves noth
   ]);
 });
 
+test('goods sent back take their freight with them, which is a cost until it is refunded', async () => {
+  await shop.buy([line('10', '5'), sugar('10', '3')]);
+  const sourceId = (await landed()).id;
+  const books = async () => [...(await values()), await profit()];
+
+  await shop.sendBack(line('4', '6'), {sourceId});
+  expect(await books()).toEqual(['89.60', '52.00', '-2.40']);
+  await shop.sendBack([line('6', '6'), sugar('10', '2')], {sourceId});
+  expect(await books()).toEqual(['50.00', '30.00', '-8.00']);
+  await shop.sendBack(freight('8'), {sourceId});
+  expect(await books()).toEqual(['50.00', '30.00', '0.00']);
+});
+
 test('sold, it needs no stock and has no cost, and comes back no more often', async () => {
   const sale = await shop.sell([freight('5'), freight('5')]);
   expect((await shop.report('dashboard')).totals).toMatchObject({

@@ -52,5 +52,7 @@ export function shareOfTax(
     whole,
   );
   const soFar = quotient(back.times(rate.tax), whole, 'amount');
-  return max(soFar.minus(rate.returned.tax), ZERO);
+  const share = max(soFar.minus(rate.returned.tax), ZERO);
+  // The odd cents that voided returns leave may be more than a small amount can hold.
+  return taxIncluded ? min(share, amount) : share;
 }

@@ -54,6 +54,21 @@ test('T1, T2: tax is worked out once for a rate, and comes back in cumulative sh
   expect([await due(), await owed()]).toEqual(['0.00', '0.00']);
 });
 
+test('after voids, a return’s included tax is never more than it gives back', async () => {
+  await stockUp();
+  const sale = await shop.sell(line('10', '0.01'), {taxIncluded: true});
+  const oneBack = () => takeBack(sale, piece('1'));
+  const returns = [];
+  while (returns.length < 10) returns.push(await oneBack());
+  for (const one of returns) if (one.tax === '0.01') await shop.void(one);
+
+  expect([await oneBack(), await oneBack()]).toMatchObject([
+    {net: '0.00', tax: '0.01'},
+    {net: '0.00', tax: '0.01'},
+  ]);
+  expect([await due(), await owed()]).toEqual(['0.00', '0.00']);
+});
+
 test('T3: prices that include tax, at two rates', async () => {
   await stockUp();
   const [high, low] = [await shop.addRate('21'), await shop.addRate('4')];

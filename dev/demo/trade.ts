@@ -1,7 +1,7 @@
 import {dayToDate, type Day} from '@stockslip/core/dates/calendar';
-import {documentTotal} from '@stockslip/core/documents/amounts';
+import {lineAmount} from '@stockslip/core/documents/amounts';
 import type {PostedDocument} from '@stockslip/core/documents/document';
-import {dec, fixed, min, ONE, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, fixed, min, ONE, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {basePack, packPrice} from '@stockslip/core/records/packs';
 import type {Dice} from './dice';
 import {maxStockOf, minStockOf} from './riverside';
@@ -138,7 +138,7 @@ async function sell({shop, dice, date}: TradingDay) {
     });
   if (lines.length === 0) return undefined;
 
-  const total = documentTotal(lines);
+  const total = sum(lines, lineAmount);
   const waived = dice.chance(0.3) ? total.mod(ONE) : ZERO;
   return shop.post({
     type: 'sale',

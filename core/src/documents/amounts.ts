@@ -1,4 +1,4 @@
-import {dec, ONE, quotient, round, sum, ZERO} from '../numbers/decimal';
+import {dec, ONE, quotient, round, ZERO} from '../numbers/decimal';
 
 interface Figures {
   qty?: string | null;
@@ -13,16 +13,13 @@ interface Figures {
 export function lineAmount(line: Figures) {
   const {qty, factor, price, priceFactor, discount, amount} = line;
   if (qty == null || price == null) return dec(amount ?? ZERO);
-  const net = dec(qty)
+  const exact = dec(qty)
     .times(price)
     .times(ONE.minus(discount ?? ZERO));
   return priceFactor
-    ? quotient(net.times(factor ?? ONE), dec(priceFactor), 'amount')
-    : round(net, 'amount');
+    ? quotient(exact.times(factor ?? ONE), dec(priceFactor), 'amount')
+    : round(exact, 'amount');
 }
-
-export const documentTotal = (lines: readonly Figures[]) =>
-  sum(lines, lineAmount);
 
 /** A quantity of packs, in the product's own unit. */
 export const exactQty = (qty: string, factor?: string | null) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {documentTotal} from '../documents/amounts';
+import {lineAmount} from '../documents/amounts';
 import {inspectedUnits, orderedUnits} from '../drafts/inspection';
 import {linesLeftOver, linesToPost} from '../drafts/partialDelivery';
 import {dec, sum} from '../numbers/decimal';
@@ -185,7 +185,7 @@ describe('finishing', () => {
       scanned(orderOf(cases('a', '2')), CASE, ...times(5, CAN)),
     );
     expect(goods(linesToPost(order))).toEqual(['1 case', '5 can']);
-    expect(documentTotal(linesToPost(order)).toString()).toBe('12.08');
+    expect(sum(linesToPost(order), lineAmount).toString()).toBe('12.08');
     expect(goods(linesLeftOver(order))).toEqual(['19 can']);
   });
 

@@ -45,7 +45,8 @@ async function reportsAfter(story, server) {
     swapped(await wholeReport(owner, name, swapped(query, ids)), keys);
 }
 
-describe.each([71, 72])(
+// These stories have no tax, which the in-memory server lacks.
+describe.each([69, 72])(
   'after story %i, SQL and plain folds give the same',
   seed => {
     let bySql, byFolds;

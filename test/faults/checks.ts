@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import {queryOnce} from '../support/database';
 import {checkJournal} from '../support/journal';
 import {modelBooks} from '../support/stories/model';
+import {checkReplies} from '../support/stories/replies';
 import {storedBooks} from '../support/stories/storedBooks';
 import {historyOf} from './history';
+import {checkPhoneTotals} from './phoneTotals';
 import {judgeRace} from './verdicts';
 
 /** Compares one company's books with what its clients were told. */
 export async function checkCompany(databaseUrl, company, story, told) {
-  const {companyId} = company;
+  const {companyId, ids} = company;
   const stored = await queryOnce(
     databaseUrl,
     'select id, number, status from documents where company_id = $1 order by seq',
@@ -34,11 +36,14 @@ export async function checkCompany(databaseUrl, company, story, told) {
   );
 
   const history = await historyOf(databaseUrl, companyId, told.posts);
-  const standing = judgeRace(story.allowNegative, history, told);
+  const judge = judgeRace(story, history, told);
+  checkReplies(told.replies, judge.bills, ids);
+  await checkPhoneTotals(company, history, told.replies);
+
   const books = await storedBooks(databaseUrl, company);
   assert.deepEqual(
     books,
-    modelBooks(standing),
+    modelBooks(judge.standingBills()),
     'expected the model’s balances',
   );
 

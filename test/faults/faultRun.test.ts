@@ -4,6 +4,7 @@ import {faultRun} from './faultRun';
 test('the books survive killed servers, cut connections and a bad network', async () => {
   const counts = await faultRun({seed: 1, documents: 600, kills: 4});
   expect(counts.kills).toBe(4);
+  expect(counts['documents with tax']).toBeGreaterThan(100);
   for (const fault of [
     'database cuts',
     'connections broken',

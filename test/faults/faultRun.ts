@@ -51,7 +51,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     );
     if (storyDice.chance(0.5)) story.allowNegative = [];
     const {owner, company} = await newCompany(steadyServer);
-    const ids = await createCast(owner, story.allowNegative);
+    const ids = await createCast(owner, story);
     const told = await trade(
       story,
       ids,
@@ -66,6 +66,8 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
       story,
       told,
     );
+    for (const {taxes} of told.replies.values())
+      if (taxes.length > 0) tally('documents with tax');
     for (const {verdict} of told.refusals)
       tally(`refused: ${verdict.split(' ')[0]}`);
   }

@@ -20,11 +20,13 @@ export async function trade(story, ids, clients, send, onDocument) {
     /** Each document's number and status, by its id. */
     confirmed: new Map(),
     posts: new Map(),
+    replies: new Map(),
     confirmedAt: new Map(),
     refusals: [],
   };
 
-  async function confirm(step, {id, number, status}) {
+  async function confirm(step, reply) {
+    const {id, number, status} = reply;
     const earlier = told.confirmed.get(id);
     assert.equal(
       number,
@@ -33,6 +35,7 @@ export async function trade(story, ids, clients, send, onDocument) {
     );
     if (earlier?.status !== 'voided') told.confirmed.set(id, {number, status});
     if (step.post) told.posts.set(id, step.post);
+    told.replies.set(id, reply);
     if (!told.confirmedAt.has(nameOf(step)))
       told.confirmedAt.set(nameOf(step), Date.now());
     if (!earlier) await onDocument();

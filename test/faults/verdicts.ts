@@ -28,10 +28,10 @@ const possibleArrivals = ({step, sentAt, answeredAt}, history) =>
 /**
  * Each step of the history must have been allowed at its place, and each refusal
  * be the right one at some place that the books passed while it was under way.
- * Gives the documents that stand.
+ * Gives the judge as the history leaves it.
  */
-export function judgeRace(allowNegative, history, {confirmedAt, refusals}) {
-  const judge = createJudge(allowNegative);
+export function judgeRace(story, history, {confirmedAt, refusals}) {
+  const judge = createJudge(story);
   let unexplained = refusals.map(refusal => ({
     ...refusal,
     ...spanOf(refusal, history, confirmedAt),
@@ -63,5 +63,5 @@ export function judgeRace(allowNegative, history, {confirmedAt, refusals}) {
     [],
     'expected a reason for each refusal',
   );
-  return judge.standing();
+  return judge;
 }

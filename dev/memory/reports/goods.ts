@@ -3,6 +3,7 @@ import {
   ADJUSTING_TYPES,
   BUYING_TYPES,
   SELLING_TYPES,
+  typesBilling,
 } from '@stockslip/core/documents/groups';
 import {dec, isZero, sum} from '@stockslip/core/numbers/decimal';
 import {
@@ -16,13 +17,20 @@ import {
 const among = (types: readonly string[]) => (entry: StockEntry) =>
   types.includes(entry.type);
 const isSale = among(SELLING_TYPES);
+const isBill = among(typesBilling(1));
+
+/** Sold or bought, and below zero on a return. */
+const tradedQty = (entry: StockEntry) =>
+  dec(entry.givenQty).times(
+    String(entry.postingSign * (isBill(entry) ? 1 : -1)),
+  );
 
 function sold(entry: StockEntry): Fact {
   const cost = dec(entry.value).plus(entry.correction).neg();
   const profit = dec(entry.net).minus(cost);
   return {
     about: entry,
-    figures: {qty: dec(entry.qty).neg(), amount: entry.net, cost, profit},
+    figures: {qty: tradedQty(entry), amount: entry.net, cost, profit},
   };
 }
 
@@ -31,9 +39,14 @@ const corrected = (entry: StockEntry): Fact => ({
   figures: {cost: entry.correction, profit: dec(entry.correction).neg()},
 });
 
+const bought = (entry: StockEntry): Fact => ({
+  about: entry,
+  figures: {qty: tradedQty(entry), amount: entry.net},
+});
+
 const moved = (entry: StockEntry): Fact => ({
   about: entry,
-  figures: {qty: entry.qty, amount: entry.net, value: entry.value},
+  figures: {qty: entry.qty, value: entry.value},
 });
 
 /** The entries of those document lines whose `figure` still comes to something. */
@@ -61,7 +74,7 @@ export const goodsSold: Fold = ({books}, request) => ({
 export const goodsBought: Fold = ({books}, request) => ({
   facts: entriesWithin(books, books.stockEntries, request)
     .filter(among(BUYING_TYPES))
-    .map(moved),
+    .map(bought),
 });
 
 export const countDifferences: Fold = ({books}, request) => {

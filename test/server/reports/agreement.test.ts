@@ -2,7 +2,7 @@ import {shiftDay} from '@stockslip/core/dates/calendar';
 import {dec, fixed, sum} from '@stockslip/core/numbers/decimal';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {newCompany} from '../../support/company';
-import {checkJournal} from '../../support/journal';
+import {checkJournal, readJournal} from '../../support/journal';
 import {wholeReport} from '../../support/reports';
 import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
@@ -16,7 +16,7 @@ const total = (rows, figure) =>
     'amount',
   );
 
-describe.each([61, 62])('the reports of story %i', seed => {
+describe.each([61, 63])('the reports of story %i', seed => {
   let owner, ids;
   beforeAll(async () => {
     ({owner} = await newCompany(server));
@@ -31,6 +31,10 @@ describe.each([61, 62])('the reports of story %i', seed => {
     const detail = await report('sales-detail');
     const ledger = await totals('receivables-ledger');
     const {sales, receipts, waived, expenses} = dashboard;
+    const taxed = (await report('tax-detail')).rows.filter(({type}) =>
+      type.startsWith('sale'),
+    );
+    const billed = fixed(dec(sales).plus(total(taxed, 'salesTax')), 'amount');
 
     expect(Number(sales)).not.toBe(0);
     expect(detail.totals).toMatchObject({
@@ -48,16 +52,16 @@ describe.each([61, 62])('the reports of story %i', seed => {
       sales,
       ...(await totals('income-detail')),
     });
-    expect(await totals('daily-receivables')).toMatchObject({added: sales});
+    expect(await totals('daily-receivables')).toMatchObject({added: billed});
     expect(await totals('sales-collections')).toEqual({
-      sales,
+      sales: billed,
       collected: receipts,
       waived,
     });
     expect(ledger).toMatchObject({
       receipts,
       waived,
-      sales: fixed(dec(sales).plus(ledger.returns), 'amount'),
+      sales: fixed(dec(billed).plus(ledger.returns), 'amount'),
     });
     expect(await totals('daily-expenses')).toEqual({amount: expenses});
     expect(await totals('expense-detail')).toEqual({amount: expenses});
@@ -88,6 +92,32 @@ describe.each([61, 62])('the reports of story %i', seed => {
 
   test('have the journal’s balances', async () => {
     for (const to of [MIDDLE, LAST_DAY]) await checkJournal(owner, to);
+  });
+
+  test('have the same balances when the journal is taken in two parts', async () => {
+    const roundedApart = [
+      'Cost of sales',
+      'Stock losses',
+      'Rounding differences',
+    ];
+    async function balances(...periods) {
+      const sums = {};
+      for (const dates of periods) {
+        for (const {Account, Debit, Credit} of await readJournal(
+          owner,
+          dates,
+        )) {
+          const key = roundedApart.includes(Account) ? 'costs' : Account;
+          sums[key] = dec(sums[key] ?? '0')
+            .plus(Debit || `-${Credit}`)
+            .toFixed(2);
+        }
+      }
+      return sums;
+    }
+    expect(await balances({to: MIDDLE}, {from: shiftDay(MIDDLE, 1)})).toEqual(
+      await balances({}),
+    );
   });
 
   test('close at the partners’ and the accounts’ balances', async () => {

@@ -28,5 +28,6 @@ export const amountOf = ({amount, qty, price, discount}) =>
         UNIT * UNIT * 10_000n,
       ) * 10_000n;
 
-export const total = lines =>
-  lines.reduce((sum, line) => sum + amountOf(line), 0n);
+/** Adds up figures, or one field of each item. */
+export const sumOf = (items, field?) =>
+  items.reduce((sum, item) => sum + (field ? item[field] : item), 0n);

@@ -9,9 +9,10 @@ export type Ids = Record<string, string>;
 
 export async function createCast(
   owner: ApiClient,
-  allowNegative: Story['allowNegative'],
+  {allowNegative, taxed}: Story,
 ) {
   const makers = {
+    ...(taxed && {taxRates: 'createTaxRate'}),
     products: 'createProduct',
     partners: 'createPartner',
     warehouses: 'createWarehouse',
@@ -21,13 +22,14 @@ export async function createCast(
   } as const;
   const ids: Ids = {};
   for (const kind of Object.keys(makers) as (keyof typeof makers)[]) {
-    for (const [key, fields] of Object.entries<object>(cast[kind])) {
+    for (const [key, {taxRateId, ...fields}] of Object.entries(cast[kind])) {
       const body = {
         ...(kind === 'cards'
           ? {cardNo: key, holder: key}
           : {name: `The ${key}`}),
         ...(kind === 'products' && {code: key, unit: 'each'}),
         ...fields,
+        taxRateId: ids[taxRateId],
       };
       ids[key] = (await owner[makers[kind]]({body} as never)).id;
     }
@@ -55,27 +57,29 @@ export function callFor(step: Step, ids: Ids) {
 
 /**
  * Tells a story to a fresh company through the API. `outcomes` has how each step
- * ended and how it should have, and `standing` the documents left, as they happened.
+ * ended and how it should have, and `replies` what each post was answered, by id.
  */
 export async function playStory(
   owner: ApiClient,
-  {allowNegative, steps}: Story,
+  story: Story,
   timeOfNextStep = () => new Date(),
 ) {
-  const ids = await createCast(owner, allowNegative);
-  const judge = createJudge(allowNegative);
+  const ids = await createCast(owner, story);
+  const judge = createJudge(story);
   const outcomes = [];
-  for (const step of steps) {
+  const replies = new Map();
+  for (const step of story.steps) {
     const expected = judge.verdictOn(step, +timeOfNextStep());
     const [route, request] = callFor(step, ids);
     try {
-      const {createdAt} = await owner[route](request);
-      judge.accept(step, Date.parse(createdAt));
+      const reply = await owner[route](request);
+      if ('post' in step) replies.set(reply.id, reply);
+      judge.accept(step, Date.parse(reply.createdAt));
       outcomes.push({step, expected, got: ACCEPTED});
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status >= 500) throw error;
       outcomes.push({step, expected, got: asVerdict(error.error, ids)});
     }
   }
-  return {ids, outcomes, standing: judge.standing()};
+  return {ids, outcomes, replies, judge};
 }

@@ -1,9 +1,10 @@
 // Says how each step of a story must end. Like the model, it shares no code with the product.
 import {millionths, written} from './arithmetic';
+import {billOf} from './bills';
 import {asIfAtOnce, placeAmong, type Happening} from './happened';
 import {checkpoints, shortProducts} from './quantities';
-import {unitsOf} from './records';
-import {refundDue, sourceLineOf} from './shares';
+import {isService, unitsOf} from './records';
+import {sourceLineOf, withFigures} from './shares';
 
 export const ACCEPTED = 'accepted';
 
@@ -24,6 +25,16 @@ export function asVerdict({code, products = []}, ids) {
   );
 }
 
+/** Services bought alone, or a supplier's tax that is more than its lines come to. */
+function objectionToBill(post, taxed) {
+  const hasNoGoods = post.type === 'purchase' && post.lines.every(isService);
+  const isOvertaxed = post.taxes?.some(
+    ({taxRateId, tax}) =>
+      millionths(tax) > billOf(post, taxed).taxes[taxRateId].worth,
+  );
+  return (hasNoGoods || isOvertaxed) && 'invalid';
+}
+
 function objectionToReturn(post, source, earlierReturns) {
   if (!source || post.date < source.date) return 'invalid';
   const returns = [...earlierReturns, post];
@@ -38,19 +49,24 @@ function objectionToReturn(post, source, earlierReturns) {
       overdrawn.map(line => line.productId),
     );
 
-  const owed = refundDue([source, ...returns]) - millionths(post.paid);
+  const {total, waived} = withFigures(post, [source, ...earlierReturns]);
+  const owed = total - waived - millionths(post.paid);
   return (owed < 0n || (owed > 0n && !post.partnerId)) && 'invalid';
 }
 
 /** Follows one company's books, step by step. Times are in milliseconds. */
-export function createJudge(allowNegative) {
+export function createJudge({allowNegative, taxed}) {
   let happenings: Happening[] = [];
   let closedThrough = null;
+  /** The figures of each accepted post, by id. */
+  const bills = new Map();
 
   const find = id => happenings.find(({sent}) => sent.id === id);
   const standing = () =>
     happenings.filter(one => one.stands).map(one => one.sent);
-  const returnsOf = id => standing().filter(({sourceId}) => sourceId === id);
+  const standingBills = () => standing().map(({id}) => bills.get(id));
+  const returnsOf = id =>
+    standingBills().filter(({sourceId}) => sourceId === id);
 
   function withPost(post, arrivedAt) {
     const {at, happening} = placeAmong(happenings, post, arrivedAt);
@@ -89,9 +105,11 @@ export function createJudge(allowNegative) {
     if ([replacesId, sourceId].some(named => named && !find(named)))
       return 'not_found';
     if (find(replacesId)?.stands) return 'invalid';
-    const source = standing().find(one => one.id === sourceId);
+    const source = standingBills().find(one => one.id === sourceId);
     return (
-      (sourceId && objectionToReturn(post, source, returnsOf(sourceId))) ||
+      (sourceId
+        ? objectionToReturn(post, source, returnsOf(sourceId))
+        : objectionToBill(post, taxed)) ||
       ifClosed(post) ||
       ifStale(post, arrivedAt) ||
       ifShort(post, withPost(post, arrivedAt))
@@ -119,12 +137,16 @@ export function createJudge(allowNegative) {
       ACCEPTED,
 
     accept(step, arrivedAt) {
-      if (step.post) happenings = withPost(step.post, arrivedAt);
-      else if (step.void) happenings = withVoid(step.void);
+      if (step.post) {
+        bills.set(step.post.id, withFigures(step.post, standingBills(), taxed));
+        happenings = withPost(step.post, arrivedAt);
+      } else if (step.void) happenings = withVoid(step.void);
       else closedThrough = step.close;
     },
 
     /** What stands, in the order in which it happened. */
     standing: () => standing().map(asIfAtOnce),
+    standingBills,
+    bills,
   };
 }

@@ -1,8 +1,9 @@
 // The books of a story, worked out from nothing but the documents that stand.
 // It shares no code with the product: whole numbers of millionths, one pass.
-import {amountOf, CENT, divide, millionths, total, UNIT} from './arithmetic';
+import {CENT, divide, millionths, sumOf, UNIT} from './arithmetic';
+import {goodsOf} from './bills';
 import {cast, unitsOf} from './records';
-import {withShares} from './shares';
+import {addTaxReport, profitAndLoss} from './modelReports';
 
 const worth = (qty, rate) => divide(rate.value * qty, rate.qty);
 
@@ -50,26 +51,28 @@ class Shelf {
   }
 }
 
-function moveGoods(document, shelfOf, sales) {
+/** `carried` has, for each bill and product, what its returns take with them: a sale's cost, or a purchase's freight. */
+function moveGoods(document, shelfOf, carried) {
   const counted = {};
-  for (const line of document.lines.filter(line => line.productId)) {
+  for (const line of goodsOf(document)) {
     const {productId} = line;
     const qty = unitsOf(line);
     const shelf = shelfOf(productId, document.warehouseId);
-    const sale = (sales[`${document.sourceId ?? document.id} ${productId}`] ??=
-      {qty: 0n, value: 0n});
+    const source = (carried[
+      `${document.sourceId ?? document.id} ${productId}`
+    ] ??= {qty: 0n, value: 0n});
+    const carry = value => {
+      source.qty += qty;
+      source.value += value;
+      return value;
+    };
+    const linked = document.sourceId ? worth(qty, source) : 0n;
     ({
-      purchase: () => shelf.receive(qty, amountOf(line)),
-      purchase_return: () => shelf.sendBack(qty, amountOf(line)),
-      sale: () =>
-        Object.assign(sale, {
-          qty: sale.qty + qty,
-          value: sale.value - shelf.move(-qty),
-        }),
+      purchase: () => shelf.receive(qty, line.net + carry(line.freight)),
+      purchase_return: () => shelf.sendBack(qty, line.net + linked),
+      sale: () => carry(-shelf.move(-qty)),
       sale_return: () =>
-        document.sourceId
-          ? shelf.receive(qty, worth(qty, sale))
-          : shelf.move(qty),
+        document.sourceId ? shelf.receive(qty, linked) : shelf.move(qty),
       transfer: () =>
         shelfOf(productId, document.toWarehouseId).receive(
           qty,
@@ -84,27 +87,26 @@ function moveGoods(document, shelfOf, sales) {
   }
 }
 
-function moveMoney(
-  {type, partnerId, accountId, toAccountId, refund, lines, ...given},
-  add,
-) {
-  const [paid, waived, all] = [
-    millionths(given.paid),
-    millionths(given.waived),
-    total(lines),
-  ];
+function moveMoney(document, add) {
+  const {type, partnerId, accountId, toAccountId, refund} = document;
+  const {lines, total, waived} = document;
+  const paid = millionths(document.paid);
   const trade = (side, owed, cash) => {
-    add(`${partnerId} ${side}`, owed * (all - paid - waived));
+    add(`${partnerId} ${side}`, owed * (total - paid - waived));
     add(accountId, cash * paid);
   };
   const settle = (side, refundSide, cash) => {
-    const settled = total(lines.filter(line => !line.categoryId)) + waived;
+    const settled =
+      sumOf(
+        lines.filter(line => !line.categoryId),
+        'net',
+      ) + waived;
     add(
       `${partnerId} ${refund ? refundSide : side}`,
       refund ? settled : -settled,
     );
     for (const line of lines)
-      add(line.accountId ?? accountId, cash * amountOf(line));
+      add(line.accountId ?? accountId, cash * (line.net + line.tax));
   };
   ({
     sale: () => trade('receivable', 1n, 1n),
@@ -114,8 +116,8 @@ function moveMoney(
     general_expense: () => trade('payable', 1n, -1n),
     receipt: () => settle('receivable', 'payable', 1n),
     payment: () => settle('payable', 'receivable', -1n),
-    cash_expense: () => add(accountId, -all),
-    fund_transfer: () => [add(accountId, -all), add(toAccountId, all)],
+    cash_expense: () => add(accountId, -total),
+    fund_transfer: () => [add(accountId, -total), add(toAccountId, total)],
   })[type]?.();
 }
 
@@ -133,8 +135,13 @@ export const withoutZeros = figures =>
     Object.entries(figures).filter(([, figure]) => figure !== 0n),
   );
 
-/** Every balance, and every day's gross profit, that is not 0, for standing documents as they happened. */
-export function modelBooks(standing) {
+const toCents = figure => divide(figure, CENT) * CENT;
+
+/**
+ * The balances, each day's gross profit, the tax report and the profit and loss,
+ * from the standing bills as they happened. Figures of 0 are left out.
+ */
+export function modelBooks(documents) {
   const figures = {};
   const add = (key, amount) => (figures[key] = (figures[key] ?? 0n) + amount);
   for (const [key, {openingBalance}] of Object.entries(cast.accounts))
@@ -147,7 +154,7 @@ export function modelBooks(standing) {
   }
 
   const shelves = {};
-  const sales = {};
+  const carried = {};
   const shelfOf = (product, warehouse) =>
     (shelves[`${product} ${warehouse}`] ??= new Shelf(
       cast.products[product].costPrice,
@@ -155,22 +162,29 @@ export function modelBooks(standing) {
   const stockValue = () =>
     Object.values(shelves).reduce((sum, {value}) => sum + value, 0n);
   // What was billed plus what the stock gained, which takes in costs and cost corrections alike.
-  const profits = {};
-  for (const document of withShares(standing).toSorted((a, b) =>
+  const profits = {all: 0n};
+  let stockLosses = 0n;
+  for (const document of documents.toSorted((a, b) =>
     a.date.localeCompare(b.date),
   )) {
-    const {type, date, lines, memberCardId, points} = document;
+    const {type, date, net, memberCardId, points} = document;
     const before = stockValue();
-    moveGoods(document, shelfOf, sales);
+    moveGoods(document, shelfOf, carried);
     moveMoney(document, add);
+    if (type === 'count') stockLosses += before - stockValue();
     if (!(type in TAKINGS)) continue;
     add(`${memberCardId} points`, TAKINGS[type] * points);
-    const profit = TAKINGS[type] * total(lines) + stockValue() - before;
+    const profit = TAKINGS[type] * net + stockValue() - before;
     for (const span of [date, 'all'])
       profits[span] = (profits[span] ?? 0n) + profit;
   }
   for (const [span, profit] of Object.entries(profits))
-    add(`${span} profit`, divide(profit, CENT) * CENT);
+    add(`${span} profit`, toCents(profit));
+  addTaxReport(documents, add);
+  Object.assign(
+    figures,
+    profitAndLoss(documents, toCents(profits.all), toCents(stockLosses)),
+  );
   for (const [place, {qty, value}] of Object.entries(shelves)) {
     add(`${place} qty`, qty);
     add(`${place} value`, value);

@@ -1,10 +1,12 @@
 // What the shelves hold from one document to the next. Like the model, it shares no code with the product.
-import {unitsOf} from './records';
+import {isService, unitsOf} from './records';
 
 const GOES_OUT = ['sale', 'purchase_return', 'transfer'];
 
-export const productsOf = ({lines}) => [
-  ...new Set(lines.flatMap(line => line.productId ?? [])),
+const productsOf = ({lines}) => [
+  ...new Set(
+    lines.flatMap(line => (isService(line) ? [] : (line.productId ?? []))),
+  ),
 ];
 
 /**

@@ -1,12 +1,27 @@
 import {millionths} from './arithmetic';
 
-/** A story's documents name these by key. `cast.ts` makes them in a company. */
+/** A story's documents name these by key. `cast.ts` makes them in a company, with no rates unless the story is taxed. */
 export const cast = {
+  taxRates: {
+    zero: {percent: '0'},
+    reduced: {percent: '5.5'},
+    local: {percent: '7.125'},
+    standard: {percent: '20'},
+  },
   products: {
-    beans: {costPrice: '11.2'},
-    milk: {costPrice: '0.9333', packs: [{unit: 'case', factor: '12'}]},
-    cups: {costPrice: '0', packs: [{unit: 'case', factor: '3'}]},
+    beans: {costPrice: '11.2', taxRateId: 'standard'},
+    milk: {
+      costPrice: '0.9333',
+      packs: [{unit: 'case', factor: '12'}],
+      taxRateId: 'reduced',
+    },
+    cups: {
+      costPrice: '0',
+      packs: [{unit: 'case', factor: '3'}],
+      taxRateId: 'standard',
+    },
     sugar: {costPrice: '2.5'},
+    carriage: {service: true, taxRateId: 'standard'},
   },
   partners: {
     cafe: {kind: 'customer', creditDays: 3},
@@ -16,6 +31,7 @@ export const cast = {
       openingReceivable: '120.50',
       openingPayable: '15.00',
     },
+    abroad: {kind: 'both', taxRateId: 'zero'},
     roaster: {kind: 'supplier', creditDays: 5, openingPayable: '310.00'},
     // Deep in credit on both sides, so that a refund is allowed in any order.
     club: {
@@ -34,11 +50,13 @@ export const cast = {
   accounts: {till: {openingBalance: '200.00'}, bank: {}},
   categories: {
     rent: {kind: 'expense'},
-    fuel: {kind: 'expense'},
-    interest: {kind: 'income'},
+    fuel: {kind: 'expense', taxRateId: 'standard'},
+    interest: {kind: 'income', taxRateId: 'local'},
   },
   cards: {gold: {}},
 } as const;
+
+export const isService = ({productId}) => productId === 'carriage';
 
 /** A line's quantity in its product's own unit. */
 export const unitsOf = ({productId, unit, qty, countedQty}) =>

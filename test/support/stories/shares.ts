@@ -1,66 +1,66 @@
 // What linked returns come to. Like the model, it shares no code with the product.
-import {
-  amountOf,
-  CENT,
-  divide,
-  millionths,
-  total,
-  UNIT,
-  written,
-} from './arithmetic';
+import {amountOf, CENT, divide, millionths, sumOf, UNIT} from './arithmetic';
+import {billOf, withTax} from './bills';
 import {unitsOf} from './records';
 
 const between = (low, figure, high) =>
   figure < low ? low : figure > high ? high : figure;
 
-const pointsOf = ({memberCardId, lines}) =>
-  memberCardId ? (total(lines) / UNIT) * UNIT : 0n;
-
 export const sourceLineOf = ({sourceLine, productId}, source) =>
   sourceLine ?? source.lines.findIndex(sold => sold.productId === productId);
 
-/** Hands out `whole` in step with `size`: the share of all so far, rounded, less what has gone. */
-function sharer(whole, size, step = CENT) {
-  let [back, given] = [0n, 0n];
-  return (part, stated?) => {
-    back += part;
-    const share = size ? divide(whole * back, size * step) * step - given : 0n;
-    const amount = between(0n, stated ?? share, whole - given);
-    given += amount;
-    return amount;
+/** A piece's part of one figure of the whole, by another: the share of all so far, rounded, less what has gone. */
+function shareOf(figure, by, {whole, earlier, piece}, step = CENT) {
+  if (whole[by] === 0n) return 0n;
+  const back = sumOf([...earlier, piece], by);
+  const soFar = divide(whole[figure] * back, whole[by] * step) * step;
+  const gone = sumOf(earlier, figure);
+  return between(gone, soFar, whole[figure]) - gone;
+}
+
+function linesReturned({lines}, source, returns) {
+  const done = returns.flatMap(one => one.lines);
+  for (const line of lines) {
+    const at = sourceLineOf(line, source);
+    const whole = {...source.lines[at], units: unitsOf(source.lines[at])};
+    const earlier = done.filter(other => other.at === at);
+    const piece = {...line, at, units: unitsOf(line), rate: whole.rate};
+    piece.worth = line.price
+      ? between(0n, amountOf(line), whole.worth - sumOf(earlier, 'worth'))
+      : shareOf('worth', 'units', {whole, earlier, piece});
+    done.push(piece);
+  }
+  return done.slice(-lines.length);
+}
+
+function returnOf(post, source, returns) {
+  const lines = linesReturned(post, source, returns);
+  const bill = withTax(lines, source.taxIncluded, (rate, worth) => {
+    const tax = shareOf('tax', 'worth', {
+      whole: source.taxes[rate],
+      earlier: returns.flatMap(({taxes}) => taxes[rate] ?? []),
+      piece: {worth},
+    });
+    return source.taxIncluded ? between(0n, tax, worth) : tax;
+  });
+  const among = {whole: source, earlier: returns, piece: bill};
+  return {
+    ...bill,
+    warehouseId: post.warehouseId ?? source.warehouseId,
+    memberCardId: source.memberCardId,
+    points: shareOf('points', 'total', among, UNIT),
+    waived: between(0n, shareOf('waived', 'total', among), bill.total),
   };
 }
 
-/** Documents in posting order, with their points, and all that a linked return takes from its source. */
-export function withShares(documents) {
-  const byId = new Map(documents.map(one => [one.id, one]));
-  const sharers = {};
-  return documents.map(document => {
-    if (!document.sourceId) return {...document, points: pointsOf(document)};
-    const source = byId.get(document.sourceId);
-    const {ofLine, ofWaived, ofPoints} = (sharers[source.id] ??= {
-      ofLine: source.lines.map(line => sharer(amountOf(line), unitsOf(line))),
-      ofWaived: sharer(millionths(source.waived), total(source.lines)),
-      ofPoints: sharer(pointsOf(source), total(source.lines), UNIT),
-    });
-    const lines = document.lines.map(line => {
-      const at = sourceLineOf(line, source);
-      const stated = line.price ? amountOf(line) : undefined;
-      return {...line, amount: written(ofLine[at](unitsOf(line), stated))};
-    });
-    return {
-      ...document,
-      warehouseId: document.warehouseId ?? source.warehouseId,
-      memberCardId: source.memberCardId,
-      points: ofPoints(total(lines)),
-      waived: written(ofWaived(total(lines))),
-      lines,
-    };
-  });
-}
-
-/** What the last of these documents, a linked return, gives back. */
-export function refundDue(documents) {
-  const {lines, waived} = withShares(documents).at(-1);
-  return total(lines) - millionths(waived);
+/** A post with all its figures. A linked return takes them from among the bills that stand when it is posted. */
+export function withFigures(post, standing, taxed) {
+  if (post.sourceId) {
+    const source = standing.find(({id}) => id === post.sourceId);
+    const returns = standing.filter(({sourceId}) => sourceId === source.id);
+    return {...post, ...returnOf(post, source, returns)};
+  }
+  const bill = billOf(post, taxed);
+  const points = post.memberCardId ? (bill.total / UNIT) * UNIT : 0n;
+  return {...post, ...bill, points, waived: millionths(post.waived)};
 }

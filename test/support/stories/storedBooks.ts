@@ -3,18 +3,30 @@ import {wholeReport} from '../reports';
 import {millionths} from './arithmetic';
 import {withoutZeros} from './model';
 
-async function reportedProfits(owner) {
-  const {rows, totals} = await wholeReport(owner, 'dashboard', {
-    from: '2025-01-01',
-    to: '2025-12-31',
-  });
-  return [...rows, {...totals, date: 'all'}].map(({date, grossProfit}) => ({
-    key: `${date} profit`,
-    figure: grossProfit,
-  }));
+const YEAR = {from: '2025-01-01', to: '2025-12-31'};
+
+async function reportedFigures(owner) {
+  const [days, tax, statement] = await Promise.all(
+    ['dashboard', 'tax', 'profit-and-loss'].map(name =>
+      wholeReport(owner, name, YEAR),
+    ),
+  );
+  return [
+    ...[...days.rows, {...days.totals, date: 'all'}].map(day => [
+      `${day.date} profit`,
+      day.grossProfit,
+    ]),
+    ...tax.rows.flatMap(row =>
+      Object.keys(tax.totals).map(name => [
+        `${row.taxRateId} ${name}`,
+        row[name],
+      ]),
+    ),
+    ...Object.entries(statement.totals),
+  ].map(([key, figure]) => ({key, figure}));
 }
 
-/** A story's balances as PostgreSQL holds them, and its profit as the owner reads it, in the model's form. */
+/** A story's balances as PostgreSQL holds them, and its profit and tax as the owner reads them, in the model's form. */
 export async function storedBooks(databaseUrl, {owner, companyId, ids}) {
   const rows = await queryOnce(
     databaseUrl,
@@ -31,7 +43,7 @@ export async function storedBooks(databaseUrl, {owner, companyId, ids}) {
   );
   return withoutZeros(
     Object.fromEntries(
-      [...rows, ...(await reportedProfits(owner))].map(({key, figure}) => [
+      [...rows, ...(await reportedFigures(owner))].map(({key, figure}) => [
         key.replace(/\S{36}/g, id => keys[id]),
         millionths(figure),
       ]),

@@ -1,13 +1,13 @@
 import {shiftDay} from '@stockslip/core/dates/calendar';
-import {documentTotal} from '@stockslip/core/documents/amounts';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {dec, fixed, min, type Decimal} from '@stockslip/core/numbers/decimal';
 import fc from 'fast-check';
-import {written} from './arithmetic';
+import {CENT, written} from './arithmetic';
+import {billOf} from './bills';
 import {ACCEPTED, createJudge} from './judge';
-import {cast} from './records';
-import {refundDue} from './shares';
+import {cast, isService} from './records';
+import {withFigures} from './shares';
 
 export const FIRST_DAY = '2025-02-20';
 const DAYS = 14;
@@ -18,16 +18,19 @@ export type Step =
 
 export interface Story {
   allowNegative: DocumentType[];
+  /** Whether the company has tax rates. */
+  taxed: boolean;
   steps: Step[];
 }
 
 /** Choices, read one after another from random numbers. */
-function chooser(numbers: number[]) {
+function chooser(numbers: number[], taxed: boolean) {
   let next = 0;
   const below = (bound: number) => numbers[next++ % numbers.length]! % bound;
   const decimal = (most: number, places: number) =>
     dec(`${1 + below(most * 10 ** places)}e-${places}`).toFixed();
   return {
+    taxed,
     below,
     decimal,
     one: <Option>(...options: Option[]) => options[below(options.length)]!,
@@ -39,7 +42,7 @@ type Choose = ReturnType<typeof chooser>;
 type Body = Omit<DocumentRequest, 'id' | 'type'>;
 
 function goods(choose: Choose, most: number) {
-  const productId = choose.one(...Object.keys(cast.products));
+  const productId = choose.one('beans', 'milk', 'cups', 'sugar');
   const hasPacks = productId === 'milk' || productId === 'cups';
   return hasPacks && choose.below(4) === 0
     ? {productId, unit: 'case', qty: choose.decimal(2, 0)}
@@ -52,37 +55,73 @@ const paidOf = (choose: Choose, due: Decimal, partnerId: Body['partnerId']) =>
     'amount',
   );
 
-function settle(
-  choose: Choose,
-  lines: Body['lines'],
-  partnerId: Body['partnerId'],
-  mayWaive = false,
-): Body {
-  const total = documentTotal(lines);
+/** In a taxed story, gives some lines a rate of their own, or none, and says what kind the prices are. */
+function rated(choose: Choose, bill: Body): Body {
+  if (!choose.taxed) return bill;
+  const rates = [...Object.keys(cast.taxRates), 'none'];
+  const usual = choose.one(...rates);
+  return {
+    ...bill,
+    taxIncluded: choose.one(undefined, false, true, true),
+    lines: bill.lines.map(line =>
+      (line.price || line.categoryId) && choose.below(5) < 2
+        ? {...line, taxRateId: choose.one(usual, usual, choose.one(...rates))}
+        : line,
+    ),
+  };
+}
+
+/** Now and then a supplier's tax is a cent or two out, nothing, the most that is allowed, or more. */
+function invoiced(choose: Choose, unrated: Body): Body {
+  const bill = rated(choose, unrated);
+  if (!choose.taxed || choose.below(2)) return bill;
+  const taxes = Object.entries(billOf(bill, true).taxes)
+    .slice(choose.one(0, 0, 1))
+    .map(([taxRateId, {tax, worth}]) => {
+      const near = tax + CENT * choose.one(1n, 2n, tax ? -1n : 0n);
+      const far = choose.one(0n, worth, worth + CENT);
+      return {taxRateId, tax: written(choose.below(4) ? near : far)};
+    });
+  return {...bill, taxes};
+}
+
+function settle(choose: Choose, bill: Body, mayWaive = false): Body {
+  const total = dec(written(billOf(bill, choose.taxed).total));
   const waived =
     mayWaive && choose.below(3) === 0
       ? min(total, dec(choose.decimal(1, 2)))
       : dec('0');
   return {
-    partnerId,
+    ...bill,
     accountId: choose.one('till', 'bank'),
-    paid: paidOf(choose, total.minus(waived), partnerId),
+    paid: paidOf(choose, total.minus(waived), bill.partnerId),
     waived: fixed(waived, 'amount'),
-    lines,
   };
 }
 
 const trade =
-  (partners: string[], most: number) =>
+  (partners: string[], most: number, withTax = rated) =>
   (choose: Choose): Body => {
-    const lines = choose.some(() => ({
-      ...goods(choose, most),
+    const carriage = {productId: 'carriage', qty: choose.decimal(2, 0)};
+    const items = choose.some(() => goods(choose, most));
+    const carried = choose.one(
+      [carriage],
+      [carriage, ...items],
+      [...items, carriage],
+      [carriage, ...items, carriage],
+    );
+    const lines = (choose.below(3) ? items : carried).map(item => ({
+      ...item,
       price: choose.below(12) ? choose.decimal(30, choose.one(2, 2, 4)) : '0',
       discount: choose.one('0', '0', '0.05', '0.333'),
     }));
+    // Samples, which share their freight by quantity.
+    if (choose.below(20) === 0)
+      for (const line of lines) if (!isService(line)) line.price = '0';
+    const partnerId = choose.one(undefined, ...partners);
     return {
       warehouseId: choose.one('shop', 'shop', 'van'),
-      ...settle(choose, lines, choose.one(undefined, ...partners), true),
+      ...settle(choose, withTax(choose, {partnerId, lines}), true),
     };
   };
 
@@ -90,13 +129,13 @@ const card = (choose: Choose) => ({
   memberCardId: choose.one(undefined, 'gold'),
 });
 
-const sold = ['cafe', 'hotel'];
-const bought = ['roaster', 'hotel'];
+const sold = ['cafe', 'hotel', 'abroad'];
+const bought = ['roaster', 'hotel', 'abroad'];
 
 /**
  * A return's cents depend on the returns that stood when it was posted. So that
  * a story can be retold from what stands, a source has either one return, or
- * several of one date that are never voided.
+ * several of one date that are never voided, unless its pace says so.
  */
 const isReturnedInPieces = (sourceId?: string | null) =>
   /[02468]$/.test(sourceId ?? '');
@@ -136,15 +175,20 @@ const returnOf =
       source.date!,
       isReturnedInPieces(sourceId) ? 1 : choose.below(4),
     );
-    const lines = [returnedLine(choose, source)];
-    const due = refundDue([source, ...returnsOf(sourceId), {sourceId, lines}]);
+    const lines = Array.from({length: choose.one(1, 1, 2)}, () =>
+      returnedLine(choose, source),
+    );
+    const bills = [];
+    for (const post of [source, ...returnsOf(sourceId), {sourceId, lines}])
+      bills.push(withFigures(post, bills, choose.taxed));
+    const {total, waived} = bills.at(-1);
     return {
       sourceId,
       partnerId,
       date: date > LAST_DAY ? [LAST_DAY, source.date].sort()[1] : date,
       warehouseId: choose.one('shop', 'van', undefined),
       accountId: choose.one('till', 'bank'),
-      paid: paidOf(choose, dec(written(due)), partnerId),
+      paid: paidOf(choose, dec(written(total - waived)), partnerId),
       lines,
     };
   };
@@ -155,7 +199,7 @@ const settlement =
     const refund = choose.below(5) === 0;
     const waived = choose.one('0', '0', '0', choose.decimal(1, 2));
     const debtor = waived === '0' ? choose.one(...partners) : 'chain';
-    return {
+    const body = {
       refund,
       partnerId: refund ? 'club' : debtor,
       accountId: 'till',
@@ -168,6 +212,7 @@ const settlement =
           : choose.one(undefined, undefined, income),
       })),
     };
+    return income ? rated(choose, body) : body;
   };
 
 const expenses = (choose: Choose) =>
@@ -184,7 +229,7 @@ const bodies: Record<
     ...trade(sold, 6)(choose),
     ...card(choose),
   }),
-  purchase: trade(bought, 12),
+  purchase: trade(bought, 12, invoiced),
   sale_return: returnOf('sale', sold),
   purchase_return: returnOf('purchase', bought),
   transfer: choose => ({
@@ -203,13 +248,20 @@ const bodies: Record<
   }),
   receipt: settlement(sold, 'interest'),
   payment: settlement(bought),
-  cash_expense: choose => ({
-    accountId: 'till',
-    partnerId: choose.one(undefined, 'cafe', 'roaster'),
-    lines: expenses(choose),
-  }),
+  cash_expense: choose =>
+    invoiced(choose, {
+      accountId: 'till',
+      partnerId: choose.one(undefined, 'cafe', 'roaster'),
+      lines: expenses(choose),
+    }),
   general_expense: choose =>
-    settle(choose, expenses(choose), choose.one(undefined, ...bought)),
+    settle(
+      choose,
+      invoiced(choose, {
+        partnerId: choose.one(undefined, ...bought),
+        lines: expenses(choose),
+      }),
+    ),
   fund_transfer: choose => ({
     ...choose.one(
       {accountId: 'till', toAccountId: 'bank'},
@@ -228,10 +280,13 @@ const TYPES = [
   'sale',
   'sale',
   'sale_return',
+  'purchase_return',
 ] as DocumentType[];
 
 interface Pace {
   types: DocumentType[];
+  /** One of a source's several returns may be voided, so the story cannot be retold. */
+  voidsPieces?: boolean;
   /** How many days after the first a step is dated. */
   dayOf(choose: Choose, index: number): number;
 }
@@ -241,6 +296,7 @@ const inNoOrder: Pace = {types: TYPES, dayOf: choose => choose.below(DAYS)};
 /** Five steps a day, a quarter of them back-dated, so that replays stay short however long the story. */
 export const dayByDay: Pace = {
   types: TYPES,
+  voidsPieces: true,
   dayOf: (choose, index) =>
     Math.floor(index / 5) - (choose.below(4) ? 0 : 1 + choose.below(5)),
 };
@@ -251,17 +307,32 @@ export const inARush: Pace = {
   dayOf: (_, index) => Math.floor(index / 100),
 };
 
+/** Few bills, each returned bit by bit. */
+export const backAndForth: Pace = {
+  types: ['sale', 'purchase'].flatMap(type => [
+    type,
+    ...Array(6).fill(`${type}_return`),
+  ]),
+  voidsPieces: true,
+  dayOf: choose => 3 + choose.below(3),
+};
+
 /** Where a clock is moved on by this much at each step, what waited lands between the others. */
 export const SECONDS_A_STEP = 600;
 
-function toSteps(choices: number[][], {types, dayOf}: Pace) {
+function toSteps(
+  choices: number[][],
+  {types, dayOf, voidsPieces}: Pace,
+  taxed: boolean,
+) {
   const documents: DocumentRequest[] = [];
   const voided: DocumentRequest[] = [];
-  return choices.map(chooser).map((choose, index): Step => {
+  return choices.map((numbers, index): Step => {
+    const choose = chooser(numbers, taxed);
     const roll = choose.below(100);
     const voidable = documents
       .slice(-100)
-      .filter(({sourceId}) => !isReturnedInPieces(sourceId));
+      .filter(({sourceId}) => voidsPieces || !isReturnedInPieces(sourceId));
     if (roll < 14 && voidable.length > 0) {
       voided.unshift(choose.one(...voidable));
       return {void: voided[0]!.id};
@@ -293,7 +364,7 @@ const STALENESS = [0n, 0n, 0n, 0n, 0n, 0n, 1000n, -3_000_000n];
 
 /** Gives most counts the book quantities that they meet when the steps are taken in turn, or stale ones. */
 function withBookQuantities(story: Story, choose: Choose) {
-  const judge = createJudge(story.allowNegative);
+  const judge = createJudge(story);
   story.steps.forEach((step, index) => {
     const now = index * SECONDS_A_STEP * 1000;
     if ('post' in step && step.post.type === 'count' && choose.below(5)) {
@@ -311,9 +382,10 @@ function withBookQuantities(story: Story, choose: Choose) {
 const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
-/** Documents, with waits, voids, corrections and closings. Some steps will be refused. */
+/** Documents, with waits, voids, corrections and closings. Some steps will be refused. Every third seed has no tax. */
 export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
-  const numbers = exactly(41, fc.noBias(fc.nat(999_999_999)));
+  const taxed = seed % 3 !== 0;
+  const numbers = exactly(83, fc.noBias(fc.nat(999_999_999)));
   const stories = fc.record({
     allowNegative: fc.subarray<DocumentType>([
       'sale',
@@ -321,11 +393,13 @@ export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
       'transfer',
       'purchase_return',
     ]),
-    steps: exactly(length, numbers).map(choices => toSteps(choices, pace)),
+    steps: exactly(length, numbers).map(choices =>
+      toSteps(choices, pace, taxed),
+    ),
   });
   const [story, forCounts] = fc.sample(fc.tuple(stories, numbers), {
     seed,
     numRuns: 1,
   })[0]!;
-  return withBookQuantities(story, chooser(forCounts));
+  return withBookQuantities({...story, taxed}, chooser(forCounts, taxed));
 }

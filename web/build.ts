@@ -22,7 +22,10 @@ const installable = VitePWA({
   filename: 'serviceWorker.ts',
   injectRegister: false,
   injectManifest: {
-    globPatterns: ['**/*.{html,js,css,wasm,woff2}', '**/IBMPlex*.ttf'],
+    globPatterns: [
+      '**/*.{html,js,css,wasm,woff2}',
+      '**/{IBMPlex,Ionicons}*.ttf',
+    ],
     // SQLite's own workers, which come with it and are never started.
     globIgnores: ['**/sqlite3-*.js'],
     maximumFileSizeToCacheInBytes: 8_000_000,

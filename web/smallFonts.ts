@@ -10,6 +10,13 @@ const require = createRequire(import.meta.url);
 const TEXT_FONTS = ['Inter-Regular', 'Inter-SemiBold', 'Inter-Bold'];
 const ICONS = '@react-native-vector-icons/ionicons';
 
+/** Of Inter's many features, the app uses only these. */
+const SMALL_FORM = {
+  targetFormat: 'woff2',
+  keepFeatures: ['kern', 'calt', 'tnum'],
+  noHinting: true,
+} as const;
+
 const span = (first: number, last: number) =>
   Array.from({length: last - first + 1}, (_, at) => first + at);
 
@@ -29,7 +36,7 @@ function iconsNamedIn(code: string) {
   // A name before a colon and a number is the table of all icons.
   const quoted = new Set(code.match(/(?<=["'`])[a-z-]+(?=["'`](?!:\d{5}))/g));
   return Object.entries(glyphs).flatMap(([name, sign]) =>
-    quoted.has(name) ? sign : [],
+    quoted.has(name) || quoted.has(name.replace(/-outline$/, '')) ? sign : [],
   );
 }
 
@@ -50,11 +57,11 @@ export const smallFonts = (): Plugin => ({
 
     async function fontFace(family: string, folder: string, signs: number[]) {
       const whole = await readFile(require.resolve(`${folder}/${family}.ttf`));
-      const small = await subsetFont(whole, String.fromCodePoint(...signs), {
-        targetFormat: 'woff2',
-        keepFeatures: ['kern', 'calt', 'tnum'],
-        noHinting: true,
-      });
+      const small = await subsetFont(
+        whole,
+        String.fromCodePoint(...signs),
+        SMALL_FORM,
+      );
       const range = signs.map(sign => `U+${sign.toString(16)}`).join();
       return `@font-face{font-family:${family};src:url(${emit(family, 'woff2', small)});unicode-range:${range}}`;
     }

@@ -20,10 +20,10 @@ const FILES_PER_DATABASE = 3;
 
 /** Resolves once the files are this worker's. They stay so until it ends. */
 const claimFiles = (signal: AbortSignal) =>
-  new Promise<'claimed'>(resolve => {
+  new Promise<true>(resolve => {
     navigator.locks
       .request(FOLDER, {signal}, () => {
-        resolve('claimed');
+        resolve(true);
         return new Promise<never>(() => {});
       })
       .catch(() => {});
@@ -31,7 +31,7 @@ const claimFiles = (signal: AbortSignal) =>
 
 function inMemory({oo1, capi, wasm}: Sqlite3Static, bytes?: Uint8Array) {
   const db = new oo1.DB(':memory:');
-  if (!bytes) return db;
+  if (!bytes?.length) return db;
   const {length} = bytes;
   const flags =
     capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
@@ -111,22 +111,21 @@ async function open(name: string) {
 
   const claiming = new AbortController();
   const claimed = claimFiles(claiming.signal);
-  const [sqlite, found] = await Promise.all([
+  const claimedInTime = Promise.race([
+    claimed,
+    new Promise<false>(resolve => setTimeout(resolve, PATIENCE_MS, false)),
+  ]);
+  const [sqlite, copy] = await Promise.all([
     starting,
-    Promise.race([
-      claimed,
-      askForCopy(name),
-      new Promise<undefined>(resolve => setTimeout(resolve, PATIENCE_MS)),
-    ]),
+    askForCopy(name, claimedInTime),
   ]);
 
-  if (found === 'claimed') {
+  if (copy) return untilClaimed(sqlite, name, inMemory(sqlite, copy), claimed);
+  if (await claimedInTime) {
     const pool = await openPool(sqlite);
     return pool ? onFile(sqlite, pool, name) : forThisVisit();
   }
-  if (found?.length)
-    return untilClaimed(sqlite, name, inMemory(sqlite, found), claimed);
-  // A copy that began empty must never replace the file.
+  // What was not copied from the file must never replace it.
   claiming.abort();
   return forThisVisit();
 }

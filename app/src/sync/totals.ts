@@ -45,11 +45,14 @@ export const countProducts = (db: Reader, filter: ProductFilter) =>
 /** What the stock of the matching products is worth, in the filter's warehouse or in all. */
 export function stockValue(db: Reader, filter: ProductFilter) {
   const [matching, ...params] = allOf(productConditions(filter));
-  // The plus has SQLite read the stock straight through, and not look up each product's.
+  // Listing ids is what takes the time, so the list is of whichever are likely to be fewer.
+  const matches =
+    filter.q || filter.low
+      ? `in (select id from products where ${matching})`
+      : `not in (select id from products where (${matching}) is not true)`;
   return exactSum(db, [
     `select record ->> 'value' from stock
-     where warehouse_id = coalesce(?, warehouse_id)
-       and +product_id in (select id from products where ${matching})`,
+     where warehouse_id = coalesce(?, warehouse_id) and product_id ${matches}`,
     filter.heldIn ?? null,
     ...params,
   ]);

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {FlatList, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useStableHandler} from '../../hooks/useStableHandler';
 import {useWidth} from '../../hooks/useWidth';
@@ -76,15 +76,11 @@ export function Table<Row, Sort extends string>({
     list,
     rows,
     keyOf,
+    asked: JSON.stringify([filteredBy, sorting]),
     chosen,
     follows,
     onOpen,
   });
-
-  const asked = JSON.stringify([filteredBy, sorting]);
-  useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [asked]);
 
   const menuOf = useStableHandler((row: Row) => actionsOf?.(row) ?? []);
   const count = totals.rows;

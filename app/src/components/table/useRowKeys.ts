@@ -10,6 +10,8 @@ interface Options<Row> {
   list: RefObject<FlatList<Row> | null>;
   rows: readonly Row[];
   keyOf: (row: Row, index: number) => string;
+  /** Changes with the filters and the order, which starts the list from its top again. */
+  asked: string;
   chosen?: string;
   /** The chosen row is open beside the table, and the arrows take that along. */
   follows: boolean;
@@ -21,6 +23,7 @@ export function useRowKeys<Row>({
   list,
   rows,
   keyOf,
+  asked,
   chosen,
   follows,
   onOpen,
@@ -28,7 +31,27 @@ export function useRowKeys<Row>({
   const [views] = useState(() => new Map<string, View>());
   const [reached, setReached] = useState(chosen);
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  /** A row that takes the focus once it has been scrolled to and drawn. */
+  const awaited = useRef<string>(undefined);
   const at = rows.findIndex((row, index) => keyOf(row, index) === reached);
+
+  const [seen, setSeen] = useState({asked, chosen});
+  if (asked !== seen.asked || chosen !== seen.chosen) {
+    setSeen({asked, chosen});
+    if (chosen && chosen !== seen.chosen) setReached(chosen);
+    else if (asked !== seen.asked) setReached(undefined);
+  }
+
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [asked, list]);
+
+  // The focus may have been inside the row that has just closed.
+  const wasOpen = useRef<string>(undefined);
+  useEffect(() => {
+    if (!chosen && wasOpen.current) views.get(wasOpen.current)?.focus();
+    wasOpen.current = chosen;
+  }, [chosen, views]);
 
   useEffect(() => () => clearTimeout(resting.current), [follows]);
 
@@ -39,6 +62,7 @@ export function useRowKeys<Row>({
     const key = keyOf(row, index);
     setReached(key);
     const view = views.get(key);
+    awaited.current = view ? undefined : key;
     if (view) view.focus();
     else list.current?.scrollToIndex({index, animated: false});
     clearTimeout(resting.current);
@@ -55,8 +79,11 @@ export function useRowKeys<Row>({
       onOpen(row);
     }),
     onMount: useStableHandler((key: string, view: View | null) => {
-      if (view) views.set(key, view);
-      else views.delete(key);
+      if (!view) return void views.delete(key);
+      views.set(key, view);
+      if (key !== awaited.current) return;
+      awaited.current = undefined;
+      view.focus();
     }),
   };
 }

@@ -11,6 +11,7 @@ import {useDebounced} from '../../hooks/useDebounced';
 import {useWide} from '../../hooks/useLayout';
 import {usePages} from '../../hooks/usePages';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useWaitsWhileCovered} from '../../hooks/useWaitsWhileCovered';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentRow} from '../../parts/documents/DocumentRow';
 import {NewDocumentSheet} from '../../parts/drafts/NewDocumentSheet';
@@ -40,8 +41,9 @@ export function DocumentsScreen({route}: ScreenProps<'Documents'>) {
   const {q: text = '', type, from, to, partnerId, status, sort, order} = view;
   const q = useDebounced(text).trim() || undefined;
   const filters = {q, type, from, to, partnerId, status};
+  const skip = useWaitsWhileCovered(sort !== undefined);
   const pages = usePages(
-    useListDocumentsInfiniteQuery({query: {...filters, sort, order}}),
+    useListDocumentsInfiniteQuery({query: {...filters, sort, order}}, {skip}),
   );
 
   const create: Action | false = !onlyReads && {

@@ -7,6 +7,7 @@ import {PagedTable} from '../../components/table/PagedTable';
 import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
 import {useTax} from '../../hooks/useTax';
+import {useWaitsWhileCovered} from '../../hooks/useWaitsWhileCovered';
 import {useTypeTotals} from '../../parts/documents/useTypeTotals';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {joinNotes} from '../../parts/records/joinNotes';
@@ -31,11 +32,15 @@ export function DocumentsTable({filters, ...list}: Props) {
   const format = useFormat();
   const periodText = usePeriodText();
   const tax = useTax();
+  const skip = useWaitsWhileCovered(true);
 
   // Asked apart from the rows, which neither wait for it nor ask again when they are sorted.
-  const sums = useListDocumentsInfiniteQuery({
-    query: {...filters, totals: 'true', limit: 1},
-  }).currentData?.pages[0]?.totals;
+  const sums = useListDocumentsInfiniteQuery(
+    {
+      query: {...filters, totals: 'true', limit: 1},
+    },
+    {skip},
+  ).currentData?.pages[0]?.totals;
   const {only, each} = useTypeTotals(
     (sums ?? []).filter(({count}) => count > 0),
   );

@@ -86,10 +86,11 @@ test.each(seedsOr(...USUAL))(
   },
 );
 
-test.each(seedsOr(5))(
+test.each(seedsOr(10))(
   'returns in pieces, some of them voided, come to the model’s figures: seed %i',
   async seed => {
-    await tellAndCheck(storyOf(seed, 250, backAndForth));
+    const story = storyOf(seed, 250, backAndForth);
+    await tellAndCheck({...story, allowNegative: DOCUMENT_TYPES});
   },
 );
 

@@ -140,11 +140,14 @@ const bought = ['roaster', 'hotel', 'abroad'];
 const isReturnedInPieces = (sourceId?: string | null) =>
   /[02468]$/.test(sourceId ?? '');
 
-function returnedLine(choose: Choose, {lines}: DocumentRequest) {
+function returnedLine(choose: Choose, {id, lines}: DocumentRequest) {
   const sourceLine = choose.below(lines.length);
   const {price, discount, ...line} = lines[sourceLine]!;
   const isAlone =
     lines.filter(other => other.productId === line.productId).length === 1;
+  const part = dec(line.qty!).div(choose.one('3', '7')).toFixed(3, 3);
+  if (isReturnedInPieces(id) && choose.below(3))
+    return {...line, sourceLine, qty: part};
   return choose.one<Body['lines'][number]>(
     {...line, sourceLine},
     {...line, sourceLine, qty: dec(line.qty!).plus('0.001').toFixed()},

@@ -146,4 +146,7 @@ test('on plain HTTP an invite link joins and sells, two tabs share drafts, and H
   expect(await salesOf(shop.owner)).toMatchObject([{total: '24.00'}]);
   expect(server.output()).toMatch(/"\/auth\/refresh","status":200/);
   expect(server.output()).not.toContain(inviteCode);
+
+  await other.page.goto(`${url}/app/#invite=${inviteCode}`);
+  await other.see('You opened an invite while already signed in.');
 });

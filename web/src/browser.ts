@@ -4,8 +4,8 @@ import {keepOffline} from './offline/keepOffline';
 import {watched} from './watched';
 
 /** Takes the code out of the address bar, and so out of bookmarks and Back. */
-function takeInviteCode() {
-  const invite = readInviteLink(location.href);
+function takeInviteCode(link: string) {
+  const invite = readInviteLink(link);
   if (invite) history.replaceState(history.state, '', location.pathname);
   return invite?.inviteCode;
 }
@@ -14,14 +14,15 @@ export function startBrowser(): Browser {
   const status = watched<BrowserStatus>({
     storage: isSecureContext ? 'lasting' : 'plainHttp',
     updateReady: false,
-    inviteCode: takeInviteCode(),
+    inviteCode: takeInviteCode(location.href),
   });
   const report = (change: Partial<BrowserStatus>) =>
     status.set({...status.get(), ...change});
 
   // A link opened in a tab that already shows the app loads no page.
-  addEventListener('hashchange', () => {
-    if (readInviteLink(location.href)) location.reload();
+  window.addEventListener('hashchange', ({newURL}) => {
+    const inviteCode = takeInviteCode(newURL);
+    if (inviteCode) report({inviteCode});
   });
 
   return {

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {OverlayHost} from '../components/overlays/OverlayHost';
+import {useBrowserStatus} from '../parts/browser/useBrowserStatus';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
 import {useAppSelector} from '../store/hooks';
@@ -7,12 +8,14 @@ import {useAppSelector} from '../store/hooks';
 /** Chooses between Sign-in and all that lies behind it. */
 export function SessionGate() {
   const status = useAppSelector(state => state.session.status);
+  // An invite link that is opened later starts the form afresh.
+  const inviteCode = useBrowserStatus()?.inviteCode;
   if (status === 'restoring') return <WaitingScreen />;
   return status === 'signedIn' ? (
     <BehindSignIn />
   ) : (
     <OverlayHost>
-      <SignInScreen />
+      <SignInScreen key={inviteCode} />
     </OverlayHost>
   );
 }

@@ -38,9 +38,9 @@ export const signIn =
       call('signIn', {body: {...body, attemptId}}),
     );
     dispatch(serverChosen(address));
-    browser?.forgetInvite();
     await dispatch(enter(tokens, address));
     dispatch(attemptKept(null));
+    browser?.forgetInvite();
   };
 
 export const createCompany =

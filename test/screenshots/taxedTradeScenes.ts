@@ -9,7 +9,7 @@ import {
   tap,
   type Step,
 } from './scene';
-import {addProduct, choosePartner} from './tradeScenes';
+import {addProduct, choosePartner, openLine} from './tradeScenes';
 
 const COLA = 'Cola 330 ml, 24';
 const COAL = 'Smokeless coal 10 kg';
@@ -35,7 +35,7 @@ export function taxedTradeScenes({common, editor, documents}: Phone['words']) {
       scrollTo(0),
     ],
     [
-      scene('taxed-line', tap(`${COLA}: 100`)),
+      scene('taxed-line', openLine(COLA, '100')),
       scene('taxed-total', row(editor.tax.included)),
       scene('taxed-draft-slip', tap(common.print)),
     ],

@@ -20,6 +20,15 @@ export const addProduct =
   phone =>
     editorOn(phone).addProduct(name, {qty, discount});
 
+export const openLine =
+  (name: string, qty: string): Step =>
+  ({wide, words, tap}) =>
+    tap(
+      wide
+        ? words.editor.editLine.replace('{{name}}', name)
+        : `${name}: ${qty}`,
+    );
+
 export const choosePartner =
   (name: string): Step =>
   phone =>
@@ -41,8 +50,8 @@ export function tradeScenes(words: Phone['words']) {
       scrollTo(0),
     ],
     [
-      scene('line', tap(`${LONG.product}: 100`)),
-      scene('checkout', row(editor.checkout.name)),
+      scene('line', openLine(LONG.product, '100')),
+      scene('checkout', onPhone(row(editor.checkout.name))),
       scene('editor-menu', menu),
       scene('delete-draft', [menu, tap(drafts.delete.action)]),
       scene('draft-slip', tap(common.print)),
@@ -81,7 +90,7 @@ export function tradeScenes(words: Phone['words']) {
             ),
             scene('quick-product', [
               fill(editor.addProduct, 'Rooibos'),
-              tap(editor.createProduct),
+              ({app}) => app.getByText(editor.createProduct).click(),
             ]),
           ]),
         ),
@@ -107,7 +116,7 @@ export function tradeScenes(words: Phone['words']) {
               inSheet('SO'),
               tap(common.done),
             ],
-            [scene('return-checkout', row(editor.checkout.name))],
+            [scene('return-checkout', onPhone(row(editor.checkout.name)))],
           ),
         ),
         scene('transfer', tap(tiles.transfer)),

@@ -20,7 +20,7 @@ export function editorOn(phone: Phone) {
   const inSheet = (name: string) =>
     sheet().getByRole('button', {name}).first().click();
   const line = (name: string) =>
-    app.getByRole('group', {name, exact: true}).first();
+    app.getByRole(phone.wide ? 'row' : 'group', {name, exact: true}).first();
 
   async function done() {
     await tap(common.done);
@@ -69,7 +69,9 @@ export function editorOn(phone: Phone) {
     async addProduct(name: string, figures?: Figures) {
       await fill(words.addProduct, name);
       await app
-        .getByRole('button', {name: startingWith(`${name} `)})
+        .getByRole(phone.wide ? 'option' : 'button', {
+          name: startingWith(`${name} `),
+        })
         .first()
         .click();
       await line(name).waitFor();

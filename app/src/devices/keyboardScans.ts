@@ -4,7 +4,7 @@ const MS_PER_KEY = 80;
 type TypedInput =
   {kind: 'nothing' | 'words'} | {kind: 'code'; code: string; byHand: boolean};
 
-const looksLikeACode = (text: string) => /^\S*\d\S*$/.test(text);
+export const looksLikeACode = (text: string) => /^\S*\d\S*$/.test(text);
 
 /**
  * Picks the codes out of a text field that a scanner types into. A phone

@@ -2,6 +2,7 @@ import type {Changes} from '@stockslip/core/api/sync';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
+import {productsCalled} from './productsCalled';
 import {
   countByTaxRate,
   countHeldIn,
@@ -113,6 +114,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     counts: () => countRecords(db),
     /** By a barcode in any of its forms, a pack's barcode, or the product's code. It may be a deactivated one. */
     findByCode: (code: string) => findByCode(db, code),
+    productsCalled: (texts: readonly string[]) => productsCalled(db, texts),
     hasServices: () => hasServices(db),
     countByTaxRate: () => countByTaxRate(db),
     hasOwnLabels: () => hasOwnLabels(db),

@@ -6,7 +6,7 @@ import type {StockLevel} from '@stockslip/core/records/stock';
 import {barcodeKey} from '@stockslip/core/text/barcode';
 import type {SqliteDatabase, SqlValue} from '../devices/sqlite';
 import type {StockedProduct} from './stockLevels';
-import type {LIST_TABLES, CatalogueRecords} from './writes';
+import type {CatalogueRecords, LIST_TABLES} from './writes';
 
 export type Reader = Pick<SqliteDatabase, 'query'>;
 
@@ -25,7 +25,7 @@ export interface CodeMatch {
   pack: Pack | null;
 }
 
-const AMONG = 'in (select value from json_each(?))';
+export const AMONG = 'in (select value from json_each(?))';
 
 export async function readRecords<Item>(
   db: Reader,

@@ -48,16 +48,21 @@ export function fillCount(
   };
 }
 
+export const isAsFilled = (
+  {filledFrom}: Draft,
+  {qty, unit, baseUnit, bookQty}: GoodsLine,
+) =>
+  filledFrom && unit === baseUnit && startingQty(filledFrom, bookQty).eq(qty);
+
 /**
  * Only what was counted by hand, for a count that moves to another warehouse or
  * day. Lines that are still as they were filled in go, as do all book quantities.
  */
 export function withoutBooks(draft: Draft): Draft {
-  const {filledFrom} = draft;
-  const isAsFilled = ({qty, unit, baseUnit, bookQty}: GoodsLine) =>
-    filledFrom && unit === baseUnit && startingQty(filledFrom, bookQty).eq(qty);
   const counted = new Set(
-    draft.lines.filter(line => !isAsFilled(line)).map(line => line.productId),
+    draft.lines
+      .filter(line => !isAsFilled(draft, line))
+      .map(line => line.productId),
   );
   return {
     ...draft,

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import type {DocumentType} from '../documents/types';
-import {dec, isDecimalText} from '../numbers/decimal';
-import type {GoodsLine} from './draft';
+import {dec, isDecimalText, ZERO} from '../numbers/decimal';
+import type {Draft, GoodsLine} from './draft';
 import {isCount, withFigures, type LineFigures} from './lines';
 
 const percentOff = z
@@ -33,4 +33,22 @@ export function withOwnFigures(
     ...(price && {priceTyped: true, listPrice: null, last: null}),
     ...(discount && {discountedByHand: true}),
   };
+}
+
+/** Moves that much of a line to a new one above it, so that a change is only to the rest. */
+export function setApart(
+  draft: Draft,
+  lineId: string,
+  qty: string | undefined,
+  newId: string,
+): Draft {
+  const lines = draft.lines.flatMap(line =>
+    line.id === lineId && qty && ZERO.lt(qty) && dec(line.qty).gt(qty)
+      ? [
+          {...line, id: newId, qty},
+          {...line, qty: dec(line.qty).minus(qty).toString()},
+        ]
+      : line,
+  );
+  return {...draft, lines};
 }

@@ -6,8 +6,30 @@ export interface Step {
   after: Draft;
 }
 
+/** What a line's price, rate or book quantity depends on. */
+const TERMS = [
+  'partner',
+  'memberCard',
+  'taxIncluded',
+  'source',
+  'refund',
+  'warehouse',
+  'date',
+] as const;
+
+const sameTerms = (one: Draft, other: Draft) =>
+  TERMS.every(term => one[term] === other[term]);
+
 export const changesLines = ({before, after}: Step) =>
-  before.lines !== after.lines || before.moneyLines !== after.moneyLines;
+  sameTerms(before, after) &&
+  (before.lines !== after.lines || before.moneyLines !== after.moneyLines);
+
+/** Lines that were added can always be taken away. Others would come back at terms that may no longer hold. */
+export const canUndo = (draft: Draft, {before, after}: Step) =>
+  sameTerms(draft, before) ||
+  (['lines', 'moneyLines'] as const).every(list =>
+    before[list].every((line, index) => line === after[list][index]),
+  );
 
 function undone<Line extends {id: string}>(
   now: Line[],

@@ -17,21 +17,26 @@ interface Typed {
   value: string;
 }
 
+/** Gives the function that asks which of a figure's two meanings was meant. */
+export function useEitherFigure() {
+  const {t} = useTranslation();
+  const {decimalSign} = useFormat();
+  return (meanings: string[]) => {
+    const [decimal, grouped] = meanings
+      .map(meaning => dec(meaning))
+      .sort((a, b) => a.abs().cmp(b.abs()))
+      .map(meaning => meaning.toFixed().replace('.', decimalSign));
+    return t('errors.eitherFigure', {grouped, decimal});
+  };
+}
+
 /** Gives the props of a text input that shows and reads a form's figure in the user's language. */
 export function useTypedFigures(fewDecimals: Notation['fewDecimals']) {
-  const {t} = useTranslation();
+  const whichOf = useEitherFigure();
   const {decimalSign} = useFormat();
   // Kept as typed, so that "12," is not tidied away before the 5 follows.
   const [typedIn, setTypedIn] = useState<Record<string, Typed>>({});
   const local = (figure: string) => figure.replace('.', decimalSign);
-
-  function whichOf(meanings: string[]) {
-    const [decimal, grouped] = meanings
-      .map(meaning => dec(meaning))
-      .sort((a, b) => a.abs().cmp(b.abs()))
-      .map(meaning => local(meaning.toFixed()));
-    return t('errors.eitherFigure', {grouped, decimal});
-  }
 
   return (name: string, {value, onChange, error}: Figure) => {
     const typed = typedIn[name]?.value === value ? typedIn[name] : undefined;

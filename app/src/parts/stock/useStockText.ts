@@ -1,5 +1,5 @@
-import {dec} from '@stockslip/core/numbers/decimal';
-import type {Product} from '@stockslip/core/records/schemas';
+import {dec, ONE} from '@stockslip/core/numbers/decimal';
+import type {Pack, Product} from '@stockslip/core/records/schemas';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {packsText, unitFor} from './inPacks';
@@ -14,6 +14,8 @@ export function useStockText() {
     unitOf,
     packsText: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
       packsText(product, qty, language, format.qty),
+    packLabel: ({unit, factor}: Pick<Pack, 'unit' | 'factor'>) =>
+      ONE.eq(factor) ? unit : `${unit} × ${format.qty(factor)}`,
     withUnit: (qty: string, unit: string) =>
       `${format.qty(qty)} ${unitOf(qty, unit)}`,
   };

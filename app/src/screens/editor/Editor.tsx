@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {editDraft, type DraftEdit} from '../../features/drafts/draftActions';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
+import {useWide} from '../../hooks/useLayout';
 import {UnsavedNotice} from '../../parts/drafts/UnsavedNotice';
 import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
@@ -18,6 +19,7 @@ import {TotalBar} from './checkout/TotalBar';
 import {EditorButtons} from './EditorButtons';
 import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
+import {WideEditor} from './grid/WideEditor';
 import {MoneyEditor} from './money/MoneyEditor';
 import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
@@ -36,6 +38,7 @@ export function Editor({draft, refused, sending}: Props) {
   const {id: draftId, type} = draft;
   const {busy} = sending;
   const dispatch = useAppDispatch();
+  const wide = useWide();
   const lists = useLists();
   const config = useEntryConfig(type);
 
@@ -72,7 +75,7 @@ export function Editor({draft, refused, sending}: Props) {
   return (
     <ToolsContext value={tools}>
       <ContentsContext value={contents}>
-        <Layout sending={sending} />
+        {wide ? <WideEditor sending={sending} /> : <Layout sending={sending} />}
       </ContentsContext>
     </ToolsContext>
   );

@@ -38,8 +38,7 @@ export function useDraftCommands(
 
   const givenLines = (command: (draft: Draft) => unknown) => () => {
     const draft = readDraft();
-    if (draft && lineCount(draft) > 0) command(draft);
-    else askForLines();
+    return draft && lineCount(draft) > 0 ? command(draft) : askForLines();
   };
 
   const opening = (screen: 'PrintPreview' | 'Inspection' | 'HandOver') =>

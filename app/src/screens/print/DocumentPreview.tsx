@@ -2,6 +2,7 @@ import {documentSlip} from '@stockslip/core/slips/documentSlip';
 import {isReprint} from '@stockslip/core/slips/reprint';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/screen/Screen';
 import {ErrorState} from '../../components/states/ErrorState';
@@ -11,6 +12,7 @@ import {useDraft} from '../../features/drafts/useDraft';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {documentPrinted} from '../../features/printSettings/printSettingsReducer';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
+import {useWide} from '../../hooks/useLayout';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
@@ -47,6 +49,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
   const {t} = useTranslation();
   const {clock} = useDevices();
   const {staff} = useSession();
+  const wide = useWide();
   const {start} = useStartDocument();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -78,9 +81,12 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
     );
   }
 
-  const startNext = () => {
-    navigation.goBack();
-    void start({type: document.type});
+  const next = {
+    label: t('print.next'),
+    onPress() {
+      navigation.goBack();
+      void start({type: document.type});
+    },
   };
 
   return (
@@ -95,8 +101,11 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
             <Notice
               tone="good"
               message={t('print.posted', {number: document.number})}
-              action={{label: t('print.next'), onPress: startNext}}
+              action={wide ? undefined : next}
             />
+          )}
+          {justPosted && wide && (
+            <Button {...next} variant="secondary" chord="Ctrl+Enter" />
           )}
           {justPosted && restId ? <RestNotice draftId={restId} /> : null}
           {document.partnerId ? (

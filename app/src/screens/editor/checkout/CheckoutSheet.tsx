@@ -3,15 +3,9 @@ import {hasField} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {draftFigures, isPaidInFull} from '@stockslip/core/drafts/figures';
 import {paymentProblems} from '@stockslip/core/drafts/request';
-import {debtToSettle, setRoundOff} from '@stockslip/core/drafts/settling';
-import {
-  dec,
-  fixed,
-  isZero,
-  max,
-  ONE,
-  ZERO,
-} from '@stockslip/core/numbers/decimal';
+import {roundOffOffered, withRoundOff} from '@stockslip/core/drafts/roundOff';
+import {setRoundOff} from '@stockslip/core/drafts/settling';
+import {dec, fixed, isZero, max, ZERO} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -59,10 +53,8 @@ export function CheckoutSheet({words, onClose}: Props) {
   const pays = hasField(draft.type, 'paid');
   const waives = hasField(draft.type, 'waived');
   const share = figures.waivedShare;
-  const withPayment = (
-    {paid, waived}: Pick<Draft, 'paid' | 'waived'>,
-    base = draft,
-  ) => setRoundOff({...base, paid, account}, waived, partner);
+  const withPayment = ({paid, waived}: Pick<Draft, 'paid' | 'waived'>) =>
+    setRoundOff({...draft, paid, account}, waived, partner);
 
   const form = useKeypadForm({
     schema: paymentForm.superRefine((payment, context) => {
@@ -78,13 +70,10 @@ export function CheckoutSheet({words, onClose}: Props) {
     first: pays ? 'paid' : 'waived',
     onSubmit({paid, waived}) {
       edit(current =>
-        withPayment(
-          {
-            paid: pays ? paid : null,
-            // Left as it is, a linked return's share goes on following its lines.
-            waived: share.lt(waived) ? waived : '0',
-          },
-          current,
+        withRoundOff(
+          {...current, paid: pays ? paid : null, account},
+          waived,
+          partner,
         ),
       );
       onClose();
@@ -101,15 +90,9 @@ export function CheckoutSheet({words, onClose}: Props) {
   );
   const waivedField = form.field('waived', t('editor.fields.waived'));
 
-  const due = pays ? dec(total) : debtToSettle(draft, partner);
-  const odd = due.mod(ONE);
-  const mayRoundOff =
-    waives &&
-    odd.gt(share) &&
-    (pays || odd.lt(due)) &&
-    (waiveLimit === null || odd.minus(share).lte(waiveLimit));
-  const roundedOff = odd.eq(entered.waived);
-  const roundOffChip = mayRoundOff && (
+  const odd = roundOffOffered(draft, partner, waiveLimit);
+  const roundedOff = odd?.eq(entered.waived);
+  const roundOffChip = odd && (
     <Chip
       label={t('editor.checkout.roundOff', {
         amount: format.amount(odd),

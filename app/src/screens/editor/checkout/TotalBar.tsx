@@ -16,16 +16,22 @@ import {Fact} from '../Fact';
 import {Problem} from '../Problem';
 import {useFieldError} from '../useInlineErrorText';
 import {CheckoutSheet} from './CheckoutSheet';
+import {checkoutWords} from './checkoutWords';
 import {LineSummary} from './LineSummary';
 import {Overdrafts} from './Overdrafts';
 import {Total} from './Total';
 
-export function TotalBar() {
+/** The grid has cells of its own for the payment. */
+export function TotalBar({withPayment = true}) {
   const {type} = useEditor().draft;
-  return documentTypes[type].money ? <MoneyTotal /> : <LineSummary />;
+  return documentTypes[type].money ? (
+    <MoneyTotal withPayment={withPayment} />
+  ) : (
+    <LineSummary />
+  );
 }
 
-function MoneyTotal() {
+function MoneyTotal({withPayment}: {withPayment: boolean}) {
   'use memo';
   const {t} = useTranslation();
   const tax = useTax().name;
@@ -37,7 +43,8 @@ function MoneyTotal() {
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Total />
-        {(hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
+        {withPayment &&
+          (hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
       </View>
       {figures.statedLapsed && (
         <Fact
@@ -72,8 +79,7 @@ function Payment() {
   const [open, setOpen] = useState(false);
   const {type, account} = draft;
   const {total, paid, waived, owed} = figures;
-  const words =
-    `editor.checkout.${documentTypes[type].bills === -1 ? 'refund' : 'pay'}` as const;
+  const words = checkoutWords(type);
 
   function headline() {
     if (!hasField(type, 'paid')) return t('editor.fields.waived');

@@ -1,7 +1,4 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
-import type {GoodsLine, Named} from '@stockslip/core/drafts/draft';
-import type {LineError} from '@stockslip/core/drafts/inlineErrors';
-import {orderedUnits} from '@stockslip/core/drafts/inspection';
+import type {Named} from '@stockslip/core/drafts/draft';
 import {canStepDown} from '@stockslip/core/drafts/lines';
 import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
 import {isZero} from '@stockslip/core/numbers/decimal';
@@ -15,11 +12,9 @@ import {useFormat} from '../../../hooks/useFormat';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {LineCard} from '../LineCard';
-import {Problem} from '../Problem';
-import {useLineErrorText} from '../useInlineErrorText';
-import {BookChangedChoice} from './BookChangedChoice';
+import type {LineFacts} from './lineFacts';
+import {LineRefusal} from './LineRefusal';
 import type {OpenLine} from './LineSheet';
-import {OverReturn} from './OverReturn';
 import {StockNote} from './StockNote';
 
 export interface LineActions {
@@ -28,18 +23,9 @@ export interface LineActions {
   remove(line: Named): void;
 }
 
-interface Props {
-  type: DocumentType;
-  line: GoodsLine;
-  amount: string;
+interface Props extends LineFacts {
   /** Its tax rate in words, where there is tax. */
   rate?: string;
-  warehouseId?: string;
-  /** The product's quantity over all its lines, in its own unit. */
-  units: string;
-  /** After a partial inspection, how many of the line's units will be posted. */
-  inspected?: string;
-  inlineError?: LineError;
   actions: LineActions;
 }
 
@@ -50,7 +36,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   rate,
   warehouseId,
   units,
-  inspected,
+  cutTo,
   inlineError,
   actions,
 }: Props) {
@@ -58,10 +44,8 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
-  const lineErrorText = useLineErrorText();
   const {id, name} = line;
   const priced = isPriced(type);
-  const cutShort = inspected !== undefined && orderedUnits(line).gt(inspected);
   const origin = priceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
@@ -98,8 +82,8 @@ export const GoodsLineCard = memo(function GoodsLineCard({
           {priced && (
             <Text
               variant="strong"
-              tone={cutShort ? 'muted' : 'ink'}
-              className={cutShort ? 'line-through' : undefined}
+              tone={cutTo ? 'muted' : 'ink'}
+              className={cutTo ? 'line-through' : undefined}
             >
               {format.amount(amount)}
             </Text>
@@ -126,10 +110,10 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               warehouseId={warehouseId}
               units={units}
             />
-            {cutShort && (
+            {cutTo && (
               <Text variant="caption" tone="caution">
                 {t('editor.postsInspected', {
-                  qty: withUnit(inspected, line.baseUnit),
+                  qty: withUnit(cutTo, line.baseUnit),
                 })}
               </Text>
             )}
@@ -143,13 +127,8 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             onPressValue={() => actions.open(id, 'qty')}
           />
         </View>
-        {inlineError?.kind === 'over_return' ? (
-          <OverReturn inlineError={inlineError} line={line} units={units} />
-        ) : (
-          <Problem message={inlineError && lineErrorText(inlineError)} />
-        )}
-        {inlineError?.kind === 'book_changed' && (
-          <BookChangedChoice {...inlineError} counted={units} />
+        {inlineError && (
+          <LineRefusal inlineError={inlineError} line={line} units={units} />
         )}
       </View>
     </LineCard>

@@ -1,8 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {amountOn} from '@stockslip/core/drafts/figures';
-import {inspectedUnits} from '@stockslip/core/drafts/inspection';
-import {isCount, stepLine, unitsByProduct} from '@stockslip/core/drafts/lines';
+import {isCount, stepLine} from '@stockslip/core/drafts/lines';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/lists/PagedList';
@@ -15,6 +13,7 @@ import {NoLines} from '../NoLines';
 import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
 import {GoodsLineCard, type LineActions} from './GoodsLineCard';
+import {factsOfLines} from './lineFacts';
 import {inShownOrder, type LastAdded} from './lineOrder';
 import {LineSheet, type OpenLine} from './LineSheet';
 import {useScrollTo} from './useScrollTo';
@@ -34,7 +33,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
   const readDraft = useDraftReader(draft.id);
   const list = useRef<FlashListRef<GoodsLine>>(null);
   const [opened, setOpened] = useState<OpenLine>();
-  const {type, inspection} = draft;
+  const {type} = draft;
   const lines = inShownOrder(draft.lines, lastAdded);
 
   const actions: LineActions = {
@@ -53,7 +52,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
     lines.findIndex(line => inlineErrors.lines.has(line.id)),
   );
 
-  const units = unitsByProduct(figures.lines);
+  const factsOf = factsOfLines({draft, figures, inlineErrors});
 
   const notices = useHasNotices() && <DraftNotices />;
   const fill = isCount(type) && <FillCountButton />;
@@ -80,18 +79,8 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
         }
         renderItem={line => (
           <GoodsLineCard
-            type={type}
-            line={line}
-            amount={amountOn(draft, line).toString()}
+            {...factsOf(line)}
             rate={lineLabel(line.taxRate)}
-            warehouseId={draft.warehouse?.id}
-            units={units.get(line.productId)?.toString() ?? '0'}
-            inspected={
-              inspection?.state === 'partial'
-                ? inspectedUnits(inspection, line).toString()
-                : undefined
-            }
-            inlineError={inlineErrors.lines.get(line.id)}
             actions={actions}
           />
         )}

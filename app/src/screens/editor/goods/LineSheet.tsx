@@ -1,5 +1,5 @@
-import * as field from '@stockslip/core/checks/fields';
 import {plainPrice} from '@stockslip/core/documents/rates';
+import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {amountOn} from '@stockslip/core/drafts/figures';
 import {
@@ -8,10 +8,11 @@ import {
   withFigures,
   withUnit,
 } from '@stockslip/core/drafts/lines';
+import {figureRules} from '@stockslip/core/drafts/ownFigures';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {unitsFor} from '@stockslip/core/drafts/returns';
 import {withChosenRate} from '@stockslip/core/drafts/usualRates';
-import {dec, isDecimalText, ONE} from '@stockslip/core/numbers/decimal';
+import {dec} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -40,22 +41,17 @@ interface Props extends OpenLine {
   onClose: () => void;
 }
 
-const percentOff = z
-  .string()
-  .transform(text =>
-    isDecimalText(text) ? dec(text).div('100').toFixed() : text,
-  )
-  .pipe(field.discount);
-
 const typedPercent = ({discount}: GoodsLine) =>
   asTyped(dec(discount).times('100'));
 
-const lineForm = z.object({
-  qty: typed(field.positiveQty),
-  price: typed(field.price, '0'),
-  discount: typed(percentOff, '0'),
-});
-const countForm = lineForm.extend({qty: typed(field.qty, '0')});
+function formFor(type: DocumentType) {
+  const {qty, price, discount} = figureRules(type);
+  return z.object({
+    qty: typed(qty, isCount(type) ? '0' : ''),
+    price: typed(price, '0'),
+    discount: typed(discount, '0'),
+  });
+}
 
 export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const {t} = useTranslation();
@@ -71,7 +67,7 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const {type} = draft;
   const amountLabel = useAmountLabel(line);
 
-  const schema = isCount(type) ? countForm : lineForm;
+  const [schema] = useState(() => formFor(type));
 
   const form = useKeypadForm({
     schema,
@@ -157,9 +153,9 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
       {units.some(pack => pack !== inUse) && (
         <ChipChoice
           label={t('editor.fields.unit')}
-          options={units.map(({unit, factor}) => ({
-            value: unit,
-            label: ONE.eq(factor) ? unit : `${unit} × ${format.qty(factor)}`,
+          options={units.map(pack => ({
+            value: pack.unit,
+            label: stockText.packLabel(pack),
           }))}
           value={inUse?.unit}
           onChange={chooseUnit}

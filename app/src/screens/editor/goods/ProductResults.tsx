@@ -1,7 +1,5 @@
-import {documentTypes} from '@stockslip/core/documents/types';
 import type {Named} from '@stockslip/core/drafts/draft';
-import {seededLine} from '@stockslip/core/drafts/lines';
-import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
+import type {Pricing} from '@stockslip/core/drafts/prices';
 import type {LastPrice} from '@stockslip/core/prices/lastPrices';
 import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
@@ -12,33 +10,15 @@ import {Text} from '../../../components/basics/Text';
 import {Button} from '../../../components/buttons/Button';
 import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
-import {useDebounced} from '../../../hooks/useDebounced';
-import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
 import {ProductThumb} from '../../../parts/products/ProductThumb';
 import {InactiveBadge} from '../../../parts/records/InactiveBadge';
-import {joinNotes} from '../../../parts/records/joinNotes';
-import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
+import type {StockedProduct} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
-import {useFirstPull} from '../../../sync/useSync';
 import {classes} from '../../../theme/classes';
 import {useEditor, useEditorTools} from '../editorContext';
 import {useLastPrices, useTaxSetup} from '../usePricing';
-
-/** A handheld scanner's keys come closer together than this. */
-const KEY_GAP_MS = 30;
-
-/**
- * What to search for: a first key at once, and the rest when the keys pause. An
- * emptied field starts no search, since the line just added should be drawn first.
- */
-function useSought(query: string) {
-  const settled = useDebounced(query, KEY_GAP_MS);
-  const [sought, setSought] = useState(query);
-  const due = query.length === 1 || (query !== '' && query === settled);
-  if (due && query !== sought) setSought(query);
-  return sought;
-}
+import {productsOffered, useOfferText, useSought} from './offers';
 
 interface Props {
   query: string;
@@ -59,12 +39,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   const tax = useTaxSetup();
   const {height} = useWindowDimensions();
   const sought = useSought(query);
-  const search = useProductSearch({
-    q: sought,
-    // A customer may bring back what has since sold out and been deactivated.
-    active: documentTypes[type].stock === 'take_back' ? 'any' : 'orHolding',
-    goodsOnly: !isPriced(type),
-  });
+  const search = useProductSearch(productsOffered(type, sought));
   const lastPricesOf = useLastPrices(search.items?.map(({id}) => id) ?? []);
 
   const [wasShown, setWasShown] = useState(false);
@@ -165,39 +140,25 @@ const Result = memo(function Result({
   onPick,
 }: ResultProps) {
   'use memo';
-  const {t} = useTranslation();
-  const format = useFormat();
   const {type, config} = useEditorTools();
-  const stockKnown = useFirstPull().done;
-  const qty = format.qty(qtyIn(product.stock, warehouseId));
-  // A linked return takes goods only as they were sold.
-  const offer = sourceTally
-    ? sourceTally.lines.find(sold => sold.productId === product.id)
-    : lastPrices &&
-      seededLine(
-        {type, partner, memberCard: null, taxIncluded},
-        {id: product.id, product},
-        {
-          source: config.priceSource,
-          lastPrices: {[product.id]: lastPrices},
-          tax,
-        },
-      );
+  const {note, price, unit} = useOfferText()(
+    {type, partner, taxIncluded, sourceTally, warehouseId},
+    product,
+    lastPrices && {
+      source: config.priceSource,
+      lastPrices: {[product.id]: lastPrices},
+      tax,
+    },
+  );
 
   return (
     <ListRow
       title={product.name}
-      subtitle={joinNotes(
-        product.service
-          ? t('editor.service')
-          : stockKnown && t('editor.inStock', {qty}),
-        product.spec,
-        product.code,
-      )}
+      subtitle={note}
       leading={<ProductThumb product={{photoUrl: product.photoUrl}} />}
       badge={!product.active && <InactiveBadge record={product} />}
-      value={offer && isPriced(type) ? format.price(offer.price) : undefined}
-      valueNote={offer?.unit}
+      value={price}
+      valueNote={unit}
       onPress={() => onPick(product)}
     />
   );

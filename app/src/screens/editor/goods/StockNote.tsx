@@ -19,6 +19,8 @@ interface Props {
   line: GoodsLine;
   warehouseId?: string;
   units: string;
+  /** It stands under a heading that says "In stock". */
+  headed?: boolean;
 }
 
 export function StockNote(props: Props) {
@@ -38,7 +40,7 @@ function Service({type}: Pick<Props, 'type'>) {
   );
 }
 
-function OnHand({type, line, warehouseId, units}: Props) {
+function OnHand({type, line, warehouseId, units, headed}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText} = useStockText();
@@ -55,7 +57,11 @@ function OnHand({type, line, warehouseId, units}: Props) {
 
   return (
     <Text variant="caption" tone={outlook ? 'caution' : 'muted'}>
-      {t(outlook ? `editor.outlook.${outlook.kind}` : 'editor.inStock', {qty})}
+      {headed && !outlook
+        ? qty
+        : t(outlook ? `editor.outlook.${outlook.kind}` : 'editor.inStock', {
+            qty,
+          })}
     </Text>
   );
 }

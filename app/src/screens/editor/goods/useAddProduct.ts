@@ -1,6 +1,13 @@
 import {MOST_LINES} from '@stockslip/core/documents/input';
+import {isAsFilled} from '@stockslip/core/drafts/count';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {addProduct, isCount, isFull} from '@stockslip/core/drafts/lines';
+import {
+  addLine,
+  addProduct,
+  isCount,
+  isFull,
+  lineOf,
+} from '@stockslip/core/drafts/lines';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {takesInactive} from '@stockslip/core/records/inactive';
@@ -33,6 +40,13 @@ interface NewProduct {
   scanned?: string;
 }
 
+export interface Added extends ScanReply {
+  /** The line that took it, and what had been entered on that before. */
+  line?: {id: string; had?: string};
+}
+
+export type Adding = ReturnType<typeof useAddProduct>;
+
 export function useAddProduct() {
   const {t} = useTranslation();
   const format = useFormat();
@@ -59,14 +73,17 @@ export function useAddProduct() {
     product: Product,
     pack?: Pack | null,
     weighed?: Weighed,
-  ): Promise<ScanReply> {
+    place = addProduct,
+  ): Promise<Added> {
     if (product.service && !isPriced(type))
       return {
         outcome: 'refused',
         message: t('editor.isService', {name: product.name}),
       };
     if (!product.active && !takesInactive(type))
-      return refuseInactive(product, active => put(active, pack, weighed));
+      return refuseInactive(product, active =>
+        put(active, pack, weighed, place),
+      );
     const addition = {
       lineId: newLineId(),
       product,
@@ -81,7 +98,7 @@ export function useAddProduct() {
     edit(current =>
       weighed
         ? addWeighed(current, addition, weighed, pricing)
-        : addProduct(current, addition, pricing),
+        : place(current, addition, pricing),
     );
     const after = readDraft();
 
@@ -89,7 +106,9 @@ export function useAddProduct() {
     if (after && line) {
       setLast(earlier => afterAdding(earlier, line.id, after.lines));
       const message = `${line.name} · ${withUnit(line.qty, line.unit)}`;
-      return {outcome: 'accepted', message};
+      const old = before?.lines.find(({id}) => id === line.id);
+      const had = old && !isAsFilled(after, old) ? old.qty : undefined;
+      return {outcome: 'accepted', message, line: {id: line.id, had}};
     }
     return {outcome: 'refused', message: whyNotAdded(product, after)};
   }
@@ -104,12 +123,23 @@ export function useAddProduct() {
 
   async function add(product: Product) {
     const label = creating?.scanned;
-    const {outcome, ...notice} =
+    const added: Added =
       (label && (await readLabel(label, put))) || (await put(product));
-    if (outcome === 'refused') toast({...notice, tone: 'bad'});
+    const {outcome, message, action} = added;
+    if (outcome === 'refused') toast({message, action, tone: 'bad'});
+    return added;
   }
 
-  async function scan(code: string): Promise<ScanReply> {
+  /** Gives a product a line of its own, which may get another unit or price than an earlier one. */
+  async function addApart(product: Product): Promise<Added> {
+    const draft = readDraft();
+    const line = draft && lineOf(draft, product.id, product.unit);
+    return line && isAsFilled(draft, line)
+      ? {outcome: 'accepted', message: '', line: {id: line.id}}
+      : put(product, null, undefined, addLine);
+  }
+
+  async function scan(code: string): Promise<Added> {
     const found = await catalogue.findByCode(code);
     if (found) return put(found.product, found.pack);
     const reply = await readLabel(code, put);
@@ -128,5 +158,5 @@ export function useAddProduct() {
     };
   }
 
-  return {add, scan, last, creating, create};
+  return {add, addApart, scan, last, creating, create};
 }

@@ -4,8 +4,8 @@ import {HeaderChips} from './HeaderChips';
 import {PartnerCard} from './PartnerCard';
 import {RouteCard} from './RouteCard';
 
-/** The fields above the lines. The type's row in the table decides which there are. */
-export function DraftHeader() {
+/** Whom the draft is with, or between which places. The type's row in the table decides. */
+export function Parties() {
   'use memo';
   const {type} = useEditor().draft;
   return (
@@ -17,6 +17,16 @@ export function DraftHeader() {
       {hasField(type, 'toAccountId') && (
         <RouteCard from="account" to="toAccount" />
       )}
+    </>
+  );
+}
+
+/** The fields above the lines. */
+export function DraftHeader() {
+  'use memo';
+  return (
+    <>
+      <Parties />
       <HeaderChips />
     </>
   );

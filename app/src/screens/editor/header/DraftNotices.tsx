@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from '../../../components/feedback/Notice';
 import {useErrorText} from '../../../hooks/useErrorText';
+import {useWide} from '../../../hooks/useLayout';
 import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Fact} from '../Fact';
@@ -15,7 +16,14 @@ const INSPECTION_TONES = {
   complete: 'good',
 } as const;
 
+/** A wide window has it on a chip. */
+function useReferenceToTell() {
+  const {reference} = useEditor().draft;
+  return useWide() ? '' : reference.trim();
+}
+
 export function useHasNotices() {
+  const reference = useReferenceToTell();
   const {
     draft,
     inlineErrors: {whole, fields},
@@ -28,7 +36,7 @@ export function useHasNotices() {
       draft.inspection,
       draft.source,
       draft.memberCard,
-      draft.reference.trim(),
+      reference,
       draft.note.trim(),
     ].some(Boolean)
   );
@@ -41,7 +49,7 @@ export function DraftNotices() {
   const inlineError = useFieldError();
   const {draft, inlineErrors} = useEditor();
   const {inspection, source, memberCard, note} = draft;
-  const reference = draft.reference.trim();
+  const reference = useReferenceToTell();
   const {whole} = inlineErrors;
 
   return (

@@ -12,6 +12,7 @@ import {View} from 'react-native';
 import {Chip} from '../../../components/choices/Chip';
 import {ChipRow} from '../../../components/choices/ChipRow';
 import {useFormat} from '../../../hooks/useFormat';
+import {useWide} from '../../../hooks/useLayout';
 import {useSession} from '../../../hooks/useSession';
 import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
@@ -61,6 +62,8 @@ export function HeaderChips() {
   const inlineError = useFieldError();
   const dateProblem = useDateWarning(draft) ?? inlineError('date');
   const [moreOpen, setMoreOpen] = useState(false);
+  const wide = useWide();
+  const reference = draft.reference.trim();
   const place = placeOnChip(draft.type);
   const chosen = place === 'warehouse' ? draft.warehouse : draft.account;
 
@@ -81,6 +84,18 @@ export function HeaderChips() {
             icon={draft.refund ? 'checkmark' : undefined}
             selected={draft.refund}
             onPress={() => edit(current => setRefund(current, !current.refund))}
+          />
+        )}
+        {wide && (
+          <Chip
+            label={
+              reference
+                ? t('editor.withReference', {reference})
+                : t('editor.fields.reference')
+            }
+            icon="pricetag-outline"
+            invalid={Boolean(inlineError('reference'))}
+            onPress={() => setMoreOpen(true)}
           />
         )}
         <Chip

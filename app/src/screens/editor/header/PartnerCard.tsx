@@ -3,7 +3,7 @@ import type {Named} from '@stockslip/core/drafts/draft';
 import {creditLeft} from '@stockslip/core/drafts/figures';
 import {setPartner} from '@stockslip/core/drafts/header';
 import {ZERO} from '@stockslip/core/numbers/decimal';
-import {takesInactive} from '@stockslip/core/records/inactive';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,12 +12,26 @@ import {IconTile} from '../../../components/basics/IconTile';
 import {Text} from '../../../components/basics/Text';
 import {Card} from '../../../components/cards/Card';
 import {useFormat} from '../../../hooks/useFormat';
+import {useWide} from '../../../hooks/useLayout';
 import {PartnerPicker} from '../../../parts/partners/PartnerPicker';
 import {usePartnerText} from '../../../parts/partners/usePartnerText';
+import {useOverdue} from '../../../services/warningsApi';
 import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldError} from '../useInlineErrorText';
+import {partnersOffered} from './partnersOffered';
+
+function Overdue({partner}: {partner: Partner}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const overdue = useOverdue(partner);
+  return overdue ? (
+    <Text variant="caption" tone="bad">
+      {t('partners.overdue', {amount: format.money(overdue)})}
+    </Text>
+  ) : null;
+}
 
 export function PartnerCard() {
   'use memo';
@@ -27,6 +41,7 @@ export function PartnerCard() {
   const {draft, figures, config, edit} = useEditor();
   const problem = useFieldError()('partnerId');
   const {data: partner} = usePartner(draft.partner?.id);
+  const wide = useWide();
   const [picking, setPicking] = useState(false);
 
   const kind = partnerKindOf(draft);
@@ -63,6 +78,9 @@ export function PartnerCard() {
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {wide && partner && kind === 'customer' && (
+            <Overdue partner={partner} />
+          )}
           {credit && (
             <Text
               variant="caption"
@@ -80,8 +98,7 @@ export function PartnerCard() {
       {picking && (
         <PartnerPicker
           visible
-          kind={kind}
-          active={kind && takesInactive(draft.type) ? 'orHolding' : true}
+          {...partnersOffered(draft)}
           title={t(`${words}.choose`)}
           none={
             required

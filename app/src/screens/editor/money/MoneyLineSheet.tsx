@@ -1,8 +1,13 @@
 import * as field from '@stockslip/core/checks/fields';
 import {documentTypes} from '@stockslip/core/documents/types';
 import type {MoneyLine, Named} from '@stockslip/core/drafts/draft';
-import {chosenRate, usualRate} from '@stockslip/core/drafts/lineRates';
+import {chosenRate} from '@stockslip/core/drafts/lineRates';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
+import {
+  categoriesFor,
+  rateForCategory,
+  type Rated,
+} from '@stockslip/core/drafts/moneyLines';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,16 +42,13 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
   const [category, setCategory] = useState(line.category);
   const [account, setAccount] = useState(line.account ?? draft.account);
   const tax = useTaxSetup();
-  const [{taxRate, followsRate}, setRate] =
-    useState<Pick<MoneyLine, 'taxRate' | 'followsRate'>>(line);
+  const [{taxRate, followsRate}, setRate] = useState<Rated>(line);
   const amountLabel = useAmountLabel({taxRate});
   const [tried, setTried] = useState(false);
 
   const row = documentTypes[draft.type];
   const needsCategory = row.line === 'spent';
-  const categories = lists.categories.filter(
-    ({kind, active}) => active && kind === row.category && !draft.refund,
-  );
+  const categories = categoriesFor(draft, lists.categories);
   const recordOf = (named: Named | null) =>
     lists.categories.find(({id}) => id === named?.id);
   const accounts = lists.accounts.filter(({active}) => active);
@@ -78,19 +80,10 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
     },
   });
 
-  function followCategory(chosen: Named | null) {
-    if (chosen && !followsRate) return;
-    const record = recordOf(chosen);
-    setRate({
-      taxRate: record ? usualRate(tax, record) : null,
-      followsRate: true,
-    });
-  }
-
   // A category makes the line other income, so an amount filled in from the partner's debt no longer applies.
   function chooseCategory(chosen: Named | null) {
     setCategory(chosen);
-    followCategory(chosen);
+    setRate(rated => rateForCategory(rated, recordOf(chosen), tax));
     if (!line.filledIn) return;
     const {amount} = form.texts;
     if (chosen && !category && amount === opening) form.set('amount', '');

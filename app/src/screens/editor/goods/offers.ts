@@ -1,0 +1,78 @@
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {seededLine} from '@stockslip/core/drafts/lines';
+import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDebounced} from '../../../hooks/useDebounced';
+import {useFormat} from '../../../hooks/useFormat';
+import {joinNotes} from '../../../parts/records/joinNotes';
+import type {ProductFilter} from '../../../sync/search';
+import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
+import {useFirstPull} from '../../../sync/useSync';
+
+/** A handheld scanner's keys come closer together than this. */
+const KEY_GAP_MS = 30;
+
+/**
+ * What to search for: a first key at once, and the rest when the keys pause. An
+ * emptied field starts no search, since the line just added should be drawn first.
+ */
+export function useSought(query: string) {
+  const settled = useDebounced(query, KEY_GAP_MS);
+  const [sought, setSought] = useState(query);
+  const due = query.length === 1 || (query !== '' && query === settled);
+  if (due && query !== sought) setSought(query);
+  return sought;
+}
+
+export const productsOffered = (
+  type: DocumentType,
+  q: string,
+): ProductFilter => ({
+  q,
+  // A customer may bring back what has since sold out and been deactivated.
+  active: documentTypes[type].stock === 'take_back' ? 'any' : 'orHolding',
+  goodsOnly: !isPriced(type),
+});
+
+type OfferedOn = Pick<
+  Draft,
+  'type' | 'partner' | 'taxIncluded' | 'sourceTally'
+> & {warehouseId?: string};
+
+/** Gives the function that words a search result. Until its pricing is known, it has no price. */
+export function useOfferText() {
+  'use memo';
+  const {t} = useTranslation();
+  const format = useFormat();
+  const stockKnown = useFirstPull().done;
+
+  return (draft: OfferedOn, product: StockedProduct, pricing?: Pricing) => {
+    const qty = format.qty(qtyIn(product.stock, draft.warehouseId));
+    // A linked return takes goods only as they were sold.
+    const offer = draft.sourceTally
+      ? draft.sourceTally.lines.find(sold => sold.productId === product.id)
+      : pricing &&
+        seededLine(
+          {...draft, memberCard: null},
+          {id: product.id, product},
+          pricing,
+        );
+    return {
+      note: joinNotes(
+        product.service
+          ? t('editor.service')
+          : stockKnown && t('editor.inStock', {qty}),
+        product.spec,
+        product.code,
+      ),
+      price:
+        offer && isPriced(draft.type) ? format.price(offer.price) : undefined,
+      unit: offer?.unit,
+    };
+  };
+}

@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Card} from '../../../components/cards/Card';
+import {FocusArea} from '../../../components/keys/FocusArea';
+import {Parties} from '../header/DraftHeader';
+import {DraftNotices, useHasNotices} from '../header/DraftNotices';
+import {HeaderChips} from '../header/HeaderChips';
+import type {DraftCommands} from '../useDraftCommands';
+import {KeyHints} from './KeyHints';
+import {LeftOutRows} from './LeftOutRows';
+import {GridButtons} from './side/GridButtons';
+import {Totals} from './side/Totals';
+import type {GridStore} from './typing/state';
+
+export interface GridProps {
+  store: GridStore;
+  commands: DraftCommands;
+}
+
+/** The narrowest window with room for the totals beside the lines. */
+const SIDE_BY_SIDE = 1180;
+
+/** Lays out the header, the table and the totals. */
+export function GridFrame({
+  commands,
+  children,
+}: Pick<GridProps, 'commands'> & {children: ReactNode}) {
+  const beside = useWindowDimensions().width >= SIDE_BY_SIDE;
+  const hasNotices = useHasNotices();
+
+  return (
+    <View className={beside ? 'flex-1 flex-row gap-3 p-4' : 'flex-1 gap-1 p-4'}>
+      <View className={beside ? '-mb-3 flex-1 gap-3' : 'flex-1 gap-3'}>
+        {!beside && <Parties />}
+        <HeaderChips />
+        {hasNotices && <DraftNotices />}
+        <LeftOutRows />
+        <View className="flex-1">
+          {/* After a dialog, the keys go to the grid again. */}
+          <FocusArea field className="flex-1">
+            {children}
+          </FocusArea>
+          <KeyHints />
+        </View>
+      </View>
+      <View className={beside ? 'w-[300px] gap-3' : 'max-h-[45%]'}>
+        {beside && <Parties />}
+        <Card flush className={beside ? 'flex-1' : 'shrink'}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="p-3.5"
+          >
+            <Totals abreast={!beside} />
+          </ScrollView>
+          <GridButtons commands={commands} abreast={!beside} />
+        </Card>
+      </View>
+    </View>
+  );
+}

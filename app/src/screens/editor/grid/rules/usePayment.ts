@@ -1,0 +1,95 @@
+import * as field from '@stockslip/core/checks/fields';
+import {hasField} from '@stockslip/core/documents/types';
+import {namedOf} from '@stockslip/core/drafts/draft';
+import {isPaidInFull} from '@stockslip/core/drafts/figures';
+import {roundOffOffered, withRoundOff} from '@stockslip/core/drafts/roundOff';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {useTranslation} from 'react-i18next';
+import type {DraftEdit} from '../../../../features/drafts/draftActions';
+import {useDraftReader} from '../../../../features/drafts/useDraft';
+import {useEntryRules} from '../../../../features/drafts/usePosting';
+import {useCatalogue} from '../../../../sync/useCatalogue';
+import {useAccounts} from '../../../../sync/useLists';
+import {checkoutWords} from '../../checkout/checkoutWords';
+import {useEditor} from '../../editorContext';
+import type {Choice} from '../typing/rules';
+import type {Column} from '../typing/state';
+import {useCellReader} from './useCellReader';
+
+export type Payment = ReturnType<typeof usePayment>;
+
+/** The rules of the cells for what is paid and what is rounded off. */
+export function usePayment() {
+  const {t} = useTranslation();
+  const catalogue = useCatalogue();
+  const {readFigure, readChoice} = useCellReader();
+  const {draft, figures, edit} = useEditor();
+  const readDraft = useDraftReader(draft.id);
+  const {waiveLimit} = useEntryRules()(draft.type);
+  const words = checkoutWords(draft.type);
+  const paying = isPaidInFull(draft) || !isZero(figures.paid);
+
+  async function readPartner() {
+    const partner = readDraft()?.partner;
+    return partner && catalogue.partner(partner.id);
+  }
+
+  const choices: Choice[] = [
+    {
+      label: t(`${words}.later`),
+      selected: !paying,
+      edit: current => ({...current, paid: '0'}),
+    },
+    ...useAccounts()
+      .filter(({id, active}) => active || id === draft.account?.id)
+      .map((account): Choice => ({
+        label: account.name,
+        selected: paying && account.id === draft.account?.id,
+        // A part payment stays one.
+        edit: ({paid, ...rest}) => ({
+          ...rest,
+          account: namedOf(account),
+          paid: !paid || paid === 'full' || isZero(paid) ? 'full' : paid,
+        }),
+      })),
+  ];
+  if (paying && !isPaidInFull(draft))
+    choices.push({
+      label: t('editor.checkout.inFull'),
+      selected: false,
+      edit: current => ({...current, paid: 'full'}),
+    });
+
+  return {
+    words,
+    waiveLimit,
+    choices,
+    columns: (['paid', 'waived'] as const).filter(column =>
+      hasField(draft.type, column),
+    ),
+
+    async read(column: Column, text: string): Promise<DraftEdit | string> {
+      if (column === 'paid' && /^\p{L}/u.test(text))
+        return readChoice(text, choices);
+      const partner = await readPartner();
+      return readFigure(
+        text,
+        {rule: field.amount, money: true},
+        amount => current =>
+          column === 'paid'
+            ? {...current, paid: amount}
+            : withRoundOff(current, amount, partner),
+      );
+    },
+
+    /** Lets the odd cents go, or takes them back. */
+    async switchRoundOff() {
+      const partner = await readPartner();
+      edit(current => {
+        const odd = roundOffOffered(current, partner, waiveLimit);
+        const waived = !odd || odd.eq(current.waived) ? '0' : odd.toFixed(2);
+        return withRoundOff(current, waived, partner);
+      });
+    },
+  };
+}

@@ -121,9 +121,12 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   await stateTax('53.00 + Tax 9.00', '9.01');
   await editor.editLine('Tea', {qty: '10'});
   await phone.see(/^The lines changed/);
-  await stateTax('58.00 + Tax 10.00', '10.01');
+  await phone.tap('Freight: 1');
+  await editor.inSheet('Standard 20%');
+  await editor.done();
+  await stateTax('58.00 + Tax 11.60', '11.61');
   const number = await editor.post();
-  expect(await latest(shop)).toMatchObject({tax: '10.01', total: '68.01'});
+  expect(await latest(shop)).toMatchObject({tax: '11.61', total: '69.61'});
   expect(Number((await shop.stock()).value)).toBe(58);
 
   await phone.restart();
@@ -135,9 +138,18 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   await phone.see(/Reference +INV-7/);
   expect(await latest(shop)).toMatchObject({net: '10.00', total: '12.00'});
 
+  const other = await shop.buy(shop.line('1', '5'));
   await phone.restart();
   await phone.goTo('Documents');
-  await shop.buy(shop.line('1', '5'));
+  await phone.see(other.number);
   await phone.fill(phone.words.documents.search, 'inv-7');
-  await phone.see(`Purchase ${number} · INV-7`);
+  await phone.see(`Purchase ${number} INV-7`);
+  await phone.seeNo(other.number);
+
+  await phone.goTo('Home');
+  await editor.start('count');
+  await phone.fill('Add a product', 'Freight');
+  await phone.see('No product matches “Freight”.');
+  await phone.control('textbox', 'Add a product').press('Enter');
+  await phone.see('Freight is a service, and has no stock.');
 });

@@ -1,6 +1,7 @@
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {setMemberCard} from '@stockslip/core/drafts/header';
 import {dec, min, sum} from '@stockslip/core/numbers/decimal';
+import {basePack} from '@stockslip/core/records/packs';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {
@@ -19,6 +20,7 @@ import {ledgersOf} from '../../support/ledgers';
 import {seedsOr} from '../../support/seeds';
 import {serverForFile} from '../../support/serverForFile';
 import {openShop} from '../../support/shop';
+import {openTaxedShop} from '../../support/taxedShop';
 
 const server = serverForFile();
 const MINUTE = 60_000;
@@ -167,4 +169,19 @@ test('a return that waited while another took the odd cent still undoes the sale
     document: {total: '0.99', paid: '0.99'},
   });
   expect(await shop.fundsIn()).toBe('0.00');
+});
+
+test('the correction of a return that bore no tax can take back its source’s taxed goods too', async () => {
+  const shop = await openTaxedShop(server);
+  const stamp = {productId: (await shop.addProduct('Stamp')).id};
+  const lines = [shop.line('1', '1', stamp), shop.line('1', '10')];
+  await shop.buy(lines);
+  const sale = await shop.sell(lines);
+  const first = await shop.takeBack(lines[0], {sourceId: sale.id});
+  const phone = await staffPhone(shop.sales, server.clock, 0);
+  await phone.pull();
+
+  const {draft, scan} = await phone.open({copyOf: await shop.void(first)});
+  await scan(shop.product, basePack(shop.product));
+  expect(await phone.post(draft())).toMatchObject({document: {total: '13.00'}});
 });

@@ -231,10 +231,10 @@ async function correct(shop) {
 }
 
 export async function resizePack(
-  {dice, products, asOwner},
+  {dice, products, services, asOwner},
   {id} = dice.one(products),
 ) {
-  const packs = products
+  const packs = [...products, ...services]
     .find(product => product.id === id)
     .packs.map(pack => ({
       ...pack,

@@ -119,6 +119,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
       )}
       {category && (
         <RateChips
+          labelled
           value={taxRate}
           onChange={id => setRate(chosenRate(tax, recordOf(category), id))}
         />

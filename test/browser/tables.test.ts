@@ -87,7 +87,10 @@ test('documents are sorted, added up and opened beside the table, and the addres
 
   await desk.goTo('Activity');
   await desk.control('cell', /^Voided by/).click();
-  await expectAddress(desk, {open: expect.any(String), at: `documents/${voided.id}`});
+  await expectAddress(desk, {
+    open: expect.any(String),
+    at: `documents/${voided.id}`,
+  });
   await desk.reload();
   await pane.getByText(voided.number).waitFor();
 

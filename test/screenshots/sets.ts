@@ -104,9 +104,11 @@ export const SETS = [
   ['keeper', 'en', 'dark', 'small', 100],
   ['keeper', 'es', 'light', 'small', 130],
   ['loading', 'en', 'light', 'small', 100],
+  ['loading', 'en', 'light', 'desk', 100],
   ['loadingOne', 'zh', 'dark', 'small', 100],
   ['failed', 'es', 'dark', 'small', 130],
   ['failedOne', 'en', 'light', 'small', 100],
   ['offline', 'en', 'dark', 'small', 130],
   ['offline', 'es', 'light', 'large', 100],
+  ['offline', 'en', 'dark', 'tablet', 100],
 ] as const;

@@ -20,7 +20,7 @@ export function ListTools({search, filters, create}: Props) {
         search
       ) : (
         <View className="flex-row items-center gap-3">
-          <View className={layout === 'desk' ? 'w-80' : 'flex-1'}>
+          <View className={layout === 'desk' ? 'w-[360px]' : 'flex-1'}>
             {search}
           </View>
           {layout === 'desk' && <View className="flex-1">{filters}</View>}

@@ -41,7 +41,7 @@ export function Cell<Row>({column, row, tinted}: Props<Row>) {
         <Text
           variant="caption"
           tone={tinted ? 'ink' : 'muted'}
-          numberOfLines={wraps(kind) ? 1 : undefined}
+          numberOfLines={wraps(kind) ? 2 : undefined}
           className={align}
         >
           {note}

@@ -60,6 +60,7 @@ export const widthOf = (
 
 const CELL = {character: 9, gap: 20};
 const WORDS = {character: 7.8, gap: 20};
+const CAPITALS = {character: 10, gap: 24};
 const NOTE = {character: 7.5, gap: 16};
 /** The gap has room for the arrow. */
 const HEADING = {character: 9, gap: 32};
@@ -80,11 +81,15 @@ function sized<Row>(
   const {kind, title, text, note} = column;
   const widest = (texts: Words[], spacing: Spacing) =>
     widthOf(texts.map(spelled), spacing, fontScale);
-  const content = Math.max(
-    widest([total, ...rows.map(text)], wraps(kind) ? WORDS : CELL),
-    note ? widest(rows.map(note), NOTE) : 0,
-  );
-  const least = wraps(kind) ? LEAST_WIDTH[kind] * fontScale : content;
+  const texts = [total, ...rows.map(text)];
+  const notes = note ? widest(rows.map(note), NOTE) : 0;
+  const content = Math.max(widest(texts, wraps(kind) ? WORDS : CELL), notes);
+  const least = wraps(kind)
+    ? Math.min(
+        LEAST_WIDTH[kind] * fontScale,
+        Math.max(widest(texts, CAPITALS), notes),
+      )
+    : content;
   const width = Math.max(least, widest(title.split(' '), HEADING));
   const wanted = Math.max(width, content, widest([title], HEADING));
   return {...column, width, wanted};

@@ -20,7 +20,7 @@ export function useProductColumns() {
     kind: 'words',
     text: product => product.code,
     tone: () => 'muted',
-    spare: 1,
+    spare: 2,
   };
   const name: ProductColumn = {
     key: 'name',
@@ -35,7 +35,7 @@ export function useProductColumns() {
     kind: 'fact',
     text: product => product.unit,
     tone: () => 'muted',
-    spare: 2,
+    spare: 1,
   };
 
   /** The quantity in one warehouse, or in all. */

@@ -7,6 +7,7 @@ import {
   type Period,
   type Preset,
 } from '@stockslip/core/reports/periods';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
@@ -16,6 +17,7 @@ import {Columns} from '../../../components/screen/Columns';
 import {Loaded} from '../../../components/states/Loaded';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
@@ -63,6 +65,8 @@ export function Dashboard({period, preset, onRetry}: Props) {
   const format = useFormat();
   const periodText = usePeriodText();
   const navigation = useAppNavigation();
+  // Half a tablet is too narrow for two figures side by side.
+  const Halves = useLayout() === 'desk' ? Columns : Fragment;
 
   const earlier = periodBefore(period, preset);
   const charted =
@@ -84,7 +88,7 @@ export function Dashboard({period, preset, onRetry}: Props) {
       {({totals}) => (
         <>
           <StaleNotice error={error} onRetry={onRetry} />
-          <Columns>
+          <Halves>
             <>
               <Indicators now={totals} before={before?.totals} onOpen={open} />
               <Text variant="caption" className="-my-1 text-center">
@@ -109,7 +113,7 @@ export function Dashboard({period, preset, onRetry}: Props) {
                 />
               )}
             </>
-          </Columns>
+          </Halves>
           <SettingsGroup>
             {ADJUSTMENTS.filter(
               ([figure]) => !isZero(totals[figure] ?? ZERO),

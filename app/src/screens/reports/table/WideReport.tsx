@@ -29,24 +29,42 @@ function useColumns(report: ReportDefinition): Column<ReportRow>[] {
   'use memo';
   const {t} = useTranslation();
   const text = useRowText(report);
-  const [first] = report.subjects;
+  const [first, ...others] = report.subjects;
+  // A tablet keeps its width for the figures.
+  const underFirst =
+    useLayout() === 'tablet'
+      ? others.filter(subject => subject !== 'date')
+      : [];
 
-  return [
-    ...report.subjects.map((subject): Column<ReportRow> => ({
-      key:
-        subject === first && subjectSortOf(report) === 'name'
-          ? 'name'
-          : subject,
-      title: text.heading(subject),
-      kind: FACTS.includes(subject)
+  const column = (
+    subject: RowSubject,
+    under: RowSubject[] = [],
+  ): Column<ReportRow> => ({
+    key: subject,
+    title: text.heading(subject),
+    kind:
+      FACTS.includes(subject) && under.length === 0
         ? 'fact'
         : subject === first
           ? 'name'
           : 'words',
-      text: row => text.subject(row, subject)[0],
-      note: row => joinNotes(...text.subject(row, subject).slice(1)),
-      strong: subject === first,
-    })),
+    text: row => text.subject(row, subject)[0],
+    note: row =>
+      joinNotes(
+        ...text.subject(row, subject).slice(1),
+        ...under.flatMap(each => text.subject(row, each)),
+      ),
+  });
+
+  return [
+    {
+      ...column(first, underFirst),
+      key: subjectSortOf(report) === 'name' ? 'name' : first,
+      strong: true,
+    },
+    ...others
+      .filter(subject => !underFirst.some(under => under === subject))
+      .map(subject => column(subject)),
     ...report.figures.map((figure): Column<ReportRow> => ({
       key: figure,
       title: t(`reports.figures.${figure}`),
@@ -60,7 +78,7 @@ function useColumns(report: ReportDefinition): Column<ReportRow>[] {
 
 type Props = ReportLayoutProps & {title: string; filteredBy: object};
 
-/** A report in a wide window, where every subject and figure has a column. */
+/** A report in a wide window, where every figure has a column. */
 export function WideReport({
   title,
   report,

@@ -25,6 +25,18 @@ test('each screen’s address leads back to that screen', () => {
 test.each([
   {name: 'History', params: {id, name: '50% off / 茶 & more? #1+2'}},
   {
+    name: 'Documents',
+    params: {q: 'a&b=c', type: 'sale', sort: 'total', open: id},
+  },
+  {
+    name: 'Activity',
+    params: {open: '0-7', at: `activity/${id}?name=50%25%20off`},
+  },
+  {
+    name: 'Statement',
+    params: {partnerId: id, side: 'payable', preset: 'lastMonth'},
+  },
+  {
     name: 'Report',
     params: {
       name: 'dashboard',

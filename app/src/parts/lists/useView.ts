@@ -34,7 +34,7 @@ export function useView<View extends object>(params: View | undefined) {
         written.add(view);
         navigation.dispatch(CommonActions.replaceParams(view));
       },
-      BETWEEN_WRITES_MS - Math.abs(Date.now() - writtenAt.current),
+      Math.max(0, BETWEEN_WRITES_MS - Math.abs(Date.now() - writtenAt.current)),
     );
     return () => clearTimeout(timer);
   }, [wide, view, params, written, navigation]);

@@ -1,6 +1,6 @@
 import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
@@ -22,7 +22,10 @@ export async function buildBundle({web = false} = {}) {
         cwd: new URL(`../../${workspace}`, import.meta.url),
       },
     );
-  await Promise.all([build('server'), web && build('web')]);
+  await Promise.all([
+    build('server'),
+    web ? build('web') : mkdir(join(folder, 'web')),
+  ]);
   return {folder, remove: () => rm(folder, {recursive: true})};
 }
 

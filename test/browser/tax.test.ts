@@ -123,6 +123,7 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   await phone.see(/^The lines changed/);
   await phone.tap('Freight: 1');
   await editor.inSheet('Standard 20%');
+  await phone.see('Amount excl. Tax');
   await editor.done();
   await stateTax('58.00 + Tax 11.60', '11.61');
   const number = await editor.post();

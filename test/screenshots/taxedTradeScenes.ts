@@ -74,7 +74,11 @@ export function taxedTradeScenes({common, editor, documents}: Phone['words']) {
     ]),
     scene(
       'taxed-documents',
-      [goTo('Documents'), fill(documents.search, 'mcd')],
+      [
+        goTo('Documents'),
+        fill(documents.search, 'mcd'),
+        phone => phone.seeNo(/SO\d{12}/),
+      ],
       [
         scene('taxed-document', row('Midland'), [
           scene('taxed-document-end', scrollTo(4000)),

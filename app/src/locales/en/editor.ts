@@ -161,6 +161,8 @@ export const editor = {
   tax: {
     included: 'Includes {{tax}} {{amount}}',
     added: '{{net}} + {{tax}} {{amount}}',
+    amountWith: 'Amount incl. {{tax}}',
+    amountWithout: 'Amount excl. {{tax}}',
     pricesInclude: 'Prices include {{tax}}',
     pricesExclude: 'Prices exclude {{tax}}',
     switching:

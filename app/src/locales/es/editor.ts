@@ -173,6 +173,8 @@ export const editor: Translation<typeof source> = {
   tax: {
     included: 'Incluye {{tax}} {{amount}}',
     added: '{{net}} + {{tax}} {{amount}}',
+    amountWith: 'Importe con {{tax}}',
+    amountWithout: 'Importe sin {{tax}}',
     pricesInclude: 'Precios con {{tax}}',
     pricesExclude: 'Precios sin {{tax}}',
     switching:

@@ -146,6 +146,8 @@ export const editor: Translation<typeof source> = {
   tax: {
     included: '含{{tax}} {{amount}}',
     added: '{{net}} + {{tax}} {{amount}}',
+    amountWith: '金额（含{{tax}}）',
+    amountWithout: '金额（不含{{tax}}）',
     pricesInclude: '价格含{{tax}}',
     pricesExclude: '价格不含{{tax}}',
     switching: '切换时会换算自动带出的价格，手动输入的数字不变。',

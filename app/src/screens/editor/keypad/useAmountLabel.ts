@@ -8,10 +8,8 @@ export function useAmountLabel({taxRate}: Pick<GoodsLine, 'taxRate'>) {
   const {t} = useTranslation();
   const {name} = useTax();
   const {taxIncluded} = useEditor().draft;
-  const label = t('editor.fields.amount');
-  if (!taxRate) return label;
-  return t(taxIncluded ? 'tax.priceWith' : 'tax.priceWithout', {
-    price: label,
+  if (!taxRate) return t('editor.fields.amount');
+  return t(`editor.tax.${taxIncluded ? 'amountWith' : 'amountWithout'}`, {
     tax: name,
   });
 }

@@ -21,8 +21,15 @@ type Props = ListTableProps<StockedProduct, 'products'> & {
   filter: ProductFilter;
 };
 
-const addUp = async (catalogue: Catalogue, filter: ProductFilter) => ({
+const countOnly = async (
+  catalogue: Catalogue,
+  filter: ProductFilter,
+): Promise<{count: number; value?: string}> => ({
   count: await catalogue.countProducts(filter),
+});
+
+const withValue: typeof countOnly = async (catalogue, filter) => ({
+  ...(await countOnly(catalogue, filter)),
   value: await catalogue.stockValue(filter),
 });
 
@@ -38,7 +45,7 @@ export function HoldingsTable({filter, ...list}: Props) {
   const statusOf = useStockStatus();
   const {packsText} = useStockText();
   const {code, name, unit, qtyIn} = useProductColumns();
-  const totals = useTotals(PRODUCTS, filter, addUp);
+  const totals = useTotals(PRODUCTS, filter, seesCost ? withValue : countOnly);
   const {heldIn} = filter;
   const apart = heldIn || warehouses.length < 2 ? [] : warehouses;
 
@@ -99,7 +106,7 @@ export function HoldingsTable({filter, ...list}: Props) {
           rows: totals.count,
           label: t('tables.products', counted(totals.count)),
           // Quantities are in different units, and so have no sum.
-          figures: {value: format.amount(totals.value)},
+          figures: {value: totals.value && format.amount(totals.value)},
         }
       }
     />

@@ -25,6 +25,11 @@ await build({
   legalComments: 'external',
   // A dependency's misspelt manifest is nothing that an operator can act on.
   logOverride: {'package.json': 'silent'},
+  // pdfmake and PDFKit use these, as CommonJS code may.
+  define: {
+    __filename: 'import.meta.filename',
+    __dirname: 'import.meta.dirname',
+  },
   // The bundled CommonJS libraries still require Node's own modules.
   banner: {
     js: "import {createRequire as requireFor} from 'node:module'; const require = requireFor(import.meta.url);",
@@ -37,6 +42,11 @@ await cp(join(source, 'db/migrations'), migrations, {recursive: true});
 
 for (const font of Object.keys(manifest.imports))
   await cp(new URL(import.meta.resolve(font)), join(outdir, font.slice(1)));
+// fontkit's Unicode tables are read from beside the code that uses them.
+await cp(
+  new URL('data.trie', import.meta.resolve('unicode-properties')),
+  join(outdir, 'data.trie'),
+);
 
 // With this the folder runs wherever it is copied.
 await writeFile(

@@ -1,5 +1,4 @@
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {smtpSender} from '@stockslip/server/messages/smtp';
 import {
   beforeAll,
   describe,
@@ -8,7 +7,7 @@ import {
   onTestFinished,
   test,
 } from 'vitest';
-import {startMailSink} from '../support/mailSink';
+import {buildBundle, startProcess} from '../support/builtServer';
 import {readPdf} from '../support/pdf';
 import {png} from '../support/pictures';
 import {refusal} from '../support/refusal';
@@ -243,36 +242,43 @@ test('a logo is shrunk onto white, and a bad one is refused and changes nothing'
 });
 
 describe('mail', () => {
-  test('an invoice reaches the partner through SMTP, and a failure is told', async () => {
-    const sink = await startMailSink();
-    const smtp = smtpSender(sink.url, 'books@example.com');
-    const mailing = await startServer(inject('databaseUrl'), {
-      log: {level: 'silent'},
-      mail: (mail, signal) =>
-        mail.attachments ? smtp(mail, signal) : mailing.mailbox.deliver(mail),
-    });
-    onTestFinished(() => mailing.stop());
-    const shop = await wholesaler(mailing);
-    const {id, number} = await shop.sell(shop.line('1', '10'));
-    const send = () => shop.owner.mailDocument({params: {id}, body: {}});
+  test('the built server mails an invoice with its logo and fonts', async () => {
+    const bundle = await buildBundle();
+    const built = await startProcess(bundle.folder, inject('databaseUrl'));
+    onTestFinished(() => built.stop().then(bundle.remove));
+    const shop = await wholesaler(built);
+    await shop.owner.setLogo({body: png(1600, 400)});
+    const {id, number} = await shop.sell(shop.line('1', '10'), {note: '茶'});
 
-    expect(await send()).toEqual({sentTo: 'harbour@example.com'});
-    const [mail] = sink.mailbox.messages;
+    expect(await shop.owner.mailDocument({params: {id}, body: {}})).toEqual({
+      sentTo: 'harbour@example.com',
+    });
+    const mail = built.mailbox.messages.at(-1);
     expect(mail).toMatchObject({
       to: 'harbour@example.com',
       replyTo: 'accounts@example.com',
       subject: `Tax invoice ${number} from Riverside`,
       attachments: [{filename: `Tax invoice ${number}.pdf`}],
     });
-    expect((await readPdf(mail.attachments[0].content)).text).toContain(
-      'To pay $12.00',
-    );
+    const pdf = await readPdf(mail.attachments[0].content);
+    expect(pdf.text).toContain('To pay $12.00 NOTE 茶');
+    expect(await pdf.pictures()).toHaveLength(1);
+  });
 
-    await sink.stop();
-    expect(await refusal(send())).toMatchObject({
-      status: 503,
-      code: 'mail_not_sent',
+  test('a mail server’s failure is told', async () => {
+    const failing = await startServer(inject('databaseUrl'), {
+      log: {level: 'silent'},
+      mail: mail =>
+        mail.attachments
+          ? Promise.reject(new Error())
+          : failing.mailbox.deliver(mail),
     });
+    onTestFinished(() => failing.stop());
+    const shop = await wholesaler(failing);
+    const {id} = await shop.sell(shop.line('1', '10'));
+    expect(
+      await refusal(shop.owner.mailDocument({params: {id}, body: {}})),
+    ).toMatchObject({status: 503, code: 'mail_not_sent'});
   });
 
   test('it needs a partner with an address', async () => {

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {DESK} from '../support/browserPhone';
+import {DESK, TABLET} from '../support/browserPhone';
 import {editorOn} from '../support/editor';
 import {openShop} from '../support/shop';
 import {openTaxedShop} from '../support/taxedShop';
@@ -10,8 +10,8 @@ const {server, openComputer} = releaseForFile();
 const COLA = '4006381333931';
 const UNKNOWN = '5000112637922';
 
-/** Signs in to a shop with stock. From there on, a test has only the keyboard. */
-async function atDesk(opening = openShop) {
+/** Signs in to a shop with stock. */
+async function atDesk(opening = openShop, device = {}) {
   const shop = await opening(server);
   const goods = await Promise.all([
     shop.addProduct('Cola', {
@@ -32,6 +32,7 @@ async function atDesk(opening = openShop) {
   const {context, openTab} = await openComputer({
     viewport: DESK,
     permissions: ['clipboard-read', 'clipboard-write'],
+    ...device,
   });
   // No test can work the print dialog.
   await context.addInitScript('window.print = () => (window.printed = true)');
@@ -204,4 +205,35 @@ test('a count, a receipt and an expense are typed too', async () => {
     {name: 'Rent', amount: '300.00'},
     {name: 'Rent', amount: '12.50'},
   ]);
+});
+
+test('on a tablet, cells are tapped, and Post takes in the one being typed in', async () => {
+  const {tab, type, posted} = await atDesk(openTaxedShop, {
+    viewport: TABLET,
+    hasTouch: true,
+    isMobile: true,
+  });
+  const touch = name => tab.control('button', name).tap();
+  await touch('Purchase');
+  await tab.control('textbox', 'Add a product').tap();
+  await type('Mint\n8\n');
+  await touch('Create product');
+  await touch('Save');
+  await tab.control('button', 'Quantity: 8').waitFor();
+
+  await tab.control('textbox', 'Add a product').tap();
+  await type('co');
+  await tab.control('option', /^Cola/).tap();
+  await tab.control('textbox', 'Quantity: 1').fill('3');
+  await touch('Unit: can');
+  await touch('case × 24');
+  await touch(/^Tax rate/);
+  await touch('Standard 20%');
+  await touch(/^Price:/);
+  await type('10');
+  await tab.screenshot('web/grid-tablet');
+  await touch('Post');
+  const purchase = await posted();
+  expect(linesOf(purchase).at(-1)).toBe('Cola 3 case 30.00');
+  expect(purchase.tax).toBe('6.00');
 });

@@ -24,11 +24,11 @@ import {useGoodsColumns} from './table/useGoodsColumns';
 import {GridContext} from './typing/gridContext';
 import {useOpenGrid} from './useOpenGrid';
 
-export function GoodsGrid({store, commands}: GridProps) {
+export function GoodsGrid({commands}: GridProps) {
   const adding = useAddProduct();
   const [opened, setOpened] = useState<GoodsLine>();
   const rules = useGoodsRules(adding, setOpened);
-  const grid = useOpenGrid(store, rules);
+  const grid = useOpenGrid(rules);
 
   return (
     <GridContext value={grid}>
@@ -51,12 +51,11 @@ export function GoodsGrid({store, commands}: GridProps) {
           visible
           {...adding.creating}
           onCreated={product =>
-            grid.take(product.name, () => adding.add(product).then(outcomeOf))
+            grid.takeCreated(product.name, () =>
+              adding.add(product).then(outcomeOf),
+            )
           }
-          onClose={() => {
-            adding.create(undefined);
-            grid.after(() => store.set({correcting: undefined}));
-          }}
+          onClose={() => adding.create(undefined)}
         />
       )}
     </GridContext>

@@ -1,7 +1,11 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/cards/Card';
 import {FocusArea} from '../../../components/keys/FocusArea';
+import {Screen} from '../../../components/screen/Screen';
+import {UnsavedNotice} from '../../../parts/drafts/UnsavedNotice';
+import {useEditorTools} from '../editorContext';
 import {Parties} from '../header/DraftHeader';
 import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {HeaderChips} from '../header/HeaderChips';
@@ -10,10 +14,10 @@ import {KeyHints} from './KeyHints';
 import {LeftOutRows} from './LeftOutRows';
 import {GridButtons} from './side/GridButtons';
 import {Totals} from './side/Totals';
-import type {GridStore} from './typing/state';
+import {useGridState} from './typing/gridContext';
+import {useAfterTyping} from './useAfterTyping';
 
 export interface GridProps {
-  store: GridStore;
   commands: DraftCommands;
 }
 
@@ -26,35 +30,60 @@ export function GridFrame({
   children,
 }: Pick<GridProps, 'commands'> & {children: ReactNode}) {
   const beside = useWindowDimensions().width >= SIDE_BY_SIDE;
+  const {t} = useTranslation();
+  const {draftId, type} = useEditorTools();
   const hasNotices = useHasNotices();
+  const afterTyping = useAfterTyping();
+  // The draft holds neither, so leaving would lose them.
+  const unsaved = useGridState(
+    ({leftOut, faults}) => leftOut.length + faults.length > 0,
+  );
 
   return (
-    <View className={beside ? 'flex-1 flex-row gap-3 p-4' : 'flex-1 gap-1 p-4'}>
-      <View className={beside ? '-mb-3 flex-1 gap-3' : 'flex-1 gap-3'}>
-        {!beside && <Parties />}
-        <HeaderChips />
-        {hasNotices && <DraftNotices />}
-        <LeftOutRows />
-        <View className="flex-1">
-          {/* After a dialog, the keys go to the grid again. */}
-          <FocusArea field className="flex-1">
-            {children}
-          </FocusArea>
-          <KeyHints />
+    <Screen
+      title={t(`common.documentTypes.${type}`)}
+      menu={commands.menu.map(one =>
+        one.destructive ? one : afterTyping(one),
+      )}
+      scroll={false}
+      span="full"
+      unsaved={unsaved}
+      footer={!beside && <GridButtons commands={commands} abreast />}
+    >
+      <UnsavedNotice draftId={draftId} />
+      <View
+        className={beside ? 'flex-1 flex-row gap-3 p-4' : 'flex-1 gap-1 p-4'}
+      >
+        <View className={beside ? '-mb-3 flex-1 gap-3' : 'flex-1 gap-3'}>
+          {!beside && <Parties />}
+          <HeaderChips />
+          {hasNotices && <DraftNotices />}
+          <LeftOutRows />
+          <View className="flex-1">
+            {/* After a dialog, the keys go to the grid again. */}
+            <FocusArea field className="flex-1">
+              {children}
+            </FocusArea>
+            <KeyHints />
+          </View>
+        </View>
+        <View className={beside ? 'w-[300px] gap-3' : 'max-h-[45%]'}>
+          {beside && <Parties />}
+          <Card flush className={beside ? 'flex-1' : 'shrink'}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="p-3.5"
+            >
+              <Totals abreast={!beside} />
+            </ScrollView>
+            {beside && (
+              <View className="gap-2.5 px-3.5 pb-3.5">
+                <GridButtons commands={commands} />
+              </View>
+            )}
+          </Card>
         </View>
       </View>
-      <View className={beside ? 'w-[300px] gap-3' : 'max-h-[45%]'}>
-        {beside && <Parties />}
-        <Card flush className={beside ? 'flex-1' : 'shrink'}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="p-3.5"
-          >
-            <Totals abreast={!beside} />
-          </ScrollView>
-          <GridButtons commands={commands} abreast={!beside} />
-        </Card>
-      </View>
-    </View>
+    </Screen>
   );
 }

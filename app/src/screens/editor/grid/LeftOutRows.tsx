@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Card} from '../../../components/cards/Card';
 import {Chip} from '../../../components/choices/Chip';
 import {joinNotes} from '../../../parts/records/joinNotes';
+import {classes} from '../../../theme/classes';
 import {useGrid, useGridState} from './typing/gridContext';
 import type {LeftOut} from './typing/state';
 
@@ -46,12 +47,18 @@ function LeftOutRow({row}: {row: LeftOut}) {
   const {t} = useTranslation();
   const grid = useGrid();
   const {id, number, name, aliases = [], cells, message, action} = row;
+  const inHand = useGridState(
+    ({correcting, cursor}) => id === correcting || id === cursor?.row,
+  );
 
   return (
     <View
       role="group"
       aria-label={name}
-      className="flex-row items-center gap-2 border-t border-muted/15 pl-3.5 pr-1"
+      className={classes(
+        'flex-row items-center gap-2 border-t border-muted/15 pl-3.5 pr-1',
+        inHand && 'bg-chosen',
+      )}
     >
       <View className="flex-1 py-1">
         <Text variant="cell" numberOfLines={2}>
@@ -66,17 +73,7 @@ function LeftOutRow({row}: {row: LeftOut}) {
           {message}
         </Text>
       </View>
-      {action && (
-        <Chip
-          label={action.label}
-          onPress={() =>
-            grid.after(() => {
-              grid.store.set({cursor: null, correcting: id});
-              return action.onPress();
-            })
-          }
-        />
-      )}
+      {action && <Chip label={action.label} onPress={() => grid.remedy(row)} />}
       <Chip label={t('desk.grid.correct')} onPress={() => grid.correct(row)} />
       <IconButton
         label={t('common.remove')}

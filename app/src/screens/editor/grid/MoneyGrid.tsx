@@ -24,7 +24,7 @@ import {GridContext} from './typing/gridContext';
 import type {Column} from './typing/state';
 import {useOpenGrid} from './useOpenGrid';
 
-export function MoneyGrid({store, commands}: GridProps) {
+export function MoneyGrid({commands}: GridProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const tax = useTax();
@@ -33,7 +33,7 @@ export function MoneyGrid({store, commands}: GridProps) {
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
   const rules = useMoneyRules(setOpened);
-  const grid = useOpenGrid(store, rules);
+  const grid = useOpenGrid(rules);
   const purpose = purposeOf(draft);
   const spent = purpose === 'expense';
   const settles = documentTypes[draft.type].line === 'settled';

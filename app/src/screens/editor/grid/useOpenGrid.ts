@@ -12,13 +12,13 @@ import {usePayment} from './rules/usePayment';
 import {createGrid, type GridTools} from './typing/grid';
 import type {OpenGrid} from './typing/gridContext';
 import type {LineRules} from './typing/rules';
-import {PAYMENT, type GridStore} from './typing/state';
+import {createGridStore, PAYMENT} from './typing/state';
 
 /** In the entry row, what follows it is a partner's name. */
 const AT = /^[@＠]\s*/;
 
 /** The grid for those lines, which also takes the draft's partner and payment. It keeps its identity. */
-export function useOpenGrid(store: GridStore, lines: LineRules): OpenGrid {
+export function useOpenGrid(lines: LineRules): OpenGrid {
   const {t} = useTranslation();
   const {scanner} = useDevices();
   const catalogue = useCatalogue();
@@ -61,7 +61,7 @@ export function useOpenGrid(store: GridStore, lines: LineRules): OpenGrid {
   }));
 
   const [grid] = useState<OpenGrid>(() => ({
-    ...createGrid(store, tools),
+    ...createGrid(createGridStore(), tools),
     offers: query => tools().rules.offers(query),
     choices: cursor => tools().rules.choices(cursor),
   }));

@@ -1,66 +1,45 @@
-import {View} from 'react-native';
-import type {Action} from '../../../../components/buttons/action';
 import {Button} from '../../../../components/buttons/Button';
 import {ButtonRow} from '../../../../components/buttons/ButtonRow';
 import {useKeys} from '../../../../components/keys/useKeys';
 import {useEditorTools} from '../../editorContext';
 import type {DraftCommands} from '../../useDraftCommands';
 import {useGrid} from '../typing/gridContext';
-import {useAllIn} from '../useAllIn';
+import {useAfterTyping} from '../useAfterTyping';
 
 interface Props {
   commands: DraftCommands;
-  abreast: boolean;
+  abreast?: boolean;
 }
 
-export function GridButtons({commands: {save, print, main}, abreast}: Props) {
+export function GridButtons({commands, abreast}: Props) {
   const {busy} = useEditorTools();
   const grid = useGrid();
-  const {get} = grid.store;
-  const isAllIn = useAllIn(grid.store);
-
-  // Later keys wait for the post, so that none changes or repeats it.
-  const press = (action: Action) => () => {
-    if (!busy) grid.after(async () => (await isAllIn()) && action.onPress());
-  };
-  const unlessTyping = (command: () => void) => () => !get().text && command();
-  const remove = unlessTyping(() => grid.onLine('remove'));
+  const afterTyping = useAfterTyping();
+  const save = afterTyping(commands.save);
+  const print = afterTyping(commands.print);
+  const {label, onPress} = afterTyping(commands.main);
+  const unlessTyping = (command: () => void) => () =>
+    !grid.store.get().text && command();
 
   useKeys({
-    'Ctrl+S': press(save),
-    'Ctrl+P': press(print),
+    'Ctrl+S': save.onPress,
+    'Ctrl+P': print.onPress,
     'Ctrl+Z': unlessTyping(() => grid.undo()),
-    'Ctrl+Delete': remove,
+    'Ctrl+Delete': unlessTyping(() => grid.onLine('remove')),
     F2: () => grid.onLine('open'),
   });
 
-  const lesser = (action: Action) => (
-    <Button
-      {...action}
-      variant="secondary"
-      disabled={busy}
-      onPress={press(action)}
-    />
+  const main = (
+    <Button label={label} chord="Ctrl+Enter" busy={busy} onPress={onPress} />
   );
   return (
-    <View
-      className={
-        abreast ? 'flex-row gap-2.5 px-3.5 pb-3.5' : 'gap-2.5 px-3.5 pb-3.5'
-      }
-    >
-      <View className={abreast ? 'flex-1' : undefined}>
-        <ButtonRow>
-          {lesser(save)}
-          {lesser(print)}
-        </ButtonRow>
-      </View>
-      <Button
-        label={main.label}
-        chord="Ctrl+Enter"
-        busy={busy}
-        onPress={press(main)}
-        className={abreast ? 'flex-1' : undefined}
-      />
-    </View>
+    <>
+      <ButtonRow>
+        <Button {...save} variant="secondary" disabled={busy} />
+        <Button {...print} variant="secondary" disabled={busy} />
+        {abreast && main}
+      </ButtonRow>
+      {!abreast && main}
+    </>
   );
 }

@@ -29,7 +29,6 @@ export function EntryRow({label, prompt, icon, children}: Props) {
   const nameOf = useColumnNames();
   const {field, input} = useGridInput('entry');
   const [focused, setFocused] = useState(false);
-  const inCell = useGridState(state => state.inCell);
   const text = useGridState(state => (state.inCell ? '' : state.text));
   const parked = useGridState(state => leftOutAt(state)?.name);
   const column = useGridState(({cursor}) => cursor?.column);

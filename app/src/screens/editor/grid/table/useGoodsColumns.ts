@@ -11,6 +11,8 @@ import type {GridColumn} from './GridRow';
 
 const DIGIT = 9.5;
 const PADDING = 18;
+/** For 12.5% or 100%. */
+const LONG_PERCENT = 72;
 const STOCK = 108;
 const LEAST_FOR_PRODUCT = 170;
 
@@ -24,15 +26,20 @@ export function useGoodsColumns(room: number) {
   const {fontScale} = useWindowDimensions();
   const tax = useTax();
   const {type, draft, figures} = useEditor();
-  const widest = (least: number, figureOf: (line: GoodsLine) => string) =>
-    draft.lines.reduce(
-      (most, line) => Math.max(most, roomFor(figureOf(line))),
-      least,
-    );
+  const widest = (least: number, roomOf: (line: GoodsLine) => number) =>
+    draft.lines.reduce((most, line) => Math.max(most, roomOf(line)), least);
 
   const priced = isPriced(type);
-  const qty = widest(priced ? 68 : 120, line => line.qty.replace(/\.0+$/, ''));
-  const price = widest(108, line => line.price);
+  const qty = widest(priced ? 68 : 120, line =>
+    roomFor(line.qty.replace(/\.0+$/, '')),
+  );
+  const price = widest(108, line => roomFor(line.price));
+  const off = widest(60, line =>
+    /\.\d\d[1-9]|^1/.test(line.discount) ? LONG_PERCENT : 0,
+  );
+  const rate = widest(60, ({taxRate}) =>
+    taxRate ? roomFor(`${taxRate.percent} %`) : 0,
+  );
   const amount = Math.max(84, roomFor(figures.total));
   const taxName = (tax.on || figures.taxes.length > 0) && tax.name;
 
@@ -48,8 +55,8 @@ export function useGoodsColumns(room: number) {
       column('qty', t(counts ? 'editor.fields.counted' : 'desk.grid.qty'), qty),
       column('unit', t('editor.fields.unit'), priced ? 88 : 140),
       priced && column('price', t('editor.fields.price'), price),
-      priced && column('discount', t('desk.grid.off'), 60),
-      priced && taxName && column('taxRate', taxName, 60),
+      priced && column('discount', t('desk.grid.off'), off),
+      priced && taxName && column('taxRate', taxName, rate),
       priced && column('amount', t('editor.fields.amount'), amount),
     ].filter(one => typeof one === 'object');
     const stock = column(
@@ -63,5 +70,17 @@ export function useGoodsColumns(room: number) {
       ...(left - stock.width >= LEAST_FOR_PRODUCT ? [stock] : []),
       ...figured,
     ];
-  }, [t, type, priced, taxName, qty, price, amount, room, fontScale]);
+  }, [
+    t,
+    type,
+    priced,
+    taxName,
+    qty,
+    price,
+    off,
+    rate,
+    amount,
+    room,
+    fontScale,
+  ]);
 }

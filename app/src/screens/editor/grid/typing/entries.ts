@@ -56,7 +56,7 @@ export function createEntries({get, set}: GridStore, tools: () => EntryTools) {
     const cells = old?.cells ?? {};
     const {columns} = tools().rules;
     const filled = columns.filter(column => cells[column]);
-    set({correcting: undefined, chosen: undefined});
+    set({correcting: undefined, creatingFor: undefined, chosen: undefined});
 
     if ('message' in outcome) {
       const {message, action, bare} = outcome;
@@ -69,8 +69,10 @@ export function createEntries({get, set}: GridStore, tools: () => EntryTools) {
       });
     }
     const {cursor} = outcome;
+    // No line has come of it yet, so the row keeps its figures.
+    if (!cursor && filled[0]) return set({cursor, creatingFor: correcting});
     if (old) set({leftOut: others});
-    for (const column of cursor ? filled : [])
+    for (const column of filled)
       await fill({...cursor!, column}, cells[column]!);
     set({cursor: filled[0] === columns[0] ? null : cursor});
   }

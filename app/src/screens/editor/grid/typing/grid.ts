@@ -157,6 +157,24 @@ export function createGrid(store: GridStore, tools: () => GridTools) {
         await follow(name, await take());
       }),
 
+    takeCreated: (name: string, take: () => Promise<Outcome>) =>
+      queue(async () => {
+        set({correcting: get().creatingFor});
+        await follow(name, await take());
+      }),
+
+    /** Takes the way out that a left-out row offers, such as reactivating its product. */
+    remedy: ({id, name, action}: LeftOut) =>
+      after(async () => {
+        const count = rows().length;
+        set({cursor: null, creatingFor: id});
+        await action?.onPress();
+        const row = rows()[count];
+        if (!row) return;
+        set({correcting: id});
+        await follow(name, {cursor: {row, column: 'qty'}});
+      }),
+
     /** For keys that came while no field had the focus. */
     enterText: (text: string) =>
       after(() => {

@@ -60,6 +60,8 @@ export interface GridState {
   leftOut: LeftOut[];
   /** The id of the left-out row for which a product is being sought. */
   correcting?: string;
+  /** The id of the left-out row for which a product is being created. */
+  creatingFor?: string;
 }
 
 export const sameCell = (one: Cell | null, other: Cell) =>

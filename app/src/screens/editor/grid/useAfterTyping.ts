@@ -1,14 +1,18 @@
 import {useTranslation} from 'react-i18next';
+import type {Action} from '../../../components/buttons/action';
 import {useFeedback} from '../../../components/feedback/context';
-import type {GridStore} from './typing/state';
+import {useEditorTools} from '../editorContext';
+import {useGrid} from './typing/gridContext';
 
-/** Gives the check, before the draft goes anywhere, that all that was typed is in it or has been let go. */
-export function useAllIn(store: GridStore) {
+/** Gives the function that holds a command, such as Post, until all that was typed is in the draft or has been let go. */
+export function useAfterTyping() {
   const {t} = useTranslation();
   const {toast, confirm} = useFeedback();
+  const {busy} = useEditorTools();
+  const {store, after} = useGrid();
   const {get, set} = store;
 
-  return async () => {
+  async function isAllIn() {
     const {faults, leftOut, text} = get();
     const [fault] = faults;
     if (fault) set({cursor: {row: fault.row, column: fault.column}});
@@ -28,5 +32,13 @@ export function useAllIn(store: GridStore) {
     });
     if (drop) set({leftOut: []});
     return drop;
-  };
+  }
+
+  return (command: Action): Action => ({
+    ...command,
+    onPress() {
+      // Later keys wait for a post, so that none changes or repeats it.
+      if (!busy) after(async () => (await isAllIn()) && command.onPress());
+    },
+  });
 }

@@ -98,7 +98,7 @@ test('a whole sale is typed ahead on a slow computer, from Home to the printed s
       'rice\n5\n',
       'rice{ArrowDown}{ArrowDown}\n4\n',
       '{Control+Delete}{Control+z}{ArrowUp}1.2345\n',
-      `${UNKNOWN}\n\n@harb\n{F8}{F4}20{Control+Enter}`,
+      `${UNKNOWN}\n\n@harb\n{F8}{F4}20\n{Control+Enter}`,
     ].join(''),
   );
   await tab.see('Quantity: Use fewer decimal places.');
@@ -130,7 +130,7 @@ test('a whole sale is typed ahead on a slow computer, from Home to the printed s
   await tab.see(sale.number);
   await type('{Control+p}');
   await expect.poll(() => tab.page.evaluate('window.printed')).toBe(true);
-  await type('{Control+Enter}');
+  await type('{F2}');
   await ready();
   await type(`${COLA}\n2{Control+Enter}`);
   expect(await posted()).toMatchObject({total: '2.20', paid: '2.20'});

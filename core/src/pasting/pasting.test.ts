@@ -11,7 +11,7 @@ import {MOST_LINES} from '../documents/input';
 import {setPartner} from '../drafts/header';
 import {removeLine, stepLine} from '../drafts/lines';
 import {reprice} from '../drafts/prices';
-import {undoStep} from '../drafts/undoing';
+import {canUndo, undoStep} from '../drafts/undoing';
 import {addPasted} from './lines';
 import {readPasted} from './rows';
 
@@ -156,4 +156,15 @@ test('one step undoes a paste or a removal, and keeps what was done to other lin
       'ML-014 2 carton 2.1 0',
     ]);
   }
+});
+
+test('once the customer has changed, a paste can still be undone, but a removal cannot', () => {
+  const before = withProduct(draftOf('sale'), tea);
+  const afters = [
+    paste('Cola|1', before).draft,
+    removeLine(before, before.lines[0].id),
+  ];
+  expect(
+    afters.map(after => canUndo(setPartner(after, cafe), {before, after})),
+  ).toEqual([true, false]);
 });

@@ -105,7 +105,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
             />
           )}
           {justPosted && wide && (
-            <Button {...next} variant="secondary" chord="Ctrl+Enter" />
+            <Button {...next} variant="secondary" chord="F2" />
           )}
           {justPosted && restId ? <RestNotice draftId={restId} /> : null}
           {document.partnerId ? (

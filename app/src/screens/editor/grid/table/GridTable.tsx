@@ -110,7 +110,11 @@ export function GridTable<Line extends {id: string}>({
               renderItem={({item, index}) => renderLine(item, index)}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={NO_ANCHOR}
-              onContentSizeChange={(_width, content) => setHeight(content)}
+              onCommitLayoutEffect={() =>
+                setHeight(
+                  list.current?.getChildContainerDimensions().height ?? 0,
+                )
+              }
             />
           </View>
         )}

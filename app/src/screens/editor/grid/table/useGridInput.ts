@@ -17,8 +17,10 @@ export function useGridInput(place: 'cell' | 'entry') {
   const begun = useRef(false);
   useLayoutEffect(() => {
     if (inCell || focusAsked > 0) begun.current = true;
-    if (place === 'cell' || (begun.current && !inCell)) field.current?.focus();
-  }, [place, inCell, focusAsked]);
+    // A cell that is drawn in this very commit has told only the store.
+    if (place === 'cell' || (begun.current && !get().inCell))
+      field.current?.focus();
+  }, [place, inCell, focusAsked, get]);
 
   const whileFocused = (handler: () => unknown) => () =>
     Boolean(field.current?.isFocused()) && handler();

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {suggestedTaxName} from './tax';
+import {shelfPricesIncludeTax, suggestedTaxName} from './tax';
 
 test.each([
   ['Europe/London', 'GBP', 'es', 'VAT'],
@@ -14,5 +14,18 @@ test.each([
   'in %s, with %s and the app in %s, the tax is %s',
   (timeZone, currency, language, name) => {
     expect(suggestedTaxName({timeZone, currency}, language)).toBe(name);
+  },
+);
+
+test.each([
+  ['America/Chicago', 'USD', false],
+  ['America/Toronto', 'CAD', false],
+  ['America/Puerto_Rico', 'USD', false],
+  ['America/Guayaquil', 'USD', true],
+  ['Europe/London', 'GBP', true],
+])(
+  'in %s, with %s, shelf prices include tax: %s',
+  (timeZone, currency, included) => {
+    expect(shelfPricesIncludeTax({timeZone, currency})).toBe(included);
   },
 );

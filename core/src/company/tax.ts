@@ -42,6 +42,8 @@ const USUAL_NAME: Record<Language, string> = {
   zh: '增值税',
 };
 
+type Place = Pick<Company, 'timeZone' | 'currency'>;
+
 const nameUsedIn = (place: string) =>
   Object.entries(WHERE_USED).find(([, places]) =>
     places.split(' ').includes(place),
@@ -49,6 +51,12 @@ const nameUsedIn = (place: string) =>
 
 /** A first guess at the tax's name, for the owner to confirm. */
 export const suggestedTaxName = (
-  {timeZone, currency}: Pick<Company, 'timeZone' | 'currency'>,
+  {timeZone, currency}: Place,
   language: Language,
 ) => nameUsedIn(timeZone) ?? nameUsedIn(currency) ?? USUAL_NAME[language];
+
+const ADDED_AT_TILL = ['USD', 'CAD', 'America/Puerto_Rico'];
+
+/** Whether shelf prices include tax by the custom of the place. A time zone that tells the country comes before the currency. */
+export const shelfPricesIncludeTax = ({timeZone, currency}: Place) =>
+  !ADDED_AT_TILL.includes(nameUsedIn(timeZone) ? timeZone : currency);

@@ -1,5 +1,9 @@
 import {taxSettings} from '@stockslip/core/company/company';
-import {suggestedTaxName, taxNameOf} from '@stockslip/core/company/tax';
+import {
+  shelfPricesIncludeTax,
+  suggestedTaxName,
+  taxNameOf,
+} from '@stockslip/core/company/tax';
 import {newTaxRate} from '@stockslip/core/records/schemas';
 import {isUsuallyTaxed} from '@stockslip/core/records/starters';
 import {useState} from 'react';
@@ -63,7 +67,7 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
     schema,
     defaultValues: {
       taxName: company.taxName ?? suggestedTaxName(company, language),
-      retailIncludesTax: company.retailIncludesTax,
+      retailIncludesTax: shelfPricesIncludeTax(company),
       wholesaleIncludesTax: company.wholesaleIncludesTax,
       rates: [first],
     },
@@ -114,15 +118,17 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
               name={`rates.${index}.name`}
               percent={`rates.${index}.percent`}
             />
-            {index > 0 && (
-              <View className="mt-6">
-                <IconButton
-                  label={t('tax.setup.removeRate')}
-                  icon="trash-outline"
-                  size={20}
-                  tone="bad"
-                  onPress={() => remove(index)}
-                />
+            {fields.length > 1 && (
+              <View className="mt-6 w-11">
+                {index > 0 && (
+                  <IconButton
+                    label={t('tax.setup.removeRate')}
+                    icon="trash-outline"
+                    size={20}
+                    tone="bad"
+                    onPress={() => remove(index)}
+                  />
+                )}
               </View>
             )}
           </View>

@@ -43,7 +43,7 @@ export const partners = {
   terms: 'Credit terms',
   creditDays: 'Credit days',
   creditDaysHint:
-    'A debt is overdue after this many days. Left blank, it never is.',
+    'A debt is overdue after this many days. Left blank, it never is. A change also applies to what is owed now.',
   creditLimit: 'Credit limit',
   creditLimitHint: 'The most they may owe you. Left blank, there is no limit.',
   creditLeft: 'Credit left',

@@ -44,7 +44,8 @@ export const partners: Translation<typeof source> = {
   address: '地址',
   terms: '信用条件',
   creditDays: '账期天数',
-  creditDaysHint: '欠款超过此天数即为逾期；不填则不计逾期。',
+  creditDaysHint:
+    '欠款超过此天数即为逾期；不填则不计逾期。修改后对现有欠款同样生效。',
   creditLimit: '信用额度',
   creditLimitHint: '对方最多可欠的金额；不填则不限。',
   creditLeft: '剩余额度',

@@ -4,6 +4,7 @@ import {expect, onTestFinished, test} from 'vitest';
 import {sampleCalls} from '../support/sampleCalls';
 import {serverForFile} from '../support/serverForFile';
 import {openShop} from '../support/shop';
+import {openTaxedShop} from '../support/taxedShop';
 import {tradingCompany} from '../support/tradingCompany';
 
 const server = serverForFile();
@@ -134,6 +135,40 @@ test('a sale that waited overnight, and its correction, are not called back-date
     ['sent_late'],
     ['voided'],
     ['correction'],
+  ]);
+});
+
+test('a sale is marked where a line has not the rate of its partner or product', async () => {
+  const shop = await openTaxedShop(server);
+  const {owner, standard} = shop;
+  const exempt = await shop.addRate('0');
+  const at = taxRateId => shop.line('1', '1', {taxRateId});
+  await shop.buy(shop.line('9', '1', {taxRateId: 'none'}));
+  await shop.sell(at(standard.id));
+  await shop.sell(at('none'));
+  const chosen = await shop.sell(at(exempt.id));
+  await shop.takeBack(at(exempt.id), {sourceId: chosen.id});
+  await owner.updatePartner({
+    params: {id: shop.customer.id},
+    body: {taxRateId: exempt.id},
+  });
+  await shop.sell(at(exempt.id), {waitedSeconds: 60});
+  await shop.sell(at(standard.id), {waitedSeconds: 60});
+  await shop.post('receipt', [{amount: '1'}], {
+    partnerId: shop.customer.id,
+    accountId: shop.till.id,
+  });
+
+  const events = await activityOf(shop, {about: 'documents'});
+  expect(events.map(({marks}) => marks).reverse()).toEqual([
+    [],
+    [],
+    ['other_rate'],
+    ['other_rate'],
+    [],
+    [],
+    ['waited_rate'],
+    [],
   ]);
 });
 

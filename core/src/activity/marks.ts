@@ -1,5 +1,7 @@
+import type {RecordLookup} from '../books/references';
 import {dayIn} from '../dates/calendar';
 import type {UnnumberedDocument} from '../documents/document';
+import {usualRateId} from '../documents/tax';
 import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
 import type {LoggedField, FieldChange} from './changes';
@@ -12,6 +14,8 @@ export const MARKS = [
   'correction',
   'unlinked_return',
   'zero_price',
+  'other_rate',
+  'waited_rate',
   'other_name',
   'opening_changed',
 ] as const;
@@ -22,17 +26,37 @@ const marksWhere = (holds: Partial<Record<ActivityMark, unknown>>) =>
 
 type Earlier = Pick<UnnumberedDocument, 'date' | 'salespersonId'>;
 
-/** A return keeps its source's salesperson, and a correction the date too. Neither is marked for that. */
+function hasUnusualRate(
+  {partnerId, lines}: UnnumberedDocument,
+  {partners, products, categories}: RecordLookup,
+) {
+  const partner = partners.get(partnerId ?? '');
+  return lines.some(({productId, categoryId, taxRateId}) => {
+    const subject =
+      products.get(productId ?? '') ?? categories.get(categoryId ?? '');
+    return subject && taxRateId !== usualRateId(partner, subject);
+  });
+}
+
+/** A linked return keeps its source's salesperson and rates, and a correction the salesperson and date. Neither is marked for that. */
 export function documentMarks(
   document: UnnumberedDocument,
   timeZone: string,
-  {source, replaced}: {source?: Earlier; replaced?: Earlier},
+  {
+    records,
+    source,
+    replaced,
+  }: {records: RecordLookup; source?: Earlier; replaced?: Earlier},
 ) {
   const {type, date, createdAt, waitedSince, salespersonId, lines} = document;
-  const {returns, line} = documentTypes[type];
+  const {returns, line, side} = documentTypes[type];
   const isBefore = (moment: string) => date < dayIn(timeZone, new Date(moment));
   const late = date !== replaced?.date && isBefore(createdAt);
   const backDated = late && isBefore(waitedSince ?? createdAt);
+  // On a purchase or an expense the rate is the supplier's choice.
+  const otherRate =
+    side === 'receivable' && !source && hasUnusualRate(document, records);
+  const waited = waitedSince && !replaced;
   return marksWhere({
     back_dated: backDated,
     // The server cannot verify that a post waited for a signal, so it is flagged too.
@@ -41,6 +65,8 @@ export function documentMarks(
     unlinked_return: returns && !source,
     zero_price:
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
+    other_rate: otherRate && !waited,
+    waited_rate: otherRate && waited,
     other_name:
       salespersonId !== document.createdBy &&
       salespersonId !== (replaced ?? source)?.salespersonId,

@@ -80,6 +80,7 @@ export async function postDocument(
     }),
   );
   const marks = documentMarks(document, caller.company.timeZone, {
+    records,
     source: source?.document,
     replaced,
   });

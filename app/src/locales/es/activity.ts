@@ -42,6 +42,9 @@ export const activity: Translation<typeof source> = {
     correction: 'Sustituye a un documento anulado del {{date}}',
     unlinked_return: 'Devolución sin documento original',
     zero_price: 'Un precio de 0',
+    other_rate: 'Una línea sin su tipo de impuesto habitual',
+    waited_rate:
+      'Esperaba en un dispositivo, y el tipo de impuesto de una línea no es el de hoy',
     other_name: 'A nombre de {{name}}',
     opening_changed: 'Cambió una cifra inicial',
   },

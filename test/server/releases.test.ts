@@ -1,5 +1,6 @@
 import {hash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
+import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {readMigrations} from '@stockslip/server/db/migrate';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
@@ -8,9 +9,34 @@ import {createDatabase, queryOnce} from '../support/database';
 import {pricingPhone} from '../support/pricingPhone';
 import {draftOf} from '../support/sampleDrafts';
 import {startServer} from '../support/server';
+import {sampleDocuments} from '../support/tradingCompany';
 import {readWholeBooks} from '../support/wholeBooks';
 
 const releases = new URL('../fixtures/databases/', import.meta.url);
+
+/** Each type's recorded document, with the request that posted it. */
+function recordedPosts(books) {
+  const of = type => books[`${documentTypes[type].prefix}202603100001`];
+  const [sale, purchase] = [of('sale'), of('purchase')];
+  const requests = sampleDocuments({
+    sale: sale.id,
+    purchase: purchase.id,
+    customer: sale.partnerId,
+    supplier: purchase.partnerId,
+    warehouse: sale.warehouseId,
+    account: sale.accountId,
+    card: sale.memberCardId,
+    clerk: sale.salespersonId,
+    product: sale.lines[0].productId,
+    shed: of('transfer').toWarehouseId,
+    bank: of('fund_transfer').toAccountId,
+    category: of('cash_expense').lines[0].categoryId,
+  });
+  return DOCUMENT_TYPES.map(type => ({
+    number: of(type).number,
+    body: {...requests[type], id: of(type).id},
+  }));
+}
 
 describe.each(readdirSync(releases))('release %s', version => {
   const read = name =>
@@ -43,6 +69,10 @@ describe.each(readdirSync(releases))('release %s', version => {
       linesOf('books.ndjson').map(line => JSON.parse(line)),
     );
     expect(await readWholeBooks(owner)).toMatchObject(books);
+
+    // A phone that lost the reply before the upgrade sends its post again.
+    for (const {number, body} of recordedPosts(books))
+      expect(await owner.postDocument({body})).toMatchObject({number});
 
     const {type, date, partnerId, warehouseId, lines} = books.PO202603100001;
     const {productId} = lines[0];

@@ -9,6 +9,8 @@ export async function readWholeBooks(owner: ApiClient) {
     'listWarehouses',
     'listAccounts',
     'listCategories',
+    'listTaxRates',
+    'listJournalAccounts',
     'listMemberCards',
     'listStock',
     'listClosings',
@@ -23,6 +25,8 @@ export async function readWholeBooks(owner: ApiClient) {
       books[`photo ${code}`] = [
         ...(await owner.getProductPhoto({params: {id}})),
       ];
+  if ((await owner.me()).company?.logoUrl)
+    books.logo = [...(await owner.getLogo())];
   for (const {id, number} of (await owner.listDocuments()).items)
     books[number] = await owner.getDocument({params: {id}});
   const query = {from: '2000-01-01', to: '2099-12-31'};
@@ -31,6 +35,8 @@ export async function readWholeBooks(owner: ApiClient) {
     'receivables-ledger',
     'daily-payables',
     'daily-funds',
+    'tax',
+    'profit-and-loss',
   ])
     books[name] = (await owner.getReport({params: {name}, query})).totals;
   return books;

@@ -12,7 +12,7 @@ import type {Transaction} from '../db/transaction';
 const plain = (reference: unknown) =>
   sql`lower(translate(${reference}, ' -./#', ''))`;
 
-/** The partner's standing invoice of the same reference, where the post asks for that check. The partner must be locked. */
+/** The partner's unvoided invoice of the same reference, where the post asks for that check. The partner must be locked. */
 export const findSameReference = async (
   {db}: Transaction,
   companyId: string,

@@ -1,6 +1,6 @@
 import {taxNameOf} from '@stockslip/core/company/tax';
+import {highestFirst} from '@stockslip/core/documents/tax';
 import type {LineRate} from '@stockslip/core/drafts/draft';
-import {dec} from '@stockslip/core/numbers/decimal';
 import {percentText, rateText, taxText} from '@stockslip/core/slips/taxRows';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,29 +17,33 @@ export function useTax() {
   const name = taxNameOf(useSession().company, useLanguage());
 
   return useMemo(() => {
-    const highestFirst = [...taxRates].sort((a, b) =>
-      dec(b.percent).cmp(a.percent),
-    );
-    const rates = highestFirst.filter(({active}) => active);
+    const all = highestFirst(taxRates);
+    const rates = all.filter(({active}) => active);
+    const on = rates.length > 0;
     const rateOf = (id?: string | null) =>
       taxRates.find(rate => rate.id === id);
     /** Such as "Standard 20%", or "No VAT". */
     const rateLabel = (rate?: {name: string; percent: string} | null) =>
       rate ? rateText(rate, {format}) : t('tax.noRate', {tax: name});
     return {
-      on: rates.length > 0,
+      on,
       name,
       /** Those that can be chosen. */
       rates,
-      inactiveRates: highestFirst.filter(({active}) => !active),
+      inactiveRates: all.filter(({active}) => !active),
       rateOf,
       percentText: (percent: string) => percentText(percent, {format}),
       rateLabel,
       /** What a draft's line says of its rate: nothing, in a company without tax. */
       lineLabel(rate: LineRate | null) {
         if (rate) return taxText(rate, {format, taxName: name});
-        return rates.length > 0 ? rateLabel(null) : undefined;
+        return on ? rateLabel(null) : undefined;
       },
+      /** Such as "incl. VAT". */
+      includedNote: (included?: boolean) =>
+        on && included !== undefined
+          ? t(included ? 'tax.priceWith' : 'tax.priceWithout', {tax: name})
+          : undefined,
       labelOf: (id?: string | null) => rateLabel(rateOf(id)),
     };
   }, [taxRates, name, format, t]);

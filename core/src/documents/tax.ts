@@ -30,6 +30,10 @@ export const amountAtRate = (
   taxIncluded?: boolean,
 ) => (taxIncluded ? dec(net).plus(tax) : dec(net));
 
+export const highestFirst = <Rate extends {percent: string}>(
+  rates: readonly Rate[],
+) => [...rates].sort((a, b) => dec(b.percent).cmp(a.percent));
+
 const HUNDRED = dec('100');
 
 export const taxOn = (amount: Decimal, percent: string, included?: boolean) =>

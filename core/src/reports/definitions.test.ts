@@ -1,7 +1,13 @@
 import {expect, test} from 'vitest';
 import {can} from '../roles/permissions';
 import {ROLES} from '../roles/roles';
-import {canReadReport, REPORT_NAMES, reports, totalsOf} from './definitions';
+import {
+  canReadReport,
+  includesTax,
+  REPORT_NAMES,
+  reports,
+  totalsOf,
+} from './definitions';
 
 const NEEDS = {
   cost: 'seeCost',
@@ -31,3 +37,12 @@ test.each(ROLES)(
     }
   },
 );
+
+test('sales include tax only beside what was paid for them', () => {
+  expect(REPORT_NAMES.filter(name => includesTax(reports[name]))).toEqual([
+    'sales-collections',
+    'receivables-ledger',
+  ]);
+  expect(includesTax(reports['daily-income'])).toBe(false);
+  expect(includesTax(reports['daily-funds'])).toBeUndefined();
+});

@@ -396,5 +396,15 @@ export const statementOf = (side: Side) =>
 export const hasCorrections = (report: ReportDefinition) =>
   report.figures.includes('profit');
 
+/**
+ * Whether its sales, purchases or expenses include tax: they do where they stand
+ * beside what was paid for them. Undefined where it has no such figure.
+ */
+export function includesTax({group, figures}: ReportDefinition) {
+  if (!figures.includes('amount') && !figures.includes('sales'))
+    return undefined;
+  return group === 'debts';
+}
+
 /** How many rows a share chart names. */
 export const SHARES = 5;

@@ -1,4 +1,4 @@
-import type {RateTotal} from '../documents/tax';
+import {highestFirst, type RateTotal} from '../documents/tax';
 import {dec, isZero} from '../numbers/decimal';
 import type {SlipContent, SlipLine, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
@@ -30,10 +30,9 @@ export function taxRowsOf(
   if (!net || taxes.length === 0) return [];
   const {language, format} = wording;
   const labels = slipLabels[language];
-  const highestFirst = [...taxes].sort((a, b) => dec(b.percent).cmp(a.percent));
   return [
     {label: labels.net, amount: net},
-    ...highestFirst.map(rate => ({
+    ...highestFirst(taxes).map(rate => ({
       label: labels.taxOn(taxText(rate, wording), format.amount(rate.net)),
       amount: rate.tax,
     })),

@@ -1,6 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {
   canReadReport,
+  includesTax,
   reports,
   type ReportName,
 } from '@stockslip/core/reports/definitions';
@@ -15,6 +16,7 @@ import {FigureCard} from '../../components/cards/FigureCard';
 import {Skeleton} from '../../components/states/Skeleton';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import {useToday} from '../../hooks/useToday';
 import {useChangeNote} from '../../parts/reports/useChangeNote';
 import {useGetReportQuery} from '../../services/reportsApi';
@@ -43,6 +45,7 @@ function HomeFigure({label, name, preset}: (typeof CARDS)[number]) {
   const format = useFormat();
   const navigation = useNavigation();
   const changeNote = useChangeNote();
+  const {includedNote} = useTax();
   const period = periodOf(preset, useToday());
   const {figure, error} = useHeadline(name, period);
   const before = useHeadline(name, periodBefore(period, preset)).figure;
@@ -69,6 +72,7 @@ function HomeFigure({label, name, preset}: (typeof CARDS)[number]) {
       {...note()}
       label={t(`reports.home.${label}`)}
       value={figure ? format.money(figure) : '—'}
+      footnote={includedNote(includesTax(reports[name]))}
       onPress={() => navigation.navigate('Report', {name, ...period})}
     />
   );

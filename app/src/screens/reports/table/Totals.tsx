@@ -1,5 +1,6 @@
 import type {Figure} from '@stockslip/core/reports/columns';
 import {
+  includesTax,
   totalsOf,
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
@@ -13,6 +14,7 @@ import {useCramped} from '../../../components/basics/useTextRoom';
 import {Card} from '../../../components/cards/Card';
 import {DetailRow} from '../../../components/cards/DetailRow';
 import {useFormat} from '../../../hooks/useFormat';
+import {useTax} from '../../../hooks/useTax';
 import {useRowText} from './useRowText';
 
 interface Props {
@@ -24,6 +26,7 @@ export function Totals({report, totals}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const text = useRowText(report);
+  const taxNote = useTax().includedNote(includesTax(report));
   const {headline, top} = report;
   const others = totalsOf(report).filter(figure => figure !== headline);
   const name = t(
@@ -49,6 +52,7 @@ export function Totals({report, totals}: Props) {
         <View className="shrink">
           <Text variant="label">{top ? t('reports.totalOfAll') : name}</Text>
           <Text variant={tooLong ? 'title' : 'figure'}>{total} </Text>
+          {taxNote && <Text variant="caption">{taxNote}</Text>}
         </View>
         {others.length === 1 &&
           others.map(figure => minor(figure, 'ml-auto items-end'))}

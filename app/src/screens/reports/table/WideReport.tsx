@@ -1,5 +1,6 @@
 import type {RowSubject} from '@stockslip/core/reports/columns';
 import {
+  includesTax,
   subjectSortOf,
   totalsOf,
   type ReportDefinition,
@@ -13,6 +14,7 @@ import {Chip} from '../../../components/choices/Chip';
 import type {Column} from '../../../components/table/columns';
 import {PagedTable} from '../../../components/table/PagedTable';
 import {useLayout} from '../../../hooks/useLayout';
+import {useTax} from '../../../hooks/useTax';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {hasChart, ReportChart} from '../charts/ReportChart';
 import {byIndex, type ReportLayoutProps} from './layout';
@@ -93,6 +95,7 @@ export function WideReport({
   const {height} = useWindowDimensions();
   const text = useRowText(report);
   const columns = useColumns(report);
+  const {includedNote} = useTax();
   const [wanted, setWanted] = useState<boolean>();
 
   const beside =
@@ -105,8 +108,9 @@ export function WideReport({
 
   const totalsRow = ({totals}: ReportPage) => ({
     label: t(report.top ? 'reports.totalOfAll' : 'reports.total'),
-    // Such as a statement's opening balance.
     note: joinNotes(
+      includedNote(includesTax(report)),
+      // Such as a statement's opening balance.
       ...totalsOf(report)
         .filter(figure => !report.figures.includes(figure))
         .map(

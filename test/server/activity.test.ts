@@ -244,8 +244,8 @@ test('every route that changes a company shows in Activity', async () => {
     ({route}) =>
       routes[route].method !== 'GET' && routes[route].access !== 'user',
   );
-  // These samples are previews, or set what is already so.
-  const idle = /^(import|updateStaff|addAddress|closeBooks)/;
+  // These samples are previews, only send mail, or set what is already so.
+  const idle = /^(import|mail|updateStaff|addAddress|closeBooks)/;
   const unseen = new Set(
     changing.map(({route}) => route).filter(route => !idle.test(route)),
   );

@@ -1,10 +1,11 @@
 import {lineAmount} from '../documents/amounts';
 import {perRecord} from '../documents/header';
-import {priceDocument, type RateToApply} from '../documents/pricing';
+import {priceDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
 import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
+import {ratesOn} from './lineRates';
 import {oncePerLine} from './oncePerLine';
 import {linesToPost} from './partialDelivery';
 import {returnFigures} from './returnFigures';
@@ -38,18 +39,6 @@ export const moneyRequest = ({
   taxRateId: taxRate?.id,
 });
 
-function ratesOn(...lists: (readonly (GoodsLine | MoneyLine)[])[]) {
-  const rates = new Map<string, RateToApply>();
-  for (const lines of lists) {
-    for (const {taxRate} of lines) {
-      if (!taxRate || rates.has(taxRate.id)) continue;
-      const {id, name, percent} = taxRate;
-      rates.set(id, {taxRateId: id, name, percent});
-    }
-  }
-  return [...rates.values()];
-}
-
 export function priceDraft(draft: Draft, lines = linesToPost(draft)) {
   const document = {
     type: draft.type,
@@ -57,7 +46,11 @@ export function priceDraft(draft: Draft, lines = linesToPost(draft)) {
     paid: isPaidInFull(draft) ? 'full' : (draft.paid ?? '0'),
     waived: draft.waived,
     taxIncluded: draft.taxIncluded,
-    taxes: ratesOn(lines, draft.moneyLines),
+    taxes: ratesOn(lines, draft.moneyLines).map(({id, name, percent}) => ({
+      taxRateId: id,
+      name,
+      percent,
+    })),
     lines: [
       ...lines.map(line => ({
         amount: amountOn(draft, line),

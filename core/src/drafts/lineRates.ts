@@ -1,7 +1,7 @@
 import type {Company} from '../company/company';
 import {usualRateId, type RateTotal} from '../documents/tax';
 import type {Partner, TaxRate} from '../records/schemas';
-import type {LineRate} from './draft';
+import type {Draft, LineRate} from './draft';
 
 export type PriceKinds = Pick<
   Company,
@@ -31,6 +31,27 @@ export function rateAmong(
 /** The rates of a posted document, as it names them. */
 export const ratesAsPosted = (taxes: readonly RateTotal[] = []) =>
   taxes.map(({taxRateId, name, percent}) => ({id: taxRateId, name, percent}));
+
+type Rated = {taxRate: LineRate | null};
+
+/** Each rate once, in the order in which the lines first name it. */
+export function ratesOn(...lists: (readonly Rated[])[]) {
+  const rates = new Map<string, LineRate>();
+  for (const lines of lists) {
+    for (const {taxRate} of lines)
+      if (taxRate && !rates.has(taxRate.id)) rates.set(taxRate.id, taxRate);
+  }
+  return [...rates.values()];
+}
+
+/** The rates that a line can be given. A correction may be at one that has since been deactivated. */
+export const ratesOffered = (
+  active: readonly LineRate[],
+  {lines, moneyLines}: Draft,
+) => [
+  ...active,
+  ...ratesOn(lines, moneyLines).filter(({id}) => !rateAmong(active, id)),
+];
 
 /** The partner's rate, or else that of the product or category. */
 export const usualRate = (setup: TaxSetup | undefined, subject: Subject) =>

@@ -1,8 +1,12 @@
 import {amountAtRate, taxOn, type RateTotal} from '../documents/tax';
-import {fixed} from '../numbers/decimal';
+import {fixed, isZero} from '../numbers/decimal';
 import type {Draft} from './draft';
 
 type Stated = Draft['statedTaxes'];
+
+/** No way of rounding gives any tax at 0%. */
+export const correctable = (taxes: readonly RateTotal[]) =>
+  taxes.filter(({percent}) => !isZero(percent));
 
 /** Those of the rates whose tax is not what would be worked out, each with the sum that it was stated for. */
 export const statedAmong = (

@@ -17,6 +17,7 @@ import {basePack} from '../records/packs';
 import {withinBought} from './boughtPrices';
 import {restDraft} from './derived';
 import {draftFigures, setStatedTaxes} from './figures';
+import {ratesOffered} from './lineRates';
 import {
   changeLine,
   removeLine,
@@ -269,4 +270,13 @@ describe('a service', () => {
     expect(draftProblems(alone, rules)).toEqual({lines: 'needs_goods'});
     expect(draftProblems(withProduct(alone, tea), rules)).toEqual({});
   });
+});
+
+test('a line added to a correction is offered the deactivated rate of the others', () => {
+  const lines = [standard, standard, raised, null].map(taxRate => ({taxRate}));
+  expect(ratesOffered([raised, exempt], {lines, moneyLines: []})).toEqual([
+    raised,
+    exempt,
+    standard,
+  ]);
 });

@@ -4,7 +4,7 @@ import {isBuying} from '@stockslip/core/prices/lastPrices';
 import type {Catalogue} from '../../sync/catalogue';
 import type {PricesWanted} from '../../sync/lastPrices';
 
-export interface PricingWanted extends PricesWanted {
+interface PricingWanted extends PricesWanted {
   source: Pricing['source'];
   company: PriceKinds;
 }

@@ -8,7 +8,7 @@ import {
   priceText,
   quantityText,
 } from '@stockslip/core/slips/lineBlocks';
-import {percentText} from '@stockslip/core/slips/taxRows';
+import {percentText, rateText} from '@stockslip/core/slips/taxRows';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
@@ -33,10 +33,12 @@ export function LineRow({
   const rate = taxes.find(({taxRateId}) => taxRateId === line.taxRateId);
   const taxNote =
     rate &&
-    t(taxIncluded ? 'documents.taxIncluded' : 'documents.taxAdded', {
-      tax: wording.taxName,
-      percent: percentText(rate.percent, wording),
-    });
+    (isZero(rate.percent)
+      ? rateText(rate, wording)
+      : t(taxIncluded ? 'documents.taxIncluded' : 'documents.taxAdded', {
+          tax: wording.taxName,
+          percent: percentText(rate.percent, wording),
+        }));
 
   function figures() {
     switch (documentTypes[type].line) {

@@ -40,17 +40,20 @@ export function useLastPrices(productIds: readonly string[]) {
   return (productId: string) => (wanted ? data?.[productId] : NONE);
 }
 
+function usePartnerRateId(partner: Draft['partner']) {
+  const taxed = useLists().taxRates.length > 0;
+  return usePartner(taxed ? partner?.id : null).data?.taxRateId ?? null;
+}
+
 /** What the open draft's lines take their tax from. Undefined where the company has no rates. */
 export function useTaxSetup(): Pricing['tax'] {
   const {company} = useSession();
   const {taxRates: rates} = useLists();
-  const partnerId = useEditor().draft.partner?.id;
-  const taxed = rates.length > 0;
-  const taxRateId =
-    usePartner(taxed ? partnerId : null).data?.taxRateId ?? null;
+  const taxRateId = usePartnerRateId(useEditor().draft.partner);
   return useMemo(
-    () => (taxed ? {company, rates, partner: {taxRateId}} : undefined),
-    [taxed, company, rates, taxRateId],
+    () =>
+      rates.length > 0 ? {company, rates, partner: {taxRateId}} : undefined,
+    [company, rates, taxRateId],
   );
 }
 
@@ -67,8 +70,7 @@ export function useFollowRates(draftId: string) {
 export function useUsualRates({id, partner}: Draft) {
   const catalogue = useCatalogue();
   const taxed = useLists().taxRates.length > 0;
-  const partnerRateId =
-    usePartner(taxed ? partner?.id : null).data?.taxRateId ?? null;
+  const partnerRateId = usePartnerRateId(partner);
   const follow = useFollowRates(id);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import * as field from '@stockslip/core/checks/fields';
 import {amountAtRate} from '@stockslip/core/documents/tax';
 import {draftFigures, setStatedTaxes} from '@stockslip/core/drafts/figures';
+import {correctable} from '@stockslip/core/drafts/statedTaxes';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -20,7 +21,7 @@ export function InvoiceTaxSheet({onClose}: {onClose: () => void}) {
   const format = useFormat();
   const {name, rateLabel} = useTax();
   const {draft, figures, edit} = useEditor();
-  const [rates] = useState(figures.taxes);
+  const [rates] = useState(correctable(figures.taxes));
   const byRate = <Value,>(valueOf: (rate: (typeof rates)[number]) => Value) =>
     Object.fromEntries(rates.map(rate => [rate.taxRateId, valueOf(rate)]));
 

@@ -1,6 +1,7 @@
 import {hasField} from '@stockslip/core/documents/types';
 import {setStatedTaxes} from '@stockslip/core/drafts/figures';
 import {setTaxIncluded} from '@stockslip/core/drafts/priceKinds';
+import {correctable} from '@stockslip/core/drafts/statedTaxes';
 import {taxRowsOf} from '@stockslip/core/slips/taxRows';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -62,14 +63,15 @@ export function TaxSheet({onClose}: {onClose: () => void}) {
           }}
         />
       )}
-      {hasField(draft.type, 'taxes') && figures.taxes.length > 0 && (
-        <Button
-          label={t('editor.tax.correct')}
-          icon="create-outline"
-          variant="secondary"
-          onPress={() => setCorrecting(true)}
-        />
-      )}
+      {hasField(draft.type, 'taxes') &&
+        correctable(figures.taxes).length > 0 && (
+          <Button
+            label={t('editor.tax.correct')}
+            icon="create-outline"
+            variant="secondary"
+            onPress={() => setCorrecting(true)}
+          />
+        )}
       {correcting && <InvoiceTaxSheet onClose={() => setCorrecting(false)} />}
     </Sheet>
   );

@@ -1,8 +1,11 @@
 import type {LineRate} from '@stockslip/core/drafts/draft';
+import {ratesOffered} from '@stockslip/core/drafts/lineRates';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {Field} from '../../../components/inputs/Field';
 import {useTax} from '../../../hooks/useTax';
+import {useEditor} from '../editorContext';
 
 interface Props {
   value: LineRate | null;
@@ -15,8 +18,9 @@ interface Props {
 export function RateChips({value, labelled, onChange}: Props) {
   const {t} = useTranslation();
   const {name, rates, rateLabel} = useTax();
-  const isOffered = !value || rates.some(({id}) => id === value.id);
-  const offered = isOffered ? rates : [...rates, value];
+  const {draft} = useEditor();
+  // Fixed on opening, so that a slip of the thumb does not lose a former rate.
+  const [offered] = useState(() => ratesOffered(rates, draft));
   if (offered.length === 0) return null;
   const label = t('tax.rate', {tax: name});
   const chips = (

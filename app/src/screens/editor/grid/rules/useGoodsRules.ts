@@ -1,4 +1,5 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
+import {ratesOffered} from '@stockslip/core/drafts/lineRates';
 import {changeLine, withUnit} from '@stockslip/core/drafts/lines';
 import {
   figureRules,
@@ -68,7 +69,7 @@ export function useGoodsRules(
     );
 
     if (column === 'taxRate')
-      return [...tax.rates, null].map(rate => ({
+      return [...ratesOffered(tax.rates, now), null].map(rate => ({
         label: tax.rateLabel(rate),
         selected: rate?.id === line.taxRate?.id,
         edit: current =>

@@ -5,7 +5,7 @@ import {
   type Draft,
   type MoneyLine,
 } from '@stockslip/core/drafts/draft';
-import {chosenRate} from '@stockslip/core/drafts/lineRates';
+import {chosenRate, ratesOffered} from '@stockslip/core/drafts/lineRates';
 import {putMoneyLine} from '@stockslip/core/drafts/lines';
 import {
   categoriesFor,
@@ -128,13 +128,15 @@ export function useMoneyRules(open: (line: MoneyLine) => void): LineRules {
         }));
     const tax = await taxSetup();
     const category = lists.categories.find(({id}) => id === line.category?.id);
-    return [...(category ? rates : []), null].map(rate => ({
-      label: rateLabel(rate),
-      selected: rate?.id === line.taxRate?.id,
-      edit: changing(row, () =>
-        category ? chosenRate(tax, category, rate?.id ?? null) : {},
-      ),
-    }));
+    return [...(category ? ratesOffered(rates, now()) : []), null].map(
+      rate => ({
+        label: rateLabel(rate),
+        selected: rate?.id === line.taxRate?.id,
+        edit: changing(row, () =>
+          category ? chosenRate(tax, category, rate?.id ?? null) : {},
+        ),
+      }),
+    );
   }
 
   return {

@@ -106,7 +106,7 @@ function Payment() {
         onPress={() => setOpen(true)}
         className={classes(
           'shrink grow flex-row items-center justify-end gap-1',
-          !cramped && 'basis-40',
+          !cramped && 'basis-32',
         )}
       >
         <View className="shrink">

@@ -41,7 +41,7 @@ export const activity = {
     unlinked_return: 'A return with no original document',
     zero_price: 'A price of 0',
     other_rate: 'A line without its usual tax rate',
-    waited_rate: 'Waited on a device, and a line’s tax rate is not today’s',
+    waited_rate: 'Sent late, and a line’s tax rate is not today’s',
     other_name: 'In the name of {{name}}',
     opening_changed: 'An opening figure changed',
   },

@@ -44,7 +44,7 @@ export const activity: Translation<typeof source> = {
     zero_price: 'Un precio de 0',
     other_rate: 'Una línea sin su tipo de impuesto habitual',
     waited_rate:
-      'Esperaba en un dispositivo, y el tipo de impuesto de una línea no es el de hoy',
+      'Enviado con retraso, y el tipo de impuesto de una línea no es el de hoy',
     other_name: 'A nombre de {{name}}',
     opening_changed: 'Cambió una cifra inicial',
   },

@@ -39,7 +39,7 @@ export const activity: Translation<typeof source> = {
     unlinked_return: '退货未关联原单',
     zero_price: '价格为0',
     other_rate: '有一行未使用通常的税率',
-    waited_rate: '曾在设备上等待发送，有一行的税率与现行税率不同',
+    waited_rate: '延迟发送，有一行的税率与现行税率不同',
     other_name: '记在{{name}}名下',
     opening_changed: '期初数据有改动',
   },

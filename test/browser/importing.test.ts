@@ -200,6 +200,24 @@ test('a list of open invoices is not imported until the owner says what its repe
   ]);
 });
 
+test('shops’ different prices wait for an answer, and a row comes in without its ruined barcode', async () => {
+  const {owner} = await newCompany(server);
+  const phone = await openPhone(owner);
+  await phone.goTo('Settings');
+  await phone.tap(/^Import products/);
+  const text = 'Name,Barcode,Price [Quay],Price [Market]\nTea,6.9E+12,2,3';
+  await chooseFile(phone, 'Shops.csv', Buffer.from(text));
+  await phone.control('radio', /without those numbers/).click();
+  await phone.see(/several prices or costs/);
+  await phone.see('Answer the question above');
+  await phone.control('radio', 'The highest').click();
+  await phone.tap('Import 1 product');
+  await phone.see('1 product imported');
+  expect((await owner.listProducts()).items).toMatchObject([
+    {name: 'Tea', barcode: null, retailPrice: '3.00'},
+  ]);
+});
+
 test('a price that would be left behind takes the place of the chosen one, and one tap leaves the others out', async () => {
   const {owner} = await newCompany(server);
   const phone = await openPhone(owner);

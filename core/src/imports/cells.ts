@@ -235,6 +235,12 @@ export class Cells {
     return this.#first(field, column => this.figureAt(column, places, words));
   }
 
+  figures(field: ImportField, places: number, words?: RegExp) {
+    return this.columns(field).map(column =>
+      this.figureAt(column, places, words),
+    );
+  }
+
   texts(field: ImportField) {
     return this.columns(field).flatMap(column => this.textAt(column) ?? []);
   }

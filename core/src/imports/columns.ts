@@ -65,13 +65,16 @@ function isInward(column: Sampled, columns: Sampled[]) {
   );
 }
 
+/** `U$S` and `Stock (EUR)` count no units. */
+const IN_MONEY = /\p{Sc}|\b(usd|eur|gbp|mxn|inr|cny|rmb)\b|[(（]元/iu;
+
 /** Figures under `Each`, `1 kg` or `Case` may be its price, where those under `Units` are a count. */
 function mayBeItsPrice(column: Sampled) {
   const measure = column.gist.meanings.join();
   return (
     column.values.length > 0 &&
     (measure === 'unit' || measure === 'pack') &&
-    !/s\b/i.test(column.heading) &&
+    !/[a-z]s\b/i.test(column.heading) &&
     mostly(column, isFigure)
   );
 }
@@ -103,7 +106,11 @@ function bearsOut(
   if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
     return false;
   if (mayBeItsPrice(column)) return false;
-  if (field === 'stock' && isInward(column, columns)) return false;
+  if (
+    field === 'stock' &&
+    (isInward(column, columns) || IN_MONEY.test(column.heading))
+  )
+    return false;
   if (field === 'costQty' && !columns.some(({field}) => field === 'costPrice'))
     return false;
 

@@ -6,6 +6,7 @@ import {FIGURES} from './fields';
 import type {ReadRow, Importer, FileFacts} from './importer';
 import {identityKey} from './matching';
 import type {ImportOptions} from './options';
+import {onePrice, PRICES, type Prices} from './prices';
 import {LeftOut, type Finding} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import {findTotalsAndHeadings, isBareTotal} from './totalsAndHeadings';
@@ -22,8 +23,25 @@ function requireRecord({cells}: Line, headings: string[]) {
     throw new LeftOut({code: 'extra_cells'});
 }
 
-const isAlike = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
+function isAlike(a: unknown, b: unknown, butFor: readonly string[]) {
+  const rest = (field: string, value: unknown) =>
+    butFor.includes(field) ? undefined : value;
+  return JSON.stringify(a, rest) === JSON.stringify(b, rest);
+}
+
+/** Adds a further row of a record to its first. */
+function join(
+  first: ReadRow<unknown>,
+  further: ReadRow<unknown>,
+  choice: ImportOptions['prices'],
+) {
+  first.openings.push(...further.openings);
+  first.notes.push(...further.notes);
+  const [kept, other] = [first.changes, further.changes] as [Prices, Prices];
+  for (const field of PRICES)
+    if (other[field])
+      kept[field] = onePrice([kept[field], other[field]], choice, first.notes);
+}
 
 /** Whether a row only repeats an earlier one in order to give its stock in another warehouse. */
 function addsPlace<Changes>(
@@ -31,12 +49,11 @@ function addsPlace<Changes>(
   {changes, openings}: ReadRow<Changes>,
 ) {
   const taken = first.openings.map(({place}) => codeKey(place ?? ''));
-  // Each warehouse may have its own average cost.
-  const rest = (said: Changes) => ({...said, costPrice: null});
   return (
     openings.length > 0 &&
     openings.every(({place}) => place && !taken.includes(codeKey(place))) &&
-    isAlike(rest(changes), rest(first.changes))
+    // Each warehouse may have its own cost.
+    isAlike(changes, first.changes, ['costPrice'])
   );
 }
 
@@ -90,6 +107,8 @@ export function readEntries<
     onRow(index);
     const {row} = line;
     const suspect = suspects.get(line);
+    // Where headings name the records, a row below one's total is not that record's.
+    if (suspect && !layout.name && !layout.personName) section = '';
     if (suspect && isBareTotal(suspect.label))
       throw new LeftOut({code: 'not_a_record'});
     if (suspect && totalsAndHeadings !== 'add') {
@@ -120,13 +139,12 @@ export function readEntries<
       if (key) firstWith.set(key, entry);
       entries.push(entry);
     } else if (repeats === 'sum') {
-      first.openings.push(...openings);
-      first.notes.push(...entry.notes);
-      if (!isAlike(changes, first.changes))
+      join(first, entry, file.prices);
+      if (!isAlike(changes, first.changes, PRICES))
         first.notes.push({code: 'summed', other: String(row)});
     } else if (addsPlace(first, entry)) {
-      first.openings.push(...openings);
-      first.notes.push(...entry.notes, {
+      join(first, entry, file.prices);
+      first.notes.push({
         code: 'joined',
         value: openings[0]?.place,
         other: String(row),

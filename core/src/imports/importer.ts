@@ -4,6 +4,7 @@ import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
 import type {Language} from '../text/languages';
 import type {Cells, Layout} from './cells';
+import type {ImportOptions} from './options';
 import type {Finding} from './remarks';
 import type {RateMatcher} from './taxRates';
 
@@ -59,7 +60,7 @@ export interface Identity {
 }
 
 /** What holds for every row of a file. */
-export interface FileFacts {
+export interface FileFacts extends Pick<ImportOptions, 'prices'> {
   headings: string[];
   layout: Layout;
   ratesMeantBy: RateMatcher;

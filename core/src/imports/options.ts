@@ -49,6 +49,10 @@ export const importOptions = z.object({
   encoding: z.enum(ENCODINGS).optional(),
   /** For rows that have the code, barcode or name of an earlier row. */
   repeats: z.enum(DECISIONS.repeats.answers).optional(),
+  /** For a product whose shops or lots have different prices or costs. */
+  prices: z.enum(DECISIONS.prices.answers).optional(),
+  /** For new records with a code, barcode or phone such as 6.9E+12. */
+  lostDigits: z.enum(DECISIONS.lostDigits.answers).optional(),
   /** For rows that resemble a stored record, but have another code, barcode or address. */
   lookalikes: z.enum(DECISIONS.lookalikes.answers).optional(),
   /** For rows that have a stored record's name, but another specification or phone. */

@@ -87,7 +87,12 @@ function read(
   zeroIsNoLimit: boolean,
   ratesMeantBy: RateMatcher,
 ) {
-  const {name, person} = cells.names('name');
+  // A report of open invoices may have no column of names, and each partner's above its rows.
+  const [heading, group] =
+    cells.columns('name').length + cells.columns('personName').length === 0
+      ? [section || undefined, '']
+      : [undefined, section];
+  const {name = heading, person} = cells.names('name');
   const creditDays = cells.minor(() => creditDaysOf(cells));
   const creditLimit = cells.figure('creditLimit', PLACES.amount);
   const {fields, problems} = parseRest(partnerRow, {
@@ -97,7 +102,7 @@ function read(
         [BOTH, 'both'],
         [CUSTOMER, 'customer'],
         [SUPPLIER, 'supplier'],
-      ]) ?? kindNamedIn(section),
+      ]) ?? kindNamedIn(group),
     contact: contactOf(cells, name, person),
     phone: cells.phone(),
     address: cells.joined('address', ', '),

@@ -102,7 +102,9 @@ export function createPlanner<
         changes
       );
     }
-    for (const lost of entry.spoiled ?? []) faults.add(entry.row, lost);
+    for (const lost of entry.spoiled ?? [])
+      if (lost.code !== 'lost_digits' || context.lostDigits !== 'without')
+        faults.add(entry.row, lost);
     if (!entry.identity.name)
       faults.addProblems(entry.row, {[importer.nameField]: 'required'});
     return importer.forNew({...entry.changes, ...entry.ifNew}, context);
@@ -119,7 +121,7 @@ export function createPlanner<
     const {after} = revise(rules, roles, before ?? newId(), changes);
     const notes = entry.notes.concat(note ?? []);
     for (const lost of entry.spoiled ?? [])
-      notes.push({...lost, code: 'left_as_stored'});
+      notes.push({...lost, code: before ? 'left_as_stored' : 'unknown_word'});
     // A file that was exported before the record was deactivated still says that it is active.
     if (
       before &&

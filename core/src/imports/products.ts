@@ -26,6 +26,7 @@ import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {FileFacts, Importer, Opening} from './importer';
 import {wordsKey} from './matching';
+import {onePrice, type Prices} from './prices';
 import {LeftOut} from './remarks';
 import {isRetyped} from './retyping';
 import {PARENT, PIECES, SERVICE, SINGLE} from './values';
@@ -89,8 +90,7 @@ function packsOf(cells: Cells, language: Language) {
 const PER_UNIT = /(?<=\d)\s*(\/\s*[\p{L}-]+|each|ea)\.?$/iu;
 
 /** The cost of one unit. `count` is the column that says how many the file's cost is for. */
-function costOf(cells: Cells, count?: Column) {
-  const cost = cells.figure('costPrice', PLACES.price, PER_UNIT);
+function costOf(cells: Cells, cost?: string, count?: Column) {
   const units = cost && cells.figureAt(count, PLACES.qty, PIECES);
   if (!count || !units || units === '0' || units === '1') return cost;
   const each = quotient(dec(cost), dec(units), 'price').toFixed();
@@ -129,7 +129,13 @@ const stockOf = (cells: Cells, cost?: string) =>
     };
   });
 
-function reader({language, layout, ratesMeantBy, defaultTaxRateId}: FileFacts) {
+function reader({
+  language,
+  layout,
+  ratesMeantBy,
+  defaultTaxRateId,
+  prices,
+}: FileFacts) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
@@ -169,15 +175,17 @@ function reader({language, layout, ratesMeantBy, defaultTaxRateId}: FileFacts) {
     if (followsItem && namesNothing && cells.faults.length === 0)
       throw new LeftOut({code: 'not_a_record'});
 
+    const price = (field: keyof Prices, places: number) =>
+      onePrice(cells.figures(field, places, PER_UNIT), prices, cells.notes);
     const {fields, problems} = parseRest(productRow, {
       code,
       barcode,
       name: name && variant ? `${name} - ${variant}` : name,
       unit,
       spec: specOf(cells),
-      costPrice: costOf(cells, costCount),
-      retailPrice: cells.figure('retailPrice', PLACES.amount, PER_UNIT),
-      wholesalePrice: cells.figure('wholesalePrice', PLACES.amount, PER_UNIT),
+      costPrice: costOf(cells, price('costPrice', PLACES.price), costCount),
+      retailPrice: price('retailPrice', PLACES.amount),
+      wholesalePrice: price('wholesalePrice', PLACES.amount),
       minStock: limitOf(cells, 'minStock'),
       maxStock: limitOf(cells, 'maxStock'),
       packs: packsOf(cells, language),

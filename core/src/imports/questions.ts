@@ -70,15 +70,17 @@ const isGuess = ({field, heading, place}: Sampled) =>
 /** Fewer rows than this may well be one of each. */
 const ROWS_TO_JUDGE_BY = 5;
 
-/** A quantity that is mostly 1, and is not called stock, may be what each price is for. */
-const mayBePricedQuantity = (column: Sampled) =>
+/** A quantity that is mostly one figure, and is not called stock, may be what each price is for, or a rate. */
+const isUnlikelyStock = (column: Sampled) =>
   column.field === 'stock' &&
   !column.place &&
   !/stock|current|available|balance|opening/.test(
     column.gist.meanings.join(),
   ) &&
   column.values.length >= ROWS_TO_JUDGE_BY &&
-  mostly(column, value => /^1([.,]00?)?$/.test(value));
+  [...new Set(column.values)].some(
+    usual => /[1-9]/.test(usual) && mostly(column, value => value === usual),
+  );
 
 /** Names that most of the rows lack, or one name for them all, where no other column makes up for it. */
 const isUnlikelyName = ({field, values}: Sampled, columns: Sampled[]) =>
@@ -139,7 +141,7 @@ export function questionsAbout(
     const held = columns.find(({field}) => field && fields.includes(field));
     if (!maySet(roles, kind, field)) return [];
     const taken = held?.field === field && !(held.index in mapping) && held;
-    const isUnlikely = taken && mayBePricedQuantity(taken);
+    const isUnlikely = taken && isUnlikelyStock(taken);
     const lacksNames = taken && isUnlikelyName(taken, columns);
     const guess =
       taken && (isUnlikely || lacksNames || isGuess(taken)) && taken;

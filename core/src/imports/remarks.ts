@@ -34,6 +34,7 @@ export const REMARK_CODES = [
   'rounded',
   'divided',
   'one_kept',
+  'prices_differ',
   'unknown_word',
   'joined',
   'summed',
@@ -73,6 +74,8 @@ export class LeftOut extends Error {
 /** What the user may decide about the rows that get a remark: the query field that says so, and its answers. The first stands until another is given. */
 export const DECISIONS = {
   repeats: {remark: 'repeated', answers: ['first', 'sum', 'number']},
+  prices: {remark: 'prices_differ', answers: ['earliest', 'highest', 'lowest']},
+  lostDigits: {remark: 'lost_digits', answers: ['skip', 'without']},
   lookalikes: {
     remark: 'lookalike',
     answers: ['skip', 'update', 'overwrite', 'add'],

@@ -10,6 +10,8 @@ const TOTAL =
 const BARE_TOTAL = new RegExp(`^${TOTAL}( general)?\\s*[:：]?$`, 'i');
 const SUM = `(?:${TOTAL}|balance|due|outstanding|saldo|余额|欠款)`;
 const WITH_TOTAL = new RegExp(`^${SUM}(?![a-z])|(?<![a-z])${SUM}[:：]?$`, 'i');
+/** "Total for Ana", below Ana's rows. */
+const TOTAL_OF = new RegExp(`^${TOTAL}(?: for| del?)?[\\s:：-]+(.+)`, 'i');
 /** "Vendor (3)", above its three rows. */
 const COUNTED = /\((\d+)\)$/;
 
@@ -30,6 +32,9 @@ function namesKind(label: string) {
   const {meanings, hasUnknown} = gistOf(label);
   return !hasUnknown && /^(customer|supplier)$/.test(meanings.join());
 }
+
+const LARGEST_GROUP = 1000;
+const isNil = (difference: number) => Math.abs(difference) < 0.011;
 
 type Suspects = Map<Line, {label: string; isHeading: boolean}>;
 
@@ -52,6 +57,23 @@ function* footerOf(lines: Line[], figures: Column[], suspects: Suspects) {
   }
 }
 
+/** The rows of a stock report in groups that give the value, and any quantity, of the rows below them. */
+function* groupsIn(rows: {qty: number; value: number}[]) {
+  for (let at = 0; at < rows.length; at++) {
+    const [head, ...below] = rows.slice(at, at + LARGEST_GROUP);
+    let {qty = 0, value = 0} = {...head};
+    const last = below.findIndex(row => {
+      qty -= row.qty;
+      value -= row.value;
+      return head?.value && isNil(value) && (!head.qty || isNil(qty));
+    });
+    // Such a report begins with a group. In any other list the sums agree by chance.
+    if (at === 0 && last < (head?.qty ? 1 : 0)) return;
+    if (last >= 0) yield at;
+    at += last + 1;
+  }
+}
+
 /**
  * The rows that seem to sum up the rows above, to head those below or to close the list. Such a
  * row has one label and no code or phone, but so may "Total Energies", so there must be a further sign.
@@ -61,7 +83,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   const figures = columns.filter(({field}) => field && FIGURES.includes(field));
   const texts = columns.filter(column => !figures.includes(column));
   const textsOf = ({cells}: Line) =>
-    texts
+    (texts.length > 0 ? texts : [{index: 0}])
       .map(({index}) => cells[index])
       .filter(isFilled)
       .map(textOf);
@@ -69,6 +91,9 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
     const [label = '', other] = textsOf(line);
     return other ? '' : label;
   });
+
+  const allLabels = new Set(labels);
+  const totalled = new Set(labels.map(label => TOTAL_OF.exec(label)?.[1]));
 
   // A price list that begins with a lone word, and whose other rows are all full.
   const isInSections =
@@ -89,6 +114,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
       [COUNTED, WITH_TOTAL].some(pattern => pattern.test(labels[end] ?? ''));
     if (isGroup) return true;
     if (width(line) > 1 || width(next) === 1) return false;
+    if (!layout.name && totalled.has(label)) return true;
     const standsOut =
       isInCapitals(label) &&
       (width(next) > 2 || !textsOf(next).every(isInCapitals));
@@ -96,8 +122,8 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   }
 
   // Floats will do, since these sums only tell a total from a record.
-  const figuresOf = ({cells}: Line) =>
-    figures.map(({index, decimalSign = '.'}) => {
+  const figuresOf = ({cells}: Line, wanted = figures) =>
+    wanted.map(({index, decimalSign = '.'}) => {
       const text = textOf(cells[index]).replace(DEBIT_OR_CREDIT, '');
       return Number(readFigure(bareFigure(text), decimalSign)[0] ?? 0);
     });
@@ -108,6 +134,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   const isTotal = (line: Line, label: string, at: number) =>
     WITH_TOTAL.test(label) &&
     (!gistOf(label).hasUnknown ||
+      (TOTAL_OF.test(label) && allLabels.has(label.replace(TOTAL_OF, '$1'))) ||
       figures.some(
         ({field, index}) =>
           field?.endsWith('Price') &&
@@ -118,17 +145,27 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
         (figure, nth) =>
           figure !== 0 &&
           (rowsInSection !== 1 || !figures[nth]?.field?.endsWith('Price')) &&
-          [overall, ofSection].some(
-            sums => Math.abs(figure - (sums[nth] ?? 0)) < 0.011,
-          ),
+          [overall, ofSection].some(sums => isNil(figure - (sums[nth] ?? 0))),
       ));
+
+  const [stock, worth] = [layout.stock?.[0], layout.stockValue?.[0]];
+  const groups = new Set(
+    stock &&
+      worth &&
+      groupsIn(
+        (labels[0] ? lines : []).map(line => {
+          const [qty = 0, value = 0] = figuresOf(line, [stock, worth]);
+          return {qty, value};
+        }),
+      ),
+  );
 
   const found: Suspects = new Map();
   const needsSums = labels.some(label => WITH_TOTAL.test(label));
   lines.forEach((line, at) => {
     const label = labels[at];
     const sumsUp = label && (isBareTotal(label) || isTotal(line, label, at));
-    if (label && (sumsUp || isHeading(line, label, at))) {
+    if (label && (sumsUp || groups.has(at) || isHeading(line, label, at))) {
       found.set(line, {label, isHeading: !sumsUp});
       ofSection = figures.map(() => 0);
       rowsInSection = 0;

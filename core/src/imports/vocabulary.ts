@@ -180,7 +180,10 @@ function split(run: string): string[] {
   const humps = run.split(CAMEL_HUMP);
   if (humps.length > 1) return humps.flatMap(split);
   const pieces = (fold(run).match(KNOWN_WORD) ?? []).filter(p => p !== 's');
-  const isCompound = pieces.every(p => p.length > 1 && MEANINGS.has(p));
+  // An s only ends a word, so `Season` is not `ea` and `on`.
+  const isCompound =
+    fold(run).startsWith(pieces[0] ?? '') &&
+    pieces.every(p => p.length > 1 && MEANINGS.has(p));
   // Price levels are lettered, as in PRECIOB.
   const isLevel = pieces.length === 2 && /^(price|precio)[a-c]$/i.test(run);
   return CHINESE.test(run) || isCompound || isLevel ? pieces : [run];

@@ -81,6 +81,7 @@ async function understand<
     faults,
     totalsAndHeadings,
     repeats,
+    prices: options.prices,
     onRow(done) {
       if (done % ROWS_BETWEEN_REPORTS === 0)
         onProgress({stage: 'checking', done, total: lines.length});

@@ -10,7 +10,7 @@ const server = serverForFile();
 const SHAPES = {
   loyverse: {
     problems: ['6 not_a_record'],
-    notes: ['2 one_kept'],
+    notes: ['2 prices_differ'],
     products: [
       {
         name: 'Apron - L / Red',

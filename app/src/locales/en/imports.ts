@@ -104,6 +104,10 @@ export const imports = {
   },
   decisions: {
     repeats: 'These are on more than one row. What are the further rows?',
+    prices:
+      'Some products have several prices or costs. Which one should each keep?',
+    lostDigits:
+      'A spreadsheet has cut these numbers short. What about their rows?',
     lookalikes: 'Do you have these already, under another code or barcode?',
     lookalikes_partners: 'Do you have these already, at another address?',
     namesakes:
@@ -118,6 +122,10 @@ export const imports = {
     sum: 'More of the same: add them up',
     sum_partners: 'More that is owed: add them up',
     number: 'Different ones: add each, with a number',
+    earliest: 'The first in the file',
+    highest: 'The highest',
+    lowest: 'The lowest',
+    without: 'Add them without those numbers',
     skip: 'Leave them out',
     add: 'Add them as new',
     update: 'Update mine, but keep their codes',

@@ -106,6 +106,10 @@ export const imports: Translation<typeof source> = {
   },
   decisions: {
     repeats: 'Estos están en más de una fila. ¿Qué son las demás filas?',
+    prices:
+      'Algunos productos tienen varios precios o costes. ¿Cuál se conserva?',
+    lostDigits:
+      'Una hoja de cálculo recortó estos números. ¿Qué hacer con sus filas?',
     lookalikes: '¿Ya tienes estos con otro código?',
     lookalikes_partners: '¿Ya tienes estos con otra dirección?',
     namesakes:
@@ -119,6 +123,10 @@ export const imports: Translation<typeof source> = {
     sum: 'Más de lo mismo: sumarlas',
     sum_partners: 'Más deuda: sumarlas',
     number: 'Otros distintos: añadir cada uno con un número',
+    earliest: 'El primero del archivo',
+    highest: 'El más alto',
+    lowest: 'El más bajo',
+    without: 'Añadirlas sin esos números',
     skip: 'Omitir estas filas',
     add: 'Añadir como nuevos',
     update: 'Actualizar los míos, sin cambiar sus códigos',

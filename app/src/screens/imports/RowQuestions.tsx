@@ -2,7 +2,7 @@ import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
 import {useTranslation} from 'react-i18next';
 import {useCount} from '../../hooks/useCount';
 import {QuestionCard} from './QuestionCard';
-import type {Answer, Choices} from './useImport';
+import {MUST_DECIDE, type Answer, type Choices} from './useImport';
 
 const NAMED = 3;
 
@@ -11,7 +11,7 @@ interface Props {
   onCorrect: (choices: Choices) => void;
 }
 
-/** What to do with the rows that might double, overwrite or reactivate a record. The harmless answer, where there is one, stands until another is given. */
+/** What to do with the rows that might lose a figure, or double, overwrite or reactivate a record. The harmless answer, where there is one, stands until another is given. */
 export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
   const {t} = useTranslation();
   const count = useCount();
@@ -27,7 +27,7 @@ export function RowQuestions({answer: {preview, choices}, onCorrect}: Props) {
     const names = all.slice(0, NAMED);
     if (all.length > NAMED)
       names.push(t('imports.andMore', {n: count(all.length - NAMED).n}));
-    const harmless = decision === 'repeats' ? undefined : answers[0];
+    const harmless = MUST_DECIDE.includes(decision) ? undefined : answers[0];
     return (
       <QuestionCard
         key={decision}

@@ -2,6 +2,7 @@ import type {ImportField, ImportKind} from '@stockslip/core/imports/fields';
 import {LIMITS} from '@stockslip/core/imports/limits';
 import type {ImportOptions} from '@stockslip/core/imports/options';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
+import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
 import {useState} from 'react';
 import type {Files, NamedFile} from '../../devices/files';
 import {useDevices} from '../../devices/useDevices';
@@ -35,9 +36,17 @@ export interface Answer extends Attempt {
 export const mustPickSheet = ({preview, choices}: Answer) =>
   preview.likelySheets.length > 1 && !choices.sheet;
 
-/** No answer about repeated rows is harmless: one loses stock or debts, and another may double them. */
-const mustSettleRepeats = ({preview, choices}: Answer) =>
-  !choices.repeats && preview.problems.some(({code}) => code === 'repeated');
+/** No answer to these is harmless: each may lose a price, or lose or double stock or debts. */
+export const MUST_DECIDE: Decision[] = ['repeats', 'prices'];
+
+const mustDecide = ({preview: {problems, notes}, choices}: Answer) =>
+  MUST_DECIDE.some(
+    decision =>
+      !choices[decision] &&
+      problems
+        .concat(notes)
+        .some(({code}) => code === DECISIONS[decision].remark),
+  );
 
 /** The next column to ask about. An answer may settle the later questions, so they come one at a time. */
 export const openQuestion = ({preview, absent}: Answer) =>
@@ -56,7 +65,7 @@ export const mustAnswer = (answer: Answer) =>
   mustPickSheet(answer) ||
   openQuestion(answer) !== undefined ||
   unaskedColumns(answer).length > 0 ||
-  mustSettleRepeats(answer);
+  mustDecide(answer);
 
 /** A fresh start on a file, or on one of its sheets. */
 export const firstAttempt = (file: NamedFile, sheet?: string): Attempt => ({

@@ -101,6 +101,7 @@ export const en = {
       '{{column}}: the cost is for {{value}} units, so one costs {{other}}.',
     one_kept:
       '{{column}}: {{value}} is not kept. There is room for one, which is {{other}}.',
+    prices_differ: 'Its prices or costs differ: {{value}}. Only one is kept.',
     unknown_word: '{{column}}: “{{value}}” is not understood, and is ignored.',
     joined:
       'Row {{other}} is the same product, and gives its stock in {{value}}.',

@@ -96,6 +96,8 @@ export const es: ImportWords = {
       '{{column}}: el coste es de {{value}} unidades, así que una cuesta {{other}}.',
     one_kept:
       '{{column}}: {{value}} no se guarda. Solo cabe uno, que es {{other}}.',
+    prices_differ:
+      'Sus precios o costes difieren: {{value}}. Solo se conserva uno.',
     unknown_word: '{{column}}: «{{value}}» no se entiende y se ignora.',
     joined:
       'La fila {{other}} es el mismo producto y da sus existencias en {{value}}.',

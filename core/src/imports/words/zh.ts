@@ -88,6 +88,7 @@ export const zh: ImportWords = {
     rounded: '“{{column}}”四舍五入为 {{other}}。',
     divided: '{{column}}：成本对应 {{value}} 个单位，每个为 {{other}}。',
     one_kept: '{{column}}：不保留 {{value}}。此项只能有一个，即 {{other}}。',
+    prices_differ: '价格或成本不一致：{{value}}。只保留一个。',
     unknown_word: '{{column}}：无法识别“{{value}}”，已忽略。',
     joined: '第 {{other}} 行是同一商品，记为它在 {{value}} 的库存。',
     summed: '第 {{other}} 行已累加到本行，但其他内容与本行不同，未予保留。',

@@ -30,7 +30,7 @@ test.each([
       'general_expense',
     ],
     shortcuts: ['newPartner'],
-    rows: ['accounts', 'categories', 'importPartners'],
+    rows: ['accounts', 'categories', 'importPartners', 'export'],
   },
 ])(
   '$role is offered only its own work, and none of it is refused',

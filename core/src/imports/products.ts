@@ -102,11 +102,13 @@ const stockOf = (cells: Cells, cost?: string) =>
   cells.columns('stock').flatMap((column): Opening | [] => {
     const figure = cells.figureAt(column, PLACES.qty, PIECES);
     const place = column.place ?? cells.text('warehouse');
-    if (!figure && !place) return [];
     const worth = cells
       .columns('stockValue')
       .find(other => other.place === column.place);
     const value = cells.figureAt(worth, PLACES.value);
+    if (value && !isZero(value) && worth && isZero(figure ?? ZERO))
+      cells.fault('value_without_stock', worth);
+    if (!figure && !place) return [];
     // Checked here, so that the fault drops only its own row, and not the product's rows for other warehouses.
     if (
       worth &&

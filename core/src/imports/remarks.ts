@@ -27,6 +27,7 @@ export const REMARK_CODES = [
   'unit_in_use',
   'service_in_use',
   'has_no_stock',
+  'value_without_stock',
   'unknown_rate',
   'several_rates',
   'forbidden',

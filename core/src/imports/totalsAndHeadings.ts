@@ -1,6 +1,7 @@
 import type {Column, Layout} from './cells';
 import {FIGURES} from './fields';
 import {bareFigure, readFigure} from './figures';
+import {groupsIn, isNil} from './stockGroups';
 import {isFilled, textOf, type Line} from './table';
 import {A_WORD, DEBIT_OR_CREDIT, isFigure} from './values';
 import {gistOf} from './vocabulary';
@@ -33,9 +34,6 @@ function namesKind(label: string) {
   return !hasUnknown && /^(customer|supplier)$/.test(meanings.join());
 }
 
-const LARGEST_GROUP = 1000;
-const isNil = (difference: number) => Math.abs(difference) < 0.011;
-
 type Suspects = Map<Line, {label: string; isHeading: boolean}>;
 
 /** The lone texts and captions below a list's last figure, from its total or from the first that reads like no name. */
@@ -54,23 +52,6 @@ function* footerOf(lines: Line[], figures: Column[], suspects: Suspects) {
     const isText = second ? CAPTION.test(first) : A_WORD.test(first);
     hasBegun ||= isText && NO_NAME.test(first);
     if (isText && hasBegun) yield [line, texts.join(' ')] as const;
-  }
-}
-
-/** The rows of a stock report in groups that give the value, and any quantity, of the rows below them. */
-function* groupsIn(rows: {qty: number; value: number}[]) {
-  for (let at = 0; at < rows.length; at++) {
-    const [head, ...below] = rows.slice(at, at + LARGEST_GROUP);
-    let {qty = 0, value = 0} = {...head};
-    const last = below.findIndex(row => {
-      qty -= row.qty;
-      value -= row.value;
-      return head?.value && isNil(value) && (!head.qty || isNil(qty));
-    });
-    // Such a report begins with a group. In any other list the sums agree by chance.
-    if (at === 0 && last < (head?.qty ? 1 : 0)) return;
-    if (last >= 0) yield at;
-    at += last + 1;
   }
 }
 

@@ -37,5 +37,7 @@ test('Northwind’s freight, billed as a service, changes no figure of its goods
     owed: '1330735.98',
     stock: '44430.51',
   });
-  expect(await audit(server.databaseUrl)).toEqual([]);
+  expect(
+    await audit(server.databaseUrl, (await owner.me()).company.id),
+  ).toEqual([]);
 });

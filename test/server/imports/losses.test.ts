@@ -323,6 +323,35 @@ test('a group’s row above its items doubles no stock, and rows that add up by 
   ]);
   expect(grouped.totals).toMatchObject({units: '6.000', stockValue: '30.00'});
   expect((await read('Rope,1,3,3', 'Cord,1,3,3', ...caps)).leftOut).toBe(0);
+
+  const nested = await read(
+    'Wear,6,,34',
+    'Caps,4,5,20',
+    ...caps,
+    'Socks,2,7,14',
+    'Sock,2,7,14',
+    'Rope,1,3,3',
+  );
+  expect(nested.problems.map(({row}) => row)).toEqual([2, 3, 7]);
+  expect(nested.totals).toMatchObject({units: '7.000', stockValue: '37.00'});
+  expect((await read('Wear,4,5,20', 'Caps,4,5,20', ...caps)).totals.units).toBe(
+    '4.000',
+  );
+});
+
+test('a value with no quantity is not dropped in silence', async () => {
+  const {owner} = await newCompany(server);
+  const {problems} = await preview(owner, 'products', [
+    'Name,Stock,Stock value',
+    'Rope,1,3',
+    'Saw,,7',
+    'Axe,0,9',
+    'Nail,0,0',
+  ]);
+  expect(causes(problems)).toEqual([
+    '3 value_without_stock',
+    '4 value_without_stock',
+  ]);
 });
 
 test('with no column of names, invoices belong to the partner that heads them, down to its total', async () => {

@@ -89,6 +89,8 @@ export const en = {
     service_in_use:
       'It has stock or documents, so it can’t change between goods and a service.',
     has_no_stock: '{{column}}: a service has no stock.',
+    value_without_stock:
+      '{{column}} is {{value}}, but the row has no quantity in stock.',
     unknown_rate:
       '{{column}}: you have no rate “{{value}}”. Add it in Settings → Tax, or correct the cell.',
     several_rates:

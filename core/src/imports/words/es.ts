@@ -84,6 +84,8 @@ export const es: ImportWords = {
     service_in_use:
       'Tiene existencias o documentos, así que no puede cambiar entre mercancía y servicio.',
     has_no_stock: '{{column}}: un servicio no tiene existencias.',
+    value_without_stock:
+      '«{{column}}» es {{value}}, pero la fila no tiene existencias.',
     unknown_rate:
       '{{column}}: no tienes el tipo «{{value}}». Añádelo en Ajustes → Impuestos o corrige la celda.',
     several_rates:

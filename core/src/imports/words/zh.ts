@@ -79,6 +79,7 @@ export const zh: ImportWords = {
     lookalike: '可能就是已有的 {{other}}，只是编码、条码或地址不同。',
     service_in_use: '已有库存或单据，不能在商品和服务之间更改。',
     has_no_stock: '{{column}}：服务没有库存。',
+    value_without_stock: '“{{column}}”为 {{value}}，但该行没有库存数量。',
     unknown_rate:
       '{{column}}：没有“{{value}}”这个税率。请在“设置 → 税务”中添加，或修改单元格。',
     several_rates:

@@ -13,6 +13,7 @@ import {
   scene,
   scrollTo,
   tap,
+  whenWide,
 } from './scene';
 
 type Words = Phone['words'];
@@ -110,11 +111,12 @@ export function settingsScenes(words: Words) {
         scene('activity-marked', tap(activity.marked)),
       ]),
     ),
-    scene('search', async phone => {
-      if (!phone.wide) return;
-      await phone.tap(words.desk.search.prompt);
-      await phone.fill(words.desk.search.field, 'har');
-    }),
+    whenWide(
+      scene('search', [
+        tap(words.desk.search.prompt),
+        fill(words.desk.search.field, 'har'),
+      ]),
+    ),
     {
       ...scene('drawer', onPhone(tap(common.menu))),
       exit: tap(common.places.Home),
@@ -140,7 +142,10 @@ export function signInScenes(
       [
         scene(
           'create-company',
-          phone => phone.fill(auth.code.label, codeFor(address)),
+          [
+            phone => phone.fill(auth.code.label, codeFor(address)),
+            phone => phone.see(settings.company.currency),
+          ],
           [scene('currency', row(settings.company.currency))],
         ),
       ],

@@ -13,6 +13,8 @@ export interface Scene {
   needsRecords?: boolean;
   /** It shows what the server sent, so it can be loading, failed or offline. */
   fetches?: boolean;
+  /** A phone has nothing like it. */
+  wideOnly?: boolean;
 }
 
 export const scene = (
@@ -23,6 +25,7 @@ export const scene = (
 
 export const fetching = (one: Scene): Scene => ({...one, fetches: true});
 export const ofRecords = (one: Scene): Scene => ({...one, needsRecords: true});
+export const whenWide = (one: Scene): Scene => ({...one, wideOnly: true});
 
 /** Matches a name that begins with these words, whatever fills their {{blanks}}. */
 export const startingWith = (words: string) =>
@@ -64,6 +67,11 @@ export const fill =
   (label: string, value: string): Step =>
   phone =>
     phone.fill(label, value);
+
+export const press =
+  (key: string): Step =>
+  ({page}) =>
+    page.keyboard.press(key);
 
 export const goTo =
   (place: Parameters<Phone['goTo']>[0]): Step =>

@@ -13,7 +13,13 @@ export const SIZES = {
 
 interface State {
   user:
-    'nobody' | 'newcomer' | 'owner' | 'keeper' | 'taxedOwner' | 'accountant';
+    | 'nobody'
+    | 'newcomer'
+    | 'owner'
+    | 'keeper'
+    | 'taxedOwner'
+    | 'accountant'
+    | 'seller';
   shows(scene: Scene): boolean;
   /** The phone starts with no network, and so copies nothing before `arrange`. */
   uncopied?: boolean;
@@ -64,6 +70,7 @@ export const STATES: Record<string, State> = {
   taxed: {user: 'taxedOwner', shows: () => true},
   accountant: {user: 'accountant', shows: () => true},
   keeper: {user: 'keeper', shows: () => true},
+  browser: {user: 'seller', shows: () => true},
   loading: fromTheStart(neverAnswer),
   loadingOne: forOneRecord(neverAnswer),
   failed: fromTheStart(fail),
@@ -93,13 +100,21 @@ export const SETS = [
   ['empty', 'zh', 'dark', 'small', 130],
   ['empty', 'en', 'light', 'large', 130],
   ['signedOut', 'es', 'dark', 'narrow', 130],
-  ['signedOut', 'en', 'light', 'large', 100],
+  ['signedOut', 'zh', 'light', 'small', 100],
   ['signedOut', 'en', 'light', 'desk', 100],
   ['signedOut', 'es', 'dark', 'tablet', 100],
   ['taxed', 'en', 'dark', 'small', 100],
   ['taxed', 'es', 'light', 'narrow', 130],
   ['taxed', 'zh', 'light', 'small', 100],
+  ['taxed', 'es', 'light', 'desk', 100],
+  ['taxed', 'en', 'dark', 'tablet', 100],
   ['accountant', 'en', 'light', 'small', 100],
+  ['accountant', 'en', 'light', 'desk', 100],
+  ['accountant', 'es', 'dark', 'tablet', 100],
+  ['browser', 'es', 'dark', 'small', 100],
+  ['browser', 'en', 'dark', 'desk', 100],
+  ['browser', 'zh', 'dark', 'tablet', 100],
+  ['keeper', 'zh', 'dark', 'tablet', 100],
   ['keeper', 'en', 'light', 'desk', 100],
   ['keeper', 'en', 'dark', 'small', 100],
   ['keeper', 'es', 'light', 'small', 130],
@@ -107,6 +122,7 @@ export const SETS = [
   ['loading', 'en', 'light', 'desk', 100],
   ['loadingOne', 'zh', 'dark', 'small', 100],
   ['failed', 'es', 'dark', 'small', 130],
+  ['failed', 'en', 'light', 'desk', 100],
   ['failedOne', 'en', 'light', 'small', 100],
   ['offline', 'en', 'dark', 'small', 130],
   ['offline', 'es', 'light', 'large', 100],

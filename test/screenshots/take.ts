@@ -5,7 +5,12 @@
 import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
 import {en} from '../../app/src/locales/en';
-import {ACCOUNTANT, DEMO_OWNER, TAXED_OWNER} from '../../dev/demo/logins';
+import {
+  ACCOUNTANT,
+  DEMO_LOGINS,
+  DEMO_OWNER,
+  TAXED_OWNER,
+} from '../../dev/demo/logins';
 import {seedDemo, seedTaxedDemo} from '../../dev/demo/seed';
 import {launchChromium} from '../support/browserChromium';
 import {
@@ -19,11 +24,13 @@ import {createDatabase} from '../support/database';
 import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
+import {browserScenes} from './browserScenes';
 import {addExtremes} from './extremes';
 import {keeperScenes} from './keeperScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
+import {PLAIN_HTTP_ARGS, serveRelease} from './release';
 import type {Scene} from './scene';
 import {SETS, SIZES, STATES} from './sets';
 import {saveStrip} from './strip';
@@ -38,6 +45,7 @@ import {tradeScenes} from './tradeScenes';
 import {troubleScenes} from './troubleScenes';
 
 const PER_SHEET = 8;
+const SELLER = DEMO_LOGINS.find(({role}) => role === 'sales')!;
 
 const {values: options} = parseArgs({
   options: {
@@ -49,11 +57,15 @@ const {values: options} = parseArgs({
 const inRepository = (path: string) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-const [page, browser] = await Promise.all([servePage(), launchChromium()]);
+const [page, browser] = await Promise.all([
+  servePage(),
+  launchChromium(PLAIN_HTTP_ARGS),
+]);
 const database = await createDatabase();
 const server = await startServer(database.url);
 const {url, mailbox} = server;
 const faults: string[] = [];
+let release: Awaited<ReturnType<typeof serveRelease>> | undefined;
 
 const openPhone = (user, look: PhoneOptions) =>
   startPhone(browser, page.url, user, {
@@ -87,6 +99,13 @@ async function signInAfresh({address}) {
   return signIn(server, address);
 }
 
+// The release is slow to build, so that waits until a set needs it.
+async function openRelease(look: PhoneOptions) {
+  release ??= await serveRelease(browser, database.url);
+  await server.sql('delete from sign_in_limits');
+  return release.openTab(SELLER.address, look);
+}
+
 async function takeSets(owner) {
   await addExtremes(owner);
   const depot = await openShop(server);
@@ -104,13 +123,16 @@ async function takeSets(owner) {
     const {user, shows, uncopied = false, arrange, unanswered} = STATES[state];
     const folder = set.join('-');
     const wanted = (scene: Scene) =>
-      shows(scene) && new RegExp(options.scenes).test(scene.name);
+      shows(scene) &&
+      (!scene.wideOnly || SIZES[size].width >= SIZES.tablet.width) &&
+      new RegExp(options.scenes).test(scene.name);
     const scenesIn = (words: Phone['words']) => {
       if (user === 'nobody') return signInScenes(words, mailbox.codeFor);
       if (user === 'keeper') return keeperScenes(words, depot, mailbox.codeFor);
       if (user === 'taxedOwner')
         return [...taxedRecordScenes(words), ...taxedTradeScenes(words)];
-      if (user === 'accountant') return accountantScenes();
+      if (user === 'accountant') return accountantScenes(words);
+      if (user === 'seller') return browserScenes(words);
       return [
         tradeScenes,
         recordScenes,
@@ -126,13 +148,16 @@ async function takeSets(owner) {
     )
       continue;
 
-    const phone = await openPhone(await users[user](), {
+    const look = {
       language,
       theme,
       size: SIZES[size],
       fontScale: textSize / 100,
       storage: {'switch:offline': String(uncopied)},
-    });
+    };
+    const phone = await (user === 'seller'
+      ? openRelease(look)
+      : openPhone(await users[user](), look));
     await arrange?.(phone, url);
     const found = await tour(phone, scenesIn(phone.words), {
       folder,
@@ -161,7 +186,7 @@ try {
   await (options.readme ? takeForReadme(owner) : takeSets(owner));
 } finally {
   await browser.close();
-  await Promise.all([page.close(), server.stop()]);
+  await Promise.all([page.close(), server.stop(), release?.stop()]);
   await database.drop();
 }
 

@@ -23,6 +23,7 @@ export const taxSetupScenes = ({tax}: Phone['words']) => [
 export function taxedRecordScenes({
   activity,
   common,
+  journal,
   products,
   settings,
   tax,
@@ -43,21 +44,26 @@ export function taxedRecordScenes({
           scene('tax-history', onStandard(activity.history)),
           scene('tax-apply', onStandard(tax.apply.action)),
         ]),
+        scene('tax-export', row(settings.export), [
+          scene('tax-journal', row(journal.accounts), [
+            scene('tax-journal-name', row('Transport')),
+          ]),
+        ]),
         scene('tax-categories', row(settings.categories), [
           scene('tax-category', row('Transport')),
         ]),
       ],
     ),
     scene('tax-products', goTo('Products'), [
-      scene('tax-product', row('Cola'), [
-        scene('tax-product-form', [tap(common.edit), scrollTo(380)]),
-      ]),
-      scene('tax-service', row('Delivery')),
       scene('tax-service-form', [
         tap(common.moreActions),
         tap(products.newService),
         scrollTo(380),
       ]),
+      scene('tax-product', row('Cola'), [
+        scene('tax-product-form', [tap(common.edit), scrollTo(380)]),
+      ]),
+      scene('tax-service', row('Delivery')),
     ]),
     scene('tax-partners', goTo('Partners'), [
       scene(
@@ -75,7 +81,37 @@ export function taxedRecordScenes({
   ];
 }
 
-export const accountantScenes = () => [
-  scene('accountant-home', []),
-  scene('accountant-settings', goTo('Settings')),
-];
+/** What the accountant of that company reads. */
+export function accountantScenes({
+  journal,
+  reports,
+  settings,
+  tax,
+}: Phone['words']) {
+  const report = (name: 'tax' | 'profit-and-loss') =>
+    row(`${reports.names[name]} ${reports.about[name]}`);
+  return [
+    scene('accountant-home', []),
+    scene('accountant-documents', goTo('Documents'), [
+      scene('accountant-document', row('Maple')),
+    ]),
+    scene('accountant-products', goTo('Products'), [
+      scene('accountant-product', row('Cola')),
+    ]),
+    scene('accountant-partners', goTo('Partners'), [
+      scene('accountant-partner', row('Maple')),
+    ]),
+    scene('accountant-reports', goTo('Reports'), [
+      scene('tax-report', report('tax'), [
+        scene('tax-report-documents', row('Standard')),
+      ]),
+      scene('taxed-profit', report('profit-and-loss')),
+    ]),
+    scene('accountant-settings', goTo('Settings'), [
+      scene('accountant-tax', row(tax.title)),
+      scene('accountant-export', row(settings.export), [
+        scene('accountant-journal', row(journal.accounts)),
+      ]),
+    ]),
+  ];
+}

@@ -3,10 +3,12 @@ import {
   fill,
   goTo,
   inSheet,
+  press,
   row,
   scene,
   scrollTo,
   tap,
+  whenWide,
   type Step,
 } from './scene';
 import {addProduct, choosePartner, openLine} from './tradeScenes';
@@ -14,8 +16,22 @@ import {addProduct, choosePartner, openLine} from './tradeScenes';
 const COLA = 'Cola 330 ml, 24';
 const COAL = 'Smokeless coal 10 kg';
 
+const paste =
+  (rows: string[]): Step =>
+  ({app}) =>
+    app.evaluate(text => {
+      const clipboardData = new DataTransfer();
+      clipboardData.setData('text/plain', text);
+      document.body.dispatchEvent(new ClipboardEvent('paste', {clipboardData}));
+    }, rows.join('\n'));
+
 /** Documents in the demo company that charges VAT. */
-export function taxedTradeScenes({common, editor, documents}: Phone['words']) {
+export function taxedTradeScenes({
+  common,
+  desk,
+  editor,
+  documents,
+}: Phone['words']) {
   const tiles = common.documentTiles;
   const done = tap(common.done);
   const correctTax: Step = async phone => {
@@ -38,6 +54,14 @@ export function taxedTradeScenes({common, editor, documents}: Phone['words']) {
       scene('taxed-line', openLine(COLA, '100')),
       scene('taxed-total', row(editor.tax.included)),
       scene('taxed-draft-slip', tap(common.print)),
+      whenWide(scene('grid-keys', press('F1'))),
+      whenWide({
+        ...scene('grid-pasted', [
+          paste([`${COAL}\t4`, 'Rooibos\t2', `${COLA}\tfew`]),
+          phone => phone.see(desk.grid.dropAll),
+        ]),
+        exit: tap(desk.grid.dropAll),
+      }),
     ],
   );
   const purchase = scene(
@@ -77,7 +101,10 @@ export function taxedTradeScenes({common, editor, documents}: Phone['words']) {
       [
         goTo('Documents'),
         fill(documents.search, 'mcd'),
-        phone => phone.seeNo(/SO\d{12}/),
+        ({control, wide}) =>
+          control(wide ? 'row' : 'button', /SO\d{12}/).waitFor({
+            state: 'detached',
+          }),
       ],
       [
         scene('taxed-document', row('Midland'), [

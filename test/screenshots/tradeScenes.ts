@@ -12,6 +12,7 @@ import {
   scene,
   scrollTo,
   tap,
+  whenWide,
   type Step,
 } from './scene';
 
@@ -133,6 +134,11 @@ export function tradeScenes(words: Phone['words']) {
       ]),
     ),
     scene('drafts', goTo('Drafts'), [
+      whenWide(
+        scene('drafts-sorted', ({app}) =>
+          app.getByRole('columnheader', {name: common.total}).last().click(),
+        ),
+      ),
       scene('drafts-create', [menu, tap(documents.create)]),
     ]),
     fetching(

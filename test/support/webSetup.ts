@@ -9,13 +9,18 @@ declare module 'vitest' {
   }
 }
 
-/** Global setup: one build of the whole release for all its tests, unless RELEASE_FOLDER names one. */
+/** A new build of the whole release, unless RELEASE_FOLDER names one. */
+export async function findRelease() {
+  const {RELEASE_FOLDER} = process.env;
+  return RELEASE_FOLDER
+    ? {folder: resolve(RELEASE_FOLDER), remove: undefined}
+    : buildBundle({web: true});
+}
+
+/** Global setup: one release for all its tests. */
 export async function setup(project: TestProject) {
   findChromium();
-  const {RELEASE_FOLDER} = process.env;
-  if (RELEASE_FOLDER)
-    return project.provide('releaseFolder', resolve(RELEASE_FOLDER));
-  const {folder, remove} = await buildBundle({web: true});
+  const {folder, remove} = await findRelease();
   project.provide('releaseFolder', folder);
   return remove;
 }

@@ -82,6 +82,10 @@ test('a reload reopens the draft in hand, changed or not, and Back closes a shee
   const address = phone.address();
   await phone.reload();
   await expectAt(phone, 'Sales order', address);
+  await back(phone);
+  await expectAt(phone, 'Home', '');
+  await forward(phone);
+  await expectAt(phone, 'Sales order', address);
 
   await editor.addProduct('Tea', {qty: '2', price: '3'});
   await phone.reload();
@@ -125,6 +129,12 @@ test('one search finds a product, partner, document or screen by keyboard, withi
   await desk.page.keyboard.press('ArrowDown');
   await desk.page.keyboard.press('Enter');
   await expect.poll(desk.address, POLL).toBe(`documents/${purchase.id}`);
+  await find(desk, 'stock transfer\n');
+  await expectAt(desk, 'Stock transfer', expect.stringMatching(/^drafts/));
+  await desk.goTo('Partners');
+  await expectAt(desk, 'Partners', 'partners');
+  await back(desk);
+  await expectAt(desk, 'Stock transfer', expect.stringMatching(/^drafts/));
 
   const counter = await openPhone(shop.sales, {size: DESK});
   await counter.openAt('settings/staff');
@@ -157,11 +167,7 @@ test('the focus stays in a dialog and returns after it, Escape closes, and Enter
     await keyboard.press('Tab');
     reached.add(await desk.app.evaluate('document.activeElement.ariaLabel'));
   }
-  expect([...reached].filter(Boolean)).toEqual([
-    'Close',
-    'Discard',
-    'Keep editing',
-  ]);
+  expect([...reached]).toEqual(['Close', 'Discard', 'Keep editing']);
   await keyboard.press('Escape');
   await expectFocus(desk, /^Name$/);
   await keyboard.press('Enter');

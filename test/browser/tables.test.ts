@@ -94,6 +94,11 @@ test('documents are sorted, added up and opened beside the table, and the addres
   await desk.reload();
   await pane.getByText(voided.number).waitFor();
 
+  await desk.openAt('documents?from=2020-02-01&to=2020-02-29');
+  await desk.tap('Export');
+  await desk.see('For the accountant');
+  await desk.see(/Feb 1.*29, 2020/);
+
   await desk.openAt('reports/sales-detail');
   await desk.tap('This year');
   await sortBy(desk, 'Profit');

@@ -1,5 +1,5 @@
 import {getPathFromState, getStateFromPath} from '@react-navigation/native';
-import {id} from '@stockslip/core/checks/fields';
+import {day, id} from '@stockslip/core/checks/fields';
 import {FIELDS} from '@stockslip/core/imports/fields';
 import {SIDE_OF} from '@stockslip/core/records/partners';
 import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
@@ -62,6 +62,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   History: {id, name: z.string()},
   Import: {kind: z.enum(Object.keys(FIELDS))},
   PastImport: {id},
+  Export: {from: day.optional(), to: day.optional()},
   PrinterSettings: {toPrint: null},
 } satisfies Readers;
 

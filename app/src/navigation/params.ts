@@ -1,3 +1,4 @@
+import type {Day} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {ReportName} from '@stockslip/core/reports/definitions';
@@ -29,7 +30,7 @@ export type ScreenParams = {
 
   Import: {kind: ImportKind};
   PastImport: {id: string};
-  Export: undefined;
+  Export: {from?: Day; to?: Day} | undefined;
   JournalAccounts: undefined;
 
   Inspection: {draftId: string};

@@ -24,7 +24,12 @@ export function SideBar({state}: {state: NavigationState}) {
   const narrow = useLayout() === 'tablet';
   const places = usePlaces();
   const open = useOpenPlace();
-  const current = directory[frontOf(trailIn(state)).name].place;
+  const [tab, ...over] = trailIn(state);
+  // A slip that is no document's belongs with the draft or report that it came from.
+  const placed = over.filter(
+    ({name, params = {}}) => name !== 'PrintPreview' || 'documentId' in params,
+  );
+  const current = directory[frontOf([tab, ...placed]).name].place;
 
   return (
     <View

@@ -3,6 +3,8 @@ import type {KeyPress, Keys, Listen} from '@stockslip/app/src/devices/keys';
 const FIELD = 'input:read-write, textarea:read-write';
 const CONTROL = 'button, input, select, a, [role][tabindex="0"]';
 const TOGGLE = '[role=checkbox], [role=radio], [role=switch]';
+const TAB_STOP =
+  ':is(button, input, textarea, [tabindex="0"]):not([tabindex="-1"], :disabled, [inert] *)';
 /** Enough to find the way back through a few screens and dialogs. */
 const FOCUSES_KEPT = 100;
 
@@ -62,6 +64,24 @@ function trackFocus(): Keys['focusWithin'] {
   };
 }
 
+/** Goes from a dialog's last control to its first, or back. react-native-web would stop on the scrim between them. */
+function wrapTab(event: KeyboardEvent, target: HTMLElement) {
+  const dialog = target.closest('[role=dialog]');
+  const stops = [
+    ...(dialog?.querySelectorAll<HTMLElement>(TAB_STOP) ?? []),
+  ].filter(stop => stop.offsetParent);
+  if (event.shiftKey) stops.reverse();
+  const ahead = event.shiftKey
+    ? Node.DOCUMENT_POSITION_PRECEDING
+    : Node.DOCUMENT_POSITION_FOLLOWING;
+  const atEnd = !stops.some(
+    stop => target.compareDocumentPosition(stop) & ahead,
+  );
+  if (!stops[0] || !atEnd) return;
+  event.preventDefault();
+  stops[0].focus();
+}
+
 export function listenToKeys(): Keys {
   const presses = createListeners<KeyPress>();
   const pastes = createListeners<string>();
@@ -81,6 +101,7 @@ export function listenToKeys(): Keys {
         on: kindOf(target),
       });
       escapeTaken = taken && event.key === 'Escape';
+      if (!taken && event.key === 'Tab') wrapTab(event, target);
       // react-native-web presses these on Enter alone, but people expect Space to.
       if (!taken && event.key === ' ' && target.matches(TOGGLE)) {
         event.preventDefault();

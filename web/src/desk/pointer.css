@@ -30,4 +30,13 @@ button:has(> .rounded-full:only-child) {
       background-image: linear-gradient(rgb(var(--accent) / 7%) 0 0);
     }
   }
+
+  /* A row and its menu button take one tint between them. */
+  .tinted-whole:has(> :first-child button:hover) {
+    background-image: linear-gradient(rgb(var(--accent) / 7%) 0 0);
+
+    & > :first-child > button {
+      background-image: none !important;
+    }
+  }
 }

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import {classes, toneClasses} from '../../theme/classes';
 import type {Tone} from '../../theme/colors';
@@ -44,6 +44,9 @@ const tabular: TextStyle = {fontVariant: ['tabular-nums']};
 const isHyphenated = (text: unknown) =>
   typeof text === 'string' && /\w-/.test(text);
 
+/** True inside a chosen row, on whose tint muted text would be too faint. */
+export const OnTint = createContext(false);
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
@@ -59,13 +62,15 @@ export const Text = memo(function Text({
   ...props
 }: Props) {
   const look = variants[variant];
+  const asked = tone ?? look.tone;
+  const shown = useContext(OnTint) && asked === 'muted' ? 'ink' : asked;
   return (
     <NativeText
       {...props}
       className={classes(
         look.size,
         weights[weight ?? look.weight],
-        toneClasses[tone ?? look.tone].text,
+        toneClasses[shown].text,
         className,
       )}
       style={[!isHyphenated(props.children) && tabular, style]}

@@ -11,8 +11,15 @@ interface Props {
   strong?: boolean;
 }
 
+/** A value up to this long, such as any amount, stays whole, and its label wraps. */
+const SHORT = 18;
+
 export function DetailRow({label, value, tone, strong}: Props) {
   const cramped = useCramped();
+  const [labelRoom, valueRoom] =
+    value.length <= SHORT
+      ? ['flex-1', 'max-w-[60%]']
+      : ['max-w-[55%]', 'flex-1'];
   return (
     <View
       className={classes(
@@ -23,14 +30,14 @@ export function DetailRow({label, value, tone, strong}: Props) {
       <Text
         variant={strong ? 'strong' : 'body'}
         tone={strong ? 'ink' : 'muted'}
-        className={cramped ? 'shrink' : 'max-w-[55%]'}
+        className={cramped ? 'shrink' : labelRoom}
       >
         {label}
       </Text>
       <Text
         variant={strong ? 'heading' : 'body'}
         tone={tone}
-        className={classes('text-right', cramped ? 'shrink grow' : 'flex-1')}
+        className={classes('text-right', cramped ? 'shrink grow' : valueRoom)}
       >
         {value}
       </Text>

@@ -9,10 +9,12 @@ interface Props {
   filters?: ReactNode;
   /** Shown in a wide window only, where a floating button would cover the totals. */
   create?: Action | false | null;
+  /** A lesser button beside it. */
+  also?: Action | false;
 }
 
 /** A list's search and filters: one under the other, or at a desk in one row. */
-export function ListTools({search, filters, create}: Props) {
+export function ListTools({search, filters, create, also}: Props) {
   const layout = useLayout();
   return (
     <>
@@ -24,6 +26,7 @@ export function ListTools({search, filters, create}: Props) {
             {search}
           </View>
           {layout === 'desk' && <View className="flex-1">{filters}</View>}
+          {also && <Button {...also} variant="secondary" />}
           {create && <Button {...create} />}
         </View>
       )}

@@ -81,7 +81,7 @@ export function SwipeRow({
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={style}>
-          <View className="flex-row items-center bg-surface">
+          <View className="tinted-whole flex-row items-center bg-surface">
             <View className={classes('flex-1', menu && '-mr-3.5')}>
               <TapsIgnored value={swiped}>{children}</TapsIgnored>
             </View>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {classes} from '../../theme/classes';
 import {Icon} from '../basics/Icon';
+import {OnTint} from '../basics/Text';
 import type {Action} from '../buttons/action';
 import {Tap} from '../buttons/Tap';
 import {ActionSheet} from '../overlays/ActionSheet';
@@ -53,9 +54,11 @@ function RowOfCells<Row>({
         chosen && 'bg-chosen',
       )}
     >
-      {columns.map(column => (
-        <Cell key={column.key} column={column} row={row} tinted={chosen} />
-      ))}
+      <OnTint value={chosen}>
+        {columns.map(column => (
+          <Cell key={column.key} column={column} row={row} />
+        ))}
+      </OnTint>
       {actions && (
         <View role="cell" className="w-11">
           {actions.length > 0 && (

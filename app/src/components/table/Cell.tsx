@@ -13,11 +13,9 @@ export const boxOf = <Row,>(...columns: SizedColumn<Row>[]): ViewStyle => ({
 interface Props<Row> {
   column: SizedColumn<Row>;
   row: Row;
-  /** On the tint of a chosen row, muted text would be too faint. */
-  tinted: boolean;
 }
 
-export function Cell<Row>({column, row, tinted}: Props<Row>) {
+export function Cell<Row>({column, row}: Props<Row>) {
   const {kind, strong = kind === 'name'} = column;
   const text = column.text(row);
   const note = column.note?.(row);
@@ -30,7 +28,7 @@ export function Cell<Row>({column, row, tinted}: Props<Row>) {
         <Text
           variant="cell"
           weight={strong ? 'semibold' : undefined}
-          tone={tinted && tone === 'muted' ? 'ink' : tone}
+          tone={tone}
           numberOfLines={wraps(kind) ? 2 : undefined}
           className={align}
         >
@@ -40,7 +38,6 @@ export function Cell<Row>({column, row, tinted}: Props<Row>) {
       {note ? (
         <Text
           variant="caption"
-          tone={tinted ? 'ink' : 'muted'}
           numberOfLines={wraps(kind) ? 2 : undefined}
           className={align}
         >

@@ -6,6 +6,9 @@ import {widthOf, type Column} from './columns';
 
 const SPACING = {character: 9, gap: 10};
 const NARROWEST_NAME = 72;
+/** A name gets this much before the figures are set further apart. */
+const ROOMY_NAME = 240;
+const WIDEST_SPREAD = 32;
 /** The screen's gutters and the card's padding. */
 const MARGINS = 62;
 
@@ -34,6 +37,8 @@ export function SmallTable<Row extends {id: string}>({
     (all, width) => all + width,
     NARROWEST_NAME * fontScale,
   );
+  const over = Math.max(0, room - needed - ROOMY_NAME);
+  const spread = Math.min(WIDEST_SPREAD, over / figures.length);
 
   /** With no row, it is the headings. */
   function line(row?: Row) {
@@ -51,7 +56,7 @@ export function SmallTable<Row extends {id: string}>({
             key={index}
             {...cell}
             className="text-right"
-            style={{minWidth: widths[index]}}
+            style={{minWidth: widths[index], marginLeft: spread}}
           >
             {textOf(figure)}
           </Text>

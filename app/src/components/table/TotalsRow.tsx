@@ -24,7 +24,7 @@ export function TotalsRow<Row>({
     <View
       role="row"
       aria-rowindex={rowIndex}
-      className="min-h-12 flex-row items-center px-2 py-1.5"
+      className="min-h-12 flex-row items-center px-2 py-2.5"
     >
       <View
         role="rowheader"

@@ -27,6 +27,8 @@ export type SizedColumn<Row> = Column<Row> & {
   width: number;
   /** The width at which nothing in it wraps. */
   wanted: number;
+  /** The least that cuts nothing, though a heading's arrow or a figure's words may wrap. */
+  tight: number;
 };
 
 /** A column that the roles or the filters rule out is false. */
@@ -64,6 +66,7 @@ const CAPITALS = {character: 10, gap: 24};
 const NOTE = {character: 7.5, gap: 16};
 /** The gap has room for the arrow. */
 const HEADING = {character: 9, gap: 32};
+const BARE_HEADING = {character: 9, gap: 18};
 const LEAST_WIDTH = {name: 150, words: 110};
 
 export const wraps = (kind: Column<never>['kind']) =>
@@ -71,6 +74,12 @@ export const wraps = (kind: Column<never>['kind']) =>
 
 /** A Chinese character is as wide as two others. */
 const spelled = (text: Words) => text && text.replace(/[\u2e80-\uffef]/g, '00');
+
+/** A separator takes half the room of a digit. */
+const figureWidth = (figure: string, fontScale: number) =>
+  (widthOf([figure], CELL, fontScale) +
+    widthOf([figure.replace(/[.,]/g, '')], CELL, fontScale)) /
+  2;
 
 function sized<Row>(
   column: Column<Row>,
@@ -92,7 +101,16 @@ function sized<Row>(
     : content;
   const width = Math.max(least, widest(title.split(' '), HEADING));
   const wanted = Math.max(width, content, widest([title], HEADING));
-  return {...column, width, wanted};
+  const tight =
+    kind === 'figure'
+      ? texts
+          .flatMap(each => (spelled(each) || '').split(' '))
+          .reduce(
+            (most, word) => Math.max(most, figureWidth(word, fontScale)),
+            Math.max(notes, widest(title.split(' '), BARE_HEADING)),
+          )
+      : width;
+  return {...column, width, wanted, tight};
 }
 
 export const sizeColumns = <Row>(
@@ -110,21 +128,28 @@ export const sizeColumns = <Row>(
 export const widthOfAll = (columns: readonly {width: number}[]) =>
   columns.reduce((all, {width}) => all + width, 0);
 
-/** Leaves out spare columns until the rest fit, and then widens those that would wrap. */
+/** Leaves out spare columns until the rest fit. If they still do not, the figures close up. */
 export function fitColumns<Row>(
   columns: SizedColumn<Row>[],
   room: number,
 ): SizedColumn<Row>[] {
-  const over = room - widthOfAll(columns);
+  if (widthOfAll(columns) < room) return widened(columns, room);
   const sparest = Math.max(0, ...columns.map(({spare = 0}) => spare));
-  if (over <= 0)
-    return sparest
-      ? fitColumns(
-          columns.filter(({spare}) => spare !== sparest),
-          room,
-        )
-      : columns;
+  return sparest
+    ? fitColumns(
+        columns.filter(({spare}) => spare !== sparest),
+        room,
+      )
+    : widened(
+        columns.map(column => ({...column, width: column.tight})),
+        room,
+      );
+}
 
+/** Gives any room that is left over to the columns that would wrap. */
+function widened<Row>(columns: SizedColumn<Row>[], room: number) {
+  const over = room - widthOfAll(columns);
+  if (over <= 0) return columns;
   const lacking = columns.reduce(
     (all, {wanted, width}) => all + wanted - width,
     0,

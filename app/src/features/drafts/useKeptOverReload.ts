@@ -5,13 +5,17 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {draftEvents} from './draftsReducer';
 import {selectDraftEntry} from './selectors';
 
-/** A draft is stored only once it is changed. Until then, a browser's tab carries it over a reload. */
+/** A draft is stored only once it is changed. Until then, a browser's tab carries it over a reload, and for Back and Forward. */
 export function useKeptOverReload(id: string) {
   const {page} = useDevices();
   const dispatch = useAppDispatch();
   const untouched = useAppSelector(state => {
     const entry = page && selectDraftEntry(state, id);
     return entry?.save === 'untouched' ? entry.draft : undefined;
+  });
+  const isChanged = useAppSelector(state => {
+    const entry = page && selectDraftEntry(state, id);
+    return Boolean(entry && entry.save !== 'untouched');
   });
 
   useLayoutEffect(() => {
@@ -22,8 +26,7 @@ export function useKeptOverReload(id: string) {
   }, [page, id, dispatch]);
 
   useEffect(() => {
-    if (!page || !untouched) return;
-    page.carry(JSON.stringify(untouched));
-    return () => page.carry(null);
-  }, [page, untouched]);
+    if (untouched) page?.carry(JSON.stringify(untouched));
+    else if (isChanged) page?.carry(null);
+  }, [page, untouched, isChanged]);
 }

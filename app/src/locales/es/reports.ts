@@ -71,7 +71,7 @@ export const reports: Translation<typeof source> = {
     taxRateId: 'Tipo',
   },
   totals: 'Totales',
-  credit: '{{amount}} a favor',
+  credit: '{{amount}} a\u00a0favor',
   sort: 'Ordenar',
   sortBy: 'Ordenar por {{name}}',
   sorted: {

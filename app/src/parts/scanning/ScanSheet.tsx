@@ -1,6 +1,5 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../components/basics/Text';
 import {Sheet} from '../../components/overlays/Sheet';
 import {CameraPanel} from './CameraPanel';
 import {HandheldScanner} from './HandheldScanner';
@@ -48,11 +47,12 @@ export function ScanSheet({
       title={title ?? t(`scanning.${shape}.title`)}
       onClose={onClose}
     >
-      <CameraPanel shape={shape} onScan={scanOnce} />
+      <CameraPanel
+        shape={shape}
+        onScan={scanOnce}
+        hint={t(`scanning.${shape}.hint`)}
+      />
       <HandheldScanner onScan={scanOnce} />
-      <Text variant="caption" className="text-center">
-        {t(`scanning.${shape}.hint`)}
-      </Text>
     </Sheet>
   );
 }

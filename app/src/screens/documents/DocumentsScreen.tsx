@@ -31,9 +31,9 @@ const NO_FILTERS = {
   status: undefined,
 };
 
-export function DocumentsScreen({route}: ScreenProps<'Documents'>) {
+export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
   const {t} = useTranslation();
-  const {onlyReads} = usePermissions();
+  const {can, onlyReads} = usePermissions();
   const wide = useWide();
   const [view, change] = useView(route.params);
   const {open, opened} = useDetail(view, change, 'DocumentDetail');
@@ -50,6 +50,11 @@ export function DocumentsScreen({route}: ScreenProps<'Documents'>) {
     label: t('documents.create'),
     icon: 'add',
     onPress: () => setCreating(true),
+  };
+  const openExport: Action | false = can('readAllDocuments') && {
+    label: t('settings.export'),
+    icon: 'download-outline',
+    onPress: () => navigation.navigate('Export', {from, to}),
   };
 
   const empty = Object.values(filters).some(Boolean) ? (
@@ -81,6 +86,7 @@ export function DocumentsScreen({route}: ScreenProps<'Documents'>) {
       }
       filters={<FilterChips filters={filters} onChange={change} />}
       create={create}
+      also={openExport}
     />
   );
   const list = {...pages, keyOf: idOf, empty, toolbar};

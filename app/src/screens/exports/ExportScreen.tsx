@@ -19,6 +19,7 @@ import {Section} from '../../components/cards/Section';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {ListRow} from '../../components/lists/ListRow';
+import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
@@ -46,7 +47,7 @@ const ICONS: Record<Exported, IconName> = {
   journal: 'book-outline',
 };
 
-export function ExportScreen({navigation}: ScreenProps<'Export'>) {
+export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
   const {t} = useTranslation();
   const {sharing} = useDevices();
   const attempt = useAttempt();
@@ -57,7 +58,10 @@ export function ExportScreen({navigation}: ScreenProps<'Export'>) {
   const today = useToday();
   const [format, setFormat] = useState<SheetFormat>('xlsx');
   const {can} = usePermissions();
-  const [dates, setDates] = useState<Dates>('all');
+  const {from, to = today} = route.params ?? {};
+  const [dates, setDates] = useState<Dates>(
+    from && from <= to ? {from, to} : 'all',
+  );
   const [preparing, setPreparing] = useState<Exported>();
 
   const isChosen = typeof dates === 'object';
@@ -112,7 +116,10 @@ export function ExportScreen({navigation}: ScreenProps<'Export'>) {
   );
 
   return (
-    <Screen title={t('imports.export.title')}>
+    <Screen
+      title={t('imports.export.title')}
+      span={can('seeEverything') ? 'page' : 'column'}
+    >
       <ChipChoice
         label={t('imports.export.format')}
         options={SHEET_FORMATS.map(value => ({
@@ -122,47 +129,49 @@ export function ExportScreen({navigation}: ScreenProps<'Export'>) {
         value={format}
         onChange={setFormat}
       />
-      {can('seeEverything') && (
-        <>
-          <SettingsGroup>{RECORDS.map(name => row(name))}</SettingsGroup>
-          <Text variant="caption" className="px-1">
-            {t('imports.export.hint')}
-          </Text>
-        </>
-      )}
-      <Section title={t('journal.forAccountant')}>
-        <ChipChoice
-          label={t('reports.period')}
-          options={[
-            {value: 'all' as const, label: t('journal.allDates')},
-            ...ACCOUNTING_PRESETS.map(value => ({
-              value,
-              label: t(`reports.presets.${value}`),
-            })),
-          ]}
-          value={isChosen ? undefined : dates}
-          onChange={value => value && setDates(value)}
-        >
-          <DatesChip
-            period={period ?? periodOf('thisYear', today)}
-            label={period ? undefined : t('reports.dates')}
-            selected={isChosen}
-            onChoose={setDates}
-          />
-        </ChipChoice>
-        <SettingsGroup>
-          {row('documents', period)}
-          {row('journal', period)}
-          <ListRow
-            bare
-            chevron
-            icon="create-outline"
-            title={t('journal.accounts')}
-            subtitle={t('journal.accountsNote')}
-            onPress={() => navigation.navigate('JournalAccounts')}
-          />
-        </SettingsGroup>
-      </Section>
+      <Columns>
+        {can('seeEverything') && (
+          <>
+            <SettingsGroup>{RECORDS.map(name => row(name))}</SettingsGroup>
+            <Text variant="caption" className="px-1">
+              {t('imports.export.hint')}
+            </Text>
+          </>
+        )}
+        <Section title={t('journal.forAccountant')}>
+          <ChipChoice
+            label={t('reports.period')}
+            options={[
+              {value: 'all' as const, label: t('journal.allDates')},
+              ...ACCOUNTING_PRESETS.map(value => ({
+                value,
+                label: t(`reports.presets.${value}`),
+              })),
+            ]}
+            value={isChosen ? undefined : dates}
+            onChange={value => value && setDates(value)}
+          >
+            <DatesChip
+              period={period ?? periodOf('thisYear', today)}
+              label={period ? undefined : t('reports.dates')}
+              selected={isChosen}
+              onChoose={setDates}
+            />
+          </ChipChoice>
+          <SettingsGroup>
+            {row('documents', period)}
+            {row('journal', period)}
+            <ListRow
+              bare
+              chevron
+              icon="create-outline"
+              title={t('journal.accounts')}
+              subtitle={t('journal.accountsNote')}
+              onPress={() => navigation.navigate('JournalAccounts')}
+            />
+          </SettingsGroup>
+        </Section>
+      </Columns>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '@stockslip/core/journal/accounts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {FormTextField} from '../../components/form/fields';
@@ -74,13 +75,16 @@ export function JournalAccountsScreen() {
         {t(mayName ? 'journal.accountsHint' : 'journal.ownerNames')}
       </Text>
       <Loaded query={query}>
-        {({items}) =>
-          JOURNAL_ACCOUNT_KINDS.map(kind => (
-            <SettingsGroup key={kind} title={t(`journal.kinds.${kind}`)}>
-              {items.filter(account => account.kind === kind).map(row)}
-            </SettingsGroup>
-          ))
-        }
+        {({items}) => (
+          // Where no row can be pressed, a keyboard needs this stop to scroll.
+          <View tabIndex={mayName ? undefined : 0} className="gap-3">
+            {JOURNAL_ACCOUNT_KINDS.map(kind => (
+              <SettingsGroup key={kind} title={t(`journal.kinds.${kind}`)}>
+                {items.filter(account => account.kind === kind).map(row)}
+              </SettingsGroup>
+            ))}
+          </View>
+        )}
       </Loaded>
       {naming && (
         <NameSheet account={naming} onClose={() => setNaming(undefined)} />

@@ -4,6 +4,7 @@ import {MOST_LINES_HANDED_OVER} from '@stockslip/core/handover/payload';
 import {problemIn} from '@stockslip/core/handover/refusal';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
@@ -89,18 +90,20 @@ export function HandOverScreen({route, navigation}: ScreenProps<'HandOver'>) {
       <Text variant="caption" className="text-center">
         {t('handover.how', {count: codes.length})} {t('handover.locked')}
       </Text>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('handover.scanBack')}
-          onPress={() => navigation.replace('ReceiveDraft')}
-        />
-        <Button
-          variant="secondary"
-          label={t('handover.takeBack')}
-          onPress={takeBack}
-        />
-      </ButtonRow>
+      <View className="w-full max-w-[400px] self-center">
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('handover.scanBack')}
+            onPress={() => navigation.replace('ReceiveDraft')}
+          />
+          <Button
+            variant="secondary"
+            label={t('handover.takeBack')}
+            onPress={takeBack}
+          />
+        </ButtonRow>
+      </View>
     </Screen>
   );
 }

@@ -18,9 +18,13 @@ export function ReceiveDraftScreen() {
 
   return (
     <Screen title={t('handover.receiveTitle')}>
-      <CameraPanel shape="qr" onScan={onScan} />
+      <CameraPanel
+        shape="qr"
+        onScan={onScan}
+        hint={missing.length > 0 ? undefined : t('handover.receiveHow')}
+      />
       <HandheldScanner onScan={onScan} />
-      {missing.length > 0 ? (
+      {missing.length > 0 && (
         <Card className="gap-2">
           <Text variant="strong" aria-live="polite">
             {progress}
@@ -30,10 +34,6 @@ export function ReceiveDraftScreen() {
             {t('handover.missing', {positions: missing.join(', ')})}
           </Text>
         </Card>
-      ) : (
-        <Text tone="muted" className="px-4 text-center">
-          {t('handover.receiveHow')}
-        </Text>
       )}
     </Screen>
   );

@@ -29,20 +29,18 @@ function PartnerEditor({partner}: {partner: Partial<Partner>}) {
         partner.id ? 'partners.edit' : `partners.new.${onlyKind || 'both'}`,
       )}
       unsaved={form.unsaved}
-      span="page"
+      span={can('setTerms') ? 'page' : 'column'}
       footer={<SaveButton form={form} />}
     >
       <Columns>
         <>
           <PartnerIdentityFields control={control} kinds={kinds} />
           <AddressFields control={control} />
-        </>
-        <>
           <InvoiceFields control={control} partner={partner} />
-          {can('setTerms') && (
-            <TermsFields control={control} shows={form.shows} />
-          )}
         </>
+        {can('setTerms') && (
+          <TermsFields control={control} shows={form.shows} />
+        )}
       </Columns>
     </Screen>
   );

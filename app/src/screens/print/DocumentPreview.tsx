@@ -104,10 +104,14 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
               action={wide ? undefined : next}
             />
           )}
+          {justPosted && restId ? <RestNotice draftId={restId} /> : null}
+        </>
+      }
+      buttons={
+        <>
           {justPosted && wide && (
             <Button {...next} variant="secondary" chord="F2" />
           )}
-          {justPosted && restId ? <RestNotice draftId={restId} /> : null}
           {document.partnerId ? (
             <DocumentPdfButton named document={document} />
           ) : null}

@@ -10,6 +10,7 @@ import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/screen/Screen';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useWide} from '../../hooks/useLayout';
 import {useShareText} from '../../hooks/useShareText';
 import {useAppNavigation} from '../../navigation/types';
 import {usePageSetup} from '../../printing/usePageSetup';
@@ -24,6 +25,8 @@ interface Props {
   toShare?: () => Slip;
   /** Shown above the paper. */
   notice?: ReactNode;
+  /** Further buttons: above the paper on a phone, and under Print in a wide window. */
+  buttons?: ReactNode;
   onPrinted?: () => void;
 }
 
@@ -31,12 +34,14 @@ export function SlipPreview({
   slip,
   toShare = () => slip,
   notice,
+  buttons,
   onPrinted,
 }: Props) {
   const {t} = useTranslation();
   const shareText = useShareText();
   const navigation = useAppNavigation();
   const attempt = useAttempt();
+  const wide = useWide();
   const pageSetup = usePageSetup();
   const [settings] = usePrintSettings();
   const {print, busy} = usePrint();
@@ -98,11 +103,13 @@ export function SlipPreview({
               onPress={printCopies}
             />
           </ButtonRow>
+          {wide && buttons}
         </>
       }
     >
       <PaperView page={firstCopy}>
         {notice}
+        {!wide && buttons}
         {!page.whole && (
           <Notice
             tone="caution"

@@ -4,6 +4,7 @@ import {PagedTable} from '../../components/table/PagedTable';
 import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {useProductColumns} from '../../parts/products/useProductColumns';
 import type {Catalogue} from '../../sync/catalogue';
@@ -25,6 +26,7 @@ export function ProductsTable({filter, ...list}: Props) {
   const {t} = useTranslation();
   const counted = useCount();
   const format = useFormat();
+  const tax = useTax();
   const seesCost = usePermissions().can('seeCost');
   const actionsOf = useProductActions();
   const {code, name, unit, qtyIn} = useProductColumns();
@@ -52,6 +54,14 @@ export function ProductsTable({filter, ...list}: Props) {
     },
     qtyIn(),
     unit,
+    tax.on && {
+      key: 'taxRate',
+      title: tax.name,
+      kind: 'fact',
+      text: ({taxRateId}) => tax.labelOf(taxRateId),
+      tone: () => 'muted',
+      spare: 3,
+    },
     seesCost && {...price('costPrice'), spare: 4},
     {...price('wholesalePrice'), spare: 3},
     {...price('retailPrice'), strong: true},

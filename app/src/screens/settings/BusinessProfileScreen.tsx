@@ -5,6 +5,7 @@ import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
 import {FormSelect, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
+import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import {useSession} from '../../hooks/useSession';
 import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
@@ -38,70 +39,77 @@ export function BusinessProfileScreen() {
     <Screen
       title={t('invoices.profile.title')}
       unsaved={unsaved}
+      span="page"
       footer={
         <Button submits label={t('common.save')} busy={busy} onPress={submit} />
       }
     >
-      <Section title={t('invoices.profile.identity')} />
-      <LogoCard />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('settings.company.name')}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="taxNumber"
-        optional
-        label={t('tax.number')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <Section title={t('invoices.profile.contact')} />
-      <FormTextField
-        control={control}
-        name="address"
-        optional
-        multiline
-        label={t('partners.address')}
-        hint={t('invoices.profile.keptHint')}
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        optional
-        label={t('partners.phone')}
-        inputMode="tel"
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        optional
-        label={t('partners.email')}
-        hint={t('invoices.profile.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Section title={t('invoices.profile.page')} />
-      <FormTextField
-        control={control}
-        name="paymentDetails"
-        optional
-        multiline
-        label={t('invoices.profile.howToPay')}
-        hint={t('invoices.profile.howToPayHint')}
-      />
-      <FormSelect
-        control={control}
-        name="paperSize"
-        label={t('invoices.profile.paper')}
-        options={PAPER_SIZES.map(value => ({
-          value,
-          label: t(`invoices.profile.papers.${value}`),
-        }))}
-      />
+      <Columns>
+        <>
+          <Section title={t('invoices.profile.identity')} />
+          <LogoCard />
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('settings.company.name')}
+            autoCapitalize="words"
+          />
+          <FormTextField
+            control={control}
+            name="taxNumber"
+            optional
+            label={t('tax.number')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+        <>
+          <Section title={t('invoices.profile.contact')} />
+          <FormTextField
+            control={control}
+            name="address"
+            optional
+            multiline
+            label={t('partners.address')}
+            hint={t('invoices.profile.keptHint')}
+          />
+          <FormTextField
+            control={control}
+            name="phone"
+            optional
+            label={t('partners.phone')}
+            inputMode="tel"
+          />
+          <FormTextField
+            control={control}
+            name="email"
+            optional
+            label={t('partners.email')}
+            hint={t('invoices.profile.emailHint')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <Section title={t('invoices.profile.page')} />
+          <FormTextField
+            control={control}
+            name="paymentDetails"
+            optional
+            multiline
+            label={t('invoices.profile.howToPay')}
+            hint={t('invoices.profile.howToPayHint')}
+          />
+          <FormSelect
+            control={control}
+            name="paperSize"
+            label={t('invoices.profile.paper')}
+            options={PAPER_SIZES.map(value => ({
+              value,
+              label: t(`invoices.profile.papers.${value}`),
+            }))}
+          />
+        </>
+      </Columns>
     </Screen>
   );
 }

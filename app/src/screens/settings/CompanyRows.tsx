@@ -85,44 +85,6 @@ export function CompanyRows() {
         )}
       </SettingsGroup>
       <OptionalFeatures />
-      <SettingsGroup title={t('settings.groups.data')}>
-        {can('editProducts') && (
-          <SettingsRow
-            icon="pricetags-outline"
-            label={t('settings.importProducts')}
-            value={t('settings.importNote')}
-            onPress={() => navigate('Import', {kind: 'products'})}
-          />
-        )}
-        {(can('editCustomers') || can('editSuppliers')) && (
-          <SettingsRow
-            icon="person-add-outline"
-            label={t('settings.importPartners')}
-            value={t('settings.importNote')}
-            onPress={() => navigate('Import', {kind: 'partners'})}
-          />
-        )}
-        {can('useMemberCards') && (
-          <SettingsRow
-            icon="card-outline"
-            label={t('settings.importMembers')}
-            value={t('settings.importNote')}
-            onPress={() => navigate('Import', {kind: 'cards'})}
-          />
-        )}
-        {can('readAllDocuments') && (
-          <SettingsRow
-            icon="cloud-download-outline"
-            label={t('settings.export')}
-            value={t(
-              can('seeEverything')
-                ? 'settings.exportNote'
-                : 'journal.exportNote',
-            )}
-            onPress={() => navigate('Export')}
-          />
-        )}
-      </SettingsGroup>
     </>
   );
 }

@@ -22,6 +22,7 @@ import {
 import {useSignOut} from '../../parts/settings/useSignOut';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {CompanyRows} from './CompanyRows';
+import {DataRows} from './DataRows';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
@@ -37,11 +38,18 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const [choosing, setChoosing] = useState<'language' | 'theme' | 'company'>();
   const close = () => setChoosing(undefined);
 
+  // An owner has so many company rows that the data's go in the second column.
+  const manages = staff.roles.includes('owner');
+
   return (
     <Screen title={t('common.places.Settings')} span="page">
       <Columns>
-        <CompanyRows />
         <>
+          <CompanyRows />
+          {!manages && <DataRows />}
+        </>
+        <>
+          {manages && <DataRows />}
           <SettingsGroup title={t('settings.groups.phone')}>
             <SettingsRow
               icon="print-outline"
@@ -87,7 +95,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
                 onPress={() => navigation.navigate('JoinCompany')}
               />
             )}
-            {mayCreateCompany && staff.roles.includes('owner') && (
+            {mayCreateCompany && manages && (
               <SettingsRow
                 icon="add-circle-outline"
                 label={t('auth.company.another')}

@@ -14,6 +14,7 @@ import {useOpenPlace} from '../usePlaces';
 import type {Hit} from './HitRow';
 
 type Titled = Destination & {title: ParseKeys};
+type Named = Hit & {fullName?: string};
 
 const titled: Titled[] = [
   ...Object.entries(directory).flatMap(([name, {title}]) =>
@@ -30,6 +31,7 @@ const titled: Titled[] = [
     title: 'settings.importPartners',
   },
   {name: 'Import', params: {kind: 'cards'}, title: 'settings.importMembers'},
+  {name: 'Export', title: 'journal.title'},
 ];
 
 /** The screens and new documents that the user may open and these words name. The very name comes first. */
@@ -41,10 +43,11 @@ export function useScreenHits(query: string): Hit[] {
   const {start} = useStartDocument();
   const {offered, titleOf} = useReportNames();
 
-  const documents = DOCUMENT_TYPES.filter(canPost).map((type): Hit => ({
+  const documents = DOCUMENT_TYPES.filter(canPost).map((type): Named => ({
     key: type,
     icon: documentLooks[type].icon,
     title: t(`common.documentTiles.${type}`),
+    fullName: t(`common.documentTypes.${type}`),
     note: t('documents.create'),
     open: () => start({type}),
   }));
@@ -59,7 +62,7 @@ export function useScreenHits(query: string): Hit[] {
   ];
   const screens = destinations
     .filter(screen => mayOpen(roles, screen))
-    .map(({name, params, title}): Hit => {
+    .map(({name, params, title}): Named => {
       const {place} = directory[name];
       return {
         key: name + title,
@@ -75,10 +78,15 @@ export function useScreenHits(query: string): Hit[] {
 
   const words = searchWords(query);
   const named = [...documents, ...screens].filter(
-    ({title, note}) =>
-      words.every(word => fold(`${title} ${note}`).includes(word)) &&
-      (words.length === 0 || words.some(word => fold(title).includes(word))),
+    ({title, fullName = '', note}) => {
+      const names = fold(`${title} ${fullName}`);
+      return (
+        words.every(word => fold(`${names} ${note}`).includes(word)) &&
+        (words.length === 0 || words.some(word => names.includes(word)))
+      );
+    },
   );
-  const isExact = ({title}: Hit) => Number(fold(title) === fold(query));
+  const isExact = ({title, fullName = title}: Named) =>
+    Number([title, fullName].some(name => fold(name) === fold(query)));
   return named.sort((a, b) => isExact(b) - isExact(a));
 }

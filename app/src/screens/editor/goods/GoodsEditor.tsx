@@ -2,6 +2,7 @@ import type {Product} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {inertIf} from '../../../components/keys/inert';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useStableHandler} from '../../../hooks/useStableHandler';
 import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
@@ -71,6 +72,7 @@ export function GoodsEditor({onSearching}: Props) {
         {/* Under the results the lines keep their size, so that they scroll rightly to the one picked. */}
         <View
           aria-hidden={Boolean(query)}
+          {...inertIf(Boolean(query))}
           style={query ? {height: listHeight} : {flex: 1}}
           onLayout={event => setListHeight(event.nativeEvent.layout.height)}
         >

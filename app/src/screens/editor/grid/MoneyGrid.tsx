@@ -81,7 +81,11 @@ export function MoneyGrid({commands}: GridProps) {
               {name}
             </Text>
           ),
-          taxRate: choice('taxRate', tax.rateLabel(line.taxRate)),
+          // A debt that is settled was taxed when it was billed.
+          taxRate: choice(
+            'taxRate',
+            settles && !line.category ? '–' : tax.rateLabel(line.taxRate),
+          ),
           account: choice('account', (line.account ?? draft.account)?.name),
         }}
         refusal={

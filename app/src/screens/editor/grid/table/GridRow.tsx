@@ -2,6 +2,7 @@ import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../../components/basics/Icon';
+import {OnTint} from '../../../../components/basics/Text';
 import {Tap} from '../../../../components/buttons/Tap';
 import {Chip} from '../../../../components/choices/Chip';
 import {useLiveRead} from '../../../../sync/useLiveRead';
@@ -70,7 +71,9 @@ export function GridRow<Key extends string>({
             style={boxOf(column)}
             className="flex-row items-center"
           >
-            <View className="flex-1">{cells[column.key]}</View>
+            <View className="flex-1">
+              <OnTint value={Boolean(cursor)}>{cells[column.key]}</OnTint>
+            </View>
             {cursor && !column.width && (
               <Tap
                 aria-label={t('common.remove')}

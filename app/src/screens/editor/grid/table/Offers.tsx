@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Text} from '../../../../components/basics/Text';
+import {OnTint, Text} from '../../../../components/basics/Text';
 import {Tap} from '../../../../components/buttons/Tap';
 import {KeyCap} from '../../../../components/keys/KeyCap';
 import {useLiveRead} from '../../../../sync/useLiveRead';
@@ -65,20 +65,22 @@ function OffersFor({query}: {query: string}) {
             index === at && 'bg-chosen',
           )}
         >
-          <View className="flex-1">
-            <Text variant="cell" weight="semibold" numberOfLines={1}>
-              {title}
-            </Text>
-            {note ? (
-              <Text variant="caption" numberOfLines={1}>
-                {note}
+          <OnTint value={index === at}>
+            <View className="flex-1">
+              <Text variant="cell" weight="semibold" numberOfLines={1}>
+                {title}
               </Text>
-            ) : null}
-          </View>
-          {index === Math.max(at, 0) && (
-            <KeyCap chord={at < 0 ? '↓' : 'Enter'} />
-          )}
-          {figure ? <Text variant="cell">{figure}</Text> : null}
+              {note ? (
+                <Text variant="caption" numberOfLines={1}>
+                  {note}
+                </Text>
+              ) : null}
+            </View>
+            {index === Math.max(at, 0) && (
+              <KeyCap chord={at < 0 ? '↓' : 'Enter'} />
+            )}
+            {figure ? <Text variant="cell">{figure}</Text> : null}
+          </OnTint>
         </Tap>
       ))}
     </ScrollView>

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {SettingsGroup} from '../../components/cards/SettingsGroup';
+import {SettingsRow} from '../../components/cards/SettingsRow';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useAppNavigation} from '../../navigation/types';
+
+/** The imports and exports that the user may make. */
+export function DataRows() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const {can} = usePermissions();
+
+  return (
+    <SettingsGroup title={t('settings.groups.data')}>
+      {can('editProducts') && (
+        <SettingsRow
+          icon="pricetags-outline"
+          label={t('settings.importProducts')}
+          value={t('settings.importNote')}
+          onPress={() => navigate('Import', {kind: 'products'})}
+        />
+      )}
+      {(can('editCustomers') || can('editSuppliers')) && (
+        <SettingsRow
+          icon="person-add-outline"
+          label={t('settings.importPartners')}
+          value={t('settings.importNote')}
+          onPress={() => navigate('Import', {kind: 'partners'})}
+        />
+      )}
+      {can('useMemberCards') && (
+        <SettingsRow
+          icon="card-outline"
+          label={t('settings.importMembers')}
+          value={t('settings.importNote')}
+          onPress={() => navigate('Import', {kind: 'cards'})}
+        />
+      )}
+      {can('readAllDocuments') && (
+        <SettingsRow
+          icon="cloud-download-outline"
+          label={t('settings.export')}
+          value={t(
+            can('seeEverything') ? 'settings.exportNote' : 'journal.exportNote',
+          )}
+          onPress={() => navigate('Export')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

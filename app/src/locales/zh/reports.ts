@@ -71,7 +71,7 @@ export const reports: Translation<typeof source> = {
     taxRateId: '税率',
   },
   totals: '合计',
-  credit: '预付 {{amount}}',
+  credit: '结余 {{amount}}',
   sort: '排序',
   sortBy: '按{{name}}排序',
   sorted: {asc: '已按{{name}}升序排列', desc: '已按{{name}}降序排列'},

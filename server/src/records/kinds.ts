@@ -8,9 +8,14 @@ import {
   warehouseRules,
 } from '@stockslip/core/records/lists';
 import {memberCardRules} from '@stockslip/core/records/memberCards';
-import {partnerRules} from '@stockslip/core/records/partners';
+import {
+  partnerRules,
+  type PartnerChanges,
+  type WholePartner,
+} from '@stockslip/core/records/partners';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
+import type {Partner} from '@stockslip/core/records/schemas';
 import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
@@ -83,7 +88,7 @@ export const products = recordTable({
   },
 });
 
-export const partners = recordTable({
+export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
   name: 'partners',
   subject: 'partner',
   rules: partnerRules,

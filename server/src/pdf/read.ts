@@ -1,6 +1,5 @@
 import type {PdfOptions, StatementOptions} from '@stockslip/core/api/printouts';
 import {invalid, Refusal} from '@stockslip/core/checks/refusal';
-import {dayIn} from '@stockslip/core/dates/calendar';
 import {visibleDocument} from '@stockslip/core/documents/visibility';
 import {documentPrintout} from '@stockslip/core/printouts/document';
 import type {Printout, StatementName} from '@stockslip/core/printouts/printout';
@@ -11,7 +10,6 @@ import {
 import {hasDeliveryNote} from '@stockslip/core/printouts/titles';
 import {printoutWording} from '@stockslip/core/printouts/wording';
 import {noSuchRecord} from '@stockslip/core/records/rules';
-import {reportRequest} from '@stockslip/core/reports/request';
 import type pg from 'pg';
 import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
@@ -20,8 +18,9 @@ import {transaction} from '../db/transaction';
 import {readDocument} from '../documents/read';
 import type {ReportScope} from '../reports/query';
 import {readAtOnce, readPage} from '../reports/read';
+import {scopeOf} from '../reports/scope';
 
-/** About 170 pages, and as many rows as the longest document has. */
+/** As many rows as the longest document has. */
 const MOST_STATEMENT_ROWS = 5000;
 
 export interface PartnersPrintout {
@@ -106,23 +105,19 @@ async function readStatement(
 
 export async function readStatementPrintout(
   pool: pg.Pool,
-  {companyId, company, staffId, roles}: Caller,
+  caller: Caller,
   name: StatementName,
   {language, locale, paper, ...selection}: StatementOptions,
   now: Date,
 ): Promise<PartnersPrintout> {
-  const today = dayIn(company.timeZone, now);
-  const scope = {
-    ...reportRequest(name, selection, {id: staffId, roles}, today),
-    companyId,
-  };
+  const scope = scopeOf(name, selection, caller, now);
   const statement = await longRead(pool, 'report', db =>
     readStatement(db, name, scope),
   );
   return {
     printout: statementPrintout(
       statement,
-      printoutWording(company, language, locale),
+      printoutWording(caller.company, language, locale),
     ),
     partnerId: selection.partnerId,
   };

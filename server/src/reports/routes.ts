@@ -1,8 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import {refuseProblems} from '@stockslip/core/checks/refusal';
-import {dayIn} from '@stockslip/core/dates/calendar';
 import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
-import type {ReportSelection} from '@stockslip/core/reports/page';
 import {periodBefore} from '@stockslip/core/reports/periods';
 import {profitStatement} from '@stockslip/core/reports/profitStatement';
 import {
@@ -10,8 +8,6 @@ import {
   reportFileName,
   reportSheet,
 } from '@stockslip/core/reports/reportSheet';
-import {reportRequest} from '@stockslip/core/reports/request';
-import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
@@ -19,6 +15,7 @@ import {FILTERED} from '../http/filters';
 import {sheetDownload} from '../spreadsheets/download';
 import type {ReportScope} from './query';
 import {readAtOnce, readPage, readWhole} from './read';
+import {scopeOf} from './scope';
 
 async function readFilterNames(
   db: Db,
@@ -42,25 +39,13 @@ async function readFilterNames(
 }
 
 export function serveReports({serve, pool, clock}: Context) {
-  function scopeOf(
-    name: string,
-    query: ReportSelection,
-    {companyId, company, staffId, roles}: Caller,
-  ): ReportScope {
-    const today = dayIn(company.timeZone, clock());
-    return {
-      ...reportRequest(name, query, {id: staffId, roles}, today),
-      companyId,
-    };
-  }
-
   serve(routes.getReport, async ({params, query, caller}) => {
-    const scope = scopeOf(params.name, query, caller);
+    const scope = scopeOf(params.name, query, caller, clock());
     return longRead(pool, 'report', db => readPage(db, scope, query));
   });
 
   serve(routes.exportReport, async ({params, query, caller, reply}) => {
-    const scope = scopeOf(params.name, query, caller);
+    const scope = scopeOf(params.name, query, caller, clock());
     const {format, language} = query;
     const fileName = reportFileName(
       {...scope, company: caller.company},

@@ -223,7 +223,8 @@ test('on a tablet, cells are tapped, and Post takes in the one being typed in', 
 
   await tab.control('textbox', 'Add a product').tap();
   await type('co');
-  await tab.control('option', /^Cola/).tap();
+  // The matches for "c" show first, and Cola moves up when it becomes the only one.
+  await tab.page.getByRole('option', {name: /^Cola/, selected: true}).tap();
   await tab.control('textbox', 'Quantity: 1').fill('3');
   await touch('Unit: can');
   await touch('case × 24');

@@ -1,6 +1,6 @@
 import '../global.css';
 import type {Language} from '@stockslip/core/text/languages';
-import {useLayoutEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -14,7 +14,7 @@ import type {Devices} from './devices/devices';
 import {DevicesContext} from './devices/useDevices';
 import {LanguageContext} from './hooks/useLanguage';
 import {LayoutProvider} from './hooks/useLayout';
-import {i18n} from './locales/i18n';
+import {i18n, loadWords} from './locales/i18n';
 import {phoneLanguage} from './locales/phoneLocale';
 import {serverClock} from './services/serverClock';
 import {SessionGate} from './shell/SessionGate';
@@ -47,11 +47,22 @@ function AsPreferred() {
   const chosen = useAppSelector(state => state.preferences.language);
   const wanted = chosen === 'system' ? phoneLanguage : chosen;
 
-  // Metro loads a module at its first use, so until this has run there are no words to draw.
   const [language, setLanguage] = useState<Language>();
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(wanted);
-    setLanguage(wanted);
+  useEffect(() => {
+    let current = true;
+    function show(language: Language) {
+      if (!current) return;
+      void i18n.changeLanguage(language);
+      setLanguage(language);
+    }
+    loadWords(wanted).then(
+      () => show(wanted),
+      // A browser that cannot fetch the words still has English.
+      () => show('en'),
+    );
+    return () => {
+      current = false;
+    };
   }, [wanted]);
   if (!language) return null;
 

@@ -1,10 +1,9 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import type {Language} from '@stockslip/core/text/languages';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {en} from './en';
-import {es} from './es';
-import {zh} from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -31,14 +30,22 @@ const withMillions = (words: Words): Words =>
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: {
-    en: {translation: en},
-    zh: {translation: zh},
-    es: {translation: withMillions(es)},
-  },
+  resources: {en: {translation: en}},
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   // The words go into Text, never into HTML.
   interpolation: {escapeValue: false},
 });
+
+// Apart from the app, so that a browser fetches no language that it does not show.
+const translations = {
+  zh: async () => (await import('./zh')).zh,
+  es: async () => withMillions((await import('./es')).es),
+};
+
+export async function loadWords(language: Language) {
+  if (language === 'en') return;
+  const words = await translations[language]();
+  i18n.addResourceBundle(language, 'translation', words);
+}

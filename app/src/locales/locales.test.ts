@@ -40,7 +40,8 @@ test('plurals work without Intl.PluralRules, as on Hermes', async () => {
   onTestFinished(() => void (Intl.PluralRules = PluralRules));
   delete Intl.PluralRules;
 
-  const {i18n} = await import('./i18n');
+  const {i18n, loadWords} = await import('./i18n');
+  await Promise.all([loadWords('zh'), loadWords('es')]);
   const drafts = (lng, count) => i18n.t('home.drafts', {lng, count});
   expect([
     drafts('en', 1),

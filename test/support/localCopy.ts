@@ -31,6 +31,7 @@ export const aPage = (fields = {}) => ({
   accounts: [],
   categories: [],
   taxRates: [],
+  productGroups: [],
   entryConfigs: [],
   staff: [],
   partners: [],

@@ -7,6 +7,7 @@ import {documents} from './en/documents';
 import {drafts} from './en/drafts';
 import {editor} from './en/editor';
 import {errors} from './en/errors';
+import {groups} from './en/groups';
 import {handover} from './en/handover';
 import {home} from './en/home';
 import {imports} from './en/imports';
@@ -38,6 +39,7 @@ export const en = {
   drafts,
   editor,
   errors,
+  groups,
   handover,
   home,
   imports,

@@ -7,6 +7,7 @@ import {documents} from './es/documents';
 import {drafts} from './es/drafts';
 import {editor} from './es/editor';
 import {errors} from './es/errors';
+import {groups} from './es/groups';
 import {handover} from './es/handover';
 import {home} from './es/home';
 import {imports} from './es/imports';
@@ -38,6 +39,7 @@ export const es = {
   drafts,
   editor,
   errors,
+  groups,
   handover,
   home,
   imports,

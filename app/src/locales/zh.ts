@@ -7,6 +7,7 @@ import {documents} from './zh/documents';
 import {drafts} from './zh/drafts';
 import {editor} from './zh/editor';
 import {errors} from './zh/errors';
+import {groups} from './zh/groups';
 import {handover} from './zh/handover';
 import {home} from './zh/home';
 import {imports} from './zh/imports';
@@ -38,6 +39,7 @@ export const zh = {
   drafts,
   editor,
   errors,
+  groups,
   handover,
   home,
   imports,

@@ -4,6 +4,7 @@ import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
 import {productsCalled} from './productsCalled';
 import {
+  countByGroup,
   countByTaxRate,
   countHeldIn,
   countRecords,
@@ -116,6 +117,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     findByCode: (code: string) => findByCode(db, code),
     productsCalled: (texts: readonly string[]) => productsCalled(db, texts),
     hasServices: () => hasServices(db),
+    countByGroup: () => countByGroup(db),
     countByTaxRate: () => countByTaxRate(db),
     hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),

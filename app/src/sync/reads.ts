@@ -41,6 +41,7 @@ export const noLists = (): Lists => ({
   accounts: [],
   categories: [],
   taxRates: [],
+  productGroups: [],
   staff: [],
 });
 
@@ -175,6 +176,14 @@ export const SERVICE_IDS = `select id from products where record ->> 'service'`;
 
 export const hasServices = async (db: Reader) =>
   (await db.query(`${SERVICE_IDS} limit 1`)).length > 0;
+
+/** How many active products stand directly in each group. Those in none are counted under null. */
+export async function countByGroup(db: Reader) {
+  const rows = await db.query<{id: string | null; count: number}>(
+    'select group_id as id, count(*) as count from products indexed by products_by_name where active group by 1',
+  );
+  return new Map(rows.map(({id, count}) => [id, count]));
+}
 
 /** How many records are on each tax rate. Those with none are counted under null. */
 export const countByTaxRate = (db: Reader) =>

@@ -80,6 +80,16 @@ const MIGRATIONS = [
     // An older app was sent the tax rates and dropped them, so everything is pulled again.
     `update progress set cursor = ''`,
   ],
+  [
+    `update products set record = json_insert(record, '$.groupId', null,
+       '$.supplierId', null, '$.shelf', null, '$.saleUnit', null, '$.purchaseUnit', null)`,
+    `alter table products add group_id text as (record ->> 'groupId')`,
+    `drop index products_by_name`,
+    `create index products_by_name
+       on products (sort_key, id, active, group_id, min_qty, search)`,
+    // An older app was sent the groups and dropped them.
+    `update progress set cursor = ''`,
+  ],
 ];
 
 export const RECORD_TABLES = [

@@ -43,6 +43,9 @@ interface Filter {
   active?: boolean | 'any' | 'orHolding';
 }
 
+/** As a filter's group, the products that are in none. */
+export const NO_GROUP = 'none';
+
 export interface ProductFilter
   extends Filter, Partial<Sorting<SortOf<'products'>>> {
   /** Only products whose quantity in this warehouse is not zero. */
@@ -51,6 +54,8 @@ export interface ProductFilter
   low?: boolean;
   /** Leaves services out. */
   goodsOnly?: boolean;
+  /** Only products in this group or in its sub-groups. */
+  groupId?: string;
 }
 
 export interface PartnerFilter
@@ -123,6 +128,15 @@ function readPage<Item>(
   );
 }
 
+const inGroup = (id: string): Sql =>
+  id === NO_GROUP
+    ? ['group_id is null']
+    : [
+        `group_id in (select id from lists
+           where list = 'productGroups' and ? in (id, lists.record ->> 'parentId'))`,
+        id,
+      ];
+
 export function productConditions(filter: ProductFilter) {
   const conditions = matching(filter, productRules.queryForms(filter.q ?? ''));
   const [itsStock] = stockOfProduct();
@@ -134,6 +148,7 @@ export function productConditions(filter: ProductFilter) {
       ...params,
     ]);
   }
+  if (filter.groupId) conditions.push(inGroup(filter.groupId));
   if (filter.heldIn) {
     conditions.push([
       `exists (select 1 ${itsStock} and warehouse_id = ? and qty <> 0)`,

@@ -47,7 +47,7 @@ export function stockValue(db: Reader, filter: ProductFilter) {
   const [matching, ...params] = allOf(productConditions(filter));
   // Listing ids is what takes the time, so the list is of whichever are likely to be fewer.
   const matches =
-    filter.q || filter.low
+    filter.q || filter.low || filter.groupId
       ? `in (select id from products where ${matching})`
       : `not in (select id from products where (${matching}) is not true)`;
   return exactSum(db, [

@@ -9,7 +9,11 @@ import type {CatalogueTable} from './writes';
 const PAGE = 40;
 /** A sorted page reads every record whatever its length, so there are fewer and longer ones. */
 const SORTED_PAGE = 200;
-export const PRODUCTS: CatalogueTable[] = ['products', 'stock'];
+export const PRODUCTS: CatalogueTable[] = [
+  'products',
+  'stock',
+  'productGroups',
+];
 export const PARTNERS: CatalogueTable[] = ['partners'];
 
 /** The part of a search's results that has been scrolled to. */
@@ -67,6 +71,7 @@ export function useProductSearch({
   heldIn,
   low,
   goodsOnly,
+  groupId,
   sort,
   order,
 }: ProductFilter) {
@@ -75,11 +80,17 @@ export function useProductSearch({
     PRODUCTS,
     useCallback(
       (slice: Slice) =>
-        searchProducts({q, active, heldIn, low, goodsOnly, sort, order}, slice),
-      [searchProducts, q, active, heldIn, low, goodsOnly, sort, order],
+        searchProducts(
+          {q, active, heldIn, low, goodsOnly, groupId, sort, order},
+          slice,
+        ),
+      [searchProducts, q, active, heldIn, low, goodsOnly, groupId, sort, order],
     ),
     // A filtered or sorted search is costly, since it may read every product.
-    {sorted: Boolean(sort), costly: Boolean(q || heldIn || low || sort)},
+    {
+      sorted: Boolean(sort),
+      costly: Boolean(q || heldIn || low || groupId || sort),
+    },
   );
 }
 

@@ -21,6 +21,7 @@ export const LIST_TABLES = [
   'accounts',
   'categories',
   'taxRates',
+  'productGroups',
   'staff',
 ] as const;
 export const CATALOGUE_TABLES: readonly CatalogueTable[] = [

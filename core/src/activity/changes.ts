@@ -7,11 +7,13 @@ import type {
   MemberCard,
   Partner,
   Product,
+  ProductGroup,
   TaxRate,
 } from '../records/schemas';
 
 type Editable = Exclude<
   keyof (Product &
+    ProductGroup &
     Partner &
     Account &
     MemberCard &
@@ -69,6 +71,12 @@ export const FIELD_KINDS = {
   allowNegative: 'yesNo',
   requiredFields: 'requiredFields',
   service: 'yesNo',
+  groupId: 'group',
+  parentId: 'group',
+  supplierId: 'partner',
+  shelf: 'text',
+  saleUnit: 'text',
+  purchaseUnit: 'text',
   email: 'text',
   taxNumber: 'text',
   taxRateId: 'taxRate',

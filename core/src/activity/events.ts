@@ -1,5 +1,6 @@
 const RECORD_SUBJECTS = [
   'product',
+  'product_group',
   'partner',
   'card',
   'warehouse',

@@ -6,6 +6,7 @@ import {
   category,
   partner,
   product,
+  productGroup,
   taxRate,
   warehouse,
 } from '../records/schemas';
@@ -21,6 +22,7 @@ const changes = z.object({
   accounts: z.array(account),
   categories: z.array(category),
   taxRates: z.array(taxRate),
+  productGroups: z.array(productGroup),
   /** All of them, changed or not, on the first page of each pull. */
   entryConfigs: z.array(entryConfig),
   staff: z.array(

@@ -42,6 +42,9 @@ const FIELD_PROBLEMS = [
   'needs_goods',
   'holds_stock',
   'rate_in_use',
+  'group_in_use',
+  'too_deep',
+  'not_a_unit',
 ] as const;
 
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];

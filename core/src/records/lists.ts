@@ -9,7 +9,7 @@ import {
 import type {Account, Category, TaxRate, Warehouse} from './schemas';
 
 /** What the short lists share: a record in one is little more than its name. */
-const named = {
+export const named = {
   apply: withChanges,
   uniqueKeys: () => [],
   nameOf: ({name}: {name: string}) => name,

@@ -13,6 +13,7 @@ import {
   type WholeOf,
 } from './rules';
 import type {newProduct, Pack, Product} from './schemas';
+import {settleUsualUnits, usualUnitProblems} from './usualUnits';
 
 export type WholeProduct = WholeOf<Product>;
 export type NewProduct = z.output<typeof newProduct>;
@@ -85,13 +86,23 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
       packs: [],
       taxRateId: null,
       service: false,
+      groupId: null,
+      supplierId: null,
+      shelf: null,
+      saleUnit: null,
+      purchaseUnit: null,
     },
-    apply: (product, {packs, ...changes}) =>
-      withChanges(changes.service ? {...product, ...NO_LIMITS} : product, {
-        ...changes,
-        packs: packs && wholePacks(packs),
-      }),
-    problems: productProblems,
+    apply(product, {packs, ...changes}) {
+      const changed = withChanges(
+        changes.service ? {...product, ...NO_LIMITS} : product,
+        {...changes, packs: packs && wholePacks(packs)},
+      );
+      return Object.assign(changed, settleUsualUnits(product, changed));
+    },
+    problems: product => ({
+      ...productProblems(product),
+      ...usualUnitProblems(product),
+    }),
     uniqueKeys: product => [
       uniqueKey('code', product.code),
       ...(product.active ? barcodesOf(product) : []).map(barcode => ({

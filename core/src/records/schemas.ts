@@ -17,6 +17,14 @@ export const taxRate = z.object({...stored, name: text, percent: text});
 export type TaxRate = z.output<typeof taxRate>;
 export const newTaxRate = z.object({name: field.name, percent: field.percent});
 
+/** Groups stand on two levels, so one with a parent has no sub-groups of its own. */
+export const productGroup = z.object({...stored, name: text, parentId: maybe});
+export type ProductGroup = z.output<typeof productGroup>;
+export const newProductGroup = z.object({
+  name: field.name,
+  parentId: field.id.nullish(),
+});
+
 /** A larger unit, such as a case of 24. With no price of its own it costs `factor` single units. */
 const pack = z.object({
   unit: text,
@@ -44,6 +52,13 @@ export const product = z.object({
   taxRateId: maybe,
   /** Something sold or bought that has no stock, such as delivery. */
   service: z.boolean(),
+  groupId: maybe,
+  /** From whom it is usually bought. */
+  supplierId: maybe,
+  shelf: maybe,
+  /** The packs in which it is usually sold and bought. Null is its own unit. */
+  saleUnit: maybe,
+  purchaseUnit: maybe,
 });
 export type Product = z.output<typeof product>;
 
@@ -74,6 +89,11 @@ export const newProduct = z.object({
     .optional(),
   taxRateId: field.id.nullish(),
   service: z.boolean().optional(),
+  groupId: field.id.nullish(),
+  supplierId: field.id.nullish(),
+  shelf: field.optionalText(CODE),
+  saleUnit: field.optionalText(UNIT),
+  purchaseUnit: field.optionalText(UNIT),
 });
 
 export const PARTNER_KINDS = ['customer', 'supplier', 'both'] as const;

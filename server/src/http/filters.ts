@@ -3,6 +3,7 @@ import type {Db} from '../db/database';
 
 export const FILTERED = {
   productId: 'products',
+  groupId: 'productGroups',
   partnerId: 'partners',
   warehouseId: 'warehouses',
   accountId: 'accounts',

@@ -13,6 +13,7 @@ import {
   type PartnerChanges,
   type WholePartner,
 } from '@stockslip/core/records/partners';
+import {productGroupRules} from '@stockslip/core/records/productGroups';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import type {Partner} from '@stockslip/core/records/schemas';
@@ -20,6 +21,7 @@ import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {noteListPriceChanges} from './listPrices';
+import {checkGroupEdits, checkGroupsAndSuppliers} from './productGroups';
 import {checkServiceChanges} from './services';
 import {recordTable, type Edit} from './table';
 import {checkRateEdit, requireActiveRates} from './taxRates';
@@ -73,10 +75,16 @@ export const products = recordTable({
     packs: 'jsonb',
     taxRateId: 'uuid',
     service: 'boolean',
+    groupId: 'uuid',
+    supplierId: 'uuid',
+    shelf: 'text',
+    saleUnit: 'text',
+    purchaseUnit: 'text',
   },
   readOnly: ['photoUrl'],
   async afterChanges(edit, revisions) {
     await requireActiveRates(edit, revisions);
+    await checkGroupsAndSuppliers(edit, revisions);
     await checkServiceChanges(edit, revisions);
     await noteListPriceChanges(edit, revisions);
   },
@@ -86,6 +94,14 @@ export const products = recordTable({
     const moved = await tx.run(findMovement, [caller.companyId, id]);
     if (moved.length > 0) throw invalid(UNIT_IN_USE);
   },
+});
+
+export const productGroups = recordTable({
+  name: 'product_groups',
+  subject: 'product_group',
+  rules: productGroupRules,
+  fields: {name: 'text', parentId: 'uuid'},
+  afterChanges: checkGroupEdits,
 });
 
 export const partners = recordTable<WholePartner, Partner, PartnerChanges>({

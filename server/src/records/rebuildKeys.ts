@@ -84,5 +84,6 @@ export async function rebuildKeys(tx: Transaction) {
     await storeAgain(tx, id, kinds.accounts);
     await storeAgain(tx, id, kinds.categories);
     await storeAgain(tx, id, kinds.taxRates);
+    await storeAgain(tx, id, kinds.productGroups);
   }
 }

@@ -13,6 +13,7 @@ export function serveRecords(context: Context) {
   const {serve, db, pool, clock} = context;
 
   serveKind(context, routesOfKind.products, kinds.products);
+  serveKind(context, routesOfKind.productGroups, kinds.productGroups);
   serveKind(context, routesOfKind.partners, kinds.partners);
   serveKind(context, routesOfKind.warehouses, kinds.warehouses);
   serveKind(context, routesOfKind.accounts, kinds.accounts);

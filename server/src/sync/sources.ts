@@ -76,35 +76,45 @@ export const NO_SHORT_LISTS = {
   accounts: [],
   categories: [],
   taxRates: [],
+  productGroups: [],
   entryConfigs: [],
   staff: [],
 };
 
 export async function readShortLists(scope: PullScope) {
   const {db, caller, changed} = scope;
-  const [warehouses, accounts, categories, taxRates, entryConfigs, staff] =
-    await Promise.all([
-      records(scope, kinds.warehouses).read([], null),
-      records(scope, kinds.accounts).read([], null),
-      records(scope, kinds.categories).read([], null),
-      records(scope, kinds.taxRates).read([], null),
-      db
-        .selectFrom('entryConfigs')
-        .select(ENTRY_CONFIG_FIELDS)
-        .where('companyId', '=', caller.companyId)
-        .execute(),
-      db
-        .selectFrom('staff')
-        .select(['id', 'name', 'active'])
-        .where('companyId', '=', caller.companyId)
-        .where(changed)
-        .execute(),
-    ]);
+  const [
+    warehouses,
+    accounts,
+    categories,
+    taxRates,
+    productGroups,
+    entryConfigs,
+    staff,
+  ] = await Promise.all([
+    records(scope, kinds.warehouses).read([], null),
+    records(scope, kinds.accounts).read([], null),
+    records(scope, kinds.categories).read([], null),
+    records(scope, kinds.taxRates).read([], null),
+    records(scope, kinds.productGroups).read([], null),
+    db
+      .selectFrom('entryConfigs')
+      .select(ENTRY_CONFIG_FIELDS)
+      .where('companyId', '=', caller.companyId)
+      .execute(),
+    db
+      .selectFrom('staff')
+      .select(['id', 'name', 'active'])
+      .where('companyId', '=', caller.companyId)
+      .where(changed)
+      .execute(),
+  ]);
   return {
     warehouses,
     accounts,
     categories,
     taxRates,
+    productGroups,
     entryConfigs,
     staff: staff.map(one => ({...one, pinyin: pinyinOf(one.name)})),
   };

@@ -77,6 +77,10 @@ export const errors = {
     over_100_percent: 'A rate can’t be more than 100%.',
     has_no_stock: 'A service has no stock.',
     holds_stock: 'This product has opening stock. Set that to 0 first.',
+    group_in_use:
+      'This group is in use. Move its products and sub-groups elsewhere first.',
+    too_deep: 'Groups have two levels, so a sub-group can’t hold other groups.',
+    not_a_unit: 'This is neither the product’s unit nor one of its packs.',
     rate_in_use:
       'This rate is in use. Move everything on it to another rate first.',
     last_active:

@@ -82,6 +82,11 @@ export const errors: Translation<typeof source> = {
     over_100_percent: 'Un tipo no puede superar el 100 %.',
     has_no_stock: 'Un servicio no tiene existencias.',
     holds_stock: 'Este producto tiene existencias iniciales. Ponlas antes a 0.',
+    group_in_use:
+      'Esta familia está en uso. Mueve antes sus productos y subfamilias.',
+    too_deep:
+      'Las familias tienen dos niveles: una subfamilia no puede contener otras.',
+    not_a_unit: 'No es la unidad del producto ni uno de sus embalajes.',
     rate_in_use: 'Este tipo está en uso. Pasa antes todo a otro tipo.',
     last_active: 'No hay más activos. Crea o reactiva otro primero.',
     too_long: 'Es demasiado largo.',

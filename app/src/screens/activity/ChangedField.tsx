@@ -1,7 +1,8 @@
-import type {FieldChange} from '@stockslip/core/activity/changes';
+import {FIELD_KINDS, type FieldChange} from '@stockslip/core/activity/changes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
+import {usePartner} from '../../sync/useRecords';
 import {fieldLabels} from './fieldLabels';
 import {useValueText} from './useValueText';
 
@@ -10,7 +11,23 @@ interface Props {
   withBefore: boolean;
 }
 
-export function ChangedField({change, withBefore}: Props) {
+export const ChangedField = (props: Props) =>
+  FIELD_KINDS[props.change.field] === 'partner' ? (
+    <ChangedPartner {...props} />
+  ) : (
+    <ChangedValue {...props} />
+  );
+
+/** Partners are too many to be held in memory, so their names are looked up. */
+function ChangedPartner({change, withBefore}: Props) {
+  const before = usePartner(change.before as string | null).data?.name ?? null;
+  const after = usePartner(change.after as string | null).data?.name ?? null;
+  return (
+    <ChangedValue change={{...change, before, after}} withBefore={withBefore} />
+  );
+}
+
+function ChangedValue({change, withBefore}: Props) {
   const {t} = useTranslation();
   const valueText = useValueText();
   const {field, of, before, after} = change;

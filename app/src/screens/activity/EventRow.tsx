@@ -13,6 +13,7 @@ import {useEventText} from './useEventText';
 const icons: Record<ActivitySubject, IconName> = {
   document: 'document-outline',
   product: 'pricetag-outline',
+  product_group: 'albums-outline',
   partner: 'people-outline',
   card: 'card-outline',
   warehouse: 'business-outline',

@@ -13,6 +13,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useTax} from '../../hooks/useTax';
 import {useLists} from '../../sync/useLists';
+import {useProductGroups} from '../../sync/useProductGroups';
 
 /** Gives a field's value as its own screen shows it. */
 export function useValueText() {
@@ -20,12 +21,14 @@ export function useValueText() {
   const format = useFormat();
   const rolesText = useRolesText();
   const tax = useTax();
+  const groups = useProductGroups();
   const {warehouses, accounts} = useLists();
 
   function textOf(field: LoggedField, value: NonNullable<FieldValue>) {
     const kind = FIELD_KINDS[field];
     switch (kind) {
       case 'text':
+      case 'partner':
         return String(value);
       case 'price':
       case 'qty':
@@ -42,6 +45,8 @@ export function useValueText() {
       case 'warehouse':
       case 'account':
         return [...warehouses, ...accounts].find(({id}) => id === value)?.name;
+      case 'group':
+        return groups.labelOf(String(value));
       case 'taxRate':
         return tax.labelOf(String(value));
       case 'priceSource':

@@ -5,6 +5,7 @@ import type {WholeProduct} from '@stockslip/core/records/products';
 import type {
   Category,
   MemberCard,
+  ProductGroup,
   TaxRate,
   Warehouse,
 } from '@stockslip/core/records/schemas';
@@ -26,6 +27,7 @@ export interface RecordsTables {
   accounts: Listed<WholeAccount> & Synced;
   categories: Listed<Category> & Synced;
   taxRates: Listed<TaxRate> & Synced;
+  productGroups: Listed<ProductGroup> & Synced;
   products: Listed<WholeProduct> & Synced;
   partners: Listed<WholePartner> & Synced;
   memberCards: Listed<Omit<MemberCard, 'points'>> & {

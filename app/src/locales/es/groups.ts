@@ -1,0 +1,14 @@
+import type {groups as source} from '../en/groups';
+import type {Translation} from '../translation';
+
+export const groups: Translation<typeof source> = {
+  title: 'Familias de productos',
+  one: 'Familia',
+  search: 'Buscar familias',
+  noGroup: 'Sin familia',
+  parent: 'Dentro de',
+  supplier: 'Proveedor habitual',
+  shelf: 'Estante',
+  saleUnit: 'Se suele vender por',
+  purchaseUnit: 'Se suele comprar por',
+};

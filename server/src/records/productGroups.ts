@@ -1,0 +1,112 @@
+import {invalid} from '@stockslip/core/checks/refusal';
+import type {WholeProduct} from '@stockslip/core/records/products';
+import type {Revision} from '@stockslip/core/records/rules';
+import type {ProductGroup} from '@stockslip/core/records/schemas';
+import type {Db} from '../db/database';
+import type {Edit} from './table';
+
+export const readGroups = (db: Db, companyId: string) =>
+  db
+    .selectFrom('productGroups')
+    .select(['id', 'name', 'parentId', 'active'])
+    .where('companyId', '=', companyId)
+    .orderBy('sortName')
+    .execute();
+
+/** The ids of a group and of its sub-groups, as a subquery. */
+export const groupAndChildren = (db: Db, companyId: string, id: string) =>
+  db
+    .selectFrom('productGroups')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where(eb => eb.or([eb('id', '=', id), eb('parentId', '=', id)]));
+
+/** The records that these edits name in a field, and did not name before. */
+const newlyNamed = <Field extends string>(
+  revisions: readonly Revision<Record<NoInfer<Field>, string | null>>[],
+  field: Field,
+) => [
+  ...new Set(
+    revisions.flatMap(({before, after}) =>
+      before?.[field] === after[field] ? [] : (after[field] ?? []),
+    ),
+  ),
+];
+
+/** Refuses a group that is unknown, and keeps these from being moved or deactivated until the edit ends. */
+async function holdGroups({tx, caller}: Edit, field: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const groups = await tx.db
+    .selectFrom('productGroups')
+    .select(['active', 'parentId'])
+    .where('companyId', '=', caller.companyId)
+    .where('id', '=', eb => eb.fn.any(eb.val(ids)))
+    .forShare()
+    .execute();
+  if (groups.length < ids.length) throw invalid({[field]: 'not_found'});
+  return groups;
+}
+
+async function requireSuppliers({tx, caller}: Edit, ids: string[]) {
+  if (ids.length === 0) return;
+  const partners = await tx.db
+    .selectFrom('partners')
+    .select('kind')
+    .where('companyId', '=', caller.companyId)
+    .where('id', '=', eb => eb.fn.any(eb.val(ids)))
+    .execute();
+  if (partners.length < ids.length) throw invalid({supplierId: 'not_found'});
+  if (partners.some(({kind}) => kind === 'customer'))
+    throw invalid({supplierId: 'wrong_kind'});
+}
+
+export async function checkGroupsAndSuppliers(
+  edit: Edit,
+  revisions: readonly Revision<WholeProduct>[],
+) {
+  const ids = newlyNamed(revisions, 'groupId');
+  const groups = await holdGroups(edit, 'groupId', ids);
+  if (groups.some(({active}) => !active)) throw invalid({groupId: 'inactive'});
+  await requireSuppliers(edit, newlyNamed(revisions, 'supplierId'));
+}
+
+async function checkGroupEdit(
+  edit: Edit,
+  {before, after: {id, parentId, active}}: Revision<ProductGroup>,
+) {
+  const {tx, caller} = edit;
+  const subGroups = () =>
+    tx.db
+      .selectFrom('productGroups')
+      .select('active')
+      .where('companyId', '=', caller.companyId)
+      .where('parentId', '=', id)
+      .execute();
+
+  if (parentId) {
+    const [parent] = await holdGroups(edit, 'parentId', [parentId]);
+    if (parent?.parentId || (before && (await subGroups()).length > 0))
+      throw invalid({parentId: 'too_deep'});
+    if (active && !parent?.active) throw invalid({parentId: 'inactive'});
+  }
+  if (active || !before?.active) return;
+
+  // What it holds could no longer be reached by browsing, so that must be moved first.
+  const product = await tx.db
+    .selectFrom('products')
+    .select('id')
+    .where('companyId', '=', caller.companyId)
+    .where('groupId', '=', id)
+    .where('active', '=', true)
+    .limit(1)
+    .executeTakeFirst();
+  if (product || (await subGroups()).some(child => child.active))
+    throw invalid({active: 'group_in_use'});
+}
+
+export async function checkGroupEdits(
+  edit: Edit,
+  revisions: readonly Revision<ProductGroup>[],
+) {
+  for (const revision of revisions) await checkGroupEdit(edit, revision);
+}

@@ -18,13 +18,19 @@ test('money takes each region’s signs', () => {
   ]);
 });
 
-test('a currency with no minor unit, or with three places, is written like any other', () => {
-  const money = currency =>
-    createFormat('en', 'en-US', clock, currency).money('1500');
-  expect([money('JPY'), money('KWD')]).toEqual([
-    '¥1,500.00',
-    'KWD\u00a01,500.00',
+test('a currency with no cents drops the decimals of whole figures, and hides none', () => {
+  const inCurrency = currency => createFormat('en', 'en-US', clock, currency);
+  const yen = inCurrency('JPY');
+  expect(['1500.00', '-0.004', '136.36', '0.5'].map(yen.money)).toEqual([
+    '¥1,500',
+    '¥0',
+    '¥136.36',
+    '¥0.50',
   ]);
+  expect(['120.0000', '33.3333'].map(yen.price)).toEqual(['120', '33.3333']);
+  expect(
+    ['CLP', 'UGX', 'KRW', 'KWD'].map(code => inCurrency(code).amount('1500')),
+  ).toEqual(['1,500', '1,500', '1,500', '1,500.00']);
 });
 
 test('no digit passes through a float', () => {

@@ -12,3 +12,7 @@ export const CURRENCIES = new Map(
 );
 
 export const isCurrency = (code: string) => CURRENCIES.has(code);
+
+/** Such as the yen, which has no smaller unit. */
+export const hasNoCents = (code: string) =>
+  CURRENCIES.get(code)?.decimals === 0;

@@ -1,3 +1,4 @@
+import {hasNoCents} from './currencies';
 import {withBareSign} from './currencySigns';
 import {dec, PLACES, type DecimalSource} from './decimal';
 
@@ -21,6 +22,8 @@ export function numberFormats(locale: string, currency: string) {
     currency,
   );
 
+  const noCents = hasNoCents(currency);
+
   function digits(
     source: DecimalSource,
     fewestPlaces: number,
@@ -30,7 +33,8 @@ export function numberFormats(locale: string, currency: string) {
       .round(mostPlaces)
       .toFixed()
       .split('.');
-    const fraction = places.padEnd(fewestPlaces, '0');
+    // A share of a yen, as tax or a discount can leave, is still shown.
+    const fraction = noCents && !places ? '' : places.padEnd(fewestPlaces, '0');
     return (
       whole.replace(/\B(?=(\d{3})+$)/g, groupSign) +
       (fraction && decimalSign + fraction)
@@ -46,6 +50,7 @@ export function numberFormats(locale: string, currency: string) {
 
   return {
     decimalSign,
+    noCents,
     /** 1,250.50 */
     amount,
     /** $1,250.50 */

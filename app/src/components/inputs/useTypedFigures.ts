@@ -9,6 +9,8 @@ interface Figure {
   value: string;
   onChange: (value: string, text: string) => void;
   error?: string;
+  /** A keypad is writing the value, so its zeros may be the start of a fraction. */
+  keyed?: boolean;
 }
 
 interface Typed {
@@ -33,15 +35,19 @@ export function useEitherFigure() {
 /** Gives the props of a text input that shows and reads a form's figure in the user's language. */
 export function useTypedFigures(fewDecimals: Notation['fewDecimals']) {
   const whichOf = useEitherFigure();
-  const {decimalSign} = useFormat();
+  const {decimalSign, noCents} = useFormat();
   // Kept as typed, so that "12," is not tidied away before the 5 follows.
   const [typedIn, setTypedIn] = useState<Record<string, Typed>>({});
-  const local = (figure: string) => figure.replace('.', decimalSign);
+  const local = (figure: string, keyed = false) =>
+    (noCents && !keyed ? figure.replace(/\.0+$/, '') : figure).replace(
+      '.',
+      decimalSign,
+    );
 
-  return (name: string, {value, onChange, error}: Figure) => {
+  return (name: string, {value, onChange, error, keyed}: Figure) => {
     const typed = typedIn[name]?.value === value ? typedIn[name] : undefined;
     return {
-      value: typed?.text ?? local(value),
+      value: typed?.text ?? local(value, keyed),
       error: error && typed?.meanings[1] ? whichOf(typed.meanings) : error,
       onChangeText(text: string) {
         const meanings = meaningsOf(text, {decimalSign, fewDecimals});

@@ -18,6 +18,16 @@ interface Props {
   onPress: () => void;
 }
 
+export function TickMark({role, checked}: Pick<Props, 'role' | 'checked'>) {
+  return (
+    <Icon
+      name={marks[role][checked ? 'on' : 'off']}
+      size={24}
+      tone={checked ? 'accent' : 'muted'}
+    />
+  );
+}
+
 export function CheckRow({role, label, note, icon, checked, onPress}: Props) {
   return (
     <Tap
@@ -33,11 +43,7 @@ export function CheckRow({role, label, note, icon, checked, onPress}: Props) {
         <Text variant="strong">{label}</Text>
         {note ? <Text variant="caption">{note}</Text> : null}
       </View>
-      <Icon
-        name={marks[role][checked ? 'on' : 'off']}
-        size={24}
-        tone={checked ? 'accent' : 'muted'}
-      />
+      <TickMark role={role} checked={checked} />
     </Tap>
   );
 }

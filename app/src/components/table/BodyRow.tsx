@@ -6,6 +6,7 @@ import {Icon} from '../basics/Icon';
 import {OnTint} from '../basics/Text';
 import type {Action} from '../buttons/action';
 import {Tap} from '../buttons/Tap';
+import {TickMark} from '../choices/CheckRow';
 import {ActionSheet} from '../overlays/ActionSheet';
 import {Cell} from './Cell';
 import type {SizedColumn} from './columns';
@@ -16,6 +17,8 @@ interface Props<Row> {
   index: number;
   columns: SizedColumn<Row>[];
   chosen: boolean;
+  /** Undefined where rows cannot be ticked. */
+  ticked?: boolean;
   /** Tab stops at one row only, and the arrows lead to the others. */
   tabStop: boolean;
   actionsOf?: (row: Row) => Action[];
@@ -29,6 +32,7 @@ function RowOfCells<Row>({
   index,
   columns,
   chosen,
+  ticked,
   tabStop,
   actionsOf,
   onPress,
@@ -54,6 +58,20 @@ function RowOfCells<Row>({
         chosen && 'bg-chosen',
       )}
     >
+      {ticked !== undefined && (
+        <View role="cell" className="w-11">
+          <Tap
+            role="checkbox"
+            aria-label={name}
+            aria-checked={ticked}
+            tabIndex={-1}
+            onPress={() => onPress(row, rowKey)}
+            className="items-center justify-center rounded-control"
+          >
+            <TickMark role="checkbox" checked={ticked} />
+          </Tap>
+        </View>
+      )}
       <OnTint value={chosen}>
         {columns.map(column => (
           <Cell key={column.key} column={column} row={row} />

@@ -20,11 +20,13 @@ export interface SortProps<Sort extends string> {
 interface Props<Row, Sort extends string> extends SortProps<Sort> {
   columns: SizedColumn<Row>[];
   withMenu: boolean;
+  withTicks: boolean;
 }
 
 export function HeadRow<Row, Sort extends string>({
   columns,
   withMenu,
+  withTicks,
   sorts,
   sorting,
   onSort,
@@ -74,6 +76,9 @@ export function HeadRow<Row, Sort extends string>({
 
   return (
     <View role="row" aria-rowindex={1} className="flex-row items-center px-2">
+      {withTicks && (
+        <View role="columnheader" aria-label={t('common.choose')} className="w-11" />
+      )}
       {columns.map(heading)}
       {withMenu && (
         <View

@@ -18,7 +18,7 @@ import {useRowKeys} from './useRowKeys';
 
 /** A row's padding, and a scroll bar. */
 const EDGES = 16 + 15;
-const MENU_WIDTH = 44;
+const TAP_WIDTH = 44;
 const PENDING: Totals = {label: '…'};
 
 export interface TableProps<Row, Sort extends string> extends SortProps<Sort> {
@@ -31,6 +31,8 @@ export interface TableProps<Row, Sort extends string> extends SortProps<Sort> {
   totals: Totals | undefined;
   /** The key of the row that is open. */
   chosen?: string;
+  /** Gives each row a box, and holds the keys of those that are ticked. `onOpen` then ticks a row. */
+  ticked?: ReadonlySet<string>;
   onOpen: (row: Row) => void;
   /** A menu at the end of each row. */
   actionsOf?: (row: Row) => Action[];
@@ -55,6 +57,7 @@ export function Table<Row, Sort extends string>({
   filteredBy,
   totals = PENDING,
   chosen,
+  ticked,
   follows,
   placeholder,
   sorts,
@@ -86,7 +89,8 @@ export function Table<Row, Sort extends string>({
   const count = totals.rows;
   const filled = rows.length > 0;
   const withMenu = actionsOf !== undefined;
-  const edges = EDGES + (withMenu ? MENU_WIDTH : 0);
+  const withTicks = ticked !== undefined;
+  const edges = EDGES + (Number(withMenu) + Number(withTicks)) * TAP_WIDTH;
   const sized = sizeColumns(columns, rows, totals, fontScale);
   const shown = fitColumns(sized, width - edges);
   const needed = widthOfAll(shown) + edges;
@@ -112,6 +116,7 @@ export function Table<Row, Sort extends string>({
                 <HeadRow
                   columns={shown}
                   withMenu={withMenu}
+                  withTicks={withTicks}
                   sorts={sorts}
                   sorting={sorting}
                   onSort={onSort}
@@ -132,6 +137,7 @@ export function Table<Row, Sort extends string>({
                     index={index}
                     columns={shown}
                     chosen={keyOf(item, index) === chosen}
+                    ticked={ticked?.has(keyOf(item, index))}
                     tabStop={index === tabStop}
                     actionsOf={withMenu ? menuOf : undefined}
                     onPress={onPress}
@@ -161,6 +167,7 @@ export function Table<Row, Sort extends string>({
                     totals={totals}
                     rowIndex={(count ?? rows.length) + 2}
                     withMenu={withMenu}
+                    withTicks={withTicks}
                   />
                 </View>
               </View>

@@ -8,6 +8,7 @@ interface Props<Row> {
   totals: Totals;
   rowIndex: number;
   withMenu: boolean;
+  withTicks: boolean;
 }
 
 /** Its label takes all the columns before the first figure. */
@@ -16,6 +17,7 @@ export function TotalsRow<Row>({
   totals: {label, note, figures = {}},
   rowIndex,
   withMenu,
+  withTicks,
 }: Props<Row>) {
   const first = columns.findIndex(({key}) => figures[key]);
   const span = first < 0 ? columns.length : first;
@@ -26,6 +28,7 @@ export function TotalsRow<Row>({
       aria-rowindex={rowIndex}
       className="min-h-12 flex-row items-center px-2 py-2.5"
     >
+      {withTicks && <View role="cell" className="w-11" />}
       <View
         role="rowheader"
         aria-colspan={span}

@@ -1,6 +1,7 @@
 import {activity} from './en/activity';
 import {auth} from './en/auth';
 import {browser} from './en/browser';
+import {bulk} from './en/bulk';
 import {common} from './en/common';
 import {desk} from './en/desk';
 import {documents} from './en/documents';
@@ -33,6 +34,7 @@ export const en = {
   activity,
   auth,
   browser,
+  bulk,
   common,
   desk,
   documents,

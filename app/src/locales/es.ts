@@ -1,6 +1,7 @@
 import {activity} from './es/activity';
 import {auth} from './es/auth';
 import {browser} from './es/browser';
+import {bulk} from './es/bulk';
 import {common} from './es/common';
 import {desk} from './es/desk';
 import {documents} from './es/documents';
@@ -33,6 +34,7 @@ export const es = {
   activity,
   auth,
   browser,
+  bulk,
   common,
   desk,
   documents,

@@ -1,6 +1,7 @@
 import {activity} from './zh/activity';
 import {auth} from './zh/auth';
 import {browser} from './zh/browser';
+import {bulk} from './zh/bulk';
 import {common} from './zh/common';
 import {desk} from './zh/desk';
 import {documents} from './zh/documents';
@@ -33,6 +34,7 @@ export const zh = {
   activity,
   auth,
   browser,
+  bulk,
   common,
   desk,
   documents,

@@ -77,7 +77,11 @@ export function HeadRow<Row, Sort extends string>({
   return (
     <View role="row" aria-rowindex={1} className="flex-row items-center px-2">
       {withTicks && (
-        <View role="columnheader" aria-label={t('common.choose')} className="w-11" />
+        <View
+          role="columnheader"
+          aria-label={t('common.choose')}
+          className="w-11"
+        />
       )}
       {columns.map(heading)}
       {withMenu && (

@@ -2,6 +2,7 @@ import {listSorts} from '@stockslip/core/lists/sorting';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../components/buttons/ActionButton';
+import {Chip} from '../../components/choices/Chip';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {ListRow} from '../../components/lists/ListRow';
 import {ListTools} from '../../components/lists/ListTools';
@@ -28,7 +29,11 @@ import type {StockedProduct} from '../../sync/stockLevels';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
 import {ProductsTable} from './ProductsTable';
+import {TickedBar} from './TickedBar';
+import {TickRow} from './TickRow';
 import {useProductActions} from './useProductActions';
+import {useTickedActions} from './useTickedActions';
+import {useTicking} from './useTicking';
 
 export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
   const {t} = useTranslation();
@@ -45,7 +50,13 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
   const search = useProductSearch({q, active, sort, order});
   const noProducts = !useRecordCounts().data?.products;
 
-  const open = ({id}: Product) => detail.open(id);
+  const filter = {q, active};
+  const ticking = useTicking();
+  const {ticked} = ticking;
+  const forTicked = useTickedActions(active);
+
+  const open = ({id}: Product) =>
+    ticked ? ticking.toggle(id) : detail.open(id);
   const createWith = (barcode: string) =>
     navigation.navigate('ProductForm', {barcode});
 
@@ -55,7 +66,25 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
     return qty && withUnit(qty, product.unit);
   }
 
-  const create = add && !noProducts && add.create;
+  const row = (product: StockedProduct, onPress?: () => void) => (
+    <ListRow
+      bare
+      leading={<ProductThumb product={product} />}
+      title={product.name}
+      subtitle={joinNotes(product.code, product.spec)}
+      value={format.money(product.retailPrice)}
+      valueNote={stockOf(product)}
+      onPress={onPress}
+    />
+  );
+
+  const create = add && !noProducts && !ticked && add.create;
+  const select = forTicked.length > 0 &&
+    !noProducts && {
+      label: t(ticked ? 'common.done' : 'bulk.select'),
+      icon: ticked ? ('close' as const) : ('checkbox-outline' as const),
+      onPress: ticked ? ticking.stop : ticking.start,
+    };
   const toolbar = (
     <>
       <ListTools
@@ -63,7 +92,7 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
           <ProductSearchField
             value={q}
             onChangeText={typed => change({q: typed})}
-            onFound={open}
+            onFound={ticked ? ({id}) => ticking.add([id]) : open}
             onCreate={add ? createWith : undefined}
           />
         }
@@ -77,10 +106,15 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
               ]}
               value={active}
               onChange={on => change({show: on ? undefined : 'inactive'})}
-            />
+            >
+              {select && !wide && (
+                <Chip {...select} selected={Boolean(ticked)} />
+              )}
+            </ChipChoice>
           )
         }
         create={create}
+        also={select}
       />
       <SyncProgress />
       <CopyAge />
@@ -95,6 +129,11 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
       scroll={false}
       span="full"
       menu={add && !noProducts ? [add.import, add.service] : undefined}
+      footer={
+        ticked && (
+          <TickedBar ticking={ticking} filter={filter} actions={forTicked} />
+        )
+      }
       floating={create && !wide && <ActionButton {...create} />}
     >
       {wide ? (
@@ -102,25 +141,28 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
           {...list}
           {...detail.opened}
           {...sortable(listSorts.products, view, change)}
-          filter={{q, active}}
+          filter={filter}
+          ticked={ticked}
           onOpen={open}
         />
       ) : (
         <PagedList
           {...list}
-          renderItem={product => (
-            <SwipeRow label={product.name} actions={actionsFor(product)}>
-              <ListRow
-                bare
-                leading={<ProductThumb product={product} />}
-                title={product.name}
-                subtitle={joinNotes(product.code, product.spec)}
-                value={format.money(product.retailPrice)}
-                valueNote={stockOf(product)}
+          renderItem={product =>
+            ticked ? (
+              <TickRow
+                label={product.name}
+                ticked={ticked.has(product.id)}
                 onPress={() => open(product)}
-              />
-            </SwipeRow>
-          )}
+              >
+                {row(product)}
+              </TickRow>
+            ) : (
+              <SwipeRow label={product.name} actions={actionsFor(product)}>
+                {row(product, () => open(product))}
+              </SwipeRow>
+            )
+          }
         />
       )}
     </Screen>

@@ -7,19 +7,15 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {useProductColumns} from '../../parts/products/useProductColumns';
-import type {Catalogue} from '../../sync/catalogue';
 import type {ProductFilter} from '../../sync/search';
 import type {StockedProduct} from '../../sync/stockLevels';
-import {useTotals} from '../../sync/useTotals';
 import {useProductActions} from './useProductActions';
+import {useProductCount} from './useProductCount';
 
 type Props = ListTableProps<StockedProduct, 'products'> & {
   filter: ProductFilter;
+  ticked?: ReadonlySet<string>;
 };
-
-const COUNTED = ['products'] as const;
-const countOf = (catalogue: Catalogue, filter: ProductFilter) =>
-  catalogue.countProducts(filter);
 
 export function ProductsTable({filter, ...list}: Props) {
   'use memo';
@@ -30,7 +26,7 @@ export function ProductsTable({filter, ...list}: Props) {
   const seesCost = usePermissions().can('seeCost');
   const actionsOf = useProductActions();
   const {code, name, unit, qtyIn} = useProductColumns();
-  const count = useTotals(COUNTED, filter, countOf);
+  const count = useProductCount(filter);
 
   const price = (
     key: 'costPrice' | 'wholesalePrice' | 'retailPrice',
@@ -73,7 +69,7 @@ export function ProductsTable({filter, ...list}: Props) {
       label={t('common.places.Products')}
       columns={columns}
       filteredBy={filter}
-      actionsOf={actionsOf}
+      actionsOf={list.ticked ? undefined : actionsOf}
       totals={
         count === undefined
           ? undefined

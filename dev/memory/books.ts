@@ -108,6 +108,7 @@ export class MemoryBooks {
       holdings,
       partnerEntries,
       accountEntries,
+      cardEntries,
       cardPoints,
     }: BookChange,
     now: Date,
@@ -138,6 +139,10 @@ export class MemoryBooks {
     }
     const card = cardPoints && this.records.memberCards.get(cardPoints.cardId);
     if (card) card.points += cardPoints.points;
+    for (const {cardId, amount} of cardEntries) {
+      const held = this.records.memberCards.get(cardId)!;
+      held.balance = fixed(dec(held.balance).plus(amount), 'amount');
+    }
   }
 
   read(id: string, roles: Roles) {

@@ -42,6 +42,11 @@ export function useErrorText() {
             limit: format.money(failure.limit),
             available: format.money(failure.available),
           });
+        case 'card_balance':
+          return t('errors.codes.card_balance', {
+            cardNo: failure.cardNo,
+            balance: format.money(failure.balance),
+          });
         case 'repeated_reference':
           return t('errors.codes.repeated_reference', {
             number: failure.number,

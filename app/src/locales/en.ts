@@ -2,6 +2,7 @@ import {activity} from './en/activity';
 import {auth} from './en/auth';
 import {browser} from './en/browser';
 import {bulk} from './en/bulk';
+import {checkout} from './en/checkout';
 import {common} from './en/common';
 import {desk} from './en/desk';
 import {documents} from './en/documents';
@@ -35,6 +36,7 @@ export const en = {
   auth,
   browser,
   bulk,
+  checkout,
   common,
   desk,
   documents,

@@ -2,6 +2,7 @@ import {activity} from './es/activity';
 import {auth} from './es/auth';
 import {browser} from './es/browser';
 import {bulk} from './es/bulk';
+import {checkout} from './es/checkout';
 import {common} from './es/common';
 import {desk} from './es/desk';
 import {documents} from './es/documents';
@@ -35,6 +36,7 @@ export const es = {
   auth,
   browser,
   bulk,
+  checkout,
   common,
   desk,
   documents,

@@ -2,6 +2,7 @@ import {activity} from './zh/activity';
 import {auth} from './zh/auth';
 import {browser} from './zh/browser';
 import {bulk} from './zh/bulk';
+import {checkout} from './zh/checkout';
 import {common} from './zh/common';
 import {desk} from './zh/desk';
 import {documents} from './zh/documents';
@@ -35,6 +36,7 @@ export const zh = {
   auth,
   browser,
   bulk,
+  checkout,
   common,
   desk,
   documents,

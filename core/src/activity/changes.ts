@@ -59,6 +59,8 @@ export const FIELD_KINDS = {
   currency: 'text',
   timeZone: 'text',
   waiveLimit: 'price',
+  cashStep: 'price',
+  cash: 'yesNo',
   backdateDays: 'text',
   scaleLabels: 'scaleLabels',
   paymentDetails: 'text',

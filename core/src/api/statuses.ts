@@ -19,6 +19,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   id_reused: 409,
   has_returns: 409,
   credit_limit: 409,
+  card_balance: 409,
   repeated_reference: 409,
   period_locked: 409,
   too_far_back: 409,

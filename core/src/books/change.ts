@@ -1,6 +1,6 @@
 import type {Company} from '../company/company';
 import type {Roles} from '../roles/roles';
-import type {AccountEntry, PartnerEntry, TaxEntry} from './entries';
+import type {AccountEntry, CardEntry, PartnerEntry, TaxEntry} from './entries';
 import type {StockChange} from './replay';
 
 /** Who is changing which company's books, and when. */
@@ -13,6 +13,8 @@ export interface WhoAndWhen {
     | 'taxNumber'
     | 'timeZone'
     | 'waiveLimit'
+    | 'currency'
+    | 'cashStep'
     | 'backdateDays'
     | 'closedThrough'
   >;
@@ -25,6 +27,7 @@ export interface BookChange extends StockChange {
   partnerEntries: PartnerEntry[];
   accountEntries: AccountEntry[];
   taxEntries: TaxEntry[];
+  cardEntries: CardEntry[];
   cardPoints?: {cardId: string; points: number};
 }
 
@@ -34,4 +37,5 @@ export const NO_CHANGE: BookChange = {
   partnerEntries: [],
   accountEntries: [],
   taxEntries: [],
+  cardEntries: [],
 };

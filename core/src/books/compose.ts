@@ -14,6 +14,7 @@ import {namedRateId, usualRateId} from '../documents/tax';
 import {documentTypes} from '../documents/types';
 import {fixed, ONE, ZERO} from '../numbers/decimal';
 import type {WhoAndWhen} from './change';
+import {composePayments} from './payments';
 import {factorOf, type RecordLookup} from './references';
 import type {ReturnSource} from './returns';
 import type {Replaced, Turn} from './turns';
@@ -47,6 +48,7 @@ function amountLine(
     ...BLANK_LINE,
     categoryId,
     accountId,
+    memberCardId: line.memberCardId ?? null,
     name: named?.name ?? '',
     taxRateId: category ? rateIdOf(line, input, records, category) : null,
     amount: fixed(lineAmount(line), 'amount'),
@@ -186,7 +188,12 @@ export function composeDocument(
     taxes,
     total: fixed(total, 'amount'),
     paid: fixed(paid, 'amount'),
+    payments: composePayments(input, records),
+    tendered: input.tendered ?? null,
+    change: pricing.change && fixed(pricing.change, 'amount'),
     waived: fixed(waived, 'amount'),
+    rounding: fixed(pricing.rounding, 'amount'),
+    cards: [],
     points,
     dueDate: dueDateOf(type, date, partner),
     reference,

@@ -94,6 +94,12 @@ export interface AccountEntry extends LedgerEntry {
   amount: string;
 }
 
+/** Money put on a member card, or below zero taken off it. */
+export interface CardEntry extends LedgerEntry {
+  cardId: string;
+  amount: string;
+}
+
 /** What a document's lines at one rate come to. Returns are below zero. */
 export interface TaxEntry extends LedgerEntry {
   taxRateId: string;

@@ -64,7 +64,7 @@ function taxEntries(
   }));
 }
 
-/** What posting (1) or voiding (-1) a document does to debts, accounts, tax and points. */
+/** What posting (1) or voiding (-1) a document does to debts, accounts, tax, cards and points. */
 export function moneyChange(
   document: UnnumberedDocument,
   pricing: PricedDocument,
@@ -82,6 +82,11 @@ export function moneyChange(
     partnerEntries: partnerEntries(document, pricing, entry),
     accountEntries: accountEntries(pricing, entry),
     taxEntries: taxEntries(document, entry),
+    cardEntries: Array.from(pricing.cardMoves, ([cardId, amount]) => ({
+      cardId,
+      amount: signed(amount, postingSign),
+      ...entry,
+    })),
     cardPoints: memberCardId
       ? {cardId: memberCardId, points: points * postingSign}
       : undefined,

@@ -14,6 +14,7 @@ import {checkedBalance, waiveProblems} from './debtChecks';
 import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
 import {movementsOf, withStockFigures} from './movements';
+import {checkedCards, roundingProblems, withCashAccount} from './payments';
 import {dateProblems, requireOpenPeriod, todayOf} from './periods';
 import {referenceProblems, type RecordLookup} from './references';
 import {replay, type StockHistory} from './replay';
@@ -50,6 +51,8 @@ export interface PostingFacts extends WhoAndWhen {
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
   waivedThatDay?: string;
+  /** Where `mayHaveFormerStep`: the cash rounding steps that the company has had. */
+  formerSteps?: readonly (string | null)[];
   /** Where `checksReference`: the partner's earlier invoice of the same reference. */
   sameReference?: SameReference;
   /** The document's products, with their entries that come after it. */
@@ -67,7 +70,7 @@ export function planPost(
     source,
   );
   const input = withSourceDefaults(
-    withReplacedDefaults(request, replaced),
+    withReplacedDefaults(withCashAccount(request, records), replaced),
     source,
   );
   const today = todayOf(facts);
@@ -95,9 +98,16 @@ export function planPost(
   refuseProblems({
     ...dateProblems(facts, date, today),
     ...waiveProblems(
-      pricing.waived.minus(pricing.waivedShare),
+      pricing.roundedOff.minus(pricing.waivedShare),
       facts.waivedThatDay,
       facts,
+    ),
+    ...roundingProblems(
+      input,
+      pricing,
+      records,
+      facts.company,
+      facts.formerSteps,
     ),
     ...wronglyNamed,
     ...shapeProblems(input, config.requiredFields, pricing),
@@ -125,6 +135,7 @@ export function planPost(
   refuseOverflow(goods.holdings, input.lines);
 
   const money = moneyChange(document, pricing, 1);
+  document.cards = checkedCards(money.cardEntries, records);
   const [debt] = money.partnerEntries;
   const partner = records.partners.get(document.partnerId ?? '');
   if (debt && partner)

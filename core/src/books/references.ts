@@ -51,11 +51,11 @@ export interface RecordFacts {
     >
   >;
   warehouses: Named;
-  accounts: Named & {balance: string};
+  accounts: Named & {balance: string; cash: boolean};
   categories: Omit<Category, 'id'>;
   taxRates: Named & {percent: string};
   staff: Named;
-  memberCards: Pick<MemberCard, 'cardNo' | 'discount' | 'active'>;
+  memberCards: Pick<MemberCard, 'cardNo' | 'discount' | 'balance' | 'active'>;
 }
 
 /** The company's records by id: at least those that the document names. */
@@ -135,6 +135,17 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
     problems.toAccountId = 'inactive';
   find('staff', input.salespersonId, 'salespersonId', true);
   find('memberCards', input.memberCardId, 'memberCardId', windsDown);
+  // What a deactivated card holds can still be paid out, and refunded to it.
+  const paysOut = row.money === 'out';
+  input.payments?.forEach(({accountId, memberCardId}, index) => {
+    find('accounts', accountId, `payments.${index}.accountId`);
+    find(
+      'memberCards',
+      memberCardId,
+      `payments.${index}.memberCardId`,
+      paysOut,
+    );
+  });
 
   const partner = find('partners', input.partnerId, 'partnerId', windsDown);
   if (partner && !fitsPartner(input, partner))
@@ -148,6 +159,8 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
   input.lines.forEach((line, index) => {
     const path = `lines.${index}`;
     find('accounts', line.accountId, `${path}.accountId`);
+    if (line.memberCardId)
+      find('memberCards', line.memberCardId, `${path}.memberCardId`, paysOut);
     const category = find('categories', line.categoryId, `${path}.categoryId`);
     if (category && category.kind !== row.category)
       problems[`${path}.categoryId`] = 'wrong_kind';

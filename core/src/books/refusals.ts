@@ -23,6 +23,8 @@ export interface BookRefusals {
   id_reused: Record<never, never>;
   has_returns: {numbers: string[]};
   credit_limit: {limit: string; available: string};
+  /** The card that would go below zero, and what it holds. */
+  card_balance: {memberCardId: string; cardNo: string; balance: string};
   /** The document that has the reference already. */
   repeated_reference: {documentId: string; number: string; date: string};
   period_locked: {closedThrough: string};

@@ -17,7 +17,16 @@ export interface ReturnSource {
   /** Its linked returns that are not voided. */
   returns: readonly Pick<
     PostedDocument,
-    'number' | 'total' | 'waived' | 'points' | 'taxes' | 'lines'
+    | 'number'
+    | 'total'
+    | 'paid'
+    | 'accountId'
+    | 'payments'
+    | 'waived'
+    | 'rounding'
+    | 'points'
+    | 'taxes'
+    | 'lines'
   >[];
 }
 

@@ -3,6 +3,7 @@ import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import type {BookChange} from './change';
 import {moneyChange} from './money';
+import {checkedCards} from './payments';
 import {requireOpenPeriod} from './periods';
 import type {PostingFacts} from './post';
 import {replay} from './replay';
@@ -33,6 +34,8 @@ export function planVoid(
   const goods = replay(stock, {voidedId: document.id});
   if (!config.allowNegative)
     refuseShortage(goods.shortages, describeFrom(records.products));
+  const money = moneyChange(document, priceDocument(document), -1);
+  checkedCards(money.cardEntries, records);
 
   return {
     document: {
@@ -42,6 +45,6 @@ export function planVoid(
       voidedByName: staff.name,
       voidReason: reason,
     },
-    change: {...goods, ...moneyChange(document, priceDocument(document), -1)},
+    change: {...goods, ...money},
   };
 }

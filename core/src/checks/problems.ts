@@ -27,6 +27,8 @@ const FIELD_PROBLEMS = [
   'exceeds_credit',
   'required_on_credit',
   'exceeds_debt',
+  'not_cash_rounding',
+  'card_needs_signal',
   'over_waive_limit',
   'over_daily_waive_limit',
   'over_backdate_limit',

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import {isTimeZone} from '../dates/calendar';
 import {isCurrency} from '../numbers/currencies';
+import {CASH_STEPS} from '../payments/cash';
 import {PAPER_SIZES} from '../printouts/printout';
 import {SCALE_LABELS} from '../scales/labels';
 
@@ -14,6 +15,8 @@ export const company = z.object({
   timeZone: z.string(),
   /** The most that staff other than the owner and bookkeeper may round off. */
   waiveLimit: z.string(),
+  /** The step to which cash is rounded. Null until the owner chooses one: see `cashStepOf`. */
+  cashStep: detail,
   /** How many days back those staff may date a document. The default is for a company that 1.1.0 stored on a phone. */
   backdateDays: z.int().default(14),
   /** What the figure on a scale's label is. */
@@ -87,6 +90,10 @@ export const companyChanges = z
     currency,
     timeZone,
     waiveLimit: field.amount,
+    cashStep: field.amount.refine(
+      step => CASH_STEPS.includes(step),
+      field.problem('invalid'),
+    ),
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
     scaleLabels: z.enum(SCALE_LABELS),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cardAfter, postedPayment} from '../payments/payments';
 import {perRecord} from './header';
 import {documentLine} from './lines';
 import {rateTotal} from './tax';
@@ -42,7 +43,14 @@ export const documentSummary = z.object({
   taxes: z.array(rateTotal),
   total: text,
   paid: text,
+  /** Empty where it was posted with just `paid` and `accountId`. */
+  payments: z.array(postedPayment),
+  tendered: maybe,
+  change: maybe,
   waived: text,
+  /** The part of `waived` that is cash rounding: below zero where the cash was rounded up. */
+  rounding: text,
+  cards: z.array(cardAfter),
   /** Points earned, or below zero given back. */
   points: z.number(),
   /** The partner's balance around this document. Absent with no partner, or for roles that may not see it. */

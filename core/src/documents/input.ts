@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
+import {MOST_PAYMENTS, paymentInput} from '../payments/payments';
 import {perRecord} from './header';
 import {NO_TAX_RATE} from './tax';
 import {DOCUMENT_TYPES} from './types';
@@ -31,6 +32,8 @@ const line = z.object({
   amount: field.positiveAmount.nullish(),
   accountId: field.id.nullish(),
   categoryId: field.id.nullish(),
+  /** The card that a receipt's line tops up, or a payment's pays out. */
+  memberCardId: field.id.nullish(),
   /** Left out, it is the partner's, or else the product's or category's. */
   taxRateId: z.union([field.id, z.literal(NO_TAX_RATE)]).nullish(),
 });
@@ -50,7 +53,14 @@ export const documentInput = z.object({
   memberCardId: field.id.nullish(),
   sourceId: field.id.nullish(),
   paid: field.amount.default('0.00'),
-  waived: field.amount.default('0.00'),
+  /** All that is paid, in place of `paid` and `accountId`. */
+  payments: z.array(paymentInput).max(MOST_PAYMENTS).nullish(),
+  /** The cash handed over for a sale. It and the change are printed, and move nothing. */
+  tendered: field.positiveAmount.nullish(),
+  /** Below zero only where cash is rounded up. */
+  waived: field.signedAmount.default('0.00'),
+  /** The part of `waived` that takes the cash to the company's nearest step. */
+  rounding: field.signedAmount.nullish(),
   refund: z.boolean().default(false),
   /** Whether its prices and amounts include tax. A linked return follows its source. */
   taxIncluded: z.boolean().default(false),

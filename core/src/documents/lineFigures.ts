@@ -21,6 +21,7 @@ export interface LineToPrice {
   categoryId?: string | null;
   /** On a receipt or payment. Left out, it is the document's own. */
   accountId?: string | null;
+  memberCardId?: string | null;
 }
 
 /** What one line means to each of the books. */

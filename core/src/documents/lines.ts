@@ -9,6 +9,7 @@ const blankLine = z.object({
   productId: none,
   categoryId: none,
   accountId: none,
+  memberCardId: none,
   code: none,
   /** The product's name, or else the category's, or else the account's, when it was posted. */
   name: text,
@@ -36,6 +37,7 @@ export const BLANK_LINE: z.output<typeof blankLine> = {
   productId: null,
   categoryId: null,
   accountId: null,
+  memberCardId: null,
   code: null,
   name: '',
   spec: null,
@@ -99,6 +101,8 @@ export type CountedLine = z.output<typeof countedLine>;
 const amountLine = blankLine.extend({
   categoryId: maybe,
   accountId: maybe,
+  /** The card that it tops up or pays out. */
+  memberCardId: maybe,
   taxRateId: maybe,
 });
 export type AmountLine = z.output<typeof amountLine>;

@@ -3,10 +3,12 @@ import {
   fixed,
   isZero,
   max,
+  min,
   sum,
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
+import {sharePayment, type HowPaid, type Tender} from '../payments/shares';
 import {lineFigures, type LineFigures, type LineToPrice} from './lineFigures';
 import {shareOfTax, sharesOfSource, type SourceSums} from './sourceShares';
 import {taxOn, type RateTotal} from './tax';
@@ -18,14 +20,14 @@ export type RateToApply = Omit<RateTotal, 'net' | 'tax'> & {
 };
 
 /** What a draft, a post and a stored document have in common. */
-export interface DocumentToPrice {
+export interface DocumentToPrice extends HowPaid {
   type: DocumentType;
-  accountId?: string | null;
   toAccountId?: string | null;
   memberCardId?: string | null;
-  /** `full` pays whatever is not rounded off. */
-  paid: string;
+  tendered?: string | null;
   waived: string;
+  /** The part of `waived` that is cash rounding, where that is already known. */
+  rounding?: string | null;
   taxIncluded?: boolean;
   taxes?: readonly RateToApply[];
   lines: readonly LineToPrice[];
@@ -46,12 +48,25 @@ export interface PricedDocument {
   taxes: RateTotal[];
   total: Decimal;
   paid: Decimal;
+  /** Each way in which it is paid or refunded. */
+  tenders: Tender[];
+  /** The part of `paid` that goes through the document's own account. */
+  onAccount: Decimal;
+  /** Null unless cash was tendered. */
+  change: Decimal | null;
+  /** `roundedOff` plus `rounding`. */
   waived: Decimal;
-  /** The part of `waived` that a linked return takes over from its source. */
+  roundedOff: Decimal;
+  /** What cash rounding takes off: below zero where it rounds up. */
+  rounding: Decimal;
+  /** The parts of those two that a linked return takes over from its source. */
   waivedShare: Decimal;
+  roundingShare: Decimal;
   /** What is left to pay of a bill or a return. */
   owed: Decimal;
   payments: Payment[];
+  /** By card id, what it adds to each member card's balance. */
+  cardMoves: ReadonlyMap<string, Decimal>;
   /** Its figures on the partner's statement, before a return or refund turns them round. */
   debt: Record<'billed' | 'paid' | 'waived' | 'owed', Decimal>;
   /** Earned, or below zero given back. */
@@ -84,19 +99,45 @@ function totalsByRate<Rate extends RateToApply>(
 const ownTax = (rate: RateToApply, amount: Decimal, taxIncluded?: boolean) =>
   rate.tax ? dec(rate.tax) : taxOn(amount, rate.percent, taxIncluded);
 
-/** A type with no `paid` field is paid in full. */
-function paidOf(
-  {type, paid}: DocumentToPrice,
+/** How a total is settled. A type with no `paid` field is paid in full. */
+function settle(
+  document: DocumentToPrice,
   total: Decimal,
-  waived: Decimal,
+  shares?: Record<'waived' | 'rounding', Decimal> | null,
 ) {
-  if (!hasField(type, 'paid')) return total;
-  return paid === 'full' ? max(total.minus(waived), ZERO) : dec(paid);
+  const {type, accountId} = document;
+  const asked = dec(document.waived);
+  const stated = document.rounding ? dec(document.rounding) : min(asked, ZERO);
+  const roundedOff = max(asked.minus(stated), shares?.waived ?? ZERO);
+  const known =
+    document.rounding || !isZero(stated) ? stated : (shares?.rounding ?? ZERO);
+  const {tenders, rounding} = hasField(type, 'paid')
+    ? sharePayment(document, total.minus(roundedOff).minus(known))
+    : {tenders: [{accountId, amount: total} as Tender], rounding: ZERO};
+  return {tenders, roundedOff, rounding: known.plus(rounding)};
+}
+
+const NO_CARDS: PricedDocument['cardMoves'] = new Map();
+
+/** A card gains what a receipt tops it up by or a return refunds to it, and loses what it pays. */
+function cardMovesOf({type, lines}: DocumentToPrice, tenders: Tender[]) {
+  const {money, line} = documentTypes[type];
+  const byLines = line === 'settled';
+  const moves = (byLines ? lines : tenders).filter(one => one.memberCardId);
+  if (moves.length === 0) return NO_CARDS;
+  const gains = byLines === (money === 'in');
+  const sums = new Map<string, Decimal>();
+  for (const {memberCardId, amount} of moves) {
+    const before = sums.get(memberCardId!) ?? ZERO;
+    sums.set(memberCardId!, gains ? before.plus(amount) : before.minus(amount));
+  }
+  return sums;
 }
 
 function paymentsOf(
   {type, accountId, toAccountId, lines}: DocumentToPrice,
   paid: Decimal,
+  tenders: Tender[],
   figures: () => LineFigures[],
 ): Payment[] {
   const {money, line} = documentTypes[type];
@@ -106,7 +147,9 @@ function paymentsOf(
           accountId: lines[at]!.accountId ?? accountId,
           amount: billed,
         }))
-      : [{accountId, amount: paid}];
+      : tenders.flatMap(({accountId, memberCardId, amount}) =>
+          memberCardId ? [] : {accountId, amount},
+        );
   const payments = parts.map(part =>
     money === 'in' ? part : {...part, amount: part.amount.neg()},
   );
@@ -149,15 +192,21 @@ export function priceDocument(
     (known ??= lineFigures(type, lines, taxes, taxIncluded));
 
   const shares = source && sharesOfSource(source, total);
-  const waivedShare = shares?.waived ?? ZERO;
-  const waived = max(dec(document.waived), waivedShare);
-  const paid = paidOf(document, total, waived);
+  const {tenders, roundedOff, rounding} = settle(document, total, shares);
+  const waived = roundedOff.plus(rounding);
+  const paid = sum(tenders, way => way.amount);
+  const onAccount =
+    tenders.find(
+      way => !way.memberCardId && way.accountId === document.accountId,
+    )?.amount ?? ZERO;
 
   const billed = bills ? total : ZERO;
-  // A receipt's line with a category is other income: it settles nothing.
+  // A receipt's line with a category is other income, and one with a card is money held. Neither settles anything.
   const settled = bills
     ? paid
-    : sum(lines, line => (line.categoryId ? ZERO : line.amount));
+    : sum(lines, line =>
+        line.categoryId || line.memberCardId ? ZERO : line.amount,
+      );
   const owed = billed.minus(settled).minus(waived);
 
   return {
@@ -169,10 +218,17 @@ export function priceDocument(
     taxes,
     total,
     paid,
+    tenders,
+    onAccount,
+    change: document.tendered ? dec(document.tendered).minus(onAccount) : null,
     waived,
-    waivedShare,
+    roundedOff,
+    rounding,
+    waivedShare: shares?.waived ?? ZERO,
+    roundingShare: shares?.rounding ?? ZERO,
     owed: bills ? owed : ZERO,
-    payments: paymentsOf(document, paid, figures),
+    payments: paymentsOf(document, paid, tenders, figures),
+    cardMoves: cardMovesOf(document, tenders),
     debt: {billed, paid: settled, waived, owed},
     points: shares ? 0 - shares.points : pointsOf(document, total),
   };

@@ -26,11 +26,18 @@ export const contentOf = ({
   checkReference,
   waitedSeconds,
   taxes,
+  payments,
   lines,
   ...header
 }: DocumentInput) =>
   JSON.stringify([
-    stated(taxes?.length ? {...header, taxes} : header),
+    stated(
+      Object.assign(
+        header,
+        taxes?.length ? {taxes} : null,
+        payments?.length ? {payments: payments.map(stated)} : null,
+      ),
+    ),
     lines.map(lineContent),
   ]);
 

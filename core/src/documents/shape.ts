@@ -1,5 +1,6 @@
 import type {FieldProblems} from '../checks/problems';
-import {fits, isZero, ZERO} from '../numbers/decimal';
+import {fits, isZero, min, ZERO} from '../numbers/decimal';
+import {paymentShapeProblems} from '../payments/shape';
 import type {EntryConfig} from '../records/entryConfig';
 import {HEADER_FIELDS} from './header';
 import type {DocumentInput} from './input';
@@ -19,6 +20,7 @@ export function shapeProblems(
   const problems = {
     ...statedTaxProblems(input, pricing),
     ...moneyProblems(input, pricing),
+    ...paymentShapeProblems(input, pricing),
     ...headerProblems(input),
     ...lineProblems(input),
   };
@@ -61,6 +63,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
     'taxRateId',
   ] satisfies LineField[]);
   if (!row.category || refund) allowed.delete('categoryId');
+  if (refund) allowed.delete('memberCardId');
   if (sourceId) allowed.add('sourceLine');
 
   lines.forEach((line, index) => {
@@ -73,6 +76,8 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
     const taxable = row.line === 'priced' || Boolean(line.categoryId);
     if (namedRateId(line) && !taxable)
       problems[`lines.${index}.taxRateId`] = 'not_allowed';
+    if (line.memberCardId && line.categoryId)
+      problems[`lines.${index}.categoryId`] = 'not_allowed';
     for (const [field, value] of Object.entries(line)) {
       if (value != null && !allowed.has(field))
         problems[`lines.${index}.${field}`] = 'not_allowed';
@@ -83,7 +88,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
 
 function moneyProblems(
   input: DocumentInput,
-  {total, paid, waived, owed}: PricedDocument,
+  {total, paid, waived, rounding, owed}: PricedDocument,
 ) {
   const problems: FieldProblems = {};
   const {type, lines} = input;
@@ -94,17 +99,22 @@ function moneyProblems(
     problems.paid = 'not_allowed';
   if (!isZero(waived) && !hasField(type, 'waived'))
     problems.waived = 'not_allowed';
-  if (!isZero(paid) && !input.accountId && lines.some(line => !line.accountId))
+  const named = input.accountId ?? input.payments?.length;
+  if (!isZero(paid) && !named && lines.some(line => !line.accountId))
     problems.accountId = 'required';
 
   if (row.bills) {
-    if (paid.gt(total)) problems.paid = 'exceeds_total';
+    if (paid.plus(min(rounding, ZERO)).gt(total))
+      problems.paid = 'exceeds_total';
     else if (owed.lt(ZERO)) problems.waived ??= 'exceeds_total';
     else if (owed.gt(ZERO) && !input.partnerId)
       problems.partnerId = 'required_on_credit';
   } else if (row.line === 'settled' && !input.partnerId) {
-    // Only other income, which has a category, needs nobody to have owed it.
-    if (!isZero(waived) || lines.some(line => !line.categoryId))
+    // Only other income and a card's money need nobody to have owed them.
+    if (
+      !isZero(waived) ||
+      lines.some(line => !line.categoryId && !line.memberCardId)
+    )
       problems.partnerId = 'required';
   }
   return problems;

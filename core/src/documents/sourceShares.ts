@@ -7,12 +7,15 @@ import {
   round,
   ZERO,
   type Decimal,
+  type DecimalSource,
 } from '../numbers/decimal';
 import {amountAtRate, type RateTotal} from './tax';
 
 interface Sums {
   total: string;
   waived: string;
+  /** The part of `waived` that is cash rounding. */
+  rounding?: string;
   points: number;
 }
 
@@ -25,16 +28,31 @@ export type SourceSums = Sums & {
   taxes?: readonly SourceRate[];
 };
 
-/** A return's share of what its source waived and earned. Both follow the money given back. */
+const roundedOff = ({waived, rounding = '0'}: Sums) =>
+  dec(waived).minus(rounding);
+
+/**
+ * A return's share of what its source rounded off, rounded and earned. All follow
+ * the money given back. Earlier refunds' own cash rounding is made good too.
+ */
 export function sharesOfSource(source: SourceSums, total: Decimal) {
-  if (isZero(source.total)) return {waived: ZERO, points: 0};
+  if (isZero(source.total)) return {waived: ZERO, rounding: ZERO, points: 0};
   const {returned} = source;
   const back = min(total.plus(returned.total), dec(source.total));
-  const soFar = (whole: string) => back.times(whole).div(source.total);
-  const waived = round(soFar(source.waived), 'amount').minus(returned.waived);
+  const soFar = (whole: DecimalSource) => back.times(whole).div(source.total);
+  const share = (whole: DecimalSource = ZERO, given: DecimalSource = ZERO) =>
+    round(soFar(whole), 'amount').minus(given);
+  const waived = min(
+    max(share(roundedOff(source), roundedOff(returned)), ZERO),
+    total,
+  );
   const points = Number(soFar(String(source.points)).toFixed(0));
   return {
-    waived: min(max(waived, ZERO), total),
+    waived,
+    rounding: min(
+      share(source.rounding, returned.rounding),
+      total.minus(waived),
+    ),
     points: Math.max(points - returned.points, 0),
   };
 }

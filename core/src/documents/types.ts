@@ -18,6 +18,7 @@ export type LineField =
   | 'amount'
   | 'accountId'
   | 'categoryId'
+  | 'memberCardId'
   | 'taxRateId';
 
 /** The fields that each kind of line must have, and those that it may have. */
@@ -31,7 +32,10 @@ export const lineKinds = {
     required: ['productId', 'countedQty'],
     optional: ['bookQty', 'unit', 'factor'],
   },
-  settled: {required: ['amount'], optional: ['accountId', 'categoryId']},
+  settled: {
+    required: ['amount'],
+    optional: ['accountId', 'categoryId', 'memberCardId'],
+  },
   spent: {required: ['categoryId', 'amount'], optional: []},
   plain: {required: ['amount'], optional: []},
 } satisfies Record<string, Record<'required' | 'optional', LineField[]>>;

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {isDecimalText} from '../numbers/decimal';
+import {CASH_STEPS} from '../payments/cash';
 import {tallySchema} from '../returns/tally';
 
 const DRAFT_VERSION = 1;
@@ -81,6 +82,16 @@ const inspectionSchema = z.object({
 export type Inspection = z.output<typeof inspectionSchema>;
 export type InspectionMode = Inspection['mode'];
 
+/** A part of a payment that goes by a member card, or by an account other than the draft's own. */
+const otherPayment = named.extend({
+  /** Its id and name are a card's id and number. */
+  byCard: z.boolean(),
+  amount: figure,
+  /** It takes no more than is left to pay, and so follows the total. */
+  upTo: z.boolean(),
+});
+export type OtherPayment = z.output<typeof otherPayment>;
+
 const moneyLine = z.object({
   id: text,
   amount: figure,
@@ -89,6 +100,8 @@ const moneyLine = z.object({
   account: named.nullable(),
   /** The amount is the rest of the partner's debt, and not a figure of the user's. */
   filledIn: z.boolean().default(false),
+  /** The member card that it tops up or pays out, named by its number. */
+  card: named.optional(),
   ...taxed,
 });
 export type MoneyLine = z.output<typeof moneyLine>;
@@ -148,8 +161,18 @@ export const draftSchema = z.object({
   source: z.object({id: text, number: text}).nullable(),
   /** The source's figures as the server last gave them, so that the return's can be worked out offline. */
   sourceTally: tallySchema.nullable().default(null),
-  /** Null until chosen: in full with no partner, and otherwise nothing. */
+  /** What goes through `account`. Null until chosen: in full with no partner, and otherwise nothing. */
   paid: z.union([z.literal('full'), figure]).nullable(),
+  otherPayments: z.array(otherPayment).optional(),
+  /** The cash handed over. It lapses once it is no more than is due. */
+  tendered: figure.optional(),
+  /** The company's step and cash accounts, so that a draft that waits keeps its figures. */
+  cashRounding: z
+    .object({
+      step: figure.refine(step => CASH_STEPS.includes(step)),
+      accountIds: z.array(text),
+    })
+    .optional(),
   waived: figure,
   refund: z.boolean(),
   /** Whether the lines' prices and amounts hold their tax. */

@@ -8,6 +8,7 @@ import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {ratesOn} from './lineRates';
 import {oncePerLine} from './oncePerLine';
 import {linesToPost} from './partialDelivery';
+import {howPaid, paymentFigures} from './payment';
 import {returnFigures} from './returnFigures';
 import {statedAmong, stillStated} from './statedTaxes';
 
@@ -31,11 +32,13 @@ export const moneyRequest = ({
   amount,
   category,
   account,
+  card,
   taxRate,
 }: MoneyLine) => ({
   amount,
   categoryId: category?.id,
   accountId: account?.id,
+  memberCardId: card?.id,
   taxRateId: taxRate?.id,
 });
 
@@ -44,6 +47,7 @@ export function priceDraft(draft: Draft, lines = linesToPost(draft)) {
     type: draft.type,
     ...perRecord('Id', record => draft[record]?.id),
     paid: isPaidInFull(draft) ? 'full' : (draft.paid ?? '0'),
+    ...howPaid(draft),
     waived: draft.waived,
     taxIncluded: draft.taxIncluded,
     taxes: ratesOn(lines, draft.moneyLines).map(({id, name, percent}) => ({
@@ -85,10 +89,8 @@ export const setStatedTaxes = (
 /** A draft's goods and sums as they would be posted, a partial inspection applied. */
 export function draftFigures(draft: Draft) {
   const lines = linesToPost(draft);
-  const {net, tax, taxes, total, paid, waived, waivedShare, owed} = priceDraft(
-    draft,
-    lines,
-  );
+  const pricing = priceDraft(draft, lines);
+  const {net, tax, taxes, total, paid, waived, waivedShare, owed} = pricing;
   const stated = stillStated(draft, taxes);
   return {
     lines,
@@ -104,6 +106,7 @@ export function draftFigures(draft: Draft) {
     paid: fixed(paid, 'amount'),
     waived: fixed(waived, 'amount'),
     waivedShare,
+    ...paymentFigures(draft, pricing),
     owed: fixed(owed, 'amount'),
   };
 }

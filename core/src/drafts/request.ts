@@ -4,7 +4,7 @@ import {documentInput, type DocumentRequest} from '../documents/input';
 import {shapeProblems} from '../documents/shape';
 import {NO_TAX_RATE} from '../documents/tax';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
-import {fixed, ZERO} from '../numbers/decimal';
+import {dec, fixed, min, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
@@ -39,7 +39,9 @@ function goodsRequest(
 
 /** The same draft always gives the same request, which is what makes sending it again safe. */
 export function requestOf(draft: Draft): DocumentRequest {
-  const {lines, shares, taxes, stated, paid} = draftFigures(draft);
+  const figures = draftFigures(draft);
+  const {lines, shares, taxes, stated, paid, payments} = figures;
+  const rounding = figures.roundsCash ? figures.rounding : undefined;
   const kind = documentTypes[draft.type].line;
   return {
     id: draft.id,
@@ -51,9 +53,13 @@ export function requestOf(draft: Draft): DocumentRequest {
     sourceId: draft.source?.id,
     replacesId: draft.replaces?.id,
     paid: hasField(draft.type, 'paid') ? paid : undefined,
-    waived: fixed(draft.waived, 'amount'),
+    waived: fixed(dec(draft.waived).plus(rounding ?? ZERO), 'amount'),
     refund: draft.refund,
     // Each is left out where it says nothing, so that what an earlier release sent is still a repeat.
+    payments:
+      payments.length > 0 ? payments.map(({name, ...way}) => way) : undefined,
+    tendered: figures.tendered ?? undefined,
+    rounding,
     taxIncluded: (draft.taxIncluded && taxes.length > 0) || undefined,
     taxes:
       stated.length > 0
@@ -100,13 +106,14 @@ export function paymentProblems(
   draft: Draft,
   waiveLimit: EntryRules['waiveLimit'],
 ): FieldProblems {
-  const {total, paid, waived, waivedShare, owed} = priceDraft(draft);
-  if (paid.gt(total)) return {paid: 'exceeds_total'};
+  const {total, paid, roundedOff, rounding, waivedShare, owed} =
+    priceDraft(draft);
+  if (paid.plus(min(rounding, ZERO)).gt(total)) return {paid: 'exceeds_total'};
   if (ZERO.gt(owed)) return {waived: 'exceeds_total'};
   // A round-off has used up the amount that it comes out of.
   if (draft.moneyLines.some(line => ZERO.gte(line.amount)))
     return {waived: 'too_large'};
-  const own = waived.minus(waivedShare);
+  const own = roundedOff.minus(waivedShare);
   const overLimit = waiveLimit !== null && own.gt(waiveLimit);
   return overLimit ? {waived: 'over_waive_limit'} : {};
 }

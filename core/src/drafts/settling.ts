@@ -14,9 +14,9 @@ export function debtToSettle(draft: Draft, partner: Balances) {
   return max(draft.refund ? balance.neg() : balance, ZERO);
 }
 
-/** A line with a category is other income, and settles nothing. */
+/** A line with a category is other income, and one with a card is money held. Neither settles anything. */
 const settlingLines = (draft: Draft) =>
-  draft.moneyLines.filter(line => !line.category);
+  draft.moneyLines.filter(line => !line.category && !line.card);
 
 const leftToSettle = (draft: Draft, partner: Balances) =>
   debtToSettle(draft, partner)

@@ -1,3 +1,4 @@
+import {soundsLikeCash} from '../payments/cash';
 import {can} from '../roles/permissions';
 import {searchText} from '../text/search';
 import {
@@ -56,12 +57,26 @@ export type AccountChanges = Partial<Omit<Account, 'id' | 'balance'>>;
 export const accountRules: RecordRules<WholeAccount, Account, AccountChanges> =
   {
     ...named,
-    blank: {active: true, name: '', openingBalance: '0.00', balance: '0.00'},
+    blank: {
+      active: true,
+      name: '',
+      cash: false,
+      openingBalance: '0.00',
+      balance: '0.00',
+    },
+    apply: (account, changes) =>
+      withChanges(
+        account.name
+          ? account
+          : {...account, cash: soundsLikeCash(changes.name ?? '')},
+        changes,
+      ),
     // The bookkeeper sets opening balances. The accounts themselves are the owner's.
-    mayEdit: (roles, {name, active}, before) =>
+    mayEdit: (roles, {name, cash, active}, before) =>
       can(roles, 'manageCompany') ||
       (before !== undefined &&
         (name ?? before.name) === before.name &&
+        (cash ?? before.cash) === before.cash &&
         (active ?? before.active) === before.active),
     seenBy(roles, account) {
       if (can(roles, 'seeFunds')) return account;

@@ -51,7 +51,7 @@ export interface CardAdjustment {
 
 /** An id that was used before may only repeat what it did then. */
 export function requireSameAdjustment(
-  first: CardAdjustment,
+  first: Pick<CardAdjustment, 'cardId' | 'amount'>,
   repeat: CardAdjustment,
 ) {
   if (first.cardId !== repeat.cardId || first.amount !== repeat.amount)

@@ -142,12 +142,16 @@ export const account = z.object({
   ...stored,
   name: text,
   openingBalance: guarded,
+  /** It holds notes and coins, so it gives change and is rounded. */
+  cash: z.boolean(),
   balance: guarded,
 });
 export type Account = z.output<typeof account>;
 export const newAccount = z.object({
   name: field.name,
   openingBalance: field.signedAmount.optional(),
+  /** Left out, its name decides. */
+  cash: z.boolean().optional(),
 });
 
 const categoryKind = z.enum(['expense', 'income']);

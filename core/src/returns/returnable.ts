@@ -4,7 +4,8 @@ import type {DescribeProduct} from '../books/stockChecks';
 import {baseQty} from '../documents/amounts';
 import {isPricedLine} from '../documents/lines';
 import {plainPrice} from '../documents/rates';
-import {dec, fixed, isZero, ONE, sum} from '../numbers/decimal';
+import {dec, fixed, isZero, ONE, sum, ZERO} from '../numbers/decimal';
+import {paymentsOn, postedPayment} from '../payments/payments';
 import {qtyLeft, SoldLines} from './shares';
 import {tallySchema, type SoldLine, type Tally} from './tally';
 
@@ -24,6 +25,8 @@ export type ReturnableLine = z.output<typeof returnableLine>;
 export const returnable = z.object({
   items: z.array(returnableLine),
   tally: tallySchema,
+  /** Where it was paid in several ways or by card: what can still go back each way. */
+  payments: z.array(postedPayment).optional(),
 });
 export type Returnable = z.output<typeof returnable>;
 
@@ -60,6 +63,20 @@ function taxesOf({document: {taxIncluded, taxes}, returns}: SourceAndReturns) {
   };
 }
 
+const anyRounding = (rounding: string) => !isZero(rounding) && {rounding};
+
+/** Of each way in which a split document was paid, what has not gone back that way. */
+const paymentsLeft = ({document, returns}: SourceAndReturns) =>
+  document.payments.flatMap(({amount, ...way}) => {
+    const refunded = sum(returns.flatMap(paymentsOn), back =>
+      back.accountId === way.accountId && back.memberCardId === way.memberCardId
+        ? back.amount
+        : ZERO,
+    );
+    const left = dec(amount).minus(refunded);
+    return ZERO.lt(left) ? {...way, amount: fixed(left, 'amount')} : [];
+  });
+
 export function tallyOf({document, returns}: SourceAndReturns): Tally {
   const sold = new SoldLines(
     document.status === 'posted' ? soldLinesOf(document) : [],
@@ -75,7 +92,7 @@ export function tallyOf({document, returns}: SourceAndReturns): Tally {
       });
     }
   }
-  const given = (figure: 'total' | 'waived') =>
+  const given = (figure: 'total' | 'waived' | 'rounding') =>
     fixed(
       sum(returns, one => one[figure]),
       'amount',
@@ -83,10 +100,12 @@ export function tallyOf({document, returns}: SourceAndReturns): Tally {
   return {
     total: document.total,
     waived: document.waived,
+    ...anyRounding(document.rounding),
     points: document.points,
     returned: {
       total: given('total'),
       waived: given('waived'),
+      ...anyRounding(given('rounding')),
       points: returns.reduce((points, one) => points - one.points, 0),
     },
     ...taxesOf({document, returns}),
@@ -127,5 +146,6 @@ export function returnableOf(
         discount,
       };
     });
-  return {items, tally};
+  const payments = paymentsLeft(source);
+  return {items, tally, ...(payments.length > 0 && {payments})};
 }

@@ -5,7 +5,13 @@ import {isDecimalText, ZERO} from '../numbers/decimal';
 const figure = z.string().refine(isDecimalText);
 const divisor = z.string().refine(text => isDecimalText(text) && ZERO.lt(text));
 
-const sums = z.object({total: figure, waived: figure, points: z.int()});
+const sums = z.object({
+  total: figure,
+  waived: figure,
+  /** Absent where no cash was rounded. */
+  rounding: figure.optional(),
+  points: z.int(),
+});
 
 const taxed = z.object({net: figure, tax: figure});
 

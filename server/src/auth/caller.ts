@@ -53,6 +53,7 @@ export const selectSession = (db: Db, id: Expression<string | null>) =>
             'c.currency',
             'c.timeZone',
             asText(ref('c.waiveLimit')).as('waiveLimit'),
+            asText(ref('c.cashStep')).as('cashStep'),
             'c.backdateDays',
             'c.scaleLabels',
             'c.taxName',

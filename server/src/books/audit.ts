@@ -79,7 +79,20 @@ const figures: Figures = {
   ],
   'card balance': [
     'select company_id, id, balance from member_cards',
-    'select company_id, card_id, amount from card_adjustments',
+    'select company_id, card_id, amount from card_entries',
+  ],
+  'money moved on cards': [
+    `select company_id, id, (way ->> 'amount')::numeric * case when ${isReturn} then 1 else -1 end
+     from documents, jsonb_array_elements(payments) way where status = 'posted' and way ->> 'memberCardId' is not null
+     union all
+     select company_id, d.id, l.amount * case type when 'receipt' then 1 else -1 end
+     from document_lines l join documents d using (company_id)
+     where d.id = l.document_id and status = 'posted' and l.member_card_id is not null`,
+    'select company_id, document_id, amount from card_entries where document_id is not null',
+  ],
+  'split payment': [
+    `select company_id, id, paid from documents where payments <> '[]'`,
+    `select company_id, id, (way ->> 'amount')::numeric from documents, jsonb_array_elements(payments) way`,
   ],
   'card points': [
     'select company_id, id, points - opening_points from member_cards',

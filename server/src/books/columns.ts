@@ -1,5 +1,6 @@
 import type {
   AccountEntry,
+  CardEntry,
   LedgerEntry,
   Holding,
   PartnerEntry,
@@ -67,6 +68,13 @@ export const accountEntryColumns = columns<AccountEntry>({
   ...entry,
   accountId: 'uuid',
   amount: 'numeric',
+});
+
+export const cardEntryColumns = columns<CardEntry & {createdAt: string}>({
+  ...entry,
+  cardId: 'uuid',
+  amount: 'numeric',
+  createdAt: 'timestamptz',
 });
 
 export const taxEntryColumns = columns<TaxEntry>({

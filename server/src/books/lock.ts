@@ -7,6 +7,10 @@ const takeLocks = statement<{closedThrough: Day | null; seq: number}>(
   'select closed_through as "closedThrough", seq::float8 from lock_books($1, $2, $3, $4)',
 );
 
+const lockCards = statement(`
+  select from (select unnest($2::uuid[]) as id order by 1) wanted,
+    lateral (select from member_cards where company_id = $1 and id = wanted.id for no key update) locked`);
+
 const shutOthersOut = statement(
   'select pg_advisory_xact_lock(uuid_hash_extended($1, 0))',
 );
@@ -27,14 +31,25 @@ interface Subjects {
   documentId?: string;
   productIds?: string[];
   partnerIds?: string[];
+  /** Only where a card's balance moves. */
+  lockedCardIds?: string[];
 }
 
 /** Locks what one change will touch, and gives it a place in posting order. */
-const lockSubjects = (
+function lockSubjects(
   tx: Transaction,
   companyId: string,
-  {documentId, productIds = [], partnerIds = []}: Subjects,
-) => tx.one(takeLocks, [companyId, documentId, productIds, partnerIds]);
+  {documentId, productIds = [], partnerIds = [], lockedCardIds}: Subjects,
+) {
+  const locking = tx.one(takeLocks, [
+    companyId,
+    documentId,
+    productIds,
+    partnerIds,
+  ]);
+  if (lockedCardIds) tx.send(lockCards, [companyId, lockedCardIds]);
+  return locking;
+}
 
 /** `lockSubjects`, with the company as it now is: its books may have been closed while this waited. */
 export async function lockBooks(

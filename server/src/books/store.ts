@@ -8,6 +8,7 @@ import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
 import {
   accountEntryColumns,
+  cardEntryColumns,
   holdingColumns,
   partnerEntryColumns,
   stockEntryColumns,
@@ -66,6 +67,13 @@ const storeLocked = prepare(
 
 const storeTax = prepare((_, $: Params<{companyId: string; entries: string}>) =>
   taxEntryColumns.insertInto('tax_entries', $.companyId, $.entries),
+);
+
+const storeCardEntries = prepare(
+  (_, $: Params<{companyId: string; entries: string}>) => sql`
+  with entered as (${cardEntryColumns.insertInto('card_entries', $.companyId, $.entries)} returning card_id, amount)
+  update member_cards c set balance = c.balance + entered.amount
+  from entered where c.company_id = ${$.companyId} and c.id = entered.card_id`,
 );
 
 type PartnerChange = {id: string} & Record<Side | `opening_${Side}`, Decimal>;
@@ -138,6 +146,13 @@ export function storeChange(
   });
   if (change.taxEntries.length > 0)
     tx.send(storeTax, {companyId, entries: JSON.stringify(change.taxEntries)});
+  if (change.cardEntries.length > 0)
+    tx.send(storeCardEntries, {
+      companyId,
+      entries: JSON.stringify(
+        change.cardEntries.map(entry => ({...entry, createdAt: updatedAt})),
+      ),
+    });
   if (cardPoints)
     tx.send(storePoints, [companyId, cardPoints.cardId, cardPoints.points]);
   for (const values of accountChanges(accountEntries))

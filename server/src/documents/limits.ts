@@ -1,5 +1,6 @@
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {sharesWaiveLimit} from '@stockslip/core/books/debtChecks';
+import {mayHaveFormerStep} from '@stockslip/core/books/payments';
 import type {PostingFacts} from '@stockslip/core/books/post';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {DocumentInput} from '@stockslip/core/documents/input';
@@ -64,6 +65,22 @@ export async function readBought(
     .$narrowType<Omit<TradedLine, 'addedTax'>>();
   return boughtFrom(await forEachId(db, sql.val(productIds), traded).execute());
 }
+
+/** The cash rounding steps that the owner has replaced. Null is the one that the company began with. */
+async function readFormerSteps({db}: Transaction, companyId: string) {
+  const {rows} = await sql<{step: string | null}>`
+    select distinct field ->> 'before' as step from changes, jsonb_array_elements(fields) field
+    where company_id = ${companyId} and subject_id = ${companyId} and field ->> 'field' = 'cashStep'
+  `.execute(db);
+  return rows.map(({step}) => step);
+}
+
+/** A post that waited may have been rounded to a step that has since been changed. */
+export const findFormerSteps = (
+  tx: Transaction,
+  companyId: string,
+  input: DocumentInput,
+) => (mayHaveFormerStep(input) ? readFormerSteps(tx, companyId) : undefined);
 
 /** What the limits on staff need to know of earlier documents. Most posts need nothing, and cost no statement. */
 export async function readLimitFacts(

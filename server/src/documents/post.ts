@@ -14,7 +14,7 @@ import {lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
 import {readFormerPacks} from './formerPacks';
-import {readLimitFacts} from './limits';
+import {findFormerSteps, readLimitFacts} from './limits';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {findSameReference} from './sameReference';
@@ -75,6 +75,7 @@ export async function postDocument(
       source,
       replaced,
       sameReference: await findSameReference(tx, companyId, request),
+      formerSteps: await findFormerSteps(tx, companyId, request),
       formerPacks: await readFormerPacks(tx, companyId, request, records),
       stock: await readStock(ids.productIds, turn.date, turn.afterSeq),
     }),

@@ -14,6 +14,9 @@ import type {Transaction} from '../db/transaction';
 /** Every id that a document names. Its own, its products' and its partner's must be locked to post or void it. */
 export function idsIn(document: DocumentInput | PostedDocument) {
   const {lines} = document;
+  const ways = [...lines, ...(document.payments ?? [])];
+  const movedCardIds = distinctIds(ways.map(way => way.memberCardId));
+  const cardIds = distinctIds([document.memberCardId, ...movedCardIds]);
   return {
     documentId: document.id,
     productIds: distinctIds(lines.map(line => line.productId)),
@@ -22,11 +25,13 @@ export function idsIn(document: DocumentInput | PostedDocument) {
     accountIds: distinctIds([
       document.accountId,
       document.toAccountId,
-      ...lines.map(line => line.accountId),
+      ...ways.map(way => way.accountId),
     ]),
     categoryIds: distinctIds(lines.map(line => line.categoryId)),
     staffIds: distinctIds([document.salespersonId]),
-    cardIds: distinctIds([document.memberCardId]),
+    cardIds,
+    // The card that only earns points is locked with them, to keep them in one order.
+    lockedCardIds: movedCardIds.length > 0 ? cardIds : undefined,
   };
 }
 
@@ -93,7 +98,11 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
       $.accountIds,
       db
         .selectFrom('accounts')
-        .select(({ref}) => [...named, asText(ref('balance')).as('balance')]),
+        .select(({ref}) => [
+          ...named,
+          'cash',
+          asText(ref('balance')).as('balance'),
+        ]),
     ).as('accounts'),
     each(
       $.categoryIds,
@@ -115,6 +124,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
           'id',
           'active',
           'cardNo',
+          asText(ref('balance')).as('balance'),
           asText(ref('discount')).as('discount'),
         ]),
     ).as('memberCards'),

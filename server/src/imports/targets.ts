@@ -113,16 +113,16 @@ const partners = target({
     setOpeningBalances(tx, caller, now, {partners: rowPlans.map(figuresOf)}),
 });
 
-// A card's balance is the sum of its adjustments, so the first is one too. Only an undo finds an earlier one.
+// A card's balance is the sum of its entries, so the first is one too. Only an undo finds an earlier one.
 const openCards = statement(`
   with given as (
     select id, coalesce(points, 0) as points, coalesce(balance, 0) as balance
     from json_to_recordset($2) as given(id uuid, points bigint, balance numeric)
   ), cleared as (
-    delete from card_adjustments where company_id = $1 and card_id in (select id from given)
+    delete from card_entries where company_id = $1 and card_id in (select id from given)
   ), adjusted as (
-    insert into card_adjustments (company_id, id, card_id, amount, note, staff_id, created_at)
-    select $1, gen_random_uuid(), id, balance, 'Imported', $3, $4 from given where balance <> 0
+    insert into card_entries (company_id, card_id, amount, type, date, staff_id, created_at)
+    select $1, id, balance, 'opening', '${OPENING_DAY}', $3, $4 from given where balance <> 0
   )
   update member_cards c set opening_points = given.points, points = given.points, balance = given.balance
   from given where c.company_id = $1 and c.id = given.id`);
@@ -130,16 +130,16 @@ const openCards = statement(`
 const cards = target({
   importer: cardImporter,
   table: kinds.memberCards,
-  analyse: statement('analyze member_cards, record_keys, card_adjustments'),
+  analyse: statement('analyze member_cards, record_keys, card_entries'),
   findBalances: statement(`
     select c.id, figure.*, true as traded from member_cards c,
       lateral (values ('points', opening_points, points), ('balance', balance, balance)) figure(of, opening, present)
     where c.company_id = $1 and c.id = any($2) and (
       c.points <> 0 or c.opening_points <> 0 or c.balance <> 0
-      or c.id in (select card_id from card_adjustments where company_id = $1 and card_id = any($2)))`),
+      or c.id in (select card_id from card_entries where company_id = $1 and card_id = any($2)))`),
   remove: statement(`
     with cleared as (
-      delete from card_adjustments where company_id = $1 and card_id = any($2)
+      delete from card_entries where company_id = $1 and card_id = any($2)
     )
     delete from member_cards where company_id = $1 and id = any($2)`),
   open: ({tx, caller, now}, rowPlans) =>

@@ -1,9 +1,11 @@
+import {requireOpenPeriod, todayOf} from '@stockslip/core/books/periods';
 import {
   adjustedBalance,
   requireSameAdjustment,
   type CardAdjustment,
 } from '@stockslip/core/records/memberCards';
 import {changeOf, logChanges} from '../activity/log';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {memberCards} from './kinds';
 import {found} from './store';
 import type {Edit} from './table';
@@ -11,19 +13,29 @@ import type {Edit} from './table';
 export async function adjustCard(edit: Edit, adjustment: CardAdjustment) {
   const {tx, caller, now} = edit;
   const {companyId, staffId} = caller;
+  const whoAndWhen = await lockBooks(tx, whoAndWhenOf(caller, now), {});
+  const date = todayOf(whoAndWhen);
   const card = found(
     await tx.run(memberCards.lock, [companyId, [adjustment.cardId]]),
   );
   const isNew = await tx.db
-    .insertInto('cardAdjustments')
-    .values({...adjustment, companyId, staffId, createdAt: now})
+    .insertInto('cardEntries')
+    .values({
+      ...adjustment,
+      companyId,
+      staffId,
+      type: 'adjustment',
+      date,
+      postingSign: 1,
+      createdAt: now,
+    })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
 
   if (!isNew) {
     const first = await tx.db
-      .selectFrom('cardAdjustments')
+      .selectFrom('cardEntries')
       .selectAll()
       .where('companyId', '=', companyId)
       .where('id', '=', adjustment.id)
@@ -32,6 +44,7 @@ export async function adjustCard(edit: Edit, adjustment: CardAdjustment) {
     return card;
   }
 
+  requireOpenPeriod(whoAndWhen, date);
   const balance = adjustedBalance(card.balance, adjustment.amount);
   await tx.db
     .updateTable('memberCards')

@@ -142,7 +142,12 @@ export const accounts = recordTable({
   name: 'accounts',
   subject: 'account',
   rules: accountRules,
-  fields: {name: 'text', openingBalance: 'numeric', balance: 'numeric'},
+  fields: {
+    name: 'text',
+    cash: 'boolean',
+    openingBalance: 'numeric',
+    balance: 'numeric',
+  },
   readOnly: ['openingBalance', 'balance'],
   async afterEdit(edit, revision) {
     const {id, openingBalance: balance} = revision.after;

@@ -36,7 +36,7 @@ export async function addStarterRecords(
       .execute(),
     db
       .insertInto('accounts')
-      .values({...named(account), id: first.accountId})
+      .values({...named(account), id: first.accountId, cash: true})
       .execute(),
     db.insertInto('categories').values(categories).execute(),
   ]);

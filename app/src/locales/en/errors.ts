@@ -51,6 +51,7 @@ export const errors = {
       'This gives back more than was bought, or at a higher price: {{names}}.',
     id_reused: 'This draft was already posted with different contents.',
     has_returns: 'Void its returns first: {{numbers}}.',
+    card_balance: 'Card {{cardNo}} holds only {{balance}}.',
     credit_limit:
       'This passes the customer’s credit limit of {{limit}}. {{available}} is left.',
     repeated_reference:
@@ -103,6 +104,10 @@ export const errors = {
     over_waive_limit: 'This is more than you may round off.',
     over_daily_waive_limit:
       'With their other receipts of that day, this is more than you may round off.',
+    not_cash_rounding:
+      'The cash rounding has changed. Check the payment, and post again.',
+    card_needs_signal:
+      'A card’s balance can be used only with a connection. Take another kind of payment, or try again.',
     exceeds_debt: 'This is more than is left owing. Lower it, or the amount.',
     over_backdate_limit:
       'This is further back than you may date a document. Choose a later day, or hand the draft over to the owner.',

@@ -54,6 +54,7 @@ export const errors: Translation<typeof source> = {
       'Se devuelve más de lo comprado, o a un precio mayor: {{names}}.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
+    card_balance: 'La tarjeta {{cardNo}} solo tiene {{balance}}.',
     credit_limit:
       'Supera el límite de crédito del cliente, de {{limit}}. Quedan {{available}}.',
     repeated_reference:
@@ -107,6 +108,10 @@ export const errors: Translation<typeof source> = {
     over_waive_limit: 'Es más de lo que puedes redondear.',
     over_daily_waive_limit:
       'Con sus otros cobros de ese día, es más de lo que puedes redondear.',
+    not_cash_rounding:
+      'El redondeo de efectivo ha cambiado. Revisa el pago y vuelve a registrar.',
+    card_needs_signal:
+      'El saldo de una tarjeta solo se puede usar con conexión. Cobra de otra forma o inténtalo de nuevo.',
     exceeds_debt:
       'Es más de lo que queda por pagar. Bájalo, o baja el importe.',
     over_backdate_limit:

@@ -46,6 +46,7 @@ export const errors: Translation<typeof source> = {
     over_return: '退货数量或价格超过了购买时的：{{names}}。',
     id_reused: '此草稿已过账，但内容不同。',
     has_returns: '请先作废它的退货单：{{numbers}}。',
+    card_balance: '会员卡 {{cardNo}} 余额只有 {{balance}}。',
     credit_limit: '超出客户的信用额度 {{limit}}，剩余可用 {{available}}。',
     repeated_reference:
       '该供应商的这张发票已于{{date}}录入，单号为{{number}}。',
@@ -92,6 +93,9 @@ export const errors: Translation<typeof source> = {
     over_waive_limit: '超出你可以抹零的上限。',
     over_daily_waive_limit:
       '加上对方当天的其他收款单，已超出你可以抹零的上限。',
+    not_cash_rounding: '现金取整规则已更改。请核对收款后重新过账。',
+    card_needs_signal:
+      '会员卡余额须联网才能使用。请改用其他方式收款，或稍后重试。',
     exceeds_debt: '超出剩余欠款。请减少抹零或金额。',
     over_backdate_limit:
       '超出你可以补录的日期范围。请选择较近的日期，或把草稿转交给老板。',

@@ -36,6 +36,8 @@ export const fieldLabels = {
   currency: 'settings.company.currency',
   timeZone: 'settings.timeZone.label',
   waiveLimit: 'settings.company.waiveLimit',
+  cashStep: 'checkout.step.title',
+  cash: 'checkout.holdsCash',
   backdateDays: 'activity.fields.backdateDays',
   scaleLabels: 'scanning.scale.title',
   paymentDetails: 'invoices.profile.howToPay',

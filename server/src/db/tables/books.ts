@@ -1,5 +1,6 @@
 import type {
   AccountEntry,
+  CardEntry,
   Holding,
   PartnerEntry,
   StockEntry,
@@ -7,7 +8,7 @@ import type {
 } from '@stockslip/core/books/entries';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
-import type {GeneratedAlways} from 'kysely';
+import type {Generated, GeneratedAlways} from 'kysely';
 
 /** A row of core's, with the columns that the table adds or that pg gives in another form. */
 type Stored<Row, Own> = Omit<Row, keyof Own> & Own & {companyId: string};
@@ -22,6 +23,17 @@ export interface BooksTables {
   partnerEntries: Stored<PartnerEntry, {id: string}>;
   accountEntries: Stored<AccountEntry, {id: string}>;
   taxEntries: Stored<TaxEntry, {id: string}>;
+  /** The owner's adjustments and imported balances are written here too. */
+  cardEntries: Stored<
+    CardEntry,
+    {
+      id: Generated<string>;
+      seq: Generated<string>;
+      type: CardEntry['type'] | 'adjustment';
+      note: string | null;
+      createdAt: Date;
+    }
+  >;
   documents: Stored<
     DocumentSummary,
     {

@@ -21,6 +21,7 @@ export interface IdentityTables {
     email: string | null;
     taxNumber: string | null;
     paymentDetails: string | null;
+    cashStep: string | null;
     logoUrl: string | null;
     paperSize: PaperSize | null;
     closedThrough: string | null;

@@ -36,14 +36,6 @@ export interface RecordsTables {
   };
   recordKeys: Owned & {scope: string; key: string; recordId: string};
   productPhotos: Owned & {productId: string; jpeg: Uint8Array};
-  cardAdjustments: Owned & {
-    id: string;
-    cardId: string;
-    amount: string;
-    note: string;
-    staffId: string;
-    createdAt: Date;
-  };
   journalAccounts: Owned & {key: string; name: string};
   entryConfigs: EntryConfig & Owned;
   warnings: WarningCause &

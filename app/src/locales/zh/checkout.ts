@@ -1,0 +1,45 @@
+import type {checkout as source} from '../en/checkout';
+import type {Translation} from '../translation';
+
+export const checkout: Translation<typeof source> = {
+  change: '找零',
+  changeFrom: '实收 {{amount}}，找零',
+  handedOver: '实收现金',
+  onlyCash: '只有现金可以找零。请选择现金账户，或调低金额。',
+  roundedDown: '现金取整少计 {{amount}}',
+  roundedUp: '现金取整多计 {{amount}}',
+  rest: '其余 {{amount}} 使用',
+  restBy: '其余用{{name}}',
+  splitHint: '如需组合支付，请先输入第一笔金额。',
+  removePart: '移除{{name}}',
+  card: '会员卡 {{cardNo}}',
+  cardHolds: '会员卡 {{cardNo}} 余额 {{amount}}。',
+  cardOffline: '未联网时无法查询或使用会员卡余额。',
+  holdsCash: '现金账户',
+  holdsCashHint: '结账时可找零，并按规则取整。',
+  step: {
+    title: '现金取整',
+    off: '关闭',
+    nearest: '四舍五入到 {{step}}',
+  },
+  cards: {
+    topUp: '充值',
+    payOut: '退卡款',
+    topUpOf: '会员卡 {{cardNo}} 充值',
+    payOutOf: '会员卡 {{cardNo}} 退款',
+    topUpOffline: '未联网时将存为草稿，发送后才会到账。',
+    history: '余额明细',
+    noHistory: '此卡还没有余额变动。',
+    more: '查看更早记录',
+    left: '余额 {{amount}}',
+    voided: '已作废：{{what}}',
+    kinds: {
+      receipt: '充值',
+      payment: '退卡款',
+      sale: '消费',
+      sale_return: '退货退款',
+      adjustment: '余额调整',
+      opening: '期初余额',
+    },
+  },
+};

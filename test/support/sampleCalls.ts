@@ -87,7 +87,7 @@ export function sampleCalls(
   };
 
   return [
-    ...`me pullChanges listProducts listPartners listWarehouses listAccounts listCategories
+    ...`me pullChanges pullUsuals listProducts listPartners listWarehouses listAccounts listCategories
         listTaxRates listStock listWarnings listDocuments`
       .split(/\s+/)
       .map(route => call(route, ALL)),

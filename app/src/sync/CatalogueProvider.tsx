@@ -14,6 +14,7 @@ import {keepFresh} from './keepFresh';
 import {createPuller} from './puller';
 import {fileNameOf, type CopyOwner} from './schema';
 import {LocalCopyContext, type LocalCopy} from './useCatalogue';
+import {createUsualsPuller} from './usualsPuller';
 
 /** Calls back once what the phone holds can be read, which needs no network. Returns a function that closes it. */
 const openCopy =
@@ -40,17 +41,26 @@ const openCopy =
       onFailure,
     });
 
+    const usuals = createUsualsPuller({
+      catalogue,
+      puller,
+      clock,
+      fetchPage: cursor => dispatch(request('pullUsuals', {query: {cursor}})),
+      onFailure,
+    });
+
     let closed = false;
     let stopRefreshing: (() => void) | undefined;
     void puller.load().then(() => {
       if (closed) return;
-      onOpen({catalogue, puller});
+      onOpen({catalogue, puller, usuals});
       stopRefreshing = dispatch(keepFresh(puller));
     });
 
     async function close() {
       closed = true;
       puller.stop();
+      usuals.stop();
       stopRefreshing?.();
       // The copy is erased on sign-out or a switch of company, since the phone would no longer hear that a role was taken away.
       if (selectSession(getState())?.staff.id !== owner.staffId)

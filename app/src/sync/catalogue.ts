@@ -1,4 +1,5 @@
 import type {Changes} from '@stockslip/core/api/sync';
+import type {UsualsPage} from '@stockslip/core/api/usuals';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
@@ -31,6 +32,12 @@ import {
 } from './search';
 import {qtyIn} from './stockLevels';
 import {countProducts, partnerTotals, stockValue} from './totals';
+import {
+  readUsual,
+  readUsualsCursor,
+  writeUsuals,
+  type UsualWanted,
+} from './usuals';
 import {
   CATALOGUE_TABLES,
   LIST_TABLES,
@@ -109,6 +116,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     },
     store: (records: Partial<CatalogueRecords>) =>
       write(writeRecords(records), tablesIn(records)),
+    storeUsuals: (page: UsualsPage) => write(writeUsuals(page), []),
     erase: () => write(eraseAll, CATALOGUE_TABLES),
 
     lists: () => lists,
@@ -124,6 +132,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
+    usual: (wanted: UsualWanted) => readUsual(db, wanted),
+    usualsCursor: () => readUsualsCursor(db),
     /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
     async bookQuantities(
       productIds: readonly string[],

@@ -1,10 +1,12 @@
 import {createContext, useContext} from 'react';
 import type {Catalogue} from './catalogue';
 import type {Puller} from './puller';
+import type {UsualsPuller} from './usualsPuller';
 
 export interface LocalCopy {
   catalogue: Catalogue;
   puller: Puller;
+  usuals: UsualsPuller;
 }
 
 export const LocalCopyContext = createContext<LocalCopy | null>(null);
@@ -17,3 +19,4 @@ function useLocalCopy() {
 
 export const useCatalogue = () => useLocalCopy().catalogue;
 export const usePuller = () => useLocalCopy().puller;
+export const useUsualsPuller = () => useLocalCopy().usuals;

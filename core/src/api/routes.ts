@@ -10,6 +10,7 @@ import {reportsRoutes} from './reports';
 import {staffRoutes} from './staff';
 import {stockRoutes} from './stock';
 import {syncRoutes} from './sync';
+import {usualsRoutes} from './usuals';
 import {warningsRoutes} from './warnings';
 
 /** The whole HTTP contract. The server, its OpenAPI document and the app all read it. */
@@ -19,6 +20,7 @@ export const routes = {
   ...recordsRoutes,
   ...stockRoutes,
   ...syncRoutes,
+  ...usualsRoutes,
   ...warningsRoutes,
   ...documentsRoutes,
   ...handoverRoutes,

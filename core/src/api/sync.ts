@@ -47,14 +47,16 @@ const changes = z.object({
 });
 export type Changes = z.output<typeof changes>;
 
+/** This cursor names the transactions that were under way, so it can be long. */
+export const pullQuery = z.object({cursor: z.string().max(12_000).optional()});
+
 export const syncRoutes = defineRoutes({
   pullChanges: {
     method: 'GET',
     path: '/sync',
     summary: 'What changed in the catalogue since a cursor',
     access: 'staff',
-    // This cursor names the transactions that were under way, so it can be long.
-    query: z.object({cursor: z.string().max(12_000).optional()}),
+    query: pullQuery,
     reply: changes,
   },
 });

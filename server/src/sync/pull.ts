@@ -5,10 +5,11 @@ import {canPost} from '@stockslip/core/roles/permissions';
 import {holdsAny, type Role} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
 import type {Caller} from '../auth/caller';
-import {readCursor, writeCursor} from '../db/cursor';
+import {writeCursor} from '../db/cursor';
 import type {Db} from '../db/database';
+import {canResume, readKeptCursor, viewerOf} from './cursors';
 import {byPartner, lastPrices, repricings} from './lastPrices';
-import {changedBetween, leadsTo, mark, markNow, type SyncMark} from './marks';
+import {changedBetween, mark, markNow} from './marks';
 import {
   longLists,
   NO_SHORT_LISTS,
@@ -35,17 +36,6 @@ const pullCursor = z.object({
 });
 type PullCursor = z.output<typeof pullCursor>;
 
-function readPullCursor(cursor?: string) {
-  try {
-    return readCursor(cursor, pullCursor);
-  } catch {
-    // A phone keeps its cursor, so refusing one would stop it for good.
-    return undefined;
-  }
-}
-
-const viewerOf = ({staffId, roles}: Caller) => [staffId, ...roles].join();
-
 /** Whether the caller may still see all that was sent to that viewer. */
 function seesAllOf(viewer: string, caller: Caller) {
   const [staffId, ...roles] = viewer.split(',');
@@ -53,12 +43,6 @@ function seesAllOf(viewer: string, caller: Caller) {
     staffId === caller.staffId &&
     roles.every(role => holdsAny(caller.roles, [role as Role]))
   );
-}
-
-/** Whether a copy that got that far can be brought up to date. */
-function canResume(at: PullCursor, viewer: string, now: SyncMark) {
-  const latest = at.round?.began ?? at.since;
-  return latest && leadsTo(latest, now) && at.viewer === viewer;
 }
 
 /** One page of the long lists. `from` says where the last page stopped; without it every list starts afresh. */
@@ -121,7 +105,7 @@ export async function pullChanges(
 ): Promise<Changes> {
   const now = await markNow(db, caller.companyId);
   const viewer = viewerOf(caller);
-  const was = readPullCursor(cursor);
+  const was = readKeptCursor(cursor, pullCursor);
   const at = was && canResume(was, viewer, now) ? was : undefined;
   const {since = null, round} = at ?? {};
   const scope = {

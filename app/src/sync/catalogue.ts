@@ -148,8 +148,12 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       );
     },
     countHeldIn: (warehouseId: string) => countHeldIn(db, warehouseId),
-    heldIn: (warehouseId: string, limit: number) =>
-      searchProducts(db, {heldIn: warehouseId, active: 'any'}, {limit}),
+    heldIn: (warehouseId: string, limit: number, groupId?: string) =>
+      searchProducts(
+        db,
+        {heldIn: warehouseId, groupId, active: 'any'},
+        {limit},
+      ),
     searchProducts: (filter: ProductFilter, slice: Slice) =>
       searchProducts(db, filter, slice),
     searchPartners: (filter: PartnerFilter, slice: Slice) =>

@@ -12,6 +12,8 @@ const earlierStockQuery = z.object({
   date: field.day,
   /** A voided count of that date. The answer is then the stock just before that count. */
   replacesId: field.id.optional(),
+  /** Only the products of this group and of its sub-groups. */
+  groupId: field.id.optional(),
   /** Separated by commas. Without it all products are listed, up to one more than a count can hold. */
   productIds: z
     .string()

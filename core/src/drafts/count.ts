@@ -2,6 +2,7 @@ import type {Day} from '../dates/calendar';
 import {MOST_LINES} from '../documents/input';
 import {dec, isZero, max, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
+import {inShelfOrder} from '../records/shelves';
 import type {CountStart, Draft, GoodsLine} from './draft';
 import {productLine, unitsByProduct} from './lines';
 
@@ -24,14 +25,21 @@ export function earlierPlaceOf(
 const startingQty = (startFrom: CountStart, onHand: string | null) =>
   startFrom === 'books' ? max(dec(onHand ?? ZERO), ZERO) : ZERO;
 
-/** Adds every product that is not on the count yet, counted as the books have it or as none. */
+/** The groups that a count has been filled with, once it is with this one too. */
+function groupsAfter({lines, filledFrom, filledGroupIds}: Draft, id?: string) {
+  const earlier = filledFrom && lines.length > 0 ? filledGroupIds : [];
+  return id && earlier ? [...new Set([...earlier, id])] : undefined;
+}
+
+/** Adds, in shelf order, every product that is not on the count yet, counted as the books have it or as none. */
 export function fillCount(
   draft: Draft,
   holdings: readonly StockOnHand[],
   startFrom: CountStart,
+  groupId?: string,
 ): Draft {
   const listed = new Set(draft.lines.map(line => line.productId));
-  const added = holdings
+  const added = inShelfOrder(holdings, ({product}) => product.shelf)
     .filter(({product}) => !listed.has(product.id))
     .slice(0, MOST_LINES - draft.lines.length)
     .map(({lineId, product, onHand}) => {
@@ -39,11 +47,13 @@ export function fillCount(
       return {
         ...productLine({id: lineId, product, qty: counted.toString()}),
         bookQty: onHand,
+        ...(product.shelf && {shelf: product.shelf}),
       };
     });
   return {
     ...draft,
     filledFrom: (listed.size > 0 && draft.filledFrom) || startFrom,
+    filledGroupIds: groupsAfter(draft, groupId),
     lines: [...draft.lines, ...added],
   };
 }

@@ -35,6 +35,8 @@ const goodsLine = z.object({
   name: text,
   spec: text.nullable().default(null),
   service: z.boolean().default(false),
+  /** On a count that was filled from the books, where to look for it. */
+  shelf: text.optional(),
   unit: text,
   /** The product's own unit, of which `unit` holds `factor`. */
   baseUnit: text,
@@ -183,6 +185,8 @@ export const draftSchema = z.object({
   note: text,
   /** What a count's lines began as, if they were filled from its warehouse. */
   filledFrom: z.enum(COUNT_STARTS).nullable().default(null),
+  /** The groups that it was filled with. Absent where it was the whole warehouse. */
+  filledGroupIds: z.array(text).optional(),
   /** A type has goods lines or money lines; the other list stays empty. */
   lines: z.array(goodsLine),
   moneyLines: z.array(moneyLine),

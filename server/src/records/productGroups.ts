@@ -2,6 +2,7 @@ import {invalid} from '@stockslip/core/checks/refusal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {ProductGroup} from '@stockslip/core/records/schemas';
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Edit} from './table';
 
@@ -20,6 +21,12 @@ export const groupAndChildren = (db: Db, companyId: string, id: string) =>
     .select('id')
     .where('companyId', '=', companyId)
     .where(eb => eb.or([eb('id', '=', id), eb('parentId', '=', id)]));
+
+/** Whether the product that a column names is now in that group, or in one of its sub-groups. */
+export const isInGroup = (column: string, companyId: string, id: string) =>
+  sql<boolean>`${sql.ref(column)} in (
+    select p.id from product_groups g join products p on (p.company_id, p.group_id) = (g.company_id, g.id)
+    where g.company_id = ${companyId} and ${id} in (g.id, g.parent_id))`;
 
 /** The records that these edits name in a field, and did not name before. */
 const newlyNamed = <Field extends string>(

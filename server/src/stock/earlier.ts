@@ -3,6 +3,7 @@ import {MOST_LINES} from '@stockslip/core/documents/input';
 import {sql} from 'kysely';
 import {turnIn} from '../books/turns';
 import type {Db} from '../db/database';
+import {isInGroup} from '../records/productGroups';
 
 /**
  * What a warehouse held where a count of that date would stand: at the end of
@@ -12,7 +13,7 @@ import type {Db} from '../db/database';
 export async function readEarlierStock(
   db: Db,
   companyId: string,
-  {warehouseId, date, replacesId, productIds}: EarlierStockQuery,
+  {warehouseId, date, replacesId, productIds, groupId}: EarlierStockQuery,
 ) {
   const isLater = sql`coalesce(
     (${sql.raw(turnIn('e'))}) > (
@@ -27,6 +28,7 @@ export async function readEarlierStock(
         and e.date >= ${date} and ${isLater}) later
     where s.company_id = ${companyId} and s.warehouse_id = ${warehouseId} and s.qty <> later.qty
       and ${productIds ? sql`s.product_id = any(${productIds})` : sql`true`}
+      and ${groupId ? isInGroup('s.product_id', companyId, groupId) : sql`true`}
     order by p.sort_name, p.id limit ${MOST_LINES + 1}`.execute(db);
   return rows;
 }

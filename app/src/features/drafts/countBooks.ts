@@ -46,7 +46,7 @@ const ifBasisUnchanged =
 
 const readEarlier =
   (
-    query: CountBasis & {date: string; productIds?: string},
+    query: CountBasis & {date: string; productIds?: string; groupId?: string},
   ): AppThunk<Promise<Map<string, string>>> =>
   async dispatch => {
     const {items} = await dispatch(request('listEarlierStock', {query}));
@@ -91,13 +91,13 @@ export const fetchEarlierBooks =
 
 const readStockOnHand =
   (
-    {date, ...basis}: CountBasis,
+    {date, ...basis}: CountBasis & {groupId?: string},
     catalogue: Catalogue,
   ): AppThunk<Promise<Omit<StockOnHand, 'lineId'>[]>> =>
   async dispatch => {
-    const {warehouseId} = basis;
+    const {warehouseId, groupId} = basis;
     if (!date) {
-      const held = await catalogue.heldIn(warehouseId, MOST_LINES + 1);
+      const held = await catalogue.heldIn(warehouseId, MOST_LINES + 1, groupId);
       return held.map(product => ({
         product,
         onHand: qtyIn(product.stock, warehouseId),
@@ -111,19 +111,23 @@ const readStockOnHand =
     });
   };
 
-/** Adds what a count's books hold. Resolves to how many products that is. */
+/** Adds what a count's books hold, of one group or of all. Resolves to how many products that is. */
 export const fillFromBooks =
   (
     id: string,
     startFrom: CountStart,
     catalogue: Catalogue,
+    groupId?: string,
   ): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
     const basis = dispatch(basisOf(selectDraft(getState(), id)));
     if (!basis) return 0;
-    const held = await dispatch(readStockOnHand(basis, catalogue));
+    const held = await dispatch(
+      readStockOnHand({...basis, groupId}, catalogue),
+    );
     const holdings = held.map(holding => ({...holding, lineId: newLineId()}));
-    const fill: DraftEdit = current => fillCount(current, holdings, startFrom);
+    const fill: DraftEdit = current =>
+      fillCount(current, holdings, startFrom, groupId);
     dispatch(editDraft(id, dispatch(ifBasisUnchanged(basis, fill))));
     return held.length;
   };
@@ -156,6 +160,7 @@ export const moveDraft =
     const complete: DraftEdit = current => setBookQuantities(current, found);
     dispatch(refreshDraft(id, dispatch(ifBasisUnchanged(basis, complete))));
     if (!draft.filledFrom || draft.lines.length === 0) return false;
-    await dispatch(fillFromBooks(id, draft.filledFrom, catalogue));
+    for (const groupId of draft.filledGroupIds ?? [undefined])
+      await dispatch(fillFromBooks(id, draft.filledFrom, catalogue, groupId));
     return true;
   };

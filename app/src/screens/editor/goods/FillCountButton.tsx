@@ -3,13 +3,16 @@ import {COUNT_STARTS, type CountStart} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
-import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
+import {RadioGroup} from '../../../components/choices/RadioGroup';
 import {useToast} from '../../../components/feedback/useToast';
+import {Sheet} from '../../../components/overlays/Sheet';
 import {fillFromBooks} from '../../../features/drafts/countBooks';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useFormat} from '../../../hooks/useFormat';
+import {GroupChips} from '../../../parts/groups/GroupChips';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
+import {useProductGroups} from '../../../sync/useProductGroups';
 import {useFirstPull} from '../../../sync/useSync';
 import {useEditor} from '../editorContext';
 
@@ -23,13 +26,20 @@ export function FillCountButton() {
   const stockKnown = useFirstPull().done;
   const {draft} = useEditor();
   const [choosing, setChoosing] = useState(false);
+  const [groupId, setGroupId] = useState<string>();
+  const {labelOf} = useProductGroups();
   const {warehouse} = draft;
   if (!warehouse) return null;
 
   const fill = async (startFrom: CountStart) => {
-    const held = await dispatch(fillFromBooks(draft.id, startFrom, catalogue));
+    const held = await dispatch(
+      fillFromBooks(draft.id, startFrom, catalogue, groupId),
+    );
     if (held === 0) {
-      toast({message: t('editor.count.emptyWarehouse', warehouse)});
+      const message = groupId
+        ? t('groups.noneHeld', {group: labelOf(groupId), name: warehouse.name})
+        : t('editor.count.emptyWarehouse', warehouse);
+      toast({message});
     } else if (held > MOST_LINES) {
       const most = format.qty(String(MOST_LINES));
       toast({message: t('editor.full', {most}), tone: 'caution'});
@@ -45,18 +55,25 @@ export function FillCountButton() {
         disabled={!stockKnown}
         onPress={() => setChoosing(true)}
       />
-      <ChoiceSheet
+      <Sheet
         visible={choosing}
         title={t('editor.count.fill')}
-        options={COUNT_STARTS.map(value => ({
-          value,
-          label: t(`editor.count.start.${value}`),
-          note: t(`editor.count.start.${value}Note`),
-        }))}
-        value={null}
-        onChange={startFrom => attempt(() => fill(startFrom))}
         onClose={() => setChoosing(false)}
-      />
+      >
+        <GroupChips value={groupId} onChange={setGroupId} />
+        <RadioGroup<CountStart | null>
+          options={COUNT_STARTS.map(value => ({
+            value,
+            label: t(`editor.count.start.${value}`),
+            note: t(`editor.count.start.${value}Note`),
+          }))}
+          value={null}
+          onChange={startFrom => {
+            setChoosing(false);
+            if (startFrom) void attempt(() => fill(startFrom));
+          }}
+        />
+      </Sheet>
     </>
   );
 }

@@ -45,7 +45,7 @@ export function GoodsEditor({onSearching}: Props) {
   const pick = useStableHandler((product: Product) => {
     Keyboard.dismiss();
     changeSearch('');
-    void adding.add(product);
+    void adding.add(product, search.trim());
   });
 
   return (

@@ -50,6 +50,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const unpriced = priced && isZero(line.price);
 
   const terms = joinNotes(
+    line.shelf,
     line.spec,
     priced
       ? t('editor.pricePer', {

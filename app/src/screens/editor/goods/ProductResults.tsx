@@ -1,6 +1,7 @@
 import type {Named} from '@stockslip/core/drafts/draft';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import type {LastPrice} from '@stockslip/core/prices/lastPrices';
+import {unitOfBarcode} from '@stockslip/core/records/packs';
 import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
 import {memo, useState, type ReactNode} from 'react';
@@ -56,6 +57,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
       tax={tax}
       taxIncluded={taxIncluded}
       sourceTally={sourceTally}
+      sought={unitOfBarcode(product, sought) && sought}
       onPick={onPick}
     />
   );
@@ -127,6 +129,8 @@ interface ResultProps extends Pick<Props, 'onPick'> {
   tax: Pricing['tax'];
   taxIncluded: boolean;
   sourceTally: Tally | null;
+  /** Only if it is one of the product's barcodes, so that other keys do not redraw the row. */
+  sought?: string;
 }
 
 const Result = memo(function Result({
@@ -137,12 +141,13 @@ const Result = memo(function Result({
   tax,
   taxIncluded,
   sourceTally,
+  sought,
   onPick,
 }: ResultProps) {
   'use memo';
   const {type, config} = useEditorTools();
   const {note, price, unit} = useOfferText()(
-    {type, partner, taxIncluded, sourceTally, warehouseId},
+    {type, partner, taxIncluded, sourceTally, warehouseId, sought},
     product,
     lastPrices && {
       source: config.priceSource,

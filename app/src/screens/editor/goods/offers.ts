@@ -5,6 +5,7 @@ import {
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {seededLine} from '@stockslip/core/drafts/lines';
 import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
+import {startingUnit} from '@stockslip/core/drafts/startingUnit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../../hooks/useDebounced';
@@ -42,7 +43,7 @@ export const productsOffered = (
 type OfferedOn = Pick<
   Draft,
   'type' | 'partner' | 'taxIncluded' | 'sourceTally'
-> & {warehouseId?: string};
+> & {warehouseId?: string; sought?: string};
 
 /** Gives the function that words a search result. Until its pricing is known, it has no price. */
 export function useOfferText() {
@@ -53,13 +54,17 @@ export function useOfferText() {
 
   return (draft: OfferedOn, product: StockedProduct, pricing?: Pricing) => {
     const qty = format.qty(qtyIn(product.stock, draft.warehouseId));
+    const {unit} = startingUnit(draft, product, draft.sought);
     // A linked return takes goods only as they were sold.
-    const offer = draft.sourceTally
-      ? draft.sourceTally.lines.find(sold => sold.productId === product.id)
+    const sold = draft.sourceTally?.lines.filter(
+      ({productId}) => productId === product.id,
+    );
+    const offer = sold
+      ? (sold.find(line => line.unit === unit) ?? sold[0])
       : pricing &&
         seededLine(
           {...draft, memberCard: null},
-          {id: product.id, product},
+          {id: product.id, product, unit},
           pricing,
         );
     return {

@@ -9,6 +9,7 @@ import {
   lineOf,
 } from '@stockslip/core/drafts/lines';
 import {isPriced} from '@stockslip/core/drafts/prices';
+import {startingUnit} from '@stockslip/core/drafts/startingUnit';
 import {addWeighed} from '@stockslip/core/drafts/weighed';
 import {takesInactive} from '@stockslip/core/records/inactive';
 import {basePack} from '@stockslip/core/records/packs';
@@ -121,22 +122,28 @@ export function useAddProduct() {
       : t('editor.sending');
   }
 
-  async function add(product: Product) {
+  function packOf(product: Product, sought?: string) {
+    const sourceTally = readDraft()?.sourceTally ?? null;
+    return startingUnit({type, sourceTally}, product, sought);
+  }
+
+  async function add(product: Product, sought?: string) {
     const label = creating?.scanned;
     const added: Added =
-      (label && (await readLabel(label, put))) || (await put(product));
+      (label && (await readLabel(label, put))) ||
+      (await put(product, packOf(product, sought)));
     const {outcome, message, action} = added;
     if (outcome === 'refused') toast({message, action, tone: 'bad'});
     return added;
   }
 
   /** Gives a product a line of its own, which may get another unit or price than an earlier one. */
-  async function addApart(product: Product): Promise<Added> {
+  async function addApart(product: Product, sought?: string): Promise<Added> {
     const draft = readDraft();
     const line = draft && lineOf(draft, product.id, product.unit);
     return line && isAsFilled(draft, line)
       ? {outcome: 'accepted', message: '', line: {id: line.id}}
-      : put(product, null, undefined, addLine);
+      : put(product, packOf(product, sought), undefined, addLine);
   }
 
   async function scan(code: string): Promise<Added> {

@@ -51,8 +51,8 @@ export function useGoodsRules(
   const readDraft = useDraftReader(draftId);
   const lineAt = (row: string) => readDraft()?.lines.find(({id}) => id === row);
 
-  const addApart = async (product: Product) =>
-    outcomeOf(await adding.addApart(product));
+  const addApart = async (product: Product, sought?: string) =>
+    outcomeOf(await adding.addApart(product, sought));
   const productOffers = useProductOffers(addApart);
   const creation = (name: string) =>
     can('editProducts')

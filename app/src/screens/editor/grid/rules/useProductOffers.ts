@@ -14,7 +14,9 @@ const SEARCHED = 60;
 const OFFERED = 30;
 
 /** Gives the function that finds the products which some text may mean. */
-export function useProductOffers(add: (product: Product) => Promise<Outcome>) {
+export function useProductOffers(
+  add: (product: Product, sought: string) => Promise<Outcome>,
+) {
   const dispatch = useAppDispatch();
   const catalogue = useCatalogue();
   const allHere = useFirstPull().done;
@@ -41,8 +43,8 @@ export function useProductOffers(add: (product: Product) => Promise<Outcome>) {
     const pricing = await dispatch(pricingFor(draft, ids, catalogue));
 
     return products.map(product => {
-      const {note, price} = offerText(
-        {...draft, warehouseId: draft.warehouse?.id},
+      const {note, price, unit} = offerText(
+        {...draft, warehouseId: draft.warehouse?.id, sought: query},
         product,
         pricing,
       );
@@ -50,9 +52,9 @@ export function useProductOffers(add: (product: Product) => Promise<Outcome>) {
         key: product.id,
         title: product.name,
         note,
-        figure: price,
+        figure: price && unit !== product.unit ? `${price} / ${unit}` : price,
         sure: product.id === sureId,
-        take: () => add(product),
+        take: () => add(product, query),
       };
     });
   };

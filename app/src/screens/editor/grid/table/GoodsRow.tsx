@@ -61,7 +61,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
           {name}
         </Text>
         <Text variant="small" weight="regular" tone="muted" numberOfLines={1}>
-          {joinNotes(line.code, line.spec)}
+          {joinNotes(line.shelf, line.code, line.spec)}
         </Text>
         {!stockApart && stock}
         {cutTo && (

@@ -102,18 +102,21 @@ export function decode(
 
   function raster() {
     if (cells.length > 0) fail('an image inside a line');
-    const scale = choice({0: 1, 3: 2});
-    const scaled = <Dots>(dots: Dots) => Array<Dots>(scale).fill(dots);
+    const [wide = 1, high = 1] = choice({0: [1, 1], 2: [1, 2], 3: [2, 2]});
+    const times =
+      (count: number) =>
+      <Dots>(dots: Dots) =>
+        Array<Dots>(count).fill(dots);
     const [rowBytes, height] = [number(2), number(2)];
-    if (rowBytes * 8 * scale > WIDEST_PAPER * DOTS_PER_COLUMN)
+    if (rowBytes * 8 * wide > WIDEST_PAPER * DOTS_PER_COLUMN)
       fail('an image wider than the paper');
     const rows = Array.from({length: height}, () =>
       [...take(rowBytes)]
         .flatMap(byte =>
           Array.from({length: 8}, (_, bit) => (byte & (0x80 >> bit)) !== 0),
         )
-        .flatMap(scaled),
-    ).flatMap(scaled);
+        .flatMap(times(wide)),
+    ).flatMap(times(high));
     const above = printout.lines.at(-1);
     if (above?.kind === 'image') above.rows.push(...rows);
     else printout.lines.push({kind: 'image', rows, centred: state.centred});

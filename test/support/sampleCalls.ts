@@ -158,6 +158,8 @@ export function sampleCalls(
     call('setLogo', OWNER, {body: png(4, 4)}),
     call('getLogo', ALL),
     call('removeLogo', OWNER),
+    call('makeLabelsPdf', ALL, {body: {items: [{productId: ids.product}]}}),
+    call('giveBarcodes', KEEPER, {body: {items: [{productId: ids.product}]}}),
 
     ...Object.entries(REPORT_READERS).flatMap(([name, roles]) => {
       const query = {...range, ...reportFilters[name]};

@@ -14,7 +14,7 @@ function isLocale(tag: string) {
   }
 }
 
-const pdfOptions = z.object({
+export const pdfOptions = z.object({
   language: z.enum(LANGUAGES).default('en'),
   locale: field
     .text(64)

@@ -4,6 +4,7 @@ import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
 import {journalRoutes} from './journal';
+import {labelsRoutes} from './labels';
 import {printoutsRoutes} from './printouts';
 import {recordsRoutes} from './records';
 import {reportsRoutes} from './reports';
@@ -26,6 +27,7 @@ export const routes = {
   ...handoverRoutes,
   ...reportsRoutes,
   ...printoutsRoutes,
+  ...labelsRoutes,
   ...importsRoutes,
   ...journalRoutes,
   ...activityRoutes,

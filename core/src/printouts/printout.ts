@@ -3,6 +3,11 @@ import type {Language} from '../text/languages';
 export const PAPER_SIZES = ['a4', 'letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
+export const PAPER_MM = {
+  a4: {width: 210, height: 297},
+  letter: {width: 215.9, height: 279.4},
+};
+
 export const PDF_TYPE = 'application/pdf';
 
 export const LOGO_LIMITS = {megabytes: 5, megapixels: 16};

@@ -50,6 +50,12 @@ export const barcodesOf = (product: Packed) =>
       : [],
   );
 
+/** Such as "case × 24", or just "can". */
+export const packName = (
+  {unit, factor}: Pick<Pack, 'unit' | 'factor'>,
+  format: {qty(figure: string): string},
+) => (ONE.eq(factor) ? unit : `${unit} × ${format.qty(factor)}`);
+
 /** What one pack costs: its own price, or else that of the units in it. */
 export function packPrice(
   product: Pick<Product, PriceField>,

@@ -21,6 +21,7 @@ export type Block =
   | {kind: 'table'; head: string[]; rows: string[][]}
   | {kind: 'signature'; label: string}
   | {kind: 'qr'; data: string}
+  | {kind: 'barcode'; data: string}
   | {kind: 'rule'}
   | {kind: 'gap'};
 
@@ -63,6 +64,7 @@ export const table = (head: string[], rows: string[][]): Block => ({
 
 export const signature = (label: string): Block => ({kind: 'signature', label});
 export const qr = (data: string): Block => ({kind: 'qr', data});
+export const barcode = (data: string): Block => ({kind: 'barcode', data});
 export const rule: Block = {kind: 'rule'};
 export const gap: Block = {kind: 'gap'};
 

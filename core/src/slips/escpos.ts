@@ -1,5 +1,11 @@
 import {charsets, encodeText} from './charsets';
-import type {Charset, SlipPage, TextLine} from './paper';
+import {
+  BAR_DOTS,
+  type BarsLine,
+  type Charset,
+  type SlipPage,
+  type TextLine,
+} from './paper';
 import {qrModules} from './qrModules';
 
 const LF = 0x0a;
@@ -14,6 +20,8 @@ const ALIGN_LEFT = [ESC, 0x61, 0];
 const ALIGN_CENTRE = [ESC, 0x61, 1];
 /** The printer makes 2 by 2 dots of each bit, so an image takes a quarter of the bytes. */
 const DOUBLED_RASTER = [GS, 0x76, 0x30, 3];
+/** Each bit is one dot wide and two high. */
+const TALL_RASTER = [GS, 0x76, 0x30, 2];
 const FEED_AND_CUT = [GS, 0x56, 0x42, 0x00];
 const FEED_TO_TEAR_BAR = [LF, LF, LF, LF];
 
@@ -41,8 +49,8 @@ const restyle = (from: Style, to: TextLine) => [
 ];
 
 /** A row of modules as raster bytes, leftmost in the high bits. */
-function rasterRow(modules: boolean[]) {
-  const bits = modules.flatMap(dark => Array<boolean>(MODULE_BITS).fill(dark));
+function rasterRow(modules: boolean[], bitsEach: number) {
+  const bits = modules.flatMap(dark => Array<boolean>(bitsEach).fill(dark));
   return Array.from({length: Math.ceil(bits.length / 8)}, (_, index) =>
     bits
       .slice(index * 8, index * 8 + 8)
@@ -50,17 +58,14 @@ function rasterRow(modules: boolean[]) {
   );
 }
 
-/** A centred QR code as an image, which also prints where the firmware has no QR command. */
-function qrImage(data: string) {
-  const rows = qrModules(data).flatMap(row =>
-    Array<number[]>(MODULE_BITS).fill(rasterRow(row)),
-  );
+/** Codes are sent as images, which also print where the firmware has no command for them. */
+function centredImage(command: number[], rows: number[][]) {
   const bands = [];
   for (let top = 0; top < rows.length; top += BAND_ROWS) {
     const band = rows.slice(top, top + BAND_ROWS);
     const bytes = band.flat();
     bands.push([
-      ...DOUBLED_RASTER,
+      ...command,
       ...twoBytes(bytes.length / band.length),
       ...twoBytes(band.length),
       ...bytes,
@@ -68,6 +73,20 @@ function qrImage(data: string) {
   }
   return [ALIGN_CENTRE, ...bands, ALIGN_LEFT];
 }
+
+const qrImage = (data: string) =>
+  centredImage(
+    DOUBLED_RASTER,
+    qrModules(data).flatMap(row =>
+      Array<number[]>(MODULE_BITS).fill(rasterRow(row, MODULE_BITS)),
+    ),
+  );
+
+const barsImage = ({modules, moduleDots}: BarsLine) =>
+  centredImage(
+    TALL_RASTER,
+    Array<number[]>(BAR_DOTS / 2).fill(rasterRow(modules, moduleDots)),
+  );
 
 /** One copy as ESC/POS. It starts by resetting the printer, so each copy can be sent on its own. */
 export function pageBytes(page: SlipPage, {cut}: {cut: boolean}) {
@@ -77,6 +96,8 @@ export function pageBytes(page: SlipPage, {cut}: {cut: boolean}) {
   for (const line of page.lines) {
     if (line.kind === 'qr') {
       commands.push(...qrImage(line.data));
+    } else if (line.kind === 'bars') {
+      commands.push(...barsImage(line));
     } else {
       commands.push([
         ...restyle(style, line),

@@ -18,6 +18,9 @@ export const PAPER_WIDTHS = [58, 80] as const;
 export type PaperWidth = (typeof PAPER_WIDTHS)[number];
 
 export const COLUMNS: Record<PaperWidth, number> = {58: 32, 80: 48};
+export const DOTS_PER_COLUMN = 12;
+/** How high a barcode's bars are: 10 mm. */
+export const BAR_DOTS = 80;
 
 /** Already wrapped, and aligned with spaces, so that whatever shows it has nothing left to decide. */
 export interface TextLine {
@@ -28,7 +31,15 @@ export interface TextLine {
   large: boolean;
 }
 
-export type PageLine = TextLine | {kind: 'qr'; data: string};
+export interface BarsLine {
+  kind: 'bars';
+  data: string;
+  /** From the left, margins included. True is dark. */
+  modules: boolean[];
+  moduleDots: number;
+}
+
+export type PageLine = TextLine | BarsLine | {kind: 'qr'; data: string};
 
 /** One copy of a slip, laid out. The preview, the printer's bytes and the shared text all come from it. */
 export interface SlipPage {

@@ -1,3 +1,4 @@
+import {strFromU8, strToU8} from 'fflate';
 import qrcode from 'qrcode-generator';
 
 /** The blank border, in modules, that readers need. */
@@ -5,10 +6,12 @@ const QUIET_ZONE = 4;
 
 const ALPHANUMERIC = /^[0-9A-Z $%*+./:-]*$/;
 
-/** The QR code of some ASCII text, row by row, border included. True is dark. */
+/** The QR code of some text, row by row, border included. True is dark. */
 export function qrModules(data: string): boolean[][] {
   const code = qrcode(0, 'M');
-  code.addData(data, ALPHANUMERIC.test(data) ? 'Alphanumeric' : 'Byte');
+  // The library takes each character for a byte, so it is given the text's UTF-8.
+  const bytes = strFromU8(strToU8(data), true);
+  code.addData(bytes, ALPHANUMERIC.test(data) ? 'Alphanumeric' : 'Byte');
   code.make();
 
   const count = code.getModuleCount();

@@ -1,3 +1,4 @@
+import {barcodeLine} from './barcodeLine';
 import type {Block, RowStyle, TextStyle} from './blocks';
 import {columnsOf} from './charsets';
 import {
@@ -128,6 +129,8 @@ export function typeset(blocks: readonly Block[], paper: Paper): SlipPage {
         return [line('')];
       case 'qr':
         return [block];
+      case 'barcode':
+        return [barcodeLine(block.data, paper.width)];
     }
   }
 

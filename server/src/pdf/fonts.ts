@@ -28,7 +28,7 @@ const familyWith = (character: string) =>
 
 /** Text in runs of one font each, since no one font has every script. A character that neither has is shown as a box. */
 export function inFonts(text: string) {
-  const runs: {text: string; font: string}[] = [];
+  const runs: {text: string; font: keyof typeof families}[] = [];
   const visible = text
     .normalize()
     .replaceAll('\t', ' ')
@@ -42,3 +42,14 @@ export function inFonts(text: string) {
   }
   return runs;
 }
+
+/** How wide one line of text is, in points. */
+export const widthOf = (
+  text: string,
+  {fontSize, bold}: {fontSize: number; bold?: boolean},
+) =>
+  inFonts(text).reduce((width, run) => {
+    const font = families[run.font][bold ? 'bold' : 'normal'];
+    const {advanceWidth} = font.layout(run.text);
+    return width + (advanceWidth * fontSize) / font.unitsPerEm;
+  }, 0);

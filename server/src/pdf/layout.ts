@@ -7,34 +7,16 @@ import {
   type Printout,
 } from '@stockslip/core/printouts/printout';
 import {printoutWords} from '@stockslip/core/printouts/wording';
-import pdfmake from 'pdfmake';
 import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
-import {fonts, inFonts} from './fonts';
+import {inFonts} from './fonts';
 import {caption, COLORS, muted, text} from './lettering';
+import {BODY, pageSizeOf, render} from './pages';
 import {pair, table} from './tables';
-
-// Everything comes from memory, so nothing in a document can make it read a file or an address.
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(() => false);
-pdfmake.setFonts(fonts);
 
 // In points.
 const MARGIN = 44;
 const RIGHT_COLUMN = 224;
 const GAP = 28;
-const PAGES = {
-  a4: {width: 595.28, height: 841.89},
-  letter: {width: 612, height: 792},
-};
-
-// In its `css` mode a line is as high in either font, so Chinese and Latin share a baseline.
-const BODY = {
-  font: 'latin',
-  fontSize: 9,
-  lineHeight: 1.35,
-  lineHeightMode: 'css',
-  color: COLORS.ink,
-};
 
 export interface PdfJob {
   printout: Printout;
@@ -72,7 +54,7 @@ const bottomLine = ({label, value}: Labelled): Content => [
 function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
   const {title, subtitle, stamp, company, partner, breakdown, remark} =
     printout;
-  const width = PAGES[paper].width - 2 * MARGIN;
+  const width = pageSizeOf(paper).width - 2 * MARGIN;
   const sideBySide = (left: Content[], right: Content[], marginTop = 0) => ({
     columns: [
       {stack: left, width: width - RIGHT_COLUMN - GAP},
@@ -87,7 +69,7 @@ function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
   return {
     info: {title: nameOf(printout), author: company.name, creator: 'Stockslip'},
     language: printout.language,
-    pageSize: PAGES[paper],
+    pageSize: pageSizeOf(paper),
     pageMargins: [MARGIN, MARGIN, MARGIN, 64],
     defaultStyle: BODY,
     watermark: stamp && {
@@ -180,5 +162,4 @@ function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
   };
 }
 
-export const makePdf = (job: PdfJob): Promise<Uint8Array> =>
-  pdfmake.createPdf(definition(job)).getBuffer();
+export const makePdf = (job: PdfJob) => render(definition(job));

@@ -10,6 +10,7 @@ import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {asAttachment} from '../http/attachment';
+import {serveLabels} from '../labels/routes';
 import {findLogo, serveLogo} from './logo';
 import {mailToPartner} from './mail';
 import {readDocumentPrintout, readStatementPrintout} from './read';
@@ -19,6 +20,7 @@ export function servePdfs(context: Context) {
   const {serve, db, pool, clock} = context;
   const threads = createPdfThreads();
   serveLogo(context, threads);
+  serveLabels(context, threads);
 
   const pdfOf = async (
     {company}: Caller,

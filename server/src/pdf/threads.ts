@@ -2,11 +2,12 @@ import {once} from 'node:events';
 import {tooOften} from '../auth/limits';
 import {HOUR, MINUTE} from '../clock';
 import {createThread} from '../thread';
+import type {LabelsJob} from './labelSheets';
 import type {PdfJob} from './layout';
 
 const SCRIPT = new URL('pdfWorker.js', import.meta.url);
 
-/** More rows than this make a PDF a long one. */
+/** More rows or labels than this make a PDF a long one. */
 const FEW_ROWS = 100;
 const RETRY_SECONDS = 10;
 
@@ -26,11 +27,10 @@ function lane(idleMs: number, mostWaiting: number) {
 export function createPdfThreads() {
   const short = lane(HOUR, 100);
   const long = lane(MINUTE / 2, 8);
+  const laneFor = ({length}: unknown[]) => (length > FEW_ROWS ? long : short);
   return {
-    makePdf: (job: PdfJob) =>
-      (job.printout.lines.rows.length > FEW_ROWS ? long : short)<Uint8Array>(
-        job,
-      ),
+    makePdf: (job: PdfJob) => laneFor(job.printout.lines.rows)<Uint8Array>(job),
+    makeLabelSheets: (job: LabelsJob) => laneFor(job.labels)<Uint8Array>(job),
     shrinkLogo: (picture: Uint8Array) => long<Uint8Array | null>({picture}),
   };
 }

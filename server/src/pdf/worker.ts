@@ -1,10 +1,16 @@
 import {parentPort} from 'node:worker_threads';
+import {makeLabelSheets, type LabelsJob} from './labelSheets';
 import {makePdf, type PdfJob} from './layout';
 import {shrinkLogo} from './shrinkLogo';
 
+type Job = PdfJob | LabelsJob | {picture: Uint8Array};
+
+function work(job: Job) {
+  if ('picture' in job) return shrinkLogo(job.picture);
+  return 'labels' in job ? makeLabelSheets(job) : makePdf(job);
+}
+
 // A failure is left to end the thread, which tells the server.
-parentPort?.on('message', async (job: PdfJob | {picture: Uint8Array}) =>
-  parentPort?.postMessage(
-    await ('picture' in job ? shrinkLogo(job.picture) : makePdf(job)),
-  ),
+parentPort?.on('message', async (job: Job) =>
+  parentPort?.postMessage(await work(job)),
 );

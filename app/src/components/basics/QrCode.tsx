@@ -5,7 +5,7 @@ import Svg, {Path, Rect} from 'react-native-svg';
 import {useColors} from '../../theme/useColors';
 
 interface Props {
-  /** ASCII text. Capitals and digits make the smallest code. */
+  /** Capitals and digits make the smallest code. */
   value: string;
   label: string;
   size: number;

@@ -1,4 +1,5 @@
-import {dec, ONE} from '@stockslip/core/numbers/decimal';
+import {dec} from '@stockslip/core/numbers/decimal';
+import {packName} from '@stockslip/core/records/packs';
 import type {Pack, Product} from '@stockslip/core/records/schemas';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -14,8 +15,7 @@ export function useStockText() {
     unitOf,
     packsText: (product: Pick<Product, 'unit' | 'packs'>, qty: string) =>
       packsText(product, qty, language, format.qty),
-    packLabel: ({unit, factor}: Pick<Pack, 'unit' | 'factor'>) =>
-      ONE.eq(factor) ? unit : `${unit} × ${format.qty(factor)}`,
+    packLabel: (pack: Pick<Pack, 'unit' | 'factor'>) => packName(pack, format),
     withUnit: (qty: string, unit: string) =>
       `${format.qty(qty)} ${unitOf(qty, unit)}`,
   };

@@ -1,16 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {COLUMNS, type SlipPage} from '@stockslip/core/slips/paper';
+import type {SlipPage} from '@stockslip/core/slips/paper';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import {QrCode} from '../../components/basics/QrCode';
-import {useLayout} from '../../hooks/useLayout';
-import {PaperText} from './PaperText';
-
-const GUTTER = 16;
-const MARGIN = 14;
-/** A tablet must fit the widest paper beside its printer's card. */
-const WIDEST_CELL = {phone: 8, tablet: 7, desk: 11};
+import {View} from 'react-native';
+import {PaperLine} from './PaperLine';
+import {GUTTER, usePaperSize} from './usePaperSize';
 
 /** A page as it will come out of the printer. Only the lines in view are drawn. */
 export function PaperView({
@@ -21,15 +15,7 @@ export function PaperView({
   children?: ReactNode;
 }) {
   const {t} = useTranslation();
-  const {width, scale, fontScale} = useWindowDimensions();
-  const columns = COLUMNS[page.width];
-  const fitting = Math.min(
-    (width - 2 * (GUTTER + MARGIN)) / columns,
-    WIDEST_CELL[useLayout()] * fontScale,
-  );
-  // Whole pixels, or the rounding of each letter would add up along a line.
-  const cell = Math.floor(fitting * scale) / scale;
-  const strip = {width: columns * cell + 2 * MARGIN, paddingLeft: MARGIN};
+  const {columns, cell, strip} = usePaperSize(page.width);
 
   return (
     <View role="region" aria-label={t('print.preview')} className="flex-1">
@@ -54,17 +40,12 @@ export function PaperView({
             className="self-center border-x border-muted/30 bg-paper"
             style={strip}
           >
-            {line.kind === 'text' ? (
-              <PaperText line={line} cell={cell} />
-            ) : (
-              <View style={{width: columns * cell}}>
-                <QrCode
-                  value={line.data}
-                  label={t('handover.code')}
-                  size={COLUMNS[58] * cell}
-                />
-              </View>
-            )}
+            <PaperLine
+              line={line}
+              columns={columns}
+              cell={cell}
+              qrLabel={t('handover.code')}
+            />
           </View>
         )}
         ListFooterComponent={

@@ -1,7 +1,12 @@
 import './printDialog.css';
 import {runsOf} from '@stockslip/app/src/printing/textRuns';
+import {barsPath} from '@stockslip/core/productLabels/bars';
 import {
+  BAR_DOTS,
   COLUMNS,
+  DOTS_PER_COLUMN,
+  type BarsLine,
+  type PageLine,
   type SlipPage,
   type TextLine,
 } from '@stockslip/core/slips/paper';
@@ -10,6 +15,7 @@ import {qrPath} from '@stockslip/core/slips/qrPath';
 // As a thermal printer draws them.
 const MM_PER_COLUMN = 1.5;
 const MM_PER_MODULE = 0.5;
+const MM_PER_DOT = MM_PER_COLUMN / DOTS_PER_COLUMN;
 
 const MM_PER_PIXEL = 25.4 / 96;
 /** That of A4. A longer page would be shrunk to fit an office printer's sheet. */
@@ -37,24 +43,39 @@ function textLine(line: TextLine) {
   return drawn;
 }
 
-function qrCode(data: string) {
-  const {path, side} = qrPath(data);
+/** A path of that many modules across and down, drawn at that size. */
+function drawing(path: string, modules: number[], [width, height]: number[]) {
   const picture = document.createElementNS(SVG, 'svg');
-  picture.setAttribute('viewBox', `0 0 ${side} ${side}`);
-  picture.style.width = `${side * MM_PER_MODULE}mm`;
+  picture.setAttribute('viewBox', `0 0 ${modules.join(' ')}`);
+  picture.setAttribute('preserveAspectRatio', 'none');
+  picture.style.width = `${width}mm`;
+  picture.style.height = `${height}mm`;
   picture
     .appendChild(document.createElementNS(SVG, 'path'))
     .setAttribute('d', path);
   return picture;
 }
 
-function copyOf({width, lines}: SlipPage) {
-  const copy = element(
-    'copy',
-    lines.map(line =>
-      line.kind === 'text' ? textLine(line) : qrCode(line.data),
-    ),
+function qrCode(data: string) {
+  const {path, side} = qrPath(data);
+  const size = side * MM_PER_MODULE;
+  return drawing(path, [side, side], [size, size]);
+}
+
+const bars = ({modules, moduleDots}: BarsLine) =>
+  drawing(
+    barsPath(modules),
+    [modules.length, 1],
+    [modules.length * moduleDots * MM_PER_DOT, BAR_DOTS * MM_PER_DOT],
   );
+
+function drawLine(line: PageLine) {
+  if (line.kind === 'text') return textLine(line);
+  return line.kind === 'bars' ? bars(line) : qrCode(line.data);
+}
+
+function copyOf({width, lines}: SlipPage) {
+  const copy = element('copy', lines.map(drawLine));
   copy.style.width = `${COLUMNS[width] * MM_PER_COLUMN}mm`;
   return copy;
 }

@@ -21,6 +21,7 @@ import {members} from './en/members';
 import {partners} from './en/partners';
 import {print} from './en/print';
 import {products} from './en/products';
+import {quick} from './en/quick';
 import {records} from './en/records';
 import {reports} from './en/reports';
 import {scanning} from './en/scanning';
@@ -55,6 +56,7 @@ export const en = {
   partners,
   print,
   products,
+  quick,
   records,
   reports,
   scanning,

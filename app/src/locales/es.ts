@@ -21,6 +21,7 @@ import {members} from './es/members';
 import {partners} from './es/partners';
 import {print} from './es/print';
 import {products} from './es/products';
+import {quick} from './es/quick';
 import {records} from './es/records';
 import {reports} from './es/reports';
 import {scanning} from './es/scanning';
@@ -55,6 +56,7 @@ export const es = {
   partners,
   print,
   products,
+  quick,
   records,
   reports,
   scanning,

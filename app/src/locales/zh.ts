@@ -21,6 +21,7 @@ import {members} from './zh/members';
 import {partners} from './zh/partners';
 import {print} from './zh/print';
 import {products} from './zh/products';
+import {quick} from './zh/quick';
 import {records} from './zh/records';
 import {reports} from './zh/reports';
 import {scanning} from './zh/scanning';
@@ -55,6 +56,7 @@ export const zh = {
   partners,
   print,
   products,
+  quick,
   records,
   reports,
   scanning,

@@ -1,9 +1,11 @@
+import {documentTypes, type DocumentType} from '../documents/types';
 import {dec} from '../numbers/decimal';
 import {basePack, findUnit} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
+import {usualUnit} from '../records/usualUnits';
 import type {UsualLine} from '../usuals/usual';
 import type {Draft} from './draft';
-import {addLine, changeLine} from './lines';
+import {addLine, changeLine, isCount} from './lines';
 import {withOwnFigures} from './ownFigures';
 import type {Pricing} from './prices';
 
@@ -51,3 +53,21 @@ export const addPortions = (
       setQty(addLine(sofar, portion, pricing), portion.lineId, portion.qty),
     draft,
   );
+
+/** A count is filled from its warehouse, and a linked return from its source. */
+export const takesQuickEntry = ({type, source}: Draft) =>
+  Boolean(documentTypes[type].stock) && !isCount(type) && !source;
+
+/**
+ * The unit in which a product is offered: the partner's own, else its usual
+ * one, else a pack of the name that was last chosen for another product.
+ */
+export function unitOffered(
+  product: Product,
+  type: DocumentType,
+  {theirs, lastChosen}: {theirs?: Pack; lastChosen?: string},
+) {
+  const usual = usualUnit(product, type);
+  if (theirs || usual.unit !== product.unit) return theirs ?? usual;
+  return findUnit(product, lastChosen) ?? usual;
+}

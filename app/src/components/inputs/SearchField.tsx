@@ -1,4 +1,5 @@
 import {TEXT_LIMITS} from '@stockslip/core/checks/fields';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStableHandler} from '../../hooks/useStableHandler';
@@ -12,6 +13,8 @@ interface Props extends InputBoxProps {
   /** Also its accessible name. */
   placeholder: string;
   onScan?: () => void;
+  /** Another button, before the scanner's. */
+  beside?: ReactNode;
   /** The return key, which a handheld scanner also sends. */
   onSubmit?: (text: string) => void;
 }
@@ -20,6 +23,7 @@ export function SearchField({
   value,
   onChangeText,
   onScan,
+  beside,
   onSubmit,
   ...input
 }: Props) {
@@ -57,6 +61,7 @@ export function SearchField({
         onChangeText={onChangeText}
         {...input}
       />
+      {beside}
       {scans && (
         <IconButton
           label={t('common.scan')}

@@ -19,6 +19,8 @@ export interface SheetPanelProps {
   footer?: ReactNode;
   /** Turn off for a tall sheet whose child scrolls by itself. */
   scroll?: boolean;
+  /** In a wide window it has room for two columns. */
+  large?: boolean;
 }
 
 const LONG_TITLE = 24;
@@ -30,6 +32,7 @@ export function SheetPanel({
   children,
   footer,
   scroll = true,
+  large,
 }: SheetPanelProps) {
   'use memo';
   const {t} = useTranslation();
@@ -53,6 +56,7 @@ export function SheetPanel({
           wide && styles.dialog,
           !scroll && styles.tall,
           !scroll && wide && styles.tallDialog,
+          large && wide && styles.largeDialog,
         ]}
       >
         <FocusArea
@@ -122,4 +126,5 @@ const styles = StyleSheet.create({
   tall: {flexGrow: 1},
   dialog: {maxWidth: 520, marginBottom: 24},
   tallDialog: {maxHeight: 640},
+  largeDialog: {width: '95%', maxWidth: 940, maxHeight: 1000},
 });

@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
 import {SearchField} from '../../components/inputs/SearchField';
 import {CameraPanel} from './CameraPanel';
@@ -18,6 +18,7 @@ interface Props {
   mode?: 'once' | 'continuous';
   /** Keeps a camera that was last left open closed, until its button is tapped. */
   startClosed?: boolean;
+  beside?: ReactNode;
   autoFocus?: boolean;
   onFocus?: () => void;
   onBlur?: () => void;

@@ -21,6 +21,7 @@ import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
 import {WideEditor} from './grid/WideEditor';
 import {MoneyEditor} from './money/MoneyEditor';
+import {QuickEntryArea} from './quick/QuickEntryArea';
 import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
 import {useEarlierBooks} from './useEarlierBooks';
@@ -104,7 +105,9 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
     >
       <UnsavedNotice draftId={draftId} />
       {documentTypes[type].stock ? (
-        <GoodsEditor onSearching={setSearching} />
+        <QuickEntryArea post={commands.main}>
+          <GoodsEditor onSearching={setSearching} />
+        </QuickEntryArea>
       ) : (
         <MoneyEditor />
       )}

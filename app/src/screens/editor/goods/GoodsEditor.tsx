@@ -9,12 +9,15 @@ import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
 import {ScanSearchField} from '../../../parts/scanning/ScanSearchField';
 import {useEditorTools} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
+import {BrowseButton} from '../quick/BrowseButton';
 import {GoodsLines} from './GoodsLines';
 import {ProductResults} from './ProductResults';
 import {useAddProduct} from './useAddProduct';
 
 /** The least screen height, at the usual text size, that leaves room for lines under a pinned header. */
 const ROOMY = 760;
+
+const browseButton = <BrowseButton />;
 
 interface Props {
   onSearching: (searching: boolean) => void;
@@ -64,6 +67,7 @@ export function GoodsEditor({onSearching}: Props) {
           onChangeText={changeSearch}
           placeholder={t('editor.addProduct')}
           onScan={scan}
+          beside={browseButton}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
         />

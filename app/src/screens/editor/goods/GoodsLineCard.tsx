@@ -16,6 +16,7 @@ import type {LineFacts} from './lineFacts';
 import {LineRefusal} from './LineRefusal';
 import type {OpenLine} from './LineSheet';
 import {StockNote} from './StockNote';
+import {useLineTerms} from './useLineTerms';
 
 export interface LineActions {
   open(id: string, first: OpenLine['first']): void;
@@ -44,26 +45,13 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
+  const termsOf = useLineTerms(type);
   const {id, name} = line;
   const priced = isPriced(type);
   const origin = priceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
-  const terms = joinNotes(
-    line.shelf,
-    line.spec,
-    priced
-      ? t('editor.pricePer', {
-          price: format.price(line.price),
-          unit: line.priceFactor
-            ? withUnit(line.priceFactor, line.baseUnit)
-            : line.unit,
-        })
-      : line.unit,
-    !isZero(line.discount) &&
-      t('editor.percentOff', {percent: format.percent(line.discount)}),
-    priced && rate,
-  );
+  const terms = joinNotes(line.spec, termsOf(line), priced && rate);
 
   return (
     <LineCard

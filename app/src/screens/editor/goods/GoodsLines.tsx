@@ -1,7 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {isCount, stepLine} from '@stockslip/core/drafts/lines';
-import {useRef, useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/lists/PagedList';
 import {useDraftReader} from '../../../features/drafts/useDraft';
@@ -10,6 +10,8 @@ import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {NoLines} from '../NoLines';
+import {QuickEntryContext} from '../quick/quickContext';
+import {UsualOffer} from '../quick/UsualOffer';
 import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
 import {GoodsLineCard, type LineActions} from './GoodsLineCard';
@@ -55,6 +57,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
   const factsOf = factsOfLines({draft, figures, inlineErrors});
 
   const notices = useHasNotices() && <DraftNotices />;
+  const offer = useContext(QuickEntryContext)?.offered && <UsualOffer />;
   const fill = isCount(type) && <FillCountButton />;
 
   return (
@@ -64,18 +67,21 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
         items={lines}
         keyOf={line => line.id}
         header={
-          (withHeader || notices) && (
+          (withHeader || notices || offer) && (
             <>
               {withHeader && <DraftHeader />}
               {notices}
+              {offer}
             </>
           )
         }
         footer={lines.length > 0 && fill}
         empty={
-          <NoLines type={type} message={t('editor.noGoods')}>
-            {fill}
-          </NoLines>
+          !offer && (
+            <NoLines type={type} message={t('editor.noGoods')}>
+              {fill}
+            </NoLines>
+          )
         }
         renderItem={line => (
           <GoodsLineCard

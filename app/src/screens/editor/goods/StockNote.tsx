@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useStockText} from '../../../parts/stock/useStockText';
-import {qtyIn} from '../../../sync/stockLevels';
+import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
 import {useFirstPull} from '../../../sync/useSync';
 
@@ -40,18 +40,36 @@ function Service({type}: Pick<Props, 'type'>) {
   );
 }
 
-function OnHand({type, line, warehouseId, units, headed}: Props) {
+function OnHand({line, ...props}: Props) {
+  return <StockLeft {...props} product={useProduct(line.productId).data} />;
+}
+
+interface StockLeftProps extends Omit<Props, 'line' | 'units'> {
+  product?: StockedProduct | null;
+  /** Left out while the draft has none of the product. */
+  units?: string;
+}
+
+export function StockLeft({
+  type,
+  product,
+  warehouseId,
+  units,
+  headed,
+}: StockLeftProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText} = useStockText();
-  const {data: product} = useProduct(line.productId);
   const stockKnown = useFirstPull().done;
+  if (product?.service) return <Service type={type} />;
   // An empty line of text keeps the card's height while the stock is read.
   if (!product || !stockKnown) return <Text variant="caption"> </Text>;
 
   const here = qtyIn(product.stock, warehouseId);
   const everywhere = qtyIn(product.stock);
-  const outlook = stockOutlook(type, product, units, {here, everywhere});
+  const outlook = units
+    ? stockOutlook(type, product, units, {here, everywhere})
+    : undefined;
   const shown = outlook?.qty ?? here;
   const qty = packsText(product, shown) ?? format.qty(shown);
 

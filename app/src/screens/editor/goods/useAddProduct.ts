@@ -165,5 +165,5 @@ export function useAddProduct() {
     };
   }
 
-  return {add, addApart, scan, last, creating, create};
+  return {put, add, addApart, scan, last, creating, create};
 }

@@ -14,6 +14,8 @@ import {FillCountButton} from '../goods/FillCountButton';
 import {factsOfLines} from '../goods/lineFacts';
 import {LineSheet} from '../goods/LineSheet';
 import {useAddProduct, type Adding} from '../goods/useAddProduct';
+import {BrowseButton} from '../quick/BrowseButton';
+import {UsualOffer} from '../quick/UsualOffer';
 import {GridFrame, type GridProps} from './GridFrame';
 import {outcomeOf, useGoodsRules} from './rules/useGoodsRules';
 import {usePasteRows} from './rules/usePasteRows';
@@ -105,11 +107,12 @@ function GoodsTable({adding, rateFixed}: {adding: Adding; rateFixed: boolean}) {
           <CameraPanel onScan={adding.scan} />
         </View>
       )}
-      {isCount(editor.type) && (
-        <View className="self-start px-3 pb-3">
-          <FillCountButton />
+      <View className="gap-3 px-3 pb-3">
+        <UsualOffer />
+        <View className="self-start">
+          {isCount(editor.type) ? <FillCountButton /> : <BrowseButton worded />}
         </View>
-      )}
+      </View>
     </GridTable>
   );
 }

@@ -9,6 +9,7 @@ import {useEditorTools} from '../editorContext';
 import {Parties} from '../header/DraftHeader';
 import {DraftNotices, useHasNotices} from '../header/DraftNotices';
 import {HeaderChips} from '../header/HeaderChips';
+import {QuickEntryArea} from '../quick/QuickEntryArea';
 import type {DraftCommands} from '../useDraftCommands';
 import {KeyHints} from './KeyHints';
 import {LeftOutRows} from './LeftOutRows';
@@ -62,7 +63,9 @@ export function GridFrame({
           <View className="flex-1">
             {/* After a dialog, the keys go to the grid again. */}
             <FocusArea field className="flex-1">
-              {children}
+              <QuickEntryArea post={afterTyping(commands.main)}>
+                {children}
+              </QuickEntryArea>
             </FocusArea>
             <KeyHints />
           </View>

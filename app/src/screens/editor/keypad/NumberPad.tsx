@@ -14,17 +14,24 @@ const ROWS: Key[][] = [
   ['point', '0', 'back'],
 ];
 
-export const NumberPad = memo(function NumberPad({
-  onKey,
-}: {
+const FLAT_ROWS: Key[][] = [
+  ['1', '2', '3', '4', '5', 'back'],
+  ['6', '7', '8', '9', '0', 'point'],
+];
+
+interface Props {
+  /** Two rows, which leave room for a list above. */
+  flat?: boolean;
   onKey: (key: Key) => void;
-}) {
+}
+
+export const NumberPad = memo(function NumberPad({flat, onKey}: Props) {
   const {t} = useTranslation();
   const {decimalSign} = useFormat();
 
   return (
     <View role="group" aria-label={t('editor.keypad.name')} className="gap-2">
-      {ROWS.map(row => (
+      {(flat ? FLAT_ROWS : ROWS).map(row => (
         <View key={row[0]} className="flex-row gap-2">
           {row.map(key => (
             <Tap

@@ -1,0 +1,20 @@
+export const quick = {
+  title: 'Add products',
+  browse: 'Browse products',
+  search: 'Search all products',
+  add: 'Add {{name}}',
+  change: 'Change the quantity of {{name}}',
+  addUnit: 'Add a line in another unit: {{unit}}',
+  hint: 'Choose a product, then type how many.',
+  notAQuantity: 'Type a quantity, such as 12.',
+  noProducts: 'There are no products yet.',
+  noneInGroup: 'This group has no products. Choose another, or search.',
+  usual: {
+    title: 'Their usual',
+    pick: 'Pick from it',
+    addAll: 'Add all',
+    added_one: '{{count}} line added',
+    added_other: '{{count}} lines added',
+    allOn: 'All of their usual has been added already.',
+  },
+};

@@ -1,0 +1,127 @@
+import type {Product} from '@stockslip/core/records/schemas';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View, type TextInput} from 'react-native';
+import {Text} from '../../../components/basics/Text';
+import type {Action} from '../../../components/buttons/action';
+import {Button} from '../../../components/buttons/Button';
+import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {useWide} from '../../../hooks/useLayout';
+import {useStableHandler} from '../../../hooks/useStableHandler';
+import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
+import {HandheldScanner} from '../../../parts/scanning/HandheldScanner';
+import {useScanQueue} from '../../../parts/scanning/useScanQueue';
+import {useCatalogue} from '../../../sync/useCatalogue';
+import {TotalBar} from '../checkout/TotalBar';
+import {useAddProduct} from '../goods/useAddProduct';
+import {splitScan} from '../grid/typing/scanInCell';
+import {Browser} from './Browser';
+import {PickedProduct} from './ProductRow';
+import {QtyPad} from './QtyPad';
+import type {Start} from './quickContext';
+import {usePicking} from './usePicking';
+import type {UsualPortions} from './useUsual';
+
+interface Props {
+  start: Start;
+  usual: UsualPortions;
+  post: Action;
+  onClose: () => void;
+}
+
+const EAN_LENGTH = 13;
+
+/** A list of products in which quantities are set, with the keypad and the running total. */
+export function QuickEntry({start, usual, post, onClose}: Props) {
+  'use memo';
+  const {t} = useTranslation();
+  const wide = useWide();
+  const catalogue = useCatalogue();
+  const adding = useAddProduct();
+  const {picked, lastChosen, picking} = usePicking(adding);
+  const searchField = useRef<TextInput>(null);
+
+  const scan = useStableHandler((code: string) => {
+    picking.leave();
+    return adding.scan(code);
+  });
+  const queueScan = useScanQueue(scan, {announce: true});
+
+  // A scanner types into whichever field has the focus.
+  const enter = useStableHandler(async (text: string) => {
+    const burst = text.length > EAN_LENGTH ? text.slice(-EAN_LENGTH) : '';
+    const {own, code} = await splitScan({text, burst}, 'qty', async some =>
+      Boolean(await catalogue.findByCode(some)),
+    );
+    if (code && own) picking.typeIn(own);
+    if (code) void queueScan(code);
+    searchField.current?.focus();
+  });
+
+  const create = useStableHandler((name: string) => adding.create({name}));
+  const created = (product: Product) =>
+    adding.add(product).then(({line}) => picking.pick(product, line?.id));
+
+  const finish = (then?: () => unknown) => () =>
+    picking.inTurn(() => {
+      onClose();
+      then?.();
+    });
+
+  const pad = picked && (
+    <QtyPad picked={picked} picking={picking} onEnter={enter} />
+  );
+  const total = <TotalBar withPayment={false} />;
+  const buttons = (
+    <ButtonRow>
+      <Button label={t('common.done')} variant="secondary" onPress={finish()} />
+      <Button label={post.label} onPress={finish(post.onPress)} />
+    </ButtonRow>
+  );
+
+  return (
+    <View className={wide ? 'flex-1 flex-row' : 'flex-1'}>
+      <PickedProduct value={picked?.product.id}>
+        <Browser
+          start={start}
+          usual={usual}
+          lastChosen={lastChosen}
+          picking={picking}
+          searchField={searchField}
+          onScan={scan}
+          onCreate={create}
+        />
+      </PickedProduct>
+      {wide ? (
+        <View className="w-72 gap-3 border-l border-line px-4 pb-4">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="flex-1"
+            tabIndex={0}
+          >
+            {pad || <Text tone="muted">{t('quick.hint')}</Text>}
+          </ScrollView>
+          {total}
+          {buttons}
+        </View>
+      ) : (
+        <View className="gap-2 border-t border-line px-4 pb-3 pt-2">
+          {pad}
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <View className="shrink grow-[9]">{total}</View>
+            <View className="grow">{buttons}</View>
+          </View>
+        </View>
+      )}
+      <HandheldScanner onScan={scan} />
+      {adding.creating && (
+        <QuickProductSheet
+          visible
+          {...adding.creating}
+          onCreated={created}
+          onClose={() => adding.create(undefined)}
+        />
+      )}
+    </View>
+  );
+}

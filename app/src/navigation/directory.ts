@@ -116,6 +116,11 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     'settings.categories',
     holding('editCategories', 'seeEverything'),
   ),
+  ProductGroups: setting(
+    'product-groups',
+    'groups.title',
+    holding('editProducts', 'seeEverything'),
+  ),
   EntryConfig: setting('entry', 'settings.entry', owners),
   Tax: setting('tax', 'tax.title', holding('seeFunds')),
   ScaleLabels: setting('scale-labels', 'scanning.scale.title', owners),

@@ -38,6 +38,7 @@ export type ScreenParams = {
   Warehouses: undefined;
   Accounts: undefined;
   Categories: undefined;
+  ProductGroups: undefined;
   EntryConfig: undefined;
 
   Members: Views['Members'] | undefined;

@@ -7,8 +7,10 @@ import {FILTERS, SORTS} from '@stockslip/core/reports/columns';
 import {ACCOUNTING_PRESETS, PRESETS} from '@stockslip/core/reports/periods';
 import {warningKind} from '@stockslip/core/warnings/warnings';
 import {z} from 'zod';
+import {NO_GROUP} from '../sync/search';
 
 const q = z.string().max(TEXT_LIMITS.name);
+const groupId = z.union([z.literal(NO_GROUP), id]);
 
 /** Where rows lead to several kinds of screen, `at` is the address of the open one's. */
 const anyRow = {open: z.string(), at: z.string()};
@@ -31,12 +33,14 @@ export const views = {
   Products: view({
     q,
     show: z.literal('inactive'),
+    groupId,
     ...sortQuery(listSorts.products),
     open: id,
   }),
   Stock: view({
     q,
     show: z.union([z.literal('low'), id]),
+    groupId,
     ...sortQuery(listSorts.products),
     open: id,
   }),

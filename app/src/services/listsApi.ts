@@ -7,6 +7,8 @@ export const {
   useUpdateAccountMutation,
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
+  useCreateProductGroupMutation,
+  useUpdateProductGroupMutation,
   useUpdateEntryConfigMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -16,6 +18,8 @@ export const {
     updateAccount: mutation(build, 'updateAccount', ['Reports']),
     createCategory: mutation(build, 'createCategory'),
     updateCategory: mutation(build, 'updateCategory', ['Reports']),
+    createProductGroup: mutation(build, 'createProductGroup'),
+    updateProductGroup: mutation(build, 'updateProductGroup', ['Reports']),
     updateEntryConfig: mutation(build, 'updateEntryConfig'),
   }),
 });

@@ -22,6 +22,7 @@ import {InspectionScreen} from '../screens/inspection/InspectionScreen';
 import {AccountsScreen} from '../screens/lists/AccountsScreen';
 import {CategoriesScreen} from '../screens/lists/CategoriesScreen';
 import {EntryConfigScreen} from '../screens/lists/EntryConfigScreen';
+import {ProductGroupsScreen} from '../screens/lists/ProductGroupsScreen';
 import {WarehousesScreen} from '../screens/lists/WarehousesScreen';
 import {MemberDetailScreen} from '../screens/members/MemberDetailScreen';
 import {MemberFormScreen} from '../screens/members/MemberFormScreen';
@@ -72,6 +73,7 @@ export const screens: {
   Warehouses: WarehousesScreen,
   Accounts: AccountsScreen,
   Categories: CategoriesScreen,
+  ProductGroups: ProductGroupsScreen,
   EntryConfig: EntryConfigScreen,
   Members: MembersScreen,
   MemberDetail: MemberDetailScreen,

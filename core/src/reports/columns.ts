@@ -82,6 +82,7 @@ export const FILTERS = [
   'warehouseId',
   'partnerId',
   'productId',
+  'groupId',
   'salespersonId',
   'accountId',
   'categoryId',

@@ -72,7 +72,7 @@ const asOfOneDay = {...books, preset: 'today', snapshot: true} as const;
 
 const topTen = {
   preset: 'today',
-  filters: ['warehouseId', 'partnerId'],
+  filters: ['warehouseId', 'partnerId', 'groupId'],
   subjects: ['product'],
   figures: ['qty', 'amount'],
   headline: 'amount',
@@ -129,7 +129,7 @@ const statement = {
 const held = {
   ...asOfOneDay,
   roles: ['warehouse', 'bookkeeper'],
-  filters: ['warehouseId', 'productId'],
+  filters: ['warehouseId', 'groupId', 'productId'],
   figures: ['qty', 'value'],
   headline: 'value',
   sorting: most('value'),
@@ -172,7 +172,13 @@ export const reports = defineReports({
   'sales-detail': {
     ...daily,
     group: 'sales',
-    filters: ['partnerId', 'productId', 'salespersonId', 'warehouseId'],
+    filters: [
+      'partnerId',
+      'groupId',
+      'productId',
+      'salespersonId',
+      'warehouseId',
+    ],
     side: 'receivable',
     subjects: ['product', 'date', 'document', 'partner'],
     figures: ['qty', 'amount', 'cost', 'profit'],
@@ -183,7 +189,13 @@ export const reports = defineReports({
   'product-ranking': {
     ...books,
     group: 'sales',
-    filters: ['partnerId', 'productId', 'salespersonId', 'warehouseId'],
+    filters: [
+      'partnerId',
+      'groupId',
+      'productId',
+      'salespersonId',
+      'warehouseId',
+    ],
     side: 'receivable',
     subjects: ['product'],
     figures: ['qty', 'amount', 'cost', 'profit'],
@@ -287,7 +299,7 @@ export const reports = defineReports({
     ...books,
     group: 'stock',
     roles: ['warehouse', 'bookkeeper'],
-    filters: ['partnerId', 'productId', 'warehouseId'],
+    filters: ['partnerId', 'groupId', 'productId', 'warehouseId'],
     side: 'payable',
     subjects: ['product', 'date', 'document', 'partner'],
     figures: ['qty', 'amount'],
@@ -299,7 +311,7 @@ export const reports = defineReports({
   'count-differences': {
     ...books,
     group: 'stock',
-    filters: ['warehouseId', 'productId'],
+    filters: ['warehouseId', 'groupId', 'productId'],
     subjects: ['product', 'date', 'document', 'warehouse'],
     figures: ['qty', 'value'],
     headline: 'value',

@@ -110,6 +110,7 @@ function titleOf(title: ReportTitle, language: Language) {
     warehouseId: subjects.warehouse,
     partnerId: side ? words.partners[side] : subjects.partner,
     productId: subjects.product,
+    groupId: words.group,
     salespersonId: words.salesperson,
     accountId: subjects.account,
     categoryId: subjects.category,

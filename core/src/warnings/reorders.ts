@@ -3,9 +3,10 @@ import {MOST_LINES} from '../documents/input';
 import {dec, fixed, isZero, ONE, ZERO} from '../numbers/decimal';
 import {basePack, findUnit} from '../records/packs';
 import type {Product} from '../records/schemas';
+import {usualUnit} from '../records/usualUnits';
 
 export const reorder = z.object({
-  /** The last supplier, or null for products never bought from one. */
+  /** The usual supplier, or else the last. Null for products that have neither. */
   partnerId: z.string().nullable(),
   lines: z.array(
     z.object({
@@ -38,15 +39,19 @@ export interface LowStock {
   product: Pick<
     Required<Product>,
     'id' | 'unit' | 'packs' | 'costPrice' | 'minStock' | 'maxStock'
-  >;
+  > &
+    Partial<Pick<Product, 'supplierId' | 'purchaseUnit'>>;
   /** The total in stock. */
   qty: string;
   last: LastPurchase | null;
 }
 
-/** As it was last bought, or in its own unit if that pack has since changed. */
+/** As it was last bought, or in its own unit if that pack has since changed. One never bought comes in its usual unit. */
 function termsOf({product, last}: LowStock) {
-  if (!last) return {...basePack(product), price: product.costPrice};
+  if (!last) {
+    const usual = usualUnit(product, 'purchase');
+    return {...usual, price: dec(product.costPrice).times(usual.factor)};
+  }
   const pack = findUnit(product, last.unit);
   if (pack && dec(pack.factor).eq(last.factor)) return last;
   return {...basePack(product), price: dec(last.price).div(last.factor)};
@@ -62,12 +67,13 @@ function qtyToBuy({product, qty}: LowStock, factor: string) {
   return fitting.div(factor).plus(short ? ONE : ZERO);
 }
 
-/** One purchase for each last supplier, or more where one document cannot hold the lines. */
+/** One purchase for each supplier, or more where one document cannot hold the lines. */
 export function planReorders(shortages: Iterable<LowStock>): Reorder[] {
   const reorders: Reorder[] = [];
   const open = new Map<string | null, Reorder>();
   for (const shortage of shortages) {
-    const partnerId = shortage.last?.partnerId ?? null;
+    const partnerId =
+      shortage.product.supplierId ?? shortage.last?.partnerId ?? null;
     let reorder = open.get(partnerId);
     if (!reorder || reorder.lines.length === MOST_LINES) {
       reorder = {partnerId, lines: []};

@@ -7,6 +7,7 @@ import {
 import type {ReportRequest} from '@stockslip/core/reports/request';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
+import {isInGroup} from '../records/productGroups';
 
 export type Sql = RawBuilder<unknown>;
 
@@ -36,10 +37,11 @@ type Columns = Partial<Record<Filter, string>>;
 
 export function matching({companyId, filters}: ReportScope, columns: Columns) {
   const narrowed = FILTERS.flatMap(filter => {
-    const column = columns[filter];
-    return column && filters[filter]
-      ? sql`${sql.ref(column)} = ${filters[filter]}`
-      : [];
+    const [column, id] = [columns[filter], filters[filter]];
+    if (!column || !id) return [];
+    return filter === 'groupId'
+      ? isInGroup(column, companyId, id)
+      : sql`${sql.ref(column)} = ${id}`;
   });
   return sql.join([sql`company_id = ${companyId}`, ...narrowed], sql` and `);
 }

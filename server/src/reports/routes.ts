@@ -1,5 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import {refuseProblems} from '@stockslip/core/checks/refusal';
+import {groupTree} from '@stockslip/core/records/productGroups';
 import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
 import {periodBefore} from '@stockslip/core/reports/periods';
 import {profitStatement} from '@stockslip/core/reports/profitStatement';
@@ -12,6 +13,7 @@ import type {Context} from '../context';
 import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
 import {FILTERED} from '../http/filters';
+import {readGroups} from '../records/productGroups';
 import {sheetDownload} from '../spreadsheets/download';
 import type {ReportScope} from './query';
 import {readAtOnce, readPage, readWhole} from './read';
@@ -35,6 +37,11 @@ async function readFilterNames(
       .executeTakeFirst();
     names[filter] = record?.name;
   }
+  // A sub-group's own name may be only "Other".
+  if (ids.groupId)
+    names.groupId = groupTree(await readGroups(db, companyId)).labelOf(
+      ids.groupId,
+    );
   return names;
 }
 

@@ -45,7 +45,12 @@ const lastPurchaseWhere = (supplier: RawBuilder<unknown>) => sql`(
   order by e.date desc, (${sql.raw(turnIn('e'))}, e.seq, e.line_no) desc limit 1
 )`;
 
+const usualSupplier = sql<string | null>`(
+  select id from partners
+  where company_id = p.company_id and id = p.supplier_id and active and kind <> 'customer')`;
+
 const lastPurchase = sql<LastPurchase | null>`coalesce(
+  case when p.supplier_id is not null then ${lastPurchaseWhere(sql`s.id = p.supplier_id`)} end,
   ${lastPurchaseWhere(sql`s.id is not null`)}, ${lastPurchaseWhere(sql`true`)})`;
 
 export async function readShortages(
@@ -60,6 +65,7 @@ export async function readShortages(
         .onRef('p.id', '=', 'w.refId'),
     )
     .select(['p.id', 'unit', 'packs', 'costPrice', 'minStock', 'maxStock'])
+    .select(['purchaseUnit', usualSupplier.as('supplierId')])
     .select([totalHeld.as('qty'), lastPurchase.as('last')])
     .where('w.companyId', '=', companyId)
     .where(sql<boolean>`w.kind = 'low_stock' and not w.resolved`)

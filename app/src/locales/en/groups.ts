@@ -8,4 +8,11 @@ export const groups = {
   shelf: 'Shelf',
   saleUnit: 'Usually sold by',
   purchaseUnit: 'Usually bought by',
+  noParent: 'No other group',
+  settingsNote: 'Browse, count and report by kind of goods',
+  placing: 'Where it belongs',
+  addPlacing: 'Add a supplier or shelf',
+  shelfExample: 'e.g. A3',
+  onShelf: 'Shelf {{shelf}}',
+  noneHeld: 'The books show no stock of {{group}} in {{name}}.',
 };

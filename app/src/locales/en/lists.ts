@@ -47,6 +47,15 @@ export const lists = {
     expense: 'Expenses',
     income: 'Income',
   },
+  groups: {
+    title: 'Product groups',
+    create: 'Create a group',
+    new: 'New group',
+    edit: 'Edit group',
+    none: 'No groups yet',
+    about:
+      'Groups such as Drinks, with sub-groups such as Soft drinks, narrow your products, stock, counts and reports. Choose a product’s group on its form.',
+  },
   entry: {
     title: 'Entry configuration',
     about:

@@ -53,6 +53,15 @@ export const lists: Translation<typeof source> = {
     expense: 'Gastos',
     income: 'Ingresos',
   },
+  groups: {
+    title: 'Familias de productos',
+    create: 'Crear una familia',
+    new: 'Nueva familia',
+    edit: 'Editar familia',
+    none: 'Aún no hay familias',
+    about:
+      'Las familias, como Bebidas, y sus subfamilias, como Refrescos, filtran tus productos, existencias, recuentos e informes. Elige la familia de un producto en su ficha.',
+  },
   entry: {
     title: 'Configuración de documentos',
     about:

@@ -49,6 +49,15 @@ export const lists: Translation<typeof source> = {
     expense: '支出',
     income: '收入',
   },
+  groups: {
+    title: '商品分类',
+    create: '创建分类',
+    new: '新建分类',
+    edit: '编辑分类',
+    none: '还没有分类',
+    about:
+      '分类（如饮料）及其子分类（如汽水）可用于筛选商品、库存、盘点和报表。请在商品资料中选择它的分类。',
+  },
   entry: {
     title: '录单配置',
     about: '每种单据的默认值和必填项，对全公司生效。',

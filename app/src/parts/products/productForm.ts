@@ -48,6 +48,11 @@ export const productValues = (product: Partial<Product>): ProductValues => ({
   maxStock: qtyAsTyped(product.maxStock),
   taxRateId: product.taxRateId ?? null,
   service: product.service ?? false,
+  groupId: product.groupId ?? null,
+  supplierId: product.supplierId ?? null,
+  shelf: product.shelf ?? null,
+  saleUnit: product.saleUnit ?? null,
+  purchaseUnit: product.purchaseUnit ?? null,
   packs: (product.packs ?? []).map(pack => ({
     ...pack,
     factor: qtyAsTyped(pack.factor) ?? '',

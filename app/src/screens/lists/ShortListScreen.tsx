@@ -21,7 +21,7 @@ import {useFirstPull, usePull} from '../../sync/useSync';
 import type {EditSheetProps} from './useSheetForm';
 
 interface Props<Fields, Item> {
-  list: 'warehouses' | 'accounts' | 'categories';
+  list: 'warehouses' | 'accounts' | 'categories' | 'groups';
   icon: IconName;
   records: Item[];
   /** Whether this user may create, rename and deactivate them. */

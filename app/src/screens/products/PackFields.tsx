@@ -1,4 +1,5 @@
 import {MOST_PACKS} from '@stockslip/core/records/schemas';
+import {USUAL_UNITS} from '@stockslip/core/records/usualUnits';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +12,7 @@ import type {ProductControl} from '../../parts/products/productForm';
 import {ScannedField} from '../../parts/records/ScannedField';
 import {useScaleLabels} from '../../parts/scanning/useScaleLabels';
 import {usePriceNote} from '../../parts/tax/usePriceNote';
+import {UsualUnitField} from './UsualUnitField';
 
 const BLANK_PACK = {
   unit: '',
@@ -101,6 +103,14 @@ export function PackFields({control}: {control: ProductControl}) {
           control={control}
           index={index}
           onRemove={() => remove(index)}
+        />
+      ))}
+      {USUAL_UNITS.map(name => (
+        <UsualUnitField
+          key={name}
+          control={control}
+          name={name}
+          cards={fields}
         />
       ))}
       {fields.length < MOST_PACKS && (

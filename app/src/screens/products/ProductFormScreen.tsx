@@ -21,10 +21,12 @@ import {
   useRemoveProductPhotoMutation,
   useSetProductPhotoMutation,
 } from '../../services/productsApi';
+import {useProductGroups} from '../../sync/useProductGroups';
 import {useProduct} from '../../sync/useRecords';
 import {useStoreSaved} from '../../sync/useSync';
 import {PackFields} from './PackFields';
 import {PhotoField, type PhotoChange} from './PhotoField';
+import {PlacingFields} from './PlacingFields';
 import {StockFields} from './StockFields';
 
 function useSavePhoto() {
@@ -60,12 +62,23 @@ function ProductEditor({
     },
   });
   const {control} = form;
+  const [asked, setAsked] = useState(
+    Boolean(product.groupId ?? product.supplierId ?? product.shelf),
+  );
+  // A shop with no groups is not asked where a product belongs, unless it asks.
+  const placed = useProductGroups().top.length > 0 || asked;
+  const askToPlace = {
+    label: t('groups.addPlacing'),
+    icon: 'file-tray-stacked-outline',
+    onPress: () => setAsked(true),
+  } as const;
 
   return (
     <Screen
       title={title}
       unsaved={form.unsaved || (photo !== undefined && !form.busy)}
       span="page"
+      menu={placed ? undefined : [askToPlace]}
       footer={<SaveButton form={form} />}
     >
       <Columns>
@@ -83,6 +96,7 @@ function ProductEditor({
           </Section>
         </>
         <>
+          {placed && <PlacingFields control={control} />}
           <StockFields control={control} wasService={product.service} />
           <Section title={t('products.packs')}>
             <PackFields control={control} />

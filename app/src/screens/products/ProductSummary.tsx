@@ -19,6 +19,8 @@ import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
 import {useStockText} from '../../parts/stock/useStockText';
 import {usePriceNote} from '../../parts/tax/usePriceNote';
 import type {StockedProduct} from '../../sync/stockLevels';
+import {useProductGroups} from '../../sync/useProductGroups';
+import {usePartner} from '../../sync/useRecords';
 
 export function ProductSummary({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
@@ -27,6 +29,8 @@ export function ProductSummary({product}: {product: StockedProduct}) {
   const priceNote = usePriceNote();
   const tax = useTax();
   const heldQty = useHeldQty();
+  const groups = useProductGroups();
+  const supplier = usePartner(product.supplierId).data;
   const {unit, stock, costPrice, minStock, maxStock} = product;
   const total = heldQty(product);
 
@@ -94,6 +98,11 @@ export function ProductSummary({product}: {product: StockedProduct}) {
             tax.on && tax.labelOf(product.taxRateId),
           ],
           [t('products.barcode'), product.barcode],
+          [t('groups.one'), groups.labelOf(product.groupId)],
+          [t('groups.supplier'), supplier?.name],
+          [t('groups.shelf'), product.shelf],
+          [t('groups.saleUnit'), product.saleUnit],
+          [t('groups.purchaseUnit'), product.purchaseUnit],
           [t('products.minStock'), minStock && withUnit(minStock, unit)],
           [t('products.maxStock'), maxStock && withUnit(maxStock, unit)],
         ]}

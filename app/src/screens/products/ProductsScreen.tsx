@@ -12,6 +12,7 @@ import {Screen} from '../../components/screen/Screen';
 import {useFormat} from '../../hooks/useFormat';
 import {useWide} from '../../hooks/useLayout';
 import type {ScreenProps} from '../../navigation/types';
+import {GroupFilter} from '../../parts/groups/GroupFilter';
 import {idOf, sortable} from '../../parts/lists/listTable';
 import {useDetail} from '../../parts/lists/useDetail';
 import {useView} from '../../parts/lists/useView';
@@ -45,12 +46,12 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
   const wide = useWide();
   const [view, change] = useView(route.params);
   const detail = useDetail(view, change, 'ProductDetail');
-  const {q = '', show, sort, order} = view;
+  const {q = '', show, groupId, sort, order} = view;
   const active = show !== 'inactive';
-  const search = useProductSearch({q, active, sort, order});
+  const search = useProductSearch({q, active, groupId, sort, order});
   const noProducts = !useRecordCounts().data?.products;
 
-  const filter = {q, active};
+  const filter = {q, active, groupId};
   const ticking = useTicking();
   const {ticked} = ticking;
   const forTicked = useTickedActions(active);
@@ -107,6 +108,11 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
               value={active}
               onChange={on => change({show: on ? undefined : 'inactive'})}
             >
+              <GroupFilter
+                offersNone
+                value={groupId}
+                onChange={to => change({groupId: to})}
+              />
               {select && !wide && (
                 <Chip {...select} selected={Boolean(ticked)} />
               )}

@@ -9,6 +9,7 @@ import type {ListTableProps} from '../../parts/lists/listTable';
 import {useProductColumns} from '../../parts/products/useProductColumns';
 import type {ProductFilter} from '../../sync/search';
 import type {StockedProduct} from '../../sync/stockLevels';
+import {useProductGroups} from '../../sync/useProductGroups';
 import {useProductActions} from './useProductActions';
 import {useProductCount} from './useProductCount';
 
@@ -23,6 +24,7 @@ export function ProductsTable({filter, ...list}: Props) {
   const counted = useCount();
   const format = useFormat();
   const tax = useTax();
+  const groups = useProductGroups();
   const seesCost = usePermissions().can('seeCost');
   const actionsOf = useProductActions();
   const {code, name, unit, qtyIn} = useProductColumns();
@@ -40,6 +42,14 @@ export function ProductsTable({filter, ...list}: Props) {
   const columns: Columns<StockedProduct> = [
     code,
     name,
+    groups.top.length > 0 && {
+      key: 'group',
+      title: t('groups.one'),
+      kind: 'words',
+      text: ({groupId}) => groups.labelOf(groupId),
+      tone: () => 'muted',
+      spare: 4,
+    },
     {
       key: 'barcode',
       title: t('products.barcode'),

@@ -2,7 +2,7 @@ import type {Catalogue} from '../../sync/catalogue';
 import type {ProductFilter} from '../../sync/search';
 import {useTotals} from '../../sync/useTotals';
 
-const COUNTED = ['products'] as const;
+const COUNTED = ['products', 'productGroups'] as const;
 const countOf = (catalogue: Catalogue, filter: ProductFilter) =>
   catalogue.countProducts(filter);
 

@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../navigation/types';
 import {joinNotes} from '../../parts/records/joinNotes';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
+import {useProductGroups} from '../../sync/useProductGroups';
 
 const PRODUCTS = ['products'] as const;
 const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
@@ -19,6 +20,7 @@ export function OptionalFeatures() {
   const {scaleLabels} = useSession().company;
   const {can} = usePermissions();
   const tax = useTax();
+  const groups = useProductGroups().top;
   // A shop with no barcode that a scale could have printed is not asked about one.
   const mayHaveScale =
     useLiveRead(PRODUCTS, hasOwnLabels).data || scaleLabels !== 'none';
@@ -38,6 +40,14 @@ export function OptionalFeatures() {
               : t('tax.off')
           }
           onPress={() => navigate('Tax')}
+        />
+      )}
+      {(can('editProducts') || (can('seeEverything') && groups.length > 0)) && (
+        <SettingsRow
+          icon="albums-outline"
+          label={t('groups.title')}
+          value={t('groups.settingsNote')}
+          onPress={() => navigate('ProductGroups')}
         />
       )}
       {can('editProducts') && (

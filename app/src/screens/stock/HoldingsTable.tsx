@@ -52,6 +52,14 @@ export function HoldingsTable({filter, ...list}: Props) {
   const columns: Columns<StockedProduct> = [
     code,
     name,
+    Boolean(list.items?.some(({shelf}) => shelf)) && {
+      key: 'shelf',
+      title: t('groups.shelf'),
+      kind: 'fact',
+      text: ({shelf}) => shelf,
+      tone: () => 'muted',
+      spare: 4,
+    },
     {
       key: 'status',
       title: t('documents.filters.status'),

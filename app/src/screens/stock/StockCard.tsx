@@ -55,6 +55,7 @@ export const StockCard = memo(function StockCard({
           subtitle={joinNotes(
             product.code,
             product.spec,
+            product.shelf && t('groups.onShelf', {shelf: product.shelf}),
             qty && packsText(product, qty),
           )}
           badge={<StockBadge product={product} />}

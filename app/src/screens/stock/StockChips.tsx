@@ -1,4 +1,5 @@
 import type {Warehouse} from '@stockslip/core/records/schemas';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 
@@ -10,6 +11,8 @@ interface Props {
   /** ALL, LOW or a warehouse's id. */
   value: string;
   onChange: (value: string) => void;
+  /** Further chips, before these. */
+  children?: ReactNode;
 }
 
 export function StockChips({warehouses, ...props}: Props) {

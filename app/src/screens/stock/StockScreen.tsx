@@ -7,6 +7,7 @@ import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useWide} from '../../hooks/useLayout';
 import type {ScreenProps} from '../../navigation/types';
+import {GroupFilter} from '../../parts/groups/GroupFilter';
 import {idOf, sortable} from '../../parts/lists/listTable';
 import {useDetail} from '../../parts/lists/useDetail';
 import {useView} from '../../parts/lists/useView';
@@ -29,7 +30,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
   const wide = useWide();
   const [view, change] = useView(route.params);
   const {open, opened} = useDetail(view, change, 'ProductDetail');
-  const {q = '', show: chip, sort, order} = view;
+  const {q = '', show: chip, groupId, sort, order} = view;
   /** Null once the user has closed a card. Until they touch one, a lone result is open. */
   const [chosenId, setChosenId] = useState<string | null>();
 
@@ -40,6 +41,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
     q,
     heldIn,
     low,
+    groupId,
     goodsOnly: true,
     active: low || 'orHolding',
   } as const;
@@ -51,7 +53,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
 
   function empty() {
     if (noProducts) return <NoProducts />;
-    if (q.trim()) return <NoMatches q={q} />;
+    if (q.trim() || (groupId && !low)) return <NoMatches q={q} />;
     return low ? (
       <EmptyState
         icon="checkmark-circle-outline"
@@ -88,7 +90,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
               setChosenId(undefined);
             }}
             onFound={({id, code}) => {
-              change({q: code, show: undefined, open: id});
+              change({q: code, show: undefined, groupId: undefined, open: id});
               setChosenId(id);
             }}
           />
@@ -99,7 +101,12 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
               warehouses={warehouses}
               value={heldIn ?? (low ? LOW : ALL)}
               onChange={to => change({show: to === ALL ? undefined : to})}
-            />
+            >
+              <GroupFilter
+                value={groupId}
+                onChange={to => change({groupId: to})}
+              />
+            </StockChips>
           )
         }
       />

@@ -96,6 +96,7 @@ export const en = {
   costOfSales: 'Cost of sales',
   correction: 'Cost correction',
   total: 'Total',
+  group: 'Group',
   salesperson: 'Salesperson',
   currency: 'Currency',
   dates: 'Dates',

@@ -94,6 +94,7 @@ export const es: ReportWords = {
   costOfSales: 'Coste de ventas',
   correction: 'Ajuste de coste',
   total: 'Total',
+  group: 'Familia',
   salesperson: 'Vendedor',
   currency: 'Moneda',
   dates: 'Fechas',

@@ -94,6 +94,7 @@ export const zh: ReportWords = {
   costOfSales: '销售成本',
   correction: '成本调整',
   total: '合计',
+  group: '分类',
   salesperson: '经手人',
   currency: '币种',
   dates: '期间',

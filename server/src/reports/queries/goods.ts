@@ -20,6 +20,7 @@ import {
 
 const byEntry = {
   productId: 'product_id',
+  groupId: 'product_id',
   warehouseId: 'warehouse_id',
   partnerId: 'partner_id',
   salespersonId: 'staff_id',

@@ -12,16 +12,18 @@ import {usePartner, useProduct} from '../../../sync/useRecords';
 
 const KINDS = {receivable: 'customer', payable: 'supplier'} as const;
 
+type RecordFilter = Exclude<Filter, 'groupId'>;
+
 interface Props {
   report: ReportDefinition;
-  filter: Filter;
+  filter: RecordFilter;
   id: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
 /** What a filter can be set to. Partners and products are searched for, so here they have only the chosen one. */
 function useChoices(
-  filter: Filter,
+  filter: RecordFilter,
   id: string | null,
   categoryKind = 'expense',
 ) {
@@ -29,7 +31,7 @@ function useChoices(
   const {labelOf} = useTax();
   const partner = usePartner(filter === 'partnerId' ? id : null).data;
   const product = useProduct(filter === 'productId' ? id : null).data;
-  const choices: Record<Filter, readonly {id: string; name: string}[]> = {
+  const choices: Record<RecordFilter, readonly {id: string; name: string}[]> = {
     warehouseId: warehouses,
     accountId: accounts,
     salespersonId: staff,

@@ -3,6 +3,7 @@ import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {ChipRow} from '../../../components/choices/ChipRow';
+import {GroupFilter} from '../../../parts/groups/GroupFilter';
 import {DatesChip} from '../../../parts/reports/DatesChip';
 import {ReportFilter} from './ReportFilter';
 import type {Dates} from './usePeriod';
@@ -52,15 +53,22 @@ export function Toolbar({report, dates, filters, onFilter}: Props) {
       {filtered && (
         <ChipRow label={t('reports.filters')}>
           {datesChip}
-          {report.filters.map(filter => (
-            <ReportFilter
-              key={filter}
-              report={report}
-              filter={filter}
-              id={filters[filter]}
-              onChange={id => onFilter({...filters, [filter]: id})}
-            />
-          ))}
+          {report.filters.map(filter => {
+            const id = filters[filter];
+            const onChange = (to?: string) =>
+              onFilter({...filters, [filter]: to});
+            return filter === 'groupId' ? (
+              <GroupFilter key={filter} value={id} onChange={onChange} />
+            ) : (
+              <ReportFilter
+                key={filter}
+                report={report}
+                filter={filter}
+                id={id}
+                onChange={onChange}
+              />
+            );
+          })}
         </ChipRow>
       )}
     </>

@@ -3,6 +3,7 @@ import {serveActivity} from './activity/routes';
 import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
+import {serveBills} from './bills/routes';
 import {serveBooks} from './books/routes';
 import {HOUR, type Clock} from './clock';
 import {serveCompanies} from './companies/routes';
@@ -43,6 +44,7 @@ const AREAS = [
   serveSync,
   serveWarnings,
   serveDocuments,
+  serveBills,
   serveHandover,
   serveBooks,
   serveReports,

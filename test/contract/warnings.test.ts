@@ -93,8 +93,9 @@ onBothServers((server, testOnPostgres) => {
     expect(await overdue()).toBeUndefined();
     await shop.void(receipt);
     expect(await overdue()).toBe('80.00');
+    // A bill keeps the due date that it was printed with.
     await setTerms({creditDays: null});
-    expect(await overdue()).toBeUndefined();
+    expect(await overdue()).toBe('80.00');
   });
 
   test('a debt falls overdue when the company’s day turns, with nothing posted', async () => {

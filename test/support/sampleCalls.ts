@@ -130,6 +130,13 @@ export function sampleCalls(
       query: {...range, partnerId: ids.customer, sourceId: ids.sale},
     }),
     call('listReturnable', either(SALES, BOOKS), at(ids.sale)),
+    call('listSettlers', either(SALES, BOOKS), at(ids.sale)),
+    call('listSettlers', BOOKS, at(ids.purchase)),
+    call('listOpenBills', either(SALES, BOOKS), at(ids.customer)),
+    call('listOpenBills', BOOKS, at(ids.supplier, {query: {side: 'payable'}})),
+    call('listBillsToKeep', either(SALES, BOOKS), {
+      query: {partnerIds: `${ids.customer},${ids.supplier}`},
+    }),
     call('getBought', either(SALES, BOOKS), {
       query: {partnerId: ids.customer, productId: ids.product},
     }),

@@ -33,6 +33,10 @@ export function useErrorText() {
           return t(`errors.codes.${failure.code}`, {
             names: someNames(failure.products.map(({name}) => name)),
           });
+        case 'over_settled':
+          return t('errors.codes.over_settled', {
+            numbers: someNames(failure.bills.map(({number}) => number)),
+          });
         case 'has_returns':
           return t('errors.codes.has_returns', {
             numbers: someNames(failure.numbers),

@@ -48,6 +48,7 @@ export const FIELD_KINDS = {
   creditLimit: 'price',
   openingReceivable: 'price',
   openingPayable: 'price',
+  openingDate: 'day',
   openingBalance: 'price',
   cardNo: 'text',
   holder: 'text',

@@ -17,6 +17,7 @@ export const MARKS = [
   'other_rate',
   'waited_rate',
   'other_name',
+  'bill_gone',
   'opening_changed',
 ] as const;
 export type ActivityMark = (typeof MARKS)[number];
@@ -46,7 +47,13 @@ export function documentMarks(
     records,
     source,
     replaced,
-  }: {records: RecordLookup; source?: Earlier; replaced?: Earlier},
+    lostNames,
+  }: {
+    lostNames?: boolean;
+    records: RecordLookup;
+    source?: Earlier;
+    replaced?: Earlier;
+  },
 ) {
   const {type, date, createdAt, waitedSince, salespersonId, lines} = document;
   const {returns, line, side} = documentTypes[type];
@@ -67,6 +74,7 @@ export function documentMarks(
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
+    bill_gone: lostNames,
     other_name:
       salespersonId !== document.createdBy &&
       salespersonId !== (replaced ?? source)?.salespersonId,

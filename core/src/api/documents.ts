@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {STANDINGS} from '../bills/bill';
 import * as field from '../checks/fields';
 import {
   DOCUMENT_STATUSES,
@@ -27,6 +28,12 @@ const search = listQuery
         sourceId: field.id,
         number: field.text(field.TEXT_LIMITS.code),
         status: z.enum(DOCUMENT_STATUSES),
+        open: z
+          .stringbool()
+          .describe(
+            'Bills that are not yet settled, or if false those that are',
+          ),
+        standing: z.enum(STANDINGS),
       })
       .partial().shape,
   )
@@ -44,6 +51,8 @@ const typeTotal = z.object({
   tax: z.string(),
   paid: z.string(),
   total: z.string(),
+  /** Where the search is by `open` or `standing`. */
+  open: z.string().optional(),
 });
 export type TypeTotal = z.output<typeof typeTotal>;
 

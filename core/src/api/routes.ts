@@ -1,5 +1,6 @@
 import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
+import {billsRoutes} from './bills';
 import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
@@ -24,6 +25,7 @@ export const routes = {
   ...usualsRoutes,
   ...warningsRoutes,
   ...documentsRoutes,
+  ...billsRoutes,
   ...handoverRoutes,
   ...reportsRoutes,
   ...printoutsRoutes,

@@ -16,6 +16,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   insufficient_stock: 409,
   book_changed: 409,
   over_return: 409,
+  over_settled: 409,
   id_reused: 409,
   has_returns: 409,
   credit_limit: 409,

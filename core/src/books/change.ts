@@ -1,6 +1,12 @@
 import type {Company} from '../company/company';
 import type {Roles} from '../roles/roles';
-import type {AccountEntry, CardEntry, PartnerEntry, TaxEntry} from './entries';
+import type {
+  AccountEntry,
+  BillEntry,
+  CardEntry,
+  PartnerEntry,
+  TaxEntry,
+} from './entries';
 import type {StockChange} from './replay';
 
 /** Who is changing which company's books, and when. */
@@ -27,6 +33,7 @@ export interface BookChange extends StockChange {
   partnerEntries: PartnerEntry[];
   accountEntries: AccountEntry[];
   taxEntries: TaxEntry[];
+  billEntries?: BillEntry[];
   cardEntries: CardEntry[];
   cardPoints?: {cardId: string; points: number};
 }

@@ -196,6 +196,7 @@ export function composeDocument(
     cards: [],
     points,
     dueDate: dueDateOf(type, date, partner),
+    settles: [],
     reference,
     note,
     createdBy: staff.id,

@@ -1,7 +1,9 @@
 import type {FieldProblems} from '../checks/problems';
 import {invalid, Refusal} from '../checks/refusal';
 import type {DocumentInput} from '../documents/input';
-import {documentTypes} from '../documents/types';
+import type {DocumentLine} from '../documents/lines';
+import {priceDocument} from '../documents/pricing';
+import {documentTypes, sideOf} from '../documents/types';
 import {
   dec,
   fits,
@@ -36,6 +38,24 @@ export function waiveProblems(
   return waivedThatDay && waived.plus(waivedThatDay).gt(waiveLimit)
     ? {waived: 'over_daily_waive_limit'}
     : {};
+}
+
+/**
+ * While a receipt waited, others may have settled the debt that it rounds off.
+ * Its money is still taken, and it forgives only what is left to forgive.
+ */
+export function waivedWithinDebt(
+  input: DocumentInput,
+  lines: readonly DocumentLine[],
+  partner?: RecordFacts['partners'],
+) {
+  const {type, waived, waitedSeconds, refund} = input;
+  const side = documentTypes[type].line === 'settled' && sideOf(input);
+  if (!side || !waitedSeconds || !partner || refund || ZERO.gte(waived))
+    return waived;
+  const {debt} = priceDocument({...input, lines, taxes: []});
+  const left = max(ZERO, dec(partner[side]).minus(debt.paid));
+  return left.lt(waived) ? fixed(left, 'amount') : waived;
 }
 
 /** The partner's balance around an entry, or a refusal if it may not go there. */

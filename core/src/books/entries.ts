@@ -88,6 +88,17 @@ export interface PartnerEntry extends LedgerEntry {
   agesFrom: Day;
 }
 
+/** What a receipt, a payment or a linked return puts against one bill. A void appends the same below zero. */
+export interface BillEntry {
+  partnerId: string;
+  side: Side;
+  billId: string;
+  /** The receipt, payment or return, and its date. */
+  documentId: string;
+  date: Day;
+  amount: string;
+}
+
 export interface AccountEntry extends LedgerEntry {
   accountId: string;
   /** Money came in where amount × postingSign is above zero. */

@@ -10,11 +10,12 @@ import {tallyOf} from '../returns/returnable';
 import {refuseUnbought, type Bought} from '../returns/unlinked';
 import type {BookChange, WhoAndWhen} from './change';
 import {composeDocument, composeLines, ratesOf} from './compose';
-import {checkedBalance, waiveProblems} from './debtChecks';
+import {checkedBalance, waivedWithinDebt, waiveProblems} from './debtChecks';
 import {withFormerPacks, type FormerPack} from './formerPacks';
 import {moneyChange} from './money';
 import {movementsOf, withStockFigures} from './movements';
 import {checkedCards, roundingProblems, withCashAccount} from './payments';
+import {billEntriesOf, namedBills, type NamingFacts} from './naming';
 import {dateProblems, requireOpenPeriod, todayOf} from './periods';
 import {referenceProblems, type RecordLookup} from './references';
 import {replay, type StockHistory} from './replay';
@@ -39,7 +40,7 @@ import {
 } from './turns';
 
 /** All that posting needs to know, read under the locks that keep it true. */
-export interface PostingFacts extends WhoAndWhen {
+export interface PostingFacts extends WhoAndWhen, NamingFacts {
   turn: Turn;
   config: Pick<EntryConfig, 'allowNegative' | 'requiredFields'>;
   records: RecordLookup;
@@ -81,7 +82,9 @@ export function planPost(
   const linked = tally && linkedLines(composed, input.lines, tally);
   const lines = linked?.lines ?? composed;
   const taxes = ratesOf(lines, input, records);
-  const pricing = priceDocument({...input, lines, taxes}, tally);
+  const partner = records.partners.get(input.partnerId ?? '');
+  const waived = waivedWithinDebt(input, lines, partner);
+  const pricing = priceDocument({...input, lines, taxes, waived}, tally);
 
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
@@ -137,9 +140,11 @@ export function planPost(
   const money = moneyChange(document, pricing, 1);
   document.cards = checkedCards(money.cardEntries, records);
   const [debt] = money.partnerEntries;
-  const partner = records.partners.get(document.partnerId ?? '');
-  if (debt && partner)
+  if (input.settles?.length) document.settles = namedBills(input, debt, facts);
+  if (debt && partner) {
     Object.assign(document, checkedBalance(input, debt, partner, facts));
+    money.billEntries = billEntriesOf(document, debt, facts);
+  }
 
   return {document, change: Object.assign(goods, money)};
 }

@@ -20,6 +20,8 @@ export interface BookRefusals {
   }>;
   book_changed: AboutProducts<{bookQty: string}>;
   over_return: AboutProducts<{returnable: string; highestPrice: string}>;
+  /** `left` is the most that each bill can still be named for. */
+  over_settled: {bills: {documentId: string; number: string; left: string}[]};
   id_reused: Record<never, never>;
   has_returns: {numbers: string[]};
   credit_limit: {limit: string; available: string};

@@ -2,7 +2,9 @@ import {Refusal} from '../checks/refusal';
 import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import type {BookChange} from './change';
+import type {BillEntry} from './entries';
 import {moneyChange} from './money';
+import {reversed} from './naming';
 import {checkedCards} from './payments';
 import {requireOpenPeriod} from './periods';
 import type {PostingFacts} from './post';
@@ -12,7 +14,10 @@ import {describeFrom, refuseShortage} from './stockChecks';
 
 /** For a void, `stock` has the document's own entries and all later ones. */
 export type VoidFacts = Omit<PostingFacts, 'turn' | 'source' | 'replaced'> &
-  Pick<ReturnSource, 'returns'>;
+  Pick<ReturnSource, 'returns'> & {
+    /** What it has against bills. */
+    billEntries?: readonly BillEntry[];
+  };
 
 /** The entries that leave the books as if the document had never been posted. */
 export function planVoid(
@@ -45,6 +50,6 @@ export function planVoid(
       voidedByName: staff.name,
       voidReason: reason,
     },
-    change: {...goods, ...money},
+    change: {...goods, ...money, billEntries: facts.billEntries?.map(reversed)},
   };
 }

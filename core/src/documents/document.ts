@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {namedBill} from '../bills/bill';
 import {cardAfter, postedPayment} from '../payments/payments';
 import {perRecord} from './header';
 import {documentLine} from './lines';
@@ -58,6 +59,12 @@ export const documentSummary = z.object({
   balanceAfter: text.optional(),
   /** On a bill, its date plus the credit days that its partner had then. */
   dueDate: maybe,
+  /** What is still to pay of a bill today. Absent on other documents, and for roles that may not see the debt. */
+  open: text.optional(),
+  /** While some is open, its due date. If it has none, its date plus the partner's present credit days. */
+  payBy: maybe.optional(),
+  /** The bills that a receipt or payment named. */
+  settles: z.array(namedBill),
   reference: maybe,
   note: maybe,
   createdBy: text,

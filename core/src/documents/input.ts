@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MOST_NAMED} from '../bills/bill';
 import * as field from '../checks/fields';
 import {MOST_PAYMENTS, paymentInput} from '../payments/payments';
 import {perRecord} from './header';
@@ -68,6 +69,12 @@ export const documentInput = z.object({
   taxes: z
     .array(z.object({taxRateId: field.id, tax: field.amount}))
     .max(MOST_LINES)
+    .nullish(),
+  /** The bills that a receipt or payment is for. The rest of it settles the oldest first. */
+  settles: z
+    .array(z.object({documentId: field.id, amount: field.positiveAmount}))
+    .max(MOST_NAMED)
+    .transform(names => (names.length > 0 ? names : undefined))
     .nullish(),
   /** The other side's number for it, such as a supplier's invoice or a customer's order. */
   reference: field.optionalText(field.TEXT_LIMITS.code),

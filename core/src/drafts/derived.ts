@@ -149,6 +149,13 @@ const asCorrection = (document: DocumentSummary) => ({
   replaces: {id: document.id, number: document.number, date: document.date},
   salesperson: salespersonOf(document),
   reference: document.reference ?? '',
+  ...(document.settles.length > 0 && {
+    bills: document.settles.map(({amount, ...bill}) => ({
+      ...bill,
+      date: document.date,
+      open: amount,
+    })),
+  }),
   statedTaxes: hasField(document.type, 'taxes')
     ? statedAmong(document.taxes, document.taxIncluded)
     : [],

@@ -108,6 +108,16 @@ const moneyLine = z.object({
 });
 export type MoneyLine = z.output<typeof moneyLine>;
 
+/** A bill that a receipt or payment is for, as it was when ticked. The opening debt has no document. */
+const tickedBill = z.object({
+  documentId: text.nullable(),
+  number: text.nullable(),
+  reference: text.nullable(),
+  date: text,
+  open: figure,
+});
+export type TickedBill = z.output<typeof tickedBill>;
+
 /** The tax that a supplier's invoice states for one rate. */
 const statedTax = z.object({
   taxRateId: text,
@@ -190,6 +200,8 @@ export const draftSchema = z.object({
   /** A type has goods lines or money lines; the other list stays empty. */
   lines: z.array(goodsLine),
   moneyLines: z.array(moneyLine),
+  /** Oldest first. Absent while none is ticked. */
+  bills: z.array(tickedBill).optional(),
   inspection: inspectionSchema.nullable(),
   sendState,
   /** Why it was last turned down, until it is changed or posted again. */

@@ -70,7 +70,11 @@ export const setPartner = (
   partner?.id === draft.partner?.id
     ? draft
     : refill(
-        reprice({...draft, partner: partner && namedOf(partner)}),
+        reprice({
+          ...draft,
+          partner: partner && namedOf(partner),
+          bills: undefined,
+        }),
         partner,
       );
 

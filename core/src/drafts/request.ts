@@ -6,6 +6,7 @@ import {NO_TAX_RATE} from '../documents/tax';
 import {documentTypes, hasField, type LineKind} from '../documents/types';
 import {dec, fixed, min, ZERO} from '../numbers/decimal';
 import type {EntryConfig} from '../records/entryConfig';
+import {namedBillsOf} from './bills';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
 
@@ -65,6 +66,9 @@ export function requestOf(draft: Draft): DocumentRequest {
       stated.length > 0
         ? stated.map(({taxRateId, tax}) => ({taxRateId, tax}))
         : undefined,
+    settles:
+      draft.bills &&
+      namedBillsOf(draft).map(({documentId, amount}) => ({documentId, amount})),
     reference: draft.reference.trim() || undefined,
     note: draft.note,
     lines: [

@@ -7,15 +7,16 @@ import {putMoneyLine} from './lines';
 export type Balances =
   Pick<Partner, 'receivable' | 'payable'> | null | undefined;
 
-/** What a receipt or payment has to settle: the partner's debt, or on a refund their credit. */
+/** What a receipt or payment has to settle: the ticked bills, or else the partner's debt, or on a refund their credit. */
 export function debtToSettle(draft: Draft, partner: Balances) {
+  if (draft.bills) return sum(draft.bills, bill => bill.open);
   const side = documentTypes[draft.type].line === 'settled' && sideOf(draft);
   const balance = dec((side && partner?.[side]) || ZERO);
   return max(draft.refund ? balance.neg() : balance, ZERO);
 }
 
 /** A line with a category is other income, and one with a card is money held. Neither settles anything. */
-const settlingLines = (draft: Draft) =>
+export const settlingLines = (draft: Draft) =>
   draft.moneyLines.filter(line => !line.category && !line.card);
 
 const leftToSettle = (draft: Draft, partner: Balances) =>

@@ -29,6 +29,7 @@ const TERMS = [
   'creditLimit',
   'openingReceivable',
   'openingPayable',
+  'openingDate',
   'taxRateId',
 ] as const;
 
@@ -70,6 +71,7 @@ const blank: Omit<WholePartner, 'id'> = {
   creditLimit: null,
   openingReceivable: '0.00',
   openingPayable: '0.00',
+  openingDate: null,
   receivable: '0.00',
   payable: '0.00',
 };
@@ -105,6 +107,7 @@ export const partnerRules: RecordRules<WholePartner, Partner, PartnerChanges> =
         receivable,
         openingPayable,
         payable,
+        openingDate,
         ...seen
       } = partner;
       return {
@@ -112,6 +115,7 @@ export const partnerRules: RecordRules<WholePartner, Partner, PartnerChanges> =
         ...(canSeeBalance(roles, 'receivable') && {
           creditLimit,
           openingReceivable,
+          openingDate,
           receivable,
         }),
         ...(canSeeBalance(roles, 'payable') && {openingPayable, payable}),

@@ -114,6 +114,8 @@ export const partner = z.object({
   creditLimit: maybe.optional(),
   openingReceivable: guarded,
   openingPayable: guarded,
+  /** The day from which the opening debt ages. Null is the day on which it was entered. */
+  openingDate: maybe.optional(),
   receivable: guarded,
   payable: guarded,
 });
@@ -132,6 +134,7 @@ export const newPartner = z.object({
   creditLimit: field.amount.nullish(),
   openingReceivable: field.signedAmount.optional(),
   openingPayable: field.signedAmount.optional(),
+  openingDate: field.day.nullish(),
 });
 
 export const warehouse = z.object({...stored, name: text});

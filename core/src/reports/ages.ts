@@ -1,24 +1,19 @@
-import type {Day} from '../dates/calendar';
+import {shiftDay, type Day} from '../dates/calendar';
 import {dec} from '../numbers/decimal';
-import {overdueOn, type Debt} from '../warnings/ageing';
+import {overdueOf, type Debt} from '../warnings/ageing';
 
-/** Bills more than this many days past due all fall in the last column of an ageing report. */
-export const AGED_DAYS = 90;
-
-/** A debt by how long it has been overdue. Credit, and a debt with no credit days, is not due. */
+/** A debt by how long it has been overdue. Credit, and a bill with no due date, is not due. */
 export function agesOn(day: Day) {
-  const overdueOf = overdueOn(day);
-  return ({balance: owed, bills}: Debt, creditDays: number | null) => {
+  // Worked out once for thousands of debtors, since the calendar is the slow part.
+  const ago30 = shiftDay(day, -30);
+  const ago60 = shiftDay(day, -60);
+  const ago90 = shiftDay(day, -90);
+  return ({balance: owed, bills}: Debt) => {
     const balance = dec(owed);
-    const lateBy = (days: number) =>
-      overdueOf(
-        {balance, bills},
-        creditDays === null ? null : creditDays + days,
-      );
-    const overdue = lateBy(0);
-    const over30 = lateBy(30);
-    const over60 = lateBy(60);
-    const over90 = lateBy(AGED_DAYS);
+    const overdue = overdueOf(bills, day);
+    const over30 = overdueOf(bills, ago30);
+    const over60 = overdueOf(bills, ago60);
+    const over90 = overdueOf(bills, ago90);
     return {
       notDue: balance.minus(overdue),
       days1To30: overdue.minus(over30),

@@ -26,6 +26,8 @@ const row = z
     documentId: text,
     number: text,
     type: z.enum(DOCUMENT_TYPES),
+    /** Whether a receipt or payment gave credit back. */
+    refund: z.boolean(),
     productId: text,
     productCode: text,
     productName: text,

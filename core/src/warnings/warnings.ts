@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import type {Day} from '../dates/calendar';
-import {dec, fixed, isZero, type DecimalSource} from '../numbers/decimal';
+import {daysBetween, type Day} from '../dates/calendar';
+import {dec, fixed, type DecimalSource} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
 import {canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
-import {overdueOf, type Debt} from './ageing';
+import {dueBefore, overdueOf, type Debt} from './ageing';
 
 export const WARNING_KINDS = ['low_stock', 'over_stock', 'overdue'] as const;
 export const warningKind = z.enum(WARNING_KINDS);
@@ -19,7 +19,7 @@ export const warning = z.object({
   name: z.string(),
   /** The quantity in stock, or the amount overdue. */
   figure: z.string(),
-  /** The minimum, the maximum, or the credit days. */
+  /** The minimum, the maximum, or the days that the longest overdue bill was given. */
   limit: z.string(),
   unit: z.string().nullable(),
 });
@@ -50,19 +50,19 @@ export function stockWarning(
   return undefined;
 }
 
-/** `debt` is the partner's receivable. Deactivating a customer does not settle it. */
+/** `bills` are the partner's receivable. Deactivating a customer does not settle them. */
 export function overdueWarning(
-  {id, creditDays}: {id: string; creditDays: number | null},
-  debt: Debt,
+  {id, bills}: {id: string} & Pick<Debt, 'bills'>,
   today: Day,
 ): WarningCause | undefined {
-  const overdue = overdueOf(debt, creditDays, today);
-  if (isZero(overdue)) return undefined;
+  const late = dueBefore(bills, today);
+  if (late.length === 0) return undefined;
+  const first = late.reduce((a, b) => (b.payBy < a.payBy ? b : a));
   return {
     kind: 'overdue',
     refId: id,
-    figure: fixed(overdue, 'amount'),
-    limit: String(creditDays),
+    figure: fixed(overdueOf(late, today), 'amount'),
+    limit: String(daysBetween(first.date, first.payBy)),
   };
 }
 

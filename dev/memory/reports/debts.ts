@@ -1,8 +1,8 @@
 import type {Side} from '@stockslip/core/documents/types';
-import {dec, sum, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {agesOn} from '@stockslip/core/reports/ages';
 import type {ReportRequest} from '@stockslip/core/reports/request';
-import {billsOf} from '@stockslip/core/warnings/ageing';
+import {debtOf} from '../debts';
 import {entriesUpTo, groupBy, type Fold, type ReportSource} from './source';
 
 const entriesOn = (side: Side, {books}: ReportSource, request: ReportRequest) =>
@@ -40,13 +40,9 @@ const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
   groupBy(entriesOn(side, source, request), entry => entry.partnerId).map(
     entries => {
       const [about] = entries;
-      const debt = {
-        balance: sum(entries, entry => entry.owed),
-        bills: billsOf(entries),
-      };
-      const creditDays =
-        source.records.partners.get(about.partnerId ?? '')?.creditDays ?? null;
-      return {about, figures: agesOn(request.to)(debt, creditDays)};
+      const partner = source.records.partners.get(about.partnerId ?? '');
+      const debt = debtOf(entries, source.books, partner);
+      return {about, figures: agesOn(request.to)(debt)};
     },
   );
 

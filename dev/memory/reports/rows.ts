@@ -55,8 +55,8 @@ function describe(
   const id = about[`${subject}Id`] ?? '';
   switch (subject) {
     case 'document': {
-      const {number, type} = books.documents.get(id) ?? {};
-      return {documentId: id, number, type};
+      const {number, type, refund} = books.documents.get(id) ?? {};
+      return {documentId: id, number, type, refund};
     }
     case 'product': {
       const {code, name, unit} = records.products.get(id) ?? {};

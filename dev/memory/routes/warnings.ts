@@ -1,7 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
 import {sum} from '@stockslip/core/numbers/decimal';
-import {billsOf} from '@stockslip/core/warnings/ageing';
 import {
   overdueWarning,
   stockWarning,
@@ -13,6 +12,7 @@ import {
 import {randomUUID} from 'node:crypto';
 import type {MemoryCompany} from '../company';
 import {pageOf, type MemoryContext} from '../context';
+import {debtOf} from '../debts';
 import {byBytes} from '../recordStore';
 import {holdingsOf} from './stock';
 
@@ -22,11 +22,8 @@ function* breachesOf({records, books}: MemoryCompany, today: Day) {
       ({partnerId, side, date}) =>
         partnerId === partner.id && side === 'receivable' && date <= today,
     );
-    const debt = {
-      balance: sum(entries, entry => entry.owed),
-      bills: billsOf(entries),
-    };
-    const cause = overdueWarning(partner, debt, today);
+    const {bills} = debtOf(entries, books, partner);
+    const cause = overdueWarning({id: partner.id, bills}, today);
     if (cause) yield {...cause, name: partner.name, unit: null};
   }
   for (const product of records.products.search()) {

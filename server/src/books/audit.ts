@@ -1,5 +1,6 @@
 import {typesBilling} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
+import {billFigures} from '../bills/audit';
 import type {Db} from '../db/database';
 
 export interface Difference {
@@ -69,6 +70,7 @@ const figures: Figures = {
     'select company_id, id, opening_payable from partners',
     partnerSum('payable', `type = 'opening'`),
   ],
+  ...billFigures,
   'account balance': [
     'select company_id, id, balance from accounts',
     'select company_id, account_id, amount from account_entries',

@@ -3,7 +3,9 @@ import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {sql} from 'kysely';
 import {columns} from '../db/columns';
 
-export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
+export const documentColumns = columns<
+  Omit<DocumentSummary, 'number' | 'open' | 'payBy'>
+>({
   id: 'uuid',
   type: 'text',
   date: 'date',
@@ -49,6 +51,7 @@ export const documentColumns = columns<Omit<DocumentSummary, 'number'>>({
   balanceBefore: 'numeric',
   balanceAfter: 'numeric',
   dueDate: 'date',
+  settles: 'jsonb',
   reference: 'text',
   note: 'text',
   createdBy: 'uuid',
@@ -91,6 +94,8 @@ export const storedDocumentColumns = columns({
   fingerprint: 'text',
   search: 'text',
   marks: 'text[]',
+  billSide: 'text',
+  unsettled: 'numeric',
 });
 
 export const storedLineColumns = columns({

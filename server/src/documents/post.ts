@@ -1,4 +1,5 @@
 import {documentMarks} from '@stockslip/core/activity/marks';
+import {lostNames} from '@stockslip/core/books/naming';
 import {planPost} from '@stockslip/core/books/post';
 import {withSourceDefaults} from '@stockslip/core/books/returns';
 import {withReplacedDefaults} from '@stockslip/core/books/turns';
@@ -10,6 +11,7 @@ import {
 } from '@stockslip/core/documents/visibility';
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
+import {readNamingFacts} from '../bills/entries';
 import {lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
@@ -66,9 +68,10 @@ export async function postDocument(
     source: source?.turn,
   });
   const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
+  const naming = await readNamingFacts(tx, companyId, request);
   const {document, change} = planPost(
     request,
-    Object.assign(whoAndWhen, limits, {
+    Object.assign(whoAndWhen, limits, naming, {
       turn,
       config,
       records,
@@ -83,6 +86,7 @@ export async function postDocument(
   const marks = documentMarks(document, caller.company.timeZone, {
     records,
     source: source?.document,
+    lostNames: lostNames(request, document),
     replaced,
   });
   const posted = await storeAndCommit(tx, companyId, now, {

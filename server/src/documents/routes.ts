@@ -5,6 +5,7 @@ import {
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
 import {returnableOf} from '@stockslip/core/returns/returnable';
+import {asNewestBill, withOwnOpen} from '../bills/ofDocuments';
 import {whoAndWhenOf} from '../books/lock';
 import type {Context} from '../context';
 import {longRead} from '../db/longReads';
@@ -19,35 +20,49 @@ import {voidDocument} from './void';
 export function serveDocuments({serve, db, pool, clock}: Context) {
   serve(
     routes.postDocument,
-    async ({session, caller: {companyId}, body, reply}) => {
+    async ({session, caller, body, reply}) => {
+      const {companyId} = caller;
       const {document, repeated} = await transaction(pool, tx =>
         postDocument(tx, {companyId, sessionId: session.id}, body, clock()),
       );
       if (repeated) reply.code(200);
-      return document;
+      return (
+        (!repeated && asNewestBill(document, caller, clock())) ||
+        withOwnOpen(db, caller, document)
+      );
     },
     {rereadsSession: true},
   );
 
-  serve(routes.voidDocument, ({caller, params, body}) =>
-    transaction(pool, tx =>
-      voidDocument(
-        tx,
-        whoAndWhenOf(caller, clock()),
-        params.id,
-        body?.reason ?? null,
+  serve(routes.voidDocument, async ({caller, params, body}) =>
+    withOwnOpen(
+      db,
+      caller,
+      await transaction(pool, tx =>
+        voidDocument(
+          tx,
+          whoAndWhenOf(caller, clock()),
+          params.id,
+          body?.reason ?? null,
+        ),
       ),
     ),
   );
 
-  serve(routes.getDocument, async ({caller, params}) => {
-    const {document} = await transaction(
+  serve(routes.getDocument, ({caller, params}) =>
+    transaction(
       pool,
-      tx => readDocument(tx, caller.companyId, params.id),
+      async tx => {
+        const {document} = await readDocument(tx, caller.companyId, params.id);
+        return withOwnOpen(
+          tx.db,
+          caller,
+          visibleDocument(document, caller.roles),
+        );
+      },
       'snapshot',
-    );
-    return visibleDocument(document, caller.roles);
-  });
+    ),
+  );
 
   serve(routes.listReturnable, ({caller, params}) =>
     transaction(
@@ -80,7 +95,9 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
 
   serve(routes.listDocuments, ({caller, query}) =>
     readsEveryMatch(query)
-      ? longRead(pool, 'report', db => searchDocuments(db, caller, query))
-      : searchDocuments(db, caller, query),
+      ? longRead(pool, 'report', db =>
+          searchDocuments(db, caller, query, clock()),
+        )
+      : searchDocuments(db, caller, query, clock()),
   );
 }

@@ -1,4 +1,5 @@
 import type {DocumentSearch, TypeTotal} from '@stockslip/core/api/documents';
+import {dayIn} from '@stockslip/core/dates/calendar';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
@@ -11,6 +12,12 @@ import {plainQueryForms} from '@stockslip/core/records/rules';
 import {readableTypes} from '@stockslip/core/roles/permissions';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
+import {
+  filtersByOpen,
+  openFilters,
+  owingTable,
+  withOpen,
+} from '../bills/ofDocuments';
 import type {Db} from '../db/database';
 import {asWords, keyset, type SortKey} from '../db/keyset';
 import {matches} from '../records/search';
@@ -62,10 +69,9 @@ const partnerMatches = (companyId: string, q: string) =>
 const textMatches = (q: string) =>
   sql`d.search is not null and ${matches('d.search', plainQueryForms(q))}`;
 
-function filtersOf(
-  {companyId, roles}: Caller,
-  {type, from, to, partnerId, sourceId, number, status}: DocumentSearch,
-) {
+function filtersOf(caller: Caller, search: DocumentSearch, now: Date) {
+  const {companyId, company, roles} = caller;
+  const {type, from, to, partnerId, sourceId, number, status} = search;
   if (type) requireReader(roles, type);
   // Told which types to leave out, a planner without statistics still expects many rows and reads by date.
   const readable = readableTypes(roles);
@@ -79,6 +85,7 @@ function filtersOf(
     sourceId && sql`d.source_id = ${sourceId}`,
     status && sql`d.status = ${status}`,
     number && numberHolds(companyId, number),
+    ...openFilters(caller, search, dayIn(company.timeZone, now)),
   ];
   return sql.join(filters.filter(Boolean), sql` and `);
 }
@@ -93,9 +100,10 @@ export async function searchDocuments(
   db: Db,
   caller: Caller,
   search: DocumentSearch,
+  now: Date,
 ) {
   const {companyId, roles} = caller;
-  const filters = filtersOf(caller, search);
+  const filters = filtersOf(caller, search, now);
   const {sort, order} = sortingOf(listSorts.documents, search);
   const paging = keyset(
     [...SORT_KEYS[sort], ['d.date', 'date'], ['d.seq', 'bigint']],
@@ -109,6 +117,7 @@ export async function searchDocuments(
     where ${filters} and ${paging.rest} and ${match} ${paging.inOrder})`;
   // Asked apart, the number, the partner and the text can each use an index.
   const {rows} = await sql<DocumentSummary>`
+    ${owingTable(caller, search)}
     select * from (${sql.join(waysToMatch(companyId, search.q).map(first), sql` union `)}) found,
       lateral (
         select d.number, ${sql.raw(documentColumns.from('d'))} from documents d
@@ -117,27 +126,41 @@ export async function searchDocuments(
     ${paging.inOrder}`.execute(db);
   const {items, next} = paging.toPage(rows);
   return {
-    items: items.map(row => visibleSummary(fromRow(row), roles)),
+    items: await withOpen(
+      db,
+      caller,
+      items.map(row => visibleSummary(fromRow(row), roles)),
+    ),
     next,
-    totals: search.totals ? await addUp(db, caller, search) : undefined,
+    totals: search.totals
+      ? await addUp(db, caller, search, filters)
+      : undefined,
   };
 }
 
-async function addUp(db: Db, caller: Caller, search: DocumentSearch) {
+async function addUp(
+  db: Db,
+  caller: Caller,
+  search: DocumentSearch,
+  filters: RawBuilder<unknown>,
+) {
   const posted = sql`filter (where d.status = 'posted')`;
   const sums = ['tax', 'paid', 'total'].map(
     figure =>
       sql`coalesce(sum(${sql.ref(figure)}) ${posted}, 0.00) as ${sql.ref(figure)}`,
   );
+  const byOpen = filtersByOpen(search);
+  if (byOpen) sums.push(sql`coalesce(sum(owing.open), 0.00) as open`);
   const {rows} = await sql<TypeTotal>`
+    ${owingTable(caller, search)}
     select d.type, count(*) ${posted}::int as count,
       (count(*) - count(*) ${posted})::int as voided, ${sql.join(sums)}
-    from documents d
-    where ${filtersOf(caller, search)} and (${sql.join(waysToMatch(caller.companyId, search.q), sql` or `)})
+    from documents d ${byOpen ? sql`left join owing on owing.id = d.id` : sql``}
+    where ${filters} and (${sql.join(waysToMatch(caller.companyId, search.q), sql` or `)})
     group by d.type`.execute(db);
   return DOCUMENT_TYPES.flatMap(type => rows.filter(row => row.type === type));
 }
 
 /** No index serves these, since one for each would slow every post. */
-export const readsEveryMatch = ({sort = 'date', totals}: DocumentSearch) =>
-  totals || sort !== 'date';
+export const readsEveryMatch = (search: DocumentSearch) =>
+  search.totals || (search.sort ?? 'date') !== 'date' || filtersByOpen(search);

@@ -7,6 +7,7 @@ import type {
 } from '@stockslip/core/documents/document';
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {searchText} from '@stockslip/core/text/search';
+import {asBill, storeBillEntries} from '../bills/entries';
 import {storeChange} from '../books/store';
 import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
@@ -51,6 +52,7 @@ export async function storeAndCommit(
   const header = Object.assign(
     {seq, afterSeq, fingerprint, marks, search},
     document,
+    asBill(change.partnerEntries[0]),
     {
       lines: undefined,
     },
@@ -58,14 +60,15 @@ export async function storeAndCommit(
 
   tx.send(storeLines, {companyId, lines: JSON.stringify(lines)});
   storeChange(tx, companyId, now, change);
-  const {number} = await tx.commitAfter(
-    tx.one(numberAndStore, [
-      companyId,
-      document.type,
-      document.date,
-      numberStem(document),
-      JSON.stringify([header]),
-    ]),
-  );
+  const numbering = tx.one(numberAndStore, [
+    companyId,
+    document.type,
+    document.date,
+    numberStem(document),
+    JSON.stringify([header]),
+  ]);
+  // Behind the document's row, since a correction takes over entries.
+  storeBillEntries(tx, companyId, change);
+  const {number} = await tx.commitAfter(numbering);
   return Object.assign(document, {number});
 }

@@ -1,6 +1,7 @@
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
+import {readOwnEntries, storeBillEntries} from '../bills/entries';
 import {lockBooks} from '../books/lock';
 import {storeChange} from '../books/store';
 import type {Transaction} from '../db/transaction';
@@ -33,6 +34,7 @@ export async function voidDocument(
     records,
     stock: await readStock(ids.productIds, turn.date, anchorOf(turn)),
     returns,
+    billEntries: await readOwnEntries(tx.db, company.id, document),
   });
   await tx.db
     .updateTable('documents')
@@ -46,6 +48,7 @@ export async function voidDocument(
     .where('companyId', '=', company.id)
     .where('id', '=', id)
     .execute();
+  storeBillEntries(tx, company.id, plan.change);
   storeChange(tx, company.id, now, plan.change);
   return plan.document;
 }

@@ -1,4 +1,5 @@
 import {invalid} from '@stockslip/core/checks/refusal';
+import {dayIn} from '@stockslip/core/dates/calendar';
 import {LAST_ACTIVE} from '@stockslip/core/records/inactive';
 import {
   accountRules,
@@ -121,13 +122,16 @@ export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
     creditLimit: 'numeric',
     openingReceivable: 'numeric',
     openingPayable: 'numeric',
+    openingDate: 'date',
     receivable: 'numeric',
     payable: 'numeric',
   },
   readOnly: ['openingReceivable', 'openingPayable', 'receivable', 'payable'],
   afterChanges: requireActiveRates,
-  afterEdit: ({tx, caller, now}, {after}) =>
-    setOpeningBalances(tx, caller, now, {
+  async afterEdit({tx, caller, now}, {after}) {
+    if ((after.openingDate ?? '') > dayIn(caller.company.timeZone, now))
+      throw invalid({openingDate: 'future_date'});
+    await setOpeningBalances(tx, caller, now, {
       partners: [
         {
           id: after.id,
@@ -135,7 +139,8 @@ export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
           payable: after.openingPayable,
         },
       ],
-    }),
+    });
+  },
 });
 
 export const accounts = recordTable({

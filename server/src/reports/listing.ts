@@ -17,7 +17,10 @@ type RecordSubject = Exclude<RowSubject, 'date'>;
 
 /** Where each subject's record is, and what a row shows of it. */
 const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {
-  document: {table: 'documents', shows: sql`document.number, document.type`},
+  document: {
+    table: 'documents',
+    shows: sql`document.number, document.type, document.refund`,
+  },
   product: {
     table: 'products',
     shows: sql`product.code as product_code, product.name as product_name, product.unit`,

@@ -1,5 +1,5 @@
 import {dayIn, type Day} from '@stockslip/core/dates/calendar';
-import type {Partner, Product} from '@stockslip/core/records/schemas';
+import type {Product} from '@stockslip/core/records/schemas';
 import type {Debt} from '@stockslip/core/warnings/ageing';
 import {
   overdueWarning,
@@ -8,10 +8,10 @@ import {
 } from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
+import {lateBillsOf} from '../bills/open';
 import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
 import {changedBetween, leadsTo, markNow} from '../sync/marks';
-import {billsOfPartner} from './bills';
 
 /** The total in stock of the product called `p`. */
 export const totalHeld = sql<string>`(
@@ -24,7 +24,7 @@ type StockedProduct = Pick<
   Product,
   'id' | 'active' | 'minStock' | 'maxStock'
 > & {qty: string};
-type Debtor = Pick<Partner, 'id' | 'creditDays'> & Debt;
+type Debtor = {id: string} & Pick<Debt, 'bills'>;
 
 // Warnings are listed newest first, so those raised together then read from A to Z.
 const inOrderOfRaising = sql`order by sort_name desc`;
@@ -49,14 +49,8 @@ function touchedDebtors(
   changed: RawBuilder<boolean>,
   today: Day,
 ) {
-  // A document may be dated tomorrow, and then is not yet part of the debt.
-  const balance = sql`receivable - (
-    select coalesce(sum(owed), 0) from partner_entries
-    where company_id = p.company_id and partner_id = p.id and side = 'receivable' and date > ${today}
-  )`;
-  const bills = billsOfPartner({side: 'receivable', at: today, days: 0});
   return sql<Debtor>`
-    select id, credit_days, ${balance} as balance, ${bills} as bills
+    select id, ${lateBillsOf('receivable', today)} as bills
     from partners p
     where company_id = ${companyId} and ${changed}
     ${inOrderOfRaising}`;
@@ -129,7 +123,7 @@ export async function refreshWarnings(
     stockWarning(product, product.qty),
   );
   await examine(touchedDebtors(companyId, aged, day), debtor =>
-    overdueWarning(debtor, debtor, day),
+    overdueWarning(debtor, day),
   );
   if (!examinedAny) return;
 

@@ -43,6 +43,7 @@ export const activity = {
     other_rate: 'A line without its usual tax rate',
     waited_rate: 'Sent late, and a line’s tax rate is not today’s',
     other_name: 'In the name of {{name}}',
+    bill_gone: 'A bill that it named had been settled or voided',
     opening_changed: 'An opening figure changed',
   },
   reason: 'Reason: {{note}}',

@@ -50,6 +50,8 @@ export const errors = {
     over_return:
       'This gives back more than was bought, or at a higher price: {{names}}.',
     id_reused: 'This draft was already posted with different contents.',
+    over_settled:
+      'Someone else has settled or voided part of this: {{numbers}}.',
     has_returns: 'Void its returns first: {{numbers}}.',
     card_balance: 'Card {{cardNo}} holds only {{balance}}.',
     credit_limit:

@@ -55,6 +55,7 @@ export const partners = {
   openingsHint:
     'What was owed before your first document here. Below zero means paid in advance.',
   openingReceivable: 'They owed you',
+  openingDate: 'Owed since',
   openingPayable: 'You owed them',
   settled: 'Nothing owed',
   overdue: '{{amount}} is overdue.',

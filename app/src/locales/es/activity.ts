@@ -46,6 +46,7 @@ export const activity: Translation<typeof source> = {
     waited_rate:
       'Enviado con retraso, y el tipo de impuesto de una línea no es el de hoy',
     other_name: 'A nombre de {{name}}',
+    bill_gone: 'Una factura que indicaba ya estaba saldada o anulada',
     opening_changed: 'Cambió una cifra inicial',
   },
   reason: 'Motivo: {{note}}',

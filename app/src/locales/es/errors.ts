@@ -53,6 +53,7 @@ export const errors: Translation<typeof source> = {
     over_return:
       'Se devuelve más de lo comprado, o a un precio mayor: {{names}}.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
+    over_settled: 'Alguien ya saldó o anuló parte de esto: {{numbers}}.',
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
     card_balance: 'La tarjeta {{cardNo}} solo tiene {{balance}}.',
     credit_limit:

@@ -58,6 +58,7 @@ export const partners: Translation<typeof source> = {
   openingsHint:
     'Lo que se debía antes de tu primer documento aquí. En negativo, es un anticipo.',
   openingReceivable: 'Te debía',
+  openingDate: 'Deuda desde',
   openingPayable: 'Le debías',
   settled: 'Sin deuda',
   overdue: 'Hay {{amount}} vencidos.',

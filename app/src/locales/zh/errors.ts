@@ -45,6 +45,7 @@ export const errors: Translation<typeof source> = {
     book_changed: '盘点后库存有变动：{{names}}。',
     over_return: '退货数量或价格超过了购买时的：{{names}}。',
     id_reused: '此草稿已过账，但内容不同。',
+    over_settled: '以下单据已被他人核销或作废：{{numbers}}。',
     has_returns: '请先作废它的退货单：{{numbers}}。',
     card_balance: '会员卡 {{cardNo}} 余额只有 {{balance}}。',
     credit_limit: '超出客户的信用额度 {{limit}}，剩余可用 {{available}}。',

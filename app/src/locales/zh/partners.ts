@@ -54,6 +54,7 @@ export const partners: Translation<typeof source> = {
   openings: '期初余额',
   openingsHint: '在这里开第一张单据之前的欠款；负数表示预收或预付。',
   openingReceivable: '期初应收',
+  openingDate: '欠款起始日',
   openingPayable: '期初应付',
   settled: '无欠款',
   overdue: '已逾期 {{amount}}。',

@@ -24,6 +24,7 @@ export const fieldLabels = {
   creditDays: 'partners.creditDays',
   creditLimit: 'partners.creditLimit',
   openingReceivable: 'partners.openingReceivable',
+  openingDate: 'partners.openingDate',
   openingPayable: 'partners.openingPayable',
   openingBalance: 'lists.accounts.opening',
   cardNo: 'members.cardNo',

@@ -35,7 +35,7 @@ export interface BooksTables {
     }
   >;
   documents: Stored<
-    DocumentSummary,
+    Omit<DocumentSummary, 'open' | 'payBy'>,
     {
       seq: string;
       afterSeq: string | null;

@@ -1,18 +1,17 @@
 import type {Side} from '@stockslip/core/documents/types';
-import {AGED_DAYS, agesOn} from '@stockslip/core/reports/ages';
+import {agesOn} from '@stockslip/core/reports/ages';
 import {AGE_FIGURES, type Figure} from '@stockslip/core/reports/columns';
 import type {DecimalSource} from '@stockslip/core/numbers/decimal';
-import {overdueOn, type Debt} from '@stockslip/core/warnings/ageing';
+import {overdueOf, type Debt} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
+import {lateBillsOf} from '../../bills/open';
 import {readInBatches} from '../../db/batches';
 import type {Db} from '../../db/database';
-import {billsOfPartner} from '../../warnings/bills';
 import type {QueryOf, ReportScope} from '../query';
 import {debtsAt} from './debts';
 
 interface Debtor extends Debt {
   partnerId: string;
-  creditDays: number | null;
 }
 
 const DEBTORS_AT_ONCE = 1000;
@@ -22,19 +21,18 @@ const listOf = (values: string[]) => `{${values.join()}}`;
 
 /**
  * A table `aged` of the partners with a balance, and the figures that core's
- * ageing rule gives each from their bills up to `days` past due. It goes back
+ * ageing rule gives each from their late bills. It goes back
  * to PostgreSQL, to be sorted and paged like any other rows.
  */
 async function agedDebts<Name extends Figure>(
   db: Db,
   scope: ReportScope,
-  {side, days, figures}: {side: Side; days: number; figures: readonly Name[]},
-  age: (debt: Debt, creditDays: number | null) => Record<Name, DecimalSource>,
+  {side, figures}: {side: Side; figures: readonly Name[]},
+  age: (debt: Debt) => Record<Name, DecimalSource>,
 ) {
-  const bills = billsOfPartner({side, at: scope.to, days});
+  const bills = lateBillsOf(side, scope.to);
   const debtors = sql<Debtor>`
-    select partner_id, balance, credit_days,
-      case when balance > 0 and credit_days is not null then ${bills} else '[]' end as bills
+    select partner_id, balance, case when balance > 0 then ${bills} else '[]' end as bills
     from (${debtsAt(scope, side, scope.to)}) debts
     join partners p on company_id = ${scope.companyId} and id = partner_id`;
 
@@ -42,7 +40,7 @@ async function agedDebts<Name extends Figure>(
   const columns = figures.map(figure => ({figure, values: [] as string[]}));
   for await (const batch of readInBatches(db, debtors, DEBTORS_AT_ONCE)) {
     for (const debtor of batch) {
-      const aged = age(debtor, debtor.creditDays);
+      const aged = age(debtor);
       ids.push(debtor.partnerId);
       for (const {figure, values} of columns)
         values.push(aged[figure].toString());
@@ -59,21 +57,20 @@ export const debtAges =
     const aged = await agedDebts(
       db,
       scope,
-      {side, days: AGED_DAYS, figures: [...AGE_FIGURES, 'balance']},
+      {side, figures: [...AGE_FIGURES, 'balance']},
       agesOn(scope.to),
     );
     return {rows: sql`select * from ${aged}`};
   };
 
 export const partnerBalances: QueryOf = async (scope, db) => {
-  const overdueOf = overdueOn(scope.to);
   const aged = await agedDebts(
     db,
     scope,
-    {side: 'receivable', days: 0, figures: ['receivable', 'overdue']},
-    (debt, creditDays) => ({
+    {side: 'receivable', figures: ['receivable', 'overdue']},
+    debt => ({
       receivable: debt.balance,
-      overdue: overdueOf(debt, creditDays),
+      overdue: overdueOf(debt.bills, scope.to),
     }),
   );
   return {

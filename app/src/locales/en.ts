@@ -16,6 +16,7 @@ import {imports} from './en/imports';
 import {inspection} from './en/inspection';
 import {invoices} from './en/invoices';
 import {journal} from './en/journal';
+import {labels} from './en/labels';
 import {lists} from './en/lists';
 import {members} from './en/members';
 import {partners} from './en/partners';
@@ -51,6 +52,7 @@ export const en = {
   inspection,
   journal,
   invoices,
+  labels,
   lists,
   members,
   partners,

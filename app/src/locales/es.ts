@@ -16,6 +16,7 @@ import {imports} from './es/imports';
 import {inspection} from './es/inspection';
 import {invoices} from './es/invoices';
 import {journal} from './es/journal';
+import {labels} from './es/labels';
 import {lists} from './es/lists';
 import {members} from './es/members';
 import {partners} from './es/partners';
@@ -51,6 +52,7 @@ export const es = {
   inspection,
   journal,
   invoices,
+  labels,
   lists,
   members,
   partners,

@@ -16,6 +16,7 @@ import {imports} from './zh/imports';
 import {inspection} from './zh/inspection';
 import {invoices} from './zh/invoices';
 import {journal} from './zh/journal';
+import {labels} from './zh/labels';
 import {lists} from './zh/lists';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
@@ -51,6 +52,7 @@ export const zh = {
   inspection,
   journal,
   invoices,
+  labels,
   lists,
   members,
   partners,

@@ -63,6 +63,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   Import: {kind: z.enum(Object.keys(FIELDS))},
   PastImport: {id},
   Export: {from: day.optional(), to: day.optional()},
+  Labels: {productIds: null, documentId: id.optional()},
   PrinterSettings: {toPrint: null},
 } satisfies Readers;
 

@@ -74,6 +74,12 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
 
   Products: place('Products', 'products'),
   ProductDetail: {path: 'products/:id', place: 'Products'},
+  Labels: {
+    path: 'products/labels',
+    place: 'Products',
+    title: 'labels.action',
+    admits: posters,
+  },
   ProductForm: {
     path: 'products/form',
     place: 'Products',

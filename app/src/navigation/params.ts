@@ -54,6 +54,7 @@ export type ScreenParams = {
     | {documentId: string; justPosted?: boolean; restId?: string}
     | {draftId: string}
     | {slip: Slip};
+  Labels: {productIds?: string[]; documentId?: string} | undefined;
   /** With `toPrint`, a slip is waiting: choosing a printer goes back to it. */
   PrinterSettings: {toPrint: boolean} | undefined;
 

@@ -1,6 +1,7 @@
 import type {Slip} from '@stockslip/core/slips/blocks';
 import {pageBytes} from '@stockslip/core/slips/escpos';
-import {copiesOf, layOut} from '@stockslip/core/slips/layout';
+import {copiesOf, layOut, type PageSetup} from '@stockslip/core/slips/layout';
+import type {SlipPage} from '@stockslip/core/slips/paper';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../components/feedback/useConfirm';
@@ -15,8 +16,10 @@ import {pageSetupOf} from './pageSetup';
 import {sendCopies} from './sendCopies';
 import {useReadyPrinter} from './useReadyPrinter';
 
-/** Prints a slip, first asking for Bluetooth or a printer if either is missing, and offering a retry if it fails. */
-export function usePrint() {
+type Pages = (pageSetup: PageSetup) => SlipPage[];
+
+/** Prints a slip or labels, first asking for Bluetooth or a printer if either is missing, and offering a retry if it fails. */
+export function usePrint(words: 'print' | 'labels' = 'print') {
   const {t} = useTranslation();
   const {printer: printers, crashReports} = useDevices();
   const {company} = useSession();
@@ -41,7 +44,7 @@ export function usePrint() {
     );
     const done = before + sent;
     if (!failure) {
-      toast({message: t('print.sent', {count: done, name: printer.name})});
+      toast({message: t(`${words}.sent`, {count: done, name: printer.name})});
       return done;
     }
 
@@ -51,7 +54,7 @@ export function usePrint() {
       title: t('print.failed'),
       message:
         done > 0
-          ? t('print.partlySent', {cause, done, total: copies.length})
+          ? t(`${words}.partlySent`, {cause, done, total: copies.length})
           : cause,
       confirmLabel: t('common.retry'),
     });
@@ -59,8 +62,8 @@ export function usePrint() {
     return ready ? deliver(ready, copies, done) : done;
   }
 
-  function pagesOf(slip: Slip, count: number, {byDialog = false} = {}) {
-    const pageSetup = pageSetupOf(
+  const pageSetup = ({byDialog = false} = {}) =>
+    pageSetupOf(
       {
         ...settings(),
         ...selectLetterhead(store.getState(), company.id),
@@ -69,14 +72,23 @@ export function usePrint() {
       company,
       language,
     );
-    return copiesOf(layOut(slip, pageSetup), count, pageSetup);
+
+  /** A page that is repeated is encoded once. */
+  function bytesOf(pages: SlipPage[]) {
+    const encoded = new Map<SlipPage, Uint8Array>();
+    return pages.map(page => {
+      const bytes = encoded.get(page) ?? pageBytes(page, settings());
+      encoded.set(page, bytes);
+      return bytes;
+    });
   }
 
-  async function run(slip: Slip, count: number) {
+  async function run(pagesFor: Pages) {
     if (printers.kind === 'browser' && !settings().printer) {
       try {
-        await printers.printInDialog(pagesOf(slip, count, {byDialog: true}));
-        return count;
+        const pages = pagesFor(pageSetup({byDialog: true}));
+        await printers.printInDialog(pages);
+        return pages.length;
       } catch {
         toast({message: t('print.dialogFailed'), tone: 'bad'});
         return 0;
@@ -85,24 +97,24 @@ export function usePrint() {
 
     const printer = await readyPrinter();
     if (!printer) return 0;
-    return deliver(
-      printer,
-      pagesOf(slip, count).map(page => pageBytes(page, settings())),
-    );
+    return deliver(printer, bytesOf(pagesFor(pageSetup())));
   }
 
-  /** Resolves to the number of copies that were sent. */
-  async function print(slip: Slip, copies: number) {
+  /** Resolves to the number of pages that were sent. */
+  async function printPages(pagesFor: Pages) {
     if (printing.current) return 0;
     printing.current = true;
     setBusy(true);
     try {
-      return await run(slip, copies);
+      return await run(pagesFor);
     } finally {
       printing.current = false;
       setBusy(false);
     }
   }
 
-  return {print, busy};
+  const print = (slip: Slip, copies: number) =>
+    printPages(setup => copiesOf(layOut(slip, setup), copies, setup));
+
+  return {print, printPages, busy};
 }

@@ -31,6 +31,7 @@ import {NotFoundScreen} from '../screens/notFound/NotFoundScreen';
 import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
 import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
 import {PartnersScreen} from '../screens/partners/PartnersScreen';
+import {LabelsScreen} from '../screens/print/labels/LabelsScreen';
 import {PrinterSettingsScreen} from '../screens/print/PrinterSettingsScreen';
 import {PrintPreviewScreen} from '../screens/print/PrintPreviewScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
@@ -81,6 +82,7 @@ export const screens: {
   Partners: PartnersScreen,
   PartnerDetail: PartnerDetailScreen,
   PartnerForm: PartnerFormScreen,
+  Labels: LabelsScreen,
   PrintPreview: PrintPreviewScreen,
   PrinterSettings: PrinterSettingsScreen,
   Products: ProductsScreen,

@@ -4,6 +4,7 @@ import {useLiveRead} from './useLiveRead';
 import type {CatalogueTable} from './writes';
 
 const PARTNERS: CatalogueTable[] = ['partners'];
+const PRODUCTS: CatalogueTable[] = ['products'];
 const STOCKED_PRODUCTS: CatalogueTable[] = ['products', 'stock'];
 const COUNTED: CatalogueTable[] = ['products', 'partners', 'stock'];
 
@@ -32,5 +33,18 @@ const counts = (catalogue: Catalogue) => catalogue.counts();
 
 export const useProduct = (id: Id) => useOne(STOCKED_PRODUCTS, product, id);
 export const usePartner = (id: Id) => useOne(PARTNERS, partner, id);
+
+/** Those of these products that the copy has, by id. The last answer stays while the next is read. */
+export function useProducts(ids: readonly string[]) {
+  const key = [...new Set(ids)].join();
+  return useLiveRead(
+    PRODUCTS,
+    useCallback(
+      async (catalogue: Catalogue) =>
+        Object.fromEntries(await catalogue.products(key.split(','))),
+      [key],
+    ),
+  );
+}
 
 export const useRecordCounts = () => useLiveRead(COUNTED, counts);

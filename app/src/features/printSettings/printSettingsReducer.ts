@@ -1,4 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {LABEL_PRICES} from '@stockslip/core/productLabels/label';
+import {LABEL_SHEET_NAMES} from '@stockslip/core/productLabels/sheets';
 import {
   CHARSETS,
   LONGEST_HEADER,
@@ -34,6 +36,10 @@ const schema = z.object({
   /** Null until the user picks one: the usual set for the app's language. */
   charset: z.enum(CHARSETS).nullable(),
   cut: z.boolean(),
+  labelsOnSheets: z.boolean(),
+  /** Null until the user picks one: the usual one for the company's paper. */
+  labelSheet: z.enum(LABEL_SHEET_NAMES).nullable(),
+  labelPrice: z.enum(LABEL_PRICES),
   /** The documents that this phone has printed, latest last. */
   printed: z.array(z.string()),
 });
@@ -47,6 +53,9 @@ const initialState: PrintSettings = {
   copies: 1,
   charset: null,
   cut: false,
+  labelsOnSheets: false,
+  labelSheet: null,
+  labelPrice: 'retail',
   printed: [],
 };
 

@@ -23,33 +23,42 @@ import {usePartner} from '../../sync/useRecords';
 
 type Call<Reply> = (options: PdfOptions) => AppThunk<Promise<Reply>>;
 
+function usePdfOptions() {
+  const language = useLanguage();
+  return {language, locale: localeFor(language)};
+}
+
+/** Gives a function that has the server make a PDF, and hands it to the share sheet under that name. */
+export function useSharePdf() {
+  const {t} = useTranslation();
+  const {sharing} = useDevices();
+  const dispatch = useAppDispatch();
+  const options = usePdfOptions();
+  const toast = useToast();
+  return async (name: string, fetchPdf: Call<Uint8Array>) => {
+    toast({message: t('invoices.preparing'), tone: 'accent'});
+    const bytes = await dispatch(fetchPdf(options));
+    await sharing.shareFile({name, mimeType: PDF_TYPE, bytes});
+  };
+}
+
 /** Makes the actions that hand a PDF to the share sheet, or have the server mail it to this partner. */
 export function usePdfActions(partnerId?: string | null) {
   const {t} = useTranslation();
-  const {sharing} = useDevices();
   const {navigate} = useAppNavigation();
   const {roles} = usePermissions();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const sharePdf = useSharePdf();
   const toast = useToast();
   const partner = usePartner(partnerId).data;
-  const options = {language, locale: localeFor(language)};
+  const options = usePdfOptions();
 
   const share = (pdf: Titled, fetchPdf: Call<Uint8Array>): Action => ({
     label: t('invoices.pdfOf', {title: pdf.title}),
     icon: 'document-text-outline',
-    onPress: () =>
-      attempt(async () => {
-        toast({message: t('invoices.preparing'), tone: 'accent'});
-        const bytes = await dispatch(fetchPdf(options));
-        await sharing.shareFile({
-          name: fileNameOf(pdf),
-          mimeType: PDF_TYPE,
-          bytes,
-        });
-      }),
+    onPress: () => attempt(() => sharePdf(fileNameOf(pdf), fetchPdf)),
   });
 
   function mail(pdf: Titled, send: Call<{sentTo: string}>): Action | undefined {

@@ -6,6 +6,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
+import {useLabelsAction} from '../../parts/products/useLabelsAction';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {DocumentActions} from './DocumentActions';
 import {DocumentFacts} from './DocumentFacts';
@@ -24,6 +25,8 @@ export function DocumentDetailScreen({
     error,
     refetch,
   } = useGetDocumentQuery({params: {id}});
+  const labelsOf = useLabelsAction();
+  const bought = document?.type === 'purchase' && document.status === 'posted';
 
   return (
     <Screen
@@ -32,6 +35,7 @@ export function DocumentDetailScreen({
           ? t(`common.documentTypes.${document.type}`)
           : t('documents.one')
       }
+      menu={bought ? labelsOf({documentId: id}) : undefined}
       scroll={false}
       footer={
         document && (

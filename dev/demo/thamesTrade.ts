@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {orderOf} from './thamesRegulars';
 
 const FULL_SHELF = 120;
 
@@ -87,9 +88,9 @@ export async function tradeAtThames(
       partnerId,
       warehouseId,
       lines: [
-        ...dice
-          .draw(goods, dice.between(4, 7))
-          .map(good => line(good, dice.between(2, 7), good.wholesalePrice)),
+        ...orderOf(customer, goods, dice).map(({good, qty}) =>
+          line(good, qty, good.wholesalePrice),
+        ),
         ...delivery.map(trip => line(trip, 1, trip.wholesalePrice)),
       ],
     });

@@ -34,6 +34,7 @@ import {PLAIN_HTTP_ARGS, serveRelease} from './release';
 import type {Scene} from './scene';
 import {SETS, SIZES, STATES} from './sets';
 import {saveStrip} from './strip';
+import {quickScenes} from './quickScenes';
 import {taxedTradeScenes} from './taxedTradeScenes';
 import {
   accountantScenes,
@@ -130,7 +131,11 @@ async function takeSets(owner) {
       if (user === 'nobody') return signInScenes(words, mailbox.codeFor);
       if (user === 'keeper') return keeperScenes(words, depot, mailbox.codeFor);
       if (user === 'taxedOwner')
-        return [...taxedRecordScenes(words), ...taxedTradeScenes(words)];
+        return [
+          ...taxedRecordScenes(words),
+          ...taxedTradeScenes(words),
+          ...quickScenes(words),
+        ];
       if (user === 'accountant') return accountantScenes(words);
       if (user === 'seller') return browserScenes(words);
       return [

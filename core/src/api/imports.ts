@@ -23,11 +23,18 @@ const undoState = pastImport.extend({
   toRemove: z.number(),
   toRestore: z.number(),
   kept: z.number(),
-  /** The first few records that an undo would keep. `taken` means that another record now has its old code or barcode. */
+  /** The first few records that an undo would keep. `taken` means that another record now has its old code or barcode, `named` that a product or a price refers to it, and `gone` that its old group, supplier or price list is out of use. */
   keptRecords: z.array(
     z.object({
       name: z.string(),
-      reason: z.enum(['used', 'changed', 'taken', 'inactive_rate']),
+      reason: z.enum([
+        'used',
+        'changed',
+        'taken',
+        'inactive_rate',
+        'named',
+        'gone',
+      ]),
     }),
   ),
 });

@@ -1,3 +1,4 @@
+import {text as boundedText, TEXT_LIMITS} from '../checks/fields';
 import {dec} from '../numbers/decimal';
 import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
@@ -7,7 +8,7 @@ import type {ImportColumn} from './preview';
 import type {Finding, RemarkCode} from './remarks';
 import {isFilled, textOf, type Line} from './table';
 import type {RateMatcher} from './taxRates';
-import {NO, NO_FIGURE, YES} from './values';
+import {NO, NO_FIGURE, NO_LABEL, YES} from './values';
 import {wordsIn} from './vocabulary';
 
 export interface Column extends ImportColumn {
@@ -99,6 +100,11 @@ export const phoneKey = (phone: string) =>
 /** The apostrophe that keeps a cell from being a formula, and the invisible marks that come with pasted text. */
 const UNSEEN = /^'(?=[=+\-@])|[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const HARD_SPACE = /[\u00a0\u202f]/g;
+
+const LABELS = {
+  name: boundedText(TEXT_LIMITS.name),
+  code: boundedText(TEXT_LIMITS.code),
+};
 
 const SURNAME = /last|surname|family|apellido/i;
 
@@ -225,6 +231,19 @@ export class Cells {
 
   code(field: ImportField) {
     return this.#first(field, column => this.codeAt(column));
+  }
+
+  /** A name that only describes the record, such as its group's, and is not worth losing the row for. */
+  label(field: ImportField, longest: keyof typeof LABELS = 'name') {
+    const [column] = this.columns(field);
+    if (!column) return undefined;
+    return this.minor(() => {
+      const text = this.textAt(column);
+      if (!text || NO_LABEL.test(text)) return undefined;
+      return (
+        LABELS[longest].safeParse(text).data ?? this.fault('invalid', column)
+      );
+    });
   }
 
   phone() {

@@ -31,6 +31,7 @@ const REPEATABLE: ImportField[] = [
   'barcode',
   'spec',
   'variant',
+  'groupId',
   'personName',
   'phone',
   'address',
@@ -210,6 +211,24 @@ function separateStock(columns: Sampled[]) {
   }
 }
 
+/** Of several columns of groups, as in `Department, Category`, the wider is the group and the next the sub-group. */
+function separateGroups(columns: Sampled[], mapping: object) {
+  const fineness = ({values, index, gist}: Sampled) => {
+    if (index in mapping) return 0;
+    if (values.length === 0) return 3;
+    return gist.meanings.includes('department') ? 1 : 2;
+  };
+  const [, ...finer] = columns
+    .filter(({field}) => field === 'groupId')
+    .sort((a, b) => fineness(a) - fineness(b) || a.index - b.index);
+  for (const column of finer)
+    column.field =
+      column.values.length === 0 ||
+      columns.some(({field}) => field === 'subGroup')
+        ? null
+        : 'subGroup';
+}
+
 /** What the user has said of the columns, and the roles that limit what they may hold. */
 export interface ColumnChoices extends Pick<ImportOptions, 'mapping'> {
   roles: Roles;
@@ -279,6 +298,7 @@ export function understandColumns(
           column.field = null;
   }
   separateStock(columns);
+  separateGroups(columns, mapping);
 
   return columns.map(column =>
     column.field && !maySet(roles, kind, column.field)

@@ -52,8 +52,8 @@ function addsPlace<Changes>(
   return (
     openings.length > 0 &&
     openings.every(({place}) => place && !taken.includes(codeKey(place))) &&
-    // Each warehouse may have its own cost.
-    isAlike(changes, first.changes, ['costPrice'])
+    // Each warehouse may have its own cost and shelf.
+    isAlike(changes, first.changes, ['costPrice', 'shelf'])
   );
 }
 
@@ -118,12 +118,13 @@ export function readEntries<
     requireRecord(line, headings);
 
     const cells = new Cells(layout, line);
-    const {changes, ifNew, openings, problems} = read(cells, section);
+    const {changes, ifNew, mentions, openings, problems} = read(cells, section);
     const identity = importer.identify(changes);
     const entry: ReadRow<Changes> = {
       row,
       changes,
       ifNew,
+      mentions,
       identity,
       openings,
       notes: cells.notes,

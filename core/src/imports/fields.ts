@@ -19,6 +19,14 @@ export const PACK_FIELDS = [
   'packWholesalePrice',
 ] as const;
 
+/** These say where a product belongs, and so a total or a heading may have them too. */
+export const PLACING_FIELDS: readonly string[] = [
+  'groupId',
+  'subGroup',
+  'supplierId',
+  'shelf',
+];
+
 /** What a column can hold. */
 export const FIELDS = {
   products: [
@@ -38,6 +46,12 @@ export const FIELDS = {
     'maxStock',
     'taxRateId',
     'service',
+    'groupId',
+    'subGroup',
+    'supplierId',
+    'shelf',
+    'saleUnit',
+    'purchaseUnit',
     'variant',
     'handle',
     'kind',

@@ -130,6 +130,27 @@ const DESCRIPTIONS: {
       holds: hasLetter,
     },
     spec: {like: 'spec, size, =pack, =qty per unit', also: 'size pack unit'},
+    saleUnit: {
+      like: '=regular selling unit, =selling unit, =sale unit',
+      holds: hasLetter,
+    },
+    purchaseUnit: {
+      like: '=regular purchase unit, =purchase unit, =order unit',
+      holds: hasLetter,
+    },
+    subGroup: {
+      like: '=sub group, =sub category, =sub department, =sub family, =sub category name, =sub group name',
+    },
+    groupId: {
+      like: '=group, =category, =department, =family, =category name, =group name, =department name, =stock group',
+    },
+    supplierId: {
+      like: '=supplier name, =supplier, =regular supplier, =regular supplier name',
+      holds: hasLetter,
+    },
+    shelf: {
+      like: '=shelf, =shelf shop, =shelf number, =shelf code, =shelf warehouse',
+    },
     warehouse: {
       like: '=warehouse, =warehouse name, =shop name, =shop warehouse',
     },

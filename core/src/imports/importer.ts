@@ -4,6 +4,7 @@ import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
 import type {Language} from '../text/languages';
 import type {Cells, Layout} from './cells';
+import type {MentionFinder, Mentions} from './mentions';
 import type {ImportOptions} from './options';
 import type {Finding} from './remarks';
 import type {RateMatcher} from './taxRates';
@@ -41,6 +42,7 @@ export interface ReadRow<Changes> {
   changes: Changes;
   /** What it says only of a new record. */
   ifNew?: Changes;
+  mentions?: Mentions;
   identity: Identity;
   openings: Opening[];
   notes: Finding[];
@@ -91,7 +93,7 @@ export interface Importer<
   reader(facts: FileFacts): (
     cells: Cells,
     section: string,
-  ) => Pick<ReadRow<Changes>, 'changes' | 'ifNew' | 'openings'> & {
+  ) => Pick<ReadRow<Changes>, 'changes' | 'ifNew' | 'openings' | 'mentions'> & {
     problems?: FieldProblems;
   };
   identify(record: Changes | Whole): Identity;
@@ -105,6 +107,13 @@ export interface Importer<
     stored: Whole,
     ledgerBalances: LedgerBalance[],
     defaults: Defaults,
+  ): Changes;
+  /** What a row's mentions change in its record, which has had the row's other changes. */
+  resolve?(
+    mentions: Mentions,
+    record: Whole,
+    find: MentionFinder,
+    notes: Finding[],
   ): Changes;
   /** An opening figure, with what only the whole record can say. */
   open(opening: Opening, record: Whole, defaults: Defaults): Opening;

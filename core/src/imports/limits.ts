@@ -19,4 +19,6 @@ export const LIMITS = {
   headRows: 30,
   columns: 1000,
   places: 100,
+  /** The groups that one file may add, and the suppliers. */
+  newlyNamed: 2000,
 } as const;

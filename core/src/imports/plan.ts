@@ -12,6 +12,7 @@ import type {
   ReadRow,
 } from './importer';
 import {matchRows, type Match} from './matching';
+import type {MentionFinder} from './mentions';
 import {addUp, ledgerOf, settleOpenings} from './openings';
 import type {ImportOptions} from './options';
 import type {Destination} from './places';
@@ -34,6 +35,7 @@ export interface PlanContext extends Defaults, Pick<ImportOptions, Decision> {
   booksClosed: boolean;
   destinations: Map<string, Destination>;
   faults: Faults;
+  mentioned: MentionFinder;
   newId(): string;
 }
 
@@ -65,7 +67,7 @@ export function createPlanner<
   Changes,
 >(importer: Importer<Whole, Seen, Changes>, context: PlanContext) {
   const {rules, identify} = importer;
-  const {roles, booksClosed, destinations, faults, newId} = context;
+  const {roles, booksClosed, destinations, faults, mentioned, newId} = context;
 
   /** A row's opening figures, each in its ledger. Stock for a warehouse that cannot be made is noted instead. */
   function openingsOf(
@@ -118,8 +120,13 @@ export function createPlanner<
     const {row} = entry;
     const {record: before, keepsIdentity, note} = match;
     const changes = changesFor(entry, match, ledgerBalances);
-    const {after} = revise(rules, roles, before ?? newId(), changes);
     const notes = entry.notes.concat(note ?? []);
+    let {after} = revise(rules, roles, before ?? newId(), changes);
+    const resolved =
+      entry.mentions &&
+      importer.resolve?.(entry.mentions, after, mentioned, notes);
+    if (resolved && Object.values(resolved).some(Boolean))
+      after = rules.apply(after, resolved);
     for (const lost of entry.spoiled ?? [])
       notes.push({...lost, code: before ? 'left_as_stored' : 'unknown_word'});
     // A file that was exported before the record was deactivated still says that it is active.

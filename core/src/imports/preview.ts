@@ -75,6 +75,9 @@ const total = z.string().optional();
 /** What the import adds to the books. */
 const totals = z.object({
   records: z.number(),
+  /** The groups and suppliers that products name, and that are made for them. */
+  groups: z.number().optional(),
+  suppliers: z.number().optional(),
   units: total,
   stockValue: total,
   unitsWithoutCost: total,

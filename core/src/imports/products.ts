@@ -26,7 +26,9 @@ import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {FileFacts, Importer, Opening} from './importer';
 import {wordsKey} from './matching';
+import type {Mentions} from './mentions';
 import {onePrice, type Prices} from './prices';
+import {mentionsIn, resolveMentions} from './productMentions';
 import {LeftOut} from './remarks';
 import {isRetyped} from './retyping';
 import {PARENT, PIECES, SERVICE, SINGLE} from './values';
@@ -141,7 +143,7 @@ function reader({
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
     string | undefined,
-    {name?: string; unit?: string; active?: boolean}
+    {name?: string; unit?: string; active?: boolean; mentions?: Mentions}
   >();
 
   const costSays = (word: string) =>
@@ -153,14 +155,17 @@ function reader({
   const [costCount] =
     layout.costQty ?? (costSays('pack') ? layout.packFactor : undefined) ?? [];
 
-  return (cells: Cells) => {
+  return (cells: Cells, section: string) => {
     const handle = cells.text('handle');
     const stated = {
       name: cells.text('name'),
       unit: cells.text('unit'),
       active: cells.active(),
     };
-    if (handle && stated.name) items.set(handle, stated);
+    const own = mentionsIn(cells, section);
+    if (handle && stated.name) items.set(handle, {...stated, mentions: own});
+    const inherited = !stated.name && items.get(handle)?.mentions;
+    const mentions = inherited ? withChanges(inherited, own) : own;
     const {name, unit, active} = stated.name
       ? stated
       : withChanges(items.get(handle) ?? {}, stated);
@@ -185,6 +190,7 @@ function reader({
       name: name && variant ? `${name} - ${variant}` : name,
       unit,
       spec: specOf(cells),
+      shelf: cells.label('shelf', 'code'),
       costPrice: costOf(cells, price('costPrice', PLACES.price), costCount),
       retailPrice: price('retailPrice', PLACES.amount),
       wholesalePrice: price('wholesalePrice', PLACES.amount),
@@ -215,6 +221,7 @@ function reader({
         ...(isService && {service: true}),
         ...(!layout.taxRateId && {taxRateId: defaultTaxRateId}),
       },
+      mentions,
       openings,
       problems,
     };
@@ -294,6 +301,7 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
         packs: changes.packs && mergePacks(stored.packs, changes.packs),
       };
     },
+    resolve: resolveMentions,
     open(opening, {costPrice, service}) {
       const qty = dec(opening.figure);
       if (service && !isZero(qty)) throw invalid({stock: 'has_no_stock'});

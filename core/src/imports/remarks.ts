@@ -46,6 +46,10 @@ export const REMARK_CODES = [
   'not_revalued',
   'books_closed',
   'no_warehouse',
+  'two_levels',
+  'too_many_new',
+  'unclear_supplier',
+  'not_its_unit',
 ] as const;
 export type RemarkCode = (typeof REMARK_CODES)[number];
 

@@ -54,6 +54,7 @@ const TEXTS = [
   'name',
   'holder',
   'spec',
+  'shelf',
   'unit',
   'contact',
   'phone',

@@ -69,13 +69,23 @@ export function summarise<
 >(
   rules: RecordRules<Whole, Seen, Changes>,
   rowPlans: RowPlan<Whole, Changes>[],
-  {language, destinations, faults}: PlanContext,
+  {language, destinations, faults, mentioned}: PlanContext,
   warehouseNames: Map<string | undefined, string>,
 ) {
   const ordered = [...rowPlans].sort(byRow);
   const that = (outcome: Outcome) =>
     ordered.filter(rowPlan => rowPlan.outcome === outcome);
   const [created, changed] = [that('created'), that('changed')];
+
+  const {groups, suppliers} = mentioned.neededBy(
+    rowPlans.map(({after}) => after),
+  );
+  const names = mentioned.names();
+  const byName = ({field, from, to}: PreviewRow['changes'][number]) => ({
+    field,
+    from: from && (names.get(from) ?? from),
+    to: names.get(to) ?? to,
+  });
 
   const shown = ({
     row,
@@ -93,7 +103,8 @@ export function summarise<
         : differences(rules.blank, after).map(change => ({
             ...change,
             from: null,
-          }))),
+          }))
+      ).map(byName),
       ...openings.map(
         ({field, figure, place, warehouseId, value = '0', valueBefore}) =>
           valueBefore
@@ -139,6 +150,8 @@ export function summarise<
     leftOut: faults.rowCount,
     totals: {
       records: created.length + changed.length,
+      ...(groups.length > 0 && {groups: groups.length}),
+      ...(suppliers.length > 0 && {suppliers: suppliers.length}),
       ...totalsOf(rowPlans.flatMap(({openings}) => openings)),
     },
     problems: faults

@@ -1,5 +1,5 @@
 import type {Column, Layout} from './cells';
-import {FIGURES} from './fields';
+import {FIGURES, PLACING_FIELDS} from './fields';
 import {bareFigure, readFigure} from './figures';
 import {groupsIn, isNil} from './stockGroups';
 import {isFilled, textOf, type Line} from './table';
@@ -62,12 +62,21 @@ function* footerOf(lines: Line[], figures: Column[], suspects: Suspects) {
 export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   const columns = Object.values(layout).flat();
   const figures = columns.filter(({field}) => field && FIGURES.includes(field));
-  const texts = columns.filter(column => !figures.includes(column));
-  const textsOf = ({cells}: Line) =>
-    (texts.length > 0 ? texts : [{index: 0}])
+  const placing = columns.filter(({field}) =>
+    PLACING_FIELDS.includes(field ?? ''),
+  );
+  const texts = columns.filter(
+    column => !figures.includes(column) && !placing.includes(column),
+  );
+  const textsAt = (wanted: {index: number}[], {cells}: Line) =>
+    wanted
       .map(({index}) => cells[index])
       .filter(isFilled)
       .map(textOf);
+  function textsOf(line: Line) {
+    const own = textsAt(texts.length > 0 ? texts : [{index: 0}], line);
+    return own.length > 0 ? own : textsAt(placing, line);
+  }
   const labels = lines.map(line => {
     const [label = '', other] = textsOf(line);
     return other ? '' : label;

@@ -25,6 +25,9 @@ export const A_WORD = /[\p{L}\p{N}]/u;
 /** Tills write `variable` for a price that is asked at each sale, and web shops `In stock` for what they do not count. */
 export const NO_FIGURE =
   /^(-*|n\/?a|none|variable|not?tracked|unlimited|(in|out.?of|en|sin).?stock|agotado|disponible|[有无缺]货)$/i;
+/** What programs write where a product has no group, supplier or shelf. */
+export const NO_LABEL =
+  /^([-–—]+|n\/?a|\(?none\)?|uncategori[sz]ed|sin (categor[ií]a|familia|proveedor)|ningun[oa]|未分类|无)$/i;
 /** The count's word in `5 pcs`. A weight or a volume may be a size instead, so it is not among them. */
 export const PIECES =
   /(?<=[\d\s])(pcs?|pieces?|nos?|units?|ea|each|uds?|unidad(es)?|pzas?|[个件只])\.?$/i;

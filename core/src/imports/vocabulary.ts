@@ -36,7 +36,7 @@ const SYNONYMS = {
   retail: 'minorista menor menudeo detal publico 零售',
   wholesale:
     'whole trade dealer reseller mayorista mayor mayoreo distribuidor 批发',
-  regular: 'normal habitual',
+  regular: 'normal habitual usual preferred preferente 常用 首选',
   standard: 'std estandar 标准',
   list: 'rrp srp msrp mrp recommended suggested lista recomendado sugerido 建议 市场 吊牌 标',
   offer: 'special promo discounted oferta rebajado promocional 促销 特价',
@@ -105,6 +105,10 @@ const SYNONYMS = {
   discount: 'off dto descuento 折扣 优惠比例',
   point: 'punto 积分 点',
   category: 'categories categoria 类别 分类',
+  department: 'dept departamento familia rubro 大类',
+  sub: '子 二级',
+  shelf:
+    'bin rack aisle estante estanteria ubicacion pasillo 仓位 货架 货位 库位',
   order: 'ordered pedido 订单 订货',
   per: 'por x 每',
   percent: '% percentage porcentaje tasa alicuota 率',
@@ -116,6 +120,7 @@ const SYNONYMS = {
   'tax percent': 'impositivo',
   'tax number': 'nif cif rfc ruc rut nit cuit gstin abn trn 税号 识别号',
   'company name': 'razon',
+  'sub category': '小类',
   'pack unit': '多单位 大单位',
   'pack barcode': '箱码',
   'total cost': '成本金额 总成本',
@@ -128,17 +133,17 @@ const SYNONYMS = {
   '': `the of in on at by for to or and a an our your my with without inc incl including included ex exc excl excluding excluded
     default base basic primary internal lookup display registration reg full short long line open net gross one two three
     de del la el los al en y o con sin defecto electronico completo social neto interno interna predeterminado
-    usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填`,
+    usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填 一级`,
   // These make it something that is not kept here.
   unrelated: `date time created updated modified image photo url link fax web website online seo meta tag note comment
-    brand manufacturer department class parent weight height width length depth volume gram hsn hs sac sat dni
+    brand manufacturer class parent weight height width length depth volume gram hsn hs sac sat dni
     compare old new previous change margin markup profit exchange currency
     sold spent paid received reserved committed allocated incoming inward outward out damaged
-    shipping ship delivery bank user salesperson rep batch lot serial sr sl row bin shelf position visit year month
-    fecha imagen foto nota marca fabricante familia departamento peso alto ancho anterior nuevo nueva
+    shipping ship delivery bank user salesperson rep batch lot serial sr sl row position visit year month
+    fecha imagen foto nota marca fabricante peso alto ancho anterior nuevo nueva
     margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor lote serie
     日期 时间 图片 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
-    收货 开户行 账号 业务员 批号 序列号 序号 排序 仓位 货架 助记 拼音 扩展 自定义`,
+    收货 开户行 账号 业务员 批号 序列号 序号 排序 助记 拼音 扩展 自定义`,
 };
 
 const wordsOf = (text: string) => text.match(/\S+/g) ?? [];

@@ -3,6 +3,7 @@ import {fixed} from '@stockslip/core/numbers/decimal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {codeKey} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
+import {placingColumns} from './placingColumns';
 import {
   contentsOf,
   inCompany,
@@ -105,6 +106,7 @@ export async function productsSheet(context: ExportContext) {
     [fields.wholesalePrice, 'amount', row => row.wholesalePrice],
     ...(await taxRateColumns(context)),
     ...serviceColumns,
+    ...Object.values(await placingColumns(context)).flat(),
     [fields.minStock, 'qty', row => row.minStock],
     [fields.maxStock, 'qty', row => row.maxStock],
     [fields.active, 'text', row => yesOrNo(words, row.active)],
@@ -114,11 +116,10 @@ export async function productsSheet(context: ExportContext) {
 }
 
 /** A row for each product in each warehouse that has ever held it. */
-export function stockSheet({
-  db,
-  companyId,
-  words: {fields, headings},
-}: ExportContext) {
+export async function stockSheet(context: ExportContext) {
+  const {db, companyId, words} = context;
+  const {fields, headings} = words;
+  const placing = await placingColumns(context);
   const query = db
     .selectFrom('stock as s')
     .innerJoin('products as p', inCompany('p.id', 's.productId'))
@@ -128,6 +129,8 @@ export function stockSheet({
       'p.name',
       'p.unit',
       'p.costPrice',
+      'p.groupId',
+      'p.shelf',
       'w.name as warehouse',
       's.qty',
       's.value',
@@ -142,6 +145,8 @@ export function stockSheet({
   return contentsOf(db, query, [
     [fields.code, 'text', row => row.code],
     [fields.name, 'text', row => row.name],
+    ...placing.groupId,
+    ...placing.shelf,
     [fields.warehouse, 'text', row => row.warehouse],
     [fields.stock, 'qty', row => row.qty],
     [fields.unit, 'text', row => row.unit],

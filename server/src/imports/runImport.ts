@@ -4,6 +4,7 @@ import {readEntries} from '@stockslip/core/imports/entries';
 import {Faults} from '@stockslip/core/imports/faults';
 import type {Importer} from '@stockslip/core/imports/importer';
 import {codeMaker} from '@stockslip/core/imports/matching';
+import {mentionFinder} from '@stockslip/core/imports/mentions';
 import {kindNamedIn, kindOfNew} from '@stockslip/core/imports/partners';
 import {findDestinations} from '@stockslip/core/imports/places';
 import {createPlanner, destinationsUsed} from '@stockslip/core/imports/plan';
@@ -26,6 +27,7 @@ import {logImport} from './history';
 import {idMaker} from './ids';
 import type {Job} from './job';
 import {lastGeneratedCode, readStored, readWarehouses} from './lookups';
+import {createMentioned, readMentionable} from './mentions';
 import {readFile} from './readFile';
 import {createWarehouses, storeRowPlans} from './store';
 import {withTarget, type Target} from './targets';
@@ -152,6 +154,7 @@ async function importInto<
       booksClosed: company.closedThrough !== null,
       destinations,
       faults,
+      mentioned: mentionFinder(await readMentionable(edit, entries), newId),
       newId,
       newCode: codeMaker(
         importer.codes?.prefix ?? '',
@@ -169,6 +172,10 @@ async function importInto<
 
     const commit = {...edit, importId: newId(), warehouseNames};
     await createWarehouses(commit, destinationsUsed(rowPlans, destinations));
+    await createMentioned(
+      commit,
+      context.mentioned.neededBy(rowPlans.map(({after}) => after)),
+    );
     const stored = await storeRowPlans(
       commit,
       target,

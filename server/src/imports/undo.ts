@@ -13,6 +13,7 @@ import {findHolders} from '../records/keys';
 import {storeRecords} from '../records/store';
 import type {Edit} from '../records/table';
 import type {Undo} from './history';
+import {removeMentioned} from './mentions';
 import type {Target} from './targets';
 
 /** A record that an import made or changed, and why, if at all, that can no longer be undone. */
@@ -23,12 +24,17 @@ interface Touched<Whole> {
   /** Both null for a record that it made. */
   undo: Undo<Whole> | null;
   fields: FieldChange[] | null;
-  obstacle: 'undone' | 'used' | 'changed' | 'inactive_rate' | null;
+  obstacle: 'undone' | UndoState['keptRecords'][number]['reason'] | null;
 }
 
 const isUndone = (change: string) => `exists(
   select from changes u where (u.company_id, u.subject_id) = ($1, c.subject_id)
     and u.action = 'undone' and u.import_id is not distinct from ${change}.import_id offset 0)`;
+
+/** Whether putting the record back would make a field name a record that it may not. */
+const hadOneNotAmong = (field: string, table: string, usable: string) => `(
+  undo #>> '{fields,${field}}' is not null and not exists(
+    select from ${table} where company_id = $1 and id = (undo #>> '{fields,${field}}')::uuid and ${usable} offset 0))`;
 
 // A later import that was itself undone is no change. "offset 0" keeps each as one look-up a record.
 const findTouched = statement<Touched<never>>(`
@@ -48,6 +54,10 @@ const findTouched = statement<Touched<never>>(`
         and later.id > c.id and not ${isUndone('later')} offset 0) then 'changed'
     when undo #>> '{fields,taxRateId}' in (
       select id::text from tax_rates where company_id = $1 and not active) then 'inactive_rate'
+    when undo is null and $4 = 'partners' and exists(
+      select from products where company_id = $1 and supplier_id = c.subject_id offset 0) then 'named'
+    when ${hadOneNotAmong('groupId', 'product_groups', 'active')}
+      or ${hadOneNotAmong('supplierId', 'partners', `kind <> 'customer'`)} then 'gone'
     end as obstacle
   from changes c where company_id = $1 and import_id = $2 and action <> 'undone' order by subject_id`);
 
@@ -68,8 +78,8 @@ const forget = statement(`
   )
   delete from warnings where company_id = $1 and ref_id in (select unnest($2::uuid[]))`);
 
-const readTouched = ({tx, caller}: Edit, {id, createdAt}: PastImport) =>
-  tx.run(findTouched, [caller.companyId, id, createdAt]);
+const readTouched = ({tx, caller}: Edit, {id, createdAt, kind}: PastImport) =>
+  tx.run(findTouched, [caller.companyId, id, createdAt, kind]);
 
 const MOST_NAMED = 100;
 
@@ -84,7 +94,7 @@ export async function undoStateOf<
   past: PastImport,
 ): Promise<UndoState> {
   const records = (await readTouched(edit, past)).filter(
-    ({subject}) => subject !== 'warehouse',
+    ({subject}) => subject === target.table.subject,
   );
   const free = records.filter(({obstacle}) => !obstacle);
   const revisions = await planRestoring(edit, target, free);
@@ -185,9 +195,16 @@ export async function undoImport<
     idsOf(free.filter(({subject}) => subject === 'warehouse')),
   ]);
 
+  const mentioned = await removeMentioned(
+    edit,
+    idsOf(free.filter(({subject}) => subject !== table.subject)),
+  );
+  await tx.run(forget, [companyId, mentioned]);
+
   const done = new Set([
     ...removed,
     ...idsOf(warehouses),
+    ...mentioned,
     ...revisions.map(({after}) => after.id),
   ]);
   if (done.size === 0) return;

@@ -137,6 +137,8 @@ export const imports = {
   totals: {
     title: 'Added to the books',
     records: 'Records',
+    groups: 'New product groups',
+    suppliers: 'New suppliers',
     units: 'Units of stock',
     stockValue: 'Stock value',
     receivable: 'Owed to you',
@@ -190,6 +192,8 @@ export const imports = {
     reasons: {
       used: 'A document has used it since',
       changed: 'It was changed since',
+      named: 'A product or a price now names it',
+      gone: 'Its old group, supplier or price list is no longer in use',
       inactive_rate: 'Its old tax rate has been deactivated',
       taken: 'Another record now has its old code or barcode',
     },

@@ -138,6 +138,8 @@ export const imports: Translation<typeof source> = {
   totals: {
     title: 'Se añade a los libros',
     records: 'Registros',
+    groups: 'Familias nuevas',
+    suppliers: 'Proveedores nuevos',
     units: 'Unidades',
     stockValue: 'Valor de las existencias',
     receivable: 'Te deben',
@@ -193,6 +195,8 @@ export const imports: Translation<typeof source> = {
     reasons: {
       used: 'Un documento lo usó después',
       changed: 'Se cambió después',
+      named: 'Ahora figura en un producto o en un precio',
+      gone: 'Su familia, proveedor o tarifa anterior ya no está en uso',
       inactive_rate: 'Su tipo impositivo anterior está desactivado',
       taken: 'Otro registro tiene ahora su código anterior',
     },

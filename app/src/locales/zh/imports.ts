@@ -120,6 +120,8 @@ export const imports: Translation<typeof source> = {
   totals: {
     title: '记入账目',
     records: '记录数',
+    groups: '新增分类',
+    suppliers: '新增供应商',
     units: '库存数量',
     stockValue: '库存金额',
     receivable: '应收',
@@ -167,6 +169,8 @@ export const imports: Translation<typeof source> = {
     reasons: {
       used: '之后已有单据使用',
       changed: '之后被修改过',
+      named: '已有商品或价格用到它',
+      gone: '它原来的分类、供应商或价格表已不再使用',
       inactive_rate: '原税率已停用',
       taken: '原编码或条码已被其他记录使用',
     },

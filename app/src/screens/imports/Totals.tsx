@@ -7,6 +7,8 @@ import {useFormat} from '../../hooks/useFormat';
 
 const FIGURES = [
   ['records', 'qty'],
+  ['groups', 'qty'],
+  ['suppliers', 'qty'],
   ['units', 'qty'],
   ['stockValue', 'money'],
   ['receivable', 'money'],

@@ -21,6 +21,12 @@ export const en = {
     maxStock: 'Maximum stock',
     taxRateId: 'Tax rate',
     service: 'Service',
+    groupId: 'Group',
+    subGroup: 'Sub-group',
+    supplierId: 'Supplier',
+    shelf: 'Shelf',
+    saleUnit: 'Usual selling unit',
+    purchaseUnit: 'Usual purchase unit',
     email: 'E-mail',
     taxNumber: 'Tax number',
     variant: 'Variant',
@@ -120,6 +126,13 @@ export const en = {
       'It has entries already, so its opening figure is not set to {{value}}.',
     books_closed:
       'The books are closed, so its opening figure is not set to {{value}}.',
+    two_levels: 'Groups have two levels, so “{{value}}” is taken as {{other}}.',
+    too_many_new:
+      '“{{value}}” is not added, since one file may add only {{other}} groups and as many suppliers.',
+    unclear_supplier:
+      'Its supplier is not set, since “{{value}}” is a customer, is deactivated, or is the name of several suppliers.',
+    not_its_unit:
+      '“{{value}}” is neither its unit nor one of its packs, so it does not become a usual unit.',
     no_warehouse:
       'Its stock in {{value}} is not set, since only the owner can add that warehouse.',
   } satisfies Record<RemarkCode, string>,

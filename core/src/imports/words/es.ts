@@ -18,6 +18,12 @@ export const es: ImportWords = {
     maxStock: 'Existencias máximas',
     taxRateId: 'Tipo impositivo',
     service: 'Servicio',
+    groupId: 'Familia',
+    subGroup: 'Subfamilia',
+    supplierId: 'Proveedor',
+    shelf: 'Estante',
+    saleUnit: 'Unidad habitual de venta',
+    purchaseUnit: 'Unidad habitual de compra',
     email: 'Correo electrónico',
     taxNumber: 'Número fiscal',
     variant: 'Variante',
@@ -116,6 +122,14 @@ export const es: ImportWords = {
       'Ya tiene movimientos, así que su cifra inicial no pasa a {{value}}.',
     books_closed:
       'Los libros están cerrados, así que su cifra inicial no pasa a {{value}}.',
+    two_levels:
+      'Las familias tienen dos niveles, así que «{{value}}» se toma como {{other}}.',
+    too_many_new:
+      '«{{value}}» no se añade: un archivo solo puede añadir {{other}} familias y otros tantos proveedores.',
+    unclear_supplier:
+      'Su proveedor no se guarda: «{{value}}» es un cliente, está desactivado o es el nombre de varios proveedores.',
+    not_its_unit:
+      '«{{value}}» no es su unidad ni uno de sus embalajes, así que no queda como unidad habitual.',
     no_warehouse:
       'Sus existencias en {{value}} no se guardan: solo el propietario puede crear ese almacén.',
   },

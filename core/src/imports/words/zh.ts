@@ -18,6 +18,12 @@ export const zh: ImportWords = {
     maxStock: '最高库存',
     taxRateId: '税率',
     service: '是否服务',
+    groupId: '分类',
+    subGroup: '子分类',
+    supplierId: '供应商',
+    shelf: '货位',
+    saleUnit: '常用销售单位',
+    purchaseUnit: '常用采购单位',
     email: '邮箱',
     taxNumber: '税号',
     variant: '款式',
@@ -100,6 +106,13 @@ export const zh: ImportWords = {
       '已有单据使用或已结账，期初库存金额不会改变。请在商品页更正。',
     has_entries: '已有账目记录，期初数不会设为 {{value}}。',
     books_closed: '已结账，期初数不会设为 {{value}}。',
+    two_levels: '分类只有两级，因此“{{value}}”按 {{other}} 导入。',
+    too_many_new:
+      '未添加“{{value}}”：一个文件最多新增 {{other}} 个分类和同样多的供应商。',
+    unclear_supplier:
+      '未设置供应商：“{{value}}”是客户、已停用，或有多个同名供应商。',
+    not_its_unit:
+      '“{{value}}”既不是它的单位也不是它的包装，因此不设为常用单位。',
     no_warehouse: '只有老板能新建仓库，因此不设置它在 {{value}} 的库存。',
   },
   causes: {

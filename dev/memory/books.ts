@@ -61,7 +61,7 @@ export class MemoryBooks {
 
   post(input: DocumentInput, whoAndWhen: WhoAndWhen) {
     const {roles} = whoAndWhen.staff;
-    requirePoster(roles, input.type);
+    requirePoster({roles}, input);
     const first = this.contents.get(input.id);
     if (first && first !== contentOf(input)) throw idReused();
     if (first) return {document: this.read(input.id, roles), repeated: true};
@@ -149,7 +149,7 @@ export class MemoryBooks {
     const {document, entries} = this.find(id);
     return visibleDocument(
       {...document, lines: withStockFigures(document.lines, entries)},
-      roles,
+      {roles},
     );
   }
 
@@ -167,7 +167,7 @@ export class MemoryBooks {
     }: Partial<DocumentSearch>,
     roles: Roles,
   ) {
-    if (type) requireReader(roles, type);
+    if (type) requireReader({roles}, type);
     const words = searchWords(q);
     const partnerName = (document: PostedDocument) =>
       this.records.partners.get(document.partnerId ?? '')?.name;

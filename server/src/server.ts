@@ -23,6 +23,7 @@ import {createServe} from './http/serve';
 import {serveWebApp} from './http/webApp';
 import {serveImports} from './imports/routes';
 import {serveJournal} from './journal/routes';
+import {serveCash} from './cash/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
 import {servePdfs} from './pdf/routes';
@@ -44,6 +45,7 @@ const AREAS = [
   serveSync,
   serveWarnings,
   serveDocuments,
+  serveCash,
   serveBills,
   serveHandover,
   serveBooks,

@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {openDocument, voidOpenDocument} from '../support/documentScreens';
@@ -62,7 +62,7 @@ test(
     const phone = await openPhone(shop.owner, {storage: withPrinter()});
     const editor = editorOn(phone);
 
-    for (const [before, type] of DOCUMENT_TYPES.entries()) {
+    for (const [before, type] of EDITOR_TYPES.entries()) {
       await phone.goTo('Home');
       await editor.start(type);
       await ENTRIES[type].enter(editor);

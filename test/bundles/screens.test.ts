@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {en} from '../../app/src/locales/en';
 import {serverForFile} from '../support/serverForFile';
@@ -21,8 +21,7 @@ test.each(PLATFORMS)(
       await phone.tap('Back');
     }
 
-    for (const type of DOCUMENT_TYPES)
-      await visit(en.common.documentTiles[type]);
+    for (const type of EDITOR_TYPES) await visit(en.common.documentTiles[type]);
 
     await phone.tap('Reports');
     const reports = phone.rows();

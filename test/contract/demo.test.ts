@@ -1,5 +1,5 @@
 import {existsSync} from 'node:fs';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {fixed, sum} from '@stockslip/core/numbers/decimal';
 import {expect, test} from 'vitest';
 import {allPages, signIn} from '../../dev/demo/client';
@@ -28,7 +28,7 @@ onBothServers((server, testOnPostgres) => {
     const owner = await signIn(server, DEMO_OWNER.address);
     const documents = await allPages(owner.listDocuments);
     expect(new Set(documents.map(({type}) => type))).toEqual(
-      new Set(DOCUMENT_TYPES),
+      new Set(EDITOR_TYPES),
     );
     expect(documents[0].date).toBe(TODAY);
     expect((await owner.listWarnings()).counts).toEqual({

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {postedDocument} from '@stockslip/core/documents/document';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {allPages} from '../../dev/demo/client';
 import {newCompany} from '../support/company';
@@ -20,7 +20,7 @@ onBothServers((server, testOnPostgres) => {
           .split(' ')
           .map(prefix => `${prefix}202703150001`),
       );
-      for (const type of DOCUMENT_TYPES) {
+      for (const type of EDITOR_TYPES) {
         expect(
           (await owner.listDocuments({query: {type}})).items,
         ).toMatchObject([{id: ids[type]}]);

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {copyDraft} from '@stockslip/core/drafts/derived';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {expect, test} from 'vitest';
@@ -103,7 +103,7 @@ test('a document of each type, copied to a draft and posted, says what the origi
     }),
   ];
   expect(originals.map(({type}) => type).sort()).toEqual(
-    [...DOCUMENT_TYPES].sort(),
+    [...EDITOR_TYPES].sort(),
   );
 
   for (const original of originals) {

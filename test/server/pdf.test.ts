@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {
   beforeAll,
   describe,
@@ -109,7 +109,7 @@ test('a voided sale says so and asks for nothing', async () => {
 
 test('every type has a PDF, and with no rates none speaks of tax', async () => {
   const company = await tradingCompany(server);
-  for (const type of DOCUMENT_TYPES) {
+  for (const type of EDITOR_TYPES) {
     const document = await company.owner.getDocument({
       params: {id: company.ids[type]},
     });

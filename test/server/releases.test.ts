@@ -1,6 +1,6 @@
 import {hash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
-import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {readMigrations} from '@stockslip/server/db/migrate';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
@@ -32,7 +32,7 @@ function recordedPosts(books) {
     bank: of('fund_transfer').toAccountId,
     category: of('cash_expense').lines[0].categoryId,
   });
-  return DOCUMENT_TYPES.map(type => ({
+  return EDITOR_TYPES.map(type => ({
     number: of(type).number,
     body: {...requests[type], id: of(type).id},
   }));

@@ -1,24 +1,21 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
-import {
-  can,
-  canPost,
-  canRead,
-  type Permission,
-} from '@stockslip/core/roles/permissions';
+import {postsType, readsType} from '@stockslip/core/roles/ownPlaces';
+import {can, type Permission} from '@stockslip/core/roles/permissions';
 import {onlyReads} from '@stockslip/core/roles/roles';
 import {useMemo} from 'react';
 import {useSession} from './useSession';
 
 export function usePermissions() {
-  const {roles} = useSession().staff;
+  const {staff} = useSession();
+  const {roles} = staff;
   return useMemo(
     () => ({
       roles,
       onlyReads: onlyReads(roles),
       can: (permission: Permission) => can(roles, permission),
-      canPost: (type: DocumentType) => canPost(roles, type),
-      canRead: (type: DocumentType) => canRead(roles, type),
+      canPost: (type: DocumentType) => postsType(staff, type),
+      canRead: (type: DocumentType) => readsType(staff, type),
     }),
-    [roles],
+    [roles, staff],
   );
 }

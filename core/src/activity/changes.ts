@@ -57,6 +57,8 @@ export const FIELD_KINDS = {
   points: 'qty',
   balance: 'price',
   roles: 'roles',
+  ownAccountId: 'account',
+  ownWarehouseId: 'warehouse',
   currency: 'text',
   timeZone: 'text',
   waiveLimit: 'price',

@@ -16,7 +16,13 @@ export type Tokens = z.output<typeof tokens>;
 const me = z.object({
   /** Null, like `company`, until the user has created or joined a company. */
   staff: z
-    .object({id: z.string(), name: z.string(), roles: z.array(z.enum(ROLES))})
+    .object({
+      id: z.string(),
+      name: z.string(),
+      roles: z.array(z.enum(ROLES)),
+      ownAccountId: z.string().optional(),
+      ownWarehouseId: z.string().optional(),
+    })
     .nullable(),
   company: company.nullable(),
   /** Every company that this sign-in can switch to. */

@@ -1,6 +1,7 @@
 import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
 import {billsRoutes} from './bills';
+import {cashRoutes} from './cash';
 import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
@@ -25,6 +26,7 @@ export const routes = {
   ...usualsRoutes,
   ...warningsRoutes,
   ...documentsRoutes,
+  ...cashRoutes,
   ...billsRoutes,
   ...handoverRoutes,
   ...reportsRoutes,

@@ -13,6 +13,8 @@ const staff = z.object({
   active: z.boolean(),
   /** Whether they have ever signed in. */
   joined: z.boolean(),
+  ownAccountId: z.string().nullish(),
+  ownWarehouseId: z.string().nullish(),
 });
 export type Staff = z.output<typeof staff>;
 
@@ -35,6 +37,9 @@ export const newStaff = z.object({
     .min(1)
     .max(ROLES.length)
     .overwrite(given => ROLES.filter(role => given.includes(role))),
+  /** The account and the warehouse that they see, count and empty, and that their documents start from. */
+  ownAccountId: field.id.nullish(),
+  ownWarehouseId: field.id.nullish(),
 });
 
 export const staffRoutes = defineRoutes({
@@ -59,7 +64,7 @@ export const staffRoutes = defineRoutes({
   updateStaff: {
     method: 'PATCH',
     path: '/staff/:id',
-    summary: 'Rename, change roles, or deactivate',
+    summary: 'Rename, change roles or own places, or deactivate',
     access: 'manageCompany',
     params: byId,
     body: newStaff.extend({active: z.boolean()}).partial(),

@@ -51,7 +51,7 @@ export interface RecordFacts {
     >
   >;
   warehouses: Named;
-  accounts: Named & {balance: string; cash: boolean};
+  accounts: Named & {balance: string; cash: boolean; countedOn?: string | null};
   categories: Omit<Category, 'id'>;
   taxRates: Named & {percent: string};
   staff: Named;
@@ -128,7 +128,7 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
     'accounts',
     input.accountId,
     'accountId',
-    Boolean(input.toAccountId) || !usesAccount(input),
+    Boolean(input.toAccountId) || row.money === 'count' || !usesAccount(input),
   );
   const target = find('accounts', input.toAccountId, 'toAccountId', true);
   if (target && !target.active && ZERO.lte(target.balance))

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cashCount} from '../cash/cashCount';
 import {namedBill} from '../bills/bill';
 import {cardAfter, postedPayment} from '../payments/payments';
 import {perRecord} from './header';
@@ -80,6 +81,8 @@ export type DocumentSummary = z.output<typeof documentSummary>;
 
 export const postedDocument = documentSummary.extend({
   lines: z.array(documentLine),
+  /** Only on a cash count. */
+  cashCount: cashCount.optional(),
 });
 export type PostedDocument = z.output<typeof postedDocument>;
 

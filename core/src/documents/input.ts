@@ -30,7 +30,8 @@ const line = z.object({
   countedQty: field.qty.nullish(),
   /** The stock that the counter was shown, in the product's own unit. */
   bookQty: field.signedQty.nullish(),
-  amount: field.positiveAmount.nullish(),
+  /** Only a cash count's may be 0. */
+  amount: field.amount.nullish(),
   accountId: field.id.nullish(),
   categoryId: field.id.nullish(),
   /** The card that a receipt's line tops up, or a payment's pays out. */

@@ -12,7 +12,7 @@ import {sharePayment, type HowPaid, type Tender} from '../payments/shares';
 import {lineFigures, type LineFigures, type LineToPrice} from './lineFigures';
 import {shareOfTax, sharesOfSource, type SourceSums} from './sourceShares';
 import {taxOn, type RateTotal} from './tax';
-import {documentTypes, hasField, type DocumentType} from './types';
+import {countsCash, documentTypes, hasField, type DocumentType} from './types';
 
 /** A rate that a document's lines may name. A `tax` given with it stands in place of the one worked out. */
 export type RateToApply = Omit<RateTotal, 'net' | 'tax'> & {
@@ -99,7 +99,7 @@ function totalsByRate<Rate extends RateToApply>(
 const ownTax = (rate: RateToApply, amount: Decimal, taxIncluded?: boolean) =>
   rate.tax ? dec(rate.tax) : taxOn(amount, rate.percent, taxIncluded);
 
-/** How a total is settled. A type with no `paid` field is paid in full. */
+/** How a total is settled. A type with no `paid` field is paid in full, except that counting pays nothing. */
 function settle(
   document: DocumentToPrice,
   total: Decimal,
@@ -113,7 +113,10 @@ function settle(
     document.rounding || !isZero(stated) ? stated : (shares?.rounding ?? ZERO);
   const {tenders, rounding} = hasField(type, 'paid')
     ? sharePayment(document, total.minus(roundedOff).minus(known))
-    : {tenders: [{accountId, amount: total} as Tender], rounding: ZERO};
+    : {
+        tenders: countsCash(type) ? [] : [{accountId, amount: total} as Tender],
+        rounding: ZERO,
+      };
   return {tenders, roundedOff, rounding: known.plus(rounding)};
 }
 

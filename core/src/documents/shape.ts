@@ -72,6 +72,8 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
       if (line[field] == null && !(asSold && field === 'price'))
         problems[`lines.${index}.${field}`] = 'required';
     }
+    if (line.amount && isZero(line.amount) && row.money !== 'count')
+      problems[`lines.${index}.amount`] = 'not_positive';
     // Goods, income and expenses bear tax. Settling a debt does not.
     const taxable = row.line === 'priced' || Boolean(line.categoryId);
     if (namedRateId(line) && !taxable)
@@ -102,6 +104,11 @@ function moneyProblems(
   const named = input.accountId ?? input.payments?.length;
   if (!isZero(paid) && !named && lines.some(line => !line.accountId))
     problems.accountId = 'required';
+
+  if (row.money === 'count') {
+    if (!input.accountId) problems.accountId = 'required';
+    if (lines.length > 1) problems.lines = 'too_many';
+  }
 
   if (row.bills) {
     if (paid.plus(min(rounding, ZERO)).gt(total))

@@ -61,8 +61,10 @@ export interface DocumentTypeRow<Type extends string = DocumentType> {
   side?: Side;
   /** Whether its total raises the debt (1) or lowers it (-1). Absent where nothing is billed. */
   bills?: 1 | -1;
-  /** Whether what is paid comes into the account or leaves it. */
-  money?: 'in' | 'out';
+  /** Whether what is paid comes into the account or leaves it. A `count` pays nothing, and fixes the balance. */
+  money?: 'in' | 'out' | 'count';
+  /** Whoever has such a place of their own also posts it, from that place. */
+  own?: 'account' | 'warehouse';
   /** The kind of category that its lines may name. */
   category?: 'expense' | 'income';
   /** The type that a return may be linked to. */
@@ -118,6 +120,7 @@ export const documentTypes = defineTypes({
     fields: ['warehouseId', 'toWarehouseId'],
     line: 'moved',
     stock: 'move',
+    own: 'warehouse',
   },
   sale_return: {
     prefix: 'SR',
@@ -148,6 +151,7 @@ export const documentTypes = defineTypes({
     fields: ['warehouseId'],
     line: 'counted',
     stock: 'count',
+    own: 'warehouse',
   },
   receipt: {
     prefix: 'RV',
@@ -172,6 +176,7 @@ export const documentTypes = defineTypes({
     fields: ['accountId', 'toAccountId'],
     line: 'plain',
     money: 'out',
+    own: 'account',
   },
   cash_expense: {
     prefix: 'CE',
@@ -191,11 +196,25 @@ export const documentTypes = defineTypes({
     money: 'out',
     category: 'expense',
   },
+  cash_count: {
+    prefix: 'CC',
+    roles: ['bookkeeper'],
+    fields: ['accountId'],
+    line: 'plain',
+    money: 'count',
+    own: 'account',
+  },
 });
 
 export type DocumentType = keyof typeof documentTypes;
 
 export const DOCUMENT_TYPES = Object.keys(documentTypes) as DocumentType[];
+
+export const countsCash = (type: DocumentType) =>
+  documentTypes[type].money === 'count';
+
+/** Those that are written in the editor, and so have drafts and entry settings. Cash is counted by closing the day. */
+export const EDITOR_TYPES = DOCUMENT_TYPES.filter(type => !countsCash(type));
 
 export const hasField = (type: DocumentType, field: HeaderField) =>
   documentTypes[type].fields.includes(field);

@@ -1,17 +1,27 @@
 import {Refusal} from '../checks/refusal';
-import {can, canPost, canRead, canSeeBalance} from '../roles/permissions';
+import {mayPost, mayRead, readsType, type Person} from '../roles/ownPlaces';
+import {can, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import type {DocumentSummary, PostedDocument} from './document';
+import type {DocumentInput} from './input';
 import {sideOf, type DocumentType} from './types';
 
-export function requirePoster(roles: Roles, type: DocumentType) {
-  if (!canPost(roles, type))
-    throw new Refusal('forbidden', `Your roles do not post a ${type}`);
+export function requirePoster(person: Person, input: DocumentInput) {
+  if (!mayPost(person, input))
+    throw new Refusal('forbidden', `Your roles do not post this ${input.type}`);
 }
 
-export function requireReader(roles: Roles, type: DocumentType) {
-  if (!canRead(roles, type))
+export function requireReader(person: Person, type: DocumentType) {
+  if (!readsType(person, type))
     throw new Refusal('forbidden', `Your roles do not read a ${type}`);
+}
+
+export function requireReadable(person: Person, document: DocumentSummary) {
+  if (!mayRead(person, document))
+    throw new Refusal(
+      'forbidden',
+      `Your roles do not read this ${document.type}`,
+    );
 }
 
 export const noSuchDocument = () =>
@@ -27,12 +37,13 @@ export function visibleSummary<Summary extends DocumentSummary>(
     : {...summary, balanceBefore: undefined, balanceAfter: undefined};
 }
 
-/** The document without the figures that these roles may not see. */
+/** The document without the figures that this person may not see. */
 export function visibleDocument(
   document: PostedDocument,
-  roles: Roles,
+  person: Person,
 ): PostedDocument {
-  requireReader(roles, document.type);
+  requireReadable(person, document);
+  const {roles} = person;
   const lines = can(roles, 'seeCost')
     ? document.lines
     : document.lines.map(line => ({...line, cost: undefined}));

@@ -12,6 +12,7 @@ export const BOOK_ACCOUNTS = [
   'purchasesTax',
   'stockLosses',
   'roundedOff',
+  'cashShort',
   'opening',
   'stockRounding',
 ] as const;

@@ -78,9 +78,9 @@ export const accountRules: RecordRules<WholeAccount, Account, AccountChanges> =
         (name ?? before.name) === before.name &&
         (cash ?? before.cash) === before.cash &&
         (active ?? before.active) === before.active),
-    seenBy(roles, account) {
+    seenBy(roles, account, own) {
       if (can(roles, 'seeFunds')) return account;
       const {openingBalance, balance, ...seen} = account;
-      return seen;
+      return own?.ownAccountId === account.id ? {...seen, balance} : seen;
     },
   };

@@ -1,5 +1,6 @@
 import type {FieldProblems} from '../checks/problems';
 import {Refusal, refuseProblems} from '../checks/refusal';
+import type {OwnPlaces} from '../roles/ownPlaces';
 import type {Roles} from '../roles/roles';
 import {ungrouped} from '../text/digits';
 import {searchedPinyin, sortedPinyin} from '../text/pinyin';
@@ -44,7 +45,7 @@ export interface RecordRules<
   /** A record matches when its search text holds every word of any one form. */
   queryForms(query: string): string[][];
   /** The record without what these roles may not see. */
-  seenBy(roles: Roles, record: Whole): Seen;
+  seenBy(roles: Roles, record: Whole, own?: OwnPlaces): Seen;
 }
 
 /** The record with each field that `changes` gives. Null clears a field, and undefined leaves it. */

@@ -1,9 +1,4 @@
-import {
-  DOCUMENT_TYPES,
-  documentTypes,
-  type DocumentType,
-  type Side,
-} from '../documents/types';
+import {documentTypes, type DocumentType, type Side} from '../documents/types';
 import {holdsAny, type Roles} from './roles';
 
 /** Who, besides the owner, holds each permission. Document types and reports name their own roles. */
@@ -54,9 +49,6 @@ export const canRead = (roles: Roles, type: DocumentType) =>
 export const canReceive = (roles: Roles, type: DocumentType) =>
   canPost(roles, type) ||
   (documentTypes[type].inspectable && holdsAny(roles, ['warehouse']));
-
-export const readableTypes = (roles: Roles) =>
-  DOCUMENT_TYPES.filter(type => canRead(roles, type));
 
 export const canSeeBalance = (roles: Roles, side: Side) =>
   can(roles, side === 'receivable' ? 'seeReceivables' : 'seeFunds');

@@ -8,7 +8,7 @@ import {
   sampleDraft,
   wordingIn,
 } from '../../../test/support/sampleSlips';
-import {DOCUMENT_TYPES} from '../documents/types';
+import {EDITOR_TYPES} from '../documents/types';
 import {draftCodes} from '../handover/codes';
 import {LANGUAGES} from '../text/languages';
 import {documentSlip} from './documentSlip';
@@ -40,7 +40,7 @@ function expectPrintedAsPreviewed(slip, paper) {
 }
 
 test('there is a sample of every type', () => {
-  expect(sampleDocuments.map(({type}) => type)).toEqual(DOCUMENT_TYPES);
+  expect(sampleDocuments.map(({type}) => type)).toEqual(EDITOR_TYPES);
 });
 
 test.each(CHARSETS)(

@@ -1,7 +1,7 @@
 import {routes} from '@stockslip/core/api/routes';
 import type {Changes} from '@stockslip/core/api/sync';
 import {placeOf} from '@stockslip/core/books/replay';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {stockSeenBy} from '@stockslip/core/records/stock';
 import type {MemoryContext} from '../context';
@@ -56,7 +56,7 @@ export function serveSync({serve, companyOf}: MemoryContext) {
       warehouses: changedIn(records.warehouses),
       accounts: changedIn(records.accounts),
       categories: changedIn(records.categories),
-      entryConfigs: DOCUMENT_TYPES.map(configOf),
+      entryConfigs: EDITOR_TYPES.map(configOf),
       staff: [...records.staff.values()]
         .filter(staff => hasChanged(staff.id, staff))
         .map(({id, name, active}) => ({id, name, active})),

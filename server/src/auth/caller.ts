@@ -1,5 +1,6 @@
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {Company} from '@stockslip/core/company/company';
+import type {OwnPlaces} from '@stockslip/core/roles/ownPlaces';
 import type {Role} from '@stockslip/core/roles/roles';
 import {sql, type Expression, type InferResult} from 'kysely';
 import {jsonObjectFrom} from 'kysely/helpers/postgres';
@@ -10,7 +11,7 @@ import {prepare, type Params} from '../db/prepare';
 import {QUICK_MS, run} from '../db/transaction';
 
 /** An active staff member, as the database has them at the start of the request. */
-export interface Caller {
+export interface Caller extends OwnPlaces {
   companyId: string;
   staffId: string;
   name: string;
@@ -43,6 +44,8 @@ export const selectSession = (db: Db, id: Expression<string | null>) =>
       's.staffId',
       'f.name',
       'f.roles',
+      'f.ownAccountId',
+      'f.ownWarehouseId',
       jsonObjectFrom(
         eb
           .selectFrom('companies as c')
@@ -87,9 +90,18 @@ type SessionRow = InferResult<ReturnType<typeof selectSession>>[number];
 export function toSession(row: SessionRow | null | undefined): Session {
   if (!row) throw signedOut();
   const {id, signIn, userId, staffId, name, roles, company} = row;
+  const {ownAccountId, ownWarehouseId} = row;
   const caller =
     staffId && name !== null && roles && company
-      ? {companyId: company.id, staffId, name, roles, company}
+      ? {
+          companyId: company.id,
+          staffId,
+          name,
+          roles,
+          ownAccountId,
+          ownWarehouseId,
+          company,
+        }
       : null;
   return {id, signIn, userId, caller};
 }

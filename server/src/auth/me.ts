@@ -32,6 +32,8 @@ export async function describeMe(
       id: caller.staffId,
       name: caller.name,
       roles: caller.roles,
+      ownAccountId: caller.ownAccountId ?? undefined,
+      ownWarehouseId: caller.ownWarehouseId ?? undefined,
     },
     company: caller && caller.company,
     companies: open.map(({companyId, name}) => ({id: companyId, name})),

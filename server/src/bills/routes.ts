@@ -3,7 +3,7 @@ import {ownDebtOf} from '@stockslip/core/bills/bill';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {sideOf, type Side} from '@stockslip/core/documents/types';
-import {requireReader} from '@stockslip/core/documents/visibility';
+import {requireReadable} from '@stockslip/core/documents/visibility';
 import {canSeeBalance} from '@stockslip/core/roles/permissions';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
@@ -14,9 +14,9 @@ import {withOwnOpen} from './ofDocuments';
 import {readSettlers} from './settlers';
 
 async function settlersOf(tx: Transaction, caller: Caller, id: string) {
-  const {companyId, roles} = caller;
+  const {companyId} = caller;
   const {document} = await readDocument(tx, companyId, id);
-  requireReader(roles, document.type);
+  requireReadable(caller, document);
   const {partnerId, status} = document;
   const side = sideOf(document);
   if (side) requireSide(caller, side);

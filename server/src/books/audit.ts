@@ -2,6 +2,7 @@ import {typesBilling} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
 import {billFigures} from '../bills/audit';
 import type {Db} from '../db/database';
+import {turnIn} from './turns';
 
 export interface Difference {
   companyId: string;
@@ -78,6 +79,21 @@ const figures: Figures = {
   'opening account balance': [
     'select company_id, id, opening_balance from accounts',
     `select company_id, account_id, amount from account_entries where type = 'opening'`,
+  ],
+  'cash counted': [
+    `select company_id, id, total from documents where type = 'cash_count' and status = 'posted'`,
+    `select company_id, id, balance from (
+       select e.company_id, d.id, d.type, d.status,
+         sum(sum(e.amount)) over (partition by e.company_id, e.account_id order by e.date, ${turnIn('d')}, d.seq) as balance
+       from account_entries e left join documents d on (d.company_id, d.id) = (e.company_id, e.document_id)
+       where (e.company_id, e.account_id) in (select company_id, account_id from account_entries where type = 'cash_count')
+       group by e.company_id, e.account_id, e.date, d.company_id, d.id
+     ) running where type = 'cash_count' and status = 'posted'`,
+  ],
+  'cash short or over on a voided count': [
+    `select company_id, id, 0 from documents where type = 'cash_count' and status = 'voided'`,
+    `select e.company_id, d.id, e.amount from account_entries e join documents d on (d.company_id, d.id) = (e.company_id, e.document_id)
+     where e.type = 'cash_count' and d.status = 'voided'`,
   ],
   'card balance': [
     'select company_id, id, balance from member_cards',

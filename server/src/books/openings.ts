@@ -4,8 +4,10 @@ import {
   planOpeningStock,
   type OpeningStock,
 } from '@stockslip/core/books/openings';
+import {lastIn} from '@stockslip/core/books/turns';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
+import {addRecounts} from '../cash/recount';
 import {anyOf} from '../db/columns';
 import type {Transaction} from '../db/transaction';
 import {distinctIds, lockBooks, whoAndWhenOf} from './lock';
@@ -69,6 +71,7 @@ export async function setOpeningBalances(
     },
     whoAndWhen,
   );
+  await addRecounts(tx, caller.companyId, lastIn(OPENING_DAY, 0), change);
   storeChange(tx, caller.companyId, now, change);
 }
 

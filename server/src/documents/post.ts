@@ -5,6 +5,7 @@ import {withSourceDefaults} from '@stockslip/core/books/returns';
 import {withReplacedDefaults} from '@stockslip/core/books/turns';
 import type {DocumentInput} from '@stockslip/core/documents/input';
 import {contentOf, idReused} from '@stockslip/core/documents/repeats';
+import {countsCash} from '@stockslip/core/documents/types';
 import {
   requirePoster,
   visibleDocument,
@@ -12,15 +13,16 @@ import {
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
 import {readNamingFacts} from '../bills/entries';
-import {lockAndRead, whoAndWhenOf} from '../books/lock';
+import {lockAllBooks, lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
+import {addCashDifferences, meetsCashCount} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
 import {readFormerPacks} from './formerPacks';
 import {findFormerSteps, readLimitFacts} from './limits';
 import {findDocument, readDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {findSameReference} from './sameReference';
-import {storeAndCommit} from './store';
+import {storeDocument} from './store';
 
 /**
  * However long the document, this locks, reads once and writes once. A source, a
@@ -31,6 +33,7 @@ export async function postDocument(
   {companyId, sessionId}: {companyId: string; sessionId: string},
   request: DocumentInput,
   now: Date,
+  {commits = true} = {},
 ) {
   const {type, sourceId, replacesId} = request;
   const findSource = () =>
@@ -45,6 +48,8 @@ export async function postDocument(
     withSourceDefaults(withReplacedDefaults(request, replaced), seen),
   );
 
+  // A sale takes its turn before it locks its account, so a count waits for all that are under way.
+  if (countsCash(type)) await lockAllBooks(tx, companyId);
   const {seq, found} = await lockAndRead(tx, companyId, ids, () =>
     readReferences(tx, companyId, type, ids, sessionId),
   );
@@ -53,13 +58,13 @@ export async function postDocument(
 
   const {caller} = toSession(session);
   if (caller?.companyId !== companyId) throw signedOut();
-  requirePoster(caller.roles, type);
+  requirePoster(caller, request);
 
   const fingerprint = hash('sha256', contentOf(request), 'base64url');
   if (storedFingerprint !== null) {
     if (storedFingerprint !== fingerprint) throw idReused();
     const {document} = await readDocument(tx, companyId, request.id);
-    return {document: visibleDocument(document, caller.roles), repeated: true};
+    return {document: visibleDocument(document, caller), repeated: true};
   }
 
   const whoAndWhen = whoAndWhenOf(caller, now);
@@ -89,12 +94,9 @@ export async function postDocument(
     lostNames: lostNames(request, document),
     replaced,
   });
-  const posted = await storeAndCommit(tx, companyId, now, {
-    document,
-    change,
-    turn,
-    fingerprint,
-    marks,
-  });
-  return {document: visibleDocument(posted, caller.roles), repeated: false};
+  const planned = {document, change, turn, fingerprint, marks};
+  if (meetsCashCount(planned, records))
+    await addCashDifferences(tx, companyId, planned);
+  const posted = await storeDocument(tx, companyId, now, planned, commits);
+  return {document: visibleDocument(posted, caller), repeated: false};
 }

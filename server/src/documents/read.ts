@@ -2,12 +2,19 @@ import {withStockFigures} from '@stockslip/core/books/movements';
 import type {ReturnSource} from '@stockslip/core/books/returns';
 import type {Turn} from '@stockslip/core/books/turns';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
-import {noSuchDocument} from '@stockslip/core/documents/visibility';
+import {countsCash} from '@stockslip/core/documents/types';
+import {
+  noSuchDocument,
+  visibleDocument,
+} from '@stockslip/core/documents/visibility';
 import {sql} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
+import type pg from 'pg';
+import type {Caller} from '../auth/caller';
 import {stockEntryColumns} from '../books/columns';
+import {readCashCount} from '../cash/read';
 import {prepare, type Params} from '../db/prepare';
-import type {Transaction} from '../db/transaction';
+import {transaction, type Transaction} from '../db/transaction';
 import {documentColumns, fromRow, lineColumns} from './columns';
 
 export interface StoredDocument extends ReturnSource {
@@ -86,5 +93,18 @@ export async function readDocument(
 ) {
   const stored = await findDocument(tx, companyId, id);
   if (!stored) throw noSuchDocument();
+  const {document, turn} = stored;
+  if (countsCash(document.type))
+    document.cashCount = await readCashCount(tx.db, companyId, document, turn);
   return stored;
+}
+
+/** A document as it now stands, without what the caller may not see. */
+export async function showDocument(pool: pg.Pool, caller: Caller, id: string) {
+  const {document} = await transaction(
+    pool,
+    tx => readDocument(tx, caller.companyId, id),
+    'snapshot',
+  );
+  return visibleDocument(document, caller);
 }

@@ -101,6 +101,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
         .select(({ref}) => [
           ...named,
           'cash',
+          'countedOn',
           asText(ref('balance')).as('balance'),
         ]),
     ).as('accounts'),

@@ -1,6 +1,8 @@
 import {routes} from '@stockslip/core/api/routes';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
+import {countsCash} from '@stockslip/core/documents/types';
 import {
+  requireReadable,
   requireReader,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
@@ -12,7 +14,7 @@ import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
 import {readBought} from './limits';
 import {postDocument} from './post';
-import {readDocument} from './read';
+import {readDocument, showDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {readsEveryMatch, searchDocuments} from './search';
 import {voidDocument} from './void';
@@ -26,6 +28,8 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
         postDocument(tx, {companyId, sessionId: session.id}, body, clock()),
       );
       if (repeated) reply.code(200);
+      // Explained only now, since the whole shop waits while a count is posted.
+      if (countsCash(body.type)) return showDocument(pool, caller, body.id);
       return (
         (!repeated && asNewestBill(document, caller, clock())) ||
         withOwnOpen(db, caller, document)
@@ -54,11 +58,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
       pool,
       async tx => {
         const {document} = await readDocument(tx, caller.companyId, params.id);
-        return withOwnOpen(
-          tx.db,
-          caller,
-          visibleDocument(document, caller.roles),
-        );
+        return withOwnOpen(tx.db, caller, visibleDocument(document, caller));
       },
       'snapshot',
     ),
@@ -69,7 +69,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
       pool,
       async tx => {
         const source = await readDocument(tx, caller.companyId, params.id);
-        requireReader(caller.roles, source.document.type);
+        requireReadable(caller, source.document);
         const {records} = await readReferences(
           tx,
           caller.companyId,
@@ -83,7 +83,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
   );
 
   serve(routes.getBought, async ({caller: {companyId, roles}, query}) => {
-    requireReader(roles, 'sale');
+    requireReader({roles}, 'sale');
     const {partnerId = null, productId} = query;
     const [bought = null] = await transaction(
       pool,

@@ -9,7 +9,8 @@ import {
 } from '@stockslip/core/documents/visibility';
 import {listSorts, sortingOf, type SortOf} from '@stockslip/core/lists/sorting';
 import {plainQueryForms} from '@stockslip/core/records/rules';
-import {readableTypes} from '@stockslip/core/roles/permissions';
+import {ownPlaceFor} from '@stockslip/core/roles/ownPlaces';
+import {canRead} from '@stockslip/core/roles/permissions';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
 import {
@@ -69,16 +70,29 @@ const partnerMatches = (companyId: string, q: string) =>
 const textMatches = (q: string) =>
   sql`d.search is not null and ${matches('d.search', plainQueryForms(q))}`;
 
-function filtersOf(caller: Caller, search: DocumentSearch, now: Date) {
-  const {companyId, company, roles} = caller;
-  const {type, from, to, partnerId, sourceId, number, status} = search;
-  if (type) requireReader(roles, type);
+/** The documents that `mayRead` gives the caller. */
+function readableBy(caller: Caller) {
   // Told which types to leave out, a planner without statistics still expects many rows and reads by date.
-  const readable = readableTypes(roles);
-  const hidden = DOCUMENT_TYPES.filter(each => !readable.includes(each));
+  const hidden = DOCUMENT_TYPES.filter(type => !canRead(caller.roles, type));
+  const own = hidden.flatMap(type => {
+    const id = ownPlaceFor(caller, type);
+    const ends =
+      documentTypes[type].own === 'account'
+        ? sql`d.account_id, d.to_account_id`
+        : sql`d.warehouse_id, d.to_warehouse_id`;
+    return id ? sql`d.type = ${type} and ${id} in (${ends})` : [];
+  });
+  return sql`(${sql.join([sql`d.type <> all(${hidden})`, ...own], sql` or `)})`;
+}
+
+function filtersOf(caller: Caller, search: DocumentSearch, now: Date) {
+  const {companyId, company} = caller;
+  const {type, from, to, partnerId, sourceId, number, status} = search;
+  if (type) requireReader(caller, type);
   const filters = [
     sql`d.company_id = ${companyId}`,
-    type ? sql`d.type = ${type}` : sql`d.type <> all(${hidden})`,
+    type && sql`d.type = ${type}`,
+    !(type && canRead(caller.roles, type)) && readableBy(caller),
     from && sql`d.date >= ${from}`,
     to && sql`d.date <= ${to}`,
     partnerId && sql`d.partner_id = ${partnerId}`,

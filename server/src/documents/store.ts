@@ -37,12 +37,13 @@ interface PlannedPost {
   marks: ActivityMark[];
 }
 
-/** In one round trip, since every other sale of the company waits for its account and its counter meanwhile. */
-export async function storeAndCommit(
+/** In one round trip with the commit, since every other sale of the company waits for its account and its counter meanwhile. */
+export async function storeDocument(
   tx: Transaction,
   companyId: string,
   now: Date,
   {document, change, turn: {seq, afterSeq}, fingerprint, marks}: PlannedPost,
+  commits: boolean,
 ): Promise<PostedDocument> {
   // Object.assign, since a spread beside other fields takes several times as long.
   const lines = document.lines.map((line, lineNo) =>
@@ -69,6 +70,6 @@ export async function storeAndCommit(
   ]);
   // Behind the document's row, since a correction takes over entries.
   storeBillEntries(tx, companyId, change);
-  const {number} = await tx.commitAfter(numbering);
+  const {number} = await (commits ? tx.commitAfter(numbering) : numbering);
   return Object.assign(document, {number});
 }

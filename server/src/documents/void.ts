@@ -1,9 +1,12 @@
+import {countEntry} from '@stockslip/core/books/cashCounts';
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import {readOwnEntries, storeBillEntries} from '../bills/entries';
-import {lockBooks} from '../books/lock';
+import {dec} from '@stockslip/core/numbers/decimal';
+import {lockAllBooks, lockBooks} from '../books/lock';
 import {storeChange} from '../books/store';
+import {addRecounts} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
@@ -18,6 +21,7 @@ export async function voidDocument(
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, turn} = await readDocument(tx, company.id, id);
   const ids = idsIn(seen);
+  if (seen.cashCount) await lockAllBooks(tx, company.id);
   const locked = await lockBooks(tx, whoAndWhen, ids);
   const {document, returns} = await readDocument(tx, company.id, id);
   if (document.status === 'voided') return document;
@@ -36,6 +40,11 @@ export async function voidDocument(
     returns,
     billEntries: await readOwnEntries(tx.db, company.id, document),
   });
+  if (document.cashCount) {
+    const undone = dec(document.cashCount.difference).neg();
+    plan.change.accountEntries.push(countEntry(document, undone, -1));
+  }
+  await addRecounts(tx, company.id, turn, plan.change);
   await tx.db
     .updateTable('documents')
     .set({

@@ -4,6 +4,7 @@ import {taxNameOf} from '@stockslip/core/company/tax';
 import {
   BOOK_ACCOUNTS,
   TAX_ACCOUNTS,
+  type BookAccount,
   type JournalAccount,
 } from '@stockslip/core/journal/accounts';
 import {journalWords} from '@stockslip/core/journal/words';
@@ -22,7 +23,7 @@ export async function readJournalAccounts(
 ): Promise<JournalAccount[]> {
   const money = await db
     .selectFrom('accounts')
-    .select(['id as key', 'name as usualName'])
+    .select(['id as key', 'name as usualName', 'countedOn'])
     .where('companyId', '=', company.id)
     .orderBy('sortName')
     .execute();
@@ -38,16 +39,25 @@ export async function readJournalAccounts(
     .where('companyId', '=', company.id)
     .execute();
   const hasTax = await hasTaxRates(db, company.id);
+  const isUsed = (key: BookAccount) =>
+    key === 'cashShort'
+      ? money.some(account => account.countedOn)
+      : hasTax || !TAX_ACCOUNTS.includes(key);
 
   const usualNames = journalWords[language].accounts(
     taxNameOf(company, language),
   );
   const names = new Map(named.map(({key, name}) => [key, name]));
   return [
-    ...BOOK_ACCOUNTS.filter(key => hasTax || !TAX_ACCOUNTS.includes(key)).map(
-      key => ({key, kind: 'books' as const, usualName: usualNames[key]}),
-    ),
-    ...money.map(account => ({...account, kind: 'money' as const})),
+    ...BOOK_ACCOUNTS.filter(isUsed).map(key => ({
+      key,
+      kind: 'books' as const,
+      usualName: usualNames[key],
+    })),
+    ...money.map(({countedOn, ...account}) => ({
+      ...account,
+      kind: 'money' as const,
+    })),
     ...categories,
   ].map(account => ({...account, name: names.get(account.key) ?? null}));
 }

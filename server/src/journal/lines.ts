@@ -7,6 +7,7 @@ import {
 } from '@stockslip/core/documents/groups';
 import type {BookAccount} from '@stockslip/core/journal/accounts';
 import {sql} from 'kysely';
+import {cashCountEntries} from '../reports/queries/funds';
 import {categoryLines} from '../reports/queries/vouchers';
 import {ofType, type ReportScope} from '../reports/query';
 
@@ -37,6 +38,9 @@ export function journalLines(scope: ReportScope, openingDay: Day | null) {
     from account_entries
     where ${chosen} and account_id = any(array(select id from accounts where company_id = ${companyId}))
     group by document_id, account_id`;
+
+  const counts = sql`
+    select document_id, null, ${key('cashShort')}, -sum(amount) from ${cashCountEntries(scope)} group by document_id`;
 
   const debts = sql`
     select document_id, partner_id, account, case side when 'receivable' then amount else -amount end
@@ -74,7 +78,7 @@ export function journalLines(scope: ReportScope, openingDay: Day | null) {
 
   return sql<JournalLine>`
     with booked as (
-      ${sql.join([money, debts, tax, goods, categories('expense'), categories('income')], sql` union all `)})
+      ${sql.join([money, counts, debts, tax, goods, categories('expense'), categories('income')], sql` union all `)})
     select coalesce(d.date, ${openingDay}) as date, d.number, line.account, p.name as partner_name, line.amount
     from (
       table booked

@@ -1,6 +1,5 @@
 import type {PdfOptions, StatementOptions} from '@stockslip/core/api/printouts';
 import {invalid, Refusal} from '@stockslip/core/checks/refusal';
-import {visibleDocument} from '@stockslip/core/documents/visibility';
 import {documentPrintout} from '@stockslip/core/printouts/document';
 import type {Printout, StatementName} from '@stockslip/core/printouts/printout';
 import {
@@ -14,8 +13,7 @@ import type pg from 'pg';
 import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
-import {transaction} from '../db/transaction';
-import {readDocument} from '../documents/read';
+import {showDocument} from '../documents/read';
 import type {ReportScope} from '../reports/query';
 import {readAtOnce, readPage} from '../reports/read';
 import {scopeOf} from '../reports/scope';
@@ -31,16 +29,12 @@ export interface PartnersPrintout {
 
 export async function readDocumentPrintout(
   pool: pg.Pool,
-  {companyId, company, roles}: Caller,
+  caller: Caller,
   id: string,
   {language, locale, deliveryNote}: PdfOptions & {deliveryNote?: boolean},
 ): Promise<PartnersPrintout> {
-  const stored = await transaction(
-    pool,
-    tx => readDocument(tx, companyId, id),
-    'snapshot',
-  );
-  const document = visibleDocument(stored.document, roles);
+  const {company} = caller;
+  const document = await showDocument(pool, caller, id);
   if (deliveryNote && !hasDeliveryNote(document))
     throw invalid({deliveryNote: 'not_allowed'});
   const wording = printoutWording(company, language, locale);

@@ -45,7 +45,7 @@ export function serveKind<
       caller.companyId,
       [revision.after.id],
     ]);
-    return rules.seenBy(caller.roles, found(rows));
+    return rules.seenBy(caller.roles, found(rows), caller);
   }
 
   /** An edit may reach the books, whose lock always comes before a record's. */
@@ -69,7 +69,7 @@ export function serveKind<
 
   serve(routes.get, async ({params, caller}) => {
     const rows = await run(pool, table.find, [caller.companyId, [params.id]]);
-    return rules.seenBy(caller.roles, found(rows));
+    return rules.seenBy(caller.roles, found(rows), caller);
   });
 
   serve(routes.create, ({body, caller, reply}) => {

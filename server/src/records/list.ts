@@ -21,11 +21,12 @@ export async function listRecords<
 >(
   db: Db,
   {name, rules, select}: RecordTable<Whole, Seen, Changes>,
-  {companyId, roles}: Caller,
+  caller: Caller,
   query: ListQuery,
   first: SortKey[] = [],
   order: SortOrder = 'asc',
 ) {
+  const {companyId, roles} = caller;
   const paging = keyset([...first, ...BY_NAME], order, query);
   // Finding the ids first lets an index answer the search by itself.
   const {rows} = await sql<Whole>`
@@ -37,5 +38,8 @@ export async function listRecords<
     ) found, lateral (${select} where company_id = ${companyId} and id = found.id limit 1) record
     ${paging.inOrder}`.execute(db);
   const {items, next} = paging.toPage(rows);
-  return {items: items.map(record => rules.seenBy(roles, record)), next};
+  return {
+    items: items.map(record => rules.seenBy(roles, record, caller)),
+    next,
+  };
 }

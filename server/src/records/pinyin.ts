@@ -37,8 +37,8 @@ export const sendingPinyin = <
   rules: RecordRules<Whole, Seen, Changes>,
 ): RecordRules<Whole, Seen, Changes> => ({
   ...rules,
-  seenBy(roles, record) {
-    const seen = rules.seenBy(roles, record);
+  seenBy(roles, record, own) {
+    const seen = rules.seenBy(roles, record, own);
     const spelt = pinyinOf(rules.nameOf(record));
     return spelt ? {...seen, pinyin: spelt} : seen;
   },

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {
   starterCategories,
   starterEntryConfig,
@@ -25,7 +25,7 @@ export async function addStarterRecords(
     ...named(name),
     kind,
   }));
-  const configs = DOCUMENT_TYPES.map(type => ({
+  const configs = EDITOR_TYPES.map(type => ({
     companyId,
     ...starterEntryConfig(type, first),
   }));

@@ -10,6 +10,8 @@ export const STAFF_COLUMNS = [
   'roles',
   'active',
   'joined',
+  'ownAccountId',
+  'ownWarehouseId',
 ] as const;
 
 /** An owner who has never signed in does not count, since their invite may lapse. */

@@ -7,6 +7,7 @@ import {findFirstInvite, FIRST_INVITE, issueInvite} from '../auth/invites';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {idTaken, requireSame} from '../records/repeats';
+import {requirePlaces} from './ownPlaces';
 import {pageByName} from './pageByName';
 import {
   endInvitesSeenBy,
@@ -54,6 +55,7 @@ export function serveStaff(context: Context) {
       const inside = {...context, db};
       const {id = randomUUID(), ...fields} = body;
       const key = {companyId, staffId: id};
+      await requirePlaces(db, companyId, fields);
       const added = await db
         .insertInto('staff')
         .values({companyId, id, ...fields})
@@ -81,12 +83,13 @@ export function serveStaff(context: Context) {
       const {companyId} = caller;
       const key = {companyId, staffId: params.id};
       const {staff, isLastOwner} = await lockStaff(tx.db, key);
-      const {name, roles, active} = {...staff, ...body};
+      await requirePlaces(tx.db, companyId, body, staff);
+      const {id, joined, ...changes} = {...staff, ...body};
+      const {name, roles, active} = changes;
       if (!active || !roles.includes('owner')) {
         if (isLastOwner) throw lastOwner();
         await endInvitesSeenBy(tx.db, companyId, staff);
       }
-      const changes = {name, roles, active};
       await tx.db
         .updateTable('staff')
         .set(changes)

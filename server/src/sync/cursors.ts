@@ -15,8 +15,8 @@ export function readKeptCursor<Shape extends z.ZodType>(
   }
 }
 
-export const viewerOf = ({staffId, roles}: Caller) =>
-  [staffId, ...roles].join();
+export const viewerOf = ({staffId, roles, ownAccountId}: Caller) =>
+  [staffId, ...roles, ...(ownAccountId ? [ownAccountId] : [])].join();
 
 interface Place {
   viewer: string;

@@ -38,10 +38,14 @@ type PullCursor = z.output<typeof pullCursor>;
 
 /** Whether the caller may still see all that was sent to that viewer. */
 function seesAllOf(viewer: string, caller: Caller) {
-  const [staffId, ...roles] = viewer.split(',');
+  const [staffId, ...grants] = viewer.split(',');
   return (
     staffId === caller.staffId &&
-    roles.every(role => holdsAny(caller.roles, [role as Role]))
+    grants.every(
+      grant =>
+        grant === caller.ownAccountId ||
+        holdsAny(caller.roles, [grant as Role]),
+    )
   );
 }
 

@@ -57,7 +57,7 @@ const records = <Whole extends Seen, Seen extends StoredRecord, Changes>(
   {select, rules}: RecordTable<Whole, Seen, Changes>,
 ) =>
   pagedTable<Whole, Seen>(scope, select, ['id'], record =>
-    rules.seenBy(scope.caller.roles, record),
+    rules.seenBy(scope.caller.roles, record, scope.caller),
   );
 
 export const longLists = (scope: PullScope) => ({

@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {audit} from '../../support/audit';
 import {newCompany} from '../../support/company';
@@ -68,7 +68,7 @@ test.each(seedsOr(...USUAL))(
 
     const retell = documents =>
       tell({
-        allowNegative: DOCUMENT_TYPES,
+        allowNegative: EDITOR_TYPES,
         taxed: story.taxed,
         steps: documents.map(post => ({post})),
       });
@@ -90,13 +90,13 @@ test.each(seedsOr(10))(
   'returns in pieces, some of them voided, come to the model’s figures: seed %i',
   async seed => {
     const story = storyOf(seed, 160, backAndForth);
-    await tellAndCheck({...story, allowNegative: DOCUMENT_TYPES});
+    await tellAndCheck({...story, allowNegative: EDITOR_TYPES});
   },
 );
 
 test('a story has every type of document', () => {
   const types = storyOf(1, 130).steps.flatMap(step => step.post?.type ?? []);
-  expect(new Set(types)).toEqual(new Set(DOCUMENT_TYPES));
+  expect(new Set(types)).toEqual(new Set(EDITOR_TYPES));
 });
 
 test('the usual stories meet every refusal, and counts whose book quantities are right', () => {

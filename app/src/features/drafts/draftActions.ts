@@ -7,7 +7,7 @@ import {
 import {stampAfterEdit} from '@stockslip/core/drafts/stamp';
 import {afterExchange} from '@stockslip/core/handover/exchanged';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
-import {canPost} from '@stockslip/core/roles/permissions';
+import {postsType} from '@stockslip/core/roles/ownPlaces';
 import {shallowEqual} from 'react-redux';
 import {ChangedElsewhere} from '../../devices/storage';
 import type {AppThunk} from '../../store/types';
@@ -111,8 +111,8 @@ export const editDraft =
     const before = entry.draft;
     const after = edit(before);
     if (after === before) return;
-    const roles = selectSession(getState())?.staff.roles ?? [];
-    if (!canPost(roles, before.type) && !onlyInspected(before, after)) return;
+    const staff = selectSession(getState())?.staff ?? {roles: []};
+    if (!postsType(staff, before.type) && !onlyInspected(before, after)) return;
     if (entry.save === 'untouched' && isBlank(after)) {
       dispatch(draftEvents.opened(after));
       return;

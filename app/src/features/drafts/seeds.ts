@@ -29,6 +29,7 @@ import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
 import {withRatesOfCopy} from '@stockslip/core/drafts/usualRates';
 import {rememberedUnder} from '@stockslip/core/prices/lastPrices';
+import {ownDefaults} from '@stockslip/core/roles/ownPlaces';
 import {v4 as newId} from 'uuid';
 import {request} from '../../services/api';
 import type {AppThunk} from '../../store/types';
@@ -174,8 +175,11 @@ export const draftFromSeed =
   (seed: DraftSeed, catalogue: Catalogue): DraftThunk =>
   async (dispatch, getState) => {
     const draft = await dispatch(buildDraft(seed, catalogue));
-    const config = selectEntryConfigOf(getState())(draft.type);
     const lists = catalogue.lists();
+    const config = {
+      ...selectEntryConfigOf(getState())(draft.type),
+      ...ownDefaults(selectSession(getState())!.staff, lists),
+    };
     return withCurrentNames(
       withDefaults(withoutDeactivatedPlaces(draft, lists), config, lists),
       catalogue,

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Me} from '@stockslip/core/api/auth';
+import {losesPlace, type Person} from '@stockslip/core/roles/ownPlaces';
 import {losesRole} from '@stockslip/core/roles/roles';
 
 interface SessionState {
@@ -10,9 +11,11 @@ interface SessionState {
   me: Me | null;
   /** Whether the last call got an answer. */
   reachable: boolean;
-  /** Rises whenever the user loses a role, so that what was read under it can be dropped. */
+  /** Rises whenever the user loses a role or a place of their own, so that what was read under it can be dropped. */
   roleLosses: number;
 }
+
+const NOBODY: Person = {roles: []};
 
 const initialState: SessionState = {
   status: 'restoring',
@@ -31,9 +34,13 @@ export const sessionSlice = createSlice({
       state,
       {payload}: PayloadAction<Pick<SessionState, 'address' | 'me'>>,
     ) {
-      const before = state.me?.staff?.roles ?? [];
-      const after = payload.me && (payload.me.staff?.roles ?? []);
-      if (after && losesRole(before, after)) state.roleLosses++;
+      const before = state.me?.staff ?? NOBODY;
+      const after = payload.me && (payload.me.staff ?? NOBODY);
+      if (
+        after &&
+        (losesRole(before.roles, after.roles) || losesPlace(before, after))
+      )
+        state.roleLosses++;
       Object.assign(state, payload);
       state.status = 'signedIn';
     },

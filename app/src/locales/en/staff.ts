@@ -15,6 +15,13 @@ export const staff = {
   },
   name: 'Name',
   roles: 'Roles',
+  ownAccount: 'Own account',
+  ownAccountHint:
+    'They see, count and empty it, and their documents start from it.',
+  ownWarehouse: 'Own warehouse',
+  ownWarehouseHint:
+    'They see, count and empty it, and their documents start from it.',
+  noPlace: 'None',
   yourRolesChanged: 'Your roles have changed, so open screens were closed.',
   needsRole: 'Choose at least one role.',
   duties: {

@@ -18,6 +18,13 @@ export const staff: Translation<typeof source> = {
   },
   name: 'Nombre',
   roles: 'Roles',
+  ownAccount: 'Cuenta propia',
+  ownAccountHint:
+    'Puede verla, contarla y vaciarla, y sus documentos parten de ella.',
+  ownWarehouse: 'Almacén propio',
+  ownWarehouseHint:
+    'Puede verlo, contarlo y vaciarlo, y sus documentos parten de él.',
+  noPlace: 'Sin asignar',
   yourRolesChanged:
     'Tus roles han cambiado, así que se cerraron las pantallas abiertas.',
   needsRole: 'Elige al menos un rol.',

@@ -16,6 +16,11 @@ export const staff: Translation<typeof source> = {
   },
   name: '姓名',
   roles: '角色',
+  ownAccount: '专属账户',
+  ownAccountHint: '可以查看、盘点和转出，其单据默认使用它。',
+  ownWarehouse: '专属仓库',
+  ownWarehouseHint: '可以查看、盘点和转出，其单据默认使用它。',
+  noPlace: '无',
   yourRolesChanged: '你的角色已变更，之前打开的页面已关闭。',
   needsRole: '请至少选择一个角色。',
   duties: {

@@ -15,4 +15,5 @@ export const documentLooks: Record<DocumentType, {icon: IconName; tone: Tone}> =
     fund_transfer: {icon: 'repeat-outline', tone: 'accent'},
     cash_expense: {icon: 'cash-outline', tone: 'bad'},
     general_expense: {icon: 'receipt-outline', tone: 'bad'},
+    cash_count: {icon: 'wallet-outline', tone: 'accent'},
   };

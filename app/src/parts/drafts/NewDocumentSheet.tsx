@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components/overlays/ActionSheet';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
@@ -18,7 +18,7 @@ export function NewDocumentSheet(props: Props) {
     <ActionSheet
       {...props}
       title={t('documents.create')}
-      actions={DOCUMENT_TYPES.filter(canPost).map(type => ({
+      actions={EDITOR_TYPES.filter(canPost).map(type => ({
         label: t(`common.documentTypes.${type}`),
         icon: documentLooks[type].icon,
         onPress: () => start({type}),

@@ -34,6 +34,8 @@ export const fieldLabels = {
   points: 'members.points',
   balance: 'members.balance',
   roles: 'staff.roles',
+  ownAccountId: 'staff.ownAccount',
+  ownWarehouseId: 'staff.ownWarehouse',
   currency: 'settings.company.currency',
   timeZone: 'settings.timeZone.label',
   waiveLimit: 'settings.company.waiveLimit',

@@ -1,6 +1,6 @@
 import type {DocumentSearch} from '@stockslip/core/api/documents';
 import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
-import {readableTypes} from '@stockslip/core/roles/permissions';
+import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipRow} from '../../components/choices/ChipRow';
@@ -29,7 +29,7 @@ export function FilterChips({filters, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const periodText = usePeriodText();
-  const {roles} = usePermissions();
+  const {canRead} = usePermissions();
   const [open, setOpen] = useState<FilterName>();
   const {type, from, to, partnerId, status} = filters;
   const {data: partner} = usePartner(partnerId ?? null);
@@ -59,7 +59,7 @@ export function FilterChips({filters, onChange}: Props) {
       <ChipRow>
         <ChoiceFilter
           title={t('documents.filters.type')}
-          options={readableTypes(roles).map(value => ({
+          options={DOCUMENT_TYPES.filter(canRead).map(value => ({
             value,
             label: t(`common.documentTiles.${value}`),
             icon: documentLooks[value].icon,

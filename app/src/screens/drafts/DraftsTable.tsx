@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {lineCount} from '@stockslip/core/drafts/draft';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import type {SortOf} from '@stockslip/core/lists/sorting';
@@ -36,7 +36,7 @@ export function DraftsTable({
   );
   const totalOf = (entry: DraftEntry) => totals.get(entry)!;
   const {only, each} = useTypeTotals(
-    DOCUMENT_TYPES.flatMap(type => {
+    EDITOR_TYPES.flatMap(type => {
       const ofType = entries.filter(({draft}) => draft.type === type);
       return ofType.length > 0 ? {type, total: sum(ofType, totalOf)} : [];
     }),

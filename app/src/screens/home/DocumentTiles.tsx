@@ -1,5 +1,5 @@
 import {
-  DOCUMENT_TYPES,
+  EDITOR_TYPES,
   documentTypes,
   type DocumentType,
 } from '@stockslip/core/documents/types';
@@ -18,7 +18,7 @@ import {AccountantLinks} from './AccountantLinks';
 /** A tile for each document that the user may post. */
 export function DocumentTiles() {
   const {t} = useTranslation();
-  const types = DOCUMENT_TYPES.filter(usePermissions().canPost);
+  const types = EDITOR_TYPES.filter(usePermissions().canPost);
   if (types.length === 0) return <AccountantLinks />;
   return (
     <>

@@ -1,5 +1,5 @@
 import {
-  DOCUMENT_TYPES,
+  EDITOR_TYPES,
   documentTypes,
   hasField,
   type DocumentType,
@@ -20,8 +20,8 @@ import {useFirstPull, usePull} from '../../sync/useSync';
 import {EntryConfigSheet} from './EntryConfigSheet';
 
 const GROUPS = {
-  goods: DOCUMENT_TYPES.filter(type => documentTypes[type].stock),
-  money: DOCUMENT_TYPES.filter(type => !documentTypes[type].stock),
+  goods: EDITOR_TYPES.filter(type => documentTypes[type].stock),
+  money: EDITOR_TYPES.filter(type => !documentTypes[type].stock),
 };
 
 function TypeRow({type, onPress}: {type: DocumentType; onPress: () => void}) {

@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {
   defaultAmong,
   type DefaultField,
@@ -21,7 +21,7 @@ export function usePlaceDeactivation<Place extends NamedRecord>(
     places.filter(other => other.active && other.id !== id);
 
   function fateOfDefaults(place: Place) {
-    const types = DOCUMENT_TYPES.filter(
+    const types = EDITOR_TYPES.filter(
       type => configOf(type)[field] === place.id,
     );
     if (types.length === 0) return false;

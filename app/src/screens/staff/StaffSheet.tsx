@@ -13,7 +13,7 @@ import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
 import {CheckRow} from '../../components/choices/CheckRow';
 import {Notice} from '../../components/feedback/Notice';
-import {FormTextField} from '../../components/form/fields';
+import {FormSelect, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Sheet} from '../../components/overlays/Sheet';
 import {asFailure} from '../../services/failure';
@@ -22,7 +22,13 @@ import {
   useInviteStaffMutation,
   useUpdateStaffMutation,
 } from '../../services/staffApi';
+import {useLists} from '../../sync/useLists';
 import type {Invited} from './InviteSheet';
+
+const PLACES = [
+  ['ownAccount', 'accounts'],
+  ['ownWarehouse', 'warehouses'],
+] as const;
 
 interface Props {
   /** Left out to invite someone new. */
@@ -37,9 +43,10 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
   const [update] = useUpdateStaffMutation();
   const [invite] = useInviteStaffMutation();
   const [id] = useState(() => uuid());
+  const lists = useLists();
 
   /** An earlier try whose reply was lost may already have added this person, with the name and roles typed then. */
-  async function add(body: Pick<Staff, 'name' | 'roles'>) {
+  async function add(body: Omit<Staff, 'id' | 'active' | 'joined'>) {
     try {
       return await create({body: {...body, id}}).unwrap();
     } catch (error) {
@@ -51,7 +58,12 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
 
   const {control, submit, busy, unsaved} = useAppForm({
     schema: newStaff,
-    defaultValues: {name: member?.name ?? '', roles: member?.roles ?? []},
+    defaultValues: {
+      name: member?.name ?? '',
+      roles: member?.roles ?? [],
+      ownAccountId: member?.ownAccountId ?? null,
+      ownWarehouseId: member?.ownWarehouseId ?? null,
+    },
     async onSubmit(body, changes) {
       if (member)
         await update({params: {id: member.id}, body: changes}).unwrap();
@@ -117,6 +129,27 @@ export function StaffSheet({member, onInvited, onClose}: Props) {
           ))}
         </View>
       </Section>
+      {PLACES.map(([place, list]) => {
+        const own = member?.[`${place}Id`];
+        const offered = lists[list].filter(
+          ({id, active}) => active || id === own,
+        );
+        // A shop with one account may still let its clerk count it. One warehouse is the keeper's.
+        if (place === 'ownWarehouse' && offered.length < 2 && !own) return null;
+        return (
+          <FormSelect
+            key={place}
+            control={control}
+            name={`${place}Id`}
+            label={t(`staff.${place}`)}
+            hint={t(`staff.${place}Hint`)}
+            options={[
+              {value: null, label: t('staff.noPlace')},
+              ...offered.map(({id, name}) => ({value: id, label: name})),
+            ]}
+          />
+        );
+      })}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
+import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {fold, searchWords} from '@stockslip/core/text/search';
 import type {ParseKeys} from 'i18next';
 import {useTranslation} from 'react-i18next';
@@ -43,7 +43,7 @@ export function useScreenHits(query: string): Hit[] {
   const {start} = useStartDocument();
   const {offered, titleOf} = useReportNames();
 
-  const documents = DOCUMENT_TYPES.filter(canPost).map((type): Named => ({
+  const documents = EDITOR_TYPES.filter(canPost).map((type): Named => ({
     key: type,
     icon: documentLooks[type].icon,
     title: t(`common.documentTiles.${type}`),

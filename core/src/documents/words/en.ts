@@ -16,6 +16,7 @@ export const typeNames: TypeNames = {
     fund_transfer: 'Fund transfer',
     cash_expense: 'Cash expense',
     general_expense: 'General expense',
+    cash_count: 'Cash count',
   },
   short: {
     sale: 'Sale',
@@ -29,5 +30,6 @@ export const typeNames: TypeNames = {
     fund_transfer: 'Fund transfer',
     cash_expense: 'Cash expense',
     general_expense: 'General expense',
+    cash_count: 'Cash count',
   },
 };

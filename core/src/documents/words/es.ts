@@ -13,6 +13,7 @@ export const typeNames: TypeNames = {
     fund_transfer: 'Traspaso de fondos',
     cash_expense: 'Gasto de caja',
     general_expense: 'Gasto general',
+    cash_count: 'Arqueo de caja',
   },
   short: {
     sale: 'Venta',
@@ -26,5 +27,6 @@ export const typeNames: TypeNames = {
     fund_transfer: 'Traspaso',
     cash_expense: 'Gasto de caja',
     general_expense: 'Gasto general',
+    cash_count: 'Arqueo',
   },
 };

@@ -13,6 +13,7 @@ export const typeNames: TypeNames = {
     fund_transfer: '转款单',
     cash_expense: '现金费用单',
     general_expense: '一般费用单',
+    cash_count: '现金盘点单',
   },
   short: {
     sale: '销售',
@@ -26,5 +27,6 @@ export const typeNames: TypeNames = {
     fund_transfer: '转款',
     cash_expense: '现金费用',
     general_expense: '一般费用',
+    cash_count: '现金盘点',
   },
 };

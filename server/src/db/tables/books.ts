@@ -6,6 +6,7 @@ import type {
   StockEntry,
   TaxEntry,
 } from '@stockslip/core/books/entries';
+import type {Pieces} from '@stockslip/core/cash/cashCount';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
 import type {Generated, GeneratedAlways} from 'kysely';
@@ -53,6 +54,12 @@ export interface BooksTables {
     Omit<DocumentLine, 'cost' | 'bookQty'>,
     {documentId: string; lineNo: number}
   >;
+  dayClosings: {
+    companyId: string;
+    countId: string;
+    transferId: string | null;
+    pieces: Pieces[];
+  };
   closings: {
     companyId: string;
     id: GeneratedAlways<string>;

@@ -35,6 +35,8 @@ export interface IdentityTables {
     userId: string | null;
     name: string;
     roles: Role[];
+    ownAccountId: string | null;
+    ownWarehouseId: string | null;
     active: Generated<boolean>;
     joined: Generated<boolean>;
     firstSignIn: Generated<string>;

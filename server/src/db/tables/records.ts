@@ -24,7 +24,7 @@ type Synced = {changed: GeneratedAlways<string>};
 /** The kinds of record are written by `records/store.ts`, which keeps their search text and keys. */
 export interface RecordsTables {
   warehouses: Listed<Warehouse> & Synced;
-  accounts: Listed<WholeAccount> & Synced;
+  accounts: Listed<WholeAccount> & Synced & {countedOn: string | null};
   categories: Listed<Category> & Synced;
   taxRates: Listed<TaxRate> & Synced;
   productGroups: Listed<ProductGroup> & Synced;

@@ -14,9 +14,19 @@ const openingFunds = (scope: ReportScope) => sql`
   ) as balance
   from accounts where ${matching(scope, {accountId: 'id'})}`;
 
-const entriesOfAccount = ({companyId, from, to}: ReportScope) => sql`
-  account_entries where company_id = ${companyId} and account_id = openings.account_id
-    and date between ${from} and ${to}`;
+/** The entries of cash counts within the range. Above zero, the cash was over. */
+export const cashCountEntries = ({companyId, from, to}: ReportScope) => sql`
+  account_entries where company_id = ${companyId} and type = 'cash_count' and date between ${from} and ${to}`;
+
+// A count that was worked out again is taken as it now stands: money out if short, and in if over.
+const entriesOfAccount = (scope: ReportScope) => sql`(
+  select id, date, document_id, amount, posting_sign from account_entries
+  where company_id = ${scope.companyId} and account_id = openings.account_id
+    and date between ${scope.from} and ${scope.to} and type <> 'cash_count'
+  union all
+  select min(id), date, document_id, sum(amount), sum(posting_sign)::smallint
+  from ${cashCountEntries(scope)} and account_id = openings.account_id group by date, document_id
+) entries`;
 
 // A void reverses both the amount and the posting sign, so it falls in the column that it takes back from.
 const flows = sql`

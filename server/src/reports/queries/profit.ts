@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {ReportQuery, ReportScope} from '../query';
 import {debtEntries} from './debts';
+import {cashCountEntries} from './funds';
 import {countEntries, profitByDay} from './goods';
 import {categoryLines} from './vouchers';
 
@@ -14,6 +15,7 @@ export const profitAndLoss = (scope: ReportScope): ReportQuery => ({
   whole: sql`
     select sales, gross_profit,
       (select -round(coalesce(sum(value), 0), 2) from ${countEntries(scope)}) as stock_losses,
+      (select -coalesce(sum(amount), 0) from ${cashCountEntries(scope)}) as cash_short,
       (select coalesce(sum(waived), 0) from ${debtEntries(scope, 'receivable')})
         - (select coalesce(sum(waived), 0) from ${debtEntries(scope, 'payable')}) as rounded_off
     from (
@@ -31,8 +33,7 @@ export const profitAndLoss = (scope: ReportScope): ReportQuery => ({
     grossProfit: ofWhole('gross_profit'),
     stockLosses: ofWhole('stock_losses'),
     roundedOff: ofWhole('rounded_off'),
-    // No document counts cash.
-    cashShort: sql`0.0`,
-    netProfit: sql`(select gross_profit - stock_losses - rounded_off from whole) + coalesce(sum(other_income - expenses), 0)`,
+    cashShort: ofWhole('cash_short'),
+    netProfit: sql`(select gross_profit - stock_losses - rounded_off - cash_short from whole) + coalesce(sum(other_income - expenses), 0)`,
   },
 });

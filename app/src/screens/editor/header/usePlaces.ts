@@ -2,6 +2,9 @@ import {hasField} from '@stockslip/core/documents/types';
 import type {Named} from '@stockslip/core/drafts/draft';
 import {ZERO} from '@stockslip/core/numbers/decimal';
 import {takesInactive} from '@stockslip/core/records/inactive';
+import {ownPlaceFor} from '@stockslip/core/roles/ownPlaces';
+import {canPost} from '@stockslip/core/roles/permissions';
+import {useSession} from '../../../hooks/useSession';
 import {useAccounts, useWarehousesInUse} from '../../../sync/useLists';
 import {useEditorTools} from '../editorContext';
 
@@ -18,6 +21,13 @@ export function usePlaces(place: Place): Choice[] {
   const {type} = useEditorTools();
   const warehouses = useWarehousesInUse();
   const accounts = useAccounts();
+  const {staff} = useSession();
+
+  const own = !canPost(staff.roles, type) && ownPlaceFor(staff, type);
+  if (own && (place === 'warehouse' || place === 'account'))
+    return (holdsGoods(place) ? warehouses : accounts).filter(
+      ({id}) => id === own,
+    );
 
   if (holdsGoods(place)) {
     const clears = place === 'warehouse' && takesInactive(type);

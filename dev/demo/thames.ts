@@ -4,6 +4,7 @@ import type {ApiClient} from '../apiClient';
 import {inviteLogins, named, readCatalogue} from './catalogue';
 import type {Target} from './client';
 import {TAXED_LOGINS} from './logins';
+import {groupThamesGoods} from './thamesGroups';
 
 const RATES = {Standard: '20', Reduced: '5', 'Zero-rated': '0'};
 type Rate = keyof typeof RATES;
@@ -119,4 +120,5 @@ export async function createThames(api: ApiClient, target: Target) {
       },
     });
   }
+  await groupThamesGoods(api);
 }

@@ -35,6 +35,11 @@ onBothServers((server, testOnPostgres) => {
       photoUrl: null,
       taxRateId: null,
       service: false,
+      groupId: null,
+      supplierId: null,
+      shelf: null,
+      saleUnit: null,
+      purchaseUnit: null,
       packs: [
         {
           unit: 'case',

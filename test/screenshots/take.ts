@@ -26,6 +26,7 @@ import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
 import {browserScenes} from './browserScenes';
 import {addExtremes} from './extremes';
+import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {README_STRIPS} from './readmeScenes';
@@ -134,6 +135,7 @@ async function takeSets(owner) {
         return [
           ...taxedRecordScenes(words),
           ...taxedTradeScenes(words),
+          ...groupScenes(words),
           ...quickScenes(words),
         ];
       if (user === 'accountant') return accountantScenes(words);

@@ -88,7 +88,7 @@ export function sampleCalls(
 
   return [
     ...`me pullChanges pullUsuals listProducts listPartners listWarehouses listAccounts listCategories
-        listTaxRates listStock listWarnings listDocuments`
+        listTaxRates listProductGroups listStock listWarnings listDocuments`
       .split(/\s+/)
       .map(route => call(route, ALL)),
     // The others came in by an invite code alone.
@@ -204,6 +204,7 @@ export function sampleCalls(
       service: false,
       packs: [{unit: 'pair', factor: '2', barcode: unique()}],
     })),
+    ...record('ProductGroup', ids.group, KEEPER, named({parentId: null})),
     call('setProductPhoto', KEEPER, at(ids.product, {body: PHOTO})),
     call('getProductPhoto', ALL, at(ids.product)),
     call('removeProductPhoto', KEEPER, at(ids.product)),

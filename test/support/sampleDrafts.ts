@@ -29,6 +29,11 @@ export const milk: Product = {
   photoUrl: null,
   taxRateId: null,
   service: false,
+  groupId: null,
+  supplierId: null,
+  shelf: null,
+  saleUnit: null,
+  purchaseUnit: null,
   packs: [
     {
       unit: 'case',

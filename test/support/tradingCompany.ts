@@ -117,6 +117,7 @@ export async function tradingCompany(server) {
     taxRate: await owner.createTaxRate({
       body: {name: 'Standard', percent: '20'},
     }),
+    group: await owner.createProductGroup({body: {name: 'Spices'}}),
     spareRate: await owner.createTaxRate({
       body: {name: 'Reduced', percent: '5'},
     }),

@@ -10,6 +10,7 @@ export async function readWholeBooks(owner: ApiClient) {
     'listAccounts',
     'listCategories',
     'listTaxRates',
+    'listProductGroups',
     'listJournalAccounts',
     'listMemberCards',
     'listStock',

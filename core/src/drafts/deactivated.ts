@@ -1,5 +1,6 @@
 import {documentTypes, hasField} from '../documents/types';
 import type {Draft, Named} from './draft';
+import {draftFigures} from './figures';
 import type {EntryLists} from './header';
 import type {Refused} from './inlineErrors';
 import {linesToPost} from './partialDelivery';
@@ -29,6 +30,9 @@ export function withoutDeactivatedPlaces(
       ? account
       : unlessDeactivated(account, accounts),
     toAccount: unlessDeactivated(draft.toAccount, accounts),
+    otherPayments: draft.otherPayments?.filter(part =>
+      unlessDeactivated(part, accounts),
+    ),
     moneyLines: draft.moneyLines.map(line => ({
       ...line,
       account: unlessDeactivated(line.account, accounts),
@@ -49,12 +53,15 @@ export function deactivatedNames({draft, error}: Refused) {
   const goods = linesToPost(draft);
 
   function nameAt(path: string) {
-    const [, index, field] = path.split('.');
+    const [list, index, field] = path.split('.');
+    if (list === 'payments')
+      return draftFigures(draft).payments[Number(index)]?.name;
     const money = draft.moneyLines[Number(index)];
     if (field === 'productId') return goods[Number(index)]?.name;
     if (field === 'taxRateId')
       return (goods[Number(index)] ?? money)?.taxRate?.name;
     if (field === 'accountId') return money?.account?.name;
+    if (field === 'memberCardId') return money?.card?.name;
     if (field === 'categoryId') return money?.category?.name;
     return header[path];
   }

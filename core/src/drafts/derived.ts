@@ -15,7 +15,8 @@ import {
   hasField,
   type DocumentType,
 } from '../documents/types';
-import {dec, isZero, ZERO} from '../numbers/decimal';
+import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
+import {cardNoOf} from '../payments/payments';
 import type {Product} from '../records/schemas';
 import type {Returnable, ReturnableLine} from '../returns/returnable';
 import {
@@ -29,6 +30,7 @@ import {
 import {NO_RATE, rateAmong, ratesAsPosted} from './lineRates';
 import {lineBarcodes} from './lines';
 import {linesLeftOver} from './partialDelivery';
+import {asOtherPayments} from './payment';
 import {asSold} from './returns';
 import {unstamped} from './stamp';
 import {statedAmong} from './statedTaxes';
@@ -113,6 +115,7 @@ const moneyLine = (
           line.accountId,
           accounts.find(({id}) => id === line.accountId)?.name,
         ),
+  card: named(line.memberCardId, cardNoOf(line, document)) ?? undefined,
   filledIn: false,
   taxRate: rateOn(document, line),
   followsRate: false,
@@ -139,9 +142,26 @@ const salespersonOf = (document: DocumentSummary): Named => ({
 });
 
 function paidAsOn(document: PostedDocument) {
-  const {type, paid} = document;
-  if (!hasField(type, 'paid') || isZero(paid)) return null;
-  return isZero(priceDocument(document).owed) ? 'full' : paid;
+  const {type, paid, payments, accountId, sourceId} = document;
+  const {owed, onAccount, roundedOff} = priceDocument(document);
+  const pays = hasField(type, 'paid') && !isZero(paid);
+  return {
+    paid: pays ? (isZero(owed) ? 'full' : fixed(onAccount, 'amount')) : null,
+    otherPayments: asOtherPayments(payments, accountId, false),
+    // A linked return's share of what its source waived is worked out again, as is cash rounding.
+    waived: sourceId ? '0' : fixed(roundedOff, 'amount'),
+  };
+}
+
+/** A split sale that left nothing owing is refunded as it was paid, whoever it was with. */
+function refundAsOn(
+  {payments, paid, waived, total, accountId}: DocumentSummary,
+  left: Returnable['payments'] = [],
+) {
+  const settled = dec(paid).plus(waived).eq(total);
+  return payments.length > 0 && settled
+    ? {paid: 'full', otherPayments: asOtherPayments(left, accountId, true)}
+    : undefined;
 }
 
 const asCorrection = (document: DocumentSummary) => ({
@@ -149,6 +169,7 @@ const asCorrection = (document: DocumentSummary) => ({
   replaces: {id: document.id, number: document.number, date: document.date},
   salesperson: salespersonOf(document),
   reference: document.reference ?? '',
+  tendered: document.tendered ?? undefined,
   ...(document.settles.length > 0 && {
     bills: document.settles.map(({amount, ...bill}) => ({
       ...bill,
@@ -175,9 +196,7 @@ export const copyDraft = (
   source: document.sourceId
     ? {id: document.sourceId, number: document.sourceNumber ?? ''}
     : null,
-  paid: paidAsOn(document),
-  // A linked return's share of what its source waived is worked out again.
-  waived: document.sourceId ? '0' : document.waived,
+  ...paidAsOn(document),
   refund: document.refund,
   taxIncluded: document.taxIncluded,
   note: document.note ?? '',
@@ -197,7 +216,7 @@ export const copyDraft = (
 export const returnDraft = (
   origin: DraftOrigin,
   document: DocumentSummary,
-  {items, tally}: Returnable,
+  {items, tally, payments}: Returnable,
   products: Products,
 ): Draft => ({
   ...emptyDraft(origin),
@@ -205,6 +224,7 @@ export const returnDraft = (
   salesperson: salespersonOf(document),
   source: {id: document.id, number: document.number},
   sourceTally: tally,
+  ...refundAsOn(document, payments),
   taxIncluded: document.taxIncluded,
   lines: items.map((item, index) =>
     asSold(
@@ -225,6 +245,8 @@ export function restDraft(draft: Draft, id: string): Draft | undefined {
     date: null,
     replaces: null,
     paid: draft.paid === 'full' ? 'full' : null,
+    otherPayments: undefined,
+    tendered: undefined,
     waived: '0',
     lines,
     inspection: null,

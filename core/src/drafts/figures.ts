@@ -113,10 +113,10 @@ export function draftFigures(draft: Draft) {
 export type DraftFigures = ReturnType<typeof draftFigures>;
 
 /** What posting would take out of each account, by the account's id. */
-export function outgoings(draft: Draft, paid: string) {
+export function outgoings(draft: Draft) {
   const taken = new Map<string, Decimal>();
   if (documentTypes[draft.type].money !== 'out') return taken;
-  for (const {accountId, amount} of priceDraft({...draft, paid}).payments) {
+  for (const {accountId, amount} of priceDraft(draft).payments) {
     if (accountId && amount.lt(ZERO))
       taken.set(accountId, (taken.get(accountId) ?? ZERO).minus(amount));
   }

@@ -83,6 +83,9 @@ export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
   const discount = card?.discount ?? '0';
   return {
     ...draft,
+    otherPayments: draft.otherPayments?.filter(
+      part => !part.byCard || part.id === card?.id,
+    ),
     memberCard: card && {
       id: card.id,
       cardNo: card.cardNo,
@@ -97,12 +100,13 @@ export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
   };
 }
 
-/** A refund is with the other kind of partner, and is never other income. */
+/** A refund is with the other kind of partner, and is never other income or a card's money. */
 export function setRefund(draft: Draft, refund: boolean): Draft {
   const unnamed = setPartner(draft, null);
   const moneyLines = unnamed.moneyLines.map(line => ({
     ...line,
     category: null,
+    card: undefined,
     taxRate: null,
   }));
   return {...unnamed, refund, moneyLines};

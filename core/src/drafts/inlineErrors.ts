@@ -34,7 +34,14 @@ const IN_TOTAL = [
 /** For each field of the request, the parts of a draft whose change may fix its error. */
 const FIXED_BY = {
   date: ['date'],
-  partnerId: ['partner', 'paid', 'waived', 'source', 'moneyLines'],
+  partnerId: [
+    'partner',
+    'paid',
+    'otherPayments',
+    'waived',
+    'source',
+    'moneyLines',
+  ],
   warehouseId: ['warehouse'],
   toWarehouseId: ['warehouse', 'toWarehouse'],
   accountId: ['account', 'paid'],
@@ -44,8 +51,8 @@ const FIXED_BY = {
   sourceId: ['source'],
   reference: ['reference'],
   note: ['note'],
-  paid: ['paid', ...IN_TOTAL],
-  waived: ['waived', 'paid', ...IN_TOTAL],
+  paid: ['paid', 'otherPayments', ...IN_TOTAL],
+  waived: ['waived', 'paid', 'otherPayments', ...IN_TOTAL],
   lines: [...IN_TOTAL],
 } satisfies Record<string, (keyof Draft)[]>;
 

@@ -27,6 +27,9 @@ export const withRecordNames = (
     account: renamed(draft.account, accounts),
     toAccount: renamed(draft.toAccount, accounts),
     salesperson: renamed(draft.salesperson, staff),
+    otherPayments:
+      draft.otherPayments &&
+      eachAmended(draft.otherPayments, part => renamed(part, accounts)),
     moneyLines: eachAmended(draft.moneyLines, line =>
       amended(line, {
         category: renamed(line.category, categories),

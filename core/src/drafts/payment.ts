@@ -52,19 +52,23 @@ export function paymentFigures(draft: Draft, pricing: PricedDocument) {
 }
 
 /** A posted document's payments as a draft's. Those by card follow the total, and on a refund all do. */
-export const asOtherPayments = (
+export function asOtherPayments(
   payments: readonly PostedPayment[],
   accountId: string | null,
   upTo: boolean,
-): OtherPayment[] =>
-  payments
-    .filter(way => way.memberCardId ?? way.accountId !== accountId)
-    .map(({amount, accountId, memberCardId, name}) => ({
-      id: (memberCardId ?? accountId)!,
-      name,
-      byCard: memberCardId !== null,
-      amount,
-      upTo: upTo || memberCardId !== null,
-    }))
-    // A card's money goes back first, so that a refund never turns it into cash.
-    .sort((a, b) => Number(b.byCard) - Number(a.byCard));
+): OtherPayment[] | undefined {
+  if (payments.length === 0) return undefined;
+  return (
+    payments
+      .filter(way => way.memberCardId ?? way.accountId !== accountId)
+      .map(({amount, accountId, memberCardId, name}) => ({
+        id: (memberCardId ?? accountId)!,
+        name,
+        byCard: memberCardId !== null,
+        amount,
+        upTo: upTo || memberCardId !== null,
+      }))
+      // A card's money goes back first, so that a refund never turns it into cash.
+      .sort((a, b) => Number(b.byCard) - Number(a.byCard))
+  );
+}

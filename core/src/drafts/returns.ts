@@ -150,6 +150,8 @@ export const linkReturn = (draft: Draft, whole: Draft): Draft => ({
   memberCard: whole.memberCard,
   warehouse: whole.warehouse,
   account: whole.account,
+  paid: draft.paid ?? whole.paid,
+  otherPayments: draft.paid === null ? whole.otherPayments : undefined,
   salesperson: whole.salesperson,
   lines:
     draft.lines.length > 0
@@ -162,6 +164,7 @@ export const unlinkReturn = (draft: Draft, user: Named): Draft => ({
   ...draft,
   source: null,
   sourceTally: null,
+  otherPayments: undefined,
   salesperson: user,
   lines: draft.lines.map(unlinked),
 });

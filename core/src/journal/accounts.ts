@@ -13,6 +13,8 @@ export const BOOK_ACCOUNTS = [
   'stockLosses',
   'roundedOff',
   'cashShort',
+  'cardBalances',
+  'cardAdjustments',
   'opening',
   'stockRounding',
 ] as const;
@@ -21,6 +23,11 @@ export type BookAccount = (typeof BOOK_ACCOUNTS)[number];
 export const TAX_ACCOUNTS: readonly BookAccount[] = [
   'salesTax',
   'purchasesTax',
+];
+
+export const CARD_ACCOUNTS: readonly BookAccount[] = [
+  'cardBalances',
+  'cardAdjustments',
 ];
 
 export const JOURNAL_ACCOUNT_KINDS = [

@@ -11,8 +11,8 @@ const en = {
     debit: 'Debit',
     credit: 'Credit',
   },
-  /** In place of a number, on the two entries that are not documents. */
-  entries: {opening: 'Opening', rounding: 'Rounding'},
+  /** In place of a number, on the entries that are not documents. */
+  entries: {opening: 'Opening', rounding: 'Rounding', cards: 'Cards'},
   accounts: (tax: string): Record<BookAccount, string> => ({
     receivables: 'Accounts receivable',
     payables: 'Accounts payable',
@@ -24,6 +24,8 @@ const en = {
     stockLosses: 'Stock losses',
     roundedOff: 'Rounded off',
     cashShort: 'Cash short or over',
+    cardBalances: 'Member card balances',
+    cardAdjustments: 'Member card adjustments',
     opening: 'Opening balances',
     stockRounding: 'Rounding differences',
   }),
@@ -41,7 +43,7 @@ export const journalWords: Record<Language, typeof en> = {
       debit: 'Debe',
       credit: 'Haber',
     },
-    entries: {opening: 'Apertura', rounding: 'Redondeo'},
+    entries: {opening: 'Apertura', rounding: 'Redondeo', cards: 'Tarjetas'},
     accounts: tax => ({
       receivables: 'Clientes',
       payables: 'Proveedores',
@@ -53,6 +55,8 @@ export const journalWords: Record<Language, typeof en> = {
       stockLosses: 'Mermas',
       roundedOff: 'Redondeos',
       cashShort: 'Diferencias de caja',
+      cardBalances: 'Saldos de tarjetas de socio',
+      cardAdjustments: 'Ajustes de tarjetas de socio',
       opening: 'Saldos iniciales',
       stockRounding: 'Diferencias de valoración',
     }),
@@ -67,7 +71,7 @@ export const journalWords: Record<Language, typeof en> = {
       debit: '借方',
       credit: '贷方',
     },
-    entries: {opening: '期初', rounding: '尾差'},
+    entries: {opening: '期初', rounding: '尾差', cards: '会员卡'},
     accounts: tax => ({
       receivables: '应收账款',
       payables: '应付账款',
@@ -79,6 +83,8 @@ export const journalWords: Record<Language, typeof en> = {
       stockLosses: '存货损失',
       roundedOff: '抹零',
       cashShort: '现金长短款',
+      cardBalances: '预收账款（会员卡）',
+      cardAdjustments: '会员卡余额调整',
       opening: '期初余额',
       stockRounding: '计价尾差',
     }),

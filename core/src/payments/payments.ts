@@ -49,6 +49,12 @@ export const cardAfter = z.object({
 });
 export type CardAfter = z.output<typeof cardAfter>;
 
+/** The number of the card that a line tops up or pays out. */
+export const cardNoOf = (
+  line: {memberCardId?: string | null},
+  {cards}: {cards?: readonly Omit<CardAfter, 'balance'>[]},
+) => cards?.find(card => card.memberCardId === line.memberCardId)?.cardNo;
+
 /** Only a sale is paid with a note that is too large. */
 export const givesChange = (type: DocumentType) =>
   documentTypes[type].bills === 1 && documentTypes[type].money === 'in';

@@ -2,7 +2,7 @@ import type {FieldProblems} from '../checks/problems';
 import type {DocumentInput} from '../documents/input';
 import type {PricedDocument} from '../documents/pricing';
 import {hasField} from '../documents/types';
-import {isZero, ZERO} from '../numbers/decimal';
+import {isZero} from '../numbers/decimal';
 import {givesChange, roundsCash} from './payments';
 
 function splitProblems({type, payments}: DocumentInput): FieldProblems {
@@ -25,7 +25,7 @@ function splitProblems({type, payments}: DocumentInput): FieldProblems {
 /** What is wrong with how a document is paid, as far as can be told without the books. */
 export function paymentShapeProblems(
   input: DocumentInput,
-  {onAccount, rounding, owed}: PricedDocument,
+  {onAccount, rounding}: PricedDocument,
 ) {
   const problems = splitProblems(input);
   const {type, tendered, waived} = input;
@@ -37,9 +37,6 @@ export function paymentShapeProblems(
     problems[input.rounding ? 'rounding' : 'waived'] = input.rounding
       ? 'not_allowed'
       : 'negative';
-  else if (input.rounding && ZERO.gt(waived) && ZERO.lt(input.rounding))
-    problems.waived = 'negative';
-  else if (input.rounding && owed.gt(ZERO) && !input.sourceId)
-    problems.rounding = 'not_cash_rounding';
+  else if (input.rounding && rounding.gt(waived)) problems.waived = 'too_small';
   return problems;
 }

@@ -1,7 +1,9 @@
 import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
-import {dec, isZero, ZERO} from '../numbers/decimal';
+import {dec, ZERO} from '../numbers/decimal';
+import type {TotalRow} from '../slips/content';
+import {changeAndCardRows, paidRows, waivedRows} from '../slips/paymentRows';
 import {rateText} from '../slips/taxRows';
 import {asksForPayment, hasTotal} from '../slips/totals';
 import {documentLines} from './documentLines';
@@ -70,12 +72,14 @@ function taxByRate(
 function sumsOf(document: PostedDocument, wording: PrintoutWording) {
   const {words, slip, report, format, taxName} = wording;
   const {bills} = documentTypes[document.type];
-  const {net, tax, total, paid, waived} = document;
+  const {net, tax, total, paid, payments} = document;
   const taxed = document.taxes.length > 0;
   const sum = (label: string, amount: string) => ({
     label,
     value: format.amount(amount),
   });
+  const sums = (rows: TotalRow[]) =>
+    rows.map(({label, amount}) => sum(label, amount));
   const {owed} = priceDocument(document);
   // Where nothing is left to settle, it is the total that the reader looks for.
   const open = document.status === 'posted' && owed.gt(ZERO);
@@ -87,8 +91,12 @@ function sumsOf(document: PostedDocument, wording: PrintoutWording) {
       open
         ? sum(report.total, total)
         : {label: report.total, value: format.money(total), strong: true},
-      !isZero(waived) && sum(slip.waived, waived),
-      bills && sum(bills === 1 ? slip.paid : slip.refunded, paid),
+      ...sums(waivedRows(document, slip)),
+      bills &&
+        payments.length === 0 &&
+        sum(bills === 1 ? slip.paid : slip.refunded, paid),
+      ...sums(payments.length > 0 ? paidRows(document, slip) : []),
+      ...sums(changeAndCardRows(document, slip)),
       open && {
         label: bills === 1 ? words.toPay : slip.credited,
         value: format.money(owed),

@@ -8,6 +8,7 @@ import {
 import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
 import {differenceText, priceText, unitText} from '../slips/lineBlocks';
+import {lineName} from '../slips/paymentRows';
 import {percentText} from '../slips/taxRows';
 import {present, type PrintedTable, type TableCell} from './printout';
 import type {PrintoutWording} from './wording';
@@ -27,7 +28,7 @@ function item({name, code, spec}: DocumentLine): TableCell {
 
 /** The table of a document's lines. Discounts and rates get a column only where a line has one. */
 export function documentLines(
-  {type, lines, taxes}: PostedDocument,
+  {type, lines, taxes, cards}: PostedDocument,
   wording: PrintoutWording,
   withMoney: boolean,
 ): PrintedTable {
@@ -74,7 +75,11 @@ export function documentLines(
   );
 
   const columns = present(
-    [column('main', words.item, item)],
+    [
+      column('main', words.item, line =>
+        item({...line, name: lineName(line, {type, cards}, slip)}),
+      ),
+    ],
     stock && goods,
     kind === 'counted' && comparison,
     withMoney && money,

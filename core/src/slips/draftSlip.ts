@@ -23,7 +23,9 @@ function draftContent(
   {company, partner}: Parties,
 ): SlipContent {
   const date = draft.date ?? today;
-  const {lines, net, taxes, total, paid, waived} = draftFigures(draft);
+  const figures = draftFigures(draft);
+  const {lines, net, taxes, total, paid, waived} = figures;
+  const {payments, tendered, change, rounding} = figures;
   return {
     type: draft.type,
     date,
@@ -42,7 +44,15 @@ function draftContent(
     taxes,
     total,
     paid,
+    payments,
+    tendered,
+    change,
     waived,
+    rounding,
+    // Only the server knows a balance, so a draft's slip prints none.
+    cards: draft.moneyLines.flatMap(({card}) =>
+      card ? {memberCardId: card.id, cardNo: card.name, balance: ''} : [],
+    ),
     lines: [
       ...lines.map(line => ({
         ...line,
@@ -50,7 +60,8 @@ function draftContent(
         amount: amountOn(draft, line).toString(),
         taxRateId: line.taxRate?.id,
       })),
-      ...draft.moneyLines.map(({amount, category, account, taxRate}) => ({
+      ...draft.moneyLines.map(({amount, category, account, card, taxRate}) => ({
+        memberCardId: card?.id,
         name: (category ?? account ?? draft.account)?.name ?? '',
         amount,
         taxRateId: taxRate?.id,

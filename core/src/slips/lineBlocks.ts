@@ -4,6 +4,7 @@ import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
 import {blocksOf, row, type Block} from './blocks';
 import type {SlipContent, SlipLine, Wording} from './content';
 import {slipLabels} from './labels';
+import {lineName} from './paymentRows';
 import {linePercents} from './taxRows';
 
 type Writer = (
@@ -95,7 +96,12 @@ const writers: Record<LineKind, Writer> = {
 
 export const lineBlocks = (content: SlipContent, wording: Wording) =>
   writers[documentTypes[content.type].line](
-    content.lines,
+    content.cards?.length
+      ? content.lines.map(line => ({
+          ...line,
+          name: lineName(line, content, slipLabels[wording.language]),
+        }))
+      : content.lines,
     wording,
     linePercents(content, wording),
   );

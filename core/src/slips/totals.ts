@@ -1,8 +1,9 @@
 import {priceDocument} from '../documents/pricing';
 import {documentTypes} from '../documents/types';
-import {dec, isZero, ZERO} from '../numbers/decimal';
+import {dec, ZERO} from '../numbers/decimal';
 import type {SlipContent, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
+import {changeAndCardRows, paidRows, waivedRows} from './paymentRows';
 
 /** Transfers and counts move goods and no money. */
 export const hasTotal = ({type}: Pick<SlipContent, 'type'>) =>
@@ -20,20 +21,14 @@ export function settlementOf(
   {language}: Pick<Wording, 'language'>,
 ): TotalRow[] {
   const labels = slipLabels[language];
-  const {paid, waived, accountName, balanceBefore, balanceAfter} = content;
+  const {balanceBefore, balanceAfter} = content;
   const {bills, line} = documentTypes[content.type];
-  const figures: TotalRow[] = [];
-
-  if (!isZero(waived)) figures.push({label: labels.waived, amount: waived});
-
-  // Receipts, payments and fund transfers have already named their accounts.
-  if ((bills || line === 'spent') && !isZero(paid)) {
-    const verb = bills === -1 ? labels.refunded : labels.paid;
-    figures.push({
-      label: accountName ? `${verb} (${accountName})` : verb,
-      amount: paid,
-    });
-  }
+  const figures = [
+    ...waivedRows(content, labels),
+    // Receipts, payments and fund transfers have already named their accounts.
+    ...(bills || line === 'spent' ? paidRows(content, labels) : []),
+    ...changeAndCardRows(content, labels),
+  ];
 
   const balanceRow = (balance: string, owed: string, credit: string) => ({
     label: dec(balance).lt(ZERO) ? credit : owed,

@@ -1,3 +1,4 @@
+import {cardNoOf, type PostedPayment} from '@stockslip/core/payments/payments';
 import type {Period} from '@stockslip/core/reports/periods';
 import {slipLabels} from '@stockslip/core/slips/labels';
 import type {InferResult} from 'kysely';
@@ -37,6 +38,8 @@ export function documentsSheet(
       'd.sourceNumber',
       'd.total',
       'd.paid',
+      'd.payments',
+      'd.cards',
       'd.waived',
       'd.note',
       'd.voidReason',
@@ -45,6 +48,7 @@ export function documentsSheet(
     ])
     .select([
       'l.lineNo',
+      'l.memberCardId',
       'l.code',
       'l.name',
       'l.unit',
@@ -71,6 +75,14 @@ export function documentsSheet(
   // A document's own figures stand on its first line only, so that their columns can be summed.
   const once = (row: {lineNo: number}, figure: string) =>
     row.lineNo === 0 ? figure : null;
+
+  const ways = (payments: PostedPayment[]) =>
+    payments
+      .map(
+        ({name, memberCardId, amount}) =>
+          `${memberCardId ? slipLabels[language].card(name) : name} ${amount}`,
+      )
+      .join(' + ');
 
   const taxColumns: ExportColumn<InferResult<typeof query>[number]>[] = taxName
     ? [
@@ -103,10 +115,14 @@ export function documentsSheet(
     [headings.refund, 'text', row => yesOrNo(words, row.refund)],
     [fields.warehouse, 'text', row => row.warehouseName],
     [headings.toWarehouse, 'text', row => row.toWarehouseName],
-    [headings.account, 'text', row => row.lineAccountName ?? row.accountName],
+    [
+      headings.account,
+      'text',
+      row => row.lineAccountName ?? (ways(row.payments) || row.accountName),
+    ],
     [headings.toAccount, 'text', row => row.toAccountName],
     [headings.salesperson, 'text', row => row.salespersonName],
-    [fields.cardNo, 'text', row => row.memberCardNo],
+    [fields.cardNo, 'text', row => cardNoOf(row, row) ?? row.memberCardNo],
     [headings.source, 'text', row => row.sourceNumber],
     [headings.note, 'text', row => row.note],
     [headings.voidReason, 'text', row => row.voidReason],

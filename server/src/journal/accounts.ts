@@ -3,6 +3,7 @@ import type {Company} from '@stockslip/core/company/company';
 import {taxNameOf} from '@stockslip/core/company/tax';
 import {
   BOOK_ACCOUNTS,
+  CARD_ACCOUNTS,
   TAX_ACCOUNTS,
   type BookAccount,
   type JournalAccount,
@@ -39,10 +40,17 @@ export async function readJournalAccounts(
     .where('companyId', '=', company.id)
     .execute();
   const hasTax = await hasTaxRates(db, company.id);
-  const isUsed = (key: BookAccount) =>
-    key === 'cashShort'
-      ? money.some(account => account.countedOn)
-      : hasTax || !TAX_ACCOUNTS.includes(key);
+  const hasCardMoney = await db
+    .selectFrom('cardEntries')
+    .select('date')
+    .where('companyId', '=', company.id)
+    .limit(1)
+    .executeTakeFirst();
+  function isUsed(key: BookAccount) {
+    if (key === 'cashShort') return money.some(account => account.countedOn);
+    if (CARD_ACCOUNTS.includes(key)) return hasCardMoney !== undefined;
+    return hasTax || !TAX_ACCOUNTS.includes(key);
+  }
 
   const usualNames = journalWords[language].accounts(
     taxNameOf(company, language),

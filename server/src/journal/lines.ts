@@ -27,9 +27,14 @@ const key = (account: BookAccount) => sql.lit(account);
 /**
  * What each document comes to in each ledger, debits first. A document that was
  * valued again is summed with its revaluations, and a voided one sums to nothing.
- * The opening figures come first, if they are given a day.
+ * The opening figures come first, if they are given a day. A day's adjustments
+ * of member cards come last, with `cardsEntry` for a number.
  */
-export function journalLines(scope: ReportScope, openingDay: Day | null) {
+export function journalLines(
+  scope: ReportScope,
+  openingDay: Day | null,
+  cardsEntry: string,
+) {
   const {companyId, from, to} = scope;
   const chosen = sql`company_id = ${companyId} and date between ${openingDay ? OPENING_DAY : from} and ${to}`;
 
@@ -57,6 +62,16 @@ export function journalLines(scope: ReportScope, openingDay: Day | null) {
       case side when 'sales' then -sum(tax) else sum(tax) end
     from tax_entries where ${chosen} group by document_id, side`;
 
+  const cards = sql`
+    select document_id, null, ${key('cardBalances')}, -sum(amount)
+    from card_entries where ${chosen} and type <> 'adjustment' group by document_id`;
+
+  const cardAdjustments = sql`
+    select null, null, account, amount, date
+    from (
+      select date, sum(amount) as added from card_entries where ${chosen} and date >= ${from} and type = 'adjustment' group by date
+    ) days, lateral (values (${key('cardAdjustments')}, added), (${key('cardBalances')}, -added)) line (account, amount)`;
+
   // Whatever of a purchase the stock could not carry is a cost correction.
   const goods = sql`
     select document_id, null, account, amount
@@ -78,15 +93,18 @@ export function journalLines(scope: ReportScope, openingDay: Day | null) {
 
   return sql<JournalLine>`
     with booked as (
-      ${sql.join([money, counts, debts, tax, goods, categories('expense'), categories('income')], sql` union all `)})
-    select coalesce(d.date, ${openingDay}) as date, d.number, line.account, p.name as partner_name, line.amount
+      ${sql.join([money, counts, debts, tax, cards, goods, categories('expense'), categories('income')], sql` union all `)})
+    select coalesce(d.date, adjusted_on, ${openingDay}) as date,
+      case when adjusted_on is null then d.number else ${cardsEntry} end as number, line.account, p.name as partner_name, line.amount
     from (
-      table booked
+      select *, null::date as adjusted_on from booked
       union all
-      select null, null, ${key('opening')}, -sum(amount) from booked where document_id is null
+      ${cardAdjustments}
+      union all
+      select null, null, ${key('opening')}, -sum(amount), null from booked where document_id is null
     ) line
     left join documents d on d.company_id = ${companyId} and d.id = line.document_id and d.date between ${from} and ${to}
     left join partners p on p.company_id = ${companyId} and p.id = coalesce(line.partner_id, d.partner_id)
     where line.amount <> 0
-    order by 1, d.seq nulls first, line.amount < 0, abs(line.amount) desc, line.account, p.id`;
+    order by 1, adjusted_on nulls first, d.seq nulls first, line.amount < 0, abs(line.amount) desc, line.account, p.id`;
 }

@@ -100,7 +100,11 @@ export async function journalSheet(
   async function* batches() {
     const balances = new Map<string, Decimal>();
     let date: Day | undefined;
-    const query = journalLines(scope, hasOpenings ? openingDay : null);
+    const query = journalLines(
+      scope,
+      hasOpenings ? openingDay : null,
+      entries.cards,
+    );
     for await (const lines of readInBatches(db, query)) {
       for (const {account, amount} of lines)
         balances.set(account, (balances.get(account) ?? ZERO).plus(amount));

@@ -2,6 +2,7 @@ import {invalid, type ApiError} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {DocumentRequest} from '@stockslip/core/documents/input';
+import {drawsOnCard} from '@stockslip/core/drafts/checkout';
 import {restDraft} from '@stockslip/core/drafts/derived';
 import {sameOwner, type Draft} from '@stockslip/core/drafts/draft';
 import {keptRefusal} from '@stockslip/core/drafts/keptRefusal';
@@ -212,6 +213,11 @@ const checkAndSend =
 
     const tappedAt = clock.phoneNow();
     const online = await dispatch(isWorthSending(draft));
+    // Another till may have emptied the card, so spending it cannot wait.
+    if (!online && draft.sendState === 'unsent' && drawsOnCard(draft))
+      return dispatch(
+        refuse(draft, invalid({paid: 'card_needs_signal'}).body.error),
+      );
     const {timeZone, createdAt} = session.company;
     const today = dayIn(timeZone, clock.now());
     const firstDay = dayIn(timeZone, new Date(createdAt));

@@ -2,12 +2,14 @@ import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {documentTypes} from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import {slipLabels} from '@stockslip/core/slips/labels';
 import {
   differenceText,
   nameWithSpec,
   priceText,
   quantityText,
 } from '@stockslip/core/slips/lineBlocks';
+import {lineName} from '@stockslip/core/slips/paymentRows';
 import {percentText, rateText} from '@stockslip/core/slips/taxRows';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
@@ -18,7 +20,7 @@ import {joinNotes} from '../../parts/records/joinNotes';
 import {useWording} from '../../printing/useWording';
 
 export function LineRow({
-  document: {type, taxes, taxIncluded},
+  document: {type, taxes, taxIncluded, cards},
   line,
 }: {
   document: DocumentSummary;
@@ -29,6 +31,7 @@ export function LineRow({
   const wording = useWording(useLanguage());
   const navigation = useAppNavigation();
   const {productId, code, qty, bookQty, discount, amount} = line;
+  const name = lineName(line, {type, cards}, slipLabels[wording.language]);
   const quantity = quantityText(line, wording);
   const rate = taxes.find(({taxRateId}) => taxRateId === line.taxRateId);
   const taxNote =
@@ -74,7 +77,7 @@ export function LineRow({
 
   return (
     <ListRow
-      title={nameWithSpec(line) || t(`common.documentTypes.${type}`)}
+      title={nameWithSpec({...line, name}) || t(`common.documentTypes.${type}`)}
       {...figures()}
       onPress={
         productId

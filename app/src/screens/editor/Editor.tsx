@@ -16,6 +16,7 @@ import {UnsavedNotice} from '../../parts/drafts/UnsavedNotice';
 import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
 import {TotalBar} from './checkout/TotalBar';
+import {useCashRounding} from './checkout/useCashRounding';
 import {EditorButtons} from './EditorButtons';
 import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
@@ -52,6 +53,7 @@ export function Editor({draft, refused, sending}: Props) {
   useFreshTally(draft, busy, edit);
   useBoughtPrices(draft, edit);
   useEarlierBooks(draft);
+  useCashRounding(draft, busy);
 
   // A draft can be started before the first warehouses and accounts have reached the phone.
   useEffect(

@@ -15,6 +15,7 @@ import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useWide} from '../../hooks/useLayout';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {ChangeDue} from '../../parts/documents/ChangeDue';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
 import {usePageSetup} from '../../printing/usePageSetup';
@@ -103,6 +104,9 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
               message={t('print.posted', {number: document.number})}
               action={wide ? undefined : next}
             />
+          )}
+          {justPosted && (
+            <ChangeDue tendered={document.tendered} change={document.change} />
           )}
           {justPosted && restId ? <RestNotice draftId={restId} /> : null}
         </>

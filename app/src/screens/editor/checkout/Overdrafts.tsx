@@ -7,10 +7,10 @@ import {useAccounts} from '../../../sync/useLists';
 import {Fact} from '../Fact';
 
 /** Names each account that posting would take below zero, for those who may see balances. */
-export function Overdrafts({draft, paid}: {draft: Draft; paid: string}) {
+export function Overdrafts({draft}: {draft: Draft}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const taken = outgoings(draft, paid);
+  const taken = outgoings(draft);
 
   return useAccounts().map(({id, name, balance}) => {
     const amount = taken.get(id);

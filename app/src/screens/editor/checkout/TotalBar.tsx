@@ -9,6 +9,7 @@ import {useCramped} from '../../../components/basics/useTextRoom';
 import {Tap} from '../../../components/buttons/Tap';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTax} from '../../../hooks/useTax';
+import {ChangeDue} from '../../../parts/documents/ChangeDue';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {classes} from '../../../theme/classes';
 import {useEditor} from '../editorContext';
@@ -20,6 +21,7 @@ import {checkoutWords} from './checkoutWords';
 import {LineSummary} from './LineSummary';
 import {Overdrafts} from './Overdrafts';
 import {Total} from './Total';
+import {useRoundingNote} from './useRoundingNote';
 
 /** The grid has cells of its own for the payment. */
 export function TotalBar({withPayment = true}) {
@@ -64,7 +66,8 @@ function MoneyTotal({withPayment}: {withPayment: boolean}) {
           message={inlineError('accountId')}
         />
       )}
-      <Overdrafts draft={draft} paid={figures.paid} />
+      <Overdrafts draft={draft} />
+      <ChangeDue tendered={figures.tendered} change={figures.change} />
     </View>
   );
 }
@@ -78,7 +81,8 @@ function Payment() {
   const cramped = useCramped();
   const [open, setOpen] = useState(false);
   const {type, account} = draft;
-  const {total, paid, waived, owed} = figures;
+  const {total, paid, payments, roundedOff, owed} = figures;
+  const roundingNote = useRoundingNote(figures.rounding);
   const words = checkoutWords(type);
 
   function headline() {
@@ -87,13 +91,18 @@ function Payment() {
     if (isZero(paid)) return t(`${words}.nothing`);
     return joinNotes(
       t(`${words}.summary`, {amount: format.money(paid)}),
-      account?.name,
+      payments
+        .map(({name, memberCardId}) =>
+          memberCardId ? t('checkout.card', {cardNo: name}) : name,
+        )
+        .join(' + ') || account?.name,
     );
   }
   const notes = [
     ZERO.lt(owed) && t(`${words}.rest`, {amount: format.money(owed)}),
-    !isZero(waived) &&
-      t('editor.checkout.roundedOff', {amount: format.money(waived)}),
+    !isZero(roundedOff) &&
+      t('editor.checkout.roundedOff', {amount: format.money(roundedOff)}),
+    roundingNote,
   ].filter(note => note !== false);
 
   return (

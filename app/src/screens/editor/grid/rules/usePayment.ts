@@ -1,5 +1,6 @@
 import * as field from '@stockslip/core/checks/fields';
 import {hasField} from '@stockslip/core/documents/types';
+import {inFull, payLater, withPaid} from '@stockslip/core/drafts/checkout';
 import {namedOf} from '@stockslip/core/drafts/draft';
 import {isPaidInFull} from '@stockslip/core/drafts/figures';
 import {roundOffOffered, withRoundOff} from '@stockslip/core/drafts/roundOff';
@@ -11,10 +12,11 @@ import {useEntryRules} from '../../../../features/drafts/usePosting';
 import {useCatalogue} from '../../../../sync/useCatalogue';
 import {useAccounts} from '../../../../sync/useLists';
 import {checkoutWords} from '../../checkout/checkoutWords';
+import {useWaysToPay} from '../../checkout/useWaysToPay';
 import {useEditor} from '../../editorContext';
 import type {Choice} from '../typing/rules';
 import type {Column} from '../typing/state';
-import {useCellReader} from './useCellReader';
+import {labelled, useCellReader} from './useCellReader';
 
 export type Payment = ReturnType<typeof usePayment>;
 
@@ -27,6 +29,8 @@ export function usePayment() {
   const readDraft = useDraftReader(draft.id);
   const {waiveLimit} = useEntryRules()(draft.type);
   const words = checkoutWords(draft.type);
+  const accounts = useAccounts();
+  const {notes, card, cardNote, rest} = useWaysToPay(draft);
   const paying = isPaidInFull(draft) || !isZero(figures.paid);
 
   async function readPartner() {
@@ -38,16 +42,16 @@ export function usePayment() {
     {
       label: t(`${words}.later`),
       selected: !paying,
-      edit: current => ({...current, paid: '0'}),
+      edit: payLater,
     },
-    ...useAccounts()
+    ...accounts
       .filter(({id, active}) => active || id === draft.account?.id)
       .map((account): Choice => ({
         label: account.name,
         selected: paying && account.id === draft.account?.id,
         // A part payment stays one.
-        edit: ({paid, ...rest}) => ({
-          ...rest,
+        edit: ({paid, tendered, ...same}) => ({
+          ...same,
           account: namedOf(account),
           paid: !paid || paid === 'full' || isZero(paid) ? 'full' : paid,
         }),
@@ -57,27 +61,45 @@ export function usePayment() {
     choices.push({
       label: t('editor.checkout.inFull'),
       selected: false,
-      edit: current => ({...current, paid: 'full'}),
+      edit: inFull,
+    });
+  if (card) choices.push(card);
+  // The start of an account's name means that account, and not the rest by it.
+  const named = [...choices];
+  for (const {label, edit: change} of rest)
+    choices.push({
+      label: t('checkout.restBy', {name: label}),
+      selected: false,
+      edit: change,
     });
 
   return {
     words,
     waiveLimit,
     choices,
+    notes,
+    cardNote,
+    handOver:
+      (note: string): DraftEdit =>
+      current =>
+        withPaid(current, note, accounts),
     columns: (['paid', 'waived'] as const).filter(column =>
       hasField(draft.type, column),
     ),
 
     async read(column: Column, text: string): Promise<DraftEdit | string> {
       if (column === 'paid' && /^\p{L}/u.test(text))
-        return readChoice(text, choices);
+        return readChoice(
+          text,
+          labelled(named, text).length > 0 ? named : choices,
+        );
       const partner = await readPartner();
       return readFigure(
         text,
         {rule: field.amount, money: true},
         amount => current =>
           column === 'paid'
-            ? {...current, paid: amount}
+            ? withPaid(current, amount, accounts)
             : withRoundOff(current, amount, partner),
       );
     },

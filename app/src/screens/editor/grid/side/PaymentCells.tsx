@@ -1,5 +1,7 @@
 import {shiftDay} from '@stockslip/core/dates/calendar';
 import {documentTypes} from '@stockslip/core/documents/types';
+import {withoutPart} from '@stockslip/core/drafts/checkout';
+import {isPaidInFull} from '@stockslip/core/drafts/figures';
 import {paymentProblems} from '@stockslip/core/drafts/request';
 import {roundOffOffered} from '@stockslip/core/drafts/roundOff';
 import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
@@ -14,6 +16,9 @@ import {useFormat} from '../../../../hooks/useFormat';
 import {useToday} from '../../../../hooks/useToday';
 import {joinNotes} from '../../../../parts/records/joinNotes';
 import {usePartner} from '../../../../sync/useRecords';
+import {Notes} from '../../checkout/Notes';
+import {Parts} from '../../checkout/Parts';
+import {useRoundingNote} from '../../checkout/useRoundingNote';
 import {useEditor} from '../../editorContext';
 import {Fact} from '../../Fact';
 import {Problem} from '../../Problem';
@@ -35,7 +40,21 @@ export function PaymentCells() {
   const grid = useGrid();
   const {draft, figures, inlineErrors} = useEditor();
   const {data: partner} = usePartner(draft.partner?.id);
-  const {words, waiveLimit, choices, columns, switchRoundOff} = usePayment();
+  const {
+    words,
+    waiveLimit,
+    choices,
+    columns,
+    switchRoundOff,
+    notes,
+    cardNote,
+    handOver,
+  } = usePayment();
+  const roundingNote = useRoundingNote(figures.rounding);
+  const values = {
+    paid: figures.tendered ?? figures.onAccount,
+    waived: figures.roundedOff,
+  };
 
   const pays = columns.includes('paid');
   const paid = {row: PAYMENT, column: 'paid'} as const;
@@ -65,11 +84,22 @@ export function PaymentCells() {
         {odd && (
           <Chip
             label={t('editor.checkout.roundOff', {amount: format.amount(odd)})}
-            selected={odd.eq(figures.waived)}
+            selected={odd.eq(figures.roundedOff)}
             onPress={roundOff}
           />
         )}
       </View>
+      <Parts
+        payments={figures.payments}
+        accountId={draft.account?.id}
+        onRemove={id => grid.choose(paid, old => withoutPart(old, id))}
+      />
+      {isPaidInFull(draft) && !figures.change && (
+        <Notes
+          notes={notes}
+          onChoose={note => grid.choose(paid, handOver(note))}
+        />
+      )}
       {columns.map(column => (
         <View key={column} className="gap-1">
           <View className="flex-row items-center gap-2">
@@ -81,7 +111,7 @@ export function PaymentCells() {
               <EditCell
                 row={PAYMENT}
                 column={column}
-                value={format.amount(figures[column])}
+                value={format.amount(values[column])}
               />
             </View>
           </View>
@@ -91,6 +121,8 @@ export function PaymentCells() {
         </View>
       ))}
       <Faults row={PAYMENT} />
+      {roundingNote && <Fact icon="cash-outline" text={roundingNote} />}
+      {cardNote && <Fact icon="card-outline" text={cardNote} />}
       {problems.waived === 'over_waive_limit' && waiveLimit !== null && (
         <Fact
           icon="information-circle-outline"

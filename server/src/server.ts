@@ -28,6 +28,7 @@ import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
 import {servePdfs} from './pdf/routes';
 import {servePhotos} from './photos/routes';
+import {servePrices} from './prices/routes';
 import {serveRecords} from './records/routes';
 import {serveReports} from './reports/routes';
 import {serveStaff} from './staff/routes';
@@ -40,6 +41,7 @@ const AREAS = [
   serveCompanies,
   serveStaff,
   serveRecords,
+  servePrices,
   servePhotos,
   serveStock,
   serveSync,

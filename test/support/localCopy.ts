@@ -31,6 +31,8 @@ export const aPage = (fields = {}) => ({
   accounts: [],
   categories: [],
   taxRates: [],
+  priceLists: [],
+  specialPrices: [],
   productGroups: [],
   entryConfigs: [],
   staff: [],

@@ -88,7 +88,7 @@ export function sampleCalls(
 
   return [
     ...`me pullChanges pullUsuals listProducts listPartners listWarehouses listAccounts listCategories
-        listTaxRates listProductGroups listStock listWarnings listDocuments`
+        listTaxRates listPriceLists listProductGroups listStock listWarnings listDocuments`
       .split(/\s+/)
       .map(route => call(route, ALL)),
     // The others came in by an invite code alone.
@@ -226,6 +226,7 @@ export function sampleCalls(
       {creditLimit: '900'},
       {openingReceivable: '5'},
       {taxRateId: ids.taxRate},
+      {priceListId: ids.priceList},
     ].map(terms =>
       call('createPartner', BOOKS, {
         body: {name: unique(), kind: 'customer', ...terms},
@@ -252,6 +253,26 @@ export function sampleCalls(
       BOOKS,
       at(ids.spareRate, {body: {toRateId: ids.taxRate}}),
     ),
+    ...record(
+      'PriceList',
+      ids.priceList,
+      BOOKS,
+      named({base: 'retail', discount: '0.1'}),
+    ),
+    ...Object.entries({List: ids.priceList, Agreed: ids.customer}).flatMap(
+      ([kind, id]) => {
+        const price = {productId: ids.product, unit: 'tin', fromQty: '12'};
+        const prices = [{...price, price: '8.5', taxIncluded: false}];
+        return [
+          call(`set${kind}Prices`, BOOKS, at(id, {body: {prices}})),
+          call(`list${kind}Prices`, either(SALES, BOOKS), at(id)),
+        ];
+      },
+    ),
+    call('listProductPrices', either(SALES, BOOKS), at(ids.product)),
+    call('getPrice', either(SALES, BOOKS), {
+      query: {productId: ids.product, partnerId: ids.customer, qty: '12'},
+    }),
     call('listMemberCards', SALES),
     ...record(
       'MemberCard',

@@ -118,6 +118,9 @@ export async function tradingCompany(server) {
       body: {name: 'Standard', percent: '20'},
     }),
     group: await owner.createProductGroup({body: {name: 'Spices'}}),
+    priceList: await owner.createPriceList({
+      body: {name: 'Trade', base: 'wholesale', discount: '0.05'},
+    }),
     spareRate: await owner.createTaxRate({
       body: {name: 'Reduced', percent: '5'},
     }),

@@ -20,6 +20,7 @@ import {labels} from './en/labels';
 import {lists} from './en/lists';
 import {members} from './en/members';
 import {partners} from './en/partners';
+import {pricing} from './en/pricing';
 import {print} from './en/print';
 import {products} from './en/products';
 import {quick} from './en/quick';
@@ -56,6 +57,7 @@ export const en = {
   lists,
   members,
   partners,
+  pricing,
   print,
   products,
   quick,

@@ -20,6 +20,7 @@ import {labels} from './es/labels';
 import {lists} from './es/lists';
 import {members} from './es/members';
 import {partners} from './es/partners';
+import {pricing} from './es/pricing';
 import {print} from './es/print';
 import {products} from './es/products';
 import {quick} from './es/quick';
@@ -56,6 +57,7 @@ export const es = {
   lists,
   members,
   partners,
+  pricing,
   print,
   products,
   quick,

@@ -20,6 +20,7 @@ import {labels} from './zh/labels';
 import {lists} from './zh/lists';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
+import {pricing} from './zh/pricing';
 import {print} from './zh/print';
 import {products} from './zh/products';
 import {quick} from './zh/quick';
@@ -56,6 +57,7 @@ export const zh = {
   lists,
   members,
   partners,
+  pricing,
   print,
   products,
   quick,

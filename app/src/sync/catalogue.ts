@@ -30,6 +30,7 @@ import {
   type ProductFilter,
   type Slice,
 } from './search';
+import {readSpecialPrices} from './specialPrices';
 import {qtyIn} from './stockLevels';
 import {countProducts, partnerTotals, stockValue} from './totals';
 import {
@@ -132,6 +133,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
+    specialPrices: ({partnerId, productIds}: Omit<PricesWanted, 'type'>) =>
+      readSpecialPrices(db, partnerId, productIds),
     usual: (wanted: UsualWanted) => readUsual(db, wanted),
     usualsCursor: () => readUsualsCursor(db),
     /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */

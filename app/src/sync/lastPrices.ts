@@ -22,10 +22,10 @@ const STORE = `
     select value ->> 'type' as kind, coalesce(value ->> 'partnerId', '') as partner, value -> 'lines' as lines
     from json_each(?))
   insert or replace into last_prices
-  select kind, partner, ${[0, 1, 2, 3, 4, 5, 6, 7].map(at => `value ->> ${at}`)}, ${EDITION}, value ->> 8, value ->> 9
+  select kind, partner, ${[0, 1, 2, 3, 4, 5, 6, 7].map(at => `value ->> ${at}`)}, ${EDITION}, value ->> 8, value ->> 9, value ->> 10
   from given, json_each(lines)`;
 
-const withRows = (sql: string, rows: object[] = []): SqlStatement[] =>
+export const withRows = (sql: string, rows: object[] = []): SqlStatement[] =>
   rows.length > 0 ? [{sql, params: [JSON.stringify(rows)]}] : [];
 
 export const writeLastPrices = ({repricings, lastPrices}: Partial<Changes>) => [
@@ -51,7 +51,7 @@ export async function readLastPrices(
   const rows = await db.query<LastPrice>(
     `select nullif(partner_id, '') as partnerId, product_id as productId, unit, factor,
        price, discount, by_card as byCard, lapsed, max(turn) as turn,
-       tax_included as taxIncluded, tax_percent as taxPercent
+       tax_included as taxIncluded, tax_percent as taxPercent, date
      from last_prices ${whose} and type = ? and price is not null
        and product_id in (select value from json_each(?))
      group by product_id, unit, factor, partner_id = ?`,

@@ -28,16 +28,18 @@ export type Puller = ReturnType<typeof createPuller>;
 
 export type EditableTable = Exclude<
   CatalogueTable,
-  'stock' | 'staff' | 'repricings' | 'lastPrices'
+  'stock' | 'staff' | 'specialPrices' | 'repricings' | 'lastPrices'
 >;
 export type RecordOf<T extends EditableTable> = CatalogueRecords[T][number];
 
 /** Counts a page's rows the way that the server counts `remaining`, so that progress is right. */
 function rowsIn(page: Changes) {
   let rows = 0;
-  for (const table of CATALOGUE_TABLES)
-    if (table !== 'lastPrices') rows += page[table].length;
-  for (const {lines} of page.lastPrices) rows += lines.length / PRICES_PER_ROW;
+  for (const table of CATALOGUE_TABLES) {
+    if (table === 'lastPrices' || table === 'specialPrices')
+      for (const {lines} of page[table]) rows += lines.length / PRICES_PER_ROW;
+    else rows += page[table].length;
+  }
   return rows;
 }
 

@@ -41,6 +41,7 @@ export const noLists = (): Lists => ({
   accounts: [],
   categories: [],
   taxRates: [],
+  priceLists: [],
   productGroups: [],
   staff: [],
 });

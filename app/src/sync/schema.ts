@@ -90,10 +90,22 @@ const MIGRATIONS = [
     // An older app was sent the groups and dropped them.
     `update progress set cursor = ''`,
   ],
+  [
+    `update partners set record = json_insert(record, '$.priceListId', null)`,
+    // A price that was removed stays as null until the next edition.
+    `create table special_prices (
+       holder_id text, product_id text, unit text, from_qty text, price text,
+       tax_included integer not null, agreed integer not null, edition integer not null,
+       primary key (holder_id, product_id, unit, from_qty)) without rowid`,
+    `alter table last_prices add date text`,
+    // An older app was sent the price lists and dropped them.
+    `update progress set cursor = ''`,
+  ],
 ];
 
 export const RECORD_TABLES = [
   'lists',
+  'special_prices',
   'products',
   'product_codes',
   'stock',

@@ -9,6 +9,7 @@ import type {SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
 import {writeLastPrices} from './lastPrices';
 import type {RECORD_TABLES} from './schema';
+import {writeSpecialPrices} from './specialPrices';
 
 export type CatalogueRecords = Omit<
   Changes,
@@ -21,6 +22,7 @@ export const LIST_TABLES = [
   'accounts',
   'categories',
   'taxRates',
+  'priceLists',
   'productGroups',
   'staff',
 ] as const;
@@ -29,6 +31,7 @@ export const CATALOGUE_TABLES: readonly CatalogueTable[] = [
   'partners',
   'products',
   'stock',
+  'specialPrices',
   'repricings',
   'lastPrices',
 ];
@@ -125,5 +128,6 @@ export const writeRecords = (
       level,
     ]),
   ),
+  ...writeSpecialPrices(records),
   ...writeLastPrices(records),
 ];

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Company} from '../company/company';
 import {isZero} from '../numbers/decimal';
+import type {PriceList} from '../prices/priceLists';
 import type {EntryConfig} from '../records/entryConfig';
 import type {
   Account,
@@ -18,6 +19,7 @@ type Editable = Exclude<
     Account &
     MemberCard &
     TaxRate &
+    PriceList &
     EntryConfig &
     Company),
   'id' | 'type' | 'createdAt' | 'packs' | 'pinyin' | 'receivable' | 'payable'
@@ -90,6 +92,10 @@ export const FIELD_KINDS = {
   retailIncludesTax: 'yesNo',
   wholesaleIncludesTax: 'yesNo',
   defaultTaxRateId: 'taxRate',
+  priceListId: 'priceList',
+  base: 'priceSource',
+  specialPrice: 'price',
+  priceLimit: 'percent',
   movedToRateId: 'taxRate',
   productsMoved: 'qty',
   categoriesMoved: 'qty',

@@ -1,6 +1,7 @@
 const RECORD_SUBJECTS = [
   'product',
   'product_group',
+  'price_list',
   'partner',
   'card',
   'warehouse',

@@ -51,7 +51,10 @@ interface Kind<Reply, Shape extends z.ZodRawShape> extends Pick<
   create?: Access;
 }
 
-function recordRoutes<Reply extends z.ZodType, Shape extends z.ZodRawShape>({
+export function recordRoutes<
+  Reply extends z.ZodType,
+  Shape extends z.ZodRawShape,
+>({
   path,
   noun,
   reply,

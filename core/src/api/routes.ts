@@ -7,6 +7,7 @@ import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
 import {journalRoutes} from './journal';
 import {labelsRoutes} from './labels';
+import {pricesRoutes} from './prices';
 import {printoutsRoutes} from './printouts';
 import {recordsRoutes} from './records';
 import {reportsRoutes} from './reports';
@@ -21,6 +22,7 @@ export const routes = {
   ...authRoutes,
   ...staffRoutes,
   ...recordsRoutes,
+  ...pricesRoutes,
   ...stockRoutes,
   ...syncRoutes,
   ...usualsRoutes,

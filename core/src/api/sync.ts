@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {partnerPrices, repricing} from '../prices/lastPrices';
+import {priceList} from '../prices/priceLists';
+import {heldPrices} from '../prices/specialPrices';
 import {entryConfig} from '../records/entryConfig';
 import {
   account,
@@ -22,6 +24,7 @@ const changes = z.object({
   accounts: z.array(account),
   categories: z.array(category),
   taxRates: z.array(taxRate),
+  priceLists: z.array(priceList),
   productGroups: z.array(productGroup),
   /** All of them, changed or not, on the first page of each pull. */
   entryConfigs: z.array(entryConfig),
@@ -36,6 +39,8 @@ const changes = z.object({
   partners: z.array(partner),
   products: z.array(product),
   stock: z.array(stockLevel),
+  /** Lists' own prices and agreed ones, for those who may see them. */
+  specialPrices: z.array(heldPrices),
   /** Changes of list price. Each cancels the customers' last prices that were sent before it. */
   repricings: z.array(repricing),
   /** For the types that the caller posts. */

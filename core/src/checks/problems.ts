@@ -44,6 +44,7 @@ const FIELD_PROBLEMS = [
   'needs_goods',
   'holds_stock',
   'rate_in_use',
+  'list_in_use',
   'group_in_use',
   'too_deep',
   'not_a_unit',

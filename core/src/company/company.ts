@@ -19,6 +19,8 @@ export const company = z.object({
   cashStep: detail,
   /** How many days back those staff may date a document. The default is for a company that 1.1.0 stored on a phone. */
   backdateDays: z.int().default(14),
+  /** The share by which those staff may sell below the agreed or list price. Null for any. */
+  priceLimit: detail,
   /** What the figure on a scale's label is. */
   scaleLabels: z.enum(SCALE_LABELS).default('none'),
   /** What the country calls the tax, such as VAT. */
@@ -96,6 +98,7 @@ export const companyChanges = z
     ),
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
+    priceLimit: field.discount.nullable(),
     scaleLabels: z.enum(SCALE_LABELS),
     ...taxSettings.shape,
   })

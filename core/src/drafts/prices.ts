@@ -1,21 +1,14 @@
-import {plainPrice, priceAtMost} from '../documents/rates';
-import {taxFactor} from '../documents/tax';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, isZero} from '../numbers/decimal';
+import {lastPriceIn} from '../prices/lastPriceIn';
 import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
-import type {EntryConfig} from '../records/entryConfig';
+import type {Pricing} from '../prices/pricing';
 import {packPrice, type PriceField} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
-import type {TaxSetup} from './lineRates';
-import {holdingTax, listPriceOn, taxInPrice} from './priceKinds';
+import {listPriceOn, taxInPrice} from './priceKinds';
 
-export interface Pricing {
-  source: EntryConfig['priceSource'];
-  lastPrices?: LastPrices;
-  /** Absent where the company has no tax rates. */
-  tax?: TaxSetup;
-}
+export type {Pricing};
 
 export type PricedFor = Pick<
   Draft,
@@ -35,17 +28,13 @@ function priceFields(type: DocumentType, {source}: Pricing): PriceField[] {
 const newestFirst = (a: LastPrice, b: LastPrice) =>
   (a.turn ?? '') < (b.turn ?? '') ? 1 : -1;
 
-/** A last price as that line would state it. One that bore no rate is taken as it is. */
-function lastPriceOn(draft: PricedFor, line: GoodsLine, last: LastPrice) {
-  const price = plainPrice({...last, priceFactor: null}, line.factor);
-  if (!last.taxPercent) return price;
-  const held = last.taxIncluded ? last.taxPercent : '0';
-  const wanted = taxInPrice(draft, line);
-  // Rounded up, a return would give back more than was paid, and be refused.
-  return documentTypes[draft.type].returns
-    ? priceAtMost(taxFactor(wanted).times(price).div(taxFactor(held)))
-    : holdingTax(price, held, wanted);
-}
+const lastPriceOn = (draft: PricedFor, line: GoodsLine, last: LastPrice) =>
+  lastPriceIn(
+    last,
+    line.factor,
+    taxInPrice(draft, line),
+    Boolean(documentTypes[draft.type].returns),
+  );
 
 function lastTerms(draft: PricedFor, line: GoodsLine, lastPrices?: LastPrices) {
   const {type, partner} = draft;

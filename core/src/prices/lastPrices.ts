@@ -40,6 +40,8 @@ export interface LastPrice {
   /** Both are null where the line had no rate, and its price is then of neither kind. */
   taxIncluded: 0 | 1 | null;
   taxPercent: string | null;
+  /** The day of its document. Null until a copy from an older release has been pulled again. */
+  date: string | null;
 }
 
 /** By product id. */
@@ -56,11 +58,12 @@ const packedPrice = z
     flag,
     flag,
     text.nullable(),
-    flag.optional(),
-    text.optional(),
+    flag.nullable(),
+    text.nullable(),
+    text,
   ])
   .describe(
-    'productId, unit, factor, price, discount, byCard, lapsed, turn, and if the line had a rate taxIncluded and taxPercent. The price is null once voids have left none',
+    'productId, unit, factor, price, discount, byCard, lapsed, turn, taxIncluded and taxPercent if the line had a rate, and date. The price is null once voids have left none',
   );
 
 /** A pull counts this many last prices as one row. */

@@ -31,6 +31,7 @@ const TERMS = [
   'openingPayable',
   'openingDate',
   'taxRateId',
+  'priceListId',
 ] as const;
 
 /** A partner who is both counts as a customer to sales staff, and as a supplier to the warehouse. */
@@ -67,6 +68,7 @@ const blank: Omit<WholePartner, 'id'> = {
   email: null,
   taxNumber: null,
   taxRateId: null,
+  priceListId: null,
   creditDays: null,
   creditLimit: null,
   openingReceivable: '0.00',

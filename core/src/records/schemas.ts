@@ -110,6 +110,7 @@ export const partner = z.object({
   taxNumber: maybe,
   /** Comes before each product's own rate, for exempt and export trade. */
   taxRateId: maybe,
+  priceListId: maybe,
   creditDays: z.number().nullable(),
   creditLimit: maybe.optional(),
   openingReceivable: guarded,
@@ -130,6 +131,7 @@ export const newPartner = z.object({
   email: field.email,
   taxNumber: field.optionalText(CODE),
   taxRateId: field.id.nullish(),
+  priceListId: field.id.nullish(),
   creditDays: z.int().min(0).max(3650).nullish(),
   creditLimit: field.amount.nullish(),
   openingReceivable: field.signedAmount.optional(),

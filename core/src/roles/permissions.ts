@@ -18,8 +18,12 @@ const grants = {
   /** Account balances and payables. */
   seeFunds: ['bookkeeper', 'accountant'],
   seeOpeningStock: ['bookkeeper', 'accountant'],
-  /** Opening balances and stock, credit days and limits, and a partner's tax rate. */
+  /** Opening balances and stock, credit days and limits, and a partner's tax rate and price list. */
   setTerms: ['bookkeeper'],
+  /** What customers pay beyond the products' own prices: lists, breaks and agreements. */
+  seeCustomerPrices: ['sales', 'bookkeeper', 'accountant'],
+  /** Set those, and sell at any price below them. */
+  setPrices: ['bookkeeper'],
   waiveAnyAmount: ['bookkeeper'],
   dateAnyDay: ['bookkeeper'],
   /** On a return with no linked sale, take back more than the customer bought, or at a higher price. */

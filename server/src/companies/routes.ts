@@ -6,6 +6,7 @@ import {handOut} from '../auth/cookie';
 import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
+import {followPriceKinds} from '../prices/following';
 import {idTaken, requireSame} from '../records/repeats';
 import {requireActiveRate} from '../records/taxRates';
 import {lockCompany, toCompany} from './company';
@@ -65,6 +66,7 @@ export function serveCompanies(context: Context) {
         .where('id', '=', caller.companyId)
         .returningAll()
         .executeTakeFirstOrThrow();
+      await followPriceKinds(edit, before, after);
       await logChanges(edit, [changeOf('company', after, before, after)]);
       return toCompany(after);
     });

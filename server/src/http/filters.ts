@@ -9,6 +9,7 @@ export const FILTERED = {
   accountId: 'accounts',
   categoryId: 'categories',
   taxRateId: 'taxRates',
+  priceListId: 'priceLists',
   salespersonId: 'staff',
   staffId: 'staff',
   sourceId: 'documents',

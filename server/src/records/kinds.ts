@@ -21,6 +21,8 @@ import type {Partner} from '@stockslip/core/records/schemas';
 import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
+import {followUnitChanges} from '../prices/following';
+import {requireActiveLists} from '../prices/priceLists';
 import {noteListPriceChanges} from './listPrices';
 import {checkGroupEdits, checkGroupsAndSuppliers} from './productGroups';
 import {checkServiceChanges} from './services';
@@ -88,6 +90,7 @@ export const products = recordTable({
     await checkGroupsAndSuppliers(edit, revisions);
     await checkServiceChanges(edit, revisions);
     await noteListPriceChanges(edit, revisions);
+    await followUnitChanges(edit, revisions);
   },
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
     if (!before || before.unit === unit) return;
@@ -118,6 +121,7 @@ export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
     email: 'text',
     taxNumber: 'text',
     taxRateId: 'uuid',
+    priceListId: 'uuid',
     creditDays: 'integer',
     creditLimit: 'numeric',
     openingReceivable: 'numeric',
@@ -127,7 +131,10 @@ export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
     payable: 'numeric',
   },
   readOnly: ['openingReceivable', 'openingPayable', 'receivable', 'payable'],
-  afterChanges: requireActiveRates,
+  async afterChanges(edit, revisions) {
+    await requireActiveRates(edit, revisions);
+    await requireActiveLists(edit, revisions);
+  },
   async afterEdit({tx, caller, now}, {after}) {
     if ((after.openingDate ?? '') > dayIn(caller.company.timeZone, now))
       throw invalid({openingDate: 'future_date'});

@@ -1,5 +1,6 @@
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {repricedUnits} from '@stockslip/core/prices/lastPrices';
+import {unitsOf} from '@stockslip/core/records/packs';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import type {Revision} from '@stockslip/core/records/rules';
 import {statement} from '../db/transaction';
@@ -11,17 +12,37 @@ const upsert = statement(`
   on conflict (company_id, product_id, unit) do update set
     date = excluded.date, made_at = excluded.made_at, seq = excluded.seq, changed = excluded.changed`);
 
-/** Keeps when a list price changed, since customers' last prices from before then lapse. */
-export async function noteListPriceChanges(
+async function note(
   {tx, caller, now}: Edit,
-  revisions: readonly Revision<WholeProduct>[],
+  units: {id: string; unit: string}[],
 ) {
-  const units = revisions.flatMap(({before, after}) =>
-    before
-      ? repricedUnits(before, after).map(unit => ({id: after.id, unit}))
-      : [],
-  );
   if (units.length === 0) return;
   const today = dayIn(caller.company.timeZone, now);
   await tx.run(upsert, [caller.companyId, today, now, JSON.stringify(units)]);
 }
+
+/** Keeps when a list price changed, since customers' last prices from before then lapse. */
+export const noteListPriceChanges = (
+  edit: Edit,
+  revisions: readonly Revision<WholeProduct>[],
+) =>
+  note(
+    edit,
+    revisions.flatMap(({before, after}) =>
+      before
+        ? repricedUnits(before, after).map(unit => ({id: after.id, unit}))
+        : [],
+    ),
+  );
+
+/** Makes customers' last prices for those products lapse, in every unit. */
+export const lapseLastPrices = (
+  edit: Edit,
+  products: readonly WholeProduct[],
+) =>
+  note(
+    edit,
+    products.flatMap(product =>
+      unitsOf(product).map(({unit}) => ({id: product.id, unit})),
+    ),
+  );

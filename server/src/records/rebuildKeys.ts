@@ -5,6 +5,7 @@ import {sql} from 'kysely';
 import {NIL} from 'uuid';
 import {logRevisions} from '../activity/log';
 import type {Transaction} from '../db/transaction';
+import {priceLists} from '../prices/priceLists';
 import {inBatches} from './batches';
 import * as kinds from './kinds';
 import {storeRecords} from './store';
@@ -84,6 +85,7 @@ export async function rebuildKeys(tx: Transaction) {
     await storeAgain(tx, id, kinds.accounts);
     await storeAgain(tx, id, kinds.categories);
     await storeAgain(tx, id, kinds.taxRates);
+    await storeAgain(tx, id, priceLists);
     await storeAgain(tx, id, kinds.productGroups);
   }
 }

@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {
+  BASE_LIST_IDS,
+  BASE_LIST_NAMES,
+  BASE_LISTS,
+} from '@stockslip/core/prices/priceLists';
+import {
   starterCategories,
   starterEntryConfig,
   starters,
@@ -25,6 +30,12 @@ export async function addStarterRecords(
     ...named(name),
     kind,
   }));
+  const priceLists = BASE_LISTS.map(base => ({
+    ...named(BASE_LIST_NAMES.en[base]),
+    id: BASE_LIST_IDS[base],
+    base,
+    discount: '0',
+  }));
   const configs = EDITOR_TYPES.map(type => ({
     companyId,
     ...starterEntryConfig(type, first),
@@ -39,6 +50,7 @@ export async function addStarterRecords(
       .values({...named(account), id: first.accountId, cash: true})
       .execute(),
     db.insertInto('categories').values(categories).execute(),
+    db.insertInto('priceLists').values(priceLists).execute(),
   ]);
   await db.insertInto('entryConfigs').values(configs).execute();
 }

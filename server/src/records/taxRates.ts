@@ -1,8 +1,9 @@
-import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
+import {invalid} from '@stockslip/core/checks/refusal';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {TaxRate} from '@stockslip/core/records/schemas';
 import {lockAllBooks} from '../books/lock';
 import type {Db} from '../db/database';
+import {requireActive} from './requireActive';
 import type {Edit} from './table';
 
 /** The tables whose records may name a tax rate. */
@@ -16,21 +17,8 @@ export const readActiveRates = (db: Db, companyId: string) =>
     .where('active', '=', true)
     .execute();
 
-/** Refuses a rate that is unknown or deactivated, and keeps it from being deactivated until the edit ends. */
-export async function requireActiveRate(
-  {tx, caller}: Edit,
-  field: string,
-  id: string,
-) {
-  const rate = await tx.db
-    .selectFrom('taxRates')
-    .select('active')
-    .where('companyId', '=', caller.companyId)
-    .where('id', '=', id)
-    .forShare()
-    .executeTakeFirst();
-  if (!rate?.active) refuseProblems({[field]: rate ? 'inactive' : 'not_found'});
-}
+export const requireActiveRate = (edit: Edit, field: string, id: string) =>
+  requireActive(edit, 'taxRates', field, id);
 
 export async function requireActiveRates(
   edit: Edit,

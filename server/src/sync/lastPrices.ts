@@ -2,11 +2,13 @@ import type {DocumentType} from '@stockslip/core/documents/types';
 import {
   isBuying,
   PRICES_PER_ROW,
+  type LastPrice,
   type PartnerPrices,
   type Repricing,
 } from '@stockslip/core/prices/lastPrices';
 import {sql, type RawBuilder} from 'kysely';
 import {anchorIn, turnIn} from '../books/turns';
+import type {Db} from '../db/database';
 import {percentOf} from '../documents/columns';
 import {countOf, type PullScope, type PagedTable} from './sources';
 
@@ -33,6 +35,64 @@ const LAPSED = sql`(
       (select created_at from documents where company_id = d.company_id and date = d.date and seq = d.after_seq),
       d.created_at), ${sql.raw(anchorIn('d'))})))`;
 
+const documentsOf = (companyId: string, type: DocumentType) =>
+  sql`documents where company_id = ${companyId} and type = ${type}`;
+
+/** Of those documents' lines that are `wanted`, the last for each product and unit. A voided one is chosen only where no other is left. */
+const latestLines = (
+  documents: RawBuilder<unknown>,
+  wanted: RawBuilder<unknown>,
+) => sql`
+  select distinct on (l.product_id, l.unit collate "C")
+    l.product_id, l.unit, l.factor, l.price, l.discount, l.tax_rate_id, d.tax_included,
+    d.company_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
+  from (${documents}) d, lateral (
+    select * from document_lines where company_id = d.company_id and document_id = d.id offset 0
+  ) l
+  where l.price > 0 and l.price_factor is null and ${wanted}
+  order by l.product_id, l.unit collate "C", d.status <> 'posted',
+    (${sql.raw(turnIn('d'))}, d.seq, l.line_no) desc`;
+
+/** A line of `latestLines` as a pull sends it. A voided one tells the phone to forget its price. */
+const packed = (buying: boolean) => sql`json_build_array(
+  d.product_id, d.unit, trim_scale(d.factor)::text,
+  case d.status when 'posted' then trim_scale(d.price)::text end, trim_scale(d.discount)::text,
+  (d.discount is not distinct from d.member_card_discount)::int,
+  ${buying ? sql`0, ${TURN}` : sql`${LAPSED}, null`},
+  case when d.tax_rate_id is not null then d.tax_included::int end,
+  case when d.tax_rate_id is not null then ${percentOf('d')} end, d.date)`;
+
+/** What one customer last paid for those products, as a phone would hold it. */
+export async function readLastSalePrices(
+  db: Db,
+  companyId: string,
+  partnerId: string,
+  productIds: readonly string[],
+) {
+  const latest = latestLines(
+    sql`select * from ${documentsOf(companyId, 'sale')} and partner_id = ${partnerId} and status = 'posted'`,
+    sql`l.product_id = any(${productIds})`,
+  );
+  const query = sql<
+    Pick<Found, 'line'>
+  >`select ${packed(false)} as line from (${latest}) d`;
+  const prices: Record<string, LastPrice[]> = {};
+  for (const {line} of (await query.execute(db)).rows) {
+    const [productId, unit, factor, price, discount, ...facts] = line;
+    const [byCard, lapsed, turn, taxIncluded, taxPercent, date] = facts;
+    const terms = {unit, factor, price: price!, discount, byCard, lapsed, turn};
+    (prices[productId] ??= []).push({
+      partnerId,
+      productId,
+      ...terms,
+      taxIncluded,
+      taxPercent,
+      date,
+    });
+  }
+  return prices;
+}
+
 /**
  * The last prices that the changed documents of a type bear on, by partner and
  * product. They are worked out from documents that are not voided, so that voids and
@@ -43,7 +103,7 @@ export function lastPrices(
   type: DocumentType,
 ): PagedTable<Found> {
   const buying = isBuying(type);
-  const ofType = sql`documents where company_id = ${companyId} and type = ${type}`;
+  const ofType = documentsOf(companyId, type);
 
   // A post can only displace prices from its own date on. A void may uncover any.
   const partners = whole
@@ -64,36 +124,18 @@ export function lastPrices(
   const documentsWhere = (partner: RawBuilder<unknown>) =>
     sql`select * from ${ofType} and date >= p.from_date and ${partner}`;
 
-  // A voided line is chosen only where no other is left, and then tells the phone to forget its price.
-  const latest = sql`
-    select distinct on (l.product_id, l.unit collate "C")
-      l.product_id, l.unit, l.factor, l.price, l.discount, l.tax_rate_id, d.tax_included,
-      d.company_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
-    from (
-      ${documentsWhere(sql`partner_id = p.id`)}
-      union all ${documentsWhere(sql`partner_id is null and p.id = ${NOBODY} and ${buying}`)}
-    ) d, lateral (
-      select * from document_lines where company_id = d.company_id and document_id = d.id offset 0
-    ) l
-    where l.price > 0 and l.price_factor is null and ${touched}
-      and l.product_id > p.past and (d.status = 'posted' or ${!whole})
-    order by l.product_id, l.unit collate "C", d.status <> 'posted',
-      (${sql.raw(turnIn('d'))}, d.seq, l.line_no) desc`;
-
-  const terms = sql`
-    d.product_id, d.unit, trim_scale(d.factor)::text,
-    case d.status when 'posted' then trim_scale(d.price)::text end, trim_scale(d.discount)::text,
-    (d.discount is not distinct from d.member_card_discount)::int,
-    ${buying ? sql`0, ${TURN}` : sql`${LAPSED}, null`}`;
+  const latest = latestLines(
+    sql`${documentsWhere(sql`partner_id = p.id`)}
+      union all ${documentsWhere(sql`partner_id is null and p.id = ${NOBODY} and ${buying}`)}`,
+    sql`${touched} and l.product_id > p.past and (d.status = 'posted' or ${!whole})`,
+  );
 
   return {
     perRow: PRICES_PER_ROW,
     keyOf: ({partnerId, line: [productId]}) => [partnerId, productId],
     async read([partnerId = NOBODY, productId = NOBODY], limit) {
       const query = sql<Found>`
-        select p.id as partner_id,
-          case when d.tax_rate_id is null then json_build_array(${terms})
-          else json_build_array(${terms}, d.tax_included::int, ${percentOf('d')}) end as line
+        select p.id as partner_id, ${packed(buying)} as line
         from (
           select *, case id when ${partnerId} then ${productId}::uuid else ${NOBODY} end as past
           from (${partners}) every where id >= ${partnerId} order by id offset 0

@@ -1,7 +1,7 @@
 import type {Changes} from '@stockslip/core/api/sync';
 import * as field from '@stockslip/core/checks/fields';
 import {REMEMBERED_TYPES} from '@stockslip/core/prices/lastPrices';
-import {canPost} from '@stockslip/core/roles/permissions';
+import {can, canPost} from '@stockslip/core/roles/permissions';
 import {holdsAny, type Role} from '@stockslip/core/roles/roles';
 import {z} from 'zod';
 import type {Caller} from '../auth/caller';
@@ -17,6 +17,7 @@ import {
   type PullScope,
   type PagedTable,
 } from './sources';
+import {byHolder, specialPrices} from './specialPrices';
 
 /** About 300 kB, which a poor connection still carries before the app gives up. */
 export const ROWS_PER_PAGE = 1000;
@@ -85,6 +86,9 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
     partners: await take('partners', partners),
     products: await take('products', products),
     stock: await take('stock', stock),
+    specialPrices: can(scope.caller.roles, 'seeCustomerPrices')
+      ? byHolder(await take('special prices', specialPrices(scope)))
+      : [],
     // Sent before the last prices, or a change of list price would also cancel the prices charged after it.
     repricings: await take('repricings', repricings(scope)),
     lastPrices: await takeLastPrices(),

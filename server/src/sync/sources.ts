@@ -3,6 +3,7 @@ import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
+import {priceLists as priceListTable} from '../prices/priceLists';
 import {ENTRY_CONFIG_FIELDS} from '../records/entryConfigs';
 import * as kinds from '../records/kinds';
 import {pinyinOf} from '../records/pinyin';
@@ -76,6 +77,7 @@ export const NO_SHORT_LISTS = {
   accounts: [],
   categories: [],
   taxRates: [],
+  priceLists: [],
   productGroups: [],
   entryConfigs: [],
   staff: [],
@@ -88,6 +90,7 @@ export async function readShortLists(scope: PullScope) {
     accounts,
     categories,
     taxRates,
+    priceLists,
     productGroups,
     entryConfigs,
     staff,
@@ -96,6 +99,7 @@ export async function readShortLists(scope: PullScope) {
     records(scope, kinds.accounts).read([], null),
     records(scope, kinds.categories).read([], null),
     records(scope, kinds.taxRates).read([], null),
+    records(scope, priceListTable).read([], null),
     records(scope, kinds.productGroups).read([], null),
     db
       .selectFrom('entryConfigs')
@@ -114,6 +118,7 @@ export async function readShortLists(scope: PullScope) {
     accounts,
     categories,
     taxRates,
+    priceLists,
     productGroups,
     entryConfigs,
     staff: staff.map(one => ({...one, pinyin: pinyinOf(one.name)})),

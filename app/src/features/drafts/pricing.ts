@@ -1,4 +1,4 @@
-import type {PriceKinds, TaxSetup} from '@stockslip/core/drafts/lineRates';
+import type {PriceKinds} from '@stockslip/core/drafts/lineRates';
 import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
 import {isBuying} from '@stockslip/core/prices/lastPrices';
 import type {Catalogue} from '../../sync/catalogue';
@@ -7,6 +7,7 @@ import type {PricesWanted} from '../../sync/lastPrices';
 interface PricingWanted extends PricesWanted {
   source: Pricing['source'];
   company: PriceKinds;
+  priceLimit?: Pricing['priceLimit'];
 }
 
 /** A walk-in customer has no last prices, so a cash sale reads nothing. */
@@ -17,24 +18,28 @@ export const usesLastPrices = ({
 }: Pick<PricingWanted, 'source' | 'type' | 'partnerId'>) =>
   source === 'last' && isPriced(type) && (isBuying(type) || Boolean(partnerId));
 
-async function readTaxSetup(
-  catalogue: Catalogue,
-  {company, partnerId}: PricingWanted,
-): Promise<TaxSetup | undefined> {
-  const rates = catalogue.lists().taxRates;
-  if (rates.length === 0) return undefined;
-  const partner = partnerId ? await catalogue.partner(partnerId) : null;
-  return {company, rates, partner};
-}
-
 /** What pricing those products takes. It is read from the phone's copy alone, so it is the same with no signal. */
 export async function readPricing(
   catalogue: Catalogue,
   wanted: PricingWanted,
 ): Promise<Pricing> {
-  const [lastPrices, tax] = await Promise.all([
+  const {type, source, company, partnerId, priceLimit} = wanted;
+  const {taxRates: rates, priceLists} = catalogue.lists();
+  const selling = isPriced(type) && !isBuying(type);
+  const [partner, lastPrices, specialPrices] = await Promise.all([
+    partnerId ? catalogue.partner(partnerId) : null,
     usesLastPrices(wanted) ? catalogue.lastPrices(wanted) : undefined,
-    readTaxSetup(catalogue, wanted),
+    selling ? catalogue.specialPrices(wanted) : undefined,
   ]);
-  return {source: wanted.source, lastPrices, tax};
+  return {
+    source,
+    partnerId,
+    priceList: selling
+      ? priceLists.find(({id}) => id === partner?.priceListId)
+      : undefined,
+    specialPrices,
+    lastPrices,
+    priceLimit,
+    tax: rates.length > 0 ? {company, rates, partner} : undefined,
+  };
 }

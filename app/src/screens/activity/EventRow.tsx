@@ -14,6 +14,7 @@ const icons: Record<ActivitySubject, IconName> = {
   document: 'document-outline',
   product: 'pricetag-outline',
   product_group: 'albums-outline',
+  price_list: 'pricetags-outline',
   partner: 'people-outline',
   card: 'card-outline',
   warehouse: 'business-outline',

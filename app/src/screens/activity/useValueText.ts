@@ -13,6 +13,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useRolesText} from '../../hooks/useRolesText';
 import {useTax} from '../../hooks/useTax';
 import {useLists} from '../../sync/useLists';
+import {usePriceLists} from '../../sync/usePriceLists';
 import {useProductGroups} from '../../sync/useProductGroups';
 
 /** Gives a field's value as its own screen shows it. */
@@ -21,6 +22,7 @@ export function useValueText() {
   const format = useFormat();
   const rolesText = useRolesText();
   const tax = useTax();
+  const priceLists = usePriceLists();
   const groups = useProductGroups();
   const {warehouses, accounts} = useLists();
 
@@ -47,6 +49,8 @@ export function useValueText() {
         return [...warehouses, ...accounts].find(({id}) => id === value)?.name;
       case 'group':
         return groups.labelOf(String(value));
+      case 'priceList':
+        return priceLists.find(({id}) => id === value)?.name;
       case 'taxRate':
         return tax.labelOf(String(value));
       case 'priceSource':

@@ -12,6 +12,7 @@ export interface IdentityTables {
     waiveLimit: Generated<string>;
     scaleLabels: Generated<ScaleLabels>;
     backdateDays: Generated<number>;
+    priceLimit: string | null;
     taxName: string | null;
     retailIncludesTax: Generated<boolean>;
     wholesaleIncludesTax: Generated<boolean>;

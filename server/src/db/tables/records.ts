@@ -1,3 +1,5 @@
+import type {PriceList} from '@stockslip/core/prices/priceLists';
+import type {SpecialPriceChange} from '@stockslip/core/prices/specialPrices';
 import type {EntryConfig} from '@stockslip/core/records/entryConfig';
 import type {WholeAccount} from '@stockslip/core/records/lists';
 import type {WholePartner} from '@stockslip/core/records/partners';
@@ -27,6 +29,10 @@ export interface RecordsTables {
   accounts: Listed<WholeAccount> & Synced & {countedOn: string | null};
   categories: Listed<Category> & Synced;
   taxRates: Listed<TaxRate> & Synced;
+  priceLists: Listed<PriceList> & Synced;
+  specialPrices: SpecialPriceChange &
+    Owned &
+    Synced & {holderId: GeneratedAlways<string>};
   productGroups: Listed<ProductGroup> & Synced;
   products: Listed<WholeProduct> & Synced;
   partners: Listed<WholePartner> & Synced;

@@ -1,0 +1,36 @@
+import {invalid} from '@stockslip/core/checks/refusal';
+import {priceListRules} from '@stockslip/core/prices/priceLists';
+import type {Revision} from '@stockslip/core/records/rules';
+import {requireActive} from '../records/requireActive';
+import {recordTable, type Edit} from '../records/table';
+
+export const priceLists = recordTable({
+  name: 'price_lists',
+  subject: 'price_list',
+  rules: priceListRules,
+  fields: {name: 'text', base: 'text', discount: 'numeric'},
+  async afterEdit({tx, caller}, {before, after}) {
+    if (!before?.active || after.active) return;
+    // Its customers would go on buying from a list that nothing shows, so they must be moved first.
+    const customer = await tx.db
+      .selectFrom('partners')
+      .select('id')
+      .where('companyId', '=', caller.companyId)
+      .where('priceListId', '=', after.id)
+      .where('active', '=', true)
+      .limit(1)
+      .executeTakeFirst();
+    if (customer) throw invalid({active: 'list_in_use'});
+  },
+});
+
+export async function requireActiveLists(
+  edit: Edit,
+  revisions: readonly Revision<{priceListId: string | null}>[],
+) {
+  const named = revisions
+    .filter(({before, after}) => before?.priceListId !== after.priceListId)
+    .flatMap(({after}) => after.priceListId ?? []);
+  for (const id of new Set(named))
+    await requireActive(edit, 'priceLists', 'priceListId', id);
+}

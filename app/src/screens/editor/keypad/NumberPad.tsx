@@ -28,11 +28,12 @@ interface Props {
 export const NumberPad = memo(function NumberPad({flat, onKey}: Props) {
   const {t} = useTranslation();
   const {decimalSign} = useFormat();
+  const gap = flat ? 'gap-1' : 'gap-2';
 
   return (
-    <View role="group" aria-label={t('editor.keypad.name')} className="gap-2">
+    <View role="group" aria-label={t('editor.keypad.name')} className={gap}>
       {(flat ? FLAT_ROWS : ROWS).map(row => (
-        <View key={row[0]} className="flex-row gap-2">
+        <View key={row[0]} className={`flex-row ${gap}`}>
           {row.map(key => (
             <Tap
               key={key}

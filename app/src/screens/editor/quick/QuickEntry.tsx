@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View, type TextInput} from 'react-native';
 import {Text} from '../../../components/basics/Text';
+import {useCramped} from '../../../components/basics/useTextRoom';
 import type {Action} from '../../../components/buttons/action';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
@@ -36,6 +37,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
   'use memo';
   const {t} = useTranslation();
   const wide = useWide();
+  const cramped = useCramped();
   const catalogue = useCatalogue();
   const adding = useAddProduct();
   const {picked, lastChosen, picking} = usePicking(adding);
@@ -109,7 +111,8 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
           {pad}
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <View className="shrink grow-[9]">{total}</View>
-            <View className="grow">{buttons}</View>
+            {/* Large text leaves no room for the list, the keypad and these. */}
+            {!(cramped && pad) && <View className="grow">{buttons}</View>}
           </View>
         </View>
       )}

@@ -15,6 +15,7 @@ import {
 import {isZero} from '@stockslip/core/numbers/decimal';
 import type {Pack, Product} from '@stockslip/core/records/schemas';
 import {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useToast} from '../../../components/feedback/useToast';
 import {pricingFor} from '../../../features/drafts/repricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
@@ -66,6 +67,8 @@ export function usePicking(adding: Adding) {
       : restoreLine(draft, before, line.id);
 
   function pick(product: Product, lineId?: string) {
+    // The keypad takes the place of the phone's keyboard.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     const [draft, line] = [readDraft(), lineAt(lineId)];
     show(draft && line && {product, line, draft});
   }

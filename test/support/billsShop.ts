@@ -11,7 +11,8 @@ export async function billsShop(server, creditDays) {
   const setTerms = body =>
     owner.updatePartner({params: {id: customer.id}, body});
   await setTerms({creditDays});
-  await shop.configure('sale', {allowNegative: true});
+  for (const type of ['sale', 'sale_return'])
+    await shop.configure(type, {allowNegative: true});
 
   const receiptRequest = (amount, names = [], header = {}) =>
     shop.request('receipt', [{amount}], {

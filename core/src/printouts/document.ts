@@ -4,6 +4,7 @@ import {documentTypes, sideOf} from '../documents/types';
 import {dec, ZERO} from '../numbers/decimal';
 import type {TotalRow} from '../slips/content';
 import {changeAndCardRows, paidRows, waivedRows} from '../slips/paymentRows';
+import {namedBillRows} from '../slips/namedBills';
 import {rateText} from '../slips/taxRows';
 import {asksForPayment, hasTotal} from '../slips/totals';
 import {documentLines} from './documentLines';
@@ -66,6 +67,22 @@ function taxByRate(
       format.amount(rate.net),
       format.amount(rate.tax),
     ]),
+  };
+}
+
+function billsSettled(
+  document: PostedDocument,
+  wording: PrintoutWording,
+): PrintedTable | undefined {
+  const {slip, report, format} = wording;
+  const rows = namedBillRows(document, wording);
+  if (rows.length === 0) return undefined;
+  return {
+    columns: [
+      {heading: slip.settles, kind: 'main'},
+      {heading: report.figures.amount, kind: 'figure'},
+    ],
+    rows: rows.map(({label, amount}) => [label, format.amount(amount)]),
   };
 }
 
@@ -163,6 +180,7 @@ export function documentPrintout(
       : undefined,
     facts: factsOf(document, wording, unpaid),
     lines: documentLines(document, wording, withMoney),
+    sequel: billsSettled(document, wording),
     ...(withMoney ? sumsOf(document, wording) : {totals: []}),
     remark:
       withMoney && document.taxIncluded && document.taxes.length > 0

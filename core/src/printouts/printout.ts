@@ -51,7 +51,11 @@ export interface Printout {
   company: Party;
   partner?: Party & {label: string};
   facts: Labelled[];
+  /** Above the lines: a statement's unpaid bills. */
+  lead?: PrintedTable;
   lines: PrintedTable;
+  /** Under the lines: the bills that a receipt settles. */
+  sequel?: PrintedTable;
   /** Beside the totals: tax by rate, or debts by age. */
   breakdown?: PrintedTable;
   /** A sentence under the breakdown. */

@@ -1,4 +1,5 @@
-import {dec, isZero, ZERO} from '../numbers/decimal';
+import {daysLate, type OpenBills} from '../bills/bill';
+import {dec, isZero, sum, ZERO} from '../numbers/decimal';
 import {AGE_FIGURES} from '../reports/columns';
 import {reports} from '../reports/definitions';
 import type {ReportFigures, ReportRow} from '../reports/page';
@@ -20,6 +21,8 @@ export interface StatementFigures extends Period {
   totals: ReportFigures;
   /** A partner's debt by age, on the last day. */
   ages?: ReportFigures;
+  /** A partner's, on the last day. */
+  bills?: OpenBills;
 }
 
 function movements(
@@ -57,12 +60,51 @@ function movements(
       ...rows.map(row => [
         format.date(row.date ?? from),
         present(
-          row.type && `${titles[row.type]} ${row.number}`,
+          row.type &&
+            `${row.refund ? words.refund : titles[row.type]} ${row.number}`,
           name === 'account-statement' && row.partnerName,
         ).join(' · '),
         ...amounts(row),
       ]),
     ],
+  };
+}
+
+function unpaidBills(
+  {bills, to}: StatementFigures,
+  {words, report, format}: PrintoutWording,
+): PrintedTable | undefined {
+  if (!bills?.items.length) return undefined;
+  const {items, totals} = bills;
+  const rows = items.map(bill => [
+    format.date(bill.date),
+    present(bill.number ?? words.openingDebt, bill.reference).join(' · '),
+    bill.payBy ? format.date(bill.payBy) : '',
+    String(daysLate(bill, to) || ''),
+    format.amount(bill.total),
+    format.amount(bill.open),
+  ]);
+  if (totals.count > items.length) {
+    const rest = dec(totals.open).minus(sum(items, bill => bill.open));
+    rows.push([
+      '',
+      words.moreBills(totals.count - items.length),
+      '',
+      '',
+      '',
+      format.amount(rest),
+    ]);
+  }
+  return {
+    columns: [
+      {heading: report.subjects.date, kind: 'text'},
+      {heading: words.unpaidBills, kind: 'main'},
+      {heading: words.due, kind: 'text'},
+      {heading: words.daysLate, kind: 'figure'},
+      {heading: report.total, kind: 'figure'},
+      {heading: words.toPay, kind: 'figure'},
+    ],
+    rows,
   };
 }
 
@@ -109,6 +151,7 @@ export function statementPrintout(
       ...partyOf(holder, wording),
     },
     facts: [],
+    lead: unpaidBills(statement, wording),
     lines: movements(statement, wording),
     breakdown: owesUs ? debtByAge(ages, wording) : undefined,
     totals: [

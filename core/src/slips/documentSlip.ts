@@ -5,6 +5,7 @@ import type {SlipContent, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
 import type {SlipLabels} from './labels/en';
 import {lineBlocks} from './lineBlocks';
+import {namedBillRows} from './namedBills';
 import {taxRowsOf} from './taxRows';
 import {asksForPayment, hasTotal, settlementOf} from './totals';
 
@@ -73,6 +74,19 @@ function totals(content: SlipContent, wording: Wording) {
   );
 }
 
+function settled(content: SlipContent, wording: Wording) {
+  const bills = namedBillRows(content, wording).map(({label, amount}) =>
+    row(label, wording.format.amount(amount), {indent: true}),
+  );
+  return (
+    bills.length > 0 && [
+      text(slipLabels[wording.language].settles),
+      ...bills,
+      rule,
+    ]
+  );
+}
+
 function closing(content: SlipContent, labels: SlipLabels) {
   const {points = 0, note, voidReason} = content;
   const {side, bills} = documentTypes[content.type];
@@ -109,6 +123,7 @@ export function documentSlip(
       lines.length > 0 && [...lines, rule],
       totals(content, wording),
       rule,
+      settled(content, wording),
       closing(content, labels),
     ),
   };

@@ -2,6 +2,7 @@ import type {Company} from '../company/company';
 import type {Day} from '../dates/calendar';
 import {dueDateOf} from '../documents/dueDate';
 import {perRecord} from '../documents/header';
+import {namedBillsOf} from '../drafts/bills';
 import type {Draft} from '../drafts/draft';
 import {amountOn, draftFigures} from '../drafts/figures';
 import {isCount} from '../drafts/lines';
@@ -37,6 +38,7 @@ function draftContent(
     memberCardNo: draft.memberCard?.cardNo,
     sourceNumber: draft.source?.number,
     refund: draft.refund,
+    settles: namedBillsOf(draft),
     reference: draft.reference.trim(),
     note: draft.note.trim(),
     taxIncluded: draft.taxIncluded,

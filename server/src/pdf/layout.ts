@@ -101,7 +101,10 @@ function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
         printout.facts.map(pair),
         GAP,
       ),
-      {stack: [table(printout.lines)], marginTop: 18},
+      ...present(printout.lead, printout.lines, printout.sequel).map(one => ({
+        stack: [table(one)],
+        marginTop: 18,
+      })),
       {
         ...sideBySide(
           present(

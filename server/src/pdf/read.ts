@@ -9,8 +9,10 @@ import {
 import {hasDeliveryNote} from '@stockslip/core/printouts/titles';
 import {printoutWording} from '@stockslip/core/printouts/wording';
 import {noSuchRecord} from '@stockslip/core/records/rules';
+import {reports} from '@stockslip/core/reports/definitions';
 import type pg from 'pg';
 import type {Caller} from '../auth/caller';
+import {readOpenBills} from '../bills/list';
 import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
 import {showDocument} from '../documents/read';
@@ -20,6 +22,8 @@ import {scopeOf} from '../reports/scope';
 
 /** As many rows as the longest document has. */
 const MOST_STATEMENT_ROWS = 5000;
+/** The oldest are listed, and any others summed. */
+const MOST_STATEMENT_BILLS = 1000;
 
 export interface PartnersPrintout {
   printout: Printout;
@@ -86,7 +90,20 @@ async function readStatement(
           sort: 'balance',
         })
       : undefined;
+  const {companyId, filters, to} = scope;
+  const {side} = reports[name];
+  const bills =
+    side && filters.partnerId
+      ? await readOpenBills(
+          db,
+          companyId,
+          filters.partnerId,
+          {side, to, limit: MOST_STATEMENT_BILLS},
+          to,
+        )
+      : undefined;
   return {
+    bills,
     name,
     from: scope.from,
     to: scope.to,

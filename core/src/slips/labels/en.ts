@@ -38,6 +38,8 @@ export const en = {
   leftOnCard: (cardNo: string) => `Left on card ${cardNo}`,
   topUp: (cardNo: string) => `Top-up of card ${cardNo}`,
   paidBack: (cardNo: string) => `Paid back from card ${cardNo}`,
+  settles: 'Settles',
+  onAccount: 'On account',
   onCredit: 'On credit',
   credited: 'Credited',
   owedBefore: 'Owed before',

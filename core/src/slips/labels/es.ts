@@ -39,6 +39,8 @@ export const es: SlipLabels = {
   leftOnCard: cardNo => `Saldo de tarjeta ${cardNo}`,
   topUp: cardNo => `Recarga de tarjeta ${cardNo}`,
   paidBack: cardNo => `Devolución de tarjeta ${cardNo}`,
+  settles: 'Salda',
+  onAccount: 'A cuenta',
   onCredit: 'A crédito',
   credited: 'Abonado en cuenta',
   owedBefore: 'Deuda anterior',

@@ -39,6 +39,8 @@ export const zh: SlipLabels = {
   leftOnCard: cardNo => `会员卡 ${cardNo} 余额`,
   topUp: cardNo => `会员卡 ${cardNo} 充值`,
   paidBack: cardNo => `会员卡 ${cardNo} 退款`,
+  settles: '核销单据',
+  onAccount: '未指定单据',
   onCredit: '本单欠款',
   credited: '冲抵欠款',
   owedBefore: '上次欠款',

@@ -3,6 +3,7 @@ import {auth} from './en/auth';
 import {browser} from './en/browser';
 import {bulk} from './en/bulk';
 import {checkout} from './en/checkout';
+import {cash} from './en/cash';
 import {common} from './en/common';
 import {desk} from './en/desk';
 import {documents} from './en/documents';
@@ -40,6 +41,7 @@ export const en = {
   browser,
   bulk,
   checkout,
+  cash,
   common,
   desk,
   documents,

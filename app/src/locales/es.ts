@@ -3,6 +3,7 @@ import {auth} from './es/auth';
 import {browser} from './es/browser';
 import {bulk} from './es/bulk';
 import {checkout} from './es/checkout';
+import {cash} from './es/cash';
 import {common} from './es/common';
 import {desk} from './es/desk';
 import {documents} from './es/documents';
@@ -40,6 +41,7 @@ export const es = {
   browser,
   bulk,
   checkout,
+  cash,
   common,
   desk,
   documents,

@@ -3,6 +3,7 @@ import {auth} from './zh/auth';
 import {browser} from './zh/browser';
 import {bulk} from './zh/bulk';
 import {checkout} from './zh/checkout';
+import {cash} from './zh/cash';
 import {common} from './zh/common';
 import {desk} from './zh/desk';
 import {documents} from './zh/documents';
@@ -40,6 +41,7 @@ export const zh = {
   browser,
   bulk,
   checkout,
+  cash,
   common,
   desk,
   documents,

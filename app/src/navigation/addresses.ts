@@ -41,6 +41,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
     name: z.enum(REPORT_NAMES),
     ...reportView.shape,
   },
+  CloseDay: {accountId: id.optional(), replacesId: id.optional()},
   Editor: {draftId: id},
   Inspection: {draftId: id},
   HandOver: {draftId: id},

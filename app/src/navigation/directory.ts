@@ -55,6 +55,12 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   Stock: place('Stock', 'stock'),
 
   Reports: place('Reports', 'reports'),
+  CloseDay: {
+    path: 'close-day',
+    place: 'Reports',
+    title: 'cash.title',
+    admits: posters,
+  },
   Report: {
     path: 'reports/:name',
     place: 'Reports',

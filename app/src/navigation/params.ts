@@ -63,6 +63,8 @@ export type ScreenParams = {
   ProductForm: {id?: string; barcode?: string; kind?: 'service'} | undefined;
 
   Reports: undefined;
+  /** With `replacesId`, it corrects that voided count. */
+  CloseDay: {accountId?: string; replacesId?: string} | undefined;
   Report: {name: ReportName} & ReportView;
   Statement: {partnerId: string; side?: Side} & ReportView;
 

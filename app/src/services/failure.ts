@@ -25,3 +25,7 @@ export function asFailure(error: unknown): Failure {
 
 export const isOffline = (error: unknown) =>
   asFailure(error).code === 'offline';
+
+/** Whether the server turned a request down. A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
+export const isRefusal = (failure: Failure): failure is Failure & ApiError =>
+  !['offline', 'unexpected', 'unauthorized'].includes(failure.code);

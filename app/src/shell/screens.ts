@@ -37,6 +37,7 @@ import {PrintPreviewScreen} from '../screens/print/PrintPreviewScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../screens/products/ProductFormScreen';
 import {ProductsScreen} from '../screens/products/ProductsScreen';
+import {CloseDayScreen} from '../screens/reports/closing/CloseDayScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {StatementScreen} from '../screens/reports/StatementScreen';
@@ -89,6 +90,7 @@ export const screens: {
   ProductDetail: ProductDetailScreen,
   ProductForm: ProductFormScreen,
   Reports: ReportsScreen,
+  CloseDay: CloseDayScreen,
   Report: ReportScreen,
   Statement: StatementScreen,
   Settings: SettingsScreen,

@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
+import {closingsReducer} from '../features/closings/closingsSlice';
 import {draftsReducer} from '../features/drafts/draftsReducer';
 import {postedOrdersReducer} from '../features/drafts/postedOrdersSlice';
 import {entryConfigReducer} from '../features/entryConfig/entryConfigSlice';
@@ -13,6 +14,7 @@ export const rootReducer = (storage: KeyValueStorage) =>
     api: api.reducer,
     session: sessionSlice.reducer,
     drafts: draftsReducer,
+    closings: closingsReducer(storage),
     postedOrders: postedOrdersReducer(storage),
     entryConfig: entryConfigReducer(storage),
     preferences: preferencesReducer(storage),

@@ -38,7 +38,10 @@ export function stamped(
 }
 
 /** How long ago Post was first tapped, by the phone's own clock. */
-export const waitedSeconds = ({waitingSince}: Draft, phoneNow: Date) =>
+export const waitedSeconds = (
+  {waitingSince}: Pick<Draft, 'waitingSince'>,
+  phoneNow: Date,
+) =>
   waitingSince
     ? Math.min(
         Math.max(secondsBetween(waitingSince, phoneNow), 0),

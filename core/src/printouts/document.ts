@@ -7,6 +7,7 @@ import {changeAndCardRows, paidRows, waivedRows} from '../slips/paymentRows';
 import {namedBillRows} from '../slips/namedBills';
 import {rateText} from '../slips/taxRows';
 import {asksForPayment, hasTotal} from '../slips/totals';
+import {cashCountSheet} from './cashCount';
 import {documentLines} from './documentLines';
 import {
   labelled,
@@ -182,6 +183,7 @@ export function documentPrintout(
     lines: documentLines(document, wording, withMoney),
     sequel: billsSettled(document, wording),
     ...(withMoney ? sumsOf(document, wording) : {totals: []}),
+    ...cashCountSheet(document, wording),
     remark:
       withMoney && document.taxIncluded && document.taxes.length > 0
         ? words.pricesInclude(wording.taxName)

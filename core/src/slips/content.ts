@@ -1,3 +1,5 @@
+import type {CashCount} from '../cash/cashCount';
+import type {Counted} from '../cash/rows';
 import type {PostedDocument} from '../documents/document';
 import type {DocumentLine} from '../documents/lines';
 import type {DecimalSource} from '../numbers/decimal';
@@ -12,7 +14,10 @@ export type SlipContent = Pick<
   PostedDocument,
   'type' | 'date' | 'total' | 'paid' | 'waived' | 'salespersonName'
 > &
-  Partial<Omit<PostedDocument, 'lines'>> & {lines: SlipLine[]};
+  Partial<Omit<PostedDocument, 'lines' | 'cashCount'>> & {
+    lines: SlipLine[];
+    cashCount?: CashCount | Counted;
+  };
 
 /** How a slip words things. Figures are written as on the user's screens. */
 export interface Wording {

@@ -1,6 +1,8 @@
+import {cashWords} from '../cash/words';
 import {byProduct} from '../documents/byProduct';
 import {documentTypes} from '../documents/types';
 import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
+import {cashCountBlocks} from './cashCountBlocks';
 import type {SlipContent, TotalRow, Wording} from './content';
 import {slipLabels} from './labels';
 import type {SlipLabels} from './labels/en';
@@ -53,6 +55,14 @@ function heading(content: SlipContent, labels: SlipLabels) {
 function totals(content: SlipContent, wording: Wording) {
   const {currency, format} = wording;
   const labels = slipLabels[wording.language];
+  if (content.cashCount) {
+    return [
+      row(cashWords[wording.language].account, content.accountName ?? '', {
+        bold: true,
+      }),
+      ...cashCountBlocks(content.total, content.cashCount, wording),
+    ];
+  }
   if (!hasTotal(content)) {
     return [
       row(labels.products, String(byProduct(content.lines).size), {

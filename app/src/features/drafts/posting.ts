@@ -17,7 +17,7 @@ import {isShared} from '@stockslip/core/handover/exchanged';
 import {v5} from 'uuid';
 import {asQueryResult, request} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
-import {asFailure, type Failure} from '../../services/failure';
+import {asFailure, isRefusal} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
 import {selectSession} from '../session/selectors';
 import {erase, putDraft} from './draftActions';
@@ -56,10 +56,6 @@ export interface PostOptions extends Confirmed {
 /** Follows from the draft's own id, so that a step repeated after a crash makes no second draft. */
 const successorId = (draft: Draft, purpose: 'rest' | 'reissue') =>
   v5(`stockslip:${purpose}:${draft.id}`, v5.URL);
-
-/** A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
-const isRefusal = (failure: Failure): failure is Failure & ApiError =>
-  !['offline', 'unexpected', 'unauthorized'].includes(failure.code);
 
 /** Keeps edits and other steps away from a draft until this step ends. */
 const exclusively =

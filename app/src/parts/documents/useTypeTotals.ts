@@ -1,4 +1,4 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {countsCash, type DocumentType} from '@stockslip/core/documents/types';
 import type {DecimalSource} from '@stockslip/core/numbers/decimal';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +14,8 @@ export function useTypeTotals<
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const priced = sums.filter(hasTotal);
+  // Counts of the same cash do not add up to anything.
+  const priced = sums.filter(sum => hasTotal(sum) && !countsCash(sum.type));
   return priced.length === 1
     ? {only: priced[0], each: []}
     : {

@@ -1,5 +1,6 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
+import {mayPost} from '@stockslip/core/roles/ownPlaces';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,6 +10,8 @@ import type {Action} from '../../components/buttons/action';
 import {Card} from '../../components/cards/Card';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
 import {VoidSheet} from './VoidSheet';
 
 function ActionTile({label, icon, destructive, onPress}: Action) {
@@ -35,19 +38,34 @@ function ActionTile({label, icon, destructive, onPress}: Action) {
 
 export function DocumentActions({document}: {document: PostedDocument}) {
   const {t} = useTranslation();
-  const {can, canPost} = usePermissions();
+  const {can} = usePermissions();
+  const {staff} = useSession();
+  const navigation = useAppNavigation();
   const {start} = useStartDocument();
   const [voiding, setVoiding] = useState(false);
   const stands = document.status === 'posted';
 
-  if (!canPost(document.type)) return null;
+  const {id, accountId, cashCount} = document;
+
+  if (!mayPost(staff, document)) return null;
   return (
     <View className="flex-row gap-2">
-      <ActionTile
-        label={t('documents.copy')}
-        icon="copy-outline"
-        onPress={() => start({copyOf: document})}
-      />
+      {!cashCount && (
+        <ActionTile
+          label={t('documents.copy')}
+          icon="copy-outline"
+          onPress={() => start({copyOf: document})}
+        />
+      )}
+      {cashCount && !stands && (
+        <ActionTile
+          label={t('cash.correct')}
+          icon="create-outline"
+          onPress={() =>
+            navigation.push('CloseDay', {accountId: accountId!, replacesId: id})
+          }
+        />
+      )}
       {stands && returnTypeOf(document.type) && (
         <ActionTile
           label={t('documents.startReturn')}

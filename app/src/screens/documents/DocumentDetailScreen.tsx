@@ -51,7 +51,7 @@ export function DocumentDetailScreen({
       }
     >
       <PagedList
-        items={document?.lines}
+        items={document?.cashCount ? [] : document?.lines}
         error={error}
         onRefresh={refetch}
         keyOf={(_, index) => String(index)}
@@ -64,9 +64,11 @@ export function DocumentDetailScreen({
             <>
               <DocumentHead document={document} />
               <DocumentActions document={document} />
-              <Section
-                title={t('documents.lines', {count: document.lines.length})}
-              />
+              {!document.cashCount && (
+                <Section
+                  title={t('documents.lines', {count: document.lines.length})}
+                />
+              )}
             </>
           )
         }

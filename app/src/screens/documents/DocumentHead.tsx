@@ -18,6 +18,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
+import {CashCountRows} from '../../parts/cash/CashCountRows';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {useWording} from '../../printing/useWording';
 
@@ -81,7 +82,15 @@ export function DocumentHead({document}: {document: PostedDocument}) {
             <DetailRow label={t('editor.fields.reference')} value={reference} />
           ) : null}
           {taxRowsOf(document, wording).map(figure)}
-          {hasTotal(document) ? (
+          {document.cashCount ? (
+            <>
+              <DetailRow label={t('cash.account')} value={accountName ?? ''} />
+              <CashCountRows
+                counted={document.total}
+                count={document.cashCount}
+              />
+            </>
+          ) : hasTotal(document) ? (
             <DetailRow
               strong
               label={t(refund ? 'documents.refund' : 'common.total')}

@@ -1,5 +1,6 @@
 import {
-  EDITOR_TYPES,
+  countsCash,
+  DOCUMENT_TYPES,
   documentTypes,
   type DocumentType,
 } from '@stockslip/core/documents/types';
@@ -12,13 +13,14 @@ import {Card} from '../../components/cards/Card';
 import {Section} from '../../components/cards/Section';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {AccountantLinks} from './AccountantLinks';
 
 /** A tile for each document that the user may post. */
 export function DocumentTiles() {
   const {t} = useTranslation();
-  const types = EDITOR_TYPES.filter(usePermissions().canPost);
+  const types = DOCUMENT_TYPES.filter(usePermissions().canPost);
   if (types.length === 0) return <AccountantLinks />;
   return (
     <>
@@ -37,6 +39,7 @@ export function DocumentTiles() {
 function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
   const {t} = useTranslation();
   const {start} = useStartDocument();
+  const {navigate} = useAppNavigation();
   const room = useTextRoom();
   if (types.length === 0) return null;
 
@@ -51,12 +54,18 @@ function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
           >
             <Card
               flush
-              onPress={() => start({type})}
+              onPress={() =>
+                countsCash(type) ? navigate('CloseDay') : start({type})
+              }
               className="grow items-center gap-1.5 px-0.5 py-2.5"
             >
               <IconTile {...documentLooks[type]} />
               <Text variant="small" className="text-center">
-                {t(`common.documentTiles.${type}`)}
+                {t(
+                  countsCash(type)
+                    ? 'cash.title'
+                    : `common.documentTiles.${type}`,
+                )}
               </Text>
             </Card>
           </View>

@@ -4,6 +4,7 @@ import type {IconName} from '../../components/basics/Icon';
 import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
 import {Card} from '../../components/cards/Card';
+import {selectWaitingClosings} from '../../features/closings/sending';
 import {
   selectDraftCount,
   selectWaitingCount,
@@ -21,6 +22,7 @@ export function Reminders() {
   const {onlyReads} = usePermissions();
   const drafts = useAppSelector(selectDraftCount);
   const waiting = useAppSelector(selectWaitingCount);
+  const [closing] = useAppSelector(selectWaitingClosings);
   const warnings = useWarningCounts();
   const gravest = (['overdue', 'low_stock', 'over_stock'] as const).find(
     kind => warnings[kind] > 0,
@@ -28,6 +30,17 @@ export function Reminders() {
 
   return (
     <View className="flex-row flex-wrap gap-3">
+      {closing && (
+        <Reminder
+          icon="cloud-upload-outline"
+          tone="caution"
+          title={t('cash.waits')}
+          note={closing.accountName}
+          onPress={() =>
+            navigate('CloseDay', {accountId: closing.input.accountId})
+          }
+        />
+      )}
       {!onlyReads && (
         <Reminder
           icon={waiting ? 'cloud-upload-outline' : 'create-outline'}

@@ -9,6 +9,7 @@ import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
+import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {useReportNames} from '../../parts/reports/useReportNames';
@@ -26,6 +27,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
   const colors = useColors();
   const today = useToday();
   const dayEnd = useDayEndSlip();
+  const {canPost} = usePermissions();
   const {offered, titleOf} = useReportNames();
 
   const entry = (name: ReportName) => (
@@ -60,6 +62,16 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
           {offered.includes('dashboard') && (
             <SettingsGroup>
               {entry('dashboard')}
+              {canPost('cash_count') && (
+                <ListRow
+                  bare
+                  chevron
+                  icon="wallet-outline"
+                  title={t('cash.title')}
+                  subtitle={t('cash.about')}
+                  onPress={() => navigation.navigate('CloseDay')}
+                />
+              )}
               <ListRow
                 bare
                 chevron={!dayEnd.busy}

@@ -1,4 +1,5 @@
 import type {Day} from '@stockslip/core/dates/calendar';
+import type {PostedDocument} from '@stockslip/core/documents/document';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {Figure} from '@stockslip/core/reports/columns';
 import type {ReportName} from '@stockslip/core/reports/definitions';
@@ -13,6 +14,8 @@ import {
   type RowStyle,
   type Slip,
 } from '@stockslip/core/slips/blocks';
+import {cashCountBlocks} from '@stockslip/core/slips/cashCountBlocks';
+import type {Language} from '@stockslip/core/text/languages';
 import type {TFunction} from 'i18next';
 import type {Format} from '../../../locales/format';
 
@@ -45,7 +48,13 @@ export function dayEndSlip(
     income,
     expenses,
     funds,
-  }: Record<'dashboard' | 'income' | 'expenses' | 'funds', ReportPage>,
+    counts,
+    language,
+  }: Record<'dashboard' | 'income' | 'expenses' | 'funds', ReportPage> & {
+    /** The day's cash counts, in the order in which they were made. */
+    counts: PostedDocument[];
+    language: Language;
+  },
   tax?: {name: string; totals: ReportFigures},
 ): Slip {
   const {t, format, currency} = voice;
@@ -59,6 +68,16 @@ export function dayEndSlip(
     row(
       t(`reports.dayEnd.${figure}`, {tax: tax.name}),
       format.amount(tax.totals[figure] ?? ZERO),
+    );
+  const countsOf = (accountId?: string | null) =>
+    counts.flatMap(({number, salespersonName, total, cashCount, ...count}) =>
+      cashCount && count.accountId === accountId
+        ? [
+            row(number, salespersonName, bold),
+            ...cashCountBlocks(total, cashCount, {language, format}),
+            rule,
+          ]
+        : [],
     );
   return {
     title: t('reports.dayEnd.title'),
@@ -89,6 +108,7 @@ export function dayEndSlip(
           ifAny(account, 'out', indent),
           always(account, 'closing', indent),
           rule,
+          countsOf(account.accountId),
         ),
       ),
       row(

@@ -1,7 +1,9 @@
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {ReportName} from '@stockslip/core/reports/definitions';
+import {useLanguage} from '../../../hooks/useLanguage';
 import {useTax} from '../../../hooks/useTax';
 import {useReportNames} from '../../../parts/reports/useReportNames';
+import {readCashCounts} from '../../../services/cashApi';
 import {readReport} from '../../../services/reportsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {dayEndSlip} from './reportSlips';
@@ -9,6 +11,7 @@ import {useSlipPreview} from './useSlipPreview';
 
 export function useDayEndSlip() {
   const dispatch = useAppDispatch();
+  const language = useLanguage();
   const {name: taxName} = useTax();
   const hasTax = useReportNames().offered.includes('tax');
   const {busy, preview} = useSlipPreview();
@@ -17,17 +20,19 @@ export function useDayEndSlip() {
     preview(async voice => {
       const read = (name: ReportName) =>
         dispatch(readReport(name, {from: day, to: day}));
-      const [dashboard, income, expenses, funds, tax] = await Promise.all([
-        read('dashboard'),
-        read('daily-income'),
-        read('daily-expenses'),
-        read('daily-funds'),
-        hasTax ? read('tax') : undefined,
-      ]);
+      const [dashboard, income, expenses, funds, counts, tax] =
+        await Promise.all([
+          read('dashboard'),
+          read('daily-income'),
+          read('daily-expenses'),
+          read('daily-funds'),
+          dispatch(readCashCounts(day)),
+          hasTax ? read('tax') : undefined,
+        ]);
       return dayEndSlip(
         voice,
         day,
-        {dashboard, income, expenses, funds},
+        {dashboard, income, expenses, funds, counts, language},
         tax && {name: taxName, totals: tax.totals},
       );
     });

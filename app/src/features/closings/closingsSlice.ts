@@ -1,0 +1,60 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {closingInput} from '@stockslip/core/cash/closing';
+import {sameOwner} from '@stockslip/core/drafts/draft';
+import {z} from 'zod';
+import type {KeyValueStorage} from '../../devices/storage';
+import {persisted} from '../../store/persisted';
+
+const text = z.string();
+
+const waitingClosing = z.object({
+  owner: z.object({server: text, companyId: text, staffId: text}),
+  input: closingInput,
+  accountName: text,
+  toAccountName: text,
+  salespersonName: text,
+  day: text,
+  /** By the device's own clock, which tells how long it has waited however wrongly it is set. */
+  tappedAt: text,
+  /** Whether it was ever sent, so that the server may have it. */
+  sent: z.boolean(),
+});
+export type WaitingClosing = z.output<typeof waitingClosing>;
+
+const schema = z.object({waiting: z.array(waitingClosing)});
+type Closings = z.output<typeof schema>;
+
+const initialState: Closings = {waiting: []};
+
+const without = ({waiting}: Closings, id: string) =>
+  waiting.filter(({input}) => input.id !== id);
+
+/** The closings that the server has not confirmed. Like drafts, they outlive a restart and a sign-out. */
+const slice = createSlice({
+  name: 'closings',
+  initialState,
+  reducers: {
+    closingKept(state, {payload}: PayloadAction<WaitingClosing>) {
+      state.waiting = [...without(state, payload.input.id), payload];
+    },
+    closingDropped(state, {payload}: PayloadAction<string>) {
+      state.waiting = without(state, payload);
+    },
+  },
+});
+
+export const {closingKept, closingDropped} = slice.actions;
+
+export const selectClosingsOf = createSelector(
+  (state: {closings: Closings}) => state.closings.waiting,
+  (_: unknown, owner: WaitingClosing['owner'] | null) => owner,
+  (waiting, owner) =>
+    waiting.filter(each => owner && sameOwner(each.owner, owner)),
+);
+
+export const closingsReducer = (storage: KeyValueStorage) =>
+  persisted({key: 'closings', version: 1, schema, storage}, slice.reducer);

@@ -1,0 +1,42 @@
+export const cash = {
+  title: 'Close the day',
+  about: 'Count the cash and bank it',
+  account: 'Account',
+  count: 'Count',
+  byPieces: 'Count notes and coins',
+  other: 'Anything else',
+  otherHint: 'The amount of cheques, bags of coins or other notes.',
+  exact: 'Nothing short or over',
+  short: '{{amount}} short',
+  over: '{{amount}} over',
+  confirm:
+    'If a sale or an expense has not been entered, enter it first. Otherwise the difference is booked as cash short or over.',
+  closeAnyway: 'Book the difference',
+  countAgain: 'Count again',
+  banking: 'Banking',
+  banked: 'Amount to bank',
+  leave: 'Leave {{amount}}',
+  all: 'Bank it all',
+  into: 'Into',
+  moreThanCounted: 'That is more than was counted.',
+  person: 'Whose cash',
+  lastCount: 'Last count',
+  lastKnown: 'When last connected',
+  offline:
+    'No signal. Count now, and the difference is worked out when you send it.',
+  unposted_one:
+    '{{count}} draft waits to be posted. Its money is not in these figures yet.',
+  unposted_other:
+    '{{count}} drafts wait to be posted. Their money is not in these figures yet.',
+  kept: 'Saved on this device. Send it when you have a signal: it counts from when you closed, and never twice.',
+  send: 'Send',
+  waits: 'The day’s closing has not been sent',
+  discardTitle: 'Discard this closing?',
+  discardMessage: 'What you counted and banked will not be in the books.',
+  correct: 'Correct',
+  correcting:
+    'This count takes the place of the voided one. Enter what was there then, before anything was banked.',
+  postCorrection: 'Post the correction',
+  noAccount: 'You have no account to count',
+  askForAccount: 'The owner can give you one of your own, in Staff.',
+};

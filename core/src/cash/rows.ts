@@ -1,0 +1,77 @@
+import {dec, fixed, isZero, ZERO, type DecimalSource} from '../numbers/decimal';
+import type {Wording} from '../slips/content';
+import type {CashCount, ExpectedCash} from './cashCount';
+import {worthOf} from './closing';
+import {cashWords} from './words';
+
+/** One line of a count's account of itself, on a screen, a slip or a page. */
+export interface CashRow {
+  label: string;
+  amount: string;
+  /** A `detail` is part of the row above it. */
+  weight?: 'strong' | 'detail';
+}
+
+type Words = Pick<Wording, 'language' | 'format'>;
+
+export function expectedRows(
+  {opening, flows, expected}: ExpectedCash,
+  {language}: Words,
+): CashRow[] {
+  const words = cashWords[language];
+  return [
+    {label: words.opening, amount: opening},
+    ...flows.map(({flow, amount}) => ({label: words.flows[flow], amount})),
+    {label: words.expected, amount: expected, weight: 'strong'},
+  ];
+}
+
+/** Only where the account was shared, since one person's part is the whole. */
+export const peopleRows = ({people}: ExpectedCash): CashRow[] =>
+  people.length > 1
+    ? people.map(({name, amount}) => ({label: name, amount, weight: 'detail'}))
+    : [];
+
+export function differenceRow(
+  difference: DecimalSource,
+  {language}: Words,
+): CashRow {
+  const {short, over, exact} = cashWords[language];
+  const off = ZERO.gt(difference) ? short : over;
+  return {
+    label: isZero(difference) ? exact : off,
+    amount: fixed(dec(difference).abs(), 'amount'),
+    weight: 'strong',
+  };
+}
+
+/** A count that has not reached the books yet has no difference. */
+export type Counted = Pick<CashCount, 'pieces'> & {
+  difference?: string;
+  banked: {accountName: string; amount: string} | null;
+};
+
+export function countedRows(
+  counted: string,
+  {pieces, difference, banked}: Counted,
+  wording: Words,
+): CashRow[] {
+  const words = cashWords[wording.language];
+  const rows: CashRow[] = [
+    {label: words.counted, amount: counted, weight: 'strong'},
+    ...pieces.map((kind): CashRow => ({
+      label: `${kind.count} x ${wording.format.amount(kind.value)}`,
+      amount: fixed(worthOf([kind]), 'amount'),
+      weight: 'detail',
+    })),
+  ];
+  if (difference) rows.push(differenceRow(difference, wording));
+  if (banked) {
+    const stays = fixed(dec(counted).minus(banked.amount), 'amount');
+    rows.push(
+      {label: words.banked(banked.accountName), amount: banked.amount},
+      {label: words.stays, amount: stays, weight: 'strong'},
+    );
+  }
+  return rows;
+}

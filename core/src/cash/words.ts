@@ -1,0 +1,73 @@
+import type {Language} from '../text/languages';
+import type {CashFlow} from './cashCount';
+
+const en = {
+  account: 'Account',
+  opening: 'At the start',
+  since: 'Since count',
+  flows: {
+    sales: 'Sales',
+    receipts: 'Receipts',
+    transfersIn: 'Transfers in',
+    refunds: 'Refunds',
+    suppliers: 'Suppliers',
+    expenses: 'Expenses',
+    transfersOut: 'Transfers out',
+  } satisfies Record<CashFlow, string>,
+  people: 'Handled by',
+  expected: 'Should be there',
+  counted: 'Counted',
+  short: 'Short',
+  over: 'Over',
+  exact: 'Difference',
+  banked: (account: string) => `Banked (${account})`,
+  stays: 'Stays',
+};
+
+export const cashWords: Record<Language, typeof en> = {
+  en,
+  es: {
+    account: 'Cuenta',
+    opening: 'Saldo inicial',
+    since: 'Desde el arqueo',
+    flows: {
+      sales: 'Ventas',
+      receipts: 'Cobros',
+      transfersIn: 'Traspasos recibidos',
+      refunds: 'Reembolsos',
+      suppliers: 'Proveedores',
+      expenses: 'Gastos',
+      transfersOut: 'Traspasos enviados',
+    },
+    people: 'Por persona',
+    expected: 'Debería haber',
+    counted: 'Contado',
+    short: 'Faltante',
+    over: 'Sobrante',
+    exact: 'Diferencia',
+    banked: account => `Depositado (${account})`,
+    stays: 'Queda',
+  },
+  zh: {
+    account: '账户',
+    opening: '期初余额',
+    since: '上次盘点',
+    flows: {
+      sales: '销售',
+      receipts: '收款',
+      transfersIn: '转入',
+      refunds: '退款',
+      suppliers: '供应商往来',
+      expenses: '费用',
+      transfersOut: '转出',
+    },
+    people: '按经手人',
+    expected: '应有金额',
+    counted: '实点金额',
+    short: '短款',
+    over: '长款',
+    exact: '差额',
+    banked: account => `缴存（${account}）`,
+    stays: '留存',
+  },
+};

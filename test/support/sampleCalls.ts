@@ -281,6 +281,7 @@ export function sampleCalls(
       () => ({cardNo: unique(), holder: 'Nerea'}),
       SALES,
     ),
+    call('listCardHistory', SALES, at(ids.card)),
     call(
       'adjustMemberCard',
       OWNER,

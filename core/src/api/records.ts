@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {listSorts} from '../lists/sorting';
+import {cardChange} from '../payments/cardHistory';
 import {entryConfig} from '../records/entryConfig';
 import {
   account,
@@ -266,6 +267,15 @@ export const recordsRoutes = defineRoutes({
   getMemberCard: cards.get,
   createMemberCard: cards.create,
   updateMemberCard: cards.update,
+  listCardHistory: {
+    method: 'GET',
+    path: '/members/cards/:id/history',
+    summary: 'Each change to a card’s balance, newest first',
+    access: 'seeMemberCards',
+    params: byId,
+    query: listQuery.omit({q: true}),
+    reply: pageOf(cardChange),
+  },
   adjustMemberCard: {
     method: 'POST',
     path: '/members/cards/:id/adjustments',

@@ -3,6 +3,7 @@ import {routes} from '@stockslip/core/api/routes';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {adjustCard} from './cardAdjustments';
+import {serveCardHistory} from './cardHistory';
 import {serveCardList} from './cardList';
 import {changeEntryConfig, readEntryConfig} from './entryConfigs';
 import {serveKind} from './handlers';
@@ -24,6 +25,7 @@ export function serveRecords(context: Context) {
     kinds.memberCards,
   );
   serveCardList(context);
+  serveCardHistory(context);
   serveKind(context, routesOfKind.taxRates, kinds.taxRates);
   serveTaxRateMoves(context);
 

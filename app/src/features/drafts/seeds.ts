@@ -27,6 +27,7 @@ import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
 import {startsTaxIncluded} from '@stockslip/core/drafts/priceKinds';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
+import {nextMoneyLine} from '@stockslip/core/drafts/settling';
 import {withRatesOfCopy} from '@stockslip/core/drafts/usualRates';
 import {rememberedUnder} from '@stockslip/core/prices/lastPrices';
 import {ownDefaults} from '@stockslip/core/roles/ownPlaces';
@@ -49,9 +50,16 @@ interface FreshSeed {
   priceSource?: Pricing['source'];
 }
 
+/** A receipt that tops a member card up, or a payment that pays it out. */
+interface CardSeed {
+  type: DocumentType;
+  card: Named;
+  amount: string;
+}
+
 /** What a new draft starts from. */
 export type DraftSeed =
-  FreshSeed | {copyOf: PostedDocument} | {returnOf: DocumentSummary};
+  FreshSeed | CardSeed | {copyOf: PostedDocument} | {returnOf: DocumentSummary};
 
 type DraftThunk = AppThunk<Promise<Draft>>;
 
@@ -164,9 +172,20 @@ const returnOf =
     };
   };
 
+const forCard =
+  ({type, card, amount}: CardSeed, catalogue: Catalogue): DraftThunk =>
+  async dispatch => {
+    const draft = await dispatch(fresh({type}, catalogue));
+    return {
+      ...draft,
+      moneyLines: [{...nextMoneyLine(draft, '0', null), amount, card}],
+    };
+  };
+
 function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
+  if ('card' in seed) return forCard(seed, catalogue);
   return fresh(seed, catalogue);
 }
 

@@ -28,7 +28,7 @@ export const checkout = {
     topUpOffline:
       'With no connection this waits in Drafts, and reaches the card when it is sent.',
     history: 'History',
-    noHistory: 'No money has been put on this card yet.',
+    next: 'Next',
     more: 'Show earlier',
     left: '{{amount}} left',
     voided: 'Voided: {{what}}',

@@ -32,7 +32,7 @@ export const checkout: Translation<typeof source> = {
     topUpOffline:
       'Sin conexión queda en Borradores y llega a la tarjeta cuando se envía.',
     history: 'Movimientos',
-    noHistory: 'Esta tarjeta aún no tiene movimientos.',
+    next: 'Continuar',
     more: 'Ver anteriores',
     left: 'Quedan {{amount}}',
     voided: 'Anulado: {{what}}',

@@ -29,7 +29,7 @@ export const checkout: Translation<typeof source> = {
     payOutOf: '会员卡 {{cardNo}} 退款',
     topUpOffline: '未联网时将存为草稿，发送后才会到账。',
     history: '余额明细',
-    noHistory: '此卡还没有余额变动。',
+    next: '下一步',
     more: '查看更早记录',
     left: '余额 {{amount}}',
     voided: '已作废：{{what}}',

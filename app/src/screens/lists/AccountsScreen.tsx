@@ -1,7 +1,9 @@
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {soundsLikeCash} from '@stockslip/core/payments/cash';
 import {newAccount, type Account} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
+import {Switch} from '../../components/choices/Switch';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
@@ -32,6 +34,7 @@ function AccountSheet(props: EditSheetProps<Fields, Account>) {
   const {can} = usePermissions();
   const form = useSheetForm(props, schema, {
     name: record?.name ?? '',
+    cash: record?.cash,
     openingBalance: moneyAsTyped(record?.openingBalance),
   });
 
@@ -46,6 +49,14 @@ function AccountSheet(props: EditSheetProps<Fields, Account>) {
           control={form.control}
           name="name"
           label={t('common.name')}
+        />
+      )}
+      {can('manageCompany') && (
+        <Switch
+          label={t('checkout.holdsCash')}
+          note={t('checkout.holdsCashHint')}
+          value={form.watch('cash') ?? soundsLikeCash(form.watch('name'))}
+          onChange={cash => form.setValue('cash', cash, {shouldDirty: true})}
         />
       )}
       <OpeningFigures hint={t('lists.accounts.openingHint')}>

@@ -17,6 +17,8 @@ import {RecordHeading} from '../../parts/records/RecordHeading';
 import {RecordScreen} from '../../parts/records/RecordScreen';
 import {useGetMemberCardQuery} from '../../services/membersApi';
 import {AdjustBalanceSheet} from './AdjustBalanceSheet';
+import {CardHistory} from './CardHistory';
+import {CardMoneySheet, type CardDocument} from './CardMoneySheet';
 import {useMemberActions} from './useMemberActions';
 
 interface Props {
@@ -27,11 +29,18 @@ interface Props {
 function MemberDetail({card, onRefresh}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {can} = usePermissions();
+  const {can, canPost} = usePermissions();
   const actionsFor = useMemberActions();
   const [adjusting, setAdjusting] = useState(false);
+  const [moving, setMoving] = useState<CardDocument>();
   const menu = actionsFor(card);
   const edit = can('useMemberCards') && menu.shift();
+  if (canPost('payment') && !isZero(card.balance))
+    menu.unshift({
+      label: t('checkout.cards.payOut'),
+      icon: 'arrow-undo-outline',
+      onPress: () => setMoving('payment'),
+    });
   const discount = isZero(card.discount)
     ? t('common.none')
     : t('members.off', {percent: format.percent(card.discount)});
@@ -52,7 +61,19 @@ function MemberDetail({card, onRefresh}: Props) {
                 onPress={() => setAdjusting(true)}
               />
             )}
-            <Button {...edit} className="grow" />
+            <Button
+              {...edit}
+              variant={card.active ? 'secondary' : 'primary'}
+              className="grow"
+            />
+            {card.active && (
+              <Button
+                label={t('checkout.cards.topUp')}
+                icon="add"
+                className="grow"
+                onPress={() => setMoving('receipt')}
+              />
+            )}
           </View>
         )
       }
@@ -82,6 +103,14 @@ function MemberDetail({card, onRefresh}: Props) {
           [t('members.phone'), card.phone],
         ]}
       />
+      <CardHistory id={card.id} />
+      {moving && (
+        <CardMoneySheet
+          card={card}
+          type={moving}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
       {adjusting && (
         <AdjustBalanceSheet card={card} onClose={() => setAdjusting(false)} />
       )}

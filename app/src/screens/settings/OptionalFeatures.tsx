@@ -9,6 +9,7 @@ import {joinNotes} from '../../parts/records/joinNotes';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
 import {useProductGroups} from '../../sync/useProductGroups';
+import {CashRoundingRow} from './CashRoundingRow';
 
 const PRODUCTS = ['products'] as const;
 const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
@@ -58,6 +59,7 @@ export function OptionalFeatures() {
           onPress={() => navigate('ProductForm', {kind: 'service'})}
         />
       )}
+      {can('manageCompany') && <CashRoundingRow />}
       {can('manageCompany') && mayHaveScale && (
         <SettingsRow
           icon="barcode-outline"

@@ -8,6 +8,7 @@ import {Text} from '../../../components/basics/Text';
 import {useCramped} from '../../../components/basics/useTextRoom';
 import {Tap} from '../../../components/buttons/Tap';
 import {useFormat} from '../../../hooks/useFormat';
+import {useOnline} from '../../../hooks/useOnline';
 import {useTax} from '../../../hooks/useTax';
 import {ChangeDue} from '../../../parts/documents/ChangeDue';
 import {joinNotes} from '../../../parts/records/joinNotes';
@@ -66,9 +67,24 @@ function MoneyTotal({withPayment}: {withPayment: boolean}) {
           message={inlineError('accountId')}
         />
       )}
+      {draft.moneyLines.some(line => line.card) && <CardOffline />}
       <Overdrafts draft={draft} />
       <ChangeDue tendered={figures.tendered} change={figures.change} />
     </View>
+  );
+}
+
+/** Says what becomes of a card's top-up or pay-out with no signal. */
+function CardOffline() {
+  const {t} = useTranslation();
+  const adds = documentTypes[useEditor().type].money === 'in';
+  if (useOnline()) return null;
+  return (
+    <Fact
+      icon="cloud-offline-outline"
+      tone="caution"
+      text={t(adds ? 'checkout.cards.topUpOffline' : 'checkout.cardOffline')}
+    />
   );
 }
 

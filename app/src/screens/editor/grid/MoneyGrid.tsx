@@ -12,6 +12,7 @@ import {usePartner} from '../../../sync/useRecords';
 import {useEditor} from '../editorContext';
 import {MoneyLineSheet} from '../money/MoneyLineSheet';
 import {purposeOf} from '../money/purpose';
+import {useLineName} from '../money/useLineName';
 import {Problem} from '../Problem';
 import {useLineErrorText} from '../useInlineErrorText';
 import {GridFrame, type GridProps} from './GridFrame';
@@ -34,8 +35,8 @@ export function MoneyGrid({commands}: GridProps) {
   const [opened, setOpened] = useState<MoneyLine>();
   const rules = useMoneyRules(setOpened);
   const grid = useOpenGrid(rules);
-  const purpose = purposeOf(draft);
-  const spent = purpose === 'expense';
+  const nameOf = useLineName(draft);
+  const spent = purposeOf(draft) === 'expense';
   const settles = documentTypes[draft.type].line === 'settled';
   const filed = rules.columns.includes('category');
 
@@ -54,8 +55,7 @@ export function MoneyGrid({commands}: GridProps) {
   ).filter(({key}) => key === 'category' || rules.columns.includes(key));
 
   function renderLine(line: MoneyLine, index: number) {
-    const plain = t(`editor.money.${purpose}.line`);
-    const name = line.category?.name ?? (spent ? t('common.choose') : plain);
+    const name = spent && !line.category ? t('common.choose') : nameOf(line);
     const inlineError = inlineErrors.lines.get(line.id);
     const choice = (column: Column, value = t('common.choose')) => (
       <EditCell row={line.id} column={column} value={value} atLeft />
@@ -64,7 +64,7 @@ export function MoneyGrid({commands}: GridProps) {
       <GridRow
         line={line}
         index={index}
-        name={line.category?.name ?? plain}
+        name={nameOf(line)}
         columns={columns}
         cells={{
           amount: (

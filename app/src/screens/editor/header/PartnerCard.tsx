@@ -47,7 +47,10 @@ export function PartnerCard() {
   const kind = partnerKindOf(draft);
   const words = `editor.partner.${kind ?? 'payee'}` as const;
   const required = config.requiredFields.includes('partnerId');
-  const expected = required || documentTypes[draft.type].line === 'settled';
+  const forCard =
+    draft.moneyLines.length > 0 && draft.moneyLines.every(line => line.card);
+  const expected =
+    required || (documentTypes[draft.type].line === 'settled' && !forCard);
   const title =
     draft.partner?.name ?? t(expected ? `${words}.choose` : `${words}.none`);
   // A linked return is with its source's partner, and no other.

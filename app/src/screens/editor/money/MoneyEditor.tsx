@@ -22,6 +22,7 @@ import {useLineErrorText} from '../useInlineErrorText';
 import {useRemoveLine} from '../useRemoveLine';
 import {MoneyLineSheet} from './MoneyLineSheet';
 import {purposeOf} from './purpose';
+import {useLineName} from './useLineName';
 
 export function MoneyEditor() {
   const {t} = useTranslation();
@@ -36,8 +37,7 @@ export function MoneyEditor() {
 
   const {type, moneyLines} = draft;
   const purpose = purposeOf(draft);
-  const nameOf = (line: MoneyLine) =>
-    line.category?.name ?? t(`editor.money.${purpose}.line`);
+  const nameOf = useLineName(draft);
   const remove = (line: MoneyLine) =>
     removeLine({id: line.id, name: nameOf(line)});
 

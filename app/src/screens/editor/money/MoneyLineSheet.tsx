@@ -101,7 +101,7 @@ export function MoneyLineSheet({line, onRemove, onClose}: Props) {
       {tried && needsCategory && !category && (
         <Problem message={t('editor.needsCategory')} />
       )}
-      {categories.length > 0 && (
+      {categories.length > 0 && !line.card && (
         <RecordChips
           label={t('editor.fields.category')}
           records={categories}

@@ -76,6 +76,7 @@ export function useMoneyRules(open: (line: MoneyLine) => void): LineRules {
     const tax = await taxSetup();
     return changing(row, line => ({
       category: category && namedOf(category),
+      card: undefined,
       ...rateForCategory(line, category, tax),
       // Other income has nothing to do with the partner's debt.
       ...(category && line.filledIn && {amount: '0', filledIn: false}),

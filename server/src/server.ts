@@ -6,6 +6,7 @@ import {sweepExpired} from './auth/sweep';
 import {serveBills} from './bills/routes';
 import {serveBooks} from './books/routes';
 import {HOUR, type Clock} from './clock';
+import {serveBulkChanges} from './bulk/routes';
 import {serveCompanies} from './companies/routes';
 import type {Allowances, Context} from './context';
 import {openPool, queryBuilder} from './db/database';
@@ -46,6 +47,7 @@ const AREAS = [
   serveStock,
   serveSync,
   serveWarnings,
+  serveBulkChanges,
   serveDocuments,
   serveCash,
   serveBills,

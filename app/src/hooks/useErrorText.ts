@@ -29,6 +29,7 @@ export function useErrorText() {
           return t('errors.codes.duplicate', {name: failure.name});
         case 'insufficient_stock':
         case 'book_changed':
+        case 'changed_meanwhile':
         case 'over_return':
           return t(`errors.codes.${failure.code}`, {
             names: someNames(failure.products.map(({name}) => name)),

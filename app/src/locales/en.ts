@@ -19,6 +19,7 @@ import {invoices} from './en/invoices';
 import {journal} from './en/journal';
 import {labels} from './en/labels';
 import {lists} from './en/lists';
+import {margins} from './en/margins';
 import {members} from './en/members';
 import {partners} from './en/partners';
 import {pricing} from './en/pricing';
@@ -57,6 +58,7 @@ export const en = {
   invoices,
   labels,
   lists,
+  margins,
   members,
   partners,
   pricing,

@@ -19,6 +19,7 @@ import {invoices} from './es/invoices';
 import {journal} from './es/journal';
 import {labels} from './es/labels';
 import {lists} from './es/lists';
+import {margins} from './es/margins';
 import {members} from './es/members';
 import {partners} from './es/partners';
 import {pricing} from './es/pricing';
@@ -57,6 +58,7 @@ export const es = {
   invoices,
   labels,
   lists,
+  margins,
   members,
   partners,
   pricing,

@@ -19,6 +19,7 @@ import {invoices} from './zh/invoices';
 import {journal} from './zh/journal';
 import {labels} from './zh/labels';
 import {lists} from './zh/lists';
+import {margins} from './zh/margins';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
 import {pricing} from './zh/pricing';
@@ -57,6 +58,7 @@ export const zh = {
   invoices,
   labels,
   lists,
+  margins,
   members,
   partners,
   pricing,

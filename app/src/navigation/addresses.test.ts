@@ -12,6 +12,7 @@ test('each screen’s address leads back to that screen', () => {
   const special = {
     Report: {name: 'dashboard'},
     Import: {kind: 'cards'},
+    BulkChange: {kind: 'prices'},
     History: {id, name: 'Tea'},
   };
   for (const name of Object.keys(directory).filter(

@@ -63,6 +63,13 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   History: {id, name: z.string()},
   Import: {kind: z.enum(Object.keys(FIELDS))},
   PastImport: {id},
+  BulkChange: {
+    kind: z.enum(['prices', 'group', 'taxRate', 'deactivate', 'activate']),
+    productIds: null,
+  },
+  PastBulkChange: {id},
+  CostRises: {productId: id.optional(), documentId: id.optional()},
+  SalesBelowCost: {id},
   Export: {from: day.optional(), to: day.optional()},
   Labels: {productIds: null, documentId: id.optional()},
   PrinterSettings: {toPrint: null},

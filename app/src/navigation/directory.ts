@@ -92,6 +92,16 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     title: 'home.newProduct',
     admits: productEditors,
   },
+  BulkChange: {
+    path: 'products/change/:kind',
+    place: 'Products',
+    admits: productEditors,
+  },
+  PastBulkChange: {
+    path: 'products/changes/:id',
+    place: 'Products',
+    admits: holding('seeCost'),
+  },
 
   Partners: place('Partners', 'partners'),
   PartnerDetail: {path: 'partners/:id', place: 'Partners'},
@@ -113,6 +123,17 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   },
 
   Warnings: place('Warnings', 'warnings'),
+  CostRises: {
+    path: 'warnings/cost-rises',
+    place: 'Warnings',
+    title: 'margins.title',
+    admits: holding('seeProfit'),
+  },
+  SalesBelowCost: {
+    path: 'warnings/below-cost/:id',
+    place: 'Warnings',
+    admits: holding('seeCost'),
+  },
 
   Activity: {...place('Activity', 'activity'), admits: overseers},
   History: {path: 'activity/:id', place: 'Activity', admits: overseers},

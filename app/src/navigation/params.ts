@@ -10,6 +10,13 @@ export type ScreenParams = {
   Activity: Views['Activity'] | undefined;
   History: {id: string; name: string};
 
+  BulkChange: {
+    kind: 'prices' | 'group' | 'taxRate' | 'deactivate' | 'activate';
+    productIds?: string[];
+  };
+  PastBulkChange: {id: string};
+  CostRises: {productId?: string; documentId?: string} | undefined;
+
   AddAddress: undefined;
   JoinCompany: undefined;
   NewCompany: undefined;
@@ -80,6 +87,7 @@ export type ScreenParams = {
   Stock: Views['Stock'] | undefined;
 
   Warnings: Views['Warnings'] | undefined;
+  SalesBelowCost: {id: string};
 };
 
 export type ScreenName = keyof ScreenParams;

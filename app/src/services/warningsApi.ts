@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {Partner} from '@stockslip/core/records/schemas';
+import {NO_WARNINGS} from '@stockslip/core/warnings/warnings';
 import {api, pages, query} from './api';
 
 const warningsApi = api.injectEndpoints({
@@ -11,12 +12,12 @@ const warningsApi = api.injectEndpoints({
 
 export const {useListWarningsInfiniteQuery} = warningsApi;
 
-const NONE = {low_stock: 0, over_stock: 0, overdue: 0};
+const NONE = {...NO_WARNINGS, cost_rise: 0, below_cost: 0};
 
 /** How many warnings of each kind are open. All are 0 until the server has answered. */
 export function useWarningCounts() {
   const {data} = warningsApi.useFirstWarningsQuery({query: {limit: 1}});
-  const counts = data?.counts ?? NONE;
+  const counts = {...NONE, ...data?.counts};
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
   return {...counts, total, known: data !== undefined};
 }

@@ -7,6 +7,9 @@ import {AddAddressScreen} from '../screens/auth/AddAddressScreen';
 import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
 import {onStack} from '../screens/auth/onStack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {BulkChangeScreen} from '../screens/bulk/BulkChangeScreen';
+import {CostRisesScreen} from '../screens/bulk/CostRisesScreen';
+import {PastBulkChangeScreen} from '../screens/bulk/PastBulkChangeScreen';
 import {DocumentDetailScreen} from '../screens/documents/DocumentDetailScreen';
 import {DocumentsScreen} from '../screens/documents/DocumentsScreen';
 import {DraftsScreen} from '../screens/drafts/DraftsScreen';
@@ -49,6 +52,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StaffScreen} from '../screens/staff/StaffScreen';
 import {StockScreen} from '../screens/stock/StockScreen';
 import {TaxScreen} from '../screens/tax/TaxScreen';
+import {SalesBelowCostScreen} from '../screens/warnings/SalesBelowCostScreen';
 import {WarningsScreen} from '../screens/warnings/WarningsScreen';
 
 export const screens: {
@@ -59,6 +63,9 @@ export const screens: {
   AddAddress: onStack(AddAddressScreen),
   JoinCompany: onStack(SignInScreen),
   NewCompany: onStack(CreateCompanyScreen),
+  BulkChange: BulkChangeScreen,
+  PastBulkChange: PastBulkChangeScreen,
+  CostRises: CostRisesScreen,
   Documents: DocumentsScreen,
   DocumentDetail: DocumentDetailScreen,
   Drafts: DraftsScreen,
@@ -102,14 +109,18 @@ export const screens: {
   Stock: StockScreen,
   Tax: TaxScreen,
   Warnings: WarningsScreen,
+  SalesBelowCost: SalesBelowCostScreen,
 };
 
 /** Those that a table can open beside itself. */
 export const detailScreens = {
+  CostRises: screens.CostRises,
   DocumentDetail: screens.DocumentDetail,
   History: screens.History,
   MemberDetail: screens.MemberDetail,
   PartnerDetail: screens.PartnerDetail,
+  PastBulkChange: screens.PastBulkChange,
   PastImport: screens.PastImport,
   ProductDetail: screens.ProductDetail,
+  SalesBelowCost: screens.SalesBelowCost,
 };

@@ -30,7 +30,7 @@ import {
   type ProductFilter,
   type Slice,
 } from './search';
-import {readSpecialPrices} from './specialPrices';
+import {readSpecialPrices, specialKinds} from './specialPrices';
 import {qtyIn} from './stockLevels';
 import {countProducts, partnerTotals, stockValue} from './totals';
 import {
@@ -126,6 +126,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     findByCode: (code: string) => findByCode(db, code),
     productsCalled: (texts: readonly string[]) => productsCalled(db, texts),
     hasServices: () => hasServices(db),
+    specialKinds: () => specialKinds(db),
     countByGroup: () => countByGroup(db),
     countByTaxRate: () => countByTaxRate(db),
     hasOwnLabels: () => hasOwnLabels(db),

@@ -49,3 +49,12 @@ export async function readSpecialPrices(
     });
   return prices;
 }
+
+export async function specialKinds(db: Pick<SqliteDatabase, 'query'>) {
+  const any = (agreed: number) =>
+    `exists (select 1 from special_prices where agreed = ${agreed} and price is not null)`;
+  const [held] = await db.query<{lists: 0 | 1; agreed: 0 | 1}>(
+    `select ${any(0)} as lists, ${any(1)} as agreed`,
+  );
+  return {lists: held?.lists === 1, agreed: held?.agreed === 1};
+}

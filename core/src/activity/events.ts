@@ -13,6 +13,7 @@ export const SUBJECTS = [
   'document',
   ...RECORD_SUBJECTS,
   'import',
+  'bulk_change',
   'staff',
   'company',
   'entry_config',
@@ -32,6 +33,7 @@ export const ACTIONS = [
   'signed_out',
   'moved',
   'applied',
+  'kept_prices',
 ] as const;
 export type ActivityAction = (typeof ACTIONS)[number];
 
@@ -41,6 +43,6 @@ export type ActivityTopic = (typeof TOPICS)[number];
 
 export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
   documents: ['document'],
-  records: [...RECORD_SUBJECTS, 'import'],
+  records: [...RECORD_SUBJECTS, 'import', 'bulk_change'],
   settings: ['staff', 'company', 'entry_config', 'tax_rate', 'journal_account'],
 };

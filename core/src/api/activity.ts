@@ -26,6 +26,8 @@ const activityEvent = z.object({
   note: text.nullable(),
   /** The import that made this change. */
   importId: text.nullable(),
+  /** The change to many products that this was part of. */
+  bulkChangeId: text.optional(),
   document: documentSummary
     .pick({
       type: true,

@@ -17,9 +17,13 @@ export interface Route {
   narrowedBy?: 'document type' | 'partner kind' | 'report';
   /** It changes only how the caller signs in, and nothing of the company's. */
   personal?: true;
+  /** It is a POST only because its question is long, so no device is told of a change. */
+  changesNothing?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The most bytes of a JSON body, where the usual is too few. */
+  bodyLimit?: number;
   /** The body is a file's bytes, up to this many. */
   uploadLimit?: number;
   /** The reply is a file's bytes. */

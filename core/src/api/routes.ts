@@ -2,10 +2,12 @@ import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
 import {billsRoutes} from './bills';
 import {cashRoutes} from './cash';
+import {bulkRoutes} from './bulk';
 import {documentsRoutes} from './documents';
 import {handoverRoutes} from './handover';
 import {importsRoutes} from './imports';
 import {journalRoutes} from './journal';
+import {marginsRoutes} from './margins';
 import {labelsRoutes} from './labels';
 import {pricesRoutes} from './prices';
 import {printoutsRoutes} from './printouts';
@@ -27,6 +29,8 @@ export const routes = {
   ...syncRoutes,
   ...usualsRoutes,
   ...warningsRoutes,
+  ...marginsRoutes,
+  ...bulkRoutes,
   ...documentsRoutes,
   ...cashRoutes,
   ...billsRoutes,

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import {listSorts} from '../lists/sorting';
 import {reorder} from '../warnings/reorders';
-import {warning, warningKind} from '../warnings/warnings';
+import {warning, warningCounts, warningKind} from '../warnings/warnings';
 import {listQuery, pageOf, tableQuery} from './paging';
 import {defineRoutes} from './route';
 
@@ -18,7 +18,7 @@ export const warningsRoutes = defineRoutes({
       ...tableQuery(listSorts.warnings),
     }),
     reply: pageOf(warning).extend({
-      counts: z.record(warningKind, z.number()),
+      counts: warningCounts,
       totals: z.object({overdue: z.string()}).optional(),
     }),
   },

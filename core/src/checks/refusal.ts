@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import type {BookRefusals} from '../books/refusals';
+import type {BulkRefusals} from '../bulk/refusals';
 import type {SignInRefusals} from '../company/refusals';
 import type {PrintoutRefusals} from '../printouts/refusals';
 import type {RecordRefusals} from '../records/refusals';
@@ -14,7 +15,12 @@ type NoDetails = Record<never, never>;
 
 /** Every refusal's code and details: each area's own, and here those that any request may meet. */
 export interface RefusalDetails
-  extends BookRefusals, PrintoutRefusals, RecordRefusals, SignInRefusals {
+  extends
+    BookRefusals,
+    BulkRefusals,
+    PrintoutRefusals,
+    RecordRefusals,
+    SignInRefusals {
   invalid: {fields: FieldProblems};
   /** `cause` is one of the importer's own codes. */
   unreadable_file: {cause: string; values?: Record<string, string | number>};

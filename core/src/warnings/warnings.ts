@@ -2,11 +2,17 @@ import {z} from 'zod';
 import {daysBetween, type Day} from '../dates/calendar';
 import {dec, fixed, type DecimalSource} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
-import {canSeeBalance} from '../roles/permissions';
+import {can, type Permission} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {dueBefore, overdueOf, type Debt} from './ageing';
 
-export const WARNING_KINDS = ['low_stock', 'over_stock', 'overdue'] as const;
+export const WARNING_KINDS = [
+  'low_stock',
+  'over_stock',
+  'overdue',
+  'cost_rise',
+  'below_cost',
+] as const;
 export const warningKind = z.enum(WARNING_KINDS);
 
 export const warning = z.object({
@@ -17,15 +23,27 @@ export const warning = z.object({
   createdAt: z.string(),
   /** The product's or partner's name. With the next three, it lets the app word the warning. */
   name: z.string(),
-  /** The quantity in stock, or the amount overdue. */
+  /** The quantity in stock, the amount overdue, the risen cost, or the price of the latest sale below cost. */
   figure: z.string(),
-  /** The minimum, the maximum, or the days that the longest overdue bill was given. */
+  /** The minimum, the maximum, or the days that the longest overdue bill was given. For a margin, the cost before the rise, or that of the sale. */
   limit: z.string(),
   unit: z.string().nullable(),
 });
 export type Warning = z.output<typeof warning>;
 
 export type WarningKind = Warning['kind'];
+
+/** The two about margins are left out while there are none. */
+export const warningCounts = z.object({
+  low_stock: z.number(),
+  over_stock: z.number(),
+  overdue: z.number(),
+  cost_rise: z.number().optional(),
+  below_cost: z.number().optional(),
+});
+export type WarningCounts = z.output<typeof warningCounts>;
+
+export const NO_WARNINGS = {low_stock: 0, over_stock: 0, overdue: 0};
 
 /** A limit that a product or partner is past. */
 export type WarningCause = Pick<Warning, 'kind' | 'refId' | 'figure' | 'limit'>;
@@ -66,10 +84,14 @@ export function overdueWarning(
   };
 }
 
+const SEEN_WITH: Partial<Record<WarningKind, Permission>> = {
+  overdue: 'seeReceivables',
+  cost_rise: 'seeProfit',
+  below_cost: 'seeCost',
+};
+
 export const visibleWarningKinds = (roles: Roles) =>
-  WARNING_KINDS.filter(
-    kind => kind !== 'overdue' || canSeeBalance(roles, 'receivable'),
-  );
+  WARNING_KINDS.filter(kind => !SEEN_WITH[kind] || can(roles, SEEN_WITH[kind]));
 
 /** The wording for programs that read the API. The app words its own, in the user's language. */
 export function warningMessage({
@@ -81,6 +103,10 @@ export function warningMessage({
 }: WarningCause & Pick<Warning, 'name' | 'unit'>) {
   if (kind === 'overdue')
     return `${name}: ${figure} is still owed after ${limit} days`;
+  if (kind === 'cost_rise')
+    return `${name}: the cost has risen from ${limit} to ${figure} per ${unit}`;
+  if (kind === 'below_cost')
+    return `${name}: sold at ${figure} per ${unit}, below its cost of ${limit}`;
   const bound =
     kind === 'low_stock' ? 'below the minimum' : 'above the maximum';
   return `${name}: ${dec(figure).toString()} ${unit} in stock, ${bound} of ${dec(limit).toString()}`;

@@ -26,9 +26,9 @@ export interface Change {
   action: ActivityAction;
   fields?: FieldChange[];
   note?: string;
-  /** Activity lists an import once, and its changes only under it and under their records. */
+  /** Activity lists an import, or a change to many products, once, and its changes only under it and under their records. */
   importId?: string;
-  /** What undoing that import needs to put the record back. */
+  /** What undoing that needs to put the record back. */
   undo?: object;
 }
 

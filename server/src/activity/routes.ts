@@ -47,6 +47,7 @@ type Row = Omit<ActivityEvent, 'id' | 'at'> & {
   at: Date;
   kind: number;
   serial: string;
+  inBulk: boolean;
 };
 
 export function serveActivity({serve, db, clock}: Context) {
@@ -99,7 +100,10 @@ export function serveActivity({serve, db, clock}: Context) {
         order by 1 ${way}, 3 ${way} limit ${limit + 1})`;
     });
     const {rows} = await sql<Row>`
-      ${sql.join(first, sql` union all `)}
+      select *, exists(
+        select from changes whole where company_id = ${company.id} and subject_id = page.import_id and subject = 'bulk_change' offset 0
+      ) as in_bulk
+      from (${sql.join(first, sql` union all `)}) page
       order by at ${way}, kind ${way}, serial ${way} limit ${limit + 1}`.execute(
       db,
     );
@@ -110,10 +114,14 @@ export function serveActivity({serve, db, clock}: Context) {
       Number(serial),
     ]);
     return {
-      items: items.map(({at, kind, serial, ...event}) => ({
+      items: items.map(({at, kind, serial, inBulk, ...event}) => ({
         id: `${kind}-${serial}`,
         at: at.toISOString(),
         ...event,
+        ...(inBulk && {
+          importId: null,
+          bulkChangeId: event.importId ?? undefined,
+        }),
       })),
       next,
       totals: query.totals ? await countAll() : undefined,

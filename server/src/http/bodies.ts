@@ -8,6 +8,7 @@ const BODY_LIMIT = 2048 * KIB;
 
 export const bodyLimitOf = (route: Route) =>
   route.uploadLimit ??
+  route.bodyLimit ??
   (route.access === 'public' ? PUBLIC_BODY_LIMIT : BODY_LIMIT);
 
 /** Many clients name JSON as the type of a call that has no body, which Fastify would refuse. */

@@ -99,7 +99,10 @@ export const createServe =
     live: Live,
   ): Serve =>
   (route, handler, {rereadsSession} = {rereadsSession: false}) => {
-    const changesCompany = route.method !== 'GET' && route.access !== 'user';
+    const changesCompany =
+      route.method !== 'GET' &&
+      route.access !== 'user' &&
+      !route.changesNothing;
     const callOf = callReader(route);
     const options: RouteOptions = {
       method: route.method,

@@ -21,6 +21,7 @@ import type {Partner} from '@stockslip/core/records/schemas';
 import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
+import {placeChangedPrices} from '../margins/pricePlaces';
 import {followUnitChanges} from '../prices/following';
 import {requireActiveLists} from '../prices/priceLists';
 import {noteListPriceChanges} from './listPrices';
@@ -90,6 +91,7 @@ export const products = recordTable({
     await checkGroupsAndSuppliers(edit, revisions);
     await checkServiceChanges(edit, revisions);
     await noteListPriceChanges(edit, revisions);
+    await placeChangedPrices(edit, revisions);
     await followUnitChanges(edit, revisions);
   },
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {

@@ -1,5 +1,9 @@
 import type {LastPurchase, LowStock} from '@stockslip/core/warnings/reorders';
-import type {WarningKind} from '@stockslip/core/warnings/warnings';
+import {
+  NO_WARNINGS,
+  type WarningCounts,
+  type WarningKind,
+} from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import {turnIn} from '../books/turns';
 import type {Db} from '../db/database';
@@ -19,11 +23,7 @@ export async function countWarnings(
     .where(sql<boolean>`not resolved`)
     .groupBy('kind')
     .execute();
-  const counts: Record<WarningKind, number> = {
-    low_stock: 0,
-    over_stock: 0,
-    overdue: 0,
-  };
+  const counts: WarningCounts = {...NO_WARNINGS};
   for (const {kind, count} of rows) counts[kind] = Number(count);
   return counts;
 }

@@ -5,12 +5,16 @@ import {
   overdueWarning,
   stockWarning,
   type WarningCause,
+  type WarningKind,
 } from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
 import {lateBillsOf} from '../bills/open';
 import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
+import type {Transaction} from '../db/transaction';
+import {readSqueezes} from '../margins/squeezes';
+import {touchedCosts, touchedLosses} from '../margins/warnings';
 import {changedBetween, leadsTo, markNow} from '../sync/marks';
 
 /** The total in stock of the product called `p`. */
@@ -56,11 +60,12 @@ function touchedDebtors(
     ${inOrderOfRaising}`;
 }
 
-/** Makes `causes` the only open warnings about these products or partners. */
+/** Makes `causes` the only open warnings of those kinds about these products or partners. */
 const storeWarnings = (
   db: Db,
   companyId: string,
   ids: string[],
+  kinds: WarningKind[],
   causes: WarningCause[],
   now: Date,
 ) =>
@@ -70,7 +75,7 @@ const storeWarnings = (
         as given("refId" uuid, kind text, figure numeric, "limit" numeric)
     ), ended as (
       update warnings set resolved = true
-      where company_id = ${companyId} and ref_id = any(${ids}) and not resolved
+      where company_id = ${companyId} and ref_id = any(${ids}) and kind = any(${kinds}) and not resolved
         and (ref_id, kind) not in (select "refId", kind from given)
     )
     insert into warnings as old (company_id, created_at, ref_id, kind, figure, "limit")
@@ -86,10 +91,12 @@ const storeWarnings = (
  * time. Doing it when they are read costs posting and imports nothing.
  */
 export async function refreshWarnings(
-  db: Db,
-  {companyId, company}: Caller,
+  tx: Transaction,
+  caller: Caller,
   now: Date,
 ) {
+  const {db} = tx;
+  const {companyId, company} = caller;
   await sql`select pg_advisory_xact_lock(hashtext('warnings'), hashtext(${companyId}))`.execute(
     db,
   );
@@ -104,26 +111,60 @@ export async function refreshWarnings(
   const day = dayIn(company.timeZone, now);
   const since = last && leadsTo(last.mark, mark) ? last.mark : null;
   const changed = changedBetween(since, mark);
+  const lately = {
+    today: day,
+    changed,
+    afresh: !since,
+    newDay: day !== last?.day,
+  };
   // On a new day, any debt may have fallen due.
-  const aged = day === last?.day ? changed : sql<boolean>`true`;
+  const aged = lately.newDay ? sql<boolean>`true` : changed;
 
   let examinedAny = false;
   async function examine<Subject extends {id: string}>(
+    kinds: WarningKind[],
     subjects: RawBuilder<Subject>,
-    causeOf: (subject: Subject) => WarningCause | undefined,
+    causesIn: (batch: Subject[]) => WarningCause[] | Promise<WarningCause[]>,
   ) {
     for await (const batch of readInBatches(db, subjects, SUBJECTS_AT_ONCE)) {
       const ids = batch.map(({id}) => id);
-      const causes = batch.flatMap(subject => causeOf(subject) ?? []);
-      await storeWarnings(db, companyId, ids, causes, now);
+      await storeWarnings(
+        db,
+        companyId,
+        ids,
+        kinds,
+        await causesIn(batch),
+        now,
+      );
       examinedAny = true;
     }
   }
-  await examine(touchedProducts(companyId, changed), product =>
-    stockWarning(product, product.qty),
+  await examine(
+    ['low_stock', 'over_stock'],
+    touchedProducts(companyId, changed),
+    products =>
+      products.flatMap(product => stockWarning(product, product.qty) ?? []),
   );
-  await examine(touchedDebtors(companyId, aged, day), debtor =>
-    overdueWarning(debtor, day),
+  await examine(['overdue'], touchedDebtors(companyId, aged, day), debtors =>
+    debtors.flatMap(debtor => overdueWarning(debtor, day) ?? []),
+  );
+  await examine(['cost_rise'], touchedCosts(caller, lately), async products => {
+    const ids = products.map(({id}) => id);
+    return (await readSqueezes(tx, caller, ids, day)).map(
+      ({productId, cost, costBefore}) => ({
+        kind: 'cost_rise',
+        refId: productId,
+        figure: cost,
+        limit: costBefore,
+      }),
+    );
+  });
+  await examine(['below_cost'], touchedLosses(caller, lately), products =>
+    products.flatMap(({id, price, cost}) =>
+      price && cost
+        ? {kind: 'below_cost', refId: id, figure: price, limit: cost}
+        : [],
+    ),
   );
   if (!examinedAny) return;
 

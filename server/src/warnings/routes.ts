@@ -7,18 +7,22 @@ import {
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
+import {serveMargins} from '../margins/routes';
 import {addUpWarnings, readWarnings} from './list';
 import {countWarnings, readShortages} from './queries';
 import {refreshWarnings} from './refresh';
 import {sharedRuns} from './sharedRuns';
 
-export function serveWarnings({serve, db, pool, clock}: Context) {
+export function serveWarnings(context: Context) {
+  const {serve, db, pool, clock} = context;
   // A live event makes every phone ask at once. They share one refresh, so that each does not hold a database connection.
   const share = sharedRuns();
   const refresh = (caller: Caller) =>
     share(caller.companyId, () =>
-      transaction(pool, tx => refreshWarnings(tx.db, caller, clock())),
+      transaction(pool, tx => refreshWarnings(tx, caller, clock())),
     );
+
+  serveMargins(context, refresh);
 
   serve(routes.listWarnings, async ({query, caller}) => {
     const {companyId, roles} = caller;

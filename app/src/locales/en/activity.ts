@@ -25,6 +25,7 @@ export const activity = {
     moved: 'Everything on it moved by {{name}}',
     applied: 'Applied by {{name}}',
     invited: 'Invited by {{name}}',
+    kept_prices: 'Prices kept by {{name}} after a rise in cost',
     signed_out: 'Signed out by {{name}}',
   },
   byImport: '{{deed}}, from a file',

@@ -30,6 +30,10 @@ export const errors = {
     last_owner:
       'A company needs an owner who can sign in again. Another owner must first add an e-mail or phone number in Settings.',
     sign_up_closed: 'On this server only an owner can create another company.',
+    changed_meanwhile:
+      'Nothing was saved, because {{names}} changed meanwhile. Check the new figures and apply again.',
+    too_many_prices:
+      'That is too many prices for one change. Choose fewer products, or fewer kinds of price.',
     photos_full:
       'The photo was not saved, because your company has no room for more. Remove some, or ask whoever runs the server.',
     sms_used_up:

@@ -9,6 +9,10 @@ export const home = {
   warnings_other: '{{count}} warnings',
   stockAndDebts: 'stock, debts',
   kinds: {
+    below_cost_one: '{{count}} sold below cost',
+    below_cost_other: '{{count}} sold below cost',
+    cost_rise_one: '{{count}} with a higher cost',
+    cost_rise_other: '{{count}} with a higher cost',
     overdue_one: '{{count}} overdue',
     overdue_other: '{{count}} overdue',
     low_stock_one: '{{count}} running low',

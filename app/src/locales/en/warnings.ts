@@ -2,6 +2,8 @@ export const warnings = {
   kinds: {
     low_stock: 'Low stock',
     over_stock: 'Overstock',
+    cost_rise: 'Cost rose',
+    below_cost: 'Sold below cost',
     overdue: 'Overdue',
   },
   minimum: 'Minimum {{limit}}',

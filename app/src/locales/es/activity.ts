@@ -27,6 +27,7 @@ export const activity: Translation<typeof source> = {
     moved: '{{name}} lo pasó todo a otro tipo',
     applied: 'Asignado por {{name}}',
     invited: 'Invitación de {{name}}',
+    kept_prices: '{{name}} mantuvo los precios tras subir el coste',
     signed_out: 'Sesión cerrada por {{name}}',
   },
   byImport: '{{deed}}, desde un archivo',

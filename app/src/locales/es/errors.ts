@@ -33,6 +33,10 @@ export const errors: Translation<typeof source> = {
       'La empresa necesita un propietario que pueda volver a entrar. Antes, otro propietario debe añadir su correo o teléfono en Ajustes.',
     sign_up_closed:
       'En este servidor solo un propietario puede crear otra empresa.',
+    changed_meanwhile:
+      'No se guardó nada, porque entretanto hubo cambios en {{names}}. Revisa las cifras nuevas y aplica otra vez.',
+    too_many_prices:
+      'Son demasiados precios para un solo cambio. Elige menos productos o menos tipos de precio.',
     photos_full:
       'La foto no se guardó porque tu empresa no tiene sitio para más. Quita algunas o consulta a quien administra el servidor.',
     sms_used_up:

@@ -12,6 +12,10 @@ export const home: Translation<typeof source> = {
   warnings_other: '{{count}} avisos',
   stockAndDebts: 'stock, deudas',
   kinds: {
+    below_cost_one: '{{count}} bajo coste',
+    below_cost_other: '{{count}} bajo coste',
+    cost_rise_one: '{{count}} con más coste',
+    cost_rise_other: '{{count}} con más coste',
     overdue_one: '{{count}} vencido',
     overdue_other: '{{count}} vencidos',
     low_stock_one: '{{count}} bajo mínimo',

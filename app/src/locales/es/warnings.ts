@@ -5,6 +5,8 @@ export const warnings: Translation<typeof source> = {
   kinds: {
     low_stock: 'Pocas existencias',
     over_stock: 'Exceso',
+    cost_rise: 'Subió el coste',
+    below_cost: 'Vendido bajo coste',
     overdue: 'Vencido',
   },
   minimum: 'Mínimo {{limit}}',

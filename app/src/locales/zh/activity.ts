@@ -23,6 +23,7 @@ export const activity: Translation<typeof source> = {
     moved: '{{name}}整体转移了税率',
     applied: '{{name}}批量应用',
     invited: '{{name}}发出邀请',
+    kept_prices: '成本上涨后，{{name}}维持了原价',
     signed_out: '{{name}}令其退出登录',
   },
   byImport: '{{deed}}（文件导入）',

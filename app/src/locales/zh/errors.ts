@@ -30,6 +30,9 @@ export const errors: Translation<typeof source> = {
     last_owner:
       '公司至少要有一位能再次登录的老板。请先让另一位老板在设置中添加邮箱或手机号。',
     sign_up_closed: '在此服务器上，只有老板可以再创建公司。',
+    changed_meanwhile:
+      '{{names}} 刚刚被修改过，因此没有保存任何内容。请核对新数字后再次应用。',
+    too_many_prices: '一次修改的价格太多。请少选一些商品或价格种类。',
     photos_full:
       '公司的照片空间已满，照片未保存。请删除一些照片，或联系服务器管理员。',
     sms_used_up: '此服务器今天的短信已发完。请改用邮箱，或向老板索取邀请码。',

@@ -10,6 +10,8 @@ export const home: Translation<typeof source> = {
   warnings_other: '{{count}} 条预警',
   stockAndDebts: '库存与欠款',
   kinds: {
+    below_cost_other: '{{count}} 个低于成本销售',
+    cost_rise_other: '{{count}} 个成本上涨',
     overdue_other: '{{count}} 条逾期',
     low_stock_other: '{{count}} 条库存不足',
     over_stock_other: '{{count}} 条库存超储',

@@ -35,7 +35,9 @@ export function EventDetails({event}: {event: ActivityEvent}) {
           change={change}
           withBefore={
             event.action === 'changed' ||
-            (event.action === 'undone' && subject !== 'import')
+            (event.action === 'undone' &&
+              subject !== 'import' &&
+              subject !== 'bulk_change')
           }
         />
       ))}

@@ -21,6 +21,7 @@ const icons: Record<ActivitySubject, IconName> = {
   account: 'wallet-outline',
   category: 'folder-outline',
   import: 'cloud-upload-outline',
+  bulk_change: 'pricetags-outline',
   staff: 'person-outline',
   company: 'storefront-outline',
   tax_rate: 'calculator-outline',

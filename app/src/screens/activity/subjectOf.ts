@@ -6,6 +6,7 @@ import type {ScreenName} from '../../navigation/params';
 const SCREENS: Partial<Record<ActivitySubject, ScreenName>> = {
   document: 'DocumentDetail',
   product: 'ProductDetail',
+  bulk_change: 'PastBulkChange',
   partner: 'PartnerDetail',
   card: 'MemberDetail',
 };

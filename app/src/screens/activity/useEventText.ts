@@ -1,4 +1,5 @@
 import type {ActivityEvent} from '@stockslip/core/api/activity';
+import type {StepKind} from '@stockslip/core/bulk/steps';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import {BOOK_ACCOUNTS} from '@stockslip/core/journal/accounts';
@@ -26,6 +27,8 @@ export function useEventText() {
       const key = BOOK_ACCOUNTS.find(account => account === name);
       return `${t('journal.accounts')} · ${key ? accounts(tax.name)[key] : name}`;
     }
+    if (subject === 'bulk_change')
+      return t(`bulk.past.kinds.${name as StepKind}`);
     return subject === 'import'
       ? t(`activity.imports.${name as ImportKind}`)
       : name;
@@ -33,8 +36,9 @@ export function useEventText() {
 
   return {
     title,
-    deed: ({action, staffName, importId}: ActivityEvent) => {
+    deed: ({action, staffName, importId, bulkChangeId}: ActivityEvent) => {
       const deed = t(`activity.actions.${action}`, {name: staffName});
+      if (bulkChangeId) return t('bulk.past.deed', {deed});
       return importId ? t('activity.byImport', {deed}) : deed;
     },
     when: ({at}: ActivityEvent) => format.dateTime(at),

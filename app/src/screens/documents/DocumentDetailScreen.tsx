@@ -5,6 +5,7 @@ import {Section} from '../../components/cards/Section';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
+import {CostRiseNotice} from '../../parts/documents/CostRiseNotice';
 import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
 import {useLabelsAction} from '../../parts/products/useLabelsAction';
 import {useGetDocumentQuery} from '../../services/documentsApi';
@@ -63,6 +64,9 @@ export function DocumentDetailScreen({
           document && (
             <>
               <DocumentHead document={document} />
+              {document.status === 'posted' && (
+                <CostRiseNotice document={document} />
+              )}
               <DocumentActions document={document} />
               {!document.cashCount && (
                 <Section

@@ -24,9 +24,9 @@ export function Reminders() {
   const waiting = useAppSelector(selectWaitingCount);
   const [closing] = useAppSelector(selectWaitingClosings);
   const warnings = useWarningCounts();
-  const gravest = (['overdue', 'low_stock', 'over_stock'] as const).find(
-    kind => warnings[kind] > 0,
-  );
+  const gravest = (
+    ['below_cost', 'cost_rise', 'overdue', 'low_stock', 'over_stock'] as const
+  ).find(kind => warnings[kind] > 0);
 
   return (
     <View className="flex-row flex-wrap gap-3">

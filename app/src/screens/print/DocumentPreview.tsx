@@ -16,6 +16,7 @@ import {useWide} from '../../hooks/useLayout';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {ChangeDue} from '../../parts/documents/ChangeDue';
+import {CostRiseNotice} from '../../parts/documents/CostRiseNotice';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 import {DocumentPdfButton} from '../../parts/pdf/PdfButton';
 import {usePageSetup} from '../../printing/usePageSetup';
@@ -109,6 +110,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
             <ChangeDue tendered={document.tendered} change={document.change} />
           )}
           {justPosted && restId ? <RestNotice draftId={restId} /> : null}
+          {justPosted && <CostRiseNotice document={document} />}
         </>
       }
       buttons={

@@ -1,10 +1,39 @@
+import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
+import {usePermissions} from '../../hooks/usePermissions';
+import {useTax} from '../../hooks/useTax';
+import type {ScreenParams} from '../../navigation/params';
+import {useAppNavigation} from '../../navigation/types';
+import {useLists} from '../../sync/useLists';
 
 export type TickedAction = Omit<Action, 'onPress'> & {
   run: (productIds: string[]) => void;
 };
 
 /** What this user can do with several products at once. The first has a button of its own. */
-export function useTickedActions(_active: boolean): TickedAction[] {
-  return [];
+export function useTickedActions(active: boolean): TickedAction[] {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const edits = usePermissions().can('editProducts');
+  const tax = useTax();
+  const {productGroups} = useLists();
+
+  const change = (
+    kind: ScreenParams['BulkChange']['kind'],
+    icon: Action['icon'],
+  ) =>
+    edits && {
+      label: t(`bulk.kinds.${kind}`, {tax: tax.name}),
+      icon,
+      run: (productIds: string[]) => navigate('BulkChange', {kind, productIds}),
+    };
+
+  return [
+    change('prices', 'pricetags-outline'),
+    productGroups.length > 0 && change('group', 'folder-outline'),
+    tax.on && change('taxRate', 'calculator-outline'),
+    active
+      ? change('deactivate', 'eye-off-outline')
+      : change('activate', 'eye-outline'),
+  ].filter(action => action !== false);
 }

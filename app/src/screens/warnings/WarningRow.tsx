@@ -4,7 +4,7 @@ import {Badge} from '../../components/basics/Badge';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useStockText} from '../../parts/stock/useStockText';
-import {useLimitText, warningLooks} from './warningLooks';
+import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
 
 interface Props {
   warning: Warning;
@@ -25,6 +25,19 @@ export function WarningRow({warning, onPress}: Props) {
     onPress,
     badge: <Badge label={t(`warnings.kinds.${kind}`)} tone={tone} />,
   };
+
+  if (isAboutMargin(warning))
+    return (
+      <ListRow
+        {...row}
+        subtitle={limitText(warning)}
+        value={format.price(figure)}
+        valueNote={t(
+          kind === 'cost_rise' ? 'margins.nowPer' : 'margins.soldPer',
+          {unit: warning.unit},
+        )}
+      />
+    );
 
   return kind === 'overdue' ? (
     <ListRow

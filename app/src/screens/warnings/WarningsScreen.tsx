@@ -4,6 +4,8 @@ import {
   type Warning,
 } from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/screen/Screen';
@@ -22,10 +24,11 @@ import {
 } from '../../services/warningsApi';
 import {useListTop} from '../../sync/useListTop';
 import {ReorderButton} from './ReorderButton';
+import {subjectOf} from './warningLooks';
 import {WarningRow} from './WarningRow';
 import {WarningsTable} from './WarningsTable';
 
-export function WarningsScreen({route}: ScreenProps<'Warnings'>) {
+export function WarningsScreen({route, navigation}: ScreenProps<'Warnings'>) {
   const {t} = useTranslation();
   const {roles, canPost} = usePermissions();
   const counts = useWarningCounts();
@@ -42,11 +45,11 @@ export function WarningsScreen({route}: ScreenProps<'Warnings'>) {
 
   const lowInView = counts.low_stock > 0 && (!kind || kind === 'low_stock');
 
+  const risenInView = counts.cost_rise > 0 && (!kind || kind === 'cost_rise');
+  const reorders = lowInView && canPost('purchase');
+
   const openSubject = (warning: Warning) =>
-    detail.open(warning.id, {
-      name: warning.kind === 'overdue' ? 'PartnerDetail' : 'ProductDetail',
-      params: {id: warning.refId},
-    });
+    detail.open(warning.id, subjectOf(warning));
 
   const toolbar = openKinds.length > 1 && (
     <ChipChoice
@@ -77,7 +80,20 @@ export function WarningsScreen({route}: ScreenProps<'Warnings'>) {
       title={t('common.places.Warnings')}
       scroll={false}
       span="full"
-      footer={lowInView && canPost('purchase') && <ReorderButton />}
+      footer={
+        (risenInView || reorders) && (
+          <ButtonRow>
+            {risenInView && (
+              <Button
+                label={t('margins.review')}
+                variant={reorders ? 'secondary' : 'primary'}
+                onPress={() => navigation.navigate('CostRises')}
+              />
+            )}
+            {reorders && <ReorderButton />}
+          </ButtonRow>
+        )
+      }
     >
       {wide ? (
         <WarningsTable

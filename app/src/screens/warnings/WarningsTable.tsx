@@ -14,7 +14,7 @@ import {
   useListWarningsInfiniteQuery,
   useWarningCounts,
 } from '../../services/warningsApi';
-import {useLimitText, warningLooks} from './warningLooks';
+import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
 
 type Props = ListTableProps<Warning, 'warnings'> & {kind?: WarningKind};
 
@@ -69,8 +69,11 @@ export function WarningsTable({kind: shown, ...list}: Props) {
       title: t('tables.now'),
       kind: 'figure',
       strong: true,
-      text: ({figure, unit}) =>
-        unit === null ? format.money(figure) : withUnit(figure, unit),
+      text: warning => {
+        const {figure, unit} = warning;
+        if (isAboutMargin(warning)) return `${format.price(figure)} / ${unit}`;
+        return unit === null ? format.money(figure) : withUnit(figure, unit);
+      },
     },
   ];
 

@@ -1,0 +1,33 @@
+export const margins = {
+  title: 'Costs that rose',
+  raised_one: '{{n}} product now costs more.',
+  raised_other: '{{n}} products now cost more.',
+  review: 'Review prices',
+  customers_one: '{{n}} customer: {{names}}',
+  customers_other: '{{n}} customers: {{names}}',
+  following: 'Lists that follow these prices',
+  raiseFor: 'New price, for {{margin}}',
+  raiseNamed: 'Change {{name}}',
+  newPrice: 'New price of {{name}}: {{price}}',
+  reprice_one: 'Change {{n}} price',
+  reprice_other: 'Change {{n}} prices',
+  keep: 'Keep prices',
+  keepAll: 'Keep all',
+  keepNamed: 'Keep the prices of {{name}}',
+  keepQuestion_one: 'Keep the prices of {{n}} product?',
+  keepQuestion_other: 'Keep the prices of {{n}} products?',
+  keepMessage:
+    'You accept the smaller margin, and are warned again only if the cost rises further.',
+  more: '{{n}} more will show as you deal with these.',
+  none: 'No price is squeezed',
+  noneHint:
+    'When a purchase raises a cost, the prices and customers that it affects are shown here.',
+  wasCost: 'It cost {{cost}} before',
+  itCost: 'Cost {{cost}}',
+  perUnit: 'Per {{unit}}',
+  nowPer: 'now, per {{unit}}',
+  soldPer: 'sold, per {{unit}}',
+  noSales: 'No sale below cost',
+  belowCostHint:
+    'A sale leaves this list after {{days}} days, or sooner if it is voided, returned or its cost is put right.',
+};

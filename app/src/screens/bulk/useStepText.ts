@@ -1,0 +1,65 @@
+import type {ShownStep} from '@stockslip/core/bulk/sellingPrices';
+import {isSpecial, type Step} from '@stockslip/core/bulk/steps';
+import {isZero} from '@stockslip/core/numbers/decimal';
+import {priceListName} from '@stockslip/core/prices/priceLists';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useTax} from '../../hooks/useTax';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {useStockText} from '../../parts/stock/useStockText';
+import {useLists} from '../../sync/useLists';
+import {useProductGroups} from '../../sync/useProductGroups';
+
+/** Words which value a step changes, and the value on either side of it. */
+export function useStepText() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const tax = useTax();
+  const groups = useProductGroups();
+  const {priceLists} = useLists();
+  const {withUnit} = useStockText();
+
+  function listName(id: string | null) {
+    const list = priceLists.find(each => each.id === id);
+    return list && priceListName(list, language);
+  }
+
+  /** `ownUnit` is the product's. */
+  function label({step, holderName}: ShownStep, ownUnit: string) {
+    if (isSpecial(step))
+      return joinNotes(
+        listName(step.priceListId) ?? holderName,
+        step.partnerId && t('bulk.targets.agreed'),
+        step.unit !== ownUnit && step.unit,
+        !isZero(step.fromQty) &&
+          t('bulk.fromQty', {qty: withUnit(step.fromQty, ownUnit)}),
+      );
+    switch (step.field) {
+      case 'groupId':
+        return t('bulk.group');
+      case 'taxRateId':
+        return tax.name;
+      case 'active':
+        return t('bulk.status');
+      default:
+        return joinNotes(t(`bulk.targets.${step.field}`), step.unit);
+    }
+  }
+
+  function value(step: Step, side: 'before' | 'after') {
+    switch (step.field) {
+      case 'groupId':
+        return groups.labelOf(step[side]) ?? t('groups.noGroup');
+      case 'taxRateId':
+        return tax.labelOf(step[side]);
+      case 'active':
+        return t(step[side] ? 'lists.active' : 'lists.inactive');
+      default:
+        return format.price(step[side]);
+    }
+  }
+
+  return {label, value, listName};
+}

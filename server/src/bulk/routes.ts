@@ -1,0 +1,31 @@
+import {routes} from '@stockslip/core/api/routes';
+import type {Context} from '../context';
+import {transaction} from '../db/transaction';
+import {applyChange} from './apply';
+import {previewChange} from './preview';
+import {readChange, undoChange} from './undo';
+
+export function serveBulkChanges({serve, pool, clock}: Context) {
+  serve(routes.previewBulkChange, ({body, caller}) =>
+    transaction(
+      pool,
+      tx => previewChange(tx, caller, body.productIds, body.change),
+      'snapshot',
+    ),
+  );
+  serve(routes.applyBulkChange, ({body, caller}) =>
+    transaction(pool, tx =>
+      applyChange({tx, caller, now: clock()}, body.id, body.products),
+    ),
+  );
+  serve(routes.getBulkChange, ({params, caller}) =>
+    transaction(
+      pool,
+      tx => readChange({tx, caller, now: clock()}, params.id),
+      'snapshot',
+    ),
+  );
+  serve(routes.undoBulkChange, ({params, caller}) =>
+    transaction(pool, tx => undoChange({tx, caller, now: clock()}, params.id)),
+  );
+}

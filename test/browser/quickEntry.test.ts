@@ -159,7 +159,7 @@ test('groups, search, units and fractions; a typed price outlives a quantity of 
   await quick.type('6');
   await quick.totals('80.00');
   expect(await phone.accessProblems()).toEqual([]);
-  await quick.key('Increase Soda');
+  await quick.key('Add Soda');
   await quick.totals('102.00');
   await quick.key('Decrease Soda');
 

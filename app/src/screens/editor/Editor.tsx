@@ -91,6 +91,8 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
   const commands = useDraftCommands(draftId, type, sending);
   // With the keyboard up, search results need the room that the total takes.
   const [searching, setSearching] = useState(false);
+  // Quick entry covers the total, and has its own.
+  const [browsing, setBrowsing] = useState(false);
 
   return (
     <Screen
@@ -100,14 +102,14 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
       footerHidden={searching}
       footer={
         <>
-          <TotalBar />
+          {!browsing && <TotalBar />}
           <EditorButtons commands={commands} busy={sending.busy} />
         </>
       }
     >
       <UnsavedNotice draftId={draftId} />
       {documentTypes[type].stock ? (
-        <QuickEntryArea post={commands.main}>
+        <QuickEntryArea post={commands.main} onBrowsing={setBrowsing}>
           <GoodsEditor onSearching={setSearching} />
         </QuickEntryArea>
       ) : (

@@ -1,5 +1,5 @@
 import {unitOffered} from '@stockslip/core/drafts/portions';
-import {useState, type Ref} from 'react';
+import {useMemo, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Text} from '../../../components/basics/Text';
@@ -59,6 +59,10 @@ export function Browser({
     ...(!q && {groupId, active: true}),
   });
 
+  const usualProducts = useMemo(
+    () => [...new Set(usual.map(({product}) => product))],
+    [usual],
+  );
   const empty = (
     <View className="gap-3 py-6">
       <Text tone="muted" className="text-center">
@@ -77,7 +81,8 @@ export function Browser({
   );
   const list = asUsual
     ? {
-        items: [...new Set(usual.map(({product}) => product))],
+        items: usualProducts,
+        skeleton: false,
         empty: null,
         header: (
           <Button

@@ -5,12 +5,12 @@ import type {Portion} from '@stockslip/core/drafts/portions';
 import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
 import {isZero, sum} from '@stockslip/core/numbers/decimal';
 import {basePack, findUnit} from '@stockslip/core/records/packs';
-import {createContext, memo, useContext} from 'react';
+import {memo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Icon} from '../../../components/basics/Icon';
 import {OnTint, Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
-import {Stepper} from '../../../components/inputs/Stepper';
 import {useFormat} from '../../../hooks/useFormat';
 import {InactiveBadge} from '../../../parts/records/InactiveBadge';
 import {joinNotes} from '../../../parts/records/joinNotes';
@@ -20,10 +20,8 @@ import {classes} from '../../../theme/classes';
 import {StockLeft} from '../goods/StockNote';
 import {useLineTerms} from '../goods/useLineTerms';
 import {useLinesOf, type Terms} from './draftParts';
+import {LineStepper} from './LineStepper';
 import type {Picking} from './usePicking';
-
-/** The id of the product that the keypad is for. */
-export const PickedProduct = createContext<string | undefined>(undefined);
 
 interface Props {
   product: StockedProduct;
@@ -31,52 +29,47 @@ interface Props {
   usual?: readonly Portion[];
   unit: string;
   terms: Terms;
-  pricing?: Pricing;
+  pricing: Pricing;
   picking: Picking;
 }
 
-export function ProductRow(props: Props) {
-  const picked = useContext(PickedProduct) === props.product.id;
-  return <Row {...props} picked={picked} />;
-}
-
-const Row = memo(function Row({
+export const ProductRow = memo(function ProductRow({
   product,
   usual,
   unit,
   terms,
   pricing,
   picking,
-  picked,
-}: Props & {picked: boolean}) {
+}: Props) {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
   const termsOf = useLineTerms(terms.type);
   const lines = useLinesOf(product.id);
+  const picked = useSyncExternalStore(
+    picking.subscribe,
+    () => picking.picked()?.product.id === product.id,
+  );
   const {name} = product;
   const [first, ...others] = lines;
 
   const pack = findUnit(product, unit) ?? basePack(product);
   const portions = usual ?? [{product, pack, qty: '1'}];
-  const seed = {id: product.id, product, unit, qty: portions[0]?.qty};
-  const shown = first ?? (pricing && seededLine(terms, seed, pricing));
-  const add = () => picking.add(portions);
-  const pick = (line?: GoodsLine) =>
-    line ? picking.pick(product, line.id) : add();
+  const seed = {id: product.id, product, unit, qty: usual?.[0]?.qty};
+  const shown = first ?? seededLine(terms, seed, pricing);
+  const lineId = first?.id;
 
-  const stepper = (line?: GoodsLine, label = name) => (
-    <Stepper
+  const stepper = ({id, qty}: GoodsLine, label = name) => (
+    <LineStepper
       label={label}
-      value={format.qty(line?.qty ?? '0')}
-      canDecrease={Boolean(line)}
-      onDecrease={() => line && picking.step(product, line.id, -1)}
-      onIncrease={() => (line ? picking.step(product, line.id, 1) : add())}
-      onPressValue={() => pick(line)}
+      product={product}
+      lineId={id}
+      qty={qty}
+      picking={picking}
     />
   );
-  const unpriced = shown && isPriced(terms.type) && isZero(shown.price);
+  const unpriced = isPriced(terms.type) && isZero(shown.price);
 
   return (
     <View
@@ -107,14 +100,16 @@ const Row = memo(function Row({
           )}
         </View>
         <Tap
-          aria-label={t(first ? 'quick.change' : 'quick.add', {name})}
-          onPress={() => pick(first)}
+          aria-label={t(lineId ? 'quick.change' : 'quick.add', {name})}
+          onPress={() =>
+            lineId ? picking.pick(product, lineId) : picking.add(portions)
+          }
           className="absolute inset-0 rounded-control active:bg-raised/50"
         />
         <View pointerEvents="box-none" className="flex-row items-center gap-2">
           <View pointerEvents="none" className="flex-1">
             <Text variant="caption" tone={unpriced ? 'caution' : 'ink'}>
-              {shown ? termsOf(shown) : unit}
+              {termsOf(shown)}
             </Text>
             <StockLeft
               type={terms.type}
@@ -123,7 +118,16 @@ const Row = memo(function Row({
               units={unitsByProduct(lines).get(product.id)?.toString()}
             />
           </View>
-          {stepper(first)}
+          {first ? (
+            stepper(first)
+          ) : (
+            <View
+              pointerEvents="none"
+              className="h-11 w-11 items-center justify-center rounded-control bg-raised"
+            >
+              <Icon name="add" tone="accent" />
+            </View>
+          )}
         </View>
         {others.map(line => (
           <View

@@ -26,21 +26,19 @@ interface Props {
 
 const PRICED_BY = CATALOGUE_TABLES.filter(table => table !== 'stock');
 
-/** Gives a product's pricing, or undefined until it has been read. */
-function usePricingOf(terms: Terms, products: readonly StockedProduct[] = []) {
-  'use memo';
+/** The products come together with their pricing, so that no row is drawn without a price. */
+function usePriced(terms: Terms, products?: readonly StockedProduct[]) {
   const dispatch = useAppDispatch();
-  const wanted = products.map(({id}) => id).join();
   const read = useCallback(
     async (catalogue: Catalogue) => {
-      const ids = wanted ? wanted.split(',') : [];
-      return {ids, pricing: await dispatch(pricingFor(terms, ids, catalogue))};
+      if (!products) return undefined;
+      const ids = products.map(({id}) => id);
+      const pricing = await dispatch(pricingFor(terms, ids, catalogue));
+      return {products, pricing};
     },
-    [dispatch, terms, wanted],
+    [dispatch, terms, products],
   );
-  const {data} = useLiveRead(PRICED_BY, read);
-  const known = new Set(data?.ids);
-  return (id: string) => (known.has(id) ? data?.pricing : undefined);
+  return useLiveRead(PRICED_BY, read);
 }
 
 export function ProductRows({
@@ -52,18 +50,21 @@ export function ProductRows({
 }: Props) {
   'use memo';
   const terms = useTerms();
-  const pricingOf = usePricingOf(terms, list.items);
+  const {data, error, stale} = usePriced(terms, list.items);
   const theirs = groupBy(usual, ({product}) => product.id);
 
   return (
     <PagedList
       {...list}
+      items={data?.products}
+      error={list.error ?? error}
+      stale={list.stale || stale}
       joined
-      drawDistance={160}
+      drawDistance={100}
       keyOf={product => product.id}
       renderItem={product => {
         const portions = theirs.get(product.id);
-        return (
+        return !data ? null : (
           <ProductRow
             product={product}
             usual={asUsual ? portions : undefined}
@@ -74,7 +75,7 @@ export function ProductRows({
               }).unit
             }
             terms={terms}
-            pricing={pricingOf(product.id)}
+            pricing={data.pricing}
             picking={picking}
           />
         );

@@ -1,59 +1,39 @@
-import {unitsOf} from '@stockslip/core/records/packs';
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
-import {Chip} from '../../../components/choices/Chip';
-import {ChipRow} from '../../../components/choices/ChipRow';
 import {useFormat} from '../../../hooks/useFormat';
 import {useWide} from '../../../hooks/useLayout';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {asTyped} from '../keypad/keys';
 import {NumberPad} from '../keypad/NumberPad';
-import {useLinesOf} from './draftParts';
 import {typedQty} from './typedQty';
-import type {Picked, Picking} from './usePicking';
+import {UnitChips} from './UnitChips';
+import type {Picking} from './usePicking';
 
 interface Props {
-  picked: Picked;
   picking: Picking;
   /** Enter was pressed in a wide window's field. */
   onEnter: (text: string) => void;
 }
 
 /** Sets the quantity and unit of the line that was last tapped. Each key counts at once. */
-export function QtyPad({picked, picking, onEnter}: Props) {
+export function QtyPad({picking, onEnter}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {decimalSign} = useFormat();
-  const {packLabel, unitOf} = useStockText();
+  const {unitOf} = useStockText();
   const wide = useWide();
+  const picked = useSyncExternalStore(picking.subscribe, picking.picked);
+  if (!picked) return wide && <Text tone="muted">{t('quick.hint')}</Text>;
+
   const {product, line} = picked;
-  const lines = useLinesOf(product.id);
+  const {unit} = line;
   const text = picked.text ?? asTyped(line.qty).replace('.', decimalSign);
   const qty = typedQty(text, decimalSign);
-  const units = unitsOf(product);
-  const spare = units.find(({unit}) => !lines.some(one => one.unit === unit));
-
-  const chips = units.length > 1 && (
-    <>
-      {units.map(pack => (
-        <Chip
-          key={pack.unit}
-          label={packLabel(pack)}
-          selected={pack.unit === line.unit}
-          onPress={() => picking.chooseUnit(pack)}
-        />
-      ))}
-      {spare && lines.length > 0 && (
-        <Chip
-          label={spare.unit}
-          accessibleName={t('quick.addUnit', {unit: spare.unit})}
-          icon="add"
-          onPress={() => picking.add([{product, pack: spare, qty: '1'}])}
-        />
-      )}
-    </>
+  const chips = product.packs.length > 0 && (
+    <UnitChips product={product} unit={unit} picking={picking} />
   );
 
   if (!wide)
@@ -64,21 +44,9 @@ export function QtyPad({picked, picking, onEnter}: Props) {
             {product.name}
           </Text>
           <Text variant="heading" tone="accent">
-            {chips
-              ? text || '0'
-              : `${text || '0'} ${unitOf(qty ?? '0', line.unit)}`}
+            {`${text || '0'} ${chips ? '' : unitOf(qty ?? '0', unit)}`}
           </Text>
-          {chips && (
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-              className="-mr-4 max-w-[66%] grow-0"
-              contentContainerClassName="gap-1.5 pr-4"
-            >
-              {chips}
-            </ScrollView>
-          )}
+          {chips}
         </View>
         <NumberPad flat onKey={picking.press} />
       </View>
@@ -91,7 +59,7 @@ export function QtyPad({picked, picking, onEnter}: Props) {
       </Text>
       <KeypadFields
         // A new field takes the focus, with its figure selected.
-        key={`${line.id} ${line.unit} ${line.qty}`}
+        key={picked.turn}
         fields={[
           {
             label: t('editor.fields.qty'),
@@ -104,7 +72,7 @@ export function QtyPad({picked, picking, onEnter}: Props) {
           },
         ]}
       />
-      {chips && <ChipRow label={t('editor.fields.unit')}>{chips}</ChipRow>}
+      {chips}
       <NumberPad onKey={picking.press} />
     </View>
   );

@@ -1,8 +1,7 @@
 import type {Product} from '@stockslip/core/records/schemas';
-import {useRef} from 'react';
+import {useRef, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View, type TextInput} from 'react-native';
-import {Text} from '../../../components/basics/Text';
 import {useCramped} from '../../../components/basics/useTextRoom';
 import type {Action} from '../../../components/buttons/action';
 import {Button} from '../../../components/buttons/Button';
@@ -17,7 +16,6 @@ import {TotalBar} from '../checkout/TotalBar';
 import {useAddProduct} from '../goods/useAddProduct';
 import {splitScan} from '../grid/typing/scanInCell';
 import {Browser} from './Browser';
-import {PickedProduct} from './ProductRow';
 import {QtyPad} from './QtyPad';
 import type {Start} from './quickContext';
 import {usePicking} from './usePicking';
@@ -40,7 +38,11 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
   const cramped = useCramped();
   const catalogue = useCatalogue();
   const adding = useAddProduct();
-  const {picked, lastChosen, picking} = usePicking(adding);
+  const {lastChosen, picking} = usePicking(adding);
+  const crowded = useSyncExternalStore(
+    picking.subscribe,
+    () => cramped && picking.picked() !== undefined,
+  );
   const searchField = useRef<TextInput>(null);
 
   const scan = useStableHandler((code: string) => {
@@ -70,9 +72,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
       then?.();
     });
 
-  const pad = picked && (
-    <QtyPad picked={picked} picking={picking} onEnter={enter} />
-  );
+  const pad = <QtyPad picking={picking} onEnter={enter} />;
   const total = <TotalBar withPayment={false} />;
   const buttons = (
     <ButtonRow>
@@ -83,17 +83,15 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
 
   return (
     <View className={wide ? 'flex-1 flex-row' : 'flex-1'}>
-      <PickedProduct value={picked?.product.id}>
-        <Browser
-          start={start}
-          usual={usual}
-          lastChosen={lastChosen}
-          picking={picking}
-          searchField={searchField}
-          onScan={scan}
-          onCreate={create}
-        />
-      </PickedProduct>
+      <Browser
+        start={start}
+        usual={usual}
+        lastChosen={lastChosen}
+        picking={picking}
+        searchField={searchField}
+        onScan={scan}
+        onCreate={create}
+      />
       {wide ? (
         <View className="w-72 gap-3 border-l border-line px-4 pb-4">
           <ScrollView
@@ -101,7 +99,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
             className="flex-1"
             tabIndex={0}
           >
-            {pad || <Text tone="muted">{t('quick.hint')}</Text>}
+            {pad}
           </ScrollView>
           {total}
           {buttons}
@@ -112,7 +110,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <View className="shrink grow-[9]">{total}</View>
             {/* Large text leaves no room for the list, the keypad and these. */}
-            {!(cramped && pad) && <View className="grow">{buttons}</View>}
+            {!crowded && <View className="grow">{buttons}</View>}
           </View>
         </View>
       )}

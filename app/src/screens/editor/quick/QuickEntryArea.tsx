@@ -11,6 +11,7 @@ import {useUsual} from './useUsual';
 
 interface Props {
   post: Action;
+  onBrowsing?: (browsing: boolean) => void;
   /** The editor's own lines, with the ways in to quick entry. */
   children: ReactNode;
 }
@@ -24,7 +25,7 @@ function useJustChosen() {
   return lines.length === chosen.lines || lines.length === 0;
 }
 
-export function QuickEntryArea({post, children}: Props) {
+export function QuickEntryArea({post, onBrowsing, children}: Props) {
   'use memo';
   const {t} = useTranslation();
   const contents = useContext(ContentsContext);
@@ -36,8 +37,14 @@ export function QuickEntryArea({post, children}: Props) {
     contents: typeof contents;
   }>();
 
-  const open = useStableHandler((start: Start) => setOpened({start, contents}));
-  const close = useStableHandler(() => setOpened(undefined));
+  const open = useStableHandler((start: Start) => {
+    setOpened({start, contents});
+    onBrowsing?.(true);
+  });
+  const close = useStableHandler(() => {
+    setOpened(undefined);
+    onBrowsing?.(false);
+  });
   const available = takesQuickEntry(draft);
   const offered = usual.length > 0 && justChosen ? usual : undefined;
   const ways = useMemo(

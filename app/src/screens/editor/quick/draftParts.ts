@@ -1,9 +1,12 @@
 import {groupBy} from '@stockslip/core/collections/groups';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {oncePerLine} from '@stockslip/core/drafts/oncePerLine';
+import {unitsOf} from '@stockslip/core/records/packs';
+import type {Product} from '@stockslip/core/records/schemas';
 import {shallowEqual} from 'react-redux';
 import {selectDraft} from '../../../features/drafts/selectors';
 import {useAppSelector} from '../../../store/hooks';
+import type {RootState} from '../../../store/types';
 import {useEditorTools} from '../editorContext';
 
 // Each of these redraws its component only for its own part of the draft, so a tap draws one row.
@@ -14,12 +17,26 @@ const byProduct = oncePerLine((lines: GoodsLine[]) =>
   groupBy(lines, line => line.productId),
 );
 
+const linesOf = (state: RootState, draftId: string, productId: string) =>
+  byProduct(selectDraft(state, draftId)?.lines ?? NO_LINES).get(productId) ??
+  NO_LINES;
+
 export function useLinesOf(productId: string) {
   const {draftId} = useEditorTools();
+  return useAppSelector(
+    state => linesOf(state, draftId, productId),
+    shallowEqual,
+  );
+}
+
+/** A unit of the product, other than that one, in which the draft has no line. */
+export function useSpareUnit(product: Product, other: string) {
+  const {draftId} = useEditorTools();
   return useAppSelector(state => {
-    const lines = selectDraft(state, draftId)?.lines ?? NO_LINES;
-    return byProduct(lines).get(productId) ?? NO_LINES;
-  }, shallowEqual);
+    const lines = linesOf(state, draftId, product.id);
+    const taken = [other, ...lines.map(({unit}) => unit)];
+    return unitsOf(product).find(({unit}) => !taken.includes(unit))?.unit;
+  });
 }
 
 export type Terms = ReturnType<typeof useTerms>;

@@ -31,7 +31,9 @@ import {useRemoveLine} from '../useRemoveLine';
 import {typedQty} from './typedQty';
 
 /** The line that the keypad is for. */
-export interface Picked {
+interface Picked {
+  /** Goes up each time that typing begins afresh. */
+  turn: number;
   product: Product;
   /** As it was before the first key. */
   line: GoodsLine;
@@ -53,12 +55,16 @@ export function usePicking(adding: Adding) {
   const remove = useRemoveLine();
   const {draftId, type, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
-  const [picked, setPicked] = useState<Picked>();
   const [lastChosen, setLastChosen] = useState<string>();
   const latest = useRef<Picked>(undefined);
+  const [listeners] = useState(() => new Set<() => void>());
   const queue = useRef<Promise<unknown>>(Promise.resolve());
 
-  const show = (next?: Picked) => setPicked((latest.current = next));
+  // Kept outside React, so that the keypad and the row are drawn with the draft, and nothing else is.
+  function show(next?: Picked) {
+    latest.current = next;
+    for (const listener of listeners) listener();
+  }
   const lineAt = (id?: string) =>
     readDraft()?.lines.find(line => line.id === id);
   const withLine = (draft: Draft, {draft: before, line}: Picked) =>
@@ -70,7 +76,8 @@ export function usePicking(adding: Adding) {
     // The keypad takes the place of the phone's keyboard.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     const [draft, line] = [readDraft(), lineAt(lineId)];
-    show(draft && line && {product, line, draft});
+    const turn = (latest.current?.turn ?? 0) + 1;
+    show(draft && line && {product, line, draft, turn});
   }
 
   function write(text: string) {
@@ -157,7 +164,12 @@ export function usePicking(adding: Adding) {
     typeIn,
     leave,
     inTurn,
+    picked: () => latest.current,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   }));
 
-  return {picked, lastChosen, picking};
+  return {lastChosen, picking};
 }

@@ -1,5 +1,6 @@
 import {activity} from './en/activity';
 import {auth} from './en/auth';
+import {bills} from './en/bills';
 import {browser} from './en/browser';
 import {bulk} from './en/bulk';
 import {checkout} from './en/checkout';
@@ -39,6 +40,7 @@ import {warnings} from './en/warnings';
 export const en = {
   activity,
   auth,
+  bills,
   browser,
   bulk,
   checkout,

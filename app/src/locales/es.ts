@@ -1,5 +1,6 @@
 import {activity} from './es/activity';
 import {auth} from './es/auth';
+import {bills} from './es/bills';
 import {browser} from './es/browser';
 import {bulk} from './es/bulk';
 import {checkout} from './es/checkout';
@@ -39,6 +40,7 @@ import {warnings} from './es/warnings';
 export const es = {
   activity,
   auth,
+  bills,
   browser,
   bulk,
   checkout,

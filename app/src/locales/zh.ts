@@ -1,5 +1,6 @@
 import {activity} from './zh/activity';
 import {auth} from './zh/auth';
+import {bills} from './zh/bills';
 import {browser} from './zh/browser';
 import {bulk} from './zh/bulk';
 import {checkout} from './zh/checkout';
@@ -39,6 +40,7 @@ import {warnings} from './zh/warnings';
 export const zh = {
   activity,
   auth,
+  bills,
   browser,
   bulk,
   checkout,

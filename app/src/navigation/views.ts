@@ -1,4 +1,5 @@
 import {TOPICS} from '@stockslip/core/activity/events';
+import {STANDINGS} from '@stockslip/core/bills/bill';
 import {day, id, TEXT_LIMITS} from '@stockslip/core/checks/fields';
 import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
@@ -27,6 +28,7 @@ export const views = {
     to: day,
     partnerId: id,
     status: z.enum(DOCUMENT_STATUSES),
+    standing: z.enum(['unpaid', ...STANDINGS]),
     ...sortQuery(listSorts.documents),
     open: id,
   }),

@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {ZERO} from '@stockslip/core/numbers/decimal';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {NO_WARNINGS} from '@stockslip/core/warnings/warnings';
 import {api, pages, query} from './api';
@@ -22,12 +23,10 @@ export function useWarningCounts() {
   return {...counts, total, known: data !== undefined};
 }
 
-/** The part of a customer's debt that is past their credit days, if there is any. */
-export function useOverdue({id, creditDays, receivable}: Partner) {
+/** The part of a customer's debt that is past its due date, if there is any. */
+export function useOverdue({id, receivable = '0'}: Partner) {
   const {currentData} = warningsApi.useFirstWarningsQuery(
-    receivable && creditDays !== null
-      ? {query: {kind: 'overdue', partnerId: id}}
-      : skipToken,
+    ZERO.lt(receivable) ? {query: {kind: 'overdue', partnerId: id}} : skipToken,
   );
   return currentData?.items.find(({refId}) => refId === id)?.figure;
 }

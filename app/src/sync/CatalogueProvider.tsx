@@ -1,3 +1,4 @@
+import {canPost} from '@stockslip/core/roles/permissions';
 import {useEffect, useState, type ReactNode} from 'react';
 import {entryConfigsReceived} from '../features/entryConfig/entryConfigSlice';
 import {
@@ -9,6 +10,7 @@ import {request} from '../services/api';
 import {asFailure} from '../services/failure';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import type {AppThunk} from '../store/types';
+import {keepBills} from './billsPuller';
 import {createCatalogue} from './catalogue';
 import {keepFresh} from './keepFresh';
 import {createPuller} from './puller';
@@ -49,6 +51,18 @@ const openCopy =
       onFailure,
     });
 
+    const stopKeepingBills = keepBills({
+      catalogue,
+      puller,
+      isWanted: () =>
+        canPost(selectSession(getState())?.staff.roles ?? [], 'receipt'),
+      async fetchBills(ids) {
+        const query = {partnerIds: ids.join()};
+        return (await dispatch(request('listBillsToKeep', {query}))).items;
+      },
+      onFailure,
+    });
+
     let closed = false;
     let stopRefreshing: (() => void) | undefined;
     void puller.load().then(() => {
@@ -60,6 +74,7 @@ const openCopy =
     async function close() {
       closed = true;
       puller.stop();
+      stopKeepingBills();
       usuals.stop();
       stopRefreshing?.();
       // The copy is erased on sign-out or a switch of company, since the phone would no longer hear that a role was taken away.

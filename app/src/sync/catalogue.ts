@@ -1,6 +1,9 @@
+import type {PartnersBills} from '@stockslip/core/api/bills';
 import type {Changes} from '@stockslip/core/api/sync';
 import type {UsualsPage} from '@stockslip/core/api/usuals';
+import type {Side} from '@stockslip/core/documents/types';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
+import {readBills, readOutdatedBills, writeBills, type Outdated} from './bills';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
 import {productsCalled} from './productsCalled';
@@ -118,6 +121,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     store: (records: Partial<CatalogueRecords>) =>
       write(writeRecords(records), tablesIn(records)),
     storeUsuals: (page: UsualsPage) => write(writeUsuals(page), []),
+    storeBills: (asked: Outdated[], items: PartnersBills[]) =>
+      write(writeBills(asked, items), []),
     erase: () => write(eraseAll, CATALOGUE_TABLES),
 
     lists: () => lists,
@@ -133,6 +138,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
+    bills: (partnerId: string, side: Side) => readBills(db, partnerId, side),
+    outdatedBills: () => readOutdatedBills(db),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
     specialPrices: ({partnerId, productIds}: Omit<PricesWanted, 'type'>) =>
       readSpecialPrices(db, partnerId, productIds),

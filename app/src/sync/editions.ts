@@ -9,6 +9,7 @@ export const eraseAll: SqlStatement[] = [
   ...RECORD_TABLES,
   'progress',
   'memos',
+  'open_bills',
 ].map(table => ({sql: `delete from ${table}`}));
 
 const beginEdition = {

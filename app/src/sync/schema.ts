@@ -5,6 +5,9 @@ import type {Sqlite, SqliteDatabase} from '../devices/sqlite';
 export const KEYS_OUTDATED = 'keysOutdated';
 const OUTDATE_KEYS = `insert or replace into memos select '${KEYS_OUTDATED}', '{}' from progress`;
 
+const hasDebt = (record: string) =>
+  `(cast(${record} ->> 'receivable' as real) > 0 or cast(${record} ->> 'payable' as real) > 0)`;
+
 /**
  * Each row keeps its record as the server's JSON, so decimals stay text. The
  * other columns only find and order rows; quantities there are in thousandths.
@@ -100,6 +103,19 @@ const MIGRATIONS = [
     `alter table last_prices add date text`,
     // An older app was sent the price lists and dropped them.
     `update progress set cursor = ''`,
+  ],
+  [
+    // A partner's open bills change only together with their record, which then counts them as outdated.
+    `create table open_bills (
+       partner_id text primary key, outdated integer not null default 1,
+       record text not null default '[]') without rowid`,
+    `create index outdated_bills on open_bills (partner_id) where outdated > 0`,
+    `insert into open_bills (partner_id) select id from partners where ${hasDebt('record')}`,
+    `create trigger outdate_bills after insert on partners begin
+       update open_bills set outdated = outdated + 1 where partner_id = new.id;
+       insert into open_bills (partner_id) select new.id
+       where ${hasDebt('new.record')} and new.id not in (select partner_id from open_bills);
+     end`,
   ],
 ];
 

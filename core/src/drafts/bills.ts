@@ -1,11 +1,14 @@
 import {MOST_NAMED, type OpenBill} from '../bills/bill';
 import type {BookRefusals} from '../books/refusals';
-import {documentTypes} from '../documents/types';
+import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, isZero, min, ZERO} from '../numbers/decimal';
 import type {Draft, TickedBill} from './draft';
 import {priceDraft} from './figures';
 import {putMoneyLine} from './lines';
 import {nextMoneyLine, settlingLines} from './settling';
+
+export const settlingTypeOf = (bill: DocumentType): DocumentType =>
+  documentTypes[bill].side === 'receivable' ? 'receipt' : 'payment';
 
 export const canNameBills = ({type, refund, partner}: Draft) =>
   documentTypes[type].line === 'settled' && !refund && partner !== null;

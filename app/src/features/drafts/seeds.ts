@@ -7,6 +7,7 @@ import {
   documentTypes,
   type DocumentType,
 } from '@stockslip/core/documents/types';
+import {settlingTypeOf, tickBills} from '@stockslip/core/drafts/bills';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {inCurrentUnits} from '@stockslip/core/drafts/currentUnits';
 import {withoutDeactivatedPlaces} from '@stockslip/core/drafts/deactivated';
@@ -39,6 +40,7 @@ import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {selectSession} from '../session/selectors';
 import {localBookQuantities} from './countBooks';
 import {withCurrentNames} from './names';
+import {newLineId} from './newLineId';
 import {pricingFor, ratedRecordsOf} from './repricing';
 import {selectDraftOwner} from './selectors';
 
@@ -59,7 +61,11 @@ interface CardSeed {
 
 /** What a new draft starts from. */
 export type DraftSeed =
-  FreshSeed | CardSeed | {copyOf: PostedDocument} | {returnOf: DocumentSummary};
+  | FreshSeed
+  | CardSeed
+  | {copyOf: PostedDocument}
+  | {returnOf: DocumentSummary}
+  | {settle: DocumentSummary};
 
 type DraftThunk = AppThunk<Promise<Draft>>;
 
@@ -182,10 +188,22 @@ const forCard =
     };
   };
 
+/** A receipt or payment for what is open of a bill. */
+const settling =
+  (bill: DocumentSummary, catalogue: Catalogue): DraftThunk =>
+  async dispatch => {
+    const {id, partnerId, partnerName, open = '0'} = bill;
+    const partner = partnerId ? {id: partnerId, name: partnerName ?? ''} : null;
+    const type = settlingTypeOf(bill.type);
+    const draft = await dispatch(fresh({type, partner}, catalogue));
+    return tickBills(draft, [{...bill, documentId: id, open}], newLineId());
+  };
+
 function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
   if ('card' in seed) return forCard(seed, catalogue);
+  if ('settle' in seed) return settling(seed.settle, catalogue);
   return fresh(seed, catalogue);
 }
 

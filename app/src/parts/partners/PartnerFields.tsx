@@ -15,6 +15,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
 import {OpeningFigures} from '../records/OpeningFigures';
 import {FormTaxRateField} from '../tax/TaxRateField';
+import {OpeningDateField} from './OpeningDateField';
 import type {PartnerControl, ShowsTerm} from './usePartnerForm';
 
 interface Props {
@@ -179,6 +180,7 @@ export function TermsFields({control, shows}: Props & {shows: ShowsTerm}) {
             />
           )}
         </OpeningFigures>
+        <OpeningDateField control={control} />
       </Section>
     </>
   );

@@ -1,6 +1,10 @@
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
-import {SIDE_OF, tradesAs} from '@stockslip/core/records/partners';
+import {
+  SIDE_OF,
+  tradesAs,
+  type TradeKind,
+} from '@stockslip/core/records/partners';
 import type {Partner} from '@stockslip/core/records/schemas';
 
 export interface Balance {
@@ -10,9 +14,13 @@ export interface Balance {
   state: 'owed' | 'credit' | 'settled';
 }
 
-/** The balances that this user may see: those of the partner's kind, and any left from another. */
+/** The balances that this user may see: those of the partner's kind first, and any left from another. */
 export function balancesOf(partner: Partner): Balance[] {
-  return (['customer', 'supplier'] as const).flatMap(kind => {
+  const kinds: TradeKind[] =
+    partner.kind === 'supplier'
+      ? ['supplier', 'customer']
+      : ['customer', 'supplier'];
+  return kinds.flatMap(kind => {
     const side = SIDE_OF[kind];
     const figure = partner[side];
     if (figure === undefined) return [];

@@ -54,6 +54,7 @@ export function usePartnerForm(
     creditLimit: partner.creditLimit ?? null,
     openingReceivable: moneyAsTyped(partner.openingReceivable),
     openingPayable: moneyAsTyped(partner.openingPayable),
+    openingDate: partner.openingDate ?? null,
   };
 
   // A figure that is stored stays in view whatever the kind, so that it can be put right.

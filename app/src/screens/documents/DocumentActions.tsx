@@ -1,6 +1,8 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import {settlingTypeOf} from '@stockslip/core/drafts/bills';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
 import {mayPost} from '@stockslip/core/roles/ownPlaces';
+import {isZero} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -38,7 +40,7 @@ function ActionTile({label, icon, destructive, onPress}: Action) {
 
 export function DocumentActions({document}: {document: PostedDocument}) {
   const {t} = useTranslation();
-  const {can} = usePermissions();
+  const {can, canPost} = usePermissions();
   const {staff} = useSession();
   const navigation = useAppNavigation();
   const {start} = useStartDocument();
@@ -47,9 +49,20 @@ export function DocumentActions({document}: {document: PostedDocument}) {
 
   const {id, accountId, cashCount} = document;
 
-  if (!mayPost(staff, document)) return null;
+  const settling = settlingTypeOf(document.type);
+  const settle = !isZero(document.open ?? '0') && canPost(settling) && (
+    <ActionTile
+      label={t(settling === 'receipt' ? 'bills.collect' : 'bills.pay')}
+      icon="cash-outline"
+      onPress={() => start({settle: document})}
+    />
+  );
+
+  if (!mayPost(staff, document))
+    return settle && <View className="flex-row">{settle}</View>;
   return (
     <View className="flex-row gap-2">
+      {settle}
       {!cashCount && (
         <ActionTile
           label={t('documents.copy')}

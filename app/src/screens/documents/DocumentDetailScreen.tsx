@@ -14,6 +14,7 @@ import {DocumentFacts} from './DocumentFacts';
 import {DocumentHead} from './DocumentHead';
 import {LineRow} from './LineRow';
 import {LinkedDocuments} from './LinkedDocuments';
+import {Settlements} from './Settlements';
 
 export function DocumentDetailScreen({
   route,
@@ -68,6 +69,7 @@ export function DocumentDetailScreen({
                 <CostRiseNotice document={document} />
               )}
               <DocumentActions document={document} />
+              <Settlements document={document} />
               {!document.cashCount && (
                 <Section
                   title={t('documents.lines', {count: document.lines.length})}

@@ -1,5 +1,6 @@
 import {byProduct} from '@stockslip/core/documents/byProduct';
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import {isZero} from '@stockslip/core/numbers/decimal';
 import type {TotalRow} from '@stockslip/core/slips/content';
 import {taxRowsOf} from '@stockslip/core/slips/taxRows';
 import {
@@ -19,6 +20,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
 import {CashCountRows} from '../../parts/cash/CashCountRows';
+import {useBillText} from '../../parts/bills/useBillText';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {useWording} from '../../printing/useWording';
 
@@ -30,7 +32,9 @@ export function DocumentHead({document}: {document: PostedDocument}) {
   const navigation = useAppNavigation();
   const {type, status, partnerId, partnerName, refund, voidReason} = document;
   const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
-  const {reference, dueDate} = document;
+  const {reference, open = '0'} = document;
+  const dueDate = document.dueDate ?? document.payBy;
+  const standing = useBillText().standingOfDocument(document);
   const destination = toWarehouseName ?? toAccountName;
   const voided = t('documents.voidedBy', {name: document.voidedByName ?? ''});
   // On screen "Owed now" would be taken for today's balance, so the balances are left out.
@@ -61,6 +65,7 @@ export function DocumentHead({document}: {document: PostedDocument}) {
             <Badge
               label={t(`documents.statuses.${status}`)}
               tone={status === 'posted' ? 'good' : 'bad'}
+              {...standing}
             />
           }
         />
@@ -110,6 +115,13 @@ export function DocumentHead({document}: {document: PostedDocument}) {
               value={format.date(dueDate)}
             />
           ) : null}
+          {!isZero(open) && (
+            <DetailRow
+              strong
+              label={t('bills.open')}
+              value={format.money(open)}
+            />
+          )}
           {destination ? (
             <>
               <DetailRow

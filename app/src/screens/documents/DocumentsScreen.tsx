@@ -19,8 +19,10 @@ import {idOf, sortable} from '../../parts/lists/listTable';
 import {useDetail} from '../../parts/lists/useDetail';
 import {useView} from '../../parts/lists/useView';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
+import {BillTotals} from './BillTotals';
 import {DocumentsTable} from './DocumentsTable';
 import {FilterChips} from './FilterChips';
+import {searchOf} from './filters';
 
 const NO_FILTERS = {
   q: '',
@@ -29,6 +31,7 @@ const NO_FILTERS = {
   to: undefined,
   partnerId: undefined,
   status: undefined,
+  standing: undefined,
 };
 
 export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
@@ -40,10 +43,21 @@ export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
   const [creating, setCreating] = useState(false);
   const {q: text = '', type, from, to, partnerId, status, sort, order} = view;
   const q = useDebounced(text).trim() || undefined;
-  const filters = {q, type, from, to, partnerId, status};
+  const filters = {
+    q,
+    type,
+    from,
+    to,
+    partnerId,
+    status,
+    standing: view.standing,
+  };
   const skip = useWaitsWhileCovered(sort !== undefined);
   const pages = usePages(
-    useListDocumentsInfiniteQuery({query: {...filters, sort, order}}, {skip}),
+    useListDocumentsInfiniteQuery(
+      {query: {...searchOf(filters), sort, order}},
+      {skip},
+    ),
   );
 
   const create: Action | false = !onlyReads && {
@@ -104,6 +118,7 @@ export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
       ) : (
         <PagedList
           {...list}
+          header={view.standing && <BillTotals filters={filters} />}
           renderItem={document => <DocumentRow document={document} />}
         />
       )}

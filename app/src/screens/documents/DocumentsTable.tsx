@@ -1,22 +1,25 @@
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {hasField} from '@stockslip/core/documents/types';
+import {isZero} from '@stockslip/core/numbers/decimal';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useTranslation} from 'react-i18next';
 import type {Columns} from '../../components/table/columns';
 import {PagedTable} from '../../components/table/PagedTable';
 import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
+import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
 import {useWaitsWhileCovered} from '../../hooks/useWaitsWhileCovered';
+import {useBillText} from '../../parts/bills/useBillText';
 import {useTypeTotals} from '../../parts/documents/useTypeTotals';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
-import type {DocumentFilters} from './FilterChips';
+import {searchOf, type DocumentFilters} from './filters';
 
 type Props = ListTableProps<DocumentSummary, 'documents'> & {
-  filters: DocumentFilters & {q?: string};
+  filters: DocumentFilters;
 };
 
 type Figures = Pick<DocumentSummary, 'type' | 'tax' | 'paid' | 'total'>;
@@ -32,18 +35,23 @@ export function DocumentsTable({filters, ...list}: Props) {
   const format = useFormat();
   const periodText = usePeriodText();
   const tax = useTax();
+  const {standingOfDocument} = useBillText();
+  const {can} = usePermissions();
   const skip = useWaitsWhileCovered(true);
 
   // Asked apart from the rows, which neither wait for it nor ask again when they are sorted.
   const sums = useListDocumentsInfiniteQuery(
     {
-      query: {...filters, totals: 'true', limit: 1},
+      query: {...searchOf(filters), totals: 'true', limit: 1},
     },
     {skip},
   ).currentData?.pages[0]?.totals;
-  const {only, each} = useTypeTotals(
-    (sums ?? []).filter(({count}) => count > 0),
-  );
+  const standing = (sums ?? []).filter(({count}) => count > 0);
+  const {only, each} = useTypeTotals(standing);
+  const byOpen = filters.standing && filters.standing !== 'paid';
+  const eachOpen = useTypeTotals(
+    standing.map(({type, open = '0'}) => ({type, total: open})),
+  ).each;
   const posted = sums?.reduce((all, {count}) => all + count, 0) ?? 0;
   const voided = sums?.reduce((all, sum) => all + sum.voided, 0) ?? 0;
 
@@ -51,6 +59,8 @@ export function DocumentsTable({filters, ...list}: Props) {
     hasField(figures.type, 'taxIncluded') && format.amount(figures.tax);
   const paidOf = ({type, paid}: Figures) =>
     hasField(type, 'paid') && format.amount(paid);
+  const openOf = ({open}: {open?: string}) =>
+    open && !isZero(open) && format.amount(open);
   const totalOf = (figures: Figures) =>
     hasTotal(figures) && format.amount(figures.total);
 
@@ -99,8 +109,12 @@ export function DocumentsTable({filters, ...list}: Props) {
       key: 'status',
       title: t('documents.filters.status'),
       kind: 'fact',
-      text: ({status}) => t(`documents.statuses.${status}`),
-      tone: document => (isVoided(document) ? 'bad' : 'muted'),
+      text: document =>
+        standingOfDocument(document)?.label ??
+        t(`documents.statuses.${document.status}`),
+      tone: document =>
+        standingOfDocument(document)?.tone ??
+        (isVoided(document) ? 'bad' : 'muted'),
       spare: 1,
     },
     tax.on && {
@@ -128,6 +142,13 @@ export function DocumentsTable({filters, ...list}: Props) {
       tone,
       strong: true,
     },
+    can('seeReceivables') && {
+      key: 'open',
+      title: t('bills.open'),
+      kind: 'figure',
+      text: openOf,
+      spare: byOpen ? undefined : 2,
+    },
   ];
 
   return (
@@ -141,13 +162,16 @@ export function DocumentsTable({filters, ...list}: Props) {
           rows: posted + voided,
           label: t('tables.documents', counted(posted)),
           note: joinNotes(
-            ...each,
+            ...(byOpen
+              ? eachOpen.map(text => t('bills.stillOpen', {text}))
+              : each),
             voided > 0 && t('tables.voidedLeftOut', counted(voided)),
           ),
           figures: only && {
             tax: taxOf(only),
             paid: paidOf(only),
             total: totalOf(only),
+            open: openOf(only),
           },
         }
       }

@@ -1,4 +1,4 @@
-import type {DocumentSearch} from '@stockslip/core/api/documents';
+import {STANDINGS} from '@stockslip/core/bills/bill';
 import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
 import {useState} from 'react';
@@ -12,11 +12,7 @@ import {PartnerPicker} from '../../parts/partners/PartnerPicker';
 import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {usePartner} from '../../sync/useRecords';
 import {DateFilterSheet} from './DateFilterSheet';
-
-export type DocumentFilters = Pick<
-  DocumentSearch,
-  'type' | 'from' | 'to' | 'partnerId' | 'status'
->;
+import type {DocumentFilters} from './filters';
 
 type FilterName = 'dates' | 'partner';
 
@@ -29,9 +25,9 @@ export function FilterChips({filters, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const periodText = usePeriodText();
-  const {canRead} = usePermissions();
+  const {can, canRead} = usePermissions();
   const [open, setOpen] = useState<FilterName>();
-  const {type, from, to, partnerId, status} = filters;
+  const {type, from, to, partnerId, status, standing} = filters;
   const {data: partner} = usePartner(partnerId ?? null);
 
   function datesText() {
@@ -67,6 +63,21 @@ export function FilterChips({filters, onChange}: Props) {
           value={type}
           onChange={value => onChange({type: value})}
         />
+        {can('seeReceivables') && (
+          <ChoiceFilter
+            title={t('bills.filter')}
+            options={(['unpaid', ...STANDINGS] as const).map(value => ({
+              value,
+              label: t(
+                value === 'unpaid'
+                  ? 'bills.unpaid'
+                  : `bills.standings.${value}`,
+              ),
+            }))}
+            value={standing}
+            onChange={value => onChange({standing: value})}
+          />
+        )}
         {chip('dates', datesText())}
         {chip(
           'partner',

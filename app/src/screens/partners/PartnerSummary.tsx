@@ -11,6 +11,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
+import {useReminder} from '../../parts/bills/useReminder';
 import {balancesOf, type Balance} from '../../parts/partners/balances';
 import {partnerIcons} from '../../parts/partners/partnerIcons';
 import {usePartnerText} from '../../parts/partners/usePartnerText';
@@ -48,6 +49,7 @@ export function PartnerSummary({partner}: {partner: Partner}) {
   const {creditDays} = usePartnerText();
   const tax = useTax();
   const overdue = useOverdue(partner);
+  const reminderOf = useReminder();
   const {creditLimit, receivable} = partner;
   const balances = balancesOf(partner);
   const creditLeft =
@@ -73,6 +75,7 @@ export function PartnerSummary({partner}: {partner: Partner}) {
         <Notice
           tone="bad"
           message={t('partners.overdue', {amount: format.money(overdue)})}
+          action={reminderOf(partner)}
         />
       ) : null}
       {balances.some(({side}) => canReadReport(roles, statementOf(side))) && (

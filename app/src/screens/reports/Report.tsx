@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
 import type {ReportView} from '../../navigation/views';
 import {StatementPdfButton} from '../../parts/pdf/PdfButton';
 import {useReportNames} from '../../parts/reports/useReportNames';
@@ -15,11 +16,13 @@ import {reload} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {Dashboard} from './dashboard/Dashboard';
 import {ProfitAndLoss} from './profit/ProfitAndLoss';
+import {reportIcons} from './reportIcons';
 import {StatementButton} from './slips/StatementButton';
 import {useDayEndSlip} from './slips/useDayEndSlip';
 import {ReportTable} from './table/ReportTable';
 import {Toolbar} from './toolbar/Toolbar';
 import {usePeriod} from './toolbar/usePeriod';
+import {UnpaidBills} from './UnpaidBills';
 import {useExportActions} from './useExportActions';
 
 interface Props {
@@ -62,6 +65,23 @@ export function Report({name, view, onChange, children}: Props) {
   };
   const refresh = () => dispatch(reload(['Reports']));
 
+  if (report.needs && !filters[report.needs]) {
+    return (
+      <Screen title={title}>
+        <Toolbar {...toolbar} />
+        <EmptyState
+          icon={reportIcons[name]}
+          title={t(
+            report.side
+              ? `bills.choose.${report.side}`
+              : 'bills.choose.account',
+          )}
+          message={t('bills.choose.hint')}
+        />
+      </Screen>
+    );
+  }
+
   if (isProfit) {
     return (
       <Screen title={title} menu={exports} onRefresh={refresh}>
@@ -97,9 +117,7 @@ export function Report({name, view, onChange, children}: Props) {
       scroll={false}
       span="full"
       footer={
-        statement &&
-        report.needs &&
-        filters[report.needs] && (
+        statement && (
           <ButtonRow>
             <StatementPdfButton
               name={statement}
@@ -123,6 +141,17 @@ export function Report({name, view, onChange, children}: Props) {
         filters={filters}
         sorting={sorting}
         onSort={onChange}
+        lead={
+          statement &&
+          report.side &&
+          filters.partnerId && (
+            <UnpaidBills
+              partnerId={filters.partnerId}
+              side={report.side}
+              to={period.to}
+            />
+          )
+        }
         toolbar={
           <>
             {children}

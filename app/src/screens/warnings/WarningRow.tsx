@@ -1,8 +1,11 @@
 import type {Warning} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {useReminder} from '../../parts/bills/useReminder';
 import {useStockText} from '../../parts/stock/useStockText';
 import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
 
@@ -16,6 +19,7 @@ export function WarningRow({warning, onPress}: Props) {
   const limitText = useLimitText();
   const format = useFormat();
   const {unitOf} = useStockText();
+  const reminderOf = useReminder();
   const {kind, figure, limit} = warning;
   const {icon, tone} = warningLooks[kind];
   const row = {
@@ -40,13 +44,21 @@ export function WarningRow({warning, onPress}: Props) {
     );
 
   return kind === 'overdue' ? (
-    <ListRow
-      {...row}
-      subtitle={t('warnings.unpaid', {
-        count: Number(limit),
-        amount: format.money(figure),
-      })}
-    />
+    <Card flush>
+      <ListRow
+        bare
+        {...row}
+        subtitle={t('warnings.unpaid', {
+          count: Number(limit),
+          amount: format.money(figure),
+        })}
+      />
+      <Button
+        {...reminderOf({id: warning.refId, name: warning.name})}
+        variant="secondary"
+        className="mx-3.5 mb-3.5"
+      />
+    </Card>
   ) : (
     <ListRow
       {...row}

@@ -7,6 +7,7 @@ import {PagedTable} from '../../components/table/PagedTable';
 import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
+import {useReminder} from '../../parts/bills/useReminder';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {usePeriodText} from '../../parts/reports/usePeriodText';
 import {useStockText} from '../../parts/stock/useStockText';
@@ -26,6 +27,7 @@ export function WarningsTable({kind: shown, ...list}: Props) {
   const periodText = usePeriodText();
   const limitText = useLimitText();
   const {withUnit} = useStockText();
+  const reminderOf = useReminder();
   const {timeZone} = useSession().company;
   const count = useWarningCounts()[shown ?? 'total'];
   const overdue = useListWarningsInfiniteQuery({
@@ -82,6 +84,9 @@ export function WarningsTable({kind: shown, ...list}: Props) {
       {...list}
       label={t('common.places.Warnings')}
       columns={columns}
+      actionsOf={({kind, refId, name}) =>
+        kind === 'overdue' ? [reminderOf({id: refId, name})] : []
+      }
       filteredBy={{shown}}
       totals={{
         rows: count,

@@ -3,12 +3,14 @@ import type {MoneyLine} from '@stockslip/core/drafts/draft';
 import {nextMoneyLine} from '@stockslip/core/drafts/settling';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {Button} from '../../../components/buttons/Button';
 import {newLineId} from '../../../features/drafts/newLineId';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTax} from '../../../hooks/useTax';
 import {usePartner} from '../../../sync/useRecords';
+import {BillsToSettle} from '../bills/BillsToSettle';
 import {useEditor} from '../editorContext';
 import {MoneyLineSheet} from '../money/MoneyLineSheet';
 import {purposeOf} from '../money/purpose';
@@ -30,7 +32,7 @@ export function MoneyGrid({commands}: GridProps) {
   const format = useFormat();
   const tax = useTax();
   const lineErrorText = useLineErrorText();
-  const {draft, inlineErrors} = useEditor();
+  const {draft, inlineErrors, edit} = useEditor();
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
   const rules = useMoneyRules(setOpened);
@@ -119,6 +121,12 @@ export function MoneyGrid({commands}: GridProps) {
             }
             className="mx-3 mb-3 self-start"
           />
+          <ScrollView className="flex-1" contentContainerClassName="px-3 pb-3">
+            <BillsToSettle
+              room={12}
+              edit={change => grid.after(async () => edit(change))}
+            />
+          </ScrollView>
         </GridTable>
       </GridFrame>
       {opened && (

@@ -12,6 +12,7 @@ import {useTax} from '../../../hooks/useTax';
 import {documentLooks} from '../../../parts/documents/documentLooks';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {usePartner} from '../../../sync/useRecords';
+import {BillsToSettle} from '../bills/BillsToSettle';
 import {useEditor} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {DraftNotices, useHasNotices} from '../header/DraftNotices';
@@ -30,7 +31,7 @@ export function MoneyEditor() {
   const {lineLabel} = useTax();
   const lineErrorText = useLineErrorText();
   const removeLine = useRemoveLine();
-  const {draft, inlineErrors} = useEditor();
+  const {draft, inlineErrors, edit} = useEditor();
   const hasNotices = useHasNotices();
   const {data: partner} = usePartner(draft.partner?.id);
   const [opened, setOpened] = useState<MoneyLine>();
@@ -59,6 +60,7 @@ export function MoneyEditor() {
           <>
             <DraftHeader />
             {hasNotices && <DraftNotices />}
+            <BillsToSettle room={3} edit={edit} />
           </>
         }
         footer={moneyLines.length > 0 && addButton}

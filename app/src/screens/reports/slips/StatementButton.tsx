@@ -1,8 +1,10 @@
-import type {ReportName} from '@stockslip/core/reports/definitions';
+import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
+import {reports, type ReportName} from '@stockslip/core/reports/definitions';
 import type {Period} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
 import {useToast} from '../../../components/feedback/useToast';
+import {request} from '../../../services/api';
 import {readReport} from '../../../services/reportsApi';
 import {useAppDispatch} from '../../../store/hooks';
 import {usePartner} from '../../../sync/useRecords';
@@ -29,8 +31,22 @@ export function StatementButton({name, partnerId, period}: Props) {
     const statement = await dispatch(
       readReport(name, {...period, partnerId}, MOST_ON_A_SLIP),
     );
-    if (!statement.next)
-      return statementSlip(voice, {...period, name, partnerName}, statement);
+    if (!statement.next) {
+      const query = {
+        side: reports[name].side,
+        to: period.to,
+        limit: MOST_PER_PAGE,
+      };
+      const bills = await dispatch(
+        request('listOpenBills', {params: {id: partnerId}, query}),
+      );
+      return statementSlip(
+        voice,
+        {...period, name, partnerName},
+        statement,
+        bills,
+      );
+    }
     toast({
       message: t('reports.statement.tooLong', {most: MOST_ON_A_SLIP}),
       tone: 'caution',

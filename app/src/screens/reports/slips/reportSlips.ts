@@ -1,3 +1,4 @@
+import {daysLate, type OpenBills} from '@stockslip/core/bills/bill';
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
@@ -121,6 +122,35 @@ export function dayEndSlip(
   };
 }
 
+function unpaidBills({t, format}: Voice, {items, totals}: OpenBills, day: Day) {
+  const unlisted = totals.count - items.length;
+  const dueText = (bill: OpenBills['items'][number]) => {
+    const count = daysLate(bill, day);
+    return (
+      bill.payBy &&
+      row(
+        t('bills.dueOn', {date: bill.payBy}),
+        count > 0 ? t('bills.daysLate', {count}) : '',
+        indent,
+      )
+    );
+  };
+  return blocksOf(
+    text(t('bills.unpaidBills'), bold),
+    items.flatMap(bill =>
+      blocksOf(
+        row(bill.number ?? t('bills.opening'), format.amount(bill.open)),
+        dueText(bill) || row(bill.date, '', indent),
+      ),
+    ),
+    unlisted > 0 && text(t('bills.andMore', {count: unlisted})),
+    row(t('bills.open'), format.amount(totals.open), bold),
+    !isZero(totals.overdue) &&
+      row(t('reports.figures.overdue'), format.amount(totals.overdue), bold),
+    rule,
+  );
+}
+
 export function statementSlip(
   voice: Voice,
   {
@@ -130,6 +160,7 @@ export function statementSlip(
     to,
   }: Period & {name: ReportName; partnerName: string},
   {rows, totals}: ReportPage,
+  bills?: OpenBills,
 ): Slip {
   const {t, format, currency} = voice;
   const {always, ifAny} = figureRows(voice);
@@ -144,6 +175,7 @@ export function statementSlip(
       text(partnerName, bold),
       row(`${from} - ${to}`, currency),
       rule,
+      bills && bills.totals.count > 0 && unpaidBills(voice, bills, to),
       row(t('reports.figures.opening'), owed(totals.opening), bold),
       rule,
       rows.flatMap(entry =>
@@ -156,7 +188,17 @@ export function statementSlip(
               format.amount(entry.added ?? ZERO),
               indent,
             ),
-          ifAny(entry, 'settled', indent),
+          entry.type && isZero(entry.added ?? ZERO)
+            ? row(
+                t(
+                  entry.refund
+                    ? 'documents.refund'
+                    : `common.documentTiles.${entry.type}`,
+                ),
+                format.amount(entry.settled ?? ZERO),
+                indent,
+              )
+            : ifAny(entry, 'settled', indent),
           row(t('reports.figures.balance'), owed(entry.balance), indent),
         ),
       ),

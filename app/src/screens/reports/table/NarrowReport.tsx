@@ -30,6 +30,7 @@ export function NarrowReport({
   onSort,
   openerOf,
   toolbar,
+  lead,
   ...paging
 }: ReportLayoutProps) {
   const {t} = useTranslation();
@@ -85,6 +86,7 @@ export function NarrowReport({
         header={
           <>
             {toolbar}
+            {lead}
             {summary && <Totals report={report} totals={summary.totals} />}
             {summary && (
               <ReportChart report={report} period={period} page={summary} />

@@ -19,6 +19,7 @@ interface Props {
   sorting: Sorting;
   onSort: (sorting: Sorting) => void;
   toolbar: ReactNode;
+  lead?: ReactNode;
 }
 
 export function ReportTable({
@@ -29,6 +30,7 @@ export function ReportTable({
   sorting,
   onSort,
   toolbar,
+  lead,
 }: Props) {
   const {t} = useTranslation();
   const wide = useWide();
@@ -63,6 +65,7 @@ export function ReportTable({
     onSort,
     openerOf,
     toolbar,
+    lead,
     empty,
   };
 

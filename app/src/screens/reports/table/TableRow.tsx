@@ -20,12 +20,20 @@ interface Props {
   onPress?: () => void;
 }
 
+/** Where only the debt of customers has a column, a supplier would be listed as owing nothing. */
+const leadsWithPayable = (columns: TableColumn[], row: ReportRow) =>
+  columns.length === 1 &&
+  columns[0]?.figure === 'receivable' &&
+  isZero(row.receivable ?? ZERO) &&
+  ZERO.lt(row.payable ?? ZERO);
+
 export function TableRow({report, columns, row, dated, last, onPress}: Props) {
   const {t} = useTranslation();
   const text = useRowText(report);
   const [title, ...details] = text.subjects(row, dated);
+  const weOwe = leadsWithPayable(columns, row);
   const others = withoutColumn(report, columns).filter(
-    figure => !isZero(row[figure] ?? ZERO),
+    figure => !weOwe && !isZero(row[figure] ?? ZERO),
   );
   const spoken = report.figures.map(
     figure => `${t(`reports.figures.${figure}`)} ${text.figure(row, figure)}`,
@@ -45,17 +53,25 @@ export function TableRow({report, columns, row, dated, last, onPress}: Props) {
         >
           {title}
         </Text>
-        {columns.map(({figure, width}) => (
-          <Text
-            key={figure}
-            variant={figure === report.headline ? 'strong' : 'caption'}
-            tone={text.tone(row, figure)}
-            className="pl-3 text-right"
-            style={columns.length > 1 && {minWidth: width}}
-          >
-            {text.figure(row, figure)}
+        {weOwe && (
+          <Text variant="strong" className="pl-3 text-right">
+            {t('partners.inBrief.payable.owed', {
+              amount: text.figure(row, 'payable'),
+            })}
           </Text>
-        ))}
+        )}
+        {!weOwe &&
+          columns.map(({figure, width}) => (
+            <Text
+              key={figure}
+              variant={figure === report.headline ? 'strong' : 'caption'}
+              tone={text.tone(row, figure)}
+              className="pl-3 text-right"
+              style={columns.length > 1 && {minWidth: width}}
+            >
+              {text.figure(row, figure)}
+            </Text>
+          ))}
       </View>
       {details.length > 0 && (
         <Text variant="caption" numberOfLines={2}>

@@ -9,7 +9,7 @@ import type {ReportPage, ReportRow} from '@stockslip/core/reports/page';
 import {firstOrderOf, sortsOf} from '@stockslip/core/reports/request';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../../components/choices/Chip';
 import type {Column} from '../../../components/table/columns';
 import {PagedTable} from '../../../components/table/PagedTable';
@@ -87,6 +87,7 @@ export function WideReport({
   period,
   summary,
   toolbar,
+  lead,
   openerOf,
   ...list
 }: Props) {
@@ -134,7 +135,14 @@ export function WideReport({
         sortsOf(report).map(sort => [sort, firstOrderOf(report, sort)]),
       )}
       onOpen={row => openerOf(row)?.()}
-      pane={beside && chart && <View className="w-[360px]">{chart}</View>}
+      pane={
+        beside &&
+        (chart || lead) && (
+          <View className="w-[360px]">
+            {chart || <ScrollView>{lead}</ScrollView>}
+          </View>
+        )
+      }
       toolbar={
         <>
           <View className="flex-row items-start gap-3">
@@ -153,6 +161,9 @@ export function WideReport({
             )}
           </View>
           {!beside && chart}
+          {!beside && lead && (
+            <ScrollView className="max-h-72">{lead}</ScrollView>
+          )}
         </>
       }
     />

@@ -31,7 +31,13 @@ export function useRowText({subjects, side}: ReportDefinition) {
       case 'document':
         return [
           row.number,
-          isTitle && row.type && t(`common.documentTiles.${row.type}`),
+          isTitle &&
+            row.type &&
+            t(
+              row.refund
+                ? 'documents.refund'
+                : `common.documentTiles.${row.type}`,
+            ),
         ];
       case 'product':
         return [

@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {squeezeThames} from './thamesMargins';
 import {orderOf} from './thamesRegulars';
 
 const FULL_SHELF = 120;
@@ -107,4 +108,5 @@ export async function tradeAtThames(
     paid: sum(basket, ({qty, price}) => dec(qty).times(price)).toFixed(),
     lines: basket,
   });
+  if (age === 0) await squeezeThames(api, date);
 }

@@ -28,6 +28,7 @@ import {browserScenes} from './browserScenes';
 import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
+import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
@@ -137,6 +138,7 @@ async function takeSets(owner) {
           ...taxedTradeScenes(words),
           ...groupScenes(words),
           ...quickScenes(words),
+          ...marginScenes(words),
         ];
       if (user === 'accountant') return accountantScenes(words);
       if (user === 'seller') return browserScenes(words);

@@ -195,6 +195,35 @@ export function sampleCalls(
       }),
     ),
     call('listReorders', either(KEEPER, BOOKS)),
+    call('listCostRises', BOOKS, {
+      query: {productId: ids.product, documentId: ids.purchase},
+    }),
+    call('keepPrices', BOOKS, {
+      body: {products: [{productId: ids.product, documentId: ids.purchase}]},
+    }),
+    call('listSalesBelowCost', either(KEEPER, BOOKS), at(ids.product)),
+    call('previewBulkChange', KEEPER, {
+      body: {
+        productIds: [ids.product],
+        change: {
+          kind: 'prices',
+          rule: {way: 'margin', percent: '30', targets: ['retailPrice']},
+        },
+      },
+    }),
+    call('applyBulkChange', KEEPER, {
+      body: {
+        id: randomUUID(),
+        products: [
+          {
+            productId: ids.product,
+            steps: [{field: 'active', before: true, after: true}],
+          },
+        ],
+      },
+    }),
+    call('getBulkChange', either(KEEPER, BOOKS), at(ids.bulkChange)),
+    call('undoBulkChange', KEEPER, at(ids.bulkChange)),
     ...record('Product', ids.product, KEEPER, () => ({
       code: unique(),
       name: 'Saffron',

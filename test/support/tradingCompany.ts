@@ -132,6 +132,18 @@ export async function tradingCompany(server) {
   const ids = Object.fromEntries(
     Object.entries(records).map(([name, {id}]) => [name, id]),
   );
+  ids.bulkChange = randomUUID();
+  await owner.applyBulkChange({
+    body: {
+      id: ids.bulkChange,
+      products: [
+        {
+          productId: ids.product,
+          steps: [{field: 'wholesalePrice', before: '0', after: '9'}],
+        },
+      ],
+    },
+  });
   await owner.setProductPhoto({params: {id: ids.product}, body: PHOTO});
   for (const type of Object.keys(sampleDocuments(ids)))
     ids[type] = (

@@ -13,6 +13,7 @@ export const FILTERED = {
   salespersonId: 'staff',
   staffId: 'staff',
   sourceId: 'documents',
+  documentId: 'documents',
 } as const;
 
 /** Whether a company has a record of that kind and id. */

@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {buyByCard} from './thamesCards';
 import {squeezeThames} from './thamesMargins';
 import {orderOf} from './thamesRegulars';
 
@@ -108,5 +109,6 @@ export async function tradeAtThames(
     paid: sum(basket, ({qty, price}) => dec(qty).times(price)).toFixed(),
     lines: basket,
   });
+  await buyByCard(api, {date, age, dice}, onPost);
   if (age === 0) await squeezeThames(api, date);
 }

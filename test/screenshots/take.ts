@@ -25,6 +25,7 @@ import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
 import {browserScenes} from './browserScenes';
+import {checkoutScenes} from './checkoutScenes';
 import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
@@ -138,6 +139,7 @@ async function takeSets(owner) {
           ...taxedTradeScenes(words),
           ...groupScenes(words),
           ...quickScenes(words),
+          ...checkoutScenes(words),
           ...marginScenes(words),
         ];
       if (user === 'accountant') return accountantScenes(words);

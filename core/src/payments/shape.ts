@@ -29,7 +29,7 @@ export function paymentShapeProblems(
 ) {
   const problems = splitProblems(input);
   const {type, tendered, waived} = input;
-  if (tendered && (!givesChange(type) || !input.accountId))
+  if (tendered && (!givesChange(type) || isZero(onAccount)))
     problems.tendered = 'not_allowed';
   else if (tendered && onAccount.gt(tendered)) problems.tendered = 'too_small';
 

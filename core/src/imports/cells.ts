@@ -1,7 +1,9 @@
 import {text as boundedText, TEXT_LIMITS} from '../checks/fields';
+import type {Day} from '../dates/calendar';
 import {dec} from '../numbers/decimal';
 import {phoneDigits} from '../records/phones';
 import {fold} from '../text/search';
+import {orderShown, readDay, type DateOrder} from './dates';
 import {FIGURES, type ImportField} from './fields';
 import {bareFigure, readFigure, signsShown, type DecimalSign} from './figures';
 import type {ImportColumn} from './preview';
@@ -14,6 +16,7 @@ import {wordsIn} from './vocabulary';
 export interface Column extends ImportColumn {
   decimalSign?: DecimalSign;
   inCents?: boolean;
+  dateOrder?: DateOrder;
 }
 
 export type Layout = Partial<Record<ImportField, Column[]>>;
@@ -32,11 +35,12 @@ const isInCents = ({field, heading, index}: ImportColumn, lines: Line[]) =>
   ) &&
   !lines.some(({cells}) => /[.,]\d\d?\b/.test(textOf(cells[index])));
 
-/** The columns of each field, each with the decimal sign that its figures use. */
+/** The columns of each field, each with the decimal sign that its figures use, or the order of its dates. */
 export function layoutOf(
   columns: ImportColumn[],
   lines: Line[],
   stated?: DecimalSign,
+  dateOrder?: DateOrder,
 ) {
   const shown = columns.map(({field, index}) =>
     field && FIGURES.includes(field)
@@ -67,6 +71,11 @@ export function layoutOf(
       ...column,
       decimalSign,
       inCents: isInCents(column, lines),
+      dateOrder:
+        column.field === 'openingDate'
+          ? (orderShown(lines.map(({cells}) => textOf(cells[column.index]))) ??
+            dateOrder)
+          : undefined,
     });
   }
   return layout;
@@ -198,6 +207,18 @@ export class Cells {
       this.notes.push(this.finding('rounded', column, rounded.toFixed()));
     }
     return rounded.toFixed();
+  }
+
+  /** A day no later than `latest`. */
+  day(field: ImportField, latest: Day) {
+    const [column] = this.columns(field);
+    if (!column || !isFilled(this.#cells[column.index])) return undefined;
+    const text = this.#shown(column.index);
+    if (NO_FIGURE.test(text)) return undefined;
+    const [day, rival] = readDay(text, column.dateOrder);
+    if (!day || rival)
+      return this.fault(rival ? 'unclear_date' : 'not_a_date', column);
+    return day > latest ? this.fault('future_date', column) : day;
   }
 
   /** Reads a value that is not worth losing the row for. If it cannot be read, that is only noted. */

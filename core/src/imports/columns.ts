@@ -106,6 +106,8 @@ function bearsOut(
   if (beside && !columns.some(isNeighbour)) return false;
   if (unless && columns.some(({gist}) => gist.meanings.includes(unless)))
     return false;
+  // Credit days are counted from the date, so a due date would be late twice over.
+  if (field === 'openingDate' && /\bdue\b/.test(spelling(column))) return false;
   if (mayBeItsPrice(column)) return false;
   if (
     field === 'stock' &&

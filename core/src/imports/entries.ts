@@ -29,6 +29,8 @@ function isAlike(a: unknown, b: unknown, butFor: readonly string[]) {
   return JSON.stringify(a, rest) === JSON.stringify(b, rest);
 }
 
+type Joined = Prices & {openingDate?: string};
+
 /** Adds a further row of a record to its first. */
 function join(
   first: ReadRow<unknown>,
@@ -37,7 +39,10 @@ function join(
 ) {
   first.openings.push(...further.openings);
   first.notes.push(...further.notes);
-  const [kept, other] = [first.changes, further.changes] as [Prices, Prices];
+  const [kept, other] = [first.changes, further.changes] as [Joined, Joined];
+  // A debt that is the sum of several invoices ages from the oldest.
+  if (other.openingDate && other.openingDate < (kept.openingDate ?? '9999'))
+    kept.openingDate = other.openingDate;
   for (const field of PRICES)
     if (other[field])
       kept[field] = onePrice([kept[field], other[field]], choice, first.notes);
@@ -141,7 +146,7 @@ export function readEntries<
       entries.push(entry);
     } else if (repeats === 'sum') {
       join(first, entry, file.prices);
-      if (!isAlike(changes, first.changes, PRICES))
+      if (!isAlike(changes, first.changes, [...PRICES, 'openingDate']))
         first.notes.push({code: 'summed', other: String(row)});
     } else if (addsPlace(first, entry)) {
       join(first, entry, file.prices);

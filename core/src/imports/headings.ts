@@ -4,6 +4,7 @@ import {
   hasLetter,
   isCode,
   isEmail,
+  isDate,
   isFigure,
   isLongNumber,
   isName,
@@ -198,6 +199,11 @@ const DESCRIPTIONS: {
       like: 'credit day, term, =payment day, =day unless billing',
       also: 'payment credit day name',
       holds: hasDigit,
+    },
+    openingDate: {
+      like: 'owed since, balance since, opening date, balance date, owed date, =billing date',
+      also: 'balance owed value opening receivable payable since date',
+      holds: isDate,
     },
     creditLimit: figure(
       'credit limit, owed limit, max credit, =limit',

@@ -1,4 +1,5 @@
 import type {FieldProblems} from '../checks/problems';
+import type {Day} from '../dates/calendar';
 import type {PartnerKind} from '../records/partners';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Roles} from '../roles/roles';
@@ -68,6 +69,7 @@ export interface FileFacts extends Pick<ImportOptions, 'prices'> {
   ratesMeantBy: RateMatcher;
   /** What a new product gets where the file has no column of rates. */
   defaultTaxRateId: string | null;
+  today: Day;
   language: Language;
 }
 

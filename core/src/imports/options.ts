@@ -41,6 +41,8 @@ export const importOptions = z.object({
   ).optional(),
   /** Decides figures such as 1,234 where their column does not. */
   decimalSign: z.enum(['.', ',']).optional(),
+  /** Decides dates such as 01/02/2026 where their column does not. */
+  dateOrder: z.enum(DECISIONS.dateOrder.answers).optional(),
   /** For rows that state no kind. */
   partnerKind: z.enum(PARTNER_KINDS).optional(),
   /** Shown in the list of imports. */

@@ -11,9 +11,8 @@ import {newPartner, type Partner} from '../records/schemas';
 import {fold} from '../text/search';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
-import type {Defaults, Importer, Opening} from './importer';
+import type {Defaults, FileFacts, Importer, Opening} from './importer';
 import {wordsKey} from './matching';
-import type {RateMatcher} from './taxRates';
 import {CUSTOMER, DEBIT_OR_CREDIT, SUPPLIER} from './values';
 
 const partnerRow = newPartner.partial();
@@ -85,7 +84,7 @@ function read(
   cells: Cells,
   section: string,
   zeroIsNoLimit: boolean,
-  ratesMeantBy: RateMatcher,
+  facts: FileFacts,
 ) {
   // A report of open invoices may have no column of names, and each partner's above its rows.
   const [heading, group] =
@@ -108,8 +107,9 @@ function read(
     address: cells.joined('address', ', '),
     email: cells.minor(() => emailOf(cells)),
     taxNumber: cells.minor(() => cells.code('taxNumber')),
-    taxRateId: cells.taxRateId(ratesMeantBy),
+    taxRateId: cells.taxRateId(facts.ratesMeantBy),
     creditDays,
+    openingDate: cells.day('openingDate', facts.today),
     creditLimit: zeroIsNoLimit && creditLimit === '0' ? undefined : creditLimit,
   });
   return {
@@ -123,10 +123,10 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
   {
     rules: partnerRules,
     nameField: 'name',
-    reader({headings, ratesMeantBy}) {
+    reader(facts) {
       // Zoho writes a credit limit of 0 for a customer who has none. Here, 0 allows no credit at all.
-      const isZoho = headings.includes('Customer Sub Type');
-      return (cells, section) => read(cells, section, isZoho, ratesMeantBy);
+      const isZoho = facts.headings.includes('Customer Sub Type');
+      return (cells, section) => read(cells, section, isZoho, facts);
     },
     identify: ({name, phone, address}) => ({
       name,

@@ -15,6 +15,9 @@ export const REMARK_CODES = [
   'not_a_number',
   'unclear_number',
   'unclear_discount',
+  'not_a_date',
+  'unclear_date',
+  'future_date',
   'lost_digits',
   'became_date',
   'error_value',
@@ -80,6 +83,7 @@ export class LeftOut extends Error {
 export const DECISIONS = {
   repeats: {remark: 'repeated', answers: ['first', 'sum', 'number']},
   prices: {remark: 'prices_differ', answers: ['earliest', 'highest', 'lowest']},
+  dateOrder: {remark: 'unclear_date', answers: ['dayFirst', 'monthFirst']},
   lostDigits: {remark: 'lost_digits', answers: ['skip', 'without']},
   lookalikes: {
     remark: 'lookalike',

@@ -1,4 +1,5 @@
 import {fold} from '../text/search';
+import {readDay} from './dates';
 import {bareFigure, readFigure} from './figures';
 
 export const YES =
@@ -54,6 +55,7 @@ export const isCode: CellTest = text =>
   /^[!-~]+$/.test(text) && (hasDigit(text) || !/[a-z]/.test(text));
 export const isName: CellTest = text => hasLetter(text) && !isCode(text);
 export const isLongNumber: CellTest = text => /(\d\D{0,2}){6}/.test(text);
+export const isDate: CellTest = text => readDay(text).length > 0;
 export const isEmail: CellTest = text => text.includes('@');
 export const isYesOrNo = says(YES, NO);
 export const isPartnerKind = says(CUSTOMER, SUPPLIER, /^(both|ambos|两者)/);

@@ -115,6 +115,8 @@ const SYNONYMS = {
   whether: '? is has use usa track tracked manage maintain allow control 是否',
 
   'retail price': 'pvp pv',
+  since: 'desde 起始 起始日 起始日期',
+  'unrelated date': 'date fecha 日期',
   'product number': 'mpn',
   'product service': 'service servicio 服务',
   'tax percent': 'impositivo',
@@ -135,14 +137,14 @@ const SYNONYMS = {
     de del la el los al en y o con sin defecto electronico completo social neto interno interna predeterminado
     usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填 一级`,
   // These make it something that is not kept here.
-  unrelated: `date time created updated modified image photo url link fax web website online seo meta tag note comment
+  unrelated: `time created updated modified image photo url link fax web website online seo meta tag note comment
     brand manufacturer class parent weight height width length depth volume gram hsn hs sac sat dni
     compare old new previous change margin markup profit exchange currency
     sold spent paid received reserved committed allocated incoming inward outward out damaged
     shipping ship delivery bank user salesperson rep batch lot serial sr sl row position visit year month
-    fecha imagen foto nota marca fabricante peso alto ancho anterior nuevo nueva
+    imagen foto nota marca fabricante peso alto ancho anterior nuevo nueva
     margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor lote serie
-    日期 时间 图片 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
+    时间 图片 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
     收货 开户行 账号 业务员 批号 序列号 序号 排序 助记 拼音 扩展 自定义`,
 };
 

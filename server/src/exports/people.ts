@@ -1,5 +1,7 @@
 import {dec} from '@stockslip/core/numbers/decimal';
 import type {Partner} from '@stockslip/core/records/schemas';
+import {sql} from 'kysely';
+import {openBillsOf} from '../bills/open';
 import {
   contentsOf,
   yesOrNo,
@@ -10,12 +12,23 @@ import {taxRateColumns} from './taxColumns';
 
 const OPTIONAL = ['email', 'taxNumber'] as const;
 
+/** The export holds today's balance, to which the opening's date applies only while some of the opening debt is unpaid. */
+const owedSince = sql<
+  string | null
+>`case when opening_date is not null and exists(
+  select from (values ('receivable'), ('payable')) account(side), ${openBillsOf(sql`side`)} bill where bill.id is null
+) then opening_date end`;
+
 export async function partnersSheet(context: ExportContext) {
   const {db, companyId, words} = context;
   const {fields} = words;
   const filled = await db
     .selectFrom('partners')
-    .select(eb => OPTIONAL.map(field => eb.fn.max(field).as(field)))
+    .select(eb =>
+      [...OPTIONAL, 'openingDate' as const].map(field =>
+        eb.fn.max(field).as(field),
+      ),
+    )
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow();
   const optionalColumns = OPTIONAL.filter(field => filled[field]).map(
@@ -25,9 +38,15 @@ export async function partnersSheet(context: ExportContext) {
       row => row[field],
     ],
   );
+  const dateColumn: ExportColumn<{owedSince: string | null}> = [
+    fields.openingDate,
+    'date',
+    row => row.owedSince,
+  ];
   const query = db
-    .selectFrom('partners')
+    .selectFrom('partners as p')
     .selectAll()
+    .select(owedSince.as('owedSince'))
     .where('companyId', '=', companyId)
     .orderBy('sortName')
     .orderBy('id');
@@ -44,6 +63,7 @@ export async function partnersSheet(context: ExportContext) {
     [fields.creditLimit, 'amount', row => row.creditLimit],
     [fields.receivable, 'amount', row => row.receivable],
     [fields.payable, 'amount', row => row.payable],
+    ...(filled.openingDate ? [dateColumn] : []),
     [fields.active, 'text', row => yesOrNo(words, row.active)],
   ]);
 }

@@ -1,3 +1,4 @@
+import {dayIn} from '@stockslip/core/dates/calendar';
 import {layoutOf} from '@stockslip/core/imports/cells';
 import {understandColumns} from '@stockslip/core/imports/columns';
 import {readEntries} from '@stockslip/core/imports/entries';
@@ -52,7 +53,7 @@ async function understand<
   Changes,
 >(
   importer: Importer<Whole, Seen, Changes>,
-  {kind, bytes, caller: {roles, company}, options}: Job,
+  {kind, bytes, caller: {roles, company}, options, now}: Job,
   warehouseNames: string[],
   taxRates: TaxRate[],
   onProgress: OnProgress,
@@ -70,7 +71,7 @@ async function understand<
     warehouseNames,
     taxRates,
   });
-  const layout = layoutOf(columns, lines, decimalSign);
+  const layout = layoutOf(columns, lines, decimalSign, options.dateOrder);
   const faults = new Faults(layout, language);
   for (const {row} of passedOver) faults.add(row, {code: 'above_headings'});
   const headings = columns.map(({heading}) => heading);
@@ -80,6 +81,7 @@ async function understand<
     language,
     ratesMeantBy: rateMatcher(taxRates),
     defaultTaxRateId: company.defaultTaxRateId,
+    today: dayIn(company.timeZone, now),
     faults,
     totalsAndHeadings,
     repeats,

@@ -106,6 +106,7 @@ export const imports = {
     repeats: 'These are on more than one row. What are the further rows?',
     prices:
       'Some products have several prices or costs. Which one should each keep?',
+    dateOrder: 'Do these dates begin with the day or the month?',
     lostDigits:
       'A spreadsheet has cut these numbers short. What about their rows?',
     lookalikes: 'Do you have these already, under another code or barcode?',
@@ -118,6 +119,8 @@ export const imports = {
       'These rows look like totals or headings. Leave them out?',
   },
   answers: {
+    dayFirst: 'The day: 01/02 is 1 February',
+    monthFirst: 'The month: 01/02 is January 2',
     first: 'Doubles: keep only the first',
     sum: 'More of the same: add them up',
     sum_partners: 'More that is owed: add them up',

@@ -108,6 +108,7 @@ export const imports: Translation<typeof source> = {
     repeats: 'Estos están en más de una fila. ¿Qué son las demás filas?',
     prices:
       'Algunos productos tienen varios precios o costes. ¿Cuál se conserva?',
+    dateOrder: '¿Estas fechas empiezan por el día o por el mes?',
     lostDigits:
       'Una hoja de cálculo recortó estos números. ¿Qué hacer con sus filas?',
     lookalikes: '¿Ya tienes estos con otro código?',
@@ -119,6 +120,8 @@ export const imports: Translation<typeof source> = {
     totalsAndHeadings: 'Estas filas parecen totales o títulos. ¿Se omiten?',
   },
   answers: {
+    dayFirst: 'Por el día: 01/02 es el 1 de febrero',
+    monthFirst: 'Por el mes: 01/02 es el 2 de enero',
     first: 'Duplicados: dejar solo la primera',
     sum: 'Más de lo mismo: sumarlas',
     sum_partners: 'Más deuda: sumarlas',

@@ -93,6 +93,7 @@ export const imports: Translation<typeof source> = {
   decisions: {
     repeats: '下列记录出现在多行。其余各行是什么？',
     prices: '有些商品有多个价格或成本，保留哪一个？',
+    dateOrder: '这些日期是日在前还是月在前？',
     lostDigits: '表格软件截短了这些号码，这些行如何处理？',
     lookalikes: '下列记录是否已有，只是编码或条码不同？',
     lookalikes_partners: '下列记录是否已有，只是地址不同？',
@@ -101,6 +102,8 @@ export const imports: Translation<typeof source> = {
     totalsAndHeadings: '下列各行像是合计或标题。是否跳过？',
   },
   answers: {
+    dayFirst: '日在前：01/02 是2月1日',
+    monthFirst: '月在前：01/02 是1月2日',
     first: '重复行：只保留第一行',
     sum: '同一记录：累加',
     sum_partners: '同一单位的其他欠款：累加',

@@ -37,7 +37,7 @@ export const mustPickSheet = ({preview, choices}: Answer) =>
   preview.likelySheets.length > 1 && !choices.sheet;
 
 /** No answer to these is harmless: each may lose a price, or lose or double stock or debts. */
-export const MUST_DECIDE: Decision[] = ['repeats', 'prices'];
+export const MUST_DECIDE: Decision[] = ['repeats', 'prices', 'dateOrder'];
 
 const mustDecide = ({preview: {problems, notes}, choices}: Answer) =>
   MUST_DECIDE.some(

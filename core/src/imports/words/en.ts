@@ -44,6 +44,7 @@ export const en = {
     phone: 'Phone',
     address: 'Address',
     creditDays: 'Credit days',
+    openingDate: 'Owed since',
     creditLimit: 'Credit limit',
     receivable: 'Receivable',
     payable: 'Payable',
@@ -74,6 +75,10 @@ export const en = {
     too_many_decimals: '{{column}}: {{value}} has too many decimal places.',
     below_minimum: '{{column}} is below the minimum stock.',
     not_a_number: '{{column}}: “{{value}}” is not a number.',
+    not_a_date: '{{column}}: “{{value}}” is not a date.',
+    unclear_date:
+      '{{column}}: nothing in the column shows whether {{value}} begins with the day or the month. Choose the order.',
+    future_date: '{{column}}: {{value}} is in the future.',
     unclear_number:
       '{{column}}: nothing in the column shows whether {{value}} has a decimal sign or a thousands separator. Choose the decimal sign.',
     unclear_discount:

@@ -41,6 +41,7 @@ export const es: ImportWords = {
     phone: 'Teléfono',
     address: 'Dirección',
     creditDays: 'Días de crédito',
+    openingDate: 'Deuda desde',
     creditLimit: 'Límite de crédito',
     receivable: 'Por cobrar',
     payable: 'Por pagar',
@@ -70,6 +71,10 @@ export const es: ImportWords = {
     too_many_decimals: '{{column}}: {{value}} tiene demasiados decimales.',
     below_minimum: '«{{column}}» es menor que el mínimo.',
     not_a_number: '{{column}}: «{{value}}» no es un número.',
+    not_a_date: '{{column}}: «{{value}}» no es una fecha.',
+    unclear_date:
+      '{{column}}: nada en la columna indica si {{value}} empieza por el día o por el mes. Elige el orden.',
+    future_date: '{{column}}: {{value}} es una fecha futura.',
     unclear_number:
       '{{column}}: nada en la columna indica si {{value}} lleva signo decimal o separador de miles. Elige el signo decimal.',
     unclear_discount:

@@ -41,6 +41,7 @@ export const zh: ImportWords = {
     phone: '电话',
     address: '地址',
     creditDays: '账期天数',
+    openingDate: '欠款起始日',
     creditLimit: '信用额度',
     receivable: '应收',
     payable: '应付',
@@ -68,6 +69,10 @@ export const zh: ImportWords = {
     too_many_decimals: '{{column}}：{{value}} 的小数位太多。',
     below_minimum: '“{{column}}”低于最低库存。',
     not_a_number: '{{column}}：“{{value}}”不是数字。',
+    not_a_date: '{{column}}：“{{value}}”不是日期。',
+    unclear_date:
+      '{{column}}：无法判断 {{value}} 是日在前还是月在前，请选择顺序。',
+    future_date: '{{column}}：{{value}} 是未来的日期。',
     unclear_number:
       '{{column}}：无法判断 {{value}} 里的符号是小数点还是千位分隔符，请选择小数点符号。',
     unclear_discount:

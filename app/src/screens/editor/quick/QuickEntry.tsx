@@ -6,6 +6,7 @@ import {useCramped} from '../../../components/basics/useTextRoom';
 import type {Action} from '../../../components/buttons/action';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {useFormat} from '../../../hooks/useFormat';
 import {useWide} from '../../../hooks/useLayout';
 import {useStableHandler} from '../../../hooks/useStableHandler';
 import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
@@ -18,6 +19,7 @@ import {splitScan} from '../grid/typing/scanInCell';
 import {Browser} from './Browser';
 import {QtyPad} from './QtyPad';
 import type {Start} from './quickContext';
+import {typedQty} from './typedQty';
 import {usePicking} from './usePicking';
 import type {UsualPortions} from './useUsual';
 
@@ -34,6 +36,7 @@ const EAN_LENGTH = 13;
 export function QuickEntry({start, usual, post, onClose}: Props) {
   'use memo';
   const {t} = useTranslation();
+  const {decimalSign} = useFormat();
   const wide = useWide();
   const cramped = useCramped();
   const catalogue = useCatalogue();
@@ -51,15 +54,17 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
   });
   const queueScan = useScanQueue(scan, {announce: true});
 
+  const isKnown = async (code: string) =>
+    Boolean(await catalogue.findByCode(code));
+
   // A scanner types into whichever field has the focus.
   const enter = useStableHandler(async (text: string) => {
-    const burst = text.length > EAN_LENGTH ? text.slice(-EAN_LENGTH) : '';
-    const {own, code} = await splitScan({text, burst}, 'qty', async some =>
-      Boolean(await catalogue.findByCode(some)),
-    );
+    const isQty = typedQty(text, decimalSign) !== undefined;
+    const burst = isQty ? '' : text.slice(-EAN_LENGTH);
+    const {own, code} = await splitScan({text, burst}, 'qty', isKnown);
     if (code && own) picking.typeIn(own);
     if (code) void queueScan(code);
-    searchField.current?.focus();
+    if (code || isQty) searchField.current?.focus();
   });
 
   const create = useStableHandler((name: string) => adding.create({name}));
@@ -77,7 +82,11 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
   const buttons = (
     <ButtonRow>
       <Button label={t('common.done')} variant="secondary" onPress={finish()} />
-      <Button label={post.label} onPress={finish(post.onPress)} />
+      <Button
+        label={post.label}
+        chord="Ctrl+Enter"
+        onPress={finish(post.onPress)}
+      />
     </ButtonRow>
   );
 

@@ -56,7 +56,7 @@ export function UsualOffer() {
         />
         <Button
           label={t('quick.usual.addAll')}
-          chord="F7"
+          chord="F9"
           onPress={() => void take(usual)}
         />
       </ButtonRow>

@@ -57,7 +57,9 @@ test('a purchase is labelled on the printer and on a sheet, and a new barcode th
   await phone.see('2 sheets. Print them at actual size.');
   const downloading = phone.page.waitForEvent('download');
   await phone.tap('PDF of 3 labels');
-  const {pages} = await readPdf(await readFile(await (await downloading).path()));
+  const {pages} = await readPdf(
+    await readFile(await (await downloading).path()),
+  );
   expect(pages).toEqual([`${ofCase} ${ofCase}`, words[2]]);
 
   await phone.openAt('');
@@ -81,29 +83,38 @@ test.each(Object.keys(labelSheets))(
     ];
     const products = await Promise.all(
       barcodes.map((barcode, index) =>
-        shop.addProduct(`${index} Extra virgin olive oil, first cold pressing 特级初榨橄榄油`, {
-          code: `P${index}`,
-          barcode,
-          unit: 'presentation bottle',
-          retailPrice: index % 2 ? '123456789.00' : '7.50',
-        }),
+        shop.addProduct(
+          `${index} Extra virgin olive oil, first cold pressing 特级初榨橄榄油`,
+          {
+            code: `P${index}`,
+            barcode,
+            unit: 'presentation bottle',
+            retailPrice: index % 2 ? '123456789.00' : '7.50',
+          },
+        ),
       ),
     );
     const sheet = labelSheets[name];
     const start = labelsOn(sheet) - barcodes.length + 1;
     const items = products.map(({id}) => ({productId: id}));
-    const pdf = await shop.owner.makeLabelsPdf({body: {items, sheet: name, start}});
+    const pdf = await shop.owner.makeLabelsPdf({
+      body: {items, sheet: name, start},
+    });
 
     const pictures = await renderPdf(browser, new Uint8Array(pdf));
     expect(pictures).toHaveLength(1);
     const codes = await codesIn(pictures[0]);
     barcodes.forEach((barcode, index) => {
-      const code = codes.find(({text}) => barcodeKey(text) === barcodeKey(barcode));
+      const code = codes.find(
+        ({text}) => barcodeKey(text) === barcodeKey(barcode),
+      );
       expect(code, barcode).toBeDefined();
       const {x, y} = cornerOf(sheet, start - 1 + index);
       expect(Math.floor((code.x / DOTS_PER_MM - x) / sheet.width)).toBe(0);
       expect(Math.floor((code.y / DOTS_PER_MM - y) / sheet.height)).toBe(0);
     });
-    await (await import('node:fs/promises')).writeFile(`/tmp/labels-s/${name}.pdf`, new Uint8Array(pdf)); // SCRATCH
+    await (
+      await import('node:fs/promises')
+    ).writeFile(`/tmp/labels-s/${name}.pdf`, new Uint8Array(pdf)); // SCRATCH
   },
 );

@@ -19,7 +19,10 @@ test('a unit with no barcode is given one, once, however many ask at a time', as
   const shop = await openShop(server);
   const cola = await shop.addProduct('Cola', {
     barcode: '5000112637922',
-    packs: [{...CASE, retailPrice: '22'}, {unit: 'tray', factor: '6'}],
+    packs: [
+      {...CASE, retailPrice: '22'},
+      {unit: 'tray', factor: '6'},
+    ],
   });
   const items = [
     {productId: shop.product.id},
@@ -105,11 +108,19 @@ test('what cannot be printed is refused by its field', async () => {
   const problems = async body =>
     (await refusal(shop.owner.makeLabelsPdf({body}))).fields;
 
-  expect(await problems({items: [{productId, copies: 2001}]})).toEqual({items: 'too_many'});
-  expect(await problems({items: [{productId}], sheet: 'L7160', start: 22})).toEqual({start: 'too_large'});
-  expect(await problems({items: [{productId, unit: 'crate'}]})).toEqual({'items.0.unit': 'not_found'});
+  expect(await problems({items: [{productId, copies: 2001}]})).toEqual({
+    items: 'too_many',
+  });
+  expect(
+    await problems({items: [{productId}], sheet: 'L7160', start: 22}),
+  ).toEqual({start: 'too_large'});
+  expect(await problems({items: [{productId, unit: 'crate'}]})).toEqual({
+    'items.0.unit': 'not_found',
+  });
   expect(
     await refusal(give(shop.owner, {productId}, {productId: other.product.id})),
   ).toMatchObject({fields: {'items.1.productId': 'not_found'}});
-  expect((await shop.owner.getProduct({params: {id: productId}})).barcode).toBeNull();
+  expect(
+    (await shop.owner.getProduct({params: {id: productId}})).barcode,
+  ).toBeNull();
 });

@@ -165,6 +165,21 @@ export function sampleCalls(
     call('setLogo', OWNER, {body: png(4, 4)}),
     call('getLogo', ALL),
     call('removeLogo', OWNER),
+    call(
+      'getPriceListPdf',
+      either(SALES, BOOKS),
+      at(ids.priceList, {query: pdf}),
+    ),
+    call(
+      'getCustomerPricesPdf',
+      either(SALES, BOOKS),
+      at(ids.customer, {query: pdf}),
+    ),
+    call(
+      'mailCustomerPrices',
+      either(SALES, BOOKS),
+      at(ids.customer, {body: pdf}),
+    ),
     call('makeLabelsPdf', ALL, {body: {items: [{productId: ids.product}]}}),
     call('giveBarcodes', KEEPER, {body: {items: [{productId: ids.product}]}}),
 

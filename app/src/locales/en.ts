@@ -23,6 +23,7 @@ import {lists} from './en/lists';
 import {margins} from './en/margins';
 import {members} from './en/members';
 import {partners} from './en/partners';
+import {priceLists} from './en/priceLists';
 import {pricing} from './en/pricing';
 import {print} from './en/print';
 import {products} from './en/products';
@@ -63,6 +64,7 @@ export const en = {
   margins,
   members,
   partners,
+  priceLists,
   pricing,
   print,
   products,

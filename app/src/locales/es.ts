@@ -23,6 +23,7 @@ import {lists} from './es/lists';
 import {margins} from './es/margins';
 import {members} from './es/members';
 import {partners} from './es/partners';
+import {priceLists} from './es/priceLists';
 import {pricing} from './es/pricing';
 import {print} from './es/print';
 import {products} from './es/products';
@@ -63,6 +64,7 @@ export const es = {
   margins,
   members,
   partners,
+  priceLists,
   pricing,
   print,
   products,

@@ -23,6 +23,7 @@ import {lists} from './zh/lists';
 import {margins} from './zh/margins';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
+import {priceLists} from './zh/priceLists';
 import {pricing} from './zh/pricing';
 import {print} from './zh/print';
 import {products} from './zh/products';
@@ -63,6 +64,7 @@ export const zh = {
   margins,
   members,
   partners,
+  priceLists,
   pricing,
   print,
   products,

@@ -72,6 +72,8 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   SalesBelowCost: {id},
   Export: {from: day.optional(), to: day.optional()},
   Labels: {productIds: null, documentId: id.optional()},
+  PriceList: {id},
+  SpecialPrices: {kind: z.enum(['customer', 'product']), id},
   PrinterSettings: {toPrint: null},
 } satisfies Readers;
 

@@ -28,6 +28,7 @@ const partnerEditors = holding('editCustomers', 'editSuppliers');
 const cardReaders = holding('seeMemberCards');
 const posters = (roles: Roles) => !onlyReads(roles);
 const cardUsers = holding('useMemberCards');
+const priceReaders = holding('seeCustomerPrices');
 const importers = {
   products: productEditors,
   partners: partnerEditors,
@@ -156,6 +157,21 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   ),
   EntryConfig: setting('entry', 'settings.entry', owners),
   Tax: setting('tax', 'tax.title', holding('seeFunds')),
+  PriceLists: setting(
+    'price-lists',
+    'priceLists.title',
+    holding('setPrices', 'seeEverything'),
+  ),
+  PriceList: {
+    path: 'settings/price-lists/:id',
+    place: 'Settings',
+    admits: priceReaders,
+  },
+  SpecialPrices: {
+    path: 'settings/prices/:kind/:id',
+    place: 'Settings',
+    admits: priceReaders,
+  },
   ScaleLabels: setting('scale-labels', 'scanning.scale.title', owners),
   CloseBooks: setting('close-books', 'settings.closing.title', owners),
   Import: {

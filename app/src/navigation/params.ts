@@ -57,6 +57,10 @@ export type ScreenParams = {
   PartnerForm:
     {id?: string; kind?: 'customer' | 'supplier' | 'both'} | undefined;
 
+  PriceLists: undefined;
+  PriceList: {id: string};
+  SpecialPrices: {kind: 'customer' | 'product'; id: string};
+
   PrintPreview:
     | {documentId: string; justPosted?: boolean; restId?: string}
     | {draftId: string}

@@ -34,6 +34,9 @@ import {NotFoundScreen} from '../screens/notFound/NotFoundScreen';
 import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
 import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
 import {PartnersScreen} from '../screens/partners/PartnersScreen';
+import {PriceListScreen} from '../screens/priceLists/PriceListScreen';
+import {PriceListsScreen} from '../screens/priceLists/PriceListsScreen';
+import {SpecialPricesScreen} from '../screens/priceLists/SpecialPricesScreen';
 import {LabelsScreen} from '../screens/print/labels/LabelsScreen';
 import {PrinterSettingsScreen} from '../screens/print/PrinterSettingsScreen';
 import {PrintPreviewScreen} from '../screens/print/PrintPreviewScreen';
@@ -90,6 +93,9 @@ export const screens: {
   Partners: PartnersScreen,
   PartnerDetail: PartnerDetailScreen,
   PartnerForm: PartnerFormScreen,
+  PriceLists: PriceListsScreen,
+  PriceList: PriceListScreen,
+  SpecialPrices: SpecialPricesScreen,
   Labels: LabelsScreen,
   PrintPreview: PrintPreviewScreen,
   PrinterSettings: PrinterSettingsScreen,

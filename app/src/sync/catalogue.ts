@@ -6,6 +6,7 @@ import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {readBills, readOutdatedBills, writeBills, type Outdated} from './bills';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
+import {countByPriceList, hasSpecialPricing} from './priceListUse';
 import {productsCalled} from './productsCalled';
 import {
   countByGroup,
@@ -134,6 +135,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     specialKinds: () => specialKinds(db),
     countByGroup: () => countByGroup(db),
     countByTaxRate: () => countByTaxRate(db),
+    countByPriceList: () => countByPriceList(db),
+    hasSpecialPricing: () => hasSpecialPricing(db),
     hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),

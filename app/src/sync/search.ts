@@ -64,6 +64,7 @@ export interface PartnerFilter
   kind?: TradeKind;
   /** Only those whose name begins with this. */
   name?: string;
+  priceListId?: string;
 }
 
 export const allOf = (conditions: Sql[]): Sql => [
@@ -196,7 +197,9 @@ export const hasBalance = (side: Side) =>
 
 export function partnerConditions(filter: PartnerFilter) {
   const conditions = matching(filter, partnerRules.queryForms(filter.q ?? ''));
-  const {kind, active, name} = filter;
+  const {kind, active, name, priceListId} = filter;
+  if (priceListId)
+    conditions.push([`record ->> 'priceListId' = ?`, priceListId]);
   if (name) conditions.push(['instr(search, ?) = 1', fold(name)]);
 
   const usual = [kind ? `kind in ('${kind}', 'both')` : 'true'];

@@ -98,6 +98,7 @@ export function usePartnerSearch({
   q,
   active,
   kind,
+  priceListId,
   sort,
   order,
 }: PartnerFilter) {
@@ -105,8 +106,9 @@ export function usePartnerSearch({
   return useSearch(
     PARTNERS,
     useCallback(
-      (slice: Slice) => searchPartners({q, active, kind, sort, order}, slice),
-      [searchPartners, q, active, kind, sort, order],
+      (slice: Slice) =>
+        searchPartners({q, active, kind, priceListId, sort, order}, slice),
+      [searchPartners, q, active, kind, priceListId, sort, order],
     ),
     {sorted: Boolean(sort)},
   );

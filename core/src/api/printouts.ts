@@ -40,6 +40,12 @@ const statementOptions = pdfOptions.extend(
 );
 export type StatementOptions = z.output<typeof statementOptions>;
 
+const priceListOptions = pdfOptions.extend({
+  groupId: field.id.optional().describe('Only this group and its sub-groups'),
+});
+export type PriceListOptions = z.output<typeof priceListOptions>;
+
+const ofPrices = {access: 'seeCustomerPrices', params: byId} as const;
 const ofDocument = {
   access: 'staff',
   narrowedBy: 'document type',
@@ -86,6 +92,29 @@ export const printoutsRoutes = defineRoutes({
     path: '/reports/:name/mail',
     summary: 'Mail a statement’s PDF to its partner',
     body: statementOptions.omit({accountId: true}),
+  },
+  getPriceListPdf: {
+    ...ofPrices,
+    method: 'GET',
+    path: '/price-lists/:id/pdf',
+    summary: 'Every product’s price on a list, as a PDF',
+    query: priceListOptions,
+    download: true,
+  },
+  getCustomerPricesPdf: {
+    ...ofPrices,
+    method: 'GET',
+    path: '/partners/:id/prices/pdf',
+    summary: 'Every product’s price for a customer, as a PDF',
+    query: priceListOptions,
+    download: true,
+  },
+  mailCustomerPrices: {
+    ...ofPrices,
+    ...mailed,
+    path: '/partners/:id/prices/mail',
+    summary: 'Mail a customer the PDF of their prices',
+    body: priceListOptions,
   },
   setLogo: {
     method: 'PUT',

@@ -6,6 +6,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   unreadable_file: 400,
   bad_logo: 400,
   statement_too_long: 400,
+  price_list_too_long: 400,
   too_many_prices: 400,
   unauthorized: 401,
   wrong_code: 401,

@@ -31,13 +31,15 @@ export interface Labelled {
   strong?: boolean;
 }
 
-/** Text, or text with a lesser line under it. */
-export type TableCell = string | {text: string; under: string};
+/** Text, several lines of it, or text with a lesser line under it. */
+export type TableCell = string | string[] | {text: string; under: string};
 
 export interface PrintedTable {
   /** The one `main` column takes the room that the others leave. */
   columns: {heading: string; kind: 'main' | 'text' | 'figure'}[];
   rows: TableCell[][];
+  /** Takes the rows in turn. Each part's heading stands over the `main` column. */
+  parts?: {heading: string; rows: number}[];
 }
 
 /** What a document or statement says on a full page, already worded. The server lays it out as a PDF. */
@@ -53,6 +55,8 @@ export interface Printout {
   facts: Labelled[];
   /** Above the lines: a statement's unpaid bills. */
   lead?: PrintedTable;
+  /** A sentence over the lines. */
+  preface?: string;
   lines: PrintedTable;
   /** Under the lines: the bills that a receipt settles. */
   sequel?: PrintedTable;

@@ -62,7 +62,13 @@ describe('what a label says', () => {
     [{taxRateId: 'r'}, 'retail', CASE, '£22.00', 'case × 24 · incl. VAT'],
     [{taxRateId: 'r'}, 'wholesale', CASE, '£16.80', 'case × 24 · excl. VAT'],
     [{taxRateId: 'r'}, 'none', undefined, '', 'can'],
-    [{taxRateId: 'r', retailPrice: '0'}, 'retail', undefined, '£0.70', 'can · excl. VAT'],
+    [
+      {taxRateId: 'r', retailPrice: '0'},
+      'retail',
+      undefined,
+      '£0.70',
+      'can · excl. VAT',
+    ],
     [{wholesalePrice: '0'}, 'wholesale', undefined, '£1.00', 'can'],
     [{retailPrice: '0', wholesalePrice: '0'}, 'retail', undefined, '', 'can'],
   ])('%j at %s', (changes, wanted, pack, price, note) => {
@@ -106,8 +112,13 @@ describe('the bytes sent to the printer, read by ZXing', () => {
 
   test('any barcode finds its product again', async () => {
     const digits = length =>
-      fc.stringMatching(new RegExp(`^0{0,6}\\d{${length}}$`)).map(all => all.slice(0, length));
-    const gtin = fc.constantFrom(7, 11, 12, 13).chain(digits).map(body => body + checkDigit(body));
+      fc
+        .stringMatching(new RegExp(`^0{0,6}\\d{${length}}$`))
+        .map(all => all.slice(0, length));
+    const gtin = fc
+      .constantFrom(7, 11, 12, 13)
+      .chain(digits)
+      .map(body => body + checkDigit(body));
     const typed = fc.stringMatching(/^[!-~]([ -~]{1,18})[!-~]$/);
     await fc.assert(
       fc.asyncProperty(fc.oneof(gtin, typed, digits(9)), async barcode => {

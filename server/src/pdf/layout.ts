@@ -11,7 +11,7 @@ import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
 import {inFonts} from './fonts';
 import {caption, COLORS, muted, text} from './lettering';
 import {BODY, pageSizeOf, render} from './pages';
-import {pair, table} from './tables';
+import {pair, table, tables} from './tables';
 
 // In points.
 const MARGIN = 44;
@@ -52,7 +52,7 @@ const bottomLine = ({label, value}: Labelled): Content => [
 ];
 
 function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
-  const {title, subtitle, stamp, company, partner, breakdown, remark} =
+  const {title, subtitle, stamp, company, partner, preface, breakdown, remark} =
     printout;
   const width = pageSizeOf(paper).width - 2 * MARGIN;
   const sideBySide = (left: Content[], right: Content[], marginTop = 0) => ({
@@ -101,8 +101,9 @@ function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
         printout.facts.map(pair),
         GAP,
       ),
+      ...present(preface && text(preface, {marginTop: 18})),
       ...present(printout.lead, printout.lines, printout.sequel).map(one => ({
-        stack: [table(one)],
+        stack: tables(one),
         marginTop: 18,
       })),
       {

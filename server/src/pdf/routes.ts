@@ -1,19 +1,23 @@
-import type {PdfOptions} from '@stockslip/core/api/printouts';
+import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
+import {priceListPrintout} from '@stockslip/core/printouts/priceList';
 import {
   fileNameOf,
   PDF_TYPE,
   type Printout,
 } from '@stockslip/core/printouts/printout';
+import {printoutWording} from '@stockslip/core/printouts/wording';
 import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
+import {transaction} from '../db/transaction';
 import {asAttachment} from '../http/attachment';
 import {serveLabels} from '../labels/routes';
 import {findLogo, serveLogo} from './logo';
 import {mailToPartner} from './mail';
 import {readDocumentPrintout, readStatementPrintout} from './read';
+import {readPriceList} from './readPriceList';
 import {createPdfThreads} from './threads';
 
 export function servePdfs(context: Context) {
@@ -64,6 +68,46 @@ export function servePdfs(context: Context) {
       ),
     ),
   );
+
+  async function pricesOf(
+    caller: Caller,
+    whose: {partnerId?: string; priceListId?: string},
+    options: PriceListOptions,
+  ) {
+    const figures = await transaction(
+      pool,
+      tx => readPriceList(tx, caller, whose, options, clock()),
+      'snapshot',
+    );
+    const wording = printoutWording(
+      caller.company,
+      options.language,
+      options.locale,
+    );
+    return {...whose, printout: priceListPrintout(figures, wording)};
+  }
+
+  serve(routes.getPriceListPdf, async call =>
+    download(
+      call,
+      await pricesOf(call.caller, {priceListId: call.params.id}, call.query),
+    ),
+  );
+
+  serve(routes.getCustomerPricesPdf, async call =>
+    download(
+      call,
+      await pricesOf(call.caller, {partnerId: call.params.id}, call.query),
+    ),
+  );
+
+  serve(routes.mailCustomerPrices, async call => {
+    const {caller, params, body} = call;
+    const read = await pricesOf(caller, {partnerId: params.id}, body);
+    return mailToPartner(context, call, read, () =>
+      pdfOf(caller, read.printout, body),
+    );
+  });
 
   serve(routes.mailDocument, async call => {
     const {caller, params, body} = call;

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
@@ -10,11 +11,14 @@ interface Props {
   title: string;
   actions: Action[];
   onClose: () => void;
+  /** Above the actions. */
+  children?: ReactNode;
 }
 
-export function ActionSheet({actions, ...sheet}: Props) {
+export function ActionSheet({actions, children, ...sheet}: Props) {
   return (
     <Sheet {...sheet}>
+      {children}
       <View>
         {actions.map(({label, icon, destructive, onPress}) => (
           <Tap

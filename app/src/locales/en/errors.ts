@@ -40,6 +40,8 @@ export const errors = {
       'This server has sent all its text messages for today. Use e-mail, or ask the owner for an invite.',
     bad_logo:
       'That will not do as a logo. Choose a whole PNG or JPEG picture of up to 5 MB and 16 megapixels.',
+    price_list_too_long:
+      'That is too many products for one PDF. Choose a group.',
     statement_too_long:
       'That is too long for a PDF. Choose fewer days, or export a spreadsheet.',
     no_email: 'This partner has no e-mail address. Add one to their record.',

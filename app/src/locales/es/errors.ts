@@ -43,6 +43,8 @@ export const errors: Translation<typeof source> = {
       'Este servidor ya envió todos sus SMS de hoy. Usa el correo o pide una invitación al propietario.',
     bad_logo:
       'Ese archivo no sirve como logo. Elige una imagen PNG o JPEG completa, de hasta 5 MB y 16 megapíxeles.',
+    price_list_too_long:
+      'Son demasiados productos para un PDF. Elige un grupo.',
     statement_too_long:
       'Es demasiado largo para un PDF. Elige menos días o exporta una hoja de cálculo.',
     no_email: 'Este contacto no tiene correo. Añádelo en su ficha.',

@@ -38,6 +38,7 @@ export const errors: Translation<typeof source> = {
     sms_used_up: '此服务器今天的短信已发完。请改用邮箱，或向老板索取邀请码。',
     bad_logo:
       '该文件不能用作标志。请选择完整的 PNG 或 JPEG 图片，不超过 5 MB 和 1600 万像素。',
+    price_list_too_long: '商品太多，无法生成 PDF。请选择一个分组。',
     statement_too_long: '内容太多，无法生成 PDF。请缩短日期范围，或导出表格。',
     no_email: '该往来单位没有邮箱，请先在其资料中添加。',
     no_mail_server: '此服务器未设置邮件发送，请改用分享 PDF。',

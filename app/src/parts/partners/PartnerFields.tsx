@@ -13,6 +13,7 @@ import {
 } from '../../components/form/fields';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
+import {PriceListField} from '../priceLists/PriceListField';
 import {OpeningFigures} from '../records/OpeningFigures';
 import {FormTaxRateField} from '../tax/TaxRateField';
 import {OpeningDateField} from './OpeningDateField';
@@ -139,6 +140,9 @@ export function TermsFields({control, shows}: Props & {shows: ShowsTerm}) {
   return (
     <>
       <Section title={t('partners.terms')}>
+        {shows('priceListId', kind) && (
+          <PriceListField control={control} name="priceListId" />
+        )}
         <FormDecimalField
           control={control}
           name="creditDays"

@@ -25,6 +25,7 @@ export type PartnerControl = Control<Values, unknown, z.output<typeof schema>>;
 
 /** The terms that belong to one kind of partner. */
 const KIND_OF_TERM = {
+  priceListId: 'customer',
   creditLimit: 'customer',
   openingReceivable: 'customer',
   openingPayable: 'supplier',
@@ -50,6 +51,7 @@ export function usePartnerForm(
     email: partner.email ?? null,
     taxNumber: partner.taxNumber ?? null,
     taxRateId: partner.taxRateId ?? null,
+    priceListId: partner.priceListId ?? null,
     creditDays: partner.creditDays ?? null,
     creditLimit: partner.creditLimit ?? null,
     openingReceivable: moneyAsTyped(partner.openingReceivable),
@@ -59,7 +61,7 @@ export function usePartnerForm(
 
   // A figure that is stored stays in view whatever the kind, so that it can be put right.
   const shows: ShowsTerm = (term, kind) =>
-    (term === 'creditLimit' || !closedThrough) &&
+    (!term.startsWith('opening') || !closedThrough) &&
     (tradesAs({kind}, KIND_OF_TERM[term]) || Boolean(defaultValues[term]));
 
   /** What was typed in a field that has since been hidden is neither checked nor saved. */

@@ -9,7 +9,7 @@ import {hasDeliveryNote, printedTitle} from '@stockslip/core/printouts/titles';
 import {printoutWords} from '@stockslip/core/printouts/wording';
 import type {Filters} from '@stockslip/core/reports/columns';
 import type {Period} from '@stockslip/core/reports/periods';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {Button} from '../../components/buttons/Button';
@@ -19,14 +19,16 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {request} from '../../services/api';
 import {usePdfActions} from './usePdfActions';
 
-function PdfButton({
+export function PdfButton({
   label,
   pdf,
   actions,
+  children,
 }: {
   label?: string;
   pdf: Titled;
   actions: Action[];
+  children?: ReactNode;
 }) {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
@@ -43,7 +45,9 @@ function PdfButton({
         title={nameOf(pdf)}
         actions={actions}
         onClose={() => setOpen(false)}
-      />
+      >
+        {children}
+      </ActionSheet>
     </>
   );
 }

@@ -1,13 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {discount} from '@stockslip/core/checks/fields';
-import {dec, isDecimalText, isZero} from '@stockslip/core/numbers/decimal';
 import {newMemberCard, type MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {z} from 'zod';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {Screen} from '../../components/screen/Screen';
 import type {ScreenProps} from '../../navigation/types';
+import {percentAsTyped, typedDiscount} from '../../parts/records/figures';
 import {RecordScreen} from '../../parts/records/RecordScreen';
 import {SaveButton} from '../../parts/records/SaveButton';
 import {ScannedField} from '../../parts/records/ScannedField';
@@ -16,18 +14,7 @@ import {useRecordForm} from '../../parts/records/useRecordForm';
 import {useGetMemberCardQuery} from '../../services/membersApi';
 import {useMemberSaver} from './useMemberSaver';
 
-/** Text that is not a number is left as it is, so that the discount's own check reports it. */
-const shareOf = (percent: string) =>
-  isDecimalText(percent)
-    ? dec(percent).times('0.01').toFixed()
-    : percent || '0';
-
-const percentOf = (share = '0') =>
-  isZero(share) ? '' : dec(share).times('100').toFixed();
-
-const schema = newMemberCard.extend({
-  discount: z.string().transform(shareOf).pipe(discount),
-});
+const schema = newMemberCard.extend({discount: typedDiscount});
 
 function MemberEditor({title, card}: {title: string; card?: MemberCard}) {
   const {t} = useTranslation();
@@ -39,7 +26,7 @@ function MemberEditor({title, card}: {title: string; card?: MemberCard}) {
       cardNo: card?.cardNo ?? '',
       phone: card?.phone ?? null,
       level: card?.level ?? null,
-      discount: percentOf(card?.discount),
+      discount: percentAsTyped(card?.discount),
     },
     saver: useMemberSaver(),
     onSaved: useLeaveSaved(),

@@ -23,6 +23,7 @@ import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import {usePartner} from '../../sync/useRecords';
 import {usePull} from '../../sync/useSync';
 import {PartnerExpenses} from './PartnerExpenses';
+import {PartnerPrices} from './PartnerPrices';
 import {PartnerSummary} from './PartnerSummary';
 import {usePartnerActions} from './usePartnerActions';
 
@@ -75,6 +76,7 @@ function PartnerDetail({partner}: {partner: Partner}) {
           <>
             <CopyAge />
             <PartnerSummary partner={partner} />
+            <PartnerPrices partner={partner} />
             {canReadReport(roles, 'partner-expenses') && (
               <PartnerExpenses partner={partner} />
             )}

@@ -10,6 +10,8 @@ import {Screen} from '../../components/screen/Screen';
 import {usePages} from '../../hooks/usePages';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
+import {SpecialPricesCard} from '../../parts/priceLists/SpecialPricesCard';
+import {useLabelsAction} from '../../parts/products/useLabelsAction';
 import {CopyAge} from '../../parts/records/CopyAge';
 import {RecordScreen} from '../../parts/records/RecordScreen';
 import {useListMovementsInfiniteQuery} from '../../services/productsApi';
@@ -28,6 +30,7 @@ function ProductDetail({product}: {product: StockedProduct}) {
   const [isCorrecting, setCorrecting] = useState(false);
   const pull = usePull();
   const actionsFor = useProductActions();
+  const labelsOf = useLabelsAction();
   const movements = usePages(
     useListMovementsInfiniteQuery(
       {params: {id: product.id}, query: {}},
@@ -57,11 +60,16 @@ function ProductDetail({product}: {product: StockedProduct}) {
         }),
     });
   }
+  menu.unshift(...labelsOf({productIds: [product.id]}));
 
   const summary = (
     <>
       <CopyAge />
       <ProductSummary product={product} />
+      <SpecialPricesCard
+        key={product.id}
+        of={{kind: 'product', id: product.id}}
+      />
     </>
   );
 

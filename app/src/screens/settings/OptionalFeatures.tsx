@@ -5,6 +5,10 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useTax} from '../../hooks/useTax';
 import {useAppNavigation} from '../../navigation/types';
+import {
+  useHasPriceLists,
+  useNamedLists,
+} from '../../parts/priceLists/useNamedLists';
 import {joinNotes} from '../../parts/records/joinNotes';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
@@ -21,6 +25,8 @@ export function OptionalFeatures() {
   const {scaleLabels} = useSession().company;
   const {can} = usePermissions();
   const tax = useTax();
+  const hasPriceLists = useHasPriceLists();
+  const priceLists = useNamedLists().active;
   const groups = useProductGroups().top;
   // A shop with no barcode that a scale could have printed is not asked about one.
   const mayHaveScale =
@@ -41,6 +47,18 @@ export function OptionalFeatures() {
               : t('tax.off')
           }
           onPress={() => navigate('Tax')}
+        />
+      )}
+      {(can('setPrices') || (can('seeEverything') && hasPriceLists)) && (
+        <SettingsRow
+          icon="pricetags-outline"
+          label={t('priceLists.title')}
+          value={
+            hasPriceLists
+              ? joinNotes(...priceLists.map(({name}) => name))
+              : t('priceLists.off')
+          }
+          onPress={() => navigate('PriceLists')}
         />
       )}
       {(can('editProducts') || (can('seeEverything') && groups.length > 0)) && (

@@ -24,6 +24,16 @@ export const en = {
   pricesInclude: (taxName: string) => `Prices include ${taxName}.`,
   withTax: (taxName: string) => `incl. ${taxName}`,
   withoutTax: (taxName: string) => `excl. ${taxName}`,
+  priceList: 'Price list',
+  preparedFor: 'Prepared for',
+  code: 'Code',
+  unit: 'Unit',
+  buying: 'Quantity',
+  otherProducts: 'Other products',
+  pricesIn: (currency: string) =>
+    `Prices are in ${currency}, for one of the unit shown.`,
+  pricesExclude: (taxName: string) =>
+    `${taxName} is added to them, at the rate shown.`,
   labels: 'Labels',
   toPay: 'To pay',
   howToPay: 'How to pay',

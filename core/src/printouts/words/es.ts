@@ -25,6 +25,16 @@ export const es: PrintoutWords = {
   pricesInclude: taxName => `Los precios incluyen ${taxName}.`,
   withTax: (taxName: string) => `con ${taxName}`,
   withoutTax: (taxName: string) => `sin ${taxName}`,
+  priceList: 'Lista de precios',
+  preparedFor: 'Preparada para',
+  code: 'Código',
+  unit: 'Unidad',
+  buying: 'Cantidad',
+  otherProducts: 'Otros productos',
+  pricesIn: (currency: string) =>
+    `Precios en ${currency}, por cada unidad indicada.`,
+  pricesExclude: (taxName: string) =>
+    `Se les añade ${taxName}, al tipo indicado.`,
   labels: 'Etiquetas',
   toPay: 'A pagar',
   howToPay: 'Cómo pagar',

@@ -34,7 +34,7 @@ import {
   type ProductFilter,
   type Slice,
 } from './search';
-import {readSpecialPrices, specialKinds} from './specialPrices';
+import {hasBreaks, readSpecialPrices, specialKinds} from './specialPrices';
 import {qtyIn} from './stockLevels';
 import {countProducts, partnerTotals, stockValue} from './totals';
 import {
@@ -144,6 +144,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     bills: (partnerId: string, side: Side) => readBills(db, partnerId, side),
     outdatedBills: () => readOutdatedBills(db),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
+    hasBreaks: () => hasBreaks(db),
     specialPrices: ({partnerId, productIds}: Omit<PricesWanted, 'type'>) =>
       readSpecialPrices(db, partnerId, productIds),
     usual: (wanted: UsualWanted) => readUsual(db, wanted),

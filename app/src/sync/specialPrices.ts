@@ -20,6 +20,15 @@ const STORE = `
 export const writeSpecialPrices = ({specialPrices}: Partial<Changes>) =>
   withRows(STORE, specialPrices);
 
+/** Whether Retail or Wholesale has a quantity break, which even a walk-in gets. */
+export async function hasBreaks(db: Pick<SqliteDatabase, 'query'>) {
+  const found = await db.query(
+    'select 1 from special_prices where holder_id in (?, ?) and price is not null limit 1',
+    Object.values(BASE_LIST_IDS),
+  );
+  return found.length > 0;
+}
+
 /** Those that bear on a sale to that customer: their own, their list's, Retail's and Wholesale's. */
 export async function readSpecialPrices(
   db: Pick<SqliteDatabase, 'query'>,

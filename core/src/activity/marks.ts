@@ -16,6 +16,7 @@ export const MARKS = [
   'zero_price',
   'other_rate',
   'waited_rate',
+  'waited_price',
   'other_name',
   'bill_gone',
   'opening_changed',
@@ -48,8 +49,10 @@ export function documentMarks(
     source,
     replaced,
     lostNames,
+    belowLimit,
   }: {
     lostNames?: boolean;
+    belowLimit?: boolean;
     records: RecordLookup;
     source?: Earlier;
     replaced?: Earlier;
@@ -74,6 +77,7 @@ export function documentMarks(
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
+    waited_price: belowLimit,
     bill_gone: lostNames,
     other_name:
       salespersonId !== document.createdBy &&

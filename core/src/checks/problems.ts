@@ -45,6 +45,7 @@ const FIELD_PROBLEMS = [
   'holds_stock',
   'rate_in_use',
   'list_in_use',
+  'below_price_limit',
   'group_in_use',
   'too_deep',
   'not_a_unit',

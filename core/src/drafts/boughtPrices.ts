@@ -15,7 +15,7 @@ export const productsToBound = ({type, source, lines}: Draft) =>
     : [];
 
 /** A lowered price is no longer the list's or the last one, and must not be labelled so. */
-const UNLABELLED = {listedAs: null, last: null};
+const UNLABELLED = {listedAs: null, last: null, offered: undefined};
 
 function lowered({taxIncluded}: Draft, lines: GoodsLine[], bought: Bought) {
   const {dearest} = bought;

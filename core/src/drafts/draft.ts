@@ -3,6 +3,7 @@ import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {isDecimalText} from '../numbers/decimal';
 import {CASH_STEPS} from '../payments/cash';
+import {PRICE_ORIGINS} from '../prices/pricing';
 import {tallySchema} from '../returns/tally';
 
 const DRAFT_VERSION = 1;
@@ -26,6 +27,22 @@ const taxed = {
   /** The rate is the partner's, the product's or the category's, and changes with them. */
   followsRate: z.boolean().default(false),
 };
+
+/** A customer's prices for a line, one for each quantity break, so that they follow its quantity on any phone. */
+const offered = z.object({
+  /** Lowest `fromQty` first. */
+  steps: z.array(
+    z.object({
+      price: figure,
+      discount: figure,
+      source: z.enum(PRICE_ORIGINS),
+      fromQty: figure,
+    }),
+  ),
+  /** The step that the line has. */
+  at: z.int(),
+  listName: text.optional(),
+});
 
 const goodsLine = z.object({
   /** Unique within its draft. */
@@ -62,6 +79,10 @@ const goodsLine = z.object({
     .object({whose: z.enum(['partner', 'anyone']), discount: figure})
     .nullable()
     .default(null),
+  /** Absent where no list, agreement or break bears on the line. */
+  offered: offered.optional(),
+  /** What the customer last paid, after discount, where the line was not given that. */
+  lastPaid: figure.optional(),
   discount: figure,
   discountedByHand: z.boolean(),
   /** On a count, the stock that the counter was shown, in the product's own unit. */
@@ -189,6 +210,8 @@ export const draftSchema = z.object({
   refund: z.boolean(),
   /** Whether the lines' prices and amounts hold their tax. */
   taxIncluded: z.boolean().default(false),
+  /** The customer's price list decided that, and the next customer may decide otherwise. */
+  taxByList: z.literal(true).optional(),
   statedTaxes: z.array(statedTax).default([]),
   /** The other side's number for it. */
   reference: text.default(''),

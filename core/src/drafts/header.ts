@@ -2,7 +2,8 @@ import type {Day} from '../dates/calendar';
 import {hasField} from '../documents/types';
 import {defaultAmong, type EntryConfig} from '../records/entryConfig';
 import {namedOf, type Draft, type Named} from './draft';
-import {givenDiscount, reprice} from './prices';
+import {givenDiscount, withStep} from './offeredPrices';
+import {reprice} from './prices';
 import {refill, type Balances} from './settling';
 import {unstamped} from './stamp';
 
@@ -92,11 +93,12 @@ export function setMemberCard(draft: Draft, card: Draft['memberCard']): Draft {
       holder: card.holder,
       discount,
     },
-    lines: draft.lines.map(line =>
-      line.discountedByHand
+    lines: draft.lines.map(line => {
+      if (line.offered && line.listPrice !== null) return withStep(line, card);
+      return line.discountedByHand
         ? line
-        : {...line, discount: givenDiscount(line.last, card)},
-    ),
+        : {...line, discount: givenDiscount(line.last, card)};
+    }),
   };
 }
 

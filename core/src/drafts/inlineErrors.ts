@@ -17,6 +17,7 @@ type ProductRefusal = 'insufficient_stock' | 'book_changed' | 'over_return';
 
 export type LineError =
   | {kind: 'field'; field: string; problem: FieldProblem}
+  | {kind: 'below_limit'; lowest: string}
   | {
       [Code in ProductRefusal]: {
         kind: Code;

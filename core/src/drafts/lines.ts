@@ -7,6 +7,7 @@ import type {Pack, Product} from '../records/schemas';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {orderedUnits} from './inspection';
 import {NO_RATE, usualRate} from './lineRates';
+import {followingBreaks} from './offeredPrices';
 import {setTaxIncluded} from './priceKinds';
 import {
   isPriced,
@@ -120,8 +121,9 @@ export function addLine(
   if (isFull(draft)) return draft;
 
   const sibling = draft.lines.find(line => line.productId === product.id);
+  const seed = {id: lineId, product, unit: pack.unit, qty: given?.qty};
   const line: GoodsLine = {
-    ...seededLine(draft, {id: lineId, product, unit: pack.unit}, pricing),
+    ...seededLine(draft, seed, pricing),
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,
     ...given,
   };
@@ -130,13 +132,16 @@ export function addLine(
     : {...draft, lines: [...draft.lines, line]};
 }
 
+/** The changed line then takes the price of any quantity break that it reaches or leaves. */
 export const changeLine = (
   draft: Draft,
   id: string,
   change: (line: GoodsLine) => GoodsLine,
 ): Draft => ({
   ...draft,
-  lines: draft.lines.map(line => (line.id === id ? change(line) : line)),
+  lines: draft.lines.map(line =>
+    line.id === id ? followingBreaks(change(line), draft.memberCard) : line,
+  ),
 });
 
 export type LineFigures = Pick<GoodsLine, 'qty' | 'price' | 'discount'>;

@@ -4,6 +4,7 @@ import type {DocumentType} from '../documents/types';
 import {dec, isDecimalText, ZERO} from '../numbers/decimal';
 import type {Draft, GoodsLine} from './draft';
 import {isCount, withFigures, type LineFigures} from './lines';
+import {followingBreaks, withoutListDiscount} from './offeredPrices';
 
 const percentOff = z
   .string()
@@ -21,9 +22,10 @@ export const figureRules = (type: DocumentType) => ({
 
 /** A line with the figures that a user gave. They stay when the partner changes, even if they are the suggested ones. */
 export function withOwnFigures(
-  line: GoodsLine,
+  given: GoodsLine,
   {qty, price, discount}: Partial<LineFigures>,
 ): GoodsLine {
+  const line = price ? withoutListDiscount(given) : given;
   return {
     ...withFigures(line, {
       qty: qty ?? line.qty,
@@ -33,6 +35,22 @@ export function withOwnFigures(
     ...(price && {priceTyped: true, listPrice: null, last: null}),
     ...(discount && {discountedByHand: true}),
   };
+}
+
+/** A line as its sheet leaves it. A price or discount that was left alone follows the quantity. */
+export function withEntered(
+  {memberCard}: Draft,
+  given: GoodsLine,
+  {qty, price, discount}: Partial<LineFigures> & {qty: string},
+): GoodsLine {
+  const sized = followingBreaks({...given, qty}, memberCard);
+  const keepsPrice = !price || dec(price).eq(sized.price);
+  const line = keepsPrice ? sized : withoutListDiscount(sized);
+  return withFigures(line, {
+    qty,
+    price: price ?? line.price,
+    discount: discount ?? line.discount,
+  });
 }
 
 /** Moves that much of a line to a new one above it, so that a change is only to the rest. */
@@ -47,7 +65,7 @@ export function setApart(
       ? [
           {...line, id: newId, qty},
           {...line, qty: dec(line.qty).minus(qty).toString()},
-        ]
+        ].map(part => followingBreaks(part, draft.memberCard))
       : line,
   );
   return {...draft, lines};

@@ -70,6 +70,14 @@ export const withPricesHolding = (
   ...line,
   price: holdingTax(line.price, held, wanted),
   listPrice: line.listPrice && holdingTax(line.listPrice, held, wanted),
+  lastPaid: line.lastPaid && holdingTax(line.lastPaid, held, wanted),
+  offered: line.offered && {
+    ...line.offered,
+    steps: line.offered.steps.map(step => ({
+      ...step,
+      price: holdingTax(step.price, held, wanted),
+    })),
+  },
 });
 
 /** Converts every price that the app filled in. A typed figure was read off something, and stays. */

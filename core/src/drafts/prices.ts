@@ -1,11 +1,22 @@
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, isZero} from '../numbers/decimal';
+import {dec, fixed} from '../numbers/decimal';
 import {lastPriceIn} from '../prices/lastPriceIn';
 import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
+import {isBaseList} from '../prices/priceLists';
 import type {Pricing} from '../prices/pricing';
-import {packPrice, type PriceField} from '../records/packs';
+import {
+  afterDiscount,
+  lastPaid,
+  offerOn,
+  plainOffer,
+  standingOffer,
+  type Sold,
+} from '../prices/salePrice';
+import {packPrice} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
+import {orderedUnits} from './inspection';
+import {followingBreaks, givenDiscount, stepOf, stepsOf} from './offeredPrices';
 import {listPriceOn, taxInPrice} from './priceKinds';
 
 export type {Pricing};
@@ -18,12 +29,8 @@ export type PricedFor = Pick<
 export const isPriced = (type: DocumentType) =>
   documentTypes[type].line === 'priced';
 
-/** Where a price is looked for, in order. A product with only one selling price is sold at it. */
-function priceFields(type: DocumentType, {source}: Pricing): PriceField[] {
-  const chosen = source === 'wholesale' ? 'wholesalePrice' : 'retailPrice';
-  if (isBuying(type)) return [source === 'last' ? 'costPrice' : chosen];
-  return [chosen, chosen === 'retailPrice' ? 'wholesalePrice' : 'retailPrice'];
-}
+export const isSelling = (type: DocumentType) =>
+  isPriced(type) && !isBuying(type);
 
 const newestFirst = (a: LastPrice, b: LastPrice) =>
   (a.turn ?? '') < (b.turn ?? '') ? 1 : -1;
@@ -66,14 +73,8 @@ function lastTerms(draft: PricedFor, line: GoodsLine, lastPrices?: LastPrices) {
   );
 }
 
-/** Showing a card never costs a customer the better discount that they had last time. */
-export function givenDiscount(
-  last: GoodsLine['last'],
-  card: Draft['memberCard'],
-) {
-  const discount = card?.discount ?? '0';
-  return last && dec(last.discount).gt(discount) ? last.discount : discount;
-}
+/** For a line whose price no longer comes from its customer's prices. */
+export const NOT_OFFERED = {offered: undefined, lastPaid: undefined};
 
 function repriced(
   draft: PricedFor,
@@ -89,34 +90,100 @@ function repriced(
     ? line.discount
     : givenDiscount(last, draft.memberCard);
   const same =
+    !line.offered &&
+    !line.lastPaid &&
     price === line.price &&
     line.priceFactor === null &&
     discount === line.discount &&
     last?.whose === line.last?.whose &&
     last?.discount === line.last?.discount;
-  return same ? line : {...line, price, priceFactor: null, discount, last};
+  return same
+    ? line
+    : {...line, ...NOT_OFFERED, price, priceFactor: null, discount, last};
 }
 
-/** A line at the price and discount that the entry settings suggest for its unit. */
+interface Goods {
+  product: Product;
+  pack: Pack;
+}
+
+export const soldOn = (
+  {taxIncluded}: Pick<Draft, 'taxIncluded'>,
+  line: GoodsLine,
+  goods: Goods,
+): Sold => ({
+  ...goods,
+  units: orderedUnits(line),
+  taxIncluded,
+  taxRate: line.taxRate,
+});
+
+function withBuyingPrice(
+  draft: PricedFor,
+  line: GoodsLine,
+  {product, pack}: Goods,
+  {source, tax, lastPrices}: Pricing,
+) {
+  const field = source === 'last' ? 'costPrice' : (`${source}Price` as const);
+  const price = packPrice(product, pack, field);
+  const listPrice = listPriceOn(draft, line, {product, field, price}, tax);
+  return repriced(draft, {...line, listedAs: field, listPrice}, lastPrices);
+}
+
+function withSellingPrice(
+  draft: PricedFor,
+  line: GoodsLine,
+  goods: Goods,
+  pricing: Pricing,
+): GoodsLine {
+  const sold = soldOn(draft, line, goods);
+  const plain = plainOffer(pricing, sold);
+  const listed: GoodsLine = {
+    ...line,
+    ...NOT_OFFERED,
+    listedAs: `${plain.source}Price`,
+    listPrice: plain.price,
+  };
+  const isReturn = Boolean(documentTypes[draft.type].returns);
+  if (isReturn && lastTerms(draft, listed, pricing.lastPrices))
+    return repriced(draft, listed, pricing.lastPrices);
+
+  const steps = stepsOf(pricing, sold, isReturn ? standingOffer : offerOn);
+  const list = pricing.priceList;
+  const listName = list && !isBaseList(list.id) ? list.name : undefined;
+  const priced = followingBreaks(
+    {...listed, offered: {steps, at: -1, listName}},
+    draft.memberCard,
+  );
+  // `listedAs` and `last` say all there is of a plain price, and a long draft stays small.
+  const isPlain =
+    steps.length === 1 && (priced.last || steps[0]?.source === plain.source);
+  const last = !priced.last && !isReturn && lastPaid(pricing, sold);
+  return {
+    ...priced,
+    offered: isPlain ? undefined : priced.offered,
+    lastPaid: last ? fixed(afterDiscount(last.offer), 'price') : undefined,
+  };
+}
+
+/** A line at the price and discount that its partner and the entry settings give for its unit and quantity. */
 export function withSuggestedPrice(
   draft: PricedFor,
   line: GoodsLine,
-  {product, pack}: {product: Product; pack: Pack},
+  goods: Goods,
   pricing: Pricing,
 ): GoodsLine {
   if (!isPriced(draft.type)) return line;
-  const offers = priceFields(draft.type, pricing).map(field => {
-    const listed = {product, field, price: packPrice(product, pack, field)};
-    return {
-      listedAs: field,
-      listPrice: listPriceOn(draft, line, listed, pricing.tax),
-    };
-  });
-  const offer = offers.find(({listPrice}) => !isZero(listPrice)) ?? offers[0];
-  return repriced(draft, {...line, ...offer}, pricing.lastPrices);
+  const own = {...line, priceTyped: false};
+  return isBuying(draft.type)
+    ? withBuyingPrice(draft, own, goods, pricing)
+    : withSellingPrice(draft, own, goods, {
+        ...pricing,
+        partnerId: draft.partner?.id,
+      });
 }
 
-/** Gives every line that was not priced by hand its last price, or else the list's. */
+/** Gives every line that was not priced by hand its last price, or else the product's own. */
 export function reprice(draft: Draft, lastPrices?: LastPrices): Draft {
   const lines = draft.lines.map(line => repriced(draft, line, lastPrices));
   return lines.every((line, index) => line === draft.lines[index])
@@ -124,6 +191,22 @@ export function reprice(draft: Draft, lastPrices?: LastPrices): Draft {
     : {...draft, lines};
 }
 
-/** Whose price a line has, if the app filled it in. */
-export const priceOrigin = ({listPrice, last, listedAs}: GoodsLine) =>
-  listPrice === null ? null : (last?.whose ?? listedAs);
+/** Whose price a line has. A typed one is named only where it took the place of a list's or an agreed one. */
+export function priceOrigin(line: GoodsLine) {
+  const source = stepOf(line)?.source;
+  if (!source)
+    return line.listPrice === null ? null : (line.last?.whose ?? line.listedAs);
+  if (line.priceTyped) return 'typed';
+  if (source === 'last') return 'partner';
+  return source === 'retail' || source === 'wholesale'
+    ? (`${source}Price` as const)
+    : source;
+}
+
+/** What the customer last paid, where that is not what the app now suggests. */
+export function otherLastPrice(line: GoodsLine) {
+  const {lastPaid: paid, listPrice} = line;
+  if (!paid || listPrice === null) return undefined;
+  const now = afterDiscount(stepOf(line) ?? {price: listPrice, discount: '0'});
+  return fixed(now, 'price') === paid ? undefined : paid;
+}

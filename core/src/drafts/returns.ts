@@ -23,6 +23,7 @@ export const asSold = (
   barcodes: [],
   priceTyped: false,
   listPrice: null,
+  offered: undefined,
   discount: sold.discount,
   discountedByHand: true,
   taxRate: rateAmong(ratesAsPosted(tally?.taxes), sold.taxRateId),

@@ -5,7 +5,7 @@ import type {Draft, GoodsLine} from './draft';
 import {usualRate} from './lineRates';
 import {addLine, changeLine, lineOf, type Addition} from './lines';
 import {listPriceOn} from './priceKinds';
-import type {Pricing} from './prices';
+import {NOT_OFFERED, type Pricing} from './prices';
 
 /**
  * Adds what a scale's label holds. A customer pays what a price label says, so it takes
@@ -29,6 +29,7 @@ export function addWeighed(
       discount: draft.memberCard?.discount ?? '0',
       listPrice: null,
       last: null,
+      ...NOT_OFFERED,
     });
   }
 

@@ -16,7 +16,7 @@ import {HandOverRefusal, refuseIfSent} from './refusal';
  * Raise the version when drafts gain a field that an older app must not drop.
  * Earlier versions stay readable, since new fields have defaults.
  */
-const VERSION = 3;
+const VERSION = 4;
 const OURS = /^STOCKSLIP:(\d+):/;
 const CODE = /^(STOCKSLIP:\d+:(\w+):(\w+):(\d+)\/(\d+):([A-Z2-7]+)):(\w+)$/;
 

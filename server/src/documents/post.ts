@@ -10,6 +10,7 @@ import {
   requirePoster,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
+import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
 import {readNamingFacts} from '../bills/entries';
@@ -17,6 +18,7 @@ import {lockAllBooks, lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import {addCashDifferences, meetsCashCount} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
+import {checkPriceLimit} from '../prices/limit';
 import {readFormerPacks} from './formerPacks';
 import {findFormerSteps, readLimitFacts} from './limits';
 import {findDocument, readDocument} from './read';
@@ -88,10 +90,14 @@ export async function postDocument(
       stock: await readStock(ids.productIds, turn.date, turn.afterSeq),
     }),
   );
+  const belowLimit =
+    priceLimitOf(caller.company, caller.roles, type) !== null &&
+    (await checkPriceLimit(tx, caller, document));
   const marks = documentMarks(document, caller.company.timeZone, {
     records,
     source: source?.document,
     lostNames: lostNames(request, document),
+    belowLimit,
     replaced,
   });
   const planned = {document, change, turn, fingerprint, marks};

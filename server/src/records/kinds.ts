@@ -22,6 +22,7 @@ import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {placeChangedPrices} from '../margins/pricePlaces';
+import {checkCardDiscounts} from '../prices/cardLimit';
 import {followUnitChanges} from '../prices/following';
 import {requireActiveLists} from '../prices/priceLists';
 import {noteListPriceChanges} from './listPrices';
@@ -217,4 +218,5 @@ export const memberCards = recordTable({
     balance: 'numeric',
   },
   readOnly: ['points', 'balance'],
+  afterChanges: checkCardDiscounts,
 });

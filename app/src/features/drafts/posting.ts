@@ -1,3 +1,4 @@
+import type {FieldProblems} from '@stockslip/core/checks/problems';
 import {invalid, type ApiError} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
@@ -51,6 +52,7 @@ export interface Confirmed {
 
 export interface PostOptions extends Confirmed {
   rules: EntryRules;
+  priceProblems?(draft: Draft): Promise<FieldProblems>;
 }
 
 /** Follows from the draft's own id, so that a step repeated after a crash makes no second draft. */
@@ -203,7 +205,13 @@ const checkAndSend =
     if (!session || draft.handedOver) return {kind: 'skipped'};
     if (draft.sendState === 'conflict') return {kind: 'conflict'};
 
-    const problems = draftProblems(draft, options.rules);
+    const problems = {
+      // A sale that waits has already happened, at its prices.
+      ...(draft.sendState === 'unsent' &&
+        options.priceProblems &&
+        (await options.priceProblems(draft))),
+      ...draftProblems(draft, options.rules),
+    };
     if (Object.keys(problems).length > 0)
       return dispatch(refuse(draft, invalid(problems).body.error));
 

@@ -1,5 +1,5 @@
 import type {PriceKinds} from '@stockslip/core/drafts/lineRates';
-import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
+import {isPriced, isSelling, type Pricing} from '@stockslip/core/drafts/prices';
 import {isBuying} from '@stockslip/core/prices/lastPrices';
 import type {Catalogue} from '../../sync/catalogue';
 import type {PricesWanted} from '../../sync/lastPrices';
@@ -10,13 +10,15 @@ interface PricingWanted extends PricesWanted {
   priceLimit?: Pricing['priceLimit'];
 }
 
-/** A walk-in customer has no last prices, so a cash sale reads nothing. */
+/** A walk-in has none. A customer's are shown beside any other price, so a sale reads them whatever its source. */
 export const usesLastPrices = ({
   source,
   type,
   partnerId,
 }: Pick<PricingWanted, 'source' | 'type' | 'partnerId'>) =>
-  source === 'last' && isPriced(type) && (isBuying(type) || Boolean(partnerId));
+  (source === 'last' || type === 'sale') &&
+  isPriced(type) &&
+  (isBuying(type) || Boolean(partnerId));
 
 /** What pricing those products takes. It is read from the phone's copy alone, so it is the same with no signal. */
 export async function readPricing(
@@ -25,7 +27,7 @@ export async function readPricing(
 ): Promise<Pricing> {
   const {type, source, company, partnerId, priceLimit} = wanted;
   const {taxRates: rates, priceLists} = catalogue.lists();
-  const selling = isPriced(type) && !isBuying(type);
+  const selling = isSelling(type);
   const [partner, lastPrices, specialPrices] = await Promise.all([
     partnerId ? catalogue.partner(partnerId) : null,
     usesLastPrices(wanted) ? catalogue.lastPrices(wanted) : undefined,

@@ -1,10 +1,17 @@
+import type {FieldProblems} from '@stockslip/core/checks/problems';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {reprice, type Pricing} from '@stockslip/core/drafts/prices';
+import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
+import {pricedForPartner} from '@stockslip/core/drafts/partnerPrices';
+import {isSelling, type Pricing} from '@stockslip/core/drafts/prices';
 import {
   withRatesInStep,
-  withUsualRates,
   type RatedRecords,
 } from '@stockslip/core/drafts/usualRates';
+import {
+  limitProblems,
+  linesBelowLimit,
+  priceLimitOf,
+} from '@stockslip/core/prices/priceLimit';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
@@ -21,21 +28,26 @@ export const pricingFor =
     catalogue: Catalogue,
     source?: Pricing['source'],
   ): AppThunk<Promise<Pricing>> =>
-  (_dispatch, getState) =>
-    readPricing(catalogue, {
+  (_dispatch, getState) => {
+    const {company, staff} = selectSession(getState())!;
+    return readPricing(catalogue, {
       source: source ?? selectEntryConfigOf(getState())(type).priceSource,
-      company: selectSession(getState())!.company,
+      company,
+      priceLimit: priceLimitOf(company, staff.roles, type),
       type,
       partnerId: partner?.id,
       productIds,
     });
+  };
 
 export const ratedRecordsOf =
   (draft: Draft, catalogue: Catalogue): AppThunk<Promise<RatedRecords>> =>
   async dispatch => {
     const productIds = draft.lines.map(line => line.productId);
     const pricing = await dispatch(pricingFor(draft, productIds, catalogue));
-    const products = await catalogue.products(pricing.tax ? productIds : []);
+    const products = await catalogue.products(
+      pricing.tax || isSelling(draft.type) ? productIds : [],
+    );
     return {pricing, products, categories: catalogue.lists().categories};
   };
 
@@ -59,13 +71,31 @@ const editWithRecords =
     );
   };
 
-/** Gives the lines the tax rates and last prices that go with the draft's partner. */
+/** Gives the lines the tax rates and prices that go with the draft's partner. */
 export const priceForPartner = (id: string, catalogue: Catalogue) =>
   editWithRecords(id, catalogue, (draft, records) =>
-    draft.sendState === 'unsent'
-      ? reprice(withUsualRates(draft, records), records.pricing.lastPrices)
-      : draft,
+    draft.sendState === 'unsent' ? pricedForPartner(draft, records) : draft,
   );
 
 export const followRates = (id: string, catalogue: Catalogue) =>
   editWithRecords(id, catalogue, withRatesInStep);
+
+/** The lines that go beyond the seller's limit. With no signal, only this stands between them and a printed slip. */
+export const priceProblemsOf =
+  (draft: Draft, catalogue: Catalogue): AppThunk<Promise<FieldProblems>> =>
+  async (dispatch, getState) => {
+    const {company, staff} = selectSession(getState())!;
+    if (!priceLimitOf(company, staff.roles, draft.type)) return {};
+    const {products, pricing} = await dispatch(
+      ratedRecordsOf(draft, catalogue),
+    );
+    return limitProblems(
+      linesBelowLimit(saleOf(draft), products, () => pricing),
+    );
+  };
+
+export const saleOf = (draft: Draft) => ({
+  taxIncluded: draft.taxIncluded,
+  cardDiscount: draft.memberCard?.discount,
+  lines: linesToPost(draft),
+});

@@ -25,6 +25,7 @@ import {
 } from '@stockslip/core/drafts/draft';
 import {setMemberCard, withDefaults} from '@stockslip/core/drafts/header';
 import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
+import {withTaxOfList} from '@stockslip/core/drafts/partnerPrices';
 import {startsTaxIncluded} from '@stockslip/core/drafts/priceKinds';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
@@ -100,16 +101,17 @@ const fresh =
     catalogue: Catalogue,
   ): DraftThunk =>
   async dispatch => {
-    const draft = {
+    const blank = {
       ...emptyDraft(dispatch(newOrigin(type))),
       partner: partner ? namedOf(partner) : null,
       taxIncluded: dispatch(usuallyIncludesTax(type)),
     };
-    if (lines.length === 0) return draft;
+    if (lines.length === 0 && !partner) return blank;
     const productIds = lines.map(line => line.product.id);
     const pricing = await dispatch(
-      pricingFor(draft, productIds, catalogue, priceSource),
+      pricingFor(blank, productIds, catalogue, priceSource),
     );
+    const draft = withTaxOfList(blank, pricing);
     return {
       ...draft,
       lines: lines.map((line, index) =>

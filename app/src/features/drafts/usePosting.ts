@@ -4,9 +4,11 @@ import type {EntryRules} from '@stockslip/core/drafts/request';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {usePull} from '../../sync/useSync';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {postDraft, type Confirmed} from './posting';
+import {priceProblemsOf} from './repricing';
 
 export function useEntryRules() {
   const configOf = useAppSelector(selectEntryConfigOf);
@@ -22,10 +24,13 @@ export function usePostDraft() {
   const dispatch = useAppDispatch();
   const rulesFor = useEntryRules();
   const pull = usePull();
+  const catalogue = useCatalogue();
+  const priceProblems = (draft: Draft) =>
+    dispatch(priceProblemsOf(draft, catalogue));
 
   return async ({id, type}: Draft, confirmed?: Confirmed) => {
     const outcome = await dispatch(
-      postDraft(id, {rules: rulesFor(type), ...confirmed}),
+      postDraft(id, {rules: rulesFor(type), priceProblems, ...confirmed}),
     );
     if (outcome.kind === 'posted') void pull();
     return outcome;

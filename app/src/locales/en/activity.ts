@@ -43,6 +43,7 @@ export const activity = {
     zero_price: 'A price of 0',
     other_rate: 'A line without its usual tax rate',
     waited_rate: 'Sent late, and a line’s tax rate is not today’s',
+    waited_price: 'Sent late, and a price is below the limit for staff',
     other_name: 'In the name of {{name}}',
     bill_gone: 'A bill that it named had been settled or voided',
     opening_changed: 'An opening figure changed',

@@ -90,6 +90,8 @@ export const errors = {
       'This group is in use. Move its products and sub-groups elsewhere first.',
     too_deep: 'Groups have two levels, so a sub-group can’t hold other groups.',
     not_a_unit: 'This is neither the product’s unit nor one of its packs.',
+    below_price_limit:
+      'This takes off more than you may. Ask the owner or the bookkeeper.',
     list_in_use: 'Customers are on this list. Move them to another first.',
     rate_in_use:
       'This rate is in use. Move everything on it to another rate first.',

@@ -46,6 +46,8 @@ export const activity: Translation<typeof source> = {
     other_rate: 'Una línea sin su tipo de impuesto habitual',
     waited_rate:
       'Enviado con retraso, y el tipo de impuesto de una línea no es el de hoy',
+    waited_price:
+      'Enviada con retraso, y un precio baja del límite del personal',
     other_name: 'A nombre de {{name}}',
     bill_gone: 'Una factura que indicaba ya estaba saldada o anulada',
     opening_changed: 'Cambió una cifra inicial',

@@ -95,6 +95,8 @@ export const errors: Translation<typeof source> = {
     too_deep:
       'Las familias tienen dos niveles: una subfamilia no puede contener otras.',
     not_a_unit: 'No es la unidad del producto ni uno de sus embalajes.',
+    below_price_limit:
+      'Rebaja más de lo que puedes. Pídeselo al propietario o a contabilidad.',
     list_in_use: 'Hay clientes en esta lista. Pásalos antes a otra.',
     rate_in_use: 'Este tipo está en uso. Pasa antes todo a otro tipo.',
     last_active: 'No hay más activos. Crea o reactiva otro primero.',

@@ -41,6 +41,7 @@ export const activity: Translation<typeof source> = {
     zero_price: '价格为0',
     other_rate: '有一行未使用通常的税率',
     waited_rate: '延迟发送，有一行的税率与现行税率不同',
+    waited_price: '延迟发送，且有价格低于员工限价',
     other_name: '记在{{name}}名下',
     bill_gone: '指定的单据已结清或已作废',
     opening_changed: '期初数据有改动',

@@ -78,6 +78,7 @@ export const errors: Translation<typeof source> = {
     group_in_use: '此分类正在使用。请先移走其中的商品和子分类。',
     too_deep: '分类只有两级，子分类下不能再有分类。',
     not_a_unit: '这既不是商品的单位，也不是它的包装单位。',
+    below_price_limit: '降价超出了你的权限，请找老板或财务。',
     list_in_use: '仍有客户使用此价目表，请先为他们更换。',
     rate_in_use: '此税率正在使用，请先全部转到其他税率。',
     last_active: '这是唯一启用的一个，请先新建或启用另一个。',

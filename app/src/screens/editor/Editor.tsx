@@ -27,6 +27,7 @@ import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
 import {useEarlierBooks} from './useEarlierBooks';
 import {useFreshTally} from './useFreshTally';
+import {usePriceLimit} from './usePriceLimit';
 import {useRepricing, useUsualRates} from './usePricing';
 import type {Sending} from './useSending';
 
@@ -65,14 +66,15 @@ export function Editor({draft, refused, sending}: Props) {
     () => ({draftId, type, config, busy, edit}),
     [draftId, type, config, busy, edit],
   );
+  const withPriceLimit = usePriceLimit(draft);
   const contents = useMemo(
     () => ({
       draft,
       figures: draftFigures(draft),
       refused,
-      inlineErrors: inlineErrorsOf(draft, refused),
+      inlineErrors: withPriceLimit(inlineErrorsOf(draft, refused)),
     }),
-    [draft, refused],
+    [draft, refused, withPriceLimit],
   );
 
   return (

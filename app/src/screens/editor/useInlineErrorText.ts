@@ -63,6 +63,8 @@ export function useLineErrorText() {
         return t('editor.inlineErrors.bookChanged', {
           qty: withUnit(inlineError.bookQty, inlineError.unit),
         });
+      case 'below_limit':
+        return t('pricing.lowest', {price: format.price(inlineError.lowest)});
       case 'over_return':
         // Its words depend on the draft, so `OverReturn` has them.
         return undefined;

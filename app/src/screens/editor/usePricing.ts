@@ -1,44 +1,19 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Pricing} from '@stockslip/core/drafts/prices';
 import {useEffect, useMemo, useRef} from 'react';
-import {usesLastPrices} from '../../features/drafts/pricing';
 import {followRates, priceForPartner} from '../../features/drafts/repricing';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useSession} from '../../hooks/useSession';
 import {useStableHandler} from '../../hooks/useStableHandler';
 import {useAppDispatch} from '../../store/hooks';
-import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {useLists} from '../../sync/useLists';
-import {useLiveRead} from '../../sync/useLiveRead';
 import {usePartner} from '../../sync/useRecords';
 import {useCopyIsWhole} from '../../sync/useSync';
 import type {CatalogueTable} from '../../sync/writes';
 import {useEditor} from './editorContext';
 
-const PRICES: CatalogueTable[] = ['lastPrices', 'repricings'];
 const RATED: CatalogueTable[] = ['products', 'categories', 'taxRates'];
-
-const NONE = [] as const;
-const readNothing = async () => undefined;
-
-/** Gives the function that finds a product's last prices for the open draft. It gives undefined while they are being read. */
-export function useLastPrices(productIds: readonly string[]) {
-  const {draft, type, config} = useEditor();
-  const partnerId = draft.partner?.id;
-  const wanted = usesLastPrices({source: config.priceSource, type, partnerId});
-  const ids = wanted ? productIds.join() : '';
-  const read = useMemo(
-    () =>
-      ids
-        ? (catalogue: Catalogue) =>
-            catalogue.lastPrices({type, partnerId, productIds: ids.split(',')})
-        : readNothing,
-    [type, partnerId, ids],
-  );
-  const {data} = useLiveRead<Pricing['lastPrices']>(PRICES, read);
-  return (productId: string) => (wanted ? data?.[productId] : NONE);
-}
 
 function usePartnerRateId(partner: Draft['partner']) {
   const taxed = useLists().taxRates.length > 0;
@@ -82,7 +57,7 @@ export function useUsualRates({id, partner}: Draft) {
 
 /**
  * Prices the lines again when the partner changes, or a long pull has brought
- * the last prices. Those of a reopened draft may have been quoted, so they stay with its partner.
+ * their prices. Those of a reopened draft may have been quoted, so they stay with its partner.
  */
 export function useRepricing({id, partner, lines}: Draft) {
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
 import type {Named} from '@stockslip/core/drafts/draft';
 import {canStepDown} from '@stockslip/core/drafts/lines';
-import {isPriced, priceOrigin} from '@stockslip/core/drafts/prices';
+import {isPriced} from '@stockslip/core/drafts/prices';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +17,7 @@ import {LineRefusal} from './LineRefusal';
 import type {OpenLine} from './LineSheet';
 import {StockNote} from './StockNote';
 import {useLineTerms} from './useLineTerms';
+import {usePriceOrigin} from './usePriceOrigin';
 
 export interface LineActions {
   open(id: string, first: OpenLine['first']): void;
@@ -48,7 +49,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const termsOf = useLineTerms(type);
   const {id, name} = line;
   const priced = isPriced(type);
-  const origin = priceOrigin(line);
+  const {origin, special, lastPaid} = usePriceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
   const terms = joinNotes(line.spec, termsOf(line), priced && rate);
@@ -89,10 +90,11 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               {terms}
             </Text>
             {origin && (
-              <Text variant="caption" tone={line.last ? 'accent' : 'muted'}>
-                {t(`editor.priceOrigins.${origin}`)}
+              <Text variant="caption" tone={special ? 'accent' : 'muted'}>
+                {origin}
               </Text>
             )}
+            {lastPaid && <Text variant="caption">{lastPaid}</Text>}
             <StockNote
               type={type}
               line={line}

@@ -5,20 +5,30 @@ import {amountOn} from '@stockslip/core/drafts/figures';
 import {
   changeLine,
   isCount,
-  withFigures,
+  type LineFigures,
   withUnit,
 } from '@stockslip/core/drafts/lines';
-import {figureRules} from '@stockslip/core/drafts/ownFigures';
-import {isPriced} from '@stockslip/core/drafts/prices';
+import {withChosenOffer} from '@stockslip/core/drafts/offeredPrices';
+import {figureRules, withEntered} from '@stockslip/core/drafts/ownFigures';
+import {
+  isPriced,
+  soldOn,
+  withSuggestedPrice,
+} from '@stockslip/core/drafts/prices';
 import {unitsFor} from '@stockslip/core/drafts/returns';
 import {withChosenRate} from '@stockslip/core/drafts/usualRates';
 import {dec} from '@stockslip/core/numbers/decimal';
+import {priceChoices} from '@stockslip/core/prices/priceChoices';
+import {offerOn, type Offer} from '@stockslip/core/prices/salePrice';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import {Text} from '../../../components/basics/Text';
 import {DetailRow} from '../../../components/cards/DetailRow';
+import {CheckRow} from '../../../components/choices/CheckRow';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {useFormat} from '../../../hooks/useFormat';
+import {useOnline} from '../../../hooks/useOnline';
 import {moneyAsTyped} from '../../../parts/records/figures';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useProduct} from '../../../sync/useRecords';
@@ -29,7 +39,10 @@ import {asTyped, typed} from '../keypad/keys';
 import {RateChips} from '../keypad/RateChips';
 import {useAmountLabel} from '../keypad/useAmountLabel';
 import {useKeypadForm} from '../keypad/useKeypadForm';
-import {useLastPrices, useTaxSetup} from '../usePricing';
+import {useProductPricing} from '../useProductPricing';
+import {LineMargin} from './LineMargin';
+import {PriceChoices} from './PriceChoices';
+import {useKeepPrice} from './useKeepPrice';
 
 export interface OpenLine {
   line: GoodsLine;
@@ -56,13 +69,15 @@ function formFor(type: DocumentType) {
 export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {draft, config, edit} = useEditor();
-  const lastPricesOf = useLastPrices([opened.productId]);
-  const tax = useTaxSetup();
-  const {data: product} = useProduct(opened.productId);
+  const {draft, edit} = useEditor();
+  const online = useOnline();
+  const {productId} = opened;
+  const pricing = useProductPricing(draft, [productId])(productId);
+  const {data: product} = useProduct(productId);
   const stockText = useStockText();
   const [inUnit, setInUnit] = useState(opened);
   const [pricedSingly, setPricedSingly] = useState(false);
+  const [keeps, setKeeps] = useState(false);
   const line = pricedSingly ? {...inUnit, priceFactor: null} : inUnit;
   const {type} = draft;
   const amountLabel = useAmountLabel(line);
@@ -78,40 +93,47 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
     },
     first,
     onSubmit(submitted) {
-      const changed = withFigures(line, submitted);
+      const changed = asEntered(submitted);
       edit(current => changeLine(current, line.id, () => changed));
+      if (keeps && online) void keepPrice?.();
       onClose();
     },
   });
 
   const units = product ? unitsFor(draft, opened, product) : [];
 
-  const pricing = {
-    source: config.priceSource,
-    lastPrices: {[line.productId]: lastPricesOf(line.productId) ?? []},
-    tax,
+  const leftAlone = {
+    price: !form.typedIn.price && form.texts.price === moneyAsTyped(line.price),
+    discount:
+      !form.typedIn.discount && form.texts.discount === typedPercent(line),
   };
+  const asEntered = ({qty, price, discount}: LineFigures): GoodsLine =>
+    withEntered(draft, line, {
+      qty,
+      price: leftAlone.price ? undefined : price,
+      discount: leftAlone.discount ? undefined : discount,
+    });
+
   const atRate = (from: GoodsLine, taxRateId: string | null) =>
-    taxRateId === (from.taxRate?.id ?? null)
+    !pricing || taxRateId === (from.taxRate?.id ?? null)
       ? from
       : withChosenRate(draft, from, taxRateId, product, pricing);
 
   function chooseRate(taxRateId: string | null) {
     const changed = atRate(inUnit, taxRateId);
     // A price that was typed meanwhile stays.
-    if (form.texts.price === moneyAsTyped(inUnit.price))
-      form.set('price', moneyAsTyped(changed.price));
+    if (leftAlone.price) form.set('price', moneyAsTyped(changed.price));
+    if (leftAlone.discount) form.set('discount', typedPercent(changed));
     setInUnit(changed);
   }
 
   function chooseUnit(unit: string) {
     const pack = units.find(each => each.unit === unit);
-    if (!product || !pack) return;
+    if (!product || !pack || !pricing) return;
     const rated = atRate(opened, line.taxRate?.id ?? null);
     const changed = withUnit(draft, rated, {product, pack}, pricing);
     // A discount that was typed meanwhile stays.
-    if (form.texts.discount === typedPercent(inUnit))
-      form.set('discount', typedPercent(changed));
+    if (leftAlone.discount) form.set('discount', typedPercent(changed));
     setInUnit(changed);
     setPricedSingly(false);
     form.set('price', moneyAsTyped(changed.price));
@@ -124,7 +146,7 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   }
 
   const figures = schema.safeParse(form.texts).data;
-  const entered = figures && withFigures(line, figures);
+  const entered = figures && asEntered(figures);
   const amount =
     entered &&
     amountOn(
@@ -134,13 +156,40 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const inUse = units.find(
     pack => pack.unit === line.unit && dec(pack.factor).eq(line.factor),
   );
+  const goods = product && inUse ? {product, pack: inUse} : undefined;
+  const salePricing = type === 'sale' ? pricing : undefined;
+  const keepPrice = useKeepPrice(entered, goods, salePricing);
+  const now = entered ?? line;
+  const listName = pricing?.priceList?.name;
+
+  function choosePrice(offer: Offer) {
+    if (!goods || !pricing) return;
+    const isSuggested =
+      offer.source === offerOn(pricing, soldOn(draft, now, goods)).source;
+    const fresh = {...now, discountedByHand: false};
+    const changed = isSuggested
+      ? withSuggestedPrice(draft, fresh, goods, pricing)
+      : withChosenOffer(now, offer, draft.memberCard, listName);
+    setInUnit(changed);
+    form.set('price', moneyAsTyped(changed.price));
+    form.set('discount', typedPercent(changed));
+  }
+
   const qty = form.field(
     'qty',
     t(isCount(type) ? 'editor.fields.counted' : 'editor.fields.qty'),
   );
   const terms = [
-    form.field('price', t('editor.fields.price')),
-    form.field('discount', t('editor.fields.percentOff')),
+    form.field(
+      'price',
+      t('editor.fields.price'),
+      leftAlone.price ? moneyAsTyped(now.price) : undefined,
+    ),
+    form.field(
+      'discount',
+      t('editor.fields.percentOff'),
+      leftAlone.discount ? typedPercent(now) : undefined,
+    ),
   ];
 
   return (
@@ -162,6 +211,14 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
         />
       )}
       <KeypadFields fields={isPriced(type) ? [qty, ...terms] : [qty]} />
+      {goods && salePricing && (
+        <PriceChoices
+          line={now}
+          choices={priceChoices(salePricing, soldOn(draft, now, goods))}
+          listName={listName}
+          onChoose={choosePrice}
+        />
+      )}
       {inUnit.priceFactor && (
         <ChipChoice
           label={t('editor.fields.priceUnit')}
@@ -193,6 +250,20 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
           value={amount ? format.money(amount) : '–'}
         />
       )}
+      {type === 'sale' && entered && product && (
+        <LineMargin line={entered} product={product} />
+      )}
+      {keepPrice &&
+        (online ? (
+          <CheckRow
+            role="checkbox"
+            label={t('pricing.keep', {name: draft.partner?.name})}
+            checked={keeps}
+            onPress={() => setKeeps(!keeps)}
+          />
+        ) : (
+          <Text variant="caption">{t('pricing.keepOffline')}</Text>
+        ))}
     </KeypadSheet>
   );
 }

@@ -1,6 +1,5 @@
 import type {Named} from '@stockslip/core/drafts/draft';
 import type {Pricing} from '@stockslip/core/drafts/prices';
-import type {LastPrice} from '@stockslip/core/prices/lastPrices';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
@@ -18,7 +17,7 @@ import type {StockedProduct} from '../../../sync/stockLevels';
 import {useProductSearch} from '../../../sync/useSearch';
 import {classes} from '../../../theme/classes';
 import {useEditor, useEditorTools} from '../editorContext';
-import {useLastPrices, useTaxSetup} from '../usePricing';
+import {useProductPricing} from '../useProductPricing';
 import {productsOffered, useOfferText, useSought} from './offers';
 
 interface Props {
@@ -37,11 +36,13 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   const {can} = usePermissions();
   const {type, partner, warehouse, sourceTally, taxIncluded} =
     useEditor().draft;
-  const tax = useTaxSetup();
   const {height} = useWindowDimensions();
   const sought = useSought(query);
   const search = useProductSearch(productsOffered(type, sought));
-  const lastPricesOf = useLastPrices(search.items?.map(({id}) => id) ?? []);
+  const pricingOf = useProductPricing(
+    {type, partner},
+    search.items?.map(({id}) => id) ?? [],
+  );
 
   const [wasShown, setWasShown] = useState(false);
   const shown =
@@ -53,8 +54,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
       product={product}
       warehouseId={warehouse?.id}
       partner={partner}
-      lastPrices={lastPricesOf(product.id)}
-      tax={tax}
+      pricing={pricingOf(product.id)}
       taxIncluded={taxIncluded}
       sourceTally={sourceTally}
       sought={unitOfBarcode(product, sought) && sought}
@@ -125,8 +125,7 @@ interface ResultProps extends Pick<Props, 'onPick'> {
   product: StockedProduct;
   warehouseId?: string;
   partner: Named | null;
-  lastPrices?: readonly LastPrice[];
-  tax: Pricing['tax'];
+  pricing?: Pricing;
   taxIncluded: boolean;
   sourceTally: Tally | null;
   /** Only if it is one of the product's barcodes, so that other keys do not redraw the row. */
@@ -137,23 +136,18 @@ const Result = memo(function Result({
   product,
   warehouseId,
   partner,
-  lastPrices,
-  tax,
+  pricing,
   taxIncluded,
   sourceTally,
   sought,
   onPick,
 }: ResultProps) {
   'use memo';
-  const {type, config} = useEditorTools();
+  const {type} = useEditorTools();
   const {note, price, unit} = useOfferText()(
     {type, partner, taxIncluded, sourceTally, warehouseId, sought},
     product,
-    lastPrices && {
-      source: config.priceSource,
-      lastPrices: {[product.id]: lastPrices},
-      tax,
-    },
+    pricing,
   );
 
   return (

@@ -2,10 +2,12 @@ import {
   documentTypes,
   type DocumentType,
 } from '@stockslip/core/documents/types';
-import type {Draft} from '@stockslip/core/drafts/draft';
+import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
 import {seededLine} from '@stockslip/core/drafts/lines';
 import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
 import {startingUnit} from '@stockslip/core/drafts/startingUnit';
+import {fixed} from '@stockslip/core/numbers/decimal';
+import {afterDiscount} from '@stockslip/core/prices/salePrice';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../../hooks/useDebounced';
@@ -45,6 +47,10 @@ type OfferedOn = Pick<
   'type' | 'partner' | 'taxIncluded' | 'sourceTally'
 > & {warehouseId?: string; sought?: string};
 
+/** A list's discount is part of the customer's price. */
+const priceShown = (line: Pick<GoodsLine, 'price' | 'discount' | 'offered'>) =>
+  line.offered ? fixed(afterDiscount(line), 'price') : line.price;
+
 /** Gives the function that words a search result. Until its pricing is known, it has no price. */
 export function useOfferText() {
   'use memo';
@@ -76,7 +82,9 @@ export function useOfferText() {
         product.code,
       ),
       price:
-        offer && isPriced(draft.type) ? format.price(offer.price) : undefined,
+        offer && isPriced(draft.type)
+          ? format.price(priceShown(offer))
+          : undefined,
       unit: offer?.unit,
     };
   };

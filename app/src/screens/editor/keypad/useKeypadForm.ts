@@ -46,10 +46,12 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
   const texts = form.watch();
   const [active, setActive] = useState(first);
   const replacing = useRef(true);
+  const [typedIn, setTypedIn] = useState<Record<string, boolean>>({});
 
   const set = useCallback(
-    (name: Path<Texts>, text: string) => {
-      replacing.current = true;
+    (name: Path<Texts>, text: string, byUser = false) => {
+      replacing.current = !byUser;
+      setTypedIn(was => ({...was, [name]: byUser}));
       setValue(name, text as PathValue<Texts, Path<Texts>>, {
         shouldDirty: true,
         shouldValidate: isSubmitted,
@@ -61,8 +63,7 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
   const onKey = useCallback(
     (key: Key) => {
       const text: string = replacing.current ? '' : getValues(active);
-      set(active, afterKey(text, key));
-      replacing.current = false;
+      set(active, afterKey(text, key), true);
     },
     [active, getValues, set],
   );
@@ -82,8 +83,7 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
       ),
       onChange(figure, text) {
         // The keypad may go on from a decimal sign that a keyboard typed.
-        set(name, /^\d+[.,]$/.test(text) ? `${figure}.` : figure);
-        replacing.current = false;
+        set(name, /^\d+[.,]$/.test(text) ? `${figure}.` : figure, true);
       },
     }),
     onFocus() {
@@ -100,5 +100,7 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
     submit: form.submit,
     unsaved: form.unsaved,
     texts,
+    /** The fields whose text is the user's own, even if it is what they held. */
+    typedIn,
   };
 }

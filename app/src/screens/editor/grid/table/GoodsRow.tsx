@@ -1,4 +1,3 @@
-import {priceOrigin} from '@stockslip/core/drafts/prices';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {classes} from '../../../../theme/classes';
 import type {LineFacts} from '../../goods/lineFacts';
 import {LineRefusal} from '../../goods/LineRefusal';
 import {StockNote} from '../../goods/StockNote';
+import {usePriceOrigin} from '../../goods/usePriceOrigin';
 import {useGrid} from '../typing/gridContext';
 import {EditCell} from './EditCell';
 import {GridRow, type GridColumn} from './GridRow';
@@ -45,7 +45,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
   const grid = useGrid();
   const {line, columns, cutTo, inlineError, rate = NOTHING} = props;
   const {id: row, name} = line;
-  const origin = priceOrigin(line);
+  const {origin, lastPaid} = usePriceOrigin(line);
   const stock = <StockNote {...props} />;
   const stockApart = columns.some(({key}) => key === 'stock');
 
@@ -89,7 +89,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
             ? t('editor.priceFor', {
                 qty: withUnit(line.priceFactor, line.baseUnit),
               })
-            : origin && t(`editor.priceOrigins.${origin}`)
+            : joinNotes(origin, lastPaid)
         }
       />
     ),

@@ -1,0 +1,36 @@
+import {dec} from '../numbers/decimal';
+import type {Pricing} from '../prices/pricing';
+import {saleIncludesTax} from '../prices/salePrice';
+import {findUnit} from '../records/packs';
+import {amended, eachAmended} from './amended';
+import type {Draft} from './draft';
+import {setTaxIncluded} from './priceKinds';
+import {isSelling, reprice, withSuggestedPrice} from './prices';
+import {withUsualRates, type RatedRecords} from './usualRates';
+
+/** Prices include tax as the customer's list does. With no list they go back to the usual, unless the user chose. */
+export function withTaxOfList(draft: Draft, pricing: Pricing): Draft {
+  const {tax, priceList} = pricing;
+  if (!tax || draft.source || draft.replaces) return draft;
+  if (!priceList && !draft.taxByList) return draft;
+  return amended(setTaxIncluded(draft, saleIncludesTax(pricing, tax.company)), {
+    taxByList: priceList ? true : undefined,
+  });
+}
+
+/** Gives the lines the tax rates and the prices that go with the draft's partner. */
+export function pricedForPartner(draft: Draft, records: RatedRecords): Draft {
+  const {products, pricing} = records;
+  const rated = withUsualRates(draft, records);
+  if (!isSelling(draft.type)) return reprice(rated, pricing.lastPrices);
+  const sale = withTaxOfList(rated, pricing);
+  return amended(sale, {
+    lines: eachAmended(sale.lines, line => {
+      const product = products.get(line.productId);
+      const pack = product && findUnit(product, line.unit);
+      return line.listPrice !== null && pack && dec(pack.factor).eq(line.factor)
+        ? withSuggestedPrice(sale, line, {product, pack}, pricing)
+        : line;
+    }),
+  });
+}

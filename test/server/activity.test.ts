@@ -242,7 +242,9 @@ test('every route that changes a company shows in Activity', async () => {
   const company = await tradingCompany(server);
   const changing = sampleCalls(company.ids).filter(
     ({route}) =>
-      routes[route].method !== 'GET' && routes[route].access !== 'user',
+      routes[route].method !== 'GET' &&
+      routes[route].access !== 'user' &&
+      !routes[route].changesNothing,
   );
   // These samples are previews, only send mail, or set what is already so.
   const idle = /^(import|mail|updateStaff|addAddress|closeBooks)/;

@@ -254,6 +254,6 @@ test('bad input is refused beside its field', async () => {
   ).toHaveProperty('productIds');
   const {products} = await shop.reprice({percent: '5'});
   expect(await problemsOf(shop.apply([...products, ...products]))).toEqual({
-    products: 'repeated',
+    steps: 'repeated',
   });
 });

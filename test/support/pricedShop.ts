@@ -1,3 +1,4 @@
+import {stepsShown} from '@stockslip/core/bulk/steps';
 import {randomUUID} from 'node:crypto';
 import {openShop} from './shop';
 
@@ -38,15 +39,7 @@ export async function pricedShop(server) {
     });
   const apply = (shown, {id = randomUUID(), by = owner} = {}) =>
     by
-      .applyBulkChange({
-        body: {
-          id,
-          products: shown.map(({productId, lines}) => ({
-            productId,
-            steps: lines.map(({step}) => step),
-          })),
-        },
-      })
+      .applyBulkChange({body: {id, steps: stepsShown(shown)}})
       .then(reply => ({id, ...reply}));
 
   return {

@@ -45,6 +45,9 @@ export const REPORT_READERS = {
   ),
 };
 
+/** The same for every role, so that the second to send it repeats the first. */
+const REPRICING = randomUUID();
+
 export interface SampleCall {
   route: RouteName;
   roles: string[];
@@ -228,11 +231,11 @@ export function sampleCalls(
     }),
     call('applyBulkChange', KEEPER, {
       body: {
-        id: randomUUID(),
-        products: [
+        id: REPRICING,
+        steps: [
           {
             productId: ids.product,
-            steps: [{field: 'active', before: true, after: true}],
+            step: {field: 'retailPrice', before: '0', after: '12'},
           },
         ],
       },

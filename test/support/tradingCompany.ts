@@ -136,10 +136,10 @@ export async function tradingCompany(server) {
   await owner.applyBulkChange({
     body: {
       id: ids.bulkChange,
-      products: [
+      steps: [
         {
           productId: ids.product,
-          steps: [{field: 'wholesalePrice', before: '0', after: '9'}],
+          step: {field: 'wholesalePrice', before: '0', after: '9'},
         },
       ],
     },

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {priceRule} from '../bulk/repricing';
 import {shownStep} from '../bulk/sellingPrices';
-import {MOST_PRODUCTS, productSteps, STEP_KINDS} from '../bulk/steps';
+import {givenStep, MOST_PRODUCTS, MOST_STEPS, STEP_KINDS} from '../bulk/steps';
 import * as field from '../checks/fields';
 import {byId} from './paging';
 import {defineRoutes} from './route';
@@ -80,7 +80,7 @@ export const bulkRoutes = defineRoutes({
     slow: true,
     body: z.object({
       id: field.id,
-      products: z.array(productSteps).min(1).max(MOST_PRODUCTS),
+      steps: z.array(givenStep).min(1).max(MOST_STEPS),
     }),
     reply: changed,
   },

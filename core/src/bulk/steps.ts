@@ -8,7 +8,6 @@ import type {Roles} from '../roles/roles';
 export const MOST_PRODUCTS = 5000;
 export const MOST_STEPS = 20_000;
 
-const unit = field.text(field.TEXT_LIMITS.unit);
 const fromTo = <Value extends z.ZodType>(value: Value) => ({
   before: value,
   after: value,
@@ -16,47 +15,76 @@ const fromTo = <Value extends z.ZodType>(value: Value) => ({
 
 export const OWN_PRICES = ['retailPrice', 'wholesalePrice'] as const;
 
-const ownPriceStep = z.strictObject({
-  field: z.enum(OWN_PRICES),
-  /** A pack with a price of its own. Left out for the product's own unit. */
-  unit: unit.optional(),
-  ...fromTo(field.amount),
-});
+type Texts = Record<
+  'amount' | 'price' | 'qty' | 'id' | 'unit',
+  z.ZodType<string, string>
+>;
 
-const specialPriceStep = z.strictObject({
-  field: z.literal('specialPrice'),
-  priceListId: field.id.nullable(),
-  partnerId: field.id.nullable(),
-  unit,
-  fromQty: field.qty,
-  taxIncluded: z.boolean(),
-  ...fromTo(field.price),
-});
+/** A request's steps have their figures checked, while a reply's are only described. */
+function stepsOf({amount, price, qty, id, unit}: Texts) {
+  const prices = [
+    z.strictObject({
+      field: z.enum(OWN_PRICES),
+      /** A pack with a price of its own. Left out for the product's own unit. */
+      unit: unit.optional(),
+      ...fromTo(amount),
+    }),
+    z.strictObject({
+      field: z.literal('specialPrice'),
+      priceListId: id.nullable(),
+      partnerId: id.nullable(),
+      unit,
+      fromQty: qty,
+      taxIncluded: z.boolean(),
+      ...fromTo(price),
+    }),
+  ] as const;
+  return {
+    priceStep: z.discriminatedUnion('field', prices),
+    step: z.discriminatedUnion('field', [
+      ...prices,
+      z.strictObject({
+        field: z.enum(['groupId', 'taxRateId']),
+        ...fromTo(id.nullable()),
+      }),
+      z.strictObject({field: z.literal('active'), ...fromTo(z.boolean())}),
+    ]),
+  };
+}
 
-export const priceStep = z.discriminatedUnion('field', [
-  ownPriceStep,
-  specialPriceStep,
-]);
-export type PriceStep = z.output<typeof priceStep>;
-export type SpecialPriceStep = z.output<typeof specialPriceStep>;
+const text = z.string();
+export const {step, priceStep} = stepsOf({
+  amount: text,
+  price: text,
+  qty: text,
+  id: text,
+  unit: text,
+});
 
 /** One value of a product, from what it is to what it becomes. */
-export const step = z.discriminatedUnion('field', [
-  ownPriceStep,
-  specialPriceStep,
-  z.strictObject({
-    field: z.enum(['groupId', 'taxRateId']),
-    ...fromTo(field.id.nullable()),
-  }),
-  z.strictObject({field: z.literal('active'), ...fromTo(z.boolean())}),
-]);
 export type Step = z.output<typeof step>;
+export type PriceStep = z.output<typeof priceStep>;
+export type SpecialPriceStep = Extract<Step, {field: 'specialPrice'}>;
 
-export const productSteps = z.object({
+export const givenStep = z.object({
   productId: field.id,
-  steps: z.array(step).min(1).max(MOST_STEPS),
+  step: stepsOf({
+    amount: field.amount,
+    price: field.price,
+    qty: field.qty,
+    id: field.id,
+    unit: field.text(field.TEXT_LIMITS.unit),
+  }).step,
 });
-export type ProductSteps = z.output<typeof productSteps>;
+export type GivenStep = z.output<typeof givenStep>;
+
+/** What to send, to apply just what is shown. */
+export const stepsShown = (
+  products: readonly {productId: string; lines: readonly {step: Step}[]}[],
+) =>
+  products.flatMap(({productId, lines}) =>
+    lines.map(({step}) => ({productId, step})),
+  );
 
 export const STEP_KINDS = ['prices', 'groupId', 'taxRateId', 'active'] as const;
 export type StepKind = (typeof STEP_KINDS)[number];

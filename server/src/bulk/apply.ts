@@ -1,24 +1,18 @@
 import {
   kindOf,
   mayTake,
-  MOST_STEPS,
+  MOST_PRODUCTS,
   startsFrom,
   stepKey,
-  type ProductSteps,
+  type GivenStep,
 } from '@stockslip/core/bulk/steps';
 import {invalid, Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
+import {groupBy} from '@stockslip/core/collections/groups';
 import {createHash} from 'node:crypto';
 import {forbidden} from '../auth/caller';
 import {statement} from '../db/transaction';
 import type {Edit} from '../records/table';
 import {readStanding, takeSteps, takeTurn} from './store';
-
-export const tooManyPrices = () =>
-  new Refusal(
-    'too_many_prices',
-    `One change takes up to ${MOST_STEPS} prices.`,
-    {limit: MOST_STEPS},
-  );
 
 // Any entry under that id, since an import's or a record's would be mistaken for this change's.
 const findEarlier = statement<{fingerprint: string | null; changed: number}>(`
@@ -26,30 +20,31 @@ const findEarlier = statement<{fingerprint: string | null; changed: number}>(`
   from changes where company_id = $1 and subject_id = $2 order by id limit 1`);
 
 /** Refuses a request that no preview could have given, and otherwise tells its kind. */
-function checkRequest({caller}: Edit, wanted: readonly ProductSteps[]) {
-  const steps = wanted.flatMap(product => product.steps);
-  if (steps.length > MOST_STEPS) throw tooManyPrices();
-  if (!steps.every(step => mayTake(caller.roles, step))) throw forbidden();
-  const keys = wanted.flatMap(({productId, steps}) => [
-    productId,
-    ...steps.map(step => stepKey(productId, step)),
-  ]);
-  if (new Set(keys).size < keys.length) throw invalid({products: 'repeated'});
-  const [kind, other] = new Set(steps.map(kindOf));
-  if (!kind || other) throw invalid({products: 'invalid'});
+function checkRequest({caller}: Edit, given: readonly GivenStep[]) {
+  if (!given.every(({step}) => mayTake(caller.roles, step))) throw forbidden();
+  const keys = new Set(
+    given.map(({productId, step}) => stepKey(productId, step)),
+  );
+  if (keys.size < given.length) throw invalid({steps: 'repeated'});
+  const [kind, other] = new Set(given.map(({step}) => kindOf(step)));
+  if (!kind || other) throw invalid({steps: 'invalid'});
   return kind;
 }
 
 export async function applyChange(
   edit: Edit,
   id: string,
-  wanted: readonly ProductSteps[],
+  given: readonly GivenStep[],
 ) {
   const {
     tx,
     caller: {companyId},
   } = edit;
-  const kind = checkRequest(edit, wanted);
+  const kind = checkRequest(edit, given);
+  const wanted = [...groupBy(given, ({productId}) => productId)].map(
+    ([productId, own]) => ({productId, steps: own.map(({step}) => step)}),
+  );
+  if (wanted.length > MOST_PRODUCTS) throw invalid({steps: 'too_many'});
   const fingerprint = createHash('sha256')
     .update(JSON.stringify(wanted))
     .digest('base64');
@@ -65,7 +60,7 @@ export async function applyChange(
     wanted,
     'lock',
   );
-  if (products.size < wanted.length) refuseProblems({products: 'not_found'});
+  if (products.size < wanted.length) refuseProblems({steps: 'not_found'});
   const all = wanted.map(({productId, steps}) => ({
     product: products.get(productId)!,
     steps,

@@ -2,7 +2,7 @@ import type {BulkPreview, WantedChange} from '@stockslip/core/api/bulk';
 import {reprice, type PriceRule} from '@stockslip/core/bulk/repricing';
 import {sellingPrices} from '@stockslip/core/bulk/sellingPrices';
 import {MOST_STEPS, type Step} from '@stockslip/core/bulk/steps';
-import {refuseProblems} from '@stockslip/core/checks/refusal';
+import {Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
 import {indexBy} from '@stockslip/core/collections/groups';
 import {marginAt} from '@stockslip/core/margins/squeeze';
 import type {WholeProduct} from '@stockslip/core/records/products';
@@ -14,10 +14,16 @@ import type {Transaction} from '../db/transaction';
 import {readCosts} from '../margins/costs';
 import {readHolderPrices, readTaxKinds} from '../prices/sellingPrices';
 import * as kinds from '../records/kinds';
-import {tooManyPrices} from './apply';
 
 /** Other requests are served between this many products and the next. */
 const PRICED_AT_ONCE = 250;
+
+const tooManyPrices = () =>
+  new Refusal(
+    'too_many_prices',
+    `One change takes up to ${MOST_STEPS} prices.`,
+    {limit: MOST_STEPS},
+  );
 
 const emptyPreview = (): BulkPreview => ({
   products: [],

@@ -15,7 +15,7 @@ export function serveBulkChanges({serve, pool, clock}: Context) {
   );
   serve(routes.applyBulkChange, ({body, caller}) =>
     transaction(pool, tx =>
-      applyChange({tx, caller, now: clock()}, body.id, body.products),
+      applyChange({tx, caller, now: clock()}, body.id, body.steps),
     ),
   );
   serve(routes.getBulkChange, ({params, caller}) =>

@@ -5,7 +5,6 @@ import {
   isSpecial,
   specialAfter,
   stepKey,
-  type ProductSteps,
   type Step,
 } from '@stockslip/core/bulk/steps';
 import {indexBy} from '@stockslip/core/collections/groups';
@@ -27,6 +26,11 @@ import type {Edit} from '../records/table';
 export async function takeTurn({tx, caller, now}: Edit) {
   await lockImports(tx, caller.companyId);
   await lockBooks(tx, whoAndWhenOf(caller, now), {});
+}
+
+interface ProductSteps {
+  productId: string;
+  steps: Step[];
 }
 
 /** The values that those steps are about, as they now stand. */

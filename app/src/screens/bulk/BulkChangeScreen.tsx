@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ShownProduct, WantedChange} from '@stockslip/core/api/bulk';
+import {stepsShown} from '@stockslip/core/bulk/steps';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -139,15 +140,7 @@ export function BulkChangeScreen({
             icon="checkmark"
             busy={busy}
             disabled={count === 0 || stale}
-            onPress={() =>
-              preview &&
-              apply(
-                preview.products.map(({productId, lines}) => ({
-                  productId,
-                  steps: lines.map(({step}) => step),
-                })),
-              )
-            }
+            onPress={() => preview && apply(stepsShown(preview.products))}
           />
         </>
       }

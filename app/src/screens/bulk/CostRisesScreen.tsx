@@ -48,8 +48,7 @@ export function CostRisesScreen({route, navigation}: ScreenProps<'CostRises'>) {
   );
 
   const {items = [], customers = [], total = 0} = rises ?? {};
-  const products = newPrices.stepsFor(items);
-  const count = products.flatMap(({steps}) => steps).length;
+  const steps = newPrices.stepsFor(items);
   const decides = can('setPrices') && items.length > 0;
 
   async function keep(squeezes: Squeeze[]) {
@@ -81,10 +80,10 @@ export function CostRisesScreen({route, navigation}: ScreenProps<'CostRises'>) {
                 onPress={() => keep(items)}
               />
               <Button
-                label={t('margins.reprice', counted(count))}
+                label={t('margins.reprice', counted(steps.length))}
                 busy={busy}
-                disabled={count === 0}
-                onPress={() => apply(products)}
+                disabled={steps.length === 0}
+                onPress={() => apply(steps)}
               />
             </ButtonRow>
           </>

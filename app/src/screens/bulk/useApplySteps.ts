@@ -1,4 +1,4 @@
-import type {ProductSteps} from '@stockslip/core/bulk/steps';
+import type {GivenStep} from '@stockslip/core/bulk/steps';
 import {useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {useErrorText} from '../../hooks/useErrorText';
@@ -16,14 +16,14 @@ export function useApplySteps(
   const [send, {isLoading}] = useApplyBulkChangeMutation();
   const [failure, setFailure] = useState<string>();
   // The same steps go under the same id, so a second tap after a lost reply changes nothing twice.
-  const tried = useRef<{id: string; steps: string}>(undefined);
+  const tried = useRef<{id: string; sent: string}>(undefined);
 
-  async function apply(products: ProductSteps[]) {
-    const steps = JSON.stringify(products);
-    if (tried.current?.steps !== steps) tried.current = {id: uuid(), steps};
+  async function apply(steps: GivenStep[]) {
+    const sent = JSON.stringify(steps);
+    if (tried.current?.sent !== sent) tried.current = {id: uuid(), sent};
     const {id} = tried.current;
     setFailure(undefined);
-    const {error} = await send({body: {id, products}});
+    const {error} = await send({body: {id, steps}});
     if (error) {
       setFailure(errorText(error));
       if (asFailure(error).code === 'changed_meanwhile') showAgain();

@@ -36,15 +36,14 @@ export function useNewPrices(rounding: Rounding | undefined) {
   }
 
   const stepsFor = (squeezes: readonly Squeeze[]) =>
-    squeezes.flatMap(squeeze => {
-      const steps = squeeze.lines.flatMap(line => {
+    squeezes.flatMap(squeeze =>
+      squeeze.lines.flatMap(line => {
         const {ticked, price} = newPriceOf(squeeze, line);
         return ticked && price !== line.step.before
-          ? {...line.step, after: price}
+          ? {productId: squeeze.productId, step: {...line.step, after: price}}
           : [];
-      });
-      return steps.length > 0 ? {productId: squeeze.productId, steps} : [];
-    });
+      }),
+    );
 
   return {newPriceOf, stepsFor};
 }

@@ -18,12 +18,13 @@ interface Props {
 }
 
 /** An open bill, with its dates and what is left of it. */
-export function BillLine({bill, at, amount = bill.open}: Props) {
+export function BillLine({bill, at, amount: stated}: Props) {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
   const {nameOf, dayText} = useBillText(at);
+  const amount = stated ?? bill.open;
   const late = daysLate(bill, at ?? today);
   const whole = dec(amount).lt(bill.open) ? bill.open : bill.total;
 

@@ -5,6 +5,7 @@ import {inviteLogins, named, readCatalogue} from './catalogue';
 import type {Target} from './client';
 import {TAXED_LOGINS} from './logins';
 import {groupThamesGoods} from './thamesGroups';
+import {priceThamesCustomers} from './thamesPrices';
 
 const RATES = {Standard: '20', Reduced: '5', 'Zero-rated': '0'};
 type Rate = keyof typeof RATES;
@@ -121,4 +122,5 @@ export async function createThames(api: ApiClient, target: Target) {
     });
   }
   await groupThamesGoods(api);
+  await priceThamesCustomers(api);
 }

@@ -29,6 +29,7 @@ import {checkoutScenes} from './checkoutScenes';
 import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
+import {labelScenes, priceListScenes} from './labelScenes';
 import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {README_STRIPS} from './readmeScenes';
@@ -141,6 +142,8 @@ async function takeSets(owner) {
           ...quickScenes(words),
           ...checkoutScenes(words),
           ...marginScenes(words),
+          ...labelScenes(words),
+          ...priceListScenes(words),
         ];
       if (user === 'accountant') return accountantScenes(words);
       if (user === 'seller') return browserScenes(words);

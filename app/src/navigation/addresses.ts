@@ -71,7 +71,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   CostRises: {productId: id.optional(), documentId: id.optional()},
   SalesBelowCost: {id},
   Export: {from: day.optional(), to: day.optional()},
-  Labels: {productIds: null, documentId: id.optional()},
+  Labels: {products: null, documentId: id.optional()},
   PriceList: {id},
   SpecialPrices: {kind: z.enum(['customer', 'product']), id},
   PrinterSettings: {toPrint: null},

@@ -65,7 +65,9 @@ export type ScreenParams = {
     | {documentId: string; justPosted?: boolean; restId?: string}
     | {draftId: string}
     | {slip: Slip};
-  Labels: {productIds?: string[]; documentId?: string} | undefined;
+  Labels:
+    | {products?: {productId: string; unit?: string}[]; documentId?: string}
+    | undefined;
   /** With `toPrint`, a slip is waiting: choosing a printer goes back to it. */
   PrinterSettings: {toPrint: boolean} | undefined;
 

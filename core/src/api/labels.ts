@@ -41,6 +41,7 @@ export const labelsRoutes = defineRoutes({
     access: 'staff',
     body: labelsWanted,
     download: true,
+    changesNothing: true,
   },
   giveBarcodes: {
     method: 'POST',

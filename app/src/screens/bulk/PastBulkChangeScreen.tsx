@@ -15,6 +15,7 @@ import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';
 import type {ScreenProps} from '../../navigation/types';
+import {useLabelsAction} from '../../parts/products/useLabelsAction';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {
   useGetBulkChangeQuery,
@@ -41,6 +42,16 @@ function PastCard({product}: {product: PastProduct}) {
   );
 }
 
+/** The units whose retail or wholesale price was changed. No label shows a special price. */
+function repricedUnits({productId, lines}: PastProduct) {
+  const units = lines.flatMap(({step}) =>
+    step.field === 'retailPrice' || step.field === 'wholesalePrice'
+      ? [step.unit]
+      : [],
+  );
+  return [...new Set(units)].map(unit => ({productId, unit}));
+}
+
 /** What a change to many products did, just after it or from Activity. */
 export function PastBulkChangeScreen({route}: ScreenProps<'PastBulkChange'>) {
   const params = {id: route.params.id};
@@ -52,6 +63,7 @@ export function PastBulkChangeScreen({route}: ScreenProps<'PastBulkChange'>) {
   const pull = usePull();
   const toast = useToast();
   const {roles} = usePermissions();
+  const labelsOf = useLabelsAction();
   const {
     currentData: past,
     error,
@@ -65,6 +77,8 @@ export function PastBulkChangeScreen({route}: ScreenProps<'PastBulkChange'>) {
   const mayUndo =
     standing.length > 0 &&
     standing.every(({lines}) => lines.every(({step}) => mayTake(roles, step)));
+  const products = standing.flatMap(repricedUnits);
+  const [labels] = products.length > 0 ? labelsOf({products}) : [];
 
   async function undo() {
     const agreed = await confirm({
@@ -87,15 +101,18 @@ export function PastBulkChangeScreen({route}: ScreenProps<'PastBulkChange'>) {
       title={t('bulk.past.title')}
       scroll={false}
       footer={
-        mayUndo && (
+        (mayUndo || labels) && (
           <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="arrow-undo-outline"
-              label={t('common.undo')}
-              busy={isLoading || isFetching}
-              onPress={undo}
-            />
+            {mayUndo && (
+              <Button
+                variant="secondary"
+                icon="arrow-undo-outline"
+                label={t('common.undo')}
+                busy={isLoading || isFetching}
+                onPress={undo}
+              />
+            )}
+            {labels && <Button {...labels} />}
           </ButtonRow>
         )
       }

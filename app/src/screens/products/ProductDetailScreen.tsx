@@ -60,7 +60,7 @@ function ProductDetail({product}: {product: StockedProduct}) {
         }),
     });
   }
-  menu.unshift(...labelsOf({productIds: [product.id]}));
+  menu.unshift(...labelsOf({products: [{productId: product.id}]}));
 
   const summary = (
     <>

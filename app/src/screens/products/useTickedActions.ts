@@ -14,7 +14,8 @@ export type TickedAction = Omit<Action, 'onPress'> & {
 export function useTickedActions(active: boolean): TickedAction[] {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
-  const edits = usePermissions().can('editProducts');
+  const {can, onlyReads} = usePermissions();
+  const edits = can('editProducts');
   const tax = useTax();
   const {productGroups} = useLists();
 
@@ -35,5 +36,13 @@ export function useTickedActions(active: boolean): TickedAction[] {
     active
       ? change('deactivate', 'eye-off-outline')
       : change('activate', 'eye-outline'),
+    !onlyReads && {
+      label: t('labels.action'),
+      icon: 'pricetag-outline' as const,
+      run: (productIds: string[]) =>
+        navigate('Labels', {
+          products: productIds.map(productId => ({productId})),
+        }),
+    },
   ].filter(action => action !== false);
 }

@@ -16,13 +16,10 @@ function DocumentLabels({id}: {id: string}) {
 }
 
 export function LabelsScreen({route: {params = {}}}: ScreenProps<'Labels'>) {
-  const {documentId, productIds = []} = params;
+  const {documentId, products = []} = params;
   return documentId ? (
     <DocumentLabels key={documentId} id={documentId} />
   ) : (
-    <Labels
-      key={productIds.join()}
-      atFirst={productIds.map(productId => ({productId}))}
-    />
+    <Labels key={JSON.stringify(products)} atFirst={products} />
   );
 }

@@ -4,6 +4,7 @@ const ROUTES = {
   products: 'importProducts',
   partners: 'importPartners',
   cards: 'importMemberCards',
+  prices: 'importPrices',
 };
 
 /** Previews a file, given as its bytes or as its lines. */

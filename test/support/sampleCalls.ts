@@ -344,10 +344,15 @@ export function sampleCalls(
     call('importPartners', ALL, upload(`Name,Phone\n${unique()},555 0100`)),
     call('importMemberCards', SALES, upload(`Card,Holder\n${unique()},Iker`)),
     call('getImportProgress', ALL),
+    call(
+      'importPrices',
+      BOOKS,
+      upload('Price list,Name,From quantity,Price\nRetail,Saffron,500,9'),
+    ),
     call('listImports', OWNER),
     call('getImport', OWNER, at(ids.import)),
     call('undoImport', OWNER, at(ids.import)),
-    ...['products', 'stock', 'partners', 'cards'].map(name =>
+    ...['products', 'stock', 'partners', 'cards', 'prices'].map(name =>
       call('exportAll', OWNER, {params: {name}, query: {format: 'csv'}}),
     ),
     call('exportDocuments', BOOKS, {query: {...range, format: 'csv'}}),

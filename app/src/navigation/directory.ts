@@ -33,6 +33,7 @@ const importers = {
   products: productEditors,
   partners: partnerEditors,
   cards: cardUsers,
+  prices: holding('setPrices'),
 };
 
 const place = (name: Place, path: string) =>

@@ -24,6 +24,7 @@ const ROUTES = {
   products: 'importProducts',
   partners: 'importPartners',
   cards: 'importMemberCards',
+  prices: 'importPrices',
 } as const;
 
 /** Outside the cache, which has no use for a file's bytes. */

@@ -9,7 +9,7 @@ import {datedSheetQuery, sheetQuery} from './sheetQuery';
 
 const pastImport = z.object({
   id: z.string(),
-  kind: z.enum(['products', 'partners', 'cards']),
+  kind: z.enum(['products', 'partners', 'cards', 'prices']),
   fileName: z.string().nullable(),
   staffName: z.string(),
   createdAt: z.string(),
@@ -62,6 +62,11 @@ export const importsRoutes = defineRoutes({
     narrowedBy: 'partner kind',
   },
   importMemberCards: importRoute('cards', 'member cards', 'useMemberCards'),
+  importPrices: importRoute(
+    'prices',
+    'list prices and agreed prices',
+    'setPrices',
+  ),
   getImportProgress: {
     method: 'GET',
     path: '/imports/progress',

@@ -21,7 +21,7 @@ export interface Column extends ImportColumn {
 
 export type Layout = Partial<Record<ImportField, Column[]>>;
 
-const MONEY = /Price$|^(stockValue|creditLimit|receivable|payable|balance)$/;
+const MONEY = /[pP]rice$|^(stockValue|creditLimit|receivable|payable|balance)$/;
 const IN_CENTS =
   /(?<!\b(and|with|without|no|dollars|euros|pounds|y|con|sin|pesos) )\b(cents|pence|centavos)$/i;
 

@@ -9,7 +9,12 @@ import {
   type ImportField,
   type ImportKind,
 } from './fields';
-import {fieldsInTurn, patternsFor, type HeadingPattern} from './headings';
+import {
+  fieldsInTurn,
+  isKnownHeading,
+  patternsFor,
+  type HeadingPattern,
+} from './headings';
 import type {ImportOptions} from './options';
 import {placesIn, readingsOf} from './placesInHeadings';
 import {mostly, sampleOf, saysSomething, type Sampled} from './samples';
@@ -108,6 +113,14 @@ function bearsOut(
     return false;
   // Credit days are counted from the date, so a due date would be late twice over.
   if (field === 'openingDate' && /\bdue\b/.test(spelling(column))) return false;
+  // A list price is no price list, and "Tax excluded" says the opposite of "Tax included".
+  if (field === 'priceListId' && /^(list price|precio)/.test(spelling(column)))
+    return false;
+  if (
+    field === 'taxIncluded' &&
+    /\b(ex|without|sin\b)|不含/.test(spelling(column))
+  )
+    return false;
   if (mayBeItsPrice(column)) return false;
   if (
     field === 'stock' &&
@@ -244,8 +257,13 @@ export function understandColumns(
     roles,
     warehouseNames,
     taxRates = [],
+    isPriceList = () => false,
     mapping = {},
-  }: ColumnChoices & {warehouseNames: string[]; taxRates?: TaxRate[]},
+  }: ColumnChoices & {
+    warehouseNames: string[];
+    taxRates?: TaxRate[];
+    isPriceList?(name: string): boolean;
+  },
 ): Sampled[] {
   const fields: readonly ImportField[] = FIELDS[kind];
   for (const [index, field] of Object.entries(mapping))
@@ -257,10 +275,14 @@ export function understandColumns(
 
   const columns = header.cells.map(textOf).map((heading, index): Sampled => {
     const values = sampleOf(lines, index);
+    const headsList =
+      !(index in mapping) &&
+      isPriceList(heading) &&
+      !isKnownHeading(kind, heading);
     return {
       index,
       heading,
-      field: mapping[index] ?? null,
+      field: mapping[index] ?? (headsList ? 'price' : null),
       place: null,
       forbidden: false,
       example: quoted(values[0] ?? ''),

@@ -6,6 +6,7 @@ export const EXPORTS = [
   'stock',
   'partners',
   'cards',
+  'prices',
   'documents',
 ] as const;
 export type ExportName = (typeof EXPORTS)[number];
@@ -69,6 +70,7 @@ export const FIELDS = {
     'email',
     'taxNumber',
     'taxRateId',
+    'priceListId',
     'creditDays',
     'creditLimit',
     'receivable',
@@ -91,9 +93,23 @@ export const FIELDS = {
     'active',
     'inactive',
   ],
+  prices: [
+    'priceListId',
+    'customer',
+    'phone',
+    'code',
+    'barcode',
+    'name',
+    'unit',
+    'fromQty',
+    'fromUnits',
+    'price',
+    'taxIncluded',
+  ],
 } as const;
 
 export type ImportKind = keyof typeof FIELDS;
+export type RecordImportKind = Exclude<ImportKind, 'prices'>;
 export type ImportField = (typeof FIELDS)[ImportKind][number];
 
 export const ALL_FIELDS: ImportField[] = [
@@ -119,6 +135,9 @@ export const FIGURES: ImportField[] = [
   'balance',
   'discount',
   'points',
+  'price',
+  'fromQty',
+  'fromUnits',
 ];
 
 const GUARDED: Record<ImportKind, [Permission, ImportField[]]> = {
@@ -133,9 +152,11 @@ const GUARDED: Record<ImportKind, [Permission, ImportField[]]> = {
       'balance',
       'openingDate',
       'taxRateId',
+      'priceListId',
     ],
   ],
   cards: ['adjustMemberCards', ['points', 'balance']],
+  prices: ['setPrices', []],
 };
 
 export function maySet(roles: Roles, kind: ImportKind, field: ImportField) {

@@ -50,6 +50,12 @@ const TAX_RATE = {
   also: 'rate percent kind selling',
 };
 
+// Under a bare `Tarifa` may stand a list's name or a price.
+const PRICE_LIST = {
+  like: '=price list, =price list name, =price level, =price group, =list name, =list, =price',
+  holds: (text: string) => hasLetter(text) && !isFigure(text),
+};
+
 const PERSON = {
   personName: {
     like: 'first name, =first, last name, family name, surname',
@@ -190,6 +196,7 @@ const DESCRIPTIONS: {
       holds: isLongNumber,
     },
     taxRateId: TAX_RATE,
+    priceListId: PRICE_LIST,
     address: {
       like: 'address',
       also: 'billing fiscal code contact company status',
@@ -238,6 +245,22 @@ const DESCRIPTIONS: {
     ),
     ...ACTIVE,
   },
+  prices: {
+    priceListId: PRICE_LIST,
+    customer: {like: '=customer, =customer name, =partner, =partner name'},
+    phone: {like: '=phone, =customer phone, =phone number'},
+    barcode: {like: 'barcode', also: 'code number'},
+    code: {like: '=code, sku, reference, =product number', also: 'code number'},
+    name: {like: '=name, =product, =description'},
+    fromUnits: figure('=from unit, =since unit, =from unit qty', ''),
+    fromQty: figure(
+      '=from qty, =since qty, =min qty, =min order qty, =from, =min, =qty',
+      '',
+    ),
+    unit: {like: '=unit, =selling unit, =pack', holds: hasLetter},
+    taxIncluded: {like: '=tax, =whether tax, =price tax', holds: isYesOrNo},
+    price: price('price, rate', 'offer customer selling list'),
+  },
 };
 
 /** What every heading of such a file is about, whether it says so or not. */
@@ -245,6 +268,7 @@ const SUBJECTS: Record<ImportKind, string[]> = {
   products: ['product', 'service'],
   partners: ['customer', 'supplier', 'partner'],
   cards: ['customer', 'member'],
+  prices: ['product'],
 };
 
 function patternsOf(kind: ImportKind) {
@@ -281,6 +305,7 @@ const PATTERNS = {
   products: patternsOf('products'),
   partners: patternsOf('partners'),
   cards: patternsOf('cards'),
+  prices: patternsOf('prices'),
 };
 
 export const fieldsInTurn = (kind: ImportKind) =>

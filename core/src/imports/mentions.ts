@@ -1,10 +1,13 @@
 import {indexBy} from '../collections/groups';
+import {priceListName, type PriceList} from '../prices/priceLists';
 import {partnerRules, type WholePartner} from '../records/partners';
 import {groupKey, groupTree} from '../records/productGroups';
-import type {Partner, ProductGroup} from '../records/schemas';
+import type {ProductGroup} from '../records/schemas';
+import type {Language} from '../text/languages';
 import {levelsIn} from './groupPaths';
 import {LIMITS} from './limits';
 import {wordsKey} from './matching';
+import {listMatcher, type NamedPartner} from './priceHolders';
 import type {Finding} from './remarks';
 
 /** What a row calls by name, and only the stored records can tell the meaning of. */
@@ -17,13 +20,13 @@ export interface Mentions {
   supplier?: string;
   saleUnit?: string;
   purchaseUnit?: string;
+  priceList?: string;
 }
-
-export type NamedPartner = Pick<Partner, 'id' | 'name' | 'kind' | 'active'>;
 
 export interface Mentionable {
   groups: ProductGroup[];
   partners: NamedPartner[];
+  lists: PriceList[];
 }
 
 const sameName = (a: string, b = '') => wordsKey(a) === wordsKey(b);
@@ -127,7 +130,17 @@ export function mentionFinder(stored: Mentionable, newId: () => string) {
   const groups = groupFinder(stored.groups, newId);
   const suppliers = supplierFinder(stored.partners, newId);
 
+  const listsCalled = listMatcher(stored.lists);
+
   return {
+    priceListId(name: string, current: string | null, notes: Finding[]) {
+      const namesakes = listsCalled(name);
+      if (namesakes.some(({id}) => id === current)) return undefined;
+      const [only, rival] = namesakes.filter(({active}) => active);
+      if (only && !rival) return only.id;
+      notes.push({code: 'list_not_set', value: name});
+      return undefined;
+    },
     groupId: groups.find,
     supplierId: suppliers.find,
 
@@ -147,13 +160,17 @@ export function mentionFinder(stored: Mentionable, newId: () => string) {
     },
 
     /** What each of those records is called, by its id. */
-    names() {
+    names(language: Language) {
       const all = [...stored.groups, ...groups.made];
       const {labelOf} = groupTree(all);
       return new Map(
         [
           ...all.map(({id}) => ({id, name: labelOf(id)})),
           ...stored.partners,
+          ...stored.lists.map(list => ({
+            id: list.id,
+            name: priceListName(list, language),
+          })),
           ...suppliers.made.values(),
         ].map(({id, name}) => [id, name]),
       );

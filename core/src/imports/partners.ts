@@ -114,6 +114,7 @@ function read(
   });
   return {
     changes: {active: cells.active(), ...fields},
+    mentions: {priceList: cells.label('priceListId')},
     openings: balancesOf(cells),
     problems,
   };
@@ -142,6 +143,9 @@ export const partnerImporter: Importer<WholePartner, Partner, PartnerChanges> =
       ...changes,
       // A customer who turns up in a list of suppliers is both.
       kind: changes.kind ?? (partnerKind === kind ? kind : 'both'),
+    }),
+    resolve: ({priceList}, {priceListId}, find, notes) => ({
+      priceListId: priceList && find.priceListId(priceList, priceListId, notes),
     }),
     open({field, figure, side}, {kind}, {partnerKind}) {
       if (!fits(figure, 'amount')) throw invalid({[field]: 'too_large'});

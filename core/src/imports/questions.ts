@@ -27,6 +27,7 @@ const VITAL: Record<ImportKind, [ImportQuestion['field'], ...ImportField[]][]> =
       ['balance', 'receivable', 'payable'],
     ],
     cards: [['holder', 'personName'], ['balance']],
+    prices: [],
   };
 
 const MONEY =
@@ -171,6 +172,7 @@ function usesIn(
   kind: ImportKind,
   has: (field: ImportField) => boolean,
 ): ImportField[] {
+  if (kind === 'prices') return ['price'];
   if (kind !== 'products')
     return has('receivable') || has('payable')
       ? ['receivable', 'payable']

@@ -33,6 +33,14 @@ export const REMARK_CODES = [
   'value_without_stock',
   'unknown_rate',
   'several_rates',
+  'no_product',
+  'unknown_product',
+  'unknown_unit',
+  'no_holder',
+  'unknown_list',
+  'unknown_customer',
+  'plain_price',
+  'repeated_price',
   'forbidden',
   // What is not taken as written in a row that is accepted.
   'rounded',
@@ -53,6 +61,7 @@ export const REMARK_CODES = [
   'too_many_new',
   'unclear_supplier',
   'not_its_unit',
+  'list_not_set',
 ] as const;
 export type RemarkCode = (typeof REMARK_CODES)[number];
 

@@ -1,6 +1,8 @@
 import {dec, fixed, isZero, sum, ZERO} from '../numbers/decimal';
 import type {RecordRules, StoredRecord} from '../records/rules';
+import type {Language} from '../text/languages';
 import {differences} from './differences';
+import type {Faults} from './faults';
 import type {ImportField} from './fields';
 import type {Opening} from './importer';
 import {destinationsUsed, type PlanContext, type RowPlan} from './plan';
@@ -10,6 +12,7 @@ import {
   type Outcome,
   type PreviewRow,
 } from './preview';
+import type {Finding} from './remarks';
 import {worded} from './wording';
 
 const SHOWN_OF_EACH_OUTCOME = 100;
@@ -61,6 +64,39 @@ function totalsOf(openings: Opening[]): Omit<ImportTotals, 'records'> {
   };
 }
 
+/** How many there are of each outcome, and the first of each, which a preview shows. */
+export function tally<Item extends {row: number; outcome: Outcome}>(
+  ordered: Item[],
+) {
+  const that = (outcome: Outcome) =>
+    ordered.filter(item => item.outcome === outcome);
+  return {
+    first: OUTCOMES.flatMap(outcome =>
+      that(outcome).slice(0, SHOWN_OF_EACH_OUTCOME),
+    ).sort(byRow),
+    accepted: ordered.length,
+    created: that('created').length,
+    changed: that('changed').length,
+    unchanged: that('unchanged').length,
+  };
+}
+
+/** What is said of the rows that are left out, and of those that are accepted. */
+export const remarksOn = (
+  ordered: {row: number; notes: Finding[]}[],
+  faults: Faults,
+  language: Language,
+) => ({
+  leftOut: faults.rowCount,
+  problems: faults
+    .list()
+    .sort(byRow)
+    .map(problem => worded(problem, language)),
+  notes: ordered.flatMap(({row, notes}) =>
+    notes.map(note => worded({row, ...note}, language)),
+  ),
+});
+
 /** What the row plans come to, as a preview tells it. */
 export function summarise<
   Whole extends Seen,
@@ -73,14 +109,13 @@ export function summarise<
   warehouseNames: Map<string | undefined, string>,
 ) {
   const ordered = [...rowPlans].sort(byRow);
-  const that = (outcome: Outcome) =>
-    ordered.filter(rowPlan => rowPlan.outcome === outcome);
-  const [created, changed] = [that('created'), that('changed')];
+  const {first, ...counts} = tally(ordered);
+  const changed = ordered.filter(({outcome}) => outcome === 'changed');
 
   const {groups, suppliers} = mentioned.neededBy(
     rowPlans.map(({after}) => after),
   );
-  const names = mentioned.names();
+  const names = mentioned.names(language);
   const byName = ({field, from, to}: PreviewRow['changes'][number]) => ({
     field,
     from: from && (names.get(from) ?? from),
@@ -132,34 +167,20 @@ export function summarise<
         name,
       }),
     ),
-    rows: OUTCOMES.flatMap(outcome =>
-      that(outcome).slice(0, SHOWN_OF_EACH_OUTCOME),
-    )
-      .sort(byRow)
-      .map(shown),
+    rows: first.map(shown),
     identityChanges: changed.flatMap(({row, outcome, before, after}) => {
       const changes = differences(before ?? after, after, IDENTITY);
       return changes.length > 0
         ? {row, outcome, name: rules.nameOf(before ?? after), changes}
         : [];
     }),
-    accepted: rowPlans.length,
-    created: created.length,
-    changed: changed.length,
-    unchanged: that('unchanged').length,
-    leftOut: faults.rowCount,
+    ...counts,
     totals: {
-      records: created.length + changed.length,
+      records: counts.created + counts.changed,
       ...(groups.length > 0 && {groups: groups.length}),
       ...(suppliers.length > 0 && {suppliers: suppliers.length}),
       ...totalsOf(rowPlans.flatMap(({openings}) => openings)),
     },
-    problems: faults
-      .list()
-      .sort(byRow)
-      .map(problem => worded(problem, language)),
-    notes: ordered.flatMap(({row, notes}) =>
-      notes.map(note => worded({row, ...note}, language)),
-    ),
+    ...remarksOn(ordered, faults, language),
   };
 }

@@ -110,6 +110,7 @@ const SYNONYMS = {
   shelf:
     'bin rack aisle estante estanteria ubicacion pasillo 仓位 货架 货位 库位',
   order: 'ordered pedido 订单 订货',
+  from: 'break partir 起订',
   per: 'por x 每',
   percent: '% percentage porcentaje tasa alicuota 率',
   whether: '? is has use usa track tracked manage maintain allow control 是否',
@@ -122,6 +123,7 @@ const SYNONYMS = {
   'tax percent': 'impositivo',
   'tax number': 'nif cif rfc ruc rut nit cuit gstin abn trn 税号 识别号',
   'company name': 'razon',
+  'price list': '价目表 价格表',
   'sub category': '小类',
   'pack unit': '多单位 大单位',
   'pack barcode': '箱码',
@@ -132,7 +134,7 @@ const SYNONYMS = {
   'status address': 'estado',
 
   // These change nothing in a heading.
-  '': `the of in on at by for to or and a an our your my with without inc incl including included ex exc excl excluding excluded
+  '': `the of in on at by for to or and a an our your my with without inc incl include including included incluido incluye single suelta ex exc excl excluding excluded
     default base basic primary internal lookup display registration reg full short long line open net gross one two three
     de del la el los al en y o con sin defecto electronico completo social neto interno interna predeterminado
     usd eur gbp mxn inr cny rmb 的 或 及 元 默认 基本 基础 国际 首要 主要 参考 预计 预设 详细 存放 所在 所属 必填 选填 一级`,

@@ -2,6 +2,7 @@ import {dec} from '@stockslip/core/numbers/decimal';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {sql} from 'kysely';
 import {openBillsOf} from '../bills/open';
+import {priceListColumn} from './prices';
 import {
   contentsOf,
   yesOrNo,
@@ -29,6 +30,7 @@ export async function partnersSheet(context: ExportContext) {
         eb.fn.max(field).as(field),
       ),
     )
+    .select(eb => eb.fn.count('priceListId').as('onLists'))
     .where('companyId', '=', companyId)
     .executeTakeFirstOrThrow();
   const optionalColumns = OPTIONAL.filter(field => filled[field]).map(
@@ -59,6 +61,7 @@ export async function partnersSheet(context: ExportContext) {
     [fields.address, 'text', row => row.address],
     ...optionalColumns,
     ...(await taxRateColumns(context)),
+    ...(Number(filled.onLists) > 0 ? [await priceListColumn(context)] : []),
     [fields.creditDays, 'whole', row => row.creditDays?.toString()],
     [fields.creditLimit, 'amount', row => row.creditLimit],
     [fields.receivable, 'amount', row => row.receivable],

@@ -12,6 +12,7 @@ import {hasTaxRates} from '../records/hasTaxRates';
 import {sheetDownload} from '../spreadsheets/download';
 import {documentsSheet} from './documents';
 import {cardsSheet, partnersSheet} from './people';
+import {pricesSheet} from './prices';
 import {productsSheet, stockSheet} from './products';
 import type {SheetContents, ExportContext} from './sheet';
 
@@ -23,6 +24,7 @@ const SHEETS: Record<
   stock: stockSheet,
   partners: partnersSheet,
   cards: cardsSheet,
+  prices: pricesSheet,
 };
 
 export function serveExports({serve, pool, clock}: Context) {

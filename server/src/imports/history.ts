@@ -90,25 +90,49 @@ export function logSteps<
   );
 }
 
-export const logImport = (
-  edit: ImportEdit,
-  kind: ImportKind,
-  fileName: string | undefined,
-  {created, changed}: {created: number; changed: number},
+interface Counts {
+  created: number;
+  changed: number;
+}
+
+const logWhole = (
+  edit: Edit,
+  action: 'imported' | 'undone',
+  {id, kind, fileName}: Pick<PastImport, 'id' | 'kind' | 'fileName'>,
+  {created, changed}: Counts,
 ) =>
   logChanges(edit, [
     {
       subject: 'import',
-      subjectId: edit.importId,
+      subjectId: id,
       name: kind,
-      action: 'imported',
-      note: fileName,
+      action,
+      note: fileName ?? undefined,
       fields: fieldChanges(undefined, {
         recordsCreated: created,
         recordsChanged: changed,
       }),
     },
   ]);
+
+export const logImport = (
+  edit: Omit<ImportEdit, 'warehouseNames'>,
+  kind: ImportKind,
+  fileName: string | undefined,
+  counts: Counts,
+) =>
+  logWhole(
+    edit,
+    'imported',
+    {id: edit.importId, kind, fileName: fileName ?? null},
+    counts,
+  );
+
+export const logUndoing = (edit: Edit, past: PastImport, counts: Counts) =>
+  logWhole(edit, 'undone', past, counts);
+
+/** Of the records that an undo would keep. */
+export const MOST_NAMED = 100;
 
 const counted = (field: string) =>
   `coalesce(jsonb_path_query_first(fields, '$[*] ? (@.field == "${field}").after')::integer, 0)`;

@@ -6,6 +6,7 @@ import type {
 import {logRevisions} from '../activity/log';
 import type {Db} from '../db/database';
 import {statement} from '../db/transaction';
+import {readPriceLists} from '../prices/priceLists';
 import {partners, productGroups} from '../records/kinds';
 import {readGroups} from '../records/productGroups';
 import {storeRecords} from '../records/store';
@@ -15,7 +16,7 @@ import type {ImportEdit} from './history';
 export const readPartnerNames = (db: Db, companyId: string) =>
   db
     .selectFrom('partners')
-    .select(['id', 'name', 'kind', 'active'])
+    .select(['id', 'name', 'kind', 'active', 'phone', 'priceListId'])
     .where('companyId', '=', companyId)
     .execute();
 
@@ -26,6 +27,7 @@ export async function readMentionable(
 ): Promise<Mentionable> {
   return {
     groups: await readGroups(db, companyId),
+    lists: await readPriceLists(db, companyId),
     partners: entries.some(({mentions}) => mentions?.supplier)
       ? await readPartnerNames(db, companyId)
       : [],

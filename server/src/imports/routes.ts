@@ -16,6 +16,7 @@ import {findImport, findImportsBefore} from './history';
 import {withTarget} from './targets';
 import {createImportThread} from './thread';
 import {undoImport, undoStateOf} from './undo';
+import {pricesUndoState, undoPrices} from './undoPrices';
 
 /** Each holds its file in memory while it waits. */
 const MOST_UNDER_WAY = 8;
@@ -52,6 +53,7 @@ export function serveImports({serve, pool, clock}: Context) {
   serve(routes.importProducts, importing('products'));
   serve(routes.importPartners, importing('partners'));
   serve(routes.importMemberCards, importing('cards'));
+  serve(routes.importPrices, importing('prices'));
   serve(
     routes.getImportProgress,
     async ({caller}) =>
@@ -83,6 +85,7 @@ export function serveImports({serve, pool, clock}: Context) {
       async tx => {
         const edit = {tx, caller, now: clock()};
         const past = await readImport(edit, id);
+        if (past.kind === 'prices') return pricesUndoState(edit, past);
         return withTarget(past.kind, target => undoStateOf(edit, target, past));
       },
       'snapshot',
@@ -95,6 +98,7 @@ export function serveImports({serve, pool, clock}: Context) {
       const edit = {tx, caller, now: clock()};
       const past = await readImport(edit, params.id);
       await lockImports(tx, caller.companyId);
+      if (past.kind === 'prices') return undoPrices(edit, past);
       await withTarget(past.kind, target => undoImport(edit, target, past));
     });
     return stateOf(caller, params.id);

@@ -1,8 +1,5 @@
 import {dayIn} from '@stockslip/core/dates/calendar';
-import {layoutOf} from '@stockslip/core/imports/cells';
-import {understandColumns} from '@stockslip/core/imports/columns';
 import {readEntries} from '@stockslip/core/imports/entries';
-import {Faults} from '@stockslip/core/imports/faults';
 import type {Importer} from '@stockslip/core/imports/importer';
 import {codeMaker} from '@stockslip/core/imports/matching';
 import {mentionFinder} from '@stockslip/core/imports/mentions';
@@ -13,7 +10,6 @@ import type {
   ImportPreview,
   ImportProgress,
 } from '@stockslip/core/imports/preview';
-import {leftOverIn, questionsAbout} from '@stockslip/core/imports/questions';
 import {summarise} from '@stockslip/core/imports/summary';
 import {rateMatcher} from '@stockslip/core/imports/taxRates';
 import type {StoredRecord} from '@stockslip/core/records/rules';
@@ -26,10 +22,11 @@ import type {Edit} from '../records/table';
 import {readActiveRates} from '../records/taxRates';
 import {logImport} from './history';
 import {idMaker} from './ids';
+import {importPrices} from './importPrices';
 import type {Job} from './job';
 import {lastGeneratedCode, readStored, readWarehouses} from './lookups';
 import {createMentioned, readMentionable} from './mentions';
-import {readFile} from './readFile';
+import {readColumns} from './readColumns';
 import {createWarehouses, storeRowPlans} from './store';
 import {withTarget, type Target} from './targets';
 
@@ -53,28 +50,22 @@ async function understand<
   Changes,
 >(
   importer: Importer<Whole, Seen, Changes>,
-  {kind, bytes, caller: {roles, company}, options, now}: Job,
+  job: Job,
   warehouseNames: string[],
   taxRates: TaxRate[],
   onProgress: OnProgress,
 ) {
-  const {mapping, decimalSign, language, totalsAndHeadings, repeats} = options;
-  const {table, ...sheets} = await readFile(
-    kind,
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+  const {
+    caller: {company},
     options,
-  );
-  const {title, header, lines, passedOver} = table;
-  const columns = understandColumns(kind, table, {
-    roles,
-    mapping,
+    now,
+  } = job;
+  const {language, totalsAndHeadings, repeats} = options;
+  const {title, lines, layout, faults, shape} = await readColumns(job, {
     warehouseNames,
     taxRates,
   });
-  const layout = layoutOf(columns, lines, decimalSign, options.dateOrder);
-  const faults = new Faults(layout, language);
-  for (const {row} of passedOver) faults.add(row, {code: 'above_headings'});
-  const headings = columns.map(({heading}) => heading);
+  const headings = shape.columns.map(({heading}) => heading);
   const entries = readEntries(importer, lines, {
     headings,
     layout,
@@ -96,17 +87,10 @@ async function understand<
     faults,
     partnerKind:
       options.partnerKind ??
-      [sheets.sheet ?? '', title, headings.join()]
+      [shape.sheet ?? '', title, headings.join()]
         .map(kindNamedIn)
         .find(Boolean),
-    shape: {
-      ...sheets,
-      headerRow: header.row,
-      rowCount: lines.length + passedOver.length,
-      columns: columns.map(({values, gist, ...column}) => column),
-      questions: questionsAbout(kind, columns, {roles, mapping}),
-      leftOver: leftOverIn(kind, columns, {roles, mapping}),
-    },
+    shape,
   };
 }
 
@@ -207,4 +191,6 @@ async function importInto<
 
 /** Previews a file, or stores all its accepted rows in one transaction. */
 export const runImport = (pool: pg.Pool, job: Job, onProgress: OnProgress) =>
-  withTarget(job.kind, target => importInto(target, pool, job, onProgress));
+  job.kind === 'prices'
+    ? importPrices(pool, job)
+    : withTarget(job.kind, target => importInto(target, pool, job, onProgress));

@@ -1,6 +1,6 @@
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {cardImporter} from '@stockslip/core/imports/cards';
-import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {RecordImportKind} from '@stockslip/core/imports/fields';
 import type {
   Importer,
   Opening,
@@ -155,7 +155,10 @@ type Work<Result> = <Whole extends Seen, Seen extends StoredRecord, Changes>(
   target: Target<Whole, Seen, Changes>,
 ) => Result;
 
-export const withTarget = <Result>(kind: ImportKind, work: Work<Result>) =>
+export const withTarget = <Result>(
+  kind: RecordImportKind,
+  work: Work<Result>,
+) =>
   kind === 'products'
     ? work(products)
     : kind === 'partners'

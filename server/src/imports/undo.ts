@@ -1,4 +1,4 @@
-import {fieldChanges, type FieldChange} from '@stockslip/core/activity/changes';
+import type {FieldChange} from '@stockslip/core/activity/changes';
 import type {ActivitySubject} from '@stockslip/core/activity/events';
 import type {PastImport, UndoState} from '@stockslip/core/api/imports';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
@@ -12,7 +12,7 @@ import {inBatches} from '../records/batches';
 import {findHolders} from '../records/keys';
 import {storeRecords} from '../records/store';
 import type {Edit} from '../records/table';
-import type {Undo} from './history';
+import {logUndoing, MOST_NAMED, type Undo} from './history';
 import {removeMentioned} from './mentions';
 import type {Target} from './targets';
 
@@ -56,7 +56,10 @@ const findTouched = statement<Touched<never>>(`
       select id::text from tax_rates where company_id = $1 and not active) then 'inactive_rate'
     when undo is null and $4 = 'partners' and exists(
       select from products where company_id = $1 and supplier_id = c.subject_id offset 0) then 'named'
+    when undo is null and subject = 'product' and exists(
+      select from special_prices where company_id = $1 and product_id = c.subject_id and price is not null offset 0) then 'named'
     when ${hadOneNotAmong('groupId', 'product_groups', 'active')}
+      or ${hadOneNotAmong('priceListId', 'price_lists', 'active')}
       or ${hadOneNotAmong('supplierId', 'partners', `kind <> 'customer'`)} then 'gone'
     end as obstacle
   from changes c where company_id = $1 and import_id = $2 and action <> 'undone' order by subject_id`);
@@ -80,8 +83,6 @@ const forget = statement(`
 
 const readTouched = ({tx, caller}: Edit, {id, createdAt, kind}: PastImport) =>
   tx.run(findTouched, [caller.companyId, id, createdAt, kind]);
-
-const MOST_NAMED = 100;
 
 /** What undoing an import would do now. */
 export async function undoStateOf<
@@ -224,17 +225,8 @@ export async function undoImport<
         })),
       })),
     );
-  await logChanges(edit, [
-    {
-      subject: 'import',
-      subjectId: past.id,
-      name: past.kind,
-      action: 'undone',
-      note: past.fileName ?? undefined,
-      fields: fieldChanges(undefined, {
-        recordsCreated: removed.length,
-        recordsChanged: revisions.length,
-      }),
-    },
-  ]);
+  await logUndoing(edit, past, {
+    created: removed.length,
+    changed: revisions.length,
+  });
 }

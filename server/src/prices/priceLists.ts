@@ -1,8 +1,16 @@
 import {invalid} from '@stockslip/core/checks/refusal';
 import {priceListRules} from '@stockslip/core/prices/priceLists';
 import type {Revision} from '@stockslip/core/records/rules';
+import type {Db} from '../db/database';
 import {requireActive} from '../records/requireActive';
 import {recordTable, type Edit} from '../records/table';
+
+export const readPriceLists = (db: Db, companyId: string) =>
+  db
+    .selectFrom('priceLists')
+    .select(['id', 'name', 'base', 'discount', 'active'])
+    .where('companyId', '=', companyId)
+    .execute();
 
 export const priceLists = recordTable({
   name: 'price_lists',

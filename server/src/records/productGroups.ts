@@ -1,4 +1,4 @@
-import {invalid} from '@stockslip/core/checks/refusal';
+import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {ProductGroup} from '@stockslip/core/records/schemas';
@@ -50,7 +50,7 @@ async function holdGroups({tx, caller}: Edit, field: string, ids: string[]) {
     .where('id', '=', eb => eb.fn.any(eb.val(ids)))
     .forShare()
     .execute();
-  if (groups.length < ids.length) throw invalid({[field]: 'not_found'});
+  if (groups.length < ids.length) refuseProblems({[field]: 'not_found'});
   return groups;
 }
 
@@ -62,7 +62,7 @@ async function requireSuppliers({tx, caller}: Edit, ids: string[]) {
     .where('companyId', '=', caller.companyId)
     .where('id', '=', eb => eb.fn.any(eb.val(ids)))
     .execute();
-  if (partners.length < ids.length) throw invalid({supplierId: 'not_found'});
+  if (partners.length < ids.length) refuseProblems({supplierId: 'not_found'});
   if (partners.some(({kind}) => kind === 'customer'))
     throw invalid({supplierId: 'wrong_kind'});
 }

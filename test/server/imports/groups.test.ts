@@ -109,8 +109,8 @@ test('a file that knows less than the shop does leaves its grouping, and what ca
   await owner.createPartner({body: {name: 'Café', kind: 'customer'}});
   const {notes} = await commit(owner, 'products', [
     'Name,Group,Supplier,Sales unit,Unit',
-    'Cola,Drinks,Café,pallet,',
-    'Tea,soft,,,',
+    'Cola,Drinks,Café,pallet,can',
+    'Tea,soft,,,tin',
   ]);
   expect(causes(notes)).toEqual(['2 unclear_supplier', '2 not_its_unit']);
   await commit(owner, 'products', ['Name,Price,Cost', 'OFFERS', 'Crisps,1,1']);

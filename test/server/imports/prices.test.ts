@@ -9,7 +9,9 @@ const CASE_BARCODE = '14006381333938';
 async function pricedShop() {
   const shop = await openShop(server);
   const addList = name =>
-    shop.owner.createPriceList({body: {name, base: 'wholesale', discount: '0.05'}});
+    shop.owner.createPriceList({
+      body: {name, base: 'wholesale', discount: '0.05'},
+    });
   return {
     ...shop,
     gold: await addList('Gold'),
@@ -55,12 +57,16 @@ test('a file sets lists’ own prices, breaks in the row’s unit and agreed pri
   });
   expect(await pricesOf(shop)).toEqual([]);
   for (const clerk of [sales, warehouse])
-    await expect(commit(clerk, 'prices', FILE)).rejects.toMatchObject({status: 403});
+    await expect(commit(clerk, 'prices', FILE)).rejects.toMatchObject({
+      status: 403,
+    });
 
   await commit(bookkeeper, 'prices', FILE);
   expect(await pricesOf(shop)).toEqual(PRICES);
   expect(
-    await sales.getPrice({query: {productId: cola.id, partnerId: customer.id, unit: 'case'}}),
+    await sales.getPrice({
+      query: {productId: cola.id, partnerId: customer.id, unit: 'case'},
+    }),
   ).toMatchObject({price: '18.0000', source: 'agreed'});
   const again = await commit(bookkeeper, 'prices', FILE);
   expect([again.unchanged, again.importId]).toEqual([4, undefined]);
@@ -105,12 +111,16 @@ test('a row that names nothing of the shop’s, or no sound price, is left out w
 test('a partner’s list is set by those who set terms, and one that is unknown costs no row', async () => {
   const {owner, sales, gold, balanceOf, customer} = await pricedShop();
   const file = ['Cliente,Tarifa', 'Harbour Café,GOLD', 'Bar Sol,Oro'];
-  expect((await commit(sales, 'partners', file)).columns[1].forbidden).toBe(true);
+  expect((await commit(sales, 'partners', file)).columns[1].forbidden).toBe(
+    true,
+  );
   expect((await balanceOf(customer)).priceListId).toBeNull();
 
   const {notes, rows, importId: id} = await commit(owner, 'partners', file);
   expect(causes(notes)).toEqual(['3 list_not_set']);
-  expect(rows[0].changes).toEqual([{field: 'priceListId', from: null, to: 'Gold'}]);
+  expect(rows[0].changes).toEqual([
+    {field: 'priceListId', from: null, to: 'Gold'},
+  ]);
   expect((await balanceOf(customer)).priceListId).toBe(gold.id);
   await owner.undoImport({params: {id}});
   expect((await balanceOf(customer)).priceListId).toBeNull();
@@ -120,44 +130,80 @@ test.for([
   ['csv', 'en'],
   ['csv', 'es'],
   ['xlsx', 'zh'],
-])('exports in %s and %s change nothing here, and price another company alike', async ([format, language]) => {
-  const [shop, other] = await Promise.all([pricedShop(), pricedShop()]);
-  const {owner, customer, cola, silver} = shop;
-  await owner.createTaxRate({body: {name: 'Standard', percent: '20'}});
-  await commit(owner, 'prices', FILE);
-  await owner.updatePartner({params: {id: customer.id}, body: {priceListId: silver.id}});
-  const twin = await owner.createPartner({
-    body: {name: customer.name, kind: 'customer', phone: '0118 496 0001'},
-  });
-  await owner.setAgreedPrices({
-    params: {id: twin.id},
-    body: {prices: [{productId: cola.id, price: '1.234', unit: 'case', fromQty: '30', taxIncluded: false}]},
-  });
+])(
+  'exports in %s and %s change nothing here, and price another company alike',
+  async ([format, language]) => {
+    const [shop, other] = await Promise.all([pricedShop(), pricedShop()]);
+    const {owner, customer, cola, silver} = shop;
+    await owner.createTaxRate({body: {name: 'Standard', percent: '20'}});
+    await commit(owner, 'prices', FILE);
+    await owner.updatePartner({
+      params: {id: customer.id},
+      body: {priceListId: silver.id},
+    });
+    const twin = await owner.createPartner({
+      body: {name: customer.name, kind: 'customer', phone: '0118 496 0001'},
+    });
+    await owner.setAgreedPrices({
+      params: {id: twin.id},
+      body: {
+        prices: [
+          {
+            productId: cola.id,
+            price: '1.234',
+            unit: 'case',
+            fromQty: '30',
+            taxIncluded: false,
+          },
+        ],
+      },
+    });
 
-  const query = {format, language, decimalSign: language === 'es' ? ',' : '.'};
-  for (const name of ['partners', 'prices']) {
-    const file = await owner.exportAll({params: {name}, query});
-    const again = await commit(owner, name, file);
-    expect(again).toMatchObject({totals: {records: 0}, problems: [], notes: [], leftOver: []});
-    expect(again.columns.filter(({field}) => !field)).toEqual([]);
-    await commit(other.owner, name, file);
-  }
-  expect((await pricesOf(other)).sort()).toEqual((await pricesOf(shop)).sort());
-  expect((await other.balanceOf(other.customer)).priceListId).toBe(other.silver.id);
-  const {items} = await other.owner.listProductPrices({params: {id: other.cola.id}});
-  expect(items.find(({price}) => price === '1.2340').taxIncluded).toBe(false);
-});
+    const query = {
+      format,
+      language,
+      decimalSign: language === 'es' ? ',' : '.',
+    };
+    for (const name of ['partners', 'prices']) {
+      const file = await owner.exportAll({params: {name}, query});
+      const again = await commit(owner, name, file);
+      expect(again).toMatchObject({
+        totals: {records: 0},
+        problems: [],
+        notes: [],
+        leftOver: [],
+      });
+      expect(again.columns.filter(({field}) => !field)).toEqual([]);
+      await commit(other.owner, name, file);
+    }
+    expect((await pricesOf(other)).sort()).toEqual(
+      (await pricesOf(shop)).sort(),
+    );
+    expect((await other.balanceOf(other.customer)).priceListId).toBe(
+      other.silver.id,
+    );
+    const {items} = await other.owner.listProductPrices({
+      params: {id: other.cola.id},
+    });
+    expect(items.find(({price}) => price === '1.2340').taxIncluded).toBe(false);
+  },
+);
 
 test('undoing puts prices back but for those changed since, and a priced product outlasts its own import’s undo', async () => {
   const shop = await pricedShop();
   const {owner, gold, cola} = shop;
   const setCan = price =>
-    owner.setListPrices({params: {id: gold.id}, body: {prices: [{productId: cola.id, price}]}});
+    owner.setListPrices({
+      params: {id: gold.id},
+      body: {prices: [{productId: cola.id, price}]},
+    });
   const undo = ({importId: id}) => owner.undoImport({params: {id}});
   await setCan('0.90');
   const goods = await commit(owner, 'products', ['Code,Name', 'P1,Pop']);
   const prices = await commit(owner, 'prices', [...FILE, 'Gold,,P1,,,2']);
-  expect((await undo(goods)).keptRecords).toEqual([{name: 'Pop', reason: 'named'}]);
+  expect((await undo(goods)).keptRecords).toEqual([
+    {name: 'Pop', reason: 'named'},
+  ]);
 
   await setCan('0.50');
   expect(await undo(prices)).toMatchObject({

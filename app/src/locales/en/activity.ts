@@ -33,6 +33,7 @@ export const activity = {
     products: 'A file of products',
     partners: 'A file of partners',
     cards: 'A file of member cards',
+    prices: 'A file of prices',
   },
   marks: {
     voided: '{{number}} no longer counts',

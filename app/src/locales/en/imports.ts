@@ -29,6 +29,15 @@ export const imports = {
     done_one: '1 card imported',
     done_other: '{{n}} cards imported',
   },
+  prices: {
+    title: 'Import prices',
+    prompt: 'Bring in list prices and agreed prices',
+    hint: 'One price a row, under headings such as Price list or Customer, Code, Unit, From quantity and Price. Or give each list a column with its name.',
+    confirm_one: 'Import 1 price',
+    confirm_other: 'Import {{n}} prices',
+    done_one: '1 price imported',
+    done_other: '{{n}} prices imported',
+  },
   drop: {
     ready: 'Drop a file here, or click to choose one',
     hovering: 'Let go to read it',
@@ -211,7 +220,8 @@ export const imports = {
     stock: 'Quantity and value by warehouse',
     partners: 'With terms and balances',
     cards: 'With points and balances',
+    prices: 'Lists’ own prices, breaks and agreed prices',
     documents: 'Every line, voided ones too',
-    hint: 'Products, partners and member cards can be edited and imported again, here or into another company.',
+    hint: 'Products, partners, member cards and prices can be edited and imported again, here or into another company.',
   },
 };

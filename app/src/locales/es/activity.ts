@@ -35,6 +35,7 @@ export const activity: Translation<typeof source> = {
     products: 'Archivo de productos',
     partners: 'Archivo de clientes y proveedores',
     cards: 'Archivo de tarjetas de socio',
+    prices: 'Archivo de precios',
   },
   marks: {
     voided: '{{number}} ya no cuenta',

@@ -31,6 +31,7 @@ export const activity: Translation<typeof source> = {
     products: '商品文件',
     partners: '往来单位文件',
     cards: '会员卡文件',
+    prices: '价格文件',
   },
   marks: {
     voided: '{{number}}不再计入',

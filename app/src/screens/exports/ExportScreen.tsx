@@ -43,6 +43,7 @@ const ICONS: Record<Exported, IconName> = {
   stock: 'cube-outline',
   partners: 'people-outline',
   cards: 'card-outline',
+  prices: 'pricetag-outline',
   documents: 'documents-outline',
   journal: 'book-outline',
 };

@@ -16,6 +16,7 @@ export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
   function shown(field: ImportField, value: string) {
     switch (field) {
       case 'costPrice':
+      case 'price':
       case 'retailPrice':
       case 'wholesalePrice':
       case 'creditLimit':
@@ -33,6 +34,7 @@ export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
       case 'taxRateId':
         return tax.labelOf(value);
       case 'service':
+      case 'taxIncluded':
       case 'active':
         return t(value === 'true' ? 'imports.yes' : 'imports.no');
       case 'kind':

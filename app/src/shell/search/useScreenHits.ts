@@ -31,6 +31,7 @@ const titled: Titled[] = [
     title: 'settings.importPartners',
   },
   {name: 'Import', params: {kind: 'cards'}, title: 'settings.importMembers'},
+  {name: 'Import', params: {kind: 'prices'}, title: 'imports.prices.title'},
   {name: 'Export', title: 'journal.title'},
 ];
 

@@ -27,6 +27,12 @@ export const en = {
     shelf: 'Shelf',
     saleUnit: 'Usual selling unit',
     purchaseUnit: 'Usual purchase unit',
+    priceListId: 'Price list',
+    customer: 'Customer',
+    fromQty: 'From quantity',
+    fromUnits: 'From single units',
+    price: 'Price',
+    taxIncluded: 'Tax included',
     email: 'E-mail',
     taxNumber: 'Tax number',
     variant: 'Variant',
@@ -138,6 +144,21 @@ export const en = {
       'Its supplier is not set, since “{{value}}” is a customer, is deactivated, or is the name of several suppliers.',
     not_its_unit:
       '“{{value}}” is neither its unit nor one of its packs, so it does not become a usual unit.',
+    no_product: 'It has no product’s code, barcode or name.',
+    unknown_product:
+      'You have no product “{{value}}”. Import or create it first.',
+    unknown_unit: '{{other}} has no unit or pack called “{{value}}”.',
+    no_holder:
+      'It doesn’t say whose price this is. Add a column headed Price list or Customer, or head the prices with the list’s name.',
+    unknown_list:
+      'You have no price list “{{value}}”. Create it first, or correct the cell.',
+    unknown_customer:
+      'You have no customer “{{value}}”. Import or create them first.',
+    plain_price:
+      'A plain {{value}} price belongs to the product, and comes in with a file of products. Here it needs a quantity from which it holds.',
+    repeated_price: 'Row {{other}} already gives this price of {{value}}.',
+    list_not_set:
+      'Its price list is not set, since you have no list “{{value}}” in use, or several. Create it and import the file again.',
     no_warehouse:
       'Its stock in {{value}} is not set, since only the owner can add that warehouse.',
   } satisfies Record<RemarkCode, string>,
@@ -171,6 +192,7 @@ export const en = {
     stock: 'Stock',
     partners: 'Partners',
     cards: 'Member cards',
+    prices: 'Prices',
     documents: 'Documents',
   } satisfies Record<ExportName, string>,
   /** Headings that only exports have. */

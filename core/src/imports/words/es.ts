@@ -24,6 +24,12 @@ export const es: ImportWords = {
     shelf: 'Estante',
     saleUnit: 'Unidad habitual de venta',
     purchaseUnit: 'Unidad habitual de compra',
+    priceListId: 'Lista de precios',
+    customer: 'Cliente',
+    fromQty: 'Desde cantidad',
+    fromUnits: 'Desde unidades sueltas',
+    price: 'Precio',
+    taxIncluded: 'Impuesto incluido',
     email: 'Correo electrónico',
     taxNumber: 'Número fiscal',
     variant: 'Variante',
@@ -135,6 +141,23 @@ export const es: ImportWords = {
       'Su proveedor no se guarda: «{{value}}» es un cliente, está desactivado o es el nombre de varios proveedores.',
     not_its_unit:
       '«{{value}}» no es su unidad ni uno de sus embalajes, así que no queda como unidad habitual.',
+    no_product:
+      'No tiene el código, el código de barras ni el nombre de un producto.',
+    unknown_product:
+      'No tienes el producto «{{value}}». Impórtalo o créalo antes.',
+    unknown_unit:
+      '{{other}} no tiene una unidad ni un embalaje llamado «{{value}}».',
+    no_holder:
+      'No dice de quién es el precio. Añade una columna Lista de precios o Cliente, o encabeza los precios con el nombre de la lista.',
+    unknown_list:
+      'No tienes la lista de precios «{{value}}». Créala antes o corrige la celda.',
+    unknown_customer:
+      'No tienes el cliente «{{value}}». Impórtalo o créalo antes.',
+    plain_price:
+      'El precio {{value}} normal es del producto y se importa con un archivo de productos. Aquí necesita una cantidad a partir de la cual se aplica.',
+    repeated_price: 'La fila {{other}} ya da este precio de {{value}}.',
+    list_not_set:
+      'Su lista de precios no se guarda: no tienes en uso una lista «{{value}}», o tienes varias. Créala e importa de nuevo el archivo.',
     no_warehouse:
       'Sus existencias en {{value}} no se guardan: solo el propietario puede crear ese almacén.',
   },
@@ -168,6 +191,7 @@ export const es: ImportWords = {
     stock: 'Existencias',
     partners: 'Contactos',
     cards: 'Tarjetas de socio',
+    prices: 'Precios',
     documents: 'Documentos',
   },
   headings: {

@@ -24,6 +24,12 @@ export const zh: ImportWords = {
     shelf: '货位',
     saleUnit: '常用销售单位',
     purchaseUnit: '常用采购单位',
+    priceListId: '价目表',
+    customer: '客户',
+    fromQty: '起订数量',
+    fromUnits: '起订基本单位数',
+    price: '价格',
+    taxIncluded: '是否含税',
     email: '邮箱',
     taxNumber: '税号',
     variant: '款式',
@@ -118,6 +124,18 @@ export const zh: ImportWords = {
       '未设置供应商：“{{value}}”是客户、已停用，或有多个同名供应商。',
     not_its_unit:
       '“{{value}}”既不是它的单位也不是它的包装，因此不设为常用单位。',
+    no_product: '这一行没有商品的编码、条码或名称。',
+    unknown_product: '没有商品“{{value}}”。请先导入或创建。',
+    unknown_unit: '{{other}} 没有名为“{{value}}”的单位或包装。',
+    no_holder:
+      '没有说明这是谁的价格。请添加“价目表”或“客户”列，或用价目表的名称作为价格列的表头。',
+    unknown_list: '没有价目表“{{value}}”。请先创建，或更正该单元格。',
+    unknown_customer: '没有客户“{{value}}”。请先导入或创建。',
+    plain_price:
+      '普通的{{value}}属于商品资料，请随商品文件导入。这里需要填写起订数量。',
+    repeated_price: '第 {{other}} 行已经给出 {{value}} 的这个价格。',
+    list_not_set:
+      '未设置价目表：没有在用的“{{value}}”，或有多个同名的。请创建后重新导入。',
     no_warehouse: '只有老板能新建仓库，因此不设置它在 {{value}} 的库存。',
   },
   causes: {
@@ -145,6 +163,7 @@ export const zh: ImportWords = {
     stock: '库存',
     partners: '往来单位',
     cards: '会员卡',
+    prices: '价格',
     documents: '单据',
   },
   headings: {

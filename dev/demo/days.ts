@@ -17,6 +17,8 @@ export interface DemoDay {
   date: string;
   /** Days since the company opened. */
   age: number;
+  /** Every day but today has run to its evening. */
+  isOver?: boolean;
   dice: Dice;
 }
 
@@ -83,7 +85,7 @@ export async function tradeUpToToday(
       const age = daysBetween(opened, date);
       const opening = after(endOfDay(timeZone, date), -16 * HOUR);
       wind(opening.getTime() - clock.now().getTime());
-      await trade({date, age, dice: createDice(`day ${age}`)});
+      await trade({date, age, isOver: ago > 0, dice: createDice(`day ${age}`)});
     }
   } catch (error) {
     // Someone may since have closed the books or changed a setting, and that stands.

@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {closeThamesTill} from './thamesClosing';
 import {buyByCard} from './thamesCards';
 import {squeezeThames} from './thamesMargins';
 import {orderOf} from './thamesRegulars';
@@ -14,7 +15,7 @@ const FULL_SHELF = 120;
 /** A day of trade with VAT: counter prices include it, and trade prices and purchases have it added. */
 export async function tradeAtThames(
   api: ApiClient,
-  {date, age, dice}: DemoDay,
+  {date, age, isOver, dice}: DemoDay,
   onPost: () => void,
 ) {
   const {warehouses, accounts, categories, products, partners, stock} =
@@ -111,4 +112,5 @@ export async function tradeAtThames(
   });
   await buyByCard(api, {date, age, dice}, onPost);
   if (age === 0) await squeezeThames(api, date);
+  if (isOver) await closeThamesTill(api, {date, age, dice});
 }

@@ -25,6 +25,7 @@ import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
 import {browserScenes} from './browserScenes';
+import {closingScenes} from './closingScenes';
 import {checkoutScenes} from './checkoutScenes';
 import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
@@ -138,6 +139,7 @@ async function takeSets(owner) {
         return [
           ...taxedRecordScenes(words),
           ...taxedTradeScenes(words),
+          ...closingScenes(words),
           ...groupScenes(words),
           ...quickScenes(words),
           ...checkoutScenes(words),

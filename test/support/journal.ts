@@ -71,6 +71,7 @@ export async function checkJournal(owner: ApiClient, to = '2999-12-31') {
         'expense',
         'stockLosses',
         'roundedOff',
+        'cashShort',
       ),
     },
     {

@@ -363,6 +363,18 @@ export function sampleCalls(
       body: {name: '1000 Till'},
     }),
 
+    call('getExpectedCash', BOOKS, at(ids.account)),
+    call('closeDay', BOOKS, {
+      body: {
+        id: randomUUID(),
+        accountId: ids.account,
+        counted: '87650000',
+        banked: '5',
+        toAccountId: ids.bank,
+        salespersonId: ids.clerk,
+      },
+    }),
+
     call('listClosings', OWNER),
     call('listActivity', OWNER),
     call('closeBooks', OWNER, {body: {closedThrough: null}}),

@@ -180,6 +180,39 @@ test('groups, search, units and fractions; a typed price outlives a quantity of 
   ]);
 });
 
+test('a row has the customer’s price, and follows a quantity break', async () => {
+  const shop = await drinksShop(['Cola'], () => ({wholesalePrice: '0.83'}));
+  const {owner, ids, customer} = shop;
+  const {id} = await owner.createPriceList({
+    body: {name: 'Trade', base: 'wholesale', discount: '0.05'},
+  });
+  await owner.setListPrices({
+    params: {id},
+    body: {prices: [{productId: ids.Cola, price: '0.75', fromQty: '240'}]},
+  });
+  await owner.updatePartner({
+    params: {id: customer.id},
+    body: {priceListId: id},
+  });
+  const phone = await openPhone(shop.sales);
+  const [editor, quick] = [editorOn(phone), quickEntryOn(phone)];
+
+  await editor.start('sale');
+  await editor.choosePartner('Harbour Café');
+  await phone.tap('Browse products');
+  await quick.reads('Cola', '0.83 / can · 5% off · Trade price');
+  await quick.tapRow('Cola');
+  await quick.type('239');
+  await quick.totals('188.45');
+  await quick.key('Increase Cola');
+  await quick.totals('180.00');
+  await quick.type('10');
+  await quick.key('case × 24');
+  await quick.reads('Cola', '18.00 / case');
+  await editor.post();
+  expect((await lastPosted(shop)).total).toBe('180.00');
+});
+
 test('at a desk a transfer is browsed by keys, and a scan is not taken for a quantity', async () => {
   const barcode = '5012345678900';
   const shop = await drinksShop(['Cola', 'Soda'], name =>

@@ -19,6 +19,7 @@ import type {StockedProduct} from '../../../sync/stockLevels';
 import {classes} from '../../../theme/classes';
 import {StockLeft} from '../goods/StockNote';
 import {useLineTerms} from '../goods/useLineTerms';
+import {usePriceOrigin} from '../goods/usePriceOrigin';
 import {useLinesOf, type Terms} from './draftParts';
 import {LineStepper} from './LineStepper';
 import type {Picking} from './usePicking';
@@ -59,6 +60,7 @@ export const ProductRow = memo(function ProductRow({
   const seed = {id: product.id, product, unit, qty: usual?.[0]?.qty};
   const shown = first ?? seededLine(terms, seed, pricing);
   const lineId = first?.id;
+  const {origin, special} = usePriceOrigin(shown);
 
   const stepper = ({id, qty}: GoodsLine, label = name) => (
     <LineStepper
@@ -109,7 +111,7 @@ export const ProductRow = memo(function ProductRow({
         <View pointerEvents="box-none" className="flex-row items-center gap-2">
           <View pointerEvents="none" className="flex-1">
             <Text variant="caption" tone={unpriced ? 'caution' : 'ink'}>
-              {termsOf(shown)}
+              {joinNotes(termsOf(shown), special && origin)}
             </Text>
             <StockLeft
               type={terms.type}

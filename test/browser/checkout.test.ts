@@ -89,7 +89,7 @@ test('M1 at the counter, refunded as it was paid; then a rounded sale waits whil
   await phone.restart();
   await phone.goTo('Documents');
   await phone.tap(new RegExp(number));
-  await phone.tap('Return');
+  await phone.tap('Start a return');
   await phone.see('Refunded $47.52 · Bank + Cash');
   await editor.post();
   expect(await funds()).toEqual(['0.00', '0.00']);

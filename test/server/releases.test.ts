@@ -77,6 +77,11 @@ describe.each(readdirSync(releases))('release %s', version => {
         books.listJournalAccounts?.some(one => one.key === key),
     );
     expect(found).toMatchObject(books);
+    expect(found.listAccounts.filter(({cash}) => cash)).toHaveLength(1);
+    for (const {id, balance} of found.listMemberCards) {
+      const {items} = await owner.listCardHistory({params: {id}});
+      expect(items[0]?.balance ?? '0.00').toBe(balance);
+    }
 
     // A phone that lost the reply before the upgrade sends its post again.
     for (const {number, body} of recordedPosts(books))

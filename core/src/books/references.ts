@@ -91,8 +91,10 @@ function unitProblems(
 }
 
 /** Whether anything is paid through the document's own account. */
-const usesAccount = ({type, paid, lines}: DocumentInput) =>
-  hasField(type, 'paid') ? !isZero(paid) : lines.some(line => !line.accountId);
+const usesAccount = ({type, paid, payments, lines}: DocumentInput) =>
+  hasField(type, 'paid')
+    ? !isZero(paid) && !payments?.length
+    : lines.some(line => !line.accountId);
 
 /** A balance can be settled whatever the partner's kind: an expense may be owed to a customer, and a kind may change. */
 function fitsPartner(input: DocumentInput, partner: RecordFacts['partners']) {

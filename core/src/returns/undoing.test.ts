@@ -58,7 +58,16 @@ function billOf(request: Partial<DocumentRequest>, tally?: Tally) {
     tally,
   );
   const [excess] = linked?.passed ?? [];
-  return {lines, total, taxes, waived: fixed(waived, 'amount'), points, excess};
+  return {
+    lines,
+    total,
+    taxes,
+    waived: fixed(waived, 'amount'),
+    rounding: '0.00',
+    payments: [],
+    points,
+    excess,
+  };
 }
 
 const movedBy = (bills: readonly Pick<PostedDocument, 'lines'>[]) =>

@@ -222,6 +222,6 @@ export const imports = {
     cards: 'With points and balances',
     prices: 'Lists’ own prices, breaks and agreed prices',
     documents: 'Every line, voided ones too',
-    hint: 'Products, partners, member cards and prices can be edited and imported again, here or into another company.',
+    hint: 'Products, partners and member cards can be edited and imported again, here or into another company.',
   },
 };

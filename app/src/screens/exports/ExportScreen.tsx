@@ -28,6 +28,7 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
+import {useHasPriceLists} from '../../parts/priceLists/useNamedLists';
 import {DatesChip} from '../../parts/reports/DatesChip';
 import {request} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
@@ -59,6 +60,8 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
   const today = useToday();
   const [format, setFormat] = useState<SheetFormat>('xlsx');
   const {can} = usePermissions();
+  const hasPriceLists = useHasPriceLists();
+  const records = RECORDS.filter(name => name !== 'prices' || hasPriceLists);
   const {from, to = today} = route.params ?? {};
   const [dates, setDates] = useState<Dates>(
     from && from <= to ? {from, to} : 'all',
@@ -133,7 +136,7 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
       <Columns>
         {can('seeEverything') && (
           <>
-            <SettingsGroup>{RECORDS.map(name => row(name))}</SettingsGroup>
+            <SettingsGroup>{records.map(name => row(name))}</SettingsGroup>
             <Text variant="caption" className="px-1">
               {t('imports.export.hint')}
             </Text>

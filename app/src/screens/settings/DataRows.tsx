@@ -3,12 +3,14 @@ import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {SettingsRow} from '../../components/cards/SettingsRow';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
+import {useHasPriceLists} from '../../parts/priceLists/useNamedLists';
 
 /** The imports and exports that the user may make. */
 export function DataRows() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {can} = usePermissions();
+  const hasPriceLists = useHasPriceLists();
 
   return (
     <SettingsGroup title={t('settings.groups.data')}>
@@ -34,6 +36,14 @@ export function DataRows() {
           label={t('settings.importMembers')}
           value={t('settings.importNote')}
           onPress={() => navigate('Import', {kind: 'cards'})}
+        />
+      )}
+      {can('setPrices') && hasPriceLists && (
+        <SettingsRow
+          icon="pricetag-outline"
+          label={t('imports.prices.title')}
+          value={t('settings.importNote')}
+          onPress={() => navigate('Import', {kind: 'prices'})}
         />
       )}
       {can('readAllDocuments') && (

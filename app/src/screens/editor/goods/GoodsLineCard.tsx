@@ -52,7 +52,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const {origin, special, lastPaid} = usePriceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
-  const terms = joinNotes(line.spec, termsOf(line), priced && rate);
+  const terms = joinNotes(line.shelf, line.spec, termsOf(line), priced && rate);
 
   return (
     <LineCard

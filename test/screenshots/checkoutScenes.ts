@@ -27,11 +27,7 @@ export function checkoutScenes({common, editor, checkout}: Phone['words']) {
   const change = scene('pay-change', onPhone(tap(common.done)), [posted]);
   const split = scene(
     'pay-split',
-    [
-      tap(checkout.restBy.replace('{{name}}', 'Cash')),
-      tap(checkout.card.replace('{{cardNo}}', PREPAID_CARD.cardNo)),
-      pay('100'),
-    ],
+    [tap(checkout.restBy.replace('{{name}}', 'Cash')), pay('100')],
     [change],
   );
   const rest = scene('pay-rest', [tap('Bank'), pay('27.52')], [split]);

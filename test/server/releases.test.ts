@@ -77,7 +77,8 @@ describe.each(readdirSync(releases))('release %s', version => {
         books.listJournalAccounts?.some(one => one.key === key),
     );
     expect(found).toMatchObject(books);
-    expect(found.listAccounts.filter(({cash}) => cash)).toHaveLength(1);
+    for (const {name, cash} of found.listAccounts)
+      expect(cash, name).toBe(name !== 'Savings');
     for (const {id, balance} of found.listMemberCards) {
       const {items} = await owner.listCardHistory({params: {id}});
       expect(items[0]?.balance ?? '0.00').toBe(balance);

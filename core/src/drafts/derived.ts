@@ -158,8 +158,7 @@ function refundAsOn(
   {payments, paid, waived, total, accountId}: DocumentSummary,
   left: Returnable['payments'] = [],
 ) {
-  const settled = dec(paid).plus(waived).eq(total);
-  return payments.length > 0 && settled
+  return payments.length > 0 && dec(paid).plus(waived).eq(total)
     ? {paid: 'full', otherPayments: asOtherPayments(left, accountId, true)}
     : undefined;
 }

@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {paymentBy} from './thamesBills';
 import {closeThamesTill} from './thamesClosing';
 import {buyByCard} from './thamesCards';
 import {squeezeThames} from './thamesMargins';
@@ -79,13 +80,12 @@ export async function tradeAtThames(
 
   for (const customer of dice.draw(customers, 2)) {
     const {id: partnerId, receivable = '0'} = customer;
-    if (dec(receivable).gt(ZERO) && dice.chance(0.3))
-      await post({
-        type: 'receipt',
-        partnerId,
-        accountId: bank,
-        lines: [{amount: receivable}],
-      });
+    const payment =
+      dec(receivable).gt(ZERO) &&
+      dice.chance(0.3) &&
+      (await paymentBy(api, customer));
+    if (payment)
+      await post({type: 'receipt', partnerId, accountId: bank, ...payment});
     await post({
       type: 'sale',
       partnerId,

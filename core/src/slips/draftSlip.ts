@@ -64,6 +64,7 @@ function draftContent(
       })),
       ...draft.moneyLines.map(({amount, category, account, card, taxRate}) => ({
         memberCardId: card?.id,
+        categoryId: category?.id,
         name: (category ?? account ?? draft.account)?.name ?? '',
         amount,
         taxRateId: taxRate?.id,

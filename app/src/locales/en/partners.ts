@@ -43,7 +43,7 @@ export const partners = {
   terms: 'Credit terms',
   creditDays: 'Credit days',
   creditDaysHint:
-    'A debt is overdue after this many days. Left blank, it never is. A change also applies to what is owed now.',
+    'A bill is due after this many days. Left blank, it has no due date. Bills that have one already keep it.',
   creditLimit: 'Credit limit',
   creditLimitHint: 'The most they may owe you. Left blank, there is no limit.',
   creditLeft: 'Credit left',

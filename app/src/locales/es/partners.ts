@@ -46,7 +46,7 @@ export const partners: Translation<typeof source> = {
   terms: 'Condiciones de crédito',
   creditDays: 'Días de crédito',
   creditDaysHint:
-    'Una deuda vence pasados estos días. En blanco, no vence nunca. Un cambio vale también para lo que ya se debe.',
+    'Una factura vence pasados estos días. En blanco, no vence. Las que ya tienen vencimiento lo conservan.',
   creditLimit: 'Límite de crédito',
   creditLimitHint: 'Lo máximo que puede deberte. En blanco, no hay límite.',
   creditLeft: 'Crédito disponible',

@@ -45,7 +45,7 @@ export const partners: Translation<typeof source> = {
   terms: '信用条件',
   creditDays: '账期天数',
   creditDaysHint:
-    '欠款超过此天数即为逾期；不填则不计逾期。修改后对现有欠款同样生效。',
+    '单据在此天数后到期；不填则没有到期日。已有到期日的单据不受修改影响。',
   creditLimit: '信用额度',
   creditLimitHint: '对方最多可欠的金额；不填则不限。',
   creditLeft: '剩余额度',

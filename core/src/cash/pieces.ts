@@ -11,11 +11,11 @@ function usualCoins(currency: string) {
     : '0.01 0.02 0.05 0.10 0.20 0.50 1 2 5 10';
 }
 
-/** What a till is counted in, largest first: the currency's notes, and the usual coins below them. */
+/** What a till is counted in, largest first. The first of `notesOf` may be a coin, and others lie between it and the second. */
 export function piecesOf(currency: string) {
   const notes = notesOf(currency);
   const coins = usualCoins(currency)
     .split(' ')
-    .filter(coin => dec(coin).lt(notes[0]!));
-  return [...coins, ...notes].reverse();
+    .filter(coin => dec(coin).lt(notes[1]!));
+  return [...new Set([...coins, ...notes])].sort((a, b) => dec(b).cmp(a));
 }

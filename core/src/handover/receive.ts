@@ -1,14 +1,13 @@
 import type {Draft, DraftOwner} from '../drafts/draft';
-import {canPost, canReceive} from '../roles/permissions';
-import type {Roles} from '../roles/roles';
+import {postsType, type Person} from '../roles/ownPlaces';
+import {canReceive} from '../roles/permissions';
 import {afterExchange} from './exchanged';
 import {merged, type ReceivedDraft} from './merge';
 import type {DraftPayload} from './payload';
 import {HandOverRefusal, refuseIfSent} from './refusal';
 
-interface Receiver {
+interface Receiver extends Person {
   owner: DraftOwner;
-  roles: Roles;
   /** The receiver's own copy of that draft, if there is one. */
   existing: Draft | undefined;
   now: Date;
@@ -17,9 +16,10 @@ interface Receiver {
 /** The payload as a draft of this phone. It keeps its id, so it is posted only once, and its salesperson. */
 export function receivePayload(
   payload: DraftPayload,
-  {owner, roles, existing, now}: Receiver,
+  {owner, existing, now, ...person}: Receiver,
 ): ReceivedDraft {
-  if (!canReceive(roles, payload.type))
+  const posts = postsType(person, payload.type);
+  if (!posts && !canReceive(person.roles, payload.type))
     throw new HandOverRefusal('not_your_role');
   if (existing) refuseIfSent(existing);
   const scanned: Draft = {
@@ -32,6 +32,6 @@ export function receivePayload(
     exchanged: [],
   };
   return existing
-    ? merged(existing, scanned, canPost(roles, payload.type))
+    ? merged(existing, scanned, posts)
     : {draft: afterExchange(scanned), losesWork: false};
 }

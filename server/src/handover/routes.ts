@@ -1,13 +1,14 @@
 import {routes} from '@stockslip/core/api/routes';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {canRead, canReceive} from '@stockslip/core/roles/permissions';
+import {readsType} from '@stockslip/core/roles/ownPlaces';
+import {canReceive} from '@stockslip/core/roles/permissions';
 import type {Context} from '../context';
 
 export function serveHandover({serve, db}: Context) {
   // A keeper reads no sales, but may learn that an order whose id they were handed has been posted.
   serve(routes.listDocumentNumbers, async ({caller, query}) => {
     const types = DOCUMENT_TYPES.filter(
-      type => canRead(caller.roles, type) || canReceive(caller.roles, type),
+      type => readsType(caller, type) || canReceive(caller.roles, type),
     );
     const items = await db
       .selectFrom('documents')

@@ -17,6 +17,7 @@ import {putDraft} from '../../features/drafts/draftActions';
 import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
 import {selectDraft, selectDraftOwner} from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import type {ScanReply} from '../../parts/scanning/scanReply';
 import {useAppDispatch, useAppStore} from '../../store/hooks';
@@ -27,7 +28,8 @@ const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
 export function useReceiveDraft() {
   const {t} = useTranslation();
   const {clock} = useDevices();
-  const {roles, canPost} = usePermissions();
+  const {canPost} = usePermissions();
+  const {staff} = useSession();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -55,7 +57,7 @@ export function useReceiveDraft() {
     const draftId = payload.id;
     const {draft, kept, losesWork} = receivePayload(payload, {
       owner,
-      roles,
+      ...staff,
       existing: selectDraft(getState(), draftId),
       now: clock.now(),
     });

@@ -24,7 +24,9 @@ function on(phone) {
       expect.poll(() => editor.line('Cola').innerText()).toContain(text),
     open: () => editor.line('Cola').click({position: {x: 20, y: 20}}),
     holds: (label, text) =>
-      expect.poll(() => phone.control('textbox', label).inputValue()).toBe(text),
+      expect
+        .poll(() => phone.control('textbox', label).inputValue())
+        .toBe(text),
   };
 }
 

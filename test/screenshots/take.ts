@@ -27,6 +27,7 @@ import {openShop} from '../support/shop';
 import {browserScenes} from './browserScenes';
 import {closingScenes} from './closingScenes';
 import {checkoutScenes} from './checkoutScenes';
+import {customerPriceScenes} from './customerPriceScenes';
 import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
@@ -142,6 +143,7 @@ async function takeSets(owner) {
           ...closingScenes(words),
           ...groupScenes(words),
           ...quickScenes(words),
+          ...customerPriceScenes(words),
           ...checkoutScenes(words),
           ...marginScenes(words),
           ...labelScenes(words),

@@ -41,7 +41,6 @@ const offered = z.object({
   ),
   /** The step that the line has. */
   at: z.int(),
-  listName: text.optional(),
 });
 
 const goodsLine = z.object({
@@ -81,6 +80,8 @@ const goodsLine = z.object({
     .default(null),
   /** Absent where no list, agreement or break bears on the line. */
   offered: offered.optional(),
+  /** The name of the customer's list, for a step that comes from it. */
+  listName: text.optional(),
   /** What the customer last paid, after discount, where the line was not given that. */
   lastPaid: figure.optional(),
   discount: figure,

@@ -87,10 +87,11 @@ export function withChosenOffer(
   card: Card,
   listName?: string,
 ): GoodsLine {
-  const offered = {steps: [offer], at: 0, listName};
+  const offered = {steps: [offer], at: 0};
   const chosen = withStep({...line, offered, discountedByHand: false}, card);
   return {
     ...chosen,
+    listName,
     listPrice: null,
     last: null,
     priceTyped: false,

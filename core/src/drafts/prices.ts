@@ -152,7 +152,7 @@ function withSellingPrice(
   const list = pricing.priceList;
   const listName = list && !isBaseList(list.id) ? list.name : undefined;
   const priced = followingBreaks(
-    {...listed, offered: {steps, at: -1, listName}},
+    {...listed, listName, offered: {steps, at: -1}},
     draft.memberCard,
   );
   // `listedAs` and `last` say all there is of a plain price, and a long draft stays small.

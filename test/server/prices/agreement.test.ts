@@ -39,7 +39,9 @@ test.each(seedsOr(1, 2))(
         retailPrice: price(),
         wholesalePrice: at ? price() : '0',
         taxRateId: rates[at]?.id,
-        packs: [{unit: 'case', factor: '24', retailPrice: at ? price(1) : null}],
+        packs: [
+          {unit: 'case', factor: '24', retailPrice: at ? price(1) : null},
+        ],
       }),
     );
     const lists = await times(2, (_, at) =>
@@ -51,7 +53,10 @@ test.each(seedsOr(1, 2))(
         },
       }),
     );
-    const listIds = [...lists.map(({id}) => id), ...Object.values(BASE_LIST_IDS)];
+    const listIds = [
+      ...lists.map(({id}) => id),
+      ...Object.values(BASE_LIST_IDS),
+    ];
     const customers = await times(4, (_, at) =>
       owner.createPartner({
         body: {
@@ -95,9 +100,12 @@ test.each(seedsOr(1, 2))(
       () => owner.updateProduct(at(one(goods), {retailPrice: price()})),
       () =>
         owner.updatePartner(
-          at(one(customers.slice(0, 3)), {priceListId: one([null, ...listIds])}),
+          at(one(customers.slice(0, 3)), {
+            priceListId: one([null, ...listIds]),
+          }),
         ),
-      () => owner.updatePriceList(at(one(lists), {discount: one(['0', '0.2'])})),
+      () =>
+        owner.updatePriceList(at(one(lists), {discount: one(['0', '0.2'])})),
       () =>
         owner.updateCompany({
           body: {
@@ -119,7 +127,10 @@ test.each(seedsOr(1, 2))(
       let draft;
       for (let ask = 0; ask < 12; ask++) {
         const [product, unit] = [one(goods), anyUnit()];
-        const [partner, qty] = [one([null, ...customers]), one(['1', '10', '240'])];
+        const [partner, qty] = [
+          one([null, ...customers]),
+          one(['1', '10', '240']),
+        ];
         // The customer may be chosen before the goods or after them.
         const begun = await phone.start(one([partner, ...customers]));
         const added = await phone.add(begun, product, unit);
@@ -131,7 +142,12 @@ test.each(seedsOr(1, 2))(
           line => withOwnFigures(line, {qty}),
         );
         const [line] = draft.lines;
-        const query = {productId: product.id, partnerId: partner?.id, unit, qty};
+        const query = {
+          productId: product.id,
+          partnerId: partner?.id,
+          unit,
+          qty,
+        };
         const answer = await sales.getPrice({query});
         expect({
           price: fixed(line.price, 'price'),

@@ -48,7 +48,9 @@ async function colaShop(fields = {}) {
 
   async function draftFor(partner, qty = '1', unit?) {
     await phone.pull();
-    return typed(await phone.add(await phone.start(partner), cola, unit), {qty});
+    return typed(await phone.add(await phone.start(partner), cola, unit), {
+      qty,
+    });
   }
   return {
     ...shop,
@@ -58,7 +60,12 @@ async function colaShop(fields = {}) {
     phone,
     draftFor,
     terms: async (...asked) => termsOf(await draftFor(...asked)),
-    colas: (qty, price, rest = {}) => ({productId: cola.id, qty, price, ...rest}),
+    colas: (qty, price, rest = {}) => ({
+      productId: cola.id,
+      qty,
+      price,
+      ...rest,
+    }),
     setList: (id, ...prices) => owner.setListPrices(given(id, prices)),
     agree: ({id}, ...prices) => owner.setAgreedPrices(given(id, prices)),
     change: body => owner.updateProduct({params: {id: cola.id}, body}),
@@ -140,10 +147,9 @@ test('a typed price comes before an agreed one, that before the list, and a card
   expect(await terms(cafe, '1', 'case')).toBe('16.8 less 0, agreed');
   await agree(cafe, {price: null});
   expect(await terms(cafe)).toBe('0.83 less 0.05, list');
-  const back = await phone.add(
-    await phone.start(cafe, 'sale_return'),
-    {id: listed.lines[0].productId},
-  );
+  const back = await phone.add(await phone.start(cafe, 'sale_return'), {
+    id: listed.lines[0].productId,
+  });
   expect(termsOf(back)).toBe('0.83 less 0.05, list');
 });
 
@@ -234,10 +240,11 @@ test('prices are paged, show in Activity, and a bad one stores none', async () =
       agree(cafe, {price: '1'}, {price: '2'}, {price: '3', unit: 'box'}),
     ),
   ).toEqual({'prices.1.productId': 'repeated', 'prices.2.unit': 'invalid'});
-  expect(
-    await problemsOf(setList(BASE_LIST_IDS.retail, {price: '1'})),
-  ).toEqual({'prices.0.fromQty': 'required'});
-  const retire = id => owner.updatePriceList({params: {id}, body: {active: false}});
+  expect(await problemsOf(setList(BASE_LIST_IDS.retail, {price: '1'}))).toEqual(
+    {'prices.0.fromQty': 'required'},
+  );
+  const retire = id =>
+    owner.updatePriceList({params: {id}, body: {active: false}});
   expect(await problemsOf(retire(list.id))).toEqual({active: 'list_in_use'});
   expect(await problemsOf(retire(BASE_LIST_IDS.retail))).toEqual({
     active: 'not_allowed',

@@ -87,6 +87,35 @@ test('so does the longest sale at last prices', async () => {
   expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
 });
 
+test('so does the longest sale on a price list, of which only some lines have breaks', async () => {
+  const [line] = withProduct(draftOf('sale'), milk).lines;
+  const lines = Array.from({length: MOST_LINES}, (_, index) => {
+    const price = `${index}.5000`;
+    const steps = [
+      {price, discount: '0.050', source: 'list', fromQty: '0'},
+      {price: `${index}.0000`, discount: '0', source: 'list', fromQty: '240'},
+    ].slice(0, 1 + (index % 2));
+    return {
+      ...line,
+      id: String(index).padStart(10, '1'),
+      productId: idOf(index),
+      code: String(index),
+      name: String(index).padStart(60, '1'),
+      spec: String(index).padStart(30, '1'),
+      price,
+      listPrice: price,
+      ...(index > 0 && {offered: {steps, at: 0}, listName: 'n'.repeat(60)}),
+      ...(index % 2 === 1 && {lastPaid: price}),
+    };
+  });
+  const draft = draftOf('sale', {lines});
+  const items = new Map();
+  await writeDraft(memoryStorage(items), draft);
+
+  expect(Buffer.byteLength([...items.values()][0])).toBeLessThan(2_000_000);
+  expect((await readDrafts(memoryStorage(items))).drafts).toEqual([draft]);
+});
+
 test('so does a return of the longest sale', async () => {
   const returned = {exactQty: '0', baseQty: '0.000', amount: '0.00'};
   const sold = Array.from({length: MOST_LINES}, (_, sourceLine) => ({

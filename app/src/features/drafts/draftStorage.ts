@@ -2,6 +2,7 @@ import {
   draftSchema,
   type Draft,
   type DraftOwner,
+  type GoodsLine,
 } from '@stockslip/core/drafts/draft';
 import {shallowEqual} from 'react-redux';
 import {
@@ -34,6 +35,8 @@ interface Table {
   fields: string[];
   /** For a field with few values, each of them once. A row holds its value's place here. */
   choices?: Record<string, unknown[]>;
+  /** The fields that some rows lack. JSON has no undefined, so in these null stands for it. */
+  optional?: string[];
   rows: unknown[][];
 }
 
@@ -43,6 +46,8 @@ const FEW_VALUES = [
   'followsRate',
   'priceTyped',
   'service',
+  'listedAs',
+  'listName',
 ];
 
 function placeAmong(values: unknown[], value: unknown) {
@@ -55,10 +60,15 @@ function toTable(lines: Row[]): Table {
   const shared: Row = {};
   const fields: string[] = [];
   const choices: Table['choices'] = {};
-  for (const [field, value] of Object.entries(lines[0] ?? {})) {
+  const optional: string[] = [];
+  const all = new Set<string>();
+  for (const line of lines) for (const field in line) all.add(field);
+  for (const field of all) {
+    const value = lines[0]?.[field];
     if (lines.every(line => line[field] === value)) shared[field] = value;
     else {
       fields.push(field);
+      if (lines.some(line => line[field] === undefined)) optional.push(field);
       if (FEW_VALUES.includes(field)) choices[field] = [];
     }
   }
@@ -68,13 +78,17 @@ function toTable(lines: Row[]): Table {
     shared,
     fields,
     choices,
+    optional,
     rows: lines.map(line => fields.map(field => cell(line, field))),
   };
 }
 
-function fromTable({shared, fields, choices = {}, rows}: Table): Row[] {
-  const valueOf = (field: string, cell: unknown) =>
-    choices[field] ? choices[field][cell as number] : cell;
+function fromTable(table: Table): Row[] {
+  const {shared, fields, choices = {}, optional = [], rows} = table;
+  function valueOf(field: string, cell: unknown) {
+    const value = choices[field] ? choices[field][cell as number] : cell;
+    return value === null && optional.includes(field) ? undefined : value;
+  }
   return rows.map(row => ({
     ...shared,
     ...Object.fromEntries(
@@ -83,9 +97,34 @@ function fromTable({shared, fields, choices = {}, rows}: Table): Row[] {
   }));
 }
 
-const linesAsTable = createTransform(toTable, fromTable, {
-  whitelist: ['lines'],
+type Offered = NonNullable<GoodsLine['offered']>;
+
+/** Every line may have these, so they too go without field names. */
+const packOffered = ({at, steps}: Offered) => [
+  at,
+  ...steps.map(step => [step.price, step.discount, step.source, step.fromQty]),
+];
+
+const unpackOffered = ([at, ...steps]: [number, ...string[][]]) => ({
+  at,
+  steps: steps.map(([price, discount, source, fromQty]) => ({
+    price,
+    discount,
+    source,
+    fromQty,
+  })),
 });
+
+const withOffered = <From>(lines: Row[], change: (offered: From) => unknown) =>
+  lines.map(line =>
+    line.offered ? {...line, offered: change(line.offered as From)} : line,
+  );
+
+const linesAsTable = createTransform<Row[], Table>(
+  lines => toTable(withOffered(lines, packOffered)),
+  table => withOffered(fromTable(table), unpackOffered),
+  {whitelist: ['lines']},
+);
 
 const tallyAsTables = createTransform<
   {lines: Row[]} | null,

@@ -17,7 +17,7 @@ export function usePriceOrigin(line: GoodsLine) {
 
   const whose =
     origin === 'agreed' || origin === 'list' || origin === 'typed'
-      ? t(`pricing.${origin}`, {name: line.offered?.listName})
+      ? t(`pricing.${origin}`, {name: line.listName})
       : t(`editor.priceOrigins.${origin}`);
   const fromQty = origin === 'typed' ? '0' : (stepOf(line)?.fromQty ?? '0');
   const paid = otherLastPrice(line);

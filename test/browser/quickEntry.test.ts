@@ -213,6 +213,28 @@ test('a row has the customer’s price, and follows a quantity break', async () 
   expect((await lastPosted(shop)).total).toBe('180.00');
 });
 
+test('a purchase offers the supplier’s usual, and a return is browsed at what was paid', async () => {
+  const shop = await openShop(server);
+  for (const price of ['2', '2.5']) await shop.buy(shop.line('10', price));
+  const phone = await openPhone(shop.warehouse);
+  const [editor, quick] = [editorOn(phone), quickEntryOn(phone)];
+
+  await editor.start('purchase');
+  await editor.choosePartner('Hill Estate');
+  await phone.tap('Add all');
+  await expect.poll(editor.total).toContain('25.00');
+  await phone.tap('Back');
+
+  await editor.start('purchase_return');
+  await editor.choosePartner('Hill Estate');
+  await phone.tap('Browse products');
+  await quick.reads('Tea', '2.50 / each\nIn stock: 20');
+  await quick.tapRow('Tea');
+  await quick.type('3');
+  await editor.post();
+  expect((await lastPosted(shop)).total).toBe('7.50');
+});
+
 test('at a desk a transfer is browsed by keys, and a scan is not taken for a quantity', async () => {
   const barcode = '5012345678900';
   const shop = await drinksShop(['Cola', 'Soda'], name =>

@@ -301,3 +301,26 @@ test('opening stock is corrected on the product', async () => {
   await phone.see('Opening stock saved');
   await phone.see(/35\.00/);
 });
+
+test('a bookkeeper brings in a list’s prices from a file', async () => {
+  const {owner, bookkeeper, product} = await openShop(server);
+  await owner.createPriceList({body: {name: 'Gold', base: 'wholesale'}});
+  const phone = await openPhone(bookkeeper);
+  await phone.goTo('Settings');
+  await phone.tap(/^Import prices/);
+  await chooseFile(
+    phone,
+    'Gold.csv',
+    Buffer.from('Code,Gold\nTea,2.40\nPop,1'),
+  );
+  await phone.see('Left out');
+  await phone.tap(/^New 1/i);
+  await phone.see('Gold · Tea · each');
+  await phone.tap('Close');
+  await phone.tap('Import 1 price');
+  await phone.tap('Import the rest');
+  await phone.see('1 price imported');
+  expect(
+    (await owner.listProductPrices({params: {id: product.id}})).items,
+  ).toMatchObject([{holderName: 'Gold', price: '2.4000'}]);
+});

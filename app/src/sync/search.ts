@@ -92,6 +92,8 @@ interface Order {
   order: SortOrder;
   /** What comes before the name. */
   key?: Sql;
+  /** How the table is read while rows are chosen. */
+  from?: string;
 }
 
 function readPage<Item>(
@@ -99,7 +101,7 @@ function readPage<Item>(
   table: keyof typeof RECORDS,
   conditions: Sql[],
   {limit, after}: Slice,
-  {order, key}: Order,
+  {order, key, from = table}: Order,
 ) {
   const [first, ...keyParams] = key ?? [];
   const keys = [...(first ? [first] : []), 'sort_key', 'id'];
@@ -115,7 +117,7 @@ function readPage<Item>(
     after ? [rest(after), ...conditions] : conditions,
   );
   const inOrder = `order by ${keys.map(each => `${each} ${order}`)}`;
-  const page = `from ${table} where ${where} ${inOrder} limit ?`;
+  const page = `from ${from} where ${where} ${inOrder} limit ?`;
   if (!key)
     return readRecords<Item>(db, `select ${RECORDS[table]} ${page}`, [
       ...params,
@@ -137,6 +139,10 @@ const inGroup = (id: string): Sql =>
            where list = 'productGroups' and ? in (id, lists.record ->> 'parentId'))`,
         id,
       ];
+
+/** Left to itself, SQLite would read each product's group from its record, and not from the index. */
+export const productsFor = ({groupId}: ProductFilter) =>
+  groupId ? 'products indexed by products_by_name' : 'products';
 
 export function productConditions(filter: ProductFilter) {
   const conditions = matching(filter, productRules.queryForms(filter.q ?? ''));
@@ -178,6 +184,7 @@ export async function searchProducts(
     readPage<StockedProduct>(db, 'products', [...conditions, ...more], slice, {
       order,
       key,
+      from: key && productsFor(filter),
     });
   if (!filter.q) return page({limit, after});
 

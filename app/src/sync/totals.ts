@@ -6,6 +6,7 @@ import {
   hasBalance,
   partnerConditions,
   productConditions,
+  productsFor,
   type PartnerFilter,
   type ProductFilter,
 } from './search';
@@ -40,7 +41,7 @@ async function exactSum(db: Reader, [figures, ...params]: Sql) {
 }
 
 export const countProducts = (db: Reader, filter: ProductFilter) =>
-  count(db, 'products', allOf(productConditions(filter)));
+  count(db, productsFor(filter), allOf(productConditions(filter)));
 
 /** What the stock of the matching products is worth, in the filter's warehouse or in all. */
 export function stockValue(db: Reader, filter: ProductFilter) {
@@ -48,7 +49,7 @@ export function stockValue(db: Reader, filter: ProductFilter) {
   // Listing ids is what takes the time, so the list is of whichever are likely to be fewer.
   const matches =
     filter.q || filter.low || filter.groupId
-      ? `in (select id from products where ${matching})`
+      ? `in (select id from ${productsFor(filter)} where ${matching})`
       : `not in (select id from products where (${matching}) is not true)`;
   return exactSum(db, [
     `select record ->> 'value' from stock

@@ -42,7 +42,7 @@ async function readProducts(
     .limit(MOST_LISTED_PRODUCTS + 1);
   const products = await (
     groupId
-      ? all.where('groupId', 'in', groupAndChildren(db, companyId, groupId))
+      ? all.where('groupId', 'in', groupAndChildren(companyId, groupId))
       : all
   ).execute();
   if (products.length > MOST_LISTED_PRODUCTS)

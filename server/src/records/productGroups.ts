@@ -15,18 +15,13 @@ export const readGroups = (db: Db, companyId: string) =>
     .execute();
 
 /** The ids of a group and of its sub-groups, as a subquery. */
-export const groupAndChildren = (db: Db, companyId: string, id: string) =>
-  db
-    .selectFrom('productGroups')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where(eb => eb.or([eb('id', '=', id), eb('parentId', '=', id)]));
+export const groupAndChildren = (companyId: string, id: string) =>
+  sql<string>`(select id from product_groups where company_id = ${companyId} and ${id} in (id, parent_id))`;
 
 /** Whether the product that a column names is now in that group, or in one of its sub-groups. */
 export const isInGroup = (column: string, companyId: string, id: string) =>
   sql<boolean>`${sql.ref(column)} in (
-    select p.id from product_groups g join products p on (p.company_id, p.group_id) = (g.company_id, g.id)
-    where g.company_id = ${companyId} and ${id} in (g.id, g.parent_id))`;
+    select id from products where company_id = ${companyId} and group_id in ${groupAndChildren(companyId, id)})`;
 
 /** The records that these edits name in a field, and did not name before. */
 const newlyNamed = <Field extends string>(

@@ -41,6 +41,17 @@ export function PriceListsScreen({navigation}: ScreenProps<'PriceLists'>) {
     <Screen
       title={t('priceLists.title')}
       onRefresh={pull}
+      menu={
+        can('setPrices')
+          ? [
+              {
+                label: t('imports.prices.title'),
+                icon: 'cloud-upload-outline',
+                onPress: () => navigation.navigate('Import', {kind: 'prices'}),
+              },
+            ]
+          : undefined
+      }
       footer={
         can('setPrices') && (
           <Button

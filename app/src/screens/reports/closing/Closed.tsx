@@ -10,6 +10,7 @@ import {useAppNavigation} from '../../../navigation/types';
 import {CashCountRows} from '../../../parts/cash/CashCountRows';
 import {useReportNames} from '../../../parts/reports/useReportNames';
 import {useDayEndSlip} from '../slips/useDayEndSlip';
+import {DifferenceNotice} from './DifferenceNotice';
 
 export function Closed({count}: {count: PostedDocument}) {
   const {t} = useTranslation();
@@ -41,6 +42,7 @@ export function Closed({count}: {count: PostedDocument}) {
       }
     >
       <Notice tone="good" message={t('print.posted', {number})} />
+      {cashCount && <DifferenceNotice difference={cashCount.difference} />}
       <Section title={accountName ?? ''}>
         <Card>
           {cashCount && <CashCountRows counted={total} count={cashCount} />}

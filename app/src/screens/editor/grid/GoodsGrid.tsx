@@ -39,27 +39,27 @@ export function GoodsGrid({commands}: GridProps) {
           adding={adding}
           rateFixed={!rules.columns.includes('taxRate')}
         />
+        {opened && (
+          <LineSheet
+            line={opened}
+            first="qty"
+            onRemove={() => grid.onLine('remove', opened.id)}
+            onClose={() => setOpened(undefined)}
+          />
+        )}
+        {adding.creating && (
+          <QuickProductSheet
+            visible
+            {...adding.creating}
+            onCreated={product =>
+              grid.takeCreated(product.name, () =>
+                adding.add(product).then(outcomeOf),
+              )
+            }
+            onClose={() => adding.create(undefined)}
+          />
+        )}
       </GridFrame>
-      {opened && (
-        <LineSheet
-          line={opened}
-          first="qty"
-          onRemove={() => grid.onLine('remove', opened.id)}
-          onClose={() => setOpened(undefined)}
-        />
-      )}
-      {adding.creating && (
-        <QuickProductSheet
-          visible
-          {...adding.creating}
-          onCreated={product =>
-            grid.takeCreated(product.name, () =>
-              adding.add(product).then(outcomeOf),
-            )
-          }
-          onClose={() => adding.create(undefined)}
-        />
-      )}
     </GridContext>
   );
 }

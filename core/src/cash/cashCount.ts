@@ -59,3 +59,9 @@ export const cashCount = expectedCash.extend({
     .nullable(),
 });
 export type CashCount = z.output<typeof cashCount>;
+
+/** A count that has not reached the books yet has no difference. */
+export type Counted = Pick<CashCount, 'pieces'> & {
+  difference?: string;
+  banked: {accountName: string; amount: string} | null;
+};

@@ -1,6 +1,6 @@
 import {dec, fixed, isZero, ZERO, type DecimalSource} from '../numbers/decimal';
 import type {Wording} from '../slips/content';
-import type {CashCount, ExpectedCash} from './cashCount';
+import type {Counted, ExpectedCash} from './cashCount';
 import {worthOf} from './closing';
 import {cashWords} from './words';
 
@@ -44,12 +44,6 @@ export function differenceRow(
     weight: 'strong',
   };
 }
-
-/** A count that has not reached the books yet has no difference. */
-export type Counted = Pick<CashCount, 'pieces'> & {
-  difference?: string;
-  banked: {accountName: string; amount: string} | null;
-};
 
 export function countedRows(
   counted: string,

@@ -1,10 +1,9 @@
-import type {CashCount} from '../cash/cashCount';
+import type {CashCount, Counted} from '../cash/cashCount';
 import {
   countedRows,
   expectedRows,
   peopleRows,
   type CashRow,
-  type Counted,
 } from '../cash/rows';
 import {cashWords} from '../cash/words';
 import {blocksOf, row, rule, text} from './blocks';

@@ -1,5 +1,4 @@
-import type {CashCount} from '../cash/cashCount';
-import type {Counted} from '../cash/rows';
+import type {CashCount, Counted} from '../cash/cashCount';
 import type {PostedDocument} from '../documents/document';
 import type {DocumentLine} from '../documents/lines';
 import type {DecimalSource} from '../numbers/decimal';

@@ -62,7 +62,7 @@ test('a clerk is offered the bill that matches the amount, finds the late one, c
   await phone.see(number);
   await phone.see('Receipt · for this bill');
   await phone.tap('Back');
-  await phone.tap('Bills: All');
+  await phone.tap('Status: All');
   await phone.control('radio', 'Late').click();
   await phone.see('To collect on 1 bill');
   await phone.tap(/26 days late/);

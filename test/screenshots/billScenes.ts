@@ -7,12 +7,17 @@ const CUSTOMER = 'Lock Keeper’s Café';
 const tickFirst: Step = ({app}) => app.getByRole('checkbox').first().click();
 
 /** Unpaid bills, in the wholesaler's demo company. */
-export function billScenes({bills, common, partners}: Phone['words']) {
+export function billScenes({
+  bills,
+  common,
+  documents,
+  partners,
+}: Phone['words']) {
   const unpaid: Step = phone => phone.control('radio', bills.unpaid).click();
   return [
     scene(
       'bills-documents',
-      [goTo('Documents'), row(bills.filter), unpaid],
+      [goTo('Documents'), row(documents.filters.status), unpaid],
       [scene('bills-bill', row(CUSTOMER))],
     ),
     scene('bills-home', goTo('Home'), [

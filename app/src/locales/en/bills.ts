@@ -13,7 +13,6 @@ export const bills = {
   stillOpen: '{{text}} unpaid',
   left: '{{amount}} left',
   of: 'of {{amount}}',
-  filter: 'Bills',
   totals: {
     receivable: {
       open_one: 'To collect on {{count}} bill',

@@ -16,7 +16,6 @@ export const bills: Translation<typeof source> = {
   stillOpen: '{{text}} pendiente',
   left: 'Faltan {{amount}}',
   of: 'de {{amount}}',
-  filter: 'Facturas',
   totals: {
     receivable: {
       open_one: 'Por cobrar en {{count}} factura',

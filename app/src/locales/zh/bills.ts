@@ -15,7 +15,6 @@ export const bills: Translation<typeof source> = {
   stillOpen: '{{text}} 未结',
   left: '还欠 {{amount}}',
   of: '共 {{amount}}',
-  filter: '结算',
   totals: {
     receivable: {
       open_other: '{{count}} 张待收',

@@ -6,7 +6,6 @@ import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {useToday} from '../../hooks/useToday';
-import {joinNotes} from '../records/joinNotes';
 import {useBillText} from './useBillText';
 
 interface Props {
@@ -17,7 +16,7 @@ interface Props {
   amount?: string;
 }
 
-/** An open bill, with its dates and what is left of it. */
+/** An open bill, with its due date and what is left of it. */
 export function BillLine({bill, at, amount: stated}: Props) {
   'use memo';
   const {t} = useTranslation();
@@ -40,10 +39,9 @@ export function BillLine({bill, at, amount: stated}: Props) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" className="shrink">
-          {joinNotes(
-            dayText(bill.date),
-            bill.payBy && t('bills.dueOn', {date: dayText(bill.payBy)}),
-          )}
+          {bill.payBy
+            ? t('bills.dueOn', {date: dayText(bill.payBy)})
+            : dayText(bill.date)}
           {late > 0 && (
             <Text variant="caption" weight="semibold" tone="bad">
               {' · ' + t('bills.daysLate', {count: late})}

@@ -63,35 +63,39 @@ export function FilterChips({filters, onChange}: Props) {
           value={type}
           onChange={value => onChange({type: value})}
         />
-        {can('seeReceivables') && (
-          <ChoiceFilter
-            title={t('bills.filter')}
-            options={(['unpaid', ...STANDINGS] as const).map(value => ({
+        <ChoiceFilter
+          title={t('documents.filters.status')}
+          options={[
+            ...(can('seeReceivables')
+              ? (['unpaid', ...STANDINGS] as const)
+              : []
+            ).map(value => ({
               value,
               label: t(
                 value === 'unpaid'
                   ? 'bills.unpaid'
                   : `bills.standings.${value}`,
               ),
-            }))}
-            value={standing}
-            onChange={value => onChange({standing: value})}
-          />
-        )}
+            })),
+            ...DOCUMENT_STATUSES.map(value => ({
+              value,
+              label: t(`documents.statuses.${value}`),
+            })),
+          ]}
+          value={standing ?? status}
+          onChange={value =>
+            onChange(
+              value === 'posted' || value === 'voided'
+                ? {status: value, standing: undefined}
+                : {status: undefined, standing: value},
+            )
+          }
+        />
         {chip('dates', datesText())}
         {chip(
           'partner',
           partnerId && (partner?.name ?? t('documents.filters.partner')),
         )}
-        <ChoiceFilter
-          title={t('documents.filters.status')}
-          options={DOCUMENT_STATUSES.map(value => ({
-            value,
-            label: t(`documents.statuses.${value}`),
-          }))}
-          value={status}
-          onChange={value => onChange({status: value})}
-        />
       </ChipRow>
 
       <DateFilterSheet

@@ -2,6 +2,8 @@ import {dayIn} from '@stockslip/core/dates/calendar';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
+import {Text} from '../../components/basics/Text';
+import {Tap} from '../../components/buttons/Tap';
 import type {Columns} from '../../components/table/columns';
 import {PagedTable} from '../../components/table/PagedTable';
 import {useCount} from '../../hooks/useCount';
@@ -29,7 +31,8 @@ export function WarningsTable({kind: shown, ...list}: Props) {
   const {withUnit} = useStockText();
   const reminderOf = useReminder();
   const {timeZone} = useSession().company;
-  const count = useWarningCounts()[shown ?? 'total'];
+  const counts = useWarningCounts();
+  const count = counts[shown ?? 'total'];
   const overdue = useListWarningsInfiniteQuery({
     query: {kind: shown, totals: 'true', limit: 1},
   }).currentData?.pages[0]?.totals?.overdue;
@@ -77,6 +80,25 @@ export function WarningsTable({kind: shown, ...list}: Props) {
         return unit === null ? format.money(figure) : withUnit(figure, unit);
       },
     },
+    counts.overdue > 0 &&
+      (shown ?? 'overdue') === 'overdue' && {
+        key: 'reminder',
+        title: t('bills.reminder.title'),
+        kind: 'fact',
+        text: () => null,
+        more: ({kind, refId, name}) =>
+          kind === 'overdue' && (
+            <Tap
+              onPress={reminderOf({id: refId, name}).onPress}
+              className="-my-1.5 justify-center self-start"
+            >
+              <Text variant="cell" weight="semibold" tone="accent">
+                {t('bills.remind')}
+              </Text>
+            </Tap>
+          ),
+        spare: 3,
+      },
   ];
 
   return (
@@ -84,9 +106,6 @@ export function WarningsTable({kind: shown, ...list}: Props) {
       {...list}
       label={t('common.places.Warnings')}
       columns={columns}
-      actionsOf={({kind, refId, name}) =>
-        kind === 'overdue' ? [reminderOf({id: refId, name})] : []
-      }
       filteredBy={{shown}}
       totals={{
         rows: count,

@@ -121,7 +121,15 @@ export function MoneyGrid({commands}: GridProps) {
             }
             className="mx-3 mb-3 self-start"
           />
-          <ScrollView className="flex-1" contentContainerClassName="px-3 pb-3">
+          {/* The first tick adds a line above, for which room is kept so that the list does not move. */}
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName={
+              draft.moneyLines.length === 0
+                ? 'px-3 pb-3 pt-[53px]'
+                : 'px-3 pb-3'
+            }
+          >
             <BillsToSettle
               room={12}
               edit={change => grid.after(async () => edit(change))}

@@ -99,13 +99,16 @@ export function WideReport({
   const {includedNote} = useTax();
   const [wanted, setWanted] = useState<boolean>();
 
-  const beside =
-    useLayout() === 'desk' && columns.length <= MOST_BESIDE_A_CHART;
+  const desk = useLayout() === 'desk';
+  const beside = desk && columns.length <= MOST_BESIDE_A_CHART;
   const charted = summary && hasChart(report, period, summary);
   const chartShown = wanted ?? (beside || height >= HEIGHT_FOR_A_CHART);
   const chart = charted && chartShown && (
     <ReportChart report={report} period={period} page={summary} />
   );
+
+  const aside =
+    desk && lead ? <ScrollView>{lead}</ScrollView> : beside && chart;
 
   const totalsRow = ({totals}: ReportPage) => ({
     label: t(report.top ? 'reports.totalOfAll' : 'reports.total'),
@@ -135,14 +138,7 @@ export function WideReport({
         sortsOf(report).map(sort => [sort, firstOrderOf(report, sort)]),
       )}
       onOpen={row => openerOf(row)?.()}
-      pane={
-        beside &&
-        (chart || lead) && (
-          <View className="w-[360px]">
-            {chart || <ScrollView>{lead}</ScrollView>}
-          </View>
-        )
-      }
+      pane={aside && <View className="w-[360px]">{aside}</View>}
       toolbar={
         <>
           <View className="flex-row items-start gap-3">
@@ -161,7 +157,7 @@ export function WideReport({
             )}
           </View>
           {!beside && chart}
-          {!beside && lead && (
+          {!desk && lead && (
             <ScrollView className="max-h-72">{lead}</ScrollView>
           )}
         </>

@@ -228,7 +228,7 @@ test('a purchase offers the supplier’s usual, and a return is browsed at what 
   await editor.start('purchase_return');
   await editor.choosePartner('Hill Estate');
   await phone.tap('Browse products');
-  await quick.reads('Tea', '2.50 / each\nIn stock: 20');
+  await quick.reads('Tea', '2.50 / each · Their last price\nIn stock: 20');
   await quick.tapRow('Tea');
   await quick.type('3');
   await editor.post();

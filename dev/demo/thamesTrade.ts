@@ -111,6 +111,6 @@ export async function tradeAtThames(
     lines: basket,
   });
   await buyByCard(api, {date, age, dice}, onPost);
-  if (age === 0) await squeezeThames(api, date);
+  if (!isOver) await squeezeThames(api, date);
   if (isOver) await closeThamesTill(api, {date, age, dice});
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {newPriceList, priceList} from '../prices/priceLists';
-import {PRICE_ORIGINS} from '../prices/pricing';
+import {PRICE_ORIGINS} from '../prices/origins';
 import {
   givenPrice,
   MOST_PRICES_AT_ONCE,

@@ -3,7 +3,7 @@ import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {isDecimalText} from '../numbers/decimal';
 import {CASH_STEPS} from '../payments/cash';
-import {PRICE_ORIGINS} from '../prices/pricing';
+import {PRICE_ORIGINS} from '../prices/origins';
 import {tallySchema} from '../returns/tally';
 
 const DRAFT_VERSION = 1;

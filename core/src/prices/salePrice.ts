@@ -5,13 +5,14 @@ import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, packPrice} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {lastPriceIn} from './lastPriceIn';
+import type {PriceOrigin} from './origins';
 import {
   BASE_LIST_IDS,
   baseListOf,
   isBaseList,
   type BaseList,
 } from './priceLists';
-import type {PriceOrigin, Pricing} from './pricing';
+import type {Pricing} from './pricing';
 import {holderIdOf} from './specialPrices';
 
 export type PricedProduct = Pick<

@@ -9,10 +9,10 @@ export const bulk: Translation<typeof source> = {
   allShown_other: 'Los {{n}} de la lista',
   tickAll: 'Marcar todos',
   tooMany:
-    'Hasta {{n}} productos cada vez. Acota la lista por grupo o con la búsqueda.',
+    'Hasta {{n}} productos cada vez. Acota la lista por familia o con la búsqueda.',
   kinds: {
     prices: 'Cambiar precios',
-    group: 'Mover a un grupo',
+    group: 'Mover a una familia',
     taxRate: 'Asignar tipo de {{tax}}',
     deactivate: 'Desactivar',
     activate: 'Activar',
@@ -50,7 +50,7 @@ export const bulk: Translation<typeof source> = {
   lossMargin: 'Bajo coste: margen {{margin}}',
   marginHint:
     'Sobre el precio sin impuestos, con el último coste. Los paquetes, los tramos y los precios especiales cambian en proporción.',
-  group: 'Grupo',
+  group: 'Familia',
   status: 'Estado',
   fromQty: 'desde {{qty}}',
   apply: 'Aplicar',
@@ -60,7 +60,7 @@ export const bulk: Translation<typeof source> = {
     title: 'Cambio en bloque',
     kinds: {
       prices: 'Precios cambiados',
-      groupId: 'Productos movidos a un grupo',
+      groupId: 'Productos movidos a una familia',
       taxRateId: 'Productos con otro tipo de impuesto',
       active: 'Productos activados o desactivados',
     },

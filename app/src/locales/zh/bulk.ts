@@ -6,10 +6,10 @@ export const bulk: Translation<typeof source> = {
   ticked_other: '已选 {{n}} 个',
   allShown_other: '列表中全部 {{n}} 个',
   tickAll: '全选',
-  tooMany: '每次最多 {{n}} 个商品。请按分组或搜索缩小范围。',
+  tooMany: '每次最多 {{n}} 个商品。请按分类或搜索缩小范围。',
   kinds: {
     prices: '调价',
-    group: '移到分组',
+    group: '移到分类',
     taxRate: '设置{{tax}}税率',
     deactivate: '停用',
     activate: '启用',
@@ -42,7 +42,7 @@ export const bulk: Translation<typeof source> = {
   lossMargin: '低于成本：毛利率 {{margin}}',
   marginHint:
     '按不含税价格和最近一次成本计算。整件价、阶梯价和专价按比例变动。',
-  group: '分组',
+  group: '分类',
   status: '状态',
   fromQty: '{{qty}} 起',
   apply: '应用',
@@ -51,7 +51,7 @@ export const bulk: Translation<typeof source> = {
     title: '批量修改',
     kinds: {
       prices: '批量调价',
-      groupId: '批量移动分组',
+      groupId: '批量移动分类',
       taxRateId: '批量设置税率',
       active: '批量启用或停用',
     },

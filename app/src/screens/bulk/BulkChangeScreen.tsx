@@ -35,7 +35,8 @@ export function BulkChangeScreen({
   const {kind, productIds = NO_PRODUCTS} = route.params;
   const {t} = useTranslation();
   const counted = useCount();
-  const wide = useWide();
+  const asksNothing = kind === 'activate' || kind === 'deactivate';
+  const beside = useWide() && !asksNothing;
   const tax = useTax();
   const held = useSpecialKinds();
   const prices = usePriceRule();
@@ -44,8 +45,7 @@ export function BulkChangeScreen({
 
   function wanted(): WantedChange | undefined {
     if (kind === 'prices') return prices.rule && {kind, rule: prices.rule};
-    if (kind === 'activate' || kind === 'deactivate')
-      return {kind: 'active', to: kind === 'activate'};
+    if (asksNothing) return {kind: 'active', to: kind === 'activate'};
     if (to === undefined) return undefined;
     return {kind: kind === 'group' ? 'groupId' : 'taxRateId', to};
   }
@@ -108,7 +108,7 @@ export function BulkChangeScreen({
       keyOf={keyOf}
       renderItem={cardOf}
       header={
-        wide ? (
+        beside ? (
           notes
         ) : (
           <>
@@ -129,7 +129,7 @@ export function BulkChangeScreen({
     <Screen
       title={title}
       scroll={false}
-      span="page"
+      span={beside ? 'page' : 'column'}
       footer={
         <>
           {failure ? <Notice tone="bad" message={failure} /> : null}
@@ -145,7 +145,7 @@ export function BulkChangeScreen({
         </>
       }
     >
-      {wide ? (
+      {beside ? (
         <View className="flex-1 flex-row">
           <View className="w-[38%]">
             <ScrollView

@@ -19,6 +19,11 @@ const PLACES: [
   ['T110', 'A4', 'Drinks', 'Tea and coffee'],
 ];
 
+const BOUGHT_BY_THE_BOX = {
+  packs: [{unit: 'box', factor: '4'}],
+  purchaseUnit: 'box',
+};
+
 /** Gives the wholesaler's goods their groups, shelves and usual supplier, where they have no group yet. */
 export async function groupThamesGoods(api: ApiClient) {
   const {products, partners} = await readCatalogue(api);
@@ -38,7 +43,12 @@ export async function groupThamesGoods(api: ApiClient) {
     const groupId = subGroup ? await idOf(subGroup, parentId) : parentId;
     await api.updateProduct({
       params: {id: product.id},
-      body: {groupId, shelf, supplierId},
+      body: {
+        groupId,
+        shelf,
+        supplierId,
+        ...(code === 'T104' && BOUGHT_BY_THE_BOX),
+      },
     });
   }
 }

@@ -37,11 +37,14 @@ export function ChipChoice<Value>({
   return (
     <ChipRow ref={row} label={label}>
       {children}
-      {options.map(option => (
+      {options.map((option, index) => (
         <View
           key={String(option.value)}
+          // The first is the usual choice, and not worth hiding the chips before it for.
           onLayout={event =>
-            option.value === value && reveal(event.nativeEvent.layout)
+            index > 0 &&
+            option.value === value &&
+            reveal(event.nativeEvent.layout)
           }
         >
           <Chip

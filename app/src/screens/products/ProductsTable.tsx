@@ -46,7 +46,7 @@ export function ProductsTable({filter, ...list}: Props) {
       key: 'group',
       title: t('groups.one'),
       kind: 'words',
-      text: ({groupId}) => groups.labelOf(groupId),
+      text: ({groupId}) => groups.pathOf(groupId).pop()?.name,
       tone: () => 'muted',
       spare: 4,
     },

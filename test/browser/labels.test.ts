@@ -62,7 +62,7 @@ test('a purchase is labelled on the printer and on a sheet, and a new barcode th
   );
   expect(pages).toEqual([`${ofCase} ${ofCase}`, words[2]]);
 
-  await phone.openAt('');
+  await phone.restart();
   await editorOn(phone).start('sale');
   await phone.tap('Scan');
   await phone.scan(scanned);
@@ -113,8 +113,5 @@ test.each(Object.keys(labelSheets))(
       expect(Math.floor((code.x / DOTS_PER_MM - x) / sheet.width)).toBe(0);
       expect(Math.floor((code.y / DOTS_PER_MM - y) / sheet.height)).toBe(0);
     });
-    await (
-      await import('node:fs/promises')
-    ).writeFile(`/tmp/labels-s/${name}.pdf`, new Uint8Array(pdf)); // SCRATCH
   },
 );

@@ -24,7 +24,6 @@ async function shopWithCola() {
 test('a shop with one price turns lists on, and sets a break and an agreed price', async () => {
   const shop = await shopWithCola();
   const phone = await openPhone(shop.owner);
-  const customerPage = `partners/${shop.customer.id}`;
   const pick = name =>
     phone.app.getByRole('dialog').getByRole('button', {name}).click();
   const saved = async () => {
@@ -32,9 +31,11 @@ test('a shop with one price turns lists on, and sets a break and an agreed price
     await phone.control('button', 'Save').waitFor({state: 'detached'});
   };
 
-  await phone.openAt(customerPage);
-  await phone.see('Harbour Café');
+  await phone.goTo('Partners');
+  await phone.tap(/^Harbour Café/);
+  await phone.see(phone.words.partners.noHistory);
   await phone.seeNo(/price/i);
+  await phone.restart();
 
   await phone.goTo('Settings');
   await phone.tap(/^Price lists/);
@@ -125,7 +126,9 @@ test('at a desk the bookkeeper sets a break from a product’s page, which sales
   expect(await shop.offered({qty: '48'})).toMatchObject({price: '0.8000'});
 
   const phone = await openPhone(shop.sales);
-  await phone.openAt(`settings/price-lists/${BASE_LIST_IDS.wholesale}`);
+  await phone.goTo('Partners');
+  await phone.tap(/^Harbour Café/);
+  await phone.tap(/^Wholesale/);
   await phone.see(/from 48 cans/);
   await phone.seeNo('Add a price');
   expect(await phone.control('button', /^Cola/).count()).toBe(0);

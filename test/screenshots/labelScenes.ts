@@ -19,7 +19,6 @@ const tick =
 export function labelScenes({bulk, common, labels}: Phone['words']) {
   const open = (onto: 'roll' | 'sheets') => [
     tap(bulk.select),
-    tick('Coffee beans 1 kg'),
     tick('Bread flour 16 kg'),
     tap(common.more),
     tap(labels.action),

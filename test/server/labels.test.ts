@@ -1,15 +1,11 @@
-import {randomInt} from 'node:crypto';
+import crypto from 'node:crypto';
+import {syncBuiltinESMExports} from 'node:module';
 import {inStoreCode} from '@stockslip/core/productLabels/inStoreCodes';
-import {expect, test, vi} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {readPdf} from '../support/pdf';
 import {refusal} from '../support/refusal';
 import {serverForFile} from '../support/serverForFile';
 import {openShop} from '../support/shop';
-
-vi.mock('node:crypto', async original => {
-  const crypto = await original();
-  return {...crypto, randomInt: vi.fn(crypto.randomInt)};
-});
 
 const server = serverForFile();
 const CASE = {unit: 'case', factor: '24'};
@@ -63,6 +59,12 @@ test('a code that any product holds, even a deactivated one, is drawn again', as
   });
   await shop.owner.updateProduct({params: {id}, body: {active: false}});
   const rice = await shop.addProduct('Rice');
+  const randomInt = vi.spyOn(crypto, 'randomInt');
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    randomInt.mockRestore();
+    syncBuiltinESMExports();
+  });
   for (const number of [1, 2, 3, 3, 4]) randomInt.mockReturnValueOnce(number);
 
   const {products} = await give(
@@ -115,7 +117,7 @@ test('what cannot be printed is refused by its field', async () => {
     await problems({items: [{productId}], sheet: 'L7160', start: 22}),
   ).toEqual({start: 'too_large'});
   expect(await problems({items: [{productId, unit: 'crate'}]})).toEqual({
-    'items.0.unit': 'not_found',
+    'items.0.unit': 'invalid',
   });
   expect(
     await refusal(give(shop.owner, {productId}, {productId: other.product.id})),

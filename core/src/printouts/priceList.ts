@@ -97,8 +97,8 @@ export function priceListPrintout(
       const some = steps.slice(from, from + MOST_IN_A_ROW);
       rows.push(
         present<TableCell>(
-          [code],
-          [present(name, spec).join(' · ')],
+          code,
+          present(name, spec).join(' · '),
           some.map(({pack}) => packName(pack, format)),
           hasBreaks &&
             some.map(({qty}) => (qty === '1' ? '' : `${format.qty(qty)}+`)),

@@ -51,6 +51,9 @@ function pictureOf(rows: boolean[][]) {
   canvas.width = rows[0]?.length ?? 0;
   canvas.height = rows.length;
   const pen = canvas.getContext('2d')!;
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+  pen.fillStyle = 'black';
   rows.forEach((row, y) =>
     row.forEach((black, x) => black && pen.fillRect(x, y, 1, 1)),
   );

@@ -1,5 +1,5 @@
 import type {ProductUnit} from '@stockslip/core/api/labels';
-import {invalid} from '@stockslip/core/checks/refusal';
+import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {findUnit} from '@stockslip/core/records/packs';
 import type {WholeProduct} from '@stockslip/core/records/products';
 
@@ -15,9 +15,12 @@ export function withProducts<Item extends ProductUnit>(
   const byId = new Map(products.map(product => [product.id, product]));
   return items.map((item, index) => {
     const product = byId.get(item.productId);
-    if (!product) throw invalid({[`items.${index}.productId`]: 'not_found'});
+    if (!product)
+      throw new Refusal('not_found', 'No such product.', {
+        fields: {[`items.${index}.productId`]: 'not_found'},
+      });
     const pack = findUnit(product, item.unit);
-    if (!pack) throw invalid({[`items.${index}.unit`]: 'not_found'});
+    if (!pack) throw invalid({[`items.${index}.unit`]: 'invalid'});
     return {...item, product, pack};
   });
 }

@@ -43,13 +43,15 @@ export function inFonts(text: string) {
   return runs;
 }
 
-/** How wide one line of text is, in points. */
+/** How wide one line of text is, in points. Kerning is left out, since it is slow to work out and changes little. */
 export const widthOf = (
   text: string,
   {fontSize, bold}: {fontSize: number; bold?: boolean},
 ) =>
   inFonts(text).reduce((width, run) => {
     const font = families[run.font][bold ? 'bold' : 'normal'];
-    const {advanceWidth} = font.layout(run.text);
-    return width + (advanceWidth * fontSize) / font.unitsPerEm;
+    const advance = font
+      .glyphsForString(run.text)
+      .reduce((all, glyph) => all + glyph.advanceWidth, 0);
+    return width + (advance * fontSize) / font.unitsPerEm;
   }, 0);

@@ -1,6 +1,7 @@
 import type {PriceListOptions} from '@stockslip/core/api/printouts';
-import {invalid, Refusal} from '@stockslip/core/checks/refusal';
+import {invalid, Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
 import {groupBy} from '@stockslip/core/collections/groups';
+import type {Company} from '@stockslip/core/company/company';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {priceListName} from '@stockslip/core/prices/priceLists';
 import {
@@ -15,6 +16,11 @@ import {readPricing} from '../prices/readPricing';
 import {partners} from '../records/kinds';
 import {groupAndChildren, readGroups} from '../records/productGroups';
 import {found} from '../records/store';
+
+export interface PriceListJob extends PriceListOptions {
+  figures: PriceListFigures;
+  company: Company;
+}
 
 async function readProducts(
   {db}: Transaction,
@@ -69,7 +75,7 @@ export async function readPriceList(
   if (customer?.kind === 'supplier') throw invalid({id: 'wrong_kind'});
   const groups = await readGroups(tx.db, companyId);
   if (groupId && !groups.some(({id}) => id === groupId))
-    throw invalid({groupId: 'not_found'});
+    refuseProblems({groupId: 'not_found'});
 
   const products = await readProducts(tx, companyId, groupId);
   const productIds = products.map(({id}) => id);

@@ -1,13 +1,11 @@
 import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
-import {priceListPrintout} from '@stockslip/core/printouts/priceList';
 import {
   fileNameOf,
   PDF_TYPE,
   type Printout,
 } from '@stockslip/core/printouts/printout';
-import {printoutWording} from '@stockslip/core/printouts/wording';
 import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
@@ -79,12 +77,8 @@ export function servePdfs(context: Context) {
       tx => readPriceList(tx, caller, whose, options, clock()),
       'snapshot',
     );
-    const wording = printoutWording(
-      caller.company,
-      options.language,
-      options.locale,
-    );
-    return {...whose, printout: priceListPrintout(figures, wording)};
+    const job = {...options, figures, company: caller.company};
+    return {...whose, printout: await threads.wordPriceList(job)};
   }
 
   serve(routes.getPriceListPdf, async call =>

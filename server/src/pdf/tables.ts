@@ -22,7 +22,9 @@ function cell(content: TableCell, style: Style): Content {
   if (typeof content === 'string') return text(content, style);
   // An empty line would take no room.
   if (Array.isArray(content))
-    return content.map(line => text(line || '\u00a0', style));
+    return content.map(line =>
+      text(line || '\u00a0', {...style, noWrap: true}),
+    );
   return [text(content.text, style), muted(content.under, {fontSize: 8})];
 }
 
@@ -55,7 +57,9 @@ const sharedWidths = ({columns, rows}: PrintedTable): Widths =>
         line => widthOf(line, BODY) + 2,
       ),
     );
-    return kind === 'text' ? Math.min(widest, WIDEST_TEXT) : widest;
+    // Lines that stand beside another cell's must not wrap.
+    const wraps = kind === 'text' && !Array.isArray(rows[0]?.[index]);
+    return wraps ? Math.min(widest, WIDEST_TEXT) : widest;
   });
 
 /** A table, or one for each of its parts. */

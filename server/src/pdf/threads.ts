@@ -1,9 +1,11 @@
+import type {Printout} from '@stockslip/core/printouts/printout';
 import {once} from 'node:events';
 import {tooOften} from '../auth/limits';
 import {HOUR, MINUTE} from '../clock';
 import {createThread} from '../thread';
 import type {LabelsJob} from './labelSheets';
 import type {PdfJob} from './layout';
+import type {PriceListJob} from './readPriceList';
 
 const SCRIPT = new URL('pdfWorker.js', import.meta.url);
 
@@ -31,6 +33,11 @@ export function createPdfThreads() {
   return {
     makePdf: (job: PdfJob) => laneFor(job.printout.lines.rows)<Uint8Array>(job),
     makeLabelSheets: (job: LabelsJob) => laneFor(job.labels)<Uint8Array>(job),
+    /** Working out thousands of prices would hold up sales too. */
+    wordPriceList: (job: PriceListJob) =>
+      laneFor(job.figures.groups.flatMap(({products}) => products))<Printout>(
+        job,
+      ),
     shrinkLogo: (picture: Uint8Array) => long<Uint8Array | null>({picture}),
   };
 }

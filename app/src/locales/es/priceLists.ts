@@ -48,7 +48,7 @@ export const priceLists: Translation<typeof source> = {
   prices: 'Precios',
   ownPrices: 'Precios propios',
   breaks: 'Precios por cantidad',
-  search: 'Buscar en estos precios',
+  search: 'Buscar',
   priceCount_one: '{{n}} precio',
   priceCount_other: '{{n}} precios',
   firstPrices: 'Los primeros {{n}} precios',

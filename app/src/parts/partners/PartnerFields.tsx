@@ -139,10 +139,10 @@ export function TermsFields({control, shows}: Props & {shows: ShowsTerm}) {
 
   return (
     <>
+      {shows('priceListId', kind) && (
+        <PriceListField control={control} name="priceListId" />
+      )}
       <Section title={t('partners.terms')}>
-        {shows('priceListId', kind) && (
-          <PriceListField control={control} name="priceListId" />
-        )}
         <FormDecimalField
           control={control}
           name="creditDays"

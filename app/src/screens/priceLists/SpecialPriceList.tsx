@@ -104,18 +104,18 @@ export function SpecialPriceList({of, about, heading, filters, open}: Props) {
       text: price => textOf(price).from,
     },
     {
-      key: 'unit',
-      title: t('priceLists.unit'),
-      kind: 'fact',
-      text: ({unit}) => unit,
-    },
-    {
       key: 'price',
       title: t('priceLists.price'),
       kind: 'figure',
       text: price => textOf(price).price,
       note: price => textOf(price).tax,
       strong: true,
+    },
+    {
+      key: 'unit',
+      title: t('priceLists.unit'),
+      kind: 'fact',
+      text: price => textOf(price).perUnit,
     },
   ];
   const loaded = pages.items?.length ?? 0;

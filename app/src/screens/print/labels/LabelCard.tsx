@@ -11,7 +11,6 @@ import {Tap} from '../../../components/buttons/Tap';
 import {Card} from '../../../components/cards/Card';
 import {Chip} from '../../../components/choices/Chip';
 import {Stepper} from '../../../components/inputs/Stepper';
-import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStockText} from '../../../parts/stock/useStockText';
 import type {LabelRow, Wanted} from './useLabelRows';
 
@@ -45,10 +44,16 @@ export function LabelCard({
             {label.name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-            <Text variant="caption" className="shrink">
-              {joinNotes(label.price, label.barcode)}
-            </Text>
-            {!label.barcode && (
+            {label.price ? (
+              <Text variant="caption" tone="ink">
+                {label.price}
+              </Text>
+            ) : null}
+            {label.barcode ? (
+              <Text variant="caption" numberOfLines={1} className="shrink">
+                {label.barcode}
+              </Text>
+            ) : (
               <Badge tone="caution" label={t('labels.noBarcode')} />
             )}
           </View>

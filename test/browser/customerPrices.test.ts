@@ -100,8 +100,7 @@ test('the grid says whose price a line has, and follows a break', async () => {
   const editor = on(phone);
   const {keyboard} = phone.page;
   await editor.start('sale');
-  await phone.control('combobox', /^Customer/).fill('Harbour Café');
-  await keyboard.press('Enter');
+  await editor.choosePartner('Harbour Café');
   await editor.addProduct('Cola');
   await editor.reads('Trade price');
   await keyboard.type('240');

@@ -83,9 +83,11 @@ export function addPasted(
     const goods = goodsOf(draft, row, match(row.names));
     if ('cause' in goods) return goods;
     const {product, pack} = goods;
+    const {qty} = row.figures;
+    const seed = {id: newLineId(), product, unit: pack.unit, qty};
     const line = withOwnFigures(
-      seededLine(draft, {id: newLineId(), product, unit: pack.unit}, pricing),
-      isPriced(type) ? row.figures : {qty: row.figures.qty},
+      seededLine(draft, seed, pricing),
+      isPriced(type) ? row.figures : {qty},
     );
     if (isCount(type)) return count(line);
     if (!sourceTally) return void lines.push(line);

@@ -12,6 +12,7 @@ import {setPartner} from '../drafts/header';
 import {removeLine, stepLine} from '../drafts/lines';
 import {reprice} from '../drafts/prices';
 import {canUndo, undoStep} from '../drafts/undoing';
+import {BASE_LIST_IDS} from '../prices/priceLists';
 import {addPasted} from './lines';
 import {readPasted} from './rows';
 
@@ -35,12 +36,12 @@ const products = [
 ];
 
 let lastId = 0;
-function paste(text, draft = draftOf('sale')) {
+function paste(text, draft = draftOf('sale'), specialPrices = {}) {
   const {rows, refusal} = readPasted(draft, text.replaceAll('|', '\t'));
   if (refusal) return {refusal};
   return addPasted(draft, rows, {
     products,
-    pricing: {source: 'last'},
+    pricing: {source: 'last', specialPrices},
     onHand: new Map([[tea.id, '9']]),
     newLineId: () => String(++lastId),
   });
@@ -126,6 +127,18 @@ test('a pasted price stays when the customer is chosen, even if it is the listâ€
   expect(
     linesOf({draft: reprice(setPartner(draft, cafe), lastPrices)}),
   ).toEqual(['ML-014 1 carton 2.1 0', 'ML-014 1 carton 1.5 0']);
+});
+
+test('a pasted quantity reaches its break', () => {
+  const priceListId = BASE_LIST_IDS.retail;
+  const from12 = {priceListId, unit: 'carton', fromQty: '12', price: '1.9'};
+  const pasted = paste('ML-014|11\nML-014|12', undefined, {
+    [milk.id]: [from12],
+  });
+  expect(linesOf(pasted)).toEqual([
+    'ML-014 11 carton 2.1 0',
+    'ML-014 12 carton 1.9 0',
+  ]);
 });
 
 test('on a count, rows add up and replace what was counted, and prices and services have no place', () => {

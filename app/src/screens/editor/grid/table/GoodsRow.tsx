@@ -45,7 +45,9 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
   const grid = useGrid();
   const {line, columns, cutTo, inlineError, rate = NOTHING} = props;
   const {id: row, name} = line;
-  const {origin, lastPaid} = usePriceOrigin(line);
+  const {origin, special, lastPaid} = usePriceOrigin(line);
+  // A list's name and a break need more room than the price's cell has.
+  const originApart = Boolean(line.offered || lastPaid);
   const stock = <StockNote {...props} />;
   const stockApart = columns.some(({key}) => key === 'stock');
 
@@ -63,6 +65,16 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
         <Text variant="small" weight="regular" tone="muted" numberOfLines={1}>
           {joinNotes(line.shelf, line.code, line.spec)}
         </Text>
+        {originApart && (
+          <Text
+            variant="small"
+            weight="regular"
+            tone={special ? 'accent' : 'muted'}
+            numberOfLines={2}
+          >
+            {joinNotes(origin, lastPaid)}
+          </Text>
+        )}
         {!stockApart && stock}
         {cutTo && (
           <Text variant="caption" tone="caution">
@@ -89,7 +101,9 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
             ? t('editor.priceFor', {
                 qty: withUnit(line.priceFactor, line.baseUnit),
               })
-            : joinNotes(origin, lastPaid)
+            : originApart
+              ? undefined
+              : origin
         }
       />
     ),

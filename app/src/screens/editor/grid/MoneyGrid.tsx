@@ -136,10 +136,10 @@ export function MoneyGrid({commands}: GridProps) {
             />
           </ScrollView>
         </GridTable>
+        {opened && (
+          <MoneyLineSheet line={opened} onClose={() => setOpened(undefined)} />
+        )}
       </GridFrame>
-      {opened && (
-        <MoneyLineSheet line={opened} onClose={() => setOpened(undefined)} />
-      )}
     </GridContext>
   );
 }

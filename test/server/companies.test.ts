@@ -28,6 +28,7 @@ test('a new user has no company until they create one, and then owns it', async 
     currency: 'EUR',
     waiveLimit: '1.00',
     backdateDays: 14,
+    priceLimit: null,
     scaleLabels: 'none',
     closedThrough: null,
   });

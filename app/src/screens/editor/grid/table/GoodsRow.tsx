@@ -70,7 +70,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
             variant="small"
             weight="regular"
             tone={special ? 'accent' : 'muted'}
-            numberOfLines={2}
+            numberOfLines={4}
           >
             {joinNotes(origin, lastPaid)}
           </Text>

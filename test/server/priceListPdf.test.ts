@@ -110,12 +110,21 @@ test('a supplier, an unknown list and too many products are refused', async () =
     code: 'not_found',
   });
 
-  await server.sql(
-    `insert into products (company_id, code, name, unit, sort_name, search)
-     select company_id, n, n, unit, n, n from products, generate_series(1, 5000) n where id = $1`,
-    [product.id],
-  );
-  expect(
-    await refusal(owner.getPriceListPdf({params: {id: BASE_LIST_IDS.retail}})),
-  ).toMatchObject({code: 'price_list_too_long', limit: 5000});
+  const packs = [2, 3, 4, 5, 6].map(n => ({unit: `x${n}`, factor: `${n}`}));
+  async function refusalWith(from, to) {
+    await server.sql(
+      `insert into products (company_id, code, name, unit, retail_price, packs, sort_name, search)
+       select company_id, n, n, unit, 1, $2, n, n from products, generate_series($3::int, $4::int) n where id = $1`,
+      [product.id, JSON.stringify(packs), from, to],
+    );
+    return refusal(owner.getPriceListPdf({params: {id: BASE_LIST_IDS.retail}}));
+  }
+  expect(await refusalWith(1, 3334)).toMatchObject({
+    code: 'price_list_too_long',
+    limit: 20_000,
+  });
+  expect(await refusalWith(3335, 5000)).toMatchObject({
+    code: 'price_list_too_long',
+    limit: 5000,
+  });
 });

@@ -1,3 +1,4 @@
+import {Refusal} from '../checks/refusal';
 import type {Day} from '../dates/calendar';
 import {usualRate, type PriceKinds} from '../drafts/lineRates';
 import {dec, fixed, isZero, ONE} from '../numbers/decimal';
@@ -21,6 +22,24 @@ import {
 import {partyOf, type PartyDetails, type PrintoutWording} from './wording';
 
 export const MOST_LISTED_PRODUCTS = 5000;
+/** Each pack and break is a price. Laying out many more would take more memory than a server has. */
+const MOST_LISTED_PRICES = 20_000;
+
+export const priceListTooLong = (limit: number, what: 'products' | 'prices') =>
+  new Refusal(
+    'price_list_too_long',
+    `A price list’s PDF holds up to ${limit} ${what}. Choose a group.`,
+    {limit},
+  );
+
+export function requireFewEnoughPrices({lines: {rows}}: Printout) {
+  const prices = rows.reduce(
+    (all, row) => all + (row.find(Array.isArray)?.length ?? 0),
+    0,
+  );
+  if (prices > MOST_LISTED_PRICES)
+    throw priceListTooLong(MOST_LISTED_PRICES, 'prices');
+}
 
 /** A row cannot be split between pages, so a product with more prices than this takes several. */
 const MOST_IN_A_ROW = 20;

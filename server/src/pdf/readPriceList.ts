@@ -1,11 +1,12 @@
 import type {PriceListOptions} from '@stockslip/core/api/printouts';
-import {invalid, Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
+import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
 import {groupBy} from '@stockslip/core/collections/groups';
 import type {Company} from '@stockslip/core/company/company';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {priceListName} from '@stockslip/core/prices/priceLists';
 import {
   MOST_LISTED_PRODUCTS,
+  priceListTooLong,
   type PriceListFigures,
 } from '@stockslip/core/printouts/priceList';
 import {groupTree} from '@stockslip/core/records/productGroups';
@@ -52,11 +53,7 @@ async function readProducts(
       : all
   ).execute();
   if (products.length > MOST_LISTED_PRODUCTS)
-    throw new Refusal(
-      'price_list_too_long',
-      `A price list’s PDF holds up to ${MOST_LISTED_PRODUCTS} products. Choose a group.`,
-      {limit: MOST_LISTED_PRODUCTS},
-    );
+    throw priceListTooLong(MOST_LISTED_PRODUCTS, 'products');
   return products;
 }
 

@@ -1,6 +1,7 @@
 import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
+import {requireFewEnoughPrices} from '@stockslip/core/printouts/priceList';
 import {
   fileNameOf,
   PDF_TYPE,
@@ -78,7 +79,9 @@ export function servePdfs(context: Context) {
       'snapshot',
     );
     const job = {...options, figures, company: caller.company};
-    return {...whose, printout: await threads.wordPriceList(job)};
+    const printout = await threads.wordPriceList(job);
+    requireFewEnoughPrices(printout);
+    return {...whose, printout};
   }
 
   serve(routes.getPriceListPdf, async call =>

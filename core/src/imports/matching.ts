@@ -6,9 +6,8 @@ import type {ReadRow, Identity} from './importer';
 import type {ImportOptions} from './options';
 import type {Finding} from './remarks';
 import {isRetyped, mayBeRetyped, withoutZeros} from './retyping';
+import {wordsKey} from './wordsKey';
 
-export const wordsKey = (words?: string | null) =>
-  codeKey(words ?? '').replace(/\s+/g, ' ');
 const codeOf = ({code}: Identity) => code && codeKey(code);
 const barcodeOf = ({barcode}: Identity) => barcode && barcodeKey(barcode);
 const nameOf = ({name}: Identity) => wordsKey(name);

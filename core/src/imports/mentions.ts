@@ -6,7 +6,7 @@ import type {ProductGroup} from '../records/schemas';
 import type {Language} from '../text/languages';
 import {levelsIn} from './groupPaths';
 import {LIMITS} from './limits';
-import {wordsKey} from './matching';
+import {wordsKey} from './wordsKey';
 import {listMatcher, type NamedPartner} from './priceHolders';
 import type {Finding} from './remarks';
 

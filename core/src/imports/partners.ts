@@ -12,7 +12,7 @@ import {fold} from '../text/search';
 import {phoneKey, type Cells} from './cells';
 import {parseRest} from './faults';
 import type {Defaults, FileFacts, Importer, Opening} from './importer';
-import {wordsKey} from './matching';
+import {wordsKey} from './wordsKey';
 import {CUSTOMER, DEBIT_OR_CREDIT, SUPPLIER} from './values';
 
 const partnerRow = newPartner.partial();

@@ -3,7 +3,7 @@ import {priceListName, type PriceList} from '../prices/priceLists';
 import type {Partner} from '../records/schemas';
 import {LANGUAGES} from '../text/languages';
 import {phoneKey} from './cells';
-import {wordsKey} from './matching';
+import {wordsKey} from './wordsKey';
 
 /** Those that pass the test, or all if none does. */
 function preferring<Item>(items: Item[], test: (item: Item) => boolean) {

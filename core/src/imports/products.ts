@@ -25,7 +25,7 @@ import type {Cells, Column} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
 import type {FileFacts, Importer, Opening} from './importer';
-import {wordsKey} from './matching';
+import {wordsKey} from './wordsKey';
 import type {Mentions} from './mentions';
 import {onePrice, type Prices} from './prices';
 import {mentionsIn, resolveMentions} from './productMentions';

@@ -94,7 +94,7 @@ export function SqueezeCard({
               })}
               aria-checked={ticked}
               onPress={() => choose({ticked: !ticked})}
-              className="shrink grow flex-row items-center gap-2"
+              className="min-w-[45%] flex-1 flex-row items-center gap-2"
             >
               <TickMark role="checkbox" checked={ticked} />
               <Text
@@ -136,23 +136,21 @@ export function SqueezeCard({
 
   return (
     <ListRow
-      icon="trending-up"
-      iconTone="caution"
       title={name}
-      subtitle={[
-        t('bulk.cost', {
-          cost: `${format.price(costBefore)} → ${format.price(cost)}`,
-          unit,
-        }),
-        joinNotes(purchase.number, format.monthDay(purchase.date)),
-      ].join('\n')}
-      trailing={
-        <View>
+      subtitle={t('bulk.cost', {
+        cost: `${format.price(costBefore)} → ${format.price(cost)}`,
+        unit,
+      })}
+      badge={
+        <>
           <Badge
             tone="caution"
             label={`+${format.percent(dec(cost).div(costBefore).minus('1'))}`}
           />
-        </View>
+          <Text variant="caption" className="w-full">
+            {joinNotes(purchase.number, format.monthDay(purchase.date))}
+          </Text>
+        </>
       }
     >
       <View className="gap-3">

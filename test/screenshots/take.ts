@@ -24,6 +24,7 @@ import {createDatabase} from '../support/database';
 import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
+import {billScenes} from './billScenes';
 import {browserScenes} from './browserScenes';
 import {closingScenes} from './closingScenes';
 import {checkoutScenes} from './checkoutScenes';
@@ -142,6 +143,7 @@ async function takeSets(owner) {
           ...taxedTradeScenes(words),
           ...closingScenes(words),
           ...groupScenes(words),
+          ...billScenes(words),
           ...quickScenes(words),
           ...customerPriceScenes(words),
           ...checkoutScenes(words),

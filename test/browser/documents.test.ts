@@ -94,6 +94,7 @@ test('a salesperson follows links, copies and starts a return, but sees no purch
   expect(await phone.accessProblems()).toEqual([]);
 
   await phone.tap('Start a return');
+  await phone.control('button', 'Post').waitFor();
   await phone.see('$24.00');
   await phone.tap('Back');
   await phone.tap('Copy to draft');

@@ -18,8 +18,10 @@ const tick =
 /** Labels, in the wholesaler's demo company. */
 export function labelScenes({bulk, common, labels}: Phone['words']) {
   const open = (onto: 'roll' | 'sheets') => [
+    scrollTo(0),
     tap(bulk.select),
     tick('Bread flour 16 kg'),
+    tick('Coffee beans 1 kg'),
     tap(common.more),
     tap(labels.action),
     tap(labels.onto[onto]),

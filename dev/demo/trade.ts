@@ -70,7 +70,7 @@ async function restock(day: TradingDay) {
       .map(good => {
         const {pack, line} = lineOf(good, wanted(good));
         const price = dec(packPrice(good.product, pack, 'costPrice')).times(
-          String(dice.between(97, 104) / 100),
+          String(dice.between(96, 100) / 100),
         );
         return {...line, price: fixed(price, 'amount')};
       });

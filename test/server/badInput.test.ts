@@ -332,7 +332,7 @@ test('a body that is no JSON object, or is too large, is refused on every route'
           await statusForLength(
             owner,
             target,
-            (route.uploadLimit ?? 2 ** 21) + 1,
+            (route.uploadLimit ?? route.bodyLimit ?? 2 ** 21) + 1,
           ),
           route.path,
         )

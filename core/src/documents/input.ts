@@ -75,7 +75,6 @@ export const documentInput = z.object({
   settles: z
     .array(z.object({documentId: field.id, amount: field.positiveAmount}))
     .max(MOST_NAMED)
-    .transform(names => (names.length > 0 ? names : undefined))
     .nullish(),
   /** The other side's number for it, such as a supplier's invoice or a customer's order. */
   reference: field.optionalText(field.TEXT_LIMITS.code),

@@ -27,6 +27,7 @@ export const contentOf = ({
   waitedSeconds,
   taxes,
   payments,
+  settles,
   lines,
   ...header
 }: DocumentInput) =>
@@ -35,6 +36,7 @@ export const contentOf = ({
       Object.assign(
         header,
         taxes?.length ? {taxes} : null,
+        settles?.length ? {settles} : null,
         payments?.length ? {payments: payments.map(stated)} : null,
       ),
     ),

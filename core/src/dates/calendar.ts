@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {endOfMonth} from 'date-fns/endOfMonth';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {knownZone} from './timeZones';
@@ -13,6 +14,9 @@ export const dateToDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 export const shiftDay = (day: Day, days: number) =>
   dateToDay(addDays(dayToDate(day), days));
+
+export const lastDayOfMonth = (day: Day) =>
+  dateToDay(endOfMonth(dayToDate(day)));
 
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(dayToDate(to), dayToDate(from));

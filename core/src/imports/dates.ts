@@ -10,6 +10,10 @@ const MONTHS =
     .split(' ')
     .map(names => new RegExp(`^(${names})`));
 
+/** A month's number from its name, or 0. */
+export const monthCalled = (word: string) =>
+  String(MONTHS.findIndex(name => name.test(word)) + 1);
+
 const TIME = /[t\s]\s*\d{1,2}:\d\d.*$/;
 /** The first word of "Tuesday, 3 March" or "martes, 3 de marzo". */
 const WEEKDAY =
@@ -46,7 +50,7 @@ function readingsOf(text: string): Partial<Record<DateOrder, Day>> {
 
   const word = parts.find(part => /\D/.test(part));
   if (word) {
-    const month = String(MONTHS.findIndex(name => name.test(word)) + 1);
+    const month = monthCalled(word);
     const [first = '', second] = parts.filter(part => part !== word);
     return sure(
       first.length === 4

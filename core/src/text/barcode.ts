@@ -14,6 +14,9 @@ export const hasValidCheckDigit = (gtin: string) =>
 /** What Android's camera, and a scanner that is told to, put in front to name the kind of barcode. */
 const SYMBOLOGY = /^\][A-Za-z]\d/;
 
+export const withoutSymbology = (scanned: string) =>
+  scanned.trim().replace(SYMBOLOGY, '');
+
 const GTIN_IN_GS1 = [
   // Field 01 comes first, after fields of a fixed length, or after a separator.
   // eslint-disable-next-line no-control-regex -- the separator is one
@@ -55,7 +58,7 @@ export function barcodeKey(barcode: string) {
   // A fast path for plain GTINs, since a phone keys every barcode on its first sync.
   if (/^(?!0000)\d{12,14}$/.test(barcode)) return barcode.padStart(14, '0');
 
-  const code = barcode.trim().replace(SYMBOLOGY, '');
+  const code = withoutSymbology(barcode);
   const plain = ungrouped(code);
   const number = (plain.length > 14 && gtinIn(plain)) || plain;
   if (!/^\d+$/.test(number)) return code;
@@ -69,7 +72,7 @@ export function barcodeKey(barcode: string) {
 
 /** A scanned code as it should be stored: without the batch or date that a GS1 code adds to its GTIN. */
 export function bareBarcode(scanned: string) {
-  const code = scanned.trim().replace(SYMBOLOGY, '');
+  const code = withoutSymbology(scanned);
   return gtinIn(ungrouped(code))?.replace(/^0(?=\d{13}$)/, '') ?? code;
 }
 

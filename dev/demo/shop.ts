@@ -50,7 +50,10 @@ export async function openShop(
     });
     onPost();
     const leaves =
-      effect === 'sell' || effect === 'send_back' || effect === 'move';
+      effect === 'sell' ||
+      effect === 'discard' ||
+      effect === 'send_back' ||
+      effect === 'move';
     for (const {productId, qty, factor} of document.lines) {
       if (!productId) continue;
       const moved = Number(qty) * Number(factor);

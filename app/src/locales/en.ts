@@ -20,6 +20,7 @@ import {invoices} from './en/invoices';
 import {journal} from './en/journal';
 import {labels} from './en/labels';
 import {lists} from './en/lists';
+import {losses} from './en/losses';
 import {margins} from './en/margins';
 import {members} from './en/members';
 import {partners} from './en/partners';
@@ -61,6 +62,7 @@ export const en = {
   invoices,
   labels,
   lists,
+  losses,
   margins,
   members,
   partners,

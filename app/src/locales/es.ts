@@ -20,6 +20,7 @@ import {invoices} from './es/invoices';
 import {journal} from './es/journal';
 import {labels} from './es/labels';
 import {lists} from './es/lists';
+import {losses} from './es/losses';
 import {margins} from './es/margins';
 import {members} from './es/members';
 import {partners} from './es/partners';
@@ -61,6 +62,7 @@ export const es = {
   invoices,
   labels,
   lists,
+  losses,
   margins,
   members,
   partners,

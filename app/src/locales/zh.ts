@@ -20,6 +20,7 @@ import {invoices} from './zh/invoices';
 import {journal} from './zh/journal';
 import {labels} from './zh/labels';
 import {lists} from './zh/lists';
+import {losses} from './zh/losses';
 import {margins} from './zh/margins';
 import {members} from './zh/members';
 import {partners} from './zh/partners';
@@ -61,6 +62,7 @@ export const zh = {
   invoices,
   labels,
   lists,
+  losses,
   margins,
   members,
   partners,

@@ -83,6 +83,8 @@ function productLine(
     discount: fixed(line.discount ?? ZERO, 'discount'),
     sourceLine: line.sourceLine ?? null,
     service: product?.service ?? false,
+    // A service has no goods to write off.
+    damaged: line.damaged === true && !product?.service,
     taxRateId: rateIdOf(line, input, records, product),
   };
   priced.amount = fixed(lineAmount(priced), 'amount');
@@ -142,6 +144,7 @@ export function composeDocument(
     refund,
     taxIncluded,
     reference = null,
+    reason = null,
     note = null,
     memberCardId = null,
     sourceId = null,
@@ -182,6 +185,7 @@ export function composeDocument(
     replacesId,
     replacesNumber: replaced?.number ?? null,
     refund,
+    reason,
     taxIncluded,
     net: fixed(net, 'amount'),
     tax: fixed(tax, 'amount'),

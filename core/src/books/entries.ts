@@ -21,9 +21,22 @@ export interface LedgerEntry {
   staffId: string;
 }
 
-/** A `service` moves no stock. It is entered so that sales and purchases are sums of one ledger. */
+/**
+ * A `service` moves no stock. It is entered so that sales and purchases are sums of one ledger.
+ * A damaged line of a return has two: `damaged_in`, and then `damaged_out`, whose type is `write_off`.
+ */
 export type MovementKind =
-  Exclude<StockEffect, 'move'> | 'move_out' | 'move_in' | 'open' | 'service';
+  | Exclude<StockEffect, 'move'>
+  | 'move_out'
+  | 'move_in'
+  | 'damaged_in'
+  | 'damaged_out'
+  | 'open'
+  | 'service';
+
+/** A line's second movement, which is worth what its first was. */
+export const isSecondLeg = (kind: MovementKind) =>
+  kind === 'move_in' || kind === 'damaged_out';
 
 /** What happened to one product in one warehouse: all that is needed to value it again. */
 export interface Movement extends Omit<LedgerEntry, 'postingSign'>, Turn {

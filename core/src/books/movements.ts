@@ -16,7 +16,7 @@ import {
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
-import type {StockEntry} from './entries';
+import {isSecondLeg, type StockEntry} from './entries';
 import type {RecordLookup} from './references';
 import type {NewMovement} from './replay';
 import type {Turn} from './turns';
@@ -36,7 +36,7 @@ function bookedBy<Key extends 'lineNo' | 'productId'>(
 ) {
   const sums = new Map<StockEntry[Key], Booked>();
   for (const entry of entries) {
-    if (entry.postingSign === -1 || entry.kind === 'move_in') continue;
+    if (entry.postingSign === -1 || isSecondLeg(entry.kind)) continue;
     const {qty = ZERO, worth = ZERO, net = ZERO} = sums.get(entry[key]) ?? {};
     sums.set(entry[key], {
       qty: qty.plus(entry.qty),
@@ -80,6 +80,12 @@ function worthOf(
     : ZERO;
   return stockCost.plus(freight);
 }
+
+/** The return undoes the sale and its cost as any does, and that cost then becomes a loss. */
+const writtenOffOnReturn = (returned: NewMovement): NewMovement[] => [
+  {...returned, kind: 'damaged_in'},
+  {...returned, kind: 'damaged_out', type: 'write_off', net: '0.00'},
+];
 
 /** The stock movements that a document's lines ask for. */
 export function movementsOf(
@@ -131,6 +137,7 @@ export function movementsOf(
       partnerId,
       net: fixed(net.times(String(bills)), 'amount'),
     };
+    if (line.damaged) return writtenOffOnReturn(movement);
     return toWarehouseId
       ? [movement, {...movement, kind: 'move_in', warehouseId: toWarehouseId}]
       : [movement];

@@ -1,6 +1,12 @@
 import type {Day} from '../dates/calendar';
 import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
-import type {CostMemory, Holding, Movement, StockEntry} from './entries';
+import {
+  isSecondLeg,
+  type CostMemory,
+  type Holding,
+  type Movement,
+  type StockEntry,
+} from './entries';
 import {compareTurns} from './turns';
 import {
   NOTHING_HELD,
@@ -52,7 +58,7 @@ const inBookOrder = (
 ) =>
   compareTurns(a, b) ||
   a.lineNo - b.lineNo ||
-  Number(a.kind === 'move_in') - Number(b.kind === 'move_in');
+  Number(isSecondLeg(a.kind)) - Number(isSecondLeg(b.kind));
 
 const sameMemory = (a: CostMemory, b: CostMemory) =>
   a.idleCost === b.idleCost &&
@@ -169,9 +175,9 @@ const shortageOf = (
     ? [{productId, warehouseId, available: fixed(was, 'qty'), countedOn}]
     : [];
 
-/** Carries cost from one movement to another: across a transfer, and from a sale to its returns. */
+/** Carries cost from one movement to another: between a line's two, and from a sale to its returns. */
 class CostLinks {
-  private movedOut = ZERO;
+  private firstLeg = ZERO;
   private readonly sold = new Map<string, {qty: Decimal; value: Decimal}>();
   private readonly returnedFrom: Set<string | null>;
 
@@ -180,7 +186,8 @@ class CostLinks {
   }
 
   note({kind, documentId, productId}: Movement, effect: Effect) {
-    if (kind === 'move_out') this.movedOut = effect.value.neg();
+    if (kind === 'move_out') this.firstLeg = effect.value.neg();
+    if (kind === 'damaged_in') this.firstLeg = effect.value;
     if (kind !== 'sell' || !this.returnedFrom.has(documentId)) return;
     const {qty, value} = this.sold.get(documentId + productId) ?? NO_EFFECT;
     this.sold.set(documentId + productId, {
@@ -191,8 +198,8 @@ class CostLinks {
 
   priced(movement: NewMovement): NewMovement {
     const {kind, sourceId, productId, givenQty} = movement;
-    if (kind === 'move_in')
-      return {...movement, givenValue: fixed(this.movedOut, 'value')};
+    if (isSecondLeg(kind))
+      return {...movement, givenValue: fixed(this.firstLeg, 'value')};
     // A sale from before the replay has not changed, so the return's stored cost holds.
     const sale = sourceId && this.sold.get(sourceId + productId);
     if (!sale) return movement;

@@ -117,8 +117,18 @@ const rules: Record<MovementKind, Rule> = {
   take_back: comeIn,
   move_in: comeIn,
   sell: goOut,
+  discard: goOut,
   move_out: goOut,
   send_back: sendBack,
+  damaged_in: (held, {qty, worth, costPrice}) =>
+    worth
+      ? {qty, value: worth, correction: ZERO}
+      : atAverage(held, qty, costPrice),
+  damaged_out: (_, {qty, worth}) => ({
+    qty: qty.neg(),
+    value: (worth ?? ZERO).neg(),
+    correction: ZERO,
+  }),
   count: (held, {qty, costPrice}) =>
     atAverage(held, qty.minus(held.qty), costPrice),
   service: (_, {worth}) => ({
@@ -151,6 +161,13 @@ function advance(held: RunningHolding, effect: Effect): RunningHolding {
   return after;
 }
 
+/** Damaged goods never join the stock, so nothing is remembered of their cost. */
+const passThrough = (held: RunningHolding, effect: Effect): RunningHolding => ({
+  ...held,
+  qty: held.qty.plus(effect.qty),
+  value: held.value.plus(effect.value),
+});
+
 /** Values one movement against the stock that it meets. */
 export function valueMovement(
   held: RunningHolding,
@@ -169,6 +186,8 @@ export function valueMovement(
     costPrice,
   };
   const effect = rules[kind](held, given);
+  if (kind === 'damaged_in' || kind === 'damaged_out')
+    return {effect, after: passThrough(held, effect)};
   // A corrected opening replaces the earlier one, so nothing of that is remembered.
   const after =
     kind === 'open'

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {cashCount} from '../cash/cashCount';
 import {namedBill} from '../bills/bill';
+import {WRITE_OFF_REASONS} from '../losses/reasons';
 import {cardAfter, postedPayment} from '../payments/payments';
 import {perRecord} from './header';
 import {documentLine} from './lines';
@@ -39,6 +40,8 @@ export const documentSummary = z.object({
   replacesId: maybe,
   replacesNumber: maybe,
   refund: z.boolean(),
+  /** Why a write-off's goods left. */
+  reason: z.enum(WRITE_OFF_REASONS).nullable(),
   taxIncluded: z.boolean(),
   net: text,
   tax: text,

@@ -19,6 +19,10 @@ export const ADJUSTING_TYPES = typesThat(
   ({stock, side}) => stock && stock !== 'move' && !side,
 );
 
+/** The two kinds of those: what was found by counting, and what was taken out for a reason. */
+export const COUNTING_TYPES = typesThat(({stock}) => stock === 'count');
+export const WRITING_OFF_TYPES = typesThat(({stock}) => stock === 'discard');
+
 /** Those whose total raises a debt (1), or lowers it (-1). */
 export const typesBilling = (sign: 1 | -1) =>
   typesThat(({bills}) => bills === sign);

@@ -22,6 +22,7 @@ export const HEADER_FIELDS = [
   'paid',
   'waived',
   'refund',
+  'reason',
   'taxIncluded',
   'taxes',
 ] as const;

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {MOST_NAMED} from '../bills/bill';
 import * as field from '../checks/fields';
+import {WRITE_OFF_REASONS} from '../losses/reasons';
 import {MOST_PAYMENTS, paymentInput} from '../payments/payments';
 import {perRecord} from './header';
 import {NO_TAX_RATE} from './tax';
@@ -27,6 +28,8 @@ const line = z.object({
     .min(0)
     .max(MOST_LINES - 1)
     .nullish(),
+  /** On a sales return: its goods are written off as they come back. */
+  damaged: z.boolean().nullish(),
   countedQty: field.qty.nullish(),
   /** The stock that the counter was shown, in the product's own unit. */
   bookQty: field.signedQty.nullish(),
@@ -64,6 +67,8 @@ export const documentInput = z.object({
   /** The part of `waived` that takes the cash to the company's nearest step. */
   rounding: field.signedAmount.nullish(),
   refund: z.boolean().default(false),
+  /** Why a write-off's goods leave. */
+  reason: z.enum(WRITE_OFF_REASONS).nullish(),
   /** Whether its prices and amounts include tax. A linked return follows its source. */
   taxIncluded: z.boolean().default(false),
   /** The tax that a supplier's invoice states for a rate, where that is not what would be worked out. */

@@ -25,6 +25,7 @@ const blankLine = z.object({
   countedQty: none,
   bookQty: none,
   service: z.literal(false),
+  damaged: z.literal(false),
   taxRateId: none,
   /** With tax or without, as the document's `taxIncluded` says. */
   amount: text,
@@ -52,6 +53,7 @@ export const BLANK_LINE: z.output<typeof blankLine> = {
   countedQty: null,
   bookQty: null,
   service: false,
+  damaged: false,
   taxRateId: null,
   amount: '0.00',
   net: '0.00',
@@ -68,7 +70,7 @@ const productLine = blankLine.extend({
   cost: text.optional(),
 });
 
-/** A line of a transfer. */
+/** A line of a transfer or a write-off. */
 const movedLine = productLine.extend({qty: text});
 export type MovedLine = z.output<typeof movedLine>;
 
@@ -83,6 +85,8 @@ const pricedLine = movedLine.extend({
   /** On a linked return, its share of the stock that the source moved. Any other line moves quantity × factor, rounded. */
   baseQty: maybe,
   service: z.boolean(),
+  /** On a sales return, its goods were written off as they came back. */
+  damaged: z.boolean(),
   taxRateId: maybe,
 });
 export type PricedLine = z.output<typeof pricedLine>;

@@ -6,7 +6,13 @@ import {HEADER_FIELDS} from './header';
 import type {DocumentInput} from './input';
 import type {PricedDocument} from './pricing';
 import {amountAtRate, namedRateId} from './tax';
-import {documentTypes, hasField, lineKinds, type LineField} from './types';
+import {
+  documentTypes,
+  hasField,
+  lineKinds,
+  takesDamaged,
+  type LineField,
+} from './types';
 
 /**
  * What is wrong with a document for its type, as far as can be told without
@@ -43,6 +49,7 @@ function headerProblems(input: DocumentInput) {
     'warehouseId',
     'toWarehouseId',
     'toAccountId',
+    'reason',
   ] as const) {
     if (!input[field] && hasField(type, field)) problems[field] = 'required';
   }
@@ -65,6 +72,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
   if (!row.category || refund) allowed.delete('categoryId');
   if (refund) allowed.delete('memberCardId');
   if (sourceId) allowed.add('sourceLine');
+  if (takesDamaged(type)) allowed.add('damaged');
 
   lines.forEach((line, index) => {
     const asSold = line.sourceLine != null && !line.priceFactor;
@@ -81,7 +89,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
     if (line.memberCardId && line.categoryId)
       problems[`lines.${index}.categoryId`] = 'not_allowed';
     for (const [field, value] of Object.entries(line)) {
-      if (value != null && !allowed.has(field))
+      if (value != null && value !== false && !allowed.has(field))
         problems[`lines.${index}.${field}`] = 'not_allowed';
     }
   });

@@ -13,6 +13,7 @@ export type LineField =
   | 'priceFactor'
   | 'discount'
   | 'sourceLine'
+  | 'damaged'
   | 'countedQty'
   | 'bookQty'
   | 'amount'
@@ -43,11 +44,11 @@ export const lineKinds = {
 export type LineKind = keyof typeof lineKinds;
 
 /**
- * How a line moves stock. `books/valuation.ts` values each. `sell` and
+ * How a line moves stock. `books/valuation.ts` values each. `sell`, `discard` and
  * `take_back` go by the average cost, so they also serve lines with no price.
  */
 export type StockEffect =
-  'buy' | 'sell' | 'send_back' | 'take_back' | 'move' | 'count';
+  'buy' | 'sell' | 'send_back' | 'take_back' | 'move' | 'count' | 'discard';
 
 export interface DocumentTypeRow<Type extends string = DocumentType> {
   prefix: string;
@@ -153,6 +154,13 @@ export const documentTypes = defineTypes({
     stock: 'count',
     own: 'warehouse',
   },
+  write_off: {
+    prefix: 'WO',
+    roles: ['warehouse'],
+    fields: ['warehouseId', 'reason'],
+    line: 'moved',
+    stock: 'discard',
+  },
   receipt: {
     prefix: 'RV',
     roles: ['sales', 'bookkeeper'],
@@ -212,6 +220,13 @@ export const DOCUMENT_TYPES = Object.keys(documentTypes) as DocumentType[];
 
 export const countsCash = (type: DocumentType) =>
   documentTypes[type].money === 'count';
+
+export const writesOff = (type: DocumentType) =>
+  documentTypes[type].stock === 'discard';
+
+/** Whether its lines may be marked damaged, which writes their goods off as they come back. */
+export const takesDamaged = (type: DocumentType) =>
+  documentTypes[type].stock === 'take_back';
 
 /** Those that are written in the editor, and so have drafts and entry settings. Cash is counted by closing the day. */
 export const EDITOR_TYPES = DOCUMENT_TYPES.filter(type => !countsCash(type));

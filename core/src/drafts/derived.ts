@@ -197,10 +197,12 @@ export const copyDraft = (
     : null,
   ...paidAsOn(document),
   refund: document.refund,
+  ...(document.reason && {reason: document.reason}),
   taxIncluded: document.taxIncluded,
   note: document.note ?? '',
   lines: document.lines.filter(isProductLine).map((line, index) => ({
     ...goodsLine(enteredGoods(line), index, products),
+    ...(line.damaged && {damaged: true as const}),
     taxRate: rateOn(document, line),
     discountedByHand:
       document.sourceId !== null ||

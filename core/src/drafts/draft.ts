@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {ApiError} from '../checks/refusal';
 import {DOCUMENT_TYPES} from '../documents/types';
+import {WRITE_OFF_REASONS} from '../losses/reasons';
 import {isDecimalText} from '../numbers/decimal';
 import {CASH_STEPS} from '../payments/cash';
 import {PRICE_ORIGINS} from '../prices/origins';
@@ -90,6 +91,8 @@ const goodsLine = z.object({
   bookQty: figure.nullable(),
   /** On a linked return, the source's line that it takes back, from 0. */
   sourceLine: z.int().nullable().default(null),
+  /** On a sales return, its goods are written off as they come back. */
+  damaged: z.literal(true).optional(),
   ...taxed,
 });
 export type GoodsLine = z.output<typeof goodsLine>;
@@ -209,6 +212,8 @@ export const draftSchema = z.object({
     .optional(),
   waived: figure,
   refund: z.boolean(),
+  /** On a write-off, once chosen. */
+  reason: z.enum(WRITE_OFF_REASONS).optional(),
   /** Whether the lines' prices and amounts hold their tax. */
   taxIncluded: z.boolean().default(false),
   /** The customer's price list decided that, and the next customer may decide otherwise. */

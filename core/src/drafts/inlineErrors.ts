@@ -51,6 +51,7 @@ const FIXED_BY = {
   memberCardId: ['memberCard'],
   sourceId: ['source'],
   reference: ['reference'],
+  reason: ['reason'],
   note: ['note'],
   paid: ['paid', 'otherPayments', ...IN_TOTAL],
   waived: ['waived', 'paid', 'otherPayments', ...IN_TOTAL],

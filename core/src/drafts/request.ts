@@ -22,11 +22,11 @@ function goodsRequest(
   line: GoodsLine,
   asSold?: ReadonlySet<string>,
 ): LineRequest {
-  const {productId, unit, factor, qty, bookQty, sourceLine} = line;
+  const {productId, unit, factor, qty, bookQty, sourceLine, damaged} = line;
   const goods = {productId, unit, factor};
   if (kind === 'counted') return {...goods, countedQty: qty, bookQty};
   if (kind !== 'priced') return {...goods, qty};
-  if (asSold?.has(line.id)) return {...goods, qty, sourceLine};
+  if (asSold?.has(line.id)) return {...goods, qty, sourceLine, damaged};
   return {
     ...goods,
     qty,
@@ -34,6 +34,7 @@ function goodsRequest(
     priceFactor: line.priceFactor ?? undefined,
     discount: line.discount,
     sourceLine: sourceLine ?? undefined,
+    damaged,
     ...rateRequest(line),
   };
 }
@@ -56,6 +57,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     paid: hasField(draft.type, 'paid') ? paid : undefined,
     waived: fixed(dec(draft.waived).plus(rounding ?? ZERO), 'amount'),
     refund: draft.refund,
+    reason: draft.reason,
     // Each is left out where it says nothing, so that what an earlier release sent is still a repeat.
     payments:
       payments.length > 0 ? payments.map(({name, ...way}) => way) : undefined,

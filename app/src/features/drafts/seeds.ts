@@ -48,6 +48,9 @@ import {selectDraftOwner} from './selectors';
 interface FreshSeed {
   type: DocumentType;
   partner?: Named | null;
+  /** Defaults to the user's own, or the one in the type's entry settings. */
+  warehouse?: Named;
+  reason?: Draft['reason'];
   lines?: LineSeed[];
   /** Defaults to the one in the type's entry settings. */
   priceSource?: Pricing['source'];
@@ -97,13 +100,15 @@ const usuallyIncludesTax =
 
 const fresh =
   (
-    {type, partner, lines = [], priceSource}: FreshSeed,
+    {type, partner, warehouse, reason, lines = [], priceSource}: FreshSeed,
     catalogue: Catalogue,
   ): DraftThunk =>
   async dispatch => {
     const blank = {
       ...emptyDraft(dispatch(newOrigin(type))),
       partner: partner ? namedOf(partner) : null,
+      warehouse: warehouse ? namedOf(warehouse) : null,
+      ...(reason && {reason}),
       taxIncluded: dispatch(usuallyIncludesTax(type)),
     };
     if (lines.length === 0 && !partner) return blank;

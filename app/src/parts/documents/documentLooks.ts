@@ -10,6 +10,7 @@ export const documentLooks: Record<DocumentType, {icon: IconName; tone: Tone}> =
     sale_return: {icon: 'arrow-undo-outline', tone: 'accent'},
     purchase_return: {icon: 'arrow-redo-outline', tone: 'accent'},
     count: {icon: 'clipboard-outline', tone: 'accent'},
+    write_off: {icon: 'trash-outline', tone: 'bad'},
     receipt: {icon: 'download-outline', tone: 'good'},
     payment: {icon: 'push-outline', tone: 'bad'},
     fund_transfer: {icon: 'repeat-outline', tone: 'accent'},

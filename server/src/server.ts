@@ -27,6 +27,7 @@ import {serveJournal} from './journal/routes';
 import {serveCash} from './cash/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
+import {serveOrders} from './orders/routes';
 import {servePdfs} from './pdf/routes';
 import {servePhotos} from './photos/routes';
 import {servePrices} from './prices/routes';
@@ -49,6 +50,7 @@ const AREAS = [
   serveWarnings,
   serveBulkChanges,
   serveDocuments,
+  serveOrders,
   serveCash,
   serveBills,
   serveHandover,

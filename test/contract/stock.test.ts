@@ -30,6 +30,8 @@ onBothServers((server, testOnPostgres) => {
       warehouseId: store.id,
       qty: '13.000',
       updatedAt: server.now,
+      reserved: '0.000',
+      incoming: '0.000',
     };
     expect((await sales.listStock({query})).items).toEqual([level]);
     expect((await owner.listStock({query})).items).toEqual([

@@ -103,7 +103,9 @@ test('each role may make just its own calls, and no reply holds a figure that it
     const posted = Object.keys(POSTED_BY).filter(type =>
       POSTED_BY[type].includes(role),
     );
-    expect(new Set(items.map(({type}) => type))).toEqual(new Set(posted));
+    // Keepers also read the sales that deliver orders.
+    const own = items.filter(({orderId}) => !orderId);
+    expect(new Set(own.map(({type}) => type))).toEqual(new Set(posted));
   }
 });
 

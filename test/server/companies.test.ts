@@ -30,6 +30,7 @@ test('a new user has no company until they create one, and then owns it', async 
     backdateDays: 14,
     priceLimit: null,
     scaleLabels: 'none',
+    usesOrders: false,
     closedThrough: null,
   });
   expect(await createApiClient(server.url, tokens).me()).toMatchObject({

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {LooseRequest} from '../../dev/apiClient';
 import {png} from './pictures';
-import {PHOTO, sampleDocuments} from './tradingCompany';
+import {PHOTO, sampleDocuments, sampleOrders} from './tradingCompany';
 
 // Who may do what is written out here, apart from core's tables, so that a slip in those shows.
 const OWNER = ['owner'];
@@ -148,6 +148,37 @@ export function sampleCalls(
       'voidDocument',
       OWNER,
       at(ids.fund_transfer, {body: {reason: 'Entered twice'}}),
+    ),
+
+    call('listOrders', ALL, {query: {driverId: ids.clerk}}),
+    call('exportOrders', BOOKS, {query: {...range, format: 'csv'}}),
+    ...Object.entries({customer: SALES, supplier: KEEPER}).flatMap(
+      ([kind, writers]) => {
+        const id = ids[`${kind}Order`];
+        const deliverers = either(writers, KEEPER);
+        const readers = either(deliverers, BOOKS);
+        const delivery = {
+          id: randomUUID(),
+          type: kind === 'customer' ? 'sale' : 'purchase',
+          orderId: id,
+          lines: [{productId: ids.product, qty: '1'}],
+        };
+        return [
+          call('createOrder', writers, {body: sampleOrders(ids)[kind]}),
+          call('listOrders', readers, {query: {kind}}),
+          call('getOrder', readers, at(id)),
+          call('getOrderPdf', readers, at(id, {query: pdf})),
+          call('mailOrder', readers, at(id, {body: pdf})),
+          call('updateOrder', writers, at(id, {body: {note: 'Ring first'}})),
+          call(
+            'updateOrder',
+            deliverers,
+            at(id, {body: {driverId: ids.clerk}}),
+          ),
+          call('postDocument', deliverers, {body: delivery}),
+          call('closeOrder', writers, at(id)),
+        ];
+      },
     ),
 
     call('mailDocument', either(SALES, BOOKS), at(ids.sale, {body: pdf})),

@@ -62,6 +62,22 @@ export function sampleDocuments(ids: Record<string, string>) {
   );
 }
 
+/** A valid order of each kind, with a fresh id. */
+export function sampleOrders(ids: Record<string, string>) {
+  const order = (kind: string, price: string) => ({
+    id: randomUUID(),
+    kind,
+    partnerId: ids[kind],
+    warehouseId: ids.warehouse,
+    driverId: ids.clerk,
+    lines: [{productId: ids.product, qty: '9', price}],
+  });
+  return {
+    customer: order('customer', '9.50'),
+    supplier: order('supplier', '6.1379'),
+  };
+}
+
 /**
  * A company with a record of each kind and a document of each type. Its opening
  * balances are so large that their first digits tell them apart wherever they show.
@@ -149,5 +165,7 @@ export async function tradingCompany(server) {
     ids[type] = (
       await owner.postDocument({body: sampleDocuments(ids)[type]})
     ).id;
+  for (const [kind, body] of Object.entries(sampleOrders(ids)))
+    ids[`${kind}Order`] = (await owner.createOrder({body})).id;
   return {...company, ids};
 }

@@ -34,6 +34,14 @@ export function useErrorText() {
           return t(`errors.codes.${failure.code}`, {
             names: someNames(failure.products.map(({name}) => name)),
           });
+        case 'over_delivery':
+          return t('errors.codes.over_delivery', {
+            number: failure.number,
+            names: someNames(failure.products.map(({name}) => name)),
+          });
+        case 'order_changed':
+        case 'order_closed':
+          return t(`errors.codes.${failure.code}`, {number: failure.number});
         case 'over_settled':
           return t('errors.codes.over_settled', {
             numbers: someNames(failure.bills.map(({number}) => number)),
@@ -43,6 +51,8 @@ export function useErrorText() {
             numbers: someNames(failure.numbers),
           });
         case 'credit_limit':
+          if (!failure.limit || !failure.available)
+            return t('orders.overCreditLimit');
           return t('errors.codes.credit_limit', {
             limit: format.money(failure.limit),
             available: format.money(failure.available),

@@ -23,6 +23,7 @@ import {lists} from './en/lists';
 import {losses} from './en/losses';
 import {margins} from './en/margins';
 import {members} from './en/members';
+import {orders} from './en/orders';
 import {partners} from './en/partners';
 import {priceLists} from './en/priceLists';
 import {pricing} from './en/pricing';
@@ -65,6 +66,7 @@ export const en = {
   losses,
   margins,
   members,
+  orders,
   partners,
   priceLists,
   pricing,

@@ -23,6 +23,7 @@ import {lists} from './es/lists';
 import {losses} from './es/losses';
 import {margins} from './es/margins';
 import {members} from './es/members';
+import {orders} from './es/orders';
 import {partners} from './es/partners';
 import {priceLists} from './es/priceLists';
 import {pricing} from './es/pricing';
@@ -65,6 +66,7 @@ export const es = {
   losses,
   margins,
   members,
+  orders,
   partners,
   priceLists,
   pricing,

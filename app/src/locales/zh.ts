@@ -23,6 +23,7 @@ import {lists} from './zh/lists';
 import {losses} from './zh/losses';
 import {margins} from './zh/margins';
 import {members} from './zh/members';
+import {orders} from './zh/orders';
 import {partners} from './zh/partners';
 import {priceLists} from './zh/priceLists';
 import {pricing} from './zh/pricing';
@@ -65,6 +66,7 @@ export const zh = {
   losses,
   margins,
   members,
+  orders,
   partners,
   priceLists,
   pricing,

@@ -6,6 +6,7 @@ import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {readBills, readOutdatedBills, writeBills, type Outdated} from './bills';
 import {aroundPage, eraseAll} from './editions';
 import {readLastPrices, type PricesWanted} from './lastPrices';
+import {readOrders, type OrdersWanted} from './orders';
 import {countByPriceList, hasSpecialPricing} from './priceListUse';
 import {productsCalled} from './productsCalled';
 import {
@@ -141,6 +142,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
+    orders: (wanted?: OrdersWanted) => readOrders(db, wanted),
     bills: (partnerId: string, side: Side) => readBills(db, partnerId, side),
     outdatedBills: () => readOutdatedBills(db),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),

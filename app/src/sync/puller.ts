@@ -1,4 +1,5 @@
 import type {Changes} from '@stockslip/core/api/sync';
+import {ROWS_PER_ORDER} from '@stockslip/core/orders/order';
 import {PRICES_PER_ROW} from '@stockslip/core/prices/lastPrices';
 import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
@@ -38,7 +39,7 @@ function rowsIn(page: Changes) {
   for (const table of CATALOGUE_TABLES) {
     if (table === 'lastPrices' || table === 'specialPrices')
       for (const {lines} of page[table]) rows += lines.length / PRICES_PER_ROW;
-    else rows += page[table].length;
+    else rows += page[table].length * (table === 'orders' ? ROWS_PER_ORDER : 1);
   }
   return rows;
 }

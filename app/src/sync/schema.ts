@@ -117,9 +117,15 @@ const MIGRATIONS = [
        where ${hasDebt('new.record')} and new.id not in (select partner_id from open_bills);
      end`,
   ],
+  [
+    `create table orders (id text primary key, record text not null, edition integer not null)`,
+    // An older app was sent the orders and dropped them.
+    `update progress set cursor = ''`,
+  ],
 ];
 
 export const RECORD_TABLES = [
+  'orders',
   'lists',
   'special_prices',
   'products',

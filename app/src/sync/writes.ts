@@ -8,6 +8,7 @@ import type {Product} from '@stockslip/core/records/schemas';
 import type {SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
 import {writeLastPrices} from './lastPrices';
+import {writeOrders} from './orders';
 import type {RECORD_TABLES} from './schema';
 import {writeSpecialPrices} from './specialPrices';
 
@@ -31,6 +32,7 @@ export const CATALOGUE_TABLES: readonly CatalogueTable[] = [
   'partners',
   'products',
   'stock',
+  'orders',
   'specialPrices',
   'repricings',
   'lastPrices',
@@ -128,6 +130,7 @@ export const writeRecords = (
       level,
     ]),
   ),
+  ...writeOrders(records.orders),
   ...writeSpecialPrices(records),
   ...writeLastPrices(records),
 ];

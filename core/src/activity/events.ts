@@ -11,6 +11,7 @@ const RECORD_SUBJECTS = [
 
 export const SUBJECTS = [
   'document',
+  'order',
   ...RECORD_SUBJECTS,
   'import',
   'bulk_change',
@@ -34,6 +35,7 @@ export const ACTIONS = [
   'moved',
   'applied',
   'kept_prices',
+  'closed',
 ] as const;
 export type ActivityAction = (typeof ACTIONS)[number];
 
@@ -42,7 +44,7 @@ export const TOPICS = ['documents', 'records', 'settings'] as const;
 export type ActivityTopic = (typeof TOPICS)[number];
 
 export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
-  documents: ['document'],
+  documents: ['document', 'order'],
   records: [...RECORD_SUBJECTS, 'import', 'bulk_change'],
   settings: ['staff', 'company', 'entry_config', 'tax_rate', 'journal_account'],
 };

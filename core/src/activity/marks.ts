@@ -4,6 +4,7 @@ import type {UnnumberedDocument} from '../documents/document';
 import {usualRateId} from '../documents/tax';
 import {documentTypes} from '../documents/types';
 import {isZero} from '../numbers/decimal';
+import type {DeliveryMarks} from '../orders/delivery';
 import type {LoggedField, FieldChange} from './changes';
 
 /** The reasons for which Activity flags an event for the owner to check. */
@@ -19,6 +20,8 @@ export const MARKS = [
   'waited_price',
   'other_name',
   'bill_gone',
+  'over_order',
+  'off_order',
   'opening_changed',
 ] as const;
 export type ActivityMark = (typeof MARKS)[number];
@@ -40,7 +43,7 @@ function hasUnusualRate(
   });
 }
 
-/** A linked return keeps its source's salesperson and rates, and a correction the salesperson and date. Neither is marked for that. */
+/** A linked return keeps its source's salesperson and rates, a correction the salesperson and date, and a delivery its order's salesperson. None is marked for that. */
 export function documentMarks(
   document: UnnumberedDocument,
   timeZone: string,
@@ -50,7 +53,11 @@ export function documentMarks(
     replaced,
     lostNames,
     belowLimit,
+    order,
+    delivery,
   }: {
+    order?: Earlier;
+    delivery?: DeliveryMarks;
     lostNames?: boolean;
     belowLimit?: boolean;
     records: RecordLookup;
@@ -79,9 +86,11 @@ export function documentMarks(
     waited_rate: otherRate && waited,
     waited_price: belowLimit,
     bill_gone: lostNames,
+    over_order: delivery?.overOrder,
+    off_order: delivery?.offOrder,
     other_name:
       salespersonId !== document.createdBy &&
-      salespersonId !== (replaced ?? source)?.salespersonId,
+      salespersonId !== (replaced ?? source ?? order)?.salespersonId,
   });
 }
 

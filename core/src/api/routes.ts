@@ -9,6 +9,7 @@ import {importsRoutes} from './imports';
 import {journalRoutes} from './journal';
 import {marginsRoutes} from './margins';
 import {labelsRoutes} from './labels';
+import {ordersRoutes} from './orders';
 import {pricesRoutes} from './prices';
 import {printoutsRoutes} from './printouts';
 import {recordsRoutes} from './records';
@@ -32,6 +33,7 @@ export const routes = {
   ...marginsRoutes,
   ...bulkRoutes,
   ...documentsRoutes,
+  ...ordersRoutes,
   ...cashRoutes,
   ...billsRoutes,
   ...handoverRoutes,

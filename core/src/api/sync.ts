@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {order} from '../orders/order';
 import {partnerPrices, repricing} from '../prices/lastPrices';
 import {priceList} from '../prices/priceLists';
 import {heldPrices} from '../prices/specialPrices';
@@ -39,6 +40,8 @@ const changes = z.object({
   partners: z.array(partner),
   products: z.array(product),
   stock: z.array(stockLevel),
+  /** The open orders of the kinds that the caller reads, and those that have just ceased to be open. */
+  orders: z.array(order),
   /** Lists' own prices and agreed ones, for those who may see them. */
   specialPrices: z.array(heldPrices),
   /** Changes of list price. Each cancels the customers' last prices that were sent before it. */

@@ -130,12 +130,14 @@ export function composeDocument(
     records,
     source,
     replaced,
+    order,
     staff,
     now,
   }: WhoAndWhen & {
     records: RecordLookup;
     source?: ReturnSource;
     replaced?: Replaced;
+    order?: {number: string};
   },
 ): UnnumberedDocument {
   const {
@@ -184,6 +186,8 @@ export function composeDocument(
     sourceNumber: source?.document.number ?? null,
     replacesId,
     replacesNumber: replaced?.number ?? null,
+    orderId: input.orderId ?? null,
+    orderNumber: order?.number ?? null,
     refund,
     reason,
     taxIncluded,

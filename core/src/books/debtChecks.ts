@@ -78,6 +78,12 @@ export function checkedBalance(
   const confirmed =
     input.exceedCreditLimit && can(staff.roles, 'exceedCreditLimit');
   if (limit && after.gt(before) && after.gt(limit) && !confirmed) {
+    // A keeper who delivers an order is not told what its customer owes.
+    if (!can(staff.roles, 'seeReceivables'))
+      throw new Refusal(
+        'credit_limit',
+        `${partner.name} has too little credit left`,
+      );
     const available = fixed(max(ZERO, dec(limit).minus(before)), 'amount');
     throw new Refusal(
       'credit_limit',

@@ -3,6 +3,13 @@ import type {UnnumberedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
 import {priceDocument} from '../documents/pricing';
 import {shapeProblems} from '../documents/shape';
+import {
+  atOrderPrices,
+  checkDelivery,
+  refuseOtherOrder,
+  type DeliveryMarks,
+} from '../orders/delivery';
+import type {OrderRecord} from '../orders/order';
 import type {EntryConfig} from '../records/entryConfig';
 import {refuseExcess} from '../returns/excess';
 import {linkedLines} from '../returns/linkedLines';
@@ -46,6 +53,8 @@ export interface PostingFacts extends WhoAndWhen, NamingFacts {
   records: RecordLookup;
   source?: ReturnSource;
   replaced?: Replaced;
+  /** The order that it delivers. */
+  order?: OrderRecord;
   /** Those of `productsInFormerPacks`. */
   formerPacks?: readonly FormerPack[];
   /** Where `isLimitedToPurchases`: what its customer has bought of its products. */
@@ -64,16 +73,25 @@ export interface PostingFacts extends WhoAndWhen, NamingFacts {
 export function planPost(
   request: DocumentInput,
   facts: PostingFacts,
-): {document: UnnumberedDocument; change: BookChange} {
-  const {config, source, replaced, stock, turn} = facts;
+): {
+  document: UnnumberedDocument;
+  change: BookChange;
+  delivery?: DeliveryMarks;
+} {
+  const {config, source, replaced, order, stock, turn} = facts;
   const records = withUnitsAsSold(
-    withFormerPacks(facts.records, facts.formerPacks),
+    withFormerPacks(
+      withFormerPacks(facts.records, facts.formerPacks),
+      order?.lines,
+    ),
     source,
   );
-  const input = withSourceDefaults(
+  const stated = withSourceDefaults(
     withReplacedDefaults(withCashAccount(request, records), replaced),
     source,
   );
+  if (stated.orderId) refuseOtherOrder(stated, order);
+  const input = order ? atOrderPrices(stated, order, records) : stated;
   const today = todayOf(facts);
   const {date} = turn;
   const describe = describeFrom(records.products);
@@ -116,6 +134,7 @@ export function planPost(
     ...shapeProblems(input, config.requiredFields, pricing),
   });
   requireOpenPeriod(facts, date);
+  const delivery = order && checkDelivery(input, lines, order, facts);
   if (facts.sameReference) throw repeatedReference(facts.sameReference);
 
   const document = composeDocument(input, turn, lines, pricing, facts);
@@ -146,5 +165,5 @@ export function planPost(
     money.billEntries = billEntriesOf(document, debt, facts);
   }
 
-  return {document, change: Object.assign(goods, money)};
+  return {document, change: Object.assign(goods, money), delivery};
 }

@@ -24,7 +24,8 @@ export interface BookRefusals {
   over_settled: {bills: {documentId: string; number: string; left: string}[]};
   id_reused: Record<never, never>;
   has_returns: {numbers: string[]};
-  credit_limit: {limit: string; available: string};
+  /** The figures are for those who may see what customers owe. */
+  credit_limit: {limit?: string; available?: string};
   /** The card that would go below zero, and what it holds. */
   card_balance: {memberCardId: string; cardNo: string; balance: string};
   /** The document that has the reference already. */

@@ -33,6 +33,8 @@ const FIELD_PROBLEMS = [
   'over_daily_waive_limit',
   'over_backdate_limit',
   'differs_from_source',
+  'differs_from_order',
+  'below_delivered',
   'before_source',
   'voided',
   'below_minimum',

@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import type {BookRefusals} from '../books/refusals';
 import type {BulkRefusals} from '../bulk/refusals';
 import type {SignInRefusals} from '../company/refusals';
+import type {OrderRefusals} from '../orders/refusals';
 import type {PrintoutRefusals} from '../printouts/refusals';
 import type {RecordRefusals} from '../records/refusals';
 import {
@@ -18,6 +19,7 @@ export interface RefusalDetails
   extends
     BookRefusals,
     BulkRefusals,
+    OrderRefusals,
     PrintoutRefusals,
     RecordRefusals,
     SignInRefusals {
@@ -48,7 +50,7 @@ export type ApiError = {
 
 type DetailsArgument<Code extends RefusalCode> =
   NoDetails extends RefusalDetails[Code]
-    ? [details?: {fields?: FieldProblems}]
+    ? [details?: {fields?: FieldProblems} & RefusalDetails[Code]]
     : [details: RefusalDetails[Code]];
 
 /** A request that is turned down, having changed nothing. */

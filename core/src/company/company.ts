@@ -21,6 +21,8 @@ export const company = z.object({
   backdateDays: z.int().default(14),
   /** The share by which those staff may sell below the agreed or list price. Null for any. */
   priceLimit: detail,
+  /** Whether the app offers orders. Writing the first one turns it on. */
+  usesOrders: z.boolean().default(false),
   /** What the figure on a scale's label is. */
   scaleLabels: z.enum(SCALE_LABELS).default('none'),
   /** What the country calls the tax, such as VAT. */
@@ -99,6 +101,7 @@ export const companyChanges = z
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
     priceLimit: field.discount.nullable(),
+    usesOrders: z.boolean(),
     scaleLabels: z.enum(SCALE_LABELS),
     ...taxSettings.shape,
   })

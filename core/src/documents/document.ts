@@ -39,6 +39,9 @@ export const documentSummary = z.object({
   /** The voided document that it corrects. */
   replacesId: maybe,
   replacesNumber: maybe,
+  /** The order that it delivers. */
+  orderId: maybe,
+  orderNumber: maybe,
   refund: z.boolean(),
   /** Why a write-off's goods left. */
   reason: z.enum(WRITE_OFF_REASONS).nullable(),

@@ -57,6 +57,10 @@ export const documentInput = z.object({
   salespersonId: field.id.nullish(),
   memberCardId: field.id.nullish(),
   sourceId: field.id.nullish(),
+  /** The order that a sale or purchase delivers. What its lines leave out, they take from the order. */
+  orderId: field.id.nullish(),
+  /** Confirms delivering more than the order has left. */
+  exceedOrder: z.boolean().optional(),
   paid: field.amount.default('0.00'),
   /** All that is paid, in place of `paid` and `accountId`. */
   payments: z.array(paymentInput).max(MOST_PAYMENTS).nullish(),

@@ -75,7 +75,7 @@ const movedLine = productLine.extend({qty: text});
 export type MovedLine = z.output<typeof movedLine>;
 
 /** A line of a sale, a purchase or a return. */
-const pricedLine = movedLine.extend({
+export const pricedLine = movedLine.extend({
   price: text,
   /** How many of the product's own unit the price is for, as on a broken pack. Null where it is for the line's unit. */
   priceFactor: maybe,

@@ -23,6 +23,7 @@ const lineContent = (line: LineInput) =>
  */
 export const contentOf = ({
   exceedCreditLimit,
+  exceedOrder,
   checkReference,
   waitedSeconds,
   taxes,

@@ -46,7 +46,7 @@ const named = (id: string | null, name: string | null | undefined) =>
 export const returnTypeOf = (type: DocumentType) =>
   DOCUMENT_TYPES.find(other => documentTypes[other].returns === type);
 
-function goodsLine(
+export function goodsLine(
   {
     productId,
     code,
@@ -168,6 +168,9 @@ const asCorrection = (document: DocumentSummary) => ({
   replaces: {id: document.id, number: document.number, date: document.date},
   salesperson: salespersonOf(document),
   reference: document.reference ?? '',
+  ...(document.orderId && {
+    delivers: {id: document.orderId, number: document.orderNumber ?? ''},
+  }),
   tendered: document.tendered ?? undefined,
   ...(document.settles.length > 0 && {
     bills: document.settles.map(({amount, ...bill}) => ({
@@ -180,6 +183,14 @@ const asCorrection = (document: DocumentSummary) => ({
     ? statedAmong(document.taxes, document.taxIncluded)
     : [],
 });
+
+/** The correction of a delivery keeps the prices that it had, as those of its order. */
+function orderedTerms({orderId, status}: DocumentSummary, line: ProductLine) {
+  const {factor, price, priceFactor, discount} = line;
+  return orderId && status === 'voided' && price && discount
+    ? {ordered: {factor, price, priceFactor, discount}}
+    : undefined;
+}
 
 /** The document as it was entered, with an id of its own. It is undated, unless it corrects a voided one. */
 export const copyDraft = (
@@ -203,6 +214,7 @@ export const copyDraft = (
   lines: document.lines.filter(isProductLine).map((line, index) => ({
     ...goodsLine(enteredGoods(line), index, products),
     ...(line.damaged && {damaged: true as const}),
+    ...orderedTerms(document, line),
     taxRate: rateOn(document, line),
     discountedByHand:
       document.sourceId !== null ||
@@ -236,10 +248,10 @@ export const returnDraft = (
   ),
 });
 
-/** What a partial inspection left undelivered, as an order of its own. */
+/** What a partial inspection left undelivered, as a draft of its own. The rest of a delivery stays on its order. */
 export function restDraft(draft: Draft, id: string): Draft | undefined {
   const lines = linesLeftOver(draft);
-  if (lines.length === 0) return undefined;
+  if (lines.length === 0 || draft.delivers) return undefined;
   return {
     ...unstamped(draft),
     id,

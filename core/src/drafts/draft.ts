@@ -85,6 +85,15 @@ const goodsLine = z.object({
   listName: text.optional(),
   /** What the customer last paid, after discount, where the line was not given that. */
   lastPaid: figure.optional(),
+  /** The price that an order gave it, against which no limit on staff holds. */
+  ordered: z
+    .object({
+      factor: figure,
+      price: figure,
+      priceFactor: figure.nullable(),
+      discount: figure,
+    })
+    .optional(),
   discount: figure,
   discountedByHand: z.boolean(),
   /** On a count, the stock that the counter was shown, in the product's own unit. */
@@ -194,6 +203,16 @@ export const draftSchema = z.object({
   memberCard: z
     .object({id: text, cardNo: text, holder: text, discount: figure})
     .nullable(),
+  /** The order that this sale or purchase delivers. */
+  delivers: z.object({id: text, number: text}).optional(),
+  /** Present where the draft is not a sale or purchase, but an order for one. It then moves no stock and no money. */
+  ordering: z
+    .object({
+      dueDate: z.iso.date().nullable(),
+      /** The order that it changes. Without one, the draft's id becomes a new order's. */
+      edits: z.object({id: text, number: text, revision: z.int()}).optional(),
+    })
+    .optional(),
   /** The document that a return is linked to. */
   source: z.object({id: text, number: text}).nullable(),
   /** The source's figures as the server last gave them, so that the return's can be worked out offline. */

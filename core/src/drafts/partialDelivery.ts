@@ -17,7 +17,10 @@ export function inPacks(line: GoodsLine, units: Decimal) {
 export const isPackLine = (line: GoodsLine) => !ONE.eq(line.factor);
 
 /** Each line cut down to some of its units. A broken pack becomes a line of its own. */
-function cutLines(lines: GoodsLine[], unitsOf: (line: GoodsLine) => Decimal) {
+export function cutLines(
+  lines: GoodsLine[],
+  unitsOf: (line: GoodsLine) => Decimal,
+) {
   const idBeside = idsBeside(lines);
   return lines
     .flatMap((line): GoodsLine[] => {

@@ -54,6 +54,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     memberCardId: draft.memberCard?.id,
     sourceId: draft.source?.id,
     replacesId: draft.replaces?.id,
+    orderId: draft.delivers?.id,
     paid: hasField(draft.type, 'paid') ? paid : undefined,
     waived: fixed(dec(draft.waived).plus(rounding ?? ZERO), 'amount'),
     refund: draft.refund,
@@ -103,7 +104,12 @@ export function draftProblems(
   return {
     ...(buysNoGoods && {lines: 'needs_goods'}),
     ...paymentProblems(draft, waiveLimit),
-    ...shapeProblems(parsed.data, requiredFields, priceDraft(draft)),
+    ...shapeProblems(
+      parsed.data,
+      draft.ordering ? [] : requiredFields,
+      priceDraft(draft),
+    ),
+    ...(draft.ordering && !draft.partner && {partnerId: 'required'}),
   };
 }
 

@@ -1,6 +1,6 @@
 import type {FieldProblems} from '../checks/problems';
 import type {Company} from '../company/company';
-import {pricePerUnit, type Terms} from '../documents/rates';
+import {pricePerUnit, sameRate, type Terms} from '../documents/rates';
 import type {DocumentType} from '../documents/types';
 import type {LineRate} from '../drafts/draft';
 import {dec, min, ONE, PLACES, ZERO, type Decimal} from '../numbers/decimal';
@@ -23,6 +23,8 @@ export interface SoldLine extends Terms {
   unit: string;
   qty: string;
   taxRate: LineRate | null;
+  /** The price that an order gave it. That was checked when the order was written. */
+  ordered?: Terms;
 }
 
 interface Sale {
@@ -58,6 +60,7 @@ export function linesBelowLimit(
     const product = products.get(line.productId);
     const pricing = pricingOf(line.productId);
     if (!product || !pricing?.priceLimit) return;
+    if (line.ordered && sameRate(line, line.ordered)) return;
     // A broken pack is at its pack's price.
     const size = line.priceFactor ?? line.factor;
     const packs = unitsOf(product).filter(({factor}) => dec(factor).eq(size));

@@ -2,6 +2,7 @@ import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
 import {dec, ZERO} from '../numbers/decimal';
+import {orderWords} from '../orders/words';
 import type {TotalRow} from '../slips/content';
 import {changeAndCardRows, paidRows, waivedRows} from '../slips/paymentRows';
 import {namedBillRows} from '../slips/namedBills';
@@ -24,7 +25,7 @@ const isForCustomer = (document: PostedDocument) =>
 
 function factsOf(
   document: PostedDocument,
-  {words, slip, report, format}: PrintoutWording,
+  {language, words, slip, report, format}: PrintoutWording,
   withDueDate: boolean,
 ) {
   const {dueDate, warehouseName, accountName} = document;
@@ -43,6 +44,7 @@ function factsOf(
       document.sourceNumber,
     ),
     labelled(words.replaces, document.replacesNumber),
+    labelled(orderWords[language].order, document.orderNumber),
     labelled(slip.member, document.memberCardNo),
     destination
       ? labelled(slip.from, warehouseName ?? accountName)
@@ -52,8 +54,8 @@ function factsOf(
   );
 }
 
-function taxByRate(
-  {taxes}: PostedDocument,
+export function taxByRate(
+  {taxes}: Pick<PostedDocument, 'taxes'>,
   wording: PrintoutWording,
 ): PrintedTable {
   const {words, taxName, format} = wording;

@@ -28,7 +28,12 @@ function item({name, code, spec}: DocumentLine): TableCell {
 
 /** The table of a document's lines. Discounts and rates get a column only where a line has one. */
 export function documentLines(
-  {type, lines, taxes, cards}: PostedDocument,
+  {
+    type,
+    lines,
+    taxes,
+    cards,
+  }: Pick<PostedDocument, 'type' | 'lines' | 'taxes' | 'cards'>,
   wording: PrintoutWording,
   withMoney: boolean,
 ): PrintedTable {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Holding} from '../books/entries';
 import {averageCost} from '../books/valuation';
 import {DOCUMENT_TYPES} from '../documents/types';
-import {fixed} from '../numbers/decimal';
+import {fixed, isZero} from '../numbers/decimal';
 import {can, canRead} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 
@@ -10,6 +10,9 @@ export const stockLevel = z.object({
   productId: z.string(),
   warehouseId: z.string(),
   qty: z.string(),
+  /** What is left on open customer orders, and on open supplier orders. A pull leaves out either where it is 0. */
+  reserved: z.string().optional(),
+  incoming: z.string().optional(),
   avgCost: z.string().optional(),
   value: z.string().optional(),
   updatedAt: z.string(),
@@ -30,15 +33,27 @@ export type StockMovement = z.output<typeof stockMovement>;
 
 export interface HeldStock extends Omit<Holding, 'lowCost' | 'highCost'> {
   costPrice: string;
+  reserved?: string;
+  incoming?: string;
   updatedAt: string;
 }
 
 export function stockSeenBy(roles: Roles, held: HeldStock): StockLevel {
   const {productId, warehouseId, qty, value, updatedAt} = held;
-  if (!can(roles, 'seeCost')) return {productId, warehouseId, qty, updatedAt};
+  const level: StockLevel = {productId, warehouseId, qty, updatedAt};
+  for (const name of ['reserved', 'incoming'] as const)
+    if (held[name] && !isZero(held[name])) level[name] = held[name];
+  if (!can(roles, 'seeCost')) return level;
   const avgCost = fixed(averageCost(held, held.costPrice), 'price');
-  return {productId, warehouseId, qty, avgCost, value, updatedAt};
+  return {...level, avgCost, value};
 }
+
+/** A level as `GET /stock` lists it, with every figure stated. */
+export const listedStock = (roles: Roles, held: HeldStock): StockLevel => ({
+  reserved: '0.000',
+  incoming: '0.000',
+  ...stockSeenBy(roles, held),
+});
 
 export function movementSeenBy(
   roles: Roles,

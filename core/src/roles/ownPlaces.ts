@@ -1,4 +1,5 @@
 import {documentTypes, type DocumentType} from '../documents/types';
+import {isTheirDelivery} from '../orders/kinds';
 import {can, canPost, canRead} from './permissions';
 import {onlyReads, type Roles} from './roles';
 
@@ -12,7 +13,7 @@ export type Person = OwnPlaces & {roles: Roles};
 
 type Placed = {type: DocumentType} & Partial<
   Record<
-    'accountId' | 'toAccountId' | 'warehouseId' | 'toWarehouseId',
+    'accountId' | 'toAccountId' | 'warehouseId' | 'toWarehouseId' | 'orderId',
     string | null
   >
 >;
@@ -40,6 +41,7 @@ export const postsType = (person: Person, type: DocumentType) =>
 
 export const mayPost = (person: Person, document: Placed) =>
   canPost(person.roles, document.type) ||
+  isTheirDelivery(person.roles, document) ||
   (postsType(person, document.type) &&
     endsOf(document)[0] === ownPlaceFor(person, document.type));
 
@@ -50,6 +52,7 @@ export const readsType = (person: Person, type: DocumentType) =>
 /** They also read what was moved into their place. */
 export function mayRead(person: Person, document: Placed) {
   if (canRead(person.roles, document.type)) return true;
+  if (isTheirDelivery(person.roles, document)) return true;
   const place = ownPlaceFor(person, document.type);
   return place !== undefined && endsOf(document).includes(place);
 }

@@ -1,6 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import type {WholeProduct} from '@stockslip/core/records/products';
-import {stockSeenBy} from '@stockslip/core/records/stock';
+import {listedStock} from '@stockslip/core/records/stock';
 import type {MemoryBooks} from '../books';
 import {pageOf, type MemoryContext} from '../context';
 import {byBytes} from '../recordStore';
@@ -19,7 +19,7 @@ export function serveStock({serve, companyOf}: MemoryContext) {
       .filter(({id}) => id === (query.productId ?? id))
       .flatMap(product => holdingsOf(books, product))
       .filter(({warehouseId: id}) => id === (query.warehouseId ?? id))
-      .map(held => stockSeenBy(caller.roles, held));
+      .map(held => listedStock(caller.roles, held));
     return pageOf(levels, query);
   });
 }

@@ -60,6 +60,7 @@ export const selectSession = (db: Db, id: Expression<string | null>) =>
             'c.backdateDays',
             asText(ref('c.priceLimit')).as('priceLimit'),
             'c.scaleLabels',
+            'c.usesOrders',
             'c.taxName',
             'c.retailIncludesTax',
             'c.wholesaleIncludesTax',

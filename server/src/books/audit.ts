@@ -2,6 +2,7 @@ import {typesBilling} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
 import {billFigures} from '../bills/audit';
 import type {Db} from '../db/database';
+import {orderFigures} from '../orders/audit';
 import {turnIn} from './turns';
 
 export interface Difference {
@@ -72,6 +73,7 @@ const figures: Figures = {
     partnerSum('payable', `type = 'opening'`),
   ],
   ...billFigures,
+  ...orderFigures,
   'account balance': [
     'select company_id, id, balance from accounts',
     'select company_id, account_id, amount from account_entries',

@@ -26,6 +26,8 @@ export const findReplaced = (tx: Transaction, companyId: string, id: string) =>
       'type',
       'status',
       'salespersonId',
+      'partnerId',
+      'orderId',
       'memberCardId',
       'memberCardDiscount',
     ])

@@ -34,6 +34,8 @@ export const documentColumns = columns<
   sourceNumber: 'text',
   replacesId: 'uuid',
   replacesNumber: 'text',
+  orderId: 'uuid',
+  orderNumber: 'text',
   refund: 'boolean',
   reason: 'text',
   taxIncluded: 'boolean',

@@ -10,6 +10,7 @@ import {
   requirePoster,
   visibleDocument,
 } from '@stockslip/core/documents/visibility';
+import {orderIdOf, withOrderHeader} from '@stockslip/core/orders/delivery';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
@@ -18,6 +19,8 @@ import {lockAllBooks, lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import {addCashDifferences, meetsCashCount} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
+import {findOrder} from '../orders/read';
+import {followDeliveries} from '../orders/store';
 import {checkPriceLimit} from '../prices/limit';
 import {readFormerPacks} from './formerPacks';
 import {findFormerSteps, readLimitFacts} from './limits';
@@ -28,16 +31,16 @@ import {storeDocument} from './store';
 
 /**
  * However long the document, this locks, reads once and writes once. A source, a
- * repeat, a wait, a correction and later movements each need more reading.
+ * repeat, a wait, a correction, an order and later movements each need more reading.
  */
 export async function postDocument(
   tx: Transaction,
   {companyId, sessionId}: {companyId: string; sessionId: string},
-  request: DocumentInput,
+  sent: DocumentInput,
   now: Date,
   {commits = true} = {},
 ) {
-  const {type, sourceId, replacesId} = request;
+  const {type, sourceId, replacesId} = sent;
   const findSource = () =>
     sourceId ? findDocument(tx, companyId, sourceId) : undefined;
   // A linked return needs a first look at its source to know whose balance to lock.
@@ -46,6 +49,11 @@ export async function postDocument(
   const replaced = replacesId
     ? await findReplaced(tx, companyId, replacesId)
     : undefined;
+  const orderId = orderIdOf(sent, replaced);
+  const lookUpOrder = () =>
+    orderId ? findOrder(tx, companyId, orderId) : undefined;
+  // An order's partner never changes, and its lock makes the order's deliveries and edits take turns.
+  const request = orderId ? withOrderHeader(sent, await lookUpOrder()) : sent;
   const ids = idsIn(
     withSourceDefaults(withReplacedDefaults(request, replaced), seen),
   );
@@ -57,12 +65,13 @@ export async function postDocument(
   );
   const {session, storedFingerprint, config, records, readStock} = found;
   const source = await findSource();
+  const order = orderId ? await lookUpOrder() : undefined;
 
   const {caller} = toSession(session);
   if (caller?.companyId !== companyId) throw signedOut();
   requirePoster(caller, request);
 
-  const fingerprint = hash('sha256', contentOf(request), 'base64url');
+  const fingerprint = hash('sha256', contentOf(sent), 'base64url');
   if (storedFingerprint !== null) {
     if (storedFingerprint !== fingerprint) throw idReused();
     const {document} = await readDocument(tx, companyId, request.id);
@@ -76,7 +85,7 @@ export async function postDocument(
   });
   const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
   const naming = await readNamingFacts(tx, companyId, request);
-  const {document, change} = planPost(
+  const {document, change, delivery} = planPost(
     request,
     Object.assign(whoAndWhen, limits, naming, {
       turn,
@@ -84,6 +93,7 @@ export async function postDocument(
       records,
       source,
       replaced,
+      order,
       sameReference: await findSameReference(tx, companyId, request),
       formerSteps: await findFormerSteps(tx, companyId, request),
       formerPacks: await readFormerPacks(tx, companyId, request, records),
@@ -92,17 +102,26 @@ export async function postDocument(
   );
   const belowLimit =
     priceLimitOf(caller.company, caller.roles, type) !== null &&
-    (await checkPriceLimit(tx, caller, document));
+    (await checkPriceLimit(tx, caller, document, order));
   const marks = documentMarks(document, caller.company.timeZone, {
     records,
     source: source?.document,
     lostNames: lostNames(request, document),
     belowLimit,
+    order,
+    delivery,
     replaced,
   });
   const planned = {document, change, turn, fingerprint, marks};
   if (meetsCashCount(planned, records))
     await addCashDifferences(tx, companyId, planned);
-  const posted = await storeDocument(tx, companyId, now, planned, commits);
+  const posted = await storeDocument(
+    tx,
+    companyId,
+    now,
+    planned,
+    commits && !order,
+  );
+  if (order) await followDeliveries(tx, companyId, order.id, now);
   return {document: visibleDocument(posted, caller), repeated: false};
 }

@@ -8,6 +8,7 @@ import {
   visibleSummary,
 } from '@stockslip/core/documents/visibility';
 import {listSorts, sortingOf, type SortOf} from '@stockslip/core/lists/sorting';
+import {deliversOrders} from '@stockslip/core/orders/kinds';
 import {plainQueryForms} from '@stockslip/core/records/rules';
 import {ownPlaceFor} from '@stockslip/core/roles/ownPlaces';
 import {canRead} from '@stockslip/core/roles/permissions';
@@ -82,6 +83,8 @@ function readableBy(caller: Caller) {
         : sql`d.warehouse_id, d.to_warehouse_id`;
     return id ? sql`d.type = ${type} and ${id} in (${ends})` : [];
   });
+  if (hidden.includes('sale') && deliversOrders(caller.roles, 'customer'))
+    own.push(sql`d.order_id is not null`);
   return sql`(${sql.join([sql`d.type <> all(${hidden})`, ...own], sql` or `)})`;
 }
 

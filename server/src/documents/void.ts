@@ -8,6 +8,7 @@ import {lockAllBooks, lockBooks} from '../books/lock';
 import {storeChange} from '../books/store';
 import {addRecounts} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
+import {followDeliveries} from '../orders/store';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
 
@@ -59,5 +60,7 @@ export async function voidDocument(
     .execute();
   storeBillEntries(tx, company.id, plan.change);
   storeChange(tx, company.id, now, plan.change);
+  if (document.orderId)
+    await followDeliveries(tx, company.id, document.orderId, now);
   return plan.document;
 }

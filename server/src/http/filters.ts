@@ -12,6 +12,7 @@ export const FILTERED = {
   priceListId: 'priceLists',
   salespersonId: 'staff',
   staffId: 'staff',
+  driverId: 'staff',
   sourceId: 'documents',
   documentId: 'documents',
 } as const;

@@ -45,6 +45,8 @@ const findTouched = statement<Touched<never>>(`
     select unnest(array[partner_id, member_card_id, warehouse_id, to_warehouse_id]) as id from since
     union select card_id from card_entries where company_id = $1 and document_id in (select id from since)
     union select l.product_id from since join document_lines l on (l.company_id, l.document_id) = ($1, since.id)
+    union select unnest(array[partner_id, warehouse_id, (line ->> 'productId')::uuid])
+      from orders, jsonb_array_elements(lines) line where company_id = $1 and updated_at >= $3
   )
   select subject_id as id, subject, name, undo, case when undo is not null then fields end as fields, case
     when ${isUndone('c')} then 'undone'

@@ -1,18 +1,21 @@
 import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
+import {orderPrintout} from '@stockslip/core/printouts/order';
 import {requireFewEnoughPrices} from '@stockslip/core/printouts/priceList';
 import {
   fileNameOf,
   PDF_TYPE,
   type Printout,
 } from '@stockslip/core/printouts/printout';
+import {printoutWording} from '@stockslip/core/printouts/wording';
 import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {asAttachment} from '../http/attachment';
 import {serveLabels} from '../labels/routes';
+import {readOrder} from '../orders/read';
 import {findLogo, serveLogo} from './logo';
 import {mailToPartner} from './mail';
 import {readDocumentPrintout, readStatementPrintout} from './read';
@@ -101,6 +104,32 @@ export function servePdfs(context: Context) {
   serve(routes.mailCustomerPrices, async call => {
     const {caller, params, body} = call;
     const read = await pricesOf(caller, {partnerId: params.id}, body);
+    return mailToPartner(context, call, read, () =>
+      pdfOf(caller, read.printout, body),
+    );
+  });
+
+  async function orderOf(caller: Caller, id: string, options: PdfOptions) {
+    const {language, locale} = options;
+    const order = await transaction(
+      pool,
+      tx => readOrder(tx, caller, id),
+      'snapshot',
+    );
+    const wording = printoutWording(caller.company, language, locale);
+    return {
+      partnerId: order.partnerId,
+      printout: orderPrintout(order, wording),
+    };
+  }
+
+  serve(routes.getOrderPdf, async call =>
+    download(call, await orderOf(call.caller, call.params.id, call.query)),
+  );
+
+  serve(routes.mailOrder, async call => {
+    const {caller, params, body} = call;
+    const read = await orderOf(caller, params.id, body);
     return mailToPartner(context, call, read, () =>
       pdfOf(caller, read.printout, body),
     );

@@ -1,7 +1,9 @@
 import {refuseProblems} from '@stockslip/core/checks/refusal';
 import type {UnnumberedDocument} from '@stockslip/core/documents/document';
-import {isProductLine} from '@stockslip/core/documents/lines';
+import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {rateAmong} from '@stockslip/core/drafts/lineRates';
+import {orderedAt} from '@stockslip/core/orders/delivery';
+import type {OrderLine, OrderRecord} from '@stockslip/core/orders/order';
 import {
   limitProblems,
   linesBelowLimit,
@@ -12,23 +14,32 @@ import type {Transaction} from '../db/transaction';
 import * as kinds from '../records/kinds';
 import {readPricing} from './readPricing';
 
-/** Refuses a sale that goes beyond its seller's limit. One that waited has already happened, so this only says whether it does. */
+type Sale = Pick<UnnumberedDocument, 'partnerId' | 'taxIncluded'> &
+  Partial<Pick<UnnumberedDocument, 'memberCardDiscount' | 'waitedSince'>> & {
+    lines: readonly (DocumentLine | OrderLine)[];
+  };
+
+/**
+ * Refuses a sale or order that goes beyond its seller's limit, but for the prices that `agreed` has already.
+ * One that waited has already happened, so this only says whether it does.
+ */
 export async function checkPriceLimit(
   tx: Transaction,
   caller: Caller,
-  document: UnnumberedDocument,
+  document: Sale,
+  agreed?: OrderRecord,
 ) {
   const {partnerId, taxIncluded, memberCardDiscount: cardDiscount} = document;
-  const sold = document.lines.filter(isProductLine);
+  const sold = document.lines.filter(line => line.price !== null);
   const productIds = distinctIds(sold.map(line => line.productId));
   const [products, pricing] = await Promise.all([
     tx.run(kinds.products.find, [caller.companyId, productIds]),
     readPricing(tx, caller, {partnerId, productIds}),
   ]);
+  const agreedLine = agreed && orderedAt(agreed, document);
   const lines = sold.map(line => ({
     ...line,
-    qty: line.qty ?? '0',
-    price: line.price ?? '0',
+    ordered: agreedLine?.(line),
     taxRate: rateAmong(pricing.tax?.rates, line.taxRateId),
   }));
   const lowest = linesBelowLimit(

@@ -8,7 +8,7 @@ import {matches} from '../records/search';
 
 /** The columns of `stock` that make a `HeldStock`. The cost price stands in for an average only where nothing is held, so only there is it looked up. */
 export const heldColumns = sql.raw(`
-  product_id, warehouse_id, qty, value, idle_cost, ${isoTime('updated_at')} as updated_at,
+  product_id, warehouse_id, qty, reserved, incoming, value, idle_cost, ${isoTime('updated_at')} as updated_at,
   case when qty = 0
     then (select cost_price from products where company_id = stock.company_id and id = product_id)
     else 0

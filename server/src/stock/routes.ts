@@ -1,7 +1,7 @@
 import {routes} from '@stockslip/core/api/routes';
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import * as field from '@stockslip/core/checks/fields';
-import {movementSeenBy, stockSeenBy} from '@stockslip/core/records/stock';
+import {movementSeenBy, listedStock} from '@stockslip/core/records/stock';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
@@ -37,7 +37,7 @@ export function serveStock(context: Context) {
       row.productId,
       row.warehouseId,
     ]);
-    return {items: items.map(held => stockSeenBy(caller.roles, held)), next};
+    return {items: items.map(held => listedStock(caller.roles, held)), next};
   });
 
   serve(routes.listEarlierStock, async ({query, caller}) => ({

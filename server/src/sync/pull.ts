@@ -10,6 +10,7 @@ import type {Db} from '../db/database';
 import {canResume, readKeptCursor, viewerOf} from './cursors';
 import {byPartner, lastPrices, repricings} from './lastPrices';
 import {changedBetween, mark, markNow} from './marks';
+import {orders} from './orders';
 import {
   longLists,
   NO_SHORT_LISTS,
@@ -60,7 +61,8 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
     const start = from ? from[list] : [];
     if (!start) return [];
     const {perRow = 1} = table;
-    const rows = room > 0 ? await table.read(start, room * perRow) : [];
+    const rows =
+      room > 0 ? await table.read(start, Math.ceil(room * perRow)) : [];
     room -= Math.floor(rows.length / perRow);
     if (room <= 0) {
       const lastRow = rows.at(-1);
@@ -86,6 +88,7 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
     partners: await take('partners', partners),
     products: await take('products', products),
     stock: await take('stock', stock),
+    orders: await take('orders', orders(scope)),
     specialPrices: can(scope.caller.roles, 'seeCustomerPrices')
       ? byHolder(await take('special prices', specialPrices(scope)))
       : [],

@@ -24,7 +24,7 @@ export interface PagedTable<Row> {
   read(last: string[], limit: number | null): Promise<Row[]>;
   count(last: string[]): Promise<number>;
   keyOf(row: Row): string[];
-  /** How many of these take the room of one record on a page, if they are smaller. */
+  /** How many of these take the room of one record on a page, if they are smaller or larger. */
   perRow?: number;
 }
 

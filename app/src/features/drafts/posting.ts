@@ -15,10 +15,12 @@ import {
 import {withTally} from '@stockslip/core/drafts/returns';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
+import type {Order} from '@stockslip/core/orders/order';
 import {v5} from 'uuid';
 import {asQueryResult, request} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
 import {asFailure, isRefusal} from '../../services/failure';
+import {rememberOrder} from '../../services/ordersApi';
 import type {AppThunk} from '../../store/types';
 import {selectSession} from '../session/selectors';
 import {erase, putDraft} from './draftActions';
@@ -27,10 +29,13 @@ import {draftKey} from './draftStorage';
 import {unlessDelivered} from './postedElsewhere';
 import {orderPosted} from './postedOrdersSlice';
 import {selectDraftEntry, selectDraftOwner} from './selectors';
+import {mayHaveArrived, sendOrder} from './sendOrder';
 
 export type PostOutcome =
   /** `rest` is the new draft of what a partial inspection left out. */
   | {kind: 'posted'; document: PostedDocument; rest?: Draft}
+  /** The draft was an order's, which is now saved. */
+  | {kind: 'ordered'; order: Order}
   | {kind: 'refused'; error: ApiError}
   /** The server neither posted nor refused it, as far as is known. The draft is in the phone's storage. */
   | {kind: 'offline'}
@@ -48,6 +53,7 @@ type PostingThunk = AppThunk<Promise<PostOutcome>>;
 export interface Confirmed {
   exceedCreditLimit?: boolean;
   repeatReference?: boolean;
+  exceedOrder?: boolean;
 }
 
 export interface PostOptions extends Confirmed {
@@ -110,10 +116,19 @@ const confirm =
     return {kind: 'posted', document, rest};
   };
 
+const confirmOrder =
+  (draft: Draft, order: Order): PostingThunk =>
+  async dispatch => {
+    dispatch(rememberOrder(order));
+    await dispatch(erase(draftKey(draft)));
+    dispatch(draftEvents.removed(draftKey(draft)));
+    return {kind: 'ordered', order};
+  };
+
 /** Sent with a draft but not stored in it. The server ignores these when it checks for a repeat. */
 type SendOptions = Pick<
   DocumentRequest,
-  'exceedCreditLimit' | 'checkReference' | 'waitedSeconds'
+  'exceedCreditLimit' | 'exceedOrder' | 'checkReference' | 'waitedSeconds'
 >;
 
 /** Sends a draft that is already stored as unanswered. */
@@ -123,18 +138,24 @@ const send =
     const user = selectDraftOwner(getState());
     if (!user || !sameOwner(user, draft.owner)) return {kind: 'skipped'};
 
-    let document: PostedDocument;
+    let saved: PostedDocument | Order;
     try {
-      const body = {...requestOf(draft), ...options};
-      document = await dispatch(request('postDocument', {body}));
+      saved = draft.ordering
+        ? await dispatch(sendOrder(draft))
+        : await dispatch(
+            request('postDocument', {body: {...requestOf(draft), ...options}}),
+          );
     } catch (error) {
       const failure = asFailure(error);
       crashReports.record({kind: 'post_failed', status: failure.status});
       if (!isRefusal(failure)) return {kind: 'offline'};
-      if (failure.code === 'id_reused') return dispatch(markConflict(draft));
+      if (failure.code === 'id_reused' && !draft.ordering)
+        return dispatch(markConflict(draft));
       return {kind: 'refused', error: failure};
     }
-    return dispatch(confirm(draft, document));
+    return dispatch(
+      'kind' in saved ? confirmOrder(draft, saved) : confirm(draft, saved),
+    );
   };
 
 const markConflict =
@@ -166,11 +187,25 @@ const lookUp =
       : dispatch(markConflict(draft));
   };
 
+/** The same for an order's draft, which has no document to be compared with. */
+const lookUpOrder =
+  (draft: Draft): PostingThunk =>
+  async dispatch => {
+    const arrived = await dispatch(mayHaveArrived(draft));
+    if (arrived === undefined) return {kind: 'offline'};
+    const outcome = arrived && (await dispatch(send(draft)));
+    if (outcome && outcome.kind !== 'refused') return outcome;
+    await dispatch(putDraft({...draft, sendState: 'waiting'}));
+    return {kind: 'not_posted'};
+  };
+
 const afterLookUp =
   (draft: Draft, next: PostingThunk): PostingThunk =>
   async dispatch => {
     if (draft.sendState !== 'unanswered') return dispatch(next);
-    const outcome = await dispatch(lookUp(draft));
+    const outcome = await dispatch(
+      (draft.ordering ? lookUpOrder : lookUp)(draft),
+    );
     return outcome.kind === 'not_posted' ? dispatch(next) : outcome;
   };
 
@@ -244,6 +279,7 @@ const checkAndSend =
     const outcome = await dispatch(
       send(ready, {
         exceedCreditLimit: options.exceedCreditLimit,
+        exceedOrder: options.exceedOrder,
         checkReference: !options.repeatReference,
         waitedSeconds: hasWaited
           ? waitedSeconds(ready, clock.phoneNow())

@@ -32,7 +32,7 @@ export function usePostDraft() {
     const outcome = await dispatch(
       postDraft(id, {rules: rulesFor(type), priceProblems, ...confirmed}),
     );
-    if (outcome.kind === 'posted') void pull();
+    if (outcome.kind === 'posted' || outcome.kind === 'ordered') void pull();
     return outcome;
   };
 }

@@ -16,6 +16,7 @@ export const activity = {
   noHistory: 'No changes yet',
   noHistoryHint: 'Each change will be listed here, with who made it and when.',
   actions: {
+    closed: 'Closed by {{name}}',
     posted: 'Posted by {{name}}',
     voided: 'Voided by {{name}}',
     created: 'Created by {{name}}',
@@ -45,6 +46,8 @@ export const activity = {
     other_rate: 'A line without its usual tax rate',
     waited_rate: 'Sent late, and a line’s tax rate is not today’s',
     waited_price: 'Sent late, and a price is below the limit for staff',
+    over_order: 'More than its order had left',
+    off_order: 'Sent late, and not at its order’s prices',
     other_name: 'In the name of {{name}}',
     bill_gone: 'A bill that it named had been settled or voided',
     opening_changed: 'An opening figure changed',

@@ -55,6 +55,11 @@ export const errors = {
     book_changed: 'Stock has moved since you counted {{names}}.',
     over_return:
       'This gives back more than was bought, or at a higher price: {{names}}.',
+    over_delivery:
+      'This is more than is left of order {{number}}: {{names}}. Someone may have delivered it already.',
+    order_changed:
+      'Someone else changed order {{number}} while you were editing it.',
+    order_closed: 'Order {{number}} has been closed, so it can’t be changed.',
     id_reused: 'This draft was already posted with different contents.',
     over_settled:
       'Someone else has settled or voided part of this: {{numbers}}.',
@@ -126,6 +131,8 @@ export const errors = {
     voided: 'This has been voided. Choose its correction, or none.',
     needs_goods:
       'A service can be bought only together with goods. Enter it as an expense instead.',
+    differs_from_order: 'This must be as on the order.',
+    below_delivered: 'More than this has already been delivered.',
     before_source: 'This can’t be before the original document.',
     below_minimum: 'This can’t be below the minimum.',
     repeated: 'This is entered twice.',

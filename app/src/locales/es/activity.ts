@@ -18,6 +18,7 @@ export const activity: Translation<typeof source> = {
   noHistory: 'Aún no hay cambios',
   noHistoryHint: 'Aquí verás cada cambio, quién lo hizo y cuándo.',
   actions: {
+    closed: 'Lo cerró {{name}}',
     posted: 'Lo registró {{name}}',
     voided: 'Lo anuló {{name}}',
     created: 'Lo creó {{name}}',
@@ -49,6 +50,8 @@ export const activity: Translation<typeof source> = {
       'Enviado con retraso, y el tipo de impuesto de una línea no es el de hoy',
     waited_price:
       'Enviada con retraso, y un precio baja del límite del personal',
+    over_order: 'Más de lo que quedaba en su pedido',
+    off_order: 'Enviado tarde y con precios distintos a los de su pedido',
     other_name: 'A nombre de {{name}}',
     bill_gone: 'Una factura que indicaba ya estaba saldada o anulada',
     opening_changed: 'Cambió una cifra inicial',

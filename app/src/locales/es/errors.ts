@@ -58,6 +58,11 @@ export const errors: Translation<typeof source> = {
     book_changed: 'Las existencias cambiaron desde que contaste {{names}}.',
     over_return:
       'Se devuelve más de lo comprado, o a un precio mayor: {{names}}.',
+    over_delivery:
+      'Es más de lo que queda del pedido {{number}}: {{names}}. Puede que alguien ya lo haya entregado.',
+    order_changed:
+      'Otra persona cambió el pedido {{number}} mientras lo editabas.',
+    order_closed: 'El pedido {{number}} está cerrado y ya no se puede cambiar.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
     over_settled: 'Alguien ya saldó o anuló parte de esto: {{numbers}}.',
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
@@ -130,6 +135,8 @@ export const errors: Translation<typeof source> = {
     voided: 'Está anulado. Elige su corrección, o ninguno.',
     needs_goods:
       'Un servicio solo se compra junto con mercancía. Regístralo como gasto.',
+    differs_from_order: 'Debe ser igual que en el pedido.',
+    below_delivered: 'Ya se ha entregado más que esto.',
     before_source: 'No puede ser anterior al documento original.',
     below_minimum: 'No puede ser menor que el mínimo.',
     repeated: 'Está repetido.',

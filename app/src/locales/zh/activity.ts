@@ -14,6 +14,7 @@ export const activity: Translation<typeof source> = {
   noHistory: '还没有修改',
   noHistoryHint: '每次修改都会列在这里，并注明操作人和时间。',
   actions: {
+    closed: '{{name}}关闭',
     posted: '{{name}}过账',
     voided: '{{name}}作废',
     created: '{{name}}新建',
@@ -43,6 +44,8 @@ export const activity: Translation<typeof source> = {
     other_rate: '有一行未使用通常的税率',
     waited_rate: '延迟发送，有一行的税率与现行税率不同',
     waited_price: '延迟发送，且有价格低于员工限价',
+    over_order: '超出订单剩余数量',
+    off_order: '延迟发送，且价格与订单不同',
     other_name: '记在{{name}}名下',
     bill_gone: '指定的单据已结清或已作废',
     opening_changed: '期初数据有改动',

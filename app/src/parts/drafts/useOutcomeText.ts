@@ -34,6 +34,11 @@ export function useOutcomeText() {
         const words = outcome.rest ? 'postedWithRest' : 'posted';
         return {message: t(`drafts.outcomes.${words}`, {number}), tone: 'good'};
       }
+      case 'ordered':
+        return {
+          message: t('orders.saved', {number: outcome.order.number}),
+          tone: 'good',
+        };
       case 'refused':
         return {
           message: refusalText({draft, error: outcome.error}),

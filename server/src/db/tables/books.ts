@@ -54,6 +54,8 @@ export interface BooksTables {
     Omit<DocumentLine, 'cost' | 'bookQty'>,
     {documentId: string; lineNo: number}
   >;
+  /** Its other columns are those of `orders/columns.ts`. */
+  orders: {companyId: string; id: string; fingerprints: string[]};
   dayClosings: {
     companyId: string;
     countId: string;

@@ -13,6 +13,7 @@ export interface IdentityTables {
     scaleLabels: Generated<ScaleLabels>;
     backdateDays: Generated<number>;
     priceLimit: string | null;
+    usesOrders: Generated<boolean>;
     taxName: string | null;
     retailIncludesTax: Generated<boolean>;
     wholesaleIncludesTax: Generated<boolean>;

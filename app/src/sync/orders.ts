@@ -1,0 +1,43 @@
+import type {Order} from '@stockslip/core/orders/order';
+import type {SqlStatement} from '../devices/sqlite';
+import {EDITION} from './editions';
+import type {Reader} from './reads';
+
+/** Only open orders are kept. */
+export function writeOrders(orders: readonly Order[] = []): SqlStatement[] {
+  if (orders.length === 0) return [];
+  const open = orders.filter(({status}) => status === 'open');
+  return [
+    {
+      sql: 'delete from orders where id in (select value from json_each(?))',
+      params: [JSON.stringify(orders.map(({id}) => id))],
+    },
+    {
+      sql: `insert into orders select value ->> 'id', value, ${EDITION} from json_each(?)`,
+      params: [JSON.stringify(open)],
+    },
+  ];
+}
+
+export interface OrdersWanted {
+  id?: string;
+  partnerId?: string;
+  /** Only those with a line of this product. */
+  productId?: string;
+}
+
+/** The open orders that match, soonest due first. Those with no date come last. */
+export async function readOrders(db: Reader, wanted: OrdersWanted = {}) {
+  const {id, partnerId, productId} = wanted;
+  const filters = [
+    id && 'id = ?',
+    partnerId && `record ->> 'partnerId' = ?`,
+    productId && 'instr(record, ?)',
+  ].filter(Boolean);
+  const rows = await db.query<{record: string}>(
+    `select record from orders where ${filters.join(' and ') || 'true'}
+     order by record ->> 'dueDate' nulls last, record ->> 'createdAt', id`,
+    [id, partnerId, productId].flatMap(value => value || []),
+  );
+  return rows.map(({record}) => JSON.parse(record) as Order);
+}

@@ -1,0 +1,11 @@
+export interface OrderRefusals {
+  /** `left` is in the product's own unit. */
+  over_delivery: {
+    number: string;
+    productIds: string[];
+    products: {productId: string; name: string; unit: string; left: string}[];
+  };
+  /** `revision` is the order's latest. */
+  order_changed: {number: string; revision: number};
+  order_closed: {number: string};
+}

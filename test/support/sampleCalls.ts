@@ -34,6 +34,9 @@ export const REPORT_READERS = {
   'stock-value': either(KEEPER, BOOKS),
   'top-purchases': either(KEEPER, BOOKS),
   'purchase-detail': either(KEEPER, BOOKS),
+  'slow-stock': either(KEEPER, BOOKS),
+  'write-offs': either(KEEPER, BOOKS),
+  'write-off-detail': either(KEEPER, BOOKS),
   ...Object.fromEntries(
     `dashboard sales-detail product-ranking partner-balances receivable-ages payable-ages
      sales-collections receivables-ledger daily-receivables daily-payables daily-funds
@@ -235,6 +238,7 @@ export function sampleCalls(
       query: {warehouseId: ids.warehouse, date: '2025-01-01'},
     }),
     call('listMovements', ALL, at(ids.product)),
+    call('exportMovements', ALL, at(ids.product)),
     call('listOpeningStock', BOOKS, at(ids.product)),
     call(
       'setOpeningStock',

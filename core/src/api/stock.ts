@@ -1,8 +1,10 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
-import {stockLevel, stockMovement} from '../records/stock';
+import {movementFilters, stockMovement} from '../losses/stockCard';
+import {stockLevel} from '../records/stock';
 import {byId, listQuery, pageOf} from './paging';
 import {defineRoutes} from './route';
+import {sheetQuery} from './sheetQuery';
 
 /** Product ids are sent in the URL, which proxies keep to 8 KB. */
 export const MOST_PRODUCTS_ASKED = 100;
@@ -78,10 +80,19 @@ export const stockRoutes = defineRoutes({
   listMovements: {
     method: 'GET',
     path: '/products/:id/movements',
-    summary: 'A product’s movements, newest first',
+    summary: 'A product’s movements with a running balance, newest first',
     access: 'staff',
     params: byId,
-    query: listQuery.omit({q: true}),
+    query: listQuery.omit({q: true}).extend(movementFilters.shape),
     reply: pageOf(stockMovement),
+  },
+  exportMovements: {
+    method: 'GET',
+    path: '/products/:id/movements/export',
+    summary: 'A product’s stock card as a spreadsheet, oldest first',
+    access: 'staff',
+    params: byId,
+    query: sheetQuery.extend(movementFilters.shape),
+    download: true,
   },
 });

@@ -6,3 +6,11 @@ export const WRITE_OFF_REASONS = [
   'own_use',
 ] as const;
 export type WriteOffReason = (typeof WRITE_OFF_REASONS)[number];
+
+/** The figure that each reason has in the report of write-offs. */
+export const REASON_FIGURES = {
+  damaged: 'damaged',
+  expired: 'expired',
+  lost: 'lost',
+  own_use: 'ownUse',
+} as const satisfies Record<WriteOffReason, string>;

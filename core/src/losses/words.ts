@@ -9,6 +9,12 @@ const en = {
     lost: 'Lost',
     own_use: 'Own use',
   } satisfies Record<WriteOffReason, string>,
+  stockCard: 'Stock card',
+  movement: 'Movement',
+  openingStock: 'Opening stock',
+  party: 'From or to',
+  postedBy: 'Posted by',
+  balance: 'Balance',
 };
 
 /** The words that screens, slips, PDFs and spreadsheets share. */
@@ -22,9 +28,21 @@ export const lossWords: Record<Language, typeof en> = {
       lost: 'Perdido',
       own_use: 'Uso propio',
     },
+    stockCard: 'Ficha de existencias',
+    movement: 'Movimiento',
+    openingStock: 'Existencias iniciales',
+    party: 'Origen o destino',
+    postedBy: 'Registrado por',
+    balance: 'Saldo',
   },
   zh: {
     reason: '原因',
     reasons: {damaged: '破损', expired: '过期', lost: '丢失', own_use: '自用'},
+    stockCard: '库存明细账',
+    movement: '类型',
+    openingStock: '期初库存',
+    party: '来源或去向',
+    postedBy: '过账人',
+    balance: '结存',
   },
 };

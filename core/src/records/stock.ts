@@ -1,9 +1,8 @@
 import {z} from 'zod';
 import type {Holding} from '../books/entries';
 import {averageCost} from '../books/valuation';
-import {DOCUMENT_TYPES} from '../documents/types';
 import {fixed, isZero} from '../numbers/decimal';
-import {can, canRead} from '../roles/permissions';
+import {can} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 
 export const stockLevel = z.object({
@@ -18,18 +17,6 @@ export const stockLevel = z.object({
   updatedAt: z.string(),
 });
 export type StockLevel = z.output<typeof stockLevel>;
-
-export const stockMovement = z.object({
-  type: z.enum([...DOCUMENT_TYPES, 'opening']),
-  /** Null for opening stock, and for a document that the caller may not read. */
-  documentId: z.string().nullable(),
-  number: z.string().nullable(),
-  date: z.string().nullable(),
-  warehouseId: z.string(),
-  qty: z.string(),
-  value: z.string().optional(),
-});
-export type StockMovement = z.output<typeof stockMovement>;
 
 export interface HeldStock extends Omit<Holding, 'lowCost' | 'highCost'> {
   costPrice: string;
@@ -54,28 +41,3 @@ export const listedStock = (roles: Roles, held: HeldStock): StockLevel => ({
   incoming: '0.000',
   ...stockSeenBy(roles, held),
 });
-
-export function movementSeenBy(
-  roles: Roles,
-  {
-    type,
-    documentId,
-    number,
-    date,
-    warehouseId,
-    qty,
-    value,
-  }: Required<StockMovement>,
-): StockMovement {
-  const opens = type === 'opening';
-  const readable = !opens && canRead(roles, type);
-  return {
-    type,
-    documentId: readable ? documentId : null,
-    number: readable ? number : null,
-    date: opens ? null : date,
-    warehouseId,
-    qty,
-    ...(can(roles, 'seeCost') && {value}),
-  };
-}

@@ -1,9 +1,12 @@
 import type {Sorting as ListSorting} from '../lists/sorting';
-import type {FigureKind} from '../numbers/decimal';
+import {REASON_FIGURES} from '../losses/reasons';
+import {PLACES, type FigureKind} from '../numbers/decimal';
 
-/** What a row is about. Each brings its id and name into the row. */
-export type RowSubject =
-  | 'date'
+/** Subjects that are a value of the row, under the same name, and no record. */
+const PLAIN_SUBJECTS = ['date', 'reason', 'lastSold'] as const;
+
+/** Each brings its id and name into the row. */
+export type RecordSubject =
   | 'document'
   | 'product'
   | 'partner'
@@ -11,6 +14,17 @@ export type RowSubject =
   | 'account'
   | 'category'
   | 'taxRate';
+
+/** What a row is about. */
+export type RowSubject = RecordSubject | (typeof PLAIN_SUBJECTS)[number];
+
+export const isRecordSubject = (
+  subject: RowSubject,
+): subject is RecordSubject => !PLAIN_SUBJECTS.some(plain => plain === subject);
+
+export const WRITE_OFF_FIGURES = Object.values(REASON_FIGURES);
+
+const DAY_FIGURES = ['daysUnsold', 'daysOfCover'] as const;
 
 export const AGE_FIGURES = [
   'notDue',
@@ -64,14 +78,25 @@ export const REPORT_FIGURES = [
   'corrections',
   'countDifference',
   'stockValue',
+  'notSelling',
+  'neverSold',
+  ...DAY_FIGURES,
+  ...WRITE_OFF_FIGURES,
   ...AGE_FIGURES,
   ...TAX_FIGURES,
   ...PROFIT_FIGURES,
 ] as const;
 export type Figure = (typeof REPORT_FIGURES)[number];
 
-export const kindOf = (figure: Figure) =>
-  (figure === 'qty' ? 'qty' : 'amount') satisfies FigureKind;
+export function kindOf(figure: Figure) {
+  if (DAY_FIGURES.some(days => days === figure)) return 'whole';
+  return (figure === 'qty' ? 'qty' : 'amount') satisfies FigureKind;
+}
+
+export function placesOf(figure: Figure) {
+  const kind = kindOf(figure);
+  return kind === 'whole' ? 0 : PLACES[kind];
+}
 
 export const SORTS = ['date', 'name', ...REPORT_FIGURES] as const;
 export type Sort = (typeof SORTS)[number];

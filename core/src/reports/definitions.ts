@@ -4,6 +4,7 @@ import {
   AGE_FIGURES,
   PROFIT_FIGURES,
   TAX_FIGURES,
+  WRITE_OFF_FIGURES,
   type Figure,
   type Filter,
   type Sort,
@@ -45,7 +46,7 @@ export interface ReportDefinition<Name extends string = ReportName> {
   figures: readonly Figure[];
   /** The figure that is read first. */
   headline: Figure;
-  /** Its totals, where they are more than its rows' figures. */
+  /** Its totals, where they are not its rows' figures. */
   totals?: readonly Figure[];
   sorting: Sorting;
   /** Only this many rows are kept, by its own sorting. Totals still cover all. */
@@ -289,6 +290,17 @@ export const reports = defineReports({
     subjects: ['warehouse'],
     opens: {report: 'stock-value'},
   },
+  'slow-stock': {
+    ...held,
+    group: 'stock',
+    filters: ['warehouseId', 'groupId'],
+    subjects: ['product', 'lastSold'],
+    figures: ['qty', 'daysUnsold', 'daysOfCover', 'value'],
+    totals: ['value', 'notSelling', 'neverSold'],
+    sorting: most('daysUnsold'),
+    chart: undefined,
+    opens: 'product',
+  },
   'top-purchases': {
     ...topTen,
     group: 'stock',
@@ -313,6 +325,29 @@ export const reports = defineReports({
     group: 'stock',
     filters: ['warehouseId', 'groupId', 'productId'],
     subjects: ['product', 'date', 'document', 'warehouse'],
+    figures: ['qty', 'value'],
+    headline: 'value',
+    sorting: newest,
+    opens: 'document',
+  },
+  'write-offs': {
+    ...books,
+    group: 'stock',
+    roles: ['warehouse', 'bookkeeper'],
+    filters: ['warehouseId', 'groupId', 'productId'],
+    subjects: ['product'],
+    figures: ['qty', ...WRITE_OFF_FIGURES, 'value'],
+    headline: 'value',
+    totals: [...WRITE_OFF_FIGURES, 'value'],
+    sorting: most('value'),
+    chart: share('value'),
+    opens: {report: 'write-off-detail'},
+  },
+  'write-off-detail': {
+    ...books,
+    roles: ['warehouse', 'bookkeeper'],
+    filters: ['warehouseId', 'groupId', 'productId'],
+    subjects: ['product', 'reason', 'date', 'document', 'warehouse'],
     figures: ['qty', 'value'],
     headline: 'value',
     sorting: newest,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import {DOCUMENT_TYPES} from '../documents/types';
 import {ORDERS} from '../lists/sorting';
+import {WRITE_OFF_REASONS} from '../losses/reasons';
 import {FILTERS, REPORT_FIGURES, SORTS} from './columns';
 
 const anyOf = <Key extends string, Value extends z.ZodType>(
@@ -44,6 +45,9 @@ const row = z
     taxRateId: text,
     taxRateName: text,
     percent: text,
+    reason: z.enum(WRITE_OFF_REASONS),
+    /** Null for a product that was never sold. */
+    lastSold: text.nullable(),
     /** True where the row is a cost correction, and no sale. */
     correction: z.boolean(),
   })

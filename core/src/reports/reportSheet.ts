@@ -1,5 +1,6 @@
 import type {Company} from '../company/company';
 import {taxNameOf} from '../company/tax';
+import {lossWords} from '../losses/words';
 import type {Language} from '../text/languages';
 import {FILTERS, kindOf, type Filters, type RowSubject} from './columns';
 import {
@@ -35,7 +36,10 @@ const text = (heading: string, cell: Column['cell']): Column => ({
   cell,
 });
 
-function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
+function columnsOf(report: ReportDefinition, language: Language): Column[] {
+  const words = reportWords[language];
+  const {reasons} = lossWords[language];
+  const totals = totalsOf(report);
   const {side} = report;
   const {subjects} = words;
   const bySubject: [RowSubject, Column][] = [
@@ -62,6 +66,11 @@ function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
     ['product', text(words.code, row => row.productCode)],
     ['product', text(subjects.product, row => row.productName)],
     ['product', text(words.unit, row => row.unit)],
+    ['reason', text(subjects.reason, ({reason}) => reason && reasons[reason])],
+    [
+      'lastSold',
+      {heading: subjects.lastSold, kind: 'date', cell: row => row.lastSold},
+    ],
   ];
   const note = text(words.note, row =>
     row.correction ? words.correction : null,
@@ -71,7 +80,10 @@ function columnsOf(report: ReportDefinition, words: ReportWords): Column[] {
     ...bySubject
       .filter(([subject]) => report.subjects.includes(subject))
       .map(([, column]) => column),
-    ...totalsOf(report).map((figure): Column => ({
+    ...[
+      ...report.figures.filter(figure => !totals.includes(figure)),
+      ...totals,
+    ].map((figure): Column => ({
       heading: words.figures[figure],
       kind: kindOf(figure),
       cell: row => row[figure],
@@ -136,7 +148,7 @@ export function reportSheet(
 ): Spreadsheet {
   const report = reports[title.name];
   const words = reportWords[language];
-  const columns = columnsOf(report, words);
+  const columns = columnsOf(report, language);
   const cellsOf = (row: ReportRow) => columns.map(column => column.cell(row));
   const totalLabel = report.top ? words.totalOfAll : words.total;
 

@@ -1,7 +1,7 @@
 import type {StockEntry} from '@stockslip/core/books/entries';
 import {
-  ADJUSTING_TYPES,
   BUYING_TYPES,
+  COUNTING_TYPES,
   SELLING_TYPES,
   typesBilling,
 } from '@stockslip/core/documents/groups';
@@ -79,7 +79,7 @@ export const goodsBought: Fold = ({books}, request) => ({
 
 export const countDifferences: Fold = ({books}, request) => {
   const counts = entriesWithin(books, books.stockEntries, request).filter(
-    among(ADJUSTING_TYPES),
+    among(COUNTING_TYPES),
   );
   return {facts: ofLinesWith('qty', counts).map(moved)};
 };

@@ -1,6 +1,6 @@
-import {dec, fixed, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import {
-  kindOf,
+  placesOf,
   type Figure,
   type Sorting,
 } from '@stockslip/core/reports/columns';
@@ -42,7 +42,9 @@ export const written = (
   Object.fromEntries(
     wanted.map(figure => [
       figure,
-      fixed(figures[figure] ?? ZERO, kindOf(figure)),
+      dec(figures[figure] ?? ZERO)
+        .round(placesOf(figure))
+        .toFixed(placesOf(figure)),
     ]),
   );
 

@@ -1,9 +1,9 @@
-import {PLACES} from '@stockslip/core/numbers/decimal';
 import {
-  kindOf,
+  isRecordSubject,
+  placesOf,
   type Figure,
   type Sorting,
-  type RowSubject,
+  type RecordSubject,
 } from '@stockslip/core/reports/columns';
 import {
   hasCorrections,
@@ -12,8 +12,6 @@ import {
 } from '@stockslip/core/reports/definitions';
 import {sql} from 'kysely';
 import type {ReportScope, Sql} from './query';
-
-type RecordSubject = Exclude<RowSubject, 'date'>;
 
 /** Where each subject's record is, and what a row shows of it. */
 const RECORDS: Record<RecordSubject, {table: string; shows: Sql}> = {
@@ -45,14 +43,14 @@ export const isOfDocuments = (report: ReportDefinition) =>
   report.subjects.includes('document');
 
 export const rounded = (figure: Figure, exact: Sql) =>
-  sql`round(${exact}, ${sql.lit(PLACES[kindOf(figure)])})`;
+  sql`round(${exact}, ${sql.lit(placesOf(figure))})`;
 
 const recordsOf = (report: ReportDefinition) =>
-  report.subjects.filter(subject => subject !== 'date');
+  report.subjects.filter(isRecordSubject);
 
 const identityOf = (report: ReportDefinition) => [
   ...report.subjects.map(subject =>
-    subject === 'date' ? subject : `${subject}Id`,
+    isRecordSubject(subject) ? `${subject}Id` : subject,
   ),
   ...(hasCorrections(report) ? ['correction'] : []),
 ];

@@ -5,8 +5,10 @@ import * as debts from './queries/debts';
 import {accountStatement, dailyFunds} from './queries/funds';
 import * as goods from './queries/goods';
 import {profitAndLoss} from './queries/profit';
+import {slowStock} from './queries/slowStock';
 import {taxByRate, taxDetail} from './queries/tax';
 import * as vouchers from './queries/vouchers';
+import {writeOffDetail, writeOffs} from './queries/writeOffs';
 import type {QueryOf} from './query';
 
 export const queries: Record<ReportName, QueryOf> = {
@@ -19,6 +21,9 @@ export const queries: Record<ReportName, QueryOf> = {
   'capital-occupancy': goods.stockBy('warehouse_id'),
   'stock-value': goods.stockBy('product_id'),
   'count-differences': goods.countDifferences,
+  'slow-stock': slowStock,
+  'write-offs': writeOffs,
+  'write-off-detail': writeOffDetail,
   'own-sales': vouchers.ownSales,
   'daily-income': vouchers.dailyIncome,
   'income-detail': vouchers.incomeDetail,

@@ -1,7 +1,6 @@
 import {productRules} from '@stockslip/core/records/products';
-import type {HeldStock, StockMovement} from '@stockslip/core/records/stock';
+import type {HeldStock} from '@stockslip/core/records/stock';
 import {sql} from 'kysely';
-import {turnIn} from '../books/turns';
 import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
 import {matches} from '../records/search';
@@ -45,36 +44,5 @@ export async function readStock(
     from products p join stock on stock.company_id = p.company_id and product_id = p.id
     where ${sql.join(filters, sql` and `)}
     order by p.sort_name, p.id, warehouse_id limit ${limit}`.execute(db);
-  return rows;
-}
-
-export type MovementKey = [date: string, seq: number, warehouseId: string];
-
-/** What each document that is not voided did to a product in each warehouse, newest first. */
-export async function readMovements(
-  db: Db,
-  companyId: string,
-  productId: string,
-  limit: number,
-  last?: MovementKey,
-) {
-  const place = sql.raw(`(${turnIn('e')}, e.seq, e.warehouse_id)`);
-  const own = sql`stock_entries e where company_id = ${companyId} and product_id = ${productId}`;
-  const older =
-    last &&
-    sql`date <= ${last[0]} and ${place} < (
-      select ${sql.raw(turnIn('e'))}, seq, warehouse_id from ${own}
-      and (date, seq, warehouse_id) = (${sql.join(last)}) limit 1)`;
-  const {rows} = await sql<Required<StockMovement> & {seq: string}>`
-    select date, seq, warehouse_id, type, document_id, qty, value,
-      (select number from documents where company_id = ${companyId} and id = e.document_id)
-    from (
-      select date, seq, after_seq, waited_since, warehouse_id, type, document_id, sum(qty) as qty, sum(value) as value
-      from ${own} and ${older ?? sql`true`}
-      group by date, seq, after_seq, waited_since, warehouse_id, type, document_id
-      having sum(posting_sign) > 0
-      order by date desc, ${place} desc limit ${limit}
-    ) e
-    order by ${place} desc`.execute(db);
   return rows;
 }

@@ -1,28 +1,21 @@
 import {routes} from '@stockslip/core/api/routes';
-import {OPENING_DAY} from '@stockslip/core/books/entries';
 import * as field from '@stockslip/core/checks/fields';
-import {movementSeenBy, listedStock} from '@stockslip/core/records/stock';
+import {listedStock} from '@stockslip/core/records/stock';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {readCursor, toPage} from '../db/cursor';
-import {run} from '../db/transaction';
-import {products} from '../records/kinds';
 import {sortNameKey} from '../records/search';
-import {found} from '../records/store';
 import {readEarlierStock} from './earlier';
 import {serveOpeningStock} from './openingStock';
-import {readMovements, readStock} from './queries';
+import {readStock} from './queries';
+import {serveStockCard} from './stockCard';
 
 const stockKey = z.tuple([sortNameKey, field.id, field.id]);
-const movementKey = z.tuple([
-  z.iso.date().refine(day => day >= OPENING_DAY),
-  z.int(),
-  field.id,
-]);
 
 export function serveStock(context: Context) {
-  const {serve, db, pool} = context;
+  const {serve, db} = context;
   serveOpeningStock(context);
+  serveStockCard(context);
 
   serve(routes.listStock, async ({query, caller}) => {
     const {limit} = query;
@@ -43,19 +36,4 @@ export function serveStock(context: Context) {
   serve(routes.listEarlierStock, async ({query, caller}) => ({
     items: await readEarlierStock(db, caller.companyId, query),
   }));
-
-  serve(routes.listMovements, async ({params, query, caller}) => {
-    const {companyId, roles} = caller;
-    const last = readCursor(query.cursor, movementKey);
-    const {id} = found(
-      await run(pool, products.find, [companyId, [params.id]]),
-    );
-    const rows = await readMovements(db, companyId, id, query.limit + 1, last);
-    const {items, next} = toPage(rows, query.limit, row => [
-      row.date,
-      Number(row.seq),
-      row.warehouseId,
-    ]);
-    return {items: items.map(row => movementSeenBy(roles, row)), next};
-  });
 }

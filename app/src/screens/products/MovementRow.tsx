@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
-import type {StockMovement} from '@stockslip/core/records/stock';
+import type {StockMovement} from '@stockslip/core/losses/stockCard';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';

@@ -1,3 +1,4 @@
+import {lossWords} from '../../losses/words';
 import type {Figure, RowSubject} from '../columns';
 import type {ReportName} from '../definitions';
 
@@ -23,6 +24,9 @@ export const en = {
     'capital-occupancy': 'Capital occupancy',
     'top-purchases': 'Top ten purchases',
     'count-differences': 'Count differences',
+    'slow-stock': 'Slow stock',
+    'write-offs': 'Write-offs',
+    'write-off-detail': 'Write-off detail',
     'purchase-detail': 'Purchase detail',
     'profit-and-loss': 'Profit and loss',
     tax: '{{tax}} by rate',
@@ -42,6 +46,8 @@ export const en = {
     partner: 'Partner',
     warehouse: 'Warehouse',
     account: 'Account',
+    reason: lossWords.en.reason,
+    lastSold: 'Last sold',
     taxRate: 'Rate',
     category: 'Category',
   } satisfies Record<RowSubject, string>,
@@ -72,6 +78,14 @@ export const en = {
     corrections: 'Cost corrections',
     countDifference: 'Count differences',
     stockValue: 'Stock value',
+    notSelling: 'Unsold for 90 days',
+    neverSold: 'Never sold',
+    daysUnsold: 'Days unsold',
+    daysOfCover: 'Days of cover',
+    damaged: lossWords.en.reasons.damaged,
+    expired: lossWords.en.reasons.expired,
+    lost: lossWords.en.reasons.lost,
+    ownUse: lossWords.en.reasons.own_use,
     salesNet: 'Net sales',
     salesTax: 'Charged',
     purchasesNet: 'Net purchases',

@@ -1,3 +1,4 @@
+import {lossWords} from '../../losses/words';
 import type {ReportWords} from './en';
 
 export const es: ReportWords = {
@@ -21,6 +22,9 @@ export const es: ReportWords = {
     'capital-occupancy': 'Capital en inventario',
     'top-purchases': 'Los diez más comprados',
     'count-differences': 'Diferencias de recuento',
+    'slow-stock': 'Baja rotación',
+    'write-offs': 'Bajas de existencias',
+    'write-off-detail': 'Detalle de bajas',
     'purchase-detail': 'Detalle de compras',
     'profit-and-loss': 'Pérdidas y ganancias',
     tax: '{{tax}} por tipo',
@@ -40,6 +44,8 @@ export const es: ReportWords = {
     partner: 'Contacto',
     warehouse: 'Almacén',
     account: 'Cuenta',
+    reason: lossWords.es.reason,
+    lastSold: 'Última venta',
     taxRate: 'Tipo',
     category: 'Categoría',
   },
@@ -70,6 +76,14 @@ export const es: ReportWords = {
     corrections: 'Ajustes de coste',
     countDifference: 'Diferencias de recuento',
     stockValue: 'Valor del inventario',
+    notSelling: '90 días sin venderse',
+    neverSold: 'Nunca vendido',
+    daysUnsold: 'Días sin venta',
+    daysOfCover: 'Días de cobertura',
+    damaged: lossWords.es.reasons.damaged,
+    expired: lossWords.es.reasons.expired,
+    lost: lossWords.es.reasons.lost,
+    ownUse: lossWords.es.reasons.own_use,
     salesNet: 'Ventas netas',
     salesTax: 'Repercutido',
     purchasesNet: 'Compras netas',

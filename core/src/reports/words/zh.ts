@@ -1,3 +1,4 @@
+import {lossWords} from '../../losses/words';
 import type {ReportWords} from './en';
 
 export const zh: ReportWords = {
@@ -21,6 +22,9 @@ export const zh: ReportWords = {
     'capital-occupancy': '库存资金占用',
     'top-purchases': '采购前十',
     'count-differences': '盘点盈亏',
+    'slow-stock': '滞销库存',
+    'write-offs': '报损汇总',
+    'write-off-detail': '报损明细',
     'purchase-detail': '采购明细',
     'profit-and-loss': '利润表',
     tax: '{{tax}}汇总',
@@ -40,6 +44,8 @@ export const zh: ReportWords = {
     partner: '往来单位',
     warehouse: '仓库',
     account: '账户',
+    reason: lossWords.zh.reason,
+    lastSold: '最近销售',
     taxRate: '税率',
     category: '类别',
   },
@@ -70,6 +76,14 @@ export const zh: ReportWords = {
     corrections: '成本调整',
     countDifference: '盘点盈亏',
     stockValue: '库存金额',
+    notSelling: '90 天未售',
+    neverSold: '从未售出',
+    daysUnsold: '未售天数',
+    daysOfCover: '可售天数',
+    damaged: lossWords.zh.reasons.damaged,
+    expired: lossWords.zh.reasons.expired,
+    lost: lossWords.zh.reasons.lost,
+    ownUse: lossWords.zh.reasons.own_use,
     salesNet: '不含税销售额',
     salesTax: '销项税额',
     purchasesNet: '不含税采购额',

@@ -1,7 +1,8 @@
+import {COUNTING_TYPES} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
 import type {QueryOf} from '../query';
 import {debtEntries} from './debts';
-import {countEntries, profitByDay, stockValueAtEnd} from './goods';
+import {adjustments, profitByDay, stockValueAtEnd} from './goods';
 import {categoryLines} from './vouchers';
 
 export const dashboard: QueryOf = async (scope, db) => ({
@@ -17,7 +18,7 @@ export const dashboard: QueryOf = async (scope, db) => ({
       select date, sum(amount) as expenses from (${categoryLines(scope, 'expense')}) lines group by date
     ) spent using (date)
     full join (
-      select date, sum(value) as count_difference from ${countEntries(scope)} group by date
+      select date, sum(value) as count_difference from ${adjustments(scope, COUNTING_TYPES)} group by date
     ) counted using (date)`,
   totals: {stockValue: await stockValueAtEnd(scope, db)},
 });

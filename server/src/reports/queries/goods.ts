@@ -1,10 +1,11 @@
 import {
-  ADJUSTING_TYPES,
   BUYING_TYPES,
+  COUNTING_TYPES,
   SELLING_TYPES,
   typesBilling,
 } from '@stockslip/core/documents/groups';
 import {MOST_LINES} from '@stockslip/core/documents/input';
+import type {DocumentType} from '@stockslip/core/documents/types';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import {
@@ -34,7 +35,7 @@ const soldQty = sql`case kind when 'service' then ${serviceQty} else -qty end`;
 const boughtQty = sql`case kind when 'service' then ${serviceQty} else qty end`;
 
 /** Newest first, a document's lines still read downwards. Each leaves a place after it for its correction. */
-const linePlace = sql`2 * (seq * ${sql.lit(MOST_LINES)} - line_no)`;
+export const linePlace = sql`2 * (seq * ${sql.lit(MOST_LINES)} - line_no)`;
 
 /** The entries that make up gross profit. */
 const profitEntries = (scope: ReportScope) =>
@@ -102,13 +103,14 @@ export const purchaseDetail = (scope: ReportScope): ReportQuery => ({
     ) sums`,
 });
 
-export const countEntries = (scope: ReportScope) =>
-  sql`stock_entries where ${within(scope, byEntry)} and ${ofType(ADJUSTING_TYPES)}`;
+/** Stock gained or lost with nobody billed, on documents of these types. */
+export const adjustments = (scope: ReportScope, types: DocumentType[]) =>
+  sql`stock_entries where ${within(scope, byEntry)} and ${ofType(types)}`;
 
 export const countDifferences = (scope: ReportScope): ReportQuery => ({
   rows: sql`
     select date, document_id, product_id, warehouse_id, ${linePlace} as place, sum(qty) as qty, sum(value) as value
-    from ${countEntries(scope)}
+    from ${adjustments(scope, COUNTING_TYPES)}
     group by date, seq, line_no, document_id, product_id, warehouse_id
     having sum(qty) <> 0`,
 });

@@ -1,8 +1,9 @@
+import {ADJUSTING_TYPES} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
 import type {ReportQuery, ReportScope} from '../query';
 import {debtEntries} from './debts';
 import {cashCountEntries} from './funds';
-import {countEntries, profitByDay} from './goods';
+import {adjustments, profitByDay} from './goods';
 import {categoryLines} from './vouchers';
 
 const ofWhole = (column: string) => sql`(select ${sql.ref(column)} from whole)`;
@@ -14,7 +15,7 @@ const ofWhole = (column: string) => sql`(select ${sql.ref(column)} from whole)`;
 export const profitAndLoss = (scope: ReportScope): ReportQuery => ({
   whole: sql`
     select sales, gross_profit,
-      (select -round(coalesce(sum(value), 0), 2) from ${countEntries(scope)}) as stock_losses,
+      (select -round(coalesce(sum(value), 0), 2) from ${adjustments(scope, ADJUSTING_TYPES)}) as stock_losses,
       (select -coalesce(sum(amount), 0) from ${cashCountEntries(scope)}) as cash_short,
       (select coalesce(sum(waived), 0) from ${debtEntries(scope, 'receivable')})
         - (select coalesce(sum(waived), 0) from ${debtEntries(scope, 'payable')}) as rounded_off

@@ -25,7 +25,7 @@ const MOST_BESIDE_A_CHART = 4;
 /** In a lower window, a chart above the table would leave it only a few rows. */
 const HEIGHT_FOR_A_CHART = 900;
 
-const FACTS: readonly RowSubject[] = ['date', 'document'];
+const FACTS: readonly RowSubject[] = ['date', 'document', 'reason', 'lastSold'];
 
 function useColumns(report: ReportDefinition): Column<ReportRow>[] {
   'use memo';

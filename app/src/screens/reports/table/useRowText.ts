@@ -1,5 +1,11 @@
+import {MOST_DAYS_OF_COVER} from '@stockslip/core/losses/salesRate';
 import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
-import type {Figure, RowSubject} from '@stockslip/core/reports/columns';
+import {
+  isRecordSubject,
+  kindOf,
+  type Figure,
+  type RowSubject,
+} from '@stockslip/core/reports/columns';
 import type {ReportDefinition} from '@stockslip/core/reports/definitions';
 import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +24,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
   const periodText = usePeriodText();
   const tax = useTax();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
+  const onlyRecord = subjects.filter(isRecordSubject).length === 1;
 
   function describe(row: ReportRow, subject: RowSubject, dated: boolean) {
     const isTitle = subject === subjects[0];
@@ -42,9 +49,17 @@ export function useRowText({subjects, side}: ReportDefinition) {
       case 'product':
         return [
           row.productName,
-          subjects.length === 1 && row.productCode,
-          subjects.length === 1 && row.unit,
+          onlyRecord && row.productCode,
+          onlyRecord && row.unit,
         ];
+      case 'reason':
+        return row.reason && t(`losses.reasons.${row.reason}`);
+      case 'lastSold':
+        return row.lastSold
+          ? t('losses.soldOn', {
+              date: periodText({from: row.lastSold, to: row.lastSold}),
+            })
+          : t('reports.figures.neverSold');
       case 'partner':
         return row.partnerName ?? (side && !row.correction && nobody);
       case 'taxRate':
@@ -82,7 +97,9 @@ export function useRowText({subjects, side}: ReportDefinition) {
 
     figure(figures: ReportFigures, figure: Figure, money = format.amount) {
       const value = dec(figures[figure] ?? ZERO);
-      if (figure === 'qty') return format.qty(value);
+      if (figure === 'daysOfCover' && value.eq(String(MOST_DAYS_OF_COVER)))
+        return `${format.qty(value)}+`;
+      if (kindOf(figure) !== 'amount') return format.qty(value);
       return isCredit(figures, figure)
         ? t('reports.credit', {amount: money(value.neg())})
         : money(value);

@@ -3,6 +3,7 @@ import {serveActivity} from './activity/routes';
 import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
+import {serveBatches} from './batches/routes';
 import {serveBills} from './bills/routes';
 import {serveBooks} from './books/routes';
 import {HOUR, type Clock} from './clock';
@@ -46,6 +47,7 @@ const AREAS = [
   servePrices,
   servePhotos,
   serveStock,
+  serveBatches,
   serveSync,
   serveWarnings,
   serveBulkChanges,

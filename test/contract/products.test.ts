@@ -35,6 +35,7 @@ onBothServers((server, testOnPostgres) => {
       photoUrl: null,
       taxRateId: null,
       service: false,
+      dated: false,
       groupId: null,
       supplierId: null,
       shelf: null,

@@ -234,6 +234,14 @@ export function sampleCalls(
     call('listStock', ALL, {
       query: {productId: ids.product, warehouseId: ids.warehouse},
     }),
+    ...['listBatches', 'listExpiring'].map(route =>
+      call(route, ALL, {
+        query: {productId: ids.product, warehouseId: ids.warehouse},
+      }),
+    ),
+    ...['getRecall', 'exportRecall'].map(route =>
+      call(route, ALL, {query: {lot: 'L1', productId: ids.product}}),
+    ),
     call('listEarlierStock', ALL, {
       query: {warehouseId: ids.warehouse, date: '2025-01-01'},
     }),

@@ -29,6 +29,7 @@ export const milk: Product = {
   photoUrl: null,
   taxRateId: null,
   service: false,
+  dated: false,
   groupId: null,
   supplierId: null,
   shelf: null,

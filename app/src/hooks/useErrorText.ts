@@ -28,6 +28,7 @@ export function useErrorText() {
         case 'duplicate':
           return t('errors.codes.duplicate', {name: failure.name});
         case 'insufficient_stock':
+        case 'expired_stock':
         case 'book_changed':
         case 'changed_meanwhile':
         case 'over_return':

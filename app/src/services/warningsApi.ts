@@ -13,7 +13,7 @@ const warningsApi = api.injectEndpoints({
 
 export const {useListWarningsInfiniteQuery} = warningsApi;
 
-const NONE = {...NO_WARNINGS, cost_rise: 0, below_cost: 0};
+const NONE = {...NO_WARNINGS, cost_rise: 0, below_cost: 0, expiring: 0};
 
 /** How many warnings of each kind are open. All are 0 until the server has answered. */
 export function useWarningCounts() {

@@ -122,6 +122,11 @@ const MIGRATIONS = [
     // An older app was sent the orders and dropped them.
     `update progress set cursor = ''`,
   ],
+  [
+    `update products set record = json_insert(record, '$.dated', json('false'))`,
+    // An older app may have been sent dated products, and their batches with the stock.
+    `update progress set cursor = ''`,
+  ],
 ];
 
 export const RECORD_TABLES = [

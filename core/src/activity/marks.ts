@@ -1,3 +1,4 @@
+import {isExpired} from '../batches/batch';
 import type {RecordLookup} from '../books/references';
 import {dayIn} from '../dates/calendar';
 import type {UnnumberedDocument} from '../documents/document';
@@ -18,6 +19,7 @@ export const MARKS = [
   'other_rate',
   'waited_rate',
   'waited_price',
+  'waited_expired',
   'other_name',
   'bill_gone',
   'over_order',
@@ -85,6 +87,9 @@ export function documentMarks(
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
     waited_price: belowLimit,
+    waited_expired:
+      type === 'sale' &&
+      lines.some(one => one.batches?.some(batch => isExpired(batch, date))),
     bill_gone: lostNames,
     over_order: delivery?.overOrder,
     off_order: delivery?.offOrder,

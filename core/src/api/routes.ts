@@ -1,5 +1,6 @@
 import {activityRoutes} from './activity';
 import {authRoutes} from './auth';
+import {batchesRoutes} from './batches';
 import {billsRoutes} from './bills';
 import {cashRoutes} from './cash';
 import {bulkRoutes} from './bulk';
@@ -27,6 +28,7 @@ export const routes = {
   ...recordsRoutes,
   ...pricesRoutes,
   ...stockRoutes,
+  ...batchesRoutes,
   ...syncRoutes,
   ...usualsRoutes,
   ...warningsRoutes,

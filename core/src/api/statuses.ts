@@ -16,6 +16,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   duplicate: 409,
   last_owner: 409,
   insufficient_stock: 409,
+  expired_stock: 409,
   book_changed: 409,
   changed_meanwhile: 409,
   over_return: 409,

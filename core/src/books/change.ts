@@ -1,3 +1,4 @@
+import type {BatchChange} from '../batches/entries';
 import type {Company} from '../company/company';
 import type {Roles} from '../roles/roles';
 import type {
@@ -34,6 +35,8 @@ export interface BookChange extends StockChange {
   accountEntries: AccountEntry[];
   taxEntries: TaxEntry[];
   billEntries?: BillEntry[];
+  /** Only where a dated product moves. */
+  batches?: BatchChange;
   cardEntries: CardEntry[];
   cardPoints?: {cardId: string; points: number};
 }

@@ -72,6 +72,8 @@ function productLine(
     factor: fixed((product && factorOf(product, line)) ?? ONE, 'qty'),
   };
   const kind = documentTypes[input.type].line;
+  if (line.expiresOn)
+    Object.assign(goods, {expiresOn: line.expiresOn, lot: line.lot ?? null});
   if (kind === 'counted') return {...goods, countedQty: line.countedQty ?? '0'};
   const qty = line.qty ?? '0';
   if (kind === 'moved') return {...goods, qty};

@@ -1,3 +1,5 @@
+import type {BatchFacts} from '../batches/entries';
+import {missingDates, postBatches} from '../batches/posting';
 import {refuseProblems} from '../checks/refusal';
 import type {UnnumberedDocument} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
@@ -67,6 +69,8 @@ export interface PostingFacts extends WhoAndWhen, NamingFacts {
   sameReference?: SameReference;
   /** The document's products, with their entries that come after it. */
   stock: StockHistory;
+  /** Only if any of them is dated. */
+  batches?: BatchFacts;
 }
 
 /** Checks a post against the books, and turns it into a document and its entries. It stores nothing. */
@@ -130,6 +134,7 @@ export function planPost(
       facts.company,
       facts.formerSteps,
     ),
+    ...(facts.batches && missingDates(input, facts.batches)),
     ...wronglyNamed,
     ...shapeProblems(input, config.requiredFields, pricing),
   });
@@ -153,7 +158,11 @@ export function planPost(
     goods.stockEntries.filter(entry => entry.seq === turn.seq),
   );
   refuseChangedBook(input.lines, document.lines, describe);
-  if (!config.allowNegative) refuseShortage(goods.shortages, describe);
+  const shortages = config.allowNegative ? [] : goods.shortages;
+  const batches =
+    facts.batches &&
+    postBatches(document, {...goods, shortages}, facts.batches, facts);
+  refuseShortage(shortages, describe);
   refuseOverflow(goods.holdings, input.lines);
 
   const money = moneyChange(document, pricing, 1);
@@ -165,5 +174,5 @@ export function planPost(
     money.billEntries = billEntriesOf(document, debt, facts);
   }
 
-  return {document, change: Object.assign(goods, money), delivery};
+  return {document, change: Object.assign(goods, money, {batches}), delivery};
 }

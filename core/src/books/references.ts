@@ -31,7 +31,7 @@ export type ProductFacts = Required<
     | 'service'
     | 'active'
   >
-> & {packs: readonly Pick<Pack, 'unit' | 'factor'>[]};
+> & {packs: readonly Pick<Pack, 'unit' | 'factor'>[]; dated?: boolean};
 
 export interface RecordFacts {
   products: ProductFacts;

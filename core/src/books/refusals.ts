@@ -1,3 +1,5 @@
+import type {BatchName} from '../batches/batch';
+
 interface NamedProduct {
   productId: string;
   name: string;
@@ -17,6 +19,14 @@ export interface BookRefusals {
     warehouseId: string;
     available: string;
     countedOn?: string;
+    /** Set where it is this batch that is short, and `available` is then the batch's. */
+    batch?: BatchName;
+  }>;
+  /** `available` is what is still in date, and `expired` what the sale needs beyond that. */
+  expired_stock: AboutProducts<{
+    warehouseId: string;
+    available: string;
+    expired: string;
   }>;
   book_changed: AboutProducts<{bookQty: string}>;
   over_return: AboutProducts<{returnable: string; highestPrice: string}>;

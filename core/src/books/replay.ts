@@ -1,3 +1,4 @@
+import type {BatchName} from '../batches/batch';
 import type {Day} from '../dates/calendar';
 import {dec, fixed, ZERO, type Decimal} from '../numbers/decimal';
 import {
@@ -36,6 +37,8 @@ export interface Shortage extends Place {
   available: string;
   /** Set where it is short just before a count, which would hide that. */
   countedOn?: Day;
+  /** Set where it is one batch that is short. */
+  batch?: BatchName;
 }
 
 export type NewMovement = Movement & {net: string};

@@ -1,3 +1,4 @@
+import {batchText} from '../batches/batch';
 import {invalid, Refusal} from '../checks/refusal';
 import type {LineInput} from '../documents/input';
 import type {DocumentLine} from '../documents/lines';
@@ -41,7 +42,8 @@ export function refuseShortage(
   if (products.length === 0) return;
   const {list, details} = aboutProducts(
     products,
-    ({available}) => `${dec(available).toFixed()} available`,
+    ({available, batch}) =>
+      `${dec(available).toFixed()} available${batch ? ` in batch ${batchText(batch)}` : ''}`,
   );
   throw new Refusal('insufficient_stock', `Not enough stock: ${list}`, details);
 }

@@ -1,3 +1,4 @@
+import {planBatches, withBatchShortages} from '../batches/posting';
 import {Refusal} from '../checks/refusal';
 import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
@@ -37,8 +38,15 @@ export function planVoid(
   }
 
   const goods = replay(stock, {voidedId: document.id});
-  if (!config.allowNegative)
-    refuseShortage(goods.shortages, describeFrom(records.products));
+  const batches =
+    facts.batches && planBatches(facts.batches, stock, goods.stockEntries);
+  refuseShortage(
+    withBatchShortages(
+      config.allowNegative ? [] : goods.shortages,
+      batches?.shortages,
+    ),
+    describeFrom(records.products),
+  );
   const money = moneyChange(document, priceDocument(document), -1);
   checkedCards(money.cardEntries, records);
 
@@ -50,6 +58,11 @@ export function planVoid(
       voidedByName: staff.name,
       voidReason: reason,
     },
-    change: {...goods, ...money, billEntries: facts.billEntries?.map(reversed)},
+    change: {
+      ...goods,
+      ...money,
+      batches: batches?.change,
+      billEntries: facts.billEntries?.map(reversed),
+    },
   };
 }

@@ -23,6 +23,8 @@ export const company = z.object({
   priceLimit: detail,
   /** Whether the app offers orders. Writing the first one turns it on. */
   usesOrders: z.boolean().default(false),
+  /** How many days before a batch expires it is warned of. */
+  expiryDays: z.int().default(30),
   /** What the figure on a scale's label is. */
   scaleLabels: z.enum(SCALE_LABELS).default('none'),
   /** What the country calls the tax, such as VAT. */
@@ -101,6 +103,7 @@ export const companyChanges = z
     // Never 0, which would refuse a sale that is on its way at midnight.
     backdateDays: z.int().min(1).max(9999),
     priceLimit: field.discount.nullable(),
+    expiryDays: z.int().min(0).max(3650),
     usesOrders: z.boolean(),
     scaleLabels: z.enum(SCALE_LABELS),
     ...taxSettings.shape,

@@ -30,6 +30,9 @@ const line = z.object({
     .nullish(),
   /** On a sales return: its goods are written off as they come back. */
   damaged: z.boolean().nullish(),
+  /** The batch of a dated product that it brings, takes or counts. */
+  expiresOn: field.day.nullish(),
+  lot: field.optionalText(field.TEXT_LIMITS.code),
   countedQty: field.qty.nullish(),
   /** The stock that the counter was shown, in the product's own unit. */
   bookQty: field.signedQty.nullish(),

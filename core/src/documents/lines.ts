@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {batch} from '../batches/batch';
 
 const text = z.string();
 const maybe = text.nullable();
@@ -32,6 +33,11 @@ const blankLine = z.object({
   net: text,
   /** Its share of its rate's tax. */
   tax: text,
+  /** The batch that a goods line named. Both are absent if it named none. */
+  expiresOn: text.optional(),
+  lot: maybe.optional(),
+  /** Only for a dated product: the batches that it moved, or on a count their differences. */
+  batches: z.array(batch).optional(),
 });
 
 export const BLANK_LINE: z.output<typeof blankLine> = {

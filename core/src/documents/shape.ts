@@ -71,6 +71,7 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
   ] satisfies LineField[]);
   if (!row.category || refund) allowed.delete('categoryId');
   if (refund) allowed.delete('memberCardId');
+  if (row.stock) allowed.add('expiresOn').add('lot');
   if (sourceId) allowed.add('sourceLine');
   if (takesDamaged(type)) allowed.add('damaged');
 
@@ -86,6 +87,8 @@ function lineProblems({type, lines, refund, sourceId}: DocumentInput) {
     const taxable = row.line === 'priced' || Boolean(line.categoryId);
     if (namedRateId(line) && !taxable)
       problems[`lines.${index}.taxRateId`] = 'not_allowed';
+    if (line.lot && !line.expiresOn && row.stock)
+      problems[`lines.${index}.expiresOn`] = 'required';
     if (line.memberCardId && line.categoryId)
       problems[`lines.${index}.categoryId`] = 'not_allowed';
     for (const [field, value] of Object.entries(line)) {

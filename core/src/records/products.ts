@@ -36,6 +36,7 @@ export function productProblems(fields: NewProduct) {
     problems.maxStock = 'below_minimum';
   if (fields.service && minStock != null) problems.minStock = 'has_no_stock';
   if (fields.service && maxStock != null) problems.maxStock = 'has_no_stock';
+  if (fields.service && fields.dated) problems.dated = 'has_no_stock';
   if (!fields.packs?.length) return problems;
 
   const product = {...fields, packs: wholePacks(fields.packs)};
@@ -65,8 +66,8 @@ function productQueryForms(query: string) {
   return (key.includes(query.trim()) ? [query] : [query, key]).map(searchWords);
 }
 
-/** A product that becomes a service loses its stock limits. */
-export const NO_LIMITS = {minStock: null, maxStock: null};
+/** A product that becomes a service loses its stock limits and its dates. */
+export const NO_LIMITS = {minStock: null, maxStock: null, dated: false};
 
 export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
   {
@@ -86,6 +87,7 @@ export const productRules: RecordRules<WholeProduct, Product, ProductChanges> =
       packs: [],
       taxRateId: null,
       service: false,
+      dated: false,
       groupId: null,
       supplierId: null,
       shelf: null,

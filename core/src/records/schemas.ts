@@ -52,6 +52,8 @@ export const product = z.object({
   taxRateId: maybe,
   /** Something sold or bought that has no stock, such as delivery. */
   service: z.boolean(),
+  /** Its stock stands in batches, each with an expiry date. */
+  dated: z.boolean(),
   groupId: maybe,
   /** From whom it is usually bought. */
   supplierId: maybe,
@@ -89,6 +91,7 @@ export const newProduct = z.object({
     .optional(),
   taxRateId: field.id.nullish(),
   service: z.boolean().optional(),
+  dated: z.boolean().optional(),
   groupId: field.id.nullish(),
   supplierId: field.id.nullish(),
   shelf: field.optionalText(CODE),

@@ -12,6 +12,7 @@ export const WARNING_KINDS = [
   'overdue',
   'cost_rise',
   'below_cost',
+  'expiring',
 ] as const;
 export const warningKind = z.enum(WARNING_KINDS);
 
@@ -23,23 +24,27 @@ export const warning = z.object({
   createdAt: z.string(),
   /** The product's or partner's name. With the next three, it lets the app word the warning. */
   name: z.string(),
-  /** The quantity in stock, the amount overdue, the risen cost, or the price of the latest sale below cost. */
+  /** The quantity in stock or expiring, the amount overdue, the risen cost, or the price of the latest sale below cost. */
   figure: z.string(),
-  /** The minimum, the maximum, or the days that the longest overdue bill was given. For a margin, the cost before the rise, or that of the sale. */
+  /** The minimum, the maximum, or the days that the longest overdue bill was given. For expiry, the days ahead. For a margin, the cost before the rise, or that of the sale. */
   limit: z.string(),
   unit: z.string().nullable(),
+  /** Only for `expiring`: the soonest date, and for those who may see cost what the goods are worth. */
+  expiresOn: z.string().optional(),
+  value: z.string().optional(),
 });
 export type Warning = z.output<typeof warning>;
 
 export type WarningKind = Warning['kind'];
 
-/** The two about margins are left out while there are none. */
+/** Those about margins and expiry are left out while there are none. */
 export const warningCounts = z.object({
   low_stock: z.number(),
   over_stock: z.number(),
   overdue: z.number(),
   cost_rise: z.number().optional(),
   below_cost: z.number().optional(),
+  expiring: z.number().optional(),
 });
 export type WarningCounts = z.output<typeof warningCounts>;
 
@@ -100,7 +105,10 @@ export function warningMessage({
   figure,
   limit,
   unit,
-}: WarningCause & Pick<Warning, 'name' | 'unit'>) {
+  expiresOn,
+}: WarningCause & Pick<Warning, 'name' | 'unit' | 'expiresOn'>) {
+  if (kind === 'expiring')
+    return `${name}: ${dec(figure).toString()} ${unit} expired or expiring within ${limit} days, the first on ${expiresOn}`;
   if (kind === 'overdue')
     return `${name}: ${figure} is still owed after ${limit} days`;
   if (kind === 'cost_rise')

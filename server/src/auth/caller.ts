@@ -58,6 +58,7 @@ export const selectSession = (db: Db, id: Expression<string | null>) =>
             asText(ref('c.waiveLimit')).as('waiveLimit'),
             asText(ref('c.cashStep')).as('cashStep'),
             'c.backdateDays',
+            'c.expiryDays',
             asText(ref('c.priceLimit')).as('priceLimit'),
             'c.scaleLabels',
             'c.usesOrders',

@@ -1,5 +1,6 @@
 import {typesBilling} from '@stockslip/core/documents/groups';
 import {sql} from 'kysely';
+import {batchFigures} from '../batches/audit';
 import {billFigures} from '../bills/audit';
 import type {Db} from '../db/database';
 import {orderFigures} from '../orders/audit';
@@ -73,6 +74,7 @@ const figures: Figures = {
     partnerSum('payable', `type = 'opening'`),
   ],
   ...billFigures,
+  ...batchFigures,
   ...orderFigures,
   'account balance': [
     'select company_id, id, balance from accounts',

@@ -3,6 +3,7 @@ import type {AccountEntry, PartnerEntry} from '@stockslip/core/books/entries';
 import type {Side} from '@stockslip/core/documents/types';
 import {sum, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
 import {sql} from 'kysely';
+import {storeBatches} from '../batches/store';
 import {columns} from '../db/columns';
 import {prepare, type Params} from '../db/prepare';
 import {statement, type Transaction} from '../db/transaction';
@@ -144,6 +145,7 @@ export function storeChange(
     partners: JSON.stringify([...partners.values()]),
     partnerIds: [...partners.keys()],
   });
+  if (change.batches) storeBatches(tx, companyId, change.batches);
   if (change.taxEntries.length > 0)
     tx.send(storeTax, {companyId, entries: JSON.stringify(change.taxEntries)});
   if (change.cardEntries.length > 0)

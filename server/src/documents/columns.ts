@@ -83,6 +83,9 @@ export const lineColumns = columns<Omit<DocumentLine, 'cost' | 'bookQty'>>({
   sourceLine: 'integer',
   baseQty: 'numeric',
   countedQty: 'numeric',
+  expiresOn: 'date',
+  lot: 'text',
+  batches: 'jsonb',
   service: 'boolean',
   damaged: 'boolean',
   taxRateId: 'uuid',
@@ -114,6 +117,15 @@ export const fromRow = <Row extends DocumentSummary>(row: Row): Row => ({
   balanceBefore: row.balanceBefore ?? undefined,
   balanceAfter: row.balanceAfter ?? undefined,
 });
+
+/** A line with no batches has no such fields, where its row has nulls. */
+export const lineFromRow = ({
+  expiresOn,
+  lot,
+  batches,
+  ...line
+}: DocumentLine): DocumentLine =>
+  Object.assign(line, expiresOn && {expiresOn, lot}, batches && {batches});
 
 /** The percent of a stored line's rate, as text. It cannot have changed since. */
 export const percentOf = (line: string) => sql<string | null>`(

@@ -11,11 +11,12 @@ import {sql} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type pg from 'pg';
 import type {Caller} from '../auth/caller';
+import {withRecountedBatches} from '../batches/facts';
 import {stockEntryColumns} from '../books/columns';
 import {readCashCount} from '../cash/read';
 import {prepare, type Params} from '../db/prepare';
 import {transaction, type Transaction} from '../db/transaction';
-import {documentColumns, fromRow, lineColumns} from './columns';
+import {documentColumns, fromRow, lineColumns, lineFromRow} from './columns';
 
 export interface StoredDocument extends ReturnSource {
   turn: Turn;
@@ -82,7 +83,10 @@ export async function findDocument(
     turn: {date: row.date, seq, afterSeq, waitedSince: row.waitedSince},
     entries,
     returns,
-    document: {...summary, lines: withStockFigures(lines, entries)},
+    document: {
+      ...summary,
+      lines: withStockFigures(lines.map(lineFromRow), entries),
+    },
   };
 }
 
@@ -96,6 +100,8 @@ export async function readDocument(
   const {document, turn} = stored;
   if (countsCash(document.type))
     document.cashCount = await readCashCount(tx.db, companyId, document, turn);
+  if (document.type === 'count')
+    document.lines = await withRecountedBatches(tx, companyId, document);
   return stored;
 }
 

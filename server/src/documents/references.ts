@@ -72,6 +72,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
           'packs',
           'taxRateId',
           'service',
+          'dated',
           asText(ref('costPrice')).as('costPrice'),
         ]),
     ).as('products'),

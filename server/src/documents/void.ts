@@ -2,6 +2,7 @@ import {countEntry} from '@stockslip/core/books/cashCounts';
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
+import {readBatchesFor} from '../batches/facts';
 import {readOwnEntries, storeBillEntries} from '../bills/entries';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {lockAllBooks, lockBooks} from '../books/lock';
@@ -33,11 +34,13 @@ export async function voidDocument(
     seen.type,
     ids,
   );
+  const stock = await readStock(ids.productIds, turn.date, anchorOf(turn));
   const plan = planVoid(document, reason, {
     ...locked,
     config,
     records,
-    stock: await readStock(ids.productIds, turn.date, anchorOf(turn)),
+    stock,
+    batches: await readBatchesFor(tx, company.id, document, records, stock),
     returns,
     billEntries: await readOwnEntries(tx.db, company.id, document),
   });

@@ -18,6 +18,7 @@ import {productGroupRules} from '@stockslip/core/records/productGroups';
 import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import type {Partner} from '@stockslip/core/records/schemas';
+import {followDating} from '../batches/dating';
 import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
@@ -80,6 +81,7 @@ export const products = recordTable({
     packs: 'jsonb',
     taxRateId: 'uuid',
     service: 'boolean',
+    dated: 'boolean',
     groupId: 'uuid',
     supplierId: 'uuid',
     shelf: 'text',
@@ -91,6 +93,7 @@ export const products = recordTable({
     await requireActiveRates(edit, revisions);
     await checkGroupsAndSuppliers(edit, revisions);
     await checkServiceChanges(edit, revisions);
+    await followDating(edit, revisions);
     await noteListPriceChanges(edit, revisions);
     await placeChangedPrices(edit, revisions);
     await followUnitChanges(edit, revisions);

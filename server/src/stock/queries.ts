@@ -1,6 +1,7 @@
 import {productRules} from '@stockslip/core/records/products';
 import type {HeldStock} from '@stockslip/core/records/stock';
 import {sql} from 'kysely';
+import {BATCHES_OF_STOCK} from '../batches/list';
 import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
 import {matches} from '../records/search';
@@ -8,6 +9,7 @@ import {matches} from '../records/search';
 /** The columns of `stock` that make a `HeldStock`. The cost price stands in for an average only where nothing is held, so only there is it looked up. */
 export const heldColumns = sql.raw(`
   product_id, warehouse_id, qty, reserved, incoming, value, idle_cost, ${isoTime('updated_at')} as updated_at,
+  case when qty > 0 then ${BATCHES_OF_STOCK} end as batches,
   case when qty = 0
     then (select cost_price from products where company_id = stock.company_id and id = product_id)
     else 0

@@ -9,6 +9,7 @@ import {
 } from '@stockslip/core/warnings/warnings';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
+import {touchedExpiries} from '../batches/warnings';
 import {lateBillsOf} from '../bills/open';
 import {readInBatches} from '../db/batches';
 import type {Db} from '../db/database';
@@ -163,6 +164,18 @@ export async function refreshWarnings(
     products.flatMap(({id, price, cost}) =>
       price && cost
         ? {kind: 'below_cost', refId: id, figure: price, limit: cost}
+        : [],
+    ),
+  );
+  await examine(['expiring'], touchedExpiries(caller, day), products =>
+    products.flatMap(({id, qty}) =>
+      qty
+        ? {
+            kind: 'expiring',
+            refId: id,
+            figure: qty,
+            limit: String(company.expiryDays),
+          }
         : [],
     ),
   );

@@ -5,6 +5,7 @@ import {
   warningMessage,
 } from '@stockslip/core/warnings/warnings';
 import type {Caller} from '../auth/caller';
+import {withExpiryFigures} from '../batches/warnings';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {serveMargins} from '../margins/routes';
@@ -35,8 +36,9 @@ export function serveWarnings(context: Context) {
       countWarnings(db, companyId, visible),
       query.totals ? addUpWarnings(db, wanted) : undefined,
     ]);
+    const listed = await withExpiryFigures(db, caller, clock(), items);
     return {
-      items: items.map(warning => ({
+      items: listed.map(warning => ({
         ...warning,
         message: warningMessage(warning),
       })),

@@ -52,6 +52,8 @@ export const errors = {
     code_not_sent:
       'The server could not send the code. Check the address and try again. If it keeps failing, tell whoever runs the server.',
     insufficient_stock: 'Not enough stock of {{names}}.',
+    expired_stock:
+      'The stock of {{names}} that is still in date does not cover this.',
     book_changed: 'Stock has moved since you counted {{names}}.',
     over_return:
       'This gives back more than was bought, or at a higher price: {{names}}.',

@@ -2,6 +2,7 @@ export const warnings = {
   kinds: {
     low_stock: 'Low stock',
     over_stock: 'Overstock',
+    expiring: 'Expiring',
     cost_rise: 'Cost rose',
     below_cost: 'Sold below cost',
     overdue: 'Overdue',

@@ -55,6 +55,7 @@ export const errors: Translation<typeof source> = {
     code_not_sent:
       'El servidor no pudo enviar el código. Revisa la dirección y vuelve a intentarlo. Si sigue fallando, avisa a quien lo administra.',
     insufficient_stock: 'No hay existencias suficientes de {{names}}.',
+    expired_stock: 'Las existencias sin caducar de {{names}} no alcanzan.',
     book_changed: 'Las existencias cambiaron desde que contaste {{names}}.',
     over_return:
       'Se devuelve más de lo comprado, o a un precio mayor: {{names}}.',

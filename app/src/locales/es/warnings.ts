@@ -5,6 +5,7 @@ export const warnings: Translation<typeof source> = {
   kinds: {
     low_stock: 'Pocas existencias',
     over_stock: 'Exceso',
+    expiring: 'Por caducar',
     cost_rise: 'Subió el coste',
     below_cost: 'Vendido bajo coste',
     overdue: 'Vencido',

@@ -46,6 +46,7 @@ export const errors: Translation<typeof source> = {
     code_not_sent:
       '服务器未能发出验证码。请检查地址后重试；如仍失败，请联系服务器管理员。',
     insufficient_stock: '库存不足：{{names}}。',
+    expired_stock: '未过期的库存不足：{{names}}。',
     book_changed: '盘点后库存有变动：{{names}}。',
     over_return: '退货数量或价格超过了购买时的：{{names}}。',
     over_delivery:

@@ -5,6 +5,7 @@ export const warnings: Translation<typeof source> = {
   kinds: {
     low_stock: '库存不足',
     over_stock: '库存超储',
+    expiring: '临期',
     cost_rise: '成本上涨',
     below_cost: '低于成本销售',
     overdue: '应收逾期',

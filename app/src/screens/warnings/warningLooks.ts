@@ -9,6 +9,7 @@ export const warningLooks: Record<WarningKind, {icon: IconName; tone: Tone}> = {
   low_stock: {icon: 'trending-down', tone: 'caution'},
   over_stock: {icon: 'trending-up', tone: 'accent'},
   overdue: {icon: 'time-outline', tone: 'bad'},
+  expiring: {icon: 'hourglass-outline', tone: 'caution'},
   cost_rise: {icon: 'pricetags-outline', tone: 'caution'},
   below_cost: {icon: 'alert-circle-outline', tone: 'bad'},
 };
@@ -31,7 +32,7 @@ export function useLimitText() {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  return ({kind, limit}: Warning) => {
+  return ({kind, limit, expiresOn}: Warning) => {
     switch (kind) {
       case 'overdue':
         return t('partners.termsOf', {count: Number(limit)});
@@ -39,6 +40,8 @@ export function useLimitText() {
         return t('warnings.minimum', {limit: format.qty(limit)});
       case 'over_stock':
         return t('warnings.maximum', {limit: format.qty(limit)});
+      case 'expiring':
+        return expiresOn ? format.date(expiresOn) : '';
       case 'cost_rise':
         return t('margins.wasCost', {cost: format.price(limit)});
       case 'below_cost':

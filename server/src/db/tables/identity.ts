@@ -12,6 +12,7 @@ export interface IdentityTables {
     waiveLimit: Generated<string>;
     scaleLabels: Generated<ScaleLabels>;
     backdateDays: Generated<number>;
+    expiryDays: Generated<number>;
     priceLimit: string | null;
     usesOrders: Generated<boolean>;
     taxName: string | null;

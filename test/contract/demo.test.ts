@@ -82,10 +82,11 @@ onBothServers((server, testOnPostgres) => {
       '3119.00',
       '44430.51',
     ]);
-    expect((await owner.listWarnings()).counts).toMatchObject({
+    expect((await owner.listWarnings()).counts).toEqual({
       low_stock: 18,
       over_stock: 0,
       overdue: 0,
+      below_cost: 10,
     });
     const {rows} = await owner.getReport({
       params: {name: 'top-sales'},

@@ -3,8 +3,8 @@ import {allPages} from '../../dev/demo/client';
 import {openShop} from '../support/shop';
 import {onBothServers, TODAY} from './servers';
 
-// Only the real server keeps last prices, and they have tests of their own.
-const sizes = ({lastPrices, ...page}) =>
+// Only the real server keeps last prices and price lists, and they have tests of their own.
+const sizes = ({lastPrices, priceLists, ...page}) =>
   Object.fromEntries(
     Object.entries(page)
       .filter(([, rows]) => Array.isArray(rows) && rows.length > 0)

@@ -78,7 +78,8 @@ test.each([
   ['documents', 'reference', 'reference', 'b-7 C-1    '],
   ['cards', 'cardNo', 'cardNo', '9 10 11'],
   ['cards', 'balance', 'holder', 'Cy Bo Ada'],
-  ['warnings', 'name', 'name', 'Anise éclair Zest'],
+  // Tea was sold below its cost.
+  ['warnings', 'name', 'name', 'Anise éclair Tea Zest'],
 ])('%s are put in order by %s', async (list, sort, field, expected) => {
   expect((await paged(list, {sort}, field)).join(' ')).toBe(expected);
 });

@@ -13,6 +13,7 @@ test('each screen’s address leads back to that screen', () => {
     Report: {name: 'dashboard'},
     Import: {kind: 'cards'},
     BulkChange: {kind: 'prices'},
+    SpecialPrices: {kind: 'customer', id},
     History: {id, name: 'Tea'},
   };
   for (const name of Object.keys(directory).filter(

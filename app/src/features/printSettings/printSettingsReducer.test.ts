@@ -24,6 +24,9 @@ const stored = {
   charset: 'gb18030',
   cut: true,
   printed: ['5f0c1f0e-8a54-4c0b-9d53-0d6d3c1f7a21'],
+  labelPrice: 'retail',
+  labelSheet: null,
+  labelsOnSheets: false,
 };
 
 async function launch(disk, getItem = async key => disk[key] ?? null) {

@@ -1,6 +1,7 @@
 import {getPathFromState, getStateFromPath} from '@react-navigation/native';
 import {day, id} from '@stockslip/core/checks/fields';
 import {FIELDS} from '@stockslip/core/imports/fields';
+import {movementFilters} from '@stockslip/core/losses/stockCard';
 import {SIDE_OF} from '@stockslip/core/records/partners';
 import {PARTNER_KINDS} from '@stockslip/core/records/schemas';
 import {REPORT_NAMES} from '@stockslip/core/reports/definitions';
@@ -46,6 +47,7 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   Inspection: {draftId: id},
   HandOver: {draftId: id},
   ProductDetail: {id},
+  Movements: {id, ...movementFilters.shape},
   ProductForm: {
     id: id.optional(),
     barcode: z.string().optional(),

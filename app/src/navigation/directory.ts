@@ -82,6 +82,7 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
 
   Products: place('Products', 'products'),
   ProductDetail: {path: 'products/:id', place: 'Products'},
+  Movements: {path: 'products/:id/stock-card', place: 'Products'},
   Labels: {
     path: 'products/labels',
     place: 'Products',

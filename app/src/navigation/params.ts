@@ -1,6 +1,7 @@
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
 import type {ImportKind} from '@stockslip/core/imports/fields';
+import type {MovementFilters} from '@stockslip/core/losses/stockCard';
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import type {Slip} from '@stockslip/core/slips/blocks';
 import type {ReportView, Views} from './views';
@@ -73,6 +74,7 @@ export type ScreenParams = {
 
   Products: Views['Products'] | undefined;
   ProductDetail: {id: string};
+  Movements: {id: string} & MovementFilters;
   ProductForm: {id?: string; barcode?: string; kind?: 'service'} | undefined;
 
   Reports: undefined;

@@ -40,6 +40,7 @@ import {SpecialPricesScreen} from '../screens/priceLists/SpecialPricesScreen';
 import {LabelsScreen} from '../screens/print/labels/LabelsScreen';
 import {PrinterSettingsScreen} from '../screens/print/PrinterSettingsScreen';
 import {PrintPreviewScreen} from '../screens/print/PrintPreviewScreen';
+import {MovementsScreen} from '../screens/products/MovementsScreen';
 import {ProductDetailScreen} from '../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../screens/products/ProductFormScreen';
 import {ProductsScreen} from '../screens/products/ProductsScreen';
@@ -101,6 +102,7 @@ export const screens: {
   PrinterSettings: PrinterSettingsScreen,
   Products: ProductsScreen,
   ProductDetail: ProductDetailScreen,
+  Movements: MovementsScreen,
   ProductForm: ProductFormScreen,
   Reports: ReportsScreen,
   CloseDay: CloseDayScreen,

@@ -4,7 +4,6 @@ import {lossWords} from './words';
 
 export const stockCardFileName = (
   {code}: {code: string},
-  language: Language,
-  format: SheetFormat,
+  {language, format}: {language: Language; format: SheetFormat},
 ) =>
   `${lossWords[language].stockCard} ${code.replace(NOT_IN_NAMES, ' ')}.${format}`;

@@ -46,3 +46,12 @@ export const lossWords: Record<Language, typeof en> = {
     balance: '结存',
   },
 };
+
+/** The label and the value of a write-off's reason, as paper states it. */
+export function reasonFact(
+  {reason}: {reason?: WriteOffReason | null},
+  language: Language,
+) {
+  const words = lossWords[language];
+  return [words.reason, reason && words.reasons[reason]] as const;
+}

@@ -1,6 +1,7 @@
 import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
 import {documentTypes, sideOf} from '../documents/types';
+import {reasonFact} from '../losses/words';
 import {dec, ZERO} from '../numbers/decimal';
 import {orderWords} from '../orders/words';
 import type {TotalRow} from '../slips/content';
@@ -50,6 +51,7 @@ function factsOf(
       ? labelled(slip.from, warehouseName ?? accountName)
       : labelled(slip.warehouse, !forCustomer && warehouseName),
     labelled(slip.to, destination),
+    labelled(...reasonFact(document, language)),
     labelled(slip.staff, !forCustomer && document.salespersonName),
   );
 }

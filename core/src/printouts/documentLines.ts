@@ -6,6 +6,7 @@ import {
   type DocumentLine,
 } from '../documents/lines';
 import {documentTypes} from '../documents/types';
+import {lossWords} from '../losses/words';
 import {isZero} from '../numbers/decimal';
 import {differenceText, priceText, unitText} from '../slips/lineBlocks';
 import {lineName} from '../slips/paymentRows';
@@ -21,8 +22,15 @@ const column = (
   cell: (line: DocumentLine) => TableCell | false | null | undefined,
 ) => ({kind, heading, cell});
 
-function item({name, code, spec}: DocumentLine): TableCell {
-  const under = present(code, spec).join(' · ');
+function item(
+  {name, code, spec, damaged}: DocumentLine,
+  {language}: PrintoutWording,
+): TableCell {
+  const under = present(
+    code,
+    spec,
+    damaged && lossWords[language].reasons.damaged,
+  ).join(' · ');
   return under ? {text: name, under} : name;
 }
 
@@ -82,7 +90,7 @@ export function documentLines(
   const columns = present(
     [
       column('main', words.item, line =>
-        item({...line, name: lineName(line, {type, cards}, slip)}),
+        item({...line, name: lineName(line, {type, cards}, slip)}, wording),
       ),
     ],
     stock && goods,

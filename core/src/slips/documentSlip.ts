@@ -1,6 +1,7 @@
 import {cashWords} from '../cash/words';
 import {byProduct} from '../documents/byProduct';
 import {documentTypes} from '../documents/types';
+import {reasonFact} from '../losses/words';
 import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
 import {cashCountBlocks} from './cashCountBlocks';
 import type {SlipContent, TotalRow, Wording} from './content';
@@ -129,6 +130,7 @@ export function documentSlip(
     blocks: blocksOf(
       stamps(content, labels, reprint),
       heading(content, labels),
+      fact(...reasonFact(content, wording.language)),
       rule,
       lines.length > 0 && [...lines, rule],
       totals(content, wording),

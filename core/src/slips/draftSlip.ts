@@ -38,6 +38,7 @@ function draftContent(
     memberCardNo: draft.memberCard?.cardNo,
     sourceNumber: draft.source?.number,
     refund: draft.refund,
+    reason: draft.reason,
     settles: namedBillsOf(draft),
     reference: draft.reference.trim(),
     note: draft.note.trim(),

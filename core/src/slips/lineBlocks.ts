@@ -1,5 +1,6 @@
 import {byProduct} from '../documents/byProduct';
 import {documentTypes, type LineKind} from '../documents/types';
+import {lossWords} from '../losses/words';
 import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
 import {blocksOf, row, type Block} from './blocks';
 import type {SlipContent, SlipLine, Wording} from './content';
@@ -53,6 +54,9 @@ const priced: Writer = (lines, wording, percentOf) =>
     const detail = `${quantityText(line, wording)} x ${priceText(line, wording)}${discount}`;
     return [
       nameRow(line, percentOf(line)),
+      ...(line.damaged
+        ? [row(lossWords[wording.language].reasons.damaged, '', {indent: true})]
+        : []),
       row(detail, format.amount(line.amount), {indent: true}),
     ];
   });

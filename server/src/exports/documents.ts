@@ -1,3 +1,4 @@
+import {lossWords} from '@stockslip/core/losses/words';
 import {cardNoOf, type PostedPayment} from '@stockslip/core/payments/payments';
 import type {Period} from '@stockslip/core/reports/periods';
 import {slipLabels} from '@stockslip/core/slips/labels';
@@ -17,6 +18,7 @@ export function documentsSheet(
   taxName: string | null,
 ) {
   const {fields, headings} = words;
+  const {reason, reasons} = lossWords[language];
   const query = db
     .selectFrom('documents as d')
     .innerJoin('documentLines as l', inCompany('l.documentId', 'd.id'))
@@ -28,6 +30,7 @@ export function documentsSheet(
       'd.type',
       'd.status',
       'd.refund',
+      'd.reason',
       'd.partnerName',
       'd.warehouseName',
       'd.toWarehouseName',
@@ -59,6 +62,7 @@ export function documentsSheet(
       'l.priceFactor',
       'l.discount',
       'l.amount',
+      'l.damaged',
       'l.net',
       'l.tax',
       'r.name as rateName',
@@ -129,5 +133,11 @@ export function documentsSheet(
     [headings.priceFactor, 'qty', row => row.priceFactor],
     [headings.reference, 'text', row => row.reference],
     ...taxColumns,
+    [
+      reason,
+      'text',
+      row =>
+        row.damaged ? reasons.damaged : row.reason && reasons[row.reason],
+    ],
   ]);
 }

@@ -53,7 +53,7 @@ export function serveStockCard({serve, db, pool}: Context) {
 
   serve(routes.exportMovements, async ({params, query, caller, reply}) => {
     const {product, scope} = await findCard(caller.companyId, params.id, query);
-    const fileName = stockCardFileName(product, query.language, query.format);
+    const fileName = stockCardFileName(product, query);
     return sheetDownload(pool, reply, {fileName, ...query}, snapshot =>
       stockCardSheet(snapshot, scope, product, caller, query.language),
     );

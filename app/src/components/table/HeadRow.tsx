@@ -14,7 +14,8 @@ export interface SortProps<Sort extends string> {
   /** By the keys of their columns. */
   sorts: Sorts<Sort>;
   sorting: Sorting<Sort>;
-  onSort: (sorting: Sorting<Sort>) => void;
+  /** Left out where the rows have only one order. */
+  onSort?: (sorting: Sorting<Sort>) => void;
 }
 
 interface Props<Row, Sort extends string> extends SortProps<Sort> {
@@ -60,7 +61,7 @@ export function HeadRow<Row, Sort extends string>({
         aria-sort={order && SPOKEN[order]}
         style={boxOf(column)}
       >
-        {firstOrder ? (
+        {firstOrder && onSort ? (
           <Tap
             className={box}
             onPress={() => onSort(pressed(sorting, sort, firstOrder))}

@@ -6,12 +6,9 @@ export const losses = {
   chooseReason: 'Choose why these goods are written off.',
   soldOn: 'Sold {{date}}',
   card: {
-    open: 'Whole stock card',
-    latest: 'Latest first',
     allDates: 'All dates',
-    allWarehouses: 'All warehouses',
     heldNow: 'In stock now',
-    heldOn: 'In stock at the end of {{date}}',
+    unitsNow: '{{unit}} now',
     left: 'Balance {{qty}}',
     from: 'From {{name}}',
     to: 'To {{name}}',
@@ -20,7 +17,6 @@ export const losses = {
   },
   damaged: {
     chip: 'Mark damaged',
-    marked: 'Damaged: {{lines}} of {{all}}',
     title: 'Damaged goods',
     about:
       'The customer is credited as usual. Damaged goods are written off, and do not go back into stock.',

@@ -8,12 +8,9 @@ export const losses: Translation<typeof source> = {
   chooseReason: 'Elige por qué se da de baja esta mercancía.',
   soldOn: 'Vendido el {{date}}',
   card: {
-    open: 'Ficha completa',
-    latest: 'Lo más reciente primero',
     allDates: 'Todas las fechas',
-    allWarehouses: 'Todos los almacenes',
     heldNow: 'Existencias actuales',
-    heldOn: 'Existencias al cierre del {{date}}',
+    unitsNow: '{{unit}} ahora',
     left: 'Saldo {{qty}}',
     from: 'Desde {{name}}',
     to: 'A {{name}}',
@@ -22,7 +19,6 @@ export const losses: Translation<typeof source> = {
   },
   damaged: {
     chip: 'Marcar dañado',
-    marked: 'Dañado: {{lines}} de {{all}}',
     title: 'Mercancía dañada',
     about:
       'Al cliente se le abona como siempre. Lo dañado se da de baja y no vuelve a las existencias.',

@@ -8,12 +8,9 @@ export const losses: Translation<typeof source> = {
   chooseReason: '请选择报损原因。',
   soldOn: '{{date}}售出',
   card: {
-    open: '完整明细账',
-    latest: '最新的在前',
     allDates: '全部日期',
-    allWarehouses: '全部仓库',
     heldNow: '当前库存',
-    heldOn: '{{date}}日终库存',
+    unitsNow: '当前（{{unit}}）',
     left: '结存 {{qty}}',
     from: '来自{{name}}',
     to: '调往{{name}}',
@@ -22,7 +19,6 @@ export const losses: Translation<typeof source> = {
   },
   damaged: {
     chip: '标记破损',
-    marked: '破损：{{lines}}/{{all}} 行',
     title: '破损商品',
     about: '照常给客户退款或冲账。破损商品直接报损，不再入库。',
     all: '全部破损',

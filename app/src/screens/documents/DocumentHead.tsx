@@ -86,6 +86,12 @@ export function DocumentHead({document}: {document: PostedDocument}) {
           {reference ? (
             <DetailRow label={t('editor.fields.reference')} value={reference} />
           ) : null}
+          {document.reason && (
+            <DetailRow
+              label={t('losses.reason')}
+              value={t(`losses.reasons.${document.reason}`)}
+            />
+          )}
           {taxRowsOf(document, wording).map(figure)}
           {document.cashCount ? (
             <>

@@ -54,6 +54,7 @@ export function LineRow({
           subtitle: joinNotes(
             `${quantity} × ${priceText(line, wording)}${off}`,
             taxNote,
+            line.damaged && t('losses.damaged.note'),
           ),
           value: format.amount(amount),
         };

@@ -2,6 +2,7 @@ import {
   countsCash,
   DOCUMENT_TYPES,
   documentTypes,
+  writesOff,
   type DocumentType,
 } from '@stockslip/core/documents/types';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +10,7 @@ import {View} from 'react-native';
 import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
 import {useTextRoom} from '../../components/basics/useTextRoom';
+import type {Action} from '../../components/buttons/action';
 import {Card} from '../../components/cards/Card';
 import {Section} from '../../components/cards/Section';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
@@ -17,16 +19,26 @@ import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {AccountantLinks} from './AccountantLinks';
 
-/** A tile for each document that the user may post. */
+/** A tile for each document that the user may post. A write-off, which is rarer, has a link above them. */
 export function DocumentTiles() {
   const {t} = useTranslation();
+  const {start} = useStartDocument();
   const types = DOCUMENT_TYPES.filter(usePermissions().canPost);
+  const writeOff = types.find(writesOff);
   if (types.length === 0) return <AccountantLinks />;
   return (
     <>
       <TileGroup
         title={t('home.goods')}
-        types={types.filter(type => documentTypes[type].stock)}
+        types={types.filter(
+          type => documentTypes[type].stock && !writesOff(type),
+        )}
+        action={
+          writeOff && {
+            label: t('losses.writeOff'),
+            onPress: () => start({type: writeOff}),
+          }
+        }
       />
       <TileGroup
         title={t('home.money')}
@@ -36,7 +48,13 @@ export function DocumentTiles() {
   );
 }
 
-function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
+interface GroupProps {
+  title: string;
+  types: DocumentType[];
+  action?: Action;
+}
+
+function TileGroup({title, types, action}: GroupProps) {
   const {t} = useTranslation();
   const {start} = useStartDocument();
   const {navigate} = useAppNavigation();
@@ -44,7 +62,7 @@ function TileGroup({title, types}: {title: string; types: DocumentType[]}) {
   if (types.length === 0) return null;
 
   return (
-    <Section title={title}>
+    <Section title={title} action={action}>
       <View className="-m-1 flex-row flex-wrap">
         {types.map(type => (
           <View

@@ -1,46 +1,44 @@
-import {useNavigation} from '@react-navigation/native';
-import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import type {StockMovement} from '@stockslip/core/losses/stockCard';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/lists/ListRow';
-import {useFormat} from '../../hooks/useFormat';
+import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {joinNotes} from '../../parts/records/joinNotes';
-import {usePeriodText} from '../../parts/reports/usePeriodText';
-import {useWarehouses} from '../../sync/useLists';
+import {useMovementText} from './useMovementText';
 
 interface Props {
   movement: StockMovement;
+  /** Every row of its list is of one warehouse. */
+  inOneWarehouse?: boolean;
   /** What a tap on opening stock does, which has no document to show. */
   onOpening?: () => void;
 }
 
-export function MovementRow({movement, onOpening}: Props) {
+export function MovementRow({movement, inOneWarehouse, onOpening}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
-  const periodText = usePeriodText();
-  const warehouses = useWarehouses();
-  const {type, documentId, number, date, warehouseId, qty} = movement;
-  const incoming = dec(qty).gt(ZERO);
-  const warehouse = warehouses.find(({id}) => id === warehouseId);
-  const what = t(
-    type === 'opening'
-      ? 'products.openingStock'
-      : `common.documentTiles.${type}`,
-  );
+  const navigation = useAppNavigation();
+  const text = useMovementText();
+  const {type, documentId, number, staffName} = movement;
+  const facts = [
+    joinNotes(text.date(movement), number),
+    joinNotes(
+      text.severalWarehouses && !inOneWarehouse && text.warehouse(movement),
+      staffName,
+    ),
+  ];
 
   return (
     <ListRow
       icon={type === 'opening' ? 'flag-outline' : documentLooks[type].icon}
-      title={joinNotes(what, warehouses.length > 1 && warehouse?.name)}
-      subtitle={number}
-      value={(incoming ? '+' : '') + format.qty(qty)}
-      valueTone={incoming ? 'good' : 'ink'}
-      valueNote={date ? periodText({from: date, to: date}) : undefined}
+      iconTone={type === 'opening' ? undefined : documentLooks[type].tone}
+      title={joinNotes(text.what(movement), text.party(movement))}
+      subtitle={facts.filter(Boolean).join('\n')}
+      value={text.qty(movement)}
+      valueTone={text.tone(movement)}
+      valueNote={t('losses.card.left', {qty: text.balance(movement)})}
       onPress={
         documentId
-          ? () => navigation.navigate('DocumentDetail', {id: documentId})
+          ? () => navigation.push('DocumentDetail', {id: documentId})
           : type === 'opening'
             ? onOpening
             : undefined

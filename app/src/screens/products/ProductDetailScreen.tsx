@@ -14,6 +14,7 @@ import {SpecialPricesCard} from '../../parts/priceLists/SpecialPricesCard';
 import {useLabelsAction} from '../../parts/products/useLabelsAction';
 import {CopyAge} from '../../parts/records/CopyAge';
 import {RecordScreen} from '../../parts/records/RecordScreen';
+import {useWriteOff} from '../../parts/stock/useWriteOff';
 import {useListMovementsInfiniteQuery} from '../../services/productsApi';
 import type {StockedProduct} from '../../sync/stockLevels';
 import {useProduct} from '../../sync/useRecords';
@@ -23,6 +24,9 @@ import {OpeningStockSheet} from './OpeningStockSheet';
 import {ProductSummary} from './ProductSummary';
 import {useProductActions} from './useProductActions';
 
+/** The rest are on its stock card. */
+const LATEST_MOVEMENTS = 5;
+
 function ProductDetail({product}: {product: StockedProduct}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -31,9 +35,10 @@ function ProductDetail({product}: {product: StockedProduct}) {
   const pull = usePull();
   const actionsFor = useProductActions();
   const labelsOf = useLabelsAction();
+  const writeOff = useWriteOff(product);
   const movements = usePages(
     useListMovementsInfiniteQuery(
-      {params: {id: product.id}, query: {}},
+      {params: {id: product.id}, query: {limit: LATEST_MOVEMENTS}},
       {skip: product.service},
     ),
   );
@@ -61,6 +66,7 @@ function ProductDetail({product}: {product: StockedProduct}) {
     });
   }
   menu.unshift(...labelsOf({products: [{productId: product.id}]}));
+  if (writeOff) menu.unshift(writeOff);
 
   const summary = (
     <>
@@ -85,11 +91,19 @@ function ProductDetail({product}: {product: StockedProduct}) {
       ) : (
         <PagedList
           {...movements}
+          onEndReached={undefined}
           onRefresh={() => Promise.all([pull(), movements.onRefresh()])}
           header={
             <>
               {summary}
-              <Section title={t('products.movements')} />
+              <Section
+                title={t('products.movements')}
+                action={{
+                  label: t('losses.stockCard'),
+                  onPress: () =>
+                    navigation.navigate('Movements', {id: product.id}),
+                }}
+              />
             </>
           }
           keyOf={(_, index) => String(index)}

@@ -18,6 +18,7 @@ import {StockUpdated} from '../../parts/stock/StockUpdated';
 import {UNKNOWN_QTY, useHeldQty} from '../../parts/stock/useHeldQty';
 import {useStockText} from '../../parts/stock/useStockText';
 import type {StockedProduct} from '../../sync/stockLevels';
+import {StockLinks} from './StockLinks';
 
 interface Props {
   product: StockedProduct;
@@ -68,6 +69,7 @@ export const StockCard = memo(function StockCard({
         <View className="px-3.5">
           <Divider className="mb-2.5" />
           <StockTable levels={product.stock} />
+          <StockLinks product={product} warehouseId={warehouseId} />
           <View className="flex-row items-center gap-3">
             <StockUpdated levels={product.stock} />
             <Tap

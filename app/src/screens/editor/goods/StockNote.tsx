@@ -24,8 +24,9 @@ interface Props {
 }
 
 export function StockNote(props: Props) {
-  const {bookQty, service} = props.line;
+  const {bookQty, service, damaged} = props.line;
   if (service) return <Service type={props.type} />;
+  if (damaged) return <Damaged />;
   if (!isCount(props.type)) return <OnHand {...props} />;
   return bookQty && <AgainstBooks bookQty={bookQty} counted={props.units} />;
 }
@@ -36,6 +37,15 @@ function Service({type}: Pick<Props, 'type'>) {
   return (
     <Text variant="caption">
       {t(bought ? 'editor.freight' : 'editor.service')}
+    </Text>
+  );
+}
+
+function Damaged() {
+  const {t} = useTranslation();
+  return (
+    <Text variant="caption" weight="semibold" tone="caution">
+      {t('losses.damaged.note')}
     </Text>
   );
 }

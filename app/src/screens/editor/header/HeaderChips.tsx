@@ -2,6 +2,7 @@ import {dateProblems} from '@stockslip/core/books/periods';
 import {
   documentTypes,
   hasField,
+  takesDamaged,
   type DocumentType,
 } from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
@@ -18,9 +19,11 @@ import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {Problem} from '../Problem';
 import {useFieldError} from '../useInlineErrorText';
+import {DamagedChip} from './DamagedChip';
 import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
 import {PlaceChip} from './PlaceChip';
+import {ReasonChips} from './ReasonChips';
 
 /** A correction, or a draft that waited, has a date that nobody chose. If Post would be refused for it, this says what to do. */
 function useDateWarning({date, replaces}: Draft) {
@@ -70,6 +73,7 @@ export function HeaderChips() {
   return (
     <View className="gap-1.5">
       <ChipRow>
+        {takesDamaged(draft.type) && <DamagedChip />}
         {place && (
           <PlaceChip
             place={place}
@@ -121,6 +125,7 @@ export function HeaderChips() {
         />
       ))}
 
+      {hasField(draft.type, 'reason') && <ReasonChips />}
       {moreOpen && <MoreSheet onClose={() => setMoreOpen(false)} />}
     </View>
   );

@@ -81,6 +81,11 @@ function useRows(draft: Draft, document?: PostedDocument) {
       draft.memberCard?.cardNo,
       document.memberCardNo,
     ],
+    [
+      t('losses.reason'),
+      draft.reason && t(`losses.reasons.${draft.reason}`),
+      document.reason && t(`losses.reasons.${document.reason}`),
+    ],
     [t('editor.fields.reference'), draft.reference.trim(), document.reference],
     [t('editor.fields.note'), draft.note.trim(), document.note],
   ];

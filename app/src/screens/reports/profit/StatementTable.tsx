@@ -2,6 +2,7 @@ import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import {wholeMonthsIn, type Period} from '@stockslip/core/reports/periods';
 import type {StatementLine} from '@stockslip/core/reports/profitStatement';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
@@ -13,6 +14,7 @@ import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {classes} from '../../../theme/classes';
 import {columnWidth, LEAST_NAME_WIDTH} from '../table/columns';
+import {LossesSheet} from './LossesSheet';
 
 /** The report that lists what a line is made of. */
 const OPENS: Partial<Record<StatementLine['figure'], ReportName>> = {
@@ -21,7 +23,6 @@ const OPENS: Partial<Record<StatementLine['figure'], ReportName>> = {
   grossProfit: 'product-ranking',
   otherIncome: 'other-income',
   expenses: 'expense-detail',
-  stockLosses: 'count-differences',
 };
 
 /** Room for a period's heading, in digits. */
@@ -46,6 +47,7 @@ function Line({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const [choosing, setChoosing] = useState(false);
   const isProfit = figure === 'grossProfit' || figure === 'netProfit';
   const name =
     category?.name ??
@@ -84,6 +86,20 @@ function Line({
   };
   const opens = OPENS[figure];
 
+  if (figure === 'stockLosses') {
+    return (
+      <>
+        <Tap {...box} onPress={() => setChoosing(true)}>
+          {content}
+        </Tap>
+        <LossesSheet
+          visible={choosing}
+          period={period}
+          onClose={() => setChoosing(false)}
+        />
+      </>
+    );
+  }
   return opens ? (
     <Tap
       {...box}

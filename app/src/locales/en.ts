@@ -1,5 +1,6 @@
 import {activity} from './en/activity';
 import {auth} from './en/auth';
+import {batches} from './en/batches';
 import {bills} from './en/bills';
 import {browser} from './en/browser';
 import {bulk} from './en/bulk';
@@ -43,6 +44,7 @@ import {warnings} from './en/warnings';
 export const en = {
   activity,
   auth,
+  batches,
   bills,
   browser,
   bulk,

@@ -1,5 +1,6 @@
 import {activity} from './es/activity';
 import {auth} from './es/auth';
+import {batches} from './es/batches';
 import {bills} from './es/bills';
 import {browser} from './es/browser';
 import {bulk} from './es/bulk';
@@ -43,6 +44,7 @@ import {warnings} from './es/warnings';
 export const es = {
   activity,
   auth,
+  batches,
   bills,
   browser,
   bulk,

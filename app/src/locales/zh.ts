@@ -1,5 +1,6 @@
 import {activity} from './zh/activity';
 import {auth} from './zh/auth';
+import {batches} from './zh/batches';
 import {bills} from './zh/bills';
 import {browser} from './zh/browser';
 import {bulk} from './zh/bulk';
@@ -43,6 +44,7 @@ import {warnings} from './zh/warnings';
 export const zh = {
   activity,
   auth,
+  batches,
   bills,
   browser,
   bulk,

@@ -4,6 +4,7 @@ import {dec, isZero, max, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
 import {inShelfOrder} from '../records/shelves';
 import type {CountStart, Draft, GoodsLine} from './draft';
+import {withBatch} from './lineBatches';
 import {productLine, unitsByProduct} from './lines';
 
 export interface StockOnHand {
@@ -140,7 +141,7 @@ export function countKeepingDifference(
   return max(counted.plus(moved), ZERO).toString();
 }
 
-/** The product's lines become one in its own unit, since what moved may be no whole pack. */
+/** The product's lines become one in its own unit, since what moved may be no whole pack, and of any batch. */
 export function keepDifference(
   draft: Draft,
   productId: string,
@@ -152,7 +153,13 @@ export function keepDifference(
     ...draft,
     lines: draft.lines.flatMap(line => {
       if (line === first)
-        return {...line, unit: line.baseUnit, factor: '1', qty, bookQty};
+        return {
+          ...withBatch(line),
+          unit: line.baseUnit,
+          factor: '1',
+          qty,
+          bookQty,
+        };
       return line.productId === productId ? [] : line;
     }),
   };

@@ -27,6 +27,7 @@ import {
   type MoneyLine,
   type Named,
 } from './draft';
+import {withBatch} from './lineBatches';
 import {NO_RATE, rateAmong, ratesAsPosted} from './lineRates';
 import {lineBarcodes} from './lines';
 import {linesLeftOver} from './partialDelivery';
@@ -70,6 +71,7 @@ export function goodsLine(
     name,
     spec: product?.spec ?? null,
     service: product?.service ?? false,
+    ...(product?.dated && {dated: true}),
     unit,
     baseUnit: product?.unit ?? unit,
     factor,
@@ -212,7 +214,11 @@ export const copyDraft = (
   taxIncluded: document.taxIncluded,
   note: document.note ?? '',
   lines: document.lines.filter(isProductLine).map((line, index) => ({
-    ...goodsLine(enteredGoods(line), index, products),
+    ...withBatch(
+      goodsLine(enteredGoods(line), index, products),
+      // Another delivery or sale is of other batches.
+      document.status === 'voided' || line.countedQty ? line : undefined,
+    ),
     ...(line.damaged && {damaged: true as const}),
     ...orderedTerms(document, line),
     taxRate: rateOn(document, line),

@@ -52,6 +52,13 @@ const goodsLine = z.object({
   name: text,
   spec: text.nullable().default(null),
   service: z.boolean().default(false),
+  /** Its product's stock stands in batches. */
+  dated: z.literal(true).optional(),
+  /** The batch that it brings, takes or counts. A scanned lot may still lack its date. */
+  expiresOn: z.iso.date().optional(),
+  lot: text.optional(),
+  /** The user knows that these goods had expired when they came. */
+  takenExpired: z.literal(true).optional(),
   /** On a count that was filled from the books, where to look for it. */
   shelf: text.optional(),
   unit: text,

@@ -1,8 +1,10 @@
+import {batchKey} from '../batches/batch';
 import type {FieldProblem} from '../checks/problems';
 import type {ApiError, RefusalDetails} from '../checks/refusal';
+import {groupBy} from '../collections/groups';
 import {dec} from '../numbers/decimal';
 import {limitsAsText} from '../returns/excess';
-import type {Draft} from './draft';
+import type {Draft, GoodsLine} from './draft';
 import {sharesOf} from './figures';
 import {isCount, unitsByProduct} from './lines';
 import {linesToPost} from './partialDelivery';
@@ -13,7 +15,8 @@ export interface Refused {
   error: ApiError;
 }
 
-type ProductRefusal = 'insufficient_stock' | 'book_changed' | 'over_return';
+type ProductRefusal =
+  'insufficient_stock' | 'expired_stock' | 'book_changed' | 'over_return';
 
 export type LineError =
   | {kind: 'field'; field: string; problem: FieldProblem}
@@ -113,6 +116,8 @@ function productErrors({error}: Refused) {
   switch (error.code) {
     case 'insufficient_stock':
       return error.products.map(facts => ({kind: error.code, ...facts}));
+    case 'expired_stock':
+      return error.products.map(facts => ({kind: error.code, ...facts}));
     case 'book_changed':
       return error.products.map(facts => ({kind: error.code, ...facts}));
     case 'over_return':
@@ -122,10 +127,18 @@ function productErrors({error}: Refused) {
   }
 }
 
+type ProductError = ReturnType<typeof productErrors>[number];
+
+/** A line that names a batch is not at fault when another batch is short. */
+const isAbout = (line: GoodsLine, error: ProductError) =>
+  error.kind !== 'insufficient_stock' ||
+  !error.batch ||
+  !line.expiresOn ||
+  batchKey(error.batch) === batchKey(line);
+
 function productErrorsStillTrue(draft: Draft, refused: Refused): ErrorOnLine[] {
-  const byProduct = new Map(
-    productErrors(refused).map(facts => [facts.productId, facts]),
-  );
+  const errors: ProductError[] = productErrors(refused);
+  const byProduct = groupBy(errors, facts => facts.productId);
   if (byProduct.size === 0) return [];
   const units = unitsByProduct(linesToPost(draft));
   const asRefused = new Set(refused.draft.lines);
@@ -134,7 +147,9 @@ function productErrorsStillTrue(draft: Draft, refused: Refused): ErrorOnLine[] {
     draft.date === refused.draft.date;
 
   return draft.lines.flatMap((line): ErrorOnLine[] => {
-    const inlineError = byProduct.get(line.productId);
+    const inlineError = byProduct
+      .get(line.productId)
+      ?.find(error => isAbout(line, error));
     const wanted = units.get(line.productId);
     if (!inlineError || !wanted) return [];
 
@@ -144,7 +159,14 @@ function productErrorsStillTrue(draft: Draft, refused: Refused): ErrorOnLine[] {
           // A count falls short by being too low, not too high.
           return (
             inPlace &&
-            (isCount(draft.type)
+            (isCount(draft.type) || inlineError.batch
+              ? asRefused.has(line)
+              : wanted.gt(inlineError.available))
+          );
+        case 'expired_stock':
+          return (
+            inPlace &&
+            (line.expiresOn
               ? asRefused.has(line)
               : wanted.gt(inlineError.available))
           );

@@ -1,11 +1,14 @@
+import type {BatchName} from '../batches/batch';
+import type {ScannedBatch} from '../batches/gs1';
 import {MOST_LINES} from '../documents/input';
 import {atRateOf} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, ONE, ZERO, type Decimal} from '../numbers/decimal';
+import {dec, isZero, ONE, ZERO, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {orderedUnits} from './inspection';
+import {isOfBatch, receives, withBatch} from './lineBatches';
 import {NO_RATE, usualRate} from './lineRates';
 import {followingBreaks} from './offeredPrices';
 import {setTaxIncluded} from './priceKinds';
@@ -27,6 +30,7 @@ export interface LineSeed {
   /** Left out, it is the product's own. */
   unit?: string | null;
   qty?: string;
+  batch?: Partial<BatchName>;
 }
 
 const packOf = (product: Product, unit?: string | null) =>
@@ -37,10 +41,11 @@ export function productLine({
   product,
   unit,
   qty = '1',
+  batch,
   price = '0',
 }: LineSeed & {id: string; price?: string}): GoodsLine {
   const pack = packOf(product, unit);
-  return {
+  const line: GoodsLine = {
     id,
     productId: product.id,
     code: product.code,
@@ -64,6 +69,7 @@ export function productLine({
     sourceLine: null,
     ...NO_RATE,
   };
+  return product.dated ? withBatch({...line, dated: true}, batch) : line;
 }
 
 /** A line at its usual tax rate, and at the price that the entry settings suggest. */
@@ -85,8 +91,20 @@ export const seededLine = (
     pricing,
   );
 
-export const lineOf = (draft: Draft, productId: string, unit: string) =>
-  draft.lines.find(line => line.productId === productId && line.unit === unit);
+/** The line that more of those goods join. With no batch given, those being received are of the latest one. */
+export function lineOf(
+  draft: Draft,
+  productId: string,
+  unit: string,
+  batch?: ScannedBatch,
+) {
+  const alike = draft.lines.filter(
+    line => line.productId === productId && line.unit === unit,
+  );
+  if (batch) return alike.find(line => isOfBatch(line, batch));
+  const latest = receives(draft) ? alike.at(-1) : undefined;
+  return alike.find(line => !line.expiresOn) ?? latest;
+}
 
 export const isFull = (draft: Draft) => lineCount(draft) >= MOST_LINES;
 
@@ -97,6 +115,7 @@ export interface Addition {
   pack: Pack;
   /** What the draft's warehouse holds, if that is known. A count remembers it. */
   onHand?: string;
+  batch?: ScannedBatch;
 }
 
 /** One more of that product in that unit: on its line if it has one, or else on a new one. */
@@ -105,23 +124,32 @@ export function addProduct(
   addition: Addition,
   pricing: Pricing,
 ): Draft {
-  const existing = lineOf(draft, addition.product.id, addition.pack.unit);
-  return existing && !draft.sourceTally
-    ? stepLine(draft, existing.id, 1)
-    : addLine(draft, addition, pricing);
+  const {product, pack, batch} = addition;
+  if (draft.sourceTally) return addLine(draft, addition, pricing);
+  const existing = lineOf(draft, product.id, pack.unit, batch);
+  if (existing) return stepLine(draft, existing.id, 1);
+
+  // Goods that were entered by hand or from an order are scanned for their date, and not to add one.
+  const bare = batch && lineOf(draft, product.id, pack.unit);
+  if (!bare || bare.expiresOn || !(receives(draft) || isZero(bare.qty)))
+    return addLine(draft, addition, pricing);
+  return changeLine(draft, bare.id, line => ({
+    ...withBatch(line, batch),
+    qty: isZero(line.qty) ? '1' : line.qty,
+  }));
 }
 
 /** A new line of one, at the suggested price, except as `given`. */
 export function addLine(
   draft: Draft,
-  {lineId, product, pack, onHand}: Addition,
+  {lineId, product, pack, onHand, batch}: Addition,
   pricing: Pricing,
   given?: Partial<GoodsLine>,
 ): Draft {
   if (isFull(draft)) return draft;
 
   const sibling = draft.lines.find(line => line.productId === product.id);
-  const seed = {id: lineId, product, unit: pack.unit, qty: given?.qty};
+  const seed = {id: lineId, product, unit: pack.unit, qty: given?.qty, batch};
   const line: GoodsLine = {
     ...seededLine(draft, seed, pricing),
     bookQty: isCount(draft.type) ? (sibling?.bookQty ?? onHand ?? null) : null,

@@ -1,6 +1,7 @@
 import type {Product} from '../records/schemas';
 import {amended, eachAmended} from './amended';
 import type {Draft, Named} from './draft';
+import {withBatch} from './lineBatches';
 
 export type NamedRecords = Record<
   'partners' | 'warehouses' | 'accounts' | 'categories' | 'staff',
@@ -44,7 +45,13 @@ export const withProductNames = (
 ): Draft =>
   amended(draft, {
     lines: eachAmended(draft.lines, line => {
-      const {code, name, spec, service} = products.get(line.productId) ?? line;
-      return amended(line, {code, name, spec, service});
+      const product = products.get(line.productId);
+      if (!product) return line;
+      const {code, name, spec, service} = product;
+      const dated = product.dated || undefined;
+      // Its batch would be hidden. A draft that was posted once must send the same again.
+      const losesBatch = line.dated && !dated && draft.sendState === 'unsent';
+      const kept = losesBatch ? withBatch(line) : line;
+      return amended(kept, {code, name, spec, service, dated});
     }),
   });

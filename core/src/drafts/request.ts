@@ -9,6 +9,7 @@ import type {EntryConfig} from '../records/entryConfig';
 import {namedBillsOf} from './bills';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
+import {batchRequest, datesLacking} from './lineBatches';
 
 type LineRequest = DocumentRequest['lines'][number];
 
@@ -23,7 +24,7 @@ function goodsRequest(
   asSold?: ReadonlySet<string>,
 ): LineRequest {
   const {productId, unit, factor, qty, bookQty, sourceLine, damaged} = line;
-  const goods = {productId, unit, factor};
+  const goods = {productId, unit, factor, ...batchRequest(line)};
   if (kind === 'counted') return {...goods, countedQty: qty, bookQty};
   if (kind !== 'priced') return {...goods, qty};
   if (asSold?.has(line.id)) return {...goods, qty, sourceLine, damaged};
@@ -103,6 +104,7 @@ export function draftProblems(
     draft.lines.every(line => line.service);
   return {
     ...(buysNoGoods && {lines: 'needs_goods'}),
+    ...datesLacking(draft),
     ...paymentProblems(draft, waiveLimit),
     ...shapeProblems(
       parsed.data,

@@ -1,3 +1,4 @@
+import {batchKey} from '../batches/batch';
 import {exactQty} from '../documents/amounts';
 import {atRateOf} from '../documents/rates';
 import {dec, isZero, ONE, round, type Decimal} from '../numbers/decimal';
@@ -110,10 +111,11 @@ export function addAsSold(draft: Draft, tally: Tally, added: GoodsLine): Draft {
   const idBeside = idsBeside(lines);
   for (const piece of pieces) {
     const twin = lines.find(
-      ({sourceLine, unit, factor}) =>
-        sourceLine === piece.sourceLine &&
-        unit === piece.unit &&
-        dec(factor).eq(piece.factor),
+      line =>
+        line.sourceLine === piece.sourceLine &&
+        line.unit === piece.unit &&
+        dec(line.factor).eq(piece.factor) &&
+        batchKey(line) === batchKey(piece),
     );
     if (!twin) lines.push({...piece, id: idBeside(piece.id)});
     else {

@@ -4,11 +4,22 @@ import {gistOf} from '../imports/vocabulary';
 
 /** `nameOrUnit` is a column of words between the product and its quantity, with no heading to say which. */
 export type PastedField =
-  'code' | 'name' | 'nameOrUnit' | 'qty' | 'unit' | 'price' | 'discount';
+  | 'code'
+  | 'name'
+  | 'nameOrUnit'
+  | 'qty'
+  | 'unit'
+  | 'price'
+  | 'discount'
+  | BatchField;
+
+export type BatchField = 'expiresOn' | 'lot';
 
 type Fields = (PastedField | undefined)[];
 
 const isAmount = (text: string) => isFigure(text.replace('%', ''));
+
+const isPrice = (text: string) => isAmount(text) && /[.,]/.test(text);
 
 /** The first that a heading has a word for decides, so "Unit price" is a price and "Product code" a code. */
 const HEADINGS: [PastedField | undefined, meanings: string[]][] = [
@@ -28,7 +39,16 @@ const HEADINGS: [PastedField | undefined, meanings: string[]][] = [
 const QTY = /^(counted|ordered|units|pcs|unidades|uds|contado|实盘数?量?)\.?$/i;
 const DISCOUNT = /^(disc\b|desc\.? ?%|% ?d[ie]sc)/i;
 
+const EXPIRY =
+  /\b(exp|expir\w*|bbe?|bbd|best.before|use.by|cad|caduc\w*|venc\w*|consumo pref\w*)\b|到期|效期|失效/i;
+const LOT = /\b(lot|batch|lote)\b|批号|批次/i;
+/** With a day or without, but never what could be a price. */
+const DATE =
+  /^(\d\d?([/.-])\w{1,3}\2\d\d(\d\d)?|\d{4}([/.-])\d\d?\4\d\d?|\d\d?\/\d\d(\d\d)?)$/;
+
 function fieldOf(heading: string) {
+  if (EXPIRY.test(heading)) return 'expiresOn';
+  if (LOT.test(heading)) return 'lot';
   if (QTY.test(heading)) return 'qty';
   if (DISCOUNT.test(heading)) return 'discount';
   const {meanings} = gistOf(heading);
@@ -50,7 +70,7 @@ export function fieldsByHeading({cells}: Line): Fields | undefined {
   return sure || fields.includes('qty') ? fields : undefined;
 }
 
-/** With no headings, the product comes first, and the figures are its quantity, price and discount. */
+/** With no headings, the product comes first, and the figures are its quantity, price and discount. A lot follows its date. */
 export function fieldsByPlace(lines: Line[]): Fields {
   const width = Math.max(...lines.map(({cells}) => cells.length));
   const figures: PastedField[] = ['qty', 'price', 'discount'];
@@ -68,6 +88,9 @@ export function fieldsByPlace(lines: Line[]): Fields {
 
     if (!fields.includes('code'))
       fields.push(texts.length > 0 ? 'code' : undefined);
+    else if (most(text => DATE.test(text))) fields.push('expiresOn');
+    else if (fields.at(-1) === 'expiresOn' && !beforeQty && !most(isPrice))
+      fields.push('lot');
     // An empty column after the quantity is the unit's.
     else if (texts.length === 0 && fields.at(-1) === 'qty') fields.push('unit');
     else if (beforeQty && most(text => /^\d{8,}$/.test(text)))

@@ -1,6 +1,8 @@
+import {batchKey} from '../batches/batch';
 import {MOST_LINES} from '../documents/input';
 import type {Draft, GoodsLine} from '../drafts/draft';
 import {orderedUnits} from '../drafts/inspection';
+import {receives, withBatch} from '../drafts/lineBatches';
 import {isCount, seededLine} from '../drafts/lines';
 import {withOwnFigures} from '../drafts/ownFigures';
 import {isPriced, type Pricing} from '../drafts/prices';
@@ -14,7 +16,7 @@ import type {PastedRow} from './rows';
 
 export type RowFault =
   | NonNullable<PastedRow['fault']>
-  | {cause: 'no_match' | 'several' | 'full'}
+  | {cause: 'no_match' | 'several' | 'full' | 'not_a_date'}
   | {cause: 'inactive' | 'service' | 'not_returnable'; name: string}
   | {cause: 'unit'; name: string; unit: string};
 
@@ -60,7 +62,8 @@ export function addPasted(
   const {type, sourceTally} = draft;
   const match = goodsMatcher(products);
   let lines = [...draft.lines];
-  const keyOf = ({productId, unit}: GoodsLine) => `${productId} ${unit}`;
+  const keyOf = (line: GoodsLine) =>
+    `${line.productId} ${line.unit} ${batchKey(line)}`;
   const places = new Map(lines.map((line, index) => [keyOf(line), index]));
   const books = new Map(lines.map(line => [line.productId, line.bookQty]));
   const counted = new Set<string>();
@@ -68,13 +71,17 @@ export function addPasted(
   /** The rows of one product add up, and replace what its line held. */
   function count(line: GoodsLine): RowFault | undefined {
     const key = keyOf(line);
-    const place = places.get(key) ?? lines.length;
+    // A first batch takes the place of the line that stood for the whole product.
+    const whole = keyOf(withBatch(line));
+    const freed = counted.has(whole) ? undefined : places.get(whole);
+    const place = places.get(key) ?? freed ?? lines.length;
+    if (place === freed) places.delete(whole);
     if (place === MOST_LINES) return {cause: 'full'};
     const {productId} = line;
     const bookQty = books.get(productId) ?? onHand.get(productId) ?? null;
     const old = lines[place] ?? {...line, bookQty};
     const qty = dec(line.qty).plus(counted.has(key) ? old.qty : '0');
-    lines[place] = {...old, qty: qty.toString()};
+    lines[place] = {...withBatch(old, line), qty: qty.toString()};
     places.set(key, place);
     counted.add(key);
   }
@@ -84,7 +91,11 @@ export function addPasted(
     if ('cause' in goods) return goods;
     const {product, pack} = goods;
     const {qty} = row.figures;
-    const seed = {id: newLineId(), product, unit: pack.unit, qty};
+    const given = product.dated && !draft.ordering ? row.batch : undefined;
+    if (given === 'not_a_date') return {cause: given};
+    // A lot alone names no batch. A purchase goes on to ask for its date.
+    const batch = given?.expiresOn || receives(draft) ? given : undefined;
+    const seed = {id: newLineId(), product, unit: pack.unit, qty, batch};
     const line = withOwnFigures(
       seededLine(draft, seed, pricing),
       isPriced(type) ? row.figures : {qty},

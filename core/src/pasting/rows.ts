@@ -10,7 +10,13 @@ import {isFilled, textOf, type Line} from '../imports/table';
 import {isBareTotal} from '../imports/totalsAndHeadings';
 import {PIECES} from '../imports/values';
 import {dec, isZero, ONE, PLACES, round} from '../numbers/decimal';
-import {fieldsByHeading, fieldsByPlace, type PastedField} from './columns';
+import {
+  fieldsByHeading,
+  fieldsByPlace,
+  type BatchField,
+  type PastedField,
+} from './columns';
+import {batchReader, type DateHabits, type PastedBatch} from './batches';
 
 type Figure = keyof LineFigures;
 
@@ -28,11 +34,15 @@ export interface PastedRow {
   names: string[];
   nameOrUnit?: string;
   /** Its other cells as they were written. */
-  written: Partial<Record<Figure | 'unit', string>>;
+  written: Partial<Record<Figure | 'unit' | BatchField, string>>;
+  /** It counts only if the product is dated. */
+  batch?: PastedBatch;
   /** Those of them that could be read, as a line holds them. */
   figures: Partial<LineFigures>;
   fault?: BadFigure | {cause: 'lost_digits'};
 }
+
+type Imported = Exclude<PastedField, BatchField>;
 
 /** The importer's field whose cells are read in the same way. */
 const READ_AS = {
@@ -43,7 +53,7 @@ const READ_AS = {
   qty: 'minStock',
   price: 'retailPrice',
   discount: 'discount',
-} satisfies Record<PastedField, ImportField>;
+} satisfies Record<Imported, ImportField>;
 
 const BESIDE = {qty: PIECES, price: '', discount: /[%％]/} as const;
 
@@ -62,7 +72,7 @@ function linesIn(text: string): Line[] {
 }
 
 function readRow(type: Draft['type'], line: Line, cells: Cells): PastedRow {
-  const columnOf = (field: PastedField) => cells.columns(READ_AS[field])[0];
+  const columnOf = (field: Imported) => cells.columns(READ_AS[field])[0];
   const asWritten = (column?: Column) =>
     (column && textOf(line.cells[column.index])) || undefined;
   const row: PastedRow = {
@@ -116,7 +126,11 @@ type Pasted =
   | {refusal: 'too_many' | 'no_quantity' | 'rival_columns'};
 
 /** Reads the text that a spreadsheet puts on the clipboard, for that draft. */
-export function readPasted(draft: Draft, text: string): Pasted {
+export function readPasted(
+  draft: Draft,
+  text: string,
+  habits?: DateHabits,
+): Pasted {
   const all = linesIn(text);
   const [first] = all;
   if (!first) return {rows: []};
@@ -138,7 +152,10 @@ export function readPasted(draft: Draft, text: string): Pasted {
     fields.map((field, index) => ({
       index,
       heading: headed ? textOf(first.cells[index]) : '',
-      field: field ? READ_AS[field] : null,
+      field:
+        field && field !== 'expiresOn' && field !== 'lot'
+          ? READ_AS[field]
+          : null,
       place: null,
       forbidden: false,
       example: '',
@@ -149,7 +166,12 @@ export function readPasted(draft: Draft, text: string): Pasted {
     line => !headed && layout.discount && endsInAmount(new Cells(layout, line)),
   );
   if (withAmount.length > lines.length / 2) delete layout.discount;
+  const withItsBatch = habits && batchReader(fields, lines, habits);
   return {
-    rows: lines.map(line => readRow(draft.type, line, new Cells(layout, line))),
+    rows: lines.map(line => {
+      const row = readRow(draft.type, line, new Cells(layout, line));
+      const {written, batch} = withItsBatch?.(line, row.names) ?? {};
+      return {...row, written: {...row.written, ...written}, batch};
+    }),
   };
 }

@@ -4,6 +4,7 @@ import {isCount} from '@stockslip/core/drafts/lines';
 import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
+import {useBatchText} from '../../parts/batches/useBatchText';
 import {useStockText} from '../../parts/stock/useStockText';
 import {useEditor, useEditorTools} from './editorContext';
 
@@ -44,13 +45,15 @@ export function useLineErrorText() {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
+  const {batchText} = useBatchText();
   const {type} = useEditorTools();
 
   return (inlineError: LineError) => {
     switch (inlineError.kind) {
       case 'insufficient_stock': {
-        const {available, unit, countedOn} = inlineError;
+        const {available, unit, countedOn, batch} = inlineError;
         const qty = withUnit(available, unit);
+        if (batch) return t('batches.shortOf', {qty, batch: batchText(batch)});
         if (isCount(type)) return t('editor.inlineErrors.shortOfLater');
         return countedOn
           ? t('editor.inlineErrors.shortThen', {
@@ -59,6 +62,10 @@ export function useLineErrorText() {
             })
           : t('editor.inlineErrors.short', {qty});
       }
+      case 'expired_stock':
+        return t('batches.inDate', {
+          qty: withUnit(inlineError.available, inlineError.unit),
+        });
       case 'book_changed':
         return t('editor.inlineErrors.bookChanged', {
           qty: withUnit(inlineError.bookQty, inlineError.unit),
@@ -72,6 +79,8 @@ export function useLineErrorText() {
         const {field} = inlineError;
         if (field === 'unit' || field === 'factor')
           return t('editor.inlineErrors.unitChanged');
+        if (field === 'expiresOn' && inlineError.problem === 'required')
+          return t('batches.dateFirst');
         const problem = t(`errors.fields.${inlineError.problem}`);
         if (!isNamed(field)) return problem;
         const label = t(`editor.fields.${LINE_FIELDS[field]}`);

@@ -10,6 +10,7 @@ import {newLineId} from '../../../../features/drafts/newLineId';
 import {pricingFor} from '../../../../features/drafts/repricing';
 import {useDraftReader} from '../../../../features/drafts/useDraft';
 import {useFormat} from '../../../../hooks/useFormat';
+import {useExpiryEntry} from '../../../../parts/batches/useExpiryEntry';
 import {useAppDispatch} from '../../../../store/hooks';
 import {useCatalogue} from '../../../../sync/useCatalogue';
 import {useFirstPull} from '../../../../sync/useSync';
@@ -26,6 +27,7 @@ export function usePasteRows() {
   const catalogue = useCatalogue();
   const allHere = useFirstPull().done;
   const grid = useGrid();
+  const habits = useExpiryEntry();
   const {draftId, busy, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
   const full = t('editor.full', {most: format.qty(String(MOST_LINES))});
@@ -34,6 +36,11 @@ export function usePasteRows() {
     if (fault.cause === 'full') return full;
     if (fault.cause === 'service') return t('editor.isService', fault);
     if (fault.cause === 'inactive') return t('records.isDeactivated', fault);
+    if (fault.cause === 'not_a_date')
+      return t('editor.labelled', {
+        label: t('batches.expiresOn'),
+        value: t('errors.fields.not_a_date'),
+      });
     if (fault.cause !== 'figure')
       return t(`desk.grid.causes.${fault.cause}`, {
         name: '',
@@ -79,7 +86,7 @@ export function usePasteRows() {
     const draft = readDraft();
     if (!draft || busy) return refuse(t('editor.sending'));
     if (!allHere) return refuse(t('desk.grid.refusals.not_here_yet'));
-    const read = readPasted(draft, text);
+    const read = readPasted(draft, text, habits);
     if (read.refusal === 'too_many') return refuse(full);
     if (read.refusal) return refuse(t(`desk.grid.refusals.${read.refusal}`));
 

@@ -37,6 +37,7 @@ import {serveReports} from './reports/routes';
 import {serveStaff} from './staff/routes';
 import {serveStock} from './stock/routes';
 import {serveSync} from './sync/routes';
+import {serveVans} from './vans/routes';
 import {serveWarnings} from './warnings/routes';
 
 const AREAS = [
@@ -54,6 +55,7 @@ const AREAS = [
   serveDocuments,
   serveOrders,
   serveCash,
+  serveVans,
   serveBills,
   serveHandover,
   serveBooks,

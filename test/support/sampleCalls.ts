@@ -2,7 +2,12 @@ import {randomUUID} from 'node:crypto';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {LooseRequest} from '../../dev/apiClient';
 import {png} from './pictures';
-import {PHOTO, sampleDocuments, sampleOrders} from './tradingCompany';
+import {
+  PHOTO,
+  sampleDocuments,
+  sampleOrders,
+  sampleSettlement,
+} from './tradingCompany';
 
 // Who may do what is written out here, apart from core's tables, so that a slip in those shows.
 const OWNER = ['owner'];
@@ -417,6 +422,11 @@ export function sampleCalls(
         salespersonId: ids.clerk,
       },
     }),
+
+    call('getExpectedGoods', either(KEEPER, BOOKS), at(ids.shed)),
+    call('getVanSettlement', either(KEEPER, BOOKS), at(ids.vanSettlement)),
+    call('settleVan', KEEPER, {body: sampleSettlement(ids)}),
+    call('voidVanSettlement', OWNER, {...at(ids.vanSettlement), body: {}}),
 
     call('listClosings', OWNER),
     call('listActivity', OWNER),

@@ -167,5 +167,13 @@ export async function tradingCompany(server) {
     ).id;
   for (const [kind, body] of Object.entries(sampleOrders(ids)))
     ids[`${kind}Order`] = (await owner.createOrder({body})).id;
+  ids.vanSettlement = (await owner.settleVan({body: sampleSettlement(ids)})).id;
   return {...company, ids};
 }
+
+export const sampleSettlement = ids => ({
+  id: randomUUID(),
+  warehouseId: ids.shed,
+  toWarehouseId: ids.warehouse,
+  lines: [{productId: ids.product, countedQty: '2', backQty: '1'}],
+});

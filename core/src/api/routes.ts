@@ -19,6 +19,7 @@ import {staffRoutes} from './staff';
 import {stockRoutes} from './stock';
 import {syncRoutes} from './sync';
 import {usualsRoutes} from './usuals';
+import {vansRoutes} from './vans';
 import {warningsRoutes} from './warnings';
 
 /** The whole HTTP contract. The server, its OpenAPI document and the app all read it. */
@@ -37,6 +38,7 @@ export const routes = {
   ...documentsRoutes,
   ...ordersRoutes,
   ...cashRoutes,
+  ...vansRoutes,
   ...billsRoutes,
   ...handoverRoutes,
   ...reportsRoutes,

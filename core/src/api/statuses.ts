@@ -24,6 +24,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   order_changed: 409,
   order_closed: 409,
   over_settled: 409,
+  already_settled: 409,
   id_reused: 409,
   has_returns: 409,
   credit_limit: 409,

@@ -34,6 +34,8 @@ const changes = z.object({
       id: z.string(),
       name: z.string(),
       active: z.boolean(),
+      ownAccountId: z.string().nullish(),
+      ownWarehouseId: z.string().nullish(),
       pinyin: z.string().optional(),
     }),
   ),

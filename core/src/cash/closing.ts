@@ -41,7 +41,7 @@ export const worthOf = (pieces: readonly Pieces[]) =>
   sum(pieces, ({value, count}) => dec(value).times(String(count)));
 
 /** The device checks these before it keeps a closing, and the server on arrival. */
-export function closingProblems(input: ClosingInput) {
+export function closingProblems(input: Omit<ClosingInput, 'note'>) {
   const {accountId, counted, pieces, banked, toAccountId, replacesId} = input;
   const problems: FieldProblems = {};
   if (pieces.length > 0 && !worthOf(pieces).eq(counted))
@@ -68,6 +68,10 @@ export const countOf = ({
     lines: [{amount: counted}],
   });
 
+/** A millisecond later than a count, so that a correction of that still goes before. */
+export const justAfter = (waitedSeconds?: number | null) =>
+  waitedSeconds && Math.max(waitedSeconds - 0.001, 0);
+
 export const bankingOf = (
   {accountId, toAccountId, salespersonId, banked, waitedSeconds}: ClosingInput,
   id: string,
@@ -77,8 +81,7 @@ export const bankingOf = (
     id,
     type: 'fund_transfer',
     date: count.date,
-    // A millisecond later than the count, so that a correction of that still goes before it.
-    waitedSeconds: waitedSeconds && Math.max(waitedSeconds - 0.001, 0),
+    waitedSeconds: justAfter(waitedSeconds),
     accountId,
     toAccountId,
     salespersonId,

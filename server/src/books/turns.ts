@@ -1,5 +1,6 @@
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {
+  anchorOf,
   turnOf,
   whenOf,
   type Replaced,
@@ -17,6 +18,11 @@ export const anchorIn = (table: string) =>
 /** The expressions that sort such rows as `compareTurns` does, but for `seq`. A correction ties with what it replaces. */
 export const turnIn = (table: string) =>
   `${table}.date, ${anchorIn(table)}, coalesce(${table}.waited_since, '-infinity')`;
+
+/** Whether the document or stock entry `d` comes before or after a turn. */
+export const placed = (side: '<' | '>', turn: Turn) => sql<boolean>`
+  (${sql.raw(turnIn('d'))}, d.seq) ${sql.raw(side)} (
+    ${turn.date}::date, ${anchorOf(turn)}::bigint, ${turn.waitedSince ?? '-infinity'}::timestamptz, ${turn.seq}::bigint)`;
 
 export const findReplaced = (tx: Transaction, companyId: string, id: string) =>
   tx.db

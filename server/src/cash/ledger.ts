@@ -1,19 +1,14 @@
-import {anchorOf, type Turn} from '@stockslip/core/books/turns';
+import type {Turn} from '@stockslip/core/books/turns';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {sql} from 'kysely';
 import {turnColumns} from '../books/columns';
-import {turnIn} from '../books/turns';
+import {placed, turnIn} from '../books/turns';
 import type {Db} from '../db/database';
 
 export interface AccountKey {
   companyId: string;
   accountId: string;
 }
-
-/** Whether the document `d` comes before or after a turn. */
-export const placed = (side: '<' | '>', turn: Turn) => sql<boolean>`
-  (${sql.raw(turnIn('d'))}, d.seq) ${sql.raw(side)} (
-    ${turn.date}::date, ${anchorOf(turn)}::bigint, ${turn.waitedSince ?? '-infinity'}::timestamptz, ${turn.seq}::bigint)`;
 
 /** An account's nearest count on one side of a turn, of those that are not voided. */
 export function nearestCount(

@@ -5,8 +5,9 @@ import type {DocumentSummary} from '@stockslip/core/documents/document';
 import {DOCUMENT_TYPES, hasField} from '@stockslip/core/documents/types';
 import {dec, fixed, type Decimal} from '@stockslip/core/numbers/decimal';
 import {sql} from 'kysely';
+import {placed} from '../books/turns';
 import type {Db} from '../db/database';
-import {balanceBefore, nearestCount, placed, type AccountKey} from './ledger';
+import {balanceBefore, nearestCount, type AccountKey} from './ledger';
 
 const MAY_REFUND = DOCUMENT_TYPES.filter(type => hasField(type, 'refund'));
 

@@ -18,6 +18,7 @@ export async function voidDocument(
   whoAndWhen: WhoAndWhen,
   id: string,
   reason: string | null,
+  {allowNegative = false} = {},
 ) {
   const {company, staff, now} = whoAndWhen;
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
@@ -37,7 +38,7 @@ export async function voidDocument(
   const stock = await readStock(ids.productIds, turn.date, anchorOf(turn));
   const plan = planVoid(document, reason, {
     ...locked,
-    config,
+    config: allowNegative ? {...config, allowNegative} : config,
     records,
     stock,
     batches: await readBatchesFor(tx, company.id, document, records, stock),

@@ -108,7 +108,7 @@ export async function readShortLists(scope: PullScope) {
       .execute(),
     db
       .selectFrom('staff')
-      .select(['id', 'name', 'active'])
+      .select(['id', 'name', 'active', 'ownAccountId', 'ownWarehouseId'])
       .where('companyId', '=', caller.companyId)
       .where(changed)
       .execute(),

@@ -63,6 +63,8 @@ export const errors = {
       'Someone else changed order {{number}} while you were editing it.',
     order_closed: 'Order {{number}} has been closed, so it can’t be changed.',
     id_reused: 'This draft was already posted with different contents.',
+    already_settled:
+      'Someone else has settled this van since you began counting. The owner can void that settlement if yours is the right one.',
     over_settled:
       'Someone else has settled or voided part of this: {{numbers}}.',
     has_returns: 'Void its returns first: {{numbers}}.',

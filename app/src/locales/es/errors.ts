@@ -65,6 +65,8 @@ export const errors: Translation<typeof source> = {
       'Otra persona cambió el pedido {{number}} mientras lo editabas.',
     order_closed: 'El pedido {{number}} está cerrado y ya no se puede cambiar.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
+    already_settled:
+      'Otra persona liquidó esta furgoneta mientras usted contaba. El propietario puede anular esa liquidación si la correcta es la suya.',
     over_settled: 'Alguien ya saldó o anuló parte de esto: {{numbers}}.',
     has_returns: 'Anula antes sus devoluciones: {{numbers}}.',
     card_balance: 'La tarjeta {{cardNo}} solo tiene {{balance}}.',

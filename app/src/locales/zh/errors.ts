@@ -54,6 +54,8 @@ export const errors: Translation<typeof source> = {
     order_changed: '在你编辑期间，其他人修改了订单 {{number}}。',
     order_closed: '订单 {{number}} 已关闭，无法修改。',
     id_reused: '此草稿已过账，但内容不同。',
+    already_settled:
+      '您开始盘点后，已有人结算了这辆车。如以您的为准，可请店主作废那次结算。',
     over_settled: '以下单据已被他人核销或作废：{{numbers}}。',
     has_returns: '请先作废它的退货单：{{numbers}}。',
     card_balance: '会员卡 {{cardNo}} 余额只有 {{balance}}。',

@@ -56,6 +56,15 @@ export interface BooksTables {
   >;
   /** Its other columns are those of `orders/columns.ts`. */
   orders: {companyId: string; id: string; fingerprints: string[]};
+  vanSettlements: {
+    companyId: string;
+    countId: string;
+    warehouseId: string;
+    transferId: string | null;
+    cashCountId: string | null;
+    settledAt: Date;
+    fingerprint: string;
+  };
   dayClosings: {
     companyId: string;
     countId: string;

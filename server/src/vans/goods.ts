@@ -1,0 +1,96 @@
+import type {MovementKind} from '@stockslip/core/books/entries';
+import type {Turn} from '@stockslip/core/books/turns';
+import {dec} from '@stockslip/core/numbers/decimal';
+import {
+  explainGoods,
+  type ExpectedGoods,
+  type VanProduct,
+} from '@stockslip/core/vans/settlement';
+import {sql} from 'kysely';
+import {turnColumns} from '../books/columns';
+import {placed, turnIn} from '../books/turns';
+import type {Db} from '../db/database';
+
+export interface VanKey {
+  companyId: string;
+  warehouseId: string;
+}
+
+/** A van's settlements that are not voided, each with its stock count as `d`. */
+export const standingSettlements = (db: Db, {companyId, warehouseId}: VanKey) =>
+  db
+    .selectFrom('vanSettlements as v')
+    .innerJoin('documents as d', join =>
+      join
+        .onRef('d.companyId', '=', 'v.companyId')
+        .onRef('d.id', '=', 'v.countId'),
+    )
+    .where('v.companyId', '=', companyId)
+    .where('v.warehouseId', '=', warehouseId)
+    .where('d.status', '=', 'posted');
+
+const findPrevious = (db: Db, van: VanKey, turn: Turn, otherThan?: Date) =>
+  standingSettlements(db, van)
+    .select(['d.id', 'd.number', 'v.transferId', 'v.settledAt'])
+    .select(turnColumns.of('d'))
+    .where(placed('<', turn))
+    .where(sql<boolean>`v.settled_at is distinct from ${otherThan ?? null}`)
+    .orderBy(sql.raw(`(${turnIn('d')}, d.seq)`), 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+type Row = Pick<
+  VanProduct,
+  'productId' | 'code' | 'name' | 'spec' | 'unit' | 'packs'
+> & {
+  expected: string;
+  moved: [MovementKind, string][] | null;
+};
+
+/**
+ * What a van held just before a turn, worked back from today's stock. It lists what
+ * was held, moved since the settlement before, or is among the `counted` products.
+ */
+export async function readExpectedGoods(
+  db: Db,
+  van: VanKey,
+  turn: Turn,
+  settled?: {counted: string[]; settledAt: Date},
+): Promise<ExpectedGoods> {
+  const {companyId, warehouseId} = van;
+  const previous = await findPrevious(db, van, turn, settled?.settledAt);
+  const {rows} = await sql<Row>`
+    with by_kind as (
+      select product_id, kind, ${placed('<', turn)} as before, sum(qty) as qty
+      from stock_entries d
+      where company_id = ${companyId} and date >= ${previous?.date ?? turn.date} and warehouse_id = ${warehouseId}
+        and ${previous ? placed('>', previous) : sql`true`}
+        and (document_id is distinct from ${previous?.transferId ?? null} or not ${placed('<', turn)})
+      group by 1, 2, 3 having sum(qty) <> 0
+    ), by_product as (
+      select product_id, sum(qty) filter (where not before) as later,
+        json_agg(json_build_array(kind, qty::text)) filter (where before) as moved
+      from by_kind group by 1
+    )
+    select p.id as product_id, p.code, p.name, p.spec, p.unit, p.packs, m.moved, s.qty - coalesce(m.later, 0) as expected
+    from stock s
+    left join by_product m using (product_id),
+      lateral (select * from products where (company_id, id) = (s.company_id, s.product_id) offset 0) p
+    where s.company_id = ${companyId} and s.warehouse_id = ${warehouseId}
+      and (s.qty <> coalesce(m.later, 0) or m.moved is not null or s.product_id = any(${settled?.counted ?? []}::uuid[]))
+    order by lower(p.name), p.code`.execute(db);
+  return {
+    previous: previous
+      ? {
+          id: previous.id,
+          number: previous.number,
+          settledAt: previous.settledAt.toISOString(),
+        }
+      : null,
+    products: rows.map(({expected, moved, packs, ...product}) => ({
+      ...product,
+      packs: packs.map(({unit, factor}) => ({unit, factor})),
+      ...explainGoods(dec(expected), Object.fromEntries(moved ?? [])),
+    })),
+  };
+}

@@ -14,6 +14,7 @@ import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
 import {useAppDispatch} from '../../store/hooks';
+import {useAskAboutExpired} from './batches/useAskAboutExpired';
 
 export type Sending = ReturnType<typeof useSending>;
 
@@ -28,6 +29,7 @@ export function useSending() {
   const {can} = usePermissions();
   const postDraft = usePostDraft();
   const askAndDelete = useDeleteDraft();
+  const mayReceiveExpired = useAskAboutExpired();
   const [busy, setBusy] = useState(false);
 
   function follow(draft: Draft, outcome: PostOutcome) {
@@ -83,7 +85,10 @@ export function useSending() {
     busy,
 
     async post(draft: Draft) {
-      if (draft.sendState === 'unsent' && !(await mayPostUninspected(draft)))
+      if (
+        draft.sendState === 'unsent' &&
+        !((await mayPostUninspected(draft)) && (await mayReceiveExpired(draft)))
+      )
         return;
       setBusy(true);
       follow(draft, await postAsking(draft));

@@ -7,6 +7,7 @@ import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useStableHandler} from '../../../hooks/useStableHandler';
 import {QuickProductSheet} from '../../../parts/products/QuickProductSheet';
 import {ScanSearchField} from '../../../parts/scanning/ScanSearchField';
+import {BatchEntry} from '../batches/BatchEntry';
 import {useEditorTools} from '../editorContext';
 import {DraftHeader} from '../header/DraftHeader';
 import {BrowseButton} from '../quick/BrowseButton';
@@ -90,6 +91,13 @@ export function GoodsEditor({onSearching}: Props) {
           />
         ) : null}
       </View>
+      {adding.dating && (
+        <BatchEntry
+          key={adding.dating}
+          lineId={adding.dating}
+          onClose={() => adding.askDate(undefined)}
+        />
+      )}
       {adding.creating && (
         <QuickProductSheet
           visible

@@ -11,6 +11,8 @@ import {Stepper} from '../../../components/inputs/Stepper';
 import {useFormat} from '../../../hooks/useFormat';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {useStockText} from '../../../parts/stock/useStockText';
+import {BatchNote} from '../batches/BatchNote';
+import {ReceivedBatch} from '../batches/ReceivedBatch';
 import {LineCard} from '../LineCard';
 import type {LineFacts} from './lineFacts';
 import {LineRefusal} from './LineRefusal';
@@ -118,6 +120,17 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             onPressValue={() => actions.open(id, 'qty')}
           />
         </View>
+        {line.dated && (
+          <>
+            <View pointerEvents="none">
+              <BatchNote line={line} />
+            </View>
+            <ReceivedBatch
+              line={line}
+              onPress={() => actions.open(id, 'batch')}
+            />
+          </>
+        )}
         {inlineError && (
           <LineRefusal inlineError={inlineError} line={line} units={units} />
         )}

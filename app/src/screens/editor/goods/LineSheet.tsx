@@ -1,7 +1,9 @@
+import type {BatchName} from '@stockslip/core/batches/batch';
 import {plainPrice} from '@stockslip/core/documents/rates';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 import {amountOn} from '@stockslip/core/drafts/figures';
+import {withBatch} from '@stockslip/core/drafts/lineBatches';
 import {
   changeLine,
   isCount,
@@ -20,7 +22,7 @@ import {withChosenRate} from '@stockslip/core/drafts/usualRates';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {priceChoices} from '@stockslip/core/prices/priceChoices';
 import {offerOn, type Offer} from '@stockslip/core/prices/salePrice';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Text} from '../../../components/basics/Text';
@@ -32,6 +34,8 @@ import {useOnline} from '../../../hooks/useOnline';
 import {moneyAsTyped} from '../../../parts/records/figures';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useProduct} from '../../../sync/useRecords';
+import {BatchChoice} from '../batches/BatchChoice';
+import {BatchEntry} from '../batches/BatchEntry';
 import {useEditor} from '../editorContext';
 import {KeypadFields} from '../keypad/KeypadFields';
 import {KeypadSheet} from '../keypad/KeypadSheet';
@@ -46,7 +50,7 @@ import {useKeepPrice} from './useKeepPrice';
 
 export interface OpenLine {
   line: GoodsLine;
-  first: 'qty' | 'price';
+  first: 'qty' | 'price' | 'batch';
 }
 
 interface Props extends OpenLine {
@@ -66,7 +70,22 @@ function formFor(type: DocumentType) {
   });
 }
 
-export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
+export function LineSheet(props: Props) {
+  const [typing, setTyping] = useState(props.first === 'batch');
+  return typing ? (
+    <BatchEntry lineId={props.line.id} onClose={props.onClose} />
+  ) : (
+    <FiguresSheet {...props} onTypeBatch={() => setTyping(true)} />
+  );
+}
+
+function FiguresSheet({
+  line: opened,
+  first,
+  onRemove,
+  onClose,
+  onTypeBatch,
+}: Props & {onTypeBatch: () => void}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {draft, edit} = useEditor();
@@ -78,6 +97,8 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
   const [inUnit, setInUnit] = useState(opened);
   const [pricedSingly, setPricedSingly] = useState(false);
   const [keeps, setKeeps] = useState(false);
+  const [batch, setBatch] = useState<Partial<BatchName>>();
+  const goesOnToBatch = useRef(false);
   const line = pricedSingly ? {...inUnit, priceFactor: null} : inUnit;
   const {type} = draft;
   const amountLabel = useAmountLabel(line);
@@ -91,14 +112,22 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
       price: moneyAsTyped(opened.price),
       discount: typedPercent(opened),
     },
-    first,
+    first: first === 'price' ? first : 'qty',
     onSubmit(submitted) {
-      const changed = asEntered(submitted);
+      const changed = inBatch(asEntered(submitted));
       edit(current => changeLine(current, line.id, () => changed));
       if (keeps && online) void keepPrice?.();
-      onClose();
+      (goesOnToBatch.current ? onTypeBatch : onClose)();
     },
   });
+
+  const inBatch = (one: GoodsLine) => (batch ? withBatch(one, batch) : one);
+
+  async function typeBatch() {
+    goesOnToBatch.current = true;
+    await form.submit();
+    goesOnToBatch.current = false;
+  }
 
   const units = product ? unitsFor(draft, opened, product) : [];
 
@@ -211,6 +240,15 @@ export function LineSheet({line: opened, first, onRemove, onClose}: Props) {
         />
       )}
       <KeypadFields fields={isPriced(type) ? [qty, ...terms] : [qty]} />
+      {line.dated && (
+        <BatchChoice
+          line={inBatch(line)}
+          product={product}
+          onChoose={chosen => setBatch(chosen ?? {})}
+          onType={typeBatch}
+          onClose={onClose}
+        />
+      )}
       {goods && salePricing && (
         <PriceChoices
           line={now}

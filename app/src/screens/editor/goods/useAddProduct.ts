@@ -1,6 +1,8 @@
+import type {ScannedBatch} from '@stockslip/core/batches/gs1';
 import {MOST_LINES} from '@stockslip/core/documents/input';
 import {isAsFilled} from '@stockslip/core/drafts/count';
 import type {Draft} from '@stockslip/core/drafts/draft';
+import {lacksDate} from '@stockslip/core/drafts/lineBatches';
 import {
   addLine,
   addProduct,
@@ -30,6 +32,7 @@ import {useStockText} from '../../../parts/stock/useStockText';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useFirstPull} from '../../../sync/useSync';
+import {useScannedBatch} from '../batches/useScannedBatch';
 import {useEditorTools} from '../editorContext';
 import {afterAdding, type LastAdded} from './lineOrder';
 import {useRefuseInactive} from './useRefuseInactive';
@@ -63,6 +66,9 @@ export function useAddProduct() {
   const readDraft = useDraftReader(draftId);
   const [last, setLast] = useState<LastAdded>();
   const [creating, create] = useState<NewProduct>();
+  /** The id of a line that was just added, and needs its date. */
+  const [dating, askDate] = useState<string>();
+  const scannedBatch = useScannedBatch();
 
   async function bookQty({id}: Product) {
     return (
@@ -75,6 +81,7 @@ export function useAddProduct() {
     pack?: Pack | null,
     weighed?: Weighed,
     place = addProduct,
+    batch?: ScannedBatch,
   ): Promise<Added> {
     if (product.service && !isPriced(type))
       return {
@@ -83,12 +90,13 @@ export function useAddProduct() {
       };
     if (!product.active && !takesInactive(type))
       return refuseInactive(product, active =>
-        put(active, pack, weighed, place),
+        put(active, pack, weighed, place, batch),
       );
     const addition = {
       lineId: newLineId(),
       product,
       pack: pack ?? basePack(product),
+      batch,
       onHand: isCount(type) ? await bookQty(product) : undefined,
     };
     const partner = readDraft()?.partner ?? null;
@@ -106,6 +114,7 @@ export function useAddProduct() {
     const line = after?.lines.find((each, at) => each !== before?.lines[at]);
     if (after && line) {
       setLast(earlier => afterAdding(earlier, line.id, after.lines));
+      if (lacksDate(after, line)) askDate(line.id);
       const message = `${line.name} · ${withUnit(line.qty, line.unit)}`;
       const old = before?.lines.find(({id}) => id === line.id);
       const had = old && !isAsFilled(after, old) ? old.qty : undefined;
@@ -148,7 +157,13 @@ export function useAddProduct() {
 
   async function scan(code: string): Promise<Added> {
     const found = await catalogue.findByCode(code);
-    if (found) return put(found.product, found.pack);
+    if (found) {
+      const {product, pack} = found;
+      const {batch, refusal} = await scannedBatch(code, product, readDraft());
+      return refusal
+        ? {outcome: 'refused', message: refusal}
+        : put(product, pack, undefined, addProduct, batch);
+    }
     const reply = await readLabel(code, put);
     if (reply) return reply;
     if (!firstPull.done)
@@ -165,5 +180,5 @@ export function useAddProduct() {
     };
   }
 
-  return {put, add, addApart, scan, last, creating, create};
+  return {put, add, addApart, scan, last, creating, create, dating, askDate};
 }

@@ -27,6 +27,7 @@ import type {Added, Adding} from '../../goods/useAddProduct';
 import {useRemoveLine} from '../../useRemoveLine';
 import type {Choice, LineRules, Offer, Outcome} from '../typing/rules';
 import type {Cursor} from '../typing/state';
+import {isBatchCell, useBatchCells} from './useBatchCells';
 import {useCellReader} from './useCellReader';
 import {useProductOffers} from './useProductOffers';
 
@@ -47,6 +48,7 @@ export function useGoodsRules(
   const {packLabel} = useStockText();
   const {readFigure, readChoice} = useCellReader();
   const removeLine = useRemoveLine();
+  const batchCells = useBatchCells();
   const {draftId, type, draft} = useEditor();
   const readDraft = useDraftReader(draftId);
   const lineAt = (row: string) => readDraft()?.lines.find(({id}) => id === row);
@@ -102,7 +104,10 @@ export function useGoodsRules(
       ...(isPriced(type) && tax.on && !draft.source
         ? (['taxRate'] as const)
         : []),
+      ...batchCells.columns,
     ],
+    has: batchCells.has,
+    needed: batchCells.needed,
     choices,
 
     async offers(query): Promise<Offer[]> {
@@ -132,6 +137,7 @@ export function useGoodsRules(
     },
 
     async read(cursor, text) {
+      if (isBatchCell(cursor)) return batchCells.read(cursor, text);
       const {row, column, had = '0'} = cursor;
       if (column !== 'qty' && column !== 'price' && column !== 'discount')
         return readChoice(text, await choices(cursor));

@@ -1,6 +1,6 @@
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
+import {TextInput, type InputModeOptions} from 'react-native';
 import {Text} from '../../../../components/basics/Text';
 import {Tap} from '../../../../components/buttons/Tap';
 import {useFormat} from '../../../../hooks/useFormat';
@@ -48,7 +48,7 @@ export function EditCell({row, column, value, note, tone, atLeft}: Props) {
         shown={shown}
         align={align}
         invalid={Boolean(refused)}
-        figure={!isChoice(column)}
+        keys={isChoice(column) ? 'none' : column === 'lot' ? 'text' : 'decimal'}
       />
     );
   return (
@@ -84,11 +84,11 @@ interface FieldProps {
   shown: string;
   align: string;
   invalid: boolean;
-  figure: boolean;
+  keys: InputModeOptions;
 }
 
 /** It starts empty, with the value showing through, so that the first key replaces it as in a spreadsheet. */
-function CellField({label, shown, align, invalid, figure}: FieldProps) {
+function CellField({label, shown, align, invalid, keys}: FieldProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const grid = useGrid();
@@ -111,7 +111,7 @@ function CellField({label, shown, align, invalid, figure}: FieldProps) {
         ref={field}
         aria-label={label}
         aria-invalid={invalid}
-        inputMode={figure ? 'decimal' : 'none'}
+        inputMode={keys}
         value={text}
         placeholder={shown}
         placeholderTextColor={invalid ? colors.bad : colors.accent}

@@ -13,6 +13,7 @@ import {LineRefusal} from '../../goods/LineRefusal';
 import {StockNote} from '../../goods/StockNote';
 import {usePriceOrigin} from '../../goods/usePriceOrigin';
 import {useGrid} from '../typing/gridContext';
+import {BatchCells} from './BatchCells';
 import {EditCell} from './EditCell';
 import {GridRow, type GridColumn} from './GridRow';
 
@@ -141,6 +142,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
       name={name}
       columns={columns}
       cells={cells}
+      under={line.dated && <BatchCells line={line} />}
       refusal={
         inlineError && <LineRefusal {...props} inlineError={inlineError} />
       }

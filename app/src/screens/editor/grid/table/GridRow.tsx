@@ -31,6 +31,8 @@ interface Props<Key extends string> {
   name: string;
   columns: readonly GridColumn<Key>[];
   cells: Record<Key, ReactNode>;
+  /** What the columns have no room for. */
+  under?: ReactNode;
   /** What the server has against the line. */
   refusal: ReactNode;
 }
@@ -41,6 +43,7 @@ export function GridRow<Key extends string>({
   name,
   columns,
   cells,
+  under,
   refusal,
 }: Props<Key>) {
   const {t} = useTranslation();
@@ -87,6 +90,11 @@ export function GridRow<Key extends string>({
           </View>
         ))}
       </View>
+      {under && (
+        <View role="cell" className="-mt-1 px-2 pb-1.5">
+          <OnTint value={Boolean(cursor)}>{under}</OnTint>
+        </View>
+      )}
       {(choosing || faulty || refusal) && (
         <View role="cell" className="max-w-[480px] gap-1 self-end px-2 pb-2">
           {choosing && <Choices cursor={cursor} line={line} />}

@@ -10,6 +10,8 @@ export function useColumnNames() {
   const {type} = useEditorTools();
   return (column: Column) => {
     if (column === 'paid') return t(`${checkoutWords(type)}.field`);
+    if (column === 'expiresOn' || column === 'lot')
+      return t(`batches.${column}`);
     const counted = column === 'qty' && isCount(type);
     return t(`editor.fields.${counted ? 'counted' : column}`);
   };

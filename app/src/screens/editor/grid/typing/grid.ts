@@ -87,12 +87,18 @@ export function createGrid(store: GridStore, tools: () => GridTools) {
       await then();
     });
 
+  function columnsOf(row: string) {
+    const {columns, has} = tools().rules;
+    return columns.filter(column => has?.({row, column}) ?? true);
+  }
+
   function beside(cursor: Cursor, by: number): Cursor | null {
     const {rules, paymentColumns} = tools();
-    const columns = cursor.row === PAYMENT ? paymentColumns : rules.columns;
+    const columns =
+      cursor.row === PAYMENT ? paymentColumns : columnsOf(cursor.row);
     const column = columns[columns.indexOf(cursor.column) + by];
     if (column) return {...cursor, column};
-    const edge = columns.at(by > 0 ? 0 : -1)!;
+    const edge = rules.columns.at(by > 0 ? 0 : -1)!;
     return rows().includes(cursor.row)
       ? below({...cursor, column: edge}, by)
       : null;
@@ -103,7 +109,9 @@ export function createGrid(store: GridStore, tools: () => GridTools) {
     const at = cursor ? all.indexOf(cursor.row) : -1;
     const row = all[Math.max((at < 0 ? all.length : at) + by, 0)];
     const column = at < 0 ? tools().rules.columns[0] : cursor!.column;
-    return row ? {row, column} : null;
+    if (!row) return null;
+    const columns = columnsOf(row);
+    return {row, column: columns.includes(column) ? column : columns.at(-1)!};
   }
 
   /** Ends what was typed, and from a cell goes where `next` says. */
@@ -126,7 +134,7 @@ export function createGrid(store: GridStore, tools: () => GridTools) {
     noteKey,
     isIdle,
     after,
-    enter: () => finish(() => null),
+    enter: () => finish(cursor => tools().rules.needed?.(cursor) ?? null),
     tab: (by: 1 | -1) => finish(cursor => beside(cursor, by)),
     moveTo: (cursor: Cursor | null) =>
       after(() => set({cursor, correcting: undefined})),

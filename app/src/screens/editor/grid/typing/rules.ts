@@ -1,6 +1,6 @@
 import type {Action} from '../../../../components/buttons/action';
 import type {DraftEdit} from '../../../../features/drafts/draftActions';
-import type {Column, Cursor} from './state';
+import type {Cell, Column, Cursor} from './state';
 
 /** Where the cursor goes after an entry, or why it was refused. */
 export type Outcome =
@@ -34,6 +34,10 @@ export interface Choice {
 export interface LineRules {
   /** The cells that can be typed in, in the order of the Tab key. */
   columns: readonly [Column, ...Column[]];
+  /** Whether a line has that cell, where not every line has them all. */
+  has?(cell: Cell): boolean;
+  /** The cell that a line still needs, to which Enter goes in place of the entry row. */
+  needed?(from: Cursor): Cursor | null;
   offers(query: string): Promise<Offer[]>;
   /** Takes the entry row's text, where no offer was chosen. */
   enter(text: string, scanned: boolean): Promise<Outcome>;

@@ -6,6 +6,7 @@ import type {Typed} from './typeAhead';
 const SHORTEST_SCAN = 3;
 /** A product's code of this length is no figure, however slowly it came. */
 const LONG_CODE = 7;
+const LONGEST_DATE = 10;
 
 export const isScanned = ({text, burst}: Typed) =>
   burst === text && text.length >= SHORTEST_SCAN;
@@ -25,6 +26,11 @@ export async function splitScan(
 
   if (burst.length >= LONG_CODE && (await isKnown(burst))) return parted;
   if (text.length >= LONG_CODE && (await isKnown(text))) return whole;
+  if (
+    column === 'lot' ||
+    (column === 'expiresOn' && text.length <= LONGEST_DATE)
+  )
+    return {own: text};
   if (text.length === 13 && isGtin(text)) return whole;
   if (isGtin(burst)) return parted;
   // In some currencies a price has ten digits.

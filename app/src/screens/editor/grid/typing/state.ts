@@ -6,6 +6,8 @@ export type Column =
   | 'price'
   | 'discount'
   | 'taxRate'
+  | 'expiresOn'
+  | 'lot'
   | 'amount'
   | 'category'
   | 'account'

@@ -1,0 +1,25 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {summedByBatch} from '@stockslip/core/batches/batch';
+import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
+import {drawsOnBatches} from '@stockslip/core/drafts/lineBatches';
+import {heldBatches} from '../../../parts/batches/heldBatches';
+import {useGetDocumentQuery} from '../../../services/documentsApi';
+import type {StockedProduct} from '../../../sync/stockLevels';
+
+/** The batches that a line may name: those in the draft's warehouse, or for a customer's return those that were sold. */
+export function useBatchesOffered(
+  draft: Draft,
+  {productId}: GoodsLine,
+  product?: StockedProduct | null,
+) {
+  const id = !drawsOnBatches(draft) && draft.source?.id;
+  const sale = useGetDocumentQuery(id ? {params: {id}} : skipToken).currentData;
+  const batches = sale
+    ? summedByBatch(
+        sale.lines.flatMap(line =>
+          line.productId === productId ? (line.batches ?? []) : [],
+        ),
+      )
+    : heldBatches(product, draft.warehouse?.id);
+  return batches.filter(one => one.expiresOn);
+}

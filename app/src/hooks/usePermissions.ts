@@ -1,5 +1,9 @@
 import type {DocumentType} from '@stockslip/core/documents/types';
-import {postsType, readsType} from '@stockslip/core/roles/ownPlaces';
+import {
+  postsDraft,
+  postsType,
+  readsType,
+} from '@stockslip/core/roles/ownPlaces';
 import {can, type Permission} from '@stockslip/core/roles/permissions';
 import {onlyReads} from '@stockslip/core/roles/roles';
 import {useMemo} from 'react';
@@ -14,6 +18,8 @@ export function usePermissions() {
       onlyReads: onlyReads(roles),
       can: (permission: Permission) => can(roles, permission),
       canPost: (type: DocumentType) => postsType(staff, type),
+      mayPostDraft: (draft: Parameters<typeof postsDraft>[1]) =>
+        postsDraft(staff, draft),
       canRead: (type: DocumentType) => readsType(staff, type),
     }),
     [roles, staff],

@@ -28,6 +28,8 @@ const readers: Partial<Record<ScreenName, Record<string, z.ZodType | null>>> = {
   Products: views.Products.shape,
   Partners: views.Partners.shape,
   Members: views.Members.shape,
+  Orders: views.Orders.shape,
+  OrderDetail: {id},
   Warnings: views.Warnings.shape,
   Activity: views.Activity.shape,
   DocumentDetail: {id},

@@ -1,3 +1,4 @@
+import type {Company} from '@stockslip/core/company/company';
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {can, type Permission} from '@stockslip/core/roles/permissions';
 import {onlyReads, type Roles} from '@stockslip/core/roles/roles';
@@ -68,6 +69,9 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     place: 'Reports',
     admits: (roles, {name}) => canReadReport(roles, name),
   },
+
+  Orders: place('Orders', 'orders'),
+  OrderDetail: {path: 'orders/:id', place: 'Orders'},
 
   Drafts: {...place('Drafts', 'drafts'), admits: posters},
   Editor: {path: 'drafts/:draftId', place: 'Drafts'},
@@ -203,6 +207,10 @@ export interface Destination {
   name: ScreenName;
   params?: object;
 }
+
+/** Menus and the search leave out the screens of what the company does not use. */
+export const isTurnedOn = ({usesOrders}: Company, name: ScreenName) =>
+  usesOrders || directory[name].place !== 'Orders';
 
 export const mayOpen = (roles: Roles, {name, params}: Destination) =>
   directory[name].admits?.(roles, params as never) ?? true;

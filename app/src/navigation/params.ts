@@ -53,6 +53,9 @@ export type ScreenParams = {
   MemberDetail: {id: string};
   MemberForm: {id?: string} | undefined;
 
+  Orders: Views['Orders'] | undefined;
+  OrderDetail: {id: string};
+
   Partners: Views['Partners'] | undefined;
   PartnerDetail: {id: string};
   PartnerForm:

@@ -9,6 +9,7 @@ export const tabIcons = {
 } as const satisfies Record<TabName, IconName>;
 
 export const drawerIcons = {
+  Orders: 'clipboard',
   Drafts: 'create',
   Products: 'pricetags',
   Partners: 'people',

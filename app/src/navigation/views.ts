@@ -53,6 +53,12 @@ export const views = {
     open: id,
   }),
   Members: view({q, ...sortQuery(listSorts.cards), open: id}),
+  Orders: view({
+    q,
+    show: z.enum(['mine', 'customer', 'supplier', 'finished']),
+    ...sortQuery(listSorts.orders),
+    open: id,
+  }),
   Drafts: view(sortQuery(listSorts.drafts)),
   Warnings: view({
     kind: warningKind,

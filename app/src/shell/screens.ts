@@ -31,6 +31,8 @@ import {MemberDetailScreen} from '../screens/members/MemberDetailScreen';
 import {MemberFormScreen} from '../screens/members/MemberFormScreen';
 import {MembersScreen} from '../screens/members/MembersScreen';
 import {NotFoundScreen} from '../screens/notFound/NotFoundScreen';
+import {OrderDetailScreen} from '../screens/orders/OrderDetailScreen';
+import {OrdersScreen} from '../screens/orders/OrdersScreen';
 import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
 import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
 import {PartnersScreen} from '../screens/partners/PartnersScreen';
@@ -91,6 +93,8 @@ export const screens: {
   Members: MembersScreen,
   MemberDetail: MemberDetailScreen,
   MemberForm: MemberFormScreen,
+  Orders: OrdersScreen,
+  OrderDetail: OrderDetailScreen,
   Partners: PartnersScreen,
   PartnerDetail: PartnerDetailScreen,
   PartnerForm: PartnerFormScreen,
@@ -126,6 +130,7 @@ export const detailScreens = {
   DocumentDetail: screens.DocumentDetail,
   History: screens.History,
   MemberDetail: screens.MemberDetail,
+  OrderDetail: screens.OrderDetail,
   PartnerDetail: screens.PartnerDetail,
   PastBulkChange: screens.PastBulkChange,
   PastImport: screens.PastImport,

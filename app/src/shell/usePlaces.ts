@@ -2,7 +2,8 @@ import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext} from 'react';
 import {selectDraftCount} from '../features/drafts/selectors';
 import {usePermissions} from '../hooks/usePermissions';
-import {mayOpen} from '../navigation/directory';
+import {useSession} from '../hooks/useSession';
+import {isTurnedOn, mayOpen} from '../navigation/directory';
 import {
   drawerRouteKey,
   isTab,
@@ -16,12 +17,13 @@ import {useAppSelector} from '../store/hooks';
 /** The places that the user may go to, each with the number of things that wait there. */
 export function usePlaces() {
   const {roles} = usePermissions();
+  const {company} = useSession();
   const counts: Partial<Record<Place, number>> = {
     Drafts: useAppSelector(selectDraftCount),
     Warnings: useWarningCounts().total,
   };
   return (Object.keys(placeIcons) as Place[])
-    .filter(name => mayOpen(roles, {name}))
+    .filter(name => mayOpen(roles, {name}) && isTurnedOn(company, name))
     .map(name => ({
       name,
       icon: `${placeIcons[name]}-outline` as const,

@@ -323,6 +323,10 @@ export const isLocked = ({handedOver, sendState}: Draft) =>
 export const isWaiting = ({handedOver, sendState}: Draft) =>
   !handedOver && (sendState === 'waiting' || sendState === 'unanswered');
 
+/** A linked return, a delivery and the edit of an order are each with a partner who is already settled. */
+export const hasFixedPartner = ({source, delivers, ordering}: Draft) =>
+  Boolean(source ?? delivers ?? ordering?.edits);
+
 /** Nothing on it is worth keeping. */
 export const isBlank = (draft: Draft) =>
   lineCount(draft) === 0 &&

@@ -57,6 +57,13 @@ export const listSorts = {
     total: 'desc',
   },
   warnings: {since: 'desc', name: 'asc', kind: 'asc', figure: 'desc'},
+  orders: {
+    due: 'asc',
+    number: 'desc',
+    partner: 'asc',
+    driver: 'asc',
+    total: 'desc',
+  },
   activity: {at: 'desc'},
 } as const satisfies Record<string, Record<string, SortOrder>>;
 

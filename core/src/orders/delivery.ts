@@ -140,7 +140,7 @@ function offOrderProblems(
 
 /** The products of which more is delivered than is left. Freight and the like need not have been ordered. */
 export function excessOver(
-  order: OrderRecord,
+  order: Pick<OrderRecord, 'lines'>,
   lines: readonly Pick<
     PricedLine,
     'productId' | 'qty' | 'factor' | 'service'

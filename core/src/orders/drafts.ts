@@ -1,12 +1,14 @@
+import type {FieldProblems} from '../checks/problems';
 import {sameRate} from '../documents/rates';
 import {NO_TAX_RATE} from '../documents/tax';
 import {goodsLine} from '../drafts/derived';
 import {emptyDraft, type Draft, type DraftOrigin} from '../drafts/draft';
+import {setMemberCard} from '../drafts/header';
 import {rateAmong, ratesAsPosted} from '../drafts/lineRates';
 import {cutLines, linesToPost} from '../drafts/partialDelivery';
 import {dec, fixed, type DecimalSource} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
-import {orderKinds} from './kinds';
+import {orderKindOf, orderKinds} from './kinds';
 import type {Order, OrderLine} from './order';
 import {unitsOrdered, type Delivered} from './progress';
 
@@ -56,11 +58,27 @@ export function deliveryDraft(
   };
 }
 
-/** Makes a sale's or purchase's draft that of a new order. */
+/** Makes a sale's or purchase's draft that of a new order, on which nothing is paid. */
 export const asOrderDraft = (
   draft: Draft,
   dueDate: string | null = null,
-): Draft => ({...draft, ordering: {dueDate}, paid: '0'});
+): Draft => ({
+  ...(draft.memberCard ? setMemberCard(draft, null) : draft),
+  ordering: {dueDate},
+  date: null,
+  paid: '0',
+  otherPayments: undefined,
+  tendered: undefined,
+  waived: '0',
+  statedTaxes: [],
+  inspection: null,
+});
+
+/** A plain sale or purchase that has not yet happened, and that no other device knows. */
+export const mayBecomeOrder = (draft: Draft) =>
+  orderKindOf(draft.type) !== undefined &&
+  !(draft.ordering ?? draft.delivers ?? draft.replaces ?? draft.waitingSince) &&
+  draft.exchanged.length === 0;
 
 /** A draft that changes an order. */
 export function editingDraft(
@@ -102,6 +120,12 @@ export const deliveredBy = (draft: Draft): Delivered[] =>
     units: fixed(unitsOrdered(line), 'qty'),
   }));
 
-/** Whether a draft's line still has the price that its order gave it. */
-export const isAsOrdered = (line: Draft['lines'][number]) =>
-  line.ordered !== undefined && sameRate(line, line.ordered);
+/** The lines of a delivery that no longer have their order's prices, which a keeper may not post. */
+export const offOrderProblems = (draft: Draft): FieldProblems =>
+  Object.fromEntries(
+    linesToPost(draft).flatMap((line, at) =>
+      line.ordered && sameRate(line, line.ordered)
+        ? []
+        : [[`lines.${at}.price`, 'differs_from_order']],
+    ),
+  );

@@ -45,6 +45,13 @@ export const mayPost = (person: Person, document: Placed) =>
   (postsType(person, document.type) &&
     endsOf(document)[0] === ownPlaceFor(person, document.type));
 
+export const postsDraft = (
+  person: Person,
+  {type, delivers}: {type: DocumentType; delivers?: {id: string}},
+) =>
+  postsType(person, type) ||
+  isTheirDelivery(person.roles, {type, orderId: delivers?.id});
+
 /** Whether they read any document of the type. */
 export const readsType = (person: Person, type: DocumentType) =>
   canRead(person.roles, type) || ownPlaceFor(person, type) !== undefined;

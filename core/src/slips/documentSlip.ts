@@ -2,6 +2,7 @@ import {cashWords} from '../cash/words';
 import {byProduct} from '../documents/byProduct';
 import {documentTypes} from '../documents/types';
 import {reasonFact} from '../losses/words';
+import {orderWords} from '../orders/words';
 import {blocksOf, gap, row, rule, signature, text, type Slip} from './blocks';
 import {cashCountBlocks} from './cashCountBlocks';
 import type {SlipContent, TotalRow, Wording} from './content';
@@ -12,10 +13,10 @@ import {namedBillRows} from './namedBills';
 import {taxRowsOf} from './taxRows';
 import {asksForPayment, hasTotal, settlementOf} from './totals';
 
-const stamp = (words: string) =>
+export const stamp = (words: string) =>
   text(`** ${words} **`, {center: true, bold: true});
 
-const fact = (label: string, value?: string | null) =>
+export const fact = (label: string, value?: string | null) =>
   value && row(label, value);
 
 const isTaxed = ({taxes = []}: SlipContent) => taxes.length > 0;
@@ -33,7 +34,8 @@ const stamps = (
     reprint && stamp(labels.reprint),
   );
 
-function heading(content: SlipContent, labels: SlipLabels) {
+function heading(content: SlipContent, {language}: Wording) {
+  const labels = slipLabels[language];
   const {warehouseName, toWarehouseName, accountName, toAccountName} = content;
   const destination = toWarehouseName ?? toAccountName;
   // A customer has no use for the name of our warehouse.
@@ -44,6 +46,7 @@ function heading(content: SlipContent, labels: SlipLabels) {
     isTaxed(content) && fact(labels.taxNumber, content.partnerTaxNumber),
     fact(labels.reference, content.reference),
     fact(labels.returnOf, content.sourceNumber),
+    fact(orderWords[language].order, content.orderNumber),
     destination
       ? blocksOf(
           fact(labels.from, warehouseName ?? accountName),
@@ -53,8 +56,27 @@ function heading(content: SlipContent, labels: SlipLabels) {
   );
 }
 
+const figureIn =
+  ({format}: Wording) =>
+  ({label, amount}: TotalRow) =>
+    row(label, format.amount(amount));
+
+/** The tax, and the total. */
+export function sumBlocks(content: SlipContent, wording: Wording) {
+  const {currency, format, taxName} = wording;
+  const labels = slipLabels[wording.language];
+  return blocksOf(
+    isTaxed(content) &&
+      content.taxIncluded &&
+      text(labels.pricesInclude(taxName)),
+    taxRowsOf(content, wording).map(figureIn(wording)),
+    row(`${labels.total} ${currency}`, format.amount(content.total), {
+      bold: true,
+    }),
+  );
+}
+
 function totals(content: SlipContent, wording: Wording) {
-  const {currency, format} = wording;
   const labels = slipLabels[wording.language];
   if (content.cashCount) {
     return [
@@ -71,17 +93,12 @@ function totals(content: SlipContent, wording: Wording) {
       }),
     ];
   }
-  const figure = ({label, amount}: TotalRow) =>
-    row(label, format.amount(amount));
-  const taxed = isTaxed(content);
   return blocksOf(
-    taxed && content.taxIncluded && text(labels.pricesInclude(wording.taxName)),
-    taxRowsOf(content, wording).map(figure),
-    row(`${labels.total} ${currency}`, format.amount(content.total), {
-      bold: true,
-    }),
-    settlementOf(content, wording).map(figure),
-    taxed && asksForPayment(content) && fact(labels.due, content.dueDate),
+    sumBlocks(content, wording),
+    settlementOf(content, wording).map(figureIn(wording)),
+    isTaxed(content) &&
+      asksForPayment(content) &&
+      fact(labels.due, content.dueDate),
   );
 }
 
@@ -129,7 +146,7 @@ export function documentSlip(
     taxNumber: isTaxed(content) ? content.companyTaxNumber : null,
     blocks: blocksOf(
       stamps(content, labels, reprint),
-      heading(content, labels),
+      heading(content, wording),
       fact(...reasonFact(content, wording.language)),
       rule,
       lines.length > 0 && [...lines, rule],

@@ -11,6 +11,7 @@ import {blocksOf, gap, qr, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
 import {documentSlip} from './documentSlip';
 import {slipLabels} from './labels';
+import {promiseSlip} from './orderSlip';
 
 /** The two sides' records, which a posted document would keep the details of. */
 interface Parties {
@@ -30,13 +31,16 @@ function draftContent(
   return {
     type: draft.type,
     date,
-    dueDate: dueDateOf(draft.type, date, partner),
+    dueDate: draft.ordering
+      ? draft.ordering.dueDate
+      : dueDateOf(draft.type, date, partner),
     companyTaxNumber: company?.taxNumber,
     partnerTaxNumber: partner?.taxNumber,
     ...perRecord('Name', record => draft[record]?.name),
     salespersonName: draft.salesperson.name,
     memberCardNo: draft.memberCard?.cardNo,
     sourceNumber: draft.source?.number,
+    orderNumber: draft.delivers?.number,
     refund: draft.refund,
     reason: draft.reason,
     settles: namedBillsOf(draft),
@@ -82,6 +86,8 @@ export function draftSlip(
   codes: string[] = [],
   parties: Parties = {},
 ): Slip {
+  if (draft.ordering)
+    return promiseSlip(draftContent(draft, today, parties), wording);
   const labels = slipLabels[wording.language];
   const slip = documentSlip(draftContent(draft, today, parties), wording);
   return {

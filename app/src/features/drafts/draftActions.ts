@@ -7,7 +7,7 @@ import {
 import {stampAfterEdit} from '@stockslip/core/drafts/stamp';
 import {afterExchange} from '@stockslip/core/handover/exchanged';
 import {inspectionAfterEdit} from '@stockslip/core/inspection/reopen';
-import {postsType} from '@stockslip/core/roles/ownPlaces';
+import {postsDraft} from '@stockslip/core/roles/ownPlaces';
 import {shallowEqual} from 'react-redux';
 import {ChangedElsewhere} from '../../devices/storage';
 import type {AppThunk} from '../../store/types';
@@ -112,7 +112,7 @@ export const editDraft =
     const after = edit(before);
     if (after === before) return;
     const staff = selectSession(getState())?.staff ?? {roles: []};
-    if (!postsType(staff, before.type) && !onlyInspected(before, after)) return;
+    if (!postsDraft(staff, before) && !onlyInspected(before, after)) return;
     if (entry.save === 'untouched' && isBlank(after)) {
       dispatch(draftEvents.opened(after));
       return;

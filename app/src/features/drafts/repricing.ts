@@ -7,11 +7,13 @@ import {
   withRatesInStep,
   type RatedRecords,
 } from '@stockslip/core/drafts/usualRates';
+import {offOrderProblems} from '@stockslip/core/orders/drafts';
 import {
   limitProblems,
   linesBelowLimit,
   priceLimitOf,
 } from '@stockslip/core/prices/priceLimit';
+import {canPost} from '@stockslip/core/roles/permissions';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
@@ -80,11 +82,13 @@ export const priceForPartner = (id: string, catalogue: Catalogue) =>
 export const followRates = (id: string, catalogue: Catalogue) =>
   editWithRecords(id, catalogue, withRatesInStep);
 
-/** The lines that go beyond the seller's limit. With no signal, only this stands between them and a printed slip. */
+/** The lines that go beyond the seller's limit, or for a keeper leave their order's prices. With no signal, only this stands between them and a printed slip. */
 export const priceProblemsOf =
   (draft: Draft, catalogue: Catalogue): AppThunk<Promise<FieldProblems>> =>
   async (dispatch, getState) => {
     const {company, staff} = selectSession(getState())!;
+    if (!canPost(staff.roles, draft.type) && draft.delivers)
+      return offOrderProblems(draft);
     if (!priceLimitOf(company, staff.roles, draft.type)) return {};
     const {products, pricing} = await dispatch(
       ratedRecordsOf(draft, catalogue),

@@ -31,6 +31,8 @@ import type {Pricing} from '@stockslip/core/drafts/prices';
 import {withTally} from '@stockslip/core/drafts/returns';
 import {nextMoneyLine} from '@stockslip/core/drafts/settling';
 import {withRatesOfCopy} from '@stockslip/core/drafts/usualRates';
+import {asOrderDraft} from '@stockslip/core/orders/drafts';
+import {orderKinds} from '@stockslip/core/orders/kinds';
 import {rememberedUnder} from '@stockslip/core/prices/lastPrices';
 import {ownDefaults} from '@stockslip/core/roles/ownPlaces';
 import {v4 as newId} from 'uuid';
@@ -42,6 +44,7 @@ import {selectSession} from '../session/selectors';
 import {localBookQuantities} from './countBooks';
 import {withCurrentNames} from './names';
 import {newLineId} from './newLineId';
+import {draftOfOrder, orderOf, type OrderSeed} from './orderSeeds';
 import {pricingFor, ratedRecordsOf} from './repricing';
 import {selectDraftOwner} from './selectors';
 
@@ -54,6 +57,8 @@ interface FreshSeed {
   lines?: LineSeed[];
   /** Defaults to the one in the type's entry settings. */
   priceSource?: Pricing['source'];
+  /** It is to be an order for that type. */
+  asOrder?: boolean;
 }
 
 /** A receipt that tops a member card up, or a payment that pays it out. */
@@ -67,6 +72,7 @@ interface CardSeed {
 export type DraftSeed =
   | FreshSeed
   | CardSeed
+  | OrderSeed
   | {copyOf: PostedDocument}
   | {returnOf: DocumentSummary}
   | {settle: DocumentSummary};
@@ -206,12 +212,25 @@ const settling =
     return tickBills(draft, [{...bill, documentId: id, open}], newLineId());
   };
 
+const ofOrder =
+  (seed: OrderSeed, catalogue: Catalogue): DraftThunk =>
+  dispatch => {
+    const origin = dispatch(newOrigin(orderKinds[orderOf(seed).kind].type));
+    return dispatch(draftOfOrder(seed, origin, catalogue));
+  };
+
+const freshOrder =
+  (seed: FreshSeed, catalogue: Catalogue): DraftThunk =>
+  async dispatch =>
+    asOrderDraft(await dispatch(fresh(seed, catalogue)));
+
 function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
+  if ('deliver' in seed || 'editOrder' in seed) return ofOrder(seed, catalogue);
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
   if ('card' in seed) return forCard(seed, catalogue);
   if ('settle' in seed) return settling(seed.settle, catalogue);
-  return fresh(seed, catalogue);
+  return (seed.asOrder ? freshOrder : fresh)(seed, catalogue);
 }
 
 /** Only a return needs the server, to learn what is left to return. */

@@ -50,6 +50,7 @@ export const common = {
     Drafts: 'Drafts',
     Products: 'Products',
     Partners: 'Partners',
+    Orders: 'Orders',
     Members: 'Members',
     Warnings: 'Warnings',
     Activity: 'Activity',

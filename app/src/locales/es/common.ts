@@ -52,6 +52,7 @@ export const common: Translation<typeof source> = {
     Drafts: 'Borradores',
     Products: 'Productos',
     Partners: 'Contactos',
+    Orders: 'Pedidos',
     Members: 'Socios',
     Warnings: 'Avisos',
     Activity: 'Actividad',

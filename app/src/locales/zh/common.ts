@@ -51,6 +51,7 @@ export const common: Translation<typeof source> = {
     Drafts: '草稿',
     Products: '商品',
     Partners: '往来单位',
+    Orders: '订单',
     Members: '会员',
     Warnings: '预警',
     Activity: '操作记录',

@@ -28,11 +28,16 @@ export function useDeleteDraft() {
     if (outcome.kind === 'posted') {
       const {number} = outcome.document;
       toast({message: t('drafts.delete.wasPosted', {number}), tone: 'caution'});
+    } else if (outcome.kind === 'ordered') {
+      toast({
+        message: t('orders.saved', {number: outcome.order.number}),
+        tone: 'caution',
+      });
     } else if (outcome.kind === 'offline') {
       toast({message: t('drafts.delete.mayBePosted'), tone: 'caution'});
     } else if (outcome.kind === 'storage_failed') {
       toast({message: t('drafts.delete.failed'), tone: 'bad'});
     }
-    return outcome.kind === 'deleted' || outcome.kind === 'posted';
+    return ['deleted', 'posted', 'ordered'].includes(outcome.kind);
   };
 }

@@ -5,6 +5,7 @@ import type {ScreenName} from '../../navigation/params';
 
 const SCREENS: Partial<Record<ActivitySubject, ScreenName>> = {
   document: 'DocumentDetail',
+  order: 'OrderDetail',
   product: 'ProductDetail',
   bulk_change: 'PastBulkChange',
   partner: 'PartnerDetail',

@@ -6,37 +6,12 @@ import {isZero} from '@stockslip/core/numbers/decimal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../components/basics/Icon';
-import {Text} from '../../components/basics/Text';
-import type {Action} from '../../components/buttons/action';
-import {Card} from '../../components/cards/Card';
+import {ActionTile} from '../../components/buttons/ActionTile';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {VoidSheet} from './VoidSheet';
-
-function ActionTile({label, icon, destructive, onPress}: Action) {
-  return (
-    <Card
-      flush
-      label={label}
-      onPress={onPress}
-      className="flex-1 items-center gap-1 px-1.5 py-3"
-    >
-      {icon && (
-        <Icon name={icon} size={22} tone={destructive ? 'bad' : 'accent'} />
-      )}
-      <Text
-        variant="small"
-        tone={destructive ? 'bad' : 'ink'}
-        className="text-center"
-      >
-        {label}
-      </Text>
-    </Card>
-  );
-}
 
 export function DocumentActions({document}: {document: PostedDocument}) {
   const {t} = useTranslation();
@@ -58,7 +33,8 @@ export function DocumentActions({document}: {document: PostedDocument}) {
     />
   );
 
-  if (!mayPost(staff, document))
+  // A keeper may correct a voided delivery, but a copy of one that stands would be a plain sale.
+  if (!mayPost(staff, stands ? {...document, orderId: null} : document))
     return settle && <View className="flex-row">{settle}</View>;
   return (
     <View className="flex-row gap-2">

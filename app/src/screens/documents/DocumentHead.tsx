@@ -32,7 +32,7 @@ export function DocumentHead({document}: {document: PostedDocument}) {
   const navigation = useAppNavigation();
   const {type, status, partnerId, partnerName, refund, voidReason} = document;
   const {warehouseName, toWarehouseName, accountName, toAccountName} = document;
-  const {reference, open = '0'} = document;
+  const {reference, orderId, open = '0'} = document;
   const dueDate = document.dueDate ?? document.payBy;
   const standing = useBillText().standingOfDocument(document);
   const destination = toWarehouseName ?? toAccountName;
@@ -78,6 +78,18 @@ export function DocumentHead({document}: {document: PostedDocument}) {
               icon="person-outline"
               title={partnerName}
               onPress={() => navigation.push('PartnerDetail', {id: partnerId})}
+            />
+            <Divider className="mx-3.5" />
+          </>
+        ) : null}
+        {orderId ? (
+          <>
+            <ListRow
+              bare
+              chevron
+              icon="clipboard-outline"
+              title={t('orders.delivers', {number: document.orderNumber})}
+              onPress={() => navigation.push('OrderDetail', {id: orderId})}
             />
             <Divider className="mx-3.5" />
           </>

@@ -12,6 +12,7 @@ import {useCount} from '../../hooks/useCount';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useTypeTotals} from '../../parts/documents/useTypeTotals';
+import {useDraftKind} from '../../parts/drafts/useDraftKind';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftRow} from './useDraftRow';
@@ -28,6 +29,7 @@ export function DraftsTable({
   const counted = useCount();
   const format = useFormat();
   const language = useLanguage();
+  const kindOf = useDraftKind();
   const {statusOf, savedText, refusalOf, actionsOf} = useDraftRow();
 
   const entries = items ?? [];
@@ -37,13 +39,14 @@ export function DraftsTable({
   const totalOf = (entry: DraftEntry) => totals.get(entry)!;
   const {only, each} = useTypeTotals(
     EDITOR_TYPES.flatMap(type => {
-      const ofType = entries.filter(({draft}) => draft.type === type);
+      const ofType = entries.filter(
+        ({draft}) => draft.type === type && !draft.ordering,
+      );
       return ofType.length > 0 ? {type, total: sum(ofType, totalOf)} : [];
     }),
   );
 
-  const typeOf = ({draft}: DraftEntry) =>
-    t(`common.documentTypes.${draft.type}`);
+  const typeOf = ({draft}: DraftEntry) => kindOf(draft);
   const nameOf = (entry: DraftEntry) =>
     entry.draft.partner?.name ?? typeOf(entry);
   const statusText = (entry: DraftEntry) => statusOf(entry)?.label ?? '';

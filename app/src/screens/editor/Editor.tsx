@@ -7,7 +7,6 @@ import {
   type Refused,
 } from '@stockslip/core/drafts/inlineErrors';
 import {memo, useCallback, useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {editDraft, type DraftEdit} from '../../features/drafts/draftActions';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
@@ -22,6 +21,7 @@ import {ContentsContext, ToolsContext, useEditorTools} from './editorContext';
 import {GoodsEditor} from './goods/GoodsEditor';
 import {WideEditor} from './grid/WideEditor';
 import {MoneyEditor} from './money/MoneyEditor';
+import {WithOrderLeft} from './orders/OrderNotes';
 import {QuickEntryArea} from './quick/QuickEntryArea';
 import {useBoughtPrices} from './useBoughtPrices';
 import {useDraftCommands} from './useDraftCommands';
@@ -38,7 +38,9 @@ interface Props {
 }
 
 export function Editor({draft, refused, sending}: Props) {
-  const {id: draftId, type} = draft;
+  const {id: draftId, type, delivers} = draft;
+  const ordering = Boolean(draft.ordering);
+  const orderId = (delivers ?? draft.ordering?.edits)?.id;
   const {busy} = sending;
   const dispatch = useAppDispatch();
   const wide = useWide();
@@ -63,8 +65,8 @@ export function Editor({draft, refused, sending}: Props) {
   );
 
   const tools = useMemo(
-    () => ({draftId, type, config, busy, edit}),
-    [draftId, type, config, busy, edit],
+    () => ({draftId, type, orderId, ordering, config, busy, edit}),
+    [draftId, type, orderId, ordering, config, busy, edit],
   );
   const withPriceLimit = usePriceLimit(draft);
   const contents = useMemo(
@@ -77,10 +79,19 @@ export function Editor({draft, refused, sending}: Props) {
     [draft, refused, withPriceLimit],
   );
 
+  const layout = wide ? (
+    <WideEditor sending={sending} />
+  ) : (
+    <Layout sending={sending} />
+  );
   return (
     <ToolsContext value={tools}>
       <ContentsContext value={contents}>
-        {wide ? <WideEditor sending={sending} /> : <Layout sending={sending} />}
+        {delivers ? (
+          <WithOrderLeft id={delivers.id}>{layout}</WithOrderLeft>
+        ) : (
+          layout
+        )}
       </ContentsContext>
     </ToolsContext>
   );
@@ -88,7 +99,6 @@ export function Editor({draft, refused, sending}: Props) {
 
 const Layout = memo(function Layout({sending}: {sending: Sending}) {
   'use memo';
-  const {t} = useTranslation();
   const {draftId, type} = useEditorTools();
   const commands = useDraftCommands(draftId, type, sending);
   // With the keyboard up, search results need the room that the total takes.
@@ -98,7 +108,7 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
 
   return (
     <Screen
-      title={t(`common.documentTypes.${type}`)}
+      title={commands.title}
       menu={commands.menu}
       scroll={false}
       footerHidden={searching}

@@ -47,7 +47,7 @@ export function EditorScreen({route, navigation}: ScreenProps<'Editor'>) {
 
 function OpenDraft({id, sending}: {id: string; sending: Sending}) {
   const {t} = useTranslation();
-  const {canPost} = usePermissions();
+  const {mayPostDraft} = usePermissions();
 
   // The screen does not redraw while it is covered, nor during a post, in
   // which the draft is first locked and then gone.
@@ -63,7 +63,7 @@ function OpenDraft({id, sending}: {id: string; sending: Sending}) {
   if (!draft) return <GoneDraft title={t('editor.draft')} draftId={id} />;
   if (draft.sendState === 'conflict')
     return <ConflictedDraft draft={draft} sending={sending} />;
-  if (isLocked(draft) || !canPost(draft.type))
+  if (isLocked(draft) || !mayPostDraft(draft))
     return <LockedDraft draft={draft} sending={sending} />;
   return <Editor draft={draft} refused={refused} sending={sending} />;
 }

@@ -9,6 +9,10 @@ import type {DraftEdit} from '../../features/drafts/draftActions';
 interface Tools {
   draftId: string;
   type: DocumentType;
+  /** The order that the draft delivers or changes. */
+  orderId?: string;
+  /** The draft is an order's, on which nothing is paid. */
+  ordering: boolean;
   config: EntryConfig;
   /** The draft is being posted, and takes no edits. */
   busy: boolean;

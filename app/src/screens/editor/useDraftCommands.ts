@@ -3,14 +3,19 @@ import {
   type DocumentType,
 } from '@stockslip/core/documents/types';
 import {isBlank, lineCount, type Draft} from '@stockslip/core/drafts/draft';
+import {asOrderDraft, mayBecomeOrder} from '@stockslip/core/orders/drafts';
+import {present} from '@stockslip/core/printouts/printout';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import type {Action} from '../../components/buttons/action';
 import {useToast} from '../../components/feedback/useToast';
-import {saveDraft} from '../../features/drafts/draftActions';
+import {editDraft, saveDraft} from '../../features/drafts/draftActions';
 import {selectDraft} from '../../features/drafts/selectors';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {useDraftKind} from '../../parts/drafts/useDraftKind';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {Sending} from './useSending';
 
@@ -28,7 +33,17 @@ export function useDraftCommands(
   const navigation = useAppNavigation();
   const toast = useToast();
   const readDraft = useDraftReader(draftId);
-  const mayPost = usePermissions().canPost(type);
+  const kindOf = useDraftKind();
+  const {usesOrders} = useSession().company;
+  const {delivers, ordering, orderable} = useAppSelector(state => {
+    const draft = selectDraft(state, draftId);
+    return {
+      delivers: draft?.delivers,
+      ordering: Boolean(draft?.ordering),
+      orderable: usesOrders && draft && mayBecomeOrder(draft),
+    };
+  }, shallowEqual);
+  const mayPost = usePermissions().mayPostDraft({type, delivers});
   const inspection = useAppSelector(
     state => selectDraft(state, draftId)?.inspection?.state,
   );
@@ -58,7 +73,7 @@ export function useDraftCommands(
 
   const save: Action = {label: t('editor.saveDraft'), onPress: saveAndLeave};
   const post: Action = {
-    label: t('editor.post'),
+    label: t(ordering ? 'orders.save' : 'editor.post'),
     onPress: givenLines(sending.post),
   };
   const print: Action = {
@@ -76,6 +91,11 @@ export function useDraftCommands(
     icon: 'qr-code-outline',
     onPress: opening('HandOver'),
   };
+  const makeOrder: Action = {
+    label: t('orders.makeOrder'),
+    icon: 'clipboard-outline',
+    onPress: () => dispatch(editDraft(draftId, asOrderDraft)),
+  };
   const remove: Action = {
     label: t('drafts.delete.action'),
     icon: 'trash-outline',
@@ -92,12 +112,19 @@ export function useDraftCommands(
   const nextForHelper = inspectable && !inspected ? inspect : handOver;
 
   return {
+    title: kindOf({type, ordering}),
     save,
     print,
     post,
     handOver,
     remove,
     main: mayPost ? post : nextForHelper,
-    menu: [...(inspectable ? [inspect] : []), handOver, remove],
+    menu: present(
+      inspectable && !ordering && inspect,
+      // Every device has the order itself, and so needs no code.
+      !ordering && !delivers && handOver,
+      mayPost && orderable && makeOrder,
+      remove,
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
+import type {Order} from '@stockslip/core/orders/order';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
@@ -15,6 +16,7 @@ import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
 import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
 import {useAppDispatch} from '../../store/hooks';
 import {useAskAboutExpired} from './batches/useAskAboutExpired';
+import {useOrderQuestions} from './orders/useOrderQuestions';
 
 export type Sending = ReturnType<typeof useSending>;
 
@@ -29,10 +31,25 @@ export function useSending() {
   const {can} = usePermissions();
   const postDraft = usePostDraft();
   const askAndDelete = useDeleteDraft();
+  const {mayDeliverOffline, mayReplaceEdit} = useOrderQuestions();
   const mayReceiveExpired = useAskAboutExpired();
   const [busy, setBusy] = useState(false);
 
+  /** An edit was begun from its order's page, which lies under the editor. */
+  function showOrder({ordering}: Draft, {id, number}: Order) {
+    toast({message: t('orders.saved', {number}), tone: 'good'});
+    if (ordering?.edits) navigation.goBack();
+    else navigation.replace('OrderDetail', {id});
+  }
+
   function follow(draft: Draft, outcome: PostOutcome) {
+    if (draft.ordering && navigation.isFocused()) {
+      if (outcome.kind === 'ordered') return showOrder(draft, outcome.order);
+      if (outcome.kind === 'offline') {
+        toast({message: t('orders.waits'), tone: 'caution'});
+        return navigation.goBack();
+      }
+    }
     if (outcome.kind !== 'posted' || !navigation.isFocused()) {
       setBusy(false);
       const report = outcomeText(draft, outcome);
@@ -76,6 +93,10 @@ export function useSending() {
 
     if (error.code === 'credit_limit' && can('exceedCreditLimit'))
       return ask('exceedCreditLimit', t('editor.overCreditLimit'));
+    if (error.code === 'over_delivery')
+      return ask('exceedOrder', t('orders.exceed.title'));
+    if (error.code === 'order_changed' && (await mayReplaceEdit(draft, error)))
+      return postAsking(draft, confirmed);
     if (error.code === 'repeated_reference')
       return ask('repeatReference', t('editor.repeatedReference'));
     return outcome;
@@ -90,6 +111,8 @@ export function useSending() {
         !((await mayPostUninspected(draft)) && (await mayReceiveExpired(draft)))
       )
         return;
+      if (draft.sendState === 'unsent' && !(await mayDeliverOffline(draft)))
+        return;
       setBusy(true);
       follow(draft, await postAsking(draft));
     },
@@ -98,7 +121,8 @@ export function useSending() {
     async settle(draft: Draft) {
       setBusy(true);
       const outcome = await dispatch(settleDraft(draft.id));
-      if (outcome.kind === 'posted') follow(draft, outcome);
+      if (outcome.kind === 'posted' || outcome.kind === 'ordered')
+        follow(draft, outcome);
       else setBusy(false);
     },
 

@@ -26,6 +26,7 @@ import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {useHasPriceLists} from '../../parts/priceLists/useNamedLists';
@@ -34,7 +35,7 @@ import {request} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {useColors} from '../../theme/useColors';
 
-type Exported = ExportName | 'journal';
+type Exported = ExportName | 'journal' | 'orders';
 type Dates = (typeof ACCOUNTING_PRESETS)[number] | Period | 'all';
 
 const RECORDS = EXPORTS.filter(name => name !== 'documents');
@@ -47,6 +48,7 @@ const ICONS: Record<Exported, IconName> = {
   prices: 'pricetag-outline',
   documents: 'documents-outline',
   journal: 'book-outline',
+  orders: 'clipboard-outline',
 };
 
 export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
@@ -60,6 +62,7 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
   const today = useToday();
   const [format, setFormat] = useState<SheetFormat>('xlsx');
   const {can} = usePermissions();
+  const {usesOrders} = useSession().company;
   const hasPriceLists = useHasPriceLists();
   const records = RECORDS.filter(name => name !== 'prices' || hasPriceLists);
   const {from, to = today} = route.params ?? {};
@@ -72,14 +75,23 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
   const period =
     dates === 'all' ? undefined : isChosen ? dates : periodOf(dates, today);
   const titleOf = (name: Exported) =>
-    t(name === 'journal' ? 'journal.title' : `imports.exports.${name}`);
+    t(
+      name === 'journal' || name === 'orders'
+        ? `${name}.title`
+        : `imports.exports.${name}`,
+    );
   const aboutOf = (name: Exported) =>
-    t(name === 'journal' ? 'journal.about' : `imports.export.${name}`);
+    t(
+      name === 'journal' || name === 'orders'
+        ? `${name}.about`
+        : `imports.export.${name}`,
+    );
 
   function download(name: Exported) {
     const query = {format, language, decimalSign} as const;
     const dated = {query: {...query, ...period}};
     if (name === 'journal') return dispatch(request('exportJournal', dated));
+    if (name === 'orders') return dispatch(request('exportOrders', dated));
     if (name === 'documents')
       return dispatch(request('exportDocuments', dated));
     return dispatch(request('exportAll', {params: {name}, query}));
@@ -164,6 +176,7 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
           </ChipChoice>
           <SettingsGroup>
             {row('documents', period)}
+            {usesOrders && row('orders', period)}
             {row('journal', period)}
             <ListRow
               bare

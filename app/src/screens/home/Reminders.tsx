@@ -10,16 +10,19 @@ import {
   selectWaitingCount,
 } from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
+import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
 import type {Tone} from '../../theme/colors';
+import {useOrdersDue} from './useOrdersDue';
 
 /** What is waiting for the user: drafts and warnings. */
 export function Reminders() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const {onlyReads} = usePermissions();
+  const {usesOrders} = useSession().company;
   const drafts = useAppSelector(selectDraftCount);
   const waiting = useAppSelector(selectWaitingCount);
   const [closing] = useAppSelector(selectWaitingClosings);
@@ -41,6 +44,7 @@ export function Reminders() {
           }
         />
       )}
+      {usesOrders && <OrdersDue />}
       {!onlyReads && (
         <Reminder
           icon={waiting ? 'cloud-upload-outline' : 'create-outline'}
@@ -66,6 +70,19 @@ export function Reminders() {
         onPress={() => navigate('Warnings')}
       />
     </View>
+  );
+}
+
+function OrdersDue() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  return (
+    <Reminder
+      {...useOrdersDue()}
+      icon="clipboard-outline"
+      title={t('orders.title')}
+      onPress={() => navigate('Orders')}
+    />
   );
 }
 

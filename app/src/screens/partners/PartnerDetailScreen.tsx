@@ -23,6 +23,7 @@ import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import {usePartner} from '../../sync/useRecords';
 import {usePull} from '../../sync/useSync';
 import {PartnerExpenses} from './PartnerExpenses';
+import {PartnerOrders} from './PartnerOrders';
 import {PartnerPrices} from './PartnerPrices';
 import {PartnerSummary} from './PartnerSummary';
 import {usePartnerActions} from './usePartnerActions';
@@ -76,6 +77,7 @@ function PartnerDetail({partner}: {partner: Partner}) {
           <>
             <CopyAge />
             <PartnerSummary partner={partner} />
+            <PartnerOrders partner={partner} />
             <PartnerPrices partner={partner} />
             {canReadReport(roles, 'partner-expenses') && (
               <PartnerExpenses partner={partner} />

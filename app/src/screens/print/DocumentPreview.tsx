@@ -87,7 +87,8 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
     label: t('print.next'),
     onPress() {
       navigation.goBack();
-      void start({type: document.type});
+      // After a delivery comes the next order, in the list that lies under this.
+      if (!document.orderId) void start({type: document.type});
     },
   };
 

@@ -12,6 +12,7 @@ import {FactsCard} from '../../parts/records/FactsCard';
 import {InactiveBadge} from '../../parts/records/InactiveBadge';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {RecordHeading} from '../../parts/records/RecordHeading';
+import {PromisedStock} from '../../parts/stock/PromisedStock';
 import {StockBadge} from '../../parts/stock/StockBadge';
 import {StockTable} from '../../parts/stock/StockTable';
 import {StockUpdated} from '../../parts/stock/StockUpdated';
@@ -75,6 +76,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       {!product.service && stock.length > 0 && (
         <Card className="gap-2">
           <StockTable levels={stock} />
+          <PromisedStock levels={stock} />
           <StockUpdated levels={stock} />
         </Card>
       )}

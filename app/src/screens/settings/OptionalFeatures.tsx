@@ -14,6 +14,7 @@ import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
 import {useProductGroups} from '../../sync/useProductGroups';
 import {CashRoundingRow} from './CashRoundingRow';
+import {OrdersRow} from './OrdersRow';
 
 const PRODUCTS = ['products'] as const;
 const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
@@ -77,6 +78,7 @@ export function OptionalFeatures() {
           onPress={() => navigate('ProductForm', {kind: 'service'})}
         />
       )}
+      {can('manageCompany') && <OrdersRow />}
       {can('manageCompany') && <CashRoundingRow />}
       {can('manageCompany') && mayHaveScale && (
         <SettingsRow

@@ -1,4 +1,4 @@
-import {sum, ZERO} from '@stockslip/core/numbers/decimal';
+import {isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import type {Columns} from '../../components/table/columns';
 import {PagedTable} from '../../components/table/PagedTable';
@@ -12,7 +12,12 @@ import {useStockStatus} from '../../parts/stock/useStockStatus';
 import {useStockText} from '../../parts/stock/useStockText';
 import type {Catalogue} from '../../sync/catalogue';
 import type {ProductFilter} from '../../sync/search';
-import {levelsIn, type StockedProduct} from '../../sync/stockLevels';
+import {
+  levelsIn,
+  PROMISES,
+  promisedIn,
+  type StockedProduct,
+} from '../../sync/stockLevels';
 import {useWarehousesInUse} from '../../sync/useLists';
 import {PRODUCTS} from '../../sync/useSearch';
 import {useTotals} from '../../sync/useTotals';
@@ -89,6 +94,21 @@ export function HoldingsTable({filter, ...list}: Props) {
         return qty && packsText(product, qty);
       },
     },
+    ...PROMISES.map((key): Columns<StockedProduct>[number] => {
+      const qtyOf = ({stock}: StockedProduct) =>
+        promisedIn(levelsIn(stock, heldIn), key);
+      return (
+        Boolean(list.items?.some(product => !isZero(qtyOf(product)))) && {
+          key,
+          title: t(`orders.columns.${key}`),
+          kind: 'figure',
+          text: product =>
+            !isZero(qtyOf(product)) && format.qty(qtyOf(product)),
+          tone: () => 'accent',
+          spare: 1,
+        }
+      );
+    }),
     unit,
     seesCost && {
       key: 'value',

@@ -12,6 +12,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {ProductThumb} from '../../parts/products/ProductThumb';
 import {joinNotes} from '../../parts/records/joinNotes';
+import {PromisedStock} from '../../parts/stock/PromisedStock';
 import {StockBadge} from '../../parts/stock/StockBadge';
 import {StockTable} from '../../parts/stock/StockTable';
 import {StockUpdated} from '../../parts/stock/StockUpdated';
@@ -63,6 +64,11 @@ export const StockCard = memo(function StockCard({
           value={qty ? format.qty(qty) : UNKNOWN_QTY}
           valueTone={qty && dec(qty).lt(ZERO) ? 'bad' : 'ink'}
           valueNote={unitOf(qty ?? '0', product.unit)}
+        />
+        <PromisedStock
+          levels={product.stock}
+          warehouseId={warehouseId}
+          className="-mt-2 px-3.5 pb-3"
         />
       </Tap>
       {expanded && (

@@ -4,11 +4,18 @@ import type {ParseKeys} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
-import {directory, mayOpen, type Destination} from '../../navigation/directory';
+import {useSession} from '../../hooks/useSession';
+import {
+  directory,
+  isTurnedOn,
+  mayOpen,
+  type Destination,
+} from '../../navigation/directory';
 import type {ScreenName} from '../../navigation/params';
 import {placeIcons} from '../../navigation/topLevel';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {documentLooks} from '../../parts/documents/documentLooks';
+import {useStartOrder} from '../../parts/orders/useStartOrder';
 import {useReportNames} from '../../parts/reports/useReportNames';
 import {useOpenPlace} from '../usePlaces';
 import type {Hit} from './HitRow';
@@ -39,6 +46,8 @@ const titled: Titled[] = [
 export function useScreenHits(query: string): Hit[] {
   const {t} = useTranslation();
   const {roles, canPost} = usePermissions();
+  const {company} = useSession();
+  const {newOrders} = useStartOrder();
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const {start} = useStartDocument();
@@ -53,6 +62,14 @@ export function useScreenHits(query: string): Hit[] {
     open: () => start({type}),
   }));
 
+  const orders = newOrders().map(({kind, icon, onPress}): Named => ({
+    key: kind,
+    icon,
+    title: t(`orders.kinds.${kind}`),
+    note: t('orders.create'),
+    open: onPress,
+  }));
+
   const destinations: (Destination & {title: string})[] = [
     ...titled.map(screen => ({...screen, title: t(screen.title)})),
     ...offered.map(name => ({
@@ -62,7 +79,9 @@ export function useScreenHits(query: string): Hit[] {
     })),
   ];
   const screens = destinations
-    .filter(screen => mayOpen(roles, screen))
+    .filter(
+      screen => mayOpen(roles, screen) && isTurnedOn(company, screen.name),
+    )
     .map(({name, params, title}): Named => {
       const {place} = directory[name];
       return {
@@ -78,7 +97,7 @@ export function useScreenHits(query: string): Hit[] {
     });
 
   const words = searchWords(query);
-  const named = [...documents, ...screens].filter(
+  const named = [...documents, ...orders, ...screens].filter(
     ({title, fullName = '', note}) => {
       const names = fold(`${title} ${fullName}`);
       return (

@@ -5,8 +5,8 @@ export type TypeNames = Record<'full' | 'short', Record<DocumentType, string>>;
 
 export const typeNames: TypeNames = {
   full: {
-    sale: 'Sales order',
-    purchase: 'Purchase order',
+    sale: 'Sale',
+    purchase: 'Purchase',
     transfer: 'Stock transfer',
     sale_return: 'Sales return',
     purchase_return: 'Purchase return',

@@ -2,8 +2,8 @@ import type {TypeNames} from './en';
 
 export const typeNames: TypeNames = {
   full: {
-    sale: 'Nota de venta',
-    purchase: 'Orden de compra',
+    sale: 'Venta',
+    purchase: 'Compra',
     transfer: 'Traslado de existencias',
     sale_return: 'Devolución de venta',
     purchase_return: 'Devolución de compra',

@@ -64,6 +64,7 @@ export function TaxSheet({onClose}: {onClose: () => void}) {
         />
       )}
       {hasField(draft.type, 'taxes') &&
+        !draft.ordering &&
         correctable(figures.taxes).length > 0 && (
           <Button
             label={t('editor.tax.correct')}

@@ -47,6 +47,7 @@ function MoneyTotal({withPayment}: {withPayment: boolean}) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Total />
         {withPayment &&
+          !draft.ordering &&
           (hasField(type, 'paid') || hasField(type, 'waived')) && <Payment />}
       </View>
       {figures.statedLapsed && (

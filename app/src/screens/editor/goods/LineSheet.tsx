@@ -31,6 +31,7 @@ import {CheckRow} from '../../../components/choices/CheckRow';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {useFormat} from '../../../hooks/useFormat';
 import {useOnline} from '../../../hooks/useOnline';
+import {usePermissions} from '../../../hooks/usePermissions';
 import {moneyAsTyped} from '../../../parts/records/figures';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useProduct} from '../../../sync/useRecords';
@@ -87,6 +88,7 @@ function FiguresSheet({
   onTypeBatch,
 }: Props & {onTypeBatch: () => void}) {
   const {t} = useTranslation();
+  const {canPost} = usePermissions();
   const format = useFormat();
   const {draft, edit} = useEditor();
   const online = useOnline();
@@ -186,7 +188,9 @@ function FiguresSheet({
     pack => pack.unit === line.unit && dec(pack.factor).eq(line.factor),
   );
   const goods = product && inUse ? {product, pack: inUse} : undefined;
-  const salePricing = type === 'sale' ? pricing : undefined;
+  // A keeper delivers at the order's prices.
+  const setsPrices = isPriced(type) && canPost(type);
+  const salePricing = type === 'sale' && setsPrices ? pricing : undefined;
   const keepPrice = useKeepPrice(entered, goods, salePricing);
   const now = entered ?? line;
   const listName = pricing?.priceList?.name;
@@ -239,7 +243,7 @@ function FiguresSheet({
           onChange={chooseUnit}
         />
       )}
-      <KeypadFields fields={isPriced(type) ? [qty, ...terms] : [qty]} />
+      <KeypadFields fields={setsPrices ? [qty, ...terms] : [qty]} />
       {line.dated && (
         <BatchChoice
           line={inBatch(line)}
@@ -257,7 +261,7 @@ function FiguresSheet({
           onChoose={choosePrice}
         />
       )}
-      {inUnit.priceFactor && (
+      {inUnit.priceFactor && setsPrices && (
         <ChipChoice
           label={t('editor.fields.priceUnit')}
           options={[
@@ -278,7 +282,7 @@ function FiguresSheet({
           onChange={value => choosePriceUnit(value === 'single')}
         />
       )}
-      {isPriced(type) && !draft.source && (
+      {setsPrices && !draft.source && (
         <RateChips value={line.taxRate} onChange={chooseRate} />
       )}
       {isPriced(type) && (

@@ -13,6 +13,7 @@ import {useStockText} from '../../../parts/stock/useStockText';
 import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
 import {useFirstPull} from '../../../sync/useSync';
+import {OrderNotes} from '../orders/OrderNotes';
 
 interface Props {
   type: DocumentType;
@@ -51,7 +52,13 @@ function Damaged() {
 }
 
 function OnHand({line, ...props}: Props) {
-  return <StockLeft {...props} product={useProduct(line.productId).data} />;
+  const product = useProduct(line.productId).data;
+  return (
+    <>
+      <StockLeft {...props} product={product} />
+      {product && <OrderNotes {...props} product={product} />}
+    </>
+  );
 }
 
 interface StockLeftProps extends Omit<Props, 'line' | 'units'> {

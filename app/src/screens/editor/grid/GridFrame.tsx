@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/cards/Card';
 import {FocusArea} from '../../../components/keys/FocusArea';
@@ -31,8 +30,7 @@ export function GridFrame({
   children,
 }: Pick<GridProps, 'commands'> & {children: ReactNode}) {
   const beside = useWindowDimensions().width >= SIDE_BY_SIDE;
-  const {t} = useTranslation();
-  const {draftId, type} = useEditorTools();
+  const {draftId} = useEditorTools();
   const hasNotices = useHasNotices();
   const afterTyping = useAfterTyping();
   // The draft holds neither, so leaving would lose them.
@@ -42,7 +40,7 @@ export function GridFrame({
 
   return (
     <Screen
-      title={t(`common.documentTypes.${type}`)}
+      title={commands.title}
       menu={commands.menu.map(one =>
         one.destructive ? one : afterTyping(one),
       )}

@@ -35,15 +35,15 @@ const IN_BRIEF: Name[] = ['enter', 'tab', 'arrows', 'partner', 'all'];
 export function KeyHints() {
   const {t} = useTranslation();
   const {keys} = useDevices();
-  const {type} = useEditorTools();
+  const {type, ordering} = useEditorTools();
   const [open, setOpen] = useState(false);
   useKeys({F1: () => setOpen(true)});
   if (!keys) return <View className="h-3" />;
 
   const lacking: Partial<Record<Name, boolean>> = {
     partner: !hasField(type, 'partnerId'),
-    paid: !hasField(type, 'paid'),
-    roundOff: !hasField(type, 'waived'),
+    paid: ordering || !hasField(type, 'paid'),
+    roundOff: ordering || !hasField(type, 'waived'),
     paste: !documentTypes[type].stock,
   };
   const names = (Object.keys(CHORDS) as Name[]).filter(name => !lacking[name]);

@@ -1,4 +1,5 @@
 import {hasField} from '@stockslip/core/documents/types';
+import {hasFixedPartner} from '@stockslip/core/drafts/draft';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevices} from '../../../devices/useDevices';
@@ -28,7 +29,9 @@ export function useOpenGrid(lines: LineRules): OpenGrid {
   const payment = usePayment();
   const partnerOffers = usePartnerOffers();
   const isPartner = (text: string) =>
-    AT.test(text) && hasField(draft.type, 'partnerId') && !draft.source;
+    AT.test(text) &&
+    hasField(draft.type, 'partnerId') &&
+    !hasFixedPartner(draft);
 
   const rules: LineRules = {
     ...lines,

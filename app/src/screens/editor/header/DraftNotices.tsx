@@ -35,6 +35,8 @@ export function useHasNotices() {
       fields.lines,
       draft.inspection,
       draft.source,
+      draft.delivers,
+      draft.ordering?.edits,
       draft.memberCard,
       reference,
       draft.note.trim(),
@@ -48,7 +50,7 @@ export function DraftNotices() {
   const errorText = useErrorText();
   const inlineError = useFieldError();
   const {draft, inlineErrors} = useEditor();
-  const {inspection, source, memberCard, note} = draft;
+  const {inspection, source, delivers, ordering, memberCard, note} = draft;
   const reference = useReferenceToTell();
   const {whole} = inlineErrors;
 
@@ -68,6 +70,15 @@ export function DraftNotices() {
       )}
       {source && (
         <Fact icon="link-outline" text={t('editor.source.linked', source)} />
+      )}
+      {delivers && (
+        <Fact icon="clipboard-outline" text={t('orders.delivers', delivers)} />
+      )}
+      {ordering?.edits && (
+        <Fact
+          icon="clipboard-outline"
+          text={t('orders.edits', ordering.edits)}
+        />
       )}
       {memberCard && (
         <Fact

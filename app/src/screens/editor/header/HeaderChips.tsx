@@ -17,6 +17,7 @@ import {useWide} from '../../../hooks/useLayout';
 import {useSession} from '../../../hooks/useSession';
 import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
+import {DueDateChip} from '../orders/DueDateChip';
 import {Problem} from '../Problem';
 import {useFieldError} from '../useInlineErrorText';
 import {DamagedChip} from './DamagedChip';
@@ -26,13 +27,14 @@ import {PlaceChip} from './PlaceChip';
 import {ReasonChips} from './ReasonChips';
 
 /** A correction, or a draft that waited, has a date that nobody chose. If Post would be refused for it, this says what to do. */
-function useDateWarning({date, replaces}: Draft) {
+function useDateWarning({date, replaces, ordering}: Draft) {
   const {t} = useTranslation();
   const format = useFormat();
   const session = useSession();
   const today = useToday();
   const {closedThrough, backdateDays} = session.company;
 
+  if (ordering) return undefined;
   if (closedThrough && (date ?? today) <= closedThrough)
     return t('drafts.date.closed', {date: format.date(closedThrough)});
   return date &&
@@ -81,7 +83,11 @@ export function HeaderChips() {
             invalid={Boolean(inlineError(`${place}Id`))}
           />
         )}
-        <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
+        {draft.ordering ? (
+          <DueDateChip dueDate={draft.ordering.dueDate} />
+        ) : (
+          <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
+        )}
         {hasField(draft.type, 'refund') && (
           <Chip
             label={t('editor.refund')}

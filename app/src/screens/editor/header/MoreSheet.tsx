@@ -55,15 +55,17 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
         error={inlineError('salespersonId')}
         onChange={chooseSalesperson}
       />
-      {hasField(type, 'memberCardId') && can('useMemberCards') && (
-        <PickerField
-          label={t('editor.fields.memberCard')}
-          value={joinNotes(memberCard?.cardNo, memberCard?.holder)}
-          placeholder={t('common.none')}
-          error={inlineError('memberCardId')}
-          onPress={() => setPicking('card')}
-        />
-      )}
+      {hasField(type, 'memberCardId') &&
+        can('useMemberCards') &&
+        !draft.ordering && (
+          <PickerField
+            label={t('editor.fields.memberCard')}
+            value={joinNotes(memberCard?.cardNo, memberCard?.holder)}
+            placeholder={t('common.none')}
+            error={inlineError('memberCardId')}
+            onPress={() => setPicking('card')}
+          />
+        )}
       {hasField(type, 'sourceId') && (
         <PickerField
           label={t('editor.fields.source')}
@@ -76,7 +78,7 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
       <TextField
         label={t('editor.fields.reference')}
         hint={t(
-          `editor.referenceHint.${hasField(type, 'taxes') ? 'supplier' : 'other'}`,
+          `editor.referenceHint.${hasField(type, 'taxes') && !draft.ordering ? 'supplier' : 'other'}`,
         )}
         autoCapitalize="characters"
         autoCorrect={false}

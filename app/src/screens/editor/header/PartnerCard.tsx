@@ -1,5 +1,5 @@
 import {documentTypes, partnerKindOf} from '@stockslip/core/documents/types';
-import type {Named} from '@stockslip/core/drafts/draft';
+import {hasFixedPartner, type Named} from '@stockslip/core/drafts/draft';
 import {creditLeft} from '@stockslip/core/drafts/figures';
 import {setPartner} from '@stockslip/core/drafts/header';
 import {ZERO} from '@stockslip/core/numbers/decimal';
@@ -46,15 +46,15 @@ export function PartnerCard() {
 
   const kind = partnerKindOf(draft);
   const words = `editor.partner.${kind ?? 'payee'}` as const;
-  const required = config.requiredFields.includes('partnerId');
+  const required =
+    Boolean(draft.ordering) || config.requiredFields.includes('partnerId');
   const forCard =
     draft.moneyLines.length > 0 && draft.moneyLines.every(line => line.card);
   const expected =
     required || (documentTypes[draft.type].line === 'settled' && !forCard);
   const title =
     draft.partner?.name ?? t(expected ? `${words}.choose` : `${words}.none`);
-  // A linked return is with its source's partner, and no other.
-  const open = !draft.source;
+  const open = !hasFixedPartner(draft);
   const hint = open && !draft.partner && !expected && t(`${words}.choose`);
   const subtitle = partner ? debtsAndTerms(partner, kind) : hint;
   const credit = partner && creditLeft(draft, figures, partner);

@@ -57,7 +57,7 @@ export function TimeNotices({draft}: {draft: Draft}) {
           text={t('editor.waiting')}
         />
       )}
-      {waitingSince && dateStamped ? (
+      {waitingSince && dateStamped && !draft.ordering ? (
         <Fact
           icon="time-outline"
           text={t('editor.bookedAsOf', {time: format.dateTime(waitingSince)})}

@@ -49,7 +49,7 @@ export function LockedDraft({draft, sending}: Props) {
 
   return (
     <Screen
-      title={t(`common.documentTypes.${type}`)}
+      title={commands.title}
       menu={menu}
       scroll={false}
       footer={

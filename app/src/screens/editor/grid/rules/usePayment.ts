@@ -83,8 +83,8 @@ export function usePayment() {
       (note: string): DraftEdit =>
       current =>
         withPaid(current, note, accounts),
-    columns: (['paid', 'waived'] as const).filter(column =>
-      hasField(draft.type, column),
+    columns: (['paid', 'waived'] as const).filter(
+      column => !draft.ordering && hasField(draft.type, column),
     ),
 
     async read(column: Column, text: string): Promise<DraftEdit | string> {

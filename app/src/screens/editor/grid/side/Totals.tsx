@@ -14,7 +14,7 @@ import {SumRow} from './SumRow';
 export function Totals({abreast}: {abreast: boolean}) {
   const format = useFormat();
   const wording = useWording(useLanguage());
-  const {type, figures} = useEditor();
+  const {type, draft, figures} = useEditor();
   const taxRows = taxRowsOf(figures, wording);
   const half = abreast ? 'flex-1' : undefined;
 
@@ -27,11 +27,12 @@ export function Totals({abreast}: {abreast: boolean}) {
         {taxRows.length > 0 && <Divider className="my-2" />}
         <TotalBar withPayment={false} />
       </View>
-      {(hasField(type, 'paid') || hasField(type, 'waived')) && (
-        <View className={half}>
-          <PaymentCells />
-        </View>
-      )}
+      {!draft.ordering &&
+        (hasField(type, 'paid') || hasField(type, 'waived')) && (
+          <View className={half}>
+            <PaymentCells />
+          </View>
+        )}
     </View>
   );
 }

@@ -1,0 +1,146 @@
+import {groupBy} from '@stockslip/core/collections/groups';
+import {isWaiting} from '@stockslip/core/drafts/draft';
+import {listSorts} from '@stockslip/core/lists/sorting';
+import {dueGroupOf, type DueGroup} from '@stockslip/core/orders/due';
+import type {Order} from '@stockslip/core/orders/order';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../components/buttons/ActionButton';
+import {Section} from '../../components/cards/Section';
+import {ChipChoice} from '../../components/choices/ChipChoice';
+import {Notice} from '../../components/feedback/Notice';
+import {SearchField} from '../../components/inputs/SearchField';
+import {ListTools} from '../../components/lists/ListTools';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/screen/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {selectDrafts} from '../../features/drafts/selectors';
+import {useWide} from '../../hooks/useLayout';
+import {useToday} from '../../hooks/useToday';
+import type {ScreenProps} from '../../navigation/types';
+import {idOf, sortable} from '../../parts/lists/listTable';
+import {useDetail} from '../../parts/lists/useDetail';
+import {useView} from '../../parts/lists/useView';
+import {useStartOrder} from '../../parts/orders/useStartOrder';
+import {NoMatches} from '../../parts/records/NoMatches';
+import {useAppSelector} from '../../store/hooks';
+import type {RootState} from '../../store/types';
+import {OrderCard} from './OrderCard';
+import {OrdersTable} from './OrdersTable';
+import {useOrderActions} from './useOrderActions';
+import {useShownOrders} from './useShownOrders';
+
+type Row = Order | {id: DueGroup; count: number};
+
+const underHeadings = (orders: readonly Order[], today: string): Row[] =>
+  [...groupBy(orders, order => dueGroupOf(order, today))].flatMap(
+    ([id, due]) => [{id, count: due.length}, ...due],
+  );
+
+const countUnsent = (state: RootState) =>
+  selectDrafts(state).filter(draft => draft.ordering && isWaiting(draft))
+    .length;
+
+export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
+  const {t} = useTranslation();
+  const wide = useWide();
+  const today = useToday();
+  const [view, change] = useView(route.params);
+  const detail = useDetail(view, change, 'OrderDetail');
+  const {shown, choices, list} = useShownOrders(view);
+  const {actionsOf, sheet} = useOrderActions();
+  const unsent = useAppSelector(countUnsent);
+  const {q = ''} = view;
+
+  const creations = useStartOrder().newOrders();
+  const kind = shown === 'supplier' ? shown : 'customer';
+  const create = creations.find(action => action.kind === kind);
+  const offered = list.items?.length !== 0 || shown !== kind;
+
+  const toolbar = (
+    <>
+      <ListTools
+        search={
+          <SearchField
+            value={q}
+            onChangeText={typed => change({q: typed})}
+            placeholder={t('orders.search')}
+          />
+        }
+        filters={
+          <ChipChoice
+            label={t('orders.show')}
+            options={choices.map(value => ({
+              value,
+              label: t(`orders.shown.${value}`),
+            }))}
+            value={shown}
+            onChange={show => change({show})}
+          />
+        }
+        create={offered && create}
+      />
+      {unsent > 0 && (
+        <Notice
+          tone="caution"
+          message={t('orders.waiting', {count: unsent})}
+          action={{
+            label: t('common.places.Drafts'),
+            onPress: () => navigation.navigate('Drafts'),
+          }}
+        />
+      )}
+    </>
+  );
+  const empty = q ? (
+    <NoMatches q={q} actions={create && !offered ? [create] : []} />
+  ) : (
+    <EmptyState
+      icon="clipboard-outline"
+      title={t(`orders.none.${shown}`)}
+      message={t(`orders.noneHint.${shown}`)}
+      actions={create && !offered ? [create] : []}
+    />
+  );
+  const frame = {...list, keyOf: idOf, toolbar, empty};
+
+  return (
+    <Screen
+      title={t('orders.title')}
+      scroll={false}
+      span="full"
+      menu={creations.length > 0 ? creations : undefined}
+      floating={
+        offered && create && !wide && <ActionButton {...create} icon="add" />
+      }
+    >
+      {wide ? (
+        <OrdersTable
+          {...frame}
+          {...detail.opened}
+          {...sortable(listSorts.orders, view, change)}
+          shown={shown}
+          actionsOf={actionsOf}
+          onOpen={({id}) => detail.open(id)}
+        />
+      ) : (
+        <PagedList<Row>
+          {...frame}
+          items={
+            list.items && shown !== 'finished'
+              ? underHeadings(list.items, today)
+              : list.items
+          }
+          getItemType={row => ('count' in row ? 'heading' : 'order')}
+          renderItem={row =>
+            'count' in row ? (
+              <Section title={`${t(`orders.when.${row.id}`)} · ${row.count}`} />
+            ) : (
+              <OrderCard order={row} actionsOf={actionsOf} />
+            )
+          }
+        />
+      )}
+      {sheet}
+    </Screen>
+  );
+}

@@ -8,6 +8,7 @@ import type {DemoDay} from './days';
 import {paymentBy} from './thamesBills';
 import {closeThamesTill} from './thamesClosing';
 import {buyByCard} from './thamesCards';
+import {loseAtThames} from './thamesLosses';
 import {squeezeThames} from './thamesMargins';
 import {orderOf} from './thamesRegulars';
 
@@ -110,6 +111,7 @@ export async function tradeAtThames(
     paid: sum(basket, ({qty, price}) => dec(qty).times(price)).toFixed(),
     lines: basket,
   });
+  await loseAtThames(api, date, age);
   await buyByCard(api, {date, age, dice}, onPost);
   if (!isOver) await squeezeThames(api, date);
   if (isOver) await closeThamesTill(api, {date, age, dice});

@@ -38,6 +38,13 @@ const ENTRIES = {
     enter: editor => editor.addProduct('Tea', {qty: '9'}),
     posted: {lines: [{countedQty: '9.000', bookQty: '10.000'}]},
   },
+  write_off: {
+    async enter(editor, phone) {
+      await phone.tap('Own use');
+      await editor.addProduct('Tea');
+    },
+    posted: {reason: 'own_use', lines: [{qty: '1.000'}]},
+  },
   receipt: money('Harbour Café', '12.50'),
   payment: money('Hill Estate', '12.50'),
   cash_expense: money(null, '12.50', 'Rent'),
@@ -52,7 +59,7 @@ const ENTRIES = {
 };
 
 test(
-  'each of the 11 types is entered, posted, printed, found and voided',
+  'each of the editor’s types is entered, posted, printed, found and voided',
   {timeout: 400_000},
   async () => {
     const shop = await openShop(server);
@@ -65,7 +72,7 @@ test(
     for (const [before, type] of EDITOR_TYPES.entries()) {
       await phone.goTo('Home');
       await editor.start(type);
-      await ENTRIES[type].enter(editor);
+      await ENTRIES[type].enter(editor, phone);
       const number = await editor.post();
       await phone.tap('Print');
       expect((await printedSlips(phone, before + 1))[before]).toContain(number);

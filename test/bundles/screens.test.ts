@@ -21,7 +21,12 @@ test.each(PLATFORMS)(
       await phone.tap('Back');
     }
 
-    for (const type of EDITOR_TYPES) await visit(en.common.documentTiles[type]);
+    for (const type of EDITOR_TYPES)
+      await visit(
+        type === 'write_off'
+          ? en.losses.writeOff
+          : en.common.documentTiles[type],
+      );
 
     await phone.tap('Reports');
     const reports = phone.rows();

@@ -28,7 +28,7 @@ onBothServers((server, testOnPostgres) => {
     const owner = await signIn(server, DEMO_OWNER.address);
     const documents = await allPages(owner.listDocuments);
     expect(new Set(documents.map(({type}) => type))).toEqual(
-      new Set(EDITOR_TYPES),
+      new Set(EDITOR_TYPES.filter(type => type !== 'write_off')),
     );
     expect(documents[0].date).toBe(TODAY);
     expect((await owner.listWarnings()).counts).toEqual({

@@ -11,12 +11,12 @@ import {onBothServers} from './servers';
 
 onBothServers((server, testOnPostgres) => {
   testOnPostgres(
-    'each of the 11 types is numbered and found, and voiding them all undoes everything',
+    'each of the editor’s types is numbered and found, and voiding them all undoes everything',
     async () => {
       const {owner, ids} = await tradingCompany(server);
       const all = await allPages(owner.listDocuments, 4);
       expect(all.map(({number}) => number).sort()).toEqual(
-        'CE FT GE PO PR PV RV SC SO SR ST'
+        'CE FT GE PO PR PV RV SC SO SR ST WO'
           .split(' ')
           .map(prefix => `${prefix}202703150001`),
       );
@@ -35,7 +35,7 @@ onBothServers((server, testOnPostgres) => {
         });
       expect(
         (await owner.listDocuments({query: {status: 'voided'}})).items,
-      ).toHaveLength(11);
+      ).toHaveLength(EDITOR_TYPES.length);
       expect((await owner.listStock()).items).toMatchObject([
         {qty: '0.000'},
         {qty: '0.000'},

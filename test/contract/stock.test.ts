@@ -75,7 +75,13 @@ onBothServers((server, testOnPostgres) => {
         number: null,
         date: '2027-03-01',
         warehouseId: shop.store.id,
+        otherWarehouseName: null,
+        partnerName: null,
+        staffName: null,
+        reason: null,
+        note: null,
         qty: '10.000',
+        balance: '10.000',
       });
     },
   );
@@ -88,7 +94,7 @@ onBothServers((server, testOnPostgres) => {
       warehouses: 1,
       accounts: 1,
       categories: 6,
-      entryConfigs: 11,
+      entryConfigs: 12,
       staff: 4,
       partners: 2,
       products: 1,
@@ -99,7 +105,7 @@ onBothServers((server, testOnPostgres) => {
     const second = await owner.pullChanges({query: {cursor: first.cursor}});
     expect(sizes(second)).toEqual({
       accounts: 1,
-      entryConfigs: 11,
+      entryConfigs: 12,
       partners: 1,
       stock: 1,
     });
@@ -111,7 +117,7 @@ onBothServers((server, testOnPostgres) => {
     });
     expect(
       sizes(await owner.pullChanges({query: {cursor: second.cursor}})),
-    ).toEqual({entryConfigs: 11});
+    ).toEqual({entryConfigs: 12});
   });
 
   test('a phone starts again when its roles change or its cursor means nothing', async () => {

@@ -58,7 +58,8 @@ export async function checkPhoneTotals({owner, ids}, history, replies) {
   for (const {step} of history) {
     standing.delete(step.void);
     const {post} = step;
-    if (!post || ['count', 'transfer'].includes(post.type)) continue;
+    if (!post || ['count', 'transfer', 'write_off'].includes(post.type))
+      continue;
     // A repeat may have been answered after the void.
     const reply = {...replies.get(post.id), status: 'posted'};
     if (!statesPriceAsSold(post)) {

@@ -78,12 +78,16 @@ test('a document of each type, copied to a draft and posted, says what the origi
     ),
     await shop.sendBack({...cases, qty: '1', price: '12'}),
     await shop.takeBack(
-      {...cases, qty: '1', price: '20'},
+      {...cases, qty: '1', price: '20', damaged: true},
       {partnerId: null, paid: '20'},
     ),
     await shop.post('transfer', [{...cases, qty: '1'}], {
       warehouseId: store.id,
       toWarehouseId: van.id,
+    }),
+    await shop.post('write_off', [{...cases, qty: '1'}], {
+      warehouseId: store.id,
+      reason: 'expired',
     }),
     await shop.count({countedQty: '0'}),
     await shop.post('receipt', [{amount: '5', accountId: bank.id}, earned], {

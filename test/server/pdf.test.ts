@@ -118,7 +118,10 @@ test('every type has a PDF, and with no rates none speaks of tax', async () => {
     expect(text).toContain(document.lines[0].name);
     expect(text).not.toMatch(/tax|\bnet\b/i);
     // A transfer's page travels with the goods.
-    expect(/\$/.test(text)).toBe(type !== 'transfer' && type !== 'count');
+    expect(/\$/.test(text)).toBe(
+      !['transfer', 'count', 'write_off'].includes(type),
+    );
+    expect(/Reason\s*Lost/i.test(text)).toBe(type === 'write_off');
   }
 });
 

@@ -33,7 +33,7 @@ function recordedPosts(books) {
     bank: of('fund_transfer').toAccountId,
     category: of('cash_expense').lines[0].categoryId,
   });
-  return EDITOR_TYPES.map(type => ({
+  return EDITOR_TYPES.filter(of).map(type => ({
     number: of(type).number,
     body: {...requests[type], id: of(type).id},
   }));

@@ -44,7 +44,11 @@ export function editorOn(phone: Phone) {
 
     /** From Home. */
     async start(type: DocumentType) {
-      await tap(common.documentTiles[type]);
+      await tap(
+        type === 'write_off'
+          ? phone.words.losses.writeOff
+          : common.documentTiles[type],
+      );
       await phone.control('heading', common.documentTypes[type]).waitFor();
     },
 

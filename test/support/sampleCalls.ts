@@ -24,6 +24,7 @@ export const POSTED_BY = {
   sale_return: SALES,
   transfer: KEEPER,
   count: KEEPER,
+  write_off: KEEPER,
   receipt: either(SALES, BOOKS),
   payment: BOOKS,
   cash_expense: BOOKS,

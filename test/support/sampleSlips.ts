@@ -131,6 +131,12 @@ export const sampleDocuments = [
     ],
   },
   {
+    type: 'write_off',
+    warehouseName: 'Main store',
+    reason: 'own_use',
+    lines: goods,
+  },
+  {
     type: 'receipt',
     ...partner,
     ...voucher,

@@ -40,6 +40,7 @@ export function sampleDocuments(ids: Record<string, string>) {
       lines: [{productId, qty: '1', unit: 'pair', factor: '2'}],
     },
     count: {warehouseId: ids.shed, lines: [{productId, countedQty: '1'}]},
+    write_off: {warehouseId, reason: 'lost', lines: [{productId, qty: '1'}]},
     receipt: {
       partnerId: ids.customer,
       accountId,

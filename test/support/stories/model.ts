@@ -51,9 +51,10 @@ class Shelf {
   }
 }
 
-/** `carried` has, for each bill and product, what its returns take with them: a sale's cost, or a purchase's freight. */
+/** `carried` has, for each bill and product, what its returns take with them: a sale's cost, or a purchase's freight. Gives the cost of what came back damaged. */
 function moveGoods(document, shelfOf, carried) {
   const counted = {};
+  let spoilt = 0n;
   for (const line of goodsOf(document)) {
     const {productId} = line;
     const qty = unitsOf(line);
@@ -67,6 +68,10 @@ function moveGoods(document, shelfOf, carried) {
       return value;
     };
     const linked = document.sourceId ? worth(qty, source) : 0n;
+    if (line.damaged) {
+      spoilt += document.sourceId ? linked : worth(qty, shelf.average);
+      continue;
+    }
     ({
       purchase: () => shelf.receive(qty, line.net + carry(line.freight)),
       purchase_return: () => shelf.sendBack(qty, line.net + linked),
@@ -78,6 +83,7 @@ function moveGoods(document, shelfOf, carried) {
           qty,
           -shelf.move(-qty),
         ),
+      write_off: () => shelf.move(-qty),
       count: () => (counted[productId] = (counted[productId] ?? 0n) + qty),
     })[document.type]();
   }
@@ -85,6 +91,7 @@ function moveGoods(document, shelfOf, carried) {
     const shelf = shelfOf(productId, document.warehouseId);
     shelf.move(qty - shelf.qty);
   }
+  return spoilt;
 }
 
 function moveMoney(document, add) {
@@ -169,12 +176,14 @@ export function modelBooks(documents) {
   )) {
     const {type, date, net, memberCardId, points} = document;
     const before = stockValue();
-    moveGoods(document, shelfOf, carried);
+    const spoilt = moveGoods(document, shelfOf, carried);
     moveMoney(document, add);
-    if (type === 'count') stockLosses += before - stockValue();
+    stockLosses += spoilt;
+    if (type === 'count' || type === 'write_off')
+      stockLosses += before - stockValue();
     if (!(type in TAKINGS)) continue;
     add(`${memberCardId} points`, TAKINGS[type] * points);
-    const profit = TAKINGS[type] * net + stockValue() - before;
+    const profit = TAKINGS[type] * net + stockValue() - before + spoilt;
     for (const span of [date, 'all'])
       profits[span] = (profits[span] ?? 0n) + profit;
   }

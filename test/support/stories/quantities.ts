@@ -1,7 +1,7 @@
 // What the shelves hold from one document to the next. Like the model, it shares no code with the product.
 import {isService, unitsOf} from './records';
 
-const GOES_OUT = ['sale', 'purchase_return', 'transfer'];
+const GOES_OUT = ['sale', 'purchase_return', 'transfer', 'write_off'];
 
 const productsOf = ({lines}) => [
   ...new Set(
@@ -33,7 +33,7 @@ export function checkpoints(productId, happenings) {
   } of documents) {
     const at = (warehouseOf[id] = warehouseId ?? warehouseOf[sourceId]);
     const qty = lines
-      .filter(isIt)
+      .filter(line => isIt(line) && !line.damaged)
       .reduce((sum, line) => sum + unitsOf(line), 0n);
     if (type === 'count') [held[id], held[at]] = [held[at] ?? 0n, qty];
     else add(at, GOES_OUT.includes(type) ? -qty : qty);

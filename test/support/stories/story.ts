@@ -233,7 +233,13 @@ const bodies: Record<
     ...card(choose),
   }),
   purchase: trade(bought, 12, invoiced),
-  sale_return: returnOf('sale', sold),
+  sale_return(choose, earlier) {
+    const body = returnOf('sale', sold)(choose, earlier);
+    const lines = body.lines.map(line =>
+      choose.below(4) === 0 ? {...line, damaged: true} : line,
+    );
+    return {...body, lines};
+  },
   purchase_return: returnOf('purchase', bought),
   transfer: choose => ({
     ...choose.one(
@@ -248,6 +254,11 @@ const bodies: Record<
       const {qty, ...line} = goods(choose, 12);
       return {...line, countedQty: choose.one('0', qty, qty)};
     }),
+  }),
+  write_off: choose => ({
+    warehouseId: choose.one('shop', 'van'),
+    reason: choose.one('damaged', 'own_use'),
+    lines: choose.some(() => goods(choose, 2)),
   }),
   receipt: settlement(sold, 'interest'),
   payment: settlement(bought),

@@ -1,5 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import {serveActivity} from './activity/routes';
+import {serveWithdrawnSlips} from './activity/withdrawnSlips';
 import {createKeys} from './auth/keys';
 import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
@@ -65,6 +66,7 @@ const AREAS = [
   serveExports,
   serveJournal,
   serveActivity,
+  serveWithdrawnSlips,
 ];
 
 const ping = statement('select', QUICK_MS);

@@ -123,6 +123,15 @@ export function sampleCalls(
     call('listDocumentNumbers', ALL, {
       query: {ids: `${ids.sale},${ids.purchase}`},
     }),
+    call('withdrawSlip', ALL, {
+      body: {
+        id: randomUUID(),
+        type: 'sale',
+        action: 'slip_deleted',
+        partnerName: null,
+        total: '8.00',
+      },
+    }),
     call('listStaff', OWNER),
     call('createStaff', OWNER, {body: {name: 'Jo', roles: ['sales']}}),
     call(

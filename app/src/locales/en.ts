@@ -39,6 +39,7 @@ import {staff} from './en/staff';
 import {stock} from './en/stock';
 import {tables} from './en/tables';
 import {tax} from './en/tax';
+import {waiting} from './en/waiting';
 import {warnings} from './en/warnings';
 
 export const en = {
@@ -83,5 +84,6 @@ export const en = {
   stock,
   tables,
   tax,
+  waiting,
   warnings,
 };

@@ -39,6 +39,7 @@ import {staff} from './es/staff';
 import {stock} from './es/stock';
 import {tables} from './es/tables';
 import {tax} from './es/tax';
+import {waiting} from './es/waiting';
 import {warnings} from './es/warnings';
 
 export const es = {
@@ -83,5 +84,6 @@ export const es = {
   stock,
   tables,
   tax,
+  waiting,
   warnings,
 };

@@ -39,6 +39,7 @@ import {staff} from './zh/staff';
 import {stock} from './zh/stock';
 import {tables} from './zh/tables';
 import {tax} from './zh/tax';
+import {waiting} from './zh/waiting';
 import {warnings} from './zh/warnings';
 
 export const zh = {
@@ -83,5 +84,6 @@ export const zh = {
   stock,
   tables,
   tax,
+  waiting,
   warnings,
 };

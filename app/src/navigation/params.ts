@@ -67,7 +67,7 @@ export type ScreenParams = {
 
   PrintPreview:
     | {documentId: string; justPosted?: boolean; restId?: string}
-    | {draftId: string}
+    | {draftId: string; justPosted?: boolean}
     | {slip: Slip};
   Labels:
     | {products?: {productId: string; unit?: string}[]; documentId?: string}

@@ -1,8 +1,10 @@
 import {useEffect} from 'react';
 import {OverlayHost} from '../components/overlays/OverlayHost';
+import {ScreenBanner} from '../components/screen/Screen';
 import {DraftKeeper} from '../features/drafts/DraftKeeper';
 import {claimLetterhead} from '../features/printSettings/letterhead';
 import {selectSession} from '../features/session/selectors';
+import {WaitingKeeper} from '../features/waiting/WaitingKeeper';
 import {SessionContext} from '../hooks/useSession';
 import {NoCompanyScreen} from '../screens/auth/NoCompanyScreen';
 import {WaitingScreen} from '../screens/auth/WaitingScreen';
@@ -11,9 +13,12 @@ import {useMeQuery} from '../services/companyApi';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {CatalogueProvider} from '../sync/CatalogueProvider';
 import {AppNavigator} from './AppNavigator';
+import {WaitingBar} from './WaitingBar';
 import {WithinRoles} from './WithinRoles';
 
 const PROBE_INTERVAL_MS = 5000;
+
+const waitingBar = <WaitingBar />;
 
 /** Chooses between setting a company up and the app proper. */
 export function SignedIn() {
@@ -38,8 +43,11 @@ export function SignedIn() {
     <SessionContext key={session.staff.id} value={session}>
       <CatalogueProvider>
         <DraftKeeper />
+        <WaitingKeeper />
         <WithinRoles>
-          <AppNavigator />
+          <ScreenBanner value={waitingBar}>
+            <AppNavigator />
+          </ScreenBanner>
         </WithinRoles>
       </CatalogueProvider>
     </SessionContext>

@@ -7,6 +7,8 @@ import {entryConfigReducer} from '../features/entryConfig/entryConfigSlice';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
 import {printSettingsReducer} from '../features/printSettings/printSettingsReducer';
 import {sessionSlice} from '../features/session/sessionSlice';
+import {postingRunReducer} from '../features/waiting/postingRunSlice';
+import {withdrawalsReducer} from '../features/waiting/withdrawalsSlice';
 import {api} from '../services/api';
 
 export const rootReducer = (storage: KeyValueStorage) =>
@@ -15,6 +17,8 @@ export const rootReducer = (storage: KeyValueStorage) =>
     session: sessionSlice.reducer,
     drafts: draftsReducer,
     closings: closingsReducer(storage),
+    postingRun: postingRunReducer,
+    withdrawals: withdrawalsReducer(storage),
     postedOrders: postedOrdersReducer(storage),
     entryConfig: entryConfigReducer(storage),
     preferences: preferencesReducer(storage),

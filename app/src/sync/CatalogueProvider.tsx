@@ -5,10 +5,12 @@ import {
   selectServerAddress,
   selectSession,
 } from '../features/session/selectors';
+import {followWaiting} from '../features/waiting/followWaiting';
 import {useSession} from '../hooks/useSession';
 import {request} from '../services/api';
 import {asFailure} from '../services/failure';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useAppSelector, useAppStore} from '../store/hooks';
+import type {AppStore} from '../store/store';
 import type {AppThunk} from '../store/types';
 import {keepBills} from './billsPuller';
 import {createCatalogue} from './catalogue';
@@ -20,16 +22,26 @@ import {createUsualsPuller} from './usualsPuller';
 
 /** Calls back once what the phone holds can be read, which needs no network. Returns a function that closes it. */
 const openCopy =
-  (owner: CopyOwner, onOpen: (copy: LocalCopy) => void): AppThunk<() => void> =>
+  (
+    store: AppStore,
+    owner: CopyOwner,
+    onOpen: (copy: LocalCopy) => void,
+  ): AppThunk<() => void> =>
   (dispatch, getState, {sqlite, clock, crashReports}) => {
     const onFailure = (error: unknown) => {
       if (asFailure(error).code === 'unexpected')
         crashReports.record({kind: 'sync_failed', error});
     };
     const catalogue = createCatalogue(sqlite, fileNameOf(owner));
+    const {watchPosts, stop: stopFollowing} = followWaiting(
+      store,
+      catalogue,
+      onFailure,
+    );
     const puller = createPuller({
       catalogue,
       clock,
+      watchPosts,
       async fetchPage(cursor) {
         const page = await dispatch(request('pullChanges', {query: {cursor}}));
         dispatch(
@@ -54,6 +66,7 @@ const openCopy =
     const stopKeepingBills = keepBills({
       catalogue,
       puller,
+      watchPosts,
       isWanted: () =>
         canPost(selectSession(getState())?.staff.roles ?? [], 'receipt'),
       async fetchBills(ids) {
@@ -74,6 +87,7 @@ const openCopy =
     async function close() {
       closed = true;
       puller.stop();
+      stopFollowing();
       stopKeepingBills();
       usuals.stop();
       stopRefreshing?.();
@@ -86,17 +100,21 @@ const openCopy =
   };
 
 export function CatalogueProvider({children}: {children: ReactNode}) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const address = useAppSelector(selectServerAddress);
   const {company, staff} = useSession();
   const [copy, setCopy] = useState<LocalCopy | null>(null);
 
   useEffect(
     () =>
-      dispatch(
-        openCopy({address, companyId: company.id, staffId: staff.id}, setCopy),
+      store.dispatch(
+        openCopy(
+          store,
+          {address, companyId: company.id, staffId: staff.id},
+          setCopy,
+        ),
       ),
-    [dispatch, address, company.id, staff.id],
+    [store, address, company.id, staff.id],
   );
 
   return copy && <LocalCopyContext value={copy}>{children}</LocalCopyContext>;

@@ -2,6 +2,7 @@ import type {PartnersBills} from '@stockslip/core/api/bills';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
 import type {Puller} from './puller';
+import type {WatchPosts} from './waiting';
 
 /** Lets the slip of a sale be drawn first, and a run of sales share one request. */
 const WAIT_MS = 3000;
@@ -12,6 +13,7 @@ interface Options {
   /** Whether the user takes or makes payments. */
   isWanted(): boolean;
   fetchBills(partnerIds: string[]): Promise<PartnersBills[]>;
+  watchPosts: WatchPosts;
   onFailure(error: unknown): void;
 }
 
@@ -21,6 +23,7 @@ export function keepBills({
   puller,
   isWanted,
   fetchBills,
+  watchPosts,
   onFailure,
 }: Options) {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -31,8 +34,10 @@ export function keepBills({
     while (!stopped && isWanted()) {
       const asked = await catalogue.outdatedBills();
       if (asked.length === 0) return;
+      const isClear = watchPosts();
       const items = await fetchBills(asked.map(one => one.partnerId));
-      if (!stopped) await catalogue.storeBills(asked, items);
+      if ((await isClear()) && !stopped)
+        await catalogue.storeBills(asked, items);
     }
   }
   const run = oneAtATime(() => fetchOutdated().catch(onFailure));

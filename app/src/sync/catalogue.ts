@@ -1,10 +1,8 @@
-import type {PartnersBills} from '@stockslip/core/api/bills';
-import type {Changes} from '@stockslip/core/api/sync';
 import type {UsualsPage} from '@stockslip/core/api/usuals';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
-import {readBills, readOutdatedBills, writeBills, type Outdated} from './bills';
-import {aroundPage, eraseAll} from './editions';
+import {readBills, readOutdatedBills} from './bills';
+import {createCopyWriter} from './copyWriter';
 import {readLastPrices, type PricesWanted} from './lastPrices';
 import {readOrders, type OrdersWanted} from './orders';
 import {countByPriceList, hasSpecialPricing} from './priceListUse';
@@ -44,18 +42,9 @@ import {
   writeUsuals,
   type UsualWanted,
 } from './usuals';
-import {
-  CATALOGUE_TABLES,
-  LIST_TABLES,
-  writeRecords,
-  type CatalogueRecords,
-  type CatalogueTable,
-} from './writes';
+import {LIST_TABLES, type CatalogueTable} from './writes';
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
-
-const tablesIn = (records: Partial<CatalogueRecords>) =>
-  CATALOGUE_TABLES.filter(table => records[table]?.length);
 
 const overlap = (
   some: readonly CatalogueTable[],
@@ -98,6 +87,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     await announce(changed);
   }
 
+  const writer = createCopyWriter(db, write);
+
   return {
     /** Reads the short lists into memory, and tells how far the last pull got. */
     async load() {
@@ -112,20 +103,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       return () => void watchers.delete(watcher);
     },
 
-    /** A page and its cursor are stored together, so a pull that is cut short resumes without a gap. */
-    async storePage(page: Changes, pulledAt: string | null) {
-      const {before, after, removes} = await aroundPage(db, page, pulledAt);
-      await write(
-        [...before, ...writeRecords(page), ...after],
-        removes ? CATALOGUE_TABLES : tablesIn(page),
-      );
-    },
-    store: (records: Partial<CatalogueRecords>) =>
-      write(writeRecords(records), tablesIn(records)),
+    ...writer,
     storeUsuals: (page: UsualsPage) => write(writeUsuals(page), []),
-    storeBills: (asked: Outdated[], items: PartnersBills[]) =>
-      write(writeBills(asked, items), []),
-    erase: () => write(eraseAll, CATALOGUE_TABLES),
 
     lists: () => lists,
     counts: () => countRecords(db),
@@ -143,7 +122,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     products: (ids: readonly string[]) => readProducts(db, ids),
     partner: (id: string) => readPartner(db, id),
     orders: (wanted?: OrdersWanted) => readOrders(db, wanted),
-    bills: (partnerId: string, side: Side) => readBills(db, partnerId, side),
+    bills: (partnerId: string, side: Side) =>
+      writer.withCounted(counted => readBills(db, partnerId, side, counted)),
     outdatedBills: () => readOutdatedBills(db),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
     hasBreaks: () => hasBreaks(db),

@@ -3,10 +3,10 @@ import type {SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
 import type {Reader} from './reads';
 
-/** Only open orders are kept. */
+/** Only open orders are kept, and those that a waiting delivery has finished, since it may yet be deleted. */
 export function writeOrders(orders: readonly Order[] = []): SqlStatement[] {
   if (orders.length === 0) return [];
-  const open = orders.filter(({status}) => status === 'open');
+  const open = orders.filter(one => one.status === 'open' || 'asPulled' in one);
   return [
     {
       sql: 'delete from orders where id in (select value from json_each(?))',
@@ -30,12 +30,13 @@ export interface OrdersWanted {
 export async function readOrders(db: Reader, wanted: OrdersWanted = {}) {
   const {id, partnerId, productId} = wanted;
   const filters = [
+    !id && `record ->> 'status' = 'open'`,
     id && 'id = ?',
     partnerId && `record ->> 'partnerId' = ?`,
     productId && 'instr(record, ?)',
   ].filter(Boolean);
   const rows = await db.query<{record: string}>(
-    `select record from orders where ${filters.join(' and ') || 'true'}
+    `select record from orders where ${filters.join(' and ')}
      order by record ->> 'dueDate' nulls last, record ->> 'createdAt', id`,
     [id, partnerId, productId].flatMap(value => value || []),
   );

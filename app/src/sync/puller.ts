@@ -5,6 +5,7 @@ import type {Clock} from '../devices/devices';
 import type {Catalogue} from './catalogue';
 import {oneAtATime} from './oneAtATime';
 import type {PullProgress} from './reads';
+import type {WatchPosts} from './waiting';
 import {
   CATALOGUE_TABLES,
   type CatalogueRecords,
@@ -22,6 +23,7 @@ interface PullerOptions {
   catalogue: Catalogue;
   clock: Clock;
   fetchPage(cursor?: string): Promise<Changes>;
+  watchPosts?: WatchPosts;
   onFailure(error: unknown): void;
 }
 
@@ -49,6 +51,7 @@ export function createPuller({
   catalogue,
   clock,
   fetchPage,
+  watchPosts,
   onFailure,
 }: PullerOptions) {
   const listeners = new Set<() => void>();
@@ -75,9 +78,13 @@ export function createPuller({
   }
 
   const ask = async (cursor?: string) => ({
+    cursor,
     askedAt: clock.now().toISOString(),
+    isClear: watchPosts?.(),
     page: await fetchPage(cursor),
   });
+
+  type Asked = Awaited<ReturnType<typeof ask>>;
 
   async function pullPages() {
     const start = stored ?? (await load());
@@ -85,8 +92,13 @@ export function createPuller({
     let received = 0;
     let asking = stopped ? undefined : ask(start.cursor ?? undefined);
     while (asking) {
-      const {askedAt, page} = await asking;
+      const {cursor, askedAt, isClear, page}: Asked = await asking;
+      const mayStore = !isClear || (await isClear());
       if (stopped) return;
+      if (!mayStore) {
+        asking = ask(cursor);
+        continue;
+      }
       // The next page travels while this one is stored. If it fails, the next `await asking` throws.
       asking = page.remaining > 0 ? ask(page.cursor) : undefined;
       asking?.catch(() => {});

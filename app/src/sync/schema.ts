@@ -127,6 +127,7 @@ const MIGRATIONS = [
     // An older app may have been sent dated products, and their batches with the stock.
     `update progress set cursor = ''`,
   ],
+  [`create table waiting (id text primary key, record text not null)`],
 ];
 
 export const RECORD_TABLES = [

@@ -102,6 +102,7 @@ export const FIELD_KINDS = {
   usesOrders: 'yesNo',
   deliveryDate: 'day',
   driver: 'text',
+  customer: 'text',
   orderWarehouse: 'text',
   salesperson: 'text',
   reference: 'text',

@@ -11,6 +11,7 @@ const RECORD_SUBJECTS = [
 
 export const SUBJECTS = [
   'document',
+  'slip',
   'order',
   ...RECORD_SUBJECTS,
   'import',
@@ -35,6 +36,8 @@ export const ACTIONS = [
   'moved',
   'applied',
   'kept_prices',
+  'slip_changed',
+  'slip_deleted',
   'closed',
 ] as const;
 export type ActivityAction = (typeof ACTIONS)[number];
@@ -44,7 +47,7 @@ export const TOPICS = ['documents', 'records', 'settings'] as const;
 export type ActivityTopic = (typeof TOPICS)[number];
 
 export const subjectsOf: Record<ActivityTopic, readonly ActivitySubject[]> = {
-  documents: ['document', 'order'],
+  documents: ['document', 'slip', 'order'],
   records: [...RECORD_SUBJECTS, 'import', 'bulk_change'],
   settings: ['staff', 'company', 'entry_config', 'tax_rate', 'journal_account'],
 };

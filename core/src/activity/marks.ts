@@ -22,6 +22,7 @@ export const MARKS = [
   'waited_expired',
   'other_name',
   'bill_gone',
+  'slip_withdrawn',
   'over_order',
   'off_order',
   'opening_changed',

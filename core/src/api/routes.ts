@@ -20,6 +20,7 @@ import {stockRoutes} from './stock';
 import {syncRoutes} from './sync';
 import {usualsRoutes} from './usuals';
 import {vansRoutes} from './vans';
+import {waitingRoutes} from './waiting';
 import {warningsRoutes} from './warnings';
 
 /** The whole HTTP contract. The server, its OpenAPI document and the app all read it. */
@@ -47,6 +48,7 @@ export const routes = {
   ...importsRoutes,
   ...journalRoutes,
   ...activityRoutes,
+  ...waitingRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,6 +1,6 @@
 import type {UnnumberedDocument} from '../documents/document';
 import type {PricedDocument} from '../documents/pricing';
-import {documentTypes, sideOf} from '../documents/types';
+import {debtSign, documentTypes, sideOf} from '../documents/types';
 import {dec, fixed, isZero, type DecimalSource} from '../numbers/decimal';
 import type {BookChange} from './change';
 import type {
@@ -23,7 +23,7 @@ function partnerEntries(
   const side = sideOf(document);
   const {bills} = documentTypes[document.type];
   if (!side || (!bills && isZero(debt.owed))) return [];
-  const sign = entry.postingSign * (bills ?? (document.refund ? -1 : 1));
+  const sign = entry.postingSign * debtSign(document);
   return [
     {
       partnerId: document.partnerId,

@@ -247,6 +247,15 @@ export function sideOf({
   return side === 'receivable' ? 'payable' : 'receivable';
 }
 
+/** Whether what a document leaves unpaid is added to the debt (1) or taken off it (-1). */
+export const debtSign = ({
+  type,
+  refund,
+}: {
+  type: DocumentType;
+  refund?: boolean;
+}) => documentTypes[type].bills ?? (refund ? -1 : 1);
+
 /** The kind of partner that a document takes. An expense may be owed to anyone. */
 export function partnerKindOf(document: {
   type: DocumentType;

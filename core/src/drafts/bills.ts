@@ -1,4 +1,4 @@
-import {MOST_NAMED, type OpenBill} from '../bills/bill';
+import {MOST_NAMED} from '../bills/bill';
 import type {BookRefusals} from '../books/refusals';
 import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, fixed, isZero, min, ZERO} from '../numbers/decimal';
@@ -86,16 +86,4 @@ export function withBillsLeft(
     bills: bills?.length ? bills : undefined,
     moneyLines: draft.moneyLines.map(line => ({...line, filledIn: false})),
   };
-}
-
-/** A partner's bills without what these drafts, which wait for a signal, have already collected. */
-export function lessCollected(bills: OpenBill[], waiting: readonly Draft[]) {
-  const shares = waiting.flatMap(sharesOfBills);
-  if (shares.length === 0) return bills;
-  return bills.flatMap(bill => {
-    let open = dec(bill.open);
-    for (const {documentId, amount} of shares)
-      if (documentId === bill.documentId) open = open.minus(amount);
-    return open.gt(ZERO) ? {...bill, open: fixed(open, 'amount')} : [];
-  });
 }

@@ -269,6 +269,7 @@ export function restDraft(draft: Draft, id: string): Draft | undefined {
     waived: '0',
     lines,
     inspection: null,
+    waited: undefined,
     sendState: 'unsent',
   };
 }

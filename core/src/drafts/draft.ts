@@ -196,6 +196,15 @@ export const draftSchema = z.object({
   dateStamped: z.boolean().default(false),
   /** When its first Post that went unanswered was tapped, by the phone's own clock. */
   waitingSince: z.iso.datetime().nullable().default(null),
+  /** What was settled at that Post, where it had to do without the server. */
+  waited: z
+    .object({
+      /** The partner's, as this device had it. The slip prints it. */
+      balanceBefore: figure.optional(),
+      /** The user chose to pass the customer's credit limit. */
+      overLimit: z.boolean().optional(),
+    })
+    .optional(),
   /** The voided document that this corrects. */
   replaces: z
     .object({id: text, number: text, date: z.iso.date()})

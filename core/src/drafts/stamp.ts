@@ -78,7 +78,8 @@ export const stampAfterEdit = (before: Draft, after: Draft) =>
     ? unstamped(after)
     : after;
 
-const firstTapped = (draft: Draft) => draft.waitingSince ?? draft.savedAt;
+export const firstTapped = (draft: Draft) =>
+  draft.waitingSince ?? draft.savedAt;
 
 /** In the order in which Post was first tapped, so that goods are bought before they are sold. */
 export const inPostingOrder = (drafts: readonly Draft[]) =>

@@ -31,6 +31,7 @@ const payloadSchema = draftSchema.omit({
   owner: true,
   savedAt: true,
   sendState: true,
+  waited: true,
   refusal: true,
   handedOver: true,
   exchanged: true,

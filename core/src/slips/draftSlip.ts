@@ -7,6 +7,8 @@ import type {Draft} from '../drafts/draft';
 import {amountOn, draftFigures} from '../drafts/figures';
 import {isCount} from '../drafts/lines';
 import type {Partner} from '../records/schemas';
+import {debtAdded} from '../waiting/effects';
+import {slipReference} from '../waiting/reference';
 import {blocksOf, gap, qr, text, type Slip} from './blocks';
 import type {SlipContent, Wording} from './content';
 import {documentSlip} from './documentSlip';
@@ -56,7 +58,7 @@ function draftContent(
     change,
     waived,
     rounding,
-    // Only the server knows a balance, so a draft's slip prints none.
+    // Only the server knows what a card holds, so none of these slips says.
     cards: draft.moneyLines.flatMap(({card}) =>
       card ? {memberCardId: card.id, cardNo: card.name, balance: ''} : [],
     ),
@@ -104,4 +106,24 @@ export function draftSlip(
       ),
     ),
   };
+}
+
+/** The slip of a draft that waits for a signal. It has happened, so only its reference tells it from a posted one. */
+export function waitingSlip(
+  draft: Draft,
+  wording: Wording,
+  today: Day,
+  parties: Parties,
+  options?: {reprint: boolean},
+): Slip {
+  const balanceBefore = draft.waited?.balanceBefore;
+  const content: SlipContent = {
+    ...draftContent(draft, today, parties),
+    status: 'posted',
+    number: slipLabels[wording.language].slip(slipReference(draft.id)),
+    balanceBefore,
+    balanceAfter:
+      balanceBefore && debtAdded(draft).plus(balanceBefore).toFixed(),
+  };
+  return documentSlip(content, wording, options);
 }

@@ -39,10 +39,9 @@ export const changeAndCardRows = (
         {label: labels.change, amount: change},
       ]
     : []),
-  ...(status === 'posted' ? cards : []).map(({cardNo, balance}) => ({
-    label: labels.leftOnCard(cardNo),
-    amount: balance,
-  })),
+  ...(status === 'posted' ? cards : []).flatMap(({cardNo, balance}) =>
+    balance ? {label: labels.leftOnCard(cardNo), amount: balance} : [],
+  ),
 ];
 
 /** A line that tops a card up or pays it out says so, besides naming its account. */

@@ -26,13 +26,15 @@ export interface Change {
   action: ActivityAction;
   fields?: FieldChange[];
   note?: string;
+  /** Those of an edit follow from its fields. */
+  marks?: ActivityMark[];
   /** Activity lists an import, or a change to many products, once, and its changes only under it and under their records. */
   importId?: string;
   /** What undoing that needs to put the record back. */
   undo?: object;
 }
 
-const changeColumns = columns<Change & {marks: ActivityMark[]}>({
+const changeColumns = columns<Change>({
   subject: 'text',
   subjectId: 'uuid',
   name: 'text',
@@ -55,7 +57,7 @@ export async function logChanges(
 ) {
   const made = changes.flatMap(change => {
     const {action, fields = []} = change;
-    if (action !== 'changed') return {...change, marks: []};
+    if (action !== 'changed') return {marks: [], ...change};
     return fields.length > 0 ? {...change, marks: changeMarks(fields)} : [];
   });
   if (made.length === 0) return;

@@ -12,6 +12,7 @@ import {deliversOrders} from '@stockslip/core/orders/kinds';
 import {plainQueryForms} from '@stockslip/core/records/rules';
 import {ownPlaceFor} from '@stockslip/core/roles/ownPlaces';
 import {canRead} from '@stockslip/core/roles/permissions';
+import {idsOfReference} from '@stockslip/core/waiting/reference';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
 import {
@@ -108,10 +109,21 @@ function filtersOf(caller: Caller, search: DocumentSearch, now: Date) {
 }
 
 /** The ways in which a document may match what was typed. */
-const waysToMatch = (companyId: string, q?: string) =>
-  q
-    ? [numberHolds(companyId, q), partnerMatches(companyId, q), textMatches(q)]
-    : [sql`true`];
+function waysToMatch(companyId: string, q?: string) {
+  if (!q) return [sql`true`];
+  const ids = idsOfReference(q);
+  return [
+    numberHolds(companyId, q),
+    partnerMatches(companyId, q),
+    textMatches(q),
+    // Looked up first, or an order by date would have every document read.
+    ...(ids
+      ? [
+          sql`d.id = any(array(select id from documents where company_id = ${companyId} and id between ${ids.first} and ${ids.last}))`,
+        ]
+      : []),
+  ];
+}
 
 export async function searchDocuments(
   db: Db,

@@ -4,7 +4,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useContext, type ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
@@ -21,6 +21,9 @@ import {ActionBar} from './ActionBar';
 import {Header} from './Header';
 import {ClosePane, Pane} from './Pane';
 import {ScrollClearance} from './scrollClearance';
+
+/** What stands under the header of whichever screen is in front. */
+export const ScreenBanner = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -79,6 +82,7 @@ function WholeScreen({
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const banner = useContext(ScreenBanner);
   usePageTitle(focused && title);
 
   useAskBeforeLeaving(unsaved);
@@ -105,6 +109,7 @@ function WholeScreen({
         style={{paddingLeft: insets.left, paddingRight: insets.right}}
       >
         <Header title={title} menu={menu} escapes={span !== 'full'} />
+        {focused && banner}
         <FocusArea
           field={unsaved !== undefined}
           className={split ? 'flex-1 flex-row' : 'flex-1'}

@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {closingInput} from '@stockslip/core/cash/closing';
-import {sameOwner} from '@stockslip/core/drafts/draft';
+import {draftSchema, sameOwner} from '@stockslip/core/drafts/draft';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';
@@ -22,6 +22,8 @@ const waitingClosing = z.object({
   tappedAt: text,
   /** Whether it was ever sent, so that the server may have it. */
   sent: z.boolean(),
+  /** Why the server last turned it down. */
+  refusal: draftSchema.shape.refusal.optional(),
 });
 export type WaitingClosing = z.output<typeof waitingClosing>;
 
@@ -41,13 +43,20 @@ const slice = createSlice({
     closingKept(state, {payload}: PayloadAction<WaitingClosing>) {
       state.waiting = [...without(state, payload.input.id), payload];
     },
+    closingRefused(
+      state,
+      {payload}: PayloadAction<{id: string} & Pick<WaitingClosing, 'refusal'>>,
+    ) {
+      const closing = state.waiting.find(({input}) => input.id === payload.id);
+      if (closing) closing.refusal = payload.refusal;
+    },
     closingDropped(state, {payload}: PayloadAction<string>) {
       state.waiting = without(state, payload);
     },
   },
 });
 
-export const {closingKept, closingDropped} = slice.actions;
+export const {closingKept, closingRefused, closingDropped} = slice.actions;
 
 export const selectClosingsOf = createSelector(
   (state: {closings: Closings}) => state.closings.waiting,

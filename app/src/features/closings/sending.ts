@@ -5,11 +5,13 @@ import {request} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
 import {asFailure, isRefusal} from '../../services/failure';
 import type {AppThunk, RootState} from '../../store/types';
+import {orderPosted} from '../drafts/postedOrdersSlice';
 import {selectDraftOwner} from '../drafts/selectors';
 import {selectSession} from '../session/selectors';
 import {
   closingDropped,
   closingKept,
+  closingRefused,
   selectClosingsOf,
   type WaitingClosing,
 } from './closingsSlice';
@@ -23,15 +25,19 @@ const send =
     waited?: number,
   ): AppThunk<Promise<PostedDocument>> =>
   async dispatch => {
-    dispatch(closingKept({...closing, sent: true}));
+    dispatch(closingKept({...closing, sent: true, refusal: null}));
     const body = {...closing.input, waitedSeconds: waited};
     const count = await dispatch(request('closeDay', {body}));
+    dispatch(orderPosted(count));
     dispatch(rememberPosted(count));
     dispatch(closingDropped(body.id));
     return count;
   };
 
-type NewClosing = Omit<WaitingClosing, 'owner' | 'day' | 'tappedAt' | 'sent'>;
+type NewClosing = Omit<
+  WaitingClosing,
+  'owner' | 'day' | 'tappedAt' | 'sent' | 'refusal'
+>;
 
 /** Gives the count, or nothing if it has to wait for a signal. A refusal is thrown, and nothing is kept. */
 export const closeDay =
@@ -63,7 +69,12 @@ export const sendClosing =
         closing,
         waitedSeconds({waitingSince: closing.tappedAt}, clock.phoneNow()),
       ),
-    );
+    ).catch((error: unknown) => {
+      const refusal = asFailure(error);
+      if (isRefusal(refusal))
+        dispatch(closingRefused({id: closing.input.id, refusal}));
+      throw error;
+    });
 
 /** Gives its count, if the server turns out to have it. While that cannot be told, it throws and keeps the closing. */
 export const discardClosing =
@@ -81,6 +92,7 @@ export const discardClosing =
           },
         )
       : undefined;
+    if (posted) dispatch(orderPosted(posted));
     dispatch(closingDropped(id));
     return posted;
   };

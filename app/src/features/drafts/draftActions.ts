@@ -12,6 +12,7 @@ import {shallowEqual} from 'react-redux';
 import {ChangedElsewhere} from '../../devices/storage';
 import type {AppThunk} from '../../store/types';
 import {selectSession} from '../session/selectors';
+import {withdrawSlip} from '../waiting/withdrawalsSlice';
 import {draftEvents} from './draftsReducer';
 import {
   draftKey,
@@ -67,11 +68,21 @@ const store =
       }
     });
 
+/** The owner is told when a draft stops being what its slip says. */
+const change =
+  (draft: Draft): AppThunk =>
+  (dispatch, getState) => {
+    const before = getState().drafts.entries[draftKey(draft)]?.draft;
+    if (before?.sendState === 'waiting' && draft.sendState === 'unsent')
+      dispatch(withdrawSlip(before, 'slip_changed'));
+    dispatch(draftEvents.changed(draft));
+  };
+
 /** Adds or replaces a draft at once. Resolves to whether it then reached the phone's storage. */
 export const putDraft =
   (draft: Draft): AppThunk<Promise<boolean>> =>
   dispatch => {
-    dispatch(draftEvents.changed(draft));
+    dispatch(change(draft));
     return dispatch(store(draftKey(draft)));
   };
 
@@ -123,7 +134,7 @@ export const editDraft =
         ? inspectionAfterEdit(before, after.lines)
         : after.inspection;
     dispatch(
-      draftEvents.changed({
+      change({
         ...stampAfterEdit(before, after),
         inspection,
         refusal: null,

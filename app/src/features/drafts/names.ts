@@ -1,5 +1,6 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {withProductNames, withRecordNames} from '@stockslip/core/drafts/names';
+import {hasSlipOut} from '@stockslip/core/waiting/withdrawals';
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {oneAtATime} from '../../sync/oneAtATime';
@@ -44,7 +45,8 @@ export const followNames =
           for (const entry of Object.values(getState().drafts.entries)) {
             const draft = selectDraft(getState(), entry.draft.id);
             // A draft in conflict keeps its names, since it is compared with a posted document, which has the old ones.
-            if (draft && draft.sendState !== 'conflict')
+            // So does one whose slip is out, of which a van may have hundreds.
+            if (draft && draft.sendState !== 'conflict' && !hasSlipOut(draft))
               dispatch(refreshDraft(draft.id, await read(draft, catalogue)));
           }
         } catch (error) {

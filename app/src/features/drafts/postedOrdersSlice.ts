@@ -14,7 +14,10 @@ type PostedOrders = z.output<typeof schema>;
 
 const initialState: PostedOrders = {latest: []};
 
-/** The handed-over drafts that this phone knows to be posted, so that it refuses their old codes with no signal too. */
+/**
+ * The drafts that were handed over or waited, and that this phone knows to be posted.
+ * It refuses their old codes with no signal too, and leads from their slips to their documents.
+ */
 const slice = createSlice({
   name: 'postedOrders',
   initialState,

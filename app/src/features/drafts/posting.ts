@@ -23,6 +23,8 @@ import {asFailure, isRefusal} from '../../services/failure';
 import {rememberOrder} from '../../services/ordersApi';
 import type {AppThunk} from '../../store/types';
 import {selectSession} from '../session/selectors';
+import type {Outlook} from '../waiting/outlook';
+import {withdrawSlip} from '../waiting/withdrawalsSlice';
 import {erase, putDraft} from './draftActions';
 import {draftEvents} from './draftsReducer';
 import {draftKey} from './draftStorage';
@@ -36,7 +38,8 @@ export type PostOutcome =
   | {kind: 'posted'; document: PostedDocument; rest?: Draft}
   /** The draft was an order's, which is now saved. */
   | {kind: 'ordered'; order: Order}
-  | {kind: 'refused'; error: ApiError}
+  /** With `foreseen`, there is no signal, and the device's own figures say that the server will refuse it. */
+  | {kind: 'refused'; error: ApiError; foreseen?: true}
   /** The server neither posted nor refused it, as far as is known. The draft is in the phone's storage. */
   | {kind: 'offline'}
   | {kind: 'conflict'}
@@ -53,12 +56,15 @@ type PostingThunk = AppThunk<Promise<PostOutcome>>;
 export interface Confirmed {
   exceedCreditLimit?: boolean;
   repeatReference?: boolean;
+  /** With no signal, goods that the device shows too few of. */
+  shortOfStock?: boolean;
   exceedOrder?: boolean;
 }
 
 export interface PostOptions extends Confirmed {
   rules: EntryRules;
   priceProblems?(draft: Draft): Promise<FieldProblems>;
+  outlook?(draft: Draft): Promise<Outlook>;
 }
 
 /** Follows from the draft's own id, so that a step repeated after a crash makes no second draft. */
@@ -100,7 +106,8 @@ const refuse =
 const confirm =
   (draft: Draft, document: PostedDocument): PostingThunk =>
   async (dispatch, getState) => {
-    if (isShared(draft)) dispatch(orderPosted(document));
+    if (isShared(draft) || draft.waited || document.waitedSince)
+      dispatch(orderPosted(document));
     const rest = await dispatch(
       unlessDelivered(restDraft(draft, successorId(draft, 'rest'))),
     );
@@ -233,6 +240,22 @@ const withCurrentSource =
     );
   };
 
+/** What the device can tell of a first Post that must do without the server. `objection` is what the user has not overruled. */
+async function judgedAlone(draft: Draft, options: PostOptions) {
+  const {exceedCreditLimit, shortOfStock} = options;
+  const {balanceBefore, shortage, overLimit} =
+    (await options.outlook?.(draft)) ?? {};
+  const unallowed = exceedCreditLimit ? undefined : overLimit;
+  return {
+    waited: {balanceBefore, overLimit: exceedCreditLimit},
+    objection: unallowed ?? (shortOfStock ? undefined : shortage),
+    doubt: unallowed ?? shortage,
+  };
+}
+
+const noteDoubt = (draft: Draft, error?: ApiError) =>
+  draftEvents.noted({key: draftKey(draft), refused: error && {draft, error}});
+
 const checkAndSend =
   (draft: Draft, options: PostOptions): PostingThunk =>
   async (dispatch, getState, {clock}) => {
@@ -257,11 +280,19 @@ const checkAndSend =
       return dispatch(
         refuse(draft, invalid({paid: 'card_needs_signal'}).body.error),
       );
+    const isFirst = draft.sendState === 'unsent';
+    const alone = isFirst && !online && (await judgedAlone(draft, options));
+    if (alone && alone.objection) {
+      await dispatch(refuse(draft, alone.objection));
+      return {kind: 'refused', error: alone.objection, foreseen: true};
+    }
     const {timeZone, createdAt} = session.company;
     const today = dayIn(timeZone, clock.now());
     const firstDay = dayIn(timeZone, new Date(createdAt));
     const ready: Draft = {
       ...stamped(draft, {tappedAt, today, firstDay}),
+      ...(alone && {waited: alone.waited}),
+      ...(isFirst && online && {waited: undefined}),
       refusal: null,
       sendState: online ? 'unanswered' : 'waiting',
     };
@@ -273,12 +304,13 @@ const checkAndSend =
       void dispatch(putDraft(unlocked(draft)));
       return {kind: 'storage_failed'};
     }
+    if (alone) dispatch(noteDoubt(ready, alone.doubt));
     if (!online) return {kind: 'offline'};
 
     const hasWaited = ready.waitingSince === draft.waitingSince;
     const outcome = await dispatch(
       send(ready, {
-        exceedCreditLimit: options.exceedCreditLimit,
+        exceedCreditLimit: options.exceedCreditLimit ?? ready.waited?.overLimit,
         exceedOrder: options.exceedOrder,
         checkReference: !options.repeatReference,
         waitedSeconds: hasWaited
@@ -286,6 +318,11 @@ const checkAndSend =
           : undefined,
       }),
     );
+    if (outcome.kind === 'offline' && isFirst && options.outlook) {
+      const {waited, doubt} = await judgedAlone(ready, options);
+      await dispatch(putDraft({...ready, waited}));
+      dispatch(noteDoubt(ready, doubt));
+    }
     if (outcome.kind !== 'refused') return outcome;
     const updated = hasWaited
       ? await dispatch(withCurrentSource(draft))
@@ -310,6 +347,7 @@ export const deleteDraft = (id: string) =>
   exclusively(id, draft =>
     afterLookUp(draft, async dispatch => {
       const erased = await dispatch(erase(draftKey(draft)));
+      if (erased) dispatch(withdrawSlip(draft, 'slip_deleted'));
       return {kind: erased ? 'deleted' : 'storage_failed'};
     }),
   );

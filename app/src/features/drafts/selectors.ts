@@ -37,7 +37,10 @@ const selectOwnEntries = createSelector(
         ({draft, save}) =>
           owner && save !== 'untouched' && sameOwner(draft.owner, owner),
       )
-      .sort((a, b) => b.draft.savedAt.localeCompare(a.draft.savedAt)),
+      // This runs at every edit, and localeCompare is slow on a phone.
+      .sort(({draft: a}, {draft: b}) =>
+        a.savedAt > b.savedAt ? -1 : Number(a.savedAt < b.savedAt),
+      ),
 );
 
 function showsCost({type}: Draft) {

@@ -7,6 +7,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useCatalogue} from '../../sync/useCatalogue';
 import {usePull} from '../../sync/useSync';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
+import {outlookOf} from '../waiting/outlook';
 import {postDraft, type Confirmed} from './posting';
 import {priceProblemsOf} from './repricing';
 
@@ -27,10 +28,16 @@ export function usePostDraft() {
   const catalogue = useCatalogue();
   const priceProblems = (draft: Draft) =>
     dispatch(priceProblemsOf(draft, catalogue));
+  const outlook = (draft: Draft) => dispatch(outlookOf(draft, catalogue));
 
   return async ({id, type}: Draft, confirmed?: Confirmed) => {
     const outcome = await dispatch(
-      postDraft(id, {rules: rulesFor(type), priceProblems, ...confirmed}),
+      postDraft(id, {
+        rules: rulesFor(type),
+        priceProblems,
+        outlook,
+        ...confirmed,
+      }),
     );
     if (outcome.kind === 'posted' || outcome.kind === 'ordered') void pull();
     return outcome;

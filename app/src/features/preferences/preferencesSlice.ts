@@ -17,6 +17,8 @@ const schema = z.object({
   pastFirstSteps: z.array(z.string()),
   /** Home no longer says what HTTPS would add. */
   knowsPlainHttp: z.boolean(),
+  /** What waited is posted as soon as there is a signal. */
+  postsByItself: z.boolean(),
 });
 type Preferences = z.output<typeof schema>;
 
@@ -27,6 +29,7 @@ const initialState: Preferences = {
   attemptId: null,
   pastFirstSteps: [],
   knowsPlainHttp: false,
+  postsByItself: false,
 };
 
 const slice = createSlice({
@@ -48,6 +51,9 @@ const slice = createSlice({
     firstStepsPassed(state, {payload: companyId}: PayloadAction<string>) {
       state.pastFirstSteps.push(companyId);
     },
+    postingByItselfChosen(state, {payload}: PayloadAction<boolean>) {
+      state.postsByItself = payload;
+    },
     plainHttpNoted(state) {
       state.knowsPlainHttp = true;
     },
@@ -60,6 +66,7 @@ export const {
   serverChosen,
   attemptKept,
   firstStepsPassed,
+  postingByItselfChosen,
   plainHttpNoted,
 } = slice.actions;
 

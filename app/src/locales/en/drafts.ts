@@ -13,6 +13,7 @@ export const drafts = {
     notSaved: 'Not saved',
     refused: 'Not accepted',
     conflict: 'Posted differently',
+    changed: 'Post it again',
     unanswered: 'No answer yet',
     waiting: 'Waiting to post',
     handedOver: 'Handed over',

@@ -16,6 +16,7 @@ export const drafts: Translation<typeof source> = {
     notSaved: 'Sin guardar',
     refused: 'No aceptado',
     conflict: 'Registrado distinto',
+    changed: 'Hay que registrarlo',
     unanswered: 'Sin respuesta',
     waiting: 'En espera',
     handedOver: 'En otro dispositivo',

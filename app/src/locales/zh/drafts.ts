@@ -14,6 +14,7 @@ export const drafts: Translation<typeof source> = {
     notSaved: '未保存',
     refused: '过账失败',
     conflict: '与已过账不同',
+    changed: '需再次过账',
     unanswered: '等待响应',
     waiting: '待过账',
     handedOver: '已转交',

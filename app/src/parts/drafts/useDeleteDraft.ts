@@ -1,4 +1,6 @@
 import {isBlank, type Draft} from '@stockslip/core/drafts/draft';
+import {slipReference} from '@stockslip/core/waiting/reference';
+import {gaveSlip} from '@stockslip/core/waiting/withdrawals';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {useToast} from '../../components/feedback/useToast';
@@ -12,12 +14,24 @@ export function useDeleteDraft() {
   const confirm = useConfirm();
   const toast = useToast();
 
-  const ask = (draft: Draft) =>
-    confirm({
+  function question(draft: Draft) {
+    if (gaveSlip(draft) && !draft.handedOver) {
+      return {
+        title: t('waiting.deleteTitle', {reference: slipReference(draft.id)}),
+        message: t('waiting.deleteMessage'),
+      };
+    }
+    return {
       title: t('drafts.delete.title'),
       message: t(
         draft.handedOver ? 'drafts.delete.handedOver' : 'drafts.delete.message',
       ),
+    };
+  }
+
+  const ask = (draft: Draft) =>
+    confirm({
+      ...question(draft),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

@@ -22,12 +22,16 @@ export function useRefusalText() {
   };
 }
 
-/** Words what became of a draft, where there is anything to say. */
+/** Words what became of a draft, or of a closing, which has none, where there is anything to say. */
 export function useOutcomeText() {
   const {t} = useTranslation();
   const refusalText = useRefusalText();
+  const errorText = useErrorText();
 
-  return (draft: Draft, outcome: PostOutcome): OutcomeText | undefined => {
+  return (
+    draft: Draft | undefined,
+    outcome: PostOutcome,
+  ): OutcomeText | undefined => {
     switch (outcome.kind) {
       case 'posted': {
         const {number} = outcome.document;
@@ -41,7 +45,9 @@ export function useOutcomeText() {
         };
       case 'refused':
         return {
-          message: refusalText({draft, error: outcome.error}),
+          message: draft
+            ? refusalText({draft, error: outcome.error})
+            : errorText(outcome.error),
           tone: 'bad',
         };
       case 'conflict':

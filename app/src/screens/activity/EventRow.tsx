@@ -12,6 +12,7 @@ import {useEventText} from './useEventText';
 
 const icons: Record<ActivitySubject, IconName> = {
   document: 'document-outline',
+  slip: 'receipt-outline',
   order: 'clipboard-outline',
   product: 'pricetag-outline',
   product_group: 'albums-outline',

@@ -90,4 +90,5 @@ export const fieldLabels = {
   partnersMoved: 'common.places.Partners',
   recordsCreated: 'activity.fields.recordsCreated',
   recordsChanged: 'activity.fields.recordsChanged',
+  customer: 'editor.partner.customer.label',
 } as const satisfies Record<LoggedField, string>;

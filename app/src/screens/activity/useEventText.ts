@@ -5,6 +5,7 @@ import type {ImportKind} from '@stockslip/core/imports/fields';
 import {BOOK_ACCOUNTS} from '@stockslip/core/journal/accounts';
 import {journalWords} from '@stockslip/core/journal/words';
 import {hasTotal} from '@stockslip/core/slips/totals';
+import {slipReference} from '@stockslip/core/waiting/reference';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -18,9 +19,11 @@ export function useEventText() {
   const {accounts} = journalWords[useLanguage()];
   const tax = useTax();
 
-  function title({subject, name, document}: ActivityEvent) {
+  function title({subject, subjectId, name, document}: ActivityEvent) {
     if (document)
       return `${t(`common.documentTiles.${document.type}`)} · ${document.partnerName ?? name}`;
+    if (subject === 'slip')
+      return `${t(`common.documentTiles.${name as DocumentType}`)} · ${t('waiting.slip', {reference: slipReference(subjectId)})}`;
     if (subject === 'entry_config')
       return `${t('lists.entry.title')} · ${t(`common.documentTiles.${name as DocumentType}`)}`;
     if (subject === 'journal_account') {

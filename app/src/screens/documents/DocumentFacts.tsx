@@ -1,4 +1,5 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import {slipReference} from '@stockslip/core/waiting/reference';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/basics/Text';
 import {Card} from '../../components/cards/Card';
@@ -59,10 +60,16 @@ export function DocumentFacts({document}: {document: PostedDocument}) {
               value={document.replacesNumber}
             />
           ) : document.waitedSince ? (
-            <DetailRow
-              label={t('documents.waitedSince')}
-              value={format.dateTime(document.waitedSince)}
-            />
+            <>
+              <DetailRow
+                label={t('documents.waitedSince')}
+                value={format.dateTime(document.waitedSince)}
+              />
+              <DetailRow
+                label={t('waiting.slipLabel')}
+                value={slipReference(document.id)}
+              />
+            </>
           ) : null}
           <DetailRow
             label={t('documents.postedAt')}

@@ -6,13 +6,13 @@ import type {DraftEntry} from '../../features/drafts/draftsReducer';
 import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {useDraftRow} from './useDraftRow';
-import {useDraftTitle} from './useDraftTitle';
+import {useDraftTitles} from './useDraftTitles';
 
 export const DraftRow = memo(function DraftRow({entry}: {entry: DraftEntry}) {
   const navigation = useAppNavigation();
   const {statusOf, savedText, refusalOf, actionsOf} = useDraftRow();
   const {draft} = entry;
-  const {title, subtitle, total} = useDraftTitle(draft);
+  const {title, subtitle, total} = useDraftTitles()(draft);
   const status = statusOf(entry);
 
   return (

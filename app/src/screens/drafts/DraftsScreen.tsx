@@ -41,9 +41,7 @@ export function DraftsScreen({route, navigation}: ScreenProps<'Drafts'>) {
   );
   const load = useAppSelector(selectDraftsLoad);
   const withheld = useAppSelector(selectHasWithheldDrafts);
-  const {count, results, postAll, dismiss} = usePostAll(
-    entries.map(entry => entry.draft),
-  );
+  const {count, busy, results, postAll, dismiss} = usePostAll();
   const [choosingType, setChoosingType] = useState(false);
 
   const receive: Action = {
@@ -62,6 +60,7 @@ export function DraftsScreen({route, navigation}: ScreenProps<'Drafts'>) {
       <Button
         label={t('drafts.postAll', {waiting: count})}
         icon="cloud-upload-outline"
+        busy={busy}
         onPress={postAll}
       />
     ) : (
@@ -89,7 +88,7 @@ export function DraftsScreen({route, navigation}: ScreenProps<'Drafts'>) {
       menu={[create, receive]}
       scroll={false}
       span="full"
-      footer={entries.length > 0 && footer}
+      footer={entries.length + count > 0 && footer}
     >
       <StorageTrouble />
       <EvictionNotice className="px-4 pt-4" />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconTile} from '../../components/basics/IconTile';
@@ -5,9 +6,12 @@ import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/cards/Card';
 import {Sheet} from '../../components/overlays/Sheet';
+import {useFormat} from '../../hooks/useFormat';
+import {useStableHandler} from '../../hooks/useStableHandler';
 import {useAppNavigation} from '../../navigation/types';
 import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
-import {useDraftTitle} from './useDraftTitle';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {useDraftTitles} from './useDraftTitles';
 import type {PostResult} from './usePostAll';
 
 interface Props {
@@ -18,14 +22,20 @@ interface Props {
 export function PostAllSheet({results, onClose}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const posted = results.filter(({outcome}) => outcome?.kind === 'posted');
+  const posted = results.filter(
+    ({outcome}) => outcome?.kind === 'posted' || outcome?.kind === 'ordered',
+  );
 
-  function open({draft, outcome}: PostResult) {
+  const open = useStableHandler(({queued, outcome}: PostResult) => {
+    const {id, closing} = queued;
     onClose();
-    if (outcome?.kind === 'posted')
-      navigation.navigate('DocumentDetail', {id: draft.id});
-    else navigation.navigate('Editor', {draftId: draft.id});
-  }
+    if (outcome?.kind === 'posted') navigation.navigate('DocumentDetail', {id});
+    else if (closing)
+      navigation.navigate('CloseDay', {accountId: closing.input.accountId});
+    else if (outcome?.kind === 'ordered')
+      navigation.navigate('OrderDetail', {id: outcome.order.id});
+    else navigation.navigate('Editor', {draftId: id});
+  });
 
   return (
     <Sheet
@@ -44,11 +54,7 @@ export function PostAllSheet({results, onClose}: Props) {
       }
     >
       {results.map(result => (
-        <Result
-          key={result.draft.id}
-          {...result}
-          onPress={result.outcome && (() => open(result))}
-        />
+        <Result key={result.queued.id} result={result} onOpen={open} />
       ))}
     </Sheet>
   );
@@ -61,11 +67,26 @@ const ICONS = {
   muted: 'time-outline',
 } as const;
 
-function Result({draft, outcome, onPress}: PostResult & {onPress?(): void}) {
+interface ResultProps {
+  result: PostResult;
+  onOpen(result: PostResult): void;
+}
+
+/** A day's round may have hundreds, of which each answer changes one. */
+const Result = memo(function Result({result, onOpen}: ResultProps) {
   const {t} = useTranslation();
+  const format = useFormat();
   const outcomeText = useOutcomeText();
-  const {title, total} = useDraftTitle(draft);
-  const report = outcome && outcomeText(draft, outcome);
+  const titleOf = useDraftTitles();
+  const {queued, outcome} = result;
+  const {title, total} = queued.draft
+    ? titleOf(queued.draft)
+    : {
+        title: joinNotes(t('cash.title'), queued.closing.accountName),
+        total: format.amount(queued.closing.input.counted),
+      };
+  const report = outcome && outcomeText(queued.draft, outcome);
+  const onPress = outcome && (() => onOpen(result));
   const tone = report?.tone ?? 'muted';
 
   return (
@@ -84,4 +105,4 @@ function Result({draft, outcome, onPress}: PostResult & {onPress?(): void}) {
       </View>
     </Card>
   );
-}
+});

@@ -13,6 +13,7 @@ const STATUS_TONES = {
   notSaved: 'bad',
   refused: 'bad',
   conflict: 'bad',
+  changed: 'bad',
   unanswered: 'caution',
   waiting: 'caution',
   handedOver: 'accent',
@@ -26,6 +27,7 @@ function stateOf({draft, save}: DraftEntry) {
   if (save === 'failed') return 'notSaved';
   if (draft.handedOver) return 'handedOver';
   if (draft.refusal) return 'refused';
+  if (draft.sendState === 'unsent' && draft.waitingSince) return 'changed';
   return draft.sendState === 'unsent'
     ? draft.inspection?.state
     : draft.sendState;

@@ -1,50 +1,36 @@
-import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
-import {inPostingOrder} from '@stockslip/core/drafts/stamp';
 import {useState} from 'react';
 import type {PostOutcome} from '../../features/drafts/posting';
-import {selectDraft} from '../../features/drafts/selectors';
-import {usePostDraft} from '../../features/drafts/usePosting';
-import {useAppStore} from '../../store/hooks';
+import {
+  selectPostingRun,
+  selectQueue,
+  type Queued,
+} from '../../features/waiting/selectors';
+import {usePostWaiting} from '../../features/waiting/usePostWaiting';
+import {useAppSelector, useAppStore} from '../../store/hooks';
 
 export interface PostResult {
-  draft: Draft;
+  queued: Queued;
   /** Missing until its turn has come. */
   outcome?: PostOutcome;
 }
 
-export function usePostAll(drafts: readonly Draft[]) {
+/** Posts all that waits, and tries again what was refused. */
+export function usePostAll() {
   const store = useAppStore();
-  const postDraft = usePostDraft();
-  const waiting = drafts.filter(isWaiting);
+  const {post} = usePostWaiting();
+  const count = useAppSelector(state => selectQueue(state).length);
+  const busy = useAppSelector(state => selectPostingRun(state) !== null);
   const [results, setResults] = useState<PostResult[]>();
 
-  /** The queue goes on behind a closed sheet, where a draft can be changed before its turn. */
-  async function postIfWaiting({id}: Draft): Promise<PostOutcome> {
-    const draft = selectDraft(store.getState(), id);
-    return draft && isWaiting(draft) ? postDraft(draft) : {kind: 'skipped'};
-  }
-
-  async function postAll() {
-    const queue = inPostingOrder(waiting);
-    setResults(queue.map(draft => ({draft})));
-    let offline = false;
-    for (const draft of queue) {
-      const outcome: PostOutcome = offline
-        ? {kind: 'offline'}
-        : await postIfWaiting(draft);
-      offline = outcome.kind === 'offline';
+  function postAll() {
+    const queue = selectQueue(store.getState());
+    setResults(queue.map(queued => ({queued})));
+    return post(queue, (queued, outcome) =>
       setResults(before =>
-        before?.map(result =>
-          result.draft === draft ? {draft, outcome} : result,
-        ),
-      );
-    }
+        before?.map(one => (one.queued === queued ? {queued, outcome} : one)),
+      ),
+    );
   }
 
-  return {
-    count: waiting.length,
-    results,
-    postAll,
-    dismiss: () => setResults(undefined),
-  };
+  return {count, busy, results, postAll, dismiss: () => setResults(undefined)};
 }

@@ -6,14 +6,17 @@ import {
   inlineErrorsOf,
   type Refused,
 } from '@stockslip/core/drafts/inlineErrors';
+import {ownDefaults} from '@stockslip/core/roles/ownPlaces';
 import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import {Screen} from '../../components/screen/Screen';
 import {editDraft, type DraftEdit} from '../../features/drafts/draftActions';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
 import {useWide} from '../../hooks/useLayout';
+import {useSession} from '../../hooks/useSession';
 import {UnsavedNotice} from '../../parts/drafts/UnsavedNotice';
 import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
+import {PostAsPaid} from './checkout/PostAsPaid';
 import {TotalBar} from './checkout/TotalBar';
 import {useCashRounding} from './checkout/useCashRounding';
 import {EditorButtons} from './EditorButtons';
@@ -45,6 +48,7 @@ export function Editor({draft, refused, sending}: Props) {
   const dispatch = useAppDispatch();
   const wide = useWide();
   const lists = useLists();
+  const {staff} = useSession();
   const config = useEntryConfig(type);
 
   const edit = useCallback(
@@ -60,8 +64,11 @@ export function Editor({draft, refused, sending}: Props) {
 
   // A draft can be started before the first warehouses and accounts have reached the phone.
   useEffect(
-    () => edit(current => withDefaults(current, config, lists)),
-    [edit, config, lists],
+    () =>
+      edit(current =>
+        withDefaults(current, {...config, ...ownDefaults(staff, lists)}, lists),
+      ),
+    [edit, config, staff, lists],
   );
 
   const tools = useMemo(
@@ -115,6 +122,7 @@ const Layout = memo(function Layout({sending}: {sending: Sending}) {
       footer={
         <>
           {!browsing && <TotalBar />}
+          {!browsing && <PostAsPaid onPost={commands.post.onPress} />}
           <EditorButtons commands={commands} busy={sending.busy} />
         </>
       }

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {isLocked} from '@stockslip/core/drafts/draft';
-import {useEffect, useEffectEvent} from 'react';
+import {hasSlipOut} from '@stockslip/core/waiting/withdrawals';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {closeDraft} from '../../features/drafts/draftActions';
@@ -48,6 +49,7 @@ export function EditorScreen({route, navigation}: ScreenProps<'Editor'>) {
 function OpenDraft({id, sending}: {id: string; sending: Sending}) {
   const {t} = useTranslation();
   const {mayPostDraft} = usePermissions();
+  const [changing, setChanging] = useState(false);
 
   // The screen does not redraw while it is covered, nor during a post, in
   // which the draft is first locked and then gone.
@@ -65,5 +67,9 @@ function OpenDraft({id, sending}: {id: string; sending: Sending}) {
     return <ConflictedDraft draft={draft} sending={sending} />;
   if (isLocked(draft) || !mayPostDraft(draft))
     return <LockedDraft draft={draft} sending={sending} />;
+  if (hasSlipOut(draft) && !changing) {
+    const onChange = () => setChanging(true);
+    return <LockedDraft draft={draft} sending={sending} onChange={onChange} />;
+  }
   return <Editor draft={draft} refused={refused} sending={sending} />;
 }

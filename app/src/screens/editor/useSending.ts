@@ -1,3 +1,4 @@
+import {drawsOnCard} from '@stockslip/core/drafts/checkout';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Order} from '@stockslip/core/orders/order';
 import {useState} from 'react';
@@ -9,6 +10,7 @@ import {
   type PostOutcome,
 } from '../../features/drafts/posting';
 import {usePostDraft} from '../../features/drafts/usePosting';
+import {usePostWaiting} from '../../features/waiting/usePostWaiting';
 import {useErrorText} from '../../hooks/useErrorText';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
@@ -30,6 +32,7 @@ export function useSending() {
   const outcomeText = useOutcomeText();
   const {can} = usePermissions();
   const postDraft = usePostDraft();
+  const {postNeededBy} = usePostWaiting();
   const askAndDelete = useDeleteDraft();
   const {mayDeliverOffline, mayReplaceEdit} = useOrderQuestions();
   const mayReceiveExpired = useAskAboutExpired();
@@ -43,6 +46,14 @@ export function useSending() {
   }
 
   function follow(draft: Draft, outcome: PostOutcome) {
+    // What draws on a card stands only once the server has agreed.
+    const waits =
+      outcome.kind === 'offline' && !draft.ordering && !drawsOnCard(draft);
+    if (waits && navigation.isFocused()) {
+      dismissToast();
+      navigation.replace('PrintPreview', {draftId: draft.id, justPosted: true});
+      return;
+    }
     if (draft.ordering && navigation.isFocused()) {
       if (outcome.kind === 'ordered') return showOrder(draft, outcome.order);
       if (outcome.kind === 'offline') {
@@ -81,11 +92,15 @@ export function useSending() {
     const outcome = await postDraft(draft, confirmed);
     if (outcome.kind !== 'refused') return outcome;
     const {error} = outcome;
-    const ask = async (answer: keyof Confirmed, title: string) =>
+    const ask = async (
+      answer: keyof Confirmed,
+      title: string,
+      message = errorText(error),
+    ) =>
       !confirmed[answer] &&
       (await confirm({
         title,
-        message: errorText(error),
+        message,
         confirmLabel: t('editor.postAnyway'),
       }))
         ? postAsking(draft, {...confirmed, [answer]: true})
@@ -97,6 +112,12 @@ export function useSending() {
       return ask('exceedOrder', t('orders.exceed.title'));
     if (error.code === 'order_changed' && (await mayReplaceEdit(draft, error)))
       return postAsking(draft, confirmed);
+    if (error.code === 'insufficient_stock' && outcome.foreseen)
+      return ask(
+        'shortOfStock',
+        t('waiting.short.title'),
+        t('waiting.short.message', {why: errorText(error)}),
+      );
     if (error.code === 'repeated_reference')
       return ask('repeatReference', t('editor.repeatedReference'));
     return outcome;
@@ -114,6 +135,7 @@ export function useSending() {
       if (draft.sendState === 'unsent' && !(await mayDeliverOffline(draft)))
         return;
       setBusy(true);
+      await postNeededBy(draft);
       follow(draft, await postAsking(draft));
     },
 

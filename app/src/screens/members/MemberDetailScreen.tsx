@@ -20,6 +20,7 @@ import {AdjustBalanceSheet} from './AdjustBalanceSheet';
 import {CardHistory} from './CardHistory';
 import {CardMoneySheet, type CardDocument} from './CardMoneySheet';
 import {useMemberActions} from './useMemberActions';
+import {WaitingTopUps} from './WaitingTopUps';
 
 interface Props {
   card: MemberCard;
@@ -95,6 +96,7 @@ function MemberDetail({card, onRefresh}: Props) {
           value={format.money(card.balance)}
         />
       </View>
+      <WaitingTopUps card={card} />
       <FactsCard
         title={t('members.details')}
         facts={[

@@ -9,12 +9,10 @@ import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {useDevices} from '../../devices/useDevices';
 import {useDraft} from '../../features/drafts/useDraft';
-import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {documentPrinted} from '../../features/printSettings/printSettingsReducer';
 import {usePrintSettings} from '../../features/printSettings/usePrintSettings';
 import {useWide} from '../../hooks/useLayout';
 import {useSession} from '../../hooks/useSession';
-import {useAppNavigation} from '../../navigation/types';
 import {ChangeDue} from '../../parts/documents/ChangeDue';
 import {CostRiseNotice} from '../../parts/documents/CostRiseNotice';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
@@ -24,6 +22,7 @@ import {useWording} from '../../printing/useWording';
 import {useGetDocumentQuery} from '../../services/documentsApi';
 import {useAppDispatch} from '../../store/hooks';
 import {SlipPreview} from './SlipPreview';
+import {useNextDocument} from './useNextDocument';
 
 /** The rest of an order is kept unless it is discarded, so no question stands between Post and Print. */
 function RestNotice({draftId}: {draftId: string}) {
@@ -52,9 +51,8 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
   const {clock} = useDevices();
   const {staff} = useSession();
   const wide = useWide();
-  const {start} = useStartDocument();
+  const nextOf = useNextDocument();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const [{printed}] = usePrintSettings();
   const wording = useWording(usePageSetup().language);
   const {
@@ -83,14 +81,7 @@ export function DocumentPreview({documentId, justPosted, restId}: Props) {
     );
   }
 
-  const next = {
-    label: t('print.next'),
-    onPress() {
-      navigation.goBack();
-      // After a delivery comes the next order, in the list that lies under this.
-      if (!document.orderId) void start({type: document.type});
-    },
-  };
+  const next = nextOf(document.type);
 
   return (
     <SlipPreview

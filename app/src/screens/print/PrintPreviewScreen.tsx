@@ -22,14 +22,15 @@ function SecondTapGuard() {
 export function PrintPreviewScreen({
   route: {params},
 }: ScreenProps<'PrintPreview'>) {
-  if ('documentId' in params) {
-    return (
-      <>
+  if ('slip' in params) return <SlipPreview {...params} />;
+  return (
+    <>
+      {'documentId' in params ? (
         <DocumentPreview {...params} />
-        {params.justPosted && <SecondTapGuard />}
-      </>
-    );
-  }
-  if ('draftId' in params) return <DraftPreview {...params} />;
-  return <SlipPreview {...params} />;
+      ) : (
+        <DraftPreview {...params} />
+      )}
+      {params.justPosted && <SecondTapGuard />}
+    </>
+  );
 }

@@ -1,12 +1,18 @@
+import {onlyReads} from '@stockslip/core/roles/roles';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/basics/Text';
 import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {SettingsRow} from '../../components/cards/SettingsRow';
 import {ChoiceSheet} from '../../components/choices/ChoiceSheet';
+import {Switch} from '../../components/choices/Switch';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
-import {themeChosen, THEMES} from '../../features/preferences/preferencesSlice';
+import {
+  postingByItselfChosen,
+  themeChosen,
+  THEMES,
+} from '../../features/preferences/preferencesSlice';
 import {selectServerAddress} from '../../features/session/selectors';
 import {switchCompany} from '../../features/session/sessionActions';
 import {useAttempt} from '../../hooks/useAttempt';
@@ -28,7 +34,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {staff, company, companies, address, mayCreateCompany} = useSession();
-  const theme = useAppSelector(state => state.preferences.theme);
+  const {theme, postsByItself} = useAppSelector(state => state.preferences);
   const server = useAppSelector(selectServerAddress);
   const language = useLanguage();
   const rolesText = useRolesText();
@@ -69,6 +75,15 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               value={t(`settings.themes.${theme}`)}
               onPress={() => setChoosing('theme')}
             />
+            {!onlyReads(staff.roles) && (
+              <Switch
+                label={t('waiting.byItself')}
+                note={t('waiting.byItselfNote')}
+                value={postsByItself}
+                onChange={on => dispatch(postingByItselfChosen(on))}
+                className="px-3.5 py-2.5"
+              />
+            )}
           </SettingsGroup>
           <SettingsGroup title={t('settings.groups.you')}>
             {address === null && (

@@ -3,6 +3,7 @@ import {typeNames} from '../../documents/words/en';
 export const en = {
   titles: typeNames.full,
   draft: 'DRAFT - NOT POSTED',
+  slip: (reference: string) => `Slip ${reference}`,
   voided: 'VOIDED',
   voidedBy: 'Voided by',
   reprint: 'REPRINT',

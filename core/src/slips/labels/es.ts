@@ -4,6 +4,7 @@ import type {SlipLabels} from './en';
 export const es: SlipLabels = {
   titles: typeNames.full,
   draft: 'BORRADOR SIN REGISTRAR',
+  slip: reference => `Tique ${reference}`,
   voided: 'ANULADO',
   voidedBy: 'Anulado por',
   reprint: 'REIMPRESIÓN',

@@ -4,6 +4,7 @@ import type {SlipLabels} from './en';
 export const zh: SlipLabels = {
   titles: typeNames.full,
   draft: '草稿 未过账',
+  slip: reference => `小票 ${reference}`,
   voided: '已作废',
   voidedBy: '作废人',
   reprint: '补打',

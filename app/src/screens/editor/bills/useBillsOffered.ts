@@ -1,21 +1,19 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {MOST_NAMED} from '@stockslip/core/bills/bill';
+import {MOST_NAMED, type OpenBill} from '@stockslip/core/bills/bill';
 import {sideOf} from '@stockslip/core/documents/types';
-import {lessCollected} from '@stockslip/core/drafts/bills';
-import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
-import {useCallback, useMemo} from 'react';
-import {selectDrafts} from '../../../features/drafts/selectors';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {useCallback} from 'react';
 import {useListOpenBillsQuery} from '../../../services/billsApi';
-import {useAppSelector} from '../../../store/hooks';
 import type {Catalogue} from '../../../sync/catalogue';
 import {useLiveRead} from '../../../sync/useLiveRead';
 import {PARTNERS} from '../../../sync/useSearch';
 
-/** The oldest open bills of a draft's partner: the server's, or until it answers those kept on the device. */
+const NO_BILLS: OpenBill[] = [];
+
+/** The oldest open bills of a draft's partner: the server's, or the device's until it answers and while documents wait here. */
 export function useBillsOffered(draft: Draft) {
   const id = draft.partner?.id ?? '';
   const side = sideOf(draft) ?? 'receivable';
-  const drafts = useAppSelector(selectDrafts);
   const asked = useListOpenBillsQuery({
     params: {id},
     query: {side, limit: MOST_NAMED},
@@ -27,25 +25,14 @@ export function useBillsOffered(draft: Draft) {
       [id, side],
     ),
   );
+  const onDevice = kept.stale ? undefined : kept.data;
   const found =
+    (onDevice?.waiting && onDevice) ||
     (!asked.error && asked.currentData) ||
-    (!kept.stale && kept.data) ||
+    onDevice ||
     asked.currentData;
 
-  const bills = useMemo(
-    () =>
-      lessCollected(
-        found?.items ?? [],
-        drafts.filter(
-          other =>
-            isWaiting(other) &&
-            other.id !== draft.id &&
-            other.partner?.id === id &&
-            sideOf(other) === side,
-        ),
-      ),
-    [found, drafts, draft.id, id, side],
-  );
+  const bills = found?.items ?? NO_BILLS;
   const unlisted = found ? found.totals.count - found.items.length : 0;
   return {bills, unlisted};
 }

@@ -3,16 +3,19 @@ import {isLocked, type Draft} from '@stockslip/core/drafts/draft';
 import {amountOn, draftFigures} from '@stockslip/core/drafts/figures';
 import {isPriced} from '@stockslip/core/drafts/prices';
 import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
+import {slipReference} from '@stockslip/core/waiting/reference';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {DetailRow} from '../../../components/cards/DetailRow';
 import {Notice} from '../../../components/feedback/Notice';
+import {useConfirm} from '../../../components/feedback/useConfirm';
 import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
 import {Screen} from '../../../components/screen/Screen';
 import {useFormat} from '../../../hooks/useFormat';
+import {useRefusalText} from '../../../parts/drafts/useOutcomeText';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {purposeOf} from '../money/purpose';
 import {useDraftCommands} from '../useDraftCommands';
@@ -21,10 +24,12 @@ import type {Sending} from '../useSending';
 interface Props {
   draft: Draft;
   sending: Sending;
+  /** Given where only its slip stands in the way of changing it. */
+  onChange?: () => void;
 }
 
-/** A draft that can be read but not changed: another phone has it, the server might, or the user may not post it. */
-export function LockedDraft({draft, sending}: Props) {
+/** A draft that can be read but not changed: another phone has it, the server might, a customer may hold its slip, or the user may not post it. */
+export function LockedDraft({draft, sending, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
@@ -32,7 +37,25 @@ export function LockedDraft({draft, sending}: Props) {
   const {print, post, handOver, remove} = commands;
   const {lines, total} = useMemo(() => draftFigures(draft), [draft]);
   const {type, partner, handedOver} = draft;
-  const {notice, main, menu} = isLocked(draft)
+  const reference = slipReference(draft.id);
+  const confirm = useConfirm();
+  const refusalText = useRefusalText();
+
+  async function askToChange() {
+    const agreed = await confirm({
+      title: t('waiting.change.title', {reference}),
+      message: t('waiting.change.message'),
+      confirmLabel: t('waiting.change.action'),
+    });
+    if (agreed) onChange?.();
+  }
+
+  const withSlipOut = onChange && {
+    notice: t('waiting.slipOut', {reference}),
+    main: post,
+    menu: [handOver, remove],
+  };
+  const otherwise = isLocked(draft)
     ? {
         notice: t(handedOver ? 'editor.handedOver' : 'editor.unanswered'),
         main: handedOver ? {...handOver, label: t('editor.getBack')} : post,
@@ -46,6 +69,7 @@ export function LockedDraft({draft, sending}: Props) {
             : 'handover.readOnly',
         ),
       };
+  const {notice, main, menu} = withSlipOut ?? otherwise;
 
   return (
     <Screen
@@ -77,7 +101,19 @@ export function LockedDraft({draft, sending}: Props) {
             <Notice
               tone={isLocked(draft) ? 'caution' : undefined}
               message={notice}
+              action={
+                onChange && {
+                  label: t('waiting.change.action'),
+                  onPress: askToChange,
+                }
+              }
             />
+            {draft.refusal && (
+              <Notice
+                tone="bad"
+                message={refusalText({draft, error: draft.refusal})}
+              />
+            )}
             {partner && <ListRow icon="person-outline" title={partner.name} />}
           </>
         }

@@ -13,6 +13,7 @@ import {useConfirm} from '../../../components/feedback/useConfirm';
 import type {WaitingClosing} from '../../../features/closings/closingsSlice';
 import {discardClosing, sendClosing} from '../../../features/closings/sending';
 import {useAttempt} from '../../../hooks/useAttempt';
+import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLanguage} from '../../../hooks/useLanguage';
 import {useAppNavigation} from '../../../navigation/types';
@@ -31,6 +32,7 @@ interface Props {
 export function WaitingCard({closing, onClosed}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
+  const errorText = useErrorText();
   const onScreen = useWording(useLanguage());
   const onPaper = useWording(usePageSetup().language);
   const navigation = useAppNavigation();
@@ -89,7 +91,11 @@ export function WaitingCard({closing, onClosed}: Props) {
       title={joinNotes(accountName, format.date(day))}
       action={{label: t('common.discard'), onPress: discard}}
     >
-      <Notice tone="caution" message={t('cash.kept')} />
+      {closing.refusal ? (
+        <Notice tone="bad" message={errorText(closing.refusal)} />
+      ) : (
+        <Notice tone="caution" message={t('cash.kept')} />
+      )}
       <Card>
         <CashRows rows={countedRows(input.counted, cashCount, onScreen)} />
       </Card>

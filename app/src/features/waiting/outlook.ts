@@ -1,0 +1,45 @@
+import type {ApiError} from '@stockslip/core/checks/refusal';
+import {sideOf} from '@stockslip/core/documents/types';
+import type {Draft} from '@stockslip/core/drafts/draft';
+import {
+  foreseenOverLimit,
+  foreseenShortage,
+} from '@stockslip/core/waiting/foreseen';
+import type {AppThunk} from '../../store/types';
+import type {Catalogue} from '../../sync/catalogue';
+import {selectEntryConfigOf} from '../entryConfig/selectors';
+
+/** What the device can tell of a draft that the server has not seen. */
+export interface Outlook {
+  /** Its partner's, for the slip. */
+  balanceBefore?: string;
+  shortage?: ApiError;
+  overLimit?: ApiError;
+}
+
+export const outlookOf =
+  (draft: Draft, catalogue: Catalogue): AppThunk<Promise<Outlook>> =>
+  async (_dispatch, getState, {crashReports}) => {
+    const {allowNegative} = selectEntryConfigOf(getState())(draft.type);
+    const productIds = allowNegative
+      ? []
+      : draft.lines.map(line => line.productId);
+    const side = sideOf(draft);
+    try {
+      const [held, partner] = await catalogue.withCounted(() =>
+        Promise.all([
+          catalogue.bookQuantities(productIds, draft.warehouse?.id),
+          draft.partner && catalogue.partner(draft.partner.id),
+        ]),
+      );
+      return {
+        balanceBefore: side && partner?.[side],
+        shortage: foreseenShortage(draft, held),
+        overLimit: partner ? foreseenOverLimit(draft, partner) : undefined,
+      };
+    } catch (error) {
+      // A copy that cannot be read must not stop a sale from being kept.
+      crashReports.record({kind: 'storage_failed', error});
+      return {};
+    }
+  };

@@ -1,0 +1,212 @@
+import type {OpenBill} from '../bills/bill';
+import type {ClosingInput} from '../cash/closing';
+import {debtSign, documentTypes, sideOf, type Side} from '../documents/types';
+import {namedBillsOf} from '../drafts/bills';
+import type {Draft} from '../drafts/draft';
+import {priceDraft} from '../drafts/figures';
+import {unitsByProduct} from '../drafts/lines';
+import {linesToPost} from '../drafts/partialDelivery';
+import {
+  dec,
+  fixed,
+  isZero,
+  max,
+  ZERO,
+  type DecimalSource,
+} from '../numbers/decimal';
+import {deliveredBy} from '../orders/drafts';
+import {orderKinds} from '../orders/kinds';
+import type {Order} from '../orders/order';
+import {
+  afterDelivering,
+  promiseChanges,
+  type Delivered,
+} from '../orders/progress';
+import {slipReference} from './reference';
+
+/** The figures of a device's records that a waiting document moves. */
+const FIGURES = {
+  qty: 'qty',
+  reserved: 'qty',
+  incoming: 'qty',
+  receivable: 'amount',
+  payable: 'amount',
+  balance: 'amount',
+} as const;
+type Figure = keyof typeof FIGURES;
+
+interface FigureEffect {
+  on: 'stock' | 'partners' | 'accounts';
+  id: string;
+  figure: Figure;
+  by: string;
+  /** The figure becomes `by`, whatever it was. */
+  fixes?: true;
+}
+
+interface OrderEffect {
+  on: 'orders';
+  id: string;
+  delivered: Delivered[];
+}
+
+/** Its id is the partner's. */
+export type BillEffect = {on: 'bills'; id: string; side: Side} & (
+  {added: OpenBill} | {documentId: string | null; settled: string}
+);
+
+/** One thing that a document will do to one record, once the server has it. */
+export type Effect = FigureEffect | OrderEffect | BillEffect;
+
+export const stockId = (productId: string, warehouseId: string) =>
+  `${productId} ${warehouseId}`;
+
+const moves = (
+  on: FigureEffect['on'],
+  id: string,
+  figure: Figure,
+  by: DecimalSource,
+): FigureEffect => ({on, id, figure, by: dec(by).toFixed()});
+
+/** The units of each product that a draft moves or counts. Damaged goods that come back are not put in stock. */
+export const unitsMoved = (draft: Draft) =>
+  unitsByProduct(
+    linesToPost(draft).filter(line => !line.service && !line.damaged),
+  );
+
+/** Whether goods leave the draft's warehouse. */
+export function takesStock({type}: Pick<Draft, 'type'>) {
+  const {stock} = documentTypes[type];
+  return stock === 'sell' || stock === 'send_back' || stock === 'move';
+}
+
+function stockEffects(draft: Draft): Effect[] {
+  const {type, warehouse, toWarehouse, lines} = draft;
+  if (!warehouse) return [];
+  const books = new Map(lines.map(line => [line.productId, line.bookQty]));
+  return [...unitsMoved(draft)].flatMap(([productId, units]): Effect[] => {
+    const inPlace = (placeId: string, by: DecimalSource) =>
+      moves('stock', stockId(productId, placeId), 'qty', by);
+    if (documentTypes[type].stock === 'count') {
+      // Its difference stays true whatever others sell afterwards.
+      const book = books.get(productId);
+      return book
+        ? [inPlace(warehouse.id, units.minus(book))]
+        : [{...inPlace(warehouse.id, units), fixes: true}];
+    }
+    return [
+      inPlace(warehouse.id, takesStock(draft) ? units.neg() : units),
+      ...(toWarehouse ? [inPlace(toWarehouse.id, units)] : []),
+    ];
+  });
+}
+
+function orderEffects(draft: Draft, order: Order): Effect[] {
+  const delivered = deliveredBy(draft);
+  const figure = orderKinds[order.kind].holds;
+  return [
+    {on: 'orders', id: order.id, delivered},
+    ...promiseChanges(order, afterDelivering(order, delivered)).map(change => {
+      const id = stockId(change.productId, change.warehouseId);
+      return moves('stock', id, figure, change[figure]);
+    }),
+  ];
+}
+
+/** What a draft adds to its partner's debt, or below zero takes off it. */
+export const debtAdded = (draft: Draft) => {
+  const {owed} = priceDraft(draft).debt;
+  return debtSign(draft) < 0 ? owed.neg() : owed;
+};
+
+function debtEffects(draft: Draft): Effect[] {
+  const {id, type, partner, source, date, reference} = draft;
+  const side = sideOf(draft);
+  const owed = debtAdded(draft);
+  if (!side || !partner || isZero(owed)) return [];
+  const onBills = {on: 'bills', id: partner.id, side} as const;
+  const effects: Effect[] = [moves('partners', partner.id, side, owed)];
+
+  if (owed.gt(ZERO) && date) {
+    const added = {
+      documentId: id,
+      type,
+      number: slipReference(id),
+      reference: reference.trim() || null,
+      date,
+      payBy: null,
+      total: fixed(priceDraft(draft).total, 'amount'),
+      open: fixed(owed, 'amount'),
+    };
+    effects.push({...onBills, added});
+  }
+  if (source) {
+    const settled = owed.neg().toFixed();
+    effects.push({...onBills, documentId: source.id, settled});
+  }
+  for (const {documentId, amount} of namedBillsOf(draft))
+    effects.push({...onBills, documentId, settled: amount});
+  return effects;
+}
+
+/** `order` is the one that it delivers, as the device shows it. */
+export function effectsOf(draft: Draft, order?: Order): Effect[] {
+  if (draft.ordering) return [];
+  return [
+    ...stockEffects(draft),
+    ...(order ? orderEffects(draft, order) : []),
+    ...debtEffects(draft),
+    ...priceDraft(draft).payments.flatMap(({accountId, amount}) =>
+      accountId ? moves('accounts', accountId, 'balance', amount) : [],
+    ),
+  ];
+}
+
+export function closingEffects(closing: ClosingInput): Effect[] {
+  const {accountId, toAccountId, counted, banked} = closing;
+  const left = dec(counted).minus(banked);
+  return [
+    {...moves('accounts', accountId, 'balance', left), fixes: true},
+    ...(toAccountId ? [moves('accounts', toAccountId, 'balance', banked)] : []),
+  ];
+}
+
+/** While waiting documents change a record, it keeps the fields that they replaced. */
+export interface Pulled {
+  asPulled?: object;
+}
+
+function changedBy(record: object, effect: Effect): object {
+  if (effect.on === 'bills') return {};
+  if (effect.on === 'orders') {
+    const {lines, status} = afterDelivering(record as Order, effect.delivered);
+    return {lines, status};
+  }
+  const {figure, by, fixes} = effect;
+  const before = (record as Partial<Record<Figure, string>>)[figure];
+  // A figure that the user may not see stays unknown.
+  if (before === undefined) return {};
+  const after = fixes ? dec(by) : dec(before).plus(by);
+  const isPromised = figure === 'reserved' || figure === 'incoming';
+  return {
+    [figure]: fixed(isPromised ? max(after, ZERO) : after, FIGURES[figure]),
+  };
+}
+
+/** The record with just these effects on it, in their order, whichever it had before. */
+export function withEffects<Item extends object>(
+  {asPulled, ...shown}: Item & Pulled,
+  effects: readonly Effect[],
+): Item & Pulled {
+  const pulled = {...shown, ...asPulled} as Item;
+  const changes = {};
+  for (const effect of effects)
+    Object.assign(changes, changedBy({...pulled, ...changes}, effect));
+  const replaced = Object.keys(changes) as (keyof Item)[];
+  if (replaced.length === 0) return pulled;
+  return {
+    ...pulled,
+    ...changes,
+    asPulled: Object.fromEntries(replaced.map(name => [name, pulled[name]])),
+  };
+}

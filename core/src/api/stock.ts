@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {batch} from '../batches/batch';
 import * as field from '../checks/fields';
 import {movementFilters, stockMovement} from '../losses/stockCard';
 import {stockLevel} from '../records/stock';
@@ -8,6 +9,8 @@ import {sheetQuery} from './sheetQuery';
 
 /** Product ids are sent in the URL, which proxies keep to 8 KB. */
 export const MOST_PRODUCTS_ASKED = 100;
+
+const MOST_OPENING_BATCHES = 1000;
 
 const earlierStockQuery = z.object({
   warehouseId: field.id,
@@ -29,6 +32,8 @@ const openingStock = z.object({
   warehouseId: z.string(),
   qty: z.string(),
   unitCost: z.string(),
+  /** The part of it that has dates, if any has. */
+  batches: z.array(batch).optional(),
 });
 export type OpeningStockRow = z.output<typeof openingStock>;
 
@@ -74,6 +79,19 @@ export const stockRoutes = defineRoutes({
       warehouseId: field.id,
       qty: field.signedQty,
       unitCost: field.price,
+      /** For a dated product. Left out, the dates stay as far as the quantity allows. */
+      batches: z
+        .array(
+          z.object({
+            expiresOn: field.day,
+            lot: field
+              .optionalText(field.TEXT_LIMITS.code)
+              .transform(lot => lot ?? null),
+            qty: field.positiveQty,
+          }),
+        )
+        .max(MOST_OPENING_BATCHES)
+        .optional(),
     }),
     reply: openingStock,
   },

@@ -64,19 +64,19 @@ export function leavingBy(
     .filter(one => !wanted.expiresOn || answersTo(one, wanted))
     .sort(bySoonest);
   const {batches, missing} = drawFrom(
-    [...offers.filter(one => !isBad(one)), ...offers.filter(isBad)],
+    firstThose(offers, one => !isBad(one)),
     wanted.qty,
   );
   return {batches, missing, expired: batches.some(isBad)};
 }
 
-/** Lines that name a batch are served first, so that the others cannot use it up. */
-export const namedFirst = <Line>(
-  lines: readonly Line[],
-  names: (line: Line) => unknown,
-) => [...lines.filter(names), ...lines.filter(line => !names(line))];
+/** The same items in the same order, but with those that pass a test first. */
+export const firstThose = <Item>(
+  items: readonly Item[],
+  passes: (item: Item) => unknown,
+) => [...items.filter(passes), ...items.filter(item => !passes(item))];
 
-/** `leavingBy` for all of one product's lines on a document, in their order. */
+/** `leavingBy` for all of one product's lines on a document. Those that name a batch are served first, so that the others cannot use it up. */
 export function linesLeavingBy(
   held: readonly Batch[],
   lines: readonly Wanted[],
@@ -85,7 +85,7 @@ export function linesLeavingBy(
   const answers: Leaving[] = [];
   let left = held;
   const numbered = [...lines.entries()];
-  for (const [index, line] of namedFirst(numbered, one => one[1].expiresOn)) {
+  for (const [index, line] of firstThose(numbered, one => one[1].expiresOn)) {
     const leaving = leavingBy(left, line, soldOn);
     answers[index] = leaving;
     left = summedByBatch([...left, ...leaving.batches.map(negated)]);

@@ -23,7 +23,7 @@ import {
   type BatchName,
 } from './batch';
 import type {BatchEntry, OpeningBatches} from './entries';
-import {drawFrom, leavingBy, namedFirst} from './leaving';
+import {drawFrom, leavingBy, firstThose} from './leaving';
 import type {BatchLedger, Cause, Place} from './ledger';
 
 export type Moved = Pick<
@@ -67,7 +67,7 @@ export interface Expiry extends Place {
 const undated = (qty: Decimal): Batch[] =>
   isZero(qty) ? [] : [{...NO_DATE, qty: fixed(qty, 'qty')}];
 const totalOf = (batches: readonly Batch[]) => sum(batches, one => one.qty);
-const datedOf = (batches: readonly Batch[]) =>
+const datedOf = <Named extends Partial<BatchName>>(batches: readonly Named[]) =>
   batches.filter(one => one.expiresOn);
 const less = (some: readonly Batch[], others: readonly Batch[]) =>
   summedByBatch([...some, ...others.map(negated)]);
@@ -98,10 +98,10 @@ export class BatchMove {
     const own = entries.filter(entry => entry.postingSign !== 0);
     for (const count of entries)
       if (count.postingSign === 0 && !isZero(count.qty))
-        this.undoShortage(count);
+        this.undoShortage(count, own.filter(inPlace(count)));
     if (own[0]?.postingSign === -1) this.reverse(own);
     else
-      for (const entry of namedFirst(own, one => this.lineOf(one)?.expiresOn))
+      for (const entry of firstThose(own, one => this.lineOf(one)?.expiresOn))
         this.post(entry);
     for (const [count, qty] of this.pending) this.recount(count, qty);
     for (const [first] of groupBy(own, placeOf).values()) this.settle(first);
@@ -178,7 +178,7 @@ export class BatchMove {
     const leftOf = (entries: Batch[]) => {
       const net = summedByBatch(entries);
       const left = ZERO.lt(entry.qty) ? net.map(negated) : net;
-      return namedFirst(left, one => one.expiresOn);
+      return firstThose(left, one => one.expiresOn);
     };
     const inAll = leftOf([...went, ...came]);
     const onLine = leftOf([
@@ -192,7 +192,7 @@ export class BatchMove {
     });
     return [
       ...onLine,
-      ...namedFirst(less(inAll, onLine), one => one.expiresOn),
+      ...firstThose(less(inAll, onLine), one => one.expiresOn),
     ];
   }
 
@@ -333,15 +333,35 @@ export class BatchMove {
     this.writeWithRest(cause, dated, entry.qty);
   }
 
-  /** A later count's shortage that shrinks is put back before anything leaves, the latest date first. */
-  private undoShortage(count: Moved) {
+  /** What a count missed, with the batches that this change is about to take first. */
+  private likeliestFirst(missed: Batch[], own: readonly Moved[]) {
+    const [first] = own;
+    if (!first) return missed;
+    const named =
+      first.postingSign === -1
+        ? this.bookedFor(first)
+        : [
+            ...own.flatMap(entry => this.lineOf(entry) ?? []),
+            ...this.returnable(first),
+          ];
+    const keys = new Set(datedOf(named).map(batchKey));
+    const isGood = (one: Batch) =>
+      first.type !== 'sale' || !isExpired(one, first.date);
+    // Where nothing is known to take them, the shortage is undone from its end.
+    const takes = first.postingSign === 1 && first.kind !== 'open';
+    const ordered = takes ? firstThose(missed, isGood) : missed.reverse();
+    return firstThose(ordered, one => keys.has(batchKey(one)));
+  }
+
+  /** A later count's shortage that shrinks is put back before anything leaves. */
+  private undoShortage(count: Moved, own: readonly Moved[]) {
     const booked = this.bookedFor(count).filter(({kind}) => kind !== 'cover');
     const [first] = booked;
     const qty = dec(count.qty);
     // It is from before the product was dated.
     if (!first && qty.gt(ZERO)) return this.ledger.add(count, NO_DATE, qty);
 
-    const missed = summedByBatch(booked).map(negated).reverse();
+    const missed = this.likeliestFirst(summedByBatch(booked).map(negated), own);
     const most =
       first?.kind === 'batch_count' ? qty : min(qty, totalOf(missed));
     const {batches} = drawFrom(missed, max(most, ZERO));

@@ -1,3 +1,5 @@
+import type {BatchFacts, OpeningBatches} from '../batches/entries';
+import {planBatches} from '../batches/posting';
 import type {Side} from '../documents/types';
 import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import {NO_CHANGE, type BookChange, type WhoAndWhen} from './change';
@@ -18,9 +20,7 @@ interface Reopened {
   to: string;
 }
 
-export interface OpeningStock {
-  productId: string;
-  warehouseId: string;
+export interface OpeningStock extends OpeningBatches {
   qty: string;
   /** What the whole quantity is worth. */
   value: string;
@@ -80,8 +80,8 @@ export function planOpeningBalances(
 /** `stock` has the products' entries dated after the opening. */
 export function planOpeningStock(
   openings: readonly OpeningStock[],
-  facts: WhoAndWhen & {seq: number; stock: StockHistory},
-): BookChange & {shortages: Shortage[]} {
+  facts: WhoAndWhen & {seq: number; stock: StockHistory; batches?: BatchFacts},
+): BookChange & {shortages: Shortage[]; shortBatches?: Shortage[]} {
   if (openings.length > 0) requireOpenPeriod(facts, OPENING_DAY);
   const added = openings.map(
     ({productId, warehouseId, qty, value}, lineNo): NewMovement => ({
@@ -99,5 +99,14 @@ export function planOpeningStock(
       ...lastIn(OPENING_DAY, facts.seq),
     }),
   );
-  return {...NO_CHANGE, ...replay(facts.stock, {added})};
+  const goods = replay(facts.stock, {added});
+  const batches =
+    facts.batches &&
+    planBatches(facts.batches, facts.stock, goods.stockEntries, {openings});
+  return {
+    ...NO_CHANGE,
+    ...goods,
+    batches: batches?.change,
+    shortBatches: batches?.shortages,
+  };
 }

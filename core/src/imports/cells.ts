@@ -72,7 +72,7 @@ export function layoutOf(
       decimalSign,
       inCents: isInCents(column, lines),
       dateOrder:
-        column.field === 'openingDate'
+        column.field === 'openingDate' || column.field === 'expiresOn'
           ? (orderShown(lines.map(({cells}) => textOf(cells[column.index]))) ??
             dateOrder)
           : undefined,
@@ -207,6 +207,12 @@ export class Cells {
       this.notes.push(this.finding('rounded', column, rounded.toFixed()));
     }
     return rounded.toFixed();
+  }
+
+  /** A field's cell as a spreadsheet shows it. */
+  shown(field: ImportField) {
+    const [column] = this.columns(field);
+    return column ? this.#shown(column.index) : '';
   }
 
   /** A day no later than `latest`. */

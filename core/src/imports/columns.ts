@@ -24,6 +24,7 @@ import {
   hasDigit,
   hasLetter,
   isCode,
+  isExpiry,
   isFigure,
   isName,
   WITH_OR_WITHOUT,
@@ -129,6 +130,16 @@ function bearsOut(
     return false;
   if (field === 'costQty' && !columns.some(({field}) => field === 'costPrice'))
     return false;
+
+  // A batch is some stock with a date. Under such a heading may also stand a shelf life, or a yes or no.
+  const has = (wanted: ImportField) =>
+    columns.some(one => one.field === wanted);
+  if (field === 'lot') return has('expiresOn');
+  if (field === 'expiresOn')
+    return (
+      has('stock') &&
+      (column.values.length === 0 || column.values.some(isExpiry))
+    );
 
   // What the stock began at is not what today's is worth.
   const isValued = (other: Sampled) =>

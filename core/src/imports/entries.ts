@@ -1,9 +1,10 @@
+import {batchKey} from '../batches/batch';
 import {TEXT_LIMITS} from '../checks/fields';
 import {codeKey, type StoredRecord} from '../records/rules';
 import {Cells} from './cells';
 import type {Faults} from './faults';
 import {FIGURES} from './fields';
-import type {ReadRow, Importer, FileFacts} from './importer';
+import type {ReadRow, Importer, FileFacts, Opening} from './importer';
 import {identityKey} from './matching';
 import type {ImportOptions} from './options';
 import {onePrice, PRICES, type Prices} from './prices';
@@ -29,7 +30,7 @@ function isAlike(a: unknown, b: unknown, butFor: readonly string[]) {
   return JSON.stringify(a, rest) === JSON.stringify(b, rest);
 }
 
-type Joined = Prices & {openingDate?: string};
+type Joined = Prices & {openingDate?: string; dated?: boolean};
 
 /** Adds a further row of a record to its first. */
 function join(
@@ -43,22 +44,29 @@ function join(
   // A debt that is the sum of several invoices ages from the oldest.
   if (other.openingDate && other.openingDate < (kept.openingDate ?? '9999'))
     kept.openingDate = other.openingDate;
+  if (other.dated) kept.dated ??= true;
   for (const field of PRICES)
     if (other[field])
       kept[field] = onePrice([kept[field], other[field]], choice, first.notes);
 }
 
-/** Whether a row only repeats an earlier one in order to give its stock in another warehouse. */
+const partOf = ({place = '', batches = []}: Opening) =>
+  `${codeKey(place)}\n${batches.map(batchKey).join()}`;
+
+const hasBatch = ({batches}: Opening) => batches !== undefined;
+
+/** Whether a row only repeats an earlier one in order to give its stock in another warehouse or batch. */
 function addsPlace<Changes>(
   first: ReadRow<Changes>,
   {changes, openings}: ReadRow<Changes>,
 ) {
-  const taken = first.openings.map(({place}) => codeKey(place ?? ''));
+  const taken = new Set(first.openings.map(partOf));
+  const byBatch = openings.some(hasBatch) || first.openings.some(hasBatch);
   return (
     openings.length > 0 &&
-    openings.every(({place}) => place && !taken.includes(codeKey(place))) &&
+    openings.every(one => (one.place || byBatch) && !taken.has(partOf(one))) &&
     // Each warehouse may have its own cost and shelf.
-    isAlike(changes, first.changes, ['costPrice', 'shelf'])
+    isAlike(changes, first.changes, ['costPrice', 'shelf', 'dated'])
   );
 }
 
@@ -146,15 +154,16 @@ export function readEntries<
       entries.push(entry);
     } else if (repeats === 'sum') {
       join(first, entry, file.prices);
-      if (!isAlike(changes, first.changes, [...PRICES, 'openingDate']))
+      if (!isAlike(changes, first.changes, [...PRICES, 'openingDate', 'dated']))
         first.notes.push({code: 'summed', other: String(row)});
     } else if (addsPlace(first, entry)) {
       join(first, entry, file.prices);
-      first.notes.push({
-        code: 'joined',
-        value: openings[0]?.place,
-        other: String(row),
-      });
+      if (!first.openings.some(hasBatch))
+        first.notes.push({
+          code: 'joined',
+          value: openings[0]?.place,
+          other: String(row),
+        });
     } else if (repeats === 'number') {
       entries.push(numbered(entry, first));
     } else {

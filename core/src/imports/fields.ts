@@ -47,6 +47,9 @@ export const FIELDS = {
     'maxStock',
     'taxRateId',
     'service',
+    'dated',
+    'expiresOn',
+    'lot',
     'groupId',
     'subGroup',
     'supplierId',
@@ -141,7 +144,7 @@ export const FIGURES: ImportField[] = [
 ];
 
 const GUARDED: Record<ImportKind, [Permission, ImportField[]]> = {
-  products: ['setTerms', ['stock', 'stockValue']],
+  products: ['setTerms', ['stock', 'stockValue', 'expiresOn', 'lot']],
   partners: [
     'setTerms',
     [

@@ -5,6 +5,7 @@ import {
   isCode,
   isEmail,
   isDate,
+  isExpiry,
   isFigure,
   isLongNumber,
   isName,
@@ -74,6 +75,11 @@ const DESCRIPTIONS: {
 } = {
   products: {
     service: {like: '=whether service, =service', holds: isYesOrNo},
+    dated: {
+      like: '=dated, =whether dated, whether expiry',
+      also: 'date',
+      holds: isYesOrNo,
+    },
     taxRateId: TAX_RATE,
     name: {
       like: '=name, product name, name, =product, =stock product, description, product, =name spec',
@@ -108,6 +114,8 @@ const DESCRIPTIONS: {
         =qty, =total qty, =qty unit, =balance, =current balance, =unit, =number unit, =total unit`,
       `${STOCK} current available balance total opening`,
     ),
+    expiresOn: {like: 'expiry', also: 'date lot', holds: isExpiry},
+    lot: {like: 'lot', also: 'number code id name reference'},
     costPrice: price(
       'cost, purchase price, purchase rate, supplier price, =purchase, =average price, =average rate, =stock rate, =valuation rate, =standard price beside list, rate beside value',
       'purchase supplier average last opening balance',
@@ -204,7 +212,7 @@ const DESCRIPTIONS: {
     creditDays: {
       // On a list of invoices, plain days are their age.
       like: 'credit day, term, =payment day, =day unless billing',
-      also: 'payment credit day name',
+      also: 'payment credit day name expiry',
       holds: hasDigit,
     },
     openingDate: {

@@ -1,3 +1,4 @@
+import type {Batch} from '../batches/batch';
 import type {FieldProblems} from '../checks/problems';
 import type {Day} from '../dates/calendar';
 import type {PartnerKind} from '../records/partners';
@@ -21,6 +22,9 @@ export interface Opening {
   value?: string;
   /** Set where the books have this stock already, and only its value changes. */
   valueBefore?: string;
+  /** The part of the stock that has dates, and with `valueBefore` the dates that it had. */
+  batches?: Batch[];
+  batchesBefore?: Batch[];
   /** For a balance marked CR or DR: the side that the mark puts it on. */
   side?: 'receivable' | 'payable';
 }
@@ -33,6 +37,8 @@ export interface LedgerBalance {
   opening: string;
   present: string;
   openingValue?: string;
+  /** The present stock's. */
+  batches?: Batch[] | null;
   /** Whether anything but an opening has moved the record's figures. */
   traded: boolean;
 }

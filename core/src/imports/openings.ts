@@ -1,4 +1,5 @@
 import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
+import {hasOtherDates, withDates} from './batches';
 import type {Opening, LedgerBalance} from './importer';
 import type {Finding} from './remarks';
 
@@ -17,7 +18,13 @@ export function addUp(openings: Opening[]) {
     totals.set(
       ledgerOf(opening),
       other
-        ? {...other, figure: total('figure'), value: total('value')}
+        ? {
+            ...other,
+            figure: total('figure'),
+            value: total('value'),
+            batches:
+              other.batches?.concat(opening.batches ?? []) ?? opening.batches,
+          }
         : opening,
     );
   }
@@ -88,6 +95,11 @@ export function settleOpenings(
       revalued(booked, isTraded ? [] : given, newCost),
     );
     if (isTraded || booksClosed) openings = passOver('not_revalued', openings);
+    else openings = withDates(openings, given, ledgerBalances);
+    const losesDates = (one: Opening) =>
+      hasOtherDates(one, ledgerBalances) &&
+      !openings.some(set => set.batches && set.warehouseId === one.warehouseId);
+    if (given.some(losesDates)) notes.push({code: 'dates_not_set'});
   } else if (booksClosed) openings = passOver('books_closed', openings);
   return {openings, notes};
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {summedByBatch} from '../batches/batch';
 import {invalid} from '../checks/refusal';
 import {
   dec,
@@ -21,6 +22,7 @@ import {codeKey, withChanges} from '../records/rules';
 import {MOST_PACKS, newProduct, type Product} from '../records/schemas';
 import {barcodeKey} from '../text/barcode';
 import type {Language} from '../text/languages';
+import {batchIn, inBatch} from './batches';
 import type {Cells, Column} from './cells';
 import {parseRest} from './faults';
 import {PACK_FIELDS} from './fields';
@@ -139,6 +141,7 @@ function reader({
   ratesMeantBy,
   defaultTaxRateId,
   prices,
+  today,
 }: FileFacts) {
   // Only an item's first row says these. Its other variants follow under the same handle.
   const items = new Map<
@@ -199,7 +202,11 @@ function reader({
       packs: packsOf(cells, language),
     });
     const {costPrice} = fields;
-    const openings = stockOf(cells, costPrice);
+    const dated = cells.yesOrNo('dated');
+    const batch = dated === false ? undefined : batchIn(cells, today);
+    const openings = stockOf(cells, costPrice).map(opening =>
+      batch ? inBatch(cells, opening, batch) : opening,
+    );
     const service = cells.yesOrNo('service');
     const isStockless = [
       fields.minStock,
@@ -213,6 +220,7 @@ function reader({
       changes: Object.assign(fields, {
         active,
         service,
+        dated: dated ?? (batch && !isService ? true : undefined),
         taxRateId: cells.taxRateId(ratesMeantBy),
         costPrice: costIsAverage ? undefined : costPrice,
       }),
@@ -309,6 +317,10 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
       if (!fits(qty, 'qty')) throw invalid({stock: 'too_large'});
       if (!fits(value, 'value')) throw invalid({stockValue: 'too_large'});
       if (qty.times(value).lt(ZERO)) throw invalid({stockValue: 'invalid'});
-      return {...opening, value};
+      if (!opening.batches) return {...opening, value};
+      const batches = summedByBatch(opening.batches);
+      if (batches.length > 0 && qty.lt(sum(batches, batch => batch.qty)))
+        throw invalid({stock: 'negative'});
+      return {...opening, value, batches};
     },
   };

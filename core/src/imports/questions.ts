@@ -35,7 +35,7 @@ const MONEY =
 const COUNT = /\b(stock|qty|available|balance)\b/;
 /** A figure with one of these words is no money or stock, unless its heading also says that it is. */
 const OTHER_FIGURE =
-  /\b(unrelated|department|shelf|email|sku|reference|number|spec|size|tax|discount|active|inactive|status|published|kind|category|group|address|day|term|point|min|max|reorder|order)\b/;
+  /\b(unrelated|expiry|dated|department|shelf|email|sku|reference|number|spec|size|tax|discount|active|inactive|status|published|kind|category|group|address|day|term|point|min|max|reorder|order)\b/;
 /** With one of these it is neither, whatever else its heading says. */
 const NO_AMOUNT = /\b(code|id|barcode|phone|option|percent|whether)\b/;
 const STOCK_LIMIT = /\b(min|max|reorder|order|alert)\b/;

@@ -55,6 +55,8 @@ export const REMARK_CODES = [
   'stays_inactive',
   'has_entries',
   'not_revalued',
+  'lot_without_date',
+  'dates_not_set',
   'books_closed',
   'no_warehouse',
   'two_levels',

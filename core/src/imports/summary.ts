@@ -1,3 +1,4 @@
+import {batchText} from '../batches/batch';
 import {dec, fixed, isZero, sum, ZERO} from '../numbers/decimal';
 import type {RecordRules, StoredRecord} from '../records/rules';
 import type {Language} from '../text/languages';
@@ -155,6 +156,14 @@ export function summarise<
                 from: null,
                 to: figure,
               },
+      ),
+      ...openings.flatMap(({place, warehouseId, batches = []}) =>
+        batches.map(batch => ({
+          field: 'expiresOn' as const,
+          place: place && warehouseNames.get(warehouseId),
+          from: null,
+          to: `${batchText(batch)} × ${dec(batch.qty).toFixed()}`,
+        })),
       ),
     ],
   });

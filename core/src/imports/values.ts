@@ -29,6 +29,12 @@ export const NO_FIGURE =
 /** What programs write where a product has no group, supplier or shelf. */
 export const NO_LABEL =
   /^([-–—]+|n\/?a|\(?none\)?|uncategori[sz]ed|sin (categor[ií]a|familia|proveedor)|ningun[oa]|未分类|无)$/i;
+/** What stands for the date of goods that do not expire. */
+export const NO_EXPIRY =
+  /^([-–—]*|never|no (date|expiry)|sin (fecha|caducidad)|no caduca|无|长期)$/i;
+/** As packs print it: 03/2027, 2027-03, Mar 27. "27 Mar" may be a day, so it is not among them. */
+export const MONTH_AND_YEAR =
+  /^((\d\d?|\p{L}{3,}\.?)(\s+de\s+|[\s./-]+)(\d\d){1,2}|\d{4}\s*[./年-]\s*\d\d?\s*月?)$/u;
 /** The count's word in `5 pcs`. A weight or a volume may be a size instead, so it is not among them. */
 export const PIECES =
   /(?<=[\d\s])(pcs?|pieces?|nos?|units?|ea|each|uds?|unidad(es)?|pzas?|[个件只])\.?$/i;
@@ -56,6 +62,8 @@ export const isCode: CellTest = text =>
 export const isName: CellTest = text => hasLetter(text) && !isCode(text);
 export const isLongNumber: CellTest = text => /(\d\D{0,2}){6}/.test(text);
 export const isDate: CellTest = text => readDay(text).length > 0;
+export const isExpiry: CellTest = text =>
+  isDate(text) || MONTH_AND_YEAR.test(text);
 export const isEmail: CellTest = text => text.includes('@');
 export const isYesOrNo = says(YES, NO);
 export const isPartnerKind = says(CUSTOMER, SUPPLIER, /^(both|ambos|两者)/);

@@ -113,11 +113,16 @@ const SYNONYMS = {
   from: 'break partir 起订',
   per: 'por x 每',
   percent: '% percentage porcentaje tasa alicuota 率',
-  whether: '? is has use usa track tracked manage maintain allow control 是否',
+  whether:
+    '? is has use usa track tracked manage maintain allow control 是否 管理',
+  expiry: `expiration expire expiring exp bbd bbe caducidad caduca cad vencimiento vence venc vto
+    到期 到期日 到期日期 有效期 有效期至 效期 过期 失效`,
+  dated: 'perishable perecedero perecedera',
 
   'retail price': 'pvp pv',
   since: 'desde 起始 起始日 起始日期',
   'unrelated date': 'date fecha 日期',
+  'unrelated lot': 'lot batch lote 批号 批次',
   'product number': 'mpn',
   'product service': 'service servicio 服务',
   'tax percent': 'impositivo',
@@ -143,11 +148,11 @@ const SYNONYMS = {
     brand manufacturer class parent weight height width length depth volume gram hsn hs sac sat dni
     compare old new previous change margin markup profit exchange currency
     sold spent paid received reserved committed allocated incoming inward outward out damaged
-    shipping ship delivery bank user salesperson rep batch lot serial sr sl row position visit year month
+    shipping ship delivery bank user salesperson rep serial sr sl row position visit year month
     imagen foto nota marca fabricante peso alto ancho anterior nuevo nueva
-    margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor lote serie
+    margen utilidad ganancia moneda vendido vendida reservado entrada salida envio entrega banco usuario vendedor serie
     时间 图片 传真 备注 品牌 厂家 制造商 重量 保质期 上期 上月 累计 毛利 利润 销量 入库 出库 在途 锁定
-    收货 开户行 账号 业务员 批号 序列号 序号 排序 助记 拼音 扩展 自定义`,
+    收货 开户行 账号 业务员 序列号 序号 排序 助记 拼音 扩展 自定义`,
 };
 
 const wordsOf = (text: string) => text.match(/\S+/g) ?? [];
@@ -164,6 +169,10 @@ const CAMEL_HUMP = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu})(?=\p{Lu}\p{Ll})/u;
 /** The stops in P.V.P., U/M, re-order and e-mail. */
 const WITHIN_A_WORD =
   /(?<=\b[a-z])[./](?=[a-z]\b)|(?<=\bre)[- ](?=order)|(?<=\be)-(?=mail)/gi;
+
+/** Phrases whose words, one by one, mean something else. */
+const EXPIRY_PHRASE =
+  /\b(best.?(before(.?end)?|by)|(use|sell).?by|consum(o preferente|ir antes))/gi;
 
 /** The longest known word at each point, or else one letter. */
 const KNOWN_WORD = new RegExp(
@@ -205,7 +214,13 @@ interface Word {
 }
 
 export const wordsIn = (heading: string): Word[] =>
-  (heading.normalize('NFKC').replace(WITHIN_A_WORD, '').match(RUN) ?? [])
+  (
+    heading
+      .normalize('NFKC')
+      .replace(WITHIN_A_WORD, '')
+      .replace(EXPIRY_PHRASE, 'expiry ')
+      .match(RUN) ?? []
+  )
     .flatMap(split)
     .map(text => ({text, meanings: /\d/.test(text) ? [] : meaningsOf(text)}));
 

@@ -68,6 +68,12 @@ async function catchUpWith(
   storeBatches(tx, companyId, catchUp(facts, holdings, missed, documents));
 }
 
+export async function resumeBatches(edit: Edit, productIds: string[]) {
+  const paused = await edit.tx.run(resume, [edit.caller.companyId, productIds]);
+  for (const {productId, last} of paused)
+    await catchUpWith(edit, productId, last);
+}
+
 /**
  * A product that stops being dated keeps its batches, and posting leaves them
  * alone. If it is dated again, they take up all that has happened meanwhile.
@@ -91,6 +97,5 @@ export async function followDating(
   await lockBooks(tx, whoAndWhenOf(caller, now), {productIds});
   await tx.run(resendStock, [companyId, productIds]);
   await tx.run(pause, [companyId, stopped]);
-  for (const {productId, last} of await tx.run(resume, [companyId, started]))
-    await catchUpWith(edit, productId, last);
+  await resumeBatches(edit, started);
 }

@@ -7,6 +7,8 @@ import {
 import {lastIn} from '@stockslip/core/books/turns';
 import type {Side} from '@stockslip/core/documents/types';
 import type {Caller} from '../auth/caller';
+import {countsIn, readBatchFacts} from '../batches/facts';
+import {productsInBatches} from '../batches/openings';
 import {addRecounts} from '../cash/recount';
 import {anyOf} from '../db/columns';
 import type {Transaction} from '../db/transaction';
@@ -92,7 +94,15 @@ export async function setOpeningStock(
   });
   const readStock = historyReader(tx, caller.companyId, holdings);
   const stock = await readStock(productIds, OPENING_DAY);
-  const change = planOpeningStock(openings, {...whoAndWhen, stock});
+  const dated = await productsInBatches({tx, caller, now}, productIds);
+  const batches =
+    dated.length > 0
+      ? await readBatchFacts(tx, caller.companyId, dated, {
+          documentIds: countsIn(stock),
+          openings: true,
+        })
+      : undefined;
+  const change = planOpeningStock(openings, {...whoAndWhen, stock, batches});
   storeChange(tx, caller.companyId, now, change);
   return change;
 }

@@ -1,8 +1,11 @@
+import type {Batch} from '@stockslip/core/batches/batch';
 import {averageCost} from '@stockslip/core/books/valuation';
 import {fixed} from '@stockslip/core/numbers/decimal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {codeKey} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
+import {BATCHES_OF_STOCK} from '../batches/list';
+import {batchColumns, byBatch, productByBatch} from './batches';
 import {placingColumns} from './placingColumns';
 import {
   contentsOf,
@@ -14,7 +17,8 @@ import {
 import {taxRateColumns} from './taxColumns';
 
 interface StockedProduct extends WholeProduct {
-  stock: {id: string; qty: string; value: string}[] | null;
+  stock:
+    {id: string; qty: string; value: string; batches: Batch[] | null}[] | null;
 }
 
 /** The warehouses, under names that tell them apart. */
@@ -37,7 +41,7 @@ async function readPlaces({db, companyId}: ExportContext) {
   });
 }
 
-/** A row for each product, with all that an import needs to set it up again. */
+/** A row for each product, or for each of its batches, with all that an import needs to set it up again. */
 export async function productsSheet(context: ExportContext) {
   const {db, companyId, words} = context;
   const {fields} = words;
@@ -89,41 +93,50 @@ export async function productsSheet(context: ExportContext) {
     ? [[fields.service, 'text', row => yesOrNo(words, row.service)]]
     : [];
 
+  const {dated, batch} = await batchColumns(context);
   const query = sql<StockedProduct>`
     select p.*, (
-      select json_agg(json_build_object('id', warehouse_id, 'qty', qty::text, 'value', value::text))
-      from stock s where s.company_id = p.company_id and s.product_id = p.id and not p.service) as stock
+      select json_agg(json_build_object('id', warehouse_id, 'qty', qty::text, 'value', value::text,
+        'batches', case when p.dated then ${sql.raw(BATCHES_OF_STOCK)} end))
+      from stock where company_id = p.company_id and product_id = p.id and not p.service) as stock
     from products p where company_id = ${companyId} order by sort_name, id`;
 
-  return contentsOf(db, query, [
-    [fields.code, 'text', row => row.code],
-    [fields.name, 'text', row => row.name],
-    [fields.spec, 'text', row => row.spec],
-    [fields.unit, 'text', row => row.unit],
-    [fields.barcode, 'text', row => row.barcode],
-    [fields.costPrice, 'price', row => row.costPrice],
-    [fields.retailPrice, 'amount', row => row.retailPrice],
-    [fields.wholesalePrice, 'amount', row => row.wholesalePrice],
-    ...(await taxRateColumns(context)),
-    ...serviceColumns,
-    ...Object.values(await placingColumns(context)).flat(),
-    [fields.minStock, 'qty', row => row.minStock],
-    [fields.maxStock, 'qty', row => row.maxStock],
-    [fields.active, 'text', row => yesOrNo(words, row.active)],
-    ...(await readPlaces(context)).flatMap(stockColumns),
-    ...Array.from({length: mostPacks}, (_, nth) => packColumns(nth)).flat(),
-  ]);
+  return contentsOf(
+    db,
+    query,
+    [
+      [fields.code, 'text', row => row.code],
+      [fields.name, 'text', row => row.name],
+      [fields.spec, 'text', row => row.spec],
+      [fields.unit, 'text', row => row.unit],
+      [fields.barcode, 'text', row => row.barcode],
+      [fields.costPrice, 'price', row => row.costPrice],
+      [fields.retailPrice, 'amount', row => row.retailPrice],
+      [fields.wholesalePrice, 'amount', row => row.wholesalePrice],
+      ...(await taxRateColumns(context)),
+      ...serviceColumns,
+      ...dated,
+      ...Object.values(await placingColumns(context)).flat(),
+      [fields.minStock, 'qty', row => row.minStock],
+      [fields.maxStock, 'qty', row => row.maxStock],
+      [fields.active, 'text', row => yesOrNo(words, row.active)],
+      ...batch,
+      ...(await readPlaces(context)).flatMap(stockColumns),
+      ...Array.from({length: mostPacks}, (_, nth) => packColumns(nth)).flat(),
+    ],
+    productByBatch,
+  );
 }
 
-/** A row for each product in each warehouse that has ever held it. */
+/** A row for each product in each warehouse that has ever held it, and for each of its batches there. */
 export async function stockSheet(context: ExportContext) {
   const {db, companyId, words} = context;
   const {fields, headings} = words;
   const placing = await placingColumns(context);
   const query = db
-    .selectFrom('stock as s')
-    .innerJoin('products as p', inCompany('p.id', 's.productId'))
-    .innerJoin('warehouses as w', inCompany('w.id', 's.warehouseId'))
+    .selectFrom('stock')
+    .innerJoin('products as p', inCompany('p.id', 'stock.productId'))
+    .innerJoin('warehouses as w', inCompany('w.id', 'stock.warehouseId'))
     .select([
       'p.code',
       'p.name',
@@ -131,30 +144,42 @@ export async function stockSheet(context: ExportContext) {
       'p.costPrice',
       'p.groupId',
       'p.shelf',
+      'p.dated',
       'w.name as warehouse',
-      's.qty',
-      's.value',
-      's.idleCost',
+      'stock.qty',
+      'stock.value',
+      'stock.idleCost',
+      sql<
+        Batch[] | null
+      >`case when p.dated then ${sql.raw(BATCHES_OF_STOCK)} end`.as('batches'),
     ])
-    .where('s.companyId', '=', companyId)
+    .where('stock.companyId', '=', companyId)
     .where('p.service', '=', false)
     .orderBy('p.sortName')
     .orderBy('p.id')
     .orderBy('w.sortName');
 
-  return contentsOf(db, query, [
-    [fields.code, 'text', row => row.code],
-    [fields.name, 'text', row => row.name],
-    ...placing.groupId,
-    ...placing.shelf,
-    [fields.warehouse, 'text', row => row.warehouse],
-    [fields.stock, 'qty', row => row.qty],
-    [fields.unit, 'text', row => row.unit],
+  const {dated, batch} = await batchColumns(context);
+  return contentsOf(
+    db,
+    query,
     [
-      headings.avgCost,
-      'price',
-      row => fixed(averageCost(row, row.costPrice), 'price'),
+      [fields.code, 'text', row => row.code],
+      [fields.name, 'text', row => row.name],
+      ...placing.groupId,
+      ...placing.shelf,
+      [fields.warehouse, 'text', row => row.warehouse],
+      ...dated,
+      ...batch,
+      [fields.stock, 'qty', row => row.qty],
+      [fields.unit, 'text', row => row.unit],
+      [
+        headings.avgCost,
+        'price',
+        row => fixed(averageCost(row, row.costPrice), 'price'),
+      ],
+      [fields.stockValue, 'value', row => row.value],
     ],
-    [fields.stockValue, 'value', row => row.value],
-  ]);
+    byBatch,
+  );
 }

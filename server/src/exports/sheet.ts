@@ -38,15 +38,17 @@ export function inCompany(left: Qualified, right: Qualified) {
   ) => join.on(keyOf(left), '=', keyOf(right));
 }
 
-/** A query's rows under these columns, read as they are written. */
+/** A query's rows under these columns, read as they are written. `split` makes several of one. */
 export function contentsOf<Row>(
   db: Db,
   query: Expression<Row>,
   columns: ExportColumn<NoInfer<Row>>[],
+  split: (row: NoInfer<Row>) => NoInfer<Row>[] = row => [row],
 ): SheetContents {
   const cellsOf = (row: Row) => columns.map(([, , cellOf]) => cellOf(row));
   async function* batches() {
-    for await (const rows of readInBatches(db, query)) yield rows.map(cellsOf);
+    for await (const rows of readInBatches(db, query))
+      yield rows.flatMap(split).map(cellsOf);
   }
   return {
     columns: columns.map(([heading, kind]) => ({heading, kind})),

@@ -33,12 +33,15 @@ function undoOf<Whole extends object>(
       fields[field] = before[field];
   return {
     fields,
-    openings: openings.map(({field, warehouseId, figure, valueBefore}) => ({
-      field,
-      warehouseId,
-      figure: valueBefore ? figure : '0',
-      value: valueBefore ?? '0',
-    })),
+    openings: openings.map(
+      ({field, warehouseId, figure, valueBefore, batchesBefore}) => ({
+        field,
+        warehouseId,
+        figure: valueBefore ? figure : '0',
+        value: valueBefore ?? '0',
+        batches: batchesBefore,
+      }),
+    ),
   };
 }
 
@@ -64,12 +67,16 @@ export function logSteps<
     value = '0',
     valueBefore,
     warehouseId,
+    batches,
+    batchesBefore,
   }: Opening) =>
     field === 'stock'
       ? openingStockChanges(
           edit.warehouseNames.get(warehouseId),
-          valueBefore ? {qty: figure, value: valueBefore} : undefined,
-          {qty: figure, value},
+          valueBefore
+            ? {qty: figure, value: valueBefore, batches: batchesBefore}
+            : undefined,
+          {qty: figure, value, batches},
         )
       : [{field: LOGGED_AS[field], before: null, after: figure}];
 

@@ -10,6 +10,7 @@ import {partnerImporter} from '@stockslip/core/imports/partners';
 import type {RowPlan} from '@stockslip/core/imports/plan';
 import {productImporter} from '@stockslip/core/imports/products';
 import type {StoredRecord} from '@stockslip/core/records/rules';
+import {BATCHES_OF_STOCK} from '../batches/list';
 import {setOpeningBalances, setOpeningStock} from '../books/openings';
 import {statement, type Statement} from '../db/transaction';
 import * as kinds from '../records/kinds';
@@ -60,11 +61,11 @@ const products = target({
   ),
   // "offset 0" keeps it as one look-up a product, whatever the planner believes of the table's size.
   findBalances: statement(`
-    select wanted.id, s.warehouse_id as of, s.qty as present, opened.*,
+    select wanted.id, s.warehouse_id as of, s.qty as present, s.batches, opened.*,
       (select max(e.date) from stock_entries e
         where (e.company_id, e.product_id) = ($1, wanted.id)) > '${OPENING_DAY}' as traded
     from unnest($2::uuid[]) as wanted(id), lateral (
-      select warehouse_id, qty from stock where company_id = $1 and product_id = wanted.id offset 0) s, lateral (
+      select warehouse_id, qty, ${BATCHES_OF_STOCK} as batches from stock where company_id = $1 and product_id = wanted.id offset 0) s, lateral (
       select coalesce(sum(e.qty), 0) as opening, coalesce(sum(e.value), 0) as "openingValue" from stock_entries e
       where (e.company_id, e.product_id, e.date, e.warehouse_id) = ($1, wanted.id, '${OPENING_DAY}', s.warehouse_id)) opened`),
   remove: statement(`
@@ -86,9 +87,9 @@ const products = target({
       caller,
       now,
       rowPlans.flatMap(({after, openings}) =>
-        openings.flatMap(({warehouseId, figure, value}) =>
+        openings.flatMap(({warehouseId, figure, value, batches}) =>
           warehouseId && value
-            ? {productId: after.id, warehouseId, qty: figure, value}
+            ? {productId: after.id, warehouseId, qty: figure, value, batches}
             : [],
         ),
       ),

@@ -33,6 +33,7 @@ export function RowChanges({row: {name, changes}}: {row: PreviewRow}) {
         return format.percent(value);
       case 'taxRateId':
         return tax.labelOf(value);
+      case 'dated':
       case 'service':
       case 'taxIncluded':
       case 'active':

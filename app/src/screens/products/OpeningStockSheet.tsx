@@ -44,7 +44,7 @@ function OpeningStockForm({product, openings, warehouses, onClose}: FormProps) {
   }
 
   const form = useAppForm({
-    schema: stockRoutes.setOpeningStock.body,
+    schema: stockRoutes.setOpeningStock.body.omit({batches: true}),
     defaultValues: valuesIn(
       openings[0]?.warehouseId ?? warehouses[0]?.value ?? '',
     ),

@@ -21,6 +21,9 @@ export const en = {
     maxStock: 'Maximum stock',
     taxRateId: 'Tax rate',
     service: 'Service',
+    dated: 'Has expiry dates',
+    expiresOn: 'Expiry date',
+    lot: 'Lot',
     groupId: 'Group',
     subGroup: 'Sub-group',
     supplierId: 'Supplier',
@@ -131,6 +134,10 @@ export const en = {
     namesake:
       'You have a “{{value}}” with another specification or phone. This one is added beside it.',
     stays_inactive: '“{{value}}” was deactivated here, and stays so.',
+    lot_without_date:
+      '{{column}}: “{{value}}” is left out, since a lot needs an expiry date.',
+    dates_not_set:
+      'The expiry dates are left out, since this product’s stock is in the books already. Count it batch by batch to give it dates.',
     not_revalued:
       'The value of its opening stock is not changed, since documents use it or the books are closed. Correct it on the product.',
     has_entries:

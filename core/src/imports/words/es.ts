@@ -18,6 +18,9 @@ export const es: ImportWords = {
     maxStock: 'Existencias máximas',
     taxRateId: 'Tipo impositivo',
     service: 'Servicio',
+    dated: 'Perecedero',
+    expiresOn: 'Fecha de caducidad',
+    lot: 'Lote',
     groupId: 'Familia',
     subGroup: 'Subfamilia',
     supplierId: 'Proveedor',
@@ -127,6 +130,10 @@ export const es: ImportWords = {
     namesake:
       'Ya tienes un «{{value}}» con otra especificación u otro teléfono. Este se añade aparte.',
     stays_inactive: '«{{value}}» se desactivó aquí y sigue así.',
+    lot_without_date:
+      '{{column}}: se omite «{{value}}», porque un lote necesita fecha de caducidad.',
+    dates_not_set:
+      'Se omiten las fechas de caducidad, porque las existencias de este producto ya están en los libros. Cuéntalo lote por lote para darle fechas.',
     not_revalued:
       'El valor de sus existencias iniciales no cambia, porque hay documentos que las usan o los libros están cerrados. Corrígelo en el producto.',
     has_entries:

@@ -18,6 +18,9 @@ export const zh: ImportWords = {
     maxStock: '最高库存',
     taxRateId: '税率',
     service: '是否服务',
+    dated: '是否管理效期',
+    expiresOn: '到期日',
+    lot: '批号',
     groupId: '分类',
     subGroup: '子分类',
     supplierId: '供应商',
@@ -113,6 +116,8 @@ export const zh: ImportWords = {
     left_as_stored: '{{column}}：表格软件把它变成了 {{value}}，因此保持原样。',
     namesake: '已有一个规格或电话不同的“{{value}}”，本行将另行新增。',
     stays_inactive: '“{{value}}”已在这里停用，仍保持停用。',
+    lot_without_date: '{{column}}：批号须有到期日，“{{value}}”未导入。',
+    dates_not_set: '此商品的库存已入账，到期日未导入。请按批次盘点以录入日期。',
     not_revalued:
       '已有单据使用或已结账，期初库存金额不会改变。请在商品页更正。',
     has_entries: '已有账目记录，期初数不会设为 {{value}}。',

@@ -1,4 +1,5 @@
 import {beforeAll, expect, test} from 'vitest';
+import {ago} from '../support/ago';
 import {allPages} from '../../dev/demo/client';
 import {refusal} from '../support/refusal';
 import {serverForFile} from '../support/serverForFile';
@@ -17,7 +18,7 @@ beforeAll(async () => {
     params,
     body: {warehouseId: store.id, qty: '5', unitCost: '2'},
   });
-  await shop.buy(line('20', '2'), {date: '2027-03-01'}, shop.warehouse);
+  await shop.buy(line('20', '2'), {date: ago(10)}, shop.warehouse);
   const mistake = await shop.sell(line('9', '4'));
   await shop.count({countedQty: '15'}, {note: 'Top shelf'});
   await shop.post('transfer', [line('4')], {
@@ -30,11 +31,7 @@ beforeAll(async () => {
   });
   await shop.void(mistake);
   await shop.sell(line('6', '4'), {replacesId: mistake.id});
-  const sale = await shop.sell(
-    line('3', '4'),
-    {date: '2027-03-05'},
-    shop.sales,
-  );
+  const sale = await shop.sell(line('3', '4'), {date: ago(6)}, shop.sales);
   returned = await shop.takeBack(
     [line('1', '4'), line('2', '4', {damaged: true})],
     {sourceId: sale.id},
@@ -73,7 +70,7 @@ test('a warehouse and a range have their own balances', async () => {
     'write_off -1 = 3',
     'transfer 4 = 4',
   ]);
-  const range = {from: '2027-03-01', to: '2027-03-05'};
+  const range = {from: ago(10), to: ago(6)};
   expect(inBrief(await card(range, shop.owner, 1))).toEqual([
     'sale -3 = 22',
     'purchase 20 = 25',

@@ -4,6 +4,7 @@ import {draftFigures} from '@stockslip/core/drafts/figures';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {randomUUID} from 'node:crypto';
 import {afterEach, beforeEach, describe, expect, inject, test} from 'vitest';
+import {ago} from '../../support/ago';
 import {audit} from '../../support/audit';
 import {checkJournal, readJournal} from '../../support/journal';
 import {refusal} from '../../support/refusal';
@@ -22,7 +23,7 @@ afterEach(async () => {
   await checkJournal(shop.owner);
 });
 
-const EVER = {from: '2027-01-01', to: '2027-12-31'};
+const EVER = {from: ago(30), to: ago(0)};
 const totals = async (name, query = {}) =>
   (await shop.report(name, {...EVER, ...query})).totals;
 const writeOff = (qty, reason, header = {}, by?) =>
@@ -99,7 +100,7 @@ describe('a write-off', () => {
     await writeOff('1', 'damaged');
     await writeOff([line('2'), line('4', undefined, ofMilk)], 'own_use');
     await shop.void(await writeOff('5', 'lost'));
-    await shop.buy(line('10', '4'), {date: '2027-03-01'});
+    await shop.buy(line('10', '4'), {date: ago(10)});
 
     const {rows, totals: sums} = await shop.report('write-offs', EVER);
     expect(rows).toMatchObject([
@@ -164,7 +165,7 @@ describe('a damaged return', () => {
 
   test('follows its sale’s cost when an earlier purchase is entered', async () => {
     await takeBack(damaged('2'));
-    await shop.buy(line('10', '7'), {date: '2027-03-01'});
+    await shop.buy(line('10', '7'), {date: ago(10)});
     expect((await totals('write-offs')).damaged).toBe('12.00');
     expect((await totals('profit-and-loss')).grossProfit).toBe('4.00');
     expect((await shop.stock()).value).toBe('150.000000');
@@ -213,8 +214,8 @@ describe('a damaged return', () => {
     const milk = (qty, price, fields = {}) =>
       line(qty, price, {productId, ...fields});
     await shop.buy([
-      milk('2', '1', {expiresOn: '2027-04-01'}),
-      milk('5', '1', {expiresOn: '2027-05-01'}),
+      milk('2', '1', {expiresOn: ago(-10)}),
+      milk('5', '1', {expiresOn: ago(-40)}),
     ]);
     sale = await shop.sell(milk('2', '2'));
     const held = async () =>
@@ -222,7 +223,7 @@ describe('a damaged return', () => {
     const before = await held();
 
     const posted = await takeBack(damaged('2', {productId}));
-    expect(posted.lines[0].batches).toMatchObject([{expiresOn: '2027-04-01'}]);
+    expect(posted.lines[0].batches).toMatchObject([{expiresOn: ago(-10)}]);
     expect(await held()).toEqual(before);
     await shop.void(posted);
     expect(await held()).toEqual(before);

@@ -1,4 +1,5 @@
 import {beforeAll, expect, test} from 'vitest';
+import {ago} from '../../support/ago';
 import {wholeReport} from '../../support/reports';
 import {serverForFile} from '../../support/serverForFile';
 import {openShop} from '../../support/shop';
@@ -6,7 +7,7 @@ import {openShop} from '../../support/shop';
 const server = serverForFile();
 let shop, van, group;
 
-// Today is 15 March 2027, so the last 90 days begin on 16 December.
+// The last 90 days, with today, begin 89 days ago.
 beforeAll(async () => {
   shop = await openShop(server);
   const {owner, line, addProduct} = shop;
@@ -24,20 +25,20 @@ beforeAll(async () => {
   ];
   await shop.buy(
     [line('100', '1'), line('10', '7', gin), line('2', '50', urn)],
-    {date: '2026-09-16'},
+    {date: ago(180)},
   );
-  await shop.sell([line('20', '2'), line('1', '9', gin)], {date: '2026-12-15'});
-  await shop.sell(line('50', '2'), {date: '2026-12-16'});
-  await shop.takeBack(line('5', '2'), {date: '2027-03-10'});
+  await shop.sell([line('20', '2'), line('1', '9', gin)], {date: ago(90)});
+  await shop.sell(line('50', '2'), {date: ago(89)});
+  await shop.takeBack(line('5', '2'), {date: ago(5)});
   await shop.void(await shop.sell(line('1', '60', urn)));
   await shop.buy([line('30', '1', jam), line('1', '1', oat)], {
-    date: '2027-02-24',
+    date: ago(19),
   });
   await shop.sell([line('10', '2', jam), line('1', '2', oat)], {
-    date: '2027-03-13',
+    date: ago(2),
   });
   await shop.post('transfer', [line('5', undefined, jam)], {
-    date: '2027-03-14',
+    date: ago(1),
     warehouseId: shop.store.id,
     toWarehouseId: van.id,
   });
@@ -59,11 +60,11 @@ test('stock is listed slowest first, with what was never sold', async () => {
     rows: [
       'Nut null 180 999 4.00',
       'Urn null 180 999 100.00',
-      'Gin 2026-12-15 90 999 63.00',
+      `Gin ${ago(90)} 90 999 63.00`,
       // 45 in 90 days, and 35 are left.
-      'Tea 2026-12-16 89 70 35.00',
+      `Tea ${ago(89)} 89 70 35.00`,
       // 10 in its 20 days, and 20 are left.
-      'Jam 2027-03-13 2 40 20.00',
+      `Jam ${ago(2)} 2 40 20.00`,
     ],
     totals: {value: '222.00', notSelling: '167.00', neverSold: '104.00'},
   });
@@ -74,10 +75,10 @@ test('it is narrowed to a warehouse, a group or an earlier day', async () => {
   expect(await rows({warehouseId: van.id})).toEqual(['Jam null 1 999 5.00']);
   expect(await rows({groupId: group.id})).toEqual(['Urn null 180 999 100.00']);
   expect(
-    await rows({to: '2026-12-15', sort: 'daysOfCover', order: 'asc', limit: 1}),
+    await rows({to: ago(90), sort: 'daysOfCover', order: 'asc', limit: 1}),
   ).toEqual([
-    'Tea 2026-12-15 0 360 80.00',
-    'Gin 2026-12-15 0 810 63.00',
+    `Tea ${ago(90)} 0 360 80.00`,
+    `Gin ${ago(90)} 0 810 63.00`,
     'Nut null 90 999 4.00',
     'Urn null 90 999 100.00',
   ]);
@@ -89,6 +90,6 @@ test('its export has every figure', async () => {
     query: {format: 'csv'},
   });
   expect(Buffer.from(file).toString()).toContain(
-    'Tea,Tea,each,2026-12-16,35.000,89,70,35.00',
+    `Tea,Tea,each,${ago(89)},35.000,89,70,35.00`,
   );
 });

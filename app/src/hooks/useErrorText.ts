@@ -28,6 +28,15 @@ export function useErrorText() {
         case 'duplicate':
           return t('errors.codes.duplicate', {name: failure.name});
         case 'insufficient_stock':
+          return t('errors.codes.insufficient_stock', {
+            names: someNames(
+              failure.products.map(({name, batch}) =>
+                batch?.expiresOn
+                  ? `${name} (${[format.date(batch.expiresOn), batch.lot].filter(Boolean).join(' · ')})`
+                  : name,
+              ),
+            ),
+          });
         case 'expired_stock':
         case 'book_changed':
         case 'changed_meanwhile':

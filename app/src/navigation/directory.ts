@@ -56,6 +56,7 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   PrintPreview: {path: 'print', place: 'Documents'},
 
   Stock: place('Stock', 'stock'),
+  Recall: {path: 'stock/lots', place: 'Stock', title: 'batches.recall.title'},
 
   Reports: place('Reports', 'reports'),
   CloseDay: {
@@ -136,6 +137,11 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     title: 'margins.title',
     admits: holding('seeProfit'),
   },
+  Expiring: {
+    path: 'warnings/expiring',
+    place: 'Warnings',
+    title: 'batches.risk.title',
+  },
   SalesBelowCost: {
     path: 'warnings/below-cost/:id',
     place: 'Warnings',
@@ -159,6 +165,11 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   ProductGroups: setting(
     'product-groups',
     'groups.title',
+    holding('editProducts', 'seeEverything'),
+  ),
+  DatedProducts: setting(
+    'expiry-dates',
+    'batches.title',
     holding('editProducts', 'seeEverything'),
   ),
   EntryConfig: setting('entry', 'settings.entry', owners),

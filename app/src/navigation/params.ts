@@ -11,8 +11,12 @@ export type ScreenParams = {
   Activity: Views['Activity'] | undefined;
   History: {id: string; name: string};
 
+  DatedProducts: undefined;
+  Expiring: {productId?: string} | undefined;
+  Recall: {lot?: string; expiresOn?: Day; productId?: string} | undefined;
+
   BulkChange: {
-    kind: 'prices' | 'group' | 'taxRate' | 'deactivate' | 'activate';
+    kind: 'prices' | 'group' | 'taxRate' | 'dated' | 'deactivate' | 'activate';
     productIds?: string[];
   };
   PastBulkChange: {id: string};

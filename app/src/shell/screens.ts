@@ -7,6 +7,9 @@ import {AddAddressScreen} from '../screens/auth/AddAddressScreen';
 import {CreateCompanyScreen} from '../screens/auth/CreateCompanyScreen';
 import {onStack} from '../screens/auth/onStack';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {DatedProductsScreen} from '../screens/batches/DatedProductsScreen';
+import {ExpiringScreen} from '../screens/batches/ExpiringScreen';
+import {RecallScreen} from '../screens/batches/RecallScreen';
 import {BulkChangeScreen} from '../screens/bulk/BulkChangeScreen';
 import {CostRisesScreen} from '../screens/bulk/CostRisesScreen';
 import {PastBulkChangeScreen} from '../screens/bulk/PastBulkChangeScreen';
@@ -69,6 +72,9 @@ export const screens: {
   AddAddress: onStack(AddAddressScreen),
   JoinCompany: onStack(SignInScreen),
   NewCompany: onStack(CreateCompanyScreen),
+  DatedProducts: DatedProductsScreen,
+  Expiring: ExpiringScreen,
+  Recall: RecallScreen,
   BulkChange: BulkChangeScreen,
   PastBulkChange: PastBulkChangeScreen,
   CostRises: CostRisesScreen,
@@ -128,6 +134,7 @@ export const screens: {
 export const detailScreens = {
   CostRises: screens.CostRises,
   DocumentDetail: screens.DocumentDetail,
+  Expiring: screens.Expiring,
   History: screens.History,
   MemberDetail: screens.MemberDetail,
   OrderDetail: screens.OrderDetail,

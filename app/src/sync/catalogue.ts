@@ -13,6 +13,7 @@ import {
   countHeldIn,
   countRecords,
   findByCode,
+  hasDated,
   hasOwnLabels,
   hasServices,
   noLists,
@@ -111,6 +112,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     /** By a barcode in any of its forms, a pack's barcode, or the product's code. It may be a deactivated one. */
     findByCode: (code: string) => findByCode(db, code),
     productsCalled: (texts: readonly string[]) => productsCalled(db, texts),
+    hasDated: () => hasDated(db),
     hasServices: () => hasServices(db),
     specialKinds: () => specialKinds(db),
     countByGroup: () => countByGroup(db),

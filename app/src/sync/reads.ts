@@ -178,6 +178,12 @@ export const SERVICE_IDS = `select id from products where record ->> 'service'`;
 export const hasServices = async (db: Reader) =>
   (await db.query(`${SERVICE_IDS} limit 1`)).length > 0;
 
+/** It repeats the condition of their index. */
+export const DATED_IDS = `select id from products where record ->> 'dated'`;
+
+export const hasDated = async (db: Reader) =>
+  (await db.query(`${DATED_IDS} limit 1`)).length > 0;
+
 /** How many active products stand directly in each group. Those in none are counted under null. */
 export async function countByGroup(db: Reader) {
   const rows = await db.query<{id: string | null; count: number}>(

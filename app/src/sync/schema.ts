@@ -128,6 +128,7 @@ const MIGRATIONS = [
     `update progress set cursor = ''`,
   ],
   [`create table waiting (id text primary key, record text not null)`],
+  [`create index dated_products on products (id) where record ->> 'dated'`],
 ];
 
 export const RECORD_TABLES = [

@@ -15,6 +15,7 @@ import {productRules} from '@stockslip/core/records/products';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {fold} from '@stockslip/core/text/search';
 import {
+  DATED_IDS,
   idOfCode,
   readRecords,
   SERVICE_IDS,
@@ -52,6 +53,7 @@ export interface ProductFilter
   heldIn?: string;
   /** Only products whose total is below their minimum. */
   low?: boolean;
+  dated?: true;
   /** Leaves services out. */
   goodsOnly?: boolean;
   /** Only products in this group or in its sub-groups. */
@@ -162,6 +164,7 @@ export function productConditions(filter: ProductFilter) {
       filter.heldIn,
     ]);
   }
+  if (filter.dated) conditions.push([`id in (${DATED_IDS})`]);
   if (filter.goodsOnly) conditions.push([`id not in (${SERVICE_IDS})`]);
   if (filter.low) {
     conditions.push([

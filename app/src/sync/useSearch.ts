@@ -71,6 +71,7 @@ export function useProductSearch({
   heldIn,
   low,
   goodsOnly,
+  dated,
   groupId,
   sort,
   order,
@@ -81,10 +82,21 @@ export function useProductSearch({
     useCallback(
       (slice: Slice) =>
         searchProducts(
-          {q, active, heldIn, low, goodsOnly, groupId, sort, order},
+          {q, active, heldIn, low, goodsOnly, dated, groupId, sort, order},
           slice,
         ),
-      [searchProducts, q, active, heldIn, low, goodsOnly, groupId, sort, order],
+      [
+        searchProducts,
+        q,
+        active,
+        heldIn,
+        low,
+        goodsOnly,
+        dated,
+        groupId,
+        sort,
+        order,
+      ],
     ),
     // A filtered or sorted search is costly, since it may read every product.
     {

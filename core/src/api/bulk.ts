@@ -14,7 +14,7 @@ const wanted = z.discriminatedUnion('kind', [
     kind: z.enum(['groupId', 'taxRateId']),
     to: field.id.nullable(),
   }),
-  z.strictObject({kind: z.literal('active'), to: z.boolean()}),
+  z.strictObject({kind: z.enum(['active', 'dated']), to: z.boolean()}),
 ]);
 export type WantedChange = z.output<typeof wanted>;
 

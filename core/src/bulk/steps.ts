@@ -47,7 +47,10 @@ function stepsOf({amount, price, qty, id, unit}: Texts) {
         field: z.enum(['groupId', 'taxRateId']),
         ...fromTo(id.nullable()),
       }),
-      z.strictObject({field: z.literal('active'), ...fromTo(z.boolean())}),
+      z.strictObject({
+        field: z.enum(['active', 'dated']),
+        ...fromTo(z.boolean()),
+      }),
     ]),
   };
 }
@@ -86,7 +89,13 @@ export const stepsShown = (
     lines.map(({step}) => ({productId, step})),
   );
 
-export const STEP_KINDS = ['prices', 'groupId', 'taxRateId', 'active'] as const;
+export const STEP_KINDS = [
+  'prices',
+  'groupId',
+  'taxRateId',
+  'active',
+  'dated',
+] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
 export const kindOf = ({field}: Step): StepKind =>
@@ -122,6 +131,7 @@ export function startsFrom(
     const held = specials.get(stepKey(product.id, step));
     return held?.price === step.before && held.taxIncluded === step.taxIncluded;
   }
+  if (step.field === 'dated' && product.service) return false;
   if (!('unit' in step) || step.unit === undefined)
     return product[step.field] === step.before;
   const pack = product.packs.find(({unit}) => unit === step.unit);

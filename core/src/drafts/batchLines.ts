@@ -1,17 +1,11 @@
-import type {Batch, BatchName} from '../batches/batch';
+import {batchKey, type Batch, type HeldBatch} from '../batches/batch';
 import type {ScannedBatch} from '../batches/gs1';
 import type {Day} from '../dates/calendar';
 import type {PostedDocument} from '../documents/document';
 import {dec, isZero, sum, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
 import type {Draft, GoodsLine} from './draft';
-import {
-  batchMeant,
-  drawsOnBatches,
-  isOfBatch,
-  receives,
-  withBatch,
-} from './lineBatches';
+import {batchMeant, drawsOnBatches, receives, withBatch} from './lineBatches';
 import {changeLine, isCount, isFull, productLine} from './lines';
 import {addAsSold} from './returns';
 
@@ -98,24 +92,35 @@ export const receivedExpired = (draft: Draft, today: Day) =>
       )
     : [];
 
-export interface BatchOf {
-  product: Product;
-  batch: BatchName;
-  qty: string;
-}
+/** Of these lines of a purchase, those that brought the batch. */
+export const linesBringing = <Line extends {sourceLine: number}>(
+  lines: readonly Line[],
+  purchase: Pick<PostedDocument, 'lines'>,
+  batch: HeldBatch,
+) =>
+  lines.filter(({sourceLine}) => {
+    const line = purchase.lines[sourceLine];
+    return (
+      line?.productId === batch.productId &&
+      line.batches?.some(one => batchKey(one) === batchKey(batch))
+    );
+  });
 
-/** Narrows the return of a whole purchase to one batch, on the terms of the lines that brought it. */
+/** Narrows the return of a whole purchase to what is held of one batch, on the terms of the lines that brought it. */
 export function returnOfBatch(
   whole: Draft,
   purchase: Pick<PostedDocument, 'lines'>,
-  {product, batch, qty}: BatchOf,
+  product: Product,
+  batch: HeldBatch,
 ): Draft {
   const blank = {...whole, lines: []};
   const tally = whole.sourceTally;
   if (!tally) return blank;
-  const line = withBatch(productLine({id: '0', product, qty}), batch);
-  const lines = tally.lines.filter(({sourceLine}) =>
-    purchase.lines[sourceLine]?.batches?.some(one => isOfBatch(one, line)),
-  );
-  return addAsSold(blank, {...tally, lines}, line);
+  const lines = linesBringing(tally.lines, purchase, batch);
+  const line = productLine({id: '0', product, batch});
+  const held = dec(batch.qty);
+  const {unit, factor} =
+    lines.find(sold => isZero(held.mod(sold.factor))) ?? line;
+  const qty = held.div(factor).toString();
+  return addAsSold(blank, {...tally, lines}, {...line, unit, factor, qty});
 }

@@ -8,6 +8,7 @@ import {
 import {documentTypes} from '../documents/types';
 import {lossWords} from '../losses/words';
 import {isZero} from '../numbers/decimal';
+import {batchesOn, printedBatch} from '../slips/batchLines';
 import {differenceText, priceText, unitText} from '../slips/lineBlocks';
 import {lineName} from '../slips/paymentRows';
 import {percentText} from '../slips/taxRows';
@@ -22,15 +23,20 @@ const column = (
   cell: (line: DocumentLine) => TableCell | false | null | undefined,
 ) => ({kind, heading, cell});
 
-function item(
-  {name, code, spec, damaged}: DocumentLine,
-  {language}: PrintoutWording,
-): TableCell {
-  const under = present(
+function item(line: DocumentLine, wording: PrintoutWording): TableCell {
+  const {name, code, spec, damaged} = line;
+  const facts = present(
     code,
     spec,
-    damaged && lossWords[language].reasons.damaged,
+    damaged && lossWords[wording.language].reasons.damaged,
   ).join(' · ');
+  const batches = batchesOn(line, wording).map(batch =>
+    present(
+      batch.share,
+      printedBatch(batch, wording, wording.format.date),
+    ).join(': '),
+  );
+  const under = present(facts, ...batches).join('\n');
   return under ? {text: name, under} : name;
 }
 

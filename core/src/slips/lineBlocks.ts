@@ -2,6 +2,7 @@ import {byProduct} from '../documents/byProduct';
 import {documentTypes, type LineKind} from '../documents/types';
 import {lossWords} from '../losses/words';
 import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
+import {batchesOn, printedBatch} from './batchLines';
 import {blocksOf, row, type Block} from './blocks';
 import type {SlipContent, SlipLine, Wording} from './content';
 import {slipLabels} from './labels';
@@ -44,6 +45,14 @@ export function priceText({price, priceFactor}: SlipLine, {format}: Wording) {
 export const differenceText = (qty: string, {format}: Wording) =>
   (dec(qty).gt(ZERO) ? '+' : '') + format.qty(qty);
 
+const batchRows = (line: SlipLine, wording: Wording) =>
+  batchesOn(line, wording).map(batch => {
+    const name = printedBatch(batch, wording);
+    return row(batch.share ? `${batch.share}: ${name}` : name, '', {
+      indent: true,
+    });
+  });
+
 const priced: Writer = (lines, wording, percentOf) =>
   lines.flatMap(line => {
     const {format} = wording;
@@ -58,12 +67,16 @@ const priced: Writer = (lines, wording, percentOf) =>
         ? [row(lossWords[wording.language].reasons.damaged, '', {indent: true})]
         : []),
       row(detail, format.amount(line.amount), {indent: true}),
+      ...batchRows(line, wording),
     ];
   });
 
 // A transfer's slip travels with the goods, so it leaves their cost out.
 const moved: Writer = (lines, wording) =>
-  lines.map(line => row(nameWithSpec(line), quantityText(line, wording)));
+  lines.flatMap(line => [
+    row(nameWithSpec(line), quantityText(line, wording)),
+    ...batchRows(line, wording),
+  ]);
 
 const counted: Writer = (lines, wording) => {
   const labels = slipLabels[wording.language];
@@ -75,7 +88,20 @@ const counted: Writer = (lines, wording) => {
       ? ` (${labels.book} ${wording.format.qty(first.bookQty)})`
       : '';
     const difference = first.qty ? differenceText(first.qty, wording) : '';
-    return [nameRow(first), row(found + book, difference, {indent: true})];
+    const byBatch = group.flatMap(line =>
+      batchesOn(line, wording).map(batch =>
+        row(
+          `${quantityText(line, wording)}: ${printedBatch(batch, wording)}`,
+          '',
+          {indent: true},
+        ),
+      ),
+    );
+    return [
+      nameRow(first),
+      row(found + book, difference, {indent: true}),
+      ...byBatch,
+    ];
   });
   const compared = lines.some(line => line.qty);
   return blocksOf(

@@ -94,6 +94,7 @@ export async function previewChange(
     ...emptyPreview(),
     products: products
       .filter(product => product[field] !== after)
+      .filter(product => field !== 'dated' || !product.service)
       .map(({id, name, unit, [field]: before}) => ({
         productId: id,
         name,

@@ -1,3 +1,4 @@
+import type {HeldBatch} from '@stockslip/core/batches/batch';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {
   DocumentSummary,
@@ -7,6 +8,7 @@ import {
   documentTypes,
   type DocumentType,
 } from '@stockslip/core/documents/types';
+import {returnOfBatch} from '@stockslip/core/drafts/batchLines';
 import {settlingTypeOf, tickBills} from '@stockslip/core/drafts/bills';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {inCurrentUnits} from '@stockslip/core/drafts/currentUnits';
@@ -68,6 +70,13 @@ interface CardSeed {
   amount: string;
 }
 
+/** What a warehouse holds of one batch, going back to its supplier. */
+interface BatchReturnSeed {
+  purchase: PostedDocument;
+  batch: HeldBatch;
+  warehouse?: Named;
+}
+
 /** What a new draft starts from. */
 export type DraftSeed =
   | FreshSeed
@@ -75,6 +84,7 @@ export type DraftSeed =
   | OrderSeed
   | {copyOf: PostedDocument}
   | {returnOf: DocumentSummary}
+  | BatchReturnSeed
   | {settle: DocumentSummary};
 
 type DraftThunk = AppThunk<Promise<Draft>>;
@@ -191,6 +201,20 @@ const returnOf =
     };
   };
 
+const batchReturn =
+  (
+    {purchase, batch, warehouse}: BatchReturnSeed,
+    catalogue: Catalogue,
+  ): DraftThunk =>
+  async dispatch => {
+    const whole = await dispatch(returnOf(purchase, catalogue));
+    const product = await catalogue.product(batch.productId);
+    return {
+      ...(product ? returnOfBatch(whole, purchase, product, batch) : whole),
+      ...(warehouse && {warehouse: namedOf(warehouse)}),
+    };
+  };
+
 const forCard =
   ({type, card, amount}: CardSeed, catalogue: Catalogue): DraftThunk =>
   async dispatch => {
@@ -228,6 +252,7 @@ function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
   if ('deliver' in seed || 'editOrder' in seed) return ofOrder(seed, catalogue);
   if ('copyOf' in seed) return copyOf(seed.copyOf, catalogue);
   if ('returnOf' in seed) return returnOf(seed.returnOf, catalogue);
+  if ('purchase' in seed) return batchReturn(seed, catalogue);
   if ('card' in seed) return forCard(seed, catalogue);
   if ('settle' in seed) return settling(seed.settle, catalogue);
   return (seed.asOrder ? freshOrder : fresh)(seed, catalogue);

@@ -8,6 +8,8 @@ export const batches = {
     'Asks for the date when it is received. Stock from before stays under “No date”.',
   datedProducts: 'Dated products',
   noneDated: 'No product is dated yet.',
+  manyHint:
+    'To date many at once, tap Select in Products and choose Give expiry dates.',
   makeDated: 'Make a product dated',
   madeDated: '{{name}} now has expiry dates.',
   isService: '{{name}} is a service, so it has no stock to date.',
@@ -39,6 +41,8 @@ export const batches = {
   shortOf: 'Only {{qty}} of the batch {{batch}}',
   inDate: 'Only {{qty}} in date. The rest has expired, and cannot be sold.',
   packExpired: 'This {{name}} expired on {{date}}. Take another.',
+  voidRefused:
+    'Some of the batch that this brought in has gone out since, so it cannot be voided. Void or return those documents first.',
   dateFirst: 'Give the expiry date first.',
   entry: {
     forms: {
@@ -73,7 +77,7 @@ export const batches = {
     atRisk: '{{amount}} at risk',
     none: 'Nothing is expiring',
     noneHint: 'A batch is listed here from {{days}} days before its date.',
-    return: 'Return',
+    all: 'See every expiring batch',
     returnTo: 'Return to the supplier',
     from: 'From {{name}}',
     notBought:

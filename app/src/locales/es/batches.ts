@@ -11,6 +11,8 @@ export const batches: Translation<typeof source> = {
     'Pide la fecha al recibirlo. Las existencias anteriores quedan en «Sin fecha».',
   datedProducts: 'Productos con caducidad',
   noneDated: 'Aún no hay productos con caducidad.',
+  manyHint:
+    'Para muchos a la vez, toca Seleccionar en Productos y elige Poner caducidad.',
   makeDated: 'Poner caducidad a un producto',
   madeDated: '{{name}} ya tiene fecha de caducidad.',
   isService: '{{name}} es un servicio y no tiene existencias que caduquen.',
@@ -43,6 +45,8 @@ export const batches: Translation<typeof source> = {
   inDate:
     'Solo hay {{qty}} sin caducar. El resto ha caducado y no se puede vender.',
   packExpired: 'Este {{name}} caducó el {{date}}. Toma otro.',
+  voidRefused:
+    'Parte del lote que entró aquí ya ha salido, así que no se puede anular. Anula o devuelve antes esos documentos.',
   dateFirst: 'Indica primero la caducidad.',
   entry: {
     forms: {
@@ -77,7 +81,7 @@ export const batches: Translation<typeof source> = {
     atRisk: '{{amount}} en riesgo',
     none: 'Nada está por caducar',
     noneHint: 'Un lote aparece aquí desde {{days}} días antes de su fecha.',
-    return: 'Devolver',
+    all: 'Ver todos los lotes por caducar',
     returnTo: 'Devolver al proveedor',
     from: 'De {{name}}',
     notBought:

@@ -10,6 +10,7 @@ export const batches: Translation<typeof source> = {
   datedHint: '入库时填写到期日。此前的库存归入“无日期”。',
   datedProducts: '管理保质期的商品',
   noneDated: '还没有商品管理保质期。',
+  manyHint: '如需批量设置，请在“商品”中点“多选”，再选“启用保质期”。',
   makeDated: '为商品启用保质期',
   madeDated: '{{name}}已启用保质期。',
   isService: '{{name}}是服务，没有库存，无需保质期。',
@@ -39,6 +40,8 @@ export const batches: Translation<typeof source> = {
   shortOf: '批次 {{batch}} 只有 {{qty}}',
   inDate: '只有 {{qty}} 未过期，其余已过期，不能销售。',
   packExpired: '这件{{name}}已于 {{date}} 过期，请换一件。',
+  voidRefused:
+    '本单入库的批次已有部分出库，无法作废。请先作废那些单据或办理退货。',
   dateFirst: '请先填写到期日。',
   entry: {
     forms: {
@@ -72,7 +75,7 @@ export const batches: Translation<typeof source> = {
     atRisk: '涉及金额 {{amount}}',
     none: '没有临期库存',
     noneHint: '批次会在到期前 {{days}} 天出现在这里。',
-    return: '退货',
+    all: '查看全部临期批次',
     returnTo: '退给供应商',
     from: '来自{{name}}',
     notBought: '这个批次不是采购入库的，没有可退货的供应商。',

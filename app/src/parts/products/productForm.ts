@@ -48,6 +48,7 @@ export const productValues = (product: Partial<Product>): ProductValues => ({
   maxStock: qtyAsTyped(product.maxStock),
   taxRateId: product.taxRateId ?? null,
   service: product.service ?? false,
+  dated: product.dated ?? false,
   groupId: product.groupId ?? null,
   supplierId: product.supplierId ?? null,
   shelf: product.shelf ?? null,

@@ -35,7 +35,8 @@ export function BulkChangeScreen({
   const {kind, productIds = NO_PRODUCTS} = route.params;
   const {t} = useTranslation();
   const counted = useCount();
-  const asksNothing = kind === 'activate' || kind === 'deactivate';
+  const asksNothing =
+    kind === 'activate' || kind === 'deactivate' || kind === 'dated';
   const beside = useWide() && !asksNothing;
   const tax = useTax();
   const held = useSpecialKinds();
@@ -45,6 +46,7 @@ export function BulkChangeScreen({
 
   function wanted(): WantedChange | undefined {
     if (kind === 'prices') return prices.rule && {kind, rule: prices.rule};
+    if (kind === 'dated') return {kind, to: true};
     if (asksNothing) return {kind: 'active', to: kind === 'activate'};
     if (to === undefined) return undefined;
     return {kind: kind === 'group' ? 'groupId' : 'taxRateId', to};

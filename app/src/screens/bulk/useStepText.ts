@@ -43,6 +43,8 @@ export function useStepText() {
         return tax.name;
       case 'active':
         return t('bulk.status');
+      case 'dated':
+        return t('batches.dated');
       default:
         return joinNotes(t(`bulk.targets.${step.field}`), step.unit);
     }
@@ -56,6 +58,8 @@ export function useStepText() {
         return tax.labelOf(step[side]);
       case 'active':
         return t(step[side] ? 'lists.active' : 'lists.inactive');
+      case 'dated':
+        return t(step[side] ? 'activity.yes' : 'activity.no');
       default:
         return format.price(step[side]);
     }

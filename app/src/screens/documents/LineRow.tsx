@@ -1,7 +1,9 @@
+import {batchKey} from '@stockslip/core/batches/batch';
 import type {DocumentSummary} from '@stockslip/core/documents/document';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {documentTypes} from '@stockslip/core/documents/types';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import {batchesOn} from '@stockslip/core/slips/batchLines';
 import {slipLabels} from '@stockslip/core/slips/labels';
 import {
   differenceText,
@@ -12,10 +14,14 @@ import {
 import {lineName} from '@stockslip/core/slips/paymentRows';
 import {percentText, rateText} from '@stockslip/core/slips/taxRows';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Divider} from '../../components/basics/Divider';
+import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useAppNavigation} from '../../navigation/types';
+import {BatchLine} from '../../parts/batches/BatchLine';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useWording} from '../../printing/useWording';
 
@@ -76,8 +82,10 @@ export function LineRow({
     }
   }
 
-  return (
+  const batches = batchesOn(line, wording);
+  const row = (
     <ListRow
+      bare={batches.length > 0}
       title={nameWithSpec({...line, name}) || t(`common.documentTypes.${type}`)}
       {...figures()}
       onPress={
@@ -86,5 +94,23 @@ export function LineRow({
           : undefined
       }
     />
+  );
+  if (!productId || batches.length === 0) return row;
+
+  return (
+    <Card flush>
+      {row}
+      <View className="px-3.5 pb-1">
+        <Divider className="mb-1" />
+        {batches.map(batch => (
+          <BatchLine
+            key={batchKey(batch)}
+            productId={productId}
+            batch={batch}
+            qty={batch.share}
+          />
+        ))}
+      </View>
+    </Card>
   );
 }

@@ -7,6 +7,7 @@ import {SettingsGroup} from '../../components/cards/SettingsGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useTax} from '../../hooks/useTax';
+import {HeldBatches} from '../../parts/batches/HeldBatches';
 import {ProductThumb} from '../../parts/products/ProductThumb';
 import {FactsCard} from '../../parts/records/FactsCard';
 import {InactiveBadge} from '../../parts/records/InactiveBadge';
@@ -76,6 +77,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       {!product.service && stock.length > 0 && (
         <Card className="gap-2">
           <StockTable levels={stock} />
+          <HeldBatches product={product} />
           <PromisedStock levels={stock} />
           <StockUpdated levels={stock} />
         </Card>

@@ -2,10 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/cards/Section';
 import {Switch} from '../../components/choices/Switch';
 import {Notice} from '../../components/feedback/Notice';
-import {useField} from '../../components/form/fields';
+import {FormSwitch, useField} from '../../components/form/fields';
 import {LimitFields} from '../../parts/products/ProductFields';
 import type {ProductControl} from '../../parts/products/productForm';
 import type {Catalogue} from '../../sync/catalogue';
+import {useHasDated} from '../../sync/useHasDated';
 import {useLiveRead} from '../../sync/useLiveRead';
 
 const PRODUCTS = ['products'] as const;
@@ -21,6 +22,7 @@ interface Props {
 export function StockFields({control, wasService}: Props) {
   const {t} = useTranslation();
   const asked = useLiveRead(PRODUCTS, hasServices).data || wasService;
+  const hasDated = useHasDated();
   const {
     value: service,
     error,
@@ -37,6 +39,14 @@ export function StockFields({control, wasService}: Props) {
         />
       )}
       {error ? <Notice tone="bad" message={error} /> : null}
+      {hasDated && !service && (
+        <FormSwitch
+          control={control}
+          name="dated"
+          label={t('batches.dated')}
+          note={t('batches.datedHint')}
+        />
+      )}
       {!service && (
         <Section title={t('products.limits')}>
           <LimitFields control={control} />

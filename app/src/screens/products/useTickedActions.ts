@@ -4,6 +4,7 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useTax} from '../../hooks/useTax';
 import type {ScreenParams} from '../../navigation/params';
 import {useAppNavigation} from '../../navigation/types';
+import {useHasDated} from '../../sync/useHasDated';
 import {useLists} from '../../sync/useLists';
 
 export type TickedAction = Omit<Action, 'onPress'> & {
@@ -17,6 +18,7 @@ export function useTickedActions(active: boolean): TickedAction[] {
   const {can, onlyReads} = usePermissions();
   const edits = can('editProducts');
   const tax = useTax();
+  const hasDated = useHasDated();
   const {productGroups} = useLists();
 
   const change = (
@@ -33,6 +35,7 @@ export function useTickedActions(active: boolean): TickedAction[] {
     change('prices', 'pricetags-outline'),
     productGroups.length > 0 && change('group', 'folder-outline'),
     tax.on && change('taxRate', 'calculator-outline'),
+    hasDated && change('dated', 'calendar-outline'),
     active
       ? change('deactivate', 'eye-off-outline')
       : change('activate', 'eye-outline'),

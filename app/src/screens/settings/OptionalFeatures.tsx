@@ -11,6 +11,7 @@ import {
 } from '../../parts/priceLists/useNamedLists';
 import {joinNotes} from '../../parts/records/joinNotes';
 import type {Catalogue} from '../../sync/catalogue';
+import {useHasDated} from '../../sync/useHasDated';
 import {useLiveRead} from '../../sync/useLiveRead';
 import {useProductGroups} from '../../sync/useProductGroups';
 import {CashRoundingRow} from './CashRoundingRow';
@@ -28,6 +29,7 @@ export function OptionalFeatures() {
   const tax = useTax();
   const hasPriceLists = useHasPriceLists();
   const priceLists = useNamedLists().active;
+  const hasDated = useHasDated();
   const groups = useProductGroups().top;
   // A shop with no barcode that a scale could have printed is not asked about one.
   const mayHaveScale =
@@ -68,6 +70,14 @@ export function OptionalFeatures() {
           label={t('groups.title')}
           value={t('groups.settingsNote')}
           onPress={() => navigate('ProductGroups')}
+        />
+      )}
+      {(can('editProducts') || (can('seeEverything') && hasDated)) && (
+        <SettingsRow
+          icon="calendar-outline"
+          label={t('batches.title')}
+          value={t('batches.settingsNote')}
+          onPress={() => navigate('DatedProducts')}
         />
       )}
       {can('editProducts') && (

@@ -10,6 +10,7 @@ import {Tap} from '../../components/buttons/Tap';
 import {Card} from '../../components/cards/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
+import {HeldBatches} from '../../parts/batches/HeldBatches';
 import {ProductThumb} from '../../parts/products/ProductThumb';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {PromisedStock} from '../../parts/stock/PromisedStock';
@@ -75,6 +76,7 @@ export const StockCard = memo(function StockCard({
         <View className="px-3.5">
           <Divider className="mb-2.5" />
           <StockTable levels={product.stock} />
+          <HeldBatches product={product} />
           <StockLinks product={product} warehouseId={warehouseId} />
           <View className="flex-row items-center gap-3">
             <StockUpdated levels={product.stock} />

@@ -23,6 +23,7 @@ import {useProductSearch} from '../../sync/useSearch';
 import {HoldingsTable} from './HoldingsTable';
 import {StockCard} from './StockCard';
 import {ALL, LOW, StockChips} from './StockChips';
+import {useBatchMenu} from './useBatchMenu';
 
 export function StockScreen({route}: ScreenProps<'Stock'>) {
   'use memo';
@@ -34,6 +35,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
   /** Null once the user has closed a card. Until they touch one, a lone result is open. */
   const [chosenId, setChosenId] = useState<string | null>();
 
+  const batchMenu = useBatchMenu();
   const warehouses = useWarehousesInUse();
   const heldIn = warehouses.find(({id}) => id === chip)?.id;
   const low = chip === LOW;
@@ -117,7 +119,12 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
   const list = {...search, keyOf: idOf, toolbar, empty: empty()};
 
   return (
-    <Screen title={t('common.places.Stock')} scroll={false} span="full">
+    <Screen
+      title={t('common.places.Stock')}
+      menu={batchMenu}
+      scroll={false}
+      span="full"
+    >
       {wide ? (
         <HoldingsTable
           {...list}

@@ -7,6 +7,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useReminder} from '../../parts/bills/useReminder';
 import {useStockText} from '../../parts/stock/useStockText';
+import {ExpiringWarning} from './ExpiringWarning';
 import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
 
 interface Props {
@@ -29,6 +30,9 @@ export function WarningRow({warning, onPress}: Props) {
     onPress,
     badge: <Badge label={t(`warnings.kinds.${kind}`)} tone={tone} />,
   };
+
+  if (kind === 'expiring')
+    return <ExpiringWarning warning={warning} onPress={onPress} />;
 
   if (isAboutMargin(warning))
     return (

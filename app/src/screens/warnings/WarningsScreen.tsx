@@ -46,6 +46,7 @@ export function WarningsScreen({route, navigation}: ScreenProps<'Warnings'>) {
   const lowInView = counts.low_stock > 0 && (!kind || kind === 'low_stock');
 
   const risenInView = counts.cost_rise > 0 && (!kind || kind === 'cost_rise');
+  const expiringInView = kind === 'expiring' || openKinds.join() === 'expiring';
   const reorders = lowInView && canPost('purchase');
 
   const openSubject = (warning: Warning) =>
@@ -81,8 +82,14 @@ export function WarningsScreen({route, navigation}: ScreenProps<'Warnings'>) {
       scroll={false}
       span="full"
       footer={
-        (risenInView || reorders) && (
+        (risenInView || reorders || expiringInView) && (
           <ButtonRow>
+            {expiringInView && (
+              <Button
+                label={t('batches.risk.all')}
+                onPress={() => navigation.navigate('Expiring')}
+              />
+            )}
             {risenInView && (
               <Button
                 label={t('margins.review')}

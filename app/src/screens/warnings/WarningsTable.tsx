@@ -79,6 +79,8 @@ export function WarningsTable({kind: shown, ...list}: Props) {
         if (isAboutMargin(warning)) return `${format.price(figure)} / ${unit}`;
         return unit === null ? format.money(figure) : withUnit(figure, unit);
       },
+      note: ({value}) =>
+        value && t('batches.risk.atRisk', {amount: format.money(value)}),
     },
     counts.overdue > 0 &&
       (shown ?? 'overdue') === 'overdue' && {

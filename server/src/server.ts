@@ -30,6 +30,7 @@ import {serveCash} from './cash/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
 import {serveOrders} from './orders/routes';
+import {servePicking} from './picking/routes';
 import {servePdfs} from './pdf/routes';
 import {servePhotos} from './photos/routes';
 import {servePrices} from './prices/routes';
@@ -55,6 +56,7 @@ const AREAS = [
   serveBulkChanges,
   serveDocuments,
   serveOrders,
+  servePicking,
   serveCash,
   serveVans,
   serveBills,

@@ -169,6 +169,21 @@ export function sampleCalls(
     ),
 
     call('listOrders', ALL, {query: {driverId: ids.clerk}}),
+    call('makePickingListPdf', either(SALES, KEEPER), {
+      body: {orderIds: [ids.customerOrder]},
+    }),
+    call('loadOrders', KEEPER, {
+      body: {
+        orderIds: [ids.customerOrder],
+        transfer: {
+          id: randomUUID(),
+          type: 'transfer',
+          warehouseId: ids.warehouse,
+          toWarehouseId: ids.shed,
+          lines: [{productId: ids.product, qty: '1'}],
+        },
+      },
+    }),
     call('exportOrders', BOOKS, {query: {...range, format: 'csv'}}),
     ...Object.entries({customer: SALES, supplier: KEEPER}).flatMap(
       ([kind, writers]) => {

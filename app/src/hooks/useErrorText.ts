@@ -57,7 +57,8 @@ export function useErrorText() {
             numbers: someNames(failure.bills.map(({number}) => number)),
           });
         case 'has_returns':
-          return t('errors.codes.has_returns', {
+        case 'already_loaded':
+          return t(`errors.codes.${failure.code}`, {
             numbers: someNames(failure.numbers),
           });
         case 'credit_limit':

@@ -26,6 +26,7 @@ import {margins} from './en/margins';
 import {members} from './en/members';
 import {orders} from './en/orders';
 import {partners} from './en/partners';
+import {picking, reorder} from './en/picking';
 import {priceLists} from './en/priceLists';
 import {pricing} from './en/pricing';
 import {print} from './en/print';
@@ -71,6 +72,8 @@ export const en = {
   members,
   orders,
   partners,
+  picking,
+  reorder,
   priceLists,
   pricing,
   print,

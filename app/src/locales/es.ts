@@ -26,6 +26,7 @@ import {margins} from './es/margins';
 import {members} from './es/members';
 import {orders} from './es/orders';
 import {partners} from './es/partners';
+import {picking, reorder} from './es/picking';
 import {priceLists} from './es/priceLists';
 import {pricing} from './es/pricing';
 import {print} from './es/print';
@@ -71,6 +72,8 @@ export const es = {
   members,
   orders,
   partners,
+  picking,
+  reorder,
   priceLists,
   pricing,
   print,

@@ -26,6 +26,7 @@ import {margins} from './zh/margins';
 import {members} from './zh/members';
 import {orders} from './zh/orders';
 import {partners} from './zh/partners';
+import {picking, reorder} from './zh/picking';
 import {priceLists} from './zh/priceLists';
 import {pricing} from './zh/pricing';
 import {print} from './zh/print';
@@ -71,6 +72,8 @@ export const zh = {
   members,
   orders,
   partners,
+  picking,
+  reorder,
   priceLists,
   pricing,
   print,

@@ -1,4 +1,5 @@
 import type {Company} from '@stockslip/core/company/company';
+import {deliversOrders, writesOrders} from '@stockslip/core/orders/kinds';
 import {canReadReport} from '@stockslip/core/reports/definitions';
 import {can, type Permission} from '@stockslip/core/roles/permissions';
 import {onlyReads, type Roles} from '@stockslip/core/roles/roles';
@@ -72,6 +73,18 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
   },
 
   Orders: place('Orders', 'orders'),
+  PickingList: {
+    path: 'orders/picking-list',
+    place: 'Orders',
+    title: 'picking.list.title',
+    admits: roles => deliversOrders(roles, 'customer'),
+  },
+  Reorder: {
+    path: 'orders/reorder',
+    place: 'Orders',
+    title: 'reorder.title',
+    admits: roles => writesOrders(roles, 'supplier'),
+  },
   OrderDetail: {path: 'orders/:id', place: 'Orders'},
 
   Drafts: {...place('Drafts', 'drafts'), admits: posters},

@@ -46,6 +46,7 @@ export type ScreenParams = {
   JournalAccounts: undefined;
 
   Inspection: {draftId: string};
+  PickingList: undefined;
 
   Warehouses: undefined;
   Accounts: undefined;
@@ -102,6 +103,7 @@ export type ScreenParams = {
   Stock: Views['Stock'] | undefined;
 
   Warnings: Views['Warnings'] | undefined;
+  Reorder: undefined;
   SalesBelowCost: {id: string};
 };
 

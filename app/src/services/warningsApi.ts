@@ -8,10 +8,12 @@ const warningsApi = api.injectEndpoints({
   endpoints: build => ({
     listWarnings: pages(build, 'listWarnings', ['Warnings']),
     firstWarnings: query(build, 'listWarnings', ['Warnings']),
+    // With no tag, since it is costly, and must not change under the user's hands at each sale.
+    listReorders: query(build, 'listReorders'),
   }),
 });
 
-export const {useListWarningsInfiniteQuery} = warningsApi;
+export const {useListWarningsInfiniteQuery, useListReordersQuery} = warningsApi;
 
 const NONE = {...NO_WARNINGS, cost_rise: 0, below_cost: 0, expiring: 0};
 

@@ -39,6 +39,7 @@ import {OrdersScreen} from '../screens/orders/OrdersScreen';
 import {PartnerDetailScreen} from '../screens/partners/PartnerDetailScreen';
 import {PartnerFormScreen} from '../screens/partners/PartnerFormScreen';
 import {PartnersScreen} from '../screens/partners/PartnersScreen';
+import {PickingListScreen} from '../screens/picking/PickingListScreen';
 import {PriceListScreen} from '../screens/priceLists/PriceListScreen';
 import {PriceListsScreen} from '../screens/priceLists/PriceListsScreen';
 import {SpecialPricesScreen} from '../screens/priceLists/SpecialPricesScreen';
@@ -61,6 +62,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StaffScreen} from '../screens/staff/StaffScreen';
 import {StockScreen} from '../screens/stock/StockScreen';
 import {TaxScreen} from '../screens/tax/TaxScreen';
+import {ReorderScreen} from '../screens/warnings/reorder/ReorderScreen';
 import {SalesBelowCostScreen} from '../screens/warnings/SalesBelowCostScreen';
 import {WarningsScreen} from '../screens/warnings/WarningsScreen';
 
@@ -91,6 +93,7 @@ export const screens: {
   Export: ExportScreen,
   JournalAccounts: JournalAccountsScreen,
   Inspection: InspectionScreen,
+  PickingList: PickingListScreen,
   Warehouses: WarehousesScreen,
   Accounts: AccountsScreen,
   Categories: CategoriesScreen,
@@ -127,6 +130,7 @@ export const screens: {
   Stock: StockScreen,
   Tax: TaxScreen,
   Warnings: WarningsScreen,
+  Reorder: ReorderScreen,
   SalesBelowCost: SalesBelowCostScreen,
 };
 

@@ -122,6 +122,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     hasOwnLabels: () => hasOwnLabels(db),
     product: (id: string) => readStockedProduct(db, id),
     products: (ids: readonly string[]) => readProducts(db, ids),
+    stockLevels: (ids: readonly string[]) => readStockLevels(db, ids),
     partner: (id: string) => readPartner(db, id),
     orders: (wanted?: OrdersWanted) => readOrders(db, wanted),
     bills: (partnerId: string, side: Side) =>

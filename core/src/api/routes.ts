@@ -11,6 +11,7 @@ import {journalRoutes} from './journal';
 import {marginsRoutes} from './margins';
 import {labelsRoutes} from './labels';
 import {ordersRoutes} from './orders';
+import {pickingRoutes} from './picking';
 import {pricesRoutes} from './prices';
 import {printoutsRoutes} from './printouts';
 import {recordsRoutes} from './records';
@@ -38,6 +39,7 @@ export const routes = {
   ...bulkRoutes,
   ...documentsRoutes,
   ...ordersRoutes,
+  ...pickingRoutes,
   ...cashRoutes,
   ...vansRoutes,
   ...billsRoutes,

@@ -23,6 +23,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   over_delivery: 409,
   order_changed: 409,
   order_closed: 409,
+  already_loaded: 409,
   over_settled: 409,
   already_settled: 409,
   id_reused: 409,

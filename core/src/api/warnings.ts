@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
 import {listSorts} from '../lists/sorting';
-import {reorder} from '../warnings/reorders';
+import {COVER_DAYS, reorder} from '../warnings/reorders';
 import {warning, warningCounts, warningKind} from '../warnings/warnings';
 import {listQuery, pageOf, tableQuery} from './paging';
 import {defineRoutes} from './route';
@@ -25,8 +25,21 @@ export const warningsRoutes = defineRoutes({
   listReorders: {
     method: 'GET',
     path: '/warnings/reorders',
-    summary: 'What to buy to cover low stock, by last supplier',
+    summary: 'What to buy to cover low stock, by usual or last supplier',
     access: 'seeCost',
-    reply: z.object({items: z.array(reorder)}),
+    query: z.object({
+      days: z.coerce
+        .number<number>()
+        .int()
+        .min(0)
+        .max(COVER_DAYS.most)
+        .default(COVER_DAYS.usual)
+        .describe('With orders on, the days of sales that stock should cover'),
+    }),
+    reply: z.object({
+      items: z.array(reorder),
+      /** With orders on, how many less urgent products found no room. */
+      leftOut: z.int().optional(),
+    }),
   },
 });

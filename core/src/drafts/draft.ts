@@ -59,7 +59,7 @@ const goodsLine = z.object({
   lot: text.optional(),
   /** The user knows that these goods had expired when they came. */
   takenExpired: z.literal(true).optional(),
-  /** On a count that was filled from the books, where to look for it. */
+  /** Where to look for it, on a count that was filled from the books and in picking. */
   shelf: text.optional(),
   unit: text,
   /** The product's own unit, of which `unit` holds `factor`. */
@@ -221,6 +221,15 @@ export const draftSchema = z.object({
     .nullable(),
   /** The order that this sale or purchase delivers. */
   delivers: z.object({id: text, number: text}).optional(),
+  /** Present where it was made to pick or receive orders. On a transfer, they go along with it. */
+  picking: z
+    .object({
+      /** `standing` tells whether an order has changed since. */
+      orders: z.array(z.object({id: text, number: text, standing: text})),
+      /** By product, what the order had left when more than that was accepted. */
+      beyond: z.record(text, figure).optional(),
+    })
+    .optional(),
   /** Present where the draft is not a sale or purchase, but an order for one. It then moves no stock and no money. */
   ordering: z
     .object({

@@ -20,6 +20,8 @@ export interface ScannedItem {
   factor: string;
   /** It is a scale's label, so `factor` is a weight and not the size of a unit. */
   weighed?: boolean;
+  /** Where `factor` is several units at once, the size of each. */
+  size?: string;
 }
 
 export type Count =
@@ -60,7 +62,8 @@ export function countScan(order: Order, item: ScannedItem | null): Count {
 
   const sizeOf = (line: GoodsLine) =>
     item.weighed ? unitsToGo(inspection, line) : dec(line.factor);
-  const misfit = (line: GoodsLine) => Number(!sizeOf(line).eq(item.factor));
+  const misfit = (line: GoodsLine) =>
+    Number(!sizeOf(line).eq(item.size ?? item.factor));
   const short = lines
     .filter(line => !isZero(unitsToGo(inspection, line)))
     .sort((a, b) => misfit(a) - misfit(b));
@@ -111,14 +114,14 @@ const typedQty = z
   .transform(text => text || '0')
   .pipe(field.qty);
 
-/** A count as it is typed: so many of the line's unit, and loose ones beside them. */
-export const typedCountSchema = (line: GoodsLine, tooManyMessage: string) =>
+/** A count as it is typed: so many of the line's unit, and loose ones beside them. With no message, it may pass what was ordered. */
+export const typedCountSchema = (line: GoodsLine, tooManyMessage?: string) =>
   z
     .object({qty: typedQty, loose: typedQty})
     .transform(({qty, loose}) => ({
       units: baseQty(qty, line.factor).plus(loose),
     }))
-    .refine(({units}) => units.lte(orderedUnits(line)), {
+    .refine(({units}) => !tooManyMessage || units.lte(orderedUnits(line)), {
       path: ['qty'],
       message: tooManyMessage,
     });

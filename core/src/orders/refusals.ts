@@ -8,4 +8,6 @@ export interface OrderRefusals {
   /** `revision` is the order's latest. */
   order_changed: {number: string; revision: number};
   order_closed: {number: string};
+  /** These orders have left the transfer's warehouse, or are no longer open. */
+  already_loaded: {numbers: string[]};
 }

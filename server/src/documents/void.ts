@@ -10,6 +10,7 @@ import {storeChange} from '../books/store';
 import {addRecounts} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
 import {followDeliveries} from '../orders/store';
+import {unloadOrders} from '../picking/moves';
 import {readDocument} from './read';
 import {idsIn, readReferences} from './references';
 
@@ -25,6 +26,7 @@ export async function voidDocument(
   const {document: seen, turn} = await readDocument(tx, company.id, id);
   const ids = idsIn(seen);
   if (seen.cashCount) await lockAllBooks(tx, company.id);
+  if (seen.type === 'transfer') await unloadOrders(tx, whoAndWhen, seen);
   const locked = await lockBooks(tx, whoAndWhen, ids);
   const {document, returns} = await readDocument(tx, company.id, id);
   if (document.status === 'voided') return document;

@@ -1,6 +1,7 @@
 import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
+import {pickingPrintout} from '@stockslip/core/picking/paper';
 import {orderPrintout} from '@stockslip/core/printouts/order';
 import {requireFewEnoughPrices} from '@stockslip/core/printouts/priceList';
 import {
@@ -16,6 +17,7 @@ import {transaction} from '../db/transaction';
 import {asAttachment} from '../http/attachment';
 import {serveLabels} from '../labels/routes';
 import {readOrder} from '../orders/read';
+import {readPickingList} from '../picking/readList';
 import {findLogo, serveLogo} from './logo';
 import {mailToPartner} from './mail';
 import {readDocumentPrintout, readStatementPrintout} from './read';
@@ -126,6 +128,17 @@ export function servePdfs(context: Context) {
   serve(routes.getOrderPdf, async call =>
     download(call, await orderOf(call.caller, call.params.id, call.query)),
   );
+
+  serve(routes.makePickingListPdf, async ({caller, body, reply}) => {
+    const list = await transaction(
+      pool,
+      tx => readPickingList(tx, caller, body.orderIds, clock()),
+      'snapshot',
+    );
+    const wording = printoutWording(caller.company, body.language, body.locale);
+    const printout = pickingPrintout(list, wording);
+    return download({caller, query: body, reply}, {printout});
+  });
 
   serve(routes.mailOrder, async call => {
     const {caller, params, body} = call;

@@ -12,11 +12,12 @@ import {
 } from '@stockslip/core/vans/input';
 import {hash, randomUUID} from 'node:crypto';
 import {forbidden, type Caller} from '../auth/caller';
-import {lockAllBooks} from '../books/lock';
+import {lockAllBooks, whoAndWhenOf} from '../books/lock';
 import {closeDay} from '../cash/closeDay';
 import type {Db} from '../db/database';
 import type {Transaction} from '../db/transaction';
 import {postDocument} from '../documents/post';
+import {sendOrdersBack} from '../picking/moves';
 import {beginCorrection} from './correction';
 import {standingSettlements, type VanKey} from './goods';
 import {findSettlement} from './read';
@@ -92,6 +93,14 @@ export async function settleVan(
         id: transferId,
         replacesId: correction?.replaced.transferId,
       }),
+    );
+  if (input.toWarehouseId)
+    await sendOrdersBack(
+      tx,
+      whoAndWhenOf(caller, now),
+      warehouseId,
+      input.toWarehouseId,
+      transferId,
     );
   const closing = closingOf(rest, randomUUID());
   if (closing) await closeDay(tx, by, closing, now);

@@ -1,4 +1,5 @@
 import {routes} from '@stockslip/core/api/routes';
+import {dayIn} from '@stockslip/core/dates/calendar';
 import {planReorders} from '@stockslip/core/warnings/reorders';
 import {
   visibleWarningKinds,
@@ -7,12 +8,14 @@ import {
 import type {Caller} from '../auth/caller';
 import {withExpiryFigures} from '../batches/warnings';
 import type {Context} from '../context';
+import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
 import {serveMargins} from '../margins/routes';
 import {addUpWarnings, readWarnings} from './list';
-import {countWarnings, readShortages} from './queries';
+import {countWarnings} from './queries';
 import {refreshWarnings} from './refresh';
 import {sharedRuns} from './sharedRuns';
+import {readOutlooks, readShortages} from './shortages';
 
 export function serveWarnings(context: Context) {
   const {serve, db, pool, clock} = context;
@@ -48,8 +51,16 @@ export function serveWarnings(context: Context) {
     };
   });
 
-  serve(routes.listReorders, async ({caller}) => {
+  serve(routes.listReorders, async ({caller, query}) => {
+    const {companyId, company} = caller;
+    if (company.usesOrders) {
+      const today = dayIn(company.timeZone, clock());
+      const {shortages, leftOut} = await longRead(pool, 'report', db =>
+        readOutlooks(db, companyId, today, query.days),
+      );
+      return {items: planReorders(shortages), leftOut};
+    }
     await refresh(caller);
-    return {items: planReorders(await readShortages(db, caller.companyId))};
+    return {items: planReorders(await readShortages(db, companyId))};
   });
 }

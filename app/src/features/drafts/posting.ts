@@ -16,6 +16,7 @@ import {withTally} from '@stockslip/core/drafts/returns';
 import {stamped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import type {Order} from '@stockslip/core/orders/order';
+import {jobOf} from '@stockslip/core/picking/drafts';
 import {v5} from 'uuid';
 import {asQueryResult, request} from '../../services/api';
 import {rememberPosted} from '../../services/documentsApi';
@@ -138,6 +139,15 @@ type SendOptions = Pick<
   'exceedCreditLimit' | 'exceedOrder' | 'checkReference' | 'waitedSeconds'
 >;
 
+/** A picking list's transfer takes its orders along. */
+function sendDocument(draft: Draft, options?: SendOptions) {
+  const body = {...requestOf(draft), ...options};
+  const orderIds = draft.picking?.orders.map(({id}) => id);
+  return jobOf(draft) === 'load' && orderIds?.length
+    ? request('loadOrders', {body: {transfer: body, orderIds}})
+    : request('postDocument', {body});
+}
+
 /** Sends a draft that is already stored as unanswered. */
 const send =
   (draft: Draft, options?: SendOptions): PostingThunk =>
@@ -149,9 +159,7 @@ const send =
     try {
       saved = draft.ordering
         ? await dispatch(sendOrder(draft))
-        : await dispatch(
-            request('postDocument', {body: {...requestOf(draft), ...options}}),
-          );
+        : await dispatch(sendDocument(draft, options));
     } catch (error) {
       const failure = asFailure(error);
       crashReports.record({kind: 'post_failed', status: failure.status});

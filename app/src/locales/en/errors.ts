@@ -61,6 +61,8 @@ export const errors = {
       'This is more than is left of order {{number}}: {{names}}. Someone may have delivered it already.',
     order_changed:
       'Someone else changed order {{number}} while you were editing it.',
+    already_loaded:
+      'Already loaded, delivered or closed: {{numbers}}. Choose Pick in the menu to update the list.',
     order_closed: 'Order {{number}} has been closed, so it can’t be changed.',
     id_reused: 'This draft was already posted with different contents.',
     already_settled:

@@ -63,6 +63,8 @@ export const errors: Translation<typeof source> = {
       'Es más de lo que queda del pedido {{number}}: {{names}}. Puede que alguien ya lo haya entregado.',
     order_changed:
       'Otra persona cambió el pedido {{number}} mientras lo editabas.',
+    already_loaded:
+      'Ya cargado, entregado o cerrado: {{numbers}}. Elige Preparar en el menú para actualizar la lista.',
     order_closed: 'El pedido {{number}} está cerrado y ya no se puede cambiar.',
     id_reused: 'Este borrador ya se registró con otro contenido.',
     already_settled:

@@ -52,6 +52,8 @@ export const errors: Translation<typeof source> = {
     over_delivery:
       '超出订单 {{number}} 的剩余数量：{{names}}。可能已有人交货。',
     order_changed: '在你编辑期间，其他人修改了订单 {{number}}。',
+    already_loaded:
+      '已装车、交货或关闭：{{numbers}}。请在菜单中选择“拣货”以更新清单。',
     order_closed: '订单 {{number}} 已关闭，无法修改。',
     id_reused: '此草稿已过账，但内容不同。',
     already_settled:

@@ -5,6 +5,7 @@ import {
 import {isBlank, lineCount, type Draft} from '@stockslip/core/drafts/draft';
 import {asOrderDraft, mayBecomeOrder} from '@stockslip/core/orders/drafts';
 import {present} from '@stockslip/core/printouts/printout';
+import {jobOf} from '@stockslip/core/picking/drafts';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import type {Action} from '../../components/buttons/action';
@@ -18,6 +19,13 @@ import {useAppNavigation} from '../../navigation/types';
 import {useDraftKind} from '../../parts/drafts/useDraftKind';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {Sending} from './useSending';
+
+const INSPECT_LABELS = {
+  inspect: 'editor.inspect',
+  pick: 'picking.pick',
+  load: 'picking.pick',
+  receive: 'picking.scanIn',
+} as const;
 
 export type DraftCommands = ReturnType<typeof useDraftCommands>;
 
@@ -47,6 +55,13 @@ export function useDraftCommands(
   const inspection = useAppSelector(
     state => selectDraft(state, draftId)?.inspection?.state,
   );
+
+  const job = useAppSelector(state => {
+    const draft = selectDraft(state, draftId);
+    return draft && (draft.delivers || draft.picking)
+      ? jobOf(draft)
+      : 'inspect';
+  });
 
   const askForLines = () =>
     toast({message: t('editor.needsLines'), tone: 'caution'});
@@ -82,7 +97,7 @@ export function useDraftCommands(
     onPress: opening('PrintPreview'),
   };
   const inspect: Action = {
-    label: t('editor.inspect'),
+    label: t(INSPECT_LABELS[job]),
     icon: 'checkmark-done-outline',
     onPress: opening('Inspection'),
   };
@@ -120,7 +135,7 @@ export function useDraftCommands(
     remove,
     main: mayPost ? post : nextForHelper,
     menu: present(
-      inspectable && !ordering && inspect,
+      (inspectable || job !== 'inspect') && !ordering && inspect,
       // Every device has the order itself, and so needs no code.
       !ordering && !delivers && handOver,
       mayPost && orderable && makeOrder,

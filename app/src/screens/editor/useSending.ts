@@ -1,6 +1,7 @@
 import {drawsOnCard} from '@stockslip/core/drafts/checkout';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Order} from '@stockslip/core/orders/order';
+import {wasAccepted} from '@stockslip/core/picking/receiving';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
@@ -108,6 +109,8 @@ export function useSending() {
 
     if (error.code === 'credit_limit' && can('exceedCreditLimit'))
       return ask('exceedCreditLimit', t('editor.overCreditLimit'));
+    if (!confirmed.exceedOrder && wasAccepted(draft, error))
+      return postAsking(draft, {...confirmed, exceedOrder: true});
     if (error.code === 'over_delivery')
       return ask('exceedOrder', t('orders.exceed.title'));
     if (error.code === 'order_changed' && (await mayReplaceEdit(draft, error)))

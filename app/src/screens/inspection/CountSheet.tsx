@@ -3,6 +3,7 @@ import {inspectedUnits, orderedUnits} from '@stockslip/core/drafts/inspection';
 import {inPacks, isPackLine} from '@stockslip/core/drafts/partialDelivery';
 import {typedCountSchema} from '@stockslip/core/inspection/counting';
 import {isZero, ZERO, type Decimal} from '@stockslip/core/numbers/decimal';
+import type {InspectionJob} from '@stockslip/core/picking/drafts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/buttons/Button';
@@ -16,13 +17,14 @@ import {useUnitsText} from './useUnitsText';
 interface Props {
   line: GoodsLine;
   inspection: Inspection | null;
+  job: InspectionJob;
   onCount: (units: Decimal) => void;
   onClose: () => void;
 }
 
 const blankIfZero = (qty: Decimal) => (isZero(qty) ? '' : qty.toString());
 
-export function CountSheet({line, inspection, onCount, onClose}: Props) {
+export function CountSheet({line, inspection, job, onCount, onClose}: Props) {
   const {t} = useTranslation();
   const unitsText = useUnitsText();
   const ordered = orderedUnits(line);
@@ -37,7 +39,10 @@ export function CountSheet({line, inspection, onCount, onClose}: Props) {
   }
 
   const form = useAppForm({
-    schema: typedCountSchema(line, t('inspection.sheet.tooMany')),
+    schema: typedCountSchema(
+      line,
+      job === 'receive' ? undefined : t('inspection.sheet.tooMany'),
+    ),
     defaultValues: {qty: blankIfZero(packs), loose: blankIfZero(loose)},
     onSubmit: ({units}) => count(units),
   });
@@ -75,7 +80,11 @@ export function CountSheet({line, inspection, onCount, onClose}: Props) {
             {...field}
             autoFocus
             name="qty"
-            label={t('inspection.sheet.inspected')}
+            label={
+              job === 'inspect'
+                ? t('inspection.sheet.inspected')
+                : t(`picking.jobs.${job}.counted`)
+            }
             suffix={line.unit}
           />
         </View>

@@ -13,6 +13,7 @@ import {Tap} from '../../components/buttons/Tap';
 import {Card} from '../../components/cards/Card';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../../parts/records/joinNotes';
+import {ArrivedBatch} from './ArrivedBatch';
 import {useUnitsText} from './useUnitsText';
 
 const looks = {
@@ -28,6 +29,10 @@ interface Props {
   status: LineStatus;
   onTap: (line: GoodsLine) => void;
   onType: (line: GoodsLine) => void;
+  /** Which batches to take. */
+  batches?: string;
+  /** Present where goods come in, and so are given their dates. */
+  dating?: Record<'onDate' | 'onSplit', (lineId: string) => void>;
 }
 
 /** Inspected and ordered, in the line's unit unless a pack has been broken. */
@@ -46,6 +51,8 @@ export const InspectionLine = memo(function InspectionLine({
   status,
   onTap,
   onType,
+  batches,
+  dating,
 }: Props) {
   'use memo';
   const {t} = useTranslation();
@@ -82,8 +89,13 @@ export const InspectionLine = memo(function InspectionLine({
           <View className="flex-1">
             <Text variant="strong">{name}</Text>
             <Text variant="caption" tone={tone}>
-              {joinNotes(line.spec, note)}
+              {joinNotes(line.shelf, line.spec, note)}
             </Text>
+            {batches ? (
+              <Text variant="caption" tone="accent">
+                {batches}
+              </Text>
+            ) : null}
           </View>
         </Tap>
         <Tap
@@ -103,6 +115,9 @@ export const InspectionLine = memo(function InspectionLine({
           </View>
         </Tap>
       </View>
+      {dating && line.dated && status !== 'not_started' && (
+        <ArrivedBatch line={line} short={status === 'short'} {...dating} />
+      )}
       <View className="px-3.5 pb-3.5">
         <ProgressBar
           label={name}

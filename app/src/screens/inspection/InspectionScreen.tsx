@@ -1,10 +1,14 @@
 import {isLocked} from '@stockslip/core/drafts/draft';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {closeDraft} from '../../features/drafts/draftActions';
 import {useDraft} from '../../features/drafts/useDraft';
+import {useKeptOverReload} from '../../features/drafts/useKeptOverReload';
 import type {ScreenProps} from '../../navigation/types';
 import {GoneDraft} from '../../parts/drafts/GoneDraft';
+import {useAppDispatch} from '../../store/hooks';
 import {Inspector} from './Inspector';
 
 const obstacleIcons = {
@@ -18,7 +22,19 @@ export function InspectionScreen({
 }: ScreenProps<'Inspection'>) {
   const {t} = useTranslation();
   const {draftId} = route.params;
+  const dispatch = useAppDispatch();
   const draft = useDraft(draftId);
+  const isPicking = draft?.picking !== undefined;
+  useKeptOverReload(draftId);
+
+  // An order is opened here with no editor under it, and leaves no draft if nothing was counted.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (isPicking) dispatch(closeDraft(draftId));
+      }),
+    [navigation, dispatch, draftId, isPicking],
+  );
 
   if (!draft)
     return <GoneDraft title={t('inspection.title')} draftId={draftId} />;

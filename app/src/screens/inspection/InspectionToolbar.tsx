@@ -1,5 +1,6 @@
 import type {InspectionMode} from '@stockslip/core/drafts/draft';
 import type {InspectionProgress} from '@stockslip/core/inspection/progress';
+import type {InspectionJob} from '@stockslip/core/picking/drafts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
@@ -17,6 +18,7 @@ import {useRememberedSwitch} from '../../parts/scanning/useRememberedSwitch';
 const MODES = ['normal', 'partial'] as const;
 
 interface Props {
+  job: InspectionJob;
   mode: InspectionMode;
   progress: InspectionProgress;
   query: string;
@@ -27,6 +29,7 @@ interface Props {
 
 /** The camera or the field, since a small phone has no room for both above the lines. */
 export function InspectionToolbar({
+  job,
   mode,
   progress,
   query,
@@ -60,19 +63,25 @@ export function InspectionToolbar({
         />
       )}
       <View className="-my-[5px] flex-row items-center gap-2">
-        {MODES.map(option => (
-          <Chip
-            key={option}
-            label={t(`inspection.modes.${option}`)}
-            selected={option === mode}
-            onPress={() => option !== mode && onMode(option)}
-          />
-        ))}
+        {(job === 'inspect' || mode === 'normal') &&
+          MODES.map(option => (
+            <Chip
+              key={option}
+              label={t(`inspection.modes.${option}`)}
+              selected={option === mode}
+              onPress={() => option !== mode && onMode(option)}
+            />
+          ))}
         <Text variant="caption" className="flex-1 text-right">
-          {t('inspection.progress', {
-            inspected: format.qty(progress.inspected.toString()),
-            ordered: format.qty(progress.ordered.toString()),
-          })}
+          {t(
+            job === 'inspect'
+              ? 'inspection.progress'
+              : `picking.jobs.${job}.progress`,
+            {
+              inspected: format.qty(progress.inspected.toString()),
+              ordered: format.qty(progress.ordered.toString()),
+            },
+          )}
         </Text>
       </View>
       {byKeyboard === false && (

@@ -79,6 +79,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
         actions && (
           <ButtonRow>
             <OrderPdfButton order={order} />
+            {actions.pick && <Button {...actions.pick} variant="secondary" />}
             {actions.deliver && <Button {...actions.deliver} />}
           </ButtonRow>
         )

@@ -2,8 +2,11 @@ import {groupBy} from '@stockslip/core/collections/groups';
 import {isWaiting} from '@stockslip/core/drafts/draft';
 import {listSorts} from '@stockslip/core/lists/sorting';
 import {dueGroupOf, type DueGroup} from '@stockslip/core/orders/due';
+import {deliversOrders, writesOrders} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
+import {present} from '@stockslip/core/printouts/printout';
 import {useTranslation} from 'react-i18next';
+import type {Action} from '../../components/buttons/action';
 import {ActionButton} from '../../components/buttons/ActionButton';
 import {Section} from '../../components/cards/Section';
 import {ChipChoice} from '../../components/choices/ChipChoice';
@@ -15,6 +18,7 @@ import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {selectDrafts} from '../../features/drafts/selectors';
 import {useWide} from '../../hooks/useLayout';
+import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {idOf, sortable} from '../../parts/lists/listTable';
@@ -43,6 +47,7 @@ const countUnsent = (state: RootState) =>
 export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
   const {t} = useTranslation();
   const wide = useWide();
+  const {roles} = usePermissions();
   const today = useToday();
   const [view, change] = useView(route.params);
   const detail = useDetail(view, change, 'OrderDetail');
@@ -55,6 +60,20 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
   const kind = shown === 'supplier' ? shown : 'customer';
   const create = creations.find(action => action.kind === kind);
   const offered = list.items?.length !== 0 || shown !== kind;
+
+  const menu = present<Action>(
+    ...creations,
+    deliversOrders(roles, 'customer') && {
+      label: t('picking.list.title'),
+      icon: 'list-outline',
+      onPress: () => navigation.navigate('PickingList'),
+    },
+    writesOrders(roles, 'supplier') && {
+      label: t('reorder.title'),
+      icon: 'repeat-outline',
+      onPress: () => navigation.navigate('Reorder'),
+    },
+  );
 
   const toolbar = (
     <>
@@ -108,7 +127,7 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
       title={t('orders.title')}
       scroll={false}
       span="full"
-      menu={creations.length > 0 ? creations : undefined}
+      menu={menu.length > 0 ? menu : undefined}
       floating={
         offered && create && !wide && <ActionButton {...create} icon="add" />
       }

@@ -1,3 +1,4 @@
+import {isZero} from '@stockslip/core/numbers/decimal';
 import {deliversOrders, writesOrders} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
 import {orderSlip} from '@stockslip/core/slips/orderSlip';
@@ -5,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {useFeedback} from '../../components/feedback/context';
+import {useStartPicking} from '../../features/picking/useStartPicking';
 import {useAttempt} from '../../hooks/useAttempt';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
@@ -27,6 +29,7 @@ export function useOrderActions() {
   const pull = usePull();
   const wording = useWording(usePageSetup().language);
   const {deliver, edit} = useStartOrder();
+  const {pickOrder} = useStartPicking();
   const [closeOrder] = useCloseOrderMutation();
   const [giving, setGiving] = useState<Order>();
 
@@ -65,7 +68,21 @@ export function useOrderActions() {
         destructive: true,
         onPress: () => attempt(() => askAndClose(order)),
       };
-    return {deliver: deliver(order), give, edit: edit(order), print, close};
+    const pick: Action | false = open &&
+      deliversOrders(roles, order.kind) &&
+      order.lines.some(line => !line.service && !isZero(line.leftUnits)) && {
+        label: t(order.kind === 'customer' ? 'picking.pick' : 'picking.scanIn'),
+        icon: 'barcode-outline',
+        onPress: () => pickOrder(order),
+      };
+    return {
+      deliver: deliver(order),
+      pick,
+      give,
+      edit: edit(order),
+      print,
+      close,
+    };
   }
 
   const sheet = giving && (

@@ -65,6 +65,7 @@ export interface BooksTables {
     settledAt: Date;
     fingerprint: string;
   };
+  orderLoads: {companyId: string; documentId: string; orderId: string};
   dayClosings: {
     companyId: string;
     countId: string;

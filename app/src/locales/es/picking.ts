@@ -1,0 +1,140 @@
+import type * as source from '../en/picking';
+import type {Translation} from '../translation';
+
+export const picking: Translation<typeof source.picking> = {
+  pick: 'Preparar',
+  scanIn: 'Escanear',
+  orders_one: '{{count}} pedido',
+  orders_other: '{{count}} pedidos',
+  products_one: '{{count}} producto',
+  products_other: '{{count}} productos',
+  jobs: {
+    pick: {
+      title: 'Preparación',
+      counted: 'Preparado',
+      progress: '{{inspected}} de {{ordered}} preparados',
+      short_one: 'Falta en {{count}} línea. El resto sigue en el pedido.',
+      short_other: 'Falta en {{count}} líneas. El resto sigue en el pedido.',
+      finished: 'Preparado. Registra la venta para entregarlo.',
+    },
+    load: {
+      title: 'Preparación',
+      counted: 'Preparado',
+      progress: '{{inspected}} de {{ordered}} preparados',
+      short_one: 'Falta en {{count}} línea. Solo se carga lo preparado.',
+      short_other: 'Falta en {{count}} líneas. Solo se carga lo preparado.',
+      finished: 'Preparado. Registra el traspaso para cargar la furgoneta.',
+    },
+    receive: {
+      title: 'Recepción',
+      counted: 'Recibido',
+      progress: '{{inspected}} de {{ordered}} recibidos',
+      short_one: 'Falta en {{count}} línea. El resto sigue pedido.',
+      short_other: 'Falta en {{count}} líneas. El resto sigue pedido.',
+      finished: 'Contado. Registra la compra para darle entrada.',
+    },
+  },
+  takeBatch: 'Toma {{qty}}: {{batch}}',
+  expired: 'Este caducó el {{date}}. Toma otro.',
+  giveDate: 'Indica la fecha',
+  anotherDate: 'Otra fecha',
+  more: {
+    title: 'Más de lo pedido',
+    message:
+      '{{name}}: {{qty}} más de lo que queda en el pedido. Se compra al precio del pedido.',
+    take: 'Aceptarlo',
+  },
+  unordered: {
+    message: 'No está en este pedido: {{name}}',
+    add: 'Añadirlo',
+    choose: 'Añadir algo no pedido',
+  },
+  changed: {
+    some: 'Hay cambios en {{numbers}} desde que empezaste.',
+    follow: 'Actualizar la lista',
+    followed: 'La lista está al día y conserva lo contado.',
+    putBack: 'Devuelve esto a su sitio',
+    kept: 'Esto ya no está pedido, pero sigue en la compra',
+    gone: '{{numbers}}: ya cargado, entregado o cerrado. Devuelve la mercancía a su sitio.',
+    received:
+      '{{numbers}} ya se recibió entero o se cerró. Comprueba que no sea la misma entrega.',
+  },
+  noVan: {
+    title: '¿Terminar sin furgoneta?',
+    message:
+      'Se borran las marcas, y las existencias no cambian hasta que se entregue cada pedido.',
+  },
+  list: {
+    title: 'Lista de preparación',
+    which: 'Pedidos que preparar',
+    chooseNamed_one: 'Elegir pedidos: {{count}} elegido',
+    chooseNamed_other: 'Elegir pedidos: {{count}} elegidos',
+    due: 'Para hoy',
+    route: 'Origen y destino',
+    from: 'Preparar desde',
+    van: 'Cargar en',
+    noVan: 'Sin furgoneta',
+    start: 'Empezar',
+    loadAll: 'Cargarlo todo sin marcar',
+    begun_one: '{{count}} pedido ya está en una lista de este dispositivo.',
+    begun_other: '{{count}} pedidos ya están en una lista de este dispositivo.',
+    waiting_one: '{{count}} pedido está cargado y espera a enviarse.',
+    waiting_other: '{{count}} pedidos están cargados y esperan a enviarse.',
+    goOn: 'Seguir',
+    show: 'Ver',
+    elsewhere_one: '{{count}} pedido está en {{name}} y no sale en esta lista.',
+    elsewhere_other:
+      '{{count}} pedidos están en {{name}} y no salen en esta lista.',
+    tooMany: 'En una lista caben {{most}} pedidos. Estos son los más próximos.',
+    none: 'Nada que preparar',
+    noneHint:
+      'Aquí se suman por estante los pedidos de clientes abiertos. Elige otros arriba, o anota uno.',
+  },
+};
+
+export const reorder: Translation<typeof source.reorder> = {
+  title: 'Reponer',
+  cover: 'Pedir para',
+  forDays: 'Para {{days}} días',
+  days: '{{days}} días',
+  noSupplier: 'Aún sin proveedor',
+  about: 'unos {{amount}}',
+  open: 'Revisar',
+  openFor: 'Revisar el pedido a {{name}}',
+  skipped: 'No se pide',
+  qty: 'Cantidad que pedir',
+  otherSupplier: 'Otro proveedor',
+  write_one: 'Crear {{count}} pedido',
+  write_other: 'Crear {{count}} pedidos',
+  question_one: '¿Crear {{count}} pedido a proveedor?',
+  question_other: '¿Crear {{count}} pedidos a proveedores?',
+  explanation:
+    'Llevan los últimos precios que pagaste y se pueden editar. Nada llega al proveedor hasta que lo envíes.',
+  written_one: '{{count}} pedido está listo para enviar.',
+  written_other: '{{count}} pedidos están listos para enviar.',
+  see: 'Ver pedidos',
+  unsent_one: '{{count}} pedido aún no se pudo guardar y espera como borrador.',
+  unsent_other:
+    '{{count}} pedidos aún no se pudieron guardar y esperan como borradores.',
+  drafted_one: '{{count}} producto no sale, porque está en un borrador.',
+  drafted_other: '{{count}} productos no salen, porque están en borradores.',
+  leftOut_one: 'Estos son los más urgentes. Al pedirlos saldrá {{count}} más.',
+  leftOut_other:
+    'Estos son los más urgentes. Al pedirlos saldrán {{count}} más.',
+  none: 'Nada que pedir',
+  noneHint:
+    'Lo que hay y lo que viene cubre los pedidos de tus clientes, tus mínimos y {{days}} días de ventas.',
+  why: {
+    onHand: '{{qty}} en existencias',
+    reserved: '{{qty}} en reserva',
+    incoming: '{{qty}} en camino',
+    comma: ', ',
+    sentence: '{{text}}.',
+    aDay: 'Venta aproximada: {{qty}} al día.',
+    aWeek: 'Venta aproximada: {{qty}} por semana.',
+    minimum: 'El mínimo es {{qty}}.',
+    sales: 'Necesitas {{qty}} para {{days}} días.',
+    orders: 'No cubre lo que han pedido los clientes.',
+    fillsTo: 'Se repone hacia el máximo de {{qty}}.',
+  },
+};

@@ -1,0 +1,14 @@
+import {routes} from '@stockslip/core/api/routes';
+import type {Context} from '../context';
+import {transaction} from '../db/transaction';
+import {loadOrders} from './load';
+
+export function servePicking({serve, pool, clock}: Context) {
+  serve(routes.loadOrders, async ({session, caller, body, reply}) => {
+    const {document, repeated} = await transaction(pool, tx =>
+      loadOrders({tx, caller, now: clock()}, session.id, body),
+    );
+    if (repeated) reply.code(200);
+    return document;
+  });
+}

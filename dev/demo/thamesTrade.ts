@@ -10,6 +10,7 @@ import {closeThamesTill} from './thamesClosing';
 import {buyByCard} from './thamesCards';
 import {loseAtThames} from './thamesLosses';
 import {squeezeThames} from './thamesMargins';
+import {takeThamesOrders} from './thamesOrders';
 import {orderOf} from './thamesRegulars';
 
 const FULL_SHELF = 120;
@@ -114,5 +115,6 @@ export async function tradeAtThames(
   await loseAtThames(api, date, age);
   await buyByCard(api, {date, age, dice}, onPost);
   if (!isOver) await squeezeThames(api, date);
+  if (!isOver) await takeThamesOrders(api, {date, dice}, onPost);
   if (isOver) await closeThamesTill(api, {date, age, dice});
 }

@@ -81,15 +81,15 @@ test('a reload reopens the draft in hand, changed or not, and Back closes a shee
   await expect.poll(phone.address).toMatch(/^drafts\/[\da-f-]{36}$/);
   const address = phone.address();
   await phone.reload();
-  await expectAt(phone, 'Sales order', address);
+  await expectAt(phone, 'Sale', address);
   await back(phone);
   await expectAt(phone, 'Home', '');
   await forward(phone);
-  await expectAt(phone, 'Sales order', address);
+  await expectAt(phone, 'Sale', address);
 
   await editor.addProduct('Tea', {qty: '2', price: '3'});
   await phone.reload();
-  await expectAt(phone, 'Sales order', address);
+  await expectAt(phone, 'Sale', address);
   expect(await editor.total()).toContain('6.00');
   await phone.tap('Back');
   await expectAt(phone, 'Drafts', 'drafts');
@@ -101,7 +101,7 @@ test('a reload reopens the draft in hand, changed or not, and Back closes a shee
   await phone.see('Hand over');
   await back(phone);
   await phone.seeNo('Hand over');
-  await expectAt(phone, 'Sales order', address);
+  await expectAt(phone, 'Sale', address);
   await phone.tap('Post');
   await phone.control('heading', 'Print').waitFor();
   await back(phone);

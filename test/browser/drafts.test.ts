@@ -62,7 +62,7 @@ test('offline from a cold start, a sale is written, scanned, inspected and resta
   await editor.done();
 
   await phone.see('Not accepted');
-  await phone.tap('Actions for Sales order');
+  await phone.tap('Actions for Sale');
   await phone.tap('Delete');
   await phone.see('Delete this draft?');
   await phone.tap('Delete');
@@ -93,7 +93,7 @@ test('a draft whose id was posted with other contents is shown beside that docum
   }));
 
   await phone.goTo('Drafts');
-  await editor.openDraft('Sales order');
+  await editor.openDraft('Sale');
   await phone.see('already posted with different contents');
   expect(await editor.line('Tea').innerText()).toMatch(
     /Differs\s+1 each · 8.00\s+2 each · 8.00/,

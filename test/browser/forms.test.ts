@@ -74,7 +74,7 @@ test('the settings forms leave alone what another owner changed while they were 
   await phone.goTo('Settings');
 
   await phone.tap(/^Entry configuration/);
-  await phone.tap(/^Sales order/);
+  await phone.tap(/^Sale(?!s)/);
   await phone.control('checkbox', 'Note').click();
   await shop.configure('sale', {allowNegative: true});
   await phone.tap('Save');
@@ -111,7 +111,7 @@ test('with no default account, a paid sale asks for one', async () => {
   const editor = editorOn(phone);
   await phone.goTo('Settings');
   await phone.tap(/^Entry configuration/);
-  await phone.tap(/^Sales order/);
+  await phone.tap(/^Sale(?!s)/);
   await phone
     .control('combobox', 'Default account')
     .selectOption({label: 'No default'});

@@ -276,7 +276,7 @@ test('an undone import leaves the phone, and a draft that names its product is r
   await phone.seeNo('Rice');
   await phone.restart();
   await phone.goTo('Drafts');
-  await editor.openDraft('Sales order');
+  await editor.openDraft('Sale');
   await phone.tap('Post');
   await phone.see(/This no longer exists/);
   await editor.swipeAway('Rice');

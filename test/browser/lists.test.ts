@@ -33,7 +33,7 @@ test('the owner adds a warehouse, an account and a category, and sets how sales 
   await phone.tap('Back');
 
   await phone.tap(/^Entry configuration/);
-  await phone.tap(/^Sales order/);
+  await phone.tap(/^Sale(?!s)/);
   await choose('Default warehouse', 'Van 1');
   await choose('Default account', 'Bank');
   await choose('Price to suggest', 'Wholesale price');

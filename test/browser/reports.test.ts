@@ -45,7 +45,7 @@ test('the dashboard compares with the day before, follows new sales, and opens d
     .poll(report.totals)
     .toBe('TOTAL $30.00 Qty 2 Cost 28.00 Profit 2.00');
   await phone.tap(new RegExp(`^Coffee, ${sale.number}`));
-  await phone.control('heading', 'Sales order').waitFor();
+  await phone.control('heading', 'Sale').waitFor();
 });
 
 test('a filtered report is exported as it is shown, and offline no other day’s figures stand in', async () => {

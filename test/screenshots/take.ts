@@ -35,6 +35,7 @@ import {keeperScenes} from './keeperScenes';
 import {labelScenes, priceListScenes} from './labelScenes';
 import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
+import {orderScenes} from './orderScenes';
 import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
 import {PLAIN_HTTP_ARGS, serveRelease} from './release';
@@ -144,6 +145,7 @@ async function takeSets(owner) {
           ...closingScenes(words),
           ...groupScenes(words),
           ...billScenes(words),
+          ...orderScenes(words),
           ...quickScenes(words),
           ...customerPriceScenes(words),
           ...checkoutScenes(words),

@@ -73,7 +73,7 @@ test('a credit sale on 58 mm paper', () => {
       Riverside Wholesale
              Thanks
 
-          SALES ORDER
+              SALE
 SO202701070014        2027-01-07
 Harbour Café
 --------------------------------
@@ -199,7 +199,7 @@ describe('tax', () => {
       "      Riverside Wholesale
             Tax no. GB123456789
 
-                SALES ORDER
+                    SALE
           ** DRAFT - NOT POSTED **
       2027-01-07
       Harbour Café

@@ -18,7 +18,7 @@ test('acceptance check 4: a sales order saved in airplane mode is in Drafts afte
   await phone.restart();
   await phone.see('1 draft');
   await phone.goTo('Drafts');
-  await phone.see('Sales order · 1 line');
+  await phone.see('Sale · 1 line');
   expect(await phone.accessProblems()).toEqual([]);
   await editor.openDraft('Harbour Café');
   expect(await editor.total()).toContain('$24.00');

@@ -28,7 +28,7 @@ test('acceptance check 6: header "Thanks" and 2 copies give two slips with the h
        Harbour Wholesale
              Thanks
 
-          SALES ORDER
+              SALE
 ${sale.number}        ${sale.date}
 Harbour Café
 --------------------------------

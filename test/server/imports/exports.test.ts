@@ -143,7 +143,7 @@ test('documents have a row for each line, state their total once, and keep a nam
     {
       Number: sale.number,
       Date: sale.date,
-      Type: 'Sales order',
+      Type: 'Sale',
       Partner: 'Harbour Café',
       Amount: '8.00',
       Total: '21.00',

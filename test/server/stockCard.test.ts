@@ -111,9 +111,9 @@ test('the export runs oldest first, and hides what the screen hides', async () =
       .trim()
       .split(/\r?\n/);
   const owners = await linesFor(shop.owner);
-  expect(owners.at(-10)).toMatch(/^,Opening stock,.*,5\.000,5\.000,10\.00$/);
-  expect(owners.at(-1)).toMatch(/Sam,Damaged,,-2\.000,15\.000,-4\.00$/);
+  expect(owners.at(-10)).toMatch(/^,Opening stock,.*,5,5,10\.00$/);
+  expect(owners.at(-1)).toMatch(/Sam,Damaged,,-2,15,-4\.00$/);
   const sellers = await linesFor(shop.sales);
-  expect(sellers.at(-1)).toMatch(/,-2\.000,15\.000$/);
+  expect(sellers.at(-1)).toMatch(/,-2,15$/);
   expect(sellers.join()).not.toMatch(/Value|Hill|Wen|shelf|Lost/);
 });

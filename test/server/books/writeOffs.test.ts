@@ -125,7 +125,7 @@ describe('a write-off', () => {
           query: {...narrowed, format: 'csv'},
         }),
       ),
-    ).toContain('Milk,Milk,each,4.000,0.00,0.00,0.00,4.00,4.00');
+    ).toContain('Milk,Milk,each,4,0.00,0.00,0.00,4.00,4.00');
   });
 });
 

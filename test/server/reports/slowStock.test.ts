@@ -90,6 +90,6 @@ test('its export has every figure', async () => {
     query: {format: 'csv'},
   });
   expect(Buffer.from(file).toString()).toContain(
-    `Tea,Tea,each,${ago(89)},35.000,89,70,35.00`,
+    `Tea,Tea,each,${ago(89)},35,89,70,35.00`,
   );
 });

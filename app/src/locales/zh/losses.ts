@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 
 export const losses: Translation<typeof source> = {
   ...lossWords.zh,
-  writeOff: '报损',
+  writeOff: '登记报损',
   chooseReason: '请选择报损原因。',
   soldOn: '{{date}}售出',
   card: {

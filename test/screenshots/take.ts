@@ -33,6 +33,7 @@ import {addExtremes} from './extremes';
 import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
 import {labelScenes, priceListScenes} from './labelScenes';
+import {lossScenes} from './lossScenes';
 import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {orderScenes} from './orderScenes';
@@ -149,6 +150,7 @@ async function takeSets(owner) {
           ...quickScenes(words),
           ...customerPriceScenes(words),
           ...checkoutScenes(words),
+          ...lossScenes(words),
           ...marginScenes(words),
           ...labelScenes(words),
           ...priceListScenes(words),

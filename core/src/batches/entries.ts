@@ -1,5 +1,5 @@
 import type {MovementKind} from '../books/entries';
-import type {Batch, HeldBatch} from './batch';
+import type {Batch, BatchName, HeldBatch} from './batch';
 
 /** What a movement did to one batch. Entries are in the order of posting, and are never worked out again. */
 export interface BatchEntry extends HeldBatch {
@@ -18,8 +18,10 @@ export interface BatchEntry extends HeldBatch {
 /** What a change to dated products needs to know of them. */
 export interface BatchFacts {
   productIds: ReadonlySet<string>;
-  /** Their batches in the warehouses that the change reaches, without "no date". */
+  /** Their batches without "no date". */
   held: readonly HeldBatch[];
+  /** What stands in later batches, where the change cannot reach them and they were left out. */
+  unread?: readonly Omit<HeldBatch, keyof BatchName>[];
   /** The entries of the documents that it refers to or works out again, and of their returns. */
   earlier: readonly BatchEntry[];
 }

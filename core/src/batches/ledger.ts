@@ -1,6 +1,7 @@
 import type {Holding} from '../books/entries';
 import {placeOf} from '../books/replay';
 import {dec, fixed, sum, ZERO, type Decimal} from '../numbers/decimal';
+import {codeKey} from '../records/rules';
 import {batchKey, NO_DATE, type Batch, type BatchName} from './batch';
 import type {BatchChange, BatchEntry, BatchFacts} from './entries';
 
@@ -15,22 +16,29 @@ function file<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
   else lists.set(key, [item]);
 }
 
+const spellingKey = (place: Place, name: BatchName) =>
+  placeOf(place) + codeKey(batchKey(name));
+
 /** Some products' batches and their entries, part-way through a change. */
 export class BatchLedger {
   readonly written: BatchEntry[] = [];
   private readonly places = new Map<string, Map<string, Batch>>();
+  private readonly first: BatchFacts['held'];
+  private spellings?: Map<string, BatchName>;
   private readonly byDocument = new Map<string, BatchEntry[]>();
   private readonly bySource = new Map<string, BatchEntry[]>();
 
   constructor(
-    {held, earlier}: Omit<BatchFacts, 'productIds'>,
+    {held, unread = [], earlier}: Omit<BatchFacts, 'productIds'>,
     holdings: readonly (Place & {qty: string})[],
   ) {
+    this.first = held;
     for (const one of held) this.batchesIn(one).set(batchKey(one), one);
     for (const holding of holdings) {
       const dated = sum(this.batchesIn(holding).values(), one => one.qty);
       this.add(holding, NO_DATE, dec(holding.qty).minus(dated));
     }
+    for (const rest of unread) this.add(rest, NO_DATE, dec(rest.qty).neg());
     for (const entry of earlier) this.index(entry);
   }
 
@@ -51,6 +59,17 @@ export class BatchLedger {
 
   qtyOf = (place: Place, name: BatchName) =>
     dec(this.batchesIn(place).get(batchKey(name))?.qty ?? ZERO);
+
+  /** A lot is one lot whatever its letter case, and keeps the spelling that it came with. */
+  spelled(place: Place, {expiresOn = null, lot = null}: Partial<BatchName>) {
+    this.spellings ??= new Map(
+      this.first.map(one => [spellingKey(one, one), one]),
+    );
+    const key = spellingKey(place, {expiresOn, lot});
+    const name = {expiresOn, lot: this.spellings.get(key)?.lot ?? lot};
+    this.spellings.set(key, name);
+    return name;
+  }
 
   /** With no document, the product's opening entries are among them. */
   entriesOf = (documentId: string | null, productId: string) =>

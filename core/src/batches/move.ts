@@ -12,7 +12,6 @@ import {
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
-import {codeKey} from '../records/rules';
 import {
   batchKey,
   isExpired,
@@ -124,23 +123,6 @@ export class BatchMove {
       .entriesOf(entry.documentId, entry.productId)
       .filter(inPlace(entry));
 
-  /** A lot that is held already keeps its spelling. */
-  private nameAsHeld(place: Place, line: Partial<BatchName>): BatchName {
-    const {expiresOn = null, lot = null} = line;
-    if (!expiresOn) return NO_DATE;
-    const same =
-      lot &&
-      isZero(this.ledger.qtyOf(place, {expiresOn, lot})) &&
-      this.ledger
-        .held(place)
-        .find(
-          one =>
-            one.expiresOn === expiresOn &&
-            codeKey(one.lot ?? '') === codeKey(lot),
-        );
-    return {expiresOn, lot: same ? same.lot : lot};
-  }
-
   private noteShort(place: Place, name: BatchName, available: Decimal) {
     this.shortages.push({
       productId: place.productId,
@@ -200,7 +182,7 @@ export class BatchMove {
     const line = this.lineOf(entry);
     const {batches, missing} = drawFrom(
       line?.expiresOn
-        ? [{...this.nameAsHeld(entry, line), qty: entry.qty}]
+        ? [{...this.ledger.spelled(entry, line), qty: entry.qty}]
         : this.returnable(entry),
       entry.qty,
     );
@@ -314,7 +296,7 @@ export class BatchMove {
     const counted = lines
       .filter(line => line.productId === entry.productId && line.expiresOn)
       .map(line => ({
-        ...this.nameAsHeld(entry, line),
+        ...this.ledger.spelled(entry, line),
         qty: baseQty(line.countedQty ?? '0', line.factor).toFixed(),
       }));
     const cause = this.causeOf(entry, counted[0] ? 'batch_count' : 'count');

@@ -15,7 +15,7 @@ import {requireRepeat} from '@stockslip/server/records/repeats';
 import {randomUUID} from 'node:crypto';
 import type {MemoryBooks} from '../books';
 import type {MemoryCompany} from '../company';
-import {pageOf, type MemoryContext} from '../context';
+import {notSupported, pageOf, type MemoryContext} from '../context';
 import type {RecordStore} from '../recordStore';
 
 /** `inBooks` refuses an edit that the books forbid, or gives what it adds to them. */
@@ -87,6 +87,7 @@ export function serveRecords(context: MemoryContext) {
     routesOfKind.products,
     all => all.products,
     ({before, after}, books) => {
+      if (after.dated) throw notSupported();
       if (
         before?.unit !== after.unit &&
         isOnALine(books, 'productId', after.id)

@@ -31,7 +31,7 @@ export const batchValue = sql`(
 
 const lastPurchase = sql`(
   select json_build_object('id', d.id, 'number', d.number, 'partnerId', d.partner_id, 'partnerName', d.partner_name, 'lineNo', e.line_no)
-  from batch_entries e join documents d on (d.company_id, d.id) = (e.company_id, e.document_id)
+  from batch_entries e, lateral (select * from documents where company_id = e.company_id and id = e.document_id offset 0) d
   where (e.company_id, e.expires_on, e.product_id) = (b.company_id, b.expires_on, b.product_id)
     and coalesce(e.lot, '') = b.lot and e.kind = 'buy' and d.status = 'posted'
   order by e.id desc limit 1)`;
@@ -83,11 +83,14 @@ export async function listExpiring(
 ) {
   const {roles} = caller;
   const paging = soonestFirst(query);
+  // The page is cut first, so that only its rows are valued and traced.
   const {rows} = await sql<ExpiringBatch>`
     select ${heldColumns}, ${paging.columns}
       ${can(roles, 'seeCost') ? sql`, round(${batchValue}, 2) as value` : sql``}
       ${canRead(roles, 'purchase') ? sql`, ${lastPurchase} as purchase` : sql``}
-    from ${expiringBatches(caller, today)} and ${inPlace(query)}
-      and ${paging.rest} ${paging.inOrder}`.execute(db);
+    from (
+      select b.*, ${paging.columns} from ${expiringBatches(caller, today)} and ${inPlace(query)}
+        and ${paging.rest} ${paging.inOrder}
+    ) b ${paging.inOrder}`.execute(db);
   return paging.toPage(rows);
 }

@@ -16,7 +16,7 @@ const ownEntries = sql`
   (e.company_id, e.expires_on, e.product_id) = (b.company_id, b.expires_on, b.product_id)
   and e.lot is not distinct from b.lot`;
 
-/** `sign` turns the type's entries into quantities above zero, and so its returns' into ones below. */
+/** `sign` makes what was bought or sold a quantity above zero. "offset 0" keeps it as one look-up a document. */
 const tradersOf = (types: DocumentType[], sign: 1 | -1, shown: number) => sql`(
   select coalesce(json_agg(json_build_object(
     'partnerId', p.id, 'name', p.name, 'contact', p.contact, 'phone', p.phone, 'email', p.email,
@@ -33,7 +33,9 @@ const tradersOf = (types: DocumentType[], sign: 1 | -1, shown: number) => sql`(
       from (
         select document_id, sum(qty) * ${sql.lit(sign)} as qty from batch_entries e
         where ${ownEntries} and e.kind not in ('cover', 'damaged_out') group by document_id
-      ) moved join documents d on (d.company_id, d.id) = (b.company_id, moved.document_id)
+      ) moved, lateral (
+        select * from documents where company_id = b.company_id and id = moved.document_id offset 0
+      ) d
       where d.status = 'posted' and d.type = any(${types})
     ) traded group by partner_id
   ) traders left join partners p on (p.company_id, p.id) = (b.company_id, partner_id))`;

@@ -14,7 +14,7 @@ import {orderIdOf, withOrderHeader} from '@stockslip/core/orders/delivery';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
 import {hash} from 'node:crypto';
 import {signedOut, toSession} from '../auth/caller';
-import {readBatchesFor} from '../batches/facts';
+import {readBatchesToPost} from '../batches/facts';
 import {readNamingFacts} from '../bills/entries';
 import {lockAllBooks, lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
@@ -87,7 +87,11 @@ export async function postDocument(
   const limits = await readLimitFacts(tx, whoAndWhen, request, turn.date);
   const naming = await readNamingFacts(tx, companyId, request);
   const stock = await readStock(ids.productIds, turn.date, turn.afterSeq);
-  const batches = readBatchesFor(tx, companyId, request, records, stock);
+  const batches = readBatchesToPost(tx, companyId, request, {
+    records,
+    stock,
+    date: turn.date,
+  });
   const {document, change, delivery} = planPost(
     request,
     Object.assign(whoAndWhen, limits, naming, {

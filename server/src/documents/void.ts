@@ -2,7 +2,7 @@ import {countEntry} from '@stockslip/core/books/cashCounts';
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
-import {readBatchesFor} from '../batches/facts';
+import {readBatchesToVoid} from '../batches/facts';
 import {readOwnEntries, storeBillEntries} from '../bills/entries';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {lockAllBooks, lockBooks} from '../books/lock';
@@ -43,7 +43,10 @@ export async function voidDocument(
     config: allowNegative ? {...config, allowNegative} : config,
     records,
     stock,
-    batches: await readBatchesFor(tx, company.id, document, records, stock),
+    batches: await readBatchesToVoid(tx, company.id, document, {
+      records,
+      stock,
+    }),
     returns,
     billEntries: await readOwnEntries(tx.db, company.id, document),
   });

@@ -20,7 +20,9 @@ export const visibleSides = (roles: Roles) =>
 export const openBillsOf = (
   side: Side | RawBuilder<unknown>,
   at: Day = AS_POSTED,
-) => sql`open_bills(p.company_id, p.id, ${side}, ${at}::date)`;
+  passed: RawBuilder<unknown> = sql`null`,
+) =>
+  sql`open_bills(p.company_id, p.id, ${side}, ${at}::date, passed => ${passed})`;
 
 /** Those that are past due at the end of a day, summed by their dates. */
 export const lateBillsOf = (side: Side, at: Day) => sql<LateBill[]>`(

@@ -36,6 +36,7 @@ import {records} from './en/records';
 import {reports} from './en/reports';
 import {scanning} from './en/scanning';
 import {settings} from './en/settings';
+import {settleVan} from './en/settleVan';
 import {staff} from './en/staff';
 import {stock} from './en/stock';
 import {tables} from './en/tables';
@@ -83,6 +84,7 @@ export const en = {
   reports,
   scanning,
   settings,
+  settleVan,
   staff,
   stock,
   tables,

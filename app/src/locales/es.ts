@@ -36,6 +36,7 @@ import {records} from './es/records';
 import {reports} from './es/reports';
 import {scanning} from './es/scanning';
 import {settings} from './es/settings';
+import {settleVan} from './es/settleVan';
 import {staff} from './es/staff';
 import {stock} from './es/stock';
 import {tables} from './es/tables';
@@ -83,6 +84,7 @@ export const es = {
   reports,
   scanning,
   settings,
+  settleVan,
   staff,
   stock,
   tables,

@@ -36,6 +36,7 @@ import {records} from './zh/records';
 import {reports} from './zh/reports';
 import {scanning} from './zh/scanning';
 import {settings} from './zh/settings';
+import {settleVan} from './zh/settleVan';
 import {staff} from './zh/staff';
 import {stock} from './zh/stock';
 import {tables} from './zh/tables';
@@ -83,6 +84,7 @@ export const zh = {
   reports,
   scanning,
   settings,
+  settleVan,
   staff,
   stock,
   tables,

@@ -66,6 +66,8 @@ export const directory: {[Name in ScreenName]: Listing<ScreenParams[Name]>} = {
     title: 'cash.title',
     admits: posters,
   },
+  SettleVan: {path: 'settle-van', place: 'Home', admits: posters},
+  VanSettlement: {path: 'van-settlements/:id', place: 'Documents'},
   Report: {
     path: 'reports/:name',
     place: 'Reports',

@@ -73,7 +73,8 @@ export type ScreenParams = {
   PrintPreview:
     | {documentId: string; justPosted?: boolean; restId?: string}
     | {draftId: string; justPosted?: boolean}
-    | {slip: Slip};
+    /** `printsId` is the document to remember as printed. */
+    | {slip: Slip; printsId?: string};
   Labels:
     | {products?: {productId: string; unit?: string}[]; documentId?: string}
     | undefined;
@@ -88,6 +89,9 @@ export type ScreenParams = {
   Reports: undefined;
   /** With `replacesId`, it corrects that voided count. */
   CloseDay: {accountId?: string; replacesId?: string} | undefined;
+  /** With `replacesId`, it corrects that settlement. */
+  SettleVan: {driverId?: string; replacesId?: string} | undefined;
+  VanSettlement: {id: string; justPosted?: boolean};
   Report: {name: ReportName} & ReportView;
   Statement: {partnerId: string; side?: Side} & ReportView;
 

@@ -3,7 +3,7 @@ import type {AppThunk} from '../store/types';
 import {api, mutation, pages, query, type Tag} from './api';
 import {call, type Reply, type Request} from './transport';
 
-const MOVED_BY_A_DOCUMENT: Tag[] = [
+export const MOVED_BY_A_DOCUMENT: Tag[] = [
   'Documents',
   'Partners',
   'Stock',

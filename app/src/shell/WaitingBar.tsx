@@ -15,6 +15,7 @@ import {
 import {usePostWaiting} from '../features/waiting/usePostWaiting';
 import {useOnline} from '../hooks/useOnline';
 import {useAppNavigation} from '../navigation/types';
+import {screenOf, useWaitingClosing} from '../parts/cash/useWaitingClosing';
 import {useAppSelector} from '../store/hooks';
 import {BAR_TEXT_SCALE} from '../theme/fonts';
 
@@ -88,13 +89,14 @@ function Offer({queue}: {queue: Queued[]}) {
 export function WaitingBar() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const closings = useWaitingClosing();
   const {name, params} = useRoute();
   const online = useOnline();
   const run = useAppSelector(selectPostingRun);
   const openId = params && 'draftId' in params ? params.draftId : undefined;
   const sendable = useAppSelector(selectSendable);
   const troubled = useAppSelector(selectTroubled).filter(({draft, closing}) =>
-    closing ? name !== 'CloseDay' : draft?.id !== openId,
+    closing ? name !== screenOf(closing) : draft?.id !== openId,
   );
 
   // Drafts says all of this in its own rows and button.
@@ -108,7 +110,9 @@ export function WaitingBar() {
       />
     );
   }
-  const waits = sendable.some(({draft}) => draft || name !== 'CloseDay');
+  const waits = sendable.some(
+    ({closing}) => !closing || name !== screenOf(closing),
+  );
   if (online && waits && name !== 'Drafts') return <Offer queue={sendable} />;
   if (troubled.length === 0) return null;
 
@@ -121,11 +125,7 @@ export function WaitingBar() {
       action={{
         label: t('waiting.bar.see'),
         onPress: () =>
-          closing
-            ? navigation.navigate('CloseDay', {
-                accountId: closing.input.accountId,
-              })
-            : navigation.navigate('Drafts'),
+          closing ? closings.open(closing) : navigation.navigate('Drafts'),
       }}
     />
   );

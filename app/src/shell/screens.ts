@@ -54,6 +54,8 @@ import {CloseDayScreen} from '../screens/reports/closing/CloseDayScreen';
 import {ReportScreen} from '../screens/reports/ReportScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {StatementScreen} from '../screens/reports/StatementScreen';
+import {SettleVanScreen} from '../screens/reports/vans/SettleVanScreen';
+import {VanSettlementScreen} from '../screens/reports/vans/VanSettlementScreen';
 import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {CloseBooksScreen} from '../screens/settings/CloseBooksScreen';
 import {CompanyScreen} from '../screens/settings/CompanyScreen';
@@ -119,6 +121,8 @@ export const screens: {
   ProductForm: ProductFormScreen,
   Reports: ReportsScreen,
   CloseDay: CloseDayScreen,
+  SettleVan: SettleVanScreen,
+  VanSettlement: VanSettlementScreen,
   Report: ReportScreen,
   Statement: StatementScreen,
   Settings: SettingsScreen,

@@ -9,6 +9,7 @@ import {printSettingsReducer} from '../features/printSettings/printSettingsReduc
 import {sessionSlice} from '../features/session/sessionSlice';
 import {postingRunReducer} from '../features/waiting/postingRunSlice';
 import {withdrawalsReducer} from '../features/waiting/withdrawalsSlice';
+import {vanTalliesReducer} from '../features/vanTallies/vanTalliesSlice';
 import {api} from '../services/api';
 
 export const rootReducer = (storage: KeyValueStorage) =>
@@ -17,6 +18,7 @@ export const rootReducer = (storage: KeyValueStorage) =>
     session: sessionSlice.reducer,
     drafts: draftsReducer,
     closings: closingsReducer(storage),
+    vanTallies: vanTalliesReducer(storage),
     postingRun: postingRunReducer,
     withdrawals: withdrawalsReducer(storage),
     postedOrders: postedOrdersReducer(storage),

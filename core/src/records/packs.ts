@@ -66,6 +66,11 @@ export function packPrice(
   return fixed(own ?? dec(product[field] ?? ZERO).times(pack.factor), 'price');
 }
 
+export interface PackSizes {
+  unit: string;
+  packs: readonly Pick<Pack, 'unit' | 'factor'>[];
+}
+
 export interface QtyPart {
   qty: string;
   unit: string;
@@ -75,7 +80,7 @@ export interface QtyPart {
  * A quantity as whole packs, largest first, and then what is left over:
  * 77 bottles are 3 cases + 5 bottles. A shortfall is not split.
  */
-export function splitQty(product: Packed, qty: DecimalSource): QtyPart[] {
+export function splitQty(product: PackSizes, qty: DecimalSource): QtyPart[] {
   const largestFirst = product.packs
     .filter(pack => ONE.lt(pack.factor))
     .sort((a, b) => dec(b.factor).cmp(a.factor));

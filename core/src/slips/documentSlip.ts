@@ -21,8 +21,8 @@ export const fact = (label: string, value?: string | null) =>
 
 const isTaxed = ({taxes = []}: SlipContent) => taxes.length > 0;
 
-const stamps = (
-  {status, refund}: SlipContent,
+export const stamps = (
+  {status, refund}: Pick<SlipContent, 'status' | 'refund'>,
   labels: SlipLabels,
   reprint: boolean,
 ) =>

@@ -22,6 +22,7 @@ import {
   promiseChanges,
   type Delivered,
 } from '../orders/progress';
+import type {VanSettlementInput} from '../vans/input';
 import {slipReference} from './reference';
 
 /** The figures of a device's records that a waiting document moves. */
@@ -162,12 +163,38 @@ export function effectsOf(draft: Draft, order?: Order): Effect[] {
   ];
 }
 
-export function closingEffects(closing: ClosingInput): Effect[] {
+export function closingEffects(
+  closing: Pick<
+    ClosingInput,
+    'accountId' | 'toAccountId' | 'counted' | 'banked'
+  >,
+): Effect[] {
   const {accountId, toAccountId, counted, banked} = closing;
   const left = dec(counted).minus(banked);
   return [
     {...moves('accounts', accountId, 'balance', left), fixes: true},
     ...(toAccountId ? [moves('accounts', toAccountId, 'balance', banked)] : []),
+  ];
+}
+
+export function settlementEffects(settlement: VanSettlementInput): Effect[] {
+  const {warehouseId, toWarehouseId, lines, cash} = settlement;
+  return [
+    ...lines.flatMap(({productId, countedQty, backQty}): Effect[] => [
+      {
+        ...moves(
+          'stock',
+          stockId(productId, warehouseId),
+          'qty',
+          dec(countedQty).minus(backQty),
+        ),
+        fixes: true,
+      },
+      ...(toWarehouseId
+        ? [moves('stock', stockId(productId, toWarehouseId), 'qty', backQty)]
+        : []),
+    ]),
+    ...(cash ? closingEffects(cash) : []),
   ];
 }
 

@@ -5,15 +5,16 @@ import {
 } from '@reduxjs/toolkit';
 import {closingInput} from '@stockslip/core/cash/closing';
 import {draftSchema, sameOwner} from '@stockslip/core/drafts/draft';
+import {vanSettlementInput} from '@stockslip/core/vans/input';
+import {sheetProduct} from '@stockslip/core/vans/sheet';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';
 
 const text = z.string();
 
-const waitingClosing = z.object({
+const kept = z.object({
   owner: z.object({server: text, companyId: text, staffId: text}),
-  input: closingInput,
   accountName: text,
   toAccountName: text,
   salespersonName: text,
@@ -25,6 +26,20 @@ const waitingClosing = z.object({
   /** Why the server last turned it down. */
   refusal: draftSchema.shape.refusal.optional(),
 });
+const waitingDay = kept.extend({
+  input: closingInput,
+  van: z.undefined().optional(),
+});
+export type WaitingDay = z.output<typeof waitingDay>;
+
+const waitingSettlement = kept.extend({
+  input: vanSettlementInput,
+  van: z.object({name: text, storeName: text, products: z.array(sheetProduct)}),
+});
+export type WaitingSettlement = z.output<typeof waitingSettlement>;
+
+/** A till's day is closed, and a van's is settled. */
+const waitingClosing = z.union([waitingDay, waitingSettlement]);
 export type WaitingClosing = z.output<typeof waitingClosing>;
 
 const schema = z.object({waiting: z.array(waitingClosing)});

@@ -14,10 +14,29 @@ import {
   closingRefused,
   selectClosingsOf,
   type WaitingClosing,
+  type WaitingDay,
+  type WaitingSettlement,
 } from './closingsSlice';
 
 export const selectWaitingClosings = (state: RootState) =>
   selectClosingsOf(state, selectDraftOwner(state));
+
+/** Gives the count that it goes by: of the cash, or of a van's goods. */
+const post =
+  (
+    closing: WaitingClosing,
+    waitedSeconds?: number,
+  ): AppThunk<Promise<PostedDocument>> =>
+  async dispatch => {
+    if (!closing.van)
+      return dispatch(
+        request('closeDay', {body: {...closing.input, waitedSeconds}}),
+      );
+    const {id} = await dispatch(
+      request('settleVan', {body: {...closing.input, waitedSeconds}}),
+    );
+    return dispatch(request('getDocument', {params: {id}}));
+  };
 
 const send =
   (
@@ -26,18 +45,15 @@ const send =
   ): AppThunk<Promise<PostedDocument>> =>
   async dispatch => {
     dispatch(closingKept({...closing, sent: true, refusal: null}));
-    const body = {...closing.input, waitedSeconds: waited};
-    const count = await dispatch(request('closeDay', {body}));
+    const count = await dispatch(post(closing, waited));
     dispatch(orderPosted(count));
     dispatch(rememberPosted(count));
-    dispatch(closingDropped(body.id));
+    dispatch(closingDropped(count.id));
     return count;
   };
 
-type NewClosing = Omit<
-  WaitingClosing,
-  'owner' | 'day' | 'tappedAt' | 'sent' | 'refusal'
->;
+type Stamped = 'owner' | 'day' | 'tappedAt' | 'sent' | 'refusal';
+type NewClosing = Omit<WaitingDay, Stamped> | Omit<WaitingSettlement, Stamped>;
 
 /** Gives the count, or nothing if it has to wait for a signal. A refusal is thrown, and nothing is kept. */
 export const closeDay =

@@ -3,7 +3,11 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {firstTapped} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import {canPost} from '@stockslip/core/roles/permissions';
-import {closingEffects, effectsOf} from '@stockslip/core/waiting/effects';
+import {
+  closingEffects,
+  effectsOf,
+  settlementEffects,
+} from '@stockslip/core/waiting/effects';
 import {hasHappened} from '@stockslip/core/waiting/withdrawals';
 import {shallowEqual} from 'react-redux';
 import {request} from '../../services/api';
@@ -81,7 +85,8 @@ export function followWaiting(
         id: input.id,
         since: tappedAt,
         version: tappedAt,
-        effects: async () => closingEffects(input),
+        effects: async () =>
+          'lines' in input ? settlementEffects(input) : closingEffects(input),
       })),
     ].filter(({id}) => !posted.has(id));
 

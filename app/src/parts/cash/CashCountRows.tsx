@@ -1,4 +1,8 @@
-import type {CashCount, ExpectedCash} from '@stockslip/core/cash/cashCount';
+import type {
+  CashCount,
+  Counted,
+  ExpectedCash,
+} from '@stockslip/core/cash/cashCount';
 import {countedRows, expectedRows, peopleRows} from '@stockslip/core/cash/rows';
 import {cashWords} from '@stockslip/core/cash/words';
 import {Divider} from '../../components/basics/Divider';
@@ -24,7 +28,19 @@ export function ExpectedRows({books}: {books: ExpectedCash}) {
   );
 }
 
-/** The same for a posted count, and then what was found and banked. */
+/** What was found, and what was banked. */
+export function CountedRows({
+  counted,
+  count,
+}: {
+  counted: string;
+  count: Counted;
+}) {
+  const wording = useWording(useLanguage());
+  return <CashRows rows={countedRows(counted, count, wording)} />;
+}
+
+/** Both, for a posted count. */
 export function CashCountRows({
   counted,
   count,
@@ -32,12 +48,11 @@ export function CashCountRows({
   counted: string;
   count: CashCount;
 }) {
-  const wording = useWording(useLanguage());
   return (
     <>
       <ExpectedRows books={count} />
       <Divider className="my-2" />
-      <CashRows rows={countedRows(counted, count, wording)} />
+      <CountedRows counted={counted} count={count} />
     </>
   );
 }

@@ -1,5 +1,4 @@
-import {splitQty} from '@stockslip/core/records/packs';
-import type {Product} from '@stockslip/core/records/schemas';
+import {splitQty, type PackSizes} from '@stockslip/core/records/packs';
 import type {Language} from '@stockslip/core/text/languages';
 import pluralize from 'pluralize';
 
@@ -13,7 +12,7 @@ export const unitFor = (qty: string, unit: string, language: Language) =>
 
 /** "3 cases + 5", or nothing where the quantity does not fill a pack. */
 export function packsText(
-  product: Pick<Product, 'unit' | 'packs'>,
+  product: PackSizes,
   qty: string,
   language: Language,
   formatQty: (qty: string) => string,

@@ -11,7 +11,7 @@ import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
-import {VoidSheet} from './VoidSheet';
+import {VoidSheet} from '../../parts/documents/VoidSheet';
 
 export function DocumentActions({document}: {document: PostedDocument}) {
   const {t} = useTranslation();

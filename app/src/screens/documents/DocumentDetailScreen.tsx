@@ -14,6 +14,7 @@ import {DocumentFacts} from './DocumentFacts';
 import {DocumentHead} from './DocumentHead';
 import {LineRow} from './LineRow';
 import {LinkedDocuments} from './LinkedDocuments';
+import {SettlementLink} from './SettlementLink';
 import {Settlements} from './Settlements';
 
 export function DocumentDetailScreen({
@@ -68,6 +69,7 @@ export function DocumentDetailScreen({
               {document.status === 'posted' && (
                 <CostRiseNotice document={document} />
               )}
+              <SettlementLink document={document} />
               <DocumentActions document={document} />
               <Settlements document={document} />
               {!document.cashCount && (

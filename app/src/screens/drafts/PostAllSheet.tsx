@@ -9,6 +9,7 @@ import {Sheet} from '../../components/overlays/Sheet';
 import {useFormat} from '../../hooks/useFormat';
 import {useStableHandler} from '../../hooks/useStableHandler';
 import {useAppNavigation} from '../../navigation/types';
+import {useWaitingClosing} from '../../parts/cash/useWaitingClosing';
 import {useOutcomeText} from '../../parts/drafts/useOutcomeText';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftTitles} from './useDraftTitles';
@@ -22,6 +23,7 @@ interface Props {
 export function PostAllSheet({results, onClose}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const closings = useWaitingClosing();
   const posted = results.filter(
     ({outcome}) => outcome?.kind === 'posted' || outcome?.kind === 'ordered',
   );
@@ -30,8 +32,7 @@ export function PostAllSheet({results, onClose}: Props) {
     const {id, closing} = queued;
     onClose();
     if (outcome?.kind === 'posted') navigation.navigate('DocumentDetail', {id});
-    else if (closing)
-      navigation.navigate('CloseDay', {accountId: closing.input.accountId});
+    else if (closing) closings.open(closing);
     else if (outcome?.kind === 'ordered')
       navigation.navigate('OrderDetail', {id: outcome.order.id});
     else navigation.navigate('Editor', {draftId: id});
@@ -78,13 +79,19 @@ const Result = memo(function Result({result, onOpen}: ResultProps) {
   const format = useFormat();
   const outcomeText = useOutcomeText();
   const titleOf = useDraftTitles();
+  const {describe} = useWaitingClosing();
+  const closingTitle = ({
+    title,
+    name,
+    counted,
+  }: ReturnType<typeof describe>) => ({
+    title: joinNotes(title, name),
+    total: counted && format.amount(counted),
+  });
   const {queued, outcome} = result;
   const {title, total} = queued.draft
     ? titleOf(queued.draft)
-    : {
-        title: joinNotes(t('cash.title'), queued.closing.accountName),
-        total: format.amount(queued.closing.input.counted),
-      };
+    : closingTitle(describe(queued.closing));
   const report = outcome && outcomeText(queued.draft, outcome);
   const onPress = outcome && (() => onOpen(result));
   const tone = report?.tone ?? 'muted';

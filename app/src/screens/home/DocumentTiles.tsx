@@ -17,6 +17,7 @@ import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
+import {SettleVanRow} from '../../parts/vans/SettleVanRow';
 import {AccountantLinks} from './AccountantLinks';
 
 /** A tile for each document that the user may post. A write-off, which is rarer, has a link above them. */
@@ -44,6 +45,7 @@ export function DocumentTiles() {
         title={t('home.money')}
         types={types.filter(type => !documentTypes[type].stock)}
       />
+      <SettleVanRow />
     </>
   );
 }

@@ -12,6 +12,7 @@ import {
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {useWaitingClosing} from '../../parts/cash/useWaitingClosing';
 import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
 import type {Tone} from '../../theme/colors';
@@ -26,6 +27,7 @@ export function Reminders() {
   const drafts = useAppSelector(selectDraftCount);
   const waiting = useAppSelector(selectWaitingCount);
   const [closing] = useAppSelector(selectWaitingClosings);
+  const {describe, open} = useWaitingClosing();
   const warnings = useWarningCounts();
   const gravest = (
     ['below_cost', 'cost_rise', 'overdue', 'low_stock', 'over_stock'] as const
@@ -37,11 +39,9 @@ export function Reminders() {
         <Reminder
           icon="cloud-upload-outline"
           tone="caution"
-          title={t('cash.waits')}
-          note={closing.accountName}
-          onPress={() =>
-            navigate('CloseDay', {accountId: closing.input.accountId})
-          }
+          title={describe(closing).waits}
+          note={describe(closing).name}
+          onPress={() => open(closing)}
         />
       )}
       {usesOrders && <OrdersDue />}

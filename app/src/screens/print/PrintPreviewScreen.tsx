@@ -1,6 +1,8 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
+import {documentPrinted} from '../../features/printSettings/printSettingsReducer';
 import type {ScreenProps} from '../../navigation/types';
+import {useAppDispatch} from '../../store/hooks';
 import {DocumentPreview} from './DocumentPreview';
 import {DraftPreview} from './DraftPreview';
 import {SlipPreview} from './SlipPreview';
@@ -22,7 +24,16 @@ function SecondTapGuard() {
 export function PrintPreviewScreen({
   route: {params},
 }: ScreenProps<'PrintPreview'>) {
-  if ('slip' in params) return <SlipPreview {...params} />;
+  const dispatch = useAppDispatch();
+  if ('slip' in params) {
+    const {slip, printsId} = params;
+    return (
+      <SlipPreview
+        slip={slip}
+        onPrinted={() => printsId && dispatch(documentPrinted(printsId))}
+      />
+    );
+  }
   return (
     <>
       {'documentId' in params ? (

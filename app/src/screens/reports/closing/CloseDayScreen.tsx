@@ -44,7 +44,9 @@ export function CloseDayScreen({route, navigation}: ScreenProps<'CloseDay'>) {
 
   if (closed) return <Closed count={closed} />;
 
-  const shown = waiting.filter(({input}) => input.id !== sendingId);
+  const shown = waiting.flatMap(closing =>
+    closing.van || closing.input.id === sendingId ? [] : closing,
+  );
   const cards = shown.map(closing => (
     <WaitingCard
       key={closing.input.id}

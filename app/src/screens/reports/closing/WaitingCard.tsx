@@ -1,71 +1,23 @@
-import {countedRows} from '@stockslip/core/cash/rows';
 import type {PostedDocument} from '@stockslip/core/documents/document';
-import {isZero} from '@stockslip/core/numbers/decimal';
 import {documentSlip} from '@stockslip/core/slips/documentSlip';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/buttons/Button';
-import {ButtonRow} from '../../../components/buttons/ButtonRow';
-import {Card} from '../../../components/cards/Card';
-import {Section} from '../../../components/cards/Section';
-import {Notice} from '../../../components/feedback/Notice';
-import {useConfirm} from '../../../components/feedback/useConfirm';
-import type {WaitingClosing} from '../../../features/closings/closingsSlice';
-import {discardClosing, sendClosing} from '../../../features/closings/sending';
-import {useAttempt} from '../../../hooks/useAttempt';
-import {useErrorText} from '../../../hooks/useErrorText';
-import {useFormat} from '../../../hooks/useFormat';
-import {useLanguage} from '../../../hooks/useLanguage';
+import type {WaitingDay} from '../../../features/closings/closingsSlice';
 import {useAppNavigation} from '../../../navigation/types';
-import {CashRows} from '../../../parts/cash/CashRows';
-import {joinNotes} from '../../../parts/records/joinNotes';
+import {CountedRows} from '../../../parts/cash/CashCountRows';
 import {usePageSetup} from '../../../printing/usePageSetup';
 import {useWording} from '../../../printing/useWording';
-import {useAppDispatch} from '../../../store/hooks';
+import {countedIn, WaitingSection} from './WaitingSection';
 
 interface Props {
-  closing: WaitingClosing;
+  closing: WaitingDay;
   onClosed: (count: PostedDocument) => void;
 }
 
 /** A closing that the server has not confirmed. */
 export function WaitingCard({closing, onClosed}: Props) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const errorText = useErrorText();
-  const onScreen = useWording(useLanguage());
   const onPaper = useWording(usePageSetup().language);
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
-  const confirm = useConfirm();
-  const [busy, setBusy] = useState(false);
   const {input, day, accountName, toAccountName, salespersonName} = closing;
-  const cashCount = {
-    pieces: input.pieces,
-    banked: isZero(input.banked)
-      ? null
-      : {accountName: toAccountName, amount: input.banked},
-  };
-
-  async function settle(step: typeof discardClosing) {
-    setBusy(true);
-    await attempt(async () => {
-      const count = await dispatch(step(closing));
-      if (count) onClosed(count);
-    });
-    setBusy(false);
-  }
-
-  async function discard() {
-    const agreed = await confirm({
-      title: t('cash.discardTitle'),
-      message: t('cash.discardMessage'),
-      confirmLabel: t('common.discard'),
-      destructive: true,
-    });
-    if (agreed) await settle(discardClosing);
-  }
+  const cashCount = countedIn(input, toAccountName);
 
   function print() {
     const slip = documentSlip(
@@ -87,32 +39,13 @@ export function WaitingCard({closing, onClosed}: Props) {
   }
 
   return (
-    <Section
-      title={joinNotes(accountName, format.date(day))}
-      action={{label: t('common.discard'), onPress: discard}}
+    <WaitingSection
+      closing={closing}
+      name={accountName}
+      onPrint={print}
+      onClosed={onClosed}
     >
-      {closing.refusal ? (
-        <Notice tone="bad" message={errorText(closing.refusal)} />
-      ) : (
-        <Notice tone="caution" message={t('cash.kept')} />
-      )}
-      <Card>
-        <CashRows rows={countedRows(input.counted, cashCount, onScreen)} />
-      </Card>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('common.print')}
-          icon="print-outline"
-          onPress={print}
-        />
-        <Button
-          label={t('cash.send')}
-          icon="cloud-upload-outline"
-          busy={busy}
-          onPress={() => settle(sendClosing)}
-        />
-      </ButtonRow>
-    </Section>
+      <CountedRows counted={input.counted} count={cashCount} />
+    </WaitingSection>
   );
 }

@@ -14,11 +14,11 @@ export interface Books {
 }
 
 /** What the account should hold now, or for a correction, where the voided count stood. */
-export function useBooks(accountId: string, replacesId?: string): Books {
+export function useBooks(accountId?: string, replacesId?: string): Books {
   const online = useOnline();
   const now = useGetExpectedCashQuery(
-    {params: {id: accountId}},
-    {skip: Boolean(replacesId), refetchOnMountOrArgChange: true},
+    {params: {id: accountId ?? ''}},
+    {skip: !accountId || Boolean(replacesId), refetchOnMountOrArgChange: true},
   );
   const then = useGetDocumentQuery(
     {params: {id: replacesId ?? ''}},

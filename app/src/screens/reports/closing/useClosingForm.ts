@@ -15,7 +15,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {useLists} from '../../../sync/useLists';
 import type {Books} from './useBooks';
 
-const schemaWith = (moreThanCounted: string) =>
+export const closingSchema = (moreThanCounted: string) =>
   closingInput
     .extend({banked: field.amount.nullable().transform(sum => sum ?? '0.00')})
     .superRefine((input, context) => {
@@ -39,7 +39,7 @@ export interface ClosingProps {
 }
 
 /** Takings go to the bank, so that is chosen only where there is just one. */
-function usualTarget(targets: Account[]) {
+export function usualTarget(targets: Account[]) {
   const banks = targets.filter(({cash}) => !cash);
   const likely = banks.length > 0 ? banks : targets;
   return likely.length === 1 ? likely[0]!.id : null;
@@ -63,7 +63,7 @@ export function useClosingForm(
   );
 
   const form = useAppForm({
-    schema: schemaWith(t('cash.moreThanCounted')),
+    schema: closingSchema(t('cash.moreThanCounted')),
     defaultValues: {
       id,
       accountId: account.id,

@@ -9,21 +9,26 @@ import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useVoidDocumentMutation} from '../../services/documentsApi';
+import {useVoidVanSettlementMutation} from '../../services/vansApi';
 import {usePull} from '../../sync/useSync';
 import {VoidRefusal} from './VoidRefusal';
 
 const schema = z.object({reason: text(TEXT_LIMITS.note)});
 
 interface Props {
-  document: DocumentSummary;
+  document: Pick<DocumentSummary, 'id' | 'number'>;
+  /** With the other documents of its van settlement. */
+  whole?: boolean;
   onClose: () => void;
 }
 
-export function VoidSheet({document: {id, number}, onClose}: Props) {
+export function VoidSheet({document: {id, number}, whole, onClose}: Props) {
   const {t} = useTranslation();
   const toast = useToast();
   const pull = usePull();
-  const [voidDocument, {error}] = useVoidDocumentMutation();
+  const alone = useVoidDocumentMutation();
+  const together = useVoidVanSettlementMutation();
+  const [voidDocument, {error}] = whole ? together : alone;
 
   const form = useAppForm({
     schema,

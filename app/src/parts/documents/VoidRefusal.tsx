@@ -5,9 +5,9 @@ import {DetailRow} from '../../components/cards/DetailRow';
 import {Notice} from '../../components/feedback/Notice';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
-import {useBatchText} from '../../parts/batches/useBatchText';
-import {joinNotes} from '../../parts/records/joinNotes';
-import {useStockText} from '../../parts/stock/useStockText';
+import {useBatchText} from '../batches/useBatchText';
+import {joinNotes} from '../records/joinNotes';
+import {useStockText} from '../stock/useStockText';
 import {asFailure} from '../../services/failure';
 
 /** Why a void was refused, and what to do about it. */

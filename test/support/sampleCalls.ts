@@ -172,18 +172,6 @@ export function sampleCalls(
     call('makePickingListPdf', either(SALES, KEEPER), {
       body: {orderIds: [ids.customerOrder]},
     }),
-    call('loadOrders', KEEPER, {
-      body: {
-        orderIds: [ids.customerOrder],
-        transfer: {
-          id: randomUUID(),
-          type: 'transfer',
-          warehouseId: ids.warehouse,
-          toWarehouseId: ids.shed,
-          lines: [{productId: ids.product, qty: '1'}],
-        },
-      },
-    }),
     call('exportOrders', BOOKS, {query: {...range, format: 'csv'}}),
     ...Object.entries({customer: SALES, supplier: KEEPER}).flatMap(
       ([kind, writers]) => {
@@ -213,6 +201,21 @@ export function sampleCalls(
         ];
       },
     ),
+
+    // The order is closed by now. A loading that waited leaves it behind, so each role can make one.
+    call('loadOrders', KEEPER, {
+      body: {
+        orderIds: [ids.customerOrder],
+        transfer: {
+          id: randomUUID(),
+          type: 'transfer',
+          waitedSeconds: 0.001,
+          warehouseId: ids.warehouse,
+          toWarehouseId: ids.shed,
+          lines: [{productId: ids.product, qty: '1'}],
+        },
+      },
+    }),
 
     call('mailDocument', either(SALES, BOOKS), at(ids.sale, {body: pdf})),
     call('mailDocument', either(KEEPER, BOOKS), at(ids.purchase, {body: pdf})),

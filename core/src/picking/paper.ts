@@ -6,6 +6,7 @@ import type {OrderRecord} from '../orders/order';
 import {orderWords} from '../orders/words';
 import {labelled, present, type Printout} from '../printouts/printout';
 import {partyOf, type PrintoutWording} from '../printouts/wording';
+import {printedBatch} from '../slips/batchLines';
 import {blocksOf, row, rule, signature, text, type Slip} from '../slips/blocks';
 import type {Language} from '../text/languages';
 import type {PickingRow} from './list';
@@ -27,18 +28,15 @@ interface Voice {
 const takeText = ({parts}: PickingRow, {format}: Voice) =>
   parts.map(({qty, unit}) => `${format.qty(qty)} ${unit}`).join(' + ');
 
-/** Which batches to take, and what the shelf lacks. */
+/** Which batches to take, and what the shelf lacks. `units` words a quantity of the product's own unit. */
 export function rowNotes(
   {product, batches, besideExpired, missing}: PickingRow,
-  {language, format}: Voice,
+  voice: Voice,
+  units = (qty: string) => `${voice.format.qty(qty)} ${product.unit}`,
 ) {
-  const words = pickingWords[language];
-  const units = (qty: string) => `${format.qty(qty)} ${product.unit}`;
-  const batchNote = ({expiresOn, lot, qty}: Batch) =>
-    `${units(qty)}: ${present(
-      expiresOn ? format.date(expiresOn) : words.noDate,
-      lot && words.lot(lot),
-    ).join(', ')}`;
+  const words = pickingWords[voice.language];
+  const batchNote = (batch: Batch) =>
+    `${units(batch.qty)}: ${printedBatch(batch, voice, voice.format.date)}`;
   return present(
     ...batches.map(batchNote),
     besideExpired && words.notExpired,

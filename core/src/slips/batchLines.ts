@@ -33,7 +33,7 @@ export function batchesOn(
 /** "Exp 2027-03-15 Lot A7". */
 export function printedBatch(
   {expiresOn, lot}: BatchName,
-  {language}: Wording,
+  {language}: Pick<Wording, 'language'>,
   dateText = (day: Day) => day,
 ) {
   const labels = slipLabels[language];

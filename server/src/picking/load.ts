@@ -41,14 +41,6 @@ async function driverOf({tx, caller}: Edit, warehouseId: string) {
   return second ? undefined : first;
 }
 
-const isPosted = ({tx, caller}: Edit, id: string) =>
-  tx.db
-    .selectFrom('documents')
-    .select('id')
-    .where('companyId', '=', caller.companyId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-
 /** Goods and orders move in one transaction, so what is reserved is always where its goods are. */
 export async function loadOrders(
   edit: Edit,
@@ -66,14 +58,19 @@ export async function loadOrders(
   const orderIds = distinctIds(given.orderIds);
   const orders = await lockWithOrders(tx, whoAndWhen, transfer, orderIds);
   if (orders.length < orderIds.length) refuseProblems({orderIds: 'not_found'});
-  if (!transfer.warehouseId) refuseProblems({warehouseId: 'required'});
-  if (!(await isPosted(edit, transfer.id))) refuseLoaded(orders, transfer);
 
   const posted = await postDocument(tx, {companyId, sessionId}, transfer, now, {
     commits: false,
+  }).catch((error: unknown) => {
+    // An earlier loading is then the likely reason, and the one to tell.
+    if (error instanceof Refusal && error.code === 'insufficient_stock')
+      refuseLoaded(orders, transfer);
+    throw error;
   });
+  if (posted.repeated) return posted;
+  refuseLoaded(orders, transfer);
   const open = orders.filter(({status}) => status === 'open');
-  if (posted.repeated || open.length === 0) return posted;
+  if (open.length === 0) return posted;
 
   const {id, number, toWarehouseId, toWarehouseName} = posted.document;
   const van = {id: toWarehouseId!, name: toWarehouseName!};

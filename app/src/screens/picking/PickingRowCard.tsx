@@ -14,8 +14,9 @@ import {useStockText} from '../../parts/stock/useStockText';
 export function PickingRowCard({row}: {row: PickingRow}) {
   const {t} = useTranslation();
   const {withUnit} = useStockText();
-  const notes = rowNotes(row, {language: useLanguage(), format: useFormat()});
   const {product, parts, units, orders, missing, besideExpired} = row;
+  const voice = {language: useLanguage(), format: useFormat()};
+  const notes = rowNotes(row, voice, qty => withUnit(qty, product.unit));
   const inPacks = parts.some(({unit}) => unit !== product.unit);
 
   return (

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {COVER_DAYS, type Reorder} from '@stockslip/core/warnings/reorders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,9 +25,11 @@ export function ReorderScreen({navigation}: ScreenProps<'Reorder'>) {
   const [days, setDays] = useState(COVER_DAYS.usual);
   const [typing, setTyping] = useState<Line>();
   const [moving, setMoving] = useState<Line>();
-  const {plan, error, refetch, change, isChanged} = usePlan(days);
+  const [busy, setBusy] = useState(false);
+  const covered = !useIsFocused();
+  const {plan, error, refetch, change} = usePlan(days, busy || covered);
   const reorders = plan?.reorders ?? [];
-  const ordering = useOrdering(reorders, ids => change(ids, {ordered: true}));
+  const ordering = useOrdering(reorders, setBusy);
   const products = useProducts(
     reorders.flatMap(({lines}) => lines.map(line => line.productId)).sort(),
   ).data;
@@ -59,12 +62,11 @@ export function ReorderScreen({navigation}: ScreenProps<'Reorder'>) {
     <Screen
       title={t('reorder.title')}
       scroll={false}
-      unsaved={isChanged && ordering.count > 0}
+      unsaved={plan?.isChanged && ordering.count > 0}
       footer={
-        (ordering.count > 0 || ordering.busy) && (
+        ordering.count > 0 && (
           <Button
             label={t('reorder.write', {count: ordering.count})}
-            busy={ordering.busy}
             onPress={ordering.orderAll}
           />
         )
@@ -98,7 +100,7 @@ export function ReorderScreen({navigation}: ScreenProps<'Reorder'>) {
               line={row}
               product={products![row.productId]!}
               days={days}
-              onQty={qty => change([row.productId], {qty})}
+              onQty={qty => change(row.productId, {qty})}
               onType={() => setTyping(row)}
             />
           )
@@ -116,7 +118,7 @@ export function ReorderScreen({navigation}: ScreenProps<'Reorder'>) {
         <LineSheet
           name={products?.[typing.productId]?.name ?? ''}
           line={typing}
-          onQty={qty => change([typing.productId], {qty})}
+          onQty={qty => change(typing.productId, {qty})}
           onSupplier={() => {
             setMoving(typing);
             setTyping(undefined);
@@ -127,7 +129,7 @@ export function ReorderScreen({navigation}: ScreenProps<'Reorder'>) {
       <PartnerPicker
         visible={moving !== undefined}
         kind="supplier"
-        onPick={({id}) => moving && change([moving.productId], {partnerId: id})}
+        onPick={({id}) => moving && change(moving.productId, {partnerId: id})}
         onClose={() => setMoving(undefined)}
       />
     </Screen>

@@ -1,6 +1,5 @@
 import {isZero} from '@stockslip/core/numbers/decimal';
 import type {Reorder} from '@stockslip/core/warnings/reorders';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../../components/feedback/context';
 import {putDraft} from '../../../features/drafts/draftActions';
@@ -19,10 +18,10 @@ const wanted = ({partnerId, lines}: Reorder) => ({
   lines: lines.filter(line => !isZero(line.qty)),
 });
 
-/** Makes the orders, one in the editor or all at once. `onOrdered` is told which products are then on one. */
+/** Makes the orders, one in the editor or all at once. `setBusy` is told while that lasts. */
 export function useOrdering(
   reorders: readonly Reorder[],
-  onOrdered: (productIds: string[]) => void,
+  setBusy: (busy: boolean) => void,
 ) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -33,7 +32,6 @@ export function useOrdering(
   const postDraft = usePostDraft();
   const {confirm, toast} = useFeedback();
   const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
   const ready = reorders
     .map(wanted)
     .filter(({partnerId, lines}) => partnerId && lines.length > 0);
@@ -51,7 +49,6 @@ export function useOrdering(
       const seed = await orderSeed(reorder);
       const draft = await dispatch(draftFromSeed(seed, catalogue));
       await dispatch(putDraft(draft));
-      onOrdered(reorder.lines.map(line => line.productId));
       if ((await postDraft(draft)).kind !== 'ordered') unsent++;
     }
     toast(
@@ -76,7 +73,6 @@ export function useOrdering(
   }
 
   return {
-    busy,
     count: ready.length,
     open: (reorder: Reorder) =>
       attempt(async () => start(await orderSeed(wanted(reorder)))),

@@ -27,6 +27,7 @@ import {openShop} from '../support/shop';
 import {billScenes} from './billScenes';
 import {browserScenes} from './browserScenes';
 import {closingScenes} from './closingScenes';
+import {settlementScenes} from './settlementScenes';
 import {checkoutScenes} from './checkoutScenes';
 import {customerPriceScenes} from './customerPriceScenes';
 import {addExtremes} from './extremes';
@@ -144,6 +145,7 @@ async function takeSets(owner) {
           ...taxedRecordScenes(words),
           ...taxedTradeScenes(words),
           ...closingScenes(words),
+          ...settlementScenes(words),
           ...groupScenes(words),
           ...billScenes(words),
           ...orderScenes(words),

@@ -68,16 +68,20 @@ export async function readExpectedGoods(
         and (document_id is distinct from ${previous?.transferId ?? null} or not ${placed('<', turn)})
       group by 1, 2, 3 having sum(qty) <> 0
     ), by_product as (
-      select product_id, sum(qty) filter (where not before) as later,
-        json_agg(json_build_array(kind, qty::text)) filter (where before) as moved
-      from by_kind group by 1
+      -- A union and no join, which a planner that knows nothing of a new van would run once for each product.
+      select product_id, coalesce(sum(held), 0) as expected, json_agg(moved) filter (where moved is not null) as moved
+      from (
+        select product_id, case when not before then -qty end as held,
+          case when before then json_build_array(kind, qty::text) end as moved from by_kind
+        union all
+        select product_id, qty, null from stock where company_id = ${companyId} and warehouse_id = ${warehouseId} and qty <> 0
+        union all
+        select unnest(${settled?.counted ?? []}::uuid[]), null, null
+      ) parts group by 1
+      having sum(held) <> 0 or bool_or(held is null)
     )
-    select p.id as product_id, p.code, p.name, p.spec, p.unit, p.packs, m.moved, s.qty - coalesce(m.later, 0) as expected
-    from stock s
-    left join by_product m using (product_id),
-      lateral (select * from products where (company_id, id) = (s.company_id, s.product_id) offset 0) p
-    where s.company_id = ${companyId} and s.warehouse_id = ${warehouseId}
-      and (s.qty <> coalesce(m.later, 0) or m.moved is not null or s.product_id = any(${settled?.counted ?? []}::uuid[]))
+    select p.id as product_id, p.code, p.name, p.spec, p.unit, p.packs, m.moved, m.expected
+    from by_product m, lateral (select * from products where (company_id, id) = (${companyId}, m.product_id) offset 0) p
     order by lower(p.name), p.code`.execute(db);
   return {
     previous: previous

@@ -12,6 +12,7 @@ import {loseAtThames} from './thamesLosses';
 import {squeezeThames} from './thamesMargins';
 import {takeThamesOrders} from './thamesOrders';
 import {orderOf} from './thamesRegulars';
+import {driveThamesVan} from './thamesVan';
 
 const FULL_SHELF = 120;
 
@@ -43,7 +44,10 @@ export async function tradeAtThames(
   });
   const missing = ({id}: Product) =>
     FULL_SHELF -
-    Number(stock.find(({productId}) => productId === id)?.qty ?? 0);
+    Number(
+      stock.find(one => one.productId === id && one.warehouseId === warehouseId)
+        ?.qty ?? 0,
+    );
 
   if (age % 7 === 0) {
     const owed = supplier?.payable ?? '0';
@@ -116,5 +120,6 @@ export async function tradeAtThames(
   await buyByCard(api, {date, age, dice}, onPost);
   if (!isOver) await squeezeThames(api, date);
   if (!isOver) await takeThamesOrders(api, {date, dice}, onPost);
+  await driveThamesVan(api, {date, age, isOver}, onPost);
   if (isOver) await closeThamesTill(api, {date, age, dice});
 }

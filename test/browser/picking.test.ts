@@ -78,7 +78,7 @@ test('a keeper picks an order that is edited meanwhile, and what was picked beco
   await phone.tap('Save');
   expect(await phone.accessProblems()).toEqual([]);
   await phone.tap('Finish');
-  await phone.see('Inspected in part');
+  await phone.see('Partly inspected');
   await phone.screenshot('picking/pick-editor');
   await phone.tap('Post');
   await phone.control('button', 'Print').waitFor();

@@ -38,6 +38,7 @@ import {lossScenes} from './lossScenes';
 import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {orderScenes} from './orderScenes';
+import {pickingScenes} from './pickingScenes';
 import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
 import {PLAIN_HTTP_ARGS, serveRelease} from './release';
@@ -149,6 +150,7 @@ async function takeSets(owner) {
           ...groupScenes(words),
           ...billScenes(words),
           ...orderScenes(words),
+          ...pickingScenes(words),
           ...quickScenes(words),
           ...customerPriceScenes(words),
           ...checkoutScenes(words),

@@ -8,7 +8,7 @@ import {chosenRate, rateAmong, sameLineRate, usualRate} from './lineRates';
 import {taxInPrice, withPricesHolding} from './priceKinds';
 import {withSuggestedPrice, type PricedFor, type Pricing} from './prices';
 
-/** A line at another rate. Unless its price was typed it keeps its net, so that an exempt customer is not charged the tax. */
+/** A line at another rate. Unless its price was typed or is an order's, it keeps its net, so that an exempt customer is not charged the tax. */
 function withTaxRate(
   draft: PricedFor,
   line: GoodsLine,
@@ -17,7 +17,11 @@ function withTaxRate(
   pricing: Pricing,
 ): GoodsLine {
   const rated = {...line, taxRate};
-  if (line.priceTyped || taxRate?.percent === line.taxRate?.percent)
+  if (
+    line.priceTyped ||
+    line.ordered ||
+    taxRate?.percent === line.taxRate?.percent
+  )
     return rated;
   const pack = product && findUnit(product, line.unit);
   if (line.listPrice !== null && pack && dec(pack.factor).eq(line.factor))

@@ -3,11 +3,12 @@ import {withFormerPacks} from '../books/formerPacks';
 import {referenceProblems, type RecordLookup} from '../books/references';
 import type {FieldProblems} from '../checks/problems';
 import {refuseProblems} from '../checks/refusal';
+import {indexBy} from '../collections/groups';
 import type {DocumentInput} from '../documents/input';
-import {isPricedLine} from '../documents/lines';
+import {isPricedLine, type PricedLine} from '../documents/lines';
 import {priceDocument} from '../documents/pricing';
 import {shapeProblems} from '../documents/shape';
-import {NO_TAX_RATE} from '../documents/tax';
+import {NO_TAX_RATE, usualRateId} from '../documents/tax';
 import {fixed, ZERO} from '../numbers/decimal';
 import type {NewOrder, OrderChanges} from './input';
 import {orderKinds} from './kinds';
@@ -109,6 +110,12 @@ export function composeOrder(
   );
 
   const partner = records.partners.get(written.partnerId)!;
+  const formerLines = indexBy(before?.lines ?? [], line => line.productId);
+  const followsRate = ({productId, taxRateId}: PricedLine) =>
+    taxRateId === usualRateId(partner, records.products.get(productId)) ||
+    formerLines(productId).some(
+      was => was.followsRate && was.taxRateId === taxRateId,
+    );
   return {
     id: written.id,
     kind: written.kind,
@@ -143,6 +150,7 @@ export function composeOrder(
       priceFactor: line.priceFactor,
       discount: line.discount,
       taxRateId: line.taxRateId,
+      followsRate: followsRate(line),
       amount: line.amount,
       net: fixed(pricing.lines[at]!.net, 'amount'),
       tax: fixed(pricing.lines[at]!.tax, 'amount'),

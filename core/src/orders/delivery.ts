@@ -10,7 +10,7 @@ import {
   type PricedLine,
 } from '../documents/lines';
 import {atRateOf, sameRate, type Terms} from '../documents/rates';
-import {NO_TAX_RATE} from '../documents/tax';
+import {NO_TAX_RATE, usualRateId} from '../documents/tax';
 import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import type {Roles} from '../roles/roles';
 import {orderKinds, writesOrders} from './kinds';
@@ -43,9 +43,11 @@ export const withOrderHeader = (
       }
     : input;
 
-/** A rate that the law has replaced since the order was written gives way to the product's own. */
-const hasRetiredRate = ({taxRateId}: OrderLine, {taxRates}: RecordLookup) =>
-  taxRateId !== null && !taxRates.get(taxRateId)?.active;
+/** Tax is that of the day of delivery. Only a rate that was chosen for the line stays, while it is in use. */
+const takesUsualRate = (
+  {taxRateId, followsRate}: OrderLine,
+  {taxRates}: RecordLookup,
+) => followsRate || (taxRateId !== null && !taxRates.get(taxRateId)?.active);
 
 function withOrderedTerms(
   line: LineInput,
@@ -70,7 +72,7 @@ function withOrderedTerms(
     discount: line.discount ?? like[like.indexOf(source)]?.discount,
     taxRateId:
       line.taxRateId ??
-      (hasRetiredRate(source, records)
+      (takesUsualRate(source, records)
         ? undefined
         : (source.taxRateId ?? NO_TAX_RATE)),
   };
@@ -113,7 +115,7 @@ export function orderedAt(
     linesOf(line.productId).find(
       ordered =>
         sameRate(ordered, line) &&
-        (taxIncluded === order.taxIncluded || !ordered.taxRateId),
+        (taxIncluded === order.taxIncluded || !line.taxRateId),
     );
 }
 
@@ -128,10 +130,14 @@ function offOrderProblems(
   const orderedLine = orderedAt(order, input);
   lines.forEach((line, at) => {
     const ordered = orderedLine(line);
+    const usual = usualRateId(
+      records.partners.get(order.partnerId),
+      records.products.get(line.productId),
+    );
     if (!ordered) problems[`lines.${at}.price`] = 'differs_from_order';
     else if (
-      ordered.taxRateId !== line.taxRateId &&
-      !hasRetiredRate(ordered, records)
+      line.taxRateId !== ordered.taxRateId &&
+      !(line.taxRateId === usual && takesUsualRate(ordered, records))
     )
       problems[`lines.${at}.taxRateId`] = 'differs_from_order';
   });

@@ -29,6 +29,7 @@ const draftOf = (origin: Origin, order: Order, products: Products): Draft => ({
     return {
       ...goodsLine({...line, qty: dec(line.qty).toString()}, index, products),
       taxRate: rateAmong(ratesAsPosted(order.taxes), line.taxRateId),
+      followsRate: line.followsRate,
       discountedByHand: true,
       ordered: {factor, price, priceFactor, discount},
     };

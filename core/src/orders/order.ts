@@ -28,6 +28,8 @@ const orderLine = pricedLine
     tax: true,
   })
   .extend({
+    /** Its rate was its partner's or product's, so it is delivered at the one that they have by then. */
+    followsRate: z.boolean(),
     /** In the line's unit, rounded where a pack is broken. Nothing is left of a closed order. */
     left: text,
     /** These two are exact, in the product's own unit. More can be delivered than was ordered. */

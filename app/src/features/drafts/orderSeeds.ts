@@ -18,16 +18,15 @@ export const orderOf = (seed: OrderSeed) =>
 
 type DraftThunk = AppThunk<Promise<Draft>>;
 
-/** A rate that the law has replaced since the order was written gives way to today's, at the same price. */
+/** A delivery bears today's tax, at the order's prices. */
 const atCurrentRates =
   (draft: Draft, catalogue: Catalogue): DraftThunk =>
   async dispatch => {
     const {taxRates} = catalogue.lists();
     const retired = ({taxRate}: Draft['lines'][number]) =>
       taxRates.some(({id, active}) => id === taxRate?.id && !active);
-    if (!draft.lines.some(retired)) return draft;
     const lines = draft.lines.map(line =>
-      retired(line) ? {...line, followsRate: true, priceTyped: true} : line,
+      retired(line) ? {...line, followsRate: true} : line,
     );
     return withUsualRates(
       {...draft, lines},

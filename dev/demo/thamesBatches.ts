@@ -42,32 +42,42 @@ const SOLD_AT_ONCE = '2';
 export async function dateThamesGoods(api: ApiClient, taxRateId: string) {
   const {products, partners} = await readCatalogue(api);
   if (!named(partners, DAIRY.name))
-    await api.createPartner({body: {...DAIRY, kind: 'supplier', creditDays: 30}});
+    await api.createPartner({
+      body: {...DAIRY, kind: 'supplier', creditDays: 30},
+    });
   for (const {keeps, bought, ...fields} of CHILLED)
     if (!named(products, fields.name))
       await api.createProduct({body: {...fields, taxRateId, dated: true}});
 }
 
 /** The dairy calls every ten days, when what has expired is thrown out. Customers take turns to buy. */
-export async function tradeChilledAtThames(api: ApiClient, {date, age}: DemoDay) {
+export async function tradeChilledAtThames(
+  api: ApiClient,
+  {date, age}: DemoDay,
+) {
   if (age % 2 !== 0) return;
   const {warehouses, products, partners} = await readCatalogue(api);
   const warehouseId = warehouses[0]?.id;
   const goods = CHILLED.flatMap(good => {
     const product = named(products, good.name);
-    return product?.active && product.dated ? {...good, productId: product.id} : [];
+    return product?.active && product.dated
+      ? {...good, productId: product.id}
+      : [];
   });
   const post = async (request: Omit<DocumentRequest, 'id'>) =>
     request.lines.length > 0 &&
     api.postDocument({body: {id: randomUUID(), date, warehouseId, ...request}});
-  const held = async () => (await api.listBatches({query: {warehouseId}})).items;
+  const held = async () =>
+    (await api.listBatches({query: {warehouseId}})).items;
 
   if (age % DAYS_BETWEEN_DELIVERIES === 0) {
     await post({
       type: 'write_off',
       reason: 'expired',
       lines: (await held())
-        .filter(batch => isExpired(batch, shiftDay(date, -DAYS_BETWEEN_DELIVERIES)))
+        .filter(batch =>
+          isExpired(batch, shiftDay(date, -DAYS_BETWEEN_DELIVERIES)),
+        )
         .map(({warehouseId, ...line}) => line),
     });
     await post({
@@ -84,14 +94,22 @@ export async function tradeChilledAtThames(api: ApiClient, {date, age}: DemoDay)
   }
 
   const good = (await held()).filter(batch => !isExpired(batch, date));
-  const customers = partners.filter(({active, kind}) => active && kind === 'customer');
+  const customers = partners.filter(
+    ({active, kind}) => active && kind === 'customer',
+  );
   await post({
     type: 'sale',
     partnerId: customers[(age / 2) % customers.length]?.id,
     lines: goods
       .filter(({productId}) =>
-        sum(good, one => (one.productId === productId ? one.qty : '0')).gte(SOLD_AT_ONCE),
+        sum(good, one => (one.productId === productId ? one.qty : '0')).gte(
+          SOLD_AT_ONCE,
+        ),
       )
-      .map(({productId, wholesalePrice}) => ({productId, qty: SOLD_AT_ONCE, price: wholesalePrice})),
+      .map(({productId, wholesalePrice}) => ({
+        productId,
+        qty: SOLD_AT_ONCE,
+        price: wholesalePrice,
+      })),
   });
 }

@@ -36,7 +36,8 @@ async function shopWithYoghurt(dated = true) {
       price,
       ...(lot && {expiresOn: inDays(days), lot}),
     }),
-    held: async () => byLot((await shop.owner.listBatches({query: {productId}})).items),
+    held: async () =>
+      byLot((await shop.owner.listBatches({query: {productId}})).items),
   };
 }
 
@@ -59,7 +60,10 @@ test('a product is dated from Settings, received in batches and sold by the soon
   await phone.see('Feb 28, 2031');
   await phone.fill('Expiry date', '023127');
   await phone.tap('Done');
-  await phone.control('textbox', 'Expiry date').and(phone.app.locator('[aria-invalid=true]')).waitFor();
+  await phone
+    .control('textbox', 'Expiry date')
+    .and(phone.app.locator('[aria-invalid=true]'))
+    .waitFor();
   await phone.fill('Expiry date', typed(40));
   await phone.fill('Quantity', '5');
   await phone.fill('Lot (optional)', 'B');
@@ -117,7 +121,11 @@ test('a product is dated from Settings, received in batches and sold by the soon
 test('a warning leads to a write-off and a return, and a lot to its customers', async () => {
   const shop = await shopWithYoghurt();
   const {pots} = shop;
-  await shop.buy([pots('3', -1, 'X'), pots('6', 10, 'A', '5'), pots('5', 90, 'B')]);
+  await shop.buy([
+    pots('3', -1, 'X'),
+    pots('6', 10, 'A', '5'),
+    pots('5', 90, 'B'),
+  ]);
   const sale = await shop.sell(pots('2', 10, 'A', '6'));
   const phone = await openPhone(shop.owner);
   const editor = editorOn(phone);
@@ -150,7 +158,11 @@ test('a warning leads to a write-off and a return, and a lot to its customers', 
   await phone.app.getByPlaceholder('Lot number or expiry date').fill(typed(10));
   await phone.see('None is left.');
   await editor.fromMenu(phone.words.reports.export.csv);
-  await phone.panel('Shared').getByText(/Lot \d+\.csv/).first().waitFor();
+  await phone
+    .panel('Shared')
+    .getByText(/Lot \d+\.csv/)
+    .first()
+    .waitFor();
 });
 
 test('at a desk, Enter goes from a dated line’s quantity to its date, and a batch is chosen for a transfer', async () => {

@@ -26,17 +26,28 @@ export function batchScenes({batches, common, editor}: Phone['words']) {
     fill(editor.addProduct, YOGHURT),
     ({app, wide}) =>
       app
-        .getByRole(wide ? 'option' : 'button', {name: startingWith(`${YOGHURT} `)})
+        .getByRole(wide ? 'option' : 'button', {
+          name: startingWith(`${YOGHURT} `),
+        })
         .first()
         .click(),
   ];
   const openLine: Step = phone =>
-    editorOn(phone).line(YOGHURT).click({position: {x: 20, y: 20}});
+    editorOn(phone)
+      .line(YOGHURT)
+      .click({position: {x: 20, y: 20}});
   const lot: Step = ({app}) =>
-    app.getByRole('button', {name: /V1-\d+/}).first().click();
+    app
+      .getByRole('button', {name: /V1-\d+/})
+      .first()
+      .click();
 
   return [
-    scene('batches-stock', [goTo('Stock'), row(YOGHURT), onPhone(scrollTo(560))]),
+    scene('batches-stock', [
+      goTo('Stock'),
+      row(YOGHURT),
+      onPhone(scrollTo(560)),
+    ]),
     scene(
       'batches-settings-list',
       [goTo('Settings'), scrollTo(500)],

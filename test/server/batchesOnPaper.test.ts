@@ -19,14 +19,16 @@ const originFor = (type, {salespersonId: id}) => {
 };
 
 test('slips, invoices and delivery notes say which batches were sent', async () => {
-  const {owner, product, buy, sell, count, of, named} = await openDatedShop(server);
+  const {owner, product, buy, sell, count, of, named} =
+    await openDatedShop(server);
   await owner.updateProduct({
     params: {id: product.id},
     body: {packs: [{unit: 'case', factor: '12'}]},
   });
   await buy([of(12, 'A'), of(30, 'B'), of(30, 'C')]);
   const sale = await sell(of(4, null, {unit: 'case'}));
-  const printed = document => JSON.stringify(lineBlocks(document, wordingIn('en')));
+  const printed = document =>
+    JSON.stringify(lineBlocks(document, wordingIn('en')));
 
   for (const text of [
     '1 case: Exp 2027-03-25 Lot A',
@@ -35,7 +37,9 @@ test('slips, invoices and delivery notes say which batches were sent', async () 
   ])
     expect(printed(sale)).toContain(text);
   for (const query of [{}, {deliveryNote: 'true'}]) {
-    const pdf = await readPdf(await owner.getDocumentPdf({params: {id: sale.id}, query}));
+    const pdf = await readPdf(
+      await owner.getDocumentPdf({params: {id: sale.id}, query}),
+    );
     expect(pdf.text).toContain('1 case: Exp Mar 25, 2027 Lot A');
   }
   expect(printed(await count({countedQty: '23', ...named('C')}))).toContain(
@@ -58,13 +62,21 @@ test('a batch goes back at the price and discount of the line that brought it, i
     const left = await owner.listReturnable({params: {id: purchase.id}});
     const origin = originFor('purchase_return', purchase);
     const whole = returnDraft(origin, purchase, left, new Map());
-    const batch = {productId: product.id, warehouseId: store.id, ...named('A'), qty};
+    const batch = {
+      productId: product.id,
+      warehouseId: store.id,
+      ...named('A'),
+      qty,
+    };
     const body = requestOf(returnOfBatch(whole, purchase, product, batch));
     return owner.postDocument({body});
   }
 
   const cases = await sendBack('24.000');
-  expect(cases).toMatchObject({total: '54.00', lines: [{unit: 'case', qty: '2.000'}]});
+  expect(cases).toMatchObject({
+    total: '54.00',
+    lines: [{unit: 'case', qty: '2.000'}],
+  });
   await shop.void(cases);
   await sell(of(4));
   const singles = await sendBack('20.000');
@@ -91,14 +103,19 @@ test('many products are dated at once, but no service, and that is undone', asyn
   const delivery = await shop.addProduct('Delivery', {service: true});
   await buy(of(3));
   const {products} = await owner.previewBulkChange({
-    body: {productIds: [product.id, delivery.id], change: {kind: 'dated', to: true}},
+    body: {
+      productIds: [product.id, delivery.id],
+      change: {kind: 'dated', to: true},
+    },
   });
   expect(products.map(({name}) => name)).toEqual(['Tea']);
 
   const [given] = stepsShown(products);
   const id = randomUUID();
   await expect(
-    owner.applyBulkChange({body: {id, steps: [{...given, productId: delivery.id}]}}),
+    owner.applyBulkChange({
+      body: {id, steps: [{...given, productId: delivery.id}]},
+    }),
   ).rejects.toMatchObject({status: 409});
   await owner.applyBulkChange({body: {id, steps: [given]}});
   await buy(of(2, 'A'));

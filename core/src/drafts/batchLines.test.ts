@@ -1,5 +1,11 @@
 import {describe, expect, test} from 'vitest';
-import {cafe, draftOf, milk, store, tea} from '../../../test/support/sampleDrafts';
+import {
+  cafe,
+  draftOf,
+  milk,
+  store,
+  tea,
+} from '../../../test/support/sampleDrafts';
 import {pack, unpack} from '../handover/payload';
 import {addPasted} from '../pasting/lines';
 import {readPasted} from '../pasting/rows';
@@ -66,7 +72,9 @@ describe('receiving', () => {
 
   test('a line without a date is refused with no signal, and a scan dates it without adding one', () => {
     const bare = scan(start('purchase'), null, null);
-    expect(draftProblems(bare, rules)).toEqual({'lines.0.expiresOn': 'required'});
+    expect(draftProblems(bare, rules)).toEqual({
+      'lines.0.expiresOn': 'required',
+    });
     expect(linesOf(scan(bare, B))).toEqual(['2 2027-03-15 B']);
     expect(draftProblems(scan(bare, B), rules)).toEqual({});
     for (const excuse of [
@@ -74,6 +82,16 @@ describe('receiving', () => {
       {ordering: {dueDate: null}},
     ])
       expect(draftProblems({...bare, ...excuse}, rules)).toEqual({});
+  });
+
+  test('a second batch is at the price that the first was given', () => {
+    const draft = scan(start('purchase'), A);
+    const priced = putBatchLine(draft, {...draft.lines[0], price: '0.95'});
+    expect(scan(priced, B).lines[1]).toMatchObject({
+      ...B,
+      qty: '1',
+      price: '0.95',
+    });
   });
 
   test('another batch starts with what was taken off the first', () => {
@@ -137,13 +155,27 @@ describe('selling', () => {
 
 describe('counting', () => {
   const filled = from =>
-    fillCount(start('count'), [{lineId: 'a', product: dated, onHand: '10'}], from);
+    fillCount(
+      start('count'),
+      [{lineId: 'a', product: dated, onHand: '10'}],
+      from,
+    );
 
   test('a product goes batch by batch, starting as the count did', () => {
     const apart = draft => countByBatch(draft, draft.lines[0], held, newLineId);
-    expect(apart(filled('books')).lines.map(({qty}) => qty)).toEqual(['3', '2', '5']);
-    expect(apart(filled('zero')).lines.map(({qty}) => qty)).toEqual(['0', '0', '0']);
-    expect(linesOf(keepDifference(apart(filled('books')), milk.id, '9'))).toEqual(['9']);
+    expect(apart(filled('books')).lines.map(({qty}) => qty)).toEqual([
+      '3',
+      '2',
+      '5',
+    ]);
+    expect(apart(filled('zero')).lines.map(({qty}) => qty)).toEqual([
+      '0',
+      '0',
+      '0',
+    ]);
+    expect(
+      linesOf(keepDifference(apart(filled('books')), milk.id, '9')),
+    ).toEqual(['9']);
   });
 
   test('a scan does not turn what was counted whole into “no date”', () => {
@@ -155,7 +187,8 @@ describe('counting', () => {
   });
 
   test('pasted batches replace the line of the whole product', () => {
-    const rows = 'Code|Counted|Expiry|Lot\nML-014|2|21/1/27|A\nML-014|4|15/3/27|B';
+    const rows =
+      'Code|Counted|Expiry|Lot\nML-014|2|21/1/27|A\nML-014|4|15/3/27|B';
     expect(linesOf(paste(rows, filled('books')).draft)).toEqual([
       '2 2027-01-21 A',
       '4 2027-03-15 B',
@@ -167,7 +200,12 @@ function paste(text, draft = start('purchase'), order = 'dmy') {
   const habits = {order, today: TODAY};
   const {rows} = readPasted(draft, text.replaceAll('|', '\t'), habits);
   const products = [dated, tea];
-  return addPasted(draft, rows, {products, pricing, onHand: new Map(), newLineId});
+  return addPasted(draft, rows, {
+    products,
+    pricing,
+    onHand: new Map(),
+    newLineId,
+  });
 }
 
 describe('pasting', () => {
@@ -176,7 +214,9 @@ describe('pasting', () => {
     ['ML-014|6|15.03.27|B|1.10'],
     ['ML-014|6|1.10|03/15/2027|B'],
     ['Lot no.|Best before|Item|Qty|Unit price\nB|2027-03-15|Oat milk|6|1.10'],
-    ['Código|Cantidad|Precio|Fecha de caducidad|Lote\nML-014|6|1,10|15-mar-27|B'],
+    [
+      'Código|Cantidad|Precio|Fecha de caducidad|Lote\nML-014|6|1,10|15-mar-27|B',
+    ],
     ['编码|数量|单价|有效期至|批号\nML-014|6|1.10|2027/3/15|B'],
     ['(01)04006381333931(17)270315(10)B|6|1.10'],
   ])('%j', text => {
@@ -186,10 +226,15 @@ describe('pasting', () => {
   });
 
   test('a bad date leaves its row out, and means nothing to a product that is not dated', () => {
-    const {draft, leftOut} = paste('ML-014|6|31/02/2027|B\nTE-001|2|31/02/2027|B');
+    const {draft, leftOut} = paste(
+      'ML-014|6|31/02/2027|B\nTE-001|2|31/02/2027|B',
+    );
     expect(linesOf(draft)).toEqual(['2']);
     expect(leftOut).toMatchObject([
-      {fault: {cause: 'not_a_date'}, row: {written: {expiresOn: '31/02/2027', lot: 'B'}}},
+      {
+        fault: {cause: 'not_a_date'},
+        row: {written: {expiresOn: '31/02/2027', lot: 'B'}},
+      },
     ]);
   });
 });

@@ -91,6 +91,11 @@ export const seededLine = (
     pricing,
   );
 
+const linesIn = (draft: Draft, productId: string, unit: string) =>
+  draft.lines.filter(
+    line => line.productId === productId && line.unit === unit,
+  );
+
 /** The line that more of those goods join. With no batch given, those being received are of the latest one. */
 export function lineOf(
   draft: Draft,
@@ -98,9 +103,7 @@ export function lineOf(
   unit: string,
   batch?: ScannedBatch,
 ) {
-  const alike = draft.lines.filter(
-    line => line.productId === productId && line.unit === unit,
-  );
+  const alike = linesIn(draft, productId, unit);
   if (batch) return alike.find(line => isOfBatch(line, batch));
   const latest = receives(draft) ? alike.at(-1) : undefined;
   return alike.find(line => !line.expiresOn) ?? latest;
@@ -129,14 +132,24 @@ export function addProduct(
   const existing = lineOf(draft, product.id, pack.unit, batch);
   if (existing) return stepLine(draft, existing.id, 1);
 
+  const other =
+    lineOf(draft, product.id, pack.unit) ??
+    linesIn(draft, product.id, pack.unit)[0];
+  if (!other) return addLine(draft, addition, pricing);
   // Goods that were entered by hand or from an order are scanned for their date, and not to add one.
-  const bare = batch && lineOf(draft, product.id, pack.unit);
-  if (!bare || bare.expiresOn || !(receives(draft) || isZero(bare.qty)))
-    return addLine(draft, addition, pricing);
-  return changeLine(draft, bare.id, line => ({
-    ...withBatch(line, batch),
-    qty: isZero(line.qty) ? '1' : line.qty,
-  }));
+  if (!other.expiresOn && (receives(draft) || isZero(other.qty)))
+    return changeLine(draft, other.id, line => ({
+      ...withBatch(line, batch),
+      qty: isZero(line.qty) ? '1' : line.qty,
+    }));
+
+  // Another batch of the same goods is on the same terms.
+  if (isFull(draft)) return draft;
+  const line = {...withBatch(other, batch), id: addition.lineId, qty: '1'};
+  return {
+    ...draft,
+    lines: [...draft.lines, followingBreaks(line, draft.memberCard)],
+  };
 }
 
 /** A new line of one, at the suggested price, except as `given`. */

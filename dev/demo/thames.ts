@@ -4,6 +4,7 @@ import type {ApiClient} from '../apiClient';
 import {inviteLogins, named, readCatalogue} from './catalogue';
 import type {Target} from './client';
 import {TAXED_LOGINS} from './logins';
+import {dateThamesGoods} from './thamesBatches';
 import {groupThamesGoods} from './thamesGroups';
 import {priceThamesCustomers} from './thamesPrices';
 
@@ -106,7 +107,8 @@ export async function createThames(api: ApiClient, target: Target) {
   for (const body of wanted)
     if (!named(products, body.name)) await api.createProduct({body});
 
-  for (const [name, kind, address, taxNumber, rate] of PARTNERS) {
+  for (const [index, partner] of PARTNERS.entries()) {
+    const [name, kind, address, taxNumber, rate] = partner;
     if (named(partners, name)) continue;
     const email = `pay@${fold(name).replace(/^the | .*/g, '')}.example`;
     await api.createPartner({
@@ -116,11 +118,13 @@ export async function createThames(api: ApiClient, target: Target) {
         address,
         taxNumber,
         email,
+        phone: `0118 496 0${101 + index}`,
         creditDays: 30,
         taxRateId: rate && idOf(rate),
       },
     });
   }
+  await dateThamesGoods(api, idOf('Zero-rated'));
   await groupThamesGoods(api);
   await priceThamesCustomers(api);
 }

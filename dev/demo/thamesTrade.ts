@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {tradeChilledAtThames} from './thamesBatches';
 import {paymentBy} from './thamesBills';
 import {closeThamesTill} from './thamesClosing';
 import {buyByCard} from './thamesCards';
@@ -24,7 +25,9 @@ export async function tradeAtThames(
 ) {
   const {warehouses, accounts, categories, products, partners, stock} =
     await readCatalogue(api);
-  const goods = products.filter(({active, service}) => active && !service);
+  const goods = products.filter(
+    ({active, service, dated}) => active && !service && !dated,
+  );
   const delivery = products
     .filter(({active, service}) => active && service)
     .slice(0, 1);
@@ -116,6 +119,7 @@ export async function tradeAtThames(
     paid: sum(basket, ({qty, price}) => dec(qty).times(price)).toFixed(),
     lines: basket,
   });
+  await tradeChilledAtThames(api, {date, age, dice});
   await loseAtThames(api, date, age);
   await buyByCard(api, {date, age, dice}, onPost);
   if (!isOver) await squeezeThames(api, date);

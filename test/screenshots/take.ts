@@ -24,6 +24,7 @@ import {createDatabase} from '../support/database';
 import {withPrinter} from '../support/paper';
 import {startServer} from '../support/server';
 import {openShop} from '../support/shop';
+import {batchScenes} from './batchScenes';
 import {billScenes} from './billScenes';
 import {browserScenes} from './browserScenes';
 import {closingScenes} from './closingScenes';
@@ -156,6 +157,7 @@ async function takeSets(owner) {
           ...checkoutScenes(words),
           ...lossScenes(words),
           ...marginScenes(words),
+          ...batchScenes(words),
           ...labelScenes(words),
           ...priceListScenes(words),
         ];

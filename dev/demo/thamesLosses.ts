@@ -13,11 +13,37 @@ const MISHAPS: Record<number, [WriteOffReason, string, string, string]> = {
 
 const BACK_DAMAGED_ON = 4;
 
+/** Bought for a fair that never took place, never sold, and no longer offered. */
+const UNSOLD = {
+  code: 'T190',
+  name: 'Paper bunting 10 m',
+  unit: 'roll',
+  costPrice: '2.35',
+  wholesalePrice: '3.40',
+  retailPrice: '4.99',
+};
+
+async function stockUnsold(api: ApiClient) {
+  const {warehouses, products} = await readCatalogue(api);
+  if (!warehouses[0] || named(products, UNSOLD.name)) return;
+  const {id} = await api.createProduct({body: UNSOLD});
+  await api.setOpeningStock({
+    params: {id},
+    body: {
+      warehouseId: warehouses[0].id,
+      qty: '140',
+      unitCost: UNSOLD.costPrice,
+    },
+  });
+  await api.updateProduct({params: {id}, body: {active: false}});
+}
+
 /** A little goes missing or is spoilt, and now and then a customer sends something back crushed. */
 export async function loseAtThames(api: ApiClient, date: string, age: number) {
   const post = (body: Omit<DocumentRequest, 'id'>) =>
     api.postDocument({body: {id: randomUUID(), date, ...body}});
 
+  if (age === 0) await stockUnsold(api);
   const mishap = MISHAPS[age % 14];
   if (mishap) {
     const [reason, name, qty, note] = mishap;

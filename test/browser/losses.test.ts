@@ -54,7 +54,7 @@ test('at the desk a seller marks part of a return damaged, and its stock card sh
 
   await desk.goTo('Documents');
   await desk.control('cell', new RegExp(sale.number)).click();
-  await desk.tap('Return');
+  await desk.tap('Start a return');
   await desk.tap('Mark damaged');
   await desk.control('checkbox', 'Tea').click();
   await desk.fill('How many are damaged', '6');

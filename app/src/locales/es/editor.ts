@@ -243,7 +243,7 @@ export const editor: Translation<typeof source> = {
     },
     refund: {
       title: 'Reembolso',
-      field: 'Reembolsado',
+      field: 'Devuelto',
       summary: 'Reembolso {{amount}}',
       nothing: 'Sin reembolso',
       later: 'Restar del saldo',

@@ -20,8 +20,9 @@ export function MovementRow({movement, inOneWarehouse, onOpening}: Props) {
   const text = useMovementText();
   const {type, documentId, number, staffName} = movement;
   const facts = [
-    joinNotes(text.date(movement), number),
+    number,
     joinNotes(
+      text.date(movement),
       text.severalWarehouses && !inOneWarehouse && text.warehouse(movement),
       staffName,
     ),

@@ -9,13 +9,13 @@ const CARRIED = ['Kitchen foil 75 m', 'Washing-up liquid 5 L', 'Tea bags, 440'];
 const FLOAT = '30';
 const LOAD = 8;
 
-/** A driver sells for cash on the last few days, and settles each evening. Today's round is still out. */
+/** A driver sells for cash every few days, and settles that evening. Today's round is still out. */
 export async function driveThamesVan(
   api: ApiClient,
   {date, age, isOver}: Omit<DemoDay, 'dice'>,
   onPost: () => void,
 ) {
-  if (isOver && age > 3) return;
+  if (isOver && age % 5 !== 0) return;
   const {warehouses, accounts, staff, products, stock} =
     await readCatalogue(api);
   const store = warehouses[0]!;
@@ -92,7 +92,7 @@ export async function driveThamesVan(
       toWarehouseId: store.id,
       lines: expected.products.map(({productId, expected: qty}, at) => {
         const found = dec(qty)
-          .minus(age === 1 && at === 0 ? '1' : '0')
+          .minus(age % 10 === 0 && at === 0 ? '1' : '0')
           .toFixed();
         return {productId, countedQty: found, backQty: found};
       }),

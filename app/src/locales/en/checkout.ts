@@ -22,6 +22,7 @@ export const checkout = {
   },
   cards: {
     topUp: 'Top up',
+    topUpOne: 'Top up a member card',
     payOut: 'Pay back',
     topUpOf: 'Top-up of card {{cardNo}}',
     payOutOf: 'Paid back from card {{cardNo}}',

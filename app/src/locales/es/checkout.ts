@@ -26,6 +26,7 @@ export const checkout: Translation<typeof source> = {
   },
   cards: {
     topUp: 'Recargar',
+    topUpOne: 'Recargar una tarjeta de socio',
     payOut: 'Devolver saldo',
     topUpOf: 'Recarga de la tarjeta {{cardNo}}',
     payOutOf: 'Devolución de la tarjeta {{cardNo}}',

@@ -24,6 +24,7 @@ export const checkout: Translation<typeof source> = {
   },
   cards: {
     topUp: '充值',
+    topUpOne: '会员卡充值',
     payOut: '退卡款',
     topUpOf: '会员卡 {{cardNo}} 充值',
     payOutOf: '会员卡 {{cardNo}} 退款',

@@ -13,6 +13,7 @@ import {usePartner} from '../../../sync/useRecords';
 import {BillsToSettle} from '../bills/BillsToSettle';
 import {useEditor} from '../editorContext';
 import {MoneyLineSheet} from '../money/MoneyLineSheet';
+import {TopUpButton} from '../money/TopUpButton';
 import {purposeOf} from '../money/purpose';
 import {useLineName} from '../money/useLineName';
 import {Problem} from '../Problem';
@@ -134,6 +135,7 @@ export function MoneyGrid({commands}: GridProps) {
               room={12}
               edit={change => grid.after(async () => edit(change))}
             />
+<TopUpButton />
           </ScrollView>
         </GridTable>
         {opened && (

@@ -23,6 +23,7 @@ import {useLineErrorText} from '../useInlineErrorText';
 import {useRemoveLine} from '../useRemoveLine';
 import {MoneyLineSheet} from './MoneyLineSheet';
 import {purposeOf} from './purpose';
+import {TopUpButton} from './TopUpButton';
 import {useLineName} from './useLineName';
 
 export function MoneyEditor() {
@@ -61,6 +62,7 @@ export function MoneyEditor() {
             <DraftHeader />
             {hasNotices && <DraftNotices />}
             <BillsToSettle room={3} edit={edit} />
+<TopUpButton />
           </>
         }
         footer={moneyLines.length > 0 && addButton}

@@ -63,5 +63,7 @@ export type CashCount = z.output<typeof cashCount>;
 /** A count that has not reached the books yet has no difference. */
 export type Counted = Pick<CashCount, 'pieces'> & {
   difference?: string;
+  /** A driver hands the cash in, where a shop banks it. */
+  handsIn?: boolean;
   banked: {accountName: string; amount: string} | null;
 };

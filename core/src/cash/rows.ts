@@ -47,7 +47,7 @@ export function differenceRow(
 
 export function countedRows(
   counted: string,
-  {pieces, difference, banked}: Counted,
+  {pieces, difference, banked, handsIn}: Counted,
   wording: Words,
 ): CashRow[] {
   const words = cashWords[wording.language];
@@ -63,7 +63,7 @@ export function countedRows(
   if (banked) {
     const stays = fixed(dec(counted).minus(banked.amount), 'amount');
     rows.push(
-      {label: words.banked(banked.accountName), amount: banked.amount},
+      {label: words[handsIn ? 'handedIn' : 'banked'](banked.accountName), amount: banked.amount},
       {label: words.stays, amount: stays, weight: 'strong'},
     );
   }

@@ -21,6 +21,7 @@ const en = {
   over: 'Over',
   exact: 'Difference',
   banked: (account: string) => `Banked (${account})`,
+  handedIn: (account: string) => `Handed in (${account})`,
   stays: 'Stays',
 };
 
@@ -46,6 +47,7 @@ export const cashWords: Record<Language, typeof en> = {
     over: 'Sobrante',
     exact: 'Diferencia',
     banked: account => `Depositado (${account})`,
+    handedIn: account => `Entregado (${account})`,
     stays: 'Queda',
   },
   zh: {
@@ -68,6 +70,7 @@ export const cashWords: Record<Language, typeof en> = {
     over: '长款',
     exact: '差额',
     banked: account => `缴存（${account}）`,
+    handedIn: account => `交款（${account}）`,
     stays: '留存',
   },
 };

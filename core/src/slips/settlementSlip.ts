@@ -88,7 +88,7 @@ export function settlementSlip(
           bold: true,
         }),
         ...blocksOf(fact(labels.titles.cash_count, cash.number)),
-        ...cashCountBlocks(cash.counted, cash, wording),
+        ...cashCountBlocks(cash.counted, {...cash, handsIn: true}, wording),
         rule,
       ],
       note && text(`${labels.note}: ${note}`),

@@ -17,6 +17,7 @@ export const settleVan = {
   recount: 'Count {{name}} again',
   same: 'As expected',
   leave: 'Leave some on the van',
+  stays: 'Stays',
   allStays: 'Leave it all on the van',
   add: 'Add a product',
   addHint: 'If you find something that is not listed, scan it or add it.',

@@ -20,6 +20,7 @@ export const settleVan: Translation<typeof source> = {
   recount: 'Volver a contar {{name}}',
   same: 'Coincide',
   leave: 'Dejar una parte a bordo',
+  stays: 'Queda',
   allStays: 'Dejarlo todo a bordo',
   add: 'Añadir un producto',
   addHint: 'Si encuentra algo que no figura, escanéelo o añádalo.',

@@ -18,6 +18,7 @@ export const settleVan: Translation<typeof source> = {
   recount: '重新盘点{{name}}',
   same: '数量相符',
   leave: '部分留在车上',
+  stays: '留车',
   allStays: '全部留在车上',
   add: '添加商品',
   addHint: '发现清单以外的商品时，请扫码或添加。',

@@ -46,7 +46,7 @@ export function CashCountRows({
   count,
 }: {
   counted: string;
-  count: CashCount;
+  count: CashCount & Pick<Counted, 'handsIn'>;
 }) {
   return (
     <>

@@ -29,6 +29,7 @@ export function DocumentTiles() {
   if (types.length === 0) return <AccountantLinks />;
   return (
     <>
+      <SettleVanRow />
       <TileGroup
         title={t('home.goods')}
         types={types.filter(
@@ -45,7 +46,6 @@ export function DocumentTiles() {
         title={t('home.money')}
         types={types.filter(type => !documentTypes[type].stock)}
       />
-      <SettleVanRow />
     </>
   );
 }

@@ -28,7 +28,7 @@ import {useLanguage} from '../../../hooks/useLanguage';
 import {useWide} from '../../../hooks/useLayout';
 import {DifferenceNotice} from './DifferenceNotice';
 import {PiecesSheet} from './PiecesSheet';
-import type {Books} from './useBooks';
+import {shouldHold, type Books} from './useBooks';
 import type {useClosingForm} from './useClosingForm';
 
 const PROMPTS = {
@@ -64,6 +64,7 @@ export function CashFields({form, account, books, targets, moves}: Props) {
   const countedField = useField({control, name: 'counted'});
   const counted = figureIn(watch('counted'));
   const banked = figureIn(watch('banked')) ?? ZERO;
+  const due = shouldHold(books);
   const float = figureIn(books.expected?.opening) ?? ZERO;
 
   const edited = {
@@ -97,9 +98,9 @@ export function CashFields({form, account, books, targets, moves}: Props) {
             onPress={() => setCountingPieces(true)}
           />
         )}
-        {counted && books.expected && (
+        {counted && due && (
           <DifferenceNotice
-            difference={counted.minus(books.expected.expected)}
+            difference={counted.minus(due)}
           />
         )}
       </Section>

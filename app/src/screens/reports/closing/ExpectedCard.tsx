@@ -1,4 +1,5 @@
 import type {Account} from '@stockslip/core/records/schemas';
+import {cashWords} from '@stockslip/core/cash/words';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/cards/Card';
 import {DetailRow} from '../../../components/cards/DetailRow';
@@ -9,6 +10,7 @@ import {Skeleton} from '../../../components/states/Skeleton';
 import {selectWaitingCount} from '../../../features/drafts/selectors';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
+import {useLanguage} from '../../../hooks/useLanguage';
 import {useAppNavigation} from '../../../navigation/types';
 import {ExpectedRows} from '../../../parts/cash/CashCountRows';
 import {joinNotes} from '../../../parts/records/joinNotes';
@@ -27,10 +29,13 @@ export function ExpectedCard({
   const errorText = useErrorText();
   const navigation = useAppNavigation();
   const unposted = useAppSelector(selectWaitingCount);
-  const {expected, offline, error, refetch} = books;
+  const words = cashWords[useLanguage()];
+  const {expected, onDevice, offline, error, refetch} = books;
   const previous = expected?.previous;
 
   function figures() {
+    if (onDevice)
+      return (<Card><DetailRow strong label={words.expected} value={format.money(onDevice)} /></Card>);
     if (expected)
       return (
         <Card>
@@ -61,7 +66,7 @@ export function ExpectedCard({
 
   return (
     <Section title={account.name}>
-      {unposted > 0 && (
+      {unposted > 0 && !onDevice && (
         <Notice
           tone="caution"
           message={t('cash.unposted', {count: unposted})}

@@ -6,12 +6,16 @@ import {useGetDocumentQuery} from '../../../services/documentsApi';
 export interface Books {
   /** Absent until the server answers, and once it stops answering. */
   expected?: ExpectedCash;
+  /** The device's own balance, with the documents that wait on it, where that stands in for `expected`. */
+  onDevice?: string;
   /** Whose cash it is taken to be. */
   holderId?: string | null;
   error?: unknown;
   offline: boolean;
   refetch: () => unknown;
 }
+
+export const shouldHold = ({onDevice, expected}: Books) => onDevice ?? expected?.expected;
 
 /** What the account should hold now, or for a correction, where the voided count stood. */
 export function useBooks(accountId?: string, replacesId?: string): Books {

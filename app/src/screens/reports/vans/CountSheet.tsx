@@ -104,6 +104,7 @@ export function CountSheet({product, found, unloads, onDone, onClose}: Props) {
     difference({...product, counted: total(counted).toFixed()});
   const movements = movementsText(product);
 
+  const labels = {counted: words.counted, stays: t('settleVan.stays')};
   const fields = (name: 'counted' | 'stays') => (
     <View className="-m-1.5 flex-row flex-wrap">
       {units.map((pack, at) => (
@@ -114,7 +115,7 @@ export function CountSheet({product, found, unloads, onDone, onClose}: Props) {
             optional
             autoFocus={name === 'counted' && at === 0}
             placeholder="0"
-            label={`${words[name]} (${packName(pack, format)})`}
+            label={`${labels[name]} (${packName(pack, format)})`}
           />
         </View>
       ))}

@@ -64,7 +64,7 @@ export function GoodsList({onTick, header, ...list}: Props) {
       keyOf={keyOf}
       label={t('settleVan.goods')}
       sorts={{}}
-      sorting={{sort: 'name', order: 'asc'}}
+      sorting={{sort: '', order: 'asc'}}
       toolbar={
         <>
           {toolbar}

@@ -193,7 +193,7 @@ function Settled({settlement, justPosted, onRefresh}: Props) {
             {cash && (
               <Section title={cash.accountName}>
                 <Card>
-                  <CashCountRows counted={cash.counted} count={cash} />
+                  <CashCountRows counted={cash.counted} count={{...cash, handsIn: true}} />
                 </Card>
               </Section>
             )}

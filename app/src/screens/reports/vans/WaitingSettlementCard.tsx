@@ -66,7 +66,7 @@ export function WaitingSettlementCard({closing, onSettled}: Props) {
       {transfer && (
         <DetailRow label={words.backTo} value={transfer.warehouseName} />
       )}
-      {cash && <CountedRows counted={cash.counted} count={cash} />}
+      {cash && <CountedRows counted={cash.counted} count={{...cash, handsIn: true}} />}
     </WaitingSection>
   );
 }

@@ -25,7 +25,7 @@ import {useSession} from '../../../hooks/useSession';
 import {useVans, type Van} from '../../../parts/vans/useVans';
 import {useAppDispatch} from '../../../store/hooks';
 import {useLists} from '../../../sync/useLists';
-import {useBooks} from '../closing/useBooks';
+import {shouldHold, useBooks} from '../closing/useBooks';
 import {closingSchema, usualTarget} from '../closing/useClosingForm';
 import {useVanGoods} from './useVanGoods';
 
@@ -89,7 +89,7 @@ export function useSettlementForm({
       each.id === van.accountId &&
       mayPost(me, {type: 'cash_count', accountId: each.id}),
   );
-  const books = useBooks(account?.id, corrected?.cash?.id);
+  const books = {...useBooks(account?.id, corrected?.cash?.id), onDevice: goods.byDevice ? account?.balance : undefined};
   const targets = accounts.filter(
     each => each.active && each.id !== account?.id,
   );
@@ -109,7 +109,7 @@ export function useSettlementForm({
   function approve({counted}: ClosingInput) {
     const differing = completed().filter(differenceOf);
     const cashOff = account
-      ? dec(counted).minus(books.expected?.expected ?? counted)
+      ? dec(counted).minus(shouldHold(books) ?? counted)
       : dec('0');
     const remarks = [
       uncounted.length > 0 &&

@@ -159,7 +159,7 @@ test('a warning leads to a write-off and a return, and a lot to its customers', 
   await phone.see('None is left.');
   await editor.fromMenu(phone.words.reports.export.csv);
   await phone
-    .panel('Shared')
+    .panel('Sent from the phone')
     .getByText(/Lot \d+\.csv/)
     .first()
     .waitFor();
@@ -178,9 +178,11 @@ test('at a desk, Enter goes from a dated line’s quantity to its date, and a ba
   const {keyboard} = phone.page;
   await keyboard.type(`yog\n5\n${typed(40)}`);
   await keyboard.press('Tab');
-  await keyboard.type(`B\ntea\n2\n${gs1(-1, 'X')}\n3\n`);
+  await keyboard.type(`B\ntea\n2\n${gs1(-1, 'X')}`);
+  // The separator, and then a serial number.
+  await keyboard.press('Control+]');
+  await keyboard.type('21000417\n3\n');
   await phone.control('button', /^Lot: X/).waitFor();
-  await phone.screenshot('batches/grid');
   expect(await phone.accessProblems()).toEqual([]);
   await editor.choosePartner('Hill Estate');
   await phone.tap('Post');

@@ -4,7 +4,7 @@ import {withoutSymbology} from '../text/barcode';
 
 type Fields = Map<string, string>;
 
-const SEPARATOR = '\x1d';
+export const GS1_SEPARATOR = '\x1d';
 const LONGEST_LOT = 20;
 
 /** The fields that need no separator after them, with their identifiers, as GS1's Barcode Syntax Dictionary marks them. */
@@ -14,7 +14,7 @@ const FIXED_LENGTH =
 /** Only identifiers of two digits matter here, and no longer one begins like them. */
 function fieldsInBars(code: string): Fields {
   const fields: Fields = new Map();
-  for (let rest of code.split(SEPARATOR)) {
+  for (let rest of code.split(GS1_SEPARATOR)) {
     while (rest) {
       const field = FIXED_LENGTH.exec(rest)?.[0] ?? rest;
       fields.set(field.slice(0, 2), field.slice(2));
@@ -100,7 +100,8 @@ export function batchInCode(
   const isSure = code.startsWith('(') || fields.has('01') || fields.has('02');
   if (!stated && !isSure) return undefined;
 
-  const mayBeJoined = !stated && /^\d/.test(code) && !code.includes(SEPARATOR);
+  const mayBeJoined =
+    !stated && /^\d/.test(code) && !code.includes(GS1_SEPARATOR);
   const parted = run && mayBeJoined ? partedLot(run, today) : undefined;
   const expiresOn = stated ?? parted?.expiresOn;
   const read = parted?.lot ?? run;

@@ -1,4 +1,5 @@
 import type {KeyPress, Keys, Listen} from '@stockslip/app/src/devices/keys';
+import {isSeparator, typeSeparator} from '../devices/scanner/separator';
 
 const FIELD = 'input:read-write, textarea:read-write';
 const CONTROL = 'button, input, select, a, [role][tabindex="0"]';
@@ -94,6 +95,13 @@ export function listenToKeys(): Keys {
       const target = event.target as HTMLElement;
       // Autofill sends a press with no key, and a <dialog> deals with its own.
       if (!event.key || event.isComposing || target.closest('dialog')) return;
+      // Only after a barcode's digits, so that no person types one by mistake.
+      if (
+        isSeparator(event) &&
+        target instanceof HTMLInputElement &&
+        /\d{8}/.test(target.value)
+      )
+        return typeSeparator(target);
       // Held down, these would answer each screen that comes up.
       if (event.repeat && ['Enter', 'Escape'].includes(event.key)) return;
       const taken = presses.offer(event, {

@@ -1,5 +1,7 @@
 import type {ReaderProps} from '@stockslip/app/src/devices/scanner';
+import {GS1_SEPARATOR} from '@stockslip/core/batches/gs1';
 import {useEffect, useEffectEvent} from 'react';
+import {isSeparator} from './separator';
 
 /** After a longer pause, the keys were a person's, whose Enter presses a button. */
 const LONGEST_GAP_MS = 500;
@@ -20,6 +22,7 @@ export function KeyReader(props: ReaderProps) {
       if ((target as Element).matches('input, textarea, select')) return;
       if (timeStamp - lastKeyAt > LONGEST_GAP_MS || key === 'Tab') typed = '';
       lastKeyAt = timeStamp;
+      if (typed && isSeparator(event)) typed += GS1_SEPARATOR;
       if (isShortcut(event) || (key.length > 1 && key !== 'Enter')) return;
 
       const code = typed.trim();

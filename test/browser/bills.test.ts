@@ -93,7 +93,7 @@ test('bills are ticked with no signal, and the money is taken though one was pai
 
   await shop.payOff(recent);
   await phone.flip('offline', false);
-  await editor.post();
+  await editor.postWaiting();
   expect([await openOf(old), await openOf(newest)]).toEqual(['266.76', '0.00']);
 });
 

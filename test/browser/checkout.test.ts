@@ -108,8 +108,7 @@ test('M1 at the counter, refunded as it was paid; then a rounded sale waits whil
   await phone.see('Offline — saved as draft');
   await shop.owner.updateCompany({body: {cashStep: '0.05'}});
   await phone.flip('offline', false);
-  await phone.see('Online');
-  await editor.post();
+  await editor.postWaiting();
   expect(await last()).toMatchObject({paid: '48.00', waived: '-0.48'});
   expect(await audit(server.databaseUrl, shop.company.id)).toEqual([]);
   expect(phone.errors).toEqual([]);

@@ -23,7 +23,6 @@ async function postAndLoseReply(phone, tamper?) {
   await loseNextReply(phone, tamper);
   await phone.tap('Post');
   await phone.see('Offline — saved as draft');
-  await phone.see('this may be posted already');
   await phone.restart();
   await phone.flip('offline', false);
 }
@@ -48,6 +47,7 @@ test('offline from a cold start, a sale is written, scanned, inspected and resta
   await editor.start('sale');
   await editor.addProduct('Tea', {qty: '50'});
   await phone.tap('Post');
+  await phone.tap('Post anyway');
   await phone.see('Offline — saved as draft');
   await phone.tap('Back');
 
@@ -64,7 +64,7 @@ test('offline from a cold start, a sale is written, scanned, inspected and resta
   await phone.see('Not accepted');
   await phone.tap('Actions for Sale');
   await phone.tap('Delete');
-  await phone.see('Delete this draft?');
+  await phone.see(/^Delete slip/);
   await phone.tap('Delete');
   await phone.see('No drafts');
 });

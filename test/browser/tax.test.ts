@@ -69,8 +69,7 @@ test('T1 to T3 on screen, of which T3 waits with no signal while the law changes
   await editor.addProduct('Cola', {qty: '2'});
   await editor.addProduct('Bread');
   await phone.tap('Post');
-  await phone.see(/^Booked as of/);
-  await phone.tap('Print');
+  await phone.see('Offline — saved as draft');
   for (const row of [
     /Net +4.11/,
     /Tax 21% on 3.29 +0.69/,

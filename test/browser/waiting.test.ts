@@ -42,7 +42,7 @@ test('worked examples 21 and 22: what waited overnight lands where it happened, 
     await editor.start(type);
     await editor.addProduct(name, {qty});
     await phone.tap('Post');
-    await phone.see(/^Booked as of/);
+    await phone.see('Offline — saved as draft');
     await phone.tap('Back');
   }
   server.clock.advance(5000);

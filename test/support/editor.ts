@@ -35,6 +35,13 @@ export function editorOn(phone: Phone) {
     await done();
   }
 
+  async function numberOnSlip() {
+    await phone.control('heading', common.print).waitFor();
+    const number = /[A-Z]{2}\d{12,}/;
+    const text = app.getByText(number).filter({visible: true}).first();
+    return number.exec(await text.innerText())![0];
+  }
+
   return {
     line,
     editLine,
@@ -103,10 +110,13 @@ export function editorOn(phone: Phone) {
     /** Posts, and resolves to the number on the slip that is then offered for printing. */
     async post() {
       await tap(words.post);
-      await phone.control('heading', common.print).waitFor();
-      const number = /[A-Z]{2}\d{12,}/;
-      const text = app.getByText(number).filter({visible: true}).first();
-      return number.exec(await text.innerText())![0];
+      return numberOnSlip();
+    },
+
+    /** The same from the slip of a document that waits, once the signal is back. */
+    async postWaiting() {
+      await tap(phone.words.waiting.bar.post);
+      return numberOnSlip();
     },
 
     async fromMenu(name: string) {

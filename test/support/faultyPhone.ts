@@ -98,6 +98,7 @@ export function faultyPhone() {
     return {
       dispatch,
       getState,
+      subscribe: store.subscribe,
       signIn,
       drafts: () => selectDrafts(getState()),
       entry: id => selectDraftEntry(getState(), id),

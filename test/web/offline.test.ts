@@ -49,7 +49,7 @@ test('an owner signs in by mail, imports, sells with no network over a reload, a
   await editor.start('sale');
   await editor.addProduct('Jasmine rice', {qty: '2'});
   await tab.tap('Post');
-  await tab.see('Waiting for a connection');
+  await tab.see('Offline — saved as draft');
 
   await tab.page.goto(server.url);
   await tab.see('This browser may clear drafts');

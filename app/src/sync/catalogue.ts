@@ -52,6 +52,25 @@ const overlap = (
   others: readonly CatalogueTable[],
 ) => some.some(table => others.includes(table));
 
+/** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
+async function readHeld(
+  db: Reader,
+  productIds: readonly string[],
+  warehouseId?: string | null,
+) {
+  const {pulledAt} = await readProgress(db);
+  const stock = pulledAt ? await readStockLevels(db, productIds) : [];
+  return new Map(
+    Array.from(stock, ([id, levels]) => [
+      id,
+      {
+        qty: qtyIn(levels, warehouseId),
+        batches: levels.find(one => one.warehouseId === warehouseId)?.batches,
+      },
+    ]),
+  );
+}
+
 /** The phone's copy of one company's records, as one staff member may see them. */
 export function createCatalogue(sqlite: Sqlite, fileName: string) {
   const watchers = new Set<{
@@ -134,19 +153,18 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       readSpecialPrices(db, partnerId, productIds),
     usual: (wanted: UsualWanted) => readUsual(db, wanted),
     usualsCursor: () => readUsualsCursor(db),
-    /** What a warehouse holds of each product. Nothing is known until the first pull has ended. */
-    async bookQuantities(
+    bookQuantities: async (
       productIds: readonly string[],
       warehouseId?: string | null,
-    ) {
-      const {pulledAt} = await readProgress(db);
-      const stock = pulledAt
-        ? [...(await readStockLevels(db, productIds))]
-        : [];
-      return new Map(
-        stock.map(([id, levels]) => [id, qtyIn(levels, warehouseId)]),
-      );
-    },
+    ) =>
+      new Map(
+        Array.from(
+          await readHeld(db, productIds, warehouseId),
+          ([id, {qty}]) => [id, qty],
+        ),
+      ),
+    heldOf: (productIds: readonly string[], warehouseId?: string) =>
+      readHeld(db, productIds, warehouseId),
     countHeldIn: (warehouseId: string) => countHeldIn(db, warehouseId),
     heldIn: (warehouseId: string, limit: number, groupId?: string) =>
       searchProducts(

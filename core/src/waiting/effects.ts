@@ -1,16 +1,17 @@
+import {negated, type Batch} from '../batches/batch';
 import type {OpenBill} from '../bills/bill';
 import type {ClosingInput} from '../cash/closing';
 import {debtSign, documentTypes, sideOf, type Side} from '../documents/types';
 import {namedBillsOf} from '../drafts/bills';
 import type {Draft} from '../drafts/draft';
 import {priceDraft} from '../drafts/figures';
-import {unitsByProduct} from '../drafts/lines';
-import {linesToPost} from '../drafts/partialDelivery';
+import {drawsOnBatches} from '../drafts/lineBatches';
 import {
   dec,
   fixed,
   isZero,
   max,
+  sum,
   ZERO,
   type DecimalSource,
 } from '../numbers/decimal';
@@ -23,6 +24,8 @@ import {
   type Delivered,
 } from '../orders/progress';
 import type {VanSettlementInput} from '../vans/input';
+import type {StockLevel} from '../records/stock';
+import {batchesWithin, leavingsOf, partsMoved, type Held} from './batches';
 import {slipReference} from './reference';
 
 /** The figures of a device's records that a waiting document moves. */
@@ -43,6 +46,8 @@ interface FigureEffect {
   by: string;
   /** The figure becomes `by`, whatever it was. */
   fixes?: true;
+  /** What that adds to each batch of a dated product, or takes from it. */
+  batches?: Batch[];
 }
 
 interface OrderEffect {
@@ -69,35 +74,40 @@ const moves = (
   by: DecimalSource,
 ): FigureEffect => ({on, id, figure, by: dec(by).toFixed()});
 
-/** The units of each product that a draft moves or counts. Damaged goods that come back are not put in stock. */
-export const unitsMoved = (draft: Draft) =>
-  unitsByProduct(
-    linesToPost(draft).filter(line => !line.service && !line.damaged),
-  );
-
-/** Whether goods leave the draft's warehouse. */
-export function takesStock({type}: Pick<Draft, 'type'>) {
-  const {stock} = documentTypes[type];
-  return stock === 'sell' || stock === 'send_back' || stock === 'move';
-}
-
-function stockEffects(draft: Draft): Effect[] {
-  const {type, warehouse, toWarehouse, lines} = draft;
+function stockEffects(draft: Draft, held: Held): Effect[] {
+  const {type, warehouse, toWarehouse, lines, date} = draft;
   if (!warehouse) return [];
   const books = new Map(lines.map(line => [line.productId, line.bookQty]));
-  return [...unitsMoved(draft)].flatMap(([productId, units]): Effect[] => {
-    const inPlace = (placeId: string, by: DecimalSource) =>
-      moves('stock', stockId(productId, placeId), 'qty', by);
+  return [...partsMoved(draft)].flatMap(([productId, parts]): Effect[] => {
+    const units = sum(parts, part => part.qty);
+    const level = held.get(productId) ?? {qty: '0'};
+    const inPlace = (placeId: string, by: DecimalSource, batches: Batch[]) => {
+      const dated = batches.filter(one => one.expiresOn);
+      return {
+        ...moves('stock', stockId(productId, placeId), 'qty', by),
+        ...(dated.length > 0 && {batches: dated}),
+      };
+    };
+
     if (documentTypes[type].stock === 'count') {
+      const before = (level.batches ?? []).map(negated);
+      const batches = parts.some(part => part.expiresOn)
+        ? [...before, ...parts]
+        : [];
       // Its difference stays true whatever others sell afterwards.
       const book = books.get(productId);
       return book
-        ? [inPlace(warehouse.id, units.minus(book))]
-        : [{...inPlace(warehouse.id, units), fixes: true}];
+        ? [inPlace(warehouse.id, units.minus(book), batches)]
+        : [{...inPlace(warehouse.id, units, batches), fixes: true}];
     }
+    if (!drawsOnBatches(draft)) return [inPlace(warehouse.id, units, parts)];
+
+    const taken = leavingsOf(draft, parts, level, date ?? undefined).flatMap(
+      ({batches}) => batches,
+    );
     return [
-      inPlace(warehouse.id, takesStock(draft) ? units.neg() : units),
-      ...(toWarehouse ? [inPlace(toWarehouse.id, units)] : []),
+      inPlace(warehouse.id, units.neg(), taken.map(negated)),
+      ...(toWarehouse ? [inPlace(toWarehouse.id, units, taken)] : []),
     ];
   });
 }
@@ -150,11 +160,11 @@ function debtEffects(draft: Draft): Effect[] {
   return effects;
 }
 
-/** `order` is the one that it delivers, as the device shows it. */
-export function effectsOf(draft: Draft, order?: Order): Effect[] {
+/** `held` and the `order` that it delivers are as the device shows them before it. */
+export function effectsOf(draft: Draft, held: Held, order?: Order): Effect[] {
   if (draft.ordering) return [];
   return [
-    ...stockEffects(draft),
+    ...stockEffects(draft, held),
     ...(order ? orderEffects(draft, order) : []),
     ...debtEffects(draft),
     ...priceDraft(draft).payments.flatMap(({accountId, amount}) =>
@@ -215,8 +225,14 @@ function changedBy(record: object, effect: Effect): object {
   if (before === undefined) return {};
   const after = fixes ? dec(by) : dec(before).plus(by);
   const isPromised = figure === 'reserved' || figure === 'incoming';
+  const text = fixed(isPromised ? max(after, ZERO) : after, FIGURES[figure]);
+  const batches = [
+    ...((figure === 'qty' && (record as StockLevel).batches) || []),
+    ...(effect.batches ?? []),
+  ];
   return {
-    [figure]: fixed(isPromised ? max(after, ZERO) : after, FIGURES[figure]),
+    [figure]: text,
+    ...(batches.length > 0 && {batches: batchesWithin(text, batches)}),
   };
 }
 
@@ -225,7 +241,12 @@ export function withEffects<Item extends object>(
   {asPulled, ...shown}: Item & Pulled,
   effects: readonly Effect[],
 ): Item & Pulled {
-  const pulled = {...shown, ...asPulled} as Item;
+  const pulled = shown as Item;
+  // JSON has no undefined, so null stands for a field that the record lacked.
+  for (const [name, value] of Object.entries(asPulled ?? {})) {
+    if (value === null) Reflect.deleteProperty(pulled, name);
+    else Reflect.set(pulled, name, value);
+  }
   const changes = {};
   for (const effect of effects)
     Object.assign(changes, changedBy({...pulled, ...changes}, effect));
@@ -234,6 +255,8 @@ export function withEffects<Item extends object>(
   return {
     ...pulled,
     ...changes,
-    asPulled: Object.fromEntries(replaced.map(name => [name, pulled[name]])),
+    asPulled: Object.fromEntries(
+      replaced.map(name => [name, pulled[name] ?? null]),
+    ),
   };
 }

@@ -1,28 +1,66 @@
+import {isExpired} from '../batches/batch';
+import type {BookRefusals} from '../books/refusals';
 import type {ApiError} from '../checks/refusal';
+import type {Day} from '../dates/calendar';
 import type {Draft} from '../drafts/draft';
 import {creditLeft, draftFigures} from '../drafts/figures';
-import {dec, fixed, max, ZERO} from '../numbers/decimal';
+import {drawsOnBatches} from '../drafts/lineBatches';
+import {dec, fixed, isZero, max, sum, ZERO} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
-import {takesStock, unitsMoved} from './effects';
+import {leavingsOf, partsMoved, type Held} from './batches';
 
-/** The refusal that a draft will meet if its warehouse holds these quantities. A product that has none is not judged. */
+/** The refusal that a draft will meet for want of goods, or of goods that are in date. A product that is not in `held` is not judged. */
 export function foreseenShortage(
   draft: Draft,
-  held: ReadonlyMap<string, string>,
+  held: Held,
+  {today, allowNegative}: {today: Day; allowNegative: boolean},
 ): ApiError | undefined {
   const {warehouse} = draft;
-  if (!warehouse || !takesStock(draft) || draft.ordering) return undefined;
+  if (!warehouse || !drawsOnBatches(draft)) return undefined;
+  const date = draft.date ?? today;
   const lines = new Map(draft.lines.map(line => [line.productId, line]));
-  const products = [...unitsMoved(draft)].flatMap(([productId, units]) => {
-    const available = held.get(productId);
+  const short: BookRefusals['insufficient_stock']['products'] = [];
+  const stale: BookRefusals['expired_stock']['products'] = [];
+
+  for (const [productId, parts] of partsMoved(draft)) {
+    const level = held.get(productId);
+    if (!level) continue;
     const {name, baseUnit: unit} = lines.get(productId)!;
-    return available && units.gt(available)
-      ? {productId, name, unit, warehouseId: warehouse.id, available}
-      : [];
+    const product = {productId, name, unit, warehouseId: warehouse.id};
+    const units = sum(parts, part => part.qty);
+    const leavings = leavingsOf(draft, parts, level, date);
+    const expired = sum(
+      leavings.flatMap(one => (one.expired ? one.batches : [])),
+      one => (isExpired(one, date) ? one.qty : ZERO),
+    );
+    const lacking = parts.findIndex(
+      (part, at) => part.expiresOn && !isZero(leavings[at]!.missing),
+    );
+
+    if (!isZero(expired)) {
+      const available = fixed(units.minus(expired), 'qty');
+      stale.push({...product, available, expired: fixed(expired, 'qty')});
+    } else if (!allowNegative && units.gt(level.qty)) {
+      short.push({...product, available: level.qty});
+    } else if (lacking >= 0) {
+      const {qty, ...batch} = parts[lacking]!;
+      const available = fixed(
+        dec(qty).minus(leavings[lacking]!.missing),
+        'qty',
+      );
+      short.push({...product, available, batch});
+    }
+  }
+
+  const about = <Product extends {productId: string}>(products: Product[]) => ({
+    message: '',
+    productIds: products.map(({productId}) => productId),
+    products,
   });
-  if (products.length === 0) return undefined;
-  const productIds = products.map(({productId}) => productId);
-  return {code: 'insufficient_stock', message: '', productIds, products};
+  if (stale.length > 0) return {code: 'expired_stock', ...about(stale)};
+  return short.length > 0
+    ? {code: 'insufficient_stock', ...about(short)}
+    : undefined;
 }
 
 /** The refusal that a sale will meet for taking its customer past their limit. */

@@ -1,8 +1,8 @@
 import type {Draft} from '../drafts/draft';
+import {drawsOnBatches} from '../drafts/lineBatches';
 import {firstTapped} from '../drafts/stamp';
-import {takesStock} from './effects';
 
-const onlyTakes = (draft: Draft) => takesStock(draft) && !draft.toWarehouse;
+const onlyTakes = (draft: Draft) => drawsOnBatches(draft) && !draft.toWarehouse;
 
 /** Two sales of one product come to the same in either order. Anything else that shares a product or a partner may not. */
 function bearsOn(earlier: Draft, later: Draft) {

@@ -25,6 +25,7 @@ import {
   type DraftOrigin,
   type Named,
 } from '@stockslip/core/drafts/draft';
+import {fromOwnPlaces} from '@stockslip/core/drafts/fromOwnPlaces';
 import {setMemberCard, withDefaults} from '@stockslip/core/drafts/header';
 import {seededLine, type LineSeed} from '@stockslip/core/drafts/lines';
 import {withTaxOfList} from '@stockslip/core/drafts/partnerPrices';
@@ -262,11 +263,16 @@ function buildDraft(seed: DraftSeed, catalogue: Catalogue) {
 export const draftFromSeed =
   (seed: DraftSeed, catalogue: Catalogue): DraftThunk =>
   async (dispatch, getState) => {
-    const draft = await dispatch(buildDraft(seed, catalogue));
+    const built = await dispatch(buildDraft(seed, catalogue));
+    const {staff} = selectSession(getState())!;
     const lists = catalogue.lists();
+    const draft =
+      'copyOf' in seed || 'returnOf' in seed
+        ? fromOwnPlaces(built, staff, lists)
+        : built;
     const config = {
       ...selectEntryConfigOf(getState())(draft.type),
-      ...ownDefaults(selectSession(getState())!.staff, lists),
+      ...ownDefaults(staff, lists),
     };
     return withCurrentNames(
       withDefaults(withoutDeactivatedPlaces(draft, lists), config, lists),

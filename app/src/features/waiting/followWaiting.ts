@@ -49,11 +49,13 @@ export function followWaiting(
   let stored: unknown[] = [];
 
   async function effectsOfDraft(draft: Draft) {
-    const {delivers} = draft;
+    const {delivers, lines, warehouse} = draft;
+    const productIds = lines.map(line => line.productId);
+    const held = await catalogue.heldOf(productIds, warehouse?.id);
     const [order] = delivers ? await catalogue.orders({id: delivers.id}) : [];
     const roles = selectSession(getState())?.staff.roles ?? [];
     // Only those who take money keep bills.
-    return effectsOf(draft, order).filter(
+    return effectsOf(draft, held, order).filter(
       ({on}) => on !== 'bills' || canPost(roles, 'receipt'),
     );
   }

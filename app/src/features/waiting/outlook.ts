@@ -1,4 +1,5 @@
 import type {ApiError} from '@stockslip/core/checks/refusal';
+import {dayIn} from '@stockslip/core/dates/calendar';
 import {sideOf} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {
@@ -8,6 +9,7 @@ import {
 import type {AppThunk} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
+import {selectSession} from '../session/selectors';
 
 /** What the device can tell of a draft that the server has not seen. */
 export interface Outlook {
@@ -19,22 +21,22 @@ export interface Outlook {
 
 export const outlookOf =
   (draft: Draft, catalogue: Catalogue): AppThunk<Promise<Outlook>> =>
-  async (_dispatch, getState, {crashReports}) => {
+  async (_dispatch, getState, {clock, crashReports}) => {
     const {allowNegative} = selectEntryConfigOf(getState())(draft.type);
-    const productIds = allowNegative
-      ? []
-      : draft.lines.map(line => line.productId);
+    const {timeZone} = selectSession(getState())!.company;
+    const today = dayIn(timeZone, clock.now());
+    const productIds = draft.lines.map(line => line.productId);
     const side = sideOf(draft);
     try {
       const [held, partner] = await catalogue.withCounted(() =>
         Promise.all([
-          catalogue.bookQuantities(productIds, draft.warehouse?.id),
+          catalogue.heldOf(productIds, draft.warehouse?.id),
           draft.partner && catalogue.partner(draft.partner.id),
         ]),
       );
       return {
         balanceBefore: side && partner?.[side],
-        shortage: foreseenShortage(draft, held),
+        shortage: foreseenShortage(draft, held, {today, allowNegative}),
         overLimit: partner ? foreseenOverLimit(draft, partner) : undefined,
       };
     } catch (error) {

@@ -12,9 +12,10 @@ import {useDraftKind} from '../../parts/drafts/useDraftKind';
 export function useDraftTitles() {
   const {t} = useTranslation();
   const format = useFormat();
+  const kindOf = useDraftKind();
   return (draft: Draft) => {
     const {total} = draftFigures(draft);
-    const type = useDraftKind()(draft);
+    const type = kindOf(draft);
     const lines = t('editor.lines', {count: lineCount(draft)});
 
     return {

@@ -1,21 +1,16 @@
-import {dateProblems} from '@stockslip/core/books/periods';
 import {
   documentTypes,
   hasField,
   takesDamaged,
   type DocumentType,
 } from '@stockslip/core/documents/types';
-import type {Draft} from '@stockslip/core/drafts/draft';
 import {setRefund} from '@stockslip/core/drafts/header';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '../../../components/choices/Chip';
 import {ChipRow} from '../../../components/choices/ChipRow';
-import {useFormat} from '../../../hooks/useFormat';
 import {useWide} from '../../../hooks/useLayout';
-import {useSession} from '../../../hooks/useSession';
-import {useToday} from '../../../hooks/useToday';
 import {useEditor} from '../editorContext';
 import {DueDateChip} from '../orders/DueDateChip';
 import {Problem} from '../Problem';
@@ -25,25 +20,7 @@ import {DateChip} from './DateChip';
 import {MoreSheet} from './MoreSheet';
 import {PlaceChip} from './PlaceChip';
 import {ReasonChips} from './ReasonChips';
-
-/** A correction, or a draft that waited, has a date that nobody chose. If Post would be refused for it, this says what to do. */
-function useDateWarning({date, replaces, ordering}: Draft) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const session = useSession();
-  const today = useToday();
-  const {closedThrough, backdateDays} = session.company;
-
-  if (ordering) return undefined;
-  if (closedThrough && (date ?? today) <= closedThrough)
-    return t('drafts.date.closed', {date: format.date(closedThrough)});
-  return date &&
-    dateProblems(session, date, today).date === 'over_backdate_limit'
-    ? t(`drafts.date.${replaces ? 'oldCorrection' : 'old'}`, {
-        days: backdateDays,
-      })
-    : undefined;
-}
+import {useDateWarning} from './useDateWarning';
 
 const BEHIND_MORE = [
   ['salespersonId', 'salesperson'],

@@ -17,6 +17,7 @@ import {Screen} from '../../../components/screen/Screen';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRefusalText} from '../../../parts/drafts/useOutcomeText';
 import {useStockText} from '../../../parts/stock/useStockText';
+import {useDateWarning} from '../header/useDateWarning';
 import {purposeOf} from '../money/purpose';
 import {useDraftCommands} from '../useDraftCommands';
 import type {Sending} from '../useSending';
@@ -40,6 +41,7 @@ export function LockedDraft({draft, sending, onChange}: Props) {
   const reference = slipReference(draft.id);
   const confirm = useConfirm();
   const refusalText = useRefusalText();
+  const dateWarning = useDateWarning(draft);
 
   async function askToChange() {
     const agreed = await confirm({
@@ -108,6 +110,9 @@ export function LockedDraft({draft, sending, onChange}: Props) {
                 }
               }
             />
+            {onChange && dateWarning ? (
+              <Notice tone="caution" message={dateWarning} />
+            ) : null}
             {draft.refusal && (
               <Notice
                 tone="bad"

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {afterAll, expect, inject, test} from 'vitest';
 import {audit} from '../../support/audit';
 import {newCompany} from '../../support/company';
@@ -232,6 +233,41 @@ test('a correction takes the batches that the voided sale did', async () => {
   expect(taken(await sell(of(4), {replacesId: sale.id}))).toEqual([
     {A: 1, B: 3},
   ]);
+});
+
+test('packs, and the deliveries of orders, move batches in single units', async () => {
+  const shop = await open();
+  const {owner, product, store, buy, sell, of, held} = shop;
+  await owner.updateProduct({
+    params: {id: product.id},
+    body: {packs: [{unit: 'box', factor: '6'}]},
+  });
+  const box = {unit: 'box'};
+  const order = async (kind, partner) => ({
+    orderId: (
+      await owner.createOrder({
+        body: {
+          id: randomUUID(),
+          kind,
+          partnerId: partner.id,
+          warehouseId: store.id,
+          lines: [of(4, null, box)],
+        },
+      })
+    ).id,
+  });
+  await buy(
+    [of(1, 'A', box), of(1, 'B', box), of(2, 'C', box)],
+    await order('supplier', shop.supplier),
+  );
+  expect(taken(await sell([of(1, null, box), of(1)]))).toEqual([
+    {A: 6},
+    {B: 1},
+  ]);
+  expect(
+    taken(await sell(of(1, null, box), await order('customer', shop.customer))),
+  ).toEqual([{B: 5, C: 1}]);
+  expect(await held()).toEqual({C: 11});
 });
 
 test('opening stock takes dates, and keeps them when its quantity is corrected', async () => {

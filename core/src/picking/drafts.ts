@@ -8,6 +8,7 @@ import {
 } from '../drafts/inspection';
 import {withBatch} from '../drafts/lineBatches';
 import {productLine} from '../drafts/lines';
+import {oncePerLine} from '../drafts/oncePerLine';
 import {cutLines} from '../drafts/partialDelivery';
 import type {ScannedItem} from '../inspection/counting';
 import {isZero, min, sum, type Decimal} from '../numbers/decimal';
@@ -35,8 +36,10 @@ export function jobOf({type, delivers, picking}: Draft) {
 export type InspectionJob = ReturnType<typeof jobOf>;
 
 /** It changes when the order is edited, moved or delivered from. */
-const standingOf = ({revision, lines}: OrderRecord) =>
-  `${revision} ${sum(lines, line => line.leftUnits).toString()}`;
+const standingOf = oncePerLine(
+  ({revision, lines}: OrderRecord) =>
+    `${revision} ${sum(lines, line => line.leftUnits).toString()}`,
+);
 
 /** Makes a draft that of picking or receiving these orders, with its lines in the order of the shelves. */
 export function asPicking(

@@ -157,16 +157,6 @@ function withRoomFor(draft: Draft, line: GoodsLine, units: Decimal) {
   return joined(withTallies(draft, tallies), line.productId);
 }
 
-/** Sets a line's count to more than was ordered on it. Any loose units beyond its packs get a line of their own. */
-export function raisedTo(draft: Draft, line: GoodsLine, units: Decimal) {
-  const raised = talliesOf(draft).flatMap((tally): Tallied[] =>
-    tally[0].id === line.id
-      ? cutLines([tally[0]], () => units).map(whole)
-      : [tally],
-  );
-  return joined(withTallies(draft, raised), line.productId);
-}
-
 /** Counts an item for which there is too little room, and makes the rest. */
 export function receiveBeyond(
   draft: Draft,
@@ -177,7 +167,8 @@ export function receiveBeyond(
   if (tried.count.result !== 'too_many') return tried;
   const own = draft.lines.filter(line => line.productId === item.productId);
   const like =
-    own.filter(line => dec(line.factor).eq(item.factor)).at(-1) ?? own.at(-1)!;
+    own.filter(line => dec(line.factor).eq(item.size ?? item.factor)).at(-1) ??
+    own.at(-1)!;
   const lacking = dec(item.factor).minus(tried.count.toGo);
   return receive(withRoomFor(draft, like, lacking), item, batch);
 }

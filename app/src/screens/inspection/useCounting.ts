@@ -11,7 +11,7 @@ import {
   type Count,
   type ScannedItem,
 } from '@stockslip/core/inspection/counting';
-import {isZero, type Decimal} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, type Decimal} from '@stockslip/core/numbers/decimal';
 import {pick, type InspectionJob} from '@stockslip/core/picking/drafts';
 import type {ArrivedBatch} from '@stockslip/core/picking/receiving';
 import type {Product} from '@stockslip/core/records/schemas';
@@ -174,23 +174,29 @@ export function useCounting(
     return reply ?? replyTo({result: 'not_on_order'});
   }
 
+  /** Follows up a tap or a typed count, which for a supplier's goods may pass its line. */
+  async function orOver(tried: Count, line: GoodsLine, added: Decimal) {
+    const count =
+      tried.result === 'too_many' && job === 'receive'
+        ? await receiving.countOver(line, added)
+        : tried;
+    if (count.result === 'counted') seeToDate(count.line);
+  }
+
   return {
     /** The line last scanned. It is a new object after each scan, even of the same line. */
     scanned,
     scan,
-    tap: (line: GoodsLine) => {
-      const count = apply(onSameLines(draft => countTap(draft, line)));
-      if (count.result === 'counted') return seeToDate(line);
-      if (job === 'receive')
-        void receiving.raise(line, orderedUnits(line).plus(line.factor));
-      else toast({message: wordsFor(count), tone: 'bad'});
+    tap: async (line: GoodsLine) => {
+      const tried = apply(onSameLines(draft => countTap(draft, line)));
+      if (tried.result !== 'counted' && job !== 'receive')
+        return toast({message: wordsFor(tried), tone: 'bad'});
+      await orOver(tried, line, dec(line.factor));
     },
     type: async (line: GoodsLine, units: Decimal) => {
-      const count = apply(onSameLines(draft => countTyped(draft, line, units)));
-      const taken =
-        count.result === 'counted' ||
-        (job === 'receive' && (await receiving.raise(line, units)));
-      if (taken && !isZero(units)) seeToDate(line);
+      const before = inspectedUnits(readDraft()?.inspection ?? null, line);
+      const tried = apply(onSameLines(draft => countTyped(draft, line, units)));
+      if (!isZero(units)) await orOver(tried, line, units.minus(before));
     },
     /** One of a product that came though it was not ordered, in its usual unit. */
     add: async (product: Product) => {

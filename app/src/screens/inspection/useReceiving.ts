@@ -1,12 +1,10 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import {isFull, seededLine} from '@stockslip/core/drafts/lines';
 import type {Count, ScannedItem} from '@stockslip/core/inspection/counting';
 import type {Decimal} from '@stockslip/core/numbers/decimal';
 import {
   acceptingMoreOf,
   acceptsMoreOf,
-  raisedTo,
   receive,
   receiveBeyond,
   type ArrivedBatch,
@@ -15,7 +13,6 @@ import {basePack, unitsOf} from '@stockslip/core/records/packs';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/feedback/useConfirm';
-import {editDraft} from '../../features/drafts/draftActions';
 import {newLineId} from '../../features/drafts/newLineId';
 import {pricingFor} from '../../features/drafts/repricing';
 import {useDraftReader} from '../../features/drafts/useDraft';
@@ -40,18 +37,19 @@ export function useReceiving(draftId: string) {
       receiveBeyond(acceptingMoreOf(draft, item.productId), item, batch),
     );
 
-  return {
-    countBeyond,
-
-    /** Once more of a product has been accepted, the rest of it is not asked about. */
-    count: (item: ScannedItem, batch?: ArrivedBatch) =>
-      apply(draft =>
-        (acceptsMoreOf(draft, item.productId) ? receiveBeyond : receive)(
-          draft,
-          item,
-          batch,
-        ),
+  /** Once more of a product has been accepted, the rest of it is not asked about. */
+  const count = (item: ScannedItem, batch?: ArrivedBatch) =>
+    apply(draft =>
+      (acceptsMoreOf(draft, item.productId) ? receiveBeyond : receive)(
+        draft,
+        item,
+        batch,
       ),
+    );
+
+  return {
+    count,
+    countBeyond,
 
     /** Gives a product that is not on the order a line, at what this supplier last charged. */
     async countUnordered(
@@ -80,27 +78,21 @@ export function useReceiving(draftId: string) {
       });
     },
 
-    /** A typed count that passes its line. Resolves to whether it was taken. */
-    async raise(line: GoodsLine, units: Decimal) {
-      const seen = readDraft();
-      if (!seen) return false;
-      const sure =
-        acceptsMoreOf(seen, line.productId) ||
-        (await confirm({
-          title: t('picking.more.title'),
-          message: t('picking.more.message', {
-            name: line.name,
-            qty: unitsText(line, units.minus(orderedUnits(line))),
-          }),
-          confirmLabel: t('picking.more.take'),
-        }));
-      if (sure)
-        dispatch(
-          editDraft(draftId, draft =>
-            raisedTo(acceptingMoreOf(draft, line.productId), line, units),
-          ),
-        );
-      return sure;
+    /** Adds more to a line than it has room for. Its product's other lines give theirs before anything is asked. */
+    async countOver(line: GoodsLine, units: Decimal): Promise<Count> {
+      const {productId, factor: size, name} = line;
+      const item = {productId, factor: units.toString(), size};
+      const tried = count(item, line);
+      if (tried.result !== 'too_many') return tried;
+      const sure = await confirm({
+        title: t('picking.more.title'),
+        message: t('picking.more.message', {
+          name,
+          qty: unitsText(line, units.minus(tried.toGo)),
+        }),
+        confirmLabel: t('picking.more.take'),
+      });
+      return sure ? countBeyond(item, line) : tried;
     },
   };
 }

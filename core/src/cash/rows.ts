@@ -63,7 +63,10 @@ export function countedRows(
   if (banked) {
     const stays = fixed(dec(counted).minus(banked.amount), 'amount');
     rows.push(
-      {label: words[handsIn ? 'handedIn' : 'banked'](banked.accountName), amount: banked.amount},
+      {
+        label: words[handsIn ? 'handedIn' : 'banked'](banked.accountName),
+        amount: banked.amount,
+      },
       {label: words.stays, amount: stays, weight: 'strong'},
     );
   }

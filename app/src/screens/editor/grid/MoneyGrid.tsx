@@ -135,7 +135,7 @@ export function MoneyGrid({commands}: GridProps) {
               room={12}
               edit={change => grid.after(async () => edit(change))}
             />
-<TopUpButton />
+            <TopUpButton />
           </ScrollView>
         </GridTable>
         {opened && (

@@ -62,7 +62,7 @@ export function MoneyEditor() {
             <DraftHeader />
             {hasNotices && <DraftNotices />}
             <BillsToSettle room={3} edit={edit} />
-<TopUpButton />
+            <TopUpButton />
           </>
         }
         footer={moneyLines.length > 0 && addButton}

@@ -17,8 +17,15 @@ export function TopUpButton() {
   const {can} = usePermissions();
   const [picking, setPicking] = useState(false);
   const [line, setLine] = useState<MoneyLine>();
-  const mayTopUp = draft.type === 'receipt' && !draft.refund && !draft.partner && can('useMemberCards');
-  const {data: cards} = useListMemberCardsInfiniteQuery({query: {limit: 1}}, {skip: !mayTopUp});
+  const mayTopUp =
+    draft.type === 'receipt' &&
+    !draft.refund &&
+    !draft.partner &&
+    can('useMemberCards');
+  const {data: cards} = useListMemberCardsInfiniteQuery(
+    {query: {limit: 1}},
+    {skip: !mayTopUp},
+  );
   if (!mayTopUp || !cards?.pages[0]?.items.length) return null;
 
   return (
@@ -31,10 +38,17 @@ export function TopUpButton() {
       />
       <MemberCardPicker
         visible={picking}
-        onPick={({id, cardNo}) => setLine({...nextMoneyLine(draft, newLineId(), null), card: {id, name: cardNo}})}
+        onPick={({id, cardNo}) =>
+          setLine({
+            ...nextMoneyLine(draft, newLineId(), null),
+            card: {id, name: cardNo},
+          })
+        }
         onClose={() => setPicking(false)}
       />
-      {line && <MoneyLineSheet line={line} onClose={() => setLine(undefined)} />}
+      {line && (
+        <MoneyLineSheet line={line} onClose={() => setLine(undefined)} />
+      )}
     </>
   );
 }

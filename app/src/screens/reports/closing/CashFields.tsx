@@ -98,11 +98,7 @@ export function CashFields({form, account, books, targets, moves}: Props) {
             onPress={() => setCountingPieces(true)}
           />
         )}
-        {counted && due && (
-          <DifferenceNotice
-            difference={counted.minus(due)}
-          />
-        )}
+        {counted && due && <DifferenceNotice difference={counted.minus(due)} />}
       </Section>
 
       {targets.length > 0 && (

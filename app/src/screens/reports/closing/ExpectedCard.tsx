@@ -35,7 +35,15 @@ export function ExpectedCard({
 
   function figures() {
     if (onDevice)
-      return (<Card><DetailRow strong label={words.expected} value={format.money(onDevice)} /></Card>);
+      return (
+        <Card>
+          <DetailRow
+            strong
+            label={words.expected}
+            value={format.money(onDevice)}
+          />
+        </Card>
+      );
     if (expected)
       return (
         <Card>

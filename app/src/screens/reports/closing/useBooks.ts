@@ -15,7 +15,8 @@ export interface Books {
   refetch: () => unknown;
 }
 
-export const shouldHold = ({onDevice, expected}: Books) => onDevice ?? expected?.expected;
+export const shouldHold = ({onDevice, expected}: Books) =>
+  onDevice ?? expected?.expected;
 
 /** What the account should hold now, or for a correction, where the voided count stood. */
 export function useBooks(accountId?: string, replacesId?: string): Books {

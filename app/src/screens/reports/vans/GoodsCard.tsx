@@ -32,7 +32,7 @@ export function GoodsCard({product, onOpen, onTick}: Props) {
     <Card flush className="flex-row items-center">
       <Tap onPress={() => onOpen(product)} className="flex-1 p-3.5">
         <View className="flex-row items-baseline justify-between gap-2">
-          <Text variant="strong" numberOfLines={2} className="shrink">
+          <Text variant="strong" numberOfLines={2} className="flex-1">
             {nameWithSpec(product)}
           </Text>
           <Text variant="caption">{unit}</Text>

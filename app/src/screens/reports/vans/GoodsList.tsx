@@ -7,6 +7,7 @@ import {
 } from '@stockslip/core/vans/sheet';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {ListProps} from '../../../components/lists/ListFrame';
 import {PagedList} from '../../../components/lists/PagedList';
 import type {Column} from '../../../components/table/columns';
@@ -34,7 +35,7 @@ export function GoodsList({onTick, header, ...list}: Props) {
       <PagedList
         {...list}
         keyOf={keyOf}
-        header={header}
+        header={header && <View className="gap-3 pt-1">{header}</View>}
         renderItem={product => (
           <GoodsCard product={product} onOpen={onOpen} onTick={onTick} />
         )}

@@ -193,7 +193,10 @@ function Settled({settlement, justPosted, onRefresh}: Props) {
             {cash && (
               <Section title={cash.accountName}>
                 <Card>
-                  <CashCountRows counted={cash.counted} count={{...cash, handsIn: true}} />
+                  <CashCountRows
+                    counted={cash.counted}
+                    count={{...cash, handsIn: true}}
+                  />
                 </Card>
               </Section>
             )}

@@ -66,7 +66,9 @@ export function WaitingSettlementCard({closing, onSettled}: Props) {
       {transfer && (
         <DetailRow label={words.backTo} value={transfer.warehouseName} />
       )}
-      {cash && <CountedRows counted={cash.counted} count={{...cash, handsIn: true}} />}
+      {cash && (
+        <CountedRows counted={cash.counted} count={{...cash, handsIn: true}} />
+      )}
     </WaitingSection>
   );
 }

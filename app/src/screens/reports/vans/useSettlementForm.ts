@@ -89,7 +89,10 @@ export function useSettlementForm({
       each.id === van.accountId &&
       mayPost(me, {type: 'cash_count', accountId: each.id}),
   );
-  const books = {...useBooks(account?.id, corrected?.cash?.id), onDevice: goods.byDevice ? account?.balance : undefined};
+  const books = {
+    ...useBooks(account?.id, corrected?.cash?.id),
+    onDevice: goods.byDevice ? account?.balance : undefined,
+  };
   const targets = accounts.filter(
     each => each.active && each.id !== account?.id,
   );

@@ -154,7 +154,7 @@ describe.each([61, 63])('the reports of story %i', seed => {
     ).toBe('200.00');
   });
 
-  test('account for the stock: what was bought, less the cost of sales, plus count differences', async () => {
+  test('account for the stock: what was bought, less the cost of sales and write-offs, plus count differences', async () => {
     const {stockValue, countDifference} = await totals('dashboard', {
       to: MIDDLE,
     });
@@ -167,6 +167,7 @@ describe.each([61, 63])('the reports of story %i', seed => {
     expect((await totals('stock-value', {to: MIDDLE})).value).toBe(stockValue);
     const unexplained = dec(bought)
       .minus(cost)
+      .minus((await totals('write-offs', {to: MIDDLE})).value)
       .plus(countDifference)
       .minus(stockValue);
     expect(['0', '0.01']).toContain(unexplained.abs().toFixed());

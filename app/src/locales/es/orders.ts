@@ -26,7 +26,7 @@ export const orders: Translation<typeof source> = {
     supplier: 'Nuevo pedido a proveedor',
   },
   create: 'Nuevo pedido',
-  save: 'Guardar pedido',
+  save: 'Confirmar',
   makeOrder: 'Convertir en pedido',
   waits:
     'El pedido está guardado en este dispositivo y se podrá enviar cuando haya conexión.',

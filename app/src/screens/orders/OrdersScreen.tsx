@@ -59,7 +59,9 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
   const creations = useStartOrder().newOrders();
   const kind = shown === 'supplier' ? shown : 'customer';
   const create = creations.find(action => action.kind === kind);
+  // An empty list has the button in its middle, and not also in its corner.
   const offered = list.items?.length !== 0 || shown !== kind;
+  const prompts = create && !offered ? [create] : [];
 
   const menu = present<Action>(
     ...creations,
@@ -111,13 +113,13 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
     </>
   );
   const empty = q ? (
-    <NoMatches q={q} actions={create && !offered ? [create] : []} />
+    <NoMatches q={q} actions={prompts} />
   ) : (
     <EmptyState
       icon="clipboard-outline"
       title={t(`orders.none.${shown}`)}
       message={t(`orders.noneHint.${shown}`)}
-      actions={create && !offered ? [create] : []}
+      actions={prompts}
     />
   );
   const frame = {...list, keyOf: idOf, toolbar, empty};

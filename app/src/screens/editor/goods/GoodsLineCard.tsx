@@ -14,6 +14,7 @@ import {useStockText} from '../../../parts/stock/useStockText';
 import {BatchNote} from '../batches/BatchNote';
 import {ReceivedBatch} from '../batches/ReceivedBatch';
 import {LineCard} from '../LineCard';
+import {OrderNotes} from '../orders/OrderNotes';
 import type {LineFacts} from './lineFacts';
 import {LineRefusal} from './LineRefusal';
 import type {OpenLine} from './LineSheet';
@@ -131,6 +132,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             />
           </>
         )}
+        <OrderNotes line={line} warehouseId={warehouseId} units={units} />
         {inlineError && (
           <LineRefusal inlineError={inlineError} line={line} units={units} />
         )}

@@ -13,7 +13,6 @@ import {useStockText} from '../../../parts/stock/useStockText';
 import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
 import {useFirstPull} from '../../../sync/useSync';
-import {OrderNotes} from '../orders/OrderNotes';
 
 interface Props {
   type: DocumentType;
@@ -52,13 +51,7 @@ function Damaged() {
 }
 
 function OnHand({line, ...props}: Props) {
-  const product = useProduct(line.productId).data;
-  return (
-    <>
-      <StockLeft {...props} product={product} />
-      {product && <OrderNotes {...props} product={product} />}
-    </>
-  );
+  return <StockLeft {...props} product={useProduct(line.productId).data} />;
 }
 
 interface StockLeftProps extends Omit<Props, 'line' | 'units'> {

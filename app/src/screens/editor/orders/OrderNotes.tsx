@@ -1,4 +1,5 @@
 import {isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
+import {orderKindOf} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
 import {sumByProduct} from '@stockslip/core/orders/progress';
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
@@ -6,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';
 import {someNames} from '../../../hooks/useErrorText';
 import {useFormat} from '../../../hooks/useFormat';
+import {useSession} from '../../../hooks/useSession';
 import {useOpenOrders} from '../../../parts/orders/useOrders';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {
@@ -14,7 +16,9 @@ import {
   qtyIn,
   type StockedProduct,
 } from '../../../sync/stockLevels';
+import {useProduct} from '../../../sync/useRecords';
 import {useEditorTools} from '../editorContext';
+import type {LineFacts} from '../goods/lineFacts';
 
 const leftByProduct = ({lines}: Order) =>
   sumByProduct(lines, line => line.leftUnits);
@@ -43,8 +47,23 @@ interface Props {
   units: string;
 }
 
+type Line = Pick<LineFacts, 'line' | 'warehouseId' | 'units'>;
+
 /** What a line should say about orders: that it differs from its own, or takes what is reserved for others. */
-export function OrderNotes(props: Props) {
+export function OrderNotes(props: Line) {
+  const {usesOrders} = useSession().company;
+  const {type} = useEditorTools();
+  return usesOrders && orderKindOf(type) && !props.line.service ? (
+    <ProductNotes {...props} />
+  ) : null;
+}
+
+function ProductNotes({line, ...props}: Line) {
+  const product = useProduct(line.productId).data;
+  return product && <Notes {...props} product={product} />;
+}
+
+function Notes(props: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText} = useStockText();

@@ -12,6 +12,7 @@ import type {LineFacts} from '../../goods/lineFacts';
 import {LineRefusal} from '../../goods/LineRefusal';
 import {StockNote} from '../../goods/StockNote';
 import {usePriceOrigin} from '../../goods/usePriceOrigin';
+import {OrderNotes} from '../../orders/OrderNotes';
 import {useGrid} from '../typing/gridContext';
 import {BatchCells} from './BatchCells';
 import {EditCell} from './EditCell';
@@ -77,6 +78,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
           </Text>
         )}
         {!stockApart && stock}
+        <OrderNotes {...props} />
         {cutTo && (
           <Text variant="caption" tone="caution">
             {t('editor.postsInspected', {qty: withUnit(cutTo, line.baseUnit)})}

@@ -43,7 +43,8 @@ export const staysOf = ({counted, back}: SheetProduct) =>
 
 /** Nothing where it was not counted, or is as expected. */
 export function differenceOf({expected, counted}: SheetProduct) {
-  const missing = missingOf(expected, counted ?? expected);
+  if (!counted) return undefined;
+  const missing = missingOf(expected, counted);
   if (isZero(missing)) return undefined;
   const kind = missing.gt(ZERO) ? 'missing' : 'over';
   return {kind, qty: missing.abs().toFixed()} as const;

@@ -33,6 +33,7 @@ export function TopUpButton() {
       <Button
         variant="ghost"
         icon="card-outline"
+        className="self-start"
         label={t('checkout.cards.topUpOne')}
         onPress={() => setPicking(true)}
       />

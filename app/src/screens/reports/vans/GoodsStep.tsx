@@ -12,6 +12,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {useToast} from '../../../components/feedback/useToast';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useWide} from '../../../hooks/useLayout';
+import {useStableHandler} from '../../../hooks/useStableHandler';
 import {ProductPicker} from '../../../parts/products/ProductPicker';
 import {ProductSearchField} from '../../../parts/products/ProductSearchField';
 import {CountSheet} from './CountSheet';
@@ -35,6 +36,10 @@ export function GoodsStep({goods, header, adding, onAdding}: Props) {
   const [q, setQ] = useState('');
   const [open, setOpen] = useState<SheetProduct>();
   const wanted = fold(q.trim());
+
+  const tick = useStableHandler((product: SheetProduct) =>
+    tally.enter(product.productId, asExpected(product)),
+  );
 
   function pick(product: Product) {
     if (product.service)
@@ -76,7 +81,7 @@ export function GoodsStep({goods, header, adding, onAdding}: Props) {
         }
         onRefresh={refetch}
         onOpen={setOpen}
-        onTick={product => tally.enter(product.productId, asExpected(product))}
+        onTick={tick}
         empty={
           <EmptyState
             icon="bus-outline"

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {ClosingInput} from '@stockslip/core/cash/closing';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {mayPost} from '@stockslip/core/roles/ownPlaces';
@@ -36,6 +37,9 @@ export interface SettlementProps {
   onSending: (id?: string) => void;
   onSettled: (id: string) => void;
 }
+
+/** A product keeps its identity until its own count changes, so that a tick redraws one card. */
+const asFound = weakMapMemoize(withFound);
 
 const foundIn = (settlement?: VanSettlement): Record<string, Found> =>
   Object.fromEntries(
@@ -80,7 +84,7 @@ export function useSettlementForm({
   const goods = useVanGoods(warehouseId, Object.keys(found), corrected);
   const products = useMemo(
     () =>
-      goods.products?.map(one => withFound(one, found[one.productId], unloads)),
+      goods.products?.map(one => asFound(one, found[one.productId], unloads)),
     [goods.products, found, unloads],
   );
 

@@ -72,7 +72,7 @@ test('a van trades all day with no signal while the shop sells and counts, and t
   await phone.tap(phone.words.print.next);
   await editor.choosePartner('Harbour Café');
   await editor.addProduct('Tea', {qty: '5'});
-  await phone.see('39 in stock');
+  await phone.see('In stock: 39');
   await phone.tap('Post');
   await phone.see(/Owed now +40.00/);
   const reference = REFERENCE.exec(
@@ -188,7 +188,6 @@ test('problems are said at the door, a slip is not changed unnoticed, and a refu
   });
 
   const office = await openPhone(shop.owner);
-  await office.goTo('Settings');
-  await office.tap(/^Activity/);
+  await office.goTo('Activity');
   await office.see('Changed by Sam while it waited');
 });

@@ -56,6 +56,7 @@ import {
 import {anyWanted, tour} from './tour';
 import {tradeScenes} from './tradeScenes';
 import {troubleScenes} from './troubleScenes';
+import {waitingScenes} from './waitingScenes';
 
 const PER_SHEET = 8;
 const SELLER = DEMO_LOGINS.find(({role}) => role === 'sales')!;
@@ -169,6 +170,7 @@ async function takeSets(owner) {
         reportScenes,
         settingsScenes,
         taxSetupScenes,
+        waitingScenes,
         troubleScenes,
       ].flatMap(area => area(words));
     };

@@ -144,7 +144,7 @@ test('a warning leads to a write-off and a return, and a lot to its customers', 
   await phone.control('button', 'Call').waitFor();
   await phone.see(sale.number);
   expect(await phone.accessProblems()).toEqual([]);
-  await phone.tap('Return to the supplier');
+  await phone.tap('Return to supplier');
   await expect.poll(editor.total).toContain('20.00');
   await editor.post();
   expect(await shop.held()).toEqual({B: 5});
@@ -196,7 +196,7 @@ test('at a desk, Enter goes from a dated line’s quantity to its date, and a ba
   await editor.addProduct('Yoghurt');
   await phone.see(/Lot X · Expired/);
   await phone.tap(/Yoghurt$/);
-  await phone.tap(/Lot B · 5$/);
+  await phone.tap(/ · B · ×5$/);
   await editor.done();
   await editor.post();
   await phone.see(`Exp ${inDays(40)} Lot B`);

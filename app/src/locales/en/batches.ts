@@ -78,7 +78,7 @@ export const batches = {
     none: 'Nothing is expiring',
     noneHint: 'A batch is listed here from {{days}} days before its date.',
     all: 'See every expiring batch',
-    returnTo: 'Return to the supplier',
+    returnTo: 'Return to supplier',
     from: 'From {{name}}',
     notBought:
       'No purchase brought this batch, so it has no supplier to go back to.',

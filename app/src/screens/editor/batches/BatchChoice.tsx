@@ -31,7 +31,7 @@ const EXPIRED = 'alert-circle' as const;
 export function BatchChoice({line, product, onChoose, onType, onClose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {batchText, urgencyOf} = useBatchText();
+  const {batchText, dateText, urgencyOf} = useBatchText();
   const {draft, type, edit} = useEditor();
   const offered = useBatchesOffered(draft, line, product);
   const label = t('batches.one');
@@ -84,7 +84,11 @@ export function BatchChoice({line, product, onChoose, onType, onClose}: Props) {
         {value: '', label: t(`batches.${unnamed}`)},
         ...named.map(one => ({
           value: batchKey(one),
-          label: joinNotes(batchText(one), one.qty && format.qty(one.qty)),
+          label: joinNotes(
+            dateText(one),
+            one.lot,
+            one.qty && `×${format.qty(one.qty)}`,
+          ),
           icon: urgencyOf(one)?.tone === 'bad' ? EXPIRED : undefined,
         })),
       ]}

@@ -1,7 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {summedByBatch} from '@stockslip/core/batches/batch';
+import {isExpired, summedByBatch} from '@stockslip/core/batches/batch';
 import type {Draft, GoodsLine} from '@stockslip/core/drafts/draft';
-import {drawsOnBatches} from '@stockslip/core/drafts/lineBatches';
+import {
+  drawsOnBatches,
+  passesOverExpired,
+} from '@stockslip/core/drafts/lineBatches';
+import {useToday} from '../../../hooks/useToday';
 import {heldBatches} from '../../../parts/batches/heldBatches';
 import {useGetDocumentQuery} from '../../../services/documentsApi';
 import type {StockedProduct} from '../../../sync/stockLevels';
@@ -12,6 +16,7 @@ export function useBatchesOffered(
   {productId}: GoodsLine,
   product?: StockedProduct | null,
 ) {
+  const today = useToday();
   const id = !drawsOnBatches(draft) && draft.source?.id;
   const sale = useGetDocumentQuery(id ? {params: {id}} : skipToken).currentData;
   const batches = sale
@@ -21,5 +26,8 @@ export function useBatchesOffered(
         ),
       )
     : heldBatches(product, draft.warehouse?.id);
-  return batches.filter(one => one.expiresOn);
+  const soldOn = passesOverExpired(draft.type) && (draft.date ?? today);
+  return batches.filter(
+    one => one.expiresOn && !(soldOn && isExpired(one, soldOn)),
+  );
 }

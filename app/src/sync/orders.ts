@@ -1,7 +1,6 @@
 import type {Order} from '@stockslip/core/orders/order';
-import type {SqlStatement} from '../devices/sqlite';
+import type {SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {EDITION} from './editions';
-import type {Reader} from './reads';
 
 /** Only open orders are kept, and those that a waiting delivery has finished, since it may yet be deleted. */
 export function writeOrders(orders: readonly Order[] = []): SqlStatement[] {
@@ -27,7 +26,10 @@ export interface OrdersWanted {
 }
 
 /** The open orders that match, soonest due first. Those with no date come last. */
-export async function readOrders(db: Reader, wanted: OrdersWanted = {}) {
+export async function readOrders(
+  db: Pick<SqliteDatabase, 'query'>,
+  wanted: OrdersWanted = {},
+) {
   const {id, partnerId, productId} = wanted;
   const filters = [
     !id && `record ->> 'status' = 'open'`,

@@ -13,7 +13,7 @@ onBothServers((server, testOnPostgres) => {
   testOnPostgres(
     'each of the editor’s types is numbered and found, and voiding them all undoes everything',
     async () => {
-      const {owner, ids} = await tradingCompany(server);
+      const {owner, ids} = await tradingCompany(server, {settlesVan: false});
       const all = await allPages(owner.listDocuments, 4);
       expect(all.map(({number}) => number).sort()).toEqual(
         'CE FT GE PO PR PV RV SC SO SR ST WO'

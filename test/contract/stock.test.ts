@@ -113,7 +113,10 @@ onBothServers((server, testOnPostgres) => {
       reset: false,
       accounts: [{balance: '-20.00'}],
       partners: [{payable: '30.00'}],
-      stock: (await owner.listStock()).items,
+      // A phone works these two out from its orders.
+      stock: (await owner.listStock()).items.map(
+        ({reserved, incoming, ...level}) => level,
+      ),
     });
     expect(
       sizes(await owner.pullChanges({query: {cursor: second.cursor}})),

@@ -39,6 +39,7 @@ export const aPage = (fields = {}) => ({
   partners: [],
   products: [],
   stock: [],
+  orders: [],
   repricings: [],
   lastPrices: [],
   cursor: 'end',

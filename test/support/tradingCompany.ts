@@ -83,7 +83,7 @@ export function sampleOrders(ids: Record<string, string>) {
  * A company with a record of each kind and a document of each type. Its opening
  * balances are so large that their first digits tell them apart wherever they show.
  */
-export async function tradingCompany(server) {
+export async function tradingCompany(server, {settlesVan = true} = {}) {
   const company = await newCompany(server);
   const {owner} = company;
   const {importId} = await owner.importMemberCards({
@@ -168,7 +168,10 @@ export async function tradingCompany(server) {
     ).id;
   for (const [kind, body] of Object.entries(sampleOrders(ids)))
     ids[`${kind}Order`] = (await owner.createOrder({body})).id;
-  ids.vanSettlement = (await owner.settleVan({body: sampleSettlement(ids)})).id;
+  if (settlesVan)
+    ids.vanSettlement = (
+      await owner.settleVan({body: sampleSettlement(ids)})
+    ).id;
   return {...company, ids};
 }
 

@@ -21,7 +21,9 @@ export async function takeThamesOrders(
   const {items} = await api.listOrders({query: {status: 'open', limit: 1}});
   if (items.length > 0) return;
   const {warehouses, products, partners, stock} = await readCatalogue(api);
-  const goods = products.filter(({active, service}) => active && !service);
+  const goods = products.filter(
+    ({active, service, dated}) => active && !service && !dated,
+  );
   const warehouseId = warehouses[0]!.id;
 
   for (const [name, days] of Object.entries(DUE)) {

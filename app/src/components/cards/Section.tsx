@@ -13,7 +13,7 @@ interface Props {
 export function Section({title, action, children}: Props) {
   return (
     <View className="mt-1 gap-2.5">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text role="heading" aria-level={2} variant="label" className="shrink">
           {title}
         </Text>

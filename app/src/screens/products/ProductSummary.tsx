@@ -77,8 +77,8 @@ export function ProductSummary({product}: {product: StockedProduct}) {
       {!product.service && stock.length > 0 && (
         <Card className="gap-2">
           <StockTable levels={stock} />
-          <HeldBatches product={product} />
           <PromisedStock levels={stock} />
+          <HeldBatches product={product} />
           <StockUpdated levels={stock} />
         </Card>
       )}

@@ -17,11 +17,14 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {documentLooks} from '../../parts/documents/documentLooks';
 import {useStartOrder} from '../../parts/orders/useStartOrder';
 import {useReportNames} from '../../parts/reports/useReportNames';
+import {useHasDated} from '../../sync/useHasDated';
 import {useOpenPlace} from '../usePlaces';
 import type {Hit} from './HitRow';
 
 type Titled = Destination & {title: ParseKeys};
 type Named = Hit & {fullName?: string};
+
+const OF_BATCHES: ScreenName[] = ['Expiring', 'Recall'];
 
 const titled: Titled[] = [
   ...Object.entries(directory).flatMap(([name, {title}]) =>
@@ -49,6 +52,7 @@ export function useScreenHits(query: string): Hit[] {
   const {company} = useSession();
   const {newOrders} = useStartOrder();
   const navigation = useNavigation();
+  const hasDated = useHasDated();
   const openPlace = useOpenPlace();
   const {start} = useStartDocument();
   const {offered, titleOf} = useReportNames();
@@ -79,6 +83,7 @@ export function useScreenHits(query: string): Hit[] {
     })),
   ];
   const screens = destinations
+    .filter(({name}) => hasDated || !OF_BATCHES.includes(name))
     .filter(
       screen => mayOpen(roles, screen) && isTurnedOn(company, screen.name),
     )

@@ -69,7 +69,10 @@ function useBatchNote(line: GoodsLine): [string, Tone?] | undefined {
     );
   const more = batches.length - MOST_TOLD;
   if (more > 0) told.push(t('imports.andMore', {n: more}));
-  return [told.join('\n'), line.expiresOn ? 'accent' : undefined];
+  if (line.expiresOn) return [told.join('\n'), 'accent'];
+  // Unasked, a transfer would load expired goods first.
+  const takesExpired = batches.some(one => isExpired(one, today));
+  return [told.join('\n'), takesExpired ? 'caution' : undefined];
 }
 
 /** Which batches a dated line will move, and whether it could only be sold from expired ones. */

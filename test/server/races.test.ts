@@ -123,3 +123,34 @@ test('posts that would overflow an account are all refused as too large', async 
   );
   expect(new Set(refusals.map(({status}) => status))).toEqual(new Set([400]));
 });
+
+test('a company’s first order and the closing of its books do not wait for each other', async () => {
+  const {owner, till, buy, line, customer, store} = await openShop(server);
+  const other = await holdAccount(till);
+
+  const posted = buy(line('1', '5'), {paid: '5'});
+  await other.untilWaiting(1);
+  const closed = owner.closeBooks({body: {closedThrough: '2020-01-31'}});
+  await other.untilWaiting(2);
+  const ordered = owner.createOrder({
+    body: {
+      kind: 'customer',
+      partnerId: customer.id,
+      warehouseId: store.id,
+      lines: [line('1', '8')],
+    },
+  });
+  await other.untilWaiting(3);
+  // An order that queued for the books would be holding the company's row, which the closing needs.
+  const queuedForBooks = await server.sql(
+    `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
+  );
+  await other.release();
+
+  expect(queuedForBooks).toHaveLength(1);
+  expect(await Promise.all([posted, closed, ordered])).toMatchObject([
+    {total: '5.00'},
+    {closedThrough: '2020-01-31'},
+    {status: 'open'},
+  ]);
+});

@@ -14,8 +14,9 @@ export function serveBooks({serve, db, pool, clock}: Context) {
     requireClosable(whoAndWhenOf(caller, now), closedThrough);
     await transaction(pool, async tx => {
       const {companyId, staffId} = caller;
-      await lockAllBooks(tx, companyId);
+      // In this order, as whatever changes a setting and then locks the books does.
       const before = await lockCompany(tx.db, companyId);
+      await lockAllBooks(tx, companyId);
       await tx.db
         .updateTable('companies')
         .set({closedThrough})

@@ -4,12 +4,13 @@ import {checkJournal} from '../support/journal';
 import {modelBooks} from '../support/stories/model';
 import {checkReplies} from '../support/stories/replies';
 import {storedBooks} from '../support/stories/storedBooks';
+import {checkWholesale} from '../support/stories/wholesaleChecks';
 import {historyOf} from './history';
 import {checkPhoneTotals} from './phoneTotals';
 import {judgeRace} from './verdicts';
 
 /** Compares one company's books with what its clients were told. */
-export async function checkCompany(databaseUrl, company, story, told) {
+export async function checkCompany(databaseUrl, company, story, told, tally) {
   const {companyId, ids} = company;
   const stored = await queryOnce(
     databaseUrl,
@@ -35,8 +36,8 @@ export async function checkCompany(databaseUrl, company, story, told) {
     'expected numbers with no gaps and no repeats',
   );
 
-  const history = await historyOf(databaseUrl, companyId, told.posts);
-  const judge = judgeRace(story, history, told);
+  const history = await historyOf(databaseUrl, companyId, told.sent);
+  const judge = judgeRace(story, history, told, tally);
   checkReplies(told.replies, judge.bills, ids);
   await checkPhoneTotals(company, history, told.replies);
 
@@ -48,6 +49,7 @@ export async function checkCompany(databaseUrl, company, story, told) {
   );
 
   await checkJournal(company.owner);
+  if (story.wholesale) await checkWholesale(company, judge);
 
   if (story.allowNegative.length === 0) {
     const negative = Object.keys(books).filter(

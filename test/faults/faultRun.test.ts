@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {WHOLESALE_KINDS} from '../support/stories/kinds';
 import {faultRun} from './faultRun';
 
 test('the books survive killed servers, cut connections and a bad network', async () => {
@@ -12,6 +13,8 @@ test('the books survive killed servers, cut connections and a bad network', asyn
     'requests repeated',
     'refused: insufficient_stock',
     'refused: book_changed',
+    'refused: over_delivery',
+    ...WHOLESALE_KINDS,
   ]) {
     expect(counts[fault], fault).toBeGreaterThan(0);
   }

@@ -5,16 +5,28 @@ import {createDatabase, queryOnce} from '../support/database';
 import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
 import {createCast} from '../support/stories/cast';
-import {dayByDay, inARush, storyOf} from '../support/stories/story';
+import {
+  dayByDay,
+  inARush,
+  storyOf,
+  wholesaleStoryOf,
+} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';
-import {noteVoidsAndClosings} from './history';
+import {noteOtherSteps} from './history';
 import {trade} from './trade';
 
-const USUAL = {pace: dayByDay, clients: 8};
+const WHOLESALE = {tell: wholesaleStoryOf, pace: dayByDay, clients: 8};
 /** It takes many clients to make queues for locks on two servers. */
-const RUSH = {pace: inARush, clients: 40};
+const RUSH = {tell: storyOf, pace: inARush, clients: 40};
+const TURNS = [
+  WHOLESALE,
+  RUSH,
+  {...RUSH, tell: wholesaleStoryOf},
+  WHOLESALE,
+  {...WHOLESALE, tell: storyOf},
+];
 const STEPS_PER_COMPANY = 1000;
 
 async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
@@ -43,8 +55,8 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
   }
 
   for (let turn = 0; counts.documents < documents; turn++) {
-    const {pace, clients} = turn % 4 === 1 ? RUSH : USUAL;
-    const story = storyOf(
+    const {tell, pace, clients} = TURNS[turn % TURNS.length];
+    const story = tell(
       storyDice.below(2 ** 31),
       Math.min(STEPS_PER_COMPANY, documents / 2),
       pace,
@@ -65,6 +77,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
       {owner, companyId: company.id, ids},
       story,
       told,
+      tally,
     );
     for (const {taxes} of told.replies.values())
       if (taxes.length > 0) tally('documents with tax');
@@ -95,7 +108,7 @@ export async function faultRun(plan) {
   const steadyServer = await startServer(database.url);
   const cluster = await startCluster(database.url);
   try {
-    await noteVoidsAndClosings(database.url);
+    await noteOtherSteps(database.url);
     return await run(database.url, steadyServer, cluster.nodes, plan);
   } catch (cause) {
     throw new Error(

@@ -5,7 +5,7 @@ import {rateAmong, usualRate} from '@stockslip/core/drafts/lineRates';
 import {asSold} from '@stockslip/core/drafts/returns';
 import {findUnit} from '@stockslip/core/records/packs';
 import {tallyOf} from '@stockslip/core/returns/returnable';
-import {withIds} from '../support/stories/cast';
+import {withIds} from '../support/stories/steps';
 import {sourceLineOf} from '../support/stories/shares';
 
 async function catalogueOf(owner) {
@@ -41,6 +41,14 @@ function draftOf(post, {rates, records}, sourceTally) {
   return stated ? setStatedTaxes(draft, Object.fromEntries(stated)) : draft;
 }
 
+const HAS_NO_SUMS = [
+  'count',
+  'transfer',
+  'write_off',
+  'cash_count',
+  'fund_transfer',
+];
+
 /** The phone never states the price as sold, so it cannot write such a return. */
 const statesPriceAsSold = ({sourceId, lines}) =>
   sourceId && lines.some(line => line.price);
@@ -58,8 +66,7 @@ export async function checkPhoneTotals({owner, ids}, history, replies) {
   for (const {step} of history) {
     standing.delete(step.void);
     const {post} = step;
-    if (!post || ['count', 'transfer', 'write_off'].includes(post.type))
-      continue;
+    if (!post || HAS_NO_SUMS.includes(post.type)) continue;
     // A repeat may have been answered after the void.
     const reply = {...replies.get(post.id), status: 'posted'};
     if (!statesPriceAsSold(post)) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import {callFor} from '../support/stories/cast';
 import {asVerdict} from '../support/stories/judge';
+import {bankingOf, callFor} from '../support/stories/steps';
 import {nameOf} from './verdicts';
 
 /** A count with the book quantities that its refusal gave, as "keep my count" sends it. */
@@ -19,11 +19,17 @@ export async function trade(story, ids, clients, send, onDocument) {
   const told = {
     /** Each document's number and status, by its id. */
     confirmed: new Map(),
-    posts: new Map(),
+    /** Each step as it was last sent, by its name. */
+    sent: new Map(),
     replies: new Map(),
     confirmedAt: new Map(),
     refusals: [],
   };
+
+  function noteConfirmed(step) {
+    if (!told.confirmedAt.has(nameOf(step)))
+      told.confirmedAt.set(nameOf(step), Date.now());
+  }
 
   async function confirm(step, reply) {
     const {id, number, status} = reply;
@@ -34,15 +40,20 @@ export async function trade(story, ids, clients, send, onDocument) {
       'expected a repeat to have the first number',
     );
     if (earlier?.status !== 'voided') told.confirmed.set(id, {number, status});
-    if (step.post) told.posts.set(id, step.post);
     told.replies.set(id, reply);
-    if (!told.confirmedAt.has(nameOf(step)))
-      told.confirmedAt.set(nameOf(step), Date.now());
+    if (step.banked) {
+      const {id: transferId, number} = reply.cashCount.banked;
+      const banking = bankingOf(step, transferId);
+      told.confirmed.set(transferId, {number, status: 'posted'});
+      told.sent.set(nameOf(banking), banking);
+      noteConfirmed(banking);
+    }
     if (!earlier) await onDocument();
   }
 
   /** Gives the error, if no reply accepted the step. */
   async function take(step) {
+    told.sent.set(nameOf(step), step);
     const sentAt = Date.now();
     const replies = await send(...callFor(step, ids));
     const answeredAt = Date.now();
@@ -50,7 +61,10 @@ export async function trade(story, ids, clients, send, onDocument) {
       if (body.error) {
         const verdict = asVerdict(body.error, ids);
         told.refusals.push({step, verdict, sentAt, answeredAt});
-      } else if (!('close' in step)) await confirm(step, body);
+      } else {
+        noteConfirmed(step);
+        if (step.post || step.void) await confirm(step, body);
+      }
     }
     if (replies.every(({body}) => body.error)) return replies[0].body.error;
   }

@@ -1,8 +1,28 @@
 import assert from 'node:assert/strict';
+import {EXPIRED, SHORT} from '../support/stories/batchRules';
 import {ACCEPTED, createJudge} from '../support/stories/judge';
+import {kindsOf} from '../support/stories/kinds';
+import {isDated} from '../support/stories/records';
 
-export const nameOf = step =>
-  step.post ? `post ${step.post.id}` : JSON.stringify(step);
+export function nameOf(step) {
+  if (step.post) return `post ${step.post.id}`;
+  if (step.order) return `order ${step.order.id}`;
+  return step.edit?.note ?? JSON.stringify(step);
+}
+
+/** The judge keeps no batches, so it can only say whether such a refusal could be right. The stories hold them to the rules. */
+function mayLackBatches({post, void: id}, verdict, {bills}) {
+  const {
+    type,
+    lines = [],
+    sourceId,
+    waitedSeconds,
+  } = post ?? bills.get(id) ?? {};
+  if (!lines.some(isDated)) return false;
+  if (verdict === EXPIRED) return post && type === 'sale' && !waitedSeconds;
+  const namesOne = type !== 'purchase' && lines.some(line => line.expiresOn);
+  return verdict === SHORT && (!post || sourceId || namesOne);
+}
 
 /** How many steps of the history a request must have come after, and how many it can have. */
 function spanOf({sentAt, answeredAt}, history, confirmedAt) {
@@ -10,7 +30,8 @@ function spanOf({sentAt, answeredAt}, history, confirmedAt) {
   for (const [at, {step}] of history.entries()) {
     // A closing waits for all before it and holds back all after it, so the next step vouches for it.
     if ('close' in step) continue;
-    if (confirmedAt.get(nameOf(step)) >= sentAt) break;
+    // An edit whose reply was lost may never be confirmed.
+    if ((confirmedAt.get(nameOf(step)) ?? Infinity) >= sentAt) break;
     least = at + 1;
   }
   const most = history.findLastIndex(one => one.arrivedAt <= answeredAt) + 1;
@@ -30,7 +51,7 @@ const possibleArrivals = ({step, sentAt, answeredAt}, history) =>
  * be the right one at some place that the books passed while it was under way.
  * Gives the judge as the history leaves it.
  */
-export function judgeRace(story, history, {confirmedAt, refusals}) {
+export function judgeRace(story, history, {confirmedAt, refusals}, tally) {
   const judge = createJudge(story);
   let unexplained = refusals.map(refusal => ({
     ...refusal,
@@ -43,18 +64,24 @@ export function judgeRace(story, history, {confirmedAt, refusals}) {
       ({step, verdict, least, most, arrivals}) =>
         done < least ||
         done > most ||
-        arrivals.every(moment => judge.verdictOn(step, moment) !== verdict),
+        !(
+          mayLackBatches(step, verdict, judge) ||
+          arrivals.some(moment =>
+            judge.verdictsOn(step, moment).includes(verdict),
+          )
+        ),
     );
   }
 
   explainAfter(0);
   for (const [at, {step, arrivedAt}] of history.entries()) {
-    const verdict = judge.verdictOn(step, arrivedAt);
+    const [verdict] = judge.verdictsOn(step, arrivedAt);
     assert.equal(
       verdict,
       ACCEPTED,
       `expected ${nameOf(step)} to be refused: ${verdict}`,
     );
+    kindsOf(step, judge).forEach(tally);
     judge.accept(step, arrivedAt);
     explainAfter(at + 1);
   }

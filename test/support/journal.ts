@@ -54,12 +54,14 @@ export async function checkJournal(owner: ApiClient, to = '2999-12-31') {
     (await owner.getReport({params: {name}, query: {...dates, limit: 1}}))
       .totals;
   const debts = await totals('partner-balances');
+  const cards = await owner.listMemberCards({query: {totals: true}});
   const profit = await totals('profit-and-loss');
   assert.deepEqual(
     {
       receivables: balance('receivables'),
       payables: -balance('payables'),
       cash: balance('money'),
+      cards: -balance('cardBalances'),
       stock: balance('stock'),
       tax: -balance('salesTax', 'purchasesTax'),
       sales: -balance('sales'),
@@ -78,6 +80,7 @@ export async function checkJournal(owner: ApiClient, to = '2999-12-31') {
       receivables: cents(debts.receivable),
       payables: cents(debts.payable),
       cash: cents((await totals('daily-funds')).closing),
+      cards: cents(cards.totals.balance),
       stock: cents((await totals('capital-occupancy')).value),
       tax: cents((await totals('tax')).due),
       sales: cents((await totals('daily-income')).sales),

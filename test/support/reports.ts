@@ -14,6 +14,19 @@ export async function wholeReport(client: ApiClient, name: string, query = {}) {
   return {rows, totals: page.totals, chart: page.chart};
 }
 
+/** The items of all of a list's pages. */
+export async function everyPage(client: ApiClient, route: string, parts = {}) {
+  const items = [];
+  let cursor;
+  do {
+    const query = {...parts.query, limit: 200, cursor};
+    const page = await client[route]({...parts, query});
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+}
+
 /** Every report, with the filter that it needs set to one of a story's cast. */
 export const everyReport = REPORT_NAMES.map(name => {
   const {needs} = reports[name];

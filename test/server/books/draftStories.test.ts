@@ -1,9 +1,12 @@
+import {ownDebtOf} from '@stockslip/core/bills/bill';
+import {inFull} from '@stockslip/core/drafts/checkout';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {setMemberCard} from '@stockslip/core/drafts/header';
-import {dec, min, sum} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, min, sum} from '@stockslip/core/numbers/decimal';
 import {basePack} from '@stockslip/core/records/packs';
 import {canPost} from '@stockslip/core/roles/permissions';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {audit} from '../../support/audit';
 import {
   makeAMove,
   resizePack,
@@ -38,6 +41,7 @@ async function balancesOf({companyId, phones}) {
      union all select name || ' is owed', payable from partners where company_id = $1
      union all select name, balance from accounts where company_id = $1
      union all select 'tax', coalesce(sum(tax), 0.00) from tax_entries where company_id = $1
+     union all select card_no || ' holds', balance from member_cards where company_id = $1
      union all select card_no, points from member_cards where company_id = $1`,
     [companyId],
   );
@@ -77,7 +81,8 @@ async function returnInPieces(shop, source) {
       await voidAndMaybeCorrect(shop, dice.one(pieces()));
     const editor = await writeReturn(shop, source);
     if (!editor) continue;
-    if (source.partnerId) {
+    if (isZero(ownDebtOf(source))) editor.edit(inFull);
+    else {
       const unrefunded = dec(source.paid).minus(sum(pieces(), one => one.paid));
       editor.set({
         paid: min(unrefunded, dec(draftFigures(editor.draft()).owed)).toFixed(),
@@ -88,20 +93,20 @@ async function returnInPieces(shop, source) {
 }
 
 describe.each(seedsOr(1, 2))('story %i', seed => {
-  // One company in four has no tax.
-  const taxed = seed % 4 !== 1;
+  const features = {taxed: seed % 4 !== 1, wholesale: seed % 3 !== 1};
 
   test('what the app fills in is accepted, and booked as it was shown', async () => {
-    const shop = await openWholesaler(server, seed, taxed);
+    const shop = await openWholesaler(server, seed, features);
     for (let moves = 0; moves < 60; moves++) {
       letTimePass(shop);
       await makeAMove(shop);
     }
     expect(shop.standing.size).toBeGreaterThan(20);
+    expect(await audit(server.databaseUrl, shop.companyId)).toEqual([]);
   });
 
   test('returning everything, in any pieces and units, undoes the document', async () => {
-    const shop = await openWholesaler(server, seed, taxed);
+    const shop = await openWholesaler(server, seed, features);
     const pointsOnly = shop.cards.find(card => card.cardNo === 'plain');
     await shop.post(await writeBill(shop, 'purchase'));
     // A return to a supplier goes last, since a back-dated sale rightly changes what it is worth.
@@ -123,8 +128,8 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
 
   test('documents that waited leave the books as if sent at once', async () => {
     const [shop, twin] = await Promise.all([
-      openWholesaler(server, seed, taxed),
-      stockedCompany(server, taxed),
+      openWholesaler(server, seed, features),
+      stockedCompany(server, features),
     ]);
     const postAll = withOutages(shop, twin);
     for (let moves = 0; moves < 50; moves++) {

@@ -13,6 +13,7 @@ import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {fillFromBooks} from '../../../app/src/features/drafts/countBooks';
 import {pricingFor} from '../../../app/src/features/drafts/repricing';
 import {qtyIn} from '../../../app/src/sync/stockLevels';
+import {keepWithinLimit} from './prices';
 import {
   addGoods,
   anyPartner,
@@ -24,6 +25,7 @@ import {
   writeBill,
   writeReturn,
 } from './trading';
+import {WHOLESALE_MOVES} from './wholesaleMoves';
 
 /** Goods that have come back on a return that still waits are neither returned again nor voided. */
 function anyDocument({dice, standing, phones}, suits) {
@@ -45,12 +47,17 @@ const ofType =
 const bill = type => async shop => {
   const editor = await writeBill(shop, type);
   const {rest} = await shop.post(editor);
-  if (rest) await shop.post(editor.phone.reopen(rest));
+  if (!rest) return;
+  const later = editor.phone.reopen(rest);
+  later.set({});
+  await keepWithinLimit(shop, later);
+  await shop.post(later);
 };
 
 async function takeBack(shop) {
   const source = anyDocument(shop, ofType('sale', 'purchase'));
-  const editor = source && (await writeReturn(shop, source));
+  const editor =
+    source && (await writeReturn(shop, source, {mayBeDamaged: true}));
   if (!editor) return;
   if (shop.dice.chance(0.4)) editor.set({paid: 'full'});
   await shop.post(editor);
@@ -103,13 +110,11 @@ async function reorder(shop) {
   await shop.post(editor);
 }
 
-async function transfer(shop) {
-  const editor = await (
-    await shop.phoneFor('transfer')
-  ).open({type: 'transfer'});
+const moveGoods = seed => async shop => {
+  const editor = await (await shop.phoneFor(seed.type)).open(seed);
   await addGoods(shop, editor);
   await shop.post(editor);
-}
+};
 
 async function count(shop) {
   const {dice} = shop;
@@ -202,10 +207,11 @@ async function postCopy(shop, {id, type, sourceId, partnerId, total, waived}) {
     );
     if (debt.minus(total).lt(waived)) editor.set({waived: '0'});
   }
-  if (type === 'sale' && shop.dice.chance(0.3)) {
+  if (type === 'sale' && !editor.draft().delivers && shop.dice.chance(0.3)) {
     const product = await anyProduct(shop, phone);
     await editor.scan(product, shop.dice.one(unitsOf(product)));
   }
+  await keepWithinLimit(shop, editor);
   await shop.post(editor);
 }
 
@@ -263,7 +269,8 @@ const MOVES = [
   ...Array(2).fill(bill('purchase')),
   ...Array(3).fill(takeBack),
   ...Array(2).fill([count, copy, correct, takeBackWithNoLink]).flat(),
-  transfer,
+  moveGoods({type: 'transfer'}),
+  moveGoods({type: 'write_off', reason: 'lost'}),
   reorder,
   settle('receipt'),
   settle('payment'),
@@ -275,4 +282,5 @@ const MOVES = [
   byCategory('receipt', 'income'),
 ];
 
-export const makeAMove = shop => shop.dice.one(MOVES)(shop);
+export const makeAMove = shop =>
+  shop.dice.one(MOVES.concat(shop.wholesale ? WHOLESALE_MOVES : []))(shop);

@@ -1,10 +1,11 @@
+import {drawsOnCard} from '@stockslip/core/drafts/checkout';
 import {keepCount} from '@stockslip/core/drafts/count';
 import {isWaiting} from '@stockslip/core/drafts/draft';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {inPostingOrder, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {expect} from 'vitest';
-import {expectBooked} from './posting';
+import {expectBooked, giveDates} from './posting';
 
 const lost = () => Promise.reject(new Error('Lost on purpose'));
 
@@ -21,7 +22,7 @@ export function withOutages(shop, twin) {
   const {dice, phones, asOwner, post} = shop;
   const inTwin = request =>
     JSON.parse(JSON.stringify(request), (key, value) =>
-      key === 'bookQty'
+      ['bookQty', 'settles'].includes(key)
         ? undefined
         : (twin.records[shop.records.indexOf(value)] ?? value),
     );
@@ -57,6 +58,7 @@ export function withOutages(shop, twin) {
 
   shop.post = async editor => {
     const {phone} = editor;
+    giveDates(shop, editor);
     const draft = editor.draft();
     if (draft.date) wellInformed.clear();
     if (isLimitedToPurchases(requestOf(draft), phone.staff.roles))
@@ -67,7 +69,7 @@ export function withOutages(shop, twin) {
       body: inTwin({...requestOf(draft), ...waited}),
     });
     if (phone.hasSignal()) {
-      if (dice.chance(0.7)) return post(editor);
+      if (drawsOnCard(draft) || dice.chance(0.7)) return post(editor);
       if (phones.flatMap(waitingOn).length === 0) wellInformed.add(draft.id);
       dice.one(waysToLoseSignal)(phone.device);
     }

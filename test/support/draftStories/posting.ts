@@ -1,18 +1,30 @@
+import {shiftDay} from '@stockslip/core/dates/calendar';
 import {countDifferences} from '@stockslip/core/drafts/count';
 import {amountOn, draftFigures} from '@stockslip/core/drafts/figures';
 import {inlineErrorsOf} from '@stockslip/core/drafts/inlineErrors';
+import {lacksDate, withBatch} from '@stockslip/core/drafts/lineBatches';
 import {requestOf} from '@stockslip/core/drafts/request';
 import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {expect} from 'vitest';
 
 const plain = figure => dec(figure).toString();
 
+const sumsOf = ({net, taxes, total, paid, waived, change, payments}) => ({
+  net,
+  taxes,
+  total,
+  paid,
+  waived,
+  change,
+  payments: payments.map(({name, ...payment}) => payment),
+});
+
 function asShown(draft, today) {
-  const {lines, net, taxes, total, paid, waived} = draftFigures(draft);
+  const {lines, ...figures} = draftFigures(draft);
   return {
     date: draft.date ?? today,
     salespersonId: draft.salesperson.id,
-    sums: {net, taxes, total, paid, waived},
+    sums: sumsOf(figures),
     goods: lines.map(line => [
       line.unit,
       ...[line.factor, line.qty, amountOn(draft, line)].map(plain),
@@ -21,19 +33,10 @@ function asShown(draft, today) {
   };
 }
 
-const asBooked = ({
+const asBooked = ({date, salespersonId, lines, ...figures}) => ({
   date,
   salespersonId,
-  net,
-  taxes,
-  total,
-  paid,
-  waived,
-  lines,
-}) => ({
-  date,
-  salespersonId,
-  sums: {net, taxes, total, paid, waived},
+  sums: sumsOf(figures),
   goods: lines
     .filter(line => line.productId)
     .map(line => [
@@ -56,9 +59,25 @@ export function expectBooked(shop, draft, outcome) {
     asShown(draft, shop.today()),
   );
   shop.standing.set(draft.id, outcome.document);
+  const {payments, change, rounding} = outcome.document;
+  if (payments.length > 1) shop.note('split');
+  if (change) shop.note('change given');
+  if (!isZero(rounding)) shop.note('cash rounded');
 }
 
-export async function postAsShown(shop, {phone, draft}) {
+/** Answers the question that Post asks about dated goods that are bought. */
+export const giveDates = ({dice, today}, {edit}) =>
+  edit(draft => {
+    if (!draft.lines.some(line => lacksDate(draft, line))) return draft;
+    const expiresOn = shiftDay(today(), 30 + dice.below(3));
+    const dated = line =>
+      lacksDate(draft, line) ? withBatch(line, {expiresOn}) : line;
+    return {...draft, lines: draft.lines.map(dated)};
+  });
+
+export async function postAsShown(shop, editor) {
+  const {phone, draft} = editor;
+  giveDates(shop, editor);
   const shown = draft();
   const outcome = await phone.post(shown);
   expectBooked(shop, shown, outcome);

@@ -2,6 +2,7 @@ import {
   productsToBound,
   withinBought,
 } from '@stockslip/core/drafts/boughtPrices';
+import {withCashRounding} from '@stockslip/core/drafts/checkout';
 import {setPartner} from '@stockslip/core/drafts/header';
 import {
   addProduct,
@@ -22,6 +23,7 @@ import {newLineId} from '../../../app/src/features/drafts/newLineId';
 import {postDraft} from '../../../app/src/features/drafts/posting';
 import {
   priceForPartner,
+  priceProblemsOf,
   pricingFor,
 } from '../../../app/src/features/drafts/repricing';
 import {draftFromSeed} from '../../../app/src/features/drafts/seeds';
@@ -38,7 +40,16 @@ import {faultyPhone} from '../faultyPhone';
 function editorOf(phone, id) {
   const {dispatch, catalogue} = phone;
   const draft = () => phone.entry(id).draft;
-  const edit = change => dispatch(editDraft(id, change));
+  const edit = change =>
+    dispatch(
+      editDraft(id, current =>
+        withCashRounding(
+          change(current),
+          phone.company,
+          catalogue.lists().accounts,
+        ),
+      ),
+    );
   const pricingOf = productIds =>
     dispatch(pricingFor(draft(), productIds, catalogue));
 
@@ -158,6 +169,7 @@ export async function staffPhone(user, serverClock, clockErrorMs) {
     ...app,
     device,
     staff,
+    company,
     catalogue,
     ask,
     pull,
@@ -170,6 +182,7 @@ export async function staffPhone(user, serverClock, clockErrorMs) {
       const draft = await phone.grow(seed);
       dispatch(draftEvents.opened(draft));
       const editor = phone.reopen(draft);
+      editor.set({});
       await editor.catchUp();
       return editor;
     },
@@ -179,7 +192,12 @@ export async function staffPhone(user, serverClock, clockErrorMs) {
       const waiveLimit = can(staff.roles, 'waiveAnyAmount')
         ? null
         : company.waiveLimit;
-      return dispatch(postDraft(id, {rules: {requiredFields, waiveLimit}}));
+      return dispatch(
+        postDraft(id, {
+          rules: {requiredFields, waiveLimit},
+          priceProblems: draft => dispatch(priceProblemsOf(draft, catalogue)),
+        }),
+      );
     },
   };
   return phone;

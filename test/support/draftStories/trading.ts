@@ -1,9 +1,21 @@
 // How staff fill in sales, purchases and returns. They choose only what the rules allow them.
 import {shiftDay} from '@stockslip/core/dates/calendar';
 import {hasField} from '@stockslip/core/documents/types';
+import {
+  byCard,
+  inFull,
+  leftToPay,
+  restBy,
+  withPaid,
+} from '@stockslip/core/drafts/checkout';
+import {markDamaged} from '@stockslip/core/drafts/damaged';
 import {returnTypeOf} from '@stockslip/core/drafts/derived';
 import {namedOf} from '@stockslip/core/drafts/draft';
-import {draftFigures, setStatedTaxes} from '@stockslip/core/drafts/figures';
+import {
+  draftFigures,
+  isPaidInFull,
+  setStatedTaxes,
+} from '@stockslip/core/drafts/figures';
 import {setDate, setMemberCard} from '@stockslip/core/drafts/header';
 import {goodsAmong, orderedUnits} from '@stockslip/core/drafts/inspection';
 import {removeLine} from '@stockslip/core/drafts/lines';
@@ -13,6 +25,7 @@ import {countTyped} from '@stockslip/core/inspection/counting';
 import {finishInspection, withMode} from '@stockslip/core/inspection/progress';
 import {dec, fixed, isZero} from '@stockslip/core/numbers/decimal';
 import {basePack, unitsOf} from '@stockslip/core/records/packs';
+import {keepWithinLimit} from './prices';
 
 const DOWN = 0;
 
@@ -72,23 +85,62 @@ export function varyTax({dice, rates}, {draft, edit}) {
   if (rates.length === 0) return;
   if (dice.chance(0.35)) edit(now => setTaxIncluded(now, !now.taxIncluded));
   const rate = dice.one(draftFigures(draft()).taxes);
-  if (!hasField(draft().type, 'taxes') || !rate || isZero(rate.tax)) return;
+  if (
+    !hasField(draft().type, 'taxes') ||
+    draft().ordering ||
+    !rate ||
+    isZero(rate.tax)
+  )
+    return;
   const stated = {[rate.taxRateId]: dec(rate.tax).minus('0.01').toFixed()};
   if (dice.chance(0.5)) edit(now => setStatedTaxes(now, stated));
 }
 
-function checkOut(dice, {draft, set}) {
-  const {total} = draftFigures(draft());
-  if (dice.chance(0.4)) set({waived: dec(total).mod('1').toFixed()});
-  if (!draft().partner) return;
-  const part = fixed(dec(draftFigures(draft()).owed).times('0.4'), 'amount');
-  set({paid: dice.one([null, 'full', part])});
+/** Pays a part by card or by bank, and hands over a note for the rest. */
+async function payInParts(shop, {phone, draft, edit}) {
+  const {dice} = shop;
+  const {accounts} = phone.catalogue.lists();
+  const [till, bank] = [true, false].map(cash =>
+    accounts.find(one => one.cash === cash),
+  );
+  const typePart = () =>
+    edit(now =>
+      withPaid(now, fixed(leftToPay(now).times('0.3'), 'amount'), accounts),
+    );
+  const {type, memberCard} = draft();
+  if (memberCard && phone.hasSignal() && dice.chance(0.6)) {
+    const {id, holder, balance} = await phone.ask('getMemberCard', {
+      params: {id: memberCard.id},
+    });
+    if (dice.chance(0.7)) typePart();
+    edit(now => byCard(now, {id, name: holder, balance}));
+    shop.note('paid by card');
+  }
+  if (dice.chance(0.5)) {
+    edit(now => ({...now, account: namedOf(bank)}));
+    typePart();
+    edit(now => inFull(restBy(now, till)));
+  }
+  if (type === 'sale' && draft().account.id === till.id && dice.chance(0.5))
+    edit(now => withPaid(now, leftToPay(now).plus('5').toFixed(0), accounts));
 }
 
-/** A sale or purchase, ready to post. */
-export async function writeBill(shop, type) {
+export async function checkOut(shop, editor) {
   const {dice} = shop;
-  const editor = await (await shop.phoneFor(type)).open({type});
+  const {draft, set} = editor;
+  const {total} = draftFigures(draft());
+  if (dice.chance(0.4)) set({waived: dec(total).mod('1').toFixed()});
+  if (draft().partner) {
+    const part = fixed(dec(draftFigures(draft()).owed).times('0.4'), 'amount');
+    set({paid: dice.one([null, 'full', part])});
+  }
+  if (shop.wholesale && isPaidInFull(draft())) await payInParts(shop, editor);
+}
+
+/** A sale or purchase, ready to post, or the order for one. */
+export async function writeBill(shop, type, seed = {}) {
+  const {dice} = shop;
+  const editor = await (await shop.phoneFor(type)).open({type, ...seed});
   const addLine = async () => {
     const line = await addGoods(shop, editor);
     if (dice.chance(0.2))
@@ -103,7 +155,7 @@ export async function writeBill(shop, type) {
   };
   const chooseParties = async () => {
     if (dice.chance(0.45)) await editor.choosePartner(anyPartner(shop, type));
-    if (type !== 'sale' || dice.chance(0.6)) return;
+    if (type !== 'sale' || seed.asOrder || dice.chance(0.6)) return;
     const card = dice.one([...shop.cards, null]);
     editor.edit(draft => setMemberCard(draft, card));
   };
@@ -113,9 +165,12 @@ export async function writeBill(shop, type) {
   for (const service of shop.services)
     if (dice.chance(0.3)) await editor.scan(service, basePack(service));
   await chooseParties();
-  await choosePlace(shop, editor);
-  if (dice.chance(0.25)) inspectPart(dice, editor);
-  checkOut(dice, editor);
+  if (!seed.asOrder) {
+    await choosePlace(shop, editor);
+    if (dice.chance(0.25)) inspectPart(dice, editor);
+  }
+  await keepWithinLimit(shop, editor);
+  if (!seed.asOrder) await checkOut(shop, editor);
   return editor;
 }
 
@@ -170,9 +225,17 @@ const WAYS_TO_RETURN = [
 ];
 
 /** A return of some or all of what a document has left, if that comes to any goods. It takes a signal. */
-export async function writeReturn(shop, source) {
+export async function writeReturn(shop, source, {mayBeDamaged = false} = {}) {
   const phone = await shop.phoneFor(returnTypeOf(source.type));
   if (!phone.hasSignal()) return undefined;
   const editor = await shop.dice.one(WAYS_TO_RETURN)(shop, phone, source);
-  return editor.draft().lines.length > 0 ? editor : undefined;
+  const {type, lines} = editor.draft();
+  if (lines.length === 0) return undefined;
+  if (mayBeDamaged && type === 'sale_return' && shop.dice.chance(0.3)) {
+    const {id, qty} = shop.dice.one(lines);
+    const damaged = someOf(shop.dice, qty);
+    if (!isZero(damaged))
+      editor.edit(draft => markDamaged(draft, new Map([[id, damaged]])));
+  }
+  return editor;
 }

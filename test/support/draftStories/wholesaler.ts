@@ -4,6 +4,7 @@ import {ROLES} from '@stockslip/core/roles/roles';
 import {addStaff, newCompany} from '../company';
 import {createDice} from '../dice';
 import {postAsShown} from './posting';
+import {setUpPrices, TEA} from './prices';
 import {staffPhone} from './staffPhone';
 
 const TIME_ZONE = 'Pacific/Auckland';
@@ -93,8 +94,25 @@ async function setUpTax(owner, made) {
   return {rates, services: [delivery]};
 }
 
+/** Cash rounding, money on the cards, price lists, a limit on prices, and cheese with expiry dates. */
+async function setUpWholesale(owner, made, rates) {
+  const [cola, , , cheese] = made.createProduct;
+  const tea = await owner.createProduct({
+    body: {...TEA, taxRateId: rates[0]?.id},
+  });
+  await setUpPrices(owner, [tea, cola], made.createPartner);
+  await owner.updateProduct({params: {id: cheese.id}, body: {dated: true}});
+  await owner.updateCompany({body: {cashStep: '0.05', usesOrders: true}});
+  for (const {id} of made.createMemberCard)
+    await owner.adjustMemberCard({
+      params: {id},
+      body: {id, amount: '5000', note: 'Brought over'},
+    });
+  return tea;
+}
+
 /** A company with so much stock that no story runs out. `records` come in the same order in each. */
-export async function stockedCompany(server, taxed = false) {
+export async function stockedCompany(server, {taxed, wholesale}) {
   const {owner, company} = await newCompany(server, {timeZone: TIME_ZONE});
   const made = {
     createWarehouse: (await owner.listWarehouses()).items,
@@ -107,6 +125,9 @@ export async function stockedCompany(server, taxed = false) {
 
   const {rates = [], services = []} = taxed ? await setUpTax(owner, made) : {};
 
+  const tea = wholesale ? await setUpWholesale(owner, made, rates) : undefined;
+  const goods = made.createProduct.concat(tea ?? []);
+
   for (const [at, {id: warehouseId}] of made.createWarehouse.entries())
     await owner.postDocument({
       body: {
@@ -114,7 +135,7 @@ export async function stockedCompany(server, taxed = false) {
         type: 'count',
         date: shiftDay(dayIn(TIME_ZONE, server.clock.now()), -30),
         warehouseId,
-        lines: made.createProduct.map(({id, unit}) => ({
+        lines: goods.map(({id, unit}) => ({
           productId: id,
           countedQty: unit === 'g' ? '20000000' : '20000',
         })),
@@ -128,7 +149,9 @@ export async function stockedCompany(server, taxed = false) {
     owner,
     companyId: company.id,
     users,
+    wholesale,
     products: made.createProduct,
+    tea,
     partners: made.createPartner,
     cards: made.createMemberCard,
     rates,
@@ -137,16 +160,16 @@ export async function stockedCompany(server, taxed = false) {
       ...Object.values(made)
         .flat()
         .map(({id}) => id),
-      ...[...rates, ...services].map(({id}) => id),
+      ...[...rates, ...services].concat(tea ?? []).map(({id}) => id),
       ...users.map(user => user.staffId),
     ],
   };
 }
 
 /** Such a company with a phone in each role, some of whose clocks are hours out. */
-export async function openWholesaler(server, seed: number, taxed = false) {
+export async function openWholesaler(server, seed: number, features) {
   const dice = createDice(seed);
-  const company = await stockedCompany(server, taxed);
+  const company = await stockedCompany(server, features);
   const phones = await Promise.all(
     company.users.map(user =>
       staffPhone(user, server.clock, dice.one([0, 0, -7, 30]) * HOUR),
@@ -160,6 +183,10 @@ export async function openWholesaler(server, seed: number, taxed = false) {
     phones,
     /** The documents that the server has and that stand, by id. */
     standing: new Map(),
+    orderIds: [],
+    /** The rarer things that have happened. */
+    seen: new Set(),
+    note: what => shop.seen.add(what),
     today: () => dayIn(TIME_ZONE, server.clock.now()),
     asOwner: (route, request) => company.owner[route](request),
 

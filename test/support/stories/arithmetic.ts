@@ -31,3 +31,9 @@ export const amountOf = ({amount, qty, price, discount}) =>
 /** Adds up figures, or one field of each item. */
 export const sumOf = (items, field?) =>
   items.reduce((sum, item) => sum + (field ? item[field] : item), 0n);
+
+/** All that a document pays, in one way or in several. */
+export const paidOn = ({paid, payments = [{amount: paid}]}) =>
+  sumOf(payments.map(({amount}) => millionths(amount)));
+
+export const least = (a, b) => (a < b ? a : b);

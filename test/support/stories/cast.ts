@@ -1,15 +1,20 @@
-import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {ApiFailure, type ApiClient} from '../../../dev/apiClient';
+import {EXPIRED, SHORT} from './batchRules';
+import {watchBatches} from './batchWatch';
 import {ACCEPTED, asVerdict, createJudge} from './judge';
-import {cast} from './records';
-import type {Step, Story} from './story';
+import {CASH_STEP, cast, DATED, OWED_SINCE} from './records';
+import {bankingOf, callFor, type Ids} from './steps';
+import type {Story} from './story';
 
-/** The id that each key of the cast has in one company. */
-export type Ids = Record<string, string>;
+const wholesaleFields = (key: string, dated: boolean) => ({
+  ...(dated && DATED.includes(key) && {dated}),
+  ...(key === 'till' && {cash: true}),
+  openingDate: OWED_SINCE[key],
+});
 
 export async function createCast(
   owner: ApiClient,
-  {allowNegative, taxed}: Story,
+  {allowNegative, taxed, wholesale, dated}: Story,
 ) {
   const makers = {
     ...(taxed && {taxRates: 'createTaxRate'}),
@@ -29,6 +34,7 @@ export async function createCast(
           : {name: `The ${key}`}),
         ...(kind === 'products' && {code: key, unit: 'each'}),
         ...fields,
+        ...(wholesale && wholesaleFields(key, dated)),
         taxRateId: ids[taxRateId],
       };
       ids[key] = (await owner[makers[kind]]({body} as never)).id;
@@ -39,25 +45,22 @@ export async function createCast(
       params: {type},
       body: {allowNegative: true},
     });
+  if (wholesale) await owner.updateCompany({body: {cashStep: CASH_STEP}});
   return ids;
 }
 
-export const withIds = (document: DocumentRequest, ids: Ids): DocumentRequest =>
-  JSON.parse(JSON.stringify(document), (key, value) =>
-    key.endsWith('Id') ? (ids[value] ?? value) : value,
-  );
-
-/** The route that takes a step, and its request. */
-export function callFor(step: Step, ids: Ids) {
-  if ('post' in step) return ['postDocument', {body: withIds(step.post, ids)}];
-  if ('void' in step)
-    return ['voidDocument', {params: {id: step.void}, body: {}}];
-  return ['closeBooks', {body: {closedThrough: step.close}}];
+/** The ways in which a step may end, with what its batches have to say. */
+function verdictsWith(verdicts, {objections = [], isOpen = false} = {}) {
+  const refusals = [...verdicts.filter(one => one !== ACCEPTED), ...objections];
+  return [
+    ...(refusals.length > 0 ? refusals : [ACCEPTED]),
+    ...(isOpen ? [SHORT, EXPIRED] : []),
+  ];
 }
 
 /**
  * Tells a story to a fresh company through the API. `outcomes` has how each step
- * ended and how it should have, and `replies` what each post was answered, by id.
+ * ended and the ways in which it might, and `replies` what each post was answered, by id.
  */
 export async function playStory(
   owner: ApiClient,
@@ -68,17 +71,30 @@ export async function playStory(
   const judge = createJudge(story);
   const outcomes = [];
   const replies = new Map();
+  const watch = story.dated && watchBatches({owner, ids}, judge, replies);
   for (const step of story.steps) {
-    const expected = judge.verdictOn(step, +timeOfNextStep());
+    const now = +timeOfNextStep();
+    const batches = watch ? watch(step, now) : undefined;
+    const expected = verdictsWith(judge.verdictsOn(step, now), batches);
     const [route, request] = callFor(step, ids);
     try {
       const reply = await owner[route](request);
+      const arrivedAt = Date.parse(reply.createdAt);
       if ('post' in step) replies.set(reply.id, reply);
-      judge.accept(step, Date.parse(reply.createdAt));
+      judge.accept(step, arrivedAt);
+      if (step.banked)
+        judge.accept(bankingOf(step, reply.cashCount.banked.id), arrivedAt);
+      await batches?.check();
       outcomes.push({step, expected, got: ACCEPTED});
     } catch (error) {
       if (!(error instanceof ApiFailure) || error.status >= 500) throw error;
-      outcomes.push({step, expected, got: asVerdict(error.error, ids)});
+      const {message} = error.error;
+      outcomes.push({
+        step,
+        expected,
+        got: asVerdict(error.error, ids),
+        message,
+      });
     }
   }
   return {ids, outcomes, replies, judge};

@@ -1,7 +1,11 @@
 // Says how each step of a story must end. Like the model, it shares no code with the product.
-import {millionths, written} from './arithmetic';
+import {millionths, paidOn, written} from './arithmetic';
+import {EXPIRED, SHORT} from './batchRules';
 import {billOf} from './bills';
+import {addedTo, heldOn} from './cards';
+import {debtOf, isBill, namedBy, objectionToNames} from './debts';
 import {asIfAtOnce, placeAmong, type Happening} from './happened';
+import {createOrderBook} from './orders';
 import {checkpoints, shortProducts} from './quantities';
 import {isService, unitsOf} from './records';
 import {sourceLineOf, withFigures} from './shares';
@@ -14,6 +18,8 @@ const ifAny = (code, named) => named.length > 0 && worded(code, named);
 
 /** A server's refusal as the judge words it: its code, the products that it names, and their book quantities. */
 export function asVerdict({code, products = []}, ids) {
+  if (code === EXPIRED) return EXPIRED;
+  if (products.some(({batch}) => batch)) return SHORT;
   const keyOf = id => Object.keys(ids).find(key => ids[key] === id);
   return worded(
     code,
@@ -50,7 +56,7 @@ function objectionToReturn(post, source, earlierReturns) {
     );
 
   const {total, waived} = withFigures(post, [source, ...earlierReturns]);
-  const owed = total - waived - millionths(post.paid);
+  const owed = total - waived - paidOn(post);
   return (owed < 0n || (owed > 0n && !post.partnerId)) && 'invalid';
 }
 
@@ -67,6 +73,23 @@ export function createJudge({allowNegative, taxed}) {
   const standingBills = () => standing().map(({id}) => bills.get(id));
   const returnsOf = id =>
     standingBills().filter(({sourceId}) => sourceId === id);
+
+  const orders = createOrderBook(standing);
+  const figuresOf = post => withFigures(post, standingBills(), taxed);
+
+  /** The correction to which a voided bill's named money has gone, by id. */
+  const heirs = new Map();
+  const heirOf = id => (heirs.has(id) ? heirOf(heirs.get(id)) : id);
+
+  function inherit(bill) {
+    const {id, replacesId, partnerId} = bill;
+    const isOwed = isBill(bill) && debtOf(bill).owed > 0n;
+    if (!replacesId || !isOwed || heirs.has(replacesId)) return;
+    if (bills.get(replacesId).partnerId !== partnerId) return;
+    heirs.set(replacesId, id);
+    for (const name of standingBills().flatMap(one => one.named))
+      name.documentId = heirOf(name.documentId);
+  }
 
   function withPost(post, arrivedAt) {
     const {at, happening} = placeAmong(happenings, post, arrivedAt);
@@ -100,8 +123,7 @@ export function createJudge({allowNegative, taxed}) {
     );
 
   function objectionToPost(post, arrivedAt) {
-    const {id, replacesId, sourceId} = post;
-    if (find(id)) return false;
+    const {replacesId, sourceId} = post;
     if ([replacesId, sourceId].some(named => named && !find(named)))
       return 'not_found';
     if (find(replacesId)?.stands) return 'invalid';
@@ -127,26 +149,85 @@ export function createJudge({allowNegative, taxed}) {
     );
   }
 
+  const ifOverdrawn = added =>
+    added < 0n && heldOn('gold', standing()) + added < 0n && 'card_balance';
+
+  function ifOverDelivered(post) {
+    const over = post.orderId ? orders.overDelivered(post) : [];
+    return over ? ifAny('over_delivery', over) : 'not_found';
+  }
+
+  /** Where there are several, the rules do not say which one is given. */
+  function objectionsTo(step, arrivedAt) {
+    const {post} = step;
+    if (post && !find(post.id))
+      return [
+        objectionToPost(post, arrivedAt),
+        ifOverdrawn(addedTo('gold', post)),
+        objectionToNames(post, standingBills(), find),
+        ifOverDelivered(post),
+      ];
+    if (!step.void) return orders.objectionsTo(step);
+    const voided = find(step.void);
+    return [
+      objectionToVoid(step.void),
+      voided?.stands && ifOverdrawn(-addedTo('gold', voided.sent)),
+    ];
+  }
+
+  function verdictsOn(step, arrivedAt): string[] {
+    const objections = objectionsTo(step, arrivedAt).filter(Boolean);
+    return objections.length > 0 ? objections : [ACCEPTED];
+  }
+
+  /** What moves a product in the same warehouses after the document that a step posts or voids. */
+  function movesAfter({post, void: id = post.id}, productId, arrivedAt) {
+    const inOrder = (post ? withPost(post, arrivedAt) : happenings)
+      .filter(({stands}) => stands)
+      .map(({sent}) => sent)
+      .sort((a, b) => a.date.localeCompare(b.date));
+    const at = inOrder.findIndex(one => one.id === id);
+    const placesOf = ({warehouseId, toWarehouseId, sourceId}) =>
+      [
+        warehouseId ?? bills.get(sourceId)?.warehouseId,
+        toWarehouseId ?? [],
+      ].flat();
+    const places = placesOf(inOrder[at]);
+    return inOrder
+      .slice(at + 1)
+      .filter(one => placesOf(one).some(place => places.includes(place)))
+      .filter(({lines}) => lines.some(line => line.productId === productId));
+  }
+
   return {
     /** What the books hold of a product at a count's place in time. */
     bookQty,
+    qtyOf: (productId, warehouseId) =>
+      checkpoints(productId, happenings)[warehouseId] ?? 0n,
+    movesAfter,
+    figuresOf,
 
-    verdictOn: (step, arrivedAt): string =>
-      (step.post && objectionToPost(step.post, arrivedAt)) ||
-      (step.void && objectionToVoid(step.void)) ||
-      ACCEPTED,
+    /** The ways in which a step may end, batches aside. */
+    verdictsOn,
+    accepts: (step, arrivedAt) => verdictsOn(step, arrivedAt)[0] === ACCEPTED,
 
     accept(step, arrivedAt) {
-      if (step.post) {
-        bills.set(step.post.id, withFigures(step.post, standingBills(), taxed));
-        happenings = withPost(step.post, arrivedAt);
+      const {post} = step;
+      if (post) {
+        const named = namedBy(post, standingBills(), heirOf);
+        bills.set(post.id, {...figuresOf(post), named});
+        inherit(bills.get(post.id));
+        happenings = withPost(post, arrivedAt);
       } else if (step.void) happenings = withVoid(step.void);
-      else closedThrough = step.close;
+      else if ('close' in step) closedThrough = step.close;
+      else orders.accept(step);
     },
 
     /** What stands, in the order in which it happened. */
     standing: () => standing().map(asIfAtOnce),
     standingBills,
+    standingBill: id => (find(id)?.stands ? bills.get(id) : undefined),
     bills,
+    orders,
   };
 }

@@ -2,6 +2,8 @@
 // It shares no code with the product: whole numbers of millionths, one pass.
 import {CENT, divide, millionths, sumOf, UNIT} from './arithmetic';
 import {goodsOf} from './bills';
+import {addedTo} from './cards';
+import {debtOf} from './debts';
 import {cast, unitsOf} from './records';
 import {addTaxReport, profitAndLoss} from './modelReports';
 
@@ -94,38 +96,35 @@ function moveGoods(document, shelfOf, carried) {
   return spoilt;
 }
 
+/** Which way each type's money goes. */
+const INTO_THE_ACCOUNT = {
+  sale: 1n,
+  sale_return: -1n,
+  purchase: -1n,
+  purchase_return: 1n,
+  general_expense: -1n,
+  cash_expense: -1n,
+  fund_transfer: -1n,
+  receipt: 1n,
+  payment: -1n,
+};
+
 function moveMoney(document, add) {
-  const {type, partnerId, accountId, toAccountId, refund} = document;
-  const {lines, total, waived} = document;
-  const paid = millionths(document.paid);
-  const trade = (side, owed, cash) => {
-    add(`${partnerId} ${side}`, owed * (total - paid - waived));
-    add(accountId, cash * paid);
-  };
-  const settle = (side, refundSide, cash) => {
-    const settled =
-      sumOf(
-        lines.filter(line => !line.categoryId),
-        'net',
-      ) + waived;
-    add(
-      `${partnerId} ${refund ? refundSide : side}`,
-      refund ? settled : -settled,
-    );
+  const {type, partnerId, accountId, toAccountId, lines, total} = document;
+  const way = INTO_THE_ACCOUNT[type];
+  if (!way) return;
+  const {side, owed} = debtOf(document);
+  add(`${partnerId} ${side}`, owed);
+  add('gold money', addedTo('gold', document));
+  if (toAccountId) add(toAccountId, total);
+  const {paid, payments = paid && [{accountId, amount: paid}]} = document;
+  if (payments) {
+    for (const part of payments.filter(one => one.accountId))
+      add(part.accountId, way * millionths(part.amount));
+  } else {
     for (const line of lines)
-      add(line.accountId ?? accountId, cash * (line.net + line.tax));
-  };
-  ({
-    sale: () => trade('receivable', 1n, 1n),
-    sale_return: () => trade('receivable', -1n, -1n),
-    purchase: () => trade('payable', 1n, -1n),
-    purchase_return: () => trade('payable', -1n, 1n),
-    general_expense: () => trade('payable', 1n, -1n),
-    receipt: () => settle('receivable', 'payable', 1n),
-    payment: () => settle('payable', 'receivable', -1n),
-    cash_expense: () => add(accountId, -total),
-    fund_transfer: () => [add(accountId, -total), add(toAccountId, total)],
-  })[type]?.();
+      add(line.accountId ?? accountId, way * (line.net + line.tax));
+  }
 }
 
 /** Which way each type's bill goes. A count's difference is no part of gross profit. */
@@ -171,6 +170,7 @@ export function modelBooks(documents) {
   // What was billed plus what the stock gained, which takes in costs and cost corrections alike.
   const profits = {all: 0n};
   let stockLosses = 0n;
+  let cashShort = 0n;
   for (const document of documents.toSorted((a, b) =>
     a.date.localeCompare(b.date),
   )) {
@@ -178,6 +178,10 @@ export function modelBooks(documents) {
     const before = stockValue();
     const spoilt = moveGoods(document, shelfOf, carried);
     moveMoney(document, add);
+    if (type === 'cash_count') {
+      cashShort += figures[document.accountId] - net;
+      figures[document.accountId] = net;
+    }
     stockLosses += spoilt;
     if (type === 'count' || type === 'write_off')
       stockLosses += before - stockValue();
@@ -192,7 +196,12 @@ export function modelBooks(documents) {
   addTaxReport(documents, add);
   Object.assign(
     figures,
-    profitAndLoss(documents, toCents(profits.all), toCents(stockLosses)),
+    profitAndLoss(
+      documents,
+      toCents(profits.all),
+      toCents(stockLosses),
+      cashShort,
+    ),
   );
   for (const [place, {qty, value}] of Object.entries(shelves)) {
     add(`${place} qty`, qty);

@@ -23,7 +23,7 @@ export function addTaxReport(documents, add) {
   }
 }
 
-export function profitAndLoss(documents, grossProfit, stockLosses) {
+export function profitAndLoss(documents, grossProfit, stockLosses, cashShort) {
   const of = (...types) => documents.filter(({type}) => types.includes(type));
   const sales = sumOf(of('sale'), 'net') - sumOf(of('sale_return'), 'net');
   const received = of('receipt').flatMap(({lines}) => lines);
@@ -43,6 +43,13 @@ export function profitAndLoss(documents, grossProfit, stockLosses) {
     expenses,
     stockLosses,
     roundedOff,
-    netProfit: grossProfit + otherIncome - expenses - stockLosses - roundedOff,
+    cashShort,
+    netProfit:
+      grossProfit +
+      otherIncome -
+      expenses -
+      stockLosses -
+      roundedOff -
+      cashShort,
   };
 }

@@ -3,6 +3,8 @@ import {isService, unitsOf} from './records';
 
 const GOES_OUT = ['sale', 'purchase_return', 'transfer', 'write_off'];
 
+export const isLeaving = ({type}) => GOES_OUT.includes(type);
+
 const productsOf = ({lines}) => [
   ...new Set(
     lines.flatMap(line => (isService(line) ? [] : (line.productId ?? []))),

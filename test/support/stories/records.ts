@@ -56,6 +56,13 @@ export const cast = {
   cards: {gold: {}},
 } as const;
 
+/** What a wholesaler's company has besides: dated products, dated opening debts and cash rounding. */
+export const DATED = ['milk', 'sugar'];
+export const OWED_SINCE = {hotel: '2025-02-15', roaster: '2025-01-31'};
+export const CASH_STEP = '0.05';
+
+export const isDated = ({productId}) => DATED.includes(productId);
+
 export const isService = ({productId}) => productId === 'carriage';
 
 /** A line's quantity in its product's own unit. */

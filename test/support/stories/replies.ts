@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
-import {millionths, sumOf} from './arithmetic';
+import {millionths, paidOn, sumOf} from './arithmetic';
 
 const figures = (read, {net, tax}) => ({net: read(net), tax: read(tax)});
+
+/** The stories pay cash last. */
+const changeOn = ({tendered, payments, paid}) =>
+  tendered
+    ? millionths(tendered) - millionths(payments?.at(-1).amount ?? paid)
+    : 0n;
 
 /** Fails unless a posted document's lines add up to each rate's figures, and those to its total. */
 function checkSums({number, lines, taxes, total, ...whole}) {
@@ -33,6 +39,8 @@ export function checkReplies(replies, bills, ids) {
         id,
         total: millionths(reply.total),
         waived: millionths(reply.waived),
+        paid: millionths(reply.paid),
+        change: millionths(reply.change ?? '0'),
         lines: reply.lines.map(line => ({
           rate: line.taxRateId,
           ...figures(millionths, line),
@@ -42,6 +50,9 @@ export function checkReplies(replies, bills, ids) {
         id,
         total: bill.total,
         waived: bill.waived,
+        paid:
+          bill.paid || bill.payments ? paidOn(bill) : millionths(reply.paid),
+        change: changeOn(bill),
         lines: bill.lines.map(line => ({
           rate: ids[line.rate] ?? null,
           ...figures(BigInt, line),

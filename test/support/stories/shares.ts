@@ -1,5 +1,13 @@
 // What linked returns come to. Like the model, it shares no code with the product.
-import {amountOf, CENT, divide, millionths, sumOf, UNIT} from './arithmetic';
+import {
+  amountOf,
+  CENT,
+  divide,
+  least,
+  millionths,
+  sumOf,
+  UNIT,
+} from './arithmetic';
 import {billOf, withTax} from './bills';
 import {unitsOf} from './records';
 
@@ -15,7 +23,9 @@ function shareOf(figure, by, {whole, earlier, piece}, step = CENT) {
   const back = sumOf([...earlier, piece], by);
   const soFar = divide(whole[figure] * back, whole[by] * step) * step;
   const gone = sumOf(earlier, figure);
-  return between(gone, soFar, whole[figure]) - gone;
+  // Cash that was rounded up is below zero.
+  const way = whole[figure] < 0n ? -1n : 1n;
+  return way * between(way * gone, way * soFar, way * whole[figure]) - gone;
 }
 
 function linesReturned({lines}, source, returns) {
@@ -44,12 +54,23 @@ function returnOf(post, source, returns) {
     return source.taxIncluded ? between(0n, tax, worth) : tax;
   });
   const among = {whole: source, earlier: returns, piece: bill};
+  const roundedOff = between(
+    0n,
+    shareOf('roundedOff', 'total', among),
+    bill.total,
+  );
+  const rounding = least(
+    shareOf('rounding', 'total', among),
+    bill.total - roundedOff,
+  );
   return {
     ...bill,
     warehouseId: post.warehouseId ?? source.warehouseId,
     memberCardId: source.memberCardId,
     points: shareOf('points', 'total', among, UNIT),
-    waived: between(0n, shareOf('waived', 'total', among), bill.total),
+    roundedOff,
+    rounding,
+    waived: roundedOff + rounding,
   };
 }
 
@@ -62,5 +83,9 @@ export function withFigures(post, standing, taxed) {
   }
   const bill = billOf(post, taxed);
   const points = post.memberCardId ? (bill.total / UNIT) * UNIT : 0n;
-  return {...post, ...bill, points, waived: millionths(post.waived)};
+  const [waived, rounding] = [post.waived, post.rounding].map(text =>
+    millionths(text),
+  );
+  const roundedOff = waived - rounding;
+  return {...post, ...bill, points, waived, rounding, roundedOff};
 }

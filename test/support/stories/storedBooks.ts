@@ -35,6 +35,7 @@ export async function storedBooks(databaseUrl, {owner, companyId, ids}) {
      union all select id || ' receivable', receivable from partners where company_id = $1
      union all select id || ' payable', payable from partners where company_id = $1
      union all select id || ' points', points from member_cards where company_id = $1
+     union all select id || ' money', balance from member_cards where company_id = $1
      union all select id::text, balance from accounts where company_id = $1`,
     [companyId],
   );

@@ -5,21 +5,30 @@ import {dec, fixed, min, type Decimal} from '@stockslip/core/numbers/decimal';
 import fc from 'fast-check';
 import {CENT, written} from './arithmetic';
 import {billOf} from './bills';
-import {ACCEPTED, createJudge} from './judge';
+import {createJudge} from './judge';
 import {cast, isService} from './records';
 import {withFigures} from './shares';
+import type {Step} from './steps';
+import {deliveryOf, editOf, orderFor, withBatches} from './wholesaleGoods';
+import {
+  atCheckout,
+  bankedAfter,
+  cashCount,
+  MONEY_BODIES,
+} from './wholesaleMoney';
 
 export const FIRST_DAY = '2025-02-20';
 const DAYS = 14;
 export const LAST_DAY = shiftDay(FIRST_DAY, DAYS - 1);
 
-export type Step =
-  {post: DocumentRequest} | {void: string} | {close: string | null};
-
 export interface Story {
   allowNegative: DocumentType[];
   /** Whether the company has tax rates. */
   taxed: boolean;
+  /** Whether it rounds cash and has dated opening debts. */
+  wholesale?: boolean;
+  /** Whether it has dated products. */
+  dated?: boolean;
   steps: Step[];
 }
 
@@ -142,7 +151,7 @@ const isReturnedInPieces = (sourceId?: string | null) =>
 
 function returnedLine(choose: Choose, {id, lines}: DocumentRequest) {
   const sourceLine = choose.below(lines.length);
-  const {price, discount, ...line} = lines[sourceLine]!;
+  const {price, discount, expiresOn, lot, ...line} = lines[sourceLine]!;
   const isAlone =
     lines.filter(other => other.productId === line.productId).length === 1;
   const part = dec(line.qty!).div(choose.one('3', '7')).toFixed(3, 3);
@@ -276,6 +285,7 @@ const bodies: Record<
         lines: expenses(choose),
       }),
     ),
+  cash_count: cashCount,
   fund_transfer: choose => ({
     ...choose.one(
       {accountId: 'till', toAccountId: 'bank'},
@@ -286,7 +296,7 @@ const bodies: Record<
 };
 
 const TYPES = [
-  ...Object.keys(bodies),
+  ...Object.keys(bodies).filter(type => type !== 'cash_count'),
   'purchase',
   'purchase',
   'purchase',
@@ -334,15 +344,68 @@ export const backAndForth: Pace = {
 /** Where a clock is moved on by this much at each step, what waited lands between the others. */
 export const SECONDS_A_STEP = 600;
 
+const idOf = (index: number) =>
+  `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+
+const ORDERED = {sale: 'customer', purchase: 'supplier'};
+
+/** Now and then a wholesaler writes, edits or closes an order. */
+function orderStep(choose: Choose, index: number, {orders}): Step | undefined {
+  const order = choose.one(...orders.all().slice(-4));
+  const roll = choose.below(100);
+  if (roll < 6 || !order) {
+    const type = choose.one('sale', 'purchase');
+    const partnerId = choose.one(...(type === 'sale' ? sold : bought));
+    const bill = {...bodies[type](choose, []), type, partnerId};
+    return {order: orderFor(choose, idOf(index), bill)};
+  }
+  if (roll < 11) return {edit: editOf(choose, order, `Edit ${index}`)};
+  if (roll < 13) return {giveUp: order.id};
+}
+
+/** What a wholesaler may post in place of a plain document: one about bills, cards or cash, or a delivery. */
+function wholesaleBody(choose: Choose, type, replaced, judge) {
+  if (replaced?.settles) {
+    const {partnerId, accountId, settles, lines} = replaced;
+    return {partnerId, accountId, settles, lines};
+  }
+  if (!replaced && choose.below(4) === 0)
+    return choose.one(...MONEY_BODIES)(choose, judge);
+  const order = choose.one(
+    ...judge.orders
+      .all()
+      .filter(({kind}) => kind === ORDERED[type])
+      .slice(-2),
+  );
+  if (order && choose.below(3) === 0)
+    return settle(choose, deliveryOf(choose, order, judge.orders), true);
+  // The same bill again, so that the money that named it has somewhere to go.
+  if (replaced?.partnerId && type in ORDERED && choose.below(2)) {
+    const {partnerId, warehouseId, taxIncluded, lines} = replaced;
+    const plain = lines.map(({expiresOn, lot, ...line}) => line);
+    return settle(choose, {partnerId, warehouseId, taxIncluded, lines: plain});
+  }
+}
+
+/** A post with its batches, and as it is really paid. */
+function wholesaleStep(choose: Choose, plain: DocumentRequest, judge): Step {
+  const post = atCheckout(choose, withBatches(choose, plain, judge), judge);
+  // Or a correction would deliver the order of the document that it replaces.
+  if (post.replacesId && post.type in ORDERED) post.orderId ??= null;
+  const atOrderPrices = Boolean(post.orderId) && choose.below(2) === 0;
+  return {post, banked: bankedAfter(choose, post), atOrderPrices};
+}
+
 function toSteps(
   choices: number[][],
   {types, dayOf, voidsPieces}: Pace,
-  taxed: boolean,
+  story: Omit<Story, 'steps'>,
 ) {
   const documents: DocumentRequest[] = [];
   const voided: DocumentRequest[] = [];
-  return choices.map((numbers, index): Step => {
-    const choose = chooser(numbers, taxed);
+  const judge = createJudge(story);
+
+  function nextStep(choose: Choose, index: number): Step {
     const roll = choose.below(100);
     const voidable = documents
       .slice(-100)
@@ -353,14 +416,18 @@ function toSteps(
     }
     if (roll >= 96)
       return {close: choose.one(null, shiftDay(FIRST_DAY, choose.below(3)))};
+    const aboutOrder = story.wholesale && orderStep(choose, index, judge);
+    if (aboutOrder) return aboutOrder;
+
     const replaced =
       roll < 22 ? choose.one(undefined, ...voided.slice(0, 4)) : undefined;
     const type = replaced?.type ?? choose.one(...types);
     const post: DocumentRequest = {
-      id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+      id: idOf(index),
       type,
       date: shiftDay(FIRST_DAY, dayOf(choose, index)),
-      ...bodies[type](choose, documents.slice(-40)),
+      ...((story.wholesale && wholesaleBody(choose, type, replaced, judge)) ||
+        bodies[type](choose, documents.slice(-40))),
     };
     if (replaced && !post.sourceId) {
       post.replacesId = replaced.id;
@@ -368,8 +435,15 @@ function toSteps(
     }
     if (roll % 4 === 0 && !post.sourceId)
       post.waitedSeconds = (choose.below(60) + 0.5) * SECONDS_A_STEP;
-    documents.push(post);
-    return {post};
+    return story.wholesale ? wholesaleStep(choose, post, judge) : {post};
+  }
+
+  return choices.map((numbers, index) => {
+    const step = nextStep(chooser(numbers, story.taxed), index);
+    if ('post' in step) documents.push(step.post);
+    const now = index * SECONDS_A_STEP * 1000;
+    if (story.wholesale && judge.accepts(step, now)) judge.accept(step, now);
+    return step;
   });
 }
 
@@ -388,7 +462,7 @@ function withBookQuantities(story: Story, choose: Choose) {
             choose.one(...STALENESS),
         );
     }
-    if (judge.verdictOn(step, now) === ACCEPTED) judge.accept(step, now);
+    if (judge.accepts(step, now)) judge.accept(step, now);
   });
   return story;
 }
@@ -397,7 +471,12 @@ const exactly = <Item>(count: number, item: fc.Arbitrary<Item>) =>
   fc.array(item, {minLength: count, maxLength: count});
 
 /** Documents, with waits, voids, corrections and closings. Some steps will be refused. Every third seed has no tax. */
-export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
+export function storyOf(
+  seed: number,
+  length: number,
+  pace = inNoOrder,
+  more = {},
+): Story {
   const taxed = seed % 3 !== 0;
   const numbers = exactly(83, fc.noBias(fc.nat(999_999_999)));
   const stories = fc.record({
@@ -407,13 +486,22 @@ export function storyOf(seed: number, length: number, pace = inNoOrder): Story {
       'transfer',
       'purchase_return',
     ]),
-    steps: exactly(length, numbers).map(choices =>
-      toSteps(choices, pace, taxed),
-    ),
+    steps: exactly(length, numbers),
   });
-  const [story, forCounts] = fc.sample(fc.tuple(stories, numbers), {
-    seed,
-    numRuns: 1,
-  })[0]!;
-  return withBookQuantities({...story, taxed}, chooser(forCounts, taxed));
+  const [{allowNegative, steps}, forCounts] = fc.sample(
+    fc.tuple(stories, numbers),
+    {
+      seed,
+      numRuns: 1,
+    },
+  )[0]!;
+  const story = {allowNegative, taxed, ...more};
+  return withBookQuantities(
+    {...story, steps: toSteps(steps, pace, story)},
+    chooser(forCounts, taxed),
+  );
 }
+
+/** The same, with split payments, cards, named bills, cash counts, orders and dated products. */
+export const wholesaleStoryOf = (seed: number, length: number, pace?: Pace) =>
+  storyOf(seed, length, pace, {wholesale: true, dated: true});

@@ -113,7 +113,8 @@ export function watchBatches(company, judge, replies) {
 
       /** Call it once the judge has accepted the step. */
       async check() {
-        for (let {productId, isCounted, after} of foreseen) {
+        for (const {productId, isCounted, ...outlook} of foreseen) {
+          let {after} = outlook;
           const said = `${productId} after ${JSON.stringify(step)}`;
           const {id, type, sourceId} = document;
           if (step.post && type !== 'count')

@@ -1,6 +1,6 @@
 // The books of a story, worked out from nothing but the documents that stand.
 // It shares no code with the product: whole numbers of millionths, one pass.
-import {CENT, divide, millionths, sumOf, UNIT} from './arithmetic';
+import {CENT, divide, millionths, UNIT} from './arithmetic';
 import {goodsOf} from './bills';
 import {addedTo} from './cards';
 import {debtOf} from './debts';

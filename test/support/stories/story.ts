@@ -396,6 +396,17 @@ function wholesaleStep(choose: Choose, plain: DocumentRequest, judge): Step {
   return {post, banked: bankedAfter(choose, post), atOrderPrices};
 }
 
+/** The documents whose void reaches furthest: deliveries, receipts that name bills, and those bills. */
+function tiedAmong(documents: DocumentRequest[], judge) {
+  const named = documents.flatMap(({settles}) => settles ?? []);
+  return documents
+    .filter(({id}) => judge.standingBill(id))
+    .filter(
+      ({id, orderId, settles}) =>
+        orderId || settles || named.some(({documentId}) => documentId === id),
+    );
+}
+
 function toSteps(
   choices: number[][],
   {types, dayOf, voidsPieces}: Pace,
@@ -411,7 +422,9 @@ function toSteps(
       .slice(-100)
       .filter(({sourceId}) => voidsPieces || !isReturnedInPieces(sourceId));
     if (roll < 14 && voidable.length > 0) {
-      voided.unshift(choose.one(...voidable));
+      const tied =
+        story.wholesale && choose.below(3) === 0 && tiedAmong(voidable, judge);
+      voided.unshift(choose.one(...(tied?.length ? tied : voidable)));
       return {void: voided[0]!.id};
     }
     if (roll >= 96)

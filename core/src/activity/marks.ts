@@ -19,6 +19,7 @@ export const MARKS = [
   'other_rate',
   'waited_rate',
   'waited_price',
+  'short_price',
   'waited_expired',
   'other_name',
   'bill_gone',
@@ -87,7 +88,8 @@ export function documentMarks(
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
-    waited_price: belowLimit,
+    waited_price: belowLimit && waitedSince,
+    short_price: belowLimit && !waitedSince,
     waited_expired:
       type === 'sale' &&
       lines.some(one => one.batches?.some(batch => isExpired(batch, date))),

@@ -83,6 +83,11 @@ export const documentInput = z.object({
     .array(z.object({taxRateId: field.id, tax: field.amount}))
     .max(MOST_LINES)
     .nullish(),
+  /** On a short delivery, the quantities whose breaks its prices have, in each product's own unit. */
+  pricedFor: z
+    .array(z.object({productId: field.id, qty: field.positiveQty}))
+    .max(MOST_LINES)
+    .nullish(),
   /** The bills that a receipt or payment is for. The rest of it settles the oldest first. */
   settles: z
     .array(z.object({documentId: field.id, amount: field.positiveAmount}))

@@ -25,6 +25,7 @@ export const contentOf = ({
   exceedCreditLimit,
   exceedOrder,
   checkReference,
+  pricedFor,
   waitedSeconds,
   taxes,
   payments,

@@ -10,6 +10,7 @@ import {namedBillsOf} from './bills';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
 import {batchRequest, datesLacking} from './lineBatches';
+import {pricedFor} from './pricedFor';
 
 type LineRequest = DocumentRequest['lines'][number];
 
@@ -73,6 +74,7 @@ export function requestOf(draft: Draft): DocumentRequest {
     settles:
       draft.bills &&
       namedBillsOf(draft).map(({documentId, amount}) => ({documentId, amount})),
+    pricedFor: pricedFor(draft),
     reference: draft.reference.trim() || undefined,
     note: draft.note,
     lines: [

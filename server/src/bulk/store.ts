@@ -8,17 +8,16 @@ import {
   type Step,
 } from '@stockslip/core/bulk/steps';
 import {indexBy} from '@stockslip/core/collections/groups';
-import {isBaseList} from '@stockslip/core/prices/priceLists';
 import {specialPriceKey} from '@stockslip/core/prices/specialPrices';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {logChanges, type Change} from '../activity/log';
 import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
 import type {Transaction} from '../db/transaction';
 import {readHolderPrices} from '../prices/sellingPrices';
+import {lapseFormerPrices} from '../prices/lapsing';
 import {priceFieldChanges, storeSpecialPrices} from '../prices/specialPrices';
 import {inBatches} from '../records/batches';
 import * as kinds from '../records/kinds';
-import {lapseLastPrices} from '../records/listPrices';
 import {storeRecords} from '../records/store';
 import type {Edit} from '../records/table';
 
@@ -82,24 +81,18 @@ export async function takeSteps(
   await storeRecords(tx, kinds.products, caller.companyId, edited);
   await kinds.products.afterChanges?.(edit, edited);
 
-  const repriced = indexBy(
-    await storeSpecialPrices(
-      edit,
-      moves.flatMap(({product, steps}) =>
-        steps.filter(isSpecial).map(step => specialAfter(product.id, step)),
-      ),
-    ),
-    ({after}) => after.productId,
-  );
-  // Or a customer's last price would keep a break that is no more.
-  await lapseLastPrices(
+  const stored = await storeSpecialPrices(
     edit,
-    revisions
-      .map(({after}) => after)
-      .filter(({id}) =>
-        repriced(id).some(({after}) => isBaseList(after.priceListId)),
-      ),
+    moves.flatMap(({product, steps}) =>
+      steps.filter(isSpecial).map(step => specialAfter(product.id, step)),
+    ),
   );
+  await lapseFormerPrices(
+    edit,
+    stored,
+    revisions.map(({after}) => after),
+  );
+  const repriced = indexBy(stored, ({after}) => after.productId);
 
   const applied = entry.action === 'applied';
   for (const batch of inBatches(revisions))

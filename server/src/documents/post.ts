@@ -110,7 +110,7 @@ export async function postDocument(
   );
   const belowLimit =
     priceLimitOf(caller.company, caller.roles, type) !== null &&
-    (await checkPriceLimit(tx, caller, document, order));
+    (await checkPriceLimit(tx, caller, document, order, request.pricedFor));
   const marks = documentMarks(document, caller.company.timeZone, {
     records,
     source: source?.document,

@@ -1,6 +1,5 @@
 import {invalid} from '@stockslip/core/checks/refusal';
 import type {PlannedPrice} from '@stockslip/core/imports/priceRows';
-import {isBaseList} from '@stockslip/core/prices/priceLists';
 import {
   specialPriceKey,
   type SpecialPrice,
@@ -10,10 +9,10 @@ import {findUnit} from '@stockslip/core/records/packs';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {distinctIds} from '../books/lock';
 import {statement} from '../db/transaction';
+import {lapseFormerPrices} from '../prices/lapsing';
 import {specialPriceColumns, storeSpecialPrices} from '../prices/specialPrices';
 import {inBatches} from '../records/batches';
 import * as kinds from '../records/kinds';
-import {lapseLastPrices} from '../records/listPrices';
 import type {Edit} from '../records/table';
 
 /** What an import did to one list's or customer's prices. */
@@ -51,12 +50,6 @@ export async function storePrices(edit: Edit, changes: SpecialPriceChange[]) {
     throw invalid({unit: 'not_a_unit'});
 
   const revisions = await storeSpecialPrices(edit, changes);
-  // Or a customer's last price would keep a break that is no more.
-  const ended = revisions.flatMap(({before}) =>
-    before && isBaseList(before.priceListId)
-      ? products.get(before.productId)!
-      : [],
-  );
-  await lapseLastPrices(edit, [...new Set(ended)]);
+  await lapseFormerPrices(edit, revisions, products.values());
   return revisions;
 }

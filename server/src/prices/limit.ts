@@ -1,5 +1,6 @@
 import {refuseProblems} from '@stockslip/core/checks/refusal';
 import type {UnnumberedDocument} from '@stockslip/core/documents/document';
+import type {DocumentInput} from '@stockslip/core/documents/input';
 import type {DocumentLine} from '@stockslip/core/documents/lines';
 import {rateAmong} from '@stockslip/core/drafts/lineRates';
 import {orderedAt} from '@stockslip/core/orders/delivery';
@@ -21,13 +22,14 @@ type Sale = Pick<UnnumberedDocument, 'partnerId' | 'taxIncluded'> &
 
 /**
  * Refuses a sale or order that goes beyond its seller's limit, but for the prices that `agreed` has already.
- * One that waited has already happened, so this only says whether it does.
+ * One that waited has already happened, and a short delivery keeps its breaks, so of those this only says whether they do.
  */
 export async function checkPriceLimit(
   tx: Transaction,
   caller: Caller,
   document: Sale,
   agreed?: OrderRecord,
+  pricedFor?: DocumentInput['pricedFor'],
 ) {
   const {partnerId, taxIncluded, memberCardDiscount: cardDiscount} = document;
   const sold = document.lines.filter(line => line.price !== null);
@@ -42,11 +44,12 @@ export async function checkPriceLimit(
     ordered: agreedLine?.(line),
     taxRate: rateAmong(pricing.tax?.rates, line.taxRateId),
   }));
-  const lowest = linesBelowLimit(
-    {taxIncluded, cardDiscount, lines},
-    new Map(products.map(product => [product.id, product])),
-    () => pricing,
-  );
-  if (!document.waitedSince) refuseProblems(limitProblems(lowest));
+  const sale = {taxIncluded, cardDiscount, lines};
+  const byId = new Map(products.map(product => [product.id, product]));
+  const lowest = linesBelowLimit(sale, byId, () => pricing);
+  if (lowest.size > 0 && !document.waitedSince)
+    refuseProblems(
+      limitProblems(linesBelowLimit({...sale, pricedFor}, byId, () => pricing)),
+    );
   return lowest.size > 0;
 }

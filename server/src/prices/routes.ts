@@ -2,7 +2,6 @@ import type {ListQuery} from '@stockslip/core/api/paging';
 import {priceListRoutes} from '@stockslip/core/api/prices';
 import {routes} from '@stockslip/core/api/routes';
 import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
-import {isBaseList} from '@stockslip/core/prices/priceLists';
 import {saleIncludesTax, salePrice} from '@stockslip/core/prices/salePrice';
 import {
   holderIdOf,
@@ -18,9 +17,9 @@ import type {Context} from '../context';
 import {run, statement, transaction, type Statement} from '../db/transaction';
 import {serveKind} from '../records/handlers';
 import * as kinds from '../records/kinds';
-import {lapseLastPrices} from '../records/listPrices';
 import {found} from '../records/store';
 import type {Edit} from '../records/table';
+import {lapseFormerPrices} from './lapsing';
 import {listSpecialPrices} from './listing';
 import {priceLists} from './priceLists';
 import {readPricing} from './readPricing';
@@ -61,14 +60,7 @@ async function setPrices(
   refuseProblems(problems);
 
   const revisions = await storeSpecialPrices(edit, changes);
-  // Or a customer's last price would keep a break that is no more.
-  if (isBaseList(id)) {
-    const ended = new Set(revisions.map(({before}) => before?.productId));
-    await lapseLastPrices(
-      edit,
-      rows.filter(product => ended.has(product.id)),
-    );
-  }
+  await lapseFormerPrices(edit, revisions, rows);
   const fields = priceFieldChanges(
     revisions,
     ({productId}) => products.get(productId)?.name,

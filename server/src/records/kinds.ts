@@ -25,6 +25,7 @@ import {statement} from '../db/transaction';
 import {placeChangedPrices} from '../margins/pricePlaces';
 import {checkCardDiscounts} from '../prices/cardLimit';
 import {followUnitChanges} from '../prices/following';
+import {lapseListsLeft} from '../prices/lapsing';
 import {requireActiveLists} from '../prices/priceLists';
 import {noteListPriceChanges} from './listPrices';
 import {checkGroupEdits, checkGroupsAndSuppliers} from './productGroups';
@@ -140,6 +141,7 @@ export const partners = recordTable<WholePartner, Partner, PartnerChanges>({
   async afterChanges(edit, revisions) {
     await requireActiveRates(edit, revisions);
     await requireActiveLists(edit, revisions);
+    await lapseListsLeft(edit, revisions);
   },
   async afterEdit({tx, caller, now}, {after}) {
     if ((after.openingDate ?? '') > dayIn(caller.company.timeZone, now))

@@ -27,13 +27,19 @@ const TURN = sql.raw(`concat(
   ${hex('coalesce(extract(epoch from d.waited_since) * 1000, 0)::bigint')}, ${hex('d.seq')})`);
 
 // A sale that waited or was back-dated happened before it was posted, and a correction when its original did.
+const CHANGED_SINCE = sql`(d.date < c.date or (c.made_at, c.seq) > (coalesce(
+  d.waited_since,
+  (select created_at from documents where company_id = d.company_id and date = d.date and seq = d.after_seq),
+  d.created_at), ${sql.raw(anchorIn('d'))}))`;
+
 const LAPSED = sql`(
-  select count(*) from list_price_changes c
-  where c.company_id = d.company_id and c.product_id = d.product_id and c.unit = d.unit
-    and (d.date < c.date or (c.made_at, c.seq) > (coalesce(
-      d.waited_since,
-      (select created_at from documents where company_id = d.company_id and date = d.date and seq = d.after_seq),
-      d.created_at), ${sql.raw(anchorIn('d'))})))`;
+  exists (
+    select from list_price_changes c
+    where c.company_id = d.company_id and c.product_id = d.product_id and c.unit = d.unit and ${CHANGED_SINCE})
+  or exists (
+    select from ended_terms c
+    where c.company_id = d.company_id and c.partner_id = d.partner_id
+      and coalesce(c.product_id, c.partner_id) in (d.product_id, d.partner_id) and ${CHANGED_SINCE}))::int`;
 
 const documentsOf = (companyId: string, type: DocumentType) =>
   sql`documents where company_id = ${companyId} and type = ${type}`;
@@ -45,7 +51,7 @@ const latestLines = (
 ) => sql`
   select distinct on (l.product_id, l.unit collate "C")
     l.product_id, l.unit, l.factor, l.price, l.discount, l.tax_rate_id, d.tax_included,
-    d.company_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
+    d.company_id, d.partner_id, d.status, d.date, d.seq, d.after_seq, d.waited_since, d.created_at, d.member_card_discount
   from (${documents}) d, lateral (
     select * from document_lines where company_id = d.company_id and document_id = d.id offset 0
   ) l
@@ -105,19 +111,25 @@ export function lastPrices(
   const buying = isBuying(type);
   const ofType = documentsOf(companyId, type);
 
-  // A post can only displace prices from its own date on. A void may uncover any.
+  // A post can only displace prices from its own date on. A void may uncover any,
+  // and any may lapse when a customer's terms end.
   const partners = whole
     ? sql`
       select id, '-infinity'::date as from_date from partners where company_id = ${companyId}
       union all select ${NOBODY}::uuid, '-infinity'`
     : sql`
-      select coalesce(partner_id, ${NOBODY}) as id,
-        min(case status when 'posted' then date else '-infinity' end) as from_date,
-        array_agg(id) as document_ids
-      from ${ofType} and ${changed} group by 1`;
+      select coalesce(partner_id, ${NOBODY}) as id, min(from_date) as from_date,
+        array_agg(id) filter (where id is not null) as document_ids, bool_or(id is null) as terms_ended
+      from (
+        select partner_id, id, case status when 'posted' then date else '-infinity' end as from_date
+        from ${ofType} and ${changed}
+        union all
+        select partner_id, null, '-infinity' from ended_terms
+        where company_id = ${companyId} and ${changed} and ${!buying}
+      ) changes group by 1`;
   const touched = whole
     ? sql`true`
-    : sql`(l.product_id in (
+    : sql`(p.terms_ended or l.product_id in (
         select product_id from document_lines
         where company_id = ${companyId} and document_id = any(p.document_ids))) is true`;
 

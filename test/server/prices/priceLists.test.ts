@@ -1,3 +1,4 @@
+import {restDraft} from '@stockslip/core/drafts/derived';
 import {draftFigures} from '@stockslip/core/drafts/figures';
 import {setMemberCard} from '@stockslip/core/drafts/header';
 import {changeLine, stepLine} from '@stockslip/core/drafts/lines';
@@ -165,6 +166,49 @@ test('a break on Retail is for everyone, and never sticks as a last price', asyn
   expect(await terms(customer)).toBe('0.99 less 0, retailPrice');
   await setList(retail, {price: null, fromQty: '12'});
   expect(await terms(customer, '12')).toBe('0.99 less 0, retailPrice');
+});
+
+test('an agreed price that is removed, or a list that is left, does not live on as a last price', async () => {
+  const shop = await colaShop();
+  const {owner, terms, agree, customer, cafe, colas, draftFor, send} = shop;
+  const other = await owner.createPartner({
+    body: {name: 'Kiosk', kind: 'customer'},
+  });
+  await shop.sell(colas('1', '0.95'), {partnerId: other.id});
+  await agree(customer, {price: '0.7'});
+  for (const partner of [customer, cafe]) await send(await draftFor(partner));
+
+  await shop.phone.pull();
+  await agree(customer, {price: null});
+  await owner.updatePartner({params: {id: cafe.id}, body: {priceListId: null}});
+  for (const partner of [customer, cafe])
+    expect(await terms(partner)).toBe('0.99 less 0, retailPrice');
+  expect(otherLastPrice((await draftFor(customer)).lines[0])).toBe('0.7000');
+  expect(await terms(other)).toBe('0.95 less 0, partner');
+
+  await shop.sell(colas('1', '0.9'));
+  expect(await terms(customer)).toBe('0.9 less 0, partner');
+});
+
+test('both parts of a short delivery keep their break under a limit, and are marked', async () => {
+  const {owner, list, cafe, setList, draftFor, send} = await colaShop();
+  await owner.updateCompany({body: {priceLimit: '0'}});
+  await setList(list.id, {price: '0.75', fromQty: '240'});
+  const short = {
+    ...(await draftFor(cafe, '10', 'case')),
+    inspection: {mode: 'normal', state: 'partial', inspected: {0: '100'}},
+  };
+
+  const unexplained = await refusal(send(short, {pricedFor: null}));
+  expect(unexplained.fields['lines.0.price']).toBe('below_price_limit');
+  const cheaper = await refusal(send(typed(short, {price: '17.9'})));
+  expect(cheaper.fields['lines.0.price']).toBe('below_price_limit');
+
+  expect((await send(short)).total).toBe('75.00');
+  const rest = restDraft(short, crypto.randomUUID());
+  expect((await send(rest)).total).toBe('105.00');
+  const [event] = (await owner.listActivity()).items;
+  expect(event.marks).toEqual(['short_price']);
 });
 
 test('a sale includes tax as its customer’s list does, and every price is converted', async () => {

@@ -50,3 +50,20 @@ create index special_prices_changed on special_prices (company_id, changed);
 create trigger mark_changed before update on special_prices for each row execute function mark_changed();
 
 alter table companies add column price_limit numeric(4, 3) check (price_limit between 0 and 1);
+
+-- When a customer's agreed price for a product last changed or, with no product, when they last left a list.
+-- "seq" is a place in posting order.
+create table ended_terms (
+  company_id uuid not null,
+  partner_id uuid not null,
+  product_id uuid,
+  date date not null,
+  made_at timestamptz not null,
+  seq bigint not null default nextval('posting_order'),
+  changed xid8 not null default pg_current_xact_id(),
+  foreign key (company_id, partner_id) references partners on delete cascade,
+  foreign key (company_id, product_id) references products on delete cascade
+);
+create unique index ended_terms_key on ended_terms (company_id, partner_id, coalesce(product_id, partner_id));
+create index ended_terms_of_product on ended_terms (company_id, product_id);
+create index ended_terms_changed on ended_terms (company_id, changed);

@@ -36,7 +36,7 @@ export const checkout = {
     kinds: {
       receipt: 'Top-up',
       payment: 'Paid back',
-      sale: 'Purchase',
+      sale: 'Sale',
       sale_return: 'Refund',
       adjustment: 'Adjustment',
       opening: 'Opening balance',

@@ -40,7 +40,7 @@ export const checkout: Translation<typeof source> = {
     kinds: {
       receipt: 'Recarga',
       payment: 'Saldo devuelto',
-      sale: 'Compra',
+      sale: 'Venta',
       sale_return: 'Reembolso',
       adjustment: 'Ajuste',
       opening: 'Saldo inicial',

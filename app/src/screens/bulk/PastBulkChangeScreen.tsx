@@ -1,4 +1,5 @@
 import type {PastProduct} from '@stockslip/core/api/bulk';
+import {repricedLabels} from '@stockslip/core/bulk/repricedLabels';
 import {mayTake} from '@stockslip/core/bulk/steps';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
@@ -21,6 +22,7 @@ import {
   useGetBulkChangeQuery,
   useUndoBulkChangeMutation,
 } from '../../services/bulkApi';
+import {useProducts} from '../../sync/useRecords';
 import {usePull} from '../../sync/useSync';
 import {StepsCard} from './StepsCard';
 
@@ -40,16 +42,6 @@ function PastCard({product}: {product: PastProduct}) {
       }
     />
   );
-}
-
-/** The units whose retail or wholesale price was changed. No label shows a special price. */
-function repricedUnits({productId, lines}: PastProduct) {
-  const units = lines.flatMap(({step}) =>
-    step.field === 'retailPrice' || step.field === 'wholesalePrice'
-      ? [step.unit]
-      : [],
-  );
-  return [...new Set(units)].map(unit => ({productId, unit}));
 }
 
 /** What a change to many products did, just after it or from Activity. */
@@ -77,7 +69,10 @@ export function PastBulkChangeScreen({route}: ScreenProps<'PastBulkChange'>) {
   const mayUndo =
     standing.length > 0 &&
     standing.every(({lines}) => lines.every(({step}) => mayTake(roles, step)));
-  const products = standing.flatMap(repricedUnits);
+  const records = useProducts(standing.map(({productId}) => productId)).data;
+  const products = standing.flatMap(one =>
+    repricedLabels(one, records?.[one.productId]?.packs),
+  );
   const [labels] = products.length > 0 ? labelsOf({products}) : [];
 
   async function undo() {

@@ -55,7 +55,18 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   const {origin, special, lastPaid} = usePriceOrigin(line);
   const unpriced = priced && isZero(line.price);
 
-  const terms = joinNotes(line.shelf, line.spec, termsOf(line), priced && rate);
+  const terms = (
+    <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
+      {joinNotes(line.shelf, line.spec, termsOf(line), priced && rate)}
+    </Text>
+  );
+  const whose = origin && (
+    <Text variant="caption" tone={special ? 'accent' : 'muted'}>
+      {origin}
+    </Text>
+  );
+  // A list's terms and a last price would make a tall, narrow column beside the stepper.
+  const above = Boolean(lastPaid || (origin && line.listName));
 
   return (
     <LineCard
@@ -82,6 +93,12 @@ export const GoodsLineCard = memo(function GoodsLineCard({
             </Text>
           )}
         </View>
+        {above && (
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            {terms}
+            {lastPaid && whose}
+          </View>
+        )}
         <Tap
           aria-label={t('editor.editLine', {name})}
           onPress={() => actions.open(id, unpriced ? 'price' : 'qty')}
@@ -89,15 +106,8 @@ export const GoodsLineCard = memo(function GoodsLineCard({
         />
         <View pointerEvents="box-none" className="flex-row items-center gap-2">
           <View pointerEvents="none" className="flex-1">
-            <Text variant="caption" tone={unpriced ? 'caution' : 'muted'}>
-              {terms}
-            </Text>
-            {origin && (
-              <Text variant="caption" tone={special ? 'accent' : 'muted'}>
-                {origin}
-              </Text>
-            )}
-            {lastPaid && <Text variant="caption">{lastPaid}</Text>}
+            {!above && terms}
+            {lastPaid ? <Text variant="caption">{lastPaid}</Text> : whose}
             <StockNote
               type={type}
               line={line}

@@ -6,6 +6,7 @@ import {useCramped} from '../../../components/basics/useTextRoom';
 import type {Action} from '../../../components/buttons/action';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {IconButton} from '../../../components/buttons/IconButton';
 import {useFormat} from '../../../hooks/useFormat';
 import {useWide} from '../../../hooks/useLayout';
 import {useStableHandler} from '../../../hooks/useStableHandler';
@@ -117,9 +118,20 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
         <View className="gap-2 border-t border-line px-4 pb-3 pt-2">
           {pad}
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-            <View className="shrink grow-[9]">{total}</View>
-            {/* Large text leaves no room for the list, the keypad and these. */}
-            {!crowded && <View className="grow">{buttons}</View>}
+            <View className={crowded ? 'flex-1' : 'shrink grow-[9]'}>
+              {total}
+            </View>
+            {/* Large text leaves no room for a row of buttons under the keypad. */}
+            {crowded ? (
+              <IconButton
+                label={t('common.done')}
+                icon="checkmark"
+                variant="primary"
+                onPress={finish()}
+              />
+            ) : (
+              <View className="grow">{buttons}</View>
+            )}
           </View>
         </View>
       )}

@@ -29,6 +29,8 @@ interface Props {
   status: LineStatus;
   onTap: (line: GoodsLine) => void;
   onType: (line: GoodsLine) => void;
+  /** Loose units are named too, since they may stand beside packs of the same product. */
+  namesUnit: boolean;
   /** Which batches to take. */
   batches?: string;
   /** Present where goods come in, and so are given their dates. */
@@ -51,6 +53,7 @@ export const InspectionLine = memo(function InspectionLine({
   status,
   onTap,
   onType,
+  namesUnit,
   batches,
   dating,
 }: Props) {
@@ -75,7 +78,7 @@ export const InspectionLine = memo(function InspectionLine({
           unit: line.unit,
           factor: format.qty(line.factor),
         })
-      : progress;
+      : joinNotes(progress, namesUnit && !isPackLine(line) ? line.unit : null);
 
   return (
     <Card flush label={name}>

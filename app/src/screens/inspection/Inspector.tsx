@@ -130,6 +130,7 @@ export function Inspector({draft}: {draft: Draft}) {
             status={lineStatus(inspection, line)}
             onTap={tap}
             onType={setTypingFor}
+            namesUnit={job !== 'inspect'}
             batches={batchNotes.get(line.id)}
             dating={receives ? dating.onLines : undefined}
           />

@@ -116,6 +116,7 @@ export function editorOn(phone: Phone) {
     /** The same from the slip of a document that waits, once the signal is back. */
     async postWaiting() {
       await tap(phone.words.waiting.bar.post);
+      await phone.seeNo(phone.words.errors.offline.title);
       return numberOnSlip();
     },
 

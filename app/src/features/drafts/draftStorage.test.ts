@@ -6,6 +6,7 @@ import {requestOf} from '@stockslip/core/drafts/request';
 import {asSold} from '@stockslip/core/drafts/returns';
 import {orderFingerprint} from '@stockslip/core/handover/exchanged';
 import {expect, test} from 'vitest';
+import release130 from '../../../../test/fixtures/drafts-1.3.0.json';
 import version1 from '../../../../test/fixtures/drafts-v1.json';
 import {memoryStorage} from '../../../../test/support/faultyPhone';
 import {
@@ -24,18 +25,26 @@ const RATES = [
 
 const asRepeat = request => contentOf(documentInput.parse(request));
 
-test('drafts stored by version 1 open whole, and are known as what they sent or showed then', async () => {
-  const storage = memoryStorage(new Map(Object.entries(version1.stored)));
-  const {drafts, unreadableKeys} = await readDrafts(storage);
-  expect(unreadableKeys).toEqual([]);
-  expect(drafts).toMatchObject(version1.drafts);
-  expect(drafts.map(requestOf).map(asRepeat)).toEqual(
-    version1.requests.map(asRepeat),
-  );
-  expect(drafts.map(orderFingerprint)).toEqual([
-    1145437868, -1386948458, -696633000, -840559950, 96576378,
-  ]);
-});
+test.each([
+  [
+    'version 1',
+    version1,
+    [1145437868, -1386948458, -696633000, -840559950, 96576378],
+  ],
+  ['1.3.0', release130, release130.fingerprints],
+])(
+  'drafts stored by %s open whole, and are known as what they sent or showed then',
+  async (_, then, fingerprints) => {
+    const storage = memoryStorage(new Map(Object.entries(then.stored)));
+    const {drafts, unreadableKeys} = await readDrafts(storage);
+    expect(unreadableKeys).toEqual([]);
+    expect(drafts).toMatchObject(then.drafts);
+    expect(drafts.map(requestOf).map(asRepeat)).toEqual(
+      then.requests.map(asRepeat),
+    );
+    expect(drafts.map(orderFingerprint)).toEqual(fingerprints);
+  },
+);
 
 test('the longest count, with 60-character names, 30-character specs and two barcodes each, fits the 2 MB that Android reads back', async () => {
   const holdings = Array.from({length: MOST_LINES}, (_, index) => ({

@@ -1,5 +1,5 @@
 import type {Phone} from '../support/browserPhone';
-import {fill, scene, scrollTo, tap} from './scene';
+import {fill, goTo, scene, scrollTo, tap} from './scene';
 import {addProduct, choosePartner, openLine} from './tradeScenes';
 
 const COFFEE = 'Coffee beans 1 kg';
@@ -9,6 +9,7 @@ export const customerPriceScenes = ({common, editor}: Phone['words']) => [
   scene(
     'customer-prices',
     [
+      goTo('Home'),
       tap(common.documentTiles.sale),
       choosePartner('Maple Tearooms'),
       addProduct('White napkins, 500', '2'),

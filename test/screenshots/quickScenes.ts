@@ -1,5 +1,5 @@
 import type {Phone} from '../support/browserPhone';
-import {inSheet, scene, startingWith, tap, type Step} from './scene';
+import {goTo, inSheet, scene, startingWith, tap, type Step} from './scene';
 import {choosePartner} from './tradeScenes';
 
 /** Quick entry and a customer's usual, in the wholesaler's demo company. */
@@ -16,6 +16,7 @@ export function quickScenes({common, quick}: Phone['words']) {
     scene(
       'quick-usual-offered',
       [
+        goTo('Home'),
         tap(common.documentTiles.sale),
         choosePartner('Maple Tearooms'),
         phone => phone.see(quick.usual.title),

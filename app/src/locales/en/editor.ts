@@ -91,6 +91,7 @@ export const editor = {
   nothingToReturn: 'Everything on it has been returned already.',
 
   addProduct: 'Add a product',
+  addShort: 'Product',
   createProduct: 'Create product',
   noGoods: 'Search for a product, or scan its barcode.',
   noMatch: 'No product matches “{{query}}”.',

@@ -99,6 +99,7 @@ export const editor: Translation<typeof source> = {
   nothingToReturn: 'Ya se ha devuelto todo.',
 
   addProduct: 'Añadir un producto',
+  addShort: 'Producto',
   createProduct: 'Crear producto',
   noGoods: 'Busca un producto o escanea su código de barras.',
   noMatch: 'Ningún producto coincide con «{{query}}».',

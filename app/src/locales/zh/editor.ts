@@ -79,6 +79,7 @@ export const editor: Translation<typeof source> = {
   nothingToReturn: '这张单据的商品已全部退完。',
 
   addProduct: '添加商品',
+  addShort: '商品',
   createProduct: '新建商品',
   noGoods: '搜索商品，或扫描条码。',
   noMatch: '没有与“{{query}}”匹配的商品。',

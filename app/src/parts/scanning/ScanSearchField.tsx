@@ -12,6 +12,8 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
+  /** Its accessible name, where the placeholder has had to be shortened. */
+  'aria-label'?: string;
   /** Gets codes from the camera, from a scanner that types, and from the return key. */
   onScan: ScanHandler;
   /** `once` scans in a sheet; `continuous` keeps the camera open under the field. */

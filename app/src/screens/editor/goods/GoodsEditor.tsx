@@ -2,6 +2,7 @@ import type {Product} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {useCramped} from '../../../components/basics/useTextRoom';
 import {inertIf} from '../../../components/keys/inert';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useStableHandler} from '../../../hooks/useStableHandler';
@@ -28,6 +29,7 @@ export function GoodsEditor({onSearching}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {height, fontScale} = useWindowDimensions();
+  const cramped = useCramped();
   const [search, setSearch] = useState('');
   const [focused, setFocused] = useState(false);
   const [listHeight, setListHeight] = useState(0);
@@ -66,7 +68,8 @@ export function GoodsEditor({onSearching}: Props) {
           startClosed={openedWithLines}
           value={search}
           onChangeText={changeSearch}
-          placeholder={t('editor.addProduct')}
+          aria-label={t('editor.addProduct')}
+          placeholder={t(cramped ? 'editor.addShort' : 'editor.addProduct')}
           onScan={scan}
           beside={browseButton}
           onFocus={() => setFocused(true)}

@@ -11,6 +11,9 @@ export async function readWholeBooks(owner: ApiClient) {
     'listCategories',
     'listTaxRates',
     'listProductGroups',
+    'listPriceLists',
+    'listOrders',
+    'listBatches',
     'listJournalAccounts',
     'listMemberCards',
     'listStock',
@@ -21,11 +24,12 @@ export async function readWholeBooks(owner: ApiClient) {
     saleConfig: await owner.getEntryConfig({params: {type: 'sale'}}),
   };
   for (const list of lists) books[list] = (await owner[list]()).items;
-  for (const {id, code, photoUrl} of (await owner.listProducts()).items)
+  for (const {id, code, photoUrl} of (await owner.listProducts()).items) {
+    const params = {id};
+    books[`prices ${code}`] = (await owner.listProductPrices({params})).items;
     if (photoUrl)
-      books[`photo ${code}`] = [
-        ...(await owner.getProductPhoto({params: {id}})),
-      ];
+      books[`photo ${code}`] = [...(await owner.getProductPhoto({params}))];
+  }
   if ((await owner.me()).company?.logoUrl)
     books.logo = [...(await owner.getLogo())];
   for (const {id, number} of (await owner.listDocuments()).items)

@@ -1,4 +1,3 @@
-import {sum} from '@stockslip/core/numbers/decimal';
 import {expect, test} from 'vitest';
 import {audit} from '../support/audit';
 import {openPhone, server} from '../support/browser';
@@ -33,11 +32,8 @@ async function booksOf(shop) {
   const query = {from: '2000-01-01', to: '2099-12-31'};
   const levels = [await shop.stock(shop.store), await shop.stock(shop.van)];
   const {items} = await shop.owner.listDocuments();
-  // Of one day's bills, the one that reached the server first counts as the oldest.
-  const {bills, ...held} = await shop.holds();
   return {
-    ...held,
-    open: sum(bills, open => open).toFixed(2),
+    ...(await shop.holds()),
     levels: levels.map(({qty, value}) => [qty, value]),
     funds: await shop.fundsIn(),
     profit: (await shop.report('profit-and-loss', query)).totals,

@@ -18,7 +18,7 @@ type Page = Parameters<typeof keyset>[2];
 /** The opening debt comes first, whatever day it ages from. */
 const OLDEST_FIRST = [
   [`case when b.id is null then '1900-01-01' else b.date end`, 'date'],
-  ['b.seq', 'bigint'],
+  ['b.turn', 'numeric'],
 ] as const;
 
 const DOCUMENT = sql`select * from documents where (company_id, id) = (p.company_id, b.id)`;
@@ -43,12 +43,12 @@ function billsAndTotals(
   bills as (
     select * from older
     union all
-    select id, date, seq, due_date, open from (
+    select id, date, turn, due_date, open from (
       select *, ${byDate.columns} from (
-        select id, date, seq, coalesce(due_date, date + p.credit_days) as due_date, unsettled as open from documents
+        select id, date, turn, coalesce(due_date, date + p.credit_days) as due_date, unsettled as open from documents
         where (company_id, partner_id, bill_side) = (p.company_id, p.id, ${side}) and unsettled > 0 and status = 'posted'
           and (select (s).bills > 0 from stretch)
-          and (date, seq) >= ((select (s).date from stretch), (select (s).seq from stretch))
+          and (date, turn) >= ((select (s).date from stretch), (select (s).turn from stretch))
       ) b where ${byDate.rest} and ${wanted} ${byDate.inOrder}) newer)
   select
     (select json_build_object('count', sum(bills), 'open', (sum(open) + 0.00)::text, 'overdue', (coalesce(sum(overdue), 0) + 0.00)::text) from (
@@ -56,10 +56,10 @@ function billsAndTotals(
       union all
       select (s).bills, (s).open, (s).overdue from stretch) parts) as totals,
     (select coalesce(json_agg(item), '[]') from (
-      select b.id as "documentId", d.type, d.number, d.reference, b.date, b.due_date as "payBy", b.open::text, b.key0, b.key1,
+      select b.id as "documentId", d.type, d.number, d.reference, b.date, b.due_date as "payBy", b.open::text, b.key0, b.key1::text,
         coalesce(d.total, case ${side} when 'receivable' then p.opening_receivable else p.opening_payable end)::text as total
       from (select *, ${paging.columns} from bills b where ${paging.rest} and ${wanted} ${paging.inOrder}) b
-      left join lateral (${DOCUMENT} offset 0) d on true ${paging.inOrder}
+      left join lateral (${DOCUMENT} offset 0) d on true order by b.key0, b.key1
     ) item) as items)`;
 }
 

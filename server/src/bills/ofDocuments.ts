@@ -62,7 +62,7 @@ export const withOwnOpen = async <Summary extends DocumentSummary>(
   document: Summary,
 ) => (await withOpen(db, reader, [document]))[0]!;
 
-/** The same for a document just posted, with no reading. Today's bill is its partner's newest, so the balance stands on it first. */
+/** The same for a document just posted, with no reading. Today's bill is its partner's newest unless it waited, so the balance stands on it first. */
 export function asNewestBill<Summary extends DocumentSummary>(
   document: Summary,
   {company, roles}: Caller,

@@ -14,7 +14,7 @@ export const visibleSides = (roles: Roles) =>
   );
 
 /**
- * The open bills of the partner called `p`, as rows of `id, date, seq, due_date,
+ * The open bills of the partner called `p`, as rows of `id, date, turn, due_date,
  * open`. The function that works them out is in the migration 024-bills.sql.
  */
 export const openBillsOf = (

@@ -21,7 +21,7 @@ export interface SettledBill {
 const takenBy = (companyId: string, which: RawBuilder<unknown>) => sql`
   select e.document_id, e.date, case when b.status = 'voided' or b.unsettled is null then 0 else
     greatest(0, least(e.amount, b.unsettled + sum(e.amount) over (
-      partition by e.bill_id order by d.source_id is not null, d.date desc, d.seq desc))) end as amount
+      partition by e.bill_id order by d.source_id is not null, d.date desc, d.turn desc))) end as amount
   from (${standingEntries(companyId, which)}) e,
     lateral (select * from documents where (company_id, id) = (${companyId}, e.bill_id) offset 0) b,
     lateral (select * from documents where (company_id, id) = (${companyId}, e.document_id) offset 0) d`;
@@ -34,7 +34,7 @@ const described = (
   select part.document_id, d.type, d.number, d.date, part.amount, ${named}::boolean as named
   from (${parts}) part
   left join lateral (select * from documents where (company_id, id) = (${companyId}, part.document_id) offset 0) d on true
-  where part.amount > 0 order by d.date nulls first, d.seq`;
+  where part.amount > 0 order by d.date nulls first, d.turn`;
 
 /** Lays the partner's unnamed credit end to end beside their bills, both oldest first, and gives what lies beside this one. */
 function unnamedParts({companyId, id, partnerId, side, open}: SettledBill) {
@@ -48,16 +48,17 @@ function unnamedParts({companyId, id, partnerId, side, open}: SettledBill) {
           where company_id = ${companyId} and ${ofPartner} and date = ${OPENING_DAY}) as sum
         from documents
         where company_id = ${companyId} and partner_id = ${partnerId} and bill_side = ${side}
-          and unsettled > 0 and status = 'posted' and (date, seq) < (bill.date, bill.seq)
+          and unsettled > 0 and status = 'posted' and (date, turn) < (bill.date, bill.turn)
       ) older
       where bill.company_id = ${companyId} and bill.id = ${id}
     ), credits as (
-      select document_id, sum(amount) as amount, sum(sum(amount)) over (order by date, min(place)) as finish
+      select document_id, sum(amount) as amount, sum(sum(amount)) over (
+        order by date, (select turn from documents where (company_id, id) = (${companyId}, document_id))) as finish
       from (
-        select document_id, date, id as place, -owed as amount from partner_entries
+        select document_id, date, -owed as amount from partner_entries
         where company_id = ${companyId} and ${ofPartner} and (bill_id = document_id) is not true
         union all
-        select document_id, date, null, -amount from (${takenBy(companyId, ofPartner)}) taken
+        select document_id, date, -amount from (${takenBy(companyId, ofPartner)}) taken
       ) parts
       group by date, document_id having sum(amount) > 0
     )

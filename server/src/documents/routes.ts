@@ -31,7 +31,9 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
       // Explained only now, since the whole shop waits while a count is posted.
       if (countsCash(body.type)) return showDocument(pool, caller, body.id);
       return (
-        (!repeated && asNewestBill(document, caller, clock())) ||
+        (!repeated &&
+          !body.waitedSeconds &&
+          asNewestBill(document, caller, clock())) ||
         withOwnOpen(db, caller, document)
       );
     },

@@ -73,16 +73,9 @@ export interface PostingFacts extends WhoAndWhen, NamingFacts {
   batches?: BatchFacts;
 }
 
-/** Checks a post against the books, and turns it into a document and its entries. It stores nothing. */
-export function planPost(
-  request: DocumentInput,
-  facts: PostingFacts,
-): {
-  document: UnnumberedDocument;
-  change: BookChange;
-  delivery?: DeliveryMarks;
-} {
-  const {config, source, replaced, order, stock, turn} = facts;
+/** The request with all that it leaves out filled in, and its figures. */
+function priceRequest(request: DocumentInput, facts: PostingFacts) {
+  const {source, replaced, order} = facts;
   const records = withUnitsAsSold(
     withFormerPacks(
       withFormerPacks(facts.records, facts.formerPacks),
@@ -96,9 +89,7 @@ export function planPost(
   );
   if (stated.orderId) refuseOtherOrder(stated, order);
   const input = order ? atOrderPrices(stated, order, records) : stated;
-  const today = todayOf(facts);
-  const {date} = turn;
-  const describe = describeFrom(records.products);
+
   const composed = composeLines(input, records);
   const tally = source && tallyOf(source);
   const linked = tally && linkedLines(composed, input.lines, tally);
@@ -107,7 +98,19 @@ export function planPost(
   const partner = records.partners.get(input.partnerId ?? '');
   const waived = waivedWithinDebt(input, lines, partner);
   const pricing = priceDocument({...input, lines, taxes, waived}, tally);
+  const describe = describeFrom(records.products);
+  return {input, records, partner, lines, linked, pricing, describe};
+}
 
+type PricedRequest = ReturnType<typeof priceRequest>;
+
+/** Refuses what is wrong whatever the stock and the balances are. */
+function checkRequest(
+  {input, records, linked, pricing, describe}: PricedRequest,
+  facts: PostingFacts,
+) {
+  const {company, config, source, replaced, formerSteps, batches} = facts;
+  const {date} = facts.turn;
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
     ...replacedProblems(input, replaced),
@@ -120,30 +123,25 @@ export function planPost(
       linked.passed,
       describe,
     );
+  const ownWaived = pricing.roundedOff.minus(pricing.waivedShare);
   refuseProblems({
-    ...dateProblems(facts, date, today),
-    ...waiveProblems(
-      pricing.roundedOff.minus(pricing.waivedShare),
-      facts.waivedThatDay,
-      facts,
-    ),
-    ...roundingProblems(
-      input,
-      pricing,
-      records,
-      facts.company,
-      facts.formerSteps,
-    ),
-    ...(facts.batches && missingDates(input, facts.batches)),
+    ...dateProblems(facts, date, todayOf(facts)),
+    ...waiveProblems(ownWaived, facts.waivedThatDay, facts),
+    ...roundingProblems(input, pricing, records, company, formerSteps),
+    ...(batches && missingDates(input, batches)),
     ...wronglyNamed,
     ...shapeProblems(input, config.requiredFields, pricing),
   });
   requireOpenPeriod(facts, date);
-  const delivery = order && checkDelivery(input, lines, order, facts);
-  if (facts.sameReference) throw repeatedReference(facts.sameReference);
+}
 
-  const document = composeDocument(input, turn, lines, pricing, facts);
-  if (facts.bought) refuseUnbought(document, facts.bought, describe);
+/** What it does to stock and batches. The document's lines gain their costs and batches. */
+function moveGoods(
+  document: UnnumberedDocument,
+  {input, records, pricing, describe}: PricedRequest,
+  facts: PostingFacts,
+) {
+  const {config, source, stock, turn} = facts;
   const goods = replay(stock, {
     added: movementsOf(
       document,
@@ -153,18 +151,27 @@ export function planPost(
       source?.entries,
     ),
   });
+  const {stockEntries, holdings} = goods;
   document.lines = withStockFigures(
     document.lines,
-    goods.stockEntries.filter(entry => entry.seq === turn.seq),
+    stockEntries.filter(entry => entry.seq === turn.seq),
   );
   refuseChangedBook(input.lines, document.lines, describe);
   const shortages = config.allowNegative ? [] : goods.shortages;
   const batches =
     facts.batches &&
-    postBatches(document, {...goods, shortages}, facts.batches, facts);
+    postBatches(document, {stockEntries, shortages}, facts.batches, facts);
   refuseShortage(shortages, describe);
-  refuseOverflow(goods.holdings, input.lines);
+  refuseOverflow(holdings, input.lines);
+  return Object.assign(goods, {batches});
+}
 
+/** What it does to accounts, cards, debts and bills. The document gains the balances that it leaves. */
+function moveMoney(
+  document: UnnumberedDocument,
+  {input, records, partner, pricing}: PricedRequest,
+  facts: PostingFacts,
+) {
   const money = moneyChange(document, pricing, 1);
   document.cards = checkedCards(money.cardEntries, records);
   const [debt] = money.partnerEntries;
@@ -173,6 +180,29 @@ export function planPost(
     Object.assign(document, checkedBalance(input, debt, partner, facts));
     money.billEntries = billEntriesOf(document, debt, facts);
   }
+  return money;
+}
 
-  return {document, change: Object.assign(goods, money, {batches}), delivery};
+/** Checks a post against the books, and turns it into a document and its entries. It stores nothing. */
+export function planPost(
+  request: DocumentInput,
+  facts: PostingFacts,
+): {
+  document: UnnumberedDocument;
+  change: BookChange;
+  delivery?: DeliveryMarks;
+} {
+  const {order, sameReference, bought, turn} = facts;
+  const priced = priceRequest(request, facts);
+  const {input, lines, pricing, describe} = priced;
+
+  checkRequest(priced, facts);
+  const delivery = order && checkDelivery(input, lines, order, facts);
+  if (sameReference) throw repeatedReference(sameReference);
+  const document = composeDocument(input, turn, lines, pricing, facts);
+  if (bought) refuseUnbought(document, bought, describe);
+
+  const goods = moveGoods(document, priced, facts);
+  const money = moveMoney(document, priced, facts);
+  return {document, change: Object.assign(goods, money), delivery};
 }

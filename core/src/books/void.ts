@@ -2,6 +2,8 @@ import {planBatches, withBatchShortages} from '../batches/posting';
 import {Refusal} from '../checks/refusal';
 import type {PostedDocument} from '../documents/document';
 import {priceDocument} from '../documents/pricing';
+import {dec} from '../numbers/decimal';
+import {countEntry} from './cashCounts';
 import type {BookChange} from './change';
 import type {BillEntry} from './entries';
 import {moneyChange} from './money';
@@ -49,6 +51,10 @@ export function planVoid(
   );
   const money = moneyChange(document, priceDocument(document), -1);
   checkedCards(money.cardEntries, records);
+  if (document.cashCount) {
+    const undone = dec(document.cashCount.difference).neg();
+    money.accountEntries.push(countEntry(document, undone, -1));
+  }
 
   return {
     document: {

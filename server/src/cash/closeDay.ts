@@ -11,12 +11,13 @@ import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../db/transaction';
 import {postDocument} from '../documents/post';
+import type {Poster} from '../documents/postingFacts';
 import {findClosing} from './read';
 
 /** Posts a count and what is banked after it, in one transaction. Says whether that had been done before. */
 export async function closeDay(
   tx: Transaction,
-  by: {companyId: string; sessionId: string},
+  by: Poster,
   input: ClosingInput,
   now: Date,
 ) {

@@ -1,10 +1,8 @@
-import {countEntry} from '@stockslip/core/books/cashCounts';
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import {anchorOf} from '@stockslip/core/books/turns';
 import {planVoid} from '@stockslip/core/books/void';
 import {readBatchesToVoid} from '../batches/facts';
 import {readOwnEntries, storeBillEntries} from '../bills/entries';
-import {dec} from '@stockslip/core/numbers/decimal';
 import {lockAllBooks, lockBooks} from '../books/lock';
 import {storeChange} from '../books/store';
 import {addRecounts} from '../cash/recount';
@@ -50,10 +48,6 @@ export async function voidDocument(
     returns,
     billEntries: await readOwnEntries(tx.db, company.id, document),
   });
-  if (document.cashCount) {
-    const undone = dec(document.cashCount.difference).neg();
-    plan.change.accountEntries.push(countEntry(document, undone, -1));
-  }
   await addRecounts(tx, company.id, turn, plan.change);
   await tx.db
     .updateTable('documents')

@@ -154,3 +154,29 @@ test('a company’s first order and the closing of its books do not wait for eac
     {status: 'open'},
   ]);
 });
+
+test('moving a tax rate and closing the books do not wait for each other', async () => {
+  const {owner, till} = await openShop(server);
+  const addRate = percent =>
+    owner.createTaxRate({body: {name: `VAT ${percent}`, percent}});
+  const [from, to] = [await addRate('20'), await addRate('21')];
+  await owner.updateCompany({body: {defaultTaxRateId: from.id}});
+  const other = await holdAccount(till);
+  await other.lock('tax_rates', to.id);
+
+  const moved = owner.moveTaxRate({
+    params: {id: from.id},
+    body: {toRateId: to.id},
+  });
+  await other.untilWaiting(1);
+  const closed = owner.closeBooks({body: {closedThrough: '2020-01-31'}});
+  await other.untilWaiting(2);
+  // A closing that queued for the books would be holding the company's row, which the move needs.
+  const queuedForBooks = await server.sql(
+    `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
+  );
+  await other.release();
+
+  expect(queuedForBooks).toHaveLength(0);
+  await Promise.all([moved, closed]);
+});

@@ -41,6 +41,8 @@ export interface LedgerBalance {
   batches?: Batch[] | null;
   /** Whether anything but an opening has moved the record's figures. */
   traded: boolean;
+  /** Whether an open order is waiting for some of the product. */
+  ordered?: boolean;
 }
 
 /** What one row says. */

@@ -290,7 +290,7 @@ export const productImporter: Importer<WholeProduct, Product, ProductChanges> =
     }),
     forStored(changes, stored, ledgerBalances) {
       const unit = unlessSame(codeKey, changes.unit, stored.unit);
-      if (unit && ledgerBalances.some(({traded}) => traded))
+      if (unit && ledgerBalances.some(({traded, ordered}) => traded || ordered))
         throw new LeftOut({
           code: 'unit_in_use',
           value: unit,

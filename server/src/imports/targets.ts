@@ -61,11 +61,12 @@ const products = target({
   ),
   // "offset 0" keeps it as one look-up a product, whatever the planner believes of the table's size.
   findBalances: statement(`
-    select wanted.id, s.warehouse_id as of, s.qty as present, s.batches, opened.*,
+    select wanted.id, s.warehouse_id as of, s.qty as present, s.batches, s.ordered, opened.*,
       (select max(e.date) from stock_entries e
         where (e.company_id, e.product_id) = ($1, wanted.id)) > '${OPENING_DAY}' as traded
     from unnest($2::uuid[]) as wanted(id), lateral (
-      select warehouse_id, qty, ${BATCHES_OF_STOCK} as batches from stock where company_id = $1 and product_id = wanted.id offset 0) s, lateral (
+      select warehouse_id, qty, reserved + incoming > 0 as ordered, ${BATCHES_OF_STOCK} as batches
+      from stock where company_id = $1 and product_id = wanted.id offset 0) s, lateral (
       select coalesce(sum(e.qty), 0) as opening, coalesce(sum(e.value), 0) as "openingValue" from stock_entries e
       where (e.company_id, e.product_id, e.date, e.warehouse_id) = ($1, wanted.id, '${OPENING_DAY}', s.warehouse_id)) opened`),
   remove: statement(`

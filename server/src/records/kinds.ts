@@ -33,9 +33,11 @@ import {checkServiceChanges} from './services';
 import {recordTable, type Edit} from './table';
 import {checkRateEdit, requireActiveRates} from './taxRates';
 
-const findMovement = statement(`
-  select from stock_entries
-  where company_id = $1 and product_id = $2 and document_id is not null limit 1`);
+// An order's quantities are in the product's own unit too.
+const findUseOfUnit = statement(`
+  select from stock_entries where company_id = $1 and product_id = $2 and document_id is not null
+  union all select from stock where company_id = $1 and product_id = $2 and reserved + incoming > 0
+  limit 1`);
 
 const findCategoryLine = statement(
   'select from document_lines where company_id = $1 and category_id = $2 limit 1',
@@ -102,8 +104,8 @@ export const products = recordTable({
   async afterEdit({tx, caller, now}, {before, after: {id, unit}}) {
     if (!before || before.unit === unit) return;
     await lockBooks(tx, whoAndWhenOf(caller, now), {productIds: [id]});
-    const moved = await tx.run(findMovement, [caller.companyId, id]);
-    if (moved.length > 0) throw invalid(UNIT_IN_USE);
+    const used = await tx.run(findUseOfUnit, [caller.companyId, id]);
+    if (used.length > 0) throw invalid(UNIT_IN_USE);
   },
 });
 

@@ -5,6 +5,7 @@ import {invalid, refuseProblems} from '@stockslip/core/checks/refusal';
 import {logChanges} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import {lockImports} from '../books/lock';
+import {lockCompany} from '../companies/company';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {found} from './store';
@@ -55,6 +56,8 @@ export function serveTaxRateMoves({serve, pool, clock}: Context) {
     work: (edit: Edit) => Promise<RecordCounts>,
   ) =>
     transaction(pool, async tx => {
+      // A move may change the default rate, and the company's row comes before every other lock.
+      await lockCompany(tx.db, caller.companyId);
       // An import also locks many records, in another order.
       await lockImports(tx, caller.companyId);
       const {name} = found(

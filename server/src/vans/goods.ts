@@ -1,5 +1,6 @@
 import type {MovementKind} from '@stockslip/core/books/entries';
 import type {Turn} from '@stockslip/core/books/turns';
+import {MOST_LINES} from '@stockslip/core/documents/input';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {
   explainGoods,
@@ -49,7 +50,8 @@ type Row = Pick<
 
 /**
  * What a van held just before a turn, worked back from today's stock. It lists what
- * was held, moved since the settlement before, or is among the `counted` products.
+ * was held, moved since the settlement before, or is among the `counted` products,
+ * up to one more than a count can hold.
  */
 export async function readExpectedGoods(
   db: Db,
@@ -59,6 +61,7 @@ export async function readExpectedGoods(
 ): Promise<ExpectedGoods> {
   const {companyId, warehouseId} = van;
   const previous = await findPrevious(db, van, turn, settled?.settledAt);
+  const counted = settled?.counted ?? [];
   const {rows} = await sql<Row>`
     with by_kind as (
       select product_id, kind, ${placed('<', turn)} as before, sum(qty) as qty
@@ -76,9 +79,10 @@ export async function readExpectedGoods(
         union all
         select product_id, qty, null from stock where company_id = ${companyId} and warehouse_id = ${warehouseId} and qty <> 0
         union all
-        select unnest(${settled?.counted ?? []}::uuid[]), null, null
+        select unnest(${counted}::uuid[]), null, null
       ) parts group by 1
       having sum(held) <> 0 or bool_or(held is null)
+      order by product_id = any(${counted}) desc, product_id limit ${MOST_LINES + 1}
     )
     select p.id as product_id, p.code, p.name, p.spec, p.unit, p.packs, m.moved, m.expected
     from by_product m, lateral (select * from products where (company_id, id) = (${companyId}, m.product_id) offset 0) p

@@ -1,7 +1,8 @@
 import {routes} from '@stockslip/core/api/routes';
 import {lastIn} from '@stockslip/core/books/turns';
-import {Refusal} from '@stockslip/core/checks/refusal';
+import {invalid, Refusal} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
+import {MOST_LINES} from '@stockslip/core/documents/input';
 import {mayRead} from '@stockslip/core/roles/ownPlaces';
 import {forbidden, type Caller} from '../auth/caller';
 import {lockAllBooks, whoAndWhenOf} from '../books/lock';
@@ -29,7 +30,14 @@ export function serveVans({serve, pool, clock}: Context) {
       async ({db}) => {
         if (!(await ownsIn(db)(companyId, 'warehouses', warehouseId)))
           throw new Refusal('not_found', 'There is no such warehouse');
-        return readExpectedGoods(db, {companyId, warehouseId}, now);
+        const goods = await readExpectedGoods(
+          db,
+          {companyId, warehouseId},
+          now,
+        );
+        if (goods.products.length > MOST_LINES)
+          throw invalid({lines: 'too_many'});
+        return goods;
       },
       'snapshot',
     );

@@ -1,4 +1,4 @@
-import type {StockEntry} from '../books/entries';
+import {isSecondLeg, type StockEntry} from '../books/entries';
 import {placeOf, type Shortage} from '../books/replay';
 import {groupBy} from '../collections/groups';
 import {baseQty} from '../documents/amounts';
@@ -135,8 +135,7 @@ export class BatchMove {
   private post(entry: Moved) {
     if (entry.kind === 'open') this.open(entry);
     else if (entry.kind === 'count') this.count(entry);
-    else if (entry.kind === 'move_in' || entry.kind === 'damaged_out')
-      this.passOn(entry);
+    else if (isSecondLeg(entry.kind)) this.passOn(entry);
     else if (ZERO.lt(entry.qty)) this.comeIn(entry);
     else this.goOut(entry);
   }

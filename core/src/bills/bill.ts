@@ -19,7 +19,7 @@ export const namedBill = z.object({
 export type NamedBill = z.output<typeof namedBill>;
 
 /** A debt that is not settled yet. The opening debt has no document, and so no type or number. */
-export const openBill = z.object({
+const openBill = z.object({
   documentId: maybe,
   type: z.enum(DOCUMENT_TYPES).nullable(),
   number: maybe,

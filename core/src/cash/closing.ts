@@ -34,7 +34,6 @@ export const closingInput = documentInput
     banked: field.amount.default('0.00'),
     toAccountId: field.id.nullish(),
   });
-export type ClosingRequest = z.input<typeof closingInput>;
 export type ClosingInput = z.output<typeof closingInput>;
 
 export const worthOf = (pieces: readonly Pieces[]) =>

@@ -32,10 +32,7 @@ export const peopleRows = ({people}: ExpectedCash): CashRow[] =>
     ? people.map(({name, amount}) => ({label: name, amount, weight: 'detail'}))
     : [];
 
-export function differenceRow(
-  difference: DecimalSource,
-  {language}: Words,
-): CashRow {
+function differenceRow(difference: DecimalSource, {language}: Words): CashRow {
   const {short, over, exact} = cashWords[language];
   const off = ZERO.gt(difference) ? short : over;
   return {

@@ -2,7 +2,7 @@ import {shiftDay, type Day} from '../dates/calendar';
 import {dec} from '../numbers/decimal';
 
 /** A rise that nobody deals with is dropped after this long. */
-export const RISE_DAYS = 90;
+const RISE_DAYS = 90;
 export const risesSince = (today: Day) => shiftDay(today, -RISE_DAYS);
 
 /** Less than this is only freight or rounding. Small rises still add up, since each is measured from when the price was set. */

@@ -15,7 +15,7 @@ import {orderKinds} from './kinds';
 import type {OrderLine, OrderRecord} from './order';
 import {sumByProduct, unitsOrdered, type Delivered} from './progress';
 
-export type WrittenOrder = NewOrder & {id: string; salespersonId: string};
+export type OrderInput = NewOrder & {id: string; salespersonId: string};
 
 /** The sale or purchase, on credit, that would deliver the whole order. Orders are checked and priced as that. */
 export const asDocumentInput = ({
@@ -24,7 +24,7 @@ export const asDocumentInput = ({
   driverId,
   taxIncluded = false,
   ...order
-}: WrittenOrder): DocumentInput => ({
+}: OrderInput): DocumentInput => ({
   ...order,
   type: orderKinds[kind].type,
   taxIncluded,
@@ -39,7 +39,7 @@ export const asDocumentInput = ({
 export const withChanges = (
   order: OrderRecord,
   {revision, ...changes}: OrderChanges,
-): WrittenOrder => ({
+): OrderInput => ({
   id: order.id,
   kind: order.kind,
   partnerId: order.partnerId,
@@ -66,7 +66,7 @@ export const withChanges = (
 /** What an order already names may stay on it, though it has been deactivated since. */
 function withoutFormerProblems(
   problems: FieldProblems,
-  written: WrittenOrder,
+  written: OrderInput,
   before: OrderRecord,
 ) {
   const named = new Set<unknown>([
@@ -88,7 +88,7 @@ function withoutFormerProblems(
 
 /** Checks an order against the records, and words and prices it. All of it is left until `withProgress` says otherwise. */
 export function composeOrder(
-  written: WrittenOrder,
+  written: OrderInput,
   current: RecordLookup,
   before?: OrderRecord,
 ) {

@@ -162,7 +162,7 @@ export function excessOver(
   );
 }
 
-export function overDelivery(
+function overDelivery(
   {number}: OrderRecord,
   products: {productId: string; name: string; unit: string; left: string}[],
 ) {

@@ -7,7 +7,6 @@ const text = z.string();
 const maybe = text.nullable();
 
 export const ORDER_STATUSES = ['open', 'done', 'closed'] as const;
-export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 const orderLine = pricedLine
   .pick({

@@ -69,7 +69,7 @@ function leastReaching(fromQty: string, {factor}: Pack) {
 }
 
 /** What one of each unit costs after any discount, and each larger quantity from which it costs something else. */
-export function priceSteps(pricing: ListPricing, product: PricedProduct) {
+function priceSteps(pricing: ListPricing, product: PricedProduct) {
   const breaks = breaksOf(pricing, product.id);
   return unitsOf(product).flatMap(pack => {
     const larger = breaks

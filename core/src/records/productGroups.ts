@@ -52,5 +52,3 @@ export function groupTree(groups: readonly ProductGroup[]) {
         .join(' › '),
   };
 }
-
-export type GroupTree = ReturnType<typeof groupTree>;

@@ -29,7 +29,7 @@ const FLOW_OF: Partial<Record<MovementKind, GoodsFlow>> = {
 const OUTWARD: readonly GoodsFlow[] = ['sold', 'writtenOff'];
 
 /** In the product's own unit: began + loaded − sold + returned − writtenOff + other = expected. */
-export const vanProduct = z.object({
+const vanProduct = z.object({
   productId: text,
   code: text,
   name: text,
@@ -81,7 +81,6 @@ export const settledProduct = vanProduct.extend({
   /** What was transferred off the van. */
   back: text,
 });
-export type SettledProduct = z.output<typeof settledProduct>;
 
 /** Below zero where more was found than expected. */
 export const missingOf = (expected: string, counted: string) =>

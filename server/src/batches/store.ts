@@ -5,7 +5,7 @@ import {columns} from '../db/columns';
 import {prepare, type Params} from '../db/prepare';
 import type {Transaction} from '../db/transaction';
 
-export const heldBatchColumns = columns<HeldBatch>({
+const heldBatchColumns = columns<HeldBatch>({
   productId: 'uuid',
   warehouseId: 'uuid',
   expiresOn: 'date',
@@ -24,7 +24,7 @@ export const batchEntryColumns = columns<BatchEntry>({
 });
 
 // "offset 0" keeps the removal as one look-up a batch.
-const storeChange = prepare(
+const storeRows = prepare(
   (_, $: Params<{companyId: string; entries: string; held: string}>) => sql`
   with given as (
     select ${$.companyId}::uuid as company_id, "productId" as product_id, "warehouseId" as warehouse_id,
@@ -51,7 +51,7 @@ export function storeBatches(
   {entries, held}: BatchChange,
 ) {
   if (entries.length === 0) return;
-  tx.send(storeChange, {
+  tx.send(storeRows, {
     companyId,
     entries: JSON.stringify(entries),
     held: JSON.stringify(held),

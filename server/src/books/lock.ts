@@ -73,9 +73,23 @@ export async function lockAndRead<Found>(
   return {seq, found};
 }
 
-/** Waits for the company's imports, on any server, and holds back later ones. */
+/** Makes all that locks many records take turns, on any server: imports, changes to many products, and setting special prices. */
 export const lockImports = (tx: Transaction, companyId: string) =>
   tx.run(takeImportTurn, [companyId]);
+
+/** Begins a change to many records that may reach the books. Sales go on meanwhile. */
+export async function lockForManyRecords({
+  tx,
+  caller,
+  now,
+}: {
+  tx: Transaction;
+  caller: Caller;
+  now: Date;
+}) {
+  await lockImports(tx, caller.companyId);
+  return lockBooks(tx, whoAndWhenOf(caller, now), {});
+}
 
 /**
  * Waits for every change under way, and holds back new ones. It lets an import

@@ -8,11 +8,12 @@ import {
 } from '@stockslip/core/bulk/steps';
 import {invalid, Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
 import {groupBy} from '@stockslip/core/collections/groups';
-import {createHash} from 'node:crypto';
 import {forbidden} from '../auth/caller';
+import {lockForManyRecords} from '../books/lock';
+import {fingerprintOf} from '../db/fingerprint';
 import {statement} from '../db/transaction';
 import type {Edit} from '../records/table';
-import {readStanding, takeSteps, takeTurn} from './store';
+import {readStanding, takeSteps} from './store';
 
 // Any entry under that id, since an import's or a record's would be mistaken for this change's.
 const findEarlier = statement<{fingerprint: string | null; changed: number}>(`
@@ -45,11 +46,9 @@ export async function applyChange(
     ([productId, own]) => ({productId, steps: own.map(({step}) => step)}),
   );
   if (wanted.length > MOST_PRODUCTS) throw invalid({steps: 'too_many'});
-  const fingerprint = createHash('sha256')
-    .update(JSON.stringify(wanted))
-    .digest('base64');
+  const fingerprint = fingerprintOf(wanted);
 
-  await takeTurn(edit);
+  await lockForManyRecords(edit);
   const [earlier] = await tx.run(findEarlier, [companyId, id]);
   if (earlier?.fingerprint === fingerprint) return {changed: earlier.changed};
   if (earlier) throw invalid({id: 'in_use'});

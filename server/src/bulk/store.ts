@@ -11,7 +11,6 @@ import {indexBy} from '@stockslip/core/collections/groups';
 import {specialPriceKey} from '@stockslip/core/prices/specialPrices';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {logChanges, type Change} from '../activity/log';
-import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
 import type {Transaction} from '../db/transaction';
 import {readHolderPrices} from '../prices/sellingPrices';
 import {lapseFormerPrices} from '../prices/lapsing';
@@ -20,12 +19,6 @@ import {inBatches} from '../records/batches';
 import * as kinds from '../records/kinds';
 import {storeRecords} from '../records/store';
 import type {Edit} from '../records/table';
-
-/** Waits for imports and for whoever is setting special prices, who also lock many products. Sales go on. */
-export async function takeTurn({tx, caller, now}: Edit) {
-  await lockImports(tx, caller.companyId);
-  await lockBooks(tx, whoAndWhenOf(caller, now), {});
-}
 
 interface ProductSteps {
   productId: string;

@@ -10,12 +10,13 @@ import {barcodesOf} from '@stockslip/core/records/packs';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import {can} from '@stockslip/core/roles/permissions';
 import {forbidden} from '../auth/caller';
+import {lockForManyRecords} from '../books/lock';
 import {isoTime} from '../db/columns';
 import {statement, type Transaction} from '../db/transaction';
 import {findHolders} from '../records/keys';
 import {found} from '../records/store';
 import type {Edit} from '../records/table';
-import {readStanding, takeSteps, takeTurn, type Taken} from './store';
+import {readStanding, takeSteps, type Taken} from './store';
 
 const findChange = statement<Omit<PastBulkChange, 'products'>>(`
   select subject_id as id, name as kind, staff_name as "staffName", ${isoTime('created_at')} as "createdAt"
@@ -29,13 +30,13 @@ const findEntries = statement<{
   select subject_id as "productId", name, undo as taken
   from changes where company_id = $1 and import_id = $2 order by id`);
 
-const findRetired = statement<{id: string}>(`
-  select id from tax_rates where company_id = $1 and not active
-  union all select id from product_groups where company_id = $1 and not active`);
+const findUsable = statement<{id: string}>(`
+  select id from tax_rates where company_id = $1 and active
+  union all select id from product_groups where company_id = $1 and active`);
 
 const activates = (step: Step) => step.field === 'active' && step.after;
 
-/** Tells whether a step leads to a deactivated group or rate, or to a barcode that another product has taken. */
+/** Tells whether a step leads to a group or rate that is deactivated or gone, or to a barcode that another product has taken. */
 async function readObstacles(
   tx: Transaction,
   companyId: string,
@@ -43,14 +44,16 @@ async function readObstacles(
 ) {
   const keys = waking.flatMap(barcodesOf).map(({key}) => key);
   const [rows, holders] = await Promise.all([
-    tx.run(findRetired, [companyId]),
+    tx.run(findUsable, [companyId]),
     findHolders(tx, companyId, 'barcode', keys),
   ]);
-  const retired = new Set<unknown>(rows.map(({id}) => id));
+  const usable = new Set(rows.map(({id}) => id));
   return (product: WholeProduct, step: Step) =>
     activates(step)
       ? barcodesOf(product).some(({key}) => holders.has(key))
-      : retired.has(step.after);
+      : (step.field === 'groupId' || step.field === 'taxRateId') &&
+        step.after !== null &&
+        !usable.has(step.after);
 }
 
 /** Each product of a change, with the steps that would now put it back. */
@@ -113,7 +116,7 @@ export async function readChange(
 
 /** A product goes back once at most, so a repeat never overwrites what was entered after the first undo. */
 export async function undoChange(edit: Edit, id: string) {
-  await takeTurn(edit);
+  await lockForManyRecords(edit);
   const {change, undoings, specials} = await readUndoing(edit, id, 'lock');
   if (
     !undoings.every(({shown}) =>

@@ -8,6 +8,7 @@ import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {showDocument} from '../documents/read';
 import {ownsIn} from '../http/filters';
+import {soleHolderOf} from '../staff/ownPlaces';
 import {closeDay} from './closeDay';
 import {readExpectedCash} from './read';
 
@@ -21,17 +22,16 @@ export function serveCash({serve, pool, clock}: Context) {
       async ({db}) => {
         if (!(await ownsIn(db)(companyId, 'accounts', accountId)))
           throw new Refusal('not_found', 'There is no such account');
-        const [holder, another] = await db
-          .selectFrom('staff')
-          .select('id')
-          .where(({and}) =>
-            and({companyId, ownAccountId: accountId, active: true}),
-          )
-          .execute();
+        const holder = await soleHolderOf(
+          db,
+          companyId,
+          'ownAccountId',
+          accountId,
+        );
         const now = lastIn(today, Number.MAX_SAFE_INTEGER);
         return {
           ...(await readExpectedCash(db, {companyId, accountId}, now)),
-          holderId: holder && !another ? holder.id : null,
+          holderId: holder?.id ?? null,
         };
       },
       'snapshot',

@@ -139,7 +139,7 @@ export const logUndoing = (edit: Edit, past: PastImport, counts: Counts) =>
   logWhole(edit, 'undone', past, counts);
 
 /** Of the records that an undo would keep. */
-export const MOST_NAMED = 100;
+export const MOST_KEPT_SHOWN = 100;
 
 const counted = (field: string) =>
   `coalesce(jsonb_path_query_first(fields, '$[*] ? (@.field == "${field}").after')::integer, 0)`;

@@ -15,10 +15,9 @@ import {rateMatcher} from '@stockslip/core/imports/taxRates';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import type {TaxRate} from '@stockslip/core/records/schemas';
 import type pg from 'pg';
-import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
+import {lockForManyRecords} from '../books/lock';
 import {queryBuilder} from '../db/database';
 import {run, transaction} from '../db/transaction';
-import type {Edit} from '../records/table';
 import {readActiveRates} from '../records/taxRates';
 import {logImport} from './history';
 import {idMaker} from './ids';
@@ -36,12 +35,6 @@ const ROWS_BETWEEN_REPORTS = 2000;
 
 /** Past this many new rows, the plans that connections have cached may no longer suit the tables. */
 const ROWS_WORTH_ANALYSING = 1000;
-
-/** Waits for the company's other imports, on any server, so that a file sent twice is stored once. */
-async function beginCommit({tx, caller, now}: Edit) {
-  await lockImports(tx, caller.companyId);
-  return lockBooks(tx, whoAndWhenOf(caller, now), {});
-}
 
 /** What the file says. Its cells, which take the most memory, are let go on return. */
 async function understand<
@@ -118,7 +111,8 @@ async function importInto<
 
   const summary = await transaction(pool, async tx => {
     const edit = {tx, caller, now};
-    const {company} = options.commit ? await beginCommit(edit) : caller;
+    // Imports take turns, so a file that is sent twice is stored once.
+    const {company} = options.commit ? await lockForManyRecords(edit) : caller;
     const newId = idMaker();
     const existing = await readWarehouses(tx.db, caller.companyId);
     const destinations = findDestinations(entries, {

@@ -12,7 +12,7 @@ import {inBatches} from '../records/batches';
 import {findHolders} from '../records/keys';
 import {storeRecords} from '../records/store';
 import type {Edit} from '../records/table';
-import {logUndoing, MOST_NAMED, type Undo} from './history';
+import {logUndoing, MOST_KEPT_SHOWN, type Undo} from './history';
 import {removeMentioned} from './mentions';
 import type {Target} from './targets';
 
@@ -71,6 +71,7 @@ const removeWarehouses = statement<{id: string}>(`
     select id from warehouses w where company_id = $1 and id = any($2)
       and not exists(select from stock where company_id = $1 and warehouse_id = w.id and qty <> 0)
       and not exists(select from entry_configs where company_id = $1 and default_warehouse_id = w.id)
+      and not exists(select from staff where company_id = $1 and own_warehouse_id = w.id)
       and exists(select from warehouses where company_id = $1 and active and id <> all($2))
   ), cleared as (
     delete from stock where company_id = $1 and warehouse_id in (table empty)
@@ -111,7 +112,7 @@ export async function undoStateOf<
     toRemove: free.filter(({undo}) => !undo).length,
     toRestore: restorable.size,
     kept: kept.length,
-    keptRecords: kept.slice(0, MOST_NAMED),
+    keptRecords: kept.slice(0, MOST_KEPT_SHOWN),
   };
 }
 

@@ -10,7 +10,7 @@ import {logChanges} from '../activity/log';
 import {statement} from '../db/transaction';
 import {priceFieldChanges} from '../prices/specialPrices';
 import type {Edit} from '../records/table';
-import {logUndoing, MOST_NAMED} from './history';
+import {logUndoing, MOST_KEPT_SHOWN} from './history';
 import {readStoredPrices, storePrices, type PricesUndo} from './storedPrices';
 
 const findHolders = statement<{
@@ -60,10 +60,12 @@ export async function pricesUndoState(
     toRemove: free.length - toRestore,
     toRestore,
     kept: kept.length,
-    keptRecords: kept.slice(0, MOST_NAMED).map(({holderName, productName}) => ({
-      name: `${holderName} · ${productName}`,
-      reason: 'changed',
-    })),
+    keptRecords: kept
+      .slice(0, MOST_KEPT_SHOWN)
+      .map(({holderName, productName}) => ({
+        name: `${holderName} · ${productName}`,
+        reason: 'changed',
+      })),
   };
 }
 

@@ -11,7 +11,7 @@ import type {Product} from '@stockslip/core/records/schemas';
 import {barcodeKey} from '@stockslip/core/text/barcode';
 import {randomInt} from 'node:crypto';
 import {logRevisions} from '../activity/log';
-import {lockBooks, lockImports, whoAndWhenOf} from '../books/lock';
+import {lockForManyRecords} from '../books/lock';
 import {statement} from '../db/transaction';
 import {findHolders} from '../records/keys';
 import {products} from '../records/kinds';
@@ -46,12 +46,10 @@ async function unusedCodes({tx, caller: {companyId}}: Edit, count: number) {
 
 /** A unit that has a barcode keeps it, so a repeat changes nothing. */
 export async function giveBarcodes(edit: Edit, items: ProductUnit[]) {
-  const {tx, caller, now} = edit;
+  const {tx, caller} = edit;
   const {companyId, roles} = caller;
   const ids = productIdsOf(items);
-  // An import also locks many products. It makes two of these requests take turns as well.
-  await lockImports(tx, companyId);
-  await lockBooks(tx, whoAndWhenOf(caller, now), {});
+  await lockForManyRecords(edit);
   const stored = await tx.run(products.lock, [companyId, ids]);
 
   const bare = withProducts(items, stored).filter(({pack}) => !pack.barcode);

@@ -88,6 +88,12 @@ export function storeOrder(
   ]);
 }
 
+export const orderInActivity = ({id, number, partnerName}: OrderRecord) => ({
+  subject: 'order' as const,
+  subjectId: id,
+  name: `${number} · ${partnerName}`,
+});
+
 const sumDelivered = statement<Delivered>(`
   select l.product_id as "productId", l.factor, l.price, l.price_factor as "priceFactor", l.discount,
     sum(round(l.qty * l.factor, 3)) as units

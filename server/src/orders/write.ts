@@ -6,7 +6,7 @@ import {
   belowDeliveredProblems,
   composeOrder,
   withChanges,
-  type WrittenOrder,
+  type OrderInput,
 } from '@stockslip/core/orders/compose';
 import type {NewOrder, OrderChanges} from '@stockslip/core/orders/input';
 import {
@@ -18,17 +18,15 @@ import {
 import type {OrderRecord} from '@stockslip/core/orders/order';
 import {afterDelivering, withProgress} from '@stockslip/core/orders/progress';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
-import {hash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {logChanges, type Change} from '../activity/log';
 import {distinctIds, lockBooks, whoAndWhenOf} from '../books/lock';
+import {fingerprintOf} from '../db/fingerprint';
 import {idsIn, readReferences} from '../documents/references';
 import {checkPriceLimit} from '../prices/limit';
 import type {Edit} from '../records/table';
 import {findOrder, readOrder} from './read';
-import {nextNumber, readDelivered, storeOrder} from './store';
-
-const fingerprintOf = (request: object) =>
-  hash('sha256', JSON.stringify(request), 'base64url');
+import {nextNumber, orderInActivity, readDelivered, storeOrder} from './store';
 
 const lock = (
   {tx, caller, now}: Edit,
@@ -36,7 +34,7 @@ const lock = (
 ) => lockBooks(tx, whoAndWhenOf(caller, now), subjects);
 
 /** Makes the writers of one order take turns. Deliveries wait at its partner, which is locked next. */
-async function takeTurn(edit: Edit, id: string) {
+async function lockOrder(edit: Edit, id: string) {
   await lock(edit, {documentId: id});
   const stored = await edit.tx.db
     .selectFrom('orders')
@@ -49,7 +47,7 @@ async function takeTurn(edit: Edit, id: string) {
 
 const lockContents = (
   edit: Edit,
-  {partnerId, lines}: Pick<WrittenOrder, 'partnerId' | 'lines'>,
+  {partnerId, lines}: Pick<OrderInput, 'partnerId' | 'lines'>,
   formerLines: OrderRecord['lines'] = [],
 ) =>
   lock(edit, {
@@ -61,7 +59,7 @@ const lockContents = (
 
 async function compose(
   {tx, caller}: Edit,
-  written: WrittenOrder,
+  written: OrderInput,
   before?: OrderRecord,
 ) {
   const {companyId, company, roles} = caller;
@@ -81,15 +79,7 @@ const log = (
   edit: Edit,
   order: OrderRecord,
   change: Pick<Change, 'action' | 'fields' | 'note'>,
-) =>
-  logChanges(edit, [
-    {
-      subject: 'order',
-      subjectId: order.id,
-      name: `${order.number} · ${order.partnerName}`,
-      ...change,
-    },
-  ]);
+) => logChanges(edit, [{...orderInActivity(order), ...change}]);
 
 const notTheirs = (kind: OrderKind) =>
   new Refusal('forbidden', `Your roles do not write ${kind} orders`);
@@ -108,7 +98,7 @@ export async function createOrder(edit: Edit, request: NewOrder) {
       .execute();
 
   const fingerprint = fingerprintOf(request);
-  const [first] = (await takeTurn(edit, id)) ?? [];
+  const [first] = (await lockOrder(edit, id)) ?? [];
   if (first && first !== fingerprint)
     throw new Refusal('id_reused', 'A different order already has this id');
   if (first) return {order: await readOrder(tx, caller, id), repeated: true};
@@ -146,7 +136,7 @@ export async function updateOrder(
 ) {
   const {tx, caller, now} = edit;
   const {companyId, roles} = caller;
-  const fingerprints = await takeTurn(edit, id);
+  const fingerprints = await lockOrder(edit, id);
   const seen = await readOrder(tx, caller, id);
   const {kind, number, revision} = seen;
   const may = onlyDispatches(changes) ? deliversOrders : writesOrders;
@@ -189,7 +179,7 @@ export async function updateOrder(
 
 export async function closeOrder(edit: Edit, id: string, reason?: string) {
   const {tx, caller, now} = edit;
-  await takeTurn(edit, id);
+  await lockOrder(edit, id);
   const seen = await readOrder(tx, caller, id);
   if (!writesOrders(caller.roles, seen.kind)) throw notTheirs(seen.kind);
   if (seen.status === 'closed') return seen;

@@ -7,6 +7,7 @@ import {forbidden} from '../auth/caller';
 import {distinctIds, whoAndWhenOf} from '../books/lock';
 import {postDocument} from '../documents/post';
 import type {Edit} from '../records/table';
+import {soleHolderOf} from '../staff/ownPlaces';
 import {lockWithOrders, moveOrders, recordLoad} from './moves';
 
 /** A loading that waited has happened, so an order that was finished meanwhile only stays behind. */
@@ -27,18 +28,6 @@ function refuseLoaded(
       `Already loaded, delivered or closed: ${numbers.join(', ')}`,
       {numbers},
     );
-}
-
-/** The one person whose own warehouse it is. */
-async function driverOf({tx, caller}: Edit, warehouseId: string) {
-  const [first, second] = await tx.db
-    .selectFrom('staff')
-    .select(['id', 'name'])
-    .where('companyId', '=', caller.companyId)
-    .where('ownWarehouseId', '=', warehouseId)
-    .where('active', '=', true)
-    .execute();
-  return second ? undefined : first;
 }
 
 /** Goods and orders move in one transaction, so what is reserved is always where its goods are. */
@@ -76,7 +65,7 @@ export async function loadOrders(
   const van = {id: toWarehouseId!, name: toWarehouseName!};
   await moveOrders(tx, whoAndWhen, open, van, {
     note: number,
-    driver: await driverOf(edit, van.id),
+    driver: await soleHolderOf(tx.db, companyId, 'ownWarehouseId', van.id),
   });
   await recordLoad(tx, companyId, id, open);
   return posted;

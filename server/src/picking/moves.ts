@@ -7,7 +7,7 @@ import {logChanges} from '../activity/log';
 import {distinctIds, lockBooks} from '../books/lock';
 import {statement, type Transaction} from '../db/transaction';
 import {orderColumns} from '../orders/columns';
-import {storeOrder} from '../orders/store';
+import {orderInActivity, storeOrder} from '../orders/store';
 
 const selectOrders = statement<OrderRecord>(`
   select ${orderColumns.from('o')} from orders o
@@ -66,9 +66,7 @@ export async function moveOrders(
     };
     storeOrder(tx, company.id, now, {before, after});
     return {
-      subject: 'order' as const,
-      subjectId: after.id,
-      name: `${after.number} · ${after.partnerName}`,
+      ...orderInActivity(after),
       action: 'changed' as const,
       fields: orderFieldChanges(before, after),
       note,

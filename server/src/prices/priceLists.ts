@@ -2,7 +2,7 @@ import {invalid} from '@stockslip/core/checks/refusal';
 import {priceListRules} from '@stockslip/core/prices/priceLists';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {Db} from '../db/database';
-import {requireActive} from '../records/requireActive';
+import {newlyNamed, requireActive} from '../records/requireActive';
 import {recordTable, type Edit} from '../records/table';
 
 export const readPriceLists = (db: Db, companyId: string) =>
@@ -36,9 +36,6 @@ export async function requireActiveLists(
   edit: Edit,
   revisions: readonly Revision<{priceListId: string | null}>[],
 ) {
-  const named = revisions
-    .filter(({before, after}) => before?.priceListId !== after.priceListId)
-    .flatMap(({after}) => after.priceListId ?? []);
-  for (const id of new Set(named))
+  for (const id of newlyNamed(revisions, 'priceListId'))
     await requireActive(edit, 'priceLists', 'priceListId', id);
 }

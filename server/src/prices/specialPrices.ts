@@ -20,7 +20,7 @@ export const specialPriceColumns = columns<SpecialPrice>({
   taxIncluded: 'boolean',
 });
 
-const takeTurn = statement(
+const lockSpecialPrices = statement(
   "select pg_advisory_xact_lock(hashtext('special prices'), uuid_hash($1))",
 );
 
@@ -55,7 +55,7 @@ export async function storeSpecialPrices(
   changes: readonly SpecialPriceChange[],
 ) {
   const revisions: PriceRevision[] = [];
-  if (changes.length > 0) await tx.run(takeTurn, [companyId]);
+  if (changes.length > 0) await tx.run(lockSpecialPrices, [companyId]);
   for (const batch of inBatches(changes)) {
     const stored = await tx.run(findStored, [companyId, JSON.stringify(batch)]);
     const byKey = new Map(stored.map(row => [specialPriceKey(row), row]));

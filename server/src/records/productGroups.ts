@@ -4,6 +4,7 @@ import type {Revision} from '@stockslip/core/records/rules';
 import type {ProductGroup} from '@stockslip/core/records/schemas';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import {newlyNamed} from './requireActive';
 import type {Edit} from './table';
 
 export const readGroups = (db: Db, companyId: string) =>
@@ -22,18 +23,6 @@ export const groupAndChildren = (companyId: string, id: string) =>
 export const isInGroup = (column: string, companyId: string, id: string) =>
   sql<boolean>`${sql.ref(column)} in (
     select id from products where company_id = ${companyId} and group_id in ${groupAndChildren(companyId, id)})`;
-
-/** The records that these edits name in a field, and did not name before. */
-const newlyNamed = <Field extends string>(
-  revisions: readonly Revision<Record<NoInfer<Field>, string | null>>[],
-  field: Field,
-) => [
-  ...new Set(
-    revisions.flatMap(({before, after}) =>
-      before?.[field] === after[field] ? [] : (after[field] ?? []),
-    ),
-  ),
-];
 
 /** Refuses a group that is unknown, and keeps these from being moved or deactivated until the edit ends. */
 async function holdGroups({tx, caller}: Edit, field: string, ids: string[]) {

@@ -1,5 +1,18 @@
 import {refuseProblems} from '@stockslip/core/checks/refusal';
+import type {Revision} from '@stockslip/core/records/rules';
 import type {Edit} from './table';
+
+/** The records that these edits name in a field, and did not name before. */
+export const newlyNamed = <Field extends string>(
+  revisions: readonly Revision<Record<NoInfer<Field>, string | null>>[],
+  field: Field,
+) => [
+  ...new Set(
+    revisions.flatMap(({before, after}) =>
+      before?.[field] === after[field] ? [] : (after[field] ?? []),
+    ),
+  ),
+];
 
 /** Refuses a record that is unknown or deactivated, and keeps it from being deactivated until the edit ends. */
 export async function requireActive(

@@ -3,7 +3,7 @@ import type {Revision} from '@stockslip/core/records/rules';
 import type {TaxRate} from '@stockslip/core/records/schemas';
 import {lockAllBooks} from '../books/lock';
 import type {Db} from '../db/database';
-import {requireActive} from './requireActive';
+import {newlyNamed, requireActive} from './requireActive';
 import type {Edit} from './table';
 
 /** The tables whose records may name a tax rate. */
@@ -24,10 +24,7 @@ export async function requireActiveRates(
   edit: Edit,
   revisions: readonly Revision<{taxRateId: string | null}>[],
 ) {
-  const named = revisions
-    .filter(({before, after}) => before?.taxRateId !== after.taxRateId)
-    .flatMap(({after}) => after.taxRateId ?? []);
-  for (const id of new Set(named))
+  for (const id of newlyNamed(revisions, 'taxRateId'))
     await requireActiveRate(edit, 'taxRateId', id);
 }
 

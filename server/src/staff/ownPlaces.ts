@@ -29,3 +29,20 @@ export async function requirePlaces(
   }
   refuseProblems(problems);
 }
+
+/** Whose own account or warehouse it is, if it is just one person's. */
+export async function soleHolderOf(
+  db: Db,
+  companyId: string,
+  field: keyof OwnPlaces,
+  placeId: string,
+) {
+  const [holder, another] = await db
+    .selectFrom('staff')
+    .select(['id', 'name'])
+    .where('companyId', '=', companyId)
+    .where(field, '=', placeId)
+    .where('active', '=', true)
+    .execute();
+  return another ? undefined : holder;
+}

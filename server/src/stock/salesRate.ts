@@ -13,20 +13,20 @@ export interface RateScope {
 }
 
 /** The entries up to that day of documents that are not voided. */
-const standingEntries = ({companyId, to, warehouseId}: RateScope) => sql`
+const unvoidedEntries = ({companyId, to, warehouseId}: RateScope) => sql`
   stock_entries e where company_id = ${companyId} and date <= ${to}
     and ${warehouseId ? sql`warehouse_id = ${warehouseId}` : sql`true`}
     and seq not in (select seq from documents where company_id = ${companyId} and status = 'voided')`;
 
 /** The day on which a product was first stocked. Opening stock counts from the day on which the books began. */
 export const stockedSince = (scope: RateScope, productId: Sql) => sql`coalesce(
-  nullif((select date from ${standingEntries(scope)} and e.product_id = ${productId} order by date limit 1), ${OPENING_DAY}),
+  nullif((select date from ${unvoidedEntries(scope)} and e.product_id = ${productId} order by date limit 1), ${OPENING_DAY}),
   (select least((created_at at time zone time_zone)::date, (select min(date) from documents where company_id = c.id and status = 'posted'))
     from companies c where id = ${scope.companyId}))`;
 
 /** The day of a product's last sale, or null. */
 export const lastSold = (scope: RateScope, productId: Sql) => sql`(
-  select date from ${standingEntries(scope)} and e.product_id = ${productId} and kind = 'sell' order by date desc limit 1)`;
+  select date from ${unvoidedEntries(scope)} and e.product_id = ${productId} and kind = 'sell' order by date desc limit 1)`;
 
 /**
  * How fast each product sells: `per_day` is its sales less returns over the last
@@ -38,6 +38,6 @@ export const salesRates = (scope: RateScope) => sql`
     ${scope.to}::date + 1 - ${stockedSince(scope, sql`recent.product_id`)})) as per_day
   from (
     select product_id, -sum(qty) as sold, max(date) filter (where kind = 'sell') as last_sold
-    from ${standingEntries(scope)} and date > ${shiftDay(scope.to, -RATE_DAYS)} and ${ofType(SELLING_TYPES)}
+    from ${unvoidedEntries(scope)} and date > ${shiftDay(scope.to, -RATE_DAYS)} and ${ofType(SELLING_TYPES)}
     group by product_id
   ) recent`;

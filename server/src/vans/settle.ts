@@ -10,23 +10,18 @@ import {
   transferBackOf,
   type VanSettlementInput,
 } from '@stockslip/core/vans/input';
-import {hash, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {forbidden, type Caller} from '../auth/caller';
 import {lockAllBooks, whoAndWhenOf} from '../books/lock';
 import {closeDay} from '../cash/closeDay';
 import type {Db} from '../db/database';
+import {fingerprintOf} from '../db/fingerprint';
 import type {Transaction} from '../db/transaction';
 import {postDocument} from '../documents/post';
 import {sendOrdersBack} from '../picking/moves';
 import {beginCorrection} from './correction';
 import {standingSettlements, type VanKey} from './goods';
 import {findSettlement} from './read';
-
-const fingerprintOf = ({
-  waitedSeconds,
-  countingSeconds,
-  ...content
-}: VanSettlementInput) => hash('sha256', JSON.stringify(content), 'base64url');
 
 const secondsBefore = (moment: Date, seconds?: number | null) =>
   new Date(moment.getTime() - Math.round((seconds ?? 0) * 1000));
@@ -60,7 +55,8 @@ export async function settleVan(
   // The cash count needs this lock, and taking it after the products' could deadlock.
   await lockAllBooks(tx, companyId);
 
-  const fingerprint = fingerprintOf(request);
+  const {waitedSeconds, countingSeconds, ...content} = request;
+  const fingerprint = fingerprintOf(content);
   const earlier = await findSettlement(tx.db, companyId, id);
   if (earlier) {
     if (earlier.fingerprint !== fingerprint) throw idReused();

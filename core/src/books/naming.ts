@@ -31,7 +31,7 @@ export interface BillFacts extends Pick<
 export interface NamingFacts {
   /** By id, the documents that the post names. */
   bills?: ReadonlyMap<string, BillFacts>;
-  /** For a correction, what still stands against the bill that it replaces. */
+  /** For a correction, what still stands against the bill that it replaces, or another voided version of it. */
   againstReplaced?: readonly BillEntry[];
 }
 

@@ -86,18 +86,31 @@ const withSide = (bill: StoredBill): BillFacts => ({
   side: sideOf(bill),
 });
 
-/** A correction may itself have been voided and corrected. */
+/** A bill, those that it corrects, and the partner's corrections of any of them. Each may be voided and corrected again. */
+const versionsOf = (
+  companyId: string,
+  id: string,
+  partnerId: string | null,
+) => sql`(
+  with recursive corrected as (
+    select id, replaces_id from documents where (company_id, id) = (${companyId}, ${id})
+    union all
+    select d.id, d.replaces_id from corrected c join documents d on (d.company_id, d.id) = (${companyId}, c.replaces_id)
+  ), corrections as materialized (
+    select id, replaces_id from documents
+    where company_id = ${companyId} and partner_id = ${partnerId} and replaces_id is not null
+  ), versions as (
+    select id from corrected
+    union
+    select c.id from corrections c join versions v on c.replaces_id = v.id
+  )
+  select * from documents where company_id = ${companyId} and id = any(array(select id from versions)))`;
+
 async function findCorrection(db: Db, companyId: string, voided: StoredBill) {
+  const {id, partnerId} = voided;
   const {rows} = await sql<StoredBill>`
-    with recursive corrections as materialized (
-      select * from documents
-      where company_id = ${companyId} and partner_id = ${voided.partnerId} and replaces_id is not null
-    ), line as (
-      select * from corrections where replaces_id = ${voided.id}
-      union all
-      select c.* from corrections c join line on c.replaces_id = line.id
-    )
-    select ${BILL} from line d where status = 'posted' order by seq limit 1`.execute(
+    select ${BILL} from ${versionsOf(companyId, id, partnerId)} d
+    where status = 'posted' and partner_id = ${partnerId} order by seq limit 1`.execute(
     db,
   );
   return rows[0] && withSide(rows[0]);
@@ -126,6 +139,10 @@ export async function readNamingFacts(
   const {type, settles, replacesId, partnerId} = input;
   if (settles?.length) return {bills: await readBills(tx.db, companyId, input)};
   if (!replacesId || !partnerId || documentTypes[type].bills !== 1) return;
-  const against = standingEntries(companyId, sql`bill_id = ${replacesId}`);
+  const versions = versionsOf(companyId, replacesId, partnerId);
+  const against = standingEntries(
+    companyId,
+    sql`bill_id = any(array(select id from ${versions} d where status = 'voided'))`,
+  );
   return {againstReplaced: (await against.execute(tx.db)).rows};
 }

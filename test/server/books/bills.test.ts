@@ -135,6 +135,26 @@ test('a corrected bill keeps its payment, and a corrected receipt its bill', asy
   expect(await audit(server.databaseUrl, shop.company.id)).toEqual([]);
 });
 
+test('a bill’s money goes to the correction that stands, whichever voided version that was copied from', async () => {
+  const shop = await billsShop(server, 14);
+  const old = await shop.bill('50', 30);
+  const first = await shop.bill('100', 3);
+  await shop.receive('100', [[first, '100']]);
+  const correct = async (voided, copied, header?) => {
+    await shop.void(voided);
+    return shop.sell(shop.line('1', '110'), {replacesId: copied.id, ...header});
+  };
+
+  const second = await correct(first, first);
+  const third = await correct(second, first);
+  expect(await shop.openOf(old, third)).toEqual(['50.00', '10.00']);
+
+  const paidInError = await correct(third, third, {paid: '110'});
+  const last = await correct(paidInError, paidInError);
+  expect(await shop.openOf(old, last)).toEqual(['50.00', '10.00']);
+  expect(await audit(server.databaseUrl, shop.company.id)).toEqual([]);
+});
+
 test('a receipt that waited is taken whole, whatever became of its bills', async () => {
   const shop = await billsShop(server, 14);
   const [paid, voided, part] = [

@@ -121,7 +121,8 @@ async function payInParts(shop, {phone, draft, edit}) {
     typePart();
     edit(now => inFull(restBy(now, till)));
   }
-  const isCashDue = draft().account.id === till.id && !isZero(leftToPay(draft()));
+  const isCashDue =
+    draft().account.id === till.id && !isZero(leftToPay(draft()));
   if (type === 'sale' && isCashDue && dice.chance(0.5))
     edit(now => withPaid(now, leftToPay(now).plus('5').toFixed(0), accounts));
 }

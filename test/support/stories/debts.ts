@@ -58,13 +58,23 @@ export function objectionToNames(post, standing, isPosted) {
   return settles.some(isOver) && 'over_settled';
 }
 
+/** The ids of a bill, those that it corrects, and a partner's corrections of them, as they were posted. `bills` is by id. */
+export function versionsOf(id, partnerId, bills) {
+  const ids = new Set();
+  for (let one = id; one; one = bills.get(one).replacesId) ids.add(one);
+  for (const bill of bills.values())
+    if (bill.partnerId === partnerId && ids.has(bill.replacesId))
+      ids.add(bill.id);
+  return [...bills.keys()].filter(one => ids.has(one));
+}
+
 /** What a post names in the end. `heirOf` gives the id of a voided bill's correction, or else its own. */
 export function namedBy({settles = []}, standing, heirOf) {
   const named = [];
   for (const {documentId, amount} of settles) {
     const bill = standing.find(({id}) => id === heirOf(documentId));
     const left = bill ? leftOn(bill, [...standing, {named}]) : 0n;
-    if (left > 0n)
+    if (left > 0n && !named.some(name => name.documentId === bill.id))
       named.push({
         documentId: bill.id,
         amount: least(left, millionths(amount)),

@@ -3,7 +3,7 @@ import {millionths, paidOn, written} from './arithmetic';
 import {EXPIRED, SHORT} from './batchRules';
 import {billOf} from './bills';
 import {addedTo, heldOn} from './cards';
-import {debtOf, isBill, namedBy, objectionToNames} from './debts';
+import {debtOf, isBill, namedBy, objectionToNames, versionsOf} from './debts';
 import {asIfAtOnce, placeAmong, type Happening} from './happened';
 import {createOrderBook} from './orders';
 import {checkpoints, shortProducts} from './quantities';
@@ -77,18 +77,25 @@ export function createJudge({allowNegative, taxed}) {
   const orders = createOrderBook(standing);
   const figuresOf = post => withFigures(post, standingBills(), taxed);
 
-  /** The correction to which a voided bill's named money has gone, by id. */
-  const heirs = new Map();
-  const heirOf = id => (heirs.has(id) ? heirOf(heirs.get(id)) : id);
+  /** The id of the bill that stands for a named one: itself, or else the first correction that stands. */
+  function heirOf(id) {
+    if (!find(id) || find(id).stands) return id;
+    const {partnerId} = bills.get(id);
+    return versionsOf(id, partnerId, bills).find(
+      one => find(one).stands && bills.get(one).partnerId === partnerId,
+    );
+  }
 
+  /** A correction that is not paid in full takes the money that named a voided version of its bill. */
   function inherit(bill) {
     const {id, replacesId, partnerId} = bill;
-    const isOwed = isBill(bill) && debtOf(bill).owed > 0n;
-    if (!replacesId || !isOwed || heirs.has(replacesId)) return;
-    if (bills.get(replacesId).partnerId !== partnerId) return;
-    heirs.set(replacesId, id);
-    for (const name of standingBills().flatMap(one => one.named))
-      name.documentId = heirOf(name.documentId);
+    if (!replacesId || !isBill(bill) || debtOf(bill).owed === 0n) return;
+    const voided = versionsOf(replacesId, partnerId, bills).filter(
+      one => one !== id && !find(one).stands,
+    );
+    const own = standingBills().filter(one => one.partnerId === partnerId);
+    for (const name of own.flatMap(one => one.named))
+      if (voided.includes(name.documentId)) name.documentId = id;
   }
 
   function withPost(post, arrivedAt) {

@@ -71,3 +71,25 @@ test('a warehouse with more products than a count can hold is not listed as a va
     await refusal(owner.getExpectedGoods({params: {id: store.id}})),
   ).toMatchObject({fields: {lines: 'too_many'}});
 });
+
+test('a keeper is not told what is left on the card that paid for a delivery', async () => {
+  const shop = await openOrderShop(server);
+  const {owner, warehouse: keeper, till, line} = shop;
+  const {id: memberCardId} = await owner.createMemberCard({
+    body: {cardNo: 'M-1', holder: 'Ana'},
+  });
+  await shop.post('receipt', [{amount: '50', memberCardId}], {
+    accountId: till.id,
+  });
+  await shop.buy(line('1', '5'));
+  const sale = await shop.deliver(
+    await shop.order(line('1', '8')),
+    {qty: '1'},
+    {payments: [{amount: '8', memberCardId}]},
+  );
+
+  expect(sale.cards).toMatchObject([{balance: '42.00'}]);
+  const {items} = await keeper.listDocuments({query: {number: sale.number}});
+  const read = await keeper.getDocument({params: {id: sale.id}});
+  expect([items[0].cards, read.cards]).toEqual([[], []]);
+});

@@ -1,6 +1,6 @@
 import {Refusal} from '../checks/refusal';
 import {mayPost, mayRead, readsType, type Person} from '../roles/ownPlaces';
-import {can, canSeeBalance} from '../roles/permissions';
+import {can, canRead, canSeeBalance} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import type {DocumentSummary, PostedDocument} from './document';
 import type {DocumentInput} from './input';
@@ -32,9 +32,14 @@ export function visibleSummary<Summary extends DocumentSummary>(
   roles: Roles,
 ): Summary {
   const side = sideOf(summary);
-  return side && canSeeBalance(roles, side)
-    ? summary
-    : {...summary, balanceBefore: undefined, balanceAfter: undefined};
+  if (side && canSeeBalance(roles, side)) return summary;
+  return {
+    ...summary,
+    balanceBefore: undefined,
+    balanceAfter: undefined,
+    // A keeper reads a sale only because it delivers an order.
+    cards: canRead(roles, summary.type) ? summary.cards : [],
+  };
 }
 
 /** The document without the figures that this person may not see. */

@@ -151,3 +151,12 @@ test('a copy must be emptied at once only if it may hold what its user can no lo
     await sales.pullChanges({query: {cursor: 'unreadable'}}),
   ).toMatchObject({reset: true, narrowed: true});
 });
+
+test('a copy knows who can be given an order, and who only reads', async () => {
+  const {owner, sales} = await openShop(server);
+  await owner.createStaff({body: {name: 'Alan', roles: ['accountant']}});
+  const {staff} = await phoneOf(sales)();
+  const those = test => staff.filter(test).map(one => one.name);
+  expect(those(one => one.delivers).sort()).toEqual(['Olivia', 'Sam', 'Wen']);
+  expect(those(one => one.onlyReads)).toEqual(['Alan']);
+});

@@ -34,6 +34,9 @@ const changes = z.object({
       id: z.string(),
       name: z.string(),
       active: z.boolean(),
+      /** Whether they can be given a customer order, and whether they do nothing but read. */
+      delivers: z.boolean().optional(),
+      onlyReads: z.boolean().optional(),
       ownAccountId: z.string().nullish(),
       ownWarehouseId: z.string().nullish(),
       pinyin: z.string().optional(),

@@ -1,5 +1,7 @@
+import {deliversOrders} from '@stockslip/core/orders/kinds';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
+import {onlyReads} from '@stockslip/core/roles/roles';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
@@ -108,7 +110,14 @@ export async function readShortLists(scope: PullScope) {
       .execute(),
     db
       .selectFrom('staff')
-      .select(['id', 'name', 'active', 'ownAccountId', 'ownWarehouseId'])
+      .select([
+        'id',
+        'name',
+        'active',
+        'roles',
+        'ownAccountId',
+        'ownWarehouseId',
+      ])
       .where('companyId', '=', caller.companyId)
       .where(changed)
       .execute(),
@@ -121,6 +130,11 @@ export async function readShortLists(scope: PullScope) {
     priceLists,
     productGroups,
     entryConfigs,
-    staff: staff.map(one => ({...one, pinyin: pinyinOf(one.name)})),
+    staff: staff.map(({roles, ...one}) => ({
+      ...one,
+      delivers: deliversOrders(roles, 'customer'),
+      onlyReads: onlyReads(roles),
+      pinyin: pinyinOf(one.name),
+    })),
   };
 }

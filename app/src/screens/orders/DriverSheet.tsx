@@ -11,6 +11,7 @@ import {Sheet} from '../../components/overlays/Sheet';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useOpenOrders} from '../../parts/orders/useOrders';
 import {joinNotes} from '../../parts/records/joinNotes';
+import {useVans} from '../../parts/vans/useVans';
 import {useUpdateOrderMutation} from '../../services/ordersApi';
 import {useStaffNames} from '../../sync/useLists';
 import {usePull} from '../../sync/useSync';
@@ -24,7 +25,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Gives an order to one of the staff. Those who already have orders to deliver come first. */
+/** Gives an order to someone who can deliver it. Those who have a van, or orders to deliver, come first. */
 export function DriverSheet({order, onClose}: Props) {
   const {t} = useTranslation();
   const attempt = useAttempt();
@@ -33,22 +34,26 @@ export function DriverSheet({order, onClose}: Props) {
   const [updateOrder, saving] = useUpdateOrderMutation();
   const [q, setQ] = useState('');
   const {orders = []} = useOpenOrders();
-  const staff = useStaffNames().filter(({active}) => active);
+  const staff = useStaffNames().filter(
+    ({active, delivers = true}) => active && delivers,
+  );
+  const {all: vans} = useVans();
   const {id, number} = order;
 
   const drivers = staff
     .filter(({name, pinyin = ''}) =>
       searchWords(q).every(word => fold(`${name} ${pinyin}`).includes(word)),
     )
-    .map(one => ({
-      ...one,
-      count: orders.filter(({driverId}) => driverId === one.id).length,
-    }))
-    .sort((a, b) => Math.sign(b.count) - Math.sign(a.count))
-    .map(({id: value, name, count}): Option<string> => ({
+    .map(one => {
+      const count = orders.filter(({driverId}) => driverId === one.id).length;
+      const drives = count > 0 || vans.some(van => van.driverId === one.id);
+      return {...one, count, drives};
+    })
+    .sort((a, b) => Number(b.drives) - Number(a.drives))
+    .map(({id: value, name, count, drives}): Option<string> => ({
       value,
       label: name,
-      icon: count > 0 ? 'car-outline' : 'person-outline',
+      icon: drives ? 'car-outline' : 'person-outline',
       note: count > 0 ? t('orders.driver.load', {count}) : undefined,
     }));
 

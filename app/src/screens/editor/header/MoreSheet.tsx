@@ -30,7 +30,8 @@ export function MoreSheet({onClose}: {onClose: () => void}) {
   const staff = [
     salesperson,
     ...useStaffNames().filter(
-      ({id, active}) => active && id !== salesperson.id,
+      ({id, active, onlyReads}) =>
+        active && !onlyReads && id !== salesperson.id,
     ),
   ];
 

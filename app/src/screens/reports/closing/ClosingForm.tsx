@@ -29,7 +29,7 @@ export function ClosingForm({header, ...closing}: Props) {
   const {form, targets, personId, setPerson} = useClosingForm(closing, books);
   const {control, submit, busy, unsaved} = form;
   const people = useStaffNames().filter(
-    ({id, active}) => active || id === personId,
+    ({id, active, onlyReads}) => (active && !onlyReads) || id === personId,
   );
 
   return (

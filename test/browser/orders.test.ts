@@ -186,6 +186,7 @@ test('at the desk an order is typed, survives a lost reply, is given to a driver
   await desk.control('cell', 'Harbour Café').click();
   await desk.tap('Give to a driver');
   const {name} = (await shop.sales.me()).staff;
+  expect(await desk.control('radio', 'Bea').count()).toBe(0);
   await desk.control('radio', name).click();
   await desk.control('cell', name).waitFor();
 
@@ -196,4 +197,12 @@ test('at the desk an order is typed, survives a lost reply, is given to a driver
   await desk.see('Deliver more than is left?');
   await desk.tap('Cancel');
   expect((await shop.stock()).qty).toBe('28.000');
+
+  const open = await shop.order(shop.line('1', '8'));
+  for (const {id, number} of [items[0], open]) {
+    await desk.tap(/^Find a product/);
+    await desk.fill('Name, code, number or screen', number);
+    await desk.control('option', new RegExp(`order ${number}`)).click();
+    await expect.poll(desk.address).toBe(`orders/${id}`);
+  }
 });

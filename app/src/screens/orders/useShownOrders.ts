@@ -1,25 +1,16 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {orderKindsReadBy} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
-import {searchText, searchWords} from '@stockslip/core/text/search';
 import {useDebounced} from '../../hooks/useDebounced';
 import {usePages} from '../../hooks/usePages';
 import {useSession} from '../../hooks/useSession';
 import type {Views} from '../../navigation/views';
+import {orderMatches} from '../../parts/orders/orderMatches';
 import {useOpenOrders} from '../../parts/orders/useOrders';
 import {useListOrdersInfiniteQuery} from '../../services/ordersApi';
 import {usePull} from '../../sync/useSync';
 
 export type Shown = NonNullable<Views['Orders']['show']>;
-
-function matching(q: string) {
-  const words = searchWords(q);
-  return ({number, partnerName, reference, note, driverName}: Order) => {
-    if (words.length === 0) return true;
-    const text = searchText(number, partnerName, reference, note, driverName);
-    return words.every(word => text.includes(word));
-  };
-}
 
 /** The orders that a view of the list holds. Someone with orders to deliver starts at their own. */
 export function useShownOrders({show, q = ''}: Views['Orders']) {
@@ -46,7 +37,7 @@ export function useShownOrders({show, q = ''}: Views['Orders']) {
       ?.filter(order =>
         shown === 'mine' ? isMine(order) : order.kind === shown,
       )
-      .filter(matching(q)),
+      .filter(orderMatches(q)),
     error,
     onRefresh: pull,
   };

@@ -4,6 +4,8 @@ import {Text} from '../../components/basics/Text';
 import {Tap} from '../../components/buttons/Tap';
 import {classes} from '../../theme/classes';
 
+export const HITS_OF_A_KIND = 6;
+
 /** Something that the search has found. */
 export interface Hit {
   key: string;

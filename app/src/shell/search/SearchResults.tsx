@@ -6,6 +6,7 @@ import {SearchField} from '../../components/inputs/SearchField';
 import {useKeys} from '../../components/keys/useKeys';
 import {NoMatches} from '../../parts/records/NoMatches';
 import {HitRow, type Hit} from './HitRow';
+import {useOrderHits} from './useOrderHits';
 import {useDocumentHits, useRecordHits} from './useRecordHits';
 import {useScreenHits} from './useScreenHits';
 
@@ -23,15 +24,23 @@ export function SearchResults({onLeave}: {onLeave: () => void}) {
   const query = text.trim();
   const screens = useScreenHits(query);
   const records = useRecordHits(query);
+  const orders = useOrderHits(query);
   const documents = useDocumentHits(query);
   // The slowest come last, so that nothing moves under the choice.
-  const hits = [...screens, ...records.hits, ...documents.hits];
+  const hits = [
+    ...screens,
+    ...records.hits,
+    ...orders.open,
+    ...documents.hits,
+    ...orders.finished,
+  ];
   const at = Math.max(
     hits.findIndex(({key}) => key === chosenKey),
     0,
   );
   const chosen = hits[at];
-  const pending = records.pending || (!chosen && documents.pending);
+  const pending =
+    records.pending || (!chosen && (documents.pending || orders.pending));
 
   function open(hit: Hit) {
     onLeave();

@@ -13,10 +13,8 @@ import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
 import type {CatalogueTable} from '../../sync/writes';
-import type {Hit} from './HitRow';
+import {HITS_OF_A_KIND as limit, type Hit} from './HitRow';
 
-/** Of each kind. */
-const limit = 6;
 const TABLES: CatalogueTable[] = ['products', 'partners'];
 
 /** Active records, and after them deactivated ones. */

@@ -78,6 +78,7 @@ test('a keeper picks an order that is edited meanwhile, and what was picked beco
   expect(await phone.accessProblems()).toEqual([]);
   await phone.tap('Finish');
   await phone.see('Partly inspected');
+  await phone.see('Posts 1 case + 6 cans, as inspected');
   await phone.tap('Post');
   await phone.see('Copies');
 
@@ -128,6 +129,11 @@ test('a supplier order is received in part, with two dates, a case too many and 
     ],
   });
   expect(await shop.leftOf(order)).toEqual(['0.000', '7.000']);
+
+  await phone.tap('Back');
+  await phone.tap('Receive');
+  await phone.tap('Post');
+  await phone.see('Give the expiry date of Milk.');
 });
 
 test('a picking list is ticked with no signal, outlives a restart, and loads the driver’s van once', async () => {

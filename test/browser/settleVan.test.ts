@@ -135,3 +135,38 @@ test('at a desk, a keeper counts by keyboard and sees no cash, and the owner cor
   await office.tap(office.words.documents.void.confirm);
   await expect.poll(shop.held).toEqual([70, 900, 80, 100]);
 });
+
+test('a driver is told the van’s own stock, and that a refused sale will count as missing', async () => {
+  const shop = await loadedVan();
+  const {owner, product, customer} = shop;
+  await owner.updateProduct({
+    params: {id: product.id},
+    body: {minStock: '2000', retailPrice: '2', wholesalePrice: '2'},
+  });
+  const phone = await openPhone(shop.driver);
+  const editor = editorOn(phone);
+  await goOffline(phone);
+  await editor.start('sale');
+  await editor.choosePartner('Harbour Café');
+  await editor.addProduct('Tea');
+  await phone.see(/In stock: 2 cases \+ 22\s+Leaves 40 cases \+ 9 in all/);
+  await phone.tap('Post');
+  await phone.see('Offline — saved as draft');
+  await phone.tap('Back');
+  await owner.updatePartner({
+    params: {id: customer.id},
+    body: {creditLimit: '1'},
+  });
+  await phone.flip('offline', false);
+  await phone.tap('Post now');
+  await phone.see('1 document could not be posted');
+
+  await phone.tap(/^Settle the van/);
+  await phone.tap('Next');
+  await phone.fill('Counted', '80');
+  await phone.tap('Settle the van');
+  await phone.see(/Until it is, its goods and cash count as missing/);
+  await phone.tap('Settle');
+  await phone.see('Missing 1');
+  await phone.see(/Until it is, its goods and cash count as missing/);
+});

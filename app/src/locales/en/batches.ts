@@ -43,6 +43,7 @@ export const batches = {
   packExpired: 'This {{name}} expired on {{date}}. Take another.',
   voidRefused:
     'Some of the batch that this brought in has gone out since, so it cannot be voided. Void or return those documents first.',
+  datesOf: 'Give the expiry date of {{names}}.',
   dateFirst: 'Give the expiry date first.',
   entry: {
     forms: {

@@ -112,6 +112,10 @@ export const editor = {
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} off',
   inStock: 'In stock: {{qty}}',
+  outlookInAll: {
+    low: 'Leaves {{qty}} in all, below minimum',
+    over: 'Makes {{qty}} in all, above maximum',
+  },
   outlook: {
     out: 'Out of stock',
     short: 'Only {{qty}} in stock',

@@ -25,6 +25,10 @@ export const settleVan = {
   empty: 'Nothing on the van',
   noGoods: 'The van has no goods to settle.',
   startAgain: 'Start the count again',
+  unposted_one:
+    '{{count}} document on this device could not be posted. Until it is, its goods and cash count as missing or over.',
+  unposted_other:
+    '{{count}} documents on this device could not be posted. Until they are, their goods and cash count as missing or over.',
   byDevice:
     'These quantities are from this device, with the documents that wait on it.',
   next: 'Next',

@@ -47,6 +47,7 @@ export const batches: Translation<typeof source> = {
   packExpired: 'Este {{name}} caducó el {{date}}. Toma otro.',
   voidRefused:
     'Parte del lote que entró aquí ya ha salido, así que no se puede anular. Anula o devuelve antes esos documentos.',
+  datesOf: 'Indica la caducidad de {{names}}.',
   dateFirst: 'Indica primero la caducidad.',
   entry: {
     forms: {

@@ -120,6 +120,10 @@ export const editor: Translation<typeof source> = {
   pricePer: '{{price}} / {{unit}}',
   percentOff: '{{percent}} dto.',
   inStock: 'Existencias: {{qty}}',
+  outlookInAll: {
+    low: 'Deja {{qty}} en total, bajo el mínimo',
+    over: 'Sube a {{qty}} en total, sobre el máximo',
+  },
   outlook: {
     out: 'Sin existencias',
     short: 'Solo hay {{qty}}',

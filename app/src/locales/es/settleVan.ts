@@ -28,6 +28,10 @@ export const settleVan: Translation<typeof source> = {
   empty: 'La furgoneta está vacía',
   noGoods: 'No hay mercancía que liquidar.',
   startAgain: 'Empezar el recuento de nuevo',
+  unposted_one:
+    '{{count}} documento de este dispositivo no se pudo registrar. Hasta entonces, su mercancía y su efectivo cuentan como faltante o sobrante.',
+  unposted_other:
+    '{{count}} documentos de este dispositivo no se pudieron registrar. Hasta entonces, su mercancía y su efectivo cuentan como faltante o sobrante.',
   byDevice:
     'Estas cantidades son las de este dispositivo, con los documentos que esperan en él.',
   next: 'Siguiente',

@@ -42,6 +42,7 @@ export const batches: Translation<typeof source> = {
   packExpired: '这件{{name}}已于 {{date}} 过期，请换一件。',
   voidRefused:
     '本单入库的批次已有部分出库，无法作废。请先作废那些单据或办理退货。',
+  datesOf: '请填写到期日：{{names}}。',
   dateFirst: '请先填写到期日。',
   entry: {
     forms: {

@@ -99,6 +99,10 @@ export const editor: Translation<typeof source> = {
   pricePer: '{{price}}/{{unit}}',
   percentOff: '优惠 {{percent}}',
   inStock: '库存：{{qty}}',
+  outlookInAll: {
+    low: '各仓合计将剩 {{qty}}，低于下限',
+    over: '各仓合计将达 {{qty}}，高于上限',
+  },
   outlook: {
     out: '没有库存',
     short: '库存仅有 {{qty}}',

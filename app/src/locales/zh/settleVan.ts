@@ -26,6 +26,8 @@ export const settleVan: Translation<typeof source> = {
   empty: '车上没有货品',
   noGoods: '车上没有需要结算的货品。',
   startAgain: '重新开始盘点',
+  unposted_other:
+    '本设备有 {{count}} 张单据未能过账。过账前，其货品和现金会算作短缺或溢余。',
   byDevice: '以下数量来自本设备，已包含尚未过账的单据。',
   next: '下一步',
   confirm: '结算{{van}}？',

@@ -1,6 +1,7 @@
 import {deactivatedNames} from '@stockslip/core/drafts/deactivated';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Refused} from '@stockslip/core/drafts/inlineErrors';
+import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
 import {useTranslation} from 'react-i18next';
 import type {PostOutcome} from '../../features/drafts/posting';
 import {someNames, useErrorText} from '../../hooks/useErrorText';
@@ -10,14 +11,23 @@ export interface OutcomeText {
   tone: 'good' | 'bad' | 'caution';
 }
 
+function undatedNames({draft, error}: Refused) {
+  const undated = linesToPost(draft).filter(
+    (_, at) => error.fields?.[`lines.${at}.expiresOn`] === 'required',
+  );
+  return [...new Set(undated.map(({name}) => name))];
+}
+
 /** Words a draft's refusal for where its fields are not in view. */
 export function useRefusalText() {
   const {t} = useTranslation();
   const errorText = useErrorText();
   return (refused: Refused) => {
     const names = someNames(deactivatedNames(refused));
-    return names
-      ? t('drafts.outcomes.deactivated', {names})
+    if (names) return t('drafts.outcomes.deactivated', {names});
+    const undated = someNames(undatedNames(refused));
+    return undated
+      ? t('batches.datesOf', {names: undated})
       : errorText(refused.error);
   };
 }

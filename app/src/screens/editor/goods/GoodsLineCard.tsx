@@ -10,11 +10,11 @@ import {Tap} from '../../../components/buttons/Tap';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {useFormat} from '../../../hooks/useFormat';
 import {joinNotes} from '../../../parts/records/joinNotes';
-import {useStockText} from '../../../parts/stock/useStockText';
 import {BatchNote} from '../batches/BatchNote';
 import {ReceivedBatch} from '../batches/ReceivedBatch';
 import {LineCard} from '../LineCard';
 import {OrderNotes} from '../orders/OrderNotes';
+import {InspectedNote} from './InspectedNote';
 import type {LineFacts} from './lineFacts';
 import {LineRefusal} from './LineRefusal';
 import type {OpenLine} from './LineSheet';
@@ -48,7 +48,6 @@ export const GoodsLineCard = memo(function GoodsLineCard({
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
-  const {withUnit} = useStockText();
   const termsOf = useLineTerms(type);
   const {id, name} = line;
   const priced = isPriced(type);
@@ -114,13 +113,7 @@ export const GoodsLineCard = memo(function GoodsLineCard({
               warehouseId={warehouseId}
               units={units}
             />
-            {cutTo && (
-              <Text variant="caption" tone="caution">
-                {t('editor.postsInspected', {
-                  qty: withUnit(cutTo, line.baseUnit),
-                })}
-              </Text>
-            )}
+            {cutTo && <InspectedNote line={line} cutTo={cutTo} />}
           </View>
           <Stepper
             label={name}

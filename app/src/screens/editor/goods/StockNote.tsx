@@ -80,8 +80,20 @@ export function StockLeft({
   const outlook = units
     ? stockOutlook(type, product, units, {here, everywhere})
     : undefined;
-  const shown = outlook?.qty ?? here;
-  const qty = packsText(product, shown) ?? format.qty(shown);
+  const inPacks = (qty: string) => packsText(product, qty) ?? format.qty(qty);
+  const qty = inPacks(outlook?.qty ?? here);
+  // A minimum or maximum is of all warehouses, and must not pass for what a van holds.
+  const ofAll = outlook?.kind === 'low' || outlook?.kind === 'over';
+  if (ofAll && !dec(here).eq(everywhere))
+    return (
+      <Text variant="caption" tone="muted">
+        {headed ? inPacks(here) : t('editor.inStock', {qty: inPacks(here)})}
+        {'\n'}
+        <Text variant="caption" tone="caution">
+          {t(`editor.outlookInAll.${outlook.kind}`, {qty})}
+        </Text>
+      </Text>
+    );
 
   return (
     <Text variant="caption" tone={outlook ? 'caution' : 'muted'}>

@@ -30,6 +30,7 @@ import {DifferenceNotice} from '../closing/DifferenceNotice';
 import {GoodsList} from './GoodsList';
 import {PartChips, type Part} from './PartChips';
 import {useSettlementSlip} from './useSettlementSlip';
+import {useUnpostedText} from './useUnpostedText';
 
 export function VanSettlementScreen({route}: ScreenProps<'VanSettlement'>) {
   const {id, justPosted} = route.params;
@@ -96,6 +97,7 @@ function Settled({settlement, justPosted, onRefresh}: Props) {
   const {can} = usePermissions();
   const [{printed}] = usePrintSettings();
   const slipOf = useSettlementSlip();
+  const unposted = useUnpostedText();
   const [part, setPart] = useState<Part>('goods');
   const [asksToVoid, setAsksToVoid] = useState(false);
   const {id, number, products, cash, note} = settlement;
@@ -153,6 +155,7 @@ function Settled({settlement, justPosted, onRefresh}: Props) {
           {cash && <DifferenceNotice difference={cash.difference} />}
         </Columns>
       )}
+      {stands && unposted && <Notice tone="caution" message={unposted} />}
       <PartChips
         value={part}
         second={t(cash ? 'settleVan.cash' : 'common.places.Documents')}

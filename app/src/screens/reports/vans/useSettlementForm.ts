@@ -28,6 +28,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {useLists} from '../../../sync/useLists';
 import {shouldHold, useBooks} from '../closing/useBooks';
 import {closingSchema, usualTarget} from '../closing/useClosingForm';
+import {useUnpostedText} from './useUnpostedText';
 import {useVanGoods} from './useVanGoods';
 
 export interface SettlementProps {
@@ -63,6 +64,7 @@ export function useSettlementForm({
   const me = useSession().staff;
   const {accounts, warehouses} = useLists();
   const {storeId} = useVans();
+  const unposted = useUnpostedText();
   const tillId = useEntryConfig('sale').defaultAccountId;
   const [id] = useState(() => newId());
   const warehouseId = van.warehouse.id;
@@ -119,6 +121,7 @@ export function useSettlementForm({
       ? dec(counted).minus(shouldHold(books) ?? counted)
       : dec('0');
     const remarks = [
+      unposted,
       uncounted.length > 0 &&
         t('settleVan.restAsExpected', {count: uncounted.length}),
       differing.length > 0 &&

@@ -8,6 +8,7 @@ import {useFormat} from '../../../../hooks/useFormat';
 import {joinNotes} from '../../../../parts/records/joinNotes';
 import {useStockText} from '../../../../parts/stock/useStockText';
 import {classes} from '../../../../theme/classes';
+import {InspectedNote} from '../../goods/InspectedNote';
 import type {LineFacts} from '../../goods/lineFacts';
 import {LineRefusal} from '../../goods/LineRefusal';
 import {StockNote} from '../../goods/StockNote';
@@ -79,11 +80,7 @@ export const GoodsRow = memo(function GoodsRow(props: Props) {
         )}
         {!stockApart && stock}
         <OrderNotes {...props} />
-        {cutTo && (
-          <Text variant="caption" tone="caution">
-            {t('editor.postsInspected', {qty: withUnit(cutTo, line.baseUnit)})}
-          </Text>
-        )}
+        {cutTo && <InspectedNote line={line} cutTo={cutTo} />}
       </Tap>
     ),
     stock: (

@@ -15,6 +15,8 @@ export const home = {
     cost_rise_other: '{{count}} with a higher cost',
     overdue_one: '{{count}} overdue',
     overdue_other: '{{count}} overdue',
+    expiring_one: '{{count}} expiring',
+    expiring_other: '{{count}} expiring',
     low_stock_one: '{{count}} running low',
     low_stock_other: '{{count}} running low',
     over_stock_one: '{{count}} overstocked',

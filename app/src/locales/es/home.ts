@@ -18,6 +18,8 @@ export const home: Translation<typeof source> = {
     cost_rise_other: '{{count}} con más coste',
     overdue_one: '{{count}} vencido',
     overdue_other: '{{count}} vencidos',
+    expiring_one: '{{count}} por caducar',
+    expiring_other: '{{count}} por caducar',
     low_stock_one: '{{count}} bajo mínimo',
     low_stock_other: '{{count}} bajo mínimo',
     over_stock_one: '{{count}} con exceso',

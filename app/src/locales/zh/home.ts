@@ -13,6 +13,7 @@ export const home: Translation<typeof source> = {
     below_cost_other: '{{count}} 个低于成本销售',
     cost_rise_other: '{{count}} 个成本上涨',
     overdue_other: '{{count}} 条逾期',
+    expiring_other: '{{count}} 个临期',
     low_stock_other: '{{count}} 条库存不足',
     over_stock_other: '{{count}} 条库存超储',
   },

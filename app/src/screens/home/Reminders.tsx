@@ -30,7 +30,14 @@ export function Reminders() {
   const {describe, open} = useWaitingClosing();
   const warnings = useWarningCounts();
   const gravest = (
-    ['below_cost', 'cost_rise', 'overdue', 'low_stock', 'over_stock'] as const
+    [
+      'below_cost',
+      'cost_rise',
+      'overdue',
+      'expiring',
+      'low_stock',
+      'over_stock',
+    ] as const
   ).find(kind => warnings[kind] > 0);
 
   return (

@@ -34,7 +34,7 @@ import {
   type ProductFilter,
   type Slice,
 } from './search';
-import {hasBreaks, readSpecialPrices, specialKinds} from './specialPrices';
+import {readSpecialPrices, readSpecialUse, specialKinds} from './specialPrices';
 import {qtyIn} from './stockLevels';
 import {countProducts, partnerTotals, stockValue} from './totals';
 import {
@@ -79,6 +79,8 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
   }>();
   let opening: Promise<SqliteDatabase> | undefined;
   let lists = noLists();
+  // Kept in memory, so that a shop with no special price reads nothing about them for a line.
+  let special = {prices: true, breaks: true};
 
   // A file that would not open, on a full disk for instance, is tried again at its next use.
   const database = () =>
@@ -95,6 +97,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
 
   async function announce(changed: readonly CatalogueTable[]) {
     if (overlap(changed, LIST_TABLES)) lists = await readLists(db);
+    if (changed.includes('specialPrices')) special = await readSpecialUse(db);
     for (const {tables, onChange} of watchers)
       if (overlap(changed, tables)) onChange();
   }
@@ -112,7 +115,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
   return {
     /** Reads the short lists into memory, and tells how far the last pull got. */
     async load() {
-      await announce(LIST_TABLES);
+      await announce([...LIST_TABLES, 'specialPrices']);
       return readProgress(db);
     },
     close: async () => (await opening)?.close(),
@@ -148,9 +151,12 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
       writer.withCounted(counted => readBills(db, partnerId, side, counted)),
     outdatedBills: () => readOutdatedBills(db),
     lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
-    hasBreaks: () => hasBreaks(db),
-    specialPrices: ({partnerId, productIds}: Omit<PricesWanted, 'type'>) =>
-      readSpecialPrices(db, partnerId, productIds),
+    hasBreaks: () => special.breaks,
+    specialPrices: async ({
+      partnerId,
+      productIds,
+    }: Omit<PricesWanted, 'type'>) =>
+      special.prices ? readSpecialPrices(db, partnerId, productIds) : {},
     usual: (wanted: UsualWanted) => readUsual(db, wanted),
     usualsCursor: () => readUsualsCursor(db),
     bookQuantities: async (

@@ -9,7 +9,7 @@ export async function countByPriceList(db: Reader) {
   return Object.fromEntries(rows.map(({id, count}) => [id, count]));
 }
 
-/** Whether any price is special, or any customer is on a list. */
+/** Whether any price is special, or any customer is on a list. It repeats the condition of their index. */
 export async function hasSpecialPricing(db: Reader) {
   const found = await db.query(
     `select 1 from special_prices where price is not null

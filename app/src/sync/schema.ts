@@ -129,6 +129,9 @@ const MIGRATIONS = [
   ],
   [`create table waiting (id text primary key, record text not null)`],
   [`create index dated_products on products (id) where record ->> 'dated'`],
+  [
+    `create index listed_partners on partners (id) where record ->> 'priceListId' is not null`,
+  ],
 ];
 
 export const RECORD_TABLES = [

@@ -20,13 +20,14 @@ const STORE = `
 export const writeSpecialPrices = ({specialPrices}: Partial<Changes>) =>
   withRows(STORE, specialPrices);
 
-/** Whether Retail or Wholesale has a quantity break, which even a walk-in gets. */
-export async function hasBreaks(db: Pick<SqliteDatabase, 'query'>) {
-  const found = await db.query(
-    'select 1 from special_prices where holder_id in (?, ?) and price is not null limit 1',
+/** Whether any price is special, and whether Retail or Wholesale has a quantity break, which even a walk-in gets. */
+export async function readSpecialUse(db: Pick<SqliteDatabase, 'query'>) {
+  const stands = 'select 1 from special_prices where price is not null';
+  const [found] = await db.query<{prices: 0 | 1; breaks: 0 | 1}>(
+    `select exists (${stands}) as prices, exists (${stands} and holder_id in (?, ?)) as breaks`,
     Object.values(BASE_LIST_IDS),
   );
-  return found.length > 0;
+  return {prices: found?.prices === 1, breaks: found?.breaks === 1};
 }
 
 /** Those that bear on a sale to that customer: their own, their list's, Retail's and Wholesale's. */

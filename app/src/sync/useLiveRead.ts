@@ -25,11 +25,12 @@ function after<Data>(before: Answer<Data>, read: Read<Data>, fresh: Data) {
  * queue up behind quick typing, and the last answer stays, marked `stale`,
  * until the next is in. `tables` and `read` must keep their identity between renders.
  *
+ * With no `read`, it has no data, and neither watches nor redraws.
  * A `costly` read waits while its screen is covered, or a scan would queue behind it.
  */
 export function useLiveRead<Data>(
   tables: readonly CatalogueTable[],
-  read: Read<Data>,
+  read: Read<Data> | undefined,
   costly = false,
 ) {
   const catalogue = useCatalogue();
@@ -41,6 +42,7 @@ export function useLiveRead<Data>(
   const [refetch] = useState(() =>
     oneAtATime(async () => {
       const {catalogue, read} = latest.current;
+      if (!read) return;
       try {
         const data = await read(catalogue);
         setAnswer(before => after(before, read, data));
@@ -52,6 +54,7 @@ export function useLiveRead<Data>(
 
   useEffect(() => {
     latest.current = {catalogue, read};
+    if (!read) return undefined;
     void refetch();
     const stops = [
       catalogue.watch(tables, () => {
@@ -69,6 +72,7 @@ export function useLiveRead<Data>(
     [],
   );
 
-  const {data, error} = answer;
-  return {data, error, stale: answer.read !== read, refetch, amend};
+  const shown: Answer<Data> = read ? answer : {};
+  const {data, error} = shown;
+  return {data, error, stale: shown.read !== read, refetch, amend};
 }

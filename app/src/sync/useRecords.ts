@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {Catalogue} from './catalogue';
 import {useLiveRead} from './useLiveRead';
 import type {CatalogueTable} from './writes';
@@ -18,8 +18,8 @@ function useOne<Item>(
 ) {
   const {data, error, stale, refetch} = useLiveRead(
     tables,
-    useCallback(
-      async (catalogue: Catalogue) => (id ? read(catalogue, id) : null),
+    useMemo(
+      () => (id ? (catalogue: Catalogue) => read(catalogue, id) : undefined),
       [read, id],
     ),
   );

@@ -11,7 +11,7 @@ interface PricingWanted extends PricesWanted {
 }
 
 /** A walk-in has none. A customer's are shown beside any other price, so a sale reads them whatever its source. */
-export const usesLastPrices = ({
+const usesLastPrices = ({
   source,
   type,
   partnerId,

@@ -1,7 +1,7 @@
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {InlineErrors} from '@stockslip/core/drafts/inlineErrors';
 import {linesBelowLimit, priceLimitOf} from '@stockslip/core/prices/priceLimit';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {saleOf} from '../../features/drafts/repricing';
 import {useSession} from '../../hooks/useSession';
 import type {Catalogue} from '../../sync/catalogue';
@@ -22,9 +22,11 @@ export function usePriceLimit(draft: Draft) {
   const ids = productIds.join();
   const {data: products} = useLiveRead(
     PRODUCTS,
-    useCallback(
-      async (catalogue: Catalogue) =>
-        ids ? catalogue.products(ids.split(',')) : undefined,
+    useMemo(
+      () =>
+        ids
+          ? (catalogue: Catalogue) => catalogue.products(ids.split(','))
+          : undefined,
       [ids],
     ),
   );

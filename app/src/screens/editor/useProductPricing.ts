@@ -2,11 +2,12 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {isSelling, type Pricing} from '@stockslip/core/drafts/prices';
 import {isBuying} from '@stockslip/core/prices/lastPrices';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
-import {useMemo} from 'react';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import {readPricing} from '../../features/drafts/pricing';
 import {useEntryConfig} from '../../features/entryConfig/useEntryConfig';
 import {useSession} from '../../hooks/useSession';
 import type {Catalogue} from '../../sync/catalogue';
+import {useCatalogue} from '../../sync/useCatalogue';
 import {useLists} from '../../sync/useLists';
 import {useLiveRead} from '../../sync/useLiveRead';
 import type {CatalogueTable} from '../../sync/writes';
@@ -20,8 +21,14 @@ const PRICES: CatalogueTable[] = [
   'repricings',
 ];
 
-const hasBreaks = (catalogue: Catalogue) => catalogue.hasBreaks();
-const readNothing = async () => undefined;
+function useHasBreaks() {
+  const catalogue = useCatalogue();
+  const subscribe = useCallback(
+    (onChange: () => void) => catalogue.watch(BREAKS, onChange),
+    [catalogue],
+  );
+  return useSyncExternalStore(subscribe, catalogue.hasBreaks);
+}
 
 /** One product's part, which keeps its identity while other products come and go. */
 const partOf = (pricing: Pricing, id: string): Pricing => ({
@@ -40,7 +47,7 @@ export function useProductPricing(
   const source = useEntryConfig(type).priceSource;
   const priceLimit = priceLimitOf(company, staff.roles, type);
   const partnerId = partner?.id;
-  const breaks = useLiveRead(BREAKS, hasBreaks).data;
+  const breaks = useHasBreaks();
 
   // Where a walk-in pays the products' own prices, nothing is read and nothing drawn twice.
   const reads = isBuying(type) || (isSelling(type) && (partnerId || breaks));
@@ -55,7 +62,7 @@ export function useProductPricing(
 
   const ids = reads ? productIds.join() : '';
   const read = useMemo(() => {
-    if (!ids) return readNothing;
+    if (!ids) return undefined;
     const wanted = {...plain, company, type, partnerId};
     return async (catalogue: Catalogue) => {
       const productIds = ids.split(',');
@@ -65,7 +72,7 @@ export function useProductPricing(
       );
     };
   }, [ids, plain, company, type, partnerId]);
-  const {data} = useLiveRead<Record<string, Pricing> | undefined>(PRICES, read);
+  const {data} = useLiveRead(PRICES, read);
 
   return useMemo(
     () => (productId: string) => {

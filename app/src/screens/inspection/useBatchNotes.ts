@@ -5,7 +5,7 @@ import {orderedUnits} from '@stockslip/core/drafts/inspection';
 import {drawsOnBatches} from '@stockslip/core/drafts/lineBatches';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {fitToSell} from '@stockslip/core/picking/list';
-import {useCallback} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readShelves} from '../../features/picking/pickingDrafts';
 import {useToday} from '../../hooks/useToday';
@@ -32,12 +32,13 @@ export function useBatchNotes({type, lines, warehouse}: Draft) {
   const ids = [...dated.keys()].join();
   const {data: shelves} = useLiveRead(
     STOCK,
-    useCallback(
-      async (catalogue: Catalogue) =>
+    useMemo(
+      () =>
         ids
-          ? Object.fromEntries(
-              await readShelves(catalogue, ids.split(','), warehouseId),
-            )
+          ? async (catalogue: Catalogue) =>
+              Object.fromEntries(
+                await readShelves(catalogue, ids.split(','), warehouseId),
+              )
           : undefined,
       [ids, warehouseId],
     ),

@@ -2,7 +2,7 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import {usualPortions, type Portion} from '@stockslip/core/drafts/portions';
 import {REMEMBERED_TYPES} from '@stockslip/core/prices/lastPrices';
 import {hasLapsed} from '@stockslip/core/usuals/usual';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useToday} from '../../../hooks/useToday';
 import type {Catalogue} from '../../../sync/catalogue';
 import type {StockedProduct} from '../../../sync/stockLevels';
@@ -21,9 +21,11 @@ export function useUsual({type, partner}: Draft): UsualPortions {
   const partnerId = REMEMBERED_TYPES.includes(type) ? partner?.id : undefined;
   const {data, stale, refetch} = useLiveRead(
     PRODUCTS,
-    useCallback(
-      async (catalogue: Catalogue) =>
-        partnerId ? catalogue.usual({type, partnerId}) : null,
+    useMemo(
+      () =>
+        partnerId
+          ? (catalogue: Catalogue) => catalogue.usual({type, partnerId})
+          : undefined,
       [type, partnerId],
     ),
   );

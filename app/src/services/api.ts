@@ -13,7 +13,12 @@ import type {ServerClock} from './serverClock';
 import {call, type Call, type Reply, type Request} from './transport';
 
 /** What every thunk and query is handed. */
-export type ThunkExtra = Devices & {client: Client; clock: ServerClock};
+export type ThunkExtra = Devices & {
+  client: Client;
+  clock: ServerClock;
+  /** Resolves once the slices' pending writes have ended, well or not. */
+  flushSlices(): Promise<unknown>;
+};
 
 type Thunk<Result> = ThunkAction<Result, unknown, ThunkExtra, UnknownAction>;
 

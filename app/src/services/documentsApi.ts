@@ -1,6 +1,7 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import type {AppThunk} from '../store/types';
-import {api, mutation, pages, query, type Tag} from './api';
+import {api, mutation, pages, query, request, type Tag} from './api';
+import {isUnseen} from './failure';
 import {call, type Reply, type Request} from './transport';
 
 export const MOVED_BY_A_DOCUMENT: Tag[] = [
@@ -54,3 +55,12 @@ export const rememberPosted =
       ]),
     );
   };
+
+/** The document that has this id, if the user can see one. It throws while that cannot be told. */
+export const findDocument =
+  (id: string): AppThunk<Promise<PostedDocument | undefined>> =>
+  dispatch =>
+    dispatch(request('getDocument', {params: {id}})).catch((error: unknown) => {
+      if (isUnseen(error)) return undefined;
+      throw error;
+    });

@@ -5,9 +5,10 @@ import {Refusal, type ApiError} from '@stockslip/core/checks/refusal';
  * Why a call failed, as plain data that the store can hold. `offline` covers
  * every case in which Stockslip gave no verdict: no network, a timeout, a 5xx,
  * or a page from some other server. The request may still have been carried out.
+ * `not_stored` is of what had to wait for the server, and could not be kept.
  */
 export type Failure = (
-  ApiError | {code: 'offline' | 'unexpected'; fields?: undefined}
+  ApiError | {code: 'offline' | 'unexpected' | 'not_stored'; fields?: undefined}
 ) & {
   /** Null when no reply came. */
   status: number | null;
@@ -26,6 +27,12 @@ export function asFailure(error: unknown): Failure {
 export const isOffline = (error: unknown) =>
   asFailure(error).code === 'offline';
 
+/** There is no such record, or none that this user may see. */
+export const isUnseen = (error: unknown) =>
+  ['not_found', 'forbidden'].includes(asFailure(error).code);
+
 /** Whether the server turned a request down. A reply that comes after sign-out is reported as `unauthorized`, whatever it said. */
 export const isRefusal = (failure: Failure): failure is Failure & ApiError =>
-  !['offline', 'unexpected', 'unauthorized'].includes(failure.code);
+  !['offline', 'unexpected', 'not_stored', 'unauthorized'].includes(
+    failure.code,
+  );

@@ -4,7 +4,7 @@ import {
   persistReducer,
   type MigrationManifest,
 } from 'redux-persist';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {KeyValueStorage} from '../devices/storage';
 
 interface Options {
@@ -21,6 +21,12 @@ interface Options {
 export const storedElsewhere = createAction<{key: string; stored: object}>(
   'storedElsewhere',
 );
+
+/** A stored list in which a damaged item costs only itself. */
+export const soundItems = <Item>(item: z.ZodType<Item>) =>
+  z
+    .array(z.unknown())
+    .transform(items => items.flatMap(one => item.safeParse(one).data ?? []));
 
 /** Keeps a slice on the phone. */
 export function persisted<State extends object>(

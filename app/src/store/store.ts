@@ -9,7 +9,7 @@ import {rootReducer} from './rootReducer';
 const {signedIn, signedOut, reached} = sessionSlice.actions;
 
 /** Makes the store, and starts reading back what the phone has kept. */
-export function openStore(devices: Omit<ThunkExtra, 'client'>) {
+export function openStore(devices: Omit<ThunkExtra, 'client' | 'flushSlices'>) {
   const client: Client = createClient(devices, {
     signedIn(who) {
       const {roleLosses} = store.getState().session;
@@ -36,7 +36,11 @@ export function openStore(devices: Omit<ThunkExtra, 'client'>) {
     },
   });
 
-  const extraArgument: ThunkExtra = {...devices, client};
+  const extraArgument: ThunkExtra = {
+    ...devices,
+    client,
+    flushSlices: (): Promise<unknown> => persistor.flush(),
+  };
   const store = configureStore({
     reducer: rootReducer(devices.storage),
     // Both checks walk the whole state on every key press, and a draft may have 5,000 lines.
@@ -50,7 +54,8 @@ export function openStore(devices: Omit<ThunkExtra, 'client'>) {
 
   devices.storage.watch?.(item => store.dispatch(followOtherTab(item)));
   void client.restore();
-  return {store, persistor: persistStore(store)};
+  const persistor = persistStore(store);
+  return {store, persistor};
 }
 
 export type AppStore = ReturnType<typeof openStore>['store'];

@@ -7,9 +7,10 @@ import {closingInput} from '@stockslip/core/cash/closing';
 import {draftSchema, sameOwner} from '@stockslip/core/drafts/draft';
 import {vanSettlementInput} from '@stockslip/core/vans/input';
 import {sheetProduct} from '@stockslip/core/vans/sheet';
+import {getStoredState} from 'redux-persist';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
-import {persisted} from '../../store/persisted';
+import {persisted, soundItems} from '../../store/persisted';
 
 const text = z.string();
 
@@ -42,7 +43,7 @@ export type WaitingSettlement = z.output<typeof waitingSettlement>;
 const waitingClosing = z.union([waitingDay, waitingSettlement]);
 export type WaitingClosing = z.output<typeof waitingClosing>;
 
-const schema = z.object({waiting: z.array(waitingClosing)});
+const schema = z.object({waiting: soundItems(waitingClosing)});
 type Closings = z.output<typeof schema>;
 
 const initialState: Closings = {waiting: []};
@@ -80,5 +81,14 @@ export const selectClosingsOf = createSelector(
     waiting.filter(each => owner && sameOwner(each.owner, owner)),
 );
 
+const KEY = 'closings';
+
+/** Whether a restart would find that closing. */
+export async function isStored(storage: KeyValueStorage, id: string) {
+  const stored = await getStoredState({key: KEY, storage}).catch(() => null);
+  const {waiting} = schema.safeParse(stored).data ?? initialState;
+  return waiting.some(({input}) => input.id === id);
+}
+
 export const closingsReducer = (storage: KeyValueStorage) =>
-  persisted({key: 'closings', version: 1, schema, storage}, slice.reducer);
+  persisted({key: KEY, version: 1, schema, storage}, slice.reducer);

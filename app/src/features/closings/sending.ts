@@ -1,9 +1,10 @@
 import {dayIn} from '@stockslip/core/dates/calendar';
 import type {PostedDocument} from '@stockslip/core/documents/document';
+import {keptRefusal} from '@stockslip/core/drafts/keptRefusal';
 import {waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {request} from '../../services/api';
-import {rememberPosted} from '../../services/documentsApi';
-import {asFailure, isRefusal} from '../../services/failure';
+import {findDocument, rememberPosted} from '../../services/documentsApi';
+import {asFailure, isRefusal, type Failure} from '../../services/failure';
 import type {AppThunk, RootState} from '../../store/types';
 import {orderPosted} from '../drafts/postedOrdersSlice';
 import {selectDraftOwner} from '../drafts/selectors';
@@ -12,6 +13,7 @@ import {
   closingDropped,
   closingKept,
   closingRefused,
+  isStored,
   selectClosingsOf,
   type WaitingClosing,
   type WaitingDay,
@@ -52,10 +54,22 @@ const send =
     return count;
   };
 
+const NOT_STORED: Failure = {code: 'not_stored', status: null};
+
+/** A closing that a restart would lose is not said to wait. Its form stays, and sends the same id again. */
+const leaveWaiting =
+  (id: string): AppThunk<Promise<undefined>> =>
+  async (dispatch, _getState, {storage, flushSlices}) => {
+    await flushSlices();
+    if (await isStored(storage, id)) return undefined;
+    dispatch(closingDropped(id));
+    throw NOT_STORED;
+  };
+
 type Stamped = 'owner' | 'day' | 'tappedAt' | 'sent' | 'refusal';
 type NewClosing = Omit<WaitingDay, Stamped> | Omit<WaitingSettlement, Stamped>;
 
-/** Gives the count, or nothing if it has to wait for a signal. A refusal is thrown, and nothing is kept. */
+/** Gives the count, or nothing if it has to wait for a signal. A refusal or a failed save is thrown, and nothing is kept. */
 export const closeDay =
   (entered: NewClosing): AppThunk<Promise<PostedDocument | undefined>> =>
   async (dispatch, getState, {clock, network}) => {
@@ -66,12 +80,16 @@ export const closeDay =
       tappedAt: clock.phoneNow().toISOString(),
       sent: false,
     };
-    if (!network.isOnline()) return void dispatch(closingKept(closing));
+    const {id} = closing.input;
+    if (!network.isOnline()) {
+      dispatch(closingKept(closing));
+      return dispatch(leaveWaiting(id));
+    }
     try {
       return await dispatch(send(closing));
     } catch (error) {
-      if (!isRefusal(asFailure(error))) return undefined;
-      dispatch(closingDropped(closing.input.id));
+      if (!isRefusal(asFailure(error))) return dispatch(leaveWaiting(id));
+      dispatch(closingDropped(id));
       throw error;
     }
   };
@@ -88,7 +106,9 @@ export const sendClosing =
     ).catch((error: unknown) => {
       const refusal = asFailure(error);
       if (isRefusal(refusal))
-        dispatch(closingRefused({id: closing.input.id, refusal}));
+        dispatch(
+          closingRefused({id: closing.input.id, refusal: keptRefusal(refusal)}),
+        );
       throw error;
     });
 
@@ -99,15 +119,7 @@ export const discardClosing =
     sent,
   }: WaitingClosing): AppThunk<Promise<PostedDocument | undefined>> =>
   async dispatch => {
-    const posted = sent
-      ? await dispatch(request('getDocument', {params: {id}})).catch(
-          (error: unknown) => {
-            const {code} = asFailure(error);
-            if (code === 'not_found' || code === 'forbidden') return undefined;
-            throw error;
-          },
-        )
-      : undefined;
+    const posted = sent ? await dispatch(findDocument(id)) : undefined;
     if (posted) dispatch(orderPosted(posted));
     dispatch(closingDropped(id));
     return posted;

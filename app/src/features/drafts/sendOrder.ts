@@ -3,7 +3,7 @@ import {orderContentsOf} from '@stockslip/core/orders/drafts';
 import {orderKindOf} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
 import {request} from '../../services/api';
-import {asFailure} from '../../services/failure';
+import {asFailure, isUnseen} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
 
 const FIRST_REVISION = 1;
@@ -49,9 +49,6 @@ export const mayHaveArrived =
     const edits = ordering?.edits;
     return dispatch(request('getOrder', {params: {id: edits?.id ?? id}})).then(
       ({revision}) => revision !== edits?.revision,
-      (error: unknown) =>
-        ['not_found', 'forbidden'].includes(asFailure(error).code)
-          ? false
-          : undefined,
+      (error: unknown) => (isUnseen(error) ? false : undefined),
     );
   };

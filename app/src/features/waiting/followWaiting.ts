@@ -10,8 +10,7 @@ import {
 } from '@stockslip/core/waiting/effects';
 import {hasHappened} from '@stockslip/core/waiting/withdrawals';
 import {shallowEqual} from 'react-redux';
-import {request} from '../../services/api';
-import {asFailure} from '../../services/failure';
+import {findDocument} from '../../services/documentsApi';
 import type {AppStore} from '../../store/store';
 import type {RootState} from '../../store/types';
 import type {Catalogue} from '../../sync/catalogue';
@@ -126,14 +125,8 @@ export function followWaiting(
       ),
     ].filter(id => counted.has(id));
     for (const id of unsure) {
-      try {
-        dispatch(
-          orderPosted(await dispatch(request('getDocument', {params: {id}}))),
-        );
-      } catch (error) {
-        const {code} = asFailure(error);
-        if (code !== 'not_found' && code !== 'forbidden') throw error;
-      }
+      const document = await dispatch(findDocument(id));
+      if (document) dispatch(orderPosted(document));
     }
   }
 

@@ -13,7 +13,7 @@ import {
 } from '@stockslip/core/waiting/withdrawals';
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../devices/storage';
-import {persisted} from '../../store/persisted';
+import {persisted, soundItems} from '../../store/persisted';
 
 const untold = z.object({
   owner: draftSchema.shape.owner,
@@ -21,7 +21,7 @@ const untold = z.object({
 });
 type Untold = z.output<typeof untold>;
 
-const schema = z.object({untold: z.array(untold)});
+const schema = z.object({untold: soundItems(untold)});
 type Withdrawals = z.output<typeof schema>;
 
 const initialState: Withdrawals = {untold: []};

@@ -19,6 +19,8 @@ export const errors = {
   codes: {
     offline:
       'The server can’t be reached. Check your connection and try again.',
+    not_stored:
+      'The server can’t be reached, and this could not be saved on the device. Free some space and try again.',
     unexpected: 'Something went wrong. Try again.',
     invalid: 'Something was not accepted. {{problem}}',
     unreadable_file: 'This file can’t be read.',

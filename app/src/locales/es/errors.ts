@@ -21,6 +21,8 @@ export const errors: Translation<typeof source> = {
   codes: {
     offline:
       'No se puede conectar con el servidor. Revisa la conexión y vuelve a intentarlo.',
+    not_stored:
+      'No hay conexión con el servidor y no se pudo guardar en el dispositivo. Libera espacio y vuelve a intentarlo.',
     unexpected: 'Algo salió mal. Vuelve a intentarlo.',
     invalid: 'Hay un dato que no se aceptó. {{problem}}',
     unreadable_file: 'No se puede leer este archivo.',

@@ -19,6 +19,7 @@ export const errors: Translation<typeof source> = {
   },
   codes: {
     offline: '无法连接服务器，请检查网络后重试。',
+    not_stored: '无法连接服务器，也未能保存到本设备。请清理存储空间后重试。',
     unexpected: '出错了，请重试。',
     invalid: '有内容未通过检查。{{problem}}',
     unreadable_file: '无法读取此文件。',

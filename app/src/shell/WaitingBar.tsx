@@ -6,6 +6,7 @@ import {Text} from '../components/basics/Text';
 import type {Action} from '../components/buttons/action';
 import {Tap} from '../components/buttons/Tap';
 import {useToast} from '../components/feedback/useToast';
+import {isAccepted} from '../features/drafts/posting';
 import {
   selectPostingRun,
   selectSendable,
@@ -66,8 +67,8 @@ function Offer({queue}: {queue: Queued[]}) {
 
   async function postNow() {
     let posted = 0;
-    await post(queue, (_, {kind}) => {
-      if (kind === 'posted' || kind === 'ordered') posted++;
+    await post(queue, (_, outcome) => {
+      if (isAccepted(outcome)) posted++;
     });
     toast({
       message: t('drafts.postedSome', {posted, all: queue.length}),

@@ -2,7 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../devices/storage';
 import {closingsReducer} from '../features/closings/closingsSlice';
 import {draftsReducer} from '../features/drafts/draftsReducer';
-import {postedOrdersReducer} from '../features/drafts/postedOrdersSlice';
+import {postedDraftsReducer} from '../features/drafts/postedDraftsSlice';
 import {entryConfigReducer} from '../features/entryConfig/entryConfigSlice';
 import {preferencesReducer} from '../features/preferences/preferencesSlice';
 import {printSettingsReducer} from '../features/printSettings/printSettingsReducer';
@@ -21,7 +21,7 @@ export const rootReducer = (storage: KeyValueStorage) =>
     vanTallies: vanTalliesReducer(storage),
     postingRun: postingRunReducer,
     withdrawals: withdrawalsReducer(storage),
-    postedOrders: postedOrdersReducer(storage),
+    postedDrafts: postedDraftsReducer(storage),
     entryConfig: entryConfigReducer(storage),
     preferences: preferencesReducer(storage),
     printSettings: printSettingsReducer(storage),

@@ -6,7 +6,7 @@ import {request} from '../../services/api';
 import {findDocument, rememberPosted} from '../../services/documentsApi';
 import {asFailure, isRefusal, type Failure} from '../../services/failure';
 import type {AppThunk, RootState} from '../../store/types';
-import {orderPosted} from '../drafts/postedOrdersSlice';
+import {draftPosted} from '../drafts/postedDraftsSlice';
 import {selectDraftOwner} from '../drafts/selectors';
 import {selectSession} from '../session/selectors';
 import {
@@ -48,7 +48,7 @@ const send =
   async dispatch => {
     dispatch(closingKept({...closing, sent: true, refusal: null}));
     const count = await dispatch(post(closing, waited));
-    dispatch(orderPosted(count));
+    dispatch(draftPosted(count));
     dispatch(rememberPosted(count));
     dispatch(closingDropped(count.id));
     return count;
@@ -120,7 +120,7 @@ export const discardClosing =
   }: WaitingClosing): AppThunk<Promise<PostedDocument | undefined>> =>
   async dispatch => {
     const posted = sent ? await dispatch(findDocument(id)) : undefined;
-    if (posted) dispatch(orderPosted(posted));
+    if (posted) dispatch(draftPosted(posted));
     dispatch(closingDropped(id));
     return posted;
   };

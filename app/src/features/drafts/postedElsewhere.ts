@@ -13,7 +13,7 @@ import {request, asQueryResult} from '../../services/api';
 import type {AppThunk} from '../../store/types';
 import {erase} from './draftActions';
 import {draftKey} from './draftStorage';
-import {orderPosted} from './postedOrdersSlice';
+import {draftPosted} from './postedDraftsSlice';
 import {selectDraftEntry, selectDrafts} from './selectors';
 
 /** The newest drafts that another phone may post, as the server is asked about them. */
@@ -33,7 +33,7 @@ export const selectSharedIds = createSelector([selectDrafts], drafts =>
 export const dropPosted =
   (document: DocumentNumber): AppThunk<Promise<Draft | undefined>> =>
   async (dispatch, getState) => {
-    dispatch(orderPosted(document));
+    dispatch(draftPosted(document));
     const entry = selectDraftEntry(getState(), document.id);
     if (!entry || entry.busy || !isAsExchanged(entry.draft)) return undefined;
     const erased = await dispatch(erase(draftKey(entry.draft)));

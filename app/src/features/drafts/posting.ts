@@ -30,7 +30,7 @@ import {erase, putDraft} from './draftActions';
 import {draftEvents} from './draftsReducer';
 import {draftKey} from './draftStorage';
 import {unlessDelivered} from './postedElsewhere';
-import {orderPosted} from './postedOrdersSlice';
+import {draftPosted} from './postedDraftsSlice';
 import {selectDraftEntry, selectDraftOwner} from './selectors';
 import {mayHaveArrived, sendOrder} from './sendOrder';
 
@@ -50,6 +50,10 @@ export type PostOutcome =
   | {kind: 'deleted'}
   /** The draft is gone, on another phone, or already being sent. */
   | {kind: 'skipped'};
+
+/** The server has it, as a document or as an order. */
+export const isAccepted = (outcome?: PostOutcome) =>
+  outcome?.kind === 'posted' || outcome?.kind === 'ordered';
 
 type PostingThunk = AppThunk<Promise<PostOutcome>>;
 
@@ -108,7 +112,7 @@ const confirm =
   (draft: Draft, document: PostedDocument): PostingThunk =>
   async (dispatch, getState) => {
     if (isShared(draft) || draft.waited || document.waitedSince)
-      dispatch(orderPosted(document));
+      dispatch(draftPosted(document));
     const rest = await dispatch(
       unlessDelivered(restDraft(draft, successorId(draft, 'rest'))),
     );

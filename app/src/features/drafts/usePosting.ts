@@ -8,7 +8,7 @@ import {useCatalogue} from '../../sync/useCatalogue';
 import {usePull} from '../../sync/useSync';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {outlookOf} from '../waiting/outlook';
-import {postDraft, type Confirmed} from './posting';
+import {isAccepted, postDraft, type Confirmed} from './posting';
 import {priceProblemsOf} from './repricing';
 
 export function useEntryRules() {
@@ -39,7 +39,7 @@ export function usePostDraft() {
         ...confirmed,
       }),
     );
-    if (outcome.kind === 'posted' || outcome.kind === 'ordered') void pull();
+    if (isAccepted(outcome)) void pull();
     return outcome;
   };
 }

@@ -17,13 +17,13 @@ import type {Catalogue} from '../../sync/catalogue';
 import type {Waiting} from '../../sync/copyWriter';
 import type {WatchPosts} from '../../sync/waiting';
 import {selectWaitingClosings} from '../closings/sending';
-import {orderPosted} from '../drafts/postedOrdersSlice';
+import {draftPosted} from '../drafts/postedDraftsSlice';
 import {selectDraftEntries, selectDraftsLoad} from '../drafts/selectors';
 import {selectSession} from '../session/selectors';
 import {selectPostingRun} from './selectors';
 
 const selectPostedIds = createSelector(
-  (state: RootState) => state.postedOrders.latest,
+  (state: RootState) => state.postedDrafts.latest,
   latest => new Set(latest.map(({id}) => id)),
 );
 
@@ -126,7 +126,7 @@ export function followWaiting(
     ].filter(id => counted.has(id));
     for (const id of unsure) {
       const document = await dispatch(findDocument(id));
-      if (document) dispatch(orderPosted(document));
+      if (document) dispatch(draftPosted(document));
     }
   }
 

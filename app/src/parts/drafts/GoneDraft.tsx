@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ListSkeleton} from '../../components/states/ListSkeleton';
-import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectPostedNumber} from '../../features/drafts/postedDraftsSlice';
 import {selectDraftsLoad} from '../../features/drafts/selectors';
 import {useAppSelector} from '../../store/hooks';
 

@@ -4,7 +4,7 @@ import {gaveSlip} from '@stockslip/core/waiting/withdrawals';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {useToast} from '../../components/feedback/useToast';
-import {deleteDraft} from '../../features/drafts/posting';
+import {deleteDraft, isAccepted} from '../../features/drafts/posting';
 import {useAppDispatch} from '../../store/hooks';
 
 /** Asks, deletes, and resolves to whether the draft is gone. */
@@ -52,6 +52,6 @@ export function useDeleteDraft() {
     } else if (outcome.kind === 'storage_failed') {
       toast({message: t('drafts.delete.failed'), tone: 'bad'});
     }
-    return ['deleted', 'posted', 'ordered'].includes(outcome.kind);
+    return outcome.kind === 'deleted' || isAccepted(outcome);
   };
 }

@@ -1,30 +1,25 @@
 import type {ShownStep} from '@stockslip/core/bulk/sellingPrices';
 import {isSpecial, type Step} from '@stockslip/core/bulk/steps';
 import {isZero} from '@stockslip/core/numbers/decimal';
-import {priceListName} from '@stockslip/core/prices/priceLists';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
-import {useLanguage} from '../../hooks/useLanguage';
 import {useTax} from '../../hooks/useTax';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useStockText} from '../../parts/stock/useStockText';
-import {useLists} from '../../sync/useLists';
+import {usePriceLists} from '../../sync/usePriceLists';
 import {useProductGroups} from '../../sync/useProductGroups';
 
 /** Words which value a step changes, and the value on either side of it. */
 export function useStepText() {
   const {t} = useTranslation();
   const format = useFormat();
-  const language = useLanguage();
   const tax = useTax();
   const groups = useProductGroups();
-  const {priceLists} = useLists();
+  const priceLists = usePriceLists();
   const {withUnit} = useStockText();
 
-  function listName(id: string | null) {
-    const list = priceLists.find(each => each.id === id);
-    return list && priceListName(list, language);
-  }
+  const listName = (id: string | null) =>
+    priceLists.find(each => each.id === id)?.name;
 
   /** `ownUnit` is the product's. */
   function label({step, holderName}: ShownStep, ownUnit: string) {

@@ -6,6 +6,7 @@ import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/cards/Card';
 import {Sheet} from '../../components/overlays/Sheet';
+import {isAccepted} from '../../features/drafts/posting';
 import {useFormat} from '../../hooks/useFormat';
 import {useStableHandler} from '../../hooks/useStableHandler';
 import {useAppNavigation} from '../../navigation/types';
@@ -24,9 +25,7 @@ export function PostAllSheet({results, onClose}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const closings = useWaitingClosing();
-  const posted = results.filter(
-    ({outcome}) => outcome?.kind === 'posted' || outcome?.kind === 'ordered',
-  );
+  const posted = results.filter(({outcome}) => isAccepted(outcome));
 
   const open = useStableHandler(({queued, outcome}: PostResult) => {
     const {id, closing} = queued;

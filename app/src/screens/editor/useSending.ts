@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
 import {
+  isAccepted,
   settleDraft,
   type Confirmed,
   type PostOutcome,
@@ -146,8 +147,7 @@ export function useSending() {
     async settle(draft: Draft) {
       setBusy(true);
       const outcome = await dispatch(settleDraft(draft.id));
-      if (outcome.kind === 'posted' || outcome.kind === 'ordered')
-        follow(draft, outcome);
+      if (isAccepted(outcome)) follow(draft, outcome);
       else setBusy(false);
     },
 

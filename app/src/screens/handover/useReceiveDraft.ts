@@ -14,7 +14,7 @@ import {useConfirm} from '../../components/feedback/useConfirm';
 import {useToast} from '../../components/feedback/useToast';
 import {useDevices} from '../../devices/useDevices';
 import {putDraft} from '../../features/drafts/draftActions';
-import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectPostedNumber} from '../../features/drafts/postedDraftsSlice';
 import {selectDraft, selectDraftOwner} from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';

@@ -2,7 +2,7 @@ import {priceDraft} from '@stockslip/core/drafts/figures';
 import {isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
-import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectPostedNumber} from '../../features/drafts/postedDraftsSlice';
 import {selectQueue} from '../../features/waiting/selectors';
 import {useFormat} from '../../hooks/useFormat';
 import {useAppSelector} from '../../store/hooks';

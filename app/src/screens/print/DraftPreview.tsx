@@ -5,7 +5,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/screen/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {selectPostedNumber} from '../../features/drafts/postedOrdersSlice';
+import {selectPostedNumber} from '../../features/drafts/postedDraftsSlice';
 import {useDraft} from '../../features/drafts/useDraft';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';

@@ -8,21 +8,23 @@ import type {KeyValueStorage} from '../../devices/storage';
 import {persisted} from '../../store/persisted';
 
 const MOST_REMEMBERED = 1000;
+/** Earlier releases stored them under this name. */
+const KEY = 'postedOrders';
 
 const schema = z.object({latest: z.array(documentNumber)});
-type PostedOrders = z.output<typeof schema>;
+type PostedDrafts = z.output<typeof schema>;
 
-const initialState: PostedOrders = {latest: []};
+const initialState: PostedDrafts = {latest: []};
 
 /**
  * The drafts that were handed over or waited, and that this phone knows to be posted.
  * It refuses their old codes with no signal too, and leads from their slips to their documents.
  */
 const slice = createSlice({
-  name: 'postedOrders',
+  name: 'postedDrafts',
   initialState,
   reducers: {
-    orderPosted(state, {payload: {id, number}}: PayloadAction<DocumentNumber>) {
+    draftPosted(state, {payload: {id, number}}: PayloadAction<DocumentNumber>) {
       if (state.latest.some(known => known.id === id)) return;
       state.latest.push({id, number});
       if (state.latest.length > MOST_REMEMBERED) state.latest.shift();
@@ -30,12 +32,12 @@ const slice = createSlice({
   },
 });
 
-export const {orderPosted} = slice.actions;
+export const {draftPosted} = slice.actions;
 
 export const selectPostedNumber = (
-  state: {postedOrders: PostedOrders},
+  state: {postedDrafts: PostedDrafts},
   draftId: string,
-) => state.postedOrders.latest.find(({id}) => id === draftId)?.number;
+) => state.postedDrafts.latest.find(({id}) => id === draftId)?.number;
 
-export const postedOrdersReducer = (storage: KeyValueStorage) =>
-  persisted({key: 'postedOrders', version: 1, schema, storage}, slice.reducer);
+export const postedDraftsReducer = (storage: KeyValueStorage) =>
+  persisted({key: KEY, version: 1, schema, storage}, slice.reducer);

@@ -1,12 +1,12 @@
-import type {PastProduct} from '../api/bulk';
 import type {Product} from '../records/schemas';
+import type {Step} from './steps';
 
 /**
  * The units whose labels a repricing has outdated: those with a new retail or wholesale
  * price, and the packs that are priced from the single unit. No label shows a special price.
  */
 export function repricedLabels(
-  {productId, lines}: Pick<PastProduct, 'productId' | 'lines'>,
+  {productId, lines}: {productId: string; lines: readonly {step: Step}[]},
   packs: Product['packs'] = [],
 ) {
   const units = lines.flatMap(({step}) => {

@@ -40,7 +40,7 @@ test('a group of 60 is repriced and rounded within 8 taps, and undone later from
   await expect
     .poll(() => phone.app.locator('input:focus').getAttribute('aria-label'))
     .toBe('Raise by');
-  await phone.page.keyboard.type('10');
+  await phone.page.keyboard.type('10%');
   await phone.tap('Ends in 9');
   await phone.see('1.20 → 1.29');
   expect(await phone.accessProblems()).toEqual([]);

@@ -40,6 +40,10 @@ export function DecimalField({
       selectTextOnFocus
       {...field}
       {...input}
+      // People type the percent sign although the field shows one.
+      onChangeText={
+        suffix === '%' ? text => change(text.replace(/\s*[%％]/g, '')) : change
+      }
       trailing={
         <>
           {suffix ? <Text tone="muted">{suffix}</Text> : null}

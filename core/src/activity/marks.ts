@@ -57,6 +57,7 @@ export function documentMarks(
     replaced,
     lostNames,
     belowLimit,
+    hasWaited,
     order,
     delivery,
   }: {
@@ -64,6 +65,8 @@ export function documentMarks(
     delivery?: DeliveryMarks;
     lostNames?: boolean;
     belowLimit?: boolean;
+    /** Whether this post waited for a signal. A correction's `waitedSince` is that of the document which it replaces. */
+    hasWaited?: boolean;
     records: RecordLookup;
     source?: Earlier;
     replaced?: Earlier;
@@ -88,8 +91,8 @@ export function documentMarks(
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
-    waited_price: belowLimit && waitedSince,
-    short_price: belowLimit && !waitedSince,
+    waited_price: belowLimit && hasWaited,
+    short_price: belowLimit && !hasWaited,
     waited_expired:
       type === 'sale' &&
       lines.some(one => one.batches?.some(batch => isExpired(batch, date))),

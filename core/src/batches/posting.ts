@@ -113,6 +113,7 @@ export function postBatches(
     turn,
     records,
   }: {stock: StockHistory; turn: Turn; records: RecordLookup},
+  hasWaited: boolean,
 ) {
   const {type, lines, replacesId} = document;
   const {change, shortages, expiries} = planBatches(
@@ -125,7 +126,8 @@ export function postBatches(
       laterIds: type === 'count' ? documentsAfter(turn, stock) : [],
     },
   );
-  if (!turn.waitedSince) {
+  // A correction has the turn of the document that it replaces, and either of them may have waited.
+  if (!hasWaited && !turn.waitedSince) {
     const describe = describeFrom(records.products);
     refuseShortage(withBatchShortages(goods.shortages, shortages), describe);
     refuseExpired(expiries, describe);

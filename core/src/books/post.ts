@@ -160,7 +160,13 @@ function moveGoods(
   const shortages = config.allowNegative ? [] : goods.shortages;
   const batches =
     facts.batches &&
-    postBatches(document, {stockEntries, shortages}, facts.batches, facts);
+    postBatches(
+      document,
+      {stockEntries, shortages},
+      facts.batches,
+      facts,
+      Boolean(input.waitedSeconds),
+    );
   refuseShortage(shortages, describe);
   refuseOverflow(holdings, input.lines);
   return Object.assign(goods, {batches});

@@ -48,7 +48,7 @@ export async function postDocument(
   const {document, change, delivery} = planPost(request, facts);
   const belowLimit =
     priceLimitOf(caller.company, caller.roles, request.type) !== null &&
-    (await checkPriceLimit(tx, caller, document, order, request.pricedFor));
+    (await checkPriceLimit(tx, caller, document, order, request));
   const marks = documentMarks(document, caller.company.timeZone, {
     records,
     source: source?.document,
@@ -56,6 +56,7 @@ export async function postDocument(
     order,
     delivery,
     belowLimit,
+    hasWaited: Boolean(request.waitedSeconds),
     lostNames: lostNames(request, document),
   });
   const planned = {document, change, turn, fingerprint, marks};

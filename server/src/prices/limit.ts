@@ -16,7 +16,7 @@ import * as kinds from '../records/kinds';
 import {readPricing} from './readPricing';
 
 type Sale = Pick<UnnumberedDocument, 'partnerId' | 'taxIncluded'> &
-  Partial<Pick<UnnumberedDocument, 'memberCardDiscount' | 'waitedSince'>> & {
+  Partial<Pick<UnnumberedDocument, 'memberCardDiscount'>> & {
     lines: readonly (DocumentLine | OrderLine)[];
   };
 
@@ -29,7 +29,10 @@ export async function checkPriceLimit(
   caller: Caller,
   document: Sale,
   agreed?: OrderRecord,
-  pricedFor?: DocumentInput['pricedFor'],
+  {
+    pricedFor,
+    waitedSeconds,
+  }: Pick<DocumentInput, 'pricedFor' | 'waitedSeconds'> = {},
 ) {
   const {partnerId, taxIncluded, memberCardDiscount: cardDiscount} = document;
   const sold = document.lines.filter(line => line.price !== null);
@@ -47,7 +50,7 @@ export async function checkPriceLimit(
   const sale = {taxIncluded, cardDiscount, lines};
   const byId = new Map(products.map(product => [product.id, product]));
   const lowest = linesBelowLimit(sale, byId, () => pricing);
-  if (lowest.size > 0 && !document.waitedSince)
+  if (lowest.size > 0 && !waitedSeconds)
     refuseProblems(
       limitProblems(linesBelowLimit({...sale, pricedFor}, byId, () => pricing)),
     );

@@ -76,6 +76,16 @@ test('a batch is good through its date, by the document’s date, and a sale tha
   ).toHaveLength(1);
 });
 
+test('a correction that waited takes expired stock too', async () => {
+  const shop = await open();
+  const {buy, sell, of} = shop;
+  await buy([of(4, 'X'), of(1, 'B')], {date: inDays(-3)});
+  const {id: replacesId} = await shop.void(await sell(of(1)));
+  expect((await refusal(sell(of(2), {replacesId}))).code).toBe('expired_stock');
+  const waited = await sell(of(2), {replacesId, waitedSeconds: 60});
+  expect(taken(waited)).toEqual([{X: 1, B: 1}]);
+});
+
 test('a purchase needs a date, and a named batch is served first and never overdrawn', async () => {
   const {buy, sell, of, held, named, owner, product} = await open();
   expect((await refusal(buy([of(1, 'A'), of(1)]))).fields).toEqual({

@@ -313,6 +313,18 @@ test('staff may go only so far below the list, unless the sale waited', async ()
   const [event] = (await owner.listActivity()).items;
   expect(event.marks).toContain('waited_price');
 
+  // A correction goes by its own wait, and not by that of the sale which it replaces.
+  const corrects = async header => {
+    const wrong = await shop.sell(colas('1', '0.99'), header, sales);
+    return {replacesId: (await shop.void(wrong)).id};
+  };
+  const cheap = header => shop.sell(colas('1', '0.5'), header, sales);
+  const ofOneThatWaited = cheap(await corrects({waitedSeconds: 60}));
+  expect((await refusal(ofOneThatWaited)).fields).toEqual(below);
+  await cheap({...(await corrects({})), waitedSeconds: 60});
+  const [correction] = (await owner.listActivity()).items;
+  expect(correction.marks).toContain('waited_price');
+
   // The owner's favour is no new floor, and so is not offered to the seller.
   await shop.sell(colas('1', '0.5'));
   expect(await shop.terms(customer)).toBe('0.99 less 0, retailPrice');

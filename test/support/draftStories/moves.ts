@@ -97,10 +97,11 @@ async function reorder(shop) {
       .plus(figure(dice, 90, 1))
       .toFixed(),
   );
-  const {
-    items: [{partnerId, lines}],
-  } = await phone.ask('listReorders');
+  const {items} = await phone.ask('listReorders');
   await setMinimum(null);
+  // What is on order may cover it.
+  if (items.length === 0 && shop.orderIds.length > 0) return;
+  const [{partnerId, lines}] = items;
   const editor = await phone.open({
     type: 'purchase',
     priceSource: 'last',

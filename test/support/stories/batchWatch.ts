@@ -109,7 +109,7 @@ export function watchBatches(company, judge, replies) {
       objections: foreseen
         .map(({after}) => after)
         .filter(after => typeof after === 'string'),
-      isOpen: foreseen.some(({after}) => !after),
+      isOpen: !step.post?.waitedSeconds && foreseen.some(({after}) => !after),
 
       /** Call it once the judge has accepted the step. */
       async check() {

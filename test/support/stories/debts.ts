@@ -83,7 +83,7 @@ export function namedBy({settles = []}, standing, heirOf) {
   return named;
 }
 
-/** A partner's balance and open bills at the end of a day, from what stands. A day's bills go by their numbers. */
+/** A partner's balance and open bills at the end of a day, from what stands in the order in which it happened. */
 export function debtsOn(day, partnerId, side, standing) {
   const {creditDays, openingReceivable, openingPayable} =
     cast.partners[partnerId];

@@ -66,10 +66,7 @@ async function checkOrders({owner, ids}, book) {
 
 /** Fails unless a wholesaler's open bills, orders and batches are as the judge's books leave them. */
 export async function checkWholesale(company, judge) {
-  const asPosted = [...judge.bills.keys()].flatMap(
-    id => judge.standingBill(id) ?? [],
-  );
-  await checkBills(company, asPosted);
+  await checkBills(company, judge.standingBills());
   await checkOrders(company, judge.orders);
   for (const productId of DATED)
     await checkedBatches(company, judge, productId);

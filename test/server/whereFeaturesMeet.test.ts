@@ -93,3 +93,12 @@ test('a keeper is not told what is left on the card that paid for a delivery', a
   const read = await keeper.getDocument({params: {id: sale.id}});
   expect([items[0].cards, read.cards]).toEqual([[], []]);
 });
+
+test('a keeper’s device is not sent the discounts of price lists', async () => {
+  const {sales, warehouse: keeper, trade} = await pricedShop(server);
+  const listsOf = async user =>
+    (await user.pullChanges({query: {}})).priceLists.map(({id}) => id);
+
+  expect(await listsOf(sales)).toContain(trade.id);
+  expect(await listsOf(keeper)).toEqual([]);
+});

@@ -100,7 +100,7 @@ export function sampleCalls(
 
   return [
     ...`me pullChanges pullUsuals listProducts listPartners listWarehouses listAccounts listCategories
-        listTaxRates listPriceLists listProductGroups listStock listWarnings listDocuments`
+        listTaxRates listProductGroups listStock listWarnings listDocuments`
       .split(/\s+/)
       .map(route => call(route, ALL)),
     // The others came in by an invite code alone.
@@ -381,7 +381,9 @@ export function sampleCalls(
       ids.priceList,
       BOOKS,
       named({base: 'retail', discount: '0.1'}),
+      either(SALES, BOOKS),
     ),
+    call('listPriceLists', either(SALES, BOOKS)),
     ...Object.entries({List: ids.priceList, Agreed: ids.customer}).flatMap(
       ([kind, id]) => {
         const price = {productId: ids.product, unit: 'tin', fromQty: '12'};

@@ -16,6 +16,7 @@ export const priceListRoutes = recordRoutes({
   noun: 'price list',
   reply: priceList,
   fresh: newPriceList,
+  read: 'seeCustomerPrices',
   update: 'setPrices',
 });
 

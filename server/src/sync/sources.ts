@@ -1,6 +1,7 @@
 import {deliversOrders} from '@stockslip/core/orders/kinds';
 import type {StoredRecord} from '@stockslip/core/records/rules';
 import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
+import {can} from '@stockslip/core/roles/permissions';
 import {onlyReads} from '@stockslip/core/roles/roles';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../auth/caller';
@@ -101,7 +102,9 @@ export async function readShortLists(scope: PullScope) {
     records(scope, kinds.accounts).read([], null),
     records(scope, kinds.categories).read([], null),
     records(scope, kinds.taxRates).read([], null),
-    records(scope, priceListTable).read([], null),
+    can(caller.roles, 'seeCustomerPrices')
+      ? records(scope, priceListTable).read([], null)
+      : [],
     records(scope, kinds.productGroups).read([], null),
     db
       .selectFrom('entryConfigs')

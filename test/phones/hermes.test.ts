@@ -61,8 +61,9 @@ test.each([
   ['en', 2, /^2 lines are short/],
   ['es', 2, /^2 líneas/],
   ['zh', 1, /^1 行/],
-])('%s finds its plural for %i', (lng, count, words) => {
-  const {i18n} = hermes.loaded['app/src/locales/i18n.ts'];
+])('%s finds its plural for %i', async (lng, count, words) => {
+  const {i18n, loadWords} = hermes.loaded['app/src/locales/i18n.ts'];
+  await loadWords(lng);
   expect(i18n.t('inspection.hints.short', {lng, count})).toMatch(words);
 });
 

@@ -12,10 +12,10 @@ import {Screen} from '../../components/screen/Screen';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
+import {useDayEndSlip} from '../../parts/reports/useDayEndSlip';
 import {useReportNames} from '../../parts/reports/useReportNames';
 import {useColors} from '../../theme/useColors';
 import {reportIcons} from './reportIcons';
-import {useDayEndSlip} from './slips/useDayEndSlip';
 
 type ReportGroup = (typeof REPORT_GROUPS)[number];
 

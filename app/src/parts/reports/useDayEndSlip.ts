@@ -1,12 +1,12 @@
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import {useLanguage} from '../../../hooks/useLanguage';
-import {useTax} from '../../../hooks/useTax';
-import {useReportNames} from '../../../parts/reports/useReportNames';
-import {readCashCounts} from '../../../services/cashApi';
-import {readReport} from '../../../services/reportsApi';
-import {useAppDispatch} from '../../../store/hooks';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useTax} from '../../hooks/useTax';
+import {readCashCounts} from '../../services/cashApi';
+import {readReport} from '../../services/reportsApi';
+import {useAppDispatch} from '../../store/hooks';
 import {dayEndSlip} from './reportSlips';
+import {useReportNames} from './useReportNames';
 import {useSlipPreview} from './useSlipPreview';
 
 export function useDayEndSlip() {

@@ -4,19 +4,19 @@ import type {PostedDocument} from '@stockslip/core/documents/document';
 import {isZero} from '@stockslip/core/numbers/decimal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/buttons/Button';
-import {ButtonRow} from '../../../components/buttons/ButtonRow';
-import {Card} from '../../../components/cards/Card';
-import {Section} from '../../../components/cards/Section';
-import {Notice} from '../../../components/feedback/Notice';
-import {useConfirm} from '../../../components/feedback/useConfirm';
-import type {WaitingClosing} from '../../../features/closings/closingsSlice';
-import {discardClosing, sendClosing} from '../../../features/closings/sending';
-import {useAttempt} from '../../../hooks/useAttempt';
-import {useErrorText} from '../../../hooks/useErrorText';
-import {useFormat} from '../../../hooks/useFormat';
-import {joinNotes} from '../../../parts/records/joinNotes';
-import {useAppDispatch} from '../../../store/hooks';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {Card} from '../../components/cards/Card';
+import {Section} from '../../components/cards/Section';
+import {Notice} from '../../components/feedback/Notice';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import type {WaitingClosing} from '../../features/closings/closingsSlice';
+import {discardClosing, sendClosing} from '../../features/closings/sending';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useErrorText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {useAppDispatch} from '../../store/hooks';
 
 export const countedIn = (
   {pieces, banked}: Pick<ClosingInput, 'pieces' | 'banked'>,

@@ -12,20 +12,20 @@ import type {Account} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/buttons/Button';
-import {Card} from '../../../components/cards/Card';
-import {DetailRow} from '../../../components/cards/DetailRow';
-import {Section} from '../../../components/cards/Section';
-import {Chip} from '../../../components/choices/Chip';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/cards/Card';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Section} from '../../components/cards/Section';
+import {Chip} from '../../components/choices/Chip';
 import {
   FormDecimalField,
   FormSelect,
   useField,
-} from '../../../components/form/fields';
-import {DecimalField} from '../../../components/inputs/DecimalField';
-import {useFormat} from '../../../hooks/useFormat';
-import {useLanguage} from '../../../hooks/useLanguage';
-import {useWide} from '../../../hooks/useLayout';
+} from '../../components/form/fields';
+import {DecimalField} from '../../components/inputs/DecimalField';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useWide} from '../../hooks/useLayout';
 import {DifferenceNotice} from './DifferenceNotice';
 import {PiecesSheet} from './PiecesSheet';
 import {shouldHold, type Books} from './useBooks';

@@ -2,14 +2,14 @@ import {MOST_PER_PAGE} from '@stockslip/core/api/paging';
 import {reports, type ReportName} from '@stockslip/core/reports/definitions';
 import type {Period} from '@stockslip/core/reports/periods';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/buttons/Button';
-import {useToast} from '../../../components/feedback/useToast';
-import {request} from '../../../services/api';
-import {readReport} from '../../../services/reportsApi';
-import {useAppDispatch} from '../../../store/hooks';
-import {usePartner} from '../../../sync/useRecords';
-import {statementSlip, type Voice} from './reportSlips';
-import {useSlipPreview} from './useSlipPreview';
+import {Button} from '../../components/buttons/Button';
+import {useToast} from '../../components/feedback/useToast';
+import {statementSlip, type Voice} from '../../parts/reports/reportSlips';
+import {useSlipPreview} from '../../parts/reports/useSlipPreview';
+import {request} from '../../services/api';
+import {readReport} from '../../services/reportsApi';
+import {useAppDispatch} from '../../store/hooks';
+import {usePartner} from '../../sync/useRecords';
 
 // This many rows already take some five metres of paper.
 const MOST_ON_A_SLIP = 400;

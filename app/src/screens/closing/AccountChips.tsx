@@ -1,6 +1,6 @@
 import type {Account} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import {ChipChoice} from '../../../components/choices/ChipChoice';
+import {ChipChoice} from '../../components/choices/ChipChoice';
 
 interface Props {
   accounts: Account[];

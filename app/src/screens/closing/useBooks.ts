@@ -1,7 +1,7 @@
 import type {ExpectedCash} from '@stockslip/core/cash/cashCount';
-import {useOnline} from '../../../hooks/useOnline';
-import {useGetExpectedCashQuery} from '../../../services/cashApi';
-import {useGetDocumentQuery} from '../../../services/documentsApi';
+import {useOnline} from '../../hooks/useOnline';
+import {useGetExpectedCashQuery} from '../../services/cashApi';
+import {useGetDocumentQuery} from '../../services/documentsApi';
 
 export interface Books {
   /** Absent until the server answers, and once it stops answering. */

@@ -6,13 +6,13 @@ import {dec, isZero} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
-import {Button} from '../../../components/buttons/Button';
-import {DetailRow} from '../../../components/cards/DetailRow';
-import {FormDecimalField} from '../../../components/form/fields';
-import {useAppForm} from '../../../components/form/useAppForm';
-import {Sheet} from '../../../components/overlays/Sheet';
-import {useFormat} from '../../../hooks/useFormat';
-import {useSession} from '../../../hooks/useSession';
+import {Button} from '../../components/buttons/Button';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {FormDecimalField} from '../../components/form/fields';
+import {useAppForm} from '../../components/form/useAppForm';
+import {Sheet} from '../../components/overlays/Sheet';
+import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
 
 const schema = z.object({
   counts: z.array(z.int().min(0).max(MOST_PIECES).nullable()),

@@ -26,8 +26,8 @@ import {useSession} from '../../../hooks/useSession';
 import {useVans, type Van} from '../../../parts/vans/useVans';
 import {useAppDispatch} from '../../../store/hooks';
 import {useLists} from '../../../sync/useLists';
-import {shouldHold, useBooks} from '../closing/useBooks';
-import {closingSchema, usualTarget} from '../closing/useClosingForm';
+import {shouldHold, useBooks} from '../useBooks';
+import {closingSchema, usualTarget} from '../useClosingForm';
 import {useUnpostedText} from './useUnpostedText';
 import {useVanGoods} from './useVanGoods';
 

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {Slip} from '@stockslip/core/slips/blocks';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAttempt} from '../../../hooks/useAttempt';
-import {useFormat} from '../../../hooks/useFormat';
-import {useSession} from '../../../hooks/useSession';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
 import type {Voice} from './reportSlips';
 
 /** Opens the print preview on a slip whose figures must first be fetched. */

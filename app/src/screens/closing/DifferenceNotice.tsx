@@ -5,8 +5,8 @@ import {
   type DecimalSource,
 } from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/feedback/Notice';
-import {useFormat} from '../../../hooks/useFormat';
+import {Notice} from '../../components/feedback/Notice';
+import {useFormat} from '../../hooks/useFormat';
 
 export function DifferenceNotice({difference}: {difference: DecimalSource}) {
   const {t} = useTranslation();

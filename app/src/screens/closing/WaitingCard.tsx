@@ -1,10 +1,10 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {documentSlip} from '@stockslip/core/slips/documentSlip';
-import type {WaitingDay} from '../../../features/closings/closingsSlice';
-import {useAppNavigation} from '../../../navigation/types';
-import {CountedRows} from '../../../parts/cash/CashCountRows';
-import {usePageSetup} from '../../../printing/usePageSetup';
-import {useWording} from '../../../printing/useWording';
+import type {WaitingDay} from '../../features/closings/closingsSlice';
+import {useAppNavigation} from '../../navigation/types';
+import {CountedRows} from '../../parts/cash/CashCountRows';
+import {usePageSetup} from '../../printing/usePageSetup';
+import {useWording} from '../../printing/useWording';
 import {countedIn, WaitingSection} from './WaitingSection';
 
 interface Props {

@@ -1,15 +1,15 @@
 import type {PostedDocument} from '@stockslip/core/documents/document';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/buttons/Button';
-import {ButtonRow} from '../../../components/buttons/ButtonRow';
-import {Card} from '../../../components/cards/Card';
-import {Section} from '../../../components/cards/Section';
-import {Notice} from '../../../components/feedback/Notice';
-import {Screen} from '../../../components/screen/Screen';
-import {useAppNavigation} from '../../../navigation/types';
-import {CashCountRows} from '../../../parts/cash/CashCountRows';
-import {useReportNames} from '../../../parts/reports/useReportNames';
-import {useDayEndSlip} from '../slips/useDayEndSlip';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {Card} from '../../components/cards/Card';
+import {Section} from '../../components/cards/Section';
+import {Notice} from '../../components/feedback/Notice';
+import {Screen} from '../../components/screen/Screen';
+import {useAppNavigation} from '../../navigation/types';
+import {CashCountRows} from '../../parts/cash/CashCountRows';
+import {useDayEndSlip} from '../../parts/reports/useDayEndSlip';
+import {useReportNames} from '../../parts/reports/useReportNames';
 import {DifferenceNotice} from './DifferenceNotice';
 
 export function Closed({count}: {count: PostedDocument}) {

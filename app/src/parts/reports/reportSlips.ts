@@ -18,7 +18,7 @@ import {
 import {cashCountBlocks} from '@stockslip/core/slips/cashCountBlocks';
 import type {Language} from '@stockslip/core/text/languages';
 import type {TFunction} from 'i18next';
-import type {Format} from '../../../locales/format';
+import type {Format} from '../../locales/format';
 
 export interface Voice {
   t: TFunction;

@@ -26,7 +26,7 @@ import {documentLooks} from '../../../parts/documents/documentLooks';
 import {VoidSheet} from '../../../parts/documents/VoidSheet';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import {useGetVanSettlementQuery} from '../../../services/vansApi';
-import {DifferenceNotice} from '../closing/DifferenceNotice';
+import {DifferenceNotice} from '../DifferenceNotice';
 import {GoodsList} from './GoodsList';
 import {PartChips, type Part} from './PartChips';
 import {useSettlementSlip} from './useSettlementSlip';

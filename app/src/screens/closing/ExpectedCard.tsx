@@ -1,20 +1,20 @@
 import type {Account} from '@stockslip/core/records/schemas';
 import {cashWords} from '@stockslip/core/cash/words';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/cards/Card';
-import {DetailRow} from '../../../components/cards/DetailRow';
-import {Section} from '../../../components/cards/Section';
-import {Notice} from '../../../components/feedback/Notice';
-import {ListRow} from '../../../components/lists/ListRow';
-import {Skeleton} from '../../../components/states/Skeleton';
-import {selectWaitingCount} from '../../../features/drafts/selectors';
-import {useErrorText} from '../../../hooks/useErrorText';
-import {useFormat} from '../../../hooks/useFormat';
-import {useLanguage} from '../../../hooks/useLanguage';
-import {useAppNavigation} from '../../../navigation/types';
-import {ExpectedRows} from '../../../parts/cash/CashCountRows';
-import {joinNotes} from '../../../parts/records/joinNotes';
-import {useAppSelector} from '../../../store/hooks';
+import {Card} from '../../components/cards/Card';
+import {DetailRow} from '../../components/cards/DetailRow';
+import {Section} from '../../components/cards/Section';
+import {Notice} from '../../components/feedback/Notice';
+import {ListRow} from '../../components/lists/ListRow';
+import {Skeleton} from '../../components/states/Skeleton';
+import {selectWaitingCount} from '../../features/drafts/selectors';
+import {useErrorText} from '../../hooks/useErrorText';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useAppNavigation} from '../../navigation/types';
+import {ExpectedRows} from '../../parts/cash/CashCountRows';
+import {joinNotes} from '../../parts/records/joinNotes';
+import {useAppSelector} from '../../store/hooks';
 import type {Books} from './useBooks';
 
 export function ExpectedCard({

@@ -6,13 +6,13 @@ import type {Account} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as newId} from 'uuid';
-import {useConfirm} from '../../../components/feedback/useConfirm';
-import {useAppForm} from '../../../components/form/useAppForm';
-import {closeDay} from '../../../features/closings/sending';
-import {useFormat} from '../../../hooks/useFormat';
-import {useSession} from '../../../hooks/useSession';
-import {useAppDispatch} from '../../../store/hooks';
-import {useLists} from '../../../sync/useLists';
+import {useConfirm} from '../../components/feedback/useConfirm';
+import {useAppForm} from '../../components/form/useAppForm';
+import {closeDay} from '../../features/closings/sending';
+import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
+import {useAppDispatch} from '../../store/hooks';
+import {useLists} from '../../sync/useLists';
 import type {Books} from './useBooks';
 
 export const closingSchema = (moreThanCounted: string) =>

@@ -7,7 +7,7 @@ import type {WaitingSettlement} from '../../../features/closings/closingsSlice';
 import {useLanguage} from '../../../hooks/useLanguage';
 import {useAppNavigation} from '../../../navigation/types';
 import {CountedRows} from '../../../parts/cash/CashCountRows';
-import {countedIn, WaitingSection} from '../closing/WaitingSection';
+import {countedIn, WaitingSection} from '../WaitingSection';
 import {useSettlementSlip} from './useSettlementSlip';
 
 interface Props {

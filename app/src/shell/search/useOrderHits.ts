@@ -3,19 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
-import {useAppNavigation} from '../../navigation/types';
 import {orderMatches} from '../../parts/orders/orderMatches';
 import {useOpenOrders} from '../../parts/orders/useOrders';
 import {orderIcons, useOrderText} from '../../parts/orders/useOrderText';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useListOrdersInfiniteQuery} from '../../services/ordersApi';
 import {HITS_OF_A_KIND as limit, type Hit} from './HitRow';
+import {usePush} from './usePush';
 
 /** Open orders are on the device. Only the server can search the finished ones. */
 export function useOrderHits(query: string) {
   const {t} = useTranslation();
   const format = useFormat();
-  const navigation = useAppNavigation();
+  const push = usePush();
   const {standingOf} = useOrderText();
   const wanted = useSession().company.usesOrders && query !== '';
   const {orders, error: unread} = useOpenOrders();
@@ -34,7 +34,7 @@ export function useOrderHits(query: string) {
       title: `${t(`orders.kinds.${order.kind}`)} ${order.number}`,
       note: joinNotes(order.partnerName, standingOf(order).label),
       figure: format.amount(order.total),
-      open: () => navigation.push('OrderDetail', {id: order.id}),
+      open: () => push('OrderDetail', {id: order.id}),
     }));
   return {
     open: hitsOf(open),

@@ -1,4 +1,3 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {hasTotal} from '@stockslip/core/slips/totals';
 import {useCallback} from 'react';
@@ -14,6 +13,7 @@ import type {Catalogue} from '../../sync/catalogue';
 import {useLiveRead} from '../../sync/useLiveRead';
 import type {CatalogueTable} from '../../sync/writes';
 import {HITS_OF_A_KIND as limit, type Hit} from './HitRow';
+import {usePush} from './usePush';
 
 const TABLES: CatalogueTable[] = ['products', 'partners'];
 
@@ -35,14 +35,6 @@ async function findRecords(catalogue: Catalogue, q: string) {
   ]);
   const others = named.filter(({id}) => id !== coded?.product.id);
   return {products: coded ? [coded.product, ...others] : others, partners};
-}
-
-function usePush() {
-  const {dispatch} = useNavigation();
-  return (
-    name: 'ProductDetail' | 'PartnerDetail' | 'DocumentDetail',
-    params: {id: string},
-  ) => dispatch(StackActions.push(name, params));
 }
 
 /** Products and partners, from the local copy. */

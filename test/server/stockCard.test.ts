@@ -1,6 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {ago} from '../support/ago';
 import {allPages} from '../../dev/demo/client';
+import {openOrderShop} from '../support/orderShop';
 import {refusal} from '../support/refusal';
 import {serverForFile} from '../support/serverForFile';
 import {openShop} from '../support/shop';
@@ -116,4 +117,18 @@ test('the export runs oldest first, and hides what the screen hides', async () =
   const sellers = await linesFor(shop.sales);
   expect(sellers.at(-1)).toMatch(/,-2,15$/);
   expect(sellers.join()).not.toMatch(/Value|Hill|Wen|shelf|Lost/);
+});
+
+test('a keeper sees the customer of a sale that delivered an order, and of no other', async () => {
+  const {buy, sell, order, deliver, line, product, warehouse} =
+    await openOrderShop(server);
+  await buy(line('9', '1'));
+  await sell(line('1', '2'));
+  await deliver(await order(line('2', '2')), {qty: '2'});
+  const {items} = await warehouse.listMovements({params: {id: product.id}});
+  expect(items.map(row => row.partnerName)).toEqual([
+    'Harbour Café',
+    null,
+    'Hill Estate',
+  ]);
 });

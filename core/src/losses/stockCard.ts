@@ -42,6 +42,7 @@ export type WholeMovement = Required<StockMovement> & {
     type: DocumentType;
     warehouseId: string;
     toWarehouseId: string | null;
+    orderId: string | null;
   } | null;
 };
 

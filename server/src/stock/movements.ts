@@ -81,7 +81,7 @@ export function selectMovements(
       case when d.to_warehouse_id = e.warehouse_id then d.warehouse_name else d.to_warehouse_name end as other_warehouse_name,
       case when e.${ofType(WRITING_OFF_TYPES)} then ${reasonOf('d')} end as reason,
       case when d.id is not null
-        then json_build_object('type', d.type, 'warehouseId', d.warehouse_id, 'toWarehouseId', d.to_warehouse_id)
+        then json_build_object('type', d.type, 'warehouseId', d.warehouse_id, 'toWarehouseId', d.to_warehouse_id, 'orderId', d.order_id)
       end as document
     from (
       select date, seq, after_seq, waited_since, second_leg, warehouse_id, type, document_id, staff_id,

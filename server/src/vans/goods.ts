@@ -1,6 +1,7 @@
 import type {MovementKind} from '@stockslip/core/books/entries';
 import type {Turn} from '@stockslip/core/books/turns';
 import {MOST_LINES} from '@stockslip/core/documents/input';
+import {shiftDay} from '@stockslip/core/dates/calendar';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {
   explainGoods,
@@ -40,6 +41,23 @@ const findPrevious = (db: Db, van: VanKey, turn: Turn, otherThan?: Date) =>
     .limit(1)
     .executeTakeFirst();
 
+/** A van's first settlement may come the morning after, so it runs from the day of a load within the week before. */
+async function firstDayOf(db: Db, van: VanKey, turn: Turn) {
+  const load = await db
+    .selectFrom('documents as d')
+    .select('d.date')
+    .where('d.companyId', '=', van.companyId)
+    .where('d.type', '=', 'transfer')
+    .where('d.toWarehouseId', '=', van.warehouseId)
+    .where('d.status', '=', 'posted')
+    .where('d.date', '>=', shiftDay(turn.date, -7))
+    .where(placed('<', turn))
+    .orderBy('d.date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return load?.date ?? turn.date;
+}
+
 type Row = Pick<
   VanProduct,
   'productId' | 'code' | 'name' | 'spec' | 'unit' | 'packs'
@@ -62,11 +80,12 @@ export async function readExpectedGoods(
   const {companyId, warehouseId} = van;
   const previous = await findPrevious(db, van, turn, settled?.settledAt);
   const counted = settled?.counted ?? [];
+  const since = previous?.date ?? (await firstDayOf(db, van, turn));
   const {rows} = await sql<Row>`
     with by_kind as (
       select product_id, kind, ${placed('<', turn)} as before, sum(qty) as qty
       from stock_entries d
-      where company_id = ${companyId} and date >= ${previous?.date ?? turn.date} and warehouse_id = ${warehouseId}
+      where company_id = ${companyId} and date >= ${since} and warehouse_id = ${warehouseId}
         and ${previous ? placed('>', previous) : sql`true`}
         and (document_id is distinct from ${previous?.transferId ?? null} or not ${placed('<', turn)})
       group by 1, 2, 3 having sum(qty) <> 0

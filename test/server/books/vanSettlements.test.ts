@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {beforeEach, expect, test} from 'vitest';
+import {ago} from '../../support/ago';
 import {addStaff} from '../../support/company';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
@@ -213,4 +214,18 @@ test('dated goods come back in their batches, less those that a late sale took',
     [shop.store.id, '2098-01-01', '2.000'],
     [shop.store.id, '2099-01-01', '5.000'],
   ]);
+});
+
+test('a van’s first settlement, on the morning after, still shows what was loaded and sold', async () => {
+  const late = await openVan(server);
+  const {product, store, van, fromVan, line} = late;
+  await late.buy(line('50', '1'), {date: ago(1)});
+  await late.post('transfer', [{productId: product.id, qty: '50'}], {
+    warehouseId: store.id,
+    toWarehouseId: van.id,
+    date: ago(1),
+  });
+  await late.sell(line('30', '2'), {...fromVan, date: ago(1)});
+  const settled = await late.driver.settleVan(late.settlement(['20', '20']));
+  expect(figures(settled)).toEqual([0, 50, 30, 0, 0, 0, 20, 20, 20]);
 });

@@ -94,7 +94,7 @@ export const orders = {
     notOnOrder: 'None left on the order',
     held: '{{qty}} reserved for {{names}}',
   },
-  progress: '{{done}} of {{all}} lines delivered',
+  progress: '{{done}} of {{all}} lines delivered in full',
   deliveries: 'Deliveries',
   writtenBy: 'Written by',
   writtenAt: 'Written',

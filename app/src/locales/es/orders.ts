@@ -99,7 +99,7 @@ export const orders: Translation<typeof source> = {
     notOnOrder: 'No queda nada en el pedido',
     held: '{{qty}} en reserva para {{names}}',
   },
-  progress: '{{done}} de {{all}} líneas entregadas',
+  progress: '{{done}} de {{all}} líneas entregadas por completo',
   deliveries: 'Entregas',
   writtenBy: 'Lo anotó',
   writtenAt: 'Anotado',

@@ -87,7 +87,7 @@ export const orders: Translation<typeof source> = {
     notOnOrder: '订单中没有剩余',
     held: '已为{{names}}预留 {{qty}}',
   },
-  progress: '已交 {{done}} 行，共 {{all}} 行',
+  progress: '已交齐 {{done}} 行，共 {{all}} 行',
   deliveries: '交货记录',
   writtenBy: '录单人',
   writtenAt: '录单时间',

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {DESK} from '../support/browserPhone';
 import {byLot} from '../support/datedShop';
-import {editorOn} from '../support/editor';
+import {editorOn, goOffline} from '../support/editor';
 import {scan} from '../support/scanner';
 import {openShop} from '../support/shop';
 
@@ -200,4 +200,35 @@ test('at a desk, Enter goes from a dated line’s quantity to its date, and a ba
   await editor.done();
   await editor.post();
   await phone.see(`Exp ${inDays(40)} Lot B`);
+});
+
+test('a van’s slips with no signal name the lots that the books then record', async () => {
+  const shop = await shopWithYoghurt();
+  const {owner, sales, pots} = shop;
+  const van = await owner.createWarehouse({body: {name: 'Van'}});
+  await owner.updateStaff({
+    params: {id: sales.staffId},
+    body: {ownWarehouseId: van.id},
+  });
+  await shop.buy([pots('3', 10, 'A'), pots('5', 40, 'B')], {
+    warehouseId: van.id,
+  });
+  const phone = await openPhone(sales);
+  const editor = editorOn(phone);
+  await goOffline(phone);
+  for (const [qty, told] of [
+    ['2', /12.00\s+Exp \S+ Lot A\s+-/],
+    ['4', /1 pot: Exp \S+ Lot A\s+3 pot: Exp \S+ Lot B/],
+  ]) {
+    await editor.start('sale');
+    await editor.addProduct('Yoghurt', {qty});
+    await phone.tap('Post');
+    await phone.see('Offline — saved as draft');
+    await phone.see(told);
+    await phone.restart();
+  }
+  await phone.flip('offline', false);
+  await phone.tap('Post now');
+  await phone.see('2 of 2 posted');
+  expect(await shop.held()).toEqual({B: 2});
 });

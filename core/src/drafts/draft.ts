@@ -201,6 +201,19 @@ export const draftSchema = z.object({
     .object({
       /** The partner's, as this device had it. The slip prints it. */
       balanceBefore: figure.optional(),
+      /** What each line took from the user's own van, by line id. The slip prints them. */
+      batches: z
+        .record(
+          text,
+          z.array(
+            z.object({
+              expiresOn: z.iso.date().nullable(),
+              lot: text.nullable(),
+              qty: figure,
+            }),
+          ),
+        )
+        .optional(),
       /** The user chose to pass the customer's credit limit. */
       overLimit: z.boolean().optional(),
     })

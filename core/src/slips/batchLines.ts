@@ -14,7 +14,7 @@ function shareText(qty: string, {unit, factor}: SlipLine, wording: Wording) {
 
 /**
  * The batches to tell of under a line, with how much of each where there are several.
- * A draft knows only the one that it names, and a count tells of the one that was counted.
+ * A draft may know only the one that it names, and a count tells of the one that was counted.
  */
 export function batchesOn(
   line: SlipLine,

@@ -1,3 +1,4 @@
+import type {Batch} from '../batches/batch';
 import type {Company} from '../company/company';
 import type {Day} from '../dates/calendar';
 import {dueDateOf} from '../documents/dueDate';
@@ -25,6 +26,7 @@ function draftContent(
   draft: Draft,
   today: Day,
   {company, partner}: Parties,
+  batches?: Record<string, Batch[]>,
 ): SlipContent {
   const date = draft.date ?? today;
   const figures = draftFigures(draft);
@@ -66,6 +68,7 @@ function draftContent(
       ...lines.map(line => ({
         ...line,
         ...(isCount(draft.type) && {countedQty: line.qty, qty: null}),
+        batches: batches?.[line.id],
         amount: amountOn(draft, line).toString(),
         taxRateId: line.taxRate?.id,
       })),
@@ -118,7 +121,7 @@ export function waitingSlip(
 ): Slip {
   const balanceBefore = draft.waited?.balanceBefore;
   const content: SlipContent = {
-    ...draftContent(draft, today, parties),
+    ...draftContent(draft, today, parties, draft.waited?.batches),
     status: 'posted',
     number: slipLabels[wording.language].slip(slipReference(draft.id)),
     balanceBefore,

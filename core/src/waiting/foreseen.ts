@@ -1,10 +1,11 @@
-import {isExpired} from '../batches/batch';
+import {isExpired, type Batch} from '../batches/batch';
 import type {BookRefusals} from '../books/refusals';
 import type {ApiError} from '../checks/refusal';
 import type {Day} from '../dates/calendar';
 import type {Draft} from '../drafts/draft';
 import {creditLeft, draftFigures} from '../drafts/figures';
 import {drawsOnBatches} from '../drafts/lineBatches';
+import {linesToPost} from '../drafts/partialDelivery';
 import {dec, fixed, isZero, max, sum, ZERO} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
 import {leavingsOf, partsMoved, type Held} from './batches';
@@ -61,6 +62,26 @@ export function foreseenShortage(
   return short.length > 0
     ? {code: 'insufficient_stock', ...about(short)}
     : undefined;
+}
+
+/** The batches by which each dated line will leave, by line id. A linked return or a correction follows another document instead. */
+export function foreseenBatches(draft: Draft, held: Held, today: Day) {
+  if (!drawsOnBatches(draft) || draft.source || draft.replaces)
+    return undefined;
+  const lines = linesToPost(draft);
+  const byLine: Record<string, Batch[]> = {};
+  for (const [productId, parts] of partsMoved(draft)) {
+    const level = held.get(productId);
+    if (!level?.batches?.length) continue;
+    const leavings = leavingsOf(draft, parts, level, draft.date ?? today);
+    lines
+      .filter(line => line.productId === productId)
+      .forEach(({id}, at) => {
+        const {batches, missing} = leavings[at]!;
+        if (isZero(missing)) byLine[id] = batches;
+      });
+  }
+  return byLine;
 }
 
 /** The refusal that a sale will meet for taking its customer past their limit. */

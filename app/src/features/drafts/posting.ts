@@ -255,11 +255,11 @@ const withCurrentSource =
 /** What the device can tell of a first Post that must do without the server. `objection` is what the user has not overruled. */
 async function judgedAlone(draft: Draft, options: PostOptions) {
   const {exceedCreditLimit, shortOfStock} = options;
-  const {balanceBefore, shortage, overLimit} =
+  const {balanceBefore, batches, shortage, overLimit} =
     (await options.outlook?.(draft)) ?? {};
   const unallowed = exceedCreditLimit ? undefined : overLimit;
   return {
-    waited: {balanceBefore, overLimit: exceedCreditLimit},
+    waited: {balanceBefore, batches, overLimit: exceedCreditLimit},
     objection: unallowed ?? (shortOfStock ? undefined : shortage),
     doubt: unallowed ?? shortage,
   };

@@ -1,8 +1,10 @@
+import type {Batch} from '@stockslip/core/batches/batch';
 import type {ApiError} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {sideOf} from '@stockslip/core/documents/types';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {
+  foreseenBatches,
   foreseenOverLimit,
   foreseenShortage,
 } from '@stockslip/core/waiting/foreseen';
@@ -15,6 +17,8 @@ import {selectSession} from '../session/selectors';
 export interface Outlook {
   /** Its partner's, for the slip. */
   balanceBefore?: string;
+  /** By line id, also for the slip. */
+  batches?: Record<string, Batch[]>;
   shortage?: ApiError;
   overLimit?: ApiError;
 }
@@ -23,8 +27,10 @@ export const outlookOf =
   (draft: Draft, catalogue: Catalogue): AppThunk<Promise<Outlook>> =>
   async (_dispatch, getState, {clock, crashReports}) => {
     const {allowNegative} = selectEntryConfigOf(getState())(draft.type);
-    const {timeZone} = selectSession(getState())!.company;
-    const today = dayIn(timeZone, clock.now());
+    const {company, staff} = selectSession(getState())!;
+    const today = dayIn(company.timeZone, clock.now());
+    // Anywhere else, another till may have sold those batches meanwhile.
+    const isOwn = draft.warehouse?.id === staff.ownWarehouseId;
     const productIds = draft.lines.map(line => line.productId);
     const side = sideOf(draft);
     try {
@@ -36,6 +42,7 @@ export const outlookOf =
       );
       return {
         balanceBefore: side && partner?.[side],
+        batches: isOwn ? foreseenBatches(draft, held, today) : undefined,
         shortage: foreseenShortage(draft, held, {today, allowNegative}),
         overLimit: partner ? foreseenOverLimit(draft, partner) : undefined,
       };

@@ -27,6 +27,16 @@ import {openTaxedShop} from '../../support/taxedShop';
 
 const server = serverForFile();
 const MINUTE = 60_000;
+const RARER_THINGS = [
+  'bills ticked',
+  'cash rounded',
+  'change given',
+  'delivered',
+  'paid by card',
+  'raised to the limit',
+  'split',
+  'tea sold',
+];
 
 beforeEach(() => server.clock.set('2027-03-30T02:00:00Z'));
 
@@ -97,12 +107,16 @@ describe.each(seedsOr(1, 2))('story %i', seed => {
 
   test('what the app fills in is accepted, and booked as it was shown', async () => {
     const shop = await openWholesaler(server, seed, features);
-    for (let moves = 0; moves < 60; moves++) {
+    const unmet = () =>
+      RARER_THINGS.filter(thing => shop.wholesale && !shop.seen.has(thing));
+    const goesOn = moves => moves < (unmet().length > 0 ? 400 : 60);
+    for (let moves = 0; goesOn(moves); moves++) {
       letTimePass(shop);
       await makeAMove(shop);
     }
     expect(shop.standing.size).toBeGreaterThan(20);
     expect(await audit(server.databaseUrl, shop.companyId)).toEqual([]);
+    expect(unmet()).toEqual([]);
   });
 
   test('returning everything, in any pieces and units, undoes the document', async () => {

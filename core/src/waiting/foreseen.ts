@@ -64,11 +64,15 @@ export function foreseenShortage(
     : undefined;
 }
 
+/** They are stored with the draft, and the longest has no room for them in what Android reads back. */
+const MOST_LINES_WITH_BATCHES = 1000;
+
 /** The batches by which each dated line will leave, by line id. A linked return or a correction follows another document instead. */
 export function foreseenBatches(draft: Draft, held: Held, today: Day) {
   if (!drawsOnBatches(draft) || draft.source || draft.replaces)
     return undefined;
   const lines = linesToPost(draft);
+  if (lines.length > MOST_LINES_WITH_BATCHES) return undefined;
   const byLine: Record<string, Batch[]> = {};
   for (const [productId, parts] of partsMoved(draft)) {
     const level = held.get(productId);

@@ -126,7 +126,7 @@ test('the owner picks a workbook’s sheet, is asked about doubtful rows, and se
   const phone = await openPhone(owner);
   await phone.goTo('Settings');
   await phone.tap(/^Import products/);
-  const header = ['Code', 'Name', 'Price', 'Qty', 'Aisle'];
+  const header = ['Code', 'Name', 'Price', 'Qty', 'Rank'];
   await chooseFile(
     phone,
     'Lists.xlsx',
@@ -278,6 +278,10 @@ test('an undone import leaves the phone, and a draft that names its product is r
   await phone.goTo('Drafts');
   await editor.openDraft('Sale');
   await phone.tap('Post');
+  await phone.see(/^No longer in your company: Rice\./);
+  await phone.tap('Change');
+  await phone.see(/^Change slip/);
+  await phone.tap('Change');
   await phone.see(/This no longer exists/);
   await editor.swipeAway('Rice');
   await editor.post();

@@ -40,8 +40,11 @@ export function withoutDeactivatedPlaces(
   };
 }
 
-/** The records that a draft was refused for because they are deactivated. */
-export function deactivatedNames({draft, error}: Refused) {
+/** The records that a draft was refused for because they are deactivated, or gone. */
+export function namesRefused(
+  {draft, error}: Refused,
+  why: 'inactive' | 'not_found',
+) {
   const header: Record<string, string | undefined> = {
     partnerId: draft.partner?.name,
     warehouseId: draft.warehouse?.name,
@@ -67,7 +70,7 @@ export function deactivatedNames({draft, error}: Refused) {
   }
 
   const names = Object.entries(error.fields ?? {}).flatMap(([path, problem]) =>
-    problem === 'inactive' ? (nameAt(path) ?? []) : [],
+    problem === why ? (nameAt(path) ?? []) : [],
   );
   return [...new Set(names)];
 }

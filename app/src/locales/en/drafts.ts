@@ -34,6 +34,7 @@ export const drafts = {
       'Posted as {{number}}. What was not delivered is a new draft.',
     deactivated:
       'Deactivated: {{names}}. Have that undone and post again, or choose another.',
+    gone: 'No longer in your company: {{names}}. Remove it or choose another, and post again.',
     storageFailed:
       'The draft could not be saved, so nothing was sent. Free some space on the device and try again.',
   },

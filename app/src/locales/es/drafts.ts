@@ -37,6 +37,7 @@ export const drafts: Translation<typeof source> = {
       'Registrado como {{number}}. Lo no entregado es un borrador nuevo.',
     deactivated:
       'Se ha desactivado: {{names}}. Pide que se reactive y vuelve a registrar, o elige otro.',
+    gone: 'Ya no existe en tu empresa: {{names}}. Quítalo o elige otro, y vuelve a registrar.',
     storageFailed:
       'No se pudo guardar el borrador, así que no se envió. Libera espacio en el dispositivo e inténtalo de nuevo.',
   },

@@ -32,6 +32,7 @@ export const drafts: Translation<typeof source> = {
     posted: '已过账：{{number}}',
     postedWithRest: '已过账：{{number}}。未发部分已存为新草稿。',
     deactivated: '已停用：{{names}}。请重新启用后再过账，或另选。',
+    gone: '已不存在：{{names}}。请删除或另选后再过账。',
     storageFailed: '草稿无法保存，因此没有发送。请清理设备空间后重试。',
   },
   delete: {

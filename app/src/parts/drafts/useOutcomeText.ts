@@ -1,4 +1,4 @@
-import {deactivatedNames} from '@stockslip/core/drafts/deactivated';
+import {namesRefused} from '@stockslip/core/drafts/deactivated';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Refused} from '@stockslip/core/drafts/inlineErrors';
 import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
@@ -23,8 +23,10 @@ export function useRefusalText() {
   const {t} = useTranslation();
   const errorText = useErrorText();
   return (refused: Refused) => {
-    const names = someNames(deactivatedNames(refused));
+    const names = someNames(namesRefused(refused, 'inactive'));
     if (names) return t('drafts.outcomes.deactivated', {names});
+    const gone = someNames(namesRefused(refused, 'not_found'));
+    if (gone) return t('drafts.outcomes.gone', {names: gone});
     const undated = someNames(undatedNames(refused));
     return undated
       ? t('batches.datesOf', {names: undated})

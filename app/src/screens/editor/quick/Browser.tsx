@@ -15,7 +15,7 @@ import {useEditorTools} from '../editorContext';
 import {productsOffered, useSought} from '../goods/offers';
 import {ProductRows} from './ProductRows';
 import type {Start} from './quickContext';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 import {useTakeUsual} from './useTakeUsual';
 import type {UsualPortions} from './useUsual';
 
@@ -23,7 +23,7 @@ interface Props {
   start: Start;
   usual: UsualPortions;
   lastChosen?: string;
-  picking: Picking;
+  quickList: QuickList;
   searchField: Ref<TextInput>;
   onScan: ScanHandler;
   onCreate: (name: string) => void;
@@ -34,7 +34,7 @@ export function Browser({
   start,
   usual,
   lastChosen,
-  picking,
+  quickList,
   searchField,
   onScan,
   onCreate,
@@ -90,7 +90,7 @@ export function Browser({
             icon="checkmark-done-outline"
             variant="ghost"
             className="-my-3"
-            onPress={() => picking.inTurn(() => takeUsual(usual))}
+            onPress={() => quickList.inTurn(() => takeUsual(usual))}
           />
         ),
       }
@@ -104,7 +104,7 @@ export function Browser({
       return keyboardScanner.onSubmit(typed);
     const theirs = usual.find(one => one.product.id === product.id)?.pack;
     const pack = unitOffered(product, type, {theirs, lastChosen});
-    picking.add([{product, pack, qty: '1'}]);
+    quickList.add([{product, pack, qty: '1'}]);
   }
 
   function choose(id: string | undefined, ofUsual = false) {
@@ -122,7 +122,7 @@ export function Browser({
           value={text}
           placeholder={t('quick.search')}
           selectTextOnFocus
-          onFocus={picking.leave}
+          onFocus={quickList.leave}
           onSubmit={submit}
         />
         <GroupChips
@@ -146,7 +146,7 @@ export function Browser({
         usual={usual}
         asUsual={asUsual}
         lastChosen={lastChosen}
-        picking={picking}
+        quickList={quickList}
       />
     </View>
   );

@@ -1,26 +1,26 @@
 import type {Product} from '@stockslip/core/records/schemas';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {useFormat} from '../../../hooks/useFormat';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 
 interface Props {
   label: string;
   product: Product;
   lineId: string;
   qty: string;
-  picking: Picking;
+  quickList: QuickList;
 }
 
 /** Its buttons depend on the line's id alone, so a new quantity redraws only the figure. */
-export function LineStepper({label, product, lineId, qty, picking}: Props) {
+export function LineStepper({label, product, lineId, qty, quickList}: Props) {
   'use memo';
   return (
     <Stepper
       label={label}
       value={useFormat().qty(qty)}
-      onDecrease={() => picking.step(product, lineId, -1)}
-      onIncrease={() => picking.step(product, lineId, 1)}
-      onPressValue={() => picking.pick(product, lineId)}
+      onDecrease={() => quickList.step(product, lineId, -1)}
+      onIncrease={() => quickList.step(product, lineId, 1)}
+      onPressValue={() => quickList.pick(product, lineId)}
     />
   );
 }

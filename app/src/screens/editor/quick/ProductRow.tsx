@@ -22,7 +22,7 @@ import {useLineTerms} from '../goods/useLineTerms';
 import {usePriceOrigin} from '../goods/usePriceOrigin';
 import {useLinesOf, type Terms} from './draftParts';
 import {LineStepper} from './LineStepper';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 
 interface Props {
   product: StockedProduct;
@@ -31,7 +31,7 @@ interface Props {
   unit: string;
   terms: Terms;
   pricing: Pricing;
-  picking: Picking;
+  quickList: QuickList;
 }
 
 export const ProductRow = memo(function ProductRow({
@@ -40,7 +40,7 @@ export const ProductRow = memo(function ProductRow({
   unit,
   terms,
   pricing,
-  picking,
+  quickList,
 }: Props) {
   'use memo';
   const {t} = useTranslation();
@@ -49,8 +49,8 @@ export const ProductRow = memo(function ProductRow({
   const termsOf = useLineTerms(terms.type);
   const lines = useLinesOf(product.id);
   const picked = useSyncExternalStore(
-    picking.subscribe,
-    () => picking.picked()?.product.id === product.id,
+    quickList.subscribe,
+    () => quickList.picked()?.product.id === product.id,
   );
   const {name} = product;
   const [first, ...others] = lines;
@@ -68,7 +68,7 @@ export const ProductRow = memo(function ProductRow({
       product={product}
       lineId={id}
       qty={qty}
-      picking={picking}
+      quickList={quickList}
     />
   );
   const unpriced = isPriced(terms.type) && isZero(shown.price);
@@ -104,7 +104,7 @@ export const ProductRow = memo(function ProductRow({
         <Tap
           aria-label={t(lineId ? 'quick.change' : 'quick.add', {name})}
           onPress={() =>
-            lineId ? picking.pick(product, lineId) : picking.add(portions)
+            lineId ? quickList.pick(product, lineId) : quickList.add(portions)
           }
           className="absolute inset-0 rounded-control active:bg-raised/50"
         />

@@ -10,7 +10,7 @@ import {useLiveRead} from '../../../sync/useLiveRead';
 import {CATALOGUE_TABLES} from '../../../sync/writes';
 import {useTerms, type Terms} from './draftParts';
 import {ProductRow} from './ProductRow';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 import type {UsualPortions} from './useUsual';
 
 type List = ComponentProps<typeof PagedList<StockedProduct>>;
@@ -21,7 +21,7 @@ interface Props {
   /** A tap adds the usual quantity, and not one. */
   asUsual: boolean;
   lastChosen?: string;
-  picking: Picking;
+  quickList: QuickList;
 }
 
 const PRICED_BY = CATALOGUE_TABLES.filter(table => table !== 'stock');
@@ -46,7 +46,7 @@ export function ProductRows({
   usual,
   asUsual,
   lastChosen,
-  picking,
+  quickList,
 }: Props) {
   'use memo';
   const terms = useTerms();
@@ -76,7 +76,7 @@ export function ProductRows({
             }
             terms={terms}
             pricing={data.pricing}
-            picking={picking}
+            quickList={quickList}
           />
         );
       }}

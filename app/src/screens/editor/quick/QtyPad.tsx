@@ -10,22 +10,22 @@ import {asTyped} from '../keypad/keys';
 import {NumberPad} from '../keypad/NumberPad';
 import {typedQty} from './typedQty';
 import {UnitChips} from './UnitChips';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 
 interface Props {
-  picking: Picking;
+  quickList: QuickList;
   /** Enter was pressed in a wide window's field. */
   onEnter: (text: string) => void;
 }
 
 /** Sets the quantity and unit of the line that was last tapped. Each key counts at once. */
-export function QtyPad({picking, onEnter}: Props) {
+export function QtyPad({quickList, onEnter}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {decimalSign} = useFormat();
   const {unitOf} = useStockText();
   const wide = useWide();
-  const picked = useSyncExternalStore(picking.subscribe, picking.picked);
+  const picked = useSyncExternalStore(quickList.subscribe, quickList.picked);
   if (!picked) return wide && <Text tone="muted">{t('quick.hint')}</Text>;
 
   const {product, line} = picked;
@@ -33,7 +33,7 @@ export function QtyPad({picking, onEnter}: Props) {
   const text = picked.text ?? asTyped(line.qty).replace('.', decimalSign);
   const qty = typedQty(text, decimalSign);
   const chips = product.packs.length > 0 && (
-    <UnitChips product={product} unit={unit} picking={picking} />
+    <UnitChips product={product} unit={unit} quickList={quickList} />
   );
 
   if (!wide)
@@ -48,7 +48,7 @@ export function QtyPad({picking, onEnter}: Props) {
           </Text>
           {chips}
         </View>
-        <NumberPad flat onKey={picking.press} />
+        <NumberPad flat onKey={quickList.press} />
       </View>
     );
 
@@ -67,13 +67,13 @@ export function QtyPad({picking, onEnter}: Props) {
             active: true,
             error: qty ? undefined : t('quick.notAQuantity'),
             onFocus() {},
-            onChangeText: picking.typeIn,
+            onChangeText: quickList.typeIn,
             onSubmitEditing: () => onEnter(text),
           },
         ]}
       />
       {chips}
-      <NumberPad onKey={picking.press} />
+      <NumberPad onKey={quickList.press} />
     </View>
   );
 }

@@ -21,7 +21,7 @@ import {Browser} from './Browser';
 import {QtyPad} from './QtyPad';
 import type {Start} from './quickContext';
 import {typedQty} from './typedQty';
-import {usePicking} from './usePicking';
+import {useQuickList} from './useQuickList';
 import type {UsualPortions} from './useUsual';
 
 interface Props {
@@ -42,15 +42,15 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
   const cramped = useCramped();
   const catalogue = useCatalogue();
   const adding = useAddProduct();
-  const {lastChosen, picking} = usePicking(adding);
+  const {lastChosen, quickList} = useQuickList(adding);
   const crowded = useSyncExternalStore(
-    picking.subscribe,
-    () => cramped && picking.picked() !== undefined,
+    quickList.subscribe,
+    () => cramped && quickList.picked() !== undefined,
   );
   const searchField = useRef<TextInput>(null);
 
   const scan = useStableHandler((code: string) => {
-    picking.leave();
+    quickList.leave();
     return adding.scan(code);
   });
   const queueScan = useScanQueue(scan, {announce: true});
@@ -63,22 +63,22 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
     const isQty = typedQty(text, decimalSign) !== undefined;
     const burst = isQty ? '' : text.slice(-EAN_LENGTH);
     const {own, code} = await splitScan({text, burst}, 'qty', isKnown);
-    if (code && own) picking.typeIn(own);
+    if (code && own) quickList.typeIn(own);
     if (code) void queueScan(code);
     if (code || isQty) searchField.current?.focus();
   });
 
   const create = useStableHandler((name: string) => adding.create({name}));
   const created = (product: Product) =>
-    adding.add(product).then(({line}) => picking.pick(product, line?.id));
+    adding.add(product).then(({line}) => quickList.pick(product, line?.id));
 
   const finish = (then?: () => unknown) => () =>
-    picking.inTurn(() => {
+    quickList.inTurn(() => {
       onClose();
       then?.();
     });
 
-  const pad = <QtyPad picking={picking} onEnter={enter} />;
+  const pad = <QtyPad quickList={quickList} onEnter={enter} />;
   const total = <TotalBar withPayment={false} />;
   const buttons = (
     <ButtonRow>
@@ -97,7 +97,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
         start={start}
         usual={usual}
         lastChosen={lastChosen}
-        picking={picking}
+        quickList={quickList}
         searchField={searchField}
         onScan={scan}
         onCreate={create}

@@ -7,16 +7,16 @@ import {ChipRow} from '../../../components/choices/ChipRow';
 import {useWide} from '../../../hooks/useLayout';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useSpareUnit} from './draftParts';
-import type {Picking} from './usePicking';
+import type {QuickList} from './useQuickList';
 
 interface Props {
   product: Product;
   unit: string;
-  picking: Picking;
+  quickList: QuickList;
 }
 
 /** Changes the unit of the line that was last tapped, or adds a line in another. */
-export function UnitChips({product, unit, picking}: Props) {
+export function UnitChips({product, unit, quickList}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {packLabel} = useStockText();
@@ -32,7 +32,7 @@ export function UnitChips({product, unit, picking}: Props) {
           key={pack.unit}
           label={packLabel(pack)}
           selected={pack.unit === unit}
-          onPress={() => picking.chooseUnit(pack)}
+          onPress={() => quickList.chooseUnit(pack)}
         />
       ))}
       {another && (
@@ -40,7 +40,7 @@ export function UnitChips({product, unit, picking}: Props) {
           label={another.unit}
           accessibleName={t('quick.addUnit', {unit: another.unit})}
           icon="add"
-          onPress={() => picking.add([{product, pack: another, qty: '1'}])}
+          onPress={() => quickList.add([{product, pack: another, qty: '1'}])}
         />
       )}
     </>

@@ -43,10 +43,10 @@ interface Picked {
   text?: string;
 }
 
-export type Picking = ReturnType<typeof usePicking>['picking'];
+export type QuickList = ReturnType<typeof useQuickList>['quickList'];
 
-/** What taps and keys do in quick entry. `picking` keeps its identity. */
-export function usePicking(adding: Adding) {
+/** What taps and keys do in quick entry. `quickList` keeps its identity. */
+export function useQuickList(adding: Adding) {
   const {decimalSign} = useFormat();
   const toast = useToast();
   const attempt = useAttempt();
@@ -152,7 +152,7 @@ export function usePicking(adding: Adding) {
   const typeIn = useStableHandler(write);
   const leave = useStableHandler(() => show(undefined));
 
-  const [picking] = useState(() => ({
+  const [quickList] = useState(() => ({
     add: (portions: readonly Portion[]) => inTurn(() => jobs().add(portions)),
     pick: (product: Product, lineId?: string) =>
       inTurn(() => jobs().pick(product, lineId)),
@@ -171,5 +171,5 @@ export function usePicking(adding: Adding) {
     },
   }));
 
-  return {lastChosen, picking};
+  return {lastChosen, quickList};
 }

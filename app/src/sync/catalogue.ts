@@ -3,7 +3,7 @@ import type {Side} from '@stockslip/core/documents/types';
 import type {Sqlite, SqliteDatabase, SqlStatement} from '../devices/sqlite';
 import {readBills, readOutdatedBills} from './bills';
 import {createCopyWriter} from './copyWriter';
-import {readLastPrices, type PricesWanted} from './lastPrices';
+import {createLastPrices, type PricesWanted} from './lastPrices';
 import {readOrders, type OrdersWanted} from './orders';
 import {countByPriceList, hasSpecialPricing} from './priceListUse';
 import {productsCalled} from './productsCalled';
@@ -95,7 +95,10 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     query: async (sql, params) => (await database()).query(sql, params),
   };
 
+  const lastPrices = createLastPrices(db);
+
   async function announce(changed: readonly CatalogueTable[]) {
+    if (overlap(changed, ['lastPrices', 'repricings'])) lastPrices.forget();
     if (overlap(changed, LIST_TABLES)) lists = await readLists(db);
     if (changed.includes('specialPrices')) special = await readSpecialUse(db);
     for (const {tables, onChange} of watchers)
@@ -150,7 +153,7 @@ export function createCatalogue(sqlite: Sqlite, fileName: string) {
     bills: (partnerId: string, side: Side) =>
       writer.withCounted(counted => readBills(db, partnerId, side, counted)),
     outdatedBills: () => readOutdatedBills(db),
-    lastPrices: (wanted: PricesWanted) => readLastPrices(db, wanted),
+    lastPrices: lastPrices.read,
     hasBreaks: () => special.breaks,
     specialPrices: async ({
       partnerId,

@@ -40,7 +40,7 @@ export interface PricesWanted {
 }
 
 /** The partner's last prices, and when buying also the latest from any other supplier. Every product asked for has an entry. */
-export async function readLastPrices(
+async function readLastPrices(
   db: Pick<SqliteDatabase, 'query'>,
   {type, partnerId = '', productIds}: PricesWanted,
 ): Promise<LastPrices> {
@@ -62,4 +62,31 @@ export async function readLastPrices(
   );
   for (const row of rows) prices[row.productId]?.push(row);
   return prices;
+}
+
+/** Remembers the latest partner's prices, since a search, the line picked from it and that line's sheet all ask for the same. */
+export function createLastPrices(db: Pick<SqliteDatabase, 'query'>) {
+  const asked = new Map<string, Promise<LastPrices>>();
+  let whose = '';
+
+  async function read(wanted: PricesWanted): Promise<LastPrices> {
+    const key = `${wanted.type} ${wanted.partnerId ?? ''}`;
+    if (key !== whose) asked.clear();
+    whose = key;
+
+    const productIds = wanted.productIds.filter(id => !asked.has(id));
+    if (productIds.length > 0) {
+      const reading = readLastPrices(db, {...wanted, productIds});
+      for (const id of productIds) asked.set(id, reading);
+      reading.catch(() => asked.clear());
+    }
+    const answers = await Promise.all(
+      wanted.productIds.map(id => asked.get(id)!),
+    );
+    return Object.fromEntries(
+      wanted.productIds.map((id, at) => [id, answers[at]![id]!]),
+    );
+  }
+
+  return {read, forget: () => asked.clear()};
 }

@@ -28,8 +28,9 @@ export async function readPricing(
   const {type, source, company, partnerId, priceLimit} = wanted;
   const {taxRates: rates, priceLists} = catalogue.lists();
   const selling = isSelling(type);
+  const usesPartner = rates.length > 0 || (selling && priceLists.length > 0);
   const [partner, lastPrices, specialPrices] = await Promise.all([
-    partnerId ? catalogue.partner(partnerId) : null,
+    partnerId && usesPartner ? catalogue.partner(partnerId) : null,
     usesLastPrices(wanted) ? catalogue.lastPrices(wanted) : undefined,
     selling ? catalogue.specialPrices(wanted) : undefined,
   ]);

@@ -20,7 +20,7 @@ import {
   withUnit,
 } from './lines';
 import {reprice} from './prices';
-import {stockOutlook} from './stockOutlook';
+import {stockOutlook, takesEarlierPlace} from './stockOutlook';
 
 const column = (draft, field) => draft.lines.map(line => line[field]);
 const retype = (draft, index, figures) =>
@@ -73,6 +73,17 @@ describe('lines', () => {
       ).toEqual(outlook);
     },
   );
+
+  test('today’s stock says nothing of a correction that keeps its date', () => {
+    const sale = {...draftOf('sale'), date: '2025-03-01'};
+    const correction = {...sale, replaces: {date: sale.date}};
+    const redated = {...correction, date: '2025-03-02'};
+    expect([sale, correction, redated].map(takesEarlierPlace)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
 });
 
 describe('prices', () => {

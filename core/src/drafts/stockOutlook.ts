@@ -2,12 +2,17 @@ import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
 import {stockWarning} from '../warnings/warnings';
+import type {Draft} from './draft';
 
 interface Held {
   /** In the draft's warehouse. */
   here: string;
   everywhere: string;
 }
+
+/** A correction that keeps its date takes its original's place in time, of which today's stock tells nothing. */
+export const takesEarlierPlace = ({date, replaces}: Draft) =>
+  replaces !== null && date === replaces.date;
 
 /** The stock warning to show, if any, before posting that many units of a product. */
 export function stockOutlook(

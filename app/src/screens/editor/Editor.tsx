@@ -6,6 +6,7 @@ import {
   inlineErrorsOf,
   type Refused,
 } from '@stockslip/core/drafts/inlineErrors';
+import {takesEarlierPlace} from '@stockslip/core/drafts/stockOutlook';
 import {ownDefaults} from '@stockslip/core/roles/ownPlaces';
 import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import {Screen} from '../../components/screen/Screen';
@@ -44,6 +45,7 @@ export function Editor({draft, refused, sending}: Props) {
   const {id: draftId, type, delivers} = draft;
   const ordering = Boolean(draft.ordering);
   const orderId = (delivers ?? draft.ordering?.edits)?.id;
+  const inEarlierPlace = takesEarlierPlace(draft);
   const {busy} = sending;
   const dispatch = useAppDispatch();
   const wide = useWide();
@@ -72,8 +74,17 @@ export function Editor({draft, refused, sending}: Props) {
   );
 
   const tools = useMemo(
-    () => ({draftId, type, orderId, ordering, config, busy, edit}),
-    [draftId, type, orderId, ordering, config, busy, edit],
+    () => ({
+      draftId,
+      type,
+      orderId,
+      ordering,
+      inEarlierPlace,
+      config,
+      busy,
+      edit,
+    }),
+    [draftId, type, orderId, ordering, inEarlierPlace, config, busy, edit],
   );
   const withPriceLimit = usePriceLimit(draft);
   const contents = useMemo(

@@ -13,6 +13,8 @@ interface Tools {
   orderId?: string;
   /** The draft is an order's, on which nothing is paid. */
   ordering: boolean;
+  /** The draft is a correction, posted where its original stood in time. */
+  inEarlierPlace: boolean;
   config: EntryConfig;
   /** The draft is being posted, and takes no edits. */
   busy: boolean;

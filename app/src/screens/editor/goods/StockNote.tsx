@@ -13,6 +13,7 @@ import {useStockText} from '../../../parts/stock/useStockText';
 import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useProduct} from '../../../sync/useRecords';
 import {useFirstPull} from '../../../sync/useSync';
+import {useEditorTools} from '../editorContext';
 
 interface Props {
   type: DocumentType;
@@ -70,6 +71,7 @@ export function StockLeft({
   const {t} = useTranslation();
   const format = useFormat();
   const {packsText} = useStockText();
+  const {inEarlierPlace} = useEditorTools();
   const stockKnown = useFirstPull().done;
   if (product?.service) return <Service type={type} />;
   // An empty line of text keeps the card's height while the stock is read.
@@ -77,9 +79,10 @@ export function StockLeft({
 
   const here = qtyIn(product.stock, warehouseId);
   const everywhere = qtyIn(product.stock);
-  const outlook = units
-    ? stockOutlook(type, product, units, {here, everywhere})
-    : undefined;
+  const outlook =
+    units && !inEarlierPlace
+      ? stockOutlook(type, product, units, {here, everywhere})
+      : undefined;
   const inPacks = (qty: string) => packsText(product, qty) ?? format.qty(qty);
   const qty = inPacks(outlook?.qty ?? here);
   // A minimum or maximum is of all warehouses, and must not pass for what a van holds.

@@ -66,7 +66,7 @@ export const picking = {
     which: 'Orders to pick',
     chooseNamed_one: 'Choose orders: {{count}} chosen',
     chooseNamed_other: 'Choose orders: {{count}} chosen',
-    due: 'Due today',
+    due: 'Due or no date',
     route: 'From and to',
     from: 'Pick from',
     van: 'Load into',

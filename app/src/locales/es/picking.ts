@@ -69,7 +69,7 @@ export const picking: Translation<typeof source.picking> = {
     which: 'Pedidos que preparar',
     chooseNamed_one: 'Elegir pedidos: {{count}} elegido',
     chooseNamed_other: 'Elegir pedidos: {{count}} elegidos',
-    due: 'Para hoy',
+    due: 'Para ya o sin fecha',
     route: 'Origen y destino',
     from: 'Preparar desde',
     van: 'Cargar en',

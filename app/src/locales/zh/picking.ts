@@ -60,7 +60,7 @@ export const picking: Translation<typeof source.picking> = {
     title: '拣货单',
     which: '要拣的订单',
     chooseNamed_other: '选择订单：已选 {{count}} 张',
-    due: '今天要交',
+    due: '到期或无日期',
     route: '起点和终点',
     from: '拣货仓库',
     van: '装入',

@@ -6,7 +6,11 @@ import type {RootState} from '../../store/types';
 import type {WaitingClosing} from '../closings/closingsSlice';
 import {selectWaitingClosings} from '../closings/sending';
 import type {DraftEntry} from '../drafts/draftsReducer';
-import {selectDraftEntries} from '../drafts/selectors';
+import {
+  selectDraftCount,
+  selectDraftEntries,
+  selectWaitingCount,
+} from '../drafts/selectors';
 
 /** Something that happened on this device, and that the server may not have. */
 export type Queued = {id: string; since: string; refused: boolean} & (
@@ -71,5 +75,13 @@ export const selectTroubled = createSelector(
     ...queue.filter(({refused}) => refused),
   ],
 );
+
+/** Whether anything is kept on this device alone: a draft, a closing or a van's settlement. */
+export const selectHasUnposted = (state: RootState) =>
+  selectDraftCount(state) + selectWaitingClosings(state).length > 0;
+
+/** The same, of what has had its Post. */
+export const selectHasWaiting = (state: RootState) =>
+  selectWaitingCount(state) + selectWaitingClosings(state).length > 0;
 
 export const selectPostingRun = (state: RootState) => state.postingRun;

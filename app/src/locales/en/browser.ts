@@ -7,9 +7,9 @@ export const browser = {
   },
   drafts: {
     evictable:
-      'This browser may clear drafts when it is short of space or left unused. Post them soon, or install Stockslip from the browser’s menu.',
+      'This browser may clear drafts and waiting closings when it is short of space or left unused. Post them soon, or install Stockslip from the browser’s menu.',
     plainHttp:
-      'Without HTTPS, this browser may clear drafts when it is short of space or left unused. Post them soon.',
+      'Without HTTPS, this browser may clear drafts and waiting closings when it is short of space or left unused. Post them soon.',
   },
   plainHttp:
     'This server has no HTTPS, so the connection is not private. HTTPS would also add starting offline, scanning by camera, and Bluetooth and USB printers.',

@@ -10,9 +10,9 @@ export const browser: Translation<typeof source> = {
   },
   drafts: {
     evictable:
-      'Este navegador puede borrar los borradores si le falta espacio o no se usa. Regístralos pronto, o instala Stockslip desde el menú del navegador.',
+      'Este navegador puede borrar los borradores y los cierres en espera si le falta espacio o no se usa. Regístralos pronto, o instala Stockslip desde el menú del navegador.',
     plainHttp:
-      'Sin HTTPS, este navegador puede borrar los borradores si le falta espacio o no se usa. Regístralos pronto.',
+      'Sin HTTPS, este navegador puede borrar los borradores y los cierres en espera si le falta espacio o no se usa. Regístralos pronto.',
   },
   plainHttp:
     'Este servidor no tiene HTTPS, así que la conexión no es privada. Con HTTPS también podrías abrir la app sin conexión, escanear con la cámara y usar impresoras Bluetooth y USB.',

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
-import {selectWaitingCount} from '../../features/drafts/selectors';
+import {selectHasWaiting} from '../../features/waiting/selectors';
 import {useAppNavigation} from '../../navigation/types';
 import {EvictionNotice} from '../../parts/browser/EvictionNotice';
 import {PlainHttpNotice} from '../../parts/browser/PlainHttpNotice';
@@ -13,7 +13,7 @@ export function BrowserNotices() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   const isInvited = Boolean(useBrowserStatus()?.inviteCode);
-  const hasWaiting = useAppSelector(state => selectWaitingCount(state) > 0);
+  const hasWaiting = useAppSelector(selectHasWaiting);
 
   return (
     <>

@@ -397,6 +397,17 @@ test('a device is sent the open orders that its user reads, in pages, and what i
   });
 });
 
+test('the first order turns orders on, which Activity shows once', async () => {
+  const shop = await openOrderShop(server);
+  await Promise.all([1, 2].map(() => shop.order(shop.line('1', '8'))));
+  const {company} = await shop.owner.me();
+  const query = {subjectId: company.id};
+  const {items} = await shop.owner.listActivity({query});
+  expect(
+    items.filter(({fields}) => fields?.some(one => one.field === 'usesOrders')),
+  ).toMatchObject([{subject: 'company', action: 'changed'}]);
+});
+
 test('an order is searched, made a PDF and exported, and keeps what an import made', async () => {
   const shop = await openOrderShop(server);
   const {owner} = shop;

@@ -19,7 +19,7 @@ import type {OrderRecord} from '@stockslip/core/orders/order';
 import {afterDelivering, withProgress} from '@stockslip/core/orders/progress';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
 import {randomUUID} from 'node:crypto';
-import {logChanges, type Change} from '../activity/log';
+import {changeOf, logChanges, type Change} from '../activity/log';
 import {distinctIds, lockBooks, whoAndWhenOf} from '../books/lock';
 import {fingerprintOf} from '../db/fingerprint';
 import {idsIn, readReferences} from '../documents/references';
@@ -84,18 +84,29 @@ const log = (
 const notTheirs = (kind: OrderKind) =>
   new Refusal('forbidden', `Your roles do not write ${kind} orders`);
 
+async function turnOrdersOn(edit: Edit) {
+  const turned = await edit.tx.db
+    .updateTable('companies')
+    .set({usesOrders: true})
+    .where('id', '=', edit.caller.companyId)
+    .where('usesOrders', '=', false)
+    .returning(['id', 'name'])
+    .execute();
+  await logChanges(
+    edit,
+    turned.map(company =>
+      changeOf('company', company, {usesOrders: false}, {usesOrders: true}),
+    ),
+  );
+}
+
 export async function createOrder(edit: Edit, request: NewOrder) {
   const {tx, caller, now} = edit;
   const {companyId, company} = caller;
   const {id = randomUUID(), kind, salespersonId = caller.staffId} = request;
   if (!writesOrders(caller.roles, kind)) throw notTheirs(kind);
   // Before the books' locks, as when the owner changes a setting.
-  if (!company.usesOrders)
-    await tx.db
-      .updateTable('companies')
-      .set({usesOrders: true})
-      .where('id', '=', companyId)
-      .execute();
+  if (!company.usesOrders) await turnOrdersOn(edit);
 
   const fingerprint = fingerprintOf(request);
   const [first] = (await lockOrder(edit, id)) ?? [];

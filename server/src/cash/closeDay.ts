@@ -14,6 +14,23 @@ import {postDocument} from '../documents/post';
 import type {Poster} from '../documents/postingFacts';
 import {findClosing} from './read';
 
+/** A correction takes over what the voided count banked, if that came out of the same account. */
+async function closingTakenOver(
+  {db}: Transaction,
+  companyId: string,
+  replacesId: string,
+  accountId: string,
+) {
+  const voided = await db
+    .selectFrom('documents')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', replacesId)
+    .where('accountId', '=', accountId)
+    .executeTakeFirst();
+  return voided && findClosing(db, companyId, voided.id);
+}
+
 /** Posts a count and what is banked after it, in one transaction. Says whether that had been done before. */
 export async function closeDay(
   tx: Transaction,
@@ -32,8 +49,9 @@ export async function closeDay(
     {commits: false},
   );
 
-  // A correction takes over what the voided count banked.
-  const earlier = await findClosing(tx.db, companyId, replacesId ?? id);
+  const earlier = replacesId
+    ? await closingTakenOver(tx, companyId, replacesId, input.accountId)
+    : await findClosing(tx.db, companyId, id);
   let transferId = earlier?.transferId ?? null;
   const banks = !isZero(input.banked);
   if (repeated && !replacesId && banks !== (transferId !== null))

@@ -261,6 +261,22 @@ describe('closing the day', () => {
       expect(await shop.fundsIn()).toBe('39.00');
     },
   );
+
+  test('a correction onto another account leaves what was banked behind', async () => {
+    const wrong = await shop.owner.closeDay(
+      shop.closing('100', {banked: '60'}),
+    );
+    await shop.void(wrong);
+    const right = await shop.owner.closeDay(
+      shop.closing('7654', {
+        replacesId: wrong.id,
+        accountId: shop.bank.id,
+        toAccountId: undefined,
+      }),
+    );
+    expect(right.cashCount.banked).toBeNull();
+    expect(await shop.fundsIn()).toBe('40.00');
+  });
 });
 
 test('check-books finds a count that no longer holds', async () => {

@@ -6,7 +6,8 @@ import {newCompany} from '../support/company';
 import {everyReport, wholeReport} from '../support/reports';
 import {serverForFile} from '../support/serverForFile';
 import {playStory} from '../support/stories/cast';
-import {FIRST_DAY, LAST_DAY, storyOf} from '../support/stories/story';
+import {FIRST_DAY, LAST_DAY} from '../support/stories/days';
+import {storyOf} from '../support/stories/story';
 import {startMemoryServer} from './servers';
 
 // Opening balances age from the day they are entered, so that is the story's own last day.

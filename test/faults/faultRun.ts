@@ -5,12 +5,8 @@ import {createDatabase, queryOnce} from '../support/database';
 import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
 import {createCast} from '../support/stories/cast';
-import {
-  dayByDay,
-  inARush,
-  storyOf,
-  wholesaleStoryOf,
-} from '../support/stories/story';
+import {dayByDay, inARush} from '../support/stories/paces';
+import {storyOf, wholesaleStoryOf} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';

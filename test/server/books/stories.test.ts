@@ -12,8 +12,8 @@ import {kindsOf, WHOLESALE_KINDS} from '../../support/stories/kinds';
 import {modelBooks} from '../../support/stories/model';
 import {checkReplies} from '../../support/stories/replies';
 import {storedBooks} from '../../support/stories/storedBooks';
+import {backAndForth} from '../../support/stories/paces';
 import {
-  backAndForth,
   SECONDS_A_STEP,
   storyOf,
   wholesaleStoryOf,

@@ -6,7 +6,8 @@ import {checkJournal, readJournal} from '../../support/journal';
 import {wholeReport} from '../../support/reports';
 import {serverForFile} from '../../support/serverForFile';
 import {playStory} from '../../support/stories/cast';
-import {FIRST_DAY, LAST_DAY, storyOf} from '../../support/stories/story';
+import {FIRST_DAY, LAST_DAY} from '../../support/stories/days';
+import {storyOf} from '../../support/stories/story';
 
 const server = serverForFile();
 const MIDDLE = shiftDay(FIRST_DAY, 6);

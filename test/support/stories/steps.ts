@@ -17,6 +17,9 @@ export type Step =
   | {edit: object}
   | {giveUp: string};
 
+export const idOf = (index: number) =>
+  `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+
 export const withIds = <Body>(body: Body, ids: Ids): Body =>
   JSON.parse(JSON.stringify(body), (key, value) =>
     key.endsWith('Id') ? (ids[value] ?? value) : value,

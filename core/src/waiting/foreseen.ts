@@ -6,6 +6,7 @@ import type {Draft} from '../drafts/draft';
 import {creditLeft, draftFigures} from '../drafts/figures';
 import {drawsOnBatches} from '../drafts/lineBatches';
 import {linesToPost} from '../drafts/partialDelivery';
+import {takesEarlierPlace} from '../drafts/stockOutlook';
 import {dec, fixed, isZero, max, sum, ZERO} from '../numbers/decimal';
 import type {Partner} from '../records/schemas';
 import {leavingsOf, partsMoved, type Held} from './batches';
@@ -17,7 +18,8 @@ export function foreseenShortage(
   {today, allowNegative}: {today: Day; allowNegative: boolean},
 ): ApiError | undefined {
   const {warehouse} = draft;
-  if (!warehouse || !drawsOnBatches(draft)) return undefined;
+  if (!warehouse || !drawsOnBatches(draft) || takesEarlierPlace(draft))
+    return undefined;
   const date = draft.date ?? today;
   const lines = new Map(draft.lines.map(line => [line.productId, line]));
   const short: BookRefusals['insufficient_stock']['products'] = [];

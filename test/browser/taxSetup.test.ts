@@ -103,6 +103,8 @@ test('an accountant is offered nothing that changes anything', async () => {
     ['Warnings', /Saffron/, 'Cost price'],
   ] as const) {
     await phone.goTo(place);
+    if (place === 'Documents')
+      await phone.fill('Number, partner, reference or note', 'back door');
     await look(row);
     await visit(row, at);
   }

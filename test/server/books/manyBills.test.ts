@@ -1,6 +1,5 @@
-import pg from 'pg';
 import {expect, test} from 'vitest';
-import {COPY_BILL} from '../../../bench/parts/bills';
+import {copyBill} from '../../../bench/parts/bills';
 import {billsShop} from '../../support/billsShop';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -11,10 +10,7 @@ test('over a thousand unpaid bills are summed and paged as they would be one by 
   const {owner, customer} = shop;
   await shop.setTerms({openingReceivable: '50'});
   const oldest = await shop.bill('100', 125);
-  const db = new pg.Client(server.databaseUrl);
-  await db.connect();
-  await db.query(COPY_BILL, [oldest.id, 1199]);
-  await db.end();
+  await copyBill(server.sql, oldest.id, 1199);
 
   const read = query => owner.listOpenBills({params: {id: customer.id}, query});
   async function all(query = {}) {

@@ -63,7 +63,12 @@ export async function vanPhone(shop) {
 
   function goods(qty, fields = {}, type = 'sale', of = product) {
     const started = withProduct(draft(type, fields), of);
-    return {...started, lines: [{...started.lines[0], qty, price: type === 'transfer' ? '0' : '8'}]};
+    return {
+      ...started,
+      lines: [
+        {...started.lines[0], qty, price: type === 'transfer' ? '0' : '8'},
+      ],
+    };
   }
 
   const send = ({id}, confirmed = {}) =>

@@ -9,7 +9,7 @@ export const cash: Translation<typeof source> = {
   byPieces: '按面额清点',
   other: '其他',
   otherHint: '支票、袋装硬币或其他面额的金额。',
-  exact: '账实相符',
+  exact: '现金账实相符',
   short: '短款 {{amount}}',
   over: '长款 {{amount}}',
   confirm: '如有销售或费用尚未录入，请先录入。否则差额将记为现金长短款。',

@@ -199,3 +199,34 @@ test('a refusal made on the phone says why, and a draft follows the names of its
   await phone.control('button', 'Warehouse: Front shop').waitFor();
   await editor.line('Green tea').waitFor();
 });
+
+test('with no signal across midnight, a sale and a later receipt each keep their own day', async () => {
+  server.clock.advance(-DAY_MS);
+  onTestFinished(server.clock.reset);
+  const shop = await openShop(server);
+  await shop.buy(shop.line('5', '1'));
+  const phone = await openPhone(shop.sales);
+  const editor = editorOn(phone);
+  await goOffline(phone);
+
+  async function postFor(type, fill) {
+    await phone.page.clock.setSystemTime(server.clock.now());
+    await editor.start(type);
+    await editor.choosePartner('Harbour Café');
+    await fill();
+    await phone.tap('Post');
+    await phone.see('Offline — saved as draft');
+    await phone.tap('Back');
+  }
+  await postFor('sale', () => editor.addProduct('Tea', {price: '8'}));
+  server.clock.advance(DAY_MS);
+  await postFor('receipt', () => editor.addAmount('5'));
+
+  await phone.flip('offline', false);
+  await phone.tap('Post now');
+  await phone.see('2 of 2 posted');
+  expect((await shop.sales.listDocuments()).items).toMatchObject([
+    {type: 'receipt', date: ago(0)},
+    {type: 'sale', date: ago(1), open: '3.00'},
+  ]);
+});

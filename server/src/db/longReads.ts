@@ -1,5 +1,5 @@
-import pLimit, {type LimitFunction} from 'p-limit';
 import type pg from 'pg';
+import {fairQueue, type FairQueue} from '../fairQueue';
 import type {Db} from './database';
 import {statement, transaction} from './transaction';
 
@@ -7,7 +7,7 @@ import {statement, transaction} from './transaction';
 const SHARE_OF_POOL = {report: 0.3, export: 0.2};
 type Kind = keyof typeof SHARE_OF_POOL;
 
-const queues = new WeakMap<pg.Pool, Partial<Record<Kind, LimitFunction>>>();
+const queues = new WeakMap<pg.Pool, Partial<Record<Kind, FairQueue>>>();
 
 // With the default 4 MB, summing a year by product goes through the disk.
 // Parallel workers would take the processors that posting needs.
@@ -17,19 +17,23 @@ const tune = statement(`
     set_config('max_parallel_workers_per_gather', '0', true),
     set_config('cursor_tuple_fraction', '1', true)`);
 
-/** Waits its turn, and then reads one moment's data throughout. */
+function queueFor(pool: pg.Pool, kind: Kind) {
+  const inAll = Math.max(1, Math.floor(pool.options.max * SHARE_OF_POOL[kind]));
+  return fairQueue({inAll, each: Math.max(1, inAll - 1)});
+}
+
+/** Waits for a place, of which no company gets all, and then reads one moment's data throughout. */
 export function longRead<Result>(
   pool: pg.Pool,
   kind: Kind,
+  companyId: string,
   read: (db: Db) => Promise<Result>,
 ) {
   const ofPool = queues.get(pool) ?? {};
   queues.set(pool, ofPool);
-  const inTurn = (ofPool[kind] ??= pLimit(
-    Math.max(1, Math.floor(pool.options.max * SHARE_OF_POOL[kind])),
-  ));
+  const queue = (ofPool[kind] ??= queueFor(pool, kind));
 
-  return inTurn(() =>
+  return queue.run(companyId, () =>
     transaction(
       pool,
       async tx => {

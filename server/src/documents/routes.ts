@@ -97,7 +97,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
 
   serve(routes.listDocuments, ({caller, query}) =>
     readsEveryMatch(query)
-      ? longRead(pool, 'report', db =>
+      ? longRead(pool, 'report', caller.companyId, db =>
           searchDocuments(db, caller, query, clock()),
         )
       : searchDocuments(db, caller, query, clock()),

@@ -122,7 +122,7 @@ export async function readStatementPrintout(
   now: Date,
 ): Promise<PartnersPrintout> {
   const scope = scopeOf(name, selection, caller, now);
-  const statement = await longRead(pool, 'report', db =>
+  const statement = await longRead(pool, 'report', caller.companyId, db =>
     readStatement(db, name, scope),
   );
   return {

@@ -48,7 +48,9 @@ async function readFilterNames(
 export function serveReports({serve, pool, clock}: Context) {
   serve(routes.getReport, async ({params, query, caller}) => {
     const scope = scopeOf(params.name, query, caller, clock());
-    return longRead(pool, 'report', db => readPage(db, scope, query));
+    return longRead(pool, 'report', caller.companyId, db =>
+      readPage(db, scope, query),
+    );
   });
 
   serve(routes.exportReport, async ({params, query, caller, reply}) => {

@@ -38,7 +38,8 @@ export function sheetDownload(
   reply.raw.setTimeout(2 * MINUTE, () => reply.raw.destroy());
 
   const body = new PassThrough();
-  longRead(pool, 'export', async db => {
+  const companyId = reply.request.session?.caller?.companyId ?? '';
+  longRead(pool, 'export', companyId, async db => {
     const sheet = await sheetOf(db);
     if (!body.destroyed) await sheetWriters[format](sheet, body, decimalSign);
   }).catch(error => body.destroy(error));

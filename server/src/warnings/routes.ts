@@ -55,8 +55,11 @@ export function serveWarnings(context: Context) {
     const {companyId, company} = caller;
     if (company.usesOrders) {
       const today = dayIn(company.timeZone, clock());
-      const {shortages, leftOut} = await longRead(pool, 'report', db =>
-        readOutlooks(db, companyId, today, query.days),
+      const {shortages, leftOut} = await longRead(
+        pool,
+        'report',
+        companyId,
+        db => readOutlooks(db, companyId, today, query.days),
       );
       return {items: planReorders(shortages), leftOut};
     }

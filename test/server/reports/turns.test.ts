@@ -12,7 +12,7 @@ test('however many reports and exports are asked for, they leave connections for
   const read = vi.fn(() => held);
 
   const reads = Array.from({length: 12}, (_, index) =>
-    longRead(pool, index % 2 ? 'report' : 'export', read),
+    longRead(pool, index % 2 ? 'report' : 'export', `${index}`, read),
   );
   await vi.waitFor(() => expect(read).toHaveBeenCalledTimes(2), 20_000);
   expect((await pool.query('select 1 as served')).rows).toEqual([{served: 1}]);

@@ -25,7 +25,7 @@ await build({
   legalComments: 'external',
   // A dependency's misspelt manifest is nothing that an operator can act on.
   logOverride: {'package.json': 'silent'},
-  // pdfmake and PDFKit use these, as CommonJS code may.
+  // Some bundled libraries use these, as CommonJS code may.
   define: {
     __filename: 'import.meta.filename',
     __dirname: 'import.meta.dirname',

@@ -25,7 +25,7 @@ const TILL_LIST = [
   ),
 ].join('\n');
 
-const chooseFile =
+export const chooseFile =
   (
     name: string,
     bytes: () => Buffer | Promise<Buffer>,

@@ -1,7 +1,7 @@
 // npm run screenshots                      every scene in every set, into screenshots/
 // npm run screenshots -- --sets full-es    the sets whose name matches
 // npm run screenshots -- --scenes '^sale'  the scenes whose name matches
-// npm run screenshots -- --readme          the README's pictures, into docs/images/
+// npm run screenshots -- --manual          the manual's pictures, into docs/images/; --sets narrows them too
 import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
 import {en} from '../../app/src/locales/en';
@@ -36,11 +36,11 @@ import {groupScenes} from './groupScenes';
 import {keeperScenes} from './keeperScenes';
 import {labelScenes, priceListScenes} from './labelScenes';
 import {lossScenes} from './lossScenes';
+import {MANUAL_PICTURES} from './manualPictures';
 import {marginScenes} from './marginScenes';
 import {reportScenes, settingsScenes, signInScenes} from './officeScenes';
 import {orderScenes} from './orderScenes';
 import {pickingScenes} from './pickingScenes';
-import {README_STRIPS} from './readmeScenes';
 import {recordScenes} from './recordScenes';
 import {PLAIN_HTTP_ARGS, serveRelease} from './release';
 import type {Scene} from './scene';
@@ -65,7 +65,7 @@ const {values: options} = parseArgs({
   options: {
     sets: {type: 'string', default: ''},
     scenes: {type: 'string', default: ''},
-    readme: {type: 'boolean'},
+    manual: {type: 'boolean'},
   },
 });
 const inRepository = (path: string) =>
@@ -87,30 +87,42 @@ const openPhone = (user, look: PhoneOptions) =>
     storage: {...withPrinter(), ...look.storage},
   });
 
-async function takeForReadme(owner) {
-  for (const {name, theme, scenes} of README_STRIPS) {
-    const phone = await openPhone(owner, {
-      theme,
-      size: {width: 390, height: 800},
-    });
-    const found = await tour(phone, [...scenes], {
-      folder: name,
-      wanted: () => true,
-    });
-    await saveStrip(
-      browser,
-      found.pictures,
-      inRepository(`docs/images/${name}-${theme}.png`),
-    );
-    faults.push(...found.faults);
-    await phone.close();
-  }
-}
-
 // Phones that shared one sign-in would end it for each other.
 async function signInAfresh({address}) {
   await server.sql('delete from sign_in_limits');
   return signIn(server, address);
+}
+
+const everyone = {
+  nobody: async () => server,
+  newcomer: async () => (await newCompany(server)).owner,
+  owner: () => signInAfresh(DEMO_OWNER),
+  taxedOwner: () => signInAfresh(TAXED_OWNER),
+  accountant: () => signInAfresh(ACCOUNTANT),
+};
+
+async function takeForManual() {
+  for (const {name, user, theme, size, scenes, shows} of MANUAL_PICTURES) {
+    if (!new RegExp(options.sets).test(name)) continue;
+    const phone = await openPhone(await everyone[user](), {theme, size});
+    const found = await tour(phone, scenes, {
+      folder: `manual-${name}`,
+      wanted: scene => shows.includes(scene.name),
+    });
+    await phone.close();
+    faults.push(...found.faults);
+
+    const pictures = shows.flatMap(shown =>
+      found.pictures.filter(picture => picture.name === shown),
+    );
+    if (pictures.length !== shows.length) {
+      faults.push(`${name}.png lacks a scene, and was left as it was`);
+      continue;
+    }
+    const path = inRepository(`docs/images/${name}.png`);
+    await saveStrip(browser, pictures, path, pictures.length);
+    console.log(`docs/images/${name}.png`);
+  }
 }
 
 // The release is slow to build, so that waits until a set needs it.
@@ -120,16 +132,12 @@ async function openRelease(look: PhoneOptions) {
   return release.openTab(SELLER.address, look);
 }
 
-async function takeSets(owner) {
-  await addExtremes(owner);
+async function takeSets() {
+  await addExtremes(await everyone.owner());
   const depot = await openShop(server);
   const users = {
+    ...everyone,
     keeper: () => addStaff(depot.owner, 'Wen', ['warehouse']),
-    nobody: async () => server,
-    newcomer: async () => (await newCompany(server)).owner,
-    owner: () => signInAfresh(DEMO_OWNER),
-    taxedOwner: () => signInAfresh(TAXED_OWNER),
-    accountant: () => signInAfresh(ACCOUNTANT),
   };
 
   for (const set of SETS) {
@@ -214,8 +222,7 @@ async function takeSets(owner) {
 try {
   for (const seed of [seedDemo, seedTaxedDemo])
     await seed({url, readCode: mailbox.codeFor}, server.clock);
-  const owner = await signIn(server, DEMO_OWNER.address);
-  await (options.readme ? takeForReadme(owner) : takeSets(owner));
+  await (options.manual ? takeForManual() : takeSets());
 } finally {
   await browser.close();
   await Promise.all([page.close(), server.stop(), release?.stop()]);

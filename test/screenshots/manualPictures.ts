@@ -60,7 +60,7 @@ const selling = [
         row('Type the count: Oat milk'),
         tap('All here'),
       ]),
-      scene('slip', tap('Post')),
+      scene('slip', [tap('Post'), tap('Post anyway')]),
     ],
   ),
 ];
@@ -74,8 +74,9 @@ const cashSale = [
       addProduct('Oat milk 1 L', '2'),
     ],
     [
-      scene('checkout', [row(en.editor.checkout.name), tap(/^\$?50$/)]),
-      scene('slip', tap('Post')),
+      scene('checkout', row(en.editor.checkout.name), [
+        scene('slip', [tap(/^\$?50$/), tap('Post')]),
+      ]),
     ],
   ),
 ];
@@ -167,7 +168,7 @@ export const MANUAL_PICTURES = [
   picture(
     'batches',
     batchScenes(en),
-    'batches-receive batches-expiring batches-recall',
+    'batches-sale batches-expiring batches-recall',
   ),
   picture(
     'losses',

@@ -5,7 +5,8 @@ import {modelBooks} from '../support/stories/model';
 import {checkReplies} from '../support/stories/replies';
 import {storedBooks} from '../support/stories/storedBooks';
 import {checkWholesale} from '../support/stories/wholesaleChecks';
-import {historyOf} from './history';
+import {checkPrices, checkSettlements} from './fullChecks';
+import {historyOf, partsOfSettlements} from './history';
 import {checkPhoneTotals} from './phoneTotals';
 import {judgeRace} from './verdicts';
 
@@ -18,11 +19,19 @@ export async function checkCompany(databaseUrl, company, story, told, tally) {
     [companyId],
   );
 
+  const parts = await partsOfSettlements(databaseUrl, companyId);
+  const named = stored.filter(({id}) => !parts.has(id));
   assert.deepEqual(
-    Object.fromEntries(stored.map(({id, ...rest}) => [id, rest])),
+    Object.fromEntries(named.map(({id, ...rest}) => [id, rest])),
     Object.fromEntries(told.confirmed),
     'expected each confirmed document once, and no refused one',
   );
+  for (const {id, number, status} of stored.filter(({id}) => parts.has(id)))
+    assert.equal(
+      status,
+      told.confirmed.get(parts.get(id)).status,
+      `expected ${number} to stand or fall with its settlement`,
+    );
 
   const counters = {};
   const unbroken = stored.map(({number}) => {
@@ -36,7 +45,13 @@ export async function checkCompany(databaseUrl, company, story, told, tally) {
     'expected numbers with no gaps and no repeats',
   );
 
-  const history = await historyOf(databaseUrl, companyId, told.sent);
+  const history = await historyOf(databaseUrl, companyId, told.sent, parts);
+  const taken = new Set(history.map(({step}) => step));
+  assert.deepEqual(
+    story.steps.filter(step => step.setPrice && !taken.has(step)),
+    [],
+    'expected each price that was set to have been stored',
+  );
   const judge = judgeRace(story, history, told, tally);
   checkReplies(told.replies, judge.bills, ids);
   await checkPhoneTotals(company, history, told.replies);
@@ -50,6 +65,10 @@ export async function checkCompany(databaseUrl, company, story, told, tally) {
 
   await checkJournal(company.owner);
   if (story.wholesale) await checkWholesale(company, judge);
+  if (story.full) {
+    await checkSettlements(company, judge);
+    await checkPrices(company, judge.prices);
+  }
 
   if (story.allowNegative.length === 0) {
     const negative = Object.keys(books).filter(

@@ -15,6 +15,11 @@ test('the books survive killed servers, cut connections and a bad network', asyn
     'refused: book_changed',
     'refused: over_delivery',
     ...WHOLESALE_KINDS,
+    'vans loaded',
+    'vans settled',
+    'special prices set',
+    'bulk changes',
+    'sales at list prices',
   ]) {
     expect(counts[fault], fault).toBeGreaterThan(0);
   }

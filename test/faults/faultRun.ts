@@ -6,26 +6,27 @@ import {createDice} from '../support/dice';
 import {startServer} from '../support/server';
 import {createCast} from '../support/stories/cast';
 import {dayByDay, inARush} from '../support/stories/paces';
-import {storyOf, wholesaleStoryOf} from '../support/stories/story';
+import {fullStoryOf, storyOf} from '../support/stories/story';
 import {badNetwork} from './badNetwork';
 import {checkCompany} from './checks';
 import {startCluster} from './cluster';
 import {noteOtherSteps} from './history';
 import {trade} from './trade';
 
-const WHOLESALE = {tell: wholesaleStoryOf, pace: dayByDay, clients: 8};
+const WHOLESALE = {tell: fullStoryOf, pace: dayByDay, clients: 8};
 /** It takes many clients to make queues for locks on two servers. */
 const RUSH = {tell: storyOf, pace: inARush, clients: 40};
 const TURNS = [
   WHOLESALE,
   RUSH,
-  {...RUSH, tell: wholesaleStoryOf},
+  {...RUSH, tell: fullStoryOf},
   WHOLESALE,
   {...WHOLESALE, tell: storyOf},
 ];
 const STEPS_PER_COMPANY = 1000;
 
-async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
+async function run(databaseUrl, steadyServer, nodes, plan) {
+  const {seed, documents, kills, companiesAtOnce = 1} = plan;
   const storyDice = createDice(seed);
   const dice = createDice(-seed);
   const counts = {documents: 0, kills: 0};
@@ -50,8 +51,7 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     return (restarted = restarted.then(() => dice.one(nodes).killAndRestart()));
   }
 
-  for (let turn = 0; counts.documents < documents; turn++) {
-    const {tell, pace, clients} = TURNS[turn % TURNS.length];
+  async function runCompany({tell, pace, clients}) {
     const story = tell(
       storyDice.below(2 ** 31),
       Math.min(STEPS_PER_COMPANY, documents / 2),
@@ -80,6 +80,14 @@ async function run(databaseUrl, steadyServer, nodes, {seed, documents, kills}) {
     for (const {verdict} of told.refusals)
       tally(`refused: ${verdict.split(' ')[0]}`);
   }
+
+  let turn = 0;
+  await Promise.all(
+    Array.from({length: companiesAtOnce}, async () => {
+      while (counts.documents < documents)
+        await runCompany(TURNS[turn++ % TURNS.length]);
+    }),
+  );
 
   assert.deepEqual(
     await audit(databaseUrl),

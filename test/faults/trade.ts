@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {asVerdict} from '../support/stories/judge';
+import {wordedOffer} from '../support/stories/prices';
 import {bankingOf, callFor} from '../support/stories/steps';
 import {nameOf} from './verdicts';
 
@@ -24,6 +25,7 @@ export async function trade(story, ids, clients, send, onDocument) {
     replies: new Map(),
     confirmedAt: new Map(),
     refusals: [],
+    quotes: [],
   };
 
   function noteConfirmed(step) {
@@ -40,7 +42,12 @@ export async function trade(story, ids, clients, send, onDocument) {
       'expected a repeat to have the first number',
     );
     if (earlier?.status !== 'voided') told.confirmed.set(id, {number, status});
-    told.replies.set(id, reply);
+    if (!step.van) told.replies.set(id, reply);
+    else if (step.post?.replacesId)
+      told.confirmed.set(step.post.replacesId, {
+        number: reply.replacesNumber,
+        status: 'voided',
+      });
     if (step.banked) {
       const {id: transferId, number} = reply.cashCount.banked;
       const banking = bankingOf(step, transferId);
@@ -69,11 +76,29 @@ export async function trade(story, ids, clients, send, onDocument) {
     if (replies.every(({body}) => body.error)) return replies[0].body.error;
   }
 
+  /** A sale's line at the price that the server gives for it now. */
+  async function quoted(partnerId, {price, discount, ...line}) {
+    const step = {quote: {partnerId, ...line}};
+    const sentAt = Date.now();
+    const [{body}] = await send(...callFor(step, ids));
+    assert.ifError(body.error);
+    const verdict = wordedOffer(body);
+    told.quotes.push({step, verdict, sentAt, answeredAt: Date.now()});
+    return {...line, price: body.price, discount: body.discount};
+  }
+
+  async function asSent(step) {
+    if (!step.atListPrices) return step;
+    const {partnerId, lines} = step.post;
+    const priced = await Promise.all(lines.map(one => quoted(partnerId, one)));
+    return {...step, post: {...step.post, lines: priced}};
+  }
+
   const steps = story.steps.values();
   await Promise.all(
     Array.from({length: clients}, async () => {
       for (const step of steps) {
-        const error = await take(step);
+        const error = await take(await asSent(step));
         if (error?.code === 'book_changed')
           await take({post: keptCount(step.post, error, ids)});
       }

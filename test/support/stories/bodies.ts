@@ -12,7 +12,7 @@ import {cashCount} from './wholesaleMoney';
 
 type Body = Omit<DocumentRequest, 'id' | 'type'>;
 
-function goods(choose: Choose, most: number) {
+export function goods(choose: Choose, most: number) {
   const productId = choose.one('beans', 'milk', 'cups', 'sugar');
   const hasPacks = productId === 'milk' || productId === 'cups';
   return hasPacks && choose.below(4) === 0

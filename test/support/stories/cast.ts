@@ -1,8 +1,16 @@
+import {BASE_LIST_IDS} from '@stockslip/core/prices/priceLists';
 import {ApiFailure, type ApiClient} from '../../../dev/apiClient';
 import {EXPIRED, SHORT} from './batchRules';
 import {watchBatches} from './batchWatch';
 import {ACCEPTED, asVerdict, createJudge} from './judge';
-import {CASH_STEP, cast, DATED, OWED_SINCE} from './records';
+import {
+  CASH_STEP,
+  cast,
+  DATED,
+  OWED_SINCE,
+  TRADE_DISCOUNT,
+  WHOLESALE_PRICES,
+} from './records';
 import {bankingOf, callFor, type Ids} from './steps';
 import type {Story} from './story';
 
@@ -12,9 +20,14 @@ const wholesaleFields = (key: string, dated: boolean) => ({
   openingDate: OWED_SINCE[key],
 });
 
+const priceFields = (key: string, ids: Ids) => ({
+  wholesalePrice: WHOLESALE_PRICES[key],
+  priceListId: {cafe: ids.trade, hotel: BASE_LIST_IDS.wholesale}[key],
+});
+
 export async function createCast(
   owner: ApiClient,
-  {allowNegative, taxed, wholesale, dated}: Story,
+  {allowNegative, taxed, wholesale, dated, full}: Story,
 ) {
   const makers = {
     ...(taxed && {taxRates: 'createTaxRate'}),
@@ -26,6 +39,10 @@ export async function createCast(
     cards: 'createMemberCard',
   } as const;
   const ids: Ids = {};
+  if (full) {
+    const body = {name: 'Trade', base: 'wholesale', discount: TRADE_DISCOUNT};
+    ids.trade = (await owner.createPriceList({body})).id;
+  }
   for (const kind of Object.keys(makers) as (keyof typeof makers)[]) {
     for (const [key, {taxRateId, ...fields}] of Object.entries(cast[kind])) {
       const body = {
@@ -35,6 +52,7 @@ export async function createCast(
         ...(kind === 'products' && {code: key, unit: 'each'}),
         ...fields,
         ...(wholesale && wholesaleFields(key, dated)),
+        ...(full && priceFields(key, ids)),
         taxRateId: ids[taxRateId],
       };
       ids[key] = (await owner[makers[kind]]({body} as never)).id;

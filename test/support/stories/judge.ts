@@ -6,8 +6,11 @@ import {addedTo, heldOn} from './cards';
 import {debtOf, isBill, namedBy, objectionToNames, versionsOf} from './debts';
 import {asIfAtOnce, placeAmong, type Happening} from './happened';
 import {createOrderBook} from './orders';
+import {createPriceBook, wordedOffer} from './prices';
 import {checkpoints, shortProducts} from './quantities';
 import {isService, unitsOf} from './records';
+import {remembered} from './remembered';
+import {isTransfer, settlementOf, voidsOf} from './settlements';
 import {sourceLineOf, withFigures} from './shares';
 
 export const ACCEPTED = 'accepted';
@@ -67,14 +70,22 @@ export function createJudge({allowNegative, taxed}) {
   /** The figures of each accepted post, by id. */
   const bills = new Map();
 
-  const find = id => happenings.find(({sent}) => sent.id === id);
-  const standing = () =>
-    happenings.filter(one => one.stands).map(one => one.sent);
-  const standingBills = () => standing().map(({id}) => bills.get(id));
+  const postsOf = remembered(all =>
+    all.filter(one => one.stands).map(one => one.sent),
+  );
+  const billsOf = remembered(all => postsOf(all).map(({id}) => bills.get(id)));
+
+  const find = id => happenings.findLast(one => one.id === id);
+  const standing = () => postsOf(happenings);
+  const standingBills = () => billsOf(happenings);
+  const standingBill = id => (find(id)?.stands ? bills.get(id) : undefined);
   const returnsOf = id =>
     standingBills().filter(({sourceId}) => sourceId === id);
 
   const orders = createOrderBook(standing);
+  const prices = createPriceBook();
+  /** The van's settlements, by the id of their count. */
+  const settlements = new Map();
   const figuresOf = post => withFigures(post, standingBills(), taxed);
 
   /** The id of the bill that stands for a named one: itself, or else the first correction that stands. */
@@ -104,10 +115,13 @@ export function createJudge({allowNegative, taxed}) {
   }
 
   const withVoid = id =>
-    happenings.map(one => (one.sent.id === id ? {...one, stands: false} : one));
+    happenings.map(one => (one.id === id ? {...one, stands: false} : one));
 
   const bookQty = (count, productId, arrivedAt) =>
     checkpoints(productId, withPost(count, arrivedAt))[count.id];
+
+  const qtyOf = (productId, warehouseId, among = happenings) =>
+    checkpoints(productId, among)[warehouseId] ?? 0n;
 
   const ifClosed = ({date}) =>
     closedThrough && date <= closedThrough && 'period_locked';
@@ -134,7 +148,7 @@ export function createJudge({allowNegative, taxed}) {
     if ([replacesId, sourceId].some(named => named && !find(named)))
       return 'not_found';
     if (find(replacesId)?.stands) return 'invalid';
-    const source = standingBills().find(one => one.id === sourceId);
+    const source = standingBill(sourceId);
     return (
       (sourceId
         ? objectionToReturn(post, source, returnsOf(sourceId))
@@ -164,15 +178,66 @@ export function createJudge({allowNegative, taxed}) {
     return over ? ifAny('over_delivery', over) : 'not_found';
   }
 
+  /** The first objection to several documents that are posted or voided as one. It leaves the books as they were. */
+  function objectionToAll(steps, arrivedAt, replaced?) {
+    const before = happenings;
+    try {
+      for (const {post, void: id} of steps) {
+        // A correction's voids may leave stock short until its posts have followed.
+        const objection = post
+          ? objectionToPost(post, arrivedAt)
+          : replaced
+            ? ifClosed(find(id).sent)
+            : objectionToVoid(id);
+        if (objection) return objection;
+        happenings = post ? withPost(post, arrivedAt) : withVoid(id);
+      }
+      if (!replaced || allowNegative.includes('transfer')) return false;
+      const isLowered = productId =>
+        ['shop', 'van'].some(at => {
+          const qty = qtyOf(productId, at);
+          return qty < 0n && qty < qtyOf(productId, at, before);
+        });
+      const counted = replaced.documents[0].lines.map(line => line.productId);
+      return ifAny('insufficient_stock', counted.filter(isLowered));
+    } finally {
+      happenings = before;
+    }
+  }
+
+  function objectionsAboutVan(step, arrivedAt) {
+    if (step.void) {
+      const voided = settlements.get(step.void);
+      return [voided ? objectionToAll(voidsOf(voided)) : 'not_found'];
+    }
+    const {id, replacesId} = step.post;
+    if (find(id)) return [];
+    if (replacesId && !find(replacesId)?.stands) return ['invalid'];
+    const replaced = settlements.get(replacesId);
+    const {documents, settledAt} = settlementOf(step, arrivedAt, replaced);
+    const isSecond = [...settlements.values()].some(
+      other => other.settledAt >= settledAt && find(other.id).stands,
+    );
+    const steps = [...voidsOf(replaced), ...documents.map(post => ({post}))];
+    return [
+      !replaced && isSecond && 'already_settled',
+      objectionToAll(steps, arrivedAt, replaced),
+    ];
+  }
+
   /** Where there are several, the rules do not say which one is given. */
   function objectionsTo(step, arrivedAt) {
-    const {post} = step;
+    const {post, loads, reprice, undo} = step;
+    if (step.van) return objectionsAboutVan(step, arrivedAt);
+    if (reprice) return [ifAny('changed_meanwhile', prices.overtaken(reprice))];
+    if (undo) return [!prices.changes.has(undo) && 'not_found'];
     if (post && !find(post.id))
       return [
         objectionToPost(post, arrivedAt),
         ifOverdrawn(addedTo('gold', post)),
         objectionToNames(post, standingBills(), find),
         ifOverDelivered(post),
+        loads && orders.objectionToLoad(post, loads),
       ];
     if (!step.void) return orders.objectionsTo(step);
     const voided = find(step.void);
@@ -183,8 +248,39 @@ export function createJudge({allowNegative, taxed}) {
   }
 
   function verdictsOn(step, arrivedAt): string[] {
+    if (step.quote) return [wordedOffer(prices.offerOn(step.quote))];
     const objections = objectionsTo(step, arrivedAt).filter(Boolean);
     return objections.length > 0 ? objections : [ACCEPTED];
+  }
+
+  function acceptAboutVan(step, arrivedAt) {
+    const voided = settlements.get(step.void ?? step.post.replacesId);
+    for (const part of voidsOf(voided)) accept(part, arrivedAt);
+    if (step.void) return;
+    const settlement = settlementOf(step, arrivedAt, voided);
+    settlements.set(settlement.id, settlement);
+    for (const post of settlement.documents) accept({post}, arrivedAt);
+    orders.sendBack(
+      productId => qtyOf(productId, 'van'),
+      settlement.documents.find(isTransfer),
+    );
+  }
+
+  function accept(step, arrivedAt) {
+    const {post} = step;
+    if (step.van) acceptAboutVan(step, arrivedAt);
+    else if (post) {
+      const named = namedBy(post, standingBills(), heirOf);
+      bills.set(post.id, {...figuresOf(post), named});
+      inherit(bills.get(post.id));
+      happenings = withPost(post, arrivedAt);
+      if (step.loads) orders.load(post, step.loads);
+    } else if (step.void) {
+      happenings = withVoid(step.void);
+      orders.unload(bills.get(step.void));
+    } else if ('close' in step) closedThrough = step.close;
+    else if (step.setPrice || step.reprice || step.undo) prices.accept(step);
+    else orders.accept(step);
   }
 
   /** What moves a product in the same warehouses after the document that a step posts or voids. */
@@ -209,8 +305,9 @@ export function createJudge({allowNegative, taxed}) {
   return {
     /** What the books hold of a product at a count's place in time. */
     bookQty,
-    qtyOf: (productId, warehouseId) =>
-      checkpoints(productId, happenings)[warehouseId] ?? 0n,
+    qtyOf,
+    /** What they hold just before a count that stands. */
+    heldBefore: (countId, productId) => qtyOf(productId, countId),
     movesAfter,
     figuresOf,
 
@@ -218,23 +315,15 @@ export function createJudge({allowNegative, taxed}) {
     verdictsOn,
     accepts: (step, arrivedAt) => verdictsOn(step, arrivedAt)[0] === ACCEPTED,
 
-    accept(step, arrivedAt) {
-      const {post} = step;
-      if (post) {
-        const named = namedBy(post, standingBills(), heirOf);
-        bills.set(post.id, {...figuresOf(post), named});
-        inherit(bills.get(post.id));
-        happenings = withPost(post, arrivedAt);
-      } else if (step.void) happenings = withVoid(step.void);
-      else if ('close' in step) closedThrough = step.close;
-      else orders.accept(step);
-    },
+    accept,
 
     /** What stands, in the order in which it happened. */
     standing: () => standing().map(asIfAtOnce),
     standingBills,
-    standingBill: id => (find(id)?.stands ? bills.get(id) : undefined),
+    standingBill,
     bills,
     orders,
+    prices,
+    settlements,
   };
 }

@@ -5,7 +5,7 @@ import {isDated} from './records';
 const hasDated = ({lines}) => lines.some(isDated);
 
 /** What a wholesaler's story must get accepted, each known by its step and the post that it sends or voids. */
-const KINDS = {
+const WHOLESALE = {
   'split payments': ({post}) => post?.payments?.length > 1,
   'change given': ({post}) => post?.tendered,
   'cash rounded down': ({post}) => millionths(post?.rounding) > 0n,
@@ -27,7 +27,22 @@ const KINDS = {
   'dated goods voided': (_, voided) => voided && hasDated(voided),
 };
 
-export const WHOLESALE_KINDS = Object.keys(KINDS);
+/** What a full story has besides. */
+const FURTHER = {
+  'vans loaded': ({loads}) => loads,
+  'vans settled': ({van, post}) => van && post && !post.replacesId,
+  'settlements corrected': ({van, post}) => van && post?.replacesId,
+  'settlements voided': ({van, post}) => van && !post,
+  'special prices set': ({setPrice}) => setPrice,
+  'bulk changes': ({reprice}) => reprice,
+  'bulk changes undone': ({undo}) => undo,
+  'sales at list prices': ({atListPrices}) => atListPrices,
+};
+
+const KINDS = {...WHOLESALE, ...FURTHER};
+
+export const WHOLESALE_KINDS = Object.keys(WHOLESALE);
+export const ALL_KINDS = Object.keys(KINDS);
 
 export const kindsOf = (step, {bills}) =>
-  WHOLESALE_KINDS.filter(kind => KINDS[kind](step, bills.get(step.void)));
+  ALL_KINDS.filter(kind => KINDS[kind](step, bills.get(step.void)));

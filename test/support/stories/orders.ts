@@ -10,6 +10,8 @@ const productsOf = lines => [...new Set(lines.map(line => line.productId))];
 /** Follows one company's orders. `standing` gives the documents that stand. */
 export function createOrderBook(standing) {
   const orders = new Map();
+  /** The ids of the orders that went with each transfer. */
+  const loads = new Map();
 
   const delivered = id =>
     standing()
@@ -20,6 +22,19 @@ export function createOrderBook(standing) {
     const left =
       unitsAmong(lines, productId) - unitsAmong(delivered(id), productId);
     return closed || left < 0n ? 0n : left;
+  }
+
+  const isOpen = order =>
+    productsOf(order.lines).some(id => leftOf(order, id) > 0n);
+
+  function move(some, warehouseId) {
+    for (const order of some)
+      orders.set(order.id, {
+        ...order,
+        warehouseId,
+        revision: order.revision + 1,
+      });
+    return some.map(({id}) => id);
   }
 
   /** Only a cut is refused, since more may have been delivered than was ever ordered. */
@@ -35,6 +50,47 @@ export function createOrderBook(standing) {
   return {
     leftOf,
     all: () => [...orders.values()],
+    isOpen,
+
+    objectionToLoad({warehouseId, waitedSeconds}, ids) {
+      if (ids.some(id => !orders.has(id))) return 'not_found';
+      const hasGone = order =>
+        order.warehouseId !== warehouseId || !(waitedSeconds || isOpen(order));
+      return ids.some(id => hasGone(orders.get(id))) && 'already_loaded';
+    },
+
+    load(transfer, ids) {
+      const open = ids.map(id => orders.get(id)).filter(isOpen);
+      loads.set(transfer.id, move(open, transfer.toWarehouseId));
+    },
+
+    /** A voided transfer takes back the orders that went with it and are still there. */
+    unload({id, warehouseId, toWarehouseId}) {
+      const went = (loads.get(id) ?? []).map(one => orders.get(one));
+      loads.delete(id);
+      move(
+        went.filter(order => order.warehouseId === toWarehouseId),
+        warehouseId,
+      );
+    },
+
+    /** Once the van is settled, the orders that it is short of go back to the shop. */
+    sendBack(heldOnVan, transfer) {
+      const onVan = [...orders.values()].filter(
+        ({kind, warehouseId}) => kind === 'customer' && warehouseId === 'van',
+      );
+      const short = productsOf(onVan.flatMap(({lines}) => lines)).filter(
+        productId =>
+          !isService({productId}) &&
+          heldOnVan(productId) <
+            sumOf(onVan.map(order => leftOf(order, productId))),
+      );
+      const going = onVan.filter(order =>
+        short.some(productId => leftOf(order, productId) > 0n),
+      );
+      const ids = move(going, 'shop');
+      if (transfer) loads.set(transfer.id, ids);
+    },
 
     /** The products of which a post delivers more than is left, unconfirmed. Null if there is no such order. */
     overDelivered({orderId, lines, exceedOrder, waitedSeconds}) {

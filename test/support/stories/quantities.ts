@@ -1,5 +1,6 @@
 // What the shelves hold from one document to the next. Like the model, it shares no code with the product.
 import {isService, unitsOf} from './records';
+import {remembered} from './remembered';
 
 const GOES_OUT = ['sale', 'purchase_return', 'transfer', 'write_off'];
 
@@ -11,38 +12,47 @@ const productsOf = ({lines}) => [
   ),
 ];
 
-/**
- * A product's quantity wherever it is looked at: just before each count, by the
- * count's id, and after the last movement, by warehouse.
- */
-export function checkpoints(productId, happenings) {
-  const isIt = line => line.productId === productId;
-  const documents = happenings
-    .filter(({sent, stands}) => stands && sent.lines.some(isIt))
-    .map(({sent}) => sent)
-    .sort((a, b) => a.date.localeCompare(b.date));
-  const held = {};
-  const warehouseOf = {};
-  const add = (at, qty) => (held[at] = (held[at] ?? 0n) + qty);
+/** How much of each of its products a document moves or counts, and where. */
+const movesOf = remembered(sent => {
+  const {id, type, date, sourceId, warehouseId, toWarehouseId} = sent;
+  const units = new Map();
+  for (const line of sent.lines.filter(line => line.productId)) {
+    const qty = line.damaged ? 0n : unitsOf(line);
+    units.set(line.productId, (units.get(line.productId) ?? 0n) + qty);
+  }
+  return {id, type, date, sourceId, warehouseId, toWarehouseId, units};
+});
 
-  for (const {
-    id,
-    type,
-    lines,
-    sourceId,
-    warehouseId,
-    toWarehouseId,
-  } of documents) {
-    const at = (warehouseOf[id] = warehouseId ?? warehouseOf[sourceId]);
-    const qty = lines
-      .filter(line => isIt(line) && !line.damaged)
-      .reduce((sum, line) => sum + unitsOf(line), 0n);
+const inTurn = remembered(happenings =>
+  happenings
+    .filter(({stands}) => stands)
+    .map(({sent}) => movesOf(sent))
+    .sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date))),
+);
+
+function follow(productId, moves) {
+  const held = {};
+  const add = (at, qty) => (held[at] = (held[at] ?? 0n) + qty);
+  for (const {id, type, sourceId, warehouseId, toWarehouseId, units} of moves) {
+    const qty = units.get(productId);
+    if (qty === undefined) continue;
+    const at =
+      warehouseId ?? moves.find(one => one.id === sourceId)?.warehouseId;
     if (type === 'count') [held[id], held[at]] = [held[at] ?? 0n, qty];
     else add(at, GOES_OUT.includes(type) ? -qty : qty);
     if (toWarehouseId) add(toWarehouseId, qty);
   }
   return held;
 }
+
+const followed = remembered(() => ({}));
+
+/**
+ * A product's quantity wherever it is looked at: just before each count, by the
+ * count's id, and after the last movement, by warehouse.
+ */
+export const checkpoints = (productId, happenings) =>
+  (followed(happenings)[productId] ??= follow(productId, inTurn(happenings)));
 
 /** The products of a document that its post or void lowers to below zero. */
 export const shortProducts = (document, before, after) =>

@@ -61,6 +61,15 @@ export const DATED = ['milk', 'sugar'];
 export const OWED_SINCE = {hotel: '2025-02-15', roaster: '2025-01-31'};
 export const CASH_STEP = '0.05';
 
+/** What a company with price lists starts from. */
+export const WHOLESALE_PRICES = {
+  beans: '14.00',
+  milk: '1.15',
+  cups: '0.40',
+  sugar: '3.20',
+};
+export const TRADE_DISCOUNT = '0.05';
+
 export const isDated = ({productId}) => DATED.includes(productId);
 
 export const isService = ({productId}) => productId === 'carriage';

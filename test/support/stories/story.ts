@@ -8,7 +8,9 @@ import {chooser, type Choose} from './chooser';
 import {FIRST_DAY} from './days';
 import {createJudge} from './judge';
 import {inNoOrder, type Pace} from './paces';
+import {priceStep} from './priceSteps';
 import {idOf, type Step} from './steps';
+import {vanStep} from './vanSteps';
 import {
   orderStep,
   tiedAmong,
@@ -24,6 +26,8 @@ export interface Story {
   wholesale?: boolean;
   /** Whether it has dated products. */
   dated?: boolean;
+  /** Whether it also loads and settles the van, and has price lists. Only the fault run can tell such a story. */
+  full?: boolean;
   steps: Step[];
 }
 
@@ -38,6 +42,22 @@ function toSteps(
   const documents: DocumentRequest[] = [];
   const voided: DocumentRequest[] = [];
   const judge = createJudge(story);
+
+  const undone = new Set<string>();
+
+  const aWait = (choose: Choose) => (choose.below(60) + 0.5) * SECONDS_A_STEP;
+
+  function fullStep(choose: Choose, index: number): Step | undefined {
+    const header = {
+      id: idOf(index),
+      date: shiftDay(FIRST_DAY, dayOf(choose, index)),
+      waitedSeconds: choose.below(6) ? undefined : aWait(choose),
+    };
+    return (
+      vanStep(choose, header, judge) ??
+      priceStep(choose, index, header, judge, undone)
+    );
+  }
 
   function nextStep(choose: Choose, index: number): Step {
     const roll = choose.below(100);
@@ -69,14 +89,17 @@ function toSteps(
       post.replacesId = replaced.id;
       if (choose.below(5)) post.date = replaced.date;
     }
-    if (roll % 4 === 0 && !post.sourceId)
-      post.waitedSeconds = (choose.below(60) + 0.5) * SECONDS_A_STEP;
+    if (roll % 4 === 0 && !post.sourceId) post.waitedSeconds = aWait(choose);
     return story.wholesale ? wholesaleStep(choose, post, judge) : {post};
   }
 
   return choices.map((numbers, index) => {
-    const step = nextStep(chooser(numbers, story.taxed), index);
-    if ('post' in step) documents.push(step.post);
+    const choose = chooser(numbers, story.taxed);
+    const step =
+      (story.full && fullStep(choose, index)) || nextStep(choose, index);
+    // A settlement is voided as a whole, and a sale at list prices may get other prices than these.
+    if ('post' in step && !step.van && !step.atListPrices)
+      documents.push(step.post);
     const now = index * SECONDS_A_STEP * 1000;
     if (story.wholesale && judge.accepts(step, now)) judge.accept(step, now);
     return step;
@@ -91,7 +114,7 @@ function withBookQuantities(story: Story, choose: Choose) {
   const judge = createJudge(story);
   story.steps.forEach((step, index) => {
     const now = index * SECONDS_A_STEP * 1000;
-    if ('post' in step && step.post.type === 'count' && choose.below(5)) {
+    if (step.post?.type === 'count' && !step.van && choose.below(5)) {
       for (const line of step.post.lines)
         line.bookQty = written(
           judge.bookQty(step.post, line.productId, now) +
@@ -141,3 +164,7 @@ export function storyOf(
 /** The same, with split payments, cards, named bills, cash counts, orders and dated products. */
 export const wholesaleStoryOf = (seed: number, length: number, pace?: Pace) =>
   storyOf(seed, length, pace, {wholesale: true, dated: true});
+
+/** The same, with the van's rounds, price lists and changes to many products. */
+export const fullStoryOf = (seed: number, length: number, pace?: Pace) =>
+  storyOf(seed, length, pace, {wholesale: true, dated: true, full: true});

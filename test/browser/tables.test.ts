@@ -109,7 +109,7 @@ test('documents are sorted, added up and opened beside the table, and the addres
     desk,
     'Sales detail',
     0,
-    'PRODUCT DATE DOCUMENT CUSTOMER QTY AMOUNT COST PROFIT',
+    'PRODUCT DATE DOCUMENT CUSTOMER UNIT PRICE QTY AMOUNT COST PROFIT',
   );
   await expectRow(
     desk,

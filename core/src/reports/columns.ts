@@ -3,7 +3,7 @@ import {REASON_FIGURES} from '../losses/reasons';
 import {PLACES, type FigureKind} from '../numbers/decimal';
 
 /** Subjects that are a value of the row, under the same name, and no record. */
-const PLAIN_SUBJECTS = ['date', 'reason', 'lastSold'] as const;
+const PLAIN_SUBJECTS = ['date', 'reason', 'lastSold', 'price'] as const;
 
 /** Each brings its id and name into the row. */
 export type RecordSubject =

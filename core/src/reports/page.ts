@@ -48,6 +48,11 @@ const row = z
     reason: z.enum(WRITE_OFF_REASONS),
     /** Null for a product that was never sold. */
     lastSold: text.nullable(),
+    /** The line's price as on its slip, for `pricePer` of the product's own unit. All four are null on a cost correction. */
+    price: text.nullable(),
+    pricePer: text.nullable(),
+    discount: text.nullable(),
+    priceWithTax: z.boolean().nullable(),
     /** True where the row is a cost correction, and no sale. */
     correction: z.boolean(),
   })

@@ -1,6 +1,7 @@
 import type {Company} from '../company/company';
 import {taxNameOf} from '../company/tax';
 import {lossWords} from '../losses/words';
+import {dec} from '../numbers/decimal';
 import type {Language} from '../text/languages';
 import {FILTERS, kindOf, type Filters, type RowSubject} from './columns';
 import {
@@ -75,6 +76,16 @@ function columnsOf(report: ReportDefinition, language: Language): Column[] {
   const note = text(words.note, row =>
     row.correction ? words.correction : null,
   );
+  const terms: Column[] = [
+    {heading: subjects.price, kind: 'price', cell: row => row.price},
+    {heading: words.pricePer, kind: 'qty', cell: row => row.pricePer},
+    {
+      heading: words.discount,
+      kind: 'qty',
+      cell: ({discount}) => discount && dec(discount).times('100').toFixed(),
+    },
+    text(words.priceWithTax, row => (row.priceWithTax ? words.yes : null)),
+  ];
 
   return [
     ...bySubject
@@ -89,6 +100,7 @@ function columnsOf(report: ReportDefinition, language: Language): Column[] {
       cell: row => row[figure],
     })),
     ...(hasCorrections(report) ? [note] : []),
+    ...(report.subjects.includes('price') ? terms : []),
   ];
 }
 

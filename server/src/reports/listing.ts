@@ -48,10 +48,17 @@ export const rounded = (figure: Figure, exact: Sql) =>
 const recordsOf = (report: ReportDefinition) =>
   report.subjects.filter(isRecordSubject);
 
+/** No ledger holds a price, so it is looked up with the names, by the row's `line_no`. */
+const isPriced = (report: ReportDefinition) =>
+  report.subjects.includes('price');
+
+const LINE_TERMS = sql`line.price::text, coalesce(line.price_factor, line.factor)::text as price_per, line.discount::text,
+  line.amount <> line.net as price_with_tax`;
+
 const identityOf = (report: ReportDefinition) => [
-  ...report.subjects.map(subject =>
-    isRecordSubject(subject) ? `${subject}Id` : subject,
-  ),
+  ...report.subjects
+    .filter(subject => subject !== 'price')
+    .map(subject => (isRecordSubject(subject) ? `${subject}Id` : subject)),
   ...(hasCorrections(report) ? ['correction'] : []),
 ];
 
@@ -62,6 +69,7 @@ export function roundedRows(report: ReportDefinition) {
   const kept = [
     ...identityOf(report),
     ...(isOfDocuments(report) ? ['place'] : []),
+    ...(isPriced(report) ? ['lineNo'] : []),
   ];
   const figures = report.figures.map(
     figure => sql`${rounded(figure, sql.ref(figure))} as ${sql.ref(figure)}`,
@@ -129,6 +137,12 @@ export function listing(
     ...[...identityOf(report), ...report.figures].map(ofRow),
     ...records.map(subject => RECORDS[subject].shows),
   ];
+  if (isPriced(report)) {
+    joins.push(sql`
+      left join document_lines line
+        on (line.company_id, line.document_id, line.line_no) = (${scope.companyId}, r.document_id, r.line_no)`);
+    columns.push(LINE_TERMS);
+  }
   return sql`
     select ${sql.join(columns)}, ${place} as place
     from (select * from (${rows}) r ${narrowed()}) r ${sql.join(joins, sql``)}

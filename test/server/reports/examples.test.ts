@@ -124,6 +124,36 @@ test('costs are summed first and rounded last', async () => {
   expect(totals).toMatchObject({cost: '10.00', profit: '5.00'});
 });
 
+test('a detail report gives each line the price and discount of its slip', async () => {
+  const {owner, buy, sell, line, report} = await openShop(server);
+  const {id: productId} = await owner.createProduct({
+    body: {
+      code: 'CH',
+      name: 'Cheese',
+      unit: 'kg',
+      packs: [{unit: 'wheel', factor: '12'}],
+    },
+  });
+  await buy([
+    {productId, qty: '1', price: '20', unit: 'wheel'},
+    line('5', '1'),
+  ]);
+  await sell([
+    line('2', '5', {discount: '0.1'}),
+    // Its amount of 1.04 would suggest 3.00 a kilo.
+    {productId, qty: '0.347', price: '2.99'},
+  ]);
+
+  expect((await report('sales-detail')).rows).toMatchObject([
+    {price: '5.0000', pricePer: '1.000', discount: '0.100', amount: '9.00'},
+    {price: '2.9900', pricePer: '1.000', discount: '0.000', amount: '1.04'},
+  ]);
+  expect((await report('purchase-detail')).rows).toMatchObject([
+    {qty: '12.000', price: '20.0000', pricePer: '12.000'},
+    {qty: '5.000', price: '1.0000', pricePer: '1.000'},
+  ]);
+});
+
 test('a cost correction is a row of its own, and a count difference stays out of profit', async () => {
   const {buy, sell, count, line, configure, report} = await openShop(server);
   await configure('sale', {allowNegative: true});
@@ -136,9 +166,10 @@ test('a cost correction is a row of its own, and a count difference stays out of
     {correction: true, amount: '0.00', cost: '6.60', profit: '-6.60'},
   ];
   expect((await report('product-ranking')).rows).toMatchObject(rows);
-  expect((await report('sales-detail', {order: 'asc'})).rows).toMatchObject(
-    rows,
-  );
+  expect((await report('sales-detail', {order: 'asc'})).rows).toMatchObject([
+    {...rows[0], price: '5.0000'},
+    {...rows[1], price: null},
+  ]);
   expect((await report('dashboard')).totals).toMatchObject({
     grossProfit: '3.40',
     corrections: '6.60',

@@ -37,10 +37,10 @@ test('a CSV file is marked as UTF-8, and what looks like a formula stays text', 
     'Date: 2025-03-01',
     'Currency: USD',
     '',
-    'Date,Document,Customer,Code,Product,Unit,Qty,Amount,Cost,Profit,Note',
-    `2025-03-01,SO202503010001,Harbour Café,007,"'=1+1",each,2.5,2500.00,0.00,2500.00,`,
-    `2025-03-01,SR202503010001,Walk-in,"'-A1","龙井 ""Thé"", 1 kg",each,-1,-8.50,0.00,-8.50,`,
-    'Total,,,,,,1.5,2491.50,0.00,2491.50,',
+    'Date,Document,Customer,Code,Product,Unit,Qty,Amount,Cost,Profit,Note,Unit price,Price is for,Discount %,Price includes tax',
+    `2025-03-01,SO202503010001,Harbour Café,007,"'=1+1",each,2.5,2500.00,0.00,2500.00,,1000.0000,1,0,`,
+    `2025-03-01,SR202503010001,Walk-in,"'-A1","龙井 ""Thé"", 1 kg",each,-1,-8.50,0.00,-8.50,,8.5000,1,0,`,
+    'Total,,,,,,1.5,2491.50,0.00,2491.50,,,,,',
     '',
   ]);
 });
@@ -59,7 +59,7 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
           '日期：2025-03-01',
           '币种：USD',
           null,
-        ].map(line => [line, ...Array(10).fill(null)]),
+        ].map(line => [line, ...Array(14).fill(null)]),
         [
           '日期',
           '单据',
@@ -72,6 +72,10 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
           '成本',
           '毛利',
           '备注',
+          '单价',
+          '计价数量',
+          '折扣 %',
+          '单价含税',
         ],
         [
           day,
@@ -84,6 +88,10 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
           2500,
           0,
           2500,
+          null,
+          1000,
+          1,
+          0,
           null,
         ],
         [
@@ -98,8 +106,28 @@ test('a workbook has dates, numbers and text as such, under headings in the lang
           0,
           -8.5,
           null,
+          8.5,
+          1,
+          0,
+          null,
         ],
-        ['合计', null, null, null, null, null, 1.5, 2491.5, 0, 2491.5, null],
+        [
+          '合计',
+          null,
+          null,
+          null,
+          null,
+          null,
+          1.5,
+          2491.5,
+          0,
+          2491.5,
+          null,
+          null,
+          null,
+          null,
+          null,
+        ],
       ],
     },
   ]);
@@ -118,7 +146,7 @@ test('with a decimal comma, a CSV file has semicolons, and no quantity looks lik
     decimalSign: ',',
   });
   expect(file.toString()).toContain(
-    ';each;-1;"-8,50";"0,00";"-8,50";\r\nTotal;;;;;;"1,5";"2491,50"',
+    ';each;-1;"-8,50";"0,00";"-8,50";;"8,5000";1;0;\r\nTotal;;;;;;"1,5";"2491,50"',
   );
 });
 

@@ -31,10 +31,16 @@ test('T2: a sale that comes back a line at a time leaves no tax due', async () =
 });
 
 test('T4: sales, profit and stock are net, and debts are not', async () => {
-  const {buy, sell, line, totals} = await shopAtTwentyPercent();
+  const {buy, sell, line, totals, report} = await shopAtTwentyPercent();
   await buy(line('10', '5'));
   await sell(line('4', '9.60'), {taxIncluded: true});
 
+  expect((await report('sales-detail')).rows).toMatchObject([
+    {price: '9.6000', priceWithTax: true, amount: '32.00'},
+  ]);
+  expect((await report('purchase-detail')).rows).toMatchObject([
+    {price: '5.0000', priceWithTax: false, amount: '50.00'},
+  ]);
   expect(await totals('stock-value')).toEqual({qty: '6.000', value: '30.00'});
   expect(await totals('partner-balances')).toMatchObject({
     payable: '60.00',

@@ -19,6 +19,8 @@ const schema = z.object({
   knowsPlainHttp: z.boolean(),
   /** What waited is posted as soon as there is a signal. */
   postsByItself: z.boolean(),
+  /** Null until the user shows or hides a report's chart. */
+  showsCharts: z.boolean().nullable(),
 });
 type Preferences = z.output<typeof schema>;
 
@@ -30,6 +32,7 @@ const initialState: Preferences = {
   pastFirstSteps: [],
   knowsPlainHttp: false,
   postsByItself: false,
+  showsCharts: null,
 };
 
 const slice = createSlice({
@@ -54,6 +57,9 @@ const slice = createSlice({
     postingByItselfChosen(state, {payload}: PayloadAction<boolean>) {
       state.postsByItself = payload;
     },
+    chartsChosen(state, {payload}: PayloadAction<boolean>) {
+      state.showsCharts = payload;
+    },
     plainHttpNoted(state) {
       state.knowsPlainHttp = true;
     },
@@ -67,6 +73,7 @@ export const {
   attemptKept,
   firstStepsPassed,
   postingByItselfChosen,
+  chartsChosen,
   plainHttpNoted,
 } = slice.actions;
 

@@ -61,7 +61,8 @@ export const profitByDay = (scope: ReportScope) => sql`
 export const salesDetail = (scope: ReportScope): ReportQuery => ({
   days: profitByDay(scope),
   rows: sql`
-    select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place, part.*
+    select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place,
+      case when not correction then line_no end as line_no, part.*
     from ${eachDay(scope)}, lateral (
       select seq, line_no, document_id, product_id, partner_id, ${profitSums},
         sum(posting_sign) filter (where ${isSale}) > 0 as sold
@@ -97,7 +98,7 @@ export const purchaseDetail = (scope: ReportScope): ReportQuery => ({
   days: sql`select date, ${purchaseSums} from ${purchaseEntries(scope)} group by date`,
   rows: sql`
     select * from ${eachDay(scope)}, lateral (
-      select document_id, product_id, partner_id, ${linePlace} as place, ${purchaseSums}
+      select document_id, line_no, product_id, partner_id, ${linePlace} as place, ${purchaseSums}
       from ${purchaseEntries(scope)} and date = day.date
       group by seq, line_no, document_id, product_id, partner_id having sum(posting_sign) > 0
     ) sums`,

@@ -8,7 +8,9 @@ import {ChoiceSheet} from '../../../components/choices/ChoiceSheet';
 import {PagedList} from '../../../components/lists/PagedList';
 import {pressed} from '../../../components/table/sorting';
 import {useWidth} from '../../../hooks/useWidth';
-import {ReportChart} from '../charts/ReportChart';
+import {ChartChip} from '../charts/ChartChip';
+import {hasChart, ReportChart} from '../charts/ReportChart';
+import {useChartShown} from '../charts/useChartShown';
 import {columnsFor, withoutColumn} from './columns';
 import {byIndex, type ReportLayoutProps} from './layout';
 import {TableHead} from './TableHead';
@@ -38,6 +40,7 @@ export function NarrowReport({
   const {width, onLayout} = useWidth();
   const [choosingSort, setChoosingSort] = useState(false);
   const text = useRowText(report);
+  const chart = useChartShown();
 
   const lengthOf = (figure: Figure) =>
     (rows ?? []).reduce(
@@ -87,8 +90,12 @@ export function NarrowReport({
           <>
             {toolbar}
             {lead}
-            {summary && <Totals report={report} totals={summary.totals} />}
             {summary && (
+              <Totals report={report} totals={summary.totals}>
+                {hasChart(report, period, summary) && <ChartChip {...chart} />}
+              </Totals>
+            )}
+            {summary && chart.shown && (
               <ReportChart report={report} period={period} page={summary} />
             )}
           </>

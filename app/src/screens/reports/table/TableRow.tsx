@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {isLongFigure} from '../../../components/basics/longFigure';
 import {Text} from '../../../components/basics/Text';
 import {Tap} from '../../../components/buttons/Tap';
+import {joinNotes} from '../../../parts/records/joinNotes';
 import {classes} from '../../../theme/classes';
 import {withoutColumn, type TableColumn} from './columns';
 import {useRowText} from './useRowText';
@@ -35,9 +36,11 @@ export function TableRow({report, columns, row, dated, last, onPress}: Props) {
   const others = withoutColumn(report, columns).filter(
     figure => !weOwe && !isZero(row[figure] ?? ZERO),
   );
+  const price = joinNotes(...text.subject(row, 'price'));
   const spoken = report.figures.map(
     figure => `${t(`reports.figures.${figure}`)} ${text.figure(row, figure)}`,
   );
+  if (price) spoken.push(`${text.heading('price')} ${price}`);
 
   const content = (
     <>
@@ -78,8 +81,16 @@ export function TableRow({report, columns, row, dated, last, onPress}: Props) {
           {details.join(' · ')}
         </Text>
       )}
-      {others.length > 0 && (
+      {(others.length > 0 || Boolean(price)) && (
         <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
+          {price ? (
+            <Text variant="caption">
+              {text.heading('price')}{' '}
+              <Text variant="caption" tone="ink">
+                {price}
+              </Text>
+            </Text>
+          ) : null}
           {others.map(figure => (
             <Text key={figure} variant="caption">
               {t(`reports.figures.${figure}`)}{' '}

@@ -5,6 +5,7 @@ import {
   type ReportDefinition,
 } from '@stockslip/core/reports/definitions';
 import type {ReportFigures} from '@stockslip/core/reports/page';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider} from '../../../components/basics/Divider';
@@ -20,9 +21,11 @@ import {useRowText} from './useRowText';
 interface Props {
   report: ReportDefinition;
   totals: ReportFigures;
+  /** A control, beside the headline. */
+  children?: ReactNode;
 }
 
-export function Totals({report, totals}: Props) {
+export function Totals({report, totals, children}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const text = useRowText(report);
@@ -48,7 +51,7 @@ export function Totals({report, totals}: Props) {
 
   return (
     <Card label={t('reports.totals')}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <View className="shrink">
           <Text variant="label">{top ? t('reports.totalOfAll') : name}</Text>
           <Text variant={tooLong ? 'title' : 'figure'}>{total} </Text>
@@ -56,6 +59,7 @@ export function Totals({report, totals}: Props) {
         </View>
         {others.length === 1 &&
           others.map(figure => minor(figure, 'ml-auto items-end'))}
+        {children}
       </View>
       {others.length > 1 && (
         <>

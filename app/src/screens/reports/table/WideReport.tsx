@@ -7,23 +7,21 @@ import {
 } from '@stockslip/core/reports/definitions';
 import type {ReportPage, ReportRow} from '@stockslip/core/reports/page';
 import {firstOrderOf, sortsOf} from '@stockslip/core/reports/request';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {Chip} from '../../../components/choices/Chip';
+import {ScrollView, View} from 'react-native';
 import type {Column} from '../../../components/table/columns';
 import {PagedTable} from '../../../components/table/PagedTable';
 import {useLayout} from '../../../hooks/useLayout';
 import {useTax} from '../../../hooks/useTax';
 import {joinNotes} from '../../../parts/records/joinNotes';
+import {ChartChip} from '../charts/ChartChip';
 import {hasChart, ReportChart} from '../charts/ReportChart';
+import {useChartShown} from '../charts/useChartShown';
 import {byIndex, type ReportLayoutProps} from './layout';
 import {useRowText} from './useRowText';
 
 /** More columns than this leave no room for a chart at their side. */
 const MOST_BESIDE_A_CHART = 4;
-/** In a lower window, a chart above the table would leave it only a few rows. */
-const HEIGHT_FOR_A_CHART = 900;
 
 const FACTS: readonly RowSubject[] = ['date', 'document', 'reason', 'lastSold'];
 
@@ -66,7 +64,11 @@ function useColumns(report: ReportDefinition): Column<ReportRow>[] {
     },
     ...others
       .filter(subject => !underFirst.some(under => under === subject))
-      .map(subject => column(subject)),
+      .map(subject =>
+        subject === 'price'
+          ? {...column(subject), kind: 'figure' as const}
+          : column(subject),
+      ),
     ...report.figures.map((figure): Column<ReportRow> => ({
       key: figure,
       title: t(`reports.figures.${figure}`),
@@ -93,17 +95,15 @@ export function WideReport({
 }: Props) {
   'use memo';
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
   const text = useRowText(report);
   const columns = useColumns(report);
   const {includedNote} = useTax();
-  const [wanted, setWanted] = useState<boolean>();
 
   const desk = useLayout() === 'desk';
   const beside = desk && columns.length <= MOST_BESIDE_A_CHART;
   const charted = summary && hasChart(report, period, summary);
-  const chartShown = wanted ?? (beside || height >= HEIGHT_FOR_A_CHART);
-  const chart = charted && chartShown && (
+  const chartChoice = useChartShown(beside);
+  const chart = charted && chartChoice.shown && (
     <ReportChart report={report} period={period} page={summary} />
   );
 
@@ -145,16 +145,7 @@ export function WideReport({
             <View className="flex-1 flex-row flex-wrap gap-x-6 gap-y-3">
               {toolbar}
             </View>
-            {charted && (
-              <View className="-my-[5px]">
-                <Chip
-                  label={t('tables.chart')}
-                  icon="bar-chart-outline"
-                  selected={chartShown}
-                  onPress={() => setWanted(!chartShown)}
-                />
-              </View>
-            )}
+            {charted && <ChartChip {...chartChoice} />}
           </View>
           {!beside && chart}
           {!desk && lead && (

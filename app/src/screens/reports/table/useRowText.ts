@@ -1,5 +1,5 @@
 import {MOST_DAYS_OF_COVER} from '@stockslip/core/losses/salesRate';
-import {dec, isZero, ZERO} from '@stockslip/core/numbers/decimal';
+import {dec, isZero, ONE, ZERO} from '@stockslip/core/numbers/decimal';
 import {
   isRecordSubject,
   kindOf,
@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTax} from '../../../hooks/useTax';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
+import {useStockText} from '../../../parts/stock/useStockText';
 import type {Tone} from '../../../theme/colors';
 
 const DEBTS: readonly Figure[] = ['receivable', 'payable', 'due'];
@@ -23,8 +24,32 @@ export function useRowText({subjects, side}: ReportDefinition) {
   const format = useFormat();
   const periodText = usePeriodText();
   const tax = useTax();
+  const {withUnit} = useStockText();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
   const onlyRecord = subjects.filter(isRecordSubject).length === 1;
+
+  /** "2.10", or for a pack "48.00 / 24 cartons", and then any discount. */
+  function termsOf({
+    price,
+    pricePer,
+    priceWithTax,
+    discount,
+    unit = '',
+  }: ReportRow) {
+    if (!price) return [];
+    return [
+      pricePer && !ONE.eq(pricePer)
+        ? t('editor.pricePer', {
+            price: format.price(price),
+            unit: withUnit(pricePer, unit),
+          })
+        : format.price(price),
+      priceWithTax && tax.includedNote(true),
+      discount && !isZero(discount)
+        ? t('editor.percentOff', {percent: format.percent(discount)})
+        : null,
+    ];
+  }
 
   function describe(row: ReportRow, subject: RowSubject, dated: boolean) {
     const isTitle = subject === subjects[0];
@@ -60,6 +85,8 @@ export function useRowText({subjects, side}: ReportDefinition) {
               date: periodText({from: row.lastSold, to: row.lastSold}),
             })
           : t('reports.figures.neverSold');
+      case 'price':
+        return termsOf(row);
       case 'partner':
         return row.partnerName ?? (side && !row.correction && nobody);
       case 'taxRate':
@@ -91,9 +118,11 @@ export function useRowText({subjects, side}: ReportDefinition) {
         : t(`reports.subjects.${subject}`),
 
     subject: partsOf,
-    /** A row's title, and then its details. */
+    /** A row's title, and then its details. Its price stands with the figures. */
     subjects: (row: ReportRow, dated: boolean) =>
-      subjects.flatMap(subject => partsOf(row, subject, dated)),
+      subjects
+        .filter(subject => subject !== 'price')
+        .flatMap(subject => partsOf(row, subject, dated)),
 
     figure(figures: ReportFigures, figure: Figure, money = format.amount) {
       const value = dec(figures[figure] ?? ZERO);

@@ -29,6 +29,8 @@ export const warning = z.object({
   /** The minimum, the maximum, or the days that the longest overdue bill was given. For expiry, the days ahead. For a margin, the cost before the rise, or that of the sale. */
   limit: z.string(),
   unit: z.string().nullable(),
+  /** The product's, which may be all that tells it from another. */
+  spec: z.string().nullish(),
   /** Only for `expiring`: the soonest date, and for those who may see cost what the goods are worth. */
   expiresOn: z.string().optional(),
   value: z.string().optional(),

@@ -41,9 +41,9 @@ const openWarnings = (wanted: Wanted) => sql`
     -- Put in order first, so that by date only the page's names are looked up.
     order by seq ${sql.raw(sortingOf(listSorts.warnings, wanted).order)}
   ) w, lateral (
-    select name, sort_name, unit, search from products where company_id = w.company_id and id = w.ref_id
+    select name, sort_name, unit, spec, search from products where company_id = w.company_id and id = w.ref_id
     union all
-    select name, sort_name, null, search from partners where company_id = w.company_id and id = w.ref_id
+    select name, sort_name, null, null, search from partners where company_id = w.company_id and id = w.ref_id
   ) subject
   where ${matches('subject.search', productRules.queryForms(wanted.q ?? ''))}`;
 
@@ -55,7 +55,7 @@ export async function readWarnings(db: Db, wanted: Wanted) {
     wanted,
   );
   const {rows} = await sql<Omit<Warning, 'message'>>`
-    select w.id, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit,
+    select w.id, w.kind, w.ref_id, w.figure, w."limit", subject.name, subject.unit, subject.spec,
       ${sql.raw(isoTime('w.created_at'))} as created_at, ${paging.columns}
     from ${openWarnings(wanted)} and ${paging.rest} ${paging.inOrder}`.execute(
     db,

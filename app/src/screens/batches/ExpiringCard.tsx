@@ -1,4 +1,5 @@
 import type {ExpiringBatch} from '@stockslip/core/api/batches';
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider} from '../../components/basics/Divider';
@@ -19,7 +20,8 @@ export function ExpiringCard({batch}: {batch: ExpiringBatch}) {
   const {withUnit} = useStockText();
   const placeOf = usePlaceName();
   const {productId: id, qty, value, purchase} = batch;
-  const {name = ' ', unit = ''} = useProduct(id).data ?? {};
+  const product = useProduct(id).data;
+  const name = product ? nameWithSpec(product) : ' ';
   const supplier = purchase?.partnerName;
 
   return (
@@ -37,7 +39,7 @@ export function ExpiringCard({batch}: {batch: ExpiringBatch}) {
           held
           productId={id}
           batch={batch}
-          qty={withUnit(qty, unit)}
+          qty={withUnit(qty, product?.unit ?? '')}
           place={placeOf(batch.warehouseId)}
         />
         <DisposalButtons batch={batch} neverBought={purchase === null} />

@@ -7,6 +7,7 @@ import {
 } from '@stockslip/core/margins/squeeze';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {BASE_LIST_IDS} from '@stockslip/core/prices/priceLists';
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../components/basics/Badge';
@@ -19,6 +20,7 @@ import {useCount} from '../../hooks/useCount';
 import {someNames} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../../parts/records/joinNotes';
+import {useProduct} from '../../sync/useRecords';
 import {StepLine} from './StepLine';
 import type {NewPrices} from './useNewPrices';
 import {useStepText} from './useStepText';
@@ -51,7 +53,9 @@ export function SqueezeCard({
   const counted = useCount();
   const format = useFormat();
   const text = useStepText();
-  const {name, unit, cost, costBefore, purchase, lines, following} = squeeze;
+  const {unit, cost, costBefore, purchase, lines, following} = squeeze;
+  const spec = useProduct(squeeze.productId).data?.spec;
+  const name = nameWithSpec({name: squeeze.name, spec});
 
   function whoPays(listId: string | null) {
     const on = customers.find(({priceListId}) => priceListId === listId);

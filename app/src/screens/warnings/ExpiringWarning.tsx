@@ -1,3 +1,4 @@
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import type {Warning} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -25,7 +26,8 @@ export function ExpiringWarning({warning, onPress}: Props) {
   const format = useFormat();
   const {unitOf} = useStockText();
   const placeOf = usePlaceName();
-  const {refId: productId, name, figure, unit, value, expiresOn} = warning;
+  const {refId: productId, figure, unit, value, expiresOn} = warning;
+  const name = nameWithSpec(warning);
   const {icon, tone} = warningLooks.expiring;
   const soonest = heldBatches(useProduct(productId).data).find(
     one => one.expiresOn === expiresOn,

@@ -1,4 +1,5 @@
 import {BELOW_COST_DAYS} from '@stockslip/core/margins/belowCost';
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/basics/Text';
 import {ListRow} from '../../components/lists/ListRow';
@@ -12,6 +13,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useStockText} from '../../parts/stock/useStockText';
 import {useListSalesBelowCostQuery} from '../../services/bulkApi';
+import {useProduct} from '../../sync/useRecords';
 import {warningLooks} from './warningLooks';
 
 export function SalesBelowCostScreen({
@@ -30,6 +32,7 @@ export function SalesBelowCostScreen({
     refetch,
   } = useListSalesBelowCostQuery({params: {id}});
   const {name, unit = '', items = [], total = 0} = found ?? {};
+  const spec = useProduct(id).data?.spec;
   const {icon, tone} = warningLooks.below_cost;
   const hint = t('margins.belowCostHint', {days: BELOW_COST_DAYS});
 
@@ -46,7 +49,7 @@ export function SalesBelowCostScreen({
               chevron
               icon={icon}
               iconTone={tone}
-              title={name}
+              title={nameWithSpec({name, spec})}
               subtitle={joinNotes(
                 t('margins.perUnit', {unit}),
                 tax.includedNote(false),

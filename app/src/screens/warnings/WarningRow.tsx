@@ -1,3 +1,4 @@
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import type {Warning} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/basics/Badge';
@@ -26,7 +27,7 @@ export function WarningRow({warning, onPress}: Props) {
   const row = {
     icon,
     iconTone: tone,
-    title: warning.name,
+    title: nameWithSpec(warning),
     onPress,
     badge: <Badge label={t(`warnings.kinds.${kind}`)} tone={tone} />,
   };

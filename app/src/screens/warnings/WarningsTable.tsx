@@ -1,5 +1,6 @@
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {isZero} from '@stockslip/core/numbers/decimal';
+import {nameWithSpec} from '@stockslip/core/slips/lineBlocks';
 import type {Warning, WarningKind} from '@stockslip/core/warnings/warnings';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../components/basics/Text';
@@ -42,7 +43,7 @@ export function WarningsTable({kind: shown, ...list}: Props) {
       key: 'name',
       title: t('common.name'),
       kind: 'name',
-      text: ({name}) => name,
+      text: nameWithSpec,
     },
     {
       key: 'kind',

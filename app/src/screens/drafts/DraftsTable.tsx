@@ -16,6 +16,7 @@ import {useDraftKind} from '../../parts/drafts/useDraftKind';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftRow} from './useDraftRow';
+import {contentsOf} from './useDraftTitles';
 
 type Comparison = (a: DraftEntry, b: DraftEntry) => number;
 
@@ -73,6 +74,7 @@ export function DraftsTable({
       title: t('tables.draft'),
       kind: 'name',
       text: nameOf,
+      note: ({draft}) => contentsOf(draft),
       more: refusalOf,
     },
     {

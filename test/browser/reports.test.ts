@@ -70,7 +70,7 @@ test('a filtered report is exported as it is shown, and offline no other day’s
 
   await phone.flip('offline');
   await phone.tap('Yesterday');
-  await phone.see('Offline — saved as draft');
+  await phone.see('No connection');
   await phone.seeNo('$20.00');
 });
 

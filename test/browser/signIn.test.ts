@@ -198,7 +198,7 @@ test('a screen that could not load fills in by itself when the server is back', 
   await phone.goTo('Settings');
   await phone.page.route(`${server.url}/**`, route => route.abort());
   await phone.tap(/^Staff and roles/);
-  await phone.see('Offline — saved as draft');
+  await phone.see('No connection');
   await phone.see(/^Offline$/);
 
   await phone.page.unrouteAll();

@@ -13,6 +13,8 @@ export interface ListProps<Item> extends Pick<
   'items' | 'keyOf' | 'empty' | 'onRefresh' | 'onEndReached' | 'loadingMore'
 > {
   error?: unknown;
+  /** The items come from a search of the server. */
+  searched?: boolean;
   /** The items are still those of an earlier search. */
   stale?: boolean;
   onRetry?: () => unknown;
@@ -28,6 +30,7 @@ export function useListStates<Item>(
     items,
     empty,
     error,
+    searched,
     stale,
     skeleton = true,
     loadingMore,
@@ -42,7 +45,8 @@ export function useListStates<Item>(
 
   function placeholder() {
     if (items?.length) return null;
-    if (error) return <ErrorState error={error} onRetry={onRetry} />;
+    if (error)
+      return <ErrorState error={error} searched={searched} onRetry={onRetry} />;
     return items ? empty : skeleton && loading;
   }
 

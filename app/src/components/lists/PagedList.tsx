@@ -7,7 +7,7 @@ export function PagedList<Item>(props: ListProps<Item> & RowsProps<Item>) {
     props,
     <ListSkeleton />,
   );
-  const {error, stale, skeleton, onRetry, toolbar, ...rows} = props;
+  const {error, searched, stale, skeleton, onRetry, toolbar, ...rows} = props;
 
   return (
     <ListFrame {...frame}>

@@ -7,9 +7,12 @@ import {EmptyState} from './EmptyState';
 /** What a screen shows when it could not load, for want of a connection or otherwise. */
 export function ErrorState({
   error,
+  searched,
   onRetry,
 }: {
   error: unknown;
+  /** It was a search of the server, which is worded like a post that got no answer. */
+  searched?: boolean;
   onRetry?: () => unknown;
 }) {
   const {t} = useTranslation();
@@ -18,6 +21,9 @@ export function ErrorState({
   const {code, status} = asFailure(error);
   const offline = code === 'offline';
   const cause = (status ?? 0) >= 500 ? 'serverDown' : 'noSignal';
+  const noAnswer = searched
+    ? {title: t('errors.offline.title'), message: t(`errors.offline.${cause}`)}
+    : {title: t('errors.offlineTitle'), message: errorText(error)};
 
   async function retry() {
     setBusy(true);
@@ -41,8 +47,9 @@ export function ErrorState({
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={offline ? 'caution' : 'bad'}
-      title={t(offline ? 'errors.offline.title' : 'errors.loadTitle')}
-      message={offline ? t(`errors.offline.${cause}`) : errorText(error)}
+      {...(offline
+        ? noAnswer
+        : {title: t('errors.loadTitle'), message: errorText(error)})}
       actions={
         onRetry && [
           {label: t('common.retry'), icon: 'refresh', busy, onPress: retry},

@@ -24,6 +24,7 @@ export function useCardSearch(
   const list = {
     ...usePages(useListMemberCardsInfiniteQuery({query: {q, sort, order}})),
     ref: useListTop<MemberCard>(q),
+    searched: true,
   };
 
   async function onScan(code: string): Promise<ScanReply> {

@@ -103,7 +103,7 @@ export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
       also={openExport}
     />
   );
-  const list = {...pages, keyOf: idOf, empty, toolbar};
+  const list = {...pages, searched: true, keyOf: idOf, empty, toolbar};
 
   return (
     <Screen title={t('common.places.Documents')} scroll={false} span="full">

@@ -67,6 +67,7 @@ export function SourceSheet({onClose}: {onClose: () => void}) {
     >
       <PagedList
         {...documents}
+        searched
         keyOf={document => document.id}
         toolbar={
           <SearchField

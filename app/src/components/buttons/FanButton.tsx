@@ -2,17 +2,32 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Appear} from '../basics/Appear';
+import {Icon} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {Overlay} from '../overlays/Overlay';
 import {Scrim} from '../overlays/Scrim';
 import type {Action} from './action';
-import {ActionButton} from './ActionButton';
 import {Tap} from './Tap';
 
 const STEP = 64;
 
-/** A floating button whose actions fan out above it. */
+const shadow = {boxShadow: '0 6px 16px rgba(0, 0, 0, 0.3)'};
+
+function RoundButton({label, icon = 'add', onPress}: Action) {
+  return (
+    <Tap
+      aria-label={label}
+      onPress={onPress}
+      className="h-14 w-14 items-center justify-center rounded-full bg-primary"
+      style={shadow}
+    >
+      <Icon name={icon} size={28} tone="onPrimary" />
+    </Tap>
+  );
+}
+
+/** A round button whose actions fan out above it. It follows the screen's content, and so covers none. */
 export function FanButton({
   label,
   actions,
@@ -31,8 +46,8 @@ export function FanButton({
   const close = () => setFoot(undefined);
 
   return (
-    <View ref={anchor} collapsable={false}>
-      <ActionButton label={label} onPress={open} />
+    <View ref={anchor} collapsable={false} className="mt-auto self-end">
+      <RoundButton label={label} onPress={open} />
       <Overlay visible={foot !== undefined} label={label} onClose={close}>
         <Scrim onPress={close} />
         <View
@@ -55,11 +70,7 @@ export function FanButton({
               </Tap>
             </Appear>
           ))}
-          <ActionButton
-            label={t('common.close')}
-            icon="close"
-            onPress={close}
-          />
+          <RoundButton label={t('common.close')} icon="close" onPress={close} />
         </View>
       </Overlay>
     </View>

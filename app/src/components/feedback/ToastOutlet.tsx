@@ -3,19 +3,26 @@ import {StyleSheet} from 'react-native';
 import {useWide} from '../../hooks/useLayout';
 import {Appear} from '../basics/Appear';
 import {FeedbackStateContext, useFeedback} from './context';
-import {Notice} from './Notice';
+import {Notice, type NoticeProps} from './Notice';
 
 interface Props {
   layer?: string;
+  /** Where a screen has an outlet for each. */
+  only?: 'refusals' | 'news';
   position: {top: number} | {bottom: number};
 }
 
-export function ToastOutlet({layer, position}: Props) {
+/** A refusal lies over the header, since its reason may stand anywhere in the content. What can be tapped stays under the thumb. */
+const kindOf = ({tone, action}: NoticeProps) =>
+  tone === 'bad' && !action ? 'refusals' : 'news';
+
+export function ToastOutlet({layer, only, position}: Props) {
   const {dismissToast} = useFeedback();
   const {toast, topLayer} = useContext(FeedbackStateContext);
   const wide = useWide();
   // A modal window covers all that is outside it, so only the top one shows the toast.
   if (!toast || layer !== topLayer) return null;
+  if (only && only !== kindOf(toast)) return null;
 
   const {message, tone = 'good', action} = toast;
   const act = () => {

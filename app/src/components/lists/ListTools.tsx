@@ -7,7 +7,7 @@ import {Button} from '../buttons/Button';
 interface Props {
   search: ReactNode;
   filters?: ReactNode;
-  /** Shown in a wide window only, where a floating button would cover the totals. */
+  /** Shown in a wide window only. A phone has it in the screen's footer. */
   create?: Action | false | null;
   /** A lesser button beside it. */
   also?: Action | false;

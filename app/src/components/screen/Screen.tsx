@@ -33,8 +33,6 @@ interface Props {
   footer?: ReactNode;
   /** Takes the bar away for a while, without the cost of building it again. */
   footerHidden?: boolean;
-  /** An ActionButton or FanButton. */
-  floating?: ReactNode;
   /** Turn off where the child scrolls by itself, as a PagedList does. */
   scroll?: boolean;
   onRefresh?: () => unknown;
@@ -50,7 +48,6 @@ interface Props {
 const WIDEST = {column: 720, page: 1120, split: 1120, full: undefined};
 
 const GUTTER = 16;
-const FLOATING_ROOM = 72;
 
 /** A whole screen, or a pane where a table has opened it beside itself. */
 export function Screen(props: Props) {
@@ -68,7 +65,6 @@ function WholeScreen({
   menu,
   footer,
   footerHidden,
-  floating,
   scroll = true,
   onRefresh,
   unsaved,
@@ -91,8 +87,7 @@ function WholeScreen({
   });
 
   const homeBar = aboveTabs && !wide ? 0 : insets.bottom;
-  const edge = GUTTER + (footer && !footerHidden ? 0 : homeBar);
-  const clearance = edge + (floating ? FLOATING_ROOM : 0);
+  const clearance = GUTTER + (footer && !footerHidden ? 0 : homeBar);
   const split = wide && span === 'split';
   const column = wide
     ? ({width: '100%', maxWidth: WIDEST[span], alignSelf: 'center'} as const)
@@ -132,12 +127,9 @@ function WholeScreen({
             ) : (
               <ScrollClearance value={clearance}>{children}</ScrollClearance>
             )}
-            {floating ? (
-              <View className="absolute right-4" style={{bottom: edge}}>
-                {floating}
-              </View>
-            ) : null}
-            {focused && <ToastOutlet position={{bottom: clearance}} />}
+            {focused && (
+              <ToastOutlet only="news" position={{bottom: clearance}} />
+            )}
           </View>
           {footer ? (
             <View style={{display: footerHidden ? 'none' : 'flex'}}>
@@ -147,6 +139,9 @@ function WholeScreen({
             </View>
           ) : null}
         </FocusArea>
+        {focused && (
+          <ToastOutlet only="refusals" position={{top: insets.top + 4}} />
+        )}
       </KeyboardAvoidingView>
     </OverlayHost>
   );

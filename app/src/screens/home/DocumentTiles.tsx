@@ -17,7 +17,6 @@ import {useStartDocument} from '../../features/drafts/useStartDocument';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppNavigation} from '../../navigation/types';
 import {documentLooks} from '../../parts/documents/documentLooks';
-import {SettleVanRow} from '../../parts/vans/SettleVanRow';
 import {AccountantLinks} from './AccountantLinks';
 
 /** A tile for each document that the user may post. A write-off, which is rarer, has a link above them. */
@@ -29,7 +28,6 @@ export function DocumentTiles() {
   if (types.length === 0) return <AccountantLinks />;
   return (
     <>
-      <SettleVanRow />
       <TileGroup
         title={t('home.goods')}
         types={types.filter(

@@ -55,17 +55,7 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
   const refresh = () => Promise.all([dispatch(reload(TAGS)), pull()]);
 
   return (
-    <Screen
-      title={t('common.places.Home')}
-      onRefresh={refresh}
-      span="page"
-      floating={
-        !wide &&
-        !onlyReads && (
-          <FanButton label={t('home.shortcuts')} actions={shortcuts} />
-        )
-      }
-    >
+    <Screen title={t('common.places.Home')} onRefresh={refresh} span="page">
       <BrowserNotices />
       {can('manageCompany') && !settledIn && (
         <FirstSteps companyId={company.id} />
@@ -79,6 +69,9 @@ export function HomeScreen({navigation: {navigate}}: ScreenProps<'Home'>) {
           <HomeFigures />
           <Reminders />
           <DocumentTiles />
+          {!onlyReads && (
+            <FanButton label={t('home.shortcuts')} actions={shortcuts} />
+          )}
         </>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {IconName} from '../../components/basics/Icon';
 import {IconTile} from '../../components/basics/IconTile';
 import {Text} from '../../components/basics/Text';
+import {useCramped} from '../../components/basics/useTextRoom';
 import {Card} from '../../components/cards/Card';
 import {selectWaitingClosings} from '../../features/closings/sending';
 import {
@@ -13,12 +14,13 @@ import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {useWaitingClosing} from '../../parts/cash/useWaitingClosing';
+import {useVans} from '../../parts/vans/useVans';
 import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
 import type {Tone} from '../../theme/colors';
 import {useOrdersDue} from './useOrdersDue';
 
-/** What is waiting for the user: drafts and warnings. */
+/** What is waiting for the user: drafts, warnings, orders and vans. */
 export function Reminders() {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
@@ -51,7 +53,6 @@ export function Reminders() {
           onPress={() => open(closing)}
         />
       )}
-      {usesOrders && <OrdersDue />}
       {!onlyReads && (
         <Reminder
           icon={waiting ? 'cloud-upload-outline' : 'create-outline'}
@@ -76,6 +77,8 @@ export function Reminders() {
         }
         onPress={() => navigate('Warnings')}
       />
+      {usesOrders && <OrdersDue />}
+      <VansOut />
     </View>
   );
 }
@@ -93,6 +96,22 @@ function OrdersDue() {
   );
 }
 
+/** The way to settling, for those who have a van to settle. */
+function VansOut() {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  const names = new Set(useVans().toSettle.map(van => van.warehouse.name));
+  if (names.size === 0) return null;
+  return (
+    <Reminder
+      icon="bus-outline"
+      title={t('settleVan.title')}
+      note={[...names].join(', ')}
+      onPress={() => navigate('SettleVan')}
+    />
+  );
+}
+
 interface Props {
   icon: IconName;
   tone?: Tone;
@@ -101,15 +120,17 @@ interface Props {
   onPress: () => void;
 }
 
+/** Always two abreast, so that they leave the first tiles in view. */
 function Reminder({icon, tone, title, note, onPress}: Props) {
+  const cramped = useCramped();
   return (
     <Card
       flush
       onPress={onPress}
-      className="min-w-[48%] max-w-full grow flex-row items-center gap-2 py-2.5 pl-2.5 pr-0.5"
+      className="grow basis-[45%] flex-row items-center gap-2 py-2.5 pl-2.5 pr-0.5"
     >
-      <IconTile icon={icon} tone={tone} size="sm" />
-      <View className="shrink">
+      {!cramped && <IconTile icon={icon} tone={tone} size="sm" />}
+      <View className="flex-1">
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{note}</Text>
       </View>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../components/basics/Icon';
 import {Text} from '../../components/basics/Text';
 import type {Action} from '../../components/buttons/action';
-import {ActionButton} from '../../components/buttons/ActionButton';
+import {Button} from '../../components/buttons/Button';
 import {ListRow} from '../../components/lists/ListRow';
 import {PagedList} from '../../components/lists/PagedList';
 import {SwipeRow} from '../../components/lists/SwipeRow';
@@ -72,7 +72,7 @@ export function ShortListScreen<Fields, Item extends NamedRecord>({
     <Screen
       title={t(`lists.${list}.title`)}
       scroll={false}
-      floating={mayManage && some && <ActionButton {...create} />}
+      footer={mayManage && some && <Button {...create} />}
     >
       <PagedList
         items={some || firstPull.done ? activeFirst : undefined}

@@ -2,7 +2,7 @@ import {listSorts} from '@stockslip/core/lists/sorting';
 import type {MemberCard} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
-import {ActionButton} from '../../components/buttons/ActionButton';
+import {Button} from '../../components/buttons/Button';
 import {ListTools} from '../../components/lists/ListTools';
 import {PagedList} from '../../components/lists/PagedList';
 import {SwipeRow} from '../../components/lists/SwipeRow';
@@ -73,7 +73,7 @@ export function MembersScreen({route, navigation}: ScreenProps<'Members'>) {
       scroll={false}
       span="full"
       menu={adds ? [importFile] : undefined}
-      floating={adds && !wide && <ActionButton {...create} />}
+      footer={adds && !wide && <Button {...create} />}
     >
       {wide ? (
         <MembersTable

@@ -7,7 +7,7 @@ import type {Order} from '@stockslip/core/orders/order';
 import {present} from '@stockslip/core/printouts/printout';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
-import {ActionButton} from '../../components/buttons/ActionButton';
+import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {Notice} from '../../components/feedback/Notice';
@@ -59,7 +59,7 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
   const creations = useStartOrder().newOrders();
   const kind = shown === 'supplier' ? shown : 'customer';
   const create = creations.find(action => action.kind === kind);
-  // An empty list has the button in its middle, and not also in its corner.
+  // An empty list has the button in its middle, and not also at its foot.
   const offered = list.items?.length !== 0 || shown !== kind;
   const prompts = create && !offered ? [create] : [];
 
@@ -130,9 +130,7 @@ export function OrdersScreen({route, navigation}: ScreenProps<'Orders'>) {
       scroll={false}
       span="full"
       menu={menu.length > 0 ? menu : undefined}
-      floating={
-        offered && create && !wide && <ActionButton {...create} icon="add" />
-      }
+      footer={offered && create && !wide && <Button {...create} icon="add" />}
     >
       {wide ? (
         <OrdersTable

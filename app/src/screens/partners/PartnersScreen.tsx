@@ -5,7 +5,7 @@ import {
 } from '@stockslip/core/records/partners';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
-import {ActionButton} from '../../components/buttons/ActionButton';
+import {Button} from '../../components/buttons/Button';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {SearchField} from '../../components/inputs/SearchField';
 import {ListTools} from '../../components/lists/ListTools';
@@ -111,7 +111,7 @@ export function PartnersScreen({route, navigation}: ScreenProps<'Partners'>) {
       scroll={false}
       span="full"
       menu={adds ? [importFile] : undefined}
-      floating={adds && !wide && <ActionButton {...create} />}
+      footer={adds && !wide && <Button {...create} />}
     >
       {wide ? (
         <PartnersTable

@@ -1,7 +1,7 @@
 import {listSorts} from '@stockslip/core/lists/sorting';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../components/buttons/ActionButton';
+import {Button} from '../../components/buttons/Button';
 import {Chip} from '../../components/choices/Chip';
 import {ChipChoice} from '../../components/choices/ChipChoice';
 import {ListRow} from '../../components/lists/ListRow';
@@ -136,11 +136,12 @@ export function ProductsScreen({route, navigation}: ScreenProps<'Products'>) {
       span="full"
       menu={add && !noProducts ? [add.import, add.service] : undefined}
       footer={
-        ticked && (
+        ticked ? (
           <TickedBar ticking={ticking} filter={filter} actions={forTicked} />
+        ) : (
+          create && !wide && <Button {...create} />
         )
       }
-      floating={create && !wide && <ActionButton {...create} />}
     >
       {wide ? (
         <ProductsTable

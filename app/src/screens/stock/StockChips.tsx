@@ -25,8 +25,8 @@ export function StockChips({warehouses, ...props}: Props) {
       label={t('lists.show')}
       options={[
         {value: ALL, label: t('common.all')},
-        ...(places.length > 1 ? places : []),
         {value: LOW, label: t('stock.low')},
+        ...(places.length > 1 ? places : []),
       ]}
     />
   );

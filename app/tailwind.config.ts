@@ -11,7 +11,13 @@ export default {
   corePlugins: {fontWeight: false},
   theme: {
     extend: {
-      fontFamily: fonts,
+      // A phone takes only the first. A browser would draw in a serif until the font came.
+      fontFamily: Object.fromEntries(
+        Object.entries(fonts).map(([name, family]) => [
+          name,
+          [family, name.startsWith('mono') ? 'monospace' : 'sans-serif'],
+        ]),
+      ),
       colors: Object.fromEntries(
         Object.keys(palettes.dark).map(name => [
           name,

@@ -30,9 +30,14 @@ export const ACCOUNTANT: DemoLogin = {
   name: 'Tom Ellis',
   address: 'accountant@thames.example',
 };
+export const DRIVER: DemoLogin = {
+  role: 'sales',
+  name: 'Dan Okoye',
+  address: 'driver@thames.example',
+};
 
 /** Those of the second company, which charges VAT. */
-export const TAXED_LOGINS = [TAXED_OWNER, ACCOUNTANT];
+export const TAXED_LOGINS = [TAXED_OWNER, ACCOUNTANT, DRIVER];
 
 /** Where the dev page gives out that login's tokens. */
 export const loginPathOf = (login: DemoLogin) =>

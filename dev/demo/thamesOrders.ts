@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {DRIVER} from './logins';
 import {orderOf} from './thamesRegulars';
 
 /** In how many days each customer's order is due. The late one has had its first line. */
@@ -20,7 +21,8 @@ export async function takeThamesOrders(
 ) {
   const {items} = await api.listOrders({query: {status: 'open', limit: 1}});
   if (items.length > 0) return;
-  const {warehouses, products, partners, stock} = await readCatalogue(api);
+  const {warehouses, products, partners, staff, stock} =
+    await readCatalogue(api);
   const goods = products.filter(
     ({active, service, dated}) => active && !service && !dated,
   );
@@ -35,6 +37,7 @@ export async function takeThamesOrders(
         partnerId: customer.id,
         warehouseId,
         dueDate: shiftDay(date, days),
+        driverId: days === 0 ? named(staff, DRIVER.name)?.id : undefined,
         lines: orderOf(customer, goods, dice).map(({good, qty}) => ({
           productId: good.id,
           qty: String(qty),

@@ -3,8 +3,9 @@ import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../apiClient';
 import {named, readCatalogue} from './catalogue';
 import type {DemoDay} from './days';
+import {DRIVER} from './logins';
 
-const [VAN, BAG, DRIVER] = ['Van 1', 'Van cash', 'Dan Okoye'];
+const [VAN, BAG] = ['Van 1', 'Van cash'];
 const CARRIED = ['Kitchen foil 75 m', 'Washing-up liquid 5 L', 'Tea bags, 440'];
 const FLOAT = '30';
 const LOAD = 8;
@@ -26,16 +27,12 @@ export async function driveThamesVan(
     (await api.createAccount({
       body: {name: BAG, cash: true, openingBalance: FLOAT},
     }));
-  if (!named(staff, DRIVER))
-    await api.createStaff({
-      body: {
-        name: DRIVER,
-        roles: ['sales'],
-        ownWarehouseId: van.id,
-        ownAccountId: bag.id,
-      },
+  const salespersonId = named(staff, DRIVER.name)?.id;
+  if (salespersonId && !named(warehouses, VAN))
+    await api.updateStaff({
+      params: {id: salespersonId},
+      body: {ownWarehouseId: van.id, ownAccountId: bag.id},
     });
-  const salespersonId = named((await api.listStaff()).items, DRIVER)?.id;
   const goods = products.filter(
     ({id, name, active}) =>
       active &&

@@ -93,7 +93,7 @@ export async function tour(
       for (const fault of [
         ...(await phone.accessProblems()),
         ...(await app.evaluate(brokenWords)).map(
-          word => `“${word}” is split over two lines`,
+          word => `“${word}” is split or cut short`,
         ),
         ...phone.errors.splice(0),
       ])

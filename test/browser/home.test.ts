@@ -65,7 +65,7 @@ test.each([
     await phone.tap(common.back);
 
     await phone.goTo('Settings');
-    await phone.see(settings.printerNote);
+    await phone.see(settings.printer);
     expect(
       await shown(settings, [
         'warehouses',

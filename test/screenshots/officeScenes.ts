@@ -39,7 +39,9 @@ export function reportScenes({common, reports: words}: Words) {
       ...listed.map(name => ({
         ...scene(
           name,
-          row(`${words.names[name]} ${words.about[name]}`),
+          name === 'dashboard'
+            ? tap(words.names[name])
+            : row(`${words.names[name]} ${words.about[name]}`),
           within[name],
         ),
         // They all wait and fail alike.

@@ -7,23 +7,40 @@ import {Tap} from '../buttons/Tap';
 interface Props {
   icon: IconName;
   label: string;
-  /** The current choice, or what the row leads to. */
+  /** A line under the label: what the row leads to, or a long choice. */
   value?: string;
+  /** The current choice in a word or two, beside the label. */
+  choice?: string;
   onPress: () => void;
   destructive?: boolean;
 }
 
-export function SettingsRow({icon, label, value, onPress, destructive}: Props) {
+export function SettingsRow({
+  icon,
+  label,
+  value,
+  choice,
+  onPress,
+  destructive,
+}: Props) {
   return (
-    <Tap
-      onPress={onPress}
-      className="flex-row items-center gap-3 px-3.5 py-2.5"
-    >
-      <IconTile icon={icon} tone={destructive ? 'bad' : 'accent'} />
+    <Tap onPress={onPress} className="flex-row items-center gap-3 px-3.5 py-2">
+      <IconTile icon={icon} tone={destructive ? 'bad' : 'accent'} size="sm" />
       <View className="flex-1">
-        <Text variant="strong" tone={destructive ? 'bad' : 'ink'}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text
+            variant="strong"
+            tone={destructive ? 'bad' : 'ink'}
+            className="shrink"
+          >
+            {label}
+          </Text>
+          {choice ? (
+            <Text variant="caption" className="shrink">
+              {choice}
+            </Text>
+          ) : null}
+        </View>
         {value ? (
           <Text variant="caption" numberOfLines={2}>
             {value}

@@ -73,7 +73,6 @@ export const auth = {
   },
   join: {
     title: 'Join another company',
-    note: 'With an invite from its owner',
     addressHint:
       'The one you sign in with, so that you can switch between companies.',
   },

@@ -1,6 +1,5 @@
 export const cash = {
   title: 'Close the day',
-  about: 'Count the cash and bank it',
   account: 'Account',
   count: 'Count',
   byPieces: 'Count notes and coins',

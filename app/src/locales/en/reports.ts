@@ -140,7 +140,6 @@ export const reports = {
   },
   dayEnd: {
     title: 'Day-end slip',
-    about: 'Today’s takings and balances',
     salesTax: '{{tax}} charged',
     purchasesTax: '{{tax}} reclaimable',
     allAccounts: 'All accounts',

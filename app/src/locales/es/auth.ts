@@ -77,7 +77,6 @@ export const auth: Translation<typeof source> = {
   },
   join: {
     title: 'Unirse a otra empresa',
-    note: 'Con una invitación de su propietario',
     addressHint: 'El mismo con el que entras, para poder cambiar de empresa.',
   },
   signOut: {

@@ -3,7 +3,6 @@ import type {Translation} from '../translation';
 
 export const cash: Translation<typeof source> = {
   title: 'Cerrar caja',
-  about: 'Contar el efectivo y depositarlo',
   account: 'Cuenta',
   count: 'Recuento',
   byPieces: 'Contar billetes y monedas',

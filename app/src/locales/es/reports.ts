@@ -143,7 +143,6 @@ export const reports: Translation<typeof source> = {
   },
   dayEnd: {
     title: 'Cierre del día',
-    about: 'Cobros y saldos de hoy',
     salesTax: '{{tax}} repercutido',
     purchasesTax: '{{tax}} soportado',
     allAccounts: 'Todas las cuentas',

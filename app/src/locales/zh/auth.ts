@@ -72,7 +72,6 @@ export const auth: Translation<typeof source> = {
   },
   join: {
     title: '加入其他公司',
-    note: '需要对方老板的邀请码',
     addressHint: '请填写你登录所用的邮箱或手机号，以便在公司之间切换。',
   },
   signOut: {

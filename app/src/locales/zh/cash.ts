@@ -3,7 +3,6 @@ import type {Translation} from '../translation';
 
 export const cash: Translation<typeof source> = {
   title: '日结',
-  about: '清点现金并缴存',
   account: '账户',
   count: '清点',
   byPieces: '按面额清点',

@@ -131,7 +131,6 @@ export const reports: Translation<typeof source> = {
   },
   dayEnd: {
     title: '日结单',
-    about: '今天的收支和账户余额',
     salesTax: '{{tax}}（销项）',
     purchasesTax: '{{tax}}（进项）',
     allAccounts: '账户合计',

@@ -1,53 +1,43 @@
-import {
-  REPORT_GROUPS,
-  reports,
-  type ReportName,
-} from '@stockslip/core/reports/definitions';
+import {REPORT_GROUPS, reports} from '@stockslip/core/reports/definitions';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import {SettingsGroup} from '../../components/cards/SettingsGroup';
-import {ListRow} from '../../components/lists/ListRow';
+import {View} from 'react-native';
+import {ActionTile} from '../../components/buttons/ActionTile';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
+import {useWide} from '../../hooks/useLayout';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {useDayEndSlip} from '../../parts/reports/useDayEndSlip';
 import {useReportNames} from '../../parts/reports/useReportNames';
-import {useColors} from '../../theme/useColors';
 import {reportIcons} from './reportIcons';
+import {ReportLinks} from './ReportLinks';
 
 type ReportGroup = (typeof REPORT_GROUPS)[number];
 
 /** A wide window's first column takes whole groups until it has this much of the reports. */
 const FIRST_SHARE = 0.4;
+/** With more than this, a phone lists only the names, so that they can be taken in at a glance. */
+const MOST_DESCRIBED = 8;
 
 export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
   const {t} = useTranslation();
-  const colors = useColors();
+  const wide = useWide();
   const today = useToday();
   const dayEnd = useDayEndSlip();
   const {canPost} = usePermissions();
   const {offered, titleOf} = useReportNames();
 
-  const entry = (name: ReportName) => (
-    <ListRow
-      key={name}
-      bare
-      chevron
-      icon={reportIcons[name]}
-      title={titleOf(name)}
-      subtitle={t(`reports.about.${name}`)}
-      onPress={() => navigation.navigate('Report', {name})}
-    />
-  );
-
   const namesIn = (...groups: ReportGroup[]) =>
     offered.filter(name => groups.some(group => group === reports[name].group));
+  const described = wide || namesIn(...REPORT_GROUPS).length <= MOST_DESCRIBED;
   const section = (group: ReportGroup) => (
-    <SettingsGroup key={group} title={t(`reports.groups.${group}`)}>
-      {namesIn(group).map(entry)}
-    </SettingsGroup>
+    <ReportLinks
+      key={group}
+      title={t(`reports.groups.${group}`)}
+      names={namesIn(group)}
+      described={described}
+    />
   );
   const second = REPORT_GROUPS.findIndex(
     (_, index) =>
@@ -60,32 +50,27 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
       <Columns>
         <>
           {offered.includes('dashboard') && (
-            <SettingsGroup>
-              {entry('dashboard')}
+            <View className="flex-row gap-2">
+              <ActionTile
+                icon={reportIcons.dashboard}
+                label={titleOf('dashboard')}
+                onPress={() =>
+                  navigation.navigate('Report', {name: 'dashboard'})
+                }
+              />
               {canPost('cash_count') && (
-                <ListRow
-                  bare
-                  chevron
+                <ActionTile
                   icon="wallet-outline"
-                  title={t('cash.title')}
-                  subtitle={t('cash.about')}
+                  label={t('cash.title')}
                   onPress={() => navigation.navigate('CloseDay')}
                 />
               )}
-              <ListRow
-                bare
-                chevron={!dayEnd.busy}
-                icon="print-outline"
-                title={t('reports.dayEnd.title')}
-                subtitle={t('reports.dayEnd.about')}
-                trailing={
-                  dayEnd.busy && (
-                    <ActivityIndicator aria-hidden color={colors.accent} />
-                  )
-                }
+              <ActionTile
+                icon={dayEnd.busy ? 'hourglass-outline' : 'print-outline'}
+                label={t('reports.dayEnd.title')}
                 onPress={() => dayEnd.open(today)}
               />
-            </SettingsGroup>
+            </View>
           )}
           {REPORT_GROUPS.slice(0, second).map(section)}
         </>

@@ -36,7 +36,7 @@ export function CashRoundingRow() {
       <SettingsRow
         icon="cash-outline"
         label={t('checkout.step.title')}
-        value={labelOf(chosen)}
+        choice={labelOf(chosen)}
         onPress={() => setChoosing(true)}
       />
       <ChoiceSheet

@@ -4,7 +4,6 @@ import {SettingsRow} from '../../components/cards/SettingsRow';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
-import {OptionalFeatures} from './OptionalFeatures';
 import {useClosedText} from './useClosedText';
 
 /** The settings that the whole company shares, as far as the user may see them. */
@@ -24,7 +23,7 @@ export function CompanyRows() {
             <SettingsRow
               icon="storefront-outline"
               label={t('settings.company.title')}
-              value={`${company.name} · ${company.currency}`}
+              choice={company.name}
               onPress={() => navigate('Company')}
             />
           )}
@@ -39,13 +38,11 @@ export function CompanyRows() {
           <SettingsRow
             icon="people-outline"
             label={t('staff.title')}
-            value={t('settings.staffNote')}
             onPress={() => navigate('Staff')}
           />
           <SettingsRow
             icon="business-outline"
             label={t('settings.warehouses')}
-            value={t('settings.warehousesNote')}
             onPress={() => navigate('Warehouses')}
           />
         </SettingsGroup>
@@ -55,7 +52,6 @@ export function CompanyRows() {
           <SettingsRow
             icon="wallet-outline"
             label={t('settings.accounts')}
-            value={t('settings.accountsNote')}
             onPress={() => navigate('Accounts')}
           />
         )}
@@ -79,12 +75,11 @@ export function CompanyRows() {
           <SettingsRow
             icon="lock-closed-outline"
             label={t('settings.closing.title')}
-            value={closedText(company.closedThrough)}
+            choice={closedText(company.closedThrough)}
             onPress={() => navigate('CloseBooks')}
           />
         )}
       </SettingsGroup>
-      <OptionalFeatures />
     </>
   );
 }

@@ -18,7 +18,6 @@ export function DataRows() {
         <SettingsRow
           icon="pricetags-outline"
           label={t('settings.importProducts')}
-          value={t('settings.importNote')}
           onPress={() => navigate('Import', {kind: 'products'})}
         />
       )}
@@ -26,7 +25,6 @@ export function DataRows() {
         <SettingsRow
           icon="person-add-outline"
           label={t('settings.importPartners')}
-          value={t('settings.importNote')}
           onPress={() => navigate('Import', {kind: 'partners'})}
         />
       )}
@@ -34,7 +32,6 @@ export function DataRows() {
         <SettingsRow
           icon="card-outline"
           label={t('settings.importMembers')}
-          value={t('settings.importNote')}
           onPress={() => navigate('Import', {kind: 'cards'})}
         />
       )}
@@ -42,7 +39,6 @@ export function DataRows() {
         <SettingsRow
           icon="pricetag-outline"
           label={t('imports.prices.title')}
-          value={t('settings.importNote')}
           onPress={() => navigate('Import', {kind: 'prices'})}
         />
       )}

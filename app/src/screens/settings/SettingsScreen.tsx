@@ -29,6 +29,7 @@ import {useSignOut} from '../../parts/settings/useSignOut';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {CompanyRows} from './CompanyRows';
 import {DataRows} from './DataRows';
+import {OptionalFeatures} from './OptionalFeatures';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
@@ -44,7 +45,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const [choosing, setChoosing] = useState<'language' | 'theme' | 'company'>();
   const close = () => setChoosing(undefined);
 
-  // An owner has so many company rows that the data's go in the second column.
   const manages = staff.roles.includes('owner');
 
   return (
@@ -52,27 +52,22 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       <Columns>
         <>
           <CompanyRows />
-          {!manages && <DataRows />}
-        </>
-        <>
-          {manages && <DataRows />}
           <SettingsGroup title={t('settings.groups.phone')}>
             <SettingsRow
               icon="print-outline"
               label={t('settings.printer')}
-              value={t('settings.printerNote')}
               onPress={() => navigation.navigate('PrinterSettings')}
             />
             <SettingsRow
               icon="language-outline"
               label={t('settings.language')}
-              value={LANGUAGE_NAMES[language]}
+              choice={LANGUAGE_NAMES[language]}
               onPress={() => setChoosing('language')}
             />
             <SettingsRow
               icon="contrast-outline"
               label={t('settings.theme')}
-              value={t(`settings.themes.${theme}`)}
+              choice={t(`settings.themes.${theme}`)}
               onPress={() => setChoosing('theme')}
             />
             {!onlyReads(staff.roles) && (
@@ -85,6 +80,10 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               />
             )}
           </SettingsGroup>
+        </>
+        <>
+          <DataRows />
+          <OptionalFeatures />
           <SettingsGroup title={t('settings.groups.you')}>
             {address === null && (
               <SettingsRow
@@ -98,7 +97,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               <SettingsRow
                 icon="swap-horizontal-outline"
                 label={t('settings.switchCompany')}
-                value={company.name}
+                choice={company.name}
                 onPress={() => setChoosing('company')}
               />
             )}
@@ -106,7 +105,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               <SettingsRow
                 icon="ticket-outline"
                 label={t('auth.join.title')}
-                value={t('auth.join.note')}
                 onPress={() => navigation.navigate('JoinCompany')}
               />
             )}
@@ -114,7 +112,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               <SettingsRow
                 icon="add-circle-outline"
                 label={t('auth.company.another')}
-                value={t('auth.company.anotherNote')}
                 onPress={() => navigation.navigate('NewCompany')}
               />
             )}

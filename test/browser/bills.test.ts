@@ -42,7 +42,7 @@ test('a clerk is offered the bill that matches the amount, finds the late one, c
 
   await editor.start('receipt');
   await editor.choosePartner('Harbour Café');
-  await editor.addAmount('23.88');
+  await editor.changeAmount('23.88');
   await phone.see(`${recent.number} matches the amount.`);
   await phone.tap('Tick it');
   expect(await phone.accessProblems()).toEqual([]);

@@ -178,8 +178,6 @@ test('a refund suggests the customer’s credit and warns of an overdraft; other
   await editor.start('payment');
   await phone.tap('Refund');
   await editor.choosePartner('Harbour Café');
-  await phone.tap('Add an amount');
-  await editor.done();
   await phone.see('Cash will go below zero, to -$6.00.');
   await editor.post();
   await phone.tap('Back');

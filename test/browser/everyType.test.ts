@@ -16,8 +16,8 @@ const trade = (partnerName, price, total) => ({
 
 const money = (partnerName, paid, ...category) => ({
   async enter(editor) {
-    if (partnerName) await editor.choosePartner(partnerName);
     await editor.addAmount('12.5', ...category);
+    if (partnerName) await editor.choosePartner(partnerName);
   },
   posted: {partnerName, total: '12.50', paid},
 });

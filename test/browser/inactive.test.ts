@@ -20,8 +20,8 @@ test('worked example 28: an expense owed to a customer is paid and put on a stat
   const phone = await openPhone(shop.bookkeeper);
   const editor = editorOn(phone);
   await editor.start('general_expense');
-  await editor.choosePartner('Harbour Café');
   await editor.addAmount('450', 'Rent');
+  await editor.choosePartner('Harbour Café');
   await editor.post();
 
   await phone.restart();
@@ -34,15 +34,14 @@ test('worked example 28: an expense owed to a customer is paid and put on a stat
   await phone.goTo('Home');
   await editor.start('payment');
   await editor.choosePartner('Harbour Café');
-  await editor.addAmount('400');
+  await editor.changeAmount('400');
   await editor.post();
 
   await phone.restart();
   await phone.goTo('Partners');
   await phone.tap(/^Harbour Café.*You owe \$50\.00/);
   await phone.tap('Payment');
-  await phone.tap(phone.words.editor.addAmount);
-  await editor.done();
+  await phone.see(phone.words.editor.fromBalance);
   await editor.post();
   expect((await shop.balanceOf(shop.customer)).payable).toBe('0.00');
 

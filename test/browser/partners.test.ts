@@ -37,7 +37,7 @@ test('the bookkeeper gives a partner terms and opening balances, reads their exp
 
   const editor = editorOn(phone);
   await phone.tap('Receipt');
-  await editor.addAmount('150');
+  await editor.changeAmount('150');
   await editor.post();
   await phone.tap('Back');
   await expect.poll(textOf(phone, 'Their credit')).toMatch(/\s\$30\.00/);

@@ -95,8 +95,7 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   await shop.addProduct('Freight', {service: true});
   const phone = await openPhone(shop.owner);
   const editor = editorOn(phone);
-  async function fromTheSupplier(type) {
-    await editor.start(type);
+  async function fromTheSupplier() {
     await editor.choosePartner('Hill Estate');
     await phone.tap('More');
     await phone.fill('Reference', 'INV-7');
@@ -112,7 +111,8 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
     await editor.done();
   }
 
-  await fromTheSupplier('purchase');
+  await editor.start('purchase');
+  await fromTheSupplier();
   await editor.addProduct('Freight', {price: '8'});
   await phone.tap('Post');
   await phone.see(/Enter it as an expense instead/);
@@ -130,8 +130,9 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   expect(Number((await shop.stock()).value)).toBe(58);
 
   await phone.restart();
-  await fromTheSupplier('general_expense');
+  await editor.start('general_expense');
   await editor.addAmount('12', 'Rent', 'Standard 20%');
+  await fromTheSupplier();
   await phone.tap('Post');
   await phone.see(new RegExp(`already entered as ${number}`));
   await phone.tap('Post anyway');

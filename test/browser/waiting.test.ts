@@ -220,7 +220,7 @@ test('with no signal across midnight, a sale and a later receipt each keep their
   }
   await postFor('sale', () => editor.addProduct('Tea', {price: '8'}));
   server.clock.advance(DAY_MS);
-  await postFor('receipt', () => editor.addAmount('5'));
+  await postFor('receipt', () => editor.changeAmount('5'));
 
   await phone.flip('offline', false);
   await phone.tap('Post now');

@@ -186,7 +186,7 @@ async function countShelf(phone) {
 }
 
 async function payRent(phone) {
-  await phone.tap('Cash expense');
+  await editorOn(phone).start('cash_expense');
   await editorOn(phone).addAmount('15', 'Rent');
   await postAndLeave(phone);
 }
@@ -197,8 +197,7 @@ async function chaseDebt(phone) {
   await phone.see('$55.50 is overdue.');
   await phone.tap('Receipt');
   await phone.see('Owes $59.70');
-  await phone.tap('Add an amount');
-  await editorOn(phone).done();
+  await phone.see('In full');
   await postAndLeave(phone);
   await phone.tap('Back');
   await phone.see('No warnings');

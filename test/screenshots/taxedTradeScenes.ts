@@ -3,6 +3,7 @@ import {
   fill,
   goTo,
   inSheet,
+  onPhone,
   press,
   row,
   scene,
@@ -92,9 +93,11 @@ export function taxedTradeScenes({
     scene('taxed-home', goTo('Home'), [
       sale,
       purchase,
-      scene('taxed-expense', tap(tiles.cash_expense), [
-        scene('taxed-amount', [tap(editor.addAmount), inSheet('Transport')]),
-      ]),
+      scene(
+        'taxed-expense',
+        [tap(tiles.cash_expense), onPhone(tap(common.close))],
+        [scene('taxed-amount', [tap(editor.addAmount), inSheet('Transport')])],
+      ),
     ]),
     scene(
       'taxed-documents',

@@ -126,10 +126,13 @@ export function tradeScenes(words: Phone['words']) {
         ]),
         scene('receipt', tap(tiles.receipt), [
           scene('receipt-amount', tap(editor.addAmount)),
+          ofRecords(scene('receipt-filled', choosePartner(LONG.partner))),
         ]),
-        scene('expense', tap(tiles.general_expense), [
-          scene('expense-amount', tap(editor.addAmount)),
-        ]),
+        scene(
+          'expense',
+          [tap(tiles.general_expense), onPhone(tap(common.close))],
+          [scene('expense-amount', tap(editor.addAmount))],
+        ),
         scene('fund-transfer', tap(tiles.fund_transfer)),
       ]),
     ),

@@ -1,4 +1,7 @@
-import type {DocumentType} from '@stockslip/core/documents/types';
+import {
+  documentTypes,
+  type DocumentType,
+} from '@stockslip/core/documents/types';
 import type {Phone} from './browserPhone';
 
 interface Figures {
@@ -25,6 +28,13 @@ export function editorOn(phone: Phone) {
   async function done() {
     await tap(common.done);
     await sheet().waitFor({state: 'detached'});
+  }
+
+  const amountField = () => phone.control('textbox', words.fields.amount);
+  async function typeAmount(amount: string, chips: string[]) {
+    await amountField().fill(amount);
+    for (const chip of chips) await inSheet(chip);
+    await done();
   }
 
   async function editLine(name: string, {qty, price, discount}: Figures) {
@@ -57,6 +67,8 @@ export function editorOn(phone: Phone) {
           : common.documentTiles[type],
       );
       await phone.control('heading', common.documentTypes[type]).waitFor();
+      if (documentTypes[type].line === 'spent' && !phone.wide)
+        await amountField().waitFor();
     },
 
     /** From the Drafts screen. */
@@ -98,11 +110,16 @@ export function editorOn(phone: Phone) {
       await tap(common.remove);
     },
 
+    /** Into the keypad that has opened by itself, or else on a new line. */
     async addAmount(amount: string, ...chips: string[]) {
-      await tap(words.addAmount);
-      await fill(words.fields.amount, amount);
-      for (const chip of chips) await inSheet(chip);
-      await done();
+      if (!(await amountField().isVisible())) await tap(words.addAmount);
+      await typeAmount(amount, chips);
+    },
+
+    /** In place of the balance that a receipt or payment was filled in with. */
+    async changeAmount(amount: string, ...chips: string[]) {
+      await app.getByText(words.fromBalance).click();
+      await typeAmount(amount, chips);
     },
 
     openCheckout: () => tap(new RegExp(`^${words.checkout.name}[:：]`)),

@@ -14,7 +14,7 @@ test('acceptance check 11: a receipt of 32.00 clears the receivable, and shows a
 
   await editor.start('receipt');
   await editor.choosePartner('Harbour Café');
-  await editor.addAmount('32');
+  await expect.poll(editor.total).toContain('$32.00');
   await editor.post();
   await phone.tap('Back');
   expect((await balanceOf(customer)).receivable).toBe('0.00');

@@ -181,6 +181,7 @@ export const editor = {
       'The lines changed, so {{tax}} was worked out again. Check it against the invoice.',
   },
 
+  fromBalance: 'In full · tap to change',
   addAmount: 'Add an amount',
   needsCategory: 'Choose a category.',
   money: {

@@ -193,6 +193,7 @@ export const editor: Translation<typeof source> = {
     lapsed: 'Se recalculó el {{tax}}. Compáralo con la factura.',
   },
 
+  fromBalance: 'Todo · toca para cambiar',
   addAmount: 'Añadir un importe',
   needsCategory: 'Elige una categoría.',
   money: {

@@ -164,6 +164,7 @@ export const editor: Translation<typeof source> = {
     lapsed: '明细已变动，{{tax}}已重新计算。请与发票核对。',
   },
 
+  fromBalance: '全额，点按可修改',
   addAmount: '添加金额',
   needsCategory: '请选择类别。',
   money: {

@@ -24,6 +24,7 @@ import {useRemoveLine} from '../useRemoveLine';
 import {MoneyLineSheet} from './MoneyLineSheet';
 import {purposeOf} from './purpose';
 import {TopUpButton} from './TopUpButton';
+import {useFirstAmount} from './useFirstAmount';
 import {useLineName} from './useLineName';
 
 export function MoneyEditor() {
@@ -35,7 +36,9 @@ export function MoneyEditor() {
   const {draft, inlineErrors, edit} = useEditor();
   const hasNotices = useHasNotices();
   const {data: partner} = usePartner(draft.partner?.id);
-  const [opened, setOpened] = useState<MoneyLine>();
+  const [tapped, setTapped] = useState<MoneyLine>();
+  const first = useFirstAmount(draft, partner);
+  const opened = tapped ?? first.line;
 
   const {type, moneyLines} = draft;
   const purpose = purposeOf(draft);
@@ -48,7 +51,7 @@ export function MoneyEditor() {
       label={t('editor.addAmount')}
       icon="add"
       variant={moneyLines.length === 0 ? 'primary' : 'secondary'}
-      onPress={() => setOpened(nextMoneyLine(draft, newLineId(), partner))}
+      onPress={() => setTapped(nextMoneyLine(draft, newLineId(), partner))}
     />
   );
 
@@ -61,11 +64,15 @@ export function MoneyEditor() {
           <>
             <DraftHeader />
             {hasNotices && <DraftNotices />}
-            <BillsToSettle room={3} edit={edit} />
             <TopUpButton />
           </>
         }
-        footer={moneyLines.length > 0 && addButton}
+        footer={
+          <>
+            <BillsToSettle room={3} edit={edit} />
+            {moneyLines.length > 0 && addButton}
+          </>
+        }
         empty={
           <NoLines type={type} message={t(`editor.money.${purpose}.empty`)}>
             {addButton}
@@ -88,9 +95,10 @@ export function MoneyEditor() {
                   documentTypes[type].line === 'settled' &&
                     (line.account ?? draft.account)?.name,
                   line.category && lineLabel(line.taxRate),
+                  line.filledIn && !draft.bills && t('editor.fromBalance'),
                 )}
                 value={format.amount(line.amount)}
-                onPress={() => setOpened(line)}
+                onPress={() => setTapped(line)}
               >
                 {inlineError && (
                   <Problem message={lineErrorText(inlineError)} />
@@ -106,7 +114,10 @@ export function MoneyEditor() {
           onRemove={
             moneyLines.includes(opened) ? () => remove(opened) : undefined
           }
-          onClose={() => setOpened(undefined)}
+          onClose={() => {
+            setTapped(undefined);
+            first.dismiss();
+          }}
         />
       )}
     </>

@@ -11,6 +11,7 @@ await build({
     main: join(source, 'main.ts'),
     checkBooks: join(source, 'checkBooks.ts'),
     inviteOwner: join(source, 'inviteOwner.ts'),
+    booksWorker: join(source, 'heavy/worker.ts'),
     importWorker: join(source, 'imports/worker.ts'),
     pdfWorker: join(source, 'pdf/worker.ts'),
   },

@@ -26,3 +26,6 @@ export interface Context {
   senders: Senders;
   allowances: Allowances;
 }
+
+/** As much of it as the books' worker has too. */
+export type BookContext = Pick<Context, 'serve' | 'db' | 'pool' | 'clock'>;

@@ -6,65 +6,46 @@ import {serveAuth} from './auth/routes';
 import {sweepExpired} from './auth/sweep';
 import {serveBatches} from './batches/routes';
 import {serveBills} from './bills/routes';
+import {BOOK_AREAS} from './bookAreas';
 import {serveBooks} from './books/routes';
 import {HOUR, type Clock} from './clock';
-import {serveBulkChanges} from './bulk/routes';
 import {serveCompanies} from './companies/routes';
 import type {Allowances, Context} from './context';
 import {openPool, queryBuilder} from './db/database';
 import {migrate} from './db/migrate';
 import {QUICK_MS, run, statement} from './db/transaction';
-import {serveDocuments} from './documents/routes';
 import {serveExports} from './exports/routes';
 import {serveHandover} from './handover/routes';
+import {passingOn} from './heavy/passOn';
 import {createApp} from './http/app';
-import {ownsIn} from './http/filters';
 import {createGuard} from './http/guard';
 import type {LogOptions} from './http/log';
 import {openApiDocument} from './http/openApi';
 import {createServe} from './http/serve';
 import {serveWebApp} from './http/webApp';
-import {serveImports} from './imports/routes';
 import {serveJournal} from './journal/routes';
-import {serveCash} from './cash/routes';
 import {startLive} from './live/live';
 import type {Senders} from './messages/senders';
-import {serveOrders} from './orders/routes';
-import {servePicking} from './picking/routes';
 import {servePdfs} from './pdf/routes';
 import {servePhotos} from './photos/routes';
-import {servePrices} from './prices/routes';
-import {serveRecords} from './records/routes';
 import {serveReports} from './reports/routes';
 import {serveStaff} from './staff/routes';
-import {serveStock} from './stock/routes';
 import {serveSync} from './sync/routes';
-import {serveVans} from './vans/routes';
 import {serveWarnings} from './warnings/routes';
 
-const AREAS = [
+const OTHER_AREAS = [
   serveAuth,
   serveCompanies,
   serveStaff,
-  serveRecords,
-  servePrices,
   servePhotos,
-  serveStock,
   serveBatches,
   serveSync,
   serveWarnings,
-  serveBulkChanges,
-  serveDocuments,
-  serveOrders,
-  servePicking,
-  serveCash,
-  serveVans,
   serveBills,
   serveHandover,
   serveBooks,
   serveReports,
   servePdfs,
-  serveImports,
   serveExports,
   serveJournal,
   serveActivity,
@@ -114,7 +95,7 @@ export async function buildServer({
   const live = await startLive(app, databaseUrl, pool, keys);
   const guard = await createGuard(app, pool, keys, rateLimit);
   const db = queryBuilder(pool);
-  const serve = createServe(app, ownsIn(db), guard, live);
+  const serve = createServe({app, pool, guard, live});
   const context: Context = {
     serve,
     db,
@@ -126,7 +107,11 @@ export async function buildServer({
     allowances: {signUp, smsPerDay, photoMb},
   };
 
-  for (const serveArea of AREAS) serveArea(context);
+  const passOn = passingOn(app, databaseUrl, clock);
+  const serveOrPassOn = createServe({app, pool, guard, live, passOn});
+  for (const serveArea of BOOK_AREAS)
+    serveArea({...context, serve: serveOrPassOn});
+  for (const serveArea of OTHER_AREAS) serveArea(context);
 
   serve(routes.health, async () => {
     await run(pool, ping);

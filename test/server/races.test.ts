@@ -56,6 +56,33 @@ test('a category cannot change its kind under a post that names it', async () =>
   expect(await changed).toMatchObject({fields: {kind: 'in_use'}});
 });
 
+test('changes of kind and of percent, sent at once, wait in line and never deadlock', async () => {
+  const {owner, company, till, buy, line} = await openShop(server);
+  const category = await owner.createCategory({
+    body: {name: 'Ice', kind: 'expense'},
+  });
+  const rate = await owner.createTaxRate({body: {name: 'VAT', percent: '20'}});
+  const other = await holdAccount(till);
+
+  const posted = buy(line('1', '5'), {paid: '5'});
+  await other.untilWaiting(1);
+  const edits = [
+    owner.updateCategory({params: {id: category.id}, body: {kind: 'income'}}),
+    owner.updateTaxRate({params: {id: rate.id}, body: {percent: '21'}}),
+  ];
+  await other.untilWaiting(3);
+  // One that shared the books while it waited would hold up the other for ever.
+  const sharing = await server.sql(
+    `select from pg_locks where locktype = 'advisory' and mode = 'ShareLock' and granted
+      and objid::bigint = uuid_hash_extended($1, 0) & 4294967295`,
+    [company.id],
+  );
+  await other.release();
+
+  expect(sharing, 'only the post').toHaveLength(1);
+  await Promise.all([posted, ...edits]);
+});
+
 test('a product cannot change its unit under a post that moves it', async () => {
   const {owner, product, till, buy, line} = await openShop(server);
   const other = await holdAccount(till);

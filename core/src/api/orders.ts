@@ -79,6 +79,7 @@ export const ordersRoutes = defineRoutes({
     path: '/orders/:id/mail',
     summary: 'Mail an order’s PDF to its partner',
     slow: true,
+    mails: true,
     body: pdfOptions,
     reply: z.object({sentTo: z.string()}),
   },

@@ -59,6 +59,7 @@ const ofStatement = {
 const mailed = {
   method: 'POST',
   slow: true,
+  mails: true,
   reply: z.object({sentTo: z.string()}),
 } as const;
 

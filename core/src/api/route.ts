@@ -30,6 +30,8 @@ export interface Route {
   download?: true;
   /** It may take as long as a file does. */
   slow?: true;
+  /** It waits for a mail server. */
+  mails?: true;
   reply?: z.ZodType;
   /** 200 unless stated. */
   status?: 201 | 202 | 204;

@@ -1,12 +1,14 @@
 import {catchUp} from '@stockslip/core/batches/catchUp';
 import type {NamingLine} from '@stockslip/core/batches/move';
 import type {StockEntry} from '@stockslip/core/books/entries';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import type {WholeProduct} from '@stockslip/core/records/products';
 import type {Revision} from '@stockslip/core/records/rules';
 import {stockEntryColumns} from '../books/columns';
 import {distinctIds, lockBooks, whoAndWhenOf} from '../books/lock';
-import {findHoldings} from '../books/stockHistory';
+import {findHoldings, MOST_REPLAYED} from '../books/stockHistory';
 import {statement} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import type {Edit} from '../records/table';
 import {readBatchFacts} from './facts';
 import {storeBatches} from './store';
@@ -24,6 +26,10 @@ const pause = statement(`
 const resume = statement<{productId: string; last: string}>(`
   delete from paused_batches where company_id = $1 and product_id = any($2)
   returning product_id as "productId", last_entry_id as last`);
+
+const countMissed = statement<{count: number}>(`
+  select count(*)::integer from (
+    select from stock_entries where company_id = $1 and product_id = $2 and id > $3 limit ${MOST_REPLAYED + 1}) missed`);
 
 const selectMissed = statement<StockEntry>(`
   select ${stockEntryColumns.from('e')} from stock_entries e
@@ -48,8 +54,16 @@ async function catchUpWith(
 ) {
   const {companyId} = caller;
   const productIds = [productId];
+  const {count} = await tx.one(countMissed, [companyId, productId, last]);
+  if (count === 0) return;
+  if (count > MOST_REPLAYED)
+    throw new Refusal(
+      'too_far_back',
+      `The product has over ${MOST_REPLAYED} stock entries since it was last dated. Date a new product instead`,
+      {limit: MOST_REPLAYED},
+    );
+  weigh(tx, count);
   const missed = await tx.run(selectMissed, [companyId, productId, last]);
-  if (missed.length === 0) return;
   const documentIds = distinctIds(missed.map(entry => entry.documentId));
   const found = await tx.run(selectLines, [companyId, productId, documentIds]);
   const facts = await readBatchFacts(tx, companyId, productIds, {

@@ -6,11 +6,12 @@ import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {forEachId, prepare, WANTED_ID, type Params} from '../db/prepare';
 import type {Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {holdingColumns, stockEntryColumns} from './columns';
 import {anchorIn} from './turns';
 
 /** A replay holds its movements in memory, and their products' sales wait for it. */
-const MOST_REPLAYED = 100_000;
+export const MOST_REPLAYED = 100_000;
 
 type Products = {companyId: string; productIds: string[]};
 type Since = Products & {day: Day; anchor: number | null};
@@ -98,6 +99,7 @@ async function readMovements(tx: Transaction, values: Since) {
       {limit: MOST_REPLAYED},
     );
   }
+  weigh(tx, later);
   return later > 0 ? tx.run(selectMovements, values) : [];
 }
 

@@ -1,11 +1,11 @@
 import {routes} from '@stockslip/core/api/routes';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {applyChange} from './apply';
 import {previewChange} from './preview';
 import {readChange, undoChange} from './undo';
 
-export function serveBulkChanges({serve, pool, clock}: Context) {
+export function serveBulkChanges({serve, pool, clock}: BookContext) {
   serve(routes.previewBulkChange, ({body, caller}) =>
     transaction(
       pool,

@@ -13,6 +13,7 @@ import {forbidden} from '../auth/caller';
 import {lockForManyRecords} from '../books/lock';
 import {isoTime} from '../db/columns';
 import {statement, type Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {findHolders} from '../records/keys';
 import {found} from '../records/store';
 import type {Edit} from '../records/table';
@@ -21,6 +22,10 @@ import {readStanding, takeSteps, type Taken} from './store';
 const findChange = statement<Omit<PastBulkChange, 'products'>>(`
   select subject_id as id, name as kind, staff_name as "staffName", ${isoTime('created_at')} as "createdAt"
   from changes where company_id = $1 and subject_id = $2 and subject = 'bulk_change' and action = 'applied'`);
+
+const countEntries = statement<{count: number}>(
+  'select count(*)::integer from changes where company_id = $1 and import_id = $2',
+);
 
 const findEntries = statement<{
   productId: string;
@@ -63,6 +68,7 @@ async function readUndoing(
   how: 'find' | 'lock',
 ) {
   const change = found(await tx.run(findChange, [companyId, id]));
+  weigh(tx, (await tx.one(countEntries, [companyId, id])).count);
   const entries = await tx.run(findEntries, [companyId, id]);
   const undone = new Set(
     entries.filter(({taken}) => !taken).map(({productId}) => productId),

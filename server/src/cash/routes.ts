@@ -4,7 +4,7 @@ import {Refusal} from '@stockslip/core/checks/refusal';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {seesAccount} from '@stockslip/core/roles/ownPlaces';
 import {forbidden} from '../auth/caller';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {showDocument} from '../documents/read';
 import {ownsIn} from '../http/filters';
@@ -12,7 +12,7 @@ import {soleHolderOf} from '../staff/ownPlaces';
 import {closeDay} from './closeDay';
 import {readExpectedCash} from './read';
 
-export function serveCash({serve, pool, clock}: Context) {
+export function serveCash({serve, pool, clock}: BookContext) {
   serve(routes.getExpectedCash, async ({caller, params: {id: accountId}}) => {
     const {companyId, company} = caller;
     if (!seesAccount(caller, accountId)) throw forbidden();

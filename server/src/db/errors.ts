@@ -23,6 +23,9 @@ export function isDatabaseAway(error: unknown) {
 export const isOverflow = (error: unknown) =>
   error instanceof pg.DatabaseError && error.code === '22003';
 
+export const isLockTimeout = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === '55P03';
+
 /** Whether PostgreSQL undid this work to let another's go on: a deadlock or a serialisation failure. */
 export const isTransactionConflict = (error: unknown) =>
   error instanceof pg.DatabaseError &&

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import {fairQueue, type FairQueue} from '../fairQueue';
 import type {Db} from './database';
+import {sharesOf} from './shares';
 import {statement, transaction} from './transaction';
 
 /** The share of the pool that each kind may hold. The rest is always free for posting. */
@@ -33,7 +34,7 @@ export function longRead<Result>(
   queues.set(pool, ofPool);
   const queue = (ofPool[kind] ??= queueFor(pool, kind));
 
-  return queue.run(companyId, () =>
+  const inSnapshot = () =>
     transaction(
       pool,
       async tx => {
@@ -41,6 +42,8 @@ export function longRead<Result>(
         return read(tx.db);
       },
       'snapshot',
-    ),
+    );
+  return queue.run(companyId, () =>
+    sharesOf(pool).toRead(companyId, inSnapshot),
   );
 }

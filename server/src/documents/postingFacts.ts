@@ -10,10 +10,11 @@ import {readNamingFacts} from '../bills/entries';
 import {lockAllBooks, lockAndRead, whoAndWhenOf} from '../books/lock';
 import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {findOrder} from '../orders/read';
 import {readFormerPacks} from './formerPacks';
 import {findFormerSteps, readLimitFacts} from './limits';
-import {findDocument} from './read';
+import {findDocument, weighDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {findSameReference} from './sameReference';
 
@@ -34,6 +35,7 @@ export async function lockPost(
   sent: DocumentInput,
 ) {
   const {type, sourceId, replacesId} = sent;
+  if (sourceId) await weighDocument(tx, companyId, sourceId);
   let source = sourceId
     ? await findDocument(tx, companyId, sourceId)
     : undefined;
@@ -43,6 +45,7 @@ export async function lockPost(
     : undefined;
   const orderId = orderIdOf(sent, replaced);
   let order = orderId ? await findOrder(tx, companyId, orderId) : undefined;
+  if (order) weigh(tx, order.lines.length);
   const request = withOrderHeader(sent, order);
   const ids = idsIn(
     withSourceDefaults(withReplacedDefaults(request, replaced), source),

@@ -15,7 +15,8 @@ import {withRecountedBatches} from '../batches/facts';
 import {stockEntryColumns} from '../books/columns';
 import {readCashCount} from '../cash/read';
 import {prepare, type Params} from '../db/prepare';
-import {transaction, type Transaction} from '../db/transaction';
+import {statement, transaction, type Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {documentColumns, fromRow, lineColumns, lineFromRow} from './columns';
 
 export interface StoredDocument extends ReturnSource {
@@ -69,6 +70,21 @@ const selectDocument = prepare(
       .where('d.id', '=', $.id);
   },
 );
+
+const countLines = statement<{count: number}>(
+  'select count(*)::integer from document_lines where company_id = $1 and document_id = $2',
+);
+
+/** Weighs a stored document by its lines, before they are read. */
+export async function weighDocument(
+  tx: Transaction,
+  companyId: string,
+  id: string,
+  perLine = 1,
+) {
+  const {count} = await tx.one(countLines, [companyId, id]);
+  weigh(tx, count * perLine);
+}
 
 /** A document with its stock entries and its linked returns that are not voided. */
 export async function findDocument(

@@ -9,17 +9,18 @@ import {
 import {returnableOf} from '@stockslip/core/returns/returnable';
 import {asNewestBill, withOwnOpen} from '../bills/ofDocuments';
 import {whoAndWhenOf} from '../books/lock';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
+import {ONLY_SHOWN} from '../heavy/weigh';
 import {readBought} from './limits';
 import {postDocument} from './post';
-import {readDocument, showDocument} from './read';
+import {readDocument, showDocument, weighDocument} from './read';
 import {idsIn, readReferences} from './references';
 import {readsEveryMatch, searchDocuments} from './search';
 import {voidDocument} from './void';
 
-export function serveDocuments({serve, db, pool, clock}: Context) {
+export function serveDocuments({serve, db, pool, clock}: BookContext) {
   serve(
     routes.postDocument,
     async ({session, caller, body, reply}) => {
@@ -59,6 +60,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
     transaction(
       pool,
       async tx => {
+        await weighDocument(tx, caller.companyId, params.id, ONLY_SHOWN);
         const {document} = await readDocument(tx, caller.companyId, params.id);
         return withOwnOpen(tx.db, caller, visibleDocument(document, caller));
       },
@@ -70,6 +72,7 @@ export function serveDocuments({serve, db, pool, clock}: Context) {
     transaction(
       pool,
       async tx => {
+        await weighDocument(tx, caller.companyId, params.id);
         const source = await readDocument(tx, caller.companyId, params.id);
         requireReadable(caller, source.document);
         const {records} = await readReferences(

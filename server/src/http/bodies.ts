@@ -11,6 +11,21 @@ export const bodyLimitOf = (route: Route) =>
   route.bodyLimit ??
   (route.access === 'public' ? PUBLIC_BODY_LIMIT : BODY_LIMIT);
 
+/** Some 300 lines of a document. */
+const MOST_LIGHT_BYTES = 32 * KIB;
+
+/** A body that is left for the books' worker to parse. */
+export class LongJson {
+  constructor(readonly bytes: Buffer) {}
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** A heavy request to this route goes to the books' worker. */
+    passesOn?: boolean;
+  }
+}
+
 /** Many clients name JSON as the type of a call that has no body, which Fastify would refuse. */
 export function acceptJson(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -18,8 +33,15 @@ export function acceptJson(app: FastifyInstance) {
   app.addContentTypeParser<string>(
     'application/json',
     {parseAs: 'string'},
-    (request, text, done) =>
-      text ? parseJson(request, text, done) : done(null),
+    (request, text, done) => {
+      if (!text) done(null);
+      else if (
+        text.length > MOST_LIGHT_BYTES &&
+        request.routeOptions.config.passesOn
+      )
+        done(null, new LongJson(Buffer.from(text)));
+      else parseJson(request, text, done);
+    },
   );
 }
 

@@ -12,12 +12,16 @@ import type {
   RouteOptions,
 } from 'fastify';
 import type {Readable} from 'node:stream';
+import type pg from 'pg';
 import {z} from 'zod';
 import {forbidden, type Caller, type Session} from '../auth/caller';
+import {queryBuilder} from '../db/database';
 import {isTransactionConflict} from '../db/errors';
+import {sharesOf} from '../db/shares';
+import {TooHeavy} from '../heavy/weigh';
 import type {Live} from '../live/live';
-import {acceptBytes, bodyLimitOf} from './bodies';
-import {requireOwnFilters, type OwnershipCheck} from './filters';
+import {acceptBytes, bodyLimitOf, LongJson} from './bodies';
+import {ownsIn, requireOwnFilters} from './filters';
 import type {Guard} from './guard';
 import {inputsOf} from './strict';
 
@@ -45,6 +49,14 @@ export type Serve = <R extends Route>(
     rereadsSession: boolean;
   },
 ) => void;
+
+/** Has a request answered elsewhere, and gives the body of its reply. */
+export type PassOn = (
+  route: Route,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  by: {sessionId: string; companyId: string},
+) => Promise<Buffer>;
 
 const MOST_TRIES = 3;
 
@@ -91,38 +103,67 @@ async function retryingConflicts<Done>(
   }
 }
 
-export const createServe =
-  (
-    app: FastifyInstance,
-    owns: OwnershipCheck,
-    guard: Guard,
-    live: Live,
-  ): Serve =>
-  (route, handler, {rereadsSession} = {rereadsSession: false}) => {
+interface Serving {
+  app: FastifyInstance;
+  pool: pg.Pool;
+  guard: Guard;
+  /** The books' worker has none: the server tells of what that has changed. */
+  live?: Live;
+  /** Takes the requests that prove too heavy. */
+  passOn?: PassOn;
+}
+
+export function createServe({app, pool, guard, live, passOn}: Serving): Serve {
+  const owns = ownsIn(queryBuilder(pool));
+  const shares = sharesOf(pool);
+
+  return (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany =
       route.method !== 'GET' &&
       route.access !== 'user' &&
       !route.changesNothing;
+    // Files and mail spend their time waiting for other things than the database.
+    const takesShare = changesCompany && !route.uploadLimit && !route.mails;
     const callOf = callReader(route);
+
+    async function answer(request: FastifyRequest, reply: FastifyReply) {
+      // A handler that reads the session again judges the roles that it finds.
+      const caller = !rereadsSession && request.session?.caller;
+      if (caller && refusesReader(route, caller.roles)) throw forbidden();
+      if (request.body instanceof LongJson) throw new TooHeavy();
+      const call = callOf(request, reply);
+      if (call.query && call.caller)
+        await requireOwnFilters(owns, call.caller.companyId, call.query);
+      reply.code(route.status ?? 200);
+      const work = () =>
+        retryingConflicts(
+          () => handler(call as unknown as RouteCall<typeof route>),
+          request,
+        );
+      return await (takesShare && call.caller
+        ? shares.toChange(call.caller.companyId, work)
+        : work());
+    }
+
     const options: RouteOptions = {
       method: route.method,
       url: route.path,
       bodyLimit: bodyLimitOf(route),
+      config: {passesOn: Boolean(passOn) && !route.download},
       onRequest:
         route.access === 'public' ? [] : guard(route.access, rereadsSession),
       async handler(request, reply) {
-        // A handler that reads the session again judges the roles that it finds.
-        const caller = !rereadsSession && request.session?.caller;
-        if (caller && refusesReader(route, caller.roles)) throw forbidden();
-        const call = callOf(request, reply);
-        if (call.query && call.caller)
-          await requireOwnFilters(owns, call.caller.companyId, call.query);
-        reply.code(route.status ?? 200);
-        const result = await retryingConflicts(
-          () => handler(call as unknown as RouteCall<typeof route>),
-          request,
-        );
-        if (changesCompany && call.caller) live.announce(call.caller.companyId);
+        const {session} = request;
+        const companyId = session?.caller?.companyId;
+        let result: unknown;
+        try {
+          result = await answer(request, reply);
+        } catch (error) {
+          if (!(error instanceof TooHeavy && passOn && companyId)) throw error;
+          const by = {sessionId: session.id, companyId};
+          result = await passOn(route, request, reply, by);
+        }
+        if (changesCompany && companyId) live?.announce(companyId);
         return reply.send(result);
       },
     };
@@ -130,3 +171,4 @@ export const createServe =
       app.register(async scope => void acceptBytes(scope).route(options));
     else app.route(options);
   };
+}

@@ -7,7 +7,7 @@ import {z} from 'zod';
 import {forbidden, type Caller} from '../auth/caller';
 import {tooOften} from '../auth/limits';
 import {lockImports} from '../books/lock';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run, transaction} from '../db/transaction';
 import {found} from '../records/store';
@@ -24,7 +24,7 @@ const RETRY_SECONDS = 30;
 
 const at = (stage: ImportProgress['stage']) => ({stage, done: 0, total: 0});
 
-export function serveImports({serve, pool, clock}: Context) {
+export function serveImports({serve, pool, clock}: BookContext) {
   const runOnThread = createImportThread(pool.options.connectionString);
   const underWay = new Set<{staffId: string; progress: ImportProgress}>();
 

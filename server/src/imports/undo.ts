@@ -8,6 +8,7 @@ import type {StoredRecord} from '@stockslip/core/records/rules';
 import {logChanges} from '../activity/log';
 import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {statement} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {inBatches} from '../records/batches';
 import {findHolders} from '../records/keys';
 import {storeRecords} from '../records/store';
@@ -84,8 +85,11 @@ const forget = statement(`
   )
   delete from warnings where company_id = $1 and ref_id in (select unnest($2::uuid[]))`);
 
-const readTouched = ({tx, caller}: Edit, {id, createdAt, kind}: PastImport) =>
-  tx.run(findTouched, [caller.companyId, id, createdAt, kind]);
+function readTouched({tx, caller}: Edit, past: PastImport) {
+  const {id, createdAt, kind, created, changed} = past;
+  weigh(tx, created + changed);
+  return tx.run(findTouched, [caller.companyId, id, createdAt, kind]);
+}
 
 /** What undoing an import would do now. */
 export async function undoStateOf<

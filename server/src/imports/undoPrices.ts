@@ -8,6 +8,7 @@ import {
 } from '@stockslip/core/prices/specialPrices';
 import {logChanges} from '../activity/log';
 import {statement} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {priceFieldChanges} from '../prices/specialPrices';
 import type {Edit} from '../records/table';
 import {logUndoing, MOST_KEPT_SHOWN} from './history';
@@ -26,8 +27,9 @@ const findUndone = statement<{keys: string[]}>(`
   select undo -> 'keys' as keys from changes where company_id = $1 and import_id = $2 and action = 'undone'`);
 
 /** An import's prices that are not undone yet: those that are still as it left them, and the others. */
-async function readPrices(edit: Edit, {id}: PastImport) {
+async function readPrices(edit: Edit, {id, created, changed}: PastImport) {
   const {tx, caller} = edit;
+  weigh(tx, created + changed);
   const holders = await tx.run(findHolders, [caller.companyId, id]);
   const undone = new Set(
     (await tx.run(findUndone, [caller.companyId, id])).flatMap(

@@ -10,7 +10,7 @@ import {
 } from '@stockslip/core/reports/datedExport';
 import type {Period} from '@stockslip/core/reports/periods';
 import {sql} from 'kysely';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {contentsOf, type ExportContext} from '../exports/sheet';
 import {sheetDownload} from '../spreadsheets/download';
 
@@ -60,7 +60,7 @@ function ordersSheet(
   ]);
 }
 
-export function serveOrdersExport({serve, pool, clock}: Context) {
+export function serveOrdersExport({serve, pool, clock}: BookContext) {
   serve(routes.exportOrders, async ({query, caller, reply}) => {
     const {companyId, company} = caller;
     const {language} = query;

@@ -1,5 +1,6 @@
 import type {OrderSearch} from '@stockslip/core/api/orders';
 import {Refusal} from '@stockslip/core/checks/refusal';
+import {MOST_LINES} from '@stockslip/core/documents/input';
 import {
   orderKindsReadBy,
   readsOrders,
@@ -9,6 +10,7 @@ import type {Order} from '@stockslip/core/orders/order';
 import {plainQueryForms} from '@stockslip/core/records/rules';
 import {sql} from 'kysely';
 import type {Caller} from '../auth/caller';
+import {anyOf} from '../db/columns';
 import type {Db} from '../db/database';
 import {keyset} from '../db/keyset';
 import {statement, type Transaction} from '../db/transaction';
@@ -56,11 +58,25 @@ export async function searchOrders(
     dueBy && sql`due_date <= ${dueBy}`,
     q && matches('search', plainQueryForms(q)),
   ].filter(Boolean);
-  const paging = keyset([['seq', 'bigint']], 'desc', search);
-  const {rows} = await sql<Order>`
-    select ${sql.raw(wholeOrder)}, ${paging.columns} from orders o
+  const pagingOf = (limit: number) =>
+    keyset([['seq', 'bigint']], 'desc', {cursor: search.cursor, limit});
+  const paging = pagingOf(search.limit);
+  const {rows: found} = await sql<{id: string; lines: number}>`
+    select id, jsonb_array_length(lines) as lines, ${paging.columns} from orders o
     where ${sql.join(filters, sql` and `)} and ${paging.rest} ${paging.inOrder}`.execute(
     db,
   );
-  return paging.toPage(rows);
+
+  // A full page of the longest orders would not fit in memory, so it ends early.
+  let lines = 0;
+  const fitting = found.filter(order => (lines += order.lines) <= MOST_LINES);
+  const {items, next} = pagingOf(Math.min(search.limit, fitting.length)).toPage(
+    found,
+  );
+  const {rows} = await sql<Order>`
+    select ${sql.raw(wholeOrder)} from orders o
+    where company_id = ${caller.companyId} and id = ${anyOf(items.map(({id}) => id))} order by seq desc`.execute(
+    db,
+  );
+  return {items: rows, next};
 }

@@ -1,11 +1,11 @@
 import {routes} from '@stockslip/core/api/routes';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {serveOrdersExport} from './export';
 import {readOrder, searchOrders} from './read';
 import {closeOrder, createOrder, updateOrder} from './write';
 
-export function serveOrders(context: Context) {
+export function serveOrders(context: BookContext) {
   const {serve, db, pool, clock} = context;
   serveOrdersExport(context);
 

@@ -23,6 +23,7 @@ import {changeOf, logChanges, type Change} from '../activity/log';
 import {distinctIds, lockBooks, whoAndWhenOf} from '../books/lock';
 import {fingerprintOf} from '../db/fingerprint';
 import {idsIn, readReferences} from '../documents/references';
+import {weigh} from '../heavy/weigh';
 import {checkPriceLimit} from '../prices/limit';
 import type {Edit} from '../records/table';
 import {findOrder, readOrder} from './read';
@@ -149,6 +150,7 @@ export async function updateOrder(
   const {companyId, roles} = caller;
   const fingerprints = await lockOrder(edit, id);
   const seen = await readOrder(tx, caller, id);
+  weigh(tx, seen.lines.length);
   const {kind, number, revision} = seen;
   const may = onlyDispatches(changes) ? deliversOrders : writesOrders;
   if (!may(roles, kind)) throw notTheirs(kind);
@@ -192,6 +194,7 @@ export async function closeOrder(edit: Edit, id: string, reason?: string) {
   const {tx, caller, now} = edit;
   await lockOrder(edit, id);
   const seen = await readOrder(tx, caller, id);
+  weigh(tx, seen.lines.length);
   if (!writesOrders(caller.roles, seen.kind)) throw notTheirs(seen.kind);
   if (seen.status === 'closed') return seen;
 

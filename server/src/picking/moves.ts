@@ -6,12 +6,16 @@ import type {OrderRecord} from '@stockslip/core/orders/order';
 import {logChanges} from '../activity/log';
 import {distinctIds, lockBooks} from '../books/lock';
 import {statement, type Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {orderColumns} from '../orders/columns';
 import {orderInActivity, storeOrder} from '../orders/store';
 
 const selectOrders = statement<OrderRecord>(`
   select ${orderColumns.from('o')} from orders o
   where company_id = $1 and id = any($2) and kind = 'customer' order by seq`);
+
+const countLines = statement<{count: number}>(`
+  select coalesce(sum(jsonb_array_length(lines)), 0)::integer as count from orders where company_id = $1 and id = any($2)`);
 
 /** Those of these that are customer orders, oldest first. */
 export const findCustomerOrders = (
@@ -28,6 +32,8 @@ export async function lockWithOrders(
   orderIds: readonly string[],
 ) {
   const read = () => findCustomerOrders(tx, whoAndWhen.company.id, orderIds);
+  const {count} = await tx.one(countLines, [whoAndWhen.company.id, orderIds]);
+  weigh(tx, count);
   // An order's lines stay as they are once it is this transaction's turn.
   await Promise.all(
     [transfer.id, ...orderIds]
@@ -106,6 +112,7 @@ export async function sendOrdersBack(
   const companyId = whoAndWhen.company.id;
   const orders = await tx.run(selectUncovered, [companyId, vanId]);
   if (orders.length === 0) return;
+  for (const {lines} of orders) weigh(tx, lines.length);
   const store = await tx.db
     .selectFrom('warehouses')
     .select(['id', 'name'])

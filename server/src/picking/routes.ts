@@ -1,9 +1,9 @@
 import {routes} from '@stockslip/core/api/routes';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {loadOrders} from './load';
 
-export function servePicking({serve, pool, clock}: Context) {
+export function servePicking({serve, pool, clock}: BookContext) {
   serve(routes.loadOrders, async ({session, caller, body, reply}) => {
     const {document, repeated} = await transaction(pool, tx =>
       loadOrders({tx, caller, now: clock()}, session.id, body),

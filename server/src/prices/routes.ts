@@ -13,7 +13,7 @@ import {findUnit} from '@stockslip/core/records/packs';
 import {logChanges} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import {distinctIds, lockImports} from '../books/lock';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {run, statement, transaction, type Statement} from '../db/transaction';
 import {serveKind} from '../records/handlers';
 import * as kinds from '../records/kinds';
@@ -71,7 +71,7 @@ async function setPrices(
   return {changed: revisions.length};
 }
 
-export function servePrices(context: Context) {
+export function servePrices(context: BookContext) {
   const {serve, db, pool, clock} = context;
   serveKind(context, priceListRoutes, priceLists);
 

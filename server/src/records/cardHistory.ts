@@ -2,12 +2,12 @@ import {routes} from '@stockslip/core/api/routes';
 import type {CardChange} from '@stockslip/core/payments/cardHistory';
 import {can} from '@stockslip/core/roles/permissions';
 import {sql} from 'kysely';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {isoTime} from '../db/columns';
 import {keyset} from '../db/keyset';
 import {found} from './store';
 
-export function serveCardHistory({serve, db}: Context) {
+export function serveCardHistory({serve, db}: BookContext) {
   serve(routes.listCardHistory, async ({params: {id}, query, caller}) => {
     const {companyId, roles} = caller;
     const card = db

@@ -1,7 +1,7 @@
 import {routes} from '@stockslip/core/api/routes';
 import {listSorts, sortingOf, type SortOf} from '@stockslip/core/lists/sorting';
 import {sql} from 'kysely';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {asWords, type SortKey} from '../db/keyset';
 import {memberCards} from './kinds';
 import {listRecords} from './list';
@@ -18,7 +18,7 @@ const SORT_KEYS: Record<SortOf<'cards'>, SortKey[]> = {
 };
 
 /** Cards are not in the catalogue, so the server sorts them and adds them up. */
-export function serveCardList({serve, db}: Context) {
+export function serveCardList({serve, db}: BookContext) {
   async function addUp(companyId: string, q = '') {
     const {rows} = await sql<{count: number; points: string; balance: string}>`
       select count(*)::int, coalesce(sum(points), 0) as points, coalesce(sum(balance), 0.00) as balance

@@ -7,8 +7,8 @@ import {
 import {randomUUID} from 'node:crypto';
 import {logRevisions} from '../activity/log';
 import type {Caller} from '../auth/caller';
-import {lockBooks, whoAndWhenOf} from '../books/lock';
-import type {Context} from '../context';
+import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
+import type {BookContext} from '../context';
 import {run, statement, transaction} from '../db/transaction';
 import {listRecords} from './list';
 import {requireRepeat} from './repeats';
@@ -29,9 +29,11 @@ export function serveKind<
   Seen extends StoredRecord,
   Changes,
 >(
-  {serve, db, pool, clock}: Context,
+  {serve, db, pool, clock}: BookContext,
   routes: NoInfer<Routes<Seen, Changes>>,
   table: RecordTable<Whole, Seen, Changes>,
+  /** A field that posts read with no lock. An edit that names it waits for them, and has the books alone. */
+  {readByPosts}: {readByPosts?: NoInfer<keyof Changes>} = {},
 ) {
   const {rules} = table;
 
@@ -53,9 +55,11 @@ export function serveKind<
     caller: Caller,
     id: string,
     work: (edit: Edit, stored: Whole[]) => Promise<Seen>,
+    alone = false,
   ) =>
     transaction(pool, async tx => {
       const now = clock();
+      if (alone) await lockAllBooks(tx, caller.companyId);
       await lockBooks(tx, whoAndWhenOf(caller, now), {});
       await tx.run(lockId, [caller.companyId, id]);
       const stored = await tx.run(table.lock, [caller.companyId, [id]]);
@@ -89,8 +93,12 @@ export function serveKind<
   });
 
   serve(routes.update, ({params, body, caller}) =>
-    editing(caller, params.id, (edit, stored) =>
-      store(edit, revise(rules, caller.roles, found(stored), body)),
+    editing(
+      caller,
+      params.id,
+      (edit, stored) =>
+        store(edit, revise(rules, caller.roles, found(stored), body)),
+      readByPosts && body[readByPosts] !== undefined,
     ),
   );
 }

@@ -19,7 +19,7 @@ import {productRules, UNIT_IN_USE} from '@stockslip/core/records/products';
 import type {Revision, StoredRecord} from '@stockslip/core/records/rules';
 import type {Partner} from '@stockslip/core/records/schemas';
 import {followDating} from '../batches/dating';
-import {lockAllBooks, lockBooks, whoAndWhenOf} from '../books/lock';
+import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningBalances} from '../books/openings';
 import {statement} from '../db/transaction';
 import {placeChangedPrices} from '../margins/pricePlaces';
@@ -196,8 +196,6 @@ export const categories = recordTable({
   afterChanges: requireActiveRates,
   async afterEdit({tx, caller}, {before, after: {id, kind}}) {
     if (!before || before.kind === kind) return;
-    // A post does not lock its categories, so one under way must be waited for.
-    await lockAllBooks(tx, caller.companyId);
     const used = await tx.run(findCategoryLine, [caller.companyId, id]);
     if (used.length > 0) throw invalid(CATEGORY_IN_USE);
   },

@@ -1,6 +1,6 @@
 import {routesOfKind} from '@stockslip/core/api/records';
 import {routes} from '@stockslip/core/api/routes';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {adjustCard} from './cardAdjustments';
 import {serveCardHistory} from './cardHistory';
@@ -10,7 +10,7 @@ import {serveKind} from './handlers';
 import * as kinds from './kinds';
 import {serveTaxRateMoves} from './taxRateMoves';
 
-export function serveRecords(context: Context) {
+export function serveRecords(context: BookContext) {
   const {serve, db, pool, clock} = context;
 
   serveKind(context, routesOfKind.products, kinds.products);
@@ -18,7 +18,9 @@ export function serveRecords(context: Context) {
   serveKind(context, routesOfKind.partners, kinds.partners);
   serveKind(context, routesOfKind.warehouses, kinds.warehouses);
   serveKind(context, routesOfKind.accounts, kinds.accounts);
-  serveKind(context, routesOfKind.categories, kinds.categories);
+  serveKind(context, routesOfKind.categories, kinds.categories, {
+    readByPosts: 'kind',
+  });
   serveKind(
     context,
     {...routesOfKind.cards, list: undefined},
@@ -26,7 +28,9 @@ export function serveRecords(context: Context) {
   );
   serveCardList(context);
   serveCardHistory(context);
-  serveKind(context, routesOfKind.taxRates, kinds.taxRates);
+  serveKind(context, routesOfKind.taxRates, kinds.taxRates, {
+    readByPosts: 'percent',
+  });
   serveTaxRateMoves(context);
 
   serve(routes.adjustMemberCard, ({params, body, caller}) =>

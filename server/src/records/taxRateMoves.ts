@@ -6,7 +6,7 @@ import {logChanges} from '../activity/log';
 import type {Caller} from '../auth/caller';
 import {lockImports} from '../books/lock';
 import {lockCompany} from '../companies/company';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
 import {found} from './store';
 import type {Edit} from './table';
@@ -45,7 +45,7 @@ async function requireCategories({tx, caller}: Edit, ids: string[]) {
 }
 
 /** The routes that give many records a rate in one step. Activity shows each step as one event of the rate. */
-export function serveTaxRateMoves({serve, pool, clock}: Context) {
+export function serveTaxRateMoves({serve, pool, clock}: BookContext) {
   const inOneStep = (
     caller: Caller,
     event: {

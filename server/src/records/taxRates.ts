@@ -1,7 +1,6 @@
 import {invalid} from '@stockslip/core/checks/refusal';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {TaxRate} from '@stockslip/core/records/schemas';
-import {lockAllBooks} from '../books/lock';
 import type {Db} from '../db/database';
 import {newlyNamed, requireActive} from './requireActive';
 import type {Edit} from './table';
@@ -52,8 +51,6 @@ async function isOnARecord({tx, caller}: Edit, id: string) {
 }
 
 async function isOnADocument({tx, caller}: Edit, id: string) {
-  // A post does not lock its rates, so one under way must be waited for.
-  await lockAllBooks(tx, caller.companyId);
   const entry = await tx.db
     .selectFrom('taxEntries')
     .select('taxRateId')

@@ -13,7 +13,7 @@ import {logChanges} from '../activity/log';
 import {readOpeningBatches} from '../batches/openings';
 import {lockBooks, whoAndWhenOf} from '../books/lock';
 import {setOpeningStock} from '../books/openings';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import type {Db} from '../db/database';
 import {transaction} from '../db/transaction';
 import {readEntryConfig} from '../records/entryConfigs';
@@ -35,7 +35,7 @@ const findOpenings = (db: Db, companyId: string, productId: string) =>
 
 const NONE = {qty: '0', value: '0'};
 
-export function serveOpeningStock({serve, pool, clock}: Context) {
+export function serveOpeningStock({serve, pool, clock}: BookContext) {
   serve(routes.listOpeningStock, ({params: {id}, caller}) =>
     transaction(
       pool,

@@ -2,7 +2,7 @@ import {routes} from '@stockslip/core/api/routes';
 import * as field from '@stockslip/core/checks/fields';
 import {listedStock} from '@stockslip/core/records/stock';
 import {z} from 'zod';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {sortNameKey} from '../records/search';
 import {readEarlierStock} from './earlier';
@@ -12,7 +12,7 @@ import {serveStockCard} from './stockCard';
 
 const stockKey = z.tuple([sortNameKey, field.id, field.id]);
 
-export function serveStock(context: Context) {
+export function serveStock(context: BookContext) {
   const {serve, db} = context;
   serveOpeningStock(context);
   serveStockCard(context);

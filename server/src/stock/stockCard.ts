@@ -8,7 +8,7 @@ import {
 } from '@stockslip/core/losses/stockCard';
 import {stockCardFileName} from '@stockslip/core/losses/stockCardFile';
 import {z} from 'zod';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {readCursor, toPage} from '../db/cursor';
 import {run} from '../db/transaction';
 import {products} from '../records/kinds';
@@ -24,7 +24,7 @@ const movementKey = z.tuple([
   field.id,
 ]);
 
-export function serveStockCard({serve, db, pool}: Context) {
+export function serveStockCard({serve, db, pool}: BookContext) {
   async function findCard(
     companyId: string,
     productId: string,

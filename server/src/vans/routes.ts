@@ -6,15 +6,16 @@ import {MOST_LINES} from '@stockslip/core/documents/input';
 import {mayRead} from '@stockslip/core/roles/ownPlaces';
 import {forbidden, type Caller} from '../auth/caller';
 import {lockAllBooks, whoAndWhenOf} from '../books/lock';
-import type {Context} from '../context';
+import type {BookContext} from '../context';
 import {transaction} from '../db/transaction';
+import {weighDocument} from '../documents/read';
 import {ownsIn} from '../http/filters';
 import {readExpectedGoods} from './goods';
 import {readSettlement, requireSettlement} from './read';
 import {settleVan} from './settle';
 import {voidSettlement} from './void';
 
-export function serveVans({serve, pool, clock}: Context) {
+export function serveVans({serve, pool, clock}: BookContext) {
   const show = (caller: Caller, id: string) =>
     transaction(pool, tx => readSettlement(tx, caller, id), 'snapshot');
 
@@ -51,7 +52,16 @@ export function serveVans({serve, pool, clock}: Context) {
     return show(caller, body.id);
   });
 
-  serve(routes.getVanSettlement, ({caller, params}) => show(caller, params.id));
+  serve(routes.getVanSettlement, ({caller, params: {id}}) =>
+    transaction(
+      pool,
+      async tx => {
+        await weighDocument(tx, caller.companyId, id);
+        return readSettlement(tx, caller, id);
+      },
+      'snapshot',
+    ),
+  );
 
   serve(routes.voidVanSettlement, async ({caller, params: {id}, body}) => {
     await transaction(pool, async tx => {

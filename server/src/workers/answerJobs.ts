@@ -1,4 +1,5 @@
 import type {ApiError} from '@stockslip/core/checks/refusal';
+import {allowAnyWeight} from '../heavy/weigh';
 import {toRefusal} from '../http/errors';
 
 /** What a worker sends: progress any number of times, and then one of the others. */
@@ -12,6 +13,7 @@ export type Report<Answer, Progress> =
 export function answerJobs<Job, Answer, Progress>(
   work: (job: Job, onProgress: (progress: Progress) => void) => Promise<Answer>,
 ) {
+  allowAnyWeight();
   const send = (report: Report<Answer, Progress>) => process.send?.(report);
 
   process.on('message', async (job: Job) => {

@@ -1,0 +1,161 @@
+import {readFileSync} from 'node:fs';
+import pg from 'pg';
+import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
+import {audit} from '../support/audit';
+import {buildBundle, startProcess} from '../support/builtServer';
+import {queryOnce} from '../support/database';
+import {listen} from '../support/live';
+import {addLongHistory} from '../support/longHistory';
+import {refusal} from '../support/refusal';
+import {openShop} from '../support/shop';
+
+const databaseUrl = inject('databaseUrl');
+let server;
+
+beforeAll(async () => {
+  const bundle = await buildBundle();
+  server = await startProcess(bundle.folder, databaseUrl);
+  return () => server.stop().then(bundle.remove);
+});
+
+const times = (count, work) =>
+  Promise.all(Array.from({length: count}, (_, at) => work(at)));
+
+const longLines = (shop, qty = '1') =>
+  Array.from({length: 1000}, () => shop.line(qty, '2'));
+
+/** Stops every post of the shop's product, as a long change to it would. */
+async function holdProduct({product}) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  const {rows} = await client.query(
+    'select pg_backend_pid() as pid from product_locks where product_id = $1 for update',
+    [product.id],
+  );
+  const waiting = () =>
+    queryOnce(
+      databaseUrl,
+      `with recursive queue as (
+        select $1::integer as pid
+        union select a.pid from pg_stat_activity a, queue where queue.pid = any(pg_blocking_pids(a.pid))
+      ) select from queue where pid <> $1`,
+      [rows[0].pid],
+    );
+  return {
+    untilWaiting: count => expect.poll(waiting).toHaveLength(count),
+    release: () => client.query('rollback'),
+  };
+}
+
+test('purchases before a long history, sent at once, all value it again', async () => {
+  const shop = await openShop(server);
+  const {buyYesterday} = await addLongHistory(
+    databaseUrl,
+    shop,
+    [shop.product.id],
+    1000,
+  );
+
+  const purchases = await times(12, () => buyYesterday('18'));
+  // 2,000 at 5 and 24,000 at 18 average 17, and 1,000 are sold.
+  expect(await shop.stock()).toMatchObject({
+    qty: '25000.000',
+    value: '425000.000000',
+  });
+  await Promise.all(purchases.map(purchase => shop.void(purchase)));
+  expect(await shop.stock()).toMatchObject({
+    qty: '1000.000',
+    value: '5000.000000',
+  });
+  expect(await audit(databaseUrl, shop.company.id)).toEqual([]);
+});
+
+test('a long document is posted, repeated, refused, read and told of like a short one', async () => {
+  const shop = await openShop(server);
+  const body = shop.request('purchase', longLines(shop), {
+    warehouseId: shop.store.id,
+    partnerId: shop.supplier.id,
+  });
+  const send = text =>
+    fetch(`${server.url}/documents`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${shop.owner.tokens.accessToken}`,
+        'content-type': 'application/json',
+      },
+      body: text,
+    });
+  const {events} = await listen(server.url, shop.owner.tokens.accessToken);
+
+  const first = await send(JSON.stringify(body));
+  const again = await send(JSON.stringify(body));
+  const cutShort = await send(JSON.stringify(body).slice(0, -1));
+  expect([first.status, again.status, cutShort.status]).toEqual([
+    201, 200, 400,
+  ]);
+  await expect.poll(() => events.length).toBeGreaterThan(0);
+  expect(await shop.reread(body)).toEqual(await first.json());
+
+  await shop.configure('sale', {allowNegative: false});
+  expect(await refusal(shop.sell(longLines(shop, '2')))).toMatchObject({
+    status: 409,
+    code: 'insufficient_stock',
+    productIds: [shop.product.id],
+  });
+  expect(await refusal(shop.sell(longLines(shop, 'x')))).toMatchObject({
+    status: 400,
+    fields: {'lines.0.qty': expect.any(String)},
+  });
+  expect(await shop.void(body)).toMatchObject({status: 'voided'});
+});
+
+test('companies whose posts all wait for their own locks leave connections for others', async () => {
+  const [first, second, other] = await times(3, () => openShop(server));
+  const holds = [await holdProduct(first), await holdProduct(second)];
+  const post = shop => times(15, () => shop.buy(shop.line('1', '2')));
+
+  const waiting = [post(first)];
+  await holds[0].untilWaiting(8);
+  waiting.push(post(second));
+  await holds[1].untilWaiting(1);
+  const reports = times(4, () => first.report('dashboard'));
+  expect(await post(other)).toHaveLength(15);
+
+  for (const {release} of holds) await release();
+  await Promise.all([...waiting, reports]);
+  expect(await first.stock()).toMatchObject({qty: '15.000'});
+});
+
+test('a long document that waits for its company’s lock lets another company’s go first', async () => {
+  const [held, other] = await times(2, () => openShop(server));
+  const hold = await holdProduct(held);
+
+  const waiting = held.buy(longLines(held));
+  await hold.untilWaiting(1);
+  expect(await other.buy(longLines(other))).toMatchObject({total: '2000.00'});
+
+  await hold.release();
+  expect((await waiting).number).toMatch(/0001$/);
+});
+
+test.runIf(process.platform === 'linux')(
+  'if the books’ worker dies, its request fails whole and the next is served',
+  async () => {
+    const shop = await openShop(server);
+    const hold = await holdProduct(shop);
+    const lost = refusal(shop.buy(longLines(shop)));
+    await hold.untilWaiting(1);
+
+    const workerPid = readFileSync(
+      `/proc/${server.pid}/task/${server.pid}/children`,
+      'utf8',
+    );
+    process.kill(parseInt(workerPid), 'SIGKILL');
+    expect(await lost).toMatchObject({status: 500});
+    await hold.release();
+
+    expect((await shop.buy(longLines(shop))).number).toMatch(/0001$/);
+  },
+);

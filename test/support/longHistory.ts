@@ -1,7 +1,7 @@
 import {queryOnce} from './database';
 
 /**
- * Gives each product a purchase at 5.00 two days ago, and that many sales of one
+ * Gives each product a purchase at 5.00 two days ago, and that many free sales of one
  * unit today. The sales are written straight into the ledger, since posting them would take minutes.
  */
 export async function addLongHistory(databaseUrl, shop, productIds, sales) {
@@ -17,7 +17,7 @@ export async function addLongHistory(databaseUrl, shop, productIds, sales) {
     `with sold as (
        insert into stock_entries (company_id, seq, product_id, warehouse_id, staff_id, date, line_no, posting_sign, type, kind,
          qty, value, correction, net, given_qty, cost_price, low_cost, high_cost)
-       select company_id, nextval('posting_order'), product_id, warehouse_id, staff_id, $4, 0, 1, 'sale', 'sell', -1, -5, 0, 9, 1, 0, 5, 5
+       select company_id, nextval('posting_order'), product_id, warehouse_id, staff_id, $4, 0, 1, 'sale', 'sell', -1, -5, 0, 0, 1, 0, 5, 5
        from generate_series(1, $3::int), stock_entries where company_id = $1 and product_id = any($2)
      ), shares as (
        insert into stock_value_shares (company_id, id, value) values ($1, gen_random_uuid(), -5 * $3 * cardinality($2))

@@ -62,7 +62,13 @@ export async function logChanges(
   });
   if (made.length === 0) return;
   const {companyId, staffId, name} = caller;
-  await tx.run(append, [companyId, staffId, name, now, JSON.stringify(made)]);
+  await tx.run(append, [
+    companyId,
+    staffId,
+    name,
+    now,
+    changeColumns.json(made),
+  ]);
 }
 
 /** The change from `before` to `after`, or with no `before` a creation. */

@@ -53,7 +53,7 @@ export function storeBatches(
   if (entries.length === 0) return;
   tx.send(storeRows, {
     companyId,
-    entries: JSON.stringify(entries),
+    entries: batchEntryColumns.json(entries),
     held: JSON.stringify(held),
   });
 }

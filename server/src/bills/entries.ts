@@ -46,7 +46,7 @@ export function storeBillEntries(
   if (!billEntries?.length) return;
   tx.send(enter, {
     companyId,
-    entries: JSON.stringify(billEntries),
+    entries: billEntryColumns.json(billEntries),
     billIds: billEntries.map(entry => entry.billId),
   });
 }

@@ -28,6 +28,7 @@ type Rows = Record<
   | 'stockEntries'
   | 'accountEntries'
   | 'partnerEntries'
+  | 'taxEntries'
   | 'partners',
   string
 >;
@@ -55,7 +56,8 @@ const storeLocked = prepare(
     on conflict (company_id, id) do update set value = stock_value_shares.value + excluded.value),
   stock_ledger as (${stockEntryColumns.insertInto('stock_entries', $.companyId, $.stockEntries)}),
   account_ledger as (${accountEntryColumns.insertInto('account_entries', $.companyId, $.accountEntries)}),
-  partner_ledger as (${partnerEntryColumns.insertInto('partner_entries', $.companyId, $.partnerEntries)})
+  partner_ledger as (${partnerEntryColumns.insertInto('partner_entries', $.companyId, $.partnerEntries)}),
+  tax_ledger as (${taxEntryColumns.insertInto('tax_entries', $.companyId, $.taxEntries)})
   update partners p set
     receivable = p.receivable + given.receivable,
     payable = p.payable + given.payable,
@@ -64,10 +66,6 @@ const storeLocked = prepare(
   from json_to_recordset(${$.partners}) as given(
     id uuid, receivable numeric, payable numeric, opening_receivable numeric, opening_payable numeric)
   where p.company_id = ${$.companyId} and p.id = given.id and p.id = any(${$.partnerIds})`,
-);
-
-const storeTax = prepare((_, $: Params<{companyId: string; entries: string}>) =>
-  taxEntryColumns.insertInto('tax_entries', $.companyId, $.entries),
 );
 
 const storeCardEntries = prepare(
@@ -119,12 +117,18 @@ const accountChanges = (entries: AccountEntry[]) =>
       return [accountId, total.toFixed(), opened.toFixed()];
     });
 
-/**
- * Appends a change's entries and moves the balances with them. The card is
- * locked here, and then the accounts in order of id. They come last, since every
- * sale waits on them.
- */
-export function storeChange(
+/** Locks the accounts in order of id. They come last of all, since every sale waits on them. */
+export function moveAccounts(
+  tx: Transaction,
+  companyId: string,
+  {accountEntries}: BookChange,
+) {
+  for (const values of accountChanges(accountEntries))
+    tx.send(moveAccount, [companyId, ...values]);
+}
+
+/** Appends a change's entries, and moves every balance but the accounts'. The card is locked here. */
+export function storeLedgers(
   tx: Transaction,
   companyId: string,
   now: Date,
@@ -135,28 +139,33 @@ export function storeChange(
   const partners = partnerChanges(partnerEntries);
   tx.send(storeLocked, {
     companyId,
-    holdings: JSON.stringify(
-      change.holdings.map(holding => Object.assign({}, holding, {updatedAt})),
-    ),
+    holdings: storedHoldingColumns.json(change.holdings, () => ({updatedAt})),
     valueChange: sum(stockEntries, entry => entry.value).toFixed(),
-    stockEntries: JSON.stringify(stockEntries),
-    accountEntries: JSON.stringify(accountEntries),
-    partnerEntries: JSON.stringify(partnerEntries),
+    stockEntries: stockEntryColumns.json(stockEntries),
+    accountEntries: accountEntryColumns.json(accountEntries),
+    partnerEntries: partnerEntryColumns.json(partnerEntries),
+    taxEntries: taxEntryColumns.json(change.taxEntries),
     partners: JSON.stringify([...partners.values()]),
     partnerIds: [...partners.keys()],
   });
   if (change.batches) storeBatches(tx, companyId, change.batches);
-  if (change.taxEntries.length > 0)
-    tx.send(storeTax, {companyId, entries: JSON.stringify(change.taxEntries)});
   if (change.cardEntries.length > 0)
     tx.send(storeCardEntries, {
       companyId,
-      entries: JSON.stringify(
-        change.cardEntries.map(entry => ({...entry, createdAt: updatedAt})),
-      ),
+      entries: cardEntryColumns.json(change.cardEntries, () => ({
+        createdAt: updatedAt,
+      })),
     });
   if (cardPoints)
     tx.send(storePoints, [companyId, cardPoints.cardId, cardPoints.points]);
-  for (const values of accountChanges(accountEntries))
-    tx.send(moveAccount, [companyId, ...values]);
+}
+
+export function storeChange(
+  tx: Transaction,
+  companyId: string,
+  now: Date,
+  change: BookChange,
+) {
+  storeLedgers(tx, companyId, now, change);
+  moveAccounts(tx, companyId, change);
 }

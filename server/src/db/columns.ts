@@ -32,6 +32,14 @@ const readers: Partial<Record<SqlType, (column: string) => string>> = {
   timestamptz: isoTime,
 };
 
+/** The SQL for one value of a row that arrived as the JSON array `cells`. */
+function cellOf(at: number, type: SqlType) {
+  if (type === 'jsonb') return `nullif(cells -> ${at}, 'null')`;
+  if (type === 'text[]')
+    return `array(select jsonb_array_elements_text(cells -> ${at}))`;
+  return `(cells ->> ${at})::${type}`;
+}
+
 type Selection<Row> = {
   [Field in keyof Row & string]: AliasedExpression<Row[Field], Field>;
 }[keyof Row & string];
@@ -49,22 +57,39 @@ export function columns<Row>(types: Record<keyof Row & string, SqlType>) {
       return {field, value: readers[type]?.(column) ?? column};
     });
   const names = each(snakeCase).join(', ');
-  const shape = each((field, type) => `"${field}" ${type}`).join(', ');
+  const fields = Object.keys(types) as (keyof Row & string)[];
+  const cells = fields
+    .map((field, at) => `${cellOf(at, types[field])} as "${field}"`)
+    .join(', ');
 
   return {
     types,
     names,
-    /** The rows of a parameter that holds a JSON array, as a table named `given`. */
+    /**
+     * Rows as a parameter for `given` and `insertInto`. Each is an array, since
+     * writing its fields' names would cost more than its values. `more` gives fields that a row lacks.
+     */
+    json: <Some extends {[Field in keyof Row]?: unknown}>(
+      rows: readonly Some[],
+      more?: (row: Some, at: number) => Partial<Row>,
+    ) =>
+      JSON.stringify(
+        rows.map((row, at) => {
+          const rest = more?.(row, at);
+          return fields.map(field => row[field] ?? rest?.[field]);
+        }),
+      ),
+    /** The rows of such a parameter, as a table named `given`. */
     given: (parameter: string) =>
-      `json_to_recordset(${parameter}) as given(${shape})`,
-    /** Inserts such an array's rows for one company. */
+      `(select ${cells} from jsonb_array_elements(${parameter}) cells) as given`,
+    /** Inserts them for one company. */
     insertInto: (
       table: string,
       companyId: Expression<string>,
       rows: Expression<string>,
     ) => sql`
       insert into ${sql.raw(`${table} (company_id, ${names})`)}
-      select ${companyId}, given.* from json_to_recordset(${rows}) as given(${sql.raw(shape)})`,
+      select ${companyId}, ${sql.raw(cells)} from jsonb_array_elements(${rows}) cells`,
     /** For Kysely's `select`, which then gives the row type. */
     of: (table: string, instead: Instead = {}) =>
       read(table, instead).map(

@@ -37,8 +37,11 @@ export async function run<Row, Values>(
   given?: NoInfer<Values>,
 ) {
   const values = given ? valuesOf(given) : [];
-  const query = {name, text, values, query_timeout: timeoutMs};
-  return rowsOf((await on.query(query)).rows);
+  // pg copies this object slowly, field by field.
+  const query = timeoutMs
+    ? {name, text, query_timeout: timeoutMs}
+    : {name, text};
+  return rowsOf((await on.query(query, values)).rows);
 }
 
 /** Holds back what is sent until the code next waits, since a write to the socket costs more than most statements do. */

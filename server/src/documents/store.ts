@@ -8,19 +8,20 @@ import type {
 import {numberStem, SEQUENCE_DIGITS} from '@stockslip/core/documents/numbering';
 import {searchText} from '@stockslip/core/text/search';
 import {asBill, storeBillEntries} from '../bills/entries';
-import {storeChange} from '../books/store';
-import {prepare, type Params} from '../db/prepare';
+import {moveAccounts, storeLedgers} from '../books/store';
 import {statement, type Transaction} from '../db/transaction';
 import {storedDocumentColumns, storedLineColumns} from './columns';
 
-const storeLines = prepare((_, $: Params<{companyId: string; lines: string}>) =>
-  storedLineColumns.insertInto('document_lines', $.companyId, $.lines),
-);
-
 // The counter moves in the document's own transaction, so a refusal or a crash leaves no gap.
+// Every other sale then waits for it, so it is reached only once the lines are in.
 const numberAndStore = statement<{number: string}>(`
-  with counted as (
-    insert into document_counters (company_id, type, date, last) values ($1, $2, $3, 1)
+  with lines as (
+    insert into document_lines (company_id, ${storedLineColumns.names})
+    select $1, given.* from ${storedLineColumns.given('$6')}
+    returning 1
+  ), counted as (
+    insert into document_counters (company_id, type, date, last)
+    select $1, $2, $3, 1 from lines having count(*) >= 0
     on conflict (company_id, type, date) do update set last = document_counters.last + 1
     returning last
   )
@@ -37,7 +38,7 @@ interface PlannedPost {
   marks: ActivityMark[];
 }
 
-/** In one round trip with the commit, since every other sale of the company waits for its account and its counter meanwhile. */
+/** In one round trip with the commit, since every other sale of the company waits for its counter and its account meanwhile. */
 export async function storeDocument(
   tx: Transaction,
   companyId: string,
@@ -45,29 +46,29 @@ export async function storeDocument(
   {document, change, turn: {seq, afterSeq}, fingerprint, marks}: PlannedPost,
   commits: boolean,
 ): Promise<PostedDocument> {
-  // Object.assign, since a spread beside other fields takes several times as long.
-  const lines = document.lines.map((line, lineNo) =>
-    Object.assign({documentId: document.id, lineNo}, line),
-  );
   const search = searchText(document.reference, document.note) || null;
-  const header = Object.assign(
-    {seq, afterSeq, fingerprint, marks, search},
-    document,
-    asBill(change.partnerEntries[0]),
-    {
-      lines: undefined,
-    },
-  );
+  const bill = asBill(change.partnerEntries[0]);
 
-  tx.send(storeLines, {companyId, lines: JSON.stringify(lines)});
-  storeChange(tx, companyId, now, change);
+  storeLedgers(tx, companyId, now, change);
   const numbering = tx.one(numberAndStore, [
     companyId,
     document.type,
     document.date,
     numberStem(document),
-    JSON.stringify([header]),
+    storedDocumentColumns.json([document], () => ({
+      seq,
+      afterSeq,
+      fingerprint,
+      marks,
+      search,
+      ...bill,
+    })),
+    storedLineColumns.json(document.lines, (_, lineNo) => ({
+      documentId: document.id,
+      lineNo,
+    })),
   ]);
+  moveAccounts(tx, companyId, change);
   // Behind the document's row, since a correction takes over entries.
   storeBillEntries(tx, companyId, change);
   const {number} = await (commits ? tx.commitAfter(numbering) : numbering);

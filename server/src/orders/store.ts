@@ -79,12 +79,12 @@ export function storeOrder(
   tx.send(upsert, [
     companyId,
     fingerprint ? [fingerprint] : [],
-    JSON.stringify([{...after, search, updatedAt: now}]),
+    stored.json([{...after, search, updatedAt: now}]),
   ]);
   tx.send(movePromised, [
     companyId,
     now,
-    JSON.stringify(promiseChanges(before, after)),
+    promised.json(promiseChanges(before, after)),
   ]);
 }
 

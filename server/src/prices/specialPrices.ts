@@ -57,13 +57,16 @@ export async function storeSpecialPrices(
   const revisions: PriceRevision[] = [];
   if (changes.length > 0) await tx.run(lockSpecialPrices, [companyId]);
   for (const batch of inBatches(changes)) {
-    const stored = await tx.run(findStored, [companyId, JSON.stringify(batch)]);
+    const stored = await tx.run(findStored, [
+      companyId,
+      specialPriceColumns.json(batch),
+    ]);
     const byKey = new Map(stored.map(row => [specialPriceKey(row), row]));
     const made = batch
       .map(after => ({before: byKey.get(specialPriceKey(after)), after}))
       .filter(alters);
     const rows = made.map(({after}) => after);
-    await tx.run(upsert, [companyId, JSON.stringify(rows)]);
+    await tx.run(upsert, [companyId, specialPriceColumns.json(rows)]);
     revisions.push(...made);
   }
   return revisions;

@@ -31,7 +31,7 @@ export async function storeRecords<
   Changes,
 >(
   tx: Transaction,
-  {rules, upsert, find}: RecordTable<Whole, Seen, Changes>,
+  {rules, upsert, json, find}: RecordTable<Whole, Seen, Changes>,
   companyId: string,
   revisions: readonly Revision<Whole>[],
 ) {
@@ -62,7 +62,7 @@ export async function storeRecords<
     const passedOn = added.filter(key => dropped.delete(nameOfKey(key)));
     await releaseKeys(tx, companyId, passedOn);
     const [, clash] = await Promise.all([
-      tx.run(upsert, [companyId, JSON.stringify(rows)]),
+      tx.run(upsert, [companyId, json(rows)]),
       claimKeys(tx, companyId, added),
     ]);
     if (clash) {

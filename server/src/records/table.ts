@@ -58,6 +58,7 @@ export function recordTable<
 
   const withId = (types: Record<string, SqlType>) =>
     columns<Record<string, unknown>>({id: 'uuid', ...types});
+  const stored = withId(written);
   const select = `select ${withId(own).from('r')} from ${name} r`;
   const byIds = `${select} where company_id = $1 and id = any($2)`;
   const assignments = Object.keys(written)
@@ -75,9 +76,12 @@ export function recordTable<
     find: statement<Whole>(byIds),
     lock: statement<Whole>(`${byIds} order by id for no key update`),
     upsert: statement(`
-      insert into ${name} (company_id, ${withId(written).names})
-      select $1, given.* from ${withId(written).given('$2')}
+      insert into ${name} (company_id, ${stored.names})
+      select $1, given.* from ${stored.given('$2')}
       on conflict (company_id, id) do update set ${assignments.join(', ')}`),
+    /** Records as the second value of `upsert`. */
+    json: (rows: readonly object[]) =>
+      stored.json(rows as Record<string, unknown>[]),
   };
 }
 

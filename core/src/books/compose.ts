@@ -1,10 +1,10 @@
 import {lineAmount} from '../documents/amounts';
 import type {UnnumberedDocument} from '../documents/document';
 import {dueDateOf} from '../documents/dueDate';
-import {headerRecords, perRecord} from '../documents/header';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {
   BLANK_LINE,
+  withFields,
   type AmountLine,
   type DocumentLine,
   type ProductLine,
@@ -62,23 +62,21 @@ function productLine(
 ): ProductLine {
   const productId = line.productId ?? '';
   const product = records.products.get(productId);
-  const goods = {
-    ...BLANK_LINE,
+  const goods = withFields(BLANK_LINE, {
     productId,
     code: product?.code ?? '',
     name: product?.name ?? '',
     spec: product?.spec ?? null,
     unit: line.unit ?? product?.unit ?? '',
     factor: fixed((product && factorOf(product, line)) ?? ONE, 'qty'),
-  };
+  });
   const kind = documentTypes[input.type].line;
   if (line.expiresOn)
     Object.assign(goods, {expiresOn: line.expiresOn, lot: line.lot ?? null});
   if (kind === 'counted') return {...goods, countedQty: line.countedQty ?? '0'};
   const qty = line.qty ?? '0';
   if (kind === 'moved') return {...goods, qty};
-  const priced = {
-    ...goods,
+  const priced = withFields(goods, {
     qty,
     price: line.price ?? '0',
     priceFactor: line.priceFactor ?? null,
@@ -88,7 +86,7 @@ function productLine(
     // A service has no goods to write off.
     damaged: line.damaged === true && !product?.service,
     taxRateId: rateIdOf(line, input, records, product),
-  };
+  });
   priced.amount = fixed(lineAmount(priced), 'amount');
   return priced;
 }
@@ -121,6 +119,11 @@ export function ratesOf(
   });
 }
 
+const nameOf = (
+  records: {get(id: string): {name: string} | undefined},
+  id?: string | null,
+) => records.get(id ?? '')?.name ?? null;
+
 /** A checked post as the document that will be stored, with every name as it is now. */
 export function composeDocument(
   input: DocumentInput,
@@ -147,6 +150,11 @@ export function composeDocument(
     type,
     refund,
     taxIncluded,
+    partnerId = null,
+    warehouseId = null,
+    toWarehouseId = null,
+    accountId = null,
+    toAccountId = null,
     reference = null,
     reason = null,
     note = null,
@@ -155,28 +163,31 @@ export function composeDocument(
     replacesId = null,
   } = input;
   const {net, tax, taxes, total, paid, waived, points} = pricing;
-  const partner = records.partners.get(input.partnerId ?? '');
+  const partner = records.partners.get(partnerId ?? '');
   const card = records.memberCards.get(memberCardId ?? '');
+  // Field by field: behind a spread, each would cost many times as much.
   return {
     id,
     type,
     date,
     status: 'posted',
-    ...perRecord('Id', record => input[`${record}Id`] ?? null),
-    ...perRecord(
-      'Name',
-      record =>
-        records[headerRecords[record]].get(input[`${record}Id`] ?? '')?.name ??
-        null,
-    ),
+    partnerId,
+    partnerName: partner?.name ?? null,
+    warehouseId,
+    warehouseName: nameOf(records.warehouses, warehouseId),
+    toWarehouseId,
+    toWarehouseName: nameOf(records.warehouses, toWarehouseId),
+    accountId,
+    accountName: nameOf(records.accounts, accountId),
+    toAccountId,
+    toAccountName: nameOf(records.accounts, toAccountId),
     partnerAddress: partner?.address ?? null,
     partnerTaxNumber: partner?.taxNumber ?? null,
     companyName: company.name,
     companyAddress: company.address,
     companyTaxNumber: company.taxNumber,
     salespersonId: input.salespersonId ?? staff.id,
-    salespersonName:
-      records.staff.get(input.salespersonId ?? '')?.name ?? staff.name,
+    salespersonName: nameOf(records.staff, input.salespersonId) ?? staff.name,
     memberCardId,
     memberCardNo: card?.cardNo ?? null,
     // A correction's lines carry what the card gave then.
@@ -217,7 +228,7 @@ export function composeDocument(
     voidedByName: null,
     voidReason: null,
     lines: pricing.lines.map((figures, lineNo) =>
-      Object.assign({}, lines[lineNo], {
+      withFields(lines[lineNo]!, {
         net: fixed(figures.net, 'amount'),
         tax: fixed(figures.tax, 'amount'),
       }),

@@ -4,6 +4,7 @@ import {
   enteredQty,
   isCountedLine,
   isProductLine,
+  withFields,
   type DocumentLine,
 } from '../documents/lines';
 import type {PricedDocument} from '../documents/pricing';
@@ -159,7 +160,7 @@ export function withStockFigures(
       isZero(qty) ? ZERO : quotient(worth.times(line.factor), qty, 'price'),
       'price',
     );
-    if (!isCountedLine(line)) return Object.assign({}, line, {cost});
+    if (!isCountedLine(line)) return withFields(line, {cost});
     return {
       ...line,
       cost,

@@ -145,7 +145,13 @@ const rules: Record<MovementKind, Rule> = {
 
 function advance(held: RunningHolding, effect: Effect): RunningHolding {
   const qty = held.qty.plus(effect.qty);
-  const after = {...NOTHING_HELD, qty, value: held.value.plus(effect.value)};
+  const after: RunningHolding = {
+    qty,
+    value: held.value.plus(effect.value),
+    idleCost: null,
+    lowCost: null,
+    highCost: null,
+  };
   if (isZero(qty)) {
     after.idleCost = isZero(held.qty)
       ? held.idleCost

@@ -1,4 +1,4 @@
-import {addDays} from 'date-fns/addDays';
+import {millisecondsInDay} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {endOfMonth} from 'date-fns/endOfMonth';
 import {lightFormat} from 'date-fns/lightFormat';
@@ -12,8 +12,11 @@ export type Day = string;
 export const dayToDate = (day: Day) => parseISO(day);
 export const dateToDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
-export const shiftDay = (day: Day, days: number) =>
-  dateToDay(addDays(dayToDate(day), days));
+/** Counted in UTC, where all days are equally long. */
+export const shiftDay = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
 
 export const lastDayOfMonth = (day: Day) =>
   dateToDay(endOfMonth(dayToDate(day)));

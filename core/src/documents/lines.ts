@@ -126,6 +126,16 @@ export const documentLine = z.union([
 export type DocumentLine = z.output<typeof documentLine>;
 export type ProductLine = PricedLine | MovedLine | CountedLine;
 
+type WithFields<Line, Fields> = Line extends unknown
+  ? Omit<Line, keyof Fields> & Fields
+  : never;
+
+/** `{...line, ...fields}`, in a fraction of the time. */
+export const withFields = <Line extends object, Fields extends object>(
+  line: Line,
+  fields: Fields,
+): WithFields<Line, Fields> => Object.assign({...line}, fields) as never;
+
 export const isProductLine = (line: DocumentLine) => line.productId !== null;
 export const isPricedLine = (line: DocumentLine) => line.price !== null;
 export const isCountedLine = (line: DocumentLine) => line.countedQty !== null;

@@ -1,5 +1,4 @@
-import {lightFormat} from 'date-fns/lightFormat';
-import {dayToDate, type Day} from '../dates/calendar';
+import type {Day} from '../dates/calendar';
 import {documentTypes, type DocumentType} from './types';
 
 /** The daily sequence is padded to this, and grows past it. */
@@ -7,4 +6,4 @@ export const SEQUENCE_DIGITS = 4;
 
 /** A document's number, up to its daily sequence. */
 export const numberStem = ({type, date}: {type: DocumentType; date: Day}) =>
-  documentTypes[type].prefix + lightFormat(dayToDate(date), 'yyyyMMdd');
+  documentTypes[type].prefix + date.replaceAll('-', '');

@@ -49,8 +49,8 @@ export function visibleDocument(
 ): PostedDocument {
   requireReadable(person, document);
   const {roles} = person;
-  const lines = can(roles, 'seeCost')
-    ? document.lines
-    : document.lines.map(line => ({...line, cost: undefined}));
-  return {...visibleSummary(document, roles), lines};
+  const visible = visibleSummary(document, roles);
+  if (can(roles, 'seeCost')) return visible;
+  const lines = document.lines.map(line => ({...line, cost: undefined}));
+  return {...visible, lines};
 }

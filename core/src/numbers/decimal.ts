@@ -55,20 +55,34 @@ export const isZero = (source: DecimalSource) => dec(source).c[0] === 0;
 export const round = (source: DecimalSource, kind: FigureKind) =>
   dec(source).round(PLACES[kind]);
 
-/** Rounded as `round` would, without working out the digits that it would drop. */
-export function quotient(
+/** Without working out the digits that would be dropped. */
+function divide(
   dividend: Decimal,
   divisor: Decimal,
-  kind: FigureKind,
+  places: number,
+  rounding: number,
 ) {
-  const usual = Exact.DP;
-  Exact.DP = PLACES[kind];
+  const {DP, RM} = Exact;
+  Exact.DP = places;
+  Exact.RM = rounding;
   try {
     return dividend.div(divisor);
   } finally {
-    Exact.DP = usual;
+    Exact.DP = DP;
+    Exact.RM = RM;
   }
 }
+
+/** Rounded as `round` would. */
+export const quotient = (
+  dividend: Decimal,
+  divisor: Decimal,
+  kind: FigureKind,
+) => divide(dividend, divisor, PLACES[kind], Exact.roundHalfUp);
+
+/** How many whole times the divisor goes in. */
+export const wholeQuotient = (dividend: Decimal, divisor: Decimal) =>
+  divide(dividend, divisor, 0, Exact.roundDown);
 
 const isWritten = (text: string, places: number) =>
   text[text.length - 1 - places] === '.' && /^(0|[1-9]\d*)\.\d+$/.test(text);

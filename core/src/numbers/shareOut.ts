@@ -1,4 +1,4 @@
-import {dec, isZero, sum, ZERO, type Decimal} from './decimal';
+import {dec, isZero, sum, wholeQuotient, ZERO, type Decimal} from './decimal';
 
 const CENT = dec('0.01');
 
@@ -9,11 +9,11 @@ const CENT = dec('0.01');
 export function shareOut(amount: Decimal, weights: readonly Decimal[]) {
   const whole = sum(weights, weight => weight);
   if (isZero(amount) || isZero(whole)) return weights.map(() => ZERO);
-  const cents = amount.div(CENT);
+  const cents = amount.times('100');
   const shares = weights.map((weight, at) => {
     const exact = cents.times(weight);
-    const remainder = exact.mod(whole);
-    return {at, remainder, cents: exact.minus(remainder).div(whole)};
+    const own = wholeQuotient(exact, whole);
+    return {at, remainder: exact.minus(own.times(whole)), cents: own};
   });
   const odd = cents.minus(sum(shares, share => share.cents)).toNumber();
   const roundedUp = [...shares]

@@ -42,7 +42,7 @@ type Wanted = Ids & {
   sessionId: string | null;
 };
 
-// One statement, since each costs more to send than a look-up by key does to run.
+// One statement and one column, since each costs more to send than a look-up by key does to run.
 const selectReferences = prepare((db, $: Params<Wanted>) => {
   const each = <From, Name extends keyof From, Row>(
     ids: Expression<string[]>,
@@ -59,7 +59,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
     );
   const named = ['id', 'active', 'name'] as const;
 
-  return db.selectNoFrom([
+  const found = db.selectNoFrom([
     each(
       $.productIds,
       db
@@ -146,6 +146,7 @@ const selectReferences = prepare((db, $: Params<Wanted>) => {
     jsonArrayFrom(selectHoldings(db, $)).as('holdings'),
     jsonObjectFrom(selectSession(db, $.sessionId)).as('session'),
   ]);
+  return db.selectNoFrom(jsonObjectFrom(found).$notNull().as('found'));
 });
 
 const keyed = <Found extends {id: string}>(rows: Found[]) =>
@@ -159,7 +160,7 @@ export async function readReferences(
   ids: Ids,
   sessionId: string | null = null,
 ) {
-  const found = await tx.one(
+  const {found} = await tx.one(
     selectReferences,
     Object.assign({companyId, type, sessionId}, ids),
   );

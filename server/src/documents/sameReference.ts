@@ -14,12 +14,12 @@ const plain = (reference: unknown) =>
 
 /** The partner's unvoided invoice of the same reference, where the post asks for that check. The partner must be locked. */
 export const findSameReference = async (
-  {db}: Transaction,
+  tx: Transaction,
   companyId: string,
   input: DocumentInput,
 ): Promise<SameReference | undefined> =>
   checksReference(input)
-    ? db
+    ? tx.db
         .selectFrom('documents')
         .select(['id as documentId', 'number', 'date'])
         .where('companyId', '=', companyId)

@@ -119,6 +119,10 @@ export const FILE_CAUSES = [
   'too_many_rows',
   'too_many_columns',
   'too_many_cells',
+  'too_many_sheets',
+  'too_long_row',
+  'too_long_cell',
+  'too_much_to_hold',
   'too_many_places',
 ] as const;
 export type FileCause = (typeof FILE_CAUSES)[number];

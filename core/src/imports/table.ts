@@ -32,8 +32,6 @@ export const isFilled = (cell: Cell) =>
   !/^(NULL|null|\\N|)$/.test(textOf(cell));
 
 function countKnown(kind: ImportKind, {cells}: Line) {
-  if (cells.length > LIMITS.columns)
-    throw unreadable('too_many_columns', {most: LIMITS.columns});
   const headings = new Set(cells.map(textOf));
   return [...headings].filter(heading => isKnownHeading(kind, heading)).length;
 }

@@ -1,19 +1,16 @@
 import {isUtf8} from 'node:buffer';
 import type {ImportKind} from '@stockslip/core/imports/fields';
-import {LIMITS, type Encoding} from '@stockslip/core/imports/limits';
-import {
-  best,
-  familiarity,
-  isFilled,
-  tooManyRows,
-  type Line,
-} from '@stockslip/core/imports/table';
+import {gatherLines, keptText} from '@stockslip/core/imports/gatherLines';
+import {LIMITS, MEGABYTE, type Encoding} from '@stockslip/core/imports/limits';
+import {best, familiarity} from '@stockslip/core/imports/table';
 import {unreadable} from '@stockslip/core/imports/wording';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
+/** Papa searches ahead to the end of what it is given, for each row that lacks a separator. */
+const PIECE_LENGTH = 64 * 1024;
 
 /** Papa's own guess is misled by a title or by decimal commas, so headings that we know have the first say. */
 function separatorOf(kind: ImportKind, text: string) {
@@ -23,7 +20,12 @@ function separatorOf(kind: ImportKind, text: string) {
   return best([split().meta.delimiter, ...SEPARATORS], separator =>
     familiarity(
       kind,
-      split(separator).data.map((cells, row) => ({row, cells})),
+      split(separator)
+        .data.slice(0, LIMITS.headRows)
+        .map((cells, row) => ({
+          row,
+          cells: cells.slice(0, LIMITS.columns).map(keptText),
+        })),
     ),
   );
 }
@@ -39,19 +41,28 @@ export function readCsv(
   if ((encoding === 'utf-8' && !isUtf8(bytes)) || text.includes('\0'))
     throw unreadable('encoding');
 
-  const lines: Line[] = [];
+  const lines = gatherLines();
   let row = 0;
-  Papa.parse<string[]>(text, {
+  let piecesOfRow = 0;
+  const inPieces = {
     delimiter: separatorOf(kind, text),
-    // The fast mode splits the whole text before it gives the first row.
-    fastMode: false,
-    step({data: cells, errors}) {
-      row++;
-      if (errors.some(({type}) => type === 'Quotes'))
-        throw unreadable('broken_quotes', {row});
-      if (cells.some(isFilled)) lines.push({row, cells});
-      if (lines.length > LIMITS.headRows + LIMITS.rows) throw tooManyRows();
+    newline: '\n' as const,
+    chunkSize: PIECE_LENGTH,
+    chunk({data, errors}: Papa.ParseResult<string[]>) {
+      piecesOfRow = data.length > 0 ? 0 : piecesOfRow + 1;
+      if (piecesOfRow * PIECE_LENGTH > LIMITS.rowLength)
+        throw unreadable('too_long_row', {
+          row: row + 1,
+          most: LIMITS.rowLength / MEGABYTE,
+        });
+      const broken = errors.find(({type}) => type === 'Quotes')?.row;
+      for (const [index, cells] of data.entries()) {
+        row++;
+        if (index === broken) throw unreadable('broken_quotes', {row});
+        lines.add(row, cells.map(keptText));
+      }
     },
-  });
-  return lines;
+  };
+  Papa.parse<string[]>(text, inPieces);
+  return lines.finish();
 }

@@ -1,11 +1,9 @@
 import {routes} from '@stockslip/core/api/routes';
 import type {ImportKind} from '@stockslip/core/imports/fields';
 import type {ImportOptions} from '@stockslip/core/imports/options';
-import type {ImportProgress} from '@stockslip/core/imports/preview';
 import {canEditPartner} from '@stockslip/core/records/partners';
 import {z} from 'zod';
 import {forbidden, type Caller} from '../auth/caller';
-import {tooOften} from '../auth/limits';
 import {lockImports} from '../books/lock';
 import type {BookContext} from '../context';
 import {readCursor, toPage} from '../db/cursor';
@@ -13,20 +11,14 @@ import {run, transaction} from '../db/transaction';
 import {found} from '../records/store';
 import type {Edit} from '../records/table';
 import {findImport, findImportsBefore} from './history';
+import {createImportQueue} from './queue';
 import {withTarget} from './targets';
-import {createImportThread} from './thread';
 import {undoImport, undoStateOf} from './undo';
 import {pricesUndoState, undoPrices} from './undoPrices';
 
-/** Each holds its file in memory while it waits. */
-const MOST_UNDER_WAY = 8;
-const RETRY_SECONDS = 30;
-
-const at = (stage: ImportProgress['stage']) => ({stage, done: 0, total: 0});
-
 export function serveImports({serve, pool, clock}: BookContext) {
-  const runOnThread = createImportThread(pool.options.connectionString);
-  const underWay = new Set<{staffId: string; progress: ImportProgress}>();
+  const queue = createImportQueue();
+  const databaseUrl = pool.options.connectionString ?? '';
 
   const importing =
     (kind: ImportKind) =>
@@ -41,24 +33,22 @@ export function serveImports({serve, pool, clock}: BookContext) {
     }) => {
       if (kind === 'partners' && !canEditPartner(caller.roles, 'both'))
         throw forbidden();
-      if (underWay.size >= MOST_UNDER_WAY) throw tooOften(RETRY_SECONDS);
-      const task = {staffId: caller.staffId, progress: at('waiting')};
-      underWay.add(task);
-      return runOnThread(
-        {kind, bytes: body, options: query, caller, now: clock()},
-        progress => (task.progress = progress),
-      ).finally(() => underWay.delete(task));
+      return queue.run({
+        databaseUrl,
+        kind,
+        bytes: body,
+        options: query,
+        caller,
+        now: clock(),
+      });
     };
 
   serve(routes.importProducts, importing('products'));
   serve(routes.importPartners, importing('partners'));
   serve(routes.importMemberCards, importing('cards'));
   serve(routes.importPrices, importing('prices'));
-  serve(
-    routes.getImportProgress,
-    async ({caller}) =>
-      [...underWay].find(({staffId}) => staffId === caller.staffId)?.progress ??
-      at('none'),
+  serve(routes.getImportProgress, async ({caller}) =>
+    queue.progressOf(caller.staffId),
   );
 
   serve(routes.listImports, async ({caller, query: {kind, cursor, limit}}) => {

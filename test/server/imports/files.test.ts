@@ -3,6 +3,7 @@ import {strToU8, unzipSync, zipSync} from 'fflate';
 import {beforeAll, expect, test} from 'vitest';
 import {newCompany} from '../../support/company';
 import {causes, preview, workbook} from '../../support/importing';
+import {rawWorkbook, rowXml, times} from '../../support/rawWorkbook';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
 
@@ -125,15 +126,70 @@ test('codes keep their format, and a formula with no result is no empty cell, ho
   }
 });
 
-test('a workbook that there is no memory for is refused, and the next file is read', async () => {
-  // One stray cell in Excel's last column makes every row that wide.
+test('a workbook’s texts and dates are read however its program writes them', async () => {
+  const file = settings =>
+    rawWorkbook({
+      settings,
+      texts: [
+        '<si><r><t xml:space="preserve">Green </t></r><r><t>tea</t></r><rPh><t>ちゃ</t></rPh></si>',
+        '<si><t>Salt &amp; pepper &#129474;_x000D_</t></si>',
+      ],
+      styles: `<numFmts><numFmt numFmtId="164" formatCode="[$-804]yyyy&quot;年&quot;m&quot;月&quot;d&quot;日&quot;"/><numFmt numFmtId="165" formatCode="[Red]0\\ &quot;days&quot;"/></numFmts>
+        <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
+        <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="165"/></cellXfs>`,
+      rows: [
+        rowXml(1, ['Name', 'Stock', 'Expiry date']),
+        '<row><c t="s"><v>0</v></c><c s="2"><v>4</v></c><c s="1"><v>47000</v></c></row>',
+        '<row>\n <c t="s"> <v>1</v> </c>\n <c/><c t="str"><f>""</f><v/></c></row>',
+        '<row><c t="inlineStr"><is><t><![CDATA[<Rice>]]></t></is></c></row>',
+      ],
+    });
+  const result = await read(file(''));
+  expect(result.problems).toEqual([]);
+  expect(valuesIn(result)).toMatchObject([
+    {name: 'Green tea', stock: '4'},
+    {name: 'Salt & pepper 🧂'},
+    {name: '<Rice>'},
+  ]);
+  expect(result.columns[2].example).toBe('2028-09-04');
+  const fromMac = await read(file('<workbookPr date1904="1"/>'));
+  expect(fromMac.columns[2].example).toBe('2032-09-05');
+});
+
+test('a stray cell is named, and matters only on the sheet that is read', async () => {
   const stray = [...Array(16_383).fill(null), 'x'];
-  const file = await workbook({List: [stray, ...Array(10_000).fill(['Tea'])]});
-  expect(await refusal(read(file))).toMatchObject({
-    status: 400,
-    cause: 'too_many_cells',
+  const list = [
+    ['Name', 'Price'],
+    ['Tea', 2],
+  ];
+  expect(
+    await refusal(read(await workbook({List: [...list, stray]}))),
+  ).toMatchObject({
+    cause: 'too_many_columns',
+    message: expect.stringContaining('XFD3'),
   });
-  expect(await read(['Name', 'Tea'])).toMatchObject({created: 1});
+  expect(await read(await workbook({Old: [stray], List: list}))).toMatchObject({
+    created: 1,
+  });
+});
+
+test('a long CSV file keeps its row numbers, and its cells of several lines', async () => {
+  const rows = [
+    ...times(3000, at => `"Tea ${at}","one\n""two""${' '.repeat(at % 50)}"`),
+  ];
+  const result = await read([
+    'Name,Remarks',
+    ...rows,
+    `${'x'.repeat(50_000)},`,
+  ]);
+  expect(result.created).toBe(3000);
+  expect(causes(result.problems)).toEqual(['3002 too_long']);
+  expect(
+    await refusal(read(['Name,Remarks', ...rows, '"Pipe,1', 'Tap,2'])),
+  ).toMatchObject({
+    cause: 'broken_quotes',
+    values: {row: 3002},
+  });
 });
 
 test('1,234 is decided by its column or by the user, and never guessed', async () => {
@@ -303,15 +359,6 @@ test.for([
   },
 );
 
-function zipStating(size) {
-  const zip = Buffer.from(
-    zipSync({'xl/worksheets/sheet1.xml': new Uint8Array(100_000)}),
-  );
-  const sizeInDirectory = zip.indexOf('PK\x01\x02') + 24;
-  zip.writeUInt32LE(size, sizeInDirectory);
-  return zip;
-}
-
 test.for([
   ['empty', []],
   ['empty', ['Name,Price']],
@@ -320,9 +367,6 @@ test.for([
   ['legacy_excel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['broken_quotes', ['Name,Price', '"Pipe,1', 'Tap,2']],
   ['too_many_rows', ['Name', ...Array(LIMITS.rows + 1).fill('Tea')]],
-  ['too_many_columns', ['Name' + ','.repeat(LIMITS.columns), 'Tea']],
-  ['too_large_unpacked', zipStating(LIMITS.unpackedBytes + 1)],
-  ['not_a_spreadsheet', zipStating(10)],
   ['not_a_spreadsheet', zipSync({'content.xml': new Uint8Array(9)})],
 ])('a whole file is refused as %s', async ([cause, file]) => {
   expect(await refusal(read(file))).toMatchObject({

@@ -188,9 +188,17 @@ export const en = {
     too_many_rows:
       'This file has more than {{most}} rows. Split it into smaller ones.',
     too_many_columns:
-      'This file has more than {{most}} columns. Remove those you don’t need.',
+      'Cell {{cell}} lies beyond the {{most}} columns that a file may have. Clear it, or remove the columns you don’t need.',
     too_many_cells:
-      'This file has too many cells to read. Remove the sheets and columns you don’t need.',
+      'This file has more than {{most}} million cells. Remove the columns you don’t need, or split it.',
+    too_many_sheets:
+      'This workbook has more than {{most}} sheets. Copy the one you need into a new workbook.',
+    too_long_row:
+      'Row {{row}} is longer than {{most}} MB. Shorten it, or look there for a quotation mark that is never closed.',
+    too_long_cell:
+      'A cell of this workbook holds more than {{most}} MB. Clear it.',
+    too_much_to_hold:
+      'This file needs more memory than the server has for it. Split it into smaller ones.',
     too_many_places:
       'This file names more than {{most}} warehouses. Remove the column if it means something else.',
   } satisfies Record<FileCause, string>,

@@ -187,9 +187,16 @@ export const es: ImportWords = {
     too_many_rows:
       'Este archivo tiene más de {{most}} filas. Divídelo en otros más pequeños.',
     too_many_columns:
-      'Este archivo tiene más de {{most}} columnas. Quita las que no necesites.',
+      'La celda {{cell}} queda más allá de las {{most}} columnas que admite un archivo. Bórrala o quita las columnas que no necesites.',
     too_many_cells:
-      'Este archivo tiene demasiadas celdas. Quita las hojas y columnas que no necesites.',
+      'Este archivo tiene más de {{most}} millones de celdas. Quita las columnas que no necesites o divídelo.',
+    too_many_sheets:
+      'Este libro tiene más de {{most}} hojas. Copia la que necesitas en un libro nuevo.',
+    too_long_row:
+      'La fila {{row}} supera {{most}} MB. Acórtala o busca en ella unas comillas sin cerrar.',
+    too_long_cell: 'Una celda de este libro supera {{most}} MB. Bórrala.',
+    too_much_to_hold:
+      'Este archivo necesita más memoria de la que el servidor tiene para él. Divídelo en otros más pequeños.',
     too_many_places:
       'Este archivo nombra más de {{most}} almacenes. Quita la columna si significa otra cosa.',
   },

@@ -158,8 +158,16 @@ export const zh: ImportWords = {
     too_many_bytes: '文件超过 {{most}} MB，请拆成几个较小的文件。',
     too_large_unpacked: '工作簿解压后超过 {{most}} MB，请拆成几个较小的文件。',
     too_many_rows: '文件超过 {{most}} 行，请拆成几个较小的文件。',
-    too_many_columns: '文件超过 {{most}} 列，请删除不需要的列。',
-    too_many_cells: '单元格太多，无法读取。请删除不需要的工作表和列。',
+    too_many_columns:
+      '单元格 {{cell}} 超出了 {{most}} 列的上限，请清除它，或删除不需要的列。',
+    too_many_cells:
+      '文件的单元格超过 {{most}},000,000 个，请删除不需要的列，或拆成几个文件。',
+    too_many_sheets:
+      '工作簿超过 {{most}} 张工作表，请把需要的那张复制到新的工作簿。',
+    too_long_row:
+      '第 {{row}} 行超过 {{most}} MB，请缩短它，或检查该行是否有未闭合的引号。',
+    too_long_cell: '工作簿里有单元格超过 {{most}} MB，请清除它。',
+    too_much_to_hold: '服务器内存不足以处理这个文件，请拆成几个较小的文件。',
     too_many_places:
       '文件里的仓库超过 {{most}} 个。如果该列不是仓库，请删除它。',
   },

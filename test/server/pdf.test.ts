@@ -184,6 +184,17 @@ test('a word too long for its column is broken, and pushes no figure off the pag
   expect(text.replaceAll(' ', '')).toMatch(/Z{60}.*W{200}X{64}/);
 });
 
+test('a note taller than a page runs on, and loses no line', async () => {
+  const shop = await openShop(server);
+  const lines = Array.from({length: 150}, (_, index) => `n${index}`);
+  const purchase = await shop.buy(shop.line('1', '1'), {
+    note: lines.join('\n'),
+  });
+  const {pages, text} = await pdfOf(shop, purchase);
+  expect(pages.length).toBeGreaterThan(2);
+  expect(text.match(/\bn\d+/g)).toEqual(lines);
+});
+
 test('a statement carries the balance forward, and says what is late', async () => {
   const shop = await wholesaler();
   await shop.configure('sale', {allowNegative: true});

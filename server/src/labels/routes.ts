@@ -3,20 +3,22 @@ import {PDF_TYPE} from '@stockslip/core/printouts/printout';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
 import {asAttachment} from '../http/attachment';
-import type {PdfThreads} from '../pdf/threads';
+import type {PdfWorkers} from '../pdf/workers';
 import {giveBarcodes} from './giveBarcodes';
 import {readLabels} from './readLabels';
 
 export function serveLabels(
   {serve, pool, clock}: Context,
-  threads: PdfThreads,
+  workers: PdfWorkers,
 ) {
-  serve(routes.makeLabelsPdf, async ({caller, body, reply}) => {
-    const job = await readLabels(pool, caller, body);
-    const pdf = await threads.makeLabelSheets(job);
-    asAttachment(reply, `${job.title}.pdf`, PDF_TYPE);
-    return pdf;
-  });
+  serve(routes.makeLabelsPdf, ({caller, body, reply}) =>
+    workers.inTurn(caller, async maker => {
+      const job = await readLabels(pool, caller, body);
+      const pdf = await maker.makeLabelSheets(job);
+      asAttachment(reply, `${job.title}.pdf`, PDF_TYPE);
+      return pdf;
+    }),
+  );
 
   serve(routes.giveBarcodes, ({caller, body}) =>
     transaction(pool, tx =>

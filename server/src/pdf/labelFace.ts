@@ -2,38 +2,39 @@ import {barsOf, darkRuns} from '@stockslip/core/productLabels/bars';
 import type {ProductLabel} from '@stockslip/core/productLabels/label';
 import type {LabelSheet} from '@stockslip/core/productLabels/sheets';
 import {qrModules} from '@stockslip/core/slips/qrModules';
-import {linesToFit, sizeToFit, type Lettering} from './fitting';
-import {widthOf} from './fonts';
+import {linesToFit, sizeToFit} from './fitting';
+import {widthOf, type Lettering} from './fonts';
+import type {Box, Mark} from './marks';
 import {POINTS_PER_MM} from './pages';
 
-/** In points, from the label's top left corner. */
-export interface Box {
-  x: number;
-  y: number;
-  w: number;
-  h: number;
-}
-
-export interface Face {
-  lines: ({text: string; x: number; y: number} & Lettering)[];
-  /** What is black in the barcode. */
-  marks: Box[];
-}
-
-export const LINE_HEIGHT = 1.2;
+const LINE_HEIGHT = 1.2;
 /** Office printers feed a sheet up to a millimetre or two out of true. */
 const MARGIN = 1.8 * POINTS_PER_MM;
 /** From the narrowest that GS1 allows to a little over its nominal size. */
 const MODULE = {least: 0.264 * POINTS_PER_MM, most: 0.4 * POINTS_PER_MM};
 
+const lineAt = (
+  x: number,
+  y: number,
+  text: string,
+  style: Lettering,
+): Mark => ({
+  x,
+  y,
+  w: widthOf(text, style),
+  h: style.fontSize * LINE_HEIGHT,
+  text,
+  style: {...style, color: 'black'},
+});
+
 /** Name, price and note, from the top of the box down. Also gives where they end. */
 function wording({name, price, note}: ProductLabel, box: Box, size: number) {
-  const lines: Face['lines'] = [];
+  const lines: Mark[] = [];
   let {y} = box;
   function add(text: string, style: Lettering) {
     const fitted = {...style, fontSize: sizeToFit(text, box.w, style)};
     const x = box.x + (box.w - widthOf(text, fitted)) / 2;
-    lines.push({text, x, y, ...fitted});
+    lines.push(lineAt(x, y, text, fitted));
     y += fitted.fontSize * LINE_HEIGHT;
   }
 
@@ -50,8 +51,8 @@ function wording({name, price, note}: ProductLabel, box: Box, size: number) {
     // Nearly a whole em of a line is above its baseline.
     const lowered = 0.96 * (priceStyle.fontSize - noteStyle.fontSize);
     lines.push(
-      {text: price, x, y, ...priceStyle},
-      {text: note, x: x + priceWidth, y: y + lowered, ...noteStyle},
+      lineAt(x, y, price, priceStyle),
+      lineAt(x + priceWidth, y + lowered, note, noteStyle),
     );
     y += priceStyle.fontSize * LINE_HEIGHT;
   } else {
@@ -61,18 +62,21 @@ function wording({name, price, note}: ProductLabel, box: Box, size: number) {
   return {lines, bottom: y};
 }
 
-const marksOf = (rows: boolean[][], {x, y, w, h}: Box) =>
-  rows.flatMap((row, index) =>
+function barcodeIn(box: Box, rows: boolean[][]): Mark {
+  const {w, h} = box;
+  const boxes = rows.flatMap((row, index) =>
     darkRuns(row).map(({start, length}) => ({
-      x: x + (start * w) / row.length,
-      y: y + (index * h) / rows.length,
+      x: (start * w) / row.length,
+      y: (index * h) / rows.length,
       w: (length * w) / row.length,
       h: h / rows.length,
     })),
   );
+  return {...box, boxes, color: 'black'};
+}
 
 /** Where everything stands on one label. A code too long for bars is a QR code beside the words. */
-export function faceOf(label: ProductLabel, sheet: LabelSheet): Face {
+export function faceOf(label: ProductLabel, sheet: LabelSheet): Mark[] {
   const width = sheet.width * POINTS_PER_MM;
   const height = sheet.height * POINTS_PER_MM;
   const box = {
@@ -90,15 +94,15 @@ export function faceOf(label: ProductLabel, sheet: LabelSheet): Face {
     return wording(label, {...room, y: room.y + spare / 2}, fontSize).lines;
   }
 
-  if (!barcode) return {lines: centred(box, 1.3 * size), marks: []};
+  if (!barcode) return centred(box, 1.3 * size);
 
   if (!bars || bars.length * MODULE.least > width) {
     const side = Math.min(height, width / 2);
     const square = {x: width - side, y: (height - side) / 2, w: side, h: side};
-    return {
-      lines: centred({...box, w: square.x - MARGIN}, size),
-      marks: marksOf(qrModules(barcode), square),
-    };
+    return [
+      ...centred({...box, w: square.x - MARGIN}, size),
+      barcodeIn(square, qrModules(barcode)),
+    ];
   }
 
   const {lines, bottom} = wording(label, box, size);
@@ -106,16 +110,14 @@ export function faceOf(label: ProductLabel, sheet: LabelSheet): Face {
   const captionTop = box.y + box.h - caption.fontSize * LINE_HEIGHT;
   const w = Math.min(width, bars.length * MODULE.most);
   const y = bottom + 1;
-  return {
-    lines: [
-      ...lines,
-      {
-        text: barcode,
-        x: (width - widthOf(barcode, caption)) / 2,
-        y: captionTop,
-        ...caption,
-      },
-    ],
-    marks: marksOf([bars], {x: (width - w) / 2, y, w, h: captionTop - y}),
-  };
+  return [
+    ...lines,
+    lineAt(
+      (width - widthOf(barcode, caption)) / 2,
+      captionTop,
+      barcode,
+      caption,
+    ),
+    barcodeIn({x: (width - w) / 2, y, w, h: captionTop - y}, [bars]),
+  ];
 }

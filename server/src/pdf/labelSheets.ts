@@ -4,10 +4,9 @@ import {
   labelsOn,
   type LabelSheet,
 } from '@stockslip/core/productLabels/sheets';
-import type {Content} from 'pdfmake/interfaces';
-import {inFonts} from './fonts';
-import {faceOf, LINE_HEIGHT, type Face} from './labelFace';
-import {BODY, pageSizeOf, POINTS_PER_MM, render} from './pages';
+import {faceOf} from './labelFace';
+import {moved, type Mark} from './marks';
+import {POINTS_PER_MM, render} from './pages';
 
 export interface LabelsJob {
   title: string;
@@ -18,40 +17,26 @@ export interface LabelsJob {
   labels: ProductLabel[];
 }
 
-function placed({lines, marks}: Face, left: number, top: number): Content[] {
-  const words = lines.map(({text, x, y, ...style}) => ({
-    text: inFonts(text),
-    ...style,
-    noWrap: true,
-    absolutePosition: {x: left + x, y: top + y},
-  }));
-  if (marks.length === 0) return words;
-  return [
-    ...words,
-    {
-      canvas: marks.map(mark => ({type: 'rect', ...mark, color: 'black'})),
-      absolutePosition: {x: left, y: top},
-    },
-  ];
+function* sheetsOf({sheet, start, labels}: LabelsJob) {
+  let marks: Mark[] = [];
+  let face: Mark[] = [];
+  for (const [index, label] of labels.entries()) {
+    const position = (start - 1 + index) % labelsOn(sheet);
+    if (index > 0 && position === 0) {
+      yield marks;
+      marks = [];
+    }
+    if (label !== labels[index - 1]) face = faceOf(label, sheet);
+    const {x, y} = cornerOf(sheet, position);
+    marks.push(...moved(face, x * POINTS_PER_MM, y * POINTS_PER_MM));
+  }
+  yield marks;
 }
 
-export function makeLabelSheets({title, sheet, start, labels}: LabelsJob) {
-  const faces = new Map<ProductLabel, Face>();
-  const content = labels.flatMap((label, index): Content[] => {
-    const face = faces.get(label) ?? faceOf(label, sheet);
-    faces.set(label, face);
-    const position = (start - 1 + index) % labelsOn(sheet);
-    const {x, y} = cornerOf(sheet, position);
-    const drawn = placed(face, x * POINTS_PER_MM, y * POINTS_PER_MM);
-    return index > 0 && position === 0
-      ? [{text: '', pageBreak: 'before'}, ...drawn]
-      : drawn;
+export const makeLabelSheets = (job: LabelsJob) =>
+  render({
+    paper: job.sheet.paper,
+    info: {Title: job.title},
+    count: Math.ceil((job.start - 1 + job.labels.length) / labelsOn(job.sheet)),
+    pages: sheetsOf(job),
   });
-  return render({
-    info: {title, creator: 'Stockslip'},
-    pageSize: pageSizeOf(sheet.paper),
-    pageMargins: 0,
-    defaultStyle: {...BODY, color: 'black', lineHeight: LINE_HEIGHT},
-    content,
-  });
-}

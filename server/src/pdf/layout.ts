@@ -7,16 +7,23 @@ import {
   type Printout,
 } from '@stockslip/core/printouts/printout';
 import {printoutWords} from '@stockslip/core/printouts/wording';
-import type {Content, TDocumentDefinitions} from 'pdfmake/interfaces';
-import {inFonts} from './fonts';
-import {caption, COLORS, muted, text} from './lettering';
-import {BODY, pageSizeOf, render} from './pages';
-import {pair, table, tables} from './tables';
+import {imageSize} from 'image-size';
+import {band, beside, padded, space, stack, type Content} from './blocks';
+import {widthOf} from './fonts';
+import {BODY, caption, COLORS, muted, text} from './lettering';
+import {moved} from './marks';
+import {pageSizeOf, render} from './pages';
+import {paginate, type Passage} from './paginate';
+import {rowsOf, wholeTable} from './tables';
 
 // In points.
 const MARGIN = 44;
+const HEADER_TOP = 24;
+const FOOTER = 64;
 const RIGHT_COLUMN = 224;
-const GAP = 28;
+const COLUMN_GAP = 28;
+const GAP = 18;
+const LOGO = {width: 160, height: 48};
 
 export interface PdfJob {
   printout: Printout;
@@ -25,145 +32,138 @@ export interface PdfJob {
   logo?: Uint8Array;
 }
 
-const rule = (width: number, lineColor = COLORS.rule): Content => ({
-  canvas: [
-    {type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: 0.5, lineColor},
-  ],
-  marginBottom: 7,
-});
+const rule = (color = COLORS.rule) => padded(band(0.5, color), {bottom: 6.5});
 
-const party = ({name, details}: Party, fontSize: number) => [
-  text(name, {bold: true, fontSize}),
-  ...details.map(line => muted(line)),
-];
+const party = ({name, details}: Party, fontSize: number) =>
+  stack(
+    text(name, {bold: true, fontSize}),
+    ...details.map(line => muted(line)),
+  );
 
-const bottomLine = ({label, value}: Labelled): Content => [
-  rule(RIGHT_COLUMN - 6),
-  {
-    columns: [
-      text(label),
-      {...text(value, {alignment: 'right', noWrap: true}), width: 'auto'},
-    ],
-    columnGap: 4,
-    bold: true,
-    fontSize: 13,
-    marginBottom: 6,
-  },
-];
-
-function definition({printout, paper, logo}: PdfJob): TDocumentDefinitions {
-  const {title, subtitle, stamp, company, partner, preface, breakdown, remark} =
-    printout;
-  const width = pageSizeOf(paper).width - 2 * MARGIN;
-  const sideBySide = (left: Content[], right: Content[], marginTop = 0) => ({
-    columns: [
-      {stack: left, width: width - RIGHT_COLUMN - GAP},
-      {stack: right, width: RIGHT_COLUMN},
-    ],
-    columnGap: GAP,
-    marginTop,
-  });
-  const right = {alignment: 'right', bold: true} as const;
-  const blankWidth = (width + GAP) / 3 - GAP;
-
-  return {
-    info: {title: nameOf(printout), author: company.name, creator: 'Stockslip'},
-    language: printout.language,
-    pageSize: pageSizeOf(paper),
-    pageMargins: [MARGIN, MARGIN, MARGIN, 64],
-    defaultStyle: BODY,
-    watermark: stamp && {
-      ...inFonts(stamp)[0],
-      text: stamp,
-      color: COLORS.bad,
-      opacity: 0.12,
-      bold: true,
-      fontSize: 110,
-    },
-    content: [
-      sideBySide(
-        present<Content>(
-          logo && {
-            image: `data:image/jpeg;base64,${Buffer.from(logo).toString('base64')}`,
-            fit: [160, 48],
-            marginBottom: 8,
-          },
-          party(company, 14),
-        ),
-        present(
-          text(title, {...right, fontSize: 19, color: COLORS.accent}),
-          text(subtitle, right),
-          stamp && text(stamp, {...right, fontSize: 13, color: COLORS.bad}),
-        ),
-      ),
-      sideBySide(
-        partner ? [caption(partner.label), party(partner, 11)] : [],
-        printout.facts.map(pair),
-        GAP,
-      ),
-      ...present(preface && text(preface, {marginTop: 18})),
-      ...present(printout.lead, printout.lines, printout.sequel).map(one => ({
-        stack: tables(one),
-        marginTop: 18,
-      })),
-      {
-        ...sideBySide(
-          present(
-            breakdown && table(breakdown),
-            remark && muted(remark, {margin: 6}),
-          ),
-          [
-            {
-              stack: printout.totals.map(sum =>
-                sum.strong ? bottomLine(sum) : pair(sum),
-              ),
-              margin: [0, 4, 6, 0],
-            },
-          ],
-          18,
-        ),
-        unbreakable: true,
-      },
-      ...printout.notes.map(({label, value}) => ({
-        stack: [caption(label), text(value)],
-        unbreakable: true,
-        marginTop: 18,
-      })),
-      ...present<Content>(
-        printout.blanks.length > 0 && {
-          columns: printout.blanks.map(label => ({
-            stack: [rule(blankWidth, COLORS.muted), muted(label)],
-            marginTop: 56,
-          })),
-          columnGap: GAP,
-          unbreakable: true,
-        },
-      ),
-    ],
-    // A page that is parted from the first still says what it belongs to.
-    header: page =>
-      page > 1
-        ? muted(nameOf(printout), {
-            alignment: 'right',
-            margin: [MARGIN, 24, MARGIN, 0],
-          })
-        : null,
-    footer: (page, pages) => ({
-      stack: [
-        rule(width),
-        {
-          columns: [
-            muted(printout.footer),
-            {
-              ...muted(printoutWords[printout.language].page(page, pages)),
-              width: 'auto',
-            },
-          ],
-        },
-      ],
-      margin: [MARGIN, 12, MARGIN, 0],
-    }),
-  };
+function logoOf(picture: Uint8Array): Content {
+  const {width, height} = imageSize(picture);
+  const scale = Math.min(LOGO.width / width, LOGO.height / height);
+  const [w, h] = [width * scale, height * scale];
+  return () => ({height: h + 8, marks: [{x: 0, y: 0, w, h, picture}]});
 }
 
-export const makePdf = (job: PdfJob) => render(definition(job));
+/** A label on the left, and its value on the right. */
+const pair = ({label, value, strong}: Labelled) =>
+  padded(
+    beside(
+      [[muted(label), 90], [text(value, {alignment: 'right', bold: strong})]],
+      4,
+    ),
+    {bottom: 5},
+  );
+
+function bottomLine({label, value}: Labelled) {
+  const style = {bold: true, fontSize: 13};
+  const figure = text(value, {...style, alignment: 'right', noWrap: true});
+  const width = Math.min(widthOf(value, style), RIGHT_COLUMN * 0.75);
+  return stack(
+    rule(),
+    beside([[text(label, style)], [figure, width]], 4),
+    space(6),
+  );
+}
+
+const sideBySide = (left: Content[], right: Content[]) =>
+  beside([[stack(...left)], [stack(...right), RIGHT_COLUMN]], COLUMN_GAP);
+
+function letterhead({printout, logo}: PdfJob) {
+  const {company, title, subtitle, stamp} = printout;
+  const right = {alignment: 'right', bold: true} as const;
+  return sideBySide(
+    present(logo && logoOf(logo), party(company, 14)),
+    present(
+      text(title, {...right, fontSize: 19, color: COLORS.accent}),
+      text(subtitle, right),
+      stamp && text(stamp, {...right, fontSize: 13, color: COLORS.bad}),
+    ),
+  );
+}
+
+function ending({breakdown, remark, totals}: Printout) {
+  const sums = totals.map(sum => (sum.strong ? bottomLine(sum) : pair(sum)));
+  return sideBySide(
+    present(
+      breakdown && wholeTable(breakdown),
+      remark && padded(muted(remark), {top: 6, right: 6, bottom: 6, left: 6}),
+    ),
+    [padded(stack(...sums), {top: 4, right: 6})],
+  );
+}
+
+function blanksOf(labels: string[], width: number) {
+  const each = (width + COLUMN_GAP) / Math.max(3, labels.length) - COLUMN_GAP;
+  const blank = (label: string) =>
+    stack(space(56), rule(COLORS.muted), muted(label));
+  return beside(
+    labels.map(label => [blank(label), each]),
+    COLUMN_GAP,
+  );
+}
+
+function* passagesOf(job: PdfJob, width: number): Generator<Passage> {
+  const {printout} = job;
+  const {partner, facts, preface, lead, lines, sequel, notes, blanks} =
+    printout;
+  const passage = (content: Content, gap = GAP) => ({...content(width), gap});
+
+  yield passage(letterhead(job));
+  yield passage(
+    sideBySide(
+      partner ? [caption(partner.label), party(partner, 11)] : [],
+      facts.map(pair),
+    ),
+    COLUMN_GAP,
+  );
+  if (preface) yield passage(text(preface));
+  for (const table of present(lead, lines, sequel))
+    yield* rowsOf(table, width, GAP);
+  yield passage(ending(printout));
+  for (const {label, value} of notes)
+    yield passage(stack(caption(label), text(value)));
+  yield passage(blanksOf(blanks, width), 0);
+}
+
+export function makePdf(job: PdfJob) {
+  const {printout, paper} = job;
+  const {language, stamp, company, footer} = printout;
+  const size = pageSizeOf(paper);
+  const width = size.width - 2 * MARGIN;
+  const bodies = paginate(
+    passagesOf(job, width),
+    size.height - MARGIN - FOOTER,
+  );
+  const at = (y: number, content: Content) =>
+    moved(content(width).marks, MARGIN, y);
+
+  function* pages() {
+    for (const [index, body] of bodies.entries()) {
+      // A page that is parted from the first still says what it belongs to.
+      const name = index > 0 ? nameOf(printout) : '';
+      const number = printoutWords[language].page(index + 1, bodies.length);
+      const foot = beside(
+        [[muted(footer)], [muted(number), widthOf(number, BODY)]],
+        4,
+      );
+      yield [
+        ...moved(body, MARGIN, MARGIN),
+        ...at(HEADER_TOP, muted(name, {alignment: 'right', noWrap: true})),
+        ...at(size.height - FOOTER + 12, stack(rule(), foot)),
+      ];
+    }
+  }
+
+  const info = {Title: nameOf(printout), Author: company.name};
+  return render({
+    paper,
+    info,
+    language,
+    stamp,
+    count: bodies.length,
+    pages: pages(),
+  });
+}

@@ -1,5 +1,6 @@
-import type {ContentText, Style} from 'pdfmake/interfaces';
-import {inFonts} from './fonts';
+import type {Content} from './blocks';
+import {sizeToFit, wrap} from './fitting';
+import type {TextStyle} from './marks';
 
 export const COLORS = {
   ink: '#0F172A',
@@ -10,28 +11,41 @@ export const COLORS = {
   rule: '#E2E8F0',
 };
 
-// A column is as wide as its longest word, so one that cannot break would push the others off the page.
-const LONG_WORD = /(\S{19,})/;
+export const BODY = {fontSize: 9, color: COLORS.ink};
+/** The small capitals over a column or a block. */
+export const CAPTION = {
+  fontSize: 7.5,
+  color: COLORS.muted,
+  bold: true,
+  characterSpacing: 0.4,
+};
+const LINE_HEIGHT = 1.35;
 
-export const text = (words: string, style: Style = {}): ContentText => ({
-  text: words
-    .split(LONG_WORD)
-    .flatMap((part, index) =>
-      inFonts(part).map(run =>
-        index % 2 ? {...run, wordBreak: 'break-all' as const} : run,
-      ),
-    ),
-  ...style,
-});
+/** Text that may not wrap, such as a figure, is made smaller if it has to be. */
+export type Style = Partial<TextStyle> & {noWrap?: boolean};
+
+export const text =
+  (words: string, {noWrap, ...given}: Style = {}): Content =>
+  w => {
+    const style = {...BODY, ...given};
+    const h = style.fontSize * LINE_HEIGHT;
+    if (noWrap) style.fontSize = sizeToFit(words, w, style);
+    const lines = noWrap ? [words] : words ? wrap(words, w, style) : [];
+    return {
+      height: lines.length * h,
+      marks: lines.map((line, index) => ({
+        x: 0,
+        y: index * h,
+        w,
+        h,
+        text: line.trimEnd(),
+        style,
+      })),
+    };
+  };
 
 export const muted = (words: string, style?: Style) =>
   text(words, {color: COLORS.muted, ...style});
 
-/** The small capitals over a column or a block. */
 export const caption = (words: string, style?: Style) =>
-  muted(words.toUpperCase(), {
-    bold: true,
-    fontSize: 7.5,
-    characterSpacing: 0.4,
-    ...style,
-  });
+  text(words.toUpperCase(), {...CAPTION, ...style});

@@ -9,7 +9,7 @@ import {lockCompany, toCompany} from '../companies/company';
 import type {Context} from '../context';
 import type {Db} from '../db/database';
 import {transaction} from '../db/transaction';
-import type {PdfThreads} from './threads';
+import type {PdfWorkers} from './workers';
 
 export const findLogo = async (db: Db, companyId: string) =>
   (
@@ -35,7 +35,7 @@ function isWithinLimits(file: Uint8Array) {
 
 export function serveLogo(
   {serve, db, pool, clock}: Context,
-  {shrinkLogo}: PdfThreads,
+  workers: PdfWorkers,
 ) {
   const replaceLogo = (caller: Caller, jpeg: Uint8Array | null) =>
     transaction(pool, async tx => {
@@ -67,7 +67,9 @@ export function serveLogo(
     });
 
   serve(routes.setLogo, async ({body, caller}) => {
-    const jpeg = isWithinLimits(body) && (await shrinkLogo(body));
+    const jpeg =
+      isWithinLimits(body) &&
+      (await workers.inTurn(caller, maker => maker.shrinkLogo(body)));
     if (!jpeg)
       throw new Refusal(
         'bad_logo',

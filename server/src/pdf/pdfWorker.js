@@ -1,4 +1,4 @@
-// A thread cannot start from TypeScript, so this starts it when the server runs
+// Node cannot start from TypeScript, so this starts it when the server runs
 // from source. The build gives the bundled worker.ts this file's name instead.
 import {register} from 'tsx/esm/api';
 

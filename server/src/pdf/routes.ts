@@ -4,11 +4,7 @@ import {paperOf} from '@stockslip/core/company/company';
 import {pickingPrintout} from '@stockslip/core/picking/paper';
 import {orderPrintout} from '@stockslip/core/printouts/order';
 import {requireFewEnoughPrices} from '@stockslip/core/printouts/priceList';
-import {
-  fileNameOf,
-  PDF_TYPE,
-  type Printout,
-} from '@stockslip/core/printouts/printout';
+import {fileNameOf, PDF_TYPE} from '@stockslip/core/printouts/printout';
 import {printoutWording} from '@stockslip/core/printouts/wording';
 import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
@@ -20,96 +16,71 @@ import {readOrder} from '../orders/read';
 import {readPickingList} from '../picking/readList';
 import {findLogo, serveLogo} from './logo';
 import {mailToPartner} from './mail';
-import {readDocumentPrintout, readStatementPrintout} from './read';
+import {
+  readDocumentPrintout,
+  readStatementPrintout,
+  type PartnersPrintout,
+} from './read';
 import {readPriceList} from './readPriceList';
-import {createPdfThreads} from './threads';
+import {createPdfWorkers, type PdfMaker} from './workers';
+
+type Reading = (maker: PdfMaker) => Promise<PartnersPrintout>;
 
 export function servePdfs(context: Context) {
   const {serve, db, pool, clock} = context;
-  const threads = createPdfThreads();
-  serveLogo(context, threads);
-  serveLabels(context, threads);
+  const workers = createPdfWorkers();
+  serveLogo(context, workers);
+  serveLabels(context, workers);
 
-  const pdfOf = async (
-    {company}: Caller,
-    printout: Printout,
-    {paper}: PdfOptions,
-  ) =>
-    threads.makePdf({
-      printout,
-      paper: paper ?? paperOf(company),
-      logo: await findLogo(db, company.id),
+  const print = (caller: Caller, {paper}: PdfOptions, reading: Reading) =>
+    workers.inTurn(caller, async maker => {
+      const read = await reading(maker);
+      const pdf = await maker.makePdf({
+        printout: read.printout,
+        paper: paper ?? paperOf(caller.company),
+        logo: await findLogo(db, caller.companyId),
+      });
+      return {read, pdf};
     });
 
-  function download(
+  async function download(
     {
       caller,
       query,
       reply,
     }: {caller: Caller; query: PdfOptions; reply: FastifyReply},
-    {printout}: {printout: Printout},
+    reading: Reading,
   ) {
-    asAttachment(reply, fileNameOf(printout), PDF_TYPE);
-    return pdfOf(caller, printout, query);
+    const {read, pdf} = await print(caller, query, reading);
+    asAttachment(reply, fileNameOf(read.printout), PDF_TYPE);
+    return pdf;
   }
 
-  serve(routes.getDocumentPdf, async call =>
-    download(
-      call,
-      await readDocumentPrintout(pool, call.caller, call.params.id, call.query),
-    ),
-  );
+  async function mail(
+    call: Parameters<typeof mailToPartner>[1] & {body: PdfOptions},
+    reading: Reading,
+  ) {
+    const {read, pdf} = await print(call.caller, call.body, reading);
+    return mailToPartner(context, call, read, async () => pdf);
+  }
 
-  serve(routes.getStatementPdf, async call =>
-    download(
-      call,
-      await readStatementPrintout(
+  const pricesOf =
+    (
+      caller: Caller,
+      whose: {partnerId?: string; priceListId?: string},
+      options: PriceListOptions,
+    ): Reading =>
+    async maker => {
+      const figures = await transaction(
         pool,
-        call.caller,
-        call.params.name,
-        call.query,
-        clock(),
-      ),
-    ),
-  );
-
-  async function pricesOf(
-    caller: Caller,
-    whose: {partnerId?: string; priceListId?: string},
-    options: PriceListOptions,
-  ) {
-    const figures = await transaction(
-      pool,
-      tx => readPriceList(tx, caller, whose, options, clock()),
-      'snapshot',
-    );
-    const job = {...options, figures, company: caller.company};
-    const printout = await threads.wordPriceList(job);
-    requireFewEnoughPrices(printout);
-    return {...whose, printout};
-  }
-
-  serve(routes.getPriceListPdf, async call =>
-    download(
-      call,
-      await pricesOf(call.caller, {priceListId: call.params.id}, call.query),
-    ),
-  );
-
-  serve(routes.getCustomerPricesPdf, async call =>
-    download(
-      call,
-      await pricesOf(call.caller, {partnerId: call.params.id}, call.query),
-    ),
-  );
-
-  serve(routes.mailCustomerPrices, async call => {
-    const {caller, params, body} = call;
-    const read = await pricesOf(caller, {partnerId: params.id}, body);
-    return mailToPartner(context, call, read, () =>
-      pdfOf(caller, read.printout, body),
-    );
-  });
+        tx => readPriceList(tx, caller, whose, options, clock()),
+        'snapshot',
+      );
+      const job = {...options, figures, company: caller.company};
+      const printout = await maker.wordPriceList(job);
+      requireFewEnoughPrices(printout);
+      return {...whose, printout};
+    };
 
   async function orderOf(caller: Caller, id: string, options: PdfOptions) {
     const {language, locale} = options;
@@ -125,48 +96,76 @@ export function servePdfs(context: Context) {
     };
   }
 
-  serve(routes.getOrderPdf, async call =>
-    download(call, await orderOf(call.caller, call.params.id, call.query)),
+  serve(routes.getDocumentPdf, call =>
+    download(call, () =>
+      readDocumentPrintout(pool, call.caller, call.params.id, call.query),
+    ),
+  );
+  serve(routes.mailDocument, call =>
+    mail(call, () =>
+      readDocumentPrintout(pool, call.caller, call.params.id, call.body),
+    ),
   );
 
-  serve(routes.makePickingListPdf, async ({caller, body, reply}) => {
-    const list = await transaction(
-      pool,
-      tx => readPickingList(tx, caller, body.orderIds, clock()),
-      'snapshot',
-    );
-    const wording = printoutWording(caller.company, body.language, body.locale);
-    const printout = pickingPrintout(list, wording);
-    return download({caller, query: body, reply}, {printout});
-  });
+  serve(routes.getStatementPdf, call =>
+    download(call, () =>
+      readStatementPrintout(
+        pool,
+        call.caller,
+        call.params.name,
+        call.query,
+        clock(),
+      ),
+    ),
+  );
+  serve(routes.mailStatement, call =>
+    mail(call, () =>
+      readStatementPrintout(
+        pool,
+        call.caller,
+        call.params.name,
+        call.body,
+        clock(),
+      ),
+    ),
+  );
 
-  serve(routes.mailOrder, async call => {
-    const {caller, params, body} = call;
-    const read = await orderOf(caller, params.id, body);
-    return mailToPartner(context, call, read, () =>
-      pdfOf(caller, read.printout, body),
-    );
-  });
+  serve(routes.getPriceListPdf, call =>
+    download(
+      call,
+      pricesOf(call.caller, {priceListId: call.params.id}, call.query),
+    ),
+  );
+  serve(routes.getCustomerPricesPdf, call =>
+    download(
+      call,
+      pricesOf(call.caller, {partnerId: call.params.id}, call.query),
+    ),
+  );
+  serve(routes.mailCustomerPrices, call =>
+    mail(call, pricesOf(call.caller, {partnerId: call.params.id}, call.body)),
+  );
 
-  serve(routes.mailDocument, async call => {
-    const {caller, params, body} = call;
-    const read = await readDocumentPrintout(pool, caller, params.id, body);
-    return mailToPartner(context, call, read, () =>
-      pdfOf(caller, read.printout, body),
-    );
-  });
+  serve(routes.getOrderPdf, call =>
+    download(call, () => orderOf(call.caller, call.params.id, call.query)),
+  );
+  serve(routes.mailOrder, call =>
+    mail(call, () => orderOf(call.caller, call.params.id, call.body)),
+  );
 
-  serve(routes.mailStatement, async call => {
-    const {caller, params, body} = call;
-    const read = await readStatementPrintout(
-      pool,
-      caller,
-      params.name,
-      body,
-      clock(),
-    );
-    return mailToPartner(context, call, read, () =>
-      pdfOf(caller, read.printout, body),
-    );
-  });
+  serve(routes.makePickingListPdf, ({caller, body, reply}) =>
+    download({caller, query: body, reply}, async () => {
+      const list = await transaction(
+        pool,
+        tx => readPickingList(tx, caller, body.orderIds, clock()),
+        'snapshot',
+      );
+      const wording = printoutWording(
+        caller.company,
+        body.language,
+        body.locale,
+      );
+      return {printout: pickingPrintout(list, wording)};
+    }),
+  );
 }

@@ -1,12 +1,20 @@
-import type {
-  Labelled,
-  PrintedTable,
-  TableCell,
+import {
+  present,
+  type PrintedTable,
+  type TableCell,
 } from '@stockslip/core/printouts/printout';
-import type {Content, Style} from 'pdfmake/interfaces';
+import {band, beside, padded, shaded, stack, type Content} from './blocks';
 import {widthOf} from './fonts';
-import {caption, COLORS, muted, text} from './lettering';
-import {BODY} from './pages';
+import {
+  BODY,
+  caption,
+  CAPTION,
+  COLORS,
+  muted,
+  text,
+  type Style,
+} from './lettering';
+import type {Passage} from './paginate';
 
 const STYLES: Record<PrintedTable['columns'][number]['kind'], Style> = {
   main: {},
@@ -14,107 +22,92 @@ const STYLES: Record<PrintedTable['columns'][number]['kind'], Style> = {
   figure: {alignment: 'right', noWrap: true},
 };
 
-/** Past this many characters a column wraps, so that a long unit leaves the item its room. */
-const SHORT_TEXT = 16;
+// In points.
+const PADDING = {top: 4, right: 6, bottom: 4, left: 6};
+const COLUMN_GAP = PADDING.left + PADDING.right;
+const BETWEEN_PARTS = 14;
+/** Past this a column wraps, and is narrower, so that a long unit leaves the item its room. */
+const WIDEST_TEXT = 104;
 const WRAPPED_WIDTH = 76;
+const LEAST_SHARE_OF_MAIN = 0.2;
 
 function cell(content: TableCell, style: Style): Content {
   if (typeof content === 'string') return text(content, style);
-  // An empty line would take no room.
+  // Lines that stand beside another cell's must not wrap.
   if (Array.isArray(content))
-    return content.map(line =>
-      text(line || '\u00a0', {...style, noWrap: true}),
-    );
-  return [text(content.text, style), muted(content.under, {fontSize: 8})];
+    return stack(...content.map(line => text(line, {...style, noWrap: true})));
+  return stack(text(content.text, style), muted(content.under, {fontSize: 8}));
 }
 
-type Widths = (number | string)[];
+const linesOf = (content: TableCell = '') =>
+  typeof content === 'object' && 'under' in content
+    ? [content.text, content.under]
+    : [content].flat();
 
-const ownWidths = ({columns, rows}: PrintedTable): Widths =>
-  columns.map(({kind}, index) => {
-    if (kind === 'main') return '*';
-    const wraps =
-      kind === 'text' &&
-      rows.some(row => String(row[index]).length > SHORT_TEXT);
-    return wraps ? WRAPPED_WIDTH : 'auto';
-  });
-
-/** Measuring every cell of a long table would take longer than drawing it. */
-const MEASURED = 200;
-/** More than this would leave the item no room. */
-const WIDEST_TEXT = 104;
-
-/** Widths that suit all the rows, so that the columns of a table's parts line up. */
-const sharedWidths = ({columns, rows}: PrintedTable): Widths =>
-  columns.map(({kind, heading}, index) => {
-    if (kind === 'main') return '*';
-    const longest = [...new Set(rows.flatMap(row => row[index] ?? []))]
-      .filter(line => typeof line === 'string')
-      .sort((a, b) => b.length - a.length)
-      .slice(0, MEASURED);
-    const widest = Math.max(
-      ...[heading.toUpperCase(), ...longest].map(
-        line => widthOf(line, BODY) + 2,
-      ),
-    );
-    // Lines that stand beside another cell's must not wrap.
+/** Widths that suit all the rows, so that a table's parts and pages line up. The main column has none. */
+function widthsOf({columns, rows}: PrintedTable, whole: number) {
+  const wanted = columns.map(({kind, heading}, index) => {
+    if (kind === 'main') return 0;
+    const widest = rows
+      .flatMap(row => linesOf(row[index]))
+      .reduce(
+        (most, line) => Math.max(most, widthOf(line, BODY)),
+        widthOf(heading.toUpperCase(), CAPTION),
+      );
     const wraps = kind === 'text' && !Array.isArray(rows[0]?.[index]);
-    return wraps ? Math.min(widest, WIDEST_TEXT) : widest;
+    return wraps && widest > WIDEST_TEXT ? WRAPPED_WIDTH : widest;
   });
+  const room = whole * (1 - LEAST_SHARE_OF_MAIN) - columns.length * COLUMN_GAP;
+  const scale = Math.min(1, room / wanted.reduce((a, b) => a + b));
+  return columns.map(({kind}, index) =>
+    kind === 'main' ? undefined : (wanted[index] ?? 0) * scale,
+  );
+}
 
-/** A table, or one for each of its parts. */
-export function tables(whole: PrintedTable): Content[] {
-  if (!whole.parts?.length) return [table(whole)];
-  const widths = sharedWidths(whole);
-  const rows = [...whole.rows];
-  return whole.parts.map(part => {
-    const columns = whole.columns.map(column =>
-      column.kind === 'main' ? {...column, heading: part.heading} : column,
+/** A passage for each row, under the headings of its part. */
+export function* rowsOf(
+  table: PrintedTable,
+  width: number,
+  gap = 0,
+): Generator<Passage> {
+  const {columns, rows} = table;
+  const widths = widthsOf(table, width);
+  const across = (cells: Content[]) =>
+    padded(
+      beside(
+        cells.map((content, index) => [content, widths[index]]),
+        COLUMN_GAP,
+      ),
+      PADDING,
     );
-    const own = table({columns, rows: rows.splice(0, part.rows)}, widths);
-    return {stack: [own], marginBottom: 14};
-  });
+  const rowOf = (row: TableCell[]) =>
+    stack(
+      across(columns.map(({kind}, at) => cell(row[at] ?? '', STYLES[kind]))),
+      band(0.5, COLORS.rule),
+    );
+
+  const parts: {heading?: string; rows: number}[] = table.parts?.length
+    ? table.parts
+    : [{rows: rows.length}];
+  let done = 0;
+  for (const part of parts) {
+    const captions = columns.map(({heading, kind}) =>
+      caption((kind === 'main' && part.heading) || heading, STYLES[kind]),
+    );
+    const heading = shaded(across(captions), COLORS.band)(width);
+    const above = done === 0 ? gap : BETWEEN_PARTS;
+    if (part.rows === 0) yield {...heading, gap: above};
+    for (const [index, row] of rows.slice(done, done + part.rows).entries())
+      yield {...rowOf(row)(width), heading, gap: index === 0 ? above : 0};
+    done += part.rows;
+  }
 }
 
-/** Its headings repeat on every page, and no row is split between two. */
-export function table(
-  printed: PrintedTable,
-  widths = ownWidths(printed),
-): Content {
-  const {columns, rows} = printed;
-  return {
-    table: {
-      headerRows: 1,
-      keepWithHeaderRows: Math.min(rows.length, 1),
-      dontBreakRows: true,
-      widths,
-      body: [
-        columns.map(({heading, kind}) =>
-          caption(heading, {...STYLES[kind], fillColor: COLORS.band}),
-        ),
-        ...rows.map(row =>
-          columns.map(({kind}, index) => cell(row[index] ?? '', STYLES[kind])),
-        ),
-      ],
-    },
-    layout: {
-      hLineWidth: line => (line > 1 ? 0.5 : 0),
-      hLineColor: COLORS.rule,
-      vLineWidth: () => 0,
-      paddingLeft: () => 6,
-      paddingRight: () => 6,
-      paddingTop: () => 4,
-      paddingBottom: () => 4,
-    },
+/** A short table of one part, kept whole. */
+export const wholeTable =
+  (table: PrintedTable): Content =>
+  width => {
+    const rows = [...rowsOf(table, width)];
+    const blocks = present(rows[0]?.heading, ...rows);
+    return stack(...blocks.map(block => () => block))(width);
   };
-}
-
-/** A label on the left, and its value on the right. */
-export const pair = ({label, value, strong}: Labelled): Content => ({
-  columns: [
-    {...muted(label), width: 90},
-    {...text(value, {alignment: 'right', bold: strong}), width: '*'},
-  ],
-  columnGap: 4,
-  marginBottom: 5,
-});

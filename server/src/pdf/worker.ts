@@ -1,6 +1,6 @@
 import {priceListPrintout} from '@stockslip/core/printouts/priceList';
 import {printoutWording} from '@stockslip/core/printouts/wording';
-import {parentPort} from 'node:worker_threads';
+import {answerJobs} from '../workers/answerJobs';
 import {makeLabelSheets, type LabelsJob} from './labelSheets';
 import {makePdf, type PdfJob} from './layout';
 import type {PriceListJob} from './readPriceList';
@@ -8,7 +8,7 @@ import {shrinkLogo} from './shrinkLogo';
 
 type Job = PdfJob | LabelsJob | PriceListJob | {picture: Uint8Array};
 
-function work(job: Job) {
+answerJobs(async (job: Job) => {
   if ('picture' in job) return shrinkLogo(job.picture);
   if ('figures' in job)
     return priceListPrintout(
@@ -16,9 +16,4 @@ function work(job: Job) {
       printoutWording(job.company, job.language, job.locale),
     );
   return 'labels' in job ? makeLabelSheets(job) : makePdf(job);
-}
-
-// A failure is left to end the thread, which tells the server.
-parentPort?.on('message', async (job: Job) =>
-  parentPort?.postMessage(await work(job)),
-);
+});

@@ -67,7 +67,9 @@ test('a clerk’s draft reaches the keeper on its slip, comes back inspected on 
   ).toBe(0);
   expect(await keeper.app.getByRole('textbox').count()).toBe(0);
   await keeper.tap('Hand back');
-  const onScreen = await keeper.control('img', 'Hand-over code').screenshot();
+  const onScreen = await keeper.picture(
+    keeper.control('img', 'Hand-over code'),
+  );
 
   await clerk.tap('Get it back');
   await clerk.tap('Scan it back');

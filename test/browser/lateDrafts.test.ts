@@ -21,7 +21,7 @@ async function post(shop, phone) {
 
 async function handOver(from, to) {
   await editorOn(from).fromMenu('Hand over');
-  const code = await from.control('img', 'Hand-over code').screenshot();
+  const code = await from.picture(from.control('img', 'Hand-over code'));
   await to.goTo('Drafts');
   await to.tap('Receive a draft');
   await showQrImage(to.page, code);

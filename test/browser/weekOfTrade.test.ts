@@ -55,7 +55,7 @@ async function inviteClerk(owner) {
   const clerk = await openPhone({url: ''});
   await clerk.tap('Invite');
   await clerk.tap('Scan');
-  await showQrImage(clerk.page, await invite.screenshot());
+  await showQrImage(clerk.page, await owner.picture(invite));
   await clerk.seeNo('Scan the invite');
   await clerk.tap('Join the company');
 

@@ -1,7 +1,8 @@
 import {expect, inject, onTestFinished} from 'vitest';
 import type {ApiClient} from '../../dev/apiClient';
 import {launchChromium} from './browserChromium';
-import {startPhone, type PhoneOptions} from './browserPhone';
+import {startOn, type PhoneOptions} from './browserPhone';
+import {lendHandsets} from './handsets';
 import {startServer} from './server';
 
 /** Each worker has its own Chromium and its own real server on PostgreSQL, which end with it. */
@@ -9,6 +10,8 @@ export const [browser, server] = await Promise.all([
   launchChromium(),
   startServer(inject('databaseUrl')),
 ]);
+
+const handsets = lendHandsets(browser);
 
 /**
  * A phone for the length of one test: `openPhone(shop.sales)` is signed in, and
@@ -19,14 +22,20 @@ export async function openPhone(
   user: Pick<ApiClient, 'url' | 'tokens'>,
   options?: PhoneOptions,
 ) {
-  const phone = await startPhone(browser, inject('pageUrl'), user, options);
+  const page = await handsets.borrow(options);
+  const phone = await startOn(page, inject('pageUrl'), user, {
+    ...options,
+    unlit: true,
+  });
   onTestFinished(async ({task}) => {
-    if (task.result?.state === 'fail')
+    const failed = task.result?.state === 'fail';
+    if (failed)
       await phone.screenshot(
         `failed/${task.name.replace(/\W+/g, '-').slice(0, 100)}`,
       );
-    await phone.close();
-    expect(phone.errors).toEqual([]);
+    const errors = [...phone.errors];
+    await handsets.giveBack(page, failed);
+    expect(errors).toEqual([]);
   });
   return phone;
 }

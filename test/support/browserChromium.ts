@@ -36,15 +36,33 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export const chromiumOptions = (args: string[] = []) => ({
+export const chromiumOptions = (
+  args: string[] = [],
+  disabled: string[] = [],
+) => ({
   executablePath: findChromium(),
   // Hinting changes the width of text, and phones do not hint.
   args: [
     '--font-render-hinting=none',
-    `--disable-features=${DISABLED_FEATURES.join()}`,
+    `--disable-features=${[...DISABLED_FEATURES, ...disabled].join()}`,
     ...args,
   ],
 });
 
-export const launchChromium = (args?: string[]) =>
-  chromium.launch(chromiumOptions(args));
+/** These suit pages that last for seconds, and so are not for the benchmark. */
+const THRIFTY_ARGS = [
+  '--disable-gpu',
+  // Optimising the code would take longer than running it.
+  '--js-flags=--no-opt --no-maglev --no-flush-bytecode --single-threaded-gc --min-semi-space-size=32',
+];
+const WASTEFUL_FEATURES = [
+  'RenderDocument',
+  // It parses a script again as it arrives, though the process has it compiled.
+  'ScriptStreaming',
+  'SpareRendererForSitePerProcess',
+];
+
+export const launchChromium = (args: string[] = []) =>
+  chromium.launch(
+    chromiumOptions([...THRIFTY_ARGS, ...args], WASTEFUL_FEATURES),
+  );

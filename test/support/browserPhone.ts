@@ -20,6 +20,8 @@ export interface PhoneOptions {
   timeZone?: string;
   /** What is in the phone's storage before its first start. */
   storage?: Record<string, string>;
+  /** It is drawn only for `picture` and `screenshot`. */
+  unlit?: boolean;
 }
 
 export const TABLET = {width: 820, height: 1100};
@@ -28,6 +30,7 @@ export const DESK = {width: 1366, height: 768};
 type Name = string | RegExp;
 
 const TABS = ['Home', 'Documents', 'Stock', 'Reports'];
+const LIT = 'body {opacity: 1 !important}';
 export const LOCALES = {en: 'en-US', zh: 'zh-CN', es: 'es-ES'};
 
 /** Chromium logs each refused request as an error, though the app has dealt with it. */
@@ -43,21 +46,58 @@ export const persistedSlice = (fields: object, version = 1) =>
     ),
   );
 
-export type Phone = Awaited<ReturnType<typeof startPhone>>;
+export type Phone = Awaited<ReturnType<typeof startOn>>;
+
+type User = Pick<ApiClient, 'url' | 'tokens'>;
+
+/** The language and the zone of a profile, which cannot be changed later. */
+export const regionOf = ({
+  language = 'en',
+  timeZone = 'UTC',
+}: PhoneOptions = {}) => ({locale: LOCALES[language], timezoneId: timeZone});
+
+/** A page in a profile of its own. */
+export async function newHandset(browser: Browser, options?: PhoneOptions) {
+  const context = await browser.newContext({
+    ...regionOf(options),
+    reducedMotion: 'reduce',
+    storageState: {cookies: [], origins: []},
+  });
+  context.setDefaultTimeout(30_000);
+  return context.newPage();
+}
 
 /** The app on a new phone that knows the client's server, and is signed in if the client is. */
-export async function startPhone(
+export const startPhone = async (
   browser: Browser,
   pageUrl: string,
-  {url, tokens}: Pick<ApiClient, 'url' | 'tokens'>,
+  user: User,
+  options?: PhoneOptions,
+) => startOn(await newHandset(browser, options), pageUrl, user, options);
+
+/** Loads the dev page with nothing in the phone's frame. */
+async function showEmptyPhone(page: Page, url: string, unlit?: boolean) {
+  await page.route('**/phone.html', route => route.fulfill({body: ''}), {
+    times: 1,
+  });
+  await page.goto(url);
+  // With no graphics card, pixels that nobody looks at cost a fifth of a test. Layout and taps are the same without.
+  if (unlit) await page.addStyleTag({content: 'body {opacity: 0}'});
+}
+
+/** The same on a handset that is new, or has been wiped. */
+export async function startOn(
+  page: Page,
+  pageUrl: string,
+  {url, tokens}: User,
   {
     theme = 'dark',
     language = 'en',
     size = {width: 360, height: 640},
     inBrowser,
     fontScale,
-    timeZone = 'UTC',
     storage,
+    unlit,
   }: PhoneOptions = {},
 ) {
   const stored = {
@@ -74,43 +114,28 @@ export async function startPhone(
     ...(fontScale && {fontScale: String(fontScale)}),
     ...storage,
   };
-  const context = await browser.newContext({
-    viewport: {
-      width: size.width + 920,
-      height: Math.max(size.height + 100, 800),
-    },
-    locale: LOCALES[language],
-    timezoneId: timeZone,
-    reducedMotion: 'reduce',
-    storageState: {
-      cookies: [],
-      origins: [
-        {
-          origin: new URL(pageUrl).origin,
-          localStorage: Object.entries(stored).map(([name, value]) => ({
-            name,
-            value,
-          })),
-        },
-      ],
-    },
-  });
-  context.setDefaultTimeout(30_000);
-
-  const page = await context.newPage();
   const errors = errorsOf(page);
-
-  await page.addInitScript(({width, height}) => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync(
-      `:root {--phone-width: ${width}px; --phone-height: ${height}px}`,
-    );
-    document.adoptedStyleSheets.push(sheet);
-  }, size);
   const wide = size.width >= TABLET.width;
-  await page.goto(wide || inBrowser ? `${pageUrl}?as=browser` : pageUrl);
+  const address = wide || inBrowser ? `${pageUrl}?as=browser` : pageUrl;
 
+  await page.setViewportSize({
+    width: size.width + 920,
+    height: Math.max(size.height + 100, 800),
+  });
+  if (page.url() !== address) await showEmptyPhone(page, address, unlit);
   const app = page.frame('phone')!;
+  await Promise.all([
+    app.waitForNavigation(),
+    page.evaluate(
+      ({stored, width, height}) => {
+        Object.assign(localStorage, stored);
+        document.documentElement.style.cssText = `--phone-width: ${width}px; --phone-height: ${height}px`;
+        // In place of the empty frame, so that Back has nowhere to go.
+        frames[0].location.replace('phone.html');
+      },
+      {stored, ...size},
+    ),
+  ]);
   const panel = (name: string) => page.getByRole('region', {name, exact: true});
 
   return {
@@ -133,18 +158,22 @@ export async function startPhone(
     flip: (name: SwitchName, on = true) =>
       panel('Switches').getByLabel(SWITCH_LABELS[name]).setChecked(on),
 
+    /** A part of the screen as a PNG. */
+    picture: (part: Locator) => part.screenshot({style: LIT}),
+
     /** Saves the screen as screenshots/<name>.png, which git ignores. */
     async screenshot(name: string) {
       await app.evaluate(() => document.fonts.ready);
       return page.locator('iframe').screenshot({
         animations: 'disabled',
+        style: LIT,
         path: fileURLToPath(
           new URL(`../../screenshots/${name}.png`, import.meta.url),
         ),
       });
     },
 
-    close: () => context.close(),
+    close: () => page.context().close(),
   };
 }
 

@@ -31,7 +31,11 @@ export async function servePage() {
     logLevel: 'error',
     plugins: [uncompressed],
     build: {outDir, minify: false, reportCompressedSize: false},
-    preview: {host: '127.0.0.1', port: 0},
+    preview: {
+      host: '127.0.0.1',
+      port: 0,
+      headers: {'Cache-Control': 'max-age=86400, immutable'},
+    },
   });
 
   // Vite picks React's build by NODE_ENV, which Vitest has set to "test".

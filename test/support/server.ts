@@ -1,5 +1,5 @@
 import {buildServer, type ServerOptions} from '@stockslip/server/server';
-import {queryOnce} from './database';
+import pg from 'pg';
 import {createClock} from '../../dev/clock';
 import {createMailbox} from '../../dev/mailbox';
 import {TOKEN_SECRET} from './tokenSecret';
@@ -25,13 +25,19 @@ export async function startServer(
     sms: mailbox.deliver,
     ...options,
   });
+  const pool = new pg.Pool({connectionString: databaseUrl, max: 3});
+  // Some tests end every connection to their database.
+  pool.on('error', () => {});
   return {
     url: await app.listen({host: '127.0.0.1', port: 0}),
     databaseUrl,
     mailbox,
     clock,
-    sql: (text: string, values?: unknown[]) =>
-      queryOnce(databaseUrl, text, values),
-    stop: () => app.close(),
+    sql: async (text: string, values?: unknown[]) =>
+      (await pool.query(text, values)).rows,
+    async stop() {
+      await app.close();
+      if (!pool.ending) await pool.end();
+    },
   };
 }

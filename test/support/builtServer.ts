@@ -11,9 +11,11 @@ import {TOKEN_SECRET} from './tokenSecret';
 const NODE_FLAGS = manifest.scripts.start.match(/--\S+/g)!.join(' ');
 const KEPT_OUTPUT = 1_000_000;
 
+export const newFolder = () => mkdtemp(join(tmpdir(), 'stockslip-'));
+
 /** What `npm run build` makes, in a folder of its own. The browser's app is slow to build, so it must be asked for. */
-export async function buildBundle({web = false} = {}) {
-  const folder = await mkdtemp(join(tmpdir(), 'stockslip-'));
+export async function buildBundle({web = false, into = ''} = {}) {
+  const folder = into || (await newFolder());
   const build = (workspace: string) =>
     promisify(execFile)(
       process.execPath,

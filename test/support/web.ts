@@ -1,6 +1,7 @@
 import type {Language} from '@stockslip/core/text/languages';
+import {readFile} from 'node:fs/promises';
 import type {Browser, BrowserContextOptions} from 'playwright-core';
-import {beforeAll, expect, inject, onTestFinished} from 'vitest';
+import {beforeAll, expect, inject, onTestFinished, vi} from 'vitest';
 import {launchChromium} from './browserChromium';
 import {LOCALES} from './browserPhone';
 import {startProcess, type ServerProcess} from './builtServer';
@@ -12,10 +13,21 @@ interface ComputerOptions extends BrowserContextOptions {
   at?: Pick<ServerProcess, 'url' | 'mailbox'>;
 }
 
+const BUILD_MS = 600_000;
+
+async function releaseIsBuilt() {
+  const outcome = await vi.waitUntil(
+    () => readFile(inject('releaseOutcome'), 'utf8').catch(() => ''),
+    {timeout: BUILD_MS, interval: 200},
+  );
+  if (outcome !== 'built') throw new Error(outcome);
+}
+
 /** The built server and a Chromium, running from a file's first test to its last. */
 export function releaseForFile(chromiumArgs?: string[]) {
   const server = {} as ServerProcess;
   let browser: Browser;
+  beforeAll(releaseIsBuilt, BUILD_MS);
   beforeAll(async () => {
     const starting = startProcess(
       inject('releaseFolder'),

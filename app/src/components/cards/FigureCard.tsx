@@ -17,13 +17,19 @@ interface Props {
 const LARGEST_TYPE = 24;
 /** A figure that would have to be smaller than this in half a row takes a whole one. */
 const SMALLEST_TYPE = 16;
-/** In ems, on average over a figure's digits and its narrower signs. */
-const CHARACTER_WIDTH = 0.61;
 /** Half a display's share of the gutters, with the card's own padding. */
 const MARGINS = 52;
 const GAP = 12;
 /** The least that two of them get in a wide window. */
 const WIDE_ROW = 440;
+
+/** At most this wide in Inter Bold, in ems. An average over all signs would cut a figure that has few narrow ones. */
+const widthOf = (figure: string) =>
+  [...figure].reduce(
+    (width, sign) =>
+      width + (/[\s.,]/.test(sign) ? 0.3 : /[-−\d$£€¥]/.test(sign) ? 0.66 : 1.04),
+    0,
+  );
 
 /** For a row of two that wraps. */
 export function FigureCard({
@@ -38,7 +44,7 @@ export function FigureCard({
   const width = Math.min(useScreenWidth(), useWide() ? WIDE_ROW : Infinity);
   const largest = LARGEST_TYPE * fontScale;
   const fitting = (room: number) =>
-    (room - MARGINS) / (value.length * CHARACTER_WIDTH);
+    (room - MARGINS) / widthOf(value);
   const wide = fitting(width / 2) < SMALLEST_TYPE * fontScale;
 
   return (

@@ -91,6 +91,8 @@ export function SheetPanel({
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              // It may hold nothing else for a keyboard to scroll it by.
+              tabIndex={overflows ? 0 : undefined}
               onLayout={event => setRoom(event.nativeEvent.layout.height)}
               onContentSizeChange={(_width, height) => setNeeded(height)}
               contentContainerClassName={classes(

@@ -50,9 +50,9 @@ export const settings: Translation<typeof source> = {
   timeZone: {
     label: 'Zona horaria',
     hint: 'Decide cuándo empieza cada día.',
-    search: 'Ciudad o país (en inglés)',
+    search: 'Ciudad o país',
     noMatch: 'No se encontró',
-    noMatchHint: 'Prueba con tu país o una gran ciudad cercana, en inglés.',
+    noMatchHint: 'Prueba con tu país o una gran ciudad cercana.',
   },
   closing: {
     title: 'Cerrar los libros',

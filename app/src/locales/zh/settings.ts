@@ -50,9 +50,9 @@ export const settings: Translation<typeof source> = {
   timeZone: {
     label: '时区',
     hint: '决定每个营业日从何时算起。',
-    search: '城市或国家（英文）',
+    search: '城市或国家',
     noMatch: '没有找到',
-    noMatchHint: '请用英文输入国家或附近的大城市。',
+    noMatchHint: '请输入国家或附近的大城市。',
   },
   closing: {
     title: '结账',

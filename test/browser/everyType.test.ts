@@ -51,7 +51,6 @@ const ENTRIES = {
   general_expense: money('Hill Estate', '0.00', 'Rent'),
   fund_transfer: {
     async enter(editor) {
-      await editor.choose('to', 'Savings');
       await editor.addAmount('12.5');
     },
     posted: {toAccountName: 'Savings', total: '12.50'},

@@ -179,8 +179,8 @@ test('a refusal made on the phone says why, and a draft follows the names of its
   const editor = editorOn(phone);
 
   await editor.start('fund_transfer');
-  await editor.choose('to', 'Cash');
   await editor.addAmount('5');
+  await editor.choose('to', 'Cash');
   await phone.tap('Post');
   await phone.see('Something was not accepted. Choose two different ones.');
   await phone.tap('Back');

@@ -1,4 +1,4 @@
-import {EDITOR_TYPES} from '@stockslip/core/documents/types';
+import {documentTypes, EDITOR_TYPES} from '@stockslip/core/documents/types';
 import {expect, test} from 'vitest';
 import {en} from '../../app/src/locales/en';
 import {serverForFile} from '../support/serverForFile';
@@ -15,9 +15,10 @@ test.each(PLATFORMS)(
     await shop.buy(shop.line('5', '1.00'));
     await shop.sell(shop.line('2', '3.00'), {paid: '1.00'});
 
-    async function visit(name) {
+    async function visit(name, opensKeypad = false) {
       await phone.tap(name);
       await phone.settle();
+      if (opensKeypad) await phone.tap('Close');
       await phone.tap('Back');
     }
 
@@ -26,12 +27,19 @@ test.each(PLATFORMS)(
         type === 'write_off'
           ? en.losses.writeOff
           : en.common.documentTiles[type],
+        documentTypes[type].line === 'spent',
       );
 
     await phone.tap('Reports');
     const reports = phone.rows();
     expect(reports.length).toBeGreaterThan(15);
-    for (const report of reports) await visit(report);
+    for (const report of [
+      ...reports,
+      'Dashboard',
+      'Close the day',
+      'Day-end slip',
+    ])
+      await visit(report);
 
     await phone.tap('Documents');
     await visit(/^Harbour Café/);

@@ -39,9 +39,7 @@ export function reportScenes({common, reports: words}: Words) {
       ...listed.map(name => ({
         ...scene(
           name,
-          name === 'dashboard'
-            ? tap(words.names[name])
-            : row(`${words.names[name]} ${words.about[name]}`),
+          tap(new RegExp(`^${words.names[name]}( ${words.about[name]})?$`)),
           within[name],
         ),
         // They all wait and fail alike.

@@ -89,7 +89,7 @@ export function accountantScenes({
   tax,
 }: Phone['words']) {
   const report = (name: 'tax' | 'profit-and-loss') =>
-    row(`${reports.names[name]} ${reports.about[name]}`);
+    row(reports.names[name].replace('{{tax}}', 'VAT'));
   return [
     scene('accountant-home', []),
     scene('accountant-documents', goTo('Documents'), [

@@ -133,7 +133,10 @@ export function tradeScenes(words: Phone['words']) {
           [tap(tiles.general_expense), onPhone(tap(common.close))],
           [scene('expense-amount', tap(editor.addAmount))],
         ),
-        scene('fund-transfer', tap(tiles.fund_transfer)),
+        scene('fund-transfer', [
+          tap(tiles.fund_transfer),
+          onPhone(tap(common.close)),
+        ]),
       ]),
     ),
     scene('drafts', goTo('Drafts'), [

@@ -27,7 +27,8 @@ const WIDE_ROW = 440;
 const widthOf = (figure: string) =>
   [...figure].reduce(
     (width, sign) =>
-      width + (/[\s.,]/.test(sign) ? 0.3 : /[-−\d$£€¥]/.test(sign) ? 0.66 : 1.04),
+      width +
+      (/[\s.,]/.test(sign) ? 0.3 : /[-−\d$£€¥]/.test(sign) ? 0.66 : 1.04),
     0,
   );
 
@@ -43,8 +44,7 @@ export function FigureCard({
   const {fontScale} = useWindowDimensions();
   const width = Math.min(useScreenWidth(), useWide() ? WIDE_ROW : Infinity);
   const largest = LARGEST_TYPE * fontScale;
-  const fitting = (room: number) =>
-    (room - MARGINS) / widthOf(value);
+  const fitting = (room: number) => (room - MARGINS) / widthOf(value);
   const wide = fitting(width / 2) < SMALLEST_TYPE * fontScale;
 
   return (

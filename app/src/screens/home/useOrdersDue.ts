@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import {useOpenOrders} from '../../parts/orders/useOrders';
-import {joinNotes} from '../../parts/records/joinNotes';
 
 /** What Home says of the open orders. A driver is told of their own. */
 export function useOrdersDue() {
@@ -21,9 +20,11 @@ export function useOrdersDue() {
   return {
     tone: late > 0 ? ('caution' as const) : ('accent' as const),
     note:
-      joinNotes(
+      [
         due > 0 && t('orders.home.due', {count: due}),
         late > 0 && t('orders.home.late', {count: late}),
-      ) || t('orders.home.none'),
+      ]
+        .filter(Boolean)
+        .join('\n') || t('orders.home.none'),
   };
 }

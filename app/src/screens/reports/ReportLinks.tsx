@@ -35,7 +35,6 @@ export function ReportLinks({title, names, described}: Props) {
         {names.map(name => (
           <Tap
             key={name}
-            aria-label={`${titleOf(name)} ${t(`reports.about.${name}`)}`}
             onPress={() => navigate('Report', {name})}
             className={classes(
               'flex-row items-center gap-2 rounded-control pl-2.5 pr-1',

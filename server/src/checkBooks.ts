@@ -1,5 +1,7 @@
 import {auditBooks} from './books/audit';
+import {withAdvice} from './db/advice';
 import {openPool, queryBuilder} from './db/database';
+import {requireMigrated} from './db/migrate';
 import {databaseSettings, readSettings} from './settings';
 
 async function checkBooks() {
@@ -7,9 +9,10 @@ async function checkBooks() {
     readSettings(databaseSettings, process.env).DATABASE_URL,
     1,
   );
-  const differences = await auditBooks(queryBuilder(pool)).finally(() =>
-    pool.end(),
-  );
+  const db = queryBuilder(pool);
+  const differences = await requireMigrated(db)
+    .then(() => auditBooks(db))
+    .finally(() => pool.end());
   for (const {companyId, what, subject, stored, rebuilt} of differences) {
     console.log(
       `Company ${companyId}: ${what} of ${subject} is ${stored}, but adds up to ${rebuilt}`,
@@ -19,7 +22,7 @@ async function checkBooks() {
   else console.log('Every balance equals its ledger.');
 }
 
-checkBooks().catch((error: NodeJS.ErrnoException) => {
-  console.error(`The books were not checked: ${error.message || error.code}`);
+checkBooks().catch((error: Error) => {
+  console.error(`The books were not checked: ${withAdvice(error)}`);
   process.exitCode = 2;
 });

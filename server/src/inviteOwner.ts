@@ -1,7 +1,9 @@
 import {sql} from 'kysely';
 import {issueInvite} from './auth/invites';
 import {createKeys} from './auth/keys';
+import {withAdvice} from './db/advice';
 import {openPool, queryBuilder, type Db} from './db/database';
+import {requireMigrated} from './db/migrate';
 import {readSettings, secretSettings} from './settings';
 
 const clock = () => new Date();
@@ -32,6 +34,7 @@ async function listOwners(db: Db) {
 }
 
 async function inviteOwner(db: Db, secret: string, wanted?: string) {
+  await requireMigrated(db);
   const owners = await listOwners(db);
   if (!wanted)
     return [
@@ -59,7 +62,7 @@ async function run() {
   ).finally(() => pool.end());
 }
 
-run().then(console.log, (error: NodeJS.ErrnoException) => {
-  console.error(`Nobody was invited: ${error.message || error.code}`);
+run().then(console.log, (error: Error) => {
+  console.error(`Nobody was invited: ${withAdvice(error)}`);
   process.exitCode = 1;
 });

@@ -1,4 +1,5 @@
 import {join} from 'node:path';
+import {withAdvice} from './db/advice';
 import {smsSender} from './messages/sms';
 import {smtpSender} from './messages/smtp';
 import {buildServer} from './server';
@@ -9,8 +10,8 @@ const SHUTDOWN_GRACE_MS = 25_000;
 
 const blame =
   (settings: string) =>
-  ({message, code}: NodeJS.ErrnoException): never => {
-    throw new Error(`${settings} cannot be used: ${message || code}`);
+  (error: Error): never => {
+    throw new Error(`${settings} cannot be used: ${withAdvice(error)}`);
   };
 
 async function start() {

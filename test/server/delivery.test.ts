@@ -10,6 +10,7 @@ import {afterAll, describe, expect, inject, test, vi} from 'vitest';
 import {newAddress, newVisitor} from '../support/company';
 import {refusal} from '../support/refusal';
 import {startServer} from '../support/server';
+import {openShop} from '../support/shop';
 
 const NOT_SENT = {status: 503, code: 'code_not_sent'};
 const PHONE = '+34612345678';
@@ -154,6 +155,34 @@ describe('a code that cannot be sent', () => {
     await appGivesUp;
     expect(delivered).not.toHaveBeenCalled();
   });
+
+  test.concurrent(
+    'and so is a PDF that the mail server is slow to take',
+    async () => {
+      const slow = await byBareMail(() => {});
+      const server = await serverWith({
+        mail: (mail, signal) =>
+          mail.attachments
+            ? slow.mail(mail, signal)
+            : server.mailbox.deliver(mail),
+      });
+      const {owner, customer, sell, line, buy} = await openShop(server);
+      await owner.updatePartner({
+        params: {id: customer.id},
+        body: {email: newAddress()},
+      });
+      await buy(line('1', '1'));
+      const params = {id: (await sell(line('1', '2'))).id};
+      await owner.getDocumentPdf({params, query: {}});
+      const appGivesUp = new Promise(resolve => setTimeout(resolve, 10_000));
+      expect(
+        await Promise.race([
+          refusal(owner.mailDocument({params, body: {}})),
+          appGivesUp,
+        ]),
+      ).toMatchObject({status: 503, code: 'mail_not_sent'});
+    },
+  );
 
   test('neither ends the code before it nor gives it fresh tries', async () => {
     const sent = [];

@@ -1,10 +1,14 @@
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
 import {createServer} from 'node:http';
 import {join} from 'node:path';
 import {json} from 'node:stream/consumers';
+import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
+import {openPool} from '@stockslip/server/db/database';
 import {readMigrations} from '@stockslip/server/db/migrate';
+import {WRITE_A_FILE} from '@stockslip/server/health';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
@@ -31,6 +35,14 @@ async function another(url = databaseUrl, settings = {}) {
   onTestFinished(() => started.stop('SIGKILL'));
   return started;
 }
+
+const fixture = name =>
+  fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
+
+const command = (name, url, ...words) =>
+  promisify(execFile)(process.execPath, [join(bundle.folder, name), ...words], {
+    env: {...process.env, DATABASE_URL: url, TOKEN_SECRET},
+  });
 
 /** Makes a change to the company wait, as it would behind a long transaction. */
 async function holdCompany({id}) {
@@ -107,12 +119,7 @@ test('without SIGN_UP, a newcomer cannot create a second company', async () => {
 });
 
 test('invite-owner lists the owners, and lets one in who has lost their address', async () => {
-  const run = (...words) =>
-    promisify(execFile)(
-      process.execPath,
-      [join(bundle.folder, 'inviteOwner.js'), ...words],
-      {env: {...process.env, DATABASE_URL: databaseUrl, TOKEN_SECRET}},
-    );
+  const run = (...words) => command('inviteOwner.js', databaseUrl, ...words);
   const {company, owner, sales} = await newCompany(server, {name: 'Ruiz\nCo'});
   const listed = (await run()).stdout
     .split('\n')
@@ -160,6 +167,119 @@ test('servers that start together migrate once, and a newer database is refused'
   await expect(another(url)).rejects.toThrow(
     /newer than this server.*999-future/,
   );
+});
+
+test('on an older dump the commands say to migrate first, change nothing, and then work', async () => {
+  const {url, drop} = await createDatabase();
+  onTestFinished(drop);
+  const refuse = words =>
+    Promise.all(
+      ['checkBooks.js', 'inviteOwner.js'].map(name =>
+        expect(command(name, url)).rejects.toMatchObject({
+          stderr: expect.stringMatching(words),
+        }),
+      ),
+    );
+  await refuse(/no books in it/);
+  await queryOnce(
+    url,
+    readFileSync(fixture('databases/1.1.0/database.sql'), 'utf8'),
+  );
+  await refuse(/must be migrated first\. Start this server on it once/);
+  expect(await queryOnce(url, 'select from migrations')).toHaveLength(6);
+
+  await another(url);
+  expect((await command('checkBooks.js', url)).stdout).toContain(
+    'Every balance equals',
+  );
+  expect((await command('inviteOwner.js', url)).stdout).toContain('To invite');
+});
+
+test('a private certificate stops it with what to set, and it starts once that is set', async () => {
+  const pem = fixture('localhost.pem');
+  const relay = await startDatabaseRelay(databaseUrl, readFileSync(pem));
+  onTestFinished(relay.stop);
+  const byName = relay.url.replace('127.0.0.1', 'localhost');
+  /** The end of the address that the server asks for. */
+  const adviceFor = url =>
+    another(url).then(expect.unreachable, ({message}) =>
+      /\?\S+sslrootcert=/.exec(message)[0].concat(encodeURIComponent(pem)),
+    );
+
+  const trusting = await adviceFor(`${byName}?sslmode=require`);
+  // The certificate does not name 127.0.0.1.
+  const byAddress = await adviceFor(relay.url + trusting);
+  for (const url of [byName + trusting, relay.url + byAddress])
+    expect(await newVisitor((await another(url)).url).health()).toEqual({
+      status: 'ok',
+    });
+});
+
+test('a connection opens with only what PgBouncer passes on, and still has its settings', async () => {
+  const relay = await startDatabaseRelay(databaseUrl);
+  onTestFinished(relay.stop);
+  const pool = openPool(relay.url, 1);
+  onTestFinished(() => pool.end());
+  const [[opening], {rows}] = await Promise.all([
+    once(relay.requests, 'data'),
+    pool.query(
+      `select current_setting('jit') as jit, current_setting('idle_in_transaction_session_timeout') as idle`,
+    ),
+  ]);
+  const names = String(opening.subarray(8))
+    .split('\0')
+    .filter((word, at) => word && at % 2 === 0);
+  expect(names.sort()).toEqual([
+    'application_name',
+    'client_encoding',
+    'database',
+    'user',
+  ]);
+  expect(rows).toEqual([{jit: 'off', idle: '1min'}]);
+});
+
+test('/health writes a file, says so while the disk is full or the database only reads, and recovers', async () => {
+  const {name, url, drop} = await createDatabase();
+  onTestFinished(drop);
+  const [
+    {
+      'QUERY PLAN': [{Plan}],
+    },
+  ] = await queryOnce(
+    url,
+    `explain (analyze, buffers, format json) ${WRITE_A_FILE}`,
+  );
+  expect(Plan['Temp Written Blocks']).toBeGreaterThan(100);
+
+  // Filling a disk takes root, so a function that the check calls fails as the write would.
+  await queryOnce(
+    url,
+    `alter database ${name} set search_path = public, pg_catalog;
+     create function public.repeat(text, int) returns text language plpgsql
+     as $$ begin raise disk_full; end $$`,
+  );
+  const relay = await startDatabaseRelay(url);
+  onTestFinished(relay.stop);
+  const {health} = newVisitor((await another(relay.url)).url);
+  const says = () =>
+    health().then(
+      ({status}) => status,
+      error => error.message,
+    );
+  expect(await refusal(health())).toMatchObject({
+    status: 503,
+    code: 'unavailable',
+  });
+  expect(await says()).toMatch(/disk is full/);
+  await queryOnce(url, 'drop function public.repeat');
+  await expect.poll(says).toBe('ok');
+
+  await queryOnce(
+    url,
+    `alter database ${name} set default_transaction_read_only = on`,
+  );
+  relay.cut();
+  await expect.poll(says).toMatch(/only reads/);
 });
 
 test('on SIGTERM it takes no new connection, and finishes and announces what it has begun', async () => {

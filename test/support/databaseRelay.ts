@@ -1,9 +1,10 @@
 import {EventEmitter, once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
+import {TLSSocket} from 'node:tls';
 import pg from 'pg';
 
-/** Stands between a server and its database, so that a test can take the database away from that server alone. */
-export async function startDatabaseRelay(databaseUrl: string) {
+/** Stands between a server and its database, so that a test can take the database away from that server alone. Given a certificate and its key, it insists on TLS. */
+export async function startDatabaseRelay(databaseUrl: string, pem?: Buffer) {
   const {host, port} = new pg.Client(databaseUrl);
   const target = host.startsWith('/')
     ? {path: `${host}/.s.PGSQL.${port}`}
@@ -23,12 +24,21 @@ export async function startDatabaseRelay(databaseUrl: string) {
     from.pipe(to);
   }
 
-  const relay = createServer({noDelay: true}, client => {
-    if (away) return void client.resetAndDestroy();
+  function pass(client: Socket) {
     const database = connect(target);
     client.on('data', bytes => requests.emit('data', bytes));
     forward(client, database);
     forward(database, client);
+  }
+
+  const relay = createServer({noDelay: true}, client => {
+    if (away) return void client.resetAndDestroy();
+    if (!pem) return pass(client);
+    // The client asks for TLS, and PostgreSQL agrees with one letter.
+    client.once('data', () => {
+      client.write('S');
+      pass(new TLSSocket(client, {isServer: true, cert: pem, key: pem}));
+    });
   }).listen(0, '127.0.0.1');
   await once(relay, 'listening');
 

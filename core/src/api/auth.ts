@@ -42,7 +42,7 @@ export const authRoutes = defineRoutes({
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Answer while the database does',
+    summary: 'Answer while the database does, and has room to write',
     access: 'public',
     reply: z.object({status: z.literal('ok')}),
   },

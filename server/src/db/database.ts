@@ -27,6 +27,16 @@ export const camelCase = new CamelCase();
 export const queryBuilder = (pool: PostgresDialectConfig['pool']): Db =>
   new Kysely({dialect: new PostgresDialect({pool}), plugins: [camelCase]});
 
+const CONNECT_MS = 5000;
+const SETTINGS = `
+  -- Frees the locks of a server whose machine has vanished.
+  set idle_in_transaction_session_timeout = '60s';
+  -- Compiling a report's query takes longer than running it.
+  set jit = off;
+  set datestyle = ISO`;
+
+const setUp = {text: SETTINGS, query_timeout: CONNECT_MS};
+
 export function openPool(url: string, size = 10) {
   // For an address with no user psql asks the system, where pg looks only at $USER.
   if (!url.includes('@'))
@@ -38,13 +48,11 @@ export function openPool(url: string, size = 10) {
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECT_MS,
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 600_000,
-    // Frees the locks of a server whose machine has vanished.
-    idle_in_transaction_session_timeout: 60_000,
-    // Compiling a report's query takes longer than running it.
-    options: '-c jit=off -c datestyle=ISO',
+    // PgBouncer refuses a connection that asks for these as it opens.
+    onConnect: client => client.query(setUp),
     application_name: 'stockslip',
   });
   // With no listener, a lost connection would end the process. Its queries fail by

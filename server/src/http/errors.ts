@@ -3,6 +3,8 @@ import {Refusal} from '@stockslip/core/checks/refusal';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isDatabaseAway, isOverflow, isTransactionConflict} from '../db/errors';
 
+const DISK_FULL = '53100';
+
 export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   if (error instanceof Refusal) return error;
   const {statusCode = 500} = error;
@@ -14,6 +16,8 @@ export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
     return new Refusal('invalid', 'A total or a balance would be too large.', {
       fields: {body: 'too_large'},
     });
+  if (error.code === DISK_FULL)
+    return new Refusal('unavailable', 'The database’s disk is full.');
   if (isDatabaseAway(error))
     return new Refusal(
       'unavailable',

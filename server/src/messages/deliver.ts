@@ -2,6 +2,8 @@ import {once} from 'node:events';
 
 /** Less than the 10 s that a phone waits for a reply. */
 const DELIVERY_TIMEOUT_MS = 8000;
+/** What the other side is given however long the message took to make. */
+const LEAST_TIMEOUT_MS = 5000;
 
 export const TOO_SLOW = `no answer in ${DELIVERY_TIMEOUT_MS / 1000} s`;
 
@@ -31,8 +33,13 @@ const kindOf = ({
 export function deliver<Message>(
   send: (message: Message, signal: AbortSignal) => Promise<void>,
   message: Message,
+  msSpent = 0,
 ) {
-  const signal = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);
+  const ms = Math.max(
+    LEAST_TIMEOUT_MS,
+    DELIVERY_TIMEOUT_MS - Math.ceil(msSpent),
+  );
+  const signal = AbortSignal.timeout(ms);
   return Promise.race([
     once(signal, 'abort').then(() => TOO_SLOW),
     send(message, signal).then(

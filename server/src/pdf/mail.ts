@@ -1,7 +1,7 @@
 import {Refusal} from '@stockslip/core/checks/refusal';
 import {fileNameOf, nameOf, PDF_TYPE} from '@stockslip/core/printouts/printout';
 import {printoutWords} from '@stockslip/core/printouts/wording';
-import type {FastifyBaseLogger} from 'fastify';
+import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
 import {uncountUse, countUse} from '../auth/limits';
 import type {Context} from '../context';
@@ -11,10 +11,7 @@ import type {PartnersPrintout} from './read';
 /** It goes only to the address on the partner's record, and in our own words, so it is no way to send just anything to anyone. */
 export async function mailToPartner(
   context: Context,
-  {
-    caller: {companyId, company},
-    request,
-  }: {caller: Caller; request: {log: FastifyBaseLogger}},
+  {caller: {companyId, company}, reply}: {caller: Caller; reply: FastifyReply},
   {printout, partnerId = null}: PartnersPrintout,
   makePdf: () => Promise<Uint8Array>,
 ) {
@@ -39,7 +36,7 @@ export async function mailToPartner(
     : nameOf(printout);
   const content = Buffer.from(await makePdf());
   await countUse(context, 'pdfsFromCompany', companyId);
-  const failure = await deliver(send, {
+  const mail = {
     to: partner.email,
     replyTo: company.email ?? undefined,
     subject: words.mailSubject(what, company.name),
@@ -52,9 +49,10 @@ export async function mailToPartner(
     attachments: [
       {filename: fileNameOf(printout), contentType: PDF_TYPE, content},
     ],
-  });
+  };
+  const failure = await deliver(send, mail, reply.elapsedTime);
   if (failure) {
-    request.log.error(`No PDF was mailed: ${failure}`);
+    reply.log.error(`No PDF was mailed: ${failure}`);
     await uncountUse(context, 'pdfsFromCompany', companyId);
     throw new Refusal(
       'mail_not_sent',

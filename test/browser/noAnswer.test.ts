@@ -10,7 +10,9 @@ const forDocumentsAndCards = url =>
   ['/documents', '/members/cards'].includes(url.pathname);
 
 async function saleReadyToPost() {
-  const phone = await openPhone((await openShop(server)).sales);
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '5'));
+  const phone = await openPhone(shop.sales);
   const editor = editorOn(phone);
   await editor.start('sale');
   await editor.choosePartner('Harbour Café');
@@ -49,4 +51,26 @@ test('a post that the server never answers is given up, and its draft stays', as
   await phone.tap('Post');
   await phone.see(OFFLINE);
   await phone.see(/TOTAL USD +24.00/);
+});
+
+test('an app too old for its server says to update, and what it kept is posted afterwards', async () => {
+  const {phone} = await saleReadyToPost();
+  const toServer = url => url.origin === server.url;
+  await phone.page.route(toServer, route =>
+    route.continue({
+      headers: {...route.request().headers(), 'stockslip-app': '1.3.0'},
+    }),
+  );
+
+  await phone.tap('Post');
+  await phone.see(/TOTAL USD +24.00/);
+  await phone.restart();
+  await phone.see(/^This app is too old for your server/);
+  await phone.screenshot('too-old');
+
+  await phone.page.unroute(toServer);
+  await phone.restart();
+  await phone.tap('Post now');
+  await phone.see(/1 of 1/);
+  await phone.seeNo(/^This app is too old/);
 });

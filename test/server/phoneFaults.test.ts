@@ -474,3 +474,53 @@ describe('the moment of a post', () => {
     ).toBeCloseTo(5, 0);
   });
 });
+
+describe('the app and the server do not go together', () => {
+  const identify = (_dispatch, _getState, {client}) =>
+    client.identify().catch(() => {});
+
+  test.each([
+    ['app', {'stockslip-app': '1.3.9'}],
+    ['server', {'stockslip-needs': '99.0.0'}],
+  ])(
+    'with the %s too old a sale waits, and after the update it is posted once, on its own day',
+    async (which, headers) => {
+      const {phone, app, id, posted} = await phoneWithSale();
+      const day = dayIn('UTC', new Date());
+      phone.headers = headers;
+      for (let tries = 0; tries < 2; tries++)
+        expect(await app.dispatch(post(id))).toEqual({kind: 'offline'});
+      expect(app.getState().session).toMatchObject({
+        tooOld: which,
+        status: 'signedIn',
+      });
+      expect(app.entry(id).draft.refusal).toBeNull();
+      expect(await posted()).toEqual([]);
+
+      phone.headers = {};
+      phone.now = () => new Date(Date.now() + DAY);
+      server.clock.advance(DAY);
+      const updated = await phone.start();
+      await updated.dispatch(identify);
+      expect(updated.getState().session.tooOld).toBeNull();
+      expect(await updated.dispatch(post(id))).toMatchObject({kind: 'posted'});
+      expect(await posted()).toMatchObject([{id, date: day}]);
+    },
+  );
+
+  test('a server from before 1.4.0, which compares no releases, is known by its settings and sent nothing', async () => {
+    const {phone, app, id, posted} = await phoneWithSale();
+    phone.fault = on('GET /me', async act => {
+      const reply = await act.perform();
+      return {...reply, data: reply.data.replace('"usesOrders":false,', '')};
+    });
+    await app.dispatch(identify);
+    expect(app.getState().session.tooOld).toBe('server');
+    expect(await app.dispatch(post(id))).toEqual({kind: 'offline'});
+    expect(await posted()).toEqual([]);
+
+    phone.mend();
+    await app.dispatch(identify);
+    expect(await app.dispatch(post(id))).toMatchObject({kind: 'posted'});
+  });
+});

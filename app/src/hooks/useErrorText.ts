@@ -18,6 +18,7 @@ export function useErrorText() {
   return useCallback(
     (error: unknown): string => {
       const failure = asFailure(error);
+      if (failure.tooOld) return t(`errors.codes.${failure.tooOld}_too_old`);
       switch (failure.code) {
         case 'invalid':
           return t('errors.codes.invalid', {

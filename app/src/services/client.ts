@@ -7,7 +7,7 @@ import {
   sessionOf,
   type Credentials,
 } from './credentials';
-import {asFailure, isOffline, type Failure} from './failure';
+import {asFailure, isOffline, type Failure, type TooOld} from './failure';
 import {addTokenInterceptors, type GetToken} from './tokenInterceptors';
 import {call, exchange, type Call} from './transport';
 
@@ -17,6 +17,8 @@ export interface ClientEvents {
   /** Another tab has signed in afresh, or gone to another company. */
   replaced(): void;
   reached(reachable: boolean): void;
+  /** Null once the two are known to work together. */
+  compared(tooOld: TooOld | null): void;
 }
 
 /** One person in one company, from sign-in until sign-out or a switch. */
@@ -29,6 +31,12 @@ const SIGNED_OUT: Failure = {
   code: 'unauthorized',
   message: 'Signed out',
   status: 401,
+};
+
+const SERVER_TOO_OLD: Failure = {
+  code: 'offline',
+  status: 200,
+  tooOld: 'server',
 };
 
 const isUnauthorized = (error: unknown) =>
@@ -74,6 +82,8 @@ export function createClient(
       {address: signIn.credentials.address, getToken},
       request,
     ).catch((error: unknown) => {
+      const {tooOld} = asFailure(error);
+      if (tooOld) events.compared(tooOld);
       events.reached(!isOffline(error));
       throw error;
     });
@@ -164,6 +174,10 @@ export function createClient(
     async identify() {
       const signIn = active();
       const me = await send(call('me'));
+      // Servers before 1.5.0 compare no releases, and those before 1.4.0 lack this setting.
+      const tooOld = me.company && !('usesOrders' in me.company);
+      events.compared(tooOld ? 'server' : null);
+      if (tooOld) throw SERVER_TOO_OLD;
       if (
         signIn === current &&
         JSON.stringify(me) !== JSON.stringify(signIn.credentials.me)

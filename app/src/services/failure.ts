@@ -12,7 +12,11 @@ export type Failure = (
 ) & {
   /** Null when no reply came. */
   status: number | null;
+  /** Which must be updated before the two can work together. Until then, all waits as it does with no signal. */
+  tooOld?: TooOld;
 };
+
+export type TooOld = 'app' | 'server';
 
 /** Libraries' errors have a `code` too, but only ours are plain objects. */
 const hasCode = (error: unknown): error is Failure | ApiError =>

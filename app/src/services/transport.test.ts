@@ -27,3 +27,21 @@ test('a server that stays silent for ten seconds counts as offline', async () =>
   await asking;
   expect(failed).toHaveBeenCalledWith({code: 'offline', status: null});
 });
+
+test('a mail that was not taken is told as such, and any other 503 as no connection', async () => {
+  const failureFor = code =>
+    exchange(
+      axios.create({
+        adapter: async config => ({
+          status: 503,
+          headers: {'content-type': 'application/json'},
+          data: {error: {code}},
+          config,
+        }),
+      }),
+      {address: 'https://books.example'},
+      call('mailDocument', {params: {id: '1'}, body: {}}),
+    ).catch(failure => failure.code);
+  expect(await failureFor('mail_not_sent')).toBe('mail_not_sent');
+  expect(await failureFor('unavailable')).toBe('offline');
+});

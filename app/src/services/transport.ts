@@ -1,11 +1,16 @@
 import {
+  APP_HEADER,
+  NEEDS_HEADER,
+  OLDEST_SERVER,
+  RELEASE,
+} from '@stockslip/core/api/releases';
+import {
   pathOf,
   type ReplyOf,
   type RequestOf,
   type Route,
 } from '@stockslip/core/api/route';
 import {routes, type RouteName, type Routes} from '@stockslip/core/api/routes';
-import {REFUSAL_STATUS} from '@stockslip/core/api/statuses';
 import type {ApiError} from '@stockslip/core/checks/refusal';
 import type {AxiosInstance, AxiosResponse} from 'axios';
 import type {Failure} from './failure';
@@ -54,7 +59,11 @@ export async function exchange<Name extends RouteName>(
       params: query,
       // axios would send the whole buffer behind a view.
       data: upload ? body.slice().buffer : body,
-      headers: {'Content-Type': body !== undefined && type},
+      headers: {
+        'Content-Type': body !== undefined && type,
+        [APP_HEADER]: RELEASE,
+        [NEEDS_HEADER]: OLDEST_SERVER,
+      },
       getToken,
       responseType: route.download ? 'arraybuffer' : undefined,
       timeout:
@@ -87,9 +96,18 @@ function failureOf(route: Route, response: AxiosResponse): Failure {
   if (status === 413) return {code: 'too_large', message: 'Too large', status};
   // A 5xx at sign-in is shown as itself, or the user would think that the server's address was wrong.
   const signingIn = route === routes.sendCode || route === routes.signIn;
-  const isFinal = status < 500 || status === REFUSAL_STATUS.not_supported;
-  const error = (isFinal || signingIn) && refusalIn(response);
-  return error ? {...error, status} : {code: 'offline', status};
+  const error = refusalIn(response);
+  if (error?.code === 'app_too_old')
+    return {code: 'offline', status, tooOld: 'app'};
+  if (error?.code === 'server_too_old')
+    return {code: 'offline', status, tooOld: 'server'};
+  const isFinal =
+    status < 500 ||
+    error?.code === 'not_supported' ||
+    error?.code === 'mail_not_sent';
+  return error && (isFinal || signingIn)
+    ? {...error, status}
+    : {code: 'offline', status};
 }
 
 function refusalIn({

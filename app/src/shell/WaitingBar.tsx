@@ -86,13 +86,14 @@ function Offer({queue}: {queue: Queued[]}) {
   );
 }
 
-/** Stands under the header of the screen in front: what waits to be posted, or else what was not accepted. */
+/** Stands under the header of the screen in front: that an update is needed, what waits to be posted, or else what was not accepted. */
 export function WaitingBar() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const closings = useWaitingClosing();
   const {name, params} = useRoute();
   const online = useOnline();
+  const tooOld = useAppSelector(state => state.session.tooOld);
   const run = useAppSelector(selectPostingRun);
   const openId = params && 'draftId' in params ? params.draftId : undefined;
   const sendable = useAppSelector(selectSendable);
@@ -100,6 +101,15 @@ export function WaitingBar() {
     closing ? name !== screenOf(closing) : draft?.id !== openId,
   );
 
+  if (tooOld) {
+    return (
+      <Strip
+        icon="alert-circle"
+        tone="caution"
+        message={t(`errors.codes.${tooOld}_too_old`)}
+      />
+    );
+  }
   // Drafts says all of this in its own rows and button.
   if (name === 'Drafts' && !troubled.some(({closing}) => closing)) return null;
   if (run) {

@@ -36,6 +36,8 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   photos_full: 409,
   no_email: 409,
   no_mail_server: 409,
+  app_too_old: 412,
+  server_too_old: 412,
   too_large: 413,
   rate_limited: 429,
   sms_used_up: 429,

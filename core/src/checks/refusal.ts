@@ -35,6 +35,8 @@ export interface RefusalDetails
   unavailable: NoDetails;
   /** The contract has this, but the server that was asked does not. */
   not_supported: NoDetails;
+  app_too_old: NoDetails;
+  server_too_old: NoDetails;
 }
 
 export type RefusalCode = keyof RefusalDetails;

@@ -1,4 +1,6 @@
 import cors from '@fastify/cors';
+import {releaseRefusal} from '@stockslip/core/api/releases';
+import {routes} from '@stockslip/core/api/routes';
 import fastify from 'fastify';
 import {MINUTE} from '../clock';
 import {acceptJson} from './bodies';
@@ -24,11 +26,13 @@ export async function createApp(trustProxy: string, log: LogOptions) {
     exposedHeaders: ['content-disposition', 'date', 'retry-after'],
     maxAge: 7200,
   });
-  app.addHook('onRequest', (_, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply
       .header('cache-control', 'no-store')
       .header('x-content-type-options', 'nosniff');
-    done();
+    // Whatever its release, a device can end its sign-in.
+    const signsOut = request.routeOptions.url === routes.signOut.path;
+    done(signsOut ? undefined : releaseRefusal(request.headers));
   });
 
   // Node closes only the connections that are idle when closing begins, and

@@ -18,8 +18,8 @@ export function ErrorState({
   const {t} = useTranslation();
   const errorText = useErrorText();
   const [busy, setBusy] = useState(false);
-  const {code, status} = asFailure(error);
-  const offline = code === 'offline';
+  const {code, status, tooOld} = asFailure(error);
+  const offline = code === 'offline' && !tooOld;
   const cause = (status ?? 0) >= 500 ? 'serverDown' : 'noSignal';
   const noAnswer = searched
     ? {title: t('errors.offline.title'), message: t(`errors.offline.${cause}`)}

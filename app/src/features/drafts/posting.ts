@@ -235,7 +235,7 @@ const afterLookUp =
 const isWorthSending =
   ({sendState}: Draft): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {network}) => {
-    if (!network.isOnline()) return false;
+    if (!network.isOnline() || getState().session.tooOld) return false;
     if (getState().session.reachable && sendState !== 'waiting') return true;
     return 'data' in (await asQueryResult(dispatch(request('health'))));
   };

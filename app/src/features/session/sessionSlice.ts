@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Me} from '@stockslip/core/api/auth';
 import {losesPlace, type Person} from '@stockslip/core/roles/ownPlaces';
 import {losesRole} from '@stockslip/core/roles/roles';
+import type {TooOld} from '../../services/failure';
 
 interface SessionState {
   /** `ended` is signed out by the server's choice and not the user's. */
@@ -11,6 +12,7 @@ interface SessionState {
   me: Me | null;
   /** Whether the last call got an answer. */
   reachable: boolean;
+  tooOld: TooOld | null;
   /** Rises whenever the user loses a role or a place of their own, so that what was read under it can be dropped. */
   roleLosses: number;
 }
@@ -22,6 +24,7 @@ const initialState: SessionState = {
   address: '',
   me: null,
   reachable: true,
+  tooOld: null,
   roleLosses: 0,
 };
 
@@ -47,9 +50,13 @@ export const sessionSlice = createSlice({
     signedOut(state, {payload}: PayloadAction<{byServer: boolean}>) {
       state.status = payload.byServer ? 'ended' : 'signedOut';
       state.me = null;
+      state.tooOld = null;
     },
     reached(state, {payload}: PayloadAction<boolean>) {
       state.reachable = payload;
+    },
+    compared(state, {payload}: PayloadAction<TooOld | null>) {
+      state.tooOld = payload;
     },
   },
 });

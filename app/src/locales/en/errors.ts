@@ -84,6 +84,10 @@ export const errors = {
     rate_limited_one: 'Too many tries. Wait a minute and try again.',
     rate_limited_other: 'Too many tries. Wait {{count}} minutes and try again.',
     internal: 'The server had a problem. Try again.',
+    app_too_old:
+      'This app is too old for your server. Update it to post again. Your drafts are kept.',
+    server_too_old:
+      'Your server is too old for this app. Ask whoever runs it to update it. Your drafts are kept.',
     not_supported:
       'This server does not offer this. It needs the full, up-to-date Stockslip server.',
     unavailable: 'The server is not available. Try again shortly.',

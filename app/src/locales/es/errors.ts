@@ -87,6 +87,10 @@ export const errors: Translation<typeof source> = {
     rate_limited_other:
       'Demasiados intentos. Espera {{count}} minutos y vuelve a intentarlo.',
     internal: 'El servidor tuvo un problema. Vuelve a intentarlo.',
+    app_too_old:
+      'Esta app es demasiado antigua para tu servidor. Actualízala para volver a registrar. Tus borradores se conservan.',
+    server_too_old:
+      'Tu servidor es demasiado antiguo para esta app. Pide a quien lo gestiona que lo actualice. Tus borradores se conservan.',
     not_supported:
       'Este servidor no ofrece esta función. Hace falta el servidor completo y actualizado de Stockslip.',
     unavailable: 'El servidor no está disponible. Inténtalo en un momento.',

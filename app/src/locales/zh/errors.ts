@@ -70,6 +70,10 @@ export const errors: Translation<typeof source> = {
     too_large: '内容太大，无法发送。',
     rate_limited_other: '尝试次数过多，请 {{count}} 分钟后再试。',
     internal: '服务器出错了，请重试。',
+    app_too_old:
+      '此应用版本太旧，无法与服务器配合。请更新应用后再过账，草稿都会保留。',
+    server_too_old:
+      '服务器版本太旧，无法与此应用配合。请让管理员更新服务器，草稿都会保留。',
     not_supported:
       '此服务器不提供这项功能，需要最新的完整版 Stockslip 服务器。',
     unavailable: '服务器暂时不可用，请稍后重试。',

@@ -74,8 +74,8 @@ export function useSignInForm(
     },
 
     explain(failure) {
-      const {code} = failure;
-      if (!browser && (code === 'offline' || code === 'not_found'))
+      const {code, tooOld} = failure;
+      if (!browser && !tooOld && (code === 'offline' || code === 'not_found'))
         return {server: t('auth.server.unreachable')};
       if (code === 'wrong_code') return {inviteCode: t('auth.invite.wrong')};
       return sender.explain(failure);

@@ -1,4 +1,3 @@
-import {routes} from '@stockslip/core/api/routes';
 import {serveActivity} from './activity/routes';
 import {serveWithdrawnSlips} from './activity/withdrawnSlips';
 import {createKeys} from './auth/keys';
@@ -13,9 +12,9 @@ import {serveCompanies} from './companies/routes';
 import type {Allowances, Context} from './context';
 import {openPool, queryBuilder} from './db/database';
 import {migrate} from './db/migrate';
-import {QUICK_MS, run, statement} from './db/transaction';
 import {serveExports} from './exports/routes';
 import {serveHandover} from './handover/routes';
+import {serveHealth} from './health';
 import {passingOn} from './heavy/passOn';
 import {createApp} from './http/app';
 import {createGuard} from './http/guard';
@@ -34,6 +33,7 @@ import {serveSync} from './sync/routes';
 import {serveWarnings} from './warnings/routes';
 
 const OTHER_AREAS = [
+  serveHealth,
   serveAuth,
   serveCompanies,
   serveStaff,
@@ -51,8 +51,6 @@ const OTHER_AREAS = [
   serveActivity,
   serveWithdrawnSlips,
 ];
-
-const ping = statement('select', QUICK_MS);
 
 export interface ServerOptions extends Senders, Partial<Allowances> {
   databaseUrl: string;
@@ -92,7 +90,7 @@ export async function buildServer({
 
   const app = await createApp(trustProxy, log);
   const keys = await createKeys(tokenSecret, clock);
-  const live = await startLive(app, databaseUrl, pool, keys);
+  const live = await startLive(app, databaseUrl, pool, keys, clock);
   const guard = await createGuard(app, pool, keys, rateLimit);
   const db = queryBuilder(pool);
   const serve = createServe({app, pool, guard, live});
@@ -113,10 +111,6 @@ export async function buildServer({
     serveArea({...context, serve: serveOrPassOn});
   for (const serveArea of OTHER_AREAS) serveArea(context);
 
-  serve(routes.health, async () => {
-    await run(pool, ping);
-    return {status: 'ok' as const};
-  });
   let contract: object | undefined;
   app.get('/openapi.json', async () => (contract ??= openApiDocument()));
   if (webFolder) await serveWebApp(app, webFolder);

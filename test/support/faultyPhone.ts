@@ -10,6 +10,7 @@ import {
 import {selectSession} from '../../app/src/features/session/selectors';
 import {serverClock} from '../../app/src/services/serverClock';
 import {openStore} from '../../app/src/store/store';
+import {memoryStorage} from './memoryStorage';
 import {draftOf} from './sampleDrafts';
 
 /** Something that the app does to the world, such as `setItem` or `POST /documents`. */
@@ -18,15 +19,6 @@ export interface Act {
   /** The storage key, where there is one. */
   key?: string;
   perform(): Promise<unknown>;
-}
-
-export function memoryStorage(items = new Map<string, string>()) {
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
 }
 
 const NEVER = new Promise(() => {});
@@ -43,6 +35,8 @@ export function faultyPhone() {
   const phone = {
     disk,
     online: true,
+    /** Sent in place of the app's own. */
+    headers: {},
     now: () => new Date(),
     fault: (act: Act) => act.perform(),
     mend: () => void (phone.fault = act => act.perform()),
@@ -64,7 +58,8 @@ export function faultyPhone() {
       adapter: config =>
         attempt({
           name: `${config.method.toUpperCase()} ${config.url}`,
-          perform: () => network(config),
+          perform: () =>
+            network({...config, headers: config.headers.concat(phone.headers)}),
         }),
     });
 

@@ -2,9 +2,9 @@ import {io} from 'socket.io-client';
 import {onTestFinished} from 'vitest';
 
 /** A phone's live connection, open until the test ends. `events` gathers each event with its data. */
-export async function listen(url: string, token?: unknown) {
+export async function listen(url: string, token?: unknown, wishes = {}) {
   const socket = io(url, {
-    auth: {token},
+    auth: {token, ...wishes},
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelay: 50,

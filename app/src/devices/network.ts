@@ -1,3 +1,5 @@
+import type {Push} from '@stockslip/core/api/sync';
+
 export interface Network {
   /** Whether the phone has a connection; the server may still be out of reach. */
   isOnline(): boolean;
@@ -12,8 +14,9 @@ interface LiveOptions {
   /** Also called after a reconnection, when changes may have been missed. */
   onConnect(): void;
   onDisconnect(): void;
-  /** The company's data changed on the server. */
+  /** The company's data changed on the server, which does not say how. */
   onChanged(): void;
+  onPush(push: Push): void;
 }
 
 export interface LiveClient {

@@ -4,7 +4,7 @@ import type {LiveClient} from './network';
 const RETRY_AFTER_REFUSAL_MS = 3000;
 
 export const socketLive: LiveClient = {
-  open({address, getToken, onConnect, onDisconnect, onChanged}) {
+  open({address, getToken, onConnect, onDisconnect, onChanged, onPush}) {
     // socket.io would take the path of a server behind a proxy for a namespace.
     const {origin, pathname} = new URL(address);
     const socket = io(origin, {
@@ -13,7 +13,7 @@ export const socketLive: LiveClient = {
       forceNew: true,
       auth: send => {
         getToken().then(
-          token => send({token}),
+          token => send({token, push: true}),
           () => send({}),
         );
       },
@@ -31,6 +31,7 @@ export const socketLive: LiveClient = {
 
     socket.on('connect', onConnect);
     socket.on('changed', onChanged);
+    socket.on('push', onPush);
     socket.on('connect_error', retryIfRefused);
     socket.on('disconnect', () => {
       retryIfRefused();

@@ -1,12 +1,16 @@
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {
-  createApi,
+  buildCreateApi,
+  coreModule,
+  reactHooksModule,
   type BaseQueryFn,
+  type createApi,
   type EndpointBuilder,
 } from '@reduxjs/toolkit/query/react';
 import type {Page} from '@stockslip/core/api/paging';
 import type {RouteName} from '@stockslip/core/api/routes';
 import type {Devices} from '../devices/devices';
+import {ANSWER, answersModule, type Answers} from './answers';
 import type {Client} from './client';
 import {asFailure, type Failure} from './failure';
 import type {ServerClock} from './serverClock';
@@ -15,6 +19,7 @@ import {call, type Call, type Reply, type Request} from './transport';
 /** What every thunk and query is handed. */
 export type ThunkExtra = Devices & {
   client: Client;
+  answers: Answers;
   clock: ServerClock;
   /** Resolves once the slices' pending writes have ended, well or not. */
   flushSlices(): Promise<unknown>;
@@ -47,14 +52,20 @@ export const asQueryResult = <Data>(reply: Promise<Data>) =>
 const baseQuery: BaseQueryFn<Call, unknown, Failure> = (sent, {extra}) =>
   asQueryResult((extra as ThunkExtra).client.send(sent));
 
+const createAppApi = buildCreateApi(
+  coreModule(),
+  reactHooksModule(),
+  answersModule,
+) as typeof createApi;
+
 /** Each resource's file adds its endpoints to this. */
-export const api = createApi({
+export const api = createAppApi({
   baseQuery,
-  tagTypes: TAGS,
+  tagTypes: [...TAGS, ANSWER],
   endpoints: () => ({}),
 });
 
-type Build = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
+type Build = EndpointBuilder<typeof baseQuery, Tag | typeof ANSWER, 'api'>;
 
 export const query = <Name extends RouteName>(
   build: Build,

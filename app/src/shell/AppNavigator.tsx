@@ -26,6 +26,7 @@ import {useStableHandler} from '../hooks/useStableHandler';
 import {isTab, tabIcons} from '../navigation/topLevel';
 import {stackOf} from '../navigation/trail';
 import {DetailScreens} from '../parts/lists/DetailPane';
+import {HolderContext, type Holder} from '../services/answers';
 import {palettes} from '../theme/colors';
 import {useColors, useScheme} from '../theme/useColors';
 import {DrawerMenu} from './DrawerMenu';
@@ -60,14 +61,14 @@ const OWN_HEADER = {headerShown: false};
 
 interface LayoutProps {
   children: ReactElement;
-  navigation: {canGoBack(): boolean; goBack(): void};
+  navigation: Holder & {canGoBack(): boolean; goBack(): void};
 }
 
 const guarded = ({children, navigation}: LayoutProps) => (
   <CrashBoundary
     onLeave={navigation.canGoBack() ? navigation.goBack : undefined}
   >
-    {children}
+    <HolderContext value={navigation}>{children}</HolderContext>
   </CrashBoundary>
 );
 

@@ -1,15 +1,18 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {sessionSlice} from '../features/session/sessionSlice';
+import {ANSWER, createAnswers} from '../services/answers';
 import {api, type ThunkExtra} from '../services/api';
 import {createClient, type Client} from '../services/client';
 import {followOtherTab} from './followOtherTab';
 import {rootReducer} from './rootReducer';
 
-const {signedIn, signedOut, reached} = sessionSlice.actions;
+const {signedIn, signedOut, reached, compared} = sessionSlice.actions;
 
 /** Makes the store, and starts reading back what the phone has kept. */
-export function openStore(devices: Omit<ThunkExtra, 'client' | 'flushSlices'>) {
+export function openStore(
+  devices: Omit<ThunkExtra, 'client' | 'answers' | 'flushSlices'>,
+) {
   const client: Client = createClient(devices, {
     signedIn(who) {
       const {roleLosses} = store.getState().session;
@@ -34,11 +37,20 @@ export function openStore(devices: Omit<ThunkExtra, 'client' | 'flushSlices'>) {
       if (reachable !== store.getState().session.reachable)
         store.dispatch(reached(reachable));
     },
+    compared(tooOld) {
+      if (tooOld !== store.getState().session.tooOld)
+        store.dispatch(compared(tooOld));
+    },
   });
 
   const extraArgument: ThunkExtra = {
     ...devices,
     client,
+    answers: createAnswers(keys => {
+      store.dispatch(
+        api.util.invalidateTags(keys.map(id => ({type: ANSWER, id}))),
+      );
+    }),
     flushSlices: (): Promise<unknown> => persistor.flush(),
   };
   const store = configureStore({

@@ -1,121 +1,26 @@
-import {canPost} from '@stockslip/core/roles/permissions';
 import {useEffect, useState, type ReactNode} from 'react';
-import {entryConfigsReceived} from '../features/entryConfig/entryConfigSlice';
-import {
-  selectServerAddress,
-  selectSession,
-} from '../features/session/selectors';
-import {followWaiting} from '../features/waiting/followWaiting';
+import {AppState} from 'react-native';
+import {useDevices} from '../devices/useDevices';
+import {selectServerAddress} from '../features/session/selectors';
 import {useSession} from '../hooks/useSession';
-import {request} from '../services/api';
-import {asFailure} from '../services/failure';
 import {useAppSelector, useAppStore} from '../store/hooks';
-import type {AppStore} from '../store/store';
-import type {AppThunk} from '../store/types';
-import {keepBills} from './billsPuller';
 import {createCatalogue} from './catalogue';
-import {keepFresh} from './keepFresh';
-import {createPuller} from './puller';
-import {fileNameOf, type CopyOwner} from './schema';
+import {openCopy} from './openCopy';
+import {fileNameOf} from './schema';
 import {LocalCopyContext, type LocalCopy} from './useCatalogue';
-import {createUsualsPuller} from './usualsPuller';
-
-/** Calls back once what the phone holds can be read, which needs no network. Returns a function that closes it. */
-const openCopy =
-  (
-    store: AppStore,
-    owner: CopyOwner,
-    onOpen: (copy: LocalCopy) => void,
-  ): AppThunk<() => void> =>
-  (dispatch, getState, {sqlite, clock, crashReports}) => {
-    const onFailure = (error: unknown) => {
-      if (asFailure(error).code === 'unexpected')
-        crashReports.record({kind: 'sync_failed', error});
-    };
-    const catalogue = createCatalogue(sqlite, fileNameOf(owner));
-    const {watchPosts, stop: stopFollowing} = followWaiting(
-      store,
-      catalogue,
-      onFailure,
-    );
-    const puller = createPuller({
-      catalogue,
-      clock,
-      watchPosts,
-      async fetchPage(cursor) {
-        const page = await dispatch(request('pullChanges', {query: {cursor}}));
-        dispatch(
-          entryConfigsReceived({
-            companyId: owner.companyId,
-            configs: page.entryConfigs,
-          }),
-        );
-        return page;
-      },
-      onFailure,
-    });
-
-    const usuals = createUsualsPuller({
-      catalogue,
-      puller,
-      clock,
-      fetchPage: cursor => dispatch(request('pullUsuals', {query: {cursor}})),
-      onFailure,
-    });
-
-    const stopKeepingBills = keepBills({
-      catalogue,
-      puller,
-      watchPosts,
-      isWanted: () =>
-        canPost(selectSession(getState())?.staff.roles ?? [], 'receipt'),
-      async fetchBills(ids) {
-        const query = {partnerIds: ids.join()};
-        return (await dispatch(request('listBillsToKeep', {query}))).items;
-      },
-      onFailure,
-    });
-
-    let closed = false;
-    let stopRefreshing: (() => void) | undefined;
-    void puller.load().then(() => {
-      if (closed) return;
-      onOpen({catalogue, puller, usuals});
-      stopRefreshing = dispatch(keepFresh(puller));
-    });
-
-    async function close() {
-      closed = true;
-      puller.stop();
-      stopFollowing();
-      stopKeepingBills();
-      usuals.stop();
-      stopRefreshing?.();
-      // The copy is erased on sign-out or a switch of company, since the phone would no longer hear that a role was taken away.
-      if (selectSession(getState())?.staff.id !== owner.staffId)
-        await catalogue.erase();
-      await catalogue.close();
-    }
-    return () => void close().catch(onFailure);
-  };
 
 export function CatalogueProvider({children}: {children: ReactNode}) {
   const store = useAppStore();
+  const {sqlite} = useDevices();
   const address = useAppSelector(selectServerAddress);
   const {company, staff} = useSession();
   const [copy, setCopy] = useState<LocalCopy | null>(null);
 
-  useEffect(
-    () =>
-      store.dispatch(
-        openCopy(
-          store,
-          {address, companyId: company.id, staffId: staff.id},
-          setCopy,
-        ),
-      ),
-    [store, address, company.id, staff.id],
-  );
+  useEffect(() => {
+    const owner = {address, companyId: company.id, staffId: staff.id};
+    const catalogue = createCatalogue(sqlite, fileNameOf(owner));
+    return store.dispatch(openCopy(store, owner, catalogue, AppState, setCopy));
+  }, [store, sqlite, address, company.id, staff.id]);
 
   return copy && <LocalCopyContext value={copy}>{children}</LocalCopyContext>;
 }

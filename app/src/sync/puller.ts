@@ -1,4 +1,4 @@
-import type {Changes} from '@stockslip/core/api/sync';
+import type {Changes, Position, Push} from '@stockslip/core/api/sync';
 import {ROWS_PER_ORDER} from '@stockslip/core/orders/order';
 import {PRICES_PER_ROW} from '@stockslip/core/prices/lastPrices';
 import type {Clock} from '../devices/devices';
@@ -24,6 +24,8 @@ interface PullerOptions {
   clock: Clock;
   fetchPage(cursor?: string): Promise<Changes>;
   watchPosts?: WatchPosts;
+  /** Whether the user takes or makes payments. */
+  keepsBills?(): boolean;
   onFailure(error: unknown): void;
 }
 
@@ -52,12 +54,14 @@ export function createPuller({
   clock,
   fetchPage,
   watchPosts,
+  keepsBills,
   onFailure,
 }: PullerOptions) {
   const listeners = new Set<() => void>();
   const pageWatchers = new Set<(page: Changes) => void>();
   let status: SyncStatus = {pulledAt: null, progress: null};
-  let stored: PullProgress | undefined;
+  let stored: (PullProgress & {position?: Position}) | undefined;
+  let lastTurn: Promise<unknown> = Promise.resolve();
   let stopped = false;
 
   function report(next: SyncStatus) {
@@ -75,6 +79,12 @@ export function createPuller({
     stored = await catalogue.load();
     report({pulledAt: stored.pulledAt, progress: null});
     return stored;
+  }
+
+  async function store(page: Changes, pulledAt: string | null) {
+    for (const watcher of pageWatchers) watcher(page);
+    await catalogue.storePage(page, pulledAt);
+    stored = {cursor: page.cursor, pulledAt, position: page.position};
   }
 
   const ask = async (cursor?: string) => ({
@@ -107,9 +117,7 @@ export function createPuller({
       if (!asking) pulledAt = askedAt;
       // Last prices come after all the records, and stock need not wait for them.
       else if (page.lastPrices.length > 0) pulledAt ??= askedAt;
-      for (const watcher of pageWatchers) watcher(page);
-      await catalogue.storePage(page, pulledAt);
-      stored = {cursor: page.cursor, pulledAt};
+      await store(page, pulledAt);
 
       received += rowsIn(page);
       const progress = asking ? received / (received + page.remaining) : null;
@@ -117,12 +125,42 @@ export function createPuller({
     }
   }
 
-  const pull = oneAtATime(() => pullPages().catch(fail));
+  async function storePush({since, page, bills}: Push) {
+    const at = stored?.position;
+    const {track, moment} = page.position;
+    if (status.error || at?.track !== track || at.moment < since) return false;
+    // A pull has overtaken it.
+    if (at.moment > moment) return true;
+
+    // Only a page that is asked for is known to be later than a waiting document's post.
+    await watchPosts?.()();
+    const counts = await catalogue.withCounted(async all => all.length > 0);
+    if (counts || stopped) return false;
+
+    const pulledAt = clock.now().toISOString();
+    await store(page, pulledAt);
+    if (keepsBills?.() && page.partners.length > 0) {
+      const sent = (await catalogue.outdatedBills()).filter(({partnerId}) =>
+        page.partners.some(({id}) => id === partnerId),
+      );
+      await catalogue.storeBills(sent, bills);
+    }
+    report({pulledAt, progress: null});
+    return true;
+  }
+
+  /** Pulls and pushes take turns. The step must not reject. */
+  const inTurn = <Result>(step: () => Promise<Result>) =>
+    (lastTurn = lastTurn.then(step)) as Promise<Result>;
+
+  const pull = oneAtATime(() => inTurn(() => pullPages().catch(fail)));
 
   return {
     /** Opens what the phone already holds. Like `pull`, it tells of a failure through the status. */
     load: () => load().catch(fail),
     pull,
+    /** Stores a push if it follows on from the copy. If this gives false, a pull is needed. */
+    take: (push: Push) => inTurn(() => storePush(push).catch(() => false)),
 
     /**
      * Stores the record that a save answers with, so that it shows at once. If a

@@ -14,7 +14,7 @@ import {writeSpecialPrices} from './specialPrices';
 
 export type CatalogueRecords = Omit<
   Changes,
-  'reset' | 'narrowed' | 'cursor' | 'remaining' | 'entryConfigs'
+  'reset' | 'narrowed' | 'cursor' | 'remaining' | 'position' | 'entryConfigs'
 >;
 export type CatalogueTable = keyof CatalogueRecords;
 

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Day} from '../dates/calendar';
 import {order} from '../orders/order';
 import {partnerPrices, repricing} from '../prices/lastPrices';
 import {priceList} from '../prices/priceLists';
@@ -14,7 +15,13 @@ import {
   warehouse,
 } from '../records/schemas';
 import {stockLevel} from '../records/stock';
+import type {WarningCounts} from '../warnings/warnings';
+import type {PartnersBills} from './bills';
 import {defineRoutes} from './route';
+
+/** How far a copy has got. Of two positions on one track, the greater moment is the later. */
+const position = z.object({track: z.string(), moment: z.number()});
+export type Position = z.output<typeof position>;
 
 const changes = z.object({
   /** Everything is being sent again, since roles changed or the database may have been restored. What does not come is gone. */
@@ -57,8 +64,30 @@ const changes = z.object({
   cursor: z.string(),
   /** About how many rows are still to come. At 0 the phone is up to date. */
   remaining: z.number(),
+  /** Where this page leaves the copy. A pull of several pages has none, since they are of different moments. */
+  position: position.optional(),
 });
 export type Changes = z.output<typeof changes>;
+
+/** What a device would otherwise ask for after a change, sent over its live connection. */
+export interface Push {
+  /** The page holds all that changed after this moment of its track. It has no `entryConfigs`. */
+  since: number;
+  page: Changes & {position: Position};
+  /** Of the page's partners, for those who take payments. */
+  bills: PartnersBills[];
+  warnings: WarningCounts;
+  /** The earliest date of a document that was posted or voided. */
+  earliest: Day | null;
+  /** Whether one of those counts in this person's own sales. */
+  own: boolean;
+}
+
+/** What the live connection sends. After `changed`, the device must ask. */
+export interface LiveEvents {
+  changed(): void;
+  push(push: Push): void;
+}
 
 /** This cursor names the transactions that were under way, so it can be long. */
 export const pullQuery = z.object({cursor: z.string().max(12_000).optional()});

@@ -9,7 +9,7 @@ import type {RecordStore} from '../recordStore';
 import {holdingsOf} from './stock';
 
 type ListName = {
-  [Name in keyof Changes]: Changes[Name] extends unknown[] ? Name : never;
+  [Name in keyof Changes]-?: Changes[Name] extends unknown[] ? Name : never;
 }[keyof Changes];
 
 /** Every list that a page has, with nothing in it. Those that are not kept here stay so. */

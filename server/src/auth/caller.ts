@@ -28,6 +28,9 @@ export interface Session {
   caller: Caller | null;
 }
 
+/** Of the session called `s` and its staff member `f`. */
+export const isSignedIn = sql<boolean>`(s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`;
+
 /** It finds nothing once the staff member has been deactivated or signed out everywhere. */
 export const selectSession = (db: Db, id: Expression<string | null>) =>
   db
@@ -79,9 +82,7 @@ export const selectSession = (db: Db, id: Expression<string | null>) =>
       ).as('company'),
     ])
     .where('s.id', '=', id)
-    .where(
-      sql<boolean>`(s.staff_id is null or f.active and s.sign_in >= f.first_sign_in)`,
-    );
+    .where(isSignedIn);
 
 const findSession = prepare(
   (db, $: Params<{id: string}>) => selectSession(db, $.id),

@@ -4,16 +4,19 @@ import type pg from 'pg';
 import {Server, type Socket} from 'socket.io';
 import {forbidden, loadSession, signedOut} from '../auth/caller';
 import type {Keys} from '../auth/keys';
+import type {Clock} from '../clock';
 import {coalesce} from './coalesce';
+import {openFeed} from './feed';
+import {createFollowers, type LiveServer} from './followers';
 import {openRelay} from './relay';
 
 const EVENT_GAP_MS = 200;
 
 /** A room is a company's id or a session's. */
-type News = {event: 'changed' | 'signedOut'; room: string};
+type Message = {event: 'changed' | 'signedOut'; room: string};
 
 export interface Live {
-  /** Tells a company's phones, on every server, that there is something to pull. */
+  /** Tells a company's phones, on every server, what has changed. */
   announce(companyId: string): void;
   disconnect(sessionIds: string[]): void;
 }
@@ -23,9 +26,9 @@ export async function startLive(
   databaseUrl: string,
   pool: pg.Pool,
   keys: Keys,
+  clock: Clock,
 ): Promise<Live> {
-  // The one event has no data, so it can show no role more than it may see.
-  const io = new Server<Record<never, never>, {changed(): void}>(app.server, {
+  const io: LiveServer = new Server(app.server, {
     // Long polling would tie each phone to one server.
     transports: ['websocket'],
     serveClient: false,
@@ -39,11 +42,25 @@ export async function startLive(
     if (!claims) throw signedOut();
     const {id, caller} = await loadSession(pool, claims.sid);
     if (!caller) throw forbidden();
-    await socket.join([id, caller.companyId]);
+    return {sessionId: id, companyId: caller.companyId};
+  }
+
+  const followers = createFollowers(
+    io,
+    companyId => openFeed(pool, clock, companyId),
+    err => app.log.error({err}, 'A change was not pushed. Devices will ask.'),
+  );
+
+  async function join(socket: Socket) {
+    const {sessionId, companyId} = await admit(socket);
+    await socket.join(sessionId);
+    if (socket.handshake.auth.push === true)
+      await followers.add(socket, companyId, sessionId);
+    else await socket.join(companyId);
   }
 
   io.use((socket, next) =>
-    admit(socket).then(
+    join(socket).then(
       () => next(),
       error =>
         next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
@@ -52,10 +69,11 @@ export async function startLive(
   // Once more, since a sign-out during the handshake found no connection to close.
   io.on('connection', socket => admit(socket).catch(() => socket.conn.close()));
 
-  const relay = await openRelay<News>(databaseUrl, {
+  const relay = await openRelay<Message>(databaseUrl, {
     onMessage({event, room}) {
-      if (event === 'changed') io.to(room).emit('changed');
-      else io.in(room).disconnectSockets(true);
+      if (event === 'signedOut') return io.in(room).disconnectSockets(true);
+      io.to(room).emit('changed');
+      followers.tell(room);
     },
     // This server may have missed a change or a sign-out. Its phones connect
     // again, are checked again, and pull.

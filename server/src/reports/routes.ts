@@ -2,6 +2,7 @@ import {routes} from '@stockslip/core/api/routes';
 import {refuseProblems} from '@stockslip/core/checks/refusal';
 import {groupTree} from '@stockslip/core/records/productGroups';
 import {FILTERS, type Filters} from '@stockslip/core/reports/columns';
+import type {ReportPage} from '@stockslip/core/reports/page';
 import {periodBefore} from '@stockslip/core/reports/periods';
 import {profitStatement} from '@stockslip/core/reports/profitStatement';
 import {
@@ -14,10 +15,13 @@ import type {Db} from '../db/database';
 import {longRead} from '../db/longReads';
 import {FILTERED} from '../http/filters';
 import {readGroups} from '../records/productGroups';
+import {sharedRuns} from '../sharedRuns';
 import {sheetDownload} from '../spreadsheets/download';
 import type {ReportScope} from './query';
 import {readAtOnce, readPage, readWhole} from './read';
 import {scopeOf} from './scope';
+
+const CROWD_REST_MS = 300;
 
 async function readFilterNames(
   db: Db,
@@ -46,10 +50,16 @@ async function readFilterNames(
 }
 
 export function serveReports({serve, pool, clock}: Context) {
+  // After a sale, everyone with Home open asks for the same figures at once.
+  const share = sharedRuns<ReportPage>(CROWD_REST_MS);
+
   serve(routes.getReport, async ({params, query, caller}) => {
     const scope = scopeOf(params.name, query, caller, clock());
-    return longRead(pool, 'report', caller.companyId, db =>
-      readPage(db, scope, query),
+    const staffId = scope.name === 'own-sales' ? scope.staffId : undefined;
+    return share(JSON.stringify([{...scope, staffId}, query]), () =>
+      longRead(pool, 'report', caller.companyId, db =>
+        readPage(db, scope, query),
+      ),
     );
   });
 

@@ -3,20 +3,27 @@ import type {Caller} from '../auth/caller';
 import {readCursor} from '../db/cursor';
 import {leadsTo, type SyncMark} from './marks';
 
-export function readKeptCursor<Shape extends z.ZodType>(
+export function readKeptCursor<Shape extends z.ZodType<{viewer: string}>>(
   cursor: string | undefined,
   shape: Shape,
+  {staffId, companyId}: Caller,
 ) {
   try {
-    return readCursor(cursor, shape);
+    const kept = readCursor(cursor, shape);
+    // Cursors stored before 1.5.0 begin with the person.
+    return kept && {...kept, viewer: kept.viewer.replace(staffId, companyId)};
   } catch {
     // A phone keeps its cursor, so refusing one would stop it for good.
     return undefined;
   }
 }
 
-export const viewerOf = ({staffId, roles, ownAccountId}: Caller) =>
-  [staffId, ...roles, ...(ownAccountId ? [ownAccountId] : [])].join();
+/** All that decides what a pull shows of a company. */
+export type Sight = Pick<Caller, 'companyId' | 'roles' | 'ownAccountId'>;
+
+/** It names no person, so all who see the same can be sent one page with one cursor. */
+export const viewerOf = ({companyId, roles, ownAccountId}: Sight) =>
+  [companyId, ...roles, ...(ownAccountId ? [ownAccountId] : [])].join();
 
 interface Place {
   viewer: string;

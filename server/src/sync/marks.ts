@@ -39,6 +39,9 @@ export const markNow = (db: Db, companyId: string): Promise<SyncMark> =>
 export const leadsTo = (earlier: SyncMark, later: SyncMark) =>
   earlier.era === later.era && earlier.next <= later.next;
 
+/** How many transactions had ended. It only grows, so it puts the marks of one era in order. */
+export const momentOf = ({next, open}: SyncMark) => next - open.length;
+
 /**
  * Whether a row's `changed` names a transaction that ended between two marks.
  * With no first mark, every row has changed. The upper bound leaves out the

@@ -7,10 +7,11 @@ import {z} from 'zod';
 import type {Caller} from '../auth/caller';
 import {writeCursor} from '../db/cursor';
 import type {Db} from '../db/database';
-import {canResume, readKeptCursor, viewerOf} from './cursors';
+import {canResume, readKeptCursor, viewerOf, type Sight} from './cursors';
 import {byPartner, lastPrices, repricings} from './lastPrices';
-import {changedBetween, mark, markNow} from './marks';
+import {changedBetween, mark, markNow, momentOf, type SyncMark} from './marks';
 import {orders} from './orders';
+import {listsSeenBy} from './seen';
 import {
   longLists,
   NO_SHORT_LISTS,
@@ -40,9 +41,9 @@ type PullCursor = z.output<typeof pullCursor>;
 
 /** Whether the caller may still see all that was sent to that viewer. */
 function seesAllOf(viewer: string, caller: Caller) {
-  const [staffId, ...grants] = viewer.split(',');
+  const [companyId, ...grants] = viewer.split(',');
   return (
-    staffId === caller.staffId &&
+    companyId === caller.companyId &&
     grants.every(
       grant =>
         grant === caller.ownAccountId ||
@@ -99,6 +100,25 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
   return {lists, left, counts};
 }
 
+/** One page of every list, with nothing yet left out of its rows. The short lists come on a round's first. */
+export async function readPage(scope: PullScope, from?: Unfinished) {
+  const [shortLists, {lists, left, counts}] = await Promise.all([
+    from ? NO_SHORT_LISTS : readShortLists(scope),
+    readLongLists(scope, from),
+  ]);
+  return {lists: {...shortLists, ...lists}, left, counts};
+}
+
+/** How a page ends if it alone brings a copy up to that mark. */
+export function upTo(now: SyncMark, sight: Sight) {
+  const viewer = viewerOf(sight);
+  return {
+    cursor: writeCursor({viewer, since: now} satisfies PullCursor),
+    remaining: 0,
+    position: {track: `${now.era},${viewer}`, moment: momentOf(now)},
+  };
+}
+
 /** Counted once a round, and from then on only estimated. */
 async function rowsToCome(counts: (() => Promise<number>)[], before?: number) {
   if (counts.length === 0) return 0;
@@ -116,7 +136,7 @@ export async function pullChanges(
 ): Promise<Changes> {
   const now = await markNow(db, caller.companyId);
   const viewer = viewerOf(caller);
-  const was = readKeptCursor(cursor, pullCursor);
+  const was = readKeptCursor(cursor, pullCursor, caller);
   const at = was && canResume(was, viewer, now) ? was : undefined;
   const {since = null, round} = at ?? {};
   const scope = {
@@ -126,10 +146,7 @@ export async function pullChanges(
     whole: !since,
   };
 
-  const [shortLists, {lists, left, counts}] = await Promise.all([
-    round ? NO_SHORT_LISTS : readShortLists(scope),
-    readLongLists(scope, round?.unfinished),
-  ]);
+  const {lists, left, counts} = await readPage(scope, round?.unfinished);
   const remaining = await rowsToCome(counts, round?.remaining);
   const began = round?.began ?? now;
   const next: PullCursor =
@@ -139,9 +156,9 @@ export async function pullChanges(
   return {
     reset: Boolean(cursor) && !at,
     narrowed: Boolean(cursor) && !(was && seesAllOf(was.viewer, caller)),
-    ...shortLists,
-    ...lists,
-    cursor: writeCursor(next),
-    remaining,
+    ...listsSeenBy(caller, lists),
+    ...(round || remaining > 0
+      ? {cursor: writeCursor(next), remaining}
+      : upTo(now, caller)),
   };
 }

@@ -1,10 +1,8 @@
 import {deliversOrders} from '@stockslip/core/orders/kinds';
 import type {StoredRecord} from '@stockslip/core/records/rules';
-import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
-import {can} from '@stockslip/core/roles/permissions';
+import type {HeldStock} from '@stockslip/core/records/stock';
 import {onlyReads} from '@stockslip/core/roles/roles';
 import {sql, type RawBuilder} from 'kysely';
-import type {Caller} from '../auth/caller';
 import type {Db} from '../db/database';
 import {priceLists as priceListTable} from '../prices/priceLists';
 import {ENTRY_CONFIG_FIELDS} from '../records/entryConfigs';
@@ -12,11 +10,12 @@ import * as kinds from '../records/kinds';
 import {pinyinOf} from '../records/pinyin';
 import type {RecordTable} from '../records/table';
 import {heldColumns} from '../stock/queries';
+import type {Sight} from './cursors';
 
-/** Whose rows are read, and which of them. */
+/** Whose rows are read, and which of them. They are read whole, and `seen.ts` leaves out what the caller may not see. */
 export interface PullScope {
   db: Db;
-  caller: Caller;
+  caller: Sight;
   changed: RawBuilder<boolean>;
   /** Every row counts as changed. */
   whole: boolean;
@@ -36,11 +35,10 @@ export async function countOf(db: Db, rows: RawBuilder<unknown>) {
   return Number((await query.execute(db)).rows[0]?.count);
 }
 
-function pagedTable<Stored, Row>(
+function pagedTable<Row>(
   {db, caller, changed}: PullScope,
-  select: RawBuilder<Stored>,
+  select: RawBuilder<Row>,
   key: (keyof Row & string)[],
-  show: (stored: Stored) => Row,
 ): PagedTable<Row> {
   const order = sql.join(key.map(field => sql.ref(field)));
   const rowsPast = (last: string[]) => sql`
@@ -49,8 +47,8 @@ function pagedTable<Stored, Row>(
   return {
     keyOf: row => key.map(field => String(row[field])),
     async read(last, limit) {
-      const query = sql<Stored>`${rowsPast(last)} order by ${order} limit ${limit}`;
-      return (await query.execute(db)).rows.map(show);
+      const query = sql<Row>`${rowsPast(last)} order by ${order} limit ${limit}`;
+      return (await query.execute(db)).rows;
     },
     count: last => countOf(db, rowsPast(last)),
   };
@@ -58,21 +56,16 @@ function pagedTable<Stored, Row>(
 
 const records = <Whole extends Seen, Seen extends StoredRecord, Changes>(
   scope: PullScope,
-  {select, rules}: RecordTable<Whole, Seen, Changes>,
-) =>
-  pagedTable<Whole, Seen>(scope, select, ['id'], record =>
-    rules.seenBy(scope.caller.roles, record, scope.caller),
-  );
+  {select}: RecordTable<Whole, Seen, Changes>,
+) => pagedTable<Whole>(scope, select, ['id']);
 
 export const longLists = (scope: PullScope) => ({
   partners: records(scope, kinds.partners),
   products: records(scope, kinds.products),
-  stock: pagedTable(
-    scope,
-    sql<HeldStock>`select ${heldColumns} from stock`,
-    ['productId', 'warehouseId'],
-    (held: HeldStock) => stockSeenBy(scope.caller.roles, held),
-  ),
+  stock: pagedTable(scope, sql<HeldStock>`select ${heldColumns} from stock`, [
+    'productId',
+    'warehouseId',
+  ]),
 });
 
 export const NO_SHORT_LISTS = {
@@ -102,9 +95,7 @@ export async function readShortLists(scope: PullScope) {
     records(scope, kinds.accounts).read([], null),
     records(scope, kinds.categories).read([], null),
     records(scope, kinds.taxRates).read([], null),
-    can(caller.roles, 'seeCustomerPrices')
-      ? records(scope, priceListTable).read([], null)
-      : [],
+    records(scope, priceListTable).read([], null),
     records(scope, kinds.productGroups).read([], null),
     db
       .selectFrom('entryConfigs')

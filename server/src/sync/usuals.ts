@@ -92,7 +92,7 @@ export async function pullUsuals(
   const {companyId, roles} = caller;
   const now = await markNow(db, companyId);
   const viewer = viewerOf(caller);
-  const was = readKeptCursor(cursor, usualsCursor);
+  const was = readKeptCursor(cursor, usualsCursor, caller);
   const at = was && canResume(was, viewer, now) ? was : undefined;
   const {since = null, round} = at ?? {};
   const types = REMEMBERED_TYPES.filter(type => canPost(roles, type));

@@ -11,10 +11,10 @@ import type {Context} from '../context';
 import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
 import {serveMargins} from '../margins/routes';
+import {sharedRuns} from '../sharedRuns';
 import {addUpWarnings, readWarnings} from './list';
 import {countWarnings} from './queries';
 import {refreshWarnings} from './refresh';
-import {sharedRuns} from './sharedRuns';
 import {readOutlooks, readShortages} from './shortages';
 
 export function serveWarnings(context: Context) {

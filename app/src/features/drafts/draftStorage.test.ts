@@ -8,7 +8,7 @@ import {orderFingerprint} from '@stockslip/core/handover/exchanged';
 import {expect, test} from 'vitest';
 import release130 from '../../../../test/fixtures/drafts-1.3.0.json';
 import version1 from '../../../../test/fixtures/drafts-v1.json';
-import {memoryStorage} from '../../../../test/support/faultyPhone';
+import {memoryStorage} from '../../../../test/support/memoryStorage';
 import {
   draftOf,
   idOf,

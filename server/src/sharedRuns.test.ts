@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, test, vi} from 'vitest';
 import {sharedRuns} from './sharedRuns';
 
@@ -18,4 +19,14 @@ test('all who ask during a run share one more, even if the first fails', async (
   expect(job).toHaveBeenCalledOnce();
   await share('a', job);
   expect(job).toHaveBeenCalledTimes(2);
+});
+
+test('one who asks alone never waits, and the run after a shared one does', async () => {
+  const share = sharedRuns(2000);
+  let runs = 0;
+  const ask = () => share('report', async () => ++runs);
+  for (const expected of [1, 2]) expect(await ask()).toBe(expected);
+  expect(await Promise.all([ask(), ask()])).toEqual([3, 3]);
+  const late = Promise.race([ask(), sleep(50, 'resting')]);
+  expect(await late).toBe('resting');
 });

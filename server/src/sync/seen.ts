@@ -1,0 +1,57 @@
+import type {Changes} from '@stockslip/core/api/sync';
+import {orderKindsReadBy} from '@stockslip/core/orders/kinds';
+import {accountRules, type WholeAccount} from '@stockslip/core/records/lists';
+import {
+  partnerRules,
+  type WholePartner,
+} from '@stockslip/core/records/partners';
+import {
+  productRules,
+  type WholeProduct,
+} from '@stockslip/core/records/products';
+import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
+import {can, canPost} from '@stockslip/core/roles/permissions';
+import type {Sight} from './cursors';
+
+type Lists = Omit<
+  Changes,
+  'reset' | 'narrowed' | 'cursor' | 'remaining' | 'position'
+>;
+
+interface WholeLists extends Omit<
+  Lists,
+  'accounts' | 'partners' | 'products' | 'stock'
+> {
+  accounts: WholeAccount[];
+  partners: WholePartner[];
+  products: WholeProduct[];
+  stock: HeldStock[];
+}
+
+/** What a pull or a push may show. Every list is named, so that a new one cannot reach everyone unnoticed. */
+export function listsSeenBy(
+  {roles, ownAccountId}: Sight,
+  whole: WholeLists,
+): Lists {
+  const seesPrices = can(roles, 'seeCustomerPrices');
+  const orderKinds = orderKindsReadBy(roles);
+  return {
+    warehouses: whole.warehouses,
+    accounts: whole.accounts.map(account =>
+      accountRules.seenBy(roles, account, {ownAccountId}),
+    ),
+    categories: whole.categories,
+    taxRates: whole.taxRates,
+    priceLists: seesPrices ? whole.priceLists : [],
+    productGroups: whole.productGroups,
+    entryConfigs: whole.entryConfigs,
+    staff: whole.staff,
+    partners: whole.partners.map(one => partnerRules.seenBy(roles, one)),
+    products: whole.products.map(one => productRules.seenBy(roles, one)),
+    stock: whole.stock.map(held => stockSeenBy(roles, held)),
+    orders: whole.orders.filter(({kind}) => orderKinds.includes(kind)),
+    specialPrices: seesPrices ? whole.specialPrices : [],
+    repricings: whole.repricings,
+    lastPrices: whole.lastPrices.filter(({type}) => canPost(roles, type)),
+  };
+}

@@ -66,7 +66,6 @@ test('an app too old for its server says to update, and what it kept is posted a
   await phone.see(/TOTAL USD +24.00/);
   await phone.restart();
   await phone.see(/^This app is too old for your server/);
-  await phone.screenshot('too-old');
 
   await phone.page.unroute(toServer);
   await phone.restart();

@@ -27,7 +27,10 @@ export function createFollowers(
       untold.set(sessionId, [...(untold.get(sessionId) ?? []), id]);
     const deliveries = await feed
       .then(next => next([...untold.keys()]))
-      .catch((error: unknown) => void onFailure(error));
+      .catch((error: unknown) => {
+        // A server that is closing has let its connections go first.
+        if (sessions.size > 0) onFailure(error);
+      });
 
     for (const {sessionIds, push} of deliveries ?? []) {
       io.to(sessionIds.flatMap(id => untold.get(id)!)).emit('push', push);

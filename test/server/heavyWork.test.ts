@@ -72,6 +72,56 @@ test('purchases before a long history, sent at once, all value it again', async 
   expect(await audit(databaseUrl, shop.company.id)).toEqual([]);
 });
 
+test('opening stock and dating go back through a long history, and dating stops at its limit', async () => {
+  const shop = await openShop(server);
+  const {owner, product, store, company} = shop;
+  const params = {id: product.id};
+  const setDated = dated => owner.updateProduct({params, body: {dated}});
+  await setDated(true);
+  await shop.buy(shop.line('1500', '5', {expiresOn: '2099-01-01'}));
+  await setDated(false);
+  await addLongHistory(databaseUrl, shop, [product.id], 1000);
+
+  await owner.setOpeningStock({
+    params,
+    body: {warehouseId: store.id, qty: '500', unitCost: '13'},
+  });
+  // With 3,500 at 5 they average 6.
+  expect(await shop.stock()).toMatchObject({value: '18000.000000'});
+  await setDated(true);
+  expect(await audit(databaseUrl, company.id)).toEqual([]);
+
+  await setDated(false);
+  await addLongHistory(databaseUrl, shop, [product.id], 100_000);
+  expect(await refusal(setDated(true))).toMatchObject({
+    code: 'too_far_back',
+    limit: 100_000,
+  });
+});
+
+test('long orders come a few to a page, and each comes once', async () => {
+  const {owner, customer, store, line} = await openShop(server);
+  const ids = [];
+  for (const length of [1, 3000, 3000, 1]) {
+    const {id} = await owner.createOrder({
+      body: {
+        kind: 'customer',
+        partnerId: customer.id,
+        warehouseId: store.id,
+        lines: Array.from({length}, (_, at) => line('1', `${at + 1}`)),
+      },
+    });
+    ids.unshift(id);
+  }
+
+  const first = await owner.listOrders();
+  const second = await owner.listOrders({query: {cursor: first.next}});
+  expect(
+    [first, second].map(({items}) => items.map(order => order.id)),
+  ).toEqual([ids.slice(0, 2), ids.slice(2)]);
+  expect(second.next).toBeNull();
+});
+
 test('a long document is posted, repeated, refused, read and told of like a short one', async () => {
   const shop = await openShop(server);
   const body = shop.request('purchase', longLines(shop), {

@@ -2,6 +2,7 @@ import {serveBulkChanges} from './bulk/routes';
 import {serveCash} from './cash/routes';
 import {serveDocuments} from './documents/routes';
 import {serveImports} from './imports/routes';
+import {serveBarcodes} from './labels/routes';
 import {serveOrders} from './orders/routes';
 import {servePicking} from './picking/routes';
 import {servePrices} from './prices/routes';
@@ -15,6 +16,7 @@ export const BOOK_AREAS = [
   servePrices,
   serveStock,
   serveBulkChanges,
+  serveBarcodes,
   serveDocuments,
   serveOrders,
   servePicking,

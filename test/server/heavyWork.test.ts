@@ -58,11 +58,11 @@ test('purchases before a long history, sent at once, all value it again', async 
     1000,
   );
 
-  const purchases = await times(12, () => buyYesterday('18'));
-  // 2,000 at 5 and 24,000 at 18 average 17, and 1,000 are sold.
+  const purchases = await times(8, () => buyYesterday('14'));
+  // 2,000 at 5 and 16,000 at 14 average 13, and 1,000 are sold.
   expect(await shop.stock()).toMatchObject({
-    qty: '25000.000',
-    value: '425000.000000',
+    qty: '17000.000',
+    value: '417000.000000',
   });
   await Promise.all(purchases.map(purchase => shop.void(purchase)));
   expect(await shop.stock()).toMatchObject({

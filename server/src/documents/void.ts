@@ -9,7 +9,7 @@ import {addRecounts} from '../cash/recount';
 import type {Transaction} from '../db/transaction';
 import {followDeliveries} from '../orders/store';
 import {unloadOrders} from '../picking/moves';
-import {readDocument} from './read';
+import {readDocument, weighDocument} from './read';
 import {idsIn, readReferences} from './references';
 
 export async function voidDocument(
@@ -20,6 +20,7 @@ export async function voidDocument(
   {allowNegative = false} = {},
 ) {
   const {company, staff, now} = whoAndWhen;
+  await weighDocument(tx, company.id, id);
   // What to lock never changes. Its status and its returns may, so it is read again under the locks.
   const {document: seen, turn} = await readDocument(tx, company.id, id);
   const ids = idsIn(seen);

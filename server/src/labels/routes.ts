@@ -1,16 +1,13 @@
 import {routes} from '@stockslip/core/api/routes';
 import {PDF_TYPE} from '@stockslip/core/printouts/printout';
-import type {Context} from '../context';
+import type {BookContext, Context} from '../context';
 import {transaction} from '../db/transaction';
 import {asAttachment} from '../http/attachment';
 import type {PdfWorkers} from '../pdf/workers';
 import {giveBarcodes} from './giveBarcodes';
 import {readLabels} from './readLabels';
 
-export function serveLabels(
-  {serve, pool, clock}: Context,
-  workers: PdfWorkers,
-) {
+export function serveLabels({serve, pool}: Context, workers: PdfWorkers) {
   serve(routes.makeLabelsPdf, ({caller, body, reply}) =>
     workers.inTurn(caller, async maker => {
       const job = await readLabels(pool, caller, body);
@@ -19,7 +16,9 @@ export function serveLabels(
       return pdf;
     }),
   );
+}
 
+export function serveBarcodes({serve, pool, clock}: BookContext) {
   serve(routes.giveBarcodes, ({caller, body}) =>
     transaction(pool, tx =>
       giveBarcodes({tx, caller, now: clock()}, body.items),

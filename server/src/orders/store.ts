@@ -9,6 +9,7 @@ import {
 import {searchText} from '@stockslip/core/text/search';
 import {columns} from '../db/columns';
 import {statement, type Transaction} from '../db/transaction';
+import {weigh} from '../heavy/weigh';
 import {pinyinOf} from '../records/pinyin';
 import {orderColumns} from './columns';
 import {findOrder} from './read';
@@ -115,6 +116,7 @@ export async function followDeliveries(
     findOrder(tx, companyId, id),
     readDelivered(tx, companyId, id),
   ]);
+  weigh(tx, before!.lines.length);
   storeOrder(tx, companyId, now, {
     before,
     after: withProgress(before!, delivered),

@@ -146,3 +146,41 @@ test('a cursor of one order is refused for another', async () => {
     ),
   ).toMatchObject({fields: {cursor: 'invalid'}});
 });
+
+test('a search pages through matches among the first names and far beyond them', async () => {
+  const {owner, company, store} = await openShop(server);
+  await server.sql(
+    `with made as (
+       insert into products (company_id, code, name, unit, packs, sort_name, search)
+       select $1, name, name, 'tin', '[]', name, name
+       from generate_series(10001, 16000) n,
+         concat('tin ', n, case when n in (10001, 10002, 10003, 15500, 15900) then ' sardines' end) name
+       returning id, name
+     )
+     insert into stock (company_id, product_id, warehouse_id, qty, value, updated_at)
+     select $1, id, $2, 1, 1, now() from made where name <> 'tin 10002 sardines'`,
+    [company.id, store.id],
+  );
+  async function found(route) {
+    const items = [];
+    let cursor;
+    do {
+      const page = await owner[route]({query: {q: 'sard', limit: 1, cursor}});
+      items.push(...page.items);
+      cursor = page.next;
+    } while (cursor);
+    return items;
+  }
+
+  const products = await found('listProducts');
+  expect(products.map(({name}) => name.split(' ')[1])).toEqual([
+    '10001',
+    '10002',
+    '10003',
+    '15500',
+    '15900',
+  ]);
+  expect((await found('listStock')).map(level => level.productId)).toEqual(
+    products.toSpliced(1, 1).map(({id}) => id),
+  );
+});

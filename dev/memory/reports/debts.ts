@@ -1,7 +1,7 @@
 import type {Side} from '@stockslip/core/documents/types';
 import {dec, ZERO} from '@stockslip/core/numbers/decimal';
-import {agesOn} from '@stockslip/core/reports/ages';
 import type {ReportRequest} from '@stockslip/core/reports/request';
+import {overdueOf} from '@stockslip/core/warnings/ageing';
 import {debtOf} from '../debts';
 import {entriesUpTo, groupBy, type Fold, type ReportSource} from './source';
 
@@ -41,22 +41,20 @@ const aged = (side: Side, source: ReportSource, request: ReportRequest) =>
     entries => {
       const [about] = entries;
       const partner = source.records.partners.get(about.partnerId ?? '');
-      const debt = debtOf(entries, source.books, partner);
-      return {about, figures: agesOn(request.to)(debt)};
+      const {balance, bills} = debtOf(entries, source.books, partner);
+      return {about, balance, overdue: overdueOf(bills, request.to)};
     },
   );
 
 export const partnerBalances: Fold = (source, request) => ({
   facts: [
-    ...aged('receivable', source, request).map(
-      ({about, figures: {balance, notDue}}) => ({
-        about,
-        figures: {receivable: balance, overdue: balance.minus(notDue)},
-      }),
-    ),
-    ...aged('payable', source, request).map(({about, figures}) => ({
+    ...aged('receivable', source, request).map(({about, balance, overdue}) => ({
       about,
-      figures: {payable: figures.balance},
+      figures: {receivable: balance, overdue},
+    })),
+    ...aged('payable', source, request).map(({about, balance}) => ({
+      about,
+      figures: {payable: balance},
     })),
   ],
 });

@@ -52,8 +52,7 @@ function unnamedParts({companyId, id, partnerId, side, open}: SettledBill) {
       ) older
       where bill.company_id = ${companyId} and bill.id = ${id}
     ), credits as (
-      select document_id, sum(amount) as amount, sum(sum(amount)) over (
-        order by date, (select turn from documents where (company_id, id) = (${companyId}, document_id))) as finish
+      select date, document_id, sum(amount) as amount
       from (
         select document_id, date, -owed as amount from partner_entries
         where company_id = ${companyId} and ${ofPartner} and (bill_id = document_id) is not true
@@ -61,9 +60,18 @@ function unnamedParts({companyId, id, partnerId, side, open}: SettledBill) {
         select document_id, date, -amount from (${takenBy(companyId, ofPartner)}) taken
       ) parts
       group by date, document_id having sum(amount) > 0
+    ), days as (
+      select date, sum(sum(amount)) over (order by date) - sum(amount) as start, sum(amount) as amount
+      from credits group by date
+    ), beside as (
+      -- Only the days that reach the bill are put in order, since that takes a look-up for each document.
+      select document_id, c.amount, d.start + sum(c.amount) over (
+        partition by date order by (select turn from documents where (company_id, id) = (${companyId}, document_id))) as finish
+      from stretch s, days d join credits c using (date)
+      where d.start < s.finish and d.start + d.amount > s.start
     )
     select document_id, least(c.finish, s.finish) - greatest(c.finish - c.amount, s.start) as amount
-    from credits c, stretch s where c.finish > s.start and c.finish - c.amount < s.finish`;
+    from beside c, stretch s where c.finish > s.start and c.finish - c.amount < s.finish`;
 }
 
 /** `owed` is what the bill added to its partner's debt. */

@@ -96,11 +96,7 @@ export function serveMargins(
     const {name, unit} = found(
       await run(pool, kinds.products.find, [caller.companyId, [id]]),
     );
-    const sales = salesBelowCost(
-      caller,
-      todayOf(caller),
-      sql`select ${id}::uuid`,
-    );
+    const sales = salesBelowCost(caller, todayOf(caller), sql`${id}`);
     const {rows} = await sql<SaleBelowCost & {total: number}>`
       select date, qty, price, cost, sale, count(*) over ()::int as total
       from (${sales}) sales order by seq desc limit ${MOST_SHOWN}`.execute(db);

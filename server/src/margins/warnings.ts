@@ -57,8 +57,8 @@ export function touchedLosses(
       select product_id from stock where company_id = ${caller.companyId} and ${changed}
       union ${warned} and ${afresh || newDay}
     )
-    select distinct on (id) id, price, cost from (
-      select product_id as id, price, cost, seq from (${salesBelowCost(caller, today, sql`table touched`)}) sales
-      union all select id, null, null, null from (table touched intersect ${warned}) earlier
-    ) found order by id, seq desc nulls last`;
+    select id, price, cost
+    from touched left join lateral (${salesBelowCost(caller, today, sql`touched.id`)} limit 1) latest on true
+    where price is not null or id in (${warned})
+    order by id`;
 }

@@ -54,8 +54,8 @@ export const within = (scope: ReportScope, columns: Columns) =>
   sql`${matching(scope, columns)} and date between ${scope.from} and ${scope.to}`;
 
 /** A report's `days` in order, as `day`. Where rows are summed a day at a time, a page by date reads only its own. */
-export const eachDay = ({order}: ReportScope) =>
-  sql`(select date from days order by date ${sql.raw(order)}) day`;
+export const eachDay = ({order}: ReportScope, columns = sql`date`) =>
+  sql`(select ${columns} from days order by date ${sql.raw(order)}) day`;
 
 /** The range's opening, and its closing after the summed `change`. */
 export function carriedOver(change: Sql) {

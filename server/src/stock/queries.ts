@@ -1,10 +1,10 @@
 import {productRules} from '@stockslip/core/records/products';
 import type {HeldStock} from '@stockslip/core/records/stock';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {BATCHES_OF_STOCK} from '../batches/list';
 import {isoTime} from '../db/columns';
 import type {Db} from '../db/database';
-import {matches} from '../records/search';
+import {pageOfMatches} from '../records/search';
 
 /** The columns of `stock` that make a `HeldStock`. The cost price stands in for an average only where nothing is held, so only there is it looked up. */
 export const heldColumns = sql.raw(`
@@ -31,20 +31,32 @@ export async function readStock(
   companyId: string,
   {q = '', productId, warehouseId, last, limit}: Wanted,
 ) {
-  const filters = [
-    sql`p.company_id = ${companyId}`,
-    matches('p.search', productRules.queryForms(q)),
-    sql`p.id not in (select id from products where company_id = ${companyId} and service)`,
-    productId && sql`p.id = ${productId}`,
+  const all = (conditions: unknown[]) =>
+    sql.join(conditions.filter(Boolean), sql` and `);
+  const products = sql`products where ${all([
+    sql`company_id = ${companyId}`,
+    sql`id not in (select id from products where company_id = ${companyId} and service)`,
+    productId && sql`id = ${productId}`,
+    // This follows from the condition on holdings, but is one that an index can serve.
+    last && sql`(sort_name, id) >= (${last[0]}, ${last[1]})`,
+  ])}`;
+  const holdings = all([
+    sql`stock.company_id = ${companyId} and product_id = p.id`,
     warehouseId && sql`warehouse_id = ${warehouseId}`,
-    // The first condition follows from the second, but is the one that an index can serve.
-    last && sql`(p.sort_name, p.id) >= (${last[0]}, ${last[1]})`,
     last && sql`(p.sort_name, p.id, warehouse_id) > (${sql.join(last)})`,
-  ].filter(Boolean);
+  ]);
+  const pageOf = (matching: RawBuilder<unknown>) => sql`
+    select ${heldColumns}, p.sort_name from (${matching}) p join stock on ${holdings}
+    order by p.sort_name, p.id, warehouse_id limit ${limit}`;
+  const page = pageOfMatches(
+    products,
+    productRules.queryForms(q),
+    pageOf,
+    limit,
+  );
   const {rows} = await sql<HeldStock & {sortName: string}>`
-    select ${heldColumns}, p.sort_name
-    from products p join stock on stock.company_id = p.company_id and product_id = p.id
-    where ${sql.join(filters, sql` and `)}
-    order by p.sort_name, p.id, warehouse_id limit ${limit}`.execute(db);
+    select * from (${page}) page order by sort_name, product_id, warehouse_id`.execute(
+    db,
+  );
   return rows;
 }

@@ -1,6 +1,7 @@
 import {OPENING_DAY} from '@stockslip/core/books/entries';
 import {shiftDay, type Day} from '@stockslip/core/dates/calendar';
 import {SELLING_TYPES} from '@stockslip/core/documents/groups';
+import {DOCUMENT_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {FEWEST_RATE_DAYS, RATE_DAYS} from '@stockslip/core/losses/salesRate';
 import {sql} from 'kysely';
 import {ofType, type Sql} from '../reports/query';
@@ -24,9 +25,22 @@ export const stockedSince = (scope: RateScope, productId: Sql) => sql`coalesce(
   (select least((created_at at time zone time_zone)::date, (select min(date) from documents where company_id = c.id and status = 'posted'))
     from companies c where id = ${scope.companyId}))`;
 
-/** The day of a product's last sale, or null. */
-export const lastSold = (scope: RateScope, productId: Sql) => sql`(
-  select date from ${unvoidedEntries(scope)} and e.product_id = ${productId} and kind = 'sell' order by date desc limit 1)`;
+const NOT_SALES = DOCUMENT_TYPES.filter(
+  type => (documentTypes[type].stock ?? 'sell') !== 'sell',
+);
+
+/** The day of a product's last sale, or null. Sales are told by their documents, so that only the ledger's key is read. */
+export function lastSold(scope: RateScope, productId: Sql) {
+  const {companyId, warehouseId} = scope;
+  const elsewhere = warehouseId
+    ? sql`or warehouse_id <> ${warehouseId}`
+    : sql``;
+  return sql`(
+    select date from ${unvoidedEntries({...scope, warehouseId: undefined})}
+      and e.product_id = ${productId} and date > ${OPENING_DAY}
+      and seq not in (select seq from documents where company_id = ${companyId} and (${ofType(NOT_SALES)} ${elsewhere}))
+    order by date desc limit 1)`;
+}
 
 /**
  * How fast each product sells: `per_day` is its sales less returns over the last

@@ -1,82 +1,88 @@
+import {OPENING_DAY} from '@stockslip/core/books/entries';
+import {shiftDay} from '@stockslip/core/dates/calendar';
 import type {Side} from '@stockslip/core/documents/types';
-import {agesOn} from '@stockslip/core/reports/ages';
-import {AGE_FIGURES, type Figure} from '@stockslip/core/reports/columns';
-import type {DecimalSource} from '@stockslip/core/numbers/decimal';
-import {overdueOf, type Debt} from '@stockslip/core/warnings/ageing';
 import {sql} from 'kysely';
-import {lateBillsOf} from '../../bills/open';
-import {readInBatches} from '../../db/batches';
-import type {Db} from '../../db/database';
-import type {QueryOf, ReportScope} from '../query';
+import {matching, type ReportQuery, type ReportScope} from '../query';
 import {debtsAt} from './debts';
 
-interface Debtor extends Debt {
-  partnerId: string;
+const byPartner = {partnerId: 'partner_id'};
+
+// The order of the index of unsettled bills, so that its part needs no sorting.
+const newestFirst = sql`order by partner_id desc, date desc, turn desc`;
+
+/** The bills and opening debts, with what nothing had been put against by name at the end of the range. */
+function unsettledBills(scope: ReportScope, side: Side) {
+  const {companyId, to} = scope;
+  const opening = sql.ref(`opening_${side}`);
+  const bills = sql`bill_side = ${side} and status = 'posted' and date <= ${to}`;
+  return sql`
+    with later as (
+      select bill_id, sum(amount) as amount from bill_entries
+      where ${matching(scope, byPartner)} and side = ${side} and date > ${to} group by bill_id
+    )
+    select * from (
+      (select partner_id, date, turn, due_date, unsettled::numeric from documents
+        where ${matching(scope, byPartner)} and ${bills} and unsettled > 0 and id not in (select bill_id from later)
+        ${newestFirst})
+      union all
+      (select partner_id, date, turn, due_date, unsettled + amount
+        from later, lateral (select * from documents where (company_id, id) = (${companyId}, bill_id) offset 0) bill
+        where ${bills} and unsettled + amount > 0
+        ${newestFirst})
+      union all
+      (select id as partner_id, ${OPENING_DAY}::date as date, 0::numeric as turn, credit_days + coalesce(opening_date, (
+          select min(ages_from) from partner_entries
+          where (company_id, partner_id, side, date) = (${companyId}, p.id, ${side}, ${OPENING_DAY}))), ${opening}::numeric
+        from partners p where ${matching(scope, {partnerId: 'id'})} and ${opening} > 0
+        ${newestFirst})
+    ) bills ${newestFirst}`;
 }
-
-const DEBTORS_AT_ONCE = 1000;
-
-/** Ids and figures need none of the escaping that pg would spend its time on. */
-const listOf = (values: string[]) => `{${values.join()}}`;
 
 /**
- * A table `aged` of the partners with a balance, and the figures that core's
- * ageing rule gives each from their late bills. It goes back
- * to PostgreSQL, to be sorted and paged like any other rows.
+ * Each partner's balance, and how much of it is late by more than each number of days, as `late_0` and so on.
+ * It is what the function `open_bills` gives, in one pass for all partners: the balance stands on the newest bills.
  */
-async function agedDebts<Name extends Figure>(
-  db: Db,
-  scope: ReportScope,
-  {side, figures}: {side: Side; figures: readonly Name[]},
-  age: (debt: Debt) => Record<Name, DecimalSource>,
-) {
-  const bills = lateBillsOf(side, scope.to);
-  const debtors = sql<Debtor>`
-    select partner_id, balance, case when balance > 0 then ${bills} else '[]' end as bills
-    from (${debtsAt(scope, side, scope.to)}) debts
-    join partners p on company_id = ${scope.companyId} and id = partner_id`;
-
-  const ids: string[] = [];
-  const columns = figures.map(figure => ({figure, values: [] as string[]}));
-  for await (const batch of readInBatches(db, debtors, DEBTORS_AT_ONCE)) {
-    for (const debtor of batch) {
-      const aged = age(debtor);
-      ids.push(debtor.partnerId);
-      for (const {figure, values} of columns)
-        values.push(aged[figure].toString());
-    }
-  }
-  const arrays = columns.map(({values}) => sql`${listOf(values)}::numeric[]`);
-  const names = sql.join(figures.map(sql.ref));
-  return sql`unnest(${listOf(ids)}::uuid[], ${sql.join(arrays)}) aged (partner_id, ${names})`;
+function lateDebts(scope: ReportScope, side: Side, ages: number[]) {
+  const sums = ages.map(
+    days =>
+      sql`sum(open) filter (where due_date < ${shiftDay(scope.to, -days)}) as ${sql.ref(`late_${days}`)}`,
+  );
+  const figures = ages
+    .map(days => sql.ref(`late_${days}`))
+    .map(late => sql`coalesce(${late}, 0) as ${late}`);
+  return sql`
+    with debts as (${debtsAt(scope, side, scope.to)})
+    select partner_id, balance, ${sql.join(figures)}
+    from debts left join (
+      select partner_id, ${sql.join(sums)} from (
+        select partner_id, coalesce(due_date, date + credit_days) as due_date,
+          least(unsettled, balance - newer) as open
+        from (
+          select *, sum(unsettled) over (partition by partner_id ${newestFirst} rows unbounded preceding) - unsettled as newer
+          from (${unsettledBills(scope, side)}) bills
+        ) bills
+        join debts using (partner_id)
+        join partners p on (p.company_id, p.id) = (${scope.companyId}, partner_id)
+        where newer < balance and coalesce(due_date, date + credit_days) < ${scope.to} offset 0
+      ) late group by partner_id
+    ) late using (partner_id)`;
 }
 
+/** Credit, and a bill with no due date, is not due. */
 export const debtAges =
-  (side: Side): QueryOf =>
-  async (scope, db) => {
-    const aged = await agedDebts(
-      db,
-      scope,
-      {side, figures: [...AGE_FIGURES, 'balance']},
-      agesOn(scope.to),
-    );
-    return {rows: sql`select * from ${aged}`};
-  };
-
-export const partnerBalances: QueryOf = async (scope, db) => {
-  const aged = await agedDebts(
-    db,
-    scope,
-    {side: 'receivable', figures: ['receivable', 'overdue']},
-    debt => ({
-      receivable: debt.balance,
-      overdue: overdueOf(debt.bills, scope.to),
-    }),
-  );
-  return {
+  (side: Side) =>
+  (scope: ReportScope): ReportQuery => ({
     rows: sql`
-      select partner_id, coalesce(receivable, 0) as receivable, coalesce(balance, 0) as payable,
-        coalesce(overdue, 0) as overdue
-      from ${aged} full join (${debtsAt(scope, 'payable', scope.to)}) owed using (partner_id)`,
-  };
-};
+      select partner_id, balance, balance - late_0 as not_due,
+        late_0 - late_30 as ${sql.ref('days1To30')}, late_30 - late_60 as ${sql.ref('days31To60')},
+        late_60 - late_90 as ${sql.ref('days61To90')}, late_90 as ${sql.ref('over90')}
+      from (${lateDebts(scope, side, [0, 30, 60, 90])}) debts`,
+  });
+
+export const partnerBalances = (scope: ReportScope): ReportQuery => ({
+  rows: sql`
+    select partner_id, coalesce(owing.balance, 0) as receivable, coalesce(owed.balance, 0) as payable,
+      coalesce(late_0, 0) as overdue
+    from (${lateDebts(scope, 'receivable', [0])}) owing
+    full join (${debtsAt(scope, 'payable', scope.to)}) owed using (partner_id)`,
+});

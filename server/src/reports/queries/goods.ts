@@ -8,6 +8,7 @@ import {MOST_LINES} from '@stockslip/core/documents/input';
 import type {DocumentType} from '@stockslip/core/documents/types';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
+import {readEntryConfig} from '../../records/entryConfigs';
 import {
   eachDay,
   matching,
@@ -47,35 +48,53 @@ const profitSums = sql`
   coalesce(-sum(value + correction) filter (where ${isSale}), 0) as cost,
   coalesce(sum(correction) filter (where correction <> 0), 0) as corrections`;
 
-/** Splits `sums` into a row for what was sold and one for its cost correction. */
-const parts = sql`lateral (
-  select false as correction, qty, amount, cost, amount - cost as profit
-  union all
-  select true, 0.0, 0.0, corrections, -corrections where corrections <> 0
-) part`;
+/** Splits each of the `sums` into a row for what was sold and one for its cost correction. */
+const parts = sql`join (values (false), (true)) part (correction) on not correction or corrections <> 0`;
+
+const partFigures = sql`correction,
+  case when correction then 0 else qty end as qty,
+  case when correction then 0 else amount end as amount,
+  case when correction then corrections else cost end as cost,
+  case when correction then -corrections else amount - cost end as profit`;
+
+/** Until a line is voided or valued again it has one entry, unless its goods came back damaged. */
+const isOnlyEntry = sql`posting_sign = 1 and correction = 0 and kind in ('sell', 'take_back', 'service')`;
 
 export const profitByDay = (scope: ReportScope) => sql`
-  select date, qty, amount, corrections, cost + corrections as cost, amount - cost - corrections as profit
-  from (select date, ${profitSums} from ${profitEntries(scope)} group by date) sums`;
+  select date, qty, amount, corrections, cost + corrections as cost, amount - cost - corrections as profit, revised
+  from (
+    select date, ${profitSums}, array_agg(seq) filter (where not (${isOnlyEntry})) as revised
+    from ${profitEntries(scope)} group by date
+  ) sums`;
 
-export const salesDetail = (scope: ReportScope): ReportQuery => ({
-  days: profitByDay(scope),
-  rows: sql`
-    select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place,
-      case when not correction then line_no end as line_no, part.*
-    from ${eachDay(scope)}, lateral (
-      select seq, line_no, document_id, product_id, partner_id, ${profitSums},
-        sum(posting_sign) filter (where ${isSale}) > 0 as sold
-      from ${profitEntries(scope)} and date = day.date
-      group by seq, line_no, document_id, product_id, partner_id
-    ) sums, ${parts}
-    where correction or sold`,
-});
+/** Only the `revised` documents' entries need summing by line, which is most of the work. */
+export function salesDetail(scope: ReportScope): ReportQuery {
+  const line = sql`seq, line_no, document_id, product_id, partner_id`;
+  const entries = sql`${profitEntries(scope)} and date = day.date`;
+  const isRevised = sql`(seq in (select unnest(revised) from days))`;
+  return {
+    days: profitByDay(scope),
+    rows: sql`
+      select date, document_id, product_id, partner_id, ${linePlace} - correction::int as place,
+        case when not correction then line_no end as line_no, qty, amount, cost, profit, correction
+      from ${eachDay(scope, sql`date, revised`)}, lateral (
+        select ${line}, false as correction, ${soldQty} as qty, net as amount, -value as cost, net + value as profit
+        from ${entries} and not ${isRevised}
+        union all
+        select ${line}, ${partFigures}
+        from (
+          select ${line}, ${profitSums}, sum(posting_sign) filter (where ${isSale}) > 0 as sold
+          from ${entries} and day.revised is not null and ${isRevised} is true group by ${line}
+        ) sums ${parts}
+        where correction or sold
+      ) lines`,
+  };
+}
 
 export const productRanking = (scope: ReportScope): ReportQuery => ({
   rows: sql`
-    select product_id, part.*
-    from (select product_id, ${profitSums} from ${profitEntries(scope)} group by product_id) sums, ${parts}`,
+    select product_id, ${partFigures}
+    from (select product_id, ${profitSums} from ${profitEntries(scope)} group by product_id) sums ${parts}`,
 });
 
 export const topSales = (scope: ReportScope): ReportQuery => ({
@@ -127,7 +146,7 @@ async function endsEarly(scope: ReportScope, db: Db) {
     )
     .where('companyId', '=', scope.companyId)
     .executeTakeFirstOrThrow();
-  return isEarly;
+  return Boolean(isEarly);
 }
 
 /** The value of all the company's stock at the end of the range. */
@@ -139,19 +158,41 @@ export async function stockValueAtEnd(scope: ReportScope, db: Db) {
     : sql`${valueIn('stock_value_shares', sql`true`)} - ${valueIn('stock_entries', sql`date > ${scope.to}`)}`;
 }
 
-export const stockBy =
-  (subject: 'warehouse_id' | 'product_id'): QueryOf =>
-  async (scope, db) => {
-    const own = matching(scope, byEntry);
-    const held = (await endsEarly(scope, db))
-      ? sql`select warehouse_id, product_id, qty, value from stock_entries where ${own} and date <= ${scope.to}`
-      : sql`
-        select warehouse_id, product_id, qty, value from stock where ${own}
-        union all
-        select warehouse_id, product_id, -qty, -value from stock_entries where ${own} and date > ${scope.to}`;
-    // With a group for nearly every row, sorting is quicker than the hash table that the planner would choose.
-    const order = subject === 'product_id' ? sql`order by product_id` : sql``;
-    return {
-      rows: sql`select ${sql.ref(subject)}, sum(qty) as qty, sum(value) as value from (${held} ${order}) held group by 1`,
-    };
+/** Quantities and values that add up to the stock at the end of the range, but for today's in the warehouse `apart`. */
+function partsOfStock(scope: ReportScope, isEarly: boolean, apart?: string) {
+  const own = matching(scope, byEntry);
+  if (isEarly)
+    return sql`select warehouse_id, product_id, qty, value from stock_entries where ${own} and date <= ${scope.to}`;
+  const later = sql`
+    select warehouse_id, product_id, -qty as qty, -value as value from stock_entries where ${own} and date > ${scope.to}`;
+  if (scope.filters.warehouseId && apart) return later;
+  return sql`
+    select warehouse_id, product_id, qty, value from stock
+    where ${own} and warehouse_id is distinct from ${apart ?? null}
+    union all ${later}`;
+}
+
+export const stockByWarehouse: QueryOf = async (scope, db) => ({
+  rows: sql`
+    select warehouse_id, sum(qty) as qty, sum(value) as value
+    from (${partsOfStock(scope, await endsEarly(scope, db))}) parts group by 1`,
+});
+
+export const stockByProduct: QueryOf = async (scope, db) => {
+  const isEarly = await endsEarly(scope, db);
+  // Most products are only where purchases arrive, and those rows need no summing.
+  const main =
+    scope.filters.warehouseId ??
+    (await readEntryConfig(db, scope.companyId, 'purchase')).defaultWarehouseId;
+  const summed = sql`
+    select product_id, sum(qty) as qty, sum(value) as value
+    from (${partsOfStock(scope, isEarly, main ?? undefined)}) parts group by 1`;
+  if (isEarly || !main) return {rows: summed};
+  return {
+    rows: sql`
+      select product_id, coalesce(s.qty + rest.qty, s.qty, rest.qty) as qty,
+        coalesce(s.value + rest.value, s.value, rest.value) as value
+      from (select * from stock where ${matching(scope, byEntry)} and warehouse_id = ${main}) s
+      full join (${summed}) rest using (product_id)`,
   };
+};

@@ -70,4 +70,24 @@ test('example 29: a filled-in debt follows its partner and its round-off, leaves
   await roundOffAndPost('0.75', '2.00');
   expect((await balanceOf(deli)).receivable).toBe('0.00');
   expect(await fundsIn()).toBe('60.00');
+
+  const bill = await shop.sell(line('1', '4'), {partnerId: deli.id});
+  await shop.sell(line('1', '5'), {partnerId: deli.id});
+  await phone.goTo('Partners');
+  await phone.tap(/^Quay Deli.*9\.00/);
+  await phone.tap('Receipt');
+  await totalIs('9.00');
+  // What the app filled in is no reason to keep a draft.
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.goTo('Home');
+  await phone.see('0 drafts');
+
+  await editor.start('receipt');
+  await editor.choosePartner('Quay Deli');
+  // With no bill ticked, it is the whole balance again.
+  for (const total of ['4.00', '9.00']) {
+    await phone.control('checkbox', new RegExp(bill.number)).click();
+    await totalIs(total);
+  }
 });

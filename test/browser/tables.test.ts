@@ -115,7 +115,7 @@ test('documents are sorted, added up and opened beside the table, and the addres
     desk,
     'Sales detail',
     1,
-    `${smallest.number} Harbour Café 1 0.20 1.00 -0.80`,
+    `${smallest.number} Harbour Café 0.20 1 0.20 1.00 -0.80`,
   );
   await expectRow(
     desk,

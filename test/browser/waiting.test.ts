@@ -195,6 +195,7 @@ test('a refusal made on the phone says why, and a draft follows the names of its
   await rename('updateProduct', shop.product, 'Green tea');
   await rename('updatePartner', shop.customer, 'Quay Café');
   await phone.goTo('Drafts');
+  await phone.see('1 line · Cash → Cash');
   await editor.openDraft('Quay Café');
   await phone.control('button', 'Warehouse: Front shop').waitFor();
   await editor.line('Green tea').waitFor();

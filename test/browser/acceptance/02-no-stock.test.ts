@@ -14,6 +14,12 @@ test('acceptance check 2: a sale of 2 with no stock is rejected, naming the prod
 
   await phone.see('Not enough stock of Tea.');
   expect(await editor.line('Tea').innerText()).toMatch(/0 each available/);
+  const toast = await phone.app
+    .getByText('Not enough stock of Tea.')
+    .boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(
+    (await editor.line('Tea').boundingBox()).y,
+  );
   expect(await editor.total()).toContain('$16.00');
   expect((await shop.owner.listDocuments()).items).toEqual([]);
   expect(await phone.accessProblems()).toEqual([]);

@@ -23,7 +23,7 @@ export function CompanyRows() {
             <SettingsRow
               icon="storefront-outline"
               label={t('settings.company.title')}
-              choice={company.name}
+              choice={`${company.name} · ${company.currency}`}
               onPress={() => navigate('Company')}
             />
           )}

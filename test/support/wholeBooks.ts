@@ -1,3 +1,4 @@
+import {sum} from '@stockslip/core/numbers/decimal';
 import type {ApiClient} from '../../dev/apiClient';
 
 /** All that a small company holds, as its owner reads it. */
@@ -40,9 +41,17 @@ export async function readWholeBooks(owner: ApiClient) {
     'receivables-ledger',
     'daily-payables',
     'daily-funds',
-    'tax',
     'profit-and-loss',
   ])
     books[name] = (await owner.getReport({params: {name}, query})).totals;
+  // Releases before 1.5.0 recorded the tax report without its lines that have no rate.
+  const {rows, totals} = await owner.getReport({params: {name: 'tax'}, query});
+  const rated = rows.filter(row => row.taxRateId);
+  books.tax = Object.fromEntries(
+    Object.keys(totals).map(figure => [
+      figure,
+      sum<object>(rated, row => row[figure]).toFixed(2),
+    ]),
+  );
   return books;
 }

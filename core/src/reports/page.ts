@@ -42,9 +42,10 @@ const row = z
     accountName: text,
     categoryId: text.nullable(),
     categoryName: text.nullable(),
-    taxRateId: text,
-    taxRateName: text,
-    percent: text,
+    /** Null, like the name and the percent, for the lines that have no rate. */
+    taxRateId: text.nullable(),
+    taxRateName: text.nullable(),
+    percent: text.nullable(),
     reason: z.enum(WRITE_OFF_REASONS),
     /** Null for a product that was never sold. */
     lastSold: text.nullable(),

@@ -62,7 +62,12 @@ function columnsOf(report: ReportDefinition, language: Language): Column[] {
     ['warehouse', text(subjects.warehouse, row => row.warehouseName)],
     ['account', text(subjects.account, row => row.accountName)],
     ['category', text(subjects.category, row => row.categoryName)],
-    ['taxRate', text(subjects.taxRate, row => row.taxRateName)],
+    [
+      'taxRate',
+      text(subjects.taxRate, row =>
+        row.taxRateId === null ? words.noRate : row.taxRateName,
+      ),
+    ],
     ['taxRate', {heading: '%', kind: 'qty', cell: row => row.percent}],
     ['product', text(words.code, row => row.productCode)],
     ['product', text(subjects.product, row => row.productName)],

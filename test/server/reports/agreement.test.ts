@@ -49,6 +49,8 @@ describe.each([61, 63])('the reports of story %i', seed => {
       qty: detail.totals.qty,
     });
     expect(await totals('own-sales')).toEqual({amount: sales});
+    expect(total(taxed, 'salesNet')).toBe(sales);
+    expect(await totals('tax-detail')).toEqual(await totals('tax'));
     expect(await totals('daily-income')).toMatchObject({
       sales,
       ...(await totals('income-detail')),

@@ -30,6 +30,41 @@ test('T2: a sale that comes back a line at a time leaves no tax due', async () =
   });
 });
 
+test('lines with no rate have a row of their own, so that the report comes to the turnover', async () => {
+  const shop = await shopAtTwentyPercent();
+  const {buy, sell, takeBack, line, report, totals} = shop;
+  const none = {taxRateId: 'none'};
+  await buy(line('10', '5', none));
+  const mixed = await sell([line('1', '10'), line('2', '8', none)]);
+  await takeBack(line('1', '8', {sourceLine: 1}), {sourceId: mixed.id});
+  await shop.void(await sell([line('1', '99', none), line('1', '7')]));
+
+  expect((await report('tax')).rows).toMatchObject([
+    {percent: '20', salesNet: '10.00', purchasesNet: '0.00', due: '2.00'},
+    {taxRateId: null, salesNet: '8.00', purchasesNet: '50.00', due: '0.00'},
+  ]);
+  expect((await totals('tax')).salesNet).toBe('18.00');
+  expect((await totals('profit-and-loss')).sales).toBe('18.00');
+  expect(await totals('tax-detail')).toEqual(await totals('tax'));
+  expect(
+    (await report('tax-detail')).rows.map(row => [
+      row.type,
+      row.percent,
+      row.salesNet,
+    ]),
+  ).toEqual([
+    ['sale_return', null, '-8.00'],
+    ['sale', null, '16.00'],
+    ['sale', '20', '10.00'],
+    ['purchase', null, '0.00'],
+  ]);
+  const csv = await shop.owner.exportReport({
+    params: {name: 'tax'},
+    query: {format: 'csv'},
+  });
+  expect(Buffer.from(csv).toString()).toContain('No rate,,8.00,0.00,50.00');
+});
+
 test('T4: sales, profit and stock are net, and debts are not', async () => {
   const {buy, sell, line, totals, report} = await shopAtTwentyPercent();
   await buy(line('10', '5'));

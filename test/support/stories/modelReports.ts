@@ -13,7 +13,14 @@ const TAXED_AS = {
 };
 
 export function addTaxReport(documents, add) {
-  for (const {type, taxes} of documents) {
+  for (const {type, taxes, lines} of documents) {
+    const unrated = lines.filter(
+      line => !line.rate && (type !== 'receipt' || line.categoryId),
+    );
+    if (type in TAXED_AS) {
+      const [side, way] = TAXED_AS[type];
+      add(`null ${side}Net`, way * sumOf(unrated, 'net'));
+    }
     for (const [rate, {net, tax}] of Object.entries(taxes)) {
       const [side, way] = TAXED_AS[type];
       add(`${rate} ${side}Net`, way * net);

@@ -35,7 +35,7 @@ export const reports = {
     'purchase-detail': 'Every line bought or sent back',
     'profit-and-loss': 'From sales down to net profit',
     tax: 'What is due, at each rate',
-    'tax-detail': 'Every document with a rate',
+    'tax-detail': 'Every document, rate by rate',
     'other-income': 'Income that is not from sales',
     'stock-value': 'Stock value of each product',
     'expense-detail': 'Every expense',

@@ -37,7 +37,7 @@ export const reports: Translation<typeof source> = {
     'purchase-detail': 'Cada línea comprada o devuelta',
     'profit-and-loss': 'De las ventas a la ganancia neta',
     tax: 'Lo que hay que ingresar, por tipo',
-    'tax-detail': 'Cada documento con un tipo',
+    'tax-detail': 'Cada documento, tipo por tipo',
     'other-income': 'Ingresos que no son ventas',
     'stock-value': 'El valor de cada producto',
     'expense-detail': 'Cada gasto',

@@ -37,7 +37,7 @@ export const reports: Translation<typeof source> = {
     'purchase-detail': '每一行采购和退货',
     'profit-and-loss': '从销售额到净利润',
     tax: '各税率的应纳税额',
-    'tax-detail': '每张含税率的单据',
+    'tax-detail': '每张单据，按税率分列',
     'other-income': '销售以外的收入',
     'stock-value': '各商品的库存金额',
     'expense-detail': '每一笔费用',

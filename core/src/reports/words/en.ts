@@ -105,6 +105,7 @@ export const en = {
   } satisfies Record<Figure, string>,
   partners: {receivable: 'Customer', payable: 'Supplier'},
   nobody: {receivable: 'Walk-in', payable: 'No supplier'},
+  noRate: 'No rate',
   code: 'Code',
   unit: 'Unit',
   note: 'Note',

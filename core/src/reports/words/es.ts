@@ -103,6 +103,7 @@ export const es: ReportWords = {
   },
   partners: {receivable: 'Cliente', payable: 'Proveedor'},
   nobody: {receivable: 'Cliente de mostrador', payable: 'Sin proveedor'},
+  noRate: 'Sin tipo',
   code: 'Código',
   unit: 'Unidad',
   note: 'Nota',

@@ -103,6 +103,7 @@ export const zh: ReportWords = {
   },
   partners: {receivable: '客户', payable: '供应商'},
   nobody: {receivable: '散客', payable: '无供应商'},
+  noRate: '无税率',
   code: '编码',
   unit: '单位',
   note: '备注',

@@ -22,8 +22,8 @@ export function useOpenRow(
   const {canRead} = usePermissions();
 
   function narrowedTo(name: ReportName, row: ReportRow) {
-    // Walk-ins have no record to narrow a report to.
-    if (row.partnerId === null) return undefined;
+    // Walk-ins, and lines with no rate, have no record to narrow a report to.
+    if (row.partnerId === null || row.taxRateId === null) return undefined;
     const known = {...filters, ...row};
     const range = snapshot
       ? lastDays(DAYS_BEHIND_A_BALANCE, period.to)

@@ -90,7 +90,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
       case 'partner':
         return row.partnerName ?? (side && !row.correction && nobody);
       case 'taxRate':
-        return tax.rateOf(row.taxRateId)
+        return row.taxRateId === null || tax.rateOf(row.taxRateId)
           ? tax.labelOf(row.taxRateId)
           : row.taxRateName;
       default:

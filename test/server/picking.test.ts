@@ -61,6 +61,29 @@ test('what is reserved goes into the van with its goods, and is delivered from t
   ]);
 });
 
+test('an order is given only to someone who can deliver it, and keeps a driver whose roles change', async () => {
+  const shop = await shopWithVan();
+  const [given, loaded] = shop.orders;
+  const driverId = shop.driver.id;
+  await shop.edit(given, {driverId});
+  await shop.owner.updateStaff({
+    params: {id: driverId},
+    body: {roles: ['bookkeeper']},
+  });
+
+  const refused = {error: {fields: {driverId: 'wrong_kind'}}};
+  await expect(shop.edit(loaded, {driverId})).rejects.toMatchObject(refused);
+  await expect(
+    shop.order(shop.line('1', '8'), {driverId}),
+  ).rejects.toMatchObject(refused);
+  expect(await shop.edit(given, {note: 'Back door'})).toMatchObject({driverId});
+  await shop.load();
+  expect(await shop.rereadOrder(loaded)).toMatchObject({
+    warehouseName: 'Van',
+    driverId: null,
+  });
+});
+
 test('of two loadings at once one posts, and the other names the orders', async () => {
   const shop = await shopWithVan();
   const tries = await Promise.allSettled([shop.load(), shop.load()]);

@@ -26,6 +26,7 @@ import {idsIn, readReferences} from '../documents/references';
 import {weigh} from '../heavy/weigh';
 import {checkPriceLimit} from '../prices/limit';
 import type {Edit} from '../records/table';
+import {requireDriver} from './drivers';
 import {findOrder, readOrder} from './read';
 import {nextNumber, orderInActivity, readDelivered, storeOrder} from './store';
 
@@ -70,6 +71,8 @@ async function compose(
     staffIds: distinctIds([written.salespersonId, written.driverId]),
   });
   const order = composeOrder(written, records, before);
+  if (order.driverId && order.driverId !== before?.driverId)
+    await requireDriver(tx.db, companyId, order.driverId);
   // Its deliveries keep its prices, so this is where the limit holds.
   if (priceLimitOf(company, roles, type))
     await checkPriceLimit(tx, caller, order, before);

@@ -6,6 +6,7 @@ import type {OrderRecord} from '@stockslip/core/orders/order';
 import {forbidden} from '../auth/caller';
 import {distinctIds, whoAndWhenOf} from '../books/lock';
 import {postDocument} from '../documents/post';
+import {mayDrive} from '../orders/drivers';
 import type {Edit} from '../records/table';
 import {soleHolderOf} from '../staff/ownPlaces';
 import {lockWithOrders, moveOrders, recordLoad} from './moves';
@@ -63,9 +64,10 @@ export async function loadOrders(
 
   const {id, number, toWarehouseId, toWarehouseName} = posted.document;
   const van = {id: toWarehouseId!, name: toWarehouseName!};
+  const holder = await soleHolderOf(tx.db, companyId, 'ownWarehouseId', van.id);
   await moveOrders(tx, whoAndWhen, open, van, {
     note: number,
-    driver: await soleHolderOf(tx.db, companyId, 'ownWarehouseId', van.id),
+    driver: holder && mayDrive(holder) ? holder : undefined,
   });
   await recordLoad(tx, companyId, id, open);
   return posted;

@@ -39,7 +39,7 @@ export async function soleHolderOf(
 ) {
   const [holder, another] = await db
     .selectFrom('staff')
-    .select(['id', 'name'])
+    .select(['id', 'name', 'roles'])
     .where('companyId', '=', companyId)
     .where(field, '=', placeId)
     .where('active', '=', true)

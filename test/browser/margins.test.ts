@@ -103,6 +103,19 @@ test('at a desk, ticks outlast a search, a colleague’s edit is told, and a los
   expect(await shop.priceOf(shop.product)).toBe('7.50');
 });
 
+test('moving a product that has no group says so', async () => {
+  const shop = await pricedShop(server);
+  await shop.owner.createProductGroup({body: {name: 'Drinks'}});
+  const phone = await openPhone(shop.owner);
+  await phone.goTo('Products');
+  await phone.tap('Select');
+  await phone.tap('More');
+  await phone.tap('Move to a group');
+  await phone.tap(/^Group/);
+  await phone.control('radio', 'Drinks').click();
+  await phone.see('No group → Drinks');
+});
+
 test('a keeper’s purchase and a sale below cost reach the owner, who reprices from the warning', async () => {
   const shop = await pricedShop(server);
   const {colas} = shop;

@@ -48,7 +48,7 @@ export function useStepText() {
   function value(step: Step, side: 'before' | 'after') {
     switch (step.field) {
       case 'groupId':
-        return groups.labelOf(step[side]) ?? t('groups.noGroup');
+        return groups.labelOf(step[side]) || t('groups.noGroup');
       case 'taxRateId':
         return tax.labelOf(step[side]);
       case 'active':

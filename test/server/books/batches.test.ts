@@ -233,6 +233,20 @@ test('a count batch by batch stays true, whatever is entered before it or after'
   expect(await held()).toEqual({B: 10, C: 2});
 });
 
+test('a purchase that is partly sold is mended by entering the right one first', async () => {
+  const shop = await open();
+  const {buy, sell, of, held} = shop;
+  const wrong = await buy(of(10, 'B', {price: '40'}), yesterday);
+  await sell(of(4, undefined, {price: '5'}));
+  expect((await refusal(shop.void(wrong))).code).toBe('insufficient_stock');
+
+  await buy(of(10, 'B'), yesterday);
+  await shop.void(wrong);
+  expect(await held()).toEqual({B: 6});
+  const {totals} = await shop.report('dashboard', {from: TODAY, to: TODAY});
+  expect(totals).toMatchObject({grossProfit: '4.00', stockValue: '24.00'});
+});
+
 test('a correction takes the batches that the voided sale did', async () => {
   const shop = await open();
   const {buy, sell, of} = shop;

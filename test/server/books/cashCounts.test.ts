@@ -81,6 +81,14 @@ test('M6: a sale that waited goes before the count, and so does its void', async
   });
 });
 
+test('an expense that is entered after a count was paid after it, until a second count says otherwise', async () => {
+  await shop.countCash('88');
+  await shop.spend('12');
+  expect([await shop.fundsIn(), await cashShort()]).toEqual(['76.00', '12.00']);
+  await shop.countCash('88');
+  expect([await shop.fundsIn(), await cashShort()]).toEqual(['88.00', '0.00']);
+});
+
 test('only the first count after a change takes it up', async () => {
   const first = await shop.countCash('90', {date: day(-1)});
   const second = await shop.countCash('95');

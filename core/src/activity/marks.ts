@@ -19,6 +19,7 @@ export const MARKS = [
   'other_rate',
   'waited_rate',
   'waited_price',
+  // Only on sales that release 1.4.0 posted.
   'short_price',
   'waited_expired',
   'other_name',
@@ -57,16 +58,14 @@ export function documentMarks(
     replaced,
     lostNames,
     belowLimit,
-    hasWaited,
     order,
     delivery,
   }: {
     order?: Earlier;
     delivery?: DeliveryMarks;
     lostNames?: boolean;
+    /** It goes beyond its seller's limit, which only a post that waited may. */
     belowLimit?: boolean;
-    /** Whether this post waited for a signal. A correction's `waitedSince` is that of the document which it replaces. */
-    hasWaited?: boolean;
     records: RecordLookup;
     source?: Earlier;
     replaced?: Earlier;
@@ -91,8 +90,7 @@ export function documentMarks(
       line === 'priced' && !source && lines.some(one => isZero(one.amount)),
     other_rate: otherRate && !waited,
     waited_rate: otherRate && waited,
-    waited_price: belowLimit && hasWaited,
-    short_price: belowLimit && !hasWaited,
+    waited_price: belowLimit,
     waited_expired:
       type === 'sale' &&
       lines.some(one => one.batches?.some(batch => isExpired(batch, date))),

@@ -83,7 +83,7 @@ export const documentInput = z.object({
     .array(z.object({taxRateId: field.id, tax: field.amount}))
     .max(MOST_LINES)
     .nullish(),
-  /** On a short delivery, the quantities whose breaks its prices have, in each product's own unit. */
+  /** Ignored. Release 1.4.0 sends it with a short delivery, and such a sale may still be waiting on a device. */
   pricedFor: z
     .array(z.object({productId: field.id, qty: field.positiveQty}))
     .max(MOST_LINES)

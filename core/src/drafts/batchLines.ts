@@ -4,6 +4,7 @@ import type {Day} from '../dates/calendar';
 import type {PostedDocument} from '../documents/document';
 import {dec, isZero, sum, ZERO} from '../numbers/decimal';
 import type {Product} from '../records/schemas';
+import {withLines} from './breaks';
 import type {Draft, GoodsLine} from './draft';
 import {batchMeant, drawsOnBatches, receives, withBatch} from './lineBatches';
 import {changeLine, isCount, isFull, productLine} from './lines';
@@ -46,7 +47,7 @@ export function putBatchLine(draft: Draft, line: GoodsLine): Draft {
   const lines = [...draft.lines];
   const last = linesOf(draft, line.productId).at(-1);
   lines.splice(last ? lines.indexOf(last) + 1 : lines.length, 0, line);
-  return {...draft, lines};
+  return withLines(draft, lines);
 }
 
 /** A line on the same terms for another batch. It starts with whatever was just taken off this one. */

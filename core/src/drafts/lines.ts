@@ -6,11 +6,11 @@ import {documentTypes, type DocumentType} from '../documents/types';
 import {dec, isZero, ONE, ZERO, type Decimal} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
+import {withLines} from './breaks';
 import {lineCount, type Draft, type GoodsLine, type MoneyLine} from './draft';
 import {orderedUnits} from './inspection';
 import {isOfBatch, receives, withBatch} from './lineBatches';
 import {NO_RATE, usualRate} from './lineRates';
-import {followingBreaks} from './offeredPrices';
 import {setTaxIncluded} from './priceKinds';
 import {
   isPriced,
@@ -146,10 +146,7 @@ export function addProduct(
   // Another batch of the same goods is on the same terms.
   if (isFull(draft)) return draft;
   const line = {...withBatch(other, batch), id: addition.lineId, qty: '1'};
-  return {
-    ...draft,
-    lines: [...draft.lines, followingBreaks(line, draft.memberCard)],
-  };
+  return withLines(draft, [...draft.lines, line]);
 }
 
 /** A new line of one, at the suggested price, except as `given`. */
@@ -170,20 +167,18 @@ export function addLine(
   };
   return draft.sourceTally
     ? addAsSold(draft, draft.sourceTally, line)
-    : {...draft, lines: [...draft.lines, line]};
+    : withLines(draft, [...draft.lines, line]);
 }
 
-/** The changed line then takes the price of any quantity break that it reaches or leaves. */
 export const changeLine = (
   draft: Draft,
   id: string,
   change: (line: GoodsLine) => GoodsLine,
-): Draft => ({
-  ...draft,
-  lines: draft.lines.map(line =>
-    line.id === id ? followingBreaks(change(line), draft.memberCard) : line,
-  ),
-});
+): Draft =>
+  withLines(
+    draft,
+    draft.lines.map(line => (line.id === id ? change(line) : line)),
+  );
 
 export type LineFigures = Pick<GoodsLine, 'qty' | 'price' | 'discount'>;
 
@@ -248,8 +243,10 @@ export function putMoneyLine(draft: Draft, line: MoneyLine): Draft {
 }
 
 export const removeLine = (draft: Draft, id: string): Draft => ({
-  ...draft,
-  lines: draft.lines.filter(line => line.id !== id),
+  ...withLines(
+    draft,
+    draft.lines.filter(line => line.id !== id),
+  ),
   moneyLines: draft.moneyLines.filter(line => line.id !== id),
 });
 
@@ -270,11 +267,9 @@ export const restoreLine = (
   before: Draft,
   id: string,
 ): Draft => ({
-  ...draft,
-  lines: putBack(
-    draft.lines,
-    setTaxIncluded(before, draft.taxIncluded).lines,
-    id,
+  ...withLines(
+    draft,
+    putBack(draft.lines, setTaxIncluded(before, draft.taxIncluded).lines, id),
   ),
   moneyLines: putBack(draft.moneyLines, before.moneyLines, id),
 });

@@ -1,4 +1,4 @@
-import {dec, fixed, isZero, ONE} from '../numbers/decimal';
+import {dec, fixed, isZero, ONE, type Decimal} from '../numbers/decimal';
 import type {Pricing} from '../prices/pricing';
 import {
   afterDiscount,
@@ -7,7 +7,6 @@ import {
   type Sold,
 } from '../prices/salePrice';
 import type {Draft, GoodsLine} from './draft';
-import {orderedUnits} from './inspection';
 
 type Card = Draft['memberCard'];
 
@@ -57,11 +56,14 @@ export function withStep(line: GoodsLine, card: Card): GoodsLine {
   };
 }
 
-/** The line at the price of the quantity break that it reaches, unless its price was set by hand. */
-export function followingBreaks(line: GoodsLine, card: Card): GoodsLine {
+/** The line at the price of the break that so many of its product reach, unless its price was set by hand. */
+export function atBreakFor(
+  line: GoodsLine,
+  units: Decimal,
+  card: Card,
+): GoodsLine {
   const {offered, listPrice} = line;
   if (!offered || listPrice === null) return line;
-  const units = orderedUnits(line);
   const at = offered.steps.filter(step => units.gte(step.fromQty)).length - 1;
   return at === offered.at
     ? line

@@ -2,9 +2,10 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import type {DocumentType} from '../documents/types';
 import {dec, isDecimalText, ZERO} from '../numbers/decimal';
+import {linesWith, withLines} from './breaks';
 import type {Draft, GoodsLine} from './draft';
 import {isCount, withFigures, type LineFigures} from './lines';
-import {followingBreaks, withoutListDiscount} from './offeredPrices';
+import {withoutListDiscount} from './offeredPrices';
 
 const percentOff = z
   .string()
@@ -39,11 +40,12 @@ export function withOwnFigures(
 
 /** A line as its sheet leaves it. A price or discount that was left alone follows the quantity. */
 export function withEntered(
-  {memberCard}: Draft,
+  draft: Draft,
   given: GoodsLine,
   {qty, price, discount}: Partial<LineFigures> & {qty: string},
 ): GoodsLine {
-  const sized = followingBreaks({...given, qty}, memberCard);
+  const {lines} = withLines(draft, linesWith(draft, {...given, qty}));
+  const sized = lines.find(({id}) => id === given.id)!;
   const keepsPrice = !price || dec(price).eq(sized.price);
   const line = keepsPrice ? sized : withoutListDiscount(sized);
   return withFigures(line, {
@@ -65,7 +67,7 @@ export function setApart(
       ? [
           {...line, id: newId, qty},
           {...line, qty: dec(line.qty).minus(qty).toString()},
-        ].map(part => followingBreaks(part, draft.memberCard))
+        ]
       : line,
   );
   return {...draft, lines};

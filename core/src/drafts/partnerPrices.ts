@@ -3,6 +3,7 @@ import type {Pricing} from '../prices/pricing';
 import {saleIncludesTax} from '../prices/salePrice';
 import {findUnit} from '../records/packs';
 import {amended, eachAmended} from './amended';
+import {withLines} from './breaks';
 import type {Draft} from './draft';
 import {setTaxIncluded} from './priceKinds';
 import {isSelling, reprice, withSuggestedPrice} from './prices';
@@ -24,13 +25,14 @@ export function pricedForPartner(draft: Draft, records: RatedRecords): Draft {
   const rated = withUsualRates(draft, records);
   if (!isSelling(draft.type)) return reprice(rated, pricing.lastPrices);
   const sale = withTaxOfList(rated, pricing);
-  return amended(sale, {
-    lines: eachAmended(sale.lines, line => {
+  return withLines(
+    sale,
+    eachAmended(sale.lines, line => {
       const product = products.get(line.productId);
       const pack = product && findUnit(product, line.unit);
       return line.listPrice !== null && pack && dec(pack.factor).eq(line.factor)
         ? withSuggestedPrice(sale, line, {product, pack}, pricing)
         : line;
     }),
-  });
+  );
 }

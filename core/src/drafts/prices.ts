@@ -1,5 +1,5 @@
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, fixed} from '../numbers/decimal';
+import {dec, fixed, sum} from '../numbers/decimal';
 import {lastPriceIn} from '../prices/lastPriceIn';
 import {isBuying, type LastPrice, type LastPrices} from '../prices/lastPrices';
 import {isBaseList} from '../prices/priceLists';
@@ -14,9 +14,10 @@ import {
 } from '../prices/salePrice';
 import {packPrice} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
+import {linesWith} from './breaks';
 import type {Draft, GoodsLine} from './draft';
 import {orderedUnits} from './inspection';
-import {followingBreaks, givenDiscount, stepOf, stepsOf} from './offeredPrices';
+import {atBreakFor, givenDiscount, stepOf, stepsOf} from './offeredPrices';
 import {listPriceOn, taxInPrice} from './priceKinds';
 
 export type {Pricing};
@@ -107,7 +108,7 @@ interface Goods {
   pack: Pack;
 }
 
-export const soldOn = (
+const soldAlone = (
   {taxIncluded}: Pick<Draft, 'taxIncluded'>,
   line: GoodsLine,
   goods: Goods,
@@ -116,6 +117,15 @@ export const soldOn = (
   units: orderedUnits(line),
   taxIncluded,
   taxRate: line.taxRate,
+});
+
+/** What a line sells, in the quantity that it comes to with the draft's other lines of its product. */
+export const soldOn = (draft: Draft, line: GoodsLine, goods: Goods): Sold => ({
+  ...soldAlone(draft, line, goods),
+  units: sum(
+    linesWith(draft, line).filter(one => one.productId === line.productId),
+    orderedUnits,
+  ),
 });
 
 function withBuyingPrice(
@@ -136,7 +146,7 @@ function withSellingPrice(
   goods: Goods,
   pricing: Pricing,
 ): GoodsLine {
-  const sold = soldOn(draft, line, goods);
+  const sold = soldAlone(draft, line, goods);
   const plain = plainOffer(pricing, sold);
   const listed: GoodsLine = {
     ...line,
@@ -151,8 +161,9 @@ function withSellingPrice(
   const steps = stepsOf(pricing, sold, isReturn ? standingOffer : offerOn);
   const list = pricing.priceList;
   const listName = list && !isBaseList(list.id) ? list.name : undefined;
-  const priced = followingBreaks(
+  const priced = atBreakFor(
     {...listed, listName, offered: {steps, at: -1}},
+    sold.units,
     draft.memberCard,
   );
   // `listedAs` and `last` say all there is of a plain price, and a long draft stays small.

@@ -10,7 +10,6 @@ import {namedBillsOf} from './bills';
 import type {Draft, GoodsLine, MoneyLine} from './draft';
 import {draftFigures, moneyRequest, priceDraft} from './figures';
 import {batchRequest, datesLacking} from './lineBatches';
-import {pricedFor} from './pricedFor';
 
 type LineRequest = DocumentRequest['lines'][number];
 
@@ -74,7 +73,6 @@ export function requestOf(draft: Draft): DocumentRequest {
     settles:
       draft.bills &&
       namedBillsOf(draft).map(({documentId, amount}) => ({documentId, amount})),
-    pricedFor: pricedFor(draft),
     reference: draft.reference.trim() || undefined,
     note: draft.note,
     lines: [

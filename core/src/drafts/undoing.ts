@@ -1,3 +1,4 @@
+import {withLines} from './breaks';
 import type {Draft} from './draft';
 
 /** One change to a draft's lines. */
@@ -51,8 +52,7 @@ export function undoStep(draft: Draft, {before, after}: Step): Draft {
   const untouched =
     draft.lines === after.lines && draft.inspection === after.inspection;
   return {
-    ...draft,
-    lines: undone(draft.lines, before.lines, after.lines),
+    ...withLines(draft, undone(draft.lines, before.lines, after.lines)),
     moneyLines: undone(draft.moneyLines, before.moneyLines, after.moneyLines),
     inspection: untouched ? before.inspection : draft.inspection,
   };

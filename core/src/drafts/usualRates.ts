@@ -3,6 +3,7 @@ import {dec} from '../numbers/decimal';
 import {findUnit} from '../records/packs';
 import type {Category, Product} from '../records/schemas';
 import {amended, eachAmended} from './amended';
+import {withLines} from './breaks';
 import type {Draft, GoodsLine, LineRate, MoneyLine} from './draft';
 import {chosenRate, rateAmong, sameLineRate, usualRate} from './lineRates';
 import {taxInPrice, withPricesHolding} from './priceKinds';
@@ -83,13 +84,13 @@ export function withUsualRates(draft: Draft, records: RatedRecords): Draft {
     return sameLineRate(due, line.taxRate) ? line.taxRate : due;
   }
 
-  return amended(draft, {
-    lines: eachAmended(draft.lines, line => {
-      const due = dueRate(line);
-      return due === line.taxRate
-        ? line
-        : withTaxRate(draft, line, due, products.get(line.productId), pricing);
-    }),
+  const lines = eachAmended(draft.lines, line => {
+    const due = dueRate(line);
+    return due === line.taxRate
+      ? line
+      : withTaxRate(draft, line, due, products.get(line.productId), pricing);
+  });
+  return amended(withLines(draft, lines), {
     moneyLines: eachAmended(draft.moneyLines, line =>
       amended(line, {taxRate: dueRate(line)}),
     ),

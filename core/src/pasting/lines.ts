@@ -1,5 +1,6 @@
 import {batchKey} from '../batches/batch';
 import {MOST_LINES} from '../documents/input';
+import {withLines} from '../drafts/breaks';
 import type {Draft, GoodsLine} from '../drafts/draft';
 import {orderedUnits} from '../drafts/inspection';
 import {receives, withBatch} from '../drafts/lineBatches';
@@ -119,5 +120,5 @@ export function addPasted(
     return fault ? {row, fault} : [];
   });
   const added = rows.length - leftOut.length;
-  return {draft: added > 0 ? {...draft, lines} : draft, added, leftOut};
+  return {draft: added > 0 ? withLines(draft, lines) : draft, added, leftOut};
 }

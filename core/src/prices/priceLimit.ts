@@ -1,6 +1,5 @@
 import type {FieldProblems} from '../checks/problems';
 import type {Company} from '../company/company';
-import type {DocumentInput} from '../documents/input';
 import {pricePerUnit, sameRate, type Terms} from '../documents/rates';
 import type {DocumentType} from '../documents/types';
 import type {LineRate} from '../drafts/draft';
@@ -32,7 +31,6 @@ interface Sale {
   taxIncluded: boolean;
   cardDiscount?: string | null;
   lines: readonly SoldLine[];
-  pricedFor?: DocumentInput['pricedFor'];
 }
 
 /** What converting a price between kinds of tax may have rounded away. */
@@ -45,7 +43,7 @@ const UP = 3;
  * sold at after discount. A member card's discount comes on top of the limit.
  */
 export function linesBelowLimit(
-  {taxIncluded, cardDiscount, lines, pricedFor}: Sale,
+  {taxIncluded, cardDiscount, lines}: Sale,
   products: ReadonlyMap<string, PricedProduct>,
   pricingOf: (productId: string) => Pricing | undefined,
 ) {
@@ -56,8 +54,6 @@ export function linesBelowLimit(
       line.productId,
       unitsOn(line).plus(totals.get(line.productId) ?? ZERO),
     );
-  for (const {productId, qty} of pricedFor ?? [])
-    if (totals.get(productId)?.lt(qty)) totals.set(productId, dec(qty));
 
   const lowest = new Map<number, string>();
   lines.forEach((line, index) => {

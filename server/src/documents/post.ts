@@ -56,7 +56,6 @@ export async function postDocument(
     order,
     delivery,
     belowLimit,
-    hasWaited: Boolean(request.waitedSeconds),
     lostNames: lostNames(request, document),
   });
   const planned = {document, change, turn, fingerprint, marks};

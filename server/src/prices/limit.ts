@@ -22,17 +22,14 @@ type Sale = Pick<UnnumberedDocument, 'partnerId' | 'taxIncluded'> &
 
 /**
  * Refuses a sale or order that goes beyond its seller's limit, but for the prices that `agreed` has already.
- * One that waited has already happened, and a short delivery keeps its breaks, so of those this only says whether they do.
+ * One that waited has already happened, so of that this only says whether it does.
  */
 export async function checkPriceLimit(
   tx: Transaction,
   caller: Caller,
   document: Sale,
   agreed?: OrderRecord,
-  {
-    pricedFor,
-    waitedSeconds,
-  }: Pick<DocumentInput, 'pricedFor' | 'waitedSeconds'> = {},
+  {waitedSeconds}: Pick<DocumentInput, 'waitedSeconds'> = {},
 ) {
   const {partnerId, taxIncluded, memberCardDiscount: cardDiscount} = document;
   const sold = document.lines.filter(line => line.price !== null);
@@ -50,9 +47,6 @@ export async function checkPriceLimit(
   const sale = {taxIncluded, cardDiscount, lines};
   const byId = new Map(products.map(product => [product.id, product]));
   const lowest = linesBelowLimit(sale, byId, () => pricing);
-  if (lowest.size > 0 && !waitedSeconds)
-    refuseProblems(
-      limitProblems(linesBelowLimit({...sale, pricedFor}, byId, () => pricing)),
-    );
+  if (!waitedSeconds) refuseProblems(limitProblems(lowest));
   return lowest.size > 0;
 }

@@ -1,7 +1,6 @@
 import type {FieldProblems} from '@stockslip/core/checks/problems';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
-import {pricedFor} from '@stockslip/core/drafts/pricedFor';
 import {pricedForPartner} from '@stockslip/core/drafts/partnerPrices';
 import {isSelling, type Pricing} from '@stockslip/core/drafts/prices';
 import {
@@ -103,5 +102,4 @@ export const saleOf = (draft: Draft) => ({
   taxIncluded: draft.taxIncluded,
   cardDiscount: draft.memberCard?.discount,
   lines: linesToPost(draft),
-  pricedFor: pricedFor(draft),
 });

@@ -10,6 +10,7 @@ import {
 } from '@stockslip/core/documents/types';
 import {returnOfBatch} from '@stockslip/core/drafts/batchLines';
 import {settlingTypeOf, tickBills} from '@stockslip/core/drafts/bills';
+import {withLines} from '@stockslip/core/drafts/breaks';
 import {setBookQuantities} from '@stockslip/core/drafts/count';
 import {inCurrentUnits} from '@stockslip/core/drafts/currentUnits';
 import {withoutDeactivatedPlaces} from '@stockslip/core/drafts/deactivated';
@@ -134,12 +135,12 @@ const fresh =
       pricingFor(blank, productIds, catalogue, priceSource),
     );
     const draft = withTaxOfList(blank, pricing);
-    return {
-      ...draft,
-      lines: lines.map((line, index) =>
+    return withLines(
+      draft,
+      lines.map((line, index) =>
         seededLine(draft, {...line, id: String(index)}, pricing),
       ),
-    };
+    );
   };
 
 /** A new sale gets what the card gives today. With no answer, it gets what the card gave then. */

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Day} from '../dates/calendar';
-import {dec, fixed, isZero, sum} from '../numbers/decimal';
+import {dec, fixed, isZero, sum, type Decimal} from '../numbers/decimal';
+import {compareText} from '../text/compare';
 
 /** Goods of one expiry date and lot, in the product's own unit. With both null it is "no date". */
 export const batch = z.object({
@@ -29,10 +30,8 @@ export const batchText = ({expiresOn, lot}: BatchName) =>
   [expiresOn ?? 'no date', lot].filter(Boolean).join(' ');
 
 /** "No date" first, and then by soonest expiry. */
-export function bySoonest(a: BatchName, b: BatchName) {
-  const [first, second] = [batchKey(a), batchKey(b)];
-  return first < second ? -1 : Number(first > second);
-}
+export const bySoonest = (a: BatchName, b: BatchName) =>
+  compareText(batchKey(a), batchKey(b));
 
 /** A batch is good through its date. */
 export const isExpired = ({expiresOn}: BatchName, day: Day) =>
@@ -46,10 +45,7 @@ export function batchesOf({
   qty: string;
   batches?: readonly Batch[];
 }): Batch[] {
-  const undated = dec(qty).minus(sum(batches, one => one.qty));
-  return isZero(undated)
-    ? [...batches]
-    : [{...NO_DATE, qty: fixed(undated, 'qty')}, ...batches];
+  return [...undated(dec(qty).minus(totalOf(batches))), ...batches];
 }
 
 /** One row for each batch, soonest first, without those that come to nothing. */
@@ -68,3 +64,18 @@ export const negated = ({expiresOn, lot, qty}: Batch): Batch => ({
   lot,
   qty: fixed(dec(qty).neg(), 'qty'),
 });
+
+/** That much under "no date", or no batch at all for nothing. */
+export const undated = (qty: Decimal): Batch[] =>
+  isZero(qty) ? [] : [{...NO_DATE, qty: fixed(qty, 'qty')}];
+
+export const totalOf = (batches: readonly Batch[]) =>
+  sum(batches, one => one.qty);
+
+export const datedOf = <Named extends Partial<BatchName>>(
+  batches: readonly Named[],
+) => batches.filter(one => one.expiresOn);
+
+/** What is left of some batches when others are taken from them. */
+export const less = (some: readonly Batch[], others: readonly Batch[]) =>
+  summedByBatch([...some, ...others.map(negated)]);

@@ -5,7 +5,8 @@ import {groupBy} from '../collections/groups';
 import {dec, sum} from '../numbers/decimal';
 import type {BatchFacts} from './entries';
 import {BatchLedger, type Place} from './ledger';
-import {BatchMove, type Occasion} from './move';
+import {moveBatches} from './move/run';
+import type {Occasion} from './move/state';
 
 /** Entries in the order written, parted into the posts, voids and openings that wrote them. */
 function changesIn(entries: readonly StockEntry[]) {
@@ -45,10 +46,10 @@ export function catchUp(
       first.kind === 'count'
         ? posted.filter(other => compareTurns(other, first) > 0)
         : [];
-    new BatchMove(ledger, {
+    moveBatches(ledger, entries, {
       ...documents.get(first.documentId),
       laterIds: later.flatMap(({documentId}) => documentId ?? []),
-    }).run(entries);
+    });
     if (first.postingSign === 1) posted.push(first);
   }
   return ledger.change();

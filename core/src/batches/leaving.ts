@@ -8,14 +8,7 @@ import {
   type DecimalSource,
 } from '../numbers/decimal';
 import {codeKey} from '../records/rules';
-import {
-  bySoonest,
-  isExpired,
-  negated,
-  summedByBatch,
-  type Batch,
-  type BatchName,
-} from './batch';
+import {bySoonest, isExpired, less, type Batch, type BatchName} from './batch';
 
 /** A quantity in the product's own unit, and the batch that its line names, if any. */
 export interface Wanted extends Partial<BatchName> {
@@ -88,7 +81,7 @@ export function linesLeavingBy(
   for (const [index, line] of firstThose(numbered, one => one[1].expiresOn)) {
     const leaving = leavingBy(left, line, soldOn);
     answers[index] = leaving;
-    left = summedByBatch([...left, ...leaving.batches.map(negated)]);
+    left = less(left, leaving.batches);
   }
   return answers;
 }

@@ -19,7 +19,8 @@ import {dec, ZERO} from '../numbers/decimal';
 import {negated, summedByBatch} from './batch';
 import type {BatchEntry, BatchFacts} from './entries';
 import {BatchLedger} from './ledger';
-import {BatchMove, type Expiry, type Occasion} from './move';
+import {moveBatches} from './move/run';
+import type {Expiry, Occasion} from './move/state';
 
 /** A purchase that waited, or corrects another, may be from before its product was dated. */
 export function missingDates(
@@ -55,8 +56,10 @@ export function planBatches(
   const isDated = ({productId}: {productId: string}) =>
     facts.productIds.has(productId);
   const ledger = new BatchLedger(facts, holdings.filter(isDated));
-  const {shortages, expiries} = new BatchMove(ledger, occasion).run(
+  const {shortages, expiries} = moveBatches(
+    ledger,
     stockEntries.filter(isDated),
+    occasion,
   );
   return {change: ledger.change(), shortages, expiries};
 }

@@ -1,4 +1,10 @@
-import {batchesOf, negated, summedByBatch, type Batch} from '../batches/batch';
+import {
+  batchesOf,
+  less,
+  summedByBatch,
+  totalOf,
+  type Batch,
+} from '../batches/batch';
 import {drawFrom, linesLeavingBy} from '../batches/leaving';
 import {groupBy} from '../collections/groups';
 import type {Day} from '../dates/calendar';
@@ -6,7 +12,7 @@ import type {Draft} from '../drafts/draft';
 import {orderedUnits} from '../drafts/inspection';
 import {passesOverExpired} from '../drafts/lineBatches';
 import {linesToPost} from '../drafts/partialDelivery';
-import {dec, max, sum, ZERO} from '../numbers/decimal';
+import {dec, max, ZERO} from '../numbers/decimal';
 import type {StockLevel} from '../records/stock';
 
 /** What the draft's warehouse holds, by product. */
@@ -49,7 +55,7 @@ export function batchesWithin(qty: string, parts: readonly Batch[]) {
   const dated = summedByBatch(parts).filter(
     one => one.expiresOn && ZERO.lt(one.qty),
   );
-  const over = sum(dated, one => one.qty).minus(max(dec(qty), ZERO));
+  const over = totalOf(dated).minus(max(dec(qty), ZERO));
   const gone = drawFrom(dated, max(over, ZERO)).batches;
-  return summedByBatch([...dated, ...gone.map(negated)]);
+  return less(dated, gone);
 }

@@ -1,5 +1,5 @@
 import {catchUp} from '@stockslip/core/batches/catchUp';
-import type {NamingLine} from '@stockslip/core/batches/move';
+import type {NamingLine} from '@stockslip/core/batches/move/state';
 import type {StockEntry} from '@stockslip/core/books/entries';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import type {WholeProduct} from '@stockslip/core/records/products';

@@ -61,7 +61,6 @@ const closing = z.object({
   staffName: z.string(),
   createdAt: z.string(),
 });
-export type Closing = z.output<typeof closing>;
 
 const byType = {access: 'staff', narrowedBy: 'document type'} as const;
 

@@ -30,9 +30,9 @@ export interface BookRefusals {
   }>;
   book_changed: AboutProducts<{bookQty: string}>;
   over_return: AboutProducts<{returnable: string; highestPrice: string}>;
-  /** `left` is the most that each bill can still be named for. */
   /** The van's other settlement. */
   already_settled: {id: string; number: string};
+  /** `left` is the most that each bill can still be named for. */
   over_settled: {bills: {documentId: string; number: string; left: string}[]};
   id_reused: Record<never, never>;
   has_returns: {numbers: string[]};

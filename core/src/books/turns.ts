@@ -2,6 +2,7 @@ import type {FieldProblems} from '../checks/problems';
 import {dayIn, type Day} from '../dates/calendar';
 import type {DocumentSummary} from '../documents/document';
 import type {DocumentInput} from '../documents/input';
+import {compareText} from '../text/compare';
 
 /** A document's place in time. Most come last in their date, and have only `date` and `seq`. */
 export interface Turn {
@@ -13,8 +14,6 @@ export interface Turn {
   /** When Post was first tapped, which orders those that waited behind one `afterSeq`. */
   waitedSince: string | null;
 }
-
-const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 export const anchorOf = ({afterSeq, seq}: Turn) => afterSeq ?? seq;
 

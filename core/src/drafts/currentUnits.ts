@@ -1,5 +1,4 @@
-import {dec} from '../numbers/decimal';
-import {findUnit} from '../records/packs';
+import {unitOfLine} from '../records/packs';
 import type {Product} from '../records/schemas';
 import type {Draft} from './draft';
 import {orderedUnits} from './inspection';
@@ -13,9 +12,7 @@ export const inCurrentUnits = (
   ...draft,
   lines: draft.lines.map(line => {
     const product = products.get(line.productId);
-    if (!product) return line;
-    const pack = findUnit(product, line.unit);
-    return pack && dec(pack.factor).eq(line.factor)
+    return !product || unitOfLine(product, line)
       ? line
       : brokenPack(line, orderedUnits(line));
   }),

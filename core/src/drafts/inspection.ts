@@ -4,7 +4,7 @@ import type {GoodsLine, Inspection} from './draft';
 import {oncePerLine} from './oncePerLine';
 
 /** The part of a draft that inspection is about. */
-export interface Order {
+export interface Inspected {
   lines: GoodsLine[];
   inspection: Inspection | null;
 }

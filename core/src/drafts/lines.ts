@@ -1,9 +1,10 @@
 import type {BatchName} from '../batches/batch';
 import type {ScannedBatch} from '../batches/gs1';
+import {sumByProduct} from '../documents/byProduct';
 import {MOST_LINES} from '../documents/input';
 import {atRateOf} from '../documents/rates';
 import {documentTypes, type DocumentType} from '../documents/types';
-import {dec, isZero, ONE, ZERO, type Decimal} from '../numbers/decimal';
+import {dec, isZero, ONE, ZERO} from '../numbers/decimal';
 import {basePack, findUnit, unitsOf} from '../records/packs';
 import type {Pack, Product} from '../records/schemas';
 import {withLines} from './breaks';
@@ -275,11 +276,5 @@ export const restoreLine = (
 });
 
 /** Each product's quantity over all its lines, in its own unit. */
-export function unitsByProduct(lines: readonly GoodsLine[]) {
-  const units = new Map<string, Decimal>();
-  for (const line of lines) {
-    const own = orderedUnits(line);
-    units.set(line.productId, units.get(line.productId)?.plus(own) ?? own);
-  }
-  return units;
-}
+export const unitsByProduct = (lines: readonly GoodsLine[]) =>
+  sumByProduct(lines, orderedUnits);

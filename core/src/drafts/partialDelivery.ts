@@ -4,7 +4,7 @@ import {
   inspectedUnits,
   orderedUnits,
   unitsToGo,
-  type Order,
+  type Inspected,
 } from './inspection';
 import {brokenPack, idsBeside} from './splitLines';
 
@@ -46,14 +46,14 @@ const withRoundedPrice = ({priceFactor, ...line}: GoodsLine): GoodsLine => ({
 });
 
 /** The lines as they are posted: after a partial finish, only what was inspected. */
-export function linesToPost({lines, inspection}: Order) {
+export function linesToPost({lines, inspection}: Inspected) {
   if (inspection?.state !== 'partial') return lines;
   const cut = cutLines(lines, line => inspectedUnits(inspection, line));
   return inspection.roundsPrices ? cut.map(withRoundedPrice) : cut;
 }
 
 /** What a partial finish leaves undelivered, for a new draft. */
-export const linesLeftOver = ({lines, inspection}: Order) =>
+export const linesLeftOver = ({lines, inspection}: Inspected) =>
   inspection?.state === 'partial'
     ? cutLines(lines, line => unitsToGo(inspection, line))
     : [];

@@ -1,7 +1,6 @@
-import {dec} from '../numbers/decimal';
 import type {Pricing} from '../prices/pricing';
 import {saleIncludesTax} from '../prices/salePrice';
-import {findUnit} from '../records/packs';
+import {unitOfLine} from '../records/packs';
 import {amended, eachAmended} from './amended';
 import {withLines} from './breaks';
 import type {Draft} from './draft';
@@ -29,8 +28,8 @@ export function pricedForPartner(draft: Draft, records: RatedRecords): Draft {
     sale,
     eachAmended(sale.lines, line => {
       const product = products.get(line.productId);
-      const pack = product && findUnit(product, line.unit);
-      return line.listPrice !== null && pack && dec(pack.factor).eq(line.factor)
+      const pack = product && unitOfLine(product, line);
+      return line.listPrice !== null && pack
         ? withSuggestedPrice(sale, line, {product, pack}, pricing)
         : line;
     }),

@@ -80,7 +80,3 @@ export const stampAfterEdit = (before: Draft, after: Draft) =>
 
 export const firstTapped = (draft: Draft) =>
   draft.waitingSince ?? draft.savedAt;
-
-/** In the order in which Post was first tapped, so that goods are bought before they are sold. */
-export const inPostingOrder = (drafts: readonly Draft[]) =>
-  [...drafts].sort((a, b) => firstTapped(a).localeCompare(firstTapped(b)));

@@ -1,6 +1,5 @@
 import {hasField} from '../documents/types';
-import {dec} from '../numbers/decimal';
-import {findUnit} from '../records/packs';
+import {unitOfLine} from '../records/packs';
 import type {Category, Product} from '../records/schemas';
 import {amended, eachAmended} from './amended';
 import {withLines} from './breaks';
@@ -24,8 +23,8 @@ function withTaxRate(
     taxRate?.percent === line.taxRate?.percent
   )
     return rated;
-  const pack = product && findUnit(product, line.unit);
-  if (line.listPrice !== null && pack && dec(pack.factor).eq(line.factor))
+  const pack = product && unitOfLine(product, line);
+  if (line.listPrice !== null && pack)
     return withSuggestedPrice(draft, rated, {product, pack}, pricing);
   // A price that bore no rate is of neither kind, and is taken as it is.
   return line.taxRate && line.taxRate.id !== taxRate?.id

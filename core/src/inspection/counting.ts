@@ -8,7 +8,7 @@ import {
   NEW_INSPECTION,
   orderedUnits,
   unitsToGo,
-  type Order,
+  type Inspected,
 } from '../drafts/inspection';
 import {dec, isZero, min, sum, type Decimal} from '../numbers/decimal';
 import {findByCode} from '../records/rules';
@@ -39,7 +39,10 @@ function withCounts(
 }
 
 /** Reads a barcode or a product's code from the order alone, with no catalogue. */
-export function itemOnOrder({lines}: Order, code: string): ScannedItem | null {
+export function itemOnOrder(
+  {lines}: Inspected,
+  code: string,
+): ScannedItem | null {
   const key = barcodeKey(code);
   for (const {productId, barcodes} of lines) {
     const label = barcodes.find(({barcode}) => barcodeKey(barcode) === key);
@@ -53,7 +56,7 @@ export function itemOnOrder({lines}: Order, code: string): ScannedItem | null {
  * Counts a scanned item whole or not at all. It goes to a line in its own unit, or of
  * its own weight, if one is still short, and otherwise fills the product's lines in order.
  */
-export function countScan(order: Order, item: ScannedItem | null): Count {
+export function countScan(order: Inspected, item: ScannedItem | null): Count {
   const {inspection} = order;
   const lines = goodsAmong(order.lines).filter(
     line => line.productId === item?.productId,
@@ -84,7 +87,7 @@ export function countScan(order: Order, item: ScannedItem | null): Count {
 
 /** Sets a line's count, in the product's own unit. */
 export function countTyped(
-  {inspection}: Order,
+  {inspection}: Inspected,
   line: GoodsLine,
   units: Decimal,
 ): Count {
@@ -98,7 +101,7 @@ export function countTyped(
 }
 
 /** A tap adds one of the line's unit, or the part of one that is left. */
-export function countTap(order: Order, line: GoodsLine): Count {
+export function countTap(order: Inspected, line: GoodsLine): Count {
   const toGo = unitsToGo(order.inspection, line);
   if (isZero(toGo)) return {result: 'too_many', line, toGo};
   const added = min(toGo, dec(line.factor));

@@ -4,7 +4,7 @@ import {
   inspectedUnits,
   NEW_INSPECTION,
   orderedUnits,
-  type Order,
+  type Inspected,
 } from '../drafts/inspection';
 import {isZero, ZERO} from '../numbers/decimal';
 
@@ -20,7 +20,7 @@ export function lineStatus(
 }
 
 /** The quantities are in each product's own unit. */
-export function progressOf({lines, inspection}: Order) {
+export function progressOf({lines, inspection}: Inspected) {
   let ordered = ZERO;
   let inspected = ZERO;
   let shortLines = 0;
@@ -48,7 +48,7 @@ export function withMode(
 }
 
 /** The finished inspection, or null while it cannot finish. */
-export function finishInspection(order: Order): Inspection | null {
+export function finishInspection(order: Inspected): Inspection | null {
   const {canFinish, shortLines} = progressOf(order);
   if (!canFinish || !order.inspection) return null;
   return {...order.inspection, state: shortLines ? 'partial' : 'complete'};

@@ -1,5 +1,5 @@
 import type {GoodsLine, Inspection} from '../drafts/draft';
-import {goodsAmong, orderedUnits, type Order} from '../drafts/inspection';
+import {goodsAmong, orderedUnits, type Inspected} from '../drafts/inspection';
 
 const sameGoods = (a: GoodsLine | undefined, b: GoodsLine) =>
   a === b ||
@@ -12,7 +12,7 @@ const sameGoods = (a: GoodsLine | undefined, b: GoodsLine) =>
  * starts again.
  */
 export function inspectionAfterEdit(
-  before: Order,
+  before: Inspected,
   lines: readonly GoodsLine[],
 ): Inspection | null {
   const {inspection} = before;
@@ -43,7 +43,7 @@ export function inspectionAfterEdit(
 
 /** The inspection as it holds for the lines of another phone's copy, which have ids of their own. */
 export function inspectionOnCopy(
-  {lines: own, inspection}: Order,
+  {lines: own, inspection}: Inspected,
   lines: readonly GoodsLine[],
 ): Inspection | null {
   if (!inspection || lines === own) return inspection;
@@ -71,8 +71,8 @@ export function inspectionOnCopy(
  * changed since, the inspection is as finished as it was.
  */
 export function inspectionAfterUndo(
-  restored: Order,
-  before: Order,
+  restored: Inspected,
+  before: Inspected,
   lineId: string,
 ): Inspection | null {
   const {inspection, lines} = restored;

@@ -4,6 +4,7 @@ import {referenceProblems, type RecordLookup} from '../books/references';
 import type {FieldProblems} from '../checks/problems';
 import {refuseProblems} from '../checks/refusal';
 import {indexBy} from '../collections/groups';
+import {sumByProduct} from '../documents/byProduct';
 import type {DocumentInput} from '../documents/input';
 import {isPricedLine, type PricedLine} from '../documents/lines';
 import {priceDocument} from '../documents/pricing';
@@ -13,7 +14,7 @@ import {fixed, ZERO} from '../numbers/decimal';
 import type {NewOrder, OrderChanges} from './input';
 import {orderKinds} from './kinds';
 import type {OrderLine, OrderRecord} from './order';
-import {sumByProduct, unitsOrdered, type Delivered} from './progress';
+import {unitsOrdered, type Delivered} from './progress';
 
 export type OrderInput = NewOrder & {id: string; salespersonId: string};
 

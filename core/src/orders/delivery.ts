@@ -3,6 +3,7 @@ import {aboutProducts, describeFrom} from '../books/stockChecks';
 import type {FieldProblems} from '../checks/problems';
 import {Refusal, refuseProblems} from '../checks/refusal';
 import {indexBy} from '../collections/groups';
+import {sumByProduct} from '../documents/byProduct';
 import type {DocumentInput, LineInput} from '../documents/input';
 import {
   isPricedLine,
@@ -15,7 +16,7 @@ import {dec, fixed, isZero, ZERO} from '../numbers/decimal';
 import type {Roles} from '../roles/roles';
 import {orderKinds, writesOrders} from './kinds';
 import type {OrderLine, OrderRecord} from './order';
-import {sumByProduct, unitsOrdered} from './progress';
+import {unitsOrdered} from './progress';
 
 /** The order that a post delivers. A correction for the same partner keeps that of the document it replaces, unless it says null. */
 export function orderIdOf(

@@ -2,8 +2,7 @@ import type {Day} from '../dates/calendar';
 import {isZero} from '../numbers/decimal';
 import type {Order} from './order';
 
-export const DUE_GROUPS = ['late', 'today', 'ahead', 'undated'] as const;
-export type DueGroup = (typeof DUE_GROUPS)[number];
+export type DueGroup = 'late' | 'today' | 'ahead' | 'undated';
 
 export function dueGroupOf({dueDate}: Order, today: Day): DueGroup {
   if (!dueDate) return 'undated';

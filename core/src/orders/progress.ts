@@ -25,18 +25,6 @@ export interface Delivered extends Terms {
 export const unitsOrdered = ({qty, factor}: {qty: string; factor: string}) =>
   baseQty(qty, factor);
 
-/** Each product's sum of some figure of its lines. */
-export const sumByProduct = <Line extends {productId: string}>(
-  lines: readonly Line[],
-  figure: (line: Line) => Decimal | string,
-) =>
-  new Map(
-    [...groupBy(lines, line => line.productId)].map(([productId, own]) => [
-      productId,
-      sum(own, figure),
-    ]),
-  );
-
 /** Where a product stands on several lines, goods go first to the line that they are most like. */
 const LIKENESSES: ((a: Terms, b: Terms) => boolean)[] = [
   (a, b) => sameRate(a, b) && dec(a.factor).eq(b.factor),

@@ -4,7 +4,7 @@ import {groupBy} from '../collections/groups';
 import type {Day} from '../dates/calendar';
 import {dec, isZero, max, sum, ZERO} from '../numbers/decimal';
 import type {OrderLine, OrderRecord} from '../orders/order';
-import {findUnit, splitQty, unitsOf, type QtyPart} from '../records/packs';
+import {splitQty, unitOfLine, unitsOf, type QtyPart} from '../records/packs';
 import type {Product} from '../records/schemas';
 import {inShelfOrder} from '../records/shelves';
 
@@ -30,11 +30,8 @@ function partsOf(product: PickedProduct, lines: readonly OrderLine[]) {
   let loose = ZERO;
   const parts: QtyPart[] = [];
   for (const {unit, factor, leftUnits} of lines) {
-    const isPack = unit !== product.unit && findUnit(product, unit);
-    const odd =
-      isPack && dec(isPack.factor).eq(factor)
-        ? dec(leftUnits).mod(factor)
-        : dec(leftUnits);
+    const isPack = unit !== product.unit && unitOfLine(product, {unit, factor});
+    const odd = isPack ? dec(leftUnits).mod(factor) : dec(leftUnits);
     const packs = dec(leftUnits).minus(odd).div(factor);
     parts.push({unit, qty: packs.toString()});
     loose = loose.plus(odd);

@@ -10,7 +10,7 @@ import {
 } from '../numbers/decimal';
 
 /** What one unit, which may be a pack, sells for and costs. */
-export interface Sold {
+interface PriceAndCost {
   price: DecimalSource;
   /** Without tax, and for the same unit as the price. */
   cost: DecimalSource | null | undefined;
@@ -23,7 +23,12 @@ export interface Sold {
  * The share of the net price that is left over the cost, to three decimals:
  * "0.250" for 25%, and below zero at a loss. It is null with no cost or no price.
  */
-export function marginOf({price, cost, taxPercent = '0', discount}: Sold) {
+export function marginOf({
+  price,
+  cost,
+  taxPercent = '0',
+  discount,
+}: PriceAndCost) {
   const paid = dec(price).times(ONE.minus(discount ?? ZERO));
   if (cost == null || isZero(cost) || isZero(paid)) return null;
   // The cost gains the tax rather than the price losing it, so nothing is rounded on the way.

@@ -1,5 +1,6 @@
 import type {FieldProblems} from '../checks/problems';
 import type {Company} from '../company/company';
+import {sumByProduct} from '../documents/byProduct';
 import {pricePerUnit, sameRate, type Terms} from '../documents/rates';
 import type {DocumentType} from '../documents/types';
 import type {LineRate} from '../drafts/draft';
@@ -48,12 +49,7 @@ export function linesBelowLimit(
   pricingOf: (productId: string) => Pricing | undefined,
 ) {
   const unitsOn = ({qty, factor}: SoldLine) => dec(qty).times(factor);
-  const totals = new Map<string, Decimal>();
-  for (const line of lines)
-    totals.set(
-      line.productId,
-      unitsOn(line).plus(totals.get(line.productId) ?? ZERO),
-    );
+  const totals = sumByProduct(lines, unitsOn);
 
   const lowest = new Map<number, string>();
   lines.forEach((line, index) => {

@@ -5,7 +5,7 @@ import {DOCUMENT_TYPES, hasField, type DocumentType} from '../documents/types';
 import type {StoredRecord} from './rules';
 
 export const PRICE_SOURCES = ['last', 'retail', 'wholesale'] as const;
-export const REQUIRABLE_FIELDS = [
+const REQUIRABLE_FIELDS = [
   'partnerId',
   'accountId',
   'memberCardId',

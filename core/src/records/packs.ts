@@ -31,6 +31,15 @@ export const unitsOf = (product: Packed) => [
 export const findUnit = (product: Packed, unit?: string | null) =>
   unitsOf(product).find(pack => pack.unit === (unit ?? product.unit));
 
+/** The unit that a line was written in, unless that has since gone or changed its size. */
+export function unitOfLine(
+  product: Packed,
+  line: Pick<Pack, 'unit' | 'factor'>,
+) {
+  const pack = findUnit(product, line.unit);
+  return pack && dec(pack.factor).eq(line.factor) ? pack : undefined;
+}
+
 /** The unit whose label carries that barcode, in any of its forms. */
 export function unitOfBarcode(product: Packed, barcode: string) {
   const key = barcodeKey(barcode);

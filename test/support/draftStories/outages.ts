@@ -2,10 +2,13 @@ import {drawsOnCard} from '@stockslip/core/drafts/checkout';
 import {keepCount} from '@stockslip/core/drafts/count';
 import {isWaiting} from '@stockslip/core/drafts/draft';
 import {requestOf} from '@stockslip/core/drafts/request';
-import {inPostingOrder, waitedSeconds} from '@stockslip/core/drafts/stamp';
+import {firstTapped, waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isLimitedToPurchases} from '@stockslip/core/returns/unlinked';
 import {expect} from 'vitest';
 import {expectBooked, giveDates} from './posting';
+
+const inPostingOrder = drafts =>
+  [...drafts].sort((a, b) => firstTapped(a).localeCompare(firstTapped(b)));
 
 const lost = () => Promise.reject(new Error('Lost on purpose'));
 

@@ -15,7 +15,7 @@ import {persisted, soundItems} from '../../store/persisted';
 const text = z.string();
 
 const kept = z.object({
-  owner: z.object({server: text, companyId: text, staffId: text}),
+  owner: draftSchema.shape.owner,
   accountName: text,
   toAccountName: text,
   salespersonName: text,

@@ -42,7 +42,7 @@ export const dropPosted =
 
 /**
  * `rest` is the draft of what a partial delivery left out. Every phone that posts
- * the order makes it with the same id, so another may have posted it already.
+ * the draft makes it with the same id, so another may have posted it already.
  */
 export const unlessDelivered =
   (rest: Draft | undefined): AppThunk<Promise<Draft | undefined>> =>

@@ -7,6 +7,7 @@ import {
   type DraftOwner,
 } from '@stockslip/core/drafts/draft';
 import {can} from '@stockslip/core/roles/permissions';
+import {compareText} from '@stockslip/core/text/compare';
 import type {RootState} from '../../store/types';
 import {selectServerAddress, selectSession} from '../session/selectors';
 import {draftKey, ownerPrefix} from './draftStorage';
@@ -38,9 +39,7 @@ const selectOwnEntries = createSelector(
           owner && save !== 'untouched' && sameOwner(draft.owner, owner),
       )
       // This runs at every edit, and localeCompare is slow on a phone.
-      .sort(({draft: a}, {draft: b}) =>
-        a.savedAt > b.savedAt ? -1 : Number(a.savedAt < b.savedAt),
-      ),
+      .sort(({draft: a}, {draft: b}) => compareText(b.savedAt, a.savedAt)),
 );
 
 function showsCost({type}: Draft) {

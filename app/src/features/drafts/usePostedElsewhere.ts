@@ -19,7 +19,7 @@ export function usePostedElsewhere() {
 
   const drop = useEffectEvent(async (document: DocumentNumber) => {
     const dropped = await dispatch(dropPosted(document));
-    // It is no news that an order which was handed over has been posted.
+    // It is no news that a draft which was handed over has been posted.
     if (dropped && !dropped.handedOver)
       toast({
         message: t('handover.postedElsewhere', document),

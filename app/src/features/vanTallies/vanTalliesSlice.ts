@@ -7,7 +7,7 @@ import {persisted} from '../../store/persisted';
 const text = z.string();
 
 const tally = z.object({
-  /** By the device's own clock. */
+  /** When the count was begun. */
   startedAt: text,
   found: z.record(text, z.object({counted: text, stays: text.optional()})),
 });

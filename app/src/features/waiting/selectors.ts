@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isWaiting, type Draft} from '@stockslip/core/drafts/draft';
 import {firstTapped} from '@stockslip/core/drafts/stamp';
+import {compareText} from '@stockslip/core/text/compare';
 import {shallowEqual} from 'react-redux';
 import type {RootState} from '../../store/types';
 import type {WaitingClosing} from '../closings/closingsSlice';
@@ -52,7 +53,7 @@ export const selectQueue = createSelector(
         refused: isRefused(closing),
         closing,
       })),
-    ].sort((a, b) => (a.since < b.since ? -1 : Number(a.since > b.since))),
+    ].sort((a, b) => compareText(a.since, b.since)),
 );
 
 export const selectSendable = createSelector([selectQueue], queue =>

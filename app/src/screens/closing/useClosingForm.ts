@@ -13,6 +13,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
 import {useAppDispatch} from '../../store/hooks';
 import {useLists} from '../../sync/useLists';
+import {nameIn} from './nameIn';
 import type {Books} from './useBooks';
 
 export const closingSchema = (moreThanCounted: string) =>
@@ -90,8 +91,6 @@ export function useClosingForm(
       );
     },
     async onSubmit(entered) {
-      const nameIn = (list: {id: string; name: string}[], id?: string | null) =>
-        list.find(each => each.id === id)?.name ?? '';
       onSending(id);
       try {
         const count = await dispatch(

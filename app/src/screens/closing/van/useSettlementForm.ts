@@ -26,6 +26,7 @@ import {useSession} from '../../../hooks/useSession';
 import {useVans, type Van} from '../../../parts/vans/useVans';
 import {useAppDispatch} from '../../../store/hooks';
 import {useLists} from '../../../sync/useLists';
+import {nameIn} from '../nameIn';
 import {shouldHold, useBooks} from '../useBooks';
 import {closingSchema, usualTarget} from '../useClosingForm';
 import {useUnpostedText} from './useUnpostedText';
@@ -144,10 +145,6 @@ export function useSettlementForm({
   }
 
   async function send({note, ...cash}: ClosingInput) {
-    const nameIn = (
-      list: {id: string; name: string}[],
-      wanted?: string | null,
-    ) => list.find(each => each.id === wanted)?.name ?? '';
     const counted = completed();
     const input = vanSettlementInput.parse({
       id,

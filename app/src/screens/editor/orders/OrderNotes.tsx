@@ -1,7 +1,7 @@
+import {sumByProduct} from '@stockslip/core/documents/byProduct';
 import {isZero, sum, ZERO} from '@stockslip/core/numbers/decimal';
 import {orderKindOf} from '@stockslip/core/orders/kinds';
 import type {Order} from '@stockslip/core/orders/order';
-import {sumByProduct} from '@stockslip/core/orders/progress';
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';

@@ -18,8 +18,6 @@ import type {Choice} from '../typing/rules';
 import type {Column} from '../typing/state';
 import {labelled, useCellReader} from './useCellReader';
 
-export type Payment = ReturnType<typeof usePayment>;
-
 /** The rules of the cells for what is paid and what is rounded off. */
 export function usePayment() {
   const {t} = useTranslation();

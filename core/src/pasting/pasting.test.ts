@@ -129,15 +129,14 @@ test('a pasted price stays when the customer is chosen, even if it is the listâ€
   ).toEqual(['ML-014 1 carton 2.1 0', 'ML-014 1 carton 1.5 0']);
 });
 
-test('a pasted quantity reaches its break', () => {
+test('a productâ€™s pasted rows reach its break together', () => {
   const priceListId = BASE_LIST_IDS.retail;
   const from12 = {priceListId, unit: 'carton', fromQty: '12', price: '1.9'};
-  const pasted = paste('ML-014|11\nML-014|12', undefined, {
-    [milk.id]: [from12],
-  });
-  expect(linesOf(pasted)).toEqual([
-    'ML-014 11 carton 2.1 0',
-    'ML-014 12 carton 1.9 0',
+  const pasted = rows => linesOf(paste(rows, undefined, {[milk.id]: [from12]}));
+  expect(pasted('ML-014|11')).toEqual(['ML-014 11 carton 2.1 0']);
+  expect(pasted('ML-014|11\nML-014|1')).toEqual([
+    'ML-014 11 carton 1.9 0',
+    'ML-014 1 carton 1.9 0',
   ]);
 });
 

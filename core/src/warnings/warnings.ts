@@ -6,7 +6,7 @@ import {can, type Permission} from '../roles/permissions';
 import type {Roles} from '../roles/roles';
 import {dueBefore, overdueOf, type Debt} from './ageing';
 
-const WARNING_KINDS = [
+export const WARNING_KINDS = [
   'low_stock',
   'over_stock',
   'overdue',

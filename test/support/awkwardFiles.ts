@@ -107,6 +107,14 @@ export const QUICK_FILES: Case[] = [
       }),
   ],
   [
+    'CSV with the stock of 100 warehouses in 5,001 rows',
+    'too_many_figures',
+    () =>
+      csv(['Name', ...times(100, at => `Stock [Shop ${at}]`)].join(), [
+        ...times(5001, at => `Tea ${at},1`),
+      ]),
+  ],
+  [
     'CSV with commas to the last column',
     1,
     () =>
@@ -194,7 +202,7 @@ export const SLOW_FILES: Case[] = [
     () =>
       withList({
         texts: times(
-1.7e6,
+          1.7e6,
           at => `<si><t>茶 left over from another list ${at}</t></si>`,
         ),
       }),

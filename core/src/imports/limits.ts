@@ -27,6 +27,8 @@ export const LIMITS = {
   /** Characters in a row of a CSV file, or in a workbook's cell. */
   rowLength: MEGABYTE,
   places: 100,
+  /** The rows times the columns of stock, or of lists' prices. Each becomes an entry that is held until the commit. */
+  figures: 500_000,
   /** The groups that one file may add, and the suppliers. */
   newlyNamed: 2000,
 } as const;

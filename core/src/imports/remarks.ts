@@ -119,6 +119,7 @@ export const FILE_CAUSES = [
   'too_many_rows',
   'too_many_columns',
   'too_many_cells',
+  'too_many_figures',
   'too_many_sheets',
   'too_long_row',
   'too_long_cell',

@@ -1,12 +1,22 @@
 import {layoutOf} from '@stockslip/core/imports/cells';
 import {understandColumns} from '@stockslip/core/imports/columns';
 import {Faults} from '@stockslip/core/imports/faults';
+import {LIMITS} from '@stockslip/core/imports/limits';
 import {leftOverIn, questionsAbout} from '@stockslip/core/imports/questions';
+import {unreadable} from '@stockslip/core/imports/wording';
 import type {Job} from './job';
 import {readFile} from './readFile';
 
 /** What the company has that a heading or a cell may name. */
 type Known = Omit<Parameters<typeof understandColumns>[2], 'roles' | 'mapping'>;
+
+function requireFewEnoughFigures(rows: number, all: {field: unknown}[]) {
+  const columns = all.filter(
+    ({field}) => field === 'stock' || field === 'price',
+  ).length;
+  const most = Math.floor(LIMITS.figures / columns);
+  if (rows > most) throw unreadable('too_many_figures', {columns, most});
+}
 
 /** A file's rows, and what its columns hold. `shape` is what a preview says of that. */
 export async function readColumns(
@@ -21,6 +31,7 @@ export async function readColumns(
   );
   const {title, header, lines, passedOver} = table;
   const columns = understandColumns(kind, table, {roles, mapping, ...known});
+  requireFewEnoughFigures(lines.length, columns);
   const layout = layoutOf(columns, lines, decimalSign, options.dateOrder);
   const faults = new Faults(layout, language);
   for (const {row} of passedOver) faults.add(row, {code: 'above_headings'});

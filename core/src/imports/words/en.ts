@@ -191,6 +191,8 @@ export const en = {
       'Cell {{cell}} lies beyond the {{most}} columns that a file may have. Clear it, or remove the columns you don’t need.',
     too_many_cells:
       'This file has more than {{most}} million cells. Remove the columns you don’t need, or split it.',
+    too_many_figures:
+      'With {{columns}} columns of stock or prices, a file may have {{most}} rows. Split it into smaller ones.',
     too_many_sheets:
       'This workbook has more than {{most}} sheets. Copy the one you need into a new workbook.',
     too_long_row:

@@ -190,6 +190,8 @@ export const es: ImportWords = {
       'La celda {{cell}} queda más allá de las {{most}} columnas que admite un archivo. Bórrala o quita las columnas que no necesites.',
     too_many_cells:
       'Este archivo tiene más de {{most}} millones de celdas. Quita las columnas que no necesites o divídelo.',
+    too_many_figures:
+      'Con {{columns}} columnas de existencias o precios, un archivo admite {{most}} filas. Divídelo en otros más pequeños.',
     too_many_sheets:
       'Este libro tiene más de {{most}} hojas. Copia la que necesitas en un libro nuevo.',
     too_long_row:

@@ -162,6 +162,8 @@ export const zh: ImportWords = {
       '单元格 {{cell}} 超出了 {{most}} 列的上限，请清除它，或删除不需要的列。',
     too_many_cells:
       '文件的单元格超过 {{most}},000,000 个，请删除不需要的列，或拆成几个文件。',
+    too_many_figures:
+      '有 {{columns}} 列库存或价格时，文件最多 {{most}} 行，请拆成几个较小的文件。',
     too_many_sheets:
       '工作簿超过 {{most}} 张工作表，请把需要的那张复制到新的工作簿。',
     too_long_row:

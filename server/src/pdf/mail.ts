@@ -13,7 +13,7 @@ export async function mailToPartner(
   context: Context,
   {caller: {companyId, company}, reply}: {caller: Caller; reply: FastifyReply},
   {printout, partnerId = null}: PartnersPrintout,
-  makePdf: () => Promise<Uint8Array>,
+  pdf: Uint8Array,
 ) {
   const send = context.senders.mail;
   if (!send)
@@ -34,7 +34,7 @@ export async function mailToPartner(
   const what = printout.stamp
     ? `${nameOf(printout)} (${printout.stamp})`
     : nameOf(printout);
-  const content = Buffer.from(await makePdf());
+  const content = Buffer.from(pdf);
   await countUse(context, 'pdfsFromCompany', companyId);
   const mail = {
     to: partner.email,

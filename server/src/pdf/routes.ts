@@ -61,7 +61,7 @@ export function servePdfs(context: Context) {
     reading: Reading,
   ) {
     const {read, pdf} = await print(call.caller, call.body, reading);
-    return mailToPartner(context, call, read, async () => pdf);
+    return mailToPartner(context, call, read, pdf);
   }
 
   const pricesOf =

@@ -120,6 +120,15 @@ test('long orders come a few to a page, and each comes once', async () => {
     [first, second].map(({items}) => items.map(order => order.id)),
   ).toEqual([ids.slice(0, 2), ids.slice(2)]);
   expect(second.next).toBeNull();
+
+  const pulled = [];
+  for (let page = {remaining: 1}; page.remaining > 0;) {
+    page = await owner.pullChanges({query: {cursor: page.cursor}});
+    const long = page.orders.filter(({lines}) => lines.length > 1);
+    expect(long.length).toBeLessThan(2);
+    pulled.push(...page.orders.map(order => order.id));
+  }
+  expect(pulled).toEqual(ids.toSorted());
 });
 
 test('a long document is posted, repeated, refused, read and told of like a short one', async () => {

@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {Caller} from '../auth/caller';
 import {readCursor} from '../db/cursor';
 import {leadsTo, type SyncMark} from './marks';
@@ -16,6 +16,17 @@ export function readKeptCursor<Shape extends z.ZodType<{viewer: string}>>(
     // A phone keeps its cursor, so refusing one would stop it for good.
     return undefined;
   }
+}
+
+const anyCursor = z.object({
+  viewer: z.string(),
+  round: z.object({}).optional(),
+});
+
+/** Whether a pull is likely to fill its page: it is a device's first, or follows a full one. */
+export function fillsPage(cursor: string | undefined, caller: Caller) {
+  const kept = readKeptCursor(cursor, anyCursor, caller);
+  return !kept || kept.round !== undefined;
 }
 
 /** All that decides what a pull shows of a company. */

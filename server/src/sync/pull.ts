@@ -64,7 +64,7 @@ async function readLongLists(scope: PullScope, from?: Unfinished) {
     const {perRow = 1} = table;
     const rows =
       room > 0 ? await table.read(start, Math.ceil(room * perRow)) : [];
-    room -= Math.floor(rows.length / perRow);
+    room = table.fill?.(rows) ? 0 : room - Math.floor(rows.length / perRow);
     if (room <= 0) {
       const lastRow = rows.at(-1);
       const last = lastRow ? table.keyOf(lastRow) : start;

@@ -28,6 +28,8 @@ export interface PagedTable<Row> {
   keyOf(row: Row): string[];
   /** How many of these take the room of one record on a page, if they are smaller or larger. */
   perRow?: number;
+  /** Whether these fill a page however few they are, so that `read` may have stopped short. */
+  fill?(rows: Row[]): boolean;
 }
 
 export async function countOf(db: Db, rows: RawBuilder<unknown>) {

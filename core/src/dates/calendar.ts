@@ -16,7 +16,7 @@ export const dateToDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 export const shiftDay = (day: Day, days: number): Day =>
   new Date(Date.parse(day) + days * millisecondsInDay)
     .toISOString()
-    .slice(0, 10);
+    .split('T')[0]!;
 
 export const lastDayOfMonth = (day: Day) =>
   dateToDay(endOfMonth(dayToDate(day)));

@@ -51,6 +51,29 @@ test('one user’s sale shows on the Stock tab of another, who is on another ser
     .toContain('Main warehouse 6 5.00 30.00');
 });
 
+test('an open list follows another’s sales, and a covered one asks for nothing until it is back in sight', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '5'));
+  const phone = await openPhone(shop.bookkeeper);
+  await phone.goTo('Documents');
+  await phone.see((await shop.sell(shop.line('1', '8'))).number);
+
+  await phone.goTo('Stock');
+  await expect.poll(cardText(phone, 'Tea')).toContain('Main warehouse 9 ');
+  const asked = [];
+  phone.page.on('request', request => {
+    if (request.url().startsWith(server.url)) asked.push(request.url());
+  });
+  const {number} = await shop.sell(shop.line('2', '8'));
+  await expect.poll(cardText(phone, 'Tea')).toContain('Main warehouse 7 ');
+  // Screens ask at most once a second.
+  await phone.page.waitForTimeout(1200);
+  expect(asked).toEqual([]);
+
+  await phone.goTo('Documents');
+  await phone.see(number);
+});
+
 test('started with no network, the phone searches and scans its copy, says how old it is, and then catches up', async () => {
   const shop = await openShop(server);
   const {id: productId} = await shop.addProduct('西湖龙井', {

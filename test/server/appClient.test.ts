@@ -31,6 +31,7 @@ async function phoneOf(user, clockError = 0) {
         signedOut: ({byServer}) =>
           (phone.state = byServer ? 'ended' : 'signed out'),
         reached() {},
+        compared() {},
       });
       return phone.client.restore();
     },

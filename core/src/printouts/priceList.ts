@@ -22,7 +22,7 @@ import {
 import {partyOf, type PartyDetails, type PrintoutWording} from './wording';
 
 export const MOST_LISTED_PRODUCTS = 5000;
-/** Each pack and break is a price. Laying out many more would take more memory than a server has. */
+/** Each pack and break is a price. Laying out many more would keep other companies’ PDFs waiting. */
 const MOST_LISTED_PRICES = 20_000;
 
 export const priceListTooLong = (limit: number, what: 'products' | 'prices') =>

@@ -59,6 +59,6 @@ export function touchedLosses(
     )
     select id, price, cost
     from touched left join lateral (${salesBelowCost(caller, today, sql`touched.id`)} limit 1) latest on true
-    where price is not null or id in (${warned})
+    where price is not null or exists(${warned} and ref_id = touched.id offset 0)
     order by id`;
 }

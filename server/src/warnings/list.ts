@@ -33,13 +33,19 @@ const SORT_KEYS: Record<Sort, SortKey[]> = {
   ],
 };
 
+/** The warnings are put in order first, so that unless it is by name, only the page's names are looked up. */
+function ownOrder(wanted: Wanted) {
+  const {sort, order} = sortingOf(listSorts.warnings, wanted);
+  const keys = sort === 'name' ? [] : SORT_KEYS[sort].map(([key]) => key);
+  return sql.raw([...keys, 'w.seq'].map(key => `${key} ${order}`).join());
+}
+
 const openWarnings = (wanted: Wanted) => sql`
   (
-    select * from warnings
+    select * from warnings w
     where company_id = ${wanted.companyId} and not resolved and kind = any(${wanted.kinds})
       and ${wanted.partnerId ? sql`ref_id = ${wanted.partnerId}` : sql`true`}
-    -- Put in order first, so that by date only the page's names are looked up.
-    order by seq ${sql.raw(sortingOf(listSorts.warnings, wanted).order)}
+    order by ${ownOrder(wanted)}
   ) w, lateral (
     select name, sort_name, unit, spec, search from products where company_id = w.company_id and id = w.ref_id
     union all

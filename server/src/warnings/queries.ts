@@ -11,15 +11,10 @@ export async function countWarnings(
   companyId: string,
   kinds: WarningKind[],
 ) {
-  const rows = await db
-    .selectFrom('warnings')
-    .select(['kind', db.fn.countAll().as('count')])
-    .where('companyId', '=', companyId)
-    .where('kind', 'in', kinds)
-    .where(sql<boolean>`not resolved`)
-    .groupBy('kind')
-    .execute();
+  const {rows} = await sql<{kind: WarningKind; count: number}>`
+    select kind, (select count(*)::int from warnings where company_id = ${companyId} and kind = wanted.kind and not resolved)
+    from unnest(${kinds}::text[]) wanted (kind)`.execute(db);
   const counts: WarningCounts = {...NO_WARNINGS};
-  for (const {kind, count} of rows) counts[kind] = Number(count);
+  for (const {kind, count} of rows) if (count > 0) counts[kind] = count;
   return counts;
 }

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {expect, onTestFinished, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {DEMO_OWNER} from '../../dev/demo/logins';
+import {DEMO_OWNER, TAXED_OWNER} from '../../dev/demo/logins';
 import {signIn} from '../support/company';
 import {createDatabase} from '../support/database';
 import {startServer} from '../support/server';
@@ -32,12 +32,14 @@ async function duringDev(databaseUrl, use) {
 test('restarting `npm run dev` signs nobody out', async () => {
   const database = await createDatabase();
   onTestFinished(database.drop);
-  // Once its owner has another company, the demo is not made, which takes long.
+  // Once its owner has another company, a demo is not made, which takes long.
   const server = await startServer(database.url);
-  const owner = await signIn(server, DEMO_OWNER.address);
-  await owner.createCompany({
-    body: {name: 'Ruiz', currency: 'EUR', timeZone: 'UTC', ownerName: 'Ana'},
-  });
+  for (const {address} of [DEMO_OWNER, TAXED_OWNER]) {
+    const owner = await signIn(server, address);
+    await owner.createCompany({
+      body: {name: 'Ruiz', currency: 'EUR', timeZone: 'UTC', ownerName: 'Ana'},
+    });
+  }
   await server.stop();
 
   const {refreshToken} = await duringDev(database.url, async page =>

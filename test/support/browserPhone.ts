@@ -287,7 +287,7 @@ export async function driveApp(
     async accessProblems() {
       if (await app.evaluate('!window.axe')) await app.evaluate(axe.source);
       const {violations} = await app.evaluate<axe.AxeResults>(
-        `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa']})`,
+        `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa'], resultTypes: ['violations']})`,
       );
       return violations.flatMap(({id, nodes}) =>
         nodes.map(({html}) => `${id}: ${html}`),

@@ -61,6 +61,8 @@ export function readCsv(
         if (index === broken) throw unreadable('broken_quotes', {row});
         lines.add(row, cells.map(keptText));
       }
+      // Papa holds on to every piece's rows until the last has been read.
+      data.length = 0;
     },
   };
   Papa.parse<string[]>(text, inPieces);

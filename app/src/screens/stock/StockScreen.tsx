@@ -20,8 +20,8 @@ import type {StockedProduct} from '../../sync/stockLevels';
 import {useWarehousesInUse} from '../../sync/useLists';
 import {useRecordCounts} from '../../sync/useRecords';
 import {useProductSearch} from '../../sync/useSearch';
+import {HoldingCard} from './HoldingCard';
 import {HoldingsTable} from './HoldingsTable';
-import {StockCard} from './StockCard';
 import {ALL, LOW, StockChips} from './StockChips';
 import {useBatchMenu} from './useBatchMenu';
 
@@ -73,7 +73,7 @@ export function StockScreen({route}: ScreenProps<'Stock'>) {
   }
 
   const card = (product: StockedProduct) => (
-    <StockCard
+    <HoldingCard
       product={product}
       warehouseId={heldIn}
       expanded={product.id === expandedId}

@@ -31,7 +31,8 @@ interface Props {
   onExpand: (id: string | null) => void;
 }
 
-export const StockCard = memo(function StockCard({
+/** What is held of one product. Opened, it gives each warehouse's part. */
+export const HoldingCard = memo(function HoldingCard({
   product,
   warehouseId,
   expanded,

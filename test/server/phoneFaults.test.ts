@@ -11,12 +11,12 @@ import {
   saveDraft,
 } from '../../app/src/features/drafts/draftActions';
 import {draftEvents} from '../../app/src/features/drafts/draftsReducer';
+import {deleteDraft} from '../../app/src/features/drafts/deleting';
+import {postDraft} from '../../app/src/features/drafts/posting';
 import {
-  deleteDraft,
-  postDraft,
   reissueDraft,
   settleDraft,
-} from '../../app/src/features/drafts/posting';
+} from '../../app/src/features/drafts/unanswered';
 import {
   selectDraftsLoad,
   selectUnreadableKeys,

@@ -7,7 +7,7 @@ import {deliveryDraft} from '@stockslip/core/orders/drafts';
 import {slipReference} from '@stockslip/core/waiting/reference';
 import {expect, test} from 'vitest';
 import {editDraft} from '../../app/src/features/drafts/draftActions';
-import {deleteDraft} from '../../app/src/features/drafts/posting';
+import {deleteDraft} from '../../app/src/features/drafts/deleting';
 import {selectTroubled} from '../../app/src/features/waiting/selectors';
 import {audit} from '../support/audit';
 import {serverForFile} from '../support/serverForFile';

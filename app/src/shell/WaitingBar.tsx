@@ -6,7 +6,7 @@ import {Text} from '../components/basics/Text';
 import type {Action} from '../components/buttons/action';
 import {Tap} from '../components/buttons/Tap';
 import {useToast} from '../components/feedback/useToast';
-import {isAccepted} from '../features/drafts/posting';
+import {isAccepted} from '../features/drafts/postOutcome';
 import {
   selectPostingRun,
   selectSendable,

@@ -8,7 +8,8 @@ import {useCatalogue} from '../../sync/useCatalogue';
 import {usePull} from '../../sync/useSync';
 import {selectEntryConfigOf} from '../entryConfig/selectors';
 import {outlookOf} from '../waiting/outlook';
-import {isAccepted, postDraft, type Confirmed} from './posting';
+import {isAccepted} from './postOutcome';
+import {postDraft, type Confirmed} from './posting';
 import {priceProblemsOf} from './repricing';
 
 export function useEntryRules() {

@@ -3,7 +3,7 @@ import {asFailure, isRefusal} from '../../services/failure';
 import type {AppThunk} from '../../store/types';
 import type {WaitingClosing} from '../closings/closingsSlice';
 import {sendClosing} from '../closings/sending';
-import type {PostOutcome} from '../drafts/posting';
+import type {PostOutcome} from '../drafts/postOutcome';
 import {runReached} from './postingRunSlice';
 import {selectQueue, type Queued} from './selectors';
 

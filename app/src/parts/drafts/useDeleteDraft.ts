@@ -4,7 +4,8 @@ import {gaveSlip} from '@stockslip/core/waiting/withdrawals';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {useToast} from '../../components/feedback/useToast';
-import {deleteDraft, isAccepted} from '../../features/drafts/posting';
+import {deleteDraft} from '../../features/drafts/deleting';
+import {isAccepted} from '../../features/drafts/postOutcome';
 import {useAppDispatch} from '../../store/hooks';
 
 /** Asks, deletes, and resolves to whether the draft is gone. */

@@ -3,7 +3,7 @@ import type {Draft} from '@stockslip/core/drafts/draft';
 import type {Refused} from '@stockslip/core/drafts/inlineErrors';
 import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
 import {useTranslation} from 'react-i18next';
-import type {PostOutcome} from '../../features/drafts/posting';
+import type {PostOutcome} from '../../features/drafts/postOutcome';
 import {someNames, useErrorText} from '../../hooks/useErrorText';
 
 export interface OutcomeText {

@@ -6,7 +6,7 @@ import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/cards/Card';
 import {Sheet} from '../../components/overlays/Sheet';
-import {isAccepted} from '../../features/drafts/posting';
+import {isAccepted} from '../../features/drafts/postOutcome';
 import {useFormat} from '../../hooks/useFormat';
 import {useStableHandler} from '../../hooks/useStableHandler';
 import {useAppNavigation} from '../../navigation/types';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {PostOutcome} from '../../features/drafts/posting';
+import type {PostOutcome} from '../../features/drafts/postOutcome';
 import {
   selectPostingRun,
   selectQueue,

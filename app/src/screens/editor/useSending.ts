@@ -5,12 +5,9 @@ import {wasAccepted} from '@stockslip/core/picking/receiving';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../components/feedback/context';
-import {
-  isAccepted,
-  settleDraft,
-  type Confirmed,
-  type PostOutcome,
-} from '../../features/drafts/posting';
+import {isAccepted, type PostOutcome} from '../../features/drafts/postOutcome';
+import type {Confirmed} from '../../features/drafts/posting';
+import {settleDraft} from '../../features/drafts/unanswered';
 import {usePostDraft} from '../../features/drafts/usePosting';
 import {usePostWaiting} from '../../features/waiting/usePostWaiting';
 import {useErrorText} from '../../hooks/useErrorText';

@@ -12,7 +12,7 @@ import type {Action} from '../../components/buttons/action';
 import {useConfirm} from '../../components/feedback/useConfirm';
 import {useToast} from '../../components/feedback/useToast';
 import {editDraft, saveDraft} from '../../features/drafts/draftActions';
-import {deleteDraft} from '../../features/drafts/posting';
+import {deleteDraft} from '../../features/drafts/deleting';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {useFormat} from '../../hooks/useFormat';
 import {usePermissions} from '../../hooks/usePermissions';

@@ -4,7 +4,7 @@ import {Button} from '../../../components/buttons/Button';
 import {useConfirm} from '../../../components/feedback/useConfirm';
 import {useToast} from '../../../components/feedback/useToast';
 import {Screen} from '../../../components/screen/Screen';
-import {reissueDraft} from '../../../features/drafts/posting';
+import {reissueDraft} from '../../../features/drafts/unanswered';
 import {useAppNavigation} from '../../../navigation/types';
 import {useAppDispatch} from '../../../store/hooks';
 import type {Sending} from '../useSending';

@@ -3,7 +3,6 @@ import type {DocumentRequest} from '@stockslip/core/documents/input';
 import {restDraft} from '@stockslip/core/drafts/derived';
 import {sameOwner, type Draft} from '@stockslip/core/drafts/draft';
 import {requestOf} from '@stockslip/core/drafts/request';
-import {waitedSeconds} from '@stockslip/core/drafts/stamp';
 import {isShared} from '@stockslip/core/handover/exchanged';
 import type {Order} from '@stockslip/core/orders/order';
 import {jobOf} from '@stockslip/core/picking/drafts';

@@ -4,6 +4,7 @@ import {dayIn, shiftDay} from '@stockslip/core/dates/calendar';
 import {expect, test} from 'vitest';
 import {NORTHWIND_FOLDER, replayNorthwind} from '../../dev/demo/northwind';
 import {openPhone, server} from '../support/browser';
+import {withPrinter} from '../support/paper';
 import {reportsOn} from '../support/reportScreen';
 import {openShop} from '../support/shop';
 
@@ -93,6 +94,17 @@ test('a statement and the day-end slip are ready to print', async () => {
     .toContain(
       `Sale 40.00 Balance 40.00 ${today} ${sale.number} Sale 50.00 Settled 35.00 Balance 55.00`,
     );
+});
+
+test('the day-end slip is in English where the printer has no Chinese', async () => {
+  const {bookkeeper} = await openShop(server);
+  const phone = await openPhone(bookkeeper, {
+    language: 'zh',
+    storage: withPrinter({charset: 'cp850'}),
+  });
+  await phone.goTo('Reports');
+  await phone.tap(new RegExp(`^${phone.words.reports.dayEnd.title}`));
+  await phone.see('All accounts');
 });
 
 test('a keeper is offered only the stock reports, and scrolls on past a page', async () => {

@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import type {Language} from '@stockslip/core/text/languages';
 import {useContext} from 'react';
 import {useDevices} from '../devices/useDevices';
 import {createFormat} from '../locales/format';
@@ -9,9 +10,10 @@ import {SessionContext} from './useSession';
 // Intl's formatters are slow to build, and every row of a list asks for them.
 const formatFor = weakMapMemoize(createFormat);
 
-/** Figures and dates in the user's language and the company's currency and time zone. */
-export function useFormat() {
-  const language = useLanguage();
+/** Figures and dates in the user's language, or in `other`, and in the company's currency and time zone. */
+export function useFormat(other?: Language) {
+  const own = useLanguage();
+  const language = other ?? own;
   const {clock} = useDevices();
   const company = useContext(SessionContext)?.company;
   return formatFor(

@@ -4,9 +4,10 @@ import type {Language} from '@stockslip/core/text/languages';
 import {useMemo} from 'react';
 import {useFormat} from '../hooks/useFormat';
 import {useSession} from '../hooks/useSession';
+import type {Format} from '../locales/format';
 
-export function useWording(language: Language): Wording {
-  const format = useFormat();
+export function useWording(language: Language): Wording & {format: Format} {
+  const format = useFormat(language);
   const {company} = useSession();
   const {currency} = company;
   const taxName = taxNameOf(company, language);

@@ -16,14 +16,14 @@ import {
   type Slip,
 } from '@stockslip/core/slips/blocks';
 import {cashCountBlocks} from '@stockslip/core/slips/cashCountBlocks';
-import type {Language} from '@stockslip/core/text/languages';
+import type {Wording} from '@stockslip/core/slips/content';
 import type {TFunction} from 'i18next';
 import type {Format} from '../../locales/format';
 
-export interface Voice {
+/** In the language of the slips, which is not the screen's where the printer cannot print that. */
+export interface Voice extends Wording {
   t: TFunction;
   format: Format;
-  currency: string;
 }
 
 const bold = {bold: true};
@@ -50,13 +50,11 @@ export function dayEndSlip(
     expenses,
     funds,
     counts,
-    language,
   }: Record<'dashboard' | 'income' | 'expenses' | 'funds', ReportPage> & {
     /** The day's cash counts, in the order in which they were made. */
     counts: PostedDocument[];
-    language: Language;
   },
-  tax?: {name: string; totals: ReportFigures},
+  tax?: ReportFigures,
 ): Slip {
   const {t, format, currency} = voice;
   const {always, ifAny} = figureRows(voice);
@@ -65,17 +63,17 @@ export function dayEndSlip(
   // Sales and expenses are without tax, where what was collected and paid is with it.
   const taxRow = (figure: 'salesTax' | 'purchasesTax') =>
     tax &&
-    !isZero(tax.totals[figure] ?? ZERO) &&
+    !isZero(tax[figure] ?? ZERO) &&
     row(
-      t(`reports.dayEnd.${figure}`, {tax: tax.name}),
-      format.amount(tax.totals[figure] ?? ZERO),
+      t(`reports.dayEnd.${figure}`, {tax: voice.taxName}),
+      format.amount(tax[figure] ?? ZERO),
     );
   const countsOf = (accountId?: string | null) =>
     counts.flatMap(({number, salespersonName, total, cashCount, ...count}) =>
       cashCount && count.accountId === accountId
         ? [
             row(number, salespersonName, bold),
-            ...cashCountBlocks(total, cashCount, {language, format}),
+            ...cashCountBlocks(total, cashCount, voice),
             rule,
           ]
         : [],

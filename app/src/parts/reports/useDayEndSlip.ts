@@ -1,7 +1,5 @@
 import type {Day} from '@stockslip/core/dates/calendar';
 import type {ReportName} from '@stockslip/core/reports/definitions';
-import {useLanguage} from '../../hooks/useLanguage';
-import {useTax} from '../../hooks/useTax';
 import {readCashCounts} from '../../services/cashApi';
 import {readReport} from '../../services/reportsApi';
 import {useAppDispatch} from '../../store/hooks';
@@ -11,8 +9,6 @@ import {useSlipPreview} from './useSlipPreview';
 
 export function useDayEndSlip() {
   const dispatch = useAppDispatch();
-  const language = useLanguage();
-  const {name: taxName} = useTax();
   const hasTax = useReportNames().offered.includes('tax');
   const {busy, preview} = useSlipPreview();
 
@@ -32,8 +28,8 @@ export function useDayEndSlip() {
       return dayEndSlip(
         voice,
         day,
-        {dashboard, income, expenses, funds, counts, language},
-        tax && {name: taxName, totals: tax.totals},
+        {dashboard, income, expenses, funds, counts},
+        tax?.totals,
       );
     });
 

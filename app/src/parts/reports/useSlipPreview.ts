@@ -3,15 +3,14 @@ import type {Slip} from '@stockslip/core/slips/blocks';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useFormat} from '../../hooks/useFormat';
-import {useSession} from '../../hooks/useSession';
+import {usePageSetup} from '../../printing/usePageSetup';
+import {useWording} from '../../printing/useWording';
 import type {Voice} from './reportSlips';
 
 /** Opens the print preview on a slip whose figures must first be fetched. */
 export function useSlipPreview() {
-  const {t} = useTranslation();
-  const {currency} = useSession().company;
-  const format = useFormat();
+  const {i18n} = useTranslation();
+  const wording = useWording(usePageSetup().language);
   const attempt = useAttempt();
   const navigation = useNavigation();
   const [busy, setBusy] = useState(false);
@@ -19,7 +18,10 @@ export function useSlipPreview() {
   async function preview(compose: (voice: Voice) => Promise<Slip | undefined>) {
     setBusy(true);
     await attempt(async () => {
-      const slip = await compose({t, format, currency});
+      const slip = await compose({
+        ...wording,
+        t: i18n.getFixedT(wording.language),
+      });
       if (slip && navigation.isFocused())
         navigation.navigate('PrintPreview', {slip});
     });

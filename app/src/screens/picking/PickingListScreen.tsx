@@ -21,6 +21,8 @@ import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {usePdfActions} from '../../parts/pdf/usePdfActions';
+import {usePageSetup} from '../../printing/usePageSetup';
+import {useWording} from '../../printing/useWording';
 import {request} from '../../services/api';
 import type {Catalogue} from '../../sync/catalogue';
 import {useCatalogue} from '../../sync/useCatalogue';
@@ -40,6 +42,7 @@ export function PickingListScreen({navigation}: ScreenProps<'PickingList'>) {
   const {staff} = useSession();
   const language = useLanguage();
   const format = useFormat();
+  const onPaper = useWording(usePageSetup().language);
   const today = useToday();
   const catalogue = useCatalogue();
   const pull = usePull();
@@ -84,7 +87,7 @@ export function PickingListScreen({navigation}: ScreenProps<'PickingList'>) {
     async onPress() {
       const now = await readPickingRows(catalogue, orders, today);
       navigation.navigate('PrintPreview', {
-        slip: pickingSlip({date: today, orders, rows: now}, {language, format}),
+        slip: pickingSlip({date: today, orders, rows: now}, onPaper),
       });
     },
   };

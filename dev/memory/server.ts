@@ -94,8 +94,9 @@ export async function buildMemoryServer({
     };
     return stores[kind]?.has(id) ?? false;
   };
+  const live = startLive(app, tokens);
   const context: MemoryContext = {
-    serve: createServe(app, owns, guardWith(tokens), startLive(app, tokens)),
+    serve: createServe({app, owns, guard: guardWith(tokens), live}),
     clock,
     senders: {mail},
     companies,

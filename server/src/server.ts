@@ -20,7 +20,7 @@ import {createApp} from './http/app';
 import {createGuard} from './http/guard';
 import type {LogOptions} from './http/log';
 import {openApiDocument} from './http/openApi';
-import {createServe} from './http/serve';
+import {createServe, servingFrom} from './http/serve';
 import {serveWebApp} from './http/webApp';
 import {serveJournal} from './journal/routes';
 import {startLive} from './live/live';
@@ -93,7 +93,7 @@ export async function buildServer({
   const live = await startLive(app, databaseUrl, pool, keys, clock);
   const guard = await createGuard(app, pool, keys, rateLimit);
   const db = queryBuilder(pool);
-  const serve = createServe({app, pool, guard, live});
+  const serve = createServe({app, ...servingFrom(pool), guard, live});
   const context: Context = {
     serve,
     db,
@@ -106,7 +106,13 @@ export async function buildServer({
   };
 
   const passOn = passingOn(app, databaseUrl, clock);
-  const serveOrPassOn = createServe({app, pool, guard, live, passOn});
+  const serveOrPassOn = createServe({
+    app,
+    ...servingFrom(pool),
+    guard,
+    live,
+    passOn,
+  });
   for (const serveArea of BOOK_AREAS)
     serveArea({...context, serve: serveOrPassOn});
   for (const serveArea of OTHER_AREAS) serveArea(context);

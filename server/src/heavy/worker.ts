@@ -4,7 +4,7 @@ import {openPool, queryBuilder} from '../db/database';
 import {isLockTimeout} from '../db/errors';
 import {createApp} from '../http/app';
 import {requireAccess, type Guard} from '../http/guard';
-import {createServe} from '../http/serve';
+import {createServe, servingFrom} from '../http/serve';
 import {answerJobs} from '../workers/answerJobs';
 import type {Answer, Job} from './job';
 
@@ -28,7 +28,7 @@ async function openBooks(first: Job) {
     request.session = await loadSession(pool, job.sessionId);
     requireAccess(request.session, access);
   };
-  const serve = createServe({app, pool, guard});
+  const serve = createServe({app, ...servingFrom(pool), guard});
   const db = queryBuilder(pool);
   for (const serveArea of BOOK_AREAS)
     serveArea({serve, db, pool, clock: () => job.now});

@@ -21,7 +21,7 @@ import {sharesOf} from '../db/shares';
 import {TooHeavy} from '../heavy/weigh';
 import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf, LongJson} from './bodies';
-import {ownsIn, requireOwnFilters} from './filters';
+import {ownsIn, requireOwnFilters, type OwnershipCheck} from './filters';
 import type {Guard} from './guard';
 import {inputsOf} from './strict';
 
@@ -105,7 +105,8 @@ async function retryingConflicts<Done>(
 
 interface Serving {
   app: FastifyInstance;
-  pool: pg.Pool;
+  owns: OwnershipCheck;
+  shares?: ReturnType<typeof sharesOf>;
   guard: Guard;
   /** The books' worker has none: the server tells of what that has changed. */
   live?: Live;
@@ -113,9 +114,14 @@ interface Serving {
   passOn?: PassOn;
 }
 
-export function createServe({app, pool, guard, live, passOn}: Serving): Serve {
-  const owns = ownsIn(queryBuilder(pool));
-  const shares = sharesOf(pool);
+/** The part of serving that needs the database. */
+export const servingFrom = (pool: pg.Pool) => ({
+  owns: ownsIn(queryBuilder(pool)),
+  shares: sharesOf(pool),
+});
+
+export function createServe(serving: Serving): Serve {
+  const {app, owns, shares, guard, live, passOn} = serving;
 
   return (route, handler, {rereadsSession} = {rereadsSession: false}) => {
     const changesCompany =
@@ -140,7 +146,7 @@ export function createServe({app, pool, guard, live, passOn}: Serving): Serve {
           () => handler(call as unknown as RouteCall<typeof route>),
           request,
         );
-      return await (takesShare && call.caller
+      return await (takesShare && shares && call.caller
         ? shares.toChange(call.caller.companyId, work)
         : work());
     }

@@ -94,7 +94,7 @@ test('opening stock and dating go back through a long history, and dating stops 
   await setDated(false);
   await addLongHistory(databaseUrl, shop, [product.id], 100_000);
   expect(await refusal(setDated(true))).toMatchObject({
-    code: 'too_far_back',
+    code: 'undated_too_long',
     limit: 100_000,
   });
 });
@@ -197,6 +197,23 @@ test('a long document that waits for its companyâ€™s lock lets another companyâ€
 
   await hold.release();
   expect((await waiting).number).toMatch(/0001$/);
+});
+
+test('past twenty heavy requests a company is told to wait, and the twenty are posted', async () => {
+  const shop = await openShop(server);
+  const hold = await holdProduct(shop);
+  const lines = longLines(shop).slice(0, 501);
+  const outcomes = Array.from({length: 21}, () =>
+    shop.buy(lines).then(
+      () => 201,
+      error => error.status,
+    ),
+  );
+
+  expect(await Promise.race(outcomes)).toBe(429);
+  await hold.release();
+  await Promise.all(outcomes);
+  expect(await shop.stock()).toMatchObject({qty: '10020.000'});
 });
 
 test.runIf(process.platform === 'linux')(

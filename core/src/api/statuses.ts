@@ -33,6 +33,7 @@ export const REFUSAL_STATUS: Record<RefusalCode, number> = {
   repeated_reference: 409,
   period_locked: 409,
   too_far_back: 409,
+  undated_too_long: 409,
   photos_full: 409,
   no_email: 409,
   no_mail_server: 409,

@@ -45,4 +45,5 @@ export interface BookRefusals {
   period_locked: {closedThrough: string};
   /** `limit` is the most later movements that one post or void values again. */
   too_far_back: {limit: number};
+  undated_too_long: {limit: number};
 }

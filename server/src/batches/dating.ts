@@ -58,7 +58,7 @@ async function catchUpWith(
   if (count === 0) return;
   if (count > MOST_REPLAYED)
     throw new Refusal(
-      'too_far_back',
+      'undated_too_long',
       `The product has over ${MOST_REPLAYED} stock entries since it was last dated. Date a new product instead`,
       {limit: MOST_REPLAYED},
     );

@@ -78,6 +78,8 @@ export const errors = {
     repeated_reference:
       'This supplier’s invoice is already entered as {{number}}, dated {{date}}.',
     period_locked: 'The books are closed through {{date}}.',
+    undated_too_long:
+      'This product has moved too often since it last had expiry dates. Add it as a new product with dates instead.',
     too_far_back:
       'Too much stock has moved since that date. Correct it with a return or a count dated today.',
     too_large: 'This is too large to send.',

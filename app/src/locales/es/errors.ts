@@ -79,6 +79,8 @@ export const errors: Translation<typeof source> = {
     repeated_reference:
       'Esta factura del proveedor ya está registrada como {{number}}, con fecha {{date}}.',
     period_locked: 'Los libros están cerrados hasta el {{date}}.',
+    undated_too_long:
+      'Este producto ha tenido demasiados movimientos desde que dejó de llevar caducidad. Añádelo como producto nuevo con caducidad.',
     too_far_back:
       'Se han movido demasiadas existencias desde esa fecha. Corrígelo con una devolución o un recuento con fecha de hoy.',
     too_large: 'Es demasiado grande para enviarlo.',

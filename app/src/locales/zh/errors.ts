@@ -66,6 +66,8 @@ export const errors: Translation<typeof source> = {
     repeated_reference:
       '该供应商的这张发票已于{{date}}录入，单号为{{number}}。',
     period_locked: '{{date}}及之前已结账。',
+    undated_too_long:
+      '该商品停用保质期后的库存变动过多。请新建一个带保质期的商品。',
     too_far_back: '该日期之后的库存变动过多。请用今天的退货单或盘点单更正。',
     too_large: '内容太大，无法发送。',
     rate_limited_other: '尝试次数过多，请 {{count}} 分钟后再试。',

@@ -3,6 +3,7 @@ import {
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,22 +14,37 @@ import {Text} from '../components/basics/Text';
 import {Tap} from '../components/buttons/Tap';
 import {useRolesText} from '../hooks/useRolesText';
 import {useSession} from '../hooks/useSession';
-import {isTab} from '../navigation/topLevel';
+import {useStableHandler} from '../hooks/useStableHandler';
+import {isTab, type Place} from '../navigation/topLevel';
 import {classes} from '../theme/classes';
 import {useOpenPlace, usePlaces} from './usePlaces';
 
 export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
-  'use memo';
+  const closed = useDrawerStatus() === 'closed';
+  const [main] = state.routes;
+  const current = (main && getFocusedRouteNameFromRoute(main)) ?? 'Tabs';
+  const close = useStableHandler(navigation.closeDrawer);
+  return <Menu closed={closed} current={current} onClose={close} />;
+}
+
+interface MenuProps {
+  closed: boolean;
+  current: string;
+  onClose: () => void;
+}
+
+// The navigator draws its drawer again at every move, and also at a change of tab.
+const Menu = memo(function Menu({closed, current, onClose}: MenuProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const closed = useDrawerStatus() === 'closed';
   const places = usePlaces().filter(
     ({name}) => name === 'Home' || !isTab(name),
   );
   const openPlace = useOpenPlace();
-
-  const [main] = state.routes;
-  const current = (main && getFocusedRouteNameFromRoute(main)) ?? 'Tabs';
+  const open = useStableHandler((name: Place) => {
+    openPlace(name);
+    onClose();
+  });
 
   return (
     <View
@@ -49,22 +65,19 @@ export function DrawerMenu({state, navigation}: DrawerContentComponentProps) {
         {places.map(({name, icon, count}) => (
           <MenuItem
             key={name}
-            label={t(`common.places.${name}`)}
+            name={name}
             icon={icon}
             count={count}
             selected={current === (name === 'Home' ? 'Tabs' : name)}
-            onPress={() => {
-              openPlace(name);
-              navigation.closeDrawer();
-            }}
+            onOpen={open}
           />
         ))}
       </ScrollView>
     </View>
   );
-}
+});
 
-function Profile() {
+const Profile = memo(function Profile() {
   const {staff, company} = useSession();
   const rolesText = useRolesText();
   return (
@@ -88,21 +101,28 @@ function Profile() {
       </Text>
     </View>
   );
-}
+});
 
 interface ItemProps {
-  label: string;
+  name: Place;
   icon: IconName;
   count?: number;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (name: Place) => void;
 }
 
-function MenuItem({label, icon, count, selected, onPress}: ItemProps) {
+const MenuItem = memo(function MenuItem({
+  name,
+  icon,
+  count,
+  selected,
+  onOpen,
+}: ItemProps) {
+  const {t} = useTranslation();
   return (
     <Tap
       accessibilityState={{selected}}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       className={classes(
         'flex-row items-center gap-3.5 rounded-control p-3.5',
         selected ? 'bg-brand/15' : 'bg-surface',
@@ -114,7 +134,7 @@ function MenuItem({label, icon, count, selected, onPress}: ItemProps) {
         tone={selected ? 'accent' : 'ink'}
         className="flex-1"
       >
-        {label}
+        {t(`common.places.${name}`)}
       </Text>
       {count ? (
         <View>
@@ -123,4 +143,4 @@ function MenuItem({label, icon, count, selected, onPress}: ItemProps) {
       ) : null}
     </Tap>
   );
-}
+});

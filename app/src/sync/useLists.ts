@@ -24,6 +24,7 @@ async function inactiveWithStock(catalogue: Catalogue) {
 
 /** The active warehouses, and any deactivated one that still holds something. */
 export function useWarehousesInUse() {
+  'use memo';
   const stocked = useLiveRead(STOCKED_PLACES, inactiveWithStock, true).data;
   return useWarehouses().filter(
     ({id, active}) => active || stocked?.includes(id),

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
 import {useWide} from '../../hooks/useLayout';
 import {usePageTitle} from '../../hooks/usePageTitle';
+import {classes} from '../../theme/classes';
 import type {Action} from '../buttons/action';
 import {ToastOutlet} from '../feedback/ToastOutlet';
 import {useConfirmDiscard} from '../feedback/useConfirm';
@@ -100,7 +101,7 @@ function WholeScreen({
         behavior="padding"
         // The keyboard covers the home bar, so the room kept for that is given back.
         keyboardVerticalOffset={Math.min(GUTTER - homeBar, 0)}
-        className="flex-1 bg-canvas"
+        className={classes('flex-1 bg-canvas', !focused && 'out-of-sight')}
         style={{paddingLeft: insets.left, paddingRight: insets.right}}
       >
         <Header title={title} menu={menu} escapes={span !== 'full'} />

@@ -1,5 +1,5 @@
 import {listSorts} from '@stockslip/core/lists/sorting';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {SearchField} from '../../components/inputs/SearchField';
@@ -43,15 +43,11 @@ export function DocumentsScreen({navigation, route}: ScreenProps<'Documents'>) {
   const [creating, setCreating] = useState(false);
   const {q: text = '', type, from, to, partnerId, status, sort, order} = view;
   const q = useDebounced(text).trim() || undefined;
-  const filters = {
-    q,
-    type,
-    from,
-    to,
-    partnerId,
-    status,
-    standing: view.standing,
-  };
+  const {standing} = view;
+  const filters = useMemo(
+    () => ({q, type, from, to, partnerId, status, standing}),
+    [q, type, from, to, partnerId, status, standing],
+  );
   const skip = useWaitsWhileCovered(sort !== undefined);
   const pages = usePages(
     useListDocumentsInfiniteQuery(

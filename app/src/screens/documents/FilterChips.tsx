@@ -1,7 +1,7 @@
 import {STANDINGS} from '@stockslip/core/bills/bill';
 import {DOCUMENT_STATUSES} from '@stockslip/core/documents/document';
 import {DOCUMENT_TYPES} from '@stockslip/core/documents/types';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipRow} from '../../components/choices/ChipRow';
 import {ChoiceFilter, FilterChip} from '../../components/choices/ChoiceFilter';
@@ -21,7 +21,10 @@ interface Props {
   onChange: (change: DocumentFilters) => void;
 }
 
-export function FilterChips({filters, onChange}: Props) {
+export const FilterChips = memo(function FilterChips({
+  filters,
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const periodText = usePeriodText();
@@ -115,4 +118,4 @@ export function FilterChips({filters, onChange}: Props) {
       />
     </>
   );
-}
+});

@@ -5,6 +5,7 @@ import {useHasDated} from '../../sync/useHasDated';
 
 /** Stock has a menu only in a company with dated products. */
 export function useBatchMenu(): Action[] | undefined {
+  'use memo';
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   if (!useHasDated()) return undefined;

@@ -55,6 +55,7 @@ function useSearch<Item extends Listed>(
     error: undecided ? firstPull.error : error,
     stale,
     skeleton: !firstPull.done,
+    nearFirst: true,
     onRetry: refresh,
     onRefresh: refresh,
     onEndReached() {

@@ -9,6 +9,7 @@ import {
 import {View} from 'react-native';
 import {ScrollClearance} from '../screen/scrollClearance';
 import {ListSkeleton} from '../states/ListSkeleton';
+import {NearFirst} from './NearFirst';
 import {usePullToRefresh} from './usePullToRefresh';
 
 export interface RowsProps<Item> {
@@ -26,6 +27,8 @@ export interface RowsProps<Item> {
   joined?: boolean;
   /** No row can be tapped. */
   readOnly?: boolean;
+  /** For a list that changes from its top, as a search's does. */
+  nearFirst?: boolean;
   drawDistance?: number;
   stickyHeaderIndices?: number[];
   getItemType?: (item: Item) => string;
@@ -52,6 +55,7 @@ function RecycledRows<Item>({
   footer,
   joined,
   readOnly,
+  nearFirst,
   underToolbar,
   drawDistance = DRAW_DISTANCE,
   ...list
@@ -66,7 +70,15 @@ function RecycledRows<Item>({
       data={items}
       drawDistance={drawDistance}
       keyExtractor={keyOf}
-      renderItem={({item, index}) => renderItem(item, index)}
+      renderItem={({item, index}) =>
+        nearFirst ? (
+          <NearFirst items={items} index={index}>
+            {renderItem(item, index)}
+          </NearFirst>
+        ) : (
+          renderItem(item, index)
+        )
+      }
       ItemSeparatorComponent={joined ? undefined : Gap}
       ListHeaderComponent={
         header ? <View className="gap-3 pb-3">{header}</View> : null

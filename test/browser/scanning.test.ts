@@ -85,6 +85,23 @@ test('results wait for a key, and a new search never opens on the last one’s',
   await phone.see('$1.00');
 });
 
+test('the camera stays on under the results, and takes no code there', async () => {
+  const phone = await selling();
+  await phone.tap('Scan');
+  await phone.fill('Add a product', 'milk');
+  const milk = phone.control('button', /^Milk /);
+  await milk.waitFor();
+
+  const scanner = phone.panel('Scanner');
+  await phone.scan(BEANS);
+  await scanner.getByText('1 frames read').waitFor();
+  await milk.click();
+  await phone.see('$1.00');
+  await scan(phone.page, BEANS);
+  await phone.see('$11.00');
+  expect(await scanner.getByLabel('Scans felt').innerText()).toMatch(/^1 /);
+});
+
 test('each line scanned comes into view, and a swipe that is let go early opens and removes nothing', async () => {
   const phone = await selling();
   await phone.tap('Scan');

@@ -12,6 +12,8 @@ interface Props extends InputBoxProps {
   onChangeText: (text: string) => void;
   /** Also its accessible name. */
   placeholder: string;
+  /** It has the button that empties it, as it does by itself whenever it holds text. */
+  clearable?: boolean;
   onScan?: () => void;
   /** Another button, before the scanner's. */
   beside?: ReactNode;
@@ -22,6 +24,7 @@ interface Props extends InputBoxProps {
 export function SearchField({
   value,
   onChangeText,
+  clearable,
   onScan,
   beside,
   onSubmit,
@@ -29,7 +32,7 @@ export function SearchField({
 }: Props) {
   'use memo';
   const {t} = useTranslation();
-  const filled = value !== '';
+  const filled = clearable ?? value !== '';
   const clear = useStableHandler(() => onChangeText(''));
   const scan = useStableHandler(() => onScan?.());
   const scans = onScan !== undefined;

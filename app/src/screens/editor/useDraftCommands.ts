@@ -42,6 +42,7 @@ export function useDraftCommands(
   const toast = useToast();
   const readDraft = useDraftReader(draftId);
   const kindOf = useDraftKind();
+  const {mayPostDraft} = usePermissions();
   const {usesOrders} = useSession().company;
   const {delivers, ordering, orderable} = useAppSelector(state => {
     const draft = selectDraft(state, draftId);
@@ -51,7 +52,6 @@ export function useDraftCommands(
       orderable: usesOrders && draft && mayBecomeOrder(draft),
     };
   }, shallowEqual);
-  const mayPost = usePermissions().mayPostDraft({type, delivers});
   const inspection = useAppSelector(
     state => selectDraft(state, draftId)?.inspection?.state,
   );
@@ -62,6 +62,9 @@ export function useDraftCommands(
       ? jobOf(draft)
       : 'inspect';
   });
+
+  // After the hooks, or the compiler cannot keep what depends on it.
+  const mayPost = mayPostDraft({type, delivers});
 
   const askForLines = () =>
     toast({message: t('editor.needsLines'), tone: 'caution'});
@@ -115,7 +118,7 @@ export function useDraftCommands(
     label: t('drafts.delete.action'),
     icon: 'trash-outline',
     destructive: true,
-    onPress() {
+    onPress: () => {
       const draft = readDraft();
       if (draft) void sending.remove(draft);
     },

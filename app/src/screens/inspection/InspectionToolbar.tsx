@@ -44,7 +44,7 @@ export function InspectionToolbar({
     'inspectByKeyboard',
     useLayout() === 'desk',
   );
-  const keyboardScanner = useKeyboardScanner(onScan, onQuery);
+  const keyboardScanner = useKeyboardScanner(onScan, query, onQuery);
 
   return (
     <>
@@ -54,7 +54,6 @@ export function InspectionToolbar({
         <SearchField
           {...keyboardScanner}
           autoFocus
-          value={query}
           placeholder={t('inspection.search')}
           onScan={() => {
             onQuery('');

@@ -16,7 +16,7 @@ import {useRemoveLine} from '../useRemoveLine';
 import {FillCountButton} from './FillCountButton';
 import {GoodsLineCard, type LineActions} from './GoodsLineCard';
 import {factsOfLines} from './lineFacts';
-import {inShownOrder, type LastAdded} from './lineOrder';
+import {inShownOrder, LONG_LIST, type LastAdded} from './lineOrder';
 import {LineSheet, type OpenLine} from './LineSheet';
 import {useScrollTo} from './useScrollTo';
 
@@ -47,10 +47,11 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
     remove,
   };
 
-  useScrollTo(list, lastAdded, () =>
+  useScrollTo(list, lastAdded, 'middle', () =>
     lines.findIndex(line => line.id === lastAdded?.lineId),
   );
-  useScrollTo(list, refused, () =>
+  // A card may be taller than the list, and the reason is at its foot.
+  useScrollTo(list, refused, 'foot', () =>
     lines.findIndex(line => inlineErrors.lines.has(line.id)),
   );
 
@@ -65,6 +66,7 @@ export function GoodsLines({withHeader, lastAdded}: Props) {
       <PagedList
         ref={list}
         items={lines}
+        nearFirst={lines.length > LONG_LIST}
         keyOf={line => line.id}
         header={
           (withHeader || notices || offer) && (

@@ -3,7 +3,7 @@ import type {Pricing} from '@stockslip/core/drafts/prices';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import type {Product} from '@stockslip/core/records/schemas';
 import type {Tally} from '@stockslip/core/returns/tally';
-import {memo, useState, type ReactNode} from 'react';
+import {memo, useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
@@ -18,10 +18,13 @@ import {useProductSearch} from '../../../sync/useSearch';
 import {classes} from '../../../theme/classes';
 import {useEditor, useEditorTools} from '../editorContext';
 import {useProductPricing} from '../useProductPricing';
-import {productsOffered, useOfferText, useSought} from './offers';
+import {productsOffered, useOfferText} from './offers';
 
 interface Props {
   query: string;
+  shown: boolean;
+  /** The query's results are ready to be shown. */
+  onFound: () => void;
   onPick: (product: Product) => void;
   onCreate: () => void;
 }
@@ -30,25 +33,37 @@ interface Props {
 const DRAW_DISTANCE = 40;
 
 /** Its rows are built out of sight while the keyboard comes up, so that a first key only changes their words. */
-export function ProductResults({query, onPick, onCreate}: Props) {
+export function ProductResults({
+  query,
+  shown,
+  onFound,
+  onPick,
+  onCreate,
+}: Props) {
   'use memo';
   const {t} = useTranslation();
   const {can} = usePermissions();
   const {type, partner, warehouse, sourceTally, taxIncluded} =
     useEditor().draft;
   const {height} = useWindowDimensions();
-  const sought = useSought(query);
+  // An emptied field starts no search, since the line just added should be drawn first.
+  const [sought, setSought] = useState(query);
+  if (query !== '' && query !== sought) setSought(query);
   const search = useProductSearch(productsOffered(type, sought));
   const pricingOf = useProductPricing(
     {type, partner},
     search.items?.map(({id}) => id) ?? [],
   );
 
-  const [wasShown, setWasShown] = useState(false);
-  const shown =
-    query !== '' && (wasShown || (sought === query && !search.stale));
-  if (shown !== wasShown) setWasShown(shown);
+  const ready = !shown && query !== '' && !search.stale;
+  useLayoutEffect(() => {
+    if (ready) onFound();
+  }, [ready, onFound]);
 
+  // Any other key leaves the rows as they are, until its results have come.
+  const barcode = search.items?.some(item => unitOfBarcode(item, sought))
+    ? sought
+    : undefined;
   const row = (product: StockedProduct) => (
     <Result
       product={product}
@@ -57,7 +72,7 @@ export function ProductResults({query, onPick, onCreate}: Props) {
       pricing={pricingOf(product.id)}
       taxIncluded={taxIncluded}
       sourceTally={sourceTally}
-      sought={unitOfBarcode(product, sought) && sought}
+      sought={barcode}
       onPick={onPick}
     />
   );
@@ -65,10 +80,9 @@ export function ProductResults({query, onPick, onCreate}: Props) {
   return (
     <View
       aria-hidden={!shown}
-      pointerEvents={shown ? 'auto' : 'none'}
       className={classes(
-        'absolute inset-x-0 top-0 bg-canvas',
-        !shown && 'opacity-0 web:invisible',
+        'absolute inset-x-0 bg-canvas',
+        shown ? 'top-0' : 'top-full web:invisible',
       )}
       style={{height: shown ? '100%' : height}}
     >
@@ -128,7 +142,6 @@ interface ResultProps extends Pick<Props, 'onPick'> {
   pricing?: Pricing;
   taxIncluded: boolean;
   sourceTally: Tally | null;
-  /** Only if it is one of the product's barcodes, so that other keys do not redraw the row. */
   sought?: string;
 }
 

@@ -1,7 +1,7 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
 
 /** Past this many lines, scrolling to a scanned one is slow, so it comes up to the camera instead. */
-const LONG_LIST = 30;
+export const LONG_LIST = 30;
 
 export interface LastAdded {
   lineId: string;

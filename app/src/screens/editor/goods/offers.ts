@@ -8,29 +8,12 @@ import {isPriced, type Pricing} from '@stockslip/core/drafts/prices';
 import {startingUnit} from '@stockslip/core/drafts/startingUnit';
 import {fixed} from '@stockslip/core/numbers/decimal';
 import {afterDiscount} from '@stockslip/core/prices/salePrice';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDebounced} from '../../../hooks/useDebounced';
 import {useFormat} from '../../../hooks/useFormat';
 import {joinNotes} from '../../../parts/records/joinNotes';
 import type {ProductFilter} from '../../../sync/search';
 import {qtyIn, type StockedProduct} from '../../../sync/stockLevels';
 import {useFirstPull} from '../../../sync/useSync';
-
-/** A handheld scanner's keys come closer together than this. */
-const KEY_GAP_MS = 30;
-
-/**
- * What to search for: a first key at once, and the rest when the keys pause. An
- * emptied field starts no search, since the line just added should be drawn first.
- */
-export function useSought(query: string) {
-  const settled = useDebounced(query, KEY_GAP_MS);
-  const [sought, setSought] = useState(query);
-  const due = query.length === 1 || (query !== '' && query === settled);
-  if (due && query !== sought) setSought(query);
-  return sought;
-}
 
 export const productsOffered = (
   type: DocumentType,

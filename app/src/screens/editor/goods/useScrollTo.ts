@@ -1,10 +1,13 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type RefObject} from 'react';
 
+const PLACES = {middle: 0.5, foot: 1};
+
 /** Once for each new `trigger`, brings a row into view, or the list's header if there is no such row. */
 export function useScrollTo<Item>(
   list: RefObject<FlashListRef<Item> | null>,
   trigger: object | undefined,
+  place: keyof typeof PLACES,
   findIndex: () => number,
 ) {
   const handled = useRef<object>(undefined);
@@ -17,7 +20,7 @@ export function useScrollTo<Item>(
     else
       void list.current?.scrollToIndex({
         index,
-        viewPosition: 0.5,
+        viewPosition: PLACES[place],
         animated: false,
       });
   });

@@ -12,7 +12,7 @@ import type {ScanHandler} from '../../../parts/scanning/scanReply';
 import {useKeyboardScanner} from '../../../parts/scanning/useKeyboardScanner';
 import {useProductSearch} from '../../../sync/useSearch';
 import {useEditorTools} from '../editorContext';
-import {productsOffered, useSought} from '../goods/offers';
+import {productsOffered} from '../goods/offers';
 import {ProductRows} from './ProductRows';
 import type {Start} from './quickContext';
 import type {QuickList} from './useQuickList';
@@ -48,11 +48,9 @@ export function Browser({
   const [text, setText] = useState('');
   const [groupId, setGroupId] = useState<string>();
   const [usualChosen, setUsualChosen] = useState(start === 'usual');
-  const keyboardScanner = useKeyboardScanner(onScan, setText);
+  const keyboardScanner = useKeyboardScanner(onScan, text, setText);
 
-  const query = text.trim();
-  const sought = useSought(query);
-  const q = query && sought;
+  const q = text.trim();
   const asUsual = usualChosen && usual.length > 0 && !q;
   const search = useProductSearch({
     ...productsOffered(type, q),
@@ -119,7 +117,6 @@ export function Browser({
         <SearchField
           {...keyboardScanner}
           ref={searchField}
-          value={text}
           placeholder={t('quick.search')}
           selectTextOnFocus
           onFocus={quickList.leave}

@@ -46,6 +46,7 @@ export function QuickEntryArea({post, onBrowsing, children}: Props) {
     onBrowsing?.(false);
   });
   const available = takesQuickEntry(draft);
+  const title = draft.partner?.name ?? t('quick.title');
   const offered = usual.length > 0 && justChosen ? usual : undefined;
   const ways = useMemo(
     () => (available ? {open, offered} : null),
@@ -59,13 +60,7 @@ export function QuickEntryArea({post, onBrowsing, children}: Props) {
         <QuickEntryContext value={ways}>{children}</QuickEntryContext>
       </ContentsContext>
       {opened && (
-        <Sheet
-          visible
-          large
-          scroll={false}
-          title={draft.partner?.name ?? t('quick.title')}
-          onClose={close}
-        >
+        <Sheet visible large scroll={false} title={title} onClose={close}>
           <QuickEntry
             start={opened.start}
             usual={usual}

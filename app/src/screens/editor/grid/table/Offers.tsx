@@ -4,10 +4,11 @@ import {ScrollView, View} from 'react-native';
 import {OnTint, Text} from '../../../../components/basics/Text';
 import {Tap} from '../../../../components/buttons/Tap';
 import {KeyCap} from '../../../../components/keys/KeyCap';
+import {useDebounced} from '../../../../hooks/useDebounced';
+import {KEY_GAP_MS} from '../../../../parts/scanning/useHeldKeys';
 import {useLiveRead} from '../../../../sync/useLiveRead';
 import type {CatalogueTable} from '../../../../sync/writes';
 import {classes} from '../../../../theme/classes';
-import {useSought} from '../../goods/offers';
 import {useGrid, useGridState} from '../typing/gridContext';
 import {queryOf} from '../typing/state';
 
@@ -25,7 +26,8 @@ function OffersFor({query}: {query: string}) {
   const {t} = useTranslation();
   const grid = useGrid();
   const list = useRef<ScrollView>(null);
-  const sought = useSought(query);
+  // A first key is looked up at once, and the rest when the keys pause.
+  const sought = useDebounced(query, KEY_GAP_MS);
   const {data: offers = [], stale} = useLiveRead(
     TABLES,
     useCallback(() => grid.offers(sought), [grid, sought]),

@@ -23,7 +23,9 @@ export function FeedbackProvider({children}: {children: ReactNode}) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(undefined), readingTime(toast));
+    // The next one may have been raised, and not yet drawn.
+    const expire = () => setToast(now => (now === toast ? undefined : now));
+    const timer = setTimeout(expire, readingTime(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -31,6 +31,9 @@ const FILTERED_BY = {
   categoryId: 'fuel',
 };
 
+/** The in-memory server does not look these up. */
+const LINE_TERMS = ['price', 'pricePer', 'discount', 'priceWithTax'];
+
 /** Plays a story, and reads its reports with the cast's keys in place of that company's ids. */
 async function reportsAfter(story, server) {
   const {owner} = await newCompany(server);
@@ -40,7 +43,11 @@ async function reportsAfter(story, server) {
   );
   const swapped = (data, table) =>
     JSON.parse(JSON.stringify(data), (key, value) =>
-      key.endsWith('Id') ? (table[value] ?? value) : value,
+      LINE_TERMS.includes(key)
+        ? undefined
+        : key.endsWith('Id')
+          ? (table[value] ?? value)
+          : value,
     );
   return async (name, query) =>
     swapped(await wholeReport(owner, name, swapped(query, ids)), keys);

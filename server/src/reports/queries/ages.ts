@@ -62,7 +62,6 @@ function lateDebts(scope: ReportScope, side: Side, ages: number[]) {
           from (${unsettledBills(scope, side)}) bills
         ) bills
         join debts using (partner_id)
-        join partners p on (p.company_id, p.id) = (${scope.companyId}, partner_id)
         where newer < balance and coalesce(due_date, date + credit_days) < ${scope.to} offset 0
       ) late group by partner_id
     ) late using (partner_id)`;

@@ -18,14 +18,14 @@ export const debtEntries = (scope: ReportScope, side: Side) =>
 
 /** Each partner's balance at the end of a day: today's, less what has moved since. */
 export const debtsAt = (scope: ReportScope, side: Side, day: Day) => sql`
-  select partner_id, sum(balance) as balance
-  from (
-    select id as partner_id, ${sql.ref(side)} as balance from partners where ${matching(scope, {partnerId: 'id'})}
-    union all
-    select partner_id, -owed from partner_entries
-    where ${matching(scope, byEntry)} and side = ${side} and date > ${day}
-  ) parts
-  where balance <> 0 group by partner_id having sum(balance) <> 0`;
+  select * from (
+    select id as partner_id, credit_days, ${sql.ref(side)} - coalesce(moved, 0) as balance
+    from partners left join (
+      select partner_id as id, sum(owed) as moved from partner_entries
+      where ${matching(scope, byEntry)} and side = ${side} and date > ${day} group by 1
+    ) since using (id)
+    where ${matching(scope, {partnerId: 'id'})}
+  ) debts where balance <> 0`;
 
 const openingDebts = (scope: ReportScope, side: Side) =>
   debtsAt(scope, side, shiftDay(scope.from, -1));

@@ -203,3 +203,15 @@ test('a transfer with only one warehouse leads the owner to add another', async 
   await phone.control('button', 'To: Van').waitFor();
   await phone.seeNo('A transfer needs a second warehouse.');
 });
+
+test('on a small phone with large Spanish text, every chip above the lines is in sight', async () => {
+  const phone = await openPhone((await openShop(server)).owner, {
+    language: 'es',
+    fontScale: 1.3,
+    size: {width: 320, height: 568},
+  });
+  await editorOn(phone).start('sale');
+  const more = phone.control('button', phone.words.common.more);
+  const {x, width} = await more.boundingBox();
+  expect(x + width).toBeLessThanOrEqual(320);
+});

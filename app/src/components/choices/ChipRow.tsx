@@ -4,13 +4,15 @@ import {useWide} from '../../hooks/useLayout';
 
 interface Props {
   label?: string;
+  /** On a phone too, where every chip must stay in sight. */
+  wraps?: boolean;
   ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** Scrolls sideways under the screen's gutters, or in a wide window wraps, since a mouse cannot swipe. The chips' spare touch height takes no room. */
-export function ChipRow({label, ref, children}: Props) {
-  if (useWide())
+export function ChipRow({label, wraps, ref, children}: Props) {
+  if (useWide() || wraps)
     return (
       <View
         role="group"

@@ -51,7 +51,7 @@ export function HeaderChips() {
 
   return (
     <View className="gap-1.5">
-      <ChipRow>
+      <ChipRow wraps>
         {takesDamaged(draft.type) && <DamagedChip />}
         {place && (
           <PlaceChip

@@ -1,8 +1,8 @@
 import {namedOf, type Named} from '@stockslip/core/drafts/draft';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import type {IconName} from '../../../components/basics/Icon';
 import {Chip} from '../../../components/choices/Chip';
+import {ChipRow} from '../../../components/choices/ChipRow';
 import {Field} from '../../../components/inputs/Field';
 
 interface Props {
@@ -25,11 +25,7 @@ export function RecordChips({
 }: Props) {
   return (
     <Field label={label}>
-      <View
-        role="group"
-        aria-label={label}
-        className="-my-[5px] flex-row flex-wrap gap-x-2"
-      >
+      <ChipRow wraps label={label}>
         {children}
         {records
           .filter(record => record.active)
@@ -42,7 +38,7 @@ export function RecordChips({
               onPress={() => onChange(namedOf(record))}
             />
           ))}
-      </View>
+      </ChipRow>
     </Field>
   );
 }

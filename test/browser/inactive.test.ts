@@ -70,6 +70,11 @@ test('a deactivated product stays in Stock, says so when scanned into a sale, an
   await deactivate(phone, 'Tea', 'There is still 10 each in stock.');
   await phone.goTo('Stock');
   await phone.control('button', /^Tea.*Inactive.*10/).waitFor();
+  await phone.tap(phone.words.stock.details);
+  await phone.see(phone.words.products.retailPrice);
+  const heading = phone.control('heading', 'Tea').locator('..');
+  expect(await heading.getByText('Inactive').count()).toBe(1);
+  await phone.tap('Back');
 
   await phone.goTo('Home');
   await editor.start('count');

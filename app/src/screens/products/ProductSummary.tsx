@@ -10,7 +10,6 @@ import {useTax} from '../../hooks/useTax';
 import {HeldBatches} from '../../parts/batches/HeldBatches';
 import {ProductThumb} from '../../parts/products/ProductThumb';
 import {FactsCard} from '../../parts/records/FactsCard';
-import {InactiveBadge} from '../../parts/records/InactiveBadge';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {RecordHeading} from '../../parts/records/RecordHeading';
 import {PromisedStock} from '../../parts/stock/PromisedStock';
@@ -47,12 +46,7 @@ export function ProductSummary({product}: {product: StockedProduct}) {
         }
         name={product.name}
         note={joinNotes(product.code, product.spec)}
-        badges={
-          <>
-            <StockBadge product={product} />
-            <InactiveBadge record={product} />
-          </>
-        }
+        badges={<StockBadge product={product} />}
       />
       <View className="flex-row flex-wrap gap-2.5">
         {!product.service && (

@@ -126,6 +126,14 @@ test('a card is topped up, spent only with a signal, and paid back', async () =>
   await phone.fill('Amount', '60');
   await phone.tap('Next');
   await phone.see('Top-up of card M-1');
+  await phone.flip('offline');
+  await phone.tap('Post');
+  await phone.see(phone.words.errors.offline.title);
+  await phone.restart();
+  await phone.goTo('Drafts');
+  await phone.tap(/^Receipt/);
+  await phone.see('Top-up of card M-1');
+  await phone.flip('offline', false);
   await editor.post();
   await phone.see(/Left on card M-1\s+60\.00/);
 

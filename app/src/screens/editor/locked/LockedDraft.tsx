@@ -18,7 +18,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useRefusalText} from '../../../parts/drafts/useOutcomeText';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useDateWarning} from '../header/useDateWarning';
-import {purposeOf} from '../money/purpose';
+import {useLineName} from '../money/useLineName';
 import {useDraftCommands} from '../useDraftCommands';
 import type {Sending} from '../useSending';
 
@@ -34,6 +34,7 @@ export function LockedDraft({draft, sending, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
+  const nameOf = useLineName(draft);
   const commands = useDraftCommands(draft.id, draft.type, sending);
   const {print, post, handOver, remove} = commands;
   const {lines, total} = useMemo(() => draftFigures(draft), [draft]);
@@ -135,13 +136,7 @@ export function LockedDraft({draft, sending, onChange}: Props) {
               }
             />
           ) : (
-            <ListRow
-              title={
-                line.category?.name ??
-                t(`editor.money.${purposeOf(draft)}.line`)
-              }
-              value={format.amount(line.amount)}
-            />
+            <ListRow title={nameOf(line)} value={format.amount(line.amount)} />
           )
         }
       />

@@ -25,6 +25,7 @@ import {useCatalogue} from '../../../../sync/useCatalogue';
 import {useLists} from '../../../../sync/useLists';
 import {useEditor} from '../../editorContext';
 import {purposeOf} from '../../money/purpose';
+import {useLineName} from '../../money/useLineName';
 import {useRemoveLine} from '../../useRemoveLine';
 import type {Choice, LineRules, Offer, Outcome} from '../typing/rules';
 import type {Cursor} from '../typing/state';
@@ -52,6 +53,7 @@ export function useMoneyRules(open: (line: MoneyLine) => void): LineRules {
   const removeLine = useRemoveLine();
   const {draft, edit} = useEditor();
   const readDraft = useDraftReader(draft.id);
+  const nameOf = useLineName(draft);
   const now = () => readDraft() ?? draft;
   const lineAt = (row: string) => now().moneyLines.find(({id}) => id === row);
   const taxSetup = async () =>
@@ -165,7 +167,7 @@ export function useMoneyRules(open: (line: MoneyLine) => void): LineRules {
       cursor.column === 'amount'
         ? readAmount(cursor.row, text)
         : readChoice(text, await choices(cursor)),
-    remove: id => removeLine({id, name: lineAt(id)?.category?.name ?? plain}),
+    remove: id => removeLine({id, name: nameOf(lineAt(id)!)}),
     open: row => open(lineAt(row)!),
   };
 }

@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {en} from '../../app/src/locales/en';
 import {serverForFile} from '../support/serverForFile';
 import {atTheCounter, BEANS, MILK} from './counter';
+import {nativeParents} from './native/views';
 import {PLATFORMS} from './phone';
 
 const server = serverForFile();
@@ -39,8 +40,11 @@ describe.each(PLATFORMS)('%s', platform => {
     await phone.see('$42.10');
     expect((await phone.camera()).tag).toBe(camera.tag);
 
+    // Android's camera reads nothing more once it has left the window.
+    const parents = nativeParents(camera);
     await phone.fill('Add a product', 'oat');
     await sleep(300);
+    expect(nativeParents(camera)).toEqual(parents);
     expect(phone.keyboardIsUp()).toBe(true);
     await phone.tap(/^Oat milk In stock/);
     await phone.scanByHand(BEANS);

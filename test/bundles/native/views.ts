@@ -20,6 +20,21 @@ export function attached(view, skips = _view => false) {
 
 const within = view => [view, ...view.children.flatMap(within)];
 
+/** After ViewShadowNode.cpp. Any other view is flattened, and its children go to the nearest of these. */
+const holdsChildren = ({type, props}) =>
+  type !== 'RCTView' ||
+  props.collapsable === false ||
+  props.accessibilityElementsHidden ||
+  props.importantForAccessibility === 'no-hide-descendants' ||
+  props.overflow === 'hidden' ||
+  props.zIndex !== undefined;
+
+/** The tags of the native views around one. When they change, it leaves the window and comes back. */
+export const nativeParents = ({parent}) =>
+  parent
+    ? [...(holdsChildren(parent) ? [parent.tag] : []), ...nativeParents(parent)]
+    : [];
+
 export const textOf = view =>
   view.type === 'RCTRawText'
     ? view.props.text

@@ -107,6 +107,8 @@ export function GoodsEditor({onSearching}: Props) {
       <View className="flex-1 overflow-hidden">
         {/* Under the results the lines keep their size, so that they scroll rightly to the one picked. */}
         <View
+          // Or a phone would move the camera to another parent as this is hidden, and Android's then reads no more codes.
+          collapsable={false}
           aria-hidden={covered}
           {...inertIf(covered)}
           className={classes(covered && 'out-of-sight')}

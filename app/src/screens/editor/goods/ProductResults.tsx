@@ -79,6 +79,7 @@ export function ProductResults({
 
   return (
     <View
+      collapsable={false}
       aria-hidden={!shown}
       className={classes(
         'absolute inset-x-0 bg-canvas',

@@ -28,6 +28,15 @@ export const keysOfName = (name: string) =>
     {pinyin: pinyinOf(name)},
   );
 
+/** A record as it is sent out, so that a device can search and sort it. */
+export function withPinyin<Seen extends object>(
+  record: Seen,
+  name: string,
+): Seen {
+  const spelt = pinyinOf(name);
+  return spelt ? {...record, pinyin: spelt} : record;
+}
+
 /** The same rules, with pinyin on each record that is sent out. */
 export const sendingPinyin = <
   Whole extends Seen,
@@ -37,9 +46,6 @@ export const sendingPinyin = <
   rules: RecordRules<Whole, Seen, Changes>,
 ): RecordRules<Whole, Seen, Changes> => ({
   ...rules,
-  seenBy(roles, record, own) {
-    const seen = rules.seenBy(roles, record, own);
-    const spelt = pinyinOf(rules.nameOf(record));
-    return spelt ? {...seen, pinyin: spelt} : seen;
-  },
+  seenBy: (roles, record, own) =>
+    withPinyin(rules.seenBy(roles, record, own), rules.nameOf(record)),
 });

@@ -11,6 +11,7 @@ import {
 } from '@stockslip/core/records/products';
 import {stockSeenBy, type HeldStock} from '@stockslip/core/records/stock';
 import {can, canPost} from '@stockslip/core/roles/permissions';
+import {withPinyin} from '../records/pinyin';
 import type {Sight} from './cursors';
 
 type Lists = Omit<
@@ -28,6 +29,9 @@ interface WholeLists extends Omit<
   stock: HeldStock[];
 }
 
+const spelt = <Row extends {name: string}>(rows: Row[]) =>
+  rows.map(row => withPinyin(row, row.name));
+
 /** What a pull or a push may show. Every list is named, so that a new one cannot reach everyone unnoticed. */
 export function listsSeenBy(
   {roles, ownAccountId}: Sight,
@@ -36,18 +40,18 @@ export function listsSeenBy(
   const seesPrices = can(roles, 'seeCustomerPrices');
   const orderKinds = orderKindsReadBy(roles);
   return {
-    warehouses: whole.warehouses,
-    accounts: whole.accounts.map(account =>
+    warehouses: spelt(whole.warehouses),
+    accounts: spelt(whole.accounts).map(account =>
       accountRules.seenBy(roles, account, {ownAccountId}),
     ),
-    categories: whole.categories,
-    taxRates: whole.taxRates,
-    priceLists: seesPrices ? whole.priceLists : [],
-    productGroups: whole.productGroups,
+    categories: spelt(whole.categories),
+    taxRates: spelt(whole.taxRates),
+    priceLists: seesPrices ? spelt(whole.priceLists) : [],
+    productGroups: spelt(whole.productGroups),
     entryConfigs: whole.entryConfigs,
     staff: whole.staff,
-    partners: whole.partners.map(one => partnerRules.seenBy(roles, one)),
-    products: whole.products.map(one => productRules.seenBy(roles, one)),
+    partners: spelt(whole.partners).map(one => partnerRules.seenBy(roles, one)),
+    products: spelt(whole.products).map(one => productRules.seenBy(roles, one)),
     stock: whole.stock.map(held => stockSeenBy(roles, held)),
     orders: whole.orders.filter(({kind}) => orderKinds.includes(kind)),
     specialPrices: seesPrices ? whole.specialPrices : [],

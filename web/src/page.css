@@ -30,7 +30,7 @@ body {
 /* A covered screen keeps its size, as on a phone. At no height, FlashList would draw every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* A phone does not draw what is covered. A browser would go on styling, placing and painting it. */

@@ -101,7 +101,10 @@ function WholeScreen({
         behavior="padding"
         // The keyboard covers the home bar, so the room kept for that is given back.
         keyboardVerticalOffset={Math.min(GUTTER - homeBar, 0)}
-        className={classes('flex-1 bg-canvas', !focused && 'out-of-sight')}
+        className={classes(
+          'flex-1 bg-canvas',
+          aboveTabs && !focused && 'out-of-sight',
+        )}
         style={{paddingLeft: insets.left, paddingRight: insets.right}}
       >
         <Header title={title} menu={menu} escapes={span !== 'full'} />

@@ -156,6 +156,12 @@ test.for([
     'Cola can|24|9',
   ],
   [
+    'name|unit|packUnit|packFactor',
+    'Description|Unit|Pack|Pack size',
+    'Cola|can|case|24',
+  ],
+  ['name|spec', 'Description|Pack', 'Cola|24x330ml'],
+  [
     'name|-|-|stock|costPrice|stockValue',
     'Particulars|1-Apr to 31-Mar||||',
     '|Inwards||Closing Balance||',

@@ -98,7 +98,7 @@ const DESCRIPTIONS: {
       holds: isLongNumber,
     },
     packUnit: {
-      like: '=pack name, =pack unit, =pack beside per',
+      like: '=pack name, =pack unit, =pack beside per, =pack beside size',
       also: 'pack unit',
       holds: hasLetter,
     },

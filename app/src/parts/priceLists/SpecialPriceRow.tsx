@@ -1,6 +1,6 @@
 import {ListRow} from '../../components/lists/ListRow';
 import {joinNotes} from '../records/joinNotes';
-import type {PriceText} from './useSpecialPrices';
+import type {PriceText} from './usePriceText';
 
 interface Props {
   text: PriceText;

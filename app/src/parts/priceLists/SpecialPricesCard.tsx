@@ -12,11 +12,8 @@ import {useAppNavigation} from '../../navigation/types';
 import {SpecialPriceRow} from './SpecialPriceRow';
 import {usePriceEditing} from './usePriceEditing';
 import {useHasPriceLists} from './useNamedLists';
-import {
-  usePriceText,
-  useSpecialPrices,
-  type PricesOf,
-} from './useSpecialPrices';
+import {usePriceText} from './usePriceText';
+import {useSpecialPrices, type PricesOf} from './useSpecialPrices';
 
 const FIRST_FEW = {limit: 5};
 

@@ -20,9 +20,10 @@ import {TaxRateField} from '../../parts/tax/TaxRateField';
 import {usePreviewBulkChangeQuery} from '../../services/bulkApi';
 import {useSpecialKinds} from '../../sync/useSpecialKinds';
 import {PreviewNotes} from './PreviewNotes';
-import {PriceRuleForm, usePriceRule} from './PriceRuleForm';
+import {PriceRuleForm} from './PriceRuleForm';
 import {StepsCard} from './StepsCard';
 import {useApplySteps} from './useApplySteps';
+import {usePriceRule} from './usePriceRule';
 
 const NO_PRODUCTS: never[] = [];
 const keyOf = ({productId}: ShownProduct) => productId;

@@ -9,8 +9,9 @@ import {FilePrompt} from './FilePrompt';
 import {Imported} from './Imported';
 import {Preview} from './Preview';
 import {Progress} from './Progress';
+import {mustAnswer} from './questions';
 import {SetbackSheet} from './SetbackSheet';
-import {firstAttempt, mustAnswer, useImport} from './useImport';
+import {firstAttempt, useImport} from './useImport';
 
 export function ImportScreen({route, navigation}: ScreenProps<'Import'>) {
   const {kind} = route.params;

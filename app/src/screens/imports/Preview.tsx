@@ -17,14 +17,12 @@ import {EncodingQuestion} from './EncodingQuestion';
 import {LeftOverQuestion} from './LeftOverQuestion';
 import {Outcomes} from './Outcomes';
 import {QuestionCard} from './QuestionCard';
+import {mustPickSheet, openQuestion, unaskedColumns} from './questions';
 import {RowQuestions} from './RowQuestions';
 import {hasColumn, StockNotice} from './StockNotice';
 import {
   firstAttempt,
   ignoring,
-  mustPickSheet,
-  openQuestion,
-  unaskedColumns,
   type Answer,
   type Attempt,
   type Choices,

@@ -2,7 +2,8 @@ import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
 import {useTranslation} from 'react-i18next';
 import {useCount} from '../../hooks/useCount';
 import {QuestionCard} from './QuestionCard';
-import {MUST_DECIDE, type Answer, type Choices} from './useImport';
+import {MUST_DECIDE} from './questions';
+import type {Answer, Choices} from './useImport';
 
 const NAMED = 3;
 

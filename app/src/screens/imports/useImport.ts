@@ -2,7 +2,6 @@ import type {ImportField, ImportKind} from '@stockslip/core/imports/fields';
 import {LIMITS} from '@stockslip/core/imports/limits';
 import type {ImportOptions} from '@stockslip/core/imports/options';
 import type {ImportPreview} from '@stockslip/core/imports/preview';
-import {DECISIONS, type Decision} from '@stockslip/core/imports/remarks';
 import {useState} from 'react';
 import type {Files, NamedFile} from '../../devices/files';
 import {useDevices} from '../../devices/useDevices';
@@ -32,40 +31,6 @@ export interface Attempt {
 export interface Answer extends Attempt {
   preview: ImportPreview;
 }
-
-export const mustPickSheet = ({preview, choices}: Answer) =>
-  preview.likelySheets.length > 1 && !choices.sheet;
-
-/** No answer to these is harmless: each may lose a price, or lose or double stock or debts. */
-export const MUST_DECIDE: Decision[] = ['repeats', 'prices', 'dateOrder'];
-
-const mustDecide = ({preview: {problems, notes}, choices}: Answer) =>
-  MUST_DECIDE.some(
-    decision =>
-      !choices[decision] &&
-      problems
-        .concat(notes)
-        .some(({code}) => code === DECISIONS[decision].remark),
-  );
-
-/** The next column to ask about. An answer may settle the later questions, so they come one at a time. */
-export const openQuestion = ({preview, absent}: Answer) =>
-  preview.questions.find(({field}) => !absent.includes(field));
-
-/** The columns left over, but for those that a question has offered for everything that they could hold. */
-export const unaskedColumns = ({preview: {leftOver, questions}}: Answer) =>
-  leftOver.filter(({index, fields}) => {
-    const offeredFor = questions
-      .filter(({columns}) => columns.some(column => column.index === index))
-      .map<ImportField>(({field}) => field);
-    return fields.some(field => !offeredFor.includes(field));
-  });
-
-export const mustAnswer = (answer: Answer) =>
-  mustPickSheet(answer) ||
-  openQuestion(answer) !== undefined ||
-  unaskedColumns(answer).length > 0 ||
-  mustDecide(answer);
 
 /** A fresh start on a file, or on one of its sheets. */
 export const firstAttempt = (file: NamedFile, sheet?: string): Attempt => ({

@@ -12,8 +12,8 @@ import {useCount} from '../../hooks/useCount';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useWide} from '../../hooks/useLayout';
 import {SpecialPriceRow} from '../../parts/priceLists/SpecialPriceRow';
+import {usePriceText} from '../../parts/priceLists/usePriceText';
 import {
-  usePriceText,
   useSpecialPrices,
   type PricesOf,
 } from '../../parts/priceLists/useSpecialPrices';

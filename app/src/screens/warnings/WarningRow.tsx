@@ -9,7 +9,8 @@ import {useFormat} from '../../hooks/useFormat';
 import {useReminder} from '../../parts/bills/useReminder';
 import {useStockText} from '../../parts/stock/useStockText';
 import {ExpiringWarning} from './ExpiringWarning';
-import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
+import {useLimitText} from './useLimitText';
+import {isAboutMargin, warningLooks} from './warningLooks';
 
 interface Props {
   warning: Warning;

@@ -24,7 +24,7 @@ import {
 } from '../../services/warningsApi';
 import {useListTop} from '../../sync/useListTop';
 import {ReorderButton} from './ReorderButton';
-import {subjectOf} from './warningLooks';
+import {subjectOf} from './subjectOf';
 import {WarningRow} from './WarningRow';
 import {WarningsTable} from './WarningsTable';
 

@@ -18,7 +18,8 @@ import {
   useListWarningsInfiniteQuery,
   useWarningCounts,
 } from '../../services/warningsApi';
-import {isAboutMargin, useLimitText, warningLooks} from './warningLooks';
+import {useLimitText} from './useLimitText';
+import {isAboutMargin, warningLooks} from './warningLooks';
 
 type Props = ListTableProps<Warning, 'warnings'> & {kind?: WarningKind};
 

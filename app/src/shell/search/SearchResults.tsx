@@ -6,8 +6,9 @@ import {SearchField} from '../../components/inputs/SearchField';
 import {useKeys} from '../../components/keys/useKeys';
 import {NoMatches} from '../../parts/records/NoMatches';
 import {HitRow, type Hit} from './HitRow';
+import {useDocumentHits} from './useDocumentHits';
 import {useOrderHits} from './useOrderHits';
-import {useDocumentHits, useRecordHits} from './useRecordHits';
+import {useRecordHits} from './useRecordHits';
 import {useScreenHits} from './useScreenHits';
 
 /** The rows that stay in view above the chosen one. */

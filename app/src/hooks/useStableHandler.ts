@@ -1,6 +1,6 @@
 import {useCallback, useLayoutEffect, useRef} from 'react';
 
-/** A handler that keeps its identity, and always runs as it was last rendered. */
+/** A handler that keeps its identity, and always calls the function of the latest render. */
 export function useStableHandler<Inputs extends unknown[], Result>(
   handler: (...inputs: Inputs) => Result,
 ) {

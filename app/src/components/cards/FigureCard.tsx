@@ -45,13 +45,13 @@ export function FigureCard({
   const width = Math.min(useScreenWidth(), useWide() ? WIDE_ROW : Infinity);
   const largest = LARGEST_TYPE * fontScale;
   const fitting = (room: number) => (room - MARGINS) / widthOf(value);
-  const wide = fitting(width / 2) < SMALLEST_TYPE * fontScale;
+  const wholeRow = fitting(width / 2) < SMALLEST_TYPE * fontScale;
 
   return (
     <Card
       onPress={onPress}
       label={onPress ? undefined : label}
-      className={wide ? 'w-full' : 'flex-1'}
+      className={wholeRow ? 'w-full' : 'flex-1'}
     >
       <Text variant="label">{label}</Text>
       <Text
@@ -60,7 +60,10 @@ export function FigureCard({
         numberOfLines={1}
         adjustsFontSizeToFit
         style={{
-          fontSize: Math.min(largest, fitting(wide ? width - GAP : width / 2)),
+          fontSize: Math.min(
+            largest,
+            fitting(wholeRow ? width - GAP : width / 2),
+          ),
           lineHeight: largest * 1.25,
         }}
       >

@@ -40,7 +40,7 @@ export function ChipChoice<Value>({
       {options.map((option, index) => (
         <View
           key={String(option.value)}
-          // The first is the usual choice, and not worth hiding the chips before it for.
+          // Scrolls to the chosen chip. The first option is the usual one, and is not worth hiding `children` for.
           onLayout={event =>
             index > 0 &&
             option.value === value &&

@@ -12,7 +12,7 @@ interface Props extends InputBoxProps {
   onChangeText: (text: string) => void;
   /** Also its accessible name. */
   placeholder: string;
-  /** It has the button that empties it, as it does by itself whenever it holds text. */
+  /** Whether it has the button that empties it. Left out, it has that whenever it holds text. */
   clearable?: boolean;
   onScan?: () => void;
   /** Another button, before the scanner's. */

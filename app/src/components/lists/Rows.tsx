@@ -27,7 +27,7 @@ export interface RowsProps<Item> {
   joined?: boolean;
   /** No row can be tapped. */
   readOnly?: boolean;
-  /** For a list that changes from its top, as a search's does. */
+  /** Rows below the fold are drawn after those in sight. For a list that changes from its top, as a search's does. */
   nearFirst?: boolean;
   drawDistance?: number;
   stickyHeaderIndices?: number[];

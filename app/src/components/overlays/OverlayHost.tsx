@@ -31,7 +31,7 @@ const presence = (onScreen: boolean, onTop: boolean) =>
 interface Props {
   /** A screen that another covers shows none of its sheets, and asks no question. */
   covered?: boolean;
-  /** It lies around all screens, which ask the questions themselves. */
+  /** It lies around all the screens, and leaves questions to their own hosts. */
   outer?: boolean;
   children: ReactNode;
 }

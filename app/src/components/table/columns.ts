@@ -31,7 +31,7 @@ export type SizedColumn<Row> = Column<Row> & {
   tight: number;
 };
 
-/** A column that the roles or the filters rule out is false. */
+/** `false` stands for a column that the roles or the filters rule out. */
 export type Columns<Row> = readonly (Column<Row> | false)[];
 
 /** What the whole list comes to, however little of it has been loaded. */

@@ -81,7 +81,7 @@ export const selectTroubled = createSelector(
 export const selectHasUnposted = (state: RootState) =>
   selectDraftCount(state) + selectWaitingClosings(state).length > 0;
 
-/** The same, of what has had its Post. */
+/** Whether any of that has had Post tapped, and waits to be sent. */
 export const selectHasWaiting = (state: RootState) =>
   selectWaitingCount(state) + selectWaitingClosings(state).length > 0;
 

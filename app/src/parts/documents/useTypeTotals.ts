@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 
 /**
- * A sale and a purchase have no sum. So a table has a total only where just one
+ * Sales and purchases cannot be added together. So a table has a total only where just one
  * type bears money, and otherwise each type's is told in a few words.
  */
 export function useTypeTotals<

@@ -46,11 +46,11 @@ export function DocumentsTable({filters, ...list}: Props) {
     },
     {skip},
   ).currentData?.pages[0]?.totals;
-  const standing = (sums ?? []).filter(({count}) => count > 0);
-  const {only, each} = useTypeTotals(standing);
+  const postedSums = (sums ?? []).filter(({count}) => count > 0);
+  const {only, each} = useTypeTotals(postedSums);
   const byOpen = filters.standing && filters.standing !== 'paid';
   const eachOpen = useTypeTotals(
-    standing.map(({type, open = '0'}) => ({type, total: open})),
+    postedSums.map(({type, open = '0'}) => ({type, total: open})),
   ).each;
   const posted = sums?.reduce((all, {count}) => all + count, 0) ?? 0;
   const voided = sums?.reduce((all, sum) => all + sum.voided, 0) ?? 0;

@@ -5,7 +5,7 @@ import {IconButton} from '../../components/buttons/IconButton';
 import type {DraftCommands} from './useDraftCommands';
 
 /** The least width, at the usual text size, in which three worded buttons fit in any language. */
-const WIDE = 350;
+const ROOM_FOR_THREE = 350;
 
 interface Props {
   commands: DraftCommands;
@@ -13,11 +13,11 @@ interface Props {
 }
 
 export function EditorButtons({commands: {save, print, main}, busy}: Props) {
-  const wide = useTextRoom() >= WIDE;
+  const worded = useTextRoom() >= ROOM_FOR_THREE;
   return (
     <ButtonRow>
       <Button {...save} variant="secondary" disabled={busy} />
-      {wide ? (
+      {worded ? (
         <Button {...print} variant="secondary" disabled={busy} />
       ) : (
         <IconButton

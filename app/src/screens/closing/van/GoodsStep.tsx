@@ -17,11 +17,11 @@ import {ProductPicker} from '../../../parts/products/ProductPicker';
 import {ProductSearchField} from '../../../parts/products/ProductSearchField';
 import {CountSheet} from './CountSheet';
 import {GoodsList} from './GoodsList';
-import type {SettlementForm} from './useSettlementForm';
+import type {CountedGoods} from './useSettlementForm';
 import {unexpected} from './useVanGoods';
 
 interface Props {
-  goods: SettlementForm['goods'];
+  goods: CountedGoods;
   header: ReactNode;
   /** Whether a product that is not on the list is being chosen. */
   adding: boolean;

@@ -208,4 +208,4 @@ export function useSettlementForm({
   };
 }
 
-export type SettlementForm = ReturnType<typeof useSettlementForm>;
+export type CountedGoods = ReturnType<typeof useSettlementForm>['goods'];

@@ -35,7 +35,7 @@ import {KeypadSheet} from '../keypad/KeypadSheet';
 import {typed} from '../keypad/keys';
 import {RecordChips} from '../keypad/RecordChips';
 import {useKeypadForm} from '../keypad/useKeypadForm';
-import {Notes} from './Notes';
+import {Banknotes} from './Banknotes';
 import {Overdrafts} from './Overdrafts';
 import {Parts} from './Parts';
 import {useRoundingNote} from './useRoundingNote';
@@ -189,7 +189,7 @@ export function CheckoutSheet({words, onClose}: Props) {
           </ChipRow>
         </Field>
       ) : (
-        !now.change && <Notes notes={notes} onChoose={handOver} />
+        !now.change && <Banknotes notes={notes} onChoose={handOver} />
       )}
       {roundingNote && <Fact icon="cash-outline" text={roundingNote} />}
       {!isZero(share) && (

@@ -57,7 +57,7 @@ export function GoodsEditor({onSearching}: Props) {
   const adding = useAddProduct();
 
   const query = search.trim();
-  // Otherwise it scrolls away with the lines, and only the search field stays.
+  // On a low screen the header scrolls away with the lines, and only the search field stays.
   const headerPinned = height / fontScale >= ROOMY;
 
   const scan = useStableHandler(adding.scan);

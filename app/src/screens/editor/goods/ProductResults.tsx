@@ -60,7 +60,7 @@ export function ProductResults({
     if (ready) onFound();
   }, [ready, onFound]);
 
-  // Any other key leaves the rows as they are, until its results have come.
+  // Only a barcode changes what a row offers, so any other text is kept from the rows, which it would redraw.
   const barcode = search.items?.some(item => unitOfBarcode(item, sought))
     ? sought
     : undefined;

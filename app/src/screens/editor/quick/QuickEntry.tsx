@@ -17,7 +17,7 @@ import {useCatalogue} from '../../../sync/useCatalogue';
 import {TotalBar} from '../checkout/TotalBar';
 import {useAddProduct} from '../goods/useAddProduct';
 import {splitScan} from '../grid/typing/scanInCell';
-import {Browser} from './Browser';
+import {ProductBrowser} from './ProductBrowser';
 import {QtyPad} from './QtyPad';
 import type {Start} from './quickContext';
 import {typedQty} from './typedQty';
@@ -93,7 +93,7 @@ export function QuickEntry({start, usual, post, onClose}: Props) {
 
   return (
     <View className={wide ? 'flex-1 flex-row' : 'flex-1'}>
-      <Browser
+      <ProductBrowser
         start={start}
         usual={usual}
         lastChosen={lastChosen}

@@ -23,9 +23,9 @@ import {CopyAge} from '../../../parts/records/CopyAge';
 import {usePageSetup} from '../../../printing/usePageSetup';
 import {usePull} from '../../../sync/useSync';
 import {PrinterRow} from '../PrinterRow';
-import {CountSheet, type Count} from './CountSheet';
 import {LabelCard} from './LabelCard';
 import {LabelSheetRow} from './LabelSheetRow';
+import {NumberSheet, type AskedNumber} from './NumberSheet';
 import {RollPreview} from './RollPreview';
 import {SheetPreview} from './SheetPreview';
 import {useLabelJobs} from './useLabelJobs';
@@ -42,7 +42,7 @@ export function Labels({atFirst}: {atFirst: Wanted[]}) {
   const {rows, error, change, add, oneOfEach} = useLabelRows(atFirst);
   const [previewed, setPreviewed] = useState(0);
   const [start, setStart] = useState(1);
-  const [typing, setTyping] = useState<Count>();
+  const [typing, setTyping] = useState<AskedNumber>();
   const [adding, setAdding] = useState(false);
 
   const toPrint = rows?.filter(({copies}) => copies > 0) ?? [];
@@ -209,7 +209,7 @@ export function Labels({atFirst}: {atFirst: Wanted[]}) {
         onPick={product => setPreviewed(add(product))}
       />
       {typing && (
-        <CountSheet {...typing} onClose={() => setTyping(undefined)} />
+        <NumberSheet {...typing} onClose={() => setTyping(undefined)} />
       )}
     </Screen>
   );

@@ -38,7 +38,9 @@ export function Totals({report, totals, children}: Props) {
 
   const total = text.figure(totals, headline, format.money);
   const tooLong = useCramped() && isLongFigure(total);
-  const wide = others.some(figure => isLongFigure(text.figure(totals, figure)));
+  const stacked = others.some(figure =>
+    isLongFigure(text.figure(totals, figure)),
+  );
 
   const minor = (figure: Figure, className: string) => (
     <View key={figure} className={className}>
@@ -64,7 +66,7 @@ export function Totals({report, totals, children}: Props) {
       {others.length > 1 && (
         <>
           <Divider className="my-2.5" />
-          {wide ? (
+          {stacked ? (
             others.map(figure => (
               <DetailRow
                 key={figure}

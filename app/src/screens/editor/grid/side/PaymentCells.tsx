@@ -16,7 +16,7 @@ import {useFormat} from '../../../../hooks/useFormat';
 import {useToday} from '../../../../hooks/useToday';
 import {joinNotes} from '../../../../parts/records/joinNotes';
 import {usePartner} from '../../../../sync/useRecords';
-import {Notes} from '../../checkout/Notes';
+import {Banknotes} from '../../checkout/Banknotes';
 import {Parts} from '../../checkout/Parts';
 import {useRoundingNote} from '../../checkout/useRoundingNote';
 import {useEditor} from '../../editorContext';
@@ -95,7 +95,7 @@ export function PaymentCells() {
         onRemove={id => grid.choose(paid, old => withoutPart(old, id))}
       />
       {isPaidInFull(draft) && !figures.change && (
-        <Notes
+        <Banknotes
           notes={notes}
           onChoose={note => grid.choose(paid, handOver(note))}
         />

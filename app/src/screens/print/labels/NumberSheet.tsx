@@ -5,7 +5,7 @@ import {FormDecimalField} from '../../../components/form/fields';
 import {useAppForm} from '../../../components/form/useAppForm';
 import {Sheet} from '../../../components/overlays/Sheet';
 
-export interface Count {
+export interface AskedNumber {
   title: string;
   label: string;
   value: number;
@@ -15,7 +15,7 @@ export interface Count {
 }
 
 /** For typing a number that is too far off for its stepper. */
-export function CountSheet({
+export function NumberSheet({
   title,
   label,
   value,
@@ -23,7 +23,7 @@ export function CountSheet({
   most,
   onChange,
   onClose,
-}: Count & {onClose: () => void}) {
+}: AskedNumber & {onClose: () => void}) {
   const {t} = useTranslation();
   const form = useAppForm({
     schema: z.object({count: z.int().min(least).max(most)}),

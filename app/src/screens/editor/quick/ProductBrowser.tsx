@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** Chooses which products quick entry lists: a group's, the partner's usual, or a search's among all. */
-export function Browser({
+export function ProductBrowser({
   start,
   usual,
   lastChosen,

@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** What the customer is likely to hand over. */
-export function Notes({notes, onChoose}: Props) {
+export function Banknotes({notes, onChoose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   if (notes.length === 0) return null;

@@ -182,7 +182,7 @@ test('a refusal made on the phone says why, and a draft follows the names of its
   await editor.addAmount('5');
   await editor.choose('to', 'Cash');
   await phone.tap('Post');
-  await phone.see('Something was not accepted. Choose two different ones.');
+  await phone.see('To: Choose two different ones.');
   await phone.tap('Back');
 
   await editor.start('sale');

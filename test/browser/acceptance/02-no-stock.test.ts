@@ -13,7 +13,7 @@ test('acceptance check 2: a sale of 2 with no stock is rejected, naming the prod
   await phone.tap('Post');
 
   await phone.see('Not enough stock of Tea.');
-  expect(await editor.line('Tea').innerText()).toMatch(/0 each available/);
+  expect(await editor.line('Tea').innerText()).toMatch(/Stock was 0 each when/);
   const toast = await phone.app
     .getByText('Not enough stock of Tea.')
     .boundingBox();

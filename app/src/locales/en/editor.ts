@@ -261,7 +261,7 @@ export const editor = {
   },
   inlineErrors: {
     short:
-      'Not enough stock: {{qty}} available. If there is more, post a purchase or a count first.',
+      'Stock was {{qty}} when you tried to post. If there is more, enter a purchase or a count, and post again.',
     shortThen:
       'Only {{qty}} before the count of {{date}}. If there was more, post the missing purchase with an earlier date first.',
     shortOfLater:

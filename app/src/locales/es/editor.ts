@@ -273,7 +273,7 @@ export const editor: Translation<typeof source> = {
   },
   inlineErrors: {
     short:
-      'Faltan existencias. Disponible: {{qty}}. Si hay más, hace falta antes una compra o un recuento.',
+      'Había {{qty}} cuando intentaste registrarlo. Si hay más, anota una compra o un recuento y vuelve a intentarlo.',
     shortThen:
       'Solo había {{qty}} antes del recuento del {{date}}. Si había más, registra antes la compra que falta, con fecha anterior.',
     shortOfLater:

@@ -237,7 +237,8 @@ export const editor: Translation<typeof source> = {
     },
   },
   inlineErrors: {
-    short: '库存不足，可用 {{qty}}。如实际有货，请先过账采购单或盘点单。',
+    short:
+      '过账时库存只有 {{qty}}。如实际有货，请先录入采购单或盘点单，再重新过账。',
     shortThen:
       '{{date}}盘点前只有 {{qty}}。如实际更多，请先补录日期更早的采购单。',
     shortOfLater: '此后的出库多于该数量。请核对实盘数量，或先过账入库单据。',

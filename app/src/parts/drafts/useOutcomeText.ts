@@ -5,6 +5,7 @@ import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
 import {useTranslation} from 'react-i18next';
 import type {PostOutcome} from '../../features/drafts/postOutcome';
 import {someNames, useErrorText} from '../../hooks/useErrorText';
+import {useProblemAt} from './useProblemAt';
 
 export interface OutcomeText {
   message: string;
@@ -22,15 +23,19 @@ function undatedNames({draft, error}: Refused) {
 export function useRefusalText() {
   const {t} = useTranslation();
   const errorText = useErrorText();
+  const problemAt = useProblemAt();
   return (refused: Refused) => {
     const names = someNames(namesRefused(refused, 'inactive'));
     if (names) return t('drafts.outcomes.deactivated', {names});
     const gone = someNames(namesRefused(refused, 'not_found'));
     if (gone) return t('drafts.outcomes.gone', {names: gone});
     const undated = someNames(undatedNames(refused));
-    return undated
-      ? t('batches.datesOf', {names: undated})
-      : errorText(refused.error);
+    if (undated) return t('batches.datesOf', {names: undated});
+    const [first] = Object.entries(refused.error.fields ?? {});
+    if (refused.error.code !== 'invalid' || !first)
+      return errorText(refused.error);
+    const [path, problem] = first;
+    return problemAt(path.slice(path.lastIndexOf('.') + 1), problem);
   };
 }
 

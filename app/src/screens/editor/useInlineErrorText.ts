@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useErrorText, useProblemText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {useBatchText} from '../../parts/batches/useBatchText';
+import {useProblemAt} from '../../parts/drafts/useProblemAt';
 import {useStockText} from '../../parts/stock/useStockText';
 import {useEditor, useEditorTools} from './editorContext';
 
@@ -25,27 +26,13 @@ export function useFieldError() {
       : problemText(fields[field]);
 }
 
-const LINE_FIELDS = {
-  productId: 'product',
-  qty: 'qty',
-  countedQty: 'counted',
-  price: 'price',
-  discount: 'discount',
-  amount: 'amount',
-  accountId: 'account',
-  categoryId: 'category',
-  taxRateId: 'taxRate',
-} as const;
-
-const isNamed = (field: string): field is keyof typeof LINE_FIELDS =>
-  field in LINE_FIELDS;
-
 export function useLineErrorText() {
   'use memo';
   const {t} = useTranslation();
   const format = useFormat();
   const {withUnit} = useStockText();
   const {batchText} = useBatchText();
+  const problemAt = useProblemAt();
   const {type} = useEditorTools();
 
   return (inlineError: LineError) => {
@@ -81,10 +68,7 @@ export function useLineErrorText() {
           return t('editor.inlineErrors.unitChanged');
         if (field === 'expiresOn' && inlineError.problem === 'required')
           return t('batches.dateFirst');
-        const problem = t(`errors.fields.${inlineError.problem}`);
-        if (!isNamed(field)) return problem;
-        const label = t(`editor.fields.${LINE_FIELDS[field]}`);
-        return t('editor.labelled', {label, value: problem});
+        return problemAt(field, inlineError.problem);
       }
     }
   };

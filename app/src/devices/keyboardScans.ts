@@ -1,4 +1,7 @@
-/** Scanners type faster than this and thumbs slower. */
+/** A scanner's keys come closer together than this, and no run of a typist's does. */
+export const SCANNER_GAP_MS = 40;
+
+/** Over a whole code, scanners type faster than this and thumbs slower. */
 const MS_PER_KEY = 80;
 
 type TypedInput =

@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {asFailure} from '../services/failure';
 import {useFormat} from './useFormat';
 
-const MOST_NAMED = 5;
-
-export const someNames = (names: string[]) =>
-  names.slice(0, MOST_NAMED).join(', ') +
-  (names.length > MOST_NAMED ? '…' : '');
+/** The first few names, and an ellipsis if there are more. */
+export const someNames = (names: string[], most = 5) =>
+  names.slice(0, most).join(', ') + (names.length > most ? '…' : '');
 
 /** Words any failure in the user's language. */
 export function useErrorText() {

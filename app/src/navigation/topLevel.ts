@@ -8,7 +8,7 @@ export const tabIcons = {
   Reports: 'bar-chart',
 } as const satisfies Record<TabName, IconName>;
 
-export const drawerIcons = {
+const drawerIcons = {
   Orders: 'clipboard',
   Drafts: 'create',
   Products: 'pricetags',

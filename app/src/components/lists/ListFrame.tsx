@@ -1,10 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useErrorText} from '../../hooks/useErrorText';
 import {useStableHandler} from '../../hooks/useStableHandler';
-import {Notice} from '../feedback/Notice';
 import {ErrorState} from '../states/ErrorState';
+import {RetryNotice} from '../states/RetryNotice';
 import type {RowsProps} from './Rows';
 
 /** What a list is given, whether it is drawn as cards or as a table. */
@@ -62,18 +60,12 @@ type Props = ReturnType<typeof useListStates>['frame'] & {children: ReactNode};
 
 /** The toolbar, and a notice where the rows below could not be brought up to date. */
 export function ListFrame({toolbar, stale, error, onRetry, children}: Props) {
-  const {t} = useTranslation();
-  const errorText = useErrorText();
   return (
     <View aria-busy={stale} className="flex-1">
       {toolbar ? <View className="gap-3 px-4 pb-3 pt-4">{toolbar}</View> : null}
       {error ? (
         <View className={toolbar ? 'px-4 pb-3' : 'px-4 pt-4'}>
-          <Notice
-            tone="caution"
-            message={errorText(error)}
-            action={onRetry && {label: t('common.retry'), onPress: onRetry}}
-          />
+          <RetryNotice error={error} onRetry={onRetry} />
         </View>
       ) : null}
       {children}

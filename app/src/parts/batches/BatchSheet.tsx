@@ -18,7 +18,7 @@ import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Sheet} from '../../components/overlays/Sheet';
 import {joinNotes} from '../records/joinNotes';
-import type {ScanReply} from '../scanning/scanReply';
+import {ACCEPTED, type ScanReply} from '../scanning/scanReply';
 import {ScanSheet} from '../scanning/ScanSheet';
 import {useStockText} from '../stock/useStockText';
 import {useBatchText} from './useBatchText';
@@ -111,7 +111,7 @@ export function BatchSheet({draft, line, dateOnly, hasNext, ...on}: Props) {
     const filled = {shouldDirty: true, shouldValidate: true};
     if (lot) form.setValue('lot', lot, filled);
     if (expiresOn) form.setValue('date', entry.asTyped(expiresOn), filled);
-    return {outcome: 'accepted', message: ''};
+    return ACCEPTED;
   }
 
   /** A scanner types into whichever field has the focus, and ends with Enter. */

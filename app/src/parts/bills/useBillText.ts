@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useToday} from '../../hooks/useToday';
 import type {Tone} from '../../theme/colors';
 import {joinNotes} from '../records/joinNotes';
-import {usePeriodText} from '../reports/usePeriodText';
+import {useDayText} from '../reports/usePeriodText';
 
 const TONES: Record<Standing, Tone> = {
   late: 'bad',
@@ -23,10 +23,9 @@ const TONES: Record<Standing, Tone> = {
 export function useBillText(at?: Day) {
   'use memo';
   const {t} = useTranslation();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const today = useToday();
   const day = at ?? today;
-  const dayText = (date: Day) => periodText({from: date, to: date});
 
   function standing(bill: Parameters<typeof standingOf>[0]) {
     const word = standingOf(bill, day);

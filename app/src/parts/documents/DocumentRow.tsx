@@ -7,14 +7,14 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useAppNavigation} from '../../navigation/types';
 import {useBillText} from '../bills/useBillText';
-import {usePeriodText} from '../reports/usePeriodText';
+import {useDayText} from '../reports/usePeriodText';
 import {documentLooks} from './documentLooks';
 
 /** A document in a list. A tap opens it. */
 export function DocumentRow({document}: {document: DocumentSummary}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const navigation = useAppNavigation();
   const {id, type, number, date, partnerName, reference} = document;
   const voided = document.status === 'voided';
@@ -42,9 +42,7 @@ export function DocumentRow({document}: {document: DocumentSummary}) {
       }
       value={hasTotal(document) ? format.amount(document.total) : undefined}
       valueTone={voided ? 'muted' : 'ink'}
-      valueNote={[left, periodText({from: date, to: date})]
-        .filter(Boolean)
-        .join('\n')}
+      valueNote={[left, dayText(date)].filter(Boolean).join('\n')}
       onPress={() => navigation.push('DocumentDetail', {id})}
     />
   );

@@ -9,7 +9,7 @@ import {request} from '../../services/api';
 import {useListMemberCardsInfiniteQuery} from '../../services/membersApi';
 import {useAppDispatch} from '../../store/hooks';
 import {useListTop} from '../../sync/useListTop';
-import type {ScanReply} from '../scanning/scanReply';
+import {ACCEPTED, type ScanReply} from '../scanning/scanReply';
 
 /** The props of a search field and of its list of cards. A card's whole number, scanned or entered, goes to `onFound`. */
 export function useCardSearch(
@@ -37,7 +37,7 @@ export function useCardSearch(
       const card = findByCode(items, ({cardNo}) => cardNo, code);
       if (card?.active) onFound(card);
       else setTyped(code);
-      return {outcome: 'accepted', message: ''};
+      return ACCEPTED;
     } catch (error) {
       return {outcome: 'refused', message: errorText(error)};
     }

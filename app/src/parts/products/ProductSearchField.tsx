@@ -3,7 +3,7 @@ import {barcodeToStore} from '@stockslip/core/scales/labels';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../hooks/useSession';
 import {useCatalogue} from '../../sync/useCatalogue';
-import type {ScanReply} from '../scanning/scanReply';
+import {ACCEPTED, type ScanReply} from '../scanning/scanReply';
 import {ScanSearchField} from '../scanning/ScanSearchField';
 
 interface Props {
@@ -35,7 +35,7 @@ export function ProductSearchField({onFound, onCreate, ...field}: Props) {
     );
     if (similar.length > 0) {
       field.onChangeText(code);
-      return {outcome: 'accepted', message: ''};
+      return ACCEPTED;
     }
     return {
       outcome: 'refused',

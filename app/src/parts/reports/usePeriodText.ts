@@ -1,3 +1,4 @@
+import type {Day} from '@stockslip/core/dates/calendar';
 import type {Period} from '@stockslip/core/reports/periods';
 import {useFormat} from '../../hooks/useFormat';
 import {useToday} from '../../hooks/useToday';
@@ -14,4 +15,11 @@ export function usePeriodText() {
         : format.date;
     return from === to ? day(to) : `${day(from)} – ${day(to)}`;
   };
+}
+
+/** The same for one day. */
+export function useDayText() {
+  'use memo';
+  const periodText = usePeriodText();
+  return (day: Day) => periodText({from: day, to: day});
 }

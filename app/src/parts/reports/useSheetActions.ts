@@ -1,16 +1,10 @@
 import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
-import {
-  MIME_TYPES,
-  SHEET_FORMATS,
-  type SheetFormat,
-} from '@stockslip/core/reports/sheet';
+import {SHEET_FORMATS, type SheetFormat} from '@stockslip/core/reports/sheet';
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../../components/buttons/action';
 import {useToast} from '../../components/feedback/useToast';
-import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useFormat} from '../../hooks/useFormat';
-import {useLanguage} from '../../hooks/useLanguage';
+import {useShareSpreadsheet} from './useShareSpreadsheet';
 
 const ICONS = {xlsx: 'grid-outline', csv: 'document-text-outline'} as const;
 
@@ -20,20 +14,13 @@ export function useSheetActions(
   fileName: (options: SheetOptions) => string,
 ) {
   const {t} = useTranslation();
-  const {sharing} = useDevices();
+  const shareSpreadsheet = useShareSpreadsheet();
   const attempt = useAttempt();
-  const language = useLanguage();
-  const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
   const toast = useToast();
 
   async function share(format: SheetFormat) {
     toast({message: t('reports.export.preparing'), tone: 'accent'});
-    const options: SheetOptions = {format, language, decimalSign};
-    await sharing.shareFile({
-      name: fileName(options),
-      mimeType: MIME_TYPES[format],
-      bytes: await fetchSheet(options),
-    });
+    await shareSpreadsheet(format, fetchSheet, fileName);
   }
 
   return SHEET_FORMATS.map((format): Action => ({

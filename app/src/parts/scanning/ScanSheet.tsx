@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../components/overlays/Sheet';
 import {CameraPanel} from './CameraPanel';
 import {HandheldScanner} from './HandheldScanner';
-import type {ScanReply} from './scanReply';
+import {ACCEPTED, type ScanReply} from './scanReply';
 import type {ViewfinderProps} from './Viewfinder';
 
 interface Props extends Pick<ViewfinderProps, 'shape'> {
@@ -13,8 +13,6 @@ interface Props extends Pick<ViewfinderProps, 'shape'> {
   /** The sheet closes after the first code, unless the reply refuses it. */
   onScan: (code: string) => ScanReply | void | Promise<ScanReply | void>;
 }
-
-const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
 
 export function ScanSheet({
   visible,

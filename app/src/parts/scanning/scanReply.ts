@@ -9,4 +9,7 @@ export interface ScanReply {
   action?: Action;
 }
 
+/** For a screen that itself shows what happened. */
+export const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
+
 export type ScanHandler = (code: string) => ScanReply | Promise<ScanReply>;

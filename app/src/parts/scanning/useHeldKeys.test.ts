@@ -1,7 +1,8 @@
 import {act, createElement, useState} from 'react';
 import {create} from 'react-test-renderer';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
-import {KEY_GAP_MS, useHeldKeys} from './useHeldKeys';
+import {SCANNER_GAP_MS} from '../../devices/keyboardScans';
+import {useHeldKeys} from './useHeldKeys';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -61,6 +62,6 @@ test.each([
 ])('%s, with no return key, is searched for after a pause', (keys, told) => {
   const field = openField();
   field.type(keys, 10);
-  field.wait(KEY_GAP_MS);
+  field.wait(SCANNER_GAP_MS);
   expect([field.text(), field.told]).toEqual([keys, told]);
 });

@@ -1,8 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
+import {SCANNER_GAP_MS} from '../../devices/keyboardScans';
 import {useStableHandler} from '../../hooks/useStableHandler';
-
-/** A handheld scanner's keys come closer together than this. */
-export const KEY_GAP_MS = 40;
 
 /**
  * Stands between a field and its screen. A person's keys reach the screen at once.
@@ -30,7 +28,7 @@ export function useHeldKeys(value: string, onChange: (text: string) => void) {
     pause.current = setTimeout(() => {
       pause.current = undefined;
       if (holds) put(text);
-    }, KEY_GAP_MS);
+    }, SCANNER_GAP_MS);
   });
 
   return {text: held ?? value, type, put};

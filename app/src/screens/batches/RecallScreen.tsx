@@ -14,7 +14,7 @@ import {useDebounced} from '../../hooks/useDebounced';
 import type {ScreenProps} from '../../navigation/types';
 import {useExpiryEntry} from '../../parts/batches/useExpiryEntry';
 import {useSheetActions} from '../../parts/reports/useSheetActions';
-import type {ScanReply} from '../../parts/scanning/scanReply';
+import {ACCEPTED, type ScanReply} from '../../parts/scanning/scanReply';
 import {ScanSearchField} from '../../parts/scanning/ScanSearchField';
 import {request} from '../../services/api';
 import {useGetRecallQuery} from '../../services/batchesApi';
@@ -77,7 +77,7 @@ export function RecallScreen({route, navigation}: ScreenProps<'Recall'>) {
     // Any other code is taken for a lot's own label.
     setText(batch ? (batch.lot ?? entry.asTyped(batch.expiresOn)) : code);
     if (batch) navigation.setParams({productId: found?.product.id});
-    return {outcome: 'accepted', message: ''};
+    return ACCEPTED;
   }
 
   return (

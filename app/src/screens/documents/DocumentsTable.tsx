@@ -14,7 +14,7 @@ import {useBillText} from '../../parts/bills/useBillText';
 import {useTypeTotals} from '../../parts/documents/useTypeTotals';
 import type {ListTableProps} from '../../parts/lists/listTable';
 import {joinNotes} from '../../parts/records/joinNotes';
-import {usePeriodText} from '../../parts/reports/usePeriodText';
+import {useDayText} from '../../parts/reports/usePeriodText';
 import {useListDocumentsInfiniteQuery} from '../../services/documentsApi';
 import {searchOf, type DocumentFilters} from './filters';
 
@@ -33,7 +33,7 @@ export function DocumentsTable({filters, ...list}: Props) {
   const {t} = useTranslation();
   const counted = useCount();
   const format = useFormat();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const tax = useTax();
   const {standingOfDocument} = useBillText();
   const {can} = usePermissions();
@@ -69,7 +69,7 @@ export function DocumentsTable({filters, ...list}: Props) {
       key: 'date',
       title: t('reports.subjects.date'),
       kind: 'fact',
-      text: ({date}) => periodText({from: date, to: date}),
+      text: ({date}) => dayText(date),
     },
     {
       key: 'number',

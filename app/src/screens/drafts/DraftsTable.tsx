@@ -14,11 +14,14 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {useTypeTotals} from '../../parts/documents/useTypeTotals';
 import {useDraftKind} from '../../parts/drafts/useDraftKind';
 import type {ListTableProps} from '../../parts/lists/listTable';
+import {
+  sortedRows,
+  wordOrderIn,
+  type Comparison,
+} from '../../parts/lists/sortedRows';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftRow} from './useDraftRow';
 import {contentsOf} from './useDraftTitles';
-
-type Comparison = (a: DraftEntry, b: DraftEntry) => number;
 
 /** A device holds all of its drafts in memory, so they are sorted and added up here. */
 export function DraftsTable({
@@ -51,12 +54,9 @@ export function DraftsTable({
   const nameOf = (entry: DraftEntry) =>
     entry.draft.partner?.name ?? typeOf(entry);
   const statusText = (entry: DraftEntry) => statusOf(entry)?.label ?? '';
-  const byWords =
-    (wordsOf: (entry: DraftEntry) => string): Comparison =>
-    (a, b) =>
-      wordsOf(a).localeCompare(wordsOf(b), language);
+  const byWords = wordOrderIn<DraftEntry>(language);
 
-  const comparisons: Record<SortOf<'drafts'>, Comparison> = {
+  const comparisons: Record<SortOf<'drafts'>, Comparison<DraftEntry>> = {
     saved: byWords(({draft}) => draft.savedAt),
     type: byWords(typeOf),
     partner: byWords(nameOf),
@@ -64,8 +64,6 @@ export function DraftsTable({
     lines: (a, b) => lineCount(a.draft) - lineCount(b.draft),
     total: (a, b) => totalOf(a).cmp(totalOf(b)),
   };
-  const compare = comparisons[list.sorting.sort];
-  const way = list.sorting.order === 'asc' ? 1 : -1;
 
   const columns: Columns<DraftEntry> = [
     {key: 'saved', title: t('common.saved'), kind: 'fact', text: savedText},
@@ -109,7 +107,7 @@ export function DraftsTable({
   return (
     <PagedTable
       {...list}
-      items={items && [...items].sort((a, b) => way * compare(a, b))}
+      items={sortedRows(items, comparisons, list.sorting)}
       label={t('common.places.Drafts')}
       columns={columns}
       actionsOf={actionsOf}

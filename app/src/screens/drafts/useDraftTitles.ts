@@ -4,6 +4,7 @@ import {draftFigures} from '@stockslip/core/drafts/figures';
 import {slipReference} from '@stockslip/core/waiting/reference';
 import {gaveSlip} from '@stockslip/core/waiting/withdrawals';
 import {useTranslation} from 'react-i18next';
+import {someNames} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftKind} from '../../parts/drafts/useDraftKind';
@@ -24,8 +25,7 @@ export function contentsOf(draft: Draft) {
     stock
       ? !money && route(draft.warehouse, draft.toWarehouse)
       : route(draft.account, draft.toAccount),
-    names.slice(0, MOST_NAMED).join(', ') +
-      (names.length > MOST_NAMED ? '…' : ''),
+    someNames(names, MOST_NAMED),
   );
 }
 

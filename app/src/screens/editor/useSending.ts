@@ -130,10 +130,12 @@ export function useSending() {
     async post(draft: Draft) {
       if (
         draft.sendState === 'unsent' &&
-        !((await mayPostUninspected(draft)) && (await mayReceiveExpired(draft)))
+        !(
+          (await mayPostUninspected(draft)) &&
+          (await mayReceiveExpired(draft)) &&
+          (await mayDeliverOffline(draft))
+        )
       )
-        return;
-      if (draft.sendState === 'unsent' && !(await mayDeliverOffline(draft)))
         return;
       setBusy(true);
       await postNeededBy(draft);

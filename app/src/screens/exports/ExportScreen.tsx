@@ -1,3 +1,4 @@
+import type {SheetOptions} from '@stockslip/core/api/sheetQuery';
 import {EXPORTS, type ExportName} from '@stockslip/core/imports/fields';
 import {datedFileName} from '@stockslip/core/reports/datedExport';
 import {
@@ -5,11 +6,7 @@ import {
   periodOf,
   type Period,
 } from '@stockslip/core/reports/periods';
-import {
-  MIME_TYPES,
-  SHEET_FORMATS,
-  type SheetFormat,
-} from '@stockslip/core/reports/sheet';
+import {SHEET_FORMATS, type SheetFormat} from '@stockslip/core/reports/sheet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
@@ -21,16 +18,14 @@ import {ChipChoice} from '../../components/choices/ChipChoice';
 import {ListRow} from '../../components/lists/ListRow';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
-import {useDevices} from '../../devices/useDevices';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useFormat} from '../../hooks/useFormat';
-import {useLanguage} from '../../hooks/useLanguage';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useToday} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/types';
 import {useHasPriceLists} from '../../parts/priceLists/useNamedLists';
 import {DatesChip} from '../../parts/reports/DatesChip';
+import {useShareSpreadsheet} from '../../parts/reports/useShareSpreadsheet';
 import {request} from '../../services/api';
 import {useAppDispatch} from '../../store/hooks';
 import {useColors} from '../../theme/useColors';
@@ -53,12 +48,10 @@ const ICONS: Record<Exported, IconName> = {
 
 export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
   const {t} = useTranslation();
-  const {sharing} = useDevices();
+  const shareSpreadsheet = useShareSpreadsheet();
   const attempt = useAttempt();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
-  const decimalSign = useFormat().decimalSign === ',' ? ',' : '.';
   const today = useToday();
   const [format, setFormat] = useState<SheetFormat>('xlsx');
   const {can} = usePermissions();
@@ -87,8 +80,7 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
         : `imports.export.${name}`,
     );
 
-  function download(name: Exported) {
-    const query = {format, language, decimalSign} as const;
+  function download(name: Exported, query: SheetOptions) {
     const dated = {query: {...query, ...period}};
     if (name === 'journal') return dispatch(request('exportJournal', dated));
     if (name === 'orders') return dispatch(request('exportOrders', dated));
@@ -101,12 +93,12 @@ export function ExportScreen({navigation, route}: ScreenProps<'Export'>) {
     // A phone shows one share sheet at a time.
     if (preparing) return;
     setPreparing(name);
-    await attempt(async () =>
-      sharing.shareFile({
-        name: datedFileName(titleOf(name), {...covered, format}, today),
-        mimeType: MIME_TYPES[format],
-        bytes: await download(name),
-      }),
+    await attempt(() =>
+      shareSpreadsheet(
+        format,
+        options => download(name, options),
+        () => datedFileName(titleOf(name), {...covered, format}, today),
+      ),
     );
     setPreparing(undefined);
   }

@@ -19,10 +19,8 @@ import {selectDraft, selectDraftOwner} from '../../features/drafts/selectors';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useSession} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
-import type {ScanReply} from '../../parts/scanning/scanReply';
+import {ACCEPTED, type ScanReply} from '../../parts/scanning/scanReply';
 import {useAppDispatch, useAppStore} from '../../store/hooks';
-
-const ACCEPTED: ScanReply = {outcome: 'accepted', message: ''};
 
 /** Gathers a draft's codes in any order, then keeps the draft and opens it. */
 export function useReceiveDraft() {

@@ -14,6 +14,7 @@ import {editDraft} from '../../features/drafts/draftActions';
 import {useDraftReader} from '../../features/drafts/useDraft';
 import {loadingDraft, pickingDraft} from '../../features/picking/pickingDrafts';
 import {useAttempt} from '../../hooks/useAttempt';
+import {someNames} from '../../hooks/useErrorText';
 import {useToday} from '../../hooks/useToday';
 import {useAppNavigation} from '../../navigation/types';
 import {useDeleteDraft} from '../../parts/drafts/useDeleteDraft';
@@ -53,11 +54,10 @@ export function OrdersChanged({draft, children}: Props) {
   const changed = standing ? changedOrders(draft, standing) : [];
   if (!standing || changed.length === 0) return children;
 
-  const numbers =
-    changed
-      .slice(0, MOST_NAMED)
-      .map(({number}) => number)
-      .join(', ') + (changed.length > MOST_NAMED ? '…' : '');
+  const numbers = someNames(
+    changed.map(({number}) => number),
+    MOST_NAMED,
+  );
   const [first, ...others] = standing;
 
   const agreesTo = (surplus: Surplus[]) =>

@@ -9,6 +9,11 @@ import {PagedTable} from '../../components/table/PagedTable';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import type {ListTableProps} from '../../parts/lists/listTable';
+import {
+  sortedRows,
+  wordOrderIn,
+  type Comparison,
+} from '../../parts/lists/sortedRows';
 import {useOrderText} from '../../parts/orders/useOrderText';
 import type {OrderActions} from './useOrderActions';
 import type {Shown} from './useShownOrders';
@@ -17,8 +22,6 @@ type Props = ListTableProps<Order, 'orders'> & {
   shown: Shown;
   actionsOf: OrderActions;
 };
-type Comparison = (a: Order, b: Order) => number;
-
 const NO_SORTS = {} as Props['sorts'];
 
 /** The open orders are all on the device, so they are sorted and added up here. Finished ones come newest first. */
@@ -29,19 +32,14 @@ export function OrdersTable({items, shown, actionsOf, ...list}: Props) {
   const {standingOf} = useOrderText();
   const finished = shown === 'finished';
 
-  const byWords =
-    (wordsOf: (order: Order) => string): Comparison =>
-    (a, b) =>
-      wordsOf(a).localeCompare(wordsOf(b), language);
-  const comparisons: Record<SortOf<'orders'>, Comparison> = {
+  const byWords = wordOrderIn<Order>(language);
+  const comparisons: Record<SortOf<'orders'>, Comparison<Order>> = {
     due: byWords(({dueDate}) => dueDate ?? '9999'),
     number: byWords(({number}) => number),
     partner: byWords(({partnerName}) => partnerName),
     driver: byWords(({driverName}) => driverName ?? ''),
     total: (a, b) => dec(a.total).cmp(b.total),
   };
-  const compare = comparisons[list.sorting.sort];
-  const way = list.sorting.order === 'asc' ? 1 : -1;
 
   const columns: Columns<Order> = [
     {
@@ -102,11 +100,7 @@ export function OrdersTable({items, shown, actionsOf, ...list}: Props) {
     <PagedTable
       {...list}
       sorts={finished ? NO_SORTS : list.sorts}
-      items={
-        finished
-          ? items
-          : items && [...items].sort((a, b) => way * compare(a, b))
-      }
+      items={finished ? items : sortedRows(items, comparisons, list.sorting)}
       label={t('orders.title')}
       columns={columns}
       filteredBy={{shown}}

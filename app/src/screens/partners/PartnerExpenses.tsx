@@ -7,9 +7,8 @@ import {Text} from '../../components/basics/Text';
 import {Card} from '../../components/cards/Card';
 import {DetailRow} from '../../components/cards/DetailRow';
 import {Section} from '../../components/cards/Section';
-import {Notice} from '../../components/feedback/Notice';
+import {RetryNotice} from '../../components/states/RetryNotice';
 import {Skeleton} from '../../components/states/Skeleton';
-import {useErrorText} from '../../hooks/useErrorText';
 import {useFormat} from '../../hooks/useFormat';
 import {useToday} from '../../hooks/useToday';
 import {useGetReportQuery} from '../../services/reportsApi';
@@ -25,7 +24,6 @@ export function PartnerExpenses({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const errorText = useErrorText();
   const period = periodOf('thisYear', useToday());
   const {data, error, refetch} = useGetReportQuery({
     params: {name: REPORT},
@@ -72,11 +70,7 @@ export function PartnerExpenses({
       }}
     >
       {!data && error ? (
-        <Notice
-          tone="caution"
-          message={errorText(error)}
-          action={{label: t('common.retry'), onPress: refetch}}
-        />
+        <RetryNotice error={error} onRetry={refetch} />
       ) : (
         <Card label={t('partners.expenses')}>{content()}</Card>
       )}

@@ -3,7 +3,7 @@ import {dec, ZERO} from '@stockslip/core/numbers/decimal';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../../parts/records/joinNotes';
-import {usePeriodText} from '../../parts/reports/usePeriodText';
+import {useDayText} from '../../parts/reports/usePeriodText';
 import {useWarehouses} from '../../sync/useLists';
 
 const isIncoming = ({qty}: StockMovement) => dec(qty).gt(ZERO);
@@ -12,7 +12,7 @@ const isIncoming = ({qty}: StockMovement) => dec(qty).gt(ZERO);
 export function useMovementText() {
   const {t} = useTranslation();
   const format = useFormat();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const warehouses = useWarehouses();
 
   return {
@@ -26,7 +26,7 @@ export function useMovementText() {
         ),
         reason && t(`losses.reasons.${reason}`),
       ),
-    date: ({date}: StockMovement) => date && periodText({from: date, to: date}),
+    date: ({date}: StockMovement) => date && dayText(date),
     warehouse: ({warehouseId}: StockMovement) =>
       warehouses.find(({id}) => id === warehouseId)?.name,
     party: (movement: StockMovement) =>

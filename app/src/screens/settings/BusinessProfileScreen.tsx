@@ -1,13 +1,13 @@
 import {businessProfile, paperOf} from '@stockslip/core/company/company';
 import {PAPER_SIZES} from '@stockslip/core/printouts/printout';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
 import {FormSelect, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Columns} from '../../components/screen/Columns';
 import {Screen} from '../../components/screen/Screen';
 import {useSession} from '../../hooks/useSession';
+import {SaveButton} from '../../parts/records/SaveButton';
 import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
 import {useUpdateCompanyMutation} from '../../services/companyApi';
 import {LogoCard} from './LogoCard';
@@ -40,9 +40,7 @@ export function BusinessProfileScreen() {
       title={t('invoices.profile.title')}
       unsaved={unsaved}
       span="page"
-      footer={
-        <Button submits label={t('common.save')} busy={busy} onPress={submit} />
-      }
+      footer={<SaveButton form={{busy, submit}} />}
     >
       <Columns>
         <>

@@ -2,13 +2,13 @@ import {companyChanges} from '@stockslip/core/company/company';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button} from '../../components/buttons/Button';
 import {FormDecimalField, FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {TextField} from '../../components/inputs/TextField';
 import {Screen} from '../../components/screen/Screen';
 import {usePages} from '../../hooks/usePages';
 import {useSession} from '../../hooks/useSession';
+import {SaveButton} from '../../parts/records/SaveButton';
 import {useLeaveSaved} from '../../parts/records/useLeaveSaved';
 import {CurrencyField} from '../../parts/settings/CurrencyField';
 import {TimeZoneField} from '../../parts/settings/TimeZoneField';
@@ -42,9 +42,7 @@ export function CompanyScreen() {
     <Screen
       title={t('settings.company.title')}
       unsaved={unsaved}
-      footer={
-        <Button submits label={t('common.save')} busy={busy} onPress={submit} />
-      }
+      footer={<SaveButton form={{busy, submit}} />}
     >
       <FormTextField
         control={control}

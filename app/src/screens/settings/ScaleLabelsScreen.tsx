@@ -1,13 +1,12 @@
 import {SCALE_LABELS, type ScaleLabels} from '@stockslip/core/scales/labels';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Icon} from '../../components/basics/Icon';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/cards/Card';
 import {Section} from '../../components/cards/Section';
-import {CheckRow} from '../../components/choices/CheckRow';
+import {RadioGroup} from '../../components/choices/RadioGroup';
 import {Screen} from '../../components/screen/Screen';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useFormat} from '../../hooks/useFormat';
@@ -67,18 +66,16 @@ export function ScaleLabelsScreen() {
       </Card>
       <Section title={t('scanning.scale.question')}>
         <Card>
-          <View role="radiogroup" aria-label={t('scanning.scale.question')}>
-            {SCALE_LABELS.map(kind => (
-              <CheckRow
-                key={kind}
-                role="radio"
-                label={t(`scanning.scale.kinds.${kind}`)}
-                note={notes[kind]}
-                checked={kind === scaleLabels}
-                onPress={() => choose(kind)}
-              />
-            ))}
-          </View>
+          <RadioGroup
+            label={t('scanning.scale.question')}
+            options={SCALE_LABELS.map(value => ({
+              value,
+              label: t(`scanning.scale.kinds.${value}`),
+              note: notes[value],
+            }))}
+            value={scaleLabels}
+            onChange={choose}
+          />
         </Card>
       </Section>
     </Screen>

@@ -1,11 +1,10 @@
 import type {TaxRate} from '@stockslip/core/records/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {Section} from '../../components/cards/Section';
-import {CheckRow} from '../../components/choices/CheckRow';
+import {RadioGroup} from '../../components/choices/RadioGroup';
 import {useToast} from '../../components/feedback/useToast';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useAttempt} from '../../hooks/useAttempt';
@@ -60,17 +59,12 @@ export function MoveSheet({rate, uses, onClose}: Props) {
     >
       <Text>{uses}</Text>
       <Section title={t('tax.move.to')}>
-        <View role="radiogroup" aria-label={t('tax.move.to')}>
-          {targets.map(id => (
-            <CheckRow
-              key={String(id)}
-              role="radio"
-              label={labelOf(id)}
-              checked={id === toRateId}
-              onPress={() => setToRateId(id)}
-            />
-          ))}
-        </View>
+        <RadioGroup
+          label={t('tax.move.to')}
+          options={targets.map(value => ({value, label: labelOf(value)}))}
+          value={toRateId}
+          onChange={setToRateId}
+        />
       </Section>
       <Text variant="caption">{t('tax.move.about')}</Text>
     </Sheet>

@@ -12,7 +12,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useSession} from '../../hooks/useSession';
 import {useReminder} from '../../parts/bills/useReminder';
 import type {ListTableProps} from '../../parts/lists/listTable';
-import {usePeriodText} from '../../parts/reports/usePeriodText';
+import {useDayText} from '../../parts/reports/usePeriodText';
 import {useStockText} from '../../parts/stock/useStockText';
 import {
   useListWarningsInfiniteQuery,
@@ -28,7 +28,7 @@ export function WarningsTable({kind: shown, ...list}: Props) {
   const {t} = useTranslation();
   const counted = useCount();
   const format = useFormat();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const limitText = useLimitText();
   const {withUnit} = useStockText();
   const reminderOf = useReminder();
@@ -65,10 +65,7 @@ export function WarningsTable({kind: shown, ...list}: Props) {
       key: 'since',
       title: t('tables.noticed'),
       kind: 'fact',
-      text: ({createdAt}) => {
-        const day = dayIn(timeZone, new Date(createdAt));
-        return periodText({from: day, to: day});
-      },
+      text: ({createdAt}) => dayText(dayIn(timeZone, new Date(createdAt))),
       spare: 2,
     },
     {

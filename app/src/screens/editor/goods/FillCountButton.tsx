@@ -8,17 +8,17 @@ import {useToast} from '../../../components/feedback/useToast';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {fillFromBooks} from '../../../features/drafts/countBooks';
 import {useAttempt} from '../../../hooks/useAttempt';
-import {useFormat} from '../../../hooks/useFormat';
 import {GroupChips} from '../../../parts/groups/GroupChips';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useProductGroups} from '../../../sync/useProductGroups';
 import {useFirstPull} from '../../../sync/useSync';
 import {useEditor} from '../editorContext';
+import {useFullText} from '../useFullText';
 
 export function FillCountButton() {
   const {t} = useTranslation();
-  const format = useFormat();
+  const full = useFullText();
   const toast = useToast();
   const attempt = useAttempt();
   const dispatch = useAppDispatch();
@@ -41,8 +41,7 @@ export function FillCountButton() {
         : t('editor.count.emptyWarehouse', warehouse);
       toast({message});
     } else if (held > MOST_LINES) {
-      const most = format.qty(String(MOST_LINES));
-      toast({message: t('editor.full', {most}), tone: 'caution'});
+      toast({message: full, tone: 'caution'});
     }
   };
 

@@ -32,7 +32,7 @@ import {ChipChoice} from '../../../components/choices/ChipChoice';
 import {useFormat} from '../../../hooks/useFormat';
 import {useOnline} from '../../../hooks/useOnline';
 import {usePermissions} from '../../../hooks/usePermissions';
-import {moneyAsTyped} from '../../../parts/records/figures';
+import {moneyAsTyped, percentAsTyped} from '../../../parts/records/figures';
 import {useStockText} from '../../../parts/stock/useStockText';
 import {useProduct} from '../../../sync/useRecords';
 import {BatchChoice} from '../batches/BatchChoice';
@@ -59,8 +59,7 @@ interface Props extends OpenLine {
   onClose: () => void;
 }
 
-const typedPercent = ({discount}: GoodsLine) =>
-  asTyped(dec(discount).times('100'));
+const typedPercent = ({discount}: GoodsLine) => percentAsTyped(discount);
 
 function formFor(type: DocumentType) {
   const {qty, price, discount} = figureRules(type);

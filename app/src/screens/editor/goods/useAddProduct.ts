@@ -1,5 +1,4 @@
 import type {ScannedBatch} from '@stockslip/core/batches/gs1';
-import {MOST_LINES} from '@stockslip/core/documents/input';
 import {isAsFilled} from '@stockslip/core/drafts/count';
 import type {Draft} from '@stockslip/core/drafts/draft';
 import {lacksDate} from '@stockslip/core/drafts/lineBatches';
@@ -24,7 +23,6 @@ import {localBookQuantities} from '../../../features/drafts/countBooks';
 import {newLineId} from '../../../features/drafts/newLineId';
 import {pricingFor} from '../../../features/drafts/repricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
-import {useFormat} from '../../../hooks/useFormat';
 import {usePermissions} from '../../../hooks/usePermissions';
 import type {ScanReply} from '../../../parts/scanning/scanReply';
 import {useScaleLabels} from '../../../parts/scanning/useScaleLabels';
@@ -34,6 +32,7 @@ import {useCatalogue} from '../../../sync/useCatalogue';
 import {useFirstPull} from '../../../sync/useSync';
 import {useScannedBatch} from '../batches/useScannedBatch';
 import {useEditorTools} from '../editorContext';
+import {useFullText} from '../useFullText';
 import {afterAdding, type LastAdded} from './lineOrder';
 import {useRefuseInactive} from './useRefuseInactive';
 
@@ -53,7 +52,7 @@ export type Adding = ReturnType<typeof useAddProduct>;
 
 export function useAddProduct() {
   const {t} = useTranslation();
-  const format = useFormat();
+  const full = useFullText();
   const {withUnit} = useStockText();
   const toast = useToast();
   const dispatch = useAppDispatch();
@@ -124,8 +123,7 @@ export function useAddProduct() {
   }
 
   function whyNotAdded({name}: Product, draft?: Draft) {
-    if (draft && isFull(draft))
-      return t('editor.full', {most: format.qty(String(MOST_LINES))});
+    if (draft && isFull(draft)) return full;
     return draft?.source && !busy
       ? t('editor.source.noneLeft', {number: draft.source.number, name})
       : t('editor.sending');

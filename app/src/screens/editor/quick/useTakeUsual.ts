@@ -1,4 +1,3 @@
-import {MOST_LINES} from '@stockslip/core/documents/input';
 import {addPortions, notOn} from '@stockslip/core/drafts/portions';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components/feedback/useToast';
@@ -6,17 +5,17 @@ import {newLineId} from '../../../features/drafts/newLineId';
 import {pricingFor} from '../../../features/drafts/repricing';
 import {useDraftReader} from '../../../features/drafts/useDraft';
 import {useAttempt} from '../../../hooks/useAttempt';
-import {useFormat} from '../../../hooks/useFormat';
 import {useAppDispatch} from '../../../store/hooks';
 import {useCatalogue} from '../../../sync/useCatalogue';
 import {useEditorTools} from '../editorContext';
+import {useFullText} from '../useFullText';
 import type {UsualPortions} from './useUsual';
 
 /** Gives the function that adds all of a usual that the draft lacks, and offers Undo. */
 export function useTakeUsual() {
   'use memo';
   const {t} = useTranslation();
-  const format = useFormat();
+  const full = useFullText();
   const toast = useToast();
   const attempt = useAttempt();
   const dispatch = useAppDispatch();
@@ -46,7 +45,7 @@ export function useTakeUsual() {
     toast({
       ...(count < wanted.length
         ? {
-            message: t('editor.full', {most: format.qty(String(MOST_LINES))}),
+            message: full,
             tone: 'bad',
           }
         : {message: t('quick.usual.added', {count})}),

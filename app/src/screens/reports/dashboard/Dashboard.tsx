@@ -15,6 +15,7 @@ import {SettingsGroup} from '../../../components/cards/SettingsGroup';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Columns} from '../../../components/screen/Columns';
 import {Loaded} from '../../../components/states/Loaded';
+import {RetryNotice} from '../../../components/states/RetryNotice';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
@@ -22,7 +23,6 @@ import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
-import {StaleNotice} from '../StaleNotice';
 import {Indicators} from './Indicators';
 import {TopSales} from './TopSales';
 
@@ -87,7 +87,7 @@ export function Dashboard({period, preset, onRetry}: Props) {
     >
       {({totals}) => (
         <>
-          <StaleNotice error={error} onRetry={onRetry} />
+          <RetryNotice error={error} onRetry={onRetry} />
           <Halves>
             <>
               <Indicators now={totals} before={before?.totals} onOpen={open} />

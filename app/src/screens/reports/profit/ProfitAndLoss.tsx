@@ -4,9 +4,9 @@ import {profitStatement} from '@stockslip/core/reports/profitStatement';
 import {View} from 'react-native';
 import {FigureCard} from '../../../components/cards/FigureCard';
 import {Loaded} from '../../../components/states/Loaded';
+import {RetryNotice} from '../../../components/states/RetryNotice';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {useWholeReportQuery} from '../../../services/reportsApi';
-import {StaleNotice} from '../StaleNotice';
 import {useComparedFigures} from '../useComparedFigures';
 import {StatementTable} from './StatementTable';
 
@@ -48,7 +48,7 @@ export function ProfitAndLoss({period, earlier, onRetry}: Props) {
     >
       {both => (
         <>
-          <StaleNotice error={error} onRetry={onRetry} />
+          <RetryNotice error={error} onRetry={onRetry} />
           <Profits now={both.now.totals} before={both.before.totals} />
           <StatementTable
             lines={profitStatement(both.now, both.before)}

@@ -11,7 +11,7 @@ import type {ReportFigures, ReportRow} from '@stockslip/core/reports/page';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTax} from '../../../hooks/useTax';
-import {usePeriodText} from '../../../parts/reports/usePeriodText';
+import {useDayText} from '../../../parts/reports/usePeriodText';
 import {useStockText} from '../../../parts/stock/useStockText';
 import type {Tone} from '../../../theme/colors';
 
@@ -22,7 +22,7 @@ const BALANCES: readonly Figure[] = ['opening', 'closing', 'balance'];
 export function useRowText({subjects, side}: ReportDefinition) {
   const {t} = useTranslation();
   const format = useFormat();
-  const periodText = usePeriodText();
+  const dayText = useDayText();
   const tax = useTax();
   const {withUnit} = useStockText();
   const nobody = t(`reports.nobody.${side ?? 'receivable'}`);
@@ -55,11 +55,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
     const isTitle = subject === subjects[0];
     switch (subject) {
       case 'date':
-        return (
-          (dated || isTitle) &&
-          row.date &&
-          periodText({from: row.date, to: row.date})
-        );
+        return (dated || isTitle) && row.date && dayText(row.date);
       case 'document':
         return [
           row.number,
@@ -82,7 +78,7 @@ export function useRowText({subjects, side}: ReportDefinition) {
       case 'lastSold':
         return row.lastSold
           ? t('losses.soldOn', {
-              date: periodText({from: row.lastSold, to: row.lastSold}),
+              date: dayText(row.lastSold),
             })
           : t('reports.figures.neverSold');
       case 'price':

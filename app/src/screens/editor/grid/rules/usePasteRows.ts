@@ -1,4 +1,3 @@
-import {MOST_LINES} from '@stockslip/core/documents/input';
 import {dec} from '@stockslip/core/numbers/decimal';
 import {addPasted, type RowFault} from '@stockslip/core/pasting/lines';
 import {readPasted, type PastedRow} from '@stockslip/core/pasting/rows';
@@ -15,6 +14,7 @@ import {useAppDispatch} from '../../../../store/hooks';
 import {useCatalogue} from '../../../../sync/useCatalogue';
 import {useFirstPull} from '../../../../sync/useSync';
 import {useEditorTools} from '../../editorContext';
+import {useFullText} from '../../useFullText';
 import {useGrid} from '../typing/gridContext';
 import type {LeftOut} from '../typing/state';
 
@@ -30,7 +30,7 @@ export function usePasteRows() {
   const habits = useExpiryEntry();
   const {draftId, busy, edit} = useEditorTools();
   const readDraft = useDraftReader(draftId);
-  const full = t('editor.full', {most: format.qty(String(MOST_LINES))});
+  const full = useFullText();
 
   function causeOf(fault: RowFault, {written}: PastedRow) {
     if (fault.cause === 'full') return full;

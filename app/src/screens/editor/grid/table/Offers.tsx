@@ -4,8 +4,8 @@ import {ScrollView, View} from 'react-native';
 import {OnTint, Text} from '../../../../components/basics/Text';
 import {Tap} from '../../../../components/buttons/Tap';
 import {KeyCap} from '../../../../components/keys/KeyCap';
+import {SCANNER_GAP_MS} from '../../../../devices/keyboardScans';
 import {useDebounced} from '../../../../hooks/useDebounced';
-import {KEY_GAP_MS} from '../../../../parts/scanning/useHeldKeys';
 import {useLiveRead} from '../../../../sync/useLiveRead';
 import type {CatalogueTable} from '../../../../sync/writes';
 import {classes} from '../../../../theme/classes';
@@ -27,7 +27,7 @@ function OffersFor({query}: {query: string}) {
   const grid = useGrid();
   const list = useRef<ScrollView>(null);
   // A first key is looked up at once, and the rest when the keys pause.
-  const sought = useDebounced(query, KEY_GAP_MS);
+  const sought = useDebounced(query, SCANNER_GAP_MS);
   const {data: offers = [], stale} = useLiveRead(
     TABLES,
     useCallback(() => grid.offers(sought), [grid, sought]),

@@ -1,7 +1,5 @@
+import {SCANNER_GAP_MS} from '../../../../devices/keyboardScans';
 import type {GridStore} from './state';
-
-/** A scanner's keys come closer together than this, and no run of a typist's does. */
-const SCANNER_GAP_MS = 40;
 
 export interface Typed {
   text: string;

@@ -1,4 +1,4 @@
-import {readFileSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
@@ -23,6 +23,23 @@ const times = (count, work) =>
 
 const longLines = (shop, qty = '1') =>
   Array.from({length: 1000}, () => shop.line(qty, '2'));
+
+const purchaseOf = (shop, lines) =>
+  shop.request('purchase', lines, {
+    warehouseId: shop.store.id,
+    partnerId: shop.supplier.id,
+  });
+
+const sendText = (shop, text, signal?) =>
+  fetch(`${server.url}/documents`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${shop.owner.tokens.accessToken}`,
+      'content-type': 'application/json',
+    },
+    body: text,
+    signal,
+  });
 
 /** Stops every post of the shop's product, as a long change to it would. */
 async function holdProduct({product}) {
@@ -133,19 +150,8 @@ test('long orders come a few to a page, and each comes once', async () => {
 
 test('a long document is posted, repeated, refused, read and told of like a short one', async () => {
   const shop = await openShop(server);
-  const body = shop.request('purchase', longLines(shop), {
-    warehouseId: shop.store.id,
-    partnerId: shop.supplier.id,
-  });
-  const send = text =>
-    fetch(`${server.url}/documents`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${shop.owner.tokens.accessToken}`,
-        'content-type': 'application/json',
-      },
-      body: text,
-    });
+  const body = purchaseOf(shop, longLines(shop));
+  const send = text => sendText(shop, text);
   const {events} = await listen(server.url, shop.owner.tokens.accessToken);
 
   const first = await send(JSON.stringify(body));
@@ -216,6 +222,46 @@ test('past twenty heavy requests a company is told to wait, and the twenty are p
   expect(await shop.stock()).toMatchObject({qty: '10020.000'});
 });
 
+/** Sends purchases, and hangs up once so many of them wait in the database. */
+async function giveUp(shop, hold, lines, {sent, begun}) {
+  const device = new AbortController();
+  const posts = times(sent, () =>
+    sendText(shop, JSON.stringify(purchaseOf(shop, lines)), device.signal),
+  );
+  await hold.untilWaiting(begun);
+  device.abort();
+  await expect(posts).rejects.toThrow('aborted');
+  // By this reply, the server has heard.
+  await shop.stock();
+}
+
+// Its device asks for the id, is told that there is none, and lets the draft be changed or deleted.
+test('a heavy post whose device has given up is not begun later', async () => {
+  const shop = await openShop(server);
+  const hold = await holdProduct(shop);
+  await giveUp(shop, hold, longLines(shop), {sent: 3, begun: 1});
+  await hold.untilWaiting(0);
+  await hold.release();
+
+  expect((await shop.buy(longLines(shop))).number).toMatch(/0001$/);
+});
+
+test('nor is one that waited for a connection', async () => {
+  const shop = await openShop(server);
+  const hold = await holdProduct(shop);
+  await giveUp(shop, hold, [shop.line('1', '2')], {sent: 12, begun: 8});
+  await hold.release();
+
+  // A cash count waits for every post that is under way.
+  await shop.post('cash_count', [{amount: '0'}], {accountId: shop.till.id});
+  expect(await shop.stock()).toMatchObject({qty: '8.000'});
+});
+
+const workerPid = () =>
+  parseInt(
+    readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8'),
+  );
+
 test.runIf(process.platform === 'linux')(
   'if the books’ worker dies, its request fails whole and the next is served',
   async () => {
@@ -224,14 +270,30 @@ test.runIf(process.platform === 'linux')(
     const lost = refusal(shop.buy(longLines(shop)));
     await hold.untilWaiting(1);
 
-    const workerPid = readFileSync(
-      `/proc/${server.pid}/task/${server.pid}/children`,
-      'utf8',
-    );
-    process.kill(parseInt(workerPid), 'SIGKILL');
+    process.kill(workerPid(), 'SIGKILL');
     expect(await lost).toMatchObject({status: 500});
     await hold.release();
 
     expect((await shop.buy(longLines(shop))).number).toMatch(/0001$/);
+  },
+);
+
+// Last, since it stops the server.
+test.runIf(process.platform === 'linux')(
+  'when every process is signalled, a heavy post is finished and no worker stays',
+  async () => {
+    const shop = await openShop(server);
+    const hold = await holdProduct(shop);
+    const posting = shop.buy(longLines(shop));
+    await hold.untilWaiting(1);
+
+    const pid = workerPid();
+    process.kill(pid, 'SIGTERM');
+    const exited = server.stop();
+    await expect.poll(server.output).toContain('Finishing the requests');
+    await hold.release();
+    expect((await posting).number).toMatch(/0001$/);
+    expect(await exited).toBe(0);
+    await expect.poll(() => existsSync(`/proc/${pid}/fd/0`)).toBe(false);
   },
 );

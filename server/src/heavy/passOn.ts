@@ -4,6 +4,7 @@ import {tooOften} from '../auth/limits';
 import {MINUTE, type Clock} from '../clock';
 import {LongJson} from '../http/bodies';
 import type {PassOn} from '../http/serve';
+import {requireStillWanted} from '../http/stillWanted';
 import {createWorker} from '../workers/createWorker';
 import type {Answer, Job} from './job';
 
@@ -39,8 +40,9 @@ export function passingOn(
 
     const json = jsonOf(body);
     const job: Job = {method, url, json, sessionId, now: clock(), databaseUrl};
+    const onTurn = () => requireStillWanted(reply);
     let answer: Answer;
-    do answer = await worker.ask<Answer>(companyId, job);
+    do answer = await worker.ask<Answer>(companyId, job, {onTurn});
     while (answer === 'blocked');
     reply.code(answer.status).type('application/json; charset=utf-8');
     return answer.json;

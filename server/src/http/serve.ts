@@ -23,6 +23,7 @@ import type {Live} from '../live/live';
 import {acceptBytes, bodyLimitOf, LongJson} from './bodies';
 import {ownsIn, requireOwnFilters, type OwnershipCheck} from './filters';
 import type {Guard} from './guard';
+import {requireStillWanted} from './stillWanted';
 import {inputsOf} from './strict';
 
 type Identity<R extends Route> = R['access'] extends 'public'
@@ -146,9 +147,11 @@ export function createServe(serving: Serving): Serve {
           () => handler(call as unknown as RouteCall<typeof route>),
           request,
         );
-      return await (takesShare && shares && call.caller
-        ? shares.toChange(call.caller.companyId, work)
-        : work());
+      if (!takesShare || !shares || !call.caller) return work();
+      return shares.toChange(call.caller.companyId, () => {
+        requireStillWanted(reply);
+        return work();
+      });
     }
 
     const options: RouteOptions = {

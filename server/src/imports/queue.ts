@@ -42,11 +42,9 @@ export function createImportQueue() {
     const task = {job, progress: at('waiting')};
     underWay.add(task);
     return worker
-      .ask<ImportPreview, ImportProgress>(
-        job.caller.companyId,
-        job,
-        progress => (task.progress = progress),
-      )
+      .ask<ImportPreview, ImportProgress>(job.caller.companyId, job, {
+        onProgress: progress => (task.progress = progress),
+      })
       .finally(() => underWay.delete(task));
   }
 

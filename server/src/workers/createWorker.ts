@@ -13,6 +13,12 @@ interface WorkerSettings {
   tooLarge?: () => Refusal;
 }
 
+interface Watching<Progress> {
+  /** Throws if the job is no longer wanted when its turn comes. */
+  onTurn?(): void;
+  onProgress?(progress: Progress): void;
+}
+
 /**
  * Heavy work in a process of its own, one job at a time and each company in
  * turn. A thread would not do: one large allocation past its heap ends the
@@ -68,9 +74,10 @@ export function createWorker({
   const ask = <Answer, Progress = never>(
     companyId: string,
     job: object,
-    onProgress?: (progress: Progress) => void,
+    {onTurn, onProgress}: Watching<Progress> = {},
   ) =>
     queue.run(companyId, async () => {
+      onTurn?.();
       clearTimeout(idle);
       const worker = (child = child?.connected ? child : start());
       worker.ref();

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {commit} from '../support/importing';
 import {serverForFile} from '../support/serverForFile';
 import {openShop} from '../support/shop';
 
@@ -80,6 +81,40 @@ test('a group is deactivated only once nothing active is in it, and then takes n
   await refused(edit(product, {groupId: drinks.id}), {groupId: 'inactive'});
   expect(await edit(product, {shelf: 'A1'})).toMatchObject({groupId: soft.id});
   await addGroup('Drinks');
+});
+
+test('a product that is activated again leaves a group that was deactivated meanwhile', async () => {
+  const {owner, addProduct, editGroup, edit, soft, snacks} =
+    await groupedShop();
+  const resting = async (name, group) =>
+    edit(await addProduct(name, {groupId: group.id}), {active: false});
+  const edited = await resting('Cola', soft);
+  const inBulk = await resting('Soda', soft);
+  const imported = await resting('Tonic', soft);
+  const crisps = await resting('Crisps', snacks);
+  await editGroup(soft, {active: false});
+
+  await edit(edited, {active: true});
+  const step = {field: 'active', before: false, after: true};
+  await owner.applyBulkChange({
+    body: {
+      id: randomUUID(),
+      steps: [inBulk, crisps].map(({id}) => ({productId: id, step})),
+    },
+  });
+  await commit(owner, 'products', ['Code,Name,Active', 'Tonic,Tonic,Yes'], {
+    inactive: 'reactivate',
+  });
+
+  const read = ({id}) => owner.getProduct({params: {id}});
+  expect(await read(crisps)).toMatchObject({active: true, groupId: snacks.id});
+  for (const product of [edited, inBulk, imported]) {
+    expect(await read(product)).toMatchObject({active: true, groupId: null});
+    const {items} = await owner.listActivity({query: {subjectId: product.id}});
+    expect(items[0].fields).toContainEqual(
+      expect.objectContaining({field: 'groupId', after: null}),
+    );
+  }
 });
 
 test('a product names only its own company’s groups and suppliers, and every role’s copy and Activity follow', async () => {

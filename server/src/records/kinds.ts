@@ -28,7 +28,11 @@ import {followUnitChanges} from '../prices/following';
 import {lapseListsLeft} from '../prices/lapsing';
 import {requireActiveLists} from '../prices/priceLists';
 import {noteListPriceChanges} from './listPrices';
-import {checkGroupEdits, checkGroupsAndSuppliers} from './productGroups';
+import {
+  checkGroupEdits,
+  checkGroupsAndSuppliers,
+  leaveInactiveGroups,
+} from './productGroups';
 import {checkServiceChanges} from './services';
 import {recordTable, type Edit} from './table';
 import {checkRateEdit, requireActiveRates} from './taxRates';
@@ -95,6 +99,7 @@ export const products = recordTable({
   async afterChanges(edit, revisions) {
     await requireActiveRates(edit, revisions);
     await checkGroupsAndSuppliers(edit, revisions);
+    await leaveInactiveGroups(edit, revisions);
     await checkServiceChanges(edit, revisions);
     await followDating(edit, revisions);
     await noteListPriceChanges(edit, revisions);

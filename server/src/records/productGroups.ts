@@ -3,6 +3,8 @@ import type {WholeProduct} from '@stockslip/core/records/products';
 import type {Revision} from '@stockslip/core/records/rules';
 import type {ProductGroup} from '@stockslip/core/records/schemas';
 import {sql} from 'kysely';
+import {distinctIds} from '../books/lock';
+import {anyOf} from '../db/columns';
 import type {Db} from '../db/database';
 import {newlyNamed} from './requireActive';
 import type {Edit} from './table';
@@ -29,7 +31,7 @@ async function holdGroups({tx, caller}: Edit, field: string, ids: string[]) {
   if (ids.length === 0) return [];
   const groups = await tx.db
     .selectFrom('productGroups')
-    .select(['active', 'parentId'])
+    .select(['id', 'active', 'parentId'])
     .where('companyId', '=', caller.companyId)
     .where('id', '=', eb => eb.fn.any(eb.val(ids)))
     .forShare()
@@ -59,6 +61,32 @@ export async function checkGroupsAndSuppliers(
   const groups = await holdGroups(edit, 'groupId', ids);
   if (groups.some(({active}) => !active)) throw invalid({groupId: 'inactive'});
   await requireSuppliers(edit, newlyNamed(revisions, 'supplierId'));
+}
+
+/**
+ * A product that is activated again could not be browsed to in a group that was deactivated
+ * meanwhile, so it leaves that. Its revision is amended too, for Activity and any later write.
+ */
+export async function leaveInactiveGroups(
+  edit: Edit,
+  revisions: readonly Revision<WholeProduct>[],
+) {
+  const waking = revisions.flatMap(({before, after}) =>
+    before && !before.active && after.active ? after : [],
+  );
+  const ids = distinctIds(waking.map(({groupId}) => groupId));
+  const groups = await holdGroups(edit, 'groupId', ids);
+  const gone = new Set(groups.flatMap(({id, active}) => (active ? [] : id)));
+  const leaving = waking.filter(({groupId}) => groupId && gone.has(groupId));
+  if (leaving.length === 0) return;
+
+  for (const product of leaving) product.groupId = null;
+  await edit.tx.db
+    .updateTable('products')
+    .set({groupId: null})
+    .where('companyId', '=', edit.caller.companyId)
+    .where('id', '=', anyOf(leaving.map(({id}) => id)))
+    .execute();
 }
 
 async function checkGroupEdit(

@@ -19,7 +19,6 @@ export const MARKS = [
   'other_rate',
   'waited_rate',
   'waited_price',
-  // Only on sales that release 1.4.0 posted.
   'short_price',
   'waited_expired',
   'other_name',

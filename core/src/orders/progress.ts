@@ -96,6 +96,24 @@ export const withProgress = (
     delivered,
   );
 
+/** The order cut down to what was delivered at its own prices, in each product's own unit. */
+export function deliveredAsOrdered(
+  order: OrderRecord,
+  delivered: readonly Delivered[],
+): OrderRecord {
+  const goods = byProduct(delivered);
+  const lines = order.lines
+    .filter(line => !isZero(line.deliveredUnits))
+    .filter(line => goods.get(line.productId)?.some(one => sameRate(one, line)))
+    .map(line => ({
+      ...line,
+      qty: line.deliveredUnits,
+      factor: '1',
+      priceFactor: line.priceFactor ?? line.factor,
+    }));
+  return {...order, lines};
+}
+
 /** What a change of an order adds to the reserved or incoming stock of each product and warehouse. */
 export function promiseChanges(
   before: OrderRecord | undefined,

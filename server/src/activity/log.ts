@@ -26,7 +26,7 @@ export interface Change {
   action: ActivityAction;
   fields?: FieldChange[];
   note?: string;
-  /** Those of an edit follow from its fields. */
+  /** An edit also gets those that follow from its fields. */
   marks?: ActivityMark[];
   /** Activity lists an import, or a change to many products, once, and its changes only under it and under their records. */
   importId?: string;
@@ -56,9 +56,10 @@ export async function logChanges(
   changes: Change[],
 ) {
   const made = changes.flatMap(change => {
-    const {action, fields = []} = change;
-    if (action !== 'changed') return {marks: [], ...change};
-    return fields.length > 0 ? {...change, marks: changeMarks(fields)} : [];
+    const {action, fields = [], marks = []} = change;
+    if (action !== 'changed') return {...change, marks};
+    if (fields.length === 0) return [];
+    return {...change, marks: [...marks, ...changeMarks(fields)]};
   });
   if (made.length === 0) return;
   const {companyId, staffId, name} = caller;

@@ -1,3 +1,4 @@
+import type {ActivityMark} from '@stockslip/core/activity/marks';
 import {dayIn} from '@stockslip/core/dates/calendar';
 import {Refusal, refuseProblems} from '@stockslip/core/checks/refusal';
 import {orderFieldChanges} from '@stockslip/core/orders/changes';
@@ -16,7 +17,11 @@ import {
   type OrderKind,
 } from '@stockslip/core/orders/kinds';
 import type {OrderRecord} from '@stockslip/core/orders/order';
-import {afterDelivering, withProgress} from '@stockslip/core/orders/progress';
+import {
+  afterDelivering,
+  deliveredAsOrdered,
+  withProgress,
+} from '@stockslip/core/orders/progress';
 import {priceLimitOf} from '@stockslip/core/prices/priceLimit';
 import {randomUUID} from 'node:crypto';
 import {changeOf, logChanges, type Change} from '../activity/log';
@@ -24,7 +29,7 @@ import {distinctIds, lockBooks, whoAndWhenOf} from '../books/lock';
 import {fingerprintOf} from '../db/fingerprint';
 import {idsIn, readReferences} from '../documents/references';
 import {weigh} from '../heavy/weigh';
-import {checkPriceLimit} from '../prices/limit';
+import {checkPriceLimit, fallsShortOfBreak} from '../prices/limit';
 import type {Edit} from '../records/table';
 import {requireDriver} from './drivers';
 import {findOrder, readOrder} from './read';
@@ -79,10 +84,23 @@ async function compose(
   return order;
 }
 
+/** A customer may take less than they ordered, so a seller who cuts an order is not refused. The owner is told. */
+async function marksOfCut(
+  {tx, caller}: Edit,
+  order: OrderRecord,
+  rest: OrderRecord,
+): Promise<ActivityMark[]> {
+  const {type} = orderKinds[order.kind];
+  return priceLimitOf(caller.company, caller.roles, type) &&
+    (await fallsShortOfBreak(tx, caller, order, rest))
+    ? ['short_price']
+    : [];
+}
+
 const log = (
   edit: Edit,
   order: OrderRecord,
-  change: Pick<Change, 'action' | 'fields' | 'note'>,
+  change: Pick<Change, 'action' | 'fields' | 'note' | 'marks'>,
 ) => logChanges(edit, [{...orderInActivity(order), ...change}]);
 
 const notTheirs = (kind: OrderKind) =>
@@ -189,6 +207,7 @@ export async function updateOrder(
   await log(edit, after, {
     action: 'changed',
     fields: orderFieldChanges(before, after),
+    marks: changes.lines && (await marksOfCut(edit, before, after)),
   });
   return {...after, deliveries: before.deliveries};
 }
@@ -205,6 +224,11 @@ export async function closeOrder(edit: Edit, id: string, reason?: string) {
   const before = await readOrder(tx, caller, id);
   const after = afterDelivering({...before, status: 'closed' as const}, []);
   storeOrder(tx, caller.companyId, now, {before, after});
-  await log(edit, after, {action: 'closed', note: reason});
+  const delivered = await readDelivered(tx, caller.companyId, id);
+  await log(edit, after, {
+    action: 'closed',
+    note: reason,
+    marks: await marksOfCut(edit, before, deliveredAsOrdered(after, delivered)),
+  });
   return after;
 }

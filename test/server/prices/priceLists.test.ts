@@ -247,6 +247,44 @@ test('a short delivery keeps its break, but only within its seller’s limit', a
   expect((await send(rest)).total).toBe('105.00');
 });
 
+test('Activity marks an order that its seller cuts to less than its break, past the limit', async () => {
+  const {owner, sales, list, cafe, store, colas, setList, sell} =
+    await colaShop();
+  await setList(list.id, {price: '0.75', fromQty: '240'});
+  await owner.updateCompany({body: {priceLimit: '0'}});
+  async function marksAfter(
+    steps,
+    {line = colas('240', '0.75'), by = sales} = {},
+  ) {
+    const body = {kind: 'customer', partnerId: cafe.id, warehouseId: store.id};
+    const {id} = await by.createOrder({body: {...body, lines: [line]}});
+    for (const step of steps) await step(id);
+    return (await owner.listActivity({query: {subjectId: id}})).items[0].marks;
+  }
+  const deliver = (qty, price?) => orderId =>
+    sell(colas(qty, price), {orderId, partnerId: cafe.id}, sales);
+  const close = by => id => by.closeOrder({params: {id}, body: {}});
+  const lower = qty => id =>
+    sales.updateOrder({params: {id}, body: {lines: [colas(qty, '0.75')]}});
+  const cases = {line: colas('11', '18', {unit: 'case'})};
+  const favour = {line: colas('240', '0.5'), by: owner};
+
+  const marked = ['short_price'];
+  expect(await marksAfter([deliver('1'), close(sales)])).toEqual(marked);
+  expect(await marksAfter([lower('1')])).toEqual(marked);
+  expect(await marksAfter([deliver('239'), close(sales)], cases)).toEqual(
+    marked,
+  );
+
+  expect(await marksAfter([deliver('240'), close(sales)], cases)).toEqual([]);
+  expect(await marksAfter([close(sales)])).toEqual([]);
+  expect(await marksAfter([deliver('1', '0.83'), close(sales)])).toEqual([]);
+  expect(await marksAfter([deliver('1'), close(owner)])).toEqual([]);
+  expect(await marksAfter([deliver('1'), close(sales)], favour)).toEqual([]);
+  await owner.updateCompany({body: {priceLimit: '0.05'}});
+  expect(await marksAfter([lower('1')])).toEqual([]);
+});
+
 test('a customer who is reactivated is not on a list that was deactivated meanwhile', async () => {
   const {owner, list, cafe, terms, draftFor, send} = await colaShop();
   await send(await draftFor(cafe));

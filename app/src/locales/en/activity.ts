@@ -48,7 +48,7 @@ export const activity = {
     other_rate: 'A line without its usual tax rate',
     waited_rate: 'Sent late, and a line’s tax rate is not today’s',
     waited_price: 'Sent late, and a price is below the limit for staff',
-    short_price: 'Delivered short, at the price for a larger quantity',
+    short_price: 'Cut short, at the price for a larger quantity',
     over_order: 'More than its order had left',
     off_order: 'Sent late, and not at its order’s prices',
     other_name: 'In the name of {{name}}',

@@ -52,7 +52,7 @@ export const activity: Translation<typeof source> = {
       'Enviado con retraso, y el tipo de impuesto de una línea no es el de hoy',
     waited_price:
       'Enviada con retraso, y un precio baja del límite del personal',
-    short_price: 'Entrega parcial al precio de una cantidad mayor',
+    short_price: 'Cantidad reducida, al precio de una mayor',
     over_order: 'Más de lo que quedaba en su pedido',
     off_order: 'Enviado tarde y con precios distintos a los de su pedido',
     other_name: 'A nombre de {{name}}',

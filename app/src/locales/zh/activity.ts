@@ -46,7 +46,7 @@ export const activity: Translation<typeof source> = {
     other_rate: '有一行未使用通常的税率',
     waited_rate: '延迟发送，有一行的税率与现行税率不同',
     waited_price: '延迟发送，且有价格低于员工限价',
-    short_price: '部分交货，仍按更大数量的价格',
+    short_price: '数量减少，仍按更大数量的价格',
     over_order: '超出订单剩余数量',
     off_order: '延迟发送，且价格与订单不同',
     other_name: '记在{{name}}名下',

@@ -2,6 +2,7 @@ import {hash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {EDITOR_TYPES, documentTypes} from '@stockslip/core/documents/types';
 import {CARD_ACCOUNTS} from '@stockslip/core/journal/accounts';
+import {BASE_LIST_IDS} from '@stockslip/core/prices/priceLists';
 import {readMigrations} from '@stockslip/server/db/migrate';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
@@ -111,4 +112,41 @@ describe.each(readdirSync(releases))('release %s', version => {
     await owner.voidDocument({params: {id: books.SR202603100001.id}});
     expect(await audit(url)).toEqual([]);
   });
+});
+
+test('the upgrade takes a customer off a deactivated list, and what they paid on it lapses', async () => {
+  const {url, drop} = await createDatabase();
+  onTestFinished(drop);
+  await queryOnce(
+    url,
+    readFileSync(new URL('1.4.0/database.sql', releases), 'utf8'),
+  );
+  // As 1.4.0 left a customer who was activated again after their list had been deactivated.
+  await queryOnce(
+    url,
+    `update price_lists set active = false where name = 'Trade';
+     delete from special_prices where partner_id is not null;
+     update partners set price_list_id = '${BASE_LIST_IDS.wholesale}' where name = 'Café Nerea'`,
+  );
+  const [query] = await queryOnce(
+    url,
+    `select c.id as "partnerId", p.id as "productId", 'tray' as unit
+     from partners c, products p where c.name = 'Quay Café' and p.name = 'Yogurt'`,
+  );
+
+  const server = await startServer(url);
+  onTestFinished(server.stop);
+  server.clock.set('2026-03-11T09:00:00Z');
+  const [{address}] = await server.sql('select address from users');
+  const owner = await signIn(server, address);
+  expect((await owner.listPartners()).items).toMatchObject([
+    {name: 'Café Nerea', priceListId: BASE_LIST_IDS.wholesale},
+    {name: 'Khorasan Spice'},
+    {name: 'Quay Café', priceListId: null},
+  ]);
+  const offered = () => owner.getPrice({query});
+  expect(await offered()).toMatchObject({source: 'retail'});
+
+  await server.sql('delete from ended_terms');
+  expect(await offered()).toMatchObject({source: 'last', price: '9.2000'});
 });

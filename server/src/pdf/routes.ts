@@ -1,10 +1,18 @@
-import type {PdfOptions, PriceListOptions} from '@stockslip/core/api/printouts';
+import type {
+  PdfOptions,
+  PriceListOptions,
+  StatementOptions,
+} from '@stockslip/core/api/printouts';
 import {routes} from '@stockslip/core/api/routes';
 import {paperOf} from '@stockslip/core/company/company';
 import {pickingPrintout} from '@stockslip/core/picking/paper';
 import {orderPrintout} from '@stockslip/core/printouts/order';
 import {requireFewEnoughPrices} from '@stockslip/core/printouts/priceList';
-import {fileNameOf, PDF_TYPE} from '@stockslip/core/printouts/printout';
+import {
+  fileNameOf,
+  PDF_TYPE,
+  type StatementName,
+} from '@stockslip/core/printouts/printout';
 import {printoutWording} from '@stockslip/core/printouts/wording';
 import type {FastifyReply} from 'fastify';
 import type {Caller} from '../auth/caller';
@@ -107,27 +115,16 @@ export function servePdfs(context: Context) {
     ),
   );
 
+  const statementOf =
+    (caller: Caller, name: StatementName, options: StatementOptions): Reading =>
+    () =>
+      readStatementPrintout(pool, caller, name, options, clock());
+
   serve(routes.getStatementPdf, call =>
-    download(call, () =>
-      readStatementPrintout(
-        pool,
-        call.caller,
-        call.params.name,
-        call.query,
-        clock(),
-      ),
-    ),
+    download(call, statementOf(call.caller, call.params.name, call.query)),
   );
   serve(routes.mailStatement, call =>
-    mail(call, () =>
-      readStatementPrintout(
-        pool,
-        call.caller,
-        call.params.name,
-        call.body,
-        clock(),
-      ),
-    ),
+    mail(call, statementOf(call.caller, call.params.name, call.body)),
   );
 
   serve(routes.getPriceListPdf, call =>

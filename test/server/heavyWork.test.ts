@@ -1,4 +1,5 @@
 import {existsSync, readFileSync} from 'node:fs';
+import {connect} from 'node:net';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
@@ -280,8 +281,11 @@ test.runIf(process.platform === 'linux')(
 
 // Last, since it stops the server.
 test.runIf(process.platform === 'linux')(
-  'when every process is signalled, a heavy post is finished and no worker stays',
+  'when every process is signalled, a heavy post is finished, and no worker or unused connection stays',
   async () => {
+    const {port, hostname} = new URL(server.url);
+    const unused = connect(Number(port), hostname);
+    onTestFinished(() => void unused.destroy());
     const shop = await openShop(server);
     const hold = await holdProduct(shop);
     const posting = shop.buy(longLines(shop));

@@ -1,11 +1,33 @@
 import cors from '@fastify/cors';
 import {releaseRefusal} from '@stockslip/core/api/releases';
 import {routes} from '@stockslip/core/api/routes';
-import fastify from 'fastify';
+import fastify, {type FastifyInstance} from 'fastify';
+import type {Socket} from 'node:net';
 import {MINUTE} from '../clock';
 import {acceptJson} from './bodies';
 import {sendError, sendNotFound} from './errors';
 import {logging, type LogOptions} from './log';
+
+/**
+ * Node closes only the connections that are idle when closing begins. It would wait out the
+ * keep-alive of those that were busy, and wait for those that a browser opened ahead of need.
+ */
+function closeConnectionsOnceIdle(app: FastifyInstance) {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+
+  function closeIdle() {
+    app.server.closeIdleConnections();
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+  let reaper: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    reaper = setInterval(closeIdle, 50);
+  });
+  app.addHook('onClose', async () => clearInterval(reaper));
+}
 
 /** Fastify, set up in the ways that hold for every route. */
 export async function createApp(trustProxy: string, log: LogOptions) {
@@ -35,12 +57,6 @@ export async function createApp(trustProxy: string, log: LogOptions) {
     done(signsOut ? undefined : releaseRefusal(request.headers));
   });
 
-  // Node closes only the connections that are idle when closing begins, and
-  // would wait out the keep-alive of those that were busy.
-  let reaper: NodeJS.Timeout | undefined;
-  app.addHook('preClose', async () => {
-    reaper = setInterval(() => app.server.closeIdleConnections(), 50);
-  });
-  app.addHook('onClose', async () => clearInterval(reaper));
+  closeConnectionsOnceIdle(app);
   return app;
 }

@@ -161,10 +161,7 @@ test('at the desk an order is typed, survives a lost reply, is given to a driver
   const {keyboard} = desk.page;
   await desk.goTo('Orders');
   await desk.tap('New customer order');
-  await editorOn(desk).choosePartner('Harbour Café');
-  await editorOn(desk).addProduct('Tea');
-  await keyboard.type('12');
-  await keyboard.press('Enter');
+  // Set early: a busy page takes a key before it hears of a new route.
   await desk.page.route(
     '**/orders',
     async route => {
@@ -173,6 +170,10 @@ test('at the desk an order is typed, survives a lost reply, is given to a driver
     },
     {times: 1},
   );
+  await editorOn(desk).choosePartner('Harbour Café');
+  await editorOn(desk).addProduct('Tea');
+  await keyboard.type('12');
+  await keyboard.press('Enter');
   await keyboard.press('Control+Enter');
   await desk.see(/1 order on this device/);
   await desk.tap('Drafts');

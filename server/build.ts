@@ -1,12 +1,14 @@
 import {cp, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {build} from 'esbuild';
+import {bundling} from './bundling';
 import manifest from './package.json' with {type: 'json'};
 
 const source = join(import.meta.dirname, 'src');
 const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
 
 await build({
+  ...bundling,
   entryPoints: {
     main: join(source, 'main.ts'),
     checkBooks: join(source, 'checkBooks.ts'),
@@ -16,25 +18,9 @@ await build({
     pdfWorker: join(source, 'pdf/worker.ts'),
   },
   outdir,
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
   // Node keeps the whole text in memory. Names stay, for the log's stack traces.
   minifyWhitespace: true,
   lineLimit: 200,
-  legalComments: 'external',
-  // A dependency's misspelt manifest is nothing that an operator can act on.
-  logOverride: {'package.json': 'silent'},
-  // Some bundled libraries use these, as CommonJS code may.
-  define: {
-    __filename: 'import.meta.filename',
-    __dirname: 'import.meta.dirname',
-  },
-  // The bundled CommonJS libraries still require Node's own modules.
-  banner: {
-    js: "import {createRequire as requireFor} from 'node:module'; const require = requireFor(import.meta.url);",
-  },
 });
 
 const migrations = join(outdir, 'migrations');

@@ -1,10 +1,11 @@
 import {defineProject} from 'vitest/config';
+import {withServer} from '../support/withServer.ts';
 
 export default defineProject({
   test: {
     name: 'contract',
     isolate: false,
-    globalSetup: '../support/databaseSetup.ts',
+    ...withServer('databaseSetup.ts'),
     testTimeout: 120_000,
     hookTimeout: 60_000,
   },

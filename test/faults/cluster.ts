@@ -25,7 +25,8 @@ async function startNode(folder, databaseUrl) {
 
 /** Two built servers on one database, each of which can be killed or cut off from it. */
 export async function startCluster(databaseUrl) {
-  const bundle = await buildBundle();
+  const {BUILT_SERVER} = process.env;
+  const bundle = BUILT_SERVER ? {folder: BUILT_SERVER} : await buildBundle();
   const nodes = await Promise.all(
     [1, 2].map(() => startNode(bundle.folder, databaseUrl)),
   );
@@ -33,7 +34,7 @@ export async function startCluster(databaseUrl) {
     nodes,
     async stop() {
       await Promise.all(nodes.map(node => node.stop()));
-      await bundle.remove();
+      await bundle.remove?.();
     },
   };
 }

@@ -3,7 +3,7 @@ import http from 'node:http';
 import {routes} from '@stockslip/core/api/routes';
 import fc from 'fast-check';
 import {beforeAll, expect, inject, test} from 'vitest';
-import {buildBundle, startProcess} from '../support/builtServer';
+import {startProcess} from '../support/builtServer';
 import {newAddress, newVisitor} from '../support/company';
 import {watchRows} from '../support/companyRows';
 import {placesIn, replaceAt, sampleCalls} from '../support/sampleCalls';
@@ -73,8 +73,7 @@ let server;
 let parametersOf;
 
 beforeAll(async () => {
-  const bundle = await buildBundle();
-  server = await startProcess(bundle.folder, inject('databaseUrl'), {
+  server = await startProcess(inject('serverFolder'), inject('databaseUrl'), {
     NODE_OPTIONS: '--max-old-space-size=160',
   });
   const {paths} = await (await fetch(`${server.url}/openapi.json`)).json();
@@ -95,7 +94,7 @@ beforeAll(async () => {
         ];
       }),
   );
-  return () => server.stop().then(bundle.remove);
+  return () => server.stop();
 });
 
 const publicCalls = () => [

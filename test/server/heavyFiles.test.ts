@@ -6,7 +6,7 @@ import {text} from 'node:stream/consumers';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {QUICK_FILES} from '../support/awkwardFiles';
-import {buildBundle, startProcess} from '../support/builtServer';
+import {startProcess} from '../support/builtServer';
 import {queryOnce} from '../support/database';
 import {commit, preview} from '../support/importing';
 import {refusal} from '../support/refusal';
@@ -18,10 +18,9 @@ let busy;
 let other;
 
 beforeAll(async () => {
-  const bundle = await buildBundle();
-  const server = await startProcess(bundle.folder, databaseUrl);
+  const server = await startProcess(inject('serverFolder'), databaseUrl);
   [busy, other] = await Promise.all([openShop(server), openShop(server)]);
-  return () => server.stop().then(bundle.remove);
+  return () => server.stop();
 });
 
 const addProducts = (from, to, name) =>

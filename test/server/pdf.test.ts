@@ -7,7 +7,7 @@ import {
   onTestFinished,
   test,
 } from 'vitest';
-import {buildBundle, startProcess} from '../support/builtServer';
+import {startProcess} from '../support/builtServer';
 import {readPdf} from '../support/pdf';
 import {png} from '../support/pictures';
 import {refusal} from '../support/refusal';
@@ -257,9 +257,11 @@ test('a logo is shrunk onto white, and a bad one is refused and changes nothing'
 
 describe('mail', () => {
   test('the built server mails an invoice with its logo and fonts', async () => {
-    const bundle = await buildBundle();
-    const built = await startProcess(bundle.folder, inject('databaseUrl'));
-    onTestFinished(() => built.stop().then(bundle.remove));
+    const built = await startProcess(
+      inject('serverFolder'),
+      inject('databaseUrl'),
+    );
+    onTestFinished(() => built.stop());
     const shop = await wholesaler(built);
     await shop.owner.setLogo({body: png(1600, 400)});
     const {id, number} = await shop.sell(shop.line('1', '10'), {note: '茶'});

@@ -12,7 +12,7 @@ import {WRITE_A_FILE} from '@stockslip/server/health';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {buildBundle, startProcess} from '../support/builtServer';
+import {startProcess} from '../support/builtServer';
 import {newAddress, newCompany, newVisitor, signIn} from '../support/company';
 import {createDatabase, queryOnce} from '../support/database';
 import {startDatabaseRelay} from '../support/databaseRelay';
@@ -21,17 +21,15 @@ import {refusal} from '../support/refusal';
 import {TOKEN_SECRET} from '../support/tokenSecret';
 
 const databaseUrl = inject('databaseUrl');
-let bundle;
 let server;
 
 beforeAll(async () => {
-  bundle = await buildBundle();
-  server = await startProcess(bundle.folder, databaseUrl);
-  return () => server.stop().then(bundle.remove);
+  server = await startProcess(inject('serverFolder'), databaseUrl);
+  return () => server.stop();
 });
 
 async function another(url = databaseUrl, settings = {}) {
-  const started = await startProcess(bundle.folder, url, settings);
+  const started = await startProcess(inject('serverFolder'), url, settings);
   onTestFinished(() => started.stop('SIGKILL'));
   return started;
 }
@@ -40,9 +38,13 @@ const fixture = name =>
   fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
 
 const command = (name, url, ...words) =>
-  promisify(execFile)(process.execPath, [join(bundle.folder, name), ...words], {
-    env: {...process.env, DATABASE_URL: url, TOKEN_SECRET},
-  });
+  promisify(execFile)(
+    process.execPath,
+    [join(inject('serverFolder'), name), ...words],
+    {
+      env: {...process.env, DATABASE_URL: url, TOKEN_SECRET},
+    },
+  );
 
 /** Makes a change to the company wait, as it would behind a long transaction. */
 async function holdCompany({id}) {

@@ -1,8 +1,15 @@
-import {buildServer, type ServerOptions} from '@stockslip/server/server';
+import type {ServerOptions} from '@stockslip/server/server';
 import pg from 'pg';
 import {createClock} from '../../dev/clock';
 import {createMailbox} from '../../dev/mailbox';
 import {TOKEN_SECRET} from './tokenSecret';
+
+const {BUILT_SERVER} = process.env;
+
+/** Vitest has built it, in `serverSetup.ts`. Scripts run the source. */
+const {buildServer}: typeof import('@stockslip/server/server') = await import(
+  BUILT_SERVER ? `${BUILT_SERVER}/server.bundle.js` : '@stockslip/server/server'
+);
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 

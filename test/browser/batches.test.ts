@@ -50,7 +50,7 @@ test('a product is dated from Settings, received in batches and sold by the soon
   await phone.tap('Make a product dated');
   await editor.inSheet('Yoghurt');
   await phone.see('Yoghurt now has expiry dates.');
-  await phone.restart();
+  await phone.goHome();
 
   await editor.start('purchase');
   await editor.choosePartner('Hill Estate');
@@ -84,7 +84,7 @@ test('a product is dated from Settings, received in batches and sold by the soon
   await editor.post();
   expect(await shop.held()).toEqual({X: 3, A: 2, B: 5});
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('sale');
   await scan(phone.page, gs1(-1, 'X'));
   await phone.see('This Yoghurt expired on');
@@ -108,7 +108,7 @@ test('a product is dated from Settings, received in batches and sold by the soon
   await editor.post();
   expect(await shop.held()).toEqual({X: 1, B: 3});
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Stock');
   await phone.see('Some expired');
   await phone.flip('offline');
@@ -136,7 +136,7 @@ test('a warning leads to a write-off and a return, and a lot to its customers', 
   await editor.post();
   expect(await shop.held()).toEqual({A: 4, B: 5});
 
-  await phone.restart();
+  await phone.goHome();
   await phone.tap(/^Warnings/);
   await phone.tap(/Lot A/);
   await phone.see('Hill Estate');
@@ -149,7 +149,7 @@ test('a warning leads to a write-off and a return, and a lot to its customers', 
   await editor.post();
   expect(await shop.held()).toEqual({B: 5});
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Stock');
   await editor.fromMenu('Trace a lot');
   await phone.see('Which lot?');

@@ -86,7 +86,7 @@ test('M1 at the counter, refunded as it was paid; then a rounded sale waits whil
   await phone.see(/Paid \(Bank\)\s+27\.52/);
   expect(await funds()).toEqual(['20.00', '27.52']);
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Documents');
   await phone.tap(new RegExp(number));
   await phone.tap('Start a return');
@@ -94,7 +94,7 @@ test('M1 at the counter, refunded as it was paid; then a rounded sale waits whil
   await editor.post();
   expect(await funds()).toEqual(['0.00', '0.00']);
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Settings');
   await phone.tap(/^Cash rounding/);
   await phone.control('radio', 'To the nearest $1.00').click();
@@ -117,7 +117,7 @@ test('M1 at the counter, refunded as it was paid; then a rounded sale waits whil
 test('a card is topped up, spent only with a signal, and paid back', async () => {
   const {phone, editor, funds} = await atCounter();
   async function openMember() {
-    await phone.restart();
+    await phone.goHome();
     await phone.goTo('Members');
     await phone.tap(/^Ana Ruiz/);
   }
@@ -137,7 +137,7 @@ test('a card is topped up, spent only with a signal, and paid back', async () =>
   await editor.post();
   await phone.see(/Left on card M-1\s+60\.00/);
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('sale');
   await editor.addProduct('Hamper');
   await phone.tap(/^More$/);

@@ -24,7 +24,7 @@ test('worked example 28: an expense owed to a customer is paid and put on a stat
   await editor.choosePartner('Harbour Café');
   await editor.post();
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Partners');
   await deactivate(
     phone,
@@ -37,7 +37,7 @@ test('worked example 28: an expense owed to a customer is paid and put on a stat
   await editor.changeAmount('400');
   await editor.post();
 
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Partners');
   await phone.tap(/^Harbour Café.*You owe \$50\.00/);
   await phone.tap('Payment');
@@ -83,7 +83,7 @@ test('a deactivated product stays in Stock, says so when scanned into a sale, an
   await editor.post();
   expect((await shop.stock()).qty).toBe('9.000');
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('sale');
   await scan();
   await phone.see('Tea has been deactivated.');
@@ -133,7 +133,7 @@ test('the last warehouse and account stay; another is deactivated with a word on
     'Entry configuration: Sale, Purchase',
   );
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('transfer');
   await editor.choose('from', 'Main warehouse');
   await editor.choose('to', 'Van');
@@ -141,7 +141,7 @@ test('the last warehouse and account stay; another is deactivated with a word on
   await editor.post();
   expect((await shop.stock(van)).qty).toBe('10.000');
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('fund_transfer');
   await phone.control('button', 'From: Choose').waitFor();
   await editor.choose('from', 'Bank');

@@ -5,9 +5,10 @@ import {
   labelsOn,
 } from '@stockslip/core/productLabels/sheets';
 import {barcodeKey} from '@stockslip/core/text/barcode';
-import {expect, test} from 'vitest';
+import {beforeAll, expect, test} from 'vitest';
 import {codesIn} from '../support/barcodeDots';
-import {browser, openPhone, server} from '../support/browser';
+import {openPhone, server} from '../support/browser';
+import {launchChromium} from '../support/browserChromium';
 import {editorOn} from '../support/editor';
 import {printedImages, printedSlips, withPrinter} from '../support/paper';
 import {readPdf} from '../support/pdf';
@@ -15,6 +16,12 @@ import {renderPdf} from '../support/renderPdf';
 import {openShop} from '../support/shop';
 
 const DOTS_PER_MM = 300 / 25.4;
+
+let browser;
+beforeAll(async () => {
+  browser = await launchChromium();
+  return () => browser.close();
+});
 
 test('a purchase is labelled on the printer and on a sheet, and a new barcode then sells its product', async () => {
   const shop = await openShop(server);

@@ -9,7 +9,7 @@ import {openShop} from '../support/shop';
 const ago = days => shiftDay(dayIn('UTC', new Date()), -days);
 
 async function copy(phone, document) {
-  await phone.restart();
+  await phone.goHome();
   await openDocument(phone, document);
   await phone.tap('Copy to draft');
 }
@@ -28,7 +28,7 @@ async function handOver(from, to) {
 }
 
 async function detailsOf(phone, document) {
-  await phone.restart();
+  await phone.goHome();
   await openDocument(phone, document);
   return phone.app.locator('body').innerText();
 }
@@ -105,7 +105,7 @@ test('a correction that is too old for a clerk, or in closed books, says what to
     new RegExp(`Corrects\\s+${sale.number}`),
   );
 
-  await owner.restart();
+  await owner.goHome();
   await openDocument(owner, bought);
   await voidOpenDocument(owner);
   await owner.see('post what came in with a date before that count');
@@ -140,6 +140,7 @@ test('a linked return keeps to its sale when it is made new, waits behind anothe
   });
 
   await shop.void(renewed);
+  await phone.restart();
   await copy(phone, renewed);
   await phone.see('Refunded $1.00');
   await phone.flip('offline');
@@ -154,7 +155,7 @@ test('a linked return keeps to its sale when it is made new, waits behind anothe
   expect(await shop.fundsIn()).toBe('0.00');
 
   const ahead = await shop.sell(shop.line('1', '2'), {date: ago(-1)});
-  await phone.restart();
+  await phone.goHome();
   await openDocument(phone, ahead);
   await phone.tap('Start a return');
   expect(await post(shop, phone)).toMatchObject({date: ago(-1), total: '2.00'});
@@ -195,7 +196,7 @@ test('a copy or return starts from the defaults where its places are deactivated
   await copy(phone, sale);
   expect(await post(shop, phone)).toMatchObject(defaults);
 
-  await phone.restart();
+  await phone.goHome();
   await openDocument(phone, sale);
   await phone.tap('Start a return');
   await phone.control('group', /^Customer: Harbour Café/).waitFor();

@@ -91,7 +91,7 @@ test('after a partial inspection the change is worked out again, and a part that
   const phone = await openPhone(shop.owner);
   const editor = editorOn(phone);
   async function sellOneOfThree(byBank) {
-    await phone.restart();
+    await phone.goHome();
     await editor.start('sale');
     await editor.addProduct('Tea', {qty: '3'});
     await editor.openCheckout();

@@ -39,7 +39,7 @@ async function colaShop() {
 }
 
 async function startReturn(phone, sale) {
-  await phone.restart();
+  await phone.goHome();
   await openDocument(phone, sale);
   await phone.tap('Start a return');
 }
@@ -178,7 +178,7 @@ test('half a gallon is 1.893 litres, and 20,000 g of a sack come to 14.96', asyn
   await editor.post();
   expect((await shop.stock(shop.store, oil)).qty).toBe('-1.893');
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('sale');
   await editor.addProduct('Flour');
   await setLine(phone, 'Flour', 'sack', '1');

@@ -50,7 +50,7 @@ test('T1 to T3 on screen, of which T3 waits with no signal while the law changes
 
   const left = ['Pen', 'Ink', 'Pad'];
   for (const total of ['12.04', '12.03', '12.04']) {
-    await phone.restart();
+    await phone.goHome();
     await openDocument(phone, sale);
     await phone.tap('Start a return');
     left.pop();
@@ -63,7 +63,7 @@ test('T1 to T3 on screen, of which T3 waits with no signal while the law changes
     expect((await latest(shop)).total).toBe(total);
   }
 
-  await phone.restart();
+  await phone.goHome();
   await goOffline(phone);
   await editor.start('sale');
   await editor.addProduct('Cola', {qty: '2'});
@@ -129,7 +129,7 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   expect(await latest(shop)).toMatchObject({tax: '11.61', total: '69.61'});
   expect(Number((await shop.stock()).value)).toBe(58);
 
-  await phone.restart();
+  await phone.goHome();
   await editor.start('general_expense');
   await editor.addAmount('12', 'Rent', 'Standard 20%');
   await fromTheSupplier();
@@ -140,7 +140,7 @@ test('a supplier’s invoice with freight, its own tax and a number that is ente
   expect(await latest(shop)).toMatchObject({net: '10.00', total: '12.00'});
 
   const other = await shop.buy(shop.line('1', '5'));
-  await phone.restart();
+  await phone.goHome();
   await phone.goTo('Documents');
   await phone.see(other.number);
   await phone.fill(phone.words.documents.search, 'inv-7');

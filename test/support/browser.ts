@@ -1,17 +1,13 @@
 import {expect, inject, onTestFinished} from 'vitest';
 import type {ApiClient} from '../../dev/apiClient';
-import {launchChromium} from './browserChromium';
 import {startOn, type PhoneOptions} from './browserPhone';
 import {lendHandsets} from './handsets';
 import {startServer} from './server';
 
-/** Each worker has its own Chromium and its own real server on PostgreSQL, which end with it. */
-export const [browser, server] = await Promise.all([
-  launchChromium(),
-  startServer(inject('databaseUrl')),
-]);
+/** Each worker has its own handsets and its own real server on PostgreSQL, which end with it. */
+export const server = await startServer(inject('databaseUrl'));
 
-const handsets = lendHandsets(browser);
+const handsets = lendHandsets();
 
 /**
  * A phone for the length of one test: `openPhone(shop.sales)` is signed in, and

@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
-import {chromium} from 'playwright-core';
+import {chromium, type BrowserContextOptions} from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -66,3 +66,14 @@ export const launchChromium = (args: string[] = []) =>
   chromium.launch(
     chromiumOptions([...THRIFTY_ARGS, ...args], WASTEFUL_FEATURES),
   );
+
+/**
+ * A Chromium with one new profile, which goes when it is closed. A context of
+ * `launchChromium` is a private window, where each of SQLite's reads and
+ * writes crosses to another process.
+ */
+export const launchProfile = (options: BrowserContextOptions) =>
+  chromium.launchPersistentContext('', {
+    ...chromiumOptions(THRIFTY_ARGS, WASTEFUL_FEATURES),
+    ...options,
+  });

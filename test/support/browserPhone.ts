@@ -24,6 +24,9 @@ export interface PhoneOptions {
   unlit?: boolean;
 }
 
+/** How long a step waits for the screen. */
+export const PATIENCE_MS = 30_000;
+
 export const TABLET = {width: 820, height: 1100};
 export const DESK = {width: 1366, height: 768};
 
@@ -56,24 +59,23 @@ export const regionOf = ({
   timeZone = 'UTC',
 }: PhoneOptions = {}) => ({locale: LOCALES[language], timezoneId: timeZone});
 
-/** A page in a profile of its own. */
-export async function newHandset(browser: Browser, options?: PhoneOptions) {
-  const context = await browser.newContext({
-    ...regionOf(options),
-    reducedMotion: 'reduce',
-    storageState: {cookies: [], origins: []},
-  });
-  context.setDefaultTimeout(30_000);
-  return context.newPage();
-}
+export const handsetSettings = (options?: PhoneOptions) =>
+  ({...regionOf(options), reducedMotion: 'reduce'}) as const;
 
 /** The app on a new phone that knows the client's server, and is signed in if the client is. */
-export const startPhone = async (
+export async function startPhone(
   browser: Browser,
   pageUrl: string,
   user: User,
   options?: PhoneOptions,
-) => startOn(await newHandset(browser, options), pageUrl, user, options);
+) {
+  const context = await browser.newContext({
+    ...handsetSettings(options),
+    storageState: {cookies: [], origins: []},
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  return startOn(await context.newPage(), pageUrl, user, options);
+}
 
 /** Loads the dev page with nothing in the phone's frame. */
 async function showEmptyPhone(page: Page, url: string, unlit?: boolean) {
@@ -211,6 +213,23 @@ export async function driveApp(
   const text = (words: Name) => app.getByText(words).filter({visible: true});
   const tap = (name: Name) => control('button', name).click();
 
+  /** Opens a tab or a place in the drawer, from a screen that has the menu button. */
+  async function goTo(place: keyof typeof en.common.places) {
+    const {menu, places} = words.common;
+    if (wide)
+      return control('navigation', menu)
+        .getByRole('button', {name: places[place]})
+        .click();
+    const isTab = TABS.includes(place);
+    if (!isTab || !(await app.getByRole('tablist').isVisible())) {
+      await tap(menu);
+      await control('navigation', menu)
+        .getByRole('button', {name: places[isTab ? 'Home' : place]})
+        .click();
+    }
+    if (isTab) await control('tab', places[place]).click();
+  }
+
   return {
     /** The phone's screen. */
     app,
@@ -226,21 +245,15 @@ export async function driveApp(
     see: (words: Name) => text(words).first().waitFor(),
     seeNo: (words: Name) => text(words).first().waitFor({state: 'detached'}),
 
-    /** Opens a tab or a place in the drawer, from a screen that has the menu button. */
-    async goTo(place: keyof typeof en.common.places) {
-      const {menu, places} = words.common;
-      if (wide)
-        return control('navigation', menu)
-          .getByRole('button', {name: places[place]})
-          .click();
-      const isTab = TABS.includes(place);
-      if (!isTab || !(await app.getByRole('tablist').isVisible())) {
-        await tap(menu);
-        await control('navigation', menu)
-          .getByRole('button', {name: places[isTab ? 'Home' : place]})
-          .click();
-      }
-      if (isTab) await control('tab', places[place]).click();
+    goTo,
+
+    /** Backs out of every screen, for a fraction of what `restart` costs. Not for a wide screen, which has no menu button. */
+    async goHome() {
+      const {back, menu} = words.common;
+      const corner = control('button', back).or(control('button', menu));
+      while ((await corner.last().getAttribute('aria-label')) === back)
+        await tap(back);
+      await goTo('Home');
     },
 
     /** Drags a row to the left, which uncovers its actions. */

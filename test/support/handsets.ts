@@ -1,6 +1,12 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {Browser, Page} from 'playwright-core';
-import {newHandset, regionOf, type PhoneOptions} from './browserPhone';
+import type {Page} from 'playwright-core';
+import {launchProfile} from './browserChromium';
+import {
+  handsetSettings,
+  PATIENCE_MS,
+  regionOf,
+  type PhoneOptions,
+} from './browserPhone';
 
 /** What a test can do to a page that Playwright cannot undo. */
 const lastingChanges = (page: Page) => [
@@ -46,13 +52,15 @@ const keepCompiled = (page: Page, url: string) =>
  * Lends out pages, and wipes each for the next test. A new profile costs three
  * times as much, since it starts a process and compiles the app again.
  */
-export function lendHandsets(browser: Browser) {
+export function lendHandsets() {
   const free: Page[] = [];
   const unfit = new WeakSet<Page>();
 
   async function make(options?: PhoneOptions) {
-    const page = await newHandset(browser, options);
-    page.context().on('response', response => {
+    const context = await launchProfile(handsetSettings(options));
+    context.setDefaultTimeout(PATIENCE_MS);
+    const [page] = context.pages();
+    context.on('response', response => {
       if (response.url().endsWith('.wasm')) keepCompiled(page, response.url());
     });
     for (const [owner, methods] of lastingChanges(page))

@@ -94,6 +94,26 @@ test('the owner sees the margin, and keeps a price for the customer', async () =
   });
 });
 
+test('a line keeps its price when its list changes, and offers the new one', async () => {
+  const shop = await tradeShop();
+  const phone = await openPhone(shop.sales);
+  const editor = on(phone);
+  const isChosen = name =>
+    phone.control('button', name).getAttribute('aria-pressed');
+  await editor.start('sale');
+  await editor.choosePartner('Harbour Café');
+  await editor.addProduct('Cola');
+  await editor.open();
+  expect(await isChosen('0.76 · Trade')).toBe('true');
+
+  await shop.edit(shop.cola, {wholesalePrice: '1.00'});
+  expect(await isChosen('0.95 · Trade')).toBe('false');
+  await editor.holds('Price', '0.80');
+  await editor.inSheet('0.95 · Trade');
+  await editor.holds('Price', '1.00');
+  expect(await isChosen('0.95 · Trade')).toBe('true');
+});
+
 test('the grid says whose price a line has, and follows a break', async () => {
   const shop = await tradeShop();
   const phone = await openPhone(shop.sales, {size: DESK, inBrowser: true});

@@ -10,6 +10,7 @@ import {
   offerOn,
   plainOffer,
   standingOffer,
+  type Offer,
   type Sold,
 } from '../prices/salePrice';
 import {packPrice} from '../records/packs';
@@ -212,6 +213,26 @@ export function priceOrigin(line: GoodsLine) {
   return source === 'retail' || source === 'wholesale'
     ? (`${source}Price` as const)
     : source;
+}
+
+const ORIGINS = {
+  agreed: 'agreed',
+  list: 'list',
+  last: 'partner',
+  retail: 'retailPrice',
+  wholesale: 'wholesalePrice',
+} as const;
+
+/** A line keeps the price that it was given, so its list may have another by now. */
+export function hasOffer(line: GoodsLine, offer: Offer) {
+  const given = stepOf(line) ?? {
+    price: line.price,
+    discount: line.last?.discount ?? '0',
+  };
+  return (
+    ORIGINS[offer.source] === priceOrigin(line) &&
+    afterDiscount(offer).eq(afterDiscount(given))
+  );
 }
 
 /** What the customer last paid, where that is not what the app now suggests. */

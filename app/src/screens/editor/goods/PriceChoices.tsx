@@ -1,5 +1,5 @@
 import type {GoodsLine} from '@stockslip/core/drafts/draft';
-import {priceOrigin} from '@stockslip/core/drafts/prices';
+import {hasOffer} from '@stockslip/core/drafts/prices';
 import {fixed} from '@stockslip/core/numbers/decimal';
 import type {priceChoices} from '@stockslip/core/prices/priceChoices';
 import {BASE_LIST_NAMES} from '@stockslip/core/prices/priceLists';
@@ -18,14 +18,6 @@ interface Props {
   listName?: string;
   onChoose: (offer: Offer) => void;
 }
-
-const ORIGINS = {
-  agreed: 'agreed',
-  list: 'list',
-  last: 'partner',
-  retail: 'retailPrice',
-  wholesale: 'wholesalePrice',
-} as const;
 
 export function PriceChoices({line, choices, listName, onChoose}: Props) {
   const {t} = useTranslation();
@@ -56,9 +48,7 @@ export function PriceChoices({line, choices, listName, onChoose}: Props) {
         value: at,
         label: labelOf(choice),
       }))}
-      value={choices.findIndex(
-        ({source}) => ORIGINS[source] === priceOrigin(line),
-      )}
+      value={choices.findIndex(choice => hasOffer(line, choice))}
       onChange={at => {
         const {date, ...offer} = choices[at]!;
         onChoose(offer);

@@ -231,3 +231,33 @@ test('with no signal across midnight, a sale and a later receipt each keep their
     {type: 'sale', date: ago(1), open: '3.00'},
   ]);
 });
+
+test('a sale that waited into closed books says so once, and no more when they are reopened', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('5', '1'));
+  const closeThrough = closedThrough =>
+    shop.owner.closeBooks({body: {closedThrough}});
+  const phone = await openPhone(shop.sales);
+  const editor = editorOn(phone);
+  await goOffline(phone);
+  await editor.start('sale');
+  await editor.choosePartner('Harbour Café');
+  await editor.addProduct('Tea', {price: '8'});
+  await phone.tap('Post');
+  await phone.tap('Back');
+
+  await closeThrough(ago(0));
+  await phone.flip('offline', false);
+  await phone.tap('Post now');
+  await phone.tap('See why');
+  await editor.openDraft('Harbour Café');
+  await phone.see('have the owner reopen them');
+  const notices = phone.app
+    .getByRole('alert')
+    .filter({hasText: 'The books are closed'});
+  expect(await notices.count()).toBe(1);
+
+  await closeThrough(null);
+  await expect.poll(() => notices.count()).toBe(0);
+  await editor.post();
+});

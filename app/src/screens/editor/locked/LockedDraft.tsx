@@ -43,6 +43,9 @@ export function LockedDraft({draft, sending, onChange}: Props) {
   const confirm = useConfirm();
   const refusalText = useRefusalText();
   const dateWarning = useDateWarning(draft);
+  // The date's warning says the same while the books are closed, and goes when they are reopened.
+  const refusal =
+    onChange && draft.refusal?.code === 'period_locked' ? null : draft.refusal;
 
   async function askToChange() {
     const agreed = await confirm({
@@ -114,10 +117,10 @@ export function LockedDraft({draft, sending, onChange}: Props) {
             {onChange && dateWarning ? (
               <Notice tone="caution" message={dateWarning} />
             ) : null}
-            {draft.refusal && (
+            {refusal && (
               <Notice
                 tone="bad"
-                message={refusalText({draft, error: draft.refusal})}
+                message={refusalText({draft, error: refusal})}
               />
             )}
             {partner && <ListRow icon="person-outline" title={partner.name} />}

@@ -233,10 +233,10 @@ test('someone who joins a second company can switch between the two', async () =
 
   await phone.tap(/^Create another company/);
   await phone.fill('Company name', 'East Depot');
-  await phone.fill('Your name', 'Olivia');
   await phone.tap('Create company');
   await atHome(phone);
   await phone.goTo('Settings');
+  await phone.see('Olivia · Owner');
   await phone.see('East Depot · USD');
 
   await phone.tap(/^Sign out/);

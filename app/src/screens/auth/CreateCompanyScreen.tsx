@@ -1,6 +1,6 @@
 import {newCompany} from '@stockslip/core/company/company';
 import {isCurrency} from '@stockslip/core/numbers/currencies';
-import {useState} from 'react';
+import {use, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getCurrencies, getTimeZone} from 'react-native-localize';
 import {v4 as uuid, v5 as uuidOf} from 'uuid';
@@ -9,6 +9,7 @@ import {FormTextField} from '../../components/form/fields';
 import {useAppForm} from '../../components/form/useAppForm';
 import {createCompany, signOut} from '../../features/session/sessionActions';
 import {useLanguage} from '../../hooks/useLanguage';
+import {SessionContext} from '../../hooks/useSession';
 import {CurrencyField} from '../../parts/settings/CurrencyField';
 import {TimeZoneField} from '../../parts/settings/TimeZoneField';
 import {useAppDispatch} from '../../store/hooks';
@@ -18,13 +19,14 @@ export function CreateCompanyScreen({onBack}: {onBack?: () => void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const session = use(SessionContext);
   const [formId] = useState(() => uuid());
 
   const {control, submit, busy} = useAppForm({
     schema: newCompany,
     defaultValues: {
       name: '',
-      ownerName: '',
+      ownerName: session?.staff.name ?? '',
       currency: getCurrencies().find(isCurrency) ?? '',
       timeZone: getTimeZone(),
     },

@@ -2,11 +2,8 @@ import {isFieldProblem} from '@stockslip/core/checks/problems';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asFailure} from '../services/failure';
+import {someNames} from './someNames';
 import {useFormat} from './useFormat';
-
-/** The first few names, and an ellipsis if there are more. */
-export const someNames = (names: string[], most = 5) =>
-  names.slice(0, most).join(', ') + (names.length > most ? '…' : '');
 
 /** Words any failure in the user's language. */
 export function useErrorText() {

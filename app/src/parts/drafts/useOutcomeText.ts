@@ -4,7 +4,8 @@ import type {Refused} from '@stockslip/core/drafts/inlineErrors';
 import {linesToPost} from '@stockslip/core/drafts/partialDelivery';
 import {useTranslation} from 'react-i18next';
 import type {PostOutcome} from '../../features/drafts/postOutcome';
-import {someNames, useErrorText} from '../../hooks/useErrorText';
+import {someNames} from '../../hooks/someNames';
+import {useErrorText} from '../../hooks/useErrorText';
 import {useProblemAt} from './useProblemAt';
 
 export interface OutcomeText {

@@ -2,8 +2,8 @@ import type {BulkPreview} from '@stockslip/core/api/bulk';
 import {useTranslation} from 'react-i18next';
 import {Section} from '../../components/cards/Section';
 import {Notice} from '../../components/feedback/Notice';
+import {someNames} from '../../hooks/someNames';
 import {useCount} from '../../hooks/useCount';
-import {someNames} from '../../hooks/useErrorText';
 
 /** How many of the chosen products will change, and why others will not. */
 export function PreviewNotes({

@@ -4,7 +4,7 @@ import {draftFigures} from '@stockslip/core/drafts/figures';
 import {slipReference} from '@stockslip/core/waiting/reference';
 import {gaveSlip} from '@stockslip/core/waiting/withdrawals';
 import {useTranslation} from 'react-i18next';
-import {someNames} from '../../hooks/useErrorText';
+import {someNames} from '../../hooks/someNames';
 import {useFormat} from '../../hooks/useFormat';
 import {joinNotes} from '../../parts/records/joinNotes';
 import {useDraftKind} from '../../parts/drafts/useDraftKind';

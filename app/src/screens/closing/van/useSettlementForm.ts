@@ -20,7 +20,7 @@ import {useAppForm} from '../../../components/form/useAppForm';
 import {closeDay} from '../../../features/closings/sending';
 import {useEntryConfig} from '../../../features/entryConfig/useEntryConfig';
 import {useTally} from '../../../features/vanTallies/useTally';
-import {someNames} from '../../../hooks/useErrorText';
+import {someNames} from '../../../hooks/someNames';
 import {useFormat} from '../../../hooks/useFormat';
 import {useSession} from '../../../hooks/useSession';
 import {useVans, type Van} from '../../../parts/vans/useVans';

@@ -1,6 +1,6 @@
 import {receivedExpired} from '@stockslip/core/drafts/batchLines';
 import type {Draft} from '@stockslip/core/drafts/draft';
-import {someNames} from '../../../hooks/useErrorText';
+import {someNames} from '../../../hooks/someNames';
 import {useExpiryEntry} from '../../../parts/batches/useExpiryEntry';
 
 /** Before a purchase is posted, asks about past dates that were scanned, pasted or typed into the grid. */

@@ -5,7 +5,7 @@ import type {Order} from '@stockslip/core/orders/order';
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';
-import {someNames} from '../../../hooks/useErrorText';
+import {someNames} from '../../../hooks/someNames';
 import {useFormat} from '../../../hooks/useFormat';
 import {useSession} from '../../../hooks/useSession';
 import {useOpenOrders} from '../../../parts/orders/useOrders';

@@ -258,6 +258,22 @@ test('nor is one that waited for a connection', async () => {
   expect(await shop.stock()).toMatchObject({qty: '8.000'});
 });
 
+test('a post that is under way is not said to be missing', async () => {
+  const shop = await openShop(server);
+  const hold = await holdProduct(shop);
+  const [body, neverSent] = [1, 2].map(() =>
+    purchaseOf(shop, [shop.line('1', '2')]),
+  );
+  const posting = sendText(shop, JSON.stringify(body));
+  await hold.untilWaiting(1);
+
+  expect(await refusal(shop.reread(body))).toMatchObject({status: 503});
+  expect(await refusal(shop.reread(neverSent))).toMatchObject({status: 404});
+  await hold.release();
+  await posting;
+  expect(await shop.reread(body)).toMatchObject({total: '2.00'});
+});
+
 const workerPid = () =>
   parseInt(
     readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8'),

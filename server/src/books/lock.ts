@@ -1,7 +1,8 @@
 import type {WhoAndWhen} from '@stockslip/core/books/change';
 import type {Day} from '@stockslip/core/dates/calendar';
+import type pg from 'pg';
 import type {Caller} from '../auth/caller';
-import {statement, type Transaction} from '../db/transaction';
+import {run, statement, type Transaction} from '../db/transaction';
 
 const takeLocks = statement<{closedThrough: Day | null; seq: number}>(
   'select closed_through as "closedThrough", seq::float8 from lock_books($1, $2, $3, $4)',
@@ -18,6 +19,21 @@ const shutOthersOut = statement(
 const takeImportTurn = statement(
   "select pg_advisory_xact_lock(hashtext('import'), uuid_hash($1))",
 );
+
+// The keys are those of `lock_books`. A post that waits for the books has not reached its id yet.
+const tryPostLocks = statement<{free: boolean}>(`
+  select pg_try_advisory_xact_lock_shared(uuid_hash_extended($1, 0))
+    and pg_try_advisory_xact_lock_shared(uuid_hash($1), uuid_hash($2)) as free`);
+
+/** Whether a post of this id may have begun and not ended, on any server. It waits for nothing. */
+export async function mayBePosting(
+  pool: pg.Pool,
+  companyId: string,
+  id: string,
+) {
+  const [found] = await run(pool, tryPostLocks, [companyId, id]);
+  return !found?.free;
+}
 
 export const whoAndWhenOf = (
   {company, staffId, name, roles}: Caller,

@@ -1,5 +1,6 @@
 import {routes} from '@stockslip/core/api/routes';
 import {describeFrom} from '@stockslip/core/books/stockChecks';
+import {Refusal} from '@stockslip/core/checks/refusal';
 import {countsCash} from '@stockslip/core/documents/types';
 import {
   requireReadable,
@@ -8,7 +9,7 @@ import {
 } from '@stockslip/core/documents/visibility';
 import {returnableOf} from '@stockslip/core/returns/returnable';
 import {asNewestBill, withOwnOpen} from '../bills/ofDocuments';
-import {whoAndWhenOf} from '../books/lock';
+import {mayBePosting, whoAndWhenOf} from '../books/lock';
 import type {BookContext} from '../context';
 import {longRead} from '../db/longReads';
 import {transaction} from '../db/transaction';
@@ -56,17 +57,28 @@ export function serveDocuments({serve, db, pool, clock}: BookContext) {
     ),
   );
 
-  serve(routes.getDocument, ({caller, params}) =>
-    transaction(
-      pool,
-      async tx => {
-        await weighDocument(tx, caller.companyId, params.id, ONLY_SHOWN);
-        const {document} = await readDocument(tx, caller.companyId, params.id);
-        return withOwnOpen(tx.db, caller, visibleDocument(document, caller));
-      },
-      'snapshot',
-    ),
-  );
+  serve(routes.getDocument, async ({caller, params: {id}}) => {
+    // A device that hears of no such document lets its draft be changed or deleted.
+    const isUnsure = await mayBePosting(pool, caller.companyId, id);
+    try {
+      return await transaction(
+        pool,
+        async tx => {
+          await weighDocument(tx, caller.companyId, id, ONLY_SHOWN);
+          const {document} = await readDocument(tx, caller.companyId, id);
+          return withOwnOpen(tx.db, caller, visibleDocument(document, caller));
+        },
+        'snapshot',
+      );
+    } catch (error) {
+      if (isUnsure && error instanceof Refusal && error.code === 'not_found')
+        throw new Refusal(
+          'unavailable',
+          'It may be being posted. Ask again shortly.',
+        );
+      throw error;
+    }
+  });
 
   serve(routes.listReturnable, ({caller, params}) =>
     transaction(

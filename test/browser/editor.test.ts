@@ -78,7 +78,9 @@ test('cases, the keypad, a new product, Undo and the checkout all reach the docu
   await phone.see('Quantity: This must be more than zero.');
   await phone.tap('5');
   await phone.control('textbox', 'Discount %').click();
-  for (const key of ['1', '0']) await phone.tap(key);
+  for (const key of ['2', '0']) await phone.tap(key);
+  await phone.see('$8.40');
+  await phone.fill('Discount %', '10%');
   await phone.see('$9.45');
   expect(await phone.accessProblems()).toEqual([]);
   await editor.done();

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import * as field from '../checks/fields';
 import type {DocumentType} from '../documents/types';
 import {dec, isDecimalText, ZERO} from '../numbers/decimal';
+import {hasValidCheckDigit} from '../text/barcode';
 import {linesWith, withLines} from './breaks';
 import type {Draft, GoodsLine} from './draft';
 import {isCount, withFigures, type LineFigures} from './lines';
@@ -14,9 +15,17 @@ const percentOff = z
   )
   .pipe(field.discount);
 
+/** A handheld scanner types into whatever is open, and an EAN-8 is short enough to pass for a quantity. */
+const unscanned = z
+  .string()
+  .refine(
+    text => !(/^\d{8,}$/.test(text) && hasValidCheckDigit(text.slice(-8))),
+    field.problem('too_large'),
+  );
+
 /** Checks the figures that a user gives for a line. The discount is given in percent. */
 export const figureRules = (type: DocumentType) => ({
-  qty: isCount(type) ? field.qty : field.positiveQty,
+  qty: unscanned.pipe(isCount(type) ? field.qty : field.positiveQty),
   price: field.price,
   discount: percentOff,
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../basics/Text';
 import {Tap} from '../buttons/Tap';
+import {withoutPercentSign} from './decimalText';
 import {TextField, type TextFieldProps} from './TextField';
 import {useTypedFigures} from './useTypedFigures';
 
@@ -40,9 +41,8 @@ export function DecimalField({
       selectTextOnFocus
       {...field}
       {...input}
-      // People type the percent sign although the field shows one.
       onChangeText={
-        suffix === '%' ? text => change(text.replace(/\s*[%％]/g, '')) : change
+        suffix === '%' ? text => change(withoutPercentSign(text)) : change
       }
       trailing={
         <>

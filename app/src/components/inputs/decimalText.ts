@@ -29,3 +29,7 @@ export function meaningsOf(
     ? meanings.filter(meaning => meaning.includes('.') === decimalAsWritten)
     : meanings;
 }
+
+/** People type the percent sign although the field shows one. */
+export const withoutPercentSign = (typed: string) =>
+  typed.replace(/\s*[%％]/g, '');

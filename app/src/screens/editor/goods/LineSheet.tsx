@@ -29,6 +29,7 @@ import {Text} from '../../../components/basics/Text';
 import {DetailRow} from '../../../components/cards/DetailRow';
 import {CheckRow} from '../../../components/choices/CheckRow';
 import {ChipChoice} from '../../../components/choices/ChipChoice';
+import {withoutPercentSign} from '../../../components/inputs/decimalText';
 import {useFormat} from '../../../hooks/useFormat';
 import {useOnline} from '../../../hooks/useOnline';
 import {usePermissions} from '../../../hooks/usePermissions';
@@ -211,17 +212,22 @@ function FiguresSheet({
     'qty',
     t(isCount(type) ? 'editor.fields.counted' : 'editor.fields.qty'),
   );
+  const discount = form.field(
+    'discount',
+    t('editor.fields.percentOff'),
+    leftAlone.discount ? typedPercent(now) : undefined,
+  );
   const terms = [
     form.field(
       'price',
       t('editor.fields.price'),
       leftAlone.price ? moneyAsTyped(now.price) : undefined,
     ),
-    form.field(
-      'discount',
-      t('editor.fields.percentOff'),
-      leftAlone.discount ? typedPercent(now) : undefined,
-    ),
+    {
+      ...discount,
+      onChangeText: (text: string) =>
+        discount.onChangeText(withoutPercentSign(text)),
+    },
   ];
 
   return (

@@ -13,6 +13,7 @@ import {dec} from '@stockslip/core/numbers/decimal';
 import {unitOfBarcode} from '@stockslip/core/records/packs';
 import type {Product} from '@stockslip/core/records/schemas';
 import {useTranslation} from 'react-i18next';
+import {withoutPercentSign} from '../../../../components/inputs/decimalText';
 import {looksLikeACode} from '../../../../devices/keyboardScans';
 import {newLineId} from '../../../../features/drafts/newLineId';
 import {pricingFor} from '../../../../features/drafts/repricing';
@@ -142,7 +143,7 @@ export function useGoodsRules(
       if (column !== 'qty' && column !== 'price' && column !== 'discount')
         return readChoice(text, await choices(cursor));
       return readFigure(
-        column === 'discount' ? text.replace(/[%％]$/, '') : text,
+        column === 'discount' ? withoutPercentSign(text) : text,
         {rule: figureRules(type)[column]},
         figure => current =>
           changeLine(current, row, line =>

@@ -99,3 +99,13 @@ test('price labels are sold at their amounts and inspected, beside a GS1 code an
     {qty: '0.106', amount: '5.00'},
   ]);
 });
+
+test('a shop that has no weighed product yet can say what its labels carry', async () => {
+  const {owner} = await openShop(server);
+  const phone = await openPhone(owner);
+  await phone.goTo('Settings');
+  await phone.tap(/^Scale labels/);
+  await phone.control('radio', 'Weight').click();
+  await phone.tap('Save');
+  await phone.control('button', /^Scale labels.*Weight/).waitFor();
+});

@@ -163,15 +163,6 @@ export async function countHeldIn(db: Reader, warehouseId: string) {
   return held?.count ?? 0;
 }
 
-/** Whether any barcode is of the range that is kept for a shop's own labels, such as a scale's. */
-export async function hasOwnLabels(db: Reader) {
-  const found = await db.query(
-    `select 1 from product_codes
-     where scope = 'barcode' and key > '02' and key < '03' and length(key) = 14 limit 1`,
-  );
-  return found.length > 0;
-}
-
 /** It repeats the condition of the index of services, so that no record has to be read. */
 export const SERVICE_IDS = `select id from products where record ->> 'service'`;
 

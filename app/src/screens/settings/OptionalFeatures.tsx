@@ -10,15 +10,10 @@ import {
   useNamedLists,
 } from '../../parts/priceLists/useNamedLists';
 import {joinNotes} from '../../parts/records/joinNotes';
-import type {Catalogue} from '../../sync/catalogue';
 import {useHasDated} from '../../sync/useHasDated';
-import {useLiveRead} from '../../sync/useLiveRead';
 import {useProductGroups} from '../../sync/useProductGroups';
 import {CashRoundingRow} from './CashRoundingRow';
 import {OrdersRow} from './OrdersRow';
-
-const PRODUCTS = ['products'] as const;
-const hasOwnLabels = (catalogue: Catalogue) => catalogue.hasOwnLabels();
 
 /** The one place that names what a company can turn on. None of it shows elsewhere until it is used. */
 export function OptionalFeatures() {
@@ -31,9 +26,6 @@ export function OptionalFeatures() {
   const priceLists = useNamedLists().active;
   const hasDated = useHasDated();
   const groups = useProductGroups().top;
-  // A shop with no barcode that a scale could have printed is not asked about one.
-  const mayHaveScale =
-    useLiveRead(PRODUCTS, hasOwnLabels).data || scaleLabels !== 'none';
 
   return (
     <SettingsGroup title={t('settings.groups.optional')}>
@@ -90,7 +82,7 @@ export function OptionalFeatures() {
       )}
       {can('manageCompany') && <OrdersRow />}
       {can('manageCompany') && <CashRoundingRow />}
-      {can('manageCompany') && mayHaveScale && (
+      {can('manageCompany') && (
         <SettingsRow
           icon="barcode-outline"
           label={t('scanning.scale.title')}

@@ -51,47 +51,52 @@ export function HeaderChips() {
 
   return (
     <View className="gap-1.5">
-      <ChipRow wraps>
-        {takesDamaged(draft.type) && <DamagedChip />}
-        {place && (
-          <PlaceChip
-            place={place}
-            chosen={chosen}
-            invalid={Boolean(inlineError(`${place}Id`))}
-          />
-        )}
-        {draft.ordering ? (
-          <DueDateChip dueDate={draft.ordering.dueDate} />
-        ) : (
-          <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
-        )}
-        {hasField(draft.type, 'refund') && (
+      {/* With the gutter, a sale's three chips fit in one row at 360 points. */}
+      <View className={wide ? undefined : '-mr-4'}>
+        <ChipRow wraps>
+          {takesDamaged(draft.type) && <DamagedChip />}
+          {place && (
+            <PlaceChip
+              place={place}
+              chosen={chosen}
+              invalid={Boolean(inlineError(`${place}Id`))}
+            />
+          )}
+          {draft.ordering ? (
+            <DueDateChip dueDate={draft.ordering.dueDate} />
+          ) : (
+            <DateChip date={draft.date} invalid={Boolean(dateProblem)} />
+          )}
+          {hasField(draft.type, 'refund') && (
+            <Chip
+              label={t('editor.refund')}
+              icon={draft.refund ? 'checkmark' : undefined}
+              selected={draft.refund}
+              onPress={() =>
+                edit(current => setRefund(current, !current.refund))
+              }
+            />
+          )}
+          {wide && (
+            <Chip
+              label={
+                reference
+                  ? t('editor.withReference', {reference})
+                  : t('editor.fields.reference')
+              }
+              icon="pricetag-outline"
+              invalid={Boolean(inlineError('reference'))}
+              onPress={() => setMoreOpen(true)}
+            />
+          )}
           <Chip
-            label={t('editor.refund')}
-            icon={draft.refund ? 'checkmark' : undefined}
-            selected={draft.refund}
-            onPress={() => edit(current => setRefund(current, !current.refund))}
-          />
-        )}
-        {wide && (
-          <Chip
-            label={
-              reference
-                ? t('editor.withReference', {reference})
-                : t('editor.fields.reference')
-            }
-            icon="pricetag-outline"
-            invalid={Boolean(inlineError('reference'))}
+            label={t('common.more')}
+            trailingIcon="chevron-down"
+            invalid={BEHIND_MORE.some(([field]) => inlineError(field))}
             onPress={() => setMoreOpen(true)}
           />
-        )}
-        <Chip
-          label={t('common.more')}
-          trailingIcon="chevron-down"
-          invalid={BEHIND_MORE.some(([field]) => inlineError(field))}
-          onPress={() => setMoreOpen(true)}
-        />
-      </ChipRow>
+        </ChipRow>
+      </View>
 
       {place && (
         <Problem

@@ -28,6 +28,9 @@ test('a cash sale of a scanned item is three taps from Home to paper', async () 
   const phone = await openPhone(shop.sales, {storage: withPrinter()});
   await phone.tap('Sale');
   await phone.see('Main warehouse');
+  const topOf = async name =>
+    (await phone.control('button', name).boundingBox()).y;
+  expect(await topOf('More')).toBe(await topOf(/^Warehouse/));
   await phone.tap('Scan');
   await phone.tap('Back');
   await phone.see(/^(No|0) drafts/);

@@ -3,7 +3,7 @@ import {connect} from 'node:net';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {audit} from '../support/audit';
-import {buildBundle, startProcess} from '../support/builtServer';
+import {startProcess} from '../support/builtServer';
 import {queryOnce} from '../support/database';
 import {listen} from '../support/live';
 import {addLongHistory} from '../support/longHistory';
@@ -14,9 +14,8 @@ const databaseUrl = inject('databaseUrl');
 let server;
 
 beforeAll(async () => {
-  const bundle = await buildBundle();
-  server = await startProcess(bundle.folder, databaseUrl);
-  return () => server.stop().then(bundle.remove);
+  server = await startProcess(inject('serverFolder'), databaseUrl);
+  return () => server.stop();
 });
 
 const times = (count, work) =>

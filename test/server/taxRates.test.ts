@@ -201,3 +201,38 @@ test('a service has no limits, opening stock or warnings, and goods that have st
   await buy(line('1', '5'));
   expect(await problemsOf(toService(product))).toEqual({service: 'in_use'});
 });
+
+test('turning tax on is all or nothing, and a second try corrects the first', async () => {
+  const {owner, product} = await openShop(server);
+  const [rent] = (await owner.listCategories({query: {q: 'rent'}})).items;
+  const id = randomUUID();
+  const setUp = (percent, categoryId) =>
+    owner.setUpTax({
+      body: {
+        taxName: 'VAT',
+        retailIncludesTax: true,
+        wholesaleIncludesTax: false,
+        rates: [{id, name: 'Standard', percent}],
+        products: true,
+        categoryIds: [categoryId],
+      },
+    });
+  const state = async () => [
+    (await owner.listTaxRates()).items.map(({percent}) => percent),
+    (await owner.getProduct(at(product))).taxRateId,
+    (await owner.getCategory(at(rent))).taxRateId,
+    (await owner.updateCompany({body: {}})).defaultTaxRateId,
+  ];
+
+  expect(await problemsOf(setUp('2', randomUUID()))).toEqual({
+    'categoryIds.0': 'not_found',
+  });
+  expect(await state()).toEqual([[], null, null, null]);
+  expect(await setUp('2', rent.id)).toMatchObject({
+    taxName: 'VAT',
+    retailIncludesTax: true,
+  });
+  expect(await state()).toEqual([['2'], id, id, id]);
+  await setUp('20', rent.id);
+  expect(await state()).toEqual([['20'], id, id, id]);
+});

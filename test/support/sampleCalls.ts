@@ -376,6 +376,13 @@ export function sampleCalls(
       BOOKS,
       at(ids.spareRate, {body: {toRateId: ids.taxRate}}),
     ),
+    call('setUpTax', OWNER, {
+      body: {
+        retailIncludesTax: false,
+        wholesaleIncludesTax: false,
+        rates: [{id: randomUUID(), name: unique(), percent: '7'}],
+      },
+    }),
     ...record(
       'PriceList',
       ids.priceList,

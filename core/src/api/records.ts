@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import * as field from '../checks/fields';
+import {company, taxSettings} from '../company/company';
 import {listSorts} from '../lists/sorting';
 import {cardChange} from '../payments/cardHistory';
 import {entryConfig} from '../records/entryConfig';
@@ -23,6 +24,20 @@ import {
 } from '../records/schemas';
 import {byId, listQuery, pageOf, tableQuery, type Page} from './paging';
 import {defineRoutes, type Access, type Route} from './route';
+
+/** Which of the records with no tax rate are to be given one. */
+const unrated = z.object({
+  products: z.boolean().default(false),
+  categoryIds: z.array(field.id).max(1000).default([]),
+});
+export type Unrated = z.output<typeof unrated>;
+
+export const taxSetup = taxSettings.omit({defaultTaxRateId: true}).extend({
+  rates: z
+    .array(newTaxRate.extend({id: field.id}))
+    .min(1)
+    .max(50),
+});
 
 type OfOne<Seen> = Route & {params: typeof byId; reply: z.ZodType<Seen>};
 
@@ -256,11 +271,18 @@ export const recordsRoutes = defineRoutes({
       'Put on this rate all products, and the named categories, that have none',
     access: 'editTaxRates',
     params: byId,
-    body: z.object({
-      products: z.boolean().default(false),
-      categoryIds: z.array(field.id).max(1000).default([]),
-    }),
+    body: unrated,
     reply: recordCounts,
+    slow: true,
+  },
+  setUpTax: {
+    method: 'POST',
+    path: '/tax-setup',
+    summary:
+      'Turn tax on in one step: save the rates and settings, make the first rate the default, and apply it',
+    access: 'manageCompany',
+    body: taxSetup.extend(unrated.shape),
+    reply: company,
     slow: true,
   },
   listMemberCards: cards.list,

@@ -1,17 +1,14 @@
 import {routes} from '@stockslip/core/api/routes';
 import {Refusal} from '@stockslip/core/checks/refusal';
 import {randomUUID} from 'node:crypto';
-import {changeOf, logChanges} from '../activity/log';
 import {handOut} from '../auth/cookie';
 import {companiesOf, openSession} from '../auth/sessions';
 import type {Context} from '../context';
 import {transaction} from '../db/transaction';
-import {followPriceKinds} from '../prices/following';
 import {idTaken, requireSame} from '../records/repeats';
-import {requireActiveRate} from '../records/taxRates';
 import {lockCompany, toCompany} from './company';
 import {addCompany} from './create';
-import {requireCurrencyOpen} from './currency';
+import {changeSettings} from './settings';
 import {requireSignUp} from './signUp';
 
 export function serveCompanies(context: Context) {
@@ -51,24 +48,7 @@ export function serveCompanies(context: Context) {
     if (Object.keys(body).length === 0) return caller.company;
     return transaction(pool, async tx => {
       const before = await lockCompany(tx.db, caller.companyId);
-      if (body.currency && body.currency !== before.currency)
-        await requireCurrencyOpen(tx.db, before);
-      const edit = {tx, caller, now: clock()};
-      if (body.defaultTaxRateId)
-        await requireActiveRate(
-          edit,
-          'defaultTaxRateId',
-          body.defaultTaxRateId,
-        );
-      const after = await tx.db
-        .updateTable('companies')
-        .set(body)
-        .where('id', '=', caller.companyId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      await followPriceKinds(edit, before, after);
-      await logChanges(edit, [changeOf('company', after, before, after)]);
-      return toCompany(after);
+      return changeSettings({tx, caller, now: clock()}, before, body);
     });
   });
 }

@@ -23,6 +23,22 @@ const lockId = statement(
 type Routes<Seen, Changes> = Omit<RecordRoutes<Seen, Changes>, 'list'> &
   Partial<RecordRoutes<Seen, Changes>>;
 
+/** Stores one record with all that follows from it, and puts it in Activity. */
+export async function saveRevision<
+  Whole extends Seen,
+  Seen extends StoredRecord,
+  Changes,
+>(
+  edit: Edit,
+  table: RecordTable<Whole, Seen, Changes>,
+  revision: Revision<Whole>,
+) {
+  await storeRecords(edit.tx, table, edit.caller.companyId, [revision]);
+  await table.afterEdit?.(edit, revision);
+  await table.afterChanges?.(edit, [revision]);
+  await logRevisions(edit, table, [revision]);
+}
+
 /** Answers the four routes that every kind of record has, or three where its list is served apart. */
 export function serveKind<
   Whole extends Seen,
@@ -39,10 +55,7 @@ export function serveKind<
 
   async function store(edit: Edit, revision: Revision<Whole>) {
     const {tx, caller} = edit;
-    await storeRecords(tx, table, caller.companyId, [revision]);
-    await table.afterEdit?.(edit, revision);
-    await table.afterChanges?.(edit, [revision]);
-    await logRevisions(edit, table, [revision]);
+    await saveRevision(edit, table, revision);
     const rows = await tx.run(table.find, [
       caller.companyId,
       [revision.after.id],

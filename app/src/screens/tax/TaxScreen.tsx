@@ -12,7 +12,7 @@ import {TaxSetup} from './TaxSetup';
 function RatesOrSetup() {
   const {taxRates} = useLists();
   const {can} = usePermissions();
-  // Setting up takes several requests, and its form must outlast the first.
+  // The new rates may be pushed before the reply, which the form must stay for.
   const [settingUp, setSettingUp] = useState(
     taxRates.length === 0 && can('manageCompany'),
   );

@@ -1,17 +1,15 @@
-import {taxSettings} from '@stockslip/core/company/company';
+import {taxSetup} from '@stockslip/core/api/records';
 import {
   shelfPricesIncludeTax,
   suggestedTaxName,
   taxNameOf,
 } from '@stockslip/core/company/tax';
-import {newTaxRate} from '@stockslip/core/records/schemas';
 import {isUsuallyTaxed} from '@stockslip/core/records/starters';
 import {useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {v4 as uuid} from 'uuid';
-import {z} from 'zod';
 import {Text} from '../../components/basics/Text';
 import {Button} from '../../components/buttons/Button';
 import {IconButton} from '../../components/buttons/IconButton';
@@ -21,9 +19,7 @@ import {useAppForm} from '../../components/form/useAppForm';
 import {Screen} from '../../components/screen/Screen';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useSession} from '../../hooks/useSession';
-import {createOnce} from '../../parts/records/useRecordForm';
-import {useUpdateCompanyMutation} from '../../services/companyApi';
-import {useApplyTaxRateMutation} from '../../services/taxApi';
+import {useSetUpTaxMutation} from '../../services/companyApi';
 import {useCategories} from '../../sync/useLists';
 import {usePull} from '../../sync/useSync';
 import {
@@ -33,12 +29,7 @@ import {
   TaxNameField,
 } from './TaxFields';
 import {UnratedChoices} from './UnratedChoices';
-import {useRateSaver} from './useRateSaver';
 import {useRateUses} from './useRateUses';
-
-const schema = taxSettings
-  .omit({defaultTaxRateId: true})
-  .extend({rates: z.array(newTaxRate.extend({id: z.string()}))});
 
 /** Each keeps its id, so that a second try after a lost connection creates none twice. */
 const blankRate = (name: string) => ({id: uuid(), name, percent: ''});
@@ -50,9 +41,7 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
   const pull = usePull();
   const {company} = useSession();
   const language = useLanguage();
-  const saver = useRateSaver();
-  const [updateCompany] = useUpdateCompanyMutation();
-  const [applyRate] = useApplyTaxRateMutation();
+  const [setUpTax] = useSetUpTaxMutation();
   const {products} = useRateUses()(null);
   const categories = useCategories().filter(
     ({active, kind}) => active && kind === 'expense',
@@ -64,19 +53,15 @@ export function TaxSetup({onDone}: {onDone: () => void}) {
   });
 
   const {control, submit, busy, unsaved} = useAppForm({
-    schema,
+    schema: taxSetup,
     defaultValues: {
       taxName: company.taxName ?? suggestedTaxName(company, language),
       retailIncludesTax: shelfPricesIncludeTax(company),
       wholesaleIncludesTax: company.wholesaleIncludesTax,
       rates: [first],
     },
-    async onSubmit({rates, ...settings}) {
-      for (const {id, ...rate} of rates) await createOnce(saver, id, rate);
-      const saved = await updateCompany({
-        body: {...settings, defaultTaxRateId: first.id},
-      }).unwrap();
-      await applyRate({params: {id: first.id}, body: chosen}).unwrap();
+    async onSubmit(setup) {
+      const saved = await setUpTax({body: {...setup, ...chosen}}).unwrap();
       await pull();
       toast({
         tone: 'good',

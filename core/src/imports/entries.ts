@@ -122,6 +122,8 @@ export function readEntries<
     const suspect = suspects.get(line);
     // Where headings name the records, a row below one's total is not that record's.
     if (suspect && !layout.name && !layout.personName) section = '';
+    // The rows above have all that it says, so nothing is left out.
+    if (suspect?.isProven) return;
     if (suspect && isBareTotal(suspect.label))
       throw new LeftOut({code: 'not_a_record'});
     if (suspect && totalsAndHeadings !== 'add') {

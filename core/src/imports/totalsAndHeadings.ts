@@ -34,7 +34,10 @@ function namesKind(label: string) {
   return !hasUnknown && /^(customer|supplier)$/.test(meanings.join());
 }
 
-type Suspects = Map<Line, {label: string; isHeading: boolean}>;
+type Suspects = Map<
+  Line,
+  {label: string; isHeading: boolean; isProven?: boolean}
+>;
 
 /** The lone texts and captions below a list's last figure, from its total or from the first that reads like no name. */
 function* footerOf(lines: Line[], figures: Column[], suspects: Suspects) {
@@ -120,6 +123,7 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
   const overall = figures.map(() => 0);
   let ofSection = [...overall];
   let rowsInSection = 0;
+  let rowsOverall = 0;
 
   const isTotal = (line: Line, label: string, at: number) =>
     WITH_TOTAL.test(label) &&
@@ -137,6 +141,18 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
           (rowsInSection !== 1 || !figures[nth]?.field?.endsWith('Price')) &&
           [overall, ofSection].some(sums => isNil(figure - (sums[nth] ?? 0))),
       ));
+
+  /** Whether every figure that it has is the sum of several rows. A price alone may be that by chance. */
+  function addsUp(line: Line, sums: number[], rows: number) {
+    const own = figuresOf(line);
+    return (
+      rows > 1 &&
+      own.some(
+        (figure, nth) => figure && !figures[nth]?.field?.endsWith('Price'),
+      ) &&
+      own.every((figure, nth) => !figure || isNil(figure - (sums[nth] ?? 0)))
+    );
+  }
 
   const [stock, worth] = [layout.stock?.[0], layout.stockValue?.[0]];
   const groups = new Set(
@@ -156,11 +172,16 @@ export function findTotalsAndHeadings(lines: Line[], layout: Layout) {
     const label = labels[at];
     const sumsUp = label && (isBareTotal(label) || isTotal(line, label, at));
     if (label && (sumsUp || groups.has(at) || isHeading(line, label, at))) {
-      found.set(line, {label, isHeading: !sumsUp});
+      const isProven =
+        isBareTotal(label) &&
+        (addsUp(line, overall, rowsOverall) ||
+          addsUp(line, ofSection, rowsInSection));
+      found.set(line, {label, isHeading: !sumsUp, isProven});
       ofSection = figures.map(() => 0);
       rowsInSection = 0;
     } else if (needsSums) {
       rowsInSection++;
+      rowsOverall++;
       figuresOf(line).forEach((figure, nth) => {
         for (const sums of [overall, ofSection])
           sums[nth] = (sums[nth] ?? 0) + figure;

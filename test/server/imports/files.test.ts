@@ -375,3 +375,15 @@ test.for([
     cause,
   });
 });
+
+test('a total that the rows above add up to is no row, and any other is left out in plain sight', async () => {
+  const list = ['Name,Price,Stock', 'Tea,2,"1,200"', 'Rice,3,40.5'];
+  const endingIn = async last => {
+    const {accepted, problems} = await read([...list, last]);
+    return [accepted, ...causes(problems)];
+  };
+  for (const total of ['TOTAL,,"1,240.5"', 'Grand total:,5,1240.5'])
+    expect(await endingIn(total)).toEqual([2]);
+  for (const doubtful of ['Total,,1241', 'Total,5,', 'Total,9,1240.5'])
+    expect(await endingIn(doubtful)).toEqual([2, '4 not_a_record']);
+});

@@ -33,7 +33,7 @@ async function detailsOf(phone, document) {
   return phone.app.locator('body').innerText();
 }
 
-test('a sale that waited 20 days names what was deactivated meanwhile, and the owner posts it on its day', async () => {
+test('a sale that waited 20 days names what had already been deactivated, and the owner posts it on its day', async () => {
   server.clock.advance(-20 * 86_400_000);
   onTestFinished(server.clock.reset);
   const shop = await openShop(server);
@@ -46,13 +46,14 @@ test('a sale that waited 20 days names what was deactivated meanwhile, and the o
   const clerk = await openPhone(shop.sales);
   const editor = editorOn(clerk);
   await goOffline(clerk);
+  await setActive(false);
+  server.clock.advance(60_000);
   await clerk.page.clock.setSystemTime(server.clock.now());
   await editor.start('sale');
   await editor.choosePartner('Harbour Café');
   await editor.addProduct('Tea', {qty: '3', price: '2'});
   await clerk.tap('Post');
   await clerk.see('Offline — saved as draft');
-  await setActive(false);
 
   server.clock.reset();
   await clerk.page.clock.setSystemTime(server.clock.now());

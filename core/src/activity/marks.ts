@@ -21,6 +21,7 @@ export const MARKS = [
   'waited_price',
   'short_price',
   'waited_expired',
+  'waited_inactive',
   'other_name',
   'bill_gone',
   'slip_withdrawn',
@@ -57,6 +58,7 @@ export function documentMarks(
     replaced,
     lostNames,
     belowLimit,
+    namesInactive,
     order,
     delivery,
   }: {
@@ -65,6 +67,8 @@ export function documentMarks(
     lostNames?: boolean;
     /** It goes beyond its seller's limit, which only a post that waited may. */
     belowLimit?: boolean;
+    /** It names a record that was deactivated while it waited. */
+    namesInactive?: boolean;
     records: RecordLookup;
     source?: Earlier;
     replaced?: Earlier;
@@ -93,6 +97,7 @@ export function documentMarks(
     waited_expired:
       type === 'sale' &&
       lines.some(one => one.batches?.some(batch => isExpired(batch, date))),
+    waited_inactive: namesInactive,
     bill_gone: lostNames,
     over_order: delivery?.overOrder,
     off_order: delivery?.offOrder,

@@ -59,6 +59,8 @@ export interface PostingFacts extends WhoAndWhen, NamingFacts {
   order?: OrderRecord;
   /** Those of `productsInFormerPacks`. */
   formerPacks?: readonly FormerPack[];
+  /** Of `refusedAsInactive`, those that were still active when a post that waited was made. */
+  activeThen?: ReadonlySet<string>;
   /** Where `isLimitedToPurchases`: what its customer has bought of its products. */
   bought?: readonly Bought[];
   /** Where `sharesWaiveLimit`: what its partner's other receipts of that day waived. */
@@ -114,7 +116,9 @@ function checkRequest(
   const wronglyNamed = {
     ...sourceProblems(input, date, source),
     ...replacedProblems(input, replaced),
-    ...referenceProblems(input, records),
+    ...referenceProblems(input, records, id =>
+      Boolean(facts.activeThen?.has(id)),
+    ),
   };
   // Ahead of the other problems, since too much returned also upsets what is paid.
   if (source && linked && Object.keys(wronglyNamed).length === 0)

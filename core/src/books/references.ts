@@ -106,8 +106,15 @@ function fitsPartner(input: DocumentInput, partner: RecordFacts['partners']) {
   );
 }
 
-/** Checks what a document names against the company's records. */
-export function referenceProblems(input: DocumentInput, records: RecordLookup) {
+/**
+ * Checks what a document names against the company's records. `isExcused` is asked
+ * about each record that it would refuse as deactivated.
+ */
+export function referenceProblems(
+  input: DocumentInput,
+  records: RecordLookup,
+  isExcused: (id: string) => boolean = () => false,
+) {
   const problems: FieldProblems = {};
   const row = documentTypes[input.type];
   const windsDown = takesInactive(input.type);
@@ -120,7 +127,8 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
   ) {
     const record = id ? records[kind].get(id) : undefined;
     if (id && !record) problems[path] = 'not_found';
-    if (record && !record.active && !mayBeInactive) problems[path] = 'inactive';
+    if (id && record && !record.active && !mayBeInactive && !isExcused(id))
+      problems[path] = 'inactive';
     return record;
   }
 
@@ -132,9 +140,9 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
     'accountId',
     Boolean(input.toAccountId) || row.money === 'count' || !usesAccount(input),
   );
-  const target = find('accounts', input.toAccountId, 'toAccountId', true);
-  if (target && !target.active && ZERO.lte(target.balance))
-    problems.toAccountId = 'inactive';
+  const target = records.accounts.get(input.toAccountId ?? '');
+  const isOverdrawn = target && ZERO.gt(target.balance);
+  find('accounts', input.toAccountId, 'toAccountId', isOverdrawn);
   find('staff', input.salespersonId, 'salespersonId', true);
   find('memberCards', input.memberCardId, 'memberCardId', windsDown);
   // What a deactivated card holds can still be paid out, and refunded to it.
@@ -181,4 +189,11 @@ export function referenceProblems(input: DocumentInput, records: RecordLookup) {
   if (row.stock === 'buy' && services === input.lines.length)
     problems.lines = 'needs_goods';
   return problems;
+}
+
+/** The deactivated records for which a document would be refused. */
+export function refusedAsInactive(input: DocumentInput, records: RecordLookup) {
+  const ids = new Set<string>();
+  referenceProblems(input, records, id => Boolean(ids.add(id)));
+  return [...ids];
 }

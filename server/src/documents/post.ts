@@ -56,6 +56,7 @@ export async function postDocument(
     order,
     delivery,
     belowLimit,
+    namesInactive: Boolean(facts.activeThen?.size),
     lostNames: lostNames(request, document),
   });
   const planned = {document, change, turn, fingerprint, marks};

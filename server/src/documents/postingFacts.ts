@@ -12,6 +12,7 @@ import {findReplaced, findTurn} from '../books/turns';
 import type {Transaction} from '../db/transaction';
 import {weigh} from '../heavy/weigh';
 import {findOrder} from '../orders/read';
+import {readActiveThen} from './activeThen';
 import {readFormerPacks} from './formerPacks';
 import {findFormerSteps, readLimitFacts} from './limits';
 import {findDocument, weighDocument} from './read';
@@ -47,9 +48,11 @@ export async function lockPost(
   let order = orderId ? await findOrder(tx, companyId, orderId) : undefined;
   if (order) weigh(tx, order.lines.length);
   const request = withOrderHeader(sent, order);
-  const ids = idsIn(
-    withSourceDefaults(withReplacedDefaults(request, replaced), source),
+  const filledIn = withSourceDefaults(
+    withReplacedDefaults(request, replaced),
+    source,
   );
+  const ids = idsIn(filledIn);
 
   // A sale takes its turn before it locks its account, so a count waits for all that are under way.
   if (countsCash(type)) await lockAllBooks(tx, companyId);
@@ -58,7 +61,7 @@ export async function lockPost(
   );
   if (sourceId) source = await findDocument(tx, companyId, sourceId);
   if (orderId) order = await findOrder(tx, companyId, orderId);
-  return {request, ids, seq, found, source, replaced, order};
+  return {request, filledIn, ids, seq, found, source, replaced, order};
 }
 
 /** The rest of what `planPost` needs. Each reader here sends a statement only for the posts that need one, and a plain sale needs none. */
@@ -93,6 +96,12 @@ export async function readPostingFacts(
       sameReference: await findSameReference(tx, companyId, request),
       formerSteps: await findFormerSteps(tx, companyId, request),
       formerPacks: await readFormerPacks(tx, companyId, request, records),
+      activeThen: await readActiveThen(
+        tx,
+        {company: caller.company, now},
+        locked.filledIn,
+        records,
+      ),
       batches: await readBatchesToPost(tx, companyId, request, {
         records,
         stock,

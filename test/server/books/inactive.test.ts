@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {refusal} from '../../support/refusal';
 import {serverForFile} from '../../support/serverForFile';
 import {openShop} from '../../support/shop';
@@ -173,4 +173,58 @@ test('only the owner and the bookkeeper deactivate a partner with a balance', as
   expect((await deactivate(shop.sales, 'Partner', customer)).active).toBe(
     false,
   );
+});
+
+test('a sale that waited may name what was active when it was made, and is marked', async () => {
+  const shop = await openShop(server);
+  const {owner, product, customer, store, till} = shop;
+  await shop.buy(shop.line('10', '1'));
+  const card = await owner.createMemberCard({
+    body: {cardNo: '1', holder: 'Ana'},
+  });
+  await owner.createWarehouse({body: {name: 'Shed'}});
+  await owner.createAccount({body: {name: 'Safe'}});
+  const named = {
+    Product: product,
+    Partner: customer,
+    MemberCard: card,
+    Warehouse: store,
+    Account: till,
+  };
+  onTestFinished(server.clock.reset);
+  const passMinutes = minutes => server.clock.advance(minutes * 60_000);
+  const sell = minutesAgo =>
+    shop.sell(shop.line('3', '2'), {
+      memberCardId: card.id,
+      paid: '1',
+      waitedSeconds: minutesAgo * 60,
+    });
+
+  passMinutes(2);
+  for (const [kind, record] of Object.entries(named))
+    await deactivate(owner, kind, record);
+  passMinutes(2);
+  const all = {
+    'lines.0.productId': 'inactive',
+    partnerId: 'inactive',
+    memberCardId: 'inactive',
+    warehouseId: 'inactive',
+    accountId: 'inactive',
+  };
+  expect(await problemsOf(sell(0))).toEqual(all);
+  expect(await problemsOf(sell(1))).toEqual(all);
+  await sell(3);
+  expect((await shop.stock()).qty).toBe('7');
+  expect((await shop.balanceOf(customer)).receivable).toBe('5.00');
+  // A return needs no excuse.
+  await shop.takeBack(shop.line('1', '2'), {waitedSeconds: 170});
+  const {items} = await owner.listActivity();
+  expect(
+    items.filter(({marks}) => marks.includes('waited_inactive')),
+  ).toHaveLength(1);
+
+  // Being active for a while afterwards does not count.
+  await owner.updateProduct({params: {id: product.id}, body: {active: true}});
+  await deactivate(owner, 'Product', product);
+  expect(await problemsOf(sell(1))).toEqual(all);
 });

@@ -53,6 +53,7 @@ export const activity = {
     off_order: 'Sent late, and not at its order’s prices',
     other_name: 'In the name of {{name}}',
     waited_expired: 'Sent late, and some of the goods had expired',
+    waited_inactive: 'Sent late, and something on it had been deactivated',
     bill_gone: 'A bill that it named had been settled or voided',
     slip_withdrawn: 'The customer may hold a slip that no longer stands',
     opening_changed: 'An opening figure changed',

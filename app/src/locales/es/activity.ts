@@ -57,6 +57,8 @@ export const activity: Translation<typeof source> = {
     off_order: 'Enviado tarde y con precios distintos a los de su pedido',
     other_name: 'A nombre de {{name}}',
     waited_expired: 'Enviado tarde, y parte de la mercancía había caducado',
+    waited_inactive:
+      'Enviado tarde, y algo de lo que incluye se había desactivado',
     bill_gone: 'Una factura que indicaba ya estaba saldada o anulada',
     slip_withdrawn: 'El cliente puede tener un tique que ya no vale',
     opening_changed: 'Cambió una cifra inicial',

@@ -51,6 +51,7 @@ export const activity: Translation<typeof source> = {
     off_order: '延迟发送，且价格与订单不同',
     other_name: '记在{{name}}名下',
     waited_expired: '延迟发送，且部分商品已过期',
+    waited_inactive: '延迟发送，且其中有资料已停用',
     bill_gone: '指定的单据已结清或已作废',
     slip_withdrawn: '客户手中可能有已失效的小票',
     opening_changed: '期初数据有改动',

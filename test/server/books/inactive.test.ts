@@ -214,7 +214,7 @@ test('a sale that waited may name what was active when it was made, and is marke
   expect(await problemsOf(sell(0))).toEqual(all);
   expect(await problemsOf(sell(1))).toEqual(all);
   await sell(3);
-  expect((await shop.stock()).qty).toBe('7');
+  expect((await shop.stock()).qty).toBe('7.000');
   expect((await shop.balanceOf(customer)).receivable).toBe('5.00');
   // A return needs no excuse.
   await shop.takeBack(shop.line('1', '2'), {waitedSeconds: 170});

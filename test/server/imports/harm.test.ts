@@ -194,7 +194,7 @@ test('totals and the headings of sections are left out, and records that are nam
   const {owner} = await newCompany(server);
   for (const [kind, leftOut, ...file] of [
     ['partners', [4], 'Name,Balance', 'Ana,10', 'Bo,20', 'Total owed,31'],
-    ['partners', [4], '客户,欠款', '甲,10', '乙,20', '合 计,30'],
+    ['partners', [4], '客户,欠款', '甲,10', '乙,20', '合 计,31'],
     [
       'partners',
       [4, 6],

@@ -26,9 +26,13 @@ test('an owner sets tax up, adds a service, and follows a change in the law', as
   await fill('Percent', '120');
   await tap('Turn on tax');
   await see('A rate can’t be more than 100%.');
-  // The connection fails half way, and the second try has another figure.
+  // The reply is lost, and the second try has another figure.
   await fill('Percent', '17.5');
-  await phone.page.route('**/apply', route => route.abort(), {times: 1});
+  await phone.page.route(
+    '**/tax-setup',
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
   await tap('Turn on tax');
   await see('The server can’t be reached.');
   await fill('Percent', '20');

@@ -50,6 +50,8 @@ export function numberFormats(locale: string, currency: string) {
 
   return {
     decimalSign,
+    /** $, or CHF */
+    currencySign: oneCoin.replace('1', '').trim(),
     noCents,
     /** 1,250.50 */
     amount,

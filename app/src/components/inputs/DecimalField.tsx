@@ -32,7 +32,12 @@ export function DecimalField({
 }: DecimalFieldProps) {
   const {t} = useTranslation();
   const inputFor = useTypedFigures(whole ?? money);
-  const input = inputFor(field.label, {value, onChange, error});
+  const input = inputFor(field.label, {
+    value,
+    onChange,
+    error,
+    inMoney: Boolean(money) || !(whole || suffix),
+  });
   const {value: shown, onChangeText: change} = input;
 
   return (

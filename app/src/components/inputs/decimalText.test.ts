@@ -48,3 +48,25 @@ test.each(['', '1,2,3', '1.2.50', '1,23.4', '1 23', '1e3', '-', '$5'])(
       expect(meaningsOf(typed, notation).filter(isDecimalText)).toEqual([]);
   },
 );
+
+test.each([
+  ['£1.25', '£', ['1.25']],
+  ['£ 20', '£', ['20']],
+  ['£.5', '£', ['0.5']],
+  ['-£1,250.00', '£', ['-1250.00']],
+  ['£-3', '£', ['-3']],
+  ['1,25\u00a0€', '€', ['1.25']],
+  ['￥20', '¥', ['20']],
+  ['CHF 20', 'CHF', ['20']],
+  ['$20', '£', []],
+  ['£', '£', []],
+  ['1£25', '£', []],
+  ['£20£', '£', []],
+])(
+  '"%s" in a shop that counts in %s means %j',
+  (typed, currencySign, meanings) => {
+    expect(
+      meaningsOf(typed, {...FIELDS['an English amount'], currencySign}),
+    ).toEqual(meanings);
+  },
+);

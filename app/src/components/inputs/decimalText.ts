@@ -6,6 +6,15 @@ export interface Notation {
   decimalSign: string;
   /** Set for an amount of money or a whole number, which never has three decimals. */
   fewDecimals?: boolean;
+  /** The company's, for a field that holds money. Another currency's sign is refused, as is money in a quantity. */
+  currencySign?: string;
+}
+
+/** Takes a currency's sign from before or after the digits. */
+function withoutSign(text: string, sign: string) {
+  const [, minus = '', before = '', digits, after = ''] =
+    /^(-?)([^\d.,-]*)(.*\d[.,]?)(.*)$/.exec(text) ?? [];
+  return sign && (before + after).trim() === sign ? minus + digits : text;
 }
 
 /**
@@ -17,10 +26,12 @@ export interface Notation {
  */
 export function meaningsOf(
   typed: string,
-  {decimalSign, fewDecimals = false}: Notation,
+  {decimalSign, fewDecimals = false, currencySign = ''}: Notation,
 ) {
-  const figure = plainDigits(typed.normalize('NFKC'))
-    .trim()
+  const figure = withoutSign(
+    plainDigits(typed.normalize('NFKC')).trim(),
+    currencySign.normalize('NFKC'),
+  )
     .replace(/。/g, '.')
     .replace(/ (?=\d{3}(\D|$))/g, '');
   const meanings = readFigure(figure);

@@ -11,6 +11,8 @@ interface Figure {
   error?: string;
   /** A keypad is writing the value, so its zeros may be the start of a fraction. */
   keyed?: boolean;
+  /** An amount or a price, which may be typed with the currency's sign. */
+  inMoney?: boolean;
 }
 
 interface Typed {
@@ -35,7 +37,7 @@ export function useEitherFigure() {
 /** Gives the props of a text input that shows and reads a form's figure in the user's language. */
 export function useTypedFigures(fewDecimals: Notation['fewDecimals']) {
   const whichOf = useEitherFigure();
-  const {decimalSign, noCents} = useFormat();
+  const {decimalSign, currencySign, noCents} = useFormat();
   // Kept as typed, so that "12," is not tidied away before the 5 follows.
   const [typedIn, setTypedIn] = useState<Record<string, Typed>>({});
   const local = (figure: string, keyed = false) =>
@@ -44,13 +46,17 @@ export function useTypedFigures(fewDecimals: Notation['fewDecimals']) {
       decimalSign,
     );
 
-  return (name: string, {value, onChange, error, keyed}: Figure) => {
+  return (name: string, {value, onChange, error, keyed, inMoney}: Figure) => {
     const typed = typedIn[name]?.value === value ? typedIn[name] : undefined;
     return {
       value: typed?.text ?? local(value, keyed),
       error: error && typed?.meanings[1] ? whichOf(typed.meanings) : error,
       onChangeText(text: string) {
-        const meanings = meaningsOf(text, {decimalSign, fewDecimals});
+        const meanings = meaningsOf(text, {
+          decimalSign,
+          fewDecimals,
+          currencySign: inMoney ? currencySign : undefined,
+        });
         // Two meanings make no decimal, and nor does text with none, so the form refuses both.
         const read = meanings.join(' or ') || text.trim();
         setTypedIn(all => ({...all, [name]: {text, meanings, value: read}}));

@@ -77,6 +77,7 @@ export function useKeypadForm<Texts extends Record<string, string>, Figures>({
     active: name === active,
     ...inputFor(name, {
       value: shown,
+      inMoney: money || name === 'price',
       keyed: name === active && !replacing.current,
       error: problemText(
         form.getFieldState(name, form.formState).error?.message,

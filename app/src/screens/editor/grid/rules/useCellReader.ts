@@ -23,17 +23,25 @@ export function labelled<Item extends {label: string}>(
 /** Each turns a cell's text into a change, or says what is wrong with it. */
 export function useCellReader() {
   const {t} = useTranslation();
-  const {decimalSign} = useFormat();
+  const {decimalSign, currencySign} = useFormat();
   const problemText = useProblemText();
   const whichOf = useEitherFigure();
 
   return {
     readFigure(
       text: string,
-      {rule, money}: {rule: z.ZodType<string, string>; money?: boolean},
+      {
+        rule,
+        money,
+        price,
+      }: {rule: z.ZodType<string, string>; money?: boolean; price?: boolean},
       change: (figure: string) => DraftEdit,
     ) {
-      const meanings = meaningsOf(text, {decimalSign, fewDecimals: money});
+      const meanings = meaningsOf(text, {
+        decimalSign,
+        fewDecimals: money,
+        currencySign: money || price ? currencySign : undefined,
+      });
       if (meanings.length > 1) return whichOf(meanings);
       const read = rule.safeParse(meanings[0] ?? text);
       return read.success

@@ -144,7 +144,7 @@ export function useGoodsRules(
         return readChoice(text, await choices(cursor));
       return readFigure(
         column === 'discount' ? withoutPercentSign(text) : text,
-        {rule: figureRules(type)[column]},
+        {rule: figureRules(type)[column], price: column === 'price'},
         figure => current =>
           changeLine(current, row, line =>
             withOwnFigures(line, {

@@ -65,3 +65,10 @@ export function profitStatement(now: Figures, before: Figures) {
     })),
   ).filter(isShown);
 }
+
+/** The statement's lines from gross profit on, for one period and without the categories. */
+export function grossToNet(totals: Figures['totals']) {
+  const figures = {rows: [], totals};
+  const lines = profitStatement(figures, figures);
+  return lines.slice(lines.findIndex(({figure}) => figure === 'grossProfit'));
+}

@@ -108,8 +108,7 @@ export const reports = {
     margin: '{{percent}} margin',
     comparedWith: 'Compared with {{period}}',
     topSales: 'Top sales',
-    inProfit: 'Counted as cost in gross profit',
-    notInProfit: 'Not part of gross profit',
+    withCorrections: 'Includes {{amount}} of cost corrections',
   },
   home: {
     sales: 'Today’s sales',

@@ -111,8 +111,7 @@ export const reports: Translation<typeof source> = {
     margin: '{{percent}} de margen',
     comparedWith: 'Comparado con {{period}}',
     topSales: 'Más vendidos',
-    inProfit: 'Cuentan como coste en la ganancia',
-    notInProfit: 'Fuera de la ganancia bruta',
+    withCorrections: 'Incluye {{amount}} de ajustes de coste',
   },
   home: {
     sales: 'Ventas hoy',

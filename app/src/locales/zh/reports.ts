@@ -107,8 +107,7 @@ export const reports: Translation<typeof source> = {
     margin: '毛利率 {{percent}}',
     comparedWith: '对比期间：{{period}}',
     topSales: '畅销商品',
-    inProfit: '已作为成本计入毛利',
-    notInProfit: '不计入毛利',
+    withCorrections: '含成本调整 {{amount}}',
   },
   home: {
     sales: '今日销售',

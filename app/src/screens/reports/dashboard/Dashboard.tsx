@@ -1,4 +1,3 @@
-import {isZero, ZERO} from '@stockslip/core/numbers/decimal';
 import type {ReportName} from '@stockslip/core/reports/definitions';
 import {
   daysIn,
@@ -11,19 +10,17 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
-import {SettingsGroup} from '../../../components/cards/SettingsGroup';
-import {ListRow} from '../../../components/lists/ListRow';
 import {Columns} from '../../../components/screen/Columns';
 import {Loaded} from '../../../components/states/Loaded';
 import {RetryNotice} from '../../../components/states/RetryNotice';
 import {Skeleton} from '../../../components/states/Skeleton';
-import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppNavigation} from '../../../navigation/types';
 import {usePeriodText} from '../../../parts/reports/usePeriodText';
 import {useGetReportQuery} from '../../../services/reportsApi';
 import {TrendChart} from '../charts/TrendChart';
 import {Indicators} from './Indicators';
+import {NetProfit} from './NetProfit';
 import {TopSales} from './TopSales';
 
 const Pair = () => (
@@ -44,13 +41,6 @@ const DashboardSkeleton = () => (
 
 const LEAST_TREND_DAYS = 7;
 
-/** Figures that most periods do not have, each with the report that lists it. */
-const ADJUSTMENTS = [
-  ['corrections', 'sales-detail'],
-  ['countDifference', 'count-differences'],
-  ['waived', 'sales-collections'],
-] as const;
-
 const useFigures = (name: ReportName, period: Period) =>
   useGetReportQuery({params: {name}, query: {...period, limit: 1}});
 
@@ -62,7 +52,6 @@ interface Props {
 
 export function Dashboard({period, preset, onRetry}: Props) {
   const {t} = useTranslation();
-  const format = useFormat();
   const periodText = usePeriodText();
   const navigation = useAppNavigation();
   // Half a tablet is too narrow for two figures side by side.
@@ -77,6 +66,7 @@ export function Dashboard({period, preset, onRetry}: Props) {
   const before = useFigures('dashboard', earlier).currentData;
   const trend = useFigures('dashboard', charted).currentData;
   const top = useFigures('top-sales', period).currentData;
+  const profit = useFigures('profit-and-loss', period).currentData;
   const open = (name: ReportName) =>
     navigation.push('Report', {name, ...period});
 
@@ -114,25 +104,13 @@ export function Dashboard({period, preset, onRetry}: Props) {
               )}
             </>
           </Halves>
-          <SettingsGroup>
-            {ADJUSTMENTS.filter(
-              ([figure]) => !isZero(totals[figure] ?? ZERO),
-            ).map(([figure, name]) => (
-              <ListRow
-                key={figure}
-                bare
-                chevron
-                title={t(`reports.figures.${figure}`)}
-                subtitle={t(
-                  figure === 'corrections'
-                    ? 'reports.dashboard.inProfit'
-                    : 'reports.dashboard.notInProfit',
-                )}
-                value={format.money(totals[figure] ?? ZERO)}
-                onPress={() => open(name)}
-              />
-            ))}
-          </SettingsGroup>
+          {profit && (
+            <NetProfit
+              totals={profit.totals}
+              corrections={totals.corrections}
+              onPress={() => open('profit-and-loss')}
+            />
+          )}
         </>
       )}
     </Loaded>

@@ -22,6 +22,13 @@ export const home = {
     over_stock_one: '{{count}} overstocked',
     over_stock_other: '{{count}} overstocked',
   },
+  alsoKinds: {
+    below_cost: 'below cost',
+    cost_rise: 'cost rise',
+    expiring: 'expiry',
+    low_stock: 'low stock',
+    over_stock: 'overstock',
+  },
   shortcuts: 'Shortcuts',
   newProduct: 'New product',
   newPartner: 'New partner',

@@ -25,6 +25,13 @@ export const home: Translation<typeof source> = {
     over_stock_one: '{{count}} con exceso',
     over_stock_other: '{{count}} con exceso',
   },
+  alsoKinds: {
+    below_cost: 'bajo coste',
+    cost_rise: 'costes',
+    expiring: 'caducidad',
+    low_stock: 'falta',
+    over_stock: 'exceso',
+  },
   shortcuts: 'Atajos',
   newProduct: 'Nuevo producto',
   newPartner: 'Nuevo contacto',

@@ -17,6 +17,13 @@ export const home: Translation<typeof source> = {
     low_stock_other: '{{count}} 条库存不足',
     over_stock_other: '{{count}} 条库存超储',
   },
+  alsoKinds: {
+    below_cost: '亏本',
+    cost_rise: '涨价',
+    expiring: '临期',
+    low_stock: '缺货',
+    over_stock: '积压',
+  },
   shortcuts: '快捷操作',
   newProduct: '新建商品',
   newPartner: '新建往来单位',

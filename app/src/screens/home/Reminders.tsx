@@ -19,6 +19,7 @@ import {useWarningCounts} from '../../services/warningsApi';
 import {useAppSelector} from '../../store/hooks';
 import type {Tone} from '../../theme/colors';
 import {useOrdersDue} from './useOrdersDue';
+import {warningsNote} from './warningsNote';
 
 /** What is waiting for the user: drafts, warnings, orders and vans. */
 export function Reminders() {
@@ -31,16 +32,6 @@ export function Reminders() {
   const [closing] = useAppSelector(selectWaitingClosings);
   const {describe, open} = useWaitingClosing();
   const warnings = useWarningCounts();
-  const gravest = (
-    [
-      'below_cost',
-      'cost_rise',
-      'overdue',
-      'expiring',
-      'low_stock',
-      'over_stock',
-    ] as const
-  ).find(kind => warnings[kind] > 0);
 
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -64,17 +55,13 @@ export function Reminders() {
       )}
       <Reminder
         icon="warning-outline"
-        tone={gravest ? 'caution' : 'accent'}
+        tone={warnings.total > 0 ? 'caution' : 'accent'}
         title={
           warnings.known
             ? t('home.warnings', {count: warnings.total})
             : t('common.places.Warnings')
         }
-        note={
-          gravest
-            ? t(`home.kinds.${gravest}`, {count: warnings[gravest]})
-            : t('home.stockAndDebts')
-        }
+        note={warningsNote(warnings, t)}
         onPress={() => navigate('Warnings')}
       />
       {usesOrders && <OrdersDue />}

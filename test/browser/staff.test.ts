@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {openPhone, server} from '../support/browser';
 import {addStaff, newCompany} from '../support/company';
 import {openDocument} from '../support/documentScreens';
-import {editorOn} from '../support/editor';
+import {editorOn, goOffline} from '../support/editor';
 import {reportsOn} from '../support/reportScreen';
 import {openShop} from '../support/shop';
 
@@ -88,4 +88,40 @@ test('a role that is taken away takes its costs off the screen, and one that is 
   await give('sales', 'warehouse');
   await phone.see(/53\.70/);
   await phone.control('heading', 'Drafts').waitFor();
+});
+
+test('deactivating warns of what waits on their device, which is posted once they are back', async () => {
+  const shop = await openShop(server);
+  await shop.buy(shop.line('10', '5'));
+  const seller = await openPhone(shop.sales);
+  const editor = editorOn(seller);
+  await goOffline(seller);
+  await editor.start('sale');
+  await editor.choosePartner('Harbour Café');
+  await editor.addProduct('Tea', {qty: '2', price: '$8'});
+  await seller.tap('Post');
+  await seller.see('Offline — saved as draft');
+
+  const office = await openPhone(shop.owner);
+  await office.goTo('Settings');
+  await office.tap(/^Staff and roles/);
+  await office.tap(/actions.*Sam/i);
+  await office.tap('Deactivate');
+  await office.see('are only on their device');
+  await office.tap('Deactivate');
+  await office.see('Sam is deactivated.');
+  await seller.flip('offline', false);
+  await seller.see('You were signed out.');
+
+  const params = {id: shop.sales.staffId};
+  await shop.owner.updateStaff({params, body: {active: true}});
+  const {inviteCode} = await shop.owner.inviteStaff({params});
+  await seller.tap('Invite');
+  await seller.fill('Invite code', inviteCode);
+  await seller.tap('Join the company');
+  await seller.tap(/1 to post/);
+  await seller.tap(/^Post all/);
+  await expect
+    .poll(async () => (await shop.balanceOf(shop.customer)).receivable)
+    .toBe('16.00');
 });

@@ -51,7 +51,8 @@ export const staff = {
   deactivate: {
     action: 'Deactivate',
     question: 'Deactivate {{name}}?',
-    effect: 'They lose access at once. Their documents stay in the books.',
+    effect:
+      'They lose access at once. Their posted documents stay in the books.\n\nDrafts, and sales made with no signal, are only on their device and can then no longer be posted. Have them post those first. If any are left behind, reactivate them so that they can.',
     done: '{{name}} is deactivated.',
   },
   reactivate: {

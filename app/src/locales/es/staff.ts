@@ -55,7 +55,8 @@ export const staff: Translation<typeof source> = {
   deactivate: {
     action: 'Desactivar',
     question: '¿Desactivar a {{name}}?',
-    effect: 'Perderá el acceso de inmediato. Sus documentos se conservan.',
+    effect:
+      'Perderá el acceso de inmediato. Sus documentos registrados se conservan.\n\nLos borradores y las ventas hechas sin señal solo están en su dispositivo y ya no se podrán registrar. Pídale que los registre antes. Si queda alguno, reactive a la persona para que pueda hacerlo.',
     done: 'Se desactivó a {{name}}.',
   },
   reactivate: {

@@ -50,7 +50,8 @@ export const staff: Translation<typeof source> = {
   deactivate: {
     action: '停用',
     question: '停用{{name}}？',
-    effect: '对方将立即无法访问，其单据仍保留在账上。',
+    effect:
+      '对方将立即无法访问，其已过账的单据仍保留在账上。\n\n草稿和无信号时开的单据只存在对方的设备上，停用后将无法过账。请先让对方过账；如有遗漏，可重新启用后再过账。',
     done: '已停用{{name}}。',
   },
   reactivate: {

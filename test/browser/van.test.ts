@@ -131,6 +131,7 @@ test('a van trades all day with no signal while the shop sells and counts, and t
 
   const office = await openPhone(shop.owner);
   await office.goTo('Documents');
+  await office.see('Hill Estate');
   await office.fill(office.words.documents.search, reference.toLowerCase());
   await office.seeNo('Hill Estate');
   await office.tap(/Harbour Café/);

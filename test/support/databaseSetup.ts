@@ -1,5 +1,5 @@
 import type {TestProject} from 'vitest/node';
-import {createDatabase} from './database';
+import {createDatabase, queryOnce} from './database';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -9,7 +9,9 @@ declare module 'vitest' {
 
 /** Global setup: one database for a project's tests, which keep apart by each making a company. */
 export async function setup(project: TestProject) {
-  const {url, drop} = await createDatabase();
+  const {name, url, drop} = await createDatabase();
+  // No test stops PostgreSQL, so none needs to wait for the disk.
+  await queryOnce(url, `alter database ${name} set synchronous_commit = off`);
   project.provide('databaseUrl', url);
   return drop;
 }

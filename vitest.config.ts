@@ -1,5 +1,5 @@
+import {availableParallelism} from 'node:os';
 import {configDefaults, defineConfig} from 'vitest/config';
-import {BaseSequencer, type TestSpecification} from 'vitest/node';
 
 /** A file that calls `vi.mock` needs a process of its own. The others share theirs. */
 const WITH_MOCKS = [
@@ -8,23 +8,11 @@ const WITH_MOCKS = [
   'web/src/devices/**/*.test.ts',
 ];
 
-const LONG_PROJECTS = ['browser', 'web', 'faults', 'server'];
-
-/** The short files come last, so that no core is idle while a long one ends. */
-class LongestFirst extends BaseSequencer {
-  override async sort(files: TestSpecification[]) {
-    const rank = ({project}: TestSpecification) =>
-      [...LONG_PROJECTS, project.name].indexOf(project.name);
-    return (await super.sort(files)).sort((a, b) => rank(a) - rank(b));
-  }
-}
-
 export default defineConfig({
   test: {
-    // Also on two cores, since each often waits for a frame or a commit.
+    // One more than the cores, since each often waits for a frame or a commit.
     // Each holds a pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 4,
-    sequence: {sequencer: LongestFirst},
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     projects: [
       {
         test: {

@@ -10,7 +10,7 @@ import {placesIn, replaceAt, sampleCalls} from '../support/sampleCalls';
 import {sampleDocuments, tradingCompany} from '../support/tradingCompany';
 
 const SEED = Number(process.env.SEED ?? 1);
-const TRIES_FOR_EACH_ROUTE = Number(process.env.TRIES ?? 10);
+const TRIES_FOR_EACH_ROUTE = Number(process.env.TRIES ?? 20);
 
 const ODD_VALUES = [
   ...[
